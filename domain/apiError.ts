@@ -1,0 +1,34 @@
+import {z} from 'zod';
+
+/** Every error code of the API, with its HTTP status. The app words an error from its code. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  unauthorized: 401,
+  insufficient_credits: 402,
+  not_found: 404,
+  place_not_found: 404,
+  cost_changed: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  weather_unavailable: 502,
+  queue_full: 503,
+  video_unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** `code` is a plain string, so that an older app can parse a newer server's errors. */
+export const errorResponseSchema = z.object({code: z.string(), message: z.string()});
+
+/** An error that the server sends as `{code, message}`. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}

@@ -1,0 +1,41 @@
+import {z} from 'zod';
+
+export const coordinatesSchema = z.object({lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180)});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+/** Rounds to two decimals, about 1 km. Nothing more precise leaves the phone. */
+export function roundCoordinates({lat, lon}: Coordinates): Coordinates {
+  // Adding 0 turns -0 into 0, so that equal points give equal cache keys.
+  return {lat: Math.round(lat * 100) / 100 + 0, lon: Math.round(lon * 100) / 100 + 0};
+}
+
+/** Stable across gazetteer builds: the GeoNames id wherever the source has one. */
+export const placeIdSchema = z.string().regex(/^[\w-]{1,40}$/);
+
+export const placeSchema = coordinatesSchema.extend({
+  id: placeIdSchema,
+  name: z.string(),
+  region: z.string().nullable(),
+  /** ISO 3166-1 alpha-2. */
+  country: z.string().length(2),
+  /** Sent by the server because Hermes has no `Intl.DisplayNames`. */
+  countryName: z.string(),
+  timezone: z.string(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const MAX_SEARCH_QUERY_LENGTH = 100;
+
+/** The response of `GET /places`. */
+export const placeSearchSchema = z.object({places: z.array(placeSchema)});
+
+/** The response of `GET /places/at`. */
+export const placeDetailsSchema = z.object({
+  place: placeSchema,
+  neighborhood: z.string().nullable(),
+  /** Landmark names. Empty for a town that gets a regional scene. */
+  landmarks: z.array(z.string()),
+  /** A listed city within 30 km in the same country, whose landmarks a suburb may choose. */
+  nearbyCity: z.object({name: z.string(), landmarks: z.array(z.string())}).nullable(),
+});
+export type PlaceDetails = z.infer<typeof placeDetailsSchema>;

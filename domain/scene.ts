@@ -1,0 +1,59 @@
+import {z} from 'zod';
+
+import {sceneInksSchema} from '@veduta/domain/framing';
+import {placeSchema} from '@veduta/domain/place';
+import {qualitySchema, sceneKindSchema, styleSchema} from '@veduta/domain/sceneOptions';
+import {offsetTimeSchema} from '@veduta/domain/time';
+import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
+
+/** All that a scene keeps of the weather, because Apple limits storing its data. `temp` is in °C. */
+export const sceneWeatherSchema = z.object({temp: z.number().min(-100).max(70), conditionCode: z.string().regex(/^\w{1,64}$/), phrase: weatherPhraseSchema});
+export type SceneWeather = z.infer<typeof sceneWeatherSchema>;
+
+export const SCENE_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
+export type SceneStatus = (typeof SCENE_STATUSES)[number];
+
+export const FAILURE_REASONS = ['painter_error', 'timeout', 'cancelled'] as const;
+export type FailureReason = (typeof FAILURE_REASONS)[number];
+
+/** Signed, expiring links, relative to the API's base URL. */
+export const sceneFilesSchema = z.object({
+  /** The full-size JPEG or the MP4. */
+  original: z.string(),
+  /** A 540 × 960 JPEG of the whole frame: a video's poster, and the source of cards and widgets. */
+  preview: z.string(),
+  /** A square JPEG for grids and lists. */
+  thumbnail: z.string(),
+});
+export type SceneFileName = keyof z.infer<typeof sceneFilesSchema>;
+
+export const sceneSchema = z.object({
+  id: z.uuid(),
+  kind: sceneKindSchema,
+  parentSceneId: z.uuid().nullable(),
+  status: z.enum(SCENE_STATUSES),
+  failureReason: z.enum(FAILURE_REASONS).nullable(),
+  /** A video has its parent's place, style, quality and weather; a recap has those of its last frame. */
+  place: placeSchema,
+  style: styleSchema,
+  quality: qualitySchema,
+  weather: sceneWeatherSchema,
+  prompt: z.string(),
+  landmarks: z.array(z.string()),
+  /** The number of scenes in a recap. */
+  frameCount: z.int().nullable(),
+  costCredits: z.int(),
+  /** With the UTC offset of `place`. */
+  createdAt: offsetTimeSchema,
+  /** This field and those below are null until the scene is done. */
+  remoteKey: z.string().nullable(),
+  files: sceneFilesSchema.nullable(),
+  originalByteCount: z.int().nullable(),
+  inks: sceneInksSchema.nullable(),
+  durationSeconds: z.number().nullable(),
+});
+export type Scene = z.infer<typeof sceneSchema>;
+
+/** The response of `GET /scenes`, newest first. */
+export const scenePageSchema = z.object({scenes: z.array(sceneSchema), nextCursor: z.string().nullable()});
+export type ScenePage = z.infer<typeof scenePageSchema>;

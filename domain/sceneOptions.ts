@@ -1,0 +1,13 @@
+import {z} from 'zod';
+
+export const STYLES = ['miniature', 'illustration', 'watercolor', 'pixel', 'papercut'] as const;
+export const styleSchema = z.enum(STYLES);
+export type Style = z.infer<typeof styleSchema>;
+
+export const QUALITIES = ['standard', 'pro'] as const;
+export const qualitySchema = z.enum(QUALITIES);
+export type Quality = z.infer<typeof qualitySchema>;
+
+export const SCENE_KINDS = ['image', 'video', 'recap'] as const;
+export const sceneKindSchema = z.enum(SCENE_KINDS);
+export type SceneKind = z.infer<typeof sceneKindSchema>;

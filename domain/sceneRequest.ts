@@ -1,0 +1,46 @@
+import {z} from 'zod';
+
+import {languageSchema} from '@veduta/domain/language';
+import {coordinatesSchema, placeIdSchema} from '@veduta/domain/place';
+import {sceneWeatherSchema} from '@veduta/domain/scene';
+import {qualitySchema, styleSchema} from '@veduta/domain/sceneOptions';
+
+export const MIN_RECAP_FRAMES = 2;
+export const MAX_RECAP_FRAMES = 60;
+
+const captionSchema = z
+  .string()
+  .max(160)
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
+
+/** The phone generates `id`, which makes the request idempotent. */
+const baseRequestSchema = z.object({id: z.uuid(), expectedCost: z.int().min(0).max(1000), language: languageSchema.optional()});
+
+export const imageRequestSchema = baseRequestSchema.extend({
+  kind: z.literal('image'),
+  style: styleSchema,
+  quality: qualitySchema,
+  ...coordinatesSchema.shape,
+  placeId: placeIdSchema.optional(),
+  /** Draws the landmarks of the place's `nearbyCity`. The scene still belongs to the place itself. */
+  useNearbyCity: z.boolean().optional(),
+  weather: sceneWeatherSchema,
+});
+export type ImageRequest = z.infer<typeof imageRequestSchema>;
+
+export const videoRequestSchema = baseRequestSchema.extend({kind: z.literal('video'), parentSceneId: z.uuid()});
+export type VideoRequest = z.infer<typeof videoRequestSchema>;
+
+export const recapRequestSchema = baseRequestSchema.extend({
+  kind: z.literal('recap'),
+  title: captionSchema,
+  frames: z
+    .array(z.object({sceneId: z.uuid(), caption: captionSchema}))
+    .min(MIN_RECAP_FRAMES)
+    .max(MAX_RECAP_FRAMES),
+});
+export type RecapRequest = z.infer<typeof recapRequestSchema>;
+
+/** The body of `POST /scenes`. */
+export const sceneRequestSchema = z.discriminatedUnion('kind', [imageRequestSchema, videoRequestSchema, recapRequestSchema]);
+export type SceneRequest = z.infer<typeof sceneRequestSchema>;

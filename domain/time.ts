@@ -1,0 +1,27 @@
+import {z} from 'zod';
+
+/**
+ * An instant with the UTC offset of the place it describes, such as `2027-04-14T20:08:00+02:00`.
+ * The offset lets the app show a city's local time without time zone tables.
+ */
+export const offsetTimeSchema = z.iso.datetime({offset: true});
+export type OffsetTime = z.infer<typeof offsetTimeSchema>;
+
+/** A calendar date, `YYYY-MM-DD`. These strings sort chronologically. */
+export type LocalDate = string;
+
+export function getLocalDate(time: OffsetTime): LocalDate {
+  return time.slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Returns a Date whose UTC fields hold the wall-clock reading of `time`. Format it with `timeZone: 'UTC'`. */
+export function toWallClock(time: OffsetTime): Date {
+  return new Date(`${time.slice(0, 'YYYY-MM-DDTHH:mm'.length)}Z`);
+}
+
+/** The source of the current time, injected so that tests can set it. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = {now: () => new Date()};

@@ -1,0 +1,34 @@
+import type {Brief} from '@veduta/domain/brief';
+import type {SceneInks} from '@veduta/domain/framing';
+import type {SceneFileName} from '@veduta/domain/scene';
+
+export interface PaintedScene {
+  /** `original` is a JPEG for an image and an MP4 for a video; the others are JPEGs. */
+  files: Record<SceneFileName, Buffer>;
+  inks: SceneInks;
+}
+
+export interface PaintedImage extends PaintedScene {
+  /** Versioned JSON. Store it, and pass it to `paintVideo` to animate the same composition. */
+  layout: unknown;
+}
+
+export interface PaintedVideo extends PaintedScene {
+  durationSeconds: number;
+}
+
+export interface RecapFrame {
+  caption: string;
+  /** Called when the frame is needed, so that memory stays flat in the number of frames. */
+  loadImage(): Promise<Buffer>;
+}
+
+/** One warm renderer that runs one job at a time. Aborting `signal` stops the job and rejects its promise. */
+export interface Painter {
+  paintImage(brief: Brief, signal: AbortSignal): Promise<PaintedImage>;
+  paintVideo(source: {brief: Brief; layout: unknown}, signal: AbortSignal): Promise<PaintedVideo>;
+  paintRecap(recap: {title: string; frames: RecapFrame[]}, signal: AbortSignal): Promise<PaintedVideo>;
+  /** False when the Chromium build has no H.264 encoder. */
+  canEncodeVideo(): Promise<boolean>;
+  close(): Promise<void>;
+}
