@@ -1,0 +1,3 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const AFRICAN_CITIES: ListedCity[] = [];

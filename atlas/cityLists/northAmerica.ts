@@ -1,0 +1,3 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const NORTH_AMERICAN_CITIES: ListedCity[] = [];

@@ -1,0 +1,3 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const SOUTH_AMERICAN_CITIES: ListedCity[] = [];
