@@ -19,6 +19,13 @@ export function toWallClock(time: OffsetTime): Date {
   return new Date(`${time.slice(0, 'YYYY-MM-DDTHH:mm'.length)}Z`);
 }
 
+/** Expresses `instant`, to the second, with the UTC offset of `reference`. */
+export function toOffsetOf(instant: Date, reference: OffsetTime): OffsetTime {
+  const offset = reference.endsWith('Z') ? 'Z' : reference.slice(-'+HH:mm'.length);
+  const offsetMs = -Date.parse(`1970-01-01T00:00:00${offset}`);
+  return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length) + offset;
+}
+
 /** The source of the current time, injected so that tests can set it. */
 export interface Clock {
   now(): Date;
