@@ -7,6 +7,9 @@ export const PRODUCT_IDS = {pack: 'veduta.credits.pack50', subscription: 'veduta
 export const productIdSchema = z.enum(PRODUCT_IDS);
 export type ProductId = z.infer<typeof productIdSchema>;
 
+/** The `store` of proofs from Apple. */
+export const APP_STORE = 'app_store';
+
 const MAX_PROOF_LENGTH = 16_384;
 export const MAX_RESTORE_PROOFS = 20;
 
