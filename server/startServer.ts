@@ -1,0 +1,59 @@
+import type {Logger} from 'pino';
+
+import type {ServerContext, ServerServices} from '@veduta/server/context';
+import {openDatabase} from '@veduta/server/database/database';
+import {migrateDatabase} from '@veduta/server/database/migrate';
+import {createFileLinks, loadFileLinkSecret} from '@veduta/server/files/fileLinks';
+import {openFileStore} from '@veduta/server/files/openFileStore';
+import type {Api} from '@veduta/server/http/api';
+import {createApi} from '@veduta/server/http/createApi';
+import {registerHealthRoute} from '@veduta/server/http/health';
+import {startListening} from '@veduta/server/http/listen';
+import {registerApiRoutes} from '@veduta/server/http/routes';
+import type {Settings} from '@veduta/server/settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  services: ServerServices;
+  logger: Logger;
+  /** Adds plugins, hooks and routes before the API's own routes are registered. */
+  extendApi?: (api: Api, context: ServerContext) => Promise<void> | void;
+}
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress, then releases every resource. */
+  stop: () => Promise<void>;
+}
+
+/** The composition root: migrates the database, then starts the parts that `settings.ROLE` selects. */
+export async function startServer({settings, services, logger, extendApi}: ServerOptions): Promise<RunningServer> {
+  await migrateDatabase(settings.DATABASE_URL, logger);
+  const fileStore = await openFileStore(settings);
+  const database = openDatabase(settings, logger);
+
+  const stopSteps: (() => Promise<void>)[] = [() => database.$client.end()];
+  async function stopServer(): Promise<void> {
+    for (const runStep of stopSteps.splice(0).reverse()) {
+      await runStep();
+    }
+  }
+
+  try {
+    const fileLinks = createFileLinks(await loadFileLinkSecret(database), settings.FILE_LINK_TTL_SECONDS, services.clock);
+    const context: ServerContext = {...services, settings, logger, database, fileStore, fileLinks};
+
+    const api = createApi(context);
+    await extendApi?.(api, context);
+    registerHealthRoute(api, context);
+    if (settings.ROLE !== 'worker') {
+      registerApiRoutes(api, context);
+    }
+    stopSteps.push(() => api.close());
+    return {url: await startListening(api, settings), context, stop: stopServer};
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
+}
