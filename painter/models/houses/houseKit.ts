@@ -1,0 +1,40 @@
+import type {Builder, Color, Landmark, Range} from '@veduta/painter/models/kit';
+
+/** The house that a layout asks for. It is centred on its plot, with the street at +z. */
+export interface HousePlot {
+  width: number;
+  depth: number;
+  /** Including the ground floor. A layout may ask for as few as 1, to keep a landmark in view. */
+  storeys: number;
+  /** It ends a row or stands alone. */
+  isCorner: boolean;
+  hasShop: boolean;
+}
+
+/** The colours of the ground that a kit's houses stand on. */
+export interface GroundPalette {
+  paving: Color;
+  /** Quays and terrace walls. */
+  wall: Color;
+  plinth: Color;
+}
+
+/** A region's architecture. */
+export interface HouseKit {
+  /** Varies colours and details with `builder.random`. */
+  buildHouse: (builder: Builder, plot: HousePlot) => void;
+  width: Range;
+  depth: Range;
+  storeys: Range;
+  /** A house is about `storeys * storeyHeight + roofHeight` high. */
+  storeyHeight: number;
+  roofHeight: number;
+  /** Between neighbours in a row: 0 for terraces. */
+  gap: number;
+  /** Enlarges small houses, so that a village does not become a scatter of roofs. */
+  scale: number;
+  maxHouseCount: number;
+  palette: GroundPalette;
+  /** Civic buildings for towns without landmarks. Each varies with `builder.random`, which the place id seeds. */
+  centrepieces: Record<string, Landmark>;
+}

@@ -1,0 +1,58 @@
+import {Earcut} from 'three/src/extras/Earcut.js';
+
+import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
+import {getAreaNormal, getDotProduct, type Point3} from '@veduta/painter/models/kit/vector';
+
+const MIN_SQUARED_AREA = 1e-16;
+
+export type Contour = readonly Point3[];
+
+export function isDegenerate(areaNormal: Point3): boolean {
+  return getDotProduct(areaNormal, areaNormal) < MIN_SQUARED_AREA;
+}
+
+/** Writes a flat-shaded, convex, counter-clockwise face. */
+export function writeConvexFace(writer: MeshWriter, points: Contour): void {
+  const normal = getAreaNormal(points);
+  if (isDegenerate(normal) || writer.isFaceDropped(normal)) return;
+  const firstVertex = writer.vertexCount;
+  for (const point of points) writer.addVertex(point, normal);
+  for (let index = 2; index < points.length; index++) writer.addTriangle(firstVertex, firstVertex + index - 1, firstVertex + index);
+}
+
+/** Triangulates in the coordinate plane that is most nearly parallel to the face. */
+function triangulateContours(contours: readonly Contour[], normal: Point3): number[] {
+  const magnitudes = normal.map(Math.abs);
+  const normalAxis = magnitudes.indexOf(Math.max(...magnitudes));
+  const coordinates: number[] = [];
+  const contourStarts: number[] = [];
+  for (const contour of contours) {
+    contourStarts.push(coordinates.length / 2);
+    for (const point of contour) coordinates.push(point[(normalAxis + 1) % 3], point[(normalAxis + 2) % 3]);
+  }
+  return Earcut.triangulate(coordinates, contourStarts.slice(1));
+}
+
+/** Writes a flat-shaded, counter-clockwise face, which may be concave and have holes. */
+export function writeFace(writer: MeshWriter, boundary: Contour, holes: readonly Contour[] = []): void {
+  const normal = getAreaNormal(boundary);
+  if (isDegenerate(normal) || writer.isFaceDropped(normal)) return;
+  const points = boundary.concat(...holes);
+  const firstVertex = writer.vertexCount;
+  for (const point of points) writer.addVertex(point, normal);
+  const corners = triangulateContours([boundary, ...holes], normal);
+  for (let index = 0; index < corners.length; index += 3) {
+    const first = corners[index];
+    const second = corners[index + 1];
+    const third = corners[index + 2];
+    const isReversed = getDotProduct(getAreaNormal([points[first], points[second], points[third]]), normal) < 0;
+    writer.addTriangle(firstVertex + first, firstVertex + (isReversed ? third : second), firstVertex + (isReversed ? second : third));
+  }
+}
+
+/** Writes whichever sides of a face without thickness the camera can see. */
+export function writeTwoSidedFace(writer: MeshWriter, points: Contour): void {
+  for (const side of [points, points.toReversed()]) {
+    if (writer.isFacingCamera(getAreaNormal(side))) writeFace(writer, side);
+  }
+}

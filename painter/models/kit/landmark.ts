@@ -1,0 +1,73 @@
+import type {Builder} from '@veduta/painter/models/kit/builder';
+import type {Color} from '@veduta/painter/models/kit/color';
+import type {Range} from '@veduta/painter/models/kit/math';
+
+export const DEFAULT_MAX_HIDDEN_FRACTION = 0.2;
+
+/** How far below the banks a span's piers reach. The water lies between the two. */
+export const PIER_BOTTOM = -4;
+
+const RAMP_RUN_PER_RISE = 2.6;
+
+interface LandmarkTraits {
+  /** The colour that it is lit in after dark: warm white by default, and 0 for none. */
+  floodlight?: Color;
+  /** The fraction of its height, from the ground up, that houses and trees may hide. */
+  maxHiddenFraction?: number;
+  /** The yaws that it may be placed at, in quarter turns. The default is `[0]`. */
+  yaws?: readonly number[];
+  /** The ground that the layout lays around it. */
+  apron?: 'garden' | 'round' | 'plaza';
+}
+
+/** A `waterfront` landmark has the water at +z. A `backdrop` is a mountain behind the town, about 84 wide and 34 deep. */
+export interface StandingLandmark extends LandmarkTraits {
+  site: 'ground' | 'waterfront' | 'backdrop';
+  build: (builder: Builder) => void;
+}
+
+export interface Hill {
+  /** From about 4 for a rock to 40 for a peak. */
+  height: number;
+  /** At the foot: at most 24. */
+  radius: number;
+  /** Of the level top that the landmark stands on. */
+  summitRadius: number;
+  cover: 'forest' | 'grass' | 'rock' | 'dry';
+}
+
+/** It is built with y = 0 at the summit of the hill that it asks for. */
+export interface HilltopLandmark extends LandmarkTraits {
+  site: 'hilltop';
+  hill: Hill;
+  build: (builder: Builder) => void;
+}
+
+export interface Deck {
+  /** Of the road above the banks: at most 4. */
+  height: number;
+  width: number;
+}
+
+export interface Span {
+  /** From bank to bank. */
+  length: number;
+  deck: Deck;
+}
+
+/** A bridge along x, centred, with y = 0 at the banks. The ramps up to its deck are added for it. */
+export interface SpanLandmark extends LandmarkTraits {
+  site: 'span';
+  /** The lengths at which it keeps its character. */
+  length: Range;
+  deck: Deck;
+  build: (builder: Builder, span: Span) => void;
+}
+
+/** A model with a site. Its footprint, height and profile are measured, never declared. */
+export type Landmark = StandingLandmark | HilltopLandmark | SpanLandmark;
+export type Site = Landmark['site'];
+
+export function getRampLength(deckHeight: number): number {
+  return deckHeight * RAMP_RUN_PER_RISE;
+}

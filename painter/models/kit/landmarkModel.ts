@@ -1,0 +1,44 @@
+import type {Builder, Model} from '@veduta/painter/models/kit/builder';
+import type {Color} from '@veduta/painter/models/kit/color';
+import {getRampLength, type HilltopLandmark, type Landmark, type Span, type SpanLandmark} from '@veduta/painter/models/kit/landmark';
+import type {Surface} from '@veduta/painter/models/kit/materials';
+import {listPoints} from '@veduta/painter/models/kit/polygons';
+import {addHill} from '@veduta/painter/models/kit/terrain/hill';
+
+const WARM_FLOODLIGHT: Color = 0xffca8a;
+const RAMP_ROAD: Surface = {color: 0x7c8190, material: 'road'};
+const RAMP_WALL: Surface = {color: 0xd9cdb8, material: 'stone', floodlight: 0};
+const RAMP_PARAPET_HEIGHT = 0.5;
+
+function addRamps(builder: Builder, {length, deck}: Span): void {
+  const run = getRampLength(deck.height);
+  const wall = listPoints([0, 0], [run, 0], [run, RAMP_PARAPET_HEIGHT], [0, deck.height + RAMP_PARAPET_HEIGHT]);
+  builder.mirrorX(() => {
+    builder.addExtrusion(RAMP_ROAD, {outline: listPoints([0, 0], [run, 0], [0, deck.height]), depth: deck.width, x: length / 2});
+    builder.mirrorZ(() => builder.addExtrusion(RAMP_WALL, {outline: wall, depth: 0.4, x: length / 2, z: deck.width / 2}));
+  });
+}
+
+function buildSpan(builder: Builder, landmark: SpanLandmark, length = (landmark.length[0] + landmark.length[1]) / 2): void {
+  const span = {length, deck: landmark.deck};
+  addRamps(builder, span);
+  landmark.build(builder, span);
+}
+
+function buildHilltop(builder: Builder, landmark: HilltopLandmark): void {
+  addHill(builder, landmark.hill);
+  builder.place({y: landmark.hill.height}, () => landmark.build(builder));
+}
+
+/** Returns a landmark together with what its site adds: a hill, or ramps. `spanLength` defaults to the middle of a span's range. */
+export function createLandmarkModel(landmark: Landmark, {spanLength}: {spanLength?: number} = {}): Model {
+  const {floodlight = WARM_FLOODLIGHT} = landmark;
+  switch (landmark.site) {
+    case 'span':
+      return {floodlight, build: builder => buildSpan(builder, landmark, spanLength)};
+    case 'hilltop':
+      return {floodlight, build: builder => buildHilltop(builder, landmark)};
+    default:
+      return {floodlight, build: landmark.build};
+  }
+}

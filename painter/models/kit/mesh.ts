@@ -1,0 +1,66 @@
+import type {Color} from '@veduta/painter/models/kit/color';
+import type {Point3} from '@veduta/painter/models/kit/vector';
+
+export const OBJECT_KINDS = ['ground', 'landmark', 'backdrop', 'house', 'plant', 'prop', 'sky'] as const;
+export type ObjectKind = (typeof OBJECT_KINDS)[number];
+
+export const OBJECT_KIND_IDS = Object.fromEntries(OBJECT_KINDS.map((kind, index) => [kind, index])) as Record<ObjectKind, number>;
+
+/** One model in a mesh. Its object id is its index in `Mesh.objects` plus 1. */
+export interface MeshObject {
+  kind: ObjectKind;
+  firstIndex: number;
+  indexCount: number;
+}
+
+/** A light that is on after dark. */
+export interface PointLight {
+  position: Point3;
+  radius: number;
+  color: Color;
+  intensity: number;
+}
+
+/** A flag's design, as rows of equal cells from the top, each row from the hoist. */
+export type FlagPattern = readonly (readonly Color[])[];
+
+export interface FlagAnchor {
+  /** The top of the hoist. */
+  position: Point3;
+  width: number;
+  height: number;
+  pattern: FlagPattern;
+}
+
+export interface SmokeSource {
+  position: Point3;
+  /** 1 for a house's chimney. */
+  size: number;
+}
+
+export interface Beacon {
+  position: Point3;
+  color: Color;
+  /** A searchlight or lighthouse casts a beam; a warning light does not. */
+  hasBeam: boolean;
+}
+
+/** Indexed triangles with counter-clockwise front faces, and what the models anchored to them, all in scene coordinates. */
+export interface Mesh {
+  /** x, y, z. */
+  positions: Float32Array;
+  /** x, y, z and padding, normalised. */
+  normals: Int8Array;
+  /** sRGB red, green, blue and emission. */
+  colors: Uint8Array;
+  /** sRGB red, green, blue and padding. Black where nothing is floodlit. */
+  floodlights: Uint8Array;
+  /** Material id, object kind id, and the object id's low and high bytes. */
+  tags: Uint8Array;
+  indices: Uint32Array;
+  objects: MeshObject[];
+  lights: PointLight[];
+  flags: FlagAnchor[];
+  smokeSources: SmokeSource[];
+  beacons: Beacon[];
+}
