@@ -7,6 +7,8 @@ import type {Database} from '@veduta/server/database/database';
 import type {FileLinks} from '@veduta/server/files/fileLinks';
 import type {FileStore} from '@veduta/server/files/fileStore';
 import type {Settings} from '@veduta/server/settings';
+import type {WeatherCache} from '@veduta/server/weather/weatherCache';
+import type {WeatherProvider} from '@veduta/server/weather/weatherProvider';
 
 /** The dependencies that an entry point injects. */
 export interface ServerServices {
@@ -14,6 +16,7 @@ export interface ServerServices {
   clock: Clock;
   /** Called once per job runner, and never by a process that only serves the API. */
   createPainter: () => Promise<Painter>;
+  weatherProvider: WeatherProvider;
 }
 
 /** Everything that routes and jobs depend on. */
@@ -23,4 +26,5 @@ export interface ServerContext extends ServerServices {
   database: Database;
   fileStore: FileStore;
   fileLinks: FileLinks;
+  weatherCache: WeatherCache;
 }

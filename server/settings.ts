@@ -49,6 +49,8 @@ export const settingsSchema = z
     MAX_NEW_DEVICES_PER_ADDRESS_PER_HOUR: limitSchema.default(120),
     MAX_REQUESTS_PER_ADDRESS_PER_MINUTE: limitSchema.default(12_000),
     MAX_REQUESTS_PER_DEVICE_PER_MINUTE: limitSchema.default(1200),
+    MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY: limitSchema.default(1000),
+    MAX_WEATHER_FETCHES_PER_DAY: limitSchema.default(12_000),
   })
   .superRefine((settings, context) => {
     const presentName = REQUIRED_S3_SETTINGS.find(name => settings[name] !== undefined);
@@ -61,11 +63,15 @@ export const settingsSchema = z
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Throws a `StartupError` that names each invalid setting, but never its value, which may be a secret. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!result.success) {
     throw new StartupError(`Invalid settings. ${result.error.issues.map(issue => `${String(issue.path[0])}: ${issue.message}`).join('; ')}.`);
   }
   return result.data;
+}
+
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  return parseEnvironment(settingsSchema, environment);
 }

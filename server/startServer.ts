@@ -11,6 +11,7 @@ import {registerHealthRoute} from '@veduta/server/http/health';
 import {startListening} from '@veduta/server/http/listen';
 import {registerApiRoutes} from '@veduta/server/http/routes';
 import type {Settings} from '@veduta/server/settings';
+import {createWeatherCache} from '@veduta/server/weather/weatherCache';
 
 export interface ServerOptions {
   settings: Settings;
@@ -42,7 +43,7 @@ export async function startServer({settings, services, logger, extendApi}: Serve
 
   try {
     const fileLinks = createFileLinks(await loadFileLinkSecret(database), settings.FILE_LINK_TTL_SECONDS, services.clock);
-    const context: ServerContext = {...services, settings, logger, database, fileStore, fileLinks};
+    const context: ServerContext = {...services, settings, logger, database, fileStore, fileLinks, weatherCache: createWeatherCache(services.clock)};
 
     const api = createApi(context);
     await extendApi?.(api, context);

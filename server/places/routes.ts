@@ -1,0 +1,33 @@
+import {z} from 'zod';
+
+import {MAX_SEARCH_QUERY_LENGTH, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
+import type {ServerContext} from '@veduta/server/context';
+import type {Api} from '@veduta/server/http/api';
+import {languageParameterSchema, placeQuerySchema, resolvePlace} from '@veduta/server/places/placeQuery';
+
+const searchQuerySchema = z.object({
+  q: z.string('is required').max(MAX_SEARCH_QUERY_LENGTH, `must have at most ${MAX_SEARCH_QUERY_LENGTH} characters`),
+  language: languageParameterSchema,
+});
+
+export function registerPlaceRoutes(api: Api, {atlas}: ServerContext): void {
+  api.get(
+    '/places',
+    {schema: {operationId: 'searchPlaces', summary: 'Search towns by name', tags: ['places'], querystring: searchQuerySchema, response: {200: placeSearchSchema}}},
+    ({query}) => ({places: atlas.searchPlaces(query.q, query.language)}),
+  );
+
+  api.get(
+    '/places/at',
+    {
+      schema: {
+        operationId: 'locatePlace',
+        summary: 'Get the town, neighborhood and landmarks at a point',
+        tags: ['places'],
+        querystring: placeQuerySchema,
+        response: {200: placeDetailsSchema},
+      },
+    },
+    ({query}) => resolvePlace(atlas, query),
+  );
+}

@@ -1,0 +1,54 @@
+import {secondsInDay} from 'date-fns/constants';
+import type {FastifyReply} from 'fastify';
+
+import type {PlaceQuery} from '@veduta/atlas/atlas';
+import {roundCoordinates} from '@veduta/domain/place';
+import {weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+import type {ServerContext} from '@veduta/server/context';
+import type {Api} from '@veduta/server/http/api';
+import {getClientAddress} from '@veduta/server/limits/clientAddress';
+import {createRateLimit} from '@veduta/server/limits/rateLimit';
+import {placeQuerySchema, resolvePlace} from '@veduta/server/places/placeQuery';
+import {createCacheEntry, type WeatherCacheEntry} from '@veduta/server/weather/weatherCache';
+
+function getCacheKey(query: PlaceQuery): string {
+  const {lat, lon} = roundCoordinates(query);
+  return [lat, lon, query.placeId, query.language].join('/');
+}
+
+function sendCacheEntry(reply: FastifyReply, entry: WeatherCacheEntry): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(entry.json);
+}
+
+export function registerWeatherRoutes(api: Api, {atlas, database, settings, weatherCache, weatherProvider}: ServerContext): void {
+  // Apple meters calls, so cache misses are budgeted. Cache hits are not.
+  const addressBudget = createRateLimit(database, {name: 'weather fetches per address', limit: settings.MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY, windowSeconds: secondsInDay});
+  const totalBudget = createRateLimit(database, {name: 'weather fetches', limit: settings.MAX_WEATHER_FETCHES_PER_DAY, windowSeconds: secondsInDay});
+
+  async function loadCacheEntry(query: PlaceQuery, clientAddress: string): Promise<WeatherCacheEntry> {
+    const {place} = resolvePlace(atlas, query);
+    // Consumed before joining, so that one address's refusal never reaches another's request.
+    await addressBudget.consume(clientAddress);
+    return weatherCache.getOrLoad(getCacheKey(query), async () => {
+      await totalBudget.consume('total');
+      return createCacheEntry(await weatherProvider.fetchSnapshot({coordinates: roundCoordinates(query), place, language: query.language}));
+    });
+  }
+
+  api.get(
+    '/weather',
+    {
+      schema: {
+        operationId: 'getWeather',
+        summary: 'Get the weather snapshot for a point',
+        tags: ['weather'],
+        querystring: placeQuerySchema,
+        response: {200: weatherSnapshotSchema},
+      },
+    },
+    async (request, reply) => {
+      const entry = weatherCache.get(getCacheKey(request.query)) ?? (await loadCacheEntry(request.query, getClientAddress(request)));
+      return sendCacheEntry(reply, entry);
+    },
+  );
+}
