@@ -6,6 +6,7 @@ import type {Painter} from '@veduta/painter/host/painter';
 import type {Database} from '@veduta/server/database/database';
 import type {FileLinks} from '@veduta/server/files/fileLinks';
 import type {FileStore} from '@veduta/server/files/fileStore';
+import type {PurchaseVerifier} from '@veduta/server/purchases/purchaseVerifier';
 import type {Settings} from '@veduta/server/settings';
 import type {WeatherCache} from '@veduta/server/weather/weatherCache';
 import type {WeatherProvider} from '@veduta/server/weather/weatherProvider';
@@ -16,6 +17,7 @@ export interface ServerServices {
   clock: Clock;
   /** Called once per job runner, and never by a process that only serves the API. */
   createPainter: () => Promise<Painter>;
+  purchaseVerifiers: readonly PurchaseVerifier[];
   weatherProvider: WeatherProvider;
 }
 

@@ -39,6 +39,9 @@ export const settingsSchema = z
     FILE_LINK_TTL_SECONDS: secondsSchema.default(DAY_SECONDS),
     CLEANUP_INTERVAL_SECONDS: secondsSchema.default(3600),
 
+    APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+    APP_STORE_BUNDLE_ID: z.string().default('app.veduta.weather'),
+
     JOB_TIMEOUT_SECONDS: secondsSchema.default(180),
     SHUTDOWN_TIMEOUT_SECONDS: secondsSchema.default(60),
     MAX_BODY_BYTES: limitSchema.default(256 * 1024),
@@ -47,6 +50,7 @@ export const settingsSchema = z
     MAX_IMAGE_JOBS_PER_WORKER: limitSchema.default(20),
     MAX_VIDEO_JOBS_PER_WORKER: limitSchema.default(4),
     MAX_NEW_DEVICES_PER_ADDRESS_PER_HOUR: limitSchema.default(120),
+    MAX_RESTORES_PER_ADDRESS_PER_HOUR: limitSchema.default(20),
     MAX_REQUESTS_PER_ADDRESS_PER_MINUTE: limitSchema.default(12_000),
     MAX_REQUESTS_PER_DEVICE_PER_MINUTE: limitSchema.default(1200),
     MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY: limitSchema.default(1000),

@@ -1,12 +1,16 @@
 import type {ServerContext} from '@veduta/server/context';
+import {registerCreditRoutes} from '@veduta/server/credits/routes';
 import {registerDeviceRoutes} from '@veduta/server/devices/routes';
 import {registerFileRoutes} from '@veduta/server/files/routes';
 import type {Api} from '@veduta/server/http/api';
+import {registerSceneRoutes} from '@veduta/server/scenes/routes';
 import {registerPlaceRoutes} from '@veduta/server/places/routes';
 import {registerWeatherRoutes} from '@veduta/server/weather/routes';
 
 export function registerApiRoutes(api: Api, context: ServerContext): void {
   registerDeviceRoutes(api, context);
+  registerSceneRoutes(api, context);
+  registerCreditRoutes(api, context);
   registerFileRoutes(api, context);
   registerPlaceRoutes(api, context);
   registerWeatherRoutes(api, context);

@@ -40,6 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     services: {
       clock,
       createPainter: async () => painter,
+      purchaseVerifiers: [],
       ...options.services,
     },
     logger: createLogger('info', {write: line => logLines.push(line)}),

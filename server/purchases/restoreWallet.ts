@@ -1,0 +1,67 @@
+import {eq} from 'drizzle-orm';
+
+import {getTotalCredits, mergeProOffers} from '@veduta/domain/credits';
+import type {RestoreResponse} from '@veduta/domain/purchase';
+import {type LockedWallet, updateWallet} from '@veduta/server/credits/lockedWallet';
+import {findWalletIdByRecoveryCode} from '@veduta/server/credits/recoveryCodes';
+import {summarizeCredits} from '@veduta/server/credits/summary';
+import {ledgerEvents} from '@veduta/server/credits/tables';
+import {lockWallet} from '@veduta/server/credits/wallet';
+import type {Database} from '@veduta/server/database/database';
+import {devices, wallets} from '@veduta/server/devices/tables';
+import {listProvenWalletIds, lockPurchases} from '@veduta/server/purchases/purchaseStore';
+import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
+import {applyPurchase} from '@veduta/server/purchases/redeemPurchase';
+import {settlePurchases} from '@veduta/server/purchases/settlement';
+import {purchases} from '@veduta/server/purchases/tables';
+import {moveScenes} from '@veduta/server/scenes/moveScenes';
+
+/** A recovery code, or the contents of verified store proofs. */
+export type OwnershipClaim = {recoveryCode: string} | {purchases: VerifiedPurchase[]; storeAccountIds: string[]};
+
+/** Moves everything that `source` owns into `target`. The id of `source` and its recovery codes remain as aliases. */
+async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise<void> {
+  const {transaction} = target;
+  for (const table of [devices, ledgerEvents, purchases]) {
+    await transaction.update(table).set({walletId: target.id}).where(eq(table.walletId, source.id));
+  }
+  await moveScenes(transaction, source.id, target.id);
+  await updateWallet(target, {
+    balance: {subscription: target.balance.subscription + source.balance.subscription, pack: target.balance.pack + source.balance.pack},
+    proOffer: mergeProOffers(source.proOffer, target.proOffer),
+  });
+  await transaction.update(wallets).set({mergedIntoId: target.id, subscriptionCredits: 0, packCredits: 0}).where(eq(wallets.id, source.id));
+  await settlePurchases(target);
+}
+
+/** Lists the wallets that `claim` proves. It first applies the claim's purchases, since the server may not have seen them. */
+async function resolveClaim({id, transaction, now}: LockedWallet, claim: OwnershipClaim): Promise<string[]> {
+  if ('recoveryCode' in claim) {
+    const walletId = await findWalletIdByRecoveryCode(transaction, claim.recoveryCode);
+    return walletId ? [walletId] : [];
+  }
+  for (const purchase of claim.purchases) {
+    await applyPurchase(transaction, purchase, id, now);
+  }
+  return listProvenWalletIds(transaction, claim.purchases, claim.storeAccountIds);
+}
+
+/** Merges the caller's wallet, and every other wallet that `claim` proves, into the oldest proven wallet. */
+export function restoreWallet(database: Database, claim: OwnershipClaim, walletId: string, now: Date): Promise<RestoreResponse> {
+  return database.transaction(async transaction => {
+    await lockPurchases(transaction);
+    const caller = await lockWallet(transaction, walletId, now);
+    const [targetId, ...otherProvenIds] = await resolveClaim(caller, claim);
+    if (!targetId) {
+      return {outcome: 'nothing_found', credits: await summarizeCredits(caller)};
+    }
+
+    const target = await lockWallet(transaction, targetId, now);
+    const sourceIds = [...new Set([caller.id, ...otherProvenIds])].filter(id => id !== target.id);
+    for (const sourceId of sourceIds) {
+      await mergeWallets(await lockWallet(transaction, sourceId, now), target);
+    }
+    const isRestored = sourceIds.length > 0 || getTotalCredits(target.balance) > getTotalCredits(caller.balance);
+    return {outcome: isRestored ? 'restored' : 'unchanged', credits: await summarizeCredits(target)};
+  });
+}
