@@ -1,5 +1,4 @@
 import {sql} from 'drizzle-orm';
-import {sql} from 'drizzle-orm';
 import {type AnyPgColumn, check, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {PRO_OFFER_STATES} from '@veduta/domain/credits';

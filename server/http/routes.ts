@@ -3,6 +3,7 @@ import {registerCreditRoutes} from '@veduta/server/credits/routes';
 import {registerDeviceRoutes} from '@veduta/server/devices/routes';
 import {registerFileRoutes} from '@veduta/server/files/routes';
 import type {Api} from '@veduta/server/http/api';
+import {registerPurchaseRoutes} from '@veduta/server/purchases/routes';
 import {registerSceneRoutes} from '@veduta/server/scenes/routes';
 import {registerPlaceRoutes} from '@veduta/server/places/routes';
 import {registerWeatherRoutes} from '@veduta/server/weather/routes';
@@ -11,6 +12,7 @@ export function registerApiRoutes(api: Api, context: ServerContext): void {
   registerDeviceRoutes(api, context);
   registerSceneRoutes(api, context);
   registerCreditRoutes(api, context);
+  registerPurchaseRoutes(api, context);
   registerFileRoutes(api, context);
   registerPlaceRoutes(api, context);
   registerWeatherRoutes(api, context);
