@@ -1,0 +1,33 @@
+import {addHours, startOfHour} from 'date-fns';
+
+import type {AlertSeverity, WeatherAlert} from '@veduta/domain/weather/snapshot';
+import {formatOffsetTime} from '@veduta/server/time/offsetTime';
+
+const ALERT_DURATION_HOURS = 5;
+
+const ALERT_TEXTS: Record<AlertSeverity, Pick<WeatherAlert, 'title' | 'description'>> = {
+  minor: {title: 'Wind advisory', description: 'Westerly gusts of up to 60 km/h are expected on open ground and bridges.'},
+  moderate: {
+    title: 'Thunderstorm warning',
+    description:
+      'A line of thunderstorms will reach the area from the south-west. It may bring gusts of 80 km/h, small hail and 25 mm of rain within an hour.\n\nKeep away from trees and open water, and bring loose objects indoors.',
+  },
+  severe: {
+    title: 'Flood warning',
+    description: 'Rivers are rising quickly, and low streets are expected to flood.\n\nMove valuables upstairs. Never walk or drive through flood water.',
+  },
+  extreme: {title: 'Tornado warning', description: 'A tornado has been sighted nearby.\n\nTake shelter now in a basement or an inner room on the lowest floor.'},
+};
+
+export function buildSampleAlert(severity: AlertSeverity, index: number, timezone: string, now: Date): WeatherAlert {
+  const effective = startOfHour(now);
+  return {
+    id: `sample-${index}-${severity}`,
+    ...ALERT_TEXTS[severity],
+    severity,
+    source: 'Sample Weather Service',
+    effective: formatOffsetTime(effective, timezone),
+    expires: formatOffsetTime(addHours(effective, ALERT_DURATION_HOURS), timezone),
+    detailsUrl: 'https://example.com/sample-alert',
+  };
+}
