@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+
+import {Icon, Row, Touchable, type IconName} from '@veduta/app/components/core';
+import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
+import {HEIGHTS, ICON_SIZES, INK_STYLES, MIN_TARGET_SIZE, useTheme, type ColorName, type InkColor} from '@veduta/app/theme';
+
+const SIZES = {
+  large: {height: HEIGHTS.chip, gap: 6, iconSize: ICON_SIZES.chip, Label: BodyText},
+  medium: {height: HEIGHTS.chip, gap: 6, iconSize: ICON_SIZES.chip, Label: SmallText},
+  small: {height: 28, gap: 4, iconSize: 12, Label: CaptionText},
+};
+
+export interface ChipProps {
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  size?: keyof typeof SIZES;
+  /** Set it when the chip lies over art. */
+  ink?: InkColor;
+  /** Set it, to true or false, when the chip is one option of a choice. */
+  isSelected?: boolean;
+}
+
+function getChipColors({ink, isSelected}: Pick<ChipProps, 'ink' | 'isSelected'>): {chip: ColorName; text: ColorName} {
+  if (ink) {
+    return INK_STYLES[ink];
+  }
+  return isSelected ? {chip: 'accent', text: 'onAccent'} : {chip: 'tint', text: 'accent'};
+}
+
+export function Chip({label, accessibilityLabel = label, onPress, icon, trailingIcon, size = 'large', ink, isSelected}: ChipProps): ReactElement {
+  const {colors} = useTheme();
+  const {height, gap, iconSize, Label} = SIZES[size];
+  const {chip, text} = getChipColors({ink, isSelected});
+  const borderStyle = {borderWidth: 1, borderColor: ink === 'white' ? colors.onNavyRule : colors.transparent};
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      hitSlop={(MIN_TARGET_SIZE - height) / 2}
+      style={{flexShrink: 1}}>
+      <Row gap={gap} minHeight={height} paddingX={11} radius="full" background={chip} style={borderStyle}>
+        {icon && <Icon name={icon} color={text} size={iconSize} />}
+        <Label color={text} weight="bold" numberOfLines={1} style={{flexShrink: 1}}>
+          {label}
+        </Label>
+        {trailingIcon && <Icon name={trailingIcon} color={text} size={iconSize} />}
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,44 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+
+import {Box} from '@veduta/app/components/core';
+import {BodyText, HeadingText} from '@veduta/app/components/text';
+import {useTheme} from '@veduta/app/theme';
+
+const MAX_WIDTH = 326;
+
+interface DialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  /** Called by Android's back button and by the screen reader's escape gesture. */
+  onDismiss: () => void;
+  /** The dialog's buttons, with the main one first. */
+  children: ReactNode;
+}
+
+export function Dialog({isOpen, title, message, onDismiss, children}: DialogProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Modal visible={isOpen} transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onDismiss} aria-label={title}>
+      <KeyboardAvoidingView behavior="padding" style={{flex: 1, backgroundColor: colors.backdrop}}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={{flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 60}}>
+          <Box width="100%" background="surface" radius="card" padding={24} gap={8} style={{maxWidth: MAX_WIDTH}} onAccessibilityEscape={onDismiss}>
+            <HeadingText role="heading" align="center">
+              {title}
+            </HeadingText>
+            <BodyText color="textSecondary" align="center">
+              {message}
+            </BodyText>
+            <Box gap={8} paddingTop={8}>
+              {children}
+            </Box>
+          </Box>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,48 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import {createBottomTabNavigator, type BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
+import type {RouteProp} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {IconName} from '@veduta/app/components/core';
+import {GalleryScreen} from '@veduta/app/components/screens/GalleryScreen';
+import type {TabParams} from '@veduta/app/routes';
+import {HEIGHTS, ICON_SIZES, TEXT_STYLES, useTheme} from '@veduta/app/theme';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_TITLES = defineMessages({
+  Weather: {defaultMessage: 'Weather', description: 'Tab with the forecast; about 10 characters fit'},
+  Create: {defaultMessage: 'Create', description: 'Tab where a scene is made; about 10 characters fit'},
+  Gallery: {defaultMessage: 'Gallery', description: 'Tab with past scenes; about 10 characters fit'},
+  Settings: {defaultMessage: 'Settings', description: 'Tab with preferences; about 10 characters fit'},
+});
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {Weather: 'partly-sunny-outline', Create: 'color-wand-outline', Gallery: 'images-outline', Settings: 'settings-outline'};
+
+/** The labels may reach this far into the home bar's inset, as the system's own tab bar does. */
+const INSET_OVERLAP = 5;
+
+export function TabNavigator(): ReactElement {
+  const intl = useIntl();
+  const {colors} = useTheme();
+  const paddingBottom = Math.max(0, useSafeAreaInsets().bottom - INSET_OVERLAP);
+  const getScreenOptions = useCallback(
+    ({route}: {route: RouteProp<TabParams>}): BottomTabNavigationOptions => ({
+      headerShown: false,
+      title: intl.formatMessage(TAB_TITLES[route.name]),
+      tabBarIcon: ({color}) => <Ionicons name={TAB_ICONS[route.name]} color={color} size={ICON_SIZES.regular} aria-hidden />,
+      tabBarInactiveTintColor: colors.textSecondary,
+      tabBarLabelPosition: 'below-icon',
+      tabBarLabelStyle: TEXT_STYLES.tab,
+      tabBarStyle: {height: HEIGHTS.tabBar + INSET_OVERLAP + paddingBottom, paddingBottom},
+    }),
+    [intl, colors, paddingBottom],
+  );
+  return (
+    <Tab.Navigator screenOptions={getScreenOptions}>
+      <Tab.Screen name="Gallery" component={GalleryScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'react-intl',
+  'intl-messageformat',
+  '@formatjs',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js', '<rootDir>/../test/seedPropertyTests.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`, '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/'],
+  // The first test of a file compiles React Native's lazily loaded modules.
+  testTimeout: 120_000,
+};

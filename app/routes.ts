@@ -1,0 +1,50 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Weather: {cityId?: string} | undefined;
+  Create: undefined;
+  Gallery: undefined;
+  Settings: undefined;
+};
+
+export type RootParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  Cities: undefined;
+  Alerts: {cityId: string};
+  Alert: {cityId: string; alertId: string};
+
+  Progress: {sceneId: string};
+  Scene: {sceneId: string};
+  SceneViewer: {sceneId: string};
+  /** `placeId` is the Gallery's city filter. */
+  Recap: {placeId?: string};
+
+  /** `cost` is the cost of the job that the balance did not cover. */
+  Credits: {cost?: number} | undefined;
+  RecoveryCode: undefined;
+  EnterRecoveryCode: undefined;
+
+  Language: undefined;
+  ReminderTime: undefined;
+  WidgetCity: undefined;
+  WidgetGuide: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootParams>;
+export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, RootScreenProps<keyof RootParams>>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

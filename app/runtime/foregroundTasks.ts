@@ -1,0 +1,23 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {AppState} from 'react-native';
+
+import type {Runtime} from '@veduta/app/runtime/runtime';
+
+/** Work that runs while the app's screens are mounted. It returns the function that stops it. */
+type ForegroundTask = (runtime: Runtime) => () => void;
+
+function watchConnectivity({network}: Runtime): () => void {
+  return network.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline));
+}
+
+function watchAppState(): () => void {
+  const subscription = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+  return () => subscription.remove();
+}
+
+const FOREGROUND_TASKS: ForegroundTask[] = [watchConnectivity, watchAppState];
+
+export function startForegroundTasks(runtime: Runtime): () => void {
+  const stopCallbacks = FOREGROUND_TASKS.map(startTask => startTask(runtime));
+  return () => stopCallbacks.forEach(stopTask => stopTask());
+}

@@ -1,0 +1,29 @@
+import {getCalendars, getLocales} from 'expo-localization';
+import {z} from 'zod';
+
+import type {PersistedStore, Storage} from '@veduta/app/storage/storage';
+import {DEFAULT_LANGUAGE, languageSchema, type Language} from '@veduta/domain/language';
+import {styleSchema} from '@veduta/domain/sceneOptions';
+import {temperatureUnitSchema} from '@veduta/domain/weather/units';
+
+function getPhoneLanguage(): Language {
+  const languages = getLocales().map(locale => languageSchema.safeParse(locale.languageCode).data);
+  return languages.find(language => language !== undefined) ?? DEFAULT_LANGUAGE;
+}
+
+/** Each field falls back on its own, so that a new or invalid field leaves the others intact. */
+const preferencesSchema = z.object({
+  language: languageSchema.catch(getPhoneLanguage),
+  unit: temperatureUnitSchema.catch(() => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C')),
+  uses24HourClock: z.boolean().catch(() => getCalendars()[0].uses24hourClock ?? true),
+  hasOnboarded: z.boolean().catch(false),
+  /** The style last chosen in Create. */
+  style: styleSchema.catch('miniature'),
+  /** The ids of the suburbs for which the user chose the nearby city's landmarks. */
+  nearbyCityPlaceIds: z.array(z.string()).catch([]),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export function openPreferences(storage: Storage): Promise<PersistedStore<Preferences>> {
+  return storage.openStore({key: 'preferences', version: 1, schema: preferencesSchema, initialState: preferencesSchema.parse({})});
+}

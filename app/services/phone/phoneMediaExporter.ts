@@ -1,0 +1,18 @@
+import {Asset, requestPermissionsAsync} from 'expo-media-library';
+import {shareAsync} from 'expo-sharing';
+
+import type {MediaExporter} from '@veduta/app/services/mediaExporter';
+
+const IS_WRITE_ONLY = true;
+
+export const phoneMediaExporter: MediaExporter = {
+  async saveToPhotos(fileUri) {
+    const permission = await requestPermissionsAsync(IS_WRITE_ONLY, []);
+    if (!permission.granted) {
+      return 'denied';
+    }
+    await Asset.create(fileUri);
+    return 'saved';
+  },
+  shareFile: (fileUri, mimeType) => shareAsync(fileUri, {mimeType}),
+};

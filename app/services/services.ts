@@ -1,0 +1,19 @@
+import type {FileStore} from '@veduta/app/services/fileStore';
+import type {Logger} from '@veduta/app/services/logger';
+import type {MediaExporter} from '@veduta/app/services/mediaExporter';
+import type {Network} from '@veduta/app/services/network';
+import type {SecretStore} from '@veduta/app/services/secretStore';
+import type {System} from '@veduta/app/services/system';
+import type {Clock} from '@veduta/domain/time';
+
+/** Everything outside the app that an entry point passes to `registerApp`. */
+export interface Services {
+  apiUrl: string;
+  clock: Clock;
+  files: FileStore;
+  logger: Logger;
+  mediaExporter: MediaExporter;
+  network: Network;
+  secrets: SecretStore;
+  system: System;
+}

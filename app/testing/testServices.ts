@@ -1,0 +1,21 @@
+import type {Services} from '@veduta/app/services/services';
+import {FakeServer} from '@veduta/app/testing/FakeServer';
+import {MemoryFileStore} from '@veduta/app/testing/MemoryFileStore';
+
+export const TEST_NOW = new Date('2027-04-14T12:05:00Z');
+
+/** Load a second runtime from the same services to simulate a restart. */
+export function createTestServices<Overrides extends Partial<Services>>(overrides?: Overrides) {
+  let deviceToken: string | null = null;
+  const services = {
+    apiUrl: 'https://api.test',
+    clock: {now: () => TEST_NOW},
+    files: new MemoryFileStore(),
+    logger: {warn: jest.fn(), error: jest.fn()},
+    mediaExporter: {saveToPhotos: jest.fn().mockResolvedValue('saved'), shareFile: jest.fn().mockResolvedValue(undefined)},
+    network: new FakeServer(),
+    secrets: {readDeviceToken: async () => deviceToken, writeDeviceToken: async (token: string) => void (deviceToken = token)},
+    system: {openSettings: jest.fn().mockResolvedValue(undefined), setStatusBarStyle: jest.fn(), getScreenSize: () => ({width: 390, height: 844})},
+  };
+  return Object.assign(services, overrides);
+}

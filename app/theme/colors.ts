@@ -1,0 +1,71 @@
+import {INK_COLORS} from '@veduta/domain/framing';
+
+/** Colours that are drawn over art or navy, and so do not change with the colour scheme. */
+const FIXED_COLORS = {
+  transparent: 'transparent',
+  onNavy: '#FFFFFF',
+  onNavySecondary: '#C9D6F0',
+  onNavyGold: '#FFCB6B',
+  onNavyRule: '#FFFFFF38',
+  onNavyOutline: '#FFFFFF99',
+  whiteInk: INK_COLORS.white.text,
+  whiteInkChip: '#0C1B38B8',
+  navyInk: INK_COLORS.navy.text,
+  navyInkChip: '#FFFFFFD6',
+  backdrop: '#080E1C99',
+  viewerBackground: '#000000',
+};
+
+const LIGHT_COLORS = {
+  ...FIXED_COLORS,
+  page: '#F0F4FA',
+  surface: '#FFFFFF',
+  text: '#0C1B38',
+  textSecondary: '#55637D',
+  rule: '#DCE3EE',
+  /** For marks and icons only: it does not reach text contrast. */
+  mutedMark: '#7F8CA5',
+  accent: '#1A5FD6',
+  onAccent: '#FFFFFF',
+  tint: '#EAF2FF',
+  navy: '#142952',
+  success: '#17753F',
+  warning: '#8A5200',
+  warningBackground: '#FFF3D6',
+  danger: '#C22B2B',
+  dangerBackground: '#FDECEA',
+  /** For icons only. */
+  sun: '#C77700',
+};
+
+export type ColorName = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorName, string>;
+export type ColorScheme = 'light' | 'dark';
+
+const DARK_COLORS: Colors = {
+  ...FIXED_COLORS,
+  page: '#080E1C',
+  surface: '#141D33',
+  text: '#F1F5FC',
+  textSecondary: '#A3B0C9',
+  rule: '#29354F',
+  mutedMark: '#6B7A99',
+  accent: '#80B2FF',
+  onAccent: '#0C1B38',
+  tint: '#1B2F57',
+  navy: '#1D3568',
+  success: '#62D394',
+  warning: '#FFCB6B',
+  warningBackground: '#382B10',
+  danger: '#FF9088',
+  dangerBackground: '#3D1B1F',
+  sun: '#FFCB6B',
+};
+
+export const COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: DARK_COLORS};
+
+export const GRADIENTS = {
+  /** Coldest to warmest. */
+  temperatureRange: ['#4FA8EE', '#62CDB8', '#F6C453', '#F28B4B'],
+  progressSky: ['#1F66CC', '#5FA9EA', '#2458B0', '#142952'],
+} as const;

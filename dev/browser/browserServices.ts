@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import {getApiUrl} from '@veduta/app/services/apiUrl';
+import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
+import type {Services} from '@veduta/app/services/services';
+import {browserFileStore} from '@veduta/dev/browser/browserFileStore';
+import {browserMediaExporter} from '@veduta/dev/browser/browserMediaExporter';
+import {browserSystem} from '@veduta/dev/browser/browserSystem';
+import {API_URL_KEY, DEVICE_TOKEN_KEY} from '@veduta/dev/browser/storageKeys';
+import {systemClock} from '@veduta/domain/time';
+
+export function createBrowserServices(): Services {
+  return {
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? getApiUrl(),
+    clock: systemClock,
+    files: browserFileStore,
+    logger: console,
+    mediaExporter: browserMediaExporter,
+    network: phoneNetwork,
+    secrets: {readDeviceToken: () => AsyncStorage.getItem(DEVICE_TOKEN_KEY), writeDeviceToken: token => AsyncStorage.setItem(DEVICE_TOKEN_KEY, token)},
+    system: browserSystem,
+  };
+}

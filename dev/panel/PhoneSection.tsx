@@ -1,0 +1,45 @@
+import {reloadAppAsync} from 'expo';
+import {useCallback, type ReactElement} from 'react';
+import {Platform} from 'react-native';
+
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {REGISTRATION_REQUEST} from '@veduta/app/network/apiClient';
+import type {Runtime} from '@veduta/app/runtime/runtime';
+import {SCENES_DIRECTORY} from '@veduta/app/scenes/paths';
+import {PanelActions, PanelButton, PanelChoice, PanelSection, PanelSwitch} from '@veduta/dev/panel/controls';
+import {usePreviewSettings, type PreviewSettings} from '@veduta/dev/previewSettings';
+
+const COLOR_SCHEME_LABELS = {system: 'System', light: 'Light', dark: 'Dark'};
+const PHONE_MODEL_LABELS = {small: '320 × 568', regular: '390 × 844', large: '430 × 932'};
+
+const setColorScheme = (colorScheme: PreviewSettings['colorScheme']) => void usePreviewSettings.setState({colorScheme});
+const setPhoneModel = (phoneModel: PreviewSettings['phoneModel']) => void usePreviewSettings.setState({phoneModel});
+const setIsOffline = (isOffline: boolean) => void usePreviewSettings.setState({isOffline});
+const setIsPhotosAccessDenied = (isPhotosAccessDenied: boolean) => void usePreviewSettings.setState({isPhotosAccessDenied});
+
+/** Starts over with a new wallet. The local store keeps its purchases, as a real store account would. */
+async function resetInstall({api, files, secrets, storage}: Runtime): Promise<void> {
+  const {token} = await api.sendRequest(REGISTRATION_REQUEST);
+  await secrets.writeDeviceToken(token);
+  await files.deleteDirectory(SCENES_DIRECTORY);
+  await storage.removeValues(await storage.listKeys());
+  await reloadAppAsync();
+}
+
+export function PhoneSection(): ReactElement {
+  const runtime = useRuntime();
+  const settings = usePreviewSettings();
+  const handleFreshInstall = useCallback(() => resetInstall(runtime), [runtime]);
+  const isBrowser = Platform.OS === 'web';
+  return (
+    <PanelSection title="Phone" icon="phone-portrait-outline">
+      <PanelChoice label="Theme" options={COLOR_SCHEME_LABELS} value={settings.colorScheme} onChange={setColorScheme} />
+      {isBrowser && <PanelChoice label="Size" options={PHONE_MODEL_LABELS} value={settings.phoneModel} onChange={setPhoneModel} />}
+      <PanelSwitch label="Offline" value={settings.isOffline} onChange={setIsOffline} />
+      {isBrowser && <PanelSwitch label="Deny access to Photos" value={settings.isPhotosAccessDenied} onChange={setIsPhotosAccessDenied} />}
+      <PanelActions>
+        <PanelButton label="Fresh install" onPress={handleFreshInstall} />
+      </PanelActions>
+    </PanelSection>
+  );
+}
