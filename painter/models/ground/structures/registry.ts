@@ -1,0 +1,28 @@
+import {buildIronBridge, buildOrnateBridge, buildStoneBridge, buildTimberBridge} from '@veduta/painter/models/ground/structures/bridges';
+import {buildBasin, buildBunting, buildFootballPitch, buildIceRink, buildPond, buildStringLights, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
+import type {BuildStructure} from '@veduta/painter/models/ground/structures/structure';
+import {buildFence, buildStairs, buildTownWall, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
+import {addFlowerBed, addHedge} from '@veduta/painter/models/nature/planting';
+
+/** Models that a layout sizes to fit their site. Stored layouts name these ids, so none may be removed. */
+export const STRUCTURES = {
+  stoneBridge: buildStoneBridge,
+  ornateBridge: buildOrnateBridge,
+  ironBridge: buildIronBridge,
+  timberBridge: buildTimberBridge,
+  stairs: buildStairs,
+  townWall: buildTownWall,
+  wallTower: buildWallTower,
+  fence: buildFence,
+  footballPitch: buildFootballPitch,
+  tennisCourt: buildTennisCourt,
+  iceRink: buildIceRink,
+  basin: buildBasin,
+  pond: buildPond,
+  bunting: buildBunting,
+  stringLights: buildStringLights,
+  hedge: (builder, {width}): void => addHedge(builder, {length: width}),
+  flowerBed: (builder, {width}): void => addFlowerBed(builder, {length: width}),
+} satisfies Record<string, BuildStructure>;
+
+export type StructureId = keyof typeof STRUCTURES;

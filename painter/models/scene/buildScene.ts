@@ -1,0 +1,68 @@
+import {addBase} from '@veduta/painter/models/ground/base';
+import {addGround} from '@veduta/painter/models/ground/ground';
+import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Random, type Wind} from '@veduta/painter/models/kit';
+import {getCameraAxes} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+import {mergeMeshes} from '@veduta/painter/models/scene/mergeMeshes';
+import {createPoseSampler, type PoseSampler} from '@veduta/painter/models/scene/moverPoses';
+import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
+
+/** A copy below this scale is at the very end of its path and covers no pixel. */
+const MIN_VISIBLE_SCALE = 0.02;
+
+export interface SceneMover {
+  /** In the model's own coordinates. */
+  mesh: Mesh;
+  getPoses: PoseSampler;
+}
+
+export interface SceneGeometry {
+  layout: Layout;
+  detail: LevelOfDetail;
+  staticMesh: Mesh;
+  movers: SceneMover[];
+}
+
+function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
+  const builder = new Builder({detail, viewDirection: getCameraAxes(layout.camera).towardsCamera, clockHour: layout.clockHour});
+  addBase(builder, layout.base, layout.ground);
+  addGround(builder, layout.ground);
+  for (const object of layout.objects) {
+    const {model, kind} = resolveModel(object.model);
+    builder.addModel(model, {...object, kind});
+  }
+  return builder.toMesh();
+}
+
+/** Builds a layout with today's models. */
+export function buildScene(layout: Layout, detail: LevelOfDetail): SceneGeometry {
+  const movers = layout.movers.map(mover => {
+    const builder = new Builder({detail});
+    const {model, kind} = resolveModel(mover.model);
+    builder.addModel(model, {kind, seed: mover.seed});
+    return {mesh: builder.toMesh(), getPoses: createPoseSampler(mover)};
+  });
+  return {layout, detail, staticMesh: buildStaticMesh(layout, detail), movers};
+}
+
+function addFlagsAndSmoke(builder: Builder, {flags, smokeSources}: Pick<Mesh, 'flags' | 'smokeSources'>, wind: Wind): void {
+  for (const flag of flags) addFlagCloth(builder, flag, wind);
+  for (const source of smokeSources) addSmokePlume(builder, source, wind);
+}
+
+/** Returns movers, flags and smoke in scene coordinates, at a `phase` of the loop from 0 to 1. A still is phase 0. */
+export function buildMovingMesh({layout, detail, staticMesh, movers}: SceneGeometry, phase: number): Mesh {
+  const instances = movers.flatMap(({mesh, getPoses}) => getPoses(phase).map(pose => ({mesh, pose}))).filter(({pose}) => pose.scale[0] > MIN_VISIBLE_SCALE);
+  const smokeSources = new Random(0).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);
+
+  function addWindEffects(builder: Builder): void {
+    addFlagsAndSmoke(builder, {flags: staticMesh.flags, smokeSources}, {...layout.wind, phase});
+    for (const {mesh, pose} of instances) {
+      builder.place(pose, () => addFlagsAndSmoke(builder, mesh, {...layout.wind, yaw: layout.wind.yaw - pose.yaw, phase}));
+    }
+  }
+
+  const windBuilder = new Builder({detail});
+  windBuilder.addModel({build: addWindEffects}, {kind: 'prop', seed: 0});
+  return mergeMeshes([{mesh: windBuilder.toMesh(), pose: {}}, ...instances], staticMesh.objects.length);
+}

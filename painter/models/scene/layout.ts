@@ -1,0 +1,93 @@
+import {z} from 'zod';
+
+import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
+import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
+
+/** Every mover returns to its start after this time. */
+export const LOOP_DURATION_SECONDS = 6;
+
+export const STAGINGS = ['diorama', 'rows'] as const;
+
+/** What the land stands on. */
+export const BASES = ['plinth', 'island', 'none'] as const;
+export type Base = (typeof BASES)[number];
+
+const pointSchema = z.tuple([z.number(), z.number(), z.number()]).readonly();
+
+const layoutObjectSchema = z.object({
+  model: modelReferenceSchema,
+  seed: z.int(),
+  x: z.number(),
+  y: z.number(),
+  z: z.number(),
+  yaw: z.number(),
+  scale: z.number().positive(),
+});
+export type LayoutObject = z.infer<typeof layoutObjectSchema>;
+
+/** Equal copies spaced evenly along a path. In one loop each advances to the position of the next. */
+const pathMotionSchema = z.object({
+  type: z.literal('path'),
+  points: z.array(pointSchema).min(2),
+  isClosed: z.boolean(),
+  copyCount: z.int().positive(),
+  /** The first copy's position at phase 0, as a fraction of the spacing. */
+  offset: z.number(),
+  gait: z.enum(['roll', 'walk', 'sail', 'fly']),
+});
+export type PathMotion = z.infer<typeof pathMotionSchema>;
+
+/** Oscillation about a fixed pose: a moored boat, a balloon. */
+const swayMotionSchema = z.object({
+  type: z.literal('sway'),
+  position: pointSchema,
+  yaw: z.number(),
+  /** The amplitude along each scene axis. */
+  drift: pointSchema,
+  /** The amplitude of its rocking, in degrees. */
+  tilt: z.number(),
+  /** A phase shift from 0 to 1. */
+  offset: z.number(),
+});
+export type SwayMotion = z.infer<typeof swayMotionSchema>;
+
+/** Rotation about the model's z axis: a windmill's sails. `angle` is the turn per loop, which must map the model onto itself. */
+const spinMotionSchema = z.object({type: z.literal('spin'), position: pointSchema, yaw: z.number(), angle: z.number()});
+export type SpinMotion = z.infer<typeof spinMotionSchema>;
+
+const moverSchema = z.object({
+  model: modelReferenceSchema,
+  seed: z.int(),
+  scale: z.number().positive(),
+  motion: z.discriminatedUnion('type', [pathMotionSchema, swayMotionSchema, spinMotionSchema]),
+});
+export type Mover = z.infer<typeof moverSchema>;
+
+/** In view coordinates. `x` is the cloud's centre and `y` its flat base. It is about 0.4 times as high as wide. */
+const cloudSchema = z.object({x: z.number(), y: z.number(), width: z.number().positive(), seed: z.int()});
+export type Cloud = z.infer<typeof cloudSchema>;
+
+const skySchema = z.object({
+  clouds: z.array(cloudSchema),
+  /** A clear position for the sun or the moon, in view coordinates. The style decides whether either shows. */
+  disc: z.object({x: z.number(), y: z.number()}),
+});
+export type Sky = z.infer<typeof skySchema>;
+
+/** A composition, stored with its scene so that a video can show the same one. */
+export const layoutSchema = z.object({
+  version: z.literal(1),
+  staging: z.enum(STAGINGS),
+  camera: z.object({elevation: z.number(), azimuth: z.number()}),
+  base: z.enum(BASES),
+  /** The local time in hours, for clock faces. */
+  clockHour: z.number(),
+  wind: z.object({yaw: z.number(), strength: z.number()}),
+  /** How many chimneys smoke, at most. */
+  smokeCount: z.int().nonnegative(),
+  ground: groundSchema,
+  objects: z.array(layoutObjectSchema),
+  movers: z.array(moverSchema),
+  sky: skySchema,
+});
+export type Layout = z.infer<typeof layoutSchema>;

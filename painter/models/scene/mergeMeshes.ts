@@ -1,0 +1,82 @@
+import type {Mesh, Point3, Pose} from '@veduta/painter/models/kit';
+import {applyPose, IDENTITY_TRANSFORM, type Transform, transformPoint} from '@veduta/painter/models/kit/transform';
+
+export interface MeshInstance {
+  mesh: Mesh;
+  pose: Pose;
+}
+
+function allocateMesh(instances: readonly MeshInstance[]): Mesh {
+  const vertexCount = instances.reduce((count, {mesh}) => count + mesh.positions.length / 3, 0);
+  const indexCount = instances.reduce((count, {mesh}) => count + mesh.indices.length, 0);
+  return {
+    positions: new Float32Array(vertexCount * 3),
+    normals: new Int8Array(vertexCount * 4),
+    colors: new Uint8Array(vertexCount * 4),
+    floodlights: new Uint8Array(vertexCount * 4),
+    tags: new Uint8Array(vertexCount * 4),
+    indices: new Uint32Array(indexCount),
+    objects: [],
+    lights: [],
+    flags: [],
+    smokeSources: [],
+    beacons: [],
+  };
+}
+
+/** Runs for every vertex of every video frame, so it allocates nothing. */
+function copyVertices(target: Mesh, firstVertex: number, source: Mesh, {origin, axes, normalAxes}: Transform): void {
+  const {positions, normals, tags} = source;
+  target.colors.set(source.colors, firstVertex * 4);
+  target.floodlights.set(source.floodlights, firstVertex * 4);
+  target.tags.set(tags, firstVertex * 4);
+  for (let vertex = 0; vertex < positions.length / 3; vertex++) {
+    const targetVertex = firstVertex + vertex;
+    for (let axis = 0; axis < 3; axis++) {
+      const offset = axes[0][axis] * positions[vertex * 3] + axes[1][axis] * positions[vertex * 3 + 1] + axes[2][axis] * positions[vertex * 3 + 2];
+      target.positions[targetVertex * 3 + axis] = origin[axis] + offset;
+    }
+    const x = normalAxes[0][0] * normals[vertex * 4] + normalAxes[1][0] * normals[vertex * 4 + 1] + normalAxes[2][0] * normals[vertex * 4 + 2];
+    const y = normalAxes[0][1] * normals[vertex * 4] + normalAxes[1][1] * normals[vertex * 4 + 1] + normalAxes[2][1] * normals[vertex * 4 + 2];
+    const z = normalAxes[0][2] * normals[vertex * 4] + normalAxes[1][2] * normals[vertex * 4 + 1] + normalAxes[2][2] * normals[vertex * 4 + 2];
+    const byteScale = 127 / Math.sqrt(x * x + y * y + z * z);
+    target.normals[targetVertex * 4] = Math.round(x * byteScale);
+    target.normals[targetVertex * 4 + 1] = Math.round(y * byteScale);
+    target.normals[targetVertex * 4 + 2] = Math.round(z * byteScale);
+  }
+}
+
+function shiftObjectIds(tags: Uint8Array, shift: number): void {
+  for (let offset = 0; offset < tags.length; offset += 4) {
+    const id = tags[offset + 2] + (tags[offset + 3] << 8) + shift;
+    tags[offset + 2] = id & 255;
+    tags[offset + 3] = id >> 8;
+  }
+}
+
+function copyAnchors(target: Mesh, source: Mesh, transform: Transform): void {
+  const {scale} = transform;
+  const movePoint = (point: Point3): Point3 => transformPoint(transform, ...point);
+  target.lights.push(...source.lights.map(light => ({...light, position: movePoint(light.position), radius: light.radius * scale})));
+  target.flags.push(...source.flags.map(flag => ({...flag, position: movePoint(flag.position), width: flag.width * scale, height: flag.height * scale})));
+  target.smokeSources.push(...source.smokeSources.map(smoke => ({position: movePoint(smoke.position), size: smoke.size * scale})));
+  target.beacons.push(...source.beacons.map(beacon => ({...beacon, position: movePoint(beacon.position)})));
+}
+
+/** Joins posed meshes into one. Its object ids follow `lastObjectId`, so that they differ from those of another mesh in the picture. */
+export function mergeMeshes(instances: readonly MeshInstance[], lastObjectId = 0): Mesh {
+  const merged = allocateMesh(instances);
+  let firstVertex = 0;
+  let firstIndex = 0;
+  for (const {mesh, pose} of instances) {
+    const transform = applyPose(IDENTITY_TRANSFORM, pose);
+    copyVertices(merged, firstVertex, mesh, transform);
+    shiftObjectIds(merged.tags.subarray(firstVertex * 4, firstVertex * 4 + mesh.tags.length), lastObjectId + merged.objects.length);
+    for (let index = 0; index < mesh.indices.length; index++) merged.indices[firstIndex + index] = firstVertex + mesh.indices[index];
+    for (const object of mesh.objects) merged.objects.push({...object, firstIndex: firstIndex + object.firstIndex});
+    copyAnchors(merged, mesh, transform);
+    firstVertex += mesh.positions.length / 3;
+    firstIndex += mesh.indices.length;
+  }
+  return merged;
+}

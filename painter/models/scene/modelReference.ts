@@ -1,0 +1,32 @@
+import {z} from 'zod';
+
+import {HOUSE_KIT_IDS} from '@veduta/atlas/listedCity';
+import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
+import {colorSchema} from '@veduta/painter/models/ground/groundSchema';
+import {type StructureId, STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {PROP_IDS} from '@veduta/painter/models/life/registry';
+import {CROPS} from '@veduta/painter/models/nature/planting';
+import {FOLIAGE_STATES, TREE_SPECIES} from '@veduta/painter/models/nature/trees';
+
+const kitSchema = z.enum(HOUSE_KIT_IDS);
+const lengthSchema = z.number().nonnegative();
+
+/** Names a model and the parameters that it is built with. */
+export const modelReferenceSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('landmark'), id: z.string(), spanLength: lengthSchema.optional()}),
+  z.object({type: z.literal('centrepiece'), kit: kitSchema, id: z.string()}),
+  z.object({type: z.literal('house'), kit: kitSchema, width: lengthSchema, depth: lengthSchema, storeys: z.int().positive(), isCorner: z.boolean(), hasShop: z.boolean()}),
+  z.object({type: z.literal('tree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
+  z.object({type: z.literal('field'), crop: z.enum(CROPS), width: lengthSchema, depth: lengthSchema}),
+  z.object({type: z.literal('prop'), id: z.enum(PROP_IDS), wakeLength: lengthSchema.optional()}),
+  z.object({type: z.literal('fixture'), id: z.enum(Object.keys(FIXTURES) as FixtureId[])}),
+  z.object({
+    type: z.literal('structure'),
+    id: z.enum(Object.keys(STRUCTURES) as StructureId[]),
+    width: lengthSchema,
+    height: lengthSchema,
+    depth: lengthSchema,
+    color: colorSchema,
+  }),
+]);
+export type ModelReference = z.infer<typeof modelReferenceSchema>;

@@ -1,0 +1,43 @@
+import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
+import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {type Builder, createLandmarkModel, type Model, type ObjectKind} from '@veduta/painter/models/kit';
+import {getLandmark} from '@veduta/painter/models/landmarks/registry';
+import {getProp, type PropId} from '@veduta/painter/models/life/registry';
+import {addWake} from '@veduta/painter/models/life/wake';
+import {addCropField} from '@veduta/painter/models/nature/planting';
+import {addTree} from '@veduta/painter/models/nature/trees';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+
+export interface ResolvedModel {
+  model: Model;
+  kind: ObjectKind;
+}
+
+function buildProp(builder: Builder, {id, wakeLength}: {id: PropId; wakeLength?: number}): void {
+  getProp(id).build(builder);
+  if (wakeLength) addWake(builder, {length: wakeLength});
+}
+
+export function resolveModel(reference: ModelReference): ResolvedModel {
+  switch (reference.type) {
+    case 'landmark': {
+      const landmark = getLandmark(reference.id);
+      return {kind: landmark.site === 'backdrop' ? 'backdrop' : 'landmark', model: createLandmarkModel(landmark, reference)};
+    }
+    case 'centrepiece':
+      return {kind: 'landmark', model: createLandmarkModel(getHouseKit(reference.kit).centrepieces[reference.id])};
+    case 'house':
+      return {kind: 'house', model: {build: builder => getHouseKit(reference.kit).buildHouse(builder, reference)}};
+    case 'tree':
+      return {kind: 'plant', model: {build: builder => addTree(builder, reference)}};
+    case 'field':
+      return {kind: 'plant', model: {build: builder => addCropField(builder, reference)}};
+    case 'prop':
+      return {kind: 'prop', model: {...getProp(reference.id), build: builder => buildProp(builder, reference)}};
+    case 'fixture':
+      return {kind: 'prop', model: {build: FIXTURES[reference.id]}};
+    case 'structure':
+      return {kind: 'ground', model: {build: builder => STRUCTURES[reference.id](builder, reference)}};
+  }
+}
