@@ -2,6 +2,7 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 
 import type {Runtime} from '@veduta/app/runtime/runtime';
+import {startWeatherRefresh} from '@veduta/app/weather/refreshWeather';
 
 /** Work that runs while the app's screens are mounted. It returns the function that stops it. */
 type ForegroundTask = (runtime: Runtime) => () => void;
@@ -15,7 +16,7 @@ function watchAppState(): () => void {
   return () => subscription.remove();
 }
 
-const FOREGROUND_TASKS: ForegroundTask[] = [watchConnectivity, watchAppState];
+const FOREGROUND_TASKS: ForegroundTask[] = [watchConnectivity, watchAppState, startWeatherRefresh];
 
 export function startForegroundTasks(runtime: Runtime): () => void {
   const stopCallbacks = FOREGROUND_TASKS.map(startTask => startTask(runtime));

@@ -1,4 +1,5 @@
 import type {FileStore} from '@veduta/app/services/fileStore';
+import type {LocationService} from '@veduta/app/services/location';
 import type {Logger} from '@veduta/app/services/logger';
 import type {MediaExporter} from '@veduta/app/services/mediaExporter';
 import type {Network} from '@veduta/app/services/network';
@@ -11,6 +12,7 @@ export interface Services {
   apiUrl: string;
   clock: Clock;
   files: FileStore;
+  location: LocationService;
   logger: Logger;
   mediaExporter: MediaExporter;
   network: Network;

@@ -1,4 +1,5 @@
 import type {Services} from '@veduta/app/services/services';
+import {FakeLocation} from '@veduta/app/testing/FakeLocation';
 import {FakeServer} from '@veduta/app/testing/FakeServer';
 import {MemoryFileStore} from '@veduta/app/testing/MemoryFileStore';
 
@@ -11,6 +12,7 @@ export function createTestServices<Overrides extends Partial<Services>>(override
     apiUrl: 'https://api.test',
     clock: {now: () => TEST_NOW},
     files: new MemoryFileStore(),
+    location: new FakeLocation(),
     logger: {warn: jest.fn(), error: jest.fn()},
     mediaExporter: {saveToPhotos: jest.fn().mockResolvedValue('saved'), shareFile: jest.fn().mockResolvedValue(undefined)},
     network: new FakeServer(),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {getApiUrl} from '@veduta/app/services/apiUrl';
+import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
 import type {Services} from '@veduta/app/services/services';
 import {browserFileStore} from '@veduta/dev/browser/browserFileStore';
@@ -14,6 +15,7 @@ export function createBrowserServices(): Services {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? getApiUrl(),
     clock: systemClock,
     files: browserFileStore,
+    location: phoneLocation,
     logger: console,
     mediaExporter: browserMediaExporter,
     network: phoneNetwork,

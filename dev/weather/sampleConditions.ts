@@ -1,4 +1,4 @@
-import {millisecondsInHour, millisecondsInYear} from 'date-fns/constants';
+import {daysInYear, millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
 import {getPosition} from 'suncalc';
 
 import type {SampleSite} from '@veduta/dev/weather/sampleSite';
@@ -45,7 +45,7 @@ function roundToHundredths(value: number): number {
 export function sampleTemperature({lat, lon, seed}: SampleSite, instant: Date): number {
   const hours = instant.getTime() / millisecondsInHour;
   const annualMean = 27 - 0.0062 * lat ** 2;
-  const season = 0.18 * lat * sampleWave(instant.getTime() - NORTHERN_MIDSUMMER_MS, millisecondsInYear);
+  const season = 0.18 * lat * sampleWave(instant.getTime() - NORTHERN_MIDSUMMER_MS, daysInYear * millisecondsInDay);
   const timeOfDay = 3.5 * sampleWave(hours + lon / 15 - WARMEST_SOLAR_HOUR, 24);
   return annualMean + season + timeOfDay + 3 * sampleWave(hours, 163, seed);
 }

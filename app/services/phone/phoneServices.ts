@@ -1,4 +1,5 @@
 import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
+import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneMediaExporter} from '@veduta/app/services/phone/phoneMediaExporter';
 import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
 import {phoneSecretStore} from '@veduta/app/services/phone/phoneSecretStore';
@@ -11,6 +12,7 @@ export function createPhoneServices(apiUrl: string): Services {
     apiUrl,
     clock: systemClock,
     files: phoneFileStore,
+    location: phoneLocation,
     logger: console,
     mediaExporter: phoneMediaExporter,
     network: phoneNetwork,

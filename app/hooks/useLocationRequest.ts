@@ -1,0 +1,39 @@
+import {useMutation} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {useIntl} from 'react-intl';
+
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useShowCity} from '@veduta/app/hooks/useShowCity';
+import {formatError} from '@veduta/app/lang/errorMessages';
+import {CURRENT_CITY_ID} from '@veduta/app/weather/city';
+import {requestCurrentCity} from '@veduta/app/weather/currentLocation';
+
+interface LocationRequest {
+  requestLocation: () => void;
+  isLocating: boolean;
+  /** Why the last request found no city although the permission was granted. */
+  errorMessage: string | null;
+}
+
+/** The "Use my location" action. It shows the current city on success. */
+export function useLocationRequest(onDenied: () => void): LocationRequest {
+  const intl = useIntl();
+  const runtime = useRuntime();
+  const showCity = useShowCity();
+  const {mutate, isPending, data: result, error} = useMutation({mutationFn: () => requestCurrentCity(runtime)});
+
+  const requestLocation = useCallback(() => {
+    mutate(undefined, {
+      onSuccess(newResult) {
+        if (newResult === 'located') showCity(CURRENT_CITY_ID);
+        if (newResult === 'denied') onDenied();
+      },
+    });
+  }, [mutate, onDenied, showCity]);
+
+  const noFixMessage = intl.formatMessage({
+    defaultMessage: 'We couldn’t find where you are. Try again, or search for your city.',
+    description: 'Error: the phone gave no position',
+  });
+  return {requestLocation, isLocating: isPending, errorMessage: result === 'noFix' ? noFixMessage : error && formatError(intl, error)};
+}

@@ -1,0 +1,59 @@
+import {z} from 'zod';
+import {createStore} from 'zustand/vanilla';
+
+import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
+import type {ReadonlyStore} from '@veduta/app/storage/storage';
+import type {City} from '@veduta/app/weather/city';
+import {type CitiesState, type CityStore, findCity} from '@veduta/app/weather/cityStore';
+import {type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+
+const snapshotEntrySchema = z.object({
+  snapshot: weatherSnapshotSchema,
+  /** The place that the city was at. The current-location city changes place under one id. */
+  placeId: z.string(),
+  /** Identifies the request's point, place and language. */
+  requestKey: z.string(),
+  /** When a refresh is due, on the phone's clock. The entry stays usable afterwards. */
+  staleAtMs: z.number(),
+});
+export type SnapshotEntry = z.infer<typeof snapshotEntrySchema>;
+
+const ENTRY_FORMAT = {version: 1, schema: snapshotEntrySchema};
+
+type EntriesByCityId = Partial<Record<string, SnapshotEntry | null>>;
+
+/** Each city's last snapshot, stored under its own key with no age limit. */
+export interface SnapshotStore extends ReadonlyStore<EntriesByCityId> {
+  findSnapshot(city: City): WeatherSnapshot | undefined;
+  saveEntry(cityId: string, entry: SnapshotEntry): Promise<void>;
+}
+
+function getStorageKey(cityId: string): string {
+  return `weather/${cityId}`;
+}
+
+export async function openSnapshotStore({logger, storage}: CoreRuntime, cities: CityStore): Promise<SnapshotStore> {
+  const storedEntries = await Promise.all(cities.getState().cities.map(async ({id}) => [id, await storage.readValue(getStorageKey(id), ENTRY_FORMAT)] as const));
+  const {setState, ...store} = createStore<EntriesByCityId>(() => Object.fromEntries(storedEntries));
+
+  async function removeOrphanedEntries(citiesState: CitiesState): Promise<void> {
+    const orphanedIds = Object.keys(store.getState()).filter(cityId => !findCity(citiesState, cityId));
+    if (orphanedIds.length === 0) return;
+    setState(entries => Object.fromEntries(Object.entries(entries).filter(([cityId]) => !orphanedIds.includes(cityId))), true);
+    await storage.removeValues(orphanedIds.map(getStorageKey));
+  }
+  cities.subscribe(state => void removeOrphanedEntries(state).catch(error => logger.warn('Removing stored snapshots failed', error)));
+
+  return {
+    ...store,
+    findSnapshot(city) {
+      const entry = store.getState()[city.id];
+      return entry?.placeId === city.place.id ? entry.snapshot : undefined;
+    },
+    async saveEntry(cityId, entry) {
+      setState({[cityId]: entry});
+      // A full disk must not hide weather that has already arrived.
+      await storage.writeValue(getStorageKey(cityId), ENTRY_FORMAT, entry).catch(error => logger.warn('Storing a snapshot failed', error));
+    },
+  };
+}

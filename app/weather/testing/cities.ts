@@ -1,0 +1,24 @@
+import type {Runtime} from '@veduta/app/runtime/runtime';
+import type {FakeServer} from '@veduta/app/testing/FakeServer';
+import {createSavedCity} from '@veduta/app/weather/city';
+import type {Place} from '@veduta/domain/place';
+import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
+
+export const PARIS: Place = {id: '2988507', name: 'Paris', region: 'Île-de-France', country: 'FR', countryName: 'France', lat: 48.853, lon: 2.349, timezone: 'Europe/Paris'};
+export const TOKYO: Place = {id: '1850147', name: 'Tokyo', region: 'Tokyo', country: 'JP', countryName: 'Japan', lat: 35.69, lon: 139.692, timezone: 'Asia/Tokyo'};
+
+/** Answers the weather and place routes. Every point east of 90° E is in Tokyo, and every other in Paris. */
+export function setWeatherHandlers(server: FakeServer, snapshot = buildSnapshot()) {
+  server.setHandler('GET /weather', () => snapshot);
+  server.setHandler('GET /places', ({query}) => ({places: [PARIS, TOKYO].filter(place => place.name.startsWith(String(query.q)))}));
+  server.setHandler('GET /places/at', ({query}) => ({place: Number(query.lon) > 90 ? TOKYO : PARIS, neighborhood: null, landmarks: [], nearbyCity: null}));
+}
+
+/** Saves and selects `place`, as choosing it during onboarding does. */
+export async function addTestCity(runtime: Runtime, place = PARIS) {
+  const city = createSavedCity(place, 'en');
+  await runtime.cities.saveCity(city);
+  await runtime.cities.selectCity(city.id);
+  await runtime.preferences.updateState({hasOnboarded: true});
+  return city;
+}

@@ -1,0 +1,37 @@
+import type {IntlShape} from 'react-intl';
+
+import {CONDITION_MESSAGES, DAYLIGHT_CONDITION_MESSAGES, UNKNOWN_CONDITION_MESSAGE} from '@veduta/app/weather/conditionMessages';
+import {CONDITION_AND_TIME_MESSAGE, PHRASE_MESSAGES} from '@veduta/app/weather/phraseMessages';
+import type {SceneWeather} from '@veduta/domain/scene';
+import {parseConditionCode} from '@veduta/domain/weather/conditionCodes';
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+
+export interface WeatherFormat {
+  /** "Mostly sunny", or "Mostly clear" without daylight. */
+  formatCondition: (conditionCode: string, isDaylight: boolean) => string;
+  /** "A mild, sunny day". */
+  formatPhrase: (phrase: WeatherPhrase) => string;
+  /** "Mostly clear, golden hour". */
+  formatSceneWeather: (weather: SceneWeather) => string;
+}
+
+/** The wording has room for one of the phrase's precipitation, wind and sky. */
+function getDominantWeather({precipitation, wind, sky}: WeatherPhrase): string {
+  if (precipitation !== 'none') return precipitation;
+  return wind === 'gale' ? wind : sky;
+}
+
+export function createWeatherFormat(intl: IntlShape): WeatherFormat {
+  function formatCondition(conditionCode: string, isDaylight: boolean): string {
+    const code = parseConditionCode(conditionCode);
+    if (!code) return intl.formatMessage(UNKNOWN_CONDITION_MESSAGE);
+    const daylightMessage = isDaylight ? DAYLIGHT_CONDITION_MESSAGES[code] : undefined;
+    return intl.formatMessage(daylightMessage ?? CONDITION_MESSAGES[code]);
+  }
+
+  return {
+    formatCondition,
+    formatPhrase: phrase => intl.formatMessage(PHRASE_MESSAGES[phrase.time], {warmth: phrase.warmth, weather: getDominantWeather(phrase)}),
+    formatSceneWeather: ({conditionCode, phrase: {time}}) => intl.formatMessage(CONDITION_AND_TIME_MESSAGE, {condition: formatCondition(conditionCode, time === 'day'), time}),
+  };
+}
