@@ -36,3 +36,7 @@ export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 export function sumDeltas(entries: Pick<LedgerEntry, 'delta'>[]): number {
   return entries.reduce((total, {delta}) => total + delta, 0);
 }
+
+export function isRefundedJob({holdStatus}: Pick<LedgerEvent, 'holdStatus'>): boolean {
+  return holdStatus === 'failed' || holdStatus === 'cancelled';
+}

@@ -8,6 +8,8 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, TypedMessageDescriptor>> 
   not_found: {defaultMessage: 'That’s no longer available.', description: 'Error: the requested item does not exist'},
   place_not_found: {defaultMessage: 'We couldn’t find a town here. Search for one instead.', description: 'Error: no town is near the location'},
   cost_changed: {defaultMessage: 'The cost has changed. Check it and try again.', description: 'Error: the cost in credits is higher than the one shown'},
+  invalid_proof: {defaultMessage: 'We couldn’t confirm this with the store.', description: 'Error: the server refused the store’s proof of purchase'},
+  unsupported_store: {defaultMessage: 'Purchases from this store aren’t supported.', description: 'Error: the server cannot check this store’s purchases'},
   rate_limited: {defaultMessage: 'Too many tries. Wait a little and try again.', description: 'Error: too many requests'},
   weather_unavailable: {defaultMessage: 'The weather service isn’t answering. Try again soon.', description: 'Error: the weather provider failed'},
   queue_full: {defaultMessage: 'We’re very busy. Try again in a minute. You weren’t charged.', description: 'Error: too many scenes are waiting to be drawn'},

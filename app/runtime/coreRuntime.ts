@@ -1,6 +1,7 @@
 import type {QueryClient} from '@tanstack/react-query';
 import type {IntlShape} from 'react-intl';
 
+import {openCreditsMirror, type CreditsMirror} from '@veduta/app/credits/creditsMirror';
 import {createFormatter, type Formatter} from '@veduta/app/lang/formatter';
 import {createAppIntl} from '@veduta/app/lang/intl';
 import {createApiClient, type ApiClient} from '@veduta/app/network/apiClient';
@@ -14,6 +15,7 @@ import type {Language} from '@veduta/domain/language';
 /** The services, and the parts of the runtime that every feature builds on. */
 export interface CoreRuntime extends Services {
   api: ApiClient;
+  creditsMirror: CreditsMirror;
   preferences: PersistedStore<Preferences>;
   queryClient: QueryClient;
   storage: Storage;
@@ -36,6 +38,7 @@ export async function loadCoreRuntime(services: Services): Promise<CoreRuntime> 
   return {
     ...services,
     api: createApiClient(services),
+    creditsMirror: await openCreditsMirror(storage),
     preferences,
     queryClient: createQueryClient(services.logger),
     storage,

@@ -1,7 +1,9 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 
+import {watchEntitlements} from '@veduta/app/credits/purchases';
 import type {Runtime} from '@veduta/app/runtime/runtime';
+import {watchScenes} from '@veduta/app/scenes/watchScenes';
 import {startWeatherRefresh} from '@veduta/app/weather/refreshWeather';
 
 /** Work that runs while the app's screens are mounted. It returns the function that stops it. */
@@ -16,7 +18,7 @@ function watchAppState(): () => void {
   return () => subscription.remove();
 }
 
-const FOREGROUND_TASKS: ForegroundTask[] = [watchConnectivity, watchAppState, startWeatherRefresh];
+const FOREGROUND_TASKS: ForegroundTask[] = [watchConnectivity, watchAppState, watchEntitlements, watchScenes, startWeatherRefresh];
 
 export function startForegroundTasks(runtime: Runtime): () => void {
   const stopCallbacks = FOREGROUND_TASKS.map(startTask => startTask(runtime));

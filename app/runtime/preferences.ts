@@ -17,6 +17,8 @@ const preferencesSchema = z.object({
   unit: temperatureUnitSchema.catch(() => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C')),
   uses24HourClock: z.boolean().catch(() => getCalendars()[0].uses24hourClock ?? true),
   hasOnboarded: z.boolean().catch(false),
+  /** The offer to save the recovery code becomes pending with the first purchase. */
+  recoveryCodeOffer: z.enum(['never', 'pending', 'shown']).catch('never'),
   /** The style last chosen in Create. */
   style: styleSchema.catch('miniature'),
   /** The ids of the suburbs for which the user chose the nearby city's landmarks. */

@@ -1,3 +1,4 @@
+import type {Billing} from '@veduta/app/services/billing';
 import type {FileStore} from '@veduta/app/services/fileStore';
 import type {LocationService} from '@veduta/app/services/location';
 import type {Logger} from '@veduta/app/services/logger';
@@ -10,6 +11,8 @@ import type {Clock} from '@veduta/domain/time';
 /** Everything outside the app that an entry point passes to `registerApp`. */
 export interface Services {
   apiUrl: string;
+  /** Without it, the app says that buying is unavailable. */
+  billing?: Billing;
   clock: Clock;
   files: FileStore;
   location: LocationService;

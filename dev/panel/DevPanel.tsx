@@ -4,9 +4,10 @@ import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {SmallText, TitleText} from '@veduta/app/components/text';
 import {PhoneSection} from '@veduta/dev/panel/PhoneSection';
+import {StoreSection} from '@veduta/dev/panel/StoreSection';
 
 /** One section per subject. The columns stack when the panel is narrow. */
-const COLUMNS: ComponentType[][] = [[PhoneSection]];
+const COLUMNS: ComponentType[][] = [[StoreSection, PhoneSection]];
 
 const MIN_COLUMN_WIDTH = 320;
 

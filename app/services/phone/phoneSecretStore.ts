@@ -1,13 +1,26 @@
 import * as SecureStore from 'expo-secure-store';
+import {Platform} from 'react-native';
 
+import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
 import type {SecretStore} from '@veduta/app/services/secretStore';
 
-const DEVICE_TOKEN_KEY = 'deviceToken';
+const KEYCHAIN_KEY = 'deviceToken';
 
-// Background refresh reads the token while the phone is locked.
-const OPTIONS: SecureStore.SecureStoreOptions = {keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK};
+// Background refresh reads the token while the phone is locked. Without THIS_DEVICE_ONLY, an encrypted backup carries it to a new phone.
+const KEYCHAIN_OPTIONS: SecureStore.SecureStoreOptions = {keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK};
 
-export const phoneSecretStore: SecretStore = {
-  readDeviceToken: () => SecureStore.getItemAsync(DEVICE_TOKEN_KEY, OPTIONS),
-  writeDeviceToken: token => SecureStore.setItemAsync(DEVICE_TOKEN_KEY, token, OPTIONS),
+/** app.json passes the same path to the withAndroidBackup plugin. */
+const BACKUP_FILE_PATH = 'device-token';
+
+const keychainStore: SecretStore = {
+  readDeviceToken: () => SecureStore.getItemAsync(KEYCHAIN_KEY, KEYCHAIN_OPTIONS),
+  writeDeviceToken: token => SecureStore.setItemAsync(KEYCHAIN_KEY, token, KEYCHAIN_OPTIONS),
 };
+
+/** Uninstalling destroys the Android Keystore key behind SecureStore, so Android uses a private file that Auto Backup restores. */
+const backupFileStore: SecretStore = {
+  readDeviceToken: async () => ((await phoneFileStore.findFileUri(BACKUP_FILE_PATH)) ? phoneFileStore.readText(BACKUP_FILE_PATH) : null),
+  writeDeviceToken: token => phoneFileStore.writeText(BACKUP_FILE_PATH, token),
+};
+
+export const phoneSecretStore: SecretStore = Platform.OS === 'android' ? backupFileStore : keychainStore;
