@@ -1,0 +1,67 @@
+import {inferDistricts} from '@veduta/atlas/build/inferDistricts';
+import {createNamesakeSearch, MAX_DISTRICT_OFFSET_KM} from '@veduta/atlas/build/namesakes';
+import {createNamedPoint, createPlaceLookup, getDivisionCode, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
+import {readTable} from '@veduta/atlas/build/tables';
+import {createNearbySearch} from '@veduta/atlas/geo';
+import {LISTED_CITIES} from '@veduta/atlas/listedCities';
+import type {Coordinates} from '@veduta/domain/place';
+
+type CitiesByDistrict = Map<SourcePlace, SourcePlace>;
+
+interface NamedDistrict extends Coordinates {
+  name: string;
+  cityId: string;
+}
+
+function isInDivision(place: SourcePlace, divisionCode: string): boolean {
+  return `${getDivisionCode(place, 4)}.`.startsWith(`${divisionCode}.`);
+}
+
+/** Assigns every place in the divisions that cityLimits.tsv gives for a city. */
+function applyCityLimits(places: SourcePlace[]): CitiesByDistrict {
+  const getPlace = createPlaceLookup(places);
+  const listNearby = createNearbySearch(places);
+  const limits = readTable<'cityId' | 'divisions' | 'maxDistanceKm' | 'exceptions'>('cityLimits.tsv');
+  return new Map(
+    limits.flatMap(({cityId, divisions, maxDistanceKm, exceptions}) => {
+      const city = getPlace(cityId);
+      return listNearby(city, {maxDistanceKm: Number(maxDistanceKm)})
+        .filter(place => place !== city && divisions.split('|').some(code => isInDivision(place, code)) && !exceptions.split('|').includes(place.name))
+        .map(place => [place, city] as const);
+    }),
+  );
+}
+
+/** Gives each named district its city, a new place for it, and the existing place of that name if there is one. */
+function matchNamedDistricts(places: SourcePlace[], districts: NamedDistrict[]): {city: SourcePlace; created: SourcePlace; existing?: SourcePlace}[] {
+  const getPlace = createPlaceLookup(places);
+  const findNamesake = createNamesakeSearch(places, MAX_DISTRICT_OFFSET_KM);
+  return districts.map(district => {
+    const city = getPlace(district.cityId);
+    const created = createNamedPoint({...district, country: city.country, adminCodes: city.adminCodes}, city);
+    return {city, created, existing: findNamesake(created)};
+  });
+}
+
+/** Assigns the rows of districts.tsv, which override the sources. */
+function applyDistrictTable(places: SourcePlace[]): CitiesByDistrict {
+  const districts = readTable<'cityId' | 'name' | 'lat' | 'lon'>('districts.tsv').map(row => ({...row, lat: Number(row.lat), lon: Number(row.lon)}));
+  return new Map(matchNamedDistricts(places, districts).map(({city, created, existing}) => [existing && existing !== city ? existing : created, city]));
+}
+
+/** Creates the listed cities' neighborhoods that `places` lacks, so that they can be searched for. */
+function createListedNeighborhoods(places: SourcePlace[]): CitiesByDistrict {
+  const districts = LISTED_CITIES.flatMap(city => city.neighborhoods.map(neighborhood => ({...neighborhood, cityId: city.placeId})));
+  const missing = matchNamedDistricts(places, districts).filter(({existing}) => !existing);
+  return new Map(missing.map(({city, created}) => [created, city]));
+}
+
+/** Decides which places are districts of a city. The returned `places` include the districts that the sources lack. */
+export function assignDistricts(sourcePlaces: SourcePlace[]): {places: SourcePlace[]; citiesByDistrict: CitiesByDistrict} {
+  const withinLimits = applyCityLimits(sourcePlaces);
+  const declared = new Map([...withinLimits, ...applyDistrictTable(sourcePlaces)]);
+  const undeclaredPlaces = sourcePlaces.filter(place => !declared.has(place));
+  const inferred = inferDistricts(undeclaredPlaces, new Set(withinLimits.values()));
+  const listed = createListedNeighborhoods([...undeclaredPlaces, ...declared.keys()]);
+  return {places: [...undeclaredPlaces, ...declared.keys(), ...listed.keys()], citiesByDistrict: new Map([...inferred, ...declared, ...listed])};
+}

@@ -1,0 +1,31 @@
+import {getSearchKey} from '@veduta/atlas/search/foldText';
+
+/** GeoNames romanizes these countries' names with scholarly diacritics ("Thāne") that everyday spelling omits. */
+const ROMANIZED_COUNTRIES = new Set('AE AF BD BH CY EG ER ET GR IL IN IQ IR JO JP KP KR KW LY NP OM PK PS QA SA SD SY YE'.split(' '));
+const ADMINISTRATIVE_SUFFIX = /-(si|shi|ku|gu)$/;
+
+const MAX_DISTRICT_NAME_LENGTH = 28;
+const ADMINISTRATIVE_LABEL_PATTERNS = [
+  /[\d/(),]/,
+  /\b[IVX]+\b/,
+  /\b(arrondissement|bezirk|campus|census|city of|estate|fraccionamiento|industrial|kreis|sector|stadtbezirk|subdistrict|township|unidad|zone?)\b/i,
+];
+
+export function cleanPlaceName(name: string, country: string): string {
+  if (!ROMANIZED_COUNTRIES.has(country)) {
+    return name;
+  }
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|^[‘’]|[‘’]$/g, '')
+    .replace(ADMINISTRATIVE_SUFFIX, '')
+    .normalize('NFC');
+}
+
+/** Returns the name that residents use for a district, or null when the source has only an administrative label. */
+export function cleanDistrictName(name: string, cityName: string): string | null {
+  // Removes the prefixes of "Zürich (Kreis 11) / Oerlikon" and "Paris 18 Buttes-Montmartre".
+  const shortName = name.replace(/^.*\) \/ /, '').replace(/^\S+ \d\d (?=\p{Lu})/u, '');
+  const isAdministrative = shortName.length > MAX_DISTRICT_NAME_LENGTH || ADMINISTRATIVE_LABEL_PATTERNS.some(pattern => pattern.test(shortName));
+  return isAdministrative || getSearchKey(shortName) === getSearchKey(cityName) ? null : shortName;
+}

@@ -1,0 +1,51 @@
+import {iso1A2Codes} from '@rapideditor/country-coder';
+
+import type {Entry, Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
+import {MAX_RADIUS_KM, selectSettlement} from '@veduta/atlas/locate/coverage';
+import {findListedNeighborhood} from '@veduta/atlas/locate/neighborhoods';
+import type {Coordinates} from '@veduta/domain/place';
+
+const MAX_DISTANCE_ON_LAND_KM = 700;
+const MAX_DISTANCE_AT_SEA_KM = 60;
+
+const NEAREST_ENTRY_COUNT = 24;
+/** A city of this radius can contain a point without being one of its nearest entries. */
+const LARGE_CITY_RADIUS_KM = 3;
+/** How many of the nearest entries are taken as evidence of the county that a point is in. */
+const COUNTY_SAMPLE_COUNT = 3;
+/** Rounding coordinates to two decimals moves a point by at most this distance. */
+const ROUNDING_ERROR_KM = 0.8;
+
+/** Returns the most specific of the point's country codes (HK before CN) that the nearby entries use. */
+function findCountry(point: Coordinates, nearestEntries: Entry[]): string {
+  const countries = nearestEntries.map(entry => entry.region.country);
+  return iso1A2Codes([point.lon, point.lat]).find(code => countries.includes(code)) ?? countries[0];
+}
+
+function canShareCounty(first: Entry, second: Entry): boolean {
+  const isCountyUnknown = first.county === '' || second.county === '';
+  return first.cityIndex === second.cityIndex || (first.region.code === second.region.code && (isCountyUnknown || first.county === second.county));
+}
+
+/** Returns the town that a resident at `point` would name, which is never a district. */
+export function locateCity(gazetteer: Gazetteer, point: Coordinates): Entry | undefined {
+  const maxDistanceKm = gazetteer.isNearLand(point) ? MAX_DISTANCE_ON_LAND_KM : MAX_DISTANCE_AT_SEA_KM;
+  const nearestEntries = gazetteer.listNearby(point, {maxCount: NEAREST_ENTRY_COUNT, maxDistanceKm});
+  if (nearestEntries.length === 0) {
+    return undefined;
+  }
+
+  const country = findCountry(point, nearestEntries);
+  const largeCities = gazetteer.listNearby(point, {maxDistanceKm: MAX_RADIUS_KM, minRadiusKm: LARGE_CITY_RADIUS_KM});
+  const domesticEntries = [...nearestEntries, ...largeCities].filter(entry => entry.region.country === country);
+  const cityIndexes = new Set(domesticEntries.map(entry => entry.cityIndex));
+  const listedCity = [...cityIndexes].map(index => gazetteer.getEntry(index)).find(city => findListedNeighborhood(city, point, ROUNDING_ERROR_KM));
+  if (listedCity) {
+    return listedCity;
+  }
+
+  const countySamples = domesticEntries.slice(0, COUNTY_SAMPLE_COUNT);
+  const candidates = domesticEntries.filter(entry => countySamples.some(sample => canShareCounty(entry, sample)));
+  const settlement = selectSettlement(candidates, point);
+  return settlement && gazetteer.getCity(settlement);
+}

@@ -1,0 +1,37 @@
+import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
+import {findNearest} from '@veduta/atlas/geo';
+import {findListedCityByPlaceId} from '@veduta/atlas/listedCities';
+import type {ListedNeighborhood} from '@veduta/atlas/listedCity';
+import {getSearchKey} from '@veduta/atlas/search/foldText';
+import type {SceneSubject} from '@veduta/domain/brief';
+import type {Coordinates} from '@veduta/domain/place';
+
+export type Neighborhood = NonNullable<SceneSubject['neighborhood']>;
+
+const MAX_DISTANCE_KM = 2;
+/** Within this distance a listed neighborhood wins over a nearer gazetteer district, which is usually less well known. */
+const LISTED_PRIORITY_DISTANCE_KM = 1.2;
+
+function listNeighborhoods(city: Entry): ListedNeighborhood[] {
+  return findListedCityByPlaceId(city.id)?.neighborhoods ?? [];
+}
+
+export function findListedNeighborhood(city: Entry, point: Coordinates, maxDistanceKm: number): ListedNeighborhood | undefined {
+  return findNearest(listNeighborhoods(city), point, maxDistanceKm);
+}
+
+/** Gives a district of `city` the character of the listed neighborhood with its name or at its position. */
+export function describeDistrict(city: Entry, district: Coordinates & {name: string}): Neighborhood {
+  const nameKey = getSearchKey(district.name);
+  const listed = listNeighborhoods(city).find(({name}) => getSearchKey(name) === nameKey) ?? findListedNeighborhood(city, district, LISTED_PRIORITY_DISTANCE_KM);
+  return {name: district.name, character: listed?.character ?? null};
+}
+
+export function findNeighborhood(gazetteer: Gazetteer, city: Entry, point: Coordinates): Neighborhood | null {
+  const districts = gazetteer
+    .listNearby(point, {maxDistanceKm: MAX_DISTANCE_KM})
+    .filter(entry => isDistrict(entry) && entry.cityIndex === city.index && !entry.isHidden)
+    .map(({name, lat, lon}) => ({name: name.en, lat, lon}));
+  const nearest = findListedNeighborhood(city, point, LISTED_PRIORITY_DISTANCE_KM) ?? findNearest([...listNeighborhoods(city), ...districts], point, MAX_DISTANCE_KM);
+  return nearest ? describeDistrict(city, nearest) : null;
+}
