@@ -3,7 +3,7 @@ import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Chip} from '@veduta/app/components/content';
-import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
+import {CREDIT_MESSAGES, formatBalanceLabel} from '@veduta/app/components/credits/messages';
 import {useCredits} from '@veduta/app/hooks/useCredits';
 import type {InkColor} from '@veduta/app/theme';
 import {getTotalCredits} from '@veduta/domain/credits';
@@ -26,5 +26,5 @@ export function BalanceChip({ink, onPress}: BalanceChipProps): ReactElement {
     return <Chip {...chipProps} label="–" accessibilityLabel={intl.formatMessage(CREDIT_MESSAGES.credits)} />;
   }
   const count = getTotalCredits(credits.balance);
-  return <Chip {...chipProps} label={intl.formatNumber(count)} accessibilityLabel={intl.formatMessage(CREDIT_MESSAGES.balanceLabel, {count})} />;
+  return <Chip {...chipProps} label={intl.formatNumber(count)} accessibilityLabel={formatBalanceLabel(intl, count)} />;
 }

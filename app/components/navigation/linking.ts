@@ -11,6 +11,7 @@ export const LINKING: LinkingOptions<RootParams> = {
     screens: {
       Tabs: {screens: {Weather: 'weather', Create: 'create', Gallery: 'gallery', Settings: 'settings'}},
       Alert: 'alert',
+      Credits: 'credits',
       Scene: 'scenes/:sceneId',
     },
   },

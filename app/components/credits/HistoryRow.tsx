@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+
+import {Box, Icon, type IconName, Row, Separator} from '@veduta/app/components/core';
+import {formatEventDetail, formatEventTitle} from '@veduta/app/components/credits/eventText';
+import {formatEventTime} from '@veduta/app/components/credits/phoneDates';
+import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
+import {BodyText, CaptionText} from '@veduta/app/components/text';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useSavedScene} from '@veduta/app/hooks/useScenes';
+import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
+import {isRefundedJob, type LedgerEvent, type LedgerEventType, sumDeltas} from '@veduta/domain/ledger';
+
+const THUMBNAIL_SIZE = 40;
+
+/** Keyed by `Math.sign`. Hermes on iOS does not implement `signDisplay`. */
+const SIGNS: Record<number, string> = {[-1]: '−', 0: '', 1: '+'};
+
+const ICONS: Record<LedgerEventType, IconName> = {
+  standard: 'image-outline',
+  pro: 'image-outline',
+  video: 'play-outline',
+  recap: 'film-outline',
+  pack: 'bag-handle-outline',
+  renewal: 'calendar-outline',
+  cap_expiry: 'hourglass-outline',
+  lapse: 'hourglass-outline',
+  lapse_reversal: 'refresh-outline',
+  revocation: 'card-outline',
+  revocation_reversal: 'card-outline',
+};
+
+interface HistoryRowProps {
+  event: LedgerEvent;
+  hasSeparator: boolean;
+}
+
+export function HistoryRow({event, hasSeparator}: HistoryRowProps): ReactElement {
+  const intl = useIntl();
+  const formatter = useFormatter();
+  const {clock} = useRuntime();
+  const scene = useSavedScene(event.sceneId);
+
+  const delta = sumDeltas(event.entries);
+  const amount = SIGNS[Math.sign(delta)] + intl.formatNumber(Math.abs(delta));
+  const title = formatEventTitle(intl, event, scene);
+  const caption = `${formatEventTime(intl, formatter, event.createdAt, clock.now())} · ${formatEventDetail(intl, event)}`;
+
+  return (
+    <Box paddingX={GUTTER}>
+      {hasSeparator && <Separator />}
+      <Row accessible role="group" aria-label={`${title}: ${amount}, ${caption}`} gap={12} paddingY={8}>
+        {scene ? (
+          <SceneThumbnail scene={scene} size={THUMBNAIL_SIZE} />
+        ) : (
+          <Box width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius="thumbnail" background="tint" align="center" justify="center">
+            <Icon name={isRefundedJob(event) ? 'arrow-undo-outline' : ICONS[event.type]} color="accent" size={ICON_SIZES.button} />
+          </Box>
+        )}
+        <Box flex={1} gap={2}>
+          <BodyText weight="bold">{title}</BodyText>
+          <CaptionText color="textSecondary">{caption}</CaptionText>
+        </Box>
+        <BodyText weight="black" color={delta > 0 ? 'success' : 'text'}>
+          {amount}
+        </BodyText>
+      </Row>
+    </Box>
+  );
+}

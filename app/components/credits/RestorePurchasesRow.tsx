@@ -1,0 +1,54 @@
+import {type ReactElement, useCallback} from 'react';
+import {useIntl} from 'react-intl';
+
+import {Button, Dialog, ListRow} from '@veduta/app/components/content';
+import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
+import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
+import {useRestore} from '@veduta/app/hooks/useRestore';
+import {useToast} from '@veduta/app/hooks/useToast';
+import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
+import type {Billing} from '@veduta/app/services/billing';
+
+interface RestorePurchasesRowProps {
+  billing: Billing;
+}
+
+/** Asks for confirmation first, because a restore merges wallets and cannot be undone. */
+export function RestorePurchasesRow({billing}: RestorePurchasesRowProps): ReactElement {
+  const intl = useIntl();
+  const dialog = useDisclosure();
+  const {showToast, showError} = useToast();
+  const {mutate, isPending} = useRestore();
+
+  const restorePurchases = useCallback(() => {
+    mutate(
+      {billing},
+      {
+        onSuccess(outcome) {
+          if (outcome === 'nothing_found') {
+            showToast({tone: 'info', message: intl.formatMessage({defaultMessage: 'No purchases found for this store account', description: 'Toast after a restore'})});
+          }
+        },
+        onError: showError,
+        onSettled: dialog.close,
+      },
+    );
+  }, [billing, dialog.close, intl, mutate, showError, showToast]);
+
+  return (
+    <>
+      <ListRow title={intl.formatMessage({defaultMessage: 'Restore purchases', description: 'Row on Credits'})} icon="refresh-outline" tone="accent" onPress={dialog.open} />
+      <Dialog
+        isOpen={dialog.isOpen}
+        title={intl.formatMessage({defaultMessage: 'Restore purchases?', description: 'Title of the dialog that confirms a restore'})}
+        message={intl.formatMessage({
+          defaultMessage: 'The credits and scenes that belong to your store account will be combined with the ones on this phone.',
+          description: 'Message of the dialog that confirms a restore',
+        })}
+        onDismiss={dialog.close}>
+        <Button label={intl.formatMessage(CREDIT_MESSAGES.restore)} isBusy={isPending} onPress={restorePurchases} />
+        <Button label={intl.formatMessage(COMMON_MESSAGES.cancel)} variant="outline" isDisabled={isPending} onPress={dialog.close} />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+
+import {CREDIT_MESSAGES, formatPackName} from '@veduta/app/components/credits/messages';
+import {BUCKETS, SUBSCRIPTION_CAP} from '@veduta/domain/credits';
+import {isRefundedJob, type LedgerEvent, type LedgerEventType, sumDeltas} from '@veduta/domain/ledger';
+import type {Scene} from '@veduta/domain/scene';
+
+const TITLES = defineMessages<Record<Exclude<LedgerEventType, 'pack'>, {cap: number}>>({
+  standard: {defaultMessage: 'Standard scene', description: 'Line of the credit history'},
+  pro: {defaultMessage: 'Pro scene', description: 'Line of the credit history'},
+  video: {defaultMessage: 'Animation', description: 'Line of the credit history'},
+  recap: {defaultMessage: 'Recap', description: 'Line of the credit history'},
+  renewal: {defaultMessage: 'Monthly credits', description: 'Line of the credit history'},
+  cap_expiry: {defaultMessage: 'Expired above the {cap, number} cap', description: 'Line of the credit history'},
+  lapse: {defaultMessage: 'Expired with the subscription', description: 'Line of the credit history'},
+  lapse_reversal: {defaultMessage: 'Expired credits returned', description: 'Line of the credit history, when a renewal is confirmed late'},
+  revocation: {defaultMessage: 'Purchase refunded by the store', description: 'Line of the credit history'},
+  revocation_reversal: {defaultMessage: 'Store refund reversed', description: 'Line of the credit history'},
+});
+
+const REFUND_TITLES = defineMessages<Record<'failed' | 'cancelled', {type: LedgerEventType}>>({
+  failed: {defaultMessage: 'Failed {type, select, video {animation} recap {recap} other {scene}}, refunded', description: 'Line of the credit history'},
+  cancelled: {defaultMessage: 'Cancelled {type, select, video {animation} recap {recap} other {scene}}, refunded', description: 'Line of the credit history'},
+});
+
+/** `scene` is the job's scene, unless it has been deleted. */
+export function formatEventTitle(intl: IntlShape, {type, holdStatus, entries}: LedgerEvent, scene: Pick<Scene, 'place' | 'frameCount'> | null): string {
+  if (holdStatus === 'failed' || holdStatus === 'cancelled') {
+    return intl.formatMessage(REFUND_TITLES[holdStatus], {type});
+  }
+  if (type === 'pack') {
+    return formatPackName(intl, sumDeltas(entries));
+  }
+  if (scene?.frameCount) {
+    return intl.formatMessage({defaultMessage: 'Recap of {count, plural, one {# scene} other {# scenes}}', description: 'Line of the credit history'}, {count: scene.frameCount});
+  }
+  const title = intl.formatMessage(TITLES[type], {cap: SUBSCRIPTION_CAP});
+  return scene
+    ? intl.formatMessage({defaultMessage: '{job}, {city}', description: 'Line of the credit history, such as "Pro scene, Tokyo"'}, {job: title, city: scene.place.name})
+    : title;
+}
+
+/** Names the buckets that the event changed, or what became of its hold. */
+export function formatEventDetail(intl: IntlShape, event: LedgerEvent): string {
+  if (event.holdStatus === 'open') {
+    return intl.formatMessage({defaultMessage: 'On hold', description: 'Detail of a running job in the credit history'});
+  }
+  if (isRefundedJob(event)) {
+    return intl.formatMessage(
+      {defaultMessage: '{count, plural, one {# credit} other {# credits}} returned', description: 'Detail of a refunded job in the credit history'},
+      {count: sumDeltas(event.entries.filter(({reason}) => reason === 'refund'))},
+    );
+  }
+  const buckets = BUCKETS.filter(bucket => event.entries.some(entry => entry.bucket === bucket));
+  return buckets.map(bucket => intl.formatMessage(CREDIT_MESSAGES[bucket])).join(' + ');
+}

@@ -1,0 +1,25 @@
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {type RestoreSource, restoreWallet} from '@veduta/app/credits/restore';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import type {RestoreResponse} from '@veduta/domain/purchase';
+
+const SUCCESS_MESSAGES = defineMessages({
+  restored: {defaultMessage: 'Your credits and scenes are back', description: 'Toast after a restore'},
+  unchanged: {defaultMessage: 'Everything is already on this phone', description: 'Toast after a restore that changed nothing'},
+});
+
+/** Reports success in a toast. The caller reports `nothing_found` and errors. */
+export function useRestore(): UseMutationResult<RestoreResponse['outcome'], Error, RestoreSource> {
+  const intl = useIntl();
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: source => restoreWallet(runtime, source),
+    onSuccess(outcome) {
+      if (outcome !== 'nothing_found') {
+        runtime.toasts.showToast({tone: 'success', message: intl.formatMessage(SUCCESS_MESSAGES[outcome])});
+      }
+    },
+  });
+}
