@@ -10,6 +10,9 @@ import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
 export const sceneWeatherSchema = z.object({temp: z.number().min(-100).max(70), conditionCode: z.string().regex(/^\w{1,64}$/), phrase: weatherPhraseSchema});
 export type SceneWeather = z.infer<typeof sceneWeatherSchema>;
 
+/** Lower case, as PostgreSQL returns a UUID, so that equal ids are equal strings. */
+export const sceneIdSchema = z.uuid().toLowerCase();
+
 export const SCENE_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
 export type SceneStatus = (typeof SCENE_STATUSES)[number];
 
@@ -57,3 +60,14 @@ export type Scene = z.infer<typeof sceneSchema>;
 /** The response of `GET /scenes`, newest first. */
 export const scenePageSchema = z.object({scenes: z.array(sceneSchema), nextCursor: z.string().nullable()});
 export type ScenePage = z.infer<typeof scenePageSchema>;
+
+/** The response of `GET /scenes/changes`. Send `cursor` with the next request, at once if `hasMore`. */
+export const sceneChangesSchema = z.object({
+  scenes: z.array(sceneSchema),
+  deletedIds: z.array(z.uuid()),
+  /** The feed restarts from an empty gallery: the request had no cursor, or one from before a purge or a restore. */
+  isReset: z.boolean(),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+export type SceneChanges = z.infer<typeof sceneChangesSchema>;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {languageSchema} from '@veduta/domain/language';
 import {coordinatesSchema, placeIdSchema} from '@veduta/domain/place';
-import {sceneWeatherSchema} from '@veduta/domain/scene';
+import {sceneIdSchema, sceneWeatherSchema} from '@veduta/domain/scene';
 import {qualitySchema, styleSchema} from '@veduta/domain/sceneOptions';
 
 export const MIN_RECAP_FRAMES = 2;
@@ -14,7 +14,7 @@ const captionSchema = z
   .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
 
 /** The phone generates `id`, which makes the request idempotent. */
-const baseRequestSchema = z.object({id: z.uuid(), expectedCost: z.int().min(0).max(1000), language: languageSchema.optional()});
+const baseRequestSchema = z.object({id: sceneIdSchema, expectedCost: z.int().min(0).max(1000), language: languageSchema.optional()});
 
 export const imageRequestSchema = baseRequestSchema.extend({
   kind: z.literal('image'),
@@ -28,14 +28,14 @@ export const imageRequestSchema = baseRequestSchema.extend({
 });
 export type ImageRequest = z.infer<typeof imageRequestSchema>;
 
-export const videoRequestSchema = baseRequestSchema.extend({kind: z.literal('video'), parentSceneId: z.uuid()});
+export const videoRequestSchema = baseRequestSchema.extend({kind: z.literal('video'), parentSceneId: sceneIdSchema});
 export type VideoRequest = z.infer<typeof videoRequestSchema>;
 
 export const recapRequestSchema = baseRequestSchema.extend({
   kind: z.literal('recap'),
   title: captionSchema,
   frames: z
-    .array(z.object({sceneId: z.uuid(), caption: captionSchema}))
+    .array(z.object({sceneId: sceneIdSchema, caption: captionSchema}))
     .min(MIN_RECAP_FRAMES)
     .max(MAX_RECAP_FRAMES),
 });
@@ -44,3 +44,6 @@ export type RecapRequest = z.infer<typeof recapRequestSchema>;
 /** The body of `POST /scenes`. */
 export const sceneRequestSchema = z.discriminatedUnion('kind', [imageRequestSchema, videoRequestSchema, recapRequestSchema]);
 export type SceneRequest = z.infer<typeof sceneRequestSchema>;
+
+/** The body of `POST /purge`. The phone generates `id`, and the server purges once per id. */
+export const purgeRequestSchema = z.object({id: z.uuid()});

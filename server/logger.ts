@@ -1,6 +1,6 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 import {DatabaseError} from 'pg';
-import {type DestinationStream, type Logger, pino} from 'pino';
+import {type DestinationStream, type LogFn, type Logger, pino} from 'pino';
 
 import type {Settings} from '@veduta/server/settings';
 
@@ -17,7 +17,8 @@ interface SerializedError {
 
 function canMessageContainInput(error: Error): boolean {
   const isDataException = error instanceof DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS) === true;
-  return isDataException || error instanceof DrizzleQueryError || error instanceof SyntaxError;
+  const isFastifyError = error.name === 'FastifyError';
+  return isDataException || isFastifyError || error instanceof DrizzleQueryError || error instanceof SyntaxError;
 }
 
 /** Copies known fields only, because libraries attach URLs, headers and query parameters to their errors. */
@@ -34,7 +35,13 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
-/** Log an error as `logger.error({err}, 'Message')`. Without a message, pino would log the error's own unfiltered one. */
+/** Without a message, pino would log the error's own, unfiltered one. */
+function addDefaultMessage(this: Logger, parameters: Parameters<LogFn>, writeLog: LogFn): void {
+  const [fields, message] = parameters;
+  writeLog.apply(this, typeof fields === 'object' && message === undefined ? [fields, 'Unexpected error'] : parameters);
+}
+
+/** Writes JSON lines. Log an error under the key `err`, whose serializer removes request data. */
 export function createLogger(level: Settings['LOG_LEVEL'], destination?: DestinationStream): Logger {
-  return pino({level, serializers: {err: serializeError}, redact: {paths: ['req', 'res'], remove: true}}, destination);
+  return pino({level, serializers: {err: serializeError}, hooks: {logMethod: addDefaultMessage}, redact: {paths: ['req', 'res'], remove: true}}, destination);
 }

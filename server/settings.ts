@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {StartupError} from '@veduta/server/startupError';
 
-const MAX_LIMIT = 1_000_000_000;
+export const MAX_LIMIT = 1_000_000_000;
 const DAY_SECONDS = 24 * 60 * 60;
 const REQUIRED_S3_SETTINGS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 

@@ -10,6 +10,10 @@ import {createApi} from '@veduta/server/http/createApi';
 import {registerHealthRoute} from '@veduta/server/http/health';
 import {startListening} from '@veduta/server/http/listen';
 import {registerApiRoutes} from '@veduta/server/http/routes';
+import {startMaintenance} from '@veduta/server/jobs/maintenance';
+import type {Stoppable} from '@veduta/server/jobs/periodicTask';
+import {QUEUE_NAMES} from '@veduta/server/jobs/queue';
+import {startRunner} from '@veduta/server/jobs/runner';
 import type {Settings} from '@veduta/server/settings';
 import {createWeatherCache} from '@veduta/server/weather/weatherCache';
 
@@ -34,25 +38,34 @@ export async function startServer({settings, services, logger, extendApi}: Serve
   const fileStore = await openFileStore(settings);
   const database = openDatabase(settings, logger);
 
-  const stopSteps: (() => Promise<void>)[] = [() => database.$client.end()];
+  const components: Stoppable[] = [];
   async function stopServer(): Promise<void> {
-    for (const runStep of stopSteps.splice(0).reverse()) {
-      await runStep();
-    }
+    await Promise.all(components.map(component => component.stop()));
+    await database.$client.end();
   }
 
   try {
     const fileLinks = createFileLinks(await loadFileLinkSecret(database), settings.FILE_LINK_TTL_SECONDS, services.clock);
     const context: ServerContext = {...services, settings, logger, database, fileStore, fileLinks, weatherCache: createWeatherCache(services.clock)};
 
+    if (settings.ROLE !== 'api') {
+      for (const queueName of QUEUE_NAMES) {
+        components.push(await startRunner(context, queueName));
+      }
+    }
+
     const api = createApi(context);
+    components.push({stop: () => api.close()});
     await extendApi?.(api, context);
     registerHealthRoute(api, context);
     if (settings.ROLE !== 'worker') {
       registerApiRoutes(api, context);
+      components.push(...startMaintenance(context));
     }
-    stopSteps.push(() => api.close());
-    return {url: await startListening(api, settings), context, stop: stopServer};
+
+    const url = await startListening(api, settings);
+    logger.info({role: settings.ROLE, url}, 'Server ready');
+    return {url, context, stop: stopServer};
   } catch (error) {
     await stopServer();
     throw error;

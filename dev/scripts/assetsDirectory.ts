@@ -1,3 +1,3 @@
 import path from 'node:path';
 
-export const ASSETS_DIRECTORY = path.resolve(__dirname, '../../app/assets');
+export const ASSETS_DIRECTORY = path.resolve(import.meta.dirname, '../../app/assets');

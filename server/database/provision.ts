@@ -3,7 +3,7 @@ import {userInfo} from 'node:os';
 
 import {type Client, DatabaseError, escapeIdentifier} from 'pg';
 
-import {connectClient} from '@veduta/server/database/connectClient';
+import {connectClient, UNKNOWN_DATABASE_CODE} from '@veduta/server/database/connectClient';
 import {StartupError} from '@veduta/server/startupError';
 
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
@@ -51,6 +51,20 @@ export async function createDatabase(databaseUrl: string, templateName = 'templa
       throw error;
     }
   });
+}
+
+/** Needs no right to create databases if the database already exists. */
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  try {
+    const client = await connectClient(databaseUrl);
+    await client.end();
+  } catch (error) {
+    const isMissing = error instanceof StartupError && error.cause instanceof DatabaseError && error.cause.code === UNKNOWN_DATABASE_CODE;
+    if (!isMissing) {
+      throw error;
+    }
+    await createDatabase(databaseUrl);
+  }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

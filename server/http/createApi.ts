@@ -36,6 +36,18 @@ export function createApi(context: ServerContext): Api {
     request.log.info({method, route: routeOptions.url, status: reply.statusCode, errorCode, durationMs: Math.round(reply.elapsedTime)}, 'Request completed');
     done();
   });
+  // Many HTTP clients send a Content-Type without a body, which Fastify would refuse.
+  api.addHook('onRequest', ({headers}, _reply, done) => {
+    if (!headers['transfer-encoding'] && Number(headers['content-length'] ?? 0) === 0) {
+      delete headers['content-type'];
+    }
+    done();
+  });
+  // A connection that is busy when shutdown starts would otherwise stay open for the whole keep-alive timeout.
+  api.addHook('preClose', done => {
+    api.server.keepAliveTimeout = 1;
+    done();
+  });
   registerRequestChecks(api, context);
   return api;
 }

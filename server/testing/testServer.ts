@@ -2,6 +2,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import type {ServerServices} from '@veduta/server/context';
 import {dropDatabase} from '@veduta/server/database/provision';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
@@ -12,6 +13,8 @@ import {createHttpClient} from '@veduta/server/testing/httpClient';
 import {createMockPainter} from '@veduta/server/testing/mockPainter';
 import {createTestClock} from '@veduta/server/testing/testClock';
 import {cloneTemplateDatabase} from '@veduta/server/testing/testDatabase';
+
+const atlas = await loadAtlas();
 
 interface TestServerOptions {
   /** With the `DATABASE_URL` and `FILES_DIR` of another test server, the two form one deployment. */
@@ -38,6 +41,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const server = await startServer({
     settings: {...parseSettings({DATABASE_URL: databaseUrl, FILES_DIR: filesDirectory, PORT: '0', DATABASE_POOL_SIZE: '8'}), ...options.settings},
     services: {
+      atlas,
       clock,
       createPainter: async () => painter,
       purchaseVerifiers: [],

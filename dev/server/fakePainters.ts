@@ -1,0 +1,57 @@
+import {once} from 'node:events';
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+import {setTimeout} from 'node:timers/promises';
+
+import sharp from 'sharp';
+
+import {IMAGE_SIZES, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import type {PaintedScene, PaintedVideo, Painter} from '@veduta/painter/host/painter';
+
+const QUICK_DELAY_MS = 600;
+const SAMPLE_VIDEO_PATH = path.join(import.meta.dirname, 'sampleVideo.mp4');
+const SAMPLE_VIDEO_SECONDS = 6;
+const PREVIEW_SIZE = {width: 540, height: 960};
+const THUMBNAIL_SIZE = {width: 360, height: 360};
+const HUE_STEP_DEGREES = 47;
+const INK = {color: 'navy', scrimOpacity: 0} as const;
+
+export type PaintMethods = Pick<Painter, 'paintImage' | 'paintVideo' | 'paintRecap'>;
+
+async function paintSolidColor(seed: number, originalSize: Size, signal: AbortSignal): Promise<PaintedScene> {
+  await setTimeout(QUICK_DELAY_MS, undefined, {signal});
+  const background = `hsl(${(seed * HUE_STEP_DEGREES) % 360}, 60%, 80%)`;
+  const createJpeg = (size: Size): Promise<Buffer> =>
+    sharp({create: {...size, channels: 3, background}})
+      .jpeg()
+      .toBuffer();
+  return {
+    files: {original: await createJpeg(originalSize), preview: await createJpeg(PREVIEW_SIZE), thumbnail: await createJpeg(THUMBNAIL_SIZE)},
+    inks: {weather: INK, story: INK, onThisDay: INK, smallWidget: INK},
+  };
+}
+
+async function loadSampleVideo(_input: unknown, signal: AbortSignal): Promise<PaintedVideo> {
+  const {files, inks} = await paintSolidColor(0, VIDEO_SIZE, signal);
+  return {files: {...files, original: await readFile(SAMPLE_VIDEO_PATH)}, inks, durationSeconds: SAMPLE_VIDEO_SECONDS};
+}
+
+function rejectJob(): Promise<never> {
+  return Promise.reject(new Error('The painter mode is "fail".'));
+}
+
+async function waitForAbort(_input: unknown, signal: AbortSignal): Promise<never> {
+  signal.throwIfAborted();
+  await once(signal, 'abort');
+  throw signal.reason;
+}
+
+export const quickPainter: PaintMethods = {
+  paintImage: async (brief, signal) => ({...(await paintSolidColor(brief.seed, IMAGE_SIZES[brief.quality], signal)), layout: null}),
+  paintVideo: loadSampleVideo,
+  paintRecap: loadSampleVideo,
+};
+
+export const failingPainter: PaintMethods = {paintImage: rejectJob, paintVideo: rejectJob, paintRecap: rejectJob};
+
+export const hangingPainter: PaintMethods = {paintImage: waitForAbort, paintVideo: waitForAbort, paintRecap: waitForAbort};

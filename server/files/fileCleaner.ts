@@ -1,0 +1,42 @@
+import {sql} from 'drizzle-orm';
+
+import {sceneIdSchema} from '@veduta/domain/scene';
+import type {ServerContext} from '@veduta/server/context';
+import type {Database} from '@veduta/server/database/database';
+import {deletedScenes, HAS_OPEN_JOB, scenes} from '@veduta/server/scenes/tables';
+
+/**
+ * Keeps the ids of deleted or failed scenes that no open recap uses. Both states are final, so the result cannot go stale.
+ * An id that the database has never seen is not returned: a server given the wrong database must not empty the file store.
+ */
+async function filterUnreferencedIds(database: Database, sceneIds: string[]): Promise<string[]> {
+  const candidateIds = sql`${sql.param(sceneIds)}::uuid[]`;
+  const {rows} = await database.execute<{id: string}>(sql`
+    select id from ${deletedScenes} where id = any(${candidateIds})
+    union
+    select id from ${scenes} where id = any(${candidateIds}) and status = 'failed'
+    except
+    select (frame ->> 'sceneId')::uuid from ${scenes}, jsonb_array_elements(recap -> 'frames') as frame where ${HAS_OPEN_JOB}
+  `);
+  return rows.map(row => row.id);
+}
+
+/** The only code that deletes files. A failure is logged and not thrown, because `cleanFileStore` retries on a timer. */
+export async function cleanSceneFiles({database, fileStore, logger}: ServerContext, sceneIds: string[]): Promise<void> {
+  try {
+    await fileStore.deleteSceneFiles(await filterUnreferencedIds(database, sceneIds));
+  } catch (error) {
+    logger.error({err: error}, 'File cleanup failed');
+  }
+}
+
+/** Scans the whole store for files that a crash or an outage left behind. */
+export async function cleanFileStore(context: ServerContext, signal?: AbortSignal): Promise<void> {
+  for await (const prefixes of context.fileStore.listPrefixes()) {
+    if (signal?.aborted) {
+      return;
+    }
+    const sceneIds = prefixes.filter(prefix => sceneIdSchema.safeParse(prefix).success);
+    await cleanSceneFiles(context, sceneIds);
+  }
+}

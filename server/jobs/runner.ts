@@ -1,0 +1,40 @@
+import {run} from 'graphile-worker';
+
+import type {ServerContext} from '@veduta/server/context';
+import type {Stoppable} from '@veduta/server/jobs/periodicTask';
+import {jobPayloadSchema, type QueueName} from '@veduta/server/jobs/queue';
+import {createQueueLogger} from '@veduta/server/jobs/queueLogger';
+import {registerRunner} from '@veduta/server/jobs/runnerRegistry';
+import {runSceneJob} from '@veduta/server/jobs/sceneJob';
+
+/** Runs one queue's jobs, one at a time, on a painter of its own. */
+export async function startRunner(context: ServerContext, queueName: QueueName): Promise<Stoppable> {
+  const {database, logger} = context;
+  const painter = await context.createPainter();
+  try {
+    if (queueName === 'video' && !(await painter.canEncodeVideo())) {
+      logger.warn('This Chromium has no H.264 encoder, so this worker takes no video jobs. Set CHROMIUM_PATH to Google Chrome.');
+      await painter.close();
+      return {stop: () => Promise.resolve()};
+    }
+
+    const runner = await run({
+      pgPool: database.$client,
+      logger: createQueueLogger(logger),
+      concurrency: 1,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      taskList: {[queueName]: payload => runSceneJob(context, painter, jobPayloadSchema.parse(payload).sceneId)},
+    });
+    const registration = await registerRunner(database, queueName, logger);
+    return {
+      async stop() {
+        await Promise.allSettled([registration.stop(), runner.stop()]);
+        await painter.close();
+      },
+    };
+  } catch (error) {
+    await painter.close();
+    throw error;
+  }
+}

@@ -1,0 +1,41 @@
+import {randomUUID} from 'node:crypto';
+
+import {and, eq, gt, not, sql} from 'drizzle-orm';
+import type {Logger} from 'pino';
+
+import type {Database, Queryable} from '@veduta/server/database/database';
+import {startPeriodicTask, type Stoppable} from '@veduta/server/jobs/periodicTask';
+import type {QueueName} from '@veduta/server/jobs/queue';
+import {runners} from '@veduta/server/jobs/tables';
+
+const HEARTBEAT_INTERVAL_MS = 5000;
+/** Uses the database's clock, on which all machines agree. */
+const HAS_RECENT_HEARTBEAT = gt(runners.heartbeatAt, sql`now() - interval '30 seconds'`);
+
+/** Counts a runner toward its queue's capacity until the result is stopped or the process dies. */
+export async function registerRunner(database: Database, queueName: QueueName, logger: Logger): Promise<Stoppable> {
+  const id = randomUUID();
+  async function sendHeartbeat(): Promise<void> {
+    await database
+      .insert(runners)
+      .values({id, queueName})
+      .onConflictDoUpdate({target: runners.id, set: {heartbeatAt: sql`now()`}});
+  }
+
+  await sendHeartbeat();
+  const heartbeat = startPeriodicTask({name: 'runner heartbeat', intervalMs: HEARTBEAT_INTERVAL_MS, runTask: sendHeartbeat}, logger);
+  return {
+    async stop() {
+      await heartbeat.stop();
+      await database.delete(runners).where(eq(runners.id, id));
+    },
+  };
+}
+
+export async function countLiveRunners(database: Queryable, queueName: QueueName): Promise<number> {
+  return database.$count(runners, and(eq(runners.queueName, queueName), HAS_RECENT_HEARTBEAT));
+}
+
+export async function deleteDeadRunners(database: Database): Promise<void> {
+  await database.delete(runners).where(not(HAS_RECENT_HEARTBEAT));
+}

@@ -1,0 +1,74 @@
+import {buffer} from 'node:stream/consumers';
+
+import {briefSchema} from '@veduta/domain/brief';
+import {sceneFilesSchema} from '@veduta/domain/scene';
+import {recapRequestSchema} from '@veduta/domain/sceneRequest';
+import type {PaintedScene, Painter} from '@veduta/painter/host/painter';
+import type {ServerContext} from '@veduta/server/context';
+import {cleanSceneFiles} from '@veduta/server/files/fileCleaner';
+import {type FileStore, getFileKey} from '@veduta/server/files/fileStore';
+import {startPeriodicTask} from '@veduta/server/jobs/periodicTask';
+import {completeJob, failJob, isJobOpen, type JobResult, listReferencedSceneIds, startJob} from '@veduta/server/scenes/jobState';
+import type {SceneRow} from '@veduta/server/scenes/tables';
+
+const ABORT_CHECK_INTERVAL_MS = 1000;
+const recapInputSchema = recapRequestSchema.pick({title: true, frames: true});
+
+function paintScene(painter: Painter, fileStore: FileStore, scene: SceneRow, signal: AbortSignal): Promise<JobResult> {
+  switch (scene.kind) {
+    case 'image':
+      return painter.paintImage(briefSchema.parse(scene.brief), signal);
+    case 'video':
+      return painter.paintVideo({brief: briefSchema.parse(scene.brief), layout: scene.layout}, signal);
+    case 'recap': {
+      const {title, frames} = recapInputSchema.parse(scene.recap);
+      const loadOriginal = async (id: string): Promise<Buffer> => buffer(await fileStore.readFile(getFileKey({id, kind: 'image'}, 'original')));
+      return painter.paintRecap({title, frames: frames.map(({sceneId, caption}) => ({caption, loadImage: () => loadOriginal(sceneId)}))}, signal);
+    }
+  }
+}
+
+/** Writes one file at a time, so that after a failure no write is still in progress when the cleaner runs. */
+async function storeFiles(fileStore: FileStore, scene: SceneRow, files: PaintedScene['files']): Promise<void> {
+  for (const name of sceneFilesSchema.keyof().options) {
+    await fileStore.writeFile(getFileKey(scene, name), files[name]);
+  }
+}
+
+/** Aborts a job that any API process has ended. The worker also enforces the deadline, in case no API is running. */
+async function abortIfEnded(context: ServerContext, scene: SceneRow, controller: AbortController): Promise<void> {
+  if (context.clock.now() >= scene.deadline) {
+    await failJob(context, scene, 'timeout');
+  }
+  if (!(await isJobOpen(context.database, scene.id))) {
+    controller.abort(new Error(`The job of scene ${scene.id} was cancelled or timed out.`));
+  }
+}
+
+/** Paints a scene, stores its files and only then captures its hold. Any failure refunds the hold. */
+export async function runSceneJob(context: ServerContext, painter: Painter, sceneId: string): Promise<void> {
+  const scene = await startJob(context, sceneId);
+  if (!scene) {
+    return;
+  }
+  const startTimeMs = performance.now();
+  const logger = context.logger.child({sceneId, kind: scene.kind, style: scene.style, quality: scene.quality});
+  const controller = new AbortController();
+  const abortCheck = startPeriodicTask({name: 'abort check', intervalMs: ABORT_CHECK_INTERVAL_MS, runTask: () => abortIfEnded(context, scene, controller)}, logger);
+  try {
+    const result = await paintScene(painter, context.fileStore, scene, controller.signal);
+    await storeFiles(context.fileStore, scene, result.files);
+    const isCompleted = await completeJob(context, scene, result);
+    logger.info({durationMs: Math.round(performance.now() - startTimeMs)}, isCompleted ? 'Job done' : 'Job result discarded');
+  } catch (error) {
+    if (controller.signal.aborted) {
+      logger.info('Job aborted');
+    } else {
+      logger.error({err: error}, 'Job failed');
+      await failJob(context, scene, 'painter_error');
+    }
+  } finally {
+    await abortCheck.stop();
+    await cleanSceneFiles(context, listReferencedSceneIds(scene));
+  }
+}

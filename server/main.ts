@@ -1,0 +1,35 @@
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+
+import {loadAtlas} from '@veduta/atlas/loadAtlas';
+import {systemClock} from '@veduta/domain/time';
+import type {Painter} from '@veduta/painter/host/painter';
+import {createLogger} from '@veduta/server/logger';
+import {runServerProcess} from '@veduta/server/processLifecycle';
+import {createPurchaseVerifiers} from '@veduta/server/purchases/createPurchaseVerifiers';
+import {getReleaseAssetPaths} from '@veduta/server/releaseAssets';
+import {parseSettings} from '@veduta/server/settings';
+import {startServer} from '@veduta/server/startServer';
+import {createWeatherKitProvider} from '@veduta/server/weather/weatherKit/provider';
+import {parseWeatherKitSettings} from '@veduta/server/weather/weatherKit/settings';
+
+// The release entry point. It runs only as the bundle `lib/main.js` that `npm run build` writes.
+const {gazetteerPath, pageScriptPath} = getReleaseAssetPaths(path.dirname(import.meta.dirname));
+
+async function createPainter(chromiumPath: string | undefined): Promise<Painter> {
+  // Imported on demand, so that a process that only serves the API loads neither Playwright nor sharp.
+  const {createChromiumPainter} = await import('@veduta/painter/host/chromiumPainter');
+  return createChromiumPainter({pageScript: await readFile(pageScriptPath, 'utf8'), chromiumPath});
+}
+
+await runServerProcess(async () => {
+  const settings = parseSettings(process.env);
+  const services = {
+    clock: systemClock,
+    weatherProvider: createWeatherKitProvider(parseWeatherKitSettings(process.env), systemClock),
+    purchaseVerifiers: createPurchaseVerifiers(settings),
+    atlas: await loadAtlas(gazetteerPath),
+    createPainter: () => createPainter(settings.CHROMIUM_PATH),
+  };
+  return startServer({settings, services, logger: createLogger(settings.LOG_LEVEL)});
+});

@@ -1,0 +1,70 @@
+import {and, eq} from 'drizzle-orm';
+
+import type {FailureReason} from '@veduta/domain/scene';
+import type {PaintedScene} from '@veduta/painter/host/painter';
+import type {ServerContext} from '@veduta/server/context';
+import {captureHold, refundHold} from '@veduta/server/credits/holds';
+import type {LockedWallet} from '@veduta/server/credits/wallet';
+import type {Queryable} from '@veduta/server/database/database';
+import {HAS_OPEN_JOB, NEXT_REVISION, type SceneRow, scenes} from '@veduta/server/scenes/tables';
+import {runWalletTransaction} from '@veduta/server/scenes/walletTransaction';
+
+/** `walletId` may be outdated by a restore, because locking a wallet follows merges. */
+type SceneReference = Pick<SceneRow, 'id' | 'walletId'>;
+
+export interface JobResult extends PaintedScene {
+  layout?: unknown;
+  durationSeconds?: number;
+}
+
+/** Lists the scenes whose files the job of `scene` writes or reads. */
+export function listReferencedSceneIds(scene: Pick<SceneRow, 'id' | 'recap'>): string[] {
+  return [scene.id, ...(scene.recap?.frames.map(frame => frame.sceneId) ?? [])];
+}
+
+export async function isJobOpen(database: Queryable, sceneId: string): Promise<boolean> {
+  return (await database.$count(scenes, and(eq(scenes.id, sceneId), HAS_OPEN_JOB))) > 0;
+}
+
+/** Marks a queued scene as running and returns it. Returns undefined if its job has already ended. */
+export async function startJob(context: ServerContext, sceneId: string): Promise<SceneRow | undefined> {
+  const isQueued = and(eq(scenes.id, sceneId), eq(scenes.status, 'queued'));
+  const [scene] = await context.database.select({walletId: scenes.walletId}).from(scenes).where(isQueued);
+  if (!scene) {
+    return undefined;
+  }
+  return runWalletTransaction(context, scene.walletId, async ({transaction}) => {
+    const startedScenes = await transaction.update(scenes).set({status: 'running', revision: NEXT_REVISION}).where(isQueued).returning();
+    return startedScenes.at(0);
+  });
+}
+
+/** The first final state wins: returns false, and changes nothing, if the job has already ended. */
+async function setFinalState({transaction}: LockedWallet, sceneId: string, state: Partial<SceneRow>): Promise<boolean> {
+  const {rowCount} = await transaction
+    .update(scenes)
+    .set({...state, recap: null, revision: NEXT_REVISION})
+    .where(and(eq(scenes.id, sceneId), HAS_OPEN_JOB));
+  return rowCount === 1;
+}
+
+/** Marks a scene as done and captures its hold. Returns false if the job has already ended. */
+export function completeJob(context: ServerContext, scene: SceneReference, {files, inks, layout, durationSeconds}: JobResult): Promise<boolean> {
+  return runWalletTransaction(context, scene.walletId, async wallet => {
+    const isCompleted = await setFinalState(wallet, scene.id, {status: 'done', originalByteCount: files.original.length, inks, layout, durationSeconds});
+    if (isCompleted) {
+      await captureHold(wallet, scene.id);
+    }
+    return isCompleted;
+  });
+}
+
+/** Marks a scene as failed and refunds its hold, unless the job has already ended. */
+export async function failJob(context: ServerContext, scene: SceneReference, failureReason: FailureReason): Promise<void> {
+  await runWalletTransaction(context, scene.walletId, async wallet => {
+    if (await setFinalState(wallet, scene.id, {status: 'failed', failureReason})) {
+      await refundHold(wallet, scene.id, failureReason);
+      context.logger.info({sceneId: scene.id, failureReason}, 'Job refunded');
+    }
+  });
+}

@@ -1,0 +1,92 @@
+import {z} from 'zod';
+
+import {type Scene, sceneChangesSchema, sceneIdSchema, scenePageSchema, sceneSchema} from '@veduta/domain/scene';
+import {purgeRequestSchema, sceneRequestSchema} from '@veduta/domain/sceneRequest';
+import type {ServerContext} from '@veduta/server/context';
+import {getWalletId} from '@veduta/server/devices/deviceStore';
+import {type Api, noContentSchema} from '@veduta/server/http/api';
+import {acceptScene} from '@veduta/server/scenes/acceptScene';
+import {cancelScene, deleteScene, purgeWallet} from '@veduta/server/scenes/removeScenes';
+import {changeCursorSchema, listSceneChanges, listScenes, pageCursorSchema} from '@veduta/server/scenes/sceneLists';
+import {buildSceneResponse} from '@veduta/server/scenes/sceneResponse';
+import {getDeviceScene, type SceneSummary} from '@veduta/server/scenes/sceneStore';
+
+const DEFAULT_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 500;
+
+const tags = ['scenes'];
+const params = z.object({id: sceneIdSchema});
+const pageSizeSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
+
+export function registerSceneRoutes(api: Api, context: ServerContext): void {
+  const {database, fileLinks} = context;
+  const buildResponse = (scene: SceneSummary): Scene => buildSceneResponse(scene, fileLinks);
+
+  api.post(
+    '/scenes',
+    {
+      schema: {
+        operationId: 'createScene',
+        summary: 'Hold credits and queue an image, video or recap',
+        tags,
+        body: sceneRequestSchema,
+        response: {200: sceneSchema, 201: sceneSchema},
+      },
+    },
+    async (request, reply) => {
+      const {scene, isNew} = await acceptScene(context, await getWalletId(database, request.deviceId), request.body);
+      return reply.code(isNew ? 201 : 200).send(buildResponse(scene));
+    },
+  );
+
+  const pageQuerySchema = z.object({cursor: pageCursorSchema.optional(), limit: pageSizeSchema});
+  api.get(
+    '/scenes',
+    {schema: {operationId: 'listScenes', summary: 'List scenes, newest first', tags, querystring: pageQuerySchema, response: {200: scenePageSchema}}},
+    async request => {
+      const page = await listScenes(database, request.deviceId, request.query);
+      return {...page, scenes: page.scenes.map(buildResponse)};
+    },
+  );
+
+  const changeQuerySchema = z.object({cursor: changeCursorSchema.optional(), limit: pageSizeSchema});
+  api.get(
+    '/scenes/changes',
+    {schema: {operationId: 'listSceneChanges', summary: 'List what changed after a cursor', tags, querystring: changeQuerySchema, response: {200: sceneChangesSchema}}},
+    async request => {
+      const changes = await listSceneChanges(database, request.deviceId, request.query);
+      return {...changes, scenes: changes.scenes.map(buildResponse)};
+    },
+  );
+
+  api.get('/scenes/:id', {schema: {operationId: 'getScene', summary: 'Get a scene, with new file links', tags, params, response: {200: sceneSchema}}}, async request =>
+    buildResponse(await getDeviceScene(database, request.deviceId, request.params.id)),
+  );
+
+  api.post(
+    '/scenes/:id/cancel',
+    {schema: {operationId: 'cancelScene', summary: 'Refund an open job, or block an unknown id', tags, params, response: {200: sceneSchema, 204: noContentSchema}}},
+    async (request, reply) => {
+      const isKnownScene = await cancelScene(context, await getWalletId(database, request.deviceId), request.params.id);
+      return isKnownScene ? buildResponse(await getDeviceScene(database, request.deviceId, request.params.id)) : reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/scenes/:id',
+    {schema: {operationId: 'deleteScene', summary: 'Delete a scene and its files', tags, params, response: {204: noContentSchema}}},
+    async (request, reply) => {
+      await deleteScene(context, await getWalletId(database, request.deviceId), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/purge',
+    {schema: {operationId: 'purgeWallet', summary: "Delete all of the wallet's data except its credits", tags, body: purgeRequestSchema, response: {204: noContentSchema}}},
+    async (request, reply) => {
+      await purgeWallet(context, await getWalletId(database, request.deviceId), request.body.id);
+      return reply.code(204).send();
+    },
+  );
+}

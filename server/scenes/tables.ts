@@ -1,0 +1,80 @@
+import {sql} from 'drizzle-orm';
+import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+
+import type {Brief} from '@veduta/domain/brief';
+import type {SceneInks} from '@veduta/domain/framing';
+import type {Place} from '@veduta/domain/place';
+import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
+import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
+import type {RecapRequest} from '@veduta/domain/sceneRequest';
+import {timestampColumn} from '@veduta/server/database/columns';
+import {wallets} from '@veduta/server/devices/tables';
+
+export const sceneRevisions = pgSequence('scene_revisions');
+
+/** Every write to a scene takes a revision under the wallet's lock, so a wallet's revisions rise in commit order. */
+export const NEXT_REVISION = sql<number>`nextval('scene_revisions')`;
+
+/** Matches scenes whose job has not ended. The values are literals, so that PostgreSQL uses the partial index. */
+export const HAS_OPEN_JOB = sql`status in ('queued', 'running')`;
+
+export const scenes = pgTable(
+  'scenes',
+  {
+    id: uuid().primaryKey(),
+    walletId: uuid()
+      .notNull()
+      .references(() => wallets.id),
+    /** Orders scenes that have the same `createdAt`. */
+    sequenceNumber: bigint({mode: 'number'}).notNull().generatedAlwaysAsIdentity({name: 'scenes_sequence_number_seq'}),
+    revision: bigint({mode: 'number'}).notNull().default(NEXT_REVISION),
+    kind: text({enum: SCENE_KINDS}).notNull(),
+    /** Has no foreign key, because a video outlives its parent. */
+    parentSceneId: uuid(),
+    status: text({enum: SCENE_STATUSES}).notNull().default('queued'),
+    failureReason: text({enum: FAILURE_REASONS}),
+    place: jsonb().$type<Place>().notNull(),
+    style: text({enum: STYLES}).notNull(),
+    quality: text({enum: QUALITIES}).notNull(),
+    weather: jsonb().$type<SceneWeather>().notNull(),
+    prompt: text().notNull(),
+    landmarks: jsonb().$type<string[]>().notNull(),
+    frameCount: integer(),
+    costCredits: integer().notNull(),
+    createdAt: timestampColumn().notNull(),
+    /** `createdAt` with the UTC offset of `place`. */
+    localTime: text().notNull(),
+    deadline: timestampColumn().notNull(),
+
+    /** The painter's input for an image or a video. A video has its own copy of its parent's. */
+    brief: jsonb().$type<Brief>(),
+    layout: json(),
+    /** The painter's input for a recap, removed when the job ends. */
+    recap: jsonb().$type<Pick<RecapRequest, 'title' | 'frames'>>(),
+
+    originalByteCount: integer(),
+    inks: jsonb().$type<SceneInks>(),
+    durationSeconds: doublePrecision(),
+  },
+  table => [
+    index('scenes_page_index').on(table.walletId, table.createdAt, table.sequenceNumber),
+    index('scenes_revision_index').on(table.walletId, table.revision),
+    index('scenes_open_job_index').on(table.deadline).where(HAS_OPEN_JOB),
+  ],
+);
+export type SceneRow = typeof scenes.$inferSelect;
+
+/** The bare ids of removed scenes, so that a late or repeated request cannot hold credits again. */
+export const deletedScenes = pgTable(
+  'deleted_scenes',
+  {
+    id: uuid().primaryKey(),
+    /** The wallet whose change feed reports the deletion. A purge sets it to null. */
+    walletId: uuid().references(() => wallets.id),
+    revision: bigint({mode: 'number'}).notNull().default(NEXT_REVISION),
+  },
+  table => [index('deleted_scenes_revision_index').on(table.walletId, table.revision)],
+);
+
+/** The ids of completed purges, so that a repeated request does not remove newer scenes. */
+export const purges = pgTable('purges', {id: uuid().primaryKey()});
