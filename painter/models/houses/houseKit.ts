@@ -19,6 +19,11 @@ export interface GroundPalette {
   plinth: Color;
 }
 
+export type Faith = 'christian' | 'orthodox' | 'muslim' | 'hindu' | 'buddhist';
+
+/** A place of worship suits only some countries. A centrepiece without a `faith` is civic, and every kit has one. */
+export type Centrepiece = Landmark & {faith?: Faith};
+
 /** A region's architecture. */
 export interface HouseKit {
   /** Varies colours and details with `builder.random`. */
@@ -35,6 +40,6 @@ export interface HouseKit {
   scale: number;
   maxHouseCount: number;
   palette: GroundPalette;
-  /** Civic buildings for towns without landmarks. Each varies with `builder.random`, which the place id seeds. */
-  centrepieces: Record<string, Landmark>;
+  /** Public buildings for towns without landmarks. Each varies with `builder.random`, which the place id seeds. */
+  centrepieces: Record<string, Centrepiece>;
 }

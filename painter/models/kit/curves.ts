@@ -1,6 +1,6 @@
 import {getCosine, interpolate, sampleRange} from '@veduta/painter/models/kit/math';
 import {listPoints} from '@veduta/painter/models/kit/polygons';
-import {interpolatePoints, type Point2, type Point3} from '@veduta/painter/models/kit/vector';
+import {getAreaNormal, getLength, interpolatePoints, type Point2, type Point3} from '@veduta/painter/models/kit/vector';
 
 interface ArchHead {
   /** The head's height over half the arch's width. */
@@ -83,4 +83,9 @@ export function smoothCurve(points: readonly (readonly number[])[], stepCount = 
     const after = points[Math.min(lastIndex, index + 2)];
     return points[index].map((start, axis) => interpolateCatmullRom(before[axis], start, points[index + 1][axis], after[axis], step / stepCount - index));
   });
+}
+
+/** Drops the points of an open path that lie on a straight line between their neighbours. */
+export function simplifyPath(path: readonly Point3[]): Point3[] {
+  return path.filter((point, index) => index === 0 || index === path.length - 1 || getLength(getAreaNormal([path[index - 1], point, path[index + 1]])) > 1e-6);
 }

@@ -107,16 +107,19 @@ export class FrameBuilder {
     return Math.max(1, Math.round(length / Math.max(spacing, this.detail.minSpacing / this.writer.transform.scale)));
   }
 
-  /** Runs `build` on each wall of `plan` that the camera sees, with the origin at the wall's middle, x along it and z out of it. */
-  forEachFacade(plan: Polygon, build: (facade: Facade) => void): void {
+  /** Runs `build` on every edge of `plan`, with the origin at the edge's middle, x along it and z out of it. */
+  forEachEdge(plan: Polygon, build: (edge: Facade) => void): void {
     const corners = orientPlan(plan);
     corners.forEach((start, index) => {
       const end = corners[(index + 1) % corners.length];
-      const [normalX, normalZ] = getEdgeNormal(start, end);
-      const pose = {x: (start[0] + end[0]) / 2, z: (start[1] + end[1]) / 2, yaw: toDegrees(Math.atan2(normalX, normalZ))};
-      const width = Math.hypot(end[0] - start[0], end[1] - start[1]);
-      this.runIsolated(this.writer.isFacingCamera([normalX, 0, normalZ]), () => this.place(pose, () => build({index, width})));
+      const pose = {x: (start[0] + end[0]) / 2, z: (start[1] + end[1]) / 2, yaw: toDegrees(Math.atan2(...getEdgeNormal(start, end)))};
+      this.place(pose, () => build({index, width: Math.hypot(end[0] - start[0], end[1] - start[1])}));
     });
+  }
+
+  /** Like `forEachEdge`, but skips the walls that face away from the camera. */
+  forEachFacade(plan: Polygon, build: (facade: Facade) => void): void {
+    this.forEachEdge(plan, facade => this.addIfFacingCamera([0, 0, 1], () => build(facade)));
   }
 
   /** Runs `build` only if the camera sees a surface that faces along `normal`. */

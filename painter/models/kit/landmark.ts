@@ -4,6 +4,9 @@ import type {Range} from '@veduta/painter/models/kit/math';
 
 export const DEFAULT_MAX_HIDDEN_FRACTION = 0.2;
 
+/** The camera sees the front and the right side at yaw 0, and the front and the left side at yaw 90. */
+export const DEFAULT_YAWS: readonly number[] = [0, 90];
+
 /** How far below the banks a span's piers reach. The water lies between the two. */
 export const PIER_BOTTOM = -4;
 
@@ -14,7 +17,7 @@ interface LandmarkTraits {
   floodlight?: Color;
   /** The fraction of its height, from the ground up, that houses and trees may hide. */
   maxHiddenFraction?: number;
-  /** The yaws that it may be placed at, in quarter turns. The default is `[0]`. */
+  /** The yaws that it may be placed at, in quarter turns. The default is `DEFAULT_YAWS`. */
   yaws?: readonly number[];
   /** The ground that the layout lays around it. */
   apron?: 'garden' | 'round' | 'plaza';

@@ -1,0 +1,1 @@
+export * as paris from '@veduta/painter/models/landmarks/paris';

@@ -1,0 +1,132 @@
+import {type Builder, listPoints, type Point2, type Point3, type Pose, type Surface} from '@veduta/painter/models/kit';
+import {addFigure, type ArmPose} from '@veduta/painter/models/parts/figures';
+
+/** Animals are modelled 10 high at the shoulder, facing +z, and scaled to their height. */
+const MODEL_HEIGHT = 10;
+
+interface Anatomy {
+  /** From the hips to the shoulders. */
+  bodyLength: number;
+  bodyRadius: number;
+  legRadius: number;
+  /** The `[y, z]` of the head relative to the shoulders, and of the muzzle relative to the head. */
+  head: Point2;
+  muzzle: Point2;
+  headRadius: number;
+  tailRadius: number;
+  mane?: 'crest' | 'ruff';
+  /** The path of the horn at +x, from the head's centre. */
+  horn?: readonly Point3[];
+}
+
+const ANATOMIES = {
+  horse: {bodyLength: 6.4, bodyRadius: 2.2, legRadius: 0.42, head: [5.2, 3.2], muzzle: [-2.2, 2.3], headRadius: 1.05, tailRadius: 0.7, mane: 'crest'},
+  lion: {bodyLength: 9, bodyRadius: 2.5, legRadius: 0.85, head: [3.2, 2.9], muzzle: [-0.6, 2.3], headRadius: 1.9, tailRadius: 0.3, mane: 'ruff'},
+  cattle: {
+    bodyLength: 8,
+    bodyRadius: 3,
+    legRadius: 0.6,
+    head: [1.6, 4.2],
+    muzzle: [-1.4, 2.2],
+    headRadius: 1.5,
+    tailRadius: 0.22,
+    horn: listPoints([0.8, 0.9, 0], [2.2, 1.3, 0.2], [2.3, 2.6, 0.9]),
+  },
+  deer: {
+    bodyLength: 6,
+    bodyRadius: 1.9,
+    legRadius: 0.3,
+    head: [5, 2.4],
+    muzzle: [-0.7, 2],
+    headRadius: 0.95,
+    tailRadius: 0,
+    horn: listPoints([0.4, 0.6, 0], [2, 2.6, -0.8], [1.5, 5, -0.4]),
+  },
+  bear: {bodyLength: 7, bodyRadius: 3.3, legRadius: 1.2, head: [1.2, 4.2], muzzle: [-0.6, 2.4], headRadius: 2, tailRadius: 0},
+  sheep: {bodyLength: 5.5, bodyRadius: 3.5, legRadius: 0.5, head: [2.6, 4], muzzle: [-1.1, 1.9], headRadius: 1.5, tailRadius: 0},
+  dog: {bodyLength: 7, bodyRadius: 2.1, legRadius: 0.55, head: [3.4, 2.8], muzzle: [-0.5, 2.6], headRadius: 1.5, tailRadius: 0.55},
+} satisfies Record<string, Anatomy>;
+
+/** The `[drop, z]` of a knee and a foot, as fractions of the leg's length. */
+const LEG_POSES = {
+  straight: listPoints([0.55, 0.02], [1, 0]),
+  hind: listPoints([0.55, -0.13], [1, -0.06]),
+  lifted: listPoints([0.3, 0.42], [0.66, 0.34]),
+  braced: listPoints([0.55, -0.2], [0.92, -0.45]),
+  folded: listPoints([0.26, 0.2], [0.27, 0.8]),
+};
+type LegPose = keyof typeof LEG_POSES;
+
+const ANIMAL_STANCES = {
+  standing: {hipFraction: 1, pitch: 0, forelegs: ['straight', 'straight'], hindLegs: 'hind'},
+  walking: {hipFraction: 1, pitch: 0, forelegs: ['lifted', 'straight'], hindLegs: 'hind'},
+  rearing: {hipFraction: 1, pitch: -32, forelegs: ['lifted', 'lifted'], hindLegs: 'braced'},
+  lying: {hipFraction: 0.36, pitch: 0, forelegs: ['folded', 'folded'], hindLegs: 'folded'},
+} satisfies Record<string, {hipFraction: number; pitch: number; forelegs: LegPose[]; hindLegs: LegPose}>;
+
+export interface AnimalOptions extends Pose {
+  species: keyof typeof ANATOMIES;
+  /** At the shoulder, if it stood. */
+  height: number;
+  stance?: keyof typeof ANIMAL_STANCES;
+  /** The mane, tail and horns. */
+  hair?: Surface;
+  /** The head and legs. */
+  extremities?: Surface;
+  /** Adds a rider or wings, in a frame on its back in which the animal is 10 high. */
+  addToBack?: () => void;
+}
+
+function addAnimalLeg(builder: Builder, surface: Surface, {bodyRadius, legRadius}: Anatomy, pose: LegPose, side: number, z: number): void {
+  const length = MODEL_HEIGHT - bodyRadius;
+  const x = side * bodyRadius * 0.55;
+  const path = [[x * 0.8, 0, z] as const, ...LEG_POSES[pose].map(([drop, reach]): Point3 => [x, -drop * length, z + reach * length])];
+  builder.addTube(surface, {path, radii: [bodyRadius * 0.58, legRadius * 1.1, legRadius]});
+}
+
+/** Builds the neck and head from a frame at the shoulders. */
+function addAnimalHead(builder: Builder, coat: Surface, {bodyRadius, head, muzzle, headRadius, mane, horn}: Anatomy, {hair = coat, extremities = coat}: AnimalOptions): void {
+  const neck = listPoints([0, 0, 0], [0, head[0] * 0.6, head[1] * 0.48], [0, head[0], head[1]]);
+  builder.addTube(coat, {path: neck, radii: [bodyRadius * 0.88, headRadius * 0.85]});
+  if (mane === 'crest') builder.addTube(hair, {path: neck, radii: [1.2, 1.3, 0.8], y: 0.7, z: -0.7, scale: [0.4, 1, 1]});
+  builder.place({y: head[0], z: head[1]}, () => {
+    builder.addSphere(extremities, {radius: headRadius});
+    builder.addTube(extremities, {path: listPoints([0, 0, 0], [0, ...muzzle]), radii: [headRadius * 0.88, headRadius * 0.52]});
+    if (mane === 'ruff') builder.addSphere(hair, {radius: headRadius * 1.6, y: -0.7, z: -1.3, scale: [0.95, 1.15, 0.85]});
+    builder.mirrorX(() => {
+      builder.addFeature(() => builder.addCylinder(extremities, {radius: 0.45, topRadius: 0, height: 1.2, x: headRadius * 0.55, y: headRadius * 0.6, roll: -20}));
+      if (horn) builder.addTube(hair, {path: horn, radii: [0.4, 0.12]});
+    });
+  });
+}
+
+/** A four-legged animal that faces +z. */
+export function addAnimal(builder: Builder, surface: Surface, options: AnimalOptions): void {
+  const {species, height, stance = 'standing', hair = surface, extremities = surface, addToBack} = options;
+  const anatomy: Anatomy = ANATOMIES[species];
+  const {bodyLength, bodyRadius, tailRadius} = anatomy;
+  const {hipFraction, pitch, forelegs, hindLegs} = ANIMAL_STANCES[stance];
+  const scale = height / MODEL_HEIGHT;
+  const spine = [-bodyRadius, -bodyRadius * 0.6, 0.2, bodyLength / 2, bodyLength, bodyLength + bodyRadius * 0.6, bodyLength + bodyRadius].map((z): Point3 => [0, 0, z]);
+  const tail = listPoints([0, 1.2, 0.6], [0, 0.8, -1.2], [0, -1.6 * hipFraction, -1.8], [0, -4.6 * hipFraction, -1.7]);
+
+  builder.place(options, () =>
+    builder.place({y: (MODEL_HEIGHT - bodyRadius) * hipFraction * scale, z: (-bodyLength / 2) * scale, pitch, scale}, () => {
+      builder.addTube(surface, {path: spine, radii: [0.3, 0.8, 1, 0.92, 1.04, 0.8, 0.3].map(fraction => fraction * bodyRadius)});
+      if (tailRadius > 0) builder.addTube(hair, {path: tail, radii: [tailRadius * 0.6, tailRadius, tailRadius * 0.4], z: -bodyRadius});
+      [1, -1].forEach((side, index) => {
+        addAnimalLeg(builder, extremities, anatomy, forelegs[index], side, bodyLength);
+        addAnimalLeg(builder, extremities, anatomy, hindLegs, side, 0);
+      });
+      builder.place({z: bodyLength}, () => addAnimalHead(builder, surface, anatomy, options));
+      if (addToBack) builder.place({y: bodyRadius * 0.92, z: bodyLength * 0.58, pitch: -pitch * 0.7}, addToBack);
+    }),
+  );
+}
+
+/** A cloaked rider on a horse, facing +z. `height` is to the top of the rider's head. */
+export function addEquestrian(builder: Builder, surface: Surface, options: Pose & {height: number; stance?: 'standing' | 'walking' | 'rearing'; rightArm?: ArmPose}): void {
+  const {height, stance = 'walking', rightArm = 'pointing'} = options;
+  const addRider = (): void => addFigure(builder, surface, {height: 13, stance: 'riding', leftArm: 'resting', rightArm, hasCloak: true});
+  addAnimal(builder, surface, {...options, species: 'horse', height: height * 0.6, stance, addToBack: addRider});
+}

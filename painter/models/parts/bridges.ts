@@ -1,0 +1,116 @@
+import {
+  addVectors,
+  type ArchOptions,
+  type Builder,
+  createArch,
+  createParabola,
+  type Deck,
+  interpolatePoints,
+  liftOutline,
+  listPoints,
+  mirrorPolygon,
+  PIER_BOTTOM,
+  type Point2,
+  type Point3,
+  type Pose,
+  sampleRange,
+  shadeSurface,
+  type Span,
+  type Surface,
+} from '@veduta/painter/models/kit';
+import {addArcade} from '@veduta/painter/models/parts/classical';
+import {addStreetLamp} from '@veduta/painter/models/parts/fixtures';
+import {addTruss} from '@veduta/painter/models/parts/lattices';
+import {ASPHALT} from '@veduta/painter/models/parts/surfaces';
+
+const DECK_THICKNESS = 0.6;
+const LANE_PAINT: Surface = {color: 0xf5f1e6, material: 'road'};
+/** Where masonry arches spring from: just under the water. */
+const SPRINGING_HEIGHT = -2.4;
+
+/** A span's road on a girder of `surface`, with parapets, lane marks and lamps. */
+export function addDeck(builder: Builder, surface: Surface, {length, deck}: Span): void {
+  builder.addBox(surface, {width: length, height: DECK_THICKNESS - 0.1, depth: deck.width, y: deck.height - DECK_THICKNESS});
+  builder.addBox(ASPHALT, {width: length, height: 0.1, depth: deck.width, y: deck.height - 0.1});
+  builder.addFeature(() => builder.repeatAlong({length, spacing: 2.8, y: deck.height}, () => builder.addBox(LANE_PAINT, {width: 1.2, height: 0.03, depth: 0.16})));
+  builder.mirrorZ(() => {
+    builder.addBox(surface, {width: length, height: DECK_THICKNESS + 0.45, depth: 0.3, y: deck.height - DECK_THICKNESS, z: deck.width / 2});
+    builder.addFeature(() => builder.repeatAlong({length, spacing: 10, y: deck.height, z: deck.width / 2}, () => addStreetLamp(builder, {scale: 0.8})));
+  });
+}
+
+/** A pier with pointed cutwaters, from the river bed up to `top`. */
+export function addPier(builder: Builder, surface: Surface, options: Pose & {width: number; depth: number; top: number}): void {
+  const {width, depth, top} = options;
+  const plan = mirrorPolygon(listPoints([0, (depth + width) / 2], [width / 2, depth / 2], [width / 2, -depth / 2], [0, -(depth + width) / 2]));
+  builder.addLoft(surface, {...options, plan, rings: listPoints([PIER_BOTTOM, -0.2], [top - 0.4, 0], [top - 0.4, -0.15], [top, -0.15])});
+}
+
+export interface HungCurveOptions extends Pose {
+  /** The `[x, y]` of its ends. */
+  from: Point2;
+  to: Point2;
+  /** How far its middle lies above the straight line: negative for a cable, positive for an arch. */
+  rise: number;
+  deck: Deck;
+  thickness: number;
+}
+
+/** A suspension cable or an arch rib on each side of the deck, tied to it by vertical hangers or posts. */
+export function addHungCurves(builder: Builder, surface: Surface, options: HungCurveOptions): void {
+  const {from, to, rise, deck, thickness} = options;
+  const [start, end] = liftOutline([from, to], deck.width / 2);
+  builder.place(options, () => {
+    const path = createParabola({from: start, to: end, rise, pointCount: Math.max(4, builder.countBays(Math.abs(to[0] - from[0]), 1.2)) + 1});
+    builder.mirrorZ(() => {
+      builder.addTube(surface, {path, radius: thickness / 2});
+      builder.addFeature(() => path.slice(1, -1).forEach(point => builder.addBeam(surface, {from: point, to: [point[0], deck.height, point[2]], thickness: thickness * 0.22})));
+    });
+  });
+}
+
+export interface StayCableOptions extends Pose {
+  /** The stretch of the pylon that the cables leave. */
+  pylon: readonly [Point3, Point3];
+  /** The stretch of the deck that they reach, in the same order. */
+  anchors: readonly [Point3, Point3];
+  count: number;
+}
+
+/** A fan or a harp of straight cables. */
+export function addStayCables(builder: Builder, surface: Surface, options: StayCableOptions): void {
+  const {pylon, anchors, count} = options;
+  const cables = sampleRange(count, fraction => ({from: interpolatePoints(...pylon, fraction), to: interpolatePoints(...anchors, fraction), thickness: 0.12}));
+  builder.place(options, () => cables.forEach(cable => builder.addBeam(surface, cable)));
+}
+
+/** A through truss on each side of the deck. `getHeight` gives its height above the deck at each fraction of `length`. */
+export function addTrussSpan(builder: Builder, surface: Surface, options: Pose & Span & {getHeight: (fraction: number) => number; thickness?: number}): void {
+  const {length, deck, getHeight, thickness = 0.4} = options;
+  const pointCount = Math.round(length / 2.6) + 1;
+  const lowerChord = sampleRange(pointCount, (fraction): Point3 => [(fraction - 0.5) * length, deck.height, deck.width / 2]);
+  const upperChord = sampleRange(pointCount, (fraction, index) => addVectors(lowerChord[index], [0, getHeight(fraction), 0]));
+  const overheadJoints = upperChord.filter(([, y]) => y > deck.height + 3);
+  builder.place(options, () => {
+    builder.mirrorZ(() => addTruss(builder, surface, {lowerChord, upperChord, thickness}));
+    builder.addFeature(() => overheadJoints.forEach(([x, y, z]) => builder.addBeam(surface, {from: [x, y, z], to: [x, y, -z], thickness: thickness * 0.56})));
+  });
+}
+
+/** `count` masonry arches on piers, under a deck. */
+export function addMasonryArches(builder: Builder, surface: Surface, options: Pose & Span & {count: number; voussoirs?: Surface}): void {
+  const {length, deck, count, voussoirs = shadeSurface(surface, 1.08)} = options;
+  const height = deck.height - 0.2 - SPRINGING_HEIGHT;
+  const pierWidth = Math.min(1.6, (length / count) * 0.22);
+  const arch: ArchOptions = {width: length / count - pierWidth, height: height - 0.55};
+  builder.place(options, () => {
+    addArcade(builder, surface, {length, height, depth: deck.width, count, fill: [(arch.width * count) / length, arch.height / height], y: SPRINGING_HEIGHT});
+    builder.repeatAlong({length, count, includesEnds: true}, () => addPier(builder, surface, {width: pierWidth, depth: deck.width + 0.6, top: SPRINGING_HEIGHT + height * 0.55}));
+    builder.repeatAlong({length, count, y: SPRINGING_HEIGHT}, () =>
+      builder.mirrorZ(() => {
+        builder.addFeature(() => builder.addWire(voussoirs, {path: liftOutline(createArch(arch), deck.width / 2), thickness: 0.29}));
+        builder.addLight({radius: 5, intensity: 1.6, y: 1, z: deck.width / 2 + 1});
+      }),
+    );
+  });
+}

@@ -1,0 +1,170 @@
+import {
+  type Builder,
+  createEllipse,
+  createRectangle,
+  createStar,
+  interpolatePoints,
+  liftPlan,
+  listPoints,
+  type Point3,
+  type Pose,
+  rotatePlan,
+  shadeSurface,
+  smoothCurve,
+  type Surface,
+} from '@veduta/painter/models/kit';
+
+/** Figures are modelled 10 high, with the hips at the origin of the upper body, and scaled to their height. */
+const MODEL_HEIGHT = 10;
+const SHOULDER: Point3 = [1, 2.85, 0];
+const ROBE_POINT_COUNT = 20;
+
+/** The elbow and the hand, or the knee and the foot, of the limb at +x, relative to the hips. */
+export interface Limb {
+  joint: Point3;
+  end: Point3;
+}
+
+const ARM_POSES = {
+  down: {joint: [1.4, 1.3, -0.1], end: [1.35, -0.2, 0.35]},
+  raised: {joint: [1.45, 4.4, 0.15], end: [1.5, 6.1, 0.3]},
+  outstretched: {joint: [2.8, 2.85, 0], end: [4.6, 2.9, 0.1]},
+  pointing: {joint: [1.4, 3, 1.6], end: [1.6, 3.7, 3.1]},
+  /** Holds something against the chest. */
+  bent: {joint: [1.6, 1.3, 0.1], end: [1.25, 1.5, 1.4]},
+  /** Holds a staff out to the side. */
+  staff: {joint: [1.9, 1.7, 0.3], end: [2.5, 2.7, 1]},
+  onHip: {joint: [2.1, 1.5, -0.3], end: [1, 0.5, 0.2]},
+  /** Rests on a knee or holds reins. */
+  resting: {joint: [1.45, 1.3, 0.3], end: [0.95, 0.75, 1.9]},
+} satisfies Record<string, Limb>;
+
+const STANCES = {
+  standing: {hipHeight: 5.1, leg: {joint: [0.52, -2.4, 0.15], end: [0.58, -4.85, 0]}},
+  /** The second leg mirrors the first from front to back. */
+  striding: {hipHeight: 4.9, leg: {joint: [0.52, -2.3, 0.75], end: [0.55, -4.65, 1.2]}},
+  seated: {hipHeight: 3, leg: {joint: [0.75, 0.1, 2.3], end: [0.75, -2.75, 2.5]}},
+  crossLegged: {hipHeight: 0.8, leg: {joint: [2.3, -0.2, 1.3], end: [-0.4, -0.3, 1.9]}},
+  /** The hips are at the pose, on the saddle. */
+  riding: {hipHeight: 0.3, leg: {joint: [1.6, -1.5, 1.2], end: [1.7, -3.8, 0.7]}},
+} satisfies Record<string, {hipHeight: number; leg: Limb}>;
+
+/** `[y, width, depth]` from the hips to the neck. */
+const TORSO_SECTIONS = listPoints([-0.5, 1.8, 1.2], [0.2, 1.9, 1.35], [1.1, 1.6, 1.15], [2.3, 2.1, 1.45], [3, 2.3, 1.1], [3.35, 0.7, 0.65], [3.8, 0.6, 0.6]);
+const WING_OUTLINE = listPoints([0, 0], [0.9, 2], [2.4, 3.5], [4.4, 4.6], [4, 3.1], [3.4, 2.7], [3.5, 1.7], [2.7, 1.4], [2.6, 0.3], [1.8, 0.2], [1.4, -0.9], [0.4, -1.1]);
+
+export type ArmPose = keyof typeof ARM_POSES | Limb;
+
+export interface FigureOptions extends Pose {
+  /** From head to foot, if it stood upright. */
+  height: number;
+  stance?: keyof typeof STANCES;
+  /** The figure faces +z, so its left is at +x. */
+  leftArm?: ArmPose;
+  rightArm?: ArmPose;
+  isRobed?: boolean;
+  hasCloak?: boolean;
+  hasWings?: boolean;
+  /** These add attributes, in a frame at the hand or at the head's centre in which the figure is 10 high. */
+  addToLeftHand?: () => void;
+  addToRightHand?: () => void;
+  addToHead?: () => void;
+}
+
+function addHead(builder: Builder, surface: Surface): void {
+  builder.addSphere(surface, {radius: 0.68, scale: [0.82, 1, 0.9]});
+  builder.addFeature(() => builder.addSphere(shadeSurface(surface, 0.9), {radius: 0.68, y: 0.08, z: -0.2, scale: [0.95, 1, 0.9]}));
+  builder.addTrim(() => builder.addBeam(surface, {from: [0, 0.15, 0.5], to: [0, -0.18, 0.62], thickness: 0.16}));
+}
+
+function addArm(builder: Builder, surface: Surface, pose: ArmPose, hasSleeve: boolean, addToHand?: () => void): void {
+  const {joint, end} = typeof pose === 'string' ? ARM_POSES[pose] : pose;
+  const hand = {x: end[0], y: end[1], z: end[2]};
+  builder.addTube(surface, {path: [[0.4, 2.7, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.85)], radii: hasSleeve ? [0.45, 0.5, 0.5, 0.44] : [0.4, 0.44, 0.33, 0.22]});
+  builder.addSphere(surface, {...hand, radius: 0.32});
+  if (addToHand) builder.place(hand, addToHand);
+}
+
+function addLeg(builder: Builder, surface: Surface, {joint, end}: Limb): void {
+  builder.addTube(surface, {path: [[0.45, 0, 0], joint, end], radii: [0.58, 0.44, 0.27]});
+  builder.addSphere(surface, {radius: 0.3, x: end[0], y: end[1], z: end[2] + 0.25, scale: [1, 0.85, 2]});
+}
+
+/** A pleated loop of cloth. The pleats drift sideways with `y`, so that they hang in diagonal folds. */
+function createRobeSection(y: number, width: number, depth: number, z: number): Point3[] {
+  return rotatePlan(createStar(0.5, 0.5 + Math.max(-0.075, y * 0.02), ROBE_POINT_COUNT / 2), y * 5).map(point => [point[0] * width, y, point[1] * depth + z]);
+}
+
+function addRobe(builder: Builder, surface: Surface, hipHeight: number, {joint, end}: Limb): void {
+  const kneeWidth = joint[0] * 2 + 1.3;
+  const sections = [
+    createRobeSection(-hipHeight, kneeWidth + 0.4, 2.3 + end[2], end[2] * 0.4),
+    createRobeSection(Math.min(joint[1] + 0.4, 0.5), kneeWidth, 1.8 + joint[2], joint[2] * 0.45),
+    createRobeSection(0.6, 2, 1.5, 0),
+    createRobeSection(1.2, 1.6, 1.15, 0),
+  ];
+  builder.addSkin(surface, {sections, creaseAngle: 25});
+  builder.addFeature(() => builder.addTube(surface, {path: smoothCurve(listPoints([0.85, 3.1, 0], [0.45, 2.3, 0.6], [-0.5, 1, 0.55], [-0.95, 0.3, 0]), 2), radius: 0.26}));
+}
+
+function addCloak(builder: Builder, surface: Surface, hipHeight: number): void {
+  const hem = -Math.min(3.6, hipHeight);
+  builder.addSkin(shadeSurface(surface, 0.92), {
+    sections: [createRobeSection(hem, 3.1, 1, -1.3), createRobeSection(1.5, 2.7, 0.9, -0.65), createRobeSection(3.15, 2.1, 0.7, -0.25)],
+  });
+}
+
+/** A human statue that faces +z. */
+export function addFigure(builder: Builder, surface: Surface, options: FigureOptions): void {
+  const {height, stance = 'standing', leftArm = 'down', rightArm = 'down', isRobed = false} = options;
+  const {hipHeight, leg} = STANCES[stance];
+  const scale = height / MODEL_HEIGHT;
+  builder.place(options, () =>
+    builder.place({y: hipHeight * scale, scale}, () => {
+      builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 8), y)), creaseAngle: 70});
+      builder.place({y: 4.22, z: 0.08}, () => {
+        addHead(builder, surface);
+        options.addToHead?.();
+      });
+      addArm(builder, surface, leftArm, isRobed, options.addToLeftHand);
+      builder.place({scale: [-1, 1, 1]}, () => addArm(builder, surface, rightArm, isRobed, options.addToRightHand));
+      addLeg(builder, surface, leg);
+      builder.place({scale: [-1, 1, stance === 'striding' ? -1 : 1]}, () => addLeg(builder, surface, leg));
+      if (isRobed) addRobe(builder, surface, hipHeight, leg);
+      if (options.hasCloak) addCloak(builder, surface, hipHeight);
+      if (options.hasWings) builder.mirrorX(() => builder.addExtrusion(surface, {outline: WING_OUTLINE, depth: 0.3, x: 0.3, y: 2.2, z: -0.6, yaw: 28}));
+    }),
+  );
+}
+
+/** A statue's base, with a moulded foot and cap. */
+export function addPedestal(builder: Builder, surface: Surface, options: Pose & {width: number; height: number; depth?: number}): void {
+  const {width, height, depth = width} = options;
+  const moulding = Math.min(width, depth, height) * 0.12;
+  const rings = listPoints(
+    [0, -moulding],
+    [moulding, -moulding],
+    [moulding * 2, 0],
+    [height - moulding * 1.6, 0],
+    [height - moulding * 0.8, -moulding * 0.8],
+    [height, -moulding * 0.8],
+  );
+  builder.addLoft(surface, {...options, plan: createRectangle(width, depth), rings});
+}
+
+/** A sunken panel on a wall, with a crowd carved in relief. It stands on its pose. */
+export function addRelief(builder: Builder, surface: Surface, options: Pose & {width: number; height: number}): void {
+  const {width, height} = options;
+  builder.place(options, () => {
+    builder.addFeature(() => builder.addPanel(shadeSurface(surface, 0.8), {width, height}));
+    builder.addTrim(() =>
+      builder.repeatAlong({length: width * 0.92, spacing: Math.max(0.5, height * 0.3)}, () => {
+        const figureHeight = height * builder.random.nextBetween(0.7, 0.92);
+        const lean = figureHeight * builder.random.nextBetween(-0.14, 0.14);
+        const body = listPoints([0, 0, 0.04], [-lean * 0.4, figureHeight * 0.4, 0.04], [lean * 0.7, figureHeight * 0.7, 0.06], [lean, figureHeight * 0.82, 0.06]);
+        builder.addTube(surface, {path: body, radii: [0.13, 0.09, 0.14, 0.04].map(radius => radius * figureHeight)});
+        builder.addSphere(surface, {radius: figureHeight * 0.1, x: lean, y: figureHeight * 0.9, z: 0.1});
+      }),
+    );
+  });
+}

@@ -1,0 +1,149 @@
+import {
+  type Builder,
+  type Color,
+  createParabola,
+  type FlagPattern,
+  liftOutline,
+  liftPlan,
+  listPoints,
+  type Point3,
+  type Pose,
+  sampleRange,
+  scalePolygon,
+  shadeSurface,
+  type Surface,
+} from '@veduta/painter/models/kit';
+import {DARK_IRON, GOLD, LAMP_GLASS, LIT_GLASS, POOL_WATER, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
+
+const CHIMNEY_POT: Surface = {color: 0xd8693e, material: 'plaster'};
+const CANVAS_WHITE: Color = 0xfff8ec;
+const SHOP_LIGHT: Color = 0xffb060;
+
+export function addStreetLamp(builder: Builder, pose: Pose = {}): void {
+  builder.place(pose, () => {
+    builder.addTube(DARK_IRON, {path: listPoints([0, 0, 0], [0, 0.6, 0], [0, 2.6, 0]), radii: [0.19, 0.08, 0.06]});
+    builder.addSphere(LAMP_GLASS, {radius: 0.29, y: 2.8});
+    builder.addCylinder(DARK_IRON, {radius: 0.24, topRadius: 0, height: 0.3, y: 3});
+    builder.addLight({radius: 7.5, intensity: 2.4, y: 2.7});
+  });
+}
+
+export function addFlagpole(builder: Builder, options: Pose & {height: number; pattern: FlagPattern; flagWidth?: number}): void {
+  const {height, pattern, flagWidth = 1.4 + height * 0.2} = options;
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      builder.addCylinder(WHITE_PAINT, {radius: 0.06 + height * 0.005, height});
+      builder.addSphere(GOLD, {radius: 0.17, y: height});
+      builder.addFlag({width: flagWidth, height: flagWidth * 0.64, pattern, y: height - 0.2});
+    }),
+  );
+}
+
+/** A stack with a row of pots along z, and a smoke anchor. */
+export function addChimney(builder: Builder, surface: Surface, options: Pose & {height: number; width?: number; potCount?: number}): void {
+  const {height, width = 0.65, potCount = 1} = options;
+  const depth = Math.max(width, potCount * 0.48);
+  builder.place(options, () => {
+    builder.addBox(surface, {width, height, depth});
+    builder.addSmoke({y: height + 0.5});
+    builder.addTrim(() => builder.addBox(shadeSurface(surface, 1.1), {width: width + 0.16, height: 0.12, depth: depth + 0.16, y: height}));
+    if (potCount === 0) return;
+    const addPot = (): void => builder.addCylinder(CHIMNEY_POT, {radius: 0.16, topRadius: 0.13, height: 0.6});
+    builder.addFeature(() => builder.repeatAlong({length: depth, spacing: depth / potCount, y: height, yaw: 90}, addPot));
+  });
+}
+
+/** A striped canopy that hangs from a wall at its pose, and the light beneath it. */
+export function addAwning(builder: Builder, options: Pose & {width: number; color: Color}): void {
+  const {width, color} = options;
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      const stripeCount = 2 * builder.countBays(width, 0.95) + 1;
+      const sections = listPoints([0, 0.1], [-0.55, 1.2], [-0.78, 1.2]).map(([y, z]) => sampleRange(stripeCount + 1, (fraction): Point3 => [(fraction - 0.5) * width, y, z]));
+      builder.addSkin((_row, stripe) => ({color: stripe % 2 === 0 ? color : CANVAS_WHITE, material: 'neon', emission: 0.06}), {sections, isOpen: true});
+      builder.addLight({radius: 5, color: SHOP_LIGHT, intensity: 1.8, y: -0.95, z: 1.7});
+    }),
+  );
+}
+
+/** A painted ground-floor front, 2.1 high, with lit display windows. */
+export function addShopfront(builder: Builder, options: Pose & {width: number; color: Color; hasAwning?: boolean}): void {
+  const {width, color, hasAwning = true} = options;
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      builder.addBox({color, material: 'plaster'}, {width, height: 2.05, depth: 0.2});
+      builder.repeatAlong({length: width, spacing: 1.6}, bay => builder.addPanel(LIT_GLASS, {width: bay.width - 0.4, height: 1.3, y: 0.35, z: 0.1}));
+      if (hasAwning) addAwning(builder, {width, color, y: 2.15});
+    }),
+  );
+}
+
+/** A slab of `surface` with a railing, projecting from a wall at its pose. */
+export function addBalcony(builder: Builder, surface: Surface, options: Pose & {width: number; depth?: number; railing?: Surface}): void {
+  const {width, depth = 0.45, railing = DARK_IRON} = options;
+  const railHeight = 0.58;
+  const handrail = listPoints([-width / 2, 0], [-width / 2, depth], [width / 2, depth], [width / 2, 0]);
+  builder.place(options, () => {
+    builder.addFeature(() => builder.addBox(surface, {width, height: 0.13, depth, y: -0.1, z: depth / 2}));
+    builder.addTrim(() => {
+      builder.addWire(railing, {path: liftPlan(handrail, railHeight), thickness: 0.07});
+      builder.repeatAlong({length: width, spacing: 0.26, includesEnds: true, z: depth - 0.03}, () => builder.addPanel(railing, {width: 0.055, height: railHeight}));
+    });
+  });
+}
+
+const WINDOW_BOX_FLOWERS: readonly Color[] = [0xe8485a, 0xf27ba0, 0xe8485a, 0xf6c23e];
+const WINDOW_BOX_LEAVES: Surface = {color: 0x5fa63e, material: 'foliage'};
+
+/** Flowers on a window sill. */
+export function addWindowBox(builder: Builder, pose: Pose): void {
+  builder.addTrim(() => {
+    const flowers: Surface = {color: builder.random.pickItem(WINDOW_BOX_FLOWERS), material: 'foliage'};
+    builder.repeatAlong({...pose, length: 0.84, count: 3}, ({index}) => builder.addSphere(index === 1 ? WINDOW_BOX_LEAVES : flowers, {radius: 0.2, z: 0.18}));
+  });
+}
+
+/** Abstract strokes in a unit square, which suggest lettering without spelling anything. */
+const SIGN_STROKES = [
+  listPoints([-1, 1], [1, 1], [-0.4, -1]),
+  listPoints([-0.9, 0.8], [0.9, 0.8], [0.9, -0.8], [-0.9, -0.8]),
+  listPoints([-0.6, 1], [-0.6, -1], [0.9, -0.2]),
+  listPoints([-1, -0.8], [-0.2, 0.9], [1, -0.8]),
+];
+
+/** A glowing signboard, upright or level, that stands on its pose. */
+export function addNeonSign(builder: Builder, options: Pose & {width: number; height: number; color: Color}): void {
+  const {width, height, color} = options;
+  const glyphSize = Math.min(width, height);
+  const length = Math.max(width, height);
+  const roll = height > width ? 90 : 0;
+  builder.place(options, () => {
+    builder.addFeature(() => builder.addBox({color, material: 'neon', emission: 0.55}, {width, height, depth: 0.3, z: 0.15}));
+    builder.addTrim(() =>
+      builder.repeatAlong({length, count: Math.round(length / glyphSize), y: height / 2, z: 0.3, roll}, () => {
+        const path = liftOutline(scalePolygon(builder.random.pickItem(SIGN_STROKES), glyphSize * 0.28));
+        builder.addWire({color: 0xffffff, material: 'neon', emission: 0.5}, {path, thickness: glyphSize * 0.11, roll: -roll});
+      }),
+    );
+  });
+}
+
+/** A tiered fountain in a round basin. */
+export function addFountain(builder: Builder, surface: Surface, options: Pose & {radius: number}): void {
+  const spray: Surface = {color: 0xe2fbff, material: 'neon', emission: 0.2};
+  builder.place(options, () =>
+    builder.place({scale: options.radius / 2.6}, () => {
+      builder.addLathe(surface, {profile: listPoints([2.6, 0], [2.6, 0.6], [2.25, 0.6], [2.25, 0.3])});
+      builder.addCylinder(POOL_WATER, {radius: 2.3, height: 0.45});
+      builder.addLathe(surface, {profile: listPoints([0.45, 0], [0.2, 1.3], [1.1, 1.7], [0.15, 1.7], [0.12, 2.4], [0.55, 2.6], [0, 2.7])});
+      builder.addCylinder(POOL_WATER, {radius: 0.95, height: 0.04, y: 1.7});
+      builder.addLight({radius: 5, color: 0xa8e8ff, intensity: 1.4, y: 1.2});
+      builder.addFeature(() => {
+        builder.addCylinder(spray, {radius: 0.13, topRadius: 0, height: 0.9, y: 2.6});
+        builder.repeatAround({count: 8}, () =>
+          builder.addWire(spray, {path: createParabola({from: [0, 1.75, 1], to: [0, 0.45, 1.85], rise: 0.4, pointCount: 4}), thickness: 0.09}),
+        );
+      });
+    }),
+  );
+}

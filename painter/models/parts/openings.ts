@@ -1,0 +1,110 @@
+import {
+  type ArchOptions,
+  type ArchShape,
+  type Builder,
+  createArch,
+  createCircle,
+  insetPolygon,
+  liftOutline,
+  type Point2,
+  type Polygon,
+  type Pose,
+  shadeSurface,
+  type Surface,
+} from '@veduta/painter/models/kit';
+import {DARK_OPENING, pickGlass} from '@veduta/painter/models/parts/surfaces';
+
+const FRAME_WIDTH = 0.13;
+/** From this height an opening's frame projects from the wall. Smaller frames are flat, to save triangles. */
+const MIN_MOULDED_HEIGHT = 2.4;
+
+const STAINED_BLUE: Surface = {color: 0x4a58b0, material: 'neon', emission: 0.5};
+const STAINED_ROSE: Surface = {color: 0xd0608a, material: 'neon', emission: 0.6};
+
+export interface WindowStyle {
+  /** The default is `flat`. */
+  shape?: ArchShape;
+  /** By default, glass that is lit at random. `DARK_OPENING` makes an unglazed opening. */
+  glass?: Surface;
+  frame?: Surface;
+  /** Divides the glass with a cross in the frame's surface. */
+  hasBars?: boolean;
+  shutters?: Surface;
+}
+
+/** A window on a wall. It stands on its pose. */
+export function addWindow(builder: Builder, options: Pose & WindowStyle & {width: number; height: number}): void {
+  const {width, height, shape = 'flat', frame, hasBars = false, shutters} = options;
+  const outline = createArch({width, height, shape});
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      builder.addShape(options.glass ?? pickGlass(builder.random), {outline, layer: 2});
+      if (shutters) builder.mirrorX(() => builder.addPanel(shutters, {width: width * 0.42, height, x: width * 0.73, layer: 3}));
+      if (!frame) return;
+      builder.addTrim(() => {
+        if (height < MIN_MOULDED_HEIGHT) builder.addShape(frame, {outline: insetPolygon(outline, -FRAME_WIDTH)});
+        else builder.addWire(frame, {path: liftOutline(insetPolygon(outline, -0.08), 0.05), thickness: 0.2, isClosed: true});
+        if (!hasBars) return;
+        builder.addPanel(frame, {width: 0.08, height, layer: 3});
+        builder.addPanel(frame, {width, height: 0.07, y: height * 0.64, layer: 3});
+      });
+    }),
+  );
+}
+
+export interface WindowGridStyle extends WindowStyle {
+  /** The approximate width of a bay. The default is 1.7. */
+  spacing?: number;
+  /** The approximate height of a storey. The default is 2.1. */
+  storeyHeight?: number;
+  /** The fractions of a bay's width and a storey's height that a window fills. */
+  fill?: Point2;
+}
+
+/** Fills a centred area of wall that stands on its pose with rows of windows. */
+export function addWindowGrid(builder: Builder, options: Pose & WindowGridStyle & {width: number; height: number}): void {
+  const {width, height, spacing = 1.7, storeyHeight = 2.1, fill = [0.5, 0.6], shape, glass, frame, hasBars, shutters} = options;
+  if (width < spacing / 2) return;
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      const rowCount = builder.countBays(height, storeyHeight);
+      const rowHeight = height / rowCount;
+      for (let row = 0; row < rowCount; row++) {
+        builder.repeatAlong({length: width, spacing, y: (row + (1 - fill[1]) / 2) * rowHeight}, bay =>
+          addWindow(builder, {width: bay.width * fill[0], height: rowHeight * fill[1], shape, glass, frame, hasBars, shutters}),
+        );
+      }
+    }),
+  );
+}
+
+/** A doorway within stepped mouldings of `surface`. */
+export function addPortal(builder: Builder, surface: Surface, options: Pose & ArchOptions & {door?: Surface}): void {
+  const {width, height, shape, door = DARK_OPENING} = options;
+  const createOrder = (inset: number): Polygon => createArch({width: width * (1 - inset), height: height - width * inset * 0.75, shape});
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      builder.addShape(shadeSurface(surface, 0.76), {outline: createOrder(0), layer: 4});
+      builder.addShape(door, {outline: createOrder(0.42), layer: 5});
+      builder.addWire(surface, {path: liftOutline(createOrder(0), 0.12), thickness: width * 0.1});
+      builder.addTrim(() => builder.addWire(shadeSurface(surface, 0.9), {path: liftOutline(createOrder(0.26), 0.1), thickness: width * 0.05}));
+    }),
+  );
+}
+
+/** A round stained-glass window with tracery of `surface`, centred on its pose. */
+export function addRoseWindow(builder: Builder, surface: Surface, options: Pose & {radius: number}): void {
+  const {radius} = options;
+  const addRing = (ringRadius: number, thickness: number): void => builder.addWire(surface, {path: liftOutline(createCircle(ringRadius, 16), 0.1), thickness, isClosed: true});
+  builder.addFeature(() =>
+    builder.place(options, () => {
+      builder.addShape(STAINED_BLUE, {outline: createCircle(radius, 16), layer: 2});
+      builder.addShape(STAINED_ROSE, {outline: createCircle(radius * 0.5, 12), layer: 3});
+      addRing(radius * 1.05, radius * 0.17);
+      builder.addTrim(() => {
+        addRing(radius * 0.52, 0.1);
+        for (const [x, y] of createCircle(radius, 12)) builder.addBeam(surface, {from: [0, 0, 0.08], to: [x, y, 0.08], thickness: 0.08});
+      });
+    }),
+  );
+}
