@@ -1,0 +1,81 @@
+import type {Brief} from '@veduta/domain/brief';
+import {IMAGE_SIZES, SCENE_ASPECT_RATIO, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import {composeLayout} from '@veduta/painter/compose/composeLayout';
+import {type BrowserSession, launchBrowserSession} from '@veduta/painter/host/browserSession';
+import {findChromium} from '@veduta/painter/host/findChromium';
+import {measureInk, TEXT_REGIONS} from '@veduta/painter/host/inks';
+import type {PaintedVideo, Painter, RecapFrame} from '@veduta/painter/host/painter';
+import {createSceneFiles, decodePreview} from '@veduta/painter/host/sceneFiles';
+import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
+import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
+import type {DrawRequest, EncodedVideo} from '@veduta/painter/protocol/pageApi';
+
+/** The smallest width at which both sides of a 9:16 frame are even, as H.264 requires. */
+const WIDTH_STEP = 18;
+
+export interface ChromiumPainterOptions {
+  /** The result of `buildPageScript`. */
+  pageScript: string;
+  /** The CHROMIUM_PATH setting. */
+  chromiumPath?: string;
+  /** Multiplies the width and height of every original. Contact sheets use less than 1. */
+  scale?: number;
+}
+
+export interface ChromiumPainter extends Painter {
+  /** Returns a JPEG of a video's frame at each phase of the loop, from 0 to 1. */
+  paintLoopFrames(brief: Brief, phases: number[]): Promise<Uint8Array[]>;
+}
+
+/** Launches Chromium, and resolves once the painter's page is ready. */
+export async function createChromiumPainter({pageScript, chromiumPath, scale = 1}: ChromiumPainterOptions): Promise<ChromiumPainter> {
+  const executablePath = findChromium(chromiumPath);
+  const browser = new WarmBrowser(() => launchBrowserSession(executablePath, pageScript));
+  const hasVideoEncoder = await browser.runJob(page => page.evaluate(api => api.canEncodeVideo()));
+
+  function createRequest(brief: Brief, layout: Layout, size: Size): DrawRequest {
+    return {brief, layoutJson: JSON.stringify(layout), size: scaleSize(size, scale)};
+  }
+
+  return {
+    paintImage: (brief, signal) =>
+      browser.runJob(async page => {
+        const layout = composeLayout(brief);
+        const jpeg = await page.evaluate((api, request) => api.drawImage(request), createRequest(brief, layout, IMAGE_SIZES[brief.quality]));
+        return {...(await createSceneFiles(jpeg)), layout};
+      }, signal),
+    paintVideo: ({brief, layout}, signal) =>
+      browser.runJob(
+        async page => toPaintedVideo(await page.evaluate((api, request) => api.drawLoop(request), createRequest(brief, layoutSchema.parse(layout), VIDEO_SIZE))),
+        signal,
+      ),
+    paintRecap: ({title, frames}, signal) => browser.runJob(async page => toPaintedVideo(await encodeRecap(page, title, frames, scaleSize(VIDEO_SIZE, scale))), signal),
+    paintLoopFrames: (brief, phases) =>
+      browser.runJob(page =>
+        page.evaluate((api, input) => api.drawLoopFrames(input.request, input.phases), {request: createRequest(brief, composeLayout(brief), VIDEO_SIZE), phases}),
+      ),
+    canEncodeVideo: () => Promise.resolve(hasVideoEncoder),
+    close: () => browser.close(),
+  };
+}
+
+function scaleSize(size: Size, scale: number): Size {
+  const width = Math.max(1, Math.round((size.width * scale) / WIDTH_STEP)) * WIDTH_STEP;
+  return {width, height: width / SCENE_ASPECT_RATIO};
+}
+
+async function encodeRecap(page: BrowserSession['page'], title: string, frames: RecapFrame[], size: Size): Promise<EncodedVideo> {
+  const writer = await page.evaluateHandle((api, outline) => api.startRecap(outline), {title, sceneCount: frames.length, size});
+  for (const frame of frames) {
+    const jpeg = new Uint8Array(await frame.loadImage());
+    const ink = measureInk(await decodePreview(jpeg), TEXT_REGIONS.story);
+    await writer.evaluate((recap, scene) => recap.addScene(scene), {jpeg, caption: frame.caption, ink});
+  }
+  const video = await writer.evaluate(recap => recap.finishRecap());
+  await writer.dispose();
+  return video;
+}
+
+async function toPaintedVideo({mp4, posterJpeg, durationSeconds}: EncodedVideo): Promise<PaintedVideo> {
+  return {...(await createSceneFiles(mp4, posterJpeg)), durationSeconds};
+}

@@ -1,0 +1,57 @@
+import {TZDate} from '@date-fns/tz';
+import {type Command, InvalidArgumentError, Option} from 'commander';
+import {formatISO} from 'date-fns/formatISO';
+import {z} from 'zod';
+
+import type {Atlas} from '@veduta/atlas/atlas';
+import type {Brief} from '@veduta/domain/brief';
+import {DEFAULT_LANGUAGE} from '@veduta/domain/language';
+import type {Place} from '@veduta/domain/place';
+import {QUALITIES, STYLES} from '@veduta/domain/sceneOptions';
+import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, type WeatherPhrase, weatherPhraseSchema, WIND_BANDS} from '@veduta/domain/weatherPhrase';
+
+export interface BriefOptions extends WeatherPhrase, Pick<Brief, 'style' | 'quality' | 'seed'> {
+  place: string;
+  date: string;
+}
+
+/** The hour and minute that clock faces show. */
+const CLOCK_TIMES: Record<WeatherPhrase['time'], [number, number]> = {dawn: [6, 20], day: [13, 50], golden: [19, 10], night: [22, 10]};
+
+export function createOptionParser<Value>(schema: z.ZodType<Value>): (text: string) => Value {
+  return text => {
+    const result = schema.safeParse(text);
+    if (!result.success) throw new InvalidArgumentError(`${result.error.issues[0].message}.`);
+    return result.data;
+  };
+}
+
+export const parseScale = createOptionParser(z.coerce.number().min(0.05).max(1));
+
+export function addBriefOptions(command: Command): Command {
+  return command
+    .option('--place <name>', 'a town, such as "Lyon, FR"', 'Paris, FR')
+    .addOption(new Option('--style <style>').choices(STYLES).default('miniature'))
+    .addOption(new Option('--quality <quality>').choices(QUALITIES).default('standard'))
+    .addOption(new Option('--time <time>').choices(TIMES_OF_DAY).default('day'))
+    .addOption(new Option('--sky <sky>').choices(SKY_STATES).default('partlyCloudy'))
+    .addOption(new Option('--precipitation <kind>').choices(PRECIPITATION_KINDS).default('none'))
+    .addOption(new Option('--wind <wind>').choices(WIND_BANDS).default('calm'))
+    .addOption(new Option('--warmth <warmth>').choices(WARMTH_BANDS).default('mild'))
+    .option('--date <YYYY-MM-DD>', 'sets the season and the moon', createOptionParser(z.iso.date()), '2027-05-14')
+    .option('--seed <integer>', 'varies the composition', createOptionParser(z.coerce.number().int().nonnegative()), 1);
+}
+
+export function findPlace(atlas: Atlas, query: string): Place {
+  const [place] = atlas.searchPlaces(query, DEFAULT_LANGUAGE);
+  if (!place) throw new InvalidArgumentError(`No town matches "${query}".`);
+  return place;
+}
+
+export function createBrief(atlas: Atlas, place: Place, options: BriefOptions): Brief {
+  const subject = atlas.getSceneSubject({...place, placeId: place.id, language: DEFAULT_LANGUAGE});
+  if (!subject) throw new Error(`The atlas has no scene subject for place ${place.id}.`);
+  const [year, month, day] = options.date.split('-').map(Number);
+  const localTime = formatISO(new TZDate(year, month - 1, day, ...CLOCK_TIMES[options.time], place.timezone));
+  return {...subject, version: 1, phrase: weatherPhraseSchema.parse(options), localTime, style: options.style, quality: options.quality, seed: options.seed};
+}

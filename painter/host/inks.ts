@@ -1,0 +1,82 @@
+import {type Ink, INK_COLORS, type Region, type SceneInks, type Size} from '@veduta/domain/framing';
+
+/** Three bytes per pixel, top row first. */
+export interface RgbImage extends Size {
+  pixels: Uint8Array;
+}
+
+/** Above WCAG's 4.5, as a margin for scaling and JPEG decoding on the phone. */
+const MIN_CONTRAST_RATIO = 4.8;
+const MAX_FAILING_PIXEL_FRACTION = 0.005;
+const SCRIM_OPACITIES = Array.from({length: 21}, (_, step) => step / 20);
+const MAX_WHITE_INK_SCRIM_OPACITY = 0.4;
+const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
+
+/** The parts of a scene that lie behind text in each placement. The widget's text leaves its centre free. */
+export const TEXT_REGIONS: Record<keyof SceneInks, Region[]> = {
+  weather: [{left: 0.04, top: 0.02, width: 0.92, height: 0.255}],
+  story: [{left: 0.08, top: 0.09, width: 0.84, height: 0.19}],
+  onThisDay: [{left: 0.06, top: 0.14, width: 0.88, height: 0.18}],
+  smallWidget: [
+    {left: 0.06, top: 0.25, width: 0.38, height: 0.17},
+    {left: 0.56, top: 0.25, width: 0.38, height: 0.17},
+  ],
+};
+
+export function measureInks(image: RgbImage): SceneInks {
+  return {
+    weather: measureInk(image, TEXT_REGIONS.weather),
+    story: measureInk(image, TEXT_REGIONS.story),
+    onThisDay: measureInk(image, TEXT_REGIONS.onThisDay),
+    smallWidget: measureInk(image, TEXT_REGIONS.smallWidget),
+  };
+}
+
+/** Returns white ink if a light scrim makes it readable over `regions`, else navy ink, with the lowest sufficient opacity. */
+export function measureInk(image: RgbImage, regions: Region[]): Ink {
+  const rows = regions.flatMap(region => listRows(image, region));
+  const whiteOpacity = SCRIM_OPACITIES.find(opacity => opacity <= MAX_WHITE_INK_SCRIM_OPACITY && isReadable(rows, {color: 'white', scrimOpacity: opacity}));
+  if (whiteOpacity !== undefined) return {color: 'white', scrimOpacity: whiteOpacity};
+  return {color: 'navy', scrimOpacity: SCRIM_OPACITIES.find(opacity => isReadable(rows, {color: 'navy', scrimOpacity: opacity})) ?? 1};
+}
+
+function listRows({pixels, width, height}: RgbImage, region: Region): Uint8Array[] {
+  const left = Math.round(region.left * width);
+  const top = Math.round(region.top * height);
+  const rowLength = Math.round(region.width * width) * 3;
+  return Array.from({length: Math.round(region.height * height)}, (_, row) => {
+    const start = ((top + row) * width + left) * 3;
+    return pixels.subarray(start, start + rowLength);
+  });
+}
+
+function isReadable(rows: Uint8Array[], {color, scrimOpacity}: Ink): boolean {
+  const textLuminance = parseHexColor(INK_COLORS[color].text).reduce((sum, value, channel) => sum + getChannelLuminance(value, channel), 0);
+  // For each channel, the luminance that every byte value contributes once the scrim is blended over it.
+  const [red, green, blue] = parseHexColor(INK_COLORS[color].scrim).map((scrimValue, channel) =>
+    Float64Array.from({length: 256}, (_, value) => getChannelLuminance(value + (scrimValue - value) * scrimOpacity, channel)),
+  );
+  let remainingFailures = (rows.reduce((sum, row) => sum + row.length, 0) / 3) * MAX_FAILING_PIXEL_FRACTION;
+  for (const row of rows) {
+    for (let offset = 0; offset < row.length; offset += 3) {
+      const luminance = red[row[offset]] + green[row[offset + 1]] + blue[row[offset + 2]];
+      if (getContrastRatio(luminance, textLuminance) < MIN_CONTRAST_RATIO) remainingFailures -= 1;
+    }
+    if (remainingFailures < 0) return false;
+  }
+  return true;
+}
+
+function parseHexColor(color: string): number[] {
+  return [...Buffer.from(color.slice(1), 'hex')];
+}
+
+/** One channel's share of the relative luminance, as WCAG 2 defines it. */
+function getChannelLuminance(byteValue: number, channel: number): number {
+  const value = byteValue / 255;
+  return LUMINANCE_WEIGHTS[channel] * (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
+}
+
+function getContrastRatio(firstLuminance: number, secondLuminance: number): number {
+  return (Math.max(firstLuminance, secondLuminance) + 0.05) / (Math.min(firstLuminance, secondLuminance) + 0.05);
+}

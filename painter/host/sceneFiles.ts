@@ -1,0 +1,37 @@
+import sharp, {type Sharp} from 'sharp';
+
+import {type Region, type Size, THUMBNAIL_REGION} from '@veduta/domain/framing';
+import {measureInks, type RgbImage} from '@veduta/painter/host/inks';
+import type {PaintedScene} from '@veduta/painter/host/painter';
+
+const PREVIEW_SIZE: Size = {width: 540, height: 960};
+const THUMBNAIL_WIDTH = 384;
+const JPEG_QUALITY = 84;
+/** An image whose channels all stay within this many levels of its first pixel is blank. */
+const BLANK_TOLERANCE = 4;
+
+/** Derives the preview, thumbnail and inks from `poster`, which for an image is the original. Rejects a blank picture. */
+export async function createSceneFiles(original: Uint8Array, poster: Uint8Array = original): Promise<PaintedScene> {
+  const image = await decodePreview(poster);
+  if (isBlank(image)) throw new Error('The painter drew a blank picture.');
+  const source = sharp(image.pixels, {raw: {...PREVIEW_SIZE, channels: 3}}).jpeg({quality: JPEG_QUALITY});
+  const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, THUMBNAIL_REGION).resize(THUMBNAIL_WIDTH).toBuffer()]);
+  return {files: {original: Buffer.from(original.buffer, original.byteOffset, original.byteLength), preview, thumbnail}, inks: measureInks(image)};
+}
+
+export async function decodePreview(jpeg: Uint8Array): Promise<RgbImage> {
+  return {...PREVIEW_SIZE, pixels: await sharp(jpeg).resize(PREVIEW_SIZE).removeAlpha().raw().toBuffer()};
+}
+
+export function cropImage(image: Sharp, {width, height}: Size, region: Region): Sharp {
+  return image.extract({
+    left: Math.round(region.left * width),
+    top: Math.round(region.top * height),
+    width: Math.round(region.width * width),
+    height: Math.round(region.height * height),
+  });
+}
+
+function isBlank({pixels}: RgbImage): boolean {
+  return pixels.every((value, offset) => Math.abs(value - pixels[offset % 3]) <= BLANK_TOLERANCE);
+}

@@ -1,0 +1,19 @@
+import type {Size} from '@veduta/domain/framing';
+
+const JPEG_QUALITY = 0.94;
+
+/** `willReadFrequently` keeps the canvas in main memory, which is much faster than an emulated GPU. */
+export function createCanvasContext({width, height}: Size, {isOpaque = false} = {}): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement('canvas'), {width, height});
+  const context = canvas.getContext('2d', {willReadFrequently: true, alpha: !isOpaque});
+  if (!context) throw new Error(`Chromium created no 2D context of ${width} x ${height} pixels.`);
+  return context;
+}
+
+export function encodeJpeg(image: ImageData): Uint8Array {
+  const context = createCanvasContext(image);
+  context.putImageData(image, 0, 0);
+  // `toBlob` waits for idle time, which can take a second on a busy machine.
+  const [, base64] = context.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+  return Uint8Array.fromBase64(base64);
+}

@@ -1,0 +1,111 @@
+import {
+  BackSide,
+  type BufferGeometry,
+  Camera,
+  CustomBlending,
+  DataTexture,
+  DoubleSide,
+  FloatType,
+  LinearFilter,
+  Mesh,
+  NoBlending,
+  OneFactor,
+  OneMinusSrcAlphaFactor,
+  RedFormat,
+  RepeatWrapping,
+  WebGLRenderer,
+} from 'three';
+
+import {Random} from '@veduta/painter/models/kit';
+import {type Layer, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
+import {ProgramCache, type ProgramSource, throwShaderError} from '@veduta/painter/page/gpu/programs';
+import {TargetPool} from '@veduta/painter/page/gpu/targetPool';
+
+/** Equal to NOISE_SIZE in noise.glsl. */
+const NOISE_SIZE = 256;
+
+export interface DrawCall {
+  layer: Layer;
+  geometry: BufferGeometry;
+  program: ProgramSource;
+  uniforms: Uniforms;
+  /** Blends premultiplied colour over the layer. */
+  isBlended: boolean;
+  isDoubleSided: boolean;
+}
+
+/** The page's WebGL context, and what it keeps from job to job. */
+export class Gpu {
+  readonly targets = new TargetPool();
+  private readonly programs = new ProgramCache();
+  private readonly noiseTexture = createNoiseTexture();
+  private readonly renderer = new WebGLRenderer({canvas: new OffscreenCanvas(1, 1), depth: false});
+  /** Three requires a camera, but the shaders project for themselves. */
+  private readonly camera = new Camera();
+
+  constructor() {
+    this.renderer.autoClear = false;
+    this.renderer.sortObjects = false;
+    this.renderer.setClearColor(0, 0);
+    this.renderer.debug.onShaderError = throwShaderError;
+  }
+
+  isContextLost(): boolean {
+    const context = this.renderer.getContext();
+    // `getError` waits for the GPU process, so it also notices a crash that no event has reported yet.
+    return context.getError() === context.CONTEXT_LOST_WEBGL || context.isContextLost();
+  }
+
+  /** WebGL reports a failed call, such as one that ran out of memory, only when asked. */
+  assertNoError(): void {
+    const context = this.renderer.getContext();
+    const errorCode = context.getError();
+    if (errorCode !== context.NO_ERROR) throw new Error(`WebGL reported error 0x${errorCode.toString(16)}.`);
+  }
+
+  clearLayer(layer: Layer): void {
+    this.renderer.setRenderTarget(layer.target);
+    this.renderer.clear();
+  }
+
+  drawGeometry({layer, geometry, program, uniforms, isBlended, isDoubleSided}: DrawCall): void {
+    const material = this.programs.getMaterial(program);
+    const allUniforms: Uniforms = {uNoise: this.noiseTexture, uTargetArea: toAreaUniform(layer.area), uPixelSize: layer.area.width / layer.target.width, ...uniforms};
+    for (const [name, value] of Object.entries(allUniforms)) {
+      material.uniforms[name] = {value: typeof value === 'object' && 'target' in value ? value.target.texture : value};
+    }
+    material.blending = isBlended ? CustomBlending : NoBlending;
+    material.blendSrc = OneFactor;
+    material.blendDst = OneMinusSrcAlphaFactor;
+    // Layers are stored top row first, which reverses the winding of every triangle.
+    material.side = isDoubleSided ? DoubleSide : BackSide;
+    const mesh = new Mesh(geometry, material);
+    mesh.frustumCulled = false;
+    this.renderer.setRenderTarget(layer.target);
+    this.renderer.render(mesh, this.camera);
+  }
+
+  /** Waits for all drawing, then copies an `rgba8` layer into `image`. */
+  readLayer({target}: Layer, image = new ImageData(target.width, target.height)): ImageData {
+    this.renderer.readRenderTargetPixels(target, 0, 0, target.width, target.height, image.data);
+    return image;
+  }
+}
+
+/** A smoothly filtered square grid of numbers. */
+export function createGridTexture(values: Float32Array): DataTexture {
+  const size = Math.sqrt(values.length);
+  const texture = new DataTexture(values, size, size, RedFormat, FloatType);
+  texture.minFilter = LinearFilter;
+  texture.magFilter = LinearFilter;
+  texture.needsUpdate = true;
+  return texture;
+}
+
+function createNoiseTexture(): DataTexture {
+  const random = new Random(1);
+  const texture = createGridTexture(Float32Array.from({length: NOISE_SIZE ** 2}, () => random.nextFloat()));
+  texture.wrapS = RepeatWrapping;
+  texture.wrapT = RepeatWrapping;
+  return texture;
+}

@@ -1,0 +1,118 @@
+import type {BufferGeometry} from 'three';
+
+import type {Size} from '@veduta/domain/framing';
+import {createSpriteGeometry} from '@veduta/painter/page/gpu/geometry';
+import type {Gpu} from '@veduta/painter/page/gpu/gpu';
+import {type Layer, type Region, type Sprite, toAreaUniform, type Uniforms, type ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {TargetOptions} from '@veduta/painter/page/gpu/targetPool';
+import blurShader from '@veduta/painter/page/shaders/passes/blur.glsl';
+import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
+import depthFragmentShader from '@veduta/painter/page/shaders/programs/depth.fragment.glsl';
+import depthVertexShader from '@veduta/painter/page/shaders/programs/depth.vertex.glsl';
+import meshInputs from '@veduta/painter/page/shaders/programs/mesh.inputs.glsl';
+import meshVertexShader from '@veduta/painter/page/shaders/programs/mesh.vertex.glsl';
+import spriteInputs from '@veduta/painter/page/shaders/programs/sprite.inputs.glsl';
+import spriteVertexShader from '@veduta/painter/page/shaders/programs/sprite.vertex.glsl';
+
+export interface LayerOptions extends TargetOptions {
+  area: ViewRect;
+  /** A multiple of the frame's resolution, or a size in pixels. */
+  resolution?: number | Size;
+}
+
+export interface PassOptions {
+  uniforms?: Uniforms;
+  /** Defaults to the whole layer. */
+  region?: Region;
+}
+
+/** Draws the passes of one job, and owns their resources. */
+export class PassRenderer {
+  private readonly sharedUniforms: Uniforms = {};
+  private readonly resources: {dispose(): void}[] = [];
+
+  constructor(
+    readonly gpu: Gpu,
+    /** The frame's pixels per view unit. */
+    readonly pixelsPerUnit: number,
+  ) {}
+
+  /** Sets uniforms for all later passes. */
+  shareUniforms(uniforms: Uniforms): void {
+    Object.assign(this.sharedUniforms, uniforms);
+  }
+
+  /** Disposes of a texture or geometry when the job ends. */
+  trackResource<Resource extends {dispose(): void}>(resource: Resource): Resource {
+    this.resources.push(resource);
+    return resource;
+  }
+
+  /** Returns a transparent layer. */
+  createLayer({area, resolution = 1, ...targetOptions}: LayerOptions): Layer {
+    const size = typeof resolution === 'number' ? this.getPixelSize(area, resolution) : resolution;
+    const layer = {area, target: this.gpu.targets.acquireTarget(size, targetOptions)};
+    this.gpu.clearLayer(layer);
+    return layer;
+  }
+
+  /** Returns a new layer that holds the output of `shader`. */
+  renderLayer(shader: string, {uniforms, region, ...layerOptions}: LayerOptions & PassOptions): Layer {
+    const layer = this.createLayer(layerOptions);
+    this.fillLayer(layer, shader, {uniforms, region});
+    return layer;
+  }
+
+  /** Replaces pixels of `layer` with the output of `shader`. */
+  fillLayer(layer: Layer, shader: string, {uniforms = {}, region = [layer.area]}: PassOptions = {}): void {
+    this.drawQuads(layer, shader, region, uniforms, {isBlended: false});
+  }
+
+  /** Blends the premultiplied output of `shader` over `layer`, inside each sprite. An alpha of 0 adds light. */
+  drawSprites(layer: Layer, shader: string, sprites: readonly Sprite[], uniforms: Uniforms = {}): void {
+    this.drawQuads(layer, shader, sprites, uniforms, {isBlended: true});
+  }
+
+  /** Blends the premultiplied `source` over `layer`. */
+  drawLayer(layer: Layer, source: Layer, region: Region = [source.area]): void {
+    this.drawSprites(layer, copyShader, region, {uSource: source, uSourceArea: toAreaUniform(source.area)});
+  }
+
+  /** Returns a Gaussian blur of `source` that reaches `radius` view units, at the lowest resolution that holds it. */
+  blurLayer(source: Layer, radius: number): Layer {
+    const tapSpacing = radius / 6;
+    const options = {area: source.area, resolution: Math.min(1, 1 / (tapSpacing * this.pixelsPerUnit)), format: 'rgba16f'} as const;
+    const horizontalBlur = this.renderLayer(blurShader, {...options, uniforms: {uSource: source, uStep: [tapSpacing / source.area.width, 0]}});
+    return this.renderLayer(blurShader, {...options, uniforms: {uSource: horizontalBlur, uStep: [0, tapSpacing / source.area.height]}});
+  }
+
+  /** Draws a mesh through the scene's camera into a layer that has depth. */
+  drawMesh(layer: Layer, shader: string, geometry: BufferGeometry, uniforms: Uniforms = {}): void {
+    const program = {vertex: meshVertexShader, fragmentInputs: meshInputs, fragment: shader};
+    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended: false, isDoubleSided: false});
+  }
+
+  /** Draws only the depth of a mesh, through the camera in `uniforms.uProjectionBasis`. */
+  drawMeshDepth(layer: Layer, geometry: BufferGeometry, uniforms: Uniforms, {isDoubleSided}: {isDoubleSided: boolean}): void {
+    const program = {vertex: depthVertexShader, fragmentInputs: '', fragment: depthFragmentShader};
+    this.gpu.drawGeometry({layer, geometry, program, uniforms, isBlended: false, isDoubleSided});
+  }
+
+  dispose(): void {
+    for (const resource of this.resources) resource.dispose();
+    this.gpu.targets.releaseTargets();
+  }
+
+  private getPixelSize({width, height}: Size, resolution: number): Size {
+    const toPixels = (length: number): number => Math.max(1, Math.round(length * this.pixelsPerUnit * resolution));
+    return {width: toPixels(width), height: toPixels(height)};
+  }
+
+  private drawQuads(layer: Layer, shader: string, sprites: readonly Sprite[], uniforms: Uniforms, {isBlended}: {isBlended: boolean}): void {
+    if (sprites.length === 0) return;
+    const geometry = createSpriteGeometry(sprites);
+    const program = {vertex: spriteVertexShader, fragmentInputs: spriteInputs, fragment: shader};
+    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended, isDoubleSided: true});
+    geometry.dispose();
+  }
+}

@@ -1,0 +1,117 @@
+import type {LightColorName} from '@veduta/painter/page/light/lightKeys';
+import type {Weather} from '@veduta/painter/page/light/weather';
+
+/** Moves a colour `amount` of the way to `hue` at equal luminance, then scales it by `gain`. One shift thus suits every time of day. */
+export interface ColorShift {
+  hue: number;
+  amount: number;
+  gain: number;
+}
+
+/** How one kind of weather changes the light at full strength. */
+export interface LightModifier {
+  cause: keyof Weather;
+  /** The shift of `horizonColor` also applies to the sky ramp. */
+  shifts: Partial<Record<LightColorName, ColorShift>>;
+  minLampLevel?: number;
+  minDarkness?: number;
+  minShadowSoftness?: number;
+}
+
+/** Applied in order. */
+export const LIGHT_MODIFIERS: LightModifier[] = [
+  {
+    cause: 'heat',
+    shifts: {
+      sunColor: {hue: 0xffe0a8, amount: 0.5, gain: 1.1},
+      ambientColor: {hue: 0xffe0c8, amount: 0.25, gain: 1},
+      horizonColor: {hue: 0xffe6b4, amount: 0.85, gain: 1.16},
+      floorColor: {hue: 0xffc484, amount: 1, gain: 1},
+      glowColor: {hue: 0xffd070, amount: 0.6, gain: 1.2},
+      litTint: {hue: 0xffe8c0, amount: 0.5, gain: 1},
+    },
+  },
+  {
+    cause: 'frost',
+    shifts: {
+      ambientColor: {hue: 0xb0ccff, amount: 0.5, gain: 1},
+      horizonColor: {hue: 0xd4e2ff, amount: 0.6, gain: 1.08},
+      floorColor: {hue: 0xd0defc, amount: 0.8, gain: 1.14},
+    },
+  },
+  {
+    cause: 'rainfall',
+    shifts: {
+      sunColor: {hue: 0xe8f0ff, amount: 0.4, gain: 0.7},
+      ambientColor: {hue: 0xa8cce8, amount: 0.6, gain: 0.66},
+      zenithColor: {hue: 0x3c6480, amount: 0.8, gain: 0.4},
+      horizonColor: {hue: 0x5c94ac, amount: 0.9, gain: 0.32},
+      floorColor: {hue: 0x48809c, amount: 0.9, gain: 0.26},
+      glowColor: {hue: 0xe0f0d8, amount: 0.4, gain: 0.35},
+      cloudLitColor: {hue: 0xb8d4e8, amount: 0.7, gain: 0.52},
+      cloudShadeColor: {hue: 0x507494, amount: 0.7, gain: 0.34},
+      litTint: {hue: 0xc8e0f0, amount: 0.5, gain: 0.8},
+      shadeTint: {hue: 0x7c9cc0, amount: 0.5, gain: 0.8},
+    },
+    minLampLevel: 0.85,
+    minDarkness: 0.34,
+  },
+  {
+    cause: 'lightning',
+    shifts: {
+      sunColor: {hue: 0xe0dcff, amount: 0.6, gain: 0.95},
+      ambientColor: {hue: 0xa8a8f0, amount: 0.6, gain: 0.72},
+      zenithColor: {hue: 0x383468, amount: 0.9, gain: 0.45},
+      horizonColor: {hue: 0x645e98, amount: 0.9, gain: 0.52},
+      floorColor: {hue: 0x44467c, amount: 0.9, gain: 0.5},
+      cloudLitColor: {hue: 0xb0acdc, amount: 0.8, gain: 0.62},
+      cloudShadeColor: {hue: 0x44426c, amount: 0.9, gain: 0.5},
+      litTint: {hue: 0xc8c4f0, amount: 0.6, gain: 0.8},
+    },
+    minLampLevel: 0.8,
+    minDarkness: 0.5,
+  },
+  {
+    cause: 'snowCover',
+    shifts: {
+      sunColor: {hue: 0xffe0c0, amount: 0.4, gain: 0.92},
+      ambientColor: {hue: 0xb0ccff, amount: 0.7, gain: 0.92},
+      bounceColor: {hue: 0xe0e4ff, amount: 0.9, gain: 1.15},
+      zenithColor: {hue: 0x5580c4, amount: 0.7, gain: 1.05},
+      horizonColor: {hue: 0xa4bce4, amount: 0.7, gain: 0.9},
+      floorColor: {hue: 0xbccdf0, amount: 0.8, gain: 1.1},
+      glowColor: {hue: 0xffdcd0, amount: 0.7, gain: 0.7},
+      cloudShadeColor: {hue: 0xaab4de, amount: 0.7, gain: 1.1},
+    },
+    minLampLevel: 0.45,
+  },
+  {
+    cause: 'fog',
+    shifts: {
+      sunColor: {hue: 0xffe4c8, amount: 0.4, gain: 0.65},
+      ambientColor: {hue: 0xb8d4f0, amount: 0.5, gain: 0.92},
+      zenithColor: {hue: 0x7890a8, amount: 0.6, gain: 1.5},
+      horizonColor: {hue: 0xc4d0dc, amount: 0.6, gain: 1.15},
+      glowColor: {hue: 0xffdcb4, amount: 0.6, gain: 0.5},
+    },
+    minLampLevel: 0.6,
+    minDarkness: 0.14,
+    minShadowSoftness: 0.25,
+  },
+  {
+    cause: 'haze',
+    shifts: {
+      sunColor: {hue: 0xffcc90, amount: 0.7, gain: 0.72},
+      ambientColor: {hue: 0xecd4c0, amount: 0.7, gain: 1.05},
+      zenithColor: {hue: 0x9c8c94, amount: 0.85, gain: 1.25},
+      horizonColor: {hue: 0xecc490, amount: 1, gain: 0.9},
+      floorColor: {hue: 0xcca07c, amount: 1, gain: 0.72},
+      glowColor: {hue: 0xffc070, amount: 0.9, gain: 0.9},
+      cloudLitColor: {hue: 0xffe0b8, amount: 0.9, gain: 0.8},
+      cloudShadeColor: {hue: 0xc8a890, amount: 0.9, gain: 0.9},
+      litTint: {hue: 0xffe0b4, amount: 0.7, gain: 0.92},
+      shadeTint: {hue: 0xc0a4a0, amount: 0.7, gain: 1.1},
+    },
+    minShadowSoftness: 0.14,
+  },
+];

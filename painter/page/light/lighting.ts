@@ -1,0 +1,74 @@
+import {Color, MathUtils, Vector3} from 'three';
+
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
+import {type ColorShift, LIGHT_MODIFIERS, type LightModifier} from '@veduta/painter/page/light/lightModifiers';
+import type {Weather} from '@veduta/painter/page/light/weather';
+
+/** The light of a scene, in linear colours. Every shader has each field as a uniform, such as `uSunColor`. */
+export interface Lighting extends Record<LightColorName, Color> {
+  /** A unit vector towards the sun, or at night the moon. */
+  sunDirection: Vector3;
+  /** The width of a penumbra per unit of distance from its caster. */
+  shadowSoftness: number;
+  /** From 0 to 1: how many windows and lamps are lit. Grey days light them too. */
+  lampLevel: number;
+  /** From 0 on a clear day to 1 at night. */
+  darkness: number;
+  skyRamp: Color[];
+}
+
+/** Weather shifts hues less outside the day, so that the time of day stays recognisable. */
+const HUE_SHIFT_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.5, golden: 0.45, night: 0.35};
+/** The daytime sun stands lower in cold weather. */
+const SUN_HEIGHT_FACTORS: Record<WeatherPhrase['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
+
+export function getLighting(phrase: WeatherPhrase, weather: Weather): Lighting {
+  const {clear, overcast} = LIGHT_KEYS[phrase.time];
+  const lighting = blendKeys(clear, overcast, weather.overcast);
+  if (phrase.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[phrase.warmth];
+  lighting.sunDirection.normalize();
+  for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[phrase.time]);
+  return lighting;
+}
+
+function blendKeys(from: LightKey, to: LightKey, fraction: number): Lighting {
+  const blendColors = (first: KeyColor, second: KeyColor): Color => toLinearColor(first).lerp(toLinearColor(second), fraction);
+  const colors = Object.fromEntries(LIGHT_COLOR_NAMES.map(name => [name, blendColors(from[name], to[name])])) as Record<LightColorName, Color>;
+  return {
+    ...colors,
+    sunDirection: new Vector3(...from.sunDirection).lerp(new Vector3(...to.sunDirection), fraction),
+    shadowSoftness: MathUtils.lerp(from.shadowSoftness, to.shadowSoftness, fraction),
+    lampLevel: MathUtils.lerp(from.lampLevel, to.lampLevel, fraction),
+    darkness: MathUtils.lerp(from.darkness, to.darkness, fraction),
+    skyRamp: from.skyRamp.map((color, index) => blendColors(color, to.skyRamp[index])),
+  };
+}
+
+function toLinearColor(keyColor: KeyColor): Color {
+  return Array.isArray(keyColor) ? new Color(keyColor[0]).multiplyScalar(keyColor[1]) : new Color(keyColor);
+}
+
+function applyModifier(lighting: Lighting, modifier: LightModifier, strength: number, hueStrength: number): void {
+  const {shifts, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
+  for (const name of LIGHT_COLOR_NAMES) {
+    const shift = shifts[name];
+    if (!shift) continue;
+    const colors = name === 'horizonColor' ? [lighting[name], ...lighting.skyRamp] : [lighting[name]];
+    for (const color of colors)
+      shiftColor(color, {hue: shift.hue, amount: shift.amount * strength * hueStrength, gain: MathUtils.lerp(1, shift.gain, strength * Math.sqrt(hueStrength))});
+  }
+  lighting.lampLevel = Math.max(lighting.lampLevel, minLampLevel * strength);
+  lighting.darkness = Math.max(lighting.darkness, minDarkness * strength);
+  lighting.shadowSoftness = Math.max(lighting.shadowSoftness, minShadowSoftness * strength);
+}
+
+function shiftColor(color: Color, {hue, amount, gain}: ColorShift): void {
+  const target = new Color(hue);
+  target.multiplyScalar(getLuminance(color) / getLuminance(target));
+  color.lerp(target, amount).multiplyScalar(gain);
+}
+
+export function getLuminance(color: Color): number {
+  return 0.2126 * color.r + 0.7152 * color.g + 0.0722 * color.b;
+}

@@ -1,0 +1,45 @@
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+import type {Gpu} from '@veduta/painter/page/gpu/gpu';
+import {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import {createStage} from '@veduta/painter/page/stage/stage';
+import {STYLE_DEFINITIONS} from '@veduta/painter/page/styles/registry';
+import type {DrawRequest} from '@veduta/painter/protocol/pageApi';
+
+const OPAQUE_ALPHA = 255;
+
+/** The frames of one scene. After an error the host replaces the browser, so only a successful job calls `dispose`. */
+export interface SceneFrames {
+  /** Queues the drawing of the frame at `phase`, from 0 to 1. */
+  drawFrame(phase: number): void;
+  /** Waits for the last frame that was drawn. The next call overwrites the result. */
+  readFrame(): ImageData;
+  dispose(): void;
+}
+
+export function createSceneFrames(gpu: Gpu, {brief, layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
+  const style = STYLE_DEFINITIONS[brief.style];
+  const passes = new PassRenderer(gpu, (style.gridSize ?? size).width / VIEW.width);
+  const stage = createStage(passes, style, {brief, layout: JSON.parse(layoutJson) as Layout, isAnimated});
+  const drawStyleFrame = style.prepareFrames(stage);
+  const output = style.gridSize ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
+  const image = new ImageData(size.width, size.height);
+
+  return {
+    drawFrame(phase) {
+      passes.shareUniforms({uPhase: phase});
+      drawStyleFrame(phase);
+      if (output !== stage.frame) passes.drawLayer(output, stage.frame);
+    },
+    readFrame() {
+      // When the GPU process dies, a read can succeed without writing anything.
+      const lastAlphaIndex = image.data.length - 1;
+      image.data[lastAlphaIndex] = 0;
+      gpu.readLayer(output, image);
+      gpu.assertNoError();
+      if (image.data[lastAlphaIndex] !== OPAQUE_ALPHA) throw new Error('The frame is blank: its last pixel is not opaque.');
+      return image;
+    },
+    dispose: () => passes.dispose(),
+  };
+}

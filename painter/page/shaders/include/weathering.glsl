@@ -1,0 +1,56 @@
+// Where snow, frost, ice, puddles and lights are. Every style agrees on this, and draws it in its own way.
+// `patchNoise` is `getPatchNoise(surface)`, which a shader computes once.
+
+#ifndef WEATHERING
+#define WEATHERING
+
+#include "ground.glsl"
+
+float getPatchNoise(Surface surface) {
+  return getNoise(surface.position.xz * 0.45 + surface.position.y * 0.3);
+}
+
+bool isGlass(Surface surface) {
+  return surface.material == MATERIAL_WINDOW || surface.material == MATERIAL_CURTAIN_WALL;
+}
+
+bool isWater(Surface surface) {
+  return surface.material == MATERIAL_WATER || surface.material == MATERIAL_POOL;
+}
+
+bool isStreet(Surface surface) {
+  return (surface.material == MATERIAL_ROAD || surface.material == MATERIAL_PAVING) && surface.normal.y > 0.9;
+}
+
+bool isLitWindow(Surface surface) {
+  return isGlass(surface) && surface.emission > 1.0 - 0.9 * pow(uLampLevel, 0.7);
+}
+
+bool canHoldSnow(Surface surface) {
+  bool isEmitter = surface.material == MATERIAL_LAMP || surface.material == MATERIAL_NEON;
+  bool isAirborne = surface.material == MATERIAL_CLOUD || surface.kind == KIND_SKY;
+  return !isWater(surface) && !isEmitter && !isAirborne && surface.material != MATERIAL_PLINTH;
+}
+
+// Snow settles on what faces up. Sleet leaves it in patches, and traffic clears the roads.
+float getSnowCoverage(Surface surface, float patchNoise) {
+  float slopeCoverage = smoothRamp(0.36, 0.5, surface.normal.y + (patchNoise - 0.5) * 0.3);
+  float patchCoverage = smoothRamp(0.0, 0.2, uSnowCover * 1.2 - patchNoise);
+  float clearing = surface.material == MATERIAL_ROAD ? 0.08 + 0.3 * patchNoise : 1.0;
+  return canHoldSnow(surface) ? slopeCoverage * patchCoverage * clearing : 0.0;
+}
+
+float getFrostCoverage(Surface surface, float patchNoise) {
+  float exposure = surface.kind == KIND_PLANT ? smoothRamp(-0.6, 0.8, surface.normal.y) : smoothRamp(0.2, 0.9, surface.normal.y);
+  float clearing = isStreet(surface) || surface.kind == KIND_PROP ? 0.35 : 1.0;
+  return canHoldSnow(surface) ? uFrost * uFrost * exposure * clearing * (0.4 + 0.25 * patchNoise) : 0.0;
+}
+
+// In a frost, ice grows out from the shore.
+float getIceCoverage(Surface surface, float patchNoise) {
+  float iceWidth = 0.6 + 2.4 * patchNoise;
+  bool isFrozen = uFrost > 0.9 && isWater(surface) && surface.normal.y > 0.5;
+  return isFrozen ? smoothRamp(0.1, -0.1, getOffshoreDistance(surface.position.xz) - iceWidth) : 0.0;
+}
+
+#endif

@@ -1,0 +1,22 @@
+// Projects a mesh through the scene's camera.
+
+in vec3 position;
+in vec4 normal;
+in vec4 color;
+in vec4 floodlight;
+in vec4 tags;
+
+out vec3 vPosition;
+out vec3 vNormal;
+out vec4 vColor;
+flat out vec3 vFloodlight;
+flat out vec3 vTags;
+
+void main() {
+  vPosition = position;
+  vNormal = normal.xyz;
+  vColor = color;
+  vFloodlight = floodlight.rgb;
+  vTags = tags.xyz;
+  gl_Position = toClip(toView(position));
+}

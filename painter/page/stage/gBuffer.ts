@@ -1,0 +1,31 @@
+import type {BufferGeometry} from 'three';
+
+import {type Material, MATERIAL_IDS, MATERIALS} from '@veduta/painter/models/kit';
+import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import listTileMaterialsShader from '@veduta/painter/page/shaders/passes/listTileMaterials.glsl';
+import writeGBufferShader from '@veduta/painter/page/shaders/passes/writeGBuffer.glsl';
+import {TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
+
+/** Returns the tiles that show any of `materials` (by default, anything but sky), widened by `margin` view units. */
+export type RegionFinder = (query?: {materials?: readonly Material[]; margin?: number}) => Region;
+
+/** Draws the G-buffer and shares it with all later passes, which read it through include/gBuffer.glsl. */
+export function drawGBuffer(passes: PassRenderer, geometries: BufferGeometry[], area: ViewRect, supersampling: number): RegionFinder {
+  const layer = passes.createLayer({area, resolution: supersampling, attachmentCount: 3, hasDepth: true, filter: 'nearest'});
+  for (const geometry of geometries) passes.drawMesh(layer, writeGBufferShader, geometry);
+  const {textures, depthTexture, width, height} = layer.target;
+  passes.shareUniforms({uColorBuffer: textures[0], uNormalBuffer: textures[1], uObjectBuffer: textures[2], uDepthBuffer: depthTexture!, uGBufferSize: [width, height]});
+
+  const tiles = passes.renderLayer(listTileMaterialsShader, {area, resolution: {width: TILE_COLUMN_COUNT, height: new TileGrid(area).rowCount}});
+  const tileMaterialSets = new Uint32Array(passes.gpu.readLayer(tiles).data.buffer);
+
+  return ({materials = MATERIALS, margin = 0} = {}) => {
+    const materialSet = materials.reduce((set, material) => set | (1 << MATERIAL_IDS[material]), 0);
+    const grid = new TileGrid(area);
+    tileMaterialSets.forEach((tileSet, index) => {
+      if (tileSet & materialSet) grid.markTile(index, margin);
+    });
+    return grid.toRegion();
+  };
+}

@@ -1,0 +1,57 @@
+import type {Matrix3} from 'three';
+
+import type {Mesh} from '@veduta/painter/models/kit';
+import {buildMovingMesh, type SceneGeometry} from '@veduta/painter/models/scene/buildScene';
+import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
+import type {Layer, Region, Uniforms, ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import {getCameraBasis} from '@veduta/painter/page/stage/projection';
+import {TileGrid} from '@veduta/painter/page/stage/tileGrid';
+
+/** The movers, flags and smoke of one frame. */
+export interface MoverLayer {
+  mesh: Mesh;
+  /** Transparent around the movers, at the resolution of the G-buffer. */
+  layer: Layer;
+  region: Region;
+}
+
+/** Draws the movers at `phase` with a mesh shader, which must discard what `isHidden` reports. */
+export type MoverRenderer = (shader: string, phase: number, uniforms?: Uniforms) => MoverLayer;
+
+export function createMoverRenderer(passes: PassRenderer, scene: SceneGeometry, area: ViewRect, supersampling: number): MoverRenderer {
+  const layer = passes.createLayer({area, resolution: supersampling, hasDepth: true});
+  const basis = getCameraBasis(scene.layout.camera);
+  return (shader, phase, uniforms) => {
+    const mesh = buildMovingMesh(scene, phase);
+    const geometry = createMeshGeometry(mesh);
+    passes.gpu.clearLayer(layer);
+    passes.drawMesh(layer, shader, geometry, uniforms);
+    geometry.dispose();
+    return {mesh, layer, region: findMeshRegion(mesh, basis, area)};
+  };
+}
+
+function findMeshRegion({positions, indices}: Mesh, basis: Matrix3, area: ViewRect): Region {
+  const viewX = projectOntoAxis(positions, basis.elements.slice(0, 3));
+  const viewY = projectOntoAxis(positions, basis.elements.slice(3, 6));
+  const grid = new TileGrid(area);
+  for (let offset = 0; offset < indices.length; offset += 3) {
+    const first = indices[offset];
+    const second = indices[offset + 1];
+    const third = indices[offset + 2];
+    grid.markBounds(
+      Math.min(viewX[first], viewX[second], viewX[third]),
+      Math.max(viewX[first], viewX[second], viewX[third]),
+      Math.min(viewY[first], viewY[second], viewY[third]),
+      Math.max(viewY[first], viewY[second], viewY[third]),
+    );
+  }
+  return grid.toRegion();
+}
+
+function projectOntoAxis(positions: Float32Array, [x, y, z]: number[]): Float32Array {
+  const distances = new Float32Array(positions.length / 3);
+  for (let vertex = 0; vertex < distances.length; vertex++) distances[vertex] = positions[vertex * 3] * x + positions[vertex * 3 + 1] * y + positions[vertex * 3 + 2] * z;
+  return distances;
+}

@@ -1,0 +1,36 @@
+import {LAND, PLINTH, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {Random} from '@veduta/painter/models/kit';
+import {createGridTexture} from '@veduta/painter/page/gpu/gpu';
+import {toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
+import {createNameTexture, NAME_AREA} from '@veduta/painter/page/stage/plinthName';
+import {FRAME_AREA, getCameraBasis} from '@veduta/painter/page/stage/projection';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
+
+/** Shares the uniforms of the shader prelude and of include/ground.glsl with every pass. */
+export function shareSceneUniforms({passes, brief, layout, weather, lighting, townArea, seed, windSign}: SceneContext, supersampling: number): void {
+  const random = new Random(seed);
+  passes.shareUniforms({
+    ...toUniforms({...weather, ...lighting}),
+    uViewToScene: getCameraBasis(layout.camera),
+    uFrameArea: toAreaUniform(FRAME_AREA),
+    uTownArea: toAreaUniform(townArea),
+    uWindSign: windSign,
+    uDiscPosition: [layout.sky.disc.x, layout.sky.disc.y],
+    uSeedOffset: [random.nextBetween(0, 200), random.nextBetween(0, 200)],
+    uPro: Number(brief.quality === 'pro'),
+    uPhase: 0,
+    uLandHalfSize: LAND.size / 2,
+    uLandCornerRadius: LAND.cornerRadius,
+    uPlinthOverhang: PLINTH.overhang,
+    uFloorLevel: PLINTH.bottom,
+    uWaterLevel: WATER_LEVEL,
+    uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? Array<number>(9).fill(0)))),
+    uNameArea: toAreaUniform(NAME_AREA),
+    uName: passes.trackResource(createNameTexture(brief.place, passes.pixelsPerUnit * supersampling)),
+  });
+}
+
+/** Names the field `sunColor` `uSunColor`, for example. */
+function toUniforms(fields: Record<string, Uniforms[keyof Uniforms]>): Uniforms {
+  return Object.fromEntries(Object.entries(fields).map(([name, value]) => [`u${name[0].toUpperCase()}${name.slice(1)}`, value]));
+}

@@ -1,0 +1,91 @@
+import type {BufferGeometry, Vector3} from 'three';
+
+import type {Brief} from '@veduta/domain/brief';
+import {getCosine, getSine, hashSeed, type Mesh, type Point3} from '@veduta/painter/models/kit';
+import {buildMovingMesh, buildScene} from '@veduta/painter/models/scene/buildScene';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
+import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import {getLighting, type Lighting} from '@veduta/painter/page/light/lighting';
+import {getWeather, type Weather} from '@veduta/painter/page/light/weather';
+import {bendPlants} from '@veduta/painter/page/stage/bendPlants';
+import {drawShadowMap} from '@veduta/painter/page/stage/depthMap';
+import {drawGBuffer, type RegionFinder} from '@veduta/painter/page/stage/gBuffer';
+import {createMoverRenderer, type MoverRenderer} from '@veduta/painter/page/stage/movers';
+import {FRAME_AREA, getCameraBasis, measureProjectedBounds, projectPoint} from '@veduta/painter/page/stage/projection';
+import {shareSceneUniforms} from '@veduta/painter/page/stage/sceneUniforms';
+import {TILE_COLUMN_COUNT} from '@veduta/painter/page/stage/tileGrid';
+import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+
+/** The view heights that hold nearly every town with its birds and balloons. Equal areas let jobs share render targets. */
+const USUAL_TOWN_BAND = {bottom: -52, top: 96};
+
+export interface SceneContext {
+  passes: PassRenderer;
+  brief: Brief;
+  layout: Layout;
+  weather: Weather;
+  lighting: Lighting;
+  /** For the style's own randomness. */
+  seed: number;
+  /** 1 when the wind blows to the right of the picture, and -1 when it blows to the left. */
+  windSign: number;
+  /** The full-width band of the frame that the G-buffer covers. */
+  townArea: ViewRect;
+}
+
+/** A scene that is ready for a style's passes: its G-buffer and shadow map are drawn and shared as uniforms. */
+export interface Stage extends SceneContext {
+  frame: Layer;
+  /** What the G-buffer shows, starting with the fixed objects. */
+  meshes: Mesh[];
+  geometries: BufferGeometry[];
+  findRegion: RegionFinder;
+  /** Null for a still, whose movers are in the G-buffer at phase 0 and so get every pass of the style. */
+  renderMovers: MoverRenderer | null;
+  toView: (point: Point3) => Vector3;
+}
+
+export function createStage(passes: PassRenderer, style: StyleDefinition, {brief, layout, isAnimated}: {brief: Brief; layout: Layout; isAnimated: boolean}): Stage {
+  const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, style.detail);
+  bendPlants(scene.staticMesh, layout.wind);
+  const meshes = isAnimated ? [scene.staticMesh] : [scene.staticMesh, buildMovingMesh(scene, 0)];
+  const geometries = meshes.map(mesh => passes.trackResource(createMeshGeometry(mesh)));
+
+  const basis = getCameraBasis(layout.camera);
+  const {min, max} = measureProjectedBounds(basis, scene.staticMesh.positions);
+  const weather = getWeather(brief);
+  const context: SceneContext = {
+    passes,
+    brief,
+    layout,
+    weather,
+    lighting: getLighting(brief.phrase, weather),
+    seed: hashSeed(brief.place.id, brief.seed),
+    windSign: projectPoint(basis, [getCosine(layout.wind.yaw), 0, -getSine(layout.wind.yaw)]).x < 0 ? -1 : 1,
+    townArea: getTownArea(min.y, max.y),
+  };
+
+  shareSceneUniforms(context, style.supersampling);
+  const findRegion = drawGBuffer(passes, geometries, context.townArea, style.supersampling);
+  if (style.hasShadowMap) drawShadowMap(passes, geometries, context.lighting.sunDirection);
+  return {
+    ...context,
+    frame: passes.createLayer({area: FRAME_AREA, filter: 'nearest'}),
+    meshes,
+    geometries,
+    findRegion,
+    renderMovers: isAnimated ? createMoverRenderer(passes, scene, context.townArea, style.supersampling) : null,
+    toView: point => projectPoint(basis, point),
+  };
+}
+
+/** Returns the whole rows of tiles that cover the usual band and the view heights from `bottom` to `top`. */
+function getTownArea(bottom: number, top: number): ViewRect {
+  const tileSize = VIEW.width / TILE_COLUMN_COUNT;
+  const firstRow = Math.max(0, Math.floor((Math.min(bottom, USUAL_TOWN_BAND.bottom) - VIEW.bottom) / tileSize));
+  const endRow = Math.min(Math.round(VIEW.height / tileSize), Math.ceil((Math.max(top, USUAL_TOWN_BAND.top) - VIEW.bottom) / tileSize));
+  return {...FRAME_AREA, y: VIEW.bottom + ((firstRow + endRow) / 2) * tileSize, height: (endRow - firstRow) * tileSize};
+}

@@ -1,0 +1,45 @@
+import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
+import type {ViewRect} from '@veduta/painter/page/gpu/layer';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {listBeaconSprites} from '@veduta/painter/page/styles/miniature/air/beacons';
+import beamShader from '@veduta/painter/page/styles/miniature/air/beam.glsl';
+import gustShader from '@veduta/painter/page/styles/miniature/air/gust.glsl';
+import haloShader from '@veduta/painter/page/styles/miniature/air/halo.glsl';
+import leafShader from '@veduta/painter/page/styles/miniature/air/leaf.glsl';
+import rainStreakShader from '@veduta/painter/page/styles/miniature/air/rainStreak.glsl';
+import rippleShader from '@veduta/painter/page/styles/miniature/air/ripple.glsl';
+import snowflakeShader from '@veduta/painter/page/styles/miniature/air/snowflake.glsl';
+import {listSmokePuffs, listVaporWisps} from '@veduta/painter/page/styles/miniature/air/vapor';
+import vaporShader from '@veduta/painter/page/styles/miniature/air/vapor.glsl';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+
+const VAPOR_AREA: ViewRect = {...FRAME_AREA, y: 14, height: 164};
+/** Wisps overlap many times, so they are drawn at a low resolution. */
+const VAPOR_PIXELS_PER_UNIT = 2.6;
+
+/** Returns what draws everything in front of the town: smoke, fog, beacons, wind and precipitation. */
+export function prepareAir(stage: Stage): FrameDrawer {
+  const {passes, frame, weather} = stage;
+  const vapor = passes.createLayer({area: VAPOR_AREA, resolution: Math.min(1, VAPOR_PIXELS_PER_UNIT / passes.pixelsPerUnit)});
+
+  return phase => {
+    passes.drawSprites(frame, rippleShader, listRainRipples(stage, phase, {count: 420, diameter: 6}));
+    passes.drawSprites(frame, vaporShader, listSmokePuffs(stage, phase));
+    const wisps = listVaporWisps(stage, phase);
+    if (wisps.length > 0) {
+      passes.gpu.clearLayer(vapor);
+      passes.drawSprites(vapor, vaporShader, wisps);
+      passes.drawLayer(frame, vapor);
+    }
+
+    const {halos, beams} = listBeaconSprites(stage, phase);
+    passes.drawSprites(frame, beamShader, beams);
+    passes.drawSprites(frame, haloShader, halos);
+    passes.drawSprites(frame, gustShader, listGusts(stage, phase));
+    if (weather.snowCover === 0 && weather.frost < 1) passes.drawSprites(frame, leafShader, listBlownLeaves(stage, phase));
+    passes.drawSprites(frame, rainStreakShader, listRainStreaks(stage, phase));
+    passes.drawSprites(frame, snowflakeShader, listSnowflakes(stage, phase));
+  };
+}

@@ -1,0 +1,75 @@
+import {getCosine, getSine, interpolate, Random} from '@veduta/painter/models/kit';
+import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+
+/** Wisps in a box. `nearness` is the level distance towards the camera; it and `height` are in scene units. */
+interface VaporBank {
+  name: string;
+  cause: 'fog' | 'mist' | 'haze';
+  count: number;
+  nearness: [number, number];
+  height: [number, number];
+  width: number;
+  aspectRatio: number;
+  opacity: number;
+}
+
+/** Fog is thickest behind the town and around its plinth, so the streets in front and the name stay readable. */
+const VAPOR_BANKS: VaporBank[] = [
+  {name: 'farFog', cause: 'fog', count: 22, nearness: [-75, -25], height: [-4, 22], width: 72, aspectRatio: 2.8, opacity: 0.75},
+  {name: 'highFog', cause: 'fog', count: 7, nearness: [-20, 10], height: [28, 58], width: 80, aspectRatio: 5, opacity: 0.7},
+  {name: 'streetFog', cause: 'fog', count: 14, nearness: [-25, 35], height: [3, 8], width: 54, aspectRatio: 3.8, opacity: 0.6},
+  {name: 'floorFog', cause: 'fog', count: 26, nearness: [0, 110], height: [-14, -10], width: 70, aspectRatio: 3.4, opacity: 0.55},
+  {name: 'mist', cause: 'mist', count: 13, nearness: [-70, -5], height: [0, 9], width: 62, aspectRatio: 4.6, opacity: 0.5},
+  {name: 'haze', cause: 'haze', count: 12, nearness: [-60, 10], height: [6, 62], width: 130, aspectRatio: 11, opacity: 0.36},
+];
+
+const SMOKE_PUFF_COUNT = 12;
+
+/** Returns drifting fog, mist and haze as sprites of vapor.glsl, back to front. */
+export function listVaporWisps({weather, lighting, layout, windSign, seed}: Stage, phase: number): Sprite[] {
+  const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.6));
+  const [sine, cosine] = [getSine(layout.camera.elevation), getCosine(layout.camera.elevation)];
+  const wisps = VAPOR_BANKS.filter(bank => weather[bank.cause] > 0).flatMap(bank =>
+    listParticles({...bank, seed, livesPerLoop: 1}, phase, (random, age) => {
+      const nearness = random.nextBetween(...bank.nearness);
+      const height = random.nextBetween(...bank.height);
+      const width = bank.width * random.nextBetween(0.7, 1.25);
+      return {
+        x: random.nextBetween(-68, 68) + (age - 0.5) * windSign * interpolate(10, 50, weather.wind),
+        y: height * cosine - nearness * sine,
+        depth: height * sine + nearness * cosine,
+        width,
+        height: width / bank.aspectRatio,
+        color,
+        opacity: bank.opacity * weather[bank.cause] * getLifeOpacity(age, 0.4),
+        parameters: [random.nextBetween(0, 200), 16],
+      };
+    }),
+  );
+  return wisps.sort((first, second) => second.y - first.y);
+}
+
+/** Returns chimney smoke as sprites of vapor.glsl. */
+export function listSmokePuffs({meshes: [staticMesh], layout, weather: {wind}, lighting, windSign, seed, toView}: Stage, phase: number): Sprite[] {
+  const color = toDisplayColor(lighting.cloudLitColor);
+  const sources = new Random(seed).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);
+  return sources.flatMap(({position, size}, index) => {
+    const {x, y, z} = toView(position);
+    return listParticles({name: `smoke${index}`, seed, count: SMOKE_PUFF_COUNT, livesPerLoop: 1 + 2 * wind}, phase, (random, age) => {
+      const diameter = size * interpolate(1.2, 5, age);
+      return {
+        x: x + size * (windSign * interpolate(1.8, 12, wind) * age ** 1.4 + random.nextBetween(-0.7, 0.7) * age),
+        y: y + size * interpolate(8.5, 2.5, wind) * age,
+        depth: z + 1 + 4 * age,
+        width: diameter,
+        height: diameter,
+        color,
+        opacity: getLifeOpacity(age, 0.06) * (1 - age) * 0.9,
+        parameters: [random.nextBetween(0, 200), 1],
+      };
+    });
+  });
+}

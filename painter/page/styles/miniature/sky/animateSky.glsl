@@ -1,0 +1,14 @@
+// Enlarges the backdrop into a frame. Its upper part drifts, lightning brightens it, and grain hides banding.
+
+const vec3 FLASH_COLOR = vec3(0.16, 0.15, 0.22);
+const float GRAIN = 2.4 / 255.0;
+
+uniform sampler2D uSource;
+// In view units.
+uniform float uDrift;
+uniform float uFlash;
+
+void main() {
+  vec3 color = sampleLayer(uSource, toFrameUv(vView - vec2(uDrift * saturate(vView.y / 60.0 - 0.5), 0.0))).rgb;
+  fragmentColor = vec4(color * (1.0 + FLASH_COLOR * uFlash) + (getCellNoise(gl_FragCoord.xy) - 0.5) * GRAIN, 1.0);
+}

@@ -1,0 +1,11 @@
+import type {Style} from '@veduta/domain/sceneOptions';
+import {MINIATURE} from '@veduta/painter/page/styles/miniature/miniature';
+import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+
+export const STYLE_DEFINITIONS: Record<Style, StyleDefinition> = {
+  miniature: MINIATURE,
+  illustration: MINIATURE,
+  watercolor: MINIATURE,
+  pixel: MINIATURE,
+  papercut: MINIATURE,
+};

@@ -1,0 +1,21 @@
+import type {Size} from '@veduta/domain/framing';
+import type {LevelOfDetail} from '@veduta/painter/models/kit';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+
+/** Fills `stage.frame` with opaque display colours for a `phase` of the loop, from 0 to 1. Phases 0 and 1 must match. */
+export type FrameDrawer = (phase: number) => void;
+
+/** A style's level of detail and passes. Its staging, camera and base are part of the layout. */
+export interface StyleDefinition {
+  detail: LevelOfDetail;
+  /** G-buffer texels per frame pixel, along each axis. */
+  supersampling: 1 | 2;
+  /** A fixed pixel grid, which is enlarged to the output size without smoothing. */
+  gridSize?: Size;
+  /** Whether its shaders include shadow.glsl. */
+  hasShadowMap: boolean;
+  /** False when the style draws chimney smoke itself. */
+  hasSmokeMesh: boolean;
+  /** Draws the static layers, once per job. */
+  prepareFrames(stage: Stage): FrameDrawer;
+}

@@ -1,0 +1,48 @@
+import type {Brief} from '@veduta/domain/brief';
+import type {Ink, Size} from '@veduta/domain/framing';
+
+/** The global variable that holds the exports of the page script. */
+export const PAGE_GLOBAL_NAME = 'vedutaPage';
+
+export interface DrawRequest {
+  brief: Brief;
+  /** A string, because Playwright serializes large objects much more slowly than JSON does. */
+  layoutJson: string;
+  size: Size;
+}
+
+export interface RecapOutline {
+  title: string;
+  sceneCount: number;
+  size: Size;
+}
+
+export interface RecapScene {
+  jpeg: Uint8Array;
+  caption: string;
+  ink: Ink;
+}
+
+export interface EncodedVideo {
+  mp4: Uint8Array;
+  posterJpeg: Uint8Array;
+  durationSeconds: number;
+}
+
+/** What the host calls in the browser page, one call at a time. */
+export interface PageApi {
+  /** False once the WebGL context is lost, as after a crash of the GPU process. */
+  canDraw(): boolean;
+  canEncodeVideo(): Promise<boolean>;
+  /** Returns a JPEG. */
+  drawImage(request: DrawRequest): Uint8Array;
+  /** Returns a JPEG of the loop's frame at each phase, from 0 to 1. */
+  drawLoopFrames(request: DrawRequest, phases: number[]): Uint8Array[];
+  drawLoop(request: DrawRequest): Promise<EncodedVideo>;
+  startRecap(outline: RecapOutline): Promise<RecapWriter>;
+}
+
+export interface RecapWriter {
+  addScene(scene: RecapScene): Promise<void>;
+  finishRecap(): Promise<EncodedVideo>;
+}
