@@ -14,8 +14,11 @@ async function renderWithProviders(runtime: Runtime, element: ReactElement) {
   await renderAsync(<AppProviders runtime={runtime}>{element}</AppProviders>);
 }
 
-/** Renders the whole app, with `routes` as its stack of screens. */
-export function renderApp(runtime: Runtime, routes?: {name: keyof RootParams; params?: object}[]) {
+/** Renders the whole app, with `routes` as its stack of screens. Passing `routes` skips onboarding. */
+export async function renderApp(runtime: Runtime, routes?: {name: keyof RootParams; params?: object}[]) {
+  if (routes) {
+    await runtime.preferences.updateState({hasOnboarded: true});
+  }
   return renderWithProviders(runtime, <AppNavigation initialState={routes && {routes}} />);
 }
 

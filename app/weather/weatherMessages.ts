@@ -1,11 +1,14 @@
-import {defineMessages} from 'react-intl';
+import {defineMessage} from 'react-intl';
 
-export const WEATHER_MESSAGES = defineMessages({
-  now: {defaultMessage: 'Now', description: 'The current hour or minute of a forecast; about 6 characters fit'},
-  highLow: {defaultMessage: 'H {high}\u2002L {low}', description: 'The high and low temperature of a day, abbreviated'},
-  highLowLabel: {defaultMessage: 'high {high}, low {low}', description: 'Screen reader text for the high and low temperature of a day'},
-  updated: {defaultMessage: 'Updated {time}', description: 'When the weather was fetched. The time may include a date'},
-  cityTime: {defaultMessage: '{city} time', description: 'Says that the times on the screen are in the time zone of the city'},
-  useMyLocation: {defaultMessage: 'Use my location', description: 'Button that shows the weather where the user is'},
-  searchForCity: {defaultMessage: 'Search for a city', description: 'Button that opens the city search, and the label of its field'},
-});
+export const WEATHER_MESSAGES = {
+  now: defineMessage({defaultMessage: 'Now', description: 'The current hour or minute of a forecast; about 6 characters fit'}),
+  highLow: defineMessage<{high: string; low: string}>({defaultMessage: 'H {high} · L {low}', description: 'The high and low temperature of a day, abbreviated'}),
+  highLowLabel: defineMessage<{high: string; low: string}>({defaultMessage: 'high {high}, low {low}', description: 'Screen reader text for the high and low temperature of a day'}),
+  updated: defineMessage<{time: string}>({defaultMessage: 'Updated {time}', description: 'When the weather was fetched. The time may include a date'}),
+  cityTime: defineMessage<{city: string}>({defaultMessage: '{city} time', description: 'Says that the times on the screen are in the time zone of the city'}),
+  notAvailable: defineMessage({defaultMessage: 'Not available here', description: 'The weather service has no such data for the region'}),
+  couldNotCheck: defineMessage({defaultMessage: 'Couldn’t check', description: 'Some weather data failed to load or is too old'}),
+  checking: defineMessage({defaultMessage: 'Checking…', description: 'Some weather data is loading'}),
+  useMyLocation: defineMessage({defaultMessage: 'Use my location', description: 'Button that shows the weather where the user is'}),
+  searchForCity: defineMessage({defaultMessage: 'Search for a city', description: 'Button that opens the city search, and the label of its field'}),
+};

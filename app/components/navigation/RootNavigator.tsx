@@ -3,23 +3,40 @@ import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {TabNavigator} from '@veduta/app/components/navigation/TabNavigator';
+import {AlertScreen} from '@veduta/app/components/screens/AlertScreen';
+import {AlertsScreen} from '@veduta/app/components/screens/AlertsScreen';
+import {CitiesScreen} from '@veduta/app/components/screens/CitiesScreen';
 import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
+import {OnboardingScreen} from '@veduta/app/components/screens/OnboardingScreen';
 import {RecoveryCodeScreen} from '@veduta/app/components/screens/RecoveryCodeScreen';
+import {usePreference} from '@veduta/app/hooks/usePreference';
 import type {RootParams} from '@veduta/app/routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigator(): ReactElement {
+  const [hasOnboarded] = usePreference('hasOnboarded');
   const isMotionReduced = useReducedMotion();
+  const modalOptions = {animation: isMotionReduced ? 'fade' : 'slide_from_bottom'} as const;
   return (
     <Stack.Navigator screenOptions={{headerShown: false, animation: isMotionReduced ? 'fade' : 'default'}}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
-      <Stack.Screen name="EnterRecoveryCode" component={EnterRecoveryCodeScreen} />
-      <Stack.Group screenOptions={{animation: isMotionReduced ? 'fade' : 'slide_from_bottom'}}>
-        <Stack.Screen name="Credits" component={CreditsScreen} />
-      </Stack.Group>
+      {hasOnboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="Alert" component={AlertScreen} />
+          <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+          <Stack.Screen name="EnterRecoveryCode" component={EnterRecoveryCodeScreen} />
+          <Stack.Group screenOptions={modalOptions}>
+            <Stack.Screen name="Credits" component={CreditsScreen} />
+          </Stack.Group>
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      {/* The change of key closes the picker when a city chosen in it completes onboarding. */}
+      <Stack.Screen name="Cities" component={CitiesScreen} options={modalOptions} navigationKey={hasOnboarded ? 'tabs' : 'onboarding'} />
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {IconName} from '@veduta/app/components/core';
 import {GalleryScreen} from '@veduta/app/components/screens/GalleryScreen';
+import {WeatherScreen} from '@veduta/app/components/screens/WeatherScreen';
 import type {TabParams} from '@veduta/app/routes';
 import {HEIGHTS, ICON_SIZES, TEXT_STYLES, useTheme} from '@veduta/app/theme';
 
@@ -42,6 +43,7 @@ export function TabNavigator(): ReactElement {
   );
   return (
     <Tab.Navigator screenOptions={getScreenOptions}>
+      <Tab.Screen name="Weather" component={WeatherScreen} />
       <Tab.Screen name="Gallery" component={GalleryScreen} />
     </Tab.Navigator>
   );

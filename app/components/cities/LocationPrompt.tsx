@@ -1,0 +1,46 @@
+import {type ReactElement, useCallback} from 'react';
+import {useIntl} from 'react-intl';
+
+import {Button, ListRow} from '@veduta/app/components/content';
+import {Box} from '@veduta/app/components/core';
+import {SmallText} from '@veduta/app/components/text';
+import {useLocationPermission} from '@veduta/app/hooks/useLocationPermission';
+import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useToast} from '@veduta/app/hooks/useToast';
+import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
+
+/** Takes the place of the current-location city. After a refusal it links to the system settings instead of asking again. */
+export function LocationPrompt(): ReactElement {
+  const intl = useIntl();
+  const {system} = useRuntime();
+  const {showError} = useToast();
+  const {data: permission, refetch} = useLocationPermission();
+  const reloadPermission = useCallback(() => void refetch(), [refetch]);
+  const {requestLocation, isLocating, errorMessage} = useLocationRequest(reloadPermission);
+  const openSettings = useCallback(() => void system.openSettings().catch(showError), [showError, system]);
+
+  if (permission === 'denied') {
+    return (
+      <ListRow
+        title={intl.formatMessage(COMMON_MESSAGES.openSettings)}
+        subtitle={intl.formatMessage({defaultMessage: 'Location is off for Veduta.', description: 'Shown in the city picker when the location permission is denied'})}
+        icon="navigate-outline"
+        tone="accent"
+        isExternal
+        onPress={openSettings}
+      />
+    );
+  }
+  return (
+    <Box gap={8} paddingY={8}>
+      <Button label={intl.formatMessage(WEATHER_MESSAGES.useMyLocation)} variant="outline" icon="navigate-outline" isBusy={isLocating} onPress={requestLocation} />
+      {errorMessage !== null && (
+        <SmallText role="alert" color="danger">
+          {errorMessage}
+        </SmallText>
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,95 @@
+import {Image} from 'expo-image';
+import {LinearGradient} from 'expo-linear-gradient';
+import {type ReactElement, useCallback} from 'react';
+import {useIntl} from 'react-intl';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ONBOARDING_SAMPLE} from '@veduta/app/assets/samples';
+import {AppIcon, Button, Screen} from '@veduta/app/components/content';
+import {Box, Row} from '@veduta/app/components/core';
+import {HeadingText, LargeTitleText, SmallText, TitleText} from '@veduta/app/components/text';
+import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
+import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
+import type {RootScreenProps} from '@veduta/app/routes';
+import {GUTTER, RADII} from '@veduta/app/theme';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
+import {INK_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
+
+/** Fractions of the picture's height: the part to keep above the sheet, and the most sky that a short screen may crop. */
+const PREFERRED_VISIBLE_FRACTION = 0.93;
+const MAX_CROPPED_FRACTION = 0.2;
+const SCRIM_COLORS = [`${INK_COLORS.white.scrim}A6`, `${INK_COLORS.white.scrim}80`, `${INK_COLORS.white.scrim}00`] as const;
+const MIN_LARGE_TITLE_WIDTH = 360;
+
+function OnboardingArt(): ReactElement {
+  const intl = useIntl();
+  const insets = useSafeAreaInsets();
+  const [size, handleLayout] = useLayoutSize();
+  const imageHeight = size.width / SCENE_ASPECT_RATIO;
+  const croppedHeight = Math.min(Math.max(imageHeight * PREFERRED_VISIBLE_FRACTION - size.height, 0), imageHeight * MAX_CROPPED_FRACTION);
+  const Headline = size.width < MIN_LARGE_TITLE_WIDTH ? TitleText : LargeTitleText;
+
+  return (
+    <Box onLayout={handleLayout} style={{flexGrow: 1}}>
+      <Image
+        source={ONBOARDING_SAMPLE}
+        accessibilityLabel=""
+        style={{position: 'absolute', top: -croppedHeight, width: size.width, height: Math.max(imageHeight, size.height + RADII.sheet)}}
+      />
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.6, 1]} style={{gap: 16, paddingHorizontal: 24, paddingTop: insets.top + 14, paddingBottom: 96}}>
+        <Row gap={8} justify="center">
+          <AppIcon size={28} />
+          <HeadingText color="whiteInk">Veduta</HeadingText>
+        </Row>
+        <Headline role="heading" color="whiteInk" align="center">
+          {intl.formatMessage(
+            {defaultMessage: 'Your city’s weather,{lineBreak}as a small work of art', description: 'Headline of the first screen; about 22 characters fit on each line'},
+            {lineBreak: '\n'},
+          )}
+        </Headline>
+      </LinearGradient>
+    </Box>
+  );
+}
+
+export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): ReactElement {
+  const intl = useIntl();
+  const insets = useSafeAreaInsets();
+  const openSearch = useCallback(() => navigation.navigate('Cities'), [navigation]);
+  const {requestLocation, isLocating, errorMessage} = useLocationRequest(openSearch);
+
+  return (
+    <Screen ink="white" background="navy">
+      <ScrollView bounces={false} contentContainerStyle={{flexGrow: 1, overflow: 'hidden'}}>
+        <OnboardingArt />
+        <Box
+          background="surface"
+          paddingX={GUTTER}
+          paddingTop={16}
+          paddingBottom={Math.max(insets.bottom, 4)}
+          style={{borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet}}>
+          <Box gap={4} paddingBottom={12}>
+            <HeadingText role="heading" align="center">
+              {intl.formatMessage({defaultMessage: 'Where shall we start?', description: 'Heading above the choice between location and search'})}
+            </HeadingText>
+            {errorMessage === null ? (
+              <SmallText color="textSecondary" align="center">
+                {intl.formatMessage({
+                  defaultMessage: 'Your location is used only for weather and your city’s scene, rounded to about 1 km. No account needed.',
+                  description: 'Explains the location permission before the system asks',
+                })}
+              </SmallText>
+            ) : (
+              <SmallText role="alert" color="danger" align="center">
+                {errorMessage}
+              </SmallText>
+            )}
+          </Box>
+          <Button label={intl.formatMessage(WEATHER_MESSAGES.useMyLocation)} icon="navigate-outline" isBusy={isLocating} onPress={requestLocation} />
+          <Button label={intl.formatMessage(WEATHER_MESSAGES.searchForCity)} variant="plain" onPress={openSearch} />
+        </Box>
+      </ScrollView>
+    </Screen>
+  );
+}

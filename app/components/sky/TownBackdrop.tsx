@@ -1,0 +1,81 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {Svg} from 'react-native-svg';
+
+import {Precipitation} from '@veduta/app/components/sky/Precipitation';
+import {Clouds, Mist, MoonAndStars, Sun} from '@veduta/app/components/sky/SkyShapes';
+import {getSkyTheme, isSkyCovered} from '@veduta/app/components/sky/skyThemes';
+import {Town} from '@veduta/app/components/town/Town';
+import {TOWN_VIEW_BOX} from '@veduta/app/components/town/townGeometry';
+import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
+import type {Size} from '@veduta/domain/framing';
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+
+const TOWN_SIDE_MARGIN = 28;
+const DRIFT_DISTANCE = 8;
+const DRIFT_PERIODS_MS: Record<WeatherPhrase['wind'], number> = {calm: 24_000, breezy: 14_000, gale: 7000};
+
+function TownLayer({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Svg width="100%" height="100%" viewBox={TOWN_VIEW_BOX} style={StyleSheet.absoluteFill}>
+      {children}
+    </Svg>
+  );
+}
+
+function DriftingLayer({wind, children}: {wind: WeatherPhrase['wind']; children: ReactNode}): ReactElement {
+  const progress = useLoopProgress(DRIFT_PERIODS_MS[wind]);
+  const driftStyle = useAnimatedStyle(() => ({transform: [{translateX: DRIFT_DISTANCE * Math.sin(2 * Math.PI * progress.get())}]}));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, driftStyle]}>
+      <TownLayer>{children}</TownLayer>
+    </Animated.View>
+  );
+}
+
+/** The vertical span that the town is fitted into. */
+export interface TownFrame {
+  top: number;
+  height: number;
+}
+
+interface TownBackdropProps {
+  phrase: WeatherPhrase;
+  size: Size;
+  townFrame: TownFrame;
+}
+
+/** The vector town under a sky that follows the weather. It is decorative. */
+export function TownBackdrop({phrase, size, townFrame}: TownBackdropProps): ReactElement {
+  const theme = getSkyTheme(phrase);
+  const isMisty = phrase.sky === 'fog' || phrase.sky === 'haze';
+  const LightSource = phrase.time === 'night' ? MoonAndStars : Sun;
+
+  return (
+    <LinearGradient colors={theme.gradient} style={[size, {overflow: 'hidden'}]} aria-hidden>
+      <View style={[townFrame, {position: 'absolute', left: TOWN_SIDE_MARGIN, right: TOWN_SIDE_MARGIN}]}>
+        {!isSkyCovered(phrase) && (
+          <TownLayer>
+            <LightSource phrase={phrase} theme={theme} />
+          </TownLayer>
+        )}
+        {!isMisty && (
+          <DriftingLayer wind={phrase.wind}>
+            <Clouds phrase={phrase} theme={theme} />
+          </DriftingLayer>
+        )}
+        <TownLayer>
+          <Town palette={theme.town} />
+        </TownLayer>
+        {isMisty && (
+          <DriftingLayer wind={phrase.wind}>
+            <Mist phrase={phrase} theme={theme} />
+          </DriftingLayer>
+        )}
+      </View>
+      <Precipitation kind={phrase.precipitation} size={size} />
+    </LinearGradient>
+  );
+}

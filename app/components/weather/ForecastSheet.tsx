@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {type IntlShape, useIntl} from 'react-intl';
+import Animated, {clamp, type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
+
+import {ListSection} from '@veduta/app/components/content';
+import {Box} from '@veduta/app/components/core';
+import {DailySection} from '@veduta/app/components/weather/DailySection';
+import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow';
+import {ForecastFooter} from '@veduta/app/components/weather/ForecastFooter';
+import {GaugesSection} from '@veduta/app/components/weather/GaugesSection';
+import {HourlySection} from '@veduta/app/components/weather/HourlySection';
+import {NextHourSection} from '@veduta/app/components/weather/NextHourSection';
+import {hasStatusBanner, StatusBanners} from '@veduta/app/components/weather/StatusBanners';
+import {SunSection} from '@veduta/app/components/weather/SunSection';
+import {UpcomingHours} from '@veduta/app/components/weather/UpcomingHours';
+import type {CityWeather} from '@veduta/app/hooks/useWeather';
+import {RADII, SECTION_GAP} from '@veduta/app/theme';
+import type {City} from '@veduta/app/weather/city';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
+import type {Forecast} from '@veduta/domain/weather/forecast';
+
+function formatAlertsStatus(intl: IntlShape, {alertsStatus}: Forecast, {status}: CityWeather): string {
+  if (alertsStatus === 'unsupported') return intl.formatMessage(WEATHER_MESSAGES.notAvailable);
+  if (status === 'refreshing') return intl.formatMessage(WEATHER_MESSAGES.checking);
+  if (status !== 'current' || alertsStatus === 'failed') return intl.formatMessage(WEATHER_MESSAGES.couldNotCheck);
+  return intl.formatMessage({defaultMessage: 'None right now', description: 'There are no weather alerts'});
+}
+
+interface ForecastSheetProps {
+  city: City;
+  forecast: Forecast;
+  weather: CityWeather;
+  scrollOffset: SharedValue<number>;
+  /** The scroll offset at which the sheet meets the header. */
+  expandedOffset: number;
+  minHeight: number;
+  onExpand: () => void;
+}
+
+export function ForecastSheet({city, forecast, weather, scrollOffset, expandedOffset, minHeight, onExpand}: ForecastSheetProps): ReactElement {
+  const intl = useIntl();
+  const cornerStyle = useAnimatedStyle(() => {
+    const radius = clamp(expandedOffset - scrollOffset.get(), 0, RADII.sheet);
+    return {borderTopLeftRadius: radius, borderTopRightRadius: radius};
+  });
+
+  return (
+    <Animated.View style={[{overflow: 'hidden'}, cornerStyle]}>
+      <Box background="page" gap={SECTION_GAP} minHeight={minHeight}>
+        <Box background="surface">
+          <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
+          {!hasStatusBanner(forecast, weather) && forecast.hourly.length > 1 && <UpcomingHours hourly={forecast.hourly} />}
+          <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
+        </Box>
+        {forecast.hourly.length > 0 && <HourlySection forecast={forecast} />}
+        {forecast.today && <DailySection forecast={forecast} />}
+        {forecast.today && <SunSection forecast={forecast} />}
+        {forecast.conditionsSource !== 'outdated' && <GaugesSection conditions={forecast} />}
+        {forecast.alerts.length === 0 && (
+          <ListSection>
+            <DatasetStatusRow
+              icon="warning-outline"
+              title={intl.formatMessage({defaultMessage: 'Alerts', description: 'Name of the official weather alerts'})}
+              status={formatAlertsStatus(intl, forecast, weather)}
+            />
+          </ListSection>
+        )}
+        <ForecastFooter cityName={city.place.name} forecast={forecast} weather={weather} />
+      </Box>
+    </Animated.View>
+  );
+}

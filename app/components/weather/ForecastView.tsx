@@ -1,0 +1,105 @@
+import {type ReactElement, useCallback, useState} from 'react';
+import {type LayoutChangeEvent, RefreshControl, StyleSheet} from 'react-native';
+import Animated, {clamp, useAnimatedRef, useAnimatedStyle, useReducedMotion, useScrollOffset} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Screen} from '@veduta/app/components/content';
+import {Box} from '@veduta/app/components/core';
+import {SceneBackdrop} from '@veduta/app/components/scenes/SceneBackdrop';
+import {getSkyTheme} from '@veduta/app/components/sky/skyThemes';
+import {TownBackdrop, type TownFrame} from '@veduta/app/components/sky/TownBackdrop';
+import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/weather/CurrentConditions';
+import {ForecastSheet} from '@veduta/app/components/weather/ForecastSheet';
+import {getLedgeTop, LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
+import {ScenePrompt} from '@veduta/app/components/weather/ScenePrompt';
+import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
+import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
+import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
+import {useLatestScene} from '@veduta/app/hooks/useScenes';
+import type {CityWeather} from '@veduta/app/hooks/useWeather';
+import {RADII} from '@veduta/app/theme';
+import type {City} from '@veduta/app/weather/city';
+import {INK_COLORS, type Size} from '@veduta/domain/framing';
+import type {Forecast} from '@veduta/domain/weather/forecast';
+
+const PARALLAX_RATE = 0.5;
+/** Keeps the header over the part of a scene that the scrim covers. */
+const MAX_PARALLAX_OFFSET = 85;
+const MIN_FULL_PROMPT_SCREEN_HEIGHT = 600;
+
+interface ForecastViewProps {
+  city: City;
+  forecast: Forecast;
+  weather: CityWeather;
+  /** The screen above the tab bar. */
+  size: Size;
+}
+
+/** The art, with the current conditions over it and the forecast on a sheet that scrolls up to the header. */
+export function ForecastView({city, forecast, weather, size}: ForecastViewProps): ReactElement {
+  const scene = useLatestScene(city.place.id);
+  const skyTheme = getSkyTheme(forecast.phrase);
+  const ink = scene?.inks.weather.color ?? skyTheme.topInk;
+
+  const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
+  const ledgeTop = getLedgeTop(size, scene !== null);
+  const visibleLedgeHeight = size.height - ledgeTop;
+  const expandedOffset = ledgeTop - headerHeight;
+
+  const [townFrame, setTownFrame] = useState<TownFrame>({top: 0, height: 0});
+  const handleTownLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => setTownFrame({top: headerHeight + layout.y, height: layout.height}), [headerHeight]);
+
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const parallaxStyle = useAnimatedStyle(() => ({transform: [{translateY: isMotionReduced ? 0 : -clamp(scrollOffset.get() * PARALLAX_RATE, 0, MAX_PARALLAX_OFFSET)}]}));
+  const expandSheet = useCallback(() => scrollRef.current?.scrollTo({y: expandedOffset, animated: !isMotionReduced}), [expandedOffset, isMotionReduced, scrollRef]);
+
+  // The spinner follows the gesture alone, not the automatic refreshes.
+  const {refresh} = weather;
+  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
+  const handlePull = useCallback(() => {
+    setIsPullRefreshing(true);
+    void refresh().then(() => setIsPullRefreshing(false));
+  }, [refresh]);
+
+  return (
+    <Screen ink={ink} overflow="hidden">
+      <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
+        {scene ? <SceneBackdrop scene={scene} /> : <TownBackdrop phrase={forecast.phrase} size={{width: size.width, height: ledgeTop + RADII.sheet}} townFrame={townFrame} />}
+      </Animated.View>
+      <WeatherHeader city={city} ink={ink}>
+        <CollapsedConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
+      </WeatherHeader>
+      <Animated.ScrollView
+        ref={scrollRef}
+        showsVerticalScrollIndicator={false}
+        refreshControl={<RefreshControl refreshing={isPullRefreshing} onRefresh={handlePull} tintColor={INK_COLORS[ink].text} />}>
+        <Box minHeight={expandedOffset} gap={8}>
+          <CurrentConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
+          <Box flex={1} onLayout={handleTownLayout} />
+          {scene ? (
+            <SceneTimeChip scene={scene} />
+          ) : (
+            <ScenePrompt cityName={city.place.name} ink={skyTheme.bottomInk} isCompact={size.height < MIN_FULL_PROMPT_SCREEN_HEIGHT} scrollOffset={scrollOffset} />
+          )}
+        </Box>
+        <ForecastSheet
+          city={city}
+          forecast={forecast}
+          weather={weather}
+          scrollOffset={scrollOffset}
+          expandedOffset={expandedOffset}
+          minHeight={size.height - headerHeight}
+          onExpand={expandSheet}
+        />
+      </Animated.ScrollView>
+      {visibleLedgeHeight < LEDGE_ROW_HEIGHT && (
+        <PinnedBanners scrollOffset={scrollOffset} visibleLedgeHeight={visibleLedgeHeight}>
+          <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
+        </PinnedBanners>
+      )}
+    </Screen>
+  );
+}

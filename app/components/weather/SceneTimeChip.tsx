@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useCallback} from 'react';
+import {useIntl} from 'react-intl';
+
+import {Chip} from '@veduta/app/components/content';
+import {Row} from '@veduta/app/components/core';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+
+/** Says when the scene behind the weather was made, and opens it. */
+export function SceneTimeChip({scene}: {scene: SavedScene}): ReactElement {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const {formatRecentTime} = useFormatter();
+  const openScene = useCallback(() => navigation.navigate('Scene', {sceneId: scene.id}), [navigation, scene.id]);
+  const label = intl.formatMessage({defaultMessage: 'Made {time}', description: 'When a scene was made. The time may include a date'}, {time: formatRecentTime(scene.createdAt)});
+
+  return (
+    <Row justify="flex-end" paddingX={12} paddingY={10}>
+      <Chip label={label} size="small" ink="white" trailingIcon="chevron-forward" onPress={openScene} />
+    </Row>
+  );
+}

@@ -1,0 +1,57 @@
+import {type ReactElement, useCallback} from 'react';
+import {useIntl} from 'react-intl';
+import {ActivityIndicator} from 'react-native';
+
+import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
+import {BodyText} from '@veduta/app/components/text';
+import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import type {CityWeather} from '@veduta/app/hooks/useWeather';
+import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
+import {GUTTER, MIN_TARGET_SIZE, useTheme} from '@veduta/app/theme';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
+import type {OffsetTime} from '@veduta/domain/time';
+
+export function isRefreshFailing({status}: CityWeather): boolean {
+  return status === 'offline' || status === 'failed';
+}
+
+interface StaleWeatherBannerProps {
+  weather: CityWeather;
+  fetchedAt: OffsetTime;
+}
+
+export function StaleWeatherBanner({weather: {status, isFetching, refresh}, fetchedAt}: StaleWeatherBannerProps): ReactElement {
+  const intl = useIntl();
+  const {colors} = useTheme();
+  const {formatRecentTime} = useFormatter();
+  const retryRefresh = useCallback(() => void refresh(), [refresh]);
+  const retryLabel = intl.formatMessage(COMMON_MESSAGES.retry);
+  const cause =
+    status === 'offline'
+      ? intl.formatMessage({defaultMessage: 'Offline', description: 'The phone has no connection; precedes “Updated 14:05”'})
+      : intl.formatMessage({defaultMessage: 'Can’t refresh', description: 'The weather failed to load; precedes “Updated 14:05”'});
+
+  return (
+    <Row role="status" background="navy" gap={12} minHeight={LEDGE_ROW_HEIGHT} paddingX={GUTTER}>
+      <Icon name="cloud-offline-outline" color="onNavy" />
+      <BodyText color="onNavy" flex={1}>
+        <BodyText color="onNavy" weight="bold">
+          {cause}
+        </BodyText>
+        {` · ${intl.formatMessage(WEATHER_MESSAGES.updated, {time: formatRecentTime(fetchedAt)})}`}
+      </BodyText>
+      <Touchable label={retryLabel} aria-busy={isFetching} onPress={retryRefresh}>
+        <Box minHeight={MIN_TARGET_SIZE} align="flex-end" justify="center" style={{minWidth: MIN_TARGET_SIZE}}>
+          {isFetching ? (
+            <ActivityIndicator color={colors.onNavy} aria-hidden />
+          ) : (
+            <BodyText color="onNavy" weight="black">
+              {retryLabel}
+            </BodyText>
+          )}
+        </Box>
+      </Touchable>
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+
+import {Box, Row, Separator} from '@veduta/app/components/core';
+import {BodyText, CaptionText} from '@veduta/app/components/text';
+import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
+import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {GUTTER} from '@veduta/app/theme';
+import type {HourPoint} from '@veduta/domain/weather/snapshot';
+
+const UPCOMING_HOUR_COUNT = 4;
+
+/** The ledge's first row: the four hours after the current one. */
+export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
+  const {formatHour, formatTemperature} = useFormatter();
+  const {describeHour} = useForecastLabels();
+
+  return (
+    <Box background="surface" paddingX={GUTTER}>
+      <Row role="list" wrap justify="space-between" minHeight={LEDGE_ROW_HEIGHT} paddingTop={9} paddingBottom={4}>
+        {hourly.slice(1, 1 + UPCOMING_HOUR_COUNT).map(hour => (
+          <Row key={hour.time} role="listitem" accessible aria-label={describeHour(formatHour(hour.time), hour)} gap={7}>
+            <ConditionIcon conditionCode={hour.conditionCode} isDaylight={hour.isDaylight} />
+            <Box>
+              <CaptionText color="textSecondary">{formatHour(hour.time)}</CaptionText>
+              <BodyText weight="black" style={{lineHeight: 19}}>
+                {formatTemperature(hour.temp)}
+              </BodyText>
+            </Box>
+          </Row>
+        ))}
+      </Row>
+      <Separator />
+    </Box>
+  );
+}
