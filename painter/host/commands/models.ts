@@ -4,7 +4,7 @@ import {parseArgs} from 'node:util';
 import {z} from 'zod';
 
 import {drawModelSheet} from '@veduta/painter/host/modelSheet/modelSheet';
-import {listCatalogEntries} from '@veduta/painter/models/catalog';
+import {listCatalogEntries} from '@veduta/painter/models/catalog/catalog';
 import {sampleRange} from '@veduta/painter/models/kit';
 
 const USAGE = 'Usage: npm run models -- <name>... [--views day,turned,night,front,low] [--seeds 3] [--hide-names] [--out out/models.png]';
