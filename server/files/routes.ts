@@ -15,7 +15,8 @@ function parseByteRange(rangeHeader: string | undefined, fileSize: number): Byte
   }
   const ranges = parseRange(fileSize, rangeHeader, {combine: true});
   if (ranges === UNSATISFIABLE_RESULT) {
-    return 'unsatisfiable';
+    // range-parser also rejects a suffix longer than the file, which HTTP defines as the whole file.
+    return rangeHeader.startsWith('bytes=-') ? undefined : 'unsatisfiable';
   }
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
@@ -27,7 +28,6 @@ export function registerFileRoutes(api: Api, {fileLinks, fileStore, settings}: S
     url: '/files/:sceneId/:fileName',
     config: {isPublic: true},
     schema: {
-      operationId: 'getFile',
       summary: 'Download a file, or one byte range of it, through a signed link from a scene',
       tags: ['files'],
       params: z.object({sceneId: z.uuid(), fileName: z.enum(STORED_FILE_NAMES)}),

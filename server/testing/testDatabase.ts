@@ -20,7 +20,7 @@ export async function cloneTemplateDatabase() {
   const url = generateDatabaseUrl();
   const templateName = getTemplateName();
   await runMaintenance(url, async client => {
-    await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
+    await client.query("select pg_advisory_lock(hashtext('veduta_template'))");
     const {rowCount} = await client.query('select from pg_database where datname = $1', [templateName]);
     if (rowCount === 0) {
       await createDatabase(url);
