@@ -77,11 +77,15 @@ export function createAtlas(gazetteer: Gazetteer): Atlas {
     if (nearbyCity) {
       return describeSceneSubject(nearbyCity, null, language);
     }
-    if (isDistrict(entry) && isInListedCity(entry)) {
-      const city = gazetteer.getCity(entry);
+    if (!isDistrict(entry)) {
+      return describeSceneSubject(entry, findNeighborhood(gazetteer, entry, query), language);
+    }
+    const city = gazetteer.getCity(entry);
+    if (isInListedCity(entry)) {
       return describeSceneSubject(city, describeDistrict(city, {...entry, name: entry.name.en}), language);
     }
-    return describeSceneSubject(entry, findNeighborhood(gazetteer, entry, query), language);
+    // Without a population, a district would be painted as a village.
+    return describeSceneSubject({...entry, population: entry.population || city.population}, null, language);
   }
 
   return {searchPlaces, getPlace, locatePlace, getSceneSubject, listPlaceIds: minPopulation => gazetteer.listTownIds(minPopulation)};

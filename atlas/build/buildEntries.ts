@@ -1,7 +1,7 @@
 import {greatest, group} from 'd3-array';
 
 import {assignDistricts} from '@veduta/atlas/build/assignDistricts';
-import {cleanDistrictName, cleanPlaceName} from '@veduta/atlas/build/displayNames';
+import {cleanDistrictName, cleanTownName, simplifyRomanization} from '@veduta/atlas/build/displayNames';
 import {createRegionLookup, readDivisionNames} from '@veduta/atlas/build/divisions';
 import {estimateDistrictRadius, estimateTownRadius} from '@veduta/atlas/build/radius';
 import {getDivisionCode, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
@@ -38,19 +38,18 @@ export function buildEntries(sourcePlaces: SourcePlace[]): SourcedEntry[] {
   const entries = sortedPlaces.map((place, index): SourcedEntry => {
     const {id, lat, lon, timezone, population, elevation} = place;
     const city = citiesByDistrict.get(place);
-    const placeName = cleanPlaceName(place.name, place.country);
-    const displayName = city ? cleanDistrictName(placeName, city.name) : placeName;
+    const displayName = city ? cleanDistrictName(place, city) : cleanTownName(place);
     return {
       index,
       id,
-      name: {en: displayName ?? placeName, ...translations.get(id)},
+      name: {en: displayName ?? place.name, ...translations.get(id)},
       lat,
       lon,
       region: getRegion(place),
-      county: cleanPlaceName(countyNames.get(getDivisionCode(place, 2)) ?? '', place.country),
+      county: simplifyRomanization(countyNames.get(getDivisionCode(place, 2)) ?? '', place.country),
       timezone,
       climate: getClimate(place),
-      terrain: terrainById.get(id) ?? DEFAULT_TERRAIN,
+      terrain: terrainById.get(id) ?? (city && terrainById.get(city.id)) ?? DEFAULT_TERRAIN,
       population,
       elevation,
       radiusKm: city ? estimateDistrictRadius(place) : estimateTownRadius(place),

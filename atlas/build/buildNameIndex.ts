@@ -5,21 +5,21 @@ import {listCountryNames} from '@veduta/atlas/build/divisions';
 import {listShortFormKeys, listSpellingKeys} from '@veduta/atlas/build/spellings';
 import {readTable} from '@veduta/atlas/build/tables';
 import {buildStringColumn} from '@veduta/atlas/gazetteer/columns';
-import {isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {findListedCityByPlaceId} from '@veduta/atlas/listedCities';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
-import {getLetterMask, KEY_KINDS, type KeyKind, type NameIndex} from '@veduta/atlas/search/nameIndex';
+import {KEY_KINDS, type KeyKind, type NameIndex, type TypoCandidates} from '@veduta/atlas/search/nameIndex';
+import {getLetterMask} from '@veduta/atlas/search/typos';
 
 const MIN_TOWN_POPULATION = 300;
-/** Assumed for a district of unknown size. */
-const MIN_DISTRICT_POPULATION = 10_000;
+/** A district is known through its city, so it counts as at least this share of the city's population. */
+const MIN_DISTRICT_SHARE = 0.005;
 const FEATURE_CODE_BONUS: Partial<Record<string, number>> = {PPLC: 0.4, PPLA: 0.1};
 /** A place with names in many languages is better known than its population suggests, as Venice is. */
 const ALTERNATE_NAME_WEIGHT = 0.5;
 
-function getProminence(entry: SourcedEntry): number {
+function getProminence(entry: SourcedEntry, city: SourcedEntry): number {
   const {population, urbanPopulation, featureCode, alternateNames} = entry.source;
-  const size = Math.max(population, urbanPopulation, isDistrict(entry) ? MIN_DISTRICT_POPULATION : MIN_TOWN_POPULATION);
+  const size = Math.max(population, urbanPopulation, city.population * MIN_DISTRICT_SHARE, MIN_TOWN_POPULATION);
   return Math.log10(size) + (FEATURE_CODE_BONUS[featureCode] ?? 0) + ALTERNATE_NAME_WEIGHT * Math.log10(1 + alternateNames.length);
 }
 
@@ -31,10 +31,20 @@ function listEntryKeys(entry: SourcedEntry, aliases: string[], isLargestInRegion
   const names = [...Object.values({...entry.name, ...findListedCityByPlaceId(entry.id)?.name}), source.name, ...aliases];
   const keysByKind: Record<KeyKind, string[]> = {
     name: [...new Set(names)].flatMap(listSpellingKeys),
-    alternateName: [...source.alternateNames.map(getSearchKey), ...listShortFormKeys(entry.name.en)],
+    shortName: listShortFormKeys(entry.name.en),
+    alternateName: source.alternateNames.map(getSearchKey),
     area: [...countryNames, ...regionNames].map(getSearchKey),
   };
   return new Map(KEY_KINDS.toReversed().flatMap(kind => keysByKind[kind].filter(key => key !== '').map(key => [key, kind] as const)));
+}
+
+function groupTypoCandidates(rows: {key: string; kind: KeyKind}[]): Map<number, TypoCandidates> {
+  const nameIndexes = [...rows.keys()].filter(index => rows[index].kind === 'name');
+  const candidatesByLength = new Map<number, TypoCandidates>();
+  for (const [length, keyIndexes] of group(nameIndexes, index => rows[index].key.length)) {
+    candidatesByLength.set(length, {keyIndexes: new Uint32Array(keyIndexes), letterMasks: new Uint32Array(keyIndexes.map(index => getLetterMask(rows[index].key)))});
+  }
+  return candidatesByLength;
 }
 
 export function buildNameIndex(entries: SourcedEntry[]): NameIndex {
@@ -48,7 +58,7 @@ export function buildNameIndex(entries: SourcedEntry[]): NameIndex {
     keys: buildStringColumn(rows.map(row => row.key)),
     keyKinds: new Uint8Array(rows.map(row => KEY_KINDS.indexOf(row.kind))),
     entryIndexes: new Uint32Array(rows.map(row => row.entryIndex)),
-    letterMasks: new Uint32Array(rows.map(row => (row.kind === 'name' ? getLetterMask(row.key) : 0))),
-    prominence: new Float32Array(entries.map(getProminence)),
+    typoCandidatesByLength: groupTypoCandidates(rows),
+    prominence: new Float32Array(entries.map(entry => getProminence(entry, entries[entry.cityIndex]))),
   };
 }

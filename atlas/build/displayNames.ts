@@ -1,9 +1,12 @@
+import type {SourcePlace} from '@veduta/atlas/build/sourcePlace';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
 
 /** GeoNames romanizes these countries' names with scholarly diacritics ("Thāne") that everyday spelling omits. */
 const ROMANIZED_COUNTRIES = new Set('AE AF BD BH CY EG ER ET GR IL IN IQ IR JO JP KP KR KW LY NP OM PK PS QA SA SD SY YE'.split(' '));
 const ADMINISTRATIVE_SUFFIX = /-(si|shi|ku|gu)$/;
 
+/** As in "Zürich (Kreis 11) / Oerlikon" and "Paris 18 Buttes-Montmartre". */
+const CITY_PREFIX = /^.* \/ |^\S+ \d\d (?=\p{Lu})/u;
 const MAX_DISTRICT_NAME_LENGTH = 28;
 const ADMINISTRATIVE_LABEL_PATTERNS = [
   /[\d/(),]/,
@@ -11,7 +14,7 @@ const ADMINISTRATIVE_LABEL_PATTERNS = [
   /\b(arrondissement|bezirk|campus|census|city of|estate|fraccionamiento|industrial|kreis|sector|stadtbezirk|subdistrict|township|unidad|zone?)\b/i,
 ];
 
-export function cleanPlaceName(name: string, country: string): string {
+export function simplifyRomanization(name: string, country: string): string {
   if (!ROMANIZED_COUNTRIES.has(country)) {
     return name;
   }
@@ -22,10 +25,15 @@ export function cleanPlaceName(name: string, country: string): string {
     .normalize('NFC');
 }
 
+/** Removes second names, as in "Dolores (La Borrega)". In Germany a parenthesis is part of the name, as in "Halle (Saale)". */
+export function cleanTownName({name, country}: SourcePlace): string {
+  const [firstName] = simplifyRomanization(name, country).split(' / ');
+  return country === 'DE' ? firstName : firstName.replace(/ [([].*$/, '');
+}
+
 /** Returns the name that residents use for a district, or null when the source has only an administrative label. */
-export function cleanDistrictName(name: string, cityName: string): string | null {
-  // Removes the prefixes of "Zürich (Kreis 11) / Oerlikon" and "Paris 18 Buttes-Montmartre".
-  const shortName = name.replace(/^.*\) \/ /, '').replace(/^\S+ \d\d (?=\p{Lu})/u, '');
+export function cleanDistrictName({name, country}: SourcePlace, city: SourcePlace): string | null {
+  const shortName = simplifyRomanization(name, country).replace(CITY_PREFIX, '');
   const isAdministrative = shortName.length > MAX_DISTRICT_NAME_LENGTH || ADMINISTRATIVE_LABEL_PATTERNS.some(pattern => pattern.test(shortName));
-  return isAdministrative || getSearchKey(shortName) === getSearchKey(cityName) ? null : shortName;
+  return isAdministrative || getSearchKey(shortName) === getSearchKey(city.name) ? null : shortName;
 }

@@ -5,6 +5,7 @@ import {mesh} from 'topojson-client';
 
 import {readTable} from '@veduta/atlas/build/tables';
 import {buildLandMask} from '@veduta/atlas/gazetteer/landMask';
+import {getDistanceKm} from '@veduta/atlas/geo';
 import {RELIEFS, type Terrain} from '@veduta/domain/brief';
 import type {Coordinates} from '@veduta/domain/place';
 
@@ -16,6 +17,10 @@ const WATER_FEATURES = ['coast', 'river', 'lake'] as const;
 const CLIMATE_SEARCH_DISTANCE_KM = 40;
 const ISLAND_CLIMATE_SEARCH_DISTANCE_KM = 4000;
 const GRID_POINT_TOLERANCE_KM = 1;
+
+/** Natural Earth draws a fictitious island here. */
+const NULL_ISLAND = {lat: 0, lon: 0};
+const NULL_ISLAND_RADIUS_KM = 10;
 
 /** Returns text such as "coast river hills". */
 export function formatTerrain(terrain: Terrain): string {
@@ -45,6 +50,9 @@ export function getClimate({lat, lon}: Coordinates): string {
 export function readLandMask(): Uint8Array {
   const lookup = KoppenLookup.getInstance();
   const coastlines = mesh(require('world-atlas/land-10m.json') as Parameters<typeof mesh>[0]).coordinates;
-  const coastPoints = coastlines.flat().map(([lon, lat]) => ({lat, lon}));
+  const coastPoints = coastlines
+    .flat()
+    .map(([lon, lat]) => ({lat, lon}))
+    .filter(point => getDistanceKm(point, NULL_ISLAND) > NULL_ISLAND_RADIUS_KM);
   return buildLandMask(({lat, lon}) => lookup.findNearest(lat, lon, GRID_POINT_TOLERANCE_KM) !== null, coastPoints);
 }

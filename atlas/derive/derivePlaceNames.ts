@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {index} from 'd3-array';
 import {tsvParse} from 'd3-dsv';
 
-import {cleanPlaceName} from '@veduta/atlas/build/displayNames';
+import {cleanTownName} from '@veduta/atlas/build/displayNames';
 import {readSourcePlaces} from '@veduta/atlas/build/readSourcePlaces';
 import type {SourcePlace} from '@veduta/atlas/build/sourcePlace';
 import {writeTable} from '@veduta/atlas/build/tables';
@@ -21,7 +21,7 @@ const sourceRows = index(
 /** Returns an empty string when the language has no usable name of its own. */
 function getTranslation(place: SourcePlace, language: Language): string {
   const name = sourceRows.get(place.id)?.get(language)?.name ?? '';
-  return isPlainName(name) && name !== cleanPlaceName(place.name, place.country) ? name : '';
+  return isPlainName(name) && name !== cleanTownName(place) ? name : '';
 }
 
 const rows = readSourcePlaces()

@@ -17,6 +17,7 @@ const MOUNTAIN_DISTANCE_KM = 25;
 const MIN_MOUNTAIN_RISE_METRES = 550;
 /** A town on a summit has nothing above it, but is far above its valleys. */
 const MIN_MOUNTAIN_DROP_METRES = 900;
+const TOWN_SAMPLE_DISTANCE_KM = 15;
 const HILL_DISTANCE_KM = 10;
 const MIN_HILL_RANGE_METRES = 130;
 
@@ -43,7 +44,7 @@ export function loadReliefClassifier(gridPath: string, places: SourcePlace[]): (
   const listNearby = createNearbySearch(places);
 
   return place => {
-    const nearbyTowns = listNearby(place, {maxDistanceKm: HILL_DISTANCE_KM});
+    const nearbyTowns = listNearby(place, {maxDistanceKm: TOWN_SAMPLE_DISTANCE_KM});
     const samples = [place, ...nearbyTowns, ...listGridSamples(grid, place, MOUNTAIN_DISTANCE_KM)];
     const nearElevations = samples.filter(sample => getDistanceKm(place, sample) <= HILL_DISTANCE_KM).map(sample => sample.elevation);
     const rise = Math.max(...samples.map(sample => sample.elevation)) - place.elevation;

@@ -13,10 +13,17 @@ export interface Settlement extends Coordinates {
   radiusKm: number;
 }
 
+/** Negative inside the circle. */
+export function getEdgeDistance(settlement: Settlement, point: Coordinates): number {
+  return getDistanceKm(point, settlement) - settlement.radiusKm;
+}
+
+function getWeightedDistance(settlement: Settlement, point: Coordinates): number {
+  return getDistanceKm(point, settlement) / Math.sqrt(Math.min(settlement.radiusKm, MAX_WEIGHTED_RADIUS_KM));
+}
+
 /** Among the circles that contain `point`, selects the nearest center, weighted by size. Outside all of them, selects the nearest edge. */
 export function selectSettlement<Item extends Settlement>(settlements: readonly Item[], point: Coordinates): Item | undefined {
-  const getEdgeDistance = (settlement: Item): number => getDistanceKm(point, settlement) - settlement.radiusKm;
-  const getWeightedDistance = (settlement: Item): number => getDistanceKm(point, settlement) / Math.sqrt(Math.min(settlement.radiusKm, MAX_WEIGHTED_RADIUS_KM));
-  const containing = settlements.filter(settlement => getEdgeDistance(settlement) <= 0);
-  return least(containing, getWeightedDistance) ?? least(settlements, getEdgeDistance);
+  const containing = settlements.filter(settlement => getEdgeDistance(settlement, point) <= 0);
+  return least(containing, settlement => getWeightedDistance(settlement, point)) ?? least(settlements, settlement => getEdgeDistance(settlement, point));
 }

@@ -1,7 +1,8 @@
 import {iso1A2Codes} from '@rapideditor/country-coder';
 
 import type {Entry, Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
-import {MAX_RADIUS_KM, selectSettlement} from '@veduta/atlas/locate/coverage';
+import {getDistanceKm} from '@veduta/atlas/geo';
+import {getEdgeDistance, MAX_RADIUS_KM, selectSettlement} from '@veduta/atlas/locate/coverage';
 import {findListedNeighborhood} from '@veduta/atlas/locate/neighborhoods';
 import type {Coordinates} from '@veduta/domain/place';
 
@@ -13,12 +14,17 @@ const NEAREST_ENTRY_COUNT = 24;
 const LARGE_CITY_RADIUS_KM = 3;
 /** How many of the nearest entries are taken as evidence of the county that a point is in. */
 const COUNTY_SAMPLE_COUNT = 3;
+/** How much farther than the nearest town, in any country, a town of the point's own country may be. */
+const MAX_DOMESTIC_DISTANCE_RATIO = 4;
+const MIN_DOMESTIC_SEARCH_DISTANCE_KM = 10;
 /** Rounding coordinates to two decimals moves a point by at most this distance. */
 const ROUNDING_ERROR_KM = 0.8;
 
 /** Returns the most specific of the point's country codes (HK before CN) that the nearby entries use. */
-function findCountry(point: Coordinates, nearestEntries: Entry[]): string {
-  const countries = nearestEntries.map(entry => entry.region.country);
+function findCountry(point: Coordinates, nearbyEntries: Entry[]): string {
+  // The border data and the gazetteer disagree on disputed areas, where the gazetteer's nearest town must win.
+  const maxDistanceKm = Math.max(getDistanceKm(point, nearbyEntries[0]) * MAX_DOMESTIC_DISTANCE_RATIO, MIN_DOMESTIC_SEARCH_DISTANCE_KM);
+  const countries = nearbyEntries.filter(entry => getEdgeDistance(entry, point) <= maxDistanceKm).map(entry => entry.region.country);
   return iso1A2Codes([point.lon, point.lat]).find(code => countries.includes(code)) ?? countries[0];
 }
 
@@ -35,9 +41,9 @@ export function locateCity(gazetteer: Gazetteer, point: Coordinates): Entry | un
     return undefined;
   }
 
-  const country = findCountry(point, nearestEntries);
-  const largeCities = gazetteer.listNearby(point, {maxDistanceKm: MAX_RADIUS_KM, minRadiusKm: LARGE_CITY_RADIUS_KM});
-  const domesticEntries = [...nearestEntries, ...largeCities].filter(entry => entry.region.country === country);
+  const nearbyEntries = [...nearestEntries, ...gazetteer.listNearby(point, {maxDistanceKm: MAX_RADIUS_KM, minRadiusKm: LARGE_CITY_RADIUS_KM})];
+  const country = findCountry(point, nearbyEntries);
+  const domesticEntries = nearbyEntries.filter(entry => entry.region.country === country);
   const cityIndexes = new Set(domesticEntries.map(entry => entry.cityIndex));
   const listedCity = [...cityIndexes].map(index => gazetteer.getEntry(index)).find(city => findListedNeighborhood(city, point, ROUNDING_ERROR_KM));
   if (listedCity) {

@@ -26,12 +26,12 @@ export function applyQualifier(gazetteer: Gazetteer, matches: Match[], words: st
   if (words.length === 0) {
     return matches;
   }
-  return matches.flatMap(({entryIndex, score}) => {
-    const areaKeys = listAreaKeys(gazetteer, gazetteer.getEntry(entryIndex));
+  return matches.flatMap(match => {
+    const areaKeys = listAreaKeys(gazetteer, gazetteer.getEntry(match.entryIndex));
     if (!isAreaSequence(words, areaKeys, (areaKey, text) => areaKey.startsWith(text))) {
       return [];
     }
     const isComplete = isAreaSequence(words, areaKeys, (areaKey, text) => areaKey === text);
-    return [{entryIndex, score: score - (isComplete ? COMPLETE_QUALIFIER_PENALTY : PARTIAL_QUALIFIER_PENALTY)}];
+    return [{...match, score: match.score - (isComplete ? COMPLETE_QUALIFIER_PENALTY : PARTIAL_QUALIFIER_PENALTY)}];
   });
 }

@@ -1,15 +1,18 @@
-import {max, quickselect} from 'd3-array';
+import {descending, max, quickselect} from 'd3-array';
 
 import type {Entry, Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
 import {foldWords} from '@veduta/atlas/search/foldText';
-import {findExactMatches, findPrefixMatches, findTypoMatches, type Match, type NameIndex} from '@veduta/atlas/search/nameIndex';
+import {findExactMatches, findPrefixMatches, type Match, type NameIndex} from '@veduta/atlas/search/nameIndex';
 import {applyQualifier} from '@veduta/atlas/search/qualifiers';
+import {findTypoMatches} from '@veduta/atlas/search/typos';
 import {MAX_SEARCH_QUERY_LENGTH} from '@veduta/domain/place';
 
 /** An entry can match by dozens of its names, so this is well above the number of results shown. */
 const MAX_RANKED_MATCHES = 200;
 /** With a match this good, the query is assumed to have no typo. */
 const CONFIDENT_SCORE = 7;
+/** Keeps a village that was once named New York out of the results for "new york". */
+const MAX_INDIRECT_SCORE_GAP = 3;
 /** Each way to split a query into name and qualifier costs a scan for typos, so only short names are tried. */
 const MAX_MISSPELLED_NAME_WORDS = 4;
 const POSTAL_CODE = /^\d{4,}$/;
@@ -32,15 +35,17 @@ function matchText(gazetteer: Gazetteer, text: string): Match[] {
   return bestScore >= CONFIDENT_SCORE ? matches : matches.concat(matchEachSplit(gazetteer, words, MAX_MISSPELLED_NAME_WORDS, findTypoMatches));
 }
 
-function compareMatches(first: Match, second: Match): number {
-  return second.score - first.score || first.entryIndex - second.entryIndex;
+/** A one-letter query has tens of thousands of matches, too many to sort in full. */
+function selectBestMatches(matches: Match[]): Match[] {
+  const scores = matches.map(match => match.score);
+  const minScore = quickselect(scores, MAX_RANKED_MATCHES, 0, scores.length - 1, descending).at(MAX_RANKED_MATCHES) ?? -Infinity;
+  return matches.filter(match => match.score >= minScore).sort((first, second) => second.score - first.score || first.entryIndex - second.entryIndex);
 }
 
 function rankEntryIndexes(matches: Match[]): number[] {
-  // A one-letter query has tens of thousands of matches, too many to sort in full.
-  quickselect(matches, MAX_RANKED_MATCHES, 0, matches.length - 1, compareMatches);
-  const bestMatches = matches.slice(0, MAX_RANKED_MATCHES).sort(compareMatches);
-  return [...new Set(bestMatches.map(match => match.entryIndex))];
+  const bestMatches = selectBestMatches(matches);
+  const relevantMatches = bestMatches.filter(match => !match.isIndirect || bestMatches[0].score - match.score <= MAX_INDIRECT_SCORE_GAP);
+  return [...new Set(relevantMatches.map(match => match.entryIndex))];
 }
 
 /** Finds entries by a name and an optional qualifier, such as "portland, me". The best match comes first. */
