@@ -3,4 +3,8 @@ import {createBrowserServices} from '@veduta/dev/browser/browserServices';
 import {BrowserShell} from '@veduta/dev/browser/BrowserShell';
 import {addDevServices} from '@veduta/dev/devServices';
 
-registerApp(addDevServices(createBrowserServices()), BrowserShell);
+const services = addDevServices(createBrowserServices());
+// `?billing=none` previews an entry point that supplies no Billing.
+const hasBilling = new URLSearchParams(location.search).get('billing') !== 'none';
+
+registerApp(hasBilling ? services : {...services, billing: undefined}, BrowserShell);

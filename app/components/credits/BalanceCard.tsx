@@ -1,3 +1,4 @@
+import {formatISO} from 'date-fns';
 import {Image} from 'expo-image';
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
@@ -7,7 +8,6 @@ import {StyleSheet} from 'react-native';
 import {CREDITS_SAMPLE} from '@veduta/app/assets/samples';
 import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
 import {CREDIT_MESSAGES, formatBalanceLabel} from '@veduta/app/components/credits/messages';
-import {formatPhoneDate} from '@veduta/app/components/credits/phoneDates';
 import {CapitalsText, CaptionText, DisplayText, HeadingText, SmallText, TitleText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
@@ -16,6 +16,9 @@ import {type Credits, getTotalCredits} from '@veduta/domain/credits';
 
 /** A longer number in the display size would not fit beside the art on a narrow phone. */
 const MAX_DISPLAY_SIZE_TOTAL = 999;
+
+/** The 9:16 sample loses sky rather than town when it is cropped. */
+const ART_POSITION = {left: '50%', top: '80%'};
 
 type StatusName = 'none' | 'renews' | 'ends' | 'grace' | 'ended';
 
@@ -63,7 +66,7 @@ export function BalanceCard({credits: {balance, subscription}}: BalanceCardProps
   const now = useRuntime().clock.now();
   const total = getTotalCredits(balance);
   const TotalText = total > MAX_DISPLAY_SIZE_TOTAL ? TitleText : DisplayText;
-  const date = subscription.coverageEnd && formatPhoneDate(formatter, subscription.coverageEnd, now);
+  const date = subscription.coverageEnd && formatter.formatDate(formatISO(subscription.coverageEnd), 'shortDayMonth');
 
   return (
     <Row background="navy" radius="card" overflow="hidden" align="stretch">
@@ -89,7 +92,7 @@ export function BalanceCard({credits: {balance, subscription}}: BalanceCardProps
         />
       </Box>
       <Box flex={1} aria-hidden>
-        <Image source={CREDITS_SAMPLE} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={CREDITS_SAMPLE} alt="" contentPosition={ART_POSITION} style={StyleSheet.absoluteFill} />
         <LinearGradient colors={[colors.navy, `${colors.navy}00`]} start={{x: 0, y: 0}} end={{x: 1, y: 0}} style={styles.fade} />
       </Box>
     </Row>

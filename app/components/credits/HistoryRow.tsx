@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Box, Icon, type IconName, Row, Separator} from '@veduta/app/components/core';
-import {formatEventDetail, formatEventTitle} from '@veduta/app/components/credits/eventText';
-import {formatEventTime} from '@veduta/app/components/credits/phoneDates';
+import {formatEventDetail, formatEventTime, formatEventTitle} from '@veduta/app/components/credits/eventText';
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
@@ -45,7 +44,7 @@ export function HistoryRow({event, hasSeparator}: HistoryRowProps): ReactElement
   const delta = sumDeltas(event.entries);
   const amount = SIGNS[Math.sign(delta)] + intl.formatNumber(Math.abs(delta));
   const title = formatEventTitle(intl, event, scene);
-  const caption = `${formatEventTime(intl, formatter, event.createdAt, clock.now())} · ${formatEventDetail(intl, event)}`;
+  const caption = `${formatEventTime(intl, formatter, event, clock.now())} · ${formatEventDetail(intl, event)}`;
 
   return (
     <Box paddingX={GUTTER}>

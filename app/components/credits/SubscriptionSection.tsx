@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback} from 'react';
 import {defineMessage, defineMessages, useIntl} from 'react-intl';
-import {Linking} from 'react-native';
 
 import {ListRow, Section, TextButton} from '@veduta/app/components/content';
 import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
 import {BuyButton} from '@veduta/app/components/credits/BuyButton';
 import {CaptionText, HeadingText, SmallText} from '@veduta/app/components/text';
+import {useOpenUrl} from '@veduta/app/hooks/useOpenUrl';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useToast} from '@veduta/app/hooks/useToast';
 import {ICON_SIZES} from '@veduta/app/theme';
 import {type Credits, MONTHLY_CREDITS, SUBSCRIPTION_CAP} from '@veduta/domain/credits';
 
@@ -66,8 +65,7 @@ function SubscriptionOffer(): ReactElement {
 
 function CurrentSubscription({status, count}: {status: keyof typeof STATUS_STYLES; count: number}): ReactElement {
   const intl = useIntl();
-  const {showError} = useToast();
-  const openStoreSettings = useCallback(() => void Linking.openURL(MANAGE_SUBSCRIPTION_URL).catch(showError), [showError]);
+  const openStoreSettings = useOpenUrl(MANAGE_SUBSCRIPTION_URL);
   const {icon, color} = STATUS_STYLES[status];
 
   return (

@@ -1,6 +1,8 @@
+import {formatISO, isSameDay, isSameYear} from 'date-fns';
 import {defineMessages, type IntlShape} from 'react-intl';
 
 import {CREDIT_MESSAGES, formatPackName} from '@veduta/app/components/credits/messages';
+import type {Formatter} from '@veduta/app/lang/formatter';
 import {BUCKETS, SUBSCRIPTION_CAP} from '@veduta/domain/credits';
 import {isRefundedJob, type LedgerEvent, type LedgerEventType, sumDeltas} from '@veduta/domain/ledger';
 import type {Scene} from '@veduta/domain/scene';
@@ -53,4 +55,13 @@ export function formatEventDetail(intl: IntlShape, event: LedgerEvent): string {
   }
   const buckets = BUCKETS.filter(bucket => event.entries.some(entry => entry.bucket === bucket));
   return buckets.map(bucket => intl.formatMessage(CREDIT_MESSAGES[bucket])).join(' + ');
+}
+
+/** "Today 14:05", or the date of an earlier day. Credits belong to no city, so it is in the phone's time zone. */
+export function formatEventTime(intl: IntlShape, formatter: Formatter, {createdAt}: LedgerEvent, now: Date): string {
+  const phoneTime = formatISO(createdAt);
+  if (!isSameDay(createdAt, now)) {
+    return formatter.formatDate(phoneTime, isSameYear(createdAt, now) ? 'dayMonth' : 'full');
+  }
+  return intl.formatMessage({defaultMessage: 'Today {time}', description: 'When a line of the credit history happened'}, {time: formatter.formatTime(phoneTime)});
 }

@@ -16,7 +16,7 @@ import {RECOVERY_CODE_LENGTH, recoveryCodeSchema} from '@veduta/domain/recoveryC
 const MESSAGES = defineMessages({
   title: {defaultMessage: 'Enter a code', description: 'Title of the form for a recovery code'},
   intro: {
-    defaultMessage: 'The credits and scenes that belong to your code will be combined with the ones on this phone.',
+    defaultMessage: 'Only enter a code of your own. Its credits and scenes will be combined with the ones on this phone.',
     description: 'Explanation above the recovery code field',
   },
   unknown: {defaultMessage: 'We don’t recognize this code. Check it for typos.', description: 'Error under the recovery code field'},

@@ -10,11 +10,11 @@ import {CapitalsText, SmallText, TitleText} from '@veduta/app/components/text';
 import {useRecoveryCode} from '@veduta/app/hooks/useRecoveryCode';
 import {useToast} from '@veduta/app/hooks/useToast';
 
-/** Makes the code wrap after its third group on any phone. */
+/** Keeps the code's two lines of similar length on a wide phone. */
 const MAX_CODE_WIDTH = 300;
 
 const MESSAGES = defineMessages({
-  intro: {defaultMessage: 'Enter this code on another phone, or after reinstalling, to get your credits and scenes back.', description: 'Explanation above the recovery code'},
+  intro: {defaultMessage: 'This code brings your credits and scenes back on any phone.', description: 'Explanation above the recovery code'},
   yourCode: {defaultMessage: 'Your code', description: 'Label above the recovery code'},
   copy: {defaultMessage: 'Copy code', description: 'Button that copies the recovery code'},
   copied: {defaultMessage: 'Code copied', description: 'Toast after copying the recovery code'},
