@@ -1,4 +1,5 @@
 import {HOUSE_KIT_IDS, type HouseKitId} from '@veduta/atlas/listedCity';
+import {PART_SAMPLES} from '@veduta/painter/models/catalog/partSamples';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, interpolate, type Model} from '@veduta/painter/models/kit';
 import {getLandmark, listLandmarkIds} from '@veduta/painter/models/landmarks/registry';
@@ -11,7 +12,7 @@ const HOUSES_PER_STREET = 3;
 const TREE_RADIUS = 2.6;
 
 export interface CatalogEntry {
-  /** A landmark's id, or a path under `houses/`, `nature/` or `life/`. */
+  /** A landmark's id, or a path under `parts/`, `houses/`, `nature/` or `life/`. */
   name: string;
   model: Model;
 }
@@ -40,6 +41,7 @@ function listTreeEntries(species: TreeSpecies): CatalogEntry[] {
 export function listCatalogEntries(): CatalogEntry[] {
   return [
     ...listLandmarkIds().map(id => ({name: id, model: createLandmarkModel(getLandmark(id))})),
+    ...Object.entries(PART_SAMPLES).map(([name, build]) => ({name: `parts/${name}`, model: {build}})),
     ...HOUSE_KIT_IDS.flatMap(listKitEntries),
     ...TREE_SPECIES.flatMap(listTreeEntries),
     ...CROPS.map((crop): CatalogEntry => ({name: `nature/${crop}`, model: {build: builder => addCropField(builder, {width: 12, depth: 9, crop})}})),

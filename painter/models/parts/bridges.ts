@@ -70,17 +70,21 @@ export function addHungCurves(builder: Builder, surface: Surface, options: HungC
 }
 
 export interface StayCableOptions extends Pose {
-  /** The stretch of the pylon that the cables leave. */
-  pylon: readonly [Point3, Point3];
-  /** The stretch of the deck that they reach, in the same order. */
-  anchors: readonly [Point3, Point3];
+  /** The two ends of the stretch of pylon that the cables leave. */
+  pylon: readonly Point3[];
+  /** The two ends of the stretch of deck that they reach, in the same order. */
+  anchors: readonly Point3[];
   count: number;
 }
 
 /** A fan or a harp of straight cables. */
 export function addStayCables(builder: Builder, surface: Surface, options: StayCableOptions): void {
   const {pylon, anchors, count} = options;
-  const cables = sampleRange(count, fraction => ({from: interpolatePoints(...pylon, fraction), to: interpolatePoints(...anchors, fraction), thickness: 0.12}));
+  const cables = sampleRange(count, fraction => ({
+    from: interpolatePoints(pylon[0], pylon[1], fraction),
+    to: interpolatePoints(anchors[0], anchors[1], fraction),
+    thickness: 0.12,
+  }));
   builder.place(options, () => cables.forEach(cable => builder.addBeam(surface, cable)));
 }
 

@@ -1,0 +1,49 @@
+import {
+  addMountain,
+  addPeak,
+  addVectors,
+  type Builder,
+  createRectangle,
+  type GroundCover,
+  interpolatePoints,
+  type Landmark,
+  listPoints,
+  type Point3,
+} from '@veduta/painter/models/kit';
+import {addBlock, DARK_IRON, LIT_GLASS, PALE_STONE} from '@veduta/painter/models/parts';
+
+const FYNBOS: GroundCover = {vegetation: [0x5c8848, 0x94a458], rock: 0xa89888, cliffAngle: 66, treeDensity: 5, treeLine: 19, isStratified: true};
+
+/** `[x, height]` as seen from Table Bay: the level table, notched by Platteklip Gorge. */
+const TABLE_SKYLINE = listPoints([-36, 0], [-27, 12], [-22, 18], [-20, 28.5], [-18.5, 29.5], [4, 29.5], [5.5, 27.6], [7, 29.3], [18.5, 29.3], [20, 27], [22, 16], [28, 8], [36, 0]);
+/** `[radius, height]` of the peaks at either side. */
+const DEVILS_PEAK_PROFILE = listPoints([0, 27], [1.6, 25.6], [4.4, 18.5], [9, 8.5], [14.5, 0]);
+const LIONS_HEAD_PROFILE = listPoints([0, 20.5], [1.4, 19.8], [2.4, 15], [5.6, 7.5], [10.5, 0]);
+
+const UPPER_STATION: Point3 = [17, 29, 1.5];
+const LOWER_STATION: Point3 = [15, 4, 10.5];
+
+function addCableway(builder: Builder): void {
+  const from = addVectors(LOWER_STATION, [0, 3, 0]);
+  const to = addVectors(UPPER_STATION, [0, 2, 1]);
+  for (const [x, y, z] of [UPPER_STATION, LOWER_STATION]) {
+    addBlock(builder, PALE_STONE, {plan: createRectangle(2, 2), height: 2.8, windows: {glass: LIT_GLASS}, x, y, z});
+  }
+  builder.addFeature(() => {
+    const [x, y, z] = interpolatePoints(from, to, 0.6);
+    builder.addBeam(DARK_IRON, {from, to, thickness: 0.1});
+    builder.addCylinder({color: 0xe5483c, material: 'neon', emission: 0.4}, {radius: 0.75, height: 1, x, y: y - 1.2, z});
+  });
+}
+
+export const tableMountain: Landmark = {
+  site: 'backdrop',
+  maxHiddenFraction: 0.4,
+  build(builder) {
+    addMountain(builder, {skyline: TABLE_SKYLINE, depth: 32, crossSection: 'mesa', cover: FYNBOS, roughness: 0.9, z: -2});
+    addPeak(builder, {profile: DEVILS_PEAK_PROFILE, cover: FYNBOS, roughness: 1.4, x: -29, z: 2});
+    addPeak(builder, {profile: LIONS_HEAD_PROFILE, cover: {...FYNBOS, cliffAngle: 72, treeLine: 14}, x: 33, z: 6});
+    addCableway(builder);
+    builder.repeatAlong({length: 42, count: 3}, () => builder.addLight({radius: 22, color: 0xe8f0ff, intensity: 2.2, y: 20, z: 13}));
+  },
+};

@@ -1,0 +1,1 @@
+export * as capeTown from '@veduta/painter/models/landmarks/capeTown';

@@ -1,0 +1,1 @@
+export * as tokyo from '@veduta/painter/models/landmarks/tokyo';

@@ -1,0 +1,1 @@
+export * as sanFrancisco from '@veduta/painter/models/landmarks/sanFrancisco';

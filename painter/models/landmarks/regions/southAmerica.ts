@@ -1,0 +1,1 @@
+export * as rioDeJaneiro from '@veduta/painter/models/landmarks/rioDeJaneiro';

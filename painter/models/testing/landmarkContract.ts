@@ -1,0 +1,77 @@
+import {beforeAll, expect, it} from 'vitest';
+
+import {createLandmarkModel, DETAIL_LEVELS, measureMesh, measureModel, PIER_BOTTOM} from '@veduta/painter/models/kit';
+import {buildMesh, countTriangles, getLowestY, hashMesh, listMeshDefects} from '@veduta/painter/models/testing/meshChecks';
+
+const MAX_TRIANGLE_COUNT = 30_000;
+const MAX_LIGHT_COUNT = 60;
+const MAX_HEIGHT = 86;
+/** The longer and the shorter side of the largest footprint that layouts have room for. */
+const MAX_FOOTPRINTS = {ground: [46, 36], waterfront: [46, 36], hilltop: [48.5, 48.5], span: [100, 20], backdrop: [90, 48]};
+const MAX_CENTER_OFFSET = 4;
+const MIN_SILHOUETTE_FRACTION = 0.8;
+
+/** Keeps figures only, so that hundreds of meshes do not stay in memory. */
+function inspectLandmark(landmark, seed) {
+  const model = createLandmarkModel(landmark);
+  const mesh = buildMesh(model, {seed});
+  return {
+    defects: [...listMeshDefects(mesh), ...listMeshDefects(buildMesh(model, {seed, detail: DETAIL_LEVELS.low, viewDirection: [0, 0, 1]}))],
+    triangleCount: countTriangles(mesh),
+    lightCount: mesh.lights.length,
+    lowestY: getLowestY(mesh),
+    hashes: [hashMesh(mesh), hashMesh(buildMesh(model, {seed}))],
+    size: measureMesh(mesh),
+    silhouette: measureModel(model, seed),
+  };
+}
+
+/** Declares the tests that every landmark and centrepiece must pass. */
+export function testLandmarkContract(landmark, seed = 1) {
+  let report;
+  beforeAll(() => {
+    report = inspectLandmark(landmark, seed);
+  });
+
+  it('has sound geometry', () => {
+    expect(report.defects).toEqual([]);
+  });
+
+  it('keeps to the triangle budget', () => {
+    expect(report.triangleCount).toBeLessThanOrEqual(MAX_TRIANGLE_COUNT);
+  });
+
+  it('keeps to the light budget', () => {
+    expect(report.lightCount).toBeLessThanOrEqual(MAX_LIGHT_COUNT);
+  });
+
+  it('builds the same mesh every time', () => {
+    expect(report.hashes[0]).toBe(report.hashes[1]);
+  });
+
+  it('stands on the ground', () => {
+    expect(report.lowestY).toBeLessThanOrEqual(0.05);
+    expect(report.lowestY).toBeGreaterThanOrEqual(PIER_BOTTOM - 0.5);
+  });
+
+  it('is centred on its footprint', () => {
+    const {minX, maxX, minZ, maxZ} = report.size;
+    expect(Math.hypot(minX + maxX, minZ + maxZ) / 2).toBeLessThanOrEqual(MAX_CENTER_OFFSET);
+  });
+
+  it('fits its site', () => {
+    const {width, depth, height} = report.size;
+    expect(Math.max(width, depth)).toBeLessThanOrEqual(MAX_FOOTPRINTS[landmark.site][0]);
+    expect(Math.min(width, depth)).toBeLessThanOrEqual(MAX_FOOTPRINTS[landmark.site][1]);
+    expect(height).toBeLessThanOrEqual(MAX_HEIGHT);
+  });
+
+  it('keeps its size at the lowest detail', () => {
+    const shrunkenDimensions = ['width', 'depth', 'height'].filter(dimension => report.silhouette[dimension] < report.size[dimension] * MIN_SILHOUETTE_FRACTION);
+    expect(shrunkenDimensions).toEqual([]);
+  });
+
+  it('has no gap in its height at the lowest detail', () => {
+    expect(report.silhouette.profile.filter(slice => slice.minX === slice.maxX)).toEqual([]);
+  });
+}
