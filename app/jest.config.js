@@ -16,6 +16,8 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js', '<rootDir>/../test/seedPropertyTests.ts'],
+  // The preset does not compile .mjs files, which d3 ships.
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`, '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/'],
   // The first test of a file compiles React Native's lazily loaded modules.
   testTimeout: 120_000,
