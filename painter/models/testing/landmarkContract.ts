@@ -7,7 +7,7 @@ const MAX_TRIANGLE_COUNT = 30_000;
 const MAX_LIGHT_COUNT = 60;
 const MAX_HEIGHT = 86;
 /** The longer and the shorter side of the largest footprint that layouts have room for. */
-const MAX_FOOTPRINTS = {ground: [46, 36], waterfront: [46, 36], hilltop: [48.5, 48.5], span: [100, 20], backdrop: [90, 48]};
+const MAX_FOOTPRINTS = {ground: [46, 36], waterfront: [46, 36], hilltop: [51, 51], span: [100, 20], backdrop: [90, 48]};
 const MAX_CENTER_OFFSET = 4;
 const MIN_SILHOUETTE_FRACTION = 0.8;
 

@@ -12,7 +12,7 @@ import type {Point2} from '@veduta/painter/models/kit/vector';
 const CROSS_SECTIONS = {
   ridge: smoothCurve(listPoints([0, 1], [0.25, 0.7], [0.6, 0.29], [1, 0])),
   rounded: smoothCurve(listPoints([0, 1], [0.25, 0.9], [0.6, 0.42], [0.85, 0.1], [1, 0])),
-  mesa: listPoints([0, 1], [0.3, 0.99], [0.35, 0.82], [0.39, 0.79], [0.45, 0.52], [0.7, 0.22], [1, 0]),
+  mesa: listPoints([0, 1], [0.34, 1], [0.44, 0.54], [0.7, 0.24], [1, 0]),
 };
 
 interface Landform extends Pose {

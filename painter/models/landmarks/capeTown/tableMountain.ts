@@ -12,13 +12,13 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, DARK_IRON, LIT_GLASS, PALE_STONE} from '@veduta/painter/models/parts';
 
-const FYNBOS: GroundCover = {vegetation: [0x5c8848, 0x94a458], rock: 0xa89888, cliffAngle: 66, treeDensity: 5, treeLine: 19, isStratified: true};
+const FYNBOS: GroundCover = {vegetation: [0x5c8848, 0x94a458], rock: 0xb8a490, cliffAngle: 72, treeDensity: 6, treeLine: 17, isStratified: true};
 
 /** `[x, height]` as seen from Table Bay: the level table, notched by Platteklip Gorge. */
 const TABLE_SKYLINE = listPoints([-36, 0], [-27, 12], [-22, 18], [-20, 28.5], [-18.5, 29.5], [4, 29.5], [5.5, 27.6], [7, 29.3], [18.5, 29.3], [20, 27], [22, 16], [28, 8], [36, 0]);
 /** `[radius, height]` of the peaks at either side. */
-const DEVILS_PEAK_PROFILE = listPoints([0, 27], [1.6, 25.6], [4.4, 18.5], [9, 8.5], [14.5, 0]);
-const LIONS_HEAD_PROFILE = listPoints([0, 20.5], [1.4, 19.8], [2.4, 15], [5.6, 7.5], [10.5, 0]);
+const DEVILS_PEAK_PROFILE = listPoints([0, 25], [2.2, 23.4], [5.6, 17], [11, 7.5], [17, 0]);
+const LIONS_HEAD_PROFILE = listPoints([0, 18], [2, 17.2], [3, 12.4], [6.6, 6], [12, 0]);
 
 const UPPER_STATION: Point3 = [17, 29, 1.5];
 const LOWER_STATION: Point3 = [15, 4, 10.5];
@@ -41,8 +41,8 @@ export const tableMountain: Landmark = {
   maxHiddenFraction: 0.4,
   build(builder) {
     addMountain(builder, {skyline: TABLE_SKYLINE, depth: 32, crossSection: 'mesa', cover: FYNBOS, roughness: 0.9, z: -2});
-    addPeak(builder, {profile: DEVILS_PEAK_PROFILE, cover: FYNBOS, roughness: 1.4, x: -29, z: 2});
-    addPeak(builder, {profile: LIONS_HEAD_PROFILE, cover: {...FYNBOS, cliffAngle: 72, treeLine: 14}, x: 33, z: 6});
+    addPeak(builder, {profile: DEVILS_PEAK_PROFILE, cover: FYNBOS, roughness: 2, lean: -3, x: -26, z: 1});
+    addPeak(builder, {profile: LIONS_HEAD_PROFILE, cover: {...FYNBOS, treeLine: 12}, roughness: 1.6, x: 32, z: 3});
     addCableway(builder);
     builder.repeatAlong({length: 42, count: 3}, () => builder.addLight({radius: 22, color: 0xe8f0ff, intensity: 2.2, y: 20, z: 13}));
   },

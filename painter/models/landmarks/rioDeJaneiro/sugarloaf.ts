@@ -14,7 +14,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, CONCRETE, DARK_IRON, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const COVER: GroundCover = {...GROUND_COVERS.forest, rock: 0x9c8878, cliffAngle: 60, treeDensity: 34};
+const COVER: GroundCover = {...GROUND_COVERS.forest, rock: 0xac9480, cliffAngle: 67, treeDensity: 34};
 
 /** `[radius, height]` of the two granite domes. */
 const SUGARLOAF_PROFILE = smoothCurve(listPoints([0, 29], [2.4, 28.2], [4.8, 24], [6.8, 16], [8.4, 6.5], [10, 2.4], [12, 0]));
@@ -48,7 +48,7 @@ export const sugarloaf: Landmark = {
   maxHiddenFraction: 0.25,
   build(builder) {
     addPeak(builder, {profile: SUGARLOAF_PROFILE, depth: 20, lean: 1.2, cover: COVER, roughness: 0.6, x: UPPER_STATION[0] - 1.2, z: UPPER_STATION[2]});
-    addPeak(builder, {profile: URCA_PROFILE, depth: 16, cover: COVER, x: LOWER_STATION[0], z: LOWER_STATION[2]});
+    addPeak(builder, {profile: URCA_PROFILE, depth: 16, cover: {...COVER, cliffAngle: 70}, x: LOWER_STATION[0], z: LOWER_STATION[2]});
     addStation(builder, UPPER_STATION);
     addStation(builder, LOWER_STATION);
     addCableway(builder, 0.9, 6);
