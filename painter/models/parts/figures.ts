@@ -157,7 +157,7 @@ export function addRelief(builder: Builder, surface: Surface, options: Pose & {w
   const {width, height} = options;
   builder.place(options, () => {
     builder.addFeature(() => builder.addPanel(shadeSurface(surface, 0.8), {width, height}));
-    builder.addTrim(() =>
+    builder.addFeature(() =>
       builder.repeatAlong({length: width * 0.92, spacing: Math.max(0.5, height * 0.3)}, () => {
         const figureHeight = height * builder.random.nextBetween(0.7, 0.92);
         const lean = figureHeight * builder.random.nextBetween(-0.14, 0.14);

@@ -84,7 +84,11 @@ export function addBalcony(builder: Builder, surface: Surface, options: Pose & {
   const railHeight = 0.58;
   const handrail = listPoints([-width / 2, 0], [-width / 2, depth], [width / 2, depth], [width / 2, 0]);
   builder.place(options, () => {
-    builder.addFeature(() => builder.addBox(surface, {width, height: 0.13, depth, y: -0.1, z: depth / 2}));
+    builder.addFeature(() => {
+      builder.addBox(surface, {width, height: 0.13, depth, y: -0.1, z: depth / 2});
+      // A flat rail is not thickened, so it stays a fine line in coarse styles.
+      builder.addPanel(railing, {width, height: 0.08, y: railHeight - 0.04, z: depth - 0.03});
+    });
     builder.addTrim(() => {
       builder.addWire(railing, {path: liftPlan(handrail, railHeight), thickness: 0.07});
       builder.repeatAlong({length: width, spacing: 0.26, includesEnds: true, z: depth - 0.03}, () => builder.addPanel(railing, {width: 0.055, height: railHeight}));

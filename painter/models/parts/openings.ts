@@ -101,10 +101,9 @@ export function addRoseWindow(builder: Builder, surface: Surface, options: Pose 
       builder.addShape(STAINED_BLUE, {outline: createCircle(radius, 16), layer: 2});
       builder.addShape(STAINED_ROSE, {outline: createCircle(radius * 0.5, 12), layer: 3});
       addRing(radius * 1.05, radius * 0.17);
-      builder.addTrim(() => {
-        addRing(radius * 0.52, 0.1);
-        for (const [x, y] of createCircle(radius, 12)) builder.addBeam(surface, {from: [0, 0, 0.08], to: [x, y, 0.08], thickness: 0.08});
-      });
+      builder.addTrim(() => addRing(radius * 0.52, 0.1));
+      const spokeCount = 4 * Math.min(3, builder.countBays(radius, 0.5));
+      for (const [x, y] of createCircle(radius, spokeCount)) builder.addBeam(surface, {from: [0, 0, 0.08], to: [x, y, 0.08], thickness: 0.08});
     }),
   );
 }

@@ -21,6 +21,8 @@ export interface GroundCover {
   snowLine?: number;
   /** Bands the rock horizontally, like sandstone. Otherwise it is streaked vertically, like granite. */
   isStratified?: boolean;
+  /** Lights the rock and snow after dark, so that a famous mountain still shows. */
+  floodlight?: Color;
 }
 
 export const GROUND_COVERS = {
@@ -30,17 +32,42 @@ export const GROUND_COVERS = {
   dry: {vegetation: [0x9aa05c, 0xc4b57c], rock: 0xcbb392, cliffAngle: 48, treeDensity: 5, isStratified: true},
 } as const satisfies Record<string, GroundCover>;
 
-/** Returns the snow, rock or turf at a point. `slopeAngle` is in degrees from the horizontal. */
-export function getGroundSurface(cover: GroundCover, [x, y, z]: Point3, slopeAngle: number): Surface {
-  const {vegetation, rock, cliffAngle, treeLine = Infinity, snowLine = Infinity, isStratified = false} = cover;
-  // Snow reaches down the gullies, which radiate from the summit.
-  const gully = sampleNoise(Math.atan2(x, z) * 6, y * 0.05) - 0.5;
-  if (y * (1 + gully * 0.36) > snowLine) return SNOW;
+/** Noise from -0.5 to 0.5 that frays the vegetation's edge and varies its colour. */
+function samplePatches([x, y, z]: Point3): number {
+  return sampleFractalNoise(x * 0.2 + y * 0.13, z * 0.2 - y * 0.11) - 0.5;
+}
 
-  const patch = sampleFractalNoise(x * 0.2 + y * 0.13, z * 0.2 - y * 0.11) - 0.5;
-  if (slopeAngle + patch * 26 < cliffAngle && y + patch * 9 < treeLine) {
-    return {color: mixColors(vegetation[0], vegetation[1], smoothStep(-0.25, 0.25, patch)), material: 'grass'};
-  }
+/** Returns how bare the ground is, from 0 (vegetation) to 1 (rock). `slopeAngle` is in degrees from the horizontal. */
+export function getRockFraction({cliffAngle, treeLine = Infinity}: GroundCover, point: Point3, slopeAngle: number): number {
+  const patch = samplePatches(point);
+  return Math.max(smoothStep(-4, 4, slopeAngle + patch * 26 - cliffAngle), smoothStep(-2, 2, point[1] + patch * 9 - treeLine));
+}
+
+/** Snow reaches down the gullies, which radiate from the origin. */
+function getSnowFraction({snowLine = Infinity}: GroundCover, [x, y, z]: Point3): number {
+  const gully = sampleNoise(Math.atan2(x, z) * 6, y * 0.05) - 0.5;
+  return smoothStep(-0.4, 0.4, y * (1 + gully * 0.36) - snowLine);
+}
+
+function getTurfColor({vegetation}: GroundCover, point: Point3): Color {
+  return mixColors(vegetation[0], vegetation[1], smoothStep(-0.25, 0.25, samplePatches(point)));
+}
+
+function getRockColor({rock, isStratified = false}: GroundCover, [x, y, z]: Point3): Color {
   const grain = isStratified ? sampleNoise((x + z) * 0.04, y * 0.55) : sampleNoise(x * 0.45 + y * 0.05, z * 0.45);
-  return {color: scaleColor(rock, 0.86 + grain * 0.3), material: 'rock'};
+  return scaleColor(rock, 0.82 + grain * 0.36);
+}
+
+/** Blends turf, rock and snow, for a vertex of a smooth mesh. */
+export function getGroundColor(cover: GroundCover, point: Point3, slopeAngle: number): Color {
+  const groundColor = mixColors(getTurfColor(cover, point), getRockColor(cover, point), getRockFraction(cover, point, slopeAngle));
+  return mixColors(groundColor, SNOW.color, getSnowFraction(cover, point));
+}
+
+/** Chooses turf, rock or snow, for a whole facet. */
+export function getGroundSurface(cover: GroundCover, point: Point3, slopeAngle: number): Surface {
+  const {floodlight} = cover;
+  if (getSnowFraction(cover, point) > 0.5) return {...SNOW, floodlight};
+  if (getRockFraction(cover, point, slopeAngle) > 0.5) return {color: getRockColor(cover, point), material: 'rock', floodlight};
+  return {color: getTurfColor(cover, point), material: 'grass'};
 }

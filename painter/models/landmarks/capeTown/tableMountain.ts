@@ -12,7 +12,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, DARK_IRON, LIT_GLASS, PALE_STONE} from '@veduta/painter/models/parts';
 
-const FYNBOS: GroundCover = {vegetation: [0x5c8848, 0x94a458], rock: 0xb8a490, cliffAngle: 72, treeDensity: 6, treeLine: 17, isStratified: true};
+const FYNBOS: GroundCover = {vegetation: [0x5c8848, 0x94a458], rock: 0xb8a490, cliffAngle: 72, treeDensity: 6, treeLine: 17, isStratified: true, floodlight: 0x9098b0};
 
 /** `[x, height]` as seen from Table Bay: the level table, notched by Platteklip Gorge. */
 const TABLE_SKYLINE = listPoints([-36, 0], [-27, 12], [-22, 18], [-20, 28.5], [-18.5, 29.5], [4, 29.5], [5.5, 27.6], [7, 29.3], [18.5, 29.3], [20, 27], [22, 16], [28, 8], [36, 0]);

@@ -79,7 +79,7 @@ export const arcDeTriomphe: Landmark = {
     addAttic(builder);
     builder.forEachFacade(PLAN, facade => decorateFacade(builder, facade));
     builder.addFeature(() =>
-      builder.repeatAlong({length: 2.7, count: 3, y: 5.6, z: 3}, ({index, width}) =>
+      builder.repeatAlong({length: 2.7, count: 3, y: 6.2, z: 3}, ({index, width}) =>
         builder.addBox({color: TRICOLOUR[index], material: 'neon', emission: 0.12}, {width, height: 5.6, depth: 0.05}),
       ),
     );

@@ -14,7 +14,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, CONCRETE, DARK_IRON, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const COVER: GroundCover = {...GROUND_COVERS.forest, rock: 0xac9480, cliffAngle: 67, treeDensity: 34};
+const COVER: GroundCover = {...GROUND_COVERS.forest, rock: 0xac9480, cliffAngle: 67, treeDensity: 34, floodlight: 0xa08c78};
 
 /** `[radius, height]` of the two granite domes. */
 const SUGARLOAF_PROFILE = smoothCurve(listPoints([0, 29], [2.4, 28.2], [4.8, 24], [6.8, 16], [8.4, 6.5], [10, 2.4], [12, 0]));
