@@ -21,7 +21,7 @@ const layoutObjectSchema = z.object({
   y: z.number(),
   z: z.number(),
   yaw: z.number(),
-  scale: z.number().positive(),
+  scale: z.union([z.number().positive(), pointSchema]),
 });
 export type LayoutObject = z.infer<typeof layoutObjectSchema>;
 

@@ -1,7 +1,7 @@
 import {buildIronBridge, buildOrnateBridge, buildStoneBridge, buildTimberBridge} from '@veduta/painter/models/ground/structures/bridges';
 import {buildBasin, buildBunting, buildFootballPitch, buildIceRink, buildPond, buildStringLights, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
 import type {BuildStructure} from '@veduta/painter/models/ground/structures/structure';
-import {buildFence, buildStairs, buildTownWall, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
+import {buildFence, buildStairs, buildTownWall, buildTunnel, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
 import {addFlowerBed, addHedge} from '@veduta/painter/models/nature/planting';
 
 /** Models that a layout sizes to fit their site. Stored layouts name these ids, so none may be removed. */
@@ -11,6 +11,7 @@ export const STRUCTURES = {
   ironBridge: buildIronBridge,
   timberBridge: buildTimberBridge,
   stairs: buildStairs,
+  tunnel: buildTunnel,
   townWall: buildTownWall,
   wallTower: buildWallTower,
   fence: buildFence,

@@ -1,5 +1,5 @@
 import type {StructureOptions} from '@veduta/painter/models/ground/structures/structure';
-import {type Builder, createRectangle, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createArch, createRectangle, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 
 const STEP_RISE = 0.5;
 
@@ -13,6 +13,16 @@ export function buildStairs(builder: Builder, {width, height, depth, color}: Str
   }
   const outline = listPoints([-depth / 2, 0], [depth / 2, 0], [depth / 2, height + 0.6], [-depth / 2, 0.9]);
   builder.mirrorX(() => builder.addExtrusion(shadeSurface(stone, 0.93), {outline, depth: 0.4, x: width / 2, yaw: 90}));
+}
+
+/** The mouth of a road tunnel, facing +z. Its body hides the vehicles that enter it. */
+export function buildTunnel(builder: Builder, {width, height, depth, color}: StructureOptions): void {
+  const masonry: Surface = {color, material: 'masonry'};
+  const dressing = shadeSurface({color, material: 'stone'}, 1.15);
+  builder.addBox(masonry, {width, height, depth});
+  builder.addBox(dressing, {y: height, z: depth / 2 - 0.3, width: width + 0.4, height: 0.5, depth: 1});
+  builder.addShape(dressing, {outline: createArch({width: width - 0.8, height: height - 0.2}), z: depth / 2});
+  builder.addShape({color: 0x242430, material: 'plaster'}, {outline: createArch({width: width - 1.6, height: height - 0.6}), z: depth / 2, layer: 2});
 }
 
 /** A crenellated town wall along x. */

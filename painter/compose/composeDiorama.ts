@@ -1,0 +1,71 @@
+import type {Brief} from '@veduta/domain/brief';
+import {Draft} from '@veduta/painter/compose/draft';
+import {createProjection} from '@veduta/painter/compose/geometry/projection';
+import {addHouses} from '@veduta/painter/compose/houses/addHouses';
+import {addBoats} from '@veduta/painter/compose/life/boats';
+import {addPedestrians} from '@veduta/painter/compose/life/people';
+import {furnishStreets, plantRemainingGround} from '@veduta/painter/compose/life/streetFurniture';
+import {addTraffic} from '@veduta/painter/compose/life/traffic';
+import {addLighthouse, furnishWaterside} from '@veduta/painter/compose/life/waterside';
+import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
+import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses';
+import {addParks, addSights, dressSights} from '@veduta/painter/compose/plots/sightGrounds';
+import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
+import {castSubjects} from '@veduta/painter/compose/sites/subjects';
+import {composeSky} from '@veduta/painter/compose/sky/composeSky';
+import {addFlyers} from '@veduta/painter/compose/sky/flyers';
+import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
+import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
+import {addStreetWorks} from '@veduta/painter/compose/streets/streetWorks';
+import {createTopography} from '@veduta/painter/compose/terrain/topography';
+import {traceGround} from '@veduta/painter/compose/terrain/traceGround';
+import {addTerraceStairs, addTownWall} from '@veduta/painter/compose/terrain/walls';
+import type {Town} from '@veduta/painter/compose/town/town';
+import type {Random} from '@veduta/painter/models/kit';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+
+/** What every staging starts from. */
+export interface StagingInput extends Pick<Layout, 'camera' | 'wind'> {
+  brief: Brief;
+  town: Town;
+  random: Random;
+}
+
+export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'>;
+
+/** Fixes the sights first, then the land around them, then the streets between them. */
+function createDraft({brief, town, camera, random}: StagingInput): Draft {
+  const projection = createProjection(camera);
+  const site = chooseSite({town, subjects: castSubjects(town, brief.seed, camera), random}, brief.seed, projection);
+  const topography = createTopography(site, town);
+  return new Draft(town, site, topography, createStreetNetwork(site, topography, town, random), projection, random);
+}
+
+/** Composes a town on a square of land. Each step takes ground from what the earlier ones left, so the order is one of importance. */
+export function composeDiorama(input: StagingInput): StagedScene {
+  const draft = createDraft(input);
+  const plotFinder = new PlotFinder(draft);
+
+  addStreetWorks(draft);
+  addSights(draft);
+  addTerraceStairs(draft);
+  addTownWall(draft);
+  addLighthouse(draft);
+  addParks(draft);
+  addEventSquare(draft, plotFinder);
+  const houses = addHouses(draft);
+  fillPlots(draft, plotFinder);
+
+  dressSights(draft);
+  furnishWaterside(draft);
+  furnishStreets(draft, input.wind.yaw);
+  plantRemainingGround(draft);
+  addPedestrians(draft);
+  addTraffic(draft);
+  addBoats(draft);
+
+  const skyline = measureSkyline(draft, houses);
+  const sky = composeSky(input.brief.phrase, skyline, input.random);
+  addFlyers(draft, sky, skyline);
+  return {ground: traceGround(draft), objects: draft.objects, movers: draft.movers, sky};
+}

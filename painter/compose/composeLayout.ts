@@ -1,0 +1,44 @@
+import type {Brief} from '@veduta/domain/brief';
+import type {Style} from '@veduta/domain/sceneOptions';
+import {toWallClock} from '@veduta/domain/time';
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
+import {describeTown} from '@veduta/painter/compose/town/town';
+import {hashSeed, Random} from '@veduta/painter/models/kit';
+import {CAMERAS} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+
+const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>> = {
+  miniature: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
+  illustration: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
+  watercolor: {staging: 'diorama', camera: CAMERAS.diorama, base: 'none'},
+  pixel: {staging: 'diorama', camera: CAMERAS.isometric, base: 'island'},
+  papercut: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
+};
+
+const WIND_STRENGTHS: Record<WeatherPhrase['wind'], number> = {calm: 0.15, breezy: 0.55, gale: 1};
+const SMOKE_COUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 9, cold: 6, mild: 1, warm: 0, hot: 0};
+
+/** Two decimals are a sixth of a pixel in the largest picture. */
+function roundNumber(_key: string, value: unknown): unknown {
+  return typeof value === 'number' ? Math.round(value * 100) / 100 : value;
+}
+
+/** Composes the picture that a brief asks for. The same brief gives the same layout, exactly as it reads back from JSON. */
+export function composeLayout(brief: Brief): Layout {
+  const {phrase, place, neighborhood, seed} = brief;
+  const staging = STYLE_STAGINGS[brief.style];
+  const random = new Random(hashSeed(place.id, neighborhood?.name ?? '', seed));
+  // The wind blows across the picture, where flags and smoke show it best.
+  const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WIND_STRENGTHS[phrase.wind]};
+  const clock = toWallClock(brief.localTime);
+  const layout: Layout = {
+    version: 1,
+    ...staging,
+    clockHour: clock.getUTCHours() + clock.getUTCMinutes() / 60,
+    wind,
+    smokeCount: SMOKE_COUNTS[phrase.warmth],
+    ...composeDiorama({brief, town: describeTown(brief), camera: staging.camera, wind, random}),
+  };
+  return JSON.parse(JSON.stringify(layout, roundNumber)) as Layout;
+}

@@ -1,0 +1,74 @@
+import type {NeighborhoodCharacter} from '@veduta/domain/brief';
+import type {Draft} from '@veduta/painter/compose/draft';
+import {getMagnitude, getRectangleGap, growFootprint} from '@veduta/painter/compose/geometry/fields';
+import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import type {Frontage} from '@veduta/painter/compose/houses/frontages';
+import {getRemoteness, type House, packHouses} from '@veduta/painter/compose/houses/packHouses';
+import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
+import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
+import type {TownSize} from '@veduta/painter/compose/town/town';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+
+const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.7, town: 1, city: 1.3};
+const DENSITY_BY_CHARACTER: Record<NeighborhoodCharacter, number> = {oldTown: 1.3, towers: 1.15, waterfront: 1, leafy: 0.6, nightlife: 1.1};
+const FRONTAGE_VALUES: Record<Frontage['type'], number> = {terrace: 1.6, street: 1.2, shore: 1.3, edge: 0.9, infill: 0};
+/** A house that is rated lower harms the picture, and goes even if the town has room for it. */
+const MIN_HOUSE_VALUE = -1;
+/** Shops gather within this distance of the leading sight. */
+const SHOPPING_RADII: Record<TownSize, number> = {village: 24, town: 38, city: 70};
+
+function getLeadDistance({site}: Draft, {x, z}: House): number {
+  return getMagnitude(x - site.placements[0].x, z - site.placements[0].z);
+}
+
+/** How much a house adds to the picture, apart from the row that it completes. */
+function rateHouse(draft: Draft, house: House): number {
+  const {site, projection, topography, town, random} = draft;
+  const {x, z, height, depth, frontage} = house;
+  const isHidden = isBehindSight(site.placements, projection, x, topography.getLevel(x, z) + height * 0.6, z);
+  const hidden = measureHiddenGround(draft, x, z, height, depth / 2);
+  const position = town.size === 'city' ? getRemoteness(draft, x, z) : -getLeadDistance(draft, house) / 26;
+  return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - hidden.street * 0.1 + random.nextBetween(0, 0.6);
+}
+
+/** Drops the least valuable houses, from the ends of rows first, so that rows stay whole. */
+function thinHouses(draft: Draft, candidates: readonly House[], maxCount: number): House[] {
+  const values = new Map(candidates.map(house => [house, rateHouse(draft, house)]));
+  const neighbours = new Map(candidates.map(house => [house, listNeighbours(house, candidates)]));
+  const kept = new Set(candidates);
+  const getValue = (house: House): number => (values.get(house) ?? 0) + 0.7 * Math.min(2, neighbours.get(house)?.filter(other => kept.has(other)).length ?? 0);
+  for (;;) {
+    const worst = findCheapest([...kept], getValue);
+    if (!worst || (kept.size <= maxCount && getValue(worst) > MIN_HOUSE_VALUE)) return [...kept];
+    kept.delete(worst);
+  }
+}
+
+function listNeighbours(house: House, houses: readonly House[]): House[] {
+  const {gap, scale} = getHouseKit(house.kitId);
+  return houses.filter(other => other !== house && getMagnitude(other.x - house.x, other.z - house.z) < 20 && getRectangleGap(house, other) < gap * scale + 1.2);
+}
+
+function isShop(draft: Draft, house: House): boolean {
+  const {town, random} = draft;
+  if (town.character === 'nightlife') return true;
+  const isCentral = house.frontage.type !== 'infill' && getLeadDistance(draft, house) < SHOPPING_RADII[town.size];
+  return isCentral && random.nextBoolean(town.character === 'leafy' ? 0.2 : 0.75);
+}
+
+/** Lines streets, shores and terraces with houses, and returns them. */
+export function addHouses(draft: Draft): House[] {
+  const {size, character, richness, houseKits} = draft.town;
+  const density = DENSITY_BY_SIZE[size] * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.3;
+  const houses = thinHouses(draft, packHouses(draft), Math.round(getHouseKit(houseKits[0]).maxHouseCount * density));
+  for (const house of houses) {
+    const {kitId, width, depth, storeys} = house;
+    const {scale, gap} = getHouseKit(kitId);
+    const hasShop = isShop(draft, house);
+    const isCorner = listNeighbours(house, houses).filter(other => other.frontage === house.frontage).length < 2;
+    draft.addObject({type: 'house', kit: kitId, width: width / scale, depth: depth / scale, storeys, isCorner, hasShop}, {...house, scale});
+    draft.obstacles.addShape(growFootprint(house, 0.3));
+    if (hasShop || gap < 1) draft.pavements.addShape(growFootprint(house, 1.8));
+  }
+  return houses;
+}

@@ -1,0 +1,128 @@
+import type {HouseKitId} from '@veduta/atlas/listedCity';
+import type {Draft} from '@veduta/painter/compose/draft';
+import {type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
+import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
+import {getHeading, getTangent, mixPoints} from '@veduta/painter/compose/geometry/polylines';
+import {type Frontage, FRONTAGE_STEP, listFrontages} from '@veduta/painter/compose/houses/frontages';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {clamp, interpolate, type Point2, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
+
+/** A house in scene units, with its kit's scale applied. */
+export interface House extends Footprint {
+  yaw: number;
+  kitId: HouseKitId;
+  storeys: number;
+  height: number;
+  frontage: Frontage;
+}
+
+/** A row that is within this many degrees of the land's axes is squared to them, and steps along its curve. */
+const SNAP_ANGLE = 9;
+const MIN_STREET_DISTANCE = 3.2;
+const MIN_WATER_DISTANCE = 2.4;
+
+/** From 0 at the front of the land to 1 at the back. */
+export function getRemoteness({projection}: Draft, x: number, z: number): number {
+  return smoothStep(42, -42, projection.getNearness(x, z));
+}
+
+function chooseKit(draft: Draft, [x, z]: Point2): HouseKitId {
+  const {houseKits, character} = draft.town;
+  const patch = sampleNoise(x / 22 + draft.site.cost, z / 22);
+  const remoteness = getRemoteness(draft, x, z) + (patch - 0.5) * 0.3;
+  if (character === 'towers' && remoteness > 0.2) return 'highRise';
+  return houseKits.length > 1 && remoteness > 0.5 ? houseKits[1 + Math.floor(patch * (houseKits.length - 1))] : houseKits[0];
+}
+
+function chooseStoreys(draft: Draft, kitId: HouseKitId, {x, z}: Footprint): number {
+  const {town, random} = draft;
+  const [fewest, most] = getHouseKit(kitId).storeys;
+  const remoteness = getRemoteness(draft, x, z);
+  if (kitId === 'highRise') return Math.round(interpolate(fewest, most, remoteness ** 1.2 * random.nextBetween(town.character === 'towers' ? 0.7 : 0.4, 1)));
+  if (town.size === 'village') return Math.min(2, fewest + random.nextInteger(0, 2));
+  const [low, high] = town.size === 'town' ? [Math.min(fewest, 2), Math.min(most, 3)] : [fewest, most];
+  return clamp(Math.round(interpolate(low, high, remoteness) + random.nextBetween(-0.6, 0.9)), low, high);
+}
+
+function isGroundFree(draft: Draft, footprint: Footprint, points: readonly Point2[]): boolean {
+  const {topography, streets, plots} = draft;
+  const level = topography.getLevel(footprint.x, footprint.z);
+  return points.every(
+    ([x, z]) =>
+      draft.getFreeRadius(x, z) > 0.1 &&
+      plots.sample(x, z) > 0 &&
+      streets.getDistance(x, z) > MIN_STREET_DISTANCE &&
+      topography.water(x, z) > MIN_WATER_DISTANCE &&
+      topography.getLevel(x, z) === level,
+  );
+}
+
+/** Returns the plot behind the frontage from `start` to `end`, turned so that its street front faces the camera. */
+function createPlot({projection}: Draft, start: Point2, end: Point2, width: number, depth: number): Footprint & {yaw: number} {
+  const tangent = getTangent([start, end], 0);
+  const [middleX, middleZ] = mixPoints(start, end, 0.5);
+  const heading = getHeading(tangent) + (projection.getNearness(-tangent[1], tangent[0]) > 0 ? 0 : 180);
+  const squaredHeading = Math.round(heading / 90) * 90;
+  return {
+    x: middleX - (tangent[1] * depth) / 2,
+    z: middleZ + (tangent[0] * depth) / 2,
+    width,
+    depth,
+    yaw: Math.abs(heading - squaredHeading) < SNAP_ANGLE ? squaredHeading : heading,
+  };
+}
+
+function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, houses: readonly House[]): House | undefined {
+  const {random} = draft;
+  const kitId = chooseKit(draft, frontage.points[startIndex]);
+  const kit = getHouseKit(kitId);
+  const stepCount = Math.round((random.nextBetween(...kit.width) * kit.scale) / FRONTAGE_STEP);
+  if (startIndex + stepCount >= frontage.points.length) return undefined;
+  const plot = createPlot(
+    draft,
+    frontage.points[startIndex],
+    frontage.points[startIndex + stepCount],
+    stepCount * FRONTAGE_STEP - 0.1,
+    random.nextBetween(...kit.depth) * kit.scale,
+  );
+  if (draft.getFreeRadius(plot.x, plot.z) < Math.min(plot.width, plot.depth) / 2) return undefined;
+
+  const isTooClose = (other: House): boolean =>
+    getMagnitude(other.x - plot.x, other.z - plot.z) < other.width + plot.width + 4 &&
+    getRectangleGap(plot, other) < (other.frontage === frontage ? 0 : Math.max(0.3, kit.gap * kit.scale));
+  if (houses.some(isTooClose)) return undefined;
+  const points = sampleFootprint(plot, 2.5);
+  if (!isGroundFree(draft, plot, points)) return undefined;
+
+  // A roof narrows towards its ridge, so only part of its height hides anything.
+  const storeyLimit = Math.floor((draft.getHeightLimit(points) / kit.scale - kit.roofHeight * 0.5) / kit.storeyHeight);
+  if (storeyLimit < Math.min(2, kit.storeys[0])) return undefined;
+  const storeys = Math.min(storeyLimit, chooseStoreys(draft, kitId, plot));
+  return {...plot, kitId, storeys, height: (storeys * kit.storeyHeight + kit.roofHeight) * kit.scale, frontage};
+}
+
+/** Fills every frontage with as many houses as fit. */
+export function packHouses(draft: Draft): House[] {
+  const houses: House[] = [];
+  const built = new DistanceGrid();
+  for (const frontage of listFrontages(draft)) {
+    const {points} = frontage;
+    let index = 0;
+    while (index < points.length) {
+      const [tangentX, tangentZ] = getTangent(points, index);
+      // Any house that starts here covers this point, which rules out most positions cheaply.
+      const [x, z] = [points[index][0] + 2 * (tangentX - tangentZ), points[index][1] + 2 * (tangentZ + tangentX)];
+      const isPromising = Math.min(built.sample(x, z), draft.getFreeRadius(x, z), draft.plots.sample(x, z)) > 1.5;
+      const house = isPromising ? tryCreateHouse(draft, frontage, index, houses) : undefined;
+      if (house) {
+        const {gap, scale} = getHouseKit(house.kitId);
+        houses.push(house);
+        built.addShape(house);
+        index += Math.round((house.width + gap * scale) / FRONTAGE_STEP);
+      } else {
+        index += frontage.type === 'infill' ? 3 : 1;
+      }
+    }
+  }
+  return houses;
+}

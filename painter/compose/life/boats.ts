@@ -1,0 +1,122 @@
+import type {Draft} from '@veduta/painter/compose/draft';
+import {traceLines} from '@veduta/painter/compose/geometry/contours';
+import {createDisc, getGradient, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {findRuns, getHeading, type Polyline, resamplePolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
+import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
+import {countCopies, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
+import {addCircuit} from '@veduta/painter/compose/life/people';
+import {measureProp} from '@veduta/painter/compose/life/traffic';
+import {getEdgeDistance, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {BRIDGE_CLEARANCE} from '@veduta/painter/models/ground/structures/bridges';
+import {liftPlan, type Point2} from '@veduta/painter/models/kit';
+import type {PropId} from '@veduta/painter/models/life/registry';
+import type {PathMotion, SwayMotion} from '@veduta/painter/models/scene/layout';
+
+/** In scene units per second. A tour boat is 11 long. */
+const MAX_BOAT_SPEED = 5.6;
+const MIN_COURSE_LENGTH = 26;
+/** From the waterline to a course in open water, the widest first. */
+const OFFSHORE_DISTANCES = [17, 11, 6];
+
+function listFleet({town, site}: Draft): PropId[] {
+  const {typicalBoats} = town.transport;
+  const isCity = town.size === 'city';
+  if (site.plan.waterType === 'pond') return ['rowingBoat'];
+  if (site.plan.waterType !== 'open' && !(town.terrain.coast && site.plan.crossings.length > 0)) {
+    return isCity ? [...typicalBoats, 'tourBoat', 'fishingBoat', 'barge'] : [...typicalBoats, 'rowingBoat', 'fishingBoat'];
+  }
+  const sailboats: PropId[] = town.activity.isStormy || town.activity.isFreezing ? [] : ['sailboat'];
+  return [...(town.activity.event === 'regatta' ? sailboats : []), ...typicalBoats, ...sailboats, 'fishingBoat', isCity ? 'ferry' : 'fishingBoat'];
+}
+
+function getWaterDepth({topography}: Draft, [x, z]: Point2): number {
+  return -topography.water(x, z) - topography.shoreWidth;
+}
+
+/** Returns the longest part of any of `lines` on which a boat stays afloat and on the land's outline. */
+function findLongestCourse(draft: Draft, lines: readonly Polyline[], halfLength: number, isClear: (point: Point2) => boolean): Polyline | undefined {
+  const courses = lines.flatMap(line => {
+    const points = resamplePolyline(line, 1);
+    const isNavigable = (point: Point2): boolean => getEdgeDistance(...point) > Math.max(2.5, halfLength - 1) && getWaterDepth(draft, point) > 2 && isClear(point);
+    return findRuns(points, isNavigable).map(({first, last}) => points.slice(first, last + 1));
+  });
+  return findCheapest(
+    courses.filter(course => course.length > MIN_COURSE_LENGTH),
+    course => -course.length,
+  );
+}
+
+/** A channel's course passes under its bridges. In open water, a course follows the shore. */
+function findCourse(draft: Draft, length: number, height: number): Polyline | undefined {
+  const {site, topography, streets} = draft;
+  const isUnobstructed = (point: Point2): boolean => draft.obstacles.sample(...point) > 2.5;
+  if (site.plan.waterType !== 'open') {
+    const hasBridges = streets.bridges.length + site.plan.crossings.length > 0;
+    return hasBridges && height > BRIDGE_CLEARANCE ? undefined : findLongestCourse(draft, site.plan.channels, length / 2, () => true);
+  }
+  for (const distance of OFFSHORE_DISTANCES) {
+    const course = findLongestCourse(draft, traceLines(topography.water, -topography.shoreWidth - distance, 4), length / 2, isUnobstructed);
+    if (course) return course;
+  }
+  return undefined;
+}
+
+function tryAddCruisingBoats(draft: Draft, id: PropId, schedule: MoverSchedule): boolean {
+  const hull = measureProp(id);
+  const course = findCourse(draft, hull.length, hull.height);
+  if (!course) return false;
+  const points = liftPlan(simplifyPolyline(draft.random.nextBoolean() ? course : course.toReversed(), 0.05), WATER_LEVEL);
+  const copyCount = countCopies({points}, MAX_BOAT_SPEED);
+  // At offset 0 one copy has no size in a still, which keeps a river from filling with equal boats.
+  const soleOffset = copyCount > 2 ? 0 : draft.random.pickItem([0.35, 0.5, 0.65]);
+  for (const offset of draft.town.activity.event === 'regatta' && id === 'sailboat' ? [0.2, 0.5, 0.8] : [soleOffset]) {
+    const motion: PathMotion = {type: 'path', points, isClosed: false, copyCount, offset, gait: 'sail'};
+    if (schedule.tryReserve({motion, scale: 1}, hull)) draft.addMover({type: 'prop', id, wakeLength: hull.length}, motion);
+  }
+  return true;
+}
+
+function addMooredBoat(draft: Draft, id: PropId, schedule: MoverSchedule, moorings: readonly Point2[]): void {
+  const {random, topography, town} = draft;
+  const hull = measureProp(id);
+  for (const [x, z] of moorings) {
+    const yaw = getHeading(getGradient(topography.water, x, z)) + random.pickItem([-90, 90]);
+    const keel = [-0.5, 0, 0.5].map(along => toPlanPoint({x, z, yaw}, along * hull.length, 0));
+    const isAfloat = keel.every(point => Math.min(getWaterDepth(draft, point), getEdgeDistance(...point), draft.obstacles.sample(...point)) > hull.breadth / 2 + 0.3);
+    const motion: SwayMotion = {type: 'sway', position: [x, WATER_LEVEL, z], yaw, drift: [0, 0.07, 0], tilt: town.activity.isStormy ? 7 : 2.5, offset: random.nextFloat()};
+    if (!isAfloat || !schedule.tryReserve({motion, scale: 1}, hull)) continue;
+    draft.addMover({type: 'prop', id}, motion);
+    draft.obstacles.addShape({x, z, yaw, width: hull.length + 3, depth: hull.breadth + 3});
+    return;
+  }
+}
+
+function addSkaters(draft: Draft): void {
+  const {random, town} = draft;
+  scatterIn(random, WHOLE_LAND, 16 * town.activity.crowd * town.richness, ([x, z]) => {
+    const radius = random.nextBetween(1.4, 2.4);
+    if (Math.min(getWaterDepth(draft, [x, z]), getEdgeDistance(x, z), draft.obstacles.sample(x, z)) < radius + 0.8) return false;
+    addCircuit(draft, 'skater', createDisc(x, z, radius), {lift: WATER_LEVEL, gait: 'roll'});
+    draft.obstacles.addShape(createDisc(x, z, radius + 0.3));
+    return true;
+  });
+}
+
+/** Puts boats on the water, or skaters on the ice. */
+export function addBoats(draft: Draft): void {
+  const {site, topography, town, random, projection} = draft;
+  if (site.plan.waterType === 'none') return;
+  if (topography.isFrozen) return addSkaters(draft);
+
+  const schedule = new MoverSchedule();
+  const fleet = listFleet(draft);
+  const cruiser = site.plan.waterType === 'pond' ? undefined : fleet.find(id => tryAddCruisingBoats(draft, id, schedule));
+  const moored = [...fleet.filter(id => id !== cruiser), ...fleet];
+  const moorings: Point2[] = [];
+  // The near bank hides the water under it.
+  const isInView = ([x, z]: Point2): boolean => topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0;
+  scatterIn(random, WHOLE_LAND, 160, point => getWaterDepth(draft, point) > 1.2 && isInView(point) && moorings.push(point) > 0);
+  const mooredCount = (site.plan.waterType === 'open' || site.plan.crossings.length > 0 ? 3 : 2) * town.richness + (town.character === 'waterfront' ? 3 : 0);
+  for (let index = 0; index < mooredCount; index++) addMooredBoat(draft, moored[index % moored.length], schedule, moorings);
+}

@@ -1,0 +1,51 @@
+import type {Bulk, Draft} from '@veduta/painter/compose/draft';
+import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
+import type {Point2} from '@veduta/painter/models/kit';
+import type {PropId} from '@veduta/painter/models/life/registry';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+
+export type FurnishingId = PropId | FixtureId;
+
+const PERSON: Bulk = {radius: 0.45, height: 0};
+
+/** A `height` of 0 marks something too slight to hide a sight. */
+const BULKS: Partial<Record<FurnishingId, Bulk>> = {
+  personWithUmbrella: {radius: 0.7, height: 0},
+  streetLamp: {radius: 0.3, height: 0},
+  flagpole: {radius: 0.5, height: 5},
+  bench: {radius: 0.95, height: 0},
+  fountain: {radius: 2.7, height: 0},
+  parasol: {radius: 1.25, height: 2},
+  marketStall: {radius: 1.5, height: 2},
+  snowman: {radius: 0.85, height: 2},
+  kite: {radius: 0.8, height: 12},
+  carousel: {radius: 3.7, height: 6.5},
+  lighthouse: {radius: 3.2, height: 19},
+  tractor: {radius: 1.4, height: 0},
+  cow: {radius: 1.5, height: 0},
+  horse: {radius: 1.5, height: 0},
+  sheep: {radius: 0.9, height: 0},
+  camel: {radius: 2.1, height: 3},
+  barn: {radius: 6.5, height: 11},
+  windmill: {radius: 4.2, height: 18},
+  waterTower: {radius: 3.6, height: 17},
+  hayBale: {radius: 0.9, height: 0},
+  monument: {radius: 2.1, height: 6},
+  bandstand: {radius: 3, height: 5.5},
+  neonSign: {radius: 0.6, height: 5},
+  blanket: {radius: 1.2, height: 0},
+  boulders: {radius: 1.5, height: 0},
+};
+
+function isFixture(id: FurnishingId): id is FixtureId {
+  return id in FIXTURES;
+}
+
+export function toModelReference(id: FurnishingId): ModelReference {
+  return isFixture(id) ? {type: 'fixture', id} : {type: 'prop', id};
+}
+
+/** Adds a prop or a fixture if there is room, facing any way unless `yaw` is given. Returns whether it did. */
+export function tryAddFurnishing(draft: Draft, id: FurnishingId, [x, z]: Point2, yaw = draft.random.nextInteger(0, 359)): boolean {
+  return draft.tryAddObject(toModelReference(id), {x, z, yaw}, BULKS[id] ?? PERSON);
+}

@@ -1,0 +1,75 @@
+import {getTangent, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
+import {reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
+import type {Point2, Random} from '@veduta/painter/models/kit';
+
+/** A way through the street network along the middle of its streets: from one exit to another, or a circuit. */
+export interface Route {
+  points: Polyline;
+  isClosed: boolean;
+}
+
+/** One direction of a segment. */
+interface Lane extends StreetSegment {
+  segment: StreetSegment;
+}
+
+/** Averaging over this many points on each side turns a corner into a curve. */
+const SMOOTHING_REACH = 2;
+
+function smoothRoute({points, isClosed}: Route): Route {
+  const smoothed = points.map((_point, index): Point2 => {
+    const reach = isClosed ? SMOOTHING_REACH : Math.min(SMOOTHING_REACH, index, points.length - 1 - index);
+    let [sumX, sumZ] = [0, 0];
+    for (let offset = -reach; offset <= reach; offset++) {
+      const [x, z] = points[(index + offset + points.length) % points.length];
+      sumX += x;
+      sumZ += z;
+    }
+    return [sumX / (2 * reach + 1), sumZ / (2 * reach + 1)];
+  });
+  return {points: smoothed, isClosed};
+}
+
+/** Continues a lane that ends at a tunnel to the far end of the tunnel's mouth. */
+function listTunnelPoints({points, end}: StreetSegment): Point2[] {
+  if (end.type !== 'tunnel') return [];
+  const [aheadX, aheadZ] = getTangent(points, points.length - 1);
+  return Array.from({length: TUNNEL.depth + 1}, (_value, step) => [end.position[0] + aheadX * (step + 1), end.position[1] + aheadZ * (step + 1)]);
+}
+
+function getAlignment(from: Lane, to: Lane): number {
+  const [fromX, fromZ] = getTangent(from.points, from.points.length - 1);
+  const [toX, toZ] = getTangent(to.points, 0);
+  return fromX * toX + fromZ * toZ;
+}
+
+/** Follows unused lanes from `first`, mostly straight on, and takes them out of `unused`. */
+function followLanes(first: Lane, unused: Set<Lane>, random: Random): Lane[] {
+  const lanes: Lane[] = [];
+  for (let lane: Lane | undefined = first; lane;) {
+    const current: Lane = lane;
+    lanes.push(current);
+    unused.delete(current);
+    const onward = [...unused].filter(next => next.start === current.end && next.segment !== current.segment);
+    lane = findCheapest(onward, next => random.nextBetween(0, 1.3) - getAlignment(current, next));
+  }
+  return lanes;
+}
+
+/** Covers the network with routes that share no lane. */
+export function findRoutes(segments: readonly StreetSegment[], random: Random): Route[] {
+  const allLanes = segments.flatMap(segment => [segment, reverseSegment(segment)].map(direction => ({...direction, segment})));
+  const unused = new Set(allLanes.toSorted((first, second) => Number(first.start.type === 'open') - Number(second.start.type === 'open')));
+  const routes: Route[] = [];
+  for (const first of unused) {
+    const lanes = followLanes(first, unused, random);
+    const last = lanes[lanes.length - 1];
+    const isThrough = first.start.type !== 'open' && last.end.type !== 'open';
+    const isClosed = !isThrough && last.end === first.start && getAlignment(last, first) > -0.5;
+    const points = [...listTunnelPoints(reverseSegment(first)).reverse(), ...lanes.flatMap(lane => lane.points.slice(1, -1)), ...listTunnelPoints(last)];
+    if (isThrough || isClosed) routes.push(smoothRoute({points, isClosed}));
+  }
+  return routes;
+}

@@ -1,0 +1,31 @@
+import type {Draft} from '@veduta/painter/compose/draft';
+import {createDisc} from '@veduta/painter/compose/geometry/fields';
+import {getRemoteness} from '@veduta/painter/compose/houses/packHouses';
+import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
+import {listPoints, type Point2} from '@veduta/painter/models/kit';
+import {getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
+
+/** Neighbouring crowns may touch, so a tree claims only this fraction of its radius. */
+const CLAIMED_FRACTION = 0.68;
+const SLENDER_SPECIES: readonly TreeSpecies[] = ['cypress', 'cactus', 'scrub', 'coconutPalm', 'datePalm'];
+const MIN_RADIUS = 1.7;
+const MAX_HIDDEN_WATER = 3;
+
+/** Plants a tree if there is room, smaller where it would hide a sight. Trees grow towards the back. Returns whether it did. */
+export function tryPlantTree(draft: Draft, [x, z]: Point2, options: {species?: TreeSpecies; radius?: number} = {}): boolean {
+  const {random, town} = draft;
+  const {species = random.pickItem(town.vegetation.trees), radius: fullRadius = random.nextBetween(2.2, 3) + 0.8 * getRemoteness(draft, x, z)} = options;
+  const isSlender = SLENDER_SPECIES.includes(species);
+  const claimedFraction = CLAIMED_FRACTION * (isSlender ? 0.6 : 1);
+  if (draft.getClearance(x, z) < 0.45 || draft.obstacles.sample(x, z) < fullRadius * claimedFraction || draft.plazas.sample(x, z) < 0.5) return false;
+
+  const reach = fullRadius * claimedFraction;
+  const heightLimit = draft.getHeightLimit(listPoints([x, z], [x - reach, z + reach], [x + reach, z - reach]));
+  const radius = Math.min(fullRadius, heightLimit / getTreeHeight(species, 1));
+  if (radius < Math.min(MIN_RADIUS, fullRadius)) return false;
+  if (!isSlender && measureHiddenGround(draft, x, z, getTreeHeight(species, radius), 0).water > MAX_HIDDEN_WATER) return false;
+
+  draft.addObject({type: 'tree', species, foliage: town.vegetation.foliage, radius}, {x, z});
+  draft.obstacles.addShape(createDisc(x, z, radius * claimedFraction));
+  return true;
+}

@@ -1,0 +1,47 @@
+import {drawCanalBranch, drawCanalCrossing, drawCanalRings} from '@veduta/painter/compose/plans/canalPlans';
+import {drawBay, drawCove, drawEstuary, drawHarbour, drawHeadland, drawLake, drawPeninsula, drawSeafront} from '@veduta/painter/compose/plans/coastPlans';
+import {
+  drawAvenue,
+  drawCrossroads,
+  drawGreen,
+  drawHillTown,
+  drawMainStreet,
+  drawPark,
+  drawRoundabout,
+  drawTownSquare,
+  drawWalledTown,
+  drawWindingRoad,
+} from '@veduta/painter/compose/plans/inlandPlans';
+import type {DrawPlan} from '@veduta/painter/compose/plans/plan';
+import {drawBend, drawEmbankment, drawFrontBend, drawIsland, drawMeander, drawRiverRoundabout, drawRiverside} from '@veduta/painter/compose/plans/riverPlans';
+import {drawBackSpan, drawCornerSpans, drawFrontSpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
+import type {Town} from '@veduta/painter/compose/town/town';
+
+/** By the number of landmark bridges, from one. */
+const SPAN_PLANS = [[drawFrontSpan, drawCornerSpans, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
+const RIVER_PLANS = [drawRiverside, drawIsland, drawBend, drawEmbankment, drawRiverRoundabout, drawMeander, drawFrontBend];
+const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawFrontBend, drawCanalBranch, drawIsland];
+const COAST_PLANS = [drawBay, drawSeafront, drawHarbour, drawPeninsula, drawCove, drawHeadland];
+const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout, drawMainStreet, drawGreen, drawCrossroads, drawAvenue];
+
+const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'haussmann', 'centralEuropean', 'latinColonial', 'southAsian', 'chinese'];
+
+function listInlandPlans({terrain, houseKits, isListed}: Town): DrawPlan[] {
+  const plans = [...INLAND_PLANS];
+  if (houseKits[0] === 'medina' && !isListed) plans.splice(4, 0, drawWalledTown);
+  if (terrain.relief !== 'flat' && HILL_TOWN_KITS.includes(houseKits[0]) && !isListed) plans.unshift(drawHillTown);
+  return plans;
+}
+
+/** Lists the plans that suit a town's facts and the sites of its sights, in the order in which seeds cycle through them. */
+export function listPlans(town: Town): readonly DrawPlan[] {
+  const {coast, lake, river} = town.terrain;
+  const sites = town.sights.map(sight => sight.landmark.site);
+  const spanCount = sites.filter(site => site === 'span').length;
+  if (spanCount > 0) return SPAN_PLANS[spanCount - 1];
+  if (town.hasCanals) return [...CANAL_PLANS, coast ? drawEstuary : drawBend];
+  if (coast) return river ? [...COAST_PLANS, drawEstuary] : COAST_PLANS;
+  if (lake) return [...COAST_PLANS, river ? drawEstuary : drawLake];
+  if (river) return RIVER_PLANS;
+  return town.isListed && sites.includes('waterfront') ? [drawLake, drawPark] : listInlandPlans(town);
+}

@@ -1,0 +1,112 @@
+import {EMPTY_FIELD, type Field, type Footprint} from '@veduta/painter/compose/geometry/fields';
+import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
+import type {Subject} from '@veduta/painter/compose/sites/subjects';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {listPoints, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
+
+/** Lines that cross the land run out to this coordinate, well beyond its edge. */
+export const OFF_LAND = 70;
+
+/** From the water's edge to the middle of a road that follows it. */
+export const SHORE_ROAD_DISTANCE = 5.4;
+
+export type ShoreType = 'quay' | 'bank' | 'beach';
+
+/** The position and yaw of a landmark bridge. */
+export interface Crossing {
+  center: Point2;
+  yaw: number;
+}
+
+/**
+ * The broad lines of a composition, drawn before anything is placed. The camera sees the corner (50, 50) at the front, (-50, 50) on the left and
+ * (50, -50) on the right.
+ */
+export interface Plan {
+  /** Negative beyond the edge of the level land. A beach or bank lies inside this region. */
+  water: Field;
+  waterType: 'none' | 'pond' | 'canal' | 'river' | 'open';
+  shore: ShoreType;
+  /** The middle of each river or canal, where boats travel. */
+  channels: Polyline[];
+  /** Landmarks avoid these where they can, and cut them where they cannot. */
+  streets: Polyline[];
+  /** Where sights should stand, the leading one's first. */
+  lots: Point2[];
+  /** The streets are drawn around the first lot, so its sight must stay centred on it. */
+  isLeadCentered: boolean;
+  /** One for each span among the subjects, in their order. */
+  crossings: Crossing[];
+  /** Each lies within the one before it. */
+  terraces: Field[];
+  parks: Footprint[];
+  /** The line of a town wall, if any. */
+  wall: Polyline;
+}
+
+export interface PlanContext {
+  town: Town;
+  subjects: readonly Subject[];
+  random: Random;
+}
+
+export type DrawPlan = (context: PlanContext) => Plan;
+
+export function createPlan(parts: Partial<Plan> & Pick<Plan, 'lots'>): Plan {
+  return {water: EMPTY_FIELD, waterType: 'none', shore: 'quay', channels: [], streets: [], isLeadCentered: false, crossings: [], terraces: [], parks: [], wall: [], ...parts};
+}
+
+export function createLineAlongX(z: number, startX = -OFF_LAND, endX = OFF_LAND): Polyline {
+  return listPoints([startX, z], [endX, z]);
+}
+
+export function createLineAlongZ(x: number, startZ = -OFF_LAND, endZ = OFF_LAND): Polyline {
+  return listPoints([x, startZ], [x, endZ]);
+}
+
+/** A gentle wave that crosses the land towards +x, around `z`. */
+export function createWave(z: number, amplitude: number, phase: number): Polyline {
+  return sampleRange(21, (fraction): Point2 => {
+    const x = (2 * fraction - 1) * OFF_LAND;
+    return [x, z + amplitude * Math.sin(x / 27 + phase)];
+  });
+}
+
+function mapPlan(plan: Plan, mapPoint: (point: Point2) => Point2, mapField: (field: Field) => Field): Plan {
+  return {
+    ...plan,
+    water: mapField(plan.water),
+    channels: plan.channels.map(line => line.map(mapPoint)),
+    streets: plan.streets.map(line => line.map(mapPoint)),
+    lots: plan.lots.map(mapPoint),
+    crossings: plan.crossings.map(crossing => ({...crossing, center: mapPoint(crossing.center)})),
+    terraces: plan.terraces.map(mapField),
+    parks: plan.parks.map(park => {
+      const [x, z] = mapPoint([park.x, park.z]);
+      return {...park, x, z};
+    }),
+    wall: plan.wall.map(mapPoint),
+  };
+}
+
+/** Exchanges left and right by swapping x and z. Models and light are never mirrored. */
+export function mirrorPlan(plan: Plan): Plan {
+  const mirrored = mapPlan(
+    plan,
+    ([x, z]) => [z, x],
+    field => (x, z) => field(z, x),
+  );
+  return {
+    ...mirrored,
+    crossings: mirrored.crossings.map(crossing => ({...crossing, yaw: 90 - crossing.yaw})),
+    parks: mirrored.parks.map(park => ({...park, width: park.depth, depth: park.width})),
+  };
+}
+
+export function movePlan(plan: Plan, offsetX: number, offsetZ: number): Plan {
+  return mapPlan(
+    plan,
+    ([x, z]) => [x + offsetX, z + offsetZ],
+    field => (x, z) => field(x - offsetX, z - offsetZ),
+  );
+}

@@ -1,0 +1,91 @@
+import type {Draft} from '@veduta/painter/compose/draft';
+import {findFarmBuilding, furnishFarm, furnishFields, furnishOrchard, furnishPasture, furnishWaterTower} from '@veduta/painter/compose/plots/farmland';
+import type {Plot, PlotFinder} from '@veduta/painter/compose/plots/findPlot';
+import {furnishFormalGarden, furnishGrove, furnishLawn, furnishPond, furnishWaterGarden} from '@veduta/painter/compose/plots/gardens';
+import {furnishCafe, furnishFair, furnishFountainSquare, furnishMarket, furnishPitch, furnishRink, furnishTennisCourt} from '@veduta/painter/compose/plots/squares';
+import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
+import type {TownEvent} from '@veduta/painter/compose/town/activity';
+import type {Point2} from '@veduta/painter/models/kit';
+
+interface PlotUse {
+  furnish: (draft: Draft, plot: Plot) => void;
+  minWidth: number;
+  minDepth: number;
+  maxArea?: number;
+}
+
+const FOUNTAIN_SQUARE: PlotUse = {furnish: furnishFountainSquare, minWidth: 9, minDepth: 8, maxArea: 200};
+const FIELDS: PlotUse = {furnish: furnishFields, minWidth: 8, minDepth: 6};
+const POND: PlotUse = {furnish: furnishPond, minWidth: 12, minDepth: 9, maxArea: 330};
+
+const USES_BY_EVENT: Partial<Record<TownEvent, PlotUse>> = {
+  market: {furnish: furnishMarket, minWidth: 8, minDepth: 6},
+  fair: {furnish: furnishFair, minWidth: 10, minDepth: 8},
+  match: {furnish: furnishPitch, minWidth: 14, minDepth: 9},
+  skating: {furnish: furnishRink, minWidth: 11, minDepth: 8},
+};
+
+const MAX_PLOT_COUNT = 18;
+/** Plots behind this nearness show little of their ground, so they get trees. */
+const BACKGROUND_NEARNESS = -26;
+
+function canHold({width, depth}: Plot, {minWidth, minDepth, maxArea = Infinity}: PlotUse): boolean {
+  return width >= minWidth && depth >= minDepth && width * depth <= maxArea;
+}
+
+function listUrbanUses({town, random}: Draft): PlotUse[] {
+  const uses: PlotUse[] = [
+    {furnish: furnishFormalGarden, minWidth: 13, minDepth: 12},
+    {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15},
+    {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9},
+    {furnish: furnishTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120},
+    POND,
+  ];
+  if (town.activity.isPleasant) uses.push({furnish: furnishCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {furnish: furnishCafe, minWidth: 7, minDepth: 4, maxArea: 50});
+  return random.shuffleItems(uses);
+}
+
+function listRuralUses({town, random}: Draft): PlotUse[] {
+  const hasCrops = town.vegetation.crops.length > 0;
+  const leading: PlotUse[] = hasCrops ? [FIELDS] : [];
+  if (hasCrops && findFarmBuilding(town)) leading.unshift({furnish: furnishFarm, minWidth: 14, minDepth: 12});
+  const others: PlotUse[] = [
+    {furnish: furnishPasture, minWidth: 10, minDepth: 8},
+    {furnish: furnishOrchard, minWidth: 10, minDepth: 9, maxArea: 380},
+  ];
+  if (hasCrops) others.push(FIELDS, FIELDS);
+  if (town.biome !== 'desert') others.push(POND);
+  if (town.size === 'town') others.push({furnish: furnishFormalGarden, minWidth: 13, minDepth: 12});
+  if (town.houseKits[0] === 'northAmerican') others.unshift({furnish: furnishWaterTower, minWidth: 7, minDepth: 7, maxArea: 220});
+  return [...leading, ...random.shuffleItems(others)];
+}
+
+/** Gives the day's event a square in plain view, before houses take the ground. */
+export function addEventSquare(draft: Draft, finder: PlotFinder): void {
+  const {site, town, projection} = draft;
+  const use = USES_BY_EVENT[town.activity.event] ?? FOUNTAIN_SQUARE;
+  const {footprint} = site.placements[0];
+  const target: Point2 = [footprint.x + 16, footprint.z + 26];
+  const plot = finder.findPlot({minSide: use.minDepth, maxLength: use.minWidth + 6, maxBreadth: use.minDepth + 4, target, attraction: 2});
+  if (!plot || !canHold(plot, use) || isBehindSight(site.placements, projection, plot.x, draft.topography.getLevel(plot.x, plot.z), plot.z)) return;
+  use.furnish(draft, {...plot, extent: {...plot, cornerRadius: 1.6}});
+  // The claim extends towards the camera, where a house would hide the square.
+  draft.plots.addShape({...plot, x: plot.x + 0.6, z: plot.z + 0.8, width: plot.width + 2.4, depth: plot.depth + 2.4});
+}
+
+/** Gives all remaining ground a use, from the largest plot down. Each special use appears once. */
+export function fillPlots(draft: Draft, finder: PlotFinder): void {
+  const {site, projection, topography, town} = draft;
+  const unusedUses = town.size === 'city' ? listUrbanUses(draft) : listRuralUses(draft);
+  for (let count = 0; count < MAX_PLOT_COUNT; count++) {
+    const plot = finder.findPlot({minSide: draft.isRural ? 5 : 3, maxLength: 28, maxBreadth: 19, target: [50, 50], attraction: 0.2});
+    if (!plot) return;
+    const isBackground =
+      projection.getNearness(plot.x, plot.z) < BACKGROUND_NEARNESS || isBehindSight(site.placements, projection, plot.x, topography.getLevel(plot.x, plot.z), plot.z);
+    const useIndex = isBackground ? -1 : unusedUses.findIndex(use => canHold(plot, use));
+    const furnishPlainly = isBackground || draft.isRural ? furnishGrove : furnishLawn;
+    const furnish = useIndex < 0 ? furnishPlainly : unusedUses.splice(useIndex, 1)[0].furnish;
+    furnish(draft, plot);
+    draft.plots.addShape(draft.isRural ? plot : plot.extent);
+  }
+}

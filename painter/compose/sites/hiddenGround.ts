@@ -1,0 +1,20 @@
+import type {Draft} from '@veduta/painter/compose/draft';
+import {HALF_ROAD_WIDTH} from '@veduta/painter/compose/streets/clipStreet';
+import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
+
+const STEP = 1.5;
+
+/** Measures how much water and street, along the line of sight, something of this `height` and `radius` hides behind it. */
+export function measureHiddenGround({projection, topography, streets}: Draft, x: number, z: number, height: number, radius: number): {water: number; street: number} {
+  const [towardsX, towardsZ] = [projection.getNearness(1, 0), projection.getNearness(0, 1)];
+  const reach = radius - projection.getViewY(0, height * 0.85, 0) / projection.getViewY(towardsX, 0, towardsZ);
+  const hidden = {water: 0, street: 0};
+  for (let distance = radius; distance < reach; distance += STEP) {
+    const [groundX, groundZ] = [x - towardsX * distance, z - towardsZ * distance];
+    if (getEdgeDistance(groundX, groundZ) < 0) break;
+    // The near bank already hides the first few units of water.
+    if (topography.water(groundX, groundZ) < -2) hidden.water += STEP;
+    else if (streets.getDistance(groundX, groundZ) < HALF_ROAD_WIDTH) hidden.street += STEP;
+  }
+  return hidden;
+}

@@ -1,0 +1,57 @@
+import type {Footprint} from '@veduta/painter/compose/geometry/fields';
+import type {Projection} from '@veduta/painter/compose/geometry/projection';
+import type {Silhouette, SilhouetteColumn} from '@veduta/painter/compose/sites/silhouette';
+import type {Subject} from '@veduta/painter/compose/sites/subjects';
+
+export interface SubjectPose {
+  silhouette: Silhouette;
+  x: number;
+  y: number;
+  z: number;
+  scale: number;
+}
+
+/** A subject at a position, with that position in view coordinates. */
+export interface Placement extends SubjectPose {
+  subject: Subject;
+  footprint: Required<Footprint>;
+  viewX: number;
+  viewY: number;
+  nearness: number;
+}
+
+export function createPlacement(subject: Subject, {silhouette, x, y, z, scale}: SubjectPose, {getViewX, getViewY, getNearness}: Projection): Placement {
+  const unscaled = silhouette.footprint;
+  const footprint = {
+    x: x + unscaled.x * scale,
+    z: z + unscaled.z * scale,
+    width: unscaled.width * scale,
+    depth: unscaled.depth * scale,
+    yaw: 0,
+    cornerRadius: unscaled.cornerRadius * scale,
+  };
+  return {subject, silhouette, x, y, z, scale, footprint, viewX: getViewX(x, z), viewY: getViewY(x, y, z), nearness: getNearness(x, z)};
+}
+
+/** Returns what a placed subject covers at `viewX`, in view coordinates, or undefined where it covers nothing. */
+export function getColumnAt(placement: Placement, viewX: number): SilhouetteColumn | undefined {
+  const {silhouette, scale, viewY} = placement;
+  const index = Math.floor((viewX - placement.viewX) / scale - silhouette.left);
+  if (index < 0 || index >= silhouette.columns.length) return undefined;
+  const {bottom, top, nearness} = silhouette.columns[index];
+  return bottom > top ? undefined : {bottom: viewY + bottom * scale, top: viewY + top * scale, nearness: placement.nearness + nearness * scale};
+}
+
+/** Returns the fraction of `target`'s area in the picture that `occluder` covers from in front. */
+export function getHiddenFraction(target: Placement, occluder: Placement): number {
+  const step = 2;
+  const left = Math.max(target.viewX + target.silhouette.left * target.scale, occluder.viewX + occluder.silhouette.left * occluder.scale);
+  const right = Math.min(target.viewX + target.silhouette.right * target.scale, occluder.viewX + occluder.silhouette.right * occluder.scale);
+  let hiddenArea = 0;
+  for (let viewX = left + step / 2; viewX < right; viewX += step) {
+    const behind = getColumnAt(target, viewX);
+    const inFront = getColumnAt(occluder, viewX);
+    if (behind && inFront && inFront.nearness > behind.nearness) hiddenArea += step * Math.max(0, Math.min(behind.top, inFront.top) - Math.max(behind.bottom, inFront.bottom));
+  }
+  return hiddenArea / (target.silhouette.area * target.scale ** 2);
+}

@@ -1,0 +1,90 @@
+import {type Field, getBoxDistance, getMagnitude} from '@veduta/painter/compose/geometry/fields';
+import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import type {Plan} from '@veduta/painter/compose/plans/plan';
+import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
+import {needsLot} from '@veduta/painter/compose/sites/subjects';
+import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
+import {getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
+
+/** The ground that subjects are placed on. */
+export interface SiteContext {
+  plan: Plan;
+  projection: Projection;
+  /** Points along the plan's streets. */
+  streetPoints: readonly Point2[];
+  /** The height that hills and mountains would have if nothing stood in their way. */
+  getReliefHeight: Field;
+}
+
+/** Covers trim that a silhouette leaves out, such as antennas and cornices. */
+const SAFE_MARGIN = 1;
+const EDGE_MARGIN = 0.8;
+const WATER_MARGIN = 0.8;
+const MIN_GAP = 2;
+const STREET_MARGIN = ROAD.width / 2 + 1.1;
+/** Sights that are nearer than this in the picture, from centre to centre, read as one. */
+const MIN_VIEW_SEPARATION = 28;
+
+/** Returns by how much a placement breaks a rule: it is off the land, in the water or outside the safe region. */
+export function getViolation({subject, silhouette, x, z, scale, viewX, viewY}: Placement, {water}: Plan): number {
+  let violation =
+    Math.max(0, SAFE_VIEW.left + SAFE_MARGIN - viewX - silhouette.left * scale) +
+    Math.max(0, viewX + silhouette.right * scale + SAFE_MARGIN - SAFE_VIEW.right) +
+    Math.max(0, SAFE_VIEW.bottom - viewY - silhouette.bottom * scale) +
+    Math.max(0, viewY + silhouette.top * scale + SAFE_MARGIN - SAFE_VIEW.top);
+  if (subject.landmark.site === 'span') return violation;
+  for (const point of silhouette.footprintPoints) {
+    const pointX = x + point[0] * scale;
+    const pointZ = z + point[1] * scale;
+    violation += Math.max(0, EDGE_MARGIN - getEdgeDistance(pointX, pointZ), WATER_MARGIN - water(pointX, pointZ));
+  }
+  return violation;
+}
+
+/** Returns by how much two footprints overlap or crowd each other. */
+export function getPairViolation({footprint: first}: Placement, {footprint: second}: Placement): number {
+  const gap = getBoxDistance(first.x - second.x, first.z - second.z, first.width + second.width, first.depth + second.depth, first.cornerRadius + second.cornerRadius);
+  return Math.max(0, MIN_GAP - gap);
+}
+
+function getStreetCost({footprint}: Placement, {streetPoints, plan}: SiteContext): number {
+  let intrusion = 0;
+  for (const point of streetPoints) {
+    intrusion = Math.max(intrusion, STREET_MARGIN - getBoxDistance(point[0] - footprint.x, point[1] - footprint.z, footprint.width, footprint.depth, footprint.cornerRadius));
+  }
+  // A street that is cut is lost whatever the depth of the cut, and with it a landmark bridge loses its traffic.
+  const weight = plan.crossings.length > 0 || plan.isLeadCentered ? 2 : 1;
+  return intrusion > 0 ? weight * (14 + Math.min(intrusion, 8)) : 0;
+}
+
+function getWaterfrontCost({footprint, silhouette}: Placement, {water}: Plan): number {
+  const frontX = footprint.x + (getSine(silhouette.yaw) * footprint.width) / 2;
+  const frontZ = footprint.z + (getCosine(silhouette.yaw) * footprint.depth) / 2;
+  return 1.3 * Math.min(40, water(frontX, frontZ));
+}
+
+/** Rates one placement on its own. A lower cost is better. */
+export function getPlacementCost(placement: Placement, lot: Point2 | undefined, context: SiteContext): number {
+  const {subject, footprint, scale, silhouette, nearness} = placement;
+  const {plan} = context;
+  const shrinkage = 1 - scale / subject.idealScale;
+  let cost = 50 * shrinkage + 220 * shrinkage ** 2 + getStreetCost(placement, context);
+  cost += 0.5 * Math.max(0, context.getReliefHeight(footprint.x, footprint.z - footprint.depth / 2));
+  if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? 3 : 0.35);
+  if (subject.landmark.site === 'waterfront') cost += getWaterfrontCost(placement, plan);
+  // At yaw 0 a backdrop shows its sunlit face and casts its shadow away from the town.
+  if (subject.landmark.site === 'backdrop') cost += 0.7 * (nearness + 45) + 1.5 * (50 + Math.min(footprint.x, footprint.z)) + (silhouette.yaw === 0 ? 0 : 8);
+  return cost;
+}
+
+/** Returns how much of `target` is lost behind `occluder`. A town may cover a mountain's foot, and a bridge is mostly air. */
+export function getOcclusion(target: Placement, occluder: Placement): number {
+  const targetWeight = {backdrop: 0.35, hilltop: 0.6, span: 1, ground: 1, waterfront: 1}[target.subject.landmark.site];
+  return getHiddenFraction(target, occluder) * targetWeight * (occluder.subject.landmark.site === 'span' ? 0.7 : 1);
+}
+
+/** Rates how two placements sit together. */
+export function getPairCost(first: Placement, second: Placement): number {
+  const crowding = needsLot(first.subject) && needsLot(second.subject) ? Math.max(0, MIN_VIEW_SEPARATION - Math.abs(first.viewX - second.viewX)) : 0;
+  return 260 * (getOcclusion(first, second) + getOcclusion(second, first)) + 0.8 * crowding;
+}

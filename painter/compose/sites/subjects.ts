@@ -1,0 +1,83 @@
+import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
+import type {Sight} from '@veduta/painter/compose/town/sights';
+import type {Town, TownSize} from '@veduta/painter/compose/town/town';
+import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, type SpanLandmark} from '@veduta/painter/models/kit';
+import type {Camera} from '@veduta/painter/models/scene/camera';
+
+/** A sight, measured and sized for its role in one picture. */
+export interface Subject extends Sight {
+  /** One for each yaw that it may take. */
+  silhouettes: Silhouette[];
+  /** The scale that it gets if there is room. */
+  idealScale: number;
+  /** Squeezes it from front to back. */
+  depthScale: number;
+  /** From bank to bank, before scaling. Only a span has one. */
+  spanLength?: number;
+}
+
+/** A subject grows until it reaches one of these limits. `area` is in the picture, `length` on the ground. */
+interface SizeLimits {
+  height: number;
+  area: number;
+  length: number;
+  scale: number;
+}
+
+const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 46, scale: 1.65};
+const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 900, length: 37, scale: 1.25};
+const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 520, length: 25, scale: 1};
+const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
+  village: {height: 40, area: 680, length: 28, scale: 1.3},
+  town: {height: 48, area: 880, length: 31, scale: 1.45},
+  city: {height: 56, area: 1050, length: 34, scale: 1.55},
+};
+
+/** A hill is mostly scenery, so the limits allow for it. */
+const HILL_ALLOWANCE = 1.2;
+const BACKDROP_DEPTH_SCALE = 0.78;
+/** The width of the water under each span, by the number of spans in the picture. */
+const SPAN_WATER_WIDTHS = [42, 34, 30];
+/** Indices into the sights, so that the best known leads most often. */
+const LEAD_ROTATION = [0, 0, 1, 0, 2];
+
+function fitSpan({length: [minLength, maxLength]}: SpanLandmark, waterWidth: number): {scale: number; spanLength: number} {
+  const scale = Math.min(1.35, waterWidth / clamp(waterWidth, minLength, maxLength));
+  return {scale, spanLength: Math.round(clamp(waterWidth / scale, minLength, maxLength))};
+}
+
+function getIdealScale({height, area, footprint}: Silhouette, limits: SizeLimits, allowance: number): number {
+  return Math.min(limits.scale, limits.height / height, allowance * Math.sqrt(limits.area / area), (allowance * limits.length) / Math.max(footprint.width, footprint.depth));
+}
+
+function measureSubject(sight: Sight, limits: SizeLimits, spanCount: number, camera: Camera): Subject {
+  const {landmark, seed} = sight;
+  const span = landmark.site === 'span' ? fitSpan(landmark, SPAN_WATER_WIDTHS[spanCount - 1]) : undefined;
+  const isBackdrop = landmark.site === 'backdrop';
+  const depthScale = isBackdrop ? BACKDROP_DEPTH_SCALE : 1;
+  const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
+  builder.addModel(createLandmarkModel(landmark, span), {kind: 'landmark', seed, scale: [1, 1, depthScale]});
+  const mesh = builder.toMesh();
+  const yaws = span || isBackdrop ? DEFAULT_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
+  const silhouettes = yaws.map(yaw => measureSilhouette(mesh, yaw, camera));
+  const standingScale = isBackdrop ? 1 : getIdealScale(silhouettes[0], limits, landmark.site === 'hilltop' ? HILL_ALLOWANCE : 1);
+  return {...sight, silhouettes, idealScale: span?.scale ?? standingScale, depthScale, spanLength: span?.spanLength};
+}
+
+/** Spans and backdrops have sites of their own. Every other sight stands on a lot. */
+export function needsLot({landmark}: Sight): boolean {
+  return landmark.site !== 'span' && landmark.site !== 'backdrop';
+}
+
+/** Measures a town's sights. The one that leads the picture with this `seed` comes first. */
+export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'isListed' | 'size'>, seed: number, camera: Camera): Subject[] {
+  const candidates = sights.filter(needsLot);
+  const lead = isListed ? candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length) : sights[0];
+  const spanCount = sights.filter(sight => sight.landmark.site === 'span').length;
+  const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
+  // A backdrop takes the back of the land, where the leading sight would have had room to grow.
+  const hasBackdrop = sights.some(sight => sight.landmark.site === 'backdrop');
+  return sights
+    .toSorted((first, second) => Number(second === lead) - Number(first === lead))
+    .map(sight => measureSubject(sight, sight === lead && !hasBackdrop ? leading : flanking, spanCount, camera));
+}

@@ -1,0 +1,92 @@
+import {createBoxField, type Field, type Footprint, getDistance, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
+import {createSideField, findRuns, getHeading, getTangent, mixPoints, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import type {Site} from '@veduta/painter/compose/sites/chooseSite';
+import type {Placement} from '@veduta/painter/compose/sites/placement';
+import {clipStreet, type StreetConstraints} from '@veduta/painter/compose/streets/clipStreet';
+import {addCenterLine, findCrossStreets} from '@veduta/painter/compose/streets/crossStreets';
+import {connectStreets, reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
+import type {Topography} from '@veduta/painter/compose/terrain/topography';
+import type {Town, TownSize} from '@veduta/painter/compose/town/town';
+import {ROAD} from '@veduta/painter/models/ground/dimensions';
+import {getBridgeDeckHeight} from '@veduta/painter/models/ground/structures/bridges';
+import {clamp, getRampLength, type Random} from '@veduta/painter/models/kit';
+
+export interface StreetNetwork {
+  segments: StreetSegment[];
+  /** Ordinary bridges, each as long as its `width`. */
+  bridges: Required<Omit<Footprint, 'cornerRadius'>>[];
+  /** The distance from the middle of the nearest street. */
+  getDistance: Field;
+  /** The height of the road, which rises on bridges. */
+  getHeight: Field;
+}
+
+const TARGET_LENGTHS: Record<TownSize, number> = {village: 135, town: 170, city: 215};
+const BRIDGE_WIDTH = 6.2;
+/** A road continues this far past an exit, so that it ends square. */
+const EXIT_OVERRUN = 4;
+
+function isSpan({subject}: Placement): boolean {
+  return subject.landmark.site === 'span';
+}
+
+function createConstraints({plan, placements}: Site, topography: Topography): StreetConstraints {
+  const decks = placements
+    .filter(isSpan)
+    .map(({x, z, footprint, silhouette}) => createBoxField({x, z, width: Math.max(footprint.width, footprint.depth) + 7, depth: 1, yaw: silhouette.yaw}));
+  const barriers = uniteFields([...placements.map(({footprint}) => createBoxField(footprint)), topography.slopes, ...topography.terraces.slice(0, 1)]);
+  return {topography, barriers: cacheField(barriers), decks: uniteFields(decks), canBridge: plan.channels.length > 0};
+}
+
+function findBridges({points}: StreetSegment, {topography, decks}: StreetConstraints): StreetNetwork['bridges'] {
+  return findRuns(points, point => topography.water(...point) < 2.2 && decks(...point) > 0).map(({first, last}) => {
+    const [x, z] = mixPoints(points[first], points[last], 0.5);
+    return {x, z, width: getDistance(points[first], points[last]), depth: BRIDGE_WIDTH, yaw: getHeading(getTangent([points[first], points[last]], 0))};
+  });
+}
+
+function getSpanDeckHeight({subject: {landmark, spanLength = 0}, scale, x: centerX, z: centerZ}: Placement, x: number, z: number): number {
+  if (landmark.site !== 'span') return 0;
+  const pastBank = getDistance([x, z], [centerX, centerZ]) / scale - spanLength / 2;
+  return scale * landmark.deck.height * clamp(1 - pastBank / (getRampLength(landmark.deck.height) || 1), 0, 1);
+}
+
+function createHeightField(bridges: StreetNetwork['bridges'], placements: readonly Placement[]): Field {
+  const decks = [
+    ...bridges.map(bridge => ({
+      contains: createBoxField(bridge),
+      getHeight: (x: number, z: number) => getBridgeDeckHeight(bridge.width, getDistance([x, z], [bridge.x, bridge.z])),
+    })),
+    ...placements.filter(isSpan).map(span => ({contains: createBoxField(span.footprint), getHeight: (x: number, z: number) => getSpanDeckHeight(span, x, z)})),
+  ];
+  return (x, z) => Math.max(ROAD.top, decks.find(deck => deck.contains(x, z) < 0)?.getHeight(x, z) ?? 0);
+}
+
+function createOverrun({points}: StreetSegment): Polyline {
+  const [x, z] = points[points.length - 1];
+  const [aheadX, aheadZ] = getTangent(points, points.length - 1);
+  return [
+    [x, z],
+    [x + aheadX * EXIT_OVERRUN, z + aheadZ * EXIT_OVERRUN],
+  ];
+}
+
+/** Lays the plan's streets where the sights leave room, and adds cross streets and bridges. */
+export function createStreetNetwork(site: Site, topography: Topography, town: Town, random: Random): StreetNetwork {
+  const {plan, placements} = site;
+  const constraints = createConstraints(site, topography);
+  const carriesSpan = ({points}: StreetSegment): boolean => points.some(point => constraints.decks(...point) < 0);
+  const getWallSide = createSideField(plan.wall);
+  const reserved = uniteFields([...plan.parks.map(createBoxField), constraints.decks, (x, z) => Math.abs(getWallSide(x, z)) - 5]);
+  const options = {constraints, reserved, targetLength: TARGET_LENGTHS[town.size] * (town.character === 'towers' ? 1.25 : 1), random};
+
+  const planned = plan.streets.flatMap(street => clipStreet(street, constraints));
+  const segments = connectStreets([...planned, ...findCrossStreets(planned, options)], topography, carriesSpan);
+
+  const grid = new DistanceGrid();
+  const exits = [...segments, ...segments.map(reverseSegment)].filter(({end}) => end.type !== 'open');
+  for (const line of [...segments.map(({points}) => points), ...exits.map(createOverrun)]) addCenterLine(grid, line);
+  const bridges = segments.flatMap(segment => findBridges(segment, constraints));
+  return {segments, bridges, getDistance: grid.sample, getHeight: createHeightField(bridges, placements)};
+}

@@ -1,0 +1,38 @@
+import type {HouseKitId} from '@veduta/atlas/listedCity';
+import type {Draft} from '@veduta/painter/compose/draft';
+import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
+import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
+import {reverseSegment} from '@veduta/painter/compose/streets/streetGraph';
+import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
+import {type Color, mixColors} from '@veduta/painter/models/kit';
+
+const TIMBER_BRIDGE_KITS: readonly HouseKitId[] = ['japanese', 'chinese', 'southeastAsian'];
+const IRON_BRIDGE_KITS: readonly HouseKitId[] = ['northAmerican', 'brownstone', 'victorian', 'highRise', 'african', 'caribbean', 'nordic'];
+const IRON_COLORS = [0xc4483a, 0x3f7f78, 0x3f6ca8];
+const VERMILION = 0xd8482c;
+
+function chooseBridge({town, random}: Draft, index: number): {id: StructureId; color: Color} {
+  const [kit] = town.houseKits;
+  if (TIMBER_BRIDGE_KITS.includes(kit) && index === 0) return {id: 'timberBridge', color: VERMILION};
+  if (IRON_BRIDGE_KITS.includes(kit) && index % 2 === 0) return {id: 'ironBridge', color: random.pickItem(IRON_COLORS)};
+  const isOrnate = index === 0 && town.size === 'city' && (kit === 'haussmann' || kit === 'centralEuropean' || kit === 'easternEuropean');
+  return {id: isOrnate ? 'ornateBridge' : 'stoneBridge', color: mixColors(town.palette.wall, 0xf4e6c8, 0.55)};
+}
+
+/** Adds the bridges and tunnel mouths of the street network. */
+export function addStreetWorks(draft: Draft): void {
+  const {bridges, segments} = draft.streets;
+  bridges.forEach((bridge, index) => {
+    const {id, color} = chooseBridge(draft, index);
+    draft.addStructure(id, bridge, {color, y: 0});
+    draft.obstacles.addShape({...bridge, depth: bridge.depth + 1.6});
+  });
+  for (const {points, end} of [...segments, ...segments.map(reverseSegment)]) {
+    if (end.type !== 'tunnel') continue;
+    const ahead = getTangent(points, points.length - 1);
+    const setback = TUNNEL.depth / 2 + 2;
+    const tunnel = {...TUNNEL, x: end.position[0] + ahead[0] * setback, z: end.position[1] + ahead[1] * setback, yaw: getHeading(ahead) - 90};
+    draft.addStructure('tunnel', tunnel, {height: TUNNEL.height, color: draft.town.palette.wall, y: 0});
+    draft.obstacles.addShape(tunnel);
+  }
+}

@@ -1,0 +1,47 @@
+import {createBoxField, EMPTY_FIELD, type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
+import type {ShoreType} from '@veduta/painter/compose/plans/plan';
+import type {Site} from '@veduta/painter/compose/sites/chooseSite';
+import {createOpenStreetField} from '@veduta/painter/compose/terrain/openStreets';
+import {fitRelief} from '@veduta/painter/compose/terrain/relief';
+import {fitTerraces, getTerraceLevel} from '@veduta/painter/compose/terrain/terraces';
+import type {Town} from '@veduta/painter/compose/town/town';
+import type {Relief} from '@veduta/painter/models/ground/groundSchema';
+import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
+
+/** The shape of the land, once it has been fitted around the subjects. */
+export interface Topography {
+  /** Negative beyond the edge of the level land. */
+  water: Field;
+  /** From that edge to the waterline. */
+  shoreWidth: number;
+  isFrozen: boolean;
+  terraces: readonly Field[];
+  /** The height of the level ground: 0, or a terrace's. */
+  getLevel: Field;
+  relief: Relief | null;
+  getReliefHeight: Field;
+  /** The distance from the foot of the relief. */
+  slopes: Field;
+}
+
+const SHORE_WIDTHS: Record<ShoreType, number> = {quay: 0, bank: 2, beach: 8};
+
+export function createTopography({plan, landform, placements}: Site, town: Town): Topography {
+  const terraces = fitTerraces(plan.terraces, placements, plan.water);
+  const getSubjectDistance = uniteFields(placements.map(({footprint}) => createBoxField(footprint)));
+  const getStreetDistance = landform ? createOpenStreetField(plan) : EMPTY_FIELD;
+  const relief = landform && fitRelief(landform, (x, z) => Math.min(plan.water(x, z) - 0.8, getSubjectDistance(x, z) - 2, getStreetDistance(x, z) - 4.5), town);
+  const getReliefHeight: Field = (x, z) => (relief ? Math.max(0, sampleLandGrid(relief.heights, x, z)) : 0);
+  const isStillWater = plan.waterType === 'pond' || (!town.terrain.coast && (plan.waterType === 'canal' || plan.waterType === 'open'));
+  return {
+    water: plan.water,
+    shoreWidth: SHORE_WIDTHS[plan.shore],
+    isFrozen: isStillWater && town.activity.isFreezing && town.vegetation.foliage === 'bare',
+    terraces,
+    getLevel: (x, z) => getTerraceLevel(terraces, x, z),
+    relief,
+    getReliefHeight,
+    slopes: relief ? DistanceGrid.fromRegion((x, z) => getReliefHeight(x, z) > 0).sample : EMPTY_FIELD,
+  };
+}

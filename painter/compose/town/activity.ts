@@ -1,0 +1,62 @@
+import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import type {PropId} from '@veduta/painter/models/life/registry';
+
+export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'balloons' | 'kites' | 'skating';
+
+/** What people do in a scene's weather. */
+export interface Activity {
+  /** Scales the number of people. 1 is a fair day. */
+  crowd: number;
+  pedestrian: PropId;
+  isStormy: boolean;
+  isSnowing: boolean;
+  isFreezing: boolean;
+  /** Dry, not cold and not stormy: cafés put their tables out. */
+  isPleasant: boolean;
+  isBeachWeather: boolean;
+  /** Birds and kites are up. */
+  isFlyingWeather: boolean;
+  isBalloonWeather: boolean;
+  event: TownEvent;
+}
+
+const CROWD_BY_TIME: Record<WeatherPhrase['time'], number> = {day: 1, golden: 1, dawn: 0.4, night: 0.45};
+const CROWD_BY_PRECIPITATION: Record<WeatherPhrase['precipitation'], number> = {none: 1, drizzle: 0.85, rain: 0.75, downpour: 0.45, thunderstorm: 0.25, sleet: 0.5, snow: 0.75};
+
+function choosePedestrian({precipitation, warmth}: WeatherPhrase): PropId {
+  if (precipitation !== 'none' && precipitation !== 'snow') return 'personWithUmbrella';
+  return warmth === 'freezing' || warmth === 'cold' || precipitation === 'snow' ? 'personInCoat' : 'person';
+}
+
+export function getActivity({phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
+  const {precipitation, warmth, wind, sky, time} = phrase;
+  const isStormy = wind === 'gale' || precipitation === 'thunderstorm' || precipitation === 'downpour';
+  const isFair = precipitation === 'none' && !isStormy;
+  const isFreezing = warmth === 'freezing';
+  const isFlyingWeather = isFair && time !== 'night' && sky !== 'fog';
+  const isBalloonWeather = isFlyingWeather && wind === 'calm' && sky !== 'overcast';
+  const eventConditions: Record<TownEvent, boolean> = {
+    market: true,
+    balloons: isBalloonWeather,
+    fair: !isStormy,
+    skating: isFreezing && !isStormy,
+    regatta: isFlyingWeather && hasOpenWater && !isFreezing,
+    match: time !== 'night' && !isStormy && !isFreezing && precipitation !== 'snow',
+    kites: isFlyingWeather && wind === 'breezy',
+    festival: true,
+  };
+  const events = (Object.keys(eventConditions) as TownEvent[]).filter(event => eventConditions[event]);
+  return {
+    crowd: (character === 'nightlife' && time === 'night' ? 1.1 : CROWD_BY_TIME[time]) * CROWD_BY_PRECIPITATION[precipitation] * (wind === 'gale' ? 0.5 : 1),
+    pedestrian: choosePedestrian(phrase),
+    isStormy,
+    isSnowing: precipitation === 'snow',
+    isFreezing,
+    isPleasant: isFair && !isFreezing && warmth !== 'cold',
+    isBeachWeather: isFlyingWeather && (warmth === 'warm' || warmth === 'hot'),
+    isFlyingWeather,
+    isBalloonWeather,
+    event: events[seed % events.length],
+  };
+}

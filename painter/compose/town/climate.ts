@@ -1,0 +1,49 @@
+import type {Brief, PlaceFacts} from '@veduta/domain/brief';
+import {toWallClock} from '@veduta/domain/time';
+import type {FoliageState} from '@veduta/painter/models/nature/trees';
+
+export type Biome = 'rainforest' | 'savanna' | 'desert' | 'steppe' | 'mediterranean' | 'highland' | 'subtropical' | 'temperate' | 'boreal' | 'tundra';
+
+/** The first Köppen-Geiger prefix that matches decides. */
+const BIOME_BY_CLIMATE_PREFIX: Record<string, Biome> = {
+  Af: 'rainforest',
+  Am: 'rainforest',
+  A: 'savanna',
+  BSh: 'savanna',
+  BWh: 'desert',
+  B: 'steppe',
+  Cs: 'mediterranean',
+  Cfa: 'subtropical',
+  Cwa: 'subtropical',
+  Cfc: 'boreal',
+  Dfc: 'boreal',
+  Dfd: 'boreal',
+  Dwc: 'boreal',
+  Dwd: 'boreal',
+  Dsc: 'boreal',
+  E: 'tundra',
+};
+
+const TROPIC_LATITUDE = 23.5;
+/** Beyond these latitudes a climate class holds places without its typical plants, such as Seattle and New York. */
+const MAX_LATITUDES: Partial<Record<Biome, number>> = {mediterranean: 44.5, subtropical: 32};
+/** Nearer the equator, trees keep their leaves all year. */
+const MIN_DECIDUOUS_LATITUDE = 30;
+
+/** From January, in the northern hemisphere. */
+const TEMPERATE_FOLIAGE: readonly FoliageState[] = ['bare', 'bare', 'spring', 'spring', 'spring', 'summer', 'summer', 'summer', 'summer', 'autumn', 'autumn', 'bare'];
+const COLD_FOLIAGE: readonly FoliageState[] = ['bare', 'bare', 'bare', 'spring', 'spring', 'summer', 'summer', 'summer', 'autumn', 'autumn', 'bare', 'bare'];
+
+export function getBiome({climate, lat}: PlaceFacts): Biome {
+  const biome = Object.entries(BIOME_BY_CLIMATE_PREFIX).find(([prefix]) => climate.startsWith(prefix))?.[1] ?? 'temperate';
+  if (Math.abs(lat) < TROPIC_LATITUDE && ['temperate', 'mediterranean', 'boreal', 'tundra'].includes(biome)) return 'highland';
+  return Math.abs(lat) > (MAX_LATITUDES[biome] ?? Infinity) ? 'temperate' : biome;
+}
+
+export function getFoliageState({place, localTime, phrase}: Pick<Brief, 'place' | 'localTime' | 'phrase'>): FoliageState {
+  if (Math.abs(place.lat) < TROPIC_LATITUDE) return 'summer';
+  const monthIndex = (toWallClock(localTime).getUTCMonth() + (place.lat < 0 ? 6 : 0)) % 12;
+  const foliage = (/^[DE]/.test(place.climate) ? COLD_FOLIAGE : TEMPERATE_FOLIAGE)[monthIndex];
+  if (Math.abs(place.lat) < MIN_DECIDUOUS_LATITUDE) return foliage === 'spring' ? 'spring' : 'summer';
+  return foliage === 'spring' && phrase.warmth === 'freezing' ? 'bare' : foliage;
+}

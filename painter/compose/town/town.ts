@@ -1,0 +1,93 @@
+import {getListedCity} from '@veduta/atlas/listedCities';
+import type {HouseKitId, ListedCity} from '@veduta/atlas/listedCity';
+import type {Brief, NeighborhoodCharacter, PlaceFacts, Terrain} from '@veduta/domain/brief';
+import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
+import {type Biome, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
+import {includesCode} from '@veduta/painter/compose/town/countries';
+import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
+import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
+import {chooseCentrepieces, getLandmarkSight, type Sight} from '@veduta/painter/compose/town/sights';
+import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
+import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {hashSeed, Random} from '@veduta/painter/models/kit';
+
+export type TownSize = 'village' | 'town' | 'city';
+
+/** Everything that a brief's facts decide, before any staging arranges it. */
+export interface Town {
+  country: string;
+  size: TownSize;
+  isListed: boolean;
+  terrain: Terrain;
+  hasCanals: boolean;
+  biome: Biome;
+  character: NeighborhoodCharacter | null;
+  /** The best known first. */
+  sights: readonly Sight[];
+  /** The main kit, then any that are mixed in towards the back. */
+  houseKits: readonly HouseKitId[];
+  palette: TownPalette;
+  vegetation: Vegetation;
+  transport: Transport;
+  activity: Activity;
+  /** Scales the number of small things: 1 for Standard, more for Pro. */
+  richness: number;
+}
+
+const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyline: 1_000_000};
+/** Where a city of 200,000 already has a skyline. */
+const HIGH_RISE_COUNTRIES = 'US CA AU BR CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
+const PRO_RICHNESS = 1.7;
+
+function getSize(population: number): TownSize {
+  if (population >= MIN_POPULATIONS.city) return 'city';
+  return population >= MIN_POPULATIONS.town ? 'town' : 'village';
+}
+
+/** A neighborhood without a recorded character gets one from its name, among those that its town allows. */
+function getCharacter({neighborhood, place}: Brief, {coast, river, lake}: Terrain): NeighborhoodCharacter | null {
+  if (!neighborhood) return null;
+  const characters: NeighborhoodCharacter[] = ['oldTown', 'leafy'];
+  if (coast || river || lake) characters.push('waterfront');
+  if (place.population >= MIN_POPULATIONS.city) characters.push('nightlife');
+  if (place.population >= MIN_POPULATIONS.skyline) characters.push('towers');
+  return neighborhood.character ?? new Random(hashSeed(neighborhood.name)).pickItem(characters);
+}
+
+function listHouseKits(place: PlaceFacts, city: ListedCity | null, character: NeighborhoodCharacter | null): HouseKitId[] {
+  const hasSkyline = place.population >= (includesCode(HIGH_RISE_COUNTRIES, place.country) ? MIN_POPULATIONS.towerDistrict : MIN_POPULATIONS.skyline);
+  const kits = new Set(city?.houseKits ?? [chooseHouseKit(place)]);
+  if (character === 'towers' || (!city && hasSkyline)) kits.add('highRise');
+  if ((character === 'oldTown' || character === 'leafy') && kits.size > 1) kits.delete('highRise');
+  return [...kits];
+}
+
+export function describeTown(brief: Brief): Town {
+  const {place} = brief;
+  const city = brief.listedCityId === null ? null : getListedCity(brief.listedCityId);
+  const isListed = brief.landmarkIds.length > 0;
+  const terrain = city?.terrain ?? place.terrain;
+  const character = getCharacter(brief, terrain);
+  const houseKits = listHouseKits(place, city, character);
+  const biome = getBiome(place);
+  const foliage = getFoliageState(brief);
+  const {palette} = getHouseKit(houseKits[0]);
+  const plinth = isListed ? palette.plinth : new Random(hashSeed(place.id, 'plinth')).pickItem(PLINTH_COLORS);
+  return {
+    country: place.country,
+    size: isListed ? 'city' : getSize(place.population),
+    isListed,
+    terrain,
+    hasCanals: city ? (city.hasCanals ?? false) : place.country === 'NL' && !terrain.coast,
+    biome,
+    character,
+    sights: isListed ? brief.landmarkIds.map(getLandmarkSight) : chooseCentrepieces(place, houseKits[0]),
+    houseKits,
+    palette: createPalette({...palette, plinth}, biome, foliage),
+    vegetation: chooseVegetation({...place, terrain}, biome, foliage),
+    transport: chooseTransport(place, city),
+    activity: getActivity(brief, character, terrain.coast || terrain.lake),
+    richness: brief.quality === 'pro' ? PRO_RICHNESS : 1,
+  };
+}
