@@ -9,6 +9,13 @@ export const COMMON_MESSAGES = defineMessages({
   retry: {defaultMessage: 'Retry', description: 'Button that repeats a failed request'},
 });
 
+export const TAB_TITLES = defineMessages({
+  Weather: {defaultMessage: 'Weather', description: 'Tab with the forecast; about 10 characters fit'},
+  Create: {defaultMessage: 'Create', description: 'Tab where a scene is made; about 10 characters fit'},
+  Gallery: {defaultMessage: 'Gallery', description: 'Tab with past scenes; about 10 characters fit'},
+  Settings: {defaultMessage: 'Settings', description: 'Tab with preferences; about 10 characters fit'},
+});
+
 export function formatCreditCount(intl: IntlShape, count: number): string {
   return intl.formatMessage({defaultMessage: '{count, plural, one {# credit} other {# credits}}', description: 'An amount of credits'}, {count});
 }

@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, TypedMessageDescriptor>> 
   cost_changed: {defaultMessage: 'The cost has changed. Check it and try again.', description: 'Error: the cost in credits is higher than the one shown'},
   invalid_proof: {defaultMessage: 'We couldn’t confirm this with the store.', description: 'Error: the server refused the store’s proof of purchase'},
   unsupported_store: {defaultMessage: 'Purchases from this store aren’t supported.', description: 'Error: the server cannot check this store’s purchases'},
+  too_many_jobs: {defaultMessage: 'Wait for a scene to finish before starting another.', description: 'Error: too many of the user’s scenes are being drawn'},
   rate_limited: {defaultMessage: 'Too many tries. Wait a little and try again.', description: 'Error: too many requests'},
   weather_unavailable: {defaultMessage: 'The weather service isn’t answering. Try again soon.', description: 'Error: the weather provider failed'},
   queue_full: {defaultMessage: 'We’re very busy. Try again in a minute. You weren’t charged.', description: 'Error: too many scenes are waiting to be drawn'},

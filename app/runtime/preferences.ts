@@ -19,6 +19,7 @@ const preferencesSchema = z.object({
   hasOnboarded: z.boolean().catch(false),
   /** The offer to save the recovery code becomes pending with the first purchase. */
   recoveryCodeOffer: z.enum(['never', 'pending', 'shown']).catch('never'),
+  hasSeenProOffer: z.boolean().catch(false),
   /** The style last chosen in Create. */
   style: styleSchema.catch('miniature'),
   /** The ids of the suburbs for which the user chose the nearby city's landmarks. */

@@ -1,4 +1,5 @@
 import {loadCoreRuntime, type CoreRuntime} from '@veduta/app/runtime/coreRuntime';
+import {openSceneLibrary, type SceneLibrary} from '@veduta/app/scenes/sceneLibrary';
 import type {Services} from '@veduta/app/services/services';
 import {type CityStore, openCityStore} from '@veduta/app/weather/cityStore';
 import {openSnapshotStore, type SnapshotStore} from '@veduta/app/weather/snapshotStore';
@@ -6,6 +7,7 @@ import {openSnapshotStore, type SnapshotStore} from '@veduta/app/weather/snapsho
 /** The app's state and operations outside React. Screens get it by context; background tasks by argument. */
 export interface Runtime extends CoreRuntime {
   cities: CityStore;
+  scenes: SceneLibrary;
   snapshots: SnapshotStore;
 }
 
@@ -16,6 +18,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   return {
     ...core,
     cities,
+    scenes: await openSceneLibrary(core),
     snapshots: await openSnapshotStore(core, cities),
   };
 }

@@ -1,7 +1,12 @@
+import type {RefObject} from 'react';
+import type {View} from 'react-native';
+
 export type MediaType = 'image/jpeg' | 'video/mp4';
 
-/** Sends local files out of the app. */
+/** Sends pictures and videos out of the app. */
 export interface MediaExporter {
+  /** Resolves to the URI of a temporary PNG of the view, at the screen's pixel density. */
+  captureView(view: RefObject<View | null>): Promise<string>;
   /** Asks for add-only access to Photos if needed. */
   saveToPhotos(fileUri: string, mediaType: MediaType): Promise<'saved' | 'denied'>;
   /** Opens the share sheet. Sharing and cancelling resolve alike. */

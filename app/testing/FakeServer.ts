@@ -23,7 +23,7 @@ export class FakeServer implements Network {
 
   constructor() {
     this.setHandler('POST /devices', () => ({id: crypto.randomUUID(), token: `token-${this.getRequests('POST /devices').length}`}));
-    this.setHandler('GET /scenes', () => ({scenes: [], nextCursor: null}));
+    this.setHandler('GET /scenes/changes', () => ({scenes: [], deletedIds: [], isReset: false, cursor: '0', hasMore: false}));
   }
 
   /** In `route`, `:id` matches a UUID. */

@@ -14,7 +14,7 @@ export function createTestServices<Overrides extends Partial<Services>>(override
     files: new MemoryFileStore(),
     location: new FakeLocation(),
     logger: {warn: jest.fn(), error: jest.fn()},
-    mediaExporter: {saveToPhotos: jest.fn().mockResolvedValue('saved'), shareFile: jest.fn().mockResolvedValue(undefined)},
+    mediaExporter: {captureView: jest.fn(), saveToPhotos: jest.fn().mockResolvedValue('saved'), shareFile: jest.fn().mockResolvedValue(undefined)},
     network: new FakeServer(),
     secrets: {readDeviceToken: async () => deviceToken, writeDeviceToken: async (token: string) => void (deviceToken = token)},
     system: {openSettings: jest.fn().mockResolvedValue(undefined), setStatusBarStyle: jest.fn(), getScreenSize: () => ({width: 390, height: 844})},

@@ -1,3 +1,5 @@
+import html2canvas from 'html2canvas';
+
 import type {MediaExporter, MediaType} from '@veduta/app/services/mediaExporter';
 import {usePreviewSettings} from '@veduta/dev/previewSettings';
 
@@ -12,6 +14,11 @@ function startDownload(fileUri: string, baseName: string, mediaType: MediaType):
 
 /** Photos and the share sheet both become a browser download. */
 export const browserMediaExporter: MediaExporter = {
+  async captureView(view) {
+    // html2canvas draws a copy of the document. The copy must not have the frame's scale transform.
+    const canvas = await html2canvas(view.current as unknown as HTMLElement, {logging: false, onclone: copy => copy.body.classList.remove('framed')});
+    return canvas.toDataURL();
+  },
   saveToPhotos(fileUri, mediaType) {
     if (usePreviewSettings.getState().isPhotosAccessDenied) {
       return Promise.resolve('denied');

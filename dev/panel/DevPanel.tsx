@@ -4,11 +4,12 @@ import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {SmallText, TitleText} from '@veduta/app/components/text';
 import {PhoneSection} from '@veduta/dev/panel/PhoneSection';
+import {ScenesSection} from '@veduta/dev/panel/ScenesSection';
 import {StoreSection} from '@veduta/dev/panel/StoreSection';
 import {WeatherSection} from '@veduta/dev/panel/WeatherSection';
 
 /** One section per subject. The columns stack when the panel is narrow. */
-const COLUMNS: ComponentType[][] = [[WeatherSection], [StoreSection, PhoneSection]];
+const COLUMNS: ComponentType[][] = [[WeatherSection], [StoreSection, ScenesSection, PhoneSection]];
 
 const MIN_COLUMN_WIDTH = 320;
 

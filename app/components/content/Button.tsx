@@ -23,7 +23,8 @@ const DISABLED_COLORS: ButtonColors = {background: 'rule', border: 'rule', conte
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** Only a disabled button omits it. */
+  onPress?: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   /** Shown at the trailing edge, such as a cost. */

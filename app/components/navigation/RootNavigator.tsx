@@ -9,7 +9,11 @@ import {CitiesScreen} from '@veduta/app/components/screens/CitiesScreen';
 import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
 import {OnboardingScreen} from '@veduta/app/components/screens/OnboardingScreen';
+import {ProgressScreen} from '@veduta/app/components/screens/ProgressScreen';
+import {RecapScreen} from '@veduta/app/components/screens/RecapScreen';
 import {RecoveryCodeScreen} from '@veduta/app/components/screens/RecoveryCodeScreen';
+import {SceneScreen} from '@veduta/app/components/screens/SceneScreen';
+import {SceneViewerScreen} from '@veduta/app/components/screens/SceneViewerScreen';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import type {RootParams} from '@veduta/app/routes';
 
@@ -28,7 +32,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Alert" component={AlertScreen} />
           <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
           <Stack.Screen name="EnterRecoveryCode" component={EnterRecoveryCodeScreen} />
+          <Stack.Screen name="Recap" component={RecapScreen} />
+          <Stack.Screen name="Scene" component={SceneScreen} options={{animation: 'fade'}} />
+          <Stack.Screen name="SceneViewer" component={SceneViewerScreen} options={{animation: 'fade', gestureEnabled: false}} />
           <Stack.Group screenOptions={modalOptions}>
+            <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Credits" component={CreditsScreen} />
           </Stack.Group>
         </>

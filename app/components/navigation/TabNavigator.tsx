@@ -2,23 +2,18 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import {createBottomTabNavigator, type BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 import type {RouteProp} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {IconName} from '@veduta/app/components/core';
+import {CreateScreen} from '@veduta/app/components/screens/CreateScreen';
 import {GalleryScreen} from '@veduta/app/components/screens/GalleryScreen';
 import {WeatherScreen} from '@veduta/app/components/screens/WeatherScreen';
+import {TAB_TITLES} from '@veduta/app/lang/commonMessages';
 import type {TabParams} from '@veduta/app/routes';
 import {HEIGHTS, ICON_SIZES, TEXT_STYLES, useTheme} from '@veduta/app/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
-
-const TAB_TITLES = defineMessages({
-  Weather: {defaultMessage: 'Weather', description: 'Tab with the forecast; about 10 characters fit'},
-  Create: {defaultMessage: 'Create', description: 'Tab where a scene is made; about 10 characters fit'},
-  Gallery: {defaultMessage: 'Gallery', description: 'Tab with past scenes; about 10 characters fit'},
-  Settings: {defaultMessage: 'Settings', description: 'Tab with preferences; about 10 characters fit'},
-});
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {Weather: 'partly-sunny-outline', Create: 'color-wand-outline', Gallery: 'images-outline', Settings: 'settings-outline'};
 
@@ -44,6 +39,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={getScreenOptions}>
       <Tab.Screen name="Weather" component={WeatherScreen} />
+      <Tab.Screen name="Create" component={CreateScreen} />
       <Tab.Screen name="Gallery" component={GalleryScreen} />
     </Tab.Navigator>
   );

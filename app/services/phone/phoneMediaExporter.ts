@@ -1,11 +1,13 @@
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {shareAsync} from 'expo-sharing';
+import {captureRef} from 'react-native-view-shot';
 
 import type {MediaExporter} from '@veduta/app/services/mediaExporter';
 
 const IS_WRITE_ONLY = true;
 
 export const phoneMediaExporter: MediaExporter = {
+  captureView: view => captureRef(view, {format: 'png', result: 'tmpfile'}),
   async saveToPhotos(fileUri) {
     const permission = await requestPermissionsAsync(IS_WRITE_ONLY, []);
     if (!permission.granted) {

@@ -1,0 +1,37 @@
+import {useCallback, type ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+
+import {Chip} from '@veduta/app/components/content/Chip';
+import {Row} from '@veduta/app/components/core';
+import {GUTTER} from '@veduta/app/theme';
+
+interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipChoiceProps<Value> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: ChipOption<Value>[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+function OptionChip<Value>({value, label, selectedValue, onSelect}: ChipOption<Value> & Pick<ChipChoiceProps<Value>, 'selectedValue' | 'onSelect'>): ReactElement {
+  const selectOption = useCallback(() => onSelect(value), [onSelect, value]);
+  return <Chip size="medium" label={label} isSelected={value === selectedValue} onPress={selectOption} />;
+}
+
+/** An edge-to-edge, scrolling row of chips, of which at most one is selected. */
+export function ChipChoice<Value extends string | undefined>({label, options, selectedValue, onSelect}: ChipChoiceProps<Value>): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Row role="radiogroup" aria-label={label} gap={8} paddingX={GUTTER} paddingY={4}>
+        {options.map(option => (
+          <OptionChip key={String(option.value)} {...option} selectedValue={selectedValue} onSelect={onSelect} />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import Animated, {interpolate, useAnimatedStyle, useReducedMotion} from 'react-native-reanimated';
+
+import {Box, Row} from '@veduta/app/components/core';
+import {SmallText} from '@veduta/app/components/text';
+import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
+
+const STEPS = ['queued', 'drawing', 'ready'] as const;
+export type ProgressStep = (typeof STEPS)[number];
+
+const STEP_NAMES = defineMessages({
+  queued: {defaultMessage: 'Queued', description: 'Progress step: the scene is waiting to be drawn'},
+  drawing: {defaultMessage: 'Drawing', description: 'Progress step: the scene is being drawn'},
+  ready: {defaultMessage: 'Ready', description: 'Progress step: the scene is finished'},
+});
+
+const TRACK_HEIGHT = 6;
+const SWEEP_MS = 1300;
+
+/** It sweeps instead of filling, because the server reports no percentage. */
+function SweepingBar(): ReactElement {
+  const loopProgress = useLoopProgress(SWEEP_MS);
+  const startPercent = useReducedMotion() ? 0 : -60;
+  const sweepStyle = useAnimatedStyle(() => ({transform: [{translateX: `${interpolate(loopProgress.get(), [0, 1], [startPercent, 100])}%`}]}));
+  return (
+    <Animated.View style={sweepStyle}>
+      <Box width="60%" height={TRACK_HEIGHT} radius="full" background="onNavy" />
+    </Animated.View>
+  );
+}
+
+interface ProgressStepsProps {
+  activeStep: ProgressStep;
+}
+
+export function ProgressSteps({activeStep}: ProgressStepsProps): ReactElement {
+  const intl = useIntl();
+  const activeIndex = STEPS.indexOf(activeStep);
+  return (
+    <Row accessible role="progressbar" aria-label={intl.formatMessage(STEP_NAMES[activeStep])} aria-live="polite" gap={4} align="flex-start">
+      {STEPS.map((step, index) => (
+        <Box key={step} flex={1} gap={8}>
+          <Box height={TRACK_HEIGHT} radius="full" overflow="hidden" background={index < activeIndex ? 'onNavy' : 'onNavyRule'}>
+            {index === activeIndex && <SweepingBar />}
+          </Box>
+          <SmallText color="onNavy" weight={index === activeIndex ? 'black' : 'regular'} align="center">
+            {intl.formatMessage(STEP_NAMES[step])}
+          </SmallText>
+        </Box>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,91 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {interpolate, useAnimatedStyle, useDerivedValue, useReducedMotion, type SharedValue} from 'react-native-reanimated';
+import Svg, {Path} from 'react-native-svg';
+
+import {Box} from '@veduta/app/components/core';
+import {BLUE_ROOF_PALETTE, RED_ROOF_PALETTE} from '@veduta/app/components/progress/townPalettes';
+import {Clouds, Sun} from '@veduta/app/components/sky/SkyShapes';
+import {FALLBACK_PHRASE, SKY_THEMES} from '@veduta/app/components/sky/skyThemes';
+import {TownBuilding} from '@veduta/app/components/town/TownBuilding';
+import {getFlatRoofPath, getRoofSlopePath, getWallPath, TOWN_BUILDINGS, TOWN_VIEW_BOX, type Building} from '@veduta/app/components/town/townGeometry';
+import {TownGround} from '@veduta/app/components/town/TownGround';
+import {TownTrees} from '@veduta/app/components/town/TownTrees';
+import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
+import {useTheme} from '@veduta/app/theme';
+
+const LOOP_MS = 3600;
+const STAGGER_MS = 120;
+const RISE_MS = 600;
+const FADE_OUT_MS = 350;
+/** The point of the loop at which every building stands. */
+const COMPLETE_AT_MS = LOOP_MS - FADE_OUT_MS;
+const RISE_DISTANCE = 16;
+
+const BLUE_ROOF_BUILDING_IDS = ['school', 'cottage'];
+
+function TownLayer({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Svg width="100%" height="100%" viewBox={TOWN_VIEW_BOX} style={StyleSheet.absoluteFill}>
+      {children}
+    </Svg>
+  );
+}
+
+function getOutlinePath(building: Building): string {
+  const roofPath = building.roofHeight > 0 ? getRoofSlopePath(building, 'left') + getRoofSlopePath(building, 'right') : getFlatRoofPath(building);
+  return getWallPath(building, 'left') + getWallPath(building, 'right') + roofPath;
+}
+
+interface RisingBuildingProps {
+  building: Building;
+  startMs: number;
+  elapsedMs: SharedValue<number>;
+}
+
+/** A dashed outline, which the building rises into. */
+function RisingBuilding({building, startMs, elapsedMs}: RisingBuildingProps): ReactElement {
+  const {colors} = useTheme();
+  const opacity = useDerivedValue(() => interpolate(elapsedMs.get(), [startMs, startMs + RISE_MS / 2, COMPLETE_AT_MS, LOOP_MS], [0, 1, 1, 0], 'clamp'));
+  const outlineStyle = useAnimatedStyle(() => ({opacity: 1 - opacity.get()}));
+  const buildingStyle = useAnimatedStyle(() => {
+    const remainingFraction = interpolate(elapsedMs.get(), [startMs, startMs + RISE_MS], [1, 0], 'clamp');
+    return {opacity: opacity.get(), transform: [{translateY: RISE_DISTANCE * remainingFraction ** 3}]};
+  });
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, outlineStyle]}>
+        <TownLayer>
+          <Path d={getOutlinePath(building)} fill={colors.onNavyRule} stroke={colors.onNavy} strokeDasharray="3 3" strokeLinejoin="round" />
+        </TownLayer>
+      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, buildingStyle]}>
+        <TownLayer>
+          <TownBuilding building={building} palette={BLUE_ROOF_BUILDING_IDS.includes(building.id) ? BLUE_ROOF_PALETTE : RED_ROOF_PALETTE} />
+        </TownLayer>
+      </Animated.View>
+    </>
+  );
+}
+
+/** Takes the height that its siblings leave. */
+export function RisingTown(): ReactElement {
+  const loopProgress = useLoopProgress(LOOP_MS);
+  const isMotionReduced = useReducedMotion();
+  const elapsedMs = useDerivedValue(() => (isMotionReduced ? COMPLETE_AT_MS : loopProgress.get() * LOOP_MS));
+  return (
+    <Box minHeight={140} aria-hidden style={{flexGrow: 8}}>
+      <TownLayer>
+        <Sun phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
+        <Clouds phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
+        <TownGround palette={RED_ROOF_PALETTE} />
+      </TownLayer>
+      {TOWN_BUILDINGS.map((building, index) => (
+        <RisingBuilding key={building.id} building={building} startMs={index * STAGGER_MS} elapsedMs={elapsedMs} />
+      ))}
+      <TownLayer>
+        <TownTrees palette={RED_ROOF_PALETTE} />
+      </TownLayer>
+    </Box>
+  );
+}

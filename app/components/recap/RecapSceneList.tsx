@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+
+import {ListRow, ListSection} from '@veduta/app/components/content';
+import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+
+interface RecapSceneListProps {
+  scenes: SavedScene[];
+}
+
+/** Replaces the calendar for "On this day", whose scenes are years apart. */
+export function RecapSceneList({scenes}: RecapSceneListProps): ReactElement {
+  const {formatDate, formatTemperature} = useFormatter();
+  return (
+    <ListSection>
+      {scenes.map(scene => (
+        <ListRow
+          key={scene.id}
+          leading={<SceneThumbnail scene={scene} size={48} />}
+          title={scene.place.name}
+          subtitle={formatDate(scene.createdAt, 'full')}
+          value={formatTemperature(scene.weather.temp)}
+        />
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+
+import {Box} from '@veduta/app/components/core';
+import {ScenePicture} from '@veduta/app/components/scenes/ScenePicture';
+import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
+import {Scrim} from '@veduta/app/components/scenes/Scrim';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import {INK_STYLES} from '@veduta/app/theme';
+
+const SCRIM_EXTENT = {holdEnd: 0.275, fadeEnd: 0.52};
+
+interface SceneBackdropProps {
+  scene: SavedScene;
+}
+
+/** A scene at the top of a screen, with the scrim that keeps text in `scene.inks.weather` readable. */
+export function SceneBackdrop({scene}: SceneBackdropProps): ReactElement {
+  const ink = scene.inks.weather;
+  return (
+    <Box background={INK_STYLES[ink.color].placeholder}>
+      {scene.kind === 'image' ? <ScenePicture scene={scene} /> : <ScenePlayer scene={scene} />}
+      <Scrim ink={ink} {...SCRIM_EXTENT} />
+    </Box>
+  );
+}

@@ -1,0 +1,66 @@
+import {useCallback, useEffect, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {ScrollView} from 'react-native';
+
+import {RoundButton, Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
+import {Box, Row} from '@veduta/app/components/core';
+import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
+import {DeleteAction} from '@veduta/app/components/sceneDetail/DeleteAction';
+import {SaveAction} from '@veduta/app/components/sceneDetail/SaveAction';
+import {SceneFacts} from '@veduta/app/components/sceneDetail/SceneFacts';
+import {SceneMedia} from '@veduta/app/components/sceneDetail/SceneMedia';
+import {ShareStoryAction} from '@veduta/app/components/sceneDetail/ShareStoryAction';
+import {ShareVideoAction} from '@veduta/app/components/sceneDetail/ShareVideoAction';
+import {VideoLinkButton} from '@veduta/app/components/sceneDetail/VideoLinkButton';
+import {MissingSceneView} from '@veduta/app/components/scenes/MissingSceneView';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useSavedScene} from '@veduta/app/hooks/useScenes';
+import type {RootScreenProps} from '@veduta/app/routes';
+import {RADII} from '@veduta/app/theme';
+
+const SHEET_STYLE = {marginTop: -RADII.sheet, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet};
+
+export function SceneScreen({route, navigation}: RootScreenProps<'Scene'>): ReactElement {
+  const intl = useIntl();
+  const {scenes} = useRuntime();
+  const {sceneId} = route.params;
+  const scene = useSavedScene(sceneId);
+  const openViewer = useCallback(() => navigation.navigate('SceneViewer', {sceneId}), [navigation, sceneId]);
+  useEffect(() => scenes.markSceneOpened(sceneId), [scenes, sceneId]);
+
+  if (!scene) {
+    return <MissingSceneView />;
+  }
+  const isImage = scene.kind === 'image';
+  const ink = scene.kind === 'recap' ? 'white' : scene.inks.weather.color;
+  return (
+    <Screen key={scene.id} ink={ink} background="surface">
+      <Box width="100%" style={{position: 'absolute', zIndex: 1}}>
+        <ScreenHeader exit="back" ink={ink}>
+          <Row>
+            {isImage && <SaveAction scene={scene} output="original" />}
+            <RoundButton
+              label={intl.formatMessage({defaultMessage: 'Full screen', description: 'Button that shows a scene on the whole screen'})}
+              icon="expand-outline"
+              ink={ink}
+              onPress={openViewer}
+            />
+          </Row>
+          {isImage && <BalanceChip ink={ink} />}
+        </ScreenHeader>
+      </Box>
+      <ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerStyle={{flexGrow: 1}}>
+        <SceneMedia scene={scene} />
+        <ScreenFooter background="surface" paddingTop={16} style={SHEET_STYLE}>
+          <SceneFacts scene={scene} />
+          <VideoLinkButton scene={scene} />
+          <Row gap={8} align="flex-start" paddingTop={4}>
+            <SaveAction scene={scene} output={isImage ? 'wallpaper' : 'video'} />
+            {isImage ? <ShareStoryAction scene={scene} /> : <ShareVideoAction scene={scene} />}
+            <DeleteAction scene={scene} />
+          </Row>
+        </ScreenFooter>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {useStore} from 'zustand';
+
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import {findLatestScene} from '@veduta/domain/gallery';
+
+/** Every done scene, newest first. */
+export function useSavedScenes(): SavedScene[] {
+  return useStore(useRuntime().scenes.records, state => state.scenes);
+}
+
+export function useSavedScene(sceneId: string | null): SavedScene | null {
+  return useStore(useRuntime().scenes.records, state => state.scenes.find(scene => scene.id === sceneId) ?? null);
+}
+
+export function useLatestScene(placeId: string): SavedScene | null {
+  return useStore(useRuntime().scenes.records, state => findLatestScene(state.scenes, placeId));
+}
+
+/** Open jobs, and failed jobs that the user has not seen. Newest first. */
+export function useSceneJobs(): SceneJob[] {
+  return useStore(useRuntime().scenes.jobs, state => state.jobs);
+}

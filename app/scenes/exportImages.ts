@@ -1,0 +1,25 @@
+import {ImageManipulator, SaveFormat, type ImageManipulatorContext} from 'expo-image-manipulator';
+
+import {VIDEO_SIZE, type Size} from '@veduta/domain/framing';
+import {getWallpaperCrop} from '@veduta/domain/wallpaper';
+
+export const STORY_CARD_SIZE = VIDEO_SIZE;
+
+const JPEG_QUALITY = 0.95;
+
+async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
+  const image = await context.renderAsync();
+  const {uri} = await image.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY});
+  return uri;
+}
+
+/** Resolves to the URI of a temporary JPEG with the proportions of `screenSize`. */
+export async function createWallpaper(originalUri: string, screenSize: Size): Promise<string> {
+  const original = await ImageManipulator.manipulate(originalUri).renderAsync();
+  return saveJpeg(ImageManipulator.manipulate(original).crop(getWallpaperCrop(original, screenSize)));
+}
+
+/** A capture's size is rounded to the screen's pixel grid, so it is resized to be exact. */
+export function createStoryCardFile(captureUri: string): Promise<string> {
+  return saveJpeg(ImageManipulator.manipulate(captureUri).resize(STORY_CARD_SIZE));
+}

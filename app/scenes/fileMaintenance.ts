@@ -1,0 +1,42 @@
+import {getFileDirectory, getFilePath} from '@veduta/app/scenes/paths';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SceneContext} from '@veduta/app/scenes/sceneContext';
+import {selectRetainedScenes} from '@veduta/domain/fileRetention';
+import {listLatestScenes} from '@veduta/domain/gallery';
+import type {SceneFileName} from '@veduta/domain/scene';
+
+/** Older scenes download when they are opened, so that a Restore does not fetch a gigabyte unasked. */
+const PREFETCHED_SCENE_COUNT = 20;
+
+async function listStoredPaths({files}: SceneContext, fileName: SceneFileName): Promise<string[]> {
+  const directory = getFileDirectory(fileName);
+  return (await files.listFileNames(directory)).map(name => `${directory}/${name}`);
+}
+
+async function downloadMissingFiles(context: SceneContext, scenes: SavedScene[], fileName: SceneFileName): Promise<void> {
+  const storedPaths = new Set(await listStoredPaths(context, fileName));
+  for (const scene of scenes.filter(scene => !storedPaths.has(getFilePath(scene, fileName)))) {
+    await context.sceneFiles.loadFileUri(scene, fileName);
+  }
+}
+
+/** Deletes the full-size files that exceed the storage limit. Thumbnails and previews stay. */
+export async function evictOriginals(context: SceneContext): Promise<void> {
+  const {records, usage} = context.stores;
+  // Listed before the records are read, so that a scene that arrives meanwhile keeps its file.
+  const storedPaths = await listStoredPaths(context, 'original');
+  const retainedScenes = selectRetainedScenes(await records.waitUntilLoaded(), usage.getState().openedAtMs);
+  const retainedIds = new Set(retainedScenes.map(scene => scene.id));
+  const retainedPaths = new Set(retainedScenes.map(scene => getFilePath(scene, 'original')));
+  await usage.updateState(({openedAtMs}) => ({openedAtMs: Object.fromEntries(Object.entries(openedAtMs).filter(([id]) => retainedIds.has(id)))}));
+  await Promise.all(storedPaths.filter(path => !retainedPaths.has(path)).map(path => context.files.deleteFile(path)));
+}
+
+/** Downloads what must open offline. It stops at the first failure, and the next sync resumes it. */
+export async function prefetchFiles(context: SceneContext): Promise<void> {
+  const scenes = await context.stores.records.waitUntilLoaded();
+  const recentScenes = [...scenes.slice(0, PREFETCHED_SCENE_COUNT), ...listLatestScenes(scenes)];
+  await downloadMissingFiles(context, recentScenes, 'original');
+  await downloadMissingFiles(context, recentScenes, 'preview');
+  await downloadMissingFiles(context, scenes, 'thumbnail');
+}

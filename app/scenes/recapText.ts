@@ -1,0 +1,24 @@
+import type {IntlShape} from 'react-intl';
+
+import type {Formatter} from '@veduta/app/lang/formatter';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {listScenePlaces} from '@veduta/domain/gallery';
+import type {RecapPreset} from '@veduta/domain/recap';
+
+/** "Paris 16° · 14 April 2027". */
+export function formatRecapCaption({formatDate, formatTemperature}: Formatter, scene: SavedScene): string {
+  return `${scene.place.name} ${formatTemperature(scene.weather.temp)} · ${formatDate(scene.createdAt, 'full')}`;
+}
+
+/** "Paris · 5 Apr 2027 – 14 Apr 2027". It gives dates, because "Last 7 days" would not stay true. `scenes` is oldest first. */
+export function formatRecapTitle(intl: IntlShape, {formatDate}: Formatter, scenes: SavedScene[], preset: RecapPreset | null): string {
+  const [firstTime, lastTime] = [scenes[0].createdAt, scenes[scenes.length - 1].createdAt];
+  if (preset === 'onThisDay') {
+    return `${intl.formatMessage(SCENE_MESSAGES.onThisDay)} · ${formatDate(lastTime, 'dayMonth')}`;
+  }
+  const places = listScenePlaces(scenes);
+  const subject = places.length === 1 ? places[0].name : intl.formatMessage({defaultMessage: 'My weather', description: 'Title inside a recap video that covers several cities'});
+  const dates = new Set([formatDate(firstTime, 'shortFull'), formatDate(lastTime, 'shortFull')]);
+  return `${subject} · ${[...dates].join(' – ')}`;
+}

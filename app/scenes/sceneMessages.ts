@@ -1,0 +1,46 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+
+import type {Scene} from '@veduta/domain/scene';
+
+export const STYLE_NAMES = defineMessages({
+  miniature: {defaultMessage: 'Miniature', description: 'Art style: a small 3D model of the city'},
+  illustration: {defaultMessage: 'Illustration', description: 'Art style: an inked poster'},
+  watercolor: {defaultMessage: 'Watercolor', description: 'Art style: a watercolor painting'},
+  pixel: {defaultMessage: 'Pixel', description: 'Art style: pixel art'},
+  papercut: {defaultMessage: 'Papercut', description: 'Art style: layers of cut paper'},
+});
+
+export const QUALITY_NAMES = defineMessages({
+  standard: {defaultMessage: 'Standard', description: 'The ordinary picture quality'},
+  pro: {defaultMessage: 'Pro', description: 'The higher picture quality'},
+});
+
+/** "Miniature · Standard". */
+export function formatStyleAndQuality(intl: IntlShape, {style, quality}: Pick<Scene, 'style' | 'quality'>): string {
+  return `${intl.formatMessage(STYLE_NAMES[style])} · ${intl.formatMessage(QUALITY_NAMES[quality])}`;
+}
+
+export function formatSceneCount(intl: IntlShape, count: number): string {
+  return intl.formatMessage({defaultMessage: '{count, plural, one {# scene} other {# scenes}}', description: 'A number of scenes'}, {count});
+}
+
+/** "Drawing Paris". */
+export function formatJobTitle(intl: IntlShape, {kind, place}: Pick<Scene, 'kind' | 'place'>): string {
+  return intl.formatMessage(
+    {
+      defaultMessage: '{kind, select, video {Animating {city}} recap {Making your recap} other {Drawing {city}}}',
+      description: 'Title of a picture, video or recap that is being made',
+    },
+    {kind, city: place.name},
+  );
+}
+
+export const SCENE_MESSAGES = defineMessages({
+  connectToGenerate: {defaultMessage: 'Connect to generate', description: 'The disabled Generate button while offline'},
+  onThisDay: {defaultMessage: 'On this day', description: 'Scenes made on today’s date in earlier years'},
+  regionalScene: {defaultMessage: 'A regional scene', description: 'Shown in place of landmark names for a town that has none in the app'},
+  recap: {defaultMessage: 'Recap', description: 'A video made of several past scenes; a screen title and a badge'},
+  makeRecap: {defaultMessage: 'Make recap', description: 'Button that makes a video of several past scenes; keep it short'},
+  oneTimeOffer: {defaultMessage: 'One-time offer', description: 'Label of the offer of Pro quality at the Standard cost'},
+  tryAgain: {defaultMessage: 'Try again', description: 'Button that makes a scene again after a failure'},
+});

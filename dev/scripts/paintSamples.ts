@@ -1,0 +1,63 @@
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import {loadAtlas} from '@veduta/atlas/loadAtlas';
+import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
+import {IMAGE_SIZES, THUMBNAIL_REGION, type Region} from '@veduta/domain/framing';
+import {STYLES} from '@veduta/domain/sceneOptions';
+import {createBrief, findPlace, type BriefOptions} from '@veduta/painter/host/commands/briefOptions';
+import {runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
+import {cropImage} from '@veduta/painter/host/sceneFiles';
+
+interface Sample {
+  name: string;
+  options: Partial<BriefOptions>;
+  region: Region;
+  widthPx: number;
+}
+
+const JPEG_QUALITY = 82;
+const WHOLE_SCENE: Region = {left: 0, top: 0, width: 1, height: 1};
+
+const DEFAULT_OPTIONS: BriefOptions = {
+  place: 'Paris, FR',
+  date: '2027-04-14',
+  style: 'miniature',
+  quality: 'standard',
+  seed: 1,
+  time: 'day',
+  sky: 'partlyCloudy',
+  precipitation: 'none',
+  wind: 'calm',
+  warmth: 'mild',
+};
+
+const STYLE_SAMPLE_PLACES = {landmark: 'Paris, FR', regional: 'Annecy, FR'};
+
+const STYLE_SAMPLES = Object.entries(STYLE_SAMPLE_PLACES).flatMap(([setName, place]) =>
+  (['day', 'night'] as const).flatMap(time =>
+    STYLES.map((style): Sample => ({name: `${setName}-${time}-${style}`, options: {place, time, style}, region: THUMBNAIL_REGION, widthPx: 540})),
+  ),
+);
+
+const SAMPLES: Sample[] = [
+  ...STYLE_SAMPLES,
+  {name: 'onboarding', options: {place: 'Tokyo, JP', time: 'golden'}, region: WHOLE_SCENE, widthPx: 1170},
+  {name: 'gallery-left', options: {style: 'papercut'}, region: WHOLE_SCENE, widthPx: 486},
+  {name: 'gallery-center', options: {place: 'Tokyo, JP', time: 'golden'}, region: WHOLE_SCENE, widthPx: 540},
+  {name: 'gallery-right', options: {style: 'pixel', time: 'night'}, region: WHOLE_SCENE, widthPx: 486},
+];
+
+// `npm run samples -- pixel` paints only the samples whose name contains "pixel".
+const [nameFilter = ''] = process.argv.slice(2);
+const atlas = await loadAtlas();
+
+await runWithPainter(1, async (painter, signal) => {
+  for (const {name, options, region, widthPx} of SAMPLES.filter(sample => sample.name.includes(nameFilter))) {
+    const briefOptions = {...DEFAULT_OPTIONS, ...options};
+    const {files} = await painter.paintImage(createBrief(atlas, findPlace(atlas, briefOptions.place), briefOptions), signal);
+    const jpeg = await cropImage(sharp(files.original), IMAGE_SIZES[briefOptions.quality], region).resize(widthPx).jpeg({quality: JPEG_QUALITY, mozjpeg: true}).toBuffer();
+    await writeOutput(path.join(ASSETS_DIRECTORY, 'samples', `${name}.jpg`), jpeg);
+  }
+});
