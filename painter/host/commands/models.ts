@@ -1,48 +1,56 @@
 import {mkdir, writeFile} from 'node:fs/promises';
-import path from 'node:path';
-import {parseArgs} from 'node:util';
-import {z} from 'zod';
+import {dirname} from 'node:path';
 
-import {drawModelSheet} from '@veduta/painter/host/modelSheet/modelSheet';
+import {Command, InvalidArgumentError} from 'commander';
+
+import {drawModelSheet, type ModelTile} from '@veduta/painter/host/modelSheet/modelSheet';
+import {PREVIEW_VIEWS} from '@veduta/painter/host/modelSheet/preview';
 import {listCatalogEntries} from '@veduta/painter/models/catalog/catalog';
 import {sampleRange} from '@veduta/painter/models/kit';
 
-const USAGE = 'Usage: npm run models -- <name>... [--views day,turned,night,front,low] [--seeds 3] [--hide-names] [--out out/models.png]';
+type ViewName = ModelTile['view'];
 
-const optionsSchema = z.object({
-  views: z
-    .string()
-    .transform(list => list.split(','))
-    .pipe(z.array(z.enum(['day', 'turned', 'night', 'front', 'low']))),
-  seeds: z.coerce.number().int().min(1).max(12),
-});
+interface ModelSheetOptions {
+  views: ViewName[];
+  seeds: number;
+  hideNames: boolean;
+  out: string;
+}
 
-async function writeModelSheet(): Promise<void> {
-  const {values, positionals} = parseArgs({
-    allowPositionals: true,
-    options: {views: {type: 'string', default: 'day'}, seeds: {type: 'string', default: '1'}, out: {type: 'string', default: 'out/models.png'}, 'hide-names': {type: 'boolean'}},
-  });
-  const options = optionsSchema.safeParse(values);
-  if (!options.success) throw new Error(z.prettifyError(options.error));
-  if (positionals.length === 0) throw new Error('Name the models, such as paris, paris/notreDame, houses/haussmann, nature or life.');
+const MAX_SEED_COUNT = 12;
+const VIEW_NAMES = Object.keys(PREVIEW_VIEWS);
 
-  const {views, seeds} = options.data;
+function parseViews(list: string): ViewName[] {
+  const names = list.split(',');
+  if (!names.every((name): name is ViewName => VIEW_NAMES.includes(name))) throw new InvalidArgumentError(`Expected any of ${VIEW_NAMES.join(', ')}.`);
+  return names;
+}
+
+function parseSeedCount(text: string): number {
+  const count = Number(text);
+  if (!Number.isInteger(count) || count < 1 || count > MAX_SEED_COUNT) throw new InvalidArgumentError(`Expected an integer from 1 to ${MAX_SEED_COUNT}.`);
+  return count;
+}
+
+async function writeModelSheet(prefixes: string[], {views, seeds, hideNames, out}: ModelSheetOptions, command: Command): Promise<void> {
   const catalog = listCatalogEntries();
-  const entries = positionals.flatMap(prefix => {
+  const entries = prefixes.flatMap(prefix => {
     const matches = catalog.filter(({name}) => `${name}/`.startsWith(`${prefix}/`));
-    if (matches.length === 0) throw new Error(`No model is named "${prefix}".`);
-    return matches;
+    return matches.length > 0 ? matches : command.error(`No model is named "${prefix}".`);
   });
   const tiles = entries.flatMap(entry => sampleRange(seeds, (_fraction, seed) => views.map(view => ({...entry, view, seed}))).flat());
-  const {png, summaries} = await drawModelSheet(tiles, {groupSize: views.length * seeds, showsNames: !values['hide-names']});
-  await mkdir(path.dirname(values.out), {recursive: true});
-  await writeFile(values.out, png);
-  process.stdout.write(`${summaries.join('\n')}\nWrote ${values.out}\n`);
+  const {png, summaries} = await drawModelSheet(tiles, {groupSize: views.length * seeds, showsNames: !hideNames});
+  await mkdir(dirname(out), {recursive: true});
+  await writeFile(out, png);
+  process.stdout.write(`${summaries.join('\n')}\nWrote ${out}\n`);
 }
 
-try {
-  await writeModelSheet();
-} catch (error) {
-  process.stderr.write(`${String(error)}\n${USAGE}\n`);
-  process.exitCode = 1;
-}
+await new Command('models')
+  .description('Draws models side by side, without a browser.')
+  .argument('<names...>', 'models or directories of them, such as paris, paris/notreDame, houses/haussmann, parts, nature or life')
+  .option('--views <list>', `any of ${VIEW_NAMES.join(',')}`, parseViews, ['day'])
+  .option('--seeds <count>', 'variations of each model', parseSeedCount, 1)
+  .option('--hide-names', 'leaves the labels out', false)
+  .option('--out <path>', 'the PNG to write', 'out/models.png')
+  .action(writeModelSheet)
+  .parseAsync();
