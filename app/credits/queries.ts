@@ -9,34 +9,39 @@ const LEDGER_KEY = ['ledger'];
 const CREDITS_STALE_MS = 30_000;
 const LEDGER_PAGE_SIZE = 100;
 
-export function getCreditsQuery({api, creditsMirror}: CoreRuntime): UseQueryOptions<Credits> {
+/** A failed write is only logged, so that a full disk does not hide the server's answer. */
+function updateMirror({creditsMirror, logger}: CoreRuntime, changes: {credits: Credits} | {latestLedgerPage: LedgerPage}): Promise<void> {
+  return creditsMirror.updateState(changes).catch((error: unknown) => logger.warn('Writing the credits mirror failed', error));
+}
+
+export function getCreditsQuery(runtime: CoreRuntime): UseQueryOptions<Credits> {
   return {
     queryKey: CREDITS_KEY,
     async queryFn({signal}) {
-      const credits = await api.sendRequest({path: '/credits', schema: creditsSchema, signal});
-      await creditsMirror.updateState({credits});
+      const credits = await runtime.api.sendRequest({path: '/credits', schema: creditsSchema, signal});
+      await updateMirror(runtime, {credits});
       return credits;
     },
-    initialData: () => creditsMirror.getState().credits ?? undefined,
+    initialData: () => runtime.creditsMirror.getState().credits ?? undefined,
     initialDataUpdatedAt: 0,
     staleTime: CREDITS_STALE_MS,
   };
 }
 
-export function getLedgerQuery({api, creditsMirror}: CoreRuntime): UseInfiniteQueryOptions<LedgerPage, Error, InfiniteData<LedgerPage>, string[], string | undefined> {
+export function getLedgerQuery(runtime: CoreRuntime): UseInfiniteQueryOptions<LedgerPage, Error, InfiniteData<LedgerPage>, string[], string | undefined> {
   return {
     queryKey: LEDGER_KEY,
     async queryFn({pageParam: cursor, signal}) {
-      const page = await api.sendRequest({path: '/credits/ledger', query: {cursor, limit: LEDGER_PAGE_SIZE}, schema: ledgerPageSchema, signal});
+      const page = await runtime.api.sendRequest({path: '/credits/ledger', query: {cursor, limit: LEDGER_PAGE_SIZE}, schema: ledgerPageSchema, signal});
       if (cursor === undefined) {
-        await creditsMirror.updateState({latestLedgerPage: page});
+        await updateMirror(runtime, {latestLedgerPage: page});
       }
       return page;
     },
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
     initialData() {
-      const {latestLedgerPage} = creditsMirror.getState();
+      const {latestLedgerPage} = runtime.creditsMirror.getState();
       return latestLedgerPage ? {pages: [latestLedgerPage], pageParams: [undefined]} : undefined;
     },
     initialDataUpdatedAt: 0,
@@ -60,5 +65,5 @@ export async function refreshCredits(runtime: CoreRuntime): Promise<void> {
 export async function setCredits(runtime: CoreRuntime, credits: Credits): Promise<void> {
   await runtime.queryClient.cancelQueries({queryKey: CREDITS_KEY});
   runtime.queryClient.setQueryData(CREDITS_KEY, credits);
-  await Promise.all([runtime.creditsMirror.updateState({credits}), refreshLedger(runtime)]);
+  await Promise.all([updateMirror(runtime, {credits}), refreshLedger(runtime)]);
 }

@@ -1,6 +1,6 @@
 import {type ReactElement, useMemo} from 'react';
 
-import {SmallText} from '@veduta/app/components/text';
+import {CaptionText, SmallText} from '@veduta/app/components/text';
 import {setCredits} from '@veduta/app/credits/queries';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import type {Runtime} from '@veduta/app/runtime/runtime';
@@ -38,7 +38,7 @@ function listActionGroups(runtime: Runtime, store: FakeStore): Record<string, ()
 
 function StoreControls({store}: {store: FakeStore}): ReactElement {
   const runtime = useRuntime();
-  const checkoutResult = useStoreAccount(account => account.checkoutResult);
+  const {checkoutResult, unfinishedIds} = useStoreAccount();
   const actionGroups = useMemo(() => listActionGroups(runtime, store), [runtime, store]);
 
   return (
@@ -51,6 +51,7 @@ function StoreControls({store}: {store: FakeStore}): ReactElement {
         </PanelActions>
       ))}
       <PanelChoice label="Purchases are" options={CHECKOUT_LABELS} value={checkoutResult} onChange={setCheckoutResult} />
+      <CaptionText color="textSecondary">Unfinished transactions: {unfinishedIds.length}</CaptionText>
     </>
   );
 }

@@ -1,0 +1,146 @@
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {loadRuntime} from '@veduta/app/runtime/runtime';
+import {renderApp} from '@veduta/app/testing/renderApp';
+import {createTestServices} from '@veduta/app/testing/testServices';
+import {ApiError} from '@veduta/domain/apiError';
+import {PRODUCT_IDS} from '@veduta/domain/purchase';
+import {NO_SUBSCRIPTION} from '@veduta/domain/subscription';
+
+const WALLET_ID = crypto.randomUUID();
+const PACK_TIME = '2027-04-08T12:00:00.000Z';
+const PACK_ENTRY = {id: crypto.randomUUID(), delta: 50, bucket: 'pack', reason: 'purchase', createdAt: PACK_TIME};
+const PACK_EVENT = {id: 1, type: 'pack', holdStatus: null, sceneId: null, createdAt: PACK_TIME, entries: [PACK_ENTRY]};
+
+let billing;
+let transaction;
+let services;
+let server;
+
+function setServerBalance(pack) {
+  const credits = {purchaseUserId: WALLET_ID, balance: {subscription: 0, pack}, subscription: NO_SUBSCRIPTION, pendingProOffer: false};
+  server.setHandler('GET /credits', () => credits);
+  server.setHandler('GET /credits/ledger', () => ({events: pack > 0 ? [PACK_EVENT] : [], nextCursor: null}));
+  return credits;
+}
+
+function rejectWith(code) {
+  return () => Promise.reject(new ApiError(code, 'Scripted failure'));
+}
+
+beforeEach(() => {
+  transaction = {productId: PRODUCT_IDS.pack, proof: {store: 'app_store', kind: 'transaction', payload: 'signed'}, finish: jest.fn()};
+  billing = {
+    getProducts: jest.fn().mockResolvedValue([{id: PRODUCT_IDS.pack, displayPrice: '$4.49'}]),
+    purchase: jest.fn().mockResolvedValue({status: 'purchased', transaction}),
+    restore: jest.fn().mockResolvedValue([]),
+    onEntitlementChange: jest.fn(() => () => {}),
+  };
+  services = createTestServices({billing});
+  server = services.network;
+  setServerBalance(0);
+  server.setHandler('POST /purchases', () => ({outcome: 'granted', credits: setServerBalance(50)}));
+});
+
+async function openCredits(params = undefined) {
+  await renderApp(await loadRuntime(services), [{name: 'Credits', params}]);
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+it('says how many more credits a job needs', async () => {
+  setServerBalance(1);
+  await openCredits({cost: 3});
+  expect(await screen.findByText('You need 2 more credits for this scene')).toBeOnTheScreen();
+});
+
+it('shows the last known balance and history after an offline restart', async () => {
+  setServerBalance(50);
+  await openCredits();
+  await screen.findByLabelText(/^Pack of 50: \+50/);
+  await screen.unmountAsync();
+  server.setOnline(false);
+  await openCredits();
+  expect(await screen.findByLabelText('Balance: 50 credits')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Pack of 50: +50, 8 April · Pack')).toBeOnTheScreen();
+});
+
+it('loads prices on Retry after the store has failed', async () => {
+  billing.getProducts.mockRejectedValueOnce(new Error('Store unavailable'));
+  await openCredits();
+  await pressButton('Retry');
+  expect(await screen.findByRole('button', {name: 'Buy $4.49'})).toBeEnabled();
+});
+
+describe('a purchase', () => {
+  it("gives the store the wallet's id", async () => {
+    await openCredits();
+    await pressButton('Buy $4.49');
+    await screen.findByText('Keep your credits safe');
+    expect(billing.purchase).toHaveBeenCalledWith(PRODUCT_IDS.pack, WALLET_ID);
+  });
+
+  it('does not start while the server is failing', async () => {
+    await openCredits();
+    await screen.findByRole('button', {name: 'Buy $4.49'});
+    server.setHandler('GET /credits', rejectWith('internal_error'));
+    await pressButton('Buy $4.49');
+    await screen.findByText('Something went wrong. Please try again.');
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it('stays unfinished when the server refuses its proof', async () => {
+    server.setHandler('POST /purchases', rejectWith('invalid_proof'));
+    await openCredits();
+    await pressButton('Buy $4.49');
+    await screen.findByText(/^Your payment went through/);
+    expect(transaction.finish).not.toHaveBeenCalled();
+  });
+
+  it('that loses its connection after payment is granted on reconnection', async () => {
+    billing.purchase.mockImplementation(async () => {
+      server.setOnline(false);
+      return {status: 'purchased', transaction};
+    });
+    await openCredits();
+    await pressButton('Buy $4.49');
+    await screen.findByText(/^Your payment went through/);
+    await act(async () => server.setOnline(true));
+    await screen.findByLabelText('Balance: 50 credits');
+    await waitFor(() => expect(transaction.finish).toHaveBeenCalledTimes(1));
+  });
+
+  it('offers to save the recovery code only the first time', async () => {
+    await openCredits();
+    await pressButton('Buy $4.49');
+    await pressButton('Not now');
+    await pressButton('Buy $4.49');
+    await waitFor(() => expect(transaction.finish).toHaveBeenCalledTimes(2));
+    expect(screen.queryByText('Keep your credits safe')).toBeNull();
+  });
+});
+
+describe('a restore', () => {
+  it('does nothing unless the user confirms it', async () => {
+    await openCredits();
+    await pressButton('Restore purchases');
+    await pressButton('Cancel');
+    expect(billing.restore).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['abcd', undefined, 'A recovery code has 20 letters and digits.'],
+    ['0000 0000 0000 0000 0000', () => ({outcome: 'nothing_found', credits: setServerBalance(0)}), 'We don’t recognize this code. Check it for typos.'],
+    ['1111 1111 1111 1111 1111', rejectWith('rate_limited'), 'Too many tries. Wait a little and try again.'],
+  ])('keeps the refused code "%s" and names the cause', async (code, handleRequest, expectedMessage) => {
+    server.setHandler('POST /purchases/restore', handleRequest);
+    await openCredits();
+    await pressButton('Enter a recovery code');
+    await userEvent.paste(await screen.findByLabelText('Recovery code'), code);
+    await pressButton('Restore');
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recovery code')).toHaveDisplayValue(code);
+  });
+});
