@@ -1,8 +1,8 @@
+import {applyCityLimits} from '@veduta/atlas/build/cityLimits';
 import {inferDistricts} from '@veduta/atlas/build/inferDistricts';
 import {createNamesakeSearch, MAX_DISTRICT_OFFSET_KM} from '@veduta/atlas/build/namesakes';
-import {createNamedPoint, createPlaceLookup, getDivisionCode, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
+import {createNamedPoint, createPlaceLookup, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
 import {readTable} from '@veduta/atlas/build/tables';
-import {createNearbySearch} from '@veduta/atlas/geo';
 import {LISTED_CITIES} from '@veduta/atlas/listedCities';
 import type {Coordinates} from '@veduta/domain/place';
 
@@ -11,25 +11,6 @@ type CitiesByDistrict = Map<SourcePlace, SourcePlace>;
 interface NamedDistrict extends Coordinates {
   name: string;
   cityId: string;
-}
-
-function isInDivision(place: SourcePlace, divisionCode: string): boolean {
-  return `${getDivisionCode(place, 4)}.`.startsWith(`${divisionCode}.`);
-}
-
-/** Assigns every place in the divisions that cityLimits.tsv gives for a city. */
-function applyCityLimits(places: SourcePlace[]): CitiesByDistrict {
-  const getPlace = createPlaceLookup(places);
-  const listNearby = createNearbySearch(places);
-  const limits = readTable<'cityId' | 'divisions' | 'maxDistanceKm' | 'exceptions'>('cityLimits.tsv');
-  return new Map(
-    limits.flatMap(({cityId, divisions, maxDistanceKm, exceptions}) => {
-      const city = getPlace(cityId);
-      return listNearby(city, {maxDistanceKm: Number(maxDistanceKm)})
-        .filter(place => place !== city && divisions.split('|').some(code => isInDivision(place, code)) && !exceptions.split('|').includes(place.name))
-        .map(place => [place, city] as const);
-    }),
-  );
 }
 
 /** Gives each named district its city, a new place for it, and the existing place of that name if there is one. */

@@ -1,7 +1,7 @@
 import {group, least} from 'd3-array';
 
 import {estimateTownRadius} from '@veduta/atlas/build/radius';
-import type {SourcePlace} from '@veduta/atlas/build/sourcePlace';
+import {isCitySection, isLikelyDistrict, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
 import {createNearbySearch, getDistanceKm} from '@veduta/atlas/geo';
 import {selectSettlement} from '@veduta/atlas/locate/coverage';
 
@@ -19,17 +19,13 @@ const COUNTRIES_WITH_METROPOLITAN_CITIES = new Set(['AU']);
 
 const CAPITAL_FEATURE_CODES = new Set(['PPLC', 'PPLA']);
 const MIN_CANDIDATE_POPULATION = 2000;
-/** A smaller town gets only the places that GeoNames marks as its sections. */
+/** A smaller town does not absorb the villages beside it. */
 const MIN_CITY_POPULATION = 30_000;
 const MIN_SURROUNDING_CITY_POPULATION = 200_000;
 const MAX_SURROUNDED_POPULATION_SHARE = 0.5;
 
 /** How far from a city's center a district may lie, in city radii, by the strength of the evidence. */
 const MAX_DISTANCE_IN_RADII = {citySection: 2, sameMunicipality: 1.1, unknownPopulation: 0.9, surrounded: 0.65};
-
-function isCitySection(place: SourcePlace): boolean {
-  return place.featureCode === 'PPLX';
-}
 
 function hasCompatibleDivisions(place: SourcePlace, city: SourcePlace): boolean {
   const codes = COUNTRIES_WITH_METROPOLITAN_CITIES.has(city.country) ? city.adminCodes.slice(0, 1) : city.adminCodes.slice(0, MUNICIPALITY_LEVELS.get(city.country) ?? 2);
@@ -87,7 +83,7 @@ export function inferDistricts(places: SourcePlace[], citiesWithLimits: Set<Sour
   for (const [place, pairs] of pairsByPlace) {
     const candidates = pairs.map(pair => pair.city).filter(city => !citiesByDistrict.has(city));
     const city = selectCity(place, candidates);
-    if (city && (isCitySection(place) || city.population >= MIN_CITY_POPULATION)) {
+    if (city && (isLikelyDistrict(place) || city.population >= MIN_CITY_POPULATION)) {
       citiesByDistrict.set(place, city);
     }
   }

@@ -25,6 +25,15 @@ export function createNamedPoint({name, lat, lon, country, adminCodes}: Pick<Sou
   return {id: formatPositionId({lat, lon}), name, alternateNames: [], lat, lon, featureCode: '', country, adminCodes, population: 0, urbanPopulation: 0, elevation, timezone};
 }
 
+export function isCitySection(place: SourcePlace): boolean {
+  return place.featureCode === 'PPLX';
+}
+
+/** In a built-up area, the sources have a population for nearly every independent town. */
+export function isLikelyDistrict(place: SourcePlace): boolean {
+  return isCitySection(place) || place.population === 0;
+}
+
 /** Returns the full code of the place's division at `level`, such as `US.NY.061` at level 2. */
 export function getDivisionCode(place: Pick<SourcePlace, 'country' | 'adminCodes'>, level: number): string {
   return [place.country, ...place.adminCodes.slice(0, level)].join('.');

@@ -32,19 +32,23 @@ export interface Match {
 
 const EXACT_BONUS: Record<KeyKind, number> = {name: 3, shortName: 2.5, alternateName: 1.9, area: 1};
 const PREFIX_BONUS: Record<KeyKind, number> = {name: 1.3, shortName: 0, alternateName: -1, area: -2.5};
+/** One letter starts tens of thousands of names, of which only the best known can rank. */
+const MIN_PROMINENCE_FOR_ONE_LETTER = 6;
 
 /** Sort below and above every character of a key. */
 const MIN_CHARACTER = '\u0000';
 const MAX_CHARACTER = '\uffff';
 
-function listMatchesInRange(nameIndex: NameIndex, firstKey: string, endKey: string, bonuses: Record<KeyKind, number>): Match[] {
+function listMatchesInRange(nameIndex: NameIndex, firstKey: string, endKey: string, bonuses: Record<KeyKind, number>, minProminence = 0): Match[] {
   const {keys, keyKinds, entryIndexes, prominence} = nameIndex;
   const matches: Match[] = [];
   const endIndex = findLowerBound(keys, endKey);
   for (let keyIndex = findLowerBound(keys, firstKey); keyIndex < endIndex; keyIndex++) {
     const entryIndex = entryIndexes[keyIndex];
     const kind = KEY_KINDS[keyKinds[keyIndex]];
-    matches.push({entryIndex, score: prominence[entryIndex] + bonuses[kind], isIndirect: kind === 'alternateName' || kind === 'area'});
+    if (prominence[entryIndex] >= minProminence) {
+      matches.push({entryIndex, score: prominence[entryIndex] + bonuses[kind], isIndirect: kind === 'alternateName' || kind === 'area'});
+    }
   }
   return matches;
 }
@@ -54,5 +58,5 @@ export function findExactMatches(nameIndex: NameIndex, key: string): Match[] {
 }
 
 export function findPrefixMatches(nameIndex: NameIndex, key: string): Match[] {
-  return listMatchesInRange(nameIndex, key + MIN_CHARACTER, key + MAX_CHARACTER, PREFIX_BONUS);
+  return listMatchesInRange(nameIndex, key + MIN_CHARACTER, key + MAX_CHARACTER, PREFIX_BONUS, key.length === 1 ? MIN_PROMINENCE_FOR_ONE_LETTER : 0);
 }

@@ -35,7 +35,7 @@ function matchText(gazetteer: Gazetteer, text: string): Match[] {
   return bestScore >= CONFIDENT_SCORE ? matches : matches.concat(matchEachSplit(gazetteer, words, MAX_MISSPELLED_NAME_WORDS, findTypoMatches));
 }
 
-/** A one-letter query has tens of thousands of matches, too many to sort in full. */
+/** A short query has thousands of matches, too many to sort in full. */
 function selectBestMatches(matches: Match[]): Match[] {
   const scores = matches.map(match => match.score);
   const minScore = quickselect(scores, MAX_RANKED_MATCHES, 0, scores.length - 1, descending).at(MAX_RANKED_MATCHES) ?? -Infinity;
