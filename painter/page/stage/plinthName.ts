@@ -1,6 +1,6 @@
 import {CanvasTexture, LinearFilter, type Texture} from 'three';
 
-import type {PlaceFacts} from '@veduta/domain/brief';
+import type {Brief} from '@veduta/domain/brief';
 import {LAND, PLINTH} from '@veduta/painter/models/ground/dimensions';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
 import {NAME_FONT_FAMILY} from '@veduta/painter/page/fonts';
@@ -19,7 +19,7 @@ const MAX_WIDELY_SPACED_LENGTH = 13;
 const DOTTED_I_COUNTRIES = ['TR', 'AZ'];
 
 /** Returns a texture for NAME_AREA whose alpha is the town's name in capitals, shrunk to fit with its accents. */
-export function createNameTexture({name, country}: PlaceFacts, pixelsPerUnit: number): Texture {
+export function createNameTexture({place: {name, country}, quality}: Brief, pixelsPerUnit: number): Texture {
   const width = Math.ceil(NAME_AREA.width * pixelsPerUnit);
   const height = Math.ceil(NAME_AREA.height * pixelsPerUnit);
   const text = name.toLocaleUpperCase(DOTTED_I_COUNTRIES.includes(country) ? 'tr' : 'en');
@@ -31,6 +31,22 @@ export function createNameTexture({name, country}: PlaceFacts, pixelsPerUnit: nu
   const scale = Math.min((FONT_SIZE * pixelsPerUnit) / LAYOUT_FONT_PIXELS, (width * MAX_FILL_FRACTION) / (left + right), (height * MAX_FILL_FRACTION) / (ascent + descent));
   context.setTransform(scale, 0, 0, scale, width / 2, height / 2);
   context.fillText(text, (left - right) / 2, (ascent - descent) / 2);
+  if (quality === 'pro') drawOrnaments(context, (left + right) / 2, (width * MAX_FILL_FRACTION) / 2 / scale);
 
   return Object.assign(new CanvasTexture(context.canvas), {flipY: false, generateMipmaps: false, minFilter: LinearFilter});
+}
+
+/** Flanks the name with a diamond and a tapering rule, where there is room. Distances are from the centre. */
+function drawOrnaments(context: CanvasRenderingContext2D, nameEnd: number, faceEnd: number): void {
+  const diamondRadius = LAYOUT_FONT_PIXELS * 0.17;
+  const diamondCentre = nameEnd + 4 * diamondRadius;
+  const ruleStart = diamondCentre + 2 * diamondRadius;
+  if (ruleStart + LAYOUT_FONT_PIXELS > faceEnd) return;
+  const ornament = new Path2D(
+    `M ${diamondCentre - diamondRadius} 0 L ${diamondCentre} ${diamondRadius} L ${diamondCentre + diamondRadius} 0 L ${diamondCentre} ${-diamondRadius} Z` +
+      `M ${ruleStart} ${diamondRadius / 3} L ${faceEnd} 0 L ${ruleStart} ${-diamondRadius / 3} Z`,
+  );
+  context.fill(ornament);
+  context.scale(-1, 1);
+  context.fill(ornament);
 }

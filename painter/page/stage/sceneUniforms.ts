@@ -26,7 +26,7 @@ export function shareSceneUniforms({passes, brief, layout, weather, lighting, to
     uWaterLevel: WATER_LEVEL,
     uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? Array<number>(9).fill(0)))),
     uNameArea: toAreaUniform(NAME_AREA),
-    uName: passes.trackResource(createNameTexture(brief.place, passes.pixelsPerUnit * supersampling)),
+    uName: passes.trackResource(createNameTexture(brief, passes.pixelsPerUnit * supersampling)),
   });
 }
 

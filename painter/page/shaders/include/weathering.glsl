@@ -32,17 +32,17 @@ bool canHoldSnow(Surface surface) {
   return !isWater(surface) && !isEmitter && !isAirborne && surface.material != MATERIAL_PLINTH;
 }
 
-// Snow settles on what faces up. Sleet leaves it in patches, and traffic clears the roads.
+// Snow settles on what faces up. Sleet leaves it in patches, and roads and skating ice are swept.
 float getSnowCoverage(Surface surface, float patchNoise) {
   float slopeCoverage = smoothRamp(0.36, 0.5, surface.normal.y + (patchNoise - 0.5) * 0.3);
   float patchCoverage = smoothRamp(0.0, 0.2, uSnowCover * 1.2 - patchNoise);
-  float clearing = surface.material == MATERIAL_ROAD ? 0.08 + 0.3 * patchNoise : 1.0;
+  float clearing = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_ICE ? 0.08 + 0.3 * patchNoise : 1.0;
   return canHoldSnow(surface) ? slopeCoverage * patchCoverage * clearing : 0.0;
 }
 
 float getFrostCoverage(Surface surface, float patchNoise) {
   float exposure = surface.kind == KIND_PLANT ? smoothRamp(-0.6, 0.8, surface.normal.y) : smoothRamp(0.2, 0.9, surface.normal.y);
-  float clearing = isStreet(surface) || surface.kind == KIND_PROP ? 0.35 : 1.0;
+  float clearing = isStreet(surface) || surface.material == MATERIAL_ICE || surface.kind == KIND_PROP ? 0.35 : 1.0;
   return canHoldSnow(surface) ? uFrost * uFrost * exposure * clearing * (0.4 + 0.25 * patchNoise) : 0.0;
 }
 

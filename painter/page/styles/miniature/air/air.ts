@@ -8,6 +8,8 @@ import beamShader from '@veduta/painter/page/styles/miniature/air/beam.glsl';
 import gustShader from '@veduta/painter/page/styles/miniature/air/gust.glsl';
 import haloShader from '@veduta/painter/page/styles/miniature/air/halo.glsl';
 import leafShader from '@veduta/painter/page/styles/miniature/air/leaf.glsl';
+import moteShader from '@veduta/painter/page/styles/miniature/air/mote.glsl';
+import {listMotes} from '@veduta/painter/page/styles/miniature/air/motes';
 import rainStreakShader from '@veduta/painter/page/styles/miniature/air/rainStreak.glsl';
 import rippleShader from '@veduta/painter/page/styles/miniature/air/ripple.glsl';
 import snowflakeShader from '@veduta/painter/page/styles/miniature/air/snowflake.glsl';
@@ -41,5 +43,6 @@ export function prepareAir(stage: Stage): FrameDrawer {
     if (weather.snowCover === 0 && weather.frost < 1) passes.drawSprites(frame, leafShader, listBlownLeaves(stage, phase));
     passes.drawSprites(frame, rainStreakShader, listRainStreaks(stage, phase));
     passes.drawSprites(frame, snowflakeShader, listSnowflakes(stage, phase));
+    if (stage.brief.quality === 'pro') passes.drawSprites(frame, moteShader, listMotes(stage, phase));
   };
 }

@@ -21,7 +21,7 @@ const VAPOR_BANKS: VaporBank[] = [
   {name: 'farFog', cause: 'fog', count: 22, nearness: [-75, -25], height: [-4, 22], width: 72, aspectRatio: 2.8, opacity: 0.75},
   {name: 'highFog', cause: 'fog', count: 7, nearness: [-20, 10], height: [28, 58], width: 80, aspectRatio: 5, opacity: 0.7},
   {name: 'streetFog', cause: 'fog', count: 14, nearness: [-25, 35], height: [3, 8], width: 54, aspectRatio: 3.8, opacity: 0.6},
-  {name: 'floorFog', cause: 'fog', count: 26, nearness: [0, 110], height: [-14, -10], width: 70, aspectRatio: 3.4, opacity: 0.55},
+  {name: 'floorFog', cause: 'fog', count: 22, nearness: [0, 110], height: [-14, -10], width: 66, aspectRatio: 3.4, opacity: 0.7},
   {name: 'mist', cause: 'mist', count: 13, nearness: [-70, -5], height: [0, 9], width: 62, aspectRatio: 4.6, opacity: 0.5},
   {name: 'haze', cause: 'haze', count: 12, nearness: [-60, 10], height: [6, 62], width: 130, aspectRatio: 11, opacity: 0.36},
 ];
@@ -30,7 +30,7 @@ const SMOKE_PUFF_COUNT = 12;
 
 /** Returns drifting fog, mist and haze as sprites of vapor.glsl, back to front. */
 export function listVaporWisps({weather, lighting, layout, windSign, seed}: Stage, phase: number): Sprite[] {
-  const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.6));
+  const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.8));
   const [sine, cosine] = [getSine(layout.camera.elevation), getCosine(layout.camera.elevation)];
   const wisps = VAPOR_BANKS.filter(bank => weather[bank.cause] > 0).flatMap(bank =>
     listParticles({...bank, seed, livesPerLoop: 1}, phase, (random, age) => {

@@ -4,7 +4,7 @@
 #define TONE_MAP
 
 const float SHOULDER_START = 0.62;
-const float HUE_PRESERVATION = 0.55;
+const float HUE_PRESERVATION = 0.7;
 const float CONTRAST = 0.24;
 
 vec3 applyToneMap(vec3 light) {

@@ -9,6 +9,6 @@ void main() {
   vec2 billow = sin(vLocal.yx * vec2(5.0, 9.0) + uPhase * TAU * vec2(1.0, -1.0) * uWindSign) * vec2(0.006, 0.012);
   vec2 point = vLocal + billow - vec2((vLocal.y + 0.4) * uWind * uWindSign * 0.16, 0.0);
   vec4 cloud = sampleLayer(uSource, point * vec2(0.5, -0.5) + 0.5);
-  cloud.rgb *= 1.0 + FLASH_COLOR * uFlash * 2.6 * getGaussian((vLocal - vec2(0.0, -0.6)) * vec2(2.2, 1.5));
+  cloud.rgb *= 1.0 + FLASH_COLOR * uFlash * 1.8 * getGaussian((vLocal - vec2(0.0, -0.6)) * vec2(2.2, 1.5));
   fragmentColor = cloud * vColor.a;
 }

@@ -1,6 +1,6 @@
 // Enlarges the backdrop into a frame. Its upper part drifts, lightning brightens it, and grain hides banding.
 
-const vec3 FLASH_COLOR = vec3(0.16, 0.15, 0.22);
+const vec3 FLASH_COLOR = vec3(0.12, 0.12, 0.15);
 const float GRAIN = 2.4 / 255.0;
 
 uniform sampler2D uSource;

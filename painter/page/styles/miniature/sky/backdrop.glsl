@@ -11,7 +11,9 @@ vec3 getSkyColor() {
   color = mix(color, sqrt(uZenithColor), smoothRamp(0.0, 0.25, altitude) * 0.12 + 0.88 * smoothRamp(-0.04, 0.98, altitude));
   vec2 glowCentre = mix(uDiscPosition, vec2(uDiscPosition.x * 0.4, 32.0), uOvercast);
   vec2 glowRadii = mix(vec2(50.0, 42.0), vec2(70.0, 25.0), uOvercast);
-  return color * color + uGlowColor * getGaussian((vView - glowCentre) / glowRadii);
+  vec3 glow = uGlowColor * getGaussian((vView - glowCentre) / glowRadii);
+  // Added to a grey-blue sky, a warm glow would only turn it white, so under cloud it also replaces some of the sky.
+  return mix(color * color, uGlowColor * 1.2, getMaxChannel(glow) * uOvercast * 0.55) + glow;
 }
 
 vec3 getFloorShade() {

@@ -3,7 +3,9 @@
 #include "../../../shaders/include/ground.glsl"
 
 const int SEARCH_STEP_COUNT = 8;
-const int TAP_COUNT = 6;
+const int TAP_COUNT = 10;
+// In view units.
+const float PLINTH_HALF_WIDTH = 65.5;
 
 uniform sampler2D uTown;
 
@@ -15,11 +17,11 @@ void main() {
     plinthDistance = getPlinthDistance(projectOntoPlane(vView + vec2(0.0, rise), uFloorLevel).xz);
     rise += max(plinthDistance, 0.0) * getCameraDirection().y * 1.15;
   }
-  float wobble = (getNoise(vView * vec2(0.3, 1.6)) - 0.5) * uWetness * 1.6;
+  float wobble = (getNoise(vView * vec2(0.3, 1.6)) - 0.5) * uWetness * 0.7;
   vec4 reflection = vec4(0.0);
   for (int tap = 0; tap < TAP_COUNT; tap++) {
-    vec2 blur = getDiscPoint(tap, TAP_COUNT) * vec2(0.05, 0.12) * rise;
+    vec2 blur = getDiscPoint(tap, TAP_COUNT) * vec2(0.05, 0.12 + 0.35 * uWetness) * rise;
     reflection += sampleLayer(uTown, toTownUv(vView + vec2(wobble, 2.0 * rise) + blur)) / float(TAP_COUNT);
   }
-  fragmentColor = reflection * smoothRamp(1.5, 0.3, plinthDistance) * smoothRamp(17.0, -4.0, rise) * vColor.a;
+  fragmentColor = reflection * smoothRamp(1.5, 0.3, plinthDistance) * smoothRamp(0.0, rise + 0.1, PLINTH_HALF_WIDTH - abs(vView.x)) * smoothRamp(17.0, -4.0, rise) * vColor.a;
 }

@@ -3,12 +3,13 @@ import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import backdropShader from '@veduta/painter/page/styles/miniature/sky/backdrop.glsl';
-import cloudDeckShader from '@veduta/painter/page/styles/miniature/sky/cloudDeck.glsl';
+import {drawCloudDeck} from '@veduta/painter/page/styles/miniature/sky/cloudDeck';
 import cloudPuffShader from '@veduta/painter/page/styles/miniature/sky/cloudPuff.glsl';
 import {listCloudPuffs} from '@veduta/painter/page/styles/miniature/sky/cloudPuffs';
 import floorReflectionShader from '@veduta/painter/page/styles/miniature/sky/floorReflection.glsl';
 import highSkyShader from '@veduta/painter/page/styles/miniature/sky/highSky.glsl';
 import rainbowShader from '@veduta/painter/page/styles/miniature/sky/rainbow.glsl';
+import rainShaftsShader from '@veduta/painter/page/styles/miniature/sky/rainShafts.glsl';
 import toneMapSkyShader from '@veduta/painter/page/styles/miniature/sky/toneMapSky.glsl';
 
 /** The backdrop has no sharp edge, so it needs no more pixels than this at any output size. */
@@ -27,23 +28,30 @@ export function renderSkyLayers(stage: Stage, town: Layer): SkyLayers {
   return {backdrop: renderBackdrop(stage, town), clouds: stage.layout.sky.clouds.map(cloud => ({cloud, layer: renderCloud(stage, cloud)}))};
 }
 
-function renderBackdrop({passes, weather, brief}: Stage, town: Layer): Layer {
+function renderBackdrop(stage: Stage, town: Layer): Layer {
+  const {passes, weather, brief} = stage;
   const options = {area: FRAME_AREA, resolution: Math.min(0.7, BACKDROP_PIXELS_PER_UNIT / passes.pixelsPerUnit), format: 'rgba16f'} as const;
   const isPro = brief.quality === 'pro';
   const light = passes.renderLayer(backdropShader, options);
-  if (weather.overcast > 0) passes.drawSprites(light, cloudDeckShader, [FRAME_AREA]);
+  if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
   if (isPro) passes.drawSprites(light, highSkyShader, [FRAME_AREA]);
   if (weather.rainbow > 0) passes.drawSprites(light, rainbowShader, [FRAME_AREA]);
 
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: light}});
+  if (weather.overcast > 0 && weather.fog === 0) drawCloudDeck(stage, backdrop);
   const floorGloss = Math.max(0.5 * weather.wetness, isPro ? 0.4 : 0);
   if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town});
   return backdrop;
 }
 
-function renderCloud({passes, lighting, toView}: Stage, cloud: Cloud): Layer {
+function renderCloud({passes, lighting, weather, toView}: Stage, cloud: Cloud): Layer {
   const area = {x: cloud.x, y: cloud.y + cloud.width * 0.17, width: cloud.width * 1.24, height: cloud.width * 0.52};
   const layer = passes.createLayer({area, resolution: CLOUD_RESOLUTION});
-  passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud, toView(lighting.sunDirection.toArray())));
+  passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud, toView(lighting.sunDirection.toArray())), {
+    uCloudWidth: cloud.width,
+    uSoftness: 0,
+    uLitColor: lighting.cloudLitColor.clone().multiplyScalar(1.35 - 0.4 * weather.overcast),
+    uShadeColor: lighting.cloudShadeColor,
+  });
   return layer;
 }

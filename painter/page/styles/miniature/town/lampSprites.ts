@@ -13,6 +13,6 @@ export function listLampSprites({lighting: {lampLevel, darkness}, toView}: Stage
   return lights.map(({position, radius, color, intensity}) => {
     const {x, y} = toView(position);
     const size = 2 * radius * VISIBLE_RADIUS_FRACTION;
-    return {x, y, width: size, height: size, color: new Color(color), opacity: intensity * lampLevel * (0.6 + 0.4 * darkness), parameters: [...position, radius]};
+    return {x, y, width: size, height: size, color: new Color(color), opacity: intensity * lampLevel * (0.7 + 0.5 * darkness), parameters: [...position, radius]};
   });
 }

@@ -20,9 +20,10 @@ import wetStreetsShader from '@veduta/painter/page/styles/miniature/town/wetStre
 
 const HEIGHT_MAP_SIZE = 192;
 /** In view units. */
-const BLUR_RADII = {bounce: 5, focus: 4, nearGlow: 2.2, farGlow: 9};
+const BLUR_RADII = {bounce: 5, focus: 4, nearGlow: 2, farGlow: 11};
 /** Light varies more slowly than the models do, so its layers need no more pixels than this. */
 const MAX_LIGHT_PIXELS_PER_UNIT = {standard: 9, pro: 13};
+const GLOW_PIXELS_PER_UNIT = 3;
 
 export interface TownLayers {
   /** Premultiplied display colours. */
@@ -80,7 +81,13 @@ function renderLampLight(stage: Stage, resolution: number): Layer {
 }
 
 function addGlow({passes, townArea: area, findRegion}: Stage, town: Layer): void {
-  const highlights = passes.renderLayer(highlightsShader, {area, region: findRegion(), resolution: 0.25, uniforms: {uTown: town}});
+  const highlights = passes.renderLayer(highlightsShader, {
+    area,
+    region: findRegion(),
+    resolution: Math.min(1, GLOW_PIXELS_PER_UNIT / passes.pixelsPerUnit),
+    format: 'rgba16f',
+    uniforms: {uTown: town},
+  });
   const nearGlow = passes.blurLayer(highlights, BLUR_RADII.nearGlow);
   const farGlow = passes.blurLayer(nearGlow, BLUR_RADII.farGlow);
   passes.drawSprites(town, glowShader, findRegion({margin: BLUR_RADII.farGlow}), {uNearGlow: nearGlow, uFarGlow: farGlow});
