@@ -23,6 +23,7 @@ function readRoundedCoordinates({location}: Runtime): Promise<Coordinates | null
 /** Moves the current-location city to the user's position. It never prompts, and it rejects when the place lookup fails. */
 export async function updateCurrentCity(runtime: Runtime): Promise<LocationResult> {
   const {api, cities, location, preferences} = runtime;
+  const {hasOnboarded} = preferences.getState();
   if ((await location.getPermission()) !== 'granted') {
     await cities.detachCurrentCity();
     return 'denied';
@@ -35,6 +36,8 @@ export async function updateCurrentCity(runtime: Runtime): Promise<LocationResul
   if (previousCoordinates?.lat !== coordinates.lat || previousCoordinates.lon !== coordinates.lon) {
     const {language} = preferences.getState();
     const {place} = await fetchPlaceDetails(api, coordinates, language);
+    // "Delete all my data" may have reset the app while the fix was pending.
+    if (hasOnboarded && !preferences.getState().hasOnboarded) return 'noFix';
     await cities.saveCity({id: CURRENT_CITY_ID, place, language, coordinates, isCurrentLocation: true});
   }
   return 'located';

@@ -26,7 +26,7 @@ export const PHRASE_MESSAGES: Record<WeatherPhrase['time'], MessageDescriptor> =
   },
 });
 
-export const CONDITION_AND_TIME_MESSAGE = defineMessage({
+export const CONDITION_AND_TIME_MESSAGE = defineMessage<{condition: string; time: string}>({
   defaultMessage: '{condition}, {time, select, night {night} dawn {dawn} golden {golden hour} other {daytime}}',
   description: 'The weather condition and time of day of a scene, such as “Rain, night”',
 });

@@ -45,7 +45,9 @@ export function CityRow({city, onSelect, ...accessibilityProps}: CityRowProps): 
           {scene ? <SceneThumbnail scene={scene} size={THUMBNAIL_SIZE} /> : <TownThumbnail phrase={forecast?.phrase ?? FALLBACK_PHRASE} size={THUMBNAIL_SIZE} />}
           <Box flex={1}>
             <Row gap={4}>
-              <HeadingText style={{flexShrink: 1}}>{city.place.name}</HeadingText>
+              <HeadingText numberOfLines={1} style={{flexShrink: 1}}>
+                {city.place.name}
+              </HeadingText>
               {isSelected && <Icon name="checkmark-circle-outline" color="accent" size={ICON_SIZES.button} />}
             </Row>
             <SmallText color="textSecondary">{subtitle}</SmallText>

@@ -8,7 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ONBOARDING_SAMPLE} from '@veduta/app/assets/samples';
 import {AppIcon, Button, Screen} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
-import {HeadingText, LargeTitleText, SmallText, TitleText} from '@veduta/app/components/text';
+import {HeadingText, LargeTitleText, SmallText} from '@veduta/app/components/text';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
 import type {RootScreenProps} from '@veduta/app/routes';
@@ -18,7 +18,9 @@ import {INK_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 /** Fractions of the picture's height: the part to keep above the sheet, and the most sky that a short screen may crop. */
 const PREFERRED_VISIBLE_FRACTION = 0.93;
-const MAX_CROPPED_FRACTION = 0.2;
+const MAX_CROPPED_FRACTION = 0.18;
+/** Beyond this, the remaining sky is too low for the large headline. */
+const COMPACT_CROPPED_FRACTION = 0.12;
 const SCRIM_COLORS = [`${INK_COLORS.white.scrim}A6`, `${INK_COLORS.white.scrim}80`, `${INK_COLORS.white.scrim}00`] as const;
 const MIN_LARGE_TITLE_WIDTH = 360;
 
@@ -28,7 +30,8 @@ function OnboardingArt(): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const imageHeight = size.width / SCENE_ASPECT_RATIO;
   const croppedHeight = Math.min(Math.max(imageHeight * PREFERRED_VISIBLE_FRACTION - size.height, 0), imageHeight * MAX_CROPPED_FRACTION);
-  const Headline = size.width < MIN_LARGE_TITLE_WIDTH ? TitleText : LargeTitleText;
+  const isCompact = size.width < MIN_LARGE_TITLE_WIDTH || croppedHeight > imageHeight * COMPACT_CROPPED_FRACTION;
+  const Headline = isCompact ? HeadingText : LargeTitleText;
 
   return (
     <Box onLayout={handleLayout} style={{flexGrow: 1}}>
@@ -37,7 +40,10 @@ function OnboardingArt(): ReactElement {
         accessibilityLabel=""
         style={{position: 'absolute', top: -croppedHeight, width: size.width, height: Math.max(imageHeight, size.height + RADII.sheet)}}
       />
-      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.6, 1]} style={{gap: 16, paddingHorizontal: 24, paddingTop: insets.top + 14, paddingBottom: 96}}>
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        locations={[0, 0.6, 1]}
+        style={{gap: isCompact ? 4 : 16, paddingHorizontal: GUTTER, paddingTop: insets.top + (isCompact ? 6 : 14), paddingBottom: isCompact ? 64 : 96}}>
         <Row gap={8} justify="center">
           <AppIcon size={28} />
           <HeadingText color="whiteInk">Veduta</HeadingText>

@@ -11,7 +11,7 @@ const MOON_PATH = 'M2-24A24 24 0 1 0 23 7 19 19 0 0 1 2-24Z';
 const STAR_PATH = 'M0-4Q.6-.6 4 0 .6 .6 0 4-.6 .6-4 0-.6-.6 0-4Z';
 const LIGHTNING_PATH = 'M112-128l-13 27h10l-7 24 23-32h-11l9-19Z';
 
-const SUN_TRANSFORMS = {day: 'translate(-62 -128)', dawn: 'translate(-96 -84)', golden: 'translate(-94 -86) scale(1.1)', night: 'translate(-84 -152)'};
+const SUN_TRANSFORMS = {day: 'translate(-62 -128)', dawn: 'translate(-72 -116)', golden: 'translate(-74 -112) scale(1.15)', night: 'translate(-84 -152)'};
 
 const STAR_TRANSFORMS = [
   'translate(-150 -176) scale(0.7)',

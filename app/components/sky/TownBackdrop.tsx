@@ -1,3 +1,4 @@
+import {scaleLinear} from 'd3-scale';
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -14,6 +15,8 @@ import type {Size} from '@veduta/domain/framing';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 const TOWN_SIDE_MARGIN = 28;
+const MASK_FADE_HEIGHT = 24;
+const MASK_OPACITY = 0.8;
 const DRIFT_DISTANCE = 8;
 const DRIFT_PERIODS_MS: Record<WeatherPhrase['wind'], number> = {calm: 24_000, breezy: 14_000, gale: 7000};
 
@@ -47,6 +50,30 @@ interface TownBackdropProps {
   townFrame: TownFrame;
 }
 
+/** Repaints the sky over the precipitation above and below the town, where a snowflake could pass for part of the text. */
+function PrecipitationMask({phrase, size, townFrame: {top, height}}: TownBackdropProps): ReactElement {
+  const getSkyColor = scaleLinear([0, 1 / 3, 2 / 3, 1], getSkyTheme(phrase).gradient);
+  const getPosition = scaleLinear([0, size.height], [0, 1]).clamp(true);
+  const getMaskColor = (y: number, opacity: number) => scaleLinear(['transparent', getSkyColor(getPosition(y))])(opacity);
+  const fadeInTop = top - MASK_FADE_HEIGHT;
+  const fadeOutBottom = top + height + MASK_FADE_HEIGHT;
+
+  return (
+    <LinearGradient
+      colors={[
+        getMaskColor(0, 1),
+        getMaskColor(fadeInTop, MASK_OPACITY),
+        getMaskColor(top, 0),
+        getMaskColor(top + height, 0),
+        getMaskColor(fadeOutBottom, MASK_OPACITY),
+        getMaskColor(size.height, MASK_OPACITY),
+      ]}
+      locations={[0, getPosition(fadeInTop), getPosition(top), getPosition(top + height), getPosition(fadeOutBottom), 1]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 /** The vector town under a sky that follows the weather. It is decorative. */
 export function TownBackdrop({phrase, size, townFrame}: TownBackdropProps): ReactElement {
   const theme = getSkyTheme(phrase);
@@ -76,6 +103,7 @@ export function TownBackdrop({phrase, size, townFrame}: TownBackdropProps): Reac
         )}
       </View>
       <Precipitation kind={phrase.precipitation} size={size} />
+      {phrase.precipitation !== 'none' && <PrecipitationMask phrase={phrase} size={size} townFrame={townFrame} />}
     </LinearGradient>
   );
 }

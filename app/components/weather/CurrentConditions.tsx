@@ -7,7 +7,7 @@ import {BodyText, HeadingText, HeroText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import {GUTTER, INK_STYLES, type InkColor, TEXT_STYLES} from '@veduta/app/theme';
+import {INK_STYLES, type InkColor, TEXT_STYLES} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
@@ -32,7 +32,7 @@ export function CurrentConditions({forecast, ink, scrollOffset}: CurrentConditio
 
   return (
     <Animated.View style={fadeStyle}>
-      <Row accessible wrap paddingX={GUTTER} paddingTop={2} style={{columnGap: 10}}>
+      <Row accessible wrap paddingX={20} paddingTop={2} style={{columnGap: 10}}>
         <HeroText color={color}>{formatTemperature(forecast.temp)}</HeroText>
         <Box flex={1} style={{minWidth: MIN_DETAILS_WIDTH}}>
           <HeadingText color={color}>{formatCondition(forecast.conditionCode, forecast.phrase.time === 'day')}</HeadingText>

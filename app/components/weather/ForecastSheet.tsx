@@ -4,14 +4,11 @@ import Animated, {clamp, type SharedValue, useAnimatedStyle} from 'react-native-
 
 import {ListSection} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
-import {DailySection} from '@veduta/app/components/weather/DailySection';
 import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow';
 import {ForecastFooter} from '@veduta/app/components/weather/ForecastFooter';
-import {GaugesSection} from '@veduta/app/components/weather/GaugesSection';
-import {HourlySection} from '@veduta/app/components/weather/HourlySection';
+import {ForecastSections} from '@veduta/app/components/weather/ForecastSections';
 import {NextHourSection} from '@veduta/app/components/weather/NextHourSection';
 import {hasStatusBanner, StatusBanners} from '@veduta/app/components/weather/StatusBanners';
-import {SunSection} from '@veduta/app/components/weather/SunSection';
 import {UpcomingHours} from '@veduta/app/components/weather/UpcomingHours';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII, SECTION_GAP} from '@veduta/app/theme';
@@ -52,10 +49,7 @@ export function ForecastSheet({city, forecast, weather, scrollOffset, expandedOf
           {!hasStatusBanner(forecast, weather) && forecast.hourly.length > 1 && <UpcomingHours hourly={forecast.hourly} />}
           <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
         </Box>
-        {forecast.hourly.length > 0 && <HourlySection forecast={forecast} />}
-        {forecast.today && <DailySection forecast={forecast} />}
-        {forecast.today && <SunSection forecast={forecast} />}
-        {forecast.conditionsSource !== 'outdated' && <GaugesSection conditions={forecast} />}
+        <ForecastSections forecast={forecast} />
         {forecast.alerts.length === 0 && (
           <ListSection>
             <DatasetStatusRow

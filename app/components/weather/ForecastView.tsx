@@ -1,10 +1,10 @@
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {type LayoutChangeEvent, RefreshControl, StyleSheet} from 'react-native';
-import Animated, {clamp, useAnimatedRef, useAnimatedStyle, useReducedMotion, useScrollOffset} from 'react-native-reanimated';
+import Animated, {clamp, useAnimatedScrollHandler, useAnimatedStyle, useReducedMotion, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Screen} from '@veduta/app/components/content';
-import {Box} from '@veduta/app/components/core';
+import {Box, Separator} from '@veduta/app/components/core';
 import {SceneBackdrop} from '@veduta/app/components/scenes/SceneBackdrop';
 import {getSkyTheme} from '@veduta/app/components/sky/skyThemes';
 import {TownBackdrop, type TownFrame} from '@veduta/app/components/sky/TownBackdrop';
@@ -17,6 +17,7 @@ import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useLatestScene} from '@veduta/app/hooks/useScenes';
+import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII} from '@veduta/app/theme';
 import type {City} from '@veduta/app/weather/city';
@@ -51,8 +52,10 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   const handleTownLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => setTownFrame({top: headerHeight + layout.y, height: layout.height}), [headerHeight]);
 
   const isMotionReduced = useReducedMotion();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+  const headerRuleStyle = useScrollFade(scrollOffset, {hiddenAt: expandedOffset, visibleAt: expandedOffset + RADII.sheet});
   const parallaxStyle = useAnimatedStyle(() => ({transform: [{translateY: isMotionReduced ? 0 : -clamp(scrollOffset.get() * PARALLAX_RATE, 0, MAX_PARALLAX_OFFSET)}]}));
   const expandSheet = useCallback(() => scrollRef.current?.scrollTo({y: expandedOffset, animated: !isMotionReduced}), [expandedOffset, isMotionReduced, scrollRef]);
 
@@ -74,6 +77,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
       </WeatherHeader>
       <Animated.ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
         refreshControl={<RefreshControl refreshing={isPullRefreshing} onRefresh={handlePull} tintColor={INK_COLORS[ink].text} />}>
         <Box minHeight={expandedOffset} gap={8}>
@@ -95,7 +99,10 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
           onExpand={expandSheet}
         />
       </Animated.ScrollView>
-      {visibleLedgeHeight < LEDGE_ROW_HEIGHT && (
+      <Animated.View style={[{position: 'absolute', top: headerHeight, left: 0, right: 0}, headerRuleStyle]}>
+        <Separator />
+      </Animated.View>
+      {size.height > 0 && visibleLedgeHeight < LEDGE_ROW_HEIGHT && (
         <PinnedBanners scrollOffset={scrollOffset} visibleLedgeHeight={visibleLedgeHeight}>
           <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
         </PinnedBanners>

@@ -41,19 +41,25 @@ export function CompassDial({bearing}: {bearing: number | null}): ReactElement {
 interface GaugeProps {
   title: string;
   value: string;
+  unit?: string;
   caption: string;
   /** An `ArcDial` or a `CompassDial`. */
   children: ReactNode;
 }
 
-export function Gauge({title, value, caption, children}: GaugeProps): ReactElement {
+export function Gauge({title, value, unit, caption, children}: GaugeProps): ReactElement {
   return (
-    <Box role="group" accessible aria-label={`${title}, ${value} ${caption}`} flex={1} align="center">
+    <Box role="group" accessible aria-label={[title, value, unit, caption].filter(Boolean).join(' ')} flex={1} align="center">
       <Box width={DIAL_SIZE} height={DIAL_SIZE} align="center" justify="center">
         <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox={`${-DIAL_SIZE / 2} ${-DIAL_SIZE / 2} ${DIAL_SIZE} ${DIAL_SIZE}`} style={StyleSheet.absoluteFill} aria-hidden>
           {children}
         </Svg>
         <HeadingText allowFontScaling={false}>{value}</HeadingText>
+        {unit !== undefined && (
+          <CaptionText color="textSecondary" allowFontScaling={false} style={{marginTop: -5}}>
+            {unit}
+          </CaptionText>
+        )}
       </Box>
       <SmallText weight="bold" align="center">
         {title}

@@ -13,8 +13,8 @@ const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const EXTREME_UV_INDEX = 11;
 
 /** The World Health Organization's exposure categories. */
-const getUvLevel = scaleThreshold([3, 6, 8, EXTREME_UV_INDEX], ['low', 'moderate', 'high', 'veryHigh', 'extreme']);
-const getHumidityLevel = scaleThreshold([0.3, 0.7], ['low', 'moderate', 'high']);
+const getUvLevel = scaleThreshold<number, string>([3, 6, 8, EXTREME_UV_INDEX], ['low', 'moderate', 'high', 'veryHigh', 'extreme']);
+const getHumidityLevel = scaleThreshold<number, string>([0.3, 0.7], ['low', 'moderate', 'high']);
 
 function getCompassPoint(bearing: number): string {
   return COMPASS_POINTS[Math.round((bearing / 360) * COMPASS_POINTS.length) % COMPASS_POINTS.length];
@@ -26,17 +26,21 @@ function WindGauge({windSpeed, windDirection}: Pick<Conditions, 'windSpeed' | 'w
   const unitName = intl.formatMessage({defaultMessage: '{unit, select, milesPerHour {mph} metersPerSecond {m/s} other {km/h}}', description: 'Unit of wind speed'}, {unit});
   const caption =
     windDirection === null
-      ? unitName
+      ? ''
       : intl.formatMessage(
           {
-            defaultMessage: '{unit} from {point, select, N {N} NE {NE} E {E} SE {SE} S {S} SW {SW} W {W} other {NW}}',
-            description: 'Unit of wind speed, and the compass point that the wind comes from',
+            defaultMessage: 'From {point, select, N {N} NE {NE} E {E} SE {SE} S {S} SW {SW} W {W} other {NW}}',
+            description: 'The compass point that the wind comes from',
           },
-          {unit: unitName, point: getCompassPoint(windDirection)},
+          {point: getCompassPoint(windDirection)},
         );
 
   return (
-    <Gauge title={intl.formatMessage({defaultMessage: 'Wind', description: 'Title of a gauge'})} value={intl.formatNumber(convertWindSpeed(windSpeed, unit))} caption={caption}>
+    <Gauge
+      title={intl.formatMessage({defaultMessage: 'Wind', description: 'Title of a gauge'})}
+      value={intl.formatNumber(convertWindSpeed(windSpeed, unit))}
+      unit={unitName}
+      caption={caption}>
       <CompassDial bearing={windDirection} />
     </Gauge>
   );

@@ -7,7 +7,9 @@ import {GRADIENTS, RADII, useTheme} from '@veduta/app/theme';
 
 const BAR_HEIGHT = 6;
 const MARKER_SIZE = 12;
-const getColorAtPercent = scaleLinear([0, 33, 67, 100], GRADIENTS.temperatureRange);
+/** A colour always means the same temperature, so that a freezing week never looks warm. */
+const COLOR_STOPS_CELSIUS = [0, 10, 19, 27];
+const getTemperatureColor = scaleLinear(COLOR_STOPS_CELSIUS, GRADIENTS.temperatureRange).clamp(true);
 
 export interface TemperatureRange {
   low: number;
@@ -31,7 +33,7 @@ export function TemperatureRangeBar({range, overallRange, currentTemp}: Temperat
   return (
     <Box flex={1} height={BAR_HEIGHT} justify="center" radius="full" background="rule">
       <LinearGradient
-        colors={[getColorAtPercent(startPercent), getColorAtPercent((startPercent + endPercent) / 2), getColorAtPercent(endPercent)]}
+        colors={[getTemperatureColor(range.low), getTemperatureColor((range.low + range.high) / 2), getTemperatureColor(range.high)]}
         start={{x: 0, y: 0}}
         end={{x: 1, y: 0}}
         style={{left: `${startPercent}%`, width: `${endPercent - startPercent}%`, minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADII.full}}

@@ -1,0 +1,104 @@
+import {addMinutes} from 'date-fns/addMinutes';
+
+import {findCity} from '@veduta/app/weather/cityStore';
+import {refreshWeather} from '@veduta/app/weather/refreshWeather';
+import {addTestCity, PARIS, setWeatherHandlers, TOKYO} from '@veduta/app/weather/testing/cities';
+import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
+import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
+
+test('fetches each saved city with its rounded coordinates and its place id', async () => {
+  const {runtime, server} = await setUpWeatherTest();
+  await addTestCity(runtime, PARIS);
+  await addTestCity(runtime, TOKYO);
+
+  await refreshWeather(runtime);
+
+  expect(server.getRequests('GET /weather').map(request => request.query)).toEqual([
+    {lat: 48.85, lon: 2.35, placeId: PARIS.id, language: 'en'},
+    {lat: 35.69, lon: 139.69, placeId: TOKYO.id, language: 'en'},
+  ]);
+});
+
+test('joins concurrent refreshes', async () => {
+  const {runtime, server} = await setUpWeatherTest();
+  await addTestCity(runtime);
+
+  await Promise.all([refreshWeather(runtime), refreshWeather(runtime)]);
+
+  expect(server.getRequests('GET /weather')).toHaveLength(1);
+});
+
+test.each([
+  ['available', 4, 1],
+  ['available', 5, 2],
+  ['unsupported', 14, 1],
+  ['unsupported', 15, 2],
+])('with %s minute data, a restart after %d minutes brings the request count to %d', async (minutesStatus, minuteCount, expectedCount) => {
+  const {runtime, services, server, advanceMinutes} = await setUpWeatherTest(buildSnapshot({minutesStatus}));
+  await addTestCity(runtime);
+  await refreshWeather(runtime);
+
+  advanceMinutes(minuteCount);
+  await refreshWeather(await loadWeatherRuntime(services));
+
+  expect(server.getRequests('GET /weather')).toHaveLength(expectedCount);
+});
+
+test("refreshes on time although the phone's clock is hours behind", async () => {
+  const {runtime, server, advanceMinutes} = await setUpWeatherTest();
+  setWeatherHandlers(server, buildSnapshot({fetchedAt: addMinutes(runtime.clock.now(), 180).toISOString()}));
+  await addTestCity(runtime);
+  await refreshWeather(runtime);
+
+  advanceMinutes(5);
+  await refreshWeather(runtime);
+
+  expect(server.getRequests('GET /weather')).toHaveLength(2);
+});
+
+test('a change of language while offline keeps the stored snapshot', async () => {
+  const {runtime, server} = await setUpWeatherTest();
+  const city = await addTestCity(runtime);
+  await refreshWeather(runtime);
+
+  server.setOnline(false);
+  await runtime.preferences.updateState({language: 'it'});
+  await refreshWeather(runtime);
+
+  expect(runtime.snapshots.findSnapshot(city)).toEqual(buildSnapshot());
+});
+
+test('a change of language renames the cities', async () => {
+  const {runtime, server} = await setUpWeatherTest();
+  await addTestCity(runtime);
+  server.setHandler('GET /places/at', () => ({place: {...PARIS, name: 'Parigi'}, neighborhood: null, landmarks: [], nearbyCity: null}));
+
+  await runtime.preferences.updateState({language: 'it'});
+  await refreshWeather(runtime);
+
+  expect(findCity(runtime.cities.getState(), PARIS.id).place.name).toBe('Parigi');
+});
+
+test('deleting a city deletes its stored snapshot', async () => {
+  const {runtime} = await setUpWeatherTest();
+  const city = await addTestCity(runtime);
+  await refreshWeather(runtime);
+  expect(await runtime.storage.listKeys()).toContain(`weather/${city.id}`);
+
+  await runtime.cities.removeCity(city.id);
+
+  expect(await runtime.storage.listKeys()).not.toContain(`weather/${city.id}`);
+});
+
+test("a response that arrives after the user's data was deleted is not stored", async () => {
+  const {runtime, server} = await setUpWeatherTest();
+  await addTestCity(runtime);
+  server.setHandler('GET /weather', async () => {
+    await runtime.storage.clearUserData();
+    return buildSnapshot();
+  });
+
+  await refreshWeather(runtime);
+
+  expect(await runtime.storage.listKeys()).toEqual([]);
+});
