@@ -49,6 +49,11 @@ export function growFootprint(footprint: Footprint, margin: number): Footprint {
   return {...footprint, width: footprint.width + 2 * margin, depth: footprint.depth + 2 * margin, cornerRadius: Math.max(0, (footprint.cornerRadius ?? 0) + margin)};
 }
 
+/** The radius of the smallest circle around a footprint. */
+export function getCircumradius({width, depth, cornerRadius = 0}: Footprint): number {
+  return getMagnitude(width / 2 - cornerRadius, depth / 2 - cornerRadius) + cornerRadius;
+}
+
 export function uniteFields(fields: readonly Field[]): Field {
   return (x, z) => {
     let distance = FAR;

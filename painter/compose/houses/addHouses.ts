@@ -28,7 +28,7 @@ function rateHouse(draft: Draft, house: House): number {
   const isHidden = isBehindSight(site.placements, projection, x, topography.getLevel(x, z) + height * 0.6, z);
   const hidden = measureHiddenGround(draft, x, z, height, depth / 2);
   const position = town.size === 'city' ? getRemoteness(draft, x, z) : -getLeadDistance(draft, house) / 26;
-  return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - hidden.street * 0.1 + random.nextBetween(0, 0.6);
+  return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - (hidden.street + hidden.plot) * 0.14 + random.nextBetween(0, 0.6);
 }
 
 /** Drops the least valuable houses, from the ends of rows first, so that rows stay whole. */
@@ -58,8 +58,8 @@ function isShop(draft: Draft, house: House): boolean {
 
 /** Lines streets, shores and terraces with houses, and returns them. */
 export function addHouses(draft: Draft): House[] {
-  const {size, character, richness, houseKits} = draft.town;
-  const density = DENSITY_BY_SIZE[size] * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.3;
+  const {size, isListed, character, richness, houseKits} = draft.town;
+  const density = (isListed ? 1 : DENSITY_BY_SIZE[size]) * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.3;
   const houses = thinHouses(draft, packHouses(draft), Math.round(getHouseKit(houseKits[0]).maxHouseCount * density));
   for (const house of houses) {
     const {kitId, width, depth, storeys} = house;

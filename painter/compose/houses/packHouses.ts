@@ -1,6 +1,6 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {Draft} from '@veduta/painter/compose/draft';
-import {type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {getHeading, getTangent, mixPoints} from '@veduta/painter/compose/geometry/polylines';
 import {type Frontage, FRONTAGE_STEP, listFrontages} from '@veduta/painter/compose/houses/frontages';
@@ -20,6 +20,7 @@ export interface House extends Footprint {
 const SNAP_ANGLE = 9;
 const MIN_STREET_DISTANCE = 3.2;
 const MIN_WATER_DISTANCE = 2.4;
+const MIN_SIGHT_DISTANCE = 5;
 
 /** From 0 at the front of the land to 1 at the back. */
 export function getRemoteness({projection}: Draft, x: number, z: number): number {
@@ -57,6 +58,11 @@ function isGroundFree(draft: Draft, footprint: Footprint, points: readonly Point
   );
 }
 
+function isCrowdingSight({site}: Draft, points: readonly Point2[]): boolean {
+  const buildings = site.placements.filter(({subject}) => subject.landmark.site === 'ground' || subject.landmark.site === 'waterfront');
+  return buildings.map(({footprint}) => createBoxField(footprint)).some(getDistance => points.some(([x, z]) => getDistance(x, z) < MIN_SIGHT_DISTANCE));
+}
+
 /** Returns the plot behind the frontage from `start` to `end`, turned so that its street front faces the camera. */
 function createPlot({projection}: Draft, start: Point2, end: Point2, width: number, depth: number): Footprint & {yaw: number} {
   const tangent = getTangent([start, end], 0);
@@ -92,7 +98,7 @@ function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, ho
     getRectangleGap(plot, other) < (other.frontage === frontage ? 0 : Math.max(0.3, kit.gap * kit.scale));
   if (houses.some(isTooClose)) return undefined;
   const points = sampleFootprint(plot, 2.5);
-  if (!isGroundFree(draft, plot, points)) return undefined;
+  if (!isGroundFree(draft, plot, points) || isCrowdingSight(draft, points)) return undefined;
 
   // A roof narrows towards its ridge, so only part of its height hides anything.
   const storeyLimit = Math.floor((draft.getHeightLimit(points) / kit.scale - kit.roofHeight * 0.5) / kit.storeyHeight);

@@ -14,11 +14,11 @@ import {
 } from '@veduta/painter/compose/plans/inlandPlans';
 import type {DrawPlan} from '@veduta/painter/compose/plans/plan';
 import {drawBend, drawEmbankment, drawFrontBend, drawIsland, drawMeander, drawRiverRoundabout, drawRiverside} from '@veduta/painter/compose/plans/riverPlans';
-import {drawBackSpan, drawCornerSpans, drawFrontSpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
+import {drawBackSpan, drawBaySpan, drawCornerSpans, drawFrontSpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
 import type {Town} from '@veduta/painter/compose/town/town';
 
 /** By the number of landmark bridges, from one. */
-const SPAN_PLANS = [[drawFrontSpan, drawCornerSpans, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
+const SPAN_PLANS = [[drawFrontSpan, drawCornerSpans, drawBaySpan, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
 const RIVER_PLANS = [drawRiverside, drawIsland, drawBend, drawEmbankment, drawRiverRoundabout, drawMeander, drawFrontBend];
 const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawFrontBend, drawCanalBranch, drawIsland];
 const COAST_PLANS = [drawBay, drawSeafront, drawHarbour, drawPeninsula, drawCove, drawHeadland];
@@ -26,8 +26,9 @@ const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout,
 
 const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'haussmann', 'centralEuropean', 'latinColonial', 'southAsian', 'chinese'];
 
-function listInlandPlans({terrain, houseKits, isListed}: Town): DrawPlan[] {
-  const plans = [...INLAND_PLANS];
+/** Adds the plans that only some regions build. */
+function addRegionalPlans(commonPlans: readonly DrawPlan[], {terrain, houseKits, isListed}: Town): DrawPlan[] {
+  const plans = [...commonPlans];
   if (houseKits[0] === 'medina' && !isListed) plans.splice(4, 0, drawWalledTown);
   if (terrain.relief !== 'flat' && HILL_TOWN_KITS.includes(houseKits[0]) && !isListed) plans.unshift(drawHillTown);
   return plans;
@@ -42,6 +43,6 @@ export function listPlans(town: Town): readonly DrawPlan[] {
   if (town.hasCanals) return [...CANAL_PLANS, coast ? drawEstuary : drawBend];
   if (coast) return river ? [...COAST_PLANS, drawEstuary] : COAST_PLANS;
   if (lake) return [...COAST_PLANS, river ? drawEstuary : drawLake];
-  if (river) return RIVER_PLANS;
-  return town.isListed && sites.includes('waterfront') ? [drawLake, drawPark] : listInlandPlans(town);
+  if (river) return addRegionalPlans(RIVER_PLANS, town);
+  return town.isListed && sites.includes('waterfront') ? [drawLake, drawPark] : addRegionalPlans(INLAND_PLANS, town);
 }

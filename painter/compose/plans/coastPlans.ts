@@ -16,7 +16,8 @@ function chooseShore({town, random}: PlanContext): ShoreType {
 function getCoastParts(context: PlanContext, coastline: Polyline): Pick<Plan, 'water' | 'waterType' | 'shore' | 'streets'> {
   const hasWaterfrontSight = context.subjects.some(subject => subject.landmark.site === 'waterfront');
   const streets = hasWaterfrontSight ? [] : [offsetPolyline(coastline, -SHORE_ROAD_DISTANCE - 0.6)];
-  return {water: createSideField(coastline), waterType: 'open', shore: chooseShore(context), streets};
+  const getSide = createSideField(coastline);
+  return {water: (x, z) => -getSide(x, z), waterType: 'open', shore: chooseShore(context), streets};
 }
 
 /** How far the water gives way: three landmarks need more land than one centrepiece. */

@@ -1,12 +1,7 @@
-import {createDisc, type Field, getMagnitude} from '@veduta/painter/compose/geometry/fields';
+import {createDisc, type Field, getCircumradius, getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
-import {createLineAlongX, createLineAlongZ, createPlan, createWave, OFF_LAND, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
-import {clamp, createCircle, listPoints, movePolygon, type Point2, type Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
-
-function createRing(center: Point2, radius: number): Polyline {
-  const ring = movePolygon(createCircle(radius, 40), ...center);
-  return [...ring, ring[0]];
-}
+import {createLineAlongX, createLineAlongZ, createPlan, createRing, createWave, OFF_LAND, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
+import {clamp, listPoints, type Point2, type Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 
 function createBlobField(random: Random, [centerX, centerZ]: Point2, radius: number, irregularity: number): Field {
   const [firstPhase, secondPhase] = [random.nextBetween(0, 6), random.nextBetween(0, 6)];
@@ -18,8 +13,7 @@ function createBlobField(random: Random, [centerX, centerZ]: Point2, radius: num
 
 /** A ring road that fits around the leading sight, with avenues leading out of it. */
 export function createRoundabout({subjects: [lead], random}: PlanContext, [x, z]: Point2): Polyline[] {
-  const {width, depth, cornerRadius} = lead.silhouettes[0].footprint;
-  const radius = clamp((getMagnitude(width / 2 - cornerRadius, depth / 2 - cornerRadius) + cornerRadius) * lead.idealScale + 4.2, 15, 24);
+  const radius = clamp(getCircumradius(lead.silhouettes[0].footprint) * lead.idealScale + 4.2, 15, 24);
   const backAvenue = random.nextBoolean() ? createLineAlongX(z, x - radius, -OFF_LAND) : createLineAlongZ(x, z - radius, -OFF_LAND);
   return [createRing([x, z], radius), createLineAlongX(z, x + radius), createLineAlongZ(x, z + radius), backAvenue];
 }

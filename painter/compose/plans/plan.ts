@@ -2,7 +2,7 @@ import {EMPTY_FIELD, type Field, type Footprint} from '@veduta/painter/compose/g
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import type {Subject} from '@veduta/painter/compose/sites/subjects';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {listPoints, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
+import {createCircle, listPoints, movePolygon, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
 
 /** Lines that cross the land run out to this coordinate, well beyond its edge. */
 export const OFF_LAND = 70;
@@ -62,6 +62,11 @@ export function createLineAlongX(z: number, startX = -OFF_LAND, endX = OFF_LAND)
 
 export function createLineAlongZ(x: number, startZ = -OFF_LAND, endZ = OFF_LAND): Polyline {
   return listPoints([x, startZ], [x, endZ]);
+}
+
+export function createRing(center: Point2, radius: number): Polyline {
+  const ring = movePolygon(createCircle(radius, 40), ...center);
+  return [...ring, ring[0]];
 }
 
 /** A gentle wave that crosses the land towards +x, around `z`. */

@@ -1,4 +1,4 @@
-import {createBoxField, type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field} from '@veduta/painter/compose/geometry/fields';
 import {createSideField, offsetPolyline, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createRoundabout} from '@veduta/painter/compose/plans/inlandPlans';
 import {createLineAlongZ, createPlan, createWave, OFF_LAND, type Plan, type PlanContext, SHORE_ROAD_DISTANCE} from '@veduta/painter/compose/plans/plan';

@@ -1,6 +1,7 @@
-import {createBoxField, type Field} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field, toPlanPoint, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {createSideField, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createLineAlongX, createLineAlongZ, createPlan, type Crossing, OFF_LAND, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
+import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
 import {interpolate, listPoints, type Point2, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 
 /** A landmark bridge's needs, in scene units. */
@@ -19,6 +20,8 @@ interface ChannelSection {
 
 /** The banks stay parallel for this distance on each side of a bridge. */
 const PARALLEL_BANK_LENGTH = 6;
+/** Wider water at the back would leave the other sights no land. */
+const MAX_BACK_SPAN_WIDTH = 45;
 
 function listSpanSizes({subjects}: PlanContext): SpanSize[] {
   return subjects.flatMap(({spanLength, idealScale, silhouettes}) =>
@@ -61,13 +64,36 @@ function createStrait(bridges: readonly ChannelSection[], narrows: readonly Chan
 /** One bridge across the front, over water that narrows towards the back. */
 export function drawFrontSpan(context: PlanContext): Plan {
   const bridge = createBridgeSection(listSpanSizes(context)[0], context.random.nextBetween(22, 28));
-  const narrows = {z: -38, x: context.random.nextBetween(36, 42), width: getNarrowWidth(context)};
+  const narrows = {z: -26, x: context.random.nextBetween(36, 42), width: getNarrowWidth(context)};
   return createStrait([bridge], [narrows], listPoints([-4, -30], [-35, 0]));
+}
+
+/** One bridge that faces the camera across the mouth of a bay, which a river feeds from the side. */
+export function drawBaySpan(context: PlanContext): Plan {
+  const {town, random} = context;
+  const [{waterWidth}] = listSpanSizes(context);
+  const middle = random.nextBetween(13, 17);
+  const bridge = {x: middle, z: middle, yaw: 45};
+  const bayDepth = 12 + waterWidth * 0.25;
+  const [bayX, bayZ] = toPlanPoint(bridge, 0, 100 - bayDepth);
+  const getBayDistance = createBoxField({x: bayX, z: bayZ, yaw: bridge.yaw, width: waterWidth, depth: 200, cornerRadius: bayDepth - PARALLEL_BANK_LENGTH});
+  const river = roundCorners(listPoints([-OFF_LAND, middle - 11], [middle - 11, middle - 11], [OFF_LAND, OFF_LAND]), 12);
+  const hasRiver = town.terrain.river || town.hasCanals || !town.terrain.coast;
+  return createPlan({
+    water: hasRiver ? uniteFields([getBayDistance, createChannelField(river, 7)]) : getBayDistance,
+    waterType: 'river',
+    channels: hasRiver ? [river] : [],
+    streets: [[toPlanPoint(bridge, -OFF_LAND, 0), toPlanPoint(bridge, OFF_LAND, 0)]],
+    crossings: [{center: [middle, middle], yaw: bridge.yaw}],
+    lots: hasRiver ? listPoints([-26, -24], [16, -32]) : listPoints([-14, -32], [-34, 4]),
+  });
 }
 
 /** One bridge at the back on the right, over water that flows towards the camera. */
 export function drawBackSpan(context: PlanContext): Plan {
-  const bridge = createBridgeSection(listSpanSizes(context)[0], context.random.nextBetween(-16, -8));
+  const [size] = listSpanSizes(context);
+  if (size.waterWidth > MAX_BACK_SPAN_WIDTH) return drawCornerSpans(context);
+  const bridge = createBridgeSection(size, context.random.nextBetween(-16, -8));
   const mouth = {z: 50, x: context.random.nextBetween(22, 28), width: getNarrowWidth(context) + 6};
   return createStrait([bridge], [mouth, {z: -64, x: 26, width: 30}], listPoints([-28, -32], [-27, 24]));
 }

@@ -1,5 +1,5 @@
 import type {Draft} from '@veduta/painter/compose/draft';
-import {createDisc, type Footprint, getMagnitude, growFootprint, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
+import {createDisc, type Footprint, getCircumradius, growFootprint, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import {addCrowd} from '@veduta/painter/compose/life/people';
 import {tryAddFurnishing} from '@veduta/painter/compose/life/props';
@@ -31,8 +31,7 @@ function addApron(draft: Draft, {footprint, subject: {landmark}}: Placement): Fo
     return foot;
   }
   if (landmark.apron === 'garden') return addGarden(draft, footprint);
-  const radius = getMagnitude(footprint.width / 2 - footprint.cornerRadius, footprint.depth / 2 - footprint.cornerRadius) + footprint.cornerRadius;
-  const plaza = landmark.apron === 'round' ? createDisc(footprint.x, footprint.z, radius + 1.5) : growFootprint(footprint, PLAZA_MARGIN);
+  const plaza = landmark.apron === 'round' ? createDisc(footprint.x, footprint.z, getCircumradius(footprint) + 0.6) : growFootprint(footprint, PLAZA_MARGIN);
   draft.plazas.addShape(plaza);
   return plaza;
 }

@@ -1,4 +1,4 @@
-import {type Field, getBoxDistance, getMagnitude} from '@veduta/painter/compose/geometry/fields';
+import {type Field, type Footprint, getBoxDistance, getCircumradius, getMagnitude, getRectangleGap} from '@veduta/painter/compose/geometry/fields';
 import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
@@ -43,6 +43,7 @@ export function getViolation({subject, silhouette, x, z, scale, viewX, viewY}: P
 
 /** Returns by how much two footprints overlap or crowd each other. */
 export function getPairViolation({footprint: first}: Placement, {footprint: second}: Placement): number {
+  if (first.yaw !== 0 || second.yaw !== 0) return Math.max(0, MIN_GAP - getRectangleGap(first, second));
   const gap = getBoxDistance(first.x - second.x, first.z - second.z, first.width + second.width, first.depth + second.depth, first.cornerRadius + second.cornerRadius);
   return Math.max(0, MIN_GAP - gap);
 }
@@ -63,18 +64,30 @@ function getWaterfrontCost({footprint, silhouette}: Placement, {water}: Plan): n
   return 1.3 * Math.min(40, water(frontX, frontZ));
 }
 
+/** The radius of a ring road around a footprint, to the middle of the road. */
+export function getRoundaboutRadius(footprint: Footprint): number {
+  return getCircumradius(footprint) + STREET_MARGIN;
+}
+
+export function hasRoomForRoundabout(footprint: Footprint, {water}: Plan): boolean {
+  const {x, z} = footprint;
+  return Math.min(getEdgeDistance(x, z), water(x, z)) > getRoundaboutRadius(footprint) + STREET_MARGIN;
+}
+
 /** Rates one placement on its own. A lower cost is better. */
 export function getPlacementCost(placement: Placement, lot: Point2 | undefined, context: SiteContext): number {
   const {subject, footprint, scale, silhouette, nearness} = placement;
   const {plan} = context;
+  if (subject.landmark.site === 'span') return 0;
   const shrinkage = 1 - scale / subject.idealScale;
   let cost = 50 * shrinkage + 220 * shrinkage ** 2 + getStreetCost(placement, context);
   cost += 0.5 * Math.max(0, context.getReliefHeight(footprint.x, footprint.z - footprint.depth / 2));
   if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? 3 : 0.35);
   if (subject.landmark.site === 'waterfront') cost += getWaterfrontCost(placement, plan);
-  // At yaw 0 a backdrop shows its sunlit face and casts its shadow away from the town.
-  if (subject.landmark.site === 'backdrop') cost += 0.7 * (nearness + 45) + 1.5 * (50 + Math.min(footprint.x, footprint.z)) + (silhouette.yaw === 0 ? 0 : 8);
-  return cost;
+  if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += 12;
+  if (subject.landmark.site === 'backdrop') cost += 0.7 * (nearness + 45) + 1.5 * (50 + Math.min(footprint.x, footprint.z));
+  // At yaw 0 the front is in the sun, and a backdrop casts its shadow away from the town.
+  return silhouette.yaw === 0 ? cost : cost + 6;
 }
 
 /** Returns how much of `target` is lost behind `occluder`. A town may cover a mountain's foot, and a bridge is mostly air. */

@@ -1,4 +1,4 @@
-import {type Footprint, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
+import {type Footprint, sampleFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import type {Mesh, Point2} from '@veduta/painter/models/kit';
@@ -15,7 +15,7 @@ export interface SilhouetteColumn {
 /** A model at the origin, at scale 1 and one yaw, as the ground and the camera see it. */
 export interface Silhouette {
   yaw: number;
-  /** Aligned with the scene's axes. */
+  /** Its own yaw is 0 after any number of quarter turns. */
   footprint: Required<Footprint>;
   footprintPoints: Point2[];
   height: number;
@@ -84,11 +84,11 @@ function measureColumns({positions, indices}: Mesh, camera: Camera): {left: numb
   return {left, columns};
 }
 
-/** Measures `mesh` as it appears when turned by `yaw`, which is a multiple of 90. */
+/** Measures `mesh` as it appears when turned by `yaw`. */
 export function measureSilhouette(mesh: Mesh, yaw: number, camera: Camera): Silhouette {
   const {height, ...unturned} = measureExtent(mesh);
-  let footprint = unturned;
-  for (let turn = 0; turn < (yaw + 360) % 360; turn += 90) footprint = {...footprint, x: footprint.z, z: -footprint.x, width: footprint.depth, depth: footprint.width};
+  const [x, z] = toPlanPoint({x: 0, z: 0, yaw}, unturned.x, unturned.z);
+  const footprint = Math.abs(yaw % 180) === 90 ? {...unturned, x, z, width: unturned.depth, depth: unturned.width} : {...unturned, x, z, yaw: yaw % 180};
   const {left, columns} = measureColumns(mesh, {...camera, azimuth: camera.azimuth - yaw});
   return {
     yaw,

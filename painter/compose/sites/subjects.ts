@@ -25,7 +25,7 @@ interface SizeLimits {
 }
 
 const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 46, scale: 1.65};
-const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 900, length: 37, scale: 1.25};
+const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 900, length: 37, scale: 1.15};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 520, length: 25, scale: 1};
 const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
   village: {height: 40, area: 680, length: 28, scale: 1.3},
@@ -37,7 +37,9 @@ const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
 const HILL_ALLOWANCE = 1.2;
 const BACKDROP_DEPTH_SCALE = 0.78;
 /** The width of the water under each span, by the number of spans in the picture. */
-const SPAN_WATER_WIDTHS = [42, 34, 30];
+const SPAN_WATER_WIDTHS = [42, 36, 30];
+const LEADING_SPAN_WATER_WIDTH = 56;
+const SPAN_YAWS = [0, 45, 90];
 /** Indices into the sights, so that the best known leads most often. */
 const LEAD_ROTATION = [0, 0, 1, 0, 2];
 
@@ -50,16 +52,16 @@ function getIdealScale({height, area, footprint}: Silhouette, limits: SizeLimits
   return Math.min(limits.scale, limits.height / height, allowance * Math.sqrt(limits.area / area), (allowance * limits.length) / Math.max(footprint.width, footprint.depth));
 }
 
-function measureSubject(sight: Sight, limits: SizeLimits, spanCount: number, camera: Camera): Subject {
+function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, camera: Camera): Subject {
   const {landmark, seed} = sight;
-  const span = landmark.site === 'span' ? fitSpan(landmark, SPAN_WATER_WIDTHS[spanCount - 1]) : undefined;
+  const span = landmark.site === 'span' ? fitSpan(landmark, waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
   const depthScale = isBackdrop ? BACKDROP_DEPTH_SCALE : 1;
   const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
   builder.addModel(createLandmarkModel(landmark, span), {kind: 'landmark', seed, scale: [1, 1, depthScale]});
   const mesh = builder.toMesh();
-  const yaws = span || isBackdrop ? DEFAULT_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
-  const silhouettes = yaws.map(yaw => measureSilhouette(mesh, yaw, camera));
+  const standingYaws = isBackdrop ? DEFAULT_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
+  const silhouettes = (span ? SPAN_YAWS : standingYaws).map(yaw => measureSilhouette(mesh, yaw, camera));
   const standingScale = isBackdrop ? 1 : getIdealScale(silhouettes[0], limits, landmark.site === 'hilltop' ? HILL_ALLOWANCE : 1);
   return {...sight, silhouettes, idealScale: span?.scale ?? standingScale, depthScale, spanLength: span?.spanLength};
 }
@@ -75,9 +77,10 @@ export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'is
   const lead = isListed ? candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length) : sights[0];
   const spanCount = sights.filter(sight => sight.landmark.site === 'span').length;
   const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
+  const waterWidth = spanCount === 1 && sights[0].landmark.site === 'span' ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
   // A backdrop takes the back of the land, where the leading sight would have had room to grow.
   const hasBackdrop = sights.some(sight => sight.landmark.site === 'backdrop');
   return sights
     .toSorted((first, second) => Number(second === lead) - Number(first === lead))
-    .map(sight => measureSubject(sight, sight === lead && !hasBackdrop ? leading : flanking, spanCount, camera));
+    .map(sight => measureSubject(sight, sight === lead && !hasBackdrop ? leading : flanking, waterWidth, camera));
 }

@@ -1,8 +1,10 @@
 import {createBoxField, type Field, type Footprint, getDistance, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {createSideField, findRuns, getHeading, getTangent, mixPoints, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {createRing} from '@veduta/painter/compose/plans/plan';
 import type {Site} from '@veduta/painter/compose/sites/chooseSite';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
+import {getRoundaboutRadius, hasRoomForRoundabout} from '@veduta/painter/compose/sites/placementCost';
 import {clipStreet, type StreetConstraints} from '@veduta/painter/compose/streets/clipStreet';
 import {addCenterLine, findCrossStreets} from '@veduta/painter/compose/streets/crossStreets';
 import {connectStreets, reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
@@ -22,7 +24,7 @@ export interface StreetNetwork {
   getHeight: Field;
 }
 
-const TARGET_LENGTHS: Record<TownSize, number> = {village: 135, town: 170, city: 215};
+const TARGET_LENGTHS: Record<TownSize, number> = {village: 135, town: 170, city: 250};
 const BRIDGE_WIDTH = 6.2;
 /** A road continues this far past an exit, so that it ends square. */
 const EXIT_OVERRUN = 4;
@@ -72,6 +74,14 @@ function createOverrun({points}: StreetSegment): Polyline {
   ];
 }
 
+/** A sight with a round apron gets a ring road where there is room, unless the plan has already drawn its streets around it. */
+function listRoundabouts({plan, placements}: Site): Polyline[] {
+  return placements
+    .slice(plan.isLeadCentered ? 1 : 0)
+    .filter(({subject, footprint}) => subject.landmark.apron === 'round' && hasRoomForRoundabout(footprint, plan))
+    .map(({footprint}) => createRing([footprint.x, footprint.z], getRoundaboutRadius(footprint)));
+}
+
 /** Lays the plan's streets where the sights leave room, and adds cross streets and bridges. */
 export function createStreetNetwork(site: Site, topography: Topography, town: Town, random: Random): StreetNetwork {
   const {plan, placements} = site;
@@ -81,7 +91,7 @@ export function createStreetNetwork(site: Site, topography: Topography, town: To
   const reserved = uniteFields([...plan.parks.map(createBoxField), constraints.decks, (x, z) => Math.abs(getWallSide(x, z)) - 5]);
   const options = {constraints, reserved, targetLength: TARGET_LENGTHS[town.size] * (town.character === 'towers' ? 1.25 : 1), random};
 
-  const planned = plan.streets.flatMap(street => clipStreet(street, constraints));
+  const planned = [...plan.streets, ...listRoundabouts(site)].flatMap(street => clipStreet(street, constraints));
   const segments = connectStreets([...planned, ...findCrossStreets(planned, options)], topography, carriesSpan);
 
   const grid = new DistanceGrid();

@@ -11,12 +11,15 @@ const IRON_BRIDGE_KITS: readonly HouseKitId[] = ['northAmerican', 'brownstone', 
 const IRON_COLORS = [0xc4483a, 0x3f7f78, 0x3f6ca8];
 const VERMILION = 0xd8482c;
 
-function chooseBridge({town, random}: Draft, index: number): {id: StructureId; color: Color} {
+function chooseBridge({town, site, random}: Draft, index: number): {id: StructureId; color: Color} {
   const [kit] = town.houseKits;
+  const stoneColor = mixColors(town.palette.wall, 0xf4e6c8, 0.55);
+  // A landmark bridge has no rival.
+  if (site.plan.crossings.length > 0) return {id: 'stoneBridge', color: stoneColor};
   if (TIMBER_BRIDGE_KITS.includes(kit) && index === 0) return {id: 'timberBridge', color: VERMILION};
   if (IRON_BRIDGE_KITS.includes(kit) && index % 2 === 0) return {id: 'ironBridge', color: random.pickItem(IRON_COLORS)};
   const isOrnate = index === 0 && town.size === 'city' && (kit === 'haussmann' || kit === 'centralEuropean' || kit === 'easternEuropean');
-  return {id: isOrnate ? 'ornateBridge' : 'stoneBridge', color: mixColors(town.palette.wall, 0xf4e6c8, 0.55)};
+  return {id: isOrnate ? 'ornateBridge' : 'stoneBridge', color: stoneColor};
 }
 
 /** Adds the bridges and tunnel mouths of the street network. */

@@ -55,7 +55,7 @@ export function fitRelief({type, getHeight}: Landform, getClearance: Field, town
     const height = getHeight(x, z);
     if (height <= BURIED_HEIGHT) return BURIED_HEIGHT;
     // The back edges may cut through the relief, because the camera cannot see the cut. The right edge may not.
-    const clearance = Math.min(getClearance(x, z), 49 - x, getEdgeDistance(x, z) * 2 + 12);
+    const clearance = Math.min(getClearance(x, z), (49 - x) * 0.6, getEdgeDistance(x, z) * 2 + 12);
     const limit = clearance * MAX_SLOPES[type] * (0.75 + 0.5 * sampleNoise(x * 0.16, z * 0.16));
     const isAboveGround = height > 0 && limit > 0;
     return Math.max(BURIED_HEIGHT, isAboveGround ? (height ** -4 + limit ** -4) ** -0.25 : Math.min(height, limit));

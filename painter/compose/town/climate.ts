@@ -25,6 +25,7 @@ const BIOME_BY_CLIMATE_PREFIX: Record<string, Biome> = {
 };
 
 const TROPIC_LATITUDE = 23.5;
+const MIN_TUNDRA_LATITUDE = 62;
 /** Beyond these latitudes a climate class holds places without its typical plants, such as Seattle and New York. */
 const MAX_LATITUDES: Partial<Record<Biome, number>> = {mediterranean: 44.5, subtropical: 32};
 /** Nearer the equator, trees keep their leaves all year. */
@@ -37,6 +38,8 @@ const COLD_FOLIAGE: readonly FoliageState[] = ['bare', 'bare', 'bare', 'spring',
 export function getBiome({climate, lat}: PlaceFacts): Biome {
   const biome = Object.entries(BIOME_BY_CLIMATE_PREFIX).find(([prefix]) => climate.startsWith(prefix))?.[1] ?? 'temperate';
   if (Math.abs(lat) < TROPIC_LATITUDE && ['temperate', 'mediterranean', 'boreal', 'tundra'].includes(biome)) return 'highland';
+  // A climate cell in the Alps averages the summits, while its towns lie in wooded valleys.
+  if (biome === 'tundra' && Math.abs(lat) < MIN_TUNDRA_LATITUDE) return 'boreal';
   return Math.abs(lat) > (MAX_LATITUDES[biome] ?? Infinity) ? 'temperate' : biome;
 }
 

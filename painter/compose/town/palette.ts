@@ -17,13 +17,13 @@ export interface TownPalette extends GroundPalette {
 
 const COLORS_BY_BIOME: Record<Biome, Pick<TownPalette, 'lawn' | 'meadow' | 'water'>> = {
   rainforest: {lawn: 0x6cac4c, meadow: 0x68a64c, water: 0x28c8c0},
-  savanna: {lawn: 0x80ac50, meadow: 0xa6b05a, water: 0x28c4c0},
+  savanna: {lawn: 0x80ac50, meadow: 0x98a854, water: 0x28c4c0},
   desert: {lawn: 0x88a448, meadow: 0xecc284, water: 0x28c0c4},
-  steppe: {lawn: 0x8ca854, meadow: 0xc0b872, water: 0x2fb0bd},
-  mediterranean: {lawn: 0x8cac54, meadow: 0xa4ac58, water: 0x26b4cc},
+  steppe: {lawn: 0x8ca854, meadow: 0xa4ac64, water: 0x2fb0bd},
+  mediterranean: {lawn: 0x8cac54, meadow: 0x94a654, water: 0x26b4cc},
   highland: {lawn: 0x7cac54, meadow: 0x8cac58, water: 0x2fb0bd},
   subtropical: {lawn: 0x7cac54, meadow: 0x80aa54, water: 0x2cb8c0},
-  temperate: {lawn: 0x88ac58, meadow: 0x8cb05c, water: 0x2fb0bd},
+  temperate: {lawn: 0x88ac58, meadow: 0x80a858, water: 0x2fb0bd},
   boreal: {lawn: 0x80a85c, meadow: 0x7ca05c, water: 0x2488a8},
   tundra: {lawn: 0x94a468, meadow: 0x9ca070, water: 0x1c7898},
 };
@@ -44,7 +44,7 @@ export function createPalette(ground: GroundPalette, biome: Biome, foliage: Foli
   return {
     ...ground,
     trim: mixColors(ground.wall, 0xfff4e0, 0.68),
-    plaza: mixColors(scaleColor(ground.paving, 1.04), 0xecd0a0, 0.5),
+    plaza: mixColors(scaleColor(ground.paving, 0.9), 0xd0a070, 0.35),
     lawn: mixColors(lawn, tint.color, tint.fraction * 0.7),
     meadow: mixColors(meadow, tint.color, tint.fraction),
     sand: biome === 'boreal' || biome === 'tundra' ? 0xb8b4a8 : 0xf3dfae,
