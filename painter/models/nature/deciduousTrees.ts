@@ -18,7 +18,7 @@ export const DECIDUOUS_SPECIES = {
     bark: BARK,
     crown: [1, 1],
     crownHeight: 1.65,
-    colors: {spring: [0x9cc45c, 0x84b458, 0xb4cc64], summer: LEAF_GREENS, autumn: [0xe08a30, 0xd0582c, 0xe8b040, 0xb8482c, 0xb0a444]},
+    colors: {spring: [0x88b454, 0x70a454, 0x9cb858], summer: LEAF_GREENS, autumn: [0xe08a30, 0xd0582c, 0xe8b040, 0xb8482c, 0xb0a444]},
   },
   cherry: {
     bark: {color: 0x5e4038, material: 'wood'},
@@ -31,7 +31,7 @@ export const DECIDUOUS_SPECIES = {
     bark: {color: 0xeee8dc, material: 'wood'},
     crown: [0.68, 1.15],
     crownHeight: 2,
-    colors: {spring: [0xb4d06c, 0xc0d878], summer: [0x94b858, 0xa8c060], autumn: [0xf0c038, 0xe8a830]},
+    colors: {spring: [0x9cc060, 0xacc468], summer: [0x94b858, 0xa8c060], autumn: [0xf0c038, 0xe8a830]},
   },
   jacaranda: {
     bark: BARK,

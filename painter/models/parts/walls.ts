@@ -119,7 +119,7 @@ export function addUplights(builder: Builder, options: Pose & {plan: Polygon; co
   builder.place(options, () =>
     builder.forEachFacade(options.plan, ({width}) => {
       const count = Math.ceil(width / 9);
-      builder.repeatAlong({length: width, count}, bay => builder.addLight({radius: 14, color: options.color, intensity: bay.width * 0.28, y: 1.8, z: 4}));
+      builder.repeatAlong({length: width, count}, bay => builder.addLight({radius: 14, color: options.color, intensity: bay.width * 0.15, y: 1.8, z: 4}));
     }),
   );
 }

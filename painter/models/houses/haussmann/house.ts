@@ -7,7 +7,7 @@ const GROUND_FLOOR_HEIGHT = 2.3;
 const MANSARD_HEIGHT = 2.6;
 const CORNER_CHAMFER = 1.5;
 
-const WALL_COLORS = [0xf6e5c6, 0xf3d6a4, 0xfaeed8, 0xf3cdb0, 0xf5e2c0, 0xf0c4ac];
+const WALL_COLORS = [0xf4dfb8, 0xf0ce94, 0xf8e8cc, 0xf0c4a0, 0xf2d8a8, 0xeeb8a0];
 const ROOF_COLORS = [0x566a8a, 0x4d5f7e, 0x627895];
 const SHOP_COLORS = [0xd8443c, 0x2b8a72, 0x3a6cb0, 0xe8a030, 0x9c3050];
 const DRESSED_STONE: Surface = {color: 0xfdf5e4, material: 'plaster'};
@@ -43,7 +43,7 @@ export function buildHouse(builder: Builder, {width, depth, storeys, isCorner, h
   const wall: Surface = {color: random.pickItem(WALL_COLORS), material: 'plaster'};
   const roof: Surface = {color: random.pickItem(ROOF_COLORS), material: 'roof'};
   const shopColor = random.pickItem(SHOP_COLORS);
-  const hasDome = isCorner && random.nextBoolean(0.35);
+  const hasDome = isCorner && random.nextBoolean(0.22);
   const chamfer = isCorner ? CORNER_CHAMFER : 0;
   const plan = createRectangle(width, depth, chamfer);
   const height = GROUND_FLOOR_HEIGHT + (storeys - 1) * STOREY_HEIGHT;

@@ -14,7 +14,7 @@ export const haussmann: HouseKit = {
   roofHeight: 3.6,
   gap: 0,
   scale: 1,
-  maxHouseCount: 18,
+  maxHouseCount: 16,
   palette: {paving: 0xcfbfae, wall: 0xc8b08c, plinth: 0x27405f},
   centrepieces: {townHall, gothicChurch, chateau},
 };

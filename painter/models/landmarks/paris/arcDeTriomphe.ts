@@ -73,6 +73,7 @@ export const arcDeTriomphe: Landmark = {
   site: 'ground',
   apron: 'round',
   maxHiddenFraction: 0.12,
+  yaws: [0],
   build(builder) {
     builder.mirrorX(() => builder.place({x: PIER_X}, () => addArchPier(builder)));
     addVault(builder);
@@ -84,6 +85,6 @@ export const arcDeTriomphe: Landmark = {
       ),
     );
     addUplights(builder, {plan: PLAN});
-    builder.addLight({radius: 10, color: 0xffa850, intensity: 3, y: 3});
+    builder.addLight({radius: 10, color: 0xffa850, intensity: 2, y: 3});
   },
 };

@@ -56,7 +56,7 @@ function addHead(builder: Builder): void {
 
 export const christTheRedeemer: Landmark = {
   site: 'hilltop',
-  hill: {height: 34, radius: 21, summitRadius: 4.2, cover: 'forest'},
+  hill: {height: 33, radius: 19, summitRadius: 4.2, cover: 'forest'},
   floodlight: 0xe8f0ff,
   maxHiddenFraction: 0.35,
   yaws: [0],
@@ -65,7 +65,7 @@ export const christTheRedeemer: Landmark = {
     builder.addPrism(PALE_STONE, {plan: terrace, height: TERRACE_HEIGHT + 1, y: -1});
     addBalustrade(builder, PALE_STONE, {plan: terrace, y: TERRACE_HEIGHT});
     builder.addCylinder(BLACK_GRANITE, {radius: 2.6, topRadius: 2.2, height: PEDESTAL_HEIGHT, sides: 8, y: TERRACE_HEIGHT});
-    builder.place({y: TERRACE_HEIGHT + PEDESTAL_HEIGHT, yaw: 20}, () => {
+    builder.place({y: TERRACE_HEIGHT + PEDESTAL_HEIGHT, yaw: 20, scale: 1.2}, () => {
       addRobe(builder);
       builder.mirrorX(() => addOutstretchedArm(builder));
       builder.place({y: 19.7, z: 0.25, pitch: 6}, () => addHead(builder));

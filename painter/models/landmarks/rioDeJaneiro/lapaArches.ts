@@ -24,6 +24,7 @@ export const lapaArches: Landmark = {
   site: 'ground',
   apron: 'plaza',
   maxHiddenFraction: 0.12,
+  yaws: [0],
   build(builder) {
     addArcade(builder, WHITEWASH, {...LOWER_TIER, length: LENGTH, count: ARCH_COUNT, fill: [0.68, 0.86]});
     addArcade(builder, WHITEWASH, {...UPPER_TIER, length: LENGTH, count: ARCH_COUNT, fill: [0.7, 0.8], y: LOWER_TIER.height});
