@@ -3,7 +3,7 @@ import {bigint, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {BUCKETS} from '@veduta/domain/credits';
 import {HOLD_STATUSES, LEDGER_EVENT_TYPES, LEDGER_REASONS} from '@veduta/domain/ledger';
-import {timestampColumn} from '@veduta/server/database/columns';
+import {createTimestampColumn} from '@veduta/server/database/columns';
 import {wallets} from '@veduta/server/devices/tables';
 
 export const ledgerEvents = pgTable(
@@ -18,8 +18,8 @@ export const ledgerEvents = pgTable(
     /** Has no foreign key, because the ledger outlives deleted scenes. */
     sceneId: uuid().unique('ledger_events_scene_id_unique'),
     /** For a lapse and its reversal: the end of the coverage that caused the lapse. */
-    lapsedAt: timestampColumn(),
-    createdAt: timestampColumn().notNull(),
+    lapsedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
   },
   table => [
     index('ledger_events_wallet_index').on(table.walletId, table.id),
@@ -38,7 +38,7 @@ export const ledgerEntries = pgTable(
     bucket: text({enum: BUCKETS}).notNull(),
     reason: text({enum: LEDGER_REASONS}).notNull(),
     delta: integer().notNull(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   table => [index('ledger_entries_event_index').on(table.eventId)],
 );

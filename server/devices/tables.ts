@@ -3,7 +3,7 @@ import {type AnyPgColumn, check, index, integer, pgTable, text, uuid} from 'driz
 
 import {PRO_OFFER_STATES} from '@veduta/domain/credits';
 import type {Language} from '@veduta/domain/language';
-import {timestampColumn} from '@veduta/server/database/columns';
+import {createTimestampColumn} from '@veduta/server/database/columns';
 
 /** The owner of credits and scenes. Every change to either first locks the wallet's row. */
 export const wallets = pgTable(
@@ -21,9 +21,9 @@ export const wallets = pgTable(
     subscriptionCredits: integer().notNull().default(0),
     packCredits: integer().notNull().default(0),
     /** When the subscription bucket expires. */
-    coverageEnd: timestampColumn(),
+    coverageEnd: createTimestampColumn(),
     proOffer: text({enum: PRO_OFFER_STATES}).notNull().default('never'),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   table => [check('wallets_credits_not_negative', sql`${table.subscriptionCredits} >= 0 and ${table.packCredits} >= 0`)],
 );
@@ -39,7 +39,7 @@ export const devices = pgTable(
     tokenHash: text().notNull().unique('devices_token_hash_unique'),
     language: text().$type<Language>(),
     pushToken: text(),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   table => [index('devices_wallet_index').on(table.walletId)],
 );

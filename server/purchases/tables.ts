@@ -1,7 +1,7 @@
 import {boolean, doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import type {ProductId} from '@veduta/domain/purchase';
-import {timestampColumn} from '@veduta/server/database/columns';
+import {createTimestampColumn} from '@veduta/server/database/columns';
 import {wallets} from '@veduta/server/devices/tables';
 
 /** One pack or one subscription period: what the store last said about it, and what the ledger has done so far. */
@@ -17,16 +17,16 @@ export const purchases = pgTable(
     quantity: integer().notNull(),
     storeAccountId: text(),
     isSandbox: boolean().notNull(),
-    purchasedAt: timestampColumn().notNull(),
-    signedAt: timestampColumn().notNull(),
+    purchasedAt: createTimestampColumn().notNull(),
+    signedAt: createTimestampColumn().notNull(),
     refundedFraction: doublePrecision().notNull(),
 
     subscriptionId: text(),
-    expiresAt: timestampColumn(),
-    graceEnd: timestampColumn(),
-    terminatedAt: timestampColumn(),
+    expiresAt: createTimestampColumn(),
+    graceEnd: createTimestampColumn(),
+    terminatedAt: createTimestampColumn(),
     willRenew: boolean().notNull().default(true),
-    renewalSignedAt: timestampColumn(),
+    renewalSignedAt: createTimestampColumn(),
 
     /** What the grant added after the cap. Null until it is granted. */
     grantedCredits: integer(),

@@ -7,7 +7,7 @@ import type {Place} from '@veduta/domain/place';
 import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
 import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
 import type {RecapRequest} from '@veduta/domain/sceneRequest';
-import {timestampColumn} from '@veduta/server/database/columns';
+import {createTimestampColumn} from '@veduta/server/database/columns';
 import {wallets} from '@veduta/server/devices/tables';
 
 export const sceneRevisions = pgSequence('scene_revisions');
@@ -41,10 +41,10 @@ export const scenes = pgTable(
     landmarks: jsonb().$type<string[]>().notNull(),
     frameCount: integer(),
     costCredits: integer().notNull(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** `createdAt` with the UTC offset of `place`. */
     localTime: text().notNull(),
-    deadline: timestampColumn().notNull(),
+    deadline: createTimestampColumn().notNull(),
 
     /** The painter's input for an image or a video. A video has its own copy of its parent's. */
     brief: jsonb().$type<Brief>(),
