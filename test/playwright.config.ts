@@ -4,6 +4,7 @@ import {findChromium} from '@veduta/painter/host/findChromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  tsconfig: './tsconfig.json',
   globalSetup: './harness/servePreview.ts',
   outputDir: '../test-results',
   // Each worker runs its own server and painter, and one painter already keeps two cores busy.
