@@ -6,6 +6,7 @@ import {addBoats} from '@veduta/painter/compose/life/boats';
 import {addPedestrians} from '@veduta/painter/compose/life/people';
 import {furnishStreets, plantRemainingGround} from '@veduta/painter/compose/life/streetFurniture';
 import {addTraffic} from '@veduta/painter/compose/life/traffic';
+import {plantHills} from '@veduta/painter/compose/life/trees';
 import {addLighthouse, furnishWaterside} from '@veduta/painter/compose/life/waterside';
 import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses';
@@ -38,7 +39,7 @@ function createDraft({brief, town, camera, random}: StagingInput): Draft {
   const projection = createProjection(camera);
   const site = chooseSite({town, subjects: castSubjects(town, brief.seed, camera), random}, brief.seed, projection);
   const topography = createTopography(site, town);
-  return new Draft(town, site, topography, createStreetNetwork(site, topography, town, random), projection, random);
+  return new Draft(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);
 }
 
 /** Composes a town on a square of land. Each step takes ground from what the earlier ones left, so the order is one of importance. */
@@ -60,6 +61,7 @@ export function composeDiorama(input: StagingInput): StagedScene {
   furnishWaterside(draft);
   furnishStreets(draft, input.wind.yaw);
   plantRemainingGround(draft);
+  plantHills(draft);
   addPedestrians(draft);
   addTraffic(draft);
   addBoats(draft);

@@ -9,13 +9,13 @@ import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
 import type {TownSize} from '@veduta/painter/compose/town/town';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 
-const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.7, town: 1, city: 1.3};
+const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.75, town: 1, city: 1.3};
 const DENSITY_BY_CHARACTER: Record<NeighborhoodCharacter, number> = {oldTown: 1.3, towers: 1.15, waterfront: 1, leafy: 0.6, nightlife: 1.1};
 const FRONTAGE_VALUES: Record<Frontage['type'], number> = {terrace: 1.6, street: 1.2, shore: 1.3, edge: 0.9, infill: 0};
 /** A house that is rated lower harms the picture, and goes even if the town has room for it. */
 const MIN_HOUSE_VALUE = -1;
 /** Shops gather within this distance of the leading sight. */
-const SHOPPING_RADII: Record<TownSize, number> = {village: 24, town: 38, city: 70};
+const SHOPPING_RADII: Record<TownSize, number> = {village: 24, town: 38, city: Infinity};
 
 function getLeadDistance({site}: Draft, {x, z}: House): number {
   return getMagnitude(x - site.placements[0].x, z - site.placements[0].z);
@@ -25,7 +25,7 @@ function getLeadDistance({site}: Draft, {x, z}: House): number {
 function rateHouse(draft: Draft, house: House): number {
   const {site, projection, topography, town, random} = draft;
   const {x, z, height, depth, frontage} = house;
-  const isHidden = isBehindSight(site.placements, projection, x, topography.getLevel(x, z) + height * 0.6, z);
+  const isHidden = isBehindSight(site.placements, projection, x, topography.getLevel(x, z) + height * 0.45, z);
   const hidden = measureHiddenGround(draft, x, z, height, depth / 2);
   const position = town.size === 'city' ? getRemoteness(draft, x, z) : -getLeadDistance(draft, house) / 26;
   return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - (hidden.street + hidden.plot) * 0.14 + random.nextBetween(0, 0.6);
@@ -45,8 +45,8 @@ function thinHouses(draft: Draft, candidates: readonly House[], maxCount: number
 }
 
 function listNeighbours(house: House, houses: readonly House[]): House[] {
-  const {gap, scale} = getHouseKit(house.kitId);
-  return houses.filter(other => other !== house && getMagnitude(other.x - house.x, other.z - house.z) < 20 && getRectangleGap(house, other) < gap * scale + 1.2);
+  const gap = getHouseKit(house.kitId).gap * house.scale;
+  return houses.filter(other => other !== house && getMagnitude(other.x - house.x, other.z - house.z) < 20 && getRectangleGap(house, other) < gap + 1.2);
 }
 
 function isShop(draft: Draft, house: House): boolean {
@@ -62,8 +62,8 @@ export function addHouses(draft: Draft): House[] {
   const density = (isListed ? 1 : DENSITY_BY_SIZE[size]) * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.3;
   const houses = thinHouses(draft, packHouses(draft), Math.round(getHouseKit(houseKits[0]).maxHouseCount * density));
   for (const house of houses) {
-    const {kitId, width, depth, storeys} = house;
-    const {scale, gap} = getHouseKit(kitId);
+    const {kitId, width, depth, storeys, scale} = house;
+    const {gap} = getHouseKit(kitId);
     const hasShop = isShop(draft, house);
     const isCorner = listNeighbours(house, houses).filter(other => other.frontage === house.frontage).length < 2;
     draft.addObject({type: 'house', kit: kitId, width: width / scale, depth: depth / scale, storeys, isCorner, hasShop}, {...house, scale});

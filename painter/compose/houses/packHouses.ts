@@ -1,16 +1,18 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {Draft} from '@veduta/painter/compose/draft';
-import {createBoxField, type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
+import {type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {getHeading, getTangent, mixPoints} from '@veduta/painter/compose/geometry/polylines';
 import {type Frontage, FRONTAGE_STEP, listFrontages} from '@veduta/painter/compose/houses/frontages';
+import {type TownSize} from '@veduta/painter/compose/town/town';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {clamp, interpolate, type Point2, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
 
-/** A house in scene units, with its kit's scale applied. */
+/** A house in scene units, with `scale` applied. */
 export interface House extends Footprint {
   yaw: number;
   kitId: HouseKitId;
+  scale: number;
   storeys: number;
   height: number;
   frontage: Frontage;
@@ -18,6 +20,8 @@ export interface House extends Footprint {
 
 /** A row that is within this many degrees of the land's axes is squared to them, and steps along its curve. */
 const SNAP_ANGLE = 9;
+/** Fewer houses are drawn larger, so that a village fills the picture as a city does. */
+const SCALE_BY_SIZE: Record<TownSize, number> = {village: 1.14, town: 1.07, city: 1};
 const MIN_STREET_DISTANCE = 3.2;
 const MIN_WATER_DISTANCE = 2.4;
 const MIN_SIGHT_DISTANCE = 5;
@@ -60,7 +64,7 @@ function isGroundFree(draft: Draft, footprint: Footprint, points: readonly Point
 
 function isCrowdingSight({site}: Draft, points: readonly Point2[]): boolean {
   const buildings = site.placements.filter(({subject}) => subject.landmark.site === 'ground' || subject.landmark.site === 'waterfront');
-  return buildings.map(({footprint}) => createBoxField(footprint)).some(getDistance => points.some(([x, z]) => getDistance(x, z) < MIN_SIGHT_DISTANCE));
+  return buildings.some(({getDistance}) => points.some(([x, z]) => getDistance(x, z) < MIN_SIGHT_DISTANCE));
 }
 
 /** Returns the plot behind the frontage from `start` to `end`, turned so that its street front faces the camera. */
@@ -82,29 +86,24 @@ function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, ho
   const {random} = draft;
   const kitId = chooseKit(draft, frontage.points[startIndex]);
   const kit = getHouseKit(kitId);
-  const stepCount = Math.round((random.nextBetween(...kit.width) * kit.scale) / FRONTAGE_STEP);
+  const scale = kit.scale * SCALE_BY_SIZE[draft.town.size];
+  const stepCount = Math.round((random.nextBetween(...kit.width) * scale) / FRONTAGE_STEP);
   if (startIndex + stepCount >= frontage.points.length) return undefined;
-  const plot = createPlot(
-    draft,
-    frontage.points[startIndex],
-    frontage.points[startIndex + stepCount],
-    stepCount * FRONTAGE_STEP - 0.1,
-    random.nextBetween(...kit.depth) * kit.scale,
-  );
+  const plot = createPlot(draft, frontage.points[startIndex], frontage.points[startIndex + stepCount], stepCount * FRONTAGE_STEP - 0.1, random.nextBetween(...kit.depth) * scale);
   if (draft.getFreeRadius(plot.x, plot.z) < Math.min(plot.width, plot.depth) / 2) return undefined;
 
   const isTooClose = (other: House): boolean =>
     getMagnitude(other.x - plot.x, other.z - plot.z) < other.width + plot.width + 4 &&
-    getRectangleGap(plot, other) < (other.frontage === frontage ? 0 : Math.max(0.3, kit.gap * kit.scale));
+    getRectangleGap(plot, other) < (other.frontage === frontage ? 0 : Math.max(0.3, kit.gap * scale));
   if (houses.some(isTooClose)) return undefined;
   const points = sampleFootprint(plot, 2.5);
   if (!isGroundFree(draft, plot, points) || isCrowdingSight(draft, points)) return undefined;
 
   // A roof narrows towards its ridge, so only part of its height hides anything.
-  const storeyLimit = Math.floor((draft.getHeightLimit(points) / kit.scale - kit.roofHeight * 0.5) / kit.storeyHeight);
+  const storeyLimit = Math.floor((draft.getHeightLimit(points) / scale - kit.roofHeight * 0.5) / kit.storeyHeight);
   if (storeyLimit < Math.min(2, kit.storeys[0])) return undefined;
   const storeys = Math.min(storeyLimit, chooseStoreys(draft, kitId, plot));
-  return {...plot, kitId, storeys, height: (storeys * kit.storeyHeight + kit.roofHeight) * kit.scale, frontage};
+  return {...plot, kitId, scale, storeys, height: (storeys * kit.storeyHeight + kit.roofHeight) * scale, frontage};
 }
 
 /** Fills every frontage with as many houses as fit. */
@@ -121,10 +120,9 @@ export function packHouses(draft: Draft): House[] {
       const isPromising = Math.min(built.sample(x, z), draft.getFreeRadius(x, z), draft.plots.sample(x, z)) > 1.5;
       const house = isPromising ? tryCreateHouse(draft, frontage, index, houses) : undefined;
       if (house) {
-        const {gap, scale} = getHouseKit(house.kitId);
         houses.push(house);
         built.addShape(house);
-        index += Math.round((house.width + gap * scale) / FRONTAGE_STEP);
+        index += Math.round((house.width + getHouseKit(house.kitId).gap * house.scale) / FRONTAGE_STEP);
       } else {
         index += frontage.type === 'infill' ? 3 : 1;
       }

@@ -24,7 +24,7 @@ function listFleet({town, site}: Draft): PropId[] {
   const isCity = town.size === 'city';
   if (site.plan.waterType === 'pond') return ['rowingBoat'];
   if (site.plan.waterType !== 'open' && !(town.terrain.coast && site.plan.crossings.length > 0)) {
-    return isCity ? [...typicalBoats, 'tourBoat', 'fishingBoat', 'barge'] : [...typicalBoats, 'rowingBoat', 'fishingBoat'];
+    return town.size !== 'village' ? [...typicalBoats, 'tourBoat', 'fishingBoat', 'barge'] : [...typicalBoats, 'rowingBoat', 'fishingBoat'];
   }
   const sailboats: PropId[] = town.activity.isStormy || town.activity.isFreezing ? [] : ['sailboat'];
   return [...(town.activity.event === 'regatta' ? sailboats : []), ...typicalBoats, ...sailboats, 'fishingBoat', isCity ? 'ferry' : 'fishingBoat'];

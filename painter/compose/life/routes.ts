@@ -39,35 +39,36 @@ function listTunnelPoints({points, end}: StreetSegment): Point2[] {
   return Array.from({length: TUNNEL.depth + 1}, (_value, step) => [end.position[0] + aheadX * (step + 1), end.position[1] + aheadZ * (step + 1)]);
 }
 
-function getAlignment(from: Lane, to: Lane): number {
+/** Returns 1 for a turn to the right, 0 for straight on and -1 for a turn to the left. */
+function getTurn(from: Lane, to: Lane): number {
   const [fromX, fromZ] = getTangent(from.points, from.points.length - 1);
   const [toX, toZ] = getTangent(to.points, 0);
-  return fromX * toX + fromZ * toZ;
+  return fromX * toZ - fromZ * toX;
 }
 
-/** Follows unused lanes from `first`, mostly straight on, and takes them out of `unused`. */
-function followLanes(first: Lane, unused: Set<Lane>, random: Random): Lane[] {
+/** Follows unused lanes from `first`, and takes them out of `unused`. It prefers to turn towards the kerb, which crosses no other lane. */
+function followLanes(first: Lane, unused: Set<Lane>, kerbSide: number, random: Random): Lane[] {
   const lanes: Lane[] = [];
   for (let lane: Lane | undefined = first; lane;) {
     const current: Lane = lane;
     lanes.push(current);
     unused.delete(current);
     const onward = [...unused].filter(next => next.start === current.end && next.segment !== current.segment);
-    lane = findCheapest(onward, next => random.nextBetween(0, 1.3) - getAlignment(current, next));
+    lane = findCheapest(onward, next => random.nextBetween(0, 1.6) - kerbSide * getTurn(current, next));
   }
   return lanes;
 }
 
-/** Covers the network with routes that share no lane. */
-export function findRoutes(segments: readonly StreetSegment[], random: Random): Route[] {
+/** Covers the network with routes that share no lane. `kerbSide` is 1 where traffic keeps right and -1 where it keeps left. */
+export function findRoutes(segments: readonly StreetSegment[], kerbSide: number, random: Random): Route[] {
   const allLanes = segments.flatMap(segment => [segment, reverseSegment(segment)].map(direction => ({...direction, segment})));
   const unused = new Set(allLanes.toSorted((first, second) => Number(first.start.type === 'open') - Number(second.start.type === 'open')));
   const routes: Route[] = [];
   for (const first of unused) {
-    const lanes = followLanes(first, unused, random);
+    const lanes = followLanes(first, unused, kerbSide, random);
     const last = lanes[lanes.length - 1];
     const isThrough = first.start.type !== 'open' && last.end.type !== 'open';
-    const isClosed = !isThrough && last.end === first.start && getAlignment(last, first) > -0.5;
+    const isClosed = !isThrough && last.end === first.start && (lanes.length === 1 || last.segment !== first.segment);
     const points = [...listTunnelPoints(reverseSegment(first)).reverse(), ...lanes.flatMap(lane => lane.points.slice(1, -1)), ...listTunnelPoints(last)];
     if (isThrough || isClosed) routes.push(smoothRoute({points, isClosed}));
   }

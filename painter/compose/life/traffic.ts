@@ -9,12 +9,12 @@ import {getProp, type PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
 
 /** In scene units per second. A car is 2.7 long. */
-const MAX_VEHICLE_SPEED = 7;
+const MAX_VEHICLE_SPEED = 6.5;
 const MAX_WALKING_SPEED = 2.2;
 const LANE_OFFSET = ROAD.width / 4;
 const MIN_ROUTE_LENGTH = 20;
 const ATTEMPTS_PER_VEHICLE = 8;
-const VEHICLES_PER_ROUTE: Record<TownSize, number> = {village: 0.8, town: 1.1, city: 1.7};
+const VEHICLES_PER_ROUTE: Record<TownSize, number> = {village: 0.9, town: 1.2, city: 1.8};
 
 export function measureProp(id: PropId): Hull & {height: number} {
   const {width, depth, height} = measureModel(getProp(id));
@@ -22,8 +22,8 @@ export function measureProp(id: PropId): Hull & {height: number} {
 }
 
 /** Keeps the points at which the lane bends or changes its gradient. */
-function createLanePoints({streets, town}: Draft, route: Route): Point3[] {
-  const lane = offsetPolyline(route.points, town.transport.drivesOnLeft ? -LANE_OFFSET : LANE_OFFSET);
+function createLanePoints({streets}: Draft, route: Route, kerbSide: number): Point3[] {
+  const lane = offsetPolyline(route.points, kerbSide * LANE_OFFSET);
   const heights = route.points.map(point => streets.getHeight(...point));
   const bends = new Set(simplifyPolyline(lane, 0.06).map(String));
   const isGradientChange = (index: number): boolean => Math.abs(heights[index - 1] - 2 * heights[index] + heights[index + 1]) > 0.01;
@@ -42,10 +42,11 @@ function listVehicles({transport, activity, size, vegetation}: Town): PropId[] {
 
 export function addTraffic(draft: Draft): void {
   const {town, streets, random} = draft;
-  const {isCarFree} = town.transport;
-  const lanes = findRoutes(streets.segments, random)
+  const {isCarFree, drivesOnLeft} = town.transport;
+  const kerbSide = drivesOnLeft ? -1 : 1;
+  const lanes = findRoutes(streets.segments, kerbSide, random)
     .filter(route => route.points.length > MIN_ROUTE_LENGTH)
-    .map(route => ({points: createLanePoints(draft, route), isClosed: route.isClosed}));
+    .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
   const vehicles = listVehicles(town);
   const busyness = (town.character === 'towers' ? 1.4 : 1) * (town.character === 'oldTown' ? 0.6 : 1) * town.richness ** 0.6;
   const schedule = new MoverSchedule();

@@ -1,8 +1,10 @@
 import type {Draft} from '@veduta/painter/compose/draft';
 import {createDisc} from '@veduta/painter/compose/geometry/fields';
+import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {getRemoteness} from '@veduta/painter/compose/houses/packHouses';
 import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
-import {listPoints, type Point2} from '@veduta/painter/models/kit';
+import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
+import {listPoints, type Point2, sampleNoise} from '@veduta/painter/models/kit';
 import {getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 /** Neighbouring crowns may touch, so a tree claims only this fraction of its radius. */
@@ -10,6 +12,7 @@ const CLAIMED_FRACTION = 0.68;
 const SLENDER_SPECIES: readonly TreeSpecies[] = ['cypress', 'cactus', 'scrub', 'coconutPalm', 'datePalm'];
 const MIN_RADIUS = 1.7;
 const MAX_HIDDEN_WATER = 3;
+const HILL_TREE_COUNT = 30;
 
 /** Plants a tree if there is room, smaller where it would hide a sight. Trees grow towards the back. Returns whether it did. */
 export function tryPlantTree(draft: Draft, [x, z]: Point2, options: {species?: TreeSpecies; radius?: number} = {}): boolean {
@@ -28,4 +31,22 @@ export function tryPlantTree(draft: Draft, [x, z]: Point2, options: {species?: T
   draft.addObject({type: 'tree', species, foliage: town.vegetation.foliage, radius}, {x, z});
   draft.obstacles.addShape(createDisc(x, z, radius * claimedFraction));
   return true;
+}
+
+/** Hills are near enough for the town's own trees, which stand on them in copses. */
+export function plantHills(draft: Draft): void {
+  const {random, town, site, topography} = draft;
+  if (site.landform?.type !== 'hills' || town.biome === 'desert') return;
+  const {trees, foliage} = town.vegetation;
+  const vineyard = topography.relief?.vineyard;
+  if (vineyard) draft.obstacles.addShape(createDisc(vineyard.x, vineyard.z, vineyard.radius));
+  const noiseOffset = random.nextBetween(0, 100);
+  scatterIn(random, WHOLE_LAND, HILL_TREE_COUNT * town.richness, ([x, z]) => {
+    const y = topography.getReliefHeight(x, z);
+    const radius = random.nextBetween(1.7, 2.5);
+    if (y < 1 || getEdgeDistance(x, z) < 2 || draft.obstacles.sample(x, z) < radius * CLAIMED_FRACTION || sampleNoise(x / 14 + noiseOffset, z / 14) < 0.3) return false;
+    draft.addObject({type: 'tree', species: random.pickItem(trees), foliage, radius}, {x, y: y - 0.3, z});
+    draft.obstacles.addShape(createDisc(x, z, radius * CLAIMED_FRACTION));
+    return true;
+  });
 }

@@ -13,11 +13,13 @@ function chooseShore({town, random}: PlanContext): ShoreType {
 }
 
 /** The water lies on the right of `coastline`. A road follows it, unless a sight needs the water's edge. */
-function getCoastParts(context: PlanContext, coastline: Polyline): Pick<Plan, 'water' | 'waterType' | 'shore' | 'streets'> {
+function getCoastParts(context: PlanContext, coastline: Polyline, shore = chooseShore(context)): Pick<Plan, 'water' | 'waterType' | 'shore' | 'streets'> {
   const hasWaterfrontSight = context.subjects.some(subject => subject.landmark.site === 'waterfront');
-  const streets = hasWaterfrontSight ? [] : [offsetPolyline(coastline, -SHORE_ROAD_DISTANCE - 0.6)];
+  // Land and water each give up part of a beach's width.
+  const setback = shore === 'beach' ? 4 : 0;
+  const streets = hasWaterfrontSight ? [] : [offsetPolyline(coastline, -SHORE_ROAD_DISTANCE - setback - 0.6)];
   const getSide = createSideField(coastline);
-  return {water: (x, z) => -getSide(x, z), waterType: 'open', shore: chooseShore(context), streets};
+  return {water: (x, z) => -getSide(x, z) - setback, waterType: 'open', shore, streets};
 }
 
 /** How far the water gives way: three landmarks need more land than one centrepiece. */
@@ -44,8 +46,8 @@ export function drawHarbour(context: PlanContext): Plan {
   const {random} = context;
   const [left, right, back] = [random.nextBetween(-14, -8), random.nextBetween(30, 34), 4 + getLandGain(context)];
   const coastline = roundCorners(listPoints([-OFF_LAND, 43], [left, 43], [left, back], [right, back], [right, 31], [OFF_LAND, 31]), 5);
-  const parts = getCoastParts(context, coastline);
-  return createPlan({...parts, shore: 'quay', streets: parts.streets.map(() => createLineAlongX(back - 6.5)), lots: listPoints([-14, -24], [31, -22], [-31, 24])});
+  const parts = getCoastParts(context, coastline, 'quay');
+  return createPlan({...parts, streets: parts.streets.map(() => createLineAlongX(back - 6.5)), lots: listPoints([-14, -24], [31, -22], [-31, 24])});
 }
 
 /** Water along both sides that face the camera. */
@@ -80,12 +82,11 @@ export function drawEstuary(context: PlanContext): Plan {
   const {random} = context;
   const coastline = createWave(27 + getLandGain(context) / 2, 2, random.nextBetween(0, 6));
   const river = createWave(random.nextBetween(6, 11), 2.5, random.nextBetween(0, 6)).map(([along, across]): Point2 => [across, along]);
-  const parts = getCoastParts(context, coastline);
+  const parts = getCoastParts(context, coastline, 'quay');
   const getRiverDistance = createChannelField(river, 6);
   return createPlan({
     ...parts,
     water: (x, z) => Math.min(parts.water(x, z), getRiverDistance(x, z)),
-    shore: 'quay',
     channels: [river],
     lots: listPoints([-18, -27], [34, -14], [-34, 8]),
   });

@@ -38,9 +38,9 @@ function listUrbanUses({town, random}: Draft): PlotUse[] {
     {furnish: furnishFormalGarden, minWidth: 13, minDepth: 12},
     {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15},
     {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9},
-    {furnish: furnishTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120},
     POND,
   ];
+  if (!town.isListed) uses.push({furnish: furnishTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120});
   if (town.activity.isPleasant) uses.push({furnish: furnishCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {furnish: furnishCafe, minWidth: 7, minDepth: 4, maxArea: 50});
   return random.shuffleItems(uses);
 }

@@ -7,6 +7,7 @@ import {tryPlantTree} from '@veduta/painter/compose/life/trees';
 import {createPlot} from '@veduta/painter/compose/plots/findPlot';
 import {addCrossPaths, addFrontBorders, furnishFormalGarden, furnishWaterGarden, LAWN_HEIGHT} from '@veduta/painter/compose/plots/gardens';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
+import {scaleVector} from '@veduta/painter/models/kit';
 
 const GARDEN_MARGIN = 4;
 const PLAZA_MARGIN = 2.4;
@@ -39,10 +40,10 @@ function addApron(draft: Draft, {footprint, subject: {landmark}}: Placement): Fo
 export function addSights(draft: Draft): void {
   for (const placement of draft.site.placements) {
     const {subject, silhouette, x, y, z, scale, footprint} = placement;
-    const {reference, landmark, spanLength, depthScale, seed} = subject;
+    const {reference, landmark, spanLength, stretch, seed} = subject;
     const lift = landmark.apron === 'garden' ? LAWN_HEIGHT : PAVING_LIFT;
     const pose = {x, y: landmark.site === 'span' ? 0 : y + lift, z, yaw: silhouette.yaw, seed};
-    draft.addObject(reference.type === 'landmark' ? {...reference, spanLength} : reference, {...pose, scale: depthScale === 1 ? scale : [scale, scale, scale * depthScale]});
+    draft.addObject(reference.type === 'landmark' ? {...reference, spanLength} : reference, {...pose, scale: scaleVector(stretch, scale)});
     draft.obstacles.addShape(footprint);
   }
   for (const placement of draft.site.placements) draft.plots.addShape(growFootprint(addApron(draft, placement), 0.5));

@@ -1,3 +1,4 @@
+import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {findCheapest, sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createPlacement, type Placement, type SubjectPose} from '@veduta/painter/compose/sites/placement';
 import {getPairCost, getPairViolation, getPlacementCost, getViolation, type SiteContext} from '@veduta/painter/compose/sites/placementCost';
@@ -32,7 +33,7 @@ function createInitialPlacements(subjects: readonly Subject[], lots: readonly (P
   return subjects.map((subject, index) => {
     const crossing = spans.includes(subject) ? context.plan.crossings[spans.indexOf(subject)] : undefined;
     const silhouette = subject.silhouettes.find(({yaw}) => yaw === crossing?.yaw) ?? random.pickItem(subject.silhouettes);
-    const [x, z] = crossing?.center ?? lots[index] ?? (silhouette.yaw === 0 ? [0, BACKDROP_SETBACK] : [BACKDROP_SETBACK, 0]);
+    const [x, z] = crossing?.center ?? lots[index] ?? toPlanPoint({x: 0, z: 0, yaw: silhouette.yaw}, 0, BACKDROP_SETBACK);
     return placeOnGround(subject, {silhouette, x, z, scale: subject.idealScale * (crossing ? 1 : 0.85)}, context);
   });
 }
@@ -75,12 +76,14 @@ function searchArrangement(subjects: readonly Subject[], lots: readonly (Point2 
   return {placements, isValid, cost: sumBy(ownCosts, cost => cost) + sumBy(placements, getSharedCost) / 2};
 }
 
-/** Finds a position, yaw and scale for each subject on a plan. The first subject that needs a lot gets the first lot. */
+/** Finds a position, yaw and scale for each subject on a plan. The first subject that needs a lot gets the first lot, unless a backdrop rises there. */
 export function placeSubjects(subjects: readonly Subject[], context: SiteContext, random: Random): Arrangement {
   const [leadLot, ...otherLots] = context.plan.lots;
+  const hasBackdrop = subjects.some(subject => subject.landmark.site === 'backdrop');
   const standing = subjects.filter(needsLot);
   const arrangements = sampleRange(RESTART_COUNT, (_fraction, restart) => {
-    const lots = [leadLot, ...(restart % 2 ? otherLots.toReversed() : otherLots)];
+    const flankLots = restart % 2 ? otherLots.toReversed() : otherLots;
+    const lots = hasBackdrop && !context.plan.isLeadCentered ? [...flankLots, leadLot] : [leadLot, ...flankLots];
     const subjectLots = subjects.map(subject => (needsLot(subject) ? lots[standing.indexOf(subject)] : undefined));
     return searchArrangement(subjects, subjectLots, context, random);
   });

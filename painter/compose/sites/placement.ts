@@ -1,4 +1,4 @@
-import type {Footprint} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field, type Footprint} from '@veduta/painter/compose/geometry/fields';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import type {Silhouette, SilhouetteColumn} from '@veduta/painter/compose/sites/silhouette';
 import type {Subject} from '@veduta/painter/compose/sites/subjects';
@@ -15,6 +15,8 @@ export interface SubjectPose {
 export interface Placement extends SubjectPose {
   subject: Subject;
   footprint: Required<Footprint>;
+  /** The signed distance from `footprint`. */
+  getDistance: Field;
   viewX: number;
   viewY: number;
   nearness: number;
@@ -27,10 +29,10 @@ export function createPlacement(subject: Subject, {silhouette, x, y, z, scale}: 
     z: z + unscaled.z * scale,
     width: unscaled.width * scale,
     depth: unscaled.depth * scale,
-    yaw: 0,
+    yaw: unscaled.yaw,
     cornerRadius: unscaled.cornerRadius * scale,
   };
-  return {subject, silhouette, x, y, z, scale, footprint, viewX: getViewX(x, z), viewY: getViewY(x, y, z), nearness: getNearness(x, z)};
+  return {subject, silhouette, x, y, z, scale, footprint, getDistance: createBoxField(footprint), viewX: getViewX(x, z), viewY: getViewY(x, y, z), nearness: getNearness(x, z)};
 }
 
 /** Returns what a placed subject covers at `viewX`, in view coordinates, or undefined where it covers nothing. */

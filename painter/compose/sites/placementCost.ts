@@ -1,4 +1,4 @@
-import {type Field, type Footprint, getBoxDistance, getCircumradius, getMagnitude, getRectangleGap} from '@veduta/painter/compose/geometry/fields';
+import {type Field, type Footprint, getCircumradius, getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
@@ -19,7 +19,11 @@ export interface SiteContext {
 /** Covers trim that a silhouette leaves out, such as antennas and cornices. */
 const SAFE_MARGIN = 1;
 const EDGE_MARGIN = 0.8;
+/** The scene cuts a backdrop off at the land's outline. The camera cannot see that cut on the back edges, up to this coordinate. */
+const BACK_EDGE_END = 32;
+const BACKDROP_OVERHANG = 8;
 const WATER_MARGIN = 0.8;
+const BROADSIDE_YAW = 35;
 const MIN_GAP = 2;
 const STREET_MARGIN = ROAD.width / 2 + 1.1;
 /** Sights that are nearer than this in the picture, from centre to centre, read as one. */
@@ -36,23 +40,28 @@ export function getViolation({subject, silhouette, x, z, scale, viewX, viewY}: P
   for (const point of silhouette.footprintPoints) {
     const pointX = x + point[0] * scale;
     const pointZ = z + point[1] * scale;
-    violation += Math.max(0, EDGE_MARGIN - getEdgeDistance(pointX, pointZ), WATER_MARGIN - water(pointX, pointZ));
+    const mayOverhang = subject.landmark.site === 'backdrop' && Math.max(pointX, pointZ) < BACK_EDGE_END;
+    violation += Math.max(0, (mayOverhang ? -BACKDROP_OVERHANG : EDGE_MARGIN) - getEdgeDistance(pointX, pointZ), WATER_MARGIN - water(pointX, pointZ));
   }
   return violation;
 }
 
-/** Returns by how much two footprints overlap or crowd each other. */
-export function getPairViolation({footprint: first}: Placement, {footprint: second}: Placement): number {
-  if (first.yaw !== 0 || second.yaw !== 0) return Math.max(0, MIN_GAP - getRectangleGap(first, second));
-  const gap = getBoxDistance(first.x - second.x, first.z - second.z, first.width + second.width, first.depth + second.depth, first.cornerRadius + second.cornerRadius);
-  return Math.max(0, MIN_GAP - gap);
+/** The least distance from the points of one footprint to another footprint. */
+function getGap({silhouette, x, z, scale}: Placement, {getDistance}: Placement): number {
+  let gap = Infinity;
+  for (const point of silhouette.footprintPoints) gap = Math.min(gap, getDistance(x + point[0] * scale, z + point[1] * scale));
+  return gap;
 }
 
-function getStreetCost({footprint}: Placement, {streetPoints, plan}: SiteContext): number {
+/** Returns by how much two footprints overlap or crowd each other. */
+export function getPairViolation(first: Placement, second: Placement): number {
+  const isFarApart = second.getDistance(first.footprint.x, first.footprint.z) > getCircumradius(first.footprint) + MIN_GAP;
+  return isFarApart ? 0 : Math.max(0, MIN_GAP - Math.min(getGap(first, second), getGap(second, first)));
+}
+
+function getStreetCost({getDistance}: Placement, {streetPoints, plan}: SiteContext): number {
   let intrusion = 0;
-  for (const point of streetPoints) {
-    intrusion = Math.max(intrusion, STREET_MARGIN - getBoxDistance(point[0] - footprint.x, point[1] - footprint.z, footprint.width, footprint.depth, footprint.cornerRadius));
-  }
+  for (const point of streetPoints) intrusion = Math.max(intrusion, STREET_MARGIN - getDistance(point[0], point[1]));
   // A street that is cut is lost whatever the depth of the cut, and with it a landmark bridge loses its traffic.
   const weight = plan.crossings.length > 0 || plan.isLeadCentered ? 2 : 1;
   return intrusion > 0 ? weight * (14 + Math.min(intrusion, 8)) : 0;
@@ -85,9 +94,9 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
   if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? 3 : 0.35);
   if (subject.landmark.site === 'waterfront') cost += getWaterfrontCost(placement, plan);
   if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += 12;
-  if (subject.landmark.site === 'backdrop') cost += 0.7 * (nearness + 45) + 1.5 * (50 + Math.min(footprint.x, footprint.z));
-  // At yaw 0 the front is in the sun, and a backdrop casts its shadow away from the town.
-  return silhouette.yaw === 0 ? cost : cost + 6;
+  if (subject.landmark.site === 'backdrop') return cost + 60 * shrinkage + 1.2 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - BROADSIDE_YAW);
+  // At yaw 0 the front is in the sun.
+  return silhouette.yaw === 0 ? cost : cost + 2.5;
 }
 
 /** Returns how much of `target` is lost behind `occluder`. A town may cover a mountain's foot, and a bridge is mostly air. */

@@ -40,6 +40,6 @@ export function getHeightLimit(placements: readonly Placement[], {getViewX, getV
 export function isBehindSight(placements: readonly Placement[], {getViewX, getViewY, getNearness}: Projection, x: number, y: number, z: number): boolean {
   return placements.some(placement => {
     const column = getColumnAt(placement, getViewX(x, z));
-    return column !== undefined && placement.subject.landmark.site !== 'span' && getNearness(x, z) < column.nearness && getViewY(x, y, z) < column.top;
+    return column !== undefined && getNearness(x, z) < column.nearness && getViewY(x, y, z) < column.top;
   });
 }

@@ -1,7 +1,7 @@
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
 import type {Sight} from '@veduta/painter/compose/town/sights';
 import type {Town, TownSize} from '@veduta/painter/compose/town/town';
-import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, type SpanLandmark} from '@veduta/painter/models/kit';
+import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
 /** A sight, measured and sized for its role in one picture. */
@@ -10,8 +10,8 @@ export interface Subject extends Sight {
   silhouettes: Silhouette[];
   /** The scale that it gets if there is room. */
   idealScale: number;
-  /** Squeezes it from front to back. */
-  depthScale: number;
+  /** Scales each of its own axes, on top of its uniform scale. */
+  stretch: Point3;
   /** From bank to bank, before scaling. Only a span has one. */
   spanLength?: number;
 }
@@ -25,17 +25,20 @@ interface SizeLimits {
 }
 
 const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 46, scale: 1.65};
-const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 900, length: 37, scale: 1.15};
-const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 520, length: 25, scale: 1};
+const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 860, length: 37, scale: 1.3};
+const FLANKING_CENTREPIECE: SizeLimits = {height: 38, area: 560, length: 26, scale: 1.1};
 const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
-  village: {height: 40, area: 680, length: 28, scale: 1.3},
-  town: {height: 48, area: 880, length: 31, scale: 1.45},
-  city: {height: 56, area: 1050, length: 34, scale: 1.55},
+  village: {height: 48, area: 900, length: 32, scale: 1.5},
+  town: {height: 54, area: 1100, length: 35, scale: 1.65},
+  city: {height: 62, area: 1250, length: 37, scale: 1.7},
 };
 
 /** A hill is mostly scenery, so the limits allow for it. */
 const HILL_ALLOWANCE = 1.2;
-const BACKDROP_DEPTH_SCALE = 0.78;
+/** A backdrop towers over the town, and takes little of its ground. */
+const BACKDROP_STRETCH: Point3 = [1.08, 1.3, 0.82];
+const NO_STRETCH: Point3 = [1, 1, 1];
+const BACKDROP_YAWS = [0, 20, 40, 65, 90];
 /** The width of the water under each span, by the number of spans in the picture. */
 const SPAN_WATER_WIDTHS = [42, 36, 30];
 const LEADING_SPAN_WATER_WIDTH = 56;
@@ -56,14 +59,14 @@ function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, ca
   const {landmark, seed} = sight;
   const span = landmark.site === 'span' ? fitSpan(landmark, waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
-  const depthScale = isBackdrop ? BACKDROP_DEPTH_SCALE : 1;
+  const stretch = isBackdrop ? BACKDROP_STRETCH : NO_STRETCH;
   const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
-  builder.addModel(createLandmarkModel(landmark, span), {kind: 'landmark', seed, scale: [1, 1, depthScale]});
+  builder.addModel(createLandmarkModel(landmark, span), {kind: 'landmark', seed, scale: stretch});
   const mesh = builder.toMesh();
-  const standingYaws = isBackdrop ? DEFAULT_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
+  const standingYaws = isBackdrop ? BACKDROP_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
   const silhouettes = (span ? SPAN_YAWS : standingYaws).map(yaw => measureSilhouette(mesh, yaw, camera));
   const standingScale = isBackdrop ? 1 : getIdealScale(silhouettes[0], limits, landmark.site === 'hilltop' ? HILL_ALLOWANCE : 1);
-  return {...sight, silhouettes, idealScale: span?.scale ?? standingScale, depthScale, spanLength: span?.spanLength};
+  return {...sight, silhouettes, idealScale: span?.scale ?? standingScale, stretch, spanLength: span?.spanLength};
 }
 
 /** Spans and backdrops have sites of their own. Every other sight stands on a lot. */

@@ -1,10 +1,14 @@
 import {createBoxField, type Field, type Footprint, getDistance, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {createSideField, findRuns, getHeading, getTangent, mixPoints, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {type Projection} from '@veduta/painter/compose/geometry/projection';
+import {sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createRing} from '@veduta/painter/compose/plans/plan';
 import type {Site} from '@veduta/painter/compose/sites/chooseSite';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
 import {getRoundaboutRadius, hasRoomForRoundabout} from '@veduta/painter/compose/sites/placementCost';
+import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
+import {findBypass} from '@veduta/painter/compose/streets/bypass';
 import {clipStreet, type StreetConstraints} from '@veduta/painter/compose/streets/clipStreet';
 import {addCenterLine, findCrossStreets} from '@veduta/painter/compose/streets/crossStreets';
 import {connectStreets, reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
@@ -12,7 +16,7 @@ import type {Topography} from '@veduta/painter/compose/terrain/topography';
 import type {Town, TownSize} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import {getBridgeDeckHeight} from '@veduta/painter/models/ground/structures/bridges';
-import {clamp, getRampLength, type Random} from '@veduta/painter/models/kit';
+import {clamp, getRampLength, type Point2, type Random} from '@veduta/painter/models/kit';
 
 export interface StreetNetwork {
   segments: StreetSegment[];
@@ -25,6 +29,8 @@ export interface StreetNetwork {
 }
 
 const TARGET_LENGTHS: Record<TownSize, number> = {village: 135, town: 170, city: 250};
+/** With less street than this in view, a town has no street life. */
+const MIN_VISIBLE_LENGTH = 70;
 const BRIDGE_WIDTH = 6.2;
 /** A road continues this far past an exit, so that it ends square. */
 const EXIT_OVERRUN = 4;
@@ -37,7 +43,7 @@ function createConstraints({plan, placements}: Site, topography: Topography): St
   const decks = placements
     .filter(isSpan)
     .map(({x, z, footprint, silhouette}) => createBoxField({x, z, width: Math.max(footprint.width, footprint.depth) + 7, depth: 1, yaw: silhouette.yaw}));
-  const barriers = uniteFields([...placements.map(({footprint}) => createBoxField(footprint)), topography.slopes, ...topography.terraces.slice(0, 1)]);
+  const barriers = uniteFields([...placements.map(placement => placement.getDistance), topography.slopes, ...topography.terraces.slice(0, 1)]);
   return {topography, barriers: cacheField(barriers), decks: uniteFields(decks), canBridge: plan.channels.length > 0};
 }
 
@@ -60,7 +66,7 @@ function createHeightField(bridges: StreetNetwork['bridges'], placements: readon
       contains: createBoxField(bridge),
       getHeight: (x: number, z: number) => getBridgeDeckHeight(bridge.width, getDistance([x, z], [bridge.x, bridge.z])),
     })),
-    ...placements.filter(isSpan).map(span => ({contains: createBoxField(span.footprint), getHeight: (x: number, z: number) => getSpanDeckHeight(span, x, z)})),
+    ...placements.filter(isSpan).map(span => ({contains: span.getDistance, getHeight: (x: number, z: number) => getSpanDeckHeight(span, x, z)})),
   ];
   return (x, z) => Math.max(ROAD.top, decks.find(deck => deck.contains(x, z) < 0)?.getHeight(x, z) ?? 0);
 }
@@ -83,7 +89,7 @@ function listRoundabouts({plan, placements}: Site): Polyline[] {
 }
 
 /** Lays the plan's streets where the sights leave room, and adds cross streets and bridges. */
-export function createStreetNetwork(site: Site, topography: Topography, town: Town, random: Random): StreetNetwork {
+export function createStreetNetwork(site: Site, topography: Topography, town: Town, projection: Projection, random: Random): StreetNetwork {
   const {plan, placements} = site;
   const constraints = createConstraints(site, topography);
   const carriesSpan = ({points}: StreetSegment): boolean => points.some(point => constraints.decks(...point) < 0);
@@ -92,7 +98,15 @@ export function createStreetNetwork(site: Site, topography: Topography, town: To
   const options = {constraints, reserved, targetLength: TARGET_LENGTHS[town.size] * (town.character === 'towers' ? 1.25 : 1), random};
 
   const planned = [...plan.streets, ...listRoundabouts(site)].flatMap(street => clipStreet(street, constraints));
-  const segments = connectStreets([...planned, ...findCrossStreets(planned, options)], topography, carriesSpan);
+  const completeNetwork = (streets: Polyline[]): StreetSegment[] => connectStreets([...streets, ...findCrossStreets(streets, options)], topography, carriesSpan);
+  const isInView = ([x, z]: Point2): boolean => !isBehindSight(placements, projection, x, 0, z);
+  const measureVisibleLength = (network: StreetSegment[]): number => sumBy(network, ({points}) => points.filter(isInView).length);
+  let segments = completeNetwork(planned);
+  if (measureVisibleLength(segments) < MIN_VISIBLE_LENGTH && plan.crossings.length === 0) {
+    const bypass = findBypass(constraints, isInView);
+    const bypassed = completeNetwork(bypass ? [bypass] : []);
+    if (measureVisibleLength(bypassed) > measureVisibleLength(segments)) segments = bypassed;
+  }
 
   const grid = new DistanceGrid();
   const exits = [...segments, ...segments.map(reverseSegment)].filter(({end}) => end.type !== 'open');

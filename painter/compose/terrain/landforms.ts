@@ -53,12 +53,12 @@ function createSummitField(random: Random, [summitX, summitZ]: Point2, size: num
 }
 
 /** A range along the back right edge, where the sun lights its face, with one low shoulder along the left. */
-export function createLandformField(type: LandformType, random: Random): Field {
+export function createLandformField(type: LandformType, scale: number, random: Random): Field {
   const shape = SHAPES[type];
   const summits = random
     .pickItem(SKYLINES)
-    .map(([x, size]) => createSummitField(random, [x + random.nextBetween(-3, 3), random.nextBetween(-44, -39)], size * random.nextBetween(0.9, 1.05), shape));
-  summits.push(createSummitField(random, [-45, random.nextBetween(-26, -16)], random.nextBetween(0.4, 0.58), {...shape, radius: shape.radius * 0.8}));
+    .map(([x, size]) => createSummitField(random, [x + random.nextBetween(-3, 3), random.nextBetween(-44, -39)], scale * size * random.nextBetween(0.9, 1.05), shape));
+  summits.push(createSummitField(random, [-45, random.nextBetween(-26, -16)], scale * random.nextBetween(0.4, 0.58), {...shape, radius: shape.radius * 0.8}));
   return (x, z) => {
     let height = -Infinity;
     for (const summit of summits) height = Math.max(height, summit(x, z));

@@ -1,4 +1,4 @@
-import {createBoxField, EMPTY_FIELD, type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {EMPTY_FIELD, type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import type {ShoreType} from '@veduta/painter/compose/plans/plan';
 import type {Site} from '@veduta/painter/compose/sites/chooseSite';
@@ -29,9 +29,10 @@ const SHORE_WIDTHS: Record<ShoreType, number> = {quay: 0, bank: 2, beach: 8};
 
 export function createTopography({plan, landform, placements}: Site, town: Town): Topography {
   const terraces = fitTerraces(plan.terraces, placements, plan.water);
-  const getSubjectDistance = uniteFields(placements.map(({footprint}) => createBoxField(footprint)));
+  const getLevel: Field = (x, z) => getTerraceLevel(terraces, x, z);
+  const getSubjectDistance = uniteFields(placements.map(({getDistance}) => getDistance));
   const getStreetDistance = landform ? createOpenStreetField(plan) : EMPTY_FIELD;
-  const relief = landform && fitRelief(landform, (x, z) => Math.min(plan.water(x, z) - 0.8, getSubjectDistance(x, z) - 2, getStreetDistance(x, z) - 4.5), town);
+  const relief = landform && fitRelief(landform, (x, z) => Math.min(plan.water(x, z) - 0.8, getSubjectDistance(x, z) - 2, getStreetDistance(x, z) - 4.5), getLevel, town);
   const getReliefHeight: Field = (x, z) => (relief ? Math.max(0, sampleLandGrid(relief.heights, x, z)) : 0);
   const isStillWater = plan.waterType === 'pond' || (!town.terrain.coast && (plan.waterType === 'canal' || plan.waterType === 'open'));
   return {
@@ -39,7 +40,7 @@ export function createTopography({plan, landform, placements}: Site, town: Town)
     shoreWidth: SHORE_WIDTHS[plan.shore],
     isFrozen: isStillWater && town.activity.isFreezing && town.vegetation.foliage === 'bare',
     terraces,
-    getLevel: (x, z) => getTerraceLevel(terraces, x, z),
+    getLevel,
     relief,
     getReliefHeight,
     slopes: relief ? DistanceGrid.fromRegion((x, z) => getReliefHeight(x, z) > 0).sample : EMPTY_FIELD,

@@ -12,7 +12,7 @@ import {clamp, mixColors, scaleColor, type Surface} from '@veduta/painter/models
 
 const ASPHALT: Surface = {color: 0x7c8190, material: 'road'};
 const ICE: Surface = {color: 0xb4dcf0, material: 'ice'};
-const SOIL: Surface = {color: 0xa87c58, material: 'soil'};
+const SOIL: Surface = {color: 0x8c7058, material: 'soil'};
 
 const PAVEMENT_HEIGHT = 0.03;
 const PLAZA_HEIGHT = 0.06;
@@ -87,7 +87,7 @@ function traceSurfaces(draft: Draft): Slab[] {
     ...(draft.isRural ? traceLayer(draft, {color: palette.paving, material: 'paving'}, PAVEMENT_HEIGHT, pavement) : []),
     ...traceLayer(draft, {color: palette.plaza, material: 'paving'}, PLAZA_HEIGHT, plaza),
     {surface: roadSurface, bottom: 0, top: ROAD.top, polygons: tracePolygons(road, 0.03)},
-    ...traceLayer(draft, {color: palette.trim, material: 'stone'}, LAWN_HEIGHT - 0.05, (x, z) => getLawnDistance(x, z) - KERB_WIDTH),
+    ...(draft.isRural ? [] : traceLayer(draft, {color: palette.trim, material: 'stone'}, LAWN_HEIGHT - 0.05, (x, z) => getLawnDistance(x, z) - KERB_WIDTH)),
     ...traceLayer(draft, {color: palette.lawn, material: 'grass'}, LAWN_HEIGHT, getLawnDistance),
   ];
 }

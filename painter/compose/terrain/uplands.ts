@@ -4,7 +4,7 @@ import {movePlan, type Plan, type PlanContext} from '@veduta/painter/compose/pla
 import {createLandformField, type LandformType} from '@veduta/painter/compose/terrain/landforms';
 import {createOpenStreetField} from '@veduta/painter/compose/terrain/openStreets';
 import type {Biome} from '@veduta/painter/compose/town/climate';
-import type {Random} from '@veduta/painter/models/kit';
+import {listPoints, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
 
 export interface Landform {
   type: LandformType;
@@ -13,34 +13,45 @@ export interface Landform {
 
 const MOUNTAINS_BY_BIOME: Partial<Record<Biome, LandformType>> = {rainforest: 'greenPeaks', savanna: 'greenPeaks', subtropical: 'greenPeaks', desert: 'mesas'};
 
-const TERRACE_WIDTH = 13;
+const TERRACE_WIDTH = 12.5;
+/** The front corner of the lowest terrace. Under mountains it lies further forward, since they take the back of the land. */
+const HILL_TERRACE_CORNERS = listPoints([80, -10], [24, -2], [12, 12]);
+const MOUNTAIN_TERRACE_CORNERS = listPoints([80, 2], [30, 14], [10, 34]);
+/** A listed city's landmarks must stand out against the sky. */
+const LISTED_LANDFORM_SCALE = 0.72;
 
 /** Terraces that rise towards the back, behind the plan's water and streets. */
-function createBackTerraces(plan: Plan, random: Random): Field[] {
+function createBackTerraces(plan: Plan, [frontX, frontZ]: Point2, count: number, random: Random): Field[] {
   const getStreetDistance = createOpenStreetField(plan);
-  const [frontX, frontZ] = random.pickItem([
-    [80, -10],
-    [24, -2],
-    [12, 12],
-  ]);
   const phase = random.nextBetween(0, 6);
-  return [0, 1, 2].map(index => (x, z) => {
+  return sampleRange(count, (_fraction, index) => (x, z) => {
     const slope = intersectRounded(x - frontX, z - frontZ + 1.5 * Math.sin(x / 16 + phase), 30) + index * TERRACE_WIDTH;
     return intersectRounded(slope, index * TERRACE_WIDTH + 4 - Math.min(getStreetDistance(x, z), plan.water(x, z)), 4);
   });
 }
 
-/** Adds the town's relief to a plan, as terraces or as a landform behind the town. */
-export function addUplands(flatPlan: Plan, {town, random}: PlanContext): {plan: Plan; landform: Landform | null} {
+function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
+  if (plan.wall.length > 0 || plan.crossings.length > 0) return false;
+  if (town.terrain.relief === 'mountains') return !town.isListed && random.nextBoolean(0.5);
+  return random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
+}
+
+/** Adds the town's relief to a plan: terraces, a landform behind the town, or both. */
+export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; landform: Landform | null} {
+  const {town, random} = context;
   const {relief} = town.terrain;
-  const sites = town.sights.map(sight => sight.landmark.site);
-  const hasOwnRelief = flatPlan.terraces.length > 0 || sites.includes('backdrop') || (sites.includes('hilltop') && relief === 'hills');
-  const isTerraced = relief === 'hills' && flatPlan.wall.length === 0 && flatPlan.crossings.length === 0 && random.nextBoolean(town.size === 'city' ? 0.75 : 0.35);
-  const hasLandform = relief !== 'flat' && !hasOwnRelief && !isTerraced;
+  const hasOwnRelief = flatPlan.terraces.length > 0 || town.sights.some(({landmark}) => landmark.site === 'backdrop' || landmark.site === 'hilltop');
+  if (relief === 'flat' || hasOwnRelief) return {plan: {...flatPlan, water: cacheField(flatPlan.water)}, landform: null};
+
+  const hasTerraces = isTerraced(flatPlan, context);
+  const hasLandform = relief === 'mountains' || !hasTerraces;
   // A town moves forward to make room for a landform. Three landmarks need all the land that there is.
-  const movedPlan = hasLandform && !town.isListed ? movePlan(flatPlan, 2, flatPlan.waterType === 'none' ? 10 : 5) : flatPlan;
+  const movedPlan = hasLandform && !town.isListed ? movePlan(flatPlan, 1, flatPlan.waterType === 'none' ? 10 : 4) : flatPlan;
   const plan = {...movedPlan, water: cacheField(movedPlan.water)};
-  if (!hasLandform) return {plan: isTerraced && !hasOwnRelief ? {...plan, terraces: createBackTerraces(plan, random)} : plan, landform: null};
+  const terraceCorner = random.pickItem(hasLandform ? MOUNTAIN_TERRACE_CORNERS : HILL_TERRACE_CORNERS);
   const type = relief === 'hills' ? 'hills' : (MOUNTAINS_BY_BIOME[town.biome] ?? 'alps');
-  return {plan, landform: {type, getHeight: createLandformField(type, random)}};
+  return {
+    plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform ? 2 : 3, random) : []},
+    landform: hasLandform ? {type, getHeight: createLandformField(type, town.isListed ? LISTED_LANDFORM_SCALE : 1, random)} : null,
+  };
 }

@@ -23,7 +23,7 @@ const COLORS_BY_BIOME: Record<Biome, Pick<TownPalette, 'lawn' | 'meadow' | 'wate
   mediterranean: {lawn: 0x8cac54, meadow: 0x94a654, water: 0x26b4cc},
   highland: {lawn: 0x7cac54, meadow: 0x8cac58, water: 0x2fb0bd},
   subtropical: {lawn: 0x7cac54, meadow: 0x80aa54, water: 0x2cb8c0},
-  temperate: {lawn: 0x88ac58, meadow: 0x80a858, water: 0x2fb0bd},
+  temperate: {lawn: 0x7ea456, meadow: 0x7aa058, water: 0x2fb0bd},
   boreal: {lawn: 0x80a85c, meadow: 0x7ca05c, water: 0x2488a8},
   tundra: {lawn: 0x94a468, meadow: 0x9ca070, water: 0x1c7898},
 };

@@ -39,6 +39,7 @@ function listRegionalTrees({country, climate, terrain}: PlaceFacts, biome: Biome
   if (includesCode('CN TW VN', country) && biome === 'subtropical') return ['bamboo'];
   if (biome === 'mediterranean' && terrain.coast) return ['datePalm'];
   if (biome === 'subtropical' && foliage === 'spring') return ['jacaranda', 'jacaranda'];
+  if (terrain.relief === 'mountains' && biome === 'temperate') return ['conifer', 'conifer', 'conifer', 'conifer', 'conifer', 'conifer'];
   // Bare crowns are faint, so evergreens carry a winter scene.
   return foliage === 'bare' && (biome === 'temperate' || biome === 'steppe') ? ['conifer', 'conifer', 'conifer', 'conifer'] : [];
 }

@@ -38,6 +38,8 @@ const reliefSchema = z.object({
   isStratified: z.boolean().optional(),
   /** The height of the crags that are added to `heights`. At 0 the slopes are smooth. */
   roughness: z.number(),
+  /** A patch of vines or tea, in rows along the contours. */
+  vineyard: z.object({x: z.number(), z: z.number(), radius: z.number(), color: colorSchema}).optional(),
 });
 export type Relief = z.infer<typeof reliefSchema>;
 

@@ -1,8 +1,25 @@
 import {getEdgeDistance, LAND} from '@veduta/painter/models/ground/dimensions';
-import {type Builder, clamp, type Color, listPoints, normalizeVector, type Point2, type Point3, type Surface} from '@veduta/painter/models/kit';
+import {
+  addVectors,
+  type Builder,
+  clamp,
+  type Color,
+  getAreaNormal,
+  getCentroid,
+  listPoints,
+  normalizeVector,
+  type Point2,
+  type Point3,
+  sampleNoise,
+  sampleRange,
+  type Surface,
+} from '@veduta/painter/models/kit';
+import {type TriangleList} from '@veduta/painter/models/kit/geometry/triangles';
 
 /** Keeps the cut face just behind the land's own wall, so that the two never share a plane. */
 const EDGE_INSET = 0.08;
+/** In cells. It keeps facets from lining up with the grid. */
+const FACET_JITTER = 0.6;
 
 export interface HeightSurface {
   surface: Surface;
@@ -11,6 +28,8 @@ export interface HeightSurface {
   /** Of that face. */
   bottom: number;
   cellSize: number;
+  /** Gives each triangle one normal and one colour, like broken rock. */
+  isFaceted?: boolean;
   /** Is asked at the centre of each cell. */
   isCovered: (x: number, z: number) => boolean;
   getHeight: (x: number, z: number) => number;
@@ -18,7 +37,7 @@ export interface HeightSurface {
 }
 
 /** Moves a point outside the land to the nearest point of its outline. */
-function clampToLand(x: number, z: number): Point2 {
+export function clampToLand(x: number, z: number): Point2 {
   if (getEdgeDistance(x, z) > EDGE_INSET) return [x, z];
   const straightHalfSize = LAND.size / 2 - LAND.cornerRadius;
   const innerX = clamp(x, -straightHalfSize, straightHalfSize);
@@ -31,10 +50,21 @@ function isOnOutline([x, , z]: Point3): boolean {
   return getEdgeDistance(x, z) < EDGE_INSET * 1.01;
 }
 
+function splitIntoFacets(positions: readonly Point3[], indices: readonly number[], getColor: HeightSurface['getColor']): TriangleList {
+  const corners = indices.map(index => positions[index]);
+  const facets = sampleRange(indices.length / 3, (_fraction, facetIndex) => {
+    const triangle = corners.slice(facetIndex * 3, facetIndex * 3 + 3);
+    const normal = normalizeVector(addVectors(getAreaNormal(triangle), [0, Number.EPSILON, 0]));
+    return {normal, color: getColor(getCentroid(triangle), normal)};
+  });
+  const cornerFacets = corners.map((_corner, index) => facets[Math.floor(index / 3)]);
+  return {positions: corners, normals: cornerFacets.map(({normal}) => normal), colors: cornerFacets.map(({color}) => color), indices: [...corners.keys()]};
+}
+
 /** Meshes a height field over part of the land, and cuts it off at the land's outline. */
-export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom, cellSize, isCovered, getHeight, getColor}: HeightSurface): void {
-  const cellCount = Math.ceil(LAND.size / cellSize);
-  const getCoordinate = (index: number): number => index * cellSize - LAND.size / 2;
+export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom, cellSize, isFaceted = false, isCovered, getHeight, getColor}: HeightSurface): void {
+  const cellCount = Math.ceil(LAND.size / cellSize) + 2;
+  const getCoordinate = (index: number): number => (index - 1) * cellSize - LAND.size / 2;
   const vertexIndices = new Int32Array((cellCount + 1) ** 2).fill(-1);
   const positions: Point3[] = [];
   const indices: number[] = [];
@@ -42,7 +72,8 @@ export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom,
   function getVertexIndex(column: number, row: number): number {
     const key = row * (cellCount + 1) + column;
     if (vertexIndices[key] < 0) {
-      const [x, z] = clampToLand(getCoordinate(column), getCoordinate(row));
+      const jitter = isFaceted ? FACET_JITTER : 0;
+      const [x, z] = clampToLand(getCoordinate(column + jitter * (sampleNoise(column, row) - 0.5)), getCoordinate(row + jitter * (sampleNoise(row, -column) - 0.5)));
       vertexIndices[key] = positions.push([x, getHeight(x, z), z]) - 1;
     }
     return vertexIndices[key];
@@ -66,6 +97,10 @@ export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom,
     }
   }
 
+  if (isFaceted) {
+    builder.addTriangles(surface, splitIntoFacets(positions, indices, getColor));
+    return;
+  }
   const step = cellSize * 0.6;
   const normals = positions.map(([x, , z]) => normalizeVector([getHeight(x - step, z) - getHeight(x + step, z), 2 * step, getHeight(x, z - step) - getHeight(x, z + step)]));
   builder.addTriangles(surface, {positions, normals, indices, colors: positions.map((position, index) => getColor(position, normals[index]))});

@@ -4,7 +4,9 @@ import {addHeightSurface} from '@veduta/painter/models/ground/heightSurface';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {type Builder, getGroundColor, getRockFraction, mixColors, sampleNoise, scaleColor, smoothStep, type Surface, toDegrees} from '@veduta/painter/models/kit';
 
-const CELL_SIZE = 0.8;
+const CELL_SIZE = 1.1;
+/** Vines follow the contours at this difference in height. */
+const VINE_ROW_RISE = 1.3;
 const TREE_COLORS = {round: 0x3f8048, conical: 0x2a6650};
 
 function getReliefHeight({heights, roughness}: Relief, x: number, z: number): number {
@@ -39,6 +41,20 @@ function addForest(builder: Builder, relief: Relief): void {
   }
 }
 
+function addVineyard(builder: Builder, relief: Relief, {x: centerX, z: centerZ, radius, color}: NonNullable<Relief['vineyard']>): void {
+  const step = 0.6;
+  const getRow = (x: number, z: number): number => Math.floor(getReliefHeight(relief, x, z) / VINE_ROW_RISE);
+  for (let x = centerX - radius; x < centerX + radius; x += step) {
+    for (let z = centerZ - radius; z < centerZ + radius; z += step) {
+      const row = getRow(x, z);
+      const isOnContour = row > 0 && (row !== getRow(x + step, z) || row !== getRow(x, z + step));
+      if (!isOnContour || Math.hypot(x - centerX, z - centerZ) > radius || getEdgeDistance(x, z) < 1) continue;
+      const foliage: Surface = {color: scaleColor(color, builder.random.nextBetween(0.9, 1.12)), material: 'foliage'};
+      builder.addSphere(foliage, {radius: 0.5, subdivision: 0, normalBias: [0, 0.6, 0], x, y: getReliefHeight(relief, x, z) + 0.25, z});
+    }
+  }
+}
+
 /** Adds hills, mountains or dunes. Where `heights` is negative, the relief lies under the land. */
 export function addRelief(builder: Builder, relief: Relief): void {
   addHeightSurface(builder, {
@@ -46,9 +62,13 @@ export function addRelief(builder: Builder, relief: Relief): void {
     cutSurface: {color: scaleColor(relief.rock, 0.9), material: 'rock'},
     bottom: -1,
     cellSize: CELL_SIZE,
+    isFaceted: relief.roughness > 0,
     isCovered: (x, z) => sampleLandGrid(relief.heights, x, z) > -0.7,
     getHeight: (x, z) => getReliefHeight(relief, x, z),
     getColor: (position, normal) => getGroundColor(relief, position, toDegrees(Math.acos(normal[1]))),
   });
-  builder.addFeature(() => addForest(builder, relief));
+  builder.addFeature(() => {
+    addForest(builder, relief);
+    if (relief.vineyard) addVineyard(builder, relief, relief.vineyard);
+  });
 }

@@ -1,5 +1,6 @@
 import {addBase} from '@veduta/painter/models/ground/base';
 import {addGround} from '@veduta/painter/models/ground/ground';
+import {clampToLand} from '@veduta/painter/models/ground/heightSurface';
 import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Random, type Wind} from '@veduta/painter/models/kit';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
@@ -23,6 +24,15 @@ export interface SceneGeometry {
   movers: SceneMover[];
 }
 
+/** A backdrop may reach beyond the land's back edges. Pressing that part onto the outline makes it a cut face. */
+function trimBackdrops({objects, indices, positions}: Mesh): void {
+  for (const {firstIndex, indexCount} of objects.filter(object => object.kind === 'backdrop')) {
+    for (const vertex of indices.subarray(firstIndex, firstIndex + indexCount)) {
+      [positions[vertex * 3], positions[vertex * 3 + 2]] = clampToLand(positions[vertex * 3], positions[vertex * 3 + 2]);
+    }
+  }
+}
+
 function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   const builder = new Builder({detail, viewDirection: getCameraAxes(layout.camera).towardsCamera, clockHour: layout.clockHour});
   addBase(builder, layout.base, layout.ground);
@@ -31,7 +41,9 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
     const {model, kind} = resolveModel(object.model);
     builder.addModel(model, {...object, kind});
   }
-  return builder.toMesh();
+  const mesh = builder.toMesh();
+  if (layout.staging === 'diorama') trimBackdrops(mesh);
+  return mesh;
 }
 
 /** Builds a layout with today's models. */
