@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
 import {type ReactElement, useCallback, useEffect, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
@@ -49,6 +50,7 @@ function CreditsOverview({credits, cost, hasHistory}: {credits: Credits; cost: n
 
 export function CreditsScreen({route}: RootScreenProps<'Credits'>): ReactElement {
   const intl = useIntl();
+  const isFocused = useIsFocused();
   const creditsQuery = useCredits();
   const ledgerQuery = useLedger();
   const {data: credits, refetch: refetchCredits} = creditsQuery;
@@ -77,7 +79,7 @@ export function CreditsScreen({route}: RootScreenProps<'Credits'>): ReactElement
           ListHeaderComponent={<CreditsOverview credits={credits} cost={route.params?.cost ?? 0} hasHistory={events.length > 0} />}
           ListFooterComponent={<HistoryFooter query={ledgerQuery} />}
           maintainVisibleContentPosition={{disabled: true}}
-          onEndReached={hasNextPage ? loadOlderEvents : undefined}
+          onEndReached={isFocused && hasNextPage ? loadOlderEvents : undefined}
           onEndReachedThreshold={2}
           onScroll={trackScroll}
         />
