@@ -36,7 +36,9 @@ export async function evictOriginals(context: SceneContext): Promise<void> {
 export async function prefetchFiles(context: SceneContext): Promise<void> {
   const scenes = await context.stores.records.waitUntilLoaded();
   const recentScenes = [...scenes.slice(0, PREFETCHED_SCENE_COUNT), ...listLatestScenes(scenes)];
-  await downloadMissingFiles(context, recentScenes, 'original');
+  const retainedScenes = selectRetainedScenes(scenes, context.stores.usage.getState().openedAtMs);
+  const retainedRecentScenes = recentScenes.filter(scene => retainedScenes.includes(scene));
+  await downloadMissingFiles(context, retainedRecentScenes, 'original');
   await downloadMissingFiles(context, recentScenes, 'preview');
   await downloadMissingFiles(context, scenes, 'thumbnail');
 }

@@ -6,19 +6,26 @@ import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
 import {listScenePlaces} from '@veduta/domain/gallery';
 import type {RecapPreset} from '@veduta/domain/recap';
 
-/** "Paris 16° · 14 April 2027". */
-export function formatRecapCaption({formatDate, formatTemperature}: Formatter, scene: SavedScene): string {
-  return `${scene.place.name} ${formatTemperature(scene.weather.temp)} · ${formatDate(scene.createdAt, 'full')}`;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** The painter wraps long text at a space, so the only ordinary space is the one between the two parts. */
+function joinParts(subject: string, dates: string): string {
+  return [subject, dates].map(part => part.replaceAll(' ', NO_BREAK_SPACE)).join(', ');
 }
 
-/** "Paris · 5 Apr 2027 – 14 Apr 2027". It gives dates, because "Last 7 days" would not stay true. `scenes` is oldest first. */
+/** "Paris 16°, 14 April 2027". */
+export function formatRecapCaption({formatDate, formatTemperature}: Formatter, scene: SavedScene): string {
+  return joinParts(`${scene.place.name} ${formatTemperature(scene.weather.temp)}`, formatDate(scene.createdAt, 'full'));
+}
+
+/** "Paris, 5 Apr 2027 – 14 Apr 2027". It gives dates, because "Last 7 days" would not stay true. `scenes` is oldest first. */
 export function formatRecapTitle(intl: IntlShape, {formatDate}: Formatter, scenes: SavedScene[], preset: RecapPreset | null): string {
   const [firstTime, lastTime] = [scenes[0].createdAt, scenes[scenes.length - 1].createdAt];
   if (preset === 'onThisDay') {
-    return `${intl.formatMessage(SCENE_MESSAGES.onThisDay)} · ${formatDate(lastTime, 'dayMonth')}`;
+    return joinParts(intl.formatMessage(SCENE_MESSAGES.onThisDay), formatDate(lastTime, 'dayMonth'));
   }
   const places = listScenePlaces(scenes);
   const subject = places.length === 1 ? places[0].name : intl.formatMessage({defaultMessage: 'My weather', description: 'Title inside a recap video that covers several cities'});
   const dates = new Set([formatDate(firstTime, 'shortFull'), formatDate(lastTime, 'shortFull')]);
-  return `${subject} · ${[...dates].join(' – ')}`;
+  return joinParts(subject, [...dates].join(' – '));
 }

@@ -9,7 +9,10 @@ import {StoreSection} from '@veduta/dev/panel/StoreSection';
 import {WeatherSection} from '@veduta/dev/panel/WeatherSection';
 
 /** One section per subject. The columns stack when the panel is narrow. */
-const COLUMNS: ComponentType[][] = [[WeatherSection], [StoreSection, ScenesSection, PhoneSection]];
+const COLUMNS: ComponentType[][] = [
+  [WeatherSection, ScenesSection],
+  [StoreSection, PhoneSection],
+];
 
 const MIN_COLUMN_WIDTH = 320;
 

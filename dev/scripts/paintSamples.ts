@@ -44,6 +44,7 @@ const STYLE_SAMPLES = Object.entries(STYLE_SAMPLE_PLACES).flatMap(([setName, pla
 const SAMPLES: Sample[] = [
   ...STYLE_SAMPLES,
   {name: 'onboarding', options: {place: 'Tokyo, JP', time: 'golden'}, region: WHOLE_SCENE, widthPx: 1170},
+  {name: 'credits', options: {time: 'night', sky: 'overcast', precipitation: 'rain'}, region: WHOLE_SCENE, widthPx: 540},
   {name: 'gallery-left', options: {style: 'papercut'}, region: WHOLE_SCENE, widthPx: 486},
   {name: 'gallery-center', options: {place: 'Tokyo, JP', time: 'golden'}, region: WHOLE_SCENE, widthPx: 540},
   {name: 'gallery-right', options: {style: 'pixel', time: 'night'}, region: WHOLE_SCENE, widthPx: 486},

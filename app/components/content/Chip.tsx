@@ -5,9 +5,9 @@ import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
 import {HEIGHTS, ICON_SIZES, INK_STYLES, MIN_TARGET_SIZE, useTheme, type ColorName, type InkColor} from '@veduta/app/theme';
 
 const SIZES = {
-  large: {height: HEIGHTS.chip, gap: 6, iconSize: ICON_SIZES.chip, Label: BodyText},
-  medium: {height: HEIGHTS.chip, gap: 6, iconSize: ICON_SIZES.chip, Label: SmallText},
-  small: {height: 28, gap: 4, iconSize: 12, Label: CaptionText},
+  large: {height: HEIGHTS.chip, paddingX: 11, gap: 6, iconSize: ICON_SIZES.chip, Label: BodyText},
+  medium: {height: HEIGHTS.chip, paddingX: 9, gap: 6, iconSize: ICON_SIZES.chip, Label: SmallText},
+  small: {height: 28, paddingX: 11, gap: 4, iconSize: 12, Label: CaptionText},
 };
 
 export interface ChipProps {
@@ -33,7 +33,7 @@ function getChipColors({ink, isSelected}: Pick<ChipProps, 'ink' | 'isSelected'>)
 
 export function Chip({label, accessibilityLabel = label, onPress, icon, trailingIcon, size = 'large', ink, isSelected}: ChipProps): ReactElement {
   const {colors} = useTheme();
-  const {height, gap, iconSize, Label} = SIZES[size];
+  const {height, paddingX, gap, iconSize, Label} = SIZES[size];
   const {chip, text} = getChipColors({ink, isSelected});
   const borderStyle = {borderWidth: 1, borderColor: ink === 'white' ? colors.onNavyRule : colors.transparent};
   return (
@@ -44,7 +44,7 @@ export function Chip({label, accessibilityLabel = label, onPress, icon, trailing
       onPress={onPress}
       hitSlop={(MIN_TARGET_SIZE - height) / 2}
       style={{flexShrink: 1}}>
-      <Row gap={gap} minHeight={height} paddingX={11} radius="full" background={chip} style={borderStyle}>
+      <Row gap={gap} minHeight={height} paddingX={paddingX} radius="full" background={chip} style={borderStyle}>
         {icon && <Icon name={icon} color={text} size={iconSize} />}
         <Label color={text} weight="bold" numberOfLines={1} style={{flexShrink: 1}}>
           {label}

@@ -3,6 +3,7 @@ import {ScrollView} from 'react-native';
 
 import {Chip} from '@veduta/app/components/content/Chip';
 import {Row} from '@veduta/app/components/core';
+import {SmallText} from '@veduta/app/components/text';
 import {GUTTER} from '@veduta/app/theme';
 
 interface ChipOption<Value> {
@@ -16,6 +17,8 @@ interface ChipChoiceProps<Value> {
   options: ChipOption<Value>[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
+  /** A short remark at the end of the row. */
+  note?: string;
 }
 
 function OptionChip<Value>({value, label, selectedValue, onSelect}: ChipOption<Value> & Pick<ChipChoiceProps<Value>, 'selectedValue' | 'onSelect'>): ReactElement {
@@ -24,14 +27,18 @@ function OptionChip<Value>({value, label, selectedValue, onSelect}: ChipOption<V
 }
 
 /** An edge-to-edge, scrolling row of chips, of which at most one is selected. */
-export function ChipChoice<Value extends string | undefined>({label, options, selectedValue, onSelect}: ChipChoiceProps<Value>): ReactElement {
+export function ChipChoice<Value extends string | undefined>({label, options, selectedValue, onSelect, note}: ChipChoiceProps<Value>): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Row role="radiogroup" aria-label={label} gap={8} paddingX={GUTTER} paddingY={4}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: GUTTER, paddingHorizontal: GUTTER}}>
+      <Row role="radiogroup" aria-label={label} gap={6} paddingY={4}>
         {options.map(option => (
           <OptionChip key={String(option.value)} {...option} selectedValue={selectedValue} onSelect={onSelect} />
         ))}
       </Row>
+      {note !== undefined && <SmallText color="textSecondary">{note}</SmallText>}
     </ScrollView>
   );
 }

@@ -10,7 +10,7 @@ import {TOWN_VIEW_BOX} from '@veduta/app/components/town/townGeometry';
 import {useTheme} from '@veduta/app/theme';
 
 const THEME = {...SKY_THEMES.day, clouds: {near: '#B5C7E8', far: 'none'}};
-const RAINDROP_POSITIONS = ['74 -108', '90 -100', '112 -106', '132 -100', '100 -80', '122 -78', '-130 -78', '-112 -74', '-94 -78'];
+const RAINDROP_POSITIONS = ['90 -100', '112 -106', '132 -100', '100 -80', '122 -78', '-130 -78', '-112 -74', '-94 -78'];
 const RAIN_PATH = RAINDROP_POSITIONS.map(position => `M${position}l-4 12`).join('');
 const MAX_HEIGHT = 300;
 

@@ -2,11 +2,10 @@ import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {ChipChoice, Screen, ScreenHeader, TextButton} from '@veduta/app/components/content';
-import {Row} from '@veduta/app/components/core';
+import {Box} from '@veduta/app/components/core';
 import {EmptyGallery} from '@veduta/app/components/gallery/EmptyGallery';
 import {GalleryGrid} from '@veduta/app/components/gallery/GalleryGrid';
 import {OnThisDay} from '@veduta/app/components/gallery/OnThisDay';
-import {SmallText} from '@veduta/app/components/text';
 import {useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import {TAB_TITLES} from '@veduta/app/lang/commonMessages';
 import type {TabScreenProps} from '@veduta/app/routes';
@@ -41,10 +40,9 @@ export function GalleryScreen({navigation}: TabScreenProps<'Gallery'>): ReactEle
       ) : (
         <GalleryGrid jobs={jobs} scenes={scenes}>
           <OnThisDay scenes={scenes} />
-          <Row gap={8} paddingTop={12} paddingBottom={6} style={{paddingRight: GUTTER}}>
-            <ChipChoice label={filterLabel} options={filterOptions} selectedValue={placeId} onSelect={setChosenPlaceId} />
-            <SmallText color="textSecondary">{formatSceneCount(intl, scenes.length)}</SmallText>
-          </Row>
+          <Box paddingTop={12} paddingBottom={6}>
+            <ChipChoice label={filterLabel} options={filterOptions} selectedValue={placeId} onSelect={setChosenPlaceId} note={formatSceneCount(intl, scenes.length)} />
+          </Box>
         </GalleryGrid>
       )}
     </Screen>

@@ -37,7 +37,7 @@ export function SceneScreen({route, navigation}: RootScreenProps<'Scene'>): Reac
     <Screen key={scene.id} ink={ink} background="surface">
       <Box width="100%" style={{position: 'absolute', zIndex: 1}}>
         <ScreenHeader exit="back" ink={ink}>
-          <Row>
+          <Row style={!isImage && {marginRight: -4}}>
             {isImage && <SaveAction scene={scene} output="original" />}
             <RoundButton
               label={intl.formatMessage({defaultMessage: 'Full screen', description: 'Button that shows a scene on the whole screen'})}

@@ -1,0 +1,66 @@
+import type {FakeServer} from '@veduta/app/testing/FakeServer';
+import type {Scene} from '@veduta/domain/scene';
+import {buildScene} from '@veduta/domain/testing/buildScene';
+
+/** The scene routes and their change feed, in memory. A job stays queued until a test updates it. */
+export class FakeSceneApi {
+  readonly scenes = new Map<string, Scene>();
+  private changedIds: string[] = [];
+  private epoch = 0;
+
+  constructor(server: FakeServer) {
+    server.setHandler('POST /scenes', ({body}) => this.acceptJob(body));
+    server.setHandler('GET /scenes/:id', ({id}) => this.scenes.get(id));
+    server.setHandler('POST /scenes/:id/cancel', ({id}) => this.cancelJob(id));
+    server.setHandler('DELETE /scenes/:id', ({id}) => this.deleteScene(id));
+    server.setHandler('POST /purge', () => this.replaceScenes([]));
+    server.setHandler('GET /scenes/changes', ({query}) => this.listChanges(query));
+  }
+
+  putScene(scene: Scene) {
+    this.scenes.set(scene.id, scene);
+    this.changedIds.push(scene.id);
+    return scene;
+  }
+
+  updateScene(id: string, changes: Partial<Scene>) {
+    return this.putScene({...this.scenes.get(id)!, ...changes});
+  }
+
+  acceptJob({id, kind, expectedCost, parentSceneId = null, frames}) {
+    return this.putScene(buildScene({id, kind, parentSceneId, status: 'queued', costCredits: expectedCost, frameCount: frames?.length ?? null}));
+  }
+
+  deleteScene(id: string) {
+    this.scenes.delete(id);
+    this.changedIds.push(id);
+  }
+
+  /** Restarts the feed, as a purge or a Restore does. */
+  replaceScenes(scenes: Scene[]) {
+    this.epoch += 1;
+    this.changedIds = [];
+    this.scenes.clear();
+    scenes.forEach(scene => this.putScene(scene));
+  }
+
+  private cancelJob(id: string) {
+    const scene = this.scenes.get(id);
+    return scene?.status === 'queued' ? this.updateScene(id, {status: 'failed', failureReason: 'cancelled'}) : (scene ?? '');
+  }
+
+  private listChanges({cursor = '', limit}) {
+    const [epoch, offset] = cursor.split('.');
+    const isReset = epoch !== String(this.epoch);
+    const start = isReset ? 0 : Number(offset);
+    const ids = this.changedIds.slice(start, start + limit);
+    const end = start + ids.length;
+    return {
+      scenes: ids.flatMap(id => this.scenes.get(id) ?? []),
+      deletedIds: ids.filter(id => !this.scenes.has(id)),
+      isReset,
+      cursor: `${this.epoch}.${end}`,
+      hasMore: end < this.changedIds.length,
+    };
+  }
+}

@@ -1,0 +1,20 @@
+import {expect, test} from 'vitest';
+
+import {MAX_ORIGINALS_BYTE_COUNT, selectRetainedScenes} from '@veduta/domain/fileRetention';
+import {buildSceneOn, TOKYO} from '@veduta/domain/testing/buildScene';
+
+const originalByteCount = MAX_ORIGINALS_BYTE_COUNT / 2;
+const [newest, middle, oldest] = ['2027-04-03', '2027-04-02', '2027-04-01'].map(date => buildSceneOn(date, {originalByteCount}));
+
+test('keeps the newest scenes when none has been opened', () => {
+  expect(selectRetainedScenes([newest, middle, oldest], {})).toEqual([newest, middle]);
+});
+
+test('prefers a recently opened scene to a newer one', () => {
+  expect(selectRetainedScenes([newest, middle, oldest], {[oldest.id]: Date.parse('2027-04-10')})).toEqual([newest, oldest]);
+});
+
+test("keeps each city's latest scene even above the limit", () => {
+  const tokyoScene = buildSceneOn('2020-01-01', {place: TOKYO, originalByteCount: MAX_ORIGINALS_BYTE_COUNT});
+  expect(selectRetainedScenes([newest, middle, tokyoScene], {})).toEqual([newest, tokyoScene]);
+});
