@@ -4,10 +4,12 @@ import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {addHouses} from '@veduta/painter/compose/houses/addHouses';
 import {addBoats} from '@veduta/painter/compose/life/boats';
 import {addPedestrians} from '@veduta/painter/compose/life/people';
+import {addRailway} from '@veduta/painter/compose/life/railway';
 import {furnishStreets, plantRemainingGround} from '@veduta/painter/compose/life/streetFurniture';
 import {addTraffic} from '@veduta/painter/compose/life/traffic';
 import {plantHills} from '@veduta/painter/compose/life/trees';
 import {addLighthouse, furnishWaterside} from '@veduta/painter/compose/life/waterside';
+import {addWindFarm} from '@veduta/painter/compose/plots/farmland';
 import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses';
 import {addParks, addSights, dressSights} from '@veduta/painter/compose/plots/sightGrounds';
@@ -49,10 +51,12 @@ export function composeDiorama(input: StagingInput): StagedScene {
 
   addStreetWorks(draft);
   addSights(draft);
+  addRailway(draft);
   addTerraceStairs(draft);
   addTownWall(draft);
   addLighthouse(draft);
   addParks(draft);
+  addWindFarm(draft);
   addEventSquare(draft, plotFinder);
   const houses = addHouses(draft);
   fillPlots(draft, plotFinder);

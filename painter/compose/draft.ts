@@ -54,7 +54,7 @@ export class Draft {
     readonly random: Random,
   ) {
     const {water, slopes, terraces} = topography;
-    this.isRural = town.size !== 'city' || town.character === 'leafy';
+    this.isRural = town.setting !== 'urban';
     this.getClearance = cacheField((x, z) => {
       let clearance = Math.min(getEdgeDistance(x, z) - 0.2, water(x, z) - PARAPET_WIDTH, streets.getDistance(x, z) - HALF_ROAD_WIDTH, slopes(x, z));
       for (const terrace of terraces) clearance = Math.min(clearance, Math.abs(terrace(x, z) + PARAPET_WIDTH / 2) - PARAPET_WIDTH);

@@ -4,12 +4,10 @@ import {type Point2, type Random, sampleRange} from '@veduta/painter/models/kit'
 
 export const WHOLE_LAND: Footprint = {x: 0, z: 0, width: LAND.size, depth: LAND.size};
 
-const ATTEMPTS_PER_ITEM = 24;
-
 /** Calls `tryAdd` at random points of `area` until it has succeeded `count` times or has failed too often. */
-export function scatterIn(random: Random, area: Footprint, count: number, tryAdd: (point: Point2) => boolean): void {
+export function scatterIn(random: Random, area: Footprint, count: number, tryAdd: (point: Point2) => boolean, attemptsPerItem = 24): void {
   let addedCount = 0;
-  for (let attempt = 0; attempt < count * ATTEMPTS_PER_ITEM && addedCount < Math.round(count); attempt++) {
+  for (let attempt = 0; attempt < count * attemptsPerItem && addedCount < Math.round(count); attempt++) {
     if (tryAdd(toPlanPoint(area, random.nextBetween(-0.5, 0.5) * area.width, random.nextBetween(-0.5, 0.5) * area.depth))) addedCount++;
   }
 }

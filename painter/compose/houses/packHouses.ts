@@ -4,7 +4,6 @@ import {type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@v
 import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {getHeading, getTangent, mixPoints} from '@veduta/painter/compose/geometry/polylines';
 import {type Frontage, FRONTAGE_STEP, listFrontages} from '@veduta/painter/compose/houses/frontages';
-import {type TownSize} from '@veduta/painter/compose/town/town';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {clamp, interpolate, type Point2, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
 
@@ -20,8 +19,6 @@ export interface House extends Footprint {
 
 /** A row that is within this many degrees of the land's axes is squared to them, and steps along its curve. */
 const SNAP_ANGLE = 9;
-/** Fewer houses are drawn larger, so that a village fills the picture as a city does. */
-const SCALE_BY_SIZE: Record<TownSize, number> = {village: 1.14, town: 1.07, city: 1};
 const MIN_STREET_DISTANCE = 3.2;
 const MIN_WATER_DISTANCE = 2.4;
 const MIN_SIGHT_DISTANCE = 5;
@@ -82,11 +79,11 @@ function createPlot({projection}: Draft, start: Point2, end: Point2, width: numb
   };
 }
 
-function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, houses: readonly House[]): House | undefined {
+function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, houses: readonly House[], townScale: number): House | undefined {
   const {random} = draft;
   const kitId = chooseKit(draft, frontage.points[startIndex]);
   const kit = getHouseKit(kitId);
-  const scale = kit.scale * SCALE_BY_SIZE[draft.town.size];
+  const scale = kit.scale * townScale;
   const stepCount = Math.round((random.nextBetween(...kit.width) * scale) / FRONTAGE_STEP);
   if (startIndex + stepCount >= frontage.points.length) return undefined;
   const plot = createPlot(draft, frontage.points[startIndex], frontage.points[startIndex + stepCount], stepCount * FRONTAGE_STEP - 0.1, random.nextBetween(...kit.depth) * scale);
@@ -96,7 +93,7 @@ function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, ho
     getMagnitude(other.x - plot.x, other.z - plot.z) < other.width + plot.width + 4 &&
     getRectangleGap(plot, other) < (other.frontage === frontage ? 0 : Math.max(0.3, kit.gap * scale));
   if (houses.some(isTooClose)) return undefined;
-  const points = sampleFootprint(plot, 2.5);
+  const points = sampleFootprint(plot, 2);
   if (!isGroundFree(draft, plot, points) || isCrowdingSight(draft, points)) return undefined;
 
   // A roof narrows towards its ridge, so only part of its height hides anything.
@@ -106,8 +103,8 @@ function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, ho
   return {...plot, kitId, scale, storeys, height: (storeys * kit.storeyHeight + kit.roofHeight) * scale, frontage};
 }
 
-/** Fills every frontage with as many houses as fit. */
-export function packHouses(draft: Draft): House[] {
+/** Fills every frontage with as many houses as fit. `townScale` multiplies each kit's own scale. */
+export function packHouses(draft: Draft, townScale: number): House[] {
   const houses: House[] = [];
   const built = new DistanceGrid();
   for (const frontage of listFrontages(draft)) {
@@ -118,7 +115,7 @@ export function packHouses(draft: Draft): House[] {
       // Any house that starts here covers this point, which rules out most positions cheaply.
       const [x, z] = [points[index][0] + 2 * (tangentX - tangentZ), points[index][1] + 2 * (tangentZ + tangentX)];
       const isPromising = Math.min(built.sample(x, z), draft.getFreeRadius(x, z), draft.plots.sample(x, z)) > 1.5;
-      const house = isPromising ? tryCreateHouse(draft, frontage, index, houses) : undefined;
+      const house = isPromising ? tryCreateHouse(draft, frontage, index, houses, townScale) : undefined;
       if (house) {
         houses.push(house);
         built.addShape(house);

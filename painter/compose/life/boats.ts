@@ -31,7 +31,7 @@ function listFleet({town, site}: Draft): PropId[] {
 }
 
 function getWaterDepth({topography}: Draft, [x, z]: Point2): number {
-  return -topography.water(x, z) - topography.shoreWidth;
+  return -topography.waterline(x, z);
 }
 
 /** Returns the longest part of any of `lines` on which a boat stays afloat and on the land's outline. */
@@ -56,7 +56,7 @@ function findCourse(draft: Draft, length: number, height: number): Polyline | un
     return hasBridges && height > BRIDGE_CLEARANCE ? undefined : findLongestCourse(draft, site.plan.channels, length / 2, () => true);
   }
   for (const distance of OFFSHORE_DISTANCES) {
-    const course = findLongestCourse(draft, traceLines(topography.water, -topography.shoreWidth - distance, 4), length / 2, isUnobstructed);
+    const course = findLongestCourse(draft, traceLines(topography.waterline, -distance, 4), length / 2, isUnobstructed);
     if (course) return course;
   }
   return undefined;

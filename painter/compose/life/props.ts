@@ -28,6 +28,8 @@ const BULKS: Partial<Record<FurnishingId, Bulk>> = {
   camel: {radius: 2.1, height: 3},
   barn: {radius: 6.5, height: 11},
   windmill: {radius: 4.2, height: 18},
+  windTurbine: {radius: 1.2, height: 31},
+  ferrisWheelStand: {radius: 4.2, height: 17},
   waterTower: {radius: 3.6, height: 17},
   hayBale: {radius: 0.9, height: 0},
   monument: {radius: 2.1, height: 6},

@@ -2,6 +2,7 @@ import {getTangent, type Polyline} from '@veduta/painter/compose/geometry/polyli
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
 import {reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
+import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import type {Point2, Random} from '@veduta/painter/models/kit';
 
 /** A way through the street network along the middle of its streets: from one exit to another, or a circuit. */
@@ -70,7 +71,7 @@ export function findRoutes(segments: readonly StreetSegment[], kerbSide: number,
     const isThrough = first.start.type !== 'open' && last.end.type !== 'open';
     const isClosed = !isThrough && last.end === first.start && (lanes.length === 1 || last.segment !== first.segment);
     const points = [...listTunnelPoints(reverseSegment(first)).reverse(), ...lanes.flatMap(lane => lane.points.slice(1, -1)), ...listTunnelPoints(last)];
-    if (isThrough || isClosed) routes.push(smoothRoute({points, isClosed}));
+    if (isThrough || isClosed) routes.push(smoothRoute({points: points.filter(point => getEdgeDistance(...point) > 1.2), isClosed}));
   }
   return routes;
 }

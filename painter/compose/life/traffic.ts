@@ -1,6 +1,7 @@
 import type {Draft} from '@veduta/painter/compose/draft';
 import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {countCopies, type Hull, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
+import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
 import type {Town, TownSize} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
@@ -50,6 +51,7 @@ export function addTraffic(draft: Draft): void {
   const vehicles = listVehicles(town);
   const busyness = (town.character === 'towers' ? 1.4 : 1) * (town.character === 'oldTown' ? 0.6 : 1) * town.richness ** 0.6;
   const schedule = new MoverSchedule();
+  addTrain(draft, schedule);
 
   for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * busyness; index++) {
     const lane = lanes[index % lanes.length];

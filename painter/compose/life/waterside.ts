@@ -47,8 +47,8 @@ function addPiers(draft: Draft): void {
 /** Adds something to the slope between the land and the water, `setback` inland from the waterline. */
 function lineShore(draft: Draft, ids: readonly FurnishingId[], {setback, spacing, probability}: {setback: number; spacing: number; probability: number}): void {
   const {topography, random} = draft;
-  for (const [x, z] of traceLines(topography.water, setback - topography.shoreWidth, spacing).flat()) {
-    if (!random.nextBoolean(probability) || getEdgeDistance(x, z) < 2.2 || draft.obstacles.sample(x, z) < 1.2) continue;
+  for (const [x, z] of traceLines(topography.waterline, setback, spacing).flat()) {
+    if (!random.nextBoolean(probability) || topography.water(x, z) > -0.9 || getEdgeDistance(x, z) < 2.2 || draft.obstacles.sample(x, z) < 1.2) continue;
     const yaw = getSeawardHeading(draft, [x, z]);
     const id = random.pickItem(ids);
     draft.addObject(toModelReference(id), {x, y: getShoreHeight(topography.shoreWidth, setback), z, yaw: id === 'beachHut' ? yaw + 90 : yaw});

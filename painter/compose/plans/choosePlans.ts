@@ -7,6 +7,7 @@ import {
   drawHillTown,
   drawMainStreet,
   drawPark,
+  drawRailway,
   drawRoundabout,
   drawTownSquare,
   drawWalledTown,
@@ -16,6 +17,7 @@ import type {DrawPlan} from '@veduta/painter/compose/plans/plan';
 import {drawBend, drawEmbankment, drawFrontBend, drawIsland, drawMeander, drawRiverRoundabout, drawRiverside} from '@veduta/painter/compose/plans/riverPlans';
 import {drawBackSpan, drawBaySpan, drawCornerSpans, drawFrontSpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {hasRailways} from '@veduta/painter/compose/town/transport';
 
 /** By the number of landmark bridges, from one. */
 const SPAN_PLANS = [[drawFrontSpan, drawCornerSpans, drawBaySpan, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
@@ -27,10 +29,11 @@ const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout,
 const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'haussmann', 'centralEuropean', 'latinColonial', 'southAsian', 'chinese'];
 
 /** Adds the plans that only some regions build. */
-function addRegionalPlans(commonPlans: readonly DrawPlan[], {terrain, houseKits, isListed}: Town): DrawPlan[] {
+function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, houseKits, isListed}: Town): DrawPlan[] {
   const plans = [...commonPlans];
   if (houseKits[0] === 'medina' && !isListed) plans.splice(4, 0, drawWalledTown);
   if (terrain.relief !== 'flat' && HILL_TOWN_KITS.includes(houseKits[0]) && !isListed) plans.unshift(drawHillTown);
+  if (terrain.relief === 'flat' && !terrain.river && hasRailways(country) && !isListed) plans.splice(6, 0, drawRailway);
   return plans;
 }
 

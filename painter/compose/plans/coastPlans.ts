@@ -12,19 +12,19 @@ function chooseShore({town, random}: PlanContext): ShoreType {
   return random.nextBoolean(BEACH_PROBABILITIES[town.biome] ?? (isCity ? 0 : 0.4)) && !town.hasCanals ? 'beach' : 'quay';
 }
 
-/** The water lies on the right of `coastline`. A road follows it, unless a sight needs the water's edge. */
-function getCoastParts(context: PlanContext, coastline: Polyline, shore = chooseShore(context)): Pick<Plan, 'water' | 'waterType' | 'shore' | 'streets'> {
-  const hasWaterfrontSight = context.subjects.some(subject => subject.landmark.site === 'waterfront');
+/** The water lies on the right of `coastline`. A road follows it. */
+function getCoastParts(context: PlanContext, coastline: Polyline, shore = chooseShore(context)): Pick<Plan, 'water' | 'waterType' | 'shore' | 'streets' | 'reclaimableWidth'> {
   // Land and water each give up part of a beach's width.
   const setback = shore === 'beach' ? 4 : 0;
-  const streets = hasWaterfrontSight ? [] : [offsetPolyline(coastline, -SHORE_ROAD_DISTANCE - setback - 0.6)];
+  const streets = [offsetPolyline(coastline, -SHORE_ROAD_DISTANCE - setback - 0.6)];
   const getSide = createSideField(coastline);
-  return {water: (x, z) => -getSide(x, z) - setback, waterType: 'open', shore, streets};
+  return {water: (x, z) => -getSide(x, z) - setback, waterType: 'open', shore, streets, reclaimableWidth: 26};
 }
 
 /** How far the water gives way: three landmarks need more land than one centrepiece. */
 function getLandGain({town, random}: PlanContext): number {
-  return (town.isListed ? 6 : 0) - (town.character === 'waterfront' ? 5 : 0) + random.nextBetween(-3, 3);
+  const hasThreeOnLand = town.isListed && town.sights.every(({landmark}) => landmark.site !== 'waterfront');
+  return (hasThreeOnLand ? 6 : 0) - (town.character === 'waterfront' ? 5 : 0) + random.nextBetween(-3, 3);
 }
 
 /** A bay in the front corner. */
@@ -47,7 +47,7 @@ export function drawHarbour(context: PlanContext): Plan {
   const [left, right, back] = [random.nextBetween(-14, -8), random.nextBetween(30, 34), 4 + getLandGain(context)];
   const coastline = roundCorners(listPoints([-OFF_LAND, 43], [left, 43], [left, back], [right, back], [right, 31], [OFF_LAND, 31]), 5);
   const parts = getCoastParts(context, coastline, 'quay');
-  return createPlan({...parts, streets: parts.streets.map(() => createLineAlongX(back - 6.5)), lots: listPoints([-14, -24], [31, -22], [-31, 24])});
+  return createPlan({...parts, streets: [createLineAlongX(back - 6.5)], lots: listPoints([-14, -24], [31, -22], [-31, 24])});
 }
 
 /** Water along both sides that face the camera. */
@@ -88,6 +88,7 @@ export function drawEstuary(context: PlanContext): Plan {
     ...parts,
     water: (x, z) => Math.min(parts.water(x, z), getRiverDistance(x, z)),
     channels: [river],
+    reclaimableWidth: 0,
     lots: listPoints([-18, -27], [34, -14], [-34, 8]),
   });
 }

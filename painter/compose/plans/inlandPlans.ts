@@ -1,6 +1,7 @@
 import {createDisc, type Field, getCircumradius, getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createLineAlongX, createLineAlongZ, createPlan, createRing, createWave, OFF_LAND, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
+import {LAND} from '@veduta/painter/models/ground/dimensions';
 import {clamp, listPoints, type Point2, type Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 
 function createBlobField(random: Random, [centerX, centerZ]: Point2, radius: number, irregularity: number): Field {
@@ -91,6 +92,16 @@ export function drawCrossroads({random}: PlanContext): Plan {
   return createPlan({
     streets: [createWave(z, 3, random.nextBetween(0, 6)), createLineAlongZ(x)],
     lots: listPoints([x - 25, z - 24], [30, -22], [-14, -36]),
+  });
+}
+
+/** A railway across the front, with a level crossing on the road into town. */
+export function drawRailway({random}: PlanContext): Plan {
+  const [x, z] = [random.nextBetween(6, 14), random.nextBetween(24, 30)];
+  return createPlan({
+    streets: [createLineAlongX(z - 23), createLineAlongZ(x)],
+    lots: listPoints([x - 27, -23], [33, -22], [-38, 14]),
+    railway: {x: 0, z, width: LAND.size - 0.2, depth: 3.4},
   });
 }
 

@@ -42,6 +42,10 @@ export interface Plan {
   parks: Footprint[];
   /** The line of a town wall, if any. */
   wall: Polyline;
+  /** A straight track across the land. */
+  railway: Footprint | null;
+  /** How far a waterfront sight may stand out in the water, on land that is added for it. */
+  reclaimableWidth: number;
 }
 
 export interface PlanContext {
@@ -53,7 +57,21 @@ export interface PlanContext {
 export type DrawPlan = (context: PlanContext) => Plan;
 
 export function createPlan(parts: Partial<Plan> & Pick<Plan, 'lots'>): Plan {
-  return {water: EMPTY_FIELD, waterType: 'none', shore: 'quay', channels: [], streets: [], isLeadCentered: false, crossings: [], terraces: [], parks: [], wall: [], ...parts};
+  return {
+    water: EMPTY_FIELD,
+    waterType: 'none',
+    shore: 'quay',
+    channels: [],
+    streets: [],
+    isLeadCentered: false,
+    crossings: [],
+    terraces: [],
+    parks: [],
+    wall: [],
+    railway: null,
+    reclaimableWidth: 0,
+    ...parts,
+  };
 }
 
 export function createLineAlongX(z: number, startX = -OFF_LAND, endX = OFF_LAND): Polyline {
@@ -78,6 +96,10 @@ export function createWave(z: number, amplitude: number, phase: number): Polylin
 }
 
 function mapPlan(plan: Plan, mapPoint: (point: Point2) => Point2, mapField: (field: Field) => Field): Plan {
+  function mapCenter(footprint: Footprint): Footprint {
+    const [x, z] = mapPoint([footprint.x, footprint.z]);
+    return {...footprint, x, z};
+  }
   return {
     ...plan,
     water: mapField(plan.water),
@@ -86,10 +108,8 @@ function mapPlan(plan: Plan, mapPoint: (point: Point2) => Point2, mapField: (fie
     lots: plan.lots.map(mapPoint),
     crossings: plan.crossings.map(crossing => ({...crossing, center: mapPoint(crossing.center)})),
     terraces: plan.terraces.map(mapField),
-    parks: plan.parks.map(park => {
-      const [x, z] = mapPoint([park.x, park.z]);
-      return {...park, x, z};
-    }),
+    parks: plan.parks.map(mapCenter),
+    railway: plan.railway && mapCenter(plan.railway),
     wall: plan.wall.map(mapPoint),
   };
 }
@@ -104,6 +124,7 @@ export function mirrorPlan(plan: Plan): Plan {
   return {
     ...mirrored,
     crossings: mirrored.crossings.map(crossing => ({...crossing, yaw: 90 - crossing.yaw})),
+    railway: mirrored.railway && {...mirrored.railway, yaw: 90 - (mirrored.railway.yaw ?? 0)},
     parks: mirrored.parks.map(park => ({...park, width: park.depth, depth: park.width})),
   };
 }

@@ -20,6 +20,8 @@ interface ChannelSection {
 
 /** The banks stay parallel for this distance on each side of a bridge. */
 const PARALLEL_BANK_LENGTH = 6;
+/** More would dam the narrows. */
+const RECLAIMABLE_WIDTH = 4;
 /** Wider water at the back would leave the other sights no land. */
 const MAX_BACK_SPAN_WIDTH = 45;
 
@@ -55,6 +57,7 @@ function createStrait(bridges: readonly ChannelSection[], narrows: readonly Chan
     water: (x, z) => Math.max(getLeftDistance(x, z), -getRightDistance(x, z)),
     waterType: 'river',
     channels: [createBank(sections, 0)],
+    reclaimableWidth: RECLAIMABLE_WIDTH,
     streets: bridges.map(({z}) => createLineAlongX(z)),
     crossings: bridges.map(({x, z}) => ({center: [x, z], yaw: 0})),
     lots,
@@ -83,6 +86,7 @@ export function drawBaySpan(context: PlanContext): Plan {
     water: hasRiver ? uniteFields([getBayDistance, createChannelField(river, 7)]) : getBayDistance,
     waterType: 'river',
     channels: hasRiver ? [river] : [],
+    reclaimableWidth: RECLAIMABLE_WIDTH,
     streets: [[toPlanPoint(bridge, -OFF_LAND, 0), toPlanPoint(bridge, OFF_LAND, 0)]],
     crossings: [{center: [middle, middle], yaw: bridge.yaw}],
     lots: hasRiver ? listPoints([-26, -24], [16, -32]) : listPoints([-14, -32], [-34, 4]),

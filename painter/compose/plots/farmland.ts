@@ -1,13 +1,14 @@
 import type {Draft} from '@veduta/painter/compose/draft';
 import {type Footprint, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
-import {divideArea, scatterIn} from '@veduta/painter/compose/geometry/scatter';
+import {divideArea, scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {type FurnishingId, tryAddFurnishing} from '@veduta/painter/compose/life/props';
+import {tryAddRotor} from '@veduta/painter/compose/life/rotors';
 import {tryPlantTree} from '@veduta/painter/compose/life/trees';
 import type {Plot} from '@veduta/painter/compose/plots/findPlot';
 import type {Biome} from '@veduta/painter/compose/town/climate';
-import {findByCountry} from '@veduta/painter/compose/town/countries';
+import {findByCountry, includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {WINDMILL_HUB} from '@veduta/painter/models/ground/fixtures/farm';
+import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 type FarmBuilding = 'barn' | 'windmill';
@@ -22,6 +23,7 @@ const ORCHARD_TREES: Partial<Record<Biome, TreeSpecies>> = {
   boreal: 'birch',
   tundra: 'scrub',
 };
+const WIND_FARM_COUNTRIES = 'US CA DE DK NL BE FR GB IE ES PT PL SE FI AT RO AU CN';
 const FIELD_GAP = 0.35;
 
 export function findFarmBuilding({country, terrain, biome}: Town): FarmBuilding | undefined {
@@ -42,32 +44,25 @@ export function furnishFields(draft: Draft, area: Footprint): void {
   draft.obstacles.addShape(area);
 }
 
-function addWindmillSails(draft: Draft, mill: Footprint): void {
-  const [hubX, hubZ] = toPlanPoint(mill, 0, WINDMILL_HUB[2]);
-  const position = [hubX, draft.topography.getLevel(mill.x, mill.z) + WINDMILL_HUB[1], hubZ] as const;
-  draft.addMover({type: 'fixture', id: 'windmillSails'}, {type: 'spin', position, yaw: mill.yaw ?? 0, angle: draft.town.activity.isStormy ? 360 : 180});
-  draft.obstacles.addShape({x: hubX, z: hubZ, width: 14, depth: 1, yaw: mill.yaw});
-}
-
 /** A barn or a windmill at the end of its fields that is further from the camera. */
 export function furnishFarm(draft: Draft, plot: Plot): void {
   const building = findFarmBuilding(draft.town) ?? 'barn';
   const yardWidth = FARMYARD_WIDTHS[building];
   const farSide = plot.yaw === 0 ? -1 : 1;
   const [yardX, yardZ] = toPlanPoint(plot, (farSide * (plot.width - yardWidth)) / 2, 0);
-  if (!tryAddFurnishing(draft, building, [yardX, yardZ], plot.yaw)) {
+  const isBuilt = building === 'barn' ? tryAddFurnishing(draft, building, [yardX, yardZ], plot.yaw) : tryAddRotor(draft, building, [yardX, yardZ], plot.yaw);
+  if (!isBuilt) {
     furnishFields(draft, plot);
     return;
   }
   const yard = {...plot, x: yardX, z: yardZ, width: yardWidth};
   const [x, z] = toPlanPoint(plot, (-farSide * yardWidth) / 2, 0);
-  if (building === 'windmill') addWindmillSails(draft, yard);
   if (plot.width - yardWidth > 4) furnishFields(draft, {...plot, x, z, width: plot.width - yardWidth});
   scatterIn(draft.random, growFootprint(yard, 1), 1, point => tryAddFurnishing(draft, 'tractor', point));
   scatterIn(draft.random, yard, 3, point => tryAddFurnishing(draft, 'hayBale', point));
 }
 
-function chooseLivestock({town, random}: Draft): FurnishingId {
+export function chooseLivestock({town, random}: Pick<Draft, 'town' | 'random'>): FurnishingId {
   if (town.biome === 'desert') return town.houseKits[0] === 'medina' ? 'camel' : 'horse';
   return town.biome === 'tundra' ? 'sheep' : random.pickItem<FurnishingId>(['cow', 'cow', 'sheep', 'sheep', 'horse']);
 }
@@ -89,4 +84,19 @@ export function furnishOrchard(draft: Draft, plot: Plot): void {
 export function furnishWaterTower(draft: Draft, plot: Plot): void {
   tryAddFurnishing(draft, 'waterTower', [plot.x, plot.z], 0);
   scatterIn(draft.random, plot, (plot.width * plot.depth) / 60, point => tryPlantTree(draft, point));
+}
+
+/** Stands wind turbines on the skyline of some flat towns. */
+export function addWindFarm(draft: Draft): void {
+  const {town, random, projection} = draft;
+  if (town.size === 'city' || town.terrain.relief !== 'flat' || !includesCode(WIND_FARM_COUNTRIES, town.country) || !random.nextBoolean(0.3)) return;
+  const side = random.pickItem([-1, 1]);
+  const isOnSkyline = (point: Point2): boolean => projection.getNearness(...point) < 0 && side * projection.getViewX(...point) > 0 && getEdgeDistance(...point) < 7;
+  scatterIn(
+    random,
+    WHOLE_LAND,
+    3,
+    point => isOnSkyline(point) && draft.plots.sample(...point) > 1 && draft.obstacles.sample(...point) > 5 && tryAddRotor(draft, 'windTurbine', point, 25),
+    120,
+  );
 }

@@ -5,7 +5,7 @@ import {furnishFormalGarden, furnishGrove, furnishLawn, furnishPond, furnishWate
 import {furnishCafe, furnishFair, furnishFountainSquare, furnishMarket, furnishPitch, furnishRink, furnishTennisCourt} from '@veduta/painter/compose/plots/squares';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import type {TownEvent} from '@veduta/painter/compose/town/activity';
-import type {Point2} from '@veduta/painter/models/kit';
+import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
 interface PlotUse {
   furnish: (draft: Draft, plot: Plot) => void;
@@ -16,15 +16,22 @@ interface PlotUse {
 
 const FOUNTAIN_SQUARE: PlotUse = {furnish: furnishFountainSquare, minWidth: 9, minDepth: 8, maxArea: 200};
 const FIELDS: PlotUse = {furnish: furnishFields, minWidth: 8, minDepth: 6};
+const FARM: PlotUse = {furnish: furnishFarm, minWidth: 14, minDepth: 12};
+const PASTURE: PlotUse = {furnish: furnishPasture, minWidth: 10, minDepth: 8};
+const ORCHARD: PlotUse = {furnish: furnishOrchard, minWidth: 10, minDepth: 9};
+const WATER_TOWER: PlotUse = {furnish: furnishWaterTower, minWidth: 7, minDepth: 7, maxArea: 220};
+const FORMAL_GARDEN: PlotUse = {furnish: furnishFormalGarden, minWidth: 13, minDepth: 12};
 const POND: PlotUse = {furnish: furnishPond, minWidth: 12, minDepth: 9, maxArea: 330};
 
 const USES_BY_EVENT: Partial<Record<TownEvent, PlotUse>> = {
   market: {furnish: furnishMarket, minWidth: 8, minDepth: 6},
-  fair: {furnish: furnishFair, minWidth: 10, minDepth: 8},
+  fair: {furnish: furnishFair, minWidth: 12, minDepth: 9},
   match: {furnish: furnishPitch, minWidth: 14, minDepth: 9},
   skating: {furnish: furnishRink, minWidth: 11, minDepth: 8},
 };
 
+/** A Ferris wheel is tall, so it stands to one side. */
+const FAIRGROUND_TARGETS = listPoints([-22, 36], [38, -8]);
 const MAX_PLOT_COUNT = 18;
 /** Plots behind this nearness show little of their ground, so they get trees. */
 const BACKGROUND_NEARNESS = -26;
@@ -34,12 +41,7 @@ function canHold({width, depth}: Plot, {minWidth, minDepth, maxArea = Infinity}:
 }
 
 function listUrbanUses({town, random}: Draft): PlotUse[] {
-  const uses: PlotUse[] = [
-    {furnish: furnishFormalGarden, minWidth: 13, minDepth: 12},
-    {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15},
-    {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9},
-    POND,
-  ];
+  const uses: PlotUse[] = [FORMAL_GARDEN, {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15}, {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9}, POND];
   if (!town.isListed) uses.push({furnish: furnishTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120});
   if (town.activity.isPleasant) uses.push({furnish: furnishCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {furnish: furnishCafe, minWidth: 7, minDepth: 4, maxArea: 50});
   return random.shuffleItems(uses);
@@ -47,17 +49,18 @@ function listUrbanUses({town, random}: Draft): PlotUse[] {
 
 function listRuralUses({town, random}: Draft): PlotUse[] {
   const hasCrops = town.vegetation.crops.length > 0;
-  const leading: PlotUse[] = hasCrops ? [FIELDS] : [];
-  if (hasCrops && findFarmBuilding(town)) leading.unshift({furnish: furnishFarm, minWidth: 14, minDepth: 12});
-  const others: PlotUse[] = [
-    {furnish: furnishPasture, minWidth: 10, minDepth: 8},
-    {furnish: furnishOrchard, minWidth: 10, minDepth: 9, maxArea: 380},
-  ];
-  if (hasCrops) others.push(FIELDS, FIELDS);
-  if (town.biome !== 'desert') others.push(POND);
-  if (town.size === 'town') others.push({furnish: furnishFormalGarden, minWidth: 13, minDepth: 12});
-  if (town.houseKits[0] === 'northAmerican') others.unshift({furnish: furnishWaterTower, minWidth: 7, minDepth: 7, maxArea: 220});
-  return [...leading, ...random.shuffleItems(others)];
+  const fields = hasCrops ? FIELDS : PASTURE;
+  const farm = hasCrops && findFarmBuilding(town) ? FARM : fields;
+  const pond = town.biome === 'desert' ? ORCHARD : POND;
+  const usesBySetting: Record<Setting, PlotUse[]> = {
+    fields: [farm, fields, fields, PASTURE, fields, fields, fields],
+    pasture: [PASTURE, farm, pond, PASTURE, fields],
+    orchards: [ORCHARD, ORCHARD, fields, ORCHARD, FORMAL_GARDEN, ORCHARD],
+    woods: [pond, FORMAL_GARDEN],
+    urban: [],
+  };
+  const hasWaterTower = town.houseKits[0] === 'northAmerican' && random.nextBoolean(0.7);
+  return hasWaterTower ? [WATER_TOWER, ...usesBySetting[town.setting]] : usesBySetting[town.setting];
 }
 
 /** Gives the day's event a square in plain view, before houses take the ground. */
@@ -65,18 +68,19 @@ export function addEventSquare(draft: Draft, finder: PlotFinder): void {
   const {site, town, projection} = draft;
   const use = USES_BY_EVENT[town.activity.event] ?? FOUNTAIN_SQUARE;
   const {footprint} = site.placements[0];
-  const target: Point2 = [footprint.x + 16, footprint.z + 26];
-  const plot = finder.findPlot({minSide: use.minDepth, maxLength: use.minWidth + 6, maxBreadth: use.minDepth + 4, target, attraction: 2});
+  const isFairground = town.activity.event === 'fair' && !town.isListed;
+  const target: Point2 = isFairground ? draft.random.pickItem(FAIRGROUND_TARGETS) : [footprint.x + 16, footprint.z + 26];
+  const plot = finder.findPlot({minSide: use.minDepth, maxLength: use.minWidth + 6, maxBreadth: use.minDepth + 4, target, attraction: 3});
   if (!plot || !canHold(plot, use) || isBehindSight(site.placements, projection, plot.x, draft.topography.getLevel(plot.x, plot.z), plot.z)) return;
   use.furnish(draft, {...plot, extent: {...plot, cornerRadius: 1.6}});
-  // The claim extends towards the camera, where a house would hide the square.
-  draft.plots.addShape({...plot, x: plot.x + 0.6, z: plot.z + 0.8, width: plot.width + 2.4, depth: plot.depth + 2.4});
+  // The claim includes the crowd around the square.
+  draft.plots.addShape({...plot, width: plot.width + 4.4, depth: plot.depth + 4.4});
 }
 
 /** Gives all remaining ground a use, from the largest plot down. Each special use appears once. */
 export function fillPlots(draft: Draft, finder: PlotFinder): void {
   const {site, projection, topography, town} = draft;
-  const unusedUses = town.size === 'city' ? listUrbanUses(draft) : listRuralUses(draft);
+  const unusedUses = town.size === 'city' || !draft.isRural ? listUrbanUses(draft) : listRuralUses(draft);
   for (let count = 0; count < MAX_PLOT_COUNT; count++) {
     const plot = finder.findPlot({minSide: draft.isRural ? 5 : 3, maxLength: 28, maxBreadth: 19, target: [50, 50], attraction: 0.2});
     if (!plot) return;

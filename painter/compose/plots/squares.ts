@@ -3,6 +3,7 @@ import {createDisc, type Footprint, growFootprint, toPlanPoint} from '@veduta/pa
 import {divideArea} from '@veduta/painter/compose/geometry/scatter';
 import {addCircuit, addCrowd} from '@veduta/painter/compose/life/people';
 import {tryAddFurnishing} from '@veduta/painter/compose/life/props';
+import {tryAddRotor} from '@veduta/painter/compose/life/rotors';
 import type {Plot} from '@veduta/painter/compose/plots/findPlot';
 import {PLAYING_SURFACE_HEIGHT} from '@veduta/painter/models/ground/structures/leisure';
 import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
@@ -47,7 +48,9 @@ export function furnishMarket(draft: Draft, plot: Plot): void {
 
 export function furnishFair(draft: Draft, plot: Plot): void {
   paveSquare(draft, plot);
-  if (!tryAddFurnishing(draft, 'carousel', [plot.x, plot.z])) tryAddFurnishing(draft, 'fountain', [plot.x, plot.z]);
+  // In a listed city, a Ferris wheel would be taken for a landmark.
+  const hasWheel = !draft.town.isListed && tryAddRotor(draft, 'ferrisWheelStand', toPlanPoint(plot, 0, 3.6 - plot.depth / 2), plot.yaw);
+  tryAddFurnishing(draft, 'carousel', hasWheel ? toPlanPoint(plot, plot.width / 2 - 3.2, plot.depth / 2 - 3.2) : [plot.x, plot.z]);
   addAtCorners(draft, 'marketStall', plot, 1.6);
   addCrowd(draft, growFootprint(plot, 1), 8);
 }

@@ -33,8 +33,8 @@ function drawPlan(context: PlanContext, variant: number): Plan {
   const plans = listPlans(context.town);
   const planIndex = variant % plans.length;
   const drawn = plans[planIndex](context);
-  // A town has only one leading sight, so its position varies instead.
-  const isOffCenter = !context.town.isListed && !drawn.isLeadCentered && variant % 3 === 2;
+  // Where one sight always leads, its position varies instead.
+  const isOffCenter = context.subjects.length === 1 && !drawn.isLeadCentered && variant % 3 === 2;
   const plan = isOffCenter ? {...drawn, lots: [...context.random.shuffleItems(drawn.lots.slice(1)), drawn.lots[0]]} : drawn;
   return (planIndex + Math.floor(variant / plans.length)) % 2 ? mirrorPlan(plan) : plan;
 }

@@ -1,10 +1,10 @@
-import {type Field, type Footprint, getCircumradius, getMagnitude} from '@veduta/painter/compose/geometry/fields';
+import {type Field, type Footprint, getCircumradius, getMagnitude, getRectangleGap} from '@veduta/painter/compose/geometry/fields';
 import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
-import {getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
+import {clamp, getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
 
 /** The ground that subjects are placed on. */
 export interface SiteContext {
@@ -30,18 +30,20 @@ const STREET_MARGIN = ROAD.width / 2 + 1.1;
 const MIN_VIEW_SEPARATION = 28;
 
 /** Returns by how much a placement breaks a rule: it is off the land, in the water or outside the safe region. */
-export function getViolation({subject, silhouette, x, z, scale, viewX, viewY}: Placement, {water}: Plan): number {
+export function getViolation({subject, silhouette, footprint, x, z, scale, viewX, viewY}: Placement, {water, railway, reclaimableWidth}: Plan): number {
   let violation =
     Math.max(0, SAFE_VIEW.left + SAFE_MARGIN - viewX - silhouette.left * scale) +
     Math.max(0, viewX + silhouette.right * scale + SAFE_MARGIN - SAFE_VIEW.right) +
     Math.max(0, SAFE_VIEW.bottom - viewY - silhouette.bottom * scale) +
     Math.max(0, viewY + silhouette.top * scale + SAFE_MARGIN - SAFE_VIEW.top);
   if (subject.landmark.site === 'span') return violation;
+  if (railway) violation += Math.max(0, MIN_GAP - getRectangleGap(footprint, railway));
+  const waterMargin = WATER_MARGIN - (subject.landmark.site === 'waterfront' ? reclaimableWidth : 0);
   for (const point of silhouette.footprintPoints) {
     const pointX = x + point[0] * scale;
     const pointZ = z + point[1] * scale;
     const mayOverhang = subject.landmark.site === 'backdrop' && Math.max(pointX, pointZ) < BACK_EDGE_END;
-    violation += Math.max(0, (mayOverhang ? -BACKDROP_OVERHANG : EDGE_MARGIN) - getEdgeDistance(pointX, pointZ), WATER_MARGIN - water(pointX, pointZ));
+    violation += Math.max(0, (mayOverhang ? -BACKDROP_OVERHANG : EDGE_MARGIN) - getEdgeDistance(pointX, pointZ), waterMargin - water(pointX, pointZ));
   }
   return violation;
 }
@@ -70,7 +72,8 @@ function getStreetCost({getDistance}: Placement, {streetPoints, plan}: SiteConte
 function getWaterfrontCost({footprint, silhouette}: Placement, {water}: Plan): number {
   const frontX = footprint.x + (getSine(silhouette.yaw) * footprint.width) / 2;
   const frontZ = footprint.z + (getCosine(silhouette.yaw) * footprint.depth) / 2;
-  return 1.3 * Math.min(40, water(frontX, frontZ));
+  const detachment = Math.max(0, -water(footprint.x, footprint.z) - Math.min(footprint.width, footprint.depth) / 2);
+  return 1.3 * clamp(water(frontX, frontZ), 0, 40) + 2 * detachment;
 }
 
 /** The radius of a ring road around a footprint, to the middle of the road. */

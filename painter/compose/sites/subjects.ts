@@ -77,7 +77,7 @@ export function needsLot({landmark}: Sight): boolean {
 /** Measures a town's sights. The one that leads the picture with this `seed` comes first. */
 export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'isListed' | 'size'>, seed: number, camera: Camera): Subject[] {
   const candidates = sights.filter(needsLot);
-  const lead = isListed ? candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length) : sights[0];
+  const lead = candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length);
   const spanCount = sights.filter(sight => sight.landmark.site === 'span').length;
   const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
   const waterWidth = spanCount === 1 && sights[0].landmark.site === 'span' ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];

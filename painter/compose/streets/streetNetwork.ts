@@ -1,4 +1,4 @@
-import {createBoxField, type Field, type Footprint, getDistance, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, EMPTY_FIELD, type Field, type Footprint, getDistance, growFootprint, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {createSideField, findRuns, getHeading, getTangent, mixPoints, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {type Projection} from '@veduta/painter/compose/geometry/projection';
@@ -94,7 +94,12 @@ export function createStreetNetwork(site: Site, topography: Topography, town: To
   const constraints = createConstraints(site, topography);
   const carriesSpan = ({points}: StreetSegment): boolean => points.some(point => constraints.decks(...point) < 0);
   const getWallSide = createSideField(plan.wall);
-  const reserved = uniteFields([...plan.parks.map(createBoxField), constraints.decks, (x, z) => Math.abs(getWallSide(x, z)) - 5]);
+  const reserved = uniteFields([
+    ...plan.parks.map(createBoxField),
+    plan.railway ? createBoxField(growFootprint(plan.railway, 8)) : EMPTY_FIELD,
+    constraints.decks,
+    (x, z) => Math.abs(getWallSide(x, z)) - 5,
+  ]);
   const options = {constraints, reserved, targetLength: TARGET_LENGTHS[town.size] * (town.character === 'towers' ? 1.25 : 1), random};
 
   const planned = [...plan.streets, ...listRoundabouts(site)].flatMap(street => clipStreet(street, constraints));

@@ -34,14 +34,14 @@ function getLandSurface({town, isRural}: Draft): Surface {
 
 function traceLandAndWater(draft: Draft): Slab[] {
   const {topography, site, town, streets} = draft;
-  const {water, shoreWidth, isFrozen} = topography;
+  const {water, waterline, isFrozen} = topography;
   const {palette} = town;
   const hasQuay = site.plan.waterType !== 'none' && site.plan.shore === 'quay';
   const wall: Surface = draft.isRural && !hasQuay ? SOIL : {color: palette.wall, material: 'masonry'};
   const slabs: Slab[] = [{surface: getLandSurface(draft), wall, bottom: LAND.bottom, top: 0, polygons: tracePolygons((x, z) => -water(x, z))}];
   if (site.plan.waterType !== 'none') {
     const surface: Surface = isFrozen ? ICE : {color: palette.water, material: 'water'};
-    slabs.push({surface, bottom: LAND.bottom, top: WATER_LEVEL, polygons: tracePolygons((x, z) => water(x, z) + shoreWidth - 1, 0.2)});
+    slabs.push({surface, bottom: LAND.bottom, top: WATER_LEVEL, polygons: tracePolygons((x, z) => waterline(x, z) - 1, 0.2)});
   }
   if (hasQuay) {
     const parapet: Field = (x, z) => Math.max(Math.abs(water(x, z) - 0.3) - PARAPET_HALF_WIDTH, HALF_ROAD_WIDTH + 0.9 - streets.getDistance(x, z));
@@ -95,10 +95,10 @@ function traceSurfaces(draft: Draft): Slab[] {
 /** Converts a finished draft's distance fields into the polygons and grids that a layout stores. */
 export function traceGround(draft: Draft): Ground {
   const {topography, site, town} = draft;
-  const {water, shoreWidth, relief} = topography;
+  const {waterline, shoreWidth, relief} = topography;
   const shoreSurface: Surface =
     site.plan.shore === 'beach' ? {color: town.palette.sand, material: 'sand'} : {color: mixColors(town.palette.meadow, town.palette.sand, 0.45), material: 'sand'};
-  const getShoreDistance: Field = (x, z) => clamp(water(x, z) + shoreWidth, -MAX_SHORE_DISTANCE, MAX_SHORE_DISTANCE);
+  const getShoreDistance: Field = (x, z) => clamp(waterline(x, z), -MAX_SHORE_DISTANCE, MAX_SHORE_DISTANCE);
   return {
     plinthColor: town.palette.plinth,
     slabs: [...traceLandAndWater(draft), ...traceTerraces(draft), ...traceSurfaces(draft)].filter(slab => slab.polygons.length > 0),

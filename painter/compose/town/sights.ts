@@ -42,7 +42,7 @@ const REGIONAL_FAITHS: Record<string, Faith | null> = {
   'RU.19': 'muslim', // Ingushetia
 };
 
-const MIN_POPULATION_FOR_TWO_CENTREPIECES = 20_000;
+const MIN_POPULATION_FOR_TWO_CENTREPIECES = 8_000;
 
 export function getFaith({country, regionCode}: PlaceFacts): Faith | null {
   const regionKey = `${country}.${regionCode}`;

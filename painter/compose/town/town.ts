@@ -14,10 +14,14 @@ import {hashSeed, Random} from '@veduta/painter/models/kit';
 
 export type TownSize = 'village' | 'town' | 'city';
 
+/** What fills the ground between the houses. */
+export type Setting = 'urban' | 'fields' | 'woods' | 'pasture' | 'orchards';
+
 /** Everything that a brief's facts decide, before any staging arranges it. */
 export interface Town {
   country: string;
   size: TownSize;
+  setting: Setting;
   isListed: boolean;
   terrain: Terrain;
   hasCanals: boolean;
@@ -40,9 +44,21 @@ const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyl
 const HIGH_RISE_COUNTRIES = 'US CA AU BR CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
 const PRO_RICHNESS = 1.7;
 
+/** Seeds cycle through these, which changes the colour of a whole picture. */
+const SETTINGS_BY_SIZE: Record<TownSize, readonly Setting[]> = {
+  village: ['fields', 'woods', 'pasture', 'fields', 'orchards'],
+  town: ['fields', 'urban', 'woods', 'orchards', 'urban'],
+  city: ['urban'],
+};
+
 function getSize(population: number): TownSize {
   if (population >= MIN_POPULATIONS.city) return 'city';
   return population >= MIN_POPULATIONS.town ? 'town' : 'village';
+}
+
+function getSetting(size: TownSize, character: NeighborhoodCharacter | null, seed: number): Setting {
+  const setting = SETTINGS_BY_SIZE[size][seed % SETTINGS_BY_SIZE[size].length];
+  return character === 'leafy' && setting === 'urban' ? 'woods' : setting;
 }
 
 /** A neighborhood without a recorded character gets one from its name, among those that its town allows. */
@@ -67,6 +83,7 @@ export function describeTown(brief: Brief): Town {
   const {place} = brief;
   const city = brief.listedCityId === null ? null : getListedCity(brief.listedCityId);
   const isListed = brief.landmarkIds.length > 0;
+  const size = isListed ? 'city' : getSize(place.population);
   const terrain = city?.terrain ?? place.terrain;
   const character = getCharacter(brief, terrain);
   const houseKits = listHouseKits(place, city, character);
@@ -76,7 +93,8 @@ export function describeTown(brief: Brief): Town {
   const plinth = isListed ? palette.plinth : new Random(hashSeed(place.id, 'plinth')).pickItem(PLINTH_COLORS);
   return {
     country: place.country,
-    size: isListed ? 'city' : getSize(place.population),
+    size,
+    setting: getSetting(size, character, brief.seed),
     isListed,
     terrain,
     hasCanals: city ? (city.hasCanals ?? false) : place.country === 'NL' && !terrain.coast,

@@ -30,6 +30,12 @@ const LEFT_HAND_TRAFFIC_COUNTRIES =
 
 const MIN_POPULATION_FOR_BUSES = 20_000;
 
+const RAILWAY_COUNTRIES = 'US CA AR GB IE FR BE NL LU DE AT CH IT ES PT DK SE NO FI EE LV LT PL CZ SK HU SI HR RS RO BG UA BY RU KZ UZ TR EG ZA IN PK BD TH VN CN KR JP TW AU';
+
+export function hasRailways(country: string): boolean {
+  return includesCode(RAILWAY_COUNTRIES, country);
+}
+
 function listNationalVehicles({country, population}: PlaceFacts): PropId[] {
   const vehicles = (Object.keys(COUNTRIES_BY_VEHICLE) as PropId[]).filter(id => includesCode(COUNTRIES_BY_VEHICLE[id] ?? '', country));
   if (population < MIN_POPULATION_FOR_BUSES) return vehicles;

@@ -1,5 +1,6 @@
 import {buildIronBridge, buildOrnateBridge, buildStoneBridge, buildTimberBridge} from '@veduta/painter/models/ground/structures/bridges';
 import {buildBasin, buildBunting, buildFootballPitch, buildIceRink, buildPond, buildStringLights, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
+import {buildCarriage, buildRailway, buildStation} from '@veduta/painter/models/ground/structures/railway';
 import type {BuildStructure} from '@veduta/painter/models/ground/structures/structure';
 import {buildFence, buildStairs, buildTownWall, buildTunnel, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
 import {addFlowerBed, addHedge} from '@veduta/painter/models/nature/planting';
@@ -10,6 +11,9 @@ export const STRUCTURES = {
   ornateBridge: buildOrnateBridge,
   ironBridge: buildIronBridge,
   timberBridge: buildTimberBridge,
+  railway: buildRailway,
+  station: buildStation,
+  carriage: buildCarriage,
   stairs: buildStairs,
   tunnel: buildTunnel,
   townWall: buildTownWall,

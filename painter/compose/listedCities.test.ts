@@ -1,0 +1,53 @@
+import {describe, expect, it} from 'vitest';
+
+import {getListedCity, LISTED_CITIES} from '@veduta/atlas/listedCities';
+import {composeLayout} from '@veduta/painter/compose/composeLayout';
+import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
+import {findSurface, getModelName, listOverlappingObjects, listUngroundedObjects} from '@veduta/painter/compose/testing/groundFaults';
+import {viewSights} from '@veduta/painter/compose/testing/sightViews';
+import {hashSeed} from '@veduta/painter/models/kit';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+
+const SEEDS = [0, 1, 2, 3];
+
+function composeCity(id: string, seed: number) {
+  return composeLayout(createCityBrief(getListedCity(id), {seed}));
+}
+
+function findObject(layout: Layout, id: string) {
+  return layout.objects.filter(object => getModelName(object) === id)[0];
+}
+
+describe('the layout of a listed city', () => {
+  it.each(LISTED_CITIES)('shows all three landmarks of $id on sound ground', ({id, landmarks}) => {
+    const layout = composeCity(id, hashSeed(id));
+
+    const sights = viewSights(layout);
+
+    expect(sights.map(sight => sight.id).sort()).toEqual(landmarks.map(landmark => landmark.id).sort());
+    expect(sights.filter(sight => sight.visibleFraction < 0.6 || !sight.isInSafeRegion)).toEqual([]);
+    expect([...listUngroundedObjects(layout), ...listOverlappingObjects(layout)]).toEqual([]);
+  });
+
+  it.each(SEEDS)('spans water with the Golden Gate Bridge and joins it to roads, with seed %i', seed => {
+    const layout = composeCity('sanFrancisco', seed);
+    const bridge = findObject(layout, 'sanFrancisco/goldenGateBridge');
+
+    const materials = [-34, -20, 0, 20, 34].map(distance => findSurface(layout.ground, toPlanPoint(bridge, distance, 0)).material);
+
+    expect(materials).toEqual(['road', 'water', 'water', 'water', 'road']);
+  });
+
+  it.each(SEEDS)('raises Table Mountain behind the other landmarks, with seed %i', seed => {
+    const landmarks = composeCity('capeTown', seed).objects.filter(({model}) => model.type === 'landmark');
+
+    const [furthest] = landmarks.sort((first, second) => first.x + first.z - second.x - second.z);
+
+    expect(getModelName(furthest)).toBe('capeTown/tableMountain');
+  });
+
+  it("uses the city's own street life", () => {
+    expect(composeCity('sanFrancisco', 0).movers.map(getModelName)).toContain('cableCar');
+  });
+});
