@@ -3,6 +3,7 @@ import type {Style} from '@veduta/domain/sceneOptions';
 import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
+import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
 import {CAMERAS} from '@veduta/painter/models/scene/camera';
@@ -13,8 +14,10 @@ const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>>
   illustration: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
   watercolor: {staging: 'diorama', camera: CAMERAS.diorama, base: 'none'},
   pixel: {staging: 'diorama', camera: CAMERAS.isometric, base: 'island'},
-  papercut: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
+  papercut: {staging: 'rows', camera: CAMERAS.frontal, base: 'none'},
 };
+
+const COMPOSERS = {diorama: composeDiorama, rows: composeRows};
 
 const WIND_STRENGTHS: Record<WeatherPhrase['wind'], number> = {calm: 0.15, breezy: 0.55, gale: 1};
 const SMOKE_COUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 9, cold: 6, mild: 1, warm: 0, hot: 0};
@@ -38,7 +41,7 @@ export function composeLayout(brief: Brief): Layout {
     clockHour: clock.getUTCHours() + clock.getUTCMinutes() / 60,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
-    ...composeDiorama({brief, town: describeTown(brief), camera: staging.camera, wind, random}),
+    ...COMPOSERS[staging.staging]({brief, town: describeTown(brief), camera: staging.camera, wind, random}),
   };
   return JSON.parse(JSON.stringify(layout, roundNumber)) as Layout;
 }

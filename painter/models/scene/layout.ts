@@ -55,11 +55,28 @@ export type SwayMotion = z.infer<typeof swayMotionSchema>;
 const spinMotionSchema = z.object({type: z.literal('spin'), position: pointSchema, yaw: z.number(), angle: z.number()});
 export type SpinMotion = z.infer<typeof spinMotionSchema>;
 
+/** Tilting and sliding in the picture plane, like a flat figure on a rod. Angles are in degrees. */
+const rockMotionSchema = z.object({
+  type: z.literal('rock'),
+  position: pointSchema,
+  yaw: z.number(),
+  /** The tilt that it swings about. */
+  lean: z.number(),
+  swing: z.number(),
+  /** The amplitudes along x and y. */
+  drift: z.tuple([z.number(), z.number()]).readonly(),
+  /** Per loop. */
+  cycleCount: z.int().positive(),
+  /** A phase shift, in cycles. */
+  offset: z.number(),
+});
+export type RockMotion = z.infer<typeof rockMotionSchema>;
+
 const moverSchema = z.object({
   model: modelReferenceSchema,
   seed: z.int(),
   scale: z.number().positive(),
-  motion: z.discriminatedUnion('type', [pathMotionSchema, swayMotionSchema, spinMotionSchema]),
+  motion: z.discriminatedUnion('type', [pathMotionSchema, swayMotionSchema, spinMotionSchema, rockMotionSchema]),
 });
 export type Mover = z.infer<typeof moverSchema>;
 

@@ -7,6 +7,8 @@ import {type StructureId, STRUCTURES} from '@veduta/painter/models/ground/struct
 import {PROP_IDS} from '@veduta/painter/models/life/registry';
 import {CROPS} from '@veduta/painter/models/nature/planting';
 import {FOLIAGE_STATES, TREE_SPECIES} from '@veduta/painter/models/nature/trees';
+import {type CutoutId, CUTOUTS} from '@veduta/painter/models/paper/registry';
+import {sheetSchema} from '@veduta/painter/models/paper/sheets';
 
 const kitSchema = z.enum(HOUSE_KIT_IDS);
 const lengthSchema = z.number().nonnegative();
@@ -27,6 +29,16 @@ export const modelReferenceSchema = z.discriminatedUnion('type', [
     height: lengthSchema,
     depth: lengthSchema,
     color: colorSchema,
+  }),
+  sheetSchema.extend({type: z.literal('sheet')}),
+  z.object({type: z.literal('paperTree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
+  z.object({
+    type: z.literal('cutout'),
+    id: z.enum(Object.keys(CUTOUTS) as CutoutId[]),
+    width: lengthSchema,
+    height: lengthSchema,
+    color: colorSchema,
+    isMirrored: z.boolean().optional(),
   }),
 ]);
 export type ModelReference = z.infer<typeof modelReferenceSchema>;

@@ -1,5 +1,5 @@
 import {clamp, getCosine, getLength, getSine, interpolatePoints, type Point3, sampleRange, smoothStep, subtractVectors, toDegrees} from '@veduta/painter/models/kit';
-import type {Mover, PathMotion, SpinMotion, SwayMotion} from '@veduta/painter/models/scene/layout';
+import type {Mover, PathMotion, RockMotion, SpinMotion, SwayMotion} from '@veduta/painter/models/scene/layout';
 
 /** A copy grows from nothing over this distance at the start of an open path, and shrinks away at its end. */
 export const PATH_FADE_DISTANCE = 3.5;
@@ -83,6 +83,13 @@ function createSpinSampler({position: [x, y, z], yaw, angle}: SpinMotion, scale:
   return phase => [{x, y, z, yaw, pitch: 0, roll: angle * phase, scale: [scale, scale, scale]}];
 }
 
+function createRockSampler({position: [x, y, z], yaw, lean, swing, drift, cycleCount, offset}: RockMotion, scale: number): PoseSampler {
+  return phase => {
+    const angle = 360 * (phase * cycleCount + offset);
+    return [{x: x + drift[0] * getSine(angle), y: y + drift[1] * getCosine(angle), z, yaw, pitch: 0, roll: lean + swing * getCosine(angle), scale: [scale, scale, scale]}];
+  };
+}
+
 export function createPoseSampler({motion, scale}: Pick<Mover, 'motion' | 'scale'>): PoseSampler {
   switch (motion.type) {
     case 'path':
@@ -91,5 +98,7 @@ export function createPoseSampler({motion, scale}: Pick<Mover, 'motion' | 'scale
       return createSwaySampler(motion, scale);
     case 'spin':
       return createSpinSampler(motion, scale);
+    case 'rock':
+      return createRockSampler(motion, scale);
   }
 }

@@ -7,6 +7,9 @@ import {getProp, type PropId} from '@veduta/painter/models/life/registry';
 import {addWake} from '@veduta/painter/models/life/wake';
 import {addCropField} from '@veduta/painter/models/nature/planting';
 import {addTree} from '@veduta/painter/models/nature/trees';
+import {addPaperTree} from '@veduta/painter/models/paper/paperTrees';
+import {CUTOUTS} from '@veduta/painter/models/paper/registry';
+import {buildSheet} from '@veduta/painter/models/paper/sheets';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export interface ResolvedModel {
@@ -39,5 +42,13 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: 'prop', model: {build: FIXTURES[reference.id]}};
     case 'structure':
       return {kind: 'ground', model: {build: builder => STRUCTURES[reference.id](builder, reference)}};
+    case 'sheet':
+      return {kind: 'ground', model: {build: builder => buildSheet(builder, reference)}};
+    case 'paperTree':
+      return {kind: 'plant', model: {build: builder => addPaperTree(builder, reference)}};
+    case 'cutout': {
+      const {kind, build} = CUTOUTS[reference.id];
+      return {kind, model: {build: builder => builder.place({scale: [reference.isMirrored ? -1 : 1, 1, 1]}, () => build(builder, reference))}};
+    }
   }
 }

@@ -17,7 +17,7 @@ export interface Emitter {
 }
 
 /** Returns one sprite per particle. `random` yields the same numbers throughout one life, and `age` runs from 0 to 1. */
-export function listParticles({name, seed, count, livesPerLoop}: Emitter, phase: number, createSprite: (random: Random, age: number) => Sprite): Sprite[] {
+export function listParticles<Particle = Sprite>({name, seed, count, livesPerLoop}: Emitter, phase: number, createSprite: (random: Random, age: number) => Particle): Particle[] {
   const emitterSeed = hashSeed(name, seed);
   return Array.from({length: Math.round(count)}, (_, index) => {
     const progress = phase * livesPerLoop + (index + 1) * GOLDEN_RATIO;

@@ -2,7 +2,7 @@ import type {BufferGeometry, Vector3} from 'three';
 
 import type {Brief} from '@veduta/domain/brief';
 import {getCosine, getSine, hashSeed, type Mesh, type Point3} from '@veduta/painter/models/kit';
-import {buildMovingMesh, buildScene} from '@veduta/painter/models/scene/buildScene';
+import {buildMovingMesh, buildScene, type SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
@@ -39,6 +39,7 @@ export interface SceneContext {
 /** A scene that is ready for a style's passes: its G-buffer and shadow map are drawn and shared as uniforms. */
 export interface Stage extends SceneContext {
   frame: Layer;
+  scene: SceneGeometry;
   /** What the G-buffer shows, starting with the fixed objects. */
   meshes: Mesh[];
   geometries: BufferGeometry[];
@@ -51,6 +52,7 @@ export interface Stage extends SceneContext {
 export function createStage(passes: PassRenderer, style: StyleDefinition, {brief, layout, isAnimated}: {brief: Brief; layout: Layout; isAnimated: boolean}): Stage {
   const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, style.detail);
   bendPlants(scene.staticMesh, layout.wind);
+  style.adjustScene?.(scene);
   const meshes = isAnimated ? [scene.staticMesh] : [scene.staticMesh, buildMovingMesh(scene, 0)];
   const geometries = meshes.map(mesh => passes.trackResource(createMeshGeometry(mesh)));
 
@@ -65,7 +67,8 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     lighting: getLighting(brief.phrase, weather),
     seed: hashSeed(brief.place.id, brief.seed),
     windSign: projectPoint(basis, [getCosine(layout.wind.yaw), 0, -getSine(layout.wind.yaw)]).x < 0 ? -1 : 1,
-    townArea: getTownArea(min.y, max.y),
+    // Rows reach the bottom of the frame, even where only movers cover it.
+    townArea: getTownArea(layout.staging === 'rows' ? VIEW.bottom : min.y, max.y),
   };
 
   shareSceneUniforms(context, style.supersampling);
@@ -74,6 +77,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
   return {
     ...context,
     frame: passes.createLayer({area: FRAME_AREA, filter: 'nearest'}),
+    scene,
     meshes,
     geometries,
     findRegion,

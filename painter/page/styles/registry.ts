@@ -1,5 +1,6 @@
 import type {Style} from '@veduta/domain/sceneOptions';
 import {MINIATURE} from '@veduta/painter/page/styles/miniature/miniature';
+import {PAPERCUT} from '@veduta/painter/page/styles/papercut/papercut';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
 export const STYLE_DEFINITIONS: Record<Style, StyleDefinition> = {
@@ -7,5 +8,5 @@ export const STYLE_DEFINITIONS: Record<Style, StyleDefinition> = {
   illustration: MINIATURE,
   watercolor: MINIATURE,
   pixel: MINIATURE,
-  papercut: MINIATURE,
+  papercut: PAPERCUT,
 };

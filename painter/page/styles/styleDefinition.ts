@@ -1,5 +1,6 @@
 import type {Size} from '@veduta/domain/framing';
 import type {LevelOfDetail} from '@veduta/painter/models/kit';
+import type {SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
 /** Fills `stage.frame` with opaque display colours for a `phase` of the loop, from 0 to 1. Phases 0 and 1 must match. */
@@ -16,6 +17,8 @@ export interface StyleDefinition {
   hasShadowMap: boolean;
   /** False when the style draws chimney smoke itself. */
   hasSmokeMesh: boolean;
+  /** Changes the built scene in place, before anything is drawn. */
+  adjustScene?(scene: SceneGeometry): void;
   /** Draws the static layers, once per job. */
   prepareFrames(stage: Stage): FrameDrawer;
 }

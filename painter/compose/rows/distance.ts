@@ -1,0 +1,90 @@
+import {fillRow} from '@veduta/painter/compose/rows/fillRow';
+import type {LandPapers} from '@veduta/painter/compose/rows/paperColors';
+import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
+import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
+import {addStagedSight, areOverlapping, getSightCeiling, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
+import {BAY_HEIGHT} from '@veduta/painter/compose/rows/water';
+import type {Biome} from '@veduta/painter/compose/town/climate';
+import {type Color, FULL_TURN_DEGREES, getSine, interpolate, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+
+const ROCK_COLORS: Partial<Record<Biome, Color>> = {desert: 0xc87858, steppe: 0xa08078, rainforest: 0x2c8868, savanna: 0x5c8c60, subtropical: 0x3c8070, mediterranean: 0x80849c};
+const SLATE_BLUE: Color = 0x586c9c;
+const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra', 'steppe'];
+const FAR_HOUSE_SCALE = 0.95;
+
+function addPeaks(draft: RowsDraft, horizon: number, leadX: number): Crest {
+  const {town, random} = draft;
+  const id = SNOWY_BIOMES.includes(town.biome) ? 'snowyPeak' : 'peak';
+  const y = horizon - 14;
+  const peaks = sampleRange(random.nextInteger(3, 5), fraction => {
+    const x = interpolate(-58, 58, fraction) + random.nextBetween(-9, 9);
+    // The range dips behind the leading sight, so that it stands against the sky.
+    const height = random.nextBetween(44, 62) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
+    return {x, height, width: height * random.nextBetween(1.6, 2)};
+  }).sort((first, second) => second.height - first.height);
+  peaks.forEach(({x, width, height}, index) => {
+    draft.addObject({type: 'cutout', id, width, height, color: scaleColor(ROCK_COLORS[town.biome] ?? SLATE_BLUE, 1 - index * 0.05)}, {x, y, z: draft.claimDepth()});
+  });
+  return viewX => y + Math.max(...peaks.map(({x, width, height}) => height * (1 - (2 * Math.abs(viewX - x)) / width)));
+}
+
+function createHills({town, random}: RowsDraft, level: number, amplitude: number): Crest {
+  const offset = random.nextBetween(0, FULL_TURN_DEGREES);
+  const degreesPerUnit = random.nextBetween(3, 5);
+  const height = town.terrain.relief === 'flat' ? 0.3 : amplitude;
+  return x => level + height * (getSine(x * degreesPerUnit + offset) + 0.3 * getSine(x * degreesPerUnit * 2.3 + offset * 2));
+}
+
+function addFarTrees(draft: RowsDraft, getHeight: Crest): void {
+  const {town, random} = draft;
+  const {trees, foliage} = town.vegetation;
+  const z = draft.claimDepth();
+  for (let groveIndex = 0; groveIndex < (town.biome === 'desert' ? 2 : 5) * town.richness; groveIndex++) {
+    const groveX = random.nextBetween(-66, 66);
+    const species = random.pickItem(trees);
+    for (const offset of [-3, 0, 3.2]) {
+      const x = groveX + offset;
+      draft.addObject({type: 'paperTree', species, foliage, radius: random.nextBetween(1.5, 2.4)}, {x, y: getHeight(x) - 1, z: z + random.nextBetween(-3, 1)});
+    }
+  }
+}
+
+function addFarSkyline(draft: RowsDraft, getHeight: Crest, sights: readonly StagedSight[]): void {
+  const {houseKits} = draft.town;
+  const [lead] = sights;
+  fillRow(draft, {
+    getHeight,
+    extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH],
+    scale: FAR_HOUSE_SCALE,
+    density: 1,
+    kit: houseKits[houseKits.length - 1],
+    getCeiling: extent => Math.min(getSightCeiling(sights, -1, extent), getMaxRoofLevel(sights)),
+    canHoldHouse: extent => !areOverlapping(extent, [lead.x - 9, lead.x + 9]),
+    canHoldTree: () => false,
+    isPromenade: false,
+  });
+}
+
+/** Adds what lies behind the town: a backdrop or mountains, hills or a plain, and a city's further districts. Returns its outline. */
+export function addDistance(draft: RowsDraft, {rows, promenadeLevel, hasBay}: RowPlan, sights: readonly StagedSight[], getLandPaper: LandPapers): Crest {
+  const {town} = draft;
+  const backdrops = sights.filter(sight => sight.landmark.site === 'backdrop');
+  const backHeights = sampleCrest(rows[0].getHeight);
+  const level = hasBay ? promenadeLevel + BAY_HEIGHT - 8 : (Math.min(...backHeights) + Math.max(...backHeights)) / 2;
+  const bottom = (hasBay ? level : Math.min(...backHeights, ...sights.filter(sight => sight.rowIndex === 0).map(sight => sight.y))) - 6;
+
+  for (const backdrop of backdrops) addStagedSight(draft, backdrop);
+  const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(draft, level + 10, sights[0].x) : () => level;
+  if (hasBay) return x => Math.max(getPeakHeight(x), level + 8);
+
+  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(draft, level + (town.terrain.relief === 'flat' ? 11 : 17), 5);
+  const getNearHeight = createHills(draft, level + 6, 3);
+  if (town.terrain.relief === 'flat') addFarTrees(draft, getFarHeight);
+  draft.addSheet({...getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});
+  if (town.size === 'city') addFarSkyline(draft, getNearHeight, sights);
+  else addFarTrees(draft, getNearHeight);
+  draft.addSheet({...getLandPaper(3), pattern: 'plain', getHeight: getNearHeight, bottom});
+  return x => Math.max(getPeakHeight(x), getFarHeight(x));
+}

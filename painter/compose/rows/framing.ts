@@ -1,0 +1,77 @@
+import type {SheetPaper} from '@veduta/painter/compose/rows/paperColors';
+import type {Crest, RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {type Color, interpolate, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import type {FoliageState} from '@veduta/painter/models/nature/foliage';
+import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import type {CutoutId} from '@veduta/painter/models/paper/registry';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+
+export const FRAMINGS = ['open', 'bough', 'grove', 'garland'] as const;
+
+const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
+/** A grove's crowns stay outside the safe region. */
+const GROVE = {x: 69, radius: 13.5};
+
+function isTropical({vegetation}: Town): boolean {
+  return vegetation.streetTree === 'coconutPalm' || vegetation.streetTree === 'datePalm';
+}
+
+function chooseBough({town, random}: RowsDraft): {id: CutoutId; color: Color} {
+  if (isTropical(town)) return {id: 'palmBough', color: 0x38985c};
+  const boughs: Record<FoliageState, {id: CutoutId; color: Color}> = {
+    spring: {id: 'blossomBough', color: 0xf7a0ba},
+    summer: {id: 'leafyBough', color: 0x58a458},
+    autumn: {id: 'leafyBough', color: random.pickItem([0xe08030, 0xd0502c])},
+    bare: {id: 'berryBough', color: 0xd83838},
+  };
+  return boughs[town.vegetation.foliage];
+}
+
+/** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1). */
+export function addSeasonalBough(draft: RowsDraft, side: number): void {
+  if (draft.town.biome === 'tundra') return;
+  draft.addRockingMover(
+    {type: 'cutout', ...chooseBough(draft), width: 44, height: 22, isMirrored: side > 0},
+    {x: side * 72, y: 77, z: draft.claimDepth(6)},
+    {swing: 1.2 + 2 * draft.wind.strength},
+  );
+}
+
+export function addGarland(draft: RowsDraft): void {
+  draft.addObject({type: 'cutout', id: 'garland', width: SHEET_HALF_WIDTH * 2, height: 9, color: 0xfff6e4}, {x: 0, y: 94, z: draft.claimDepth()});
+}
+
+/** Adds large trees at both sides, like the wings of a stage. */
+export function addGrove(draft: RowsDraft, paper: SheetPaper): void {
+  const {trees, streetTree, foliage} = draft.town.vegetation;
+  const getHeight: Crest = x => VIEW.bottom - 2 + 30 * smoothStep(30, 76, Math.abs(x));
+  for (const side of [-1, 1]) {
+    const species = side < 0 ? streetTree : draft.random.pickItem(trees);
+    draft.addSwayingPlant({type: 'paperTree', species, foliage, radius: GROVE.radius}, {x: side * GROVE.x, y: getHeight(GROVE.x) - 1, z: draft.claimDepth(12)}, 3);
+  }
+  draft.addSheet({...paper, getHeight, bottom: VIEW.bottom - 4});
+}
+
+function chooseBorderPlant({town, random, objects, movers}: RowsDraft): {id: CutoutId; color: Color} {
+  const endsInWater = [...objects, ...movers].some(({model}) => model.type === 'cutout' && model.id === 'waves');
+  if (isTropical(town)) return {id: 'leafFan', color: random.pickItem([0x2c9068, 0x48a860])};
+  if (town.vegetation.foliage === 'bare' || town.activity.isSnowing) return {id: 'bulrushes', color: 0xb8a070};
+  if (endsInWater) return {id: 'bulrushes', color: 0x3c8860};
+  return town.vegetation.foliage === 'autumn' ? {id: 'grain', color: 0xf4cc68} : {id: 'flowers', color: random.pickItem(FLOWER_COLORS)};
+}
+
+/** Adds plants that rise from the bottom corners. */
+export function addBorderPlants(draft: RowsDraft): void {
+  const {town, random} = draft;
+  const z = draft.claimDepth(8);
+  const positions = sampleRange(Math.round(3 * town.richness), fraction => ({distance: interpolate(64, 38, fraction), height: interpolate(23, 12, fraction)}));
+  positions.forEach(({distance, height}, index) => {
+    for (const side of [-1, 1]) {
+      const size = height * random.nextBetween(0.85, 1.1);
+      const plant: ModelReference = {type: 'cutout', ...chooseBorderPlant(draft), width: size * 0.55, height: size};
+      draft.addSwayingPlant(plant, {x: side * distance + random.nextBetween(-2, 2), y: VIEW.bottom - 1, z: z + (index % 2) * 5});
+    }
+  });
+}

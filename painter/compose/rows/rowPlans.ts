@@ -1,0 +1,167 @@
+import {createPlan} from '@veduta/painter/compose/plans/plan';
+import type {Crest} from '@veduta/painter/compose/rows/rowsDraft';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {FULL_TURN_DEGREES, getSine, interpolate, type Random, type Range, type Site, smoothStep} from '@veduta/painter/models/kit';
+import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+
+/** One band of the town: a sheet of ground and what stands behind its crest. */
+export interface Row {
+  getHeight: Crest;
+  /** The part that is land. */
+  extent: Range;
+  /** Of its houses and trees. */
+  scale: number;
+  /** The fraction of it that a city fills with houses. */
+  density: number;
+}
+
+export interface RowPlan {
+  /** From the back. The last is the promenade, which is level. */
+  rows: Row[];
+  promenadeLevel: number;
+  /** Where the leading sight should stand. */
+  lead: {rowIndex: number; x: number};
+  /** A path winds from the leading sight to the foreground. */
+  hasLane?: boolean;
+  /** Open water reaches the horizon beside the town. */
+  hasBay?: boolean;
+}
+
+interface PlanInput {
+  /** -1 or 1, which mirrors the plan. */
+  side: number;
+  /** Returns a new random undulation that suits the town's relief. */
+  createUndulation: () => Crest;
+  isFlat: boolean;
+}
+
+/** Returns a plan whose heights are measured from its promenade. */
+type CreatePlan = (input: PlanInput) => RowPlan;
+
+const FULL_EXTENT: Range = [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH];
+/** Behind a landmark bridge, the town stands on the far shore, flatter and smaller. */
+const FAR_SHORE = {level: 5, heightFactor: 0.5, scaleFactor: 0.66};
+/** The lowest promenade on which a waterfront landmark is inside the safe region. */
+const WATERFRONT_LEVEL = -26;
+
+function createRow(getHeight: Crest, scale: number, density: number): Row {
+  return {getHeight, extent: FULL_EXTENT, scale, density};
+}
+
+function createLevelRow({createUndulation}: PlanInput, level: number, scale: number, density: number): Row {
+  const getUndulation = createUndulation();
+  return createRow(x => level + getUndulation(x), scale, density);
+}
+
+function createPromenade(scale: number, density: number): Row {
+  return createRow(() => 0, scale, density);
+}
+
+const createStreet: CreatePlan = input => ({
+  rows: [createLevelRow(input, 27, 1.15, 0.8), createLevelRow(input, 17, 1.3, 0.35), createPromenade(1.55, 0.95)],
+  promenadeLevel: -34,
+  lead: {rowIndex: 0, x: input.side * 4},
+});
+
+/** A close view: the sights stand on the promenade, among large houses. */
+const createSquare: CreatePlan = input => ({
+  rows: [createLevelRow(input, 17, 1.6, 0.8), createPromenade(2.3, 1.2)],
+  promenadeLevel: WATERFRONT_LEVEL,
+  lead: {rowIndex: 1, x: input.side * 14},
+});
+
+/** A far view over a deep foreground. */
+const createVista: CreatePlan = input => ({
+  rows: [createLevelRow(input, 15, 0.85, 0.8), createLevelRow(input, 8, 0.95, 0.6), createPromenade(1.05, 0.9)],
+  promenadeLevel: -11,
+  lead: {rowIndex: 0, x: input.side * 20},
+});
+
+const createAvenue: CreatePlan = input => ({
+  rows: [createLevelRow(input, 38, 0.9, 0.7), createLevelRow(input, 27, 1.2, 0.7), createLevelRow(input, 14, 1.55, 0.7), createPromenade(2, 0.8)],
+  promenadeLevel: -38,
+  lead: {rowIndex: 0, x: 0},
+  hasLane: true,
+});
+
+/** The leading sight stands near and to one side, with open parkland beside it. */
+const createGreen: CreatePlan = input => ({
+  rows: [createLevelRow(input, 31, 0.9, 1), createLevelRow(input, 20, 1.2, 0.5), createLevelRow(input, 8, 1.6, 0.1), createPromenade(1.4, 0)],
+  promenadeLevel: -31,
+  lead: {rowIndex: 2, x: input.side * 28},
+});
+
+const createHillTown: CreatePlan = ({side}) => {
+  const x = side * 10;
+  const createTier = (summit: number, foot: number, scale: number): Row => createRow(viewX => interpolate(foot, summit, smoothStep(84, 8, Math.abs(viewX - x))), scale, 1);
+  return {
+    rows: [createTier(52, 22, 1), createTier(39, 16, 1.1), createTier(26, 10, 1.2), createTier(13, 5, 1.3), createPromenade(1.4, 0.4)],
+    promenadeLevel: -35,
+    lead: {rowIndex: 0, x},
+  };
+};
+
+const createSlope: CreatePlan = ({side}) => {
+  const createTier = (high: number, low: number, scale: number): Row => createRow(x => interpolate(low, high, smoothStep(-70, 45, x * side)), scale, 0.8);
+  return {rows: [createTier(50, 18, 1.05), createTier(33, 11, 1.2), createTier(9, 17, 1.4), createPromenade(1.55, 0.6)], promenadeLevel: -35, lead: {rowIndex: 0, x: side * 28}};
+};
+
+const createValley: CreatePlan = ({side}) => {
+  const createTier = (floor: number, rim: number, scale: number): Row => createRow(x => interpolate(floor, rim, smoothStep(10, 85, Math.abs(x))), scale, 0.8);
+  return {
+    rows: [createTier(24, 54, 1.05), createTier(15, 36, 1.25), createTier(6, 19, 1.45), createPromenade(1.5, 0.3)],
+    promenadeLevel: -36,
+    lead: {rowIndex: 1, x: side * 3},
+    hasLane: true,
+  };
+};
+
+/** The land ends on one side, and falls into the water. */
+const createHeadland: CreatePlan = ({side, isFlat}) => {
+  const rise = isFlat ? 6 : 15;
+  function createTier(level: number, end: number, scale: number): Row {
+    const getHeight: Crest = x => level - (isFlat ? 0.035 : 0.06) * Math.max(0, -x * side - end) ** 2;
+    return {getHeight, extent: side > 0 ? [-end - 4, SHEET_HALF_WIDTH] : [-SHEET_HALF_WIDTH, end + 4], scale, density: 0.9};
+  }
+  return {rows: [createTier(2 * rise, 0, 1.1), createTier(rise, 10, 1.25), createTier(0, 24, 1.4)], promenadeLevel: -26, lead: {rowIndex: 0, x: side * 26}, hasBay: true};
+};
+
+export function hasSite({sights}: Town, site: Site): boolean {
+  return sights.some(sight => sight.landmark.site === site);
+}
+
+function listSuitablePlans(town: Town): CreatePlan[] {
+  const {terrain, isListed, sights} = town;
+  // A backdrop needs a low town in front of it.
+  const hasSlopes = terrain.relief !== 'flat' && !hasSite(town, 'backdrop');
+  const conditions: [CreatePlan, boolean][] = [
+    [createStreet, true],
+    [createHillTown, hasSlopes && !isListed],
+    [createSquare, !isListed],
+    [createVista, true],
+    [createSlope, hasSlopes],
+    [createGreen, !hasSite(town, 'span')],
+    [createHeadland, (terrain.coast || terrain.lake) && !isListed && sights.length === 1],
+    [createAvenue, true],
+    [createValley, hasSlopes],
+  ];
+  return conditions.filter(([, isSuitable]) => isSuitable).map(([createPlan]) => createPlan);
+}
+
+/** Consecutive seeds take the town's plans in turn, and mirror them on the next round. */
+export function chooseRowPlan(town: Town, seed: number, random: Random): RowPlan {
+  const plans = listSuitablePlans(town);
+  const isFlat = town.terrain.relief === 'flat';
+  function createUndulation(): Crest {
+    const offset = random.nextBetween(0, FULL_TURN_DEGREES);
+    return x => (isFlat ? 0.7 : 2.6) * getSine(x * 3.6 + offset);
+  }
+  const planIndex = seed % plans.length;
+  const side = (planIndex + Math.floor(seed / plans.length)) % 2 === 0 ? 1 : -1;
+  const plan = plans[planIndex]({side, createUndulation, isFlat});
+
+  const nearLevel = hasSite(town, 'waterfront') ? Math.max(plan.promenadeLevel, WATERFRONT_LEVEL) : plan.promenadeLevel;
+  const {level, heightFactor, scaleFactor} = hasSite(town, 'span') ? FAR_SHORE : {level: nearLevel, heightFactor: 1, scaleFactor: 1};
+  const rows = plan.rows.map((row): Row => ({...row, getHeight: x => level + row.getHeight(x) * heightFactor, scale: row.scale * scaleFactor}));
+  return {...plan, rows, promenadeLevel: level};
+}

@@ -1,0 +1,149 @@
+import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {sumBy} from '@veduta/painter/compose/geometry/ranking';
+import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
+import {sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
+import {areOverlapping, getProtectedLevel, getSightExtent, getSightTop, type MeasuredSight, measureSight, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {needsLot} from '@veduta/painter/compose/sites/subjects';
+import type {Sight} from '@veduta/painter/compose/town/sights';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {DEFAULT_YAWS, getRampLength, interpolate, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
+
+/** A sight grows until it reaches one of these limits, in view units. */
+interface SizeLimits {
+  width: number;
+  height: number;
+  area: number;
+}
+
+const LEADING_LANDMARK: SizeLimits = {width: 78, height: 104, area: 2500};
+const FLANKING_LANDMARK: SizeLimits = {width: 54, height: 72, area: 1350};
+const FLANKING_CENTREPIECE: SizeLimits = {width: 36, height: 46, area: 850};
+const LEADING_CENTREPIECE: SizeLimits = {width: 50, height: 66, area: 1500};
+
+const SAFE_WIDTH = SAFE_VIEW.right - SAFE_VIEW.left;
+const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];
+const POSITION_COUNT = 15;
+/** Indices into the standing sights, so that the best known leads most often. */
+const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
+/** At this yaw a building shows a side as well, like a folded card, and a bridge shows the portals of its towers. */
+const OBLIQUE_YAW = 28;
+const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
+/** The nearest span stands at `level`, and all of them fit in `height`. */
+const SPANS = {level: -23, height: 48};
+const COSTS = {shrinking: 6, hiding: 60, offCourse: 0.035, wrongRow: 0.5, crowding: 0.9, collision: 100};
+
+function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
+  const measured = measureSight(sight, 0);
+  const {left, right, top} = measured.silhouette;
+  const y = rows[0].getHeight(0) + BACKDROP.rise;
+  const maxScaleY = Math.min(BACKDROP.maxHeight, SAFE_VIEW.top - y - 2) / top;
+  const scaleX = Math.min(maxScaleY, (SAFE_WIDTH - 1) / count / (right - left));
+  const x = SAFE_VIEW.left + ((index + 0.5) * SAFE_WIDTH) / count - ((left + right) / 2) * scaleX;
+  return {...measured, x, y, scaleX, scaleY: Math.min(maxScaleY, scaleX * BACKDROP.maxStretch), rowIndex: -1};
+}
+
+/** Spans cross the water in front of the town, each further one above the last. Only their ramps leave the safe region. */
+function stageSpan(sight: Sight, index: number, count: number, {rows, lead}: RowPlan): StagedSight {
+  const measured = measureSight(sight, lead.x > 0 ? OBLIQUE_YAW : -OBLIQUE_YAW);
+  const {left, right, top} = measured.silhouette;
+  const rampLength = sight.landmark.site === 'span' ? getRampLength(sight.landmark.deck.height) : 0;
+  const scale = Math.min(SAFE_WIDTH / (right - left - rampLength), SPANS.height / count / top);
+  return {...measured, x: 0, y: SPANS.level + (index * SPANS.height * 0.75) / count, scaleX: scale, scaleY: scale, rowIndex: rows.length + count - index};
+}
+
+function listCandidates(sight: MeasuredSight, limits: SizeLimits, {rows}: RowPlan): {sight: StagedSight; shrinkage: number}[] {
+  const {left, right, top, area} = sight.silhouette;
+  const idealScale = Math.min(limits.width / (right - left), limits.height / top, Math.sqrt(limits.area / area));
+  return rows.flatMap((row, rowIndex) =>
+    SHRINK_FACTORS.flatMap(factor => {
+      const maxScale = idealScale * factor;
+      const minX = Math.max(SAFE_VIEW.left + 0.5, row.extent[0]) - left * maxScale;
+      const maxX = Math.min(SAFE_VIEW.right - 0.5, row.extent[1]) - right * maxScale;
+      return sampleRange(minX > maxX ? 0 : POSITION_COUNT, fraction => {
+        const x = interpolate(minX, maxX, fraction);
+        const nearerHeights = rows.slice(rowIndex + 1).flatMap(nearer => sampleCrest(nearer.getHeight, [x + left * maxScale, x + right * maxScale], 3));
+        const y = Math.max(row.getHeight(x), ...nearerHeights);
+        const scale = Math.min(maxScale, (SAFE_VIEW.top - 1 - y) / top);
+        return {sight: {...sight, x, y, scaleX: scale, scaleY: scale, rowIndex}, shrinkage: idealScale / scale - 1};
+      }).filter(candidate => candidate.sight.y >= SAFE_VIEW.bottom);
+    }),
+  );
+}
+
+/** Returns the fraction of the protected part of `back` that `front` covers. */
+function getHiddenFraction(back: StagedSight, front: StagedSight): number {
+  const [left, right] = getSightExtent(back);
+  const protectedLevel = getProtectedLevel(back);
+  let [area, hiddenArea] = [0, 0];
+  for (let x = left + 1; x < right; x += 2) {
+    const top = getSightTop(back, x);
+    area += Math.max(0, top - protectedLevel);
+    hiddenArea += Math.max(0, Math.min(top, getSightTop(front, x)) - protectedLevel);
+  }
+  return hiddenArea / Math.max(area, 1);
+}
+
+function getConflictCost(first: StagedSight, second: StagedSight): number {
+  const crowding = COSTS.crowding * smoothStep(44, 0, Math.abs(first.x - second.x));
+  if (!areOverlapping(getSightExtent(first), getSightExtent(second))) return crowding;
+  if (first.rowIndex === second.rowIndex) return COSTS.collision;
+  const [back, front] = first.rowIndex < second.rowIndex ? [first, second] : [second, first];
+  // A tower in front of a mountain, or behind a bridge's cables, is a view and not a fault.
+  const isScenic = !needsLot(back) || !needsLot(front);
+  return isScenic ? COSTS.hiding * getHiddenFraction(back, front) ** 2 : crowding + COSTS.hiding * getHiddenFraction(back, front);
+}
+
+interface Arrangement {
+  sights: StagedSight[];
+  cost: number;
+}
+
+/** The cheapest partial arrangements that the search keeps after each sight. */
+const BEAM_WIDTH = 24;
+
+function getLimits({isListed}: Town, {rows, lead}: RowPlan, isLead: boolean): SizeLimits {
+  if (isListed) return isLead ? LEADING_LANDMARK : FLANKING_LANDMARK;
+  // A centrepiece keeps its proportion to the houses around it.
+  const {width, height, area} = isLead ? LEADING_CENTREPIECE : FLANKING_CENTREPIECE;
+  const factor = Math.sqrt(rows[lead.rowIndex].scale / 1.2);
+  return {width: width * factor, height: height * factor, area: area * factor ** 2};
+}
+
+function getPositionCost({x, rowIndex, landmark}: StagedSight, {rows, lead}: RowPlan, isLead: boolean): number {
+  const offCourse = isLead ? COSTS.offCourse * Math.abs(x - lead.x) : 0;
+  if (landmark.site === 'waterfront') return offCourse + 2 * COSTS.wrongRow * (rows.length - 1 - rowIndex);
+  return offCourse + COSTS.wrongRow * (isLead ? Math.abs(rowIndex - lead.rowIndex) : 0.2 * Math.abs(rowIndex - 1));
+}
+
+function chooseYaw({landmark, reference}: Sight, random: Random): number {
+  const [frontYaw] = landmark.yaws ?? DEFAULT_YAWS;
+  return reference.type === 'centrepiece' ? frontYaw + random.pickItem([0, 0, OBLIQUE_YAW, -OBLIQUE_YAW]) : frontYaw;
+}
+
+/** Sizes and positions every sight, by a beam search over rows, positions and sizes. The leading one comes first. */
+export function stageSights(town: Town, plan: RowPlan, seed: number, random: Random): StagedSight[] {
+  const listBySite = (site: Site): Sight[] => town.sights.filter(sight => sight.landmark.site === site);
+  const fixed = [
+    ...listBySite('backdrop').map((sight, index, all) => stageBackdrop(sight, index, all.length, plan)),
+    ...listBySite('span').map((sight, index, all) => stageSpan(sight, index, all.length, plan)),
+  ];
+  const standing = town.sights.filter(needsLot);
+  const lead = standing.at(town.isListed ? LEAD_INDICES[seed % LEAD_INDICES.length] % standing.length : 0);
+
+  let arrangements: Arrangement[] = [{sights: [], cost: 0}];
+  for (const sight of standing.toSorted((first, second) => Number(second === lead) - Number(first === lead))) {
+    const isLead = sight === lead;
+    const candidates = listCandidates(measureSight(sight, chooseYaw(sight, random)), getLimits(town, plan, isLead), plan).map(candidate => {
+      const fixedCost = sumBy(fixed, other => getConflictCost(candidate.sight, other));
+      // The random term settles ties, such as which side a flank takes.
+      return {...candidate, cost: COSTS.shrinking * candidate.shrinkage + getPositionCost(candidate.sight, plan, isLead) + fixedCost + random.nextBetween(0, 0.15)};
+    });
+    arrangements = arrangements
+      .flatMap(({sights, cost}) =>
+        candidates.map(candidate => ({sights: [...sights, candidate.sight], cost: cost + candidate.cost + sumBy(sights, other => getConflictCost(candidate.sight, other))})),
+      )
+      .sort((first, second) => first.cost - second.cost)
+      .slice(0, BEAM_WIDTH);
+  }
+  return [...arrangements[0].sights, ...fixed];
+}

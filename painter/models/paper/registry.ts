@@ -1,0 +1,28 @@
+import type {Builder, ObjectKind} from '@veduta/painter/models/kit';
+import {buildArchBridge, buildTrestleBridge} from '@veduta/painter/models/paper/paperBridges';
+import type {CutoutOptions} from '@veduta/painter/models/paper/pieces';
+import {buildBerryBough, buildBlossomBough, buildBulrushes, buildFlowers, buildGrain, buildLeafFan, buildLeafyBough, buildPalmBough} from '@veduta/painter/models/paper/plants';
+import {buildGarland, buildLane, buildPaperBird, buildPeak, buildPuddle, buildSnowyPeak, buildWaves} from '@veduta/painter/models/paper/scenery';
+
+/** Flat models for the rows staging. Stored layouts name these ids, so none may be removed. */
+export const CUTOUTS = {
+  peak: {kind: 'ground', build: buildPeak},
+  snowyPeak: {kind: 'ground', build: buildSnowyPeak},
+  waves: {kind: 'ground', build: buildWaves},
+  lane: {kind: 'ground', build: buildLane},
+  puddle: {kind: 'ground', build: buildPuddle},
+  archBridge: {kind: 'ground', build: buildArchBridge},
+  trestleBridge: {kind: 'ground', build: buildTrestleBridge},
+  flowers: {kind: 'plant', build: buildFlowers},
+  bulrushes: {kind: 'plant', build: buildBulrushes},
+  grain: {kind: 'plant', build: buildGrain},
+  leafFan: {kind: 'plant', build: buildLeafFan},
+  leafyBough: {kind: 'plant', build: buildLeafyBough},
+  blossomBough: {kind: 'plant', build: buildBlossomBough},
+  berryBough: {kind: 'plant', build: buildBerryBough},
+  palmBough: {kind: 'plant', build: buildPalmBough},
+  garland: {kind: 'prop', build: buildGarland},
+  bird: {kind: 'prop', build: buildPaperBird},
+} satisfies Record<string, {kind: ObjectKind; build: (builder: Builder, options: CutoutOptions) => void}>;
+
+export type CutoutId = keyof typeof CUTOUTS;

@@ -1,0 +1,94 @@
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {
+  createArc,
+  createCircle,
+  createRoundedRectangle,
+  getSine,
+  interpolate,
+  listPoints,
+  mixColors,
+  movePolygon,
+  type Polygon,
+  rotatePlan,
+  sampleRange,
+  scalePolygon,
+  smoothStep,
+} from '@veduta/painter/models/kit';
+import {createBand} from '@veduta/painter/models/paper/pieces';
+import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
+import {createCutout, type CutoutPose, foldShape, type PaperShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+
+/** Pieces fall through this band of the view. They thin out towards its top, where the app shows text. */
+const FALL = {halfWidth: 76, bottom: -62, top: 104};
+const HALF_DROP = [...listPoints([0, 2.3]), ...createArc({radius: 0.92, startAngle: 24, endAngle: -90, pointCount: 9})];
+
+interface Shower {
+  name: string;
+  shapes: PaperShape[];
+  count: number;
+  /** How far a piece falls in one life, in view units. */
+  travel: number;
+  livesPerLoop: number;
+  /** A flake turns and wanders as it falls, and a drop points along its path. */
+  isFluttering?: boolean;
+}
+
+/** Returns the outlines of a six-armed crystal. */
+export function traceSnowflake(radius: number): Polygon[] {
+  const barbs = listPoints([0.42, 0.3], [0.68, 0.2]).flatMap(([height, length]) => [-1, 1].map(side => listPoints([0, height], [side * length * 0.8, height + length * 0.7])));
+  const arm = [listPoints([0, 0], [0, 1]), ...barbs].map(line => createBand(scalePolygon(line, radius), () => radius * 0.15));
+  return sampleRange(6, (_fraction, index) => arm.map(outline => rotatePlan(outline, index * 60))).flat();
+}
+
+function listShowers({brief: {phrase}}: SceneContext): Shower[] {
+  const blue = phrase.time === 'night' ? 0x9cc0f8 : 0xa8e0ff;
+  const drops = {name: 'drops', shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46, livesPerLoop: 4};
+  const beads = [0, 1.7, 3.4].map((y, index) => movePolygon(createCircle(0.5 - index * 0.09, 12), 0, y));
+  const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: mixColors(blue, 0xffffff, 0.45), lift: 0.5}], travel: 70, livesPerLoop: 6};
+  const flakes = {name: 'flakes', shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, livesPerLoop: 1, isFluttering: true};
+  const dots = {name: 'dots', shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, livesPerLoop: 1, isFluttering: true};
+  const showers: Record<WeatherPhrase['precipitation'], Shower[]> = {
+    none: [],
+    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: mixColors(blue, 0x4890d8, 0.55), lift: 0.3}], count: 210, travel: 26, livesPerLoop: 3}],
+    rain: [{...drops, count: 170}],
+    downpour: [
+      {...strips, count: 230},
+      {...drops, count: 90, livesPerLoop: 6},
+    ],
+    thunderstorm: [
+      {...strips, count: 110},
+      {...drops, count: 70, livesPerLoop: 6},
+    ],
+    sleet: [
+      {...drops, count: 80},
+      {...flakes, count: 30, livesPerLoop: 3},
+      {...dots, count: 110, livesPerLoop: 4},
+    ],
+    snow: [
+      {...dots, count: 190},
+      {...flakes, count: 60},
+    ],
+  };
+  return showers[phrase.precipitation];
+}
+
+function listFallingPoses({weather, windSign, seed}: SceneContext, shower: Shower, phase: number): CutoutPose[] {
+  const slant = windSign * interpolate(0.04, 0.7, weather.wind ** 1.3);
+  return listParticles({...shower, seed}, phase, (random, age) => {
+    const distance = (age - 0.5) * shower.travel;
+    const turn = age + random.nextFloat();
+    const x = random.nextBetween(-FALL.halfWidth, FALL.halfWidth) + distance * Math.sin(slant) + (shower.isFluttering ? 1.6 * getSine(turn * 540) : 0);
+    const y = interpolate(FALL.bottom, FALL.top, random.nextFloat() ** 0.8) - distance * Math.cos(slant);
+    // Paper cannot fade, so a piece shrinks away instead.
+    const scale = random.nextBetween(0.6, 1) * getLifeOpacity(age, 0.1) * smoothStep(FALL.top + 14, FALL.top - 6, y);
+    return {x, y, scale, angle: shower.isFluttering ? turn * 3 : slant};
+  });
+}
+
+/** Drizzle is strings of beads, rain is folded drops, a downpour is long strips, and snow is crystals and punched dots. */
+export function preparePrecipitation(stage: Stage): FrameDrawer {
+  const showers = listShowers(stage).map(shower => ({shower, drawPieces: createCutout(stage, shower.shapes)}));
+  return phase => showers.forEach(({shower, drawPieces}) => drawPieces(listFallingPoses(stage, shower, phase)));
+}

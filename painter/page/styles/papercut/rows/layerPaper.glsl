@@ -1,0 +1,69 @@
+// Reads depth as the height of stacked sheets, and adds their shadows, cut edges, snow caps and backlight.
+// Where there is no paper it writes what the sheets cast on whatever lies behind.
+
+#include "../include/paper.glsl"
+#include "paperTags.glsl"
+
+const int TAP_COUNT = 4;
+// In view units.
+const float SHADOW_REACH = 2.8;
+const float CONTACT_REACH = 2.4;
+const float BACKLIGHT_REACH = 6.0;
+const float CUT_EDGE_WIDTH = 0.15;
+
+uniform sampler2D uPaper;
+uniform sampler2D uPaperDepth;
+
+vec2 toPaperUv(vec2 offset) {
+  return toAreaUv(vView + offset, uTargetArea);
+}
+
+float readHeight(vec2 offset) {
+  return toViewDepth(sampleLayer(uPaperDepth, toPaperUv(offset)).r);
+}
+
+// How much of the lamp nearer sheets block (x), and how closely they surround this point (y).
+vec2 measureOcclusion(float height, float backlighting) {
+  // The four texels of a frame pixel share out its taps evenly.
+  ivec2 quadrant = ivec2(gl_FragCoord.xy) & 1;
+  float jitter = (float(quadrant.x + 2 * quadrant.y) + getBayerThreshold(gl_FragCoord.xy * 0.5)) * 0.25;
+  mat2 rotation = getRotation(jitter * TAU);
+  vec2 occlusion = vec2(0.0);
+  for (int tap = 0; tap < TAP_COUNT; tap++) {
+    float fraction = (float(tap) + jitter) / float(TAP_COUNT);
+    vec2 direction = rotation * normalize(getDiscPoint(tap, TAP_COUNT));
+    float shadowDistance = 0.08 + SHADOW_REACH * fraction * fraction;
+    float contactDistance = 0.08 + mix(CONTACT_REACH, BACKLIGHT_REACH, backlighting) * fraction * sqrt(fraction);
+    // Each row rises from below, so most taps look downwards.
+    vec2 contactOffset = (direction * 0.75 - vec2(0.0, 0.4)) * contactDistance;
+    occlusion.x += saturate((readHeight((TO_LAMP + direction * 0.35) * shadowDistance) - height) / shadowDistance - 2.0);
+    occlusion.y += saturate((readHeight(contactOffset) - height - 0.8 - contactDistance) * 0.3);
+  }
+  return occlusion / float(TAP_COUNT);
+}
+
+vec3 addSnowCap(vec4 paper, float height) {
+  float thickness = max(uSnowCover * (0.8 + 0.16 * sin(vView.x * 1.7)), uFrost * uFrost * 0.32);
+  bool isCap = hasTag(paper, TAG_HOLDS_SNOW) && thickness > 0.1 && height - readHeight(vec2(0.0, thickness)) > 2.6;
+  return isCap ? SNOW_COLOR * mix(toDisplay(uLitTint), vec3(1.0), 0.45) : paper.rgb;
+}
+
+vec3 addCutEdges(vec3 color, float height, float backlighting) {
+  vec2 offset = TO_LAMP * max(CUT_EDGE_WIDTH, uPixelSize * 1.1);
+  // A dark piece beside a lighter one reads as a hole that is cut in it.
+  float recess = smoothRamp(0.04, 0.2, getLuminance(sampleLayer(uPaper, toPaperUv(offset * 1.5)).rgb - color));
+  float litEdge = step(0.9, height - readHeight(offset));
+  return mix(color * (1.0 - 0.18 * recess), mix(CUT_EDGE_COLOR, uBacklight, backlighting), litEdge * 0.42);
+}
+
+void main() {
+  vec4 paper = sampleLayer(uPaper, toPaperUv(vec2(0.0)));
+  float height = readHeight(vec2(0.0));
+  float backlighting = getBacklighting();
+  vec2 occlusion = hasTag(paper, TAG_GLOWING) ? vec2(0.0) : measureOcclusion(height, backlighting);
+  float shadow = 1.0 - (1.0 - occlusion.x * mix(0.42, 0.25, backlighting)) * (1.0 - occlusion.y * 0.4 * (1.0 - backlighting));
+
+  vec4 color = paper.a > 0.0 ? vec4(addCutEdges(addSnowCap(paper, height), height, backlighting), 1.0) : vec4(0.0);
+  vec3 backlight = uBacklight * occlusion.y * occlusion.y * backlighting * 0.75 * (1.0 - getMaxChannel(color.rgb));
+  fragmentColor = mix(color, vec4(SHADOW_COLOR, 1.0), shadow) + vec4(backlight * (paper.a > 0.0 ? 1.0 : 0.3), 0.0);
+}

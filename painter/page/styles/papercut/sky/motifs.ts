@@ -1,0 +1,89 @@
+import {getCosine, getSine, interpolate, movePolygon, type Point2, type Polygon, sampleNoise, sampleRange, scalePolygon, smoothStep} from '@veduta/painter/models/kit';
+import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
+import type {Sky} from '@veduta/painter/models/scene/layout';
+import {getDiscRadius} from '@veduta/painter/page/styles/papercut/sky/sunAndMoon';
+
+export interface ApertureInput {
+  /** 0 for the innermost sheet and 1 for the outermost. */
+  fraction: number;
+  index: number;
+  disc: Sky['disc'];
+  /** -1 or 1, which mirrors the motif. */
+  side: number;
+}
+
+/** Returns the opening in one sheet of the sky, through which the sheets behind it show. */
+type CutAperture = (input: ApertureInput) => Polygon;
+
+/** Well outside the picture. */
+const OUTSIDE = {x: 90, y: -90};
+
+/** Returns a ring that starts around the sun or moon, and is centred in the picture by the time it is largest. */
+function cutRing({fraction, disc}: ApertureInput, getRadius: (radius: number, angle: number) => number): Polygon {
+  const radius = interpolate(getDiscRadius(disc) * 1.75, 88, fraction ** 1.15);
+  const outline = createRadialOutline(720, angle => getRadius(radius, angle));
+  return movePolygon(outline, interpolate(disc.x, 0, fraction * 0.75), interpolate(disc.y, 40, fraction));
+}
+
+/** Returns everything below an edge that runs across the picture. */
+function cutBelow(getHeight: (x: number) => number): Polygon {
+  const edge = sampleRange(480, (across): Point2 => [OUTSIDE.x * (2 * across - 1), getHeight(OUTSIDE.x * (2 * across - 1))]);
+  return [[-OUTSIDE.x, OUTSIDE.y], ...edge, [OUTSIDE.x, OUTSIDE.y]];
+}
+
+/** Returns cloud lobes of uneven width, from 0 at a cusp to about 1. */
+function getBillow(position: number, index: number): number {
+  const warped = position + 0.22 * getSine(position * 130 + index * 77) + index * 0.37;
+  return getScallop(warped) * (0.75 + 0.5 * sampleNoise(Math.floor(warped) * 3, index * 5));
+}
+
+const MOTIFS = {
+  rings: input => cutRing(input, (radius, angle) => radius + Math.min(1, input.index) * 1.3 * getSine(angle * (8 + input.index * 2) + input.index * 110)),
+  petals: input => cutRing(input, (radius, angle) => radius - 2 + (2.6 + radius * 0.035) * getScallop((angle * (12 + input.index * 2)) / 360 + input.index / 2)),
+  starburst: input => cutRing(input, (radius, angle) => radius * (0.92 + 0.3 * Math.abs(((angle / 22.5 + input.index / 2) % 1) - 0.5))),
+  iris: input => cutRing(input, (radius, angle) => (radius * 0.95) / getCosine(((angle + 360 + input.side * input.index * 11) % 60) - 30)),
+  arches({fraction}) {
+    const [halfWidth, crown] = [interpolate(22, 84, fraction), interpolate(58, 134, fraction)];
+    return cutBelow(x => (Math.abs(x) >= halfWidth ? OUTSIDE.y : crown - halfWidth * 1.25 * (1 - Math.sqrt((4 - (Math.abs(x) / halfWidth + 1) ** 2) / 3))));
+  },
+  waves: ({fraction, index, side}) =>
+    cutBelow(x => interpolate(26, 118, fraction) + side * x * 0.2 * (1 - fraction) + 6 * getSine(x * 3 + index * 48 * side) + 1.6 * getSine(x * 7.5 + index * 140)),
+  cloudBanks: ({fraction, index, side}) =>
+    cutBelow(x => interpolate(32, 124, fraction) + 4 * getSine(x * 2.4 + index * 150 * side) - (4 + 3 * fraction) * getBillow(x / (14 + 12 * fraction), index)),
+  cloudTunnel({fraction, index, side}) {
+    const outline = createRadialOutline(900, angle => interpolate(27, 104, fraction) - (3.4 + 3 * fraction) * getBillow((((angle + 180) % 360) * (13 + index * 2)) / 360, index));
+    return movePolygon(scalePolygon(outline, interpolate(1.5, 0.86, fraction ** 0.6), 1), side * 12 * (1 - fraction), interpolate(14, 26, fraction));
+  },
+  contours({fraction, index, side}) {
+    const outline = createRadialOutline(360, angle => interpolate(24, 92, fraction) + 6.5 * getSine(angle * 3 + side * index * 24) + 3.2 * getSine(angle * 5 - side * index * 40));
+    return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), -side * 14 * (1 - fraction), interpolate(20, 34, fraction));
+  },
+  drapes: ({fraction, index}) =>
+    cutBelow(x => interpolate(70, 132, fraction) - interpolate(95, 34, fraction) * smoothStep(-62, 78, Math.abs(x)) ** 2 + 14 - 2.6 * getScallop(x / (9 + index))),
+} satisfies Record<string, CutAperture>;
+
+export type MotifName = keyof typeof MOTIFS;
+
+/** Their lengths share no factor with the four framings, so the combinations do not repeat soon. */
+const OPEN_SKY_MOTIFS: readonly MotifName[] = ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'drapes', 'cloudTunnel'];
+/** None has a round centre, which would pass for a sun. */
+const COVERED_SKY_MOTIFS: readonly MotifName[] = ['cloudBanks', 'cloudTunnel', 'waves', 'drapes', 'cloudBanks', 'contours', 'arches'];
+
+export function chooseMotif(seed: number, hasDisc: boolean): MotifName {
+  const motifs = hasDisc ? OPEN_SKY_MOTIFS : COVERED_SKY_MOTIFS;
+  return motifs[seed % motifs.length];
+}
+
+export function cutAperture(motif: MotifName, input: ApertureInput): Polygon {
+  return MOTIFS[motif](input);
+}
+
+/** Returns the opening in a sheet that stands in front of the town. It contains the safe region, so no landmark is covered. */
+export function cutSurround(index: number): Polygon {
+  const [halfWidth, halfHeight] = [59 + index * 5, 78 + index * 7];
+  const outline = createRadialOutline(480, angle => {
+    const superellipse = (Math.abs(getSine(angle) / halfWidth) ** 3.4 + Math.abs(getCosine(angle) / halfHeight) ** 3.4) ** (-1 / 3.4);
+    return superellipse + 1.5 * (1 + getSine(angle * (13 + index * 3) + index * 100));
+  });
+  return movePolygon(outline, 0, 31);
+}

@@ -1,0 +1,100 @@
+import {CanvasTexture, LinearFilter, NearestFilter, type Texture} from 'three';
+
+import type {Quality} from '@veduta/domain/sceneOptions';
+import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {createRectangle, insetPolygon, type Polygon, Random, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import {createCanvasContext} from '@veduta/painter/page/canvas';
+import {getFlash} from '@veduta/painter/page/effects/lightning';
+import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
+import {toPath} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
+import flashSkyShader from '@veduta/painter/page/styles/papercut/sky/flashSky.glsl';
+import {chooseMotif, cutAperture, cutSurround} from '@veduta/painter/page/styles/papercut/sky/motifs';
+import skySheetsShader from '@veduta/painter/page/styles/papercut/sky/skySheets.glsl';
+import surroundShader from '@veduta/painter/page/styles/papercut/sky/surround.glsl';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+
+const SHEET_COUNTS: Record<Quality, number> = {standard: 7, pro: 9};
+/** With every third seed, the outermost sheets stand in front of the town and frame it. */
+const SURROUND = {sheetCount: 2, seedInterval: 3, top: 122};
+/** The blur's standard deviation in view units, by day and at night. */
+const SHADOW_SOFTNESS: Range = [1.25, 3.4];
+const BLUR_PIXELS = 2;
+const FOIL = {edgeWidth: 1.1, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
+
+interface SkySheet {
+  aperture: Polygon;
+  isInFront: boolean;
+}
+
+function listSheets({brief, layout, weather, seed}: SceneContext): SkySheet[] {
+  const motif = chooseMotif(brief.seed, Math.max(weather.sunVisibility, weather.moonVisibility) > 0.5);
+  const frontCount = brief.seed % SURROUND.seedInterval === 1 ? SURROUND.sheetCount : 0;
+  const side = new Random(seed).pickItem([-1, 1]);
+  const sheetCount = SHEET_COUNTS[brief.quality];
+  return sampleRange(sheetCount, (fraction, index) => {
+    const frontIndex = index - (sheetCount - frontCount);
+    return {aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, side}) : cutSurround(frontIndex), isInFront: frontIndex >= 0};
+  });
+}
+
+/** Paints the stack of sheets as data: red is its height, green marks the sheets in front of the town, and blue is gold foil. */
+function paintStack(sheets: readonly SkySheet[], pixelsPerUnit: number, hasFoil: boolean): HTMLCanvasElement {
+  const [width, height] = [Math.round(VIEW.width * pixelsPerUnit), Math.round(VIEW.height * pixelsPerUnit)];
+  const context = createCanvasContext({width, height}, {isOpaque: true});
+  context.scale(width / VIEW.width, -height / VIEW.height);
+  context.translate(-VIEW.left, -VIEW.bottom - VIEW.height);
+  sheets.forEach(({aperture, isInFront}, index) => {
+    const channels = `${Math.round((255 * (index + 1)) / sheets.length)} ${isInFront ? 255 : 0}`;
+    context.fillStyle = `rgb(${channels} 0)`;
+    context.fill(toPath([createRectangle(VIEW.height * 2, VIEW.height * 2), aperture]), 'evenodd');
+    if (!hasFoil) return;
+    Object.assign(context, {strokeStyle: `rgb(${channels} 255)`, lineWidth: FOIL.edgeWidth, lineCap: 'round', lineJoin: 'round'});
+    context.setLineDash([]);
+    context.stroke(toPath([aperture]));
+    context.lineWidth = FOIL.dotSize;
+    context.setLineDash([0, FOIL.dotSpacing]);
+    context.stroke(toPath([insetPolygon(aperture, -FOIL.dotInset)]));
+  });
+  return context.canvas;
+}
+
+function blurCanvas(canvas: HTMLCanvasElement): HTMLCanvasElement {
+  const context = createCanvasContext(canvas);
+  context.filter = `blur(${BLUR_PIXELS}px)`;
+  context.drawImage(canvas, 0, 0);
+  return context.canvas;
+}
+
+/** Returns the part of the frame around the safe region, in which a surround can cover something. */
+function getSurroundRegion(): Region {
+  const sideWidth = VIEW.width / 2 - SAFE_VIEW.right + 4;
+  const createSpan = (x: number, width: number, [bottom, top]: Range): ViewRect => ({x, width, y: (bottom + top) / 2, height: top - bottom});
+  return [
+    createSpan(0, VIEW.width, [VIEW.bottom, SAFE_VIEW.bottom]),
+    createSpan(0, VIEW.width, [SAFE_VIEW.top, SURROUND.top]),
+    ...[-1, 1].map(side => createSpan((side * (VIEW.width - sideWidth)) / 2, sideWidth, [SAFE_VIEW.bottom, SAFE_VIEW.top])),
+  ];
+}
+
+/** The sky: a stack of sheets, each with a larger opening than the one behind it. */
+export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; drawSurround: FrameDrawer | null} {
+  const {passes, frame, brief} = stage;
+  const sheets = listSheets(stage);
+  const softness = SHADOW_SOFTNESS[Number(brief.phrase.time === 'night')];
+  const toTexture = (canvas: HTMLCanvasElement, filter: typeof LinearFilter | typeof NearestFilter): Texture =>
+    passes.trackResource(Object.assign(new CanvasTexture(canvas), {flipY: false, generateMipmaps: false, minFilter: filter, magFilter: filter}));
+  const stack = {
+    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, brief.quality === 'pro'), NearestFilter),
+    uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
+  };
+  const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {...stack, uSheetCount: sheets.length}});
+  const drawBackground: FrameDrawer = phase => passes.fillLayer(frame, flashSkyShader, {uniforms: {uSky: sky, uFlash: getFlash(stage, phase)}});
+  if (!sheets.some(sheet => sheet.isInFront)) return {drawBackground, drawSurround: null};
+
+  const region = getSurroundRegion();
+  const surround = passes.renderLayer(surroundShader, {area: FRAME_AREA, region, filter: 'nearest', uniforms: {...stack, uSky: sky}});
+  return {drawBackground, drawSurround: () => passes.drawLayer(frame, surround, region)};
+}

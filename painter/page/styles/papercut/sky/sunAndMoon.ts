@@ -1,0 +1,95 @@
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {
+  type Color,
+  createArc,
+  createCircle,
+  createStar,
+  FULL_TURN_DEGREES,
+  getCosine,
+  interpolate,
+  listPoints,
+  mixColors,
+  movePolygon,
+  scaleColor,
+  scalePolygon,
+  smoothStep,
+} from '@veduta/painter/models/kit';
+import type {Sky} from '@veduta/painter/models/scene/layout';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {createCutout, getSwingAngle} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
+import {drawThreads} from '@veduta/painter/page/styles/papercut/cutouts/threads';
+import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+
+const MOON_RADIUS = 11;
+const MOON_PAPER: Color = 0xfff4c8;
+/** `[x, y, radius]`, as fractions of the moon's radius. */
+const CRATERS = listPoints([-0.42, 0.3, 0.2], [0.3, -0.42, 0.15], [0.52, 0.28, 0.12], [-0.25, -0.35, 0.09], [0.05, 0.6, 0.08]);
+
+/** The outer rays, inner rays, disc and centre. */
+const SUN_PAPERS = {
+  day: [0xffa838, 0xffc850, 0xffd860, 0xffe890],
+  hot: [0xf05828, 0xff8c28, 0xffb030, 0xffd050],
+  freezing: [0xf8e0a8, 0xfff0c8, 0xfff0b0, 0xfffadc],
+  dawn: [0xffa8a0, 0xffc8a8, 0xffe4b0, 0xfff4d4],
+  golden: [0xf05838, 0xff8038, 0xff9c38, 0xffbc50],
+} as const;
+
+/** A low sun is larger. */
+export function getDiscRadius({y}: Sky['disc']): number {
+  return interpolate(16, 11, smoothStep(40, 68, y));
+}
+
+function chooseSunPapers({time, warmth}: WeatherPhrase): readonly Color[] {
+  if (time === 'dawn' || time === 'golden') return SUN_PAPERS[time];
+  return warmth === 'hot' || warmth === 'freezing' ? SUN_PAPERS[warmth] : SUN_PAPERS.day;
+}
+
+/** A disc on two wheels of rays, which turn against each other by one ray per loop. Through fog or haze it has no rays. */
+export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | null {
+  const {weather, layout, brief} = stage;
+  if (weather.sunVisibility === 0) return null;
+  const {disc} = layout.sky;
+  const radius = getDiscRadius(disc);
+  const [outerRays, innerRays, rim, center] = (weather.haze > 0 ? SUN_PAPERS.golden : chooseSunPapers(brief.phrase)).map(color => mixColors(color, vellum, weather.fog * 0.8));
+  const rayCount = [12, 16, 20][brief.seed % 3];
+  const rayLength = radius * (0.5 + 0.45 * weather.heat);
+  const wheels = (weather.sunVisibility < 1 ? [] : [outerRays, innerRays]).map((color, index) =>
+    createCutout(stage, [{outlines: [createStar(radius + rayLength * (1 - index * 0.35), radius * 0.92, rayCount)], color, lift: 0.8}]),
+  );
+  const drawDisc = createCutout(stage, [
+    {outlines: [createCircle(radius, 72)], color: rim, lift: 0.6},
+    {outlines: [createCircle(radius * 0.76, 72)], color: center, lift: 0.35},
+  ]);
+  return phase => {
+    wheels.forEach((drawWheel, index) => drawWheel([{...disc, angle: ((index === 0 ? phase : 0.5 - phase) * 2 * Math.PI) / rayCount}]));
+    drawDisc([disc]);
+  };
+}
+
+/** Returns the x of the terminator and of the bright limb on the equator of a moon of radius 1. */
+function getLitInterval(moonPhase: number): {terminator: number; limb: number} {
+  const limb = moonPhase < 0.5 ? 1 : -1;
+  return {terminator: limb * getCosine(moonPhase * FULL_TURN_DEGREES), limb};
+}
+
+/** The lit part of the moon, glued onto a dark disc that hangs on a thread. */
+export function prepareMoon(stage: Stage, {sky}: PaperPalette): FrameDrawer | null {
+  const {moonPhase, moonVisibility} = stage.weather;
+  if (moonVisibility === 0) return null;
+  const {terminator, limb} = getLitInterval(moonPhase);
+  const halfCircle = createArc({radius: MOON_RADIUS, startAngle: -90, endAngle: 90, pointCount: 37});
+  const isLit = (x: number, y: number): boolean => limb * (x / Math.sqrt(1 - y * y) - terminator) > 0.25;
+  const craters = CRATERS.filter(([x, y]) => isLit(x, y)).map(([x, y, radius]) => scalePolygon(movePolygon(createCircle(radius), x, y), MOON_RADIUS));
+  const paper = mixColors(sky[0], MOON_PAPER, Math.sqrt(moonVisibility));
+  const drawMoon = createCutout(stage, [
+    {outlines: [createCircle(MOON_RADIUS, 72)], color: sky[3]},
+    {outlines: [[...scalePolygon(halfCircle, limb, 1), ...scalePolygon(halfCircle, terminator, 1).reverse()]], color: paper, lift: 0.5},
+    {outlines: craters, color: scaleColor(paper, 0.9), lift: 0},
+  ]);
+  const {disc} = stage.layout.sky;
+  return phase => {
+    drawThreads(stage, [disc]);
+    drawMoon([{...disc, angle: getSwingAngle(phase, 0, 5)}]);
+  };
+}
