@@ -1,5 +1,8 @@
 import type {Builder, Color, Landmark, Range} from '@veduta/painter/models/kit';
 
+export const TOWN_SIZES = ['village', 'town', 'city'] as const;
+export type TownSize = (typeof TOWN_SIZES)[number];
+
 /** The house that a layout asks for. It is centred on its plot, with the street at +z. */
 export interface HousePlot {
   width: number;
@@ -9,6 +12,8 @@ export interface HousePlot {
   /** It ends a row or stands alone. */
   isCorner: boolean;
   hasShop: boolean;
+  /** Keeps cottages out of cities. */
+  townSize: TownSize;
 }
 
 /** The colours of the ground that a kit's houses stand on. */

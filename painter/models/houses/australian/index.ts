@@ -1,0 +1,56 @@
+import {laceTerrace} from '@veduta/painter/models/houses/australian/laceTerrace';
+import {weatherboardCottage} from '@veduta/painter/models/houses/australian/weatherboardCottage';
+import {createClockTower, createGrandHotel, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
+import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {
+  type CivicStyle,
+  CLAY_TILES,
+  COPPER_ROOFS,
+  createHouseBuilder,
+  GREY_TILES,
+  type HouseType,
+  LIMEWASHES,
+  listSurfaces,
+  recolorHouseType,
+  RED_BRICKS,
+  STOREY_HEIGHT,
+  WARM_STONES,
+} from '@veduta/painter/models/houses/parts';
+
+const FEDERATION_CIVIC: CivicStyle = {
+  palette: {wall: [...WARM_STONES, ...RED_BRICKS.slice(0, 3)], roof: laceTerrace.palette.roof, trim: LIMEWASHES, accent: COPPER_ROOFS},
+  arch: 'round',
+  roofPitch: 0.6,
+  crowns: ['domed', 'pyramid'],
+  porches: ['arcade', 'portico'],
+  cladding: 'masonry',
+};
+
+const brickVeneerHouse = recolorHouseType(ranchHouse, {wall: [...RED_BRICKS, ...listSurfaces('brick', 0xe8c890)], roof: [...CLAY_TILES, ...GREY_TILES]});
+
+function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
+  if (hasShop || storeys > 2) return [laceTerrace, laceTerrace, brickStore];
+  return [weatherboardCottage, weatherboardCottage, brickVeneerHouse];
+}
+
+/** Australia and New Zealand: iron roofs and verandas. */
+export const australian: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [6, 7],
+  depth: [5.6, 6.4],
+  storeys: [1, 3],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2.4,
+  gap: 0.3,
+  scale: 1.25,
+  maxHouseCount: 19,
+  palette: {paving: 0xd8c8ac, wall: 0xc0a070, plinth: 0x1c4c54},
+  centrepieces: {
+    townHall: createTownHall(FEDERATION_CIVIC),
+    postOffice: createClockTower(FEDERATION_CIVIC),
+    hotel: createGrandHotel(FEDERATION_CIVIC),
+    church: createParishChurch({...FEDERATION_CIVIC, arch: 'pointed', roofPitch: 1, crowns: ['stoneSpire', 'battlements', 'needle']}),
+  },
+};

@@ -1,0 +1,39 @@
+import {rowHouse} from '@veduta/painter/models/houses/brownstone/rowHouse';
+import {walkUp} from '@veduta/painter/models/houses/brownstone/walkUp';
+import {createCourthouse, createMarketHall, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {type CivicStyle, COPPER_ROOFS, createHouseBuilder, FEDERAL_CIVIC, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+
+const GOTHIC_REVIVAL: CivicStyle = {
+  ...FEDERAL_CIVIC,
+  palette: {...FEDERAL_CIVIC.palette, wall: rowHouse.palette.wall, trim: rowHouse.palette.trim, accent: COPPER_ROOFS},
+  arch: 'pointed',
+  roofPitch: 1.1,
+  crowns: ['stoneSpire', 'needle', 'battlements'],
+};
+
+function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
+  if (storeys > 3) return [walkUp, walkUp, rowHouse];
+  return hasShop ? [walkUp, brickStore, rowHouse] : [rowHouse];
+}
+
+/** The old cities of eastern North America: row houses, fire escapes and water tanks. */
+export const brownstone: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [5.6, 6.6],
+  depth: [6, 6.8],
+  storeys: [3, 5],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2.6,
+  gap: 0,
+  scale: 1.15,
+  maxHouseCount: 20,
+  palette: {paving: 0xc4bcb4, wall: 0x98887c, plinth: 0x242c3c},
+  centrepieces: {
+    cityHall: createTownHall(FEDERAL_CIVIC),
+    library: createCourthouse(FEDERAL_CIVIC),
+    marketHall: createMarketHall(FEDERAL_CIVIC),
+    church: createParishChurch(GOTHIC_REVIVAL),
+  },
+};

@@ -1,0 +1,38 @@
+import {gingerbreadCottage} from '@veduta/painter/models/houses/caribbean/gingerbreadCottage';
+import {createClockTower, createGrandHotel, createMarketHall, createParishChurch} from '@veduta/painter/models/houses/centrepieces';
+import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
+import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
+
+const ISLAND_CIVIC: CivicStyle = {
+  palette: {wall: listSurfaces('plaster', 0xf8d468, 0xf4a8a8, 0xfaf3e2, 0x90d4cc), roof: TIN_ROOFS.slice(0, 3), trim: LIMEWASHES, accent: TIN_ROOFS.slice(0, 2)},
+  arch: 'round',
+  roofPitch: 0.75,
+  crowns: ['domed', 'pyramid', 'staged'],
+  porches: ['arcade', 'portico'],
+};
+
+function listHouseTypes({storeys}: HousePlot): HouseType[] {
+  return storeys > 2 ? [verandaHouse, verandaHouse, concreteHouse] : [gingerbreadCottage, verandaHouse];
+}
+
+/** Tropical islands: bright boards, white verandas and iron roofs. */
+export const caribbean: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [5.2, 6.4],
+  depth: [5.6, 6.4],
+  storeys: [1, 3],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2.7,
+  gap: 0.8,
+  scale: 1.25,
+  maxHouseCount: 21,
+  palette: {paving: 0xd8c8ac, wall: 0x9c9478, plinth: 0x14585c},
+  centrepieces: {
+    church: createParishChurch(ISLAND_CIVIC),
+    clockTower: createClockTower(ISLAND_CIVIC),
+    marketHall: createMarketHall(ISLAND_CIVIC),
+    grandHotel: createGrandHotel({...ISLAND_CIVIC, crowns: ['pyramid'], cladding: 'clapboards'}),
+  },
+};

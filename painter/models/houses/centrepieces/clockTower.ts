@@ -1,0 +1,50 @@
+import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
+import {
+  addCivicDoor,
+  addCivicRoof,
+  addHall,
+  addLoggia,
+  addTower,
+  CIVIC_STOREY_HEIGHT,
+  type CivicDesign,
+  type CivicStyle,
+  createCentrepiece,
+  createMass,
+} from '@veduta/painter/models/houses/parts';
+import {type Builder, createRectangle} from '@veduta/painter/models/kit';
+import {addPodium, addUplights} from '@veduta/painter/models/parts';
+
+/** A free-standing clock tower on steps, between arcaded wings or beside a guild hall. */
+export function createClockTower(style: CivicStyle): Centrepiece {
+  return createCentrepiece(style, buildClockTower);
+}
+
+function addArcadedWings(builder: Builder, design: CivicDesign): void {
+  const wings = createMass(design, {width: builder.random.nextBetween(16, 21), depth: 5.6, height: 4.6});
+  builder.place({z: -1.2}, () => {
+    addLoggia(builder, wings);
+    addCivicRoof(builder, wings, 'hip');
+  });
+}
+
+function addGuildHall(builder: Builder, design: CivicDesign): void {
+  const hall = createMass(design, {width: builder.random.nextBetween(8, 10), depth: 11, height: 2 * CIVIC_STOREY_HEIGHT + 0.8});
+  builder.place({x: hall.width / 2 + 2, z: -1.6}, () => {
+    addHall(builder, hall, 'frontGable');
+    addCivicDoor(builder, design, {z: hall.depth / 2});
+  });
+}
+
+function buildClockTower(builder: Builder, design: CivicDesign): void {
+  const {random} = builder;
+  const width = random.nextBetween(5, 6.2);
+  const plan = createRectangle(width + 1.2, width + 1.2);
+  const hasGuildHall = random.nextBoolean(0.45);
+  builder.place({x: hasGuildHall ? -3.5 : 0}, () => {
+    addPodium(builder, design.trim, {plan, height: 0.7});
+    addTower(builder, design, {width, height: random.nextBetween(18, 24), topStage: 'clock', y: 0.7});
+    if (hasGuildHall) addGuildHall(builder, design);
+    else addArcadedWings(builder, design);
+    addUplights(builder, {plan});
+  });
+}

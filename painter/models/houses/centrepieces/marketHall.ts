@@ -1,0 +1,47 @@
+import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
+import {
+  addHall,
+  addLoggia,
+  addProduceCrates,
+  addSkirtRoof,
+  addTower,
+  BRIGHT_CLOTHS,
+  type CivicDesign,
+  type CivicStyle,
+  createCentrepiece,
+  createMass,
+  getRoofRise,
+  type Mass,
+} from '@veduta/painter/models/houses/parts';
+import type {Builder} from '@veduta/painter/models/kit';
+import {addAwning, addUplights} from '@veduta/painter/models/parts';
+
+const ARCADE_HEIGHT = 4.8;
+
+/** An arcaded market with stalls along its front, under a clerestory or a meeting room, and a clock turret. */
+export function createMarketHall(style: CivicStyle): Centrepiece {
+  return createCentrepiece(style, buildMarketHall);
+}
+
+/** Awnings over crates of produce, along the front of `hall`. */
+export function addMarketStalls(builder: Builder, {width, depth}: Mass): void {
+  builder.repeatAlong({length: width - 1, count: Math.round(width / 4.5), z: depth / 2}, bay => {
+    addAwning(builder, {width: (bay.width - 0.8) / 1.5, color: builder.random.pickItem(BRIGHT_CLOTHS).color, scale: 1.5, y: 3.2});
+    addProduceCrates(builder, {length: (bay.width - 1.2) / 1.4, scale: 1.4, z: 1.6});
+  });
+}
+
+function buildMarketHall(builder: Builder, design: CivicDesign): void {
+  const {random} = builder;
+  const arcade = createMass(design, {width: random.nextBetween(17, 23), depth: random.nextBetween(11, 13), height: ARCADE_HEIGHT});
+  const aisleWidth = random.pickItem([0, 2.4]);
+  const upper = createMass(design, {width: arcade.width - aisleWidth * 2, depth: arcade.depth - aisleWidth * 2, height: 4.2});
+  const upperBottom = ARCADE_HEIGHT + (aisleWidth > 0 ? 1 : 0);
+
+  addLoggia(builder, arcade);
+  addMarketStalls(builder, arcade);
+  if (aisleWidth > 0) addSkirtRoof(builder, upper, {y: ARCADE_HEIGHT + 1.6, projection: aisleWidth + 0.5});
+  builder.place({y: upperBottom}, () => addHall(builder, upper, random.pickItem(['hip', 'sideGable'])));
+  addTower(builder, design, {width: 3.4, height: upperBottom + upper.height + getRoofRise(upper) + random.nextBetween(4.2, 6), topStage: 'clock'});
+  addUplights(builder, {plan: arcade.plan});
+}

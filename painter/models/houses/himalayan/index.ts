@@ -1,0 +1,44 @@
+import {createClockTower, createMarketHall, createStupa, createTieredTemple} from '@veduta/painter/models/houses/centrepieces';
+import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
+import {dzong} from '@veduta/painter/models/houses/himalayan/dzong';
+import {newarHouse} from '@veduta/painter/models/houses/himalayan/newarHouse';
+import {tibetanHouse} from '@veduta/painter/models/houses/himalayan/tibetanHouse';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, recolorHouseType, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
+import {GOLD, LIMESTONE} from '@veduta/painter/models/parts';
+
+const NEWAR_CIVIC: CivicStyle = {
+  palette: {...newarHouse.palette, trim: [LIMESTONE], accent: [GOLD]},
+  arch: 'flat',
+  roofPitch: 0.6,
+  crowns: ['tiered'],
+  porches: ['arcade'],
+  cladding: 'masonry',
+};
+
+const hillHouse = recolorHouseType(newarHouse, {wall: tibetanHouse.palette.wall, roof: TIN_ROOFS});
+
+function listHouseTypes({townSize}: HousePlot): HouseType[] {
+  return townSize === 'city' ? [newarHouse, newarHouse, tibetanHouse, concreteHouse] : [tibetanHouse, hillHouse, hillHouse, newarHouse];
+}
+
+/** Nepal, Bhutan and Tibet: brick and white stone, carved timber and prayer flags. */
+export const himalayan: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [5.4, 6.6],
+  depth: [5.2, 6],
+  storeys: [2, 4],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2.4,
+  gap: 0.6,
+  scale: 1.2,
+  maxHouseCount: 22,
+  palette: {paving: 0xd0b498, wall: 0xa88c74, plinth: 0x7c2428},
+  centrepieces: {
+    stupa: createStupa({wall: LIMEWASHES, roof: LIMEWASHES, trim: tibetanHouse.palette.accent, accent: [GOLD]}, 'round'),
+    tieredTemple: createTieredTemple({...newarHouse.palette, accent: [GOLD]}, [2, 3]),
+    dzong: {...dzong, faith: 'buddhist'},
+    marketHall: createMarketHall(NEWAR_CIVIC),
+    clockTower: createClockTower(NEWAR_CIVIC),
+  },
+};

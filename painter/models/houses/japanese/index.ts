@@ -1,0 +1,59 @@
+import {createClockTower, createPagodaTemple} from '@veduta/painter/models/houses/centrepieces';
+import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
+import {signboardBlock} from '@veduta/painter/models/houses/common/signboardBlock';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {castleKeep} from '@veduta/painter/models/houses/japanese/castleKeep';
+import {machiya} from '@veduta/painter/models/houses/japanese/machiya';
+import {shrine, SHRINE_PALETTE} from '@veduta/painter/models/houses/japanese/shrine';
+import {suburbanHouse} from '@veduta/painter/models/houses/japanese/suburbanHouse';
+import {
+  type CivicStyle,
+  COPPER_ROOFS,
+  createHouseBuilder,
+  DARK_WOODS,
+  FELT_DECKS,
+  GREY_TILES,
+  type HouseType,
+  LIMEWASHES,
+  listSurfaces,
+  recolorHouseType,
+  STOREY_HEIGHT,
+} from '@veduta/painter/models/houses/parts';
+import {TIMBER} from '@veduta/painter/models/parts';
+
+const MEIJI_CIVIC: CivicStyle = {
+  palette: {wall: [...DARK_WOODS.slice(1, 2), TIMBER, ...listSurfaces('wood', 0xb8d4cc)], roof: GREY_TILES, trim: LIMEWASHES, accent: COPPER_ROOFS},
+  arch: 'flat',
+  roofPitch: 0.65,
+  crowns: ['tiered', 'lookout'],
+  porches: ['frontispiece'],
+  cladding: 'clapboards',
+};
+
+const mansionBlock = recolorHouseType(apartmentBlock, {wall: signboardBlock.palette.wall, roof: FELT_DECKS, accent: LIMEWASHES});
+
+function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
+  if (storeys > 2) return hasShop ? [signboardBlock] : [mansionBlock];
+  return hasShop ? [machiya] : [machiya, suburbanHouse];
+}
+
+/** Japan: timber town houses, tiled suburbs and narrow blocks with neon signs. */
+export const japanese: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [5.4, 6.6],
+  depth: [5.2, 6],
+  storeys: [1, 4],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2.3,
+  gap: 0.5,
+  scale: 1.25,
+  maxHouseCount: 21,
+  palette: {paving: 0xc4c0b8, wall: 0x94989c, plinth: 0x28304c},
+  centrepieces: {
+    castleKeep,
+    pagodaTemple: createPagodaTemple(SHRINE_PALETTE),
+    // Shrines stand beside temples all over Japan, so they share a faith here.
+    shrine: {...shrine, faith: 'buddhist'},
+    clockTower: createClockTower(MEIJI_CIVIC),
+  },
+};

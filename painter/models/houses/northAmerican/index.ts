@@ -1,0 +1,25 @@
+import {createCourthouse, createParishChurch, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
+import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {porchHouse} from '@veduta/painter/models/houses/northAmerican/porchHouse';
+import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+
+function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
+  return hasShop || storeys > 2 ? [brickStore] : [porchHouse, porchHouse, ranchHouse];
+}
+
+/** The United States and Canada: a brick main street among clapboard houses. */
+export const northAmerican: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [6, 7],
+  depth: [5.6, 6.4],
+  storeys: [1, 3],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2.4,
+  gap: 0,
+  scale: 1.25,
+  maxHouseCount: 19,
+  palette: {paving: 0xcfc6b8, wall: 0xa8785c, plinth: 0x24483c},
+  centrepieces: {courthouse: createCourthouse(FEDERAL_CIVIC), townHall: createTownHall(FEDERAL_CIVIC), church: createParishChurch(CARPENTER_GOTHIC), waterTower},
+};

@@ -1,0 +1,23 @@
+import {addPitchedRoof, addVeranda, addWalls, addWing, DOOR_PAINTS, type HouseType, LIMEWASHES, listSurfaces, type RoofForm} from '@veduta/painter/models/houses/parts';
+import {RED_BRICK} from '@veduta/painter/models/parts';
+
+const PORCH_DEPTH = 1.3;
+
+/** A detached clapboard house with shutters, a front porch and a brick chimney. */
+export const porchHouse: HouseType = {
+  palette: {
+    wall: listSurfaces('wood', 0xfaf5ea, 0xfaf5ea, 0x9cc0d8, 0xf4dc90, 0xacc8a0, 0xb84c40, 0x5c84a8),
+    roof: listSurfaces('roof', 0x6c7c94, 0xa85848, 0x588474, 0x606478),
+    trim: LIMEWASHES,
+    accent: DOOR_PAINTS,
+  },
+  build(builder, house) {
+    addWing(builder, house, {width: house.width - 1.2, depth: house.depth - PORCH_DEPTH, z: -PORCH_DEPTH / 2}, body => {
+      const {trim, accent} = body;
+      const form = builder.random.pickItem<RoofForm>(['frontGable', 'sideGable', 'hip']);
+      addWalls(builder, body, {cladding: 'clapboards', corners: trim, windows: {spacing: 1.6, width: 0.68, shutters: accent, hasBars: true}});
+      addPitchedRoof(builder, body, {form, rise: 2.2, bargeboard: trim, dormerCount: form === 'hip' ? 1 : 2, chimney: RED_BRICK});
+      addVeranda(builder, body, {depth: PORCH_DEPTH});
+    });
+  },
+};

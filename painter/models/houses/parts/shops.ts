@@ -1,0 +1,70 @@
+import {listSurfaces} from '@veduta/painter/models/houses/parts/finishes';
+import {BRIGHT_CLOTHS} from '@veduta/painter/models/houses/parts/swatches';
+import {addPaperLantern} from '@veduta/painter/models/houses/parts/wallFittings';
+import type {Builder, Color, Pose, Surface} from '@veduta/painter/models/kit';
+import {addNeonSign, addShopfront} from '@veduta/painter/models/parts';
+
+const SHOP_COLORS: readonly Color[] = [0xd8443c, 0x2b8a72, 0x3a6cb0, 0xe8a030, 0x9c3050];
+const SIGN_COLORS: readonly Color[] = [0xf04848, 0x28a8e0, 0xf8b820, 0x30b878, 0xf060a0, 0xf88030];
+const SHOP_CURTAINS = listSurfaces('fabric', 0x2c4888, 0xc03838, 0x2c7c68);
+const LETTERING: Surface = {color: 0xfff8e8, material: 'neon', emission: 0.4};
+const SHOP_INTERIOR: Surface = {color: 0x6c5040, material: 'window', emission: 0.95};
+
+function addShopInterior(builder: Builder, width: number): void {
+  builder.repeatAlong({length: width, spacing: 2.2}, bay => builder.addPanel(SHOP_INTERIOR, {width: bay.width - 0.3, height: 1.6, layer: 2, y: 0.1}));
+  builder.addLight({radius: 5, intensity: 1.8, y: 1.2, z: 1.6});
+}
+
+/** A glazed front, usually under a striped awning. */
+export function addAwningShop(builder: Builder, width: number): void {
+  addShopfront(builder, {width, color: builder.random.pickItem(SHOP_COLORS), hasAwning: builder.random.nextBoolean(0.75)});
+}
+
+/** A glazed front without an awning, for use under a veranda. */
+export function addShelteredShop(builder: Builder, width: number): void {
+  addShopfront(builder, {width, color: builder.random.pickItem(SHOP_COLORS), hasAwning: false});
+  builder.addLight({radius: 5, intensity: 1.8, y: 1.2, z: 1.6});
+}
+
+/** A centred row of crates of produce along x. */
+export function addProduceCrates(builder: Builder, options: Pose & {length: number}): void {
+  const {random} = builder;
+  builder.addTrim(() =>
+    builder.repeatAlong({...options, spacing: 0.8}, () => builder.addBox(random.pickItem(BRIGHT_CLOTHS), {width: 0.6, height: random.nextBetween(0.3, 0.65), depth: 0.5})),
+  );
+}
+
+/** An unglazed front under a signboard and a canopy, with goods on the pavement. */
+export function addOpenShop(builder: Builder, width: number): void {
+  const {random} = builder;
+  builder.addFeature(() => {
+    addShopInterior(builder, width);
+    builder.addBox({color: random.pickItem(SIGN_COLORS), material: 'neon', emission: 0.3}, {width, height: 0.62, depth: 0.3, y: 1.9, z: 0.15});
+    builder.addBox(random.pickItem(BRIGHT_CLOTHS), {width, height: 0.06, depth: 0.9, pitch: 16, y: 1.7, z: 0.45});
+    addProduceCrates(builder, {length: width * 0.55, x: -width * 0.18, z: 0.7});
+  });
+  builder.addTrim(() =>
+    builder.repeatAlong({length: width * 0.7, spacing: 0.8, y: 2.1, z: 0.3}, bay => builder.addPanel(LETTERING, {width: bay.width * random.nextBetween(0.5, 0.85), height: 0.22})),
+  );
+}
+
+/** An East Asian front: a split curtain over the doorway, between paper lanterns. */
+export function addLanternShop(builder: Builder, width: number): void {
+  const curtain = builder.random.pickItem(SHOP_CURTAINS);
+  builder.addFeature(() => {
+    addShopInterior(builder, width);
+    builder.repeatAlong({length: width * 0.6, spacing: 0.7, y: 1.1, z: 0.5}, bay => builder.addPanel(curtain, {width: bay.width - 0.07, height: 0.8}));
+    builder.mirrorX(() => addPaperLantern(builder, {x: width * 0.42, y: 1.45, z: 0.75}));
+  });
+}
+
+/** An upright neon sign that projects from a wall at z = 0 and reads from both sides. */
+export function addBladeSign(builder: Builder, options: Pose & {height: number}): void {
+  const color = builder.random.pickItem(SIGN_COLORS);
+  builder.place(options, () => builder.repeatAround({count: 2, yaw: 90, z: 0.6}, () => addNeonSign(builder, {width: 0.95, height: options.height, color, z: -0.12})));
+}
+
+/** A level neon sign on a wall. */
+export function addFasciaSign(builder: Builder, options: Pose & {width: number; height: number}): void {
+  addNeonSign(builder, {...options, color: builder.random.pickItem(SIGN_COLORS)});
+}

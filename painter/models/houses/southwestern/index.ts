@@ -1,0 +1,58 @@
+import {createBaroqueChurch, createCourthouse, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
+import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse';
+import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {
+  type CivicStyle,
+  CLAY_TILES,
+  createHouseBuilder,
+  DESERT_RENDERS,
+  type HouseType,
+  LIMEWASHES,
+  listSurfaces,
+  OCHRE_RENDERS,
+  recolorHouseType,
+  STOREY_HEIGHT,
+  TERRACE_DECKS,
+} from '@veduta/painter/models/houses/parts';
+import {adobeHouse} from '@veduta/painter/models/houses/southwestern/adobeHouse';
+import {TERRACOTTA} from '@veduta/painter/models/parts';
+
+const MISSION_REVIVAL: CivicStyle = {
+  palette: {
+    wall: [...LIMEWASHES, ...DESERT_RENDERS],
+    roof: CLAY_TILES,
+    trim: listSurfaces('plaster', 0xe8c090, 0xfaf0dc),
+    accent: [TERRACOTTA, ...listSurfaces('gloss', 0x30a8b0)],
+  },
+  arch: 'round',
+  roofPitch: 0.45,
+  crowns: ['pyramid', 'domed'],
+  porches: ['arcade', 'frontispiece'],
+  gables: ['bell', 'scroll'],
+  dome: 'round',
+};
+
+const stuccoHouse = recolorHouseType(ranchHouse, {wall: [...DESERT_RENDERS, ...LIMEWASHES], roof: CLAY_TILES});
+const stuccoStore = recolorHouseType(brickStore, {wall: [...OCHRE_RENDERS, ...listSurfaces('plaster', 0x80c8c0)], roof: TERRACE_DECKS});
+const spanishHouse = recolorHouseType(colonialHouse, {wall: LIMEWASHES});
+
+function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
+  return hasShop || storeys > 2 ? [stuccoStore, spanishHouse, adobeHouse] : [stuccoHouse, stuccoHouse, adobeHouse];
+}
+
+/** The American South-West and southern California: adobe, stucco and red tile. */
+export const southwestern: HouseKit = {
+  buildHouse: createHouseBuilder(listHouseTypes),
+  width: [6, 7],
+  depth: [5.6, 6.4],
+  storeys: [1, 3],
+  storeyHeight: STOREY_HEIGHT,
+  roofHeight: 2,
+  gap: 0.6,
+  scale: 1.25,
+  maxHouseCount: 18,
+  palette: {paving: 0xdcc8a8, wall: 0xc08860, plinth: 0x186468},
+  centrepieces: {mission: createBaroqueChurch(MISSION_REVIVAL), cityHall: createTownHall(MISSION_REVIVAL), courthouse: createCourthouse(MISSION_REVIVAL), waterTower},
+};
