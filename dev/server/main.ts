@@ -58,7 +58,8 @@ await runServerProcess(async () => {
   process.stdout.write(`The API is at ${server.url}\n`);
   if (app) {
     await startMetro({target: app, port: metroPort, apiUrl: server.url});
-    const destination = app === 'browser' ? `http://localhost:${metroPort} in a browser` : 'Veduta Dev on a phone on this network';
+    const destination =
+      app === 'browser' ? `http://localhost:${metroPort} in a browser` : `Veduta Dev on a phone, with the bundler address ${new URL(server.url).hostname}:${metroPort}`;
     process.stdout.write(`\nVeduta is ready. Open ${destination}. Press Ctrl-C to stop.\n`);
   }
   return server;

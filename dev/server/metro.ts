@@ -11,14 +11,12 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const EXPO_PROJECT_DIRECTORY = path.dirname(import.meta.dirname);
 const READINESS_POLL_INTERVAL_MS = 250;
 
-const TARGETS = {
-  // Unless it is headless, Expo downloads React Native DevTools and advertises itself on the network.
-  browser: {cliArguments: ['--web', '--localhost'], environment: {BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1'}, stdin: 'ignore'},
-  phone: {cliArguments: ['--dev-client'], environment: {}, stdin: 'inherit'},
-} as const;
+const TARGET_ARGUMENTS = {browser: ['--web', '--localhost'], phone: ['--dev-client']};
+/** Unless it is headless, Expo downloads React Native DevTools and advertises itself on the network. */
+const EXPO_ENVIRONMENT = {BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1'};
 
 interface MetroOptions {
-  target: keyof typeof TARGETS;
+  target: keyof typeof TARGET_ARGUMENTS;
   port: number;
   /** The API's address as the app reaches it. Metro advertises itself under the same host name. */
   apiUrl: string;
@@ -40,21 +38,12 @@ async function isMetroReady(port: number): Promise<boolean> {
   return response?.ok === true;
 }
 
-/** Starts Expo's bundler for the dev entry of the app, and waits until it answers. It ends with this process. */
+/** Starts Expo's bundler for the dev entry of the app, and waits until it answers. When either process ends, the other stops too. */
 export async function startMetro({target, port, apiUrl}: MetroOptions): Promise<void> {
-  const {cliArguments, environment, stdin} = TARGETS[target];
-  const metro = spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', String(port), ...cliArguments], {
+  const metro = spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', String(port), ...TARGET_ARGUMENTS[target]], {
     cwd: EXPO_PROJECT_DIRECTORY,
-    env: {
-      ...process.env,
-      ...environment,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
-      EXPO_PUBLIC_API_URL: apiUrl,
-      REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname,
-    },
-    stdio: [stdin, 'inherit', 'inherit'],
+    env: {...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname},
+    stdio: ['ignore', 'inherit', 'inherit'],
   });
   process.on('exit', () => metro.kill());
 
@@ -64,6 +53,5 @@ export async function startMetro({target, port, apiUrl}: MetroOptions): Promise<
     }
     await setTimeout(READINESS_POLL_INTERVAL_MS);
   }
-  // Expo's interactive mode reads Ctrl-C as a key press, so this process gets no signal from the terminal.
   metro.on('exit', () => process.kill(process.pid, 'SIGINT'));
 }

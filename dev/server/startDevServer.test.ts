@@ -14,7 +14,7 @@ let device;
 const setPainterMode = mode => device.client.put('/dev/painter', {mode});
 
 beforeAll(async () => {
-  server = await startTemporaryServer({painterMode: 'quick', painterScale: 0.1, clock});
+  server = await startTemporaryServer({painterMode: 'quick', painterScale: 0.1, clock, environment: {LOG_LEVEL: 'silent'}});
 });
 afterAll(() => server.stop());
 
