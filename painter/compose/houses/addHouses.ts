@@ -6,7 +6,7 @@ import type {Frontage} from '@veduta/painter/compose/houses/frontages';
 import {getRemoteness, type House, packHouses} from '@veduta/painter/compose/houses/packHouses';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
-import type {TownSize} from '@veduta/painter/compose/town/town';
+import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 
 const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.75, town: 1, city: 1.3};
@@ -73,7 +73,7 @@ export function addHouses(draft: Draft): House[] {
     const {gap} = getHouseKit(kitId);
     const hasShop = isShop(draft, house);
     const isCorner = listNeighbours(house, houses).filter(other => other.frontage === house.frontage).length < 2;
-    draft.addObject({type: 'house', kit: kitId, width: width / scale, depth: depth / scale, storeys, isCorner, hasShop}, {...house, scale});
+    draft.addObject({type: 'house', kit: kitId, width: width / scale, depth: depth / scale, storeys, isCorner, hasShop, townSize: size}, {...house, scale});
     draft.obstacles.addShape(growFootprint(house, 0.3));
     if (hasShop || gap < 1) draft.pavements.addShape(growFootprint(house, 1.8));
   }

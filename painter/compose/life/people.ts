@@ -1,7 +1,7 @@
 import type {Draft} from '@veduta/painter/compose/draft';
 import {type Footprint, getGradient, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading} from '@veduta/painter/compose/geometry/polylines';
-import {tryAddFurnishing} from '@veduta/painter/compose/life/props';
+import {getBulk, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import {createEllipse, liftPlan, type Point2} from '@veduta/painter/models/kit';
@@ -28,9 +28,11 @@ export function addCircuit(
 /** A person who walks up and down, along the nearest street or shore. */
 export function tryAddStroller(draft: Draft, [x, z]: Point2): boolean {
   const area = {...STROLL, x, z, yaw: getHeading(getGradient(draft.getClearance, x, z)) + 90};
-  if (![0, -0.5, 0.5, -0.25, 0.25].every(along => draft.getFreeRadius(...toPlanPoint(area, along * STROLL.width, 0)) > 0.62)) return false;
+  const {radius} = getBulk(draft.town.activity.pedestrian);
+  const isFree = (point: Point2): boolean => draft.getClearance(...point) > 0.6 && draft.obstacles.sample(...point) > radius + STROLL.depth / 2;
+  if (![0, -0.5, 0.5, -0.25, 0.25].every(along => isFree(toPlanPoint(area, along * STROLL.width, 0)))) return false;
   addCircuit(draft, draft.town.activity.pedestrian, area, {lift: 0.06});
-  draft.obstacles.addShape(growFootprint(area, 0.3));
+  draft.obstacles.addShape(growFootprint(area, radius + 0.15));
   return true;
 }
 

@@ -10,7 +10,7 @@ const PERSON: Bulk = {radius: 0.45, height: 0};
 
 /** A `height` of 0 marks something too slight to hide a sight. */
 const BULKS: Partial<Record<FurnishingId, Bulk>> = {
-  personWithUmbrella: {radius: 0.7, height: 0},
+  personWithUmbrella: {radius: 0.8, height: 0},
   streetLamp: {radius: 0.3, height: 0},
   flagpole: {radius: 0.5, height: 5},
   bench: {radius: 0.95, height: 0},
@@ -39,6 +39,10 @@ const BULKS: Partial<Record<FurnishingId, Bulk>> = {
   boulders: {radius: 1.5, height: 0},
 };
 
+export function getBulk(id: FurnishingId): Bulk {
+  return BULKS[id] ?? PERSON;
+}
+
 function isFixture(id: FurnishingId): id is FixtureId {
   return id in FIXTURES;
 }
@@ -49,5 +53,5 @@ export function toModelReference(id: FurnishingId): ModelReference {
 
 /** Adds a prop or a fixture if there is room, facing any way unless `yaw` is given. Returns whether it did. */
 export function tryAddFurnishing(draft: Draft, id: FurnishingId, [x, z]: Point2, yaw = draft.random.nextInteger(0, 359)): boolean {
-  return draft.tryAddObject(toModelReference(id), {x, z, yaw}, BULKS[id] ?? PERSON);
+  return draft.tryAddObject(toModelReference(id), {x, z, yaw}, getBulk(id));
 }

@@ -3,8 +3,9 @@ import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry
 import {countCopies, type Hull, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
-import type {Town, TownSize} from '@veduta/painter/compose/town/town';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
+import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import {measureModel, type Point3} from '@veduta/painter/models/kit';
 import {getProp, type PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';

@@ -59,7 +59,7 @@ function listRuralUses({town, random}: Draft): PlotUse[] {
     woods: [pond, FORMAL_GARDEN],
     urban: [],
   };
-  const hasWaterTower = town.houseKits[0] === 'northAmerican' && random.nextBoolean(0.7);
+  const hasWaterTower = town.houseKits[0] === 'northAmerican' && town.sights.every(({reference}) => reference.id !== 'waterTower') && random.nextBoolean(0.7);
   return hasWaterTower ? [WATER_TOWER, ...usesBySetting[town.setting]] : usesBySetting[town.setting];
 }
 

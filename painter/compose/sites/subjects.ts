@@ -1,6 +1,7 @@
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
 import type {Sight} from '@veduta/painter/compose/town/sights';
-import type {Town, TownSize} from '@veduta/painter/compose/town/town';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 

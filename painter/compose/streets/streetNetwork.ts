@@ -13,9 +13,10 @@ import {clipStreet, type StreetConstraints} from '@veduta/painter/compose/street
 import {addCenterLine, findCrossStreets} from '@veduta/painter/compose/streets/crossStreets';
 import {connectStreets, reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import type {Topography} from '@veduta/painter/compose/terrain/topography';
-import type {Town, TownSize} from '@veduta/painter/compose/town/town';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import {getBridgeDeckHeight} from '@veduta/painter/models/ground/structures/bridges';
+import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import {clamp, getRampLength, type Point2, type Random} from '@veduta/painter/models/kit';
 
 export interface StreetNetwork {

@@ -9,10 +9,9 @@ import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/co
 import {chooseCentrepieces, getLandmarkSight, type Sight} from '@veduta/painter/compose/town/sights';
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
+import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
-
-export type TownSize = 'village' | 'town' | 'city';
 
 /** What fills the ground between the houses. */
 export type Setting = 'urban' | 'fields' | 'woods' | 'pasture' | 'orchards';

@@ -1,5 +1,4 @@
 import {LAND} from '@veduta/painter/models/ground/dimensions';
-import {clamp, interpolate} from '@veduta/painter/models/kit';
 
 /** A land grid holds this many samples per side, in rows along x, from (-50, -50) to (50, 50) inclusive. */
 export const LAND_GRID_SIZE = 51;
@@ -17,13 +16,14 @@ export function createLandGrid(getValue: (x: number, z: number) => number): numb
 
 /** Interpolates in a square array of `size` rows, at a fractional column and row that are clamped to it. */
 export function sampleBilinear(values: ArrayLike<number>, size: number, column: number, row: number): number {
-  const clampedColumn = clamp(column, 0, size - 1.001);
-  const clampedRow = clamp(row, 0, size - 1.001);
+  const clampedColumn = Math.min(Math.max(column, 0), size - 1.001);
+  const clampedRow = Math.min(Math.max(row, 0), size - 1.001);
   const firstColumn = Math.floor(clampedColumn);
   const firstRow = Math.floor(clampedRow);
   const index = firstRow * size + firstColumn;
-  const fraction = clampedColumn - firstColumn;
-  return interpolate(interpolate(values[index], values[index + 1], fraction), interpolate(values[index + size], values[index + size + 1], fraction), clampedRow - firstRow);
+  const back = values[index] + (values[index + 1] - values[index]) * (clampedColumn - firstColumn);
+  const front = values[index + size] + (values[index + size + 1] - values[index + size]) * (clampedColumn - firstColumn);
+  return back + (front - back) * (clampedRow - firstRow);
 }
 
 export function sampleLandGrid(values: readonly number[], x: number, z: number): number {

@@ -4,6 +4,7 @@ import {HOUSE_KIT_IDS} from '@veduta/atlas/listedCity';
 import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {colorSchema} from '@veduta/painter/models/ground/groundSchema';
 import {type StructureId, STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {TOWN_SIZES} from '@veduta/painter/models/houses/houseKit';
 import {PROP_IDS} from '@veduta/painter/models/life/registry';
 import {CROPS} from '@veduta/painter/models/nature/planting';
 import {FOLIAGE_STATES, TREE_SPECIES} from '@veduta/painter/models/nature/trees';
@@ -17,7 +18,16 @@ const lengthSchema = z.number().nonnegative();
 export const modelReferenceSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('landmark'), id: z.string(), spanLength: lengthSchema.optional()}),
   z.object({type: z.literal('centrepiece'), kit: kitSchema, id: z.string()}),
-  z.object({type: z.literal('house'), kit: kitSchema, width: lengthSchema, depth: lengthSchema, storeys: z.int().positive(), isCorner: z.boolean(), hasShop: z.boolean()}),
+  z.object({
+    type: z.literal('house'),
+    kit: kitSchema,
+    width: lengthSchema,
+    depth: lengthSchema,
+    storeys: z.int().positive(),
+    isCorner: z.boolean(),
+    hasShop: z.boolean(),
+    townSize: z.enum(TOWN_SIZES),
+  }),
   z.object({type: z.literal('tree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
   z.object({type: z.literal('field'), crop: z.enum(CROPS), width: lengthSchema, depth: lengthSchema}),
   z.object({type: z.literal('prop'), id: z.enum(PROP_IDS), wakeLength: lengthSchema.optional()}),
