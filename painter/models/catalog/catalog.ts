@@ -1,5 +1,6 @@
 import {HOUSE_KIT_IDS, type HouseKitId} from '@veduta/atlas/listedCity';
 import {PART_SAMPLES} from '@veduta/painter/models/catalog/partSamples';
+import {TOWN_SIZES} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, interpolate, type Model} from '@veduta/painter/models/kit';
 import {getLandmark, listLandmarkIds} from '@veduta/painter/models/landmarks/registry';
@@ -8,7 +9,8 @@ import {DECIDUOUS_SPECIES} from '@veduta/painter/models/nature/deciduousTrees';
 import {addCropField, addFlowerBed, addHedge, CROPS} from '@veduta/painter/models/nature/planting';
 import {addTree, FOLIAGE_STATES, TREE_SPECIES, type TreeSpecies} from '@veduta/painter/models/nature/trees';
 
-const HOUSES_PER_STREET = 3;
+const HOUSES_PER_STREET = 4;
+const STREET_WIDTH = 7;
 const TREE_RADIUS = 2.6;
 
 export interface CatalogEntry {
@@ -17,13 +19,15 @@ export interface CatalogEntry {
   model: Model;
 }
 
-/** A row of houses from the kit's smallest to its largest. */
+/** Rows of houses from a kit's village at the front to its city at the back, with shops at one end. */
 function addSampleStreet(builder: Builder, kitId: HouseKitId): void {
   const kit = getHouseKit(kitId);
-  builder.repeatAlong({length: HOUSES_PER_STREET * (kit.width[1] + kit.gap), count: HOUSES_PER_STREET}, ({index}) => {
-    const size = 1 - index / (HOUSES_PER_STREET - 1);
-    const storeys = Math.round(interpolate(...kit.storeys, size));
-    kit.buildHouse(builder, {width: interpolate(...kit.width, size), depth: interpolate(...kit.depth, size), storeys, isCorner: size === 0, hasShop: index % 2 === 0});
+  TOWN_SIZES.forEach((townSize, row) => {
+    const layout = {length: HOUSES_PER_STREET * (kit.width[1] + kit.gap), count: HOUSES_PER_STREET, z: (1 - row) * (kit.depth[1] + STREET_WIDTH)};
+    builder.repeatAlong(layout, ({index, count}) => {
+      const storeys = Math.round(interpolate(...kit.storeys, (row + (index % 2) * 0.6) / 2.6));
+      kit.buildHouse(builder, {width: kit.width[1], depth: kit.depth[1], storeys, isCorner: index === count - 1, hasShop: index < count / 2, townSize});
+    });
   });
 }
 

@@ -1,10 +1,11 @@
 import {roundhouse} from '@veduta/painter/models/houses/common/roundhouse';
 import {createGardenCentrepiece, DARK_WOODS, type Finishes} from '@veduta/painter/models/houses/parts';
-import {type Builder, createCircle, createRectangle, createTriangle, listPoints} from '@veduta/painter/models/kit';
+import {type Builder, createCircle, createRectangle, createTriangle, listPoints, shadeSurface} from '@veduta/painter/models/kit';
 import {addUplights, addWindow, LIT_GLASS} from '@veduta/painter/models/parts';
 
-const WALL_HEIGHT = 5;
+const WALL_HEIGHT = 6;
 const SIDES = 12;
+const THATCH_BUNDLE_COUNT = 40;
 
 function addThatchedRotunda(builder: Builder, {wall, roof, trim, accent}: Finishes, radius: number, tierCount: number): void {
   const plan = createCircle(radius, SIDES);
@@ -18,7 +19,8 @@ function addThatchedRotunda(builder: Builder, {wall, roof, trim, accent}: Finish
     const eaves = (radius + 1.5) * 0.64 ** tier;
     const y = WALL_HEIGHT + (radius + 1.5 - eaves) * 1.35;
     builder.addCylinder(accent, {radius: eaves * 0.76, height: 2, y: y - 1.9, sides: SIDES});
-    builder.addLathe(roof, {profile: listPoints([eaves, 0], [eaves, 0.35], [0.2, eaves * 1.05], [0, eaves * 1.05 + 1]), y});
+    const profile = listPoints([eaves, 0], [eaves, 0.35], [eaves * 0.8, eaves * 0.24], [0.2, eaves * 1.05], [0, eaves * 1.05 + 1]);
+    builder.addLathe((row, column) => shadeSurface(roof, (row + column) % 2 === 0 ? 0.92 : 1.06), {profile, sides: THATCH_BUNDLE_COUNT, y});
   }
 }
 

@@ -40,7 +40,7 @@ const bungalow = recolorHouseType(verandaHouse, {wall: [...OCHRE_RENDERS, ...lis
 const paintedBlock = recolorHouseType(apartmentBlock, {roof: [...TERRACE_DECKS, ...CLAY_TILES]});
 
 function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
-  if (storeys > 2) return [paintedBlock, concreteHouse, paintedShop];
+  if (storeys > 2) return [paintedBlock, concreteHouse, hasShop ? paintedShop : bungalow, bungalow];
   if (hasShop) return [paintedShop, paintedShop, bungalow];
   return townSize === 'village' && storeys === 1 ? [roundhouse, bungalow] : [bungalow, bungalow, concreteHouse];
 }

@@ -4,6 +4,7 @@ import {addBalcony} from '@veduta/painter/models/parts';
 /** A trader's shop, painted in bold colours, with a stepped parapet before its iron roof. */
 export const paintedShop: HouseType = {
   palette: {wall: TROPICAL_PAINTS, roof: TIN_ROOFS, trim: LIMEWASHES, accent: DOOR_PAINTS},
+  maxStoreys: 2,
   build(builder, house) {
     const {accent, width, depth, storeys} = house;
     addWalls(builder, house, {base: accent, baseHeight: 0.8, windows: {width: 0.95, height: 1, hasBars: true}, addShop: addOpenShop});

@@ -30,9 +30,9 @@ const FEDERATION_CIVIC: CivicStyle = {
 
 const brickVeneerHouse = recolorHouseType(ranchHouse, {wall: [...RED_BRICKS, ...listSurfaces('brick', 0xe8c890)], roof: [...CLAY_TILES, ...GREY_TILES]});
 
-function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
-  if (hasShop || storeys > 2) return [laceTerrace, laceTerrace, brickStore];
-  return [weatherboardCottage, weatherboardCottage, brickVeneerHouse];
+function listHouseTypes({hasShop, townSize}: HousePlot): HouseType[] {
+  if (hasShop) return [laceTerrace, laceTerrace, brickStore];
+  return townSize === 'city' ? [laceTerrace, weatherboardCottage, brickVeneerHouse] : [weatherboardCottage, weatherboardCottage, brickVeneerHouse];
 }
 
 /** Australia and New Zealand: iron roofs and verandas. */

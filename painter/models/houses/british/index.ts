@@ -34,12 +34,13 @@ const MEDIEVAL_STONE: CivicStyle = {
   crowns: ['battlements', 'battlements', 'stoneSpire', 'needle'],
 };
 
+const twoStoreyTerrace: HouseType = {...recolorHouseType(terracedHouse, {wall: [...RED_BRICKS, ...WARM_STONES, ...LIMEWASHES]}), maxStoreys: 2};
 const tudorHouse = recolorHouseType(halfTimberedHouse, {wall: LIMEWASHES, roof: listSurfaces('tile', 0xa85c44, 0x96604c), accent: listSurfaces('wood', 0x3c3438)});
 
 function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
   if (townSize === 'city' || storeys > 3) return [terracedHouse, georgianHouse];
-  if (townSize === 'village' && !hasShop) return [thatchedCottage, terracedHouse];
-  return [terracedHouse, terracedHouse, georgianHouse, tudorHouse];
+  if (townSize === 'village' && !hasShop) return [thatchedCottage, twoStoreyTerrace];
+  return [twoStoreyTerrace, twoStoreyTerrace, georgianHouse, georgianHouse, tudorHouse];
 }
 
 /** Britain and Ireland: brick terraces, slate roofs and chimney pots. */

@@ -20,6 +20,7 @@ const THATCH_SECTIONS = listPoints([0.97, 0.97, -0.25], [1, 1, 0.1], [0.88, 0.56
 /** A cottage of cob or honey-coloured stone under deep thatch, behind a picket fence. */
 export const thatchedCottage: HouseType = {
   palette: {wall: [...LIMEWASHES, ...WARM_STONES, ...listSurfaces('plaster', 0xf6ccc0)], roof: THATCHES, trim: LIMEWASHES, accent: DOOR_PAINTS},
+  maxStoreys: 2,
   build(builder, house) {
     addPicketFence(builder, house.trim, {length: house.width, z: house.depth / 2});
     addRecessedBody(builder, house, 1, body => {

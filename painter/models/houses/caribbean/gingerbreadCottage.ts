@@ -9,6 +9,7 @@ const OVERHANG = 0.35;
 /** A brightly painted board cottage with shutters, a porch and white fretwork along its gable. */
 export const gingerbreadCottage: HouseType = {
   palette: {...verandaHouse.palette, wall: TROPICAL_PAINTS.map((paint): Surface => ({...paint, material: 'wood'}))},
+  maxStoreys: 2,
   build(builder, house) {
     addRecessedBody(builder, house, PORCH_DEPTH, body => {
       const {trim, accent, width, depth, height} = body;

@@ -14,7 +14,7 @@ const ISLAND_CIVIC: CivicStyle = {
 };
 
 function listHouseTypes({storeys}: HousePlot): HouseType[] {
-  return storeys > 2 ? [verandaHouse, verandaHouse, concreteHouse] : [gingerbreadCottage, verandaHouse];
+  return storeys > 2 ? [verandaHouse, verandaHouse, gingerbreadCottage, concreteHouse] : [gingerbreadCottage, verandaHouse];
 }
 
 /** Tropical islands: bright boards, white verandas and iron roofs. */

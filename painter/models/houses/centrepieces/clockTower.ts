@@ -20,7 +20,7 @@ export function createClockTower(style: CivicStyle): Centrepiece {
 }
 
 function addArcadedWings(builder: Builder, design: CivicDesign): void {
-  const wings = createMass(design, {width: builder.random.nextBetween(16, 21), depth: 5.6, height: 4.6});
+  const wings = createMass(design, {width: builder.random.nextBetween(19, 24), depth: 6.6, height: 4.6});
   builder.place({z: -1.2}, () => {
     addLoggia(builder, wings);
     addCivicRoof(builder, wings, 'hip');
@@ -42,7 +42,7 @@ function buildClockTower(builder: Builder, design: CivicDesign): void {
   const hasGuildHall = random.nextBoolean(0.45);
   builder.place({x: hasGuildHall ? -3.5 : 0}, () => {
     addPodium(builder, design.trim, {plan, height: 0.7});
-    addTower(builder, design, {width, height: random.nextBetween(18, 24), topStage: 'clock', y: 0.7});
+    addTower(builder, design, {width, height: random.nextBetween(15, 20), topStage: 'clock', y: 0.7});
     if (hasGuildHall) addGuildHall(builder, design);
     else addArcadedWings(builder, design);
     addUplights(builder, {plan});

@@ -1,11 +1,11 @@
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
 import {addDomedDrum, addHall, addLoggia, addPorch, type CivicDesign, type CivicMass, type CivicStyle, createCentrepiece, createMass} from '@veduta/painter/models/houses/parts';
-import {type Builder, createRectangle, insetPolygon, shadeSurface} from '@veduta/painter/models/kit';
+import {type Builder, insetPolygon, type Point2, shadeSurface} from '@veduta/painter/models/kit';
 import {addCupola, addDome, addMinaret, addUplights, type MinaretOptions} from '@veduta/painter/models/parts';
 
 type MinaretCap = MinaretOptions['cap'];
 
-/** A prayer hall under a central dome, with one, two or four minarets. */
+/** A prayer hall under a central dome, with one or two minarets that stand clear of it in the camera's view. */
 export function createDomedMosque(style: CivicStyle, cap: MinaretCap): Centrepiece {
   return createCentrepiece(style, (builder, design) => buildDomedMosque(builder, design, cap), 'muslim');
 }
@@ -22,8 +22,8 @@ function buildDomedMosque(builder: Builder, design: CivicDesign, cap: MinaretCap
   const {random} = builder;
   const {trim, accent, dome} = design;
   const hall = createMass({...design, roof: shadeSurface(design.wall, 0.92), roofPitch: 0}, {width: random.nextBetween(14, 19), depth: 13.5, height: random.nextBetween(6.5, 8.5)});
-  const [frontLeft, frontRight, backRight, backLeft] = createRectangle(hall.width + 1.6, hall.depth);
-  const minaretSites = random.pickItem([[frontLeft], [frontLeft, frontRight], [backLeft, backRight], [frontLeft, frontRight, backRight, backLeft]]);
+  const minaretZ = random.pickItem([-0.5, -0.15]) * hall.depth;
+  const minaretSites = random.pickItem([[-1], [1], [-1, 1], [-1, 1]]).map((side): Point2 => [side * (hall.width / 2 + 1), minaretZ]);
   const minaret = {radius: 1.05, height: random.nextBetween(23, 30), balconyCount: random.nextInteger(1, 2), cap, roof: accent};
 
   addHall(builder, hall, 'hip');

@@ -5,7 +5,7 @@ import {addFinial, addPagoda, addPodium, GOLD, GRANITE} from '@veduta/painter/mo
 
 const PODIUM_HEIGHT = 1;
 
-/** A Buddhist precinct: a pagoda of three to five storeys beside a hall. In `palette`, the trim is the timber frame. */
+/** A Buddhist precinct: a pagoda of three or five storeys beside a hall. In `palette`, the trim is the timber frame. */
 export function createPagodaTemple(palette: Palette, sides?: number): Centrepiece {
   return createGardenCentrepiece(palette, (builder, finishes) => buildPagodaTemple(builder, finishes, sides), 'buddhist');
 }
@@ -13,8 +13,8 @@ export function createPagodaTemple(palette: Palette, sides?: number): Centrepiec
 function buildPagodaTemple(builder: Builder, finishes: Finishes, sides?: number): void {
   const {random} = builder;
   const {wall, roof, trim, accent} = finishes;
-  const storeys = random.nextInteger(3, 5);
-  const storeyHeight = random.nextBetween(4.2, 4.9);
+  const storeys = random.pickItem([3, 5, 5]);
+  const storeyHeight = random.nextBetween(4.6, 5.2) + (storeys === 3 ? 1.2 : 0);
   const width = sides ? 7.4 : 5.8;
   const side = random.pickItem([-1, 1]);
 

@@ -14,7 +14,7 @@ function buildParishChurch(builder: Builder, design: CivicDesign): void {
   const {random} = builder;
   const nave = createMass(design, {width: random.nextBetween(8, 10), depth: random.nextBetween(13, 18), height: random.nextBetween(6.5, 8.5)});
   const front = nave.depth / 2;
-  const tower = {width: random.nextBetween(4.2, 5.2), height: nave.height + random.nextBetween(9, 13), topStage: 'belfry', finial: 'cross'} as const;
+  const tower = {width: random.nextBetween(4.2, 5.2), height: nave.height + random.nextBetween(11, 15), topStage: 'belfry', finial: 'cross'} as const;
   const cornerX = nave.width / 2 + 0.8;
   const towerPositions = random.pickItem([[0], [0], [-cornerX], [-cornerX, cornerX]]);
 

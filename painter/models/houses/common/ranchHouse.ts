@@ -12,6 +12,7 @@ export const ranchHouse: HouseType = {
     trim: LIMEWASHES,
     accent: DOOR_PAINTS,
   },
+  maxStoreys: 2,
   build(builder, house) {
     const {wall, trim, width, depth} = house;
     const isHipped = builder.random.nextBoolean();

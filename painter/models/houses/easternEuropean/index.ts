@@ -28,8 +28,8 @@ const ONION_DOMED: CivicStyle = {
 
 function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
   if (storeys > 3) return [panelBlock, panelBlock, classicalHouse];
-  if (storeys > 2 || hasShop || townSize === 'city') return [classicalHouse];
-  return townSize === 'village' ? [izba] : [izba, classicalHouse];
+  if (hasShop || townSize === 'city') return [classicalHouse];
+  return townSize === 'village' ? [izba] : [izba, izba, classicalHouse];
 }
 
 /** Eastern Europe and northern Asia: timber cottages, Neoclassical streets and panel blocks. */

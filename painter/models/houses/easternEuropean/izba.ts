@@ -10,6 +10,7 @@ export const izba: HouseType = {
     trim: LIMEWASHES,
     accent: [...BLUE_PAINTS, ...listSurfaces('wood', 0x389060)],
   },
+  maxStoreys: 2,
   build(builder, house) {
     addPicketFence(builder, house.accent, {length: house.width, z: house.depth / 2});
     addRecessedBody(builder, house, 0.8, body => {

@@ -1,17 +1,35 @@
+import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimberedHouse';
+import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
+import {apartmentHouse} from '@veduta/painter/models/houses/haussmann/apartmentHouse';
 import {chateau} from '@veduta/painter/models/houses/haussmann/chateau';
 import {gothicChurch} from '@veduta/painter/models/houses/haussmann/gothicChurch';
-import {buildHouse, STOREY_HEIGHT} from '@veduta/painter/models/houses/haussmann/house';
 import {townHall} from '@veduta/painter/models/houses/haussmann/townHall';
-import type {HouseKit} from '@veduta/painter/models/houses/houseKit';
+import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {createHouseBuilder, type HouseType, listSurfaces, recolorHouseType, SLATES, WARM_STONES} from '@veduta/painter/models/houses/parts';
+import {SLATE} from '@veduta/painter/models/parts';
 
-/** France: cream stone terraces under blue zinc roofs. */
+const PROVINCIAL_ROOFS = [SLATE, ...SLATES, ...listSurfaces('tile', 0xb0684c, 0xc07850)];
+
+const villageHouse = recolorHouseType(shutteredHouse, {
+  wall: [...WARM_STONES, ...apartmentHouse.palette.wall.slice(0, 3)],
+  roof: PROVINCIAL_ROOFS,
+  accent: listSurfaces('wood', 0x78a4c8, 0x88b098, 0xa84848, 0x9c98c8),
+});
+const timberFramedHouse = recolorHouseType(halfTimberedHouse, {roof: PROVINCIAL_ROOFS});
+
+function listHouseTypes({storeys, townSize}: HousePlot): HouseType[] {
+  if (townSize === 'city' || storeys > 3) return [apartmentHouse];
+  return townSize === 'village' ? [villageHouse, villageHouse, villageHouse, timberFramedHouse] : [villageHouse, villageHouse, apartmentHouse, apartmentHouse, timberFramedHouse];
+}
+
+/** France: cream stone terraces under blue zinc roofs, and shuttered houses in the provinces. */
 export const haussmann: HouseKit = {
-  buildHouse,
+  buildHouse: createHouseBuilder(listHouseTypes),
   width: [7, 8.5],
   depth: [7, 8],
   storeys: [3, 5],
-  storeyHeight: STOREY_HEIGHT,
-  roofHeight: 3.6,
+  storeyHeight: 2,
+  roofHeight: 3.9,
   gap: 0,
   scale: 1,
   maxHouseCount: 16,

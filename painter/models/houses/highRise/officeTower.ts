@@ -16,7 +16,10 @@ export const officeTower: HouseType = {
     const framing = random.pickItem([{spandrels: trim}, {mullions: trim}]);
     addLobby(builder, house);
     addGlassTower(builder, wall, {...framing, plan, height: height - LOBBY_HEIGHT, storeyHeight: STOREY_HEIGHT, roofSlope: isSlanted ? -0.4 : 0, y: LOBBY_HEIGHT});
-    if (isSlanted) return;
+    if (isSlanted) {
+      builder.addBox(trim, {width: width * 0.4, height: 2.2, depth: depth * 0.5, x: width * 0.1, y: height - 1.2});
+      return;
+    }
     const plantRoom = createMass({...house, wall: trim}, {width: width * 0.62, depth: depth * 0.62, height: 1});
     builder.place({y: height}, () => {
       builder.addPrism(trim, {plan: plantRoom.plan, height: plantRoom.height});

@@ -8,13 +8,13 @@ const KEEP_PALETTE: Palette = {
   trim: LIMEWASHES,
   accent: listSurfaces('stone', 0xa8a49c, 0xb8ac98),
 };
-const STOREY_RISE = 4;
-const EAVES_OVERHANG = 1.5;
+const STOREY_RISE = 5;
+const EAVES_OVERHANG = 1.25;
 
 function addKeepStorey(builder: Builder, storey: Mass, above: Mass | undefined, gableYaw: number): void {
   const {wall, roof, trim, plan, width, depth} = storey;
   const eaves = {width: width + EAVES_OVERHANG * 2, depth: depth + EAVES_OVERHANG * 2, fascia: trim, y: STOREY_RISE - 1.1};
-  addBlock(builder, wall, {plan, height: STOREY_RISE - 0.9, windows: {spacing: 1.6, storeyHeight: 3, fill: [0.42, 0.42], frame: trim}});
+  addBlock(builder, wall, {plan, height: STOREY_RISE - 0.9, windows: {spacing: 1.6, storeyHeight: 3, fill: [0.4, 0.32], frame: trim}});
   if (!above) {
     addGabledCurvedRoof(builder, roof, {...eaves, height: 3.6, gable: trim});
     builder.mirrorX(() => addFinial(builder, GOLD, {height: 1.4, x: (eaves.width - eaves.depth * 0.42) / 2, y: eaves.y + 4.2}));

@@ -33,8 +33,9 @@ const MEIJI_CIVIC: CivicStyle = {
 const mansionBlock = recolorHouseType(apartmentBlock, {wall: signboardBlock.palette.wall, roof: FELT_DECKS, accent: LIMEWASHES});
 
 function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
-  if (storeys > 2) return hasShop ? [signboardBlock] : [mansionBlock];
-  return hasShop ? [machiya] : [machiya, suburbanHouse];
+  if (storeys > 3) return hasShop ? [signboardBlock] : [mansionBlock];
+  if (storeys === 3) return hasShop ? [signboardBlock, signboardBlock, machiya] : [mansionBlock, suburbanHouse, suburbanHouse];
+  return hasShop ? [machiya, machiya, suburbanHouse] : [machiya, suburbanHouse];
 }
 
 /** Japan: timber town houses, tiled suburbs and narrow blocks with neon signs. */

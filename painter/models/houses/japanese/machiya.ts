@@ -20,6 +20,7 @@ const PAPER_SCREEN: Surface = {color: 0xf0e0b8, material: 'window', emission: 0.
 /** A timber town house with a latticed ground floor, paper screens and two tiers of grey tiles. */
 export const machiya: HouseType = {
   palette: {wall: [...LIMEWASHES, ...listSurfaces('plaster', 0xecd4a4)], roof: GREY_TILES, trim: DARK_WOODS, accent: listSurfaces('wood', 0xa06c40, 0x8c5434)},
+  maxStoreys: 2,
   build(builder, house) {
     addWing(builder, house, {width: house.width - 0.5, depth: house.depth - 0.5}, body => {
       const {trim, accent, storeys} = body;

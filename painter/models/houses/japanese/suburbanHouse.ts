@@ -22,6 +22,7 @@ export const suburbanHouse: HouseType = {
     trim: listSurfaces('metal', 0x6c6460),
     accent: DARK_WOODS,
   },
+  maxStoreys: 2,
   build(builder, house) {
     addRecessedBody(builder, house, 0.8, body => {
       const {wall, width, depth, storeys} = body;

@@ -7,6 +7,7 @@ const PAPER_DOOR: Surface = {color: 0xf4e4c0, material: 'window', emission: 0.85
 /** A pine-framed house on a stone footing, with paper doors under a sweeping roof with white-edged eaves. */
 export const hanok: HouseType = {
   palette: {wall: LIMEWASHES, roof: GREY_TILES, trim: listSurfaces('wood', 0xb87840, 0x9c6038), accent: DARK_WOODS},
+  maxStoreys: 2,
   build(builder, house) {
     addWing(builder, house, {width: house.width - 0.8, depth: house.depth - 1}, body => {
       const {wall, roof, trim, width, depth, height} = body;

@@ -1,12 +1,17 @@
 import {createCourthouse, createParishChurch, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
+import {timberHouse} from '@veduta/painter/models/houses/common/timberHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {diner} from '@veduta/painter/models/houses/northAmerican/diner';
 import {porchHouse} from '@veduta/painter/models/houses/northAmerican/porchHouse';
-import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
-function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
-  return hasShop || storeys > 2 ? [brickStore] : [porchHouse, porchHouse, ranchHouse];
+const generalStore = recolorHouseType(timberHouse, porchHouse.palette);
+
+function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
+  if (hasShop) return storeys > 2 ? [brickStore] : [brickStore, brickStore, brickStore, generalStore, diner];
+  return townSize === 'city' && storeys > 2 ? [brickStore, porchHouse] : [porchHouse, porchHouse, porchHouse, ranchHouse];
 }
 
 /** The United States and Canada: a brick main street among clapboard houses. */

@@ -11,6 +11,7 @@ export const porchHouse: HouseType = {
     trim: LIMEWASHES,
     accent: DOOR_PAINTS,
   },
+  maxStoreys: 2,
   build(builder, house) {
     addWing(builder, house, {width: house.width - 1.2, depth: house.depth - PORCH_DEPTH, z: -PORCH_DEPTH / 2}, body => {
       const {trim, accent} = body;

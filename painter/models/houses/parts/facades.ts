@@ -8,6 +8,8 @@ import {addWindow, type WindowStyle} from '@veduta/painter/models/parts';
 const WINDOW_HEAD_HEIGHT = 1.9;
 /** The blank wall at both ends of a row of windows, together. */
 const CORNER_MARGIN = 0.5;
+/** Side walls have fewer windows, which lets the wall's colour show. */
+const SIDE_SPACING_FACTOR = 1.4;
 const DEFAULT_WINDOWS = {spacing: 1.75, width: 0.78, height: 1.15};
 
 export interface WindowBay extends Bay {
@@ -60,8 +62,8 @@ function addWallFinish(builder: Builder, {wall, height, storeys}: House, {claddi
 function addStoreyOpenings(builder: Builder, house: House, style: FacadeStyle, facade: Facade, storey: number): void {
   const {hasEntrance = true, addShop = addAwningShop, timberFrame, decorateWindow} = style;
   const windows = {...DEFAULT_WINDOWS, frame: house.trim, ...style.windows};
-  const row = {length: facade.width - CORNER_MARGIN, spacing: windows.spacing};
   const isFront = facade.index === 0;
+  const row = {length: facade.width - CORNER_MARGIN, spacing: windows.spacing * (isFront ? 1 : SIDE_SPACING_FACTOR)};
   const isStreetLevel = hasEntrance && storey === 0;
   if (isStreetLevel && house.hasShop && (isFront || house.isCorner)) {
     addShop(builder, row.length);

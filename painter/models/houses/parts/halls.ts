@@ -3,7 +3,7 @@ import {addCladding} from '@veduta/painter/models/houses/parts/cladding';
 import {addFlatRoof} from '@veduta/painter/models/houses/parts/flatRoofs';
 import {addPitchedRoof, type RoofForm} from '@veduta/painter/models/houses/parts/pitchedRoofs';
 import {type Builder, type Facade, insetPolygon, listPoints, type Pose, scaleColor, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addArcade, addCornice, addCrenellations, addPortal, addWindow, addWindowGrid, LIT_GLASS, type WindowGridStyle} from '@veduta/painter/models/parts';
+import {addArcade, addCornice, addCrenellations, addDome, addPortal, addWindow, addWindowGrid, LIT_GLASS, type WindowGridStyle} from '@veduta/painter/models/parts';
 
 export const CIVIC_STOREY_HEIGHT = 3.3;
 export const CIVIC_DOOR: Surface = {color: 0x7c4830, material: 'wood'};
@@ -25,13 +25,15 @@ export function getRoofRise({width, depth, roofPitch}: CivicMass): number {
   return (Math.min(width, depth) / 2) * roofPitch;
 }
 
-/** A roof of the design's pitch, or a crenellated terrace where roofs are flat. */
+/** A roof of the design's pitch, or where roofs are flat a crenellated terrace, with small domes in place of dormers. */
 export function addCivicRoof(builder: Builder, mass: CivicMass, form: RoofForm, dormerCount = 0): void {
   if (mass.roofPitch > 0) {
     addPitchedRoof(builder, mass, {form, rise: getRoofRise(mass), overhang: 0.55, gable: mass.gable, bargeboard: mass.trim, dormerCount});
     return;
   }
   addFlatRoof(builder, mass);
+  const addRoofLight = (): void => addDome(builder, mass.trim, {radius: 1.15, sides: 8});
+  if (dormerCount > 0) builder.addFeature(() => builder.repeatAlong({length: mass.width - 2, count: dormerCount, y: mass.height}, addRoofLight));
   addCrenellations(builder, mass.wall, {plan: mass.plan, height: 0.5, y: mass.height + 0.45});
 }
 
@@ -40,9 +42,10 @@ const MIN_DORMER_PITCH = 0.8;
 
 /** A roofed block with rows of tall windows. */
 export function addHall(builder: Builder, mass: CivicMass, form: RoofForm): void {
+  const hasDormers = mass.roofPitch === 0 ? form === 'sideGable' : mass.roofPitch >= MIN_DORMER_PITCH;
   const windows: WindowGridStyle = {spacing: 2.3, storeyHeight: CIVIC_STOREY_HEIGHT, fill: [0.48, 0.64], shape: mass.arch, frame: mass.trim, hasBars: true};
   addCivicWalls(builder, mass, ({width}) => addWindowGrid(builder, {...windows, width: width - 1, height: mass.height - 1, y: 0.4}));
-  addCivicRoof(builder, mass, form, mass.roofPitch < MIN_DORMER_PITCH ? 0 : 2 * Math.floor(mass.width / 8));
+  addCivicRoof(builder, mass, form, hasDormers ? 2 * Math.floor(mass.width / 8) : 0);
 }
 
 /** A single tall room with its gable to the front, and buttresses between the windows of its sides. */

@@ -3,9 +3,15 @@ import {type Palette, pickFinishes} from '@veduta/painter/models/houses/parts/fi
 import {createHouse, type House} from '@veduta/painter/models/houses/parts/mass';
 import type {Builder} from '@veduta/painter/models/kit';
 
+/** Each house is stretched upwards at random, so that the eaves of a row do not line up. */
+const MAX_STRETCH_FRACTION = 0.18;
+const MAX_STRETCH_HEIGHT = 0.9;
+
 /** One kind of house. Kits share a type by replacing its palette. */
 export interface HouseType {
   palette: Palette;
+  /** On a plot that allows more storeys, it stops at this many. */
+  maxStoreys?: number;
   build: (builder: Builder, house: House) => void;
 }
 
@@ -18,7 +24,9 @@ export function recolorHouseType(type: HouseType, changes: Partial<Palette>): Ho
 export function createHouseBuilder(listHouseTypes: (plot: HousePlot) => readonly HouseType[]): HouseKit['buildHouse'] {
   return (builder, {width, depth, storeys, isCorner, hasShop, townSize}) => {
     const plot = {width, depth, storeys, isCorner, hasShop, townSize};
-    const {palette, build} = builder.random.pickItem(listHouseTypes(plot));
-    build(builder, createHouse({...plot, ...pickFinishes(builder.random, palette)}));
+    const {palette, maxStoreys = storeys, build} = builder.random.pickItem(listHouseTypes(plot));
+    const house = createHouse({...plot, ...pickFinishes(builder.random, palette), storeys: Math.min(storeys, maxStoreys)});
+    const stretch = builder.random.nextFloat() * Math.min(MAX_STRETCH_FRACTION, MAX_STRETCH_HEIGHT / house.height);
+    builder.place({scale: [1, 1 + stretch, 1]}, () => build(builder, house));
   };
 }

@@ -21,6 +21,8 @@ export interface PitchedRoofStyle {
 }
 
 const MIN_RISE_FOR_ATTIC_WINDOW = 2;
+/** Dormers grow with any roof that is higher than this. */
+const HOUSE_ROOF_RISE = 3.1;
 const SHAPED_GABLE_RATIO = 1.33;
 
 function addGabledForm(builder: Builder, mass: Mass, {form, rise, overhang = 0.35, gable, bargeboard}: PitchedRoofStyle): void {
@@ -63,8 +65,9 @@ export function addPitchedRoof(builder: Builder, mass: Mass, style: PitchedRoofS
     if (form === 'hip') addHippedForm(builder, mass, style);
     else addGabledForm(builder, mass, style);
     if (dormerCount > 0 && form !== 'frontGable') {
+      const scale = Math.max(1, rise / HOUSE_ROOF_RISE);
       const row = {length: form === 'hip' ? width - depth * 0.45 : width * 0.86, count: dormerCount, y: rise * 0.22, z: depth * 0.39};
-      builder.addFeature(() => builder.repeatAlong(row, () => addGabledDormer(builder, mass, depth * 0.3)));
+      builder.addFeature(() => builder.repeatAlong(row, () => builder.place({scale}, () => addGabledDormer(builder, mass, (depth * 0.3) / scale))));
     }
     if (!chimney) return;
     const side = builder.random.pickItem([-1, 1]);

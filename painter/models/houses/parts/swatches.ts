@@ -6,12 +6,12 @@ export const PASTEL_RENDERS = listSurfaces('plaster', 0xf6d488, 0xf2b4a0, 0xb8d8
 export const OCHRE_RENDERS = listSurfaces('plaster', 0xf2d29c, 0xeeb860, 0xf6e4c4, 0xe8987c, 0xf8ead0, 0xe08c58, 0xf2c0a4);
 export const TROPICAL_PAINTS = listSurfaces('plaster', 0x54c4bc, 0xf8cc50, 0xf490a0, 0xf89c5c, 0x7cb8ec, 0xfaf3e2, 0xb0d878);
 export const DESERT_RENDERS = listSurfaces('plaster', 0xf4e2bc, 0xeacb98, 0xfaf0dc, 0xe2bc88, 0xf0d4b0);
-export const RED_BRICKS = listSurfaces('brick', 0xc0624a, 0xb05440, 0xcc7652, 0xa45844);
+export const RED_BRICKS = listSurfaces('brick', 0xc8684c, 0xbc5a44, 0xd47c56, 0xb4644c);
 export const WARM_STONES = listSurfaces('stone', 0xe6cc98, 0xd8c0a0, 0xeedab4);
 export const DARK_WOODS = listSurfaces('wood', 0x6a4430, 0x7c4c30, 0x583c30);
 
 export const CLAY_TILES = listSurfaces('tile', 0xd06c44, 0xc05c40, 0xdc8450, 0xc8744c);
-export const GREY_TILES = listSurfaces('tile', 0x5c6678, 0x6c7684, 0x505a70);
+export const GREY_TILES = listSurfaces('tile', 0x68748c, 0x7c8694, 0x5c6880);
 export const SLATES = listSurfaces('roof', 0x5c6880, 0x6a7488, 0x505c78);
 export const TIN_ROOFS = listSurfaces('roof', 0xcc5040, 0x3c9490, 0xd0784c, 0xb4c0c8, 0x4880b8);
 export const COPPER_ROOFS = listSurfaces('roof', 0x58ac94, 0x3c8c7c, 0x566a8a);

@@ -4,6 +4,7 @@ import {addBand, addDome} from '@veduta/painter/models/parts';
 /** A buff brick house with a band of turquoise tiles, stained windows and a dome over its main room. */
 export const domedHouse: HouseType = {
   palette: {wall: listSurfaces('brick', 0xe8c48c, 0xdcb078, 0xf0d8ac), roof: DESERT_RENDERS, trim: LIMEWASHES, accent: listSurfaces('gloss', 0x28b0b8, 0x2c78c0)},
+  maxStoreys: 2,
   build(builder, house) {
     const {random} = builder;
     const {wall, accent, plan, width, depth, height} = house;

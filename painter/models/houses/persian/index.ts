@@ -30,7 +30,7 @@ const brickBlock = recolorHouseType(apartmentBlock, {wall: domedHouse.palette.wa
 const aivanHouse = recolorHouseType(verandaHouse, {wall: DESERT_RENDERS, roof: listSurfaces('roof', 0xb0b8c0, 0xb86850), trim: BLUE_PAINTS, accent: DARK_WOODS});
 
 function listHouseTypes({storeys}: HousePlot): HouseType[] {
-  return storeys > 2 ? [brickBlock, brickBlock, windCatcherHouse] : [domedHouse, domedHouse, windCatcherHouse, aivanHouse];
+  return storeys > 2 ? [brickBlock, brickBlock, windCatcherHouse, domedHouse] : [domedHouse, domedHouse, windCatcherHouse, aivanHouse];
 }
 
 /** Iran and Central Asia: buff brick and turquoise tile. */

@@ -3,7 +3,7 @@ import {addBeamEnds, addFlatRoof, createMass, DARK_WOODS, type Finishes, pickFin
 import {earthHouse} from '@veduta/painter/models/houses/sahelian/earthHouse';
 import {addEarthButtresses} from '@veduta/painter/models/houses/sahelian/earthWalls';
 import {type Builder, createRectangle, listPoints} from '@veduta/painter/models/kit';
-import {addPinnacle, addUplights, addWindow, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addPinnacle, addUplights, addWindow, LIT_GLASS, TERRACOTTA, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const DEPTH = 11;
 
@@ -31,6 +31,8 @@ export const earthMosque: Centrepiece = {
     builder.addPrism(hall.wall, {plan: hall.plan, height: hall.height});
     addFlatRoof(builder, hall);
     addEarthButtresses(builder, hall, 2);
+    const addVentCap = (): void => builder.addCylinder(TERRACOTTA, {radius: 0.5, topRadius: 0.15, height: 0.7, sides: 6});
+    builder.addFeature(() => builder.mirrorZ(() => builder.repeatAlong({length: hall.width - 2, spacing: 2.6, y: hall.height, z: 1.8}, addVentCap)));
     builder.place({z: DEPTH / 2}, () => {
       addEarthTower(builder, hall, towerHeight);
       addWindow(builder, {width: 1.6, height: 3, shape: 'round', glass: LIT_GLASS, frame: hall.trim, z: 2.2});

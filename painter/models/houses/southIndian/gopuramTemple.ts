@@ -25,7 +25,7 @@ function addShrineTier(builder: Builder, {wall, trim, accent, plan, height}: Mas
 function addGopuram(builder: Builder, finishes: Finishes): void {
   const {random} = builder;
   const scheme = random.pickItem(TIER_SCHEMES);
-  const tierCount = random.nextInteger(4, 7);
+  const tierCount = random.nextInteger(5, 8);
   const top = GATE_HEIGHT + tierCount * TIER_HEIGHT;
   addBlock(builder, finishes.wall, {plan: createRectangle(12, 8), height: GATE_HEIGHT, cornice: finishes.trim, piers: finishes.wall});
   addPortal(builder, finishes.trim, {width: 3.4, height: 4.6, shape: 'flat', z: 4.15});

@@ -17,7 +17,7 @@ const MONSOON_CIVIC: CivicStyle = {
 };
 
 function listHouseTypes({storeys}: HousePlot): HouseType[] {
-  return storeys > 2 ? [concreteHouse, concreteHouse, apartmentBlock] : [keralaHouse, tiledVerandaHouse, concreteHouse];
+  return storeys > 2 ? [concreteHouse, concreteHouse, apartmentBlock, keralaHouse] : [keralaHouse, tiledVerandaHouse, concreteHouse];
 }
 
 /** Southern India and Sri Lanka: tiled verandas among painted terraces. */

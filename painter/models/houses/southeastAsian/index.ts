@@ -40,7 +40,7 @@ const BALINESE_PALETTE: Palette = {wall: listSurfaces('brick', 0xd87c50), roof: 
 
 function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
   if (storeys > 3) return [apartmentBlock, concreteHouse];
-  if (hasShop || storeys > 2 || townSize === 'city') return [shophouse, shophouse, concreteHouse];
+  if (hasShop || townSize === 'city') return [shophouse, shophouse, concreteHouse];
   return [stiltHouse, stiltHouse, tiledVerandaHouse];
 }
 

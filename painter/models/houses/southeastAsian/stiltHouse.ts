@@ -12,6 +12,7 @@ export const stiltHouse: HouseType = {
     trim: listSurfaces('wood', 0xf4e0b8),
     accent: DARK_WOODS,
   },
+  maxStoreys: 2,
   build(builder, house) {
     const {accent, plan, width, depth, storeys} = house;
     const floorHeight = storeys > 1 ? 1.8 : 0.7;

@@ -38,8 +38,8 @@ const stuccoHouse = recolorHouseType(ranchHouse, {wall: [...DESERT_RENDERS, ...L
 const stuccoStore = recolorHouseType(brickStore, {wall: [...OCHRE_RENDERS, ...listSurfaces('plaster', 0x80c8c0)], roof: TERRACE_DECKS});
 const spanishHouse = recolorHouseType(colonialHouse, {wall: LIMEWASHES});
 
-function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
-  return hasShop || storeys > 2 ? [stuccoStore, spanishHouse, adobeHouse] : [stuccoHouse, stuccoHouse, adobeHouse];
+function listHouseTypes({hasShop}: HousePlot): HouseType[] {
+  return hasShop ? [stuccoStore, spanishHouse, adobeHouse] : [stuccoHouse, stuccoHouse, spanishHouse, adobeHouse];
 }
 
 /** The American South-West and southern California: adobe, stucco and red tile. */

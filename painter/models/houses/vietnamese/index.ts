@@ -14,7 +14,7 @@ const INDOCHINESE_CIVIC: CivicStyle = {
 };
 
 function listHouseTypes({storeys}: HousePlot): HouseType[] {
-  return storeys > 2 ? [tubeHouse] : [merchantHouse, merchantHouse, tubeHouse];
+  return storeys > 2 ? [tubeHouse, tubeHouse, tubeHouse, merchantHouse] : [merchantHouse, merchantHouse, tubeHouse];
 }
 
 /** Vietnam: narrow tube houses and ochre shops. */

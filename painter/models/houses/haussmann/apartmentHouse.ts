@@ -1,16 +1,19 @@
-import type {HousePlot} from '@veduta/painter/models/houses/houseKit';
+import {type House, type HouseType, listSurfaces, type Palette} from '@veduta/painter/models/houses/parts';
 import {type Builder, type Color, createRectangle, type Pose, scaleColor, type Surface} from '@veduta/painter/models/kit';
 import {addBalcony, addBand, addChimney, addCornice, addDome, addDrum, addMansardRoof, addShopfront, addWindow, addWindowBox, GREEN_COPPER} from '@veduta/painter/models/parts';
 
-export const STOREY_HEIGHT = 1.9;
+const UPPER_STOREY_HEIGHT = 1.9;
 const GROUND_FLOOR_HEIGHT = 2.3;
 const MANSARD_HEIGHT = 2.6;
 const CORNER_CHAMFER = 1.5;
 
-const WALL_COLORS = [0xf4dfb8, 0xf0ce94, 0xf8e8cc, 0xf0c4a0, 0xf2d8a8, 0xeeb8a0];
-const ROOF_COLORS = [0x566a8a, 0x4d5f7e, 0x627895];
-const SHOP_COLORS = [0xd8443c, 0x2b8a72, 0x3a6cb0, 0xe8a030, 0x9c3050];
 const DRESSED_STONE: Surface = {color: 0xfdf5e4, material: 'plaster'};
+const PARISIAN_PALETTE: Palette = {
+  wall: listSurfaces('plaster', 0xf4dfb8, 0xf0ce94, 0xf8e8cc, 0xf0c4a0, 0xf2d8a8, 0xeeb8a0),
+  roof: listSurfaces('roof', 0x566a8a, 0x4d5f7e, 0x627895),
+  trim: [DRESSED_STONE],
+  accent: listSurfaces('wood', 0xd8443c, 0x2b8a72, 0x3a6cb0, 0xe8a030, 0x9c3050),
+};
 
 function addUpperStorey(builder: Builder, width: number, hasBalcony: boolean): void {
   builder.repeatAlong({length: width - 0.5, spacing: 1.65}, bay => {
@@ -37,16 +40,12 @@ function addCornerDome(builder: Builder, roof: Surface, pose: Pose): void {
   });
 }
 
-/** A Parisian apartment house: balconies on the first and top floors, under a zinc mansard with chimney stacks on the party walls. */
-export function buildHouse(builder: Builder, {width, depth, storeys, isCorner, hasShop}: HousePlot): void {
+function buildApartmentHouse(builder: Builder, {wall, roof, accent, width, depth, storeys, isCorner, hasShop}: House): void {
   const {random} = builder;
-  const wall: Surface = {color: random.pickItem(WALL_COLORS), material: 'plaster'};
-  const roof: Surface = {color: random.pickItem(ROOF_COLORS), material: 'roof'};
-  const shopColor = random.pickItem(SHOP_COLORS);
   const hasDome = isCorner && random.nextBoolean(0.22);
   const chamfer = isCorner ? CORNER_CHAMFER : 0;
   const plan = createRectangle(width, depth, chamfer);
-  const height = GROUND_FLOOR_HEIGHT + (storeys - 1) * STOREY_HEIGHT;
+  const height = GROUND_FLOOR_HEIGHT + (storeys - 1) * UPPER_STOREY_HEIGHT;
 
   builder.addPrism(wall, {plan, height});
   addBand(builder, DRESSED_STONE, {plan, height: 0.18, y: GROUND_FLOOR_HEIGHT - 0.16});
@@ -54,10 +53,10 @@ export function buildHouse(builder: Builder, {width, depth, storeys, isCorner, h
   addMansardRoof(builder, roof, {width, depth, chamfer, height: MANSARD_HEIGHT, dormers: DRESSED_STONE, y: height + 0.15});
 
   builder.forEachFacade(plan, facade => {
-    if (hasShop) addShopfront(builder, {width: facade.width - 0.5, color: shopColor, hasAwning: random.nextBoolean(0.8)});
-    else addEntrance(builder, facade.width, shopColor);
+    if (hasShop) addShopfront(builder, {width: facade.width - 0.5, color: accent.color, hasAwning: random.nextBoolean(0.8)});
+    else addEntrance(builder, facade.width, accent.color);
     for (let storey = 1; storey < storeys; storey++) {
-      builder.place({y: GROUND_FLOOR_HEIGHT + (storey - 1) * STOREY_HEIGHT}, () => addUpperStorey(builder, facade.width, storey === 1 || storey === storeys - 1));
+      builder.place({y: GROUND_FLOOR_HEIGHT + (storey - 1) * UPPER_STOREY_HEIGHT}, () => addUpperStorey(builder, facade.width, storey === 1 || storey === storeys - 1));
     }
   });
 
@@ -67,3 +66,6 @@ export function buildHouse(builder: Builder, {width, depth, storeys, isCorner, h
     addChimney(builder, stack, {width: 0.55, height: 2.2, potCount: 4, x: side * (width / 2 - 0.8), y: height + 1, z: random.nextBetween(-0.8, 0.8)});
   }
 }
+
+/** A Parisian apartment house: balconies on the first and top floors, under a zinc mansard with chimney stacks on the party walls. */
+export const apartmentHouse: HouseType = {palette: PARISIAN_PALETTE, build: buildApartmentHouse};
