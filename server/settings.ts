@@ -67,7 +67,7 @@ export const settingsSchema = z
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Throws a `StartupError` that names each invalid setting, but never its value, which may be a secret. */
-export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Record<string, string | undefined>): Output {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!result.success) {
@@ -76,6 +76,6 @@ export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment:
   return result.data;
 }
 
-export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
   return parseEnvironment(settingsSchema, environment);
 }

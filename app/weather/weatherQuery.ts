@@ -1,4 +1,4 @@
-import type {QueryObserverOptions} from '@tanstack/react-query';
+import type {QueryObserverOptions, QueryState} from '@tanstack/react-query';
 
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import {type City, getCityParams} from '@veduta/app/weather/city';
@@ -9,8 +9,10 @@ import {getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/
 export const WEATHER_QUERY_ROOT = 'weather';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-/** Also the interval between attempts while requests fail. */
-const MIN_REFETCH_INTERVAL_MS = 60_000;
+/** Limits automatic requests while they fail, or return a snapshot that is already stale. */
+const MIN_ATTEMPT_INTERVAL_MS = 60_000;
+/** TanStack Query reads an interval of 0 as "never". */
+const MIN_REFETCH_DELAY_MS = 1000;
 
 function getRequestKey({id, place, coordinates}: City, language: Language): string {
   return [id, place.id, coordinates.lat, coordinates.lon, language].join('/');
@@ -19,6 +21,10 @@ function getRequestKey({id, place, coordinates}: City, language: Language): stri
 function getMsUntilStale({clock, snapshots}: Runtime, city: City, language: Language): number {
   const entry = snapshots.getState()[city.id];
   return entry?.requestKey === getRequestKey(city, language) ? entry.staleAtMs - clock.now().getTime() : 0;
+}
+
+function getMsUntilNextAttempt({dataUpdatedAt, errorUpdatedAt}: QueryState): number {
+  return Math.max(dataUpdatedAt, errorUpdatedAt) + MIN_ATTEMPT_INTERVAL_MS - Date.now();
 }
 
 async function fetchSnapshot({api, cities, clock, snapshots}: Runtime, city: City, language: Language): Promise<WeatherSnapshot> {
@@ -43,7 +49,7 @@ export function getWeatherQuery(runtime: Runtime, city: City, language: Language
     initialData: () => runtime.snapshots.findSnapshot(city),
     // Age counts from when the provider responded, not from when the query cache received the data.
     staleTime: () => (getMsUntilStale(runtime, city, language) > 0 ? Infinity : 0),
-    refetchInterval: () => Math.max(getMsUntilStale(runtime, city, language), MIN_REFETCH_INTERVAL_MS),
+    refetchInterval: ({state}) => Math.max(getMsUntilStale(runtime, city, language), getMsUntilNextAttempt(state), MIN_REFETCH_DELAY_MS),
     // Offline, a request fails instead of pausing, so that Retry and the background task finish.
     networkMode: 'always',
     refetchOnReconnect: true,

@@ -38,7 +38,7 @@ function createFakeWeather(clock: Clock): DevWeather {
 }
 
 /** Uses the real WeatherKit when `environment` has any of its settings, and the fake provider otherwise. */
-export function createDevWeather(environment: NodeJS.ProcessEnv, clock: Clock): DevWeather {
+export function createDevWeather(environment: Record<string, string | undefined>, clock: Clock): DevWeather {
   const hasWeatherKitSettings = Object.keys(weatherKitSettingsSchema.shape).some(name => environment[name]);
   if (!hasWeatherKitSettings) return createFakeWeather(clock);
 

@@ -1,8 +1,7 @@
 import {expect, test} from '@veduta/test/harness/fixtures';
 
-test.use({permissions: undefined});
-
 test('2. With location denied, a searched city’s forecast loads and no prompt repeats', async ({app, context, page}) => {
+  await context.clearPermissions();
   // Headless Chromium has no permission prompt, so this replaces the call that would show it with a user who refuses.
   let promptCount = 0;
   await page.exposeFunction('refuseLocationPrompt', async () => {

@@ -43,9 +43,9 @@ export function ForecastSheet({city, forecast, weather, scrollOffset, expandedOf
 
   return (
     <Animated.View style={[{overflow: 'hidden'}, cornerStyle]}>
+      <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
       <Box background="page" gap={SECTION_GAP} minHeight={minHeight}>
         <Box background="surface">
-          <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
           {!hasStatusBanner(forecast, weather) && forecast.hourly.length > 1 && <UpcomingHours hourly={forecast.hourly} />}
           <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
         </Box>

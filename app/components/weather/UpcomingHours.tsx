@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {PixelRatio} from 'react-native';
 
 import {Box, Row, Separator} from '@veduta/app/components/core';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
@@ -15,12 +16,14 @@ const UPCOMING_HOUR_COUNT = 4;
 export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
   const {formatHour, formatTemperature} = useFormatter();
   const {describeHour} = useForecastLabels();
+  const height = LEDGE_ROW_HEIGHT * Math.max(PixelRatio.getFontScale(), 1);
 
   return (
     <Box background="surface" paddingX={GUTTER}>
-      <Row role="list" wrap justify="space-between" minHeight={LEDGE_ROW_HEIGHT} paddingTop={9} paddingBottom={4}>
+      {/* Hours that do not fit wrap onto a second line, which is clipped. */}
+      <Row role="list" wrap justify="space-between" height={height} overflow="hidden" style={{columnGap: 6}}>
         {hourly.slice(1, 1 + UPCOMING_HOUR_COUNT).map(hour => (
-          <Row key={hour.time} role="listitem" accessible aria-label={describeHour(formatHour(hour.time), hour)} gap={7}>
+          <Row key={hour.time} role="listitem" accessible aria-label={describeHour(formatHour(hour.time), hour)} gap={7} height={height} paddingTop={5}>
             <ConditionIcon conditionCode={hour.conditionCode} isDaylight={hour.isDaylight} />
             <Box>
               <CaptionText color="textSecondary">{formatHour(hour.time)}</CaptionText>

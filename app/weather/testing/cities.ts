@@ -1,11 +1,10 @@
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import type {FakeServer} from '@veduta/app/testing/FakeServer';
 import {createSavedCity} from '@veduta/app/weather/city';
-import type {Place} from '@veduta/domain/place';
+import {PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 
-export const PARIS: Place = {id: '2988507', name: 'Paris', region: 'Île-de-France', country: 'FR', countryName: 'France', lat: 48.853, lon: 2.349, timezone: 'Europe/Paris'};
-export const TOKYO: Place = {id: '1850147', name: 'Tokyo', region: 'Tokyo', country: 'JP', countryName: 'Japan', lat: 35.69, lon: 139.692, timezone: 'Asia/Tokyo'};
+export {PARIS, TOKYO};
 
 /** Answers the weather and place routes. Every point east of 90° E is in Tokyo, and every other in Paris. */
 export function setWeatherHandlers(server: FakeServer, snapshot = buildSnapshot()) {

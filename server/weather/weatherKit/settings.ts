@@ -34,6 +34,6 @@ export const weatherKitSettingsSchema = z.object({
 });
 export type WeatherKitSettings = z.infer<typeof weatherKitSettingsSchema>;
 
-export function parseWeatherKitSettings(environment: NodeJS.ProcessEnv): WeatherKitSettings {
+export function parseWeatherKitSettings(environment: Record<string, string | undefined>): WeatherKitSettings {
   return parseEnvironment(weatherKitSettingsSchema, environment);
 }
