@@ -4,6 +4,7 @@ import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
+import {listIslets} from '@veduta/painter/compose/sky/islets';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
 import {CAMERAS} from '@veduta/painter/models/scene/camera';
@@ -35,13 +36,16 @@ export function composeLayout(brief: Brief): Layout {
   // The wind blows across the picture, where flags and smoke show it best.
   const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WIND_STRENGTHS[phrase.wind]};
   const clock = toWallClock(brief.localTime);
+  const input = {brief, town: describeTown(brief), camera: staging.camera, wind, random};
+  const scene = COMPOSERS[staging.staging](input);
+  if (staging.base === 'island') scene.movers.push(...listIslets(input));
   const layout: Layout = {
     version: 1,
     ...staging,
     clockHour: clock.getUTCHours() + clock.getUTCMinutes() / 60,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
-    ...COMPOSERS[staging.staging]({brief, town: describeTown(brief), camera: staging.camera, wind, random}),
+    ...scene,
   };
   return JSON.parse(JSON.stringify(layout, roundNumber)) as Layout;
 }

@@ -2,7 +2,7 @@ import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {Row} from '@veduta/painter/compose/rows/rowPlans';
 import {type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import type {TownSize} from '@veduta/painter/compose/town/town';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {clamp, type Range} from '@veduta/painter/models/kit';
 import {getTreeHeight} from '@veduta/painter/models/nature/trees';
@@ -52,7 +52,7 @@ function fitHouse({town, random}: RowsDraft, site: RowSite, left: number): Filli
   const scale = Math.min(fullScale, headroom / (storeys * kit.storeyHeight + kit.roofHeight));
   if (scale < fullScale * MIN_HOUSE_SCALE_FACTOR) return undefined;
   const hasShop = site.isPromenade && random.nextBoolean(town.size === 'village' ? 0.25 : 0.7);
-  const model: ModelReference = {type: 'house', kit: site.kit, width, depth: kit.depth[0], storeys, isCorner: random.nextBoolean(0.15), hasShop};
+  const model: ModelReference = {type: 'house', kit: site.kit, width, depth: kit.depth[0], storeys, townSize: town.size, isCorner: random.nextBoolean(0.15), hasShop};
   return {model, x: left + (width * scale) / 2, y, scale, width: (width + Math.min(kit.gap, 1.2)) * scale + 0.3};
 }
 

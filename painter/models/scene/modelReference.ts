@@ -40,6 +40,7 @@ export const modelReferenceSchema = z.discriminatedUnion('type', [
     depth: lengthSchema,
     color: colorSchema,
   }),
+  z.object({type: z.literal('islet'), radius: lengthSchema, color: colorSchema, species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES)}),
   sheetSchema.extend({type: z.literal('sheet')}),
   z.object({type: z.literal('paperTree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
   z.object({

@@ -1,4 +1,5 @@
 import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
+import {buildIslet} from '@veduta/painter/models/ground/island';
 import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, type Model, type ObjectKind} from '@veduta/painter/models/kit';
@@ -42,6 +43,8 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: 'prop', model: {build: FIXTURES[reference.id]}};
     case 'structure':
       return {kind: 'ground', model: {build: builder => STRUCTURES[reference.id](builder, reference)}};
+    case 'islet':
+      return {kind: 'ground', model: {build: builder => buildIslet(builder, reference)}};
     case 'sheet':
       return {kind: 'ground', model: {build: builder => buildSheet(builder, reference)}};
     case 'paperTree':

@@ -1,4 +1,4 @@
-// Blends the glow of the town's lights over a layer, in display space.
+// Combines two blurs of the town's lights into one premultiplied glow, in display space.
 
 uniform sampler2D uNearGlow;
 uniform sampler2D uFarGlow;

@@ -3,7 +3,7 @@
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../../../shaders/include/weathering.glsl"
 
-const vec3 LAMP_GLOW = vec3(22.0, 15.0, 7.0);
+const vec3 LAMP_GLOW = vec3(44.0, 30.0, 13.0);
 const vec3 WINDOW_GLOW = vec3(2.4, 1.9, 1.5);
 const vec3 NEON_GLOW = vec3(1.5);
 
@@ -25,5 +25,5 @@ void main() {
     sum += color * color * color * getGlowWeight(readSurface(toTexel(view))) / 16.0;
   }
   // A large lamp must not wash out its surroundings.
-  fragmentColor = vec4(sum / (1.0 + getMaxChannel(sum) * 0.09), 1.0);
+  fragmentColor = vec4(sum / (1.0 + getMaxChannel(sum) * 0.055), 1.0);
 }

@@ -10,6 +10,7 @@ uniform sampler2D uLampLight;
 void main() {
   Surface surface = getMeshSurface();
   if (isHidden(surface.position)) discard;
+  surface.color = mix(surface.color, vec3(1.0), getSnowCoverage(surface, 0.5));
   vec3 view = toView(surface.position);
   float proximity = smoothRamp(9.0, 3.0, view.z - readDepth(toTexel(view.xy)));
 

@@ -2,6 +2,7 @@
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../../../shaders/include/shadow.glsl"
+#include "../include/finish.glsl"
 #include "../include/shadeSurface.glsl"
 
 // In scene units.
@@ -45,5 +46,5 @@ void main() {
   light.contact = occlusion.g;
   light.bounce = bounce.rgb / max(bounce.a, 0.02);
   light.lamps = sampleLayer(uLampLight, uv).rgb;
-  fragmentColor = surface.material == MATERIAL_NONE ? vec4(0.0) : vec4(shadeSurface(applyBevel(surface, texel), light), 1.0);
+  fragmentColor = surface.material == MATERIAL_NONE ? vec4(0.0) : vec4(shadeSurface(applyFinish(applyBevel(surface, texel)), light), 1.0);
 }

@@ -8,7 +8,7 @@ void main() {
   vec3 coverage = vec3(0.0);
   for (int tap = 0; tap < 4; tap++) {
     Surface surface = readSurface(firstTexel + ivec2(tap % 2, tap / 2));
-    coverage += vec3(surface.material == MATERIAL_WATER && surface.normal.y > 0.5, surface.material == MATERIAL_FOLIAGE && surface.kind == KIND_PLANT, isLitWindow(surface));
+    coverage += vec3(isWater(surface) && surface.normal.y > 0.5, surface.material == MATERIAL_FOLIAGE && surface.kind == KIND_PLANT, isLitWindow(surface));
   }
   Surface water = Surface(vec3(0.0), MATERIAL_WATER, KIND_GROUND, 0, projectOntoPlane(vView, uWaterLevel), vec3(0.0, 1.0, 0.0), 0.0, vec3(0.0));
   coverage.r *= 1.0 - getIceCoverage(water, getPatchNoise(water));

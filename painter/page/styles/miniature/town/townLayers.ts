@@ -3,21 +3,24 @@ import {Vector3} from 'three';
 import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
 import {renderDepthMap} from '@veduta/painter/page/stage/depthMap';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import addGlowShader from '@veduta/painter/page/styles/miniature/town/addGlow.glsl';
 import bounceShader from '@veduta/painter/page/styles/miniature/town/bounce.glsl';
 import denoiseShader from '@veduta/painter/page/styles/miniature/town/denoise.glsl';
 import {FINISH_UNIFORMS} from '@veduta/painter/page/styles/miniature/town/finishes';
 import focusShader from '@veduta/painter/page/styles/miniature/town/focus.glsl';
 import glowShader from '@veduta/painter/page/styles/miniature/town/glow.glsl';
 import highlightsShader from '@veduta/painter/page/styles/miniature/town/highlights.glsl';
-import lampLightShader from '@veduta/painter/page/styles/miniature/town/lampLight.glsl';
-import {listLampSprites} from '@veduta/painter/page/styles/miniature/town/lampSprites';
+import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
+import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import lensShader from '@veduta/painter/page/styles/miniature/town/lens.glsl';
 import occlusionShader from '@veduta/painter/page/styles/miniature/town/occlusion.glsl';
-import reflectionShader from '@veduta/painter/page/styles/miniature/town/reflection.glsl';
+import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import shadeTownShader from '@veduta/painter/page/styles/miniature/town/shadeTown.glsl';
 import surfaceMaskShader from '@veduta/painter/page/styles/miniature/town/surfaceMask.glsl';
 import wetStreetsShader from '@veduta/painter/page/styles/miniature/town/wetStreets.glsl';
 
+const WATER = ['water', 'pool'] as const;
+const STREETS = ['road', 'paving'] as const;
 const HEIGHT_MAP_SIZE = 192;
 /** In view units. */
 const BLUR_RADII = {bounce: 5, focus: 4, nearGlow: 2, farGlow: 11};
@@ -29,6 +32,8 @@ export interface TownLayers {
   /** Premultiplied display colours. */
   color: Layer;
   region: Region;
+  /** The glow of the town's lights. `color` includes it, and the sky adds it around the town. */
+  glow: Layer | null;
   waterRegion: Region;
   surfaceMask: Layer;
   reflection: Layer;
@@ -48,16 +53,17 @@ export function renderTownLayers(stage: Stage): TownLayers {
   const focus = passes.blurLayer(passes.renderLayer(focusShader, {area, region, resolution: 0.15}), BLUR_RADII.focus);
   const color = passes.renderLayer(lensShader, {area, region, uniforms: {uSource: shaded, uFocus: focus}});
 
-  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'road', 'paving'] : ['water']});
+  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? [...WATER, ...STREETS] : WATER});
   const reflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: lightResolution * 0.6, uniforms: {uTown: color}});
-  if (weather.wetness > 0) passes.drawSprites(color, wetStreetsShader, findRegion({materials: ['road', 'paving']}), {uReflection: reflection});
-  if (lighting.lampLevel > 0) addGlow(stage, color);
+  if (weather.wetness > 0) passes.drawSprites(color, wetStreetsShader, findRegion({materials: STREETS}), {uReflection: reflection});
+  const glow = lighting.lampLevel > 0 ? renderGlow(stage, color) : null;
 
   return {
-    color,
-    region: lighting.lampLevel > 0 ? findRegion({margin: BLUR_RADII.farGlow}) : region,
-    waterRegion: findRegion({materials: ['water']}),
-    surfaceMask: passes.renderLayer(surfaceMaskShader, {area, region: findRegion({materials: stage.renderMovers ? undefined : ['water']}), filter: 'nearest'}),
+    color: glow ? passes.renderLayer(addGlowShader, {area, region, uniforms: {uTown: color, uGlow: glow}}) : color,
+    region,
+    glow,
+    waterRegion: findRegion({materials: WATER}),
+    surfaceMask: passes.renderLayer(surfaceMaskShader, {area, region: findRegion({materials: stage.renderMovers ? undefined : WATER}), filter: 'nearest'}),
     reflection,
     occlusion,
     lampLight,
@@ -80,15 +86,16 @@ function renderLampLight(stage: Stage, resolution: number): Layer {
   return layer;
 }
 
-function addGlow({passes, townArea: area, findRegion}: Stage, town: Layer): void {
+function renderGlow({passes, townArea: area, findRegion}: Stage, town: Layer): Layer {
+  const resolution = Math.min(1, GLOW_PIXELS_PER_UNIT / passes.pixelsPerUnit);
   const highlights = passes.renderLayer(highlightsShader, {
     area,
     region: findRegion(),
-    resolution: Math.min(1, GLOW_PIXELS_PER_UNIT / passes.pixelsPerUnit),
+    resolution,
     format: 'rgba16f',
     uniforms: {uTown: town},
   });
   const nearGlow = passes.blurLayer(highlights, BLUR_RADII.nearGlow);
   const farGlow = passes.blurLayer(nearGlow, BLUR_RADII.farGlow);
-  passes.drawSprites(town, glowShader, findRegion({margin: BLUR_RADII.farGlow}), {uNearGlow: nearGlow, uFarGlow: farGlow});
+  return passes.renderLayer(glowShader, {area, resolution, uniforms: {uNearGlow: nearGlow, uFarGlow: farGlow}});
 }

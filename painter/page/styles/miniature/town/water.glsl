@@ -28,7 +28,8 @@ void main() {
   float glint = smoothRamp(0.5, 0.62, ripple + swell * 0.55) * brightness * 0.5;
   float whitecap = smoothRamp(0.0, 0.1, swell + ripple * 0.35 - 0.74 + uWind * 0.46) * 0.8;
   float shoreDistance = getOffshoreDistance(projectOntoPlane(vView, uWaterLevel).xz);
-  float foam = smoothRamp(0.5, 0.1, shoreDistance + swell * 0.7 + ripple * 0.4 - uWind * 0.5) * 0.4;
+  // Ponds and fountains lie inland, and have no foam.
+  float foam = smoothRamp(0.5, 0.1, shoreDistance + swell * 0.7 + ripple * 0.4 - uWind * 0.5) * smoothRamp(-1.5, -0.8, shoreDistance) * 0.4;
   color = mix(color, foamColor, max(glint, max(whitecap, foam)));
   fragmentColor = vec4(color, 1.0) * sampleLayer(uSurfaceMask, uv).r;
 }

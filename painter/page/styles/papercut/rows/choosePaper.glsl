@@ -68,7 +68,8 @@ void main() {
   color = applyLight(applyWinter(mix(color, PULP_COLOR, 0.06), surface), surface);
   if (surface.material == MATERIAL_WATER) {
     vec3 mirroredSky = mix(uSkyPapers[7], uSkyPapers[2], smoothRamp(0.3, 0.9, getLuminance(surface.color)));
-    color = mix(color, mirroredSky, 0.5);
+    // Teal and a warm sky would mix to grey, so at dawn and dusk the water takes the sky's colours.
+    color = mix(color, mirroredSky, uSkyPapers[3].r > uSkyPapers[3].g ? 0.88 : 0.45);
   }
   color = applyAir(color, surface);
 

@@ -1,6 +1,6 @@
 // Finds what a level surface mirrors. Under an orthographic camera, the reflected ray runs straight up the picture.
 
-#include "../../../shaders/include/gBuffer.glsl"
+#include "../include/gBuffer.glsl"
 
 const int STEP_COUNT = 28;
 // In view units.

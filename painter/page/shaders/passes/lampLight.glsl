@@ -1,6 +1,6 @@
 // Adds the light of one lamp to the surfaces around it. `vParameters` is its position and radius.
 
-#include "../../../shaders/include/gBuffer.glsl"
+#include "../include/gBuffer.glsl"
 
 // 0 accumulates linear light for shading. 1 adds a mover's lamp to a finished frame, so it applies the surface's colour itself.
 uniform float uAlbedoWeight;

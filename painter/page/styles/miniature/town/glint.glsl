@@ -1,0 +1,19 @@
+// A glint, if the surface at the sprite's centre (`vParameters.xy`) sparkles: water, snow, gold and glass in sunlight, or floodlit metal at night.
+
+#include "../../../shaders/include/gBuffer.glsl"
+#include "../../../shaders/include/weathering.glsl"
+#include "../include/glare.glsl"
+
+const vec3 GLINT_COLOR = vec3(1.0, 0.98, 0.9);
+
+uniform sampler2D uTown;
+
+void main() {
+  Surface surface = readSurface(toTexel(vParameters.xy));
+  bool isIcy = uFrost > 0.9 && surface.normal.y > 0.5;
+  bool isShiny = isIcy || isWater(surface) || surface.material == MATERIAL_GOLD || surface.material == MATERIAL_CURTAIN_WALL;
+  bool isFloodlitMetal = surface.material == MATERIAL_METAL && getMaxChannel(surface.floodlight) > 0.0;
+  float isBright = step(0.62, getMaxChannel(texelFetch(uTown, toTexel(vParameters.xy) / 2, 0).rgb));
+  float strength = float(isShiny) * step(1.0, uSunVisibility) + float(isFloodlitMetal) * step(1.0, uDarkness);
+  fragmentColor = vec4(GLINT_COLOR, 0.6) * min(getGlare(vLocal), 1.0) * strength * isBright * vColor.a;
+}

@@ -1,0 +1,98 @@
+import {clamp, FULL_TURN_DEGREES, getCosine, getSine, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import ditherFogShader from '@veduta/painter/page/styles/pixel/air/ditherFog.glsl';
+import {BITMAPS, createStamp, createStroke, drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
+import {CELL_SIZE, snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+
+/** Columns per row of a raindrop in calm, breezy and gale winds. Only such ratios give even steps. */
+const RAIN_SLOPES = [0.25, 0.5, 1];
+const LEAF_COLORS = [0x84b854, 0xe09c28, 0xc8643c];
+
+function listRainStrokes(stage: Stage, phase: number): Sprite[] {
+  const {weather, lighting, windSign} = stage;
+  const angle = windSign * Math.atan(RAIN_SLOPES[weather.wind * 2]);
+  const isPaleSky = weather.rainfall < 0.3 && lighting.darkness < 0.5;
+  const nearColor = isPaleSky ? 0x5888c8 : mixColors(lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.6);
+  const farColor = mixColors(nearColor, lighting.skyRamp[3].getHex(), 0.45);
+  return listRainStreaks(stage, phase, 0.26)
+    .filter(({opacity = 1}) => opacity > 0.1)
+    .map(({x, y, height, opacity = 1}) => {
+      const center = snapToGrid(x, y);
+      const streak = {x: center.x + CELL_SIZE * 0.1, y: center.y, width: CELL_SIZE * Math.cos(angle), height: height * 0.68, angle};
+      return createStroke(streak, opacity > 0.3 ? nearColor : farColor);
+    });
+}
+
+function listSplashes(stage: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'splashes', seed: stage.seed, count: 70 * stage.weather.rainfall, livesPerLoop: 10}, phase, (random, age) => {
+    const {x, y} = stage.toView([random.nextBetween(-44, 44), 0, random.nextBetween(-44, 44)]);
+    return createStamp(age < 0.5 ? BITMAPS.dot : BITMAPS.splash, x, y, mixColors(stage.lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.5));
+  });
+}
+
+function listFlakeStamps(stage: Stage, phase: number): Sprite[] {
+  const bitmaps = [BITMAPS.dot, BITMAPS.block, BITMAPS.cross, BITMAPS.ball, BITMAPS.ball, BITMAPS.crystal];
+  return listSnowflakes(stage, phase, 0.62)
+    .filter(({opacity = 1}) => opacity > 0.2)
+    .map(({x, y, width, opacity = 1}) => createStamp(bitmaps[clamp(Math.floor((width * opacity - 0.3) * 3), 0, bitmaps.length - 1)], x, y, 0xffffff));
+}
+
+/** Each gust is a line that draws itself downwind and ends in a loop. */
+function listGustStamps(stage: Stage, phase: number): Sprite[] {
+  const color = mixColors(stage.lighting.cloudLitColor.getHex(), 0xffffff, 0.6);
+  return listGusts(stage, phase)
+    .slice(0, 11)
+    .flatMap(({x, y, width, parameters: [age] = [0]}) =>
+      sampleRange(150, along => along)
+        .filter(along => along < age * 2.4 && along > age * 2.4 - 1.4)
+        .map(along => {
+          const turn = FULL_TURN_DEGREES * smoothStep(0.5, 0.95, along);
+          const run = (along - 0.5 - (0.36 * turn) / FULL_TURN_DEGREES) * width * 0.8 + 2.8 * getSine(turn);
+          return createStamp(along > 0.25 && along < 0.85 ? BITMAPS.block : BITMAPS.dot, x + stage.windSign * run, y + 2.8 * (1 - getCosine(turn)), color);
+        }),
+    );
+}
+
+function listLeafStamps(stage: Stage, phase: number): Sprite[] {
+  return listBlownLeaves(stage, phase)
+    .filter(({opacity = 1}) => opacity > 0.5)
+    .map(({x, y, angle = 0, parameters: [hue] = [0]}) => {
+      const color = scaleColor(LEAF_COLORS[Math.floor(hue * LEAF_COLORS.length)], 1 - stage.lighting.darkness * 0.4);
+      return createStamp(Math.sin(angle * 2) > 0 ? BITMAPS.risingLeaf : BITMAPS.fallingLeaf, x, y, color);
+    });
+}
+
+/** Heat is wavy lines that rise from the land. */
+function listHeatStamps({weather, seed}: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'heat', seed, count: weather.heat === 1 ? 14 : 0, livesPerLoop: 2}, phase, (random, age) => {
+    const x = random.nextBetween(-64, 64);
+    const bottom = 34 - Math.abs(x) * 0.4 + random.nextBetween(0, 12) + age * 12;
+    return sampleRange(Math.round(26 * getLifeOpacity(age, 0.4)), (_fraction, row) => {
+      const y = bottom + row * CELL_SIZE;
+      return createStamp(BITMAPS.block, x + 0.7 * getSine(y * 70), y, 0xffa858);
+    });
+  }).flat();
+}
+
+/** Frost glitters by day and night, and fireflies come out on warm nights. */
+function listGlints({weather, brief, seed}: Stage, phase: number): Sprite[] {
+  const hasFireflies = brief.phrase.time === 'night' && weather.heat > 0 && weather.rainfall === 0;
+  const bitmaps = hasFireflies ? [BITMAPS.dot, BITMAPS.dot, BITMAPS.block] : [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle];
+  return listParticles({name: 'glints', seed, count: weather.frost === 1 || hasFireflies ? 36 : 0, livesPerLoop: 3}, phase, (random, age) => {
+    const bitmap = bitmaps[Math.floor(getLifeOpacity(age, 0.5) * 2.99)];
+    return createStamp(bitmap, random.nextBetween(-62, 62), random.nextBetween(-26, 44) + age * 2, hasFireflies ? 0xe8f4a0 : 0xffffff);
+  });
+}
+
+/** Draws everything in front of the town: fog, wind, heat, frost and precipitation. */
+export function drawPixelAir(stage: Stage, phase: number): void {
+  const {passes, frame, weather} = stage;
+  if (Math.max(weather.fog, weather.haze, weather.mist) > 0.5) passes.drawSprites(frame, ditherFogShader, [frame.area]);
+  const listers = [listGustStamps, listHeatStamps, listGlints, listLeafStamps, listSplashes, listRainStrokes, listFlakeStamps];
+  const stamps = listers.flatMap(listStamps => listStamps(stage, phase));
+  drawStamps(stage, stamps);
+}

@@ -1,0 +1,49 @@
+import type {Color} from '@veduta/painter/models/kit';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import stampShader from '@veduta/painter/page/styles/pixel/air/stamp.glsl';
+import {CELL_SIZE, snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+
+export interface Bitmap {
+  columnCount: number;
+  rowCount: number;
+  /** The `vParameters` of stamp.glsl. */
+  rowPairs: number[];
+}
+
+/** Parses rows of `#` and `.`, separated by spaces. */
+export function parseBitmap(text: string): Bitmap {
+  const rows = text.split(' ');
+  const masks = rows.map(row => [...row].reduce((mask, character, column) => mask + (character === '#' ? 2 ** column : 0), 0));
+  return {columnCount: rows[0].length, rowCount: rows.length, rowPairs: [0, 2, 4, 6].map(row => (masks.at(row) ?? 0) + 256 * (masks.at(row + 1) ?? 0))};
+}
+
+export const BITMAPS = {
+  dot: parseBitmap('#'),
+  block: parseBitmap('## ##'),
+  cross: parseBitmap('.#. ### .#.'),
+  ball: parseBitmap('.##. #### #### .##.'),
+  sparkle: parseBitmap('...#... ...#... ..###.. ####### ..###.. ...#... ...#...'),
+  crystal: parseBitmap('...#... .#.#.#. ..###.. ###.### ..###.. .#.#.#. ...#...'),
+  splash: parseBitmap('#...# .#.#.'),
+  ring: parseBitmap('.####. #....# .####.'),
+  risingLeaf: parseBitmap('..## .### ##..'),
+  fallingLeaf: parseBitmap('##.. ###. ..##'),
+};
+
+/** Returns a sprite of `bitmap`, centred as near to a view position as the grid allows. */
+export function createStamp({columnCount, rowCount, rowPairs}: Bitmap, x: number, y: number, color: Color): Sprite {
+  const [width, height] = [columnCount * CELL_SIZE, rowCount * CELL_SIZE];
+  const corner = snapToGrid(x - width / 2, y - height / 2);
+  return {x: corner.x + width / 2, y: corner.y + height / 2, width, height, color: toDisplayColor(color), parameters: rowPairs};
+}
+
+/** Returns a sprite that fills a rectangle, which may be turned. */
+export function createStroke({x, y, width, height, angle}: Sprite, color: Color): Sprite {
+  return {x, y, width, height, angle, color: toDisplayColor(color)};
+}
+
+export function drawStamps({passes, frame}: Stage, sprites: readonly Sprite[]): void {
+  passes.drawSprites(frame, stampShader, sprites);
+}

@@ -1,0 +1,38 @@
+import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
+import {drawPixelAir} from '@veduta/painter/page/styles/pixel/air/pixelAir';
+import {GRID_SIZE, snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
+import {preparePixelSky} from '@veduta/painter/page/styles/pixel/sky/pixelSky';
+import {preparePixelTown} from '@veduta/painter/page/styles/pixel/town/pixelTown';
+import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+
+/** Pixel art animates at a low rate: 15 distinct frames a second. */
+const STEPS_PER_LOOP = 90;
+
+/** Isometric pixel art of a floating island. Every pixel of the town is one shade of a fixed palette. */
+export const PIXEL: StyleDefinition = {
+  detail: {...DETAIL_LEVELS.low, minThickness: 0.27},
+  // Each pixel shows the surface that most of its four texels show, which drops slivers.
+  supersampling: 2,
+  gridSize: GRID_SIZE,
+  hasShadowMap: true,
+  hasSmokeMesh: true,
+  adjustScene: snapSceneToGrid,
+  prepareFrames(stage) {
+    stage.passes.shareUniforms(createPaletteUniforms(stage));
+    const {drawSky, drawNearClouds} = preparePixelSky(stage);
+    const drawTown = preparePixelTown(stage);
+    let drawnStep: number | undefined;
+    return phase => {
+      const step = Math.floor(phase * STEPS_PER_LOOP + 0.25) % STEPS_PER_LOOP;
+      if (step === drawnStep) return;
+      drawnStep = step;
+      const steppedPhase = step / STEPS_PER_LOOP;
+      stage.passes.shareUniforms({uPhase: steppedPhase});
+      drawSky(steppedPhase);
+      drawTown(steppedPhase);
+      drawNearClouds(steppedPhase);
+      drawPixelAir(stage, steppedPhase);
+    };
+  },
+};

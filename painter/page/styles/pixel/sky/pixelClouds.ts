@@ -1,0 +1,83 @@
+import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/compose/sky/composeSky';
+import {clamp, FULL_TURN_DEGREES, getSine, interpolate, listPoints, Random, sampleRange} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import {getCloudDrift} from '@veduta/painter/page/effects/wind';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
+import {CELL_SIZE, snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+
+/** A bank of cloud across the whole picture. Lengths are in view units. */
+interface Bank {
+  y: number;
+  /** Of its lobes. */
+  radius: number;
+  /** How much higher its ends are than its middle. */
+  curl: number;
+  /** From 0 to 1: how far it fades into the sky. */
+  fade: number;
+}
+
+/** `[x, y, radius]` as fractions of a cloud's width, from the back to the front. */
+const CLOUD_LOBES = listPoints([0.06, 0.22, 0.19], [-0.14, 0.17, 0.15], [0.24, 0.1, 0.14], [-0.3, 0.06, 0.12], [-0.02, 0.05, 0.15], [0.4, 0.02, 0.09], [-0.43, 0.01, 0.07]);
+
+const FAR_CLOUD_SEA: readonly Bank[] = [
+  {y: -33, radius: 4.5, curl: 12, fade: 0.58},
+  {y: -52, radius: 6.5, curl: 15, fade: 0.3},
+];
+const NEAR_CLOUD_SEA: Bank = {y: -74, radius: 8.5, curl: 17, fade: 0.05};
+/** Pro piles distant cumulus behind the island. */
+const CUMULUS_TOWERS: readonly Bank[] = [
+  {y: -4, radius: 8, curl: 38, fade: 0.42},
+  {y: -19, radius: 6, curl: 24, fade: 0.42},
+];
+const CLOUD_DECK: readonly Bank[] = sampleRange(5, down => ({
+  y: interpolate(128, 40, down ** 0.8),
+  radius: interpolate(13, 5.5, down),
+  curl: 5,
+  fade: interpolate(0.9, 0.62, down ** 0.6),
+}));
+/** In lobe radii. A bank in the sky is thin, and one in the sea reaches down behind the next. */
+const BANK_THICKNESS = {sky: 2.6, sea: 7};
+
+function createBankSprite({lighting, weather}: SceneContext, {y, radius, curl, fade}: Bank, phase: number): Sprite {
+  const thickness = y > 0 ? BANK_THICKNESS.sky : BANK_THICKNESS.sea;
+  const [bottom, top] = [y - radius * (thickness + 1.5), y + curl * 1.3 + radius * 2.2];
+  const skyColor = lighting.skyRamp[clamp(Math.round(1 + lighting.darkness * 1.5 + Math.abs(y) / 27), 0, 7)];
+  const drift = snapToGrid(radius * (0.2 + 0.3 * weather.wind) * getSine(FULL_TURN_DEGREES * phase + y * 9), 0).x;
+  return {
+    x: 0,
+    y: (bottom + top) / 2,
+    width: VIEW.width,
+    height: top - bottom,
+    color: toDisplayColor(skyColor),
+    opacity: fade,
+    depth: thickness,
+    parameters: [y, radius, curl, drift],
+  };
+}
+
+/** Returns the sprites of cloudBank.glsl behind the island: an overcast deck, and the sea of cloud that it floats over. */
+export function listFarBanks(scene: SceneContext, phase: number): Sprite[] {
+  const banks = [...(scene.weather.overcast > 0.5 ? CLOUD_DECK : []), ...(scene.brief.quality === 'pro' ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA];
+  return banks.map(bank => createBankSprite(scene, bank, phase));
+}
+
+export function listNearBanks(scene: SceneContext, phase: number): Sprite[] {
+  return [createBankSprite(scene, NEAR_CLOUD_SEA, phase)];
+}
+
+/** Returns the sprites of puff.glsl for the layout's clouds. */
+export function listCumulusPuffs(scene: SceneContext, phase: number): Sprite[] {
+  return scene.layout.sky.clouds.flatMap(cloud => {
+    const {x, y, width} = cloud;
+    const random = new Random(cloud.seed);
+    const side = random.pickItem([-1, 1]);
+    const drift = snapToGrid(getCloudDrift(scene, cloud, phase).x, 0).x;
+    return CLOUD_LOBES.map(([lobeX, lobeY, radius]): Sprite => {
+      const center = snapToGrid(x + side * (lobeX + random.nextBetween(-0.03, 0.03)) * width, y + lobeY * width * random.nextBetween(0.6, 1.1));
+      const size = 2 * Math.round((radius * width) / CELL_SIZE) * CELL_SIZE;
+      return {x: center.x + drift, y: center.y, width: size, height: size, parameters: [y, y + width * CLOUD_HEIGHT_PER_WIDTH]};
+    });
+  });
+}

@@ -1,0 +1,20 @@
+// Colours the movers of one frame from one texel per pixel, and outlines those that are scenery.
+
+#include "../include/palette.glsl"
+
+uniform sampler2D uMovers;
+
+Swatch readMover(vec2 cellOffset) {
+  return readSwatch(uMovers, vView + (cellOffset + 0.25) * uPixelSize);
+}
+
+void main() {
+  Swatch own = readMover(vec2(0.0));
+  Swatch swatch = own;
+  for (int side = 1; side < 9; side += 2) {
+    Swatch neighbor = readMover(vec2(side % 3 - 1, side / 3 - 1));
+    bool isScenery = neighbor.role == ROLE_PLAIN || neighbor.role == ROLE_FOLIAGE;
+    if (own.role == ROLE_SKY && isScenery) swatch = Swatch(neighbor.ramp, 1.0, LIGHT_AMBIENT, ROLE_PLAIN);
+  }
+  fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(getSwatchColor(swatch), 1.0);
+}
