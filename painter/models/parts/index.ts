@@ -6,6 +6,7 @@ export * from '@veduta/painter/models/parts/curvedRoofs';
 export * from '@veduta/painter/models/parts/domes';
 export * from '@veduta/painter/models/parts/figures';
 export * from '@veduta/painter/models/parts/fixtures';
+export * from '@veduta/painter/models/parts/flags';
 export * from '@veduta/painter/models/parts/lattices';
 export * from '@veduta/painter/models/parts/openings';
 export * from '@veduta/painter/models/parts/roofs';
