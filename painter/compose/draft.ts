@@ -23,6 +23,8 @@ export interface Bulk {
 
 /** Small seeds keep the JSON short. */
 const MAX_OBJECT_SEED = 9999;
+/** Anything up to this height may stand behind any sight, and more in a city of towers. */
+const BACKGROUND_HEIGHT = 12;
 const PARAPET_WIDTH = 0.8;
 /** The pavement between a lawn and a street, wall or edge. */
 const LAWN_SETBACK = 1.1;
@@ -54,7 +56,7 @@ export class Draft {
     readonly random: Random,
   ) {
     const {water, slopes, terraces} = topography;
-    this.isRural = town.setting !== 'urban';
+    this.isRural = town.setting !== 'urban' || site.plan.wall.length > 0;
     this.getClearance = cacheField((x, z) => {
       let clearance = Math.min(getEdgeDistance(x, z) - 0.2, water(x, z) - PARAPET_WIDTH, streets.getDistance(x, z) - HALF_ROAD_WIDTH, slopes(x, z));
       for (const terrace of terraces) clearance = Math.min(clearance, Math.abs(terrace(x, z) + PARAPET_WIDTH / 2) - PARAPET_WIDTH);
@@ -73,7 +75,9 @@ export class Draft {
   }
 
   getHeightLimit(points: readonly Point2[]): number {
-    return getHeightLimit(this.site.placements, this.projection, points, this.topography.getLevel(...points[0]));
+    const {character, houseKits} = this.town;
+    const minBackgroundHeight = BACKGROUND_HEIGHT * (houseKits.includes('highRise') ? 1.5 : 1) * (character === 'towers' ? 1.5 : 1);
+    return getHeightLimit(this.site.placements, this.projection, points, this.topography.getLevel(...points[0]), minBackgroundHeight);
   }
 
   nextObjectSeed(): number {

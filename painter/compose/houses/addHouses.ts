@@ -11,10 +11,11 @@ import {getHouseKit} from '@veduta/painter/models/houses/registry';
 
 const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.75, town: 1, city: 1.3};
 /** Fewer houses are drawn larger, so that a village fills the picture as a city does. */
-const SCALE_BY_SIZE: Record<TownSize, number> = {village: 1.14, town: 1.07, city: 1};
-/** Where water and mountains leave little land, smaller houses still make a town. */
-const CRAMPED_SCALE = 0.84;
+const SCALE_BY_SIZE: Record<TownSize, number> = {village: 1.06, town: 1, city: 0.94};
+/** Where water and mountains leave little land, smaller houses still make a town. An old town always has them. */
+const CRAMPED_SCALE = 0.8;
 const MIN_HOUSE_COUNT = 10;
+const MAX_KIT_HOUSE_COUNT = 23;
 const DENSITY_BY_CHARACTER: Record<NeighborhoodCharacter, number> = {oldTown: 1.3, towers: 1.15, waterfront: 1, leafy: 0.6, nightlife: 1.1};
 const FRONTAGE_VALUES: Record<Frontage['type'], number> = {terrace: 1.6, street: 1.2, shore: 1.3, edge: 0.9, infill: 0};
 /** A house that is rated lower harms the picture, and goes even if the town has room for it. */
@@ -32,16 +33,22 @@ function rateHouse(draft: Draft, house: House): number {
   const {x, z, height, depth, frontage} = house;
   const isHidden = isBehindSight(site.placements, projection, x, topography.getLevel(x, z) + height * 0.45, z);
   const hidden = measureHiddenGround(draft, x, z, height, depth / 2);
-  const position = draft.isRural ? -getLeadDistance(draft, house) / 30 : getRemoteness(draft, x, z);
-  return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - (hidden.street + hidden.plot) * 0.14 + random.nextBetween(0, 0.6);
+  const position = draft.isRural ? -getLeadDistance(draft, house) / 30 : 0.5 * getRemoteness(draft, x, z);
+  return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - hidden.street * 0.24 - hidden.plot * 0.11 + random.nextBetween(0, 0.6);
 }
 
 /** Drops the least valuable houses, from the ends of rows first, so that rows stay whole. */
 function thinHouses(draft: Draft, candidates: readonly House[], maxCount: number): House[] {
   const values = new Map(candidates.map(house => [house, rateHouse(draft, house)]));
   const neighbours = new Map(candidates.map(house => [house, listNeighbours(house, candidates)]));
+  const surroundings = new Map(candidates.map(house => [house, candidates.filter(other => getMagnitude(other.x - house.x, other.z - house.z) < house.depth * 2.1)]));
   const kept = new Set(candidates);
-  const getValue = (house: House): number => (values.get(house) ?? 0) + 0.7 * Math.min(2, neighbours.get(house)?.filter(other => kept.has(other)).length ?? 0);
+  function getValue(house: House): number {
+    const rowMateCount = neighbours.get(house)?.filter(other => kept.has(other) && other.frontage === house.frontage).length ?? 0;
+    // Deep in a block, only a roof shows.
+    const nearbyCount = surroundings.get(house)?.filter(other => kept.has(other)).length ?? 0;
+    return (values.get(house) ?? 0) + 0.7 * rowMateCount - 0.4 * Math.max(0, nearbyCount - 6);
+  }
   for (;;) {
     const worst = findCheapest([...kept], getValue);
     if (!worst || (kept.size <= maxCount && (kept.size <= MIN_HOUSE_COUNT || getValue(worst) > MIN_HOUSE_VALUE))) return [...kept];
@@ -64,10 +71,10 @@ function isShop(draft: Draft, house: House): boolean {
 /** Lines streets, shores and terraces with houses, and returns them. */
 export function addHouses(draft: Draft): House[] {
   const {size, setting, isListed, character, richness, houseKits} = draft.town;
-  const density = (isListed ? 1 : DENSITY_BY_SIZE[setting === 'urban' ? 'city' : size]) * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.3;
-  const maxCount = Math.round(getHouseKit(houseKits[0]).maxHouseCount * density);
+  const density = (isListed ? 1 : DENSITY_BY_SIZE[setting === 'urban' ? 'city' : size]) * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.15;
+  const maxCount = Math.round(Math.min(MAX_KIT_HOUSE_COUNT, getHouseKit(houseKits[0]).maxHouseCount) * density);
   const fullSized = packHouses(draft, SCALE_BY_SIZE[size]);
-  const houses = thinHouses(draft, fullSized.length < maxCount * 0.75 ? packHouses(draft, CRAMPED_SCALE) : fullSized, maxCount);
+  const houses = thinHouses(draft, fullSized.length < maxCount * 0.75 || character === 'oldTown' ? packHouses(draft, CRAMPED_SCALE) : fullSized, maxCount);
   for (const house of houses) {
     const {kitId, width, depth, storeys, scale} = house;
     const {gap} = getHouseKit(kitId);

@@ -94,7 +94,7 @@ function addMooredBoat(draft: Draft, id: PropId, schedule: MoverSchedule, moorin
 
 function addSkaters(draft: Draft): void {
   const {random, town} = draft;
-  scatterIn(random, WHOLE_LAND, 16 * town.activity.crowd * town.richness, ([x, z]) => {
+  scatterIn(random, WHOLE_LAND, 24 * town.activity.crowd * town.richness, ([x, z]) => {
     const radius = random.nextBetween(1.4, 2.4);
     if (Math.min(getWaterDepth(draft, [x, z]), getEdgeDistance(x, z), draft.obstacles.sample(x, z)) < radius + 0.8) return false;
     addCircuit(draft, 'skater', createDisc(x, z, radius), {lift: WATER_LEVEL, gait: 'roll'});
@@ -112,7 +112,7 @@ export function addBoats(draft: Draft): void {
   const schedule = new MoverSchedule();
   const fleet = listFleet(draft);
   const cruiser = site.plan.waterType === 'pond' ? undefined : fleet.find(id => tryAddCruisingBoats(draft, id, schedule));
-  const moored = [...fleet.filter(id => id !== cruiser), ...fleet];
+  const moored = fleet.filter(id => id !== cruiser);
   const moorings: Point2[] = [];
   // The near bank hides the water under it.
   const isInView = ([x, z]: Point2): boolean => topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0;

@@ -60,7 +60,7 @@ function scatterInView(draft: Draft, id: FurnishingId, count: number, isSuitable
 function addWeatherSigns(draft: Draft, windYaw: number): void {
   const {activity} = draft.town;
   const isAnywhere = (): boolean => true;
-  scatterInView(draft, 'flagpole', activity.isStormy ? 5 : 2, point => draft.getClearance(...point) < 2.5);
+  scatterInView(draft, 'flagpole', activity.isStormy || draft.town.isPro ? 5 : 2, point => draft.getClearance(...point) < 2.5);
   if (activity.isSnowing) scatterInView(draft, 'snowman', 5, isAnywhere, 30);
   if (activity.isBeachWeather) scatterInView(draft, 'parasol', 5, point => draft.pavements.sample(...point) < 1.5);
   if (activity.event === 'kites') scatterInView(draft, 'kite', 4, isAnywhere, windYaw);
@@ -71,9 +71,10 @@ export function furnishStreets(draft: Draft, windYaw: number): void {
   if (town.character === 'nightlife') {
     addGarlands(draft, 'stringLights');
     scatterInView(draft, 'neonSign', 10, point => streets.getDistance(...point) < 5, 35);
-  } else if (town.activity.event === 'festival') {
-    addGarlands(draft, 'bunting');
+  } else if (town.activity.event === 'festival' || town.character === 'oldTown' || town.isPro) {
+    addGarlands(draft, town.activity.isDark ? 'stringLights' : 'bunting');
   }
+  if (town.isPro || town.character === 'oldTown') scatterInView(draft, 'marketStall', 4, point => draft.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
   addWeatherSigns(draft, windYaw);
   furnishKerbs(draft);
 }

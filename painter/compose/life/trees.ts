@@ -12,7 +12,7 @@ const CLAIMED_FRACTION = 0.68;
 const SLENDER_SPECIES: readonly TreeSpecies[] = ['cypress', 'cactus', 'scrub', 'coconutPalm', 'datePalm'];
 const MIN_RADIUS = 1.7;
 const MAX_HIDDEN_WATER = 3;
-const HILL_TREE_COUNT = 30;
+const HILL_TREE_COUNT = 34;
 
 /** Plants a tree if there is room, smaller where it would hide a sight. Trees grow towards the back. Returns whether it did. */
 export function tryPlantTree(draft: Draft, [x, z]: Point2, options: {species?: TreeSpecies; radius?: number} = {}): boolean {
@@ -43,8 +43,8 @@ export function plantHills(draft: Draft): void {
   const noiseOffset = random.nextBetween(0, 100);
   scatterIn(random, WHOLE_LAND, HILL_TREE_COUNT * town.richness, ([x, z]) => {
     const y = topography.getReliefHeight(x, z);
-    const radius = random.nextBetween(1.7, 2.5);
-    if (y < 1 || getEdgeDistance(x, z) < 2 || draft.obstacles.sample(x, z) < radius * CLAIMED_FRACTION || sampleNoise(x / 14 + noiseOffset, z / 14) < 0.3) return false;
+    const radius = random.nextBetween(2, 3);
+    if (y < 1 || getEdgeDistance(x, z) < 2 || draft.obstacles.sample(x, z) < radius * CLAIMED_FRACTION || sampleNoise(x / 9 + noiseOffset, z / 9) < 0.3) return false;
     draft.addObject({type: 'tree', species: random.pickItem(trees), foliage, radius}, {x, y: y - 0.3, z});
     draft.obstacles.addShape(createDisc(x, z, radius * CLAIMED_FRACTION));
     return true;

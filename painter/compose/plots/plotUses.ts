@@ -40,8 +40,10 @@ function canHold({width, depth}: Plot, {minWidth, minDepth, maxArea = Infinity}:
   return width >= minWidth && depth >= minDepth && width * depth <= maxArea;
 }
 
-function listUrbanUses({town, random}: Draft): PlotUse[] {
-  const uses: PlotUse[] = [FORMAL_GARDEN, {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15}, {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9}, POND];
+function listUrbanUses({town, site, random}: Draft): PlotUse[] {
+  const uses: PlotUse[] = [FORMAL_GARDEN, {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15}];
+  if (site.plan.waterType === 'none' && site.plan.parks.length === 0) uses.push(random.pickItem([POND, {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9}]));
+  if (town.activity.event !== 'market') uses.push({furnish: furnishMarket, minWidth: 9, minDepth: 5, maxArea: 60 * town.richness ** 2});
   if (!town.isListed) uses.push({furnish: furnishTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120});
   if (town.activity.isPleasant) uses.push({furnish: furnishCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {furnish: furnishCafe, minWidth: 7, minDepth: 4, maxArea: 50});
   return random.shuffleItems(uses);
@@ -57,7 +59,7 @@ function listRuralUses({town, random}: Draft): PlotUse[] {
     pasture: [PASTURE, farm, pond, PASTURE, fields],
     orchards: [ORCHARD, ORCHARD, fields, ORCHARD, FORMAL_GARDEN, ORCHARD],
     woods: [pond, FORMAL_GARDEN],
-    urban: [],
+    urban: [ORCHARD, PASTURE, fields, ORCHARD],
   };
   const hasWaterTower = town.houseKits[0] === 'northAmerican' && town.sights.every(({reference}) => reference.id !== 'waterTower') && random.nextBoolean(0.7);
   return hasWaterTower ? [WATER_TOWER, ...usesBySetting[town.setting]] : usesBySetting[town.setting];
@@ -80,7 +82,7 @@ export function addEventSquare(draft: Draft, finder: PlotFinder): void {
 /** Gives all remaining ground a use, from the largest plot down. Each special use appears once. */
 export function fillPlots(draft: Draft, finder: PlotFinder): void {
   const {site, projection, topography, town} = draft;
-  const unusedUses = town.size === 'city' || !draft.isRural ? listUrbanUses(draft) : listRuralUses(draft);
+  const unusedUses = draft.isRural && (town.size !== 'city' || site.plan.wall.length > 0) ? listRuralUses(draft) : listUrbanUses(draft);
   for (let count = 0; count < MAX_PLOT_COUNT; count++) {
     const plot = finder.findPlot({minSide: draft.isRural ? 5 : 3, maxLength: 28, maxBreadth: 19, target: [50, 50], attraction: 0.2});
     if (!plot) return;

@@ -1,5 +1,5 @@
 import type {Field} from '@veduta/painter/compose/geometry/fields';
-import {resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
+import {mixPoints, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {listPlans} from '@veduta/painter/compose/plans/choosePlans';
@@ -35,7 +35,7 @@ function drawPlan(context: PlanContext, variant: number): Plan {
   const drawn = plans[planIndex](context);
   // Where one sight always leads, its position varies instead.
   const isOffCenter = context.subjects.length === 1 && !drawn.isLeadCentered && variant % 3 === 2;
-  const plan = isOffCenter ? {...drawn, lots: [...context.random.shuffleItems(drawn.lots.slice(1)), drawn.lots[0]]} : drawn;
+  const plan = isOffCenter ? {...drawn, lots: [mixPoints(drawn.lots[0], drawn.lots[1], 0.75)]} : drawn;
   return (planIndex + Math.floor(variant / plans.length)) % 2 ? mirrorPlan(plan) : plan;
 }
 

@@ -8,8 +8,6 @@ const MAX_HIDDEN_HEIGHT = 6;
 const HIDDEN_FRACTION_OF_SLOPES = 0.4;
 /** What stands behind a sight stays below this fraction of it, which keeps its outline against the sky. */
 const BACKGROUND_FRACTION = 0.62;
-/** Anything up to this height may stand behind any sight. */
-const MIN_BACKGROUND_HEIGHT = 12;
 
 function getHiddenAllowance({subject: {landmark}}: Placement, columnHeight: number): number {
   if (landmark.site === 'backdrop') return columnHeight * HIDDEN_FRACTION_OF_SLOPES;
@@ -17,8 +15,14 @@ function getHiddenAllowance({subject: {landmark}}: Placement, columnHeight: numb
   return Math.min(MAX_HIDDEN_HEIGHT, 1 + columnHeight * (landmark.maxHiddenFraction ?? DEFAULT_MAX_HIDDEN_FRACTION));
 }
 
-/** Returns how tall something may be that stands on `points` at level `y`, without hiding or overtopping a sight. */
-export function getHeightLimit(placements: readonly Placement[], {getViewX, getViewY, getNearness}: Projection, points: readonly Point2[], y: number): number {
+/** Returns how tall something may be that stands on `points` at level `y`, without hiding a sight, or overtopping one beyond `minBackgroundHeight`. */
+export function getHeightLimit(
+  placements: readonly Placement[],
+  {getViewX, getViewY, getNearness}: Projection,
+  points: readonly Point2[],
+  y: number,
+  minBackgroundHeight: number,
+): number {
   const viewUnitsPerHeight = getViewY(0, 1, 0);
   let limit = Infinity;
   for (const [x, z] of points) {
@@ -30,7 +34,7 @@ export function getHeightLimit(placements: readonly Placement[], {getViewX, getV
         ? column.bottom + getHiddenAllowance(placement, column.top - column.bottom)
         : placement.viewY + placement.silhouette.top * placement.scale * BACKGROUND_FRACTION;
       const height = (ceiling - getViewY(x, y, z)) / viewUnitsPerHeight;
-      limit = Math.min(limit, isInFront ? height : Math.max(height, MIN_BACKGROUND_HEIGHT));
+      limit = Math.min(limit, isInFront ? height : Math.max(height, minBackgroundHeight));
     }
   }
   return limit;

@@ -27,11 +27,11 @@ interface SizeLimits {
 
 const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 46, scale: 1.65};
 const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 860, length: 37, scale: 1.3};
-const FLANKING_CENTREPIECE: SizeLimits = {height: 38, area: 560, length: 26, scale: 1.1};
+const FLANKING_CENTREPIECE: SizeLimits = {height: 50, area: 560, length: 26, scale: 1.1};
 const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
   village: {height: 48, area: 900, length: 32, scale: 1.5},
   town: {height: 54, area: 1100, length: 35, scale: 1.65},
-  city: {height: 62, area: 1250, length: 37, scale: 1.7},
+  city: {height: 72, area: 1250, length: 37, scale: 1.7},
 };
 
 /** A hill is mostly scenery, so the limits allow for it. */

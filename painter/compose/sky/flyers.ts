@@ -14,6 +14,8 @@ interface AirSpace {
 }
 
 const BALLOON = {width: 9, height: 11};
+const AIRSHIP = {width: 22, height: 9};
+const LANTERN_STREAM_COUNT = 9;
 const FLOCK = {width: 26, height: 11};
 const SEARCH_ATTEMPT_COUNT = 40;
 
@@ -53,21 +55,56 @@ function addFlock(draft: Draft, space: AirSpace): void {
   ]) {
     const toFlightPoint = ([x, z]: Point2, index: number): Point3 => [centerX + x, centerY + lift + 0.6 * getSine(index * 45), centerZ + z];
     const points = createEllipse(space.width * size, space.width * size * 0.7, 16).map(toFlightPoint);
-    draft.addMover({type: 'prop', id: 'bird'}, {type: 'path', points, isClosed: true, copyCount, offset: draft.random.nextFloat(), gait: 'fly'}, 0.8);
+    draft.addMover({type: 'prop', id: 'bird'}, {type: 'path', points, isClosed: true, copyCount, offset: draft.random.nextFloat(), gait: 'fly'}, 1.15);
   }
 }
 
-/** Adds balloons and birds where the clouds and the skyline leave room. */
+function addAirship(draft: Draft, space: AirSpace): void {
+  const {random} = draft;
+  const yaw = space.x < 0 ? 15 : 235;
+  draft.addMover(
+    {type: 'fixture', id: 'airship'},
+    {type: 'sway', position: toScenePoint(draft, space.x, space.y), yaw, drift: [1, 0.5, -0.4], tilt: 1, offset: random.nextFloat()},
+  );
+}
+
+/** Lanterns that rise from behind the skyline, on both sides of the town. */
+function addSkyLanterns(draft: Draft, getSkyline: Skyline): void {
+  const {random} = draft;
+  for (const viewX of sampleRange(LANTERN_STREAM_COUNT, fraction => (2 * fraction - 1) * SAFE_VIEW.right + random.nextBetween(-4, 4))) {
+    const bottom = getSkyline(viewX, 5);
+    const top = Math.min(SAFE_VIEW.top, bottom + random.nextBetween(30, 50));
+    if (top - bottom < 25) continue;
+    const points = [toScenePoint(draft, viewX, bottom), toScenePoint(draft, viewX + 4, top)];
+    draft.addMover(
+      {type: 'fixture', id: 'skyLantern'},
+      {type: 'path', points, isClosed: false, copyCount: 3, offset: random.nextBetween(0.2, 0.8), gait: 'drift'},
+      random.nextBetween(0.6, 1.15),
+    );
+  }
+}
+
+function listBalloonScales({town, random}: Draft): number[] {
+  if (!town.activity.isBalloonWeather) return [];
+  if (town.activity.event === 'balloons') return town.isPro ? [1.3, 1, 0.8, 0.6, 0.5] : [1.2, 0.85, 0.6];
+  if (town.isPro) return [1.15, 0.7];
+  return random.nextBoolean(0.3) ? [1.05] : [];
+}
+
+/** Adds balloons and birds where the clouds and the skyline leave room. Pro also gets an airship by day and lanterns by night. */
 export function addFlyers(draft: Draft, {clouds, disc}: Sky, getSkyline: Skyline): void {
-  const {activity, richness, terrain} = draft.town;
+  const {town, random} = draft;
+  const {activity, isPro, terrain} = town;
+  if (isPro && activity.isLanternWeather) addSkyLanterns(draft, getSkyline);
   if (!activity.isFlyingWeather) return;
+
   const taken: AirSpace[] = [...clouds.map(cloud => ({...cloud, height: cloud.width * CLOUD_HEIGHT_PER_WIDTH})), {x: disc.x, y: disc.y - 7, width: 14, height: 14}];
-  const hasSoleBalloon = activity.isBalloonWeather && draft.random.nextBoolean(0.3 * richness ** 2);
-  const balloonScales = activity.event === 'balloons' ? [1.2, 0.85, 0.6] : [1.05].filter(() => hasSoleBalloon);
-  for (const scale of balloonScales) {
+  const airshipSpace = isPro && activity.event !== 'balloons' && random.nextBoolean(0.6) ? claimAirSpace(draft, AIRSHIP, getSkyline, taken) : undefined;
+  if (airshipSpace) addAirship(draft, airshipSpace);
+  for (const scale of listBalloonScales(draft)) {
     const space = claimAirSpace(draft, {width: BALLOON.width * scale, height: BALLOON.height * scale}, getSkyline, taken);
     if (space) addBalloon(draft, space, scale);
   }
-  const flockSpace = terrain.coast || draft.random.nextBoolean(0.5 * richness) ? claimAirSpace(draft, FLOCK, getSkyline, taken) : undefined;
+  const flockSpace = terrain.coast || isPro || random.nextBoolean() ? claimAirSpace(draft, FLOCK, getSkyline, taken) : undefined;
   if (flockSpace) addFlock(draft, flockSpace);
 }

@@ -17,11 +17,13 @@ export function getModelName({model}: Pick<LayoutObject, 'model'>): string {
 }
 
 function isInsideRing(ring: Polygon, [x, z]: Point2): boolean {
-  const crossings = ring.filter(([startX, startZ], index) => {
-    const [endX, endZ] = ring[(index + 1) % ring.length];
-    return startZ > z !== endZ > z && x < startX + ((z - startZ) / (endZ - startZ)) * (endX - startX);
-  });
-  return crossings.length % 2 === 1;
+  let isInside = false;
+  let start = ring[ring.length - 1];
+  for (const end of ring) {
+    if (start[1] > z !== end[1] > z && x < start[0] + ((z - start[1]) / (end[1] - start[1])) * (end[0] - start[0])) isInside = !isInside;
+    start = end;
+  }
+  return isInside;
 }
 
 /** Finds the uppermost surface at a point from a stored layout alone, without any of the composer's fields. */

@@ -1,5 +1,6 @@
 import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {hashSeed} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
 export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'balloons' | 'kites' | 'skating';
@@ -18,6 +19,8 @@ export interface Activity {
   /** Birds and kites are up. */
   isFlyingWeather: boolean;
   isBalloonWeather: boolean;
+  isLanternWeather: boolean;
+  isDark: boolean;
   event: TownEvent;
 }
 
@@ -29,7 +32,7 @@ function choosePedestrian({precipitation, warmth}: WeatherPhrase): PropId {
   return warmth === 'freezing' || warmth === 'cold' || precipitation === 'snow' ? 'personInCoat' : 'person';
 }
 
-export function getActivity({phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
+export function getActivity({place, phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
   const {precipitation, warmth, wind, sky, time} = phrase;
   const isStormy = wind === 'gale' || precipitation === 'thunderstorm' || precipitation === 'downpour';
   const isFair = precipitation === 'none' && !isStormy;
@@ -57,6 +60,8 @@ export function getActivity({phrase, seed}: Brief, character: NeighborhoodCharac
     isBeachWeather: isFlyingWeather && (warmth === 'warm' || warmth === 'hot'),
     isFlyingWeather,
     isBalloonWeather,
-    event: events[seed % events.length],
+    isLanternWeather: isFair && time === 'night' && sky !== 'fog',
+    isDark: time === 'night',
+    event: events[(seed + hashSeed(place.id)) % events.length],
   };
 }

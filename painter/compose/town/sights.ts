@@ -42,6 +42,9 @@ const REGIONAL_FAITHS: Record<string, Faith | null> = {
   'RU.19': 'muslim', // Ingushetia
 };
 
+/** These would misrepresent a large town. */
+const RURAL_CENTREPIECES = ['waterTower', 'windmill', 'assemblyHall'];
+const MAX_RURAL_POPULATION = 15_000;
 const MIN_POPULATION_FOR_TWO_CENTREPIECES = 8_000;
 
 export function getFaith({country, regionCode}: PlaceFacts): Faith | null {
@@ -52,8 +55,15 @@ export function getFaith({country, regionCode}: PlaceFacts): Faith | null {
 /** The place id alone decides, so that a town stays itself from picture to picture. */
 export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): Sight[] {
   const faith = getFaith(place);
-  const suitable = Object.entries(getHouseKit(kit).centrepieces).filter(([, centrepiece]) => !centrepiece.faith || centrepiece.faith === faith);
-  const [first, ...others] = new Random(hashSeed(place.id, 'centrepieces')).shuffleItems(suitable);
+  const suitable = Object.entries(getHouseKit(kit).centrepieces)
+    .filter(([, centrepiece]) => !centrepiece.faith || centrepiece.faith === faith)
+    .filter(([id]) => place.population <= MAX_RURAL_POPULATION || !RURAL_CENTREPIECES.includes(id));
+  const random = new Random(hashSeed(place.id, 'centrepieces'));
+  const shuffled = random.shuffleItems(suitable);
+  // Most villages are built around their place of worship.
+  const prefersWorship = place.population < MIN_POPULATION_FOR_TWO_CENTREPIECES && random.nextBoolean(0.55);
+  const first = shuffled.find(([, centrepiece]) => prefersWorship && centrepiece.faith) ?? shuffled[0];
+  const others = shuffled.filter(entry => entry !== first);
   const second = others.find(([, centrepiece]) => centrepiece.faith !== first[1].faith) ?? others.at(0);
   const chosen = second && place.population >= MIN_POPULATION_FOR_TWO_CENTREPIECES ? [first, second] : [first];
   return chosen.map(([id, landmark]) => ({reference: {type: 'centrepiece', kit, id}, landmark, seed: hashSeed(place.id, id)}));

@@ -34,6 +34,7 @@ export interface Town {
   vegetation: Vegetation;
   transport: Transport;
   activity: Activity;
+  isPro: boolean;
   /** Scales the number of small things: 1 for Standard, more for Pro. */
   richness: number;
 }
@@ -70,10 +71,18 @@ function getCharacter({neighborhood, place}: Brief, {coast, river, lake}: Terrai
   return neighborhood.character ?? new Random(hashSeed(neighborhood.name)).pickItem(characters);
 }
 
+function hasSkyline({population, country}: PlaceFacts): boolean {
+  return population >= (includesCode(HIGH_RISE_COUNTRIES, country) ? MIN_POPULATIONS.towerDistrict : MIN_POPULATIONS.skyline);
+}
+
+function listSights({place, landmarkIds}: Brief, kit: HouseKitId): Sight[] {
+  if (landmarkIds.length > 0) return landmarkIds.map(getLandmarkSight);
+  return hasSkyline(place) ? [chooseCentrepieces(place, 'highRise')[0], chooseCentrepieces(place, kit)[0]] : chooseCentrepieces(place, kit);
+}
+
 function listHouseKits(place: PlaceFacts, city: ListedCity | null, character: NeighborhoodCharacter | null): HouseKitId[] {
-  const hasSkyline = place.population >= (includesCode(HIGH_RISE_COUNTRIES, place.country) ? MIN_POPULATIONS.towerDistrict : MIN_POPULATIONS.skyline);
   const kits = new Set(city?.houseKits ?? [chooseHouseKit(place)]);
-  if (character === 'towers' || (!city && hasSkyline)) kits.add('highRise');
+  if (character === 'towers' || (!city && hasSkyline(place))) kits.add('highRise');
   if ((character === 'oldTown' || character === 'leafy') && kits.size > 1) kits.delete('highRise');
   return [...kits];
 }
@@ -99,12 +108,13 @@ export function describeTown(brief: Brief): Town {
     hasCanals: city ? (city.hasCanals ?? false) : place.country === 'NL' && !terrain.coast,
     biome,
     character,
-    sights: isListed ? brief.landmarkIds.map(getLandmarkSight) : chooseCentrepieces(place, houseKits[0]),
+    sights: listSights(brief, houseKits[0]),
     houseKits,
     palette: createPalette({...palette, plinth}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
     transport: chooseTransport(place, city),
     activity: getActivity(brief, character, terrain.coast || terrain.lake),
+    isPro: brief.quality === 'pro',
     richness: brief.quality === 'pro' ? PRO_RICHNESS : 1,
   };
 }

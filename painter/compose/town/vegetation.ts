@@ -14,7 +14,7 @@ export interface Vegetation {
 }
 
 const VEGETATION_BY_BIOME: Record<Biome, Omit<Vegetation, 'foliage'>> = {
-  rainforest: {trees: ['tropical', 'tropical', 'coconutPalm'], streetTree: 'coconutPalm', crops: ['maize']},
+  rainforest: {trees: ['tropical', 'tropical', 'coconutPalm'], streetTree: 'coconutPalm', crops: ['maize', 'cabbages']},
   savanna: {trees: ['acacia', 'tropical', 'tropical', 'coconutPalm'], streetTree: 'coconutPalm', crops: ['maize', 'maize', 'sunflowers']},
   desert: {trees: ['datePalm', 'datePalm', 'datePalm', 'scrub'], streetTree: 'datePalm', crops: ['maize', 'wheat']},
   steppe: {trees: ['broadleaf', 'broadleaf', 'birch', 'scrub'], streetTree: 'broadleaf', crops: ['wheat', 'maize', 'sunflowers']},
@@ -28,6 +28,11 @@ const VEGETATION_BY_BIOME: Record<Biome, Omit<Vegetation, 'foliage'>> = {
   },
   boreal: {trees: ['conifer', 'conifer', 'conifer', 'birch'], streetTree: 'birch', crops: ['wheat']},
   tundra: {trees: ['scrub'], streetTree: 'scrub', crops: []},
+};
+
+const TEMPERATE_CROPS_BY_SEASON: Partial<Record<FoliageState, readonly Crop[]>> = {
+  spring: ['rapeseed', 'winterWheat', 'cabbages'],
+  autumn: ['pumpkins', 'wheat', 'maize', 'fallow'],
 };
 
 const RICE_COUNTRIES = 'JP CN KR KP TW VN TH LA KH MM MY ID PH BD IN LK NP BT MG';
@@ -46,10 +51,11 @@ function listRegionalTrees({country, climate, terrain}: PlaceFacts, biome: Biome
 
 function listCrops({country}: PlaceFacts, biome: Biome, foliage: FoliageState): readonly Crop[] {
   const {crops} = VEGETATION_BY_BIOME[biome];
-  if (foliage === 'bare') return crops.map(crop => (crop === 'vines' ? crop : 'fallow'));
+  if (foliage === 'bare' && crops.length > 0) return ['winterWheat', 'cabbages', 'fallow', 'winterWheat'];
   if (country === 'NL' && foliage === 'spring') return ['tulips'];
   const isWet = !['desert', 'steppe', 'boreal', 'tundra'].includes(biome);
-  return isWet && includesCode(RICE_COUNTRIES, country) ? ['rice'] : crops;
+  if (isWet && includesCode(RICE_COUNTRIES, country)) return foliage === 'autumn' ? ['wheat', 'rice'] : ['rice', 'rice', 'rice', 'rapeseed'];
+  return (biome === 'temperate' ? TEMPERATE_CROPS_BY_SEASON[foliage] : undefined) ?? crops;
 }
 
 export function chooseVegetation(place: PlaceFacts, biome: Biome, foliage: FoliageState): Vegetation {

@@ -2,11 +2,12 @@ import {getEdgeDistance, LAND} from '@veduta/painter/models/ground/dimensions';
 import type {Relief} from '@veduta/painter/models/ground/groundSchema';
 import {addHeightSurface} from '@veduta/painter/models/ground/heightSurface';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
-import {type Builder, getGroundColor, getRockFraction, mixColors, sampleNoise, scaleColor, smoothStep, type Surface, toDegrees} from '@veduta/painter/models/kit';
+import {type Builder, getGroundColor, getRockFraction, mixColors, type Point3, sampleNoise, scaleColor, smoothStep, type Surface, toDegrees} from '@veduta/painter/models/kit';
 
 const CELL_SIZE = 1.1;
 /** Vines follow the contours at this difference in height. */
 const VINE_ROW_RISE = 1.3;
+const VINEYARD_SOIL = 0xbc9c68;
 const TREE_COLORS = {round: 0x3f8048, conical: 0x2a6650};
 
 function getReliefHeight({heights, roughness}: Relief, x: number, z: number): number {
@@ -41,6 +42,10 @@ function addForest(builder: Builder, relief: Relief): void {
   }
 }
 
+function getVineyardFraction({vineyard}: Relief, [x, y, z]: Point3): number {
+  return vineyard ? smoothStep(1.5, 0.3, Math.hypot(x - vineyard.x, z - vineyard.z) - vineyard.radius) * smoothStep(0.2, 0.9, y) : 0;
+}
+
 function addVineyard(builder: Builder, relief: Relief, {x: centerX, z: centerZ, radius, color}: NonNullable<Relief['vineyard']>): void {
   const step = 0.6;
   const getRow = (x: number, z: number): number => Math.floor(getReliefHeight(relief, x, z) / VINE_ROW_RISE);
@@ -65,7 +70,7 @@ export function addRelief(builder: Builder, relief: Relief): void {
     isFaceted: relief.roughness > 0,
     isCovered: (x, z) => sampleLandGrid(relief.heights, x, z) > -0.7,
     getHeight: (x, z) => getReliefHeight(relief, x, z),
-    getColor: (position, normal) => getGroundColor(relief, position, toDegrees(Math.acos(normal[1]))),
+    getColor: (position, normal) => mixColors(getGroundColor(relief, position, toDegrees(Math.acos(normal[1]))), VINEYARD_SOIL, getVineyardFraction(relief, position)),
   });
   builder.addFeature(() => {
     addForest(builder, relief);

@@ -33,7 +33,7 @@ const pathMotionSchema = z.object({
   copyCount: z.int().positive(),
   /** The first copy's position at phase 0, as a fraction of the spacing. */
   offset: z.number(),
-  gait: z.enum(['roll', 'walk', 'sail', 'fly']),
+  gait: z.enum(['roll', 'walk', 'sail', 'fly', 'drift']),
 });
 export type PathMotion = z.infer<typeof pathMotionSchema>;
 

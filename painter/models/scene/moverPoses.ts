@@ -40,6 +40,8 @@ function applyGait(pose: MoverPose, gait: PathMotion['gait'], progress: number):
     }
     case 'sail':
       return {...pose, pitch: 2 * getSine(720 * progress)};
+    case 'drift':
+      return {...pose, roll: 6 * getSine(360 * progress)};
     case 'fly':
       return {...pose, scale: [pose.scale[0], pose.scale[1] * (1 + 0.7 * getSine(360 * WING_BEATS_PER_LOOP * progress)), pose.scale[2]]};
   }
