@@ -1,7 +1,7 @@
 import {type Builder, getSine, listPoints, sampleRange, type Surface} from '@veduta/painter/models/kit';
 
 const FOAM: Surface = {color: 0xd8f4f0, material: 'plaster'};
-const FOAM_HEIGHT = 0.05;
+const FOAM_HEIGHT = 0.14;
 
 /** Two ribbons of foam that spread from the bow of a boat of this `length`, which heads towards +x. */
 export function addWake(builder: Builder, {length}: {length: number}): void {

@@ -32,7 +32,7 @@ export function addFlowerBed(builder: Builder, options: Pose & {length: number})
   });
 }
 
-export const CROPS = ['wheat', 'maize', 'vines', 'lavender', 'rice', 'tulips', 'sunflowers', 'fallow'] as const;
+export const CROPS = ['wheat', 'maize', 'vines', 'lavender', 'rice', 'tulips', 'sunflowers', 'rapeseed', 'pumpkins', 'cabbages', 'winterWheat', 'fallow'] as const;
 export type Crop = (typeof CROPS)[number];
 
 interface CropRows {
@@ -53,6 +53,10 @@ const CROP_ROWS: Record<Crop, CropRows> = {
   rice: {ground: {color: 0x8cc0a8, material: 'pool'}, spacing: 0.9, section: [0.5, 0.42], color: 0x8cc84c},
   tulips: {ground: SOIL, spacing: 1.1, section: [0.8, 0.4], color: 0x5c9c50, heads: [0xe83c48, 0xf8c838, 0xf890b8, 0x9860c8]},
   sunflowers: {ground: SOIL, spacing: 1.2, section: [0.7, 1.1], color: 0x5c9040, heads: [0xf8c428]},
+  rapeseed: {ground: SOIL, spacing: 0.9, section: [0.9, 0.7], color: 0xf4d838},
+  pumpkins: {ground: SOIL, spacing: 1.4, section: [0.9, 0.3], color: 0x6c9444, heads: [0xf48420]},
+  cabbages: {ground: SOIL, spacing: 1.2, section: [0.6, 0.3], color: 0x7c6040, heads: [0x7cb088, 0x8c5c94]},
+  winterWheat: {ground: SOIL, spacing: 0.9, section: [0.7, 0.36], color: 0x74ac54},
   fallow: {ground: SOIL, spacing: 1, section: [0.8, 0.32], color: 0x9c7850},
 };
 
