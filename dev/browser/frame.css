@@ -48,3 +48,12 @@ body.framed > div:empty {
 .dev-panel > div {
   width: var(--panel-width);
 }
+
+/*
+ * A covered screen keeps its layout on a phone. In a browser React Navigation sets `display: none`,
+ * so a virtualized list would measure its rows as empty and mount all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,28 @@
+import sharp from 'sharp';
+
+import {addToDate, toDeviceDate} from '@veduta/domain/calendar';
+import {buildSceneOn} from '@veduta/domain/testing/buildScene';
+import {expect, test} from '@veduta/test/harness/fixtures';
+
+const SCENE_COUNT = 5000;
+const SCENES_PER_DAY = 4;
+const MAX_MOUNTED_TILE_COUNT = 100;
+
+test('mounts only nearby tiles of 5,000 scenes, also while another screen covers the Gallery', async ({app, page}) => {
+  const today = toDeviceDate(new Date());
+  const scenes = Array.from({length: SCENE_COUNT}, (_, index) => buildSceneOn(addToDate(today, {days: -Math.floor(index / SCENES_PER_DAY)})));
+  const jpeg = await sharp({create: {width: 9, height: 16, channels: 3, background: 'navy'}})
+    .jpeg()
+    .toBuffer();
+  await page.route('**/scenes/changes*', route => route.fulfill({json: {scenes, deletedIds: [], isReset: true, cursor: 'end', hasMore: false}}));
+  await page.route('**/files/**', route => route.fulfill({body: jpeg, contentType: 'image/jpeg'}));
+  await app.completeOnboarding();
+  await app.openTab('Gallery');
+  await expect(app.screen.getByText('5,000 scenes')).toBeVisible();
+  const tiles = app.screen.locator('button[aria-label^="Miniature scene"]');
+
+  await tiles.first().click();
+  await app.waitForScene();
+
+  expect(await tiles.count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
+});
