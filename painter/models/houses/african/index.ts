@@ -54,8 +54,8 @@ export const african: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0.9,
-  scale: 1.25,
-  maxHouseCount: 21,
+  scale: 1.5,
+  maxHouseCount: 19,
   palette: {paving: 0xdcb088, wall: 0xb87850, plinth: 0x1c5c3c},
   centrepieces: {
     marketHall: createMarketHall(TROPICAL_CIVIC),

@@ -30,8 +30,8 @@ export const alpine: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 3,
   gap: 1.6,
-  scale: 1.2,
-  maxHouseCount: 18,
+  scale: 1.35,
+  maxHouseCount: 17,
   palette: {paving: 0xc8c0b4, wall: 0x98989c, plinth: 0x8c2428},
   centrepieces: {
     parishChurch: createParishChurch(ALPINE_CIVIC),

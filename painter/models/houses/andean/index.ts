@@ -44,8 +44,8 @@ export const andean: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.1,
   gap: 0,
-  scale: 1.25,
-  maxHouseCount: 24,
+  scale: 1.4,
+  maxHouseCount: 22,
   palette: {paving: 0xc8b8a4, wall: 0x988878, plinth: 0x7c2c38},
   centrepieces: {baroqueChurch: createBaroqueChurch(HIGHLAND_BAROQUE), cabildo: createTownHall(HIGHLAND_BAROQUE), marketHall: createMarketHall(HIGHLAND_BAROQUE)},
 };

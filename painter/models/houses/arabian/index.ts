@@ -30,8 +30,8 @@ export const arabian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0.6,
-  scale: 1.2,
-  maxHouseCount: 22,
+  scale: 1.35,
+  maxHouseCount: 20,
   palette: {paving: 0xd8bc94, wall: 0xc8a070, plinth: 0x145c4c},
   centrepieces: {
     mosque: createDomedMosque(DESERT_STONE, 'bulb'),

@@ -1,6 +1,6 @@
 import {laceTerrace} from '@veduta/painter/models/houses/australian/laceTerrace';
 import {weatherboardCottage} from '@veduta/painter/models/houses/australian/weatherboardCottage';
-import {createClockTower, createGrandHotel, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {cinema, createClockTower, createGrandHotel, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -44,12 +44,13 @@ export const australian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0.3,
-  scale: 1.25,
-  maxHouseCount: 19,
+  scale: 1.45,
+  maxHouseCount: 17,
   palette: {paving: 0xd8c8ac, wall: 0xc0a070, plinth: 0x1c4c54},
   centrepieces: {
     townHall: createTownHall(FEDERATION_CIVIC),
     postOffice: createClockTower(FEDERATION_CIVIC),
+    cinema,
     hotel: createGrandHotel(FEDERATION_CIVIC),
     church: createParishChurch({...FEDERATION_CIVIC, arch: 'pointed', roofPitch: 1, crowns: ['stoneSpire', 'battlements', 'needle']}),
   },

@@ -52,8 +52,8 @@ export const british: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 3.4,
   gap: 0,
-  scale: 1.2,
-  maxHouseCount: 20,
+  scale: 1.3,
+  maxHouseCount: 19,
   palette: {paving: 0xc4bcb0, wall: 0xa89888, plinth: 0x24483c},
   centrepieces: {
     townHall: createTownHall(VICTORIAN_CIVIC),

@@ -3,15 +3,7 @@ import {walkUp} from '@veduta/painter/models/houses/brownstone/walkUp';
 import {createCourthouse, createMarketHall, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, COPPER_ROOFS, createHouseBuilder, FEDERAL_CIVIC, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
-
-const GOTHIC_REVIVAL: CivicStyle = {
-  ...FEDERAL_CIVIC,
-  palette: {...FEDERAL_CIVIC.palette, wall: rowHouse.palette.wall, trim: rowHouse.palette.trim, accent: COPPER_ROOFS},
-  arch: 'pointed',
-  roofPitch: 1.1,
-  crowns: ['stoneSpire', 'needle', 'battlements'],
-};
+import {createHouseBuilder, FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
   if (storeys > 3) return [walkUp, walkUp, rowHouse];
@@ -27,8 +19,8 @@ export const brownstone: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.6,
   gap: 0,
-  scale: 1.15,
-  maxHouseCount: 20,
+  scale: 1.2,
+  maxHouseCount: 19,
   palette: {paving: 0xc4bcb4, wall: 0x98887c, plinth: 0x242c3c},
   centrepieces: {
     cityHall: createTownHall(FEDERAL_CIVIC),

@@ -26,8 +26,8 @@ export const caribbean: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.7,
   gap: 0.8,
-  scale: 1.25,
-  maxHouseCount: 21,
+  scale: 1.45,
+  maxHouseCount: 19,
   palette: {paving: 0xd8c8ac, wall: 0x9c9478, plinth: 0x14585c},
   centrepieces: {
     church: createParishChurch(ISLAND_CIVIC),

@@ -49,8 +49,8 @@ export const centralEuropean: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 3.8,
   gap: 0,
-  scale: 1.2,
-  maxHouseCount: 20,
+  scale: 1.3,
+  maxHouseCount: 19,
   palette: {paving: 0xd0c0ac, wall: 0xb09c84, plinth: 0x2c5444},
   centrepieces: {
     townHall: createTownHall(BAROQUE_CIVIC),

@@ -1,6 +1,6 @@
+import {addMarketStalls} from '@veduta/painter/models/houses/centrepieces/marketHall';
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
 import {
-  addCivicDoor,
   addCivicRoof,
   addHall,
   addLoggia,
@@ -28,10 +28,11 @@ function addArcadedWings(builder: Builder, design: CivicDesign): void {
 }
 
 function addGuildHall(builder: Builder, design: CivicDesign): void {
-  const hall = createMass(design, {width: builder.random.nextBetween(8, 10), depth: 11, height: 2 * CIVIC_STOREY_HEIGHT + 0.8});
+  const hall = createMass(design, {width: builder.random.nextBetween(10, 13), depth: 9.5, height: 2 * CIVIC_STOREY_HEIGHT + 0.8});
   builder.place({x: hall.width / 2 + 2, z: -1.6}, () => {
-    addHall(builder, hall, 'frontGable');
-    addCivicDoor(builder, design, {z: hall.depth / 2});
+    // A plain gable beside a tower would pass for a church.
+    addHall(builder, hall, design.gable ? 'frontGable' : 'hip');
+    addMarketStalls(builder, hall);
   });
 }
 

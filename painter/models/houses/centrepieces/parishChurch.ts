@@ -16,7 +16,7 @@ function buildParishChurch(builder: Builder, design: CivicDesign): void {
   const front = nave.depth / 2;
   const tower = {width: random.nextBetween(4.2, 5.2), height: nave.height + random.nextBetween(11, 15), topStage: 'belfry', finial: 'cross'} as const;
   const cornerX = nave.width / 2 + 0.8;
-  const towerPositions = random.pickItem([[0], [0], [-cornerX], [-cornerX, cornerX]]);
+  const towerPositions = random.pickItem([[0], [0], [0], [-cornerX], [-cornerX], [-cornerX, cornerX]]);
 
   addNave(builder, nave);
   builder.place({z: -front - 1}, () => addNave(builder, createMass(design, {width: nave.width - 3, depth: CHANCEL_LENGTH + 2.6, height: nave.height - 1.4})));

@@ -5,7 +5,7 @@ import {addBlock, addFinial, addPodium, addPortal, addStairs, addUplights, GOLD,
 
 const SANCTUM_HEIGHT = 4;
 
-/** A Hindu temple of Nepal or Bali: a sanctum under a stack of roofs, on a stepped plinth between two shrines. */
+/** A Hindu temple of Nepal or Bali: a sanctum under a stack of roofs, on a stepped plinth with one or two shrines. */
 export function createTieredTemple(palette: Palette, tierCounts: readonly number[]): Centrepiece {
   return createGardenCentrepiece(palette, (builder, finishes) => buildTieredTemple(builder, finishes, builder.random.pickItem(tierCounts)), 'hindu');
 }
@@ -24,7 +24,7 @@ function addShrine(builder: Builder, finishes: Finishes, {tierCount, plinthHeigh
 function buildTieredTemple(builder: Builder, finishes: Finishes, tierCount: number): void {
   const {random} = builder;
   addShrine(builder, finishes, {tierCount, plinthHeight: random.nextBetween(2.4, 5)});
-  for (const side of [-1, 1]) {
+  for (const side of random.pickItem([[-1], [1], [-1, 1], [-1, 1]])) {
     const pose = {scale: random.nextBetween(0.45, 0.62), x: side * 9.4, z: random.nextBetween(-2, 3)};
     builder.place(pose, () => addShrine(builder, finishes, {tierCount: Math.max(2, tierCount - 2), plinthHeight: 2.4}));
   }

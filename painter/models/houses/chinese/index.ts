@@ -40,8 +40,8 @@ export const chinese: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.7,
   gap: 0.4,
-  scale: 1.2,
-  maxHouseCount: 20,
+  scale: 1.35,
+  maxHouseCount: 18,
   palette: {paving: 0xc8c0b4, wall: 0x989ca0, plinth: 0x8c2020},
   centrepieces: {
     pagodaTemple: createPagodaTemple(IMPERIAL_PALETTE, 8),

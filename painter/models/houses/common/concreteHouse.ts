@@ -7,6 +7,7 @@ import {
   addSolidBalcony,
   addStairHead,
   addTerracedBody,
+  addWalls,
   addWaterTank,
   addWindowHood,
   DOOR_PAINTS,
@@ -24,20 +25,23 @@ export const concreteHouse: HouseType = {
   build(builder, house) {
     const {trim} = house;
     const facade: FacadeStyle = {
-      windows: {spacing: 1.9, width: 0.95, height: 1.05, hasBars: true},
+      windows: {spacing: 1.9, width: 0.95, height: 1.05, frame: undefined},
       base: shadeSurface(house.wall, 0.74),
-      bands: trim,
       addShop: addOpenShop,
       decorateWindow({storey, isFront, index, width}) {
         addWindowHood(builder, trim, {width: 1.35, depth: 0.45});
         if (isFront && index === 0 && storey > (house.hasShop ? 1 : 0)) addSolidBalcony(builder, trim, {width});
       },
     };
+    if (house.storeys === 1 || builder.random.nextBoolean(0.45)) {
+      addWalls(builder, house, facade);
+      addFlatRoof(builder, house, {coping: trim, items: [addWaterTank, addRoofLaundry, addStairHead, addShadeCanopy]});
+      return;
+    }
     addTerracedBody(builder, house, {
       facade,
-      coping: trim,
       terraceItems: [addRoofLaundry, addRoofLaundry, addPottedPlants, addShadeCanopy],
-      addTopRoof: top => addFlatRoof(builder, top, {coping: trim, items: top === house ? [addWaterTank, addRoofLaundry, addStairHead] : [addWaterTank]}),
+      addTopRoof: top => addFlatRoof(builder, top, {items: [addWaterTank]}),
     });
   },
 };

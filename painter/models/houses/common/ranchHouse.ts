@@ -8,7 +8,7 @@ const YARD_DEPTH = 1.7;
 export const ranchHouse: HouseType = {
   palette: {
     wall: [...listSurfaces('wood', 0xf0e0bc, 0xa8c4d4, 0xb8c8a4), ...RED_BRICKS.slice(2)],
-    roof: listSurfaces('roof', 0x7c7478, 0x8c6c5c, 0x6c7c94),
+    roof: listSurfaces('roof', 0xa88060, 0xb06850, 0x7088a8),
     trim: LIMEWASHES,
     accent: DOOR_PAINTS,
   },

@@ -41,8 +41,8 @@ export const easternEuropean: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.8,
   gap: 0.7,
-  scale: 1.2,
-  maxHouseCount: 19,
+  scale: 1.35,
+  maxHouseCount: 17,
   palette: {paving: 0xc8c0b4, wall: 0xa89888, plinth: 0x1c4470},
   centrepieces: {
     orthodoxChurch: createOrthodoxChurch(ONION_DOMED),

@@ -5,7 +5,7 @@ import {RED_BRICK} from '@veduta/painter/models/parts';
 /** A log or painted-board cottage with carved window surrounds, a sheet-metal roof and a picket fence. */
 export const izba: HouseType = {
   palette: {
-    wall: listSurfaces('wood', 0xa87040, 0x4c98c0, 0x58a070, 0xe8b850, 0x8c5c38),
+    wall: listSurfaces('wood', 0xc88848, 0x60acd8, 0x70b880, 0xf4c858, 0xb87440),
     roof: listSurfaces('roof', 0x489078, 0xb85440, 0x98a4b0),
     trim: LIMEWASHES,
     accent: [...BLUE_PAINTS, ...listSurfaces('wood', 0x389060)],

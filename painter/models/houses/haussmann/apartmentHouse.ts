@@ -42,7 +42,7 @@ function addCornerDome(builder: Builder, roof: Surface, pose: Pose): void {
 
 function buildApartmentHouse(builder: Builder, {wall, roof, accent, width, depth, storeys, isCorner, hasShop}: House): void {
   const {random} = builder;
-  const hasDome = isCorner && random.nextBoolean(0.22);
+  const hasDome = isCorner && storeys > 2 && random.nextBoolean(0.22);
   const chamfer = isCorner ? CORNER_CHAMFER : 0;
   const plan = createRectangle(width, depth, chamfer);
   const height = GROUND_FLOOR_HEIGHT + (storeys - 1) * UPPER_STOREY_HEIGHT;

@@ -5,10 +5,10 @@ import {newarHouse} from '@veduta/painter/models/houses/himalayan/newarHouse';
 import {tibetanHouse} from '@veduta/painter/models/houses/himalayan/tibetanHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, recolorHouseType, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
-import {GOLD, LIMESTONE} from '@veduta/painter/models/parts';
+import {GOLD} from '@veduta/painter/models/parts';
 
-const NEWAR_CIVIC: CivicStyle = {
-  palette: {...newarHouse.palette, trim: [LIMESTONE], accent: [GOLD]},
+const HILL_CIVIC: CivicStyle = {
+  palette: {wall: tibetanHouse.palette.wall, roof: TIN_ROOFS.slice(0, 2), trim: tibetanHouse.palette.accent, accent: [GOLD]},
   arch: 'flat',
   roofPitch: 0.6,
   crowns: ['tiered'],
@@ -31,14 +31,14 @@ export const himalayan: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0.6,
-  scale: 1.2,
-  maxHouseCount: 22,
+  scale: 1.35,
+  maxHouseCount: 20,
   palette: {paving: 0xd0b498, wall: 0xa88c74, plinth: 0x7c2428},
   centrepieces: {
     stupa: createStupa({wall: LIMEWASHES, roof: LIMEWASHES, trim: tibetanHouse.palette.accent, accent: [GOLD]}, 'round'),
-    tieredTemple: createTieredTemple({...newarHouse.palette, accent: [GOLD]}, [2, 3]),
+    tieredTemple: createTieredTemple({...newarHouse.palette, accent: [GOLD]}, [2, 3, 3, 5]),
     dzong: {...dzong, faith: 'buddhist'},
-    marketHall: createMarketHall(NEWAR_CIVIC),
-    clockTower: createClockTower(NEWAR_CIVIC),
+    marketHall: createMarketHall(HILL_CIVIC),
+    clockTower: createClockTower(HILL_CIVIC),
   },
 };

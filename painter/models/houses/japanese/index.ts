@@ -47,8 +47,8 @@ export const japanese: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.3,
   gap: 0.5,
-  scale: 1.25,
-  maxHouseCount: 21,
+  scale: 1.5,
+  maxHouseCount: 19,
   palette: {paving: 0xc4c0b8, wall: 0x94989c, plinth: 0x28304c},
   centrepieces: {
     castleKeep,

@@ -31,8 +31,8 @@ export const korean: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.6,
   gap: 0.5,
-  scale: 1.2,
-  maxHouseCount: 20,
+  scale: 1.4,
+  maxHouseCount: 18,
   palette: {paving: 0xc8c4b8, wall: 0xa0a0a0, plinth: 0x1c4c5c},
   centrepieces: {
     townGate: createGateTower(DANCHEONG_PALETTE),

@@ -36,8 +36,8 @@ export const latinColonial: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.2,
   gap: 0,
-  scale: 1.22,
-  maxHouseCount: 23,
+  scale: 1.4,
+  maxHouseCount: 21,
   palette: {paving: 0xd8c4a4, wall: 0xb89470, plinth: 0x8c3424},
   centrepieces: {
     baroqueChurch: createBaroqueChurch(COLONIAL_BAROQUE),

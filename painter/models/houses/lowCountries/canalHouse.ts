@@ -4,7 +4,7 @@ import {shadeSurface} from '@veduta/painter/models/kit';
 /** A narrow brick merchant's house, with large windows, an ornamental gable and a hoist beam. */
 export const canalHouse: HouseType = {
   palette: {
-    wall: [...RED_BRICKS, ...listSurfaces('brick', 0x7c4c40, 0x484858, 0xd8a068, 0xf0e4cc)],
+    wall: [...RED_BRICKS, ...listSurfaces('brick', 0x905848, 0x585c70, 0xe0ac70, 0xf4e8d0, 0xe8c898)],
     roof: [...CLAY_TILES, ...GREY_TILES],
     trim: LIMEWASHES,
     accent: listSurfaces('wood', 0x245c48, 0xb83030, 0x283858),

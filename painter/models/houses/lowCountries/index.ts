@@ -53,8 +53,8 @@ export const lowCountries: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 3.6,
   gap: 0,
-  scale: 1.2,
-  maxHouseCount: 26,
+  scale: 1.3,
+  maxHouseCount: 25,
   palette: {paving: 0xccb4a0, wall: 0xa06c58, plinth: 0x8c3c20},
   centrepieces: {
     townHall: createTownHall(BRICK_RENAISSANCE),

@@ -30,8 +30,8 @@ export const medina: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2,
   gap: 0,
-  scale: 1.2,
-  maxHouseCount: 28,
+  scale: 1.4,
+  maxHouseCount: 25,
   palette: {paving: 0xe6c898, wall: 0xc07c50, plinth: 0x1c4c8c},
   centrepieces: {mosque: createCourtyardMosque(RAMMED_EARTH), kasbah: createCastle(RAMMED_EARTH), souk: createBazaar(RAMMED_EARTH)},
 };

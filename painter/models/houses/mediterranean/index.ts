@@ -50,8 +50,8 @@ export const mediterranean: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.2,
   gap: 0.1,
-  scale: 1.2,
-  maxHouseCount: 26,
+  scale: 1.35,
+  maxHouseCount: 24,
   palette: {paving: 0xd8c2a0, wall: 0xc4a47c, plinth: 0x5c2c28},
   centrepieces: {
     baroqueChurch: createBaroqueChurch(SOUTHERN_BAROQUE),

@@ -52,8 +52,8 @@ export const nordic: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 3.4,
   gap: 0.7,
-  scale: 1.22,
-  maxHouseCount: 22,
+  scale: 1.4,
+  maxHouseCount: 20,
   palette: {paving: 0xbcb8b0, wall: 0x84889c, plinth: 0x7c2428},
   centrepieces: {
     timberChurch: createParishChurch(PAINTED_TIMBER),

@@ -1,11 +1,11 @@
-import {createCourthouse, createParishChurch, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {cinema, createCourthouse, createParishChurch, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
 import {timberHouse} from '@veduta/painter/models/houses/common/timberHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {diner} from '@veduta/painter/models/houses/northAmerican/diner';
 import {porchHouse} from '@veduta/painter/models/houses/northAmerican/porchHouse';
-import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 const generalStore = recolorHouseType(timberHouse, porchHouse.palette);
 
@@ -23,8 +23,15 @@ export const northAmerican: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0,
-  scale: 1.25,
-  maxHouseCount: 19,
+  scale: 1.5,
+  maxHouseCount: 17,
   palette: {paving: 0xcfc6b8, wall: 0xa8785c, plinth: 0x24483c},
-  centrepieces: {courthouse: createCourthouse(FEDERAL_CIVIC), townHall: createTownHall(FEDERAL_CIVIC), church: createParishChurch(CARPENTER_GOTHIC), waterTower},
+  centrepieces: {
+    courthouse: createCourthouse(FEDERAL_CIVIC),
+    townHall: createTownHall(FEDERAL_CIVIC),
+    timberChurch: createParishChurch(CARPENTER_GOTHIC),
+    brickChurch: createParishChurch(GOTHIC_REVIVAL),
+    cinema,
+    waterTower,
+  },
 };

@@ -1,8 +1,10 @@
 import {createCastle, createClockTower, createDomedMosque, createOrthodoxChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
+import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {konak} from '@veduta/painter/models/houses/ottoman/konak';
 import {
+  BLUE_PAINTS,
   type CivicStyle,
   CLAY_TILES,
   createHouseBuilder,
@@ -15,7 +17,7 @@ import {
   STOREY_HEIGHT,
   WARM_STONES,
 } from '@veduta/painter/models/houses/parts';
-import {MARBLE, PALE_STONE} from '@veduta/painter/models/parts';
+import {MARBLE, PALE_STONE, TIMBER} from '@veduta/painter/models/parts';
 
 const OTTOMAN_STONE: CivicStyle = {
   palette: {wall: [...WARM_STONES, PALE_STONE], roof: CLAY_TILES, trim: [PALE_STONE, MARBLE], accent: listSurfaces('roof', 0x7c90ac, 0x6884a4, 0x58a0a0)},
@@ -28,10 +30,11 @@ const OTTOMAN_STONE: CivicStyle = {
 };
 
 const tiledBlock = recolorHouseType(apartmentBlock, {roof: CLAY_TILES, wall: [...PASTEL_RENDERS, ...LIMEWASHES], accent: LIMEWASHES});
+const stoneHouse = recolorHouseType(colonialHouse, {wall: [...WARM_STONES, ...LIMEWASHES], accent: [TIMBER, ...BLUE_PAINTS.slice(1)]});
 
 function listHouseTypes({storeys}: HousePlot): HouseType[] {
   if (storeys > 3) return [tiledBlock];
-  return storeys === 3 ? [konak, konak, tiledBlock] : [konak];
+  return storeys === 3 ? [konak, konak, tiledBlock] : [konak, konak, konak, stoneHouse];
 }
 
 /** Turkey, the Balkans and the Caucasus: jettied houses under wide, tiled eaves. */
@@ -43,8 +46,8 @@ export const ottoman: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0.8,
-  scale: 1.2,
-  maxHouseCount: 22,
+  scale: 1.4,
+  maxHouseCount: 20,
   palette: {paving: 0xd4c0a4, wall: 0xb8a080, plinth: 0x14585c},
   centrepieces: {
     mosque: createDomedMosque(OTTOMAN_STONE, 'cone'),

@@ -26,7 +26,7 @@ export const konak: HouseType = {
   build(builder, house) {
     addRecessedBody(builder, house, 0.5, body => {
       const {trim, width, depth, storeys} = body;
-      const upper: FacadeStyle = {windows: {spacing: 1.55, width: 0.58, height: 1.05, hasBars: true}, corners: trim, bands: trim, base: trim, baseHeight: 0.25};
+      const upper: FacadeStyle = {windows: {spacing: 1.55, width: 0.58, height: 1.05}, base: trim, baseHeight: 0.25};
       addJettiedWalls(builder, body, {groundWall: builder.random.pickItem(WARM_STONES), overhang: 0.35, ground: {cladding: 'masonry', windows: {shape: 'segmental'}}, upper});
       addPitchedRoof(builder, body, {form: 'hip', rise: 1.7, overhang: 0.5, chimney: body.wall});
       if (storeys === 1) return;

@@ -1,6 +1,6 @@
 import type {CivicStyle} from '@veduta/painter/models/houses/parts/civicDesign';
 import {listSurfaces} from '@veduta/painter/models/houses/parts/finishes';
-import {COPPER_ROOFS, LIMEWASHES, RED_BRICKS, SLATES, TIN_ROOFS} from '@veduta/painter/models/houses/parts/swatches';
+import {COPPER_ROOFS, LIMEWASHES, RED_BRICKS, SLATES, TIN_ROOFS, WARM_STONES} from '@veduta/painter/models/houses/parts/swatches';
 import {GOLD, LIMESTONE, PALE_STONE, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 /** Brick and limestone public buildings with white porticoes, shared by the North American kits. */
@@ -11,6 +11,15 @@ export const FEDERAL_CIVIC: CivicStyle = {
   crowns: ['domed', 'staged', 'pyramid', 'turreted'],
   porches: ['portico', 'portico', 'frontispiece'],
   cladding: 'masonry',
+};
+
+/** Brick and sandstone churches. */
+export const GOTHIC_REVIVAL: CivicStyle = {
+  ...FEDERAL_CIVIC,
+  palette: {wall: [...RED_BRICKS, ...WARM_STONES], roof: SLATES, trim: [PALE_STONE], accent: COPPER_ROOFS},
+  arch: 'pointed',
+  roofPitch: 1.1,
+  crowns: ['stoneSpire', 'needle', 'battlements', 'staged'],
 };
 
 /** White boarded churches and hotels. */

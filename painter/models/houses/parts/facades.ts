@@ -43,7 +43,7 @@ export interface FacadeStyle {
 export function addDoor(builder: Builder, {accent, trim}: Finishes, options: Pose & {shape?: ArchShape}): void {
   builder.place(options, () => {
     addWindow(builder, {width: 0.95, height: WINDOW_HEAD_HEIGHT, shape: options.shape, glass: accent, frame: trim});
-    builder.addLight({radius: 3.4, intensity: 1.3, y: 1.7, z: 0.9});
+    builder.addLight({radius: 5.5, intensity: 1.9, y: 1.7, z: 1.7});
   });
 }
 

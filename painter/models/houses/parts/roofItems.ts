@@ -13,6 +13,12 @@ function addPosts(builder: Builder, surface: Surface, plan: Polygon, height: num
   builder.repeatAt(plan, () => builder.addBox(surface, {width: 0.11, height, depth: 0.11}));
 }
 
+/** The posts of a sitting place, and its lamp. */
+function addCanopyFrame(builder: Builder): void {
+  addPosts(builder, TIMBER, CANOPY_PLAN, CANOPY_HEIGHT);
+  builder.addLight({radius: 3.2, intensity: 1.8, y: 1.1});
+}
+
 export function addWaterTank(builder: Builder): void {
   builder.addBox(CONCRETE, {width: 1.2, height: 0.45, depth: 1.2});
   builder.addLathe(builder.random.pickItem(TANK_PLASTICS), {profile: listPoints([0.56, 0.45], [0.56, 1.35], [0.2, 1.62])});
@@ -68,13 +74,13 @@ export function addPottedPlants(builder: Builder): void {
 
 /** A slatted frame with a vine on it. */
 export function addPergola(builder: Builder): void {
-  addPosts(builder, TIMBER, CANOPY_PLAN, CANOPY_HEIGHT);
+  addCanopyFrame(builder);
   builder.repeatAlong({length: 1.7, count: 4, includesEnds: true, y: CANOPY_HEIGHT}, () => builder.addBox(TIMBER, {width: 0.14, height: 0.1, depth: 2.1}));
   builder.repeatAt(listPoints([-0.35, -0.4], [0.45, 0.2]), () => builder.addSphere(GARDEN_LEAVES, {radius: 0.45, scale: [1.3, 0.5, 1.3], y: CANOPY_HEIGHT + 0.15}));
 }
 
 export function addShadeCanopy(builder: Builder): void {
-  addPosts(builder, TIMBER, CANOPY_PLAN, CANOPY_HEIGHT);
+  addCanopyFrame(builder);
   builder.addLoft(builder.random.pickItem([...BRIGHT_CLOTHS.slice(0, 3), WHITE_PAINT]), {
     plan: CANOPY_PLAN,
     rings: listPoints([0, -0.15], [0.15, -0.15], [0.55, 0.8]),

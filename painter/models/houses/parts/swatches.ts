@@ -16,7 +16,7 @@ export const SLATES = listSurfaces('roof', 0x5c6880, 0x6a7488, 0x505c78);
 export const TIN_ROOFS = listSurfaces('roof', 0xcc5040, 0x3c9490, 0xd0784c, 0xb4c0c8, 0x4880b8);
 export const COPPER_ROOFS = listSurfaces('roof', 0x58ac94, 0x3c8c7c, 0x566a8a);
 export const THATCHES = listSurfaces('fabric', 0xd0a860, 0xbc9458);
-export const FELT_DECKS = listSurfaces('concrete', 0x7c7e8c, 0x96949a, 0xb0aeb0);
+export const FELT_DECKS = listSurfaces('concrete', 0x74788c, 0x8c8c9c, 0xb09884);
 export const TERRACE_DECKS = listSurfaces('concrete', 0xd89870, 0xdcd0bc, 0xc8bcac, 0xcc8064);
 
 export const DOOR_PAINTS = listSurfaces('wood', 0xc83c34, 0x2b7a62, 0x2c5890, 0xe8b030, 0x30384c);

@@ -42,8 +42,8 @@ export const persian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.6,
   gap: 0.3,
-  scale: 1.2,
-  maxHouseCount: 23,
+  scale: 1.35,
+  maxHouseCount: 21,
   palette: {paving: 0xd8bc98, wall: 0xc09868, plinth: 0x184888},
   centrepieces: {
     mosque: createDomedMosque(TILED_BRICK, 'bulb'),

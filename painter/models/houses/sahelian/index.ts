@@ -1,12 +1,13 @@
-import {createMarketHall, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {roundhouse} from '@veduta/painter/models/houses/common/roundhouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {type CivicStyle, createHouseBuilder, type HouseType, listSurfaces, OCHRE_RENDERS, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {earthHouse} from '@veduta/painter/models/houses/sahelian/earthHouse';
 import {earthMosque} from '@veduta/painter/models/houses/sahelian/earthMosque';
+import {earthPalace} from '@veduta/painter/models/houses/sahelian/earthPalace';
 
-const SUDANESE_CIVIC: CivicStyle = {palette: earthHouse.palette, arch: 'parabolic', roofPitch: 0, crowns: ['battlements'], porches: ['arcade', 'frontispiece']};
+const SUDANESE_CIVIC: CivicStyle = {palette: earthHouse.palette, arch: 'parabolic', roofPitch: 0, crowns: ['lantern'], porches: ['arcade']};
 
 const paintedHouse = recolorHouseType(concreteHouse, {wall: [...OCHRE_RENDERS, ...listSurfaces('plaster', 0x78c4bc)]});
 
@@ -24,8 +25,8 @@ export const sahelian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.2,
   gap: 0.8,
-  scale: 1.25,
-  maxHouseCount: 22,
+  scale: 1.45,
+  maxHouseCount: 20,
   palette: {paving: 0xe8c898, wall: 0xc08454, plinth: 0x24487c},
-  centrepieces: {earthMosque, marketHall: createMarketHall(SUDANESE_CIVIC), townHall: createTownHall(SUDANESE_CIVIC)},
+  centrepieces: {earthMosque, marketHall: createMarketHall(SUDANESE_CIVIC), earthPalace},
 };

@@ -31,8 +31,8 @@ export const southAsian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.4,
   gap: 0.1,
-  scale: 1.2,
-  maxHouseCount: 25,
+  scale: 1.4,
+  maxHouseCount: 23,
   palette: {paving: 0xdcc098, wall: 0xc08c64, plinth: 0x8c2c3c},
   centrepieces: {
     shikharaTemple,

@@ -52,11 +52,18 @@ function addMandapa(builder: Builder, finishes: Finishes, width: number): void {
   addDome(builder, accent, {radius: 0.85, finial: 'spike', y: WALL_HEIGHT - 0.2 + width * 0.5});
 }
 
+function addSideShrine(builder: Builder, finishes: Finishes): void {
+  const height = 3.4;
+  addBlock(builder, finishes.wall, {plan: createRectangle(3.6, 3.6), height, cornice: finishes.accent, windows: {shape: 'ogee', spacing: 3, storeyHeight: 3, glass: LIT_GLASS}});
+  addShikhara(builder, finishes, {radius: 1.8, height: 5.6, y: height});
+}
+
 function buildShikharaTemple(builder: Builder, finishes: Finishes): void {
   const {random} = builder;
   const radius = random.nextBetween(3.8, 4.6);
   const height = random.nextBetween(13, 19);
-  const plan = createRectangle(13, 19);
+  const hasSideShrines = random.nextBoolean();
+  const plan = createRectangle(hasSideShrines ? 21 : 13, 19);
   addPodium(builder, finishes.trim, {plan, height: PLINTH_HEIGHT, stepCount: 2});
   addStairs(builder, finishes.accent, {width: 4, height: PLINTH_HEIGHT, depth: 2.4, z: 9.5});
   builder.place({y: PLINTH_HEIGHT, z: 4.2}, () => addMandapa(builder, finishes, random.nextBetween(7, 9)));
@@ -73,6 +80,7 @@ function buildShikharaTemple(builder: Builder, finishes: Finishes): void {
     );
     addFlagpole(builder, {height: 6, pattern: SAFFRON_FLAG, x: 1, y: WALL_HEIGHT + height - 1});
   });
+  if (hasSideShrines) builder.mirrorX(() => builder.place({x: 7.8, y: PLINTH_HEIGHT, z: 5}, () => addSideShrine(builder, finishes)));
   addUplights(builder, {plan});
 }
 

@@ -12,7 +12,7 @@ const MONSOON_CIVIC: CivicStyle = {
   palette: {wall: listSurfaces('plaster', 0xc85844, 0xfaf3e2, 0xf6d488), roof: CLAY_TILES, trim: LIMEWASHES, accent: [GOLD, TERRACOTTA, GREEN_COPPER]},
   arch: 'round',
   roofPitch: 0.7,
-  crowns: ['kiosk', 'pyramid', 'tiered'],
+  crowns: ['kiosk', 'kiosk', 'tiered'],
   porches: ['arcade', 'frontispiece'],
 };
 
@@ -29,8 +29,8 @@ export const southIndian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.5,
   gap: 0.5,
-  scale: 1.2,
-  maxHouseCount: 22,
+  scale: 1.4,
+  maxHouseCount: 20,
   palette: {paving: 0xdcbc94, wall: 0xb87858, plinth: 0x1c5848},
   centrepieces: {
     gopuramTemple,

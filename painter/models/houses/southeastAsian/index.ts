@@ -24,7 +24,7 @@ const STRAITS_CIVIC: CivicStyle = {
   palette: {wall: listSurfaces('plaster', 0xfaf3e2, 0xf8dc90, 0xf4c8b0), roof: CLAY_TILES, trim: LIMEWASHES, accent: [GOLD, ...listSurfaces('gloss', 0x28987c, 0x3080c0)]},
   arch: 'round',
   roofPitch: 0.75,
-  crowns: ['tiered', 'tiered', 'pyramid'],
+  crowns: ['tiered'],
   porches: ['arcade', 'frontispiece'],
   dome: 'bulbous',
 };
@@ -53,8 +53,8 @@ export const southeastAsian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.6,
   gap: 0.4,
-  scale: 1.2,
-  maxHouseCount: 22,
+  scale: 1.4,
+  maxHouseCount: 20,
   palette: {paving: 0xd4c0a0, wall: 0xa89478, plinth: 0x14585c},
   centrepieces: {
     wat,

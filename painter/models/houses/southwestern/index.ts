@@ -51,8 +51,8 @@ export const southwestern: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2,
   gap: 0.6,
-  scale: 1.25,
-  maxHouseCount: 18,
+  scale: 1.5,
+  maxHouseCount: 16,
   palette: {paving: 0xdcc8a8, wall: 0xc08860, plinth: 0x186468},
   centrepieces: {mission: createBaroqueChurch(MISSION_REVIVAL), cityHall: createTownHall(MISSION_REVIVAL), courthouse: createCourthouse(MISSION_REVIVAL), waterTower},
 };

@@ -20,8 +20,8 @@ export const victorian: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 3,
   gap: 0.3,
-  scale: 1.2,
-  maxHouseCount: 22,
+  scale: 1.35,
+  maxHouseCount: 20,
   palette: {paving: 0xd0c8bc, wall: 0xa89c90, plinth: 0x2c4468},
   centrepieces: {
     grandHotel: createGrandHotel({...CARPENTER_GOTHIC, crowns: ['pyramid', 'domed']}),

@@ -9,7 +9,7 @@ const INDOCHINESE_CIVIC: CivicStyle = {
   palette: {...merchantHouse.palette, trim: LIMEWASHES, accent: CLAY_TILES},
   arch: 'round',
   roofPitch: 0.65,
-  crowns: ['tiered', 'pyramid'],
+  crowns: ['tiered', 'tiered', 'lookout'],
   porches: ['arcade', 'frontispiece'],
 };
 
@@ -26,8 +26,8 @@ export const vietnamese: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 2.6,
   gap: 0,
-  scale: 1.2,
-  maxHouseCount: 27,
+  scale: 1.35,
+  maxHouseCount: 25,
   palette: {paving: 0xccbca4, wall: 0xa89478, plinth: 0x8c2424},
   centrepieces: {
     pagodaTemple: createPagodaTemple(TEMPLE_PALETTE, 8),

@@ -33,8 +33,8 @@ const SEA_FORT: CivicStyle = {
   cladding: 'masonry',
 };
 
-function listHouseTypes({storeys}: HousePlot): HouseType[] {
-  return storeys > 2 ? [cubicHouse, cubicHouse, tiledHouse] : [cubicHouse, cubicHouse, cubicHouse, tiledHouse];
+function listHouseTypes({townSize}: HousePlot): HouseType[] {
+  return townSize === 'city' ? [cubicHouse, cubicHouse, tiledHouse] : [cubicHouse, cubicHouse, cubicHouse, tiledHouse];
 }
 
 /** The Aegean, Andalusia and the North African coast: white cubes with blue joinery. */
@@ -46,8 +46,8 @@ export const whitewashed: HouseKit = {
   storeyHeight: STOREY_HEIGHT,
   roofHeight: 1.8,
   gap: 0.2,
-  scale: 1.25,
-  maxHouseCount: 27,
+  scale: 1.4,
+  maxHouseCount: 25,
   palette: {paving: 0xd0c4b4, wall: 0xc8b498, plinth: 0x1c5498},
   centrepieces: {
     orthodoxChurch: createOrthodoxChurch({...LIMEWASHED, palette: {...LIMEWASHED.palette, roof: [...LIMEWASHES, TERRACOTTA]}, gables: ['bell']}),
