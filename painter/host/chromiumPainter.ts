@@ -8,7 +8,7 @@ import type {PaintedVideo, Painter, RecapFrame} from '@veduta/painter/host/paint
 import {createSceneFiles, decodePreview} from '@veduta/painter/host/sceneFiles';
 import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
-import type {DrawRequest, EncodedVideo} from '@veduta/painter/protocol/pageApi';
+import type {Base64, DrawRequest, EncodedVideo} from '@veduta/painter/protocol/pageApi';
 
 /** The smallest width at which both sides of a 9:16 frame are even, as H.264 requires. */
 const WIDTH_STEP = 18;
@@ -24,7 +24,7 @@ export interface ChromiumPainterOptions {
 
 export interface ChromiumPainter extends Painter {
   /** Returns a JPEG of a video's frame at each phase of the loop, from 0 to 1. */
-  paintLoopFrames(brief: Brief, phases: number[]): Promise<Uint8Array[]>;
+  paintLoopFrames(brief: Brief, phases: number[]): Promise<Buffer[]>;
 }
 
 /** Launches Chromium, and resolves once the painter's page is ready. */
@@ -42,7 +42,7 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
       browser.runJob(async page => {
         const layout = composeLayout(brief);
         const jpeg = await page.evaluate((api, request) => api.drawImage(request), createRequest(brief, layout, IMAGE_SIZES[brief.quality]));
-        return {...(await createSceneFiles(jpeg)), layout};
+        return {...(await createSceneFiles(decodeBase64(jpeg))), layout};
       }, signal),
     paintVideo: ({brief, layout}, signal) =>
       browser.runJob(
@@ -51,9 +51,11 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
       ),
     paintRecap: ({title, frames}, signal) => browser.runJob(async page => toPaintedVideo(await encodeRecap(page, title, frames, scaleSize(VIDEO_SIZE, scale))), signal),
     paintLoopFrames: (brief, phases) =>
-      browser.runJob(page =>
-        page.evaluate((api, input) => api.drawLoopFrames(input.request, input.phases), {request: createRequest(brief, composeLayout(brief), VIDEO_SIZE), phases}),
-      ),
+      browser.runJob(async page => {
+        const request = createRequest(brief, composeLayout(brief), VIDEO_SIZE);
+        const jpegs = await page.evaluate((api, input) => api.drawLoopFrames(input.request, input.phases), {request, phases});
+        return jpegs.map(decodeBase64);
+      }),
     canEncodeVideo: () => Promise.resolve(hasVideoEncoder),
     close: () => browser.close(),
   };
@@ -67,9 +69,9 @@ function scaleSize(size: Size, scale: number): Size {
 async function encodeRecap(page: BrowserSession['page'], title: string, frames: RecapFrame[], size: Size): Promise<EncodedVideo> {
   const writer = await page.evaluateHandle((api, outline) => api.startRecap(outline), {title, sceneCount: frames.length, size});
   for (const frame of frames) {
-    const jpeg = new Uint8Array(await frame.loadImage());
+    const jpeg = await frame.loadImage();
     const ink = measureInk(await decodePreview(jpeg), TEXT_REGIONS.story);
-    await writer.evaluate((recap, scene) => recap.addScene(scene), {jpeg, caption: frame.caption, ink});
+    await writer.evaluate((recap, scene) => recap.addScene(scene), {jpeg: jpeg.toString('base64'), caption: frame.caption, ink});
   }
   const video = await writer.evaluate(recap => recap.finishRecap());
   await writer.dispose();
@@ -77,5 +79,9 @@ async function encodeRecap(page: BrowserSession['page'], title: string, frames: 
 }
 
 async function toPaintedVideo({mp4, posterJpeg, durationSeconds}: EncodedVideo): Promise<PaintedVideo> {
-  return {...(await createSceneFiles(mp4, posterJpeg)), durationSeconds};
+  return {...(await createSceneFiles(decodeBase64(mp4), decodeBase64(posterJpeg))), durationSeconds};
+}
+
+function decodeBase64(text: Base64): Buffer {
+  return Buffer.from(text, 'base64');
 }

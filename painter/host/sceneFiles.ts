@@ -11,16 +11,17 @@ const JPEG_QUALITY = 84;
 const BLANK_TOLERANCE = 4;
 
 /** Derives the preview, thumbnail and inks from `poster`, which for an image is the original. Rejects a blank picture. */
-export async function createSceneFiles(original: Uint8Array, poster: Uint8Array = original): Promise<PaintedScene> {
+export async function createSceneFiles(original: Buffer, poster = original): Promise<PaintedScene> {
   const image = await decodePreview(poster);
   if (isBlank(image)) throw new Error('The painter drew a blank picture.');
   const source = sharp(image.pixels, {raw: {...PREVIEW_SIZE, channels: 3}}).jpeg({quality: JPEG_QUALITY});
   const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, THUMBNAIL_REGION).resize(THUMBNAIL_WIDTH).toBuffer()]);
-  return {files: {original: Buffer.from(original.buffer, original.byteOffset, original.byteLength), preview, thumbnail}, inks: measureInks(image)};
+  return {files: {original, preview, thumbnail}, inks: measureInks(image)};
 }
 
-export async function decodePreview(jpeg: Uint8Array): Promise<RgbImage> {
-  return {...PREVIEW_SIZE, pixels: await sharp(jpeg).resize(PREVIEW_SIZE).removeAlpha().raw().toBuffer()};
+export async function decodePreview(jpeg: Buffer): Promise<RgbImage> {
+  // Chromium embeds an sRGB profile, and converting from it would take longer than decoding.
+  return {...PREVIEW_SIZE, pixels: await sharp(jpeg, {ignoreIcc: true}).resize(PREVIEW_SIZE).removeAlpha().raw().toBuffer()};
 }
 
 export function cropImage(image: Sharp, {width, height}: Size, region: Region): Sharp {

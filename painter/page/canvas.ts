@@ -1,4 +1,5 @@
 import type {Size} from '@veduta/domain/framing';
+import type {Base64} from '@veduta/painter/protocol/pageApi';
 
 const JPEG_QUALITY = 0.94;
 
@@ -10,10 +11,10 @@ export function createCanvasContext({width, height}: Size, {isOpaque = false} = 
   return context;
 }
 
-export function encodeJpeg(image: ImageData): Uint8Array {
+export function encodeJpeg(image: ImageData): Base64 {
   const context = createCanvasContext(image);
   context.putImageData(image, 0, 0);
   // `toBlob` waits for idle time, which can take a second on a busy machine.
   const [, base64] = context.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
-  return Uint8Array.fromBase64(base64);
+  return base64;
 }

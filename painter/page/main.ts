@@ -5,7 +5,7 @@ import {createSceneFrames} from '@veduta/painter/page/sceneFrames';
 import {drawLoop} from '@veduta/painter/page/video/loop';
 import {canEncodeVideo} from '@veduta/painter/page/video/mp4Writer';
 import {startRecap} from '@veduta/painter/page/video/recap';
-import type {DrawRequest, PageApi} from '@veduta/painter/protocol/pageApi';
+import type {Base64, DrawRequest, PageApi} from '@veduta/painter/protocol/pageApi';
 
 /** The entry point of the page script. */
 export async function createPageApi(): Promise<PageApi> {
@@ -21,7 +21,7 @@ export async function createPageApi(): Promise<PageApi> {
   };
 }
 
-function drawJpegs(gpu: Gpu, request: DrawRequest, {phases, isAnimated}: {phases: number[]; isAnimated: boolean}): Uint8Array[] {
+function drawJpegs(gpu: Gpu, request: DrawRequest, {phases, isAnimated}: {phases: number[]; isAnimated: boolean}): Base64[] {
   const frames = createSceneFrames(gpu, request, {isAnimated});
   const jpegs = phases.map(phase => {
     frames.drawFrame(phase);

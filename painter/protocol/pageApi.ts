@@ -4,6 +4,9 @@ import type {Ink, Size} from '@veduta/domain/framing';
 /** The global variable that holds the exports of the page script. */
 export const PAGE_GLOBAL_NAME = 'vedutaPage';
 
+/** Files cross as strings, because Playwright converts typed arrays byte by byte. */
+export type Base64 = string;
+
 export interface DrawRequest {
   brief: Brief;
   /** A string, because Playwright serializes large objects much more slowly than JSON does. */
@@ -18,14 +21,14 @@ export interface RecapOutline {
 }
 
 export interface RecapScene {
-  jpeg: Uint8Array;
+  jpeg: Base64;
   caption: string;
   ink: Ink;
 }
 
 export interface EncodedVideo {
-  mp4: Uint8Array;
-  posterJpeg: Uint8Array;
+  mp4: Base64;
+  posterJpeg: Base64;
   durationSeconds: number;
 }
 
@@ -35,9 +38,9 @@ export interface PageApi {
   canDraw(): boolean;
   canEncodeVideo(): Promise<boolean>;
   /** Returns a JPEG. */
-  drawImage(request: DrawRequest): Uint8Array;
+  drawImage(request: DrawRequest): Base64;
   /** Returns a JPEG of the loop's frame at each phase, from 0 to 1. */
-  drawLoopFrames(request: DrawRequest, phases: number[]): Uint8Array[];
+  drawLoopFrames(request: DrawRequest, phases: number[]): Base64[];
   drawLoop(request: DrawRequest): Promise<EncodedVideo>;
   startRecap(outline: RecapOutline): Promise<RecapWriter>;
 }

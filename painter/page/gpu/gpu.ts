@@ -52,7 +52,9 @@ export class Gpu {
 
   isContextLost(): boolean {
     const context = this.renderer.getContext();
-    // `getError` waits for the GPU process, so it also notices a crash that no event has reported yet.
+    // Reading a pixel waits for the GPU process, which reveals a crash that no event has reported yet.
+    this.renderer.setRenderTarget(null);
+    context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
     return context.getError() === context.CONTEXT_LOST_WEBGL || context.isContextLost();
   }
 

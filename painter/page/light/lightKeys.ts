@@ -87,8 +87,8 @@ const CLEAR_GOLDEN_HOUR: LightKey = {
 
 const OVERCAST_GOLDEN_HOUR: LightKey = {
   ...CLEAR_GOLDEN_HOUR,
-  sunColor: [0xffbe88, 1.1],
-  ambientColor: [0xb4acdc, 0.56],
+  sunColor: [0xffc898, 1.1],
+  ambientColor: [0xb4b4e0, 0.6],
   zenithColor: 0x45446f,
   horizonColor: 0xc8948e,
   floorColor: 0x7e6a8c,
@@ -160,8 +160,8 @@ const CLEAR_NIGHT: LightKey = {
 
 const OVERCAST_NIGHT: LightKey = {
   ...CLEAR_NIGHT,
-  sunColor: [0x94b0ff, 0.24],
-  ambientColor: [0x748ee0, 0.35],
+  sunColor: [0x94b0ff, 0.3],
+  ambientColor: [0x7894e4, 0.42],
   zenithColor: 0x0e1640,
   horizonColor: 0x2a3c80,
   floorColor: 0x192456,

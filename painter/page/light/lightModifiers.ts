@@ -13,6 +13,8 @@ export interface LightModifier {
   cause: keyof Weather;
   /** The shift of `horizonColor` also applies to the sky ramp. */
   shifts: Partial<Record<LightColorName, ColorShift>>;
+  /** The shift fades out along the sky ramp, whose deep blues it would turn grey. */
+  isNearHorizon?: boolean;
   minLampLevel?: number;
   minDarkness?: number;
   minShadowSoftness?: number;
@@ -22,6 +24,7 @@ export interface LightModifier {
 export const LIGHT_MODIFIERS: LightModifier[] = [
   {
     cause: 'heat',
+    isNearHorizon: true,
     shifts: {
       sunColor: {hue: 0xffe0a8, amount: 0.5, gain: 1.1},
       ambientColor: {hue: 0xffe0c8, amount: 0.25, gain: 1},
@@ -33,6 +36,7 @@ export const LIGHT_MODIFIERS: LightModifier[] = [
   },
   {
     cause: 'frost',
+    isNearHorizon: true,
     shifts: {
       ambientColor: {hue: 0xb0ccff, amount: 0.5, gain: 1},
       horizonColor: {hue: 0xd4e2ff, amount: 0.6, gain: 1.08},
@@ -42,18 +46,18 @@ export const LIGHT_MODIFIERS: LightModifier[] = [
   {
     cause: 'rainfall',
     shifts: {
-      sunColor: {hue: 0xe8f0ff, amount: 0.4, gain: 0.7},
-      ambientColor: {hue: 0xa8cce8, amount: 0.6, gain: 0.66},
+      sunColor: {hue: 0xd8e8ff, amount: 0.6, gain: 0.62},
+      ambientColor: {hue: 0xa0c4ec, amount: 0.7, gain: 0.52},
       zenithColor: {hue: 0x3c6480, amount: 0.8, gain: 0.4},
       horizonColor: {hue: 0x5c94ac, amount: 0.9, gain: 0.32},
       floorColor: {hue: 0x48809c, amount: 0.9, gain: 0.26},
-      glowColor: {hue: 0xe0f0d8, amount: 0.4, gain: 0.35},
+      glowColor: {hue: 0xb8e4f0, amount: 0.85, gain: 0.45},
       cloudLitColor: {hue: 0xb8d4e8, amount: 0.7, gain: 0.52},
       cloudShadeColor: {hue: 0x507494, amount: 0.7, gain: 0.34},
       litTint: {hue: 0xc8e0f0, amount: 0.5, gain: 0.8},
       shadeTint: {hue: 0x7c9cc0, amount: 0.5, gain: 0.8},
     },
-    minLampLevel: 0.85,
+    minLampLevel: 0.75,
     minDarkness: 0.34,
   },
   {
@@ -102,11 +106,11 @@ export const LIGHT_MODIFIERS: LightModifier[] = [
   {
     cause: 'haze',
     shifts: {
-      sunColor: {hue: 0xffcc90, amount: 0.7, gain: 0.72},
-      ambientColor: {hue: 0xecd4c0, amount: 0.7, gain: 1.05},
+      sunColor: {hue: 0xffcc90, amount: 0.7, gain: 0.88},
+      ambientColor: {hue: 0xecd4c0, amount: 0.5, gain: 0.92},
       zenithColor: {hue: 0x9c8c94, amount: 0.85, gain: 1.25},
       horizonColor: {hue: 0xecc490, amount: 1, gain: 0.9},
-      floorColor: {hue: 0xcca07c, amount: 1, gain: 0.72},
+      floorColor: {hue: 0xb89484, amount: 1, gain: 0.52},
       glowColor: {hue: 0xffc070, amount: 0.9, gain: 0.9},
       cloudLitColor: {hue: 0xffe0b8, amount: 0.9, gain: 0.8},
       cloudShadeColor: {hue: 0xc8a890, amount: 0.9, gain: 0.9},

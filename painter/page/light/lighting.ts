@@ -55,8 +55,10 @@ function applyModifier(lighting: Lighting, modifier: LightModifier, strength: nu
     const shift = shifts[name];
     if (!shift) continue;
     const colors = name === 'horizonColor' ? [lighting[name], ...lighting.skyRamp] : [lighting[name]];
-    for (const color of colors)
-      shiftColor(color, {hue: shift.hue, amount: shift.amount * strength * hueStrength, gain: MathUtils.lerp(1, shift.gain, strength * Math.sqrt(hueStrength))});
+    colors.forEach((color, index) => {
+      const weight = modifier.isNearHorizon ? strength * (1 - MathUtils.smoothstep(index, 2, 7)) : strength;
+      shiftColor(color, {hue: shift.hue, amount: shift.amount * weight * hueStrength, gain: MathUtils.lerp(1, shift.gain, weight * Math.sqrt(hueStrength))});
+    });
   }
   lighting.lampLevel = Math.max(lighting.lampLevel, minLampLevel * strength);
   lighting.darkness = Math.max(lighting.darkness, minDarkness * strength);

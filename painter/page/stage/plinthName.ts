@@ -18,11 +18,15 @@ const MAX_WIDELY_SPACED_LENGTH = 13;
 /** Their languages have a dotted capital İ. */
 const DOTTED_I_COUNTRIES = ['TR', 'AZ'];
 
+export function toCapitalName({name, country}: Brief['place']): string {
+  return name.toLocaleUpperCase(DOTTED_I_COUNTRIES.includes(country) ? 'tr' : 'en');
+}
+
 /** Returns a texture for NAME_AREA whose alpha is the town's name in capitals, shrunk to fit with its accents. */
-export function createNameTexture({place: {name, country}, quality}: Brief, pixelsPerUnit: number): Texture {
+export function createNameTexture({place, quality}: Brief, pixelsPerUnit: number): Texture {
   const width = Math.ceil(NAME_AREA.width * pixelsPerUnit);
   const height = Math.ceil(NAME_AREA.height * pixelsPerUnit);
-  const text = name.toLocaleUpperCase(DOTTED_I_COUNTRIES.includes(country) ? 'tr' : 'en');
+  const text = toCapitalName(place);
   const context = createCanvasContext({width, height});
   context.font = `700 ${LAYOUT_FONT_PIXELS}px ${NAME_FONT_FAMILY}`;
   context.letterSpacing = text.length <= MAX_WIDELY_SPACED_LENGTH ? '0.3em' : '0.1em';

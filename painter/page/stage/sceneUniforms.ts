@@ -1,4 +1,5 @@
 import {LAND, PLINTH, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {createLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {Random} from '@veduta/painter/models/kit';
 import {createGridTexture} from '@veduta/painter/page/gpu/gpu';
 import {toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
@@ -24,13 +25,13 @@ export function shareSceneUniforms({passes, brief, layout, weather, lighting, to
     uPlinthOverhang: PLINTH.overhang,
     uFloorLevel: PLINTH.bottom,
     uWaterLevel: WATER_LEVEL,
-    uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? Array<number>(9).fill(0)))),
+    uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? createLandGrid(() => LAND.size)))),
     uNameArea: toAreaUniform(NAME_AREA),
     uName: passes.trackResource(createNameTexture(brief, passes.pixelsPerUnit * supersampling)),
   });
 }
 
 /** Names the field `sunColor` `uSunColor`, for example. */
-function toUniforms(fields: Record<string, Uniforms[keyof Uniforms]>): Uniforms {
+export function toUniforms(fields: Record<string, Uniforms[keyof Uniforms]>): Uniforms {
   return Object.fromEntries(Object.entries(fields).map(([name, value]) => [`u${name[0].toUpperCase()}${name.slice(1)}`, value]));
 }

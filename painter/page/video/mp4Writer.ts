@@ -1,6 +1,7 @@
 import {BufferTarget, canEncodeVideo as canEncodeCodec, Mp4OutputFormat, Output, VideoSample, VideoSampleSource} from 'mediabunny';
 
 import {type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import type {EncodedVideo} from '@veduta/painter/protocol/pageApi';
 
 export const FRAMES_PER_SECOND = 30;
 
@@ -9,9 +10,9 @@ const LIMITED_RANGE_COLOR_SPACE: VideoColorSpaceInit = {primaries: 'bt709', tran
 
 /** Writes H.264 in an MP4 whose index comes first, so that playback can start before the download ends. */
 export interface Mp4Writer {
-  /** Copies `image` at once, and resolves when the encoder can take another. */
-  addFrame(image: ImageData): Promise<void>;
-  finishVideo(): Promise<{mp4: Uint8Array; durationSeconds: number}>;
+  /** Copies `image` at once, to show for `length` frames, and resolves when the encoder can take another. */
+  addFrame(image: ImageData, length?: number): Promise<void>;
+  finishVideo(): Promise<Omit<EncodedVideo, 'posterJpeg'>>;
 }
 
 export function canEncodeVideo(): Promise<boolean> {
@@ -26,17 +27,17 @@ export async function createMp4Writer({width, height}: Size, {bitsPerPixel, keyF
   let frameCount = 0;
 
   return {
-    async addFrame(image) {
-      const timing = {timestamp: frameCount / FRAMES_PER_SECOND, duration: 1 / FRAMES_PER_SECOND};
+    async addFrame(image, length = 1) {
+      const timing = {timestamp: frameCount / FRAMES_PER_SECOND, duration: length / FRAMES_PER_SECOND};
       const frame = new VideoFrame(image.data, {format: 'RGBX', codedWidth: width, codedHeight: height, colorSpace: LIMITED_RANGE_COLOR_SPACE, timestamp: 0});
       const sample = new VideoSample(frame, timing);
-      frameCount += 1;
+      frameCount += length;
       await source.add(sample);
       sample.close();
     },
     async finishVideo() {
       await output.finalize();
-      return {mp4: new Uint8Array(output.target.buffer!), durationSeconds: frameCount / FRAMES_PER_SECOND};
+      return {mp4: new Uint8Array(output.target.buffer!).toBase64(), durationSeconds: frameCount / FRAMES_PER_SECOND};
     },
   };
 }

@@ -1,20 +1,23 @@
 import {clamp} from '@veduta/painter/models/kit';
 
-/** The length of each part of a recap, in frames. */
-export interface RecapTiming {
-  titleFrameCount: number;
-  transitionFrameCount: number;
+/** A slide dissolves in while it settles from a slight zoom, and then holds still. Lengths are in frames. */
+export interface SlideTiming {
+  dissolveFrameCount: number;
+  /** At least `dissolveFrameCount`. */
+  motionFrameCount: number;
   holdFrameCount: number;
-  endingFrameCount: number;
 }
 
-/** Scenes share this many frames, so a long recap turns into a time lapse. */
-const SCENES_FRAME_BUDGET = 720;
-const MIN_SCENE_FRAME_COUNT = 19;
-const MAX_SCENE_FRAME_COUNT = 72;
+export const TITLE_TIMING: SlideTiming = {dissolveFrameCount: 1, motionFrameCount: 1, holdFrameCount: 48};
+export const ENDING_TIMING: SlideTiming = {dissolveFrameCount: 15, motionFrameCount: 15, holdFrameCount: 90};
 
-export function getRecapTiming(sceneCount: number): RecapTiming {
-  const sceneFrameCount = clamp(Math.round(SCENES_FRAME_BUDGET / sceneCount), MIN_SCENE_FRAME_COUNT, MAX_SCENE_FRAME_COUNT);
-  const transitionFrameCount = Math.round(sceneFrameCount * 0.3);
-  return {titleFrameCount: 54, transitionFrameCount, holdFrameCount: sceneFrameCount - transitionFrameCount, endingFrameCount: 90};
+/** All scenes share these frames, so a long recap turns into a time lapse. Frames in motion are the slow ones to encode. */
+const FRAME_BUDGET = {total: 900, motion: 360};
+const SCENE_FRAME_COUNT = {min: 21, max: 75};
+const MIN_DISSOLVE_FRAME_COUNT = 6;
+
+export function getSceneTiming(sceneCount: number): SlideTiming {
+  const frameCount = clamp(Math.round(FRAME_BUDGET.total / sceneCount), SCENE_FRAME_COUNT.min, SCENE_FRAME_COUNT.max);
+  const motionFrameCount = clamp(Math.round(FRAME_BUDGET.motion / sceneCount), MIN_DISSOLVE_FRAME_COUNT, frameCount);
+  return {dissolveFrameCount: clamp(Math.round(frameCount / 4), MIN_DISSOLVE_FRAME_COUNT, motionFrameCount), motionFrameCount, holdFrameCount: frameCount - motionFrameCount};
 }

@@ -23,7 +23,7 @@ bool isStreet(Surface surface) {
 }
 
 bool isLitWindow(Surface surface) {
-  return isGlass(surface) && surface.emission > 1.0 - 0.9 * pow(uLampLevel, 0.7);
+  return isGlass(surface) && surface.emission > 1.0 - 0.9 * uLampLevel;
 }
 
 bool canHoldSnow(Surface surface) {
@@ -32,18 +32,26 @@ bool canHoldSnow(Surface surface) {
   return !isWater(surface) && !isEmitter && !isAirborne && surface.material != MATERIAL_PLINTH;
 }
 
+// How far a surface faces up. Tiles hold snow and frost even on a steep roof.
+float getSkyFacing(Surface surface) {
+  bool isRoof = surface.material == MATERIAL_ROOF || surface.material == MATERIAL_TILE;
+  return surface.normal.y * (isRoof ? 1.5 : 1.0);
+}
+
 // Snow settles on what faces up. Sleet leaves it in patches, and roads and skating ice are swept.
 float getSnowCoverage(Surface surface, float patchNoise) {
-  float slopeCoverage = smoothRamp(0.36, 0.5, surface.normal.y + (patchNoise - 0.5) * 0.3);
+  float slopeCoverage = smoothRamp(0.36, 0.5, getSkyFacing(surface) + (patchNoise - 0.5) * 0.3);
   float patchCoverage = smoothRamp(0.0, 0.2, uSnowCover * 1.2 - patchNoise);
   float clearing = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_ICE ? 0.08 + 0.3 * patchNoise : 1.0;
-  return canHoldSnow(surface) ? slopeCoverage * patchCoverage * clearing : 0.0;
+  // People and vehicles get only a dusting, which keeps their colour.
+  float depth = surface.kind == KIND_PROP ? 0.35 : 1.0;
+  return canHoldSnow(surface) ? slopeCoverage * patchCoverage * clearing * depth : 0.0;
 }
 
 float getFrostCoverage(Surface surface, float patchNoise) {
-  float exposure = surface.kind == KIND_PLANT ? smoothRamp(-0.6, 0.8, surface.normal.y) : smoothRamp(0.2, 0.9, surface.normal.y);
+  float exposure = surface.kind == KIND_PLANT ? smoothRamp(-0.6, 0.8, surface.normal.y) : smoothRamp(0.2, 0.9, getSkyFacing(surface));
   float clearing = isStreet(surface) || surface.material == MATERIAL_ICE || surface.kind == KIND_PROP ? 0.35 : 1.0;
-  return canHoldSnow(surface) ? uFrost * uFrost * exposure * clearing * (0.4 + 0.25 * patchNoise) : 0.0;
+  return canHoldSnow(surface) ? uFrost * uFrost * exposure * clearing * (0.48 + 0.28 * patchNoise) : 0.0;
 }
 
 // In a frost, ice grows out from the shore.

@@ -14,7 +14,7 @@ export const MINIATURE: StyleDefinition = {
   hasSmokeMesh: false,
   prepareFrames(stage) {
     const town = renderTownLayers(stage);
-    const sky = renderSkyLayers(stage, town.color);
+    const sky = renderSkyLayers(stage, town);
     const drawAir = prepareAir(stage);
     return phase => {
       drawSky(stage, sky, phase);

@@ -17,17 +17,22 @@ import {listSmokePuffs, listVaporWisps} from '@veduta/painter/page/styles/miniat
 import vaporShader from '@veduta/painter/page/styles/miniature/air/vapor.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-const VAPOR_AREA: ViewRect = {...FRAME_AREA, y: 14, height: 164};
+/** Each holds all the wisps of its weather. */
+const FOG_AREA: ViewRect = {...FRAME_AREA, y: 6, height: 148};
+const MIST_AREA: ViewRect = {...FRAME_AREA, y: 24, height: 60};
 /** Wisps overlap many times, so they are drawn at a low resolution. */
-const VAPOR_PIXELS_PER_UNIT = 2.6;
+const VAPOR_PIXELS_PER_UNIT = {still: 5, video: 2.2};
 
 /** Returns what draws everything in front of the town: smoke, fog, beacons, wind and precipitation. */
 export function prepareAir(stage: Stage): FrameDrawer {
   const {passes, frame, weather} = stage;
-  const vapor = passes.createLayer({area: VAPOR_AREA, resolution: Math.min(1, VAPOR_PIXELS_PER_UNIT / passes.pixelsPerUnit)});
+  const vapor = passes.createLayer({
+    area: weather.fog + weather.haze > 0 ? FOG_AREA : MIST_AREA,
+    resolution: Math.min(1, VAPOR_PIXELS_PER_UNIT[stage.renderMovers ? 'video' : 'still'] / passes.pixelsPerUnit),
+  });
 
   return phase => {
-    passes.drawSprites(frame, rippleShader, listRainRipples(stage, phase, {count: 420, diameter: 6}));
+    passes.drawSprites(frame, rippleShader, listRainRipples(stage, phase, {count: 340, diameter: 6}));
     passes.drawSprites(frame, vaporShader, listSmokePuffs(stage, phase));
     const wisps = listVaporWisps(stage, phase);
     if (wisps.length > 0) {

@@ -21,7 +21,7 @@ const VAPOR_BANKS: VaporBank[] = [
   {name: 'farFog', cause: 'fog', count: 22, nearness: [-75, -25], height: [-4, 22], width: 72, aspectRatio: 2.8, opacity: 0.75},
   {name: 'highFog', cause: 'fog', count: 7, nearness: [-20, 10], height: [28, 58], width: 80, aspectRatio: 5, opacity: 0.7},
   {name: 'streetFog', cause: 'fog', count: 14, nearness: [-25, 35], height: [3, 8], width: 54, aspectRatio: 3.8, opacity: 0.6},
-  {name: 'floorFog', cause: 'fog', count: 22, nearness: [0, 110], height: [-14, -10], width: 66, aspectRatio: 3.4, opacity: 0.7},
+  {name: 'floorFog', cause: 'fog', count: 22, nearness: [0, 110], height: [-8, -4], width: 80, aspectRatio: 3.2, opacity: 0.85},
   {name: 'mist', cause: 'mist', count: 13, nearness: [-70, -5], height: [0, 9], width: 62, aspectRatio: 4.6, opacity: 0.5},
   {name: 'haze', cause: 'haze', count: 12, nearness: [-60, 10], height: [6, 62], width: 130, aspectRatio: 11, opacity: 0.36},
 ];

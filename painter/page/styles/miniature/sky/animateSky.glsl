@@ -1,7 +1,6 @@
-// Enlarges the backdrop into a frame. Its upper part drifts, lightning brightens it, and grain hides banding.
+// Enlarges the backdrop into a frame. Its upper part drifts, and lightning brightens it.
 
 const vec3 FLASH_COLOR = vec3(0.12, 0.12, 0.15);
-const float GRAIN = 2.4 / 255.0;
 
 uniform sampler2D uSource;
 // In view units.
@@ -10,5 +9,5 @@ uniform float uFlash;
 
 void main() {
   vec3 color = sampleLayer(uSource, toFrameUv(vView - vec2(uDrift * saturate(vView.y / 60.0 - 0.5), 0.0))).rgb;
-  fragmentColor = vec4(color * (1.0 + FLASH_COLOR * uFlash) + (getCellNoise(gl_FragCoord.xy) - 0.5) * GRAIN, 1.0);
+  fragmentColor = vec4(color * (1.0 + FLASH_COLOR * uFlash), 1.0);
 }

@@ -13,7 +13,7 @@ vec3 getSkyColor() {
   vec2 glowRadii = mix(vec2(50.0, 42.0), vec2(70.0, 25.0), uOvercast);
   vec3 glow = uGlowColor * getGaussian((vView - glowCentre) / glowRadii);
   // Added to a grey-blue sky, a warm glow would only turn it white, so under cloud it also replaces some of the sky.
-  return mix(color * color, uGlowColor * 1.2, getMaxChannel(glow) * uOvercast * 0.55) + glow;
+  return mix(color * color, uGlowColor * 1.2, getMaxChannel(glow) * uOvercast * (1.0 - uWetness) * 0.5) + glow;
 }
 
 vec3 getFloorShade() {

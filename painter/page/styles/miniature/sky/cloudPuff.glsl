@@ -13,7 +13,8 @@ uniform vec3 uLitColor;
 uniform vec3 uShadeColor;
 
 void main() {
-  float fibres = getFractalNoise(vView * (26.0 / uCloudWidth) + uSeedOffset + vDepth) - 0.5;
+  vec2 noisePoint = vView * (26.0 / uCloudWidth) + uSeedOffset + vDepth;
+  float fibres = getNoise(noisePoint) * 0.5 + getNoise(noisePoint * 2.7) * 0.3 - 0.4;
   float altitude = (vView.y - vParameters.w) / uCloudWidth;
   float edgeOpacity = smoothRamp(0.95, 0.56, length(vLocal) + fibres * 0.5) * smoothRamp(1.0, 0.9, length(vLocal));
   float baseOpacity = smoothRamp(-0.045, 0.005 + 0.17 * uSoftness, altitude + fibres * 0.04);

@@ -18,6 +18,7 @@ export function listCloudPuffs({x, y, width, seed}: Cloud, viewSunDirection: Vec
   const lobes = createLobes(random);
   return lobes
     .flatMap(lobe => [lobe, ...createPuffs(random, lobe)].map(puff => ({lobe, puff})))
+    .filter(({puff}) => puff.centre.y > -puff.radius / 2)
     .sort((first, second) => first.puff.centre.z - second.puff.centre.z)
     .map(({lobe, puff: {centre, radius}}) => {
       const sunlight = getSunlight(
@@ -42,11 +43,11 @@ export function listCloudPuffs({x, y, width, seed}: Cloud, viewSunDirection: Vec
 /** A back row that peaks off centre, and a lower row in front of it. */
 function createLobes(random: Random): Ball[] {
   const peakX = random.nextBetween(-0.14, 0.14);
-  const backRow = sampleRange(random.nextInteger(5, 6), fraction => {
-    const x = (fraction - 0.5) * 0.8 + random.nextBetween(-0.02, 0.02);
+  const backRow = sampleRange(7, fraction => {
+    const x = getSine((fraction - 0.5) * 120) * 0.46 + random.nextBetween(-0.012, 0.012);
     const prominence = smoothStep(0.55, 0, Math.abs(x - peakX));
-    const radius = (0.06 + 0.1 * prominence) * random.nextBetween(0.88, 1.1);
-    return {centre: new Vector3(x, radius * 0.45 + 0.09 * prominence ** 2 * random.nextBetween(0.6, 1.1), 0), radius};
+    const radius = (0.062 + 0.088 * Math.sqrt(prominence)) * random.nextBetween(0.74, 1.14);
+    return {centre: new Vector3(x, radius * 0.45 + 0.11 * prominence * random.nextBetween(0.15, 1.15), 0), radius};
   });
   const frontRow = sampleRange(4, fraction => {
     const radius = random.nextBetween(0.07, 0.105);

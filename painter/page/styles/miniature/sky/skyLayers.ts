@@ -10,7 +10,9 @@ import floorReflectionShader from '@veduta/painter/page/styles/miniature/sky/flo
 import highSkyShader from '@veduta/painter/page/styles/miniature/sky/highSky.glsl';
 import rainbowShader from '@veduta/painter/page/styles/miniature/sky/rainbow.glsl';
 import rainShaftsShader from '@veduta/painter/page/styles/miniature/sky/rainShafts.glsl';
+import sunbeamsShader from '@veduta/painter/page/styles/miniature/sky/sunbeams.glsl';
 import toneMapSkyShader from '@veduta/painter/page/styles/miniature/sky/toneMapSky.glsl';
+import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 
 /** The backdrop has no sharp edge, so it needs no more pixels than this at any output size. */
 const BACKDROP_PIXELS_PER_UNIT = 3.4;
@@ -24,28 +26,31 @@ export interface SkyLayers {
 }
 
 /** Draws everything behind the town that is the same in every frame. */
-export function renderSkyLayers(stage: Stage, town: Layer): SkyLayers {
+export function renderSkyLayers(stage: Stage, town: TownLayers): SkyLayers {
   return {backdrop: renderBackdrop(stage, town), clouds: stage.layout.sky.clouds.map(cloud => ({cloud, layer: renderCloud(stage, cloud)}))};
 }
 
-function renderBackdrop(stage: Stage, town: Layer): Layer {
+function renderBackdrop(stage: Stage, town: TownLayers): Layer {
   const {passes, weather, brief} = stage;
-  const options = {area: FRAME_AREA, resolution: Math.min(0.7, BACKDROP_PIXELS_PER_UNIT / passes.pixelsPerUnit), format: 'rgba16f'} as const;
+  const options = {area: FRAME_AREA, resolution: Math.min(0.7, BACKDROP_PIXELS_PER_UNIT / passes.pixelsPerUnit)};
   const isPro = brief.quality === 'pro';
-  const light = passes.renderLayer(backdropShader, options);
+  const light = passes.renderLayer(backdropShader, {...options, format: 'rgba16f'});
   if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
-  if (isPro) passes.drawSprites(light, highSkyShader, [FRAME_AREA]);
+  if (isPro && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA]);
   if (weather.rainbow > 0) passes.drawSprites(light, rainbowShader, [FRAME_AREA]);
 
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: light}});
-  if (weather.overcast > 0 && weather.fog === 0) drawCloudDeck(stage, backdrop);
+  const hasCloudDeck = weather.overcast > 0 && weather.fog === 0;
+  if (hasCloudDeck) drawCloudDeck(stage, backdrop);
+  if (isPro && hasCloudDeck) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
   const floorGloss = Math.max(0.5 * weather.wetness, isPro ? 0.4 : 0);
-  if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town});
+  if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town.color});
+  if (town.glow) passes.drawLayer(backdrop, town.glow);
   return backdrop;
 }
 
 function renderCloud({passes, lighting, weather, toView}: Stage, cloud: Cloud): Layer {
-  const area = {x: cloud.x, y: cloud.y + cloud.width * 0.17, width: cloud.width * 1.24, height: cloud.width * 0.52};
+  const area = {x: cloud.x, y: cloud.y + cloud.width * 0.19, width: cloud.width * 1.24, height: cloud.width * 0.54};
   const layer = passes.createLayer({area, resolution: CLOUD_RESOLUTION});
   passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud, toView(lighting.sunDirection.toArray())), {
     uCloudWidth: cloud.width,

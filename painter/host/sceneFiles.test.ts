@@ -1,0 +1,8 @@
+import {expect, it} from 'vitest';
+
+import {createSceneFiles} from '@veduta/painter/host/sceneFiles';
+import {createPlainJpeg} from '@veduta/painter/host/testing/images';
+
+it.each(['#000000', '#ffffff', '#4b9fe3'])('rejects a picture that is %s all over as blank', async color => {
+  await expect(createSceneFiles(await createPlainJpeg(color))).rejects.toThrow('blank');
+});

@@ -1,0 +1,83 @@
+import {DataTexture, FloatType, LinearFilter, RGBAFormat} from 'three';
+
+import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
+import {type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import {getSine, interpolate, type Point2, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
+import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {RIDGE_PROFILES} from '@veduta/painter/page/landscape/ridgeProfiles';
+import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+
+/** In view units. */
+export const MAX_RIDGE_HEIGHT = 36;
+
+const RIDGE_SAMPLE_COUNT = 2048;
+/** The nearer ridges are lower, so that each shows the one behind it. */
+const RIDGE_SCALES = [1, 0.66, 0.42];
+/** Ridges sink into open water over this distance, in view units. A river is too narrow to lower them much. */
+const HEADLAND_LENGTH = 16;
+const SNOW_LINE_HEIGHT = 18;
+const LAMP_PIXELS_PER_UNIT = 6;
+
+export function getSurroundings({surroundings, base}: Layout): Surroundings {
+  if (!surroundings) throw new Error(`This style needs layout.surroundings, which a layout with base "${base}" lacks.`);
+  return surroundings;
+}
+
+/** Returns the view y of the horizon. */
+export function getHorizonHeight({camera}: Layout): number {
+  return -SURROUNDINGS_EXTENT.horizon * getSine(camera.elevation);
+}
+
+/** Returns the full width of the frame between two view heights. */
+export function createStrip(bottom: number, top: number): ViewRect {
+  return {...FRAME_AREA, y: (bottom + top) / 2, height: top - bottom};
+}
+
+/** Returns each whole view x at which the horizon is dry land. */
+function listDryColumns(layout: Layout): number[] {
+  const reach = VIEW.width / 2 + HEADLAND_LENGTH;
+  const columns = sampleRange(2 * reach + 1, (_fraction, index) => index - reach);
+  const horizon = rotatePlan(
+    columns.map((x): Point2 => [x, SURROUNDINGS_EXTENT.horizon]),
+    layout.camera.azimuth,
+  );
+  return columns.filter((_x, index) => getOuterHeight(layout.ground, getSurroundings(layout).meander, horizon[index]) > WATER_LEVEL);
+}
+
+/** Returns the heights of the three ridges and one number of padding, for each of `sampleCount` columns of the frame. */
+export function sampleRidgeHeights(layout: Layout, seed: number, sampleCount: number): number[][] {
+  const dryColumns = listDryColumns(layout);
+  return sampleRange(sampleCount, fraction => {
+    const x = interpolate(VIEW.left, VIEW.left + VIEW.width, fraction);
+    const dryFraction = dryColumns.reduce((sum, column) => sum + Math.max(0, HEADLAND_LENGTH - Math.abs(column - x)), 0) / HEADLAND_LENGTH ** 2;
+    const heights = getSurroundings(layout).ridges.map((type, index) => RIDGE_PROFILES[type](x, (seed % 1000) + 10 * index) * RIDGE_SCALES[index]);
+    return [...heights.map(height => height * smoothStep(0, 0.75, dryFraction)), 0];
+  });
+}
+
+/** Shares the uniforms of include/landscape.glsl with every pass. */
+export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
+  const heights = new DataTexture(Float32Array.from(sampleRidgeHeights(layout, seed, RIDGE_SAMPLE_COUNT).flat()), RIDGE_SAMPLE_COUNT, 1, RGBAFormat, FloatType);
+  const {ridges} = getSurroundings(layout);
+  passes.shareUniforms({
+    uHorizonHeight: getHorizonHeight(layout),
+    uRidgeHeights: passes.trackResource(Object.assign(heights, {minFilter: LinearFilter, magFilter: LinearFilter, needsUpdate: true})),
+    uRidgeRelief: ridges.map(type => Number(['snowyPeaks', 'peaks', 'mesas', 'dunes'].includes(type))),
+    uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT : 2 * MAX_RIDGE_HEIGHT,
+  });
+}
+
+/** Returns the linear light that the lamps cast on each surface of the G-buffer. */
+export function renderLampLight(stage: Stage): Layer {
+  const {passes, townArea, meshes} = stage;
+  const layer = passes.createLayer({area: townArea, resolution: Math.min(1, LAMP_PIXELS_PER_UNIT / passes.pixelsPerUnit)});
+  const lights = meshes.flatMap(mesh => mesh.lights);
+  passes.drawSprites(layer, lampLightShader, listLampSprites(stage, lights), {uAlbedoWeight: 0});
+  return layer;
+}
