@@ -9,6 +9,7 @@ import type {Biome} from '@veduta/painter/compose/town/climate';
 import {findByCountry, includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
+import {type Point2} from '@veduta/painter/models/kit';
 import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 type FarmBuilding = 'barn' | 'windmill';

@@ -5,6 +5,7 @@ import {furnishFormalGarden, furnishGrove, furnishLawn, furnishPond, furnishWate
 import {furnishCafe, furnishFair, furnishFountainSquare, furnishMarket, furnishPitch, furnishRink, furnishTennisCourt} from '@veduta/painter/compose/plots/squares';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import type {TownEvent} from '@veduta/painter/compose/town/activity';
+import {type Setting} from '@veduta/painter/compose/town/town';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
 interface PlotUse {

@@ -5,9 +5,9 @@ import {MATERIALS} from '@veduta/painter/models/kit';
 
 export const colorSchema = z.int().min(0).max(0xffffff);
 
-const surfaceSchema = z.object({color: colorSchema, material: z.enum(MATERIALS)});
+export const surfaceSchema = z.object({color: colorSchema, material: z.enum(MATERIALS)});
 const landGridSchema = z.array(z.number()).length(LAND_GRID_SIZE ** 2);
-const planPointSchema = z.tuple([z.number(), z.number()]).readonly();
+export const planPointSchema = z.tuple([z.number(), z.number()]).readonly();
 
 /** Flat-topped ground: land, water, terraces, roads, lawns and parapets. */
 const slabSchema = z.object({

@@ -1,0 +1,59 @@
+import {describe, expect, it} from 'vitest';
+
+import {LAND, PLINTH} from '@veduta/painter/models/ground/dimensions';
+import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
+import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {DETAIL_LEVELS, type Mesh} from '@veduta/painter/models/kit';
+import {buildMovingMesh, buildScene} from '@veduta/painter/models/scene/buildScene';
+import {layoutSchema} from '@veduta/painter/models/scene/layout';
+import storedLayout from '@veduta/painter/models/scene/testing/layoutVersion1.json';
+import {buildMesh, countTriangles, getLowestY, listMeshDefects} from '@veduta/painter/models/testing/meshChecks';
+
+function sumPositions({positions}: Mesh) {
+  return positions.reduce((sum, coordinate) => sum + Math.abs(coordinate), 0);
+}
+
+describe('a stored version 1 layout', () => {
+  const layout = layoutSchema.parse(storedLayout);
+  const scene = buildScene(layout, DETAIL_LEVELS.medium);
+
+  it('builds a sound mesh', () => {
+    expect(listMeshDefects(scene.staticMesh)).toEqual([]);
+  });
+
+  it('builds its three landmarks', () => {
+    expect(scene.staticMesh.objects.filter(object => object.kind === 'landmark' && object.indexCount > 0)).toHaveLength(3);
+  });
+
+  it.each([
+    ['plinth', PLINTH.bottom],
+    ['none', LAND.bottom],
+  ] as const)('with the base %s reaches down to %f', (base, bottom) => {
+    expect(getLowestY(buildScene({...layout, base, objects: [], movers: []}, DETAIL_LEVELS.low).staticMesh)).toBeCloseTo(bottom);
+  });
+
+  it('moves during the loop', () => {
+    expect(sumPositions(buildMovingMesh(scene, 0.5)) / sumPositions(buildMovingMesh(scene, 0))).not.toBeCloseTo(1, 3);
+  });
+
+  it('ends the loop as it began', () => {
+    expect(sumPositions(buildMovingMesh(scene, 1)) / sumPositions(buildMovingMesh(scene, 0))).toBeCloseTo(1, 5);
+  });
+
+  it("gives movers object ids after the static mesh's", () => {
+    const {tags} = buildMovingMesh(scene, 0);
+
+    expect(tags[2] + tags[3] * 256).toBeGreaterThan(scene.staticMesh.objects.length);
+  });
+});
+
+describe('ground models', () => {
+  const structures = Object.entries(STRUCTURES).map(([id, build]) => [id, builder => build(builder, {width: 18, height: 4.6, depth: 7, color: 0xc8b08c})]);
+
+  it.each([...Object.entries(FIXTURES), ...structures])('%s is sound and small', (_id, build) => {
+    const mesh = buildMesh(build);
+
+    expect(listMeshDefects(mesh)).toEqual([]);
+    expect(countTriangles(mesh)).toBeLessThan(4000);
+  });
+});
