@@ -1,4 +1,4 @@
-import {type ChildProcess, spawn} from 'node:child_process';
+import {type ChildProcess, type ChildProcessWithoutNullStreams, spawn} from 'node:child_process';
 import {generateKeyPairSync} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
@@ -22,7 +22,7 @@ const WEATHERKIT_SETTINGS = {
   WEATHERKIT_TEAM_ID: 'TEAM',
   WEATHERKIT_SERVICE_ID: 'service',
   WEATHERKIT_KEY_ID: 'KEY',
-  WEATHERKIT_PRIVATE_KEY: generateKeyPairSync('ec', {namedCurve: 'P-256'}).privateKey.export({format: 'pem', type: 'pkcs8'}),
+  WEATHERKIT_PRIVATE_KEY: generateKeyPairSync('ec', {namedCurve: 'P-256'}).privateKey.export({format: 'pem', type: 'pkcs8'}).toString(),
 };
 
 export interface ServerProcess {
@@ -39,7 +39,7 @@ export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals) {
 }
 
 /** Resolves to the server's URL once it logs that it is ready. Rejects with its standard error if it exits first. */
-function waitForReadiness(child: ChildProcess) {
+function waitForReadiness(child: ChildProcessWithoutNullStreams) {
   return new Promise<string>((resolve, reject) => {
     let errorOutput = '';
     child.stderr.on('data', chunk => (errorOutput += chunk));
@@ -92,7 +92,7 @@ export async function createDeployment(releaseDirectory = BUILD_DIRECTORY) {
     },
 
     async createFundedDevice(apiUrl: string, credits: number) {
-      const {id, token} = (await createHttpClient(apiUrl).post('/devices', {})).data;
+      const {id, token} = (await createHttpClient(apiUrl).post<{id: string; token: string}>('/devices', {})).data;
       await addPackCredits(database, await getWalletId(database, id), credits);
       return {client: createHttpClient(apiUrl, token)};
     },

@@ -1,6 +1,6 @@
 import {generateKeyPairSync} from 'node:crypto';
 
-import {fastify} from 'fastify';
+import {fastify, type FastifyReply, type FastifyRequest} from 'fastify';
 import {jwtVerify} from 'jose';
 
 import type {Clock} from '@veduta/domain/time';
@@ -14,6 +14,9 @@ const TIMESTAMP_FORMAT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/;
 
 export const FORECAST_DATASETS = ['currentWeather', 'forecastDaily', 'forecastHourly'];
 
+type ParameterValues = Record<string, string>;
+type Route = {Params: ParameterValues; Querystring: ParameterValues};
+
 function createInitialState() {
   return {
     /** Replaces datasets of the weather response. `undefined` removes one. */
@@ -21,8 +24,8 @@ function createInitialState() {
     availableDatasets: [...FORECAST_DATASETS, 'forecastNextHour', 'weatherAlerts'],
     alertText: 'Rivers may overflow.\nAvoid low roads.',
     /** Handlers that replace an endpoint's own, by endpoint name. */
-    failures: {},
-    requests: [],
+    failures: {} as Record<string, (reply: FastifyReply) => unknown>,
+    requests: [] as {name: string; token: string; params: ParameterValues; query: ParameterValues}[],
   };
 }
 
@@ -37,8 +40,8 @@ export async function startFakeWeatherKit(clock: Clock) {
     return result?.protectedHeader.kid === KEY_ID && result.protectedHeader.id === `${TEAM_ID}.${SERVICE_ID}` && Object.keys(result.payload).sort().join() === 'exp,iat,iss,sub';
   }
 
-  function addEndpoint(name: string, path: string, handleRequest) {
-    server.get(path, async (request, reply) => {
+  function addEndpoint(name: string, path: string, handleRequest: (request: FastifyRequest<Route>, reply: FastifyReply) => unknown) {
+    server.get<Route>(path, async (request, reply) => {
       const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
       state.requests.push({name, token, params: {...request.params}, query: {...request.query}});
       if (!(await isTokenValid(token))) {
@@ -64,17 +67,19 @@ export async function startFakeWeatherKit(clock: Clock) {
   addEndpoint('attribution', '/attribution/:language', () => ({'logoLight@3x': '/marks/black.png', 'logoDark@3x': '/marks/white.png'}));
 
   const url = await server.listen({host: '127.0.0.1', port: 0});
+  const environment = {
+    WEATHERKIT_URL: url,
+    WEATHERKIT_TEAM_ID: TEAM_ID,
+    WEATHERKIT_SERVICE_ID: SERVICE_ID,
+    WEATHERKIT_KEY_ID: KEY_ID,
+    WEATHERKIT_PRIVATE_KEY: privateKey.export({format: 'pem', type: 'pkcs8'}).toString(),
+  };
 
   return {
     url,
     state,
-    settings: weatherKitSettingsSchema.parse({
-      WEATHERKIT_URL: url,
-      WEATHERKIT_TEAM_ID: TEAM_ID,
-      WEATHERKIT_SERVICE_ID: SERVICE_ID,
-      WEATHERKIT_KEY_ID: KEY_ID,
-      WEATHERKIT_PRIVATE_KEY: privateKey.export({format: 'pem', type: 'pkcs8'}),
-    }),
+    environment,
+    settings: weatherKitSettingsSchema.parse(environment),
     listRequests: (name: string) => state.requests.filter(request => request.name === name),
     reset: () => void Object.assign(state, createInitialState()),
     stop: () => server.close(),
