@@ -7,7 +7,7 @@ import {type CivicStyle, createHouseBuilder, DESERT_RENDERS, type HouseType, LIM
 import {GOLD} from '@veduta/painter/models/parts';
 
 const DESERT_STONE: CivicStyle = {
-  palette: {wall: DESERT_RENDERS, roof: DESERT_RENDERS, trim: LIMEWASHES, accent: [GOLD, ...listSurfaces('gloss', 0x28987c, 0x30a0b8, 0xc89860)]},
+  palette: {wall: DESERT_RENDERS, roof: DESERT_RENDERS, trim: LIMEWASHES, accent: [GOLD, ...listSurfaces('gloss', 0x28987c, 0x28987c, 0x30a0b8, 0x3078b8)]},
   arch: 'ogee',
   roofPitch: 0,
   crowns: ['domed', 'windCatcher', 'kiosk'],
@@ -32,7 +32,7 @@ export const arabian: HouseKit = {
   gap: 0.6,
   scale: 1.35,
   maxHouseCount: 20,
-  palette: {paving: 0xd8bc94, wall: 0xc8a070, plinth: 0x145c4c},
+  palette: {paving: 0xc8a884, wall: 0xc8a070, plinth: 0x145c4c},
   centrepieces: {
     mosque: createDomedMosque(DESERT_STONE, 'bulb'),
     fort: createCastle({...DESERT_STONE, crowns: ['windCatcher', 'battlements']}),

@@ -1,3 +1,4 @@
+import {decoTower} from '@veduta/painter/models/houses/brownstone/decoTower';
 import {rowHouse} from '@veduta/painter/models/houses/brownstone/rowHouse';
 import {walkUp} from '@veduta/painter/models/houses/brownstone/walkUp';
 import {createCourthouse, createMarketHall, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
@@ -26,6 +27,7 @@ export const brownstone: HouseKit = {
     cityHall: createTownHall(FEDERAL_CIVIC),
     library: createCourthouse(FEDERAL_CIVIC),
     marketHall: createMarketHall(FEDERAL_CIVIC),
+    decoTower,
     church: createParishChurch(GOTHIC_REVIVAL),
   },
 };

@@ -4,7 +4,7 @@ import {addCivicRoof, addLoggia, addPorch, addTower, type CivicDesign, type Civi
 import {type Builder, shadeSurface} from '@veduta/painter/models/kit';
 import {addDome, addUplights} from '@veduta/painter/models/parts';
 
-/** A covered bazaar: rows of small domes around a great one, behind a gate and stalls. */
+/** A covered bazaar: rows of small domes and a clock tower, behind a gate and stalls. */
 export function createBazaar(style: CivicStyle): Centrepiece {
   return createCentrepiece(style, buildBazaar);
 }

@@ -1,7 +1,7 @@
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
 import {
-  addBladeSign,
   addFlatRoof,
+  addStarSign,
   CIVIC_STOREY_HEIGHT,
   COPPER_ROOFS,
   createMass,
@@ -52,9 +52,9 @@ export const cinema: Centrepiece = {
       addFlatRoof(builder, foyer, {coping: accent});
       builder.place({z: FOYER_DEPTH / 2}, () => addMarquee(builder, foyer));
       builder.place({x: random.pickItem([0, 0, -width * 0.3]), z: 0.4}, () => {
-        const top = addSetbacks(builder, trim, {tiers, cornice: accent, piers: wall});
-        addFinial(builder, GOLD, {shape: 'star', height: 3, y: top});
-        addBladeSign(builder, {height: (pylonHeight - 7) / 2.2, scale: 2.2, y: 6.2, z: 2.5});
+        const top = addSetbacks(builder, trim, {tiers, piers: wall});
+        addFinial(builder, GOLD, {height: 3, y: top});
+        addStarSign(builder, {length: pylonHeight - 7, height: 2.2, color: accent.color, roll: 90, y: pylonHeight / 2 + 2.6, z: 2.8});
       });
       addUplights(builder, {plan});
     });

@@ -14,7 +14,7 @@ import {
 import type {Builder} from '@veduta/painter/models/kit';
 import {addUplights} from '@veduta/painter/models/parts';
 
-/** A symmetrical block with a porch on three sides, under a dome or a clock tower. */
+/** A symmetrical block with a porch on one side or three, under a dome or a clock tower. */
 export function createCourthouse(style: CivicStyle): Centrepiece {
   return {...createCentrepiece(style, buildCourthouse), apron: 'garden'};
 }

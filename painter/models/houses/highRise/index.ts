@@ -1,4 +1,4 @@
-import {decoTower} from '@veduta/painter/models/houses/highRise/decoTower';
+import {clusterTower} from '@veduta/painter/models/houses/highRise/clusterTower';
 import {observationTower} from '@veduta/painter/models/houses/highRise/observationTower';
 import {officeTower} from '@veduta/painter/models/houses/highRise/officeTower';
 import {residentialTower} from '@veduta/painter/models/houses/highRise/residentialTower';
@@ -24,5 +24,5 @@ export const highRise: HouseKit = {
   scale: 1,
   maxHouseCount: 22,
   palette: {paving: 0xbcb8b4, wall: 0x9c9ca0, plinth: 0x242c3c},
-  centrepieces: {signatureTower, observationTower, decoTower},
+  centrepieces: {signatureTower, observationTower, clusterTower},
 };

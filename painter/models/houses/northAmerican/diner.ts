@@ -1,4 +1,4 @@
-import {addDoor, addFasciaSign, type HouseType, LIMEWASHES, listSurfaces} from '@veduta/painter/models/houses/parts';
+import {addDoor, addStarSign, type HouseType, LIMEWASHES, listSurfaces} from '@veduta/painter/models/houses/parts';
 import {createRectangle, listPoints} from '@veduta/painter/models/kit';
 import {addWindowGrid, LIT_GLASS, STEEL} from '@veduta/painter/models/parts';
 
@@ -17,6 +17,6 @@ export const diner: HouseType = {
       addWindowGrid(builder, {width: facade.width, height: 1.2, spacing: 1.1, fill: [0.86, 0.9], glass: LIT_GLASS, y: 0.75});
     });
     addDoor(builder, house, {z: (depth - 1) / 2 + 0.04});
-    addFasciaSign(builder, {width: 4, height: 1.3, y: height + 0.5});
+    addStarSign(builder, {length: 3.6, height: 1.2, color: accent.color, y: height + 1.1});
   },
 };

@@ -1,7 +1,7 @@
 import {listSurfaces} from '@veduta/painter/models/houses/parts/finishes';
 import {BRIGHT_CLOTHS} from '@veduta/painter/models/houses/parts/swatches';
 import {addPaperLantern} from '@veduta/painter/models/houses/parts/wallFittings';
-import type {Builder, Color, Pose, Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createRectangle, createStar, type Pose, type Surface} from '@veduta/painter/models/kit';
 import {addNeonSign, addShopfront} from '@veduta/painter/models/parts';
 
 const SHOP_COLORS: readonly Color[] = [0xd8443c, 0x2b8a72, 0x3a6cb0, 0xe8a030, 0x9c3050];
@@ -62,6 +62,17 @@ export function addLanternShop(builder: Builder, width: number): void {
 export function addBladeSign(builder: Builder, options: Pose & {height: number}): void {
   const color = builder.random.pickItem(SIGN_COLORS);
   builder.place(options, () => builder.repeatAround({count: 2, yaw: 90, z: 0.6}, () => addNeonSign(builder, {width: 0.95, height: options.height, color, z: -0.12})));
+}
+
+/** A glowing board with a row of stars on both faces, centred on its pose and running along x. */
+export function addStarSign(builder: Builder, options: Pose & {length: number; height: number; color: Color}): void {
+  const {length, height, color} = options;
+  const star = createStar(height * 0.36, height * 0.16, 5);
+  const addStars = (): void => builder.repeatAlong({length, count: Math.round(length / height), z: 0.2}, () => builder.addShape(LETTERING, {outline: star}));
+  builder.place(options, () => {
+    builder.addExtrusion({color, material: 'neon', emission: 0.6}, {outline: createRectangle(length + 0.4, height, height * 0.2), depth: 0.4});
+    builder.addFeature(() => builder.mirrorZ(addStars));
+  });
 }
 
 /** A level neon sign on a wall. */

@@ -13,7 +13,7 @@ function addMotifBand(builder: Builder, width: number, y: number): void {
   builder.addFeature(() => {
     builder.addPanel(WHITE_PAINT, {width, height: MOTIF_SPACING, y});
     builder.repeatAlong({length: width - 0.8, spacing: MOTIF_SPACING, y: y + MOTIF_SPACING / 2}, ({index}) =>
-      builder.addShape(paints[index % 3], {outline: createStar(0.66, 0.42, index % 2 === 0 ? 6 : 2), layer: 2}),
+      builder.addShape(paints[index % 3], {outline: createStar(0.66, 0.42, index % 2 === 0 ? 8 : 2), layer: 2}),
     );
   });
 }

@@ -27,6 +27,6 @@ export const sahelian: HouseKit = {
   gap: 0.8,
   scale: 1.45,
   maxHouseCount: 20,
-  palette: {paving: 0xe8c898, wall: 0xc08454, plinth: 0x24487c},
+  palette: {paving: 0xdcbc90, wall: 0xc08454, plinth: 0x24487c},
   centrepieces: {earthMosque, marketHall: createMarketHall(SUDANESE_CIVIC), earthPalace},
 };

@@ -75,7 +75,7 @@ function buildShikharaTemple(builder: Builder, finishes: Finishes): void {
       windows: {shape: 'ogee', spacing: 3, storeyHeight: 4},
     });
     addShikhara(builder, finishes, {radius, height, y: WALL_HEIGHT});
-    builder.repeatAround({count: 4, radius: radius * 0.72, yaw: random.pickItem([0, 45]), y: WALL_HEIGHT}, () =>
+    builder.repeatAround({count: 4, radius: radius * 0.88, yaw: random.pickItem([0, 45]), y: WALL_HEIGHT}, () =>
       addShikhara(builder, finishes, {radius: radius * 0.52, height: height * 0.48}),
     );
     addFlagpole(builder, {height: 6, pattern: SAFFRON_FLAG, x: 1, y: WALL_HEIGHT + height - 1});

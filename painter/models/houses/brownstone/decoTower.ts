@@ -1,10 +1,9 @@
-import {setbackTower} from '@veduta/painter/models/houses/highRise/setbackTower';
-import {createGardenCentrepiece} from '@veduta/painter/models/houses/parts';
+import {createGardenCentrepiece, FEDERAL_CIVIC} from '@veduta/painter/models/houses/parts';
 import {createRectangle, interpolate, sampleRange} from '@veduta/painter/models/kit';
 import {addBlock, addSetbacks, addSpire, addUplights} from '@veduta/painter/models/parts';
 
 /** An Art Deco skyscraper that steps back to a clock stage and a spire. */
-export const decoTower = createGardenCentrepiece(setbackTower.palette, (builder, {wall, roof, trim}) => {
+export const decoTower = createGardenCentrepiece(FEDERAL_CIVIC.palette, (builder, {wall, roof, trim}) => {
   const {random} = builder;
   const width = random.nextBetween(14, 17);
   const tiers = sampleRange(random.nextInteger(3, 4), fraction => ({width: interpolate(width, 7, fraction ** 0.7), height: random.nextBetween(7, 12)}));
