@@ -112,7 +112,7 @@ export function addBoats(draft: Draft): void {
   const schedule = new MoverSchedule();
   const fleet = listFleet(draft);
   const cruiser = site.plan.waterType === 'pond' ? undefined : fleet.find(id => tryAddCruisingBoats(draft, id, schedule));
-  const moored = fleet.filter(id => id !== cruiser);
+  const moored: PropId[] = [...fleet.filter(id => id !== cruiser), 'rowingBoat'];
   const moorings: Point2[] = [];
   // The near bank hides the water under it.
   const isInView = ([x, z]: Point2): boolean => topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0;

@@ -30,7 +30,8 @@ const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'ha
 
 /** Adds the plans that only some regions build. */
 function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, houseKits, isListed}: Town): DrawPlan[] {
-  const plans = [...commonPlans];
+  // Mountains and a park would leave no land for houses.
+  const plans = commonPlans.filter(plan => plan !== drawPark || terrain.relief !== 'mountains');
   if (houseKits[0] === 'medina' && !isListed) plans.splice(4, 0, drawWalledTown);
   if (terrain.relief !== 'flat' && HILL_TOWN_KITS.includes(houseKits[0]) && !isListed) plans.unshift(drawHillTown);
   if (terrain.relief === 'flat' && !terrain.river && hasRailways(country) && !isListed) plans.splice(6, 0, drawRailway);

@@ -69,7 +69,7 @@ export function listOverlappingObjects({objects}: Layout): string[] {
 }
 
 function isSurfaceMover(mover: Mover): boolean {
-  return mover.motion.type !== 'spin' && !['bird', 'balloon'].includes(getModelName(mover));
+  return (mover.model.type === 'prop' || mover.model.type === 'structure') && !['bird', 'balloon'].includes(getModelName(mover));
 }
 
 /** Returns where each copy of a mover is at each of `phaseCount` phases. */

@@ -60,8 +60,8 @@ export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): Sight[] 
     .filter(([id]) => place.population <= MAX_RURAL_POPULATION || !RURAL_CENTREPIECES.includes(id));
   const random = new Random(hashSeed(place.id, 'centrepieces'));
   const shuffled = random.shuffleItems(suitable);
-  // Most villages are built around their place of worship.
-  const prefersWorship = place.population < MIN_POPULATION_FOR_TWO_CENTREPIECES && random.nextBoolean(0.55);
+  // Most towns are built around their place of worship.
+  const prefersWorship = random.nextBoolean(0.55);
   const first = shuffled.find(([, centrepiece]) => prefersWorship && centrepiece.faith) ?? shuffled[0];
   const others = shuffled.filter(entry => entry !== first);
   const second = others.find(([, centrepiece]) => centrepiece.faith !== first[1].faith) ?? others.at(0);

@@ -41,7 +41,7 @@ export interface Town {
 
 const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyline: 1_000_000};
 /** Where a city of 200,000 already has a skyline. */
-const HIGH_RISE_COUNTRIES = 'US CA AU BR CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
+const HIGH_RISE_COUNTRIES = 'US CA AU BR AR CL UY CO CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
 const PRO_RICHNESS = 1.7;
 
 /** Seeds cycle through these, which changes the colour of a whole picture. */
