@@ -1,5 +1,7 @@
 export * from '@veduta/painter/models/parts/animals';
+export * from '@veduta/painter/models/parts/ballparks';
 export * from '@veduta/painter/models/parts/bridges';
+export * from '@veduta/painter/models/parts/capitols';
 export * from '@veduta/painter/models/parts/classical';
 export * from '@veduta/painter/models/parts/curtainWalls';
 export * from '@veduta/painter/models/parts/curvedRoofs';
