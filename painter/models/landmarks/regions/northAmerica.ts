@@ -1,1 +1,12 @@
+export * as atlanta from '@veduta/painter/models/landmarks/atlanta';
+export * as boston from '@veduta/painter/models/landmarks/boston';
+export * as chicago from '@veduta/painter/models/landmarks/chicago';
+export * as miami from '@veduta/painter/models/landmarks/miami';
+export * as montreal from '@veduta/painter/models/landmarks/montreal';
+export * as newOrleans from '@veduta/painter/models/landmarks/newOrleans';
+export * as newYork from '@veduta/painter/models/landmarks/newYork';
+export * as philadelphia from '@veduta/painter/models/landmarks/philadelphia';
 export * as sanFrancisco from '@veduta/painter/models/landmarks/sanFrancisco';
+export * as stLouis from '@veduta/painter/models/landmarks/stLouis';
+export * as toronto from '@veduta/painter/models/landmarks/toronto';
+export * as washington from '@veduta/painter/models/landmarks/washington';

@@ -1,0 +1,88 @@
+import {type Builder, type Landmark, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {
+  addBallparkStand,
+  addBaseballField,
+  addBlock,
+  addFlagpole,
+  addLightTower,
+  addStairs,
+  addWindowGrid,
+  createStandPlan,
+  type FoulLineLengths,
+  LIT_GLASS,
+  PALE_STONE,
+  RED_BRICK,
+  UNITED_STATES_FLAG,
+  type WindowGridStyle,
+} from '@veduta/painter/models/parts';
+
+const FENWAY_GREEN: Surface = {color: 0x3f8068, material: 'plaster'};
+const RED_SEATS: Surface = {color: 0xd03c3c, material: 'plaster'};
+const CANOPY: Surface = {color: 0xdce0dc, material: 'roof'};
+const FOUL_POLE: Surface = {color: 0xffd428, material: 'plaster'};
+const SCORE_TILE: Surface = {color: 0xffffff, material: 'neon', emission: 0.4};
+
+const HOME_PLATE = {x: -8, z: 6.5};
+const MONSTER = {length: 17, height: 7, z: -18};
+const RIGHT_FIELD_X = 20;
+const FIELD_PLAN = listPoints([-2, 2], [RIGHT_FIELD_X, 2], [RIGHT_FIELD_X, -13], [15, MONSTER.z], [-2, MONSTER.z]);
+const STAND_LENGTHS: FoulLineLengths = [18, 20];
+const STREET_WALL_HEIGHT = 4.4;
+
+function addScoreboard(builder: Builder): void {
+  builder.addPanel(SCORE_TILE, {width: 8.3, height: 2.7, y: -0.15});
+  builder.addPanel(shadeSurface(FENWAY_GREEN, 0.7), {width: 8, height: 2.4, layer: 2});
+  addWindowGrid(builder, {width: 7.4, height: 2, spacing: 0.7, storeyHeight: 0.7, fill: [0.4, 0.55], glass: SCORE_TILE, y: 0.2, z: 0.05});
+}
+
+/** The left-field wall, with its scoreboard and the seats on top. */
+function addGreenMonster(builder: Builder): void {
+  const {length, height} = MONSTER;
+  builder.addBox(FENWAY_GREEN, {width: length, height, depth: 2.4, z: -1.2});
+  addStairs(builder, shadeSurface(FENWAY_GREEN, 1.2), {width: length, height: 1.1, depth: 2, y: height, z: -2.4});
+  builder.addFeature(() => builder.place({y: 0.9}, () => addScoreboard(builder)));
+  builder.mirrorX(() => addLightTower(builder, FENWAY_GREEN, {height: 7, x: 4.6, y: height, z: -2.2}));
+}
+
+function addGrandstand(builder: Builder): void {
+  const windows: WindowGridStyle = {shape: 'round', spacing: 2.2, storeyHeight: 3.6, fill: [0.6, 0.75], frame: PALE_STONE, hasBars: true};
+  const upperLengths: FoulLineLengths = [15, 1.5];
+  addBallparkStand(builder, RED_SEATS, {offsets: [2, 7], lengths: STAND_LENGTHS, height: 3.6});
+  addBlock(builder, RED_BRICK, {plan: createStandPlan([7, 7.8], STAND_LENGTHS), height: STREET_WALL_HEIGHT, cornice: FENWAY_GREEN, windows});
+  addBlock(builder, FENWAY_GREEN, {
+    plan: createStandPlan([5.2, 7.6], upperLengths),
+    height: 3,
+    windows: {spacing: 1.2, fill: [0.75, 0.6], glass: LIT_GLASS},
+    y: STREET_WALL_HEIGHT,
+  });
+  builder.place({y: STREET_WALL_HEIGHT + 3}, () => {
+    builder.addPrism(CANOPY, {plan: createStandPlan([4.8, 7.9], upperLengths), height: 0.3});
+    for (const z of [-3, -12]) addLightTower(builder, FENWAY_GREEN, {height: 6, x: -7, z, yaw: 90});
+  });
+}
+
+function addBleachers(builder: Builder): void {
+  builder.addBox(RED_BRICK, {width: 0.8, height: 3.4, depth: 15, x: RIGHT_FIELD_X + 4, z: -5.5});
+  addStairs(builder, shadeSurface(FENWAY_GREEN, 1.2), {width: 15, height: 2.4, depth: 3.8, x: RIGHT_FIELD_X + 3.8, z: -5.5, yaw: -90});
+  builder.place({x: 20.2, z: -18.2, yaw: -45}, () => {
+    addStairs(builder, RED_SEATS, {width: 9, height: 3.4, depth: 3.8});
+    builder.addBox(FENWAY_GREEN, {width: 9, height: 4.4, depth: 0.6});
+    addFlagpole(builder, {height: 7, pattern: UNITED_STATES_FLAG, y: 4.4});
+  });
+}
+
+export const fenwayPark: Landmark = {
+  site: 'ground',
+  floodlight: 0xc8d0d8,
+  yaws: [0],
+  maxHiddenFraction: 0.1,
+  build(builder) {
+    builder.place(HOME_PLATE, () => {
+      addBaseballField(builder, {plan: FIELD_PLAN, lengths: STAND_LENGTHS});
+      builder.place({x: MONSTER.length / 2 - 2, z: MONSTER.z}, () => addGreenMonster(builder));
+      addGrandstand(builder);
+      addBleachers(builder);
+      builder.repeatAt(listPoints([0, MONSTER.z], [RIGHT_FIELD_X, 0]), () => builder.addCylinder(FOUL_POLE, {radius: 0.16, height: 10}));
+    });
+  },
+};
