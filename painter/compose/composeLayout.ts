@@ -5,6 +5,7 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
+import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
 import {CAMERAS} from '@veduta/painter/models/scene/camera';
@@ -12,8 +13,8 @@ import type {Layout} from '@veduta/painter/models/scene/layout';
 
 const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>> = {
   miniature: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
-  illustration: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
-  watercolor: {staging: 'diorama', camera: CAMERAS.diorama, base: 'none'},
+  illustration: {staging: 'diorama', camera: CAMERAS.poster, base: 'landscape'},
+  watercolor: {staging: 'diorama', camera: CAMERAS.sketch, base: 'landscape'},
   pixel: {staging: 'diorama', camera: CAMERAS.isometric, base: 'island'},
   papercut: {staging: 'rows', camera: CAMERAS.frontal, base: 'none'},
 };
@@ -45,7 +46,7 @@ export function composeLayout(brief: Brief): Layout {
     clockHour: clock.getUTCHours() + clock.getUTCMinutes() / 60,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
-    ...scene,
+    ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
   return JSON.parse(JSON.stringify(layout, roundNumber)) as Layout;
 }

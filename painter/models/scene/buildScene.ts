@@ -1,6 +1,7 @@
 import {addBase} from '@veduta/painter/models/ground/base';
 import {addGround} from '@veduta/painter/models/ground/ground';
 import {clampToLand} from '@veduta/painter/models/ground/heightSurface';
+import {addSurroundings} from '@veduta/painter/models/ground/surroundings/surroundings';
 import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Random, type Wind} from '@veduta/painter/models/kit';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
@@ -37,12 +38,13 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   const builder = new Builder({detail, viewDirection: getCameraAxes(layout.camera).towardsCamera, clockHour: layout.clockHour});
   addBase(builder, layout.base, layout.ground);
   addGround(builder, layout.ground);
+  if (layout.surroundings) addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
   for (const object of layout.objects) {
     const {model, kind} = resolveModel(object.model);
     builder.addModel(model, {...object, kind});
   }
   const mesh = builder.toMesh();
-  if (layout.staging === 'diorama') trimBackdrops(mesh);
+  if (layout.staging === 'diorama' && !layout.surroundings) trimBackdrops(mesh);
   return mesh;
 }
 

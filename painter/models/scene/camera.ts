@@ -11,6 +11,9 @@ export const CAMERAS = {
   diorama: {elevation: 32, azimuth: 37},
   /** Gives the 2:1 lines of pixel art. */
   isometric: {elevation: 30, azimuth: 45},
+  /** Low enough to show a horizon. */
+  poster: {elevation: 22, azimuth: 41},
+  sketch: {elevation: 24, azimuth: 32},
   frontal: {elevation: 0, azimuth: 0},
 } as const satisfies Record<string, Camera>;
 

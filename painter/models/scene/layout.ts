@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
+import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
 
 /** Every mover returns to its start after this time. */
@@ -9,7 +10,7 @@ export const LOOP_DURATION_SECONDS = 6;
 export const STAGINGS = ['diorama', 'rows'] as const;
 
 /** What the land stands on. */
-export const BASES = ['plinth', 'island', 'none'] as const;
+export const BASES = ['plinth', 'island', 'landscape', 'none'] as const;
 export type Base = (typeof BASES)[number];
 
 const pointSchema = z.tuple([z.number(), z.number(), z.number()]).readonly();
@@ -103,6 +104,8 @@ export const layoutSchema = z.object({
   /** How many chimneys smoke, at most. */
   smokeCount: z.int().nonnegative(),
   ground: groundSchema,
+  /** Present when `base` is `landscape`. */
+  surroundings: surroundingsSchema.optional(),
   objects: z.array(layoutObjectSchema),
   movers: z.array(moverSchema),
   sky: skySchema,

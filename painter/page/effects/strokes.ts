@@ -1,3 +1,5 @@
+import type {Color} from 'three';
+
 import {getCosine, getSine, interpolate, type Point2, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
@@ -6,6 +8,10 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 const CURL_POINT_COUNT = 48;
 /** The part of its path that a curl covers at one time. */
 const CURL_LENGTH_FRACTION = 0.9;
+
+export function paintSprites(sprites: readonly Sprite[], color: Color): Sprite[] {
+  return sprites.map(sprite => ({...sprite, color}));
+}
 
 /** Returns a line through `points` as sprites whose round ends overlap. `getThickness` takes the fraction along the line. */
 export function listStrokeSegments(points: readonly Point2[], getThickness: (fraction: number) => number): Sprite[] {

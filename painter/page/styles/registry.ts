@@ -1,4 +1,5 @@
 import type {Style} from '@veduta/domain/sceneOptions';
+import {ILLUSTRATION} from '@veduta/painter/page/styles/illustration/illustration';
 import {MINIATURE} from '@veduta/painter/page/styles/miniature/miniature';
 import {PAPERCUT} from '@veduta/painter/page/styles/papercut/papercut';
 import {PIXEL} from '@veduta/painter/page/styles/pixel/pixel';
@@ -6,7 +7,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 
 export const STYLE_DEFINITIONS: Record<Style, StyleDefinition> = {
   miniature: MINIATURE,
-  illustration: MINIATURE,
+  illustration: ILLUSTRATION,
   watercolor: MINIATURE,
   pixel: PIXEL,
   papercut: PAPERCUT,

@@ -1,0 +1,39 @@
+import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDiorama';
+import {listOuterRoads} from '@veduta/painter/compose/surroundings/outerRoads';
+import {listOutskirts} from '@veduta/painter/compose/surroundings/outskirts';
+import type {Biome} from '@veduta/painter/compose/town/climate';
+import type {Town} from '@veduta/painter/compose/town/town';
+import type {RidgeType, Surroundings} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+
+const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra'];
+const MIN_TOWER_STOREYS = 9;
+
+function listLandforms({terrain: {relief}, biome}: Town): RidgeType[] {
+  if (biome === 'desert') return [({flat: 'dunes', hills: 'mesas', mountains: 'peaks'} as const)[relief], 'dunes', 'plain'];
+  const cover = biome === 'tundra' ? 'plain' : 'forest';
+  if (relief === 'mountains') return [SNOWY_BIOMES.includes(biome) ? 'snowyPeaks' : 'peaks', 'peaks', 'hills'];
+  return relief === 'hills' ? ['hills', 'hills', cover] : ['plain', cover, cover];
+}
+
+/** A city's own outline replaces its nearest landforms. It has towers only if the town in the picture has. */
+function listRidges(town: Town, {objects}: StagedScene): RidgeType[] {
+  const [far, middle, near] = listLandforms(town);
+  if (town.size !== 'city') return [far, middle, near];
+  const skyline = objects.some(({model}) => model.type === 'house' && model.storeys >= MIN_TOWER_STOREYS) ? 'towers' : 'rooftops';
+  return town.terrain.relief === 'flat' ? [far, skyline, 'rooftops'] : [far, middle, skyline];
+}
+
+/** Sets a town in open country that reaches the horizon and the edges of the picture. */
+export function extendToLandscape(input: StagingInput, scene: StagedScene): StagedScene & Pick<Layout, 'surroundings'> {
+  const {town, random} = input;
+  const meander = random.pickItem([-1, 1]) * random.nextInteger(6, 12);
+  const surroundings: Surroundings = {
+    surface: {color: town.palette.meadow, material: town.biome === 'desert' ? 'sand' : 'grass'},
+    meander,
+    roads: listOuterRoads(scene.ground, meander),
+    ridges: listRidges(town, scene),
+    foreground: {species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage},
+  };
+  return {...scene, surroundings, objects: [...scene.objects, ...listOutskirts(input, scene, surroundings)]};
+}

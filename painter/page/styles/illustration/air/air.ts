@@ -1,0 +1,61 @@
+import {getSine} from '@veduta/painter/models/kit';
+import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listWindCurls} from '@veduta/painter/page/effects/strokes';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
+import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
+import {listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
+import splashShader from '@veduta/painter/page/styles/illustration/air/splash.glsl';
+import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
+import crystalShader from '@veduta/painter/page/styles/illustration/shapes/crystal.glsl';
+import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
+import {listBeaconSprites} from '@veduta/painter/page/styles/miniature/air/beacons';
+
+/** A print has few, bold marks. */
+const RAIN = {density: 0.26, widthFactor: 1.9};
+const SNOW = {density: 0.5, sizeFactor: 1.35};
+
+/** Ink is opaque, so a particle shrinks where it would fade. */
+function shrinkByOpacity({opacity = 1, ...sprite}: Sprite, factor: number): Sprite {
+  return {...sprite, width: sprite.width * factor * opacity, height: sprite.height * factor * opacity};
+}
+
+function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'crystals', seed, count: 16 * weather.snowfall, livesPerLoop: 1}, phase, (random, age) => {
+    const size = random.nextBetween(4.5, 8.5) * getLifeOpacity(age, 0.12);
+    const x = random.nextBetween(-64, 64) + (age - 0.5) * windSign * (4 + 50 * weather.wind);
+    return {x, y: random.nextBetween(44, 104) - 24 * age, width: size, height: size, angle: age * random.nextBetween(-3, 3)};
+  });
+}
+
+/** Frost glitters in the air when nothing falls through it. */
+function listFrostSparkles({weather, brief, seed}: Stage, phase: number): Sprite[] {
+  const count = weather.frost === 1 && brief.phrase.precipitation === 'none' ? 46 : 0;
+  return listParticles({name: 'frost', seed, count, livesPerLoop: 3}, phase, (random, age) => {
+    const size = random.nextBetween(2, 5.5) * getSine(180 * age);
+    return {x: random.nextBetween(-66, 66), y: random.nextBetween(-20, 88), width: size, height: size};
+  });
+}
+
+/** Draws fog, beams, wind and precipitation in front of the town. */
+export function drawAir(stage: Stage, inks: PosterInks, phase: number): void {
+  const {passes, frame, lighting} = stage;
+  const color = inks.paperInk.clone().lerp(inks.skyInks[0], 0.2 + 0.45 * lighting.darkness);
+  const curls = listWindCurls(stage, phase, 0.75).map(segment => ({...segment, color}));
+  const rain = listRainStreaks(stage, phase, RAIN.density).map(streak => ({
+    ...streak,
+    color,
+    width: streak.width * RAIN.widthFactor,
+    opacity: Math.min(0.9, 2.6 * (streak.opacity ?? 1)),
+  }));
+  const snow = listSnowflakes(stage, phase, SNOW.density).map(flake => shrinkByOpacity(flake, Math.min(SNOW.sizeFactor, 2 / flake.width)));
+  passes.drawSprites(frame, splashShader, listRainRipples(stage, phase, {count: 420, diameter: 3.4}));
+  passes.drawSprites(frame, fogRibbonShader, listFogRibbons(stage, inks, phase));
+  passes.drawSprites(frame, beamShader, listBeaconSprites(stage, phase).beams);
+  passes.drawSprites(frame, barShader, [...curls, ...rain, ...snow]);
+  passes.drawSprites(frame, crystalShader, listSnowCrystals(stage, phase));
+  passes.drawSprites(frame, sparkleShader, listFrostSparkles(stage, phase));
+}

@@ -1,0 +1,13 @@
+// A tapering ribbon of fog, solid along its crest and dotted below, which passes behind whatever is nearer.
+
+#include "../../../shaders/include/gBuffer.glsl"
+#include "../include/print.glsl"
+
+void main() {
+  vec2 point = vLocal * vSize * 0.5;
+  float halfThickness = vSize.y * 0.36 * (1.0 - vLocal.x * vLocal.x);
+  float crestDepth = halfThickness - point.y + vSize.y * 0.13 * getWave(point.x * 0.022 + vParameters.x - uPhase * uWindSign);
+  float clearance = saturate((vDepth - readDepth(toTexel(vView))) / 7.0);
+  float tone = min((2.0 * halfThickness - crestDepth) / (vSize.y * 0.4), clearance);
+  fragmentColor = vec4(vColor.rgb, 1.0) * vColor.a * getCoverage(-crestDepth) * getDotCoverage(vView, FINE_PITCH * 1.3, tone);
+}

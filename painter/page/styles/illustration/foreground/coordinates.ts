@@ -1,0 +1,11 @@
+import type {Coordinates} from '@veduta/domain/place';
+
+function formatAngle(degrees: number, positiveSide: string, negativeSide: string): string {
+  const totalMinutes = Math.round(Math.abs(degrees) * 60);
+  return `${Math.floor(totalMinutes / 60)}°${String(totalMinutes % 60).padStart(2, '0')}’${degrees < 0 ? negativeSide : positiveSide}`;
+}
+
+/** Returns degrees and minutes with the compass letters of charts, which need no translation. */
+export function formatCoordinates({lat, lon}: Coordinates): string {
+  return `${formatAngle(lat, 'N', 'S')}  ·  ${formatAngle(lon, 'E', 'W')}`;
+}

@@ -1,0 +1,35 @@
+import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
+import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
+import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
+import {drawAir} from '@veduta/painter/page/styles/illustration/air/air';
+import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
+import {prepareTitleBand} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
+import {designPoster} from '@veduta/painter/page/styles/illustration/posterDesign';
+import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
+import {prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
+import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+
+/** A screen-printed travel poster: the town in its landscape under a graphic sky, above a band with its name. */
+export const ILLUSTRATION: StyleDefinition = {
+  detail: DETAIL_LEVELS.medium,
+  supersampling: 2,
+  hasShadowMap: true,
+  hasSmokeMesh: true,
+  prepareFrames(stage) {
+    const design = designPoster(stage);
+    const inks = mixPosterInks(stage, design.colorway);
+    shareLandscapeUniforms(stage);
+    stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [design.disc.x, design.disc.y, design.disc.radius]});
+    const drawTown = prepareTown(stage);
+    const drawFoliage = prepareFoliage(stage, inks);
+    const drawTitleBand = prepareTitleBand(stage, design, inks);
+    return phase => {
+      drawSky(stage, design, inks, phase);
+      drawTown(phase);
+      drawAir(stage, inks, phase);
+      drawFoliage(phase);
+      drawTitleBand(phase);
+    };
+  },
+};

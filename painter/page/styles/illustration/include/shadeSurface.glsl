@@ -1,0 +1,85 @@
+// Prints a surface with one of the town's inks, at one of two light levels.
+
+#include "../../../shaders/include/landscape.glsl"
+#include "../../../shaders/include/shadow.glsl"
+#include "../../../shaders/include/weathering.glsl"
+#include "print.glsl"
+
+const int INK_LOOKUP_SIZE = 32;
+const vec3 SNOW_INK = vec3(0.98, 0.99, 1.0);
+const vec3 ICE_INK = vec3(0.8, 0.92, 0.97);
+const vec3 WHEAT_INK = vec3(0.97, 0.8, 0.38);
+const vec3 PASTURE_INK = vec3(0.24, 0.58, 0.39);
+
+uniform sampler2D uInkLookup;
+uniform sampler2D uLampLight;
+
+vec3 findNearestInk(vec3 color) {
+  ivec3 cell = ivec3(saturate(color) * float(INK_LOOKUP_SIZE - 1) + 0.5);
+  return texelFetch(uInkLookup, ivec2(cell.r + cell.g * INK_LOOKUP_SIZE, cell.b), 0).rgb;
+}
+
+// Fields are plain, wheat or pasture, and some are ploughed in rows. Sand has only the rows.
+vec3 printField(Surface surface, vec3 ink) {
+  vec2 point = toFieldPoint(surface.position);
+  float crop = getCellNoise(point);
+  vec3 cropInk = crop > 0.72 ? mix(ink, WHEAT_INK, 0.8) : mix(ink, PASTURE_INK, 0.6 * step(crop, 0.35));
+  float rows = getLineCoverage((fract(crop * 7.0) > 0.5 ? point.x : point.y) * 8.0, 1.0, 0.3) * step(0.45, fract(crop * 13.0));
+  return (surface.material == MATERIAL_SAND ? ink : cropInk) * (1.0 - rows * vec3(0.14, 0.13, 0.08));
+}
+
+vec3 chooseInk(Surface surface, vec2 view) {
+  vec3 ink = findNearestInk(surface.color);
+  if (surface.material == MATERIAL_PAVING) ink = mix(surface.color, uPaperInk, 0.6);
+  if (surface.material == MATERIAL_ROAD) ink = mix(surface.color, vec3(0.7, 0.68, 0.8), 0.4);
+  if (isCountryside(surface)) ink = printField(surface, ink);
+  if (isStreet(surface)) ink = mix(ink, uSkyInks[4], 0.6 * uWetness);
+  if (isWater(surface)) ink = mix(ink, uSkyInks[5], 0.2 + 0.25 * uOvercast);
+  float patchNoise = getPatchNoise(surface);
+  ink = mix(ink, ICE_INK, max(getFrostCoverage(surface, 0.6), getIceCoverage(surface, patchNoise)));
+  return mix(ink, SNOW_INK, getDotCoverage(view, FINE_PITCH, getSnowCoverage(surface, patchNoise)));
+}
+
+// 1 in the light and 0 in the shade. Curved surfaces pass from one to the other through dots.
+float getLightLevel(Surface surface, vec2 view) {
+  float facing = dot(surface.normal, uSunDirection);
+  bool isNatural = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_ROCK;
+  float lightLevel = getDotCoverage(view, FINE_PITCH, isNatural ? (facing - 0.2) * 2.6 : (facing - 0.08) * 7.0);
+  // A lattice's shadows on itself would be noise.
+  bool receivesShadow = surface.material != MATERIAL_METAL && surface.material != MATERIAL_CLOUD;
+  return lightLevel * (receivesShadow ? max(step(0.5, getSunExposure(surface, 0.12)), 0.5 * uOvercast) : 1.0);
+}
+
+// Fades distant and fogbound things in flat steps.
+vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
+  float nearness = getNearness(surface.position);
+  bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
+  float remoteness = smoothRamp(14.0, -60.0, nearness) * (surface.kind == KIND_BACKDROP ? 0.2 : 0.12 + 0.5 * saturate(getOutskirtsDistance(surface.position)));
+  float lowness = smoothRamp(26.0, 2.0, surface.position.y);
+  float vapor = smoothRamp(62.0, -56.0, nearness) * (uFog * (0.5 + 0.35 * lowness) + 0.4 * uHaze + 0.26 * uMist * lowness);
+  float fade = isLandmark ? vapor * 0.8 : remoteness + vapor - remoteness * vapor;
+  return mix(color, uDistanceInk, min(screenTone(view, FINE_PITCH, fade * 6.0, 0.4) / 6.0, 0.9));
+}
+
+vec3 applyNightLights(vec3 color, vec3 ink, Surface surface, vec2 view) {
+  float lampTone = getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb) * 7.0;
+  color = mix(color, ink * vec3(1.0, 0.8, 0.5), min(screenTone(view, FINE_PITCH, lampTone, 0.7), 2.0) * 0.42 * smoothRamp(0.2, 1.0, uDarkness));
+  float frontLight = getDotCoverage(view, FINE_PITCH, dot(surface.normal, vec3(-0.6, -0.25, 0.75)) * 4.0 + 0.4);
+  vec3 floodlitInk = mix(ink, vec3(1.0), 0.22) * surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01);
+  vec3 floodlit = mix(floodlitInk * vec3(0.7, 0.5, 0.58), mix(floodlitInk, LAMP_INK, 0.25) * 1.06, frontLight);
+  return mix(color, floodlit, getNightLevel() * step(0.05, getMaxChannel(surface.floodlight)));
+}
+
+vec3 shadeSurface(Surface surface, vec2 view) {
+  vec3 ink = chooseInk(surface, view);
+  float lightLevel = getLightLevel(surface, view);
+  // A blue overprint would turn warm inks grey, so their shade leans to red.
+  vec3 shadeInk = uShadeInk * mix(vec3(0.88, 0.98, 1.0), vec3(1.16, 0.99, 0.94), saturate((ink.r - ink.b) * 8.0) * step(ink.g, ink.r));
+  float hatching = uPro * getLineCoverage(view.x * 0.5 + view.y * 0.86, 0.62, 0.3);
+  vec3 color = ink * mix(shadeInk * (1.0 - 0.2 * hatching), uLightInk, lightLevel);
+  vec3 moonlit = mix(uKeyInk, uSkyInks[0], getLuminance(ink) * getLuminance(ink) * (0.4 + 0.55 * lightLevel));
+  color = applyNightLights(mix(color, moonlit, 0.6 * getNightLevel()), ink, surface, view);
+  color = applyAtmosphere(color, surface, view);
+  if (isLitWindow(surface) || (surface.material == MATERIAL_LAMP && uLampLevel > 0.0)) color = LAMP_INK;
+  return surface.material == MATERIAL_NEON ? surface.color : color;
+}

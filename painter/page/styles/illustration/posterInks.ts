@@ -1,0 +1,70 @@
+import type {Color} from 'three';
+
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
+import type {Colorway} from '@veduta/painter/page/styles/illustration/posterDesign';
+
+/** The inks that follow the hour and the weather, in display space. Every pass has each as a uniform, such as `uKeyInk`. */
+export interface PosterInks {
+  /** From the horizon or the sun outwards. */
+  skyInks: Color[];
+  /** The darkest ink, for outlines. */
+  keyInk: Color;
+  paperInk: Color;
+  sunInk: Color;
+  sunShadeInk: Color;
+  cloudInk: Color;
+  cloudShadeInk: Color;
+  /** What distance fades things to. */
+  distanceInk: Color;
+  /** Transparent inks that are overprinted on the town's lit and shaded sides. */
+  lightInk: Color;
+  shadeInk: Color;
+}
+
+const PAPER = 0xfdf2d8;
+const KEY = 0x151c3c;
+
+const SUN_INKS: Record<WeatherPhrase['time'], [face: number, shade: number]> = {
+  dawn: [0xfffbe4, 0xffb8b0],
+  day: [0xffe6a0, 0xffb070],
+  golden: [0xffdc6c, 0xf8683c],
+  night: [0xfff4d0, 0xd8cca8],
+};
+const HOT_SUN_INKS = [0xffc030, 0xf4582c];
+
+/** Outside the day a colorway is weaker, so that dawn and dusk keep their own hues. */
+const COLORWAY_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.35, golden: 0.35, night: 0.7};
+
+function listSkyInks({brief, lighting, weather}: SceneContext, {hueShift, horizonTint}: Colorway): Color[] {
+  const strength = COLORWAY_STRENGTHS[brief.phrase.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
+  const tintFraction = 0.7 * strength * (1 - lighting.darkness) ** 2;
+  return lighting.skyRamp.map((color, index) => {
+    const ink = toDisplayColor(color).offsetHSL(hueShift * strength * Math.min(1, index / 3), 0.05 * weather.overcast - 0.04, -0.009 * index * (1 - lighting.darkness));
+    return ink.lerp(toDisplayColor(horizonTint), tintFraction * Math.max(0, 1 - Math.abs(index - 1.4) / 2.2));
+  });
+}
+
+export function mixPosterInks(context: SceneContext, colorway: Colorway): PosterInks {
+  const {brief, lighting, weather} = context;
+  const skyInks = listSkyInks(context, colorway);
+  const [sunInk, sunShadeInk] = SUN_INKS[brief.phrase.time].map((ink, index) =>
+    toDisplayColor(ink).lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? weather.heat * 0.9 : 0),
+  );
+  const cloudInk = toDisplayColor(lighting.cloudLitColor).multiply(toDisplayColor(0xfffaf0));
+  return {
+    skyInks,
+    keyInk: toDisplayColor(KEY)
+      .lerp(skyInks[7], 0.2)
+      .multiplyScalar(1 - 0.3 * lighting.darkness),
+    paperInk: toDisplayColor(PAPER),
+    sunInk,
+    sunShadeInk,
+    cloudInk,
+    cloudShadeInk: toDisplayColor(lighting.cloudShadeColor).lerp(skyInks[3], 0.25),
+    distanceInk: skyInks[3].clone().lerp(cloudInk, 0.55 * weather.fog),
+    lightInk: toDisplayColor(lighting.litTint),
+    shadeInk: toDisplayColor(lighting.shadeTint),
+  };
+}

@@ -1,0 +1,78 @@
+import {Random} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {listStars} from '@veduta/painter/page/effects/stars';
+import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import type {PosterDesign, SkyMotif} from '@veduta/painter/page/styles/illustration/posterDesign';
+import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
+import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
+import cloudBankShader from '@veduta/painter/page/styles/illustration/sky/cloudBank.glsl';
+import cloudPuffShader from '@veduta/painter/page/styles/illustration/sky/cloudPuff.glsl';
+import {listCloudBanks, listCloudPuffs} from '@veduta/painter/page/styles/illustration/sky/clouds';
+import moonShader from '@veduta/painter/page/styles/illustration/sky/moon.glsl';
+import archesShader from '@veduta/painter/page/styles/illustration/sky/motifs/arches.glsl';
+import linesShader from '@veduta/painter/page/styles/illustration/sky/motifs/lines.glsl';
+import raysShader from '@veduta/painter/page/styles/illustration/sky/motifs/rays.glsl';
+import ringsShader from '@veduta/painter/page/styles/illustration/sky/motifs/rings.glsl';
+import wavesShader from '@veduta/painter/page/styles/illustration/sky/motifs/waves.glsl';
+import rainbowShader from '@veduta/painter/page/styles/illustration/sky/rainbow.glsl';
+import sunShader from '@veduta/painter/page/styles/illustration/sky/sun.glsl';
+
+/** Billows and scallops are cloud banks, which leave only a strip of their background to be seen. */
+const MOTIF_SHADERS: Record<SkyMotif, string> = {
+  rings: ringsShader,
+  rays: raysShader,
+  lines: linesShader,
+  arches: archesShader,
+  waves: wavesShader,
+  strata: wavesShader,
+  billows: linesShader,
+  scallops: linesShader,
+};
+
+/** In view units. */
+const CORONA_WIDTH = 10;
+const RAINBOW_RADIUS = 60;
+/** The water's horizon lies up to this far below the land's. */
+const HORIZON_OVERLAP = 4;
+
+function listStarSparkles(stage: Stage, {paperInk}: PosterInks, phase: number): Sprite[] {
+  return listStars(stage, phase, 0.4).map(star => {
+    const [magnitude] = star.parameters ?? [];
+    const size = (1.3 + 4.5 * magnitude * Number(star.y < 105)) * (star.opacity ?? 1);
+    return {...star, width: size, height: size, color: paperInk, opacity: 1};
+  });
+}
+
+function listBolts({layout, seed}: Stage): Sprite[] {
+  const random = new Random(seed);
+  const clouds = layout.sky.clouds.toSorted((first, second) => Math.abs(Math.abs(first.x) - 40) - first.y - (Math.abs(Math.abs(second.x) - 40) - second.y));
+  return clouds.slice(0, 2).map(({x, y}, index) => {
+    const height = Math.max(22, y - getHorizonHeight(layout) - 6) * (1 - 0.3 * index);
+    return {x, y: y + 2 - height / 2, width: height * 0.3, height, angle: random.nextBetween(-0.16, 0.04)};
+  });
+}
+
+function drawDisc({passes, frame, weather, brief}: Stage, {disc: {x, y, radius}}: PosterDesign): void {
+  const area: ViewRect = {x, y, width: 2 * (radius + CORONA_WIDTH), height: 2 * (radius + CORONA_WIDTH)};
+  const sprites = [{...area, opacity: 1 - 0.55 * weather.fog}];
+  if (weather.sunVisibility > 0) passes.drawSprites(frame, sunShader, sprites, {uBarTone: Math.max(weather.haze, brief.phrase.time === 'golden' ? 0.7 : 0)});
+  if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, sprites);
+}
+
+/** Fills the frame above the horizon. */
+export function drawSky(stage: Stage, design: PosterDesign, inks: PosterInks, phase: number): void {
+  const {passes, frame, weather, layout} = stage;
+  const horizon = getHorizonHeight(layout);
+  const region = [createStrip(horizon - HORIZON_OVERLAP, VIEW.bottom + VIEW.height)];
+  passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region, uniforms: {uStratification: Number(design.motif === 'strata')}});
+  passes.drawSprites(frame, sparkleShader, listStarSparkles(stage, inks, phase));
+  drawDisc(stage, design);
+  if (weather.rainbow > 0) passes.drawSprites(frame, rainbowShader, [createStrip(horizon - HORIZON_OVERLAP, horizon + RAINBOW_RADIUS)]);
+  passes.drawSprites(frame, cloudBankShader, listCloudBanks(stage, design, phase));
+  if (getFlash(stage, phase) > 0) passes.drawSprites(frame, boltShader, listBolts(stage));
+  passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(stage, design, phase));
+}

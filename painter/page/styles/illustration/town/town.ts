@@ -1,0 +1,40 @@
+import {createStrip, getHorizonHeight, MAX_RIDGE_HEIGHT, renderLampLight} from '@veduta/painter/page/landscape/landscape';
+import {getFlash} from '@veduta/painter/page/effects/lightning';
+import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import printMoverShader from '@veduta/painter/page/styles/illustration/town/printMover.glsl';
+import printTownShader from '@veduta/painter/page/styles/illustration/town/printTown.glsl';
+import ridgesShader from '@veduta/painter/page/styles/illustration/town/ridges.glsl';
+import {createInkLookup} from '@veduta/painter/page/styles/illustration/town/townInks';
+import waterShader from '@veduta/painter/page/styles/illustration/town/water.glsl';
+import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
+import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
+import surfaceMaskShader from '@veduta/painter/page/styles/miniature/town/surfaceMask.glsl';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+
+/** Prints the town and its horizon once. Returns what draws them, their water and their movers over the sky of a frame. */
+export function prepareTown(stage: Stage): FrameDrawer {
+  const {passes, frame, townArea: area, findRegion, renderMovers, weather} = stage;
+  passes.shareUniforms({uInkLookup: passes.trackResource(createInkLookup()), uLampLight: renderLampLight(stage)});
+  const horizon = getHorizonHeight(stage.layout);
+  const ridgeRegion = [createStrip(horizon - 3, horizon + MAX_RIDGE_HEIGHT)];
+  const ridges = passes.renderLayer(ridgesShader, {area, region: ridgeRegion, filter: 'nearest'});
+
+  const region = findRegion({margin: 0.5});
+  const town = passes.createLayer({area});
+  passes.drawLayer(town, passes.renderLayer(printTownShader, {area, region, resolution: 2}), region);
+
+  const waterRegion = findRegion({materials: ['water', 'pool']});
+  const wetRegion = weather.wetness > 0 ? findRegion({materials: ['road', 'paving']}) : [];
+  const uReflection = passes.renderLayer(reflectionShader, {area, region: [...waterRegion, ...wetRegion], resolution: 0.5, uniforms: {uTown: town}});
+  passes.drawSprites(town, wetStreetsShader, wetRegion, {uReflection});
+  const uSurfaceMask = passes.renderLayer(surfaceMaskShader, {area, region: renderMovers ? region : waterRegion, filter: 'nearest'});
+
+  return phase => {
+    passes.drawLayer(frame, ridges, ridgeRegion);
+    passes.drawSprites(frame, animateTownShader, region, {uTown: town, uSurfaceMask, uFlash: getFlash(stage, phase)});
+    passes.drawSprites(frame, waterShader, waterRegion, {uSurfaceMask, uReflection});
+    const movers = renderMovers?.(printMoverShader, phase);
+    if (movers) passes.drawLayer(frame, movers.layer, movers.region);
+  };
+}
