@@ -1,4 +1,5 @@
 import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDiorama';
+import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {listOuterRoads} from '@veduta/painter/compose/surroundings/outerRoads';
 import {listOutskirts} from '@veduta/painter/compose/surroundings/outskirts';
 import type {Biome} from '@veduta/painter/compose/town/climate';
@@ -26,12 +27,12 @@ function listRidges(town: Town, {objects}: StagedScene): RidgeType[] {
 
 /** Sets a town in open country that reaches the horizon and the edges of the picture. */
 export function extendToLandscape(input: StagingInput, scene: StagedScene): StagedScene & Pick<Layout, 'surroundings'> {
-  const {town, random} = input;
+  const {town, camera, random} = input;
   const meander = random.pickItem([-1, 1]) * random.nextInteger(6, 12);
   const surroundings: Surroundings = {
     surface: {color: town.palette.meadow, material: town.biome === 'desert' ? 'sand' : 'grass'},
     meander,
-    roads: listOuterRoads(scene.ground, meander),
+    roads: listOuterRoads(scene.ground, meander, createProjection(camera)),
     ridges: listRidges(town, scene),
     foreground: {species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage},
   };

@@ -1,9 +1,11 @@
 import {getDistance} from '@veduta/painter/compose/geometry/fields';
 import {findRuns, mixPoints} from '@veduta/painter/compose/geometry/polylines';
+import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {getMeanderShift, getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
 import {findRoadSlab} from '@veduta/painter/models/ground/surroundings/surroundings';
+import {SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
 
 /** Tracing leaves a road's corners up to this far inside the land's outline. */
@@ -34,13 +36,13 @@ function continueRoad([exitX, exitZ]: Point2, meander: number): Point2[] {
   });
 }
 
-/** Continues each road that leaves the land, for as long as the ground is level and dry. */
-export function listOuterRoads(ground: Ground, meander: number): Point2[][] {
+/** Continues each road that leaves the land, for as long as the ground is level, dry and short of the horizon. */
+export function listOuterRoads(ground: Ground, meander: number, {getNearness}: Projection): Point2[][] {
   const exits = findRoadSlab(ground)?.polygons.flatMap(([outline]) => listExits(outline)) ?? [];
   return exits
     .map(exit => {
       const line = continueRoad(exit, meander);
-      const blockedIndex = line.findIndex(point => getOuterHeight(ground, meander, point) !== 0);
+      const blockedIndex = line.findIndex(point => getOuterHeight(ground, meander, point) !== 0 || getNearness(...point) < SURROUNDINGS_EXTENT.horizon + 1);
       return blockedIndex < 0 ? line : line.slice(0, blockedIndex);
     })
     .filter(line => line.length > 1);

@@ -79,8 +79,7 @@ function getWindCurl({weather: {wind}, windSign}: SceneContext, {angle, seed}: B
   return sway - windSign * wind * 55 * getSine(angle);
 }
 
-/** Returns the parts of a branch of the scene's foreground plant, swaying in the wind. */
-export function listBranchSprites(context: SceneContext, branch: Branch, phase: number): BranchSprites {
+function growBranch(context: SceneContext, branch: Branch, phase: number): BranchSprites {
   const form: BranchForm = BRANCH_FORMS[chooseBranchForm(getSurroundings(context.layout).foreground)];
   const random = new Random(branch.seed);
   const curl = branch.curl + getWindCurl(context, branch, phase);
@@ -103,4 +102,10 @@ export function listBranchSprites(context: SceneContext, branch: Branch, phase: 
     }
   }
   return {stems: listStrokeSegments(stem, along => interpolate(0.6, 0.25, along)), leaves, flowers};
+}
+
+/** Returns the parts of branches of the scene's foreground plant, swaying in the wind. */
+export function listBranchSprites(context: SceneContext, branches: readonly Branch[], phase: number): BranchSprites {
+  const parts = branches.map(branch => growBranch(context, branch, phase));
+  return {stems: parts.flatMap(({stems}) => stems), leaves: parts.flatMap(({leaves}) => leaves), flowers: parts.flatMap(({flowers}) => flowers)};
 }

@@ -1,4 +1,4 @@
-// Signed distances to flat shapes, in view units and negative inside.
+// Flat shapes, waves and colour ramps for the drawn styles. Distances are in view units and negative inside.
 
 #ifndef SHAPES
 #define SHAPES
@@ -29,6 +29,13 @@ float getMoonlitDistance(vec2 point, float radius) {
 // A smooth wave from -1 to 1 with a period of 1, which is cheaper than a sine.
 float getWave(float time) {
   return 2.0 * smoothRamp(0.0, 0.5, abs(fract(time) - 0.5)) - 1.0;
+}
+
+// Interpolates eight colours at a `level` from 0 to 7. A chain of blends is faster than indexing in a software renderer.
+vec3 sampleRamp(vec3 ramp[8], float level) {
+  vec3 color = ramp[0];
+  for (int index = 1; index < 8; index++) color = mix(color, ramp[index], saturate(level - float(index - 1)));
+  return color;
 }
 
 #endif

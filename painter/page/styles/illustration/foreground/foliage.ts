@@ -54,31 +54,10 @@ export function prepareFoliage(stage: Stage, inks: PosterInks): FrameDrawer {
 
   return phase => {
     for (const {color, branches} of tiers) {
-      const parts = branches.map(branch => listBranchSprites(stage, branch, phase));
-      passes.drawSprites(
-        frame,
-        barShader,
-        paintSprites(
-          parts.flatMap(({stems}) => stems),
-          color,
-        ),
-      );
-      passes.drawSprites(
-        frame,
-        leafShader,
-        paintSprites(
-          parts.flatMap(({leaves}) => leaves),
-          color,
-        ),
-      );
-      passes.drawSprites(
-        frame,
-        flowerShader,
-        paintSprites(
-          parts.flatMap(({flowers}) => flowers),
-          flowerInk,
-        ),
-      );
+      const {stems, leaves, flowers} = listBranchSprites(stage, branches, phase);
+      passes.drawSprites(frame, barShader, paintSprites(stems, color));
+      passes.drawSprites(frame, leafShader, paintSprites(leaves, color));
+      passes.drawSprites(frame, flowerShader, paintSprites(flowers, flowerInk));
     }
     const blownLeaves = listBlownLeaves(stage, phase).slice(0, 40);
     passes.drawSprites(

@@ -41,11 +41,8 @@ float screenTone(vec2 view, float pitch, float tone, float blendFraction) {
   return floor(tone) + getDotCoverage(view, pitch, 1.0 - (1.0 - fract(tone)) / blendFraction);
 }
 
-// A chain of blends is faster than indexing in a software renderer.
 vec3 getSkyInk(float level) {
-  vec3 ink = uSkyInks[0];
-  for (int index = 1; index < 8; index++) ink = mix(ink, uSkyInks[index], saturate(level - float(index - 1)));
-  return ink;
+  return sampleRamp(uSkyInks, level);
 }
 
 // Returns a premultiplied colour, with the grain that a screen leaves in the ink.

@@ -1,0 +1,86 @@
+// Watercolor passes work in pigment density, the negative logarithm of a colour, so overlapping washes darken like glazes.
+// Under premultiplied blending, a pass adds pigment with its colour and lifts or reserves paper with its alpha.
+
+#ifndef PIGMENT
+#define PIGMENT
+
+#include "../../../shaders/include/shapes.glsl"
+
+// The density that a layer stores as 1.
+const float DENSITY_RANGE = 2.6;
+
+const vec3 GAMBOGE = vec3(0.0, 0.17, 0.95);
+const vec3 BURNT_SIENNA = vec3(0.2, 0.75, 1.25);
+const vec3 ROSE = vec3(0.03, 0.55, 0.3);
+const vec3 VIOLET = vec3(0.5, 0.52, 0.12);
+const vec3 COBALT = vec3(0.8, 0.42, 0.1);
+const vec3 VIRIDIAN = vec3(1.1, 0.38, 0.5);
+const vec3 INDIGO = vec3(1.3, 1.02, 0.42);
+
+uniform sampler2D uPaper;
+uniform sampler2D uFlow;
+// `Pigments` describes these.
+uniform vec3 uSkyPigments[8];
+uniform vec3 uAccentPigment;
+uniform vec3 uCloudPigment;
+uniform vec3 uCloudShadePigment;
+uniform vec3 uLightPigment;
+uniform vec3 uSunPigment;
+
+// Noises from -0.5 to 0.5, the finest first.
+struct Paper {
+  float tooth;
+  float relief;
+  float roughness;
+  float mottle;
+};
+
+// How water moved over the sheet. The first three are noises from -0.5 to 0.5.
+struct Flow {
+  float dilution;
+  float mixture;
+  float backrun;
+  // The distance inside the painted part of the sheet, in view units.
+  float paintedDepth;
+};
+
+Paper readPaper(vec2 view) {
+  vec4 noises = sampleLayer(uPaper, toFrameUv(view)) - 0.5;
+  return Paper(noises.r, noises.g, noises.b, noises.a);
+}
+
+Flow readFlow(vec2 view) {
+  vec4 values = sampleLayer(uFlow, toFrameUv(view));
+  return Flow(values.r, values.g, values.b, values.a);
+}
+
+vec3 toDensity(vec3 color) {
+  return -log(clamp(color, 0.07, 1.0));
+}
+
+// Removes `fraction` of the neutral part of a density, which is what makes a mixture muddy.
+vec3 removeGrey(vec3 density, float fraction) {
+  return density - min(density.r, min(density.g, density.b)) * fraction;
+}
+
+// Encodes a pass's output: `density` is added after `lift` of the existing pigment is removed.
+vec4 layPigment(vec3 density, float lift) {
+  return vec4(density / DENSITY_RANGE, lift);
+}
+
+// The strength of a wash at `depth` view units inside it. Pigment gathers at a dry edge, and fades across a wet one.
+float getWashStrength(float depth, float edgeWidth) {
+  return smoothRamp(0.0, edgeWidth, depth) * (1.0 + 0.7 * saturate(1.3 - edgeWidth) / (1.0 + 3.0 * depth * depth));
+}
+
+// The distance inside the painted part of the sheet, whose edge breaks up on the tooth like a dry brush.
+float getPaintedDepth(Flow flow, Paper paper) {
+  return flow.paintedDepth + paper.roughness * 3.5 + paper.tooth * 1.8;
+}
+
+// The factor by which a backrun, which pushes pigment into a frilled rim, changes a wash. `depth` is positive inside it.
+float getBloomFactor(float depth) {
+  return 1.0 - 0.36 * smoothRamp(0.0, 1.2, depth) / (1.0 + 0.08 * abs(depth)) + 0.26 / (1.0 + 2.5 * abs(depth));
+}
+
+#endif

@@ -1,0 +1,61 @@
+import {interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
+import {paintSprites} from '@veduta/painter/page/effects/strokes';
+import type {Layer} from '@veduta/painter/page/gpu/layer';
+import {type Branch, chooseBranchForm, hasAutumnLeaves, listBranchSprites} from '@veduta/painter/page/landscape/branches';
+import {getSurroundings} from '@veduta/painter/page/landscape/landscape';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+import {loadBrush} from '@veduta/painter/page/styles/watercolor/marks/brush';
+import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
+import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
+import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
+import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
+
+/** Each leaf is a mixture of the two pigments of its season. */
+const LEAF_PIGMENTS = {green: [0xb8d060, 0x38887c].map(createPigment), autumn: [0xf8c850, 0xd05c40].map(createPigment)};
+const FLOWER_PIGMENTS = {blossom: createPigment(0xfca8c0), berry: createPigment(0xe04840)};
+const STEM_PIGMENT = createPigment(0x786050);
+
+/** Returns sprays in the lower corners, and a bough that hangs into the sky opposite the sun or moon. */
+function listBranches({seed, brief}: Stage): Branch[] {
+  const random = new Random(seed);
+  const createFan = (side: number, y: number, [firstAngle, lastAngle]: [number, number]): Branch[] =>
+    sampleRange(4, fraction => ({
+      x: side * 70,
+      y,
+      length: random.nextBetween(26, 40),
+      angle: 90 + side * interpolate(firstAngle, lastAngle, fraction),
+      curl: side * random.nextBetween(8, 30),
+      seed: random.nextSeed(),
+    }));
+  return [...createFan(-1, -48, [0, 58]), ...createFan(1, -48, [0, 58]), ...createFan(brief.phrase.time === 'dawn' ? -1 : 1, 98, [85, 150])];
+}
+
+/** Returns what paints the branches that frame a Pro picture, one stroke to a leaf. */
+export function prepareGarland(stage: Stage, painting: Layer): FrameDrawer {
+  const {passes, brief, layout} = stage;
+  const {foreground} = getSurroundings(layout);
+  const branches = brief.quality === 'pro' ? listBranches(stage) : [];
+  const [paleLeaf, deepLeaf] = LEAF_PIGMENTS[hasAutumnLeaves(foreground) ? 'autumn' : 'green'];
+  const flowerPigment = FLOWER_PIGMENTS[chooseBranchForm(foreground) === 'blossom' ? 'blossom' : 'berry'];
+
+  return phase => {
+    const {stems, leaves, flowers} = listBranchSprites(stage, branches, phase);
+    const leafStrokes = leaves.map(leaf =>
+      loadBrush(leaf, {
+        pigment: paleLeaf
+          .clone()
+          .lerp(deepLeaf, leaf.parameters?.[0] ?? 0)
+          .multiplyScalar(0.75),
+        lift: 0.55,
+      }),
+    );
+    passes.drawSprites(painting, lineShader, paintSprites(stems, STEM_PIGMENT));
+    passes.drawSprites(painting, strokeShader, leafStrokes);
+    passes.drawSprites(
+      painting,
+      dabShader,
+      flowers.map(flower => loadBrush(flower, {pigment: flowerPigment, lift: 0.85})),
+    );
+  };
+}

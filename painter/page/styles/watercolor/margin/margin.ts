@@ -1,0 +1,55 @@
+import {Random, sampleRange} from '@veduta/painter/models/kit';
+import {NAME_FONT_FAMILY, SCRIPT_FONT_FAMILY} from '@veduta/painter/page/fonts';
+import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {loadBrush} from '@veduta/painter/page/styles/watercolor/marks/brush';
+import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
+import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
+import letteringShader from '@veduta/painter/page/styles/watercolor/margin/lettering.glsl';
+import {createPigment, type Pigments} from '@veduta/painter/page/styles/watercolor/pigments';
+import {createViewTexture, fillFittedText, type FittedText} from '@veduta/painter/page/viewCanvas';
+
+/** In view units, like every length here. */
+const NAME: FittedText = {x: 0, y: -54, width: 96, height: 13, fontFamily: `${SCRIPT_FONT_FAMILY}, ${NAME_FONT_FAMILY}`, fontSize: 14};
+const NAME_AREA = {...NAME, width: NAME.width + 4, height: NAME.height + 4};
+const SWATCH = {y: -63.6, size: 5.2, spacing: 6.4};
+const TOWN_PIGMENTS = [0x88b858, 0xf8c850, 0xe88060].map(createPigment);
+const SPATTER_COUNTS = {standard: 4, pro: 8};
+
+/** Each flick of the brush leaves a trail of drops of one pigment near the lower edge of the painting. */
+function listSpatter(random: Random, palette: Pigments['skyPigments'], flickCount: number): Sprite[] {
+  return sampleRange(flickCount, (_fraction, index) => {
+    const centreX = (-1) ** index * random.nextBetween(36, 62);
+    const centreY = random.nextBetween(-42, -14);
+    return sampleRange(13, () => {
+      const size = 0.5 + 2.6 * random.nextFloat() ** 5;
+      const along = random.nextBetween(-11, 11);
+      const drop = {x: centreX + along, y: centreY + (along * centreX) / 80 + random.nextBetween(-5, 5), width: size, height: size, opacity: 0.75};
+      return loadBrush(drop, {pigment: palette[index % palette.length]});
+    });
+  }).flat();
+}
+
+/** Rain makes the lowest wash run down the sheet. */
+function listDrips(random: Random, {weather}: Stage, {skyPigments}: Pigments): {runs: Sprite[]; beads: Sprite[]} {
+  const runs = sampleRange(Math.round(14 * weather.rainfall), () => {
+    const x = random.nextBetween(-56, 56);
+    const height = random.nextBetween(14, 30);
+    return loadBrush({x, y: -31 + 16 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.45}, {pigment: skyPigments[5]});
+  });
+  return {runs, beads: runs.map(run => ({...run, y: run.y - run.height * 0.45, width: 1.5, height: 2.2, opacity: 0.7}))};
+}
+
+/** Adds what surrounds the painting on its sheet: spatter, drips, the town's name and, for Pro, the palette's swatches. */
+export function paintMargin(stage: Stage, sheet: Layer, pigments: Pigments): void {
+  const {passes, brief, seed} = stage;
+  const random = new Random(seed);
+  const palette = [pigments.skyPigments[6], pigments.skyPigments[4], ...TOWN_PIGMENTS, pigments.accentPigment];
+  const swatches = palette.map((pigment, index) =>
+    loadBrush({x: (index - (palette.length - 1) / 2) * SWATCH.spacing, y: SWATCH.y, width: SWATCH.size, height: SWATCH.size * 0.8}, {pigment}),
+  );
+  const {runs, beads} = listDrips(random, stage, pigments);
+  passes.drawSprites(sheet, strokeShader, runs);
+  passes.drawSprites(sheet, dabShader, [...beads, ...listSpatter(random, palette, SPATTER_COUNTS[brief.quality]), ...(brief.quality === 'pro' ? swatches : [])]);
+  passes.drawSprites(sheet, letteringShader, [NAME_AREA], {uLetters: createViewTexture(passes, NAME_AREA, context => fillFittedText(context, brief.place.name, NAME))});
+}

@@ -1,0 +1,11 @@
+// A round touch of the brush, or a drop from it. `vParameters` is how much it lifts, and the width of its edge per unit of radius.
+
+#include "../include/pigment.glsl"
+
+void main() {
+  Paper paper = readPaper(vView);
+  float radius = min(vSize.x, vSize.y) * 0.5;
+  float depth = (0.85 - length(vLocal) + paper.roughness * 0.4) * radius + paper.tooth * min(0.3 * radius, 0.4);
+  float strength = getWashStrength(depth, max(vParameters.y * radius, uPixelSize));
+  fragmentColor = layPigment(vColor.rgb * strength * (1.0 + paper.mottle), vParameters.x * min(strength, 1.0)) * vColor.a;
+}

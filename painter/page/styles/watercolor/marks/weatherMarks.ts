@@ -1,0 +1,78 @@
+import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
+import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listStars} from '@veduta/painter/page/effects/stars';
+import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
+import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
+import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
+import {createStrip} from '@veduta/painter/page/landscape/landscape';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {listSmokePuffs} from '@veduta/painter/page/styles/miniature/air/vapor';
+import bloomShader from '@veduta/painter/page/styles/watercolor/marks/bloom.glsl';
+import {CLEAN_WATER, loadBrush, scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
+import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
+import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
+import mistShader from '@veduta/painter/page/styles/watercolor/marks/mist.glsl';
+import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
+import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
+
+const RAIN_PIGMENT = createPigment(0x5878b0);
+const SNOW_PIGMENT = createPigment(0xf4f8ff);
+const SMOKE_PIGMENT = createPigment(0xe8e8f4);
+const BOLT_PIGMENT = createPigment(0xfffce4);
+const BOLT_GLOW_PIGMENT = createPigment(0xf4dcff);
+const WIND_PIGMENT = createPigment(0x7c94c4);
+const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
+
+const FOG_AREA = createStrip(-36, 100);
+const MIST_AREA = createStrip(4, 52);
+/** Lighter mist shows only as a cooler distance. */
+const MIN_VISIBLE_MIST = 0.5;
+
+function listBlooms({seed}: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'blooms', seed, count: 4, livesPerLoop: 1}, phase, (random, age) => {
+    const size = random.nextBetween(28, 40);
+    return {x: random.nextBetween(-38, 38), y: random.nextBetween(62, 104), width: size * 1.3, height: size, opacity: getLifeOpacity(age, 0.35), parameters: [age]};
+  });
+}
+
+/** Two strokes in three are lifted and one is dark, so that rain shows against both the clouds and the paper. */
+function listRainStrokes(stage: Stage, phase: number): Sprite[] {
+  return listRainStreaks(stage, phase, 0.34).map((streak, index) => {
+    const load = index % 3 === 0 ? {pigment: RAIN_PIGMENT, lift: 0.3} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
+    return loadBrush({...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1))}, {...load, texture: 0.35});
+  });
+}
+
+function drawLightning(stage: Stage, painting: Layer, flash: number): void {
+  const segments = listBoltSegments(stage);
+  const glow = segments.map(segment =>
+    loadBrush({...segment, width: 22 * segment.height, height: 22 * segment.height, opacity: 0.2 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1}),
+  );
+  const bolts = segments.map(segment => ({...segment, width: segment.width + 1.5 * segment.height, height: 1.9 * segment.height, color: BOLT_PIGMENT, opacity: flash}));
+  stage.passes.drawSprites(painting, dabShader, glow);
+  stage.passes.drawSprites(painting, lineShader, bolts);
+}
+
+/** Draws the blooms, stars and lightning that lie behind the clouds. */
+export function drawSkyMarks(stage: Stage, painting: Layer, phase: number): void {
+  const stars = listStars(stage, phase, 0.6).map(star => loadBrush(scaleSprite(star, 1.9), {pigment: CLEAN_WATER, lift: 1}));
+  stage.passes.drawSprites(painting, bloomShader, listBlooms(stage, phase));
+  stage.passes.drawSprites(painting, dabShader, stars);
+  const flash = getFlash(stage, phase);
+  if (flash > 0) drawLightning(stage, painting, flash);
+}
+
+/** Draws the smoke, mist, wind and precipitation that lie in front of the town. */
+export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void {
+  const {passes, weather} = stage;
+  const smoke = listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1, texture: 0.5}));
+  const snow = listSnowflakes(stage, phase, 0.8).map(flake => loadBrush(scaleSprite(flake, 1.5), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}));
+  const leaves = listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
+  passes.drawSprites(painting, dabShader, smoke);
+  if (weather.fog + weather.haze > 0) passes.drawSprites(painting, mistShader, [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}]);
+  else if (weather.mist > MIN_VISIBLE_MIST) passes.drawSprites(painting, mistShader, [{...MIST_AREA, opacity: weather.mist}]);
+  passes.drawSprites(painting, lineShader, paintSprites(listWindCurls(stage, phase, 0.6), WIND_PIGMENT));
+  passes.drawSprites(painting, strokeShader, [...leaves, ...listRainStrokes(stage, phase)]);
+  passes.drawSprites(painting, dabShader, snow);
+}

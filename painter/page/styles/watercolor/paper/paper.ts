@@ -1,0 +1,17 @@
+import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
+import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import flowShader from '@veduta/painter/page/styles/watercolor/paper/flow.glsl';
+import paperShader from '@veduta/painter/page/styles/watercolor/paper/paper.glsl';
+
+const SMOOTH_FIELD_SIZE = {width: 288, height: 512};
+
+/** Returns a small, signed layer of the whole frame, for noise that varies too slowly to need every pixel. */
+export function renderSmoothField(passes: PassRenderer, shader: string, uniforms?: Uniforms): Layer {
+  return passes.renderLayer(shader, {area: FRAME_AREA, resolution: SMOOTH_FIELD_SIZE, format: 'rgba16f', uniforms});
+}
+
+/** Computes the sheet's noises once, and shares them with every pass through include/pigment.glsl. */
+export function sharePaper(passes: PassRenderer): void {
+  passes.shareUniforms({uPaper: passes.renderLayer(paperShader, {area: FRAME_AREA, filter: 'nearest'}), uFlow: renderSmoothField(passes, flowShader)});
+}

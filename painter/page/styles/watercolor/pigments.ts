@@ -1,0 +1,61 @@
+import {Color} from 'three';
+
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {hashSeed} from '@veduta/painter/models/kit';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
+
+/** The pigments that follow the hour and the weather, as densities. Every pass has each as a uniform, such as `uSunPigment`. */
+export interface Pigments {
+  /** From the horizon upwards. */
+  skyPigments: Color[];
+  /** Dropped into the sky while it is wet. */
+  accentPigment: Color;
+  cloudPigment: Color;
+  cloudShadePigment: Color;
+  /** The glaze that the light gives the whole town. */
+  lightPigment: Color;
+  sunPigment: Color;
+}
+
+/** As in `toDensity` of pigment.glsl. */
+const MIN_TRANSMITTANCE = 0.07;
+
+/** Cobalt with rose, cerulean with yellow, ultramarine with sienna, turquoise with violet, and cobalt with viridian. */
+const SKY_MIXTURES = [
+  {hueShift: 0, accent: 0xf8b4d0},
+  {hueShift: -0.03, accent: 0xffe8b8},
+  {hueShift: 0.045, accent: 0xffccb8},
+  {hueShift: -0.06, accent: 0xc8b8f8},
+  {hueShift: 0.02, accent: 0xa0e8dc},
+];
+
+const SUN_COLORS: Record<WeatherPhrase['time'], number> = {dawn: 0xffd8a8, day: 0xffe480, golden: 0xff8c40, night: 0xfff8dc};
+const HOT_SUN_COLOR = 0xff9830;
+
+export function toDensity(displayColor: Color): Color {
+  return new Color().fromArray(displayColor.toArray().map(channel => -Math.log(Math.min(1, Math.max(MIN_TRANSMITTANCE, channel)))));
+}
+
+export function createPigment(color: number): Color {
+  return toDensity(toDisplayColor(color));
+}
+
+function removeGrey(density: Color): Color {
+  return density.addScalar(-Math.min(...density.toArray()));
+}
+
+export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brief' | 'lighting' | 'weather'>): Pigments {
+  const {time} = brief.phrase;
+  const {hueShift, accent} = SKY_MIXTURES[(hashSeed(brief.place.id) + brief.seed) % SKY_MIXTURES.length];
+  // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
+  const shiftStrength = time === 'day' && weather.haze === 0 ? 1 : 0.4;
+  return {
+    skyPigments: lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(hueShift * shiftStrength * Math.min(1, index / 3), 0, 0))),
+    accentPigment: createPigment(accent),
+    cloudPigment: toDensity(toDisplayColor(lighting.cloudLitColor)),
+    cloudShadePigment: toDensity(toDisplayColor(lighting.cloudShadeColor)),
+    lightPigment: removeGrey(toDensity(toDisplayColor(lighting.litTint))),
+    sunPigment: createPigment(SUN_COLORS[time]).lerp(createPigment(HOT_SUN_COLOR), time === 'night' ? 0 : weather.heat),
+  };
+}

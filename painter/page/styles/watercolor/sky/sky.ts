@@ -1,0 +1,61 @@
+import {Random} from '@veduta/painter/models/kit';
+import type {Cloud} from '@veduta/painter/models/scene/layout';
+import {getCloudDrift} from '@veduta/painter/page/effects/wind';
+import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
+import {createStrip, getHorizonHeight, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+import {renderSmoothField} from '@veduta/painter/page/styles/watercolor/paper/paper';
+import cloudShader from '@veduta/painter/page/styles/watercolor/sky/cloud.glsl';
+import cloudFieldsShader from '@veduta/painter/page/styles/watercolor/sky/cloudFields.glsl';
+import driftCloudShader from '@veduta/painter/page/styles/watercolor/sky/driftCloud.glsl';
+import moonShader from '@veduta/painter/page/styles/watercolor/sky/moon.glsl';
+import rainbowShader from '@veduta/painter/page/styles/watercolor/sky/rainbow.glsl';
+import ridgesShader from '@veduta/painter/page/styles/watercolor/sky/ridges.glsl';
+import skyWashShader from '@veduta/painter/page/styles/watercolor/sky/skyWash.glsl';
+import sunShader from '@veduta/painter/page/styles/watercolor/sky/sun.glsl';
+
+/** In view units. */
+const DISC_RADIUS = 8;
+const RAINBOW_RADIUS = 60;
+const HALO_SIZE_PER_RADIUS = 7;
+/** In radians. */
+const MAX_BRUSH_ANGLE = 0.38;
+
+/** The sun rises on the right, where the light of dawn comes from. */
+function placeDisc({layout, brief, weather}: Stage): Sprite {
+  const {x, y} = layout.sky.disc;
+  const radius = DISC_RADIUS * (1 + 0.5 * weather.heat * weather.sunVisibility);
+  const size = radius * HALO_SIZE_PER_RADIUS;
+  return {x: brief.phrase.time === 'dawn' ? -x : x, y, width: size, height: size, opacity: 1 - 0.45 * weather.fog, parameters: [radius]};
+}
+
+/** Paints everything behind the town that does not move. */
+export function renderSky(stage: Stage): Layer {
+  const {passes, weather, layout, seed} = stage;
+  const horizon = getHorizonHeight(layout);
+  const uCloudFields = renderSmoothField(passes, cloudFieldsShader, {uBrushAngle: new Random(seed).nextBetween(-MAX_BRUSH_ANGLE, MAX_BRUSH_ANGLE)});
+  const sky = passes.renderLayer(skyWashShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
+  if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
+  if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);
+  if (weather.rainbow > 0) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_RADIUS)]);
+  passes.drawSprites(sky, ridgesShader, [createStrip(horizon - 3, horizon + MAX_RIDGE_HEIGHT)]);
+  return sky;
+}
+
+function renderCloud({passes}: Stage, {x, y, width, seed}: Cloud): Layer {
+  const area = {x, y: y + width * 0.18, width: width * 1.3 + 8, height: width * 0.55 + 10};
+  return passes.renderLayer(cloudShader, {area, uniforms: {uCloud: [x, y, width, seed]}});
+}
+
+/** Paints each cloud once. Returns what lays them, drifting, on `painting`. */
+export function prepareClouds(stage: Stage, painting: Layer): FrameDrawer {
+  const clouds = stage.layout.sky.clouds.map(cloud => ({cloud, layer: renderCloud(stage, cloud)}));
+  return phase => {
+    for (const {cloud, layer} of clouds) {
+      const drift = getCloudDrift(stage, cloud, phase);
+      stage.passes.drawSprites(painting, driftCloudShader, [{...layer.area, x: layer.area.x + drift.x, y: layer.area.y + drift.y}], {uCloudLayer: layer});
+    }
+  };
+}

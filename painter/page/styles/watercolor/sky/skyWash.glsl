@@ -1,0 +1,50 @@
+// Paints the sky as a graded wash with glazes of cloud, and the loose wash that the town stands in.
+
+#include "../../../shaders/include/landscape.glsl"
+#include "../include/pigment.glsl"
+
+uniform sampler2D uCloudFields;
+
+vec3 paintGradedWash(Flow flow, float height, float activity) {
+  float level = 0.7 + 10.0 * height / (height + 125.0);
+  vec3 density = sampleRamp(uSkyPigments, level * (1.0 - 0.3 * uOvercast * activity) + 0.9 * uDarkness);
+  density *= 0.84 + flow.dilution * (0.45 + 0.75 * activity) * (1.0 - 0.55 * uDarkness);
+  // The accent displaces the sky's own pigment, which keeps both clean.
+  float accent = smoothRamp(0.02, 0.26, flow.mixture) * (0.4 + 0.6 * activity) * (1.0 - 0.4 * uOvercast);
+  return density * (1.0 - 0.3 * accent) + uAccentPigment * accent * 0.75;
+}
+
+vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity) {
+  float edgeWidth = mix(0.25, 13.0, max(smoothRamp(-0.07, 0.07, fields.b), uFog));
+  float firstGlaze = getWashStrength(fields.r * 70.0 + roughness + 1.5, edgeWidth);
+  float secondGlaze = getWashStrength(fields.g * 70.0 + roughness - 2.5, mix(0.25, 11.0, max(smoothRamp(0.04, -0.1, fields.r), uFog)));
+  float rainVeil = smoothRamp(-0.08, 0.22, fields.a) * smoothRamp(80.0, 40.0, height) * sqrt(uRainfall);
+  float strength = mix(0.2, 0.55, uOvercast) * (1.0 - 0.72 * uDarkness) * (0.3 + 0.7 * activity);
+  return (uSkyPigments[5] * (firstGlaze * smoothRamp(4.0, 34.0, height) + rainVeil) + mix(uSkyPigments[6], VIOLET, 0.4) * secondGlaze * smoothRamp(14.0, 50.0, height)) * strength;
+}
+
+// Salt on a wet wash leaves pale, feathery crystals, which stand for frost.
+float getSaltCoverage(Paper paper) {
+  float crystals = getNoise(vView * 0.42 + uSeedOffset) + paper.tooth * 0.42 + paper.mottle * 0.5 + 0.14 * abs(vView.x) / 69.0;
+  return smoothRamp(0.88, 1.04, crystals) * step(0.9, uFrost) * (1.0 - uSnowfall);
+}
+
+void main() {
+  Paper paper = readPaper(vView);
+  Flow flow = readFlow(vView);
+  vec4 fields = sampleLayer(uCloudFields, toFrameUv(vView));
+  float height = max(vView.y - uHorizonHeight + flow.mixture * 26.0, 0.0);
+  // The top of the sheet stays even, because the app shows text there.
+  float activity = smoothRamp(128.0, 88.0, vView.y);
+  float roughness = paper.roughness * 3.4 + paper.tooth * 0.9;
+
+  vec3 sky = paintGradedWash(flow, height, activity) + paintCloudGlazes(fields, roughness, height, activity);
+  float skippedPaper = smoothRamp(0.0, 0.5, fields.a * 60.0 + roughness + paper.tooth * 3.0 - 13.0 - 30.0 * (1.0 - activity)) * step(uRainfall + uFog, 0.0);
+  sky *= 1.0 - max(skippedPaper * (0.85 - 0.7 * uDarkness), getSaltCoverage(paper) * activity * (0.85 - 0.4 * uDarkness));
+
+  vec3 ground = mix(uSkyPigments[4] * 0.6, uAccentPigment * 0.6 + uSkyPigments[3] * 0.45, smoothRamp(-0.1, 0.15, flow.mixture)) * (0.9 + 0.5 * uDarkness + flow.dilution);
+  float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
+  float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
+  vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
+  fragmentColor = layPigment(density * getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22), 1.0);
+}

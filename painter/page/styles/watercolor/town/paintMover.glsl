@@ -1,0 +1,13 @@
+// Paints a mover in a video.
+
+#include "../../../shaders/include/gBuffer.glsl"
+#include "../include/paintSurface.glsl"
+
+// It stands in for the edge darkening and pencil that a still gives the same object.
+const float DENSITY_GAIN = 1.3;
+
+void main() {
+  Surface surface = getMeshSurface();
+  if (isHidden(surface.position)) discard;
+  fragmentColor = layPigment(paintSurface(surface, toView(surface.position).xy) * DENSITY_GAIN, 1.0);
+}

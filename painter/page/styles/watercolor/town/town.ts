@@ -1,0 +1,56 @@
+import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
+import {renderLampLight} from '@veduta/painter/page/landscape/landscape';
+import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+import dryWashesShader from '@veduta/painter/page/styles/watercolor/town/dryWashes.glsl';
+import findLightsShader from '@veduta/painter/page/styles/watercolor/town/findLights.glsl';
+import findMarksShader from '@veduta/painter/page/styles/watercolor/town/findMarks.glsl';
+import findMirrorsShader from '@veduta/painter/page/styles/watercolor/town/findMirrors.glsl';
+import layTownShader from '@veduta/painter/page/styles/watercolor/town/layTown.glsl';
+import layWashesShader from '@veduta/painter/page/styles/watercolor/town/layWashes.glsl';
+import liftGlowShader from '@veduta/painter/page/styles/watercolor/town/liftGlow.glsl';
+import paintMoverShader from '@veduta/painter/page/styles/watercolor/town/paintMover.glsl';
+import waterShader from '@veduta/painter/page/styles/watercolor/town/water.glsl';
+
+/** In view units. */
+const BLUR_RADII = {edge: 1.3, marks: 1.8, bleed: 4.5, glow: 16};
+const BLEED_MARGIN = 5;
+
+function renderWashes({passes, townArea: area, findRegion}: Stage, region: Region): {town: Layer; marks: Layer} {
+  const washes = passes.renderLayer(layWashesShader, {area, region: findRegion()});
+  const marks = passes.renderLayer(findMarksShader, {area, region: findRegion({margin: 0.5})});
+  const nearBlur = passes.blurLayer(washes, BLUR_RADII.edge);
+  const uniforms = {
+    uWashes: washes,
+    uMarks: marks,
+    uNearBlur: nearBlur,
+    uFarBlur: passes.blurLayer(nearBlur, BLUR_RADII.bleed),
+    uBlurredMarks: passes.blurLayer(marks, BLUR_RADII.marks),
+  };
+  return {town: passes.renderLayer(dryWashesShader, {area, region, uniforms}), marks};
+}
+
+/** Lightens `sky` around floodlit landmarks and lit windows. */
+export function liftTownGlow({passes, townArea: area}: Stage, sky: Layer): void {
+  const uGlow = passes.blurLayer(passes.blurLayer(passes.renderLayer(findLightsShader, {area, resolution: 0.25}), BLUR_RADII.bleed), BLUR_RADII.glow);
+  passes.drawSprites(sky, liftGlowShader, [area], {uGlow});
+}
+
+/** Paints the town once. Returns what lays it, its water and its movers on `painting`. */
+export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
+  const {passes, townArea: area, findRegion, renderMovers, weather} = stage;
+  passes.shareUniforms({uLampLight: renderLampLight(stage)});
+  const region = findRegion({margin: BLEED_MARGIN});
+  const {town, marks} = renderWashes(stage, region);
+  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
+  const uMirrors = passes.renderLayer(findMirrorsShader, {area, region: mirrorRegion, filter: 'nearest'});
+  const uReflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: 0.4, uniforms: {uTown: town}});
+
+  return phase => {
+    passes.drawSprites(painting, layTownShader, region, {uTown: town, uMarks: marks, uWaver: 0});
+    passes.drawSprites(painting, waterShader, mirrorRegion, {uMirrors, uReflection});
+    const movers = renderMovers?.(paintMoverShader, phase);
+    if (movers) passes.drawSprites(painting, layTownShader, movers.region, {uTown: movers.layer, uMarks: marks, uWaver: 0.5});
+  };
+}

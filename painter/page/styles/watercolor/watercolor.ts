@@ -1,0 +1,47 @@
+import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
+import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+import {prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
+import {paintMargin} from '@veduta/painter/page/styles/watercolor/margin/margin';
+import {drawAirMarks, drawSkyMarks} from '@veduta/painter/page/styles/watercolor/marks/weatherMarks';
+import dryPaintingShader from '@veduta/painter/page/styles/watercolor/paper/dryPainting.glsl';
+import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
+import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
+import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
+import {liftTownGlow, prepareTown} from '@veduta/painter/page/styles/watercolor/town/town';
+
+/** A page of a sketchbook: pencil and transparent washes that dissolve into the paper. */
+export const WATERCOLOR: StyleDefinition = {
+  detail: {finestPart: 'feature', minThickness: 0.28, minSpacing: 1.7, hasSolidLattices: false},
+  // Every edge is displaced and resampled, which also antialiases it.
+  supersampling: 1,
+  hasShadowMap: true,
+  hasSmokeMesh: false,
+  prepareFrames(stage) {
+    const {passes, frame, brief} = stage;
+    const pigments = mixPigments(stage);
+    shareLandscapeUniforms(stage);
+    passes.shareUniforms(toUniforms({...pigments}));
+    sharePaper(passes);
+
+    const painting = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
+    const background = renderSky(stage);
+    paintMargin(stage, background, pigments);
+    const drawTown = prepareTown(stage, painting);
+    if (brief.phrase.time === 'night') liftTownGlow(stage, background);
+    const drawClouds = prepareClouds(stage, painting);
+    const drawGarland = prepareGarland(stage, painting);
+
+    return phase => {
+      passes.drawLayer(painting, background);
+      drawSkyMarks(stage, painting, phase);
+      drawClouds(phase);
+      drawTown(phase);
+      drawGarland(phase);
+      drawAirMarks(stage, painting, phase);
+      passes.fillLayer(frame, dryPaintingShader, {uniforms: {uPainting: painting, uFlash: getFlash(stage, phase)}});
+    };
+  },
+};
