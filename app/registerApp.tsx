@@ -9,11 +9,16 @@ import {AppNavigation} from '@veduta/app/components/navigation/AppNavigation';
 import {loadRuntime} from '@veduta/app/runtime/runtime';
 import type {Services} from '@veduta/app/services/services';
 import {FONT_ASSETS} from '@veduta/app/theme';
+import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
+import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
 
-/** Builds the app's one runtime from `services` and registers the root component. `Wrapper` is rendered around the screens, inside the providers. */
+/** Builds the app's one runtime from `services` and registers the root component and the background handlers. `Wrapper` is rendered around the screens, inside the providers. */
 export function registerApp(services: Services, Wrapper: ComponentType<{children: ReactNode}> = Fragment): void {
   void SplashScreen.preventAutoHideAsync();
   const runtimePromise = loadRuntime(services);
+  services.background
+    .registerHandlers({refreshWeather: () => runtimePromise.then(refreshWeatherInBackground), loadWidgetTimeline: () => runtimePromise.then(loadWidgetTimeline)})
+    .catch(error => services.logger.warn('Registering the background task failed', error));
 
   function App(): ReactElement | null {
     const [areFontsLoaded, fontError] = useFonts({...FONT_ASSETS, ...Ionicons.font});

@@ -1,6 +1,9 @@
 import type {Services} from '@veduta/app/services/services';
+import {addPushLog} from '@veduta/dev/notifications/pushLog';
+import {addScheduleMirror} from '@veduta/dev/notifications/scheduleMirror';
 import {addOfflineSwitch} from '@veduta/dev/offlineSwitch';
 import {createDevStore} from '@veduta/dev/store/devStore';
+import {addWidgetMirror} from '@veduta/dev/widgetMirror';
 
 /** Adds the fakes that the browser preview and the development build share. */
 export function addDevServices(services: Services): Services {
@@ -8,5 +11,8 @@ export function addDevServices(services: Services): Services {
     ...services,
     ...addOfflineSwitch(services),
     billing: createDevStore(services),
+    createPush: context => addPushLog(services.createPush(context)),
+    notificationCenter: addScheduleMirror(services.notificationCenter),
+    widgetHost: addWidgetMirror(services.widgetHost),
   };
 }

@@ -10,6 +10,15 @@ export type OffsetTime = z.infer<typeof offsetTimeSchema>;
 /** A calendar date, `YYYY-MM-DD`. These strings sort chronologically. */
 export type LocalDate = string;
 
+/** A wall-clock time, `HH:mm`. */
+export const timeOfDaySchema = z.iso.time({precision: z.TimePrecision.Minute});
+export type TimeOfDay = z.infer<typeof timeOfDaySchema>;
+
+/** Puts `time` on 1 January 1970, so that it can be formatted like any other. */
+export function toEpochDayTime(time: TimeOfDay): OffsetTime {
+  return `1970-01-01T${time}:00Z`;
+}
+
 export function getLocalDate(time: OffsetTime): LocalDate {
   return time.slice(0, 'YYYY-MM-DD'.length);
 }

@@ -1,7 +1,7 @@
 import type {IntlShape} from 'react-intl';
 
 import type {Preferences} from '@veduta/app/runtime/preferences';
-import {getLocalDate, toOffsetOf, toWallClock, type Clock, type LocalDate, type OffsetTime} from '@veduta/domain/time';
+import {getLocalDate, type TimeOfDay, toEpochDayTime, toOffsetOf, toWallClock, type Clock, type LocalDate, type OffsetTime} from '@veduta/domain/time';
 import {convertTemperature} from '@veduta/domain/weather/units';
 
 const DATE_FORMATS = {
@@ -32,6 +32,7 @@ export interface Formatter {
   formatTemperature: (celsius: number) => string;
   /** "20:08" or "8:08 PM". */
   formatTime: (time: OffsetTime) => string;
+  formatTimeOfDay: (time: TimeOfDay) => string;
   /** "20:00" or "8 PM". */
   formatHour: (time: OffsetTime) => string;
   /** Also accepts an `OffsetTime`. */
@@ -77,5 +78,5 @@ export function createFormatter(intl: IntlShape, {unit, uses24HourClock}: Pick<P
     return formatDateTime(time, isThisYear ? 'shortDayMonth' : 'shortFull');
   }
 
-  return {formatTemperature, formatTime, formatHour, formatDate, formatDateTime, formatRecentTime};
+  return {formatTemperature, formatTime, formatTimeOfDay: time => formatTime(toEpochDayTime(time)), formatHour, formatDate, formatDateTime, formatRecentTime};
 }

@@ -4,6 +4,7 @@ import {z} from 'zod';
 import type {PersistedStore, Storage} from '@veduta/app/storage/storage';
 import {DEFAULT_LANGUAGE, languageSchema, type Language} from '@veduta/domain/language';
 import {styleSchema} from '@veduta/domain/sceneOptions';
+import {timeOfDaySchema} from '@veduta/domain/time';
 import {temperatureUnitSchema} from '@veduta/domain/weather/units';
 
 function getPhoneLanguage(): Language {
@@ -16,7 +17,15 @@ const preferencesSchema = z.object({
   language: languageSchema.catch(getPhoneLanguage),
   unit: temperatureUnitSchema.catch(() => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C')),
   uses24HourClock: z.boolean().catch(() => getCalendars()[0].uses24hourClock ?? true),
+  isReminderOn: z.boolean().catch(false),
+  reminderTime: timeOfDaySchema.catch('07:30'),
+  areAlertsOn: z.boolean().catch(false),
+  /** It may name a city that has since been deleted. Resolve it with `getWidgetCity`. */
+  widgetCityId: z.string().nullable().catch(null),
   hasOnboarded: z.boolean().catch(false),
+  /** Background launches do not count. */
+  launchCount: z.int().catch(0),
+  hasSeenNotificationOffer: z.boolean().catch(false),
   /** The offer to save the recovery code becomes pending with the first purchase. */
   recoveryCodeOffer: z.enum(['never', 'pending', 'shown']).catch('never'),
   hasSeenProOffer: z.boolean().catch(false),

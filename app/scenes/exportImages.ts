@@ -7,7 +7,7 @@ export const STORY_CARD_SIZE = VIDEO_SIZE;
 
 const JPEG_QUALITY = 0.95;
 
-async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
+export async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
   const image = await context.renderAsync();
   const {uri} = await image.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY});
   return uri;

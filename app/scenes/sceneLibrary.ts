@@ -8,14 +8,14 @@ import {cancelJob, submitJob, type JobSubmission} from '@veduta/app/scenes/jobRe
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
 import {createSceneFiles, type SceneFiles} from '@veduta/app/scenes/sceneFiles';
 import {isJobOpen, type SceneJob} from '@veduta/app/scenes/sceneJob';
-import type {SceneRecordsState} from '@veduta/app/scenes/sceneRecords';
+import type {SceneRecords} from '@veduta/app/scenes/sceneRecords';
 import {openSceneStores} from '@veduta/app/scenes/sceneStores';
 import {syncScenes} from '@veduta/app/scenes/syncScenes';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 
 /** The user's scenes on this phone, kept in step with the server. */
 export interface SceneLibrary extends Pick<SceneFiles, 'loadFileUri'> {
-  records: ReadonlyStore<SceneRecordsState>;
+  records: Omit<SceneRecords, 'updateRecords'>;
   jobs: ReadonlyStore<{jobs: SceneJob[]}>;
   syncScenes(): Promise<void>;
   submitJob(submission: JobSubmission): Promise<void>;

@@ -1,5 +1,7 @@
+import {createLocalPush} from '@veduta/app/notifications/localPush';
 import type {Services} from '@veduta/app/services/services';
 import {FakeLocation} from '@veduta/app/testing/FakeLocation';
+import {FakeNotificationCenter} from '@veduta/app/testing/FakeNotificationCenter';
 import {FakeServer} from '@veduta/app/testing/FakeServer';
 import {MemoryFileStore} from '@veduta/app/testing/MemoryFileStore';
 
@@ -10,14 +12,18 @@ export function createTestServices<Overrides extends Partial<Services>>(override
   let deviceToken: string | null = null;
   const services = {
     apiUrl: 'https://api.test',
+    background: {registerHandlers: jest.fn().mockResolvedValue(undefined)},
     clock: {now: () => TEST_NOW},
+    createPush: createLocalPush,
     files: new MemoryFileStore(),
     location: new FakeLocation(),
     logger: {warn: jest.fn(), error: jest.fn()},
     mediaExporter: {captureView: jest.fn(), saveToPhotos: jest.fn().mockResolvedValue('saved'), shareFile: jest.fn().mockResolvedValue(undefined)},
     network: new FakeServer(),
+    notificationCenter: new FakeNotificationCenter(),
     secrets: {readDeviceToken: async () => deviceToken, writeDeviceToken: async (token: string) => void (deviceToken = token)},
     system: {openSettings: jest.fn().mockResolvedValue(undefined), setStatusBarStyle: jest.fn(), getScreenSize: () => ({width: 390, height: 844})},
+    widgetHost: {showTimeline: jest.fn().mockResolvedValue(undefined)},
   };
   return Object.assign(services, overrides);
 }

@@ -67,5 +67,7 @@ export const COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: D
 export const GRADIENTS = {
   /** Coldest to warmest. */
   temperatureRange: ['#4FA8EE', '#62CDB8', '#F6C453', '#F28B4B'],
+  /** Behind pictures of the Home Screen and the lock screen. */
+  wallpaper: ['#7FA9EE', '#CDB4E8'],
   progressSky: ['#1F66CC', '#5FA9EA', '#2458B0', '#142952'],
 } as const;

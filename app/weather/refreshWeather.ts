@@ -16,16 +16,16 @@ async function translateCity({api, cities}: Runtime, city: City, language: Langu
 }
 
 /**
- * Updates every stale snapshot, and every city name that is in another language. It never rejects: a city that fails keeps its stored data.
- * It does not read the location, so it also works in the background.
+ * Updates the stale snapshots of `cities` and any name that is in another language, and then the widgets and notifications.
+ * It never rejects: a city that fails keeps its stored data. It does not read the location, so it also works in the background.
  */
-export async function refreshWeather(runtime: Runtime): Promise<void> {
+export async function refreshWeather(runtime: Runtime, cities: City[] = runtime.cities.getState().cities): Promise<void> {
   const {language} = runtime.preferences.getState();
-  const {cities} = runtime.cities.getState();
   await Promise.all([
     ...cities.map(city => runtime.queryClient.prefetchQuery(getWeatherQuery(runtime, city, language))),
     ...cities.map(city => translateCity(runtime, city, language).catch(error => runtime.logger.warn('Translating a city name failed', error))),
   ]);
+  await Promise.all([runtime.updateWidgets(), runtime.updateNotifications()]);
 }
 
 /** Updates the location and the weather at launch, on returning to the app, on reconnecting and after a change of language. */

@@ -1,9 +1,14 @@
 import {defineMessage} from 'react-intl';
 
+export const WEATHER_SERVICE_NAME = 'Apple Weather';
+
 export const WEATHER_MESSAGES = {
   now: defineMessage({defaultMessage: 'Now', description: 'The current hour or minute of a forecast; about 6 characters fit'}),
   highLow: defineMessage<{high: string; low: string}>({defaultMessage: 'H {high} · L {low}', description: 'The high and low temperature of a day, abbreviated'}),
-  highLowLabel: defineMessage<{high: string; low: string}>({defaultMessage: 'high {high}, low {low}', description: 'Screen reader text for the high and low temperature of a day'}),
+  highLowLabel: defineMessage<{high: string; low: string}>({
+    defaultMessage: 'high {high}, low {low}',
+    description: 'The high and low temperature of a day, in a reminder or a screen reader text',
+  }),
   updated: defineMessage<{time: string}>({defaultMessage: 'Updated {time}', description: 'When the weather was fetched. The time may include a date'}),
   cityTime: defineMessage<{city: string}>({defaultMessage: '{city} time', description: 'Says that the times on the screen are in the time zone of the city'}),
   notAvailable: defineMessage({defaultMessage: 'Not available here', description: 'The weather service has no such data for the region'}),

@@ -3,15 +3,17 @@ import type {ComponentType, ReactElement} from 'react';
 import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {SmallText, TitleText} from '@veduta/app/components/text';
+import {NotificationsSection} from '@veduta/dev/panel/NotificationsSection';
 import {PhoneSection} from '@veduta/dev/panel/PhoneSection';
 import {ScenesSection} from '@veduta/dev/panel/ScenesSection';
 import {StoreSection} from '@veduta/dev/panel/StoreSection';
 import {WeatherSection} from '@veduta/dev/panel/WeatherSection';
+import {WidgetsSection} from '@veduta/dev/panel/WidgetsSection';
 
 /** One section per subject. The columns stack when the panel is narrow. */
 const COLUMNS: ComponentType[][] = [
-  [WeatherSection, ScenesSection],
-  [StoreSection, PhoneSection],
+  [WeatherSection, ScenesSection, WidgetsSection],
+  [StoreSection, PhoneSection, NotificationsSection],
 ];
 
 const MIN_COLUMN_WIDTH = 320;

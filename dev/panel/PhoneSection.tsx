@@ -15,6 +15,7 @@ const PHONE_MODEL_LABELS = {small: '320 × 568', regular: '390 × 844', large: '
 const setColorScheme = (colorScheme: PreviewSettings['colorScheme']) => void usePreviewSettings.setState({colorScheme});
 const setPhoneModel = (phoneModel: PreviewSettings['phoneModel']) => void usePreviewSettings.setState({phoneModel});
 const setIsOffline = (isOffline: boolean) => void usePreviewSettings.setState({isOffline});
+const setAreNotificationsDenied = (areNotificationsDenied: boolean) => void usePreviewSettings.setState({areNotificationsDenied});
 const setIsPhotosAccessDenied = (isPhotosAccessDenied: boolean) => void usePreviewSettings.setState({isPhotosAccessDenied});
 
 /** Starts over with a new wallet. The local store keeps its purchases, as a real store account would. */
@@ -37,6 +38,7 @@ export function PhoneSection(): ReactElement {
       {isBrowser && <PanelChoice label="Size" options={PHONE_MODEL_LABELS} value={settings.phoneModel} onChange={setPhoneModel} />}
       <PanelSwitch label="Offline" value={settings.isOffline} onChange={setIsOffline} />
       {isBrowser && <PanelSwitch label="Deny access to Photos" value={settings.isPhotosAccessDenied} onChange={setIsPhotosAccessDenied} />}
+      {isBrowser && <PanelSwitch label="Deny notifications" value={settings.areNotificationsDenied} onChange={setAreNotificationsDenied} />}
       <PanelActions>
         <PanelButton label="Fresh install" onPress={handleFreshInstall} />
       </PanelActions>

@@ -72,6 +72,15 @@ export function getForecast(snapshot: WeatherSnapshot, now: Date): Forecast {
   };
 }
 
+/** Lists the moments after `now` at which the conditions or the day of `getForecast` change. From the last one on, the conditions are outdated. */
+export function listForecastChanges(snapshot: WeatherSnapshot, now: Date): Date[] {
+  const conditionEndsMs = [Date.parse(snapshot.fetchedAt) + OBSERVATION_MAX_AGE_MS, ...snapshot.hourly.map(hour => Date.parse(hour.time) + millisecondsInHour)];
+  // In a zone such as India's, a day ends between two forecast hours.
+  const dayEndsMs = snapshot.daily.map(day => Date.parse(day.endTime)).filter(endMs => endMs < Math.max(...conditionEndsMs));
+  const changesMs = [...new Set([...conditionEndsMs, ...dayEndsMs])].filter(changeMs => changeMs > now.getTime());
+  return changesMs.sort((first, second) => first - second).map(changeMs => new Date(changeMs));
+}
+
 /** Returns the `weather` of a scene request, or null when the snapshot is an hour old or more. */
 export function getSceneWeather({conditionsSource, temp, conditionCode, phrase}: Forecast): SceneWeather | null {
   return conditionsSource === 'observation' ? {temp, conditionCode, phrase} : null;

@@ -6,20 +6,17 @@ import {Box} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {useLocationPermission} from '@veduta/app/hooks/useLocationPermission';
 import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useToast} from '@veduta/app/hooks/useToast';
+import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 
 /** Takes the place of the current-location city. After a refusal it links to the system settings instead of asking again. */
 export function LocationPrompt(): ReactElement {
   const intl = useIntl();
-  const {system} = useRuntime();
-  const {showError} = useToast();
   const {data: permission, refetch} = useLocationPermission();
   const reloadPermission = useCallback(() => void refetch(), [refetch]);
   const {requestLocation, isLocating, errorMessage} = useLocationRequest(reloadPermission);
-  const openSettings = useCallback(() => void system.openSettings().catch(showError), [showError, system]);
+  const openSettings = useOpenSettings();
 
   if (permission === 'denied') {
     return (

@@ -2,26 +2,17 @@ import {useCallback, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 
 import {Chip} from '@veduta/app/components/content/Chip';
+import type {ChoiceProps, OptionProps} from '@veduta/app/components/content/choice';
 import {Row} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {GUTTER} from '@veduta/app/theme';
 
-interface ChipOption<Value> {
-  value: Value;
-  label: string;
-}
-
-interface ChipChoiceProps<Value> {
-  /** What a screen reader calls the group. */
-  label: string;
-  options: ChipOption<Value>[];
-  selectedValue: Value | null;
-  onSelect: (value: Value) => void;
+interface ChipChoiceProps<Value> extends ChoiceProps<Value> {
   /** A short remark at the end of the row. */
   note?: string;
 }
 
-function OptionChip<Value>({value, label, selectedValue, onSelect}: ChipOption<Value> & Pick<ChipChoiceProps<Value>, 'selectedValue' | 'onSelect'>): ReactElement {
+function OptionChip<Value>({value, label, selectedValue, onSelect}: OptionProps<Value>): ReactElement {
   const selectOption = useCallback(() => onSelect(value), [onSelect, value]);
   return <Chip size="medium" label={label} isSelected={value === selectedValue} onPress={selectOption} />;
 }

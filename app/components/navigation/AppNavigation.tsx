@@ -2,8 +2,9 @@ import {DefaultTheme, NavigationContainer, type InitialState, type Theme} from '
 import {useMemo, type ReactElement} from 'react';
 
 import {ToastHost} from '@veduta/app/components/content/ToastHost';
-import {LINKING} from '@veduta/app/components/navigation/linking';
+import {createLinking} from '@veduta/app/components/navigation/linking';
 import {RootNavigator} from '@veduta/app/components/navigation/RootNavigator';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {FONT_FAMILIES, useTheme} from '@veduta/app/theme';
 
 // Each weight of Lato is a family of its own, so no weight is applied on top of it.
@@ -20,6 +21,8 @@ interface AppNavigationProps {
 }
 
 export function AppNavigation({initialState, onReady}: AppNavigationProps): ReactElement {
+  const {notificationCenter} = useRuntime();
+  const linking = useMemo(() => createLinking(notificationCenter), [notificationCenter]);
   const {colors, colorScheme} = useTheme();
   const theme = useMemo<Theme>(
     () => ({
@@ -30,7 +33,7 @@ export function AppNavigation({initialState, onReady}: AppNavigationProps): Reac
     [colors, colorScheme],
   );
   return (
-    <NavigationContainer theme={theme} linking={LINKING} documentTitle={{enabled: false}} initialState={initialState} onReady={onReady}>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{enabled: false}} initialState={initialState} onReady={onReady}>
       <RootNavigator />
       <ToastHost />
     </NavigationContainer>

@@ -8,12 +8,19 @@ import {AlertsScreen} from '@veduta/app/components/screens/AlertsScreen';
 import {CitiesScreen} from '@veduta/app/components/screens/CitiesScreen';
 import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
+import {LanguageScreen} from '@veduta/app/components/screens/LanguageScreen';
+import {LicensesScreen} from '@veduta/app/components/screens/LicensesScreen';
 import {OnboardingScreen} from '@veduta/app/components/screens/OnboardingScreen';
+import {PrivacyScreen} from '@veduta/app/components/screens/PrivacyScreen';
 import {ProgressScreen} from '@veduta/app/components/screens/ProgressScreen';
 import {RecapScreen} from '@veduta/app/components/screens/RecapScreen';
 import {RecoveryCodeScreen} from '@veduta/app/components/screens/RecoveryCodeScreen';
+import {ReminderTimeScreen} from '@veduta/app/components/screens/ReminderTimeScreen';
 import {SceneScreen} from '@veduta/app/components/screens/SceneScreen';
 import {SceneViewerScreen} from '@veduta/app/components/screens/SceneViewerScreen';
+import {TermsScreen} from '@veduta/app/components/screens/TermsScreen';
+import {WidgetCityScreen} from '@veduta/app/components/screens/WidgetCityScreen';
+import {WidgetGuideScreen} from '@veduta/app/components/screens/WidgetGuideScreen';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import type {RootParams} from '@veduta/app/routes';
 
@@ -35,6 +42,13 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="Scene" component={SceneScreen} options={{animation: 'fade'}} />
           <Stack.Screen name="SceneViewer" component={SceneViewerScreen} options={{animation: 'fade', gestureEnabled: false}} />
+          <Stack.Screen name="Language" component={LanguageScreen} />
+          <Stack.Screen name="ReminderTime" component={ReminderTimeScreen} />
+          <Stack.Screen name="WidgetCity" component={WidgetCityScreen} />
+          <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
+          <Stack.Screen name="Terms" component={TermsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Group screenOptions={modalOptions}>
             <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {IconName} from '@veduta/app/components/core';
 import {CreateScreen} from '@veduta/app/components/screens/CreateScreen';
 import {GalleryScreen} from '@veduta/app/components/screens/GalleryScreen';
+import {SettingsScreen} from '@veduta/app/components/screens/SettingsScreen';
 import {WeatherScreen} from '@veduta/app/components/screens/WeatherScreen';
 import {TAB_TITLES} from '@veduta/app/lang/commonMessages';
 import type {TabParams} from '@veduta/app/routes';
@@ -41,6 +42,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Weather" component={WeatherScreen} />
       <Tab.Screen name="Create" component={CreateScreen} />
       <Tab.Screen name="Gallery" component={GalleryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -93,6 +93,7 @@ export const SKY_THEMES = {
   night: {...DARK_SKY, gradient: ['#080F30', '#121D52', '#202B70', '#333C88'], clouds: {near: '#4B589F', far: '#2B3679'}, town: NIGHT_TOWN},
   cloudyNight: {...DARK_SKY, gradient: ['#0A1129', '#141E42', '#202C5A', '#2E3A6E'], clouds: {near: '#45528C', far: '#2A3566'}, town: NIGHT_TOWN},
 } satisfies Record<string, SkyTheme>;
+export type SkyThemeName = keyof typeof SKY_THEMES;
 
 const SNOW_COVER: Record<'day' | 'night', Partial<TownPalette>> = {
   day: {ground: '#FFFFFF', road: '#DFE8F8', water: '#BFDCF8', flatRoof: '#FFFFFF', roof: {left: '#FFFFFF', right: '#DCE6F8'}, foliage: {left: '#FFFFFF', right: '#B5C7E8'}},
@@ -106,7 +107,7 @@ export function isSkyCovered({sky, precipitation}: WeatherPhrase): boolean {
   return sky === 'overcast' || precipitation !== 'none';
 }
 
-function getSkyThemeName(phrase: WeatherPhrase): keyof typeof SKY_THEMES {
+export function getSkyThemeName(phrase: WeatherPhrase): SkyThemeName {
   const {time, sky, precipitation} = phrase;
   if (time === 'night') return isSkyCovered(phrase) || sky === 'fog' ? 'cloudyNight' : 'night';
   if (precipitation === 'snow') return 'snow';

@@ -8,6 +8,7 @@ import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow'
 import {ForecastFooter} from '@veduta/app/components/weather/ForecastFooter';
 import {ForecastSections} from '@veduta/app/components/weather/ForecastSections';
 import {NextHourSection} from '@veduta/app/components/weather/NextHourSection';
+import {NotificationOffer} from '@veduta/app/components/weather/NotificationOffer';
 import {hasStatusBanner, StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {UpcomingHours} from '@veduta/app/components/weather/UpcomingHours';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
@@ -46,6 +47,7 @@ export function ForecastSheet({city, forecast, weather, scrollOffset, expandedOf
       <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
       <Box background="page" gap={SECTION_GAP} minHeight={minHeight}>
         <Box background="surface">
+          {!hasStatusBanner(forecast, weather) && <NotificationOffer />}
           {!hasStatusBanner(forecast, weather) && forecast.hourly.length > 1 && <UpcomingHours hourly={forecast.hourly} />}
           <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
         </Box>

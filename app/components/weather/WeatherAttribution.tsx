@@ -7,9 +7,9 @@ import {Row} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {useOpenUrl} from '@veduta/app/hooks/useOpenUrl';
 import {useTheme} from '@veduta/app/theme';
+import {WEATHER_SERVICE_NAME} from '@veduta/app/weather/weatherMessages';
 import type {Attribution} from '@veduta/domain/weather/snapshot';
 
-const SERVICE_NAME = 'Apple Weather';
 const LOGO_SIZE = {width: 78, height: 15};
 
 /** Apple requires its mark and the legal link wherever its data is shown. The name replaces a mark that cannot load. */
@@ -25,9 +25,9 @@ export function WeatherAttribution({attribution}: {attribution: Attribution}): R
       <Row gap={4}>
         <SmallText color="textSecondary">{intl.formatMessage({defaultMessage: 'Data from', description: 'Precedes the Apple Weather logo'})}</SmallText>
         {attribution.logoUrls && !hasLogoFailed ? (
-          <Image source={attribution.logoUrls[colorScheme]} accessible accessibilityLabel={SERVICE_NAME} contentFit="contain" style={LOGO_SIZE} onError={handleLogoError} />
+          <Image source={attribution.logoUrls[colorScheme]} accessible accessibilityLabel={WEATHER_SERVICE_NAME} contentFit="contain" style={LOGO_SIZE} onError={handleLogoError} />
         ) : (
-          <SmallText weight="bold">{SERVICE_NAME}</SmallText>
+          <SmallText weight="bold">{WEATHER_SERVICE_NAME}</SmallText>
         )}
       </Row>
       <TextButton

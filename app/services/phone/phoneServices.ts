@@ -1,7 +1,14 @@
+import {Platform} from 'react-native';
+
+import {createLocalPush} from '@veduta/app/notifications/localPush';
+import {androidWidgetHost} from '@veduta/app/services/phone/androidWidgetHost';
+import {createIosWidgetHost} from '@veduta/app/services/phone/iosWidgetHost';
+import {phoneBackground} from '@veduta/app/services/phone/phoneBackground';
 import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
 import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneMediaExporter} from '@veduta/app/services/phone/phoneMediaExporter';
 import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
+import {createPhoneNotificationCenter} from '@veduta/app/services/phone/phoneNotificationCenter';
 import {phoneSecretStore} from '@veduta/app/services/phone/phoneSecretStore';
 import {phoneSystem} from '@veduta/app/services/phone/phoneSystem';
 import type {Services} from '@veduta/app/services/services';
@@ -10,13 +17,17 @@ import {systemClock} from '@veduta/domain/time';
 export function createPhoneServices(apiUrl: string): Services {
   return {
     apiUrl,
+    background: phoneBackground,
     clock: systemClock,
+    createPush: createLocalPush,
     files: phoneFileStore,
     location: phoneLocation,
     logger: console,
     mediaExporter: phoneMediaExporter,
     network: phoneNetwork,
+    notificationCenter: createPhoneNotificationCenter(),
     secrets: phoneSecretStore,
     system: phoneSystem,
+    widgetHost: Platform.OS === 'ios' ? createIosWidgetHost() : androidWidgetHost,
   };
 }

@@ -1,0 +1,39 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import type {ReactElement} from 'react';
+
+import {AppIcon} from '@veduta/app/components/content';
+import {Box, Row} from '@veduta/app/components/core';
+import {BodyText, DisplayText, SmallText} from '@veduta/app/components/text';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useWidgetCity} from '@veduta/app/hooks/useWidget';
+import {formatReminder} from '@veduta/app/notifications/reminders';
+import {GRADIENTS, GUTTER, SHADOWS} from '@veduta/app/theme';
+import type {TimeOfDay} from '@veduta/domain/time';
+
+interface ReminderPreviewProps {
+  time: TimeOfDay;
+}
+
+/** Today's reminder as a lock screen would show it at `time`. */
+export function ReminderPreview({time}: ReminderPreviewProps): ReactElement {
+  const runtime = useRuntime();
+  const city = useWidgetCity();
+  const {formatTimeOfDay} = useFormatter();
+  const {title, body} = formatReminder(runtime, city, runtime.clock.now());
+
+  return (
+    <LinearGradient colors={GRADIENTS.wallpaper} style={{gap: 16, paddingHorizontal: GUTTER, paddingVertical: 24}}>
+      <DisplayText color="navyInk" align="center" allowFontScaling={false}>
+        {formatTimeOfDay(time)}
+      </DisplayText>
+      <Row gap={12} padding={12} radius="sheet" background="surface" style={{boxShadow: SHADOWS.toast}}>
+        <AppIcon size={38} />
+        <Box flex={1}>
+          <BodyText weight="bold">{title}</BodyText>
+          <SmallText>{body}</SmallText>
+        </Box>
+      </Row>
+    </LinearGradient>
+  );
+}

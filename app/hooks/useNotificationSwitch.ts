@@ -1,0 +1,36 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {useCallback} from 'react';
+
+import {usePreference} from '@veduta/app/hooks/usePreference';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useToast} from '@veduta/app/hooks/useToast';
+import {requestNotificationPermission} from '@veduta/app/notifications/permission';
+
+const PERMISSION_QUERY_KEY = ['notificationPermission'];
+
+interface NotificationSwitch {
+  isOn: boolean;
+  /** Turning it on asks for the permission, and it stays off after a refusal. */
+  setIsOn: (isOn: boolean) => void;
+  /** The permission was just refused, or has been withdrawn since the switch was turned on. */
+  isBlocked: boolean;
+}
+
+export function useNotificationSwitch(key: 'isReminderOn' | 'areAlertsOn'): NotificationSwitch {
+  const runtime = useRuntime();
+  const {showError} = useToast();
+  const [isOn, saveIsOn] = usePreference(key);
+  const {data: hasPermission} = useQuery({queryKey: PERMISSION_QUERY_KEY, queryFn: () => runtime.notificationCenter.hasPermission(), networkMode: 'always'});
+
+  const {mutate: requestPermission, data: wasGranted} = useMutation({
+    mutationFn: () => requestNotificationPermission(runtime),
+    onSuccess(isGranted) {
+      runtime.queryClient.setQueryData(PERMISSION_QUERY_KEY, isGranted);
+      saveIsOn(isGranted);
+    },
+    onError: showError,
+  });
+
+  const setIsOn = useCallback((shouldBeOn: boolean) => (shouldBeOn ? requestPermission() : saveIsOn(false)), [requestPermission, saveIsOn]);
+  return {isOn, setIsOn, isBlocked: hasPermission === false && (isOn || wasGranted === false)};
+}

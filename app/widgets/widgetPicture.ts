@@ -1,0 +1,48 @@
+import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
+import {SKY_THEMES, type SkyThemeName} from '@veduta/app/components/sky/skyThemes';
+import {type Ink, INK_COLORS, SCENE_ASPECT_RATIO, type Size, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
+
+export const WIDGET_SIZES = ['small', 'medium'] as const;
+export type WidgetSize = (typeof WIDGET_SIZES)[number];
+
+/** The square crops of the bundled town pictures. The placeholder's leaves room for a line of text under the town. */
+const TOWN_CROP_TOPS = {small: SMALL_WIDGET_REGION.top, medium: 0.305, placeholder: THUMBNAIL_REGION.top};
+
+/** A full-width, square crop of a 9:16 picture. */
+export interface WidgetImage {
+  /** A bundled asset's id, or a local URI. */
+  source: number | string;
+  /** The crop's top edge, as a fraction of the picture's height. */
+  cropTop: number;
+}
+
+export interface WidgetPicture {
+  images: Record<WidgetSize, WidgetImage>;
+  /** The colours of the text over the small widget's image, and of the two ends of the scrim behind it. */
+  ink: {text: string; scrimTop: string; scrimBottom: string};
+}
+
+function buildPicture(source: WidgetImage['source'], cropTops: Record<WidgetSize, number>, {color, scrimOpacity}: Ink): WidgetPicture {
+  const {text, scrim} = INK_COLORS[color];
+  const scrimAlpha = Math.round(scrimOpacity * 255);
+  return {
+    images: {small: {source, cropTop: cropTops.small}, medium: {source, cropTop: cropTops.medium}},
+    ink: {text, scrimTop: scrim + scrimAlpha.toString(16).padStart(2, '0'), scrimBottom: `${scrim}00`},
+  };
+}
+
+export function buildScenePicture(previewUri: string, ink: Ink): WidgetPicture {
+  return buildPicture(previewUri, {small: SMALL_WIDGET_REGION.top, medium: THUMBNAIL_REGION.top}, ink);
+}
+
+export function buildTownPicture(themeName: SkyThemeName): WidgetPicture {
+  return buildPicture(TOWN_PICTURES[themeName], TOWN_CROP_TOPS, {color: SKY_THEMES[themeName].topInk, scrimOpacity: 0});
+}
+
+export const PLACEHOLDER_PICTURE = buildPicture(TOWN_PICTURES.day, {...TOWN_CROP_TOPS, small: TOWN_CROP_TOPS.placeholder}, {color: SKY_THEMES.day.bottomInk, scrimOpacity: 0});
+
+/** Positions the whole picture in a clipping box of `boxSize`, so that the box shows the crop. A box that is taller than wide shows more of the picture. */
+export function getImageFrame({cropTop}: WidgetImage, boxSize: Size): Size & {top: number} {
+  const height = boxSize.width / SCENE_ASPECT_RATIO;
+  return {width: boxSize.width, height, top: -Math.min(cropTop * height, height - boxSize.height)};
+}

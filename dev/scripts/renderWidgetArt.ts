@@ -1,0 +1,78 @@
+// A widget cannot draw the app's SVG components, so this rasterises the vector town. It also draws the previews of Android's widget picker.
+import {mkdtemp, rm} from 'node:fs/promises';
+import {createRequire} from 'node:module';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {build} from 'esbuild';
+import sharp, {type OverlayOptions} from 'sharp';
+
+import {COLORS} from '@veduta/app/theme/colors';
+import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
+import type * as WidgetTown from '@veduta/dev/scripts/WidgetTown';
+import {type Region, SCENE_ASPECT_RATIO, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
+
+const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'widgets');
+/** Lengths are in pixels. */
+const PREVIEW_HEIGHT = 340;
+const PREVIEW_CORNER_RADIUS = 44;
+const PREVIEWS = [
+  {fileName: 'picker-small.png', width: 340, region: SMALL_WIDGET_REGION, text: {left: 28, top: 30, size: 60, color: COLORS.light.whiteInk}},
+  {fileName: 'picker-medium.png', width: 720, region: THUMBNAIL_REGION, text: {left: 84, top: 124, size: 128, color: COLORS.light.text}},
+];
+
+/** Node cannot load React Native, so the components are bundled against react-native-web. */
+async function loadWidgetTown(): Promise<typeof WidgetTown> {
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'veduta-'));
+  const outfile = path.join(temporaryDirectory, 'widgetTown.cjs');
+  try {
+    await build({
+      entryPoints: [path.join(import.meta.dirname, 'WidgetTown.tsx')],
+      outfile,
+      bundle: true,
+      platform: 'node',
+      alias: {'react-native': 'react-native-web'},
+      resolveExtensions: ['.web.js', '.tsx', '.ts', '.js'],
+    });
+    return createRequire(import.meta.url)(outfile) as typeof WidgetTown;
+  } finally {
+    await rm(temporaryDirectory, {recursive: true});
+  }
+}
+
+async function writeTownPictures(): Promise<void> {
+  for (const {themeName, svg} of (await loadWidgetTown()).renderTownSvgs()) {
+    await sharp(Buffer.from(svg))
+      .jpeg({quality: 90, chromaSubsampling: '4:4:4', mozjpeg: true})
+      .toFile(path.join(OUTPUT_DIRECTORY, `${themeName}.jpg`));
+  }
+}
+
+function cropSample({top}: Region): Promise<Buffer> {
+  const crop = {left: 0, top: Math.round((top * PREVIEW_HEIGHT) / SCENE_ASPECT_RATIO), width: PREVIEW_HEIGHT, height: PREVIEW_HEIGHT};
+  return sharp(path.join(ASSETS_DIRECTORY, 'samples/onboarding.jpg')).resize(PREVIEW_HEIGHT).extract(crop).png().toBuffer();
+}
+
+/** The previews hold no words, because Android shows the same file in every language. */
+async function writePickerPreviews(): Promise<void> {
+  for (const {fileName, width, region, text} of PREVIEWS) {
+    const temperature = {
+      text: `<span foreground="${text.color}">18°</span>`,
+      font: `Lato Heavy ${text.size}`,
+      fontfile: path.join(ASSETS_DIRECTORY, 'fonts/Lato-Black.ttf'),
+      rgba: true,
+    };
+    const layers: OverlayOptions[] = [
+      {input: await cropSample(region), gravity: 'east'},
+      {input: {text: temperature}, left: text.left, top: text.top},
+      {input: Buffer.from(`<svg width="${width}" height="${PREVIEW_HEIGHT}"><rect width="100%" height="100%" rx="${PREVIEW_CORNER_RADIUS}"/></svg>`), blend: 'dest-in'},
+    ];
+    await sharp({create: {width, height: PREVIEW_HEIGHT, channels: 4, background: COLORS.light.surface}})
+      .composite(layers)
+      .png({palette: true})
+      .toFile(path.join(OUTPUT_DIRECTORY, fileName));
+  }
+}
+
+await writeTownPictures();
+await writePickerPreviews();
