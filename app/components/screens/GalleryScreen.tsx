@@ -10,7 +10,6 @@ import {useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import {TAB_TITLES} from '@veduta/app/lang/commonMessages';
 import type {TabScreenProps} from '@veduta/app/routes';
 import {formatSceneCount, SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
-import {GUTTER} from '@veduta/app/theme';
 import {filterByPlace, listScenePlaces} from '@veduta/domain/gallery';
 
 export function GalleryScreen({navigation}: TabScreenProps<'Gallery'>): ReactElement {
