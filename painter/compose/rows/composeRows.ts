@@ -8,9 +8,11 @@ import {RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
 import {addPaperFlyers, composeRowsSky, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
 import {stageSights} from '@veduta/painter/compose/rows/stageSights';
 import {furnishPromenade} from '@veduta/painter/compose/rows/streetLife';
-import {addTownRows} from '@veduta/painter/compose/rows/townRows';
+import {addTownRows, getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
+import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
 import {addBay} from '@veduta/painter/compose/rows/water';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 
 /** Houses and trees rise about this far above the back row. */
 const ROOF_ALLOWANCE = 13;
@@ -21,11 +23,12 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const plan = chooseRowPlan(town, brief.seed, random);
   const sights = stageSights(town, plan, brief.seed, random);
   const getLandPaper = chooseLandPapers(town, random);
-  const framing = FRAMINGS[brief.seed % FRAMINGS.length];
+  const framing = FRAMINGS[getVariantIndex(brief) % FRAMINGS.length];
 
   const flyerDepth = draft.claimDepth(10);
   const getHorizon = addDistance(draft, plan, sights, getLandPaper);
-  const skyline = measureRowsSkyline(sights, x => Math.max(getHorizon(x), plan.rows[0].getHeight(x) + ROOF_ALLOWANCE));
+  const towerLevel = town.houseKits.includes('highRise') ? getMaxRoofLevel(sights) : VIEW.bottom;
+  const skyline = measureRowsSkyline(sights, x => Math.max(getHorizon(x), towerLevel, plan.rows[0].getHeight(x) + ROOF_ALLOWANCE));
   const sky = composeRowsSky(draft, sights, skyline);
   addPaperFlyers(draft, sky, skyline, flyerDepth);
   draft.endDistance();

@@ -1,3 +1,4 @@
+import type {Terrain} from '@veduta/domain/brief';
 import {fillRow} from '@veduta/painter/compose/rows/fillRow';
 import type {LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
@@ -12,16 +13,20 @@ import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 const ROCK_COLORS: Partial<Record<Biome, Color>> = {desert: 0xc87858, steppe: 0xa08078, rainforest: 0x2c8868, savanna: 0x5c8c60, subtropical: 0x3c8070, mediterranean: 0x80849c};
 const SLATE_BLUE: Color = 0x586c9c;
 const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra', 'steppe'];
-const FAR_HOUSE_SCALE = 0.95;
+const FAR_HOUSE_SCALE = 1.1;
+/** Higher peaks would leave no room for the sun and clouds. */
+const MAX_PEAK_BASE = 6;
+/** Of the furthest sheet of land, above the town's back row. */
+const HORIZON_RISES: Record<Terrain['relief'], number> = {flat: 11, hills: 17, mountains: 10};
 
 function addPeaks(draft: RowsDraft, horizon: number, leadX: number): Crest {
   const {town, random} = draft;
   const id = SNOWY_BIOMES.includes(town.biome) ? 'snowyPeak' : 'peak';
-  const y = horizon - 14;
+  const y = Math.min(horizon - 10, MAX_PEAK_BASE);
   const peaks = sampleRange(random.nextInteger(3, 5), fraction => {
     const x = interpolate(-58, 58, fraction) + random.nextBetween(-9, 9);
     // The range dips behind the leading sight, so that it stands against the sky.
-    const height = random.nextBetween(44, 62) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
+    const height = random.nextBetween(48, 64) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
     return {x, height, width: height * random.nextBetween(1.6, 2)};
   }).sort((first, second) => second.height - first.height);
   peaks.forEach(({x, width, height}, index) => {
@@ -79,7 +84,7 @@ export function addDistance(draft: RowsDraft, {rows, promenadeLevel, hasBay}: Ro
   const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(draft, level + 10, sights[0].x) : () => level;
   if (hasBay) return x => Math.max(getPeakHeight(x), level + 8);
 
-  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(draft, level + (town.terrain.relief === 'flat' ? 11 : 17), 5);
+  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(draft, level + HORIZON_RISES[town.terrain.relief], 5);
   const getNearHeight = createHills(draft, level + 6, 3);
   if (town.terrain.relief === 'flat') addFarTrees(draft, getFarHeight);
   draft.addSheet({...getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});

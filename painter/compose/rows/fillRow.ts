@@ -40,7 +40,7 @@ const MAX_HOUSE_SLOPE = 0.55;
 function fitHouse({town, random}: RowsDraft, site: RowSite, left: number): Filling | undefined {
   const kit = getHouseKit(site.kit);
   const width = random.nextBetween(...kit.width);
-  const fullScale = site.scale * kit.scale;
+  const fullScale = site.scale * Math.sqrt(kit.scale);
   const extent: Range = [left, left + width * fullScale];
   const heights = sampleCrest(site.getHeight, extent, 3);
   const y = Math.min(...heights) - FOOTING_DEPTH;

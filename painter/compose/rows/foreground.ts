@@ -102,8 +102,10 @@ const addBeach: AddForeground = (draft, {level, sights, getLandPaper}) => {
   addQuayWall(draft, level);
   draft.addSheet({color: sand, material: 'sand', pattern: 'ripples', accent: scaleColor(sand, 0.92), getHeight: x => level - 2.4 + 0.7 * getSine(x * 5), bottom: level - 16});
   const z = draft.claimDepth(6);
-  for (const x of sampleRange(Math.round(4 * town.richness), fraction => interpolate(-54, 54, fraction) + random.nextBetween(-6, 6))) {
-    draft.addObject(toModelReference(town.activity.isBeachWeather ? 'parasol' : 'beachHut'), {x, y: level - random.nextBetween(6, 7.5), z, scale: 2.5});
+  const side = random.pickItem([-1, 1]);
+  for (let index = 0; index < 4 * town.richness; index++) {
+    draft.addObject({type: 'fixture', id: 'beachHut'}, {x: side * (62 - index * 6.4), y: level - 6.5, z, scale: 2.4});
+    if (town.activity.isBeachWeather) draft.addObject({type: 'prop', id: 'parasol'}, {x: -side * (56 - index * 11), y: level - 7 - (index % 2) * 2, z, scale: 2.9});
   }
   addOpenWater(draft, level - 12, sights, getLandPaper);
 };
@@ -121,14 +123,26 @@ const addRiverBridge: AddForeground = (draft, {level, sights, getLandPaper}) => 
   addOpenWater(draft, waterLevel + 1, sights, getLandPaper);
 };
 
+const addSkatingPond: AddForeground = (draft, {level, getLandPaper}) => {
+  draft.addSheet({...getLandPaper(2), getHeight: () => level + 0.4, bottom: level - 8});
+  draft.addSheet({color: 0xb4dcf0, material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight: x => level - 2 - (x / 40) ** 2, bottom: level - 22});
+  const z = draft.claimDepth();
+  for (const [index, x] of sampleRange(Math.round(4 * draft.town.richness), across => interpolate(-44, 44, across)).entries()) {
+    const pose = {x, y: level - 7 - (index % 2) * 4.5, z: z + (index % 2) * 4, yaw: (index % 2) * 180, scale: 4.2};
+    draft.addRockingMover({type: 'prop', id: 'skater'}, pose, {swing: 5, drift: [9, 0.8]});
+  }
+  addLandSheets(draft, level - 15, getLandPaper, (getHeight, index) => index > 0 && addShrubs(draft, getHeight));
+};
+
 function listForegrounds(town: Town): AddForeground[] {
   const {terrain, size, hasCanals, character, transport} = town;
   if (hasSite(town, 'span') || hasSite(town, 'waterfront')) return [addHarbour];
+  if (town.activity.event === 'skating' && !hasWater(town)) return [addSkatingPond];
   const allowsLand = !hasWater(town) || (character !== 'waterfront' && !transport.isCarFree && !terrain.coast);
   const conditions: [AddForeground, boolean][] = [
     [addRiverBridge, terrain.river || hasCanals],
     [addHarbour, hasWater(town)],
-    [addBeach, terrain.coast && !hasCanals],
+    [addBeach, terrain.coast && !hasCanals && town.activity.isPleasant],
     [addRoad, allowsLand],
     [addFields, allowsLand && (size !== 'city' || town.biome === 'desert')],
   ];

@@ -29,8 +29,12 @@ const CROP_COLORS: Record<Crop, readonly [ground: Color, rows: Color]> = {
   vines: [0xc8a068, 0x5c9850],
   lavender: [0x78a068, 0x9878d0],
   rice: [0x78c0a8, 0x94cc58],
-  tulips: [0x4c9858, 0xec5060],
+  tulips: [0xf8c8d0, 0xec5060],
   sunflowers: [0x689c44, 0xf8c830],
+  rapeseed: [0xc8c040, 0xf8e448],
+  pumpkins: [0x789048, 0xf08c30],
+  cabbages: [0x588870, 0x98d0a8],
+  winterWheat: [0xa08c60, 0x94b870],
   fallow: [0x987050, 0xb89068],
 };
 
@@ -62,5 +66,5 @@ export function getCropPaper(crop: Crop): SheetPaper {
 }
 
 export function getWallPaper({palette}: Town): SheetPaper {
-  return {color: mixColors(palette.wall, 0xf8e4c0, 0.5), material: 'masonry', pattern: 'masonry', accent: 0xfff6e4};
+  return {color: mixColors(palette.wall, 0xf8e4c0, 0.68), material: 'masonry', pattern: 'masonry', accent: 0xfff6e4};
 }

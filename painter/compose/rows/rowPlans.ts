@@ -58,7 +58,7 @@ function createPromenade(scale: number, density: number): Row {
 }
 
 const createStreet: CreatePlan = input => ({
-  rows: [createLevelRow(input, 27, 1.15, 0.8), createLevelRow(input, 17, 1.3, 0.35), createPromenade(1.55, 0.95)],
+  rows: [createLevelRow(input, 27, 1.15, 0.8), createLevelRow(input, 17, 1.3, 0.15), createPromenade(1.55, 0.95)],
   promenadeLevel: -34,
   lead: {rowIndex: 0, x: input.side * 4},
 });
@@ -72,8 +72,8 @@ const createSquare: CreatePlan = input => ({
 
 /** A far view over a deep foreground. */
 const createVista: CreatePlan = input => ({
-  rows: [createLevelRow(input, 15, 0.85, 0.8), createLevelRow(input, 8, 0.95, 0.6), createPromenade(1.05, 0.9)],
-  promenadeLevel: -11,
+  rows: [createLevelRow(input, 19, 0.95, 0.7), createLevelRow(input, 12, 1.05, 0.2), createPromenade(1.2, 0.9)],
+  promenadeLevel: -17,
   lead: {rowIndex: 0, x: input.side * 20},
 });
 

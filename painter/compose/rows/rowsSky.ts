@@ -5,10 +5,13 @@ import {getSightTop, type StagedSight} from '@veduta/painter/compose/rows/staged
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {clamp, listPoints, sampleRange} from '@veduta/painter/models/kit';
-import type {Sky} from '@veduta/painter/models/scene/layout';
+import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const BALLOON_HEIGHT = 10;
+const DISC_CLEARANCE = 10;
+/** Clouds may pass behind whatever rises above this view y, so that a crowded skyline still has some. */
+const MAX_SKYLINE = 56;
 const SKY_SEARCH_COUNT = 30;
 
 export function measureRowsSkyline(sights: readonly StagedSight[], getLandHeight: Crest): Skyline {
@@ -16,17 +19,30 @@ export function measureRowsSkyline(sights: readonly StagedSight[], getLandHeight
   return (x, halfWidth) => Math.max(...sampleCrest(getTop, [x - halfWidth, x + halfWidth], Math.ceil(halfWidth) + 1));
 }
 
+/** Slides a cloud aside, so that it covers at most the rim of the sun or moon. */
+function clearDisc(cloud: Cloud, disc: Sky['disc']): Cloud {
+  const clearance = cloud.width / 2 + DISC_CLEARANCE;
+  const coversDisc = Math.abs(cloud.x - disc.x) < clearance && Math.abs(cloud.y + cloud.width * 0.12 - disc.y) < DISC_CLEARANCE + cloud.width * 0.12;
+  return coversDisc ? {...cloud, x: disc.x + (cloud.x < disc.x ? -clearance : clearance)} : cloud;
+}
+
 /** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind the leading sight. */
-export function composeRowsSky({phrase, random}: RowsDraft, [lead]: readonly StagedSight[], getSkyline: Skyline): Sky {
-  const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
-  const sky = composeSky(phrase, (x, halfWidth) => getSkyline(x * side, halfWidth), random);
-  const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side}));
-  const highDisc = {x: sky.disc.x * side, y: sky.disc.y};
-  if (phrase.time === 'night') return {clouds, disc: highDisc};
-  if (phrase.time === 'day') return {clouds, disc: random.nextBoolean(0.35) ? {x: lead.x, y: clamp(getSkyline(lead.x + 16, 2) + 12, 36, 62)} : highDisc};
-  const gaps = sampleRange(12, () => random.nextBetween(-48, 48));
+function chooseDisc({phrase, random}: RowsDraft, highDisc: Sky['disc'], lead: StagedSight, getSkyline: Skyline): Sky['disc'] {
+  if (phrase.time === 'night') return highDisc;
+  if (phrase.time === 'day') return random.nextBoolean(0.35) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
+  const gaps = sampleRange(12, () => random.nextBetween(-42, 42));
   const x = findCheapest(gaps, gap => getSkyline(gap, 10)) ?? 0;
-  return {clouds, disc: {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)}};
+  return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
+}
+
+export function composeRowsSky(draft: RowsDraft, [lead]: readonly StagedSight[], getSkyline: Skyline): Sky {
+  const {phrase, random} = draft;
+  // A diorama's sky has its disc on the left. Here it goes to the side with more room.
+  const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
+  const sky = composeSky(phrase, (x, halfWidth) => Math.min(MAX_SKYLINE, getSkyline(x * side, halfWidth)), random);
+  const disc = chooseDisc(draft, {x: sky.disc.x * side, y: Math.max(sky.disc.y, getSkyline(sky.disc.x * side, 8) + 9)}, lead, getSkyline);
+  const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side}));
+  return {disc, clouds: phrase.sky === 'overcast' ? clouds : clouds.map(cloud => clearDisc(cloud, disc))};
 }
 
 /** Adds balloons and birds. They keep clear of the skyline, the sun and each other. */

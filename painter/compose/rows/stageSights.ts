@@ -6,30 +6,31 @@ import {areOverlapping, getProtectedLevel, getSightExtent, getSightTop, type Mea
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {Sight} from '@veduta/painter/compose/town/sights';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {DEFAULT_YAWS, getRampLength, interpolate, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
+import {DEFAULT_YAWS, interpolate, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
 
-/** A sight grows until it reaches one of these limits, in view units. */
+/** A sight grows until it reaches one of these limits. Lengths are in view units. */
 interface SizeLimits {
   width: number;
   height: number;
   area: number;
+  scale: number;
 }
 
-const LEADING_LANDMARK: SizeLimits = {width: 78, height: 104, area: 2500};
-const FLANKING_LANDMARK: SizeLimits = {width: 54, height: 72, area: 1350};
-const FLANKING_CENTREPIECE: SizeLimits = {width: 36, height: 46, area: 850};
-const LEADING_CENTREPIECE: SizeLimits = {width: 50, height: 66, area: 1500};
+const LEADING_LANDMARK: SizeLimits = {width: 78, height: 104, area: 2500, scale: 2};
+const FLANKING_LANDMARK: SizeLimits = {width: 52, height: 84, area: 1150, scale: 1.65};
+const FLANKING_CENTREPIECE: SizeLimits = {width: 36, height: 46, area: 850, scale: 2};
+const LEADING_CENTREPIECE: SizeLimits = {width: 50, height: 66, area: 1500, scale: 2.6};
 
 const SAFE_WIDTH = SAFE_VIEW.right - SAFE_VIEW.left;
 const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];
 const POSITION_COUNT = 15;
-/** Indices into the standing sights, so that the best known leads most often. */
+/** Indices into the standing sights, so that the best known takes the plan's leading position most often. */
 const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
 /** At this yaw a building shows a side as well, like a folded card, and a bridge shows the portals of its towers. */
 const OBLIQUE_YAW = 28;
 const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
-/** The nearest span stands at `level`, and all of them fit in `height`. */
-const SPANS = {level: -23, height: 48};
+/** All the spans of a picture fit in `height`. */
+const SPANS = {height: 46, maxStretch: 1.2};
 const COSTS = {shrinking: 6, hiding: 60, offCourse: 0.035, wrongRow: 0.5, crowding: 0.9, collision: 100};
 
 function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
@@ -42,18 +43,22 @@ function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPl
   return {...measured, x, y, scaleX, scaleY: Math.min(maxScaleY, scaleX * BACKDROP.maxStretch), rowIndex: -1};
 }
 
-/** Spans cross the water in front of the town, each further one above the last. Only their ramps leave the safe region. */
+/** Spans cross the water in front of the town, each further one above the last. */
 function stageSpan(sight: Sight, index: number, count: number, {rows, lead}: RowPlan): StagedSight {
-  const measured = measureSight(sight, lead.x > 0 ? OBLIQUE_YAW : -OBLIQUE_YAW);
+  const spanLength = sight.landmark.site === 'span' ? sight.landmark.length[1] : undefined;
+  const reference = {type: 'landmark', id: sight.reference.id, spanLength, hasRamps: false} as const;
+  const measured = measureSight({...sight, reference}, lead.x > 0 ? OBLIQUE_YAW : -OBLIQUE_YAW);
   const {left, right, top} = measured.silhouette;
-  const rampLength = sight.landmark.site === 'span' ? getRampLength(sight.landmark.deck.height) : 0;
-  const scale = Math.min(SAFE_WIDTH / (right - left - rampLength), SPANS.height / count / top);
-  return {...measured, x: 0, y: SPANS.level + (index * SPANS.height * 0.75) / count, scaleX: scale, scaleY: scale, rowIndex: rows.length + count - index};
+  const maxScaleY = SPANS.height / count / top;
+  const scaleX = Math.min(maxScaleY, (SAFE_VIEW.right - 0.5) / Math.max(-left, right));
+  const scaleY = Math.min(maxScaleY, scaleX * SPANS.maxStretch);
+  const y = SAFE_VIEW.bottom - PIER_BOTTOM * scaleY + 0.2 + (index * SPANS.height * 0.75) / count;
+  return {...measured, x: 0, y, scaleX, scaleY, rowIndex: rows.length + count - index};
 }
 
 function listCandidates(sight: MeasuredSight, limits: SizeLimits, {rows}: RowPlan): {sight: StagedSight; shrinkage: number}[] {
   const {left, right, top, area} = sight.silhouette;
-  const idealScale = Math.min(limits.width / (right - left), limits.height / top, Math.sqrt(limits.area / area));
+  const idealScale = Math.min(limits.scale, limits.width / (right - left), limits.height / top, Math.sqrt(limits.area / area));
   return rows.flatMap((row, rowIndex) =>
     SHRINK_FACTORS.flatMap(factor => {
       const maxScale = idealScale * factor;
@@ -99,14 +104,14 @@ interface Arrangement {
 }
 
 /** The cheapest partial arrangements that the search keeps after each sight. */
-const BEAM_WIDTH = 24;
+const BEAM_WIDTH = 40;
 
-function getLimits({isListed}: Town, {rows, lead}: RowPlan, isLead: boolean): SizeLimits {
-  if (isListed) return isLead ? LEADING_LANDMARK : FLANKING_LANDMARK;
+function getLimits({isListed}: Town, {rows, lead}: RowPlan, isBestKnown: boolean): SizeLimits {
+  if (isListed) return isBestKnown ? LEADING_LANDMARK : FLANKING_LANDMARK;
   // A centrepiece keeps its proportion to the houses around it.
-  const {width, height, area} = isLead ? LEADING_CENTREPIECE : FLANKING_CENTREPIECE;
+  const {width, height, area, scale} = isBestKnown ? LEADING_CENTREPIECE : FLANKING_CENTREPIECE;
   const factor = Math.sqrt(rows[lead.rowIndex].scale / 1.2);
-  return {width: width * factor, height: height * factor, area: area * factor ** 2};
+  return {width: width * factor, height: height * factor, area: area * factor ** 2, scale: scale * factor};
 }
 
 function getPositionCost({x, rowIndex, landmark}: StagedSight, {rows, lead}: RowPlan, isLead: boolean): number {
@@ -120,7 +125,7 @@ function chooseYaw({landmark, reference}: Sight, random: Random): number {
   return reference.type === 'centrepiece' ? frontYaw + random.pickItem([0, 0, OBLIQUE_YAW, -OBLIQUE_YAW]) : frontYaw;
 }
 
-/** Sizes and positions every sight, by a beam search over rows, positions and sizes. The leading one comes first. */
+/** Sizes and positions every sight, by a beam search over rows, positions and sizes. The best known of those on land comes first. */
 export function stageSights(town: Town, plan: RowPlan, seed: number, random: Random): StagedSight[] {
   const listBySite = (site: Site): Sight[] => town.sights.filter(sight => sight.landmark.site === site);
   const fixed = [
@@ -131,12 +136,14 @@ export function stageSights(town: Town, plan: RowPlan, seed: number, random: Ran
   const lead = standing.at(town.isListed ? LEAD_INDICES[seed % LEAD_INDICES.length] % standing.length : 0);
 
   let arrangements: Arrangement[] = [{sights: [], cost: 0}];
-  for (const sight of standing.toSorted((first, second) => Number(second === lead) - Number(first === lead))) {
+  for (const sight of standing) {
     const isLead = sight === lead;
-    const candidates = listCandidates(measureSight(sight, chooseYaw(sight, random)), getLimits(town, plan, isLead), plan).map(candidate => {
+    const isBestKnown = sight === standing[0];
+    const candidates = listCandidates(measureSight(sight, chooseYaw(sight, random)), getLimits(town, plan, isBestKnown), plan).map(candidate => {
       const fixedCost = sumBy(fixed, other => getConflictCost(candidate.sight, other));
+      const shrinkingCost = (isBestKnown ? 2 : 1) * COSTS.shrinking * candidate.shrinkage;
       // The random term settles ties, such as which side a flank takes.
-      return {...candidate, cost: COSTS.shrinking * candidate.shrinkage + getPositionCost(candidate.sight, plan, isLead) + fixedCost + random.nextBetween(0, 0.15)};
+      return {...candidate, cost: shrinkingCost + getPositionCost(candidate.sight, plan, isLead) + fixedCost + random.nextBetween(0, 0.15)};
     });
     arrangements = arrangements
       .flatMap(({sights, cost}) =>

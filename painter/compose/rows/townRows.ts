@@ -1,20 +1,21 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
-import {findFarmBuilding} from '@veduta/painter/compose/plots/farmland';
 import {fillRow, FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import {getWallPaper, type LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {Row, RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
+import {addSideAttraction} from '@veduta/painter/compose/rows/sideAttractions';
 import {addStagedSight, areOverlapping, getSightCeiling, getSightExtent, getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {WINDMILL_HUB} from '@veduta/painter/models/ground/fixtures/farm';
 import {interpolate, type Range, smoothStep} from '@veduta/painter/models/kit';
 
 /** The ground rises or falls to a sight's level over this distance. */
 const PAD_BLEND_WIDTH = 11;
 const LANE_WIDTH = 7;
-/** Houses stay below this fraction of the tallest sight. */
-const MAX_SKYLINE_FRACTION = 0.62;
+/** Trees, and not houses, stand this close to a sight. */
+const SIGHT_MARGIN = 5;
+/** Houses stay below this fraction of the tallest sight, and below a backdrop. */
+const MAX_SKYLINE_FRACTION = 0.55;
 
 /** Returns a row's crest with a level pad under each of its sights. */
 function levelCrest({getHeight}: Row, sights: readonly StagedSight[]): Crest {
@@ -27,7 +28,8 @@ function levelCrest({getHeight}: Row, sights: readonly StagedSight[]): Crest {
 }
 
 export function getMaxRoofLevel(sights: readonly StagedSight[]): number {
-  return Math.max(...sights.map(({y, scaleY, silhouette}) => y + silhouette.top * scaleY * MAX_SKYLINE_FRACTION));
+  const backdropLevels = sights.filter(sight => sight.landmark.site === 'backdrop').map(backdrop => backdrop.y + 3);
+  return Math.min(...backdropLevels, Math.max(...sights.map(({y, scaleY, silhouette}) => y + silhouette.top * scaleY * MAX_SKYLINE_FRACTION)));
 }
 
 /** Towers stand only in the back row. Other kits that a city mixes in take the rows between. */
@@ -35,23 +37,6 @@ function chooseKit({houseKits}: Town, rowIndex: number, rowCount: number): House
   if (rowIndex === 0) return houseKits[houseKits.length - 1];
   const lowKits = houseKits.filter(kit => kit !== 'highRise');
   return lowKits.at((rowCount - 1 - rowIndex) % lowKits.length) ?? houseKits[0];
-}
-
-/** Adds the windmill or barn of a country town where a row has room, and returns the extents that it takes. */
-function addFarmBuilding(draft: RowsDraft, row: Row, sights: readonly StagedSight[]): Range[] {
-  const id = draft.town.size === 'city' ? undefined : findFarmBuilding(draft.town);
-  const scale = row.scale * 1.7;
-  const getExtent = (x: number): Range => [x - 7 * scale, x + 7 * scale];
-  const isFree = (x: number): boolean => x > row.extent[0] && x < row.extent[1] && sights.every(sight => !areOverlapping(getSightExtent(sight), getExtent(x)));
-  const x = draft.random.shuffleItems([-50, -38, 38, 50]).find(isFree);
-  if (!id || x === undefined) return [];
-  const y = Math.min(...sampleCrest(row.getHeight, getExtent(x))) - FOOTING_DEPTH;
-  const z = draft.claimDepth(10 * scale);
-  draft.addObject({type: 'fixture', id}, {x, y, z, scale});
-  if (id === 'windmill') {
-    draft.addMover({type: 'fixture', id: 'windmillSails'}, {type: 'spin', position: [x, y + WINDMILL_HUB[1] * scale, z + 5 * scale], yaw: 0, angle: 180}, scale);
-  }
-  return [getExtent(x)];
 }
 
 /** Adds each row's sights, houses, trees and ground. The promenade's ground is left to the foreground. */
@@ -73,18 +58,20 @@ export function addTownRows(draft: RowsDraft, plan: RowPlan, sights: readonly St
     const ownSights = standing.filter(sight => sight.rowIndex === rowIndex);
     const laneX = laneStart && laneStart.rowIndex <= rowIndex ? laneStart.x : undefined;
     const laneWidth = LANE_WIDTH * row.scale;
-    const taken = [...ownSights.map(getSightExtent), ...(rowIndex === 0 ? addFarmBuilding(draft, {...row, getHeight}, sights) : [])];
+    const taken = [...ownSights.map(getSightExtent), ...(rowIndex === 0 ? addSideAttraction(draft, {...row, getHeight}, sights) : [])];
     if (laneX !== undefined) taken.push([laneX - laneWidth, laneX + laneWidth]);
     const isFree = (extent: Range): boolean => taken.every(other => !areOverlapping(other, extent));
     // Windows behind a sight would blur its outline.
     const isBehindSight = ([left, right]: Range): boolean => standing.some(sight => sight.rowIndex > rowIndex && getSightTop(sight, (left + right) / 2) > getHeight(left) + 4);
+
+    const sightMargin = ownSights.length > 0 && !isPromenade ? SIGHT_MARGIN : 0;
 
     fillRow(draft, {
       ...row,
       getHeight,
       kit: chooseKit(town, rowIndex, rows.length),
       getCeiling: extent => Math.min(getSightCeiling(sights, rowIndex, extent), Math.max(getMaxRoofLevel(sights), getHeight(extent[0]) + 14)),
-      canHoldHouse: extent => isFree(extent) && !isBehindSight(extent),
+      canHoldHouse: extent => isFree([extent[0] - sightMargin, extent[1] + sightMargin]) && !isBehindSight(extent),
       canHoldTree: isFree,
       isPromenade,
     });

@@ -4,7 +4,7 @@ import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
 import {addStagedSight, getSightCeiling, getSightExtent, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {clamp, getRampLength, getSine, interpolate, measureModel, mixColors, type Range, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, getSine, interpolate, measureModel, mixColors, type Range, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {getProp, type PropId} from '@veduta/painter/models/life/registry';
 import {ROW_GAP, SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import {WAVE_DEPTH} from '@veduta/painter/models/paper/scenery';
@@ -15,7 +15,7 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 export const BAY_HEIGHT = 30;
 
 /** Boats stay above the ribbon that carries the town's name. */
-const MIN_BOAT_LEVEL = -58;
+const MIN_BOAT_LEVEL = -55;
 const ICE_COLORS = [0xd4ecf8, 0xb4dcf0];
 const WAVE_SPACINGS: Range = [3.4, 6.2];
 
@@ -69,7 +69,7 @@ export function addBoat(draft: RowsDraft, {x, y, index, ceiling}: {x: number; y:
   const boats = listBoats(town);
   const id = isFrozen(town) ? 'skater' : boats[index % boats.length];
   const {width, height, depth} = measureModel(getProp(id));
-  const scale = Math.min(interpolate(1.3, 3.1, getNearness(y)) * (id === 'skater' ? 1.8 : 1), 27 / width, (ceiling - y) / height);
+  const scale = Math.min(interpolate(1.8, 3.6, getNearness(y)) * (id === 'skater' ? 1.8 : 1), 27 / width, (ceiling - y) / height);
   if (scale < 1) return;
   const pose = {x, y: y + 1.3, z: draft.claimDepth(depth * scale - ROW_GAP / 2), yaw: random.pickItem([0, 180]), scale};
   draft.addRockingMover({type: 'prop', id}, pose, {swing: interpolate(2, 8, wind.strength), drift: [id === 'skater' ? 10 : 4, 0.3]});
@@ -88,12 +88,12 @@ export function addBay(draft: RowsDraft, {promenadeLevel, lead}: RowPlan): void 
   });
 }
 
-/** Adds the shores that a landmark bridge lands on. They cover its ramps. */
+/** Adds the shores that a landmark bridge lands on. */
 function addAbutments(draft: RowsDraft, span: StagedSight, paper: SheetPaper): void {
   if (span.landmark.site !== 'span') return;
   const {town, random} = draft;
   const deckHeight = span.landmark.deck.height * span.scaleY;
-  const landing = getSightExtent(span)[1] - getRampLength(deckHeight) * 0.9;
+  const landing = getSightExtent(span)[1] - 4;
   const getHeight: Crest = x => span.y - 12 + (deckHeight + 12.5) * smoothStep(landing - 15, landing + 1, Math.abs(x)) + 0.12 * Math.max(0, Math.abs(x) - landing);
   const z = draft.claimDepth();
   for (let distance = landing + 7; distance < SHEET_HALF_WIDTH; distance += 6) {

@@ -1,7 +1,7 @@
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {Builder, DETAIL_LEVELS, type Point3} from '@veduta/painter/models/kit';
-import {type Camera, getCameraAxes} from '@veduta/painter/models/scene/camera';
+import {getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 
@@ -37,14 +37,15 @@ function drawTriangle(image: DepthImage, first: Point3, second: Point3, third: P
   }
 }
 
-function drawObject(object: LayoutObject, camera: Camera): {vertices: Point3[]; image: DepthImage} {
+function drawObject(object: LayoutObject, {camera, staging}: Layout): {vertices: Point3[]; image: DepthImage} {
   const {right, up, towardsCamera} = getCameraAxes(camera);
   const builder = new Builder({detail: DETAIL_LEVELS.silhouette, viewDirection: towardsCamera});
   builder.addModel(resolveModel(object.model).model, {...object, kind: 'prop'});
   const {positions, indices} = builder.toMesh();
+  const waterLevel = staging === 'diorama' ? WATER_LEVEL : -Infinity;
   const vertices: Point3[] = [];
   for (let offset = 0; offset < positions.length; offset += 3) {
-    const project = (axis: Point3): number => positions[offset] * axis[0] + Math.max(WATER_LEVEL, positions[offset + 1]) * axis[1] + positions[offset + 2] * axis[2];
+    const project = (axis: Point3): number => positions[offset] * axis[0] + Math.max(waterLevel, positions[offset + 1]) * axis[1] + positions[offset + 2] * axis[2];
     vertices.push([project(right), project(up), project(towardsCamera)]);
   }
   const image: DepthImage = new Map();
@@ -57,10 +58,11 @@ function isSafe([x, y]: Point3): boolean {
 }
 
 /** Draws a layout's buildings and trees, to see each landmark or centrepiece as the camera does. */
-export function viewSights({objects, camera}: Layout): SightView[] {
-  const drawn = objects
-    .filter(({model}) => ['landmark', 'centrepiece', 'house', 'tree'].includes(model.type))
-    .map(object => ({...drawObject(object, camera), model: object.model}));
+export function viewSights(layout: Layout): SightView[] {
+  // In rows, the ground is made of objects too.
+  const drawn = layout.objects
+    .filter(({model}) => layout.staging === 'rows' || ['landmark', 'centrepiece', 'house', 'tree'].includes(model.type))
+    .map(object => ({...drawObject(object, layout), model: object.model}));
   return drawn.flatMap(({model, vertices, image}) => {
     if (model.type !== 'landmark' && model.type !== 'centrepiece') return [];
     const visible = [...image].filter(([pixel, depth]) => drawn.every(other => (other.image.get(pixel) ?? -Infinity) <= depth));

@@ -19,9 +19,16 @@ function addRamps(builder: Builder, {length, deck}: Span): void {
   });
 }
 
-function buildSpan(builder: Builder, landmark: SpanLandmark, length = (landmark.length[0] + landmark.length[1]) / 2): void {
-  const span = {length, deck: landmark.deck};
-  addRamps(builder, span);
+export interface SpanOptions {
+  /** The default is the middle of the span's range. */
+  spanLength?: number;
+  /** False where the banks are as high as the deck. */
+  hasRamps?: boolean;
+}
+
+function buildSpan(builder: Builder, landmark: SpanLandmark, {spanLength = (landmark.length[0] + landmark.length[1]) / 2, hasRamps = true}: SpanOptions): void {
+  const span = {length: spanLength, deck: landmark.deck};
+  if (hasRamps) addRamps(builder, span);
   landmark.build(builder, span);
 }
 
@@ -30,12 +37,12 @@ function buildHilltop(builder: Builder, landmark: HilltopLandmark): void {
   builder.place({y: landmark.hill.height}, () => landmark.build(builder));
 }
 
-/** Returns a landmark together with what its site adds: a hill, or ramps. `spanLength` defaults to the middle of a span's range. */
-export function createLandmarkModel(landmark: Landmark, {spanLength}: {spanLength?: number} = {}): Model {
+/** Returns a landmark together with what its site adds: a hill, or ramps. */
+export function createLandmarkModel(landmark: Landmark, spanOptions: SpanOptions = {}): Model {
   const {floodlight = WARM_FLOODLIGHT} = landmark;
   switch (landmark.site) {
     case 'span':
-      return {floodlight, build: builder => buildSpan(builder, landmark, spanLength)};
+      return {floodlight, build: builder => buildSpan(builder, landmark, spanOptions)};
     case 'hilltop':
       return {floodlight, build: builder => buildHilltop(builder, landmark)};
     default:

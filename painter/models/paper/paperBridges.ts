@@ -2,6 +2,7 @@ import {type Builder, type Color, createCircle, createRectangle, getCosine, getS
 import {addPiece, createBand, type CutoutOptions} from '@veduta/painter/models/paper/pieces';
 
 const COPING: Color = 0xfff6e4;
+const FLOODLIGHT: Color = 0xb08050;
 const PARAPET_HEIGHT = 1;
 const CAMBER = 0.0011;
 
@@ -16,7 +17,7 @@ function traceDeck(width: number, y: number): Point2[] {
 
 function addLine(builder: Builder, color: Color, path: readonly Point2[], thickness: number, level = 0): void {
   const outline = createBand(path, () => thickness);
-  addPiece(builder, color, outline, {level});
+  addPiece(builder, {color, material: 'paper', floodlight: FLOODLIGHT}, outline, {level});
 }
 
 /** Returns the openings of a bridge with `count` arches, from left to right. */

@@ -1,4 +1,5 @@
-import {type Color, mixColors} from '@veduta/painter/models/kit';
+import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
+import {type Color, interpolate, mixColors} from '@veduta/painter/models/kit';
 import type {Uniforms} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
@@ -16,26 +17,35 @@ export interface PaperPalette {
 }
 
 /** Each seed takes slightly different papers. In turns of the hue circle. */
-const SKY_HUE_SHIFTS = [0, -0.035, 0.022, -0.018, 0.04];
+const SKY_HUE_SHIFTS = [0, -0.035, 0.012, -0.018, 0.024];
+const HOT_SKY_PAPERS = [0xffc860, 0xffdc88, 0xffecb4, 0xf4f4d8];
 const BACKLIGHTS = [0xffa850, 0xff9068, 0xffc070];
 
-export function createPaperPalette({lighting, weather, brief}: SceneContext): PaperPalette {
-  const hueShift = SKY_HUE_SHIFTS[brief.seed % SKY_HUE_SHIFTS.length] * (brief.phrase.time === 'day' && weather.haze === 0 ? 1 : 0.4);
+/** The ramp of a fair day starts with the sun's own colour, which only the sun and a hot day's sky may have. */
+function chooseSkyPapers({weather, brief}: SceneContext, ramp: Color[]): Color[] {
+  if (brief.phrase.time !== 'day' || weather.overcast >= 0.5 || weather.haze > 0) return ramp;
+  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [mixColors(ramp[1], ramp[2], 0.45), mixColors(ramp[2], ramp[3], 0.15), mixColors(ramp[2], ramp[3], 0.6)];
+  return [...innerPapers, ...ramp.slice(innerPapers.length)];
+}
+
+export function createPaperPalette(scene: SceneContext): PaperPalette {
+  const {lighting, weather, brief} = scene;
+  const hueShift = SKY_HUE_SHIFTS[getVariantIndex(brief) % SKY_HUE_SHIFTS.length] * (brief.phrase.time === 'day' && weather.haze === 0 ? 1 : 0.4);
+  // Grey days are cut from tinted paper, and a shift towards violet needs muting.
+  const saturationShift = interpolate(-3 * Math.max(0, hueShift), 0.1, weather.overcast);
   const ramp = lighting.skyRamp.map((color, index) =>
     color
       .clone()
-      .offsetHSL(hueShift * Math.min(1, index / 3), 0, 0)
+      .offsetHSL(hueShift * Math.min(1, index / 3), saturationShift, 0)
       .getHex(),
   );
   const cloud = lighting.cloudLitColor.getHex();
-  const isSunnyDay = brief.phrase.time === 'day' && weather.overcast < 0.5;
   return {
-    // The ramp of a fair day starts with the sun's own colour, which only the sun may have.
-    sky: isSunnyDay ? [ramp[1], mixColors(ramp[1], ramp[2], 0.65), mixColors(ramp[2], ramp[3], 0.4), ...ramp.slice(3)] : ramp,
+    sky: chooseSkyPapers(scene, ramp),
     cloud,
     cloudShade: lighting.cloudShadeColor.getHex(),
     vellum: mixColors(mixColors(cloud, ramp[1], 0.5), 0xffffff, 0.15),
-    backlight: BACKLIGHTS[brief.seed % BACKLIGHTS.length],
+    backlight: BACKLIGHTS[getVariantIndex(brief) % BACKLIGHTS.length],
   };
 }
 

@@ -1,4 +1,3 @@
-import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {prepareFrost} from '@veduta/painter/page/styles/papercut/air/frost';
 import {preparePrecipitation} from '@veduta/painter/page/styles/papercut/air/paperPrecipitation';
 import {prepareGusts, prepareHeat} from '@veduta/painter/page/styles/papercut/air/quilling';
@@ -7,7 +6,7 @@ import {createFibreTexture} from '@veduta/painter/page/styles/papercut/cutouts/f
 import {prepareNameRibbon} from '@veduta/painter/page/styles/papercut/nameRibbon';
 import {createPaperPalette, toPaletteUniforms} from '@veduta/painter/page/styles/papercut/paperPalette';
 import {prepareMovingPieces} from '@veduta/painter/page/styles/papercut/rows/movingPieces';
-import {getFrontDepth, prepareRows} from '@veduta/painter/page/styles/papercut/rows/rows';
+import {getDepthUniforms, prepareRows} from '@veduta/painter/page/styles/papercut/rows/rows';
 import {prepareBolts, prepareClouds, prepareRainbow} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
 import {prepareStars} from '@veduta/painter/page/styles/papercut/sky/paperStars';
 import {prepareSkySheets} from '@veduta/painter/page/styles/papercut/sky/skySheets';
@@ -23,7 +22,7 @@ export const PAPERCUT: StyleDefinition = {
   hasSmokeMesh: false,
   prepareFrames(stage) {
     const palette = createPaperPalette(stage);
-    stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibres: createFibreTexture(stage), uFrontDepth: getFrontDepth(stage.layout), uTownDepth: ROW_DEPTHS.town});
+    stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibres: createFibreTexture(stage), ...getDepthUniforms(stage.layout)});
     const {drawBackground, drawSurround} = prepareSkySheets(stage);
     const drawers = [
       drawBackground,
@@ -31,12 +30,12 @@ export const PAPERCUT: StyleDefinition = {
       prepareSun(stage, palette),
       prepareMoon(stage, palette),
       prepareRainbow(stage),
-      prepareBolts(stage),
       prepareClouds(stage, palette),
       prepareRows(stage),
       prepareMovingPieces(stage),
       prepareSmoke(stage, palette),
       prepareVellum(stage, palette),
+      prepareBolts(stage),
       prepareGusts(stage, palette),
       prepareHeat(stage),
       preparePrecipitation(stage),

@@ -1,18 +1,24 @@
-import {createStar, listPoints} from '@veduta/painter/models/kit';
+import {interpolate, listPoints, mirrorPolygon, movePolygon, type Polygon, rotatePlan, sampleRange, toRadians} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {traceSnowflake} from '@veduta/painter/page/styles/papercut/air/paperPrecipitation';
-import {createCutout, getSwingAngle} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
+import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** `[x, y, scale]` of the crystals at the right side of the picture. */
-const CRYSTALS = listPoints([63, 84, 1], [52, 90, 0.5], [66, 69, 0.6], [60, 58, 0.32], [67, -22, 0.4], [64, -38, 0.85], [53, -44, 0.45]);
+/** `[y, angle, scale]` of the ferns that grow from the right side of the picture. */
+const FERNS = listPoints([84, 72, 0.75], [80, 108, 1], [74, 146, 0.8], [-40, 32, 0.8], [-44, 68, 1], [-49, 104, 0.7]);
+const FERN_LENGTH = 24;
 
-/** In a frost, ice crystals grow in from the sides of the box. */
+/** Returns the outlines of a feather of ice that grows upwards from the origin. */
+function traceIceFern(): Polygon[] {
+  const createNeedle = (length: number): Polygon => mirrorPolygon(listPoints([0, 0], [0.55, length * 0.6], [0, length]));
+  const barbs = sampleRange(8, along => [-42, 42].map(angle => movePolygon(rotatePlan(createNeedle(interpolate(8, 2.4, along)), angle), 0, FERN_LENGTH * (0.1 + along * 0.72))));
+  return [createNeedle(FERN_LENGTH), ...barbs.flat()];
+}
+
+/** In a frost, ferns of ice grow in from the sides of the box, as on a window pane. */
 export function prepareFrost(stage: Stage): FrameDrawer | null {
   if (stage.weather.frost < 1) return null;
-  const drawCrystals = createCutout(stage, [
-    {outlines: traceSnowflake(8), color: 0xe4f4ff},
-    {outlines: [createStar(2.6, 1.3, 6)], color: 0xffffff, lift: 0.3},
-  ]);
-  return phase => drawCrystals([-1, 1].flatMap(side => CRYSTALS.map(([x, y, scale], index) => ({x: x * side, y, scale, angle: index + getSwingAngle(phase, index, 7)}))));
+  const drawFerns = createCutout(stage, [{outlines: traceIceFern(), color: 0xf0f8ff, lift: 0.7}]);
+  const poses = [-1, 1].flatMap(side => FERNS.map(([y, angle, scale]) => ({x: (side * VIEW.width) / 2, y, scale, angle: side * toRadians(angle)})));
+  return () => drawFerns(poses);
 }

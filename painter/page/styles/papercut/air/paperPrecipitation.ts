@@ -6,7 +6,6 @@ import {
   getSine,
   interpolate,
   listPoints,
-  mixColors,
   movePolygon,
   type Polygon,
   rotatePlan,
@@ -14,6 +13,7 @@ import {
   scalePolygon,
   smoothStep,
 } from '@veduta/painter/models/kit';
+import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand} from '@veduta/painter/models/paper/pieces';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
@@ -22,7 +22,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** Pieces fall through this band of the view. They thin out towards its top, where the app shows text. */
 const FALL = {halfWidth: 76, bottom: -62, top: 104};
-const HALF_DROP = [...listPoints([0, 2.3]), ...createArc({radius: 0.92, startAngle: 24, endAngle: -90, pointCount: 9})];
+const HALF_DROP = [...listPoints([0, 3]), ...createArc({radius: 1.2, startAngle: 24, endAngle: -90, pointCount: 9})];
 
 interface Shower {
   name: string;
@@ -36,23 +36,23 @@ interface Shower {
 }
 
 /** Returns the outlines of a six-armed crystal. */
-export function traceSnowflake(radius: number): Polygon[] {
+function traceSnowflake(radius: number): Polygon[] {
   const barbs = listPoints([0.42, 0.3], [0.68, 0.2]).flatMap(([height, length]) => [-1, 1].map(side => listPoints([0, height], [side * length * 0.8, height + length * 0.7])));
   const arm = [listPoints([0, 0], [0, 1]), ...barbs].map(line => createBand(scalePolygon(line, radius), () => radius * 0.15));
   return sampleRange(6, (_fraction, index) => arm.map(outline => rotatePlan(outline, index * 60))).flat();
 }
 
 function listShowers({brief: {phrase}}: SceneContext): Shower[] {
-  const blue = phrase.time === 'night' ? 0x9cc0f8 : 0xa8e0ff;
+  const blue = phrase.time === 'night' ? 0x8cb0f0 : 0xc4eeff;
   const drops = {name: 'drops', shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46, livesPerLoop: 4};
-  const beads = [0, 1.7, 3.4].map((y, index) => movePolygon(createCircle(0.5 - index * 0.09, 12), 0, y));
-  const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: mixColors(blue, 0xffffff, 0.45), lift: 0.5}], travel: 70, livesPerLoop: 6};
+  const beads = [0, 2, 3.8, 5.4].map((y, index) => movePolygon(createCircle(0.62 - index * 0.1, 12), 0, y));
+  const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70, livesPerLoop: 6};
   const flakes = {name: 'flakes', shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, livesPerLoop: 1, isFluttering: true};
   const dots = {name: 'dots', shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, livesPerLoop: 1, isFluttering: true};
   const showers: Record<WeatherPhrase['precipitation'], Shower[]> = {
     none: [],
-    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: mixColors(blue, 0x4890d8, 0.55), lift: 0.3}], count: 210, travel: 26, livesPerLoop: 3}],
-    rain: [{...drops, count: 170}],
+    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: phrase.time === 'night' ? blue : 0x3c88d8, lift: 0.3}], count: 230, travel: 26, livesPerLoop: 3}],
+    rain: [{...drops, count: 150}],
     downpour: [
       {...strips, count: 230},
       {...drops, count: 90, livesPerLoop: 6},
@@ -83,7 +83,9 @@ function listFallingPoses({weather, windSign, seed}: SceneContext, shower: Showe
     const y = interpolate(FALL.bottom, FALL.top, random.nextFloat() ** 0.8) - distance * Math.cos(slant);
     // Paper cannot fade, so a piece shrinks away instead.
     const scale = random.nextBetween(0.6, 1) * getLifeOpacity(age, 0.1) * smoothStep(FALL.top + 14, FALL.top - 6, y);
-    return {x, y, scale, angle: shower.isFluttering ? turn * 3 : slant};
+    // Some fall behind the rows, which keeps the town readable.
+    const depth = random.nextBoolean(0.4) ? ROW_DEPTHS.town : undefined;
+    return {x, y, depth, scale, angle: shower.isFluttering ? turn * 3 : slant};
   });
 }
 

@@ -24,7 +24,7 @@ export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer |
   const outlines = [traceCurl(34, 4.4), movePolygon(scalePolygon(traceCurl(24, 2.8), 1, -1), -7, -10.5)].map(outline => scalePolygon(outline, windSign, 1));
   const drawGusts = createCutout(stage, [{outlines, color: mixColors(cloud, 0xffffff, 0.5), lift: 0.8}]);
   const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(3.4, 1.8), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
-  const gustCount = weather.wind < 1 ? 3 : 7;
+  const gustCount = weather.wind < 1 ? 2 : 6;
 
   return phase => {
     const random = new Random(seed);
@@ -32,7 +32,7 @@ export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer |
       sampleRange(gustCount, (height, index) => {
         const age = (phase * (weather.wind < 1 ? 1 : 2) + 0.25 + ((index * 0.38) % 0.55)) % 1;
         const x = windSign * (14 + (age - 0.5) * 44) + (index % 2 === 0 ? -1 : 1) * random.nextBetween(18, 40);
-        return {x, y: interpolate(30, 84, height), depth: ROW_DEPTHS.town, scale: random.nextBetween(0.7, 1) * getLifeOpacity(age, 0.2)};
+        return {x, y: interpolate(22, 84, height), scale: random.nextBetween(0.7, 1) * getLifeOpacity(age, 0.2)};
       }),
     );
     const leaves = listBlownLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));

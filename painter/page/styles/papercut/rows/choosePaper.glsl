@@ -6,10 +6,14 @@
 
 const vec3 PULP_COLOR = vec3(1.0, 0.96, 0.89);
 const vec3 WINDOW_LIGHT = vec3(1.0, 0.85, 0.48);
+// Deeper, so that it shows in a floodlit wall.
+const vec3 HALL_LIGHT = vec3(1.0, 0.66, 0.2);
 // A solid hill is cut into sheets this far apart, like a contour model.
 const float CONTOUR_INTERVAL = 4.0;
 
+// The z of the town's back, of its nearest houses and of the nearest row.
 uniform float uTownDepth;
+uniform float uPromenadeDepth;
 uniform float uFrontDepth;
 
 bool isLandform(Surface surface) {
@@ -39,7 +43,7 @@ vec3 applyWinter(vec3 color, Surface surface) {
 vec3 applyLight(vec3 color, Surface surface) {
   float night = getBacklighting();
   vec3 lit = color * mix(mix(toDisplay(uLitTint), vec3(1.0), 0.3), toDisplay(uLitTint) * (surface.kind == KIND_PROP ? 1.25 : 0.86), night);
-  vec3 floodlit = mix(color, vec3(1.0), surface.material == MATERIAL_METAL ? 0.22 : 0.08) * sqrt(surface.floodlight) * (surface.material == MATERIAL_METAL ? 1.35 : 1.05);
+  vec3 floodlit = mix(color, vec3(1.0), surface.material == MATERIAL_METAL ? 0.22 : 0.08) * sqrt(surface.floodlight) * (surface.material == MATERIAL_METAL ? 1.35 : 0.95);
   return mix(lit, max(lit, floodlit), night);
 }
 
@@ -47,7 +51,8 @@ vec3 applyLight(vec3 color, Surface surface) {
 vec3 applyAir(vec3 color, Surface surface) {
   float beyondTown = uTownDepth - surface.position.z;
   float remoteness = beyondTown < 0.0 || surface.kind == KIND_PROP ? 0.0 : 0.34 + beyondTown * 0.001;
-  remoteness *= surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW ? 0.35 : surface.kind == KIND_HOUSE ? 1.3 : 1.0;
+  remoteness *= surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW ? 0.25 : surface.kind == KIND_HOUSE ? 1.55 : 1.0;
+  if (surface.kind == KIND_HOUSE && beyondTown < 0.0) remoteness = 0.5 * saturate((uPromenadeDepth - 30.0 - surface.position.z) / (uPromenadeDepth - uTownDepth));
   vec3 distant = mix(color, mix(uSkyPapers[4], uSkyPapers[5], 0.5), remoteness);
   float veil = (uFog * 0.58 + uHaze * 0.42) * saturate((uFrontDepth - surface.position.z) / (uFrontDepth - uTownDepth) * 1.3 - 0.3);
   return mix(distant, uVellum, veil * (surface.kind == KIND_LANDMARK ? 0.45 : 1.0));
@@ -55,6 +60,8 @@ vec3 applyAir(vec3 color, Surface surface) {
 
 bool isGlowing(Surface surface) {
   bool isLamp = surface.material == MATERIAL_LAMP || surface.material == MATERIAL_NEON;
+  // By day, lit windows in the distance or in a glass tower would only be speckles.
+  if ((surface.position.z < uTownDepth || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
   return isLitWindow(surface) || (isLamp && uLampLevel * surface.emission > 0.25);
 }
 
@@ -74,6 +81,6 @@ void main() {
   color = applyAir(color, surface);
 
   bool holdsSnow = canHoldSnow(surface) && surface.kind != KIND_PROP && surface.material != MATERIAL_METAL && surface.material != MATERIAL_ROAD;
-  vec3 glowColor = surface.material == MATERIAL_NEON ? surface.color : WINDOW_LIGHT;
+  vec3 glowColor = surface.material == MATERIAL_NEON ? surface.color : surface.kind == KIND_LANDMARK ? HALL_LIGHT : WINDOW_LIGHT;
   fragmentColor = isGlowing(surface) ? vec4(glowColor, TAG_GLOWING) : vec4(color, holdsSnow ? TAG_HOLDS_SNOW : TAG_PLAIN);
 }

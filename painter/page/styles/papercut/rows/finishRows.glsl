@@ -8,5 +8,5 @@ uniform sampler2D uGlow;
 void main() {
   vec4 color = applyFibres(sampleLayer(uRows, toTownUv(vView)), vView);
   vec3 glow = sampleLayer(uGlow, toTownUv(vView)).rgb * (0.3 + 1.5 * uDarkness);
-  fragmentColor = vec4(color.rgb + min(glow, 0.6) * (1.0 - color.rgb), color.a);
+  fragmentColor = vec4(color.rgb + min(glow, 0.6) * (1.0 - getMaxChannel(color.rgb)), color.a);
 }

@@ -6,8 +6,8 @@
 
 const int TAP_COUNT = 4;
 // In view units.
-const float SHADOW_REACH = 2.8;
-const float CONTACT_REACH = 2.4;
+const float SHADOW_REACH = 3.4;
+const float CONTACT_REACH = 3.4;
 const float BACKLIGHT_REACH = 6.0;
 const float CUT_EDGE_WIDTH = 0.15;
 
@@ -36,7 +36,7 @@ vec2 measureOcclusion(float height, float backlighting) {
     float contactDistance = 0.08 + mix(CONTACT_REACH, BACKLIGHT_REACH, backlighting) * fraction * sqrt(fraction);
     // Each row rises from below, so most taps look downwards.
     vec2 contactOffset = (direction * 0.75 - vec2(0.0, 0.4)) * contactDistance;
-    occlusion.x += saturate((readHeight((TO_LAMP + direction * 0.35) * shadowDistance) - height) / shadowDistance - 2.0);
+    occlusion.x += saturate((readHeight((TO_LAMP + direction * 0.35) * shadowDistance) - height) / shadowDistance - 1.7);
     occlusion.y += saturate((readHeight(contactOffset) - height - 0.8 - contactDistance) * 0.3);
   }
   return occlusion / float(TAP_COUNT);
@@ -48,12 +48,12 @@ vec3 addSnowCap(vec4 paper, float height) {
   return isCap ? SNOW_COLOR * mix(toDisplay(uLitTint), vec3(1.0), 0.45) : paper.rgb;
 }
 
-vec3 addCutEdges(vec3 color, float height, float backlighting) {
+vec3 addCutEdges(vec3 color, float height, float backlighting, float strength) {
   vec2 offset = TO_LAMP * max(CUT_EDGE_WIDTH, uPixelSize * 1.1);
   // A dark piece beside a lighter one reads as a hole that is cut in it.
   float recess = smoothRamp(0.04, 0.2, getLuminance(sampleLayer(uPaper, toPaperUv(offset * 1.5)).rgb - color));
   float litEdge = step(0.9, height - readHeight(offset));
-  return mix(color * (1.0 - 0.18 * recess), mix(CUT_EDGE_COLOR, uBacklight, backlighting), litEdge * 0.42);
+  return mix(color * (1.0 - 0.18 * recess), mix(CUT_EDGE_COLOR, uBacklight, backlighting), litEdge * strength);
 }
 
 void main() {
@@ -61,9 +61,11 @@ void main() {
   float height = readHeight(vec2(0.0));
   float backlighting = getBacklighting();
   vec2 occlusion = hasTag(paper, TAG_GLOWING) ? vec2(0.0) : measureOcclusion(height, backlighting);
-  float shadow = 1.0 - (1.0 - occlusion.x * mix(0.42, 0.25, backlighting)) * (1.0 - occlusion.y * 0.4 * (1.0 - backlighting));
+  float shadow = 1.0 - (1.0 - occlusion.x * mix(0.46, 0.25, backlighting)) * (1.0 - occlusion.y * 0.48 * (1.0 - backlighting));
 
-  vec4 color = paper.a > 0.0 ? vec4(addCutEdges(addSnowCap(paper, height), height, backlighting), 1.0) : vec4(0.0);
-  vec3 backlight = uBacklight * occlusion.y * occlusion.y * backlighting * 0.75 * (1.0 - getMaxChannel(color.rgb));
+  // Pale edges would wash out the thin bars of a lattice, which is plain paper.
+  float edgeStrength = hasTag(paper, TAG_PLAIN) ? 0.16 : 0.45;
+  vec4 color = paper.a > 0.0 ? vec4(addCutEdges(addSnowCap(paper, height), height, backlighting, edgeStrength), 1.0) : vec4(0.0);
+  vec3 backlight = uBacklight * occlusion.y * occlusion.y * backlighting * 1.15 * (1.0 - getMaxChannel(color.rgb));
   fragmentColor = mix(color, vec4(SHADOW_COLOR, 1.0), shadow) + vec4(backlight * (paper.a > 0.0 ? 1.0 : 0.3), 0.0);
 }

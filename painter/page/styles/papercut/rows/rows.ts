@@ -1,4 +1,6 @@
+import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import type {Layout} from '@veduta/painter/models/scene/layout';
+import type {Uniforms} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import findLightsShader from '@veduta/painter/page/styles/papercut/rows/findLights.glsl';
 import finishRowsShader from '@veduta/painter/page/styles/papercut/rows/finishRows.glsl';
@@ -13,6 +15,12 @@ const GLOW_PIXELS_PER_UNIT = 1.5;
 /** Returns the z of the nearest row. */
 export function getFrontDepth({objects}: Layout): number {
   return Math.max(...objects.map(object => object.z));
+}
+
+/** Returns the uniforms of choosePaper.glsl. */
+export function getDepthUniforms(layout: Layout): Uniforms {
+  const houseDepths = layout.objects.filter(({model}) => model.type === 'house').map(house => house.z);
+  return {uTownDepth: ROW_DEPTHS.town, uPromenadeDepth: Math.max(ROW_DEPTHS.town + 1, ...houseDepths), uFrontDepth: getFrontDepth(layout)};
 }
 
 /** The fixed rows of the town. In a still they include the movers. */

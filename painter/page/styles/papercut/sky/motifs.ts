@@ -1,7 +1,6 @@
 import {getCosine, getSine, interpolate, movePolygon, type Point2, type Polygon, sampleNoise, sampleRange, scalePolygon, smoothStep} from '@veduta/painter/models/kit';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
 import type {Sky} from '@veduta/painter/models/scene/layout';
-import {getDiscRadius} from '@veduta/painter/page/styles/papercut/sky/sunAndMoon';
 
 export interface ApertureInput {
   /** 0 for the innermost sheet and 1 for the outermost. */
@@ -17,6 +16,11 @@ type CutAperture = (input: ApertureInput) => Polygon;
 
 /** Well outside the picture. */
 const OUTSIDE = {x: 90, y: -90};
+
+/** A low sun is larger. */
+export function getDiscRadius({y}: Sky['disc']): number {
+  return interpolate(16, 11, smoothStep(40, 68, y));
+}
 
 /** Returns a ring that starts around the sun or moon, and is centred in the picture by the time it is largest. */
 function cutRing({fraction, disc}: ApertureInput, getRadius: (radius: number, angle: number) => number): Polygon {
@@ -34,7 +38,7 @@ function cutBelow(getHeight: (x: number) => number): Polygon {
 /** Returns cloud lobes of uneven width, from 0 at a cusp to about 1. */
 function getBillow(position: number, index: number): number {
   const warped = position + 0.22 * getSine(position * 130 + index * 77) + index * 0.37;
-  return getScallop(warped) * (0.75 + 0.5 * sampleNoise(Math.floor(warped) * 3, index * 5));
+  return Math.sqrt(1 - (2 * (warped - Math.floor(warped)) - 1) ** 2) * (0.75 + 0.5 * sampleNoise(Math.floor(warped) * 3, index * 5));
 }
 
 const MOTIFS = {
@@ -51,27 +55,29 @@ const MOTIFS = {
   cloudBanks: ({fraction, index, side}) =>
     cutBelow(x => interpolate(32, 124, fraction) + 4 * getSine(x * 2.4 + index * 150 * side) - (4 + 3 * fraction) * getBillow(x / (14 + 12 * fraction), index)),
   cloudTunnel({fraction, index, side}) {
-    const outline = createRadialOutline(900, angle => interpolate(27, 104, fraction) - (3.4 + 3 * fraction) * getBillow((((angle + 180) % 360) * (13 + index * 2)) / 360, index));
+    const outline = createRadialOutline(
+      900,
+      angle => interpolate(29, 108, fraction) - (4 + 3.5 * fraction) * getBillow((((angle + 180) % 360) * Math.round(interpolate(19, 34, fraction))) / 360, index),
+    );
     return movePolygon(scalePolygon(outline, interpolate(1.5, 0.86, fraction ** 0.6), 1), side * 12 * (1 - fraction), interpolate(14, 26, fraction));
   },
   contours({fraction, index, side}) {
     const outline = createRadialOutline(360, angle => interpolate(24, 92, fraction) + 6.5 * getSine(angle * 3 + side * index * 24) + 3.2 * getSine(angle * 5 - side * index * 40));
     return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), -side * 14 * (1 - fraction), interpolate(20, 34, fraction));
   },
-  drapes: ({fraction, index}) =>
-    cutBelow(x => interpolate(70, 132, fraction) - interpolate(95, 34, fraction) * smoothStep(-62, 78, Math.abs(x)) ** 2 + 14 - 2.6 * getScallop(x / (9 + index))),
+  swags: ({fraction, index}) => cutBelow(x => interpolate(42, 128, fraction) - (x / 24) ** 2 - 9 * getScallop(x / 38 + index / 2)),
 } satisfies Record<string, CutAperture>;
 
 export type MotifName = keyof typeof MOTIFS;
 
 /** Their lengths share no factor with the four framings, so the combinations do not repeat soon. */
-const OPEN_SKY_MOTIFS: readonly MotifName[] = ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'drapes', 'cloudTunnel'];
+const OPEN_SKY_MOTIFS: readonly MotifName[] = ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'swags', 'cloudTunnel'];
 /** None has a round centre, which would pass for a sun. */
-const COVERED_SKY_MOTIFS: readonly MotifName[] = ['cloudBanks', 'cloudTunnel', 'waves', 'drapes', 'cloudBanks', 'contours', 'arches'];
+const COVERED_SKY_MOTIFS: readonly MotifName[] = ['cloudBanks', 'cloudTunnel', 'waves', 'swags', 'cloudBanks', 'contours', 'arches'];
 
-export function chooseMotif(seed: number, hasDisc: boolean): MotifName {
+export function chooseMotif(variantIndex: number, hasDisc: boolean): MotifName {
   const motifs = hasDisc ? OPEN_SKY_MOTIFS : COVERED_SKY_MOTIFS;
-  return motifs[seed % motifs.length];
+  return motifs[variantIndex % motifs.length];
 }
 
 export function cutAperture(motif: MotifName, input: ApertureInput): Polygon {
@@ -80,10 +86,10 @@ export function cutAperture(motif: MotifName, input: ApertureInput): Polygon {
 
 /** Returns the opening in a sheet that stands in front of the town. It contains the safe region, so no landmark is covered. */
 export function cutSurround(index: number): Polygon {
-  const [halfWidth, halfHeight] = [59 + index * 5, 78 + index * 7];
+  const [halfWidth, halfHeight] = [60.5 + index * 4.5, 81 + index * 7];
   const outline = createRadialOutline(480, angle => {
-    const superellipse = (Math.abs(getSine(angle) / halfWidth) ** 3.4 + Math.abs(getCosine(angle) / halfHeight) ** 3.4) ** (-1 / 3.4);
+    const superellipse = (Math.abs(getSine(angle) / halfWidth) ** 3.8 + Math.abs(getCosine(angle) / halfHeight) ** 3.8) ** (-1 / 3.8);
     return superellipse + 1.5 * (1 + getSine(angle * (13 + index * 3) + index * 100));
   });
-  return movePolygon(outline, 0, 31);
+  return movePolygon(outline, 0, 28);
 }

@@ -1,4 +1,5 @@
 import {type Color, createArc, insetPolygon, listPoints, mixColors, movePolygon, type Polygon, Random, scalePolygon} from '@veduta/painter/models/kit';
+import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand} from '@veduta/painter/models/paper/pieces';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
@@ -89,7 +90,8 @@ export function prepareBolts(stage: Stage): FrameDrawer | null {
     drawBolts(
       clouds.map((cloud, index) => ({
         x: cloud.x + getCloudDrift(stage, cloud, phase).x,
-        y: cloud.y + 3,
+        y: cloud.y + 2,
+        depth: ROW_DEPTHS.town,
         scale: (1 - index * 0.25) * (0.8 + 0.2 * getFlash(stage, phase)),
         angle: getSwingAngle(phase * 2, index, 4),
       })),

@@ -27,8 +27,9 @@ void main() {
   float sheen = abs(fract((vView.x + vView.y * 0.7) * 0.022) - 0.5) * 2.0;
   vec3 color = mix(getSheetColor(stack.r), mix(DULL_GOLD, BRIGHT_GOLD, sheen), stack.b * (1.0 - 0.3 * uDarkness));
   color = mix(color, CUT_EDGE_COLOR, litEdge * 0.4 * (1.0 - backlighting));
-  color *= mix(vec3(1.0), vec3(0.46, 0.46, 0.62), overhang * (1.0 - backlighting));
+  color *= mix(vec3(1.0), vec3(0.36, 0.38, 0.55), overhang * (1.0 - backlighting));
   // The lamp behind the box is warm at the centre, and cools as it passes more sheets.
-  color += mix(uBacklight, uSkyPapers[1], sqrt(stack.r)) * backlighting * (overhang * 0.85 + 0.3 * smoothRamp(0.3, 0.0, stack.r));
+  vec3 glow = mix(uBacklight, uSkyPapers[1], smoothRamp(0.0, 0.75, stack.r));
+  color = mix(color, mix(color * mix(0.72, 1.0, stack.b), glow, saturate(overhang * (1.1 + 1.8 * overhang) * (1.0 - 0.5 * stack.r))), backlighting);
   fragmentColor = applyFibres(vec4(color, 1.0), vView + floor(stack.r * uSheetCount + 0.5) * 7.0);
 }

@@ -2,6 +2,7 @@ import {CanvasTexture, LinearFilter, NearestFilter, type Texture} from 'three';
 
 import type {Quality} from '@veduta/domain/sceneOptions';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
 import {createRectangle, insetPolygon, type Polygon, Random, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
@@ -20,9 +21,9 @@ const SHEET_COUNTS: Record<Quality, number> = {standard: 7, pro: 9};
 /** With every third seed, the outermost sheets stand in front of the town and frame it. */
 const SURROUND = {sheetCount: 2, seedInterval: 3, top: 122};
 /** The blur's standard deviation in view units, by day and at night. */
-const SHADOW_SOFTNESS: Range = [1.25, 3.4];
-const BLUR_PIXELS = 2;
-const FOIL = {edgeWidth: 1.1, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
+const SHADOW_SOFTNESS: Range = [1.7, 3.6];
+const BLUR_PIXELS = 4;
+const FOIL = {edgeWidth: 0.85, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
 
 interface SkySheet {
   aperture: Polygon;
@@ -30,8 +31,8 @@ interface SkySheet {
 }
 
 function listSheets({brief, layout, weather, seed}: SceneContext): SkySheet[] {
-  const motif = chooseMotif(brief.seed, Math.max(weather.sunVisibility, weather.moonVisibility) > 0.5);
-  const frontCount = brief.seed % SURROUND.seedInterval === 1 ? SURROUND.sheetCount : 0;
+  const motif = chooseMotif(getVariantIndex(brief), Math.max(weather.sunVisibility, weather.moonVisibility) > 0.5);
+  const frontCount = getVariantIndex(brief) % SURROUND.seedInterval === 1 ? SURROUND.sheetCount : 0;
   const side = new Random(seed).pickItem([-1, 1]);
   const sheetCount = SHEET_COUNTS[brief.quality];
   return sampleRange(sheetCount, (fraction, index) => {
@@ -54,6 +55,7 @@ function paintStack(sheets: readonly SkySheet[], pixelsPerUnit: number, hasFoil:
     Object.assign(context, {strokeStyle: `rgb(${channels} 255)`, lineWidth: FOIL.edgeWidth, lineCap: 'round', lineJoin: 'round'});
     context.setLineDash([]);
     context.stroke(toPath([aperture]));
+    if (!isInFront) return;
     context.lineWidth = FOIL.dotSize;
     context.setLineDash([0, FOIL.dotSpacing]);
     context.stroke(toPath([insetPolygon(aperture, -FOIL.dotInset)]));

@@ -1,24 +1,12 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import {
-  type Color,
-  createArc,
-  createCircle,
-  createStar,
-  FULL_TURN_DEGREES,
-  getCosine,
-  interpolate,
-  listPoints,
-  mixColors,
-  movePolygon,
-  scaleColor,
-  scalePolygon,
-  smoothStep,
-} from '@veduta/painter/models/kit';
-import type {Sky} from '@veduta/painter/models/scene/layout';
+import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
+import {type Color, createArc, createCircle, FULL_TURN_DEGREES, getCosine, listPoints, mixColors, movePolygon, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
+import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, getSwingAngle} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import {drawThreads} from '@veduta/painter/page/styles/papercut/cutouts/threads';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
+import {getDiscRadius} from '@veduta/painter/page/styles/papercut/sky/motifs';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 const MOON_RADIUS = 11;
@@ -35,10 +23,8 @@ const SUN_PAPERS = {
   golden: [0xf05838, 0xff8038, 0xff9c38, 0xffbc50],
 } as const;
 
-/** A low sun is larger. */
-export function getDiscRadius({y}: Sky['disc']): number {
-  return interpolate(16, 11, smoothStep(40, 68, y));
-}
+/** Each maps the position across one ray, from 0 to 1, to its length: points, petals and flames. */
+const RAY_PROFILES: readonly ((across: number) => number)[] = [across => Math.abs(2 * across - 1), across => 0.3 + 0.55 * getScallop(across), across => 1.15 - getScallop(across)];
 
 function chooseSunPapers({time, warmth}: WeatherPhrase): readonly Color[] {
   if (time === 'dawn' || time === 'golden') return SUN_PAPERS[time];
@@ -52,10 +38,17 @@ export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | 
   const {disc} = layout.sky;
   const radius = getDiscRadius(disc);
   const [outerRays, innerRays, rim, center] = (weather.haze > 0 ? SUN_PAPERS.golden : chooseSunPapers(brief.phrase)).map(color => mixColors(color, vellum, weather.fog * 0.8));
-  const rayCount = [12, 16, 20][brief.seed % 3];
+  const rayCount = [12, 16, 20][getVariantIndex(brief) % 3];
+  const getRayProfile = RAY_PROFILES[Math.floor(getVariantIndex(brief) / 2) % RAY_PROFILES.length];
   const rayLength = radius * (0.5 + 0.45 * weather.heat);
   const wheels = (weather.sunVisibility < 1 ? [] : [outerRays, innerRays]).map((color, index) =>
-    createCutout(stage, [{outlines: [createStar(radius + rayLength * (1 - index * 0.35), radius * 0.92, rayCount)], color, lift: 0.8}]),
+    createCutout(stage, [
+      {
+        outlines: [createRadialOutline(rayCount * 12, angle => radius * 0.92 + rayLength * (1.1 - index * 0.38) * getRayProfile(((angle * rayCount) / FULL_TURN_DEGREES) % 1))],
+        color,
+        lift: 0.8,
+      },
+    ]),
   );
   const drawDisc = createCutout(stage, [
     {outlines: [createCircle(radius, 72)], color: rim, lift: 0.6},
@@ -83,7 +76,7 @@ export function prepareMoon(stage: Stage, {sky}: PaperPalette): FrameDrawer | nu
   const craters = CRATERS.filter(([x, y]) => isLit(x, y)).map(([x, y, radius]) => scalePolygon(movePolygon(createCircle(radius), x, y), MOON_RADIUS));
   const paper = mixColors(sky[0], MOON_PAPER, Math.sqrt(moonVisibility));
   const drawMoon = createCutout(stage, [
-    {outlines: [createCircle(MOON_RADIUS, 72)], color: sky[3]},
+    {outlines: [createCircle(MOON_RADIUS, 72)], color: sky[4]},
     {outlines: [[...scalePolygon(halfCircle, limb, 1), ...scalePolygon(halfCircle, terminator, 1).reverse()]], color: paper, lift: 0.5},
     {outlines: craters, color: scaleColor(paper, 0.9), lift: 0},
   ]);

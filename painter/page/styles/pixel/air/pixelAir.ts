@@ -1,4 +1,4 @@
-import {clamp, FULL_TURN_DEGREES, getCosine, getSine, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
@@ -67,15 +67,29 @@ function listLeafStamps(stage: Stage, phase: number): Sprite[] {
 }
 
 /** Heat is wavy lines that rise from the land. */
-function listHeatStamps({weather, seed}: Stage, phase: number): Sprite[] {
-  return listParticles({name: 'heat', seed, count: weather.heat === 1 ? 14 : 0, livesPerLoop: 2}, phase, (random, age) => {
-    const x = random.nextBetween(-64, 64);
-    const bottom = 34 - Math.abs(x) * 0.4 + random.nextBetween(0, 12) + age * 12;
-    return sampleRange(Math.round(26 * getLifeOpacity(age, 0.4)), (_fraction, row) => {
-      const y = bottom + row * CELL_SIZE;
-      return createStamp(BITMAPS.block, x + 0.7 * getSine(y * 70), y, 0xffa858);
+function listHeatStamps({weather}: Stage, phase: number): Sprite[] {
+  return sampleRange(weather.heat === 1 ? 10 : 0, (across, index) => {
+    const age = (phase * 2 + 0.3 + (index % 3) * 0.17) % 1;
+    const x = interpolate(-62, 62, across);
+    return sampleRange(Math.round(24 * getLifeOpacity(age, 0.4)), (_fraction, row) => {
+      const y = 40 - Math.abs(x) * 0.45 + age * 12 + row * CELL_SIZE;
+      return createStamp(BITMAPS.block, x + 0.7 * getSine(y * 70), y, 0xffb868);
     });
   }).flat();
+}
+
+/** A bird's model would cover two pixels, so a bitmap flies along its path. */
+function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Sprite[] {
+  const flocks = scene.movers.filter((_mover, index) => {
+    const {motion} = layout.movers[index];
+    return motion.type === 'path' && motion.gait === 'fly';
+  });
+  return flocks
+    .flatMap(flock => flock.getPoses(phase))
+    .map(pose => {
+      const {x, y} = toView([pose.x, pose.y, pose.z]);
+      return createStamp(pose.scale[1] > pose.scale[0] ? BITMAPS.birdUpstroke : BITMAPS.birdDownstroke, x, y, mixColors(lighting.litTint.getHex(), 0xffffff, 0.5));
+    });
 }
 
 /** Frost glitters by day and night, and fireflies come out on warm nights. */
@@ -88,11 +102,11 @@ function listGlints({weather, brief, seed}: Stage, phase: number): Sprite[] {
   });
 }
 
-/** Draws everything in front of the town: fog, wind, heat, frost and precipitation. */
+/** Draws everything in front of the town: fog, birds, wind, heat, frost and precipitation. */
 export function drawPixelAir(stage: Stage, phase: number): void {
   const {passes, frame, weather} = stage;
   if (Math.max(weather.fog, weather.haze, weather.mist) > 0.5) passes.drawSprites(frame, ditherFogShader, [frame.area]);
-  const listers = [listGustStamps, listHeatStamps, listGlints, listLeafStamps, listSplashes, listRainStrokes, listFlakeStamps];
+  const listers = [listBirdStamps, listGustStamps, listHeatStamps, listGlints, listLeafStamps, listSplashes, listRainStrokes, listFlakeStamps];
   const stamps = listers.flatMap(listStamps => listStamps(stage, phase));
   drawStamps(stage, stamps);
 }

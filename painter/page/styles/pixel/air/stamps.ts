@@ -27,7 +27,8 @@ export const BITMAPS = {
   sparkle: parseBitmap('...#... ...#... ..###.. ####### ..###.. ...#... ...#...'),
   crystal: parseBitmap('...#... .#.#.#. ..###.. ###.### ..###.. .#.#.#. ...#...'),
   splash: parseBitmap('#...# .#.#.'),
-  ring: parseBitmap('.####. #....# .####.'),
+  birdUpstroke: parseBitmap('#.....# .##.##. ..###.. ...#...'),
+  birdDownstroke: parseBitmap('....... .##.##. #.###.# ...#...'),
   risingLeaf: parseBitmap('..## .### ##..'),
   fallingLeaf: parseBitmap('##.. ###. ..##'),
 };

@@ -41,7 +41,8 @@ Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
   bool isOn = uLampLevel * surface.emission > 0.25;
   if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, unlitShade + 1.0, LIGHT_OWN, ROLE_DETAIL);
   if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, LIGHT_OWN, ROLE_DETAIL);
-  if (isLitWindow(surface)) return Swatch(RAMP_GOLD, uDarkness > 0.8 && surface.emission > 0.6 ? 5.0 : 4.0, LIGHT_OWN, ROLE_DETAIL);
+  bool isLit = isLitWindow(surface) && (surface.material == MATERIAL_WINDOW || uDarkness > 0.8);
+  if (isLit) return Swatch(RAMP_GOLD, surface.emission > 0.6 ? 5.0 : 4.0, LIGHT_OWN, ROLE_DETAIL);
   return swatch;
 }
 
@@ -56,6 +57,7 @@ float chooseRole(Surface surface) {
 Swatch chooseSwatch(Surface surface) {
   vec2 cell = getCell(toView(surface.position).xy);
   Swatch swatch = findSwatch(surface.color);
+  if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
   float unlitShade = swatch.shade;
   float lightStep = getLightStep(surface, cell);
   // Every pane has its own tint, which at this size would read as noise.

@@ -8,7 +8,7 @@ const float RAMP_SNOW = 1.0;
 const float RAMP_GOLD = 2.0;
 const float RAMP_SLATE = 3.0;
 const float RAMP_PINE = 4.0;
-const float RAMP_PINK = 5.0;
+const float RAMP_BROWN = 5.0;
 const float LIGHTEST_SHADE = 6.0;
 const int LOOKUP_SIZE = 32;
 
@@ -56,7 +56,7 @@ vec3 getSwatchColor(Swatch swatch) {
   vec3 color = texelFetch(uRamps, ivec2(shade, swatch.ramp), 0).rgb;
   vec3 litTint = toDisplay(uLitTint);
   vec3 muted = mix(color, vec3(getLuminance(color)), 0.12 * uOvercast + 0.25 * uDarkness);
-  vec3 ambient = muted * mix(toDisplay(uShadeTint), litTint, 0.62 + 0.38 * shade / LIGHTEST_SHADE) * (1.06 + 0.16 * uDarkness) + toDisplay(uSkyRamp[7]) * 0.22 * uDarkness;
+  vec3 ambient = muted * mix(toDisplay(uShadeTint), litTint, 0.62 + 0.38 * shade / LIGHTEST_SHADE) * (1.06 + 0.2 * sqrt(uDarkness)) + toDisplay(uSkyRamp[7]) * 0.22 * uDarkness;
   vec3 lamplit = max(ambient, color * vec3(1.08, 0.88, 0.6) + vec3(0.1, 0.05, 0.0));
   return swatch.light == LIGHT_OWN ? color : mix(ambient, vec3(lamplit.rg, color.b * 0.62), swatch.light / LIGHT_LAMP);
 }

@@ -36,8 +36,8 @@ vec3 addSun(vec3 sky, vec2 offset) {
   float radius = length(offset);
   float sector = atan(offset.y, offset.x) / TAU * 8.0;
   float rayEnd = 1.5 + 0.3 * uHeat + 0.16 * mod(round(sector) + floor(uPhase * 6.0), 2.0);
-  bool isOnRay = uHeat > 0.0 && uSunVisibility > 0.9 && radius > 1.22 && radius < rayEnd && abs(fract(sector + 0.5) - 0.5) * radius < 0.075;
-  vec3 color = radius < 0.86 ? mix(uDiscColor, vec3(1.0, 1.0, 0.9), 0.55) : uDiscColor;
+  bool isOnRay = uHeat > 0.0 && uDarkness == 0.0 && uSunVisibility > 0.9 && radius > 1.22 && radius < rayEnd && abs(fract(sector + 0.5) - 0.5) * radius < 0.075;
+  vec3 color = radius < 0.86 ? mix(uDiscColor, vec3(1.0, 1.0, 0.9), 0.6 * (1.0 - uHaze)) : uDiscColor;
   return radius < 1.0 || isOnRay ? mix(sky, color, sqrt(uSunVisibility)) : sky;
 }
 

@@ -59,7 +59,7 @@ function createBankSprite({lighting, weather}: SceneContext, {y, radius, curl, f
 
 /** Returns the sprites of cloudBank.glsl behind the island: an overcast deck, and the sea of cloud that it floats over. */
 export function listFarBanks(scene: SceneContext, phase: number): Sprite[] {
-  const banks = [...(scene.weather.overcast > 0.5 ? CLOUD_DECK : []), ...(scene.brief.quality === 'pro' ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA];
+  const banks = [...(scene.weather.overcast > 0.5 && scene.weather.fog === 0 ? CLOUD_DECK : []), ...(scene.brief.quality === 'pro' ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA];
   return banks.map(bank => createBankSprite(scene, bank, phase));
 }
 

@@ -13,10 +13,16 @@ import {listCumulusPuffs, listFarBanks, listNearBanks} from '@veduta/painter/pag
 import puffShader from '@veduta/painter/page/styles/pixel/sky/puff.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-const SUN_COLORS: Record<WeatherPhrase['time'], Color> = {day: 0xffd848, dawn: 0xffd8b0, golden: 0xffb040, night: 0};
-const HOT_SUN_COLOR: Color = 0xff9c30;
+const SUN_COLORS: Record<WeatherPhrase['time'], Color> = {day: 0xffd848, dawn: 0xfff0c8, golden: 0xffec90, night: 0};
+const HOT_SUN_COLOR: Color = 0xffa818;
+const HAZY_SUN_COLOR: Color = 0xf06030;
 /** In view units. */
 const DISC_RADII: Record<WeatherPhrase['time'], number> = {day: 6.9, dawn: 8.5, golden: 10, night: 8.1};
+
+function chooseSunColor({weather, brief: {phrase}}: Stage): Color {
+  if (weather.haze > 0) return HAZY_SUN_COLOR;
+  return weather.heat === 1 && phrase.time === 'day' ? HOT_SUN_COLOR : SUN_COLORS[phrase.time];
+}
 
 function listStarStamps(stage: Stage, phase: number): Sprite[] {
   return listStars(stage, phase, stage.brief.quality === 'pro' ? 0.8 : 0.4)
@@ -30,7 +36,7 @@ function listStarStamps(stage: Stage, phase: number): Sprite[] {
 function listBoltStrokes(stage: Stage): Sprite[] {
   const segments = listBoltSegments(stage);
   const createStrokes = (color: Color, extraWidth: number): Sprite[] =>
-    segments.map(segment => createStroke({...segment, width: segment.width + CELL_SIZE, height: Math.max(CELL_SIZE, segment.height) + extraWidth}, color));
+    segments.map(segment => createStroke({...segment, width: segment.width + CELL_SIZE, height: Math.max(CELL_SIZE, segment.height * 1.4) + extraWidth}, color));
   return [...createStrokes(0xf8c838, 2 * CELL_SIZE), ...createStrokes(0xffffff, 0)];
 }
 
@@ -41,7 +47,7 @@ export function preparePixelSky(stage: Stage): {drawSky: FrameDrawer; drawNearCl
   const disc = {
     uDiscCenter: [x, y],
     uDiscRadius: DISC_RADII[time] * (time === 'day' ? 1 + 0.5 * weather.heat : 1),
-    uDiscColor: toDisplayColor(weather.heat === 1 || weather.haze > 0 ? HOT_SUN_COLOR : SUN_COLORS[time]),
+    uDiscColor: toDisplayColor(chooseSunColor(stage)),
   };
   return {
     drawSky(phase) {

@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import {describe, expect, it} from 'vitest';
+
+import {getListedCity, LISTED_CITIES} from '@veduta/atlas/listedCities';
+import {composeLayout} from '@veduta/painter/compose/composeLayout';
+import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {anyTownBrief, createBrief, createCityBrief} from '@veduta/painter/compose/testing/briefs';
+import {viewSights} from '@veduta/painter/compose/testing/sightViews';
+import {hashSeed, sampleRange} from '@veduta/painter/models/kit';
+import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import {layoutSchema} from '@veduta/painter/models/scene/layout';
+import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
+
+const MAX_DEPTH = 400;
+
+const anyRowsBrief = anyTownBrief.map(brief => ({...brief, style: 'papercut' as const}));
+
+function composeTown(changes) {
+  return composeLayout(createBrief({style: 'papercut', ...changes}));
+}
+
+function composeCity(id, seed) {
+  return composeLayout(createCityBrief(getListedCity(id), {style: 'papercut', seed}));
+}
+
+function setTerrain(brief, terrain) {
+  return {...brief, place: {...brief.place, country: 'US', terrain: {...brief.place.terrain, ...terrain}}};
+}
+
+function listModels({objects, movers}) {
+  return [...objects, ...movers].map(({model}) => model);
+}
+
+function listModelIds(layout) {
+  return listModels(layout).map(model => model.id);
+}
+
+function checkTowns(check, numRuns = 60) {
+  fc.assert(fc.property(anyRowsBrief, check), {numRuns});
+}
+
+describe('the rows of any town', () => {
+  it('can be stored', () => {
+    checkTowns(brief => {
+      const layout = composeLayout(brief);
+
+      expect(layoutSchema.parse(layout)).toEqual(layout);
+    });
+  });
+
+  it('are the same for the same brief', () => {
+    checkTowns(brief => void expect(composeLayout(brief)).toEqual(composeLayout(brief)), 10);
+  });
+
+  it('fit in the depth that the camera sees', () => {
+    checkTowns(brief => {
+      const {objects, movers} = composeLayout(brief);
+      const poses = [...objects, ...movers.flatMap(mover => createPoseSampler(mover)(0))];
+
+      expect(Math.max(...poses.map(pose => Math.abs(pose.z)))).toBeLessThan(MAX_DEPTH - 10);
+    });
+  });
+
+  it('show each centrepiece nearly whole, inside the safe region', () => {
+    checkTowns(brief => {
+      const views = viewSights(composeLayout(brief));
+
+      expect(views).not.toEqual([]);
+      expect(views.filter(view => view.visibleFraction < 0.7 || !view.isInSafeRegion)).toEqual([]);
+    }, 30);
+  });
+
+  it('stand every house behind a sheet that reaches its foot', () => {
+    checkTowns(brief => {
+      const {objects} = composeLayout(brief);
+      const getCrestHeight = ({crest}, x) => crest[Math.round(((x + SHEET_HALF_WIDTH) / (2 * SHEET_HALF_WIDTH)) * (crest.length - 1))];
+      const isGrounded = house => objects.some(({model, z}) => model.type === 'sheet' && z > house.z && getCrestHeight(model, house.x) > house.y - 0.5);
+
+      expect(objects.filter(object => object.model.type === 'house' && !isGrounded(object))).toEqual([]);
+    });
+  });
+
+  it('have no water in a dry town', () => {
+    checkTowns(brief => void expect(listModelIds(composeLayout(setTerrain(brief, {coast: false, lake: false, river: false})))).not.toContain('waves'));
+  });
+
+  it('have water in a coastal town', () => {
+    checkTowns(brief => void expect(listModelIds(composeLayout(setTerrain(brief, {coast: true})))).toContain('waves'));
+  });
+
+  it('have peaks only in a mountain town', () => {
+    checkTowns(brief => {
+      const peaks = listModels(composeLayout(brief)).filter(model => /peak/i.test(model.id) && model.height > 20);
+
+      expect(peaks.length > 0).toBe(brief.place.terrain.relief === 'mountains');
+    });
+  });
+});
+
+describe('the rows of a flat village', () => {
+  const layouts = sampleRange(12, (_fraction, seed) => composeTown({place: {country: 'NL', population: 900}, seed}));
+
+  it('have level ground behind the foreground', () => {
+    const crests = layouts.flatMap(listModels).flatMap(model => (model.type === 'sheet' && Math.min(...model.crest) > SAFE_VIEW.bottom ? [model.crest] : []));
+
+    expect(Math.max(...crests.map(crest => Math.max(...crest) - Math.min(...crest)))).toBeLessThan(3);
+  });
+
+  it('move the centrepiece from each seed to the next', () => {
+    const centrepieces = layouts.map(layout => layout.objects.find(({model}) => model.type === 'centrepiece'));
+    const distances = centrepieces.slice(1).map(({x, y}, index) => Math.hypot(x - centrepieces[index].x, y - centrepieces[index].y));
+
+    expect(Math.min(...distances)).toBeGreaterThan(6);
+  });
+});
+
+describe('the weather and the neighborhood', () => {
+  it.each([
+    [{phrase: {precipitation: 'rain'}}, 'personWithUmbrella'],
+    [{phrase: {precipitation: 'snow'}}, 'snowman'],
+    [{phrase: {warmth: 'hot'}}, 'parasol'],
+    [{neighborhood: {name: 'Docks', character: 'nightlife'}}, 'neonSign'],
+  ])('turn %j into a %s', (changes, modelId) => {
+    expect(listModelIds(composeTown(changes))).toContain(modelId);
+  });
+});
+
+describe('the rows of a listed city', () => {
+  const mixedSites = ['sanFrancisco', 'rioDeJaneiro', 'capeTown'].flatMap(id => [1, 2, 3, 4, 5].map(seed => [id, seed]));
+
+  it.each([...LISTED_CITIES.map(({id}) => [id, hashSeed(id) % 100]), ...mixedSites])(
+    'show every landmark of %s large, unhidden and inside the safe region (seed %i)',
+    (id, seed) => {
+      const views = viewSights(composeCity(id, seed));
+      const isWellShown = view => view.area > 120 && view.visibleFraction > 0.6 && view.isInSafeRegion;
+
+      expect(views).toHaveLength(getListedCity(id).landmarks.length);
+      expect(views.filter(view => !isWellShown(view))).toEqual([]);
+    },
+  );
+});

@@ -1,0 +1,47 @@
+import {findFarmBuilding} from '@veduta/painter/compose/plots/farmland';
+import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
+import type {Row} from '@veduta/painter/compose/rows/rowPlans';
+import {type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
+import {areOverlapping, getSightExtent, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {WINDMILL_HUB} from '@veduta/painter/models/ground/fixtures/farm';
+import type {FixtureId} from '@veduta/painter/models/ground/fixtures/registry';
+import {FERRIS_WHEEL_HUB, FERRIS_WHEEL_SYMMETRY_ANGLE} from '@veduta/painter/models/ground/fixtures/rotors';
+import type {Range} from '@veduta/painter/models/kit';
+
+interface SideAttraction {
+  id: FixtureId;
+  /** A part that turns by `angle` degrees per loop, about a hub at this height. */
+  rotor?: {id: FixtureId; height: number; angle: number};
+}
+
+const SIDE_ATTRACTIONS = {
+  barn: {id: 'barn'},
+  windmill: {id: 'windmill', rotor: {id: 'windmillSails', height: WINDMILL_HUB[1], angle: 180}},
+  ferrisWheel: {id: 'ferrisWheelStand', rotor: {id: 'ferrisWheel', height: FERRIS_WHEEL_HUB[1], angle: FERRIS_WHEEL_SYMMETRY_ANGLE}},
+} satisfies Record<string, SideAttraction>;
+
+const SCALE = 2;
+const HALF_WIDTH = 7 * SCALE;
+
+function chooseSideAttraction(town: Town): SideAttraction | undefined {
+  // In a listed city, a Ferris wheel would be taken for a landmark.
+  if (town.activity.event === 'fair' && !town.isListed) return SIDE_ATTRACTIONS.ferrisWheel;
+  const farmBuilding = town.size === 'city' ? undefined : findFarmBuilding(town);
+  return farmBuilding && SIDE_ATTRACTIONS[farmBuilding];
+}
+
+/** Adds a fair's wheel or a country town's windmill or barn where a row has room, and returns the extents that it takes. */
+export function addSideAttraction(draft: RowsDraft, row: Row, sights: readonly StagedSight[]): Range[] {
+  const attraction = chooseSideAttraction(draft.town);
+  const getExtent = (x: number): Range => [x - HALF_WIDTH, x + HALF_WIDTH];
+  const isFree = (x: number): boolean => x > row.extent[0] && x < row.extent[1] && sights.every(sight => !areOverlapping(getSightExtent(sight), getExtent(x)));
+  const x = draft.random.shuffleItems([-50, -38, 38, 50]).find(isFree);
+  if (!attraction || x === undefined) return [];
+  const {id, rotor} = attraction;
+  const y = Math.min(...sampleCrest(row.getHeight, [x - HALF_WIDTH / 2, x + HALF_WIDTH / 2]), ...(rotor ? [] : sampleCrest(row.getHeight, getExtent(x)))) - FOOTING_DEPTH;
+  const z = draft.claimDepth(10 * SCALE);
+  draft.addObject({type: 'fixture', id}, {x, y, z, scale: SCALE});
+  if (rotor) draft.addMover({type: 'fixture', id: rotor.id}, {type: 'spin', position: [x, y + rotor.height * SCALE, z + 4 * SCALE], yaw: 0, angle: rotor.angle}, SCALE);
+  return [getExtent(x)];
+}
