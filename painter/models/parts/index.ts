@@ -1,6 +1,5 @@
 export * from '@veduta/painter/models/parts/animals';
 export * from '@veduta/painter/models/parts/ballparks';
-export * from '@veduta/painter/models/parts/bladeSigns';
 export * from '@veduta/painter/models/parts/bridges';
 export * from '@veduta/painter/models/parts/capitols';
 export * from '@veduta/painter/models/parts/classical';
@@ -17,6 +16,7 @@ export * from '@veduta/painter/models/parts/roofs';
 export * from '@veduta/painter/models/parts/shells';
 export * from '@veduta/painter/models/parts/spires';
 export * from '@veduta/painter/models/parts/surfaces';
+export * from '@veduta/painter/models/parts/theatreSigns';
 export * from '@veduta/painter/models/parts/turrets';
 export * from '@veduta/painter/models/parts/walls';
 export * from '@veduta/painter/models/parts/wheels';

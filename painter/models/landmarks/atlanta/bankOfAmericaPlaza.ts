@@ -1,8 +1,8 @@
 import {type Builder, createRectangle, interpolate, type Landmark, sampleRange, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBlock, addGlassTower, addLatticeTower, addObelisk, addPortal, GOLD, LIT_GLASS} from '@veduta/painter/models/parts';
 
-const RED_GRANITE: Surface = {color: 0xbc7864, material: 'stone'};
-const DARK_GLASS: Surface = {color: 0x584c58, material: 'curtainWall'};
+const RED_GRANITE: Surface = {color: 0xcc907c, material: 'stone'};
+const DARK_GLASS: Surface = {color: 0x4c5468, material: 'curtainWall'};
 const GLOWING_STEEL: Surface = {color: 0xe8904c, material: 'neon', emission: 0.8};
 const GILDED_SPIRE: Surface = {...GOLD, floodlight: 0xffe0a0};
 

@@ -5,8 +5,8 @@ import {
   addDome,
   addDrum,
   addHipRoof,
-  addNeonSign,
   addPortal,
+  addTheatreSign,
   addUplights,
   addWindowGrid,
   GOLD,
@@ -44,9 +44,10 @@ function addMarquee(builder: Builder): void {
   const plan = createRectangle(9, 4, 0.9);
   builder.addPrism(LAMP_GLASS, {plan, height: 1.3, y: 3.2, z: 1.6});
   for (const y of [2.9, 4.5]) builder.addPrism({color: SIGN_RED, material: 'neon', emission: 0.4}, {plan: insetPolygon(plan, -0.15), height: 0.35, y, z: 1.6});
+  builder.addPrism(CREAM_BRICK, {plan: insetPolygon(plan, 0.3), height: 0.1, y: 4.85, z: 1.6});
   builder.place({y: 5.4, z: 2.2, yaw: 30}, () => {
     builder.addExtrusion(GOLD, {outline: createArch({width: 3, height: 10.4, shape: 'ogee'}), depth: 0.6, y: -0.6});
-    addNeonSign(builder, {width: 2.3, height: 7.4, color: SIGN_RED, y: 0.3, z: 0.2});
+    addTheatreSign(builder, {width: 2.3, height: 7.4, color: SIGN_RED, y: 0.3, z: 0.2});
   });
   builder.addLight({radius: 10, intensity: 3, y: 2, z: 4.5});
 }
@@ -65,7 +66,7 @@ function addDomedPavilion(builder: Builder): void {
   addPortal(builder, CREAM_BRICK, {width: 5, height: 7.4, shape: 'ogee', door: LIT_GLASS, z: width / 2});
   addWindowGrid(builder, {width: 7, height: 2.6, spacing: 1.3, fill: [0.56, 0.75], shape: 'ogee', y: 8.2, z: width / 2});
   addDrum(builder, CREAM_BRICK, {radius: 3.6, height: 2.4, sides: 16, glass: LIT_GLASS, y: height});
-  addDome(builder, DOME_COPPER, {radius: 4.4, height: 8, shape: 'onion', ribs: GOLD, finial: 'crescent', y: height + 2.4});
+  addDome(builder, DOME_COPPER, {radius: 4.4, height: 8, shape: 'onion', ribs: GOLD, finial: 'spike', y: height + 2.4});
 }
 
 export const foxTheatre: Landmark = {

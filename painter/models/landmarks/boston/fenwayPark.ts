@@ -1,9 +1,10 @@
-import {type Builder, type Landmark, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createRectangle, type Landmark, listPoints, movePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {
   addBallparkStand,
   addBaseballField,
   addBlock,
   addFlagpole,
+  addHipRoof,
   addLightTower,
   addStairs,
   addWindowGrid,
@@ -21,11 +22,13 @@ const RED_SEATS: Surface = {color: 0xd03c3c, material: 'plaster'};
 const CANOPY: Surface = {color: 0xdce0dc, material: 'roof'};
 const FOUL_POLE: Surface = {color: 0xffd428, material: 'plaster'};
 const SCORE_TILE: Surface = {color: 0xffffff, material: 'neon', emission: 0.4};
+const BRICK_ARCHES: WindowGridStyle = {shape: 'round', spacing: 2.2, storeyHeight: 3.6, fill: [0.5, 0.65], frame: PALE_STONE, hasBars: true};
 
 const HOME_PLATE = {x: -8, z: 6.5};
 const MONSTER = {length: 17, height: 7, z: -18};
 const RIGHT_FIELD_X = 20;
 const FIELD_PLAN = listPoints([-2, 2], [RIGHT_FIELD_X, 2], [RIGHT_FIELD_X, -13], [15, MONSTER.z], [-2, MONSTER.z]);
+const RIGHT_FIELD_WALL_PLAN = movePolygon(createRectangle(0.8, 17), RIGHT_FIELD_X + 4, -6.5);
 const STAND_LENGTHS: FoulLineLengths = [18, 20];
 const STREET_WALL_HEIGHT = 4.4;
 
@@ -39,16 +42,15 @@ function addScoreboard(builder: Builder): void {
 function addGreenMonster(builder: Builder): void {
   const {length, height} = MONSTER;
   builder.addBox(FENWAY_GREEN, {width: length, height, depth: 2.4, z: -1.2});
-  addStairs(builder, shadeSurface(FENWAY_GREEN, 1.2), {width: length, height: 1.1, depth: 2, y: height, z: -2.4});
+  addStairs(builder, shadeSurface(FENWAY_GREEN, 1.4), {width: length - 1, height: 0.8, depth: 1.6, y: height, z: -2.3});
   builder.addFeature(() => builder.place({y: 0.9}, () => addScoreboard(builder)));
   builder.mirrorX(() => addLightTower(builder, FENWAY_GREEN, {height: 7, x: 4.6, y: height, z: -2.2}));
 }
 
 function addGrandstand(builder: Builder): void {
-  const windows: WindowGridStyle = {shape: 'round', spacing: 2.2, storeyHeight: 3.6, fill: [0.6, 0.75], frame: PALE_STONE, hasBars: true};
   const upperLengths: FoulLineLengths = [15, 1.5];
   addBallparkStand(builder, RED_SEATS, {offsets: [2, 7], lengths: STAND_LENGTHS, height: 3.6});
-  addBlock(builder, RED_BRICK, {plan: createStandPlan([7, 7.8], STAND_LENGTHS), height: STREET_WALL_HEIGHT, cornice: FENWAY_GREEN, windows});
+  addBlock(builder, RED_BRICK, {plan: createStandPlan([7, 7.8], STAND_LENGTHS), height: STREET_WALL_HEIGHT, cornice: FENWAY_GREEN, windows: BRICK_ARCHES});
   addBlock(builder, FENWAY_GREEN, {
     plan: createStandPlan([5.2, 7.6], upperLengths),
     height: 3,
@@ -62,7 +64,9 @@ function addGrandstand(builder: Builder): void {
 }
 
 function addBleachers(builder: Builder): void {
-  builder.addBox(RED_BRICK, {width: 0.8, height: 3.4, depth: 15, x: RIGHT_FIELD_X + 4, z: -5.5});
+  addBlock(builder, RED_BRICK, {plan: RIGHT_FIELD_WALL_PLAN, height: 3.4, cornice: FENWAY_GREEN, windows: BRICK_ARCHES});
+  addBlock(builder, RED_BRICK, {plan: createRectangle(4.6, 6), height: 5, cornice: PALE_STONE, windows: BRICK_ARCHES, x: RIGHT_FIELD_X + 2.3, z: 5});
+  addHipRoof(builder, FENWAY_GREEN, {width: 4, depth: 5.4, height: 0.9, x: RIGHT_FIELD_X + 2.3, y: 5, z: 5});
   addStairs(builder, shadeSurface(FENWAY_GREEN, 1.2), {width: 15, height: 2.4, depth: 3.8, x: RIGHT_FIELD_X + 3.8, z: -5.5, yaw: -90});
   builder.place({x: 20.2, z: -18.2, yaw: -45}, () => {
     addStairs(builder, RED_SEATS, {width: 9, height: 3.4, depth: 3.8});

@@ -18,6 +18,7 @@ import {
   GOLD,
   GRANITE,
   GREEN_COPPER,
+  LAWN,
   MARBLE,
   RED_BRICK,
   SLATE,
@@ -77,13 +78,15 @@ function addBulfinchFront(builder: Builder): void {
 export const stateHouse: Landmark = {
   site: 'ground',
   apron: 'garden',
+  yaws: [0],
   build(builder) {
     builder.addBox(GRANITE, {width: 34, height: TERRACE_HEIGHT, depth: 16, z: -1.5});
+    builder.mirrorX(() => builder.addExtrusion(LAWN, {outline: listPoints([0, 0], [3, 0], [0, TERRACE_HEIGHT]), depth: 12.5, x: 10.75, z: 6.5, yaw: -90}));
     addStairs(builder, CONCRETE, {width: 9, height: TERRACE_HEIGHT, depth: 3, z: 6.5});
     builder.place({y: TERRACE_HEIGHT, z: -3}, () => {
       addBulfinchFront(builder);
       builder.mirrorX(() => addCapitolWing(builder, MARBLE, {...WING, roof: GREEN_COPPER}));
-      addFlagpole(builder, {height: 8, pattern: UNITED_STATES_FLAG, x: -9, z: 8.6});
+      addFlagpole(builder, {height: 8, pattern: UNITED_STATES_FLAG, x: -15, z: 8.6});
     });
   },
 };

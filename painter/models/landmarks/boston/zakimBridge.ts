@@ -14,13 +14,13 @@ import {
 import {addDeck, addObelisk, addStayCables} from '@veduta/painter/models/parts';
 
 const PYLON_CONCRETE: Surface = {color: 0xe8e6e2, material: 'concrete'};
-const WHITE_CABLE: Surface = {color: 0xffffff, material: 'plaster', floodlight: 0xb0c4ff};
-const BLUE_LIGHT: Color = 0x5070ff;
+const WHITE_CABLE: Surface = {color: 0xffffff, material: 'plaster', floodlight: 0xe0e8ff};
+const BLUE_LIGHT: Color = 0x7890ff;
 
 const PYLON = {forkHeight: 20, height: 37, width: 2};
 /** The pylons' distance from the middle, as a fraction of the length. */
 const PYLON_POSITION = 0.25;
-const CABLE_COUNT = 9;
+const CABLE_COUNT = 11;
 
 /** An inverted Y, whose tip echoes the obelisk on Bunker Hill. */
 function addPylon(builder: Builder, deck: Deck): void {

@@ -18,35 +18,37 @@ import {
 import {getProp} from '@veduta/painter/models/life/registry';
 import {addStreetLamp, FLAGSTONES} from '@veduta/painter/models/parts';
 
-const ZENITH: Color = 0x9cc4ec;
-const HORIZON: Color = 0xf8fbff;
+const ZENITH: Color = 0x6c9cd8;
+const HORIZON: Color = 0xe4ecf6;
 const MIRRORED_TOWERS: readonly Color[] = [0x66789a, 0x8e9cb4, 0x505e7c, 0xa8b0c0];
 const MIRRORED_PLAZA: Color = 0xd8d4d0;
-const UNDERSIDE: Color = 0x687080;
+const UNDERSIDE: Color = 0x8890a0;
 
-const BEAN = {length: 25, depth: 15, height: 13, archHeight: 5.4};
+const BEAN = {length: 25, depth: 14, height: 13, archHeight: 6.4};
 const PLAZA = {width: 29, depth: 21, height: 0.35};
 const ROW_COUNT = 48;
 const COLUMN_COUNT = 96;
-const HORIZON_ROW = 26;
+const HORIZON_ROW = 24;
 /** The height in rows of each tower in the mirrored skyline. */
-const SKYLINE = [2, 5, 3, 1, 7, 4, 2, 3, 6, 1, 4, 2];
+const SKYLINE = [3, 6, 4, 2, 9, 5, 3, 4, 8, 2, 5, 3];
 
 /** An ellipsoid whose underside is pushed up into an arch, so that it rests on its two ends. */
 function getShellPoint(latitude: number, longitude: number): Point3 {
-  const alongLength = getCosine(latitude) * getSine(longitude);
-  const alongDepth = getCosine(latitude) * getCosine(longitude);
+  const radius = getCosine(latitude) ** 0.8;
+  const alongLength = radius * getSine(longitude);
+  const alongDepth = radius * getCosine(longitude);
   const heightFraction = (getSine(latitude) + 1) / 2;
-  const droop = 3.4 * alongLength ** 2;
+  const droop = 2.6 * alongLength ** 2;
   const arch = BEAN.archHeight * smoothStep(0.85, 0, Math.abs(alongLength)) * (1 - heightFraction);
   return [(alongLength * BEAN.length) / 2, Math.max(0, heightFraction * BEAN.height - droop + arch), (alongDepth * BEAN.depth) / 2];
 }
 
 /** The painter has no mirror material, so the reflection of the plaza, the skyline and the sky is part of the surface. */
 function getMirroredSurface(row: number, column: number): Surface {
-  if (row < HORIZON_ROW) return {color: mixColors(UNDERSIDE, MIRRORED_PLAZA, smoothStep(14, HORIZON_ROW, row)), material: 'gloss'};
+  if (row < HORIZON_ROW) return {color: mixColors(UNDERSIDE, MIRRORED_PLAZA, smoothStep(10, HORIZON_ROW, row)), material: 'gloss'};
   const towerIndex = Math.floor(column / 2);
-  if (row < HORIZON_ROW + SKYLINE[towerIndex % SKYLINE.length]) return {color: MIRRORED_TOWERS[towerIndex % MIRRORED_TOWERS.length], material: 'gloss', floodlight: 0xffb050};
+  if (row < HORIZON_ROW + SKYLINE[towerIndex % SKYLINE.length])
+    return {color: MIRRORED_TOWERS[towerIndex % MIRRORED_TOWERS.length], material: 'curtainWall', emission: (row + towerIndex) % 2};
   return {color: mixColors(HORIZON, ZENITH, smoothStep(HORIZON_ROW + 3, ROW_COUNT, row)), material: 'gloss'};
 }
 
@@ -63,7 +65,7 @@ function addPlaza(builder: Builder): void {
 
 export const cloudGate: Landmark = {
   site: 'ground',
-  floodlight: 0x9098d8,
+  floodlight: 0xa8a8c8,
   maxHiddenFraction: 0.05,
   yaws: [0],
   build(builder) {

@@ -1,13 +1,13 @@
 import {type Builder, createRectangle, insetPolygon, type Landmark, type Surface} from '@veduta/painter/models/kit';
 import {addBand, addGlassTower, LAWN, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const BRONZE_GLASS: Surface = {color: 0x3c4656, material: 'curtainWall'};
-const BLACK_ALUMINIUM: Surface = {color: 0x343842, material: 'plaster'};
+const BRONZE_GLASS: Surface = {color: 0x5c6c84, material: 'curtainWall'};
+const BLACK_ALUMINIUM: Surface = {color: 0x3c404c, material: 'plaster'};
 const LOUVRES: Surface = {color: 0x1e2028, material: 'plaster'};
 const ROOF_DECK: Surface = {color: 0x8c9098, material: 'concrete'};
 const ANTENNA_WHITE: Surface = {...WHITE_PAINT, floodlight: 0xb0d8ff};
 
-const TUBE_WIDTH = 4.6;
+const TUBE_WIDTH = 4.9;
 const ROOF_HEIGHT = 68;
 /** The nine bundled tubes, in rows from the back. They end at floors 50, 66, 90 and 108. */
 const TUBE_HEIGHTS = [
@@ -25,12 +25,12 @@ function addBundledTube(builder: Builder, height: number): void {
     height,
     spandrels: BLACK_ALUMINIUM,
     spandrelFraction: 0.42,
-    mullions: BLACK_ALUMINIUM,
-    spacing: 1.15,
-    storeyHeight: 1.5,
+    cornerPosts: BLACK_ALUMINIUM,
+    spacing: 1.5,
+    storeyHeight: 1.7,
     litFraction: 0.36,
   });
-  builder.addPrism(ROOF_DECK, {plan: insetPolygon(plan, 0.35), height: 0.15, y: height});
+  builder.addPrism(ROOF_DECK, {plan: insetPolygon(plan, -0.15), height: 0.45, y: height});
   for (const y of PLANT_FLOOR_HEIGHTS.filter(floorHeight => floorHeight < height)) addBand(builder, LOUVRES, {plan, height: 1.7, projection: 0.1, y});
 }
 

@@ -1,6 +1,18 @@
-import {type Builder, createArc, createCircle, createRectangle, insetPolygon, type Landmark, liftPlan, listPoints, type Point2, type Surface} from '@veduta/painter/models/kit';
+import {
+  type Builder,
+  createArc,
+  createCircle,
+  createRectangle,
+  insetPolygon,
+  type Landmark,
+  liftPlan,
+  listPoints,
+  type Point2,
+  shadeSurface,
+  type Surface,
+} from '@veduta/painter/models/kit';
 import {addTree} from '@veduta/painter/models/nature/trees';
-import {addGlassTower, ASPHALT, DARK_OPENING, GRANITE, LAWN, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addGlassTower, ASPHALT, GRANITE, LAWN, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const TEAL_GLASS: Surface = {color: 0x4c94a8, material: 'curtainWall'};
 const ALUMINIUM: Surface = {color: 0xf6f8fa, material: 'metal'};
@@ -10,8 +22,8 @@ const GARAGE = {width: 18, depth: 18, height: 9};
 const CORNER = {x: -7.5, z: -7.5};
 const TIERS = [
   {radius: 15.4, height: 24, floodlight: 0x20d8e8},
-  {radius: 13, height: 15, floodlight: 0xa060ff},
-  {radius: 10.6, height: 12, floodlight: 0xff48a8},
+  {radius: 12.6, height: 15, floodlight: 0xa060ff},
+  {radius: 9.8, height: 12, floodlight: 0xff48a8},
 ];
 
 function createQuadrant(radius: number): Point2[] {
@@ -26,7 +38,7 @@ function addTiers(builder: Builder): void {
     y += height;
     builder.addPrism(GRANITE, {plan: insetPolygon(plan, 0.5), height: 0.1, y});
   }
-  builder.place({x: 4.4, y, z: 4.4}, () => addHelipad(builder));
+  builder.place({x: 4, y, z: 4}, () => addHelipad(builder));
 }
 
 function addHelipad(builder: Builder): void {
@@ -40,9 +52,9 @@ export const miamiTower: Landmark = {
   floodlight: 0x306080,
   yaws: [0],
   build(builder) {
-    addGlassTower(builder, DARK_OPENING, {plan: createRectangle(GARAGE.width, GARAGE.depth), height: GARAGE.height, spandrels: ALUMINIUM, spandrelFraction: 0.6});
+    addGlassTower(builder, shadeSurface(TEAL_GLASS, 0.7), {plan: createRectangle(GARAGE.width, GARAGE.depth), height: GARAGE.height, spandrels: ALUMINIUM, spandrelFraction: 0.6});
     builder.addBox(LAWN, {width: GARAGE.width - 1, height: 0.12, depth: GARAGE.depth - 1, y: GARAGE.height});
-    builder.place({y: GARAGE.height, yaw: -90}, () => {
+    builder.place({y: GARAGE.height}, () => {
       builder.place(CORNER, () => addTiers(builder));
       builder.repeatAt(listPoints([7, 3], [6.6, 6.6], [3, 7]), () => addTree(builder, {species: 'coconutPalm', radius: 1.7}));
     });

@@ -77,6 +77,7 @@ export const notreDameBasilica: Landmark = {
   site: 'ground',
   apron: 'plaza',
   floodlight: 0xe8d0a8,
+  yaws: [0],
   build(builder) {
     builder.place({z: FRONT_Z - NAVE.depth / 2 - 2}, () => addNave(builder));
     builder.place({z: FRONT_Z}, () => {

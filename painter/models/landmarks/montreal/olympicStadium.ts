@@ -2,6 +2,7 @@ import {
   type Builder,
   createCircle,
   createEllipse,
+  interpolatePoints,
   interpolateTable,
   type Landmark,
   liftOutline,
@@ -49,10 +50,19 @@ function getTowerSurface(row: number): Surface {
   return rowsFromTop === 1 ? LIT_GLASS : TOWER_CONCRETE;
 }
 
+/** A strip of office windows up the flank, above the skylights of the swimming pools in the tower's foot. */
+function addFlankGlazing(builder: Builder): void {
+  const sections = TOWER_EDGES.map(createTowerSection);
+  const createFlankLine = (fraction: number): Point3[] => sections.map(([back, front]) => interpolatePoints(back, front, fraction));
+  builder.addWire(LIT_GLASS, {path: createFlankLine(0.6).slice(5, -3), thickness: 1, depth: 0.5});
+  for (const fraction of [0.2, 0.4, 0.6, 0.8]) builder.addTube(LIT_GLASS, {path: createFlankLine(fraction).slice(0, 4), radii: [0.3, 0.55, 0.15]});
+}
+
 function addTower(builder: Builder): void {
   const glazing = TOWER_EDGES.slice(4, -3).map(([y, _backX, frontX]): Point3 => [frontX, y, 0]);
   builder.addSkin(getTowerSurface, {sections: TOWER_EDGES.map(createTowerSection)});
   builder.addFeature(() => builder.addWire(LIT_GLASS, {path: glazing, thickness: 0.2, depth: 1.8}));
+  builder.addFeature(() => builder.mirrorZ(() => addFlankGlazing(builder)));
   builder.addBeacon({x: 2, y: 41.3});
 }
 

@@ -27,6 +27,10 @@ const TRANSEPT = {width: 8, depth: 17, height: 9.8};
 const CROSSING_Z = -1.4;
 const DRUM = {radius: 5.6, height: 5, y: 13.4};
 const DOME_HEIGHT = 8;
+const TREE_RINGS = [
+  {count: 12, radius: 13, y: -3.4},
+  {count: 17, radius: 16, y: -6.6},
+];
 
 function addGabledHall(builder: Builder, options: Pose & typeof NAVE): void {
   const {width, depth, height} = options;
@@ -57,6 +61,11 @@ function addPilgrimStairs(builder: Builder): void {
   builder.repeatAlong({length: 6, count: 3, includesEnds: true, z: 1.5}, () => builder.addBeam(GRANITE, {from: [0, HILL.height + 0.3, 0], to: [0, 0.4, depth], thickness: 0.3}));
 }
 
+/** Trees on every slope but the front, which a forest cover would not keep clear for the stairs. */
+function addWoods(builder: Builder): void {
+  for (const ring of TREE_RINGS) builder.repeatAround({...ring, sweep: 270, yaw: 180}, () => addTree(builder, {species: 'conifer', radius: builder.random.nextBetween(1.3, 1.9)}));
+}
+
 export const saintJosephsOratory: Landmark = {
   site: 'hilltop',
   hill: HILL,
@@ -67,6 +76,7 @@ export const saintJosephsOratory: Landmark = {
     addPortico(builder, MARBLE, {width: 8.4, depth: 1.8, count: 4, height: 8.2, roof: GREEN_COPPER, z: NAVE.depth / 2});
     builder.place({z: CROSSING_Z}, () => addCopperDome(builder));
     builder.place({y: -HILL.height, z: HILL.summitRadius - 0.4}, () => addPilgrimStairs(builder));
+    builder.addFeature(() => addWoods(builder));
     addUplights(builder, {plan: createRectangle(TRANSEPT.depth, NAVE.depth)});
   },
 };

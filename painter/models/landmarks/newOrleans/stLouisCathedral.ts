@@ -91,6 +91,7 @@ export const stLouisCathedral: Landmark = {
   site: 'waterfront',
   floodlight: 0xffecd0,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     builder.place({z: -NAVE.depth / 2}, () => {
       addBlock(builder, WHITE_STUCCO, {

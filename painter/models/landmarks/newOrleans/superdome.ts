@@ -1,10 +1,9 @@
-import {type Builder, type Color, createCircle, createRectangle, type Landmark, liftOutline, listPoints, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createCircle, createRectangle, type Landmark, liftOutline, listPoints, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addBlock, addStairs, CONCRETE, LIT_GLASS} from '@veduta/painter/models/parts';
 
 const CHAMPAGNE_ALUMINIUM: Surface = {color: 0xd0b484, material: 'metal'};
-const WHITE_ROOF: Surface = {color: 0xfcfaf4, material: 'plaster', floodlight: 0x70609c};
-/** Purple, gold and green. */
-const CARNIVAL_LIGHTS: readonly Color[] = [0xa040ff, 0xffc030, 0x20e080];
+const WHITE_ROOF: Surface = {color: 0xfcfaf4, material: 'plaster', floodlight: 0x9890a0};
+const CARNIVAL_LIGHTS = {purple: 0x8030ff, green: 0x10b078, gold: 0xffc030};
 
 const PODIUM = {radius: 16.4, height: 2};
 const SIDE_COUNT = 48;
@@ -15,11 +14,11 @@ const LOUVRE_ROW = 3;
 
 function getWallPanel(row: number, column: number): Surface {
   const shade = row === LOUVRE_ROW ? 0.6 : 1 - (column % 2) * 0.06;
-  return {...shadeSurface(CHAMPAGNE_ALUMINIUM, shade), floodlight: CARNIVAL_LIGHTS[Math.floor(column / 4) % CARNIVAL_LIGHTS.length]};
+  return {...shadeSurface(CHAMPAGNE_ALUMINIUM, shade), floodlight: row <= LOUVRE_ROW ? CARNIVAL_LIGHTS.purple : CARNIVAL_LIGHTS.green};
 }
 
 function addRoof(builder: Builder): void {
-  builder.addCylinder(CHAMPAGNE_ALUMINIUM, {radius: 14.3, height: 0.6, sides: SIDE_COUNT, y: 9.4});
+  builder.addCylinder({...CHAMPAGNE_ALUMINIUM, floodlight: CARNIVAL_LIGHTS.gold}, {radius: 14.3, height: 0.6, sides: SIDE_COUNT, y: 9.4});
   builder.addLathe(WHITE_ROOF, {profile: ROOF_PROFILE, sides: SIDE_COUNT});
   builder.addCylinder(shadeSurface(WHITE_ROOF, 0.9), {radius: 1.8, height: 0.4, y: 14.3});
   builder.addTrim(() => builder.repeatAround({count: 12}, () => builder.addWire(shadeSurface(WHITE_ROOF, 0.92), {path: liftOutline(ROOF_PROFILE), thickness: 0.12})));
@@ -28,7 +27,7 @@ function addRoof(builder: Builder): void {
 function addGate(builder: Builder): void {
   addBlock(builder, CONCRETE, {plan: createRectangle(5, 2.4), height: 2.4, windows: {spacing: 1, fill: [0.8, 0.9], glass: LIT_GLASS}, y: PODIUM.height, z: -2.2});
   addStairs(builder, CONCRETE, {width: 5, height: PODIUM.height, depth: 1.6, z: -0.3});
-  builder.addLight({radius: 9, color: CARNIVAL_LIGHTS[0], y: 4, z: 1});
+  builder.addLight({radius: 9, color: CARNIVAL_LIGHTS.purple, y: 4, z: 1});
 }
 
 export const superdome: Landmark = {

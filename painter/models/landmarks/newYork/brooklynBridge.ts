@@ -27,14 +27,15 @@ import {
   UNITED_STATES_FLAG,
 } from '@veduta/painter/models/parts';
 
-const TOWER_GRANITE: Surface = {color: 0xd2b490, material: 'stone'};
+const TOWER_GRANITE: Surface = {color: 0xdcc09c, material: 'stone'};
 const COPING = shadeSurface(TOWER_GRANITE, 1.1);
+const ARCH_REVEAL = shadeSurface(TOWER_GRANITE, 0.55);
 const TAN_STEEL: Surface = {color: 0xb09a80, material: 'plaster'};
 const CABLE: Surface = {color: 0xeee6d8, material: 'plaster'};
 
-const TOWER = {width: 10, depth: 2.4, height: 26};
-const ARCH = {width: 3, height: 16, shape: 'pointed'} as const;
-const ARCH_OFFSET = 2.2;
+const TOWER = {width: 11.4, depth: 1.5, height: 28};
+const ARCH = {width: 3.7, height: 18.4, shape: 'pointed'} as const;
+const ARCH_OFFSET = 2.55;
 const SADDLE_HEIGHT = TOWER.height - 1.6;
 /** The towers' distance from the middle, as a fraction of the length. */
 const TOWER_POSITION = 0.3;
@@ -46,10 +47,11 @@ function addTower(builder: Builder, deck: Deck): void {
   builder.addBox(shadeSurface(TOWER_GRANITE, 0.85), {width: TOWER.width + 1.4, height: -PIER_BOTTOM, depth: TOWER.depth + 2.4, y: PIER_BOTTOM});
   builder.addExtrusion(TOWER_GRANITE, {outline: createArch({...TOWER, shape: 'flat'}), holes: arches, depth: TOWER.depth});
   builder.repeatAlong({length: TOWER.width - 1, count: 2, includesEnds: true}, () => {
-    builder.addBox(TOWER_GRANITE, {width: 1.1, height: TOWER.height - 1, depth: TOWER.depth + 0.7});
-    addPedestal(builder, TOWER_GRANITE, {width: 1.2, height: 16.5, depth: TOWER.depth + 1.2});
+    builder.addBox(TOWER_GRANITE, {width: 1.1, height: TOWER.height - 1, depth: TOWER.depth + 0.4});
+    addPedestal(builder, TOWER_GRANITE, {width: 1.2, height: 16.5, depth: TOWER.depth + 0.7});
   });
   builder.addFeature(() => builder.mirrorZ(() => arches.forEach(arch => builder.addWire(COPING, {path: liftOutline(arch, TOWER.depth / 2), thickness: 0.3}))));
+  builder.addFeature(() => arches.forEach(arch => builder.addWire(ARCH_REVEAL, {path: liftOutline(arch), thickness: 0.1, depth: TOWER.depth - 0.1})));
   addBand(builder, COPING, {plan, height: 0.4, y: TOWER.height - 3.6});
   addCornice(builder, COPING, {plan, height: 1.1, projection: 0.6, y: TOWER.height - 1.6});
   addFlagpole(builder, {height: 5, pattern: UNITED_STATES_FLAG, y: TOWER.height});

@@ -59,6 +59,7 @@ function addTower(builder: Builder): void {
   addBlock(builder, RED_BRICK, {plan, height: TOWER.height, cornice: WHITE_PAINT});
   for (const y of [4, 9.2]) addBand(builder, WHITE_PAINT, {plan, y});
   builder.forEachFacade(plan, () => addWindow(builder, {...sash, width: 1.4, height: 2.2, y: 10.3}));
+  for (const y of [1.1, 5]) builder.mirrorX(() => addWindow(builder, {...sash, width: 1.1, height: 2.2, x: TOWER.width / 2, y, z: 1, yaw: 90}));
   builder.place({z: TOWER.width / 2}, () => {
     addPortal(builder, WHITE_PAINT, {width: 2.4, height: 3.3, shape: 'flat'});
     addWindow(builder, {...sash, width: 1.6, height: 3.6, shape: 'round', y: 4.9});
@@ -89,6 +90,7 @@ export const independenceHall: Landmark = {
   site: 'ground',
   apron: 'garden',
   floodlight: 0xffdcb0,
+  yaws: [0],
   build(builder) {
     builder.place({z: -2}, () => {
       addHall(builder);

@@ -14,10 +14,10 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addPodium, addUplights, DARK_IRON, MARBLE, RED_BRICK} from '@veduta/painter/models/parts';
+import {addPodium, addUplights, DARK_IRON, FLAGSTONES, MARBLE} from '@veduta/painter/models/parts';
 
-const BELL_BRONZE: Surface = {color: 0xa8804c, material: 'metal'};
-const ELM: Surface = {color: 0x805434, material: 'wood'};
+const BELL_BRONZE: Surface = {color: 0xac8c5c, material: 'metal'};
+const ELM: Surface = {color: 0x94603c, material: 'wood'};
 const STAND_STEEL: Surface = {color: 0x8890a0, material: 'plaster'};
 
 const PLATFORM_HEIGHT = 1;
@@ -57,13 +57,13 @@ function addYoke(builder: Builder): void {
 export const libertyBell: Landmark = {
   site: 'ground',
   apron: 'garden',
-  floodlight: 0xffd8a0,
+  floodlight: 0xd0b088,
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
     const yokeHeight = LIP_HEIGHT + BELL_HEIGHT;
     addPodium(builder, MARBLE, {plan: createCircle(9.4, 32), height: PLATFORM_HEIGHT});
-    builder.addCylinder(RED_BRICK, {radius: 8.8, height: 0.06, y: PLATFORM_HEIGHT});
+    builder.addCylinder(FLAGSTONES, {radius: 8.8, height: 0.06, y: PLATFORM_HEIGHT});
     builder.place({yaw: 18}, () => {
       builder.mirrorX(() => builder.mirrorZ(() => builder.addBeam(STAND_STEEL, {from: [8, PLATFORM_HEIGHT, 2], to: [7.6, yokeHeight + 0.8, 0], thickness: 0.7})));
       builder.place({y: LIP_HEIGHT}, () => addBell(builder));

@@ -20,11 +20,11 @@ import {FLAGSTONES, LAWN, POOL_WATER} from '@veduta/painter/models/parts';
 const STAINLESS_STEEL: Surface = {color: 0xe4eaf2, material: 'metal'};
 
 /** Of the centre line. */
-const ARCH = {span: 42, height: 52};
+const ARCH = {span: 41.4, height: 50};
 /** The shape factor of the real arch's weighted catenary. */
 const CATENARY_FACTOR = 3;
 /** The side of the triangular section. */
-const SECTION_SIDE = {foot: 5, crown: 2};
+const SECTION_SIDE = {foot: 5.6, crown: 2.3};
 const SEGMENT_COUNT = 56;
 const PARK = {width: 45, depth: 20, height: 0.3};
 /** Turned part of the way towards the camera, so that the opening shows at its full width. */
@@ -50,7 +50,7 @@ function addPark(builder: Builder): void {
 
 export const gatewayArch: Landmark = {
   site: 'waterfront',
-  floodlight: 0xd8e4ff,
+  floodlight: 0xa8b4d0,
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {

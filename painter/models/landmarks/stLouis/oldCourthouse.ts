@@ -58,6 +58,7 @@ function addCopperDome(builder: Builder): void {
 export const oldCourthouse: Landmark = {
   site: 'ground',
   apron: 'garden',
+  yaws: [0],
   build(builder) {
     builder.addBox(GRANITE, {width: 28.4, height: BASEMENT_HEIGHT, depth: 18, z: -1});
     addStairs(builder, CONCRETE, {width: CENTRAL_WING.width, height: BASEMENT_HEIGHT, depth: 2, z: 8});

@@ -8,8 +8,8 @@ const CHAMBER_SHELL: Surface = {color: 0xffffff, material: 'plaster', floodlight
 const PODIUM = {width: 29, depth: 17, height: 3, z: -4.5};
 /** Two crescents that face each other. The east tower is the taller. */
 const TOWERS = [
-  {radius: 10.5, sweep: 88, height: 29, yaw: 68},
-  {radius: 10.5, sweep: 98, height: 38, yaw: -42},
+  {radius: 10.5, sweep: 88, height: 29, yaw: 64},
+  {radius: 10.5, sweep: 98, height: 38, yaw: -44},
 ];
 const TOWER_BAY_COUNT = 14;
 const POOL = {width: 21, depth: 6, z: 9};

@@ -1,7 +1,7 @@
 import {type Builder, createArc, createCircle, createRectangle, type Landmark, listPoints, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addGlassTower, addUplights, LIT_GLASS, STEEL, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const SHAFT_CONCRETE: Surface = {color: 0xdcd4c6, material: 'concrete'};
+const SHAFT_CONCRETE: Surface = {color: 0xe6e0d4, material: 'concrete'};
 const RADOME: Surface = {color: 0xffffff, material: 'plaster', floodlight: 0xff70d0};
 const RED_BAND: Surface = {color: 0xdc3438, material: 'neon', emission: 0.6};
 const LIFT_GLASS: Surface = {color: 0x5a64a8, material: 'neon', emission: 0.9};
@@ -9,7 +9,7 @@ const LIFT_GLASS: Surface = {color: 0x5a64a8, material: 'neon', emission: 0.9};
 const POD_HEIGHT = 48;
 const SKY_POD_HEIGHT = 65;
 const CORE_RADIUS = 1.45;
-const LEG_OUTLINE = [...smoothCurve(listPoints([7, 0], [4.7, 13], [3.1, 30], [2.1, POD_HEIGHT])), ...listPoints([0, POD_HEIGHT], [0, 0])];
+const LEG_OUTLINE = [...smoothCurve(listPoints([8, 0], [5.3, 13], [3.5, 30], [2.4, POD_HEIGHT])), ...listPoints([0, POD_HEIGHT], [0, 0])];
 const POD_PROFILE = listPoints([4.4, 2], [5.7, 2.8], [5.9, 3.6], [6, 4], [5.9, 4.9], [5.6, 5.2], [4.7, 5.4], [4.7, 6.2], [4.5, 6.9], [2.6, 7.3], [2.4, 9], [0, 9]);
 const POD_SURFACES = [STEEL, LIT_GLASS, WHITE_PAINT, LIT_GLASS, WHITE_PAINT, STEEL, RED_BAND, WHITE_PAINT, STEEL, SHAFT_CONCRETE, SHAFT_CONCRETE];
 const ANTENNA_PROFILE = listPoints([0.75, 2], [0.72, 8], [0.6, 8.8], [0.5, 12.4], [0.38, 13.2], [0.28, 16.4], [0.2, 18]);

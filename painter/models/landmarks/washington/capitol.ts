@@ -51,6 +51,7 @@ export const capitol: Landmark = {
   site: 'ground',
   apron: 'garden',
   floodlight: 0xd8b888,
+  yaws: [0],
   build(builder) {
     builder.place({z: -2.5}, () => {
       addCapitolWing(builder, MARBLE, {width: CHAMBER.x * 2, depth: 8, height: WALL_HEIGHT - 0.6, roof: PALE_COPPER});

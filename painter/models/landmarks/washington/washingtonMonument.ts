@@ -3,7 +3,7 @@ import {addFlagpole, addPortal, addUplights, addWindow, DARK_OPENING, FLAGSTONES
 
 /** The marble changes shade a little under a third of the way up. */
 const LOWER_MARBLE: Surface = {color: 0xfaf6ec, material: 'stone'};
-const UPPER_MARBLE: Surface = {color: 0xf0e6d2, material: 'stone'};
+const UPPER_MARBLE: Surface = {color: 0xf4ecdc, material: 'stone'};
 
 const SHAFT = {baseWidth: 7, topWidth: 4.5, height: 59};
 const PYRAMIDION_HEIGHT = 6.6;

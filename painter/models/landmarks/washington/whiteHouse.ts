@@ -3,6 +3,7 @@ import {
   type Builder,
   createArc,
   createArch,
+  createEllipse,
   createRectangle,
   createRoundedRectangle,
   createTriangle,
@@ -11,6 +12,7 @@ import {
   scalePolygon,
   type Surface,
 } from '@veduta/painter/models/kit';
+import {addHedge} from '@veduta/painter/models/nature/planting';
 import {
   addBalustrade,
   addBand,
@@ -25,6 +27,7 @@ import {
   addWindow,
   DARK_IRON,
   DARK_OPENING,
+  FLAGSTONES,
   LAWN,
   LIT_GLASS,
   MARBLE,
@@ -86,16 +89,19 @@ function addSouthPortico(builder: Builder): void {
 }
 
 function addSouthLawn(builder: Builder): void {
-  builder.addPrism(LAWN, {plan: createRoundedRectangle(28, 11, 3), height: 0.15, z: 6});
-  builder.addCylinder(RED_TULIPS, {radius: 3, height: 0.45, z: 8.3});
-  addFountain(builder, MARBLE, {radius: 2.2, y: 0.15, z: 8.3});
+  builder.addPrism(LAWN, {plan: createRoundedRectangle(28, 13, 3), height: 0.15, z: 6.6});
+  builder.addFeature(() => builder.mirrorX(() => builder.place({x: 9, z: 10}, () => addHedge(builder, {length: 7}))));
+  builder.addPrism(FLAGSTONES, {plan: createEllipse(22, 7), height: 0.2, z: 2.6});
+  builder.addCylinder(RED_TULIPS, {radius: 3, height: 0.45, z: 9.6});
+  addFountain(builder, MARBLE, {radius: 2.2, y: 0.15, z: 9.6});
 }
 
 export const whiteHouse: Landmark = {
   site: 'ground',
   apron: 'garden',
-  floodlight: 0xf0e4d0,
+  floodlight: 0xd8ccb8,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     builder.place({z: RESIDENCE.z}, () => addResidence(builder));
     builder.place({z: RESIDENCE.z + RESIDENCE.depth / 2}, () => addSouthPortico(builder));

@@ -3,7 +3,7 @@ import {type Builder, type Color, createStar, type Pose, type Surface} from '@ve
 const SIGN_LAMP: Surface = {color: 0xfff8e0, material: 'neon', emission: 0.8};
 
 /** The upright neon sign of a theatre or a hotel, with a column of stars in place of lettering. It stands on its pose and faces +z. */
-export function addBladeSign(builder: Builder, options: Pose & {width: number; height: number; color: Color}): void {
+export function addTheatreSign(builder: Builder, options: Pose & {width: number; height: number; color: Color}): void {
   const {width, height, color} = options;
   const star = createStar(width * 0.42, width * 0.17, 4);
   builder.addFeature(() =>
