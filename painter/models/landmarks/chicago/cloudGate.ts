@@ -18,7 +18,7 @@ import {
 import {getProp} from '@veduta/painter/models/life/registry';
 import {addStreetLamp, FLAGSTONES} from '@veduta/painter/models/parts';
 
-const ZENITH: Color = 0x6c9cd8;
+const ZENITH: Color = 0x94b0d4;
 const HORIZON: Color = 0xe4ecf6;
 const MIRRORED_TOWERS: readonly Color[] = [0x66789a, 0x8e9cb4, 0x505e7c, 0xa8b0c0];
 const MIRRORED_PLAZA: Color = 0xd8d4d0;
@@ -48,7 +48,7 @@ function getMirroredSurface(row: number, column: number): Surface {
   if (row < HORIZON_ROW) return {color: mixColors(UNDERSIDE, MIRRORED_PLAZA, smoothStep(10, HORIZON_ROW, row)), material: 'gloss'};
   const towerIndex = Math.floor(column / 2);
   if (row < HORIZON_ROW + SKYLINE[towerIndex % SKYLINE.length])
-    return {color: MIRRORED_TOWERS[towerIndex % MIRRORED_TOWERS.length], material: 'curtainWall', emission: (row + towerIndex) % 2};
+    return {color: MIRRORED_TOWERS[towerIndex % MIRRORED_TOWERS.length], material: 'curtainWall', emission: towerIndex % 2};
   return {color: mixColors(HORIZON, ZENITH, smoothStep(HORIZON_ROW + 3, ROW_COUNT, row)), material: 'gloss'};
 }
 
@@ -65,7 +65,7 @@ function addPlaza(builder: Builder): void {
 
 export const cloudGate: Landmark = {
   site: 'ground',
-  floodlight: 0xa8a8c8,
+  floodlight: 0xe8d4b8,
   maxHiddenFraction: 0.05,
   yaws: [0],
   build(builder) {

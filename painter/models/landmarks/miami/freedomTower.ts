@@ -77,7 +77,7 @@ function addCrown(builder: Builder): void {
 export const freedomTower: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xffd8a0,
+  floodlight: 0xd8b888,
   build(builder) {
     addBase(builder);
     builder.place({z: SHAFT.z}, () => addShaft(builder));

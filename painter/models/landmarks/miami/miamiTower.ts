@@ -52,7 +52,13 @@ export const miamiTower: Landmark = {
   floodlight: 0x306080,
   yaws: [0],
   build(builder) {
-    addGlassTower(builder, shadeSurface(TEAL_GLASS, 0.7), {plan: createRectangle(GARAGE.width, GARAGE.depth), height: GARAGE.height, spandrels: ALUMINIUM, spandrelFraction: 0.6});
+    addGlassTower(builder, shadeSurface(TEAL_GLASS, 0.7), {
+      plan: createRectangle(GARAGE.width, GARAGE.depth),
+      height: GARAGE.height,
+      spandrels: ALUMINIUM,
+      spandrelFraction: 0.6,
+      litFraction: 0,
+    });
     builder.addBox(LAWN, {width: GARAGE.width - 1, height: 0.12, depth: GARAGE.depth - 1, y: GARAGE.height});
     builder.place({y: GARAGE.height}, () => {
       builder.place(CORNER, () => addTiers(builder));

@@ -1,4 +1,5 @@
 import {type Builder, createCircle, createRectangle, type Hill, insetPolygon, type Landmark, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {addTree} from '@veduta/painter/models/nature/trees';
 import {
   addBlock,
   addCupola,

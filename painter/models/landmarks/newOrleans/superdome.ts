@@ -2,8 +2,8 @@ import {type Builder, createCircle, createRectangle, type Landmark, liftOutline,
 import {addBlock, addStairs, CONCRETE, LIT_GLASS} from '@veduta/painter/models/parts';
 
 const CHAMPAGNE_ALUMINIUM: Surface = {color: 0xd0b484, material: 'metal'};
-const WHITE_ROOF: Surface = {color: 0xfcfaf4, material: 'plaster', floodlight: 0x9890a0};
-const CARNIVAL_LIGHTS = {purple: 0x8030ff, green: 0x10b078, gold: 0xffc030};
+const WHITE_ROOF: Surface = {color: 0xfcfaf4, material: 'plaster', floodlight: 0xd8c4a8};
+const CARNIVAL_LIGHTS = {purple: 0x8030ff, green: 0x108860, gold: 0xffc030};
 
 const PODIUM = {radius: 16.4, height: 2};
 const SIDE_COUNT = 48;

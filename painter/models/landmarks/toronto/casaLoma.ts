@@ -113,6 +113,7 @@ function addCastle(builder: Builder): void {
 export const casaLoma: Landmark = {
   site: 'ground',
   apron: 'garden',
+  yaws: [0],
   build(builder) {
     const plan = createRectangle(TERRACE.width, TERRACE.depth, 2);
     builder.addPrism(GREY_SANDSTONE, {plan, height: TERRACE.height});
