@@ -15,7 +15,7 @@ export type GableShape = keyof typeof GABLE_OUTLINES;
 const GABLE_THICKNESS = 0.45;
 
 /** An ornamental gable wall with a coping. It stands on its pose, with its face at z = 0. */
-export function addShapedGable(builder: Builder, {wall, trim}: Finishes, options: Pose & {shape: GableShape; width: number; height: number}): void {
+export function addShapedGable(builder: Builder, {wall, trim}: Pick<Finishes, 'wall' | 'trim'>, options: Pose & {shape: GableShape; width: number; height: number}): void {
   const outline = mirrorPolygon(scalePolygon(GABLE_OUTLINES[options.shape], options.width / 2, options.height));
   const z = -GABLE_THICKNESS / 2;
   builder.place(options, () => {
