@@ -118,7 +118,7 @@ it('rejects jobs after it is closed', async () => {
 
 it('leaves no process behind when its worker is killed', async () => {
   const worker = fork(new URL('testing/idleWorker.ts', import.meta.url), {execArgv: ['--import', 'tsx']});
-  await once(worker, 'message');
+  await Promise.race([once(worker, 'message'), once(worker, 'exit')]);
   const processes = listChromiumProcesses(worker.pid);
 
   worker.kill('SIGKILL');

@@ -12,7 +12,7 @@ export async function createPageApi(): Promise<PageApi> {
   await loadFonts();
   const gpu = new Gpu();
   return {
-    canDraw: () => !gpu.isContextLost(),
+    canDraw: () => gpu.canDraw(),
     canEncodeVideo,
     drawImage: request => drawJpegs(gpu, request, {phases: [0], isAnimated: false})[0],
     drawLoopFrames: (request, phases) => drawJpegs(gpu, request, {phases, isAnimated: true}),

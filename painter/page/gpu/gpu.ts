@@ -50,12 +50,14 @@ export class Gpu {
     this.renderer.debug.onShaderError = throwShaderError;
   }
 
-  isContextLost(): boolean {
-    const context = this.renderer.getContext();
-    // Reading a pixel waits for the GPU process, which reveals a crash that no event has reported yet.
+  /** Draws and reads one white pixel, because WebGL reports a lost context only some time after the GPU process dies. */
+  canDraw(): boolean {
+    const context = this.renderer.getContext() as WebGL2RenderingContext;
+    const pixel = new Uint8Array(4);
     this.renderer.setRenderTarget(null);
-    context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
-    return context.getError() === context.CONTEXT_LOST_WEBGL || context.isContextLost();
+    context.clearBufferfv(context.COLOR, 0, [1, 1, 1, 1]);
+    context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, pixel);
+    return pixel.every(value => value === 255);
   }
 
   /** WebGL reports a failed call, such as one that ran out of memory, only when asked. */

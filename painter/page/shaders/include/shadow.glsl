@@ -6,6 +6,7 @@
 const int SHADOW_TAP_COUNT = 5;
 const int CASTER_TAP_COUNT = 4;
 const float SHADOW_BIAS = 0.08;
+const float MAX_ORDERED_RADIUS = 0.6;
 const float MAX_RECEIVER_SLOPE = 4.0;
 
 uniform sampler2D uShadowMap;
@@ -46,7 +47,9 @@ vec2 findCasters(Surface surface, float radius, mat2 rotation) {
 // 1 in sunlight and 0 in shadow, with an edge that is blurred over `radius` scene units.
 float getSunExposure(Surface surface, float radius) {
   ShadowReceiver receiver = getShadowReceiver(surface);
-  mat2 kernel = getRotation(getBayerThreshold(gl_FragCoord.xy) * TAU) * radius;
+  // An ordered pattern keeps a narrow edge clean, but would show as a grid across a wide one.
+  float turn = radius < MAX_ORDERED_RADIUS ? getBayerThreshold(gl_FragCoord.xy) : getCellNoise(gl_FragCoord.xy / 2.0) + getBayerThreshold(gl_FragCoord.xy);
+  mat2 kernel = getRotation(turn * TAU) * radius;
   float exposure = 0.0;
   for (int tap = 0; tap < SHADOW_TAP_COUNT; tap++) {
     exposure += step(getCasterDistance(receiver, kernel * getDiscPoint(tap, SHADOW_TAP_COUNT)), 0.0);

@@ -44,7 +44,7 @@ float getSnowCoverage(Surface surface, float patchNoise) {
   float patchCoverage = smoothRamp(0.0, 0.2, uSnowCover * 1.2 - patchNoise);
   float clearing = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_ICE ? 0.08 + 0.3 * patchNoise : 1.0;
   // People and vehicles get only a dusting, which keeps their colour.
-  float depth = surface.kind == KIND_PROP ? 0.35 : 1.0;
+  float depth = surface.kind == KIND_PROP && surface.material != MATERIAL_FOLIAGE ? 0.35 : 1.0;
   return canHoldSnow(surface) ? slopeCoverage * patchCoverage * clearing * depth : 0.0;
 }
 

@@ -57,6 +57,9 @@ Surface applyFinish(Surface surface) {
   color = mix(color, ICE_COLOR + (patchNoise - 0.5) * 0.14, ice * 0.9);
   color = mix(color, SNOW_COLOR * (0.98 + patchNoise * 0.03 + grain * 0.02), snow);
 
+  // Tilting the normal gives level snow its drifts.
+  surface.normal = normalize(surface.normal + vec3(-0.3, 0.0, 0.3) * (patchNoise - 0.5) * snow);
+
   float name = getNameCoverage(surface);
   surface.color = mix(color, NAME_COLOR, name);
   if (surface.material == MATERIAL_PLINTH) surface.emission = name;

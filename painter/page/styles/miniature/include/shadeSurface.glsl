@@ -42,7 +42,7 @@ vec3 getDiffuseLight(Surface surface, Illumination light, vec3 albedo) {
 
   vec3 sky = mix(uBounceColor, uAmbientColor, saturate(0.85 + 0.6 * surface.normal.y)) * (0.98 + 0.14 * sunAngle);
   vec3 indirect = mix(light.bounce, sky, light.skyAccess) * mix(vec3(0.12, 0.05, 0.06), vec3(1.0), light.contact * (0.5 + 0.5 * light.contact));
-  indirect *= 1.0 + saturate(-sunAngle * 1.6) * vec3(0.12, 0.15, 0.55) * (1.0 - 0.6 * uOvercast);
+  indirect *= 1.0 + saturate(-sunAngle * 1.6) * vec3(0.2, 0.22, 0.78) * (1.0 - 0.6 * uOvercast);
   return (sun + indirect) * (surface.material == MATERIAL_SNOW ? 1.22 + 0.6 * uDarkness : 1.0) + light.lamps * light.contact;
 }
 
