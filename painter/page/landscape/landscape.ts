@@ -5,7 +5,7 @@ import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTe
 import {type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {getSine, interpolate, type Point2, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
-import type {Layout} from '@veduta/painter/models/scene/layout';
+import type {Cloud, Layout} from '@veduta/painter/models/scene/layout';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {RIDGE_PROFILES} from '@veduta/painter/page/landscape/ridgeProfiles';
@@ -16,12 +16,13 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 /** In view units. */
 export const MAX_RIDGE_HEIGHT = 36;
 
+const MAX_CLOUD_COUNT = 4;
 const RIDGE_SAMPLE_COUNT = 2048;
 /** The nearer ridges are lower, so that each shows the one behind it. */
-const RIDGE_SCALES = [1, 0.66, 0.42];
+const RIDGE_SCALES = [0.92, 0.64, 0.42];
 /** Ridges sink into open water over this distance, in view units. A river is too narrow to lower them much. */
 const HEADLAND_LENGTH = 16;
-const SNOW_LINE_HEIGHT = 18;
+const SNOW_LINE_HEIGHT = 16;
 const LAMP_PIXELS_PER_UNIT = 6;
 
 export function getSurroundings({surroundings, base}: Layout): Surroundings {
@@ -37,6 +38,12 @@ export function getHorizonHeight({camera}: Layout): number {
 /** Returns the full width of the frame between two view heights. */
 export function createStrip(bottom: number, top: number): ViewRect {
   return {...FRAME_AREA, y: (bottom + top) / 2, height: top - bottom};
+}
+
+/** Returns the few clouds that a drawn sky has room for, in the layout's order. */
+export function listWidestClouds({sky: {clouds}}: Layout): Cloud[] {
+  const widestClouds = clouds.toSorted((first, second) => second.width - first.width).slice(0, MAX_CLOUD_COUNT);
+  return clouds.filter(cloud => widestClouds.includes(cloud));
 }
 
 /** Returns each whole view x at which the horizon is dry land. */
@@ -69,6 +76,7 @@ export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
     uHorizonHeight: getHorizonHeight(layout),
     uRidgeHeights: passes.trackResource(Object.assign(heights, {minFilter: LinearFilter, magFilter: LinearFilter, needsUpdate: true})),
     uRidgeRelief: ridges.map(type => Number(['snowyPeaks', 'peaks', 'mesas', 'dunes'].includes(type))),
+    uRidgeWindows: ridges.map(type => Number(['towers', 'rooftops'].includes(type))),
     uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT : 2 * MAX_RIDGE_HEIGHT,
   });
 }

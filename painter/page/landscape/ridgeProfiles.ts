@@ -47,7 +47,7 @@ function getTowerHeight(x: number, row: number): number {
 export const RIDGE_PROFILES: Record<RidgeType, RidgeProfile> = {
   snowyPeaks: getPeakHeight,
   peaks: getPeakHeight,
-  mesas: (x, row) => 3 + 7 * smoothStep(0.25, 0.55, sampleNoise(x / 17, row)) + 6 * smoothStep(0.52, 0.58, sampleNoise(x / 17, row)) + sampleNoise(x / 2, row) / 2,
+  mesas: (x, row) => 2 + 8 * smoothStep(0.3, 0.62, getConeHeight(x, 30, row)) + 7 * smoothStep(0.6, 0.65, getConeHeight(x, 30, row)),
   hills: (x, row) => 3 + 15 * sampleNoise(x / 34, row) + 2 * sampleFractalNoise(x / 16, row),
   dunes: (x, row) => 9 * getConeHeight(x + 9 * sampleNoise(x / 14, row), 40, row) ** 2 + 3,
   towers: getTowerHeight,

@@ -4,7 +4,7 @@ import {planPointSchema, surfaceSchema} from '@veduta/painter/models/ground/grou
 import {FOLIAGE_STATES, TREE_SPECIES} from '@veduta/painter/models/nature/trees';
 
 /** The ground around the land, as the camera sees it: `horizon` and `front` are level distances from the origin towards the camera. */
-export const SURROUNDINGS_EXTENT = {halfWidth: 72, horizon: -66, front: 96} as const;
+export const SURROUNDINGS_EXTENT = {halfWidth: 72, horizon: -66, front: 99} as const;
 
 export const RIDGE_TYPES = ['snowyPeaks', 'peaks', 'mesas', 'hills', 'dunes', 'towers', 'rooftops', 'forest', 'plain'] as const;
 export type RidgeType = (typeof RIDGE_TYPES)[number];

@@ -1,12 +1,14 @@
-// The country around a town that has no plinth: its distances, its fields and the ridges on its horizon.
+// The country around a town that has no plinth: its distances, its fields, the ridges on its horizon and its lights.
 
 #ifndef LANDSCAPE
 #define LANDSCAPE
 
-#include "ground.glsl"
+#include "weathering.glsl"
 
 // In scene units.
 const vec2 FIELD_SIZE = vec2(20.0, 14.3);
+
+const vec3 FLOODLIGHT_DIRECTION = vec3(-0.6, -0.25, 0.75);
 
 // The view y of the horizon.
 uniform float uHorizonHeight;
@@ -14,6 +16,8 @@ uniform float uHorizonHeight;
 uniform sampler2D uRidgeHeights;
 // 1 for each ridge that has lit and shaded flanks.
 uniform vec3 uRidgeRelief;
+// 1 for each ridge that is a skyline.
+uniform vec3 uRidgeWindows;
 uniform float uSnowLine;
 
 // The level distance from the origin towards the camera.
@@ -58,6 +62,27 @@ float getSnowCapDepth(vec2 view) {
 // 0 by day, however grey, and 1 at night.
 float getNightLevel() {
   return smoothRamp(0.55, 1.0, uDarkness);
+}
+
+// 1 in the lit windows of each ridge. `depths` is `getRidgeDepths(view)`.
+vec3 getRidgeLights(vec2 view, vec3 depths) {
+  vec2 point = view / vec2(1.1, 1.5);
+  bool isLit = all(lessThan(fract(point), vec2(0.42))) && getCellNoise(point) > 0.78;
+  return step(1.6, depths) * uRidgeWindows * float(isLit) * getNightLevel();
+}
+
+// A mountain's faint floodlight stands for moonlight, and counts for little.
+float getFloodlightLevel(Surface surface) {
+  return smoothRamp(0.25, 0.7, getMaxChannel(surface.floodlight));
+}
+
+bool isEmitting(Surface surface) {
+  return isLitWindow(surface) || ((surface.material == MATERIAL_LAMP || surface.material == MATERIAL_NEON) && uLampLevel > 0.0);
+}
+
+// How far a surface shines after dark, from within or by floodlight.
+float getGlowLevel(Surface surface) {
+  return max(float(isEmitting(surface)), getFloodlightLevel(surface));
 }
 
 #endif

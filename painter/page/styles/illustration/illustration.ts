@@ -1,11 +1,14 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
+import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {drawAir} from '@veduta/painter/page/styles/illustration/air/air';
+import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
 import {prepareTitleBand} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
 import {designPoster} from '@veduta/painter/page/styles/illustration/posterDesign';
 import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
 import {prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -24,10 +27,12 @@ export const ILLUSTRATION: StyleDefinition = {
     const drawTown = prepareTown(stage);
     const drawFoliage = prepareFoliage(stage, inks);
     const drawTitleBand = prepareTitleBand(stage, design, inks);
+    const border = stage.brief.quality === 'pro' ? paintSprites(listBorderSegments(), inks.accentInk) : [];
     return phase => {
       drawSky(stage, design, inks, phase);
       drawTown(phase);
       drawAir(stage, inks, phase);
+      stage.passes.drawSprites(stage.frame, barShader, border);
       drawFoliage(phase);
       drawTitleBand(phase);
     };

@@ -18,9 +18,9 @@ export interface Colorway {
 /** Their number shares no factor with the numbers of motifs, so twelve pictures in a row never repeat a pair. */
 const COLORWAYS: readonly Colorway[] = [
   {hueShift: 0, horizonTint: 0xfff4d8},
-  {hueShift: -0.075, horizonTint: 0xffe8a0},
+  {hueShift: -0.055, horizonTint: 0xffe8a0},
   {hueShift: 0.035, horizonTint: 0xffd0c0},
-  {hueShift: -0.04, horizonTint: 0xffc898},
+  {hueShift: -0.025, horizonTint: 0xffc898},
 ];
 
 export interface Disc {

@@ -12,6 +12,8 @@ export interface PosterInks {
   /** The darkest ink, for outlines. */
   keyInk: Color;
   paperInk: Color;
+  /** For rules and small lettering: gold for Pro, and vermilion for Standard. */
+  accentInk: Color;
   sunInk: Color;
   sunShadeInk: Color;
   cloudInk: Color;
@@ -25,6 +27,9 @@ export interface PosterInks {
 
 const PAPER = 0xfdf2d8;
 const KEY = 0x151c3c;
+const ACCENT_INKS = {standard: 0xe8603c, pro: 0xe4ac3c};
+/** The turn of hue from each sky ink to the next, which keeps haze from darkening to brown. */
+const HAZE_REDDENING = 0.012;
 
 const SUN_INKS: Record<WeatherPhrase['time'], [face: number, shade: number]> = {
   dawn: [0xfffbe4, 0xffb8b0],
@@ -33,15 +38,23 @@ const SUN_INKS: Record<WeatherPhrase['time'], [face: number, shade: number]> = {
   night: [0xfff4d0, 0xd8cca8],
 };
 const HOT_SUN_INKS = [0xffc030, 0xf4582c];
+/** In fog and frost. */
+const PALE_SUN_INKS = [0xfffef4, 0xf8dcd8];
 
 /** Outside the day a colorway is weaker, so that dawn and dusk keep their own hues. */
-const COLORWAY_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.35, golden: 0.35, night: 0.7};
+const COLORWAY_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.35, golden: 0.35, night: 0.5};
 
 function listSkyInks({brief, lighting, weather}: SceneContext, {hueShift, horizonTint}: Colorway): Color[] {
   const strength = COLORWAY_STRENGTHS[brief.phrase.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
+  // Rain already turns the sky towards green.
+  const shift = (hueShift + 0.04 * weather.wetness) * strength;
   const tintFraction = 0.7 * strength * (1 - lighting.darkness) ** 2;
   return lighting.skyRamp.map((color, index) => {
-    const ink = toDisplayColor(color).offsetHSL(hueShift * strength * Math.min(1, index / 3), 0.05 * weather.overcast - 0.04, -0.009 * index * (1 - lighting.darkness));
+    const ink = toDisplayColor(color).offsetHSL(
+      shift * Math.min(1, index / 3) - HAZE_REDDENING * weather.haze * index,
+      0.05 * weather.overcast + 0.14 * weather.haze - 0.04,
+      -0.009 * index * (1 - lighting.darkness),
+    );
     return ink.lerp(toDisplayColor(horizonTint), tintFraction * Math.max(0, 1 - Math.abs(index - 1.4) / 2.2));
   });
 }
@@ -50,19 +63,24 @@ export function mixPosterInks(context: SceneContext, colorway: Colorway): Poster
   const {brief, lighting, weather} = context;
   const skyInks = listSkyInks(context, colorway);
   const [sunInk, sunShadeInk] = SUN_INKS[brief.phrase.time].map((ink, index) =>
-    toDisplayColor(ink).lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? weather.heat * 0.9 : 0),
+    toDisplayColor(ink)
+      .lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? weather.heat * 0.9 : 0)
+      .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, brief.phrase.time === 'day' ? weather.frost : 0)),
   );
-  const cloudInk = toDisplayColor(lighting.cloudLitColor).multiply(toDisplayColor(0xfffaf0));
+  const cloudInk = toDisplayColor(lighting.cloudLitColor)
+    .multiply(toDisplayColor(0xfffaf0))
+    .lerp(skyInks[0], 0.6 * lighting.darkness);
   return {
     skyInks,
     keyInk: toDisplayColor(KEY)
       .lerp(skyInks[7], 0.2)
       .multiplyScalar(1 - 0.3 * lighting.darkness),
     paperInk: toDisplayColor(PAPER),
+    accentInk: toDisplayColor(ACCENT_INKS[brief.quality]),
     sunInk,
     sunShadeInk,
     cloudInk,
-    cloudShadeInk: toDisplayColor(lighting.cloudShadeColor).lerp(skyInks[3], 0.25),
+    cloudShadeInk: toDisplayColor(lighting.cloudShadeColor).lerp(skyInks[3], 0.25 + 0.4 * lighting.darkness),
     distanceInk: skyInks[3].clone().lerp(cloudInk, 0.55 * weather.fog),
     lightInk: toDisplayColor(lighting.litTint),
     shadeInk: toDisplayColor(lighting.shadeTint),

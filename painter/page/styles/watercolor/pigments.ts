@@ -1,7 +1,7 @@
 import {Color} from 'three';
 
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import {hashSeed} from '@veduta/painter/models/kit';
+import {hashSeed, interpolate} from '@veduta/painter/models/kit';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -18,8 +18,8 @@ export interface Pigments {
   sunPigment: Color;
 }
 
-/** As in `toDensity` of pigment.glsl. */
-const MIN_TRANSMITTANCE = 0.07;
+/** Paper shines through even the darkest wash. */
+const MIN_TRANSMITTANCE = 0.05;
 
 /** Cobalt with rose, cerulean with yellow, ultramarine with sienna, turquoise with violet, and cobalt with viridian. */
 const SKY_MIXTURES = [
@@ -30,11 +30,14 @@ const SKY_MIXTURES = [
   {hueShift: 0.02, accent: 0xa0e8dc},
 ];
 
+/** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
+const RAIN_HUE_CORRECTION = 0.055;
+
 const SUN_COLORS: Record<WeatherPhrase['time'], number> = {dawn: 0xffd8a8, day: 0xffe480, golden: 0xff8c40, night: 0xfff8dc};
 const HOT_SUN_COLOR = 0xff9830;
 
-export function toDensity(displayColor: Color): Color {
-  return new Color().fromArray(displayColor.toArray().map(channel => -Math.log(Math.min(1, Math.max(MIN_TRANSMITTANCE, channel)))));
+function toDensity(displayColor: Color): Color {
+  return new Color().fromArray(displayColor.toArray().map(channel => -Math.log(interpolate(MIN_TRANSMITTANCE, 1, Math.min(1, channel)))));
 }
 
 export function createPigment(color: number): Color {
@@ -49,12 +52,15 @@ export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brie
   const {time} = brief.phrase;
   const {hueShift, accent} = SKY_MIXTURES[(hashSeed(brief.place.id) + brief.seed) % SKY_MIXTURES.length];
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
-  const shiftStrength = time === 'day' && weather.haze === 0 ? 1 : 0.4;
+  const shift = (hueShift + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
+  const skyPigments = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));
+  // Dark clouds take the sky's own pigments, since a second dark mixture over the first would be muddy.
+  const skyShare = 0.7 * lighting.darkness;
   return {
-    skyPigments: lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(hueShift * shiftStrength * Math.min(1, index / 3), 0, 0))),
+    skyPigments,
     accentPigment: createPigment(accent),
-    cloudPigment: toDensity(toDisplayColor(lighting.cloudLitColor)),
-    cloudShadePigment: toDensity(toDisplayColor(lighting.cloudShadeColor)),
+    cloudPigment: toDensity(toDisplayColor(lighting.cloudLitColor)).lerp(skyPigments[1], skyShare),
+    cloudShadePigment: toDensity(toDisplayColor(lighting.cloudShadeColor)).lerp(skyPigments[4], skyShare),
     lightPigment: removeGrey(toDensity(toDisplayColor(lighting.litTint))),
     sunPigment: createPigment(SUN_COLORS[time]).lerp(createPigment(HOT_SUN_COLOR), time === 'night' ? 0 : weather.heat),
   };

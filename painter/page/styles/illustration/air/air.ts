@@ -1,7 +1,8 @@
 import {getSine} from '@veduta/painter/models/kit';
+import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
-import {listWindCurls} from '@veduta/painter/page/effects/strokes';
+import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
@@ -15,7 +16,7 @@ import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/spark
 import {listBeaconSprites} from '@veduta/painter/page/styles/miniature/air/beacons';
 
 /** A print has few, bold marks. */
-const RAIN = {density: 0.26, widthFactor: 1.9};
+const RAIN = {density: 0.26, widthFactor: 1.55};
 const SNOW = {density: 0.5, sizeFactor: 1.35};
 
 /** Ink is opaque, so a particle shrinks where it would fade. */
@@ -44,7 +45,9 @@ function listFrostSparkles({weather, brief, seed}: Stage, phase: number): Sprite
 export function drawAir(stage: Stage, inks: PosterInks, phase: number): void {
   const {passes, frame, lighting} = stage;
   const color = inks.paperInk.clone().lerp(inks.skyInks[0], 0.2 + 0.45 * lighting.darkness);
-  const curls = listWindCurls(stage, phase, 0.75).map(segment => ({...segment, color}));
+  const curls = paintSprites(listWindCurls(stage, phase, 0.7 + 0.5 * stage.weather.wind), color);
+  // The curls are printed twice, out of register, so that they show on both pale and dark inks.
+  const curlShadows = curls.map(segment => ({...segment, y: segment.y - 0.55, color: inks.skyInks[7]}));
   const rain = listRainStreaks(stage, phase, RAIN.density).map(streak => ({
     ...streak,
     color,
@@ -55,7 +58,7 @@ export function drawAir(stage: Stage, inks: PosterInks, phase: number): void {
   passes.drawSprites(frame, splashShader, listRainRipples(stage, phase, {count: 420, diameter: 3.4}));
   passes.drawSprites(frame, fogRibbonShader, listFogRibbons(stage, inks, phase));
   passes.drawSprites(frame, beamShader, listBeaconSprites(stage, phase).beams);
-  passes.drawSprites(frame, barShader, [...curls, ...rain, ...snow]);
+  passes.drawSprites(frame, barShader, [...paintSprites(listFlockSegments(stage, phase), inks.paperInk), ...curlShadows, ...curls, ...rain, ...snow]);
   passes.drawSprites(frame, crystalShader, listSnowCrystals(stage, phase));
   passes.drawSprites(frame, sparkleShader, listFrostSparkles(stage, phase));
 }

@@ -1,5 +1,3 @@
-import type {Color} from 'three';
-
 import {interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
@@ -15,14 +13,14 @@ import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl'
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** One ink for each tier of branches, back to front. Only Pro has the last tier. */
-const LEAF_INKS = {green: [0x123c48, 0x1e7c68, 0xf0b840], autumn: [0x6c2834, 0xd8602c, 0xf8c040], frosted: [0x24446c, 0xa8c8e4, 0xffffff]};
+const LEAF_INKS = {green: [0x123c48, 0x1e7c68, 0xf0b840], autumn: [0x6c2834, 0xd8602c, 0xf8c040], moonlit: [0x0c1434, 0x28588c, 0xf0b840], frosted: [0x24446c, 0xa8c8e4, 0xffffff]};
 const FLOWER_INKS = {blossom: 0xffd4dc, berry: 0xe44c34};
 
 /** Returns a fan of branches in each lower corner. The diagonal ones are the shortest, because the town is behind them. */
 function listTierBranches(random: Random, size: number, largerSide: number): Branch[] {
   return [-1, 1].flatMap(side =>
     sampleRange(4, fraction => ({
-      x: side * interpolate(70, 58, fraction),
+      x: side * interpolate(71, 60, fraction),
       y: TITLE_BAND_TOP - 3,
       length: size * (side === largerSide ? 1 : 0.8) * (30 + 34 * (fraction - 0.6) ** 2) * random.nextBetween(0.88, 1.1),
       angle: 90 + side * (interpolate(-4, 52, fraction) + random.nextBetween(-7, 7)),
@@ -32,14 +30,10 @@ function listTierBranches(random: Random, size: number, largerSide: number): Bra
   );
 }
 
-function listLeafInks({layout, weather, lighting}: Stage, {keyInk, lightInk}: PosterInks): Color[] {
-  const season = hasAutumnLeaves(getSurroundings(layout).foreground) ? 'autumn' : 'green';
-  const inks = LEAF_INKS[weather.frost === 1 || weather.snowCover === 1 ? 'frosted' : season];
-  return inks.map(ink =>
-    toDisplayColor(ink)
-      .multiply(lightInk)
-      .lerp(keyInk, 0.25 * lighting.darkness),
-  );
+function chooseLeafInks({layout, weather, brief}: Stage): readonly number[] {
+  if (weather.frost === 1 || weather.snowCover === 1) return LEAF_INKS.frosted;
+  if (brief.phrase.time === 'night') return LEAF_INKS.moonlit;
+  return hasAutumnLeaves(getSurroundings(layout).foreground) ? LEAF_INKS.autumn : LEAF_INKS.green;
 }
 
 /** Returns what draws the branches that frame the picture, and the leaves that the wind takes from them. */
@@ -47,8 +41,8 @@ export function prepareFoliage(stage: Stage, inks: PosterInks): FrameDrawer {
   const {passes, frame, brief, layout} = stage;
   const random = new Random(stage.seed);
   const largerSide = random.pickItem([-1, 1]);
-  const leafInks = listLeafInks(stage, inks);
-  const tierSizes = brief.quality === 'pro' ? [1.15, 0.86, 0.58] : [1, 0.68];
+  const leafInks = chooseLeafInks(stage).map(ink => toDisplayColor(ink).lerp(inks.keyInk, 0.15 * stage.lighting.darkness));
+  const tierSizes = brief.quality === 'pro' ? [0.96, 0.76, 0.54] : [0.9, 0.64];
   const tiers = tierSizes.map((size, index) => ({color: leafInks[index], branches: listTierBranches(random, size, largerSide)}));
   const flowerInk = toDisplayColor(FLOWER_INKS[chooseBranchForm(getSurroundings(layout).foreground) === 'blossom' ? 'blossom' : 'berry']).multiply(inks.lightInk);
 

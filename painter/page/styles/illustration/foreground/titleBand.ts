@@ -5,7 +5,6 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import {CAPTION_FONT_FAMILY, POSTER_FONT_FAMILY} from '@veduta/painter/page/fonts';
 import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
 import {createStrip} from '@veduta/painter/page/landscape/landscape';
-import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
 import {toCapitalName} from '@veduta/painter/page/stage/plinthName';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -22,10 +21,9 @@ export const TITLE_BAND_TOP = -29;
 const AREA = createStrip(VIEW.bottom, VIEW.bottom + VIEW.width / 3);
 const FONT_FAMILY = `${POSTER_FONT_FAMILY}, ${CAPTION_FONT_FAMILY}`;
 /** The name fits inside both the thumbnail and the wallpaper crop. */
-const NAME: FittedText = {x: 0, y: -38.8, width: 104, height: 12, fontFamily: FONT_FAMILY, fontSize: 14.5, letterSpacing: '0.16em'};
+const NAME: FittedText = {x: 0, y: -39.2, width: 104, height: 12, fontFamily: FONT_FAMILY, fontSize: 14.5, letterSpacing: '0.16em'};
 const SUBTITLE: FittedText = {x: 0, y: -50.4, width: 70, height: 4, fontFamily: FONT_FAMILY, fontSize: 3.3, letterSpacing: '0.25em'};
 const STRIPE_HEIGHT = 2.2;
-const ACCENT_INKS = {standard: 0xe8603c, pro: 0xe0a838};
 const SNOW_STYLE = '#f8fbff';
 
 /** Inks already hold display values, so no conversion is wanted. */
@@ -36,7 +34,7 @@ function toFillStyle(ink: Color): string {
 function drawIcicles(context: CanvasRenderingContext2D, random: Random): void {
   context.fillRect(VIEW.left, TITLE_BAND_TOP - 1, VIEW.width, 1.2);
   for (let x = VIEW.left; x < -VIEW.left; x += random.nextBetween(1.2, 3)) {
-    const length = random.nextBetween(1.5, Math.abs(x) > NAME.width / 2 ? 11 : 4);
+    const length = random.nextBetween(1.5, Math.abs(x) > NAME.width / 2 ? 11 : 3.2);
     context.fill(new Path2D(`M ${x - 0.9} ${TITLE_BAND_TOP} l 0.9 ${-length} l 0.9 ${length} Z`));
   }
 }
@@ -60,7 +58,7 @@ function drawLettering(context: CanvasRenderingContext2D, {brief: {place, qualit
 }
 
 /** Returns what draws the band at the foot of the poster, with the town's name and coordinates. */
-export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign, {keyInk, paperInk, skyInks}: PosterInks): FrameDrawer {
+export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign, {keyInk, paperInk, accentInk, skyInks}: PosterInks): FrameDrawer {
   const {passes, frame, brief, weather, seed} = stage;
   const [bandInk, nameInk] = hasDarkTitleBand ? [keyInk, paperInk] : [paperInk, keyInk];
 
@@ -73,7 +71,7 @@ export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign,
     fillStripe(bandInk, TITLE_BAND_TOP, AREA.height);
     [0, 2, 4, 6].forEach((level, index) => fillStripe(skyInks[level], VIEW.bottom + (4 - index) * STRIPE_HEIGHT, AREA.height));
     fillStripe(paperInk, TITLE_BAND_TOP, 0.7);
-    fillStripe(toDisplayColor(ACCENT_INKS[brief.quality]), TITLE_BAND_TOP - 1.1, 0.35);
+    fillStripe(accentInk, TITLE_BAND_TOP - 1.1, 0.35);
     if (brief.place.name !== '') drawLettering(context, stage, nameInk);
     context.fillStyle = SNOW_STYLE;
     if (weather.frost === 1) drawIcicles(context, new Random(seed));

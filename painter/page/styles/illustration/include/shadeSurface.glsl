@@ -6,8 +6,11 @@
 #include "print.glsl"
 
 const int INK_LOOKUP_SIZE = 32;
+// A poster exaggerates, so a dull colour takes the vivid ink of its hue.
+const float SATURATION_GAIN = 1.35;
 const vec3 SNOW_INK = vec3(0.98, 0.99, 1.0);
 const vec3 ICE_INK = vec3(0.8, 0.92, 0.97);
+const vec3 MOONLIGHT_INK = vec3(0.46, 0.66, 1.1);
 const vec3 WHEAT_INK = vec3(0.97, 0.8, 0.38);
 const vec3 PASTURE_INK = vec3(0.24, 0.58, 0.39);
 
@@ -15,7 +18,7 @@ uniform sampler2D uInkLookup;
 uniform sampler2D uLampLight;
 
 vec3 findNearestInk(vec3 color) {
-  ivec3 cell = ivec3(saturate(color) * float(INK_LOOKUP_SIZE - 1) + 0.5);
+  ivec3 cell = ivec3(saturate(mix(vec3(getLuminance(color)), color, SATURATION_GAIN)) * float(INK_LOOKUP_SIZE - 1) + 0.5);
   return texelFetch(uInkLookup, ivec2(cell.r + cell.g * INK_LOOKUP_SIZE, cell.b), 0).rgb;
 }
 
@@ -30,11 +33,14 @@ vec3 printField(Surface surface, vec3 ink) {
 
 vec3 chooseInk(Surface surface, vec2 view) {
   vec3 ink = findNearestInk(surface.color);
+  // Glass mirrors the sky, which also keeps a street of towers from competing with the landmarks.
+  if (isGlass(surface) && surface.kind == KIND_HOUSE) ink = mix(uKeyInk, uSkyInks[4], 0.3 + 0.6 * step(0.42, getLuminance(ink)));
   if (surface.material == MATERIAL_PAVING) ink = mix(surface.color, uPaperInk, 0.6);
   if (surface.material == MATERIAL_ROAD) ink = mix(surface.color, vec3(0.7, 0.68, 0.8), 0.4);
+  if (surface.material == MATERIAL_ICE) ink = mix(ICE_INK, uSkyInks[4], 0.3);
   if (isCountryside(surface)) ink = printField(surface, ink);
   if (isStreet(surface)) ink = mix(ink, uSkyInks[4], 0.6 * uWetness);
-  if (isWater(surface)) ink = mix(ink, uSkyInks[5], 0.2 + 0.25 * uOvercast);
+  if (isWater(surface)) ink = mix(ink, uSkyInks[5], 0.2 + 0.25 * max(uOvercast, uFrost));
   float patchNoise = getPatchNoise(surface);
   ink = mix(ink, ICE_INK, max(getFrostCoverage(surface, 0.6), getIceCoverage(surface, patchNoise)));
   return mix(ink, SNOW_INK, getDotCoverage(view, FINE_PITCH, getSnowCoverage(surface, patchNoise)));
@@ -63,23 +69,23 @@ vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
 
 vec3 applyNightLights(vec3 color, vec3 ink, Surface surface, vec2 view) {
   float lampTone = getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb) * 7.0;
-  color = mix(color, ink * vec3(1.0, 0.8, 0.5), min(screenTone(view, FINE_PITCH, lampTone, 0.7), 2.0) * 0.42 * smoothRamp(0.2, 1.0, uDarkness));
-  float frontLight = getDotCoverage(view, FINE_PITCH, dot(surface.normal, vec3(-0.6, -0.25, 0.75)) * 4.0 + 0.4);
-  vec3 floodlitInk = mix(ink, vec3(1.0), 0.22) * surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01);
-  vec3 floodlit = mix(floodlitInk * vec3(0.7, 0.5, 0.58), mix(floodlitInk, LAMP_INK, 0.25) * 1.06, frontLight);
-  return mix(color, floodlit, getNightLevel() * step(0.05, getMaxChannel(surface.floodlight)));
+  color = mix(color, mix(ink * vec3(1.0, 0.8, 0.5), LAMP_INK, 0.2), min(screenTone(view, FINE_PITCH, lampTone, 0.7), 2.0) * 0.42 * smoothRamp(0.2, 1.0, uDarkness));
+  float frontLight = getDotCoverage(view, FINE_PITCH, dot(surface.normal, FLOODLIGHT_DIRECTION) * 4.0 + 0.4);
+  vec3 floodlitInk = mix(ink, vec3(1.0), 0.3) * surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01);
+  vec3 floodlit = mix(floodlitInk * vec3(0.72, 0.54, 0.68), mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.8), 0.42) * 1.1, frontLight);
+  return mix(color, floodlit, getNightLevel() * getFloodlightLevel(surface));
 }
 
 vec3 shadeSurface(Surface surface, vec2 view) {
   vec3 ink = chooseInk(surface, view);
   float lightLevel = getLightLevel(surface, view);
   // A blue overprint would turn warm inks grey, so their shade leans to red.
-  vec3 shadeInk = uShadeInk * mix(vec3(0.88, 0.98, 1.0), vec3(1.16, 0.99, 0.94), saturate((ink.r - ink.b) * 8.0) * step(ink.g, ink.r));
+  vec3 shadeInk = uShadeInk * mix(vec3(0.78, 0.92, 0.98), vec3(1.1, 0.88, 0.9), saturate((ink.r - ink.b) * 8.0) * step(ink.g, ink.r));
   float hatching = uPro * getLineCoverage(view.x * 0.5 + view.y * 0.86, 0.62, 0.3);
   vec3 color = ink * mix(shadeInk * (1.0 - 0.2 * hatching), uLightInk, lightLevel);
-  vec3 moonlit = mix(uKeyInk, uSkyInks[0], getLuminance(ink) * getLuminance(ink) * (0.4 + 0.55 * lightLevel));
-  color = applyNightLights(mix(color, moonlit, 0.6 * getNightLevel()), ink, surface, view);
-  color = applyAtmosphere(color, surface, view);
-  if (isLitWindow(surface) || (surface.material == MATERIAL_LAMP && uLampLevel > 0.0)) color = LAMP_INK;
-  return surface.material == MATERIAL_NEON ? surface.color : color;
+  vec3 moonlit = mix(uKeyInk, MOONLIGHT_INK, getLuminance(ink) * getLuminance(ink) * (0.5 + 0.6 * lightLevel));
+  color = applyNightLights(mix(color, moonlit, 0.72 * getNightLevel()), ink, surface, view);
+  if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);
+  // After dark, lights shine through distance and fog.
+  return mix(applyAtmosphere(color, surface, view), color, 0.8 * getNightLevel() * getGlowLevel(surface));
 }

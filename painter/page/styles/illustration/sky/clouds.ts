@@ -3,46 +3,68 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
-import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
+import {createStrip, getHorizonHeight, listWidestClouds} from '@veduta/painter/page/landscape/landscape';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 import type {PosterDesign} from '@veduta/painter/page/styles/illustration/posterDesign';
+
+const STREAK_PARTS = [
+  {offset: -0.12, width: 0.44, height: 0.44},
+  {offset: 0.17, width: 0.42, height: 0.29},
+  {offset: 0, width: 1.6, height: 0.13},
+];
 
 const BANK_COUNT = 6;
 /** As in cloudBank.glsl: the notches between billows are at most this deep, per unit of a billow's width. */
 const NOTCH_DEPTH = 0.63;
 const FRAME_TOP = VIEW.bottom + VIEW.height;
 
-/** Lobes are in fractions of the cloud's width, from the middle of its base, back to front. */
-function listCumulusLobes(random: Random): ViewRect[] {
+/** An ellipse that is cut off below `base`. Lengths are fractions of the cloud's width, from the middle of the cloud's base. */
+interface Lobe extends ViewRect {
+  base: number;
+}
+
+function createRoundLobe(x: number, y: number, diameter: number): Lobe {
+  return {x, y, width: diameter, height: diameter, base: 0};
+}
+
+function listCumulusLobes(random: Random): Lobe[] {
   const summit = random.nextBetween(-0.14, 0.14);
-  const createLobe = (x: number, y: number, diameter: number): ViewRect => ({x, y, width: diameter, height: diameter});
   return [
-    {x: 0, y: 0.035, width: 1.2, height: 0.07},
-    createLobe(summit, 0.2, random.nextBetween(0.38, 0.46)),
-    ...[0.22, -0.2].map(x => createLobe(x + summit / 2, random.nextBetween(0.08, 0.14), random.nextBetween(0.26, 0.34))),
-    ...[0.38, summit + 0.04, -0.37].map(x => createLobe(x, 0.03, random.nextBetween(0.2, 0.27))),
+    {x: 0, y: 0, width: 1.3, height: 0.15, base: 0},
+    createRoundLobe(summit, 0.2, random.nextBetween(0.38, 0.46)),
+    ...[0.22, -0.2].map(x => createRoundLobe(x + summit / 2, random.nextBetween(0.08, 0.14), random.nextBetween(0.26, 0.34))),
+    ...[0.38, summit + 0.04, -0.37].map(x => createRoundLobe(x, 0.03, random.nextBetween(0.2, 0.27))),
   ];
 }
 
-function listStreamlinedLobes(random: Random): ViewRect[] {
+/** Two tiers, each a long streak with two domes on it. */
+function listStreamlinedLobes(random: Random): Lobe[] {
   const side = random.pickItem([-1, 1]);
-  return [0.45, 0.85, 1.25, 0.6].map((width, tier) => ({x: side * (-1) ** tier * random.nextBetween(0.05, 0.2), y: 0.32 - tier * 0.088, width, height: 0.105}));
+  const tiers = [
+    {x: 0, y: 0.15, size: 1},
+    {x: side * random.nextBetween(0.25, 0.45), y: 0, size: 0.6},
+  ];
+  return tiers.flatMap(({x, y, size}) => STREAK_PARTS.map(({offset, width, height}) => ({x: x + side * size * offset, y, width: width * size, height: height * size, base: y})));
 }
 
 const LOBE_LISTERS = {cumulus: listCumulusLobes, streamlined: listStreamlinedLobes};
 
+/** Returns the layout's clouds at `phase`, the highest first. */
+export function listDriftingClouds(context: SceneContext, phase: number): Cloud[] {
+  return listWidestClouds(context.layout).map(cloud => ({...cloud, x: cloud.x + getCloudDrift(context, cloud, phase).x}));
+}
+
 /** Returns the sprites of cloudPuff.glsl. */
-export function listCloudPuffs(context: SceneContext, {cloudShape}: PosterDesign, phase: number): Sprite[] {
-  return context.layout.sky.clouds.flatMap((cloud: Cloud) => {
-    const x = cloud.x + getCloudDrift(context, cloud, phase).x;
-    return LOBE_LISTERS[cloudShape](new Random(cloud.seed)).map(lobe => ({
-      x: x + lobe.x * cloud.width,
-      y: cloud.y + lobe.y * cloud.width,
-      width: lobe.width * cloud.width,
-      height: lobe.height * cloud.width,
-      parameters: [cloud.y],
-    }));
-  });
+export function listCloudPuffs(clouds: readonly Cloud[], {cloudShape}: PosterDesign): Sprite[] {
+  return clouds.flatMap(({x, y, width, seed}) =>
+    LOBE_LISTERS[cloudShape](new Random(seed)).map(lobe => ({
+      x: x + lobe.x * width,
+      y: y + lobe.y * width,
+      width: lobe.width * width,
+      height: lobe.height * width,
+      parameters: [y + lobe.base * width],
+    })),
+  );
 }
 
 /** Returns the sprites of cloudBank.glsl, back to front: a whole sky of them when it is overcast, and one on a partly cloudy horizon. */

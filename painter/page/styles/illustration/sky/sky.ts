@@ -1,5 +1,6 @@
-import {Random} from '@veduta/painter/models/kit';
+import {clamp} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
@@ -11,14 +12,16 @@ import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/spark
 import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
 import cloudBankShader from '@veduta/painter/page/styles/illustration/sky/cloudBank.glsl';
 import cloudPuffShader from '@veduta/painter/page/styles/illustration/sky/cloudPuff.glsl';
-import {listCloudBanks, listCloudPuffs} from '@veduta/painter/page/styles/illustration/sky/clouds';
+import {listCloudBanks, listCloudPuffs, listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
 import moonShader from '@veduta/painter/page/styles/illustration/sky/moon.glsl';
 import archesShader from '@veduta/painter/page/styles/illustration/sky/motifs/arches.glsl';
 import linesShader from '@veduta/painter/page/styles/illustration/sky/motifs/lines.glsl';
 import raysShader from '@veduta/painter/page/styles/illustration/sky/motifs/rays.glsl';
 import ringsShader from '@veduta/painter/page/styles/illustration/sky/motifs/rings.glsl';
+import strataShader from '@veduta/painter/page/styles/illustration/sky/motifs/strata.glsl';
 import wavesShader from '@veduta/painter/page/styles/illustration/sky/motifs/waves.glsl';
 import rainbowShader from '@veduta/painter/page/styles/illustration/sky/rainbow.glsl';
+import rainCurtainShader from '@veduta/painter/page/styles/illustration/sky/rainCurtain.glsl';
 import sunShader from '@veduta/painter/page/styles/illustration/sky/sun.glsl';
 
 /** Billows and scallops are cloud banks, which leave only a strip of their background to be seen. */
@@ -28,14 +31,16 @@ const MOTIF_SHADERS: Record<SkyMotif, string> = {
   lines: linesShader,
   arches: archesShader,
   waves: wavesShader,
-  strata: wavesShader,
-  billows: linesShader,
+  strata: strataShader,
+  billows: strataShader,
   scallops: linesShader,
 };
 
 /** In view units. */
 const CORONA_WIDTH = 10;
 const RAINBOW_RADIUS = 60;
+const MIN_BOLT_LENGTH = 26;
+const BOLT_OFFSET = 42;
 /** The water's horizon lies up to this far below the land's. */
 const HORIZON_OVERLAP = 4;
 
@@ -47,13 +52,19 @@ function listStarSparkles(stage: Stage, {paperInk}: PosterInks, phase: number): 
   });
 }
 
-function listBolts({layout, seed}: Stage): Sprite[] {
-  const random = new Random(seed);
-  const clouds = layout.sky.clouds.toSorted((first, second) => Math.abs(Math.abs(first.x) - 40) - first.y - (Math.abs(Math.abs(second.x) - 40) - second.y));
-  return clouds.slice(0, 2).map(({x, y}, index) => {
-    const height = Math.max(22, y - getHorizonHeight(layout) - 6) * (1 - 0.3 * index);
-    return {x, y: y + 2 - height / 2, width: height * 0.3, height, angle: random.nextBetween(-0.16, 0.04)};
+/** The highest cloud on each side of the town has a bolt. */
+function listBolts({layout}: Stage, clouds: readonly Cloud[]): Sprite[] {
+  return [-1, 1].flatMap(side => {
+    const cloud = clouds.find(({x}) => x * side > 0);
+    if (!cloud) return [];
+    const height = Math.max(MIN_BOLT_LENGTH, cloud.y - getHorizonHeight(layout) - 4);
+    return [{x: clamp(side * BOLT_OFFSET, cloud.x - cloud.width / 3, cloud.x + cloud.width / 3), y: cloud.y - height / 2, width: height * 0.3, height}];
   });
+}
+
+function listRainCurtains({layout, weather}: Stage, clouds: readonly Cloud[]): Sprite[] {
+  const horizon = getHorizonHeight(layout);
+  return weather.rainfall > 0 ? clouds.map(({x, y, width}) => ({...createStrip(Math.max(horizon, y - 34), y), x, width: width + 14 + 50 * weather.wind, parameters: [width]})) : [];
 }
 
 function drawDisc({passes, frame, weather, brief}: Stage, {disc: {x, y, radius}}: PosterDesign): void {
@@ -68,11 +79,13 @@ export function drawSky(stage: Stage, design: PosterDesign, inks: PosterInks, ph
   const {passes, frame, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
   const region = [createStrip(horizon - HORIZON_OVERLAP, VIEW.bottom + VIEW.height)];
-  passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region, uniforms: {uStratification: Number(design.motif === 'strata')}});
+  passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region});
   passes.drawSprites(frame, sparkleShader, listStarSparkles(stage, inks, phase));
   drawDisc(stage, design);
   if (weather.rainbow > 0) passes.drawSprites(frame, rainbowShader, [createStrip(horizon - HORIZON_OVERLAP, horizon + RAINBOW_RADIUS)]);
   passes.drawSprites(frame, cloudBankShader, listCloudBanks(stage, design, phase));
-  if (getFlash(stage, phase) > 0) passes.drawSprites(frame, boltShader, listBolts(stage));
-  passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(stage, design, phase));
+  const clouds = listDriftingClouds(stage, phase);
+  passes.drawSprites(frame, rainCurtainShader, listRainCurtains(stage, clouds));
+  passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(clouds, design));
+  if (getFlash(stage, phase) > 0) passes.drawSprites(frame, boltShader, listBolts(stage, clouds));
 }

@@ -12,7 +12,7 @@ import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.gl
 import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
 
 /** Each leaf is a mixture of the two pigments of its season. */
-const LEAF_PIGMENTS = {green: [0xb8d060, 0x38887c].map(createPigment), autumn: [0xf8c850, 0xd05c40].map(createPigment)};
+const LEAF_PIGMENTS = {green: [0xb8d060, 0x38887c].map(createPigment), moonlit: [0x90d0d0, 0x5068b8].map(createPigment), autumn: [0xf8c850, 0xd05c40].map(createPigment)};
 const FLOWER_PIGMENTS = {blossom: createPigment(0xfca8c0), berry: createPigment(0xe04840)};
 const STEM_PIGMENT = createPigment(0x786050);
 
@@ -28,7 +28,7 @@ function listBranches({seed, brief}: Stage): Branch[] {
       curl: side * random.nextBetween(8, 30),
       seed: random.nextSeed(),
     }));
-  return [...createFan(-1, -48, [0, 58]), ...createFan(1, -48, [0, 58]), ...createFan(brief.phrase.time === 'dawn' ? -1 : 1, 98, [85, 150])];
+  return [...createFan(-1, -52, [-4, 44]), ...createFan(1, -52, [-4, 44]), ...createFan(brief.phrase.time === 'dawn' ? -1 : 1, 98, [85, 150])];
 }
 
 /** Returns what paints the branches that frame a Pro picture, one stroke to a leaf. */
@@ -36,7 +36,8 @@ export function prepareGarland(stage: Stage, painting: Layer): FrameDrawer {
   const {passes, brief, layout} = stage;
   const {foreground} = getSurroundings(layout);
   const branches = brief.quality === 'pro' ? listBranches(stage) : [];
-  const [paleLeaf, deepLeaf] = LEAF_PIGMENTS[hasAutumnLeaves(foreground) ? 'autumn' : 'green'];
+  const season = hasAutumnLeaves(foreground) ? 'autumn' : 'green';
+  const [paleLeaf, deepLeaf] = LEAF_PIGMENTS[brief.phrase.time === 'night' ? 'moonlit' : season];
   const flowerPigment = FLOWER_PIGMENTS[chooseBranchForm(foreground) === 'blossom' ? 'blossom' : 'berry'];
 
   return phase => {

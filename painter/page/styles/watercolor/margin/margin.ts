@@ -10,10 +10,12 @@ import {createPigment, type Pigments} from '@veduta/painter/page/styles/watercol
 import {createViewTexture, fillFittedText, type FittedText} from '@veduta/painter/page/viewCanvas';
 
 /** In view units, like every length here. */
-const NAME: FittedText = {x: 0, y: -54, width: 96, height: 13, fontFamily: `${SCRIPT_FONT_FAMILY}, ${NAME_FONT_FAMILY}`, fontSize: 14};
+const NAME: FittedText = {x: 0, y: -40.6, width: 76, height: 11, fontFamily: `${SCRIPT_FONT_FAMILY}, ${NAME_FONT_FAMILY}`, fontSize: 12};
 const NAME_AREA = {...NAME, width: NAME.width + 4, height: NAME.height + 4};
-const SWATCH = {y: -63.6, size: 5.2, spacing: 6.4};
+const SWATCH = {y: -55, size: 5.2, spacing: 6.4};
 const TOWN_PIGMENTS = [0x88b858, 0xf8c850, 0xe88060].map(createPigment);
+const GRAPHITE = createPigment(0xc0bcc0);
+const GUIDE_LINE_COUNT = 6;
 const SPATTER_COUNTS = {standard: 4, pro: 8};
 
 /** Each flick of the brush leaves a trail of drops of one pigment near the lower edge of the painting. */
@@ -30,26 +32,36 @@ function listSpatter(random: Random, palette: Pigments['skyPigments'], flickCoun
   }).flat();
 }
 
+/** The pencil lines that laid out the ground overshoot the paint on both sides. */
+function listGuideLines(random: Random, {toView}: Stage): Sprite[] {
+  const axes = [toView([1, 0, 0]), toView([0, 0, -1])];
+  return sampleRange(GUIDE_LINE_COUNT, (_fraction, index) => {
+    const axis = random.pickItem(axes);
+    const line = {x: (-1) ** index * random.nextBetween(44, 58), y: random.nextBetween(-25, -12), width: random.nextBetween(26, 46), height: 0.3};
+    return loadBrush({...line, angle: Math.atan2(axis.y, axis.x) + random.nextBetween(-0.04, 0.04)}, {pigment: GRAPHITE, texture: 0.5});
+  });
+}
+
 /** Rain makes the lowest wash run down the sheet. */
 function listDrips(random: Random, {weather}: Stage, {skyPigments}: Pigments): {runs: Sprite[]; beads: Sprite[]} {
   const runs = sampleRange(Math.round(14 * weather.rainfall), () => {
-    const x = random.nextBetween(-56, 56);
+    const x = random.pickItem([-1, 1]) * random.nextBetween(26, 57);
     const height = random.nextBetween(14, 30);
-    return loadBrush({x, y: -31 + 16 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.45}, {pigment: skyPigments[5]});
+    return loadBrush({x, y: -28 + 16 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.35}, {pigment: skyPigments[5]});
   });
-  return {runs, beads: runs.map(run => ({...run, y: run.y - run.height * 0.45, width: 1.5, height: 2.2, opacity: 0.7}))};
+  return {runs, beads: runs.map(run => ({...run, y: run.y - run.height * 0.45, width: 1.5, height: 2.2, opacity: 0.5}))};
 }
 
-/** Adds what surrounds the painting on its sheet: spatter, drips, the town's name and, for Pro, the palette's swatches. */
+/** Adds what surrounds the painting on its sheet: guide lines, spatter, drips, the town's name and, for Pro, the palette's swatches. */
 export function paintMargin(stage: Stage, sheet: Layer, pigments: Pigments): void {
   const {passes, brief, seed} = stage;
   const random = new Random(seed);
-  const palette = [pigments.skyPigments[6], pigments.skyPigments[4], ...TOWN_PIGMENTS, pigments.accentPigment];
+  const palette = [pigments.skyPigments[5], pigments.skyPigments[3], ...TOWN_PIGMENTS, pigments.accentPigment];
   const swatches = palette.map((pigment, index) =>
     loadBrush({x: (index - (palette.length - 1) / 2) * SWATCH.spacing, y: SWATCH.y, width: SWATCH.size, height: SWATCH.size * 0.8}, {pigment}),
   );
   const {runs, beads} = listDrips(random, stage, pigments);
-  passes.drawSprites(sheet, strokeShader, runs);
+  passes.drawSprites(sheet, strokeShader, [...runs, ...listGuideLines(random, stage)]);
   passes.drawSprites(sheet, dabShader, [...beads, ...listSpatter(random, palette, SPATTER_COUNTS[brief.quality]), ...(brief.quality === 'pro' ? swatches : [])]);
   passes.drawSprites(sheet, letteringShader, [NAME_AREA], {uLetters: createViewTexture(passes, NAME_AREA, context => fillFittedText(context, brief.place.name, NAME))});
 }

@@ -1,6 +1,7 @@
 // Sponges drifting bands of mist out of the painting, most of all from what is low and far.
 
 #include "../../../shaders/include/gBuffer.glsl"
+#include "../../../shaders/include/landscape.glsl"
 #include "../include/pigment.glsl"
 
 void main() {
@@ -9,5 +10,7 @@ void main() {
   float band = smoothRamp(0.36, 0.8, getFlowingNoise(point, vec2(uWindSign * (0.35 + 0.8 * uWind), 0.0), uPhase));
   float remoteness = smoothRamp(50.0 * uFog + 10.0, -40.0, readDepth(toTexel(vView)));
   float edgeFade = smoothRamp(1.0, 0.5, abs(vLocal.y)) * saturate(getPaintedDepth(readFlow(vView), paper) * 0.3);
-  fragmentColor = layPigment(uCloudPigment * 0.62, 1.0) * band * mix(0.45 * uFog, 1.0, remoteness) * edgeFade * vColor.a;
+  // Blue mist over a golden landmark would be grey, so lit mist is rose.
+  float glow = getNightLevel() * getGlowLevel(readSurface(toTexel(vView)));
+  fragmentColor = mix(layPigment(uCloudPigment * 0.55, 1.0), layPigment(ROSE * 0.25, 0.7), glow) * band * mix(0.4 * uFog, 0.9, remoteness) * edgeFade * vColor.a;
 }

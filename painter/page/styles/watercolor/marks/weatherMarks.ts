@@ -1,3 +1,5 @@
+import {getSine, GOLDEN_ANGLE_DEGREES, smoothStep} from '@veduta/painter/models/kit';
+import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
@@ -11,6 +13,7 @@ import {listSmokePuffs} from '@veduta/painter/page/styles/miniature/air/vapor';
 import bloomShader from '@veduta/painter/page/styles/watercolor/marks/bloom.glsl';
 import {CLEAN_WATER, loadBrush, scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
 import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
+import haloShader from '@veduta/painter/page/styles/watercolor/marks/halo.glsl';
 import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
 import mistShader from '@veduta/painter/page/styles/watercolor/marks/mist.glsl';
 import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
@@ -21,26 +24,44 @@ const SNOW_PIGMENT = createPigment(0xf4f8ff);
 const SMOKE_PIGMENT = createPigment(0xe8e8f4);
 const BOLT_PIGMENT = createPigment(0xfffce4);
 const BOLT_GLOW_PIGMENT = createPigment(0xf4dcff);
+const BIRD_PIGMENT = createPigment(0x38406c);
 const WIND_PIGMENT = createPigment(0x7c94c4);
 const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
 
 const FOG_AREA = createStrip(-36, 100);
-const MIST_AREA = createStrip(4, 52);
+const MIST_AREA = createStrip(10, 40);
 /** Lighter mist shows only as a cooler distance. */
 const MIN_VISIBLE_MIST = 0.5;
 
-function listBlooms({seed}: Stage, phase: number): Sprite[] {
-  return listParticles({name: 'blooms', seed, count: 4, livesPerLoop: 1}, phase, (random, age) => {
+function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'blooms', seed, count: 3, livesPerLoop: 1}, phase, (random, age) => {
     const size = random.nextBetween(28, 40);
-    return {x: random.nextBetween(-38, 38), y: random.nextBetween(62, 104), width: size * 1.3, height: size, opacity: getLifeOpacity(age, 0.35), parameters: [age]};
+    return {
+      x: random.nextBetween(-32, 32),
+      y: random.nextBetween(62, 104),
+      width: size * 1.5,
+      height: size,
+      opacity: getLifeOpacity(age, 0.35) * (0.9 - 0.5 * lighting.darkness),
+      parameters: [age],
+    };
   });
 }
 
 /** Two strokes in three are lifted and one is dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.34).map((streak, index) => {
-    const load = index % 3 === 0 ? {pigment: RAIN_PIGMENT, lift: 0.3} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
-    return loadBrush({...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1))}, {...load, texture: 0.35});
+    const load = index % 3 === 0 ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
+    return loadBrush({...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1)) * smoothStep(-34, -22, streak.y)}, {...load, texture: 0.35});
+  });
+}
+
+/** Lamps pulse in halos of lifted pigment, which are wider in damp air. */
+function listLampHalos({scene, lighting, weather, toView}: Stage, phase: number): Sprite[] {
+  const lights = lighting.darkness === 1 ? scene.staticMesh.lights : [];
+  return lights.map(({position}, index) => {
+    const {x, y, z} = toView(position);
+    const size = (6 + 4 * Math.max(weather.fog, weather.mist)) * (1 + 0.14 * getSine(720 * phase + index * GOLDEN_ANGLE_DEGREES));
+    return {x, y, depth: z, width: size, height: size};
   });
 }
 
@@ -66,13 +87,15 @@ export function drawSkyMarks(stage: Stage, painting: Layer, phase: number): void
 /** Draws the smoke, mist, wind and precipitation that lie in front of the town. */
 export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void {
   const {passes, weather} = stage;
-  const smoke = listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1, texture: 0.5}));
+  const smoke = listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
   const snow = listSnowflakes(stage, phase, 0.8).map(flake => loadBrush(scaleSprite(flake, 1.5), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}));
   const leaves = listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
   passes.drawSprites(painting, dabShader, smoke);
+  passes.drawSprites(painting, haloShader, listLampHalos(stage, phase));
   if (weather.fog + weather.haze > 0) passes.drawSprites(painting, mistShader, [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}]);
   else if (weather.mist > MIN_VISIBLE_MIST) passes.drawSprites(painting, mistShader, [{...MIST_AREA, opacity: weather.mist}]);
-  passes.drawSprites(painting, lineShader, paintSprites(listWindCurls(stage, phase, 0.6), WIND_PIGMENT));
+  passes.drawSprites(painting, lineShader, paintSprites(listWindCurls(stage, phase, 0.7 + 0.4 * weather.wind), WIND_PIGMENT));
+  passes.drawSprites(painting, lineShader, paintSprites(listFlockSegments(stage, phase), BIRD_PIGMENT));
   passes.drawSprites(painting, strokeShader, [...leaves, ...listRainStrokes(stage, phase)]);
   passes.drawSprites(painting, dabShader, snow);
 }

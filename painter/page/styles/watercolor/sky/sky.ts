@@ -2,7 +2,7 @@ import {Random} from '@veduta/painter/models/kit';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
-import {createStrip, getHorizonHeight, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
+import {createStrip, getHorizonHeight, listWidestClouds, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -51,7 +51,7 @@ function renderCloud({passes}: Stage, {x, y, width, seed}: Cloud): Layer {
 
 /** Paints each cloud once. Returns what lays them, drifting, on `painting`. */
 export function prepareClouds(stage: Stage, painting: Layer): FrameDrawer {
-  const clouds = stage.layout.sky.clouds.map(cloud => ({cloud, layer: renderCloud(stage, cloud)}));
+  const clouds = listWidestClouds(stage.layout).map(cloud => ({cloud, layer: renderCloud(stage, cloud)}));
   return phase => {
     for (const {cloud, layer} of clouds) {
       const drift = getCloudDrift(stage, cloud, phase);

@@ -8,10 +8,10 @@ uniform sampler2D uCloudFields;
 vec3 paintGradedWash(Flow flow, float height, float activity) {
   float level = 0.7 + 10.0 * height / (height + 125.0);
   vec3 density = sampleRamp(uSkyPigments, level * (1.0 - 0.3 * uOvercast * activity) + 0.9 * uDarkness);
-  density *= 0.84 + flow.dilution * (0.45 + 0.75 * activity) * (1.0 - 0.55 * uDarkness);
+  density *= 0.68 + 0.2 * uDarkness + flow.dilution * (0.45 + 0.75 * activity) * (1.0 - 0.55 * uDarkness);
   // The accent displaces the sky's own pigment, which keeps both clean.
   float accent = smoothRamp(0.02, 0.26, flow.mixture) * (0.4 + 0.6 * activity) * (1.0 - 0.4 * uOvercast);
-  return density * (1.0 - 0.3 * accent) + uAccentPigment * accent * 0.75;
+  return density * (1.0 - 0.3 * accent) + uAccentPigment * accent * 0.6;
 }
 
 vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity) {
@@ -19,7 +19,7 @@ vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity
   float firstGlaze = getWashStrength(fields.r * 70.0 + roughness + 1.5, edgeWidth);
   float secondGlaze = getWashStrength(fields.g * 70.0 + roughness - 2.5, mix(0.25, 11.0, max(smoothRamp(0.04, -0.1, fields.r), uFog)));
   float rainVeil = smoothRamp(-0.08, 0.22, fields.a) * smoothRamp(80.0, 40.0, height) * sqrt(uRainfall);
-  float strength = mix(0.2, 0.55, uOvercast) * (1.0 - 0.72 * uDarkness) * (0.3 + 0.7 * activity);
+  float strength = mix(0.11, 0.5, uOvercast) * (1.0 - 0.72 * uDarkness) * (0.3 + 0.7 * activity);
   return (uSkyPigments[5] * (firstGlaze * smoothRamp(4.0, 34.0, height) + rainVeil) + mix(uSkyPigments[6], VIOLET, 0.4) * secondGlaze * smoothRamp(14.0, 50.0, height)) * strength;
 }
 
@@ -42,9 +42,11 @@ void main() {
   float skippedPaper = smoothRamp(0.0, 0.5, fields.a * 60.0 + roughness + paper.tooth * 3.0 - 13.0 - 30.0 * (1.0 - activity)) * step(uRainfall + uFog, 0.0);
   sky *= 1.0 - max(skippedPaper * (0.85 - 0.7 * uDarkness), getSaltCoverage(paper) * activity * (0.85 - 0.4 * uDarkness));
 
-  vec3 ground = mix(uSkyPigments[4] * 0.6, uAccentPigment * 0.6 + uSkyPigments[3] * 0.45, smoothRamp(-0.1, 0.15, flow.mixture)) * (0.9 + 0.5 * uDarkness + flow.dilution);
+  vec3 ground = mix(uSkyPigments[4] * 0.6, uAccentPigment * 0.6 + uSkyPigments[3] * 0.45, smoothRamp(-0.1, 0.15, flow.mixture)) * (0.9 + flow.dilution);
+  ground = removeGrey(ground, 0.4) + VIOLET * 0.4 * uDarkness;
   float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
+  density = removeGrey(density, 0.16 * uOvercast);
   fragmentColor = layPigment(density * getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22), 1.0);
 }

@@ -26,11 +26,11 @@ void main() {
   vec4 wash = sampleLayer(uWashes, toTownUv(point));
   vec4 nearBlur = sampleLayer(uNearBlur, toTownUv(point));
   vec4 farBlur = sampleLayer(uFarBlur, toTownUv(vView + vec2(paper.mottle, paper.roughness) * 7.0));
-  float wetness = smoothRamp(0.45, 0.75, getNoise(vView * 0.075 + uSeedOffset) + 0.14 * max(uRainfall, uFog) + paper.mottle * 0.3) * (1.0 - care);
-  vec4 paint = mix(wash, nearBlur, wetness * 0.6);
+  float wetness = smoothRamp(0.52, 0.85, getNoise(vView * 0.075 + uSeedOffset) + 0.14 * max(uRainfall, uFog) + paper.mottle * 0.3) * (1.0 - care);
+  vec4 paint = mix(wash, nearBlur, wetness * 0.4);
   paint.rgb += max(wash.rgb - nearBlur.rgb, 0.0) * 0.7 * (1.0 - wetness);
-  paint.rgb = mix(paint.rgb, max(paint.rgb, removeGrey(farBlur.rgb, 0.55) * 1.25), wetness * 0.8 * (1.0 - 0.8 * uDarkness));
-  paint.rgb *= 1.0 + paper.mottle * mix(1.15, 0.7, max(care, uDarkness));
+  paint.rgb = mix(paint.rgb, max(paint.rgb, removeGrey(farBlur.rgb, 0.55) * 1.25), wetness * 0.7 * (1.0 - 0.8 * uDarkness));
+  paint.rgb *= 1.0 + paper.mottle * mix(1.3, 0.8, uDarkness);
   paint.rgb *= mix(getBloomFactor((paper.mottle - 0.13) * 22.0 + paper.roughness * 3.0), 1.0, 0.25 + 0.4 * care);
 
   float gap = sampleLayer(uMarks, toTownUv(point)).g * smoothRamp(-0.05, 0.1, waver.x) * (1.0 - wetness) * (0.9 - 0.5 * uDarkness);

@@ -1,9 +1,9 @@
 // Writes 1 where the town shines after dark.
 
 #include "../../../shaders/include/gBuffer.glsl"
-#include "../include/paintSurface.glsl"
+#include "../../../shaders/include/landscape.glsl"
 
 void main() {
   Surface surface = readSurface(toTexel(vView));
-  fragmentColor = vec4(isEmitting(surface) || getMaxChannel(surface.floodlight) > 0.05);
+  fragmentColor = vec4(getGlowLevel(surface));
 }

@@ -9,8 +9,9 @@ void main() {
   vec2 mirrors = sampleLayer(uMirrors, toTownUv(vView)).rg;
   float ripple = getFlowingNoise(vView * vec2(0.22, 1.35), vec2(0.7 * uWindSign, -0.9), uPhase * 2.0) - 0.5;
   vec4 reflection = sampleLayer(uReflection, toTownUv(vView + vec2(ripple * (0.6 + mirrors.r * (1.4 + 2.0 * uWind)), 0.0)));
-  // By day a reflection is a glaze over the water. After dark its lights replace the water.
-  vec4 paint = vec4(reflection.rgb, reflection.a * mix(0.45, 1.0, uDarkness)) * (0.68 * mirrors.r + 0.8 * mirrors.g);
+  // By day a reflection is an even glaze. After dark it replaces the water in separate strokes, because gold over blue is muddy.
+  float strength = mix(0.46 * mirrors.r + 0.75 * mirrors.g, smoothRamp(-0.16, -0.08, ripple) * (mirrors.r + mirrors.g), uDarkness * uDarkness);
+  vec4 paint = vec4(reflection.rgb, reflection.a * mix(0.6, 1.0, uDarkness)) * strength;
   float crest = ripple + readPaper(vView).tooth * 0.2 + 0.1 * uWind;
   paint += layPigment(COBALT * 0.3, 0.0) * smoothRamp(-0.2, -0.24, crest) * mirrors.r;
   fragmentColor = mix(paint, layPigment(uSkyPigments[0] * (0.2 + 0.7 * uDarkness), 1.0), smoothRamp(0.27, 0.32, crest) * mirrors.r * 0.9);
