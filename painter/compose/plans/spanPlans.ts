@@ -2,6 +2,7 @@ import {createBoxField, type Field, toPlanPoint, uniteFields} from '@veduta/pain
 import {createSideField, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createLineAlongX, createLineAlongZ, createPlan, type Crossing, OFF_LAND, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
 import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
+import {OBLIQUE_SPAN_YAW} from '@veduta/painter/compose/sites/subjects';
 import {interpolate, listPoints, type Point2, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 
 /** A landmark bridge's needs, in scene units. */
@@ -75,12 +76,12 @@ export function drawFrontSpan(context: PlanContext): Plan {
 export function drawBaySpan(context: PlanContext): Plan {
   const {town, random} = context;
   const [{waterWidth}] = listSpanSizes(context);
-  const middle = random.nextBetween(13, 17);
-  const bridge = {x: middle, z: middle, yaw: 45};
+  const bridge = {x: random.nextBetween(7, 10), z: random.nextBetween(21, 25), yaw: OBLIQUE_SPAN_YAW};
   const bayDepth = 12 + waterWidth * 0.25;
   const [bayX, bayZ] = toPlanPoint(bridge, 0, 100 - bayDepth);
   const getBayDistance = createBoxField({x: bayX, z: bayZ, yaw: bridge.yaw, width: waterWidth, depth: 200, cornerRadius: bayDepth - PARALLEL_BANK_LENGTH});
-  const river = roundCorners(listPoints([-OFF_LAND, middle - 11], [middle - 11, middle - 11], [OFF_LAND, OFF_LAND]), 12);
+  const mouth = toPlanPoint(bridge, 0, 8 - bayDepth);
+  const river = roundCorners([[-OFF_LAND, mouth[1]], mouth, toPlanPoint(bridge, 0, OFF_LAND)], 12);
   const hasRiver = town.terrain.river || town.hasCanals || !town.terrain.coast;
   return createPlan({
     water: hasRiver ? uniteFields([getBayDistance, createChannelField(river, 7)]) : getBayDistance,
@@ -88,8 +89,8 @@ export function drawBaySpan(context: PlanContext): Plan {
     channels: hasRiver ? [river] : [],
     reclaimableWidth: RECLAIMABLE_WIDTH,
     streets: [[toPlanPoint(bridge, -OFF_LAND, 0), toPlanPoint(bridge, OFF_LAND, 0)]],
-    crossings: [{center: [middle, middle], yaw: bridge.yaw}],
-    lots: hasRiver ? listPoints([-26, -24], [16, -32]) : listPoints([-14, -32], [-34, 4]),
+    crossings: [{center: [bridge.x, bridge.z], yaw: bridge.yaw}],
+    lots: hasRiver ? listPoints([-24, -22], [22, -26]) : listPoints([4, -28], [-34, -6]),
   });
 }
 

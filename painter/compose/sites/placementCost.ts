@@ -73,7 +73,7 @@ function getWaterfrontCost({footprint, silhouette}: Placement, {water}: Plan): n
   const frontX = footprint.x + (getSine(silhouette.yaw) * footprint.width) / 2;
   const frontZ = footprint.z + (getCosine(silhouette.yaw) * footprint.depth) / 2;
   const detachment = Math.max(0, -water(footprint.x, footprint.z) - Math.min(footprint.width, footprint.depth) / 2);
-  return 1.3 * clamp(water(frontX, frontZ), 0, 40) + 2 * detachment;
+  return 1.8 * clamp(water(frontX, frontZ), 0, 40) + 2 * detachment;
 }
 
 /** The radius of a ring road around a footprint, to the middle of the road. */

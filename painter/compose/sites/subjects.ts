@@ -25,8 +25,9 @@ interface SizeLimits {
   scale: number;
 }
 
-const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 46, scale: 1.65};
-const FLANKING_LANDMARK: SizeLimits = {height: 62, area: 860, length: 37, scale: 1.3};
+const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 50, scale: 1.65};
+const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 70, area: 1050, length: 43, scale: 1.35};
+const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 50, area: 560, length: 26, scale: 1.1};
 const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
   village: {height: 48, area: 900, length: 32, scale: 1.5},
@@ -41,9 +42,11 @@ const BACKDROP_STRETCH: Point3 = [1.08, 1.3, 0.82];
 const NO_STRETCH: Point3 = [1, 1, 1];
 const BACKDROP_YAWS = [0, 20, 40, 65, 90];
 /** The width of the water under each span, by the number of spans in the picture. */
-const SPAN_WATER_WIDTHS = [42, 36, 30];
+const SPAN_WATER_WIDTHS = [45, 36, 30];
 const LEADING_SPAN_WATER_WIDTH = 56;
-const SPAN_YAWS = [0, 45, 90];
+/** Nearly broadside to the camera, but not so nearly that a bridge's towers are seen edge-on. */
+export const OBLIQUE_SPAN_YAW = 16;
+const SPAN_YAWS = [0, OBLIQUE_SPAN_YAW, 90 - OBLIQUE_SPAN_YAW, 90];
 /** Indices into the sights, so that the best known leads most often. */
 const LEAD_ROTATION = [0, 0, 1, 0, 2];
 
@@ -70,6 +73,15 @@ function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, ca
   return {...sight, silhouettes, idealScale: span?.scale ?? standingScale, stretch, spanLength: span?.spanLength};
 }
 
+/** Keeps an enlarged subject from overtopping one that was modelled clearly taller. */
+function keepOrderOfHeights(subjects: readonly Subject[]): Subject[] {
+  const getHeight = ({silhouettes}: Subject): number => silhouettes[0].height;
+  return subjects.map(subject => {
+    const taller = subjects.filter(other => needsLot(subject) && needsLot(other) && getHeight(other) > getHeight(subject) * 1.25);
+    return {...subject, idealScale: Math.min(subject.idealScale, ...taller.map(other => (0.85 * other.idealScale * getHeight(other)) / getHeight(subject)))};
+  });
+}
+
 /** Spans and backdrops have sites of their own. Every other sight stands on a lot. */
 export function needsLot({landmark}: Sight): boolean {
   return landmark.site !== 'span' && landmark.site !== 'backdrop';
@@ -84,7 +96,11 @@ export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'is
   const waterWidth = spanCount === 1 && sights[0].landmark.site === 'span' ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
   // A backdrop takes the back of the land, where the leading sight would have had room to grow.
   const hasBackdrop = sights.some(sight => sight.landmark.site === 'backdrop');
-  return sights
-    .toSorted((first, second) => Number(second === lead) - Number(first === lead))
-    .map(sight => measureSubject(sight, sight === lead && !hasBackdrop ? leading : flanking, waterWidth, camera));
+  function getLimits(sight: Sight): SizeLimits {
+    if (sight === lead && !hasBackdrop) return leading;
+    return isListed && sight === sights[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
+  }
+  return keepOrderOfHeights(
+    sights.toSorted((first, second) => Number(second === lead) - Number(first === lead)).map(sight => measureSubject(sight, getLimits(sight), waterWidth, camera)),
+  );
 }

@@ -51,7 +51,7 @@ export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; l
   const terraceCorner = random.pickItem(hasLandform ? MOUNTAIN_TERRACE_CORNERS : HILL_TERRACE_CORNERS);
   const type = relief === 'hills' ? 'hills' : (MOUNTAINS_BY_BIOME[town.biome] ?? 'alps');
   return {
-    plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform ? 2 : 3, random) : []},
+    plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform || town.isListed ? 2 : 3, random) : []},
     landform: hasLandform ? {type, getHeight: createLandformField(type, town.isListed ? LISTED_LANDFORM_SCALE : 1, random)} : null,
   };
 }

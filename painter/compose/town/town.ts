@@ -39,9 +39,10 @@ export interface Town {
   richness: number;
 }
 
-const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyline: 1_000_000};
+const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyline: 1_000_000, signatureTower: 5_000_000};
 /** Where a city of 200,000 already has a skyline. */
 const HIGH_RISE_COUNTRIES = 'US CA AU BR AR CL UY CO CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
+const LOW_RISE_KITS: readonly HouseKitId[] = ['sahelian', 'medina', 'himalayan'];
 const PRO_RICHNESS = 1.7;
 
 /** Seeds cycle through these, which changes the colour of a whole picture. */
@@ -71,13 +72,16 @@ function getCharacter({neighborhood, place}: Brief, {coast, river, lake}: Terrai
   return neighborhood.character ?? new Random(hashSeed(neighborhood.name)).pickItem(characters);
 }
 
-function hasSkyline({population, country}: PlaceFacts): boolean {
+function hasSkyline(place: PlaceFacts): boolean {
+  const {population, country} = place;
+  if (LOW_RISE_KITS.includes(chooseHouseKit(place))) return false;
   return population >= (includesCode(HIGH_RISE_COUNTRIES, country) ? MIN_POPULATIONS.towerDistrict : MIN_POPULATIONS.skyline);
 }
 
 function listSights({place, landmarkIds}: Brief, kit: HouseKitId): Sight[] {
   if (landmarkIds.length > 0) return landmarkIds.map(getLandmarkSight);
-  return hasSkyline(place) ? [chooseCentrepieces(place, 'highRise')[0], chooseCentrepieces(place, kit)[0]] : chooseCentrepieces(place, kit);
+  const hasSignatureTower = hasSkyline(place) && (includesCode(HIGH_RISE_COUNTRIES, place.country) || place.population >= MIN_POPULATIONS.signatureTower);
+  return hasSignatureTower ? [chooseCentrepieces(place, 'highRise')[0], chooseCentrepieces(place, kit)[0]] : chooseCentrepieces(place, kit);
 }
 
 function listHouseKits(place: PlaceFacts, city: ListedCity | null, character: NeighborhoodCharacter | null): HouseKitId[] {
