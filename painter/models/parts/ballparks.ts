@@ -14,7 +14,11 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {addLattice} from '@veduta/painter/models/parts/lattices';
-import {CONCRETE, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
+import type {WindowGridStyle} from '@veduta/painter/models/parts/openings';
+import {CONCRETE, PALE_STONE, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
+
+export const RED_SEATS: Surface = {color: 0xd8363a, material: 'plaster'};
+export const CONCOURSE_ARCHES: WindowGridStyle = {shape: 'round', spacing: 2.4, storeyHeight: 4, fill: [0.55, 0.7], frame: PALE_STONE, hasBars: true};
 
 const INFIELD_CLAY: Surface = {color: 0xd89058, material: 'soil'};
 const OUTFIELD_GRASS: Surface = {color: 0x6cb44c, material: 'grass', floodlight: 0xffffff};

@@ -8,21 +8,20 @@ import {
   addLightTower,
   addStairs,
   addWindowGrid,
+  CONCOURSE_ARCHES,
   createStandPlan,
   type FoulLineLengths,
   LIT_GLASS,
   PALE_STONE,
   RED_BRICK,
+  RED_SEATS,
   UNITED_STATES_FLAG,
-  type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
 const FENWAY_GREEN: Surface = {color: 0x3f8068, material: 'plaster'};
-const RED_SEATS: Surface = {color: 0xd03c3c, material: 'plaster'};
 const CANOPY: Surface = {color: 0xdce0dc, material: 'roof'};
 const FOUL_POLE: Surface = {color: 0xffd428, material: 'plaster'};
 const SCORE_TILE: Surface = {color: 0xffffff, material: 'neon', emission: 0.4};
-const BRICK_ARCHES: WindowGridStyle = {shape: 'round', spacing: 2.2, storeyHeight: 3.6, fill: [0.5, 0.65], frame: PALE_STONE, hasBars: true};
 
 const HOME_PLATE = {x: -8, z: 6.5};
 const MONSTER = {length: 17, height: 7, z: -18};
@@ -50,7 +49,7 @@ function addGreenMonster(builder: Builder): void {
 function addGrandstand(builder: Builder): void {
   const upperLengths: FoulLineLengths = [15, 1.5];
   addBallparkStand(builder, RED_SEATS, {offsets: [2, 7], lengths: STAND_LENGTHS, height: 3.6});
-  addBlock(builder, RED_BRICK, {plan: createStandPlan([7, 7.8], STAND_LENGTHS), height: STREET_WALL_HEIGHT, cornice: FENWAY_GREEN, windows: BRICK_ARCHES});
+  addBlock(builder, RED_BRICK, {plan: createStandPlan([7, 7.8], STAND_LENGTHS), height: STREET_WALL_HEIGHT, cornice: FENWAY_GREEN, windows: CONCOURSE_ARCHES});
   addBlock(builder, FENWAY_GREEN, {
     plan: createStandPlan([5.2, 7.6], upperLengths),
     height: 3,
@@ -64,8 +63,8 @@ function addGrandstand(builder: Builder): void {
 }
 
 function addBleachers(builder: Builder): void {
-  addBlock(builder, RED_BRICK, {plan: RIGHT_FIELD_WALL_PLAN, height: 3.4, cornice: FENWAY_GREEN, windows: BRICK_ARCHES});
-  addBlock(builder, RED_BRICK, {plan: createRectangle(4.6, 6), height: 5, cornice: PALE_STONE, windows: BRICK_ARCHES, x: RIGHT_FIELD_X + 2.3, z: 5});
+  addBlock(builder, RED_BRICK, {plan: RIGHT_FIELD_WALL_PLAN, height: 3.4, cornice: FENWAY_GREEN, windows: CONCOURSE_ARCHES});
+  addBlock(builder, RED_BRICK, {plan: createRectangle(4.6, 6), height: 5, cornice: PALE_STONE, windows: CONCOURSE_ARCHES, x: RIGHT_FIELD_X + 2.3, z: 5});
   addHipRoof(builder, FENWAY_GREEN, {width: 4, depth: 5.4, height: 0.9, x: RIGHT_FIELD_X + 2.3, y: 5, z: 5});
   addStairs(builder, shadeSurface(FENWAY_GREEN, 1.2), {width: 15, height: 2.4, depth: 3.8, x: RIGHT_FIELD_X + 3.8, z: -5.5, yaw: -90});
   builder.place({x: 20.2, z: -18.2, yaw: -45}, () => {

@@ -22,6 +22,7 @@ const ZENITH: Color = 0x94b0d4;
 const HORIZON: Color = 0xe4ecf6;
 const MIRRORED_TOWERS: readonly Color[] = [0x66789a, 0x8e9cb4, 0x505e7c, 0xa8b0c0];
 const MIRRORED_PLAZA: Color = 0xd8d4d0;
+const CITY_LIGHT: Color = 0xffa030;
 const UNDERSIDE: Color = 0x8890a0;
 
 const BEAN = {length: 25, depth: 14, height: 13, archHeight: 6.4};
@@ -47,8 +48,7 @@ function getShellPoint(latitude: number, longitude: number): Point3 {
 function getMirroredSurface(row: number, column: number): Surface {
   if (row < HORIZON_ROW) return {color: mixColors(UNDERSIDE, MIRRORED_PLAZA, smoothStep(10, HORIZON_ROW, row)), material: 'gloss'};
   const towerIndex = Math.floor(column / 2);
-  if (row < HORIZON_ROW + SKYLINE[towerIndex % SKYLINE.length])
-    return {color: MIRRORED_TOWERS[towerIndex % MIRRORED_TOWERS.length], material: 'curtainWall', emission: towerIndex % 2};
+  if (row < HORIZON_ROW + SKYLINE[towerIndex % SKYLINE.length]) return {color: MIRRORED_TOWERS[towerIndex % MIRRORED_TOWERS.length], material: 'gloss', floodlight: CITY_LIGHT};
   return {color: mixColors(HORIZON, ZENITH, smoothStep(HORIZON_ROW + 3, ROW_COUNT, row)), material: 'gloss'};
 }
 

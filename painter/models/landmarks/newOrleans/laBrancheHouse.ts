@@ -10,6 +10,7 @@ import {
   type Landmark,
   liftOutline,
   listPoints,
+  shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
 import {
@@ -45,11 +46,9 @@ const GALLERY_PLAN = createRoundedRectangle(HOUSE.width + GALLERY_DEPTH * 2, HOU
 /** One bay of iron lace: an arch under a frieze of rings, with a hanging fern. */
 function addLaceBay(builder: Builder, {width}: Bay): void {
   const arch = createArch({width, height: 1.1, shape: 'round'});
-  builder.addFeature(() => {
-    builder.addWire(CAST_IRON, {path: liftOutline(arch), thickness: 0.14, y: STOREY_HEIGHT - 1.9});
-    builder.addSphere(FERN, {radius: 0.55, y: STOREY_HEIGHT - 2, scale: [1, 0.85, 1]});
-  });
+  builder.addFeature(() => builder.addSphere(FERN, {radius: 0.55, y: STOREY_HEIGHT - 2, scale: [1, 0.85, 1]}));
   builder.addTrim(() => {
+    builder.addWire(CAST_IRON, {path: liftOutline(arch), thickness: 0.14, y: STOREY_HEIGHT - 1.9});
     builder.repeatAlong({length: width, spacing: 0.7, y: STOREY_HEIGHT - 0.55}, () =>
       builder.addWire(CAST_IRON, {path: liftOutline(createCircle(0.34, 4)), thickness: 0.1, isClosed: true, roll: 45}),
     );
@@ -74,7 +73,7 @@ function addGallery(builder: Builder, storey: number): void {
 function addRoof(builder: Builder): void {
   builder.addLoft(GALLERY_ROOF, {plan: GALLERY_PLAN, rings: listPoints([-0.15, -0.2], [0, -0.2], [0.8, GALLERY_DEPTH])});
   addBlock(builder, SALMON_STUCCO, {plan: WALL_PLAN, height: 1.9, cornice: WHITE_PAINT});
-  addHipRoof(builder, SLATE, {...HOUSE, height: 3, overhang: 0, y: 1.9});
+  addHipRoof(builder, shadeSurface(SLATE, 1.25), {...HOUSE, height: 3, overhang: 0, y: 1.9});
   builder.repeatAlong({length: 12, count: 3, y: 2.4, z: HOUSE.depth / 2 - 1.4}, () => addDormer(builder, WHITE_PAINT, {scale: [1.4, 1.2, 3]}));
   builder.mirrorX(() => addChimney(builder, RED_BRICK, {height: 3, width: 0.9, potCount: 3, x: 5, y: 3, z: -1}));
   addFlagpole(builder, {height: 4, flagWidth: 3.6, pattern: CARNIVAL_FLAG, y: 4.8});
@@ -84,6 +83,7 @@ export const laBrancheHouse: Landmark = {
   site: 'ground',
   floodlight: 0xa07048,
   maxHiddenFraction: 0.15,
+  yaws: [0],
   build(builder) {
     builder.addPrism(SALMON_STUCCO, {plan: WALL_PLAN, height: STOREY_HEIGHT * STOREY_COUNT});
     for (let storey = 0; storey < STOREY_COUNT; storey++) builder.place({y: storey * STOREY_HEIGHT}, () => addGallery(builder, storey));

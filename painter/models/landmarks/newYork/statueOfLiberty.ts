@@ -54,10 +54,19 @@ function addTorch(builder: Builder): void {
 }
 
 function addCrown(builder: Builder): void {
-  builder.addLathe(shadeSurface(PATINA, 0.88), {profile: listPoints([0.6, 0.22], [0.72, 0.56], [0.4, 0.56]), pitch: -12});
-  builder.place({y: 0.3, z: 0.1, pitch: 12}, () => {
-    for (const roll of [-78, -52, -26, 0, 26, 52, 78]) builder.addLathe(PATINA, {profile: listPoints([0.15, 0.4], [0, 1.65]), sides: 4, roll});
+  builder.addLathe(shadeSurface(PATINA, 0.88), {profile: listPoints([0.56, 0.26], [0.64, 0.56], [0.4, 0.56]), pitch: -12});
+  builder.place({y: 0.3, z: 0.25, pitch: -6}, () => {
+    for (const roll of [-78, -52, -26, 0, 26, 52, 78]) builder.addLathe(PATINA, {profile: listPoints([0.2, 0.4], [0, 1.85]), sides: 4, roll});
   });
+}
+
+function addFacialFeatures(builder: Builder): void {
+  const recess = shadeSurface(PATINA, 0.66);
+  builder.mirrorX(() => {
+    builder.addSphere(recess, {radius: 0.11, x: 0.22, y: 0.05, z: 0.53, scale: [1.1, 0.5, 0.6]});
+    builder.addTube(shadeSurface(PATINA, 0.88), {path: listPoints([0.48, 0.2, 0.15], [0.55, -0.3, 0], [0.45, -0.9, 0]), radii: [0.18, 0.16, 0.1]});
+  });
+  builder.addSphere(recess, {radius: 0.14, y: -0.34, z: 0.5, scale: [1, 0.3, 0.5]});
 }
 
 /** The mantle falls in folds from the left shoulder across the body. */
@@ -77,7 +86,10 @@ function addStatue(builder: Builder): void {
     leftArm: {joint: [1.55, 1.4, -0.1], end: [1.55, 1, 0.9]},
     addToRightHand: () => addTorch(builder),
     addToLeftHand: () => builder.addBox(shadeSurface(PATINA, 1.1), {width: 1.15, height: 2, depth: 0.24, yaw: 35, roll: -14}),
-    addToHead: () => addCrown(builder),
+    addToHead: () => {
+      addCrown(builder);
+      builder.addTrim(() => addFacialFeatures(builder));
+    },
   });
   builder.addFeature(() => builder.place({scale: FIGURE_HEIGHT / 10}, () => addMantleFolds(builder)));
 }
@@ -88,6 +100,6 @@ export const statueOfLiberty: Landmark = {
   build(builder) {
     addFort(builder);
     builder.place({y: TERRACE_TOP}, () => addGranitePedestal(builder));
-    builder.place({y: TERRACE_TOP + PEDESTAL.height, yaw: 15}, () => addStatue(builder));
+    builder.place({y: TERRACE_TOP + PEDESTAL.height, yaw: 24}, () => addStatue(builder));
   },
 };

@@ -6,19 +6,19 @@ import {
   addFlagpole,
   addHipRoof,
   addLightTower,
+  CONCOURSE_ARCHES,
   CONCRETE,
   createStandPlan,
   type FoulLineLengths,
   LIT_GLASS,
   PALE_STONE,
   RED_BRICK,
+  RED_SEATS,
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const RED_SEATS: Surface = {color: 0xdc3038, material: 'plaster'};
 const BLACK_STEEL: Surface = {color: 0x3c4448, material: 'plaster'};
 const CANOPY: Surface = {color: 0xc8ccd0, material: 'roof'};
-const BRICK_ARCHES: WindowGridStyle = {shape: 'round', spacing: 2.6, storeyHeight: 4.2, fill: [0.6, 0.72], frame: PALE_STONE, hasBars: true};
 
 /** Home plate is in the far corner, so that the bowl opens towards the camera. */
 const HOME_PLATE = {x: -6, z: -6, yaw: -90};
@@ -52,14 +52,14 @@ function addGrandstand(builder: Builder): void {
 }
 
 function addGateTower(builder: Builder): void {
-  addBlock(builder, RED_BRICK, {plan: createRectangle(5.4, 5.4), height: 10, cornice: PALE_STONE, windows: BRICK_ARCHES});
+  addBlock(builder, RED_BRICK, {plan: createRectangle(5.4, 5.4), height: 10, cornice: PALE_STONE, windows: CONCOURSE_ARCHES});
   addHipRoof(builder, BLACK_STEEL, {width: 4.6, depth: 4.6, height: 1.2, y: 10});
   addFlagpole(builder, {height: 4, pattern: [[RED_SEATS.color]], y: 11});
 }
 
 function addBleachers(builder: Builder): void {
   for (const row of [0, 1, 2]) builder.addPrism(RED_SEATS, {plan: createOutfieldStrip(13.8 + row * 0.8, 16.2), height: 0.7, y: row * 0.7});
-  addBlock(builder, RED_BRICK, {plan: createOutfieldStrip(16.2, 16.7), height: 3.4, cornice: PALE_STONE, windows: BRICK_ARCHES});
+  addBlock(builder, RED_BRICK, {plan: createOutfieldStrip(16.2, 16.7), height: 3.4, cornice: PALE_STONE, windows: CONCOURSE_ARCHES});
 }
 
 export const buschStadium: Landmark = {

@@ -7,7 +7,6 @@ import {
   type Landmark,
   listPoints,
   mirrorPolygon,
-  type Pose,
   sampleRange,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -25,6 +24,7 @@ import {
   addPortal,
   addSpire,
   addStairs,
+  addTurret,
   addUplights,
   addWindow,
   LAWN,
@@ -39,6 +39,7 @@ const RED_TILE: Surface = {color: 0xcc5a3c, material: 'tile'};
 const HALL = {width: 22, depth: 9, height: 9.5};
 const WINDOWS: WindowGridStyle = {spacing: 2, storeyHeight: 3, fill: [0.52, 0.56], frame: CAST_STONE, hasBars: true};
 const TOWER_POSITION = {x: 11, z: 3};
+const CORNER_TURRET = {radius: 0.75, height: 3.6, capHeight: 2.6, roof: RED_TILE};
 const TERRACE = {width: 30, depth: 17, height: 1.6};
 
 function addRoundTower(builder: Builder, radius: number, height: number): void {
@@ -58,7 +59,7 @@ function addScottishTower(builder: Builder): void {
   addRoundTower(builder, 2.7, 17.5);
   addDrum(builder, CAST_STONE, {radius: 2, height: 3, y: 17.5});
   addSpire(builder, RED_TILE, {radius: 2.7, height: 6, sides: 12, finial: 'spike', y: 20.5});
-  addTurret(builder, {x: 2.4, y: 15.5, z: 1.6});
+  addTurret(builder, CAST_STONE, {...CORNER_TURRET, x: 2.4, y: 15.5, z: 1.6});
 }
 
 /** The open-topped tower, with a stair turret and a ring of pinnacles. */
@@ -66,13 +67,6 @@ function addNormanTower(builder: Builder): void {
   addRoundTower(builder, 3.1, 15.5);
   builder.repeatAround({count: 6, radius: 3.4, y: 15.5}, () => addPinnacle(builder, CAST_STONE, {height: 2.6}));
   builder.place({x: -1.6, z: -2.2}, () => addRoundTower(builder, 1.2, 20));
-}
-
-function addTurret(builder: Builder, pose: Pose): void {
-  builder.place(pose, () => {
-    builder.addLathe(CAST_STONE, {profile: listPoints([0.2, -1.2], [0.8, 0], [0.8, 3.4])});
-    builder.addCylinder(RED_TILE, {radius: 1.05, topRadius: 0, height: 2.6, y: 3.4});
-  });
 }
 
 function addGabledBay(builder: Builder): void {
@@ -103,7 +97,7 @@ function addCastle(builder: Builder): void {
   builder.mirrorX(() => {
     builder.place({x: 5.5, z: HALL.depth / 2}, () => addGabledBay(builder));
     for (const x of [3, 7.6]) addChimney(builder, CAST_STONE, {height: 6, width: 0.9, potCount: 3, x, y: 11, z: -1});
-    addTurret(builder, {x: HALL.width / 2, y: 8.5, z: -HALL.depth / 2});
+    addTurret(builder, CAST_STONE, {...CORNER_TURRET, x: HALL.width / 2, y: 8.5, z: -HALL.depth / 2});
   });
   builder.place(TOWER_POSITION, () => addScottishTower(builder));
   builder.place({...TOWER_POSITION, x: -TOWER_POSITION.x}, () => addNormanTower(builder));
