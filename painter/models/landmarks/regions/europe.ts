@@ -1,5 +1,10 @@
+export * as amsterdam from '@veduta/painter/models/landmarks/amsterdam';
+export * as brussels from '@veduta/painter/models/landmarks/brussels';
+export * as copenhagen from '@veduta/painter/models/landmarks/copenhagen';
 export * as dublin from '@veduta/painter/models/landmarks/dublin';
 export * as edinburgh from '@veduta/painter/models/landmarks/edinburgh';
 export * as london from '@veduta/painter/models/landmarks/london';
+export * as lyon from '@veduta/painter/models/landmarks/lyon';
 export * as manchester from '@veduta/painter/models/landmarks/manchester';
 export * as paris from '@veduta/painter/models/landmarks/paris';
+export * as stockholm from '@veduta/painter/models/landmarks/stockholm';

@@ -1,0 +1,34 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const amsterdam: ListedCity = {
+  id: 'amsterdam',
+  placeId: '2759794',
+  name: {en: 'Amsterdam', es: 'Ámsterdam', pt: 'Amsterdã'},
+  country: 'NL',
+  terrain: {coast: false, river: true, lake: false, relief: 'flat'},
+  hasCanals: true,
+  houseKits: ['lowCountries'],
+  streetLife: ['bicycle', 'tourBoat', 'blueTram'],
+  landmarks: [
+    {id: 'amsterdam/rijksmuseum', name: {en: 'Rijksmuseum'}},
+    {id: 'amsterdam/westerkerk', name: {en: 'Westerkerk'}},
+    {
+      id: 'amsterdam/deGooyer',
+      name: {en: 'De Gooyer Windmill', es: 'Molino De Gooyer', fr: 'Moulin De Gooyer', de: 'Windmühle De Gooyer', it: 'Mulino De Gooyer', pt: 'Moinho De Gooyer'},
+    },
+  ],
+  neighborhoods: [
+    {name: 'Jordaan', lat: 52.377, lon: 4.881, character: 'oldTown'},
+    {name: 'Grachtengordel', lat: 52.367, lon: 4.887, character: 'waterfront'},
+    {name: 'De Wallen', lat: 52.373, lon: 4.898, character: 'nightlife'},
+    {name: 'De Pijp', lat: 52.354, lon: 4.895, character: 'nightlife'},
+    {name: 'Museumkwartier', lat: 52.356, lon: 4.878, character: 'leafy'},
+    {name: 'Plantage', lat: 52.366, lon: 4.913, character: 'leafy'},
+    {name: 'Oud-West', lat: 52.365, lon: 4.868, character: 'oldTown'},
+    {name: 'Westerpark', lat: 52.386, lon: 4.874, character: 'leafy'},
+    {name: 'Zuidas', lat: 52.338, lon: 4.873, character: 'towers'},
+    {name: 'Oostelijk Havengebied', lat: 52.374, lon: 4.938, character: 'waterfront'},
+    {name: 'IJburg', lat: 52.355, lon: 4.998, character: 'waterfront'},
+    {name: 'Watergraafsmeer', lat: 52.351, lon: 4.935, character: 'leafy'},
+  ],
+};

@@ -1,0 +1,72 @@
+import {
+  addVectors,
+  type Builder,
+  createArc,
+  createCircle,
+  getCosine,
+  getSine,
+  type Landmark,
+  liftOutline,
+  listPoints,
+  type Point3,
+  sampleRange,
+  type Surface,
+} from '@veduta/painter/models/kit';
+import {LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
+
+const POLISHED_STEEL: Surface = {color: 0xd6dee8, material: 'gloss'};
+const TUBE_STEEL: Surface = {color: 0xaab4c0, material: 'gloss'};
+const SPARKLE: Surface = {color: 0xf4f8ff, material: 'lamp', emission: 1};
+
+const SPHERE_RADIUS = 3.7;
+/** An iron crystal's cubic cell, standing on one corner. This is the length of its vertical diagonal. */
+const DIAGONAL = 31;
+const RING_RADIUS = (DIAGONAL * Math.SQRT2) / 3;
+const BOTTOM: Point3 = [0, 6, 0];
+const CENTER = addVectors(BOTTOM, [0, DIAGONAL / 2, 0]);
+const TOP = addVectors(BOTTOM, [0, DIAGONAL, 0]);
+/** Turns the cell so that no sphere hides another. */
+const CELL_YAW = 10;
+/** The six outer corners, alternately low and high. */
+const RING = sampleRange(6, (_fraction, index) => {
+  const yaw = CELL_YAW + index * 60;
+  return addVectors(BOTTOM, [RING_RADIUS * getSine(yaw), (DIAGONAL * (1 + (index % 2))) / 3, RING_RADIUS * getCosine(yaw)]);
+});
+
+function addAtom(builder: Builder, [x, y, z]: Point3, hasWindows: boolean): void {
+  builder.place({x, y, z}, () => {
+    builder.addSphere(POLISHED_STEEL, {radius: SPHERE_RADIUS});
+    builder.repeatAround({count: 3}, () => {
+      builder.addTrim(() => builder.addWire(TUBE_STEEL, {path: liftOutline(createCircle(SPHERE_RADIUS)), thickness: 0.1, isClosed: true}));
+      builder.addFeature(() => createCircle(SPHERE_RADIUS, 10).forEach(point => builder.addSphere(SPARKLE, {radius: 0.15, x: point[0], y: point[1]})));
+    });
+    if (hasWindows) builder.addFeature(() => builder.addLathe(LIT_GLASS, {profile: createArc({radius: SPHERE_RADIUS + 0.06, startAngle: 0, endAngle: 14, pointCount: 3})}));
+  });
+}
+
+/** The forked leg and the escape stair under a low sphere. */
+function addBipod(builder: Builder): void {
+  const height = RING[0][1] - SPHERE_RADIUS + 0.6;
+  builder.mirrorX(() => builder.addTube(TUBE_STEEL, {path: listPoints([3.2, 0, 0], [0.5, height, 0]), radii: [0.35, 0.7]}));
+  const flights = sampleRange(8, (fraction, index): Point3 => [index % 2 === 0 ? -1 : 1, fraction * height, 0]);
+  builder.addFeature(() => builder.addWire(TUBE_STEEL, {path: flights, thickness: 0.2, depth: 0.8}));
+}
+
+export const atomium: Landmark = {
+  site: 'ground',
+  apron: 'garden',
+  floodlight: 0x7890d0,
+  maxHiddenFraction: 0.1,
+  yaws: [0],
+  build(builder) {
+    builder.addCylinder(LIT_GLASS, {radius: 5.4, height: 1.8});
+    builder.addCylinder(WHITE_PAINT, {radius: 6, topRadius: 5, height: 0.6, y: 1.8});
+    builder.addTube(TUBE_STEEL, {path: [BOTTOM, TOP], radius: 0.85});
+    for (const center of [BOTTOM, CENTER, TOP, ...RING]) addAtom(builder, center, center === TOP || center === CENTER);
+    RING.forEach((corner, index) => {
+      for (const end of [CENTER, RING[(index + 1) % RING.length], index % 2 === 0 ? BOTTOM : TOP]) builder.addTube(TUBE_STEEL, {path: [corner, end], radius: 0.65});
+    });
+    builder.repeatAround({count: 3, radius: RING_RADIUS, yaw: CELL_YAW}, () => addBipod(builder));
+    builder.addLight({radius: 18, color: 0xb8ccff, y: 4, z: 8});
+  },
+};

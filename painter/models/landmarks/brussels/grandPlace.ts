@@ -1,0 +1,90 @@
+import {type Builder, createCircle, createRectangle, createStar, insetPolygon, type Landmark, scalePolygon, type Surface} from '@veduta/painter/models/kit';
+import {
+  addArcade,
+  addBalustrade,
+  addBand,
+  addBlock,
+  addCrenellations,
+  addDrum,
+  addFigure,
+  addPinnacle,
+  addPortal,
+  addRange,
+  addRelief,
+  addSpire,
+  addTurret,
+  addUplights,
+  addWindowGrid,
+  DARK_OPENING,
+  GOLD,
+  LAWN,
+  MARBLE,
+  SLATE,
+} from '@veduta/painter/models/parts';
+
+const GOBERTANGE_STONE: Surface = {color: 0xe4dac4, material: 'stone'};
+const BEGONIA_RED: Surface = {color: 0xd8303c, material: 'foliage'};
+const BEGONIA_YELLOW: Surface = {color: 0xf8c838, material: 'foliage'};
+const BEGONIA_WHITE: Surface = {color: 0xfff2e0, material: 'foliage'};
+
+const HALL = {width: 28, depth: 9, height: 12};
+const HALL_PLAN = createRectangle(HALL.width, HALL.depth);
+const SHAFT = {plan: createRectangle(5.2, 5.2), height: 27};
+/** The tower stands off-centre, because the right wing was built later and shorter. */
+const TOWER_X = 2;
+const LANTERNS = [
+  {radius: 2.5, height: 6.4, y: 27},
+  {radius: 1.95, height: 5.6, y: 33.4},
+  {radius: 1.45, height: 4.6, y: 39},
+];
+const SPIRE = {radius: 1.4, height: 9, y: 43.6};
+
+function addTower(builder: Builder): void {
+  addBlock(builder, GOBERTANGE_STONE, {...SHAFT, cornice: MARBLE, windows: {spacing: 1.9, storeyHeight: 5.2, fill: [0.42, 0.7], shape: 'pointed', frame: MARBLE}});
+  for (const y of [10.6, 15.8, 21]) addBand(builder, MARBLE, {plan: SHAFT.plan, y});
+  addPortal(builder, MARBLE, {width: 3.8, height: 5.2, shape: 'pointed', z: 2.7});
+  builder.repeatAt(SHAFT.plan, () => addTurret(builder, MARBLE, {radius: 0.6, height: SHAFT.height + 3.4, capHeight: 3.8}));
+  for (const {radius, height, y} of LANTERNS) {
+    const gallery = createCircle(radius + 0.35, 8);
+    addDrum(builder, MARBLE, {radius, height, sides: 8, glass: DARK_OPENING, y});
+    addBalustrade(builder, MARBLE, {plan: gallery, y: y + height});
+    builder.repeatAt(gallery, () => addPinnacle(builder, GOBERTANGE_STONE, {height: 4.4, radius: 0.26, y: y + height - 1.4}));
+  }
+  addSpire(builder, GOBERTANGE_STONE, {...SPIRE, ribs: MARBLE});
+  addFigure(builder, GOLD, {height: 3.4, hasWings: true, rightArm: 'raised', y: SPIRE.y + SPIRE.height - 0.4});
+}
+
+function addTownHall(builder: Builder): void {
+  addRange(builder, GOBERTANGE_STONE, {...HALL, roof: SLATE, roofHeight: 8, cornice: MARBLE, dormerRowCount: 3});
+  builder.forEachFacade(HALL_PLAN, ({width}) => {
+    builder.addFeature(() => builder.addPanel(DARK_OPENING, {width: width - 1, height: 3}));
+    for (const y of [4, 8.4]) addWindowGrid(builder, {width: width - 1.6, height: 3, storeyHeight: 3, fill: [0.55, 0.85], frame: MARBLE, hasBars: true, y});
+    addRelief(builder, MARBLE, {width: width - 1.6, height: 1.4, y: 7});
+  });
+  builder.forEachEdge(HALL_PLAN, ({width}) => addArcade(builder, MARBLE, {length: width, height: 3.6, depth: 0.8, count: Math.round(width / 1.8), shape: 'pointed', z: 0.45}));
+  addCrenellations(builder, MARBLE, {plan: insetPolygon(HALL_PLAN, -0.35), spacing: 0.9, y: HALL.height});
+  builder.repeatAt(HALL_PLAN, () => addTurret(builder, MARBLE, {radius: 0.85, height: HALL.height + 3.6, capHeight: 5, finial: 'spike'}));
+  builder.place({x: TOWER_X, z: 2.9}, () => addTower(builder));
+  addUplights(builder, {plan: HALL_PLAN, color: 0xe080ff});
+}
+
+function addFlowerCarpet(builder: Builder): void {
+  const plan = createRectangle(24, 8);
+  [LAWN, BEGONIA_WHITE, BEGONIA_RED].forEach((surface, layer) => builder.addPrism(surface, {plan: insetPolygon(plan, layer * 0.4), height: 0.15 + layer * 0.04}));
+  builder.repeatAlong({length: 21, count: 3}, () =>
+    [BEGONIA_YELLOW, LAWN, BEGONIA_WHITE, BEGONIA_RED].forEach((surface, layer) =>
+      builder.addPrism(surface, {plan: scalePolygon(createStar(3, 2.1, 8), 1 - layer * 0.24), height: 0.28 + layer * 0.04}),
+    ),
+  );
+}
+
+export const grandPlace: Landmark = {
+  site: 'ground',
+  apron: 'plaza',
+  floodlight: 0xffe6c8,
+  maxHiddenFraction: 0.06,
+  build(builder) {
+    builder.place({z: -5}, () => addTownHall(builder));
+    builder.place({z: 6}, () => addFlowerCarpet(builder));
+  },
+};
