@@ -20,7 +20,7 @@ const ROOF_ALLOWANCE = 13;
 /** Composes a town as frontal rows of flat scenery. The sights are fixed first; then the rows are added from the back to the front. */
 export function composeRows({brief, town, wind, random}: StagingInput): StagedScene {
   const draft = new RowsDraft(town, brief.phrase, wind, random);
-  const plan = chooseRowPlan(town, brief.seed, random);
+  const plan = chooseRowPlan(town, getVariantIndex(brief), random);
   const sights = stageSights(town, plan, brief.seed, random);
   const getLandPaper = chooseLandPapers(town, random);
   const framing = FRAMINGS[getVariantIndex(brief) % FRAMINGS.length];

@@ -80,15 +80,15 @@ const addRoad: AddForeground = (draft, {level, getLandPaper}) => {
     }
   }
   const nearDirection = town.transport.drivesOnLeft ? -1 : 1;
-  addTrafficLane(draft, {getHeight: () => top - 3, direction: -nearDirection, scale: 2.5});
-  addTrafficLane(draft, {getHeight: () => top - 7.8, direction: nearDirection, scale: 2.9});
+  addTrafficLane(draft, {getHeight: () => top - 3, direction: -nearDirection, scale: 3});
+  addTrafficLane(draft, {getHeight: () => top - 7.8, direction: nearDirection, scale: 3.6});
   addLandSheets(draft, top - ROAD_HEIGHT + 1, getLandPaper, (getHeight, index) => index > 0 && addShrubs(draft, getHeight));
 };
 
 const addFields: AddForeground = (draft, {level, getLandPaper}) => {
   const crops = draft.town.biome === 'desert' ? [] : draft.random.shuffleItems(draft.town.vegetation.crops);
   const getPaper: LandPapers = index => (index % 3 === 0 || crops.length === 0 ? getLandPaper(index + 2) : getCropPaper(crops[index % crops.length]));
-  addLandSheets(draft, level + 0.4, getPaper, (getHeight, index) => index % 3 === 1 && addHerd(draft, getHeight, 2.6 + index * 0.4));
+  addLandSheets(draft, level + 0.4, getPaper, (getHeight, index) => index % 3 === 1 && addHerd(draft, getHeight, 3 + index * 0.4));
 };
 
 const addHarbour: AddForeground = (draft, {level, sights, getLandPaper}) => {

@@ -86,7 +86,7 @@ const createAvenue: CreatePlan = input => ({
 
 /** The leading sight stands near and to one side, with open parkland beside it. */
 const createGreen: CreatePlan = input => ({
-  rows: [createLevelRow(input, 31, 0.9, 1), createLevelRow(input, 20, 1.2, 0.5), createLevelRow(input, 8, 1.6, 0.1), createPromenade(1.4, 0)],
+  rows: [createLevelRow(input, 31, 0.9, 1), createLevelRow(input, 20, 1.2, 0.5), createLevelRow(input, 8, 1.6, 0.1), createPromenade(1.6, 0.4)],
   promenadeLevel: -31,
   lead: {rowIndex: 2, x: input.side * 28},
 });
@@ -140,7 +140,7 @@ function listSuitablePlans(town: Town): CreatePlan[] {
     [createSquare, !isListed],
     [createVista, true],
     [createSlope, hasSlopes],
-    [createGreen, !hasSite(town, 'span')],
+    [createGreen, !hasSite(town, 'span') && (town.size !== 'city' || isListed || town.character === 'leafy')],
     [createHeadland, (terrain.coast || terrain.lake) && !isListed && sights.length === 1],
     [createAvenue, true],
     [createValley, hasSlopes],
@@ -149,15 +149,15 @@ function listSuitablePlans(town: Town): CreatePlan[] {
 }
 
 /** Consecutive seeds take the town's plans in turn, and mirror them on the next round. */
-export function chooseRowPlan(town: Town, seed: number, random: Random): RowPlan {
+export function chooseRowPlan(town: Town, variantIndex: number, random: Random): RowPlan {
   const plans = listSuitablePlans(town);
   const isFlat = town.terrain.relief === 'flat';
   function createUndulation(): Crest {
     const offset = random.nextBetween(0, FULL_TURN_DEGREES);
     return x => (isFlat ? 0.7 : 2.6) * getSine(x * 3.6 + offset);
   }
-  const planIndex = seed % plans.length;
-  const side = (planIndex + Math.floor(seed / plans.length)) % 2 === 0 ? 1 : -1;
+  const planIndex = variantIndex % plans.length;
+  const side = (planIndex + Math.floor(variantIndex / plans.length)) % 2 === 0 ? 1 : -1;
   const plan = plans[planIndex]({side, createUndulation, isFlat});
 
   const nearLevel = hasSite(town, 'waterfront') ? Math.max(plan.promenadeLevel, WATERFRONT_LEVEL) : plan.promenadeLevel;

@@ -6,19 +6,19 @@ import {areOverlapping, getSightExtent, type StagedSight} from '@veduta/painter/
 import type {Town} from '@veduta/painter/compose/town/town';
 import {WINDMILL_HUB} from '@veduta/painter/models/ground/fixtures/farm';
 import type {FixtureId} from '@veduta/painter/models/ground/fixtures/registry';
-import {FERRIS_WHEEL_HUB, FERRIS_WHEEL_SYMMETRY_ANGLE} from '@veduta/painter/models/ground/fixtures/rotors';
-import type {Range} from '@veduta/painter/models/kit';
+import {FERRIS_WHEEL_HUB} from '@veduta/painter/models/ground/fixtures/rotors';
+import {FULL_TURN_DEGREES, type Range} from '@veduta/painter/models/kit';
 
 interface SideAttraction {
   id: FixtureId;
-  /** A part that turns by `angle` degrees per loop, about a hub at this height. */
-  rotor?: {id: FixtureId; height: number; angle: number};
+  /** A part that turns about a hub at this height. */
+  rotor?: {id: FixtureId; height: number};
 }
 
 const SIDE_ATTRACTIONS = {
   barn: {id: 'barn'},
-  windmill: {id: 'windmill', rotor: {id: 'windmillSails', height: WINDMILL_HUB[1], angle: 180}},
-  ferrisWheel: {id: 'ferrisWheelStand', rotor: {id: 'ferrisWheel', height: FERRIS_WHEEL_HUB[1], angle: FERRIS_WHEEL_SYMMETRY_ANGLE}},
+  windmill: {id: 'windmill', rotor: {id: 'windmillSails', height: WINDMILL_HUB[1]}},
+  ferrisWheel: {id: 'ferrisWheelStand', rotor: {id: 'ferrisWheel', height: FERRIS_WHEEL_HUB[1]}},
 } satisfies Record<string, SideAttraction>;
 
 const SCALE = 2;
@@ -42,6 +42,7 @@ export function addSideAttraction(draft: RowsDraft, row: Row, sights: readonly S
   const y = Math.min(...sampleCrest(row.getHeight, [x - HALF_WIDTH / 2, x + HALF_WIDTH / 2]), ...(rotor ? [] : sampleCrest(row.getHeight, getExtent(x)))) - FOOTING_DEPTH;
   const z = draft.claimDepth(10 * SCALE);
   draft.addObject({type: 'fixture', id}, {x, y, z, scale: SCALE});
-  if (rotor) draft.addMover({type: 'fixture', id: rotor.id}, {type: 'spin', position: [x, y + rotor.height * SCALE, z + 4 * SCALE], yaw: 0, angle: rotor.angle}, SCALE);
+  // A moving piece carries its shadow with it, so only a whole turn loops.
+  if (rotor) draft.addMover({type: 'fixture', id: rotor.id}, {type: 'spin', position: [x, y + rotor.height * SCALE, z + 4 * SCALE], yaw: 0, angle: FULL_TURN_DEGREES}, SCALE);
   return [getExtent(x)];
 }

@@ -6,7 +6,7 @@ import {areOverlapping, getProtectedLevel, getSightExtent, getSightTop, type Mea
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {Sight} from '@veduta/painter/compose/town/sights';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {DEFAULT_YAWS, interpolate, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
+import {DEFAULT_YAWS, getCosine, interpolate, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
 
 /** A sight grows until it reaches one of these limits. Lengths are in view units. */
 interface SizeLimits {
@@ -26,11 +26,11 @@ const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];
 const POSITION_COUNT = 15;
 /** Indices into the standing sights, so that the best known takes the plan's leading position most often. */
 const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
-/** At this yaw a building shows a side as well, like a folded card, and a bridge shows the portals of its towers. */
+/** At this yaw a building shows a side as well, like a folded card. */
 const OBLIQUE_YAW = 28;
 const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
-/** All the spans of a picture fit in `height`. */
-const SPANS = {height: 46, maxStretch: 1.2};
+/** All the spans of a picture fit in `height`. At this yaw a bridge faces the lamp and shows the portals of its towers. */
+const SPANS = {height: 46, maxStretch: 1.2, yaw: -46};
 const COSTS = {shrinking: 6, hiding: 60, offCourse: 0.035, wrongRow: 0.5, crowding: 0.9, collision: 100};
 
 function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
@@ -44,14 +44,14 @@ function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPl
 }
 
 /** Spans cross the water in front of the town, each further one above the last. */
-function stageSpan(sight: Sight, index: number, count: number, {rows, lead}: RowPlan): StagedSight {
+function stageSpan(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
   const spanLength = sight.landmark.site === 'span' ? sight.landmark.length[1] : undefined;
   const reference = {type: 'landmark', id: sight.reference.id, spanLength, hasRamps: false} as const;
-  const measured = measureSight({...sight, reference}, lead.x > 0 ? OBLIQUE_YAW : -OBLIQUE_YAW);
+  const measured = measureSight({...sight, reference}, SPANS.yaw);
   const {left, right, top} = measured.silhouette;
   const maxScaleY = SPANS.height / count / top;
-  const scaleX = Math.min(maxScaleY, (SAFE_VIEW.right - 0.5) / Math.max(-left, right));
-  const scaleY = Math.min(maxScaleY, scaleX * SPANS.maxStretch);
+  const scaleX = Math.min(maxScaleY / getCosine(SPANS.yaw), (SAFE_VIEW.right - 0.5) / Math.max(-left, right));
+  const scaleY = Math.min(maxScaleY, scaleX * getCosine(SPANS.yaw) * SPANS.maxStretch);
   const y = SAFE_VIEW.bottom - PIER_BOTTOM * scaleY + 0.2 + (index * SPANS.height * 0.75) / count;
   return {...measured, x: 0, y, scaleX, scaleY, rowIndex: rows.length + count - index};
 }

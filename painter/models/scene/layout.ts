@@ -22,6 +22,7 @@ const layoutObjectSchema = z.object({
   y: z.number(),
   z: z.number(),
   yaw: z.number(),
+  pitch: z.number().optional(),
   scale: z.union([z.number().positive(), pointSchema]),
 });
 export type LayoutObject = z.infer<typeof layoutObjectSchema>;

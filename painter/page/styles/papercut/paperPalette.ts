@@ -24,7 +24,7 @@ const BACKLIGHTS = [0xffa850, 0xff9068, 0xffc070];
 /** The ramp of a fair day starts with the sun's own colour, which only the sun and a hot day's sky may have. */
 function chooseSkyPapers({weather, brief}: SceneContext, ramp: Color[]): Color[] {
   if (brief.phrase.time !== 'day' || weather.overcast >= 0.5 || weather.haze > 0) return ramp;
-  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [mixColors(ramp[1], ramp[2], 0.45), mixColors(ramp[2], ramp[3], 0.15), mixColors(ramp[2], ramp[3], 0.6)];
+  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [0.1, 0.45, 0.8].map(fraction => mixColors(ramp[2], ramp[3], fraction));
   return [...innerPapers, ...ramp.slice(innerPapers.length)];
 }
 

@@ -1,5 +1,6 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {drawPixelAir} from '@veduta/painter/page/styles/pixel/air/pixelAir';
+import {prepareNamePlate} from '@veduta/painter/page/styles/pixel/namePlate';
 import {GRID_SIZE, snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
 import {preparePixelSky} from '@veduta/painter/page/styles/pixel/sky/pixelSky';
@@ -22,6 +23,7 @@ export const PIXEL: StyleDefinition = {
     stage.passes.shareUniforms(createPaletteUniforms(stage));
     const {drawSky, drawNearClouds} = preparePixelSky(stage);
     const drawTown = preparePixelTown(stage);
+    const drawNamePlate = prepareNamePlate(stage);
     let drawnStep: number | undefined;
     return phase => {
       const step = Math.floor(phase * STEPS_PER_LOOP + 0.25) % STEPS_PER_LOOP;
@@ -33,6 +35,7 @@ export const PIXEL: StyleDefinition = {
       drawTown(steppedPhase);
       drawNearClouds(steppedPhase);
       drawPixelAir(stage, steppedPhase);
+      drawNamePlate?.(steppedPhase);
     };
   },
 };

@@ -18,18 +18,19 @@ uniform float uFrontDepth;
 
 bool isLandform(Surface surface) {
   bool isGroundCover = surface.material == MATERIAL_ROCK || surface.material == MATERIAL_GRASS || surface.material == MATERIAL_SNOW;
-  return isGroundCover && (surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP);
+  return isGroundCover && surface.normal.y < 0.9 && (surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP);
 }
 
-// Evens out a landform's facets, so that each of its sheets has one tone.
+// Evens out a landform's facets, so that each of its sheets has one tone, or three where it is creased rock.
 vec3 getContourColor(Surface surface, float contourIndex) {
   float luminance = surface.material == MATERIAL_SNOW ? 0.94 : surface.material == MATERIAL_ROCK ? 0.62 : 0.5;
-  return surface.color / getLuminance(surface.color) * (luminance + 0.06 * mod(contourIndex, 2.0));
+  float crease = surface.material == MATERIAL_ROCK ? 0.07 * clamp(round(surface.normal.x * 2.4), -1.0, 1.0) : 0.0;
+  return surface.color / getLuminance(surface.color) * (luminance + 0.06 * mod(contourIndex, 2.0) - crease);
 }
 
 // Faces that turn away from the lamp are cut from a darker paper.
 float getFoldShade(vec3 normal) {
-  return normal.x > 0.6 || normal.y < -0.6 ? 0.8 : normal.x < -0.6 ? 0.9 : 1.0;
+  return normal.x > 0.6 || normal.y < -0.6 ? 0.8 : normal.x < -0.8 ? 0.88 : 1.0;
 }
 
 vec3 applyWinter(vec3 color, Surface surface) {
@@ -74,7 +75,8 @@ void main() {
   vec3 color = isLandform(surface) ? getContourColor(surface, contourIndex) : surface.color * getFoldShade(surface.normal);
   color = applyLight(applyWinter(mix(color, PULP_COLOR, 0.06), surface), surface);
   if (surface.material == MATERIAL_WATER) {
-    vec3 mirroredSky = mix(uSkyPapers[7], uSkyPapers[2], smoothRamp(0.3, 0.9, getLuminance(surface.color)));
+    float lightness = smoothRamp(0.3, 0.9, getLuminance(surface.color)) * 2.0;
+    vec3 mirroredSky = mix(mix(uSkyPapers[7], uSkyPapers[4], saturate(lightness)), uSkyPapers[2], saturate(lightness - 1.0));
     // Teal and a warm sky would mix to grey, so at dawn and dusk the water takes the sky's colours.
     color = mix(color, mirroredSky, uSkyPapers[3].r > uSkyPapers[3].g ? 0.88 : 0.45);
   }

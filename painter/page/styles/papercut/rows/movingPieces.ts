@@ -12,7 +12,7 @@ import cutoutShader from '@veduta/painter/page/styles/papercut/cutouts/cutout.gl
 import {renderLayeredPaper} from '@veduta/painter/page/styles/papercut/rows/layerPaper';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** A mover's place on the sheet from which a video's moving pieces are drawn. */
+/** A mover's position on the sheet from which a video's moving pieces are drawn. */
 interface Piece {
   mover: SceneMover;
   mesh: Mesh;

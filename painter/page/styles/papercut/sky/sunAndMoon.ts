@@ -1,6 +1,6 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
-import {type Color, createArc, createCircle, FULL_TURN_DEGREES, getCosine, listPoints, mixColors, movePolygon, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
+import {type Color, createArc, createCircle, FULL_TURN_DEGREES, getCosine, getSine, listPoints, mixColors, movePolygon, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, getSwingAngle} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
@@ -31,7 +31,7 @@ function chooseSunPapers({time, warmth}: WeatherPhrase): readonly Color[] {
   return warmth === 'hot' || warmth === 'freezing' ? SUN_PAPERS[warmth] : SUN_PAPERS.day;
 }
 
-/** A disc on two wheels of rays, which turn against each other by one ray per loop. Through fog or haze it has no rays. */
+/** A disc on two wheels of rays, which turn to and fro against each other. Through fog or haze it has no rays. */
 export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | null {
   const {weather, layout, brief} = stage;
   if (weather.sunVisibility === 0) return null;
@@ -55,7 +55,7 @@ export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | 
     {outlines: [createCircle(radius * 0.76, 72)], color: center, lift: 0.35},
   ]);
   return phase => {
-    wheels.forEach((drawWheel, index) => drawWheel([{...disc, angle: ((index === 0 ? phase : 0.5 - phase) * 2 * Math.PI) / rayCount}]));
+    wheels.forEach((drawWheel, index) => drawWheel([{...disc, angle: ((index + (1 - 2 * index) * getSine(FULL_TURN_DEGREES * phase)) * Math.PI) / rayCount}]));
     drawDisc([disc]);
   };
 }

@@ -16,8 +16,10 @@ float getLightStep(Surface surface, vec2 cell) {
     return clamp(floor(facing * 2.3 - 0.85 + getLeafPattern(cell) - (isInShadow ? 0.5 : 0.0)), -2.0, 1.0);
   }
   if (surface.material == MATERIAL_PLINTH) return step(-0.2, facing) - 1.0;
-  if (surface.material == MATERIAL_METAL) return facing < 0.12 ? -step(0.55, getLuminance(surface.color)) : step(getLuminance(surface.color), 0.55);
-  if (facing < 0.12) return surface.kind == KIND_PROP || getLuminance(surface.color) < 0.72 ? -1.0 : -2.0;
+  if (surface.material == MATERIAL_METAL && getLuminance(surface.color) > 0.38) return facing < 0.12 ? -step(0.55, getLuminance(surface.color)) : step(getLuminance(surface.color), 0.55);
+  // Two shades down a colourful ramp, a pastel would turn garish.
+  bool isPaleStone = getLuminance(surface.color) > 0.72 && surface.color.r - surface.color.b < 0.25 && surface.color.r - surface.color.g < 0.12;
+  if (facing < 0.12) return isPaleStone && surface.kind != KIND_PROP ? -2.0 : -1.0;
   if (isInShadow || facing < 0.42) return -1.0;
   return facing > 0.9 && getLuminance(surface.color) < 0.7 ? 1.0 : 0.0;
 }

@@ -7,20 +7,23 @@
 const int ROW_COUNT = 2;
 const float TONE_STEPS = 3.0;
 
-// How far a point lies below the outline of a row of lobes, in lobe radii.
+// The height of the line on which a row's lobes are centred.
+float getBaseline(float x, float row) {
+  float fromCenter = x / (uFrameArea.z * 0.5);
+  return vParameters.x + vParameters.z * fromCenter * fromCenter + vParameters.y * (0.45 * sin(x * 0.7 / vParameters.y + vParameters.x + row * 2.0) - row * 1.35);
+}
+
+// How far a point lies inside a row of lobes, in lobe radii.
 float getDepthInRow(vec2 view, float row) {
   float radius = vParameters.y * (1.0 - 0.2 * row);
-  float position = view.x / radius / 1.25;
-  float top = -99.0;
+  float spacing = radius * 1.2;
+  float depth = getBaseline(view.x, row) - view.y;
   for (float offset = -1.0; offset < 1.5; offset++) {
-    float lobe = round(position) + offset;
-    vec2 random = fract(getCellNoise(uSeedOffset + vec2(lobe, vParameters.x + row * 7.0)) * vec2(1.0, 23.0));
-    float lobeX = lobe * radius * 1.25;
-    float squaredRise = pow(radius * (0.72 + 0.5 * random.x), 2.0) - (view.x - lobeX) * (view.x - lobeX);
-    float swell = radius * (0.5 * random.y + 0.45 * sin(lobe * 0.9 + vParameters.x + row * 2.0));
-    if (squaredRise > 0.0) top = max(top, vParameters.x + vParameters.z * lobeX * lobeX / 4760.0 + swell + 0.85 * sqrt(squaredRise));
+    float lobe = round(view.x / spacing) + offset;
+    float size = 0.72 + 0.55 * getCellNoise(uSeedOffset + vec2(lobe, vParameters.x + row * 7.0));
+    depth = max(depth, radius * size - distance(view, vec2(lobe * spacing, getBaseline(lobe * spacing, row))));
   }
-  return (top - row * vParameters.y * 1.35 - view.y) / radius;
+  return depth / radius;
 }
 
 void main() {
@@ -29,7 +32,9 @@ void main() {
   float depth = 0.0;
   for (int row = 0; row < ROW_COUNT; row++) {
     depth = getDepthInRow(view, float(row));
-    if (depth > 0.0) tone = saturate(1.08 - depth * 0.55);
+    float coverAbove = smoothRamp(-0.75, 0.15, getDepthInRow(view + vec2(-0.15, 0.85) * vParameters.y, float(row)));
+    float belowBaseline = max(0.0, getBaseline(view.x, float(row)) - view.y) / vParameters.y;
+    if (depth > 0.0) tone = saturate(1.0 - 0.4 * coverAbove - 0.4 * belowBaseline);
   }
   vec3 color = mix(toDisplay(uCloudShadeColor), toDisplay(uCloudLitColor), ditherToInteger(tone * TONE_STEPS, 0.5, getCell(view)) / TONE_STEPS);
   bool isDissolved = ditherToInteger(smoothRamp(vDepth - 1.2, vDepth, depth), 1.0, getCell(view)) > 0.0;

@@ -38,7 +38,7 @@ const CLOUD_DECK: readonly Bank[] = sampleRange(5, down => ({
   fade: interpolate(0.9, 0.62, down ** 0.6),
 }));
 /** In lobe radii. A bank in the sky is thin, and one in the sea reaches down behind the next. */
-const BANK_THICKNESS = {sky: 2.6, sea: 7};
+const BANK_THICKNESS = {sky: 2.4, sea: 8};
 
 function createBankSprite({lighting, weather}: SceneContext, {y, radius, curl, fade}: Bank, phase: number): Sprite {
   const thickness = y > 0 ? BANK_THICKNESS.sky : BANK_THICKNESS.sea;
