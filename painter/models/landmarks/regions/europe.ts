@@ -1,10 +1,14 @@
 export * as amsterdam from '@veduta/painter/models/landmarks/amsterdam';
+export * as barcelona from '@veduta/painter/models/landmarks/barcelona';
 export * as brussels from '@veduta/painter/models/landmarks/brussels';
 export * as copenhagen from '@veduta/painter/models/landmarks/copenhagen';
 export * as dublin from '@veduta/painter/models/landmarks/dublin';
 export * as edinburgh from '@veduta/painter/models/landmarks/edinburgh';
+export * as lisbon from '@veduta/painter/models/landmarks/lisbon';
 export * as london from '@veduta/painter/models/landmarks/london';
 export * as lyon from '@veduta/painter/models/landmarks/lyon';
+export * as madrid from '@veduta/painter/models/landmarks/madrid';
 export * as manchester from '@veduta/painter/models/landmarks/manchester';
 export * as paris from '@veduta/painter/models/landmarks/paris';
 export * as stockholm from '@veduta/painter/models/landmarks/stockholm';
+export * as zurich from '@veduta/painter/models/landmarks/zurich';

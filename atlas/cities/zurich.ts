@@ -1,0 +1,32 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const zurich: ListedCity = {
+  id: 'zurich',
+  placeId: '2657896',
+  name: {en: 'Zurich', es: 'Zúrich', de: 'Zürich', it: 'Zurigo', pt: 'Zurique'},
+  country: 'CH',
+  terrain: {coast: false, river: true, lake: true, relief: 'hills'},
+  houseKits: ['centralEuropean'],
+  streetLife: ['blueTram', 'paddleSteamer', 'sailboat', 'bicycle'],
+  landmarks: [
+    {id: 'zurich/grossmuenster', name: {en: 'Grossmünster'}},
+    {id: 'zurich/fraumuenster', name: {en: 'Fraumünster'}},
+    {
+      id: 'zurich/operaHouse',
+      name: {en: 'Zurich Opera House', es: 'Ópera de Zúrich', fr: 'Opéra de Zurich', de: 'Opernhaus Zürich', it: 'Teatro dell’Opera di Zurigo', pt: 'Ópera de Zurique'},
+    },
+  ],
+  neighborhoods: [
+    {name: 'Niederdorf', lat: 47.374, lon: 8.545, character: 'oldTown'},
+    {name: 'Lindenhof', lat: 47.372, lon: 8.539, character: 'oldTown'},
+    {name: 'Langstrasse', lat: 47.378, lon: 8.527, character: 'nightlife'},
+    {name: 'Zürich-West', lat: 47.389, lon: 8.516, character: 'towers'},
+    {name: 'Seefeld', lat: 47.357, lon: 8.554, character: 'waterfront'},
+    {name: 'Enge', lat: 47.362, lon: 8.531, character: 'waterfront'},
+    {name: 'Wollishofen', lat: 47.342, lon: 8.531, character: 'waterfront'},
+    {name: 'Hottingen', lat: 47.37, lon: 8.562, character: 'leafy'},
+    {name: 'Fluntern', lat: 47.379, lon: 8.561, character: 'leafy'},
+    {name: 'Wipkingen', lat: 47.394, lon: 8.526, character: 'leafy'},
+    {name: 'Oerlikon', lat: 47.41, lon: 8.545, character: 'towers'},
+  ],
+};
