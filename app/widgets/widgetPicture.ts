@@ -42,7 +42,8 @@ export function buildTownPicture(themeName: SkyThemeName): WidgetPicture {
 export const PLACEHOLDER_PICTURE = buildPicture(TOWN_PICTURES.day, {...TOWN_CROP_TOPS, small: TOWN_CROP_TOPS.placeholder}, {color: SKY_THEMES.day.bottomInk, scrimOpacity: 0});
 
 /** Positions the whole picture in a clipping box of `boxSize`, so that the box shows the crop. A box that is taller than wide shows more of the picture. */
-export function getImageFrame({cropTop}: WidgetImage, boxSize: Size): Size & {top: number} {
-  const height = boxSize.width / SCENE_ASPECT_RATIO;
-  return {width: boxSize.width, height, top: -Math.min(cropTop * height, height - boxSize.height)};
+export function getImageFrame({cropTop}: WidgetImage, boxSize: Size): Size & {left: number; top: number} {
+  const width = Math.max(boxSize.width, boxSize.height * SCENE_ASPECT_RATIO);
+  const height = width / SCENE_ASPECT_RATIO;
+  return {width, height, left: (boxSize.width - width) / 2, top: -Math.min(cropTop * height, height - boxSize.height)};
 }

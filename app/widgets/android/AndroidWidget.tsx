@@ -112,7 +112,7 @@ function MediumWidget({content, size, colors}: LayoutProps & {colors: Colors}): 
 export function renderAndroidWidget(content: WidgetContent, {widgetName, width, height}: Pick<WidgetInfo, 'widgetName' | 'width' | 'height'>): WidgetRepresentation {
   const props = {content, size: {width, height}};
   if (widgetName === ANDROID_WIDGET_NAMES.small) {
-    return {light: <SmallWidget {...props} />, dark: null};
+    return <SmallWidget {...props} />;
   }
   return {light: <MediumWidget {...props} colors={COLORS.light} />, dark: <MediumWidget {...props} colors={COLORS.dark} />};
 }

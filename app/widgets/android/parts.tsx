@@ -28,11 +28,11 @@ export function ConditionSymbol({name, size, color}: {name: ConditionIconName; s
 }
 
 export function CroppedImage({image, size}: {image: WidgetImage; size: Size}): ReactElement {
-  const {width, height, top} = getImageFrame(image, size);
+  const {width, height, left, top} = getImageFrame(image, size);
   return (
     <OverlapWidget style={size}>
       {/* The native side decodes `file://` URIs, although the type omits them. */}
-      <ImageWidget image={image.source as ImageWidgetSource} imageWidth={width} imageHeight={height} style={{width, height, marginTop: top}} />
+      <ImageWidget image={image.source as ImageWidgetSource} imageWidth={width} imageHeight={height} style={{width, height, marginLeft: left, marginTop: top}} />
     </OverlapWidget>
   );
 }

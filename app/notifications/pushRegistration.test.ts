@@ -1,0 +1,53 @@
+import {watchPushRegistration} from '@veduta/app/notifications/watchNotifications';
+import {loadRuntime} from '@veduta/app/runtime/runtime';
+import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
+import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
+
+async function launchApp(services) {
+  const runtime = await loadRuntime(services);
+  watchPushRegistration(runtime);
+  await waitForBackgroundWork();
+  return runtime;
+}
+
+async function changePreferences(runtime, changes) {
+  await runtime.preferences.updateState(changes);
+  await waitForBackgroundWork();
+}
+
+function listRegistered(server, field: 'language' | 'pushToken') {
+  return server.getRequests('PUT /devices/me/push').map(request => request.body[field]);
+}
+
+test('a change of language registers again', async () => {
+  const {services, server} = await setUpTwoCities();
+  await changePreferences(await launchApp(services), {language: 'de'});
+  expect(listRegistered(server, 'language')).toEqual(['en', 'de']);
+});
+
+test('an unchanged registration is not repeated at the next launch', async () => {
+  const {services, server} = await setUpTwoCities();
+  await launchApp(services);
+  await launchApp(services);
+  expect(listRegistered(server, 'language')).toEqual(['en']);
+});
+
+test('a failed registration is retried at the next launch', async () => {
+  const {services, server} = await setUpTwoCities();
+  const runtime = await launchApp(services);
+  server.setOnline(false);
+  await changePreferences(runtime, {language: 'de'});
+  server.setOnline(true);
+
+  await launchApp(services);
+
+  expect(listRegistered(server, 'language')).toEqual(['en', 'de']);
+});
+
+test('the server has the token only while a notification is turned on', async () => {
+  const {services, server} = await setUpTwoCities();
+  const runtime = await launchApp(services);
+  await changePreferences(runtime, {areAlertsOn: true});
+  await changePreferences(runtime, {areAlertsOn: false});
+  expect(listRegistered(server, 'pushToken')).toEqual([null, 'push-token', null]);
+});

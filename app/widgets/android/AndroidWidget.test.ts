@@ -1,0 +1,83 @@
+import {AppRegistry, NativeModules} from 'react-native';
+
+import {androidWidgetHost, registerAndroidWidgetHandler} from '@veduta/app/services/phone/androidWidgetHost';
+import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
+import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
+import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
+import {buildScene, TOKYO} from '@veduta/domain/testing/buildScene';
+
+// The real library runs down to its native module, which receives the view trees.
+jest.mock('react-native-android-widget', () => {
+  const reactNative = require('react-native');
+  reactNative.NativeModules.AndroidWidget = {drawWidgetById: jest.fn(), getWidgetInfo: async widgetName => [{widgetName, widgetId: 1, width: 170, height: 170}]};
+  reactNative.Platform.OS = 'android';
+  return jest.requireActual('react-native-android-widget');
+});
+
+const TOKYO_SCENE = buildScene({place: TOKYO});
+
+const listViews = view => [view, ...view.children.flatMap(listViews)];
+const listProps = (views, name: string) => views.flatMap(view => view.props[name] ?? []);
+
+async function setUpWidget(widgetName: string) {
+  const context = await setUpTwoCities({preferences: {widgetCityId: TOKYO.id}, scenes: [TOKYO_SCENE, buildScene()]});
+  const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+  registerAndroidWidgetHandler(() => loadWidgetTimeline(context.runtime));
+  const runHeadlessTask = registerTask.mock.lastCall[1]();
+
+  async function drawWidget(widgetAction: string, size = {width: 170, height: 170}) {
+    await runHeadlessTask({widgetAction, widgetName, widgetId: 1, ...size});
+    return listViews(NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0].light);
+  }
+  return {...context, drawWidget};
+}
+
+describe.each([
+  ['SmallWeather', ['Tokyo', 'H 19° L 9°', '20°']],
+  ['MediumWeather', ['Tokyo', '20°', 'Mostly sunny', 'H 19° L 9°', '14:05 · Apple Weather']],
+])('%s', (widgetName, expectedTexts) => {
+  test('12. With a second saved city as the widget city, an added widget shows that city’s weather and latest scene', async () => {
+    const {drawWidget} = await setUpWidget(widgetName);
+    const views = await drawWidget('WIDGET_ADDED');
+    expect(listProps(views, 'text')).toEqual(expectedTexts);
+    expect(listProps(views, 'image')).toEqual([{uri: expect.stringContaining(TOKYO_SCENE.id)}]);
+  });
+
+  test('its root links to the city and has a screen reader label', async () => {
+    const {drawWidget} = await setUpWidget(widgetName);
+    const [root] = await drawWidget('WIDGET_ADDED');
+    expect(root.props).toMatchObject({
+      clickAction: 'OPEN_URI',
+      clickActionData: {uri: `veduta://weather?cityId=${TOKYO.id}`},
+      accessibilityLabel: 'Tokyo, 20°, Mostly sunny, high 19°, low 9°',
+    });
+  });
+
+  test('a periodic update after the forecast has run out only asks the user to open the app', async () => {
+    const {drawWidget, advanceMinutes} = await setUpWidget(widgetName);
+    advanceMinutes(49 * 60);
+    expect(listProps(await drawWidget('WIDGET_UPDATE'), 'text')).toEqual(['Open to refresh']);
+  });
+
+  test.each([
+    {width: 130, height: 220},
+    {width: 276, height: 260},
+    {width: 109, height: 230},
+    {width: 360, height: 120},
+  ])('the picture covers its box in a cell of %j', async size => {
+    const {drawWidget} = await setUpWidget(widgetName);
+    const box = (await drawWidget('WIDGET_RESIZED', size)).find(view => view.children[0]?.type === 'ImageWidget');
+    const {width, height, margin} = box.children[0].props;
+    expect(Math.max(margin.top, margin.left)).toBeLessThanOrEqual(0);
+    expect(Math.round(margin.top + height)).toBeGreaterThanOrEqual(box.props.height);
+    expect(Math.round(margin.left + width)).toBeGreaterThanOrEqual(box.props.width);
+  });
+});
+
+test('a new timeline redraws the widgets of both sizes', async () => {
+  const {getTimeline} = await setUpTwoCities();
+  const drawWidgetById = NativeModules.AndroidWidget.drawWidgetById.mockClear();
+  await androidWidgetHost.showTimeline(getTimeline());
+  await waitForBackgroundWork();
+  expect(drawWidgetById.mock.calls.map(([, widgetName]) => widgetName)).toEqual(['SmallWeather', 'MediumWeather']);
+});

@@ -1,0 +1,120 @@
+import {addMinutes} from 'date-fns';
+import {getLocales} from 'expo-localization';
+import fc from 'fast-check';
+
+import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
+import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
+import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
+import {updateCurrentCity} from '@veduta/app/weather/currentLocation';
+import {PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
+import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
+import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
+import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
+import {getForecast} from '@veduta/domain/weather/forecast';
+import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
+
+// Jest gives every asset the same id.
+jest.mock('@veduta/app/assets/widgets', () => ({TOWN_PICTURES: {day: 1, rain: 2}}));
+
+function getContentAt(timeline, date: Date) {
+  return timeline.findLast(entry => entry.date <= date).content;
+}
+
+describe('the city', () => {
+  test('a refresh with the app closed keeps the chosen city and unit on a US phone', async () => {
+    const {services, getTimeline, advanceMinutes} = await setUpTwoCities({preferences: {unit: 'C', widgetCityId: TOKYO.id}});
+    services.widgetHost.showTimeline.mockClear();
+    advanceMinutes(30);
+
+    await jest.mocked(getLocales).withImplementation(
+      () => [{languageCode: 'en', regionCode: 'US', temperatureUnit: 'fahrenheit'}],
+      async () => refreshWeatherInBackground(await loadWeatherRuntime(services)),
+    );
+
+    expect(getTimeline()[0].content.weather).toMatchObject({cityName: 'Tokyo', temperature: '20°'});
+  });
+
+  test('a deleted city falls back to the current location', async () => {
+    const {runtime, location} = await setUpTwoCities({preferences: {widgetCityId: TOKYO.id}});
+    location.permission = 'granted';
+    await updateCurrentCity(runtime);
+    await runtime.cities.removeCity(TOKYO.id);
+
+    const [{content}] = await loadWidgetTimeline(runtime);
+    expect(content.url).toBe('veduta://weather?cityId=current');
+  });
+
+  test('without a choice or a location it is the first saved city', async () => {
+    const {getTimeline} = await setUpTwoCities();
+    expect(getTimeline()[0].content.url).toBe(`veduta://weather?cityId=${PARIS.id}`);
+  });
+
+  test('without any city the widget is a placeholder', async () => {
+    const {runtime} = await setUpWeatherTest();
+    const timeline = await loadWidgetTimeline(runtime);
+    expect(timeline.map(({content}) => [content.summary, content.weather])).toEqual([['Choose a city', undefined]]);
+  });
+});
+
+describe('the picture', () => {
+  test('it is the city’s newest image', async () => {
+    const latestImage = buildSceneOn('2027-04-10');
+    const {getTimeline} = await setUpTwoCities({
+      scenes: [buildSceneOn('2027-04-09'), latestImage, buildSceneOn('2027-04-11', {kind: 'video'}), buildSceneOn('2027-04-12', {place: TOKYO})],
+    });
+    expect(getTimeline()[0].content.images.small.source).toContain(latestImage.id);
+  });
+
+  test('a city without a scene gets the town under its current sky', async () => {
+    const {getTimeline} = await setUpTwoCities({snapshot: buildSnapshot({conditionCode: 'Rain', precipIntensity: 2})});
+    expect(getTimeline()[0].content.images.small.source).toBe(TOWN_PICTURES.rain);
+  });
+
+  test('a scene that cannot be downloaded gives way to the town', async () => {
+    const {runtime, services} = await setUpTwoCities({scenes: [buildScene()]});
+    await services.files.deleteDirectory('scenes/preview');
+    jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new Error('Offline'));
+
+    const [{content}] = await loadWidgetTimeline(runtime);
+    expect(content).toMatchObject({images: {small: {source: TOWN_PICTURES.day}}, weather: {temperature: '18°'}});
+  });
+});
+
+describe('as time passes without a refresh', () => {
+  test.each(['2027-04-14T14:05:00+02:00', '2027-04-14T23:20:00+05:45'])('the entry of any minute matches the forecast fetched at %s', async fetchedAt => {
+    const snapshot = buildSnapshot({fetchedAt, temp: 55});
+    snapshot.hourly.forEach((hour, index) => (hour.temp = index));
+    snapshot.daily.forEach((day, index) => (day.high = 60 + index));
+    const timeline = (await setUpTwoCities({snapshot})).getTimeline();
+
+    fc.assert(
+      fc.property(fc.nat(50 * 60), minuteCount => {
+        const date = addMinutes(fetchedAt, minuteCount);
+        const {conditionsSource, temp, today} = getForecast(snapshot, date);
+        const expected = conditionsSource === 'outdated' ? 'Open to refresh' : `Paris, ${temp}°, Mostly sunny, high ${today.high}°, low 9°`;
+        expect(getContentAt(timeline, date).summary).toBe(expected);
+      }),
+      {examples: [[40]]},
+    );
+  });
+
+  test('a forecast temperature is not labelled as an observation', async () => {
+    const timeline = (await setUpTwoCities()).getTimeline();
+    const attributions = [59, 60].map(minuteCount => getContentAt(timeline, addMinutes(timeline[0].date, minuteCount)).weather.attribution);
+    expect(attributions).toEqual(['14:05 · Apple Weather', 'Forecast · Apple Weather']);
+  });
+
+  test('the last entry shows no weather', async () => {
+    const timeline = (await setUpTwoCities()).getTimeline();
+    expect(timeline.at(-1).content.weather).toBeUndefined();
+  });
+});
+
+test.each([
+  [-0.29, 'C'],
+  [0.3, 'C'],
+  [-17.9, 'F'],
+] as const)('%d °C reads 0° in °%s', async (temp, unit) => {
+  const {getTimeline} = await setUpTwoCities({snapshot: buildSnapshot({temp}), preferences: {unit}});
+  expect(getTimeline()[0].content.weather.temperature).toBe('0°');
+});
