@@ -31,6 +31,10 @@ float getWave(float time) {
   return 2.0 * smoothRamp(0.0, 0.5, abs(fract(time) - 0.5)) - 1.0;
 }
 
+vec2 getWave(vec2 times) {
+  return vec2(getWave(times.x), getWave(times.y));
+}
+
 // Interpolates eight colours at a `level` from 0 to 7. A chain of blends is faster than indexing in a software renderer.
 vec3 sampleRamp(vec3 ramp[8], float level) {
   vec3 color = ramp[0];

@@ -1,5 +1,6 @@
-import {hashSeed, Random} from '@veduta/painter/models/kit';
+import {Random} from '@veduta/painter/models/kit';
 import {getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
+import {pickInRotation} from '@veduta/painter/page/landscape/rotation';
 import type {Weather} from '@veduta/painter/page/light/weather';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -9,18 +10,19 @@ const OVERCAST_MOTIFS = ['billows', 'scallops', 'strata'] as const;
 const VEILED_MOTIFS = ['lines', 'waves', 'strata'] as const;
 export type SkyMotif = (typeof FAIR_MOTIFS)[number] | (typeof OVERCAST_MOTIFS)[number];
 
-/** Turns the sky's hues, in fractions of the colour wheel, and tints its horizon. */
+/** Turns the sky's hues, in fractions of the colour wheel, tints its horizon, and has a matching ink for a dark title band. */
 export interface Colorway {
   hueShift: number;
   horizonTint: number;
+  bandInk: number;
 }
 
 /** Their number shares no factor with the numbers of motifs, so twelve pictures in a row never repeat a pair. */
 const COLORWAYS: readonly Colorway[] = [
-  {hueShift: 0, horizonTint: 0xfff4d8},
-  {hueShift: -0.055, horizonTint: 0xffe8a0},
-  {hueShift: 0.035, horizonTint: 0xffd0c0},
-  {hueShift: -0.025, horizonTint: 0xffc898},
+  {hueShift: 0, horizonTint: 0xfff4d8, bandInk: 0x9c2c2c},
+  {hueShift: -0.048, horizonTint: 0xffe8a0, bandInk: 0x124c4c},
+  {hueShift: 0.035, horizonTint: 0xffd0c0, bandInk: 0x40285c},
+  {hueShift: -0.025, horizonTint: 0xffc898, bandInk: 0x1a2c54},
 ];
 
 export interface Disc {
@@ -61,15 +63,13 @@ function placeDisc({brief, layout}: DesignInput, motif: SkyMotif, random: Random
 export function designPoster(input: DesignInput): PosterDesign {
   const {brief, weather, seed} = input;
   const random = new Random(seed);
-  const sequenceNumber = hashSeed(brief.place.id) + brief.seed;
-  const motifs = listMotifs(weather);
-  const motif = motifs[sequenceNumber % motifs.length];
+  const motif = pickInRotation(brief, listMotifs(weather));
   const isDry = brief.phrase.precipitation === 'none';
   return {
     motif,
-    colorway: COLORWAYS[sequenceNumber % COLORWAYS.length],
+    colorway: pickInRotation(brief, COLORWAYS),
     cloudShape: isDry && ['lines', 'arches', 'strata'].includes(motif) ? 'streamlined' : 'cumulus',
     disc: placeDisc(input, motif, random),
-    hasDarkTitleBand: random.nextBoolean() || brief.phrase.time === 'night' || weather.frost === 1 || weather.snowCover > 0,
+    hasDarkTitleBand: random.nextBoolean(0.6) || brief.phrase.time === 'night' || weather.frost === 1 || weather.snowCover > 0,
   };
 }

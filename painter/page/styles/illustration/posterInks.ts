@@ -12,7 +12,8 @@ export interface PosterInks {
   /** The darkest ink, for outlines. */
   keyInk: Color;
   paperInk: Color;
-  /** For rules and small lettering: gold for Pro, and vermilion for Standard. */
+  bandInk: Color;
+  /** For rules and small lettering: gold for Pro, and coral for Standard. */
   accentInk: Color;
   sunInk: Color;
   sunShadeInk: Color;
@@ -27,7 +28,7 @@ export interface PosterInks {
 
 const PAPER = 0xfdf2d8;
 const KEY = 0x151c3c;
-const ACCENT_INKS = {standard: 0xe8603c, pro: 0xe4ac3c};
+const ACCENT_INKS = {standard: 0xec8458, pro: 0xe4ac3c};
 /** The turn of hue from each sky ink to the next, which keeps haze from darkening to brown. */
 const HAZE_REDDENING = 0.012;
 
@@ -77,6 +78,7 @@ export function mixPosterInks(context: SceneContext, colorway: Colorway): Poster
       .multiplyScalar(1 - 0.3 * lighting.darkness),
     paperInk: toDisplayColor(PAPER),
     accentInk: toDisplayColor(ACCENT_INKS[brief.quality]),
+    bandInk: toDisplayColor(colorway.bandInk).lerp(toDisplayColor(KEY), 0.75 * lighting.darkness),
     sunInk,
     sunShadeInk,
     cloudInk,

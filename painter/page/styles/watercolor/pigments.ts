@@ -1,7 +1,8 @@
 import {Color} from 'three';
 
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import {hashSeed, interpolate} from '@veduta/painter/models/kit';
+import {interpolate} from '@veduta/painter/models/kit';
+import {pickInRotation} from '@veduta/painter/page/landscape/rotation';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -21,19 +22,20 @@ export interface Pigments {
 /** Paper shines through even the darkest wash. */
 const MIN_TRANSMITTANCE = 0.05;
 
-/** Cobalt with rose, cerulean with yellow, ultramarine with sienna, turquoise with violet, and cobalt with viridian. */
+/** Cobalt with rose, cerulean with lemon, ultramarine with coral, turquoise with violet, and cobalt with viridian. */
 const SKY_MIXTURES = [
-  {hueShift: 0, accent: 0xf8b4d0},
-  {hueShift: -0.03, accent: 0xffe8b8},
-  {hueShift: 0.045, accent: 0xffccb8},
-  {hueShift: -0.06, accent: 0xc8b8f8},
-  {hueShift: 0.02, accent: 0xa0e8dc},
+  {hueShift: 0.015, accent: 0xf8b4d0, hasWhiteSun: false},
+  {hueShift: 0, accent: 0xfff4c8, hasWhiteSun: true},
+  {hueShift: 0.06, accent: 0xffd0d0, hasWhiteSun: true},
+  {hueShift: -0.022, accent: 0xc8b8f8, hasWhiteSun: false},
+  {hueShift: 0.035, accent: 0xa8e8e4, hasWhiteSun: true},
 ];
 
 /** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
-const RAIN_HUE_CORRECTION = 0.055;
+const RAIN_HUE_CORRECTION = 0.04;
 
 const SUN_COLORS: Record<WeatherPhrase['time'], number> = {dawn: 0xffd8a8, day: 0xffe480, golden: 0xff8c40, night: 0xfff8dc};
+const WHITE_SUN_COLOR = 0xfffcf0;
 const HOT_SUN_COLOR = 0xff9830;
 
 function toDensity(displayColor: Color): Color {
@@ -50,7 +52,7 @@ function removeGrey(density: Color): Color {
 
 export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brief' | 'lighting' | 'weather'>): Pigments {
   const {time} = brief.phrase;
-  const {hueShift, accent} = SKY_MIXTURES[(hashSeed(brief.place.id) + brief.seed) % SKY_MIXTURES.length];
+  const {hueShift, accent, hasWhiteSun} = pickInRotation(brief, SKY_MIXTURES);
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
   const shift = (hueShift + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
   const skyPigments = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));
@@ -62,6 +64,9 @@ export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brie
     cloudPigment: toDensity(toDisplayColor(lighting.cloudLitColor)).lerp(skyPigments[1], skyShare),
     cloudShadePigment: toDensity(toDisplayColor(lighting.cloudShadeColor)).lerp(skyPigments[4], skyShare),
     lightPigment: removeGrey(toDensity(toDisplayColor(lighting.litTint))),
-    sunPigment: createPigment(SUN_COLORS[time]).lerp(createPigment(HOT_SUN_COLOR), time === 'night' ? 0 : weather.heat),
+    sunPigment: createPigment(time === 'day' && (hasWhiteSun || weather.fog + weather.frost >= 1) ? WHITE_SUN_COLOR : SUN_COLORS[time]).lerp(
+      createPigment(HOT_SUN_COLOR),
+      time === 'night' ? 0 : weather.heat,
+    ),
   };
 }

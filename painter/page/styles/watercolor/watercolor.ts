@@ -24,7 +24,7 @@ export const WATERCOLOR: StyleDefinition = {
     const pigments = mixPigments(stage);
     shareLandscapeUniforms(stage);
     passes.shareUniforms(toUniforms({...pigments}));
-    sharePaper(passes);
+    sharePaper(stage);
 
     const painting = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
     const background = renderSky(stage);

@@ -13,7 +13,7 @@ import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterIn
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import crystalShader from '@veduta/painter/page/styles/illustration/shapes/crystal.glsl';
 import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
-import {listBeaconSprites} from '@veduta/painter/page/styles/miniature/air/beacons';
+import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 
 /** A print has few, bold marks. */
 const RAIN = {density: 0.26, widthFactor: 1.55};

@@ -58,9 +58,9 @@ function drawLettering(context: CanvasRenderingContext2D, {brief: {place, qualit
 }
 
 /** Returns what draws the band at the foot of the poster, with the town's name and coordinates. */
-export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign, {keyInk, paperInk, accentInk, skyInks}: PosterInks): FrameDrawer {
+export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign, {keyInk, paperInk, bandInk, accentInk, skyInks}: PosterInks): FrameDrawer {
   const {passes, frame, brief, weather, seed} = stage;
-  const [bandInk, nameInk] = hasDarkTitleBand ? [keyInk, paperInk] : [paperInk, keyInk];
+  const [backgroundInk, nameInk] = hasDarkTitleBand ? [bandInk, paperInk] : [paperInk, keyInk];
 
   const texture = createViewTexture(passes, AREA, context => {
     function fillStripe(ink: Color, top: number, height: number): void {
@@ -68,7 +68,7 @@ export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign,
       context.fillRect(VIEW.left - 1, top - height, VIEW.width + 2, height);
     }
 
-    fillStripe(bandInk, TITLE_BAND_TOP, AREA.height);
+    fillStripe(backgroundInk, TITLE_BAND_TOP, AREA.height);
     [0, 2, 4, 6].forEach((level, index) => fillStripe(skyInks[level], VIEW.bottom + (4 - index) * STRIPE_HEIGHT, AREA.height));
     fillStripe(paperInk, TITLE_BAND_TOP, 0.7);
     fillStripe(accentInk, TITLE_BAND_TOP - 1.1, 0.35);

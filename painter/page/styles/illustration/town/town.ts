@@ -8,8 +8,8 @@ import ridgesShader from '@veduta/painter/page/styles/illustration/town/ridges.g
 import {createInkLookup} from '@veduta/painter/page/styles/illustration/town/townInks';
 import waterShader from '@veduta/painter/page/styles/illustration/town/water.glsl';
 import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
-import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
-import surfaceMaskShader from '@veduta/painter/page/styles/miniature/town/surfaceMask.glsl';
+import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
+import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** Prints the town and its horizon once. Returns what draws them, their water and their movers over the sky of a frame. */

@@ -1,9 +1,10 @@
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
 import type {ViewRect} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {listBeaconSprites} from '@veduta/painter/page/styles/miniature/air/beacons';
+import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 import beamShader from '@veduta/painter/page/styles/miniature/air/beam.glsl';
 import gustShader from '@veduta/painter/page/styles/miniature/air/gust.glsl';
 import haloShader from '@veduta/painter/page/styles/miniature/air/halo.glsl';
@@ -13,7 +14,7 @@ import {listMotes} from '@veduta/painter/page/styles/miniature/air/motes';
 import rainStreakShader from '@veduta/painter/page/styles/miniature/air/rainStreak.glsl';
 import rippleShader from '@veduta/painter/page/styles/miniature/air/ripple.glsl';
 import snowflakeShader from '@veduta/painter/page/styles/miniature/air/snowflake.glsl';
-import {listSmokePuffs, listVaporWisps} from '@veduta/painter/page/styles/miniature/air/vapor';
+import {listVaporWisps} from '@veduta/painter/page/styles/miniature/air/vapor';
 import vaporShader from '@veduta/painter/page/styles/miniature/air/vapor.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 

@@ -1,4 +1,4 @@
-import {getCosine, getSine, interpolate, Random} from '@veduta/painter/models/kit';
+import {getCosine, getSine, interpolate} from '@veduta/painter/models/kit';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
@@ -26,8 +26,6 @@ const VAPOR_BANKS: VaporBank[] = [
   {name: 'haze', cause: 'haze', count: 12, nearness: [-60, 10], height: [6, 62], width: 130, aspectRatio: 11, opacity: 0.36},
 ];
 
-const SMOKE_PUFF_COUNT = 12;
-
 /** Returns drifting fog, mist and haze as sprites of vapor.glsl, back to front. */
 export function listVaporWisps({weather, lighting, layout, windSign, seed}: Stage, phase: number): Sprite[] {
   const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.8));
@@ -50,26 +48,4 @@ export function listVaporWisps({weather, lighting, layout, windSign, seed}: Stag
     }),
   );
   return wisps.sort((first, second) => second.y - first.y);
-}
-
-/** Returns chimney smoke as sprites of vapor.glsl. */
-export function listSmokePuffs({meshes: [staticMesh], layout, weather: {wind}, lighting, windSign, seed, toView}: Stage, phase: number): Sprite[] {
-  const color = toDisplayColor(lighting.cloudLitColor);
-  const sources = new Random(seed).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);
-  return sources.flatMap(({position, size}, index) => {
-    const {x, y, z} = toView(position);
-    return listParticles({name: `smoke${index}`, seed, count: SMOKE_PUFF_COUNT, livesPerLoop: 1 + 2 * wind}, phase, (random, age) => {
-      const diameter = size * interpolate(1.2, 5, age);
-      return {
-        x: x + size * (windSign * interpolate(1.8, 12, wind) * age ** 1.4 + random.nextBetween(-0.7, 0.7) * age),
-        y: y + size * interpolate(8.5, 2.5, wind) * age,
-        depth: z + 1 + 4 * age,
-        width: diameter,
-        height: diameter,
-        color,
-        opacity: getLifeOpacity(age, 0.06) * (1 - age) * 0.9,
-        parameters: [random.nextBetween(0, 200), 1],
-      };
-    });
-  });
 }

@@ -1,7 +1,7 @@
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
+import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
 import cloudShadowShader from '@veduta/painter/page/styles/miniature/town/cloudShadow.glsl';
 import {FINISH_UNIFORMS} from '@veduta/painter/page/styles/miniature/town/finishes';
 import glintShader from '@veduta/painter/page/styles/miniature/town/glint.glsl';

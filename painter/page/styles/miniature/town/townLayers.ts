@@ -16,7 +16,7 @@ import lensShader from '@veduta/painter/page/styles/miniature/town/lens.glsl';
 import occlusionShader from '@veduta/painter/page/styles/miniature/town/occlusion.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import shadeTownShader from '@veduta/painter/page/styles/miniature/town/shadeTown.glsl';
-import surfaceMaskShader from '@veduta/painter/page/styles/miniature/town/surfaceMask.glsl';
+import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import wetStreetsShader from '@veduta/painter/page/styles/miniature/town/wetStreets.glsl';
 
 const WATER = ['water', 'pool'] as const;

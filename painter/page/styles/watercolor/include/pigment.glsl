@@ -78,6 +78,10 @@ float getPaintedDepth(Flow flow, Paper paper) {
   return flow.paintedDepth + paper.roughness * 3.5 + paper.tooth * 1.8;
 }
 
+float getPaintedCoverage(vec2 view) {
+  return smoothRamp(0.0, 0.22, getPaintedDepth(readFlow(view), readPaper(view)));
+}
+
 // The factor by which a backrun, which pushes pigment into a frilled rim, changes a wash. `depth` is positive inside it.
 float getBloomFactor(float depth) {
   return 1.0 - 0.36 * smoothRamp(0.0, 1.2, depth) / (1.0 + 0.08 * abs(depth)) + 0.26 / (1.0 + 2.5 * abs(depth));

@@ -9,7 +9,7 @@ import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {createStrip} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {listSmokePuffs} from '@veduta/painter/page/styles/miniature/air/vapor';
+import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import bloomShader from '@veduta/painter/page/styles/watercolor/marks/bloom.glsl';
 import {CLEAN_WATER, loadBrush, scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
 import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';

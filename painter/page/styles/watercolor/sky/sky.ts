@@ -1,4 +1,3 @@
-import {Random} from '@veduta/painter/models/kit';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
@@ -18,24 +17,25 @@ import sunShader from '@veduta/painter/page/styles/watercolor/sky/sun.glsl';
 
 /** In view units. */
 const DISC_RADIUS = 8;
+/** Above the horizon, which keeps the disc clear of most ridges. */
+const MIN_DISC_HEIGHT = 26;
 const RAINBOW_RADIUS = 60;
 const HALO_SIZE_PER_RADIUS = 7;
-/** In radians. */
-const MAX_BRUSH_ANGLE = 0.38;
 
 /** The sun rises on the right, where the light of dawn comes from. */
 function placeDisc({layout, brief, weather}: Stage): Sprite {
-  const {x, y} = layout.sky.disc;
+  const {x} = layout.sky.disc;
   const radius = DISC_RADIUS * (1 + 0.5 * weather.heat * weather.sunVisibility);
   const size = radius * HALO_SIZE_PER_RADIUS;
+  const y = Math.max(layout.sky.disc.y, getHorizonHeight(layout) + MIN_DISC_HEIGHT);
   return {x: brief.phrase.time === 'dawn' ? -x : x, y, width: size, height: size, opacity: 1 - 0.45 * weather.fog, parameters: [radius]};
 }
 
 /** Paints everything behind the town that does not move. */
 export function renderSky(stage: Stage): Layer {
-  const {passes, weather, layout, seed} = stage;
+  const {passes, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
-  const uCloudFields = renderSmoothField(passes, cloudFieldsShader, {uBrushAngle: new Random(seed).nextBetween(-MAX_BRUSH_ANGLE, MAX_BRUSH_ANGLE)});
+  const uCloudFields = renderSmoothField(passes, cloudFieldsShader);
   const sky = passes.renderLayer(skyWashShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);

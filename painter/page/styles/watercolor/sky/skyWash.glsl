@@ -4,10 +4,11 @@
 #include "../include/pigment.glsl"
 
 uniform sampler2D uCloudFields;
+uniform float uIsOval;
 
 vec3 paintGradedWash(Flow flow, float height, float activity) {
-  float level = 0.7 + 10.0 * height / (height + 125.0);
-  vec3 density = sampleRamp(uSkyPigments, level * (1.0 - 0.3 * uOvercast * activity) + 0.9 * uDarkness);
+  float level = 0.7 + 8.4 * height / (height + 78.0);
+  vec3 density = sampleRamp(uSkyPigments, level * (1.0 - 0.42 * uOvercast * activity) + 0.7 * uDarkness);
   density *= 0.68 + 0.2 * uDarkness + flow.dilution * (0.45 + 0.75 * activity) * (1.0 - 0.55 * uDarkness);
   // The accent displaces the sky's own pigment, which keeps both clean.
   float accent = smoothRamp(0.02, 0.26, flow.mixture) * (0.4 + 0.6 * activity) * (1.0 - 0.4 * uOvercast);
@@ -48,5 +49,8 @@ void main() {
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
   density = removeGrey(density, 0.16 * uOvercast);
-  fragmentColor = layPigment(density * getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22), 1.0);
+  float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22);
+  // A first, very thin wash tints the paper above an oval painting.
+  float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);
+  fragmentColor = layPigment(density * max(strength, underwash), 1.0);
 }

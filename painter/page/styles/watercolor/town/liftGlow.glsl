@@ -7,7 +7,6 @@ uniform sampler2D uGlow;
 void main() {
   Paper paper = readPaper(vView);
   float glow = sqrt(saturate(sampleLayer(uGlow, toTownUv(vView + vec2(paper.mottle, paper.roughness) * 6.0)).r * 1.6));
-  float isPainted = smoothRamp(0.0, 0.22, getPaintedDepth(readFlow(vView), paper));
   float topFade = smoothRamp(0.0, 0.08, toTownUv(vView).y);
-  fragmentColor = layPigment(ROSE * 0.5, 1.0) * glow * (0.42 + 0.25 * uFog) * isPainted * topFade;
+  fragmentColor = layPigment(ROSE * 0.5, 1.0) * glow * (0.42 + 0.25 * uFog) * getPaintedCoverage(vView) * topFade;
 }

@@ -8,7 +8,7 @@ const MIN_BEACON_DARKNESS = 0.6;
 const BEAM = {length: 150, spread: 22};
 const HALO_SIZE = 11;
 
-/** Returns the sprites of halo.glsl and beam.glsl. Two opposite beams repeat after half a turn, which takes one loop. */
+/** Returns the halos and beams of beacons. Two opposite beams repeat after half a turn, which takes one loop. */
 export function listBeaconSprites({meshes: [staticMesh], lighting, toView}: Stage, phase: number): {halos: Sprite[]; beams: Sprite[]} {
   const beacons = lighting.darkness < MIN_BEACON_DARKNESS ? [] : staticMesh.beacons;
   const halos = beacons.map(({position, color}, index) => {

@@ -1,16 +1,12 @@
 // Draws the static town into a frame: its trees sway, its windows twinkle, and lightning brightens it.
 
+#include "../include/shapes.glsl"
+
 const vec3 FLASH_COLOR = vec3(0.1, 0.11, 0.2);
 
 uniform sampler2D uTown;
 uniform sampler2D uSurfaceMask;
 uniform float uFlash;
-
-// A smooth wave with a period of 1, which is cheaper than a sine.
-vec2 getWave(vec2 time) {
-  vec2 triangle = abs(fract(time) * 2.0 - 1.0);
-  return triangle * triangle * (6.0 - 4.0 * triangle) - 1.0;
-}
 
 void main() {
   vec3 mask = sampleLayer(uSurfaceMask, toTownUv(vView)).rgb;

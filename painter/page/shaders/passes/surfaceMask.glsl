@@ -1,7 +1,7 @@
 // Writes the antialiased coverage of what changes in every frame: open water (r), foliage (g) and lit windows (b).
 
-#include "../../../shaders/include/gBuffer.glsl"
-#include "../../../shaders/include/weathering.glsl"
+#include "../include/gBuffer.glsl"
+#include "../include/weathering.glsl"
 
 void main() {
   ivec2 firstTexel = ivec2(gl_FragCoord.xy) * 2;
