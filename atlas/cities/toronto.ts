@@ -6,7 +6,7 @@ export const toronto: ListedCity = {
   name: {en: 'Toronto'},
   country: 'CA',
   terrain: {coast: false, river: false, lake: true, relief: 'flat'},
-  houseKits: ['victorian', 'highRise'],
+  houseKits: ['brownstone', 'highRise'],
   streetLife: ['redTram', 'ferry', 'sailboat'],
   landmarks: [
     {id: 'toronto/cnTower', name: {en: 'CN Tower', es: 'Torre CN', fr: 'Tour CN', pt: 'Torre CN'}},

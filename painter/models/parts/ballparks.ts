@@ -35,13 +35,15 @@ export type FoulLineLengths = readonly [left: number, right: number];
 export function addBaseballField(builder: Builder, {plan, lengths}: {plan: Polygon; lengths: FoulLineLengths}): void {
   const center = BASE_PATH_LENGTH / 2;
   const diamond = movePolygon(createRectangle(BASE_PATH_LENGTH, BASE_PATH_LENGTH), center, -center);
+  const outfield = insetPolygon(plan, 0.7);
+  const infieldGrass = insetPolygon(diamond, 0.6);
   const infield = listPoints([-0.8, 0.8], ...createArc({radius: 6, startAngle: 39, endAngle: -129, center: [center, -center]}));
-  builder.addPrism(INFIELD_CLAY, {plan, height: FIELD_HEIGHT});
+  builder.addPrism(INFIELD_CLAY, {plan, holes: [outfield], height: FIELD_HEIGHT});
+  builder.addPrism(OUTFIELD_GRASS, {plan: outfield, holes: [infield], height: FIELD_HEIGHT});
+  builder.addPrism(INFIELD_CLAY, {plan: infield, holes: [infieldGrass], height: FIELD_HEIGHT});
+  builder.addPrism(OUTFIELD_GRASS, {plan: infieldGrass, height: FIELD_HEIGHT});
   builder.addLight({radius: 24, color: STADIUM_LAMP.color, intensity: 3, x: lengths[1] * 0.4, y: 9, z: -lengths[0] * 0.4});
   builder.place({y: FIELD_HEIGHT}, () => {
-    builder.addPrism(OUTFIELD_GRASS, {plan: insetPolygon(plan, 0.7), height: 0.04});
-    builder.addPrism(INFIELD_CLAY, {plan: infield, height: 0.08});
-    builder.addPrism(OUTFIELD_GRASS, {plan: insetPolygon(diamond, 0.6), height: 0.12});
     builder.addCylinder(INFIELD_CLAY, {radius: 0.85, topRadius: 0.4, height: 0.3, x: center, z: -center});
     builder.addFeature(() => {
       builder.repeatAt(diamond, () => builder.addBox(WHITE_PAINT, {width: 0.55, height: 0.2, depth: 0.55}));

@@ -25,7 +25,7 @@ import {
 } from '@veduta/painter/models/parts';
 
 const WHITE_STUCCO: Surface = {color: 0xfbf7ee, material: 'plaster'};
-const DARK_SLATE: Surface = {color: 0x505a70, material: 'roof'};
+const DARK_SLATE: Surface = {color: 0x606c84, material: 'roof', floodlight: 0xffffff};
 const ARCHED_WINDOW = {shape: 'round', frame: MARBLE, glass: LIT_GLASS} as const;
 
 const FRONT = {width: 15, depth: 3, height: 12.4};

@@ -44,7 +44,7 @@ function addMooringMast(builder: Builder): void {
 
 export const empireStateBuilding: Landmark = {
   site: 'ground',
-  floodlight: 0x504438,
+  floodlight: 0xa08868,
   build(builder) {
     let y = 0;
     for (const {width, depth, top, floodlight} of SETBACKS) {

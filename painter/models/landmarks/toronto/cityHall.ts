@@ -1,5 +1,5 @@
 import {type Builder, createParabola, createRectangle, getCosine, getSine, type Landmark, listPoints, type Point2, sampleRange, type Surface} from '@veduta/painter/models/kit';
-import {addBlock, addDome, addGlassTower, CONCRETE, LAWN, LIT_GLASS, POOL_WATER, STEEL} from '@veduta/painter/models/parts';
+import {addBlock, addDome, addFlagpole, addGlassTower, CANADIAN_FLAG, CONCRETE, LAWN, LIT_GLASS, POOL_WATER, STEEL} from '@veduta/painter/models/parts';
 
 const RIBBED_CONCRETE: Surface = {color: 0xece4d4, material: 'concrete'};
 const OFFICE_GLASS: Surface = {color: 0x4e7c94, material: 'curtainWall'};
@@ -28,7 +28,7 @@ function addTower(builder: Builder, {radius, sweep, height}: (typeof TOWERS)[num
   const back = createCrescentEdge(radius + 1.9, sweep, 1.4);
   const front = createCrescentEdge(radius - 0.2, sweep);
   const shellPlan = [front[0], ...createCrescentEdge(radius + 0.7, sweep - 5), front[TOWER_BAY_COUNT], ...back.toReversed()];
-  addGlassTower(builder, OFFICE_GLASS, {plan: glazedPlan, height, spandrels: STEEL, storeyHeight: 1.5, litFraction: 0.6});
+  addGlassTower(builder, OFFICE_GLASS, {plan: glazedPlan, height, spandrels: STEEL, storeyHeight: 1.5, litFraction: 0.9});
   builder.addPrism(RIBBED_CONCRETE, {plan: shellPlan, height});
   builder.addPrism(RIBBED_CONCRETE, {plan: [...front, ...back.toReversed()], height: 1.4, y: height});
   builder.addFeature(() => builder.repeatAt(back, () => builder.addCylinder(RIBBED_CONCRETE, {radius: 0.22, height: height + 1.4, sides: 4})));
@@ -53,7 +53,7 @@ function addReflectingPool(builder: Builder): void {
 export const cityHall: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0x8088b0,
+  floodlight: 0xc0c8e8,
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
@@ -63,6 +63,7 @@ export const cityHall: Landmark = {
       for (const tower of TOWERS) builder.place({yaw: tower.yaw}, () => addTower(builder, tower));
       builder.place({z: -1.6}, () => addCouncilChamber(builder));
     });
+    addFlagpole(builder, {height: 9, pattern: CANADIAN_FLAG, x: -13, z: POOL.z});
     builder.place({z: POOL.z}, () => addReflectingPool(builder));
   },
 };
