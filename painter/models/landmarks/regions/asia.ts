@@ -1,1 +1,12 @@
+export * as bangkok from '@veduta/painter/models/landmarks/bangkok';
+export * as beijing from '@veduta/painter/models/landmarks/beijing';
+export * as hongKong from '@veduta/painter/models/landmarks/hongKong';
+export * as jakarta from '@veduta/painter/models/landmarks/jakarta';
+export * as kualaLumpur from '@veduta/painter/models/landmarks/kualaLumpur';
+export * as kyoto from '@veduta/painter/models/landmarks/kyoto';
+export * as osaka from '@veduta/painter/models/landmarks/osaka';
+export * as seoul from '@veduta/painter/models/landmarks/seoul';
+export * as shanghai from '@veduta/painter/models/landmarks/shanghai';
+export * as singapore from '@veduta/painter/models/landmarks/singapore';
+export * as taipei from '@veduta/painter/models/landmarks/taipei';
 export * as tokyo from '@veduta/painter/models/landmarks/tokyo';

@@ -1,0 +1,83 @@
+import {
+  addTerrain,
+  type Builder,
+  createRectangle,
+  GROUND_COVERS,
+  type GroundCover,
+  type Landmark,
+  listPoints,
+  shadeSurface,
+  smoothCurve,
+  smoothStep,
+  type Surface,
+  toDegrees,
+} from '@veduta/painter/models/kit';
+import {addTree} from '@veduta/painter/models/nature/trees';
+import {addGabledCurvedRoof, addPedestal, addStoneLantern, addTimberStorey, addTorii, GOLD, GRANITE, GREEN_COPPER, SHRINE_VERMILION} from '@veduta/painter/models/parts';
+
+const FOX_STONE: Surface = {color: 0xece8e0, material: 'stone'};
+const FOX_BIB: Surface = {color: 0xe02830, material: 'fabric'};
+const COVER: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 90, treeDensity: 0};
+
+const HILL = {width: 32, depth: 26, height: 13, z: -3};
+const TRAIL = smoothCurve(listPoints([-4, 11.5], [-1, 8.6], [4.5, 7.6], [9, 4.4], [8.4, -0.4], [4, -1.2], [0, -0.6]), 5);
+const CEDARS = listPoints([-12, 2], [-10, -4], [-7, -8], [-1, -9], [5, -8.5], [10.5, -6.5], [-8, 3.6], [-13.5, -2.5], [14, -2.5], [-3.6, 3.8]);
+
+function getHillHeight(x: number, z: number): number {
+  return HILL.height * smoothStep(1, 0.15, Math.hypot((2 * x) / HILL.width, (2 * z) / HILL.depth));
+}
+
+/** The Senbon Torii: gates so close together that they roof the trail. */
+function addGateTunnel(builder: Builder): void {
+  TRAIL.slice(1).forEach(([x, z], index) => {
+    const [previousX, previousZ] = TRAIL[index];
+    const y = getHillHeight(x, z) + 0.8;
+    builder.place({x, z, yaw: toDegrees(Math.atan2(x - previousX, z - previousZ))}, () => {
+      builder.addBox(GRANITE, {width: 3.8, height: y, depth: 1.4});
+      addTorii(builder, {height: 8, cap: shadeSurface(SHRINE_VERMILION, index % 2 === 0 ? 1.08 : 0.94), y, scale: 0.52});
+      if (index % 3 === 0) builder.addLight({radius: 7, y: y + 2});
+    });
+  });
+}
+
+function addSummitShrine(builder: Builder): void {
+  builder.addBox(GRANITE, {width: 6, height: 4, depth: 5, y: -3.6});
+  addTimberStorey(builder, SHRINE_VERMILION, {plan: createRectangle(4.6, 3.6), height: 4, y: 0.4});
+  addGabledCurvedRoof(builder, GREEN_COPPER, {width: 8, depth: 6.6, height: 3.2, gable: SHRINE_VERMILION, fascia: GOLD, y: 4.4});
+}
+
+/** A seated fox, Inari's messenger, in a votive bib. */
+function addFox(builder: Builder): void {
+  addPedestal(builder, GRANITE, {width: 2, depth: 2.6, height: 2.4});
+  builder.place({y: 2.4}, () => {
+    builder.addTube(FOX_STONE, {path: listPoints([0, 0, -0.3], [0, 1.4, 0], [0, 3, 0.3]), radii: [0.95, 0.7, 0.4]});
+    builder.addTube(FOX_STONE, {path: listPoints([0, 3.2, -0.2], [0, 3.2, 0.4], [0, 3, 1.6]), radii: [0.35, 0.58, 0.1]});
+    builder.addTube(FOX_STONE, {path: listPoints([0, 0.2, -1], [0, 1.4, -1.6], [0, 2.5, -1.5], [0, 3.6, -1.2]), radii: [0.25, 0.55, 0.5, 0.05]});
+    builder.addExtrusion(FOX_BIB, {outline: listPoints([-0.7, 2.6], [0.7, 2.6], [0, 1.2]), depth: 0.5, z: 0.7});
+    builder.mirrorX(() => {
+      builder.addCylinder(FOX_STONE, {radius: 0.26, topRadius: 0, height: 1, x: 0.33, y: 3.5, z: 0.2});
+      builder.addCylinder(FOX_STONE, {radius: 0.2, height: 1.6, x: 0.36, z: 0.75});
+    });
+  });
+}
+
+export const fushimiInari: Landmark = {
+  site: 'ground',
+  floodlight: 0xffb070,
+  maxHiddenFraction: 0.06,
+  yaws: [0],
+  build(builder) {
+    builder.place({z: HILL.z}, () => {
+      addTerrain(builder, {width: HILL.width, depth: HILL.depth, getHeight: getHillHeight, cover: COVER});
+      addGateTunnel(builder);
+      builder.place({x: -4, y: HILL.height, z: -1.5}, () => addSummitShrine(builder));
+      for (const [x, z] of CEDARS) addTree(builder, {species: 'conifer', radius: z > 0 ? 1.7 : 2.5, x, y: getHillHeight(x, z) - 0.5, z});
+    });
+    builder.place({x: -6, z: 12}, () => {
+      addTorii(builder, {height: 8, scale: 1.55});
+      builder.mirrorX(() => builder.place({x: 7.6, z: 1, yaw: -50}, () => addFox(builder)));
+      builder.addLight({radius: 14, y: 3, z: 4});
+    });
+    for (const x of [7, 11]) addStoneLantern(builder, {x, z: 11, scale: 1.2});
+  },
+};
