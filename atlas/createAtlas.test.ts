@@ -79,3 +79,7 @@ describe('a suburb', () => {
     expect(atlas.getSceneSubject({...choosePlace('Versailles'), useNearbyCity: true})).toMatchObject({place: {name: 'Paris'}, listedCityId: 'paris', neighborhood: null});
   });
 });
+
+it('gives a listed city that is chosen by name its central neighborhood', () => {
+  expect(atlas.locatePlace(choosePlace('Chicago')).neighborhood).toMatch(/Loop/);
+});

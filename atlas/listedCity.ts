@@ -99,5 +99,6 @@ export interface ListedCity {
   streetLife: StreetLifeId[];
   /** The best known first. */
   landmarks: [ListedLandmark, ListedLandmark, ListedLandmark];
+  /** The city centre first. */
   neighborhoods: ListedNeighborhood[];
 }

@@ -1,10 +1,11 @@
+import type {PlaceQuery} from '@veduta/atlas/atlas';
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {findNearest} from '@veduta/atlas/geo';
 import {findListedCityByPlaceId} from '@veduta/atlas/listedCities';
 import type {ListedNeighborhood} from '@veduta/atlas/listedCity';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
 import type {SceneSubject} from '@veduta/domain/brief';
-import type {Coordinates} from '@veduta/domain/place';
+import {type Coordinates, roundCoordinates} from '@veduta/domain/place';
 
 export type Neighborhood = NonNullable<SceneSubject['neighborhood']>;
 
@@ -27,11 +28,22 @@ export function describeDistrict(city: Entry, district: Coordinates & {name: str
   return {name: district.name, character: listed?.character ?? null};
 }
 
-export function findNeighborhood(gazetteer: Gazetteer, city: Entry, point: Coordinates): Neighborhood | null {
+function findNeighborhoodAtPoint(gazetteer: Gazetteer, city: Entry, point: Coordinates): Neighborhood | null {
   const districts = gazetteer
     .listNearby(point, {maxDistanceKm: MAX_DISTANCE_KM})
     .filter(entry => isDistrict(entry) && entry.cityIndex === city.index && !entry.isHidden)
     .map(({name, lat, lon}) => ({name: name.en, lat, lon}));
   const nearest = findListedNeighborhood(city, point, LISTED_PRIORITY_DISTANCE_KM) ?? findNearest([...listNeighborhoods(city), ...districts], point, MAX_DISTANCE_KM);
   return nearest ? describeDistrict(city, nearest) : null;
+}
+
+function isChosenByName(city: Entry, query: PlaceQuery): boolean {
+  const [cityPoint, queryPoint] = [roundCoordinates(city), roundCoordinates(query)];
+  return query.placeId !== undefined && cityPoint.lat === queryPoint.lat && cityPoint.lon === queryPoint.lon;
+}
+
+/** A listed city chosen by name gets its central neighborhood, because its gazetteer point can lie kilometres from the centre. */
+export function findNeighborhood(gazetteer: Gazetteer, city: Entry, query: PlaceQuery): Neighborhood | null {
+  const centralNeighborhood = listNeighborhoods(city).at(0);
+  return centralNeighborhood && isChosenByName(city, query) ? describeDistrict(city, centralNeighborhood) : findNeighborhoodAtPoint(gazetteer, city, query);
 }
