@@ -80,6 +80,6 @@ describe('a suburb', () => {
   });
 });
 
-it('gives a listed city that is chosen by name its central neighborhood', () => {
+it('gives a listed city that is chosen by name its best-known neighborhood', () => {
   expect(atlas.locatePlace(choosePlace('Chicago')).neighborhood).toMatch(/Loop/);
 });

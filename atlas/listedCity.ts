@@ -99,6 +99,6 @@ export interface ListedCity {
   streetLife: StreetLifeId[];
   /** The best known first. */
   landmarks: [ListedLandmark, ListedLandmark, ListedLandmark];
-  /** The city centre first. */
+  /** The best known first. */
   neighborhoods: ListedNeighborhood[];
 }

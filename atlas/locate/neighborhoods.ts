@@ -42,8 +42,8 @@ function isChosenByName(city: Entry, query: PlaceQuery): boolean {
   return query.placeId !== undefined && cityPoint.lat === queryPoint.lat && cityPoint.lon === queryPoint.lon;
 }
 
-/** A listed city chosen by name gets its central neighborhood, because its gazetteer point can lie kilometres from the centre. */
+/** A listed city chosen by name gets its best-known neighborhood, because its gazetteer point can lie kilometres from the centre. */
 export function findNeighborhood(gazetteer: Gazetteer, city: Entry, query: PlaceQuery): Neighborhood | null {
-  const centralNeighborhood = listNeighborhoods(city).at(0);
-  return centralNeighborhood && isChosenByName(city, query) ? describeDistrict(city, centralNeighborhood) : findNeighborhoodAtPoint(gazetteer, city, query);
+  const bestKnownNeighborhood = listNeighborhoods(city).at(0);
+  return bestKnownNeighborhood && isChosenByName(city, query) ? describeDistrict(city, bestKnownNeighborhood) : findNeighborhoodAtPoint(gazetteer, city, query);
 }
