@@ -6,6 +6,7 @@ import type {Coordinates} from '@veduta/domain/place';
 export const HOUSE_KIT_IDS = [
   'haussmann',
   'british',
+  'scottish',
   'lowCountries',
   'nordic',
   'alpine',

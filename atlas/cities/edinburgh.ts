@@ -6,7 +6,7 @@ export const edinburgh: ListedCity = {
   name: {en: 'Edinburgh', es: 'Edimburgo', fr: 'Édimbourg', it: 'Edimburgo', pt: 'Edimburgo'},
   country: 'GB',
   terrain: {coast: false, river: false, lake: false, relief: 'hills'},
-  houseKits: ['british'],
+  houseKits: ['scottish'],
   streetLife: ['doubleDeckerBus', 'blackTaxi'],
   landmarks: [
     {

@@ -52,6 +52,7 @@ const REGIONAL_RULES: readonly RegionalRule[] = [
   {countries: 'FR', kit: 'mediterranean', matches: place => place.lat < 44.6 && place.lon > 0.5},
   {countries: 'FR', kit: 'centralEuropean', matches: place => place.lat > 47.4 && place.lon > 6.9},
   {countries: 'FR', kit: 'lowCountries', matches: place => place.lat > 50.1},
+  {countries: 'GB', kit: 'scottish', regions: 'SCT'},
   {countries: 'BE', kit: 'haussmann', matches: place => place.lat < 50.6},
   {countries: 'DE', kit: 'lowCountries', matches: place => place.lat > 53},
   {countries: 'IT', kit: 'whitewashed', regions: '13', matches: place => place.population < 80_000},

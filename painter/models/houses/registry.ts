@@ -25,6 +25,7 @@ import {northAmerican} from '@veduta/painter/models/houses/northAmerican';
 import {ottoman} from '@veduta/painter/models/houses/ottoman';
 import {persian} from '@veduta/painter/models/houses/persian';
 import {sahelian} from '@veduta/painter/models/houses/sahelian';
+import {scottish} from '@veduta/painter/models/houses/scottish';
 import {southAsian} from '@veduta/painter/models/houses/southAsian';
 import {southeastAsian} from '@veduta/painter/models/houses/southeastAsian';
 import {southIndian} from '@veduta/painter/models/houses/southIndian';
@@ -40,6 +41,7 @@ const HOUSE_KITS: Record<HouseKitId, HouseKit> = {
   arabian,
   australian,
   british,
+  scottish,
   brownstone,
   caribbean,
   centralEuropean,
