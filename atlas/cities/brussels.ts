@@ -6,7 +6,7 @@ export const brussels: ListedCity = {
   name: {en: 'Brussels', es: 'Bruselas', fr: 'Bruxelles', de: 'Brüssel', it: 'Bruxelles', pt: 'Bruxelas'},
   country: 'BE',
   terrain: {coast: false, river: false, lake: false, relief: 'flat'},
-  houseKits: ['lowCountries', 'haussmann'],
+  houseKits: ['lowCountries'],
   streetLife: ['yellowTram', 'bicycle'],
   landmarks: [
     {id: 'brussels/atomium', name: {en: 'Atomium'}},

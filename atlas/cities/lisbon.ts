@@ -11,7 +11,7 @@ export const lisbon: ListedCity = {
   landmarks: [
     {id: 'lisbon/belemTower', name: {en: 'Belém Tower', es: 'Torre de Belém', fr: 'Tour de Belém', de: 'Turm von Belém', it: 'Torre di Belém', pt: 'Torre de Belém'}},
     {
-      id: 'lisbon/ponte25DeAbril',
+      id: 'lisbon/april25Bridge',
       name: {en: '25 de Abril Bridge', es: 'Puente 25 de Abril', fr: 'Pont du 25-Avril', de: 'Brücke des 25. April', it: 'Ponte 25 de Abril', pt: 'Ponte 25 de Abril'},
     },
     {

@@ -6,14 +6,14 @@ export const madrid: ListedCity = {
   name: {en: 'Madrid', pt: 'Madri'},
   country: 'ES',
   terrain: {coast: false, river: false, lake: false, relief: 'flat'},
-  houseKits: ['mediterranean', 'haussmann'],
+  houseKits: ['mediterranean'],
   streetLife: ['scooter', 'bicycle'],
   landmarks: [
-    {id: 'madrid/puertaDeAlcala', name: {en: 'Puerta de Alcalá', fr: 'Porte d’Alcalá', it: 'Porta di Alcalá', pt: 'Porta de Alcalá'}},
     {
       id: 'madrid/cibelesPalace',
       name: {en: 'Cibeles Palace', es: 'Palacio de Cibeles', fr: 'Palais de Cybèle', de: 'Cibeles-Palast', it: 'Palazzo di Cibele', pt: 'Palácio de Cibeles'},
     },
+    {id: 'madrid/puertaDeAlcala', name: {en: 'Puerta de Alcalá', fr: 'Porte d’Alcalá', it: 'Porta di Alcalá', pt: 'Porta de Alcalá'}},
     {
       id: 'madrid/metropolisBuilding',
       name: {en: 'Metropolis Building', es: 'Edificio Metrópolis', fr: 'Immeuble Metrópolis', de: 'Metrópolis-Haus', it: 'Edificio Metrópolis', pt: 'Edifício Metrópolis'},

@@ -5,7 +5,7 @@ export const manchester: ListedCity = {
   placeId: '2643123',
   name: {en: 'Manchester', es: 'Mánchester'},
   country: 'GB',
-  terrain: {coast: false, river: true, lake: false, relief: 'flat'},
+  terrain: {coast: false, river: false, lake: false, relief: 'flat'},
   houseKits: ['british', 'highRise'],
   streetLife: ['yellowTram', 'blackTaxi', 'bicycle'],
   landmarks: [

@@ -64,6 +64,8 @@ export interface SpanLandmark extends LandmarkTraits {
   /** The lengths at which it keeps its character. */
   length: Range;
   deck: Deck;
+  /** Vehicles may not cross it. */
+  isFootbridge?: boolean;
   build: (builder: Builder, span: Span) => void;
 }
 

@@ -9,6 +9,7 @@ export * from '@veduta/painter/models/parts/domes';
 export * from '@veduta/painter/models/parts/figures';
 export * from '@veduta/painter/models/parts/fixtures';
 export * from '@veduta/painter/models/parts/flags';
+export * from '@veduta/painter/models/parts/heraldry';
 export * from '@veduta/painter/models/parts/lattices';
 export * from '@veduta/painter/models/parts/openings';
 export * from '@veduta/painter/models/parts/palaces';

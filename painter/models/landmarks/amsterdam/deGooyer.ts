@@ -13,8 +13,8 @@ import {
 import {addBalustrade, addBlock, addDome, addPortal, addUplights, addWindow, TIMBER, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const BROWN_BRICK: Surface = {color: 0x9c5c46, material: 'brick'};
-const THATCH: Surface = {color: 0x8a7a62, material: 'wood'};
-const TARRED_BOARDS: Surface = {color: 0x3c4a44, material: 'wood'};
+const THATCH: Surface = {color: 0x9c8c74, material: 'wood'};
+const TARRED_BOARDS: Surface = {color: 0x44584e, material: 'wood'};
 const SAILCLOTH: Surface = {color: 0xf2e2c4, material: 'fabric'};
 const WHITE_WINDOWS = {frame: WHITE_PAINT, hasBars: true, shape: 'segmental', spacing: 2.4, storeyHeight: 3.2, fill: [0.4, 0.5]} as const;
 

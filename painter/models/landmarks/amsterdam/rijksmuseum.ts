@@ -96,6 +96,7 @@ function addPond(builder: Builder): void {
 export const rijksmuseum: Landmark = {
   site: 'ground',
   floodlight: 0xffc890,
+  yaws: [0],
   build(builder) {
     addRange(builder, DUTCH_BRICK, {...WING, ...CUYPERS_STYLE, roof: SLATE, roofHeight: 5});
     addStoneBands(builder, createRectangle(WING.width, WING.depth), WING.height);

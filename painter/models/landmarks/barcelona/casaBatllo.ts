@@ -4,40 +4,31 @@ import {
   clamp,
   type Color,
   createCircle,
+  createEllipse,
   createRectangle,
   createRoundedRectangle,
   getCosine,
   type Landmark,
   liftOutline,
   listPoints,
+  mirrorPolygon,
+  movePolygon,
   type Point2,
   type Point3,
   sampleRange,
   scaleColor,
+  shadeSurface,
   smoothCurve,
   type Surface,
   type SurfacePattern,
 } from '@veduta/painter/models/kit';
-import {
-  addBalcony,
-  addDome,
-  addFinial,
-  addRange,
-  addUplights,
-  addWindow,
-  addWindowGrid,
-  DARK_OPENING,
-  LIT_GLASS,
-  RED_BRICK,
-  TERRACOTTA,
-  WHITE_PAINT,
-} from '@veduta/painter/models/parts';
+import {addBalcony, addDome, addFinial, addRange, addUplights, addWindow, addWindowGrid, LIT_GLASS, RED_BRICK, TERRACOTTA, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const BONE: Surface = {color: 0xf0e2c4, material: 'stone'};
-const WALL_MOSAIC: Surface = {color: 0xb8d8cc, material: 'gloss'};
+const WALL_MOSAIC: Surface = {color: 0x9cccc4, material: 'gloss'};
 const SHARD_COLORS: readonly Color[] = [0x4890d0, 0x58b898, 0xe8b050, 0x8c80c8, 0x70c8d8, 0xf0e8d0];
 /** From the dragon's tail to its head. */
-const SCALE_COLORS: readonly Color[] = [0x38a088, 0x3888c0, 0x5868b8, 0xb86898, 0xe88858];
+const SCALE_COLORS: readonly Color[] = [0xc87c64, 0x9c7494, 0x5078ac, 0x3c8ca4, 0x48987c];
 const STAINED_GLASS: Surface = {color: 0x3c90b0, material: 'neon', emission: 0.8};
 const AMATLLER_STUCCO: Surface = {color: 0xe8c898, material: 'plaster'};
 
@@ -64,10 +55,13 @@ function addCrossTurret(builder: Builder): void {
 }
 
 function addMaskBalcony(builder: Builder): void {
-  addWindow(builder, {width: 1.3, height: 2.3, shape: 'segmental', frame: BONE, hasBars: true, y: 0.5});
+  const mask = mirrorPolygon(listPoints([0, -0.35], [0.7, -0.15], [1.15, 0.4], [1.2, 1.05], [0.55, 1.1], [0, 0.85]));
+  const eyeHoles = [-0.55, 0.55].map(x => movePolygon(createEllipse(0.66, 0.38, 8), x, 0.6));
+  addWindow(builder, {width: 1.7, height: 2.5, shape: 'segmental', frame: BONE, hasBars: true, y: 0.2});
   builder.addFeature(() => {
-    builder.addSphere(BONE, {radius: 1.1, y: 0.4, z: 0.2, scale: [1, 0.62, 0.7]});
-    builder.mirrorX(() => builder.addSphere(DARK_OPENING, {radius: 0.32, x: 0.44, y: 0.6, z: 0.76, scale: [1.1, 0.8, 0.6]}));
+    builder.addExtrusion(BONE, {outline: mask, depth: 0.14, z: 0.6});
+    builder.addBox(BONE, {width: 1.7, height: 0.2, depth: 0.6, z: 0.3});
+    for (const outline of eyeHoles) builder.addShape(shadeSurface(BONE, 0.45), {outline, z: 0.67});
   });
 }
 
@@ -114,6 +108,7 @@ export const casaBatllo: Landmark = {
   site: 'ground',
   floodlight: 0xc8d8ff,
   maxHiddenFraction: 0.08,
+  yaws: [0],
   build(builder) {
     const {width, depth, height} = HOUSE;
     builder.place({x: -6.5}, () => addCasaAmatller(builder));

@@ -63,7 +63,7 @@ function addDragonStair(builder: Builder): void {
   const wall = listPoints([4.4, 0], [4.4, 3], [5.2, 5.4], [7, 7], [12, 7], [12, 0]);
   addStairs(builder, WHITE_MOSAIC, {width: 9, height: HALL.floorY, depth: 10});
   builder.addExtrusion(LAWN, {outline: listPoints([0, 0], [9.6, 0], [9.6, 0.8], [0, HALL.floorY + 0.4]), depth: 2.6, yaw: -90});
-  builder.place({y: 3, z: 6, pitch: 16}, () => addSalamander(builder));
+  builder.place({y: 3.6, z: 5, pitch: 16, scale: 1.25}, () => addSalamander(builder));
   builder.mirrorX(() => {
     builder.addPrism(WHITE_MOSAIC, {plan: wall, height: 3});
     builder.addPrism(LAWN, {plan: insetPolygon(wall, 0.5), height: 3.1});
@@ -80,6 +80,7 @@ function addLodge(builder: Builder, accent: Surface): void {
   builder.addSkin((row, column) => (row > 0 && row < 4 && (row + column) % 2 === 0 ? accent : WHITE_MOSAIC), {
     sections: roofRings.map(([y, inset]) => liftPlan(insetPolygon(plan, inset), y)),
   });
+  builder.addLight({radius: 13, x: 3, y: 8, z: 6});
   builder.repeatAround({count: 4, radius: 2.9, y: 4.6}, () => {
     builder.addExtrusion(RUBBLE, {outline: gable, depth: 1.4});
     builder.addTube(WHITE_MOSAIC, {path: liftOutline(gable, 0.4), radius: 0.45});
@@ -104,6 +105,7 @@ export const parkGuell: Landmark = {
   apron: 'garden',
   floodlight: 0xffe0b0,
   maxHiddenFraction: 0.06,
+  yaws: [0],
   build(builder) {
     builder.place({z: -8}, () => addHypostyleHall(builder));
     builder.place({z: -3}, () => addDragonStair(builder));

@@ -13,10 +13,11 @@ import {
   mixColors,
   shadeSurface,
   type Surface,
+  toDegrees,
 } from '@veduta/painter/models/kit';
 import {addDrum, addFigure, addPinnacle, addPortal, addRange, addRelief, addTurret, addUplights, addWindow, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const OLD_SANDSTONE: Surface = {color: 0xc09c70, material: 'stone'};
+const OLD_SANDSTONE: Surface = {color: 0xc8a070, material: 'stone'};
 const NEW_SANDSTONE: Surface = {color: 0xe8d2a8, material: 'stone'};
 const WHITE_GLASS: Surface = {color: 0xf6faff, material: 'neon', emission: 0.9};
 const RED_MOSAIC: Surface = {color: 0xe04830, material: 'gloss'};
@@ -27,20 +28,22 @@ const MOSAICS = [RED_MOSAIC, YELLOW_MOSAIC, GREEN_MOSAIC];
 /** `[fraction of the height, fraction of the radius]` of Gaudí's spindle-shaped towers. */
 const SPINDLE_TAPER = listPoints([0, 1], [0.42, 1], [0.58, 0.92], [0.72, 0.76], [0.86, 0.52], [1, 0.22]);
 const NAVE = {width: 32, depth: 10, height: 16};
-const TRANSEPT_Z = 9;
+const TRANSEPT_Z = 10.4;
+const SOUND_HOLE_HEIGHT = 3.4;
 const BELL_TOWERS = [
-  {x: 2.6, height: 43},
-  {x: 6.5, height: 38},
+  {x: 3, height: 45},
+  {x: 7.2, height: 40},
 ];
 
-/** A tower pierced by rings of sound holes between twelve ribs. */
+/** A twelve-sided tower pierced by rings of sound holes. */
 function addSpindle(builder: Builder, surface: Surface, radius: number, height: number): void {
   const getRadius = (y: number): number => radius * interpolateTable(SPINDLE_TAPER, y / height);
-  const soundHole: Surface = {...shadeSurface(surface, 0.45), floodlight: 0};
+  const soundHole = shadeSurface(surface, surface === OLD_SANDSTONE ? 0.45 : 0.7);
   builder.addLathe(surface, {profile: SPINDLE_TAPER.map(([fraction, taper]) => [taper * radius, fraction * height]), sides: 12});
   builder.addFeature(() => {
-    for (let y = height * 0.44; y < height * 0.9; y += 2.3) {
-      builder.repeatAround({count: 12, radius: getRadius(y) * 0.97, y}, () => builder.addPanel(soundHole, {width: getRadius(y) * 0.24, height: 1.5}));
+    for (let y = height * 0.42; y < height * 0.86; y += SOUND_HOLE_HEIGHT + 0.8) {
+      const pitch = toDegrees((getRadius(y + SOUND_HOLE_HEIGHT) - getRadius(y)) / SOUND_HOLE_HEIGHT);
+      builder.repeatAround({count: 12, radius: getRadius(y) * 0.98, y}, () => builder.addPanel(soundHole, {width: getRadius(y) * 0.18, height: SOUND_HOLE_HEIGHT, pitch}));
     }
   });
 }
@@ -68,7 +71,7 @@ function addTranseptFront(builder: Builder, surface: Surface): void {
   builder.addBox(surface, {width: 3, height: 0.9, depth: 1, y: 29});
   builder.mirrorX(() => {
     for (const {x, height} of BELL_TOWERS) builder.place({x}, () => addBellTower(builder, surface, height));
-    builder.place({x: 5.3, z: 1.7}, () => addGrottoPortal(builder, surface, 4.6, 11));
+    builder.place({x: 5.8, z: 1.7}, () => addGrottoPortal(builder, surface, 4.6, 11));
   });
   builder.place({z: 2.2}, () => addGrottoPortal(builder, surface, 6.6, 17));
 }

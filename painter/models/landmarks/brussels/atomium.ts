@@ -1,6 +1,7 @@
 import {
   addVectors,
   type Builder,
+  type Color,
   createArc,
   createCircle,
   getCosine,
@@ -14,19 +15,21 @@ import {
 } from '@veduta/painter/models/kit';
 import {LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const POLISHED_STEEL: Surface = {color: 0xd6dee8, material: 'gloss'};
+/** What polished steel mirrors, from the bottom of a sphere to its top: the ground, a dark horizon, then the sky. */
+const REFLECTION_COLORS: readonly Color[] = [0x8894a0, 0x9ca8b0, 0xa8b4bc, 0x98a4b0, 0x7c8898, 0x606c80, 0xf4f8fc, 0xe0ecf8, 0xcce0f4, 0xc0d8f0, 0xd0e0f4, 0xe4eef8];
 const TUBE_STEEL: Surface = {color: 0xaab4c0, material: 'gloss'};
 const SPARKLE: Surface = {color: 0xf4f8ff, material: 'lamp', emission: 1};
 
 const SPHERE_RADIUS = 3.7;
+const SPHERE_PROFILE = createArc({radius: SPHERE_RADIUS, startAngle: -90, endAngle: 90, pointCount: REFLECTION_COLORS.length + 1});
 /** An iron crystal's cubic cell, standing on one corner. This is the length of its vertical diagonal. */
 const DIAGONAL = 31;
 const RING_RADIUS = (DIAGONAL * Math.SQRT2) / 3;
 const BOTTOM: Point3 = [0, 6, 0];
 const CENTER = addVectors(BOTTOM, [0, DIAGONAL / 2, 0]);
 const TOP = addVectors(BOTTOM, [0, DIAGONAL, 0]);
-/** Turns the cell so that no sphere hides another. */
-const CELL_YAW = 10;
+/** Turns the cell so that its spheres form a hexagon from the front and from the diorama's camera. */
+const CELL_YAW = -26;
 /** The six outer corners, alternately low and high. */
 const RING = sampleRange(6, (_fraction, index) => {
   const yaw = CELL_YAW + index * 60;
@@ -35,12 +38,12 @@ const RING = sampleRange(6, (_fraction, index) => {
 
 function addAtom(builder: Builder, [x, y, z]: Point3, hasWindows: boolean): void {
   builder.place({x, y, z}, () => {
-    builder.addSphere(POLISHED_STEEL, {radius: SPHERE_RADIUS});
+    builder.addLathe(row => ({color: REFLECTION_COLORS[row], material: 'gloss'}), {profile: SPHERE_PROFILE, sides: 24});
     builder.repeatAround({count: 3}, () => {
       builder.addTrim(() => builder.addWire(TUBE_STEEL, {path: liftOutline(createCircle(SPHERE_RADIUS)), thickness: 0.1, isClosed: true}));
-      builder.addFeature(() => createCircle(SPHERE_RADIUS, 10).forEach(point => builder.addSphere(SPARKLE, {radius: 0.15, x: point[0], y: point[1]})));
+      builder.addFeature(() => createCircle(SPHERE_RADIUS, 10).forEach(point => builder.addSphere(SPARKLE, {radius: 0.2, x: point[0], y: point[1]})));
     });
-    if (hasWindows) builder.addFeature(() => builder.addLathe(LIT_GLASS, {profile: createArc({radius: SPHERE_RADIUS + 0.06, startAngle: 0, endAngle: 14, pointCount: 3})}));
+    if (hasWindows) builder.addFeature(() => builder.addLathe(LIT_GLASS, {profile: createArc({radius: SPHERE_RADIUS + 0.06, startAngle: -14, endAngle: 0, pointCount: 3})}));
   });
 }
 
@@ -55,7 +58,7 @@ function addBipod(builder: Builder): void {
 export const atomium: Landmark = {
   site: 'ground',
   apron: 'garden',
-  floodlight: 0x7890d0,
+  floodlight: 0xa8b8e8,
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {

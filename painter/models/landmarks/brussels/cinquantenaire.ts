@@ -19,7 +19,7 @@ const BLUESTONE: Surface = {color: 0xb8b8b4, material: 'stone'};
 const ARCH_STONE: Surface = {color: 0xe2d8c2, material: 'stone'};
 const MOSAIC: Surface = {color: 0xb85a40, material: 'plaster'};
 
-const ARCH = {width: 24, depth: 6, height: 16};
+const ARCH = {width: 24, depth: 4.6, height: 16};
 const ARCH_PLAN = createRectangle(ARCH.width + 1.6, ARCH.depth);
 const ATTIC_Y = 17.6;
 const ROOF_Y = 20.4;
@@ -46,7 +46,7 @@ function addTripleArch(builder: Builder): void {
 
 /** Brabant raising the national flag, behind four horses. */
 function addChariotGroup(builder: Builder): void {
-  addPedestal(builder, ARCH_STONE, {width: 8, depth: 5, height: 2.6});
+  addPedestal(builder, ARCH_STONE, {width: 8, depth: 4.4, height: 2.6});
   builder.place({y: 2.6}, () => {
     builder.repeatAlong({length: 7, count: 4, z: 0.7}, ({x}) => addAnimal(builder, GREEN_COPPER, {species: 'horse', height: 2.8, stance: 'walking', yaw: x * 7}));
     builder.addCylinder(GREEN_COPPER, {radius: 1.1, height: 2.2, z: -1.5});
@@ -73,6 +73,8 @@ export const cinquantenaire: Landmark = {
   site: 'ground',
   apron: 'garden',
   floodlight: 0xffd498,
+  maxHiddenFraction: 0.08,
+  yaws: [0],
   build(builder) {
     addTripleArch(builder);
     builder.place({y: ROOF_Y}, () => addChariotGroup(builder));

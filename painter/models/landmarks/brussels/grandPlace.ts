@@ -18,11 +18,11 @@ import {
   DARK_OPENING,
   GOLD,
   LAWN,
-  MARBLE,
+  PALE_STONE,
   SLATE,
 } from '@veduta/painter/models/parts';
 
-const GOBERTANGE_STONE: Surface = {color: 0xe4dac4, material: 'stone'};
+const GOBERTANGE_STONE: Surface = {color: 0xe8d8b4, material: 'stone'};
 const BEGONIA_RED: Surface = {color: 0xd8303c, material: 'foliage'};
 const BEGONIA_YELLOW: Surface = {color: 0xf8c838, material: 'foliage'};
 const BEGONIA_WHITE: Surface = {color: 0xfff2e0, material: 'foliage'};
@@ -40,30 +40,30 @@ const LANTERNS = [
 const SPIRE = {radius: 1.4, height: 9, y: 43.6};
 
 function addTower(builder: Builder): void {
-  addBlock(builder, GOBERTANGE_STONE, {...SHAFT, cornice: MARBLE, windows: {spacing: 1.9, storeyHeight: 5.2, fill: [0.42, 0.7], shape: 'pointed', frame: MARBLE}});
-  for (const y of [10.6, 15.8, 21]) addBand(builder, MARBLE, {plan: SHAFT.plan, y});
-  addPortal(builder, MARBLE, {width: 3.8, height: 5.2, shape: 'pointed', z: 2.7});
-  builder.repeatAt(SHAFT.plan, () => addTurret(builder, MARBLE, {radius: 0.6, height: SHAFT.height + 3.4, capHeight: 3.8}));
+  addBlock(builder, GOBERTANGE_STONE, {...SHAFT, cornice: PALE_STONE, windows: {spacing: 1.9, storeyHeight: 5.2, fill: [0.42, 0.7], shape: 'pointed', frame: PALE_STONE}});
+  for (const y of [10.6, 15.8, 21]) addBand(builder, PALE_STONE, {plan: SHAFT.plan, y});
+  addPortal(builder, PALE_STONE, {width: 3.8, height: 5.2, shape: 'pointed', z: 2.7});
+  builder.repeatAt(SHAFT.plan, () => addTurret(builder, PALE_STONE, {radius: 0.6, height: SHAFT.height + 3.4, capHeight: 3.8}));
   for (const {radius, height, y} of LANTERNS) {
     const gallery = createCircle(radius + 0.35, 8);
-    addDrum(builder, MARBLE, {radius, height, sides: 8, glass: DARK_OPENING, y});
-    addBalustrade(builder, MARBLE, {plan: gallery, y: y + height});
+    addDrum(builder, PALE_STONE, {radius, height, sides: 8, glass: DARK_OPENING, y});
+    addBalustrade(builder, PALE_STONE, {plan: gallery, y: y + height});
     builder.repeatAt(gallery, () => addPinnacle(builder, GOBERTANGE_STONE, {height: 4.4, radius: 0.26, y: y + height - 1.4}));
   }
-  addSpire(builder, GOBERTANGE_STONE, {...SPIRE, ribs: MARBLE});
+  addSpire(builder, GOBERTANGE_STONE, {...SPIRE, ribs: PALE_STONE});
   addFigure(builder, GOLD, {height: 3.4, hasWings: true, rightArm: 'raised', y: SPIRE.y + SPIRE.height - 0.4});
 }
 
 function addTownHall(builder: Builder): void {
-  addRange(builder, GOBERTANGE_STONE, {...HALL, roof: SLATE, roofHeight: 8, cornice: MARBLE, dormerRowCount: 3});
+  addRange(builder, GOBERTANGE_STONE, {...HALL, roof: SLATE, roofHeight: 8, cornice: PALE_STONE, dormerRowCount: 3});
   builder.forEachFacade(HALL_PLAN, ({width}) => {
     builder.addFeature(() => builder.addPanel(DARK_OPENING, {width: width - 1, height: 3}));
-    for (const y of [4, 8.4]) addWindowGrid(builder, {width: width - 1.6, height: 3, storeyHeight: 3, fill: [0.55, 0.85], frame: MARBLE, hasBars: true, y});
-    addRelief(builder, MARBLE, {width: width - 1.6, height: 1.4, y: 7});
+    for (const y of [4, 8.4]) addWindowGrid(builder, {width: width - 1.6, height: 3, storeyHeight: 3, fill: [0.55, 0.85], frame: PALE_STONE, hasBars: true, y});
+    addRelief(builder, PALE_STONE, {width: width - 1.6, height: 1.4, y: 7});
   });
-  builder.forEachEdge(HALL_PLAN, ({width}) => addArcade(builder, MARBLE, {length: width, height: 3.6, depth: 0.8, count: Math.round(width / 1.8), shape: 'pointed', z: 0.45}));
-  addCrenellations(builder, MARBLE, {plan: insetPolygon(HALL_PLAN, -0.35), spacing: 0.9, y: HALL.height});
-  builder.repeatAt(HALL_PLAN, () => addTurret(builder, MARBLE, {radius: 0.85, height: HALL.height + 3.6, capHeight: 5, finial: 'spike'}));
+  builder.forEachEdge(HALL_PLAN, ({width}) => addArcade(builder, PALE_STONE, {length: width, height: 3.6, depth: 0.8, count: Math.round(width / 1.8), shape: 'pointed', z: 0.45}));
+  addCrenellations(builder, PALE_STONE, {plan: insetPolygon(HALL_PLAN, -0.35), spacing: 0.9, y: HALL.height});
+  builder.repeatAt(HALL_PLAN, () => addTurret(builder, PALE_STONE, {radius: 0.85, height: HALL.height + 3.6, capHeight: 5, finial: 'spike'}));
   builder.place({x: TOWER_X, z: 2.9}, () => addTower(builder));
   addUplights(builder, {plan: HALL_PLAN, color: 0xe080ff});
 }

@@ -4,6 +4,7 @@ import {
   addArcade,
   addBalustrade,
   addBlock,
+  addCoatOfArms,
   addColonnade,
   addCornice,
   addDome,
@@ -64,7 +65,7 @@ function addEndPavilion(builder: Builder): void {
     addBalustrade(builder, MARBLE, {plan: PAVILION.plan});
     addHipRoof(builder, BLUE_SLATE, {width: 4, depth: 10, height: 1.4});
     builder.repeatAt(PAVILION.plan, () => addFinial(builder, MARBLE, {height: 2}));
-    builder.addSphere(MARBLE, {radius: 1, y: 1.5, z: 5.8, scale: [0.8, 1.3, 0.4]});
+    addCoatOfArms(builder, MARBLE, {height: 2.6, y: 0.5, z: 5.8});
     builder.mirrorX(() => addAnimal(builder, MARBLE, {species: 'lion', height: 1.1, stance: 'rearing', x: 1.4, y: 0.5, z: 5.8, yaw: -90}));
   });
 }

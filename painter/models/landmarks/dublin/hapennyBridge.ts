@@ -63,6 +63,7 @@ export const hapennyBridge: Landmark = {
   site: 'span',
   length: [32, 42],
   deck: {height: 0.6, width: 4.8},
+  isFootbridge: true,
   floodlight: 0xf0f4e8,
   build(builder, span) {
     const halfWidth = span.deck.width / 2;

@@ -14,11 +14,11 @@ import {
   MARBLE,
 } from '@veduta/painter/models/parts';
 
-const STAINLESS_STEEL: Surface = {color: 0xd4dce6, material: 'gloss', floodlight: 0x8ca0c0};
+const STAINLESS_STEEL: Surface = {color: 0xa4b0c0, material: 'gloss', floodlight: 0xc0d0f0};
 const LIT_TIP: Surface = {color: 0xeef4ff, material: 'neon', emission: 1};
 const WICKLOW_GRANITE: Surface = {color: 0xcfc8ba, material: 'stone'};
 
-const NEEDLE = {radius: 1.35, tipRadius: 0.3, height: 56, tipHeight: 10};
+const NEEDLE = {radius: 1.5, tipRadius: 0.4, height: 56, tipHeight: 10};
 const POST_OFFICE = {width: 24, depth: 9, height: 9.4};
 
 function addNeedle(builder: Builder): void {

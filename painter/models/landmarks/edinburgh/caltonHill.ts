@@ -1,21 +1,22 @@
 import {type Builder, createCircle, createRectangle, insetPolygon, type Landmark, listPoints, mirrorPolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addBand, addBlock, addColonnade, addCrenellations, addFinial, addPeristyle, addPodium, addWindow, addWindowGrid, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addBand, addBlock, addColonnade, addCrenellations, addPeristyle, addPodium, addWindow, addWindowGrid, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const CRAIGLEITH_STONE: Surface = {color: 0xcdbb9c, material: 'stone'};
+const CRAIGLEITH_STONE: Surface = {color: 0xe0ceac, material: 'stone'};
 const WEATHERED_STONE = shadeSurface(CRAIGLEITH_STONE, 0.84);
 
 const COLONNADE = {length: 16, height: 7.4, columnRadius: 0.48};
-const COLUMN_SPACING = COLONNADE.length / 11;
+const FRONT_COLUMN_COUNT = 8;
+const COLUMN_SPACING = COLONNADE.length / (FRONT_COLUMN_COUNT - 1);
 const STYLOBATE_HEIGHT = 1.8;
 
 /** An unfinished Parthenon: twelve columns, with a short return at each end and no roof. */
 function addNationalMonument(builder: Builder): void {
   const halfLength = COLONNADE.length / 2;
-  const returnLength = COLUMN_SPACING * 3;
+  const returnLength = COLUMN_SPACING * 2;
   const architrave = mirrorPolygon(listPoints([halfLength + 0.7, 0.7], [halfLength + 0.7, -returnLength - 0.7], [halfLength - 0.7, -returnLength - 0.7], [halfLength - 0.7, -0.7]));
   addPodium(builder, WEATHERED_STONE, {plan: createRectangle(17.8, 6.2), height: STYLOBATE_HEIGHT + 2, stepCount: 6, treadDepth: 0.25, y: -2, z: -returnLength / 2});
   builder.place({y: STYLOBATE_HEIGHT}, () => {
-    addColonnade(builder, CRAIGLEITH_STONE, {...COLONNADE, count: 8});
+    addColonnade(builder, CRAIGLEITH_STONE, {...COLONNADE, count: FRONT_COLUMN_COUNT});
     builder.mirrorX(() => addColonnade(builder, CRAIGLEITH_STONE, {...COLONNADE, length: returnLength / 2, count: 2, x: halfLength, z: -returnLength * 0.75, yaw: 90}));
     builder.addPrism(WEATHERED_STONE, {plan: architrave, height: 1.3, y: COLONNADE.height});
   });
@@ -37,7 +38,8 @@ function addNelsonMonument(builder: Builder): void {
     addBand(builder, WEATHERED_STONE, {plan: stages[1].plan, y: y + 2.6});
     builder.repeatAround({count: 5, radius: 1.63}, () => addWindow(builder, {width: 0.5, height: 1.5, shape: 'pointed', y}));
   }
-  addFinial(builder, WHITE_PAINT, {height: 5, shape: 'cross', y: 19.6});
+  builder.addCylinder(WHITE_PAINT, {radius: 0.14, height: 4.6, y: 19.6});
+  for (const yaw of [0, 90]) builder.addBox(WHITE_PAINT, {width: 2, height: 0.18, depth: 0.18, y: 23, yaw});
   builder.addSphere(WHITE_PAINT, {radius: 0.6, y: 21});
 }
 
@@ -51,8 +53,9 @@ function addDugaldStewartMonument(builder: Builder): void {
 
 export const caltonHill: Landmark = {
   site: 'hilltop',
-  hill: {height: 4.5, radius: 17, summitRadius: 11.5, cover: 'grass'},
+  hill: {height: 5, radius: 16, summitRadius: 11.5, cover: 'grass'},
   floodlight: 0xffdca8,
+  yaws: [0],
   build(builder) {
     builder.place({x: 1, z: -3}, () => addNationalMonument(builder));
     builder.place({x: -8.4, z: 4}, () => addNelsonMonument(builder));

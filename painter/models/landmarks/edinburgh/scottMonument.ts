@@ -24,14 +24,15 @@ import {
   addPodium,
   addSpire,
   addTurret,
+  addUplights,
   addWindow,
   DARK_IRON,
   DARK_OPENING,
   MARBLE,
 } from '@veduta/painter/models/parts';
 
-const SOOTY_STONE: Surface = {color: 0x6e6258, material: 'stone'};
-const WEATHERED_STONE: Surface = {color: 0x9a8770, material: 'stone'};
+const SOOTY_STONE: Surface = {color: 0x7a6c60, material: 'stone'};
+const WEATHERED_STONE: Surface = {color: 0xb09a7c, material: 'stone'};
 
 const PODIUM_HEIGHT = 1.4;
 const CANOPY = {width: 9, height: 15};
@@ -96,6 +97,8 @@ export const scottMonument: Landmark = {
       builder.repeatAround({count: 4, radius: BUTTRESS_DISTANCE, yaw: 45}, () => addButtressTower(builder));
       for (const {width, height, y} of TIERS) builder.place({y}, () => addTier(builder, width, height));
       addSpire(builder, SOOTY_STONE, {radius: 1.3, height: 11, ribs: WEATHERED_STONE, y: SPIRE_Y});
+      for (const {width, y} of TIERS) addUplights(builder, {plan: createRectangle(width + 4, width + 4), y});
+      addUplights(builder, {plan: createRectangle(15, 15)});
     });
   },
 };

@@ -16,20 +16,22 @@ import {
   addBalustrade,
   addBand,
   addBlock,
+  addCoatOfArms,
   addCornice,
   addDome,
   addDrum,
   addFigure,
   addFinial,
+  addFlagpole,
   addPinnacle,
   addRailing,
-  addRelief,
   addUplights,
   addWindow,
   DARK_OPENING,
   FLAGSTONES,
   LIT_GLASS,
   MARBLE,
+  PORTUGUESE_FLAG,
 } from '@veduta/painter/models/parts';
 
 const LIOZ_STONE: Surface = {color: 0xf0e4ca, material: 'stone'};
@@ -94,7 +96,7 @@ function addKeep(builder: Builder): void {
   builder.forEachFacade(plan, ({index}) => {
     builder.mirrorX(() => addWindow(builder, {width: 0.9, height: 2.4, shape: 'round', frame: MARBLE, x: index === 0 ? 2.6 : 0.6, y: 16.4}));
     builder.place({y: 9.8, scale: [index === 0 ? 1 : 0.42, 1, 1]}, () => addRoyalLoggia(builder));
-    if (index === 0) addRelief(builder, MARBLE, {width: 2, height: 2.6, y: 16.3});
+    if (index === 0) addCoatOfArms(builder, MARBLE, {height: 3, y: 16});
     builder.addFeature(() => builder.repeatAlong({length: 10, spacing: 1}, () => builder.addBox(MARBLE, {width: 0.4, height: 1, depth: 1.2, y: height - 1.5})));
   });
   addCornice(builder, LIOZ_STONE, {plan, height: 0.7, projection: 0.8, y: height - 0.7});
@@ -103,6 +105,7 @@ function addKeep(builder: Builder): void {
     addBlock(builder, LIOZ_STONE, {...TOP_STOREY, cornice: MARBLE, windows: {spacing: 3.6, storeyHeight: 5, fill: [0.26, 0.42], shape: 'round'}});
     builder.addPrism(FLAGSTONES, {plan: insetPolygon(TOP_STOREY.plan, 0.4), height: 0.2, y: TOP_STOREY.height});
     builder.forEachEdge(TOP_STOREY.plan, () => builder.repeatAlong({length: 6, count: 5, y: TOP_STOREY.height}, () => addPinnacle(builder, MARBLE, {height: 1.8, radius: 0.45})));
+    addFlagpole(builder, {height: 5.6, pattern: PORTUGUESE_FLAG, flagWidth: 3.2, y: TOP_STOREY.height});
     builder.repeatAt(TOP_STOREY.plan, () => addBartizan(builder, {y: TOP_STOREY.height - 0.4, scale: 0.88}));
   });
 }

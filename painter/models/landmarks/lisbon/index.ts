@@ -1,3 +1,3 @@
+export {april25Bridge} from '@veduta/painter/models/landmarks/lisbon/april25Bridge';
 export {belemTower} from '@veduta/painter/models/landmarks/lisbon/belemTower';
-export {ponte25DeAbril} from '@veduta/painter/models/landmarks/lisbon/ponte25DeAbril';
 export {ruaAugustaArch} from '@veduta/painter/models/landmarks/lisbon/ruaAugustaArch';

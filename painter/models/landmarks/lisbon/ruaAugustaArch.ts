@@ -2,9 +2,9 @@ import {type Builder, createArch, createCircle, createRectangle, type Landmark, 
 import {
   addArcade,
   addBlock,
+  addCoatOfArms,
   addColumn,
   addCornice,
-  addDome,
   addEquestrian,
   addFigure,
   addPedestal,
@@ -23,7 +23,7 @@ import {
 const LIOZ_STONE: Surface = {color: 0xf2ead8, material: 'stone'};
 const POMBALINE_YELLOW: Surface = {color: 0xf6c848, material: 'plaster'};
 
-const ARCH = {width: 12.6, depth: 5.6, height: 13.6};
+const ARCH = {width: 12.6, depth: 4.8, height: 13.6};
 const ATTIC = {plan: createRectangle(9, 4.8), height: 6.6};
 const ENTABLATURE_HEIGHT = 1.4;
 const WING = {width: 10.6, depth: 5.6, height: 10};
@@ -36,8 +36,7 @@ function addAttic(builder: Builder): void {
   addBlock(builder, LIOZ_STONE, ATTIC);
   addCornice(builder, MARBLE, {plan: ATTIC.plan, height: 0.9, projection: 0.6, y: ATTIC.height - 0.8});
   addRelief(builder, MARBLE, {width: 7, height: 3.6, y: 1, z: 2.4});
-  builder.addSphere(MARBLE, {radius: 1.5, y: 2.8, z: 2.6, scale: [0.85, 1.1, 0.4]});
-  addDome(builder, MARBLE, {radius: 0.8, shape: 'bulbous', y: 4.3, z: 2.7});
+  addCoatOfArms(builder, MARBLE, {height: 4.6, y: 0.8, z: 2.8});
   builder.mirrorX(() => builder.addExtrusion(LIOZ_STONE, {outline: scroll, depth: 3, x: 4.5}));
   builder.place({y: ATTIC.height}, () => {
     addPodium(builder, LIOZ_STONE, {plan: createRectangle(2.6, 1.8), height: 1.4});
@@ -92,6 +91,7 @@ export const ruaAugustaArch: Landmark = {
   apron: 'plaza',
   floodlight: 0xffe8c8,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     builder.place({z: -4}, () => {
       addArch(builder);

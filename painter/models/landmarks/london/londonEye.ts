@@ -1,4 +1,4 @@
-import {type Builder, type Color, createRoundedRectangle, type Landmark, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createCircle, createRoundedRectangle, type Landmark, liftOutline, listPoints, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addBalustrade, addBarrelRoof, addFerrisWheel, CONCRETE, STEEL} from '@veduta/painter/models/parts';
 
 const WHITE_STEEL: Surface = {color: 0xf8f9fb, material: 'plaster'};
@@ -19,6 +19,16 @@ function addBackstays(builder: Builder): void {
   });
 }
 
+/** Heavier chords and legs than the kit's wheel has, so that it stands out against the houses behind it. */
+function addMainMembers(builder: Builder): void {
+  const rim: Surface = {...WHITE_STEEL, floodlight: RIM_LIGHT};
+  for (const radius of [RADIUS * 0.91, RADIUS - 0.3]) {
+    builder.addWire(rim, {path: liftOutline(createCircle(radius, CAPSULE_COUNT * 2)), thickness: 0.6, depth: 0.9, isClosed: true, y: HUB_HEIGHT});
+  }
+  builder.mirrorX(() => builder.addTube(WHITE_STEEL, {path: smoothCurve(listPoints([RADIUS * 0.4, 0, -RADIUS * 0.3], [0, HUB_HEIGHT, -1.6])), radii: [0.6, 0.95, 0.6]}));
+  builder.addCylinder(WHITE_STEEL, {radius: 1.6, height: 3, y: HUB_HEIGHT, z: -1.5, pitch: 90});
+}
+
 function addBoardingPlatform(builder: Builder): void {
   const plan = createRoundedRectangle(25, 6.4, 3);
   builder.addPrism(WHITE_STEEL, {plan, height: 0.6});
@@ -29,8 +39,11 @@ function addBoardingPlatform(builder: Builder): void {
 export const londonEye: Landmark = {
   site: 'waterfront',
   floodlight: 0xb08cff,
+  maxHiddenFraction: 0.08,
+  yaws: [0],
   build(builder) {
     addFerrisWheel(builder, WHITE_STEEL, {radius: RADIUS, cabinCount: CAPSULE_COUNT, cabins: [CAPSULE_GLASS], rimLight: RIM_LIGHT, isCantilevered: true});
+    addMainMembers(builder);
     addBackstays(builder);
     addBoardingPlatform(builder);
   },

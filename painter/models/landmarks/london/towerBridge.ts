@@ -23,6 +23,7 @@ import {
   addPier,
   addTruss,
   addTurret,
+  addWindow,
   addWindowGrid,
   GOLD,
   GRANITE,
@@ -35,24 +36,25 @@ const CORNISH_GRANITE: Surface = {color: 0xcfc5b2, material: 'stone'};
 const BLUE_STEEL: Surface = {color: 0x48a8dc, material: 'gloss', floodlight: 0xb8dcff};
 const WHITE_STEEL: Surface = {...WHITE_PAINT, floodlight: 0xdcecff};
 
-const TOWER = {width: 6, depth: 7.4, archTop: 10, height: 26};
+const TOWER = {width: 5.4, depth: 7.4, archTop: 10, height: 26};
 const TOWER_PLAN = createRectangle(TOWER.width, TOWER.depth);
 const WALKWAY = {bottom: 21.4, height: 2.3};
 /** The towers' distance from the middle, as a fraction of the length. */
-const TOWER_POSITION = 0.21;
+const TOWER_POSITION = 0.235;
 
 function addTower(builder: Builder, deck: Deck): void {
-  addPier(builder, GRANITE, {width: 7.6, depth: 8, top: deck.height - 0.2});
+  addPier(builder, GRANITE, {width: 7, depth: 8, top: deck.height - 0.2});
   addArcade(builder, CORNISH_GRANITE, {length: TOWER.depth, height: TOWER.archTop, depth: TOWER.width, count: 1, shape: 'pointed', fill: [0.62, 0.88], yaw: 90});
   builder.addPrism(CORNISH_GRANITE, {plan: TOWER_PLAN, height: TOWER.height - TOWER.archTop, y: TOWER.archTop});
   for (const y of [10, 15.2, 20.4, 25.6]) addBand(builder, PALE_STONE, {plan: TOWER_PLAN, height: 0.55, projection: 0.3, y});
   builder.forEachFacade(TOWER_PLAN, ({width}) => {
-    addWindowGrid(builder, {width: width - 2.6, height: 15.6, spacing: 1.2, storeyHeight: 5.2, fill: [0.6, 0.55], shape: 'pointed', frame: PALE_STONE, y: 10.3});
+    addWindowGrid(builder, {width: width - 2.2, height: 15.6, spacing: 1.2, storeyHeight: 5.2, fill: [0.6, 0.55], shape: 'pointed', frame: PALE_STONE, y: 10.3});
     addGabledDormer(builder, PALE_STONE, {width: 2.4, height: 2.2, roof: SLATE, y: TOWER.height, z: 0.1});
     builder.addLight({radius: 13, color: 0xfff0dc, intensity: 1.4, y: 8, z: 4});
   });
+  builder.mirrorZ(() => addWindow(builder, {width: 1.8, height: 4.4, shape: 'pointed', frame: PALE_STONE, hasBars: true, y: 4, z: TOWER.depth / 2}));
   builder.repeatAt(TOWER_PLAN, () => addTurret(builder, PALE_STONE, {radius: 0.92, height: TOWER.height + 2.4, capHeight: 4, finial: 'cross'}));
-  builder.addLoft(SLATE, {plan: TOWER_PLAN, rings: listPoints([0, 0.4], [8, 2.5]), y: TOWER.height});
+  builder.addLoft(SLATE, {plan: TOWER_PLAN, rings: listPoints([0, 0.4], [8, 2.2]), y: TOWER.height});
   builder.addBox(GOLD, {width: 1.2, height: 0.6, depth: 2.5, y: TOWER.height + 8});
   addFinial(builder, GOLD, {height: 3, y: TOWER.height + 8.4});
 }

@@ -14,6 +14,7 @@ import {
   addTurret,
   addUplights,
   addWindow,
+  addWindowGrid,
   DARK_OPENING,
   LIT_GLASS,
   PALE_STONE,
@@ -26,6 +27,7 @@ const LANCET = {shape: 'pointed', glass: LIT_GLASS, frame: PALE_STONE} as const;
 const WEST_FRONT = {plan: createRectangle(16, 4.6), height: 16.4};
 const NAVE = {width: 7, depth: 22, height: 15};
 const AISLE = {width: 14.4, height: 7};
+const TOWER_STOREY_HEIGHT = 8.4;
 
 /** A squat, spireless tower under a low roof of Roman tiles. */
 function addTower(builder: Builder, options: Pose & {width: number; height: number}): void {
@@ -35,6 +37,10 @@ function addTower(builder: Builder, options: Pose & {width: number; height: numb
     addBlock(builder, CREAM_STONE, {plan, height, cornice: PALE_STONE});
     addBand(builder, PALE_STONE, {plan, y: height - 5});
     builder.forEachFacade(plan, () => builder.mirrorX(() => addWindow(builder, {...LANCET, glass: DARK_OPENING, width: 1, height: 3.2, x: 0.85, y: height - 4.2})));
+    for (let y = 0; y < height - 8; y += TOWER_STOREY_HEIGHT) {
+      addBand(builder, PALE_STONE, {plan, y});
+      builder.forEachFacade(plan, () => addWindow(builder, {...LANCET, width: 1.8, height: 4.8, hasBars: true, y: y + 2}));
+    }
     addBalustrade(builder, PALE_STONE, {plan: insetPolygon(plan, -0.25), y: height});
     addHipRoof(builder, TERRACOTTA, {width, depth: width, height: 1.7, overhang: 0, y: height});
     builder.repeatAt(plan, () => addTurret(builder, PALE_STONE, {radius: 0.5, height, capHeight: 1.6, sides: 4}));
@@ -85,6 +91,7 @@ export const saintJeanCathedral: Landmark = {
       addBlock(builder, CREAM_STONE, {...WEST_FRONT, cornice: PALE_STONE});
       addBand(builder, PALE_STONE, {plan: WEST_FRONT.plan, projection: 0.45, y: 8.1});
       builder.mirrorX(() => addTower(builder, {width: 4.4, height: 5, x: 5.7, y: WEST_FRONT.height}));
+      builder.mirrorX(() => addWindowGrid(builder, {...LANCET, width: 3, height: WEST_FRONT.height, spacing: 3, storeyHeight: TOWER_STOREY_HEIGHT, x: 8, yaw: 90}));
       builder.place({z: 2.3}, () => decorateWestFacade(builder));
       builder.place({y: WEST_FRONT.height, z: 2.3}, () => addGreatGable(builder));
     });

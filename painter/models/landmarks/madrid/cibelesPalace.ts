@@ -15,18 +15,19 @@ import {
   LAWN,
   LIT_GLASS,
   MARBLE,
+  PALE_STONE,
   POOL_WATER,
   SPANISH_FLAG,
 } from '@veduta/painter/models/parts';
 
-const WHITE_STONE: Surface = {color: 0xf4ecdc, material: 'stone'};
+const WHITE_STONE: Surface = {color: 0xf0e0c4, material: 'stone'};
 const ZINC: Surface = {color: 0x94a2b0, material: 'roof'};
-const PLATERESQUE_STYLE = {cornice: MARBLE, piers: MARBLE, windows: {spacing: 1.7, storeyHeight: 3.2, fill: [0.52, 0.64], shape: 'round'}} as const;
+const PLATERESQUE_STYLE = {cornice: MARBLE, piers: PALE_STONE, windows: {spacing: 1.7, storeyHeight: 3.2, fill: [0.44, 0.58], shape: 'round'}} as const;
 
 const CENTER = {plan: createRectangle(12, 9), height: 16.6};
 const CLOCK_STAGE = {plan: createRectangle(7.6, 7.6, 1), height: 25};
 const LANTERN_HEIGHT = 5.6;
-const WING = {length: 9, depth: 6, height: 13};
+const WING = {length: 9, depth: 6, height: 11.4};
 /** The wings turn forwards to follow the curve of the square. */
 const WING_YAW = -18;
 
@@ -77,14 +78,14 @@ function addCibelesFountain(builder: Builder): void {
 export const cibelesPalace: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xf8b8e0,
+  floodlight: 0xffc8d8,
   maxHiddenFraction: 0.08,
   build(builder) {
     builder.place({z: -6}, () => addCentralTower(builder));
     builder.mirrorX(() =>
       builder.place({x: 5.4, z: -6, yaw: WING_YAW}, () => {
         addCrestedBlock(builder, {plan: createRectangle(WING.length, WING.depth), height: WING.height, x: WING.length / 2});
-        builder.place({x: WING.length + 0.8, z: 1.2}, () => addSideTower(builder, 2.6, 17));
+        builder.place({x: WING.length + 0.8, z: 1.2}, () => addSideTower(builder, 2.6, 15.4));
       }),
     );
     builder.place({z: 7}, () => addCibelesFountain(builder));

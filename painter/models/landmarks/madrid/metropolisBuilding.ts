@@ -3,6 +3,7 @@ import {
   createCircle,
   createRectangle,
   createStar,
+  insetPolygon,
   type Landmark,
   listPoints,
   mirrorPolygon,
@@ -12,7 +13,10 @@ import {
 } from '@veduta/painter/models/kit';
 import {
   addBalcony,
+  addBalustrade,
+  addBarrelRoof,
   addBlock,
+  addChimney,
   addColonnade,
   addCornice,
   addDome,
@@ -24,11 +28,12 @@ import {
   GOLD,
   LIT_GLASS,
   MARBLE,
-  SLATE,
+  TERRACOTTA,
 } from '@veduta/painter/models/parts';
 
 const WHITE_STUCCO: Surface = {color: 0xf6eedc, material: 'stone'};
 const BLACK_SLATE: Surface = {color: 0x363c4c, material: 'roof'};
+const SKYLIGHT: Surface = {color: 0xa8ccdc, material: 'curtainWall', emission: 0.8};
 const GILDING: Surface = {...GOLD, floodlight: 0xffe8a0};
 
 /** A wedge between the Gran Vía and the Calle de Alcalá, with the rotunda at its tip. */
@@ -42,7 +47,13 @@ function addStreetWings(builder: Builder): void {
   const windows = {spacing: 2.3, storeyHeight: 3.8, shape: 'segmental', frame: MARBLE} as const;
   addBlock(builder, WHITE_STUCCO, {plan: WEDGE, height: WALL_HEIGHT, cornice: MARBLE, piers: MARBLE, windows});
   builder.addLoft(BLACK_SLATE, {plan: WEDGE, rings: listPoints([0, 0.2], [2.8, 1.2]), y: WALL_HEIGHT});
-  builder.addLoft(shadeSurface(SLATE, 1.3), {plan: WEDGE, rings: listPoints([2.8, 1.1], [3.6, 3.4]), y: WALL_HEIGHT});
+  builder.place({y: WALL_HEIGHT + 2.8}, () => {
+    const terrace = insetPolygon(WEDGE, 1.2);
+    builder.addPrism(TERRACOTTA, {plan: terrace, height: 0.15});
+    addBalustrade(builder, MARBLE, {plan: terrace});
+    addBarrelRoof(builder, SKYLIGHT, {width: 4, depth: 5.4, height: 1.4, ribs: MARBLE, z: -4});
+    builder.mirrorX(() => addChimney(builder, WHITE_STUCCO, {height: 1.8, potCount: 3, x: 4.8, z: -6}));
+  });
   builder.forEachFacade(WEDGE, ({width}) => {
     for (const y of [4.4, 8.2, 12]) addBalcony(builder, MARBLE, {width: width - 0.6, y});
     builder.repeatAlong({length: width - 1, spacing: 2.3, y: WALL_HEIGHT + 0.2}, () => addDormer(builder, MARBLE, {scale: 1.4}));
@@ -74,8 +85,8 @@ function addGildedDome(builder: Builder): void {
     }),
   );
   builder.addLathe(GILDING, {profile: listPoints([2.5, -1.2], [2, -0.4], [2.1, 0.2], [0.9, 0.4], [0.6, 1.4]), y: DOME.height});
-  addFigure(builder, BRONZE, {height: 5.4, isRobed: true, hasWings: true, leftArm: 'outstretched', rightArm: 'raised', y: DOME.height + 1.4});
-  builder.addLight({radius: 12, y: 2, z: 8});
+  addFigure(builder, shadeSurface(BRONZE, 1.3), {height: 5.4, isRobed: true, hasWings: true, leftArm: 'outstretched', rightArm: 'raised', y: DOME.height + 1.4});
+  addUplights(builder, {plan: createRectangle(8, 8), y: 2});
 }
 
 export const metropolisBuilding: Landmark = {

@@ -29,7 +29,7 @@ import {
   LIT_GLASS,
 } from '@veduta/painter/models/parts';
 
-const MONK_BRICK: Surface = {color: 0xa84a38, material: 'brick'};
+const MONK_BRICK: Surface = {color: 0xa8543e, material: 'brick'};
 const SLIT_WINDOWS = {spacing: 2, storeyHeight: 3.2, fill: [0.32, 0.5], shape: 'round'} as const;
 
 const HALL = {width: 26, depth: 18, height: 11};
@@ -54,6 +54,14 @@ function addLantern(builder: Builder): void {
   }
 }
 
+/** The hand-chipped bricks vary in tone, which keeps the sheer walls from looking flat. */
+function addBrickPatches(builder: Builder, height: number): void {
+  const {random} = builder;
+  for (let y = 0.5; y < height; y += 0.4) {
+    builder.addPanel(shadeSurface(MONK_BRICK, random.nextBetween(0.84, 1.18)), {width: 0.9, height: 0.34, x: random.nextBetween(-2.8, 2.8), y, layer: 0.5});
+  }
+}
+
 function addTower(builder: Builder): void {
   const {plan, height, taper} = TOWER;
   const topPlan = insetPolygon(plan, taper);
@@ -61,6 +69,7 @@ function addTower(builder: Builder): void {
   builder.forEachFacade(plan, () =>
     builder.place({pitch: -toDegrees(taper / height)}, () => {
       builder.addFeature(() => builder.mirrorX(() => builder.addPanel(shadeSurface(MONK_BRICK, 0.84), {width: 0.35, height: height - 6, x: 2.2, y: 1})));
+      builder.addTrim(() => addBrickPatches(builder, height - 5));
       for (const y of [8, 15, 22, 28]) addWindow(builder, {width: 0.55, height: 1.5, shape: 'round', y});
       builder.repeatAlong({length: 4.8, count: 3}, () => addWindow(builder, {width: 0.8, height: 2.4, shape: 'round', glass: DARK_OPENING, y: height - 3.8}));
     }),

@@ -20,7 +20,8 @@ const GONDOLA_GLASS: Surface = {color: 0x5c9cc8, material: 'curtainWall', emissi
 const RAIL: Surface = {color: 0x8c96a4, material: 'metal'};
 /** After dark it is lit in the national colours. */
 const BLUE_LIGHT: Color = 0x3c78ff;
-const YELLOW_LIGHT: Color = 0xffd030;
+const YELLOW_LIGHT: Color = 0xffe000;
+const YELLOW_ROWS = [6, 7, 8];
 
 const RADIUS = 13;
 const CENTER_Y = 8.4;
@@ -33,7 +34,7 @@ function placeAtLatitude(builder: Builder, latitude: number, build: () => void):
 }
 
 function addGlobe(builder: Builder): void {
-  builder.addLathe(row => ({...WHITE_PANEL, floodlight: row === 7 || row === 8 ? YELLOW_LIGHT : BLUE_LIGHT}), {profile: MERIDIAN, sides: 48});
+  builder.addLathe(row => ({...WHITE_PANEL, floodlight: YELLOW_ROWS.includes(row) ? YELLOW_LIGHT : BLUE_LIGHT}), {profile: MERIDIAN, sides: 48});
   builder.addTrim(() => {
     builder.repeatAround({count: 24}, () => builder.addWire(PANEL_JOINT, {path: MERIDIAN_PATH, thickness: 0.1}));
     for (const [radius, y] of MERIDIAN.slice(0, -1).filter((_point, index) => index % 2 === 1)) {

@@ -1,7 +1,8 @@
-import {type Builder, type Color, createRectangle, type Landmark, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createRectangle, type Landmark, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBand, addGableRoof, addRange, addRoseWindow, addSpire, addUplights, addWindow, addWindowGrid, DARK_OPENING, GOLD, PALE_STONE} from '@veduta/painter/models/parts';
 
 const SANDSTONE: Surface = {color: 0xe2d8c0, material: 'stone'};
+const QUOIN = shadeSurface(SANDSTONE, 0.86);
 const BROWN_TILE: Surface = {color: 0xa8684c, material: 'tile'};
 const TEAL_COPPER: Surface = {color: 0x4cb4a4, material: 'roof', floodlight: 0xc8fff0};
 const DIAL_BLUE: Surface = {color: 0x283c64, material: 'plaster'};
@@ -19,9 +20,12 @@ function addClockTower(builder: Builder): void {
   const plan = createRectangle(width, width);
   builder.addPrism(SANDSTONE, {plan, height});
   for (const y of [7, 13.6, 20.4]) addBand(builder, PALE_STONE, {plan, height: 0.4, y});
-  for (const yaw of [0, 90]) addGableRoof(builder, TEAL_COPPER, {width, depth: width, height: GABLE_HEIGHT, overhang: 0.25, wall: SANDSTONE, y: height, yaw});
+  for (const yaw of [0, 90]) addGableRoof(builder, TEAL_COPPER, {width: width - 0.4, depth: width, height: GABLE_HEIGHT, overhang: 0.02, wall: SANDSTONE, y: height, yaw});
   builder.forEachFacade(plan, () => {
-    builder.addClock({radius: 2.05, dial: DIAL_BLUE, rim: GOLD, hands: GOLD, y: height - 1});
+    builder.addTrim(() => {
+      for (let y = 0.4; y < height - 3; y += 1.4) builder.mirrorX(() => builder.addPanel(QUOIN, {width: 0.8, height: 0.7, x: width / 2 - 0.4, y}));
+    });
+    builder.addClock({radius: 2.05, dial: DIAL_BLUE, rim: GOLD, hands: GOLD, y: height - 1, z: 0.1});
     addWindow(builder, {width: 1.9, height: 4.8, shape: 'pointed', glass: DARK_OPENING, frame: PALE_STONE, hasBars: true, y: 14.8});
     addWindowGrid(builder, {width: 3, height: 13, spacing: 1.5, storeyHeight: 6.5, fill: [0.45, 0.38], shape: 'round', y: 0.6});
   });
@@ -40,8 +44,8 @@ function addChoirWall(builder: Builder): void {
 
 function addChurch(builder: Builder): void {
   const {length, width, height, roofHeight} = NAVE;
-  const hall = {...GOTHIC_STYLE, height, roof: BROWN_TILE, roofHeight};
-  addRange(builder, SANDSTONE, {...hall, width: length, depth: width, yaw: 90});
+  const hall = {...GOTHIC_STYLE, piers: QUOIN, height, roof: BROWN_TILE, roofHeight};
+  addRange(builder, SANDSTONE, {...hall, width: length, depth: width, dormerRowCount: 1, yaw: 90});
   addRange(builder, SANDSTONE, {...hall, width: 18, depth: 7, z: 1});
   addRange(builder, SANDSTONE, {...hall, width: 8, depth: 15, height: 6, roofHeight: 4, z: -6.6, yaw: 90});
   builder.repeatAround({count: 2, radius: 9, yaw: 90, z: 1}, () => addRoseWindow(builder, PALE_STONE, {radius: 1.1, y: height + 2}));

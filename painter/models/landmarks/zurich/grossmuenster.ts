@@ -16,6 +16,7 @@ import {
   addBlock,
   addDome,
   addDrum,
+  addFigure,
   addFinial,
   addFlagpole,
   addPortal,
@@ -65,6 +66,14 @@ function addTower(builder: Builder): void {
   builder.place({y: height}, () => addTowerCrown(builder));
 }
 
+/** Charlemagne sits in a niche of the south tower, with a golden crown and a sword across his knees. */
+function addCharlemagne(builder: Builder): void {
+  const addCrown = (): void => builder.addCylinder(GOLD, {radius: 0.7, topRadius: 1, height: 1, y: 0.4});
+  builder.addBox(DRESSING, {width: 2, height: 0.4, depth: 2.6, y: -0.4});
+  addFigure(builder, DRESSING, {height: 4.2, stance: 'seated', leftArm: 'resting', rightArm: 'resting', isRobed: true, addToHead: addCrown, z: 0.3});
+  builder.addBox(GOLD, {width: 2.6, height: 0.2, depth: 0.2, y: 1.6, z: 1.1});
+}
+
 function addNave(builder: Builder): void {
   const {length, width, height, roofHeight} = NAVE;
   const windows = {...ROMANESQUE_WINDOW, spacing: 3.4, storeyHeight: 5, fill: [0.36, 0.58]} as const;
@@ -81,6 +90,7 @@ export const grossmuenster: Landmark = {
     builder.place({z: -2.6}, () => addNave(builder));
     builder.place({z: 10}, () => {
       builder.mirrorX(() => builder.place({x: 5.2}, () => addTower(builder)));
+      builder.addFeature(() => builder.place({x: 8, y: 17.4, yaw: 90}, () => addCharlemagne(builder)));
       addRange(builder, SANDSTONE, {width: 5, depth: 5, height: 15, roof: BROWN_TILE, roofHeight: 3, cornice: DRESSING});
       addWindow(builder, {...ROMANESQUE_WINDOW, width: 2.4, height: 6, glass: LIT_GLASS, hasBars: true, y: 6.6, z: 2.5});
     });

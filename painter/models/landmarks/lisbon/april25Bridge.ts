@@ -42,7 +42,7 @@ function addCristoRei(builder: Builder): void {
   addFigure(builder, STATUE_CONCRETE, {height: 7.6, isRobed: true, leftArm: 'outstretched', rightArm: 'outstretched', y: PORTICO_HEIGHT + 1});
 }
 
-export const ponte25DeAbril: Landmark = {
+export const april25Bridge: Landmark = {
   site: 'span',
   length: [46, 72],
   deck: {height: 4, width: 5},
