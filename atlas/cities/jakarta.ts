@@ -5,7 +5,7 @@ export const jakarta: ListedCity = {
   placeId: '1642911',
   name: {en: 'Jakarta', es: 'Yakarta', it: 'Giacarta', pt: 'Jacarta'},
   country: 'ID',
-  terrain: {coast: false, river: true, lake: false, relief: 'flat'},
+  terrain: {coast: false, river: false, lake: false, relief: 'flat'},
   houseKits: ['southeastAsian', 'highRise'],
   streetLife: ['scooter', 'tukTuk', 'minibus'],
   landmarks: [

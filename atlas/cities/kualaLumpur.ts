@@ -5,7 +5,7 @@ export const kualaLumpur: ListedCity = {
   placeId: '1735161',
   name: {en: 'Kuala Lumpur'},
   country: 'MY',
-  terrain: {coast: false, river: true, lake: false, relief: 'flat'},
+  terrain: {coast: false, river: false, lake: false, relief: 'flat'},
   houseKits: ['southeastAsian', 'highRise'],
   streetLife: ['scooter', 'redTaxi'],
   landmarks: [

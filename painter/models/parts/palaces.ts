@@ -3,10 +3,11 @@ import {addCurvedRoof, addGabledCurvedRoof} from '@veduta/painter/models/parts/c
 import {addWindowGrid} from '@veduta/painter/models/parts/openings';
 import {addBalustrade, addStairs} from '@veduta/painter/models/parts/walls';
 
-const FRIEZE_HEIGHT = 1.5;
+const FRIEZE_HEIGHT = 1.8;
 const EAVES_OVERHANG = 1.5;
 const SKIRT_HEIGHT = 1.3;
 const CLERESTORY_INSET = 0.7;
+const CLERESTORY_HEIGHT = 2.5;
 const LATTICE_DOOR: Surface = {color: 0xb8743c, material: 'window', emission: 0.8};
 
 export interface PalaceRoofStyle {
@@ -47,13 +48,13 @@ export function addDoubleEavedRoof(builder: Builder, options: PalaceRoofOptions)
   const {width, depth, roofHeight, roof, frieze, brackets, ridges, fascia, gable} = options;
   const topWidth = width - CLERESTORY_INSET * 2;
   const topDepth = depth - CLERESTORY_INSET * 2;
-  const clerestoryBase = FRIEZE_HEIGHT + SKIRT_HEIGHT;
+  const clerestoryBase = FRIEZE_HEIGHT + SKIRT_HEIGHT * 0.7;
   const skirt = {width: width + EAVES_OVERHANG * 2, depth: depth + EAVES_OVERHANG * 2, height: SKIRT_HEIGHT, y: FRIEZE_HEIGHT};
-  const upperRoof = {width: topWidth + EAVES_OVERHANG * 2, depth: topDepth + EAVES_OVERHANG * 2, height: roofHeight, ridges, fascia, y: clerestoryBase + FRIEZE_HEIGHT};
+  const upperRoof = {width: topWidth + EAVES_OVERHANG * 2, depth: topDepth + EAVES_OVERHANG * 2, height: roofHeight, ridges, fascia, y: clerestoryBase + CLERESTORY_HEIGHT};
   builder.place(options, () => {
     addPaintedFrieze(builder, frieze, {plan: createRectangle(width, depth), height: FRIEZE_HEIGHT, brackets});
     addCurvedRoof(builder, roof, {...skirt, topWidth: topWidth - 0.8, topDepth: topDepth - 0.8, ridges, fascia});
-    addPaintedFrieze(builder, frieze, {plan: createRectangle(topWidth, topDepth), height: FRIEZE_HEIGHT + 0.4, brackets, y: clerestoryBase - 0.4});
+    addPaintedFrieze(builder, frieze, {plan: createRectangle(topWidth, topDepth), height: CLERESTORY_HEIGHT, brackets, y: clerestoryBase});
     if (gable) addGabledCurvedRoof(builder, roof, {...upperRoof, gable});
     else addCurvedRoof(builder, roof, {...upperRoof, topWidth: width > depth ? width - depth * 0.8 : undefined});
   });

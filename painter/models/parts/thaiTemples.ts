@@ -17,6 +17,9 @@ import {addPeristyle} from '@veduta/painter/models/parts/classical';
 import {GOLD, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
 import {addBlock, addUplights} from '@veduta/painter/models/parts/walls';
 
+export const THAI_ORANGE_TILE: Surface = {color: 0xe87830, material: 'tile'};
+export const THAI_GREEN_TILE: Surface = {color: 0x2c8c60, material: 'tile'};
+
 const GABLE_TIER_RISE = 0.9;
 const RIDGE_HORN = listPoints([0, 0, 0], [0, 0.6, 0.45], [0, 1.2, 0.25], [0, 1.9, 0.7]);
 

@@ -1,9 +1,7 @@
 import {type Builder, createEllipse, createStar, type Landmark, listPoints, mirrorPolygon, type Surface} from '@veduta/painter/models/kit';
-import {addFinial, addPodium, addThaiHall, GOLD, MARBLE} from '@veduta/painter/models/parts';
+import {addFinial, addPodium, addThaiHall, GOLD, MARBLE, THAI_GREEN_TILE, THAI_ORANGE_TILE} from '@veduta/painter/models/parts';
 
 const RED_TEAK: Surface = {color: 0xd8302c, material: 'wood', floodlight: 0xffe0c0};
-const ORANGE_TILE: Surface = {color: 0xe87830, material: 'tile'};
-const GREEN_TILE: Surface = {color: 0x2c8c60, material: 'tile'};
 
 const HEIGHT = 31;
 const FOOT_X = 5.2;
@@ -36,6 +34,6 @@ export const giantSwing: Landmark = {
   yaws: [0],
   build(builder) {
     builder.place({z: 5.5}, () => addSwing(builder));
-    addThaiHall(builder, ORANGE_TILE, {width: 8.4, depth: 16, wallHeight: 4.4, border: GREEN_TILE, z: -5.5, yaw: 90});
+    addThaiHall(builder, THAI_ORANGE_TILE, {width: 8.4, depth: 16, wallHeight: 4.4, border: THAI_GREEN_TILE, z: -5.5, yaw: 90});
   },
 };

@@ -1,9 +1,11 @@
 import {
   type Builder,
+  type Color,
   createArch,
   createRectangle,
   interpolateTable,
   type Landmark,
+  liftPlan,
   listPoints,
   type Polygon,
   scalePolygon,
@@ -11,11 +13,23 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addBlock, addFinial, addPinnacle, addPodium, addThaiRoof, addWindow, createRedentedSquare, GOLD, LIT_GLASS, TERRACOTTA} from '@veduta/painter/models/parts';
+import {
+  addBlock,
+  addFinial,
+  addPinnacle,
+  addPodium,
+  addThaiRoof,
+  addWindow,
+  createRedentedSquare,
+  GOLD,
+  LIT_GLASS,
+  TERRACOTTA,
+  THAI_GREEN_TILE,
+} from '@veduta/painter/models/parts';
 
 const WHITE_STUCCO: Surface = {color: 0xf6f0e2, material: 'stone'};
-const PORCELAIN: Surface[] = [0x4c9c88, 0xd8845c, 0x5c88b8, 0xe0b448].map(color => ({color, material: 'gloss'}));
-const GREEN_TILE: Surface = {color: 0x2c8c60, material: 'tile'};
+const PORCELAIN: Surface[] = [0x68a490, 0xcc8c6c, 0x8ca0a8, 0xd4b468].map(color => ({color, material: 'gloss'}));
+const GOLDEN_LIGHT: Color = 0xffd038;
 
 /** `[y, width]` of the central prang, from its terraces up the concave body to the niches. */
 const BODY_WIDTHS = smoothCurve(listPoints([0, 21], [8, 15], [17, 9.8], [26, 6.8], [33, 5.6]));
@@ -24,6 +38,7 @@ const NICHE_HEIGHT = 5;
 /** `[y, width]` of the rounded, cob-shaped crown. */
 const CROWN_WIDTHS = listPoints([0, 5.2], [5, 5], [9, 4.2], [11.5, 2.8], [13, 0.8]);
 const CROWN_HEIGHT = 13;
+const TERRACE_HEIGHTS = [8, 16.4];
 const SATELLITE_PLAN = createRectangle(22, 22);
 
 /** Redented courses, each a recessed band of porcelain mosaic under a white ledge. */
@@ -59,6 +74,12 @@ function addPrang(builder: Builder, courseCount: number): void {
   });
 }
 
+function addTerrace(builder: Builder, y: number): void {
+  const plan = createRedentedSquare(interpolateTable(BODY_WIDTHS, y) + 2.6);
+  builder.addPrism(WHITE_STUCCO, {plan, height: 0.9, y: y - 0.4});
+  builder.addFeature(() => builder.addWire(PORCELAIN[1], {path: liftPlan(plan, y + 0.6), thickness: 0.26, isClosed: true}));
+}
+
 /** A steep flight up one side, behind a small pavilion. */
 function addApproach(builder: Builder): void {
   builder.addExtrusion(PORCELAIN[1], {outline: listPoints([4, 0], [11.6, 0], [5.4, 17], [4, 17]), depth: 1.6, yaw: -90});
@@ -69,18 +90,20 @@ function addApproach(builder: Builder): void {
     windows: {spacing: 3, storeyHeight: 3, shape: 'ogee', fill: [0.5, 0.9], glass: LIT_GLASS},
     z: 12.2,
   });
-  addThaiRoof(builder, TERRACOTTA, {width: 4.4, depth: 3.4, height: 2.8, tierCount: 1, border: GREEN_TILE, y: 3.2, z: 12.2});
-  builder.addLight({radius: 22, color: 0xffb040, intensity: 1.6, x: 8, y: 16, z: 10});
+  addThaiRoof(builder, TERRACOTTA, {width: 4.4, depth: 3.4, height: 2.8, tierCount: 1, border: THAI_GREEN_TILE, y: 3.2, z: 12.2});
+  builder.addLight({radius: 22, color: GOLDEN_LIGHT, intensity: 1.6, x: 8, y: 16, z: 10});
+  builder.addLight({radius: 20, color: GOLDEN_LIGHT, x: 5, y: 38, z: 7});
 }
 
 export const watArun: Landmark = {
   site: 'waterfront',
-  floodlight: 0xffb848,
+  floodlight: GOLDEN_LIGHT,
   maxHiddenFraction: 0.1,
   build(builder) {
     addPodium(builder, WHITE_STUCCO, {plan: createRectangle(28.4, 28.4, 1), height: 1, treadDepth: 0.3});
     builder.place({y: 1}, () => {
       addPrang(builder, 16);
+      for (const y of TERRACE_HEIGHTS) addTerrace(builder, y);
       builder.repeatAt(SATELLITE_PLAN, () => builder.place({scale: [0.32, 0.42, 0.32]}, () => addPrang(builder, 6)));
       builder.repeatAround({count: 4}, () => addApproach(builder));
     });

@@ -2,7 +2,7 @@ import {type Builder, createRectangle, insetPolygon, type Landmark, liftPlan, li
 import {addBand, addPalaceHall, addPalaceTerraces, addPalaceWall, addWindow, DARK_OPENING, FLAGSTONES, GOLD, MARBLE, type PalaceRoofStyle} from '@veduta/painter/models/parts';
 
 const PALACE_RED: Surface = {color: 0xc83c30, material: 'plaster'};
-const IMPERIAL_YELLOW: Surface = {color: 0xeca830, material: 'tile'};
+const IMPERIAL_YELLOW: Surface = {color: 0xdc962c, material: 'tile'};
 const ROOF_STYLE: PalaceRoofStyle = {roof: IMPERIAL_YELLOW, frieze: {color: 0x247c94, material: 'wood'}, brackets: GOLD};
 
 const COURT = {width: 33, depth: 28};

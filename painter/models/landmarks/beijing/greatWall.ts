@@ -21,18 +21,18 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, addCrenellations, addCurvedRoof, LIT_GLASS, RED_BRICK, SLATE} from '@veduta/painter/models/parts';
 
-const WALL_BRICK: Surface = {color: 0xdcc8a4, material: 'stone'};
+const WALL_BRICK: Surface = {color: 0xecd8b0, material: 'stone'};
 const WALKWAY = shadeSurface(WALL_BRICK, 0.82);
-const COVER: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 74, treeDensity: 14};
+const COVER: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 74, treeDensity: 24, vegetation: [0x58984c, 0x88b058]};
 
 const RANGE = {width: 86, depth: 32};
-const SKYLINE = smoothCurve(listPoints([-43, 0], [-35, 9], [-25, 19], [-13, 14], [-2, 18], [11, 27], [23, 17], [33, 11], [43, 0]));
-const WALL = {length: 76, width: 3, height: 3.4, sectionCount: 61};
-const WATCHTOWER_XS = [-37, -25, -7, 11, 26, 37];
+const SKYLINE = smoothCurve(listPoints([-43, 0], [-35, 8], [-24, 15], [-11, 13.5], [1, 17], [14, 23], [25, 18], [35, 10], [43, 0]));
+const WALL = {length: 80, width: 3.2, height: 1.8, sectionCount: 65};
+const WATCHTOWER_XS = [-25, -7, 14, 29];
 
 /** The ridge winds from side to side, and straightens towards the range's ends. */
 function getRidgeZ(x: number): number {
-  return 5.5 * getCosine((x + 8) * 10) * (1 - ((2 * x) / RANGE.width) ** 2);
+  return 6.5 * getCosine((x + 8) * 10) * (1 - ((2 * x) / RANGE.width) ** 2);
 }
 
 function getRangeHeight(x: number, z: number): number {
@@ -40,7 +40,7 @@ function getRangeHeight(x: number, z: number): number {
   const offset = z - getRidgeZ(x);
   const descent = clamp(Math.abs(offset) / (halfDepth - Math.sign(offset) * getRidgeZ(x)), 0, 1);
   const gully = sampleFractalNoise(x * 0.2, z * 0.08) - 0.5;
-  return interpolateTable(SKYLINE, x) * smoothStep(1.0, -0.1, descent + gully * descent * (1 - descent));
+  return interpolateTable(SKYLINE, x) * smoothStep(1, 0.05, descent + gully * descent * (1 - descent));
 }
 
 /** A point on top of the wall, `offset` before its centre line. */
@@ -59,7 +59,7 @@ function addWall(builder: Builder): void {
 
 function addWatchtower(builder: Builder, hasRoof: boolean): void {
   const plan = createRectangle(5, 5);
-  const height = 3.6;
+  const height = 3.2;
   builder.addLoft(WALL_BRICK, {plan, rings: listPoints([-8, -0.7], [0, 0])});
   addBlock(builder, WALL_BRICK, {plan, height, cornice: WALKWAY, windows: {spacing: 1.4, storeyHeight: 3, shape: 'round', fill: [0.52, 0.55], glass: LIT_GLASS}});
   addCrenellations(builder, WALL_BRICK, {plan: insetPolygon(plan, -0.3), height: 0.9, y: height});
@@ -76,6 +76,6 @@ export const greatWall: Landmark = {
   build(builder) {
     addTerrain(builder, {...RANGE, getHeight: getRangeHeight, cover: COVER});
     addWall(builder);
-    WATCHTOWER_XS.map(x => getWallPoint(x, 0)).forEach(([x, y, z], index) => builder.place({x, y, z}, () => addWatchtower(builder, index === 1 || index === 3)));
+    WATCHTOWER_XS.map(x => getWallPoint(x, 0)).forEach(([x, y, z], index) => builder.place({x, y, z}, () => addWatchtower(builder, index === 2)));
   },
 };

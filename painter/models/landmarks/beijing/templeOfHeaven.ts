@@ -11,23 +11,23 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addBand, addBlock, addPaintedFrieze, addPalaceTerraces, addWindow, GOLD, MARBLE} from '@veduta/painter/models/parts';
+import {addBand, addBlock, addPaintedFrieze, addPalaceTerraces, GOLD, MARBLE} from '@veduta/painter/models/parts';
 
-const BLUE_TILE: Surface = {color: 0x30509c, material: 'gloss', floodlight: 0xb0c8ff};
+const BLUE_TILE: Surface = {color: 0x2c4884, material: 'gloss', floodlight: 0xb0c8ff};
 const RED_LACQUER: Surface = {color: 0xc83830, material: 'wood'};
 const PAINTED_BEAMS: Surface = {color: 0x2498a4, material: 'wood'};
 const LATTICE_DOOR: Surface = {color: 0xb85030, material: 'window', emission: 0.7};
 
 const TERRACE_HEIGHT = 1.4;
 const DOOR_HEIGHT = 4;
-const FRIEZE_HEIGHT = 3;
+const FRIEZE_HEIGHT = 3.4;
 /** From the bottom up. Each is a painted drum under a round roof that rises to `topRadius`. */
 const TIERS = [
   {y: DOOR_HEIGHT, radius: 7, eavesRadius: 9.2, topRadius: 5.4, roofHeight: 2.3},
-  {y: 9.2, radius: 5.4, eavesRadius: 7.5, topRadius: 3.8, roofHeight: 2.3},
-  {y: 14.4, radius: 3.8, eavesRadius: 5.9, topRadius: 0.45, roofHeight: 5.4},
+  {y: 9.6, radius: 5.4, eavesRadius: 7.5, topRadius: 3.8, roofHeight: 2.3},
+  {y: 15.2, radius: 3.8, eavesRadius: 5.9, topRadius: 0.45, roofHeight: 5.4},
 ];
-const APEX = 22.6;
+const APEX = 23.8;
 
 function addTier(builder: Builder, {radius, eavesRadius, topRadius, roofHeight}: (typeof TIERS)[number]): void {
   const slope = sampleRange(6, (fraction): Point2 => [interpolate(eavesRadius, topRadius, fraction), roofHeight * fraction * (0.4 + 0.6 * fraction)]);
@@ -41,6 +41,11 @@ function addTier(builder: Builder, {radius, eavesRadius, topRadius, roofHeight}:
   });
 }
 
+function addNameBoard(builder: Builder): void {
+  builder.addBox(GOLD, {width: 1.8, height: 2.6, depth: 0.3});
+  builder.addPanel(BLUE_TILE, {width: 1, height: 1.8, y: 0.4, z: 0.15});
+}
+
 /** The Hall of Prayer for Good Harvests. */
 function addHall(builder: Builder): void {
   const plan = createCircle(TIERS[0].radius, 12);
@@ -48,7 +53,7 @@ function addHall(builder: Builder): void {
   builder.repeatAt(plan, () => builder.addCylinder(RED_LACQUER, {radius: 0.34, height: DOOR_HEIGHT}));
   for (const tier of TIERS) builder.place({y: tier.y}, () => addTier(builder, tier));
   builder.addLathe(GOLD, {profile: smoothCurve(listPoints([0.9, 0], [0.5, 0.7], [0.95, 1.6], [0.7, 2.4], [0, 2.7]), 2), y: APEX});
-  addWindow(builder, {width: 1.2, height: 2, glass: BLUE_TILE, frame: GOLD, y: 14.6, z: 4.5, pitch: 12});
+  builder.place({y: TIERS[2].y, z: 4.6, pitch: 12}, () => addNameBoard(builder));
   builder.repeatAround({count: 5, radius: 11, sweep: 240}, () => builder.addLight({radius: 13, intensity: 1.4, y: 2}));
 }
 

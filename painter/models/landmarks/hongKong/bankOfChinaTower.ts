@@ -1,7 +1,7 @@
 import {type Builder, createRectangle, type Landmark, liftPlan, listPoints, type Point3, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBlock, addGlassTower, addPortal, addUplights, GRANITE, LIT_GLASS, MARBLE} from '@veduta/painter/models/parts';
 
-const MIRROR_GLASS: Surface = {color: 0x5890c0, material: 'curtainWall'};
+const MIRROR_GLASS: Surface = {color: 0x30649c, material: 'curtainWall'};
 const BRACING: Surface = {color: 0xf4f8ff, material: 'neon', emission: 0.9};
 
 const HALF_WIDTH = 6.8;
@@ -14,7 +14,7 @@ const APEX = 4.5 * MODULE_HEIGHT;
 const SHAFT_PLAN = listPoints([0, 0], [-HALF_WIDTH, HALF_WIDTH], [HALF_WIDTH, HALF_WIDTH]);
 
 function addBrace(builder: Builder, from: Point3, to: Point3): void {
-  builder.addFeature(() => builder.addBeam(BRACING, {from, to, thickness: 0.5}));
+  builder.addFeature(() => builder.addBeam(BRACING, {from, to, thickness: 0.62}));
 }
 
 /** A quarter of the square plan, under a glass roof that slopes up to the central column. */

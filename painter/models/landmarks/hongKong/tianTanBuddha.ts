@@ -1,7 +1,7 @@
 import {type Builder, createCircle, createEllipse, type Landmark, liftPlan, listPoints, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addDome, addFigure, addPalaceTerraces, MARBLE} from '@veduta/painter/models/parts';
 
-const STATUE_BRONZE: Surface = {color: 0x74847c, material: 'roof'};
+const STATUE_BRONZE: Surface = {color: 0x8c9888, material: 'roof'};
 const DARK_BRONZE = shadeSurface(STATUE_BRONZE, 0.74);
 
 const ALTAR_TIER_HEIGHT = 2.2;
@@ -62,7 +62,7 @@ function addBuddha(builder: Builder): void {
     builder.addFeature(() => builder.addTube(DARK_BRONZE, {path: fold, radius: 0.18}));
   }
   addArms(builder);
-  builder.place({y: 13.2, z: 0.3}, () => addHead(builder));
+  builder.place({y: 13.2, z: 0.3, pitch: -12}, () => addHead(builder));
 }
 
 export const tianTanBuddha: Landmark = {

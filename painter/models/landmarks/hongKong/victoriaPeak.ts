@@ -16,21 +16,23 @@ const BOWL_CLADDING: Surface = {color: 0xdce0e0, material: 'metal', floodlight: 
 const ATRIUM_GLASS: Surface = {color: 0x4c8ca0, material: 'curtainWall'};
 const TRAM_RED: Surface = {color: 0xc42c30, material: 'gloss'};
 
-const HILL: Hill = {height: 19, radius: 22, summitRadius: 6.5, cover: 'forest'};
-const BOWL = {width: 19, depth: 6, height: 5.4, top: 13.5};
+const HILL: Hill = {height: 17, radius: 19.5, summitRadius: 5.6, cover: 'forest'};
+const BOWL = {width: 20, depth: 5.4, height: 5.4, top: 13.5};
+const BOWL_TIP = listPoints([0, 0], [0.8, 1.4], [-1.2, 0.6], [-4, 0]);
 /** The `[z, y]` of the tramway's two ends. */
-const TRACK_TOP: Point2 = [9, 1];
-const TRACK_FOOT: Point2 = [24.5, 0.4 - HILL.height];
+const TRACK_TOP: Point2 = [8.6, 1];
+const TRACK_FOOT: Point2 = [22, 0.4 - HILL.height];
 
 /** The Peak Tower: a wok-shaped bowl that is held above a glass atrium and carries a viewing terrace. */
 function addPeakTower(builder: Builder): void {
   const {width, depth, height, top} = BOWL;
   const outline = sampleRange(15, (fraction): Point2 => [(fraction - 0.5) * width, -height * (1 - Math.abs(2 * fraction - 1) ** 2.3)]);
-  const terrace = createRectangle(width - 0.6, depth - 0.4);
+  const terrace = createRectangle(width - 8, depth - 0.4);
   addGlassTower(builder, ATRIUM_GLASS, {plan: createRoundedRectangle(13, 8, 2, 3), height: 4.6, spandrels: CONCRETE, litFraction: 1, y: -1});
   addGlassTower(builder, ATRIUM_GLASS, {plan: createRectangle(6, 4), height: 5, mullions: STEEL, litFraction: 1, y: 3.6});
   builder.mirrorX(() => builder.addBox(CONCRETE, {width: 1.2, height: 6, depth: 4.6, x: 3.4, y: 3.6}));
   builder.addExtrusion(BOWL_CLADDING, {outline, depth, y: top});
+  builder.mirrorX(() => builder.addExtrusion(BOWL_CLADDING, {outline: BOWL_TIP, depth, x: width / 2, y: top}));
   for (const [bandWidth, drop] of listPoints([15, 1.7], [11.5, 3.2])) {
     addWindowGrid(builder, {width: bandWidth, height: 1, spacing: 1.1, fill: [0.9, 0.8], glass: LIT_GLASS, y: top - drop, z: depth / 2});
   }

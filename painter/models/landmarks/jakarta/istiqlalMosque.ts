@@ -3,7 +3,7 @@ import {addBlock, addCornice, addDome, addFinial, addLatticeTower, addUplights, 
 
 const GREY_MARBLE: Surface = {color: 0xe4e4e0, material: 'stone'};
 const DOME_WHITE: Surface = {color: 0xfcfaf4, material: 'gloss', floodlight: 0xb0ffd0};
-const STEEL_SCREEN: Surface = {color: 0x5c6c78, material: 'window', emission: 0.7};
+const STEEL_SCREEN: Surface = {color: 0x5c6c78, material: 'metal', floodlight: 0x30a070};
 const FLAT_ROOF: Surface = {color: 0xa0b0b0, material: 'roof'};
 const COURT_TILE: Surface = {color: 0xc87058, material: 'paving'};
 

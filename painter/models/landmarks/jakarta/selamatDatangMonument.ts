@@ -1,7 +1,7 @@
 import {type Builder, type Color, createCircle, createParabola, createRectangle, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
 import {addArcade, addCornice, addFigure, addPodium, GOLD, GRANITE, type Limb, MARBLE, POOL_WATER} from '@veduta/painter/models/parts';
 
-const STATUE_BRONZE: Surface = {color: 0x6c7458, material: 'roof', floodlight: 0xffe8b0};
+const STATUE_BRONZE: Surface = {color: 0x8c8458, material: 'metal', floodlight: 0xffe8b0};
 const RIM_PAVING: Surface = {color: 0xc8785c, material: 'paving'};
 const SPRAY: Surface = {color: 0xe0f8ff, material: 'neon', emission: 0.45};
 const FOUNTAIN_LIGHTS: Color[] = [0xff60a0, 0x60a0ff, 0xffc060, 0x60ffc0, 0xb070ff];

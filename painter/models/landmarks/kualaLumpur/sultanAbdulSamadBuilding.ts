@@ -14,9 +14,9 @@ import {
 } from '@veduta/painter/models/parts';
 
 const SALMON_BRICK: Surface = {color: 0xd4845c, material: 'brick'};
-const POLISHED_COPPER: Surface = {color: 0xb0602c, material: 'gold'};
+const POLISHED_COPPER: Surface = {color: 0xb0602c, material: 'metal'};
 const ROOF_TILE: Surface = {color: 0x80584c, material: 'tile'};
-const VERANDA_SHADE: Surface = {color: 0x504048, material: 'window', emission: 0.8};
+const VERANDA_SHADE: Surface = {color: 0x504048, material: 'plaster', floodlight: 0x6070ff};
 const ARCADE: WindowGridStyle = {spacing: 1.9, storeyHeight: 3.2, shape: 'ogee', fill: [0.66, 0.78], glass: VERANDA_SHADE, frame: WHITE_PAINT};
 
 const RANGE = {width: 38, depth: 6.4, height: 7.2};
@@ -71,6 +71,7 @@ export const sultanAbdulSamadBuilding: Landmark = {
   apron: 'garden',
   floodlight: 0xffc880,
   maxHiddenFraction: 0.06,
+  yaws: [0],
   build(builder) {
     builder.place({z: -1.6}, () => addArcadedBlock(builder, RANGE));
     builder.place({z: 0.6}, () => addClockTower(builder));

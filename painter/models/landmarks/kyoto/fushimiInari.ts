@@ -17,24 +17,27 @@ import {addGabledCurvedRoof, addPedestal, addStoneLantern, addTimberStorey, addT
 
 const FOX_STONE: Surface = {color: 0xece8e0, material: 'stone'};
 const FOX_BIB: Surface = {color: 0xe02830, material: 'fabric'};
+const EMBANKMENT: Surface = {color: 0x4c8848, material: 'grass'};
 const COVER: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 90, treeDensity: 0};
 
-const HILL = {width: 32, depth: 26, height: 13, z: -3};
-const TRAIL = smoothCurve(listPoints([-4, 11.5], [-1, 8.6], [4.5, 7.6], [9, 4.4], [8.4, -0.4], [4, -1.2], [0, -0.6]), 5);
-const CEDARS = listPoints([-12, 2], [-10, -4], [-7, -8], [-1, -9], [5, -8.5], [10.5, -6.5], [-8, 3.6], [-13.5, -2.5], [14, -2.5], [-3.6, 3.8]);
+const HILL = {width: 32, depth: 28, height: 8, z: -3};
+const TRAIL = smoothCurve(listPoints([-6, 12], [-3, 8.6], [2, 7.6], [7, 6], [9.4, 1.6], [8, -3], [3.6, -4.6], [-1, -4]), 4);
+const CEDARS = listPoints([-13, 1], [-11.5, -5], [-8.5, -9.5], [-3, -11], [2, -10.5], [6.5, -9.5], [11, -7], [14, -2.5]);
+const BAMBOOS = listPoints([-9.5, 4], [-4.6, 3], [-0.5, 2], [3.4, 1]);
 
 function getHillHeight(x: number, z: number): number {
-  return HILL.height * smoothStep(1, 0.15, Math.hypot((2 * x) / HILL.width, (2 * z) / HILL.depth));
+  return HILL.height * smoothStep(1, 0.5, Math.hypot((2 * x) / HILL.width, (2 * z) / HILL.depth)) * smoothStep(18, -6, z);
 }
 
 /** The Senbon Torii: gates so close together that they roof the trail. */
 function addGateTunnel(builder: Builder): void {
   TRAIL.slice(1).forEach(([x, z], index) => {
     const [previousX, previousZ] = TRAIL[index];
-    const y = getHillHeight(x, z) + 0.8;
+    const y = getHillHeight(x, z) + 0.4;
     builder.place({x, z, yaw: toDegrees(Math.atan2(x - previousX, z - previousZ))}, () => {
-      builder.addBox(GRANITE, {width: 3.8, height: y, depth: 1.4});
-      addTorii(builder, {height: 8, cap: shadeSurface(SHRINE_VERMILION, index % 2 === 0 ? 1.08 : 0.94), y, scale: 0.52});
+      builder.addCylinder(EMBANKMENT, {radius: 2.4 + y * 0.6, topRadius: 2.4, height: y - 0.3, sides: 7});
+      builder.addBox(GRANITE, {width: 3.8, height: 0.3, depth: 1.4, y: y - 0.3});
+      addTorii(builder, {height: 8, cap: shadeSurface(SHRINE_VERMILION, index % 2 === 0 ? 1.08 : 0.94), y, scale: 0.6});
       if (index % 3 === 0) builder.addLight({radius: 7, y: y + 2});
     });
   });
@@ -43,7 +46,7 @@ function addGateTunnel(builder: Builder): void {
 function addSummitShrine(builder: Builder): void {
   builder.addBox(GRANITE, {width: 6, height: 4, depth: 5, y: -3.6});
   addTimberStorey(builder, SHRINE_VERMILION, {plan: createRectangle(4.6, 3.6), height: 4, y: 0.4});
-  addGabledCurvedRoof(builder, GREEN_COPPER, {width: 8, depth: 6.6, height: 3.2, gable: SHRINE_VERMILION, fascia: GOLD, y: 4.4});
+  addGabledCurvedRoof(builder, shadeSurface(GREEN_COPPER, 0.8), {width: 8, depth: 6.6, height: 3.2, gable: SHRINE_VERMILION, fascia: GOLD, y: 4.4});
 }
 
 /** A seated fox, Inari's messenger, in a votive bib. */
@@ -70,8 +73,9 @@ export const fushimiInari: Landmark = {
     builder.place({z: HILL.z}, () => {
       addTerrain(builder, {width: HILL.width, depth: HILL.depth, getHeight: getHillHeight, cover: COVER});
       addGateTunnel(builder);
-      builder.place({x: -4, y: HILL.height, z: -1.5}, () => addSummitShrine(builder));
-      for (const [x, z] of CEDARS) addTree(builder, {species: 'conifer', radius: z > 0 ? 1.7 : 2.5, x, y: getHillHeight(x, z) - 0.5, z});
+      builder.place({x: -5.5, y: HILL.height, z: -4}, () => addSummitShrine(builder));
+      for (const [x, z] of CEDARS) addTree(builder, {species: 'conifer', radius: builder.random.nextBetween(2.4, 3.2), x, y: getHillHeight(x, z) - 0.5, z});
+      for (const [x, z] of BAMBOOS) addTree(builder, {species: 'bamboo', radius: 1.5, x, y: getHillHeight(x, z) - 0.5, z});
     });
     builder.place({x: -6, z: 12}, () => {
       addTorii(builder, {height: 8, scale: 1.55});

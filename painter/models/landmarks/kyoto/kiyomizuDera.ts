@@ -25,18 +25,18 @@ import {
   WHITE_PAINT,
 } from '@veduta/painter/models/parts';
 
-const CYPRESS_BARK: Surface = {color: 0x80624c, material: 'wood'};
-const ZELKOVA: Surface = {color: 0x8c5c3c, material: 'wood'};
+const CYPRESS_BARK: Surface = {color: 0x74604f, material: 'wood'};
+const ZELKOVA: Surface = {color: 0x9c6c48, material: 'wood'};
 const STAGE_BOARDS: Surface = {color: 0xdcc098, material: 'wood'};
 const PAGODA_TILE: Surface = {color: 0x606c7c, material: 'roof'};
 const COVER: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 88};
 
-const HILL = {width: 42, depth: 25, z: -4};
+const HILL = {width: 40, depth: 25, z: -4};
 const STAGE = {width: 15, depth: 9, height: 13};
 const HALL = {width: 17, depth: 9, height: 5};
 
 function getHillHeight(x: number, z: number): number {
-  return (STAGE.height - 1.5) * smoothStep(1, 0.5, Math.hypot((2 * x) / HILL.width, (2 * z) / HILL.depth));
+  return (STAGE.height - 1.5) * smoothStep(1, 0.6, Math.hypot((2 * x) / HILL.width, (2 * z) / HILL.depth));
 }
 
 /** The stage juts out from the hillside on a grid of pillars and tie beams. */
@@ -79,6 +79,6 @@ export const kiyomizuDera: Landmark = {
     addTerrain(builder, {...HILL, getHeight: getHillHeight, cover: COVER, clearingRadius: 6});
     builder.place({x: 4, z: 6.5}, () => addStage(builder));
     builder.place({x: 4, y: STAGE.height + 0.3, z: -3}, () => addMainHall(builder));
-    builder.place({x: -12, y: STAGE.height, z: -4}, () => addThreeStoreyPagoda(builder));
+    builder.place({x: -11.5, y: STAGE.height - 1, z: -3}, () => addThreeStoreyPagoda(builder));
   },
 };

@@ -5,7 +5,7 @@ const MIRROR_GLASS: Surface = {color: 0x6ca4d0, material: 'curtainWall'};
 const ALUMINIUM: Surface = {color: 0xe0e6ec, material: 'metal'};
 const LUMINOUS_WALKWAY: Surface = {color: 0xa8d8ff, material: 'neon', emission: 0.8};
 
-const TOWER = {width: 7, depth: 11, height: 38};
+const TOWER = {width: 7, depth: 11, height: 42};
 const GAP = 13;
 const CROWN_HEIGHT = 4.4;
 const OCULUS_RADIUS = 4.6;
@@ -23,7 +23,7 @@ function addFloatingGarden(builder: Builder): void {
 
 function addTower(builder: Builder): void {
   const height = TOWER.height + CROWN_HEIGHT;
-  addGlassTower(builder, MIRROR_GLASS, {plan: createRectangle(TOWER.width, TOWER.depth), height, spacing: 1.2, spandrelFraction: 0.14, cornerPosts: ALUMINIUM});
+  addGlassTower(builder, MIRROR_GLASS, {plan: createRectangle(TOWER.width, TOWER.depth), height, spacing: 1.2, spandrelFraction: 0.14, litFraction: 0.25, cornerPosts: ALUMINIUM});
   addPodium(builder, ALUMINIUM, {plan: createRectangle(2.6, 6), height: 1.8, stepCount: 2, treadDepth: 1, x: 0.6, y: height});
   addBlock(builder, ALUMINIUM, {plan: createRectangle(1.6, 4), height: TOWER.height - 3, windows: {spacing: 1.1}, x: TOWER.width / 2});
   builder.addBeacon({y: height + 2.1});
@@ -31,11 +31,11 @@ function addTower(builder: Builder): void {
 
 /** Two escalators, a footbridge and an open lift shaft cross the void. */
 function addCrossings(builder: Builder): void {
-  for (const z of [2, 4.6]) builder.addBeam(ALUMINIUM, {from: [-GAP / 2, 30, z], to: [GAP / 2 - 2, TOWER.height + 2, z], thickness: 1});
+  for (const z of [2, 4.6]) builder.addBeam(ALUMINIUM, {from: [-GAP / 2, 34, z], to: [GAP / 2 - 2, TOWER.height + 2, z], thickness: 1});
   const chord = sampleRange(7, (fraction): Point2 => [(fraction - 0.5) * GAP, 3.6]);
   addTruss(builder, ALUMINIUM, {lowerChord: liftPlan(chord, 20), upperChord: liftPlan(chord, 21.8), thickness: 0.4});
   builder.addBox(LIT_GLASS, {width: GAP, height: 1.5, depth: 1.4, y: 20.1, z: 2.7});
-  addLatticeTower(builder, ALUMINIUM, {levels: sampleRange(13, fraction => fraction * 31), getHalfWidth: () => 0.9, thickness: 0.28, x: 1 - GAP / 2, z: 4.4});
+  addLatticeTower(builder, ALUMINIUM, {levels: sampleRange(13, fraction => fraction * 35), getHalfWidth: () => 0.9, thickness: 0.28, x: 1 - GAP / 2, z: 4.4});
 }
 
 export const umedaSkyBuilding: Landmark = {

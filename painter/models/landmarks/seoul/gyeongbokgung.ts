@@ -20,7 +20,7 @@ const GATE_MASONRY: Surface = {color: 0xe8e0d0, material: 'masonry'};
 const DANCHEONG_GREEN: Surface = {color: 0x30a088, material: 'wood'};
 /** Royal roofs have ridges of white plaster. */
 const ROOF_STYLE: PalaceRoofStyle = {
-  roof: {color: 0x505864, material: 'roof'},
+  roof: {color: 0x5c6674, material: 'roof'},
   ridges: WHITE_PAINT,
   fascia: DANCHEONG_GREEN,
   frieze: DANCHEONG_GREEN,

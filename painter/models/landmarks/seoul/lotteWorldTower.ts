@@ -52,7 +52,8 @@ function addHalfTower(builder: Builder): void {
     plan: fraction => createShellPlan(fraction * LANTERN_BASE),
     height: LANTERN_BASE,
     spacing: 2,
-    storeyHeight: 2.1,
+    litFraction: 0.16,
+    storeyHeight: 1.4,
     spandrelFraction: 0.16,
     mullions: WHITE_STEEL,
   });

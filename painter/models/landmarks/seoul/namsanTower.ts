@@ -9,7 +9,7 @@ const PAVILION_TILE: Surface = {color: 0x56606c, material: 'roof'};
 const DECK_GLASS: Surface = {color: 0x34587c, material: 'curtainWall'};
 const DECK_STYLE = {spandrels: WHITE_PAINT, spandrelFraction: 0.4, storeyHeight: 1.6, litFraction: 1};
 
-const SHAFT_HEIGHT = 25;
+const SHAFT_HEIGHT = 28;
 const POD_HEIGHT = 8.6;
 const MAST_HEIGHT = 13;
 
@@ -39,7 +39,7 @@ function addPalgakjeong(builder: Builder): void {
 
 export const namsanTower: Landmark = {
   site: 'hilltop',
-  hill: {height: 14, radius: 18, summitRadius: 6, cover: 'forest'},
+  hill: {height: 12, radius: 18, summitRadius: 6, cover: 'forest'},
   floodlight: 0xd0e0ff,
   build(builder) {
     addGlassTower(builder, DECK_GLASS, {...DECK_STYLE, plan: createCircle(4.4, 16), height: 3.4});

@@ -85,6 +85,7 @@ export const bund: Landmark = {
   site: 'waterfront',
   floodlight: 0xffc060,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     builder.place({x: -11}, () => addBank(builder));
     builder.place({x: 3.5}, () => addCustomHouse(builder));

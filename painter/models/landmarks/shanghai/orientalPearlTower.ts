@@ -15,7 +15,7 @@ import {addDrum, LIT_GLASS} from '@veduta/painter/models/parts';
 
 const COLUMN_CONCRETE: Surface = {color: 0xece6e0, material: 'concrete', floodlight: 0xa080ff};
 const SILVER_PANEL: Surface = {color: 0xdce0e8, material: 'gloss', floodlight: 0x80a0ff};
-const RUBY_GLASS: Surface = {color: 0xd8407c, material: 'neon', emission: 0.7};
+const RUBY_GLASS: Surface = {color: 0xd8407c, material: 'neon', emission: 0.45};
 
 const LOWER_SPHERE = {radius: 7, y: 19};
 const UPPER_SPHERE = {radius: 5.7, y: 50};

@@ -27,7 +27,7 @@ const TWISTED_PLAN = sampleRange(24, (_fraction, index): Point2 => {
   const radius = index === 0 ? 4.4 : 6.2 + 0.65 * getCosine(angle * 3);
   return [radius * getSine(angle), radius * getCosine(angle)];
 });
-const TWISTED_TOWER: GlassTowerOptions = {plan: TWISTED_PLAN, height: 70, taper: listPoints([0, 1], [1, 0.56]), twist: 120, roofSlope: 0.5, spacing: 3};
+const TWISTED_TOWER: GlassTowerOptions = {plan: TWISTED_PLAN, height: 70, taper: listPoints([0, 1], [1, 0.56]), twist: 120, roofSlope: 0.5, spacing: 3, litFraction: 0.2};
 /** Jin Mao's sections shorten towards the top, like the storeys of a pagoda. */
 const JIN_MAO_LEVELS = [0, 9, 16.5, 22.5, 27.3, 31, 33.8, 36, 37.6];
 
@@ -50,7 +50,7 @@ function addWorldFinancialCenter(builder: Builder): void {
     const cut = 0.1 + 4.1 * fraction ** 1.8;
     return mirrorPolygon(listPoints([cut, halfWidth - cut], [halfWidth, 0], [cut, cut - halfWidth]));
   }
-  addGlassTower(builder, FINANCIAL_CENTER_GLASS, {plan: createPlan, height, spacing: 2, storeyHeight: 2.2, cornerPosts: BLUE_NEON});
+  addGlassTower(builder, FINANCIAL_CENTER_GLASS, {plan: createPlan, height, spacing: 2, litFraction: 0.15, cornerPosts: BLUE_NEON});
   builder.addExtrusion(FINANCIAL_CENTER_GLASS, {outline: createArch({width: halfWidth * 2, height: 7.6, shape: 'flat'}), holes: [aperture], depth: 1.3, y: height});
   builder.addWire(BLUE_NEON, {path: liftOutline(aperture, 0.65), thickness: 0.36, isClosed: true, y: height});
   builder.addWire(BLUE_NEON, {path: liftOutline(createArch({width: halfWidth * 2, height: 7.6, shape: 'flat'}), 0.5), thickness: 0.45, y: height});

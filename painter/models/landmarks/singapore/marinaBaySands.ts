@@ -4,6 +4,7 @@ import {
   createEllipse,
   createRectangle,
   getCosine,
+  getSine,
   interpolateTable,
   type Landmark,
   listPoints,
@@ -12,7 +13,6 @@ import {
   type Point3,
   sampleRange,
   scalePolygon,
-  smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
 import {addTree} from '@veduta/painter/models/nature/trees';
@@ -23,7 +23,7 @@ const WHITE_CLADDING: Surface = {color: 0xf4f2ec, material: 'concrete'};
 const HULL_CLADDING: Surface = {color: 0xe0e4e8, material: 'metal', floodlight: 0xb090ff};
 const INFINITY_POOL: Surface = {color: 0x40c8e8, material: 'neon', emission: 0.5};
 
-const TOWER = {width: 7.4, height: 38, slabDepth: 2.2, splay: 6};
+const TOWER = {width: 7.4, height: 46, slabDepth: 2.2, splay: 7};
 const TOWER_XS = [-12, 1.4, 14.8];
 const SKYPARK = {length: 44, width: 8, thickness: 2.4};
 
@@ -39,7 +39,7 @@ function addTower(builder: Builder): void {
   addGlassTower(builder, HOTEL_GLASS, {plan: createRectangle(width - 0.6, slabDepth), height, spacing: 1.1, storeyHeight: 1.5, litFraction: 0.6, z: slabDepth / 2 + 0.3});
   builder.mirrorX(() => builder.addBox(WHITE_CLADDING, {width: 0.4, height, depth: slabDepth + 0.1, x: width / 2 - 0.2, z: slabDepth / 2 + 0.4}));
   builder.addExtrusion(WHITE_CLADDING, {outline: createSplayedOutline(), depth: width, yaw: -90});
-  builder.addExtrusion(LIT_GLASS, {outline: listPoints([0.4, 0], [-splay, 0], [-2.4, 13], [-0.4, height], [0.4, height]), depth: width - 1, yaw: -90});
+  builder.addExtrusion(LIT_GLASS, {outline: listPoints([0.4, 0], [-splay, 0], [-2.8, 15], [-0.4, height], [0.4, height]), depth: width - 1, yaw: -90});
   builder.addBox(DARK_IRON, {width: width - 2, height: 1.4, depth: 3, y: height});
   builder.addLight({radius: 14, color: 0xb090ff, y: height - 4, z: 6});
 }
@@ -63,16 +63,23 @@ function addSkyPark(builder: Builder): void {
   builder.addFeature(() => builder.repeatAlong({length: 20, count: 7, x: 4, z: -0.8}, () => addTree(builder, {species: 'coconutPalm', radius: 1.1})));
 }
 
-/** The ArtScience Museum: a lotus of ten fingers, each ending in a skylight. */
+/** A broad petal, flat above and rounded below, that curves up to a skylight. */
+function addMuseumPetal(builder: Builder, reach: number): void {
+  const sections = sampleRange(7, fraction => {
+    const halfWidth = 0.2 + 1.25 * getSine(fraction * 130);
+    const rib = createArc({radius: halfWidth, startAngle: 180, endAngle: 360, pointCount: 7});
+    return rib.map(([x, drop]): Point3 => [x, 2 + reach * reach * 0.17 * fraction ** 2 + drop * 1.3, reach * fraction - drop * fraction * 0.3]);
+  });
+  builder.addSkin(WHITE_CLADDING, {sections});
+  builder.addFeature(() => builder.place({z: 0.04}, () => builder.addFace(LIT_GLASS, sections[sections.length - 1])));
+}
+
+/** The ArtScience Museum: a lotus of ten petals above a pond. */
 function addMuseum(builder: Builder): void {
   builder.addCylinder(POOL_WATER, {radius: 4.6, height: 0.3});
+  builder.addCylinder(STEEL, {radius: 1.4, height: 1.8});
   builder.addLight({radius: 10, color: 0xffb0d8, y: 7});
-  builder.repeatAround({count: 10}, index => {
-    const reach = 4.6 - 1.1 * getCosine(index * 36 - 40);
-    const path = smoothCurve(listPoints([0, 0.8, 0], [0, reach * 0.45, reach * 0.65], [0, reach * reach * 0.22, reach]), 3);
-    builder.addTube(WHITE_CLADDING, {path, radii: [0.6, 1.2, 0.9]});
-    builder.addFeature(() => builder.addSphere(LIT_GLASS, {radius: 0.62, y: reach * reach * 0.22 - 0.2, z: reach - 0.1}));
-  });
+  builder.repeatAround({count: 10}, index => addMuseumPetal(builder, 4.9 - 1.1 * getCosine(index * 36 - 70)));
 }
 
 export const marinaBaySands: Landmark = {
@@ -82,7 +89,7 @@ export const marinaBaySands: Landmark = {
   build(builder) {
     for (const x of TOWER_XS) builder.place({x, z: -2.5}, () => addTower(builder));
     builder.place({x: -1.6, y: TOWER.height + 3, z: -2.3}, () => addSkyPark(builder));
-    builder.place({x: -16, z: 6.4}, () => addMuseum(builder));
+    builder.place({x: -15.5, z: 6.8}, () => addMuseum(builder));
     for (const x of [-1, 12.5]) {
       addBlock(builder, WHITE_CLADDING, {plan: createRectangle(12, 6), height: 2.4, windows: {fill: [0.85, 0.9], glass: LIT_GLASS}, x, z: 6});
       addBarrelRoof(builder, STEEL, {width: 6.4, depth: 12.4, height: 1.8, ribs: WHITE_CLADDING, x, y: 2.4, z: 6, yaw: 90});

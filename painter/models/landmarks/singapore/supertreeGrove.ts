@@ -16,7 +16,7 @@ import {
 import {addTree} from '@veduta/painter/models/nature/trees';
 import {STEEL} from '@veduta/painter/models/parts';
 
-const MAGENTA_STEEL: Surface = {color: 0xb83c8c, material: 'neon', emission: 0.9};
+const MAGENTA_STEEL: Surface = {color: 0xc8449c, material: 'neon', emission: 0.9};
 const CORE_CONCRETE: Surface = {color: 0xe8ece0, material: 'concrete', floodlight: 0x60c0ff};
 const SKYWAY_YELLOW: Surface = {color: 0xf4b030, material: 'neon', emission: 0.5};
 const PLANTING: Surface[] = [0x3c8c48, 0x58a848, 0x2c7850, 0x84b848, 0x48984c, 0xd05880].map(color => ({color, material: 'foliage'}));
@@ -24,9 +24,9 @@ const PLANTING: Surface[] = [0x3c8c48, 0x58a848, 0x2c7850, 0x84b848, 0x48984c, 0
 /** Supertrees are modelled 30 high, as `[radius, y]` from the foot to the canopy's rim, and scaled. */
 const TRUNK_PROFILE = listPoints([2.4, 0], [1.7, 7], [1.35, 14], [1.4, 20], [2.2, 24]);
 const CANOPY_PROFILE = listPoints([2.2, 24], [3.7, 26.6], [5.8, 28.6], [8, 30]);
-const RIB_COUNT = 12;
+const RIB_COUNT = 18;
 const SUPERTREES: Pose[] = [
-  {x: 0, z: -4, scale: 1.2},
+  {x: 0, z: -4, scale: [1.2, 1.35, 1.2]},
   {x: -10, z: 3, scale: 0.85},
   {x: 10.5, z: -3, scale: 0.82},
   {x: 4, z: 7.5, scale: 0.58},
@@ -38,8 +38,8 @@ const SKYWAY_HEIGHT = 14;
 function addRib(builder: Builder): void {
   const forkAngle = 180 / RIB_COUNT;
   const branch = CANOPY_PROFILE.map(([radius, y], index): Point3 => [radius * getSine((index % 2) * forkAngle), y, radius * getCosine((index % 2) * forkAngle)]);
-  builder.addFeature(() => builder.addWire(MAGENTA_STEEL, {path: TRUNK_PROFILE.map(([radius, y]): Point3 => [0, y, radius]), thickness: 0.16}));
-  builder.mirrorX(() => builder.addWire(MAGENTA_STEEL, {path: branch, thickness: 0.28}));
+  builder.addFeature(() => builder.addWire(MAGENTA_STEEL, {path: TRUNK_PROFILE.map(([radius, y]): Point3 => [0, y, radius]), thickness: 0.1}));
+  builder.mirrorX(() => builder.addWire(MAGENTA_STEEL, {path: branch, thickness: 0.3}));
 }
 
 function addSupertree(builder: Builder): void {

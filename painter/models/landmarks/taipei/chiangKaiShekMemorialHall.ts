@@ -27,14 +27,14 @@ import {
   PALE_STONE,
 } from '@veduta/painter/models/parts';
 
-const COBALT_TILE: Surface = {color: 0x2c54b8, material: 'gloss'};
+const COBALT_TILE: Surface = {color: 0x2c4ca4, material: 'gloss'};
 const FLOWER_BED: Surface = {color: 0xe04048, material: 'foliage'};
 const ROOF_STYLE = {sides: 8, fascia: MARBLE, cornerLift: 0.6};
 
 const TERRACE_HEIGHT = 1.7;
 const HALL = {width: 13, height: 10};
 /** The `[x, height]` of the gate's bays, from the centre outwards. */
-const GATE_BAYS = listPoints([0, 6.4], [3.6, 5.4], [7.2, 4.4]);
+const GATE_BAYS = listPoints([0, 7.6], [3.6, 6.2], [7.2, 4.8]);
 
 /** White walls that lean inwards between four corner buttresses. */
 function addChamber(builder: Builder): void {
@@ -54,16 +54,16 @@ function addOctagonalRoof(builder: Builder): void {
   const brackets = shadeSurface(MARBLE, 0.8);
   addPaintedFrieze(builder, MARBLE, {plan: createCircle(6.2, 8), height: 1.8, brackets});
   addCurvedRoof(builder, COBALT_TILE, {...ROOF_STYLE, width: 16.4, topWidth: 10, height: 1.7, y: 1.8});
-  addPaintedFrieze(builder, MARBLE, {plan: createCircle(5.2, 8), height: 2.2, brackets, y: 3.2});
-  addCurvedRoof(builder, COBALT_TILE, {...ROOF_STYLE, width: 14.4, height: 6, y: 5.4});
-  addDome(builder, GOLD, {radius: 0.95, shape: 'bulbous', height: 2, y: 10.8});
+  addPaintedFrieze(builder, MARBLE, {plan: createCircle(5.2, 8), height: 3, brackets, y: 3.2});
+  addCurvedRoof(builder, COBALT_TILE, {...ROOF_STYLE, width: 13.8, height: 6, y: 6.2});
+  addDome(builder, GOLD, {radius: 0.95, shape: 'bulbous', height: 2, y: 11.6});
 }
 
 /** The five arches of Liberty Square's gate, each under its own roof. */
 function addGate(builder: Builder): void {
   for (const [x, height] of mirrorPolygon(GATE_BAYS)) {
     addArcade(builder, MARBLE, {length: 3.6, height, depth: 1.1, count: 1, fill: [0.62, 0.66], x});
-    addCurvedRoof(builder, COBALT_TILE, {width: 4.6, depth: 2.8, height: 1.1, topWidth: 2.4, x, y: height});
+    addCurvedRoof(builder, COBALT_TILE, {width: 7, depth: 3.8, height: 1.6, topWidth: 4.4, fascia: MARBLE, x, y: height, scale: 0.6});
     builder.addLight({radius: 6, intensity: 1.2, x, y: 1, z: 2.5});
   }
 }

@@ -2,7 +2,7 @@ import {type Builder, createRectangle, insetPolygon, type Landmark, shadeSurface
 import {addBand, addBlock, addDoubleEavedRoof, addPalaceHall, addPalaceTerraces, addUplights, GOLD, MARBLE, type PalaceRoofStyle, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const VERMILION: Surface = {color: 0xdc3428, material: 'plaster'};
-const GOLDEN_TILE: Surface = {color: 0xf0a838, material: 'tile'};
+const GOLDEN_TILE: Surface = {color: 0xe49c34, material: 'tile'};
 const ROOF_STYLE: PalaceRoofStyle = {roof: GOLDEN_TILE, frieze: {color: 0x2c9488, material: 'wood'}, brackets: GOLD, gable: VERMILION};
 
 const BLOCK = {width: 27, depth: 10.5};
@@ -31,6 +31,7 @@ export const grandHotel: Landmark = {
   apron: 'garden',
   floodlight: 0xffc070,
   maxHiddenFraction: 0.15,
+  yaws: [0],
   build(builder) {
     addPalaceTerraces(builder, MARBLE, {plan: createRectangle(30, 17), count: 1, height: PODIUM_HEIGHT, treadDepth: 2.6, stairWidth: 8});
     builder.place({y: PODIUM_HEIGHT, z: -2}, () => addGuestFloors(builder));

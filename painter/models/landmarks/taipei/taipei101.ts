@@ -18,7 +18,7 @@ function createPlan(width: number): Point2[] {
 
 /** A truncated pyramid, with an old coin on each face of the waist above it. */
 function addBase(builder: Builder): void {
-  addGlassTower(builder, JADE_GLASS, {plan: createPlan(13.4), height: BASE_HEIGHT, taper: listPoints([0, 1], [1, 0.74])});
+  addGlassTower(builder, JADE_GLASS, {plan: createPlan(13.4), height: BASE_HEIGHT, taper: listPoints([0, 1], [1, 0.74]), litFraction: 0.25});
   builder.addPrism(SILVER, {plan: createPlan(9.2), height: WAIST_HEIGHT, y: BASE_HEIGHT});
   builder.repeatAround({count: 4, radius: 5.1, y: BASE_HEIGHT + 0.5}, () => {
     builder.addExtrusion(PINNACLE_STEEL, {outline: createCircle(1.9, 16), depth: 0.9});
@@ -30,7 +30,7 @@ function addBase(builder: Builder): void {
 /** Eight floors that flare like a joint of bamboo, with a ruyi on each face. */
 function addModule(builder: Builder): void {
   const plan = createPlan(MODULE.width);
-  addGlassTower(builder, JADE_GLASS, {plan, height: MODULE.height - 0.3, taper: MODULE_TAPER, storeyHeight: 1.3});
+  addGlassTower(builder, JADE_GLASS, {plan, height: MODULE.height - 0.3, taper: MODULE_TAPER, storeyHeight: 1.3, litFraction: 0.2});
   builder.addPrism(MODULE_RIM, {plan: insetPolygon(plan, -0.1), height: 0.3, y: MODULE.height - 0.3});
   builder.addFeature(() =>
     builder.repeatAround({count: 4, radius: MODULE.width / 2, y: MODULE.height - 1}, () => {
