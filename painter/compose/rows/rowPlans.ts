@@ -1,4 +1,3 @@
-import {createPlan} from '@veduta/painter/compose/plans/plan';
 import type {Crest} from '@veduta/painter/compose/rows/rowsDraft';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {FULL_TURN_DEGREES, getSine, interpolate, type Random, type Range, type Site, smoothStep} from '@veduta/painter/models/kit';
@@ -145,7 +144,7 @@ function listSuitablePlans(town: Town): CreatePlan[] {
     [createAvenue, true],
     [createValley, hasSlopes],
   ];
-  return conditions.filter(([, isSuitable]) => isSuitable).map(([createPlan]) => createPlan);
+  return conditions.filter(([, isSuitable]) => isSuitable).map(([createRowPlan]) => createRowPlan);
 }
 
 /** Consecutive seeds take the town's plans in turn, and mirror them on the next round. */

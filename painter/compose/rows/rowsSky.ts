@@ -1,5 +1,6 @@
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
 import {getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
@@ -27,9 +28,9 @@ function clearDisc(cloud: Cloud, disc: Sky['disc']): Cloud {
 }
 
 /** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind the leading sight. */
-function chooseDisc({phrase, random}: RowsDraft, highDisc: Sky['disc'], lead: StagedSight, getSkyline: Skyline): Sky['disc'] {
+function chooseDisc({town, phrase, random}: RowsDraft, highDisc: Sky['disc'], lead: StagedSight, getSkyline: Skyline): Sky['disc'] {
   if (phrase.time === 'night') return highDisc;
-  if (phrase.time === 'day') return random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
+  if (phrase.time === 'day') return !hasSite(town, 'backdrop') && random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
   const gaps = sampleRange(12, () => random.nextBetween(-42, 42));
   const x = findCheapest(gaps, gap => getSkyline(gap, 10)) ?? 0;
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};

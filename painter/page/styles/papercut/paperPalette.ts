@@ -1,5 +1,5 @@
 import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
-import {type Color, interpolate, mixColors} from '@veduta/painter/models/kit';
+import {type Color, interpolate, mixColors, scaleColor} from '@veduta/painter/models/kit';
 import type {Uniforms} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
@@ -21,9 +21,10 @@ const SKY_HUE_SHIFTS = [0, -0.035, 0.012, -0.018, 0.024];
 const HOT_SKY_PAPERS = [0xffc860, 0xffdc88, 0xffecb4, 0xf4f4d8];
 const BACKLIGHTS = [0xffa850, 0xff9068, 0xffc070];
 
-/** The ramp of a fair day starts with the sun's own colour, which only the sun and a hot day's sky may have. */
+/** By day the ramp starts so pale that white and cream buildings would vanish against it. */
 function chooseSkyPapers({weather, brief}: SceneContext, ramp: Color[]): Color[] {
-  if (brief.phrase.time !== 'day' || weather.overcast >= 0.5 || weather.haze > 0) return ramp;
+  if (brief.phrase.time !== 'day' || weather.haze > 0) return ramp;
+  if (weather.overcast >= 0.5) return [scaleColor(ramp[0], 0.94), mixColors(ramp[2], ramp[3], 0.2), mixColors(ramp[2], ramp[3], 0.65), ...ramp.slice(3)];
   const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [0.1, 0.45, 0.8].map(fraction => mixColors(ramp[2], ramp[3], fraction));
   return [...innerPapers, ...ramp.slice(innerPapers.length)];
 }

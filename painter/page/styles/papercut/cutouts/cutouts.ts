@@ -1,10 +1,10 @@
-import {CanvasTexture, LinearFilter} from 'three';
+import {Box2, Vector2} from 'three';
 
 import {type Color, FULL_TURN_DEGREES, getSine, GOLDEN_ANGLE_DEGREES, mixColors, orientPlan, type Polygon, scaleColor, scalePolygon, toRadians} from '@veduta/painter/models/kit';
-import {createCanvasContext} from '@veduta/painter/page/canvas';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import cutoutShader from '@veduta/painter/page/styles/papercut/cutouts/cutout.glsl';
+import {createViewTexture} from '@veduta/painter/page/viewCanvas';
 
 /** Where a cutout's origin is, in view units. By default it is in front of every row. */
 export interface CutoutPose extends Pick<Sprite, 'x' | 'y' | 'angle' | 'depth' | 'opacity'> {
@@ -61,19 +61,15 @@ function fillShape(context: CanvasRenderingContext2D, {outlines, color, lift = 1
 /** Paints `shapes` from the back to the front, once, and returns a function that draws copies of the result into the frame. */
 export function createCutout({passes, frame}: Stage, shapes: readonly PaperShape[], printOverlay?: (context: CanvasRenderingContext2D) => void): CutoutDrawer {
   const {pixelsPerUnit} = passes;
-  const points = shapes.flatMap(shape => shape.outlines.flat());
+  const points = shapes.flatMap(shape => shape.outlines.flat()).map(point => new Vector2(...point));
   const margin = Math.max(...shapes.map(({lift = 1}) => lift)) * SHADOW.reach + 0.2;
-  const [[left, right], [bottom, top]] = [0, 1].map(axis => [Math.min(...points.map(point => point[axis])) - margin, Math.max(...points.map(point => point[axis])) + margin]);
-  const context = createCanvasContext({width: Math.ceil((right - left) * pixelsPerUnit), height: Math.ceil((top - bottom) * pixelsPerUnit)});
-  context.setTransform(pixelsPerUnit, 0, 0, -pixelsPerUnit, -left * pixelsPerUnit, top * pixelsPerUnit);
-  for (const shape of shapes) fillShape(context, shape, pixelsPerUnit);
-  printOverlay?.(context);
-
-  const texture = Object.assign(new CanvasTexture(context.canvas), {flipY: false, premultiplyAlpha: true, generateMipmaps: false, minFilter: LinearFilter});
-  const uniforms = {uCutouts: passes.trackResource(texture)};
-  const width = context.canvas.width / pixelsPerUnit;
-  const height = context.canvas.height / pixelsPerUnit;
-  const [centerX, centerY] = [left + width / 2, top - height / 2];
+  const bounds = new Box2().setFromPoints(points).expandByScalar(margin);
+  const {x: centerX, y: centerY} = bounds.getCenter(new Vector2());
+  const {width, height} = bounds.getSize(new Vector2()).multiplyScalar(pixelsPerUnit).ceil().divideScalar(pixelsPerUnit);
+  const texture = createViewTexture(passes, {x: centerX, y: centerY, width, height}, context => {
+    for (const shape of shapes) fillShape(context, shape, pixelsPerUnit);
+    printOverlay?.(context);
+  });
 
   function toSprite({x, y, scale = 1, angle = 0, depth = FRONT_DEPTH, opacity}: CutoutPose): Sprite {
     const offsetX = (centerX * Math.cos(angle) - centerY * Math.sin(angle)) * scale;
@@ -81,7 +77,7 @@ export function createCutout({passes, frame}: Stage, shapes: readonly PaperShape
     return {x: x + offsetX, y: y + offsetY, width: width * scale, height: height * scale, angle, depth, opacity, parameters: [0.5, 0.5, 1, 1]};
   }
 
-  return poses => passes.drawSprites(frame, cutoutShader, poses.map(toSprite), uniforms);
+  return poses => passes.drawSprites(frame, cutoutShader, poses.map(toSprite), {uCutouts: texture});
 }
 
 /** Returns a symmetric shape from its right `half`, shaded as if it were creased down the middle. */

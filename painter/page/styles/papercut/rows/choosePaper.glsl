@@ -48,13 +48,19 @@ vec3 applyLight(vec3 color, Surface surface) {
   return mix(lit, max(lit, floodlit), night);
 }
 
+// At dawn and dusk, green or teal would mix with the sky to grey, so they take the sky's own colours.
+bool isSkyWarm() {
+  return uSkyPapers[3].r > uSkyPapers[3].g + 0.04;
+}
+
 // The distance takes on the colour of the sky, and every row that of the fog or haze in front of it.
 vec3 applyAir(vec3 color, Surface surface) {
   float beyondTown = uTownDepth - surface.position.z;
   float remoteness = beyondTown < 0.0 || surface.kind == KIND_PROP ? 0.0 : 0.34 + beyondTown * 0.001;
   remoteness *= surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW ? 0.25 : surface.kind == KIND_HOUSE ? 1.55 : 1.0;
   if (surface.kind == KIND_HOUSE && beyondTown < 0.0) remoteness = 0.5 * saturate((uPromenadeDepth - 30.0 - surface.position.z) / (uPromenadeDepth - uTownDepth));
-  vec3 distant = mix(color, mix(uSkyPapers[4], uSkyPapers[5], 0.5), remoteness);
+  if (isSkyWarm()) color = mix(color, mix(uSkyPapers[7], uSkyPapers[3], getLuminance(color)), saturate(remoteness * 1.6));
+  vec3 distant = mix(color, mix(uSkyPapers[4], uSkyPapers[5], 0.5), isSkyWarm() ? 0.0 : remoteness);
   float veil = (uFog * 0.58 + uHaze * 0.42) * saturate((uFrontDepth - surface.position.z) / (uFrontDepth - uTownDepth) * 1.3 - 0.3);
   return mix(distant, uVellum, veil * (surface.kind == KIND_LANDMARK ? 0.45 : 1.0));
 }
@@ -77,8 +83,7 @@ void main() {
   if (surface.material == MATERIAL_WATER) {
     float lightness = smoothRamp(0.3, 0.9, getLuminance(surface.color)) * 2.0;
     vec3 mirroredSky = mix(mix(uSkyPapers[7], uSkyPapers[4], saturate(lightness)), uSkyPapers[2], saturate(lightness - 1.0));
-    // Teal and a warm sky would mix to grey, so at dawn and dusk the water takes the sky's colours.
-    color = mix(color, mirroredSky, uSkyPapers[3].r > uSkyPapers[3].g ? 0.88 : 0.45);
+    color = mix(color, mirroredSky, isSkyWarm() ? 0.88 : 0.45);
   }
   color = applyAir(color, surface);
 
