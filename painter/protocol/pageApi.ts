@@ -42,7 +42,7 @@ export interface PageApi {
   /** Returns a JPEG of the loop's frame at each phase, from 0 to 1. */
   drawLoopFrames(request: DrawRequest, phases: number[]): Base64[];
   drawLoop(request: DrawRequest): Promise<EncodedVideo>;
-  startRecap(outline: RecapOutline): Promise<RecapWriter>;
+  startRecap(outline: RecapOutline): RecapWriter;
 }
 
 export interface RecapWriter {

@@ -13,9 +13,9 @@ const CAPTION_STYLE: TextStyle = {centre: 0.185, fontSize: 0.062, weight: 700};
 const TITLE_SCRIM_COLOR = '#142952b8';
 
 /** Encodes a title, each scene as it arrives, and an ending. Only one scene is ever in memory. */
-export async function startRecap(outline: RecapOutline): Promise<RecapWriter> {
+export function startRecap(outline: RecapOutline): RecapWriter {
   const {title, sceneCount, size} = outline;
-  const writer = await createMp4Writer(size, {bitsPerPixel: 0.16, keyFrameSeconds: 4});
+  const writer = createMp4Writer(size, {bitsPerPixel: 0.16});
   const showSlide = createSlideshow(writer, size);
   const mosaic = createRecapMosaic(outline);
   const slide = createCanvasContext(size, {isOpaque: true});

@@ -19,11 +19,12 @@ export function createSlideshow(writer: Mp4Writer, {width, height}: Size): (slid
       frame.globalAlpha = step < dissolveFrameCount ? 1 - smoothStep(dissolveFrameCount, 0, step) / smoothStep(dissolveFrameCount, 0, step - 1) : 1;
       const zoom = startZoom * (1 - step / motionFrameCount) ** 2;
       frame.drawImage(slide, (-width * zoom) / 2, (-height * zoom) / 2, width * (1 + zoom), height * (1 + zoom));
-      await writer.addFrame(frame.getImageData(0, 0, width, height));
+      // Without a key frame after a dissolve, the encoder leaves traces of the previous slide.
+      await writer.addFrame(frame.getImageData(0, 0, width, height), {isKeyFrame: step === dissolveFrameCount});
     }
     const image = frame.getImageData(0, 0, width, height);
     for (let remaining = holdFrameCount; remaining > 0; remaining -= HOLD_INTERVAL_FRAME_COUNT) {
-      await writer.addFrame(image, Math.min(remaining, HOLD_INTERVAL_FRAME_COUNT));
+      await writer.addFrame(image, {length: Math.min(remaining, HOLD_INTERVAL_FRAME_COUNT)});
     }
   };
 }

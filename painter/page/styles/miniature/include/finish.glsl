@@ -33,7 +33,7 @@ float getCourseTone(Surface surface, vec4 pattern) {
 vec3 getWaterColor(Surface surface) {
   float depth = surface.normal.y > 0.5 ? smoothRamp(0.0, 9.0, getOffshoreDistance(surface.position.xz)) : 0.3 + (uWaterLevel - surface.position.y) * 0.45;
   vec3 color = mix(surface.color * 1.1 + vec3(0.1, 0.04, 0.0), surface.color * vec3(0.55, 0.82, 0.95), surface.material == MATERIAL_POOL ? 0.2 : min(depth, 1.6));
-  return mix(max(color, 0.0), COLD_WATER_COLOR, max(uFrost * 0.45, uOvercast * 0.3 + uFog * 0.3));
+  return mix(max(color, 0.0), COLD_WATER_COLOR, max(uFrost * 0.45, uOvercast * 0.3 + uFog * 0.3)) * (1.0 - vec3(0.2, 0.36, 0.3) * uDarkness);
 }
 
 // Returns `surface` with its final colour. Deep snow and ice also replace its material.

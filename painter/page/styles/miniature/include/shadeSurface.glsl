@@ -60,7 +60,7 @@ vec3 getEmittedLight(Surface surface, Illumination light, vec3 albedo) {
   float emission = surface.emission;
   vec3 emitted = vec3(0.0);
   if (isLitWindow(surface)) emitted = mix(DIM_WINDOW_COLOR, BRIGHT_WINDOW_COLOR, emission) * (0.4 + 1.7 * emission) * mix(vec3(0.8, 0.9, 0.65), vec3(1.0), uDarkness);
-  if (surface.material == MATERIAL_CURTAIN_WALL) emitted *= vec3(0.5, 0.6, 0.85) * (0.4 + 0.6 * uDarkness);
+  if (surface.material == MATERIAL_CURTAIN_WALL) emitted *= vec3(0.62, 0.84, 0.95) * (0.25 + 0.75 * emission) * (0.5 + 0.5 * uDarkness);
   if (surface.material == MATERIAL_LAMP) emitted = albedo * LAMP_COLOR * emission * 9.0 * uLampLevel;
   if (surface.material == MATERIAL_NEON) emitted = albedo * emission * 2.6 * uLampLevel;
   // The name and the gold rim stay readable in any light.

@@ -3,6 +3,7 @@
 #include "../../../shaders/include/ground.glsl"
 
 const vec3 REFLECTION_TINT = vec3(0.74, 0.94, 0.98);
+const vec3 LIGHT_PATH_COLOR = vec3(1.0, 0.94, 0.78);
 
 uniform sampler2D uTown;
 uniform sampler2D uSurfaceMask;
@@ -31,5 +32,9 @@ void main() {
   // Ponds and fountains lie inland, and have no foam.
   float foam = smoothRamp(0.5, 0.1, shoreDistance + swell * 0.7 + ripple * 0.4 - uWind * 0.5) * smoothRamp(-1.5, -0.8, shoreDistance) * 0.4;
   color = mix(color, foamColor, max(glint, max(whitecap, foam)));
+
+  // A low sun or the moon lays a path of light across the water below it.
+  float pathStrength = getGaussian(vec2((vView.x - uDiscPosition.x * 0.6) / 22.0, 0.0)) * max(uMoonVisibility * sin(uMoonPhase * PI), uSunVisibility * step(0.1, uDarkness));
+  color = mix(color, LIGHT_PATH_COLOR, smoothRamp(0.0, 0.25, ripple + swell * 0.5 - 0.62 + pathStrength * 0.42) * pathStrength * 0.6);
   fragmentColor = vec4(color, 1.0) * sampleLayer(uSurfaceMask, uv).r;
 }
