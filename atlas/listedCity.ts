@@ -93,6 +93,8 @@ export interface ListedCity {
   terrain: Terrain;
   /** A city of canals, such as Venice, gets canal plans. */
   hasCanals?: boolean;
+  /** A city that is known for its beach gets one. Any other meets the water at a quay. */
+  hasBeach?: boolean;
   /** A city without road traffic gets no cars. */
   isCarFree?: boolean;
   /** The main kit, then any kits that are mixed in towards the back. */

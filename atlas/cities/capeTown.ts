@@ -6,6 +6,7 @@ export const capeTown: ListedCity = {
   name: {en: 'Cape Town', es: 'Ciudad del Cabo', fr: 'Le Cap', de: 'Kapstadt', it: 'Città del Capo', pt: 'Cidade do Cabo'},
   country: 'ZA',
   terrain: {coast: true, river: false, lake: false, relief: 'mountains'},
+  hasBeach: true,
   houseKits: ['latinColonial'],
   streetLife: ['minibus', 'sailboat', 'ferry'],
   landmarks: [

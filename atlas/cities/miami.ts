@@ -6,6 +6,7 @@ export const miami: ListedCity = {
   name: {en: 'Miami'},
   country: 'US',
   terrain: {coast: true, river: false, lake: false, relief: 'flat'},
+  hasBeach: true,
   houseKits: ['caribbean', 'highRise'],
   streetLife: ['classicCar', 'sailboat'],
   landmarks: [

@@ -6,6 +6,7 @@ export const rioDeJaneiro: ListedCity = {
   name: {en: 'Rio de Janeiro', es: 'Río de Janeiro'},
   country: 'BR',
   terrain: {coast: true, river: false, lake: false, relief: 'mountains'},
+  hasBeach: true,
   houseKits: ['latinColonial', 'highRise'],
   streetLife: ['yellowTaxi', 'sailboat', 'ferry'],
   landmarks: [
