@@ -31,10 +31,20 @@ function getLeadDistance({site}: Draft, {x, z}: House): number {
 function rateHouse(draft: Draft, house: House): number {
   const {site, projection, topography, random} = draft;
   const {x, z, height, depth, frontage} = house;
-  const isHidden = isBehindSight(site.placements, projection, x, topography.getLevel(x, z) + height * 0.45, z);
+  // A house behind a sight is partly hidden, and what shows of it blurs the sight's outline.
+  const corners = sampleFootprint(house, Math.max(house.width, depth) / 2);
+  const clutter = corners.filter(corner => isBehindSight(site.placements, projection, corner[0], topography.getLevel(x, z) + height * 0.5, corner[1])).length / corners.length;
   const hidden = measureHiddenGround(draft, x, z, height, depth / 2);
   const position = draft.isRural ? -getLeadDistance(draft, house) / 30 : 0.5 * getRemoteness(draft, x, z);
-  return FRONTAGE_VALUES[frontage.type] + position - (isHidden ? 2.2 : 0) - hidden.water * 0.3 - hidden.street * 0.24 - hidden.plot * 0.11 + random.nextBetween(0, 0.6);
+  return (
+    FRONTAGE_VALUES[frontage.type] +
+    position -
+    clutter * (draft.town.isListed ? 6 : 2.6) -
+    hidden.water * 0.3 -
+    hidden.street * 0.24 -
+    hidden.plot * 0.11 +
+    random.nextBetween(0, 0.6)
+  );
 }
 
 /** Drops the least valuable houses, from the ends of rows first, so that rows stay whole. */

@@ -5,7 +5,7 @@ import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {createSideField, getHeading, getTangent, mixPoints} from '@veduta/painter/compose/geometry/polylines';
 import {type Frontage, FRONTAGE_STEP, listFrontages} from '@veduta/painter/compose/houses/frontages';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {clamp, interpolate, type Point2, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, getCosine, getSine, interpolate, type Point2, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
 
 /** A house in scene units, with `scale` applied. */
 export interface House extends Footprint {
@@ -40,7 +40,10 @@ function chooseStoreys(draft: Draft, kitId: HouseKitId, {x, z}: Footprint): numb
   const {town, random} = draft;
   const [fewest, most] = getHouseKit(kitId).storeys;
   const remoteness = getRemoteness(draft, x, z);
-  if (kitId === 'highRise') return Math.round(interpolate(fewest, most, remoteness * random.nextBetween(0.45, 1) * (town.character === 'towers' || !town.isListed ? 1.45 : 1)));
+  if (kitId === 'highRise')
+    return Math.round(
+      interpolate(fewest, most, remoteness * random.nextBetween(0.45, 1) * (town.character === 'towers' || town.houseKits[0] === 'highRise' || !town.isListed ? 1.45 : 1)),
+    );
   if (town.size === 'village') return Math.min(2, fewest + random.nextInteger(0, 2));
   const [low, high] = town.size === 'town' ? [Math.min(fewest, 2), Math.min(most, 3)] : [fewest, most];
   return clamp(Math.round(interpolate(low, high, remoteness) + random.nextBetween(-0.6, 0.9)), low, high);
@@ -64,8 +67,11 @@ function isCrowdingSight({site}: Draft, points: readonly Point2[]): boolean {
   return buildings.some(({getDistance}) => points.some(([x, z]) => getDistance(x, z) < MIN_SIGHT_DISTANCE));
 }
 
-function isOutsideWall({site: {plan}}: Draft, {x, z}: Footprint): boolean {
-  return plan.wall.length > 0 && createSideField(plan.wall)(x, z) > 0;
+/** The town ends at its wall, and at the crest of a backdrop. */
+function isOutOfTown({site: {plan, placements}}: Draft, {x, z}: Footprint): boolean {
+  const backdrops = placements.filter(({subject}) => subject.landmark.site === 'backdrop');
+  const isBehindBackdrop = backdrops.some(backdrop => (x - backdrop.x) * getSine(backdrop.silhouette.yaw) + (z - backdrop.z) * getCosine(backdrop.silhouette.yaw) < 0);
+  return isBehindBackdrop || (plan.wall.length > 0 && createSideField(plan.wall)(x, z) > 0);
 }
 
 /** Returns the plot behind the frontage from `start` to `end`, turned so that its street front faces the camera. */
@@ -98,7 +104,7 @@ function tryCreateHouse(draft: Draft, frontage: Frontage, startIndex: number, ho
     getRectangleGap(plot, other) < (other.frontage === frontage ? 0 : Math.max(0.3, kit.gap * scale));
   if (houses.some(isTooClose)) return undefined;
   const points = sampleFootprint(plot, 2);
-  if (!isGroundFree(draft, plot, points) || isCrowdingSight(draft, points) || isOutsideWall(draft, plot)) return undefined;
+  if (!isGroundFree(draft, plot, points) || isCrowdingSight(draft, points) || isOutOfTown(draft, plot)) return undefined;
 
   // A roof narrows towards its ridge, so only part of its height hides anything.
   const storeyLimit = Math.floor((draft.getHeightLimit(points) / scale - kit.roofHeight * 0.5) / kit.storeyHeight);

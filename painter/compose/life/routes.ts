@@ -1,7 +1,7 @@
 import {getTangent, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
-import {reverseSegment, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
+import {countSegmentsAt, reverseSegment, type StreetNode, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import type {Point2, Random} from '@veduta/painter/models/kit';
 
@@ -63,12 +63,13 @@ function followLanes(first: Lane, unused: Set<Lane>, kerbSide: number, random: R
 /** Covers the network with routes that share no lane. `kerbSide` is 1 where traffic keeps right and -1 where it keeps left. */
 export function findRoutes(segments: readonly StreetSegment[], kerbSide: number, random: Random): Route[] {
   const allLanes = segments.flatMap(segment => [segment, reverseSegment(segment)].map(direction => ({...direction, segment})));
-  const unused = new Set(allLanes.toSorted((first, second) => Number(first.start.type === 'open') - Number(second.start.type === 'open')));
+  const isExit = (node: StreetNode): boolean => countSegmentsAt(segments, node) === 1;
+  const unused = new Set(allLanes.toSorted((first, second) => Number(isExit(second.start)) - Number(isExit(first.start))));
   const routes: Route[] = [];
   for (const first of unused) {
     const lanes = followLanes(first, unused, kerbSide, random);
     const last = lanes[lanes.length - 1];
-    const isThrough = first.start.type !== 'open' && last.end.type !== 'open';
+    const isThrough = isExit(first.start) && isExit(last.end);
     const isClosed = !isThrough && last.end === first.start && (lanes.length === 1 || last.segment !== first.segment);
     const points = [...listTunnelPoints(reverseSegment(first)).reverse(), ...lanes.flatMap(lane => lane.points.slice(1, -1)), ...listTunnelPoints(last)];
     if (isThrough || isClosed) routes.push(smoothRoute({points: points.filter(point => getEdgeDistance(...point) > 1.2), isClosed}));

@@ -3,6 +3,7 @@ import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry
 import {countCopies, type Hull, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
+import {type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import {type TownSize} from '@veduta/painter/models/houses/houseKit';
@@ -32,6 +33,12 @@ function createLanePoints({streets}: Draft, route: Route, kerbSide: number): Poi
   return lane.flatMap((point, index): Point3[] => (bends.has(String(point)) || isGradientChange(index) ? [[point[0], heights[index], point[1]]] : []));
 }
 
+/** A landmark footbridge is closed to traffic. */
+function listOpenSegments({site, streets}: Draft): StreetSegment[] {
+  const footbridges = site.placements.filter(({subject: {landmark}}) => landmark.site === 'span' && landmark.isFootbridge);
+  return streets.segments.filter(({points}) => footbridges.every(({getDistance}) => points.every(point => getDistance(...point) > 0)));
+}
+
 /** Lists what travels on the streets, in the order in which it is added. */
 function listVehicles({transport, activity, size, vegetation}: Town): PropId[] {
   if (transport.isCarFree) return [activity.pedestrian];
@@ -43,10 +50,10 @@ function listVehicles({transport, activity, size, vegetation}: Town): PropId[] {
 }
 
 export function addTraffic(draft: Draft): void {
-  const {town, streets, random} = draft;
+  const {town, random} = draft;
   const {isCarFree, drivesOnLeft} = town.transport;
   const kerbSide = drivesOnLeft ? -1 : 1;
-  const lanes = findRoutes(streets.segments, kerbSide, random)
+  const lanes = findRoutes(listOpenSegments(draft), kerbSide, random)
     .filter(route => route.points.length > MIN_ROUTE_LENGTH)
     .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
   const vehicles = listVehicles(town);

@@ -1,15 +1,11 @@
 import {createSideField, offsetPolyline, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createLineAlongX, createPlan, createWave, OFF_LAND, type Plan, type PlanContext, SHORE_ROAD_DISTANCE, type ShoreType} from '@veduta/painter/compose/plans/plan';
 import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
-import type {Biome} from '@veduta/painter/compose/town/climate';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
-const BEACH_PROBABILITIES: Partial<Record<Biome, number>> = {rainforest: 0.9, savanna: 0.9, desert: 0.8, subtropical: 0.7, mediterranean: 0.6};
-
 function chooseShore({town, random}: PlanContext): ShoreType {
-  const isCity = town.size === 'city';
-  if (!town.terrain.coast) return isCity || random.nextBoolean(0.35) ? 'quay' : 'bank';
-  return random.nextBoolean(BEACH_PROBABILITIES[town.biome] ?? (isCity ? 0 : 0.4)) && !town.hasCanals ? 'beach' : 'quay';
+  if (!town.terrain.coast) return town.size === 'city' || random.nextBoolean(0.35) ? 'quay' : 'bank';
+  return random.nextBoolean(town.beachProbability) ? 'beach' : 'quay';
 }
 
 /** The water lies on the right of `coastline`. A road follows it. */

@@ -11,6 +11,7 @@ import {scaleVector} from '@veduta/painter/models/kit';
 
 const GARDEN_MARGIN = 4;
 const PLAZA_MARGIN = 2.4;
+const MAX_ROUND_APRON_RADIUS = 20;
 /** Lifts a sight clear of the paving, so that its own floors show. */
 const PAVING_LIFT = 0.08;
 
@@ -32,7 +33,8 @@ function addApron(draft: Draft, {footprint, subject: {landmark}}: Placement): Fo
     return foot;
   }
   if (landmark.apron === 'garden') return addGarden(draft, footprint);
-  const plaza = landmark.apron === 'round' ? createDisc(footprint.x, footprint.z, getCircumradius(footprint) + 0.6) : growFootprint(footprint, PLAZA_MARGIN);
+  const plaza =
+    landmark.apron === 'round' ? createDisc(footprint.x, footprint.z, Math.min(MAX_ROUND_APRON_RADIUS, getCircumradius(footprint) + 0.6)) : growFootprint(footprint, PLAZA_MARGIN);
   draft.plazas.addShape(plaza);
   return plaza;
 }

@@ -4,7 +4,7 @@ import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {listPlans} from '@veduta/painter/compose/plans/choosePlans';
 import {mirrorPlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
-import {getOcclusion} from '@veduta/painter/compose/sites/placementCost';
+import {getOcclusion, getWaterfrontDistance} from '@veduta/painter/compose/sites/placementCost';
 import {type Arrangement, placeSubjects} from '@veduta/painter/compose/sites/placeSubjects';
 import {addUplands, type Landform} from '@veduta/painter/compose/terrain/uplands';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
@@ -18,14 +18,17 @@ export interface Site extends Arrangement {
 /** A subject that has to shrink below this fraction of its ideal scale is too small. */
 const MIN_GOOD_SCALE_FRACTION = 0.74;
 const MAX_GOOD_OCCLUSION = 0.1;
+/** Allows for a road along the shore. */
+const MAX_GOOD_WATERFRONT_DISTANCE = 14;
 const USUAL_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 12;
 /** A seed that cannot have its own plan takes that of a distant seed, so that pictures in a row still differ. */
 const FALLBACK_STRIDE = 11;
 
-function isGoodSite({placements, isValid}: Site): boolean {
+function isGoodSite({plan, placements, isValid}: Site): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
-  return isValid && isLarge && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
+  const isAtWater = placements.every(placement => placement.subject.landmark.site !== 'waterfront' || getWaterfrontDistance(placement, plan) <= MAX_GOOD_WATERFRONT_DISTANCE);
+  return isValid && isLarge && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
 }
 
 /** Consecutive values of `variant` go through every plan, each way round, before any repeats. */

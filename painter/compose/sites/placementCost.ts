@@ -69,11 +69,17 @@ function getStreetCost({getDistance}: Placement, {streetPoints, plan}: SiteConte
   return intrusion > 0 ? weight * (14 + Math.min(intrusion, 8)) : 0;
 }
 
-function getWaterfrontCost({footprint, silhouette}: Placement, {water}: Plan): number {
+/** The distance from the middle of a subject's front to the water. */
+export function getWaterfrontDistance({footprint, silhouette}: Placement, {water}: Plan): number {
   const frontX = footprint.x + (getSine(silhouette.yaw) * footprint.width) / 2;
   const frontZ = footprint.z + (getCosine(silhouette.yaw) * footprint.depth) / 2;
-  const detachment = Math.max(0, -water(footprint.x, footprint.z) - Math.min(footprint.width, footprint.depth) / 2);
-  return 1.8 * clamp(water(frontX, frontZ), 0, 40) + 2 * detachment;
+  return water(frontX, frontZ);
+}
+
+function getWaterfrontCost(placement: Placement, plan: Plan): number {
+  const {footprint} = placement;
+  const detachment = Math.max(0, -plan.water(footprint.x, footprint.z) - Math.min(footprint.width, footprint.depth) / 2);
+  return 1.8 * clamp(getWaterfrontDistance(placement, plan), 0, 40) + 2 * detachment;
 }
 
 /** The radius of a ring road around a footprint, to the middle of the road. */

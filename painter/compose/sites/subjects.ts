@@ -26,6 +26,7 @@ interface SizeLimits {
 }
 
 const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 50, scale: 1.65};
+const LEADING_LANDMARK_BESIDE_SPAN: SizeLimits = {height: 78, area: 1150, length: 42, scale: 1.45};
 const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 70, area: 1050, length: 43, scale: 1.35};
 const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 50, area: 560, length: 26, scale: 1.1};
@@ -97,6 +98,7 @@ export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'is
   // A backdrop takes the back of the land, where the leading sight would have had room to grow.
   const hasBackdrop = sights.some(sight => sight.landmark.site === 'backdrop');
   function getLimits(sight: Sight): SizeLimits {
+    if (sight === lead && spanCount > 0) return LEADING_LANDMARK_BESIDE_SPAN;
     if (sight === lead && !hasBackdrop) return leading;
     return isListed && sight === sights[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
   }

@@ -16,7 +16,7 @@ const MAX_SLOPES: Record<LandformType, number> = {alps: 3, greenPeaks: 3.4, mesa
 /** Relief below this height is buried, so all of it is stored as this value. */
 const BURIED_HEIGHT = -1;
 
-function chooseCover(type: LandformType, {biome, palette, vegetation: {foliage}}: Town): Omit<Relief, 'heights'> {
+function chooseCover(type: LandformType, {size, biome, palette, vegetation: {foliage}}: Town): Omit<Relief, 'heights'> {
   const isDry = biome === 'desert' || biome === 'steppe';
   const treeDensity = {desert: 0, tundra: 0, steppe: 2, mediterranean: 7}[biome as string] ?? 16;
   const vegetation = [palette.meadow, foliage === 'autumn' && !isDry ? mixColors(palette.meadow, 0xe08830, 0.6) : scaleColor(palette.meadow, 0.86)] as const;
@@ -29,7 +29,7 @@ function chooseCover(type: LandformType, {biome, palette, vegetation: {foliage}}
         treeDensity: 0,
         treeShape: 'round',
         roughness: 0,
-        vineyard: isDry || biome === 'boreal' || biome === 'tundra' ? undefined : {...VINEYARD, color: VINE_COLORS[foliage]},
+        vineyard: size === 'city' || isDry || biome === 'boreal' || biome === 'tundra' ? undefined : {...VINEYARD, color: VINE_COLORS[foliage]},
       };
     case 'mesas':
       return {vegetation, rock: 0xcf8454, cliffAngle: 36, treeDensity: 0, treeShape: 'round', isStratified: true, roughness: 0.8};

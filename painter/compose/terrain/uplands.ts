@@ -31,9 +31,10 @@ function createBackTerraces(plan: Plan, [frontX, frontZ]: Point2, count: number,
 }
 
 function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
-  if (plan.wall.length > 0 || plan.crossings.length > 0) return false;
+  if (plan.wall.length > 0) return false;
   if (town.terrain.relief === 'mountains') return !town.isListed && random.nextBoolean(0.5);
-  return random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
+  // Houses can stand on terraces but not on hills, and a strait leaves little other land.
+  return plan.crossings.length > 0 || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
 }
 
 /** Adds the town's relief to a plan: terraces, a landform behind the town, or both. */

@@ -4,6 +4,7 @@ import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {getShoreHeight} from '@veduta/painter/models/ground/shore';
 import {type Material, measureModel, type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
+import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import type {Layout, LayoutObject, Mover} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
@@ -14,6 +15,10 @@ const HEIGHT_TOLERANCE = 0.65;
 
 export function getModelName({model}: Pick<LayoutObject, 'model'>): string {
   return 'id' in model ? model.id : model.type;
+}
+
+function isSpan({model}: LayoutObject): boolean {
+  return model.type === 'landmark' && getLandmark(model.id).site === 'span';
 }
 
 function isInsideRing(ring: Polygon, [x, z]: Point2): boolean {
@@ -45,7 +50,7 @@ function getFootprint({model, x, z, yaw, scale}: LayoutObject): Footprint {
 /** Names each object that floats, is buried, or stands in water or on a road. */
 export function listUngroundedObjects({objects, ground}: Layout): string[] {
   return objects
-    .filter(object => !EMBEDDED_MODELS.test(getModelName(object)))
+    .filter(object => !EMBEDDED_MODELS.test(getModelName(object)) && !isSpan(object))
     .flatMap(object => {
       const surfaces = sampleFootprint(getFootprint(object), 4).map(point => findSurface(ground, point));
       const fault = surfaces.find(({y, material}) => Math.abs(y - object.y) > HEIGHT_TOLERANCE || material === 'water' || material === 'road');

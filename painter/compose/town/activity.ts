@@ -32,7 +32,7 @@ function choosePedestrian({precipitation, warmth}: WeatherPhrase): PropId {
   return warmth === 'freezing' || warmth === 'cold' || precipitation === 'snow' ? 'personInCoat' : 'person';
 }
 
-export function getActivity({place, phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
+export function getActivity({place, landmarkIds, phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
   const {precipitation, warmth, wind, sky, time} = phrase;
   const isStormy = wind === 'gale' || precipitation === 'thunderstorm' || precipitation === 'downpour';
   const isFair = precipitation === 'none' && !isStormy;
@@ -45,7 +45,7 @@ export function getActivity({place, phrase, seed}: Brief, character: Neighborhoo
     fair: !isStormy,
     skating: isFreezing && !isStormy,
     regatta: isFlyingWeather && hasOpenWater && !isFreezing,
-    match: time !== 'night' && !isStormy && !isFreezing && precipitation !== 'snow',
+    match: landmarkIds.length === 0 && time !== 'night' && !isStormy && !isFreezing && precipitation !== 'snow',
     kites: isFlyingWeather && wind === 'breezy',
     festival: true,
   };

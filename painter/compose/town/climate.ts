@@ -1,5 +1,6 @@
 import type {Brief, PlaceFacts} from '@veduta/domain/brief';
 import {toWallClock} from '@veduta/domain/time';
+import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import type {FoliageState} from '@veduta/painter/models/nature/trees';
 
 export type Biome = 'rainforest' | 'savanna' | 'desert' | 'steppe' | 'mediterranean' | 'highland' | 'subtropical' | 'temperate' | 'boreal' | 'tundra';
@@ -34,6 +35,12 @@ const MIN_DECIDUOUS_LATITUDE = 30;
 /** From January, in the northern hemisphere. */
 const TEMPERATE_FOLIAGE: readonly FoliageState[] = ['bare', 'bare', 'spring', 'spring', 'spring', 'summer', 'summer', 'summer', 'summer', 'autumn', 'autumn', 'bare'];
 const COLD_FOLIAGE: readonly FoliageState[] = ['bare', 'bare', 'bare', 'spring', 'spring', 'summer', 'summer', 'summer', 'autumn', 'autumn', 'bare', 'bare'];
+
+const BEACH_PROBABILITIES: Partial<Record<Biome, number>> = {rainforest: 0.9, savanna: 0.9, desert: 0.8, subtropical: 0.7, mediterranean: 0.6};
+
+export function getBeachProbability(biome: Biome, size: TownSize): number {
+  return BEACH_PROBABILITIES[biome] ?? (size === 'city' ? 0 : 0.4);
+}
 
 export function getBiome({climate, lat}: PlaceFacts): Biome {
   const biome = Object.entries(BIOME_BY_CLIMATE_PREFIX).find(([prefix]) => climate.startsWith(prefix))?.[1] ?? 'temperate';

@@ -2,7 +2,7 @@ import {getListedCity} from '@veduta/atlas/listedCities';
 import type {HouseKitId, ListedCity} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter, PlaceFacts, Terrain} from '@veduta/domain/brief';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
-import {type Biome, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
+import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
 import {includesCode} from '@veduta/painter/compose/town/countries';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
 import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
@@ -24,6 +24,8 @@ export interface Town {
   isListed: boolean;
   terrain: Terrain;
   hasCanals: boolean;
+  /** How often its sea, if it has one, meets a beach and not a quay. */
+  beachProbability: number;
   biome: Biome;
   character: NeighborhoodCharacter | null;
   /** The best known first. */
@@ -110,6 +112,7 @@ export function describeTown(brief: Brief): Town {
     isListed,
     terrain,
     hasCanals: city ? (city.hasCanals ?? false) : place.country === 'NL' && !terrain.coast,
+    beachProbability: city ? Number(city.hasBeach ?? false) : getBeachProbability(biome, size),
     biome,
     character,
     sights: listSights(brief, houseKits[0]),
