@@ -1,6 +1,6 @@
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {Draft} from '@veduta/painter/compose/draft';
-import {getMagnitude, getRectangleGap, growFootprint} from '@veduta/painter/compose/geometry/fields';
+import {getMagnitude, getRectangleGap, growFootprint, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import type {Frontage} from '@veduta/painter/compose/houses/frontages';
 import {getRemoteness, type House, packHouses} from '@veduta/painter/compose/houses/packHouses';
