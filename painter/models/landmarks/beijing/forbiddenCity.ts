@@ -31,7 +31,7 @@ function addMeridianGate(builder: Builder): void {
       addPalaceWall(builder, PALACE_RED, {path: listPoints([7, 0], [WING_X, 0], [WING_X, WING_LENGTH - 2]), height: 1.8, coping: IMPERIAL_YELLOW});
       builder.place({x: WING_X, z: WING_LENGTH, scale: 0.85}, () => {
         addPalaceHall(builder, PALACE_RED, {...ROOF_STYLE, width: 4.2, depth: 4.2, height: 2, roofHeight: 2.6});
-        builder.addSphere(GOLD, {radius: 0.5, y: 9.1});
+        builder.addSphere(GOLD, {radius: 0.5, y: 10});
       });
     });
   });

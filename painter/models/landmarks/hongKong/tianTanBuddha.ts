@@ -2,7 +2,8 @@ import {type Builder, createCircle, createEllipse, type Landmark, liftPlan, list
 import {addDome, addFigure, addPalaceTerraces, MARBLE} from '@veduta/painter/models/parts';
 
 const STATUE_BRONZE: Surface = {color: 0x8c9888, material: 'roof'};
-const DARK_BRONZE = shadeSurface(STATUE_BRONZE, 0.74);
+const DARK_BRONZE = shadeSurface(STATUE_BRONZE, 0.66);
+const POLISHED_BRONZE = shadeSurface(STATUE_BRONZE, 1.16);
 
 const ALTAR_TIER_HEIGHT = 2.2;
 const LOTUS_HEIGHT = 3.2;
@@ -23,7 +24,7 @@ function addLotusThrone(builder: Builder): void {
 
 /** Long ears, lowered eyes, and curled hair that rises to the ushnisha. */
 function addHead(builder: Builder): void {
-  builder.addSphere(STATUE_BRONZE, {radius: 2.2, scale: [0.95, 1.1, 0.98]});
+  builder.addSphere(POLISHED_BRONZE, {radius: 2.2, scale: [0.95, 1.1, 0.98]});
   builder.addSphere(DARK_BRONZE, {radius: 2.25, y: 0.95, z: -0.35, scale: [1, 0.82, 1]});
   builder.addSphere(DARK_BRONZE, {radius: 1.15, y: 2.7, z: -0.35});
   builder.addFeature(() => {
@@ -38,9 +39,9 @@ function addHead(builder: Builder): void {
 
 /** An open hand whose fingers point up and whose palm faces +z. */
 function addHand(builder: Builder): void {
-  builder.addSphere(STATUE_BRONZE, {radius: 1, y: 0.7, scale: [0.95, 1.1, 0.45]});
-  builder.repeatAlong({length: 1.7, count: 4}, () => builder.addCylinder(STATUE_BRONZE, {radius: 0.24, topRadius: 0.18, height: 1.8, y: 1.2}));
-  builder.addCylinder(STATUE_BRONZE, {radius: 0.26, height: 1.3, x: 0.7, y: 0.6, roll: -28});
+  builder.addSphere(POLISHED_BRONZE, {radius: 1, y: 0.7, scale: [0.95, 1.1, 0.45]});
+  builder.repeatAlong({length: 1.7, count: 4}, () => builder.addCylinder(POLISHED_BRONZE, {radius: 0.24, topRadius: 0.18, height: 1.8, y: 1.2}));
+  builder.addCylinder(POLISHED_BRONZE, {radius: 0.26, height: 1.3, x: 0.7, y: 0.6, roll: -28});
 }
 
 /** The right hand is raised in blessing, and the left lies open on the knee. */

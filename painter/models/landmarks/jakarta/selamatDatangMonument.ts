@@ -7,8 +7,8 @@ const SPRAY: Surface = {color: 0xe0f8ff, material: 'neon', emission: 0.45};
 const FOUNTAIN_LIGHTS: Color[] = [0xff60a0, 0x60a0ff, 0xffc060, 0x60ffc0, 0xb070ff];
 
 const POND_RADIUS = 11.5;
-const PEDESTAL_HEIGHT = 20;
-const FIGURE_HEIGHT = 10;
+const PEDESTAL_HEIGHT = 24;
+const FIGURE_HEIGHT = 11.5;
 const WAVING_ARM: Limb = {joint: [2, 4.2, 0.2], end: [2.6, 5.9, 0.4]};
 
 /** The round pond of the Hotel Indonesia roundabout, with arching jets and five tall ones. */
@@ -33,8 +33,8 @@ function addPiers(builder: Builder): void {
 /** A young man and a young woman wave to arriving visitors. She holds a bouquet. */
 function addCouple(builder: Builder): void {
   const addBouquet = (): void => builder.repeatAround({count: 5, radius: 0.4, y: 0.6}, () => builder.addSphere(GOLD, {radius: 0.38}));
-  addFigure(builder, STATUE_BRONZE, {height: FIGURE_HEIGHT, stance: 'striding', rightArm: WAVING_ARM, x: -1.7});
-  builder.place({x: 1.9, scale: 0.92}, () => {
+  addFigure(builder, STATUE_BRONZE, {height: FIGURE_HEIGHT, stance: 'striding', rightArm: WAVING_ARM, x: -1.9});
+  builder.place({x: 2.1, scale: 0.92}, () => {
     addFigure(builder, STATUE_BRONZE, {height: FIGURE_HEIGHT, stance: 'striding', rightArm: 'raised', leftArm: 'staff', addToLeftHand: addBouquet});
     builder.addCylinder(STATUE_BRONZE, {radius: 1.6, topRadius: 0.8, height: 3.2, y: 2.7});
   });

@@ -77,9 +77,9 @@ export const fushimiInari: Landmark = {
       for (const [x, z] of CEDARS) addTree(builder, {species: 'conifer', radius: builder.random.nextBetween(2.4, 3.2), x, y: getHillHeight(x, z) - 0.5, z});
       for (const [x, z] of BAMBOOS) addTree(builder, {species: 'bamboo', radius: 1.5, x, y: getHillHeight(x, z) - 0.5, z});
     });
-    builder.place({x: -6, z: 12}, () => {
-      addTorii(builder, {height: 8, scale: 1.55});
-      builder.mirrorX(() => builder.place({x: 7.6, z: 1, yaw: -50}, () => addFox(builder)));
+    builder.place({x: -7, z: 11}, () => {
+      addTorii(builder, {height: 8, scale: 2.1});
+      builder.mirrorX(() => builder.place({x: 9, z: 1.5, yaw: -50, scale: 1.15}, () => addFox(builder)));
       builder.addLight({radius: 14, y: 3, z: 4});
     });
     for (const x of [7, 11]) addStoneLantern(builder, {x, z: 11, scale: 1.2});

@@ -3,15 +3,17 @@ import {
   createRectangle,
   createStar,
   insetPolygon,
+  interpolatePoints,
   type Landmark,
   liftOutline,
   liftPlan,
   listPoints,
   mirrorPolygon,
   movePolygon,
-  type Point2,
+  type Polygon,
   sampleRange,
   scalePolygon,
+  shadeSurface,
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -29,11 +31,11 @@ import {
 } from '@veduta/painter/models/parts';
 
 const COPPER_TILE: Surface = {color: 0x62bca4, material: 'roof'};
-const RAMPART: Surface = {color: 0xb0a490, material: 'masonry'};
+const RAMPART: Surface = {color: 0xb8ac98, material: 'stone'};
 const BLACK_LACQUER: Surface = {color: 0x282c34, material: 'gloss'};
 const WINDOWS: WindowGridStyle = {spacing: 1.5, storeyHeight: 4, fill: [0.5, 0.3]};
 
-const BASE = {width: 19, depth: 17, height: 8.5};
+const BASE = {width: 19, depth: 17, height: 8.5, courseCount: 8, blockCount: 11};
 /** From the bottom up. Each roof carries `gableCount` gables on its front and back, and `sideGableCount` on its sides. */
 const TIERS = [
   {width: 17, depth: 15, y: 0, height: 4.6, gableCount: 2, sideGableCount: 2},
@@ -84,6 +86,15 @@ function addLookout(builder: Builder): void {
   builder.mirrorZ(() => builder.addTube(GOLD, {path: shachi, radii: [0.5, 0.6, 0.3, 0.45], y: LOOKOUT.height + 4.6}));
 }
 
+/** Courses of great granite blocks, which curve outwards towards the ground. */
+function addRampart(builder: Builder, plan: Polygon): void {
+  const sections = sampleRange(BASE.courseCount + 1, fraction => {
+    const corners = liftPlan(insetPolygon(plan, 0.6 - 4 * (1 - fraction) ** 1.7), fraction * BASE.height);
+    return corners.flatMap((corner, index) => sampleRange(BASE.blockCount + 1, along => interpolatePoints(corner, corners[(index + 1) % corners.length], along)).slice(1));
+  });
+  builder.addSkin(() => shadeSurface(RAMPART, builder.random.nextBetween(0.8, 1.1)), {sections});
+}
+
 export const osakaCastle: Landmark = {
   site: 'ground',
   apron: 'garden',
@@ -91,7 +102,7 @@ export const osakaCastle: Landmark = {
   maxHiddenFraction: 0.12,
   build(builder) {
     const plan = createRectangle(BASE.width, BASE.depth);
-    builder.addLoft(RAMPART, {plan, rings: sampleRange(6, (fraction): Point2 => [fraction * BASE.height, 0.6 - 4 * (1 - fraction) ** 1.7])});
+    addRampart(builder, plan);
     builder.place({y: BASE.height}, () => {
       for (const tier of TIERS) builder.place({y: tier.y}, () => addTier(builder, tier));
       builder.place({y: LOOKOUT.y}, () => addLookout(builder));

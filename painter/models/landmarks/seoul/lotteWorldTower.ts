@@ -24,9 +24,9 @@ const LANTERN_BASE = 65;
 /** `[y, radius]`: the curve of a calligraphy brush. */
 const RADII = smoothCurve(listPoints([0, 6.8], [22, 6.6], [46, 5.3], [LANTERN_BASE, 3.6], [HEIGHT, 2.3]));
 /** `[y, degrees]`: half of the angle that the seam opens. */
-const SEAM_ANGLES = listPoints([0, 4], [46, 9], [LANTERN_BASE, 18], [HEIGHT, 36]);
+const SEAM_ANGLES = listPoints([0, 4], [46, 9], [LANTERN_BASE, 18], [HEIGHT, 48]);
 /** Turns the seam towards the viewer. */
-const SEAM_YAW = 24;
+const SEAM_YAW = 18;
 
 /** The curved plan of the shell at +x. */
 function createShellPlan(y: number): Point2[] {

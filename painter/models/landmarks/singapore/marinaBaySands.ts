@@ -18,7 +18,7 @@ import {
 import {addTree} from '@veduta/painter/models/nature/trees';
 import {addBarrelRoof, addBlock, addGlassTower, DARK_IRON, LAWN, LIT_GLASS, POOL_WATER, STEEL, TIMBER} from '@veduta/painter/models/parts';
 
-const HOTEL_GLASS: Surface = {color: 0x5c9cc0, material: 'curtainWall'};
+const HOTEL_GLASS: Surface = {color: 0x4884ac, material: 'curtainWall'};
 const WHITE_CLADDING: Surface = {color: 0xf4f2ec, material: 'concrete'};
 const HULL_CLADDING: Surface = {color: 0xe0e4e8, material: 'metal', floodlight: 0xb090ff};
 const INFINITY_POOL: Surface = {color: 0x40c8e8, material: 'neon', emission: 0.5};
@@ -37,7 +37,7 @@ function createSplayedOutline(): Point2[] {
 function addTower(builder: Builder): void {
   const {width, height, slabDepth, splay} = TOWER;
   addGlassTower(builder, HOTEL_GLASS, {plan: createRectangle(width - 0.6, slabDepth), height, spacing: 1.1, storeyHeight: 1.5, litFraction: 0.6, z: slabDepth / 2 + 0.3});
-  builder.mirrorX(() => builder.addBox(WHITE_CLADDING, {width: 0.4, height, depth: slabDepth + 0.1, x: width / 2 - 0.2, z: slabDepth / 2 + 0.4}));
+  builder.mirrorX(() => builder.addBox(WHITE_CLADDING, {width: 0.7, height, depth: slabDepth + 0.1, x: width / 2 - 0.35, z: slabDepth / 2 + 0.4}));
   builder.addExtrusion(WHITE_CLADDING, {outline: createSplayedOutline(), depth: width, yaw: -90});
   builder.addExtrusion(LIT_GLASS, {outline: listPoints([0.4, 0], [-splay, 0], [-2.8, 15], [-0.4, height], [0.4, height]), depth: width - 1, yaw: -90});
   builder.addBox(DARK_IRON, {width: width - 2, height: 1.4, depth: 3, y: height});

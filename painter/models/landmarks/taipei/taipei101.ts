@@ -9,7 +9,7 @@ const PINNACLE_STEEL: Surface = {...SILVER, floodlight: 0xffc060};
 const BASE_HEIGHT = 18;
 const WAIST_HEIGHT = 1.6;
 const MODULE = {count: 8, width: 10.6, height: 5.4};
-const MODULE_TAPER = listPoints([0, 0.82], [1, 1]);
+const MODULE_TAPER = listPoints([0, 0.78], [1, 1]);
 const SHAFT_TOP = BASE_HEIGHT + WAIST_HEIGHT + MODULE.count * MODULE.height;
 
 function createPlan(width: number): Point2[] {
