@@ -6,10 +6,9 @@ import {type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/gro
 import {getSine, interpolate, type Point2, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Layout} from '@veduta/painter/models/scene/layout';
-import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
-import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {ViewRect} from '@veduta/painter/page/gpu/layer';
+import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {RIDGE_PROFILES} from '@veduta/painter/page/landscape/ridgeProfiles';
-import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
@@ -23,7 +22,6 @@ const RIDGE_SCALES = [0.92, 0.64, 0.42];
 /** Ridges sink into open water over this distance, in view units. A river is too narrow to lower them much. */
 const HEADLAND_LENGTH = 16;
 const SNOW_LINE_HEIGHT = 16;
-const LAMP_PIXELS_PER_UNIT = 6;
 
 export function getSurroundings({surroundings, base}: Layout): Surroundings {
   if (!surroundings) throw new Error(`This style needs layout.surroundings, which a layout with base "${base}" lacks.`);
@@ -73,19 +71,11 @@ export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
   const heights = new DataTexture(Float32Array.from(sampleRidgeHeights(layout, seed, RIDGE_SAMPLE_COUNT).flat()), RIDGE_SAMPLE_COUNT, 1, RGBAFormat, FloatType);
   const {ridges} = getSurroundings(layout);
   passes.shareUniforms({
+    uAnimatedTop: ANIMATED_TOP,
     uHorizonHeight: getHorizonHeight(layout),
     uRidgeHeights: passes.trackResource(Object.assign(heights, {minFilter: LinearFilter, magFilter: LinearFilter, needsUpdate: true})),
     uRidgeRelief: ridges.map(type => Number(['snowyPeaks', 'peaks', 'mesas', 'dunes'].includes(type))),
     uRidgeWindows: ridges.map(type => Number(['towers', 'rooftops'].includes(type))),
     uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT : 2 * MAX_RIDGE_HEIGHT,
   });
-}
-
-/** Returns the linear light that the lamps cast on each surface of the G-buffer. */
-export function renderLampLight(stage: Stage): Layer {
-  const {passes, townArea, meshes} = stage;
-  const layer = passes.createLayer({area: townArea, resolution: Math.min(1, LAMP_PIXELS_PER_UNIT / passes.pixelsPerUnit)});
-  const lights = meshes.flatMap(mesh => mesh.lights);
-  passes.drawSprites(layer, lampLightShader, listLampSprites(stage, lights), {uAlbedoWeight: 0});
-  return layer;
 }

@@ -3,6 +3,7 @@
 #ifndef LANDSCAPE
 #define LANDSCAPE
 
+#include "shapes.glsl"
 #include "weathering.glsl"
 
 // In scene units.
@@ -10,6 +11,8 @@ const vec2 FIELD_SIZE = vec2(20.0, 14.3);
 
 const vec3 FLOODLIGHT_DIRECTION = vec3(-0.6, -0.25, 0.75);
 
+// The view y above which a video does not redraw the frame.
+uniform float uAnimatedTop;
 // The view y of the horizon.
 uniform float uHorizonHeight;
 // The heights of the far (r), middle (g) and near (b) ridges, across the frame.
@@ -19,6 +22,11 @@ uniform vec3 uRidgeRelief;
 // 1 for each ridge that is a skyline.
 uniform vec3 uRidgeWindows;
 uniform float uSnowLine;
+
+// A wave that travels `cycleCount` periods in each loop, and comes to rest towards the top of the animated strip.
+float getSkyWave(vec2 view, float position, float cycleCount) {
+  return mix(getWave(position), getWave(position - uPhase * cycleCount), smoothRamp(uAnimatedTop, uAnimatedTop - 30.0, view.y));
+}
 
 // The level distance from the origin towards the camera.
 float getNearness(vec3 position) {

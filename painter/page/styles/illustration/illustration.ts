@@ -1,11 +1,12 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
+import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {drawAir} from '@veduta/painter/page/styles/illustration/air/air';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
-import {prepareTitleBand} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
+import {prepareTitleBand, TITLE_BAND_TOP} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
 import {designPoster} from '@veduta/painter/page/styles/illustration/posterDesign';
 import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
@@ -28,13 +29,13 @@ export const ILLUSTRATION: StyleDefinition = {
     const drawFoliage = prepareFoliage(stage, inks);
     const drawTitleBand = prepareTitleBand(stage, design, inks);
     const border = stage.brief.quality === 'pro' ? paintSprites(listBorderSegments(), inks.accentInk) : [];
-    return phase => {
+    return limitToAnimatedStrip(stage, {layers: [stage.frame], bottom: TITLE_BAND_TOP - 1}, phase => {
       drawSky(stage, design, inks, phase);
       drawTown(phase);
       drawAir(stage, inks, phase);
       stage.passes.drawSprites(stage.frame, barShader, border);
       drawFoliage(phase);
       drawTitleBand(phase);
-    };
+    });
   },
 };

@@ -1,16 +1,20 @@
-import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
+import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
+import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
-import {prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
+import {GARLAND_BOTTOM, prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
 import {paintMargin} from '@veduta/painter/page/styles/watercolor/margin/margin';
-import {drawAirMarks, drawSkyMarks} from '@veduta/painter/page/styles/watercolor/marks/weatherMarks';
+import {drawAirMarks, drawSkyMarks, PRECIPITATION_BOTTOM} from '@veduta/painter/page/styles/watercolor/marks/weatherMarks';
 import dryPaintingShader from '@veduta/painter/page/styles/watercolor/paper/dryPainting.glsl';
 import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
 import {liftTownGlow, prepareTown} from '@veduta/painter/page/styles/watercolor/town/town';
+
+const ANIMATED_BOTTOMS = {standard: PRECIPITATION_BOTTOM, pro: GARLAND_BOTTOM - 4};
 
 /** A page of a sketchbook: pencil and transparent washes that dissolve into the paper. */
 export const WATERCOLOR: StyleDefinition = {
@@ -34,14 +38,14 @@ export const WATERCOLOR: StyleDefinition = {
     const drawClouds = prepareClouds(stage, painting);
     const drawGarland = prepareGarland(stage, painting);
 
-    return phase => {
-      passes.drawLayer(painting, background);
+    return limitToAnimatedStrip(stage, {layers: [painting, frame], bottom: ANIMATED_BOTTOMS[brief.quality]}, phase => {
+      passes.fillLayer(painting, copyShader, {uniforms: {uSource: background, uSourceArea: toAreaUniform(FRAME_AREA)}});
       drawSkyMarks(stage, painting, phase);
       drawClouds(phase);
       drawTown(phase);
       drawGarland(phase);
       drawAirMarks(stage, painting, phase);
-      passes.fillLayer(frame, dryPaintingShader, {uniforms: {uPainting: painting, uFlash: getFlash(stage, phase)}});
-    };
+      passes.fillLayer(frame, dryPaintingShader, {uniforms: {uPainting: painting}});
+    });
   },
 };

@@ -1,9 +1,11 @@
 import {getSine} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
 import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
@@ -17,11 +19,21 @@ import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 
 /** A print has few, bold marks. */
 const RAIN = {density: 0.26, widthFactor: 1.55};
-const SNOW = {density: 0.5, sizeFactor: 1.35};
+const SNOW = {density: 0.5, sizeFactor: 1.35, maxSize: 2};
 
 /** Ink is opaque, so a particle shrinks where it would fade. */
 function shrinkByOpacity({opacity = 1, ...sprite}: Sprite, factor: number): Sprite {
   return {...sprite, width: sprite.width * factor * opacity, height: sprite.height * factor * opacity};
+}
+
+function listRainDashes(stage: Stage, phase: number): Sprite[] {
+  return listRainStreaks(stage, phase, RAIN.density).map(({opacity = 1, ...streak}) =>
+    fadeAtStripEdges({...streak, width: streak.width * RAIN.widthFactor, opacity: Math.min(0.9, 2.6 * opacity)}, VIEW.bottom),
+  );
+}
+
+function listSnowDots(stage: Stage, phase: number): Sprite[] {
+  return listSnowflakes(stage, phase, SNOW.density).map(flake => shrinkByOpacity(fadeAtStripEdges(flake, VIEW.bottom), Math.min(SNOW.sizeFactor, SNOW.maxSize / flake.width)));
 }
 
 function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Sprite[] {
@@ -48,17 +60,16 @@ export function drawAir(stage: Stage, inks: PosterInks, phase: number): void {
   const curls = paintSprites(listWindCurls(stage, phase, 0.7 + 0.5 * stage.weather.wind), color);
   // The curls are printed twice, out of register, so that they show on both pale and dark inks.
   const curlShadows = curls.map(segment => ({...segment, y: segment.y - 0.55, color: inks.skyInks[7]}));
-  const rain = listRainStreaks(stage, phase, RAIN.density).map(streak => ({
-    ...streak,
-    color,
-    width: streak.width * RAIN.widthFactor,
-    opacity: Math.min(0.9, 2.6 * (streak.opacity ?? 1)),
-  }));
-  const snow = listSnowflakes(stage, phase, SNOW.density).map(flake => shrinkByOpacity(flake, Math.min(SNOW.sizeFactor, 2 / flake.width)));
   passes.drawSprites(frame, splashShader, listRainRipples(stage, phase, {count: 420, diameter: 3.4}));
   passes.drawSprites(frame, fogRibbonShader, listFogRibbons(stage, inks, phase));
   passes.drawSprites(frame, beamShader, listBeaconSprites(stage, phase).beams);
-  passes.drawSprites(frame, barShader, [...paintSprites(listFlockSegments(stage, phase), inks.paperInk), ...curlShadows, ...curls, ...rain, ...snow]);
+  passes.drawSprites(frame, barShader, [
+    ...paintSprites(listFlockSegments(stage, phase), inks.paperInk),
+    ...curlShadows,
+    ...curls,
+    ...paintSprites(listRainDashes(stage, phase), color),
+    ...listSnowDots(stage, phase),
+  ]);
   passes.drawSprites(frame, crystalShader, listSnowCrystals(stage, phase));
   passes.drawSprites(frame, sparkleShader, listFrostSparkles(stage, phase));
 }

@@ -14,6 +14,8 @@ const STREAK_PARTS = [
 ];
 
 const BANK_COUNT = 6;
+/** The others reach above the animated strip. */
+const DRIFTING_BANK_COUNT = 4;
 /** As in cloudBank.glsl: the notches between billows are at most this deep, per unit of a billow's width. */
 const NOTCH_DEPTH = 0.63;
 const FRAME_TOP = VIEW.bottom + VIEW.height;
@@ -74,7 +76,7 @@ export function listCloudBanks({layout, brief, weather, seed}: SceneContext, {mo
   const rows = sampleRange(BANK_COUNT, (fraction, index) => ({
     crest: horizon + 24 + 66 * fraction + 32 * fraction ** 2,
     billowWidth: interpolate(15, 34, fraction) * random.nextBetween(0.85, 1.2),
-    shift: random.nextBetween(100, 900) + interpolate(1.5, 4, weather.wind) * getSine(360 * phase + 130 * index),
+    shift: random.nextBetween(100, 900) + (index < DRIFTING_BANK_COUNT ? interpolate(2, 5, weather.wind) : 0) * getSine(360 * phase + 130 * index),
   }));
   const billows = rows.map(({crest, billowWidth, shift}, index) => {
     const bottom = index === 0 ? horizon - 4 : rows[index - 1].crest - NOTCH_DEPTH * rows[index - 1].billowWidth;

@@ -1,4 +1,5 @@
-// Dashed lines of rain below a cloud, which are longer and bolder in heavier rain. `vParameters.x` is the cloud's width.
+// Dashed lines of rain below a cloud, which are longer and bolder in heavier rain.
+// `vParameters` is the cloud's width and view x, and the slant of the rain.
 
 #include "../include/print.glsl"
 
@@ -8,7 +9,7 @@ const float FALL_DISTANCE = 72.0;
 
 void main() {
   float drop = (1.0 - vLocal.y) * vSize.y * 0.5;
-  float across = vLocal.x * vSize.x * 0.5 - drop * uWindSign * (0.12 + 0.7 * uWind);
+  float across = vView.x - vParameters.y - drop * vParameters.z;
   float line = floor(across / LINE_PITCH);
   float dashPeriod = uRainfall < 0.3 ? 3.0 : 12.0;
   float dash = getLineCoverage(drop + line * 7.4 - uPhase * FALL_DISTANCE * ceil(uRainfall * 4.0), dashPeriod, 0.25 + 0.7 * uRainfall);

@@ -1,9 +1,10 @@
-import {clamp} from '@veduta/painter/models/kit';
+import {clamp, interpolate} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {PosterDesign, SkyMotif} from '@veduta/painter/page/styles/illustration/posterDesign';
@@ -37,10 +38,13 @@ const MOTIF_SHADERS: Record<SkyMotif, string> = {
 };
 
 /** In view units. */
-const CORONA_WIDTH = 10;
+const KEYLINE_REACH = 2.4;
+const CORONA_REACH = 10;
 const RAINBOW_RADIUS = 60;
 const MIN_BOLT_LENGTH = 26;
 const BOLT_OFFSET = 42;
+const CURTAIN_HEIGHT = 34;
+const SCALLOP_CLEARANCE = 32;
 /** The water's horizon lies up to this far below the land's. */
 const HORIZON_OVERLAP = 4;
 
@@ -62,14 +66,24 @@ function listBolts({layout}: Stage, clouds: readonly Cloud[]): Sprite[] {
   });
 }
 
-function listRainCurtains({layout, weather}: Stage, clouds: readonly Cloud[]): Sprite[] {
-  const horizon = getHorizonHeight(layout);
-  return weather.rainfall > 0 ? clouds.map(({x, y, width}) => ({...createStrip(Math.max(horizon, y - 34), y), x, width: width + 14 + 50 * weather.wind, parameters: [width]})) : [];
+function listRainCurtains({layout, weather, windSign}: Stage, clouds: readonly Cloud[]): Sprite[] {
+  if (weather.rainfall === 0) return [];
+  const slant = windSign * interpolate(0.12, 0.82, weather.wind);
+  return clouds.map(({x, y, width}) => {
+    const strip = createStrip(Math.max(getHorizonHeight(layout), y - CURTAIN_HEIGHT), y);
+    return {...strip, x: x + (slant * strip.height) / 2, width: width + 2 + Math.abs(slant) * strip.height, parameters: [width, x, slant]};
+  });
+}
+
+/** Returns the part of the sky that the motif's cloud banks leave uncovered. */
+function getBackgroundArea(motif: SkyMotif, horizon: number): ViewRect {
+  const bottom = motif === 'billows' ? ANIMATED_TOP : horizon - HORIZON_OVERLAP;
+  return createStrip(bottom, motif === 'scallops' ? horizon + SCALLOP_CLEARANCE : VIEW.bottom + VIEW.height);
 }
 
 function drawDisc({passes, frame, weather, brief}: Stage, {disc: {x, y, radius}}: PosterDesign): void {
-  const area: ViewRect = {x, y, width: 2 * (radius + CORONA_WIDTH), height: 2 * (radius + CORONA_WIDTH)};
-  const sprites = [{...area, opacity: 1 - 0.55 * weather.fog}];
+  const size = 2 * (radius + interpolate(KEYLINE_REACH, CORONA_REACH, weather.heat));
+  const sprites = [{x, y, width: size, height: size, opacity: 1 - 0.55 * weather.fog}];
   if (weather.sunVisibility > 0) passes.drawSprites(frame, sunShader, sprites, {uBarTone: Math.max(weather.haze, brief.phrase.time === 'golden' ? 0.7 : 0)});
   if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, sprites);
 }
@@ -78,8 +92,7 @@ function drawDisc({passes, frame, weather, brief}: Stage, {disc: {x, y, radius}}
 export function drawSky(stage: Stage, design: PosterDesign, inks: PosterInks, phase: number): void {
   const {passes, frame, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
-  const region = [createStrip(horizon - HORIZON_OVERLAP, VIEW.bottom + VIEW.height)];
-  passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region});
+  passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region: [getBackgroundArea(design.motif, horizon)]});
   passes.drawSprites(frame, sparkleShader, listStarSparkles(stage, inks, phase));
   drawDisc(stage, design);
   if (weather.rainbow > 0) passes.drawSprites(frame, rainbowShader, [createStrip(horizon - HORIZON_OVERLAP, horizon + RAINBOW_RADIUS)]);

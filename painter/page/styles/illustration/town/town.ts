@@ -1,4 +1,5 @@
-import {createStrip, getHorizonHeight, MAX_RIDGE_HEIGHT, renderLampLight} from '@veduta/painter/page/landscape/landscape';
+import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
+import {createStrip, getHorizonHeight, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';

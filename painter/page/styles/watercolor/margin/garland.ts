@@ -11,6 +11,9 @@ import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
 import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
 import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
 
+/** The view y of the roots of the lower sprays. */
+export const GARLAND_BOTTOM = -52;
+
 /** Each leaf is a mixture of the two pigments of its season. */
 const LEAF_PIGMENTS = {green: [0xb8d060, 0x38887c].map(createPigment), moonlit: [0x90d0d0, 0x5068b8].map(createPigment), autumn: [0xf8c850, 0xd05c40].map(createPigment)};
 const FLOWER_PIGMENTS = {blossom: createPigment(0xfca8c0), berry: createPigment(0xe04840)};
@@ -28,7 +31,7 @@ function listBranches({seed, brief}: Stage): Branch[] {
       curl: side * random.nextBetween(8, 30),
       seed: random.nextSeed(),
     }));
-  return [...createFan(-1, -52, [-4, 44]), ...createFan(1, -52, [-4, 44]), ...createFan(brief.phrase.time === 'dawn' ? -1 : 1, 98, [85, 150])];
+  return [...createFan(-1, GARLAND_BOTTOM, [-4, 44]), ...createFan(1, GARLAND_BOTTOM, [-4, 44]), ...createFan(brief.phrase.time === 'dawn' ? -1 : 1, 98, [85, 150])];
 }
 
 /** Returns what paints the branches that frame a Pro picture, one stroke to a leaf. */

@@ -1,4 +1,4 @@
-import {getSine, GOLDEN_ANGLE_DEGREES, smoothStep} from '@veduta/painter/models/kit';
+import {getSine, GOLDEN_ANGLE_DEGREES} from '@veduta/painter/models/kit';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
@@ -7,6 +7,7 @@ import {listStars} from '@veduta/painter/page/effects/stars';
 import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
+import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
@@ -19,6 +20,9 @@ import mistShader from '@veduta/painter/page/styles/watercolor/marks/mist.glsl';
 import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
 import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
 
+/** Rain and snow end at this view y, which keeps them off the town's name. */
+export const PRECIPITATION_BOTTOM = -40;
+
 const RAIN_PIGMENT = createPigment(0x5878b0);
 const SNOW_PIGMENT = createPigment(0xf4f8ff);
 const SMOKE_PIGMENT = createPigment(0xe8e8f4);
@@ -28,6 +32,7 @@ const BIRD_PIGMENT = createPigment(0x38406c);
 const WIND_PIGMENT = createPigment(0x7c94c4);
 const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
 
+const FLASH_AREA = createStrip(0, 110);
 const FOG_AREA = createStrip(-36, 100);
 const MIST_AREA = createStrip(10, 40);
 /** Lighter mist shows only as a cooler distance. */
@@ -38,7 +43,7 @@ function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
     const size = random.nextBetween(28, 40);
     return {
       x: random.nextBetween(-32, 32),
-      y: random.nextBetween(62, 104),
+      y: random.nextBetween(62, 94),
       width: size * 1.5,
       height: size,
       opacity: getLifeOpacity(age, 0.35) * (0.9 - 0.5 * lighting.darkness),
@@ -50,8 +55,9 @@ function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
 /** Two strokes in three are lifted and one is dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.34).map((streak, index) => {
+    const stroke = {...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1))};
     const load = index % 3 === 0 ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
-    return loadBrush({...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1)) * smoothStep(-34, -22, streak.y)}, {...load, texture: 0.35});
+    return loadBrush(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35});
   });
 }
 
@@ -71,13 +77,14 @@ function drawLightning(stage: Stage, painting: Layer, flash: number): void {
     loadBrush({...segment, width: 22 * segment.height, height: 22 * segment.height, opacity: 0.2 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1}),
   );
   const bolts = segments.map(segment => ({...segment, width: segment.width + 1.5 * segment.height, height: 1.9 * segment.height, color: BOLT_PIGMENT, opacity: flash}));
-  stage.passes.drawSprites(painting, dabShader, glow);
+  const skyFlash = loadBrush({...FLASH_AREA, opacity: 0.3 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1});
+  stage.passes.drawSprites(painting, dabShader, [skyFlash, ...glow]);
   stage.passes.drawSprites(painting, lineShader, bolts);
 }
 
 /** Draws the blooms, stars and lightning that lie behind the clouds. */
 export function drawSkyMarks(stage: Stage, painting: Layer, phase: number): void {
-  const stars = listStars(stage, phase, 0.6).map(star => loadBrush(scaleSprite(star, 1.9), {pigment: CLEAN_WATER, lift: 1}));
+  const stars = listStars(stage, phase, 0.7).map(star => loadBrush(scaleSprite(star, 2.1), {pigment: CLEAN_WATER, lift: 1}));
   stage.passes.drawSprites(painting, bloomShader, listBlooms(stage, phase));
   stage.passes.drawSprites(painting, dabShader, stars);
   const flash = getFlash(stage, phase);
@@ -88,7 +95,9 @@ export function drawSkyMarks(stage: Stage, painting: Layer, phase: number): void
 export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void {
   const {passes, weather} = stage;
   const smoke = listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
-  const snow = listSnowflakes(stage, phase, 0.8).map(flake => loadBrush(scaleSprite(flake, 1.5), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}));
+  const snow = listSnowflakes(stage, phase, 0.8).map(flake =>
+    loadBrush(fadeAtStripEdges(scaleSprite(flake, 1.5), PRECIPITATION_BOTTOM), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}),
+  );
   const leaves = listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
   passes.drawSprites(painting, dabShader, smoke);
   passes.drawSprites(painting, haloShader, listLampHalos(stage, phase));

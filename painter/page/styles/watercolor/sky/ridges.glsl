@@ -15,7 +15,7 @@ void main() {
   fragmentColor = vec4(0.0);
   for (int ridge = 0; ridge < 3; ridge++) {
     float strength = getWashStrength(depths[ridge], 0.25 + 3.0 * smoothRamp(0.06, 0.2, flow.backrun));
-    float footFade = smoothRamp(-3.0, 3.0, vView.y - uHorizonHeight) * clarity;
+    float footFade = smoothRamp(-3.0, 2.0 + 14.0 * smoothRamp(0.4, 0.8, getNoise(vView * 0.04 + uSeedOffset)), vView.y - uHorizonHeight) * clarity;
     float snow = max(ridge == 0 ? smoothRamp(0.0, 0.4, getSnowCapDepth(point) + paper.tooth * 4.0) : 0.0, 0.6 * uSnowCover * uRidgeRelief[ridge]);
     vec3 density = (farPigment + VIRIDIAN * 0.11 * float(ridge)) * (0.55 + 0.5 / (1.0 + 0.2 * abs(depths[ridge])) + 0.7 * paper.mottle + 0.3 * uDarkness);
     density = mix(density, uCloudPigment * 0.7, snow) + VIOLET * 0.5 * shades[ridge];

@@ -15,5 +15,7 @@ void main() {
     density *= 1.0 + 0.4 * getWashStrength((stroke - 0.62) * 12.0, 0.3) - (0.3 + 0.55 * daylight) * smoothRamp(0.2, 0.17, stroke);
   }
   float dilution = smoothRamp(22.0, 0.0, readFlow(vView).paintedDepth) * saturate(0.5 + getOutskirtsDistance(surface.position) * 0.1);
-  fragmentColor = layPigment(density * (1.0 - 0.45 * dilution), 1.0) * getPaintCoverage(surface, vView);
+  // Land runs wet into the horizon, while water keeps its level edge.
+  float horizonFade = isCountryside(surface) || isStreet(surface) ? smoothRamp(-67.0, -54.0, getNearness(surface.position)) : 1.0;
+  fragmentColor = layPigment(density * (1.0 - 0.45 * dilution), 1.0) * getPaintCoverage(surface, vView) * horizonFade;
 }

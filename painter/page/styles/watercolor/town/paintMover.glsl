@@ -3,7 +3,7 @@
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../include/paintSurface.glsl"
 
-// It stands in for the edge darkening and pencil that a still gives the same object.
+// It compensates for the edge darkening and pencil that a still gives the same object.
 const float DENSITY_GAIN = 1.3;
 
 void main() {

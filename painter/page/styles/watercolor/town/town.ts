@@ -1,12 +1,13 @@
 import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
-import {renderLampLight} from '@veduta/painter/page/landscape/landscape';
+import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 import dryWashesShader from '@veduta/painter/page/styles/watercolor/town/dryWashes.glsl';
 import findLightsShader from '@veduta/painter/page/styles/watercolor/town/findLights.glsl';
 import findMarksShader from '@veduta/painter/page/styles/watercolor/town/findMarks.glsl';
-import findMirrorsShader from '@veduta/painter/page/styles/watercolor/town/findMirrors.glsl';
+import findMotionShader from '@veduta/painter/page/styles/watercolor/town/findMotion.glsl';
+import layMoversShader from '@veduta/painter/page/styles/watercolor/town/layMovers.glsl';
 import layTownShader from '@veduta/painter/page/styles/watercolor/town/layTown.glsl';
 import layWashesShader from '@veduta/painter/page/styles/watercolor/town/layWashes.glsl';
 import liftGlowShader from '@veduta/painter/page/styles/watercolor/town/liftGlow.glsl';
@@ -17,7 +18,7 @@ import waterShader from '@veduta/painter/page/styles/watercolor/town/water.glsl'
 const BLUR_RADII = {edge: 1.3, marks: 1.8, bleed: 4.5, glow: 16};
 const BLEED_MARGIN = 5;
 
-function renderWashes({passes, townArea: area, findRegion}: Stage, region: Region): {town: Layer; marks: Layer} {
+function renderWashes({passes, townArea: area, findRegion}: Stage, region: Region): Layer {
   const washes = passes.renderLayer(layWashesShader, {area, region: findRegion()});
   const marks = passes.renderLayer(findMarksShader, {area, region: findRegion({margin: 0.5})});
   const nearBlur = passes.blurLayer(washes, BLUR_RADII.edge);
@@ -28,7 +29,7 @@ function renderWashes({passes, townArea: area, findRegion}: Stage, region: Regio
     uFarBlur: passes.blurLayer(nearBlur, BLUR_RADII.bleed),
     uBlurredMarks: passes.blurLayer(marks, BLUR_RADII.marks),
   };
-  return {town: passes.renderLayer(dryWashesShader, {area, region, uniforms}), marks};
+  return passes.renderLayer(dryWashesShader, {area, region, uniforms});
 }
 
 /** Lightens `sky` around floodlit landmarks and lit windows. */
@@ -42,15 +43,15 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   const {passes, townArea: area, findRegion, renderMovers, weather} = stage;
   passes.shareUniforms({uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: BLEED_MARGIN});
-  const {town, marks} = renderWashes(stage, region);
+  const town = renderWashes(stage, region);
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
-  const uMirrors = passes.renderLayer(findMirrorsShader, {area, region: mirrorRegion, filter: 'nearest'});
+  const uSurfaceMask = passes.renderLayer(findMotionShader, {area, region: renderMovers ? region : mirrorRegion, filter: 'nearest'});
   const uReflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: 0.4, uniforms: {uTown: town}});
 
   return phase => {
-    passes.drawSprites(painting, layTownShader, region, {uTown: town, uMarks: marks, uWaver: 0});
-    passes.drawSprites(painting, waterShader, mirrorRegion, {uMirrors, uReflection});
+    passes.drawSprites(painting, layTownShader, region, {uTown: town, uSurfaceMask});
+    passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
     const movers = renderMovers?.(paintMoverShader, phase);
-    if (movers) passes.drawSprites(painting, layTownShader, movers.region, {uTown: movers.layer, uMarks: marks, uWaver: 0.5});
+    if (movers) passes.drawSprites(painting, layMoversShader, movers.region, {uMovers: movers.layer});
   };
 }

@@ -2,11 +2,11 @@
 
 #include "../include/pigment.glsl"
 
-uniform sampler2D uMirrors;
+uniform sampler2D uSurfaceMask;
 uniform sampler2D uReflection;
 
 void main() {
-  vec2 mirrors = sampleLayer(uMirrors, toTownUv(vView)).rg;
+  vec2 mirrors = sampleLayer(uSurfaceMask, toTownUv(vView)).rg;
   float ripple = getFlowingNoise(vView * vec2(0.22, 1.35), vec2(0.7 * uWindSign, -0.9), uPhase * 2.0) - 0.5;
   vec4 reflection = sampleLayer(uReflection, toTownUv(vView + vec2(ripple * (0.6 + mirrors.r * (1.4 + 2.0 * uWind)), 0.0)));
   // By day a reflection is an even glaze. After dark it replaces the water in separate strokes, because gold over blue is muddy.

@@ -7,7 +7,7 @@ const float LAYERS_PER_INK = 1.4;
 
 void main() {
   float height = vView.y - uHorizonHeight;
-  float swell = 4.6 * getWave(vView.x * 0.008 + height * 0.018 + uSeedOffset.x) + 1.1 * getWave(vView.x * 0.023 * uWindSign - height * 0.03 - uPhase);
+  float swell = 4.6 * getWave(vView.x * 0.008 + height * 0.018 + uSeedOffset.x) + 1.1 * getSkyWave(vView, vView.x * 0.023 * uWindSign - height * 0.03, 1.0);
   float warpedHeight = max(height + swell * saturate(height / 25.0), 0.0);
   float layers = LAYERS_PER_INK * 15.0 * warpedHeight / (warpedHeight + 160.0);
   float crestDepth = (1.0 - fract(layers)) * uPixelSize / max(fwidth(layers), 1e-5);

@@ -1,4 +1,4 @@
-// Writes the coverage of open water (r) and of wet streets (g).
+// Writes the coverage of what changes in every frame: open water (r), wet streets (g) and foliage (b).
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../include/paintSurface.glsl"
@@ -7,5 +7,5 @@
 void main() {
   Surface surface = readSurface(toTexel(vView));
   float water = float(isWater(surface)) * (1.0 - getIceCoverage(surface, getPatchNoise(surface)));
-  fragmentColor = vec4(water, float(isStreet(surface)) * uWetness, 0.0, 1.0) * getPaintCoverage(surface, vView);
+  fragmentColor = vec4(water, float(isStreet(surface)) * uWetness, surface.material == MATERIAL_FOLIAGE, 1.0) * getPaintCoverage(surface, vView);
 }
