@@ -6,6 +6,7 @@ export const barcelona: ListedCity = {
   name: {en: 'Barcelona', fr: 'Barcelone', it: 'Barcellona'},
   country: 'ES',
   terrain: {coast: true, river: false, lake: false, relief: 'hills'},
+  hasBeach: true,
   houseKits: ['mediterranean'],
   streetLife: ['scooter', 'blackTaxi', 'sailboat', 'bicycle'],
   landmarks: [

@@ -102,7 +102,6 @@ function addMushroomCap(builder: Builder): void {
 
 export const parkGuell: Landmark = {
   site: 'ground',
-  apron: 'garden',
   floodlight: 0xffe0b0,
   maxHiddenFraction: 0.06,
   yaws: [0],

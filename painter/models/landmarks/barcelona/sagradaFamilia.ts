@@ -109,6 +109,7 @@ export const sagradaFamilia: Landmark = {
   apron: 'garden',
   floodlight: 0xffd090,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     builder.place({x: -2}, () => {
       addRange(builder, NEW_SANDSTONE, {...NAVE, roof: OLD_SANDSTONE, roofHeight: 5, isHipped: true});

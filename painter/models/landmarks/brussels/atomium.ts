@@ -13,19 +13,20 @@ import {
   sampleRange,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {FLAGSTONES, LAWN, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 /** What polished steel mirrors, from the bottom of a sphere to its top: the ground, a dark horizon, then the sky. */
 const REFLECTION_COLORS: readonly Color[] = [0x8894a0, 0x9ca8b0, 0xa8b4bc, 0x98a4b0, 0x7c8898, 0x606c80, 0xf4f8fc, 0xe0ecf8, 0xcce0f4, 0xc0d8f0, 0xd0e0f4, 0xe4eef8];
 const TUBE_STEEL: Surface = {color: 0xaab4c0, material: 'gloss'};
 const SPARKLE: Surface = {color: 0xf4f8ff, material: 'lamp', emission: 1};
 
-const SPHERE_RADIUS = 3.7;
+const SPHERE_RADIUS = 4.1;
 const SPHERE_PROFILE = createArc({radius: SPHERE_RADIUS, startAngle: -90, endAngle: 90, pointCount: REFLECTION_COLORS.length + 1});
 /** An iron crystal's cubic cell, standing on one corner. This is the length of its vertical diagonal. */
-const DIAGONAL = 31;
-const RING_RADIUS = (DIAGONAL * Math.SQRT2) / 3;
-const BOTTOM: Point3 = [0, 6, 0];
+const DIAGONAL = 37;
+/** A fifth less than a true cube's, because the camera foreshortens the height. */
+const RING_RADIUS = 13.8;
+const BOTTOM: Point3 = [0, 6.4, 0];
 const CENTER = addVectors(BOTTOM, [0, DIAGONAL / 2, 0]);
 const TOP = addVectors(BOTTOM, [0, DIAGONAL, 0]);
 /** Turns the cell so that its spheres form a hexagon from the front and from the diorama's camera. */
@@ -57,17 +58,18 @@ function addBipod(builder: Builder): void {
 
 export const atomium: Landmark = {
   site: 'ground',
-  apron: 'garden',
   floodlight: 0xa8b8e8,
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
+    builder.addCylinder(LAWN, {radius: RING_RADIUS + 2.4, height: 0.2});
+    builder.addCylinder(FLAGSTONES, {radius: 8, height: 0.25});
     builder.addCylinder(LIT_GLASS, {radius: 5.4, height: 1.8});
     builder.addCylinder(WHITE_PAINT, {radius: 6, topRadius: 5, height: 0.6, y: 1.8});
-    builder.addTube(TUBE_STEEL, {path: [BOTTOM, TOP], radius: 0.85});
+    builder.addTube(TUBE_STEEL, {path: [BOTTOM, TOP], radius: 0.95});
     for (const center of [BOTTOM, CENTER, TOP, ...RING]) addAtom(builder, center, center === TOP || center === CENTER);
     RING.forEach((corner, index) => {
-      for (const end of [CENTER, RING[(index + 1) % RING.length], index % 2 === 0 ? BOTTOM : TOP]) builder.addTube(TUBE_STEEL, {path: [corner, end], radius: 0.65});
+      for (const end of [CENTER, RING[(index + 1) % RING.length], index % 2 === 0 ? BOTTOM : TOP]) builder.addTube(TUBE_STEEL, {path: [corner, end], radius: 0.75});
     });
     builder.repeatAround({count: 3, radius: RING_RADIUS, yaw: CELL_YAW}, () => addBipod(builder));
     builder.addLight({radius: 18, color: 0xb8ccff, y: 4, z: 8});

@@ -71,7 +71,6 @@ function addWing(builder: Builder): void {
 
 export const cinquantenaire: Landmark = {
   site: 'ground',
-  apron: 'garden',
   floodlight: 0xffd498,
   maxHiddenFraction: 0.08,
   yaws: [0],

@@ -83,6 +83,7 @@ export const grandPlace: Landmark = {
   apron: 'plaza',
   floodlight: 0xffe6c8,
   maxHiddenFraction: 0.06,
+  yaws: [0],
   build(builder) {
     builder.place({z: -5}, () => addTownHall(builder));
     builder.place({z: 6}, () => addFlowerCarpet(builder));

@@ -69,11 +69,11 @@ function addMermaid(builder: Builder): void {
 
 export const littleMermaid: Landmark = {
   site: 'waterfront',
-  floodlight: 0xe0fff0,
+  floodlight: 0xffd8b0,
   maxHiddenFraction: 0.08,
   build(builder) {
     addShore(builder);
     builder.place({y: SEAT_Y, scale: STATUE_SCALE}, () => addMermaid(builder));
-    builder.mirrorX(() => builder.addLight({radius: 20, color: 0xe8fff4, intensity: 3, x: 6, y: 15, z: 8}));
+    builder.mirrorX(() => builder.addLight({radius: 20, intensity: 2, x: 6, y: 15, z: 8}));
   },
 };

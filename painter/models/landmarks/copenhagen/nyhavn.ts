@@ -78,6 +78,7 @@ export const nyhavn: Landmark = {
   site: 'waterfront',
   floodlight: 0xe0b080,
   maxHiddenFraction: 0.04,
+  yaws: [0],
   build(builder) {
     builder.addBox(FLAGSTONES, {width: ROW_LENGTH + 1, height: QUAY_HEIGHT, depth: 10, z: -3.6});
     builder.repeatAlong({length: ROW_LENGTH, count: HOUSES.length, y: QUAY_HEIGHT, z: -4.8}, ({index}) => addMerchantHouse(builder, HOUSES[index]));

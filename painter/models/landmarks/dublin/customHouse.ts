@@ -26,7 +26,7 @@ const PORTLAND_STONE: Surface = {color: 0xeee7d6, material: 'stone'};
 const BLUE_SLATE: Surface = {color: 0x76879a, material: 'roof'};
 const GEORGIAN_STYLE = {cornice: MARBLE, windows: {spacing: 1.8, storeyHeight: 3.4, fill: [0.45, 0.55], frame: MARBLE, hasBars: true}} as const;
 
-const WIDTH = 38;
+const WIDTH = 33;
 const CENTER = {plan: createRectangle(11, 11), height: 9.6};
 const PAVILION = {plan: createRectangle(5.6, 12), height: 8.4};
 
@@ -47,14 +47,14 @@ function addCenterBlock(builder: Builder): void {
   addHipRoof(builder, BLUE_SLATE, {width: 9.4, depth: 9.4, height: 1.6, y: CENTER.height});
   addPortico(builder, MARBLE, {width: 8, depth: 2.4, height: 6.6, count: 4, roof: BLUE_SLATE, z: 5.5});
   builder.repeatAlong({length: 10, count: 3, includesEnds: true, y: CENTER.height, z: 5.2}, () => addFigure(builder, MARBLE, {height: 2.3, isRobed: true}));
-  builder.place({y: CENTER.height}, () => addDomedTower(builder));
+  builder.place({y: CENTER.height, scale: 1.12}, () => addDomedTower(builder));
 }
 
 function addArcadedWing(builder: Builder): void {
-  addRange(builder, PORTLAND_STONE, {...GEORGIAN_STYLE, width: 8.4, depth: 8, height: 7, roof: BLUE_SLATE, roofHeight: 2});
-  builder.addFeature(() => builder.addPanel(LIT_GLASS, {width: 8, height: 3.4, z: 4.1}));
-  addArcade(builder, PORTLAND_STONE, {length: 8, height: 3.8, depth: 0.7, count: 5, z: 4.5});
-  addRailing(builder, MARBLE, {length: 8, thickness: 0.17, y: 7, z: 4.2});
+  addRange(builder, PORTLAND_STONE, {...GEORGIAN_STYLE, width: 6, depth: 8, height: 7, roof: BLUE_SLATE, roofHeight: 2});
+  builder.addFeature(() => builder.addPanel(LIT_GLASS, {width: 5.6, height: 3.4, z: 4.1}));
+  addArcade(builder, PORTLAND_STONE, {length: 5.6, height: 3.8, depth: 0.7, count: 4, z: 4.5});
+  addRailing(builder, MARBLE, {length: 5.6, thickness: 0.17, y: 7, z: 4.2});
 }
 
 /** Each end pavilion carries the arms of Ireland between two supporters. */
@@ -77,7 +77,7 @@ export const customHouse: Landmark = {
   build(builder) {
     addCenterBlock(builder);
     builder.mirrorX(() => {
-      builder.place({x: 9.5}, () => addArcadedWing(builder));
+      builder.place({x: 8.2}, () => addArcadedWing(builder));
       builder.place({x: WIDTH / 2 - 2.8}, () => addEndPavilion(builder));
     });
     addUplights(builder, {plan: createRectangle(WIDTH, 12)});

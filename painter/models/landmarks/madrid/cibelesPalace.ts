@@ -25,8 +25,8 @@ const ZINC: Surface = {color: 0x94a2b0, material: 'roof'};
 const PLATERESQUE_STYLE = {cornice: MARBLE, piers: PALE_STONE, windows: {spacing: 1.7, storeyHeight: 3.2, fill: [0.44, 0.58], shape: 'round'}} as const;
 
 const CENTER = {plan: createRectangle(12, 9), height: 16.6};
-const CLOCK_STAGE = {plan: createRectangle(7.6, 7.6, 1), height: 25};
-const LANTERN_HEIGHT = 5.6;
+const CLOCK_STAGE = {plan: createRectangle(7.6, 7.6, 1), height: 27};
+const LANTERN_HEIGHT = 7;
 const WING = {length: 9, depth: 6, height: 11.4};
 /** The wings turn forwards to follow the curve of the square. */
 const WING_YAW = -18;
@@ -51,12 +51,12 @@ function addCentralTower(builder: Builder): void {
   addCrestedBlock(builder, CENTER);
   addCrestedBlock(builder, CLOCK_STAGE);
   addCrestedBlock(builder, {plan: createCircle(2.9, 8), height: LANTERN_HEIGHT, y: CLOCK_STAGE.height});
-  builder.addClock({radius: 1.5, rim: GOLD, y: 22.4, z: 4.1});
+  builder.addClock({radius: 1.8, rim: GOLD, y: 24, z: 4.1});
   addFlagpole(builder, {height: 6, pattern: SPANISH_FLAG, flagWidth: 3.8, y: CLOCK_STAGE.height + LANTERN_HEIGHT});
   builder.addExtrusion(WHITE_STONE, {outline: createArch({width: 5.6, height: 11, shape: 'ogee'}), depth: 0.8, z: 4.6});
   addPortal(builder, MARBLE, {width: 4.6, height: 6.4, door: LIT_GLASS, z: 5});
   addRelief(builder, MARBLE, {width: 3.4, height: 1.6, y: 7, z: 5});
-  builder.mirrorX(() => builder.place({x: 5.4, z: 4}, () => addSideTower(builder, 1.7, 19.4)));
+  builder.mirrorX(() => builder.place({x: 5.4, z: 4}, () => addSideTower(builder, 1.7, 20.6)));
 }
 
 /** The goddess Cybele in a chariot drawn by two lions. */

@@ -12,16 +12,13 @@ import {
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addBlock, CONCRETE, GRANITE, LIT_GLASS} from '@veduta/painter/models/parts';
+import {addBlock, addUplights, CONCRETE, GRANITE, LIT_GLASS} from '@veduta/painter/models/parts';
 
 const WHITE_PANEL: Surface = {color: 0xf6f6f2, material: 'plaster'};
 const PANEL_JOINT = shadeSurface(WHITE_PANEL, 0.84);
 const GONDOLA_GLASS: Surface = {color: 0x5c9cc8, material: 'curtainWall', emission: 1};
 const RAIL: Surface = {color: 0x8c96a4, material: 'metal'};
-/** After dark it is lit in the national colours. */
-const BLUE_LIGHT: Color = 0x3c78ff;
-const YELLOW_LIGHT: Color = 0xffe000;
-const YELLOW_ROWS = [6, 7, 8];
+const VIOLET_LIGHT: Color = 0xa060ff;
 
 const RADIUS = 13;
 const CENTER_Y = 8.4;
@@ -34,7 +31,7 @@ function placeAtLatitude(builder: Builder, latitude: number, build: () => void):
 }
 
 function addGlobe(builder: Builder): void {
-  builder.addLathe(row => ({...WHITE_PANEL, floodlight: YELLOW_ROWS.includes(row) ? YELLOW_LIGHT : BLUE_LIGHT}), {profile: MERIDIAN, sides: 48});
+  builder.addLathe(WHITE_PANEL, {profile: MERIDIAN, sides: 48});
   builder.addTrim(() => {
     builder.repeatAround({count: 24}, () => builder.addWire(PANEL_JOINT, {path: MERIDIAN_PATH, thickness: 0.1}));
     for (const [radius, y] of MERIDIAN.slice(0, -1).filter((_point, index) => index % 2 === 1)) {
@@ -59,11 +56,12 @@ function addGondolaTrack(builder: Builder, latitude: number): void {
 export const globen: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: BLUE_LIGHT,
+  floodlight: VIOLET_LIGHT,
   build(builder) {
     addBlock(builder, CONCRETE, {plan: createCircle(RADIUS + 0.8, 16), height: 3, cornice: GRANITE, windows: {glass: LIT_GLASS, fill: [0.84, 0.7]}});
     addGlobe(builder);
     builder.place({x: -1.6}, () => addGondolaTrack(builder, 34));
     builder.place({x: 1.6}, () => addGondolaTrack(builder, 70));
+    addUplights(builder, {plan: createCircle(RADIUS, 8), color: VIOLET_LIGHT, y: 3});
   },
 };

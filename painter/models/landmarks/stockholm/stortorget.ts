@@ -92,6 +92,7 @@ export const stortorget: Landmark = {
   apron: 'plaza',
   floodlight: 0xe8b880,
   maxHiddenFraction: 0.08,
+  yaws: [0],
   build(builder) {
     for (const house of HOUSES) builder.place({x: house.x}, () => addGabledHouse(builder, house));
     builder.place({x: 4, z: -7}, () => addCathedralTower(builder));
