@@ -14,6 +14,7 @@ const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.75, town: 1, city:
 const SCALE_BY_SIZE: Record<TownSize, number> = {village: 1.06, town: 1, city: 0.94};
 /** Where water and mountains leave little land, smaller houses still make a town. An old town always has them. */
 const CRAMPED_SCALE = 0.8;
+const SMALLEST_SCALE = 0.66;
 const MIN_HOUSE_COUNT = 10;
 const MAX_KIT_HOUSE_COUNT = 23;
 const DENSITY_BY_CHARACTER: Record<NeighborhoodCharacter, number> = {oldTown: 1.3, towers: 1.15, waterfront: 1, leafy: 0.6, nightlife: 1.1};
@@ -78,13 +79,19 @@ function isShop(draft: Draft, house: House): boolean {
   return isCentral && random.nextBoolean(town.character === 'leafy' ? 0.2 : 0.75);
 }
 
+function packLargestHouses(draft: Draft, maxCount: number): House[] {
+  const fullSized = draft.town.character === 'oldTown' ? [] : packHouses(draft, SCALE_BY_SIZE[draft.town.size]);
+  if (fullSized.length >= maxCount * 0.75) return fullSized;
+  const cramped = packHouses(draft, CRAMPED_SCALE);
+  return cramped.length >= MIN_HOUSE_COUNT ? cramped : packHouses(draft, SMALLEST_SCALE);
+}
+
 /** Lines streets, shores and terraces with houses, and returns them. */
 export function addHouses(draft: Draft): House[] {
   const {size, setting, isListed, character, richness, houseKits} = draft.town;
   const density = (isListed ? 1 : DENSITY_BY_SIZE[setting === 'urban' ? 'city' : size]) * (character ? DENSITY_BY_CHARACTER[character] : 1) * richness ** 0.15;
   const maxCount = Math.round(Math.min(MAX_KIT_HOUSE_COUNT, getHouseKit(houseKits[0]).maxHouseCount) * density);
-  const fullSized = packHouses(draft, SCALE_BY_SIZE[size]);
-  const houses = thinHouses(draft, fullSized.length < maxCount * 0.75 || character === 'oldTown' ? packHouses(draft, CRAMPED_SCALE) : fullSized, maxCount);
+  const houses = thinHouses(draft, packLargestHouses(draft, maxCount), maxCount);
   for (const house of houses) {
     const {kitId, width, depth, storeys, scale} = house;
     const {gap} = getHouseKit(kitId);

@@ -25,7 +25,8 @@ function getViolationCost(violation: number): number {
 
 function placeOnGround(subject: Subject, pose: Omit<SubjectPose, 'y'>, {plan, projection}: SiteContext): Placement {
   const {silhouette, x, z, scale} = pose;
-  return createPlacement(subject, {silhouette, x, y: getTerraceLevel(plan.terraces, x, z), z, scale}, projection);
+  const y = subject.landmark.site === 'waterfront' ? 0 : getTerraceLevel(plan.terraces, x, z);
+  return createPlacement(subject, {silhouette, x, y, z, scale}, projection);
 }
 
 function createInitialPlacements(subjects: readonly Subject[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Placement[] {
