@@ -1,0 +1,44 @@
+import {type Builder, createRectangle, type Landmark, liftOutline, listPoints, type Surface} from '@veduta/painter/models/kit';
+import {addGlassTower, SLATE} from '@veduta/painter/models/parts';
+
+const BLUE_GLASS: Surface = {color: 0x6ca4c4, material: 'curtainWall'};
+const ALUMINIUM: Surface = {color: 0xe8ecee, material: 'plaster'};
+const ROOF_GRAVEL: Surface = {color: 0xa0a8ac, material: 'roof'};
+const GLAZING = {spandrels: ALUMINIUM, spacing: 1.5, storeyHeight: 1.6, spandrelFraction: 0.2, litFraction: 0.6};
+
+const HOUSE_COUNT = 3;
+const HOUSE_SPACING = 15;
+const SLAB = {width: 2.7, x: 1.95};
+const LEG = {depth: 6, height: 17.6};
+const JIB = {length: 19, height: 8};
+const LEG_Z = (LEG.depth - JIB.length) / 2;
+const STAIR_TOWER = {width: 2, z: 3.6};
+
+/** One of a house's two slabs: an inverted L whose jib reaches out towards the river. */
+function addSlab(builder: Builder): void {
+  const top = LEG.height + JIB.height;
+  const end = JIB.length / 2;
+  const outline = listPoints([-end, 0], [-end, top], [end, top], [end, LEG.height], [LEG.depth - end, LEG.height], [LEG.depth - end, 0]);
+  addGlassTower(builder, BLUE_GLASS, {...GLAZING, plan: createRectangle(SLAB.width, LEG.depth), height: LEG.height, z: LEG_Z});
+  addGlassTower(builder, BLUE_GLASS, {...GLAZING, plan: createRectangle(SLAB.width, JIB.length), height: JIB.height, y: LEG.height});
+  builder.addBox(ROOF_GRAVEL, {width: SLAB.width - 0.6, height: 0.15, depth: JIB.length - 0.8, y: top});
+  builder.addFeature(() => builder.addWire(ALUMINIUM, {path: liftOutline(outline), thickness: 0.5, x: SLAB.width / 2, yaw: -90}));
+}
+
+function addCraneHouse(builder: Builder): void {
+  const stairPlan = createRectangle(STAIR_TOWER.width, STAIR_TOWER.width);
+  builder.mirrorX(() => builder.place({x: SLAB.x}, () => addSlab(builder)));
+  builder.addBox(SLATE, {width: 1.4, height: LEG.height + JIB.height - 0.6, depth: LEG.depth - 1, z: LEG_Z});
+  builder.addBox(SLATE, {width: 1.4, height: JIB.height - 1, depth: JIB.length - 5, y: LEG.height});
+  addGlassTower(builder, BLUE_GLASS, {plan: stairPlan, height: LEG.height, cornerPosts: ALUMINIUM, litFraction: 1, z: STAIR_TOWER.z});
+  builder.addLight({radius: 13, color: 0xc0d8ff, y: LEG.height - 6, z: 7});
+}
+
+export const craneHouses: Landmark = {
+  site: 'waterfront',
+  apron: 'plaza',
+  floodlight: 0x6078a8,
+  build(builder) {
+    builder.repeatAlong({length: HOUSE_COUNT * HOUSE_SPACING, count: HOUSE_COUNT}, () => addCraneHouse(builder));
+  },
+};

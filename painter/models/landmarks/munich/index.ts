@@ -1,0 +1,3 @@
+export {frauenkirche} from '@veduta/painter/models/landmarks/munich/frauenkirche';
+export {newTownHall} from '@veduta/painter/models/landmarks/munich/newTownHall';
+export {olympicPark} from '@veduta/painter/models/landmarks/munich/olympicPark';
