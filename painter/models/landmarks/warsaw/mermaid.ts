@@ -1,0 +1,66 @@
+import {type Builder, createCircle, createEllipse, type Landmark, liftPlan, listPoints, mirrorPolygon, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
+import {addPedestal, GOLD, GRANITE, LIMESTONE, POOL_WATER} from '@veduta/painter/models/parts';
+
+const PATINA: Surface = {color: 0x58988a, material: 'roof'};
+const DARK_PATINA = shadeSurface(PATINA, 0.76);
+
+const BASIN_RADIUS = 8;
+const PEDESTAL = {width: 7, depth: 4.6, height: 5};
+/** `[y, width, depth]` from the hips to the neck. */
+const TORSO_SECTIONS = listPoints([4.6, 3.5, 2.8], [6, 3.1, 2.4], [7.4, 2.3, 1.8], [9.2, 3, 2.1], [10.5, 3.6, 1.6], [11.1, 1.1, 1], [12, 0.9, 0.9]);
+const TAIL_PATH = smoothCurve(listPoints([0, 5.4, 0], [0.5, 3.2, 0.4], [-1, 1.5, 0.3], [-3.8, 1.8, 0], [-5.2, 4, 0], [-5, 6.4, 0]), 3);
+const TAIL_FIN = mirrorPolygon(listPoints([0.35, 0], [1.5, 1.1], [2, 3.2], [0.8, 2.3], [0, 1.4]));
+const SWORD_ARM = listPoints([-1.2, 10.2, 0], [-2, 10.9, 0], [-3.5, 12.6, 0.2], [-2.9, 15.2, 0.3]);
+const SHIELD_ARM = listPoints([1.2, 10.2, 0], [2, 10.1, 0.1], [3, 8.6, 0.4], [3.7, 9.2, 1.3]);
+const BLADE = mirrorPolygon(listPoints([0.2, -1], [0.2, 0.5], [1.1, 0.5], [1.1, 0.9], [0.38, 0.9], [0.34, 7], [0, 8]));
+const SHIELD_PROFILE = listPoints([2.4, 0], [2.4, 0.25], [2.05, 0.3], [0.7, 0.65], [0, 1]);
+const WAVE = listPoints([-1.3, 0], [-0.7, 1.2], [0.3, 1.9], [1.2, 1.5], [0.5, 1.2], [0.5, 0.6], [1.3, 0]);
+
+function addBody(builder: Builder): void {
+  builder.addSkin(PATINA, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 12), y)), creaseAngle: 80});
+  builder.mirrorX(() => builder.addSphere(PATINA, {radius: 0.62, x: 0.68, y: 9.2, z: 0.75}));
+  builder.addTube(DARK_PATINA, {path: TAIL_PATH, radii: [1.65, 1.75, 1.45, 1.05, 0.68, 0.38]});
+  builder.addExtrusion(PATINA, {outline: TAIL_FIN, depth: 0.45, x: -5, y: 6, roll: 8});
+}
+
+function addHead(builder: Builder): void {
+  builder.addSphere(PATINA, {radius: 1.2, scale: [0.84, 1, 0.9]});
+  builder.addSphere(DARK_PATINA, {radius: 1.2, y: 0.25, z: -0.35});
+  builder.addTube(DARK_PATINA, {path: smoothCurve(listPoints([0, 0.3, -1], [-0.7, -0.8, -1.5], [-0.9, -2.8, -1.3]), 2), radii: [0.8, 0.7, 0.25]});
+  builder.addTrim(() => builder.addBeam(PATINA, {from: [0, 0.25, 0.95], to: [0, -0.3, 1.12], thickness: 0.24}));
+}
+
+function addWeapons(builder: Builder): void {
+  for (const path of [SWORD_ARM, SHIELD_ARM]) builder.addTube(PATINA, {path, radii: [0.6, 0.62, 0.48, 0.36]});
+  builder.place({x: -2.9, y: 15.3, z: 0.3}, () => {
+    builder.addSphere(PATINA, {radius: 0.52});
+    builder.addExtrusion(GOLD, {outline: BLADE, depth: 0.3, roll: -58});
+  });
+  builder.addLathe(row => (row === 2 ? PATINA : GOLD), {profile: SHIELD_PROFILE, x: 3.6, y: 9.2, z: 1.4, pitch: 84, yaw: 18});
+}
+
+function addBasin(builder: Builder): void {
+  const water = createCircle(BASIN_RADIUS - 0.6);
+  builder.addPrism(GRANITE, {plan: createCircle(BASIN_RADIUS), holes: [water], height: 0.8});
+  builder.addPrism(POOL_WATER, {plan: water, height: 0.5});
+  builder.repeatAround({count: 3, radius: BASIN_RADIUS - 1, sweep: 140}, () => builder.addLight({radius: 16, color: 0xd8f4ff, y: 6}));
+}
+
+export const mermaid: Landmark = {
+  site: 'waterfront',
+  apron: 'plaza',
+  floodlight: 0xe0fff4,
+  yaws: [0],
+  build(builder) {
+    addBasin(builder);
+    addPedestal(builder, LIMESTONE, {...PEDESTAL, yaw: 20});
+    builder.place({y: PEDESTAL.height, yaw: 20, scale: 1.2}, () => {
+      builder.mirrorZ(() => builder.repeatAlong({length: 6.4, count: 3, z: 1.5}, () => builder.addExtrusion(PATINA, {outline: WAVE, depth: 1, scale: 0.85})));
+      builder.place({x: 0.8}, () => {
+        addBody(builder);
+        addWeapons(builder);
+        builder.place({y: 12.8, yaw: 25}, () => addHead(builder));
+      });
+    });
+  },
+};
