@@ -3,9 +3,10 @@ import {fillRow} from '@veduta/painter/compose/rows/fillRow';
 import type {LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {addStagedSight, areOverlapping, getSightCeiling, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {addStagedSight, areOverlapping, getSightCeiling, getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {BAY_HEIGHT} from '@veduta/painter/compose/rows/water';
+import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {Biome} from '@veduta/painter/compose/town/climate';
 import {type Color, FULL_TURN_DEGREES, getSine, interpolate, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -58,7 +59,8 @@ function addFarTrees(draft: RowsDraft, getHeight: Crest): void {
 
 function addFarSkyline(draft: RowsDraft, getHeight: Crest, sights: readonly StagedSight[]): void {
   const {houseKits} = draft.town;
-  const [lead] = sights;
+  // A tower directly behind a tall sight would blur its outline.
+  const tallSights = sights.filter(sight => needsLot(sight) && getSightTop(sight, sight.x) > getHeight(sight.x) + 12);
   fillRow(draft, {
     getHeight,
     extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH],
@@ -66,7 +68,7 @@ function addFarSkyline(draft: RowsDraft, getHeight: Crest, sights: readonly Stag
     density: 1,
     kit: houseKits[houseKits.length - 1],
     getCeiling: extent => Math.min(getSightCeiling(sights, -1, extent), getMaxRoofLevel(sights)),
-    canHoldHouse: extent => !areOverlapping(extent, [lead.x - 9, lead.x + 9]),
+    canHoldHouse: extent => tallSights.every(sight => !areOverlapping(extent, [sight.x - 12, sight.x + 12])),
     canHoldTree: () => false,
     isPromenade: false,
   });

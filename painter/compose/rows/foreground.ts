@@ -142,7 +142,7 @@ function listForegrounds(town: Town): AddForeground[] {
   const conditions: [AddForeground, boolean][] = [
     [addRiverBridge, terrain.river || hasCanals],
     [addHarbour, hasWater(town)],
-    [addBeach, terrain.coast && !hasCanals && town.activity.isPleasant],
+    [addBeach, terrain.coast && !hasCanals && town.beachProbability > 0 && town.activity.isPleasant],
     [addRoad, allowsLand],
     [addFields, allowsLand && (size !== 'city' || town.biome === 'desert')],
   ];

@@ -2,6 +2,7 @@ import type {Crest} from '@veduta/painter/compose/rows/rowsDraft';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {FULL_TURN_DEGREES, getSine, interpolate, type Random, type Range, type Site, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 
 /** One band of the town: a sheet of ground and what stands behind its crest. */
 export interface Row {
@@ -42,6 +43,8 @@ const FULL_EXTENT: Range = [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH];
 const FAR_SHORE = {level: 5, heightFactor: 0.5, scaleFactor: 0.66};
 /** The lowest promenade on which a waterfront landmark is inside the safe region. */
 const WATERFRONT_LEVEL = -26;
+/** The lowest promenade that leaves room for the sea in the thumbnail. */
+const COAST_LEVEL = -30;
 
 function createRow(getHeight: Crest, scale: number, density: number): Row {
   return {getHeight, extent: FULL_EXTENT, scale, density};
@@ -159,7 +162,8 @@ export function chooseRowPlan(town: Town, variantIndex: number, random: Random):
   const side = (planIndex + Math.floor(variantIndex / plans.length)) % 2 === 0 ? 1 : -1;
   const plan = plans[planIndex]({side, createUndulation, isFlat});
 
-  const nearLevel = hasSite(town, 'waterfront') ? Math.max(plan.promenadeLevel, WATERFRONT_LEVEL) : plan.promenadeLevel;
+  const minLevel = town.terrain.coast ? COAST_LEVEL : VIEW.bottom;
+  const nearLevel = Math.max(plan.promenadeLevel, hasSite(town, 'waterfront') ? WATERFRONT_LEVEL : minLevel);
   const {level, heightFactor, scaleFactor} = hasSite(town, 'span') ? FAR_SHORE : {level: nearLevel, heightFactor: 1, scaleFactor: 1};
   const rows = plan.rows.map((row): Row => ({...row, getHeight: x => level + row.getHeight(x) * heightFactor, scale: row.scale * scaleFactor}));
   return {...plan, rows, promenadeLevel: level};

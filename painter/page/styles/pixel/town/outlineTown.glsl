@@ -39,7 +39,8 @@ void main() {
     float gap = toView(neighbor.position - surface.position).z;
     // An outline would triple the width of a line that is one pixel wide.
     bool isSolid = readDepth(findChosenTexel(vView + 2.0 * offset)) - toView(surface.position).z > gap * 0.5;
-    bool isOutlined = isSolid && neighbor.kind != KIND_PROP && neighborSwatch.role != ROLE_WATERFALL && (neighbor.kind != KIND_GROUND || own.role == ROLE_SKY);
+    bool isSlight = neighbor.kind == KIND_PROP || (neighbor.kind == KIND_PLANT && neighbor.material == MATERIAL_WOOD);
+    bool isOutlined = isSolid && !isSlight && neighborSwatch.role != ROLE_WATERFALL && (neighbor.kind != KIND_GROUND || own.role == ROLE_SKY);
     bool isOtherObject = neighbor.objectId != surface.objectId || own.role == ROLE_SKY;
 
     if (index == 0 && own.role == ROLE_PLAIN && surface.normal.y > 0.9 && neighbor.normal.y < 0.3 && abs(gap) < 0.9 && !isOtherObject) result.shade = own.shade + 1.0;
