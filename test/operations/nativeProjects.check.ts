@@ -1,0 +1,102 @@
+import {cp, mkdtemp, readFile, rm, symlink} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+
+import {LANGUAGES} from '@veduta/domain/language';
+import {APP_DIRECTORY, ROOT_DIRECTORY, runExpo} from '@veduta/test/operations/expoProject';
+
+const APP_GROUP = 'group.app.veduta.weather';
+const ANDROID_MAIN = 'android/app/src/main';
+/** The App Store refuses an upload without the motion and photo library strings, because linked libraries refer to those APIs. */
+const USAGE_DESCRIPTIONS = ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription', 'NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'];
+
+let temporaryDirectory: string;
+
+function readProjectFile(filePath: string) {
+  return readFile(path.join(temporaryDirectory, 'app', filePath), 'utf8');
+}
+
+async function listMatches(filePath: string, pattern: RegExp) {
+  return [...(await readProjectFile(filePath)).matchAll(pattern)].map(([, match]) => match).sort();
+}
+
+// Prebuild writes into its project, so it runs on a copy.
+beforeAll(async () => {
+  temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'veduta-prebuild-'));
+  const projectDirectory = path.join(temporaryDirectory, 'app');
+  await cp(APP_DIRECTORY, projectDirectory, {recursive: true, filter: source => !['android', 'ios'].includes(path.relative(APP_DIRECTORY, source))});
+  await symlink(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(temporaryDirectory, 'node_modules'));
+  await runExpo(projectDirectory, ['prebuild', '--no-install']);
+});
+
+afterAll(() => rm(temporaryDirectory, {recursive: true}));
+
+describe('iOS', () => {
+  test('declares only the expected permissions', async () => {
+    expect(await listMatches('ios/Veduta/Info.plist', /(\w+UsageDescription)/g)).toEqual(USAGE_DESCRIPTIONS);
+  });
+
+  test.each(LANGUAGES)('has every permission prompt in %s', async language => {
+    expect(await listMatches(`ios/Veduta/Supporting/${language}.lproj/InfoPlist.strings`, /(\w+UsageDescription)/g)).toEqual(USAGE_DESCRIPTIONS);
+  });
+
+  test('has a widget extension target', async () => {
+    expect(await listMatches('ios/Veduta.xcodeproj/project.pbxproj', /productType = "com\.apple\.product-type\.(.+)"/g)).toEqual(['app-extension', 'application']);
+  });
+
+  test('offers the widget in the small and medium sizes', async () => {
+    expect(await readProjectFile('ios/ExpoWidgetsTarget/WeatherWidget.swift')).toContain('.supportedFamilies([.systemSmall, .systemMedium])');
+  });
+
+  test.each(['Veduta', 'ExpoWidgetsTarget'])('the target %s is in the app group', async target => {
+    expect(await readProjectFile(`ios/${target}/${target}.entitlements`)).toContain(APP_GROUP);
+  });
+
+  test('opens veduta:// links', async () => {
+    expect(await readProjectFile('ios/Veduta/Info.plist')).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>veduta</);
+  });
+
+  test('allows the background task', async () => {
+    const infoPlist = await readProjectFile('ios/Veduta/Info.plist');
+    expect(infoPlist).toContain('<string>processing</string>');
+    expect(infoPlist).toContain('com.expo.modules.backgroundtask.processing');
+  });
+
+  test('has a privacy manifest with each required-reason API', async () => {
+    expect(await listMatches('ios/Veduta/PrivacyInfo.xcprivacy', /NSPrivacyAccessedAPICategory(\w+)/g)).toEqual(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults']);
+  });
+});
+
+describe('Android', () => {
+  const manifestPath = `${ANDROID_MAIN}/AndroidManifest.xml`;
+
+  test('requests only the expected permissions', async () => {
+    const permissions = await listMatches(manifestPath, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g);
+    expect(permissions).toEqual(['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  });
+
+  test('removes the unused permissions that libraries declare', async () => {
+    const permissions = await listMatches(manifestPath, /android\.permission\.(\w+)"[^>]*tools:node="remove"/g);
+    expect(permissions).toEqual(['ACCESS_FINE_LOCATION', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_VISUAL_USER_SELECTED', 'SYSTEM_ALERT_WINDOW']);
+  });
+
+  test('has a receiver for each widget size', async () => {
+    expect(await listMatches(manifestPath, /<receiver android:name="[\w.]*\.widget\.(\w+)"/g)).toEqual(['MediumWeather', 'SmallWeather']);
+  });
+
+  test.each(['smallweather', 'mediumweather'])('redraws the widget %s every 30 minutes', async widgetName => {
+    expect(await readProjectFile(`${ANDROID_MAIN}/res/xml/widgetprovider_${widgetName}.xml`)).toContain('android:updatePeriodMillis="1800000"');
+  });
+
+  test.each(LANGUAGES)('has the widget descriptions in %s', async language => {
+    const pattern = /name="(widget_\w+)"/g;
+    const expectedNames = await listMatches(`${ANDROID_MAIN}/res/values/strings.xml`, pattern);
+    expect(await listMatches(`${ANDROID_MAIN}/res/values-b+${language}/strings.xml`, pattern)).toEqual(expectedNames);
+  });
+
+  test('opens veduta:// links', async () => {
+    expect(await readProjectFile(manifestPath)).toContain('<data android:scheme="veduta"/>');
+  });
+});
