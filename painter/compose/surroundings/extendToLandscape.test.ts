@@ -18,7 +18,7 @@ describe('the landscape of any town', () => {
   });
 
   function measureUnevenness({ground, surroundings}, point) {
-    return Math.abs(getOuterHeight(ground, surroundings.meander, point));
+    return Math.abs(getOuterHeight(ground, surroundings, point));
   }
 
   it('stands its outskirts on level, dry ground', () => {

@@ -30,11 +30,14 @@ function listRidges(town: Town, {objects}: StagedScene): RidgeType[] {
 /** Sets a town in open country that reaches the horizon and the edges of the picture. */
 export function extendToLandscape(input: StagingInput, scene: StagedScene): StagedScene & Pick<Layout, 'surroundings'> {
   const {town, camera, random} = input;
-  const meander = random.pickItem([-1, 1]) * random.nextInteger(6, 12);
+  // A canal city that no car can reach stands in a lagoon.
+  const isIsland = town.hasCanals && town.transport.isCarFree && scene.ground.shoreDistances !== null;
+  const shores = {isIsland, meander: random.pickItem([-1, 1]) * random.nextInteger(6, 12)};
   const surroundings: Surroundings = {
     surface: {color: town.palette.meadow, material: town.biome === 'desert' ? 'sand' : 'grass'},
-    meander,
-    roads: listOuterRoads(scene.ground, meander, createProjection(camera)),
+    ...shores,
+    isFarmed: town.size !== 'city' && town.vegetation.crops.length > 0,
+    roads: listOuterRoads(scene.ground, shores, createProjection(camera)),
     ridges: listRidges(town, scene),
     foreground: {species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage},
   };

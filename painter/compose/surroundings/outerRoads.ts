@@ -3,7 +3,7 @@ import {findRuns, mixPoints} from '@veduta/painter/compose/geometry/polylines';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
-import {getMeanderShift, getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
+import {getMeanderShift, getOuterHeight, type OuterShores} from '@veduta/painter/models/ground/surroundings/outerTerrain';
 import {findRoadSlab} from '@veduta/painter/models/ground/surroundings/surroundings';
 import {SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
@@ -37,12 +37,12 @@ function continueRoad([exitX, exitZ]: Point2, meander: number): Point2[] {
 }
 
 /** Continues each road that leaves the land, for as long as the ground is level, dry and short of the horizon. */
-export function listOuterRoads(ground: Ground, meander: number, {getNearness}: Projection): Point2[][] {
+export function listOuterRoads(ground: Ground, shores: OuterShores, {getNearness}: Projection): Point2[][] {
   const exits = findRoadSlab(ground)?.polygons.flatMap(([outline]) => listExits(outline)) ?? [];
   return exits
     .map(exit => {
-      const line = continueRoad(exit, meander);
-      const blockedIndex = line.findIndex(point => getOuterHeight(ground, meander, point) !== 0 || getNearness(...point) < SURROUNDINGS_EXTENT.horizon + 1);
+      const line = continueRoad(exit, shores.meander);
+      const blockedIndex = line.findIndex(point => getOuterHeight(ground, shores, point) !== 0 || getNearness(...point) < SURROUNDINGS_EXTENT.horizon + 1);
       return blockedIndex < 0 ? line : line.slice(0, blockedIndex);
     })
     .filter(line => line.length > 1);

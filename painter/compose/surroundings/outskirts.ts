@@ -16,16 +16,16 @@ const MAX_NEARNESS = 66;
 /** Houses stand only behind this nearness, where they hide nothing of the town. */
 const MAX_HOUSE_NEARNESS = -4;
 const HOUSE_PROBABILITIES: Record<TownSize, number> = {village: 0.06, town: 0.25, city: 0.6};
-const COPSE_PROBABILITIES = {arid: 0.12, fertile: 0.42};
+const COPSE_PROBABILITIES = {arid: 0.12, farmland: 0.42, parkland: 0.75};
 /** Smaller objects look more distant, which an orthographic camera does not show by itself. */
 const DISTANT_SCALE = 0.7;
 
-function listFreeLots({camera}: StagingInput, {ground}: StagedScene, {meander, roads}: Surroundings): Point2[] {
+function listFreeLots({camera}: StagingInput, {ground}: StagedScene, surroundings: Surroundings): Point2[] {
   const {getViewX, getNearness} = createProjection(camera);
-  const roadPoints = roads.flat();
+  const roadPoints = surroundings.roads.flat();
   const isInPicture = (lot: Point2): boolean =>
     Math.abs(getViewX(...lot)) < SURROUNDINGS_EXTENT.halfWidth && getNearness(...lot) > SURROUNDINGS_EXTENT.horizon + LOT_SIZE / 2 && getNearness(...lot) < MAX_NEARNESS;
-  const isOpenGround = (point: Point2): boolean => getEdgeDistance(...point) < 0 && getOuterHeight(ground, meander, point) === 0;
+  const isOpenGround = (point: Point2): boolean => getEdgeDistance(...point) < 0 && getOuterHeight(ground, surroundings, point) === 0;
   return divideArea({x: 0, z: 0, width: OUTSKIRTS_SIZE, depth: OUTSKIRTS_SIZE}, LOT_SIZE + 1, LOT_SIZE + 1)
     .map(({x, z}): Point2 => [x, z])
     .filter(lot => isInPicture(lot) && [lot, ...movePolygon(createRectangle(LOT_SIZE, LOT_SIZE), ...lot)].every(isOpenGround))
@@ -54,7 +54,8 @@ export function listOutskirts(input: StagingInput, scene: StagedScene, surroundi
   const {town, camera, random} = input;
   const {getNearness} = createProjection(camera);
   const houses = listHouseCopies(scene);
-  const copseProbability = COPSE_PROBABILITIES[town.biome === 'desert' ? 'arid' : 'fertile'] * town.richness;
+  const landUse = surroundings.isFarmed ? 'farmland' : 'parkland';
+  const copseProbability = COPSE_PROBABILITIES[town.biome === 'desert' ? 'arid' : landUse] * town.richness;
   return listFreeLots(input, scene, surroundings).flatMap(([x, z]) => {
     const hasHouse = houses.length > 0 && getNearness(x, z) < MAX_HOUSE_NEARNESS && random.nextBoolean(HOUSE_PROBABILITIES[town.size]);
     if (hasHouse) return [{...random.pickItem(houses), x, y: 0, z, yaw: random.pickItem([0, 90])}];

@@ -52,7 +52,7 @@ function listDryColumns(layout: Layout): number[] {
     columns.map((x): Point2 => [x, SURROUNDINGS_EXTENT.horizon]),
     layout.camera.azimuth,
   );
-  return columns.filter((_x, index) => getOuterHeight(layout.ground, getSurroundings(layout).meander, horizon[index]) > WATER_LEVEL);
+  return columns.filter((_x, index) => getOuterHeight(layout.ground, getSurroundings(layout), horizon[index]) > WATER_LEVEL);
 }
 
 /** Returns the heights of the three ridges and one number of padding, for each of `sampleCount` columns of the frame. */
@@ -69,9 +69,10 @@ export function sampleRidgeHeights(layout: Layout, seed: number, sampleCount: nu
 /** Shares the uniforms of include/landscape.glsl with every pass. */
 export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
   const heights = new DataTexture(Float32Array.from(sampleRidgeHeights(layout, seed, RIDGE_SAMPLE_COUNT).flat()), RIDGE_SAMPLE_COUNT, 1, RGBAFormat, FloatType);
-  const {ridges} = getSurroundings(layout);
+  const {ridges, isFarmed} = getSurroundings(layout);
   passes.shareUniforms({
     uAnimatedTop: ANIMATED_TOP,
+    uIsFarmed: Number(isFarmed),
     uHorizonHeight: getHorizonHeight(layout),
     uRidgeHeights: passes.trackResource(Object.assign(heights, {minFilter: LinearFilter, magFilter: LinearFilter, needsUpdate: true})),
     uRidgeRelief: ridges.map(type => Number(['snowyPeaks', 'peaks', 'mesas', 'dunes'].includes(type))),

@@ -2,14 +2,17 @@ import {getEdgeDistance, LAND, WATER_LEVEL} from '@veduta/painter/models/ground/
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {clampToLand} from '@veduta/painter/models/ground/heightSurface';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
+import type {Surroundings} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {clamp, getCosine, interpolate, type Point2, sampleFractalNoise} from '@veduta/painter/models/kit';
 
 /** The surroundings lie this far below the land and its water, which therefore cover them where both exist. */
-export const SURROUNDINGS_DROP = 0.05;
+export const SURROUNDINGS_DROP = 0.012;
 
 const MEANDER_DEGREES_PER_UNIT = 5;
 const MIN_BANK_WIDTH = 2;
 const HILLSIDE_SLOPES = {min: 0.7, max: 1.7};
+
+export type OuterShores = Pick<Surroundings, 'meander' | 'isIsland'>;
 
 /** Returns the sideways shift of a shore or road that has run out to `coordinate` along the x or z axis. It is 0 on the land. */
 export function getMeanderShift(meander: number, coordinate: number): number {
@@ -17,7 +20,8 @@ export function getMeanderShift(meander: number, coordinate: number): number {
   return (Math.sign(coordinate) * meander * (1 - getCosine(overshoot * MEANDER_DEGREES_PER_UNIT))) / 2;
 }
 
-function getBankHeight({shoreDistances, shore}: Ground, meander: number, [x, z]: Point2): number {
+function getBankHeight({shoreDistances, shore}: Ground, {meander, isIsland}: OuterShores, [x, z]: Point2): number {
+  if (isIsland) return 2 * WATER_LEVEL;
   if (!shoreDistances) return 0;
   const shoreDistance = sampleLandGrid(shoreDistances, x - getMeanderShift(meander, z), z - getMeanderShift(meander, x));
   return interpolate(WATER_LEVEL, 0, clamp(shoreDistance / ((shore?.width ?? 0) + MIN_BANK_WIDTH), -1, 1));
@@ -30,6 +34,6 @@ function getHillsideHeight({relief}: Ground, [x, z]: Point2): number {
 }
 
 /** Continues the land's shores and relief beyond its outline. The result is 0 on level ground, and below WATER_LEVEL in water. */
-export function getOuterHeight(ground: Ground, meander: number, point: Point2): number {
-  return getBankHeight(ground, meander, point) + getHillsideHeight(ground, point);
+export function getOuterHeight(ground: Ground, shores: OuterShores, point: Point2): number {
+  return getBankHeight(ground, shores, point) + getHillsideHeight(ground, point);
 }

@@ -43,13 +43,14 @@ function listTerrainIndices(points: readonly Point2[]): number[] {
   });
 }
 
-function addTerrain(builder: Builder, ground: Ground, {surface, meander}: Surroundings, azimuth: number): void {
+function addTerrain(builder: Builder, ground: Ground, surroundings: Surroundings, azimuth: number): void {
+  const {surface} = surroundings;
   const grid = sampleRange(COLUMN_COUNT * ROW_COUNT, (_fraction, index): Point2 => [
     (index % COLUMN_COUNT) * CELL_SIZE - halfWidth,
     Math.floor(index / COLUMN_COUNT) * CELL_SIZE + horizon,
   ]);
   const points = rotatePlan(grid, azimuth);
-  const getHeight = (x: number, z: number): number => getOuterHeight(ground, meander, [x, z]) - SURROUNDINGS_DROP;
+  const getHeight = (x: number, z: number): number => getOuterHeight(ground, surroundings, [x, z]) - SURROUNDINGS_DROP;
   const positions = points.map(([x, z]): Point3 => [x, getHeight(x, z), z]);
   const normals = positions.map(([x, y, z]) => normalizeVector([y - getHeight(x + 0.5, z), 0.5, y - getHeight(x, z + 0.5)]));
   const colors = positions.map((position, index) => getTerrainColor(ground, surface.color, position, normals[index]));

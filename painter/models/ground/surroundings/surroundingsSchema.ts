@@ -14,6 +14,10 @@ export const surroundingsSchema = z.object({
   surface: surfaceSchema,
   /** How far shores and roads swing sideways beyond the land, in scene units. */
   meander: z.number(),
+  /** Water surrounds the whole land, as in a lagoon. */
+  isIsland: z.boolean(),
+  /** False where the ground is parkland. */
+  isFarmed: z.boolean(),
   /** The centre line of each road that leaves the town. */
   roads: z.array(z.array(planPointSchema).min(2)),
   /** The silhouettes on the horizon, the farthest first. */

@@ -79,9 +79,9 @@ vec3 getRidgeLights(vec2 view, vec3 depths) {
   return step(1.6, depths) * uRidgeWindows * float(isLit) * getNightLevel();
 }
 
-// A mountain's faint floodlight stands for moonlight, and counts for little.
+// A mountain's floodlight represents moonlight, which the drawn styles give to everything.
 float getFloodlightLevel(Surface surface) {
-  return smoothRamp(0.25, 0.7, getMaxChannel(surface.floodlight));
+  return surface.kind == KIND_BACKDROP ? 0.0 : smoothRamp(0.25, 0.7, getMaxChannel(surface.floodlight));
 }
 
 bool isEmitting(Surface surface) {

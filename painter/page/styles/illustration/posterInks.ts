@@ -1,6 +1,7 @@
 import type {Color} from 'three';
 
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {interpolate} from '@veduta/painter/models/kit';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 import type {Colorway} from '@veduta/painter/page/styles/illustration/posterDesign';
@@ -47,8 +48,8 @@ const COLORWAY_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn:
 
 function listSkyInks({brief, lighting, weather}: SceneContext, {hueShift, horizonTint}: Colorway): Color[] {
   const strength = COLORWAY_STRENGTHS[brief.phrase.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
-  // Rain already turns the sky towards green.
-  const shift = (hueShift + 0.04 * weather.wetness) * strength;
+  // Rain turns the sky towards green, so its colorways lean the other way.
+  const shift = interpolate(hueShift, 0.02 + hueShift / 2, weather.wetness) * strength;
   const tintFraction = 0.7 * strength * (1 - lighting.darkness) ** 2;
   return lighting.skyRamp.map((color, index) => {
     const ink = toDisplayColor(color).offsetHSL(
@@ -69,8 +70,8 @@ export function mixPosterInks(context: SceneContext, colorway: Colorway): Poster
       .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, brief.phrase.time === 'day' ? weather.frost : 0)),
   );
   const cloudInk = toDisplayColor(lighting.cloudLitColor)
-    .multiply(toDisplayColor(0xfffaf0))
-    .lerp(skyInks[0], 0.6 * lighting.darkness);
+    .lerp(toDisplayColor(PAPER), 0.25 * weather.sunVisibility)
+    .lerp(skyInks[0], brief.phrase.time === 'night' ? 0.6 : 0);
   return {
     skyInks,
     keyInk: toDisplayColor(KEY)

@@ -12,6 +12,10 @@ export interface Pigments {
   skyPigments: Color[];
   /** Dropped into the sky while it is wet. */
   accentPigment: Color;
+  /** What distance and fog turn things into. */
+  airPigment: Color;
+  /** The two that run together in water. */
+  waterPigments: Color[];
   cloudPigment: Color;
   cloudShadePigment: Color;
   /** The glaze that the light gives the whole town. */
@@ -26,15 +30,18 @@ const MIN_TRANSMITTANCE = 0.05;
 const SKY_MIXTURES = [
   {hueShift: 0.015, accent: 0xf8b4d0, hasWhiteSun: false},
   {hueShift: 0, accent: 0xfff4c8, hasWhiteSun: true},
-  {hueShift: 0.06, accent: 0xffd0d0, hasWhiteSun: true},
+  {hueShift: 0.05, accent: 0xffd0d0, hasWhiteSun: true},
   {hueShift: -0.022, accent: 0xc8b8f8, hasWhiteSun: false},
   {hueShift: 0.035, accent: 0xa8e8e4, hasWhiteSun: true},
 ];
 
 /** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
-const RAIN_HUE_CORRECTION = 0.04;
+const RAIN_HUE_CORRECTION = 0.025;
 
 const SUN_COLORS: Record<WeatherPhrase['time'], number> = {dawn: 0xffd8a8, day: 0xffe480, golden: 0xff8c40, night: 0xfff8dc};
+/** Water takes the colours of a low sun, because its own blue under that glaze would be olive. */
+const WATER_COLORS: Record<WeatherPhrase['time'], number[]> = {dawn: [0xe8c0e0, 0x78a8f0], day: [0x68d0dc, 0x60a0ec], golden: [0xffc8a0, 0x8c90f8], night: [0x68b0dc, 0x6090ec]};
+const AIR_COLOR = 0xb0b8f0;
 const WHITE_SUN_COLOR = 0xfffcf0;
 const HOT_SUN_COLOR = 0xff9830;
 
@@ -54,13 +61,15 @@ export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brie
   const {time} = brief.phrase;
   const {hueShift, accent, hasWhiteSun} = pickInRotation(brief, SKY_MIXTURES);
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
-  const shift = (hueShift + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
+  const shift = (hueShift * (1 - 0.5 * weather.overcast) + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
   const skyPigments = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));
   // Dark clouds take the sky's own pigments, since a second dark mixture over the first would be muddy.
   const skyShare = 0.7 * lighting.darkness;
   return {
     skyPigments,
     accentPigment: createPigment(accent),
+    airPigment: createPigment(AIR_COLOR).lerp(skyPigments[6], 0.36),
+    waterPigments: WATER_COLORS[time].map(color => createPigment(color).lerp(skyPigments[4], 0.15 + 0.25 * weather.overcast)),
     cloudPigment: toDensity(toDisplayColor(lighting.cloudLitColor)).lerp(skyPigments[1], skyShare),
     cloudShadePigment: toDensity(toDisplayColor(lighting.cloudShadeColor)).lerp(skyPigments[4], skyShare),
     lightPigment: removeGrey(toDensity(toDisplayColor(lighting.litTint))),

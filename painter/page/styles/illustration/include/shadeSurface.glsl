@@ -16,18 +16,20 @@ const vec3 PASTURE_INK = vec3(0.24, 0.58, 0.39);
 
 uniform sampler2D uInkLookup;
 uniform sampler2D uLampLight;
+// 0 where the land around the town is parkland.
+uniform float uIsFarmed;
 
 vec3 findNearestInk(vec3 color) {
   ivec3 cell = ivec3(saturate(mix(vec3(getLuminance(color)), color, SATURATION_GAIN)) * float(INK_LOOKUP_SIZE - 1) + 0.5);
   return texelFetch(uInkLookup, ivec2(cell.r + cell.g * INK_LOOKUP_SIZE, cell.b), 0).rgb;
 }
 
-// Fields are plain, wheat or pasture, and some are ploughed in rows. Sand has only the rows.
+// Fields are plain, wheat or pasture, and some are ploughed in rows. Sand has only the rows, and parkland only the tones.
 vec3 printField(Surface surface, vec3 ink) {
   vec2 point = toFieldPoint(surface.position);
   float crop = getCellNoise(point);
-  vec3 cropInk = crop > 0.72 ? mix(ink, WHEAT_INK, 0.8) : mix(ink, PASTURE_INK, 0.6 * step(crop, 0.35));
-  float rows = getLineCoverage((fract(crop * 7.0) > 0.5 ? point.x : point.y) * 8.0, 1.0, 0.3) * step(0.45, fract(crop * 13.0));
+  vec3 cropInk = crop > 0.72 ? mix(ink, WHEAT_INK, 0.3 + 0.5 * uIsFarmed) : mix(ink, PASTURE_INK, 0.6 * step(crop, 0.35));
+  float rows = getLineCoverage((fract(crop * 7.0) > 0.5 ? point.x : point.y) * 8.0, 1.0, 0.3) * step(0.45, fract(crop * 13.0)) * max(uIsFarmed, float(surface.material == MATERIAL_SAND));
   return (surface.material == MATERIAL_SAND ? ink : cropInk) * (1.0 - rows * vec3(0.14, 0.13, 0.08));
 }
 
@@ -40,7 +42,7 @@ vec3 chooseInk(Surface surface, vec2 view) {
   if (surface.material == MATERIAL_ICE) ink = mix(ICE_INK, uSkyInks[4], 0.3);
   if (isCountryside(surface)) ink = printField(surface, ink);
   if (isStreet(surface)) ink = mix(ink, uSkyInks[4], 0.6 * uWetness);
-  if (isWater(surface)) ink = mix(ink, uSkyInks[5], 0.2 + 0.25 * max(uOvercast, uFrost));
+  if (isWater(surface)) ink = mix(ink, uSkyInks[6], 0.2 + 0.25 * max(uOvercast, uFrost) + 0.45 * saturate(uDarkness * 8.0) * (1.0 - 0.5 * uOvercast));
   float patchNoise = getPatchNoise(surface);
   ink = mix(ink, ICE_INK, max(getFrostCoverage(surface, 0.6), getIceCoverage(surface, patchNoise)));
   return mix(ink, SNOW_INK, getDotCoverage(view, FINE_PITCH, getSnowCoverage(surface, patchNoise)));
@@ -60,7 +62,7 @@ float getLightLevel(Surface surface, vec2 view) {
 vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
   float nearness = getNearness(surface.position);
   bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
-  float remoteness = smoothRamp(14.0, -60.0, nearness) * (surface.kind == KIND_BACKDROP ? 0.2 : 0.12 + 0.5 * saturate(getOutskirtsDistance(surface.position)));
+  float remoteness = smoothRamp(14.0, -60.0, nearness) * (surface.kind == KIND_BACKDROP || isWater(surface) ? 0.2 : 0.12 + 0.5 * saturate(getOutskirtsDistance(surface.position)));
   float lowness = smoothRamp(26.0, 2.0, surface.position.y);
   float vapor = smoothRamp(62.0, -56.0, nearness) * (uFog * (0.5 + 0.35 * lowness) + 0.4 * uHaze + 0.26 * uMist * lowness);
   float fade = isLandmark ? vapor * 0.8 : remoteness + vapor - remoteness * vapor;
@@ -81,8 +83,10 @@ vec3 shadeSurface(Surface surface, vec2 view) {
   float lightLevel = getLightLevel(surface, view);
   // A blue overprint would turn warm inks grey, so their shade leans to red.
   vec3 shadeInk = uShadeInk * mix(vec3(0.78, 0.92, 0.98), vec3(1.1, 0.88, 0.9), saturate((ink.r - ink.b) * 8.0) * step(ink.g, ink.r));
+  // Amber light would likewise turn water grey.
+  vec3 lightInk = isWater(surface) ? vec3(getMaxChannel(uLightInk)) : uLightInk;
   float hatching = uPro * getLineCoverage(view.x * 0.5 + view.y * 0.86, 0.62, 0.3);
-  vec3 color = ink * mix(shadeInk * (1.0 - 0.2 * hatching), uLightInk, lightLevel);
+  vec3 color = ink * mix(shadeInk * (1.0 - 0.2 * hatching), lightInk, lightLevel);
   vec3 moonlit = mix(uKeyInk, MOONLIGHT_INK, getLuminance(ink) * getLuminance(ink) * (0.5 + 0.6 * lightLevel));
   color = applyNightLights(mix(color, moonlit, 0.72 * getNightLevel()), ink, surface, view);
   if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);

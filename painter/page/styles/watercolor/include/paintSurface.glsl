@@ -23,7 +23,7 @@ vec3 mixLocalPigment(Surface surface, float variation) {
   if (surface.material <= MATERIAL_METAL || surface.material == MATERIAL_ROCK) density = mix(density * vec3(0.6, 0.8, 1.15), density * vec3(1.15, 1.15, 0.72) + ROSE * 0.05, variation);
   if (isStreet(surface)) density = density * (surface.material == MATERIAL_ROAD ? 0.42 : 0.22) + (uSkyPigments[4] * 0.35 + VIOLET * 0.2) * uWetness;
   if (isGlass(surface)) density = mix(density, INDIGO * 0.7, 0.4) * (surface.kind == KIND_LANDMARK ? 1.4 : 0.4 + 1.1 * fract(surface.emission * 17.0));
-  if (isWater(surface)) density = mix(density * 0.6, COBALT * 1.1, variation) * 0.75 + uSkyPigments[3] * 0.35;
+  if (isWater(surface)) density = mix(uWaterPigments[0], uWaterPigments[1], variation) * 1.2;
   return density;
 }
 
@@ -36,10 +36,10 @@ float getShade(Surface surface, Paper paper) {
 }
 
 vec3 paintDaylight(Surface surface, vec3 local, float shade, float variation) {
-  vec3 glaze = surface.material == MATERIAL_FOLIAGE ? INDIGO * 0.5 : mix(VIOLET, COBALT, variation * 0.8) * (isSubject(surface) ? 1.2 : 0.9);
+  vec3 glaze = surface.material == MATERIAL_FOLIAGE ? INDIGO * 0.5 : mix(VIOLET, COBALT, variation * 0.8) * (surface.kind == KIND_LANDMARK ? 1.12 : 0.85);
   // Blue over yellow would be grey, so the glaze replaces some of the yellow.
   vec3 shaded = local * vec3(0.9, 0.9, 0.8) + glaze * vec3(1.0 - 0.45 * saturate(local.b - local.r), 1.0, 1.0);
-  return mix(local * (isSubject(surface) ? 0.92 : 0.72) + uLightPigment * 0.85, shaded + ROSE * uLightPigment.b * 0.9, shade);
+  return mix(local * (isSubject(surface) ? 0.88 : 0.68) + uLightPigment * 0.75, shaded + ROSE * uLightPigment.b * 0.55, shade);
 }
 
 // 1 where a surface is painted as light after dark.
@@ -66,8 +66,7 @@ vec3 applyAtmosphere(vec3 density, Surface surface) {
   float nearness = getNearness(surface.position);
   float remoteness = isSubject(surface) ? 0.0 : smoothRamp(16.0, -62.0, nearness) * (0.18 + 0.55 * saturate(getOutskirtsDistance(surface.position) * 0.15));
   float vapor = smoothRamp(55.0, -45.0, nearness) * (0.85 * uFog + 0.45 * uHaze + 0.2 * uMist) * (isSubject(surface) ? 0.75 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
-  vec3 airPigment = mix(COBALT, VIOLET, 0.45) * (0.55 - 0.3 * uHaze) + uSkyPigments[3] * 0.6;
-  vec3 silhouette = airPigment * min(0.35 + getLuminance(density) * 1.1 + (isSubject(surface) ? 0.55 : 0.0), 1.5);
+  vec3 silhouette = uAirPigment * min(0.35 + getLuminance(density) * 1.1 + (isSubject(surface) ? 0.7 : 0.0), 1.8);
   return mix(density, silhouette, remoteness + vapor - remoteness * vapor);
 }
 

@@ -22,6 +22,8 @@ uniform sampler2D uFlow;
 // `Pigments` describes these.
 uniform vec3 uSkyPigments[8];
 uniform vec3 uAccentPigment;
+uniform vec3 uAirPigment;
+uniform vec3 uWaterPigments[2];
 uniform vec3 uCloudPigment;
 uniform vec3 uCloudShadePigment;
 uniform vec3 uLightPigment;

@@ -46,9 +46,18 @@ function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
       y: random.nextBetween(62, 94),
       width: size * 1.5,
       height: size,
-      opacity: getLifeOpacity(age, 0.35) * (0.9 - 0.5 * lighting.darkness),
+      opacity: getLifeOpacity(age, 0.35) * (1.2 - 0.8 * lighting.darkness),
       parameters: [age],
     };
+  });
+}
+
+/** Drops land at the foot of the painting, spread, and sink into the paper. */
+function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'drops', seed, count: 10, livesPerLoop: 2}, phase, (random, age) => {
+    const size = random.nextBetween(1.2, 4.6) * age ** 0.25;
+    const drop = {x: random.pickItem([-1, 1]) * random.nextBetween(42, 64), y: random.nextBetween(-36, -22), width: size, height: size, opacity: 0.9 * (1 - age ** 2)};
+    return loadBrush(drop, {pigment: random.pickItem([WIND_PIGMENT, ...LEAF_PIGMENTS])});
   });
 }
 
@@ -99,7 +108,7 @@ export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void
     loadBrush(fadeAtStripEdges(scaleSprite(flake, 1.5), PRECIPITATION_BOTTOM), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}),
   );
   const leaves = listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
-  passes.drawSprites(painting, dabShader, smoke);
+  passes.drawSprites(painting, dabShader, [...smoke, ...listLandingDrops(stage, phase)]);
   passes.drawSprites(painting, haloShader, listLampHalos(stage, phase));
   if (weather.fog + weather.haze > 0) passes.drawSprites(painting, mistShader, [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}]);
   else if (weather.mist > MIN_VISIBLE_MIST) passes.drawSprites(painting, mistShader, [{...MIST_AREA, opacity: weather.mist}]);

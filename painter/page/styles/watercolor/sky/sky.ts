@@ -28,7 +28,7 @@ function placeDisc({layout, brief, weather}: Stage): Sprite {
   const radius = DISC_RADIUS * (1 + 0.5 * weather.heat * weather.sunVisibility);
   const size = radius * HALO_SIZE_PER_RADIUS;
   const y = Math.max(layout.sky.disc.y, getHorizonHeight(layout) + MIN_DISC_HEIGHT);
-  return {x: brief.phrase.time === 'dawn' ? -x : x, y, width: size, height: size, opacity: 1 - 0.45 * weather.fog, parameters: [radius]};
+  return {x: brief.phrase.time === 'dawn' ? -x : x, y, width: size, height: size, opacity: 1 - 0.25 * weather.fog, parameters: [radius]};
 }
 
 /** Paints everything behind the town that does not move. */
