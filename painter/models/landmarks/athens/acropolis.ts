@@ -1,4 +1,17 @@
-import {type Builder, createRectangle, type Facade, insetPolygon, type Landmark, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {
+  type Builder,
+  createRectangle,
+  type Facade,
+  insetPolygon,
+  interpolate,
+  type Landmark,
+  listPoints,
+  type Point2,
+  type Point3,
+  scalePolygon,
+  shadeSurface,
+  type Surface,
+} from '@veduta/painter/models/kit';
 import {
   addArcade,
   addBlock,
@@ -13,16 +26,20 @@ import {
   MARBLE,
 } from '@veduta/painter/models/parts';
 
-const PENTELIC_MARBLE: Surface = {color: 0xf6e4bc, material: 'stone'};
-const CITADEL_WALL: Surface = {color: 0xd4b88c, material: 'stone', floodlight: 0xd88c48};
-const BEDROCK: Surface = {color: 0xcfc0a8, material: 'paving', floodlight: 0x806040};
+const PENTELIC_MARBLE: Surface = {color: 0xfaeac6, material: 'stone'};
+const CITADEL_WALL: Surface = {color: 0xc8a678, material: 'stone', floodlight: 0xb87838};
+const CLIFF: Surface = {color: 0xb8a690, material: 'rock', floodlight: 0x906030};
+const BEDROCK: Surface = {color: 0xb8a890, material: 'paving', floodlight: 0x806040};
 
 const CITADEL_PLAN = listPoints([-17, 5], [-12, 13], [-5, 17], [10, 17], [15, 10], [16.5, -2], [12, -16], [-4, -17], [-15, -9]);
-const CITADEL_WALL_HEIGHT = 6;
+const CITADEL_WALL_HEIGHT = 5;
+const HILL_HEIGHT = 11.5;
+/** `[y, scale of the citadel's plan]` of the cliff, from the ground up to the foot of the wall. */
+const CLIFF_RINGS = listPoints([-HILL_HEIGHT - 1, 1.2], [-8.5, 1.15], [-6, 1.12], [-3.8, 1.08], [-2.6, 0.96]);
 /** Between the centres of the corner columns: 8 across and 17 along. */
 const TEMPLE = {width: 14.7, length: 26.4, frontBayCount: 7, sideBayCount: 16, x: 2.6};
 const STEPS_HEIGHT = 1.3;
-const COLUMN = {radius: 0.62, height: 8};
+const COLUMN = {radius: 0.62, height: 9.4};
 const ENTABLATURE = {height: 2.3, depth: 1.3};
 /** The front pediment has lost its middle, and only its two corners stand. */
 const PEDIMENT_FRAGMENTS = [listPoints([-8.3, 0], [-0.9, 2.6], [-0.6, 1.7], [0.3, 1.5], [0.6, 0]), listPoints([2.4, 0], [2.8, 1], [3.4, 1.7], [8.3, 0])];
@@ -73,20 +90,33 @@ function addErechtheion(builder: Builder): void {
   builder.addBox(PENTELIC_MARBLE, {width: 4.1, height: 0.5, depth: 2.2, y: 3.8, z: 3.1});
 }
 
+/** The limestone cliff, and the buttressed wall that rises from it. */
+function addCitadel(builder: Builder): void {
+  const {random} = builder;
+  const contour = CITADEL_PLAN.flatMap(([x, z], index) => {
+    const [nextX, nextZ] = CITADEL_PLAN[(index + 1) % CITADEL_PLAN.length];
+    return [0, 0.25, 0.5, 0.75].map((fraction): Point2 => [interpolate(x, nextX, fraction), interpolate(z, nextZ, fraction)]);
+  });
+  const pickOffset = (): number => random.nextBetween(-0.9, 0.9);
+  const sections = CLIFF_RINGS.map(([y, scale]) => scalePolygon(contour, scale).map(([x, z]): Point3 => [x + pickOffset(), y + pickOffset(), z + pickOffset()]));
+  builder.addSkin(() => shadeSurface(CLIFF, random.nextBetween(0.88, 1.1)), {sections, creaseAngle: 0});
+  builder.addLoft(CITADEL_WALL, {plan: CITADEL_PLAN, rings: listPoints([-CITADEL_WALL_HEIGHT, -0.4], [0.2, 0])});
+  builder.addPrism(BEDROCK, {plan: insetPolygon(CITADEL_PLAN, 0.6), height: 0.35});
+  builder.forEachFacade(CITADEL_PLAN, ({width}) =>
+    builder.repeatAlong({length: width, spacing: 3.6}, () => builder.addBeam(CITADEL_WALL, {from: [0, -CITADEL_WALL_HEIGHT, 0.7], to: [0, -0.4, -0.1], thickness: 0.8})),
+  );
+}
+
 export const acropolis: Landmark = {
   site: 'hilltop',
-  hill: {height: 14, radius: 23.5, summitRadius: 13.5, cover: 'dry'},
-  floodlight: 0xffd088,
+  hill: {height: HILL_HEIGHT, radius: 22.5, summitRadius: 13.5, cover: 'dry'},
+  floodlight: 0xffe4b0,
   maxHiddenFraction: 0.3,
   yaws: [0],
   build(builder) {
-    builder.addLoft(CITADEL_WALL, {plan: CITADEL_PLAN, rings: listPoints([-CITADEL_WALL_HEIGHT * 2, -1], [0.2, 0])});
-    builder.addPrism(BEDROCK, {plan: insetPolygon(CITADEL_PLAN, 0.6), height: 0.35});
-    builder.forEachFacade(CITADEL_PLAN, ({width}) =>
-      builder.repeatAlong({length: width, spacing: 4.5}, () => builder.addBeam(CITADEL_WALL, {from: [0, -CITADEL_WALL_HEIGHT * 2, 1.6], to: [0, -0.4, -0.2], thickness: 1})),
-    );
+    addCitadel(builder);
     builder.place({x: TEMPLE.x, y: 0.3}, () => addParthenon(builder));
-    builder.place({x: -11.5, y: 0.3, z: 3.5}, () => addErechtheion(builder));
-    addFlagpole(builder, {height: 9, flagWidth: 4, pattern: GREEK_FLAG, x: 15, z: -3});
+    builder.place({x: -12, y: 0.3, z: 5.5}, () => addErechtheion(builder));
+    addFlagpole(builder, {height: 12, flagWidth: 4, pattern: GREEK_FLAG, x: -12, z: -7});
   },
 };

@@ -26,7 +26,7 @@ function addBellTower(builder: Builder): void {
 
 export const lycabettus: Landmark = {
   site: 'hilltop',
-  hill: {height: 28, radius: 17, summitRadius: 4.6, cover: 'forest'},
+  hill: {height: 20, radius: 16, summitRadius: 4.6, cover: 'forest'},
   floodlight: 0xfff0d8,
   maxHiddenFraction: 0.4,
   yaws: [0],

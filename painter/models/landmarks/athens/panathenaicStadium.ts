@@ -20,7 +20,7 @@ const INFIELD: Surface = {color: 0xdcd0b8, material: 'paving'};
 const STAIR_MARBLE = shadeSurface(MARBLE, 0.74);
 const EMBANKMENT: Surface = {...LAWN, floodlight: 0};
 
-/** The stands form a hairpin that opens towards +z. Its bend is centred on the origin of `BEND_Z`'s frame. */
+/** The stands form a hairpin that opens towards +z. This is the centre of its bend. */
 const BEND_Z = -4;
 const STRAIGHT_LENGTH = 20;
 const TRACK_RADIUS = 4.2;

@@ -75,7 +75,9 @@ function addWestPortico(builder: Builder): void {
 export const reichstag: Landmark = {
   site: 'ground',
   apron: 'garden',
-  floodlight: 0xf0cc98,
+  floodlight: 0xd0b088,
+  maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     const plan = createRectangle(BODY.width, BODY.depth);
     addBlock(builder, SANDSTONE, {plan, height: BODY.height, cornice: PALE_STONE, piers: PALE_STONE, windows: WINDOWS});

@@ -28,14 +28,14 @@ import {
 } from '@veduta/painter/models/parts';
 
 const PYLON_STONE: Surface = {color: 0xdccdb0, material: 'stone'};
-const GREEN_IRON: Surface = {color: 0x6c9088, material: 'metal'};
+const GREEN_IRON: Surface = {color: 0x587c74, material: 'metal'};
 
-const PYLON = {width: 8.6, depth: 3.8, height: 12.5};
-const GATE = {width: 4.4, height: 8.8};
+const PYLON = {width: 8.6, depth: 3.8, height: 15};
+const GATE = {width: 4.4, height: 10.8};
 /** The pylons' distance from the middle, as a fraction of the length. */
 const PYLON_POSITION = 0.28;
-const CHAIN_HEIGHT = 11.2;
-const LION_HEIGHT = 3;
+const CHAIN_HEIGHT = 13.2;
+const LION_HEIGHT = 3.3;
 
 /** A triumphal arch that opens along z, standing on the deck. */
 function addPylon(builder: Builder): void {
@@ -43,7 +43,7 @@ function addPylon(builder: Builder): void {
   const plan = createRectangle(width, depth);
   const legPlan = createRectangle((width - GATE.width) / 2, depth);
   addArcade(builder, PYLON_STONE, {length: width, height, depth, count: 1, fill: [GATE.width / width, GATE.height / height]});
-  builder.mirrorX(() => [0, 1, 2, 6.2].forEach(y => addBand(builder, shadeSurface(PYLON_STONE, 0.9), {plan: legPlan, height: 0.6, x: (width + GATE.width) / 4, y})));
+  builder.mirrorX(() => [0, 1, 2, 8].forEach(y => addBand(builder, shadeSurface(PYLON_STONE, 0.9), {plan: legPlan, height: 0.6, x: (width + GATE.width) / 4, y})));
   addBand(builder, PALE_STONE, {plan, y: height - 1.8});
   addCornice(builder, PALE_STONE, {plan, height: 0.9, projection: 0.8, y: height - 0.4});
   addPodium(builder, PYLON_STONE, {plan: insetPolygon(plan, 0.5), height: 1.4, stepCount: 2, y: height + 0.5});
@@ -66,8 +66,8 @@ function addChains(builder: Builder, deck: Deck, from: Point2, to: Point2, rise:
 }
 
 function addLion(builder: Builder, deck: Deck): void {
-  addPedestal(builder, PYLON_STONE, {width: 5.6, depth: 2.2, height: deck.height + 2});
-  addAnimal(builder, PALE_STONE, {species: 'lion', stance: 'lying', height: LION_HEIGHT, x: -0.4, y: deck.height + 2, yaw: 90});
+  addPedestal(builder, PYLON_STONE, {width: 5.6, depth: 2.2, height: deck.height + 1.2});
+  addAnimal(builder, PYLON_STONE, {hair: shadeSurface(PYLON_STONE, 0.72), species: 'lion', stance: 'lying', height: LION_HEIGHT, x: -0.4, y: deck.height + 1.2, yaw: 90});
 }
 
 export const chainBridge: Landmark = {

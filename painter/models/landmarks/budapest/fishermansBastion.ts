@@ -91,7 +91,7 @@ function addMatthiasChurch(builder: Builder): void {
 
 export const fishermansBastion: Landmark = {
   site: 'hilltop',
-  hill: {height: 8, radius: 17, summitRadius: 10.4, cover: 'grass'},
+  hill: {height: 6.5, radius: 16.5, summitRadius: 10.4, cover: 'forest'},
   floodlight: 0xffd8a0,
   yaws: [0],
   build(builder) {

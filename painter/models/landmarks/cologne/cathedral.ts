@@ -15,8 +15,8 @@ import {
   type GothicStyle,
 } from '@veduta/painter/models/parts';
 
-const WEATHERED_STONE: Surface = {color: 0x857c74, material: 'stone'};
-const TRACERY: Surface = {color: 0xa39888, material: 'stone'};
+const WEATHERED_STONE: Surface = {color: 0x948a7e, material: 'stone'};
+const TRACERY: Surface = {color: 0xb4a894, material: 'stone'};
 const LEAD: Surface = {color: 0x8496a4, material: 'roof'};
 const GOTHIC: GothicStyle = {trim: TRACERY, glass: {color: 0x343c58, material: 'window', emission: 0.5}};
 
@@ -35,12 +35,11 @@ const TRANSEPT = {width: 7, length: 23, z: -3};
 /** Eight crocketed ribs with pierced panels between them, under a cross-shaped finial. */
 function addOpenworkSpire(builder: Builder): void {
   const {radius, height, tierCount} = SPIRE;
+  const crockets = sampleRange(16, fraction => ({y: height * fraction * 0.94, z: radius * (1 - fraction * 0.92) + 0.3}));
   builder.addCylinder(shadeSurface(WEATHERED_STONE, 0.62), {radius: radius - 0.15, topRadius: 0, height, sides: 8});
   builder.repeatAround({count: 8, yaw: 22.5}, () => {
     builder.addBeam(TRACERY, {from: [0, 0, radius], to: [0, height, 0.1], thickness: 0.42});
-    builder.addTrim(() =>
-      sampleRange(16, fraction => builder.addBox(TRACERY, {width: 0.24, height: 0.3, depth: 0.5, y: height * fraction * 0.94, z: radius * (1 - fraction * 0.92) + 0.3})),
-    );
+    builder.addTrim(() => crockets.forEach(position => builder.addBox(TRACERY, {...position, width: 0.24, height: 0.3, depth: 0.5})));
   });
   for (let tier = 1; tier < tierCount; tier++) {
     const ring = liftPlan(createCircle(radius * (1 - tier / tierCount), 8), (height * tier) / tierCount);
@@ -67,7 +66,7 @@ function addEntranceFront(builder: Builder, width: number): void {
 
 function addTransept(builder: Builder): void {
   const {width, length} = TRANSEPT;
-  addGothicStage(builder, WEATHERED_STONE, {...GOTHIC, plan: createRectangle(length, width), height: NAVE.height, spacing: 4.4, buttressWidth: 1.6});
+  addGothicStage(builder, WEATHERED_STONE, {...GOTHIC, plan: createRectangle(length, width), height: NAVE.height, spacing: 2.8, buttressWidth: 1.6});
   addGableRoof(builder, LEAD, {width, depth: length, height: NAVE.roofHeight, overhang: 0, wall: WEATHERED_STONE, y: NAVE.height, yaw: 90});
   builder.repeatAround({count: 2, radius: length / 2, yaw: 90}, () => addEntranceFront(builder, 5));
   addTurret(builder, LEAD, {radius: 1.1, height: 6, capHeight: 10, finial: 'star', y: NAVE.height + NAVE.roofHeight - 1.5});

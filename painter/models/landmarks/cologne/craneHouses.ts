@@ -1,20 +1,22 @@
 import {type Builder, createRectangle, type Landmark, liftOutline, listPoints, type Surface} from '@veduta/painter/models/kit';
-import {addGlassTower, SLATE} from '@veduta/painter/models/parts';
+import {addGlassTower, SLATE, STEEL} from '@veduta/painter/models/parts';
 
-const BLUE_GLASS: Surface = {color: 0x6ca4c4, material: 'curtainWall'};
+const BLUE_GLASS: Surface = {color: 0x5890b4, material: 'curtainWall'};
 const ALUMINIUM: Surface = {color: 0xe8ecee, material: 'plaster'};
 const ROOF_GRAVEL: Surface = {color: 0xa0a8ac, material: 'roof'};
-const GLAZING = {spandrels: ALUMINIUM, spacing: 1.5, storeyHeight: 1.6, spandrelFraction: 0.2, litFraction: 0.6};
+const GLAZING = {spandrels: ALUMINIUM, mullions: STEEL, spacing: 1.5, storeyHeight: 1.6, spandrelFraction: 0.2, litFraction: 0.3};
 
 const HOUSE_COUNT = 3;
-const HOUSE_SPACING = 15;
-const SLAB = {width: 2.7, x: 1.95};
-const LEG = {depth: 6, height: 17.6};
-const JIB = {length: 19, height: 8};
+const HOUSE_SPACING = 15.4;
+/** The houses stand in echelon along the quay, so that each shows its whole profile. */
+const ECHELON = {slope: -0.5, yaw: 90};
+const SLAB = {width: 2.2, x: 1.55};
+const LEG = {depth: 4.8, height: 16};
+const JIB = {length: 13.4, height: 7};
 const LEG_Z = (LEG.depth - JIB.length) / 2;
-const STAIR_TOWER = {width: 2, z: 3.6};
+const STAIR_TOWER = {width: 1.3, z: 2.6};
 
-/** One of a house's two slabs: an inverted L whose jib reaches out towards the river. */
+/** One of a house's two slabs: an inverted L whose jib reaches out towards +z. */
 function addSlab(builder: Builder): void {
   const top = LEG.height + JIB.height;
   const end = JIB.length / 2;
@@ -30,15 +32,17 @@ function addCraneHouse(builder: Builder): void {
   builder.mirrorX(() => builder.place({x: SLAB.x}, () => addSlab(builder)));
   builder.addBox(SLATE, {width: 1.4, height: LEG.height + JIB.height - 0.6, depth: LEG.depth - 1, z: LEG_Z});
   builder.addBox(SLATE, {width: 1.4, height: JIB.height - 1, depth: JIB.length - 5, y: LEG.height});
-  addGlassTower(builder, BLUE_GLASS, {plan: stairPlan, height: LEG.height, cornerPosts: ALUMINIUM, litFraction: 1, z: STAIR_TOWER.z});
+  addGlassTower(builder, BLUE_GLASS, {plan: stairPlan, height: LEG.height, mullions: ALUMINIUM, litFraction: 1, z: STAIR_TOWER.z});
   builder.addLight({radius: 13, color: 0xc0d8ff, y: LEG.height - 6, z: 7});
 }
 
 export const craneHouses: Landmark = {
   site: 'waterfront',
   apron: 'plaza',
-  floodlight: 0x6078a8,
+  floodlight: 0xa8c0f0,
+  maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
-    builder.repeatAlong({length: HOUSE_COUNT * HOUSE_SPACING, count: HOUSE_COUNT}, () => addCraneHouse(builder));
+    builder.repeatAlong({length: HOUSE_COUNT * HOUSE_SPACING, count: HOUSE_COUNT}, ({x}) => builder.place({z: x * ECHELON.slope, yaw: ECHELON.yaw}, () => addCraneHouse(builder)));
   },
 };

@@ -1,16 +1,16 @@
 import {type Builder, createParabola, createRectangle, type Deck, type Landmark, listPoints, type Span, type Surface} from '@veduta/painter/models/kit';
 import {addEquestrian, addPedestal, addPier, addWindowGrid, GRANITE, GREEN_COPPER, LIT_GLASS, STEEL} from '@veduta/painter/models/parts';
 
-const GREEN_STEEL: Surface = {color: 0x6c9488, material: 'metal'};
+const GREEN_STEEL: Surface = {color: 0x587068, material: 'metal'};
 const BALLAST: Surface = {color: 0x94867a, material: 'paving'};
 const TRAIN_RED: Surface = {color: 0xdc3030, material: 'gloss'};
 const PADLOCK_COLORS = [0xe03848, 0xf0bd45, 0xe878a8, 0xe03848, 0x58a0e0];
 
 /** Each arch's centre and length as fractions of the bridge's length. The middle one is the largest. */
 const ARCHES = [
-  {center: -0.35, share: 0.3, rise: 8.4},
-  {center: 0, share: 0.4, rise: 11.6},
-  {center: 0.35, share: 0.3, rise: 8.4},
+  {center: -0.35, share: 0.3, rise: 9.6},
+  {center: 0, share: 0.4, rise: 13.4},
+  {center: 0.35, share: 0.3, rise: 9.6},
 ];
 const PANEL_COUNT = 10;
 const PORTAL_HEIGHT = 3.4;
@@ -19,11 +19,11 @@ const CARRIAGE = {length: 6.4, height: 2.2, width: 1.6, count: 4};
 /** Parallel trussed ribs, from which the deck hangs. */
 function addTiedArch(builder: Builder, length: number, rise: number, width: number): void {
   const pointCount = PANEL_COUNT + 1;
-  const lowerChord = createParabola({from: [-length / 2, 0, 0], to: [length / 2, 0, 0], rise: rise - 1.3, pointCount});
+  const lowerChord = createParabola({from: [-length / 2, 0, 0], to: [length / 2, 0, 0], rise: rise - 1.7, pointCount});
   const upperChord = createParabola({from: [-length / 2, PORTAL_HEIGHT, 0], to: [length / 2, PORTAL_HEIGHT, 0], rise: rise - PORTAL_HEIGHT, pointCount});
   const diagonals = upperChord.map((point, index) => (index % 2 === 0 ? point : lowerChord[index]));
-  for (const z of [-width / 2, 0, width / 2]) {
-    for (const path of [lowerChord, upperChord]) builder.addWire(GREEN_STEEL, {path, thickness: 0.48, z});
+  for (const z of [-width / 2, width / 2]) {
+    for (const path of [lowerChord, upperChord]) builder.addWire(GREEN_STEEL, {path, thickness: 0.62, z});
     builder.addFeature(() => {
       builder.addWire(GREEN_STEEL, {path: diagonals, thickness: 0.2, z});
       for (const from of upperChord) builder.addBeam(GREEN_STEEL, {from, to: [from[0], 0, 0], thickness: 0.15, z});
@@ -60,6 +60,7 @@ function addEmperor(builder: Builder, deck: Deck): void {
 
 export const hohenzollernBridge: Landmark = {
   site: 'span',
+  isFootbridge: true,
   length: [44, 56],
   deck: {height: 2, width: 6.4},
   floodlight: 0xffb050,

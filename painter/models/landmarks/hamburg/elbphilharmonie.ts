@@ -18,8 +18,8 @@ import {addBlock, addParametricSurface, addUplights, addWindow, DARK_OPENING, ty
 
 const WAREHOUSE_BRICK: Surface = {color: 0xac5640, material: 'brick', floodlight: 0xc08858};
 const ROOF_SEQUINS: Surface = {color: 0xf2f4f4, material: 'gloss'};
-const FRITTED_GLASS: Surface = {color: 0xc8e0f0, material: 'curtainWall'};
-const CLEAR_GLASS: GlassOptions = {color: 0x98c4e4, material: 'curtainWall', litFraction: 0.34};
+const FRITTED_GLASS: Surface = {color: 0xb4d0e8, material: 'curtainWall'};
+const CLEAR_GLASS: GlassOptions = {color: 0x80acd4, material: 'curtainWall', litFraction: 0.34};
 
 /** The plan is a wedge whose narrow tip, at -x, carries the highest crest. */
 const WEDGE = {length: 38, tipDepth: 8, rearDepth: 18};

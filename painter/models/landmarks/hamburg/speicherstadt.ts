@@ -93,7 +93,7 @@ function addCanal(builder: Builder): void {
 
 export const speicherstadt: Landmark = {
   site: 'ground',
-  floodlight: 0xe8a868,
+  floodlight: 0xd8c098,
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {

@@ -2,14 +2,14 @@ import {type Builder, createRectangle, insetPolygon, type Landmark, listPoints, 
 import {addBlock, addCupola, addDome, addDrum, addMinaret, addOttomanDome, addUplights, addWindowGrid, LIT_GLASS, MARBLE, type WindowGridStyle} from '@veduta/painter/models/parts';
 
 const GREY_STONE: Surface = {color: 0xe8e4dc, material: 'stone'};
-const BLUE_LEAD: Surface = {color: 0x7090b8, material: 'roof', floodlight: 0x98b8ff};
+const BLUE_LEAD: Surface = {color: 0x7c98b8, material: 'roof', floodlight: 0x98b8ff};
 const WINDOWS: WindowGridStyle = {shape: 'pointed', spacing: 1.7, storeyHeight: 3.2, fill: [0.45, 0.6]};
 
-const HALL = {width: 20, height: 7.5, x: 6};
+const HALL = {width: 23, depth: 20, height: 7.5, x: 5};
 const CORE = {width: 10, height: 17.5};
-const COURTYARD = {width: 12, height: 4.2, x: -10};
-const HALL_MINARET = {radius: 0.85, height: 43, balconyCount: 3};
-const COURTYARD_MINARET = {radius: 0.8, height: 34, balconyCount: 2};
+const COURTYARD = {width: 11, height: 4.2, x: -12};
+const HALL_MINARET = {radius: 0.8, height: 39, balconyCount: 3};
+const COURTYARD_MINARET = {radius: 0.75, height: 31, balconyCount: 2};
 
 function addSmallDome(builder: Builder, radius: number, y: number): void {
   addDome(builder, BLUE_LEAD, {radius, height: radius * 0.85, sides: 10, y});
@@ -26,7 +26,7 @@ function addDomeCascade(builder: Builder): void {
 }
 
 function addPrayerHall(builder: Builder): void {
-  const plan = createRectangle(HALL.width, HALL.width);
+  const plan = createRectangle(HALL.width, HALL.depth);
   const corePlan = createRectangle(CORE.width, CORE.width);
   addBlock(builder, GREY_STONE, {plan, height: HALL.height, cornice: MARBLE, windows: WINDOWS});
   builder.addLoft(BLUE_LEAD, {plan, rings: listPoints([HALL.height, 0.1], [HALL.height + 0.8, 3])});
@@ -38,14 +38,14 @@ function addPrayerHall(builder: Builder): void {
     addCupola(builder, GREY_STONE, {radius: 1.35, height: 2.4, roof: BLUE_LEAD, y: CORE.height - 2});
   });
   builder.repeatAt(insetPolygon(plan, 2.5), () => addCupola(builder, GREY_STONE, {radius: 2, height: 1.8, roof: BLUE_LEAD, y: HALL.height}));
-  builder.repeatAt(insetPolygon(plan, -0.5), () => addMinaret(builder, MARBLE, {...HALL_MINARET, roof: BLUE_LEAD}));
+  builder.repeatAt(createRectangle(HALL.width + 1.6, HALL.depth - 8), () => addMinaret(builder, MARBLE, {...HALL_MINARET, roof: BLUE_LEAD}));
   addUplights(builder, {plan});
 }
 
 /** Three domed arcades enclose the court and its fountain. */
 function addCourtyard(builder: Builder): void {
   const {width, height} = COURTYARD;
-  const plan = createRectangle(width, HALL.width);
+  const plan = createRectangle(width, HALL.depth);
   builder.addPrism(GREY_STONE, {plan, holes: [insetPolygon(plan, 2.8)], height});
   builder.addPrism(MARBLE, {plan: insetPolygon(plan, 2.8), height: 0.2});
   builder.forEachFacade(plan, facade => addWindowGrid(builder, {...WINDOWS, width: facade.width - 1, height}));
@@ -53,7 +53,7 @@ function addCourtyard(builder: Builder): void {
     builder.repeatAlong({length: edge.width, spacing: 2.9}, bay => builder.place({x: -bay.width / 2}, () => addSmallDome(builder, 1.3, height))),
   );
   addCupola(builder, MARBLE, {radius: 1.3, height: 2.4, sides: 6, roof: BLUE_LEAD});
-  builder.mirrorZ(() => addMinaret(builder, MARBLE, {...COURTYARD_MINARET, roof: BLUE_LEAD, x: -width / 2, z: HALL.width / 2 + 0.5}));
+  builder.mirrorZ(() => addMinaret(builder, MARBLE, {...COURTYARD_MINARET, roof: BLUE_LEAD, x: -width / 2, z: HALL.depth / 2 + 0.5}));
   builder.addLight({radius: 12, y: 6});
 }
 

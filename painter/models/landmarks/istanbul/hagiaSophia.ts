@@ -16,7 +16,7 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const ROSE_PLASTER: Surface = {color: 0xe08c74, material: 'plaster'};
+const ROSE_PLASTER: Surface = {color: 0xe89880, material: 'plaster'};
 const FADED_PLASTER: Surface = {color: 0xecb898, material: 'plaster'};
 const LEAD: Surface = {color: 0x8494a4, material: 'roof'};
 const WINDOWS: WindowGridStyle = {shape: 'round', spacing: 2.2, storeyHeight: 4, fill: [0.45, 0.55]};
@@ -25,7 +25,7 @@ const AISLES = {width: 28, depth: 21, height: 8.5};
 const CORE = {width: 15.4, height: 18.5};
 const DOME = {radius: 7.3, drumHeight: 2.4, rise: 4.8};
 const BUTTRESS = {width: 3.2, depth: 5.6, height: 16, x: 6.6};
-const MINARET = {height: 38, x: 16, z: 11.5};
+const MINARET = {height: 36, x: 17.2, z: 8};
 
 /** One of the four buttress towers, which step down away from the dome. */
 function addButtress(builder: Builder): void {
@@ -73,8 +73,8 @@ export const hagiaSophia: Landmark = {
     builder.repeatAlong({length: 9.6, count: 2, z: 13}, () => addCupola(builder, LIMESTONE, {radius: 2.2, height: 3.6, roof: LEAD}));
     // The south-east minaret is of red brick, and the other three are of stone.
     builder.repeatAt(createRectangle(MINARET.x * 2, MINARET.z * 2), index => {
-      builder.addLoft(LIMESTONE, {plan: createRectangle(3.2, 3.2), rings: listPoints([0, 0], [8, 0], [11, 0.8])});
-      addMinaret(builder, index === 1 ? RED_BRICK : PALE_STONE, {radius: 1.1, height: MINARET.height, balconyCount: 1, roof: LEAD});
+      builder.addLoft(LIMESTONE, {plan: createRectangle(2.8, 2.8), rings: listPoints([0, 0], [8, 0], [11, 0.8])});
+      addMinaret(builder, index === 1 ? RED_BRICK : PALE_STONE, {radius: 0.95, height: MINARET.height, balconyCount: 1, roof: LEAD});
     });
   },
 };

@@ -25,7 +25,7 @@ const WINDOWS: WindowGridStyle = {shape: 'round', spacing: 2.1, storeyHeight: 3.
 /** Two glazed streets cross between four blocks. */
 const STREET = {width: 7, length: 26};
 const BLOCK = {width: 9.5, height: 12, arcadeHeight: 4.6};
-const DOME = {radius: 6.2, height: 5.2, y: 16};
+const DOME = {radius: 6.2, height: 6, y: 17.4};
 const ARCH = {width: 14, height: 17, depth: 2.4};
 const OPENING = {width: 6.2, height: 13.4};
 

@@ -101,6 +101,7 @@ export const newTownHall: Landmark = {
   apron: 'plaza',
   floodlight: 0xffc070,
   maxHiddenFraction: 0.12,
+  yaws: [0],
   build(builder) {
     addRange(builder, SHELL_LIMESTONE, {
       ...RANGE,

@@ -31,9 +31,9 @@ import {
   WHITE_PAINT,
 } from '@veduta/painter/models/parts';
 
-const RUBBLE_STONE: Surface = {color: 0xb8a488, material: 'stone'};
+const RUBBLE_STONE: Surface = {color: 0xccb898, material: 'stone'};
 const DRESSED_STONE: Surface = {color: 0x8c7c6c, material: 'stone'};
-const BLACK_SLATE: Surface = {color: 0x424a5c, material: 'roof', floodlight: 0xd8e4ff};
+const BLACK_SLATE: Surface = {color: 0x4c5468, material: 'roof', floodlight: 0xd8e4ff};
 const SKY_ENAMEL: Surface = {color: 0x3c90d8, material: 'neon', emission: 0.5};
 const DUSK_ENAMEL: Surface = {color: 0xe07838, material: 'neon', emission: 0.5};
 const LANCET = {shape: 'pointed', glass: LIT_GLASS, frame: DRESSED_STONE, hasBars: true} as const;

@@ -19,7 +19,7 @@ import {
   WHITE_PAINT,
 } from '@veduta/painter/models/parts';
 
-const CATHEDRAL_STONE: Surface = {color: 0xa8967c, material: 'stone'};
+const CATHEDRAL_STONE: Surface = {color: 0xbca88c, material: 'stone'};
 const SPIRE_STONE: Surface = {color: 0x756c64, material: 'stone'};
 const CATHEDRAL_ROOF: Surface = {color: 0x7c909c, material: 'roof'};
 const GOTHIC: GothicStyle = {trim: shadeSurface(CATHEDRAL_STONE, 1.12), glass: {color: 0x3c4460, material: 'window', emission: 0.5}};
@@ -71,7 +71,7 @@ function addCathedral(builder: Builder): void {
 
 export const pragueCastle: Landmark = {
   site: 'hilltop',
-  hill: {height: 8, radius: 19, summitRadius: 13, cover: 'grass'},
+  hill: {height: 8, radius: 19, summitRadius: 13, cover: 'forest'},
   floodlight: 0xffd898,
   yaws: [0],
   build(builder) {

@@ -15,12 +15,15 @@ import {
 import {addArcade, LAWN, PALE_STONE} from '@veduta/painter/models/parts';
 
 const TRAVERTINE: Surface = {color: 0xe8d0a4, material: 'stone'};
-const ROMAN_BRICK: Surface = {color: 0xcc9870, material: 'brick'};
+const ROMAN_BRICK: Surface = {color: 0xd0a47c, material: 'brick'};
 const ARENA_SAND: Surface = {color: 0xecd4a0, material: 'paving'};
 /** The corridor behind an arch is dark by day and glows amber at night. */
 const CORRIDOR: Surface = {color: 0x5c4434, material: 'window', emission: 1};
 
-const OUTER_PLAN = createEllipse(41, 34, 40);
+const WIDTH = 41;
+const DEPTH = 34;
+const BAY_COUNT = 40;
+const OUTER_PLAN = createEllipse(WIDTH, DEPTH, BAY_COUNT);
 const INNER_PLAN = insetPolygon(OUTER_PLAN, 2.4);
 const ARENA_INSET = 10.6;
 const TIER_HEIGHT = 4.5;
@@ -74,7 +77,7 @@ function addInnerBay(builder: Builder, {width}: Facade): void {
 
 /** The cellars lie open, except under the rebuilt end of the floor. */
 function addArena(builder: Builder): void {
-  const sections = SEATING_RINGS.map(([y, inset]) => liftPlan(createEllipse(41 - inset * 2, 34 - inset * 2, 40), y)).map(ring => [...ring, ring[0]]);
+  const sections = SEATING_RINGS.map(([y, inset]) => liftPlan(createEllipse(WIDTH - inset * 2, DEPTH - inset * 2, BAY_COUNT), y)).map(ring => [...ring, ring[0]]);
   builder.addSkin(row => (row % 2 === 0 ? shadeSurface(TRAVERTINE, 0.88) : shadeSurface(ROMAN_BRICK, 0.7)), {sections, isOpen: true, creaseAngle: 20});
   builder.addPrism(shadeSurface(LAWN, 0.6), {plan: insetPolygon(OUTER_PLAN, ARENA_INSET - 0.4), height: 0.3});
   for (const z of [-4.5, -2.7, -0.9, 0.9, 2.7, 4.5]) builder.repeatAlong({length: 18, count: 6, z}, () => builder.addBox(TRAVERTINE, {width: 2.5, height: 1.5, depth: 0.55}));
@@ -85,7 +88,7 @@ function addArena(builder: Builder): void {
 export const colosseum: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xc89868,
+  floodlight: 0xa88460,
   maxHiddenFraction: 0.12,
   yaws: [0],
   build(builder) {

@@ -6,6 +6,7 @@ import {
   insetPolygon,
   interpolate,
   type Landmark,
+  listPoints,
   movePolygon,
   shadeSurface,
   type Surface,
@@ -15,8 +16,9 @@ import {addAnimal, addBlock, addColumn, addFigure, addFinial, addRailing, addRan
 const TRAVERTINE: Surface = {color: 0xf4ead4, material: 'stone'};
 const NICHE = shadeSurface(TRAVERTINE, 0.62);
 const OCHRE_PLASTER: Surface = {color: 0xe8b478, material: 'plaster'};
-const BASIN_WATER: Surface = {color: 0x58d8d4, material: 'pool', floodlight: 0x90ffff};
-const CASCADE: Surface = {color: 0xb4f0f4, material: 'neon', emission: 0.4};
+const BASIN_WATER: Surface = {color: 0x58d8d4, material: 'pool', floodlight: 0x60b8c0};
+const FALLING_WATER: Surface = {color: 0x8ce0e8, material: 'neon', emission: 0.25};
+const FOAM: Surface = {...FALLING_WATER, color: 0xf0ffff};
 
 const PALACE = {width: 27, depth: 5, height: 15, z: -6};
 const ARCH = {width: 12.6, depth: 1.4, atticHeight: 3.8};
@@ -79,6 +81,13 @@ function addTriumphalArch(builder: Builder): void {
   builder.place({y: PALACE.height}, () => addAttic(builder));
 }
 
+/** A stone bowl that overflows in streaks. */
+function addCascade(builder: Builder, radius: number, height: number): void {
+  const streaks = [FOAM, FALLING_WATER, FOAM, BASIN_WATER, FALLING_WATER];
+  builder.addLathe((_row, column) => streaks[column % streaks.length], {profile: listPoints([radius + 0.4, 0], [radius, height - 0.1]), sides: 35});
+  builder.addCylinder(BASIN_WATER, {radius: radius - 0.2, height});
+}
+
 /** Rough rocks that fall away from the wall, with the cascade in the middle and a sea horse on each side. */
 function addReef(builder: Builder): void {
   const {random} = builder;
@@ -88,7 +97,7 @@ function addReef(builder: Builder): void {
     const pose = {z: reach * (REEF.depth - Math.abs(x) * 0.2) - 0.4, yaw: random.nextBetween(0, 360), roll: random.nextBetween(-14, 14)};
     builder.addCylinder(shadeSurface(TRAVERTINE, random.nextBetween(0.8, 0.98)), {...pose, radius: 1.7, topRadius: 0.8, height, sides: 5});
   });
-  [4.4, 3, 1.7].forEach((height, step) => builder.addCylinder(CASCADE, {radius: 1.9 + step * 0.55, topRadius: 1.6 + step * 0.55, height, z: 1.8 + step * 1.3}));
+  [4.4, 3, 1.7].forEach((height, step) => builder.place({z: 1.6 + step * 1.1}, () => addCascade(builder, 1.6 + step * 0.6, height)));
   builder.mirrorX(() => {
     addAnimal(builder, MARBLE, {species: 'horse', stance: 'rearing', height: 2.7, x: 4.6, y: 1.9, z: 3.4, yaw: 40});
     builder.addLight({radius: 11, color: 0xa0f4ff, intensity: 2.2, x: 5, y: 2, z: 7.5});

@@ -37,8 +37,8 @@ import {
 } from '@veduta/painter/models/parts';
 
 const BRICK: Surface = {color: 0xc4664a, material: 'brick'};
-const PINK_MARBLE: Surface = {color: 0xeeb4a0, material: 'plaster'};
-const CREAM_MARBLE: Surface = {color: 0xfae4d4, material: 'plaster'};
+const PINK_MARBLE: Surface = {color: 0xeaa890, material: 'plaster', floodlight: 0xb08878};
+const CREAM_MARBLE: Surface = {...PINK_MARBLE, color: 0xf8d8c4};
 /** The wall behind the arcades is in shadow by day and lit at night. */
 const LOGGIA_WALL: Surface = {color: 0x6c5450, material: 'window', emission: 0.8};
 
@@ -89,10 +89,9 @@ function addPalaceArcades(builder: Builder, {width}: Facade): void {
 function decorateUpperWall(builder: Builder, {width}: Facade): void {
   const rowCount = 4;
   const rowHeight = PALACE.wallHeight / rowCount;
+  const rowBottoms = sampleRange(rowCount, (_fraction, row) => row * rowHeight);
   builder.addTrim(() =>
-    sampleRange(rowCount, (_fraction, row) =>
-      addLozengeRow(builder, CREAM_MARBLE, {length: width, count: Math.round(width / rowHeight), height: rowHeight, fill: 0.85, y: row * rowHeight, z: -0.07}),
-    ),
+    rowBottoms.forEach(y => addLozengeRow(builder, CREAM_MARBLE, {length: width, count: Math.round(width / rowHeight), height: rowHeight, fill: 0.85, y, z: -0.07})),
   );
   addWindowGrid(builder, {width, height: 5, spacing: 4.4, storeyHeight: 5, fill: [0.36, 0.58], shape: 'pointed', glass: LIT_GLASS, frame: MARBLE, y: 0.5, z: 0.05});
   builder.addBox(MARBLE, {width: 2.6, height: PALACE.wallHeight, depth: 0.6, y: 0.6});
@@ -119,7 +118,7 @@ function addDogesPalace(builder: Builder): void {
 export const campanileAndPalace: Landmark = {
   site: 'waterfront',
   apron: 'plaza',
-  floodlight: 0xffd8b0,
+  floodlight: 0xd8b490,
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {

@@ -72,6 +72,7 @@ function addCentralPortico(builder: Builder): void {
 
 export const rialtoBridge: Landmark = {
   site: 'span',
+  isFootbridge: true,
   length: [30, 35],
   deck: {height: 1.2, width: 9.6},
   floodlight: 0xffe8c8,

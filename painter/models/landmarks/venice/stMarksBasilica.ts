@@ -104,7 +104,7 @@ function addUpperFacade(builder: Builder): void {
 function addNarthex(builder: Builder): void {
   const {width, terraceHeight} = FACADE;
   const depth = 10;
-  const flankArches: WindowGridStyle = {shape: 'round', spacing: 4, storeyHeight: 7, fill: [0.6, 0.7], glass: GOLD_MOSAIC, frame: MARBLE};
+  const flankArches: WindowGridStyle = {shape: 'round', spacing: 3, storeyHeight: 7, fill: [0.56, 0.66], glass: LIT_GLASS, frame: MARBLE, hasBars: true};
   builder.addBox(VEINED_MARBLE, {width, height: terraceHeight, depth, z: -depth / 2});
   addRange(builder, VEINED_MARBLE, {
     width: width - 1,

@@ -43,7 +43,7 @@ function addCabin(builder: Builder): void {
 function addRim(builder: Builder): void {
   const outerChord = liftOutline(OUTER_RIM, RIM_Z);
   const innerChord = liftOutline(createCircle(INNER_RADIUS, RIM_SIDES), RIM_Z);
-  for (const path of [outerChord, innerChord]) builder.addWire(LIT_RIM, {path, thickness: 0.3, isClosed: true});
+  for (const path of [outerChord, innerChord]) builder.addWire(LIT_RIM, {path, thickness: 0.4, isClosed: true});
   innerChord.forEach((joint, index) => {
     builder.addBeam(LIT_RIM, {from: joint, to: outerChord[index], thickness: 0.17});
     builder.addTrim(() => builder.addBeam(LIT_RIM, {from: joint, to: outerChord[(index + 1) % RIM_SIDES], thickness: 0.11}));

@@ -12,6 +12,7 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
+import {addTree} from '@veduta/painter/models/nature/trees';
 import {
   addArcade,
   addBand,
@@ -34,29 +35,31 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const IMPERIAL_YELLOW: Surface = {color: 0xf4c85c, material: 'plaster'};
+const IMPERIAL_YELLOW: Surface = {color: 0xfcc850, material: 'plaster'};
 const ROOF_TILES: Surface = {color: 0x9c7464, material: 'tile'};
 const GRAVEL: Surface = {color: 0xf0e4c8, material: 'paving', floodlight: 0};
 const GARDEN_LAWN: Surface = {...LAWN, floodlight: 0};
 const RED_FLOWERS: Surface = {color: 0xe04450, material: 'foliage', floodlight: 0};
-const WINDOWS: WindowGridStyle = {spacing: 1.7, storeyHeight: 2.8, fill: [0.42, 0.6], frame: {color: 0x3c7458, material: 'wood'}};
+const BAY_WIDTH = 2.2;
+const WINDOWS: WindowGridStyle = {spacing: BAY_WIDTH, storeyHeight: 3.2, fill: [0.28, 0.5], frame: {color: 0x3c7458, material: 'wood'}};
 
 const PALACE_Z = 1;
-const WINGS = {width: 38, depth: 6, height: 8.6};
-const CENTRAL_BLOCK = {width: 12, depth: 7.6, height: 11.6};
-const END_PAVILION = {width: 6, depth: 8.6, height: 8.8, x: 17};
-const HILL = {width: 28, depth: 12, height: 10, z: -8.5};
+const WINGS = {width: 38, depth: 6, height: 10};
+const CENTRAL_BLOCK = {width: 12, depth: 7.6, height: 13.4};
+const END_PAVILION = {width: 6, depth: 8.6, height: 10.2, x: 17};
+const HILL = {width: 28, depth: 12, height: 13, z: -8.5};
+const HILL_TREES = listPoints([12.6, 8, 0], [14.6, 3, 2], [14.6, 1.5, -3], [17, 0, -0.5]);
 const PARTERRE = {width: 13, depth: 5.4, x: 11.5, z: 10.6};
 
 function addPalaceBlock(builder: Builder, {width, depth, height}: typeof WINGS): void {
   const plan = createRectangle(width, depth);
   addBlock(builder, IMPERIAL_YELLOW, {plan, height, cornice: WHITE_PAINT, windows: WINDOWS});
-  addBand(builder, WHITE_PAINT, {plan, y: 2.8});
+  addBand(builder, WHITE_PAINT, {plan, y: 3.1});
   addHipRoof(builder, ROOF_TILES, {width: width - 1, depth: depth - 1, height: 2, overhang: 0, y: height});
   builder.forEachFacade(plan, facade => {
     addRailing(builder, WHITE_PAINT, {length: facade.width, thickness: 0.16, height: 0.6, y: height});
-    builder.repeatAlong({length: facade.width - 0.6, spacing: 1.7, includesEnds: true}, () => {
-      builder.addTrim(() => builder.addPanel(WHITE_PAINT, {width: 0.3, height: height - 3.4, y: 3}));
+    builder.repeatAlong({length: facade.width - 0.6, spacing: BAY_WIDTH, includesEnds: true}, () => {
+      builder.addTrim(() => builder.addPanel(WHITE_PAINT, {width: 0.22, height: height - 3.4, y: 3}));
       addStatuette(builder, WHITE_PAINT, {height: 1.2, y: height + 0.5});
     });
   });
@@ -104,6 +107,13 @@ function addParterre(builder: Builder): void {
   builder.addFeature(() => builder.repeatAlong({length: PARTERRE.width - 0.8, count: 3}, () => builder.addWire(RED_FLOWERS, {path: scroll, thickness: 0.4})));
 }
 
+function addGlorietteHill(builder: Builder): void {
+  const profile = smoothCurve(listPoints([0.62, 0], [0.52, 0.4], [0.44, 0.85], [0.36, 1]), 2);
+  builder.addLathe(GARDEN_LAWN, {profile, sides: 28, scale: [HILL.width, HILL.height, HILL.depth]});
+  builder.place({y: HILL.height}, () => addGloriette(builder));
+  builder.mirrorX(() => HILL_TREES.forEach(([x, y, z]) => builder.place({x, y, z}, () => addTree(builder, {species: 'conifer', foliage: 'summer', radius: 2}))));
+}
+
 export const schoenbrunnPalace: Landmark = {
   site: 'ground',
   apron: 'garden',
@@ -112,13 +122,7 @@ export const schoenbrunnPalace: Landmark = {
   yaws: [0],
   build(builder) {
     builder.place({z: PALACE_Z}, () => addPalace(builder));
-    builder.addLathe(GARDEN_LAWN, {
-      profile: smoothCurve(listPoints([0.62, 0], [0.52, 0.4], [0.44, 0.85], [0.36, 1]), 2),
-      sides: 28,
-      scale: [HILL.width, HILL.height, HILL.depth],
-      z: HILL.z,
-    });
-    builder.place({y: HILL.height, z: HILL.z}, () => addGloriette(builder));
+    builder.place({z: HILL.z}, () => addGlorietteHill(builder));
     builder.addBox(GRAVEL, {width: WINGS.width + 1, height: 0.15, depth: 10, z: 9});
     builder.mirrorX(() => builder.place({x: PARTERRE.x, z: PARTERRE.z}, () => addParterre(builder)));
     addFountain(builder, WHITE_PAINT, {radius: 2.4, z: PARTERRE.z + 0.4});

@@ -1,14 +1,32 @@
-import {type Builder, createCircle, createEllipse, type Landmark, liftPlan, listPoints, mirrorPolygon, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addPedestal, GOLD, GRANITE, LIMESTONE, POOL_WATER} from '@veduta/painter/models/parts';
+import {
+  type Builder,
+  createCircle,
+  createEllipse,
+  interpolateTable,
+  type Landmark,
+  liftPlan,
+  listPoints,
+  mirrorPolygon,
+  shadeSurface,
+  smoothCurve,
+  subtractVectors,
+  type Surface,
+  toDegrees,
+} from '@veduta/painter/models/kit';
+import {addPedestal, GRANITE, LIMESTONE, POOL_WATER} from '@veduta/painter/models/parts';
 
-const PATINA: Surface = {color: 0x58988a, material: 'roof'};
+const PATINA: Surface = {color: 0x78ac9c, material: 'roof'};
 const DARK_PATINA = shadeSurface(PATINA, 0.76);
+const BURNISHED_BRONZE: Surface = {color: 0xc8a860, material: 'metal'};
 
 const BASIN_RADIUS = 8;
 const PEDESTAL = {width: 7, depth: 4.6, height: 5};
 /** `[y, width, depth]` from the hips to the neck. */
 const TORSO_SECTIONS = listPoints([4.6, 3.5, 2.8], [6, 3.1, 2.4], [7.4, 2.3, 1.8], [9.2, 3, 2.1], [10.5, 3.6, 1.6], [11.1, 1.1, 1], [12, 0.9, 0.9]);
 const TAIL_PATH = smoothCurve(listPoints([0, 5.4, 0], [0.5, 3.2, 0.4], [-1, 1.5, 0.3], [-3.8, 1.8, 0], [-5.2, 4, 0], [-5, 6.4, 0]), 3);
+/** `[fraction of the tail's length, radius]`. */
+const TAIL_RADII = listPoints([0, 1.65], [0.2, 1.75], [0.4, 1.45], [0.6, 1.05], [0.8, 0.68], [1, 0.38]);
+const SCALES_PER_RING = 10;
 const TAIL_FIN = mirrorPolygon(listPoints([0.35, 0], [1.5, 1.1], [2, 3.2], [0.8, 2.3], [0, 1.4]));
 const SWORD_ARM = listPoints([-1.2, 10.2, 0], [-2, 10.9, 0], [-3.5, 12.6, 0.2], [-2.9, 15.2, 0.3]);
 const SHIELD_ARM = listPoints([1.2, 10.2, 0], [2, 10.1, 0.1], [3, 8.6, 0.4], [3.7, 9.2, 1.3]);
@@ -18,8 +36,22 @@ const WAVE = listPoints([-1.3, 0], [-0.7, 1.2], [0.3, 1.9], [1.2, 1.5], [0.5, 1.
 
 function addBody(builder: Builder): void {
   builder.addSkin(PATINA, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 12), y)), creaseAngle: 80});
-  builder.mirrorX(() => builder.addSphere(PATINA, {radius: 0.62, x: 0.68, y: 9.2, z: 0.75}));
-  builder.addTube(DARK_PATINA, {path: TAIL_PATH, radii: [1.65, 1.75, 1.45, 1.05, 0.68, 0.38]});
+  builder.mirrorX(() => builder.addSphere(PATINA, {radius: 0.7, x: 0.62, y: 9.2, z: 0.55}));
+}
+
+function addScaleRing(builder: Builder, index: number): void {
+  const [x, y, z] = TAIL_PATH[index];
+  const [runX, runY] = subtractVectors(TAIL_PATH[index + 1], TAIL_PATH[index]);
+  const radius = interpolateTable(TAIL_RADII, index / (TAIL_PATH.length - 1));
+  const ring = {count: SCALES_PER_RING, radius: radius * 0.94, yaw: (index * 180) / SCALES_PER_RING};
+  builder.place({x, y, z, roll: toDegrees(Math.atan2(-runX, runY))}, () =>
+    builder.repeatAround(ring, () => builder.addSphere(PATINA, {radius: 0.5, subdivision: 0, scale: [radius * 0.55, 1, 0.36]})),
+  );
+}
+
+function addTail(builder: Builder): void {
+  builder.addTube(DARK_PATINA, {path: TAIL_PATH, radii: TAIL_RADII.map(([, radius]) => radius)});
+  builder.addTrim(() => TAIL_PATH.slice(1).forEach((_point, index) => addScaleRing(builder, index)));
   builder.addExtrusion(PATINA, {outline: TAIL_FIN, depth: 0.45, x: -5, y: 6, roll: 8});
 }
 
@@ -27,6 +59,7 @@ function addHead(builder: Builder): void {
   builder.addSphere(PATINA, {radius: 1.2, scale: [0.84, 1, 0.9]});
   builder.addSphere(DARK_PATINA, {radius: 1.2, y: 0.25, z: -0.35});
   builder.addTube(DARK_PATINA, {path: smoothCurve(listPoints([0, 0.3, -1], [-0.7, -0.8, -1.5], [-0.9, -2.8, -1.3]), 2), radii: [0.8, 0.7, 0.25]});
+  builder.addTrim(() => builder.mirrorX(() => builder.addSphere(DARK_PATINA, {radius: 0.2, x: 0.38, y: 0.15, z: 0.92, scale: [1.2, 0.6, 0.8]})));
   builder.addTrim(() => builder.addBeam(PATINA, {from: [0, 0.25, 0.95], to: [0, -0.3, 1.12], thickness: 0.24}));
 }
 
@@ -34,9 +67,9 @@ function addWeapons(builder: Builder): void {
   for (const path of [SWORD_ARM, SHIELD_ARM]) builder.addTube(PATINA, {path, radii: [0.6, 0.62, 0.48, 0.36]});
   builder.place({x: -2.9, y: 15.3, z: 0.3}, () => {
     builder.addSphere(PATINA, {radius: 0.52});
-    builder.addExtrusion(GOLD, {outline: BLADE, depth: 0.3, roll: -58});
+    builder.addExtrusion(BURNISHED_BRONZE, {outline: BLADE, depth: 0.3, roll: -58});
   });
-  builder.addLathe(row => (row === 2 ? PATINA : GOLD), {profile: SHIELD_PROFILE, x: 3.6, y: 9.2, z: 1.4, pitch: 84, yaw: 18});
+  builder.addLathe(row => (row === 2 ? PATINA : BURNISHED_BRONZE), {profile: SHIELD_PROFILE, x: 3.6, y: 9.2, z: 1.4, pitch: 84, yaw: 18});
 }
 
 function addBasin(builder: Builder): void {
@@ -50,6 +83,7 @@ export const mermaid: Landmark = {
   site: 'waterfront',
   apron: 'plaza',
   floodlight: 0xe0fff4,
+  maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
     addBasin(builder);
@@ -58,6 +92,7 @@ export const mermaid: Landmark = {
       builder.mirrorZ(() => builder.repeatAlong({length: 6.4, count: 3, z: 1.5}, () => builder.addExtrusion(PATINA, {outline: WAVE, depth: 1, scale: 0.85})));
       builder.place({x: 0.8}, () => {
         addBody(builder);
+        addTail(builder);
         addWeapons(builder);
         builder.place({y: 12.8, yaw: 25}, () => addHead(builder));
       });

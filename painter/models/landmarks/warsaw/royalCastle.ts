@@ -32,7 +32,7 @@ const WALLS = {depth: 7, height: 10, roofHeight: 4.4, roof: RED_TILES, cornice: 
 const FRONT_WIDTH = 34;
 const SIDE_WING = {width: 12, x: 13.4, z: -4.5};
 const CLOCK_TOWER = {width: 6, height: 21, z: 1.2};
-const COLUMN = {pedestalHeight: 4.4, shaftHeight: 13, x: -9, z: 11.5};
+const COLUMN = {pedestalHeight: 4.4, shaftHeight: 15, x: -5.5, z: 11.5};
 
 function addClockTower(builder: Builder): void {
   const {width, height} = CLOCK_TOWER;
