@@ -79,19 +79,39 @@ export function addCupola(builder: Builder, surface: Surface, options: DrumOptio
   });
 }
 
-/** A faceted sphere with `struts`, cut off at the ground. A `height` equal to `radius` makes a hemisphere. */
-export function addGeodesicDome(builder: Builder, surface: Surface, options: Pose & {radius: number; height: number; struts: Surface}): void {
-  const {radius, height, struts} = options;
+export interface GeodesicOptions extends Pose {
+  radius: number;
+  /** The sphere is cut off this far below its top. A `height` equal to `radius` makes a hemisphere. */
+  height: number;
+  /** A ball, such as a lamp, on every joint. */
+  nodes?: Surface;
+}
+
+function createGeodesicMesh({radius, height}: GeodesicOptions): {joints: Point3[]; triangles: (readonly number[])[]} {
   const {points, faces} = ICOSPHERES[2];
-  const nodes = points.map(([x, y, z]): Point3 => [x * radius, Math.max(0, (y - 1) * radius + height), z * radius]);
+  const joints = points.map(([x, y, z]): Point3 => [x * radius, Math.max(0, (y - 1) * radius + height), z * radius]);
+  return {joints, triangles: faces.map(face => face.corners).filter(corners => corners.some(index => joints[index][1] > 0))};
+}
+
+/** An open sphere of triangulated struts. */
+export function addGeodesicFrame(builder: Builder, surface: Surface, options: GeodesicOptions): void {
+  const {radius, nodes} = options;
+  const {joints, triangles} = createGeodesicMesh(options);
+  const thickness = 0.08 + radius * 0.008;
   builder.place(options, () => {
-    for (const {corners} of faces) {
-      const triangle = corners.map(index => nodes[index]);
-      if (triangle.every(([, y]) => y === 0)) continue;
-      builder.addFace(surface, triangle);
+    for (const corners of triangles) {
       // Two faces share each edge in opposite directions, so the ascending direction builds it once.
       const ascendingEdges = [0, 1, 2].filter(edge => corners[edge] < corners[(edge + 1) % 3]);
-      builder.addFeature(() => ascendingEdges.forEach(edge => builder.addBeam(struts, {from: triangle[edge], to: triangle[(edge + 1) % 3], thickness: 0.08 + radius * 0.008})));
+      for (const edge of ascendingEdges) builder.addBeam(surface, {from: joints[corners[edge]], to: joints[corners[(edge + 1) % 3]], thickness});
     }
+    if (nodes) joints.filter(([, y]) => y > 0).forEach(([x, y, z]) => builder.addSphere(nodes, {radius: thickness * 1.8, subdivision: 0, x, y, z}));
   });
+}
+
+/** A faceted sphere with `struts`, cut off at the ground. */
+export function addGeodesicDome(builder: Builder, surface: Surface, options: GeodesicOptions & {struts: Surface}): void {
+  const {joints, triangles} = createGeodesicMesh(options);
+  const facets = triangles.map(corners => corners.map(index => joints[index]));
+  builder.place(options, () => facets.forEach(facet => builder.addFace(surface, facet)));
+  builder.addFeature(() => addGeodesicFrame(builder, options.struts, options));
 }
