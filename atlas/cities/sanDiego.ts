@@ -1,0 +1,31 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const sanDiego: ListedCity = {
+  id: 'sanDiego',
+  placeId: '5391811',
+  name: {en: 'San Diego'},
+  country: 'US',
+  terrain: {coast: true, river: false, lake: false, relief: 'flat'},
+  hasBeach: true,
+  houseKits: ['southwestern', 'highRise'],
+  streetLife: ['sailboat', 'redTram'],
+  landmarks: [
+    {id: 'sanDiego/californiaTower', name: {en: 'California Tower', es: 'Torre de California'}},
+    {id: 'sanDiego/hotelDelCoronado', name: {en: 'Hotel del Coronado'}},
+    {id: 'sanDiego/coronadoBridge', name: {en: 'Coronado Bridge', es: 'Puente de Coronado', fr: 'Pont de Coronado', it: 'Ponte di Coronado', pt: 'Ponte de Coronado'}},
+  ],
+  neighborhoods: [
+    {name: 'Gaslamp Quarter', lat: 32.711, lon: -117.16, character: 'nightlife'},
+    {name: 'La Jolla', lat: 32.845, lon: -117.274, character: 'waterfront'},
+    {name: 'Old Town', lat: 32.754, lon: -117.197, character: 'oldTown'},
+    {name: 'Little Italy', lat: 32.724, lon: -117.168, character: 'nightlife'},
+    {name: 'Pacific Beach', lat: 32.798, lon: -117.245, character: 'waterfront'},
+    {name: 'North Park', lat: 32.747, lon: -117.13, character: 'nightlife'},
+    {name: 'Hillcrest', lat: 32.748, lon: -117.163, character: 'nightlife'},
+    {name: 'Ocean Beach', lat: 32.746, lon: -117.248, character: 'waterfront'},
+    {name: 'Mission Beach', lat: 32.777, lon: -117.252, character: 'waterfront'},
+    {name: 'East Village', lat: 32.711, lon: -117.152, character: 'towers'},
+    {name: 'Mission Hills', lat: 32.753, lon: -117.181, character: 'leafy'},
+    {name: 'Bankers Hill', lat: 32.732, lon: -117.162, character: 'leafy'},
+  ],
+};

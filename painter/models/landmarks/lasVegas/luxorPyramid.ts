@@ -1,0 +1,58 @@
+import {type Builder, createArch, createEllipse, createRectangle, type Landmark, liftPlan, listPoints, scalePolygon, smoothCurve, type Surface} from '@veduta/painter/models/kit';
+import {addGlassTower, addObelisk, addPedestal, addPortal, DARK_IRON, GOLD, LIT_GLASS} from '@veduta/painter/models/parts';
+
+const BLACK_GLASS: Surface = {color: 0x282c3c, material: 'curtainWall'};
+const GLAZING_BARS: Surface = {color: 0x444c64, material: 'gloss', floodlight: 0x404060};
+const EDGE_LIGHT: Surface = {color: 0xd8e4ff, material: 'neon', emission: 0.9};
+const SANDSTONE: Surface = {color: 0xe8bc80, material: 'stone'};
+const LAPIS: Surface = {color: 0x3468b8, material: 'gloss'};
+
+const PYRAMID = {width: 24, height: 20, z: -4.5};
+const CAP_FRACTION = 0.12;
+/** `[y, width, depth]` of the sphinx's headdress, from the shoulders to the crown. */
+const HEADDRESS = smoothCurve(listPoints([4, 3.8, 2], [5.6, 6.2, 2.6], [8, 5, 3.2], [9.6, 2.4, 2.2]), 3);
+
+function addGlassPyramid(builder: Builder): void {
+  const {width, height} = PYRAMID;
+  const plan = createRectangle(width, width);
+  const capBase = height * (1 - CAP_FRACTION);
+  const taper = listPoints([0, 1], [1, CAP_FRACTION]);
+  addGlassTower(builder, BLACK_GLASS, {plan, height: capBase, taper, spandrels: GLAZING_BARS, spandrelFraction: 0.12, storeyHeight: 1.3, litFraction: 0.04});
+  builder.addLoft(EDGE_LIGHT, {plan: scalePolygon(plan, CAP_FRACTION), rings: listPoints([capBase, 0], [height, (width * CAP_FRACTION) / 2 - 0.05])});
+  builder.addFeature(() => liftPlan(plan, 0).forEach(from => builder.addBeam(EDGE_LIGHT, {from, to: [0, height, 0], thickness: 0.22})));
+  builder.addBeacon({color: EDGE_LIGHT.color, radius: 0.5, hasBeam: true, y: height});
+}
+
+function addSphinxHead(builder: Builder): void {
+  builder.addSkin(row => (row % 2 === 0 ? GOLD : LAPIS), {sections: HEADDRESS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 12), y))});
+  builder.addSphere(SANDSTONE, {radius: 1.45, y: 7, z: 1.2, scale: [1, 1.2, 1]});
+  builder.addFeature(() => {
+    builder.addBeam(SANDSTONE, {from: [0, 7.4, 2.5], to: [0, 6.7, 2.7], thickness: 0.4});
+    builder.addBox(LAPIS, {width: 0.55, height: 1.4, depth: 0.55, y: 4.2, z: 2});
+    builder.mirrorX(() => builder.addBox(DARK_IRON, {width: 0.55, height: 0.2, depth: 0.3, x: 0.6, y: 7.3, z: 2.4}));
+  });
+}
+
+function addSphinx(builder: Builder): void {
+  builder.addExtrusion(SANDSTONE, {outline: createArch({width: 5, height: 4.8}), depth: 9, z: -3});
+  addPortal(builder, SANDSTONE, {width: 2, height: 2.8, shape: 'flat', door: LIT_GLASS, z: 1.5});
+  builder.mirrorX(() => {
+    builder.addSphere(SANDSTONE, {radius: 1.8, x: 1.8, y: 2.2, scale: [0.7, 1.1, 1]});
+    builder.addExtrusion(SANDSTONE, {outline: createArch({width: 1.6, height: 1.6}), depth: 5, x: 2, z: 3});
+    builder.addSphere(SANDSTONE, {radius: 1, x: 2, y: 0.8, z: 5.4, scale: [1, 0.85, 1]});
+  });
+  addSphinxHead(builder);
+  builder.addLight({radius: 12, x: 2, y: 4, z: 7});
+}
+
+export const luxorPyramid: Landmark = {
+  site: 'ground',
+  apron: 'plaza',
+  maxHiddenFraction: 0.1,
+  build(builder) {
+    builder.place({z: PYRAMID.z}, () => addGlassPyramid(builder));
+    builder.place({z: 10}, () => addSphinx(builder));
+    addPedestal(builder, SANDSTONE, {width: 2.6, height: 1.4, x: -9.5, z: 13});
+    addObelisk(builder, SANDSTONE, {width: 1.9, height: 13, x: -9.5, z: 13});
+  },
+};
