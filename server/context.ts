@@ -11,22 +11,32 @@ import type {Settings} from '@veduta/server/settings';
 import type {WeatherCache} from '@veduta/server/weather/weatherCache';
 import type {WeatherProvider} from '@veduta/server/weather/weatherProvider';
 
-/** The dependencies that an entry point injects. */
-export interface ServerServices {
+/** The injected dependencies that only routes use. */
+export interface ApiServices {
   atlas: Atlas;
-  clock: Clock;
-  /** Called once per job runner, and never by a process that only serves the API. */
-  createPainter: () => Promise<Painter>;
   purchaseVerifiers: readonly PurchaseVerifier[];
   weatherProvider: WeatherProvider;
 }
 
-/** Everything that routes and jobs depend on. */
-export interface ServerContext extends ServerServices {
+/** The dependencies that an entry point injects. A process calls only the factories that its `ROLE` needs. */
+export interface ServerServices {
+  clock: Clock;
+  createApiServices: () => Promise<ApiServices>;
+  /** Called once per job runner. */
+  createPainter: () => Promise<Painter>;
+}
+
+/** What every process has, whatever its role. */
+export interface ServerContext {
   settings: Settings;
   logger: Logger;
+  clock: Clock;
   database: Database;
   fileStore: FileStore;
+}
+
+/** What a process that serves the API has. */
+export interface ApiContext extends ServerContext, ApiServices {
   fileLinks: FileLinks;
   weatherCache: WeatherCache;
 }

@@ -4,17 +4,26 @@ import path from 'node:path';
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {systemClock} from '@veduta/domain/time';
 import type {Painter} from '@veduta/painter/host/painter';
+import type {ApiServices} from '@veduta/server/context';
 import {createLogger} from '@veduta/server/logger';
 import {runServerProcess} from '@veduta/server/processLifecycle';
 import {createPurchaseVerifiers} from '@veduta/server/purchases/createPurchaseVerifiers';
 import {getReleaseAssetPaths} from '@veduta/server/releaseAssets';
-import {parseSettings} from '@veduta/server/settings';
+import {parseSettings, type Settings} from '@veduta/server/settings';
 import {startServer} from '@veduta/server/startServer';
 import {createWeatherKitProvider} from '@veduta/server/weather/weatherKit/provider';
 import {parseWeatherKitSettings} from '@veduta/server/weather/weatherKit/settings';
 
 // The release entry point. It runs only as the bundle `lib/main.js` that `npm run build` writes.
 const {gazetteerPath, pageScriptPath} = getReleaseAssetPaths(path.dirname(import.meta.dirname));
+
+async function createApiServices(settings: Settings): Promise<ApiServices> {
+  return {
+    weatherProvider: createWeatherKitProvider(parseWeatherKitSettings(process.env), systemClock),
+    purchaseVerifiers: createPurchaseVerifiers(settings),
+    atlas: await loadAtlas(gazetteerPath),
+  };
+}
 
 async function createPainter(chromiumPath: string | undefined): Promise<Painter> {
   // Imported on demand, so that a process that only serves the API loads neither Playwright nor sharp.
@@ -24,12 +33,6 @@ async function createPainter(chromiumPath: string | undefined): Promise<Painter>
 
 await runServerProcess(async () => {
   const settings = parseSettings(process.env);
-  const services = {
-    clock: systemClock,
-    weatherProvider: createWeatherKitProvider(parseWeatherKitSettings(process.env), systemClock),
-    purchaseVerifiers: createPurchaseVerifiers(settings),
-    atlas: await loadAtlas(gazetteerPath),
-    createPainter: () => createPainter(settings.CHROMIUM_PATH),
-  };
+  const services = {clock: systemClock, createApiServices: () => createApiServices(settings), createPainter: () => createPainter(settings.CHROMIUM_PATH)};
   return startServer({settings, services, logger: createLogger(settings.LOG_LEVEL)});
 });

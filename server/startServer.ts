@@ -1,6 +1,6 @@
 import type {Logger} from 'pino';
 
-import type {ServerContext, ServerServices} from '@veduta/server/context';
+import type {ApiContext, ApiServices, ServerContext, ServerServices} from '@veduta/server/context';
 import {openDatabase} from '@veduta/server/database/database';
 import {migrateDatabase} from '@veduta/server/database/migrate';
 import {createFileLinks, loadFileLinkSecret} from '@veduta/server/files/fileLinks';
@@ -22,7 +22,7 @@ export interface ServerOptions {
   services: ServerServices;
   logger: Logger;
   /** Adds plugins, hooks and routes before the API's own routes are registered. */
-  extendApi?: (api: Api, context: ServerContext) => Promise<void> | void;
+  extendApi?: (api: Api, context: ApiContext) => Promise<void> | void;
 }
 
 export interface RunningServer {
@@ -32,11 +32,19 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+async function createApiContext(context: ServerContext, apiServices: ApiServices): Promise<ApiContext> {
+  const {settings, clock, database} = context;
+  const fileLinks = createFileLinks(await loadFileLinkSecret(database), settings.FILE_LINK_TTL_SECONDS, clock);
+  return {...context, ...apiServices, fileLinks, weatherCache: createWeatherCache(clock)};
+}
+
 /** The composition root: migrates the database, then starts the parts that `settings.ROLE` selects. */
 export async function startServer({settings, services, logger, extendApi}: ServerOptions): Promise<RunningServer> {
+  const apiServices = settings.ROLE === 'worker' ? null : await services.createApiServices();
   await migrateDatabase(settings.DATABASE_URL, logger);
   const fileStore = await openFileStore(settings);
   const database = openDatabase(settings, logger);
+  const context: ServerContext = {settings, logger, clock: services.clock, database, fileStore};
 
   const components: Stoppable[] = [];
   async function stopServer(): Promise<void> {
@@ -45,23 +53,21 @@ export async function startServer({settings, services, logger, extendApi}: Serve
   }
 
   try {
-    const fileLinks = createFileLinks(await loadFileLinkSecret(database), settings.FILE_LINK_TTL_SECONDS, services.clock);
-    const context: ServerContext = {...services, settings, logger, database, fileStore, fileLinks, weatherCache: createWeatherCache(services.clock)};
-
     if (settings.ROLE !== 'api') {
       for (const queueName of QUEUE_NAMES) {
-        components.push(await startRunner(context, queueName));
+        components.push(await startRunner(context, queueName, await services.createPainter()));
       }
     }
 
     const api = createApi(context);
     components.push({stop: () => api.close()});
-    await extendApi?.(api, context);
-    registerHealthRoute(api, context);
-    if (settings.ROLE !== 'worker') {
-      registerApiRoutes(api, context);
+    if (apiServices) {
+      const apiContext = await createApiContext(context, apiServices);
+      await extendApi?.(api, apiContext);
+      registerApiRoutes(api, apiContext);
       components.push(...startMaintenance(context));
     }
+    registerHealthRoute(api, context);
 
     const url = await startListening(api, settings);
     logger.info({role: settings.ROLE, url}, 'Server ready');

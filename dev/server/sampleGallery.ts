@@ -11,7 +11,7 @@ import type {SceneWeather} from '@veduta/domain/scene';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import type {ImageRequest} from '@veduta/domain/sceneRequest';
 import type {LocalDate} from '@veduta/domain/time';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
 import {enqueueScene} from '@veduta/server/scenes/acceptScene';
@@ -48,7 +48,7 @@ function getSampleTime(index: number, today: LocalDate, hour: number, timezone: 
 }
 
 /** `POST /dev/gallery` queues free, backdated image jobs, which the workers paint like any others. */
-export function registerSampleGalleryRoute(api: Api, context: ServerContext): void {
+export function registerSampleGalleryRoute(api: Api, context: ApiContext): void {
   const {atlas, clock, database} = context;
 
   api.post('/dev/gallery', {schema: {body: sampleGallerySchema}}, async ({body, deviceId}) => {

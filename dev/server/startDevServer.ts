@@ -44,11 +44,9 @@ export async function startDevServer({environment, painterMode = 'real', painter
     settings,
     logger: createLogger(settings.LOG_LEVEL),
     services: {
-      atlas: await loadAtlas(),
       clock,
+      createApiServices: async () => ({atlas: await loadAtlas(), weatherProvider: weather.provider, purchaseVerifiers: [storeSigner.verifier]}),
       createPainter: () => createSwitchablePainter(painterSwitch, () => createRealPainter(settings.CHROMIUM_PATH, painterScale)),
-      weatherProvider: weather.provider,
-      purchaseVerifiers: [storeSigner.verifier],
     },
     async extendApi(api, context) {
       await api.register(cors, {origin: LOOPBACK_ORIGIN, methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'], exposedHeaders: '*', maxAge: PREFLIGHT_CACHE_SECONDS});

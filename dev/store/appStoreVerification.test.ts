@@ -11,7 +11,7 @@ import {startTestServer} from '@veduta/server/testing/testServer';
 
 const clock = createTestClock();
 const signer = await createStoreSigner(clock);
-const server = await startTestServer({services: {clock, purchaseVerifiers: [signer.verifier]}});
+const server = await startTestServer({services: {clock}, apiServices: {purchaseVerifiers: [signer.verifier]}});
 afterAll(server.stop);
 
 let device;

@@ -12,7 +12,8 @@ import {startTestServer} from '@veduta/server/testing/testServer';
 
 const signer = await createStoreSigner(systemClock);
 const server = await startTestServer({
-  services: {clock: systemClock, purchaseVerifiers: [signer.verifier]},
+  services: {clock: systemClock},
+  apiServices: {purchaseVerifiers: [signer.verifier]},
   extendApi: (api, context) => registerStoreRoutes(api, context, signer),
 });
 afterAll(server.stop);

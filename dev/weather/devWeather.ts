@@ -2,7 +2,7 @@ import {buildSampleSnapshot} from '@veduta/dev/weather/sampleSnapshot';
 import {DEFAULT_WEATHER_CONTROLS, WEATHER_CONTROLS_PATH, weatherControlsSchema} from '@veduta/dev/weather/weatherControls';
 import {ApiError} from '@veduta/domain/apiError';
 import type {Clock} from '@veduta/domain/time';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import type {Api} from '@veduta/server/http/api';
 import {createWeatherKitProvider} from '@veduta/server/weather/weatherKit/provider';
 import {parseWeatherKitSettings, weatherKitSettingsSchema} from '@veduta/server/weather/weatherKit/settings';
@@ -11,7 +11,7 @@ import type {WeatherProvider} from '@veduta/server/weather/weatherProvider';
 export interface DevWeather {
   provider: WeatherProvider;
   /** Adds the routes that the dev panel calls. */
-  registerRoutes(api: Api, context: ServerContext): void;
+  registerRoutes(api: Api, context: ApiContext): void;
 }
 
 const PUBLIC_ROUTE = {config: {isPublic: true}};

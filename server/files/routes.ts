@@ -2,7 +2,7 @@ import parseRange from 'range-parser';
 import {z} from 'zod';
 
 import {ApiError} from '@veduta/domain/apiError';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import {type ByteRange, type FileKey, getContentType, STORED_FILE_NAMES} from '@veduta/server/files/fileStore';
 import type {Api} from '@veduta/server/http/api';
 
@@ -21,7 +21,7 @@ function parseByteRange(rangeHeader: string | undefined, fileSize: number): Byte
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-export function registerFileRoutes(api: Api, {fileLinks, fileStore, settings}: ServerContext): void {
+export function registerFileRoutes(api: Api, {fileLinks, fileStore, settings}: ApiContext): void {
   api.route({
     // Fastify's automatic HEAD route would read the whole file.
     method: ['GET', 'HEAD'],

@@ -1,4 +1,4 @@
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import {registerCreditRoutes} from '@veduta/server/credits/routes';
 import {registerDeviceRoutes} from '@veduta/server/devices/routes';
 import {registerFileRoutes} from '@veduta/server/files/routes';
@@ -8,7 +8,7 @@ import {registerSceneRoutes} from '@veduta/server/scenes/routes';
 import {registerPlaceRoutes} from '@veduta/server/places/routes';
 import {registerWeatherRoutes} from '@veduta/server/weather/routes';
 
-export function registerApiRoutes(api: Api, context: ServerContext): void {
+export function registerApiRoutes(api: Api, context: ApiContext): void {
   registerDeviceRoutes(api, context);
   registerSceneRoutes(api, context);
   registerCreditRoutes(api, context);

@@ -1,5 +1,6 @@
 import {run} from 'graphile-worker';
 
+import type {Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import type {Stoppable} from '@veduta/server/jobs/periodicTask';
 import {jobPayloadSchema, type QueueName} from '@veduta/server/jobs/queue';
@@ -7,10 +8,9 @@ import {createQueueLogger} from '@veduta/server/jobs/queueLogger';
 import {registerRunner} from '@veduta/server/jobs/runnerRegistry';
 import {runSceneJob} from '@veduta/server/jobs/sceneJob';
 
-/** Runs one queue's jobs, one at a time, on a painter of its own. */
-export async function startRunner(context: ServerContext, queueName: QueueName): Promise<Stoppable> {
+/** Runs one queue's jobs, one at a time, on `painter`, which it closes when it stops. */
+export async function startRunner(context: ServerContext, queueName: QueueName, painter: Painter): Promise<Stoppable> {
   const {database, logger} = context;
-  const painter = await context.createPainter();
   try {
     if (queueName === 'video' && !(await painter.canEncodeVideo())) {
       logger.warn('This Chromium has no H.264 encoder, so this worker takes no video jobs. Set CHROMIUM_PATH to Google Chrome.');

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {MAX_SEARCH_QUERY_LENGTH, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import type {Api} from '@veduta/server/http/api';
 import {languageParameterSchema, placeQuerySchema, resolvePlace} from '@veduta/server/places/placeQuery';
 
@@ -10,7 +10,7 @@ const searchQuerySchema = z.object({
   language: languageParameterSchema,
 });
 
-export function registerPlaceRoutes(api: Api, {atlas}: ServerContext): void {
+export function registerPlaceRoutes(api: Api, {atlas}: ApiContext): void {
   api.get(
     '/places',
     {schema: {operationId: 'searchPlaces', summary: 'Search towns by name', tags: ['places'], querystring: searchQuerySchema, response: {200: placeSearchSchema}}},

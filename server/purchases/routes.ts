@@ -2,7 +2,7 @@ import {secondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 
 import {purchaseRequestSchema, purchaseResponseSchema, restoreRequestSchema, restoreResponseSchema, type StoreProof, storeProofSchema} from '@veduta/domain/purchase';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
@@ -25,7 +25,7 @@ async function verifyProofs(verifiers: readonly PurchaseVerifier[], proofs: Stor
   return {purchases, storeAccountIds};
 }
 
-export function registerPurchaseRoutes(api: Api, {database, clock, settings, purchaseVerifiers}: ServerContext): void {
+export function registerPurchaseRoutes(api: Api, {database, clock, settings, purchaseVerifiers}: ApiContext): void {
   const tags = ['purchases'];
   const restoreLimit = createRateLimit(database, {name: 'restores per address', limit: settings.MAX_RESTORES_PER_ADDRESS_PER_HOUR, windowSeconds: secondsInHour});
 

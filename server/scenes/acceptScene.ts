@@ -3,7 +3,7 @@ import {sql} from 'drizzle-orm';
 
 import {ApiError} from '@veduta/domain/apiError';
 import type {SceneRequest} from '@veduta/domain/sceneRequest';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import {holdCredits} from '@veduta/server/credits/holds';
 import type {LockedWallet} from '@veduta/server/credits/wallet';
 import {checkJobCapacity} from '@veduta/server/jobs/capacity';
@@ -25,7 +25,7 @@ export async function enqueueScene({id: walletId, transaction, now}: LockedWalle
 }
 
 /** Writes the scene, its hold and its job in one transaction. A known `request.id` is answered before any other check, and never holds again. */
-export function acceptScene(context: ServerContext, walletId: string, request: SceneRequest): Promise<{scene: SceneSummary; isNew: boolean}> {
+export function acceptScene(context: ApiContext, walletId: string, request: SceneRequest): Promise<{scene: SceneSummary; isNew: boolean}> {
   return runWalletTransaction(context, walletId, async wallet => {
     // The wallet's lock does not cover two wallets that send the same id at the same time.
     await wallet.transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${request.id}, 0))`);

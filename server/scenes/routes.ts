@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {type Scene, sceneChangesSchema, sceneIdSchema, scenePageSchema, sceneSchema} from '@veduta/domain/scene';
 import {purgeRequestSchema, sceneRequestSchema} from '@veduta/domain/sceneRequest';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
 import {acceptScene} from '@veduta/server/scenes/acceptScene';
@@ -18,7 +18,7 @@ const tags = ['scenes'];
 const params = z.object({id: sceneIdSchema});
 const pageSizeSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
 
-export function registerSceneRoutes(api: Api, context: ServerContext): void {
+export function registerSceneRoutes(api: Api, context: ApiContext): void {
   const {database, fileLinks} = context;
   const buildResponse = (scene: SceneSummary): Scene => buildSceneResponse(scene, fileLinks);
 

@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
-import type {ServerServices} from '@veduta/server/context';
+import type {ApiServices, ServerServices} from '@veduta/server/context';
 import {dropDatabase} from '@veduta/server/database/provision';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {createLogger} from '@veduta/server/logger';
@@ -20,6 +20,7 @@ interface TestServerOptions {
   /** With the `DATABASE_URL` and `FILES_DIR` of another test server, the two form one deployment. */
   settings?: Partial<Settings>;
   services?: Partial<ServerServices>;
+  apiServices?: Partial<ApiServices>;
   extendApi?: ServerOptions['extendApi'];
 }
 
@@ -41,10 +42,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const server = await startServer({
     settings: {...parseSettings({DATABASE_URL: databaseUrl, FILES_DIR: filesDirectory, PORT: '0', DATABASE_POOL_SIZE: '8'}), ...options.settings},
     services: {
-      atlas,
       clock,
+      createApiServices: async () => ({atlas, purchaseVerifiers: [], ...options.apiServices}),
       createPainter: async () => painter,
-      purchaseVerifiers: [],
       ...options.services,
     },
     logger: createLogger('info', {write: line => logLines.push(line)}),

@@ -14,16 +14,24 @@ const weatherKit = await startFakeWeatherKit(clock);
 
 async function startWeatherServer(settings = {}) {
   const weatherProvider = createWeatherKitProvider(weatherKit.settings, clock, {weatherMs: 60_000, supplementMs: 60_000});
-  const testServer = await startTestServer({settings: {ROLE: 'api', ...settings}, services: {clock, weatherProvider}});
+  let weatherCache;
+  const testServer = await startTestServer({
+    settings: {ROLE: 'api', ...settings},
+    services: {clock},
+    apiServices: {weatherProvider},
+    extendApi(_api, context) {
+      weatherCache = context.weatherCache;
+    },
+  });
   const {client} = await testServer.createDevice();
-  return {...testServer, getWeather: params => client.get('/weather', {params})};
+  return {...testServer, weatherCache, getWeather: params => client.get('/weather', {params})};
 }
 
 const server = await startWeatherServer();
 
 beforeEach(() => {
   weatherKit.reset();
-  server.context.weatherCache.clear();
+  server.weatherCache.clear();
   clock.setTime('2027-04-14T10:00:00Z');
 });
 afterAll(() => Promise.all([server.stop(), weatherKit.stop()]));

@@ -4,7 +4,7 @@ import type {FastifyReply} from 'fastify';
 import type {PlaceQuery} from '@veduta/atlas/atlas';
 import {roundCoordinates} from '@veduta/domain/place';
 import {weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
-import type {ServerContext} from '@veduta/server/context';
+import type {ApiContext} from '@veduta/server/context';
 import type {Api} from '@veduta/server/http/api';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
 import {createRateLimit} from '@veduta/server/limits/rateLimit';
@@ -20,7 +20,7 @@ function sendCacheEntry(reply: FastifyReply, entry: WeatherCacheEntry): FastifyR
   return reply.type('application/json; charset=utf-8').send(entry.json);
 }
 
-export function registerWeatherRoutes(api: Api, {atlas, database, settings, weatherCache, weatherProvider}: ServerContext): void {
+export function registerWeatherRoutes(api: Api, {atlas, database, settings, weatherCache, weatherProvider}: ApiContext): void {
   // Apple meters calls, so cache misses are budgeted. Cache hits are not.
   const addressBudget = createRateLimit(database, {name: 'weather fetches per address', limit: settings.MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY, windowSeconds: secondsInDay});
   const totalBudget = createRateLimit(database, {name: 'weather fetches', limit: settings.MAX_WEATHER_FETCHES_PER_DAY, windowSeconds: secondsInDay});
