@@ -1,10 +1,14 @@
 export * as bangkok from '@veduta/painter/models/landmarks/bangkok';
 export * as beijing from '@veduta/painter/models/landmarks/beijing';
+export * as delhi from '@veduta/painter/models/landmarks/delhi';
+export * as dubai from '@veduta/painter/models/landmarks/dubai';
 export * as hongKong from '@veduta/painter/models/landmarks/hongKong';
 export * as jakarta from '@veduta/painter/models/landmarks/jakarta';
 export * as kualaLumpur from '@veduta/painter/models/landmarks/kualaLumpur';
 export * as kyoto from '@veduta/painter/models/landmarks/kyoto';
+export * as mumbai from '@veduta/painter/models/landmarks/mumbai';
 export * as osaka from '@veduta/painter/models/landmarks/osaka';
+export * as riyadh from '@veduta/painter/models/landmarks/riyadh';
 export * as seoul from '@veduta/painter/models/landmarks/seoul';
 export * as shanghai from '@veduta/painter/models/landmarks/shanghai';
 export * as singapore from '@veduta/painter/models/landmarks/singapore';

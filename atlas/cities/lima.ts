@@ -1,0 +1,35 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const lima: ListedCity = {
+  id: 'lima',
+  placeId: '3936456',
+  name: {en: 'Lima'},
+  country: 'PE',
+  terrain: {coast: true, river: false, lake: false, relief: 'flat'},
+  hasBeach: true,
+  houseKits: ['latinColonial', 'highRise'],
+  streetLife: ['minibus', 'yellowTaxi', 'tukTuk'],
+  landmarks: [
+    {
+      id: 'lima/cathedral',
+      name: {en: 'Lima Cathedral', es: 'Catedral de Lima', fr: 'Cathédrale de Lima', de: 'Kathedrale von Lima', it: 'Cattedrale di Lima', pt: 'Catedral de Lima'},
+    },
+    {
+      id: 'lima/laMarinaLighthouse',
+      name: {en: 'La Marina Lighthouse', es: 'Faro La Marina', fr: 'Phare de la Marine', de: 'Leuchtturm La Marina', it: 'Faro La Marina', pt: 'Farol La Marina'},
+    },
+    {id: 'lima/huacaPucllana', name: {en: 'Huaca Pucllana'}},
+  ],
+  neighborhoods: [
+    {name: 'Miraflores', lat: -12.122, lon: -77.03, character: 'waterfront'},
+    {name: 'Barranco', lat: -12.149, lon: -77.021, character: 'nightlife'},
+    {name: 'Centro Histórico', lat: -12.046, lon: -77.03, character: 'oldTown'},
+    {name: 'San Isidro', lat: -12.097, lon: -77.033, character: 'towers'},
+    {name: 'Pueblo Libre', lat: -12.076, lon: -77.064, character: 'oldTown'},
+    {name: 'Chorrillos', lat: -12.169, lon: -77.024, character: 'waterfront'},
+    {name: 'Magdalena del Mar', lat: -12.092, lon: -77.07, character: 'waterfront'},
+    {name: 'Jesús María', lat: -12.074, lon: -77.046, character: 'leafy'},
+    {name: 'Rímac', lat: -12.036, lon: -77.027, character: 'oldTown'},
+    {name: 'San Borja', lat: -12.101, lon: -76.996, character: 'leafy'},
+  ],
+};

@@ -1,0 +1,33 @@
+import type {ListedCity} from '@veduta/atlas/listedCity';
+
+export const marrakesh: ListedCity = {
+  id: 'marrakesh',
+  placeId: '2542997',
+  name: {en: 'Marrakesh', es: 'Marrakech', fr: 'Marrakech', de: 'Marrakesch', it: 'Marrakech', pt: 'Marraquexe'},
+  country: 'MA',
+  terrain: {coast: false, river: false, lake: false, relief: 'flat'},
+  houseKits: ['medina'],
+  streetLife: ['scooter', 'bicycle', 'yellowTaxi'],
+  landmarks: [
+    {
+      id: 'marrakesh/koutoubia',
+      name: {en: 'Koutoubia Mosque', es: 'Mezquita Kutubía', fr: 'Mosquée Koutoubia', de: 'Koutoubia-Moschee', it: 'Moschea della Kutubiyya', pt: 'Mesquita Cutubia'},
+    },
+    {id: 'marrakesh/jemaaElFna', name: {en: 'Jemaa el-Fna', es: 'Plaza de Yamaa el Fna', fr: 'Place Jemaa el-Fna', de: 'Djemaa el Fna'}},
+    {
+      id: 'marrakesh/menara',
+      name: {en: 'Menara Gardens', es: 'Jardines de la Menara', fr: 'Jardins de la Ménara', de: 'Menara-Garten', it: 'Giardini Menara', pt: 'Jardins da Menara'},
+    },
+  ],
+  neighborhoods: [
+    {name: 'Medina', lat: 31.628, lon: -7.987, character: 'oldTown'},
+    {name: 'Gueliz', lat: 31.636, lon: -8.011, character: 'nightlife'},
+    {name: 'Hivernage', lat: 31.622, lon: -8.009, character: 'nightlife'},
+    {name: 'Kasbah', lat: 31.615, lon: -7.989, character: 'oldTown'},
+    {name: 'Mellah', lat: 31.62, lon: -7.981, character: 'oldTown'},
+    {name: 'Palmeraie', lat: 31.672, lon: -7.971, character: 'leafy'},
+    {name: 'Majorelle', lat: 31.642, lon: -8.003, character: 'leafy'},
+    {name: 'Bab Doukkala', lat: 31.633, lon: -7.997, character: 'oldTown'},
+    {name: 'Agdal', lat: 31.597, lon: -7.988, character: 'leafy'},
+  ],
+};

@@ -1,0 +1,73 @@
+import {type Builder, createCircle, createRectangle, interpolatePoints, type Landmark, listPoints, mirrorPolygon, type Point3, type Surface} from '@veduta/painter/models/kit';
+import {
+  addBalustrade,
+  addBellStage,
+  addBlock,
+  addCupola,
+  addGableRoof,
+  addPinnacle,
+  addPortal,
+  addRange,
+  addUplights,
+  FLAGSTONES,
+  LIMESTONE,
+  LIT_GLASS,
+  STEEL,
+  TERRACOTTA,
+  WHITE_PAINT,
+  type WindowGridStyle,
+} from '@veduta/painter/models/parts';
+
+const FUNICULAR_RED: Surface = {color: 0xe5483c, material: 'neon', emission: 0.3};
+const WINDOWS: WindowGridStyle = {spacing: 2.2, storeyHeight: 4, fill: [0.4, 0.6], shape: 'round', glass: LIT_GLASS};
+
+const HILL = {height: 28, radius: 22, summitRadius: 8, cover: 'forest'} as const;
+const NAVE = {width: 6.4, depth: 11, height: 7};
+const UPPER_STATION: Point3 = [8, 1.4, 4.6];
+const LOWER_STATION: Point3 = [3, -22.4, 21];
+
+function addBasilica(builder: Builder): void {
+  addBlock(builder, WHITE_PAINT, {plan: createRectangle(NAVE.width, NAVE.depth), height: NAVE.height, windows: WINDOWS, z: -1});
+  addGableRoof(builder, TERRACOTTA, {...NAVE, height: 2.4, wall: WHITE_PAINT, y: NAVE.height, z: -1});
+  addRange(builder, WHITE_PAINT, {width: 12, depth: 9, height: 4.2, roof: TERRACOTTA, roofHeight: 2.4, isHipped: true, windows: WINDOWS, z: -0.6});
+}
+
+function addTowerFront(builder: Builder): void {
+  const gable = mirrorPolygon(listPoints([6.2, 0], [6.2, 5], [4.6, 5.4], [3.6, 7.4], [2.4, 8], [1.8, 9.6]));
+  builder.addExtrusion(WHITE_PAINT, {outline: gable, depth: 0.8});
+  builder.addBox(WHITE_PAINT, {width: 3.6, height: 11, depth: 3});
+  addBellStage(builder, WHITE_PAINT, {width: 3.2, height: 4, trim: WHITE_PAINT, y: 11});
+  addCupola(builder, WHITE_PAINT, {radius: 1.4, height: 1.8, shape: 'pointed', finial: 'cross', y: 15});
+  addPortal(builder, LIMESTONE, {width: 2.6, height: 4.2, z: 1.5});
+  builder.addClock({radius: 0.85, y: 8.4, z: 1.5});
+  builder.mirrorX(() => {
+    addPortal(builder, LIMESTONE, {width: 1.9, height: 3.2, x: 3.9, z: 0.4});
+    addPinnacle(builder, WHITE_PAINT, {height: 2, x: 5.8, y: 5});
+  });
+}
+
+function addCableway(builder: Builder): void {
+  for (const [x, y, z] of [UPPER_STATION, LOWER_STATION]) {
+    addRange(builder, WHITE_PAINT, {width: 3, depth: 2.6, height: 6, roof: TERRACOTTA, roofHeight: 1, windows: WINDOWS, x, y: y - 5.6, z});
+  }
+  const [x, y, z] = interpolatePoints(LOWER_STATION, UPPER_STATION, 0.5);
+  builder.addBeam(STEEL, {from: LOWER_STATION, to: UPPER_STATION, thickness: 0.16, z: 1.2});
+  addBlock(builder, FUNICULAR_RED, {plan: createRectangle(2, 2), height: 2, windows: {spacing: 0.8, fill: [0.8, 0.5], glass: LIT_GLASS}, x, y: y - 1.6, z: z + 1.8});
+}
+
+export const monserrate: Landmark = {
+  site: 'hilltop',
+  hill: HILL,
+  floodlight: 0xf4f4ff,
+  maxHiddenFraction: 0.35,
+  yaws: [0],
+  build(builder) {
+    const terrace = createCircle(HILL.summitRadius + 0.4, 12);
+    builder.addPrism(FLAGSTONES, {plan: terrace, height: 1.7, y: -1.5});
+    addBalustrade(builder, WHITE_PAINT, {plan: terrace, y: 0.2});
+    addBasilica(builder);
+    builder.place({z: 4.4}, () => addTowerFront(builder));
+    addCableway(builder);
+    addUplights(builder, {plan: createRectangle(12, 11), color: 0xf4f4ff});
+  },
+};

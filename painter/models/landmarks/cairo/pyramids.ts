@@ -1,0 +1,65 @@
+import {type Builder, createRectangle, createRoundedRectangle, type Landmark, liftPlan, listPoints, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {addPodium} from '@veduta/painter/models/parts';
+
+const CORE_STONE: Surface = {color: 0xe6bc78, material: 'stone'};
+const CASING_STONE: Surface = {color: 0xf6dca8, material: 'plaster'};
+const SPHINX_STONE: Surface = {color: 0xd8a464, material: 'plaster'};
+const DESERT_SAND: Surface = {color: 0xf2dcac, material: 'sand'};
+
+const COURSE_HEIGHT = 0.7;
+const KHUFU = {width: 22, height: 17.5, x: 8.5, z: -3.5};
+const KHAFRE = {width: 17, height: 15.4, x: -11.5, z: -6};
+const MENKAURE = {width: 9.6, height: 7.7, x: -14.6, z: 9};
+const QUEEN = {width: 3.4, height: 2.8};
+/** The fraction of Khafre's height that keeps its smooth casing. */
+const CASING_FRACTION = 0.28;
+
+function addPyramid(builder: Builder, options: Pose & {width: number; height: number}): void {
+  const stepCount = Math.round(options.height / COURSE_HEIGHT);
+  const topWidth = options.width / stepCount;
+  addPodium(builder, CORE_STONE, {...options, plan: createRectangle(topWidth, topWidth), stepCount, treadDepth: topWidth / 2});
+}
+
+function addCasingCap(builder: Builder): void {
+  const width = KHAFRE.width * CASING_FRACTION + 1;
+  const rings = listPoints([KHAFRE.height * (1 - CASING_FRACTION), 0], [KHAFRE.height + 0.9, width / 2]);
+  builder.addLoft(CASING_STONE, {plan: createRectangle(width, width), rings, x: KHAFRE.x, z: KHAFRE.z});
+}
+
+function addSphinxHead(builder: Builder): void {
+  const headdressRows = listPoints([-1.3, 3.9], [-0.7, 4.3], [-0.1, 3.9], [0.5, 3.4], [1.1, 2.8], [1.6, 1.7]);
+  const sections = headdressRows.map(([y, width]) => liftPlan(createRectangle(width, 1.7, 0.4), y));
+  builder.addSkin(row => shadeSurface(SPHINX_STONE, row % 2 === 0 ? 1.05 : 0.8), {sections, z: -0.4});
+  builder.addSphere(shadeSurface(SPHINX_STONE, 1.08), {radius: 1.25, z: 0.4, scale: [0.85, 1, 0.8]});
+  builder.addFeature(() => {
+    const carving = shadeSurface(SPHINX_STONE, 0.5);
+    builder.mirrorX(() => builder.addBox(carving, {width: 0.42, height: 0.16, depth: 0.2, x: 0.42, y: 0.2, z: 1.25}));
+    builder.addBox(carving, {width: 0.6, height: 0.1, depth: 0.2, y: -0.6, z: 1.22});
+  });
+}
+
+function addSphinx(builder: Builder): void {
+  builder.addLoft(SPHINX_STONE, {plan: createRoundedRectangle(3.4, 7.4, 1.2), rings: listPoints([0, 0], [1.8, 0.1], [2.6, 0.7]), z: -1.6});
+  builder.addCylinder(SPHINX_STONE, {radius: 1.8, topRadius: 1.1, height: 3.8, z: 0.8});
+  builder.mirrorX(() => {
+    builder.addLoft(SPHINX_STONE, {plan: createRoundedRectangle(1.2, 5, 0.5), rings: listPoints([0, 0], [1, 0], [1.3, 0.25]), x: 1.25, z: 3.2});
+    builder.addSphere(SPHINX_STONE, {radius: 1.2, x: 1.5, y: 1, z: -3.6, scale: [0.7, 1, 1.4]});
+  });
+  builder.place({y: 4.7, z: 1.2}, () => addSphinxHead(builder));
+  builder.addLight({radius: 10, y: 2, z: 6});
+}
+
+export const pyramids: Landmark = {
+  site: 'ground',
+  floodlight: 0xffc070,
+  maxHiddenFraction: 0.08,
+  yaws: [0],
+  build(builder) {
+    builder.addLoft(DESERT_SAND, {plan: createRoundedRectangle(42, 31, 2), rings: listPoints([0, 0], [0.35, 0.5])});
+    for (const pyramid of [KHUFU, KHAFRE, MENKAURE]) addPyramid(builder, pyramid);
+    addCasingCap(builder);
+    builder.repeatAlong({length: 12, count: 3, x: 14, z: 12}, () => addPyramid(builder, QUEEN));
+    builder.place({x: -4.6, z: 9.4, yaw: 15, scale: 1.05}, () => addSphinx(builder));
+    builder.addLight({radius: 20, x: 9, y: 3, z: 11});
+  },
+};
