@@ -20,6 +20,7 @@ import {addFlyers} from '@veduta/painter/compose/sky/flyers';
 import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
 import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
 import {addStreetWorks} from '@veduta/painter/compose/streets/streetWorks';
+import {cutSideCanals} from '@veduta/painter/compose/terrain/sideCanals';
 import {createTopography} from '@veduta/painter/compose/terrain/topography';
 import {traceGround} from '@veduta/painter/compose/terrain/traceGround';
 import {addTerraceStairs, addTownWall} from '@veduta/painter/compose/terrain/walls';
@@ -39,7 +40,8 @@ export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'>;
 /** Fixes the sights first, then the land around them, then the streets between them. */
 function createDraft({brief, town, camera, random}: StagingInput): Draft {
   const projection = createProjection(camera);
-  const site = chooseSite({town, subjects: castSubjects(town, brief.seed, camera), random}, brief.seed, projection);
+  const chosenSite = chooseSite({town, subjects: castSubjects(town, brief.seed, camera), random}, brief.seed, projection);
+  const site = town.hasCanals && chosenSite.plan.crossings.length > 0 ? cutSideCanals(chosenSite, projection) : chosenSite;
   const topography = createTopography(site, town);
   return new Draft(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);
 }

@@ -112,11 +112,11 @@ export function addBoats(draft: Draft): void {
   const schedule = new MoverSchedule();
   const fleet = listFleet(draft);
   const cruiser = site.plan.waterType === 'pond' ? undefined : fleet.find(id => tryAddCruisingBoats(draft, id, schedule));
-  const moored: PropId[] = [...fleet.filter(id => id !== cruiser), 'rowingBoat'];
+  const moored: PropId[] = [...fleet.filter(id => id !== cruiser || town.transport.isCarFree), 'rowingBoat'];
   const moorings: Point2[] = [];
   // The near bank hides the water under it.
   const isInView = ([x, z]: Point2): boolean => topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0;
   scatterIn(random, WHOLE_LAND, 160, point => getWaterDepth(draft, point) > 1.2 && isInView(point) && moorings.push(point) > 0);
-  const mooredCount = (site.plan.waterType === 'open' || site.plan.crossings.length > 0 ? 3 : 2) * town.richness + (town.character === 'waterfront' ? 3 : 0);
+  const mooredCount = (site.plan.waterType === 'open' || site.plan.crossings.length > 0 ? 3 : 2) * town.richness + (town.character === 'waterfront' || town.hasCanals ? 3 : 0);
   for (let index = 0; index < mooredCount; index++) addMooredBoat(draft, moored[index % moored.length], schedule, moorings);
 }

@@ -29,6 +29,10 @@ export function isFadingInStill({points, isClosed, copyCount, offset}: PathMotio
   return !isClosed && offset > 0 && Math.min(offset, 1 - offset) * spacing < PATH_FADE_DISTANCE;
 }
 
+function areTouching(discs: readonly Disc[], others: readonly Disc[]): boolean {
+  return discs.some(disc => others.some(other => (disc.x - other.x) ** 2 + (disc.z - other.z) ** 2 < (disc.radius + other.radius) ** 2));
+}
+
 /** Knows where its movers are throughout the loop, so that no two ever meet. */
 export class MoverSchedule {
   private readonly discsByPhase: Disc[][] = sampleRange(PHASE_COUNT, () => []);
@@ -40,10 +44,13 @@ export class MoverSchedule {
     const radius = (breadth / 2) * mover.scale + SAFETY_MARGIN;
     const reserved: Disc[][] = [];
     for (const others of this.discsByPhase) {
-      const discs = getPoses(reserved.length / PHASE_COUNT).flatMap(({x, z, yaw}) =>
-        offsets.map(offset => ({x: x + offset * getCosine(yaw), z: z - offset * getSine(yaw), radius})),
-      );
-      if (discs.some(disc => others.some(other => (disc.x - other.x) ** 2 + (disc.z - other.z) ** 2 < (disc.radius + other.radius) ** 2))) return false;
+      const discs: Disc[] = [];
+      for (const {x, z, yaw} of getPoses(reserved.length / PHASE_COUNT)) {
+        const copy = offsets.map(offset => ({x: x + offset * getCosine(yaw), z: z - offset * getSine(yaw), radius}));
+        // A path may cross itself, so a mover's own copies can meet too.
+        if (areTouching(copy, others) || areTouching(copy, discs)) return false;
+        discs.push(...copy);
+      }
       reserved.push(discs);
     }
     reserved.forEach((discs, phaseIndex) => this.discsByPhase[phaseIndex].push(...discs));

@@ -15,12 +15,12 @@ import {
 } from '@veduta/painter/compose/plans/inlandPlans';
 import type {DrawPlan} from '@veduta/painter/compose/plans/plan';
 import {drawBend, drawEmbankment, drawFrontBend, drawIsland, drawMeander, drawRiverRoundabout, drawRiverside} from '@veduta/painter/compose/plans/riverPlans';
-import {drawBackSpan, drawBaySpan, drawCornerSpans, drawFrontSpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
+import {drawBackSpan, drawBaySpan, drawCornerSpans, drawFrontSpan, drawGatewaySpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {hasRailways} from '@veduta/painter/compose/town/transport';
 
 /** By the number of landmark bridges, from one. */
-const SPAN_PLANS = [[drawFrontSpan, drawCornerSpans, drawBaySpan, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
+const SPAN_PLANS = [[drawFrontSpan, drawGatewaySpan, drawCornerSpans, drawBaySpan, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
 const RIVER_PLANS = [drawRiverside, drawIsland, drawBend, drawEmbankment, drawRiverRoundabout, drawMeander, drawFrontBend];
 const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawFrontBend, drawCanalBranch, drawIsland];
 const COAST_PLANS = [drawBay, drawSeafront, drawHarbour, drawPeninsula, drawCove, drawHeadland];

@@ -35,6 +35,10 @@ export interface Plan {
   lots: Point2[];
   /** The streets are drawn around the first lot, so its sight must stay centred on it. */
   isLeadCentered: boolean;
+  /** The way that the sight on the first lot should face. */
+  leadYaw: number;
+  /** The camera is not quite on the diagonal, so a few plans work only one way round. Mirroring them exchanges their lots. */
+  isMirrorable: boolean;
   /** One for each span among the subjects, in their order. */
   crossings: Crossing[];
   /** Each lies within the one before it. */
@@ -64,6 +68,8 @@ export function createPlan(parts: Partial<Plan> & Pick<Plan, 'lots'>): Plan {
     channels: [],
     streets: [],
     isLeadCentered: false,
+    leadYaw: 0,
+    isMirrorable: true,
     crossings: [],
     terraces: [],
     parks: [],
@@ -116,6 +122,7 @@ function mapPlan(plan: Plan, mapPoint: (point: Point2) => Point2, mapField: (fie
 
 /** Exchanges left and right by swapping x and z. Models and light are never mirrored. */
 export function mirrorPlan(plan: Plan): Plan {
+  if (!plan.isMirrorable) return {...plan, lots: plan.lots.toReversed()};
   const mirrored = mapPlan(
     plan,
     ([x, z]) => [z, x],
@@ -123,6 +130,7 @@ export function mirrorPlan(plan: Plan): Plan {
   );
   return {
     ...mirrored,
+    leadYaw: 90 - plan.leadYaw,
     crossings: mirrored.crossings.map(crossing => ({...crossing, yaw: 90 - crossing.yaw})),
     railway: mirrored.railway && {...mirrored.railway, yaw: 90 - (mirrored.railway.yaw ?? 0)},
     parks: mirrored.parks.map(park => ({...park, width: park.depth, depth: park.width})),

@@ -1,4 +1,4 @@
-import {createBoxField, type Field, toPlanPoint, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field, intersectRounded, toPlanPoint, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {createSideField, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createLineAlongX, createLineAlongZ, createPlan, type Crossing, OFF_LAND, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
 import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
@@ -101,6 +101,27 @@ export function drawBackSpan(context: PlanContext): Plan {
   const bridge = createBridgeSection(size, context.random.nextBetween(-16, -8));
   const mouth = {z: 50, x: context.random.nextBetween(22, 28), width: getNarrowWidth(context) + 6};
   return createStrait([bridge], [mouth, {z: -64, x: 26, width: 30}], listPoints([-28, -32], [-27, 24]));
+}
+
+/** One bridge at the head of a channel that flows towards the camera, between the other two sights. */
+export function drawGatewaySpan(context: PlanContext): Plan {
+  const {random} = context;
+  const [{waterWidth, reach}] = listSpanSizes(context);
+  const bridge = {x: Math.max(-13, reach - 46), z: random.nextBetween(-23, -19), yaw: OBLIQUE_SPAN_YAW};
+  const [basinX, basinZ] = toPlanPoint(bridge, 0, 18 - 100);
+  const getBasinDistance = createBoxField({x: basinX, z: basinZ, yaw: bridge.yaw, width: waterWidth, depth: 200, cornerRadius: 12});
+  const channel = roundCorners([toPlanPoint(bridge, 0, -OFF_LAND), toPlanPoint(bridge, 0, 22), [12, 28], [random.nextBetween(12, 24), OFF_LAND]], 14);
+  const getChannelDistance = createChannelField(channel, getNarrowWidth(context) / 2);
+  return createPlan({
+    water: (x, z) => -intersectRounded(-getBasinDistance(x, z), -getChannelDistance(x, z), 6),
+    waterType: 'river',
+    channels: [channel],
+    reclaimableWidth: RECLAIMABLE_WIDTH,
+    streets: [[toPlanPoint(bridge, -OFF_LAND, 0), toPlanPoint(bridge, OFF_LAND, 0)]],
+    crossings: [{center: [bridge.x, bridge.z], yaw: bridge.yaw}],
+    lots: listPoints([-25, 28], [34, -6]),
+    isMirrorable: false,
+  });
 }
 
 /** Two or three bridges, one behind the other. */

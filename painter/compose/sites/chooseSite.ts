@@ -16,14 +16,13 @@ export interface Site extends Arrangement {
 }
 
 /** A subject that has to shrink below this fraction of its ideal scale is too small. */
-const MIN_GOOD_SCALE_FRACTION = 0.74;
+const MIN_GOOD_SCALE_FRACTION = 0.77;
 const MAX_GOOD_OCCLUSION = 0.1;
 /** Allows for a road along the shore. */
 const MAX_GOOD_WATERFRONT_DISTANCE = 14;
 const USUAL_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 12;
-/** A seed that cannot have its own plan takes that of a distant seed, so that pictures in a row still differ. */
-const FALLBACK_STRIDE = 11;
+const OWN_PLAN_BONUS = 35;
 
 function isGoodSite({plan, placements, isValid}: Site): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
@@ -51,13 +50,16 @@ function draftSite(context: PlanContext, variant: number, projection: Projection
 
 /** Uses the plan that `seed` selects if the subjects fit it well, and otherwise the best of a few. */
 export function chooseSite(context: PlanContext, seed: number, projection: Projection): Site {
+  // The fallbacks are the plans of the most distant seeds in the cycle, so that pictures in a row still differ.
+  const planCount = listPlans(context.town).length;
+  const offsets = [0, planCount, planCount + 2];
   const drafts: Site[] = [];
   while (drafts.length < (drafts.some(draft => draft.isValid) ? USUAL_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT)) {
-    const draft = draftSite(context, seed + drafts.length * FALLBACK_STRIDE, projection);
+    const draft = draftSite(context, seed + (offsets.at(drafts.length) ?? drafts.length), projection);
     if (isGoodSite(draft)) return draft;
     drafts.push(draft);
   }
   const validDrafts = drafts.filter(draft => draft.isValid);
   // The seed's own plan wins unless another is clearly better.
-  return findCheapest(validDrafts.length > 0 ? validDrafts : drafts, draft => draft.cost - (draft === drafts[0] ? 15 : 0)) ?? drafts[0];
+  return findCheapest(validDrafts.length > 0 ? validDrafts : drafts, draft => draft.cost - (draft === drafts[0] ? OWN_PLAN_BONUS : 0)) ?? drafts[0];
 }

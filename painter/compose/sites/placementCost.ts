@@ -24,6 +24,7 @@ const BACK_EDGE_END = 32;
 const BACKDROP_OVERHANG = 8;
 const WATER_MARGIN = 0.8;
 const BROADSIDE_YAW = 35;
+const SIDE_WATER_PENALTY = 9;
 const MIN_GAP = 2;
 const STREET_MARGIN = ROAD.width / 2 + 1.1;
 /** Sights that are nearer than this in the picture, from centre to centre, read as one. */
@@ -69,11 +70,12 @@ function getStreetCost({getDistance}: Placement, {streetPoints, plan}: SiteConte
   return intrusion > 0 ? weight * (14 + Math.min(intrusion, 8)) : 0;
 }
 
-/** The distance from the middle of a subject's front to the water. */
+/** The distance from the middle of a subject's front to the water. Water along another side counts as further away. */
 export function getWaterfrontDistance({footprint, silhouette}: Placement, {water}: Plan): number {
   const frontX = footprint.x + (getSine(silhouette.yaw) * footprint.width) / 2;
   const frontZ = footprint.z + (getCosine(silhouette.yaw) * footprint.depth) / 2;
-  return water(frontX, frontZ);
+  const sideDistance = Math.max(0, water(footprint.x, footprint.z) - (footprint.width + footprint.depth) / 4);
+  return Math.min(water(frontX, frontZ), sideDistance + SIDE_WATER_PENALTY);
 }
 
 function getWaterfrontCost(placement: Placement, plan: Plan): number {
@@ -98,19 +100,20 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
   const {plan} = context;
   if (subject.landmark.site === 'span') return 0;
   const shrinkage = 1 - scale / subject.idealScale;
-  let cost = 50 * shrinkage + 220 * shrinkage ** 2 + getStreetCost(placement, context);
+  let cost = 50 * shrinkage + 160 * shrinkage ** 2 + 500 * shrinkage ** 3 + getStreetCost(placement, context);
   cost += 0.5 * Math.max(0, context.getReliefHeight(footprint.x, footprint.z - footprint.depth / 2));
   if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? 3 : 0.35);
   if (subject.landmark.site === 'waterfront') cost += getWaterfrontCost(placement, plan);
   if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += 12;
   if (subject.landmark.site === 'backdrop') return cost + 60 * shrinkage + 1.2 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - BROADSIDE_YAW);
   // At yaw 0 the front is in the sun.
-  return silhouette.yaw === 0 ? cost : cost + 2.5;
+  const preferredYaw = lot === plan.lots[0] ? plan.leadYaw : 0;
+  return silhouette.yaw === preferredYaw ? cost : cost + 3;
 }
 
 /** Returns how much of `target` is lost behind `occluder`. A town may cover a mountain's foot, and a bridge is mostly air. */
 export function getOcclusion(target: Placement, occluder: Placement): number {
-  const targetWeight = {backdrop: 0.35, hilltop: 0.6, span: 1, ground: 1, waterfront: 1}[target.subject.landmark.site];
+  const targetWeight = {backdrop: 0.35, hilltop: 0.6, span: 1.4, ground: 1, waterfront: 1}[target.subject.landmark.site];
   return getHiddenFraction(target, occluder) * targetWeight * (occluder.subject.landmark.site === 'span' ? 0.7 : 1);
 }
 

@@ -48,8 +48,8 @@ const LEADING_SPAN_WATER_WIDTH = 56;
 /** Nearly broadside to the camera, but not so nearly that a bridge's towers are seen edge-on. */
 export const OBLIQUE_SPAN_YAW = 16;
 const SPAN_YAWS = [0, OBLIQUE_SPAN_YAW, 90 - OBLIQUE_SPAN_YAW, 90];
-/** Indices into the sights, so that the best known leads most often. */
-const LEAD_ROTATION = [0, 0, 1, 0, 2];
+/** Indices into the sights, so that the best known leads most often. Its length shares no factor with the number of plans. */
+const LEAD_ROTATION = [0, 0, 1, 0, 2, 0, 0, 1, 0, 0, 2];
 
 function fitSpan({length: [minLength, maxLength]}: SpanLandmark, waterWidth: number): {scale: number; spanLength: number} {
   const scale = Math.min(1.35, waterWidth / clamp(waterWidth, minLength, maxLength));
