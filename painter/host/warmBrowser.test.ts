@@ -22,7 +22,7 @@ const SLOW_ENCODER_SCRIPT = `{
 const BLANK_AFTER_FIRST_IMAGE_SCRIPT = `{
   const {toDataURL} = HTMLCanvasElement.prototype;
   HTMLCanvasElement.prototype.toDataURL = function (...values) {
-    WebGL2RenderingContext.prototype.readPixels = () => {};
+    WebGL2RenderingContext.prototype.drawArraysInstanced = () => {};
     return toDataURL.apply(this, values);
   };
 }`;
@@ -90,7 +90,7 @@ describe('aborting a job whose browser is frozen', () => {
   });
 });
 
-it('fails a job alone when its pixels never arrive', async () => {
+it('fails a job alone when Chromium draws nothing', async () => {
   painter = await createSmallPainter({scriptPrefix: BLANK_AFTER_FIRST_IMAGE_SCRIPT});
   await expectPicture();
 

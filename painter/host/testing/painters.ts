@@ -4,6 +4,6 @@ import {createChromiumPainter} from '@veduta/painter/host/chromiumPainter';
 export const NEVER_ABORTED = new AbortController().signal;
 
 /** Launches a painter at a tenth of the size. `scriptPrefix` runs in the page first, to inject a fault. */
-export async function createSmallPainter({scriptPrefix = '', scale = 0.1} = {}) {
-  return createChromiumPainter({pageScript: `${scriptPrefix};${await buildPageScript()}`, chromiumPath: process.env.CHROMIUM_PATH, scale});
+export async function createSmallPainter({scriptPrefix = ''} = {}) {
+  return createChromiumPainter({pageScript: `${scriptPrefix};${await buildPageScript()}`, chromiumPath: process.env.CHROMIUM_PATH, scale: 0.1});
 }
