@@ -10,6 +10,7 @@ import {
   type Polygon,
   type Pose,
   sampleRange,
+  scaleVector,
   shadeSurface,
   type Surface,
   type SurfacePattern,
@@ -65,7 +66,8 @@ export function addShell(builder: Builder, surface: Surface, options: ShellOptio
     builder.mirrorX(() => {
       addParametricSurface(builder, row => ribShades[row % 2], {getPoint, columnCount: 8, edge: surface});
       if (!glass) return;
-      const mouth = sampleRange(9, alongRib => getPoint(0.84, alongRib));
+      // The glass is slightly smaller than the vault, so that its edge does not break through.
+      const mouth = sampleRange(9, alongRib => scaleVector(getPoint(0.84, alongRib), 0.985));
       builder.addSkin(glass, {sections: [mouth, mouth.map(([x, y, z]): Point3 => [0, y, z + x * 0.4])], isOpen: true});
     }),
   );

@@ -33,12 +33,12 @@ import {
 
 const PORTLAND_STONE: Surface = {color: 0xeee6d4, material: 'stone'};
 const SHADED_STONE = shadeSurface(PORTLAND_STONE, 0.62);
-const DOME_COPPER: Surface = {color: 0xb07850, material: 'roof'};
+const DOME_COPPER: Surface = {color: 0x9c7458, material: 'roof'};
 const GREY_ROOF: Surface = {color: 0x98a4ac, material: 'roof'};
 const WINDOWS: WindowGridStyle = {spacing: 1.9, storeyHeight: 3.4, fill: [0.42, 0.62], frame: MARBLE, hasBars: true};
 
-const TERRACE = {width: 31, depth: 29, height: 2};
-const GALLERIES = {width: 25, depth: 10, height: 8, z: -1};
+const TERRACE = {width: 35, depth: 29, height: 2};
+const GALLERIES = {width: 30, depth: 10, height: 8, z: -1};
 const PORTICO = {width: 13, depth: 3, columnHeight: 7, floorHeight: 1, z: 4};
 const APSE = {radius: 8, z: -5};
 
@@ -62,11 +62,11 @@ function addAtrium(builder: Builder): void {
   const getPoint = (rise: number, turn: number): Point3 => {
     const radius = (APSE.radius - 0.6) * (1 - rise * 0.98);
     const angle = turn * FULL_TURN_DEGREES;
-    return [radius * getSine(angle), 3 * getSine(rise * 90) + 0.5 * (1 - rise) * getCosine(angle * 7), radius * getCosine(angle)];
+    return [radius * getSine(angle), 2.2 * getSine(rise * 90) + 0.5 * (1 - rise) * getCosine(angle * 7), radius * getCosine(angle)];
   };
   addBlock(builder, PORTLAND_STONE, {plan: createCircle(APSE.radius, 18), height: GALLERIES.height + 0.2, cornice: MARBLE, windows: WINDOWS});
-  builder.addCylinder(LIT_GLASS, {radius: APSE.radius - 1.4, height: 2.4, y: GALLERIES.height});
-  addParametricSurface(builder, row => (row < 5 ? DOME_COPPER : LIT_GLASS), {getPoint, rowCount: 7, columnCount: 42, y: GALLERIES.height + 2.4});
+  builder.addCylinder(LIT_GLASS, {radius: APSE.radius - 1.4, height: 1.6, y: GALLERIES.height});
+  addParametricSurface(builder, row => (row < 5 ? DOME_COPPER : LIT_GLASS), {getPoint, rowCount: 7, columnCount: 42, y: GALLERIES.height + 1.8});
 }
 
 function addCenotaph(builder: Builder): void {
@@ -77,6 +77,7 @@ function addCenotaph(builder: Builder): void {
 
 export const warMemorialMuseum: Landmark = {
   site: 'ground',
+  yaws: [0],
   floodlight: 0xffe4c0,
   build(builder) {
     const plan = createRoundedRectangle(TERRACE.width, TERRACE.depth, 7);

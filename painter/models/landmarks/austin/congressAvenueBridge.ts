@@ -17,14 +17,15 @@ import {
 import {addDeck, addPier, TIMBER} from '@veduta/painter/models/parts';
 
 const PALE_CONCRETE: Surface = {color: 0xeadfc8, material: 'concrete'};
-const BAT_FUR: Surface = {color: 0x4c3c48, material: 'metal', floodlight: 0xffd0b0};
+/** It glows faintly, so that the colony still shows after dark. */
+const BAT_FUR: Surface = {color: 0x64505c, material: 'neon', emission: 0.8};
 const SHIRT_COLORS: readonly Color[] = [0xd86c28, 0xf8f0e0, 0x4878c0, 0xe8485a, 0xf6c23e];
 
 const ARCH_SPACING = 12;
 const SPRINGING_HEIGHT = -2;
 /** A bat with spread, scalloped wings, 2 wide. */
 const BAT_OUTLINE = mirrorPolygon(listPoints([0, -0.42], [0.2, -0.12], [0.42, -0.22], [0.6, 0.02], [1, -0.02], [0.55, 0.46], [0.16, 0.16], [0.12, 0.4], [0, 0.28]));
-const BAT_COUNT = 64;
+const BAT_COUNT = 44;
 /** The colony's path from under the deck into the sky, with x as a fraction of the bridge's length. */
 const FLIGHT_PATH = smoothCurve(listPoints([-0.26, 3, 5], [-0.08, 9, 5], [-0.06, 15, 1], [0.1, 20, -2], [0.34, 24, -3]), BAT_COUNT / 4);
 
@@ -54,7 +55,7 @@ function addBats(builder: Builder, length: number): void {
     const spread = interpolate(1.2, 4.6, index / BAT_COUNT) * random.nextBetween(0.5, 1);
     const angle = index * GOLDEN_ANGLE_DEGREES;
     const position = {x: lengthFraction * length + spread * getCosine(angle) * 1.4, y: y + spread * getSine(angle), z};
-    builder.addExtrusion(BAT_FUR, {...position, outline: BAT_OUTLINE, depth: 0.08, yaw: 25, roll: random.nextBetween(-30, 30), scale: random.nextBetween(0.8, 1.5)});
+    builder.addExtrusion(BAT_FUR, {...position, outline: BAT_OUTLINE, depth: 0.08, yaw: 25, roll: random.nextBetween(-30, 30), scale: interpolate(0.7, 1.8, index / BAT_COUNT)});
   });
 }
 

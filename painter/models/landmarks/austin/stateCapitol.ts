@@ -20,16 +20,16 @@ import {
   WHITE_PAINT,
 } from '@veduta/painter/models/parts';
 
-const SUNSET_GRANITE: Surface = {color: 0xdca488, material: 'stone'};
-const PALE_GRANITE: Surface = {color: 0xecc0a4, material: 'stone', floodlight: 0xfff0d8};
+const SUNSET_GRANITE: Surface = {color: 0xecb498, material: 'stone'};
+const PALE_GRANITE: Surface = {color: 0xf8d0b4, material: 'stone', floodlight: 0xfff0d8};
 const COPPER_ROOF: Surface = {color: 0x8ca098, material: 'roof'};
 const TEXAS_FLAG: FlagPattern = [
   [0x2c3c7c, 0xffffff, 0xffffff],
   [0x2c3c7c, 0xd0303c, 0xd0303c],
 ];
 
-const WINGS = {width: 28, depth: 8.6, height: 8.8};
-const END_PAVILION = {width: 5.6, depth: 12, height: 9.4, x: 14.2};
+const WINGS = {width: 24, depth: 8.6, height: 8.8};
+const END_PAVILION = {width: 5.6, depth: 12, height: 9.4, x: 12.6};
 const CENTER = {width: 12.4, depth: 14, height: 12};
 const DRUM = {radius: 5, height: 11, columnCount: 20, y: 13.4};
 const DOME = {radius: 4.2, height: 7};
@@ -73,6 +73,6 @@ export const stateCapitol: Landmark = {
     builder.addCylinder(SUNSET_GRANITE, {radius: 6, height: DRUM.y, sides: 8});
     addCapitolDrum(builder, PALE_GRANITE, DRUM);
     builder.place({y: DRUM.y + DRUM.height}, () => addLibertyDome(builder));
-    addUplights(builder, {plan: createRectangle(34, CENTER.depth)});
+    addUplights(builder, {plan: createRectangle(31, CENTER.depth)});
   },
 };

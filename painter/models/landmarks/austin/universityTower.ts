@@ -20,7 +20,7 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const BURNT_ORANGE: Color = 0xff6010;
+const BURNT_ORANGE: Color = 0xf07c08;
 const SHAFT_STONE: Surface = {...LIMESTONE, floodlight: BURNT_ORANGE};
 const BRONZE_SPANDRELS: Surface = {color: 0x9c7850, material: 'plaster', floodlight: BURNT_ORANGE};
 const WINDOWS: WindowGridStyle = {spacing: 1.9, storeyHeight: 3.2, frame: PALE_STONE, hasBars: true};

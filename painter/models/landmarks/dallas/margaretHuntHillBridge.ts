@@ -28,7 +28,7 @@ export const margaretHuntHillBridge: Landmark = {
   site: 'span',
   length: [40, 62],
   deck: {height: 2.6, width: 6.4},
-  floodlight: 0xf0f4ff,
+  floodlight: 0xa8b0d0,
   build(builder, span) {
     addDeck(builder, WHITE_STEEL, span);
     builder.addTube(WHITE_STEEL, {path: sampleRange(41, fraction => getArchPoint(fraction * 2 - 1)), radii: [1.1, 0.75, 1.1]});

@@ -1,9 +1,9 @@
 import {type Builder, createRectangle, type Landmark, type Surface} from '@veduta/painter/models/kit';
 import {addDrum, addGeodesicFrame, addGlassTower, addTowerPod, LAMP_GLASS, LIT_GLASS, type PodTier} from '@veduta/painter/models/parts';
 
-const SHAFT_CONCRETE: Surface = {color: 0xdcd4c4, material: 'concrete'};
+const SHAFT_CONCRETE: Surface = {color: 0xeee6d8, material: 'concrete'};
 const MIRROR_GLASS: Surface = {color: 0x84b4d8, material: 'curtainWall'};
-const DECK_GLASS: Surface = {color: 0x34485c, material: 'window', emission: 0.5};
+const DECK_GLASS: Surface = {color: 0x34485c, material: 'window'};
 const DECK_METAL: Surface = {color: 0x68788c, material: 'metal', floodlight: 0x3050a0};
 const STRUTS: Surface = {color: 0xe8eef4, material: 'metal', floodlight: 0x5080ff};
 

@@ -14,12 +14,12 @@ import {
 } from '@veduta/painter/models/kit';
 import {addGlassTower, STEEL, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const LAPIS_BLUE: Surface = {color: 0x3474e8, material: 'plaster', floodlight: 0xc0d8ff};
-const LOBBY_GLASS: Surface = {color: 0x9cc8d0, material: 'curtainWall'};
+const LAPIS_BLUE: Surface = {color: 0x4080e8, material: 'plaster', floodlight: 0xc0d8ff};
+const LOBBY_GLASS: Surface = {color: 0x70a8b4, material: 'curtainWall'};
 
-const LOBBY = {width: 10, depth: 18, height: 21, x: -6};
+const LOBBY = {width: 7, depth: 16, height: 21, x: -4.5};
 /** `[x, y]` of the roof blade, which tilts up and out over the glass. */
-const ROOF_BLADE = listPoints([-11.6, 20.8], [-1, 20.8], [2, 23.6], [-11.6, 21.6]);
+const ROOF_BLADE = listPoints([-8.6, 20.8], [-1, 20.8], [1, 23.4], [-8.6, 21.6]);
 
 /** Each body part is a list of `[x, y, radius]`. The bear faces -x, with its paws and nose on the glass at x = -1. */
 const TORSO = listPoints([6.8, 5, 1.8], [6.8, 7, 3.6], [6.3, 10, 3.9], [5.3, 13.4, 3.3], [4.5, 15.6, 2.7], [3.7, 17.4, 1.8]);
@@ -49,7 +49,16 @@ function addBear(builder: Builder): void {
     addFacetedPart(builder, FORELEG, 3);
     addFacetedPart(builder, EAR, 1.4);
   });
-  builder.addLight({radius: 18, color: 0xb0ccff, x: 9, y: 8, z: 8});
+  builder.addLight({radius: 18, color: 0xb0ccff, x: 9, y: 8, z: -8});
+}
+
+function addLobby(builder: Builder): void {
+  const {width, depth, height, x} = LOBBY;
+  const glazing = {spacing: 2, storeyHeight: 2.6, spandrels: WHITE_PAINT, spandrelFraction: 0.08, mullions: WHITE_PAINT, cornerPosts: STEEL, litFraction: 1};
+  const addRoofSeam = (): void => builder.addWire(WHITE_PAINT, {path: liftOutline(ROOF_BLADE.slice(2)), thickness: 0.2, yaw: -90});
+  addGlassTower(builder, LOBBY_GLASS, {...glazing, plan: createRectangle(width, depth), height, x});
+  builder.addExtrusion(STEEL, {outline: ROOF_BLADE, depth: depth + 1.4});
+  builder.addTrim(() => builder.repeatAlong({length: depth, count: 9, includesEnds: true, yaw: 90}, addRoofSeam));
 }
 
 /** The bear that peers into the lobby of the Convention Center. */
@@ -60,15 +69,10 @@ export const blueBear: Landmark = {
   maxHiddenFraction: 0.1,
   floodlight: 0x9098b0,
   build(builder) {
-    const {width, depth, height, x} = LOBBY;
-    const glazing = {spacing: 2, storeyHeight: 2.6, spandrels: WHITE_PAINT, spandrelFraction: 0.08, mullions: WHITE_PAINT, cornerPosts: STEEL, litFraction: 0.7};
-    addGlassTower(builder, LOBBY_GLASS, {...glazing, plan: createRectangle(width, depth), height, x});
-    builder.addExtrusion(STEEL, {outline: ROOF_BLADE, depth: depth + 1.4});
-    builder.addTrim(() =>
-      builder.repeatAlong({length: depth, count: 9, includesEnds: true, yaw: 90}, () =>
-        builder.addWire(WHITE_PAINT, {path: liftOutline(ROOF_BLADE.slice(2)), thickness: 0.2, yaw: -90}),
-      ),
-    );
-    builder.place({z: 4}, () => addBear(builder));
+    // Turned so that the bear shows in profile, on the sunny side of the glass.
+    builder.place({x: -1, z: 1.5, yaw: -122}, () => {
+      addLobby(builder);
+      builder.place({z: -1.5}, () => addBear(builder));
+    });
   },
 };

@@ -60,6 +60,7 @@ function addTower(builder: Builder): void {
 export const stateCapitol: Landmark = {
   site: 'ground',
   apron: 'garden',
+  yaws: [0],
   floodlight: 0xe8dcc8,
   build(builder) {
     const terrace = {plan: createRectangle(32, 19, 2), height: 1.6};

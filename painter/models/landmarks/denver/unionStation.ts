@@ -17,7 +17,7 @@ import {
 const GREY_GRANITE: Surface = {color: 0xe4dccc, material: 'stone'};
 const RHYOLITE: Surface = {color: 0xd0bcac, material: 'stone'};
 const GREEN_ROOF: Surface = {color: 0x688078, material: 'roof'};
-const ORANGE_NEON: Surface = {color: 0xff5428, material: 'neon', emission: 0.9};
+const ORANGE_NEON: Surface = {color: 0xff5428, material: 'neon', emission: 0.6};
 
 const HALL = {width: 17, depth: 10, height: 12.5};
 const WING = {width: 9, depth: 7.6, height: 7.4, x: 12.8};
@@ -62,6 +62,7 @@ export const unionStation: Landmark = {
   site: 'ground',
   apron: 'plaza',
   yaws: [0],
+  floodlight: 0x988878,
   build(builder) {
     const {width, depth, height} = HALL;
     const plan = createRectangle(width, depth);

@@ -55,7 +55,7 @@ function decorateBay(builder: Builder, {width}: Facade): void {
 export const astrodome: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xffb070,
+  floodlight: 0x8890b8,
   build(builder) {
     const plan = createCircle(WALL.radius, WALL.bayCount);
     addBlock(builder, WALL_CONCRETE, {plan, height: WALL.height, cornice: WALL_CONCRETE, decorateFacade: facade => decorateBay(builder, facade)});

@@ -77,7 +77,7 @@ export const spaceCenter: Landmark = {
   apron: 'garden',
   yaws: [0],
   maxHiddenFraction: 0.1,
-  floodlight: 0xd8e4ff,
+  floodlight: 0xfff4e8,
   build(builder) {
     builder.repeatAt(listPoints([13, 0], [-1, 1.6], [-1, -1.6]), () => addPedestal(builder, CONCRETE, {width: 1.4, height: CARRIER_HEIGHT - 1.4}));
     builder.place({y: CARRIER_HEIGHT}, () => addCarrier(builder));

@@ -6,7 +6,7 @@ const DARK_GLASS: Surface = {color: 0x486c90, material: 'curtainWall'};
 const BUFF_BRICK: Surface = {color: 0xd8a880, material: 'brick', floodlight: 0xffca8a};
 const FALLING_WATER: readonly Surface[] = [0xe8faff, 0xa8e0f0, 0xd0f0fa, 0x88cce4].map(color => ({color, material: 'neon', emission: 0.35}));
 
-const TOWER = {x: -7, z: -4};
+const TOWER = {x: 7.5, z: -3};
 /** The corners step back as the tower rises, like those of an Art Deco skyscraper. */
 const SHAFTS = [
   {width: 13, depth: 13, height: 6},
@@ -16,10 +16,10 @@ const SHAFTS = [
 ];
 const BAY = {width: 5.2, depth: 11.2, height: 55};
 const ROOF = {y: 62, height: 4};
-const WATERWALL = {radius: 7, height: 12, x: 7.5, z: 7};
+const WATERWALL = {radius: 8.4, height: 15, x: -6, z: 7};
 
 function addTower(builder: Builder): void {
-  const glazing = {spacing: 1, litFraction: 0.22, spandrelFraction: 0.14};
+  const glazing = {spacing: 1, litFraction: 0.14, spandrelFraction: 0.14};
   for (const {width, depth, height} of SHAFTS) addGlassTower(builder, SILVER_GLASS, {...glazing, plan: createRectangle(width, depth), height, spacing: 1.6});
   builder.repeatAround({count: 2, sweep: 90, yaw: 45}, () =>
     addGlassTower(builder, DARK_GLASS, {...glazing, plan: createRectangle(BAY.width, BAY.depth), height: BAY.height, mullions: STEEL}),
@@ -36,8 +36,8 @@ function addWaterwall(builder: Builder): void {
   builder.addPrism(GRANITE, {plan: [...createCurve(radius), ...createCurve(radius - 1).reverse()], height});
   builder.addSkin((_row, column) => FALLING_WATER[column % FALLING_WATER.length], {sections: cascade, isOpen: true});
   builder.addPrism(POOL_WATER, {plan: [...createCurve(radius - 1), [radius - 1, 2], [1 - radius, 2]], height: 0.4});
-  addArcade(builder, BUFF_BRICK, {length: 11, height: 4.8, depth: 1, count: 3, z: 2.4});
-  addPediment(builder, BUFF_BRICK, {width: 11.4, depth: 1, height: 2.4, y: 4.8, z: 2.4});
+  addArcade(builder, BUFF_BRICK, {length: 13, height: 4.8, depth: 1, count: 3, z: 2.4});
+  addPediment(builder, BUFF_BRICK, {width: 13.4, depth: 1, height: 2.8, y: 4.8, z: 2.4});
   builder.addLight({radius: 12, color: 0xc8ecff, y: 3, z: -1});
 }
 

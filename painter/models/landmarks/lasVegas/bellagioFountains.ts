@@ -27,9 +27,9 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const CREAM_STUCCO: Surface = {color: 0xf6dcb4, material: 'plaster'};
+const CREAM_STUCCO: Surface = {color: 0xf2cc98, material: 'plaster'};
 const VILLA_COLORS: readonly Color[] = [0xf2c078, 0xf0b098, 0xf8e4c0];
-const SPRAY: Surface = {color: 0xf0fcff, material: 'neon', emission: 0.6};
+const SPRAY: Surface = {color: 0xf0fcff, material: 'neon', emission: 0.22};
 const WINDOWS: WindowGridStyle = {spacing: 1.5, storeyHeight: 2, fill: [0.55, 0.6]};
 
 const CENTER = {width: 7, height: 26, z: -9};
@@ -67,7 +67,7 @@ function addLakesideVillas(builder: Builder): void {
 }
 
 function addJet(builder: Builder, options: Pose & {height: number}): void {
-  builder.addLathe(SPRAY, {...options, profile: scalePolygon(listPoints([0.6, 0], [0.14, 0.08], [0.22, 0.5], [0.4, 0.86], [0, 1]), 1, options.height)});
+  builder.addLathe(SPRAY, {...options, profile: scalePolygon(listPoints([0.8, 0], [0.22, 0.08], [0.34, 0.5], [0.56, 0.84], [0, 1]), 1, options.height)});
 }
 
 /** A long arc of fanning jets, and a ring of tall ones in the middle. */
@@ -79,13 +79,14 @@ function addLake(builder: Builder): void {
   builder.repeatAlong({length: 27, count: 18}, ({x}) => addJet(builder, {height: 5.2 - 2 * getCosine(x * 20), y: 0.5, z: 4 - x * x * 0.026, roll: -x * 1.2}));
   builder.repeatAround({count: 8, radius: 2, z: -1}, () => addJet(builder, {height: 10, y: 0.5, pitch: 9}));
   addJet(builder, {height: 15, y: 0.5, z: -1});
-  builder.repeatAlong({length: 27, count: 3}, () => builder.addLight({radius: 11, color: 0xd8f0ff, y: 3}));
+  builder.repeatAlong({length: 27, count: 3}, () => builder.addLight({radius: 11, color: 0xd8f0ff, intensity: 1, y: 3}));
 }
 
 export const bellagioFountains: Landmark = {
   site: 'ground',
   yaws: [0],
   maxHiddenFraction: 0.05,
+  floodlight: 0xc0a890,
   build(builder) {
     builder.mirrorX(() => WING_BAYS.forEach(pose => builder.place(pose, () => addWingBay(builder))));
     builder.place({z: CENTER.z}, () => addCentralTower(builder));

@@ -1,34 +1,35 @@
-import {type Builder, createArch, createEllipse, createRectangle, type Landmark, liftPlan, listPoints, scalePolygon, smoothCurve, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createArch, createRectangle, type Landmark, liftPlan, listPoints, scalePolygon, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addGlassTower, addObelisk, addPedestal, addPortal, DARK_IRON, GOLD, LIT_GLASS} from '@veduta/painter/models/parts';
 
-const BLACK_GLASS: Surface = {color: 0x282c3c, material: 'curtainWall'};
-const GLAZING_BARS: Surface = {color: 0x444c64, material: 'gloss', floodlight: 0x404060};
+const BLACK_GLASS: Surface = {color: 0x14161e, material: 'curtainWall'};
+const GLAZING_BARS: Surface = {color: 0x242836, material: 'gloss', floodlight: 0x404060};
 const EDGE_LIGHT: Surface = {color: 0xd8e4ff, material: 'neon', emission: 0.9};
 const SANDSTONE: Surface = {color: 0xe8bc80, material: 'stone'};
 const LAPIS: Surface = {color: 0x3468b8, material: 'gloss'};
 
-const PYRAMID = {width: 24, height: 20, z: -4.5};
+const PYRAMID = {width: 26, height: 19, z: -4.5};
 const CAP_FRACTION = 0.12;
 /** `[y, width, depth]` of the sphinx's headdress, from the shoulders to the crown. */
-const HEADDRESS = smoothCurve(listPoints([4, 3.8, 2], [5.6, 6.2, 2.6], [8, 5, 3.2], [9.6, 2.4, 2.2]), 3);
+const HEADDRESS = smoothCurve(listPoints([4.6, 6.6, 1.8], [6, 7, 2], [8.2, 5.2, 2.8], [9.6, 2.8, 2.4]), 3);
 
 function addGlassPyramid(builder: Builder): void {
   const {width, height} = PYRAMID;
   const plan = createRectangle(width, width);
   const capBase = height * (1 - CAP_FRACTION);
   const taper = listPoints([0, 1], [1, CAP_FRACTION]);
-  addGlassTower(builder, BLACK_GLASS, {plan, height: capBase, taper, spandrels: GLAZING_BARS, spandrelFraction: 0.12, storeyHeight: 1.3, litFraction: 0.04});
+  addGlassTower(builder, BLACK_GLASS, {plan, height: capBase, taper, spandrels: GLAZING_BARS, spandrelFraction: 0.5, storeyHeight: 1.3, litFraction: 0.04});
   builder.addLoft(EDGE_LIGHT, {plan: scalePolygon(plan, CAP_FRACTION), rings: listPoints([capBase, 0], [height, (width * CAP_FRACTION) / 2 - 0.05])});
   builder.addFeature(() => liftPlan(plan, 0).forEach(from => builder.addBeam(EDGE_LIGHT, {from, to: [0, height, 0], thickness: 0.22})));
-  builder.addBeacon({color: EDGE_LIGHT.color, radius: 0.5, hasBeam: true, y: height});
+  builder.addBeacon({color: EDGE_LIGHT.color, radius: 0.5, y: height});
 }
 
 function addSphinxHead(builder: Builder): void {
-  builder.addSkin(row => (row % 2 === 0 ? GOLD : LAPIS), {sections: HEADDRESS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 12), y))});
+  builder.addSkin(row => (row % 2 === 0 ? GOLD : LAPIS), {sections: HEADDRESS.map(([y, width, depth]) => liftPlan(createRectangle(width, depth, 0.6), y))});
   builder.addSphere(SANDSTONE, {radius: 1.45, y: 7, z: 1.2, scale: [1, 1.2, 1]});
   builder.addFeature(() => {
     builder.addBeam(SANDSTONE, {from: [0, 7.4, 2.5], to: [0, 6.7, 2.7], thickness: 0.4});
     builder.addBox(LAPIS, {width: 0.55, height: 1.4, depth: 0.55, y: 4.2, z: 2});
+    builder.mirrorX(() => [LAPIS, GOLD, LAPIS, GOLD].forEach((stripe, index) => builder.addBox(stripe, {width: 1.1, height: 0.5, depth: 1, x: 1.4, y: 3.2 + index * 0.5, z: 1.3})));
     builder.mirrorX(() => builder.addBox(DARK_IRON, {width: 0.55, height: 0.2, depth: 0.3, x: 0.6, y: 7.3, z: 2.4}));
   });
 }
@@ -48,10 +49,11 @@ function addSphinx(builder: Builder): void {
 export const luxorPyramid: Landmark = {
   site: 'ground',
   apron: 'plaza',
+  yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
     builder.place({z: PYRAMID.z}, () => addGlassPyramid(builder));
-    builder.place({z: 10}, () => addSphinx(builder));
+    builder.place({z: 11}, () => addSphinx(builder));
     addPedestal(builder, SANDSTONE, {width: 2.6, height: 1.4, x: -9.5, z: 13});
     addObelisk(builder, SANDSTONE, {width: 1.9, height: 13, x: -9.5, z: 13});
   },

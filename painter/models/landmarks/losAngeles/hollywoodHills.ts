@@ -12,12 +12,12 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, addLatticeTower, CONCRETE, STEEL, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const CHAPARRAL: GroundCover = {vegetation: [0x74884c, 0xb0a068], rock: 0xb89870, cliffAngle: 74, treeDensity: 5, floodlight: 0x605878};
-const WHITE_SHEET_METAL: Surface = {color: 0xffffff, material: 'neon', emission: 0.35};
+const CHAPARRAL: GroundCover = {vegetation: [0x74884c, 0xb0a068], rock: 0xb89870, cliffAngle: 74, treeDensity: 8, floodlight: 0x605878};
+const WHITE_SHEET_METAL: Surface = {color: 0xffffff, material: 'neon', emission: 0.2};
 
 /** `[x, height]` from Cahuenga Peak to Mount Lee. */
-const SKYLINE = smoothCurve(listPoints([-42, 0], [-33, 15], [-23, 27], [-12, 27.5], [0, 28.5], [13, 30], [23, 26], [33, 13], [42, 0]));
-const SIGN = {length: 43, y: 16.5, z: 9};
+const SKYLINE = smoothCurve(listPoints([-42, 0], [-34, 12], [-23, 26], [-12, 25], [0, 27], [13, 30], [23, 24], [33, 10], [42, 0]));
+const SIGN = {length: 43, y: 15.5, z: 9.6};
 const PANEL = {width: 3.5, height: 7, depth: 0.3};
 /** The panels follow the uneven slope. */
 const PANEL_RISES = [0, 0.5, 0.7, 0.2, -0.3, 0, 0.6, 0.9, 0.5];
@@ -43,9 +43,10 @@ function addRadioStation(builder: Builder): void {
 
 export const hollywoodHills: Landmark = {
   site: 'backdrop',
+  yaws: [0],
   maxHiddenFraction: 0.35,
   build(builder) {
-    addMountain(builder, {skyline: SKYLINE, depth: 34, crossSection: 'rounded', cover: CHAPARRAL, roughness: 0.9});
+    addMountain(builder, {skyline: SKYLINE, depth: 34, crossSection: 'rounded', cover: CHAPARRAL, roughness: 1.7});
     addSign(builder);
     builder.place(MAST, () => addRadioStation(builder));
   },

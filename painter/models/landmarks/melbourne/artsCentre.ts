@@ -23,8 +23,8 @@ const SKIRT_LATTICE: Surface = {...WHITE_LATTICE, floodlight: 0xffd890};
 const THEATRE_WALL: Surface = {color: 0x9c8474, material: 'concrete'};
 const THEATRE_ROOF: Surface = {color: 0x5c6470, material: 'roof'};
 
-const THEATRE = {width: 21, depth: 18, height: 6};
-const SKIRT = {radius: 12, waistRadius: 3.4, waistHeight: 19, foldCount: 6};
+const THEATRE = {width: 19, depth: 16, height: 6};
+const SKIRT = {radius: 11, waistRadius: 3.4, waistHeight: 19, foldCount: 6};
 /** `[y, radius]` of the lattice above the skirt. */
 const SPIRE_TAPER = listPoints([SKIRT.waistHeight, SKIRT.waistRadius], [27, 2.2], [39, 1.2], [54, 0.4]);
 const MAST = {y: 54, height: 12};

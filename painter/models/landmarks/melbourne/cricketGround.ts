@@ -5,7 +5,7 @@ const SEATS: Surface = {color: 0x6c88a8, material: 'plaster'};
 const CANOPY: Surface = {color: 0xeef0f0, material: 'roof'};
 const PITCH: Surface = {color: 0xe4d098, material: 'sand'};
 const TURF_COLORS: readonly Color[] = [0x5cac48, 0x78c058];
-const LAMP_BANK: Surface = {color: 0xf4f8ff, material: 'lamp', emission: 1};
+const LAMP_BANK: Surface = {color: 0xf4f8ff, material: 'neon', emission: 0.9};
 
 const BOWL = {width: 30, depth: 26, height: 6, standDepth: 5.4};
 const LIGHT_TOWER_HEIGHT = 15;
@@ -14,7 +14,7 @@ const LIGHT_TOWER_HEIGHT = 15;
 function addOval(builder: Builder): void {
   const boundary = createEllipse(BOWL.width - BOWL.standDepth * 2, BOWL.depth - BOWL.standDepth * 2);
   [1, 0.8, 0.6, 0.4].forEach((scale, index) => {
-    const turf: Surface = {color: TURF_COLORS[index % 2], material: 'grass', floodlight: 0xffffff};
+    const turf: Surface = {color: TURF_COLORS[index % 2], material: 'grass', floodlight: 0x606060};
     builder.addPrism(turf, {plan: scalePolygon(boundary, scale), height: 0.6 + index * 0.1});
   });
   builder.addBox(PITCH, {width: 1.5, height: 1.05, depth: 4.4});

@@ -13,6 +13,7 @@ import {
   addHipRoof,
   addPinnacle,
   addPortal,
+  addRange,
   addRelief,
   addUplights,
   addWindow,
@@ -27,9 +28,9 @@ const BLUE_TILE: Surface = {color: 0x2c78c8, material: 'gloss'};
 const YELLOW_TILE: Surface = {color: 0xf6c838, material: 'gloss'};
 const WHITE_TILE: Surface = {color: 0xf8f2dc, material: 'gloss'};
 
-const HALL = {width: 14, depth: 14, height: 12, x: -3.5, z: -2};
+const HALL = {width: 14, depth: 14, height: 12, x: -4, z: -1.5};
 const DOME = {radius: 5.8, sides: 32, y: 16};
-const SHAFT = {width: 5.8, height: 29, x: 7.2, z: 5};
+const SHAFT = {width: 5.8, height: 29, x: 8.6, z: 2};
 /** The three open stages of the belfry, from the shaft up. */
 const STAGES = [
   {plan: createRectangle(5.2, 5.2, 0.7), y: 0, height: 6.4, openingWidth: 1.9},
@@ -119,6 +120,7 @@ export const californiaTower: Landmark = {
       builder.place({z: HALL.depth / 2}, () => addFrontispiece(builder));
       addUplights(builder, {plan: insetPolygon(plan, -2)});
     });
+    addRange(builder, CREAM_STUCCO, {width: 8, depth: 9, height: 7, roof: TERRACOTTA, roofHeight: 2, windows: {storeyHeight: 3, shape: 'round'}, x: 6, z: -1.5});
     builder.place({x: SHAFT.x, z: SHAFT.z}, () => addBellTower(builder));
   },
 };

@@ -7,7 +7,7 @@ const GALAXY_GOLD: Surface = {color: 0xeea040, material: 'gloss'};
 
 const LEG_HEIGHT = 60;
 /** `[y, distance from the axis]` of the hourglass. */
-const LEG_CURVE = smoothCurve(listPoints([0, 8.2], [14, 5.2], [28, 3.1], [42, 2.3], [52, 3.3], [LEG_HEIGHT, 6]));
+const LEG_CURVE = smoothCurve(listPoints([0, 9.4], [14, 5.5], [28, 2.9], [41, 1.9], [51, 3.2], [LEG_HEIGHT, 6.6]));
 /** `[y, half the gap]` between the two beams of a leg, which join at the waist and fork again. */
 const LEG_SPREAD = listPoints([0, 1.5], [38, 0.45], [46, 0.45], [LEG_HEIGHT, 2.4]);
 const TIE_HEIGHTS = [6, 19, 25, 31];
@@ -16,8 +16,8 @@ const TOP_HOUSE: PodTier[] = [
   {surface: LIT_GLASS, height: 1.7, radii: [7.2, 8]},
   {surface: WHITE_STEEL, height: 1.2, radii: [8, 8.8]},
   {surface: LIT_GLASS, height: 1.8, radii: [8, 8.2]},
-  {surface: WHITE_STEEL, height: 1.3, radii: [8.4, 4.6]},
-  {surface: WHITE_STEEL, height: 1.5, radii: [4.6, 2]},
+  {surface: GALAXY_GOLD, height: 1.3, radii: [8.4, 4.6]},
+  {surface: GALAXY_GOLD, height: 1.5, radii: [4.6, 2]},
   {surface: CORE_STEEL, height: 1, radii: [1.7, 1.7]},
   {surface: WHITE_STEEL, height: 0.6, radii: [2, 2.8]},
   {surface: WHITE_STEEL, height: 1.1, radii: [1.6, 0.5]},
@@ -48,14 +48,14 @@ export const spaceNeedle: Landmark = {
   apron: 'garden',
   floodlight: 0xf0f4ff,
   build(builder) {
-    builder.addCylinder(CORE_STEEL, {radius: 1.3, height: LEG_HEIGHT, sides: 6});
+    builder.addCylinder(CORE_STEEL, {radius: 1.1, height: LEG_HEIGHT, sides: 6});
     builder.repeatAround({count: 3, yaw: -30}, () => addLeg(builder));
     builder.addFeature(() => builder.repeatAround({count: 3, radius: 1.6, yaw: 30}, index => builder.addBox(GALAXY_GOLD, {width: 1.1, height: 1.9, depth: 1, y: 30 - index * 6})));
     for (const y of [25, 42]) addPodHalo(builder, WHITE_STEEL, {radius: interpolateTable(LEG_CURVE, y) + 0.6, width: 0.7, spokeCount: 6, y});
     addTowerPod(builder, WHITE_STEEL, {tiers: PAVILION});
     addTowerPod(builder, WHITE_STEEL, {tiers: SKYLINE_LEVEL, y: 12});
     addTowerPod(builder, WHITE_STEEL, {tiers: TOP_HOUSE, y: LEG_HEIGHT - 1});
-    addPodHalo(builder, GALAXY_GOLD, {radius: 10.8, width: 0.9, spokeCount: 36, y: LEG_HEIGHT + 2.3});
+    addPodHalo(builder, WHITE_STEEL, {radius: 10.8, width: 0.9, spokeCount: 36, y: LEG_HEIGHT + 2.3});
     addUplights(builder, {plan: createRectangle(12, 12), color: 0xf0f4ff, y: 3});
     builder.addBeacon({y: HEIGHT});
   },

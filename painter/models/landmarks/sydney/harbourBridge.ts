@@ -13,7 +13,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {addDeck, addFlagpole, addTruss, addUplights, addWindow, DARK_OPENING} from '@veduta/painter/models/parts';
 
-const GREY_STEEL: Surface = {color: 0x74808c, material: 'metal', floodlight: 0xc8e8e0};
+const GREY_STEEL: Surface = {color: 0x74808c, material: 'metal', floodlight: 0x98b8b8};
 const MORUYA_GRANITE: Surface = {color: 0xdcc8a8, material: 'stone'};
 const [BLACK, YELLOW, RED, WHITE, NAVY] = [0x26262c, 0xf8cc30, 0xd0303c, 0xffffff, 0x2c3c7c];
 const ABORIGINAL_FLAG: FlagPattern = [[BLACK], [BLACK, YELLOW, BLACK], [RED, YELLOW, RED], [RED]];

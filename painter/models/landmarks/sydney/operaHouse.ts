@@ -1,10 +1,11 @@
 import {type Builder, createRectangle, createRoundedRectangle, type Facade, type Landmark, type Point3, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBlock, addShell, addStairs, addStreetLamp, addTowerPod, addWindow} from '@veduta/painter/models/parts';
 
-const SHELL_TILES: Surface = {color: 0xfffaf0, material: 'gloss', floodlight: 0xfff4e4};
+const SHELL_TILES: Surface = {color: 0xfffaf0, material: 'gloss', floodlight: 0xb8b4b0};
 const PINK_GRANITE: Surface = {color: 0xd4a888, material: 'stone', floodlight: 0x906848};
 const BROADWALK: Surface = {color: 0xe0bc9c, material: 'paving'};
 const TOPAZ_GLASS: Surface = {color: 0x6a4c3c, material: 'window', emission: 0.9};
+const BRONZE_LOUVRES: Surface = {color: 0x7c5840, material: 'gloss', floodlight: 0xff9840};
 
 const PODIUM = {length: 33, width: 21, height: 3.6, x: 1.5};
 /** The three nested shells that open towards the harbour, at +x. */
@@ -29,11 +30,11 @@ function addSideShells(builder: Builder): void {
 }
 
 function addHall(builder: Builder): void {
-  for (const shell of HARBOUR_SHELLS) addShell(builder, SHELL_TILES, {...shell, glass: TOPAZ_GLASS, yaw: 90});
-  addShell(builder, SHELL_TILES, {...ENTRANCE_SHELL, glass: TOPAZ_GLASS, yaw: -90});
+  for (const shell of HARBOUR_SHELLS) addShell(builder, SHELL_TILES, {...shell, glass: BRONZE_LOUVRES, yaw: 90});
+  addShell(builder, SHELL_TILES, {...ENTRANCE_SHELL, glass: BRONZE_LOUVRES, yaw: -90});
   addSideShells(builder);
   addTowerPod(builder, PINK_GRANITE, {tiers: [{surface: TOPAZ_GLASS, height: 2.6, radii: [3.9, 1.6]}], x: 12.6});
-  builder.repeatAlong({length: 30, count: 3}, () => builder.addLight({radius: 14, color: 0xfff0dc, intensity: 1, y: 5, z: 9}));
+  builder.repeatAlong({length: 30, count: 3}, () => builder.addLight({radius: 14, color: 0xfff0dc, intensity: 0.35, y: 5, z: 9}));
 }
 
 function addGranitePodium(builder: Builder): void {

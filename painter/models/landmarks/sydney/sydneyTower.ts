@@ -1,7 +1,7 @@
 import {type Builder, createRectangle, type Landmark, type Surface} from '@veduta/painter/models/kit';
 import {addGlassTower, addTowerPod, LIMESTONE, type PodTier, STEEL, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const ANODISED_GOLD: Surface = {color: 0xe8b850, material: 'gold', floodlight: 0xffd890};
+const ANODISED_GOLD: Surface = {color: 0xe8b850, material: 'gold', floodlight: 0x907850};
 const SHAFT_STEEL: Surface = {color: 0x9c8470, material: 'metal'};
 const BRONZE_GLASS: Surface = {color: 0x6c5030, material: 'window', emission: 0.9};
 
@@ -32,6 +32,7 @@ export const sydneyTower: Landmark = {
   site: 'ground',
   apron: 'plaza',
   maxHiddenFraction: 0.3,
+  floodlight: 0x8888b0,
   build(builder) {
     const plan = createRectangle(PODIUM.width, PODIUM.width, 1.6);
     addGlassTower(builder, BRONZE_GLASS, {plan, height: PODIUM.height, spandrels: LIMESTONE, spandrelFraction: 0.45, mullions: LIMESTONE});
@@ -39,7 +40,7 @@ export const sydneyTower: Landmark = {
     builder.addCylinder(SHAFT_STEEL, {radius: 1.15, height: TURRET_BASE});
     addCableNet(builder);
     addTowerPod(builder, ANODISED_GOLD, {tiers: TURRET, y: TURRET_BASE});
-    builder.repeatAround({count: 3, radius: 9, sweep: 160}, () => builder.addLight({radius: 13, intensity: 1.4, y: TURRET_BASE + 7}));
+    builder.repeatAround({count: 3, radius: 9, sweep: 160}, () => builder.addLight({radius: 13, intensity: 0.7, y: TURRET_BASE + 7}));
     builder.addBeacon({y: HEIGHT});
   },
 };

@@ -1,7 +1,7 @@
 import {type Builder, createParabola, type Deck, interpolate, type Landmark, liftOutline, type Point2, type Point3, type Span, type Surface} from '@veduta/painter/models/kit';
 import {addAnimal, addDeck, addHungCurves, addPedestal, addPier, addTrussSpan, CONCRETE, LAMP_GLASS, PALE_STONE} from '@veduta/painter/models/parts';
 
-const GREEN_STEEL: Surface = {color: 0x389878, material: 'metal'};
+const GREEN_STEEL: Surface = {color: 0x48b484, material: 'metal'};
 
 const TOWER_HEIGHT = 26;
 /** The towers' distance from the middle, as a fraction of the length. */
@@ -44,7 +44,7 @@ export const lionsGateBridge: Landmark = {
   site: 'span',
   length: [42, 66],
   deck: {height: 4, width: 4.6},
-  floodlight: 0xb0e8d0,
+  floodlight: 0x607c80,
   build(builder, span) {
     const {length, deck} = span;
     const towerX = length * TOWER_POSITION;

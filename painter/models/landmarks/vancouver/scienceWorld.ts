@@ -1,7 +1,7 @@
 import {type Builder, createCircle, type Landmark, type Surface} from '@veduta/painter/models/kit';
 import {addBalustrade, addGeodesicDome, addTowerPod, addUplights, CONCRETE, LAMP_GLASS, LIT_GLASS, type PodTier, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const MIRROR_PANELS: Surface = {color: 0xa8bccc, material: 'metal', floodlight: 0x4848a0};
+const MIRROR_PANELS: Surface = {color: 0xa8bccc, material: 'metal', floodlight: 0x283070};
 const WHITE_STRUTS: Surface = {color: 0xf8fafc, material: 'metal', floodlight: 0x7880d0};
 const RED_STEEL: Surface = {color: 0xdc3c34, material: 'metal'};
 
