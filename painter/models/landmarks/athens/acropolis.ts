@@ -110,7 +110,7 @@ function addCitadel(builder: Builder): void {
 export const acropolis: Landmark = {
   site: 'hilltop',
   hill: {height: HILL_HEIGHT, radius: 22.5, summitRadius: 13.5, cover: 'dry'},
-  floodlight: 0xffe4b0,
+  floodlight: 0xe0bc80,
   maxHiddenFraction: 0.3,
   yaws: [0],
   build(builder) {

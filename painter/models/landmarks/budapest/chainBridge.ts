@@ -28,7 +28,7 @@ import {
 } from '@veduta/painter/models/parts';
 
 const PYLON_STONE: Surface = {color: 0xdccdb0, material: 'stone'};
-const GREEN_IRON: Surface = {color: 0x587c74, material: 'metal'};
+const GREEN_IRON: Surface = {color: 0x587c74, material: 'metal', floodlight: 0xb07038};
 
 const PYLON = {width: 8.6, depth: 3.8, height: 15};
 const GATE = {width: 4.4, height: 10.8};

@@ -69,7 +69,7 @@ function addRiverSpire(builder: Builder): void {
 
 export const parliament: Landmark = {
   site: 'waterfront',
-  floodlight: 0xffc060,
+  floodlight: 0xe0a048,
   maxHiddenFraction: 0.1,
   build(builder) {
     addWing(builder, RIVER_WING);

@@ -60,6 +60,7 @@ function addEmperor(builder: Builder, deck: Deck): void {
 
 export const hohenzollernBridge: Landmark = {
   site: 'span',
+  // It carries trains and pedestrians only.
   isFootbridge: true,
   length: [44, 56],
   deck: {height: 2, width: 6.4},

@@ -5,19 +5,19 @@ const RUBBLE_STONE: Surface = {color: 0xd0b898, material: 'stone'};
 const DRESSED_STONE: Surface = {color: 0xe8d8bc, material: 'stone'};
 const LEAD: Surface = {color: 0x687888, material: 'roof', floodlight: 0x90a0c8};
 
-const RADIUS = 5.6;
-const SHAFT_HEIGHT = 28;
+const RADIUS = 5;
+const SHAFT_HEIGHT = 22.4;
 const BAY_COUNT = 14;
-const MASONRY = {courseCount: 30, stonesPerCourse: 28};
-const ARCADE_HEIGHT = 5.4;
-const TOP_STOREY = {radius: 4.9, height: 3.8};
-const CONE_HEIGHT = 13;
+const MASONRY = {courseCount: 26, stonesPerCourse: 28};
+const ARCADE_HEIGHT = 4.8;
+const TOP_STOREY = {radius: 4.4, height: 3.4};
+const CONE_HEIGHT = 11;
 /** Slits low in the shaft give way to rows of small arched windows. */
 const WINDOW_RINGS = [
-  {y: 9, count: 7, width: 0.5, height: 1.5},
-  {y: 14.5, count: 7, width: 0.5, height: 1.5},
-  {y: 20, count: BAY_COUNT, width: 0.7, height: 1.3},
-  {y: 24.2, count: BAY_COUNT, width: 1.05, height: 2},
+  {y: 7.2, count: 7, width: 0.5, height: 1.5},
+  {y: 11.4, count: 7, width: 0.5, height: 1.5},
+  {y: 16, count: BAY_COUNT, width: 0.7, height: 1.3},
+  {y: 19.3, count: BAY_COUNT, width: 1.05, height: 2},
 ];
 
 function addShaft(builder: Builder): void {
@@ -26,7 +26,7 @@ function addShaft(builder: Builder): void {
   for (const {y, count, width, height} of WINDOW_RINGS) {
     builder.repeatAround({count, radius: RADIUS, y}, () => addWindow(builder, {width, height, shape: 'round', frame: DRESSED_STONE}));
   }
-  for (const y of [18.6, 22.8]) builder.addCylinder(DRESSED_STONE, {radius: RADIUS + 0.18, height: 0.4, y});
+  for (const y of [14.8, 18.2]) builder.addCylinder(DRESSED_STONE, {radius: RADIUS + 0.18, height: 0.4, y});
   addPortal(builder, MARBLE, {width: 2.8, height: 4.6, y: 1, z: RADIUS});
   addStairs(builder, DRESSED_STONE, {width: 4, height: 1, depth: 2.4, z: RADIUS - 0.4});
 }

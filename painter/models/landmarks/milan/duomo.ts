@@ -119,6 +119,7 @@ export const duomo: Landmark = {
   apron: 'plaza',
   floodlight: 0xf4e8dc,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     VESSELS.forEach((vessel, index) => addVessel(builder, vessel, index === 0 ? 3 : VESSELS[index - 1].height + 1));
     builder.place({z: LENGTH / 2 + FACADE.depth}, () => addWestFront(builder));

@@ -99,6 +99,7 @@ export const sforzaCastle: Landmark = {
   site: 'ground',
   apron: 'garden',
   floodlight: 0xffc890,
+  yaws: [0],
   build(builder) {
     const plan = createRectangle(COURTYARD.width, COURTYARD.depth);
     const frontZ = COURTYARD.z + COURTYARD.depth / 2;

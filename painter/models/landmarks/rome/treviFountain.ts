@@ -100,14 +100,14 @@ function addReef(builder: Builder): void {
   [4.4, 3, 1.7].forEach((height, step) => builder.place({z: 1.6 + step * 1.1}, () => addCascade(builder, 1.6 + step * 0.6, height)));
   builder.mirrorX(() => {
     addAnimal(builder, MARBLE, {species: 'horse', stance: 'rearing', height: 2.7, x: 4.6, y: 1.9, z: 3.4, yaw: 40});
-    builder.addLight({radius: 11, color: 0xa0f4ff, intensity: 2.2, x: 5, y: 2, z: 7.5});
+    builder.addLight({radius: 11, color: 0xa0f4ff, intensity: 1.3, x: 5, y: 2, z: 7.5});
   });
 }
 
 export const treviFountain: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xffe8c0,
+  floodlight: 0xd0b890,
   maxHiddenFraction: 0.03,
   yaws: [0],
   build(builder) {

@@ -39,8 +39,8 @@ import {
 const BRICK: Surface = {color: 0xc4664a, material: 'brick'};
 const PINK_MARBLE: Surface = {color: 0xeaa890, material: 'plaster', floodlight: 0xb08878};
 const CREAM_MARBLE: Surface = {...PINK_MARBLE, color: 0xf8d8c4};
-/** The wall behind the arcades is in shadow by day and lit at night. */
-const LOGGIA_WALL: Surface = {color: 0x6c5450, material: 'window', emission: 0.8};
+/** The wall behind the arcades stays dark, so that their floodlit tracery stands out. */
+const LOGGIA_WALL: Surface = {color: 0x6c5450, material: 'plaster', floodlight: 0xc07838};
 
 const CAMPANILE = {width: 7, shaftHeight: 35, belfryHeight: 6.4, atticHeight: 6, spireHeight: 13, x: -14, z: -2};
 const PALACE = {width: 23, depth: 13, porticoHeight: 3.8, loggiaHeight: 4.4, wallHeight: 7.6, x: 6};
@@ -52,7 +52,7 @@ function addBelfry(builder: Builder, plan: Polygon): void {
   const spireY = belfryHeight + atticHeight;
   const addLion = (): void => builder.addFeature(() => addAnimal(builder, MARBLE, {species: 'lion', height: 2, y: 1.6, yaw: -90}));
   addCornice(builder, MARBLE, {plan});
-  addBlock(builder, MARBLE, {plan, height: belfryHeight, windows: {shape: 'round', spacing: 1.6, storeyHeight: belfryHeight, fill: [0.64, 0.66], glass: LOGGIA_WALL}});
+  addBlock(builder, MARBLE, {plan, height: belfryHeight, windows: {shape: 'round', spacing: 1.6, storeyHeight: belfryHeight, fill: [0.64, 0.66], glass: LIT_GLASS}});
   addCornice(builder, MARBLE, {plan, height: 0.8, projection: 0.7, y: belfryHeight - 0.7});
   addBalustrade(builder, MARBLE, {plan: insetPolygon(plan, -0.4), y: belfryHeight});
   addBlock(builder, BRICK, {plan: atticPlan, height: atticHeight, cornice: MARBLE, decorateFacade: addLion, y: belfryHeight});

@@ -19,7 +19,7 @@ import {addArcade, addColonnade, addPediment, addWindow, MARBLE} from '@veduta/p
 
 const ISTRIAN_STONE: Surface = {color: 0xf6efe0, material: 'stone'};
 const LEAD: Surface = {color: 0x94a4ac, material: 'roof'};
-const SHOP_SHUTTER: Surface = {color: 0x4c6468, material: 'window', emission: 0.8};
+const SHOP_SHUTTER: Surface = {color: 0x4c6468, material: 'wood', floodlight: 0};
 
 /** Of the landing above the banks. The steps fall from it to both ends. */
 const CROWN_HEIGHT = 5.6;
@@ -75,7 +75,7 @@ export const rialtoBridge: Landmark = {
   isFootbridge: true,
   length: [30, 35],
   deck: {height: 1.2, width: 9.6},
-  floodlight: 0xffe8c8,
+  floodlight: 0xc8b498,
   build(builder, span) {
     addSingleArch(builder, span);
     builder.mirrorZ(() =>

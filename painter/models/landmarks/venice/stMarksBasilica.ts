@@ -129,11 +129,13 @@ function addNarthex(builder: Builder): void {
 export const stMarksBasilica: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xffdca8,
+  floodlight: 0xd0ac80,
   maxHiddenFraction: 0.08,
+  yaws: [0],
   build(builder) {
     const arm = {width: CROSS.length, depth: CROSS.armWidth, height: CROSS.height, roof: LEAD, roofHeight: 1.2, isHipped: true, cornice: MARBLE};
-    for (const yaw of [0, 90]) addRange(builder, BRICK, {...arm, windows: {shape: 'round', spacing: 2.6, storeyHeight: 4.2, frame: MARBLE}, z: CROSS.z - 1, yaw});
+    for (const yaw of [0, 90])
+      addRange(builder, BRICK, {...arm, windows: {shape: 'round', spacing: 2.6, storeyHeight: 4.2, fill: [0.42, 0.5], frame: MARBLE}, z: CROSS.z - 1, yaw});
     builder.place({y: CROSS.height, z: CROSS.z - 1}, () => {
       addLanternDome(builder, 4.7, 6);
       builder.repeatAround({count: 4, radius: DOME_OFFSET}, () => addLanternDome(builder, 3.8, 3.6));
