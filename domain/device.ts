@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {languageSchema} from '@veduta/domain/language';
+import {languageTagSchema} from '@veduta/domain/language';
 
 /** The response of `POST /devices`. Later requests send `token` as a bearer token. */
 export const deviceCredentialsSchema = z.object({id: z.uuid(), token: z.string()});
@@ -8,7 +8,7 @@ export type DeviceCredentials = z.infer<typeof deviceCredentialsSchema>;
 
 /** The body of `PUT /devices/me/push`. */
 export const pushRegistrationSchema = z.object({
-  language: languageSchema,
+  language: languageTagSchema,
   pushToken: z
     .string()
     .regex(/^[\x21-\x7e]{1,4096}$/, 'must be 1 to 4096 printable ASCII characters')

@@ -10,7 +10,7 @@ export function roundCoordinates({lat, lon}: Coordinates): Coordinates {
 }
 
 /** Stable across gazetteer builds: the GeoNames id wherever the source has one. */
-export const placeIdSchema = z.string().regex(/^[\w-]{1,40}$/);
+export const placeIdSchema = z.string().regex(/^[\w-]{1,40}$/, 'must be the id of a place');
 
 export const placeSchema = coordinatesSchema.extend({
   id: placeIdSchema,

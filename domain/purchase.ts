@@ -29,7 +29,10 @@ export const purchaseResponseSchema = z.object({outcome: z.enum(['granted', 'ref
 export type PurchaseResponse = z.infer<typeof purchaseResponseSchema>;
 
 /** The body of `POST /purchases/restore`. */
-export const restoreRequestSchema = z.union([z.object({proofs: z.array(storeProofSchema).max(MAX_RESTORE_PROOFS)}), z.object({recoveryCode: recoveryCodeSchema})]);
+export const restoreRequestSchema = z.union(
+  [z.object({proofs: z.array(storeProofSchema).max(MAX_RESTORE_PROOFS)}), z.object({recoveryCode: recoveryCodeSchema})],
+  'must be {recoveryCode} or {proofs: [{store, kind, payload}]}',
+);
 export type RestoreRequest = z.infer<typeof restoreRequestSchema>;
 
 /** `unchanged` means that the caller already had everything that the request proves. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {languageSchema} from '@veduta/domain/language';
+import {languageTagSchema} from '@veduta/domain/language';
 import {coordinatesSchema, placeIdSchema} from '@veduta/domain/place';
 import {sceneIdSchema, sceneWeatherSchema} from '@veduta/domain/scene';
 import {qualitySchema, styleSchema} from '@veduta/domain/sceneOptions';
@@ -14,7 +14,7 @@ const captionSchema = z
   .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
 
 /** The phone generates `id`, which makes the request idempotent. */
-const baseRequestSchema = z.object({id: sceneIdSchema, expectedCost: z.int().min(0).max(1000), language: languageSchema.optional()});
+const baseRequestSchema = z.object({id: sceneIdSchema, expectedCost: z.int().min(0).max(1000), language: languageTagSchema.optional()});
 
 export const imageRequestSchema = baseRequestSchema.extend({
   kind: z.literal('image'),

@@ -1,3 +1,5 @@
+import {secondsInHour} from 'date-fns/constants';
+
 import {deviceCredentialsSchema, pushRegistrationSchema} from '@veduta/domain/device';
 import type {ServerContext} from '@veduta/server/context';
 import {createDevice, savePushRegistration} from '@veduta/server/devices/deviceStore';
@@ -5,10 +7,8 @@ import {type Api, noContentSchema} from '@veduta/server/http/api';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
 import {createRateLimit} from '@veduta/server/limits/rateLimit';
 
-const HOUR_SECONDS = 3600;
-
 export function registerDeviceRoutes(api: Api, {database, settings}: ServerContext): void {
-  const newDeviceLimit = createRateLimit(database, {name: 'new devices per address', limit: settings.MAX_NEW_DEVICES_PER_ADDRESS_PER_HOUR, windowSeconds: HOUR_SECONDS});
+  const newDeviceLimit = createRateLimit(database, {name: 'new devices per address', limit: settings.MAX_NEW_DEVICES_PER_ADDRESS_PER_HOUR, windowSeconds: secondsInHour});
 
   api.post(
     '/devices',

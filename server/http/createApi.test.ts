@@ -1,7 +1,11 @@
+import {connect} from 'node:net';
+import {text as readText} from 'node:stream/consumers';
+
 import {sql} from 'drizzle-orm';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {createHttpClient} from '@veduta/server/testing/httpClient';
+import {createFundedDevice} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestDevice, type TestServer} from '@veduta/server/testing/testServer';
 
@@ -32,11 +36,23 @@ describe('an error response', () => {
     ['an unsupported media type', () => postText('/scenes', '<scene/>', 'text/xml'), 400, 'invalid_request'],
     ['a malformed path', () => device.client.get('/scenes/%E0%A4%A'), 400, 'invalid_request'],
     ['an oversized URL', () => device.client.get(`/scenes?unused=${'a'.repeat(2048)}`), 400, 'invalid_request'],
+    ["a URL beyond the HTTP parser's limit", () => device.client.get(`/places?q=${'a'.repeat(20_000)}`), 400, 'invalid_request'],
     ['an oversized body', () => device.client.post('/scenes', buildImageRequest({unused: 'a'.repeat(256 * 1024)})), 413, 'payload_too_large'],
     ['an unknown route', () => server.client.get('/missing'), 404, 'not_found'],
   ])('for %s has a code and a message', async (_name, sendRequest, expectedStatus, expectedCode) => {
     const {status, data} = await sendRequest();
     expect({status, data}).toEqual({status: expectedStatus, data: {code: expectedCode, message: expect.any(String)}});
+  });
+
+  it('for a form body names the expected media type', async () => {
+    expect((await postText('/purge', '{}', 'application/x-www-form-urlencoded')).data.message).toContain('application/json');
+  });
+
+  it('for a URL that is not percent-encoded says so', async () => {
+    const {hostname, port} = new URL(server.url);
+    const socket = connect(Number(port), hostname);
+    socket.write('GET /places?q=München HTTP/1.1\r\nHost: localhost\r\n\r\n');
+    expect(await readText(socket)).toContain('must be percent-encoded');
   });
 
   it('hides the details of an unexpected error', async () => {
@@ -46,6 +62,18 @@ describe('an error response', () => {
 
 it.each(['application/json', 'application/x-www-form-urlencoded'])('accepts an empty body labelled %s where none is needed', async contentType => {
   expect((await postText('/devices', '', contentType)).status).toBe(201);
+});
+
+it.each(['/scenes?cursor=&limit=', '/scenes/changes?cursor=&limit=', '/credits/ledger?cursor=&limit=', '/places/at?lat=48.86&lon=2.35&placeId=&language='])(
+  'treats the empty parameters of %s as absent',
+  async path => {
+    expect((await device.client.get(path)).status).toBe(200);
+  },
+);
+
+it('treats null fields of a body as absent', async () => {
+  const {client} = await createFundedDevice(server);
+  expect(await client.post('/scenes', buildImageRequest({placeId: null, useNearbyCity: null, language: null}))).toMatchObject({status: 201, data: {place: {name: 'Paris'}}});
 });
 
 describe('the log', () => {

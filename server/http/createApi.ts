@@ -4,7 +4,8 @@ import {serializerCompiler, validatorCompiler, type ZodTypeProvider} from 'fasti
 import {ApiError} from '@veduta/domain/apiError';
 import type {ServerContext} from '@veduta/server/context';
 import type {Api} from '@veduta/server/http/api';
-import {sendError} from '@veduta/server/http/errorResponse';
+import {ignoreEmptyValues} from '@veduta/server/http/emptyValues';
+import {sendConnectionError, sendError} from '@veduta/server/http/errorResponse';
 import {registerRequestChecks} from '@veduta/server/http/requestChecks';
 
 /** The time that a client has to send its whole request. */
@@ -23,6 +24,7 @@ export function createApi(context: ServerContext): Api {
     // During shutdown, a request on an open connection still gets its normal response.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
@@ -36,18 +38,12 @@ export function createApi(context: ServerContext): Api {
     request.log.info({method, route: routeOptions.url, status: reply.statusCode, errorCode, durationMs: Math.round(reply.elapsedTime)}, 'Request completed');
     done();
   });
-  // Many HTTP clients send a Content-Type without a body, which Fastify would refuse.
-  api.addHook('onRequest', ({headers}, _reply, done) => {
-    if (!headers['transfer-encoding'] && Number(headers['content-length'] ?? 0) === 0) {
-      delete headers['content-type'];
-    }
-    done();
-  });
   // A connection that is busy when shutdown starts would otherwise stay open for the whole keep-alive timeout.
   api.addHook('preClose', done => {
     api.server.keepAliveTimeout = 1;
     done();
   });
+  ignoreEmptyValues(api);
   registerRequestChecks(api, context);
   return api;
 }

@@ -1,10 +1,19 @@
-import type {FastifyReply, FastifyRequest} from 'fastify';
+import {maxHeaderSize} from 'node:http';
+import type {Socket} from 'node:net';
+
+import {type ConnectionError, errorCodes, type FastifyReply, type FastifyRequest} from 'fastify';
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
 
 import {ApiError, ERROR_STATUSES} from '@veduta/domain/apiError';
 import {RateLimitError} from '@veduta/server/limits/rateLimit';
 
 const MAX_REPORTED_ISSUES = 5;
+/** Keyed by the error codes of Node's HTTP server. */
+const CONNECTION_ERROR_MESSAGES: Partial<Record<string, string>> = {
+  HPE_HEADER_OVERFLOW: `The URL and headers exceed ${maxHeaderSize} bytes.`,
+  HPE_INVALID_URL: 'The URL has a character that must be percent-encoded.',
+  ERR_HTTP_REQUEST_TIMEOUT: 'The request did not arrive completely in time.',
+};
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
@@ -14,7 +23,10 @@ function toApiError(error: unknown): ApiError {
     const issues = error.validation.slice(0, MAX_REPORTED_ISSUES).map(issue => `${error.validationContext}${issue.instancePath}: ${issue.message}`);
     return new ApiError('invalid_request', issues.join('; '));
   }
-  // Fastify's own errors, such as malformed JSON or an unsupported media type.
+  if (error instanceof errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE) {
+    return new ApiError('invalid_request', 'A body must be sent with "Content-Type: application/json".');
+  }
+  // Fastify's other errors, such as malformed JSON.
   if (error instanceof Error && 'statusCode' in error && Number(error.statusCode) < 500) {
     return new ApiError(error.statusCode === ERROR_STATUSES.payload_too_large ? 'payload_too_large' : 'invalid_request', error.message);
   }
@@ -33,4 +45,13 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
     reply.header('retry-after', error.retryAfterSeconds);
   }
   reply.code(status).type('application/json').send({code, message});
+}
+
+/** Sends `{code, message}` for a request that Node's HTTP parser has refused, for which no reply object exists. */
+export function sendConnectionError(error: ConnectionError, socket: Socket): void {
+  if (socket.writable) {
+    const body = JSON.stringify({code: 'invalid_request', message: CONNECTION_ERROR_MESSAGES[error.code] ?? 'The request is not valid HTTP.'});
+    socket.write(['HTTP/1.1 400 Bad Request', 'Content-Type: application/json', `Content-Length: ${body.length}`, 'Connection: close', '', body].join('\r\n'));
+  }
+  socket.destroy();
 }

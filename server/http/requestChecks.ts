@@ -1,3 +1,5 @@
+import {secondsInMinute} from 'date-fns/constants';
+
 import {ApiError} from '@veduta/domain/apiError';
 import type {ServerContext} from '@veduta/server/context';
 import {createAuthenticator} from '@veduta/server/devices/authentication';
@@ -5,13 +7,11 @@ import type {Api} from '@veduta/server/http/api';
 import {createBatchedRateLimit} from '@veduta/server/limits/batchedRateLimit';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
 
-const MINUTE_SECONDS = 60;
-
 /** Checks the URL length, the rate limits and the bearer token before a request's body is read. */
 export function registerRequestChecks(api: Api, {database, settings}: ServerContext): void {
   const authenticateDevice = createAuthenticator(database);
-  const addressLimit = createBatchedRateLimit(database, {name: 'requests per address', limit: settings.MAX_REQUESTS_PER_ADDRESS_PER_MINUTE, windowSeconds: MINUTE_SECONDS});
-  const deviceLimit = createBatchedRateLimit(database, {name: 'requests per device', limit: settings.MAX_REQUESTS_PER_DEVICE_PER_MINUTE, windowSeconds: MINUTE_SECONDS});
+  const addressLimit = createBatchedRateLimit(database, {name: 'requests per address', limit: settings.MAX_REQUESTS_PER_ADDRESS_PER_MINUTE, windowSeconds: secondsInMinute});
+  const deviceLimit = createBatchedRateLimit(database, {name: 'requests per device', limit: settings.MAX_REQUESTS_PER_DEVICE_PER_MINUTE, windowSeconds: secondsInMinute});
 
   api.decorateRequest('deviceId', '');
   api.addHook('preParsing', async request => {

@@ -2,16 +2,19 @@ import {z} from 'zod';
 
 import type {Atlas, PlaceQuery} from '@veduta/atlas/atlas';
 import {ApiError} from '@veduta/domain/apiError';
-import {DEFAULT_LANGUAGE, languageSchema} from '@veduta/domain/language';
+import {DEFAULT_LANGUAGE, languageTagSchema} from '@veduta/domain/language';
 import {coordinatesSchema, type PlaceDetails, placeIdSchema, roundCoordinates} from '@veduta/domain/place';
 
-/** `z.coerce.number()` would read an empty parameter as 0. */
-const decimalSchema = z
-  .string('is required')
-  .regex(/^-?\d+(\.\d+)?$/, 'must be a decimal number')
+/** A repeated parameter is parsed as an array. */
+export const singleParameterSchema = z.string('must be given exactly once');
+
+/** `z.coerce.number()` would read a space as 0. The trim removes a leading plus sign, which a query string decodes as a space. */
+const decimalSchema = singleParameterSchema
+  .trim()
+  .regex(/^[+-]?(\d+(\.\d*)?|\.\d+)([eE][+-]?\d+)?$/, 'must be a decimal number')
   .transform(Number);
 
-export const languageParameterSchema = languageSchema.default(DEFAULT_LANGUAGE);
+export const languageParameterSchema = languageTagSchema.default(DEFAULT_LANGUAGE);
 
 /** The query string of the routes that take a point. */
 export const placeQuerySchema = z.object({
@@ -21,11 +24,17 @@ export const placeQuerySchema = z.object({
   language: languageParameterSchema,
 });
 
+export class PlaceNotFoundError extends ApiError {
+  constructor({placeId}: Pick<PlaceQuery, 'placeId'>) {
+    super('place_not_found', placeId === undefined ? 'No town is near lat and lon.' : `No town has the placeId ${placeId}.`);
+  }
+}
+
 /** Throws `place_not_found` for an unknown `placeId` or a point far from every town. */
 export function resolvePlace(atlas: Atlas, query: PlaceQuery): PlaceDetails {
   const details = atlas.locatePlace({...query, ...roundCoordinates(query)});
   if (!details) {
-    throw new ApiError('place_not_found', query.placeId === undefined ? 'No town is near the coordinates.' : 'No town has this placeId.');
+    throw new PlaceNotFoundError(query);
   }
   return details;
 }

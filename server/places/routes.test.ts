@@ -21,6 +21,19 @@ describe('GET /places', () => {
     expect(data.places[0]).toMatchObject({name: 'Londres', countryName: 'Reino Unido'});
   });
 
+  test.each([
+    ['pt-BR', 'Londres'],
+    ['IT_it', 'Londra'],
+    ['en-US', 'London'],
+    ['', 'London'],
+  ])('reads the language tag %j', async (language, expectedName) => {
+    expect((await searchPlaces({q: 'london', language})).data.places[0].name).toBe(expectedName);
+  });
+
+  test('refuses an unsupported language and lists the supported ones', async () => {
+    expect(await searchPlaces({q: 'london', language: 'ja-JP'})).toMatchObject({status: 400, data: {message: expect.stringContaining('"en"|"es"')}});
+  });
+
   test.each(['', '   ', ',,'])('finds nothing for %j', async text => {
     expect((await searchPlaces({q: text})).data).toEqual({places: []});
   });
@@ -57,7 +70,11 @@ describe('GET /places/at', () => {
     expect(await locatePlace(params)).toMatchObject({status: 404, data: {code: 'place_not_found'}});
   });
 
-  test.each([undefined, '', 'NaN', '48,86', '90.01'])('refuses the latitude %j and names the parameter', async lat => {
+  test.each(['-.12', '-1.2e-1', '+0.01', ' 0.01', '0.'])('reads the longitude %j', async lon => {
+    expect((await locatePlace({lat: 51.5, lon})).data.place.name).toBe('London');
+  });
+
+  test.each([undefined, '', ' ', '0x10', '1e999', 'NaN', '48,86', '90.01'])('refuses the latitude %j and names the parameter', async lat => {
     expect(await locatePlace({lat, lon: 2.29})).toMatchObject({status: 400, data: {message: expect.stringContaining('lat')}});
   });
 });

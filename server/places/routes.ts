@@ -3,10 +3,10 @@ import {z} from 'zod';
 import {MAX_SEARCH_QUERY_LENGTH, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
 import type {ApiContext} from '@veduta/server/context';
 import type {Api} from '@veduta/server/http/api';
-import {languageParameterSchema, placeQuerySchema, resolvePlace} from '@veduta/server/places/placeQuery';
+import {languageParameterSchema, placeQuerySchema, resolvePlace, singleParameterSchema} from '@veduta/server/places/placeQuery';
 
 const searchQuerySchema = z.object({
-  q: z.string('is required').max(MAX_SEARCH_QUERY_LENGTH, `must have at most ${MAX_SEARCH_QUERY_LENGTH} characters`),
+  q: singleParameterSchema.max(MAX_SEARCH_QUERY_LENGTH, `must have at most ${MAX_SEARCH_QUERY_LENGTH} characters`).default(''),
   language: languageParameterSchema,
 });
 

@@ -7,6 +7,7 @@ import {type PlaceDetails, roundCoordinates} from '@veduta/domain/place';
 import type {ImageRequest, RecapRequest, SceneRequest, VideoRequest} from '@veduta/domain/sceneRequest';
 import type {LockedWallet} from '@veduta/server/credits/wallet';
 import {wallets} from '@veduta/server/devices/tables';
+import {PlaceNotFoundError} from '@veduta/server/places/placeQuery';
 import {buildPrompt} from '@veduta/server/scenes/prompt';
 import {type SceneRow, scenes} from '@veduta/server/scenes/tables';
 import {formatOffsetTime} from '@veduta/server/time/offsetTime';
@@ -38,7 +39,7 @@ async function buildImageDraft(wallet: LockedWallet, request: ImageRequest, atla
   const details = atlas.locatePlace(query);
   const englishDetails = atlas.locatePlace({...query, language: 'en'});
   if (!subject || !details || !englishDetails) {
-    throw new ApiError('place_not_found', placeId ? `No place has the placeId ${placeId}.` : 'No town lies near lat and lon.');
+    throw new PlaceNotFoundError(query);
   }
 
   const {phrase} = weather;
