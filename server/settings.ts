@@ -1,17 +1,13 @@
+import {secondsInDay, secondsInWeek} from 'date-fns/constants';
 import {z} from 'zod';
 
 import {StartupError} from '@veduta/server/startupError';
 
 export const MAX_LIMIT = 1_000_000_000;
-const DAY_SECONDS = 24 * 60 * 60;
 const REQUIRED_S3_SETTINGS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 const limitSchema = z.coerce.number().int().min(1).max(MAX_LIMIT);
-const secondsSchema = z.coerce
-  .number()
-  .int()
-  .min(1)
-  .max(7 * DAY_SECONDS);
+const secondsSchema = z.coerce.number().int().min(1).max(secondsInWeek);
 const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be a comma-separated list of IP addresses or CIDR ranges');
 
 /** Keyed by environment variable, so that one search finds a setting's declaration, uses and documentation. */
@@ -36,7 +32,7 @@ export const settingsSchema = z
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     S3_REGION: z.string().default('us-east-1'),
-    FILE_LINK_TTL_SECONDS: secondsSchema.default(DAY_SECONDS),
+    FILE_LINK_TTL_SECONDS: secondsSchema.default(secondsInDay),
     CLEANUP_INTERVAL_SECONDS: secondsSchema.default(3600),
 
     APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
@@ -54,7 +50,7 @@ export const settingsSchema = z
     MAX_REQUESTS_PER_ADDRESS_PER_MINUTE: limitSchema.default(12_000),
     MAX_REQUESTS_PER_DEVICE_PER_MINUTE: limitSchema.default(1200),
     MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY: limitSchema.default(1000),
-    MAX_WEATHER_FETCHES_PER_DAY: limitSchema.default(12_000),
+    MAX_WEATHER_FETCHES_PER_DAY: limitSchema.default(15_000),
   })
   .superRefine((settings, context) => {
     const presentName = REQUIRED_S3_SETTINGS.find(name => settings[name] !== undefined);

@@ -21,9 +21,10 @@ function createFakeWeather(clock: Clock): DevWeather {
 
   return {
     provider: {
-      fetchSnapshot({place}) {
-        if (controls.isOffline) return Promise.reject(new ApiError('weather_unavailable', 'The fake weather provider is switched offline.'));
-        return Promise.resolve(buildSampleSnapshot(place, controls, clock.now()));
+      async fetchSnapshot({place}, consumeQuota) {
+        await consumeQuota();
+        if (controls.isOffline) throw new ApiError('weather_unavailable', 'The fake weather provider is switched offline.');
+        return buildSampleSnapshot(place, controls, clock.now());
       },
     },
     registerRoutes(api, {weatherCache}) {

@@ -1,9 +1,11 @@
 import {afterAll, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 
+import {LANGUAGES} from '@veduta/domain/language';
 import {weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 import {createTestClock} from '@veduta/server/testing/testClock';
 import {startTestServer} from '@veduta/server/testing/testServer';
 import {FORECAST_DATASETS, startFakeWeatherKit} from '@veduta/server/weather/testing/fakeWeatherKit';
+import {buildWeatherKitAlert} from '@veduta/server/weather/testing/weatherKitResponse';
 import {createWeatherKitProvider} from '@veduta/server/weather/weatherKit/provider';
 
 const PARIS = {lat: 48.86, lon: 2.35};
@@ -116,4 +118,16 @@ describe.each(['MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY', 'MAX_WEATHER_FETCHES_P
     expect(responses.map(response => response.status)).toEqual([200, 429, 200]);
     expect(weatherKit.listRequests('weather')).toHaveLength(1);
   });
+});
+
+test('MAX_WEATHER_FETCHES_PER_DAY also counts the calls for availability, alert text and attribution', async () => {
+  weatherKit.state.datasets = {weatherAlerts: {alerts: [buildWeatherKitAlert()]}};
+  const api = await startWeatherServer({MAX_WEATHER_FETCHES_PER_DAY: 6});
+  onTestFinished(() => api.stop());
+
+  for (const language of LANGUAGES) {
+    await api.getWeather({...PARIS, language});
+  }
+
+  expect(weatherKit.state.requests).toHaveLength(6);
 });

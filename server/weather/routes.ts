@@ -21,7 +21,7 @@ function sendCacheEntry(reply: FastifyReply, entry: WeatherCacheEntry): FastifyR
 }
 
 export function registerWeatherRoutes(api: Api, {atlas, database, settings, weatherCache, weatherProvider}: ApiContext): void {
-  // Apple meters calls, so cache misses are budgeted. Cache hits are not.
+  // Apple meters calls. An address is charged for each cache miss, and the total for each call that a miss causes.
   const addressBudget = createRateLimit(database, {name: 'weather fetches per address', limit: settings.MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY, windowSeconds: secondsInDay});
   const totalBudget = createRateLimit(database, {name: 'weather fetches', limit: settings.MAX_WEATHER_FETCHES_PER_DAY, windowSeconds: secondsInDay});
 
@@ -30,8 +30,8 @@ export function registerWeatherRoutes(api: Api, {atlas, database, settings, weat
     // Consumed before joining, so that one address's refusal never reaches another's request.
     await addressBudget.consume(clientAddress);
     return weatherCache.getOrLoad(getCacheKey(query), async () => {
-      await totalBudget.consume('total');
-      return createCacheEntry(await weatherProvider.fetchSnapshot({coordinates: roundCoordinates(query), place, language: query.language}));
+      const weatherQuery = {coordinates: roundCoordinates(query), place, language: query.language};
+      return createCacheEntry(await weatherProvider.fetchSnapshot(weatherQuery, () => totalBudget.consume('total')));
     });
   }
 

@@ -12,6 +12,9 @@ export interface WeatherQuery {
 }
 
 export interface WeatherProvider {
-  /** Rejects with the `weather_unavailable` error when the service is slow, unreachable or refuses the request. */
-  fetchSnapshot(query: WeatherQuery): Promise<WeatherSnapshot>;
+  /**
+   * Rejects with the `weather_unavailable` error when the service is slow, unreachable or refuses the request.
+   * It awaits `consumeQuota` before each metered call, and omits the call if that rejects.
+   */
+  fetchSnapshot(query: WeatherQuery, consumeQuota: () => Promise<void>): Promise<WeatherSnapshot>;
 }

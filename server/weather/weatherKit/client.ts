@@ -4,6 +4,7 @@ import {z} from 'zod';
 
 import {ApiError} from '@veduta/domain/apiError';
 import type {Language} from '@veduta/domain/language';
+import {type Place, roundCoordinates} from '@veduta/domain/place';
 import type {Clock} from '@veduta/domain/time';
 import {type Attribution, SNAPSHOT_HOUR_COUNT} from '@veduta/domain/weather/snapshot';
 import {
@@ -34,8 +35,8 @@ export type LogoUrls = NonNullable<Attribution['logoUrls']>;
 /** One method per endpoint of the WeatherKit REST API. */
 export interface WeatherKitClient {
   fetchWeather(query: WeatherQuery): Promise<WeatherResponse>;
-  /** Returns the names of the datasets that cover the point. */
-  fetchAvailability(query: WeatherQuery): Promise<string[]>;
+  /** Returns the names of the datasets that cover the center of `place`. */
+  fetchAvailability(place: Place): Promise<string[]>;
   fetchAlertText(alertId: string, language: Language): Promise<string>;
   fetchLogoUrls(language: Language): Promise<LogoUrls>;
 }
@@ -83,7 +84,8 @@ export function createWeatherKitClient(settings: WeatherKitSettings, clock: Cloc
       });
     },
 
-    fetchAvailability({coordinates: {lat, lon}, place}) {
+    fetchAvailability(place) {
+      const {lat, lon} = roundCoordinates(place);
       return fetchJson(`/api/v1/availability/${lat}/${lon}`, availabilityResponseSchema, timeouts.supplementMs, {country: place.country});
     },
 

@@ -14,7 +14,7 @@ const ALERT_TEXT_TTL_MS = 15 * millisecondsInMinute;
 /** Returns a cached loader that resolves to null on failure, since a snapshot is useful without any one supplement. */
 function createSupplementLoader<Value extends object | string>(clock: Clock, ttlMs: number) {
   const cache = createLoadingCache<Value>({clock, maxEntryCount: MAX_SUPPLEMENT_COUNT, getTtlMs: () => ttlMs});
-  return (key: string, loadValue: () => Promise<Value>) => cache.getOrLoad(key, loadValue).catch(() => null);
+  return (key: string, consumeQuota: () => Promise<void>, fetchValue: () => Promise<Value>) => cache.getOrLoad(key, () => consumeQuota().then(fetchValue)).catch(() => null);
 }
 
 export function createWeatherKitProvider(settings: WeatherKitSettings, clock: Clock, timeouts?: WeatherKitTimeouts): WeatherProvider {
@@ -24,15 +24,19 @@ export function createWeatherKitProvider(settings: WeatherKitSettings, clock: Cl
   const loadAlertText = createSupplementLoader<string>(clock, ALERT_TEXT_TTL_MS);
 
   return {
-    async fetchSnapshot(query) {
+    async fetchSnapshot(query, consumeQuota) {
       const {place, language} = query;
-      const pendingAvailability = loadAvailability(place.id, () => client.fetchAvailability(query));
-      const pendingLogoUrls = loadLogoUrls(language, () => client.fetchLogoUrls(language));
+      // The weather call is charged first, so that a supplement never takes the last call of the quota.
+      await consumeQuota();
+      const pendingAvailability = loadAvailability(place.id, consumeQuota, () => client.fetchAvailability(place));
+      const pendingLogoUrls = loadLogoUrls(language, consumeQuota, () => client.fetchLogoUrls(language));
       const response = await client.fetchWeather(query);
       const fetchedAt = clock.now();
 
       const alerts = response.weatherAlerts?.alerts ?? [];
-      const alertTextEntries = await Promise.all(alerts.map(async ({id}) => [id, await loadAlertText(`${language}/${id}`, () => client.fetchAlertText(id, language))] as const));
+      const alertTextEntries = await Promise.all(
+        alerts.map(async ({id}) => [id, await loadAlertText(`${language}/${id}`, consumeQuota, () => client.fetchAlertText(id, language))] as const),
+      );
 
       const supplements = {availableDatasets: await pendingAvailability, logoUrls: await pendingLogoUrls, alertTexts: new Map(alertTextEntries)};
       return mapSnapshot(response, supplements, place, fetchedAt);
