@@ -33,8 +33,8 @@ export function createAtlas(gazetteer: Gazetteer): Atlas {
 
   function searchPlaces(text: string, language: Language): Place[] {
     const placesByLabel = new Map<string, Place>();
-    for (const entry of searchEntries(gazetteer, text)) {
-      const place = describePlace(gazetteer, entry, language);
+    for (const entryIndex of searchEntries(gazetteer, text)) {
+      const place = describePlace(gazetteer, gazetteer.getEntry(entryIndex), language);
       const label = [place.name, place.region ?? '', place.country].map(getSearchKey).join();
       if (!placesByLabel.has(label)) {
         placesByLabel.set(label, place);

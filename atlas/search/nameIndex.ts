@@ -32,31 +32,45 @@ export interface Match {
 
 const EXACT_BONUS: Record<KeyKind, number> = {name: 3, shortName: 2.5, alternateName: 1.9, area: 1};
 const PREFIX_BONUS: Record<KeyKind, number> = {name: 1.3, shortName: 0, alternateName: -1, area: -2.5};
-/** One letter starts tens of thousands of names, of which only the best known can rank. */
-const MIN_PROMINENCE_FOR_ONE_LETTER = 6;
-
+/** An entry can match by dozens of its names, so this is well above the number of results shown. */
+const MAX_RANKED_MATCHES = 200;
 /** Sort below and above every character of a key. */
 const MIN_CHARACTER = '\u0000';
 const MAX_CHARACTER = '\uffff';
 
-function listMatchesInRange(nameIndex: NameIndex, firstKey: string, endKey: string, bonuses: Record<KeyKind, number>, minProminence = 0): Match[] {
+/** Returns the best `maxCount` matches, best first. */
+export function selectBestMatches(matches: Match[], maxCount = MAX_RANKED_MATCHES): Match[] {
+  return [...matches].sort((first, second) => second.score - first.score || first.entryIndex - second.entryIndex).slice(0, maxCount);
+}
+
+/** Lists at least the best `minCount` matches. A short prefix starts tens of thousands of keys, so the others are skipped where possible. */
+function listMatchesInRange(nameIndex: NameIndex, firstKey: string, endKey: string, bonuses: Record<KeyKind, number>, minCount: number): Match[] {
   const {keys, keyKinds, entryIndexes, prominence} = nameIndex;
-  const matches: Match[] = [];
+  const bonusesByKindIndex = KEY_KINDS.map(kind => bonuses[kind]);
   const endIndex = findLowerBound(keys, endKey);
+  let matches: Match[] = [];
+  let minScore = -Infinity;
   for (let keyIndex = findLowerBound(keys, firstKey); keyIndex < endIndex; keyIndex++) {
     const entryIndex = entryIndexes[keyIndex];
+    const score = prominence[entryIndex] + bonusesByKindIndex[keyKinds[keyIndex]];
+    if (score < minScore) {
+      continue;
+    }
     const kind = KEY_KINDS[keyKinds[keyIndex]];
-    if (prominence[entryIndex] >= minProminence) {
-      matches.push({entryIndex, score: prominence[entryIndex] + bonuses[kind], isIndirect: kind === 'alternateName' || kind === 'area'});
+    matches.push({entryIndex, score, isIndirect: kind === 'alternateName' || kind === 'area'});
+    if (matches.length === 2 * minCount) {
+      matches = selectBestMatches(matches, minCount);
+      minScore = matches[minCount - 1].score;
     }
   }
   return matches;
 }
 
+/** Finds every namesake, because a qualifier may select the least prominent one. */
 export function findExactMatches(nameIndex: NameIndex, key: string): Match[] {
-  return listMatchesInRange(nameIndex, key, key + MIN_CHARACTER, EXACT_BONUS);
+  return listMatchesInRange(nameIndex, key, key + MIN_CHARACTER, EXACT_BONUS, Infinity);
 }
 
 export function findPrefixMatches(nameIndex: NameIndex, key: string): Match[] {
-  return listMatchesInRange(nameIndex, key + MIN_CHARACTER, key + MAX_CHARACTER, PREFIX_BONUS, key.length === 1 ? MIN_PROMINENCE_FOR_ONE_LETTER : 0);
+  return listMatchesInRange(nameIndex, key + MIN_CHARACTER, key + MAX_CHARACTER, PREFIX_BONUS, MAX_RANKED_MATCHES);
 }

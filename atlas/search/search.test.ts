@@ -45,6 +45,18 @@ describe('matching', () => {
     );
   });
 
+  it.each(['xhicago', 'hcicago', 'chciago', 'chiacgo', 'chiago', 'chiccago', 'chicagoo', 'chicaog'])('corrects the one typo in "%s"', text => {
+    expect(findPlace(text).name).toBe('Chicago');
+  });
+
+  it('ignores a misspelled qualifier', () => {
+    expect(findPlace('lyon, frnace')).toMatchObject({name: 'Lyon', country: 'FR'});
+  });
+
+  it('does not replace an unknown village by a similar name in another country', () => {
+    expect(atlas.searchPlaces('Bibury, GB', 'en')).toEqual([]);
+  });
+
   it('omits villages that match a famous name only by a former name', () => {
     const names = atlas.searchPlaces('new york', 'en').map(place => place.name);
     expect(names.filter(name => !name.startsWith('New York'))).toEqual([]);

@@ -1,14 +1,12 @@
-import {descending, max, quickselect} from 'd3-array';
+import {max} from 'd3-array';
 
-import type {Entry, Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
+import type {Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
 import {foldWords} from '@veduta/atlas/search/foldText';
-import {findExactMatches, findPrefixMatches, type Match, type NameIndex} from '@veduta/atlas/search/nameIndex';
+import {findExactMatches, findPrefixMatches, type Match, type NameIndex, selectBestMatches} from '@veduta/atlas/search/nameIndex';
 import {applyQualifier} from '@veduta/atlas/search/qualifiers';
 import {findTypoMatches} from '@veduta/atlas/search/typos';
 import {MAX_SEARCH_QUERY_LENGTH} from '@veduta/domain/place';
 
-/** An entry can match by dozens of its names, so this is well above the number of results shown. */
-const MAX_RANKED_MATCHES = 200;
 /** With a match this good, the query is assumed to have no typo. */
 const CONFIDENT_SCORE = 7;
 /** Keeps a village that was once named New York out of the results for "new york". */
@@ -25,21 +23,21 @@ function matchEachSplit(gazetteer: Gazetteer, words: string[], maxNameWords: num
   });
 }
 
-function matchText(gazetteer: Gazetteer, text: string): Match[] {
-  const words = foldWords(text).filter(word => !POSTAL_CODE.test(word));
+function listQueryWords(text: string): string[] {
+  return foldWords(text).filter(word => !POSTAL_CODE.test(word));
+}
+
+function matchAsTyped(gazetteer: Gazetteer, words: string[]): Match[] {
   if (words.length === 0) {
     return [];
   }
-  const matches = findPrefixMatches(gazetteer.nameIndex, words.join('')).concat(matchEachSplit(gazetteer, words, words.length, findExactMatches));
-  const bestScore = max(matches, match => match.score) ?? 0;
-  return bestScore >= CONFIDENT_SCORE ? matches : matches.concat(matchEachSplit(gazetteer, words, MAX_MISSPELLED_NAME_WORDS, findTypoMatches));
+  return findPrefixMatches(gazetteer.nameIndex, words.join('')).concat(matchEachSplit(gazetteer, words, words.length, findExactMatches));
 }
 
-/** A short query has thousands of matches, too many to sort in full. */
-function selectBestMatches(matches: Match[]): Match[] {
-  const scores = matches.map(match => match.score);
-  const minScore = quickselect(scores, MAX_RANKED_MATCHES, 0, scores.length - 1, descending).at(MAX_RANKED_MATCHES) ?? -Infinity;
-  return matches.filter(match => match.score >= minScore).sort((first, second) => second.score - first.score || first.entryIndex - second.entryIndex);
+function matchAllowingTypos(gazetteer: Gazetteer, words: string[]): Match[] {
+  const matches = matchAsTyped(gazetteer, words);
+  const bestScore = max(matches, match => match.score) ?? 0;
+  return bestScore >= CONFIDENT_SCORE ? matches : matches.concat(matchEachSplit(gazetteer, words, MAX_MISSPELLED_NAME_WORDS, findTypoMatches));
 }
 
 function rankEntryIndexes(matches: Match[]): number[] {
@@ -48,15 +46,15 @@ function rankEntryIndexes(matches: Match[]): number[] {
   return [...new Set(relevantMatches.map(match => match.entryIndex))];
 }
 
-/** Finds entries by a name and an optional qualifier, such as "portland, me". The best match comes first. */
-export function searchEntries(gazetteer: Gazetteer, text: string): Entry[] {
+/** Finds entries by a name and an optional qualifier, such as "portland, me". Returns their indexes, best match first. */
+export function searchEntries(gazetteer: Gazetteer, text: string): number[] {
   if (text.length > MAX_SEARCH_QUERY_LENGTH) {
     return [];
   }
-  let matches = matchText(gazetteer, text);
+  let matches = matchAllowingTypos(gazetteer, listQueryWords(text));
   if (matches.length === 0 && text.includes(',')) {
-    // The qualifier is misspelled or unknown. Each result shows its region, so the user can still choose.
-    matches = matchText(gazetteer, text.slice(0, text.indexOf(',')));
+    // The qualifier may be misspelled, so it is dropped. The name must then match as typed, or the result would fit neither part.
+    matches = matchAsTyped(gazetteer, listQueryWords(text.slice(0, text.indexOf(','))));
   }
-  return rankEntryIndexes(matches).map(index => gazetteer.getEntry(index));
+  return rankEntryIndexes(matches);
 }

@@ -27,25 +27,40 @@ function hasAtMostBits(mask: number, maxCount: number): boolean {
   return remainingBits === 0;
 }
 
-/** Rules out nearly all keys by their length and letters, without decoding them. */
-function listSimilarKeyIndexes({typoCandidatesByLength}: NameIndex, key: string, maxEdits: number): number[] {
+/** Rules out nearly all keys of `length` characters by their letters, without decoding them. */
+function listSimilarKeyIndexes({typoCandidatesByLength}: NameIndex, key: string, length: number, maxEdits: number): number[] {
+  const candidates = typoCandidatesByLength.get(length);
+  if (!candidates) {
+    return [];
+  }
+  const {keyIndexes, letterMasks} = candidates;
   const queryMask = getLetterMask(key);
-  const candidateGroups = range(key.length - maxEdits, key.length + maxEdits + 1).flatMap(length => typoCandidatesByLength.get(length) ?? []);
+  // An insertion removes no letter, and a deletion adds none.
+  const maxRemovedCount = maxEdits - Math.max(length - key.length, 0);
+  const maxAddedCount = maxEdits - Math.max(key.length - length, 0);
   const similarKeyIndexes: number[] = [];
-  for (const {keyIndexes, letterMasks} of candidateGroups) {
-    for (let index = 0; index < letterMasks.length; index++) {
-      if (hasAtMostBits(queryMask & ~letterMasks[index], maxEdits) && hasAtMostBits(letterMasks[index] & ~queryMask, maxEdits)) {
-        similarKeyIndexes.push(keyIndexes[index]);
-      }
+  for (let index = 0; index < letterMasks.length; index++) {
+    if (hasAtMostBits(queryMask & ~letterMasks[index], maxRemovedCount) && hasAtMostBits(letterMasks[index] & ~queryMask, maxAddedCount)) {
+      similarKeyIndexes.push(keyIndexes[index]);
     }
   }
   return similarKeyIndexes;
 }
 
+function hasEditDistance(key: string, candidate: string, editCount: number): boolean {
+  // One edit leaves the text on one side of the middle character intact, which is far cheaper to test than the distance.
+  const middleIndex = Math.floor(key.length / 2);
+  if (editCount === 1 && !candidate.startsWith(key.slice(0, middleIndex)) && !candidate.endsWith(key.slice(middleIndex + 1))) {
+    return false;
+  }
+  return getEditDistance(key, candidate).steps === editCount;
+}
+
 function findMatchesAtDistance(nameIndex: NameIndex, key: string, editCount: number, minProminence = 0): Match[] {
   const {keys, entryIndexes, prominence} = nameIndex;
-  return listSimilarKeyIndexes(nameIndex, key, editCount)
-    .filter(keyIndex => prominence[entryIndexes[keyIndex]] >= minProminence && getEditDistance(key, readString(keys, keyIndex)).steps === editCount)
+  return range(key.length - editCount, key.length + editCount + 1)
+    .flatMap(length => listSimilarKeyIndexes(nameIndex, key, length, editCount).filter(keyIndex => prominence[entryIndexes[keyIndex]] >= minProminence))
+    .filter(keyIndex => hasEditDistance(key, readString(keys, keyIndex), editCount))
     .map(keyIndex => entryIndexes[keyIndex])
     .map(entryIndex => ({entryIndex, score: prominence[entryIndex] - editCount * PENALTY_PER_EDIT, isIndirect: true}));
 }

@@ -8,7 +8,9 @@ import {runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/comm
 
 async function paintScene(options: BriefOptions & {scale: number; out: string}): Promise<void> {
   const atlas = await loadAtlas();
-  const brief = createBrief(atlas, findPlace(atlas, options.place), options);
+  const place = findPlace(atlas, options.place);
+  process.stdout.write(`Painting ${[place.name, place.region, place.countryName].filter(Boolean).join(', ')}\n`);
+  const brief = createBrief(atlas, place, options);
   const {files} = await runWithPainter(options.scale, async (painter, signal) =>
     options.out.endsWith('.mp4') ? painter.paintVideo({brief, layout: composeLayout(brief)}, signal) : painter.paintImage(brief, signal),
   );
