@@ -5,7 +5,7 @@ const SHAFT_CONCRETE: Surface = {color: 0xeee6d8, material: 'concrete'};
 const MIRROR_GLASS: Surface = {color: 0x84b4d8, material: 'curtainWall'};
 const DECK_GLASS: Surface = {color: 0x34485c, material: 'window'};
 const DECK_METAL: Surface = {color: 0x68788c, material: 'metal', floodlight: 0x3050a0};
-const STRUTS: Surface = {color: 0xe8eef4, material: 'metal', floodlight: 0x5080ff};
+const STRUTS: Surface = {color: 0xe8eef4, material: 'metal', floodlight: 0x90c8ff};
 
 const BALL = {radius: 9, y: 58};
 const DECKS: PodTier[] = [
@@ -42,7 +42,7 @@ export const reunionTower: Landmark = {
   site: 'ground',
   apron: 'plaza',
   yaws: [0],
-  floodlight: 0x8890b8,
+  floodlight: 0xa8a8c0,
   build(builder) {
     builder.place({x: -4, z: 1}, () => {
       addShafts(builder);

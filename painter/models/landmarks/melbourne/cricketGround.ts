@@ -8,7 +8,7 @@ const TURF_COLORS: readonly Color[] = [0x5cac48, 0x78c058];
 const LAMP_BANK: Surface = {color: 0xf4f8ff, material: 'neon', emission: 0.9};
 
 const BOWL = {width: 30, depth: 26, height: 6, standDepth: 5.4};
-const LIGHT_TOWER_HEIGHT = 15;
+const LIGHT_TOWER_HEIGHT = 14;
 
 /** The oval is mown in rings, with the cricket pitch in the middle and four football posts at each end. */
 function addOval(builder: Builder): void {

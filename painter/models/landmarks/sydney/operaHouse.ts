@@ -1,7 +1,7 @@
 import {type Builder, createRectangle, createRoundedRectangle, type Facade, type Landmark, type Point3, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBlock, addShell, addStairs, addStreetLamp, addTowerPod, addWindow} from '@veduta/painter/models/parts';
 
-const SHELL_TILES: Surface = {color: 0xfffaf0, material: 'gloss', floodlight: 0xb8b4b0};
+const SHELL_TILES: Surface = {color: 0xfffaf0, material: 'gloss', floodlight: 0xe8dcc8};
 const PINK_GRANITE: Surface = {color: 0xd4a888, material: 'stone', floodlight: 0x906848};
 const BROADWALK: Surface = {color: 0xe0bc9c, material: 'paving'};
 const TOPAZ_GLASS: Surface = {color: 0x6a4c3c, material: 'window', emission: 0.9};
@@ -34,7 +34,7 @@ function addHall(builder: Builder): void {
   addShell(builder, SHELL_TILES, {...ENTRANCE_SHELL, glass: BRONZE_LOUVRES, yaw: -90});
   addSideShells(builder);
   addTowerPod(builder, PINK_GRANITE, {tiers: [{surface: TOPAZ_GLASS, height: 2.6, radii: [3.9, 1.6]}], x: 12.6});
-  builder.repeatAlong({length: 30, count: 3}, () => builder.addLight({radius: 14, color: 0xfff0dc, intensity: 0.35, y: 5, z: 9}));
+  builder.repeatAlong({length: 30, count: 3}, () => builder.addLight({radius: 14, color: 0xfff0dc, intensity: 0.5, y: 5, z: 9}));
 }
 
 function addGranitePodium(builder: Builder): void {

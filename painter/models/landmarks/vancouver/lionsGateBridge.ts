@@ -44,7 +44,7 @@ export const lionsGateBridge: Landmark = {
   site: 'span',
   length: [42, 66],
   deck: {height: 4, width: 4.6},
-  floodlight: 0x607c80,
+  floodlight: 0x78989c,
   build(builder, span) {
     const {length, deck} = span;
     const towerX = length * TOWER_POSITION;
