@@ -4,7 +4,7 @@ import {Agent} from 'node:http';
 import {createServer} from 'node:net';
 
 import {sql} from 'drizzle-orm';
-import {describe, expect, it, onTestFinished} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 
 import {migrateDatabase} from '@veduta/server/database/migrate';
 import {createDatabase, dropDatabase, generateDatabaseUrl, getDatabaseName, runMaintenance} from '@veduta/server/database/provision';
@@ -26,6 +26,15 @@ it('migrates an empty database from several processes at once', async () => {
 it('serves only the health route in the worker role', async () => {
   const worker = await startServerForTest({settings: {ROLE: 'worker'}});
   expect([(await worker.client.get('/health')).status, (await worker.client.post('/devices', {})).status]).toEqual([200, 404]);
+});
+
+it.each([
+  ['worker', 'createApiServices'],
+  ['api', 'createPainter'],
+])('starts in the %s role without calling %s', async (role, factoryName) => {
+  const factory = vi.fn();
+  await startServerForTest({settings: {ROLE: role}, services: {[factoryName]: factory}});
+  expect(factory).not.toHaveBeenCalled();
 });
 
 it('finishes the running job on stop, and leaves queued jobs to other workers', async () => {
@@ -89,6 +98,29 @@ describe('a database outage', () => {
     job.resumePainter();
     await waitForSceneStatus(device, job.id, 'done');
     expect((await createScene(device)).status).toBe('done');
+  });
+
+  describe('at the end of a job', () => {
+    async function finishJobDuringOutage() {
+      const server = await startServerForTest();
+      const device = await createFundedDevice(server);
+      const job = await startPausedJob(server, device);
+      await setDatabaseAvailability(server, false);
+      job.resumePainter();
+      await waitUntil(() => expect(server.logLines.join()).toContain('Failed to complete jobs'));
+      await setDatabaseAvailability(server, true);
+      return {server, device};
+    }
+
+    it('does not stop later jobs', async () => {
+      const {device} = await finishJobDuringOutage();
+      expect((await createScene(device)).status).toBe('done');
+    });
+
+    it('logs no query parameters', async () => {
+      const {server, device} = await finishJobDuringOutage();
+      expect(server.logLines.join()).not.toContain(device.walletId);
+    });
   });
 
   it('leaks no pooled connection that is lost just before a transaction', async () => {

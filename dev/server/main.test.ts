@@ -40,7 +40,7 @@ it('prints one line with the fix when Chromium is missing', async () => {
   expect(await text(child.stderr)).toMatch(/^CHROMIUM_PATH is .+\n$/);
 });
 
-it('refunds the job of a killed worker, while another worker paints the queued one', async () => {
+it('refunds the job of a killed worker 30 s after its last heartbeat, while another worker paints the queued one', async () => {
   const api = await startServerForTest({settings: {ROLE: 'api'}});
   api.clock.setTime(new Date());
   const {DATABASE_URL, FILES_DIR} = api.context.settings;
@@ -53,7 +53,7 @@ it('refunds the job of a killed worker, while another worker paints the queued o
   worker.kill('SIGKILL');
   await startServerForTest({settings: {ROLE: 'worker', DATABASE_URL, FILES_DIR}, services: {clock: api.clock}});
   await waitForSceneStatus(device, queuedScene.id, 'done');
-  api.clock.advanceSeconds(180);
+  await api.database.$client.query("update scenes set heartbeat_at = heartbeat_at - interval '30 seconds'");
 
   await waitForSceneStatus(device, runningScene.id, 'failed');
   expect(await getCredits(device)).toEqual({total: 19, pendingProOffer: true});

@@ -4,19 +4,19 @@ import {TZDate} from '@date-fns/tz';
 import {addHours, format} from 'date-fns';
 import {z} from 'zod';
 
-import {ApiError} from '@veduta/domain/apiError';
-import {DEFAULT_LANGUAGE, languageSchema} from '@veduta/domain/language';
+import {DEFAULT_LANGUAGE, languageTagSchema} from '@veduta/domain/language';
 import {placeIdSchema} from '@veduta/domain/place';
 import type {SceneWeather} from '@veduta/domain/scene';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import type {ImageRequest} from '@veduta/domain/sceneRequest';
 import type {LocalDate} from '@veduta/domain/time';
 import type {ApiContext} from '@veduta/server/context';
+import {runWalletTransaction} from '@veduta/server/credits/wallet';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
+import {PlaceNotFoundError} from '@veduta/server/places/placeQuery';
 import {enqueueScene} from '@veduta/server/scenes/acceptScene';
 import {buildSceneDraft} from '@veduta/server/scenes/sceneDrafts';
-import {runWalletTransaction} from '@veduta/server/scenes/walletTransaction';
 
 const SAMPLE_PLACE_IDS = {paris: '2988507', tokyo: '1850147', newYork: '5128581', lisbon: '2267057'};
 const ON_THIS_DAY_COUNT = 3;
@@ -36,7 +36,7 @@ const sampleGallerySchema = z.object({
   count: z.int().min(1).max(500).default(9),
   today: z.iso.date().optional(),
   placeIds: z.array(placeIdSchema).min(1).default(Object.values(SAMPLE_PLACE_IDS)),
-  language: languageSchema.default(DEFAULT_LANGUAGE),
+  language: languageTagSchema.default(DEFAULT_LANGUAGE),
 });
 
 /** The first scenes have today's date in earlier years. The others count back from a year ago. */
@@ -60,7 +60,7 @@ export function registerSampleGalleryRoute(api: Api, context: ApiContext): void 
         const placeId = placeIds[index % placeIds.length];
         const place = atlas.getPlace(placeId, language);
         if (!place) {
-          throw new ApiError('place_not_found', `No place has the placeId ${placeId}.`);
+          throw new PlaceNotFoundError({placeId});
         }
         const {hour, weather} = SAMPLE_CONDITIONS[index % SAMPLE_CONDITIONS.length];
         const style = STYLES[index % STYLES.length];

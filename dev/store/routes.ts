@@ -8,14 +8,14 @@ import type {ServerContext} from '@veduta/server/context';
 import {applyLapse} from '@veduta/server/credits/expiry';
 import {grantCredits} from '@veduta/server/credits/grants';
 import {summarizeCredits} from '@veduta/server/credits/summary';
-import {lockWallet} from '@veduta/server/credits/wallet';
+import {runWalletTransaction} from '@veduta/server/credits/wallet';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
 
 const freeCreditsSchema = z.int().min(0).max(1_000_000).default(0);
 
 /** Adds the fake store's signing service, and free credits. */
-export function registerStoreRoutes(api: Api, {database, clock}: ServerContext, signer: StoreSigner): void {
+export function registerStoreRoutes(api: Api, context: ServerContext, signer: StoreSigner): void {
   const config = {isPublic: true};
 
   api.post('/dev/store/transactions', {config, schema: {body: transactionRecordSchema}}, async ({body}) => ({
@@ -36,9 +36,8 @@ export function registerStoreRoutes(api: Api, {database, clock}: ServerContext, 
   });
 
   // Subscription credits lapse at once unless the wallet has a subscription.
-  api.post('/dev/credits', {schema: {body: z.strictObject({pack: freeCreditsSchema, subscription: freeCreditsSchema})}}, ({body, deviceId}) =>
-    database.transaction(async transaction => {
-      const wallet = await lockWallet(transaction, await getWalletId(transaction, deviceId), clock.now());
+  api.post('/dev/credits', {schema: {body: z.strictObject({pack: freeCreditsSchema, subscription: freeCreditsSchema})}}, async ({body, deviceId}) =>
+    runWalletTransaction(context, await getWalletId(context.database, deviceId), async wallet => {
       for (const bucket of BUCKETS.filter(name => body[name] > 0)) {
         await grantCredits(wallet, bucket, body[bucket]);
       }

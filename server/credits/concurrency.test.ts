@@ -1,12 +1,14 @@
 import {setTimeout} from 'node:timers/promises';
 
+import {sql} from 'drizzle-orm';
 import fc from 'fast-check';
 import {afterAll, afterEach, expect, it} from 'vitest';
 
 import {expectConsistentLedger} from '@veduta/server/credits/testing/ledgerAssertions';
+import {lockWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
 import {failOverdueJobs} from '@veduta/server/jobs/maintenance';
 import {createFundedDevice, startPausedJob, waitForEmptyQueue} from '@veduta/server/testing/sceneFixtures';
-import {buildImageRequest, getCredits} from '@veduta/server/testing/sceneRequests';
+import {buildImageRequest, getCredits, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer} from '@veduta/server/testing/testServer';
 
 const server = await startTestServer({settings: {MAX_OPEN_JOBS_PER_WALLET: 100, MAX_IMAGE_JOBS_PER_WORKER: 100}});
@@ -53,4 +55,20 @@ it('loses no scene or credit when a restore races requests for scenes', async ()
 
   expect((await oldDevice.client.get('/scenes')).data.scenes.map(({status}) => status)).toEqual(Array(12).fill('done'));
   expect((await getCredits(newDevice)).total).toBe(8);
+});
+
+it("does not deadlock when a job and a purchase both lock a wallet through a merged wallet's id", async () => {
+  const [oldDevice, newDevice] = [await server.createDevice(), await server.createDevice()];
+  await newDevice.client.post('/purchases/restore', (await oldDevice.client.post('/credits/recovery-code', {})).data);
+  const lockMergedWallet = async transaction => (await lockWallet(transaction, newDevice.walletId, server.clock.now())).id;
+  const countWaitingQueries = () => server.database.$count(sql`pg_stat_activity`, sql`datname = current_database() and wait_event_type = 'Lock'`);
+
+  let jobLock;
+  const purchaseLock = runWalletTransaction(server.context, oldDevice.walletId, async ({transaction}) => {
+    jobLock = server.database.transaction(lockMergedWallet);
+    await waitUntil(async () => expect(await countWaitingQueries()).toBe(1));
+    return lockMergedWallet(transaction);
+  });
+
+  expect([await purchaseLock, await jobLock]).toEqual([oldDevice.walletId, oldDevice.walletId]);
 });

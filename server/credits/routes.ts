@@ -7,29 +7,27 @@ import type {ServerContext} from '@veduta/server/context';
 import {readLedgerPage} from '@veduta/server/credits/ledgerPage';
 import {issueRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {summarizeCredits} from '@veduta/server/credits/summary';
-import {lockWallet} from '@veduta/server/credits/wallet';
+import {runWalletTransaction} from '@veduta/server/credits/wallet';
+import {parseBearerToken} from '@veduta/server/devices/authentication';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
 
 const ledgerQuerySchema = z.object({cursor: z.coerce.number().int().positive().optional(), limit: z.coerce.number().int().min(1).max(200).default(50)});
 
-export function registerCreditRoutes(api: Api, {database, clock}: ServerContext): void {
+export function registerCreditRoutes(api: Api, context: ServerContext): void {
+  const {database} = context;
   const tags = ['credits'];
 
-  api.get('/credits', {schema: {operationId: 'getCredits', summary: 'Read the balance, subscription and Pro offer', tags, response: {200: creditsSchema}}}, async request => {
-    const walletId = await getWalletId(database, request.deviceId);
-    return database.transaction(async transaction => summarizeCredits(await lockWallet(transaction, walletId, clock.now())));
-  });
+  api.get('/credits', {schema: {operationId: 'getCredits', summary: 'Read the balance, subscription and Pro offer', tags, response: {200: creditsSchema}}}, async request =>
+    runWalletTransaction(context, await getWalletId(database, request.deviceId), summarizeCredits),
+  );
 
   api.get(
     '/credits/ledger',
     {schema: {operationId: 'listLedgerEvents', summary: 'List ledger events, newest first', tags, querystring: ledgerQuerySchema, response: {200: ledgerPageSchema}}},
     async request => {
       const walletId = await getWalletId(database, request.deviceId);
-      return database.transaction(async transaction => {
-        const wallet = await lockWallet(transaction, walletId, clock.now());
-        return readLedgerPage(transaction, wallet.id, request.query);
-      });
+      return runWalletTransaction(context, walletId, wallet => readLedgerPage(wallet.transaction, wallet.id, request.query));
     },
   );
 
@@ -37,7 +35,7 @@ export function registerCreditRoutes(api: Api, {database, clock}: ServerContext)
     '/credits/recovery-code',
     {schema: {operationId: 'issueRecoveryCode', summary: "Activate and return the device's recovery code", tags, response: {200: recoveryCodeResponseSchema}}},
     async request => {
-      const [, deviceToken] = String(request.headers.authorization).split(/ +/);
+      const deviceToken = parseBearerToken(request.headers.authorization);
       return {recoveryCode: await issueRecoveryCode(database, await getWalletId(database, request.deviceId), deviceToken)};
     },
   );

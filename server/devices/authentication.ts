@@ -10,15 +10,22 @@ const TOKEN_CACHE_TTL_MS = 10 * 60_000;
 /** Resolves an `Authorization` header to a device id, or throws `unauthorized`. */
 export type Authenticator = (authorizationHeader: string | undefined) => Promise<string>;
 
+export function parseBearerToken(authorizationHeader: string | undefined): string {
+  const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) {
+    throw new ApiError('unauthorized', 'The Authorization header must be "Bearer <token>", with a token from POST /devices.');
+  }
+  return token;
+}
+
 export function createAuthenticator(database: Database): Authenticator {
   // A token never changes its device, so the cache needs no invalidation across API processes.
   const deviceIds = new LRUCache<string, string>({max: MAX_CACHED_TOKENS, ttl: TOKEN_CACHE_TTL_MS, fetchMethod: tokenHash => findDeviceId(database, tokenHash)});
 
   return async authorizationHeader => {
-    const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
-    const deviceId = token && (await deviceIds.fetch(hashToken(token)));
+    const deviceId = await deviceIds.fetch(hashToken(parseBearerToken(authorizationHeader)));
     if (!deviceId) {
-      throw new ApiError('unauthorized', 'The Authorization header must hold a bearer token from POST /devices.');
+      throw new ApiError('unauthorized', 'No device has this bearer token. POST /devices issues one.');
     }
     return deviceId;
   };

@@ -1,7 +1,8 @@
-import {and, lte} from 'drizzle-orm';
+import {and, lte, or} from 'drizzle-orm';
 
 import type {ServerContext} from '@veduta/server/context';
 import {cleanFileStore} from '@veduta/server/files/fileCleaner';
+import {matchExpiredHeartbeat} from '@veduta/server/jobs/heartbeat';
 import {startPeriodicTask, type Stoppable} from '@veduta/server/jobs/periodicTask';
 import {deleteFailedJobs} from '@veduta/server/jobs/queue';
 import {deleteDeadRunners} from '@veduta/server/jobs/runnerRegistry';
@@ -11,12 +12,12 @@ import {HAS_OPEN_JOB, scenes} from '@veduta/server/scenes/tables';
 
 const DEADLINE_SWEEP_INTERVAL_MS = 1000;
 
-/** Fails and refunds every job past its deadline, whether it is queued, frozen or lost with its worker. */
+/** Fails and refunds every job that is past its deadline, or whose worker has stopped sending heartbeats. */
 export async function failOverdueJobs(context: ServerContext): Promise<void> {
   const overdueScenes = await context.database
     .select({id: scenes.id, walletId: scenes.walletId})
     .from(scenes)
-    .where(and(HAS_OPEN_JOB, lte(scenes.deadline, context.clock.now())));
+    .where(and(HAS_OPEN_JOB, or(lte(scenes.deadline, context.clock.now()), matchExpiredHeartbeat(scenes.heartbeatAt))));
   for (const scene of overdueScenes) {
     await failJob(context, scene, 'timeout');
   }

@@ -1,16 +1,16 @@
 import {randomUUID} from 'node:crypto';
 
-import {and, eq, gt, not, sql} from 'drizzle-orm';
+import {and, eq, not} from 'drizzle-orm';
 import type {Logger} from 'pino';
 
 import type {Database, Queryable} from '@veduta/server/database/database';
+import {DATABASE_TIME, matchExpiredHeartbeat} from '@veduta/server/jobs/heartbeat';
 import {startPeriodicTask, type Stoppable} from '@veduta/server/jobs/periodicTask';
 import type {QueueName} from '@veduta/server/jobs/queue';
 import {runners} from '@veduta/server/jobs/tables';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
-/** Uses the database's clock, on which all machines agree. */
-const HAS_RECENT_HEARTBEAT = gt(runners.heartbeatAt, sql`now() - interval '30 seconds'`);
+const IS_DEAD = matchExpiredHeartbeat(runners.heartbeatAt);
 
 /** Counts a runner toward its queue's capacity until the result is stopped or the process dies. */
 export async function registerRunner(database: Database, queueName: QueueName, logger: Logger): Promise<Stoppable> {
@@ -19,7 +19,7 @@ export async function registerRunner(database: Database, queueName: QueueName, l
     await database
       .insert(runners)
       .values({id, queueName})
-      .onConflictDoUpdate({target: runners.id, set: {heartbeatAt: sql`now()`}});
+      .onConflictDoUpdate({target: runners.id, set: {heartbeatAt: DATABASE_TIME}});
   }
 
   await sendHeartbeat();
@@ -33,9 +33,9 @@ export async function registerRunner(database: Database, queueName: QueueName, l
 }
 
 export async function countLiveRunners(database: Queryable, queueName: QueueName): Promise<number> {
-  return database.$count(runners, and(eq(runners.queueName, queueName), HAS_RECENT_HEARTBEAT));
+  return database.$count(runners, and(eq(runners.queueName, queueName), not(IS_DEAD)));
 }
 
 export async function deleteDeadRunners(database: Database): Promise<void> {
-  await database.delete(runners).where(not(HAS_RECENT_HEARTBEAT));
+  await database.delete(runners).where(IS_DEAD);
 }

@@ -1,9 +1,11 @@
+import {eq} from 'drizzle-orm';
 import {afterAll, beforeAll, describe, expect, it, vi} from 'vitest';
 
 import {failOverdueJobs} from '@veduta/server/jobs/maintenance';
+import {scenes} from '@veduta/server/scenes/tables';
 import {waitForAbort} from '@veduta/server/testing/mockPainter';
 import {createFundedDevice, listStoredSceneIds, startPausedJob, startPeerServer, startServerForTest, waitForEmptyQueue} from '@veduta/server/testing/sceneFixtures';
-import {buildImageRequest, buildVideoRequest, createScene, getCredits, waitForSceneStatus} from '@veduta/server/testing/sceneRequests';
+import {buildImageRequest, buildVideoRequest, createScene, getCredits, waitForSceneStatus, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestServer} from '@veduta/server/testing/testServer';
 
 let server: TestServer;
@@ -34,6 +36,16 @@ it('paints an image while a video is running', async () => {
   const parent = await createScene(device);
   await startPausedJob(server, device, buildVideoRequest(parent.id));
   expect((await createScene(device)).status).toBe('done');
+});
+
+it('renews the heartbeat of a running job', async () => {
+  const job = await startPausedJob(server, await createFundedDevice(server));
+  async function readHeartbeatMs() {
+    const [scene] = await server.database.select().from(scenes).where(eq(scenes.id, job.id));
+    return scene.heartbeatAt.getTime();
+  }
+  const firstHeartbeatMs = await readHeartbeatMs();
+  await waitUntil(async () => expect(await readHeartbeatMs()).toBeGreaterThan(firstHeartbeatMs + 500));
 });
 
 describe('the deadline', () => {

@@ -8,10 +8,10 @@ import type {ServerContext} from '@veduta/server/context';
 import {cleanSceneFiles} from '@veduta/server/files/fileCleaner';
 import {type FileStore, getFileKey} from '@veduta/server/files/fileStore';
 import {startPeriodicTask} from '@veduta/server/jobs/periodicTask';
-import {completeJob, failJob, isJobOpen, type JobResult, listReferencedSceneIds, startJob} from '@veduta/server/scenes/jobState';
+import {completeJob, failJob, type JobResult, listReferencedSceneIds, sendJobHeartbeat, startJob} from '@veduta/server/scenes/jobState';
 import type {SceneRow} from '@veduta/server/scenes/tables';
 
-const ABORT_CHECK_INTERVAL_MS = 1000;
+const MONITOR_INTERVAL_MS = 1000;
 const recapInputSchema = recapRequestSchema.pick({title: true, frames: true});
 
 function paintScene(painter: Painter, fileStore: FileStore, scene: SceneRow, signal: AbortSignal): Promise<JobResult> {
@@ -35,12 +35,13 @@ async function storeFiles(fileStore: FileStore, scene: SceneRow, files: PaintedS
   }
 }
 
-/** Aborts a job that any API process has ended. The worker also enforces the deadline, in case no API is running. */
-async function abortIfEnded(context: ServerContext, scene: SceneRow, controller: AbortController): Promise<void> {
+/** Sends the job's heartbeat, and aborts the job if an API has ended it. The worker also enforces the deadline, in case no API is running. */
+async function monitorJob(context: ServerContext, scene: SceneRow, controller: AbortController): Promise<void> {
   if (context.clock.now() >= scene.deadline) {
     await failJob(context, scene, 'timeout');
   }
-  if (!(await isJobOpen(context.database, scene.id))) {
+  const isOpen = await sendJobHeartbeat(context.database, scene.id);
+  if (!isOpen) {
     controller.abort(new Error(`The job of scene ${scene.id} was cancelled or timed out.`));
   }
 }
@@ -54,7 +55,7 @@ export async function runSceneJob(context: ServerContext, painter: Painter, scen
   const startTimeMs = performance.now();
   const logger = context.logger.child({sceneId, kind: scene.kind, style: scene.style, quality: scene.quality});
   const controller = new AbortController();
-  const abortCheck = startPeriodicTask({name: 'abort check', intervalMs: ABORT_CHECK_INTERVAL_MS, runTask: () => abortIfEnded(context, scene, controller)}, logger);
+  const monitor = startPeriodicTask({name: 'job monitor', intervalMs: MONITOR_INTERVAL_MS, runTask: () => monitorJob(context, scene, controller)}, logger);
   try {
     const result = await paintScene(painter, context.fileStore, scene, controller.signal);
     await storeFiles(context.fileStore, scene, result.files);
@@ -68,7 +69,7 @@ export async function runSceneJob(context: ServerContext, painter: Painter, scen
       await failJob(context, scene, 'painter_error');
     }
   } finally {
-    await abortCheck.stop();
+    await monitor.stop();
     await cleanSceneFiles(context, listReferencedSceneIds(scene));
   }
 }

@@ -92,7 +92,9 @@ CREATE TABLE "deleted_scenes" (
 );
 --> statement-breakpoint
 CREATE TABLE "purges" (
-	"id" uuid PRIMARY KEY NOT NULL
+	"device_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "purges_pkey" PRIMARY KEY("device_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "scenes" (
@@ -115,6 +117,7 @@ CREATE TABLE "scenes" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"local_time" text NOT NULL,
 	"deadline" timestamp (3) with time zone NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone,
 	"brief" jsonb,
 	"layout" json,
 	"recap" jsonb,
@@ -130,6 +133,7 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_wallet_id_wallets_id_fk" FOREIGN K
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_merged_into_id_wallets_id_fk" FOREIGN KEY ("merged_into_id") REFERENCES "public"."wallets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_wallet_id_wallets_id_fk" FOREIGN KEY ("wallet_id") REFERENCES "public"."wallets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_scenes" ADD CONSTRAINT "deleted_scenes_wallet_id_wallets_id_fk" FOREIGN KEY ("wallet_id") REFERENCES "public"."wallets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purges" ADD CONSTRAINT "purges_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scenes" ADD CONSTRAINT "scenes_wallet_id_wallets_id_fk" FOREIGN KEY ("wallet_id") REFERENCES "public"."wallets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ledger_entries_event_index" ON "ledger_entries" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "ledger_events_wallet_index" ON "ledger_events" USING btree ("wallet_id","id");--> statement-breakpoint

@@ -1,17 +1,15 @@
 import {addSeconds} from 'date-fns/addSeconds';
-import {sql} from 'drizzle-orm';
 
 import {ApiError} from '@veduta/domain/apiError';
 import type {SceneRequest} from '@veduta/domain/sceneRequest';
 import type {ApiContext} from '@veduta/server/context';
 import {holdCredits} from '@veduta/server/credits/holds';
-import type {LockedWallet} from '@veduta/server/credits/wallet';
+import {type LockedWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
 import {checkJobCapacity} from '@veduta/server/jobs/capacity';
 import {enqueueJob} from '@veduta/server/jobs/queue';
 import {buildSceneDraft, type SceneDraft} from '@veduta/server/scenes/sceneDrafts';
-import {findWalletScene, isSceneDeleted, type SceneSummary, SUMMARY_COLUMNS} from '@veduta/server/scenes/sceneStore';
+import {isSceneDeleted, lockScene, type SceneSummary, SUMMARY_COLUMNS} from '@veduta/server/scenes/sceneStore';
 import {type SceneRow, scenes} from '@veduta/server/scenes/tables';
-import {runWalletTransaction} from '@veduta/server/scenes/walletTransaction';
 import {formatOffsetTime} from '@veduta/server/time/offsetTime';
 
 /** Inserts a scene, created at `wallet.now`, together with its job. */
@@ -27,9 +25,7 @@ export async function enqueueScene({id: walletId, transaction, now}: LockedWalle
 /** Writes the scene, its hold and its job in one transaction. A known `request.id` is answered before any other check, and never holds again. */
 export function acceptScene(context: ApiContext, walletId: string, request: SceneRequest): Promise<{scene: SceneSummary; isNew: boolean}> {
   return runWalletTransaction(context, walletId, async wallet => {
-    // The wallet's lock does not cover two wallets that send the same id at the same time.
-    await wallet.transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${request.id}, 0))`);
-    const knownScene = await findWalletScene(wallet, request.id);
+    const knownScene = await lockScene(wallet, request.id);
     if (knownScene) {
       return {scene: knownScene, isNew: false};
     }

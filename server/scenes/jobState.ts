@@ -4,10 +4,10 @@ import type {FailureReason} from '@veduta/domain/scene';
 import type {PaintedScene} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import {captureHold, refundHold} from '@veduta/server/credits/holds';
-import type {LockedWallet} from '@veduta/server/credits/wallet';
+import {type LockedWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
 import type {Queryable} from '@veduta/server/database/database';
+import {DATABASE_TIME} from '@veduta/server/jobs/heartbeat';
 import {HAS_OPEN_JOB, NEXT_REVISION, type SceneRow, scenes} from '@veduta/server/scenes/tables';
-import {runWalletTransaction} from '@veduta/server/scenes/walletTransaction';
 
 /** `walletId` may be outdated by a restore, because locking a wallet follows merges. */
 type SceneReference = Pick<SceneRow, 'id' | 'walletId'>;
@@ -22,8 +22,13 @@ export function listReferencedSceneIds(scene: Pick<SceneRow, 'id' | 'recap'>): s
   return [scene.id, ...(scene.recap?.frames.map(frame => frame.sceneId) ?? [])];
 }
 
-export async function isJobOpen(database: Queryable, sceneId: string): Promise<boolean> {
-  return (await database.$count(scenes, and(eq(scenes.id, sceneId), HAS_OPEN_JOB))) > 0;
+/** Records that a worker is still running the job. Returns false if the job has ended. */
+export async function sendJobHeartbeat(database: Queryable, sceneId: string): Promise<boolean> {
+  const {rowCount} = await database
+    .update(scenes)
+    .set({heartbeatAt: DATABASE_TIME})
+    .where(and(eq(scenes.id, sceneId), HAS_OPEN_JOB));
+  return rowCount === 1;
 }
 
 /** Marks a queued scene as running and returns it. Returns undefined if its job has already ended. */
@@ -34,7 +39,7 @@ export async function startJob(context: ServerContext, sceneId: string): Promise
     return undefined;
   }
   return runWalletTransaction(context, scene.walletId, async ({transaction}) => {
-    const startedScenes = await transaction.update(scenes).set({status: 'running', revision: NEXT_REVISION}).where(isQueued).returning();
+    const startedScenes = await transaction.update(scenes).set({status: 'running', heartbeatAt: DATABASE_TIME, revision: NEXT_REVISION}).where(isQueued).returning();
     return startedScenes.at(0);
   });
 }

@@ -162,6 +162,15 @@ describe('purge', () => {
     expect(await listStoredSceneIds(server)).toContain(scene.id);
   });
 
+  it('runs although another device has used the same id', async () => {
+    const body = {id: randomUUID()};
+    await (await server.createDevice()).client.post('/purge', body);
+    const device = await createFundedDevice(server);
+    const scene = await createScene(device);
+    await device.client.post('/purge', body);
+    expect((await getScene(device, scene.id)).status).toBe(404);
+  });
+
   it('runs once per id', async () => {
     const device = await createFundedDevice(server);
     const body = {id: randomUUID()};

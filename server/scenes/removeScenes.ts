@@ -4,18 +4,18 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import type {ServerContext} from '@veduta/server/context';
 import {refundHold, unlinkScenes} from '@veduta/server/credits/holds';
-import {clearPushRegistrations} from '@veduta/server/devices/deviceStore';
+import {runWalletTransaction} from '@veduta/server/credits/wallet';
+import {clearPushRegistrations, getWalletId} from '@veduta/server/devices/deviceStore';
 import {wallets} from '@veduta/server/devices/tables';
 import {cleanSceneFiles} from '@veduta/server/files/fileCleaner';
 import {failJob, listReferencedSceneIds} from '@veduta/server/scenes/jobState';
-import {findWalletScene, isSceneDeleted, SceneNotFoundError} from '@veduta/server/scenes/sceneStore';
+import {isSceneDeleted, lockScene, SceneNotFoundError} from '@veduta/server/scenes/sceneStore';
 import {deletedScenes, HAS_OPEN_JOB, purges, scenes} from '@veduta/server/scenes/tables';
-import {runWalletTransaction} from '@veduta/server/scenes/walletTransaction';
 
 /** Refunds the scene's job if it is open. Returns false if no scene has the id, which is then blocked in case its request is still in transit. */
 export async function cancelScene(context: ServerContext, walletId: string, sceneId: string): Promise<boolean> {
   const scene = await runWalletTransaction(context, walletId, async wallet => {
-    const knownScene = await findWalletScene(wallet, sceneId);
+    const knownScene = await lockScene(wallet, sceneId);
     if (!knownScene) {
       await wallet.transaction.insert(deletedScenes).values({id: sceneId}).onConflictDoNothing();
     }
@@ -33,7 +33,7 @@ export async function cancelScene(context: ServerContext, walletId: string, scen
 export async function deleteScene(context: ServerContext, walletId: string, sceneId: string): Promise<void> {
   const releasedSceneIds = await runWalletTransaction(context, walletId, async wallet => {
     const {transaction} = wallet;
-    const scene = await findWalletScene(wallet, sceneId);
+    const scene = await lockScene(wallet, sceneId);
     if (!scene) {
       if (await isSceneDeleted(transaction, sceneId)) {
         return [sceneId];
@@ -48,11 +48,12 @@ export async function deleteScene(context: ServerContext, walletId: string, scen
   await cleanSceneFiles(context, releasedSceneIds);
 }
 
-/** Removes everything of a wallet except its credits, once per `purgeId`. */
-export async function purgeWallet(context: ServerContext, walletId: string, purgeId: string): Promise<void> {
+/** Removes everything of the device's wallet except its credits, once per `purgeId`. */
+export async function purgeWallet(context: ServerContext, deviceId: string, purgeId: string): Promise<void> {
+  const walletId = await getWalletId(context.database, deviceId);
   const releasedScenes = await runWalletTransaction(context, walletId, async wallet => {
     const {transaction} = wallet;
-    const {rowCount} = await transaction.insert(purges).values({id: purgeId}).onConflictDoNothing();
+    const {rowCount} = await transaction.insert(purges).values({deviceId, id: purgeId}).onConflictDoNothing();
     if (rowCount === 0) {
       return [];
     }

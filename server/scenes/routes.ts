@@ -85,7 +85,7 @@ export function registerSceneRoutes(api: Api, context: ApiContext): void {
     '/purge',
     {schema: {operationId: 'purgeWallet', summary: "Delete all of the wallet's data except its credits", tags, body: purgeRequestSchema, response: {204: noContentSchema}}},
     async (request, reply) => {
-      await purgeWallet(context, await getWalletId(database, request.deviceId), request.body.id);
+      await purgeWallet(context, request.deviceId, request.body.id);
       return reply.code(204).send();
     },
   );

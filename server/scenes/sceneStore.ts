@@ -1,4 +1,4 @@
-import {and, eq, getTableColumns, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
 import {ApiError} from '@veduta/domain/apiError';
 import type {LockedWallet} from '@veduta/server/credits/wallet';
@@ -34,8 +34,10 @@ export async function getDeviceScene(database: Queryable, deviceId: string, scen
   return scene;
 }
 
-/** Returns undefined if no scene has the id, and throws if another wallet's scene has it. */
-export async function findWalletScene(wallet: LockedWallet, sceneId: string): Promise<SceneSummary | undefined> {
+/** Locks `sceneId` until the transaction ends. Returns undefined if no scene has the id, and throws if another wallet's scene has it. */
+export async function lockScene(wallet: LockedWallet, sceneId: string): Promise<SceneSummary | undefined> {
+  // The wallet's lock does not cover another wallet that creates or cancels the same id at the same time.
+  await wallet.transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${sceneId}, 0))`);
   const [scene] = await wallet.transaction.select(SUMMARY_COLUMNS).from(scenes).where(eq(scenes.id, sceneId));
   if (scene && scene.walletId !== wallet.id) {
     throw new SceneNotFoundError(sceneId);

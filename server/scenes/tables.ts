@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
 import type {Brief} from '@veduta/domain/brief';
 import type {SceneInks} from '@veduta/domain/framing';
@@ -8,11 +8,11 @@ import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain
 import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
 import type {RecapRequest} from '@veduta/domain/sceneRequest';
 import {createTimestampColumn} from '@veduta/server/database/columns';
-import {wallets} from '@veduta/server/devices/tables';
+import {devices, wallets} from '@veduta/server/devices/tables';
 
 export const sceneRevisions = pgSequence('scene_revisions');
 
-/** Every write to a scene takes a revision under the wallet's lock, so a wallet's revisions rise in commit order. */
+/** Every change that a client can see takes a revision under the wallet's lock, so a wallet's revisions rise in commit order. */
 export const NEXT_REVISION = sql<number>`nextval('scene_revisions')`;
 
 /** Matches scenes whose job has not ended. The values are literals, so that PostgreSQL uses the partial index. */
@@ -45,6 +45,8 @@ export const scenes = pgTable(
     /** `createdAt` with the UTC offset of `place`. */
     localTime: text().notNull(),
     deadline: createTimestampColumn().notNull(),
+    /** When the worker last reported that it was running the job. */
+    heartbeatAt: createTimestampColumn(),
 
     /** The painter's input for an image or a video. A video has its own copy of its parent's. */
     brief: jsonb().$type<Brief>(),
@@ -76,5 +78,14 @@ export const deletedScenes = pgTable(
   table => [index('deleted_scenes_revision_index').on(table.walletId, table.revision)],
 );
 
-/** The ids of completed purges, so that a repeated request does not remove newer scenes. */
-export const purges = pgTable('purges', {id: uuid().primaryKey()});
+/** Completed purges, so that a repeated request does not remove newer scenes. The client chooses `id`, so it is unique only per device. */
+export const purges = pgTable(
+  'purges',
+  {
+    deviceId: uuid()
+      .notNull()
+      .references(() => devices.id),
+    id: uuid().notNull(),
+  },
+  table => [primaryKey({name: 'purges_pkey', columns: [table.deviceId, table.id]})],
+);
