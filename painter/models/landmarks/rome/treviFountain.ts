@@ -107,7 +107,7 @@ function addReef(builder: Builder): void {
 export const treviFountain: Landmark = {
   site: 'ground',
   apron: 'plaza',
-  floodlight: 0xd0b890,
+  floodlight: 0xf0cc98,
   maxHiddenFraction: 0.03,
   yaws: [0],
   build(builder) {

@@ -75,7 +75,7 @@ export const rialtoBridge: Landmark = {
   isFootbridge: true,
   length: [30, 35],
   deck: {height: 1.2, width: 9.6},
-  floodlight: 0xc8b498,
+  floodlight: 0xffd8a0,
   build(builder, span) {
     addSingleArch(builder, span);
     builder.mirrorZ(() =>
