@@ -6,7 +6,7 @@ export const havana: ListedCity = {
   name: {en: 'Havana', es: 'La Habana', fr: 'La Havane', de: 'Havanna', it: 'L’Avana'},
   country: 'CU',
   terrain: {coast: true, river: false, lake: false, relief: 'flat'},
-  houseKits: ['latinColonial', 'caribbean'],
+  houseKits: ['latinColonial'],
   streetLife: ['classicCar', 'ferry', 'bicycle'],
   landmarks: [
     {id: 'havana/capitolio', name: {en: 'El Capitolio', fr: 'Capitole de La Havane', de: 'Kapitol von Havanna', it: 'Campidoglio dell’Avana', pt: 'Capitólio de Havana'}},

@@ -6,7 +6,7 @@ export const saoPaulo: ListedCity = {
   name: {en: 'São Paulo', it: 'San Paolo'},
   country: 'BR',
   terrain: {coast: false, river: true, lake: false, relief: 'flat'},
-  houseKits: ['highRise', 'latinColonial'],
+  houseKits: ['highRise'],
   streetLife: ['scooter', 'bicycle'],
   landmarks: [
     {

@@ -1,10 +1,27 @@
-import {type Builder, createCircle, createRectangle, interpolatePoints, type Landmark, listPoints, mirrorPolygon, type Point3, type Surface} from '@veduta/painter/models/kit';
+import {
+  addMountain,
+  addTerrain,
+  type Builder,
+  createCircle,
+  createRectangle,
+  GROUND_COVERS,
+  type GroundCover,
+  interpolatePoints,
+  interpolateTable,
+  type Landmark,
+  listPoints,
+  mirrorPolygon,
+  type Point3,
+  type Surface,
+} from '@veduta/painter/models/kit';
 import {
   addBalustrade,
   addBellStage,
   addBlock,
   addCupola,
+  addFigure,
   addGableRoof,
+  addPedestal,
   addPinnacle,
   addPortal,
   addRange,
@@ -18,13 +35,25 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const FUNICULAR_RED: Surface = {color: 0xe5483c, material: 'neon', emission: 0.3};
+const CABIN_RED: Surface = {color: 0xe5483c, material: 'neon', emission: 0.3};
 const WINDOWS: WindowGridStyle = {spacing: 2.2, storeyHeight: 4, fill: [0.4, 0.6], shape: 'round', glass: LIT_GLASS};
 
-const HILL = {height: 28, radius: 22, summitRadius: 8, cover: 'forest'} as const;
+const CLOUD_FOREST: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 86, treeDensity: 18};
+
+const SUMMIT = {x: -8, y: 23, z: 0};
+const PEAK_SIZE = {width: 48, depth: 36};
+const PEAK_PROFILE = listPoints([0, SUMMIT.y], [10, SUMMIT.y], [14, 16], [19, 6], [24, 0]);
+/** `[x, height]` of the Eastern Hills, with Guadalupe at the right. */
+const RIDGE_SKYLINE = listPoints([-42, 0], [-30, 13], [-10, 20], [10, 12], [21, 22], [26, 22], [34, 12], [42, 0]);
+const GUADALUPE_SUMMIT = {x: 23.5, y: 21, z: -3};
+const TERRACE_RADIUS = 8.2;
 const NAVE = {width: 6.4, depth: 11, height: 7};
-const UPPER_STATION: Point3 = [8, 1.4, 4.6];
-const LOWER_STATION: Point3 = [3, -22.4, 21];
+const UPPER_STATION: Point3 = [9, 1.4, 3.4];
+const LOWER_STATION: Point3 = [18, -17.4, 13];
+
+function getPeakHeight(x: number, z: number): number {
+  return interpolateTable(PEAK_PROFILE, Math.hypot(x, (z * PEAK_SIZE.width) / PEAK_SIZE.depth));
+}
 
 function addBasilica(builder: Builder): void {
   addBlock(builder, WHITE_PAINT, {plan: createRectangle(NAVE.width, NAVE.depth), height: NAVE.height, windows: WINDOWS, z: -1});
@@ -52,22 +81,32 @@ function addCableway(builder: Builder): void {
   }
   const [x, y, z] = interpolatePoints(LOWER_STATION, UPPER_STATION, 0.5);
   builder.addBeam(STEEL, {from: LOWER_STATION, to: UPPER_STATION, thickness: 0.16, z: 1.2});
-  addBlock(builder, FUNICULAR_RED, {plan: createRectangle(2, 2), height: 2, windows: {spacing: 0.8, fill: [0.8, 0.5], glass: LIT_GLASS}, x, y: y - 1.6, z: z + 1.8});
+  addBlock(builder, CABIN_RED, {plan: createRectangle(2, 2), height: 2, windows: {spacing: 0.8, fill: [0.8, 0.5], glass: LIT_GLASS}, x, y: y - 1.6, z: z + 1.8});
+}
+
+function addSanctuary(builder: Builder): void {
+  const terrace = createCircle(TERRACE_RADIUS, 12);
+  builder.addPrism(FLAGSTONES, {plan: terrace, height: 3.2, y: -3});
+  addBalustrade(builder, WHITE_PAINT, {plan: terrace, y: 0.2});
+  addBasilica(builder);
+  builder.place({z: 4.4}, () => addTowerFront(builder));
+  addCableway(builder);
+  addUplights(builder, {plan: createRectangle(12, 11), color: 0xf4f4ff});
+}
+
+function addGuadalupeStatue(builder: Builder): void {
+  addPedestal(builder, WHITE_PAINT, {width: 2.2, height: 3.4});
+  addFigure(builder, WHITE_PAINT, {height: 5, isRobed: true, hasCloak: true, leftArm: 'staff', rightArm: 'staff', y: 3.4});
 }
 
 export const monserrate: Landmark = {
-  site: 'hilltop',
-  hill: HILL,
+  site: 'backdrop',
   floodlight: 0xf4f4ff,
   maxHiddenFraction: 0.35,
-  yaws: [0],
   build(builder) {
-    const terrace = createCircle(HILL.summitRadius + 0.4, 12);
-    builder.addPrism(FLAGSTONES, {plan: terrace, height: 1.7, y: -1.5});
-    addBalustrade(builder, WHITE_PAINT, {plan: terrace, y: 0.2});
-    addBasilica(builder);
-    builder.place({z: 4.4}, () => addTowerFront(builder));
-    addCableway(builder);
-    addUplights(builder, {plan: createRectangle(12, 11), color: 0xf4f4ff});
+    addMountain(builder, {skyline: RIDGE_SKYLINE, depth: 28, crossSection: 'rounded', cover: CLOUD_FOREST, z: GUADALUPE_SUMMIT.z});
+    addTerrain(builder, {...PEAK_SIZE, getHeight: getPeakHeight, cover: CLOUD_FOREST, clearingRadius: TERRACE_RADIUS + 1, x: SUMMIT.x});
+    builder.place(SUMMIT, () => addSanctuary(builder));
+    builder.place(GUADALUPE_SUMMIT, () => addGuadalupeStatue(builder));
   },
 };

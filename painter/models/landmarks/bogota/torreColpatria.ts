@@ -16,7 +16,7 @@ const LIGHT_BANDS = [
 
 function addRibs(builder: Builder, length: number): void {
   builder.repeatAlong({length, spacing: 1.1, includesEnds: true}, bay => {
-    for (const {floodlight, y, height} of LIGHT_BANDS) builder.addBox({...RIB_CONCRETE, floodlight}, {width: bay.width * 0.42, height, depth: 0.5, y});
+    for (const {floodlight, y, height} of LIGHT_BANDS) builder.addBox({...RIB_CONCRETE, material: 'metal', floodlight}, {width: bay.width * 0.5, height, depth: 0.5, y});
   });
 }
 

@@ -21,9 +21,10 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const PINK_STUCCO: Surface = {color: 0xee9c8c, material: 'plaster'};
-const PALE_PINK: Surface = {color: 0xfad8c8, material: 'plaster'};
-const WINDOWS: WindowGridStyle = {spacing: 1.8, storeyHeight: 3.2, fill: [0.48, 0.66], shape: 'round', frame: PALE_PINK};
+const PINK_STUCCO: Surface = {color: 0xf89888, material: 'plaster'};
+const PALE_PINK: Surface = {color: 0xfcc8b8, material: 'plaster'};
+const PALE_ROOF: Surface = {color: 0xdca898, material: 'tile'};
+const WINDOWS: WindowGridStyle = {spacing: 2.2, storeyHeight: 3.2, fill: [0.38, 0.6], shape: 'round', frame: PALE_PINK};
 const WALL_STYLE: BlockStyle = {cornice: PALE_PINK, windows: WINDOWS};
 
 const PLAN = createRectangle(32, 13);
@@ -64,12 +65,13 @@ export const casaRosada: Landmark = {
   site: 'ground',
   apron: 'plaza',
   floodlight: 0xff9cc8,
+  maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
     addBlock(builder, PINK_STUCCO, {...WALL_STYLE, plan: PLAN, height: WALL_HEIGHT});
     for (const y of [3, 5.9]) addBand(builder, PALE_PINK, {plan: PLAN, y});
     addBalustrade(builder, PALE_PINK, {plan: PLAN, y: WALL_HEIGHT});
-    addHipRoof(builder, {...SLATE, color: 0x98a0ac}, {width: 30, depth: 11, height: 1.4, y: WALL_HEIGHT});
+    addHipRoof(builder, PALE_ROOF, {width: 30, depth: 11, height: 1.4, y: WALL_HEIGHT});
     builder.place({z: FRONT_Z - 0.4}, () => addCentralArch(builder));
     builder.mirrorX(() => {
       builder.place({x: 13.7, z: FRONT_Z - 1.5}, () => addMansardPavilion(builder));

@@ -41,7 +41,7 @@ function addPlaza(builder: Builder): void {
   addBalustrade(builder, DARK_IRON, {plan: createRectangle(8.2, 8.2), height: 1, thickness: 0.08, y: 1});
   builder.mirrorX(() => {
     builder.addPrism(LAWN, {plan: createEllipse(5, 10), height: 0.55, x: 8.4});
-    for (const z of [-3.6, 1.6]) addTree(builder, {species: 'jacaranda', foliage: 'spring', radius: 2.5, x: 9, z});
+    for (const z of [-3.6, 1.6]) addTree(builder, {species: 'tropical', radius: 2.5, x: 9, z});
   });
   addFlagpole(builder, {height: 19, pattern: ARGENTINE_FLAG, flagWidth: 5.6, x: -8, z: 6});
 }

@@ -2,22 +2,23 @@ import {type Builder, createRectangle, createRoundedRectangle, type Landmark, li
 import {addPodium} from '@veduta/painter/models/parts';
 
 const CORE_STONE: Surface = {color: 0xe6bc78, material: 'stone'};
+const WEATHERED_STONE: Surface = {color: 0xd09c64, material: 'stone'};
 const CASING_STONE: Surface = {color: 0xf6dca8, material: 'plaster'};
-const SPHINX_STONE: Surface = {color: 0xd8a464, material: 'plaster'};
-const DESERT_SAND: Surface = {color: 0xf2dcac, material: 'sand'};
+const SPHINX_STONE: Surface = {color: 0xf8dcac, material: 'plaster'};
+const DESERT_SAND: Surface = {color: 0xe8c890, material: 'sand'};
 
 const COURSE_HEIGHT = 0.7;
-const KHUFU = {width: 22, height: 17.5, x: 8.5, z: -3.5};
-const KHAFRE = {width: 17, height: 15.4, x: -11.5, z: -6};
-const MENKAURE = {width: 9.6, height: 7.7, x: -14.6, z: 9};
+const KHUFU = {width: 22, height: 20.3, x: 9.4, z: -4};
+const KHAFRE = {width: 18, height: 17.5, x: -11, z: -6};
+const MENKAURE = {width: 9.6, height: 8.4, x: -15.4, z: 9.6};
 const QUEEN = {width: 3.4, height: 2.8};
 /** The fraction of Khafre's height that keeps its smooth casing. */
 const CASING_FRACTION = 0.28;
 
-function addPyramid(builder: Builder, options: Pose & {width: number; height: number}): void {
+function addPyramid(builder: Builder, surface: Surface, options: Pose & {width: number; height: number}): void {
   const stepCount = Math.round(options.height / COURSE_HEIGHT);
   const topWidth = options.width / stepCount;
-  addPodium(builder, CORE_STONE, {...options, plan: createRectangle(topWidth, topWidth), stepCount, treadDepth: topWidth / 2});
+  addPodium(builder, surface, {...options, plan: createRectangle(topWidth, topWidth), stepCount, treadDepth: topWidth / 2});
 }
 
 function addCasingCap(builder: Builder): void {
@@ -51,15 +52,16 @@ function addSphinx(builder: Builder): void {
 
 export const pyramids: Landmark = {
   site: 'ground',
-  floodlight: 0xffc070,
+  floodlight: 0xfff0c0,
   maxHiddenFraction: 0.08,
   yaws: [0],
   build(builder) {
-    builder.addLoft(DESERT_SAND, {plan: createRoundedRectangle(42, 31, 2), rings: listPoints([0, 0], [0.35, 0.5])});
-    for (const pyramid of [KHUFU, KHAFRE, MENKAURE]) addPyramid(builder, pyramid);
+    builder.addLoft(DESERT_SAND, {plan: createRoundedRectangle(42, 34, 2), rings: listPoints([0, 0], [0.35, 0.5]), z: 1.2});
+    for (const pyramid of [KHUFU, KHAFRE]) addPyramid(builder, CORE_STONE, pyramid);
+    addPyramid(builder, WEATHERED_STONE, MENKAURE);
     addCasingCap(builder);
-    builder.repeatAlong({length: 12, count: 3, x: 14, z: 12}, () => addPyramid(builder, QUEEN));
-    builder.place({x: -4.6, z: 9.4, yaw: 15, scale: 1.05}, () => addSphinx(builder));
-    builder.addLight({radius: 20, x: 9, y: 3, z: 11});
+    builder.repeatAlong({length: 12, count: 3, x: 14, z: 12}, () => addPyramid(builder, WEATHERED_STONE, QUEEN));
+    builder.place({x: -4.4, z: 9.4, yaw: -8, scale: 1.4}, () => addSphinx(builder));
+    builder.repeatAt(listPoints([9, 10], [22, -4], [-9, 4]), () => builder.addLight({radius: 22, intensity: 2.6, y: 9}));
   },
 };

@@ -13,7 +13,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {addArcade, addCornice, addFlagpole, addPortal, addSetbacks, INDIAN_FLAG} from '@veduta/painter/models/parts';
 
-const BUFF_SANDSTONE: Surface = {color: 0xecc088, material: 'stone'};
+const BUFF_SANDSTONE: Surface = {color: 0xf4cc94, material: 'stone'};
 const RED_SANDSTONE: Surface = {color: 0xcc8460, material: 'stone'};
 const CARVING = shadeSurface(BUFF_SANDSTONE, 0.8);
 /** After dark it is lit in the national colours: saffron above, white between and green below. */
@@ -63,13 +63,11 @@ export const indiaGate: Landmark = {
   maxHiddenFraction: 0.12,
   yaws: [0],
   build(builder) {
-    builder.place({scale: 1.2}, () => {
-      addArcade(builder, BUFF_SANDSTONE, {...GATE, length: GATE.width, count: 1, fill: [ARCH.width / GATE.width, ARCH.height / GATE.height]});
-      builder.mirrorX(() => builder.place({x: (GATE.width - PIER_WIDTH) / 2}, () => addPierMouldings(builder)));
-      builder.addFeature(() => builder.forEachFacade(PLAN, facade => decorateFacade(builder, facade)));
-      builder.place({y: GATE.height}, () => addAttic(builder));
-    });
-    builder.mirrorX(() => addFlagpole(builder, {height: 8, pattern: INDIAN_FLAG, x: 10, z: 7.6}));
+    addArcade(builder, BUFF_SANDSTONE, {...GATE, length: GATE.width, count: 1, fill: [ARCH.width / GATE.width, ARCH.height / GATE.height]});
+    builder.mirrorX(() => builder.place({x: (GATE.width - PIER_WIDTH) / 2}, () => addPierMouldings(builder)));
+    builder.addFeature(() => builder.forEachFacade(PLAN, facade => decorateFacade(builder, facade)));
+    builder.place({y: GATE.height}, () => addAttic(builder));
+    builder.mirrorX(() => addFlagpole(builder, {height: 8, pattern: INDIAN_FLAG, x: 10, z: 6}));
     builder.addLight({radius: 12, y: 10});
   },
 };

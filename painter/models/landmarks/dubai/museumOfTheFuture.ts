@@ -1,24 +1,28 @@
 import {
   type Builder,
+  createArch,
   getCosine,
   getLength,
   getSine,
   interpolatePoints,
   type Landmark,
+  liftOutline,
   listPoints,
   type Point2,
   type Point3,
+  shadeSurface,
   smoothCurve,
   subtractVectors,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addParametricSurface, LAWN} from '@veduta/painter/models/parts';
+import {addTree} from '@veduta/painter/models/nature/trees';
+import {addParametricSurface, LAWN, LIT_GLASS} from '@veduta/painter/models/parts';
 
 const STAINLESS_STEEL: Surface = {color: 0xdce2ea, material: 'gloss'};
-const CALLIGRAPHY_GLASS: Surface = {color: 0x2c3848, material: 'window', emission: 1};
+const CALLIGRAPHY_GLASS: Surface = {color: 0x3c4c64, material: 'window', emission: 1};
 
 const MOUND_PROFILE = smoothCurve(listPoints([14, 0], [11.6, 2], [6, 3.6], [0, 4]), 2);
-const RING_CENTER_Y = 12.6;
+const RING_CENTER_Y = 11.8;
 const OUTER_RADII: Point2 = [14, 9.8];
 const VOID = {radii: [6.8, 3.9], center: [1.8, 1]};
 const RING_TILT_DEGREES = 14;
@@ -44,9 +48,17 @@ function addCalligraphy(builder: Builder): void {
     for (let cell = 0; cell < SCRIPT.strokesPerLine; cell++) {
       const stroke = builder.random.pickItem(STROKES);
       const path = stroke.map(([x, y]) => getRingPoint(((cell + x + line / 2) / SCRIPT.strokesPerLine) * 360, ((line + y) / SCRIPT.lineCount) * 360));
-      builder.addWire(CALLIGRAPHY_GLASS, {path, thickness: 0.26});
+      builder.addWire(CALLIGRAPHY_GLASS, {path, thickness: 0.22});
     }
   }
+}
+
+function addGardenMound(builder: Builder): void {
+  const entrance = createArch({width: 7, height: 2.6, shape: 'parabolic'});
+  builder.addLathe(shadeSurface(LAWN, 0.85), {profile: MOUND_PROFILE, scale: [1, 1, 0.62]});
+  builder.addExtrusion(LIT_GLASS, {outline: entrance, depth: 3, z: 7.2});
+  builder.addWire(STAINLESS_STEEL, {path: liftOutline(entrance, 7.3), thickness: 0.3, depth: 3.2});
+  builder.repeatAt(listPoints([-12.6, 3.6], [-8, 7], [8, 7], [12.6, 3.6]), () => addTree(builder, {species: 'datePalm', radius: 1.5}));
 }
 
 export const museumOfTheFuture: Landmark = {
@@ -55,7 +67,7 @@ export const museumOfTheFuture: Landmark = {
   maxHiddenFraction: 0.12,
   yaws: [0],
   build(builder) {
-    builder.addLathe(LAWN, {profile: MOUND_PROFILE, scale: [1, 1, 0.62]});
+    addGardenMound(builder);
     builder.place({y: RING_CENTER_Y, yaw: 18, roll: RING_TILT_DEGREES}, () => {
       addParametricSurface(builder, STAINLESS_STEEL, {getPoint: (ring, tube) => getRingPoint(ring * 360 - 90, tube * 360), rowCount: 41, columnCount: 21});
       builder.addFeature(() => addCalligraphy(builder));

@@ -22,7 +22,7 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const CREAM_STUCCO: Surface = {color: 0xf6e2a8, material: 'plaster'};
+const CREAM_STUCCO: Surface = {color: 0xf8dc90, material: 'plaster'};
 const PORTAL_STONE: Surface = {color: 0xcfc4b2, material: 'stone'};
 const SPIRE_SLATE: Surface = {color: 0x6c7280, material: 'roof'};
 const CEDAR: Surface = {color: 0x6c4028, material: 'wood'};

@@ -1,27 +1,31 @@
-import {type Builder, createRectangle, type Landmark, liftOutline, listPoints, mirrorPolygon, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createRectangle, type Landmark, liftOutline, listPoints, mirrorPolygon, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {
   addBellStage,
   addBlock,
   addCupola,
   addDome,
   addDrum,
+  addFinial,
   addFlagpole,
   addFrontispiece,
   addPedestal,
   addStatuetteRow,
   addVaultedNave,
+  GOLD,
   LIT_GLASS,
   MARBLE,
   MEXICAN_FLAG,
   TERRACOTTA,
 } from '@veduta/painter/models/parts';
 
-const GREY_STONE: Surface = {color: 0xcfc2ac, material: 'stone'};
+const GREY_STONE: Surface = {color: 0xd8cab0, material: 'stone'};
 const CARVED_STONE: Surface = {color: 0xe8dcc4, material: 'stone'};
 const RED_TEZONTLE: Surface = {color: 0xa8544a, material: 'stone'};
 
 const NAVE = {width: 17, length: 18, height: 8};
 const TOWER = {width: 5.2, x: 7.4, baseHeight: 11.5};
+/** Each tower ends in a stone bell. */
+const BELL_CAP_PROFILE = smoothCurve(listPoints([2.4, 0], [1.65, 0.9], [1.25, 2.6], [0.9, 3.7], [0, 4.2]), 2);
 const FRONT_Z = 8;
 const CATHEDRAL_X = -5;
 
@@ -31,7 +35,8 @@ function addTower(builder: Builder): void {
   builder.place({y: TOWER.baseHeight}, () => {
     addBellStage(builder, GREY_STONE, {width: 5, height: 5.2, trim: CARVED_STONE, archCount: 2});
     addBellStage(builder, GREY_STONE, {width: 4.2, height: 4.6, trim: CARVED_STONE, y: 5.2});
-    addDome(builder, CARVED_STONE, {radius: 2.4, height: 4.6, shape: 'bell', finial: 'cross', y: 9.9});
+    builder.addLathe(CARVED_STONE, {profile: BELL_CAP_PROFILE, y: 9.9});
+    addFinial(builder, GOLD, {shape: 'cross', height: 2.4, y: 14});
   });
 }
 
@@ -66,11 +71,11 @@ export const metropolitanCathedral: Landmark = {
     builder.place({x: CATHEDRAL_X}, () => {
       addVaultedNave(builder, GREY_STONE, {...NAVE, trim: CARVED_STONE, roof: TERRACOTTA, z: -3});
       builder.place({z: FRONT_Z}, () => addWestFront(builder));
-      addDrum(builder, GREY_STONE, {radius: 3.6, height: 4, sides: 8, glass: LIT_GLASS, y: 11, z: -5});
-      addDome(builder, CARVED_STONE, {radius: 3.4, ribs: GREY_STONE, ribCount: 8, y: 15, z: -5});
-      addCupola(builder, CARVED_STONE, {radius: 0.9, height: 3, y: 18.1, z: -5});
+      addDrum(builder, GREY_STONE, {radius: 3.6, height: 4, sides: 8, glass: LIT_GLASS, y: 11, z: -8});
+      addDome(builder, CARVED_STONE, {radius: 3.4, ribs: GREY_STONE, ribCount: 8, y: 15, z: -8});
+      addCupola(builder, CARVED_STONE, {radius: 0.9, height: 3, y: 18.1, z: -8});
     });
     builder.place({x: 10, z: 4.6}, () => addTabernacle(builder));
-    addFlagpole(builder, {height: 19, pattern: MEXICAN_FLAG, flagWidth: 6.5, x: 13.5, z: 12.5});
+    addFlagpole(builder, {height: 23, pattern: MEXICAN_FLAG, flagWidth: 7, x: 14, z: -4});
   },
 };

@@ -1,7 +1,7 @@
 import {type Builder, createArch, createRectangle, createStar, type Landmark, liftOutline, listPoints, type Polygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addArcade, addCrenellations, addCupola, addDome, addPodium, addPortal, addUplights, addWindowGrid, GRANITE, type WindowGridStyle} from '@veduta/painter/models/parts';
 
-const YELLOW_BASALT: Surface = {color: 0xdcb478, material: 'stone'};
+const YELLOW_BASALT: Surface = {color: 0xe8c488, material: 'stone'};
 const CARVING: Surface = {color: 0xf0d4a0, material: 'stone'};
 const LATTICE_SCREEN: WindowGridStyle = {spacing: 0.9, storeyHeight: 2.2, fill: [0.6, 0.76], shape: 'ogee', glass: shadeSurface(YELLOW_BASALT, 0.5)};
 
@@ -54,6 +54,7 @@ export const gatewayOfIndia: Landmark = {
   apron: 'plaza',
   floodlight: 0xffd080,
   maxHiddenFraction: 0.1,
+  yaws: [0],
   build(builder) {
     addPodium(builder, GRANITE, {plan: createRectangle(29, 13), height: 0.7});
     builder.place({y: 0.7}, () => {

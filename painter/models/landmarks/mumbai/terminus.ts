@@ -25,7 +25,7 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const SANDSTONE: Surface = {color: 0xd0a070, material: 'stone'};
+const SANDSTONE: Surface = {color: 0xe0b480, material: 'stone'};
 const WHITE_LIMESTONE: Surface = {color: 0xf4e4c4, material: 'stone'};
 const DOME_STONE: Surface = {color: 0xe4cca0, material: 'stone', floodlight: 0xffb050};
 const WING_STONE: Surface = {...SANDSTONE, floodlight: 0x8080ff};
@@ -79,6 +79,7 @@ export const terminus: Landmark = {
   site: 'ground',
   apron: 'plaza',
   floodlight: 0xff90c8,
+  maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
     addRange(builder, SANDSTONE, {...RANGE_STYLE, width: 31, depth: 6.6, isHipped: true, dormerRowCount: 1, z: MAIN_RANGE_Z});

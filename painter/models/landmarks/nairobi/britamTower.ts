@@ -13,20 +13,20 @@ import {
 } from '@veduta/painter/models/kit';
 import {addBlock, addGlassTower, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const BLUE_GLASS: Surface = {color: 0x5c88ac, material: 'curtainWall'};
+const BLUE_GLASS: Surface = {color: 0x3c6490, material: 'curtainWall'};
 const CERAMIC_SCREEN: Surface = {color: 0xdce2e6, material: 'concrete'};
 const EDGE_LIGHT: Surface = {color: 0xe8f4ff, material: 'neon', emission: 0.8};
 
-const BASE_WIDTH = 13;
+const BASE_WIDTH = 12;
 const LOBBY_HEIGHT = 3;
 const PRISM_HEIGHT = 42;
 const MAST_HEIGHT = 15;
 
-/** Two opposite corners rise straight while the other two lean in, so the square ends in a diagonal ridge. */
+/** Two opposite corners are cut away by sloping triangles, so the square ends in a diagonal ridge. */
 function createPrismPlan(fraction: number): Point2[] {
-  const upright = BASE_WIDTH / 2;
-  const leaning = interpolate(upright, 0.4, fraction);
-  return listPoints([-leaning, leaning], [upright, upright], [leaning, -leaning], [-upright, -upright]);
+  const corner = BASE_WIDTH / 2;
+  const cut = interpolate(corner - 0.2, 0.4 - corner, fraction);
+  return listPoints([-corner, corner], [cut, corner], [corner, cut], [corner, -corner], [-cut, -corner], [-corner, -cut]);
 }
 
 function addTurbineMast(builder: Builder): void {
@@ -41,7 +41,7 @@ export const britamTower: Landmark = {
   floodlight: 0x7898d0,
   yaws: [0],
   build(builder) {
-    builder.place({yaw: 20}, () => {
+    builder.place({yaw: 63}, () => {
       const lobby = createRectangle(BASE_WIDTH + 1, BASE_WIDTH + 1);
       addBlock(builder, CERAMIC_SCREEN, {plan: lobby, height: LOBBY_HEIGHT, cornice: CERAMIC_SCREEN, windows: {fill: [0.8, 0.8], glass: LIT_GLASS}});
       addGlassTower(builder, BLUE_GLASS, {
@@ -49,7 +49,7 @@ export const britamTower: Landmark = {
         height: PRISM_HEIGHT,
         storeyHeight: 1.4,
         spandrels: CERAMIC_SCREEN,
-        spandrelFraction: 0.4,
+        spandrelFraction: 0.28,
         cornerPosts: EDGE_LIGHT,
         litFraction: 0.25,
         y: LOBBY_HEIGHT,

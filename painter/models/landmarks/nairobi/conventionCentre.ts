@@ -1,7 +1,7 @@
 import {type Builder, createCircle, createRectangle, type Landmark, liftPlan, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBlock, addFlagpole, addGlassTower, addStairs, addUplights, ASPHALT, KENYAN_FLAG, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const TERRACOTTA_CONCRETE: Surface = {color: 0xc8865c, material: 'concrete'};
+const TERRACOTTA_CONCRETE: Surface = {color: 0xe09c6c, material: 'concrete'};
 const PALE_CONCRETE: Surface = {color: 0xe4c8a4, material: 'concrete'};
 const BRONZE_GLASS: Surface = {color: 0x54483f, material: 'curtainWall'};
 const RIM_LIGHT: Surface = {color: 0xd85038, material: 'neon', emission: 1};

@@ -8,9 +8,11 @@ import {
   liftOutline,
   liftPlan,
   listPoints,
+  mixColors,
   movePolygon,
   type Point3,
   type Pose,
+  sampleNoise,
   sampleRange,
   type Surface,
   type SurfacePattern,
@@ -18,9 +20,9 @@ import {
 import {addTree} from '@veduta/painter/models/nature/trees';
 import {addAnimal, POOL_WATER, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const DRY_GRASS: Surface = {color: 0xd8c070, material: 'sand'};
-const GIRAFFE_COAT: Surface = {color: 0xf0c478, material: 'plaster'};
-const GIRAFFE_PATCH: Surface = {color: 0x9c5424, material: 'plaster'};
+const DRY_GRASS: Surface = {color: 0x9ca850, material: 'grass'};
+const GIRAFFE_COAT: Surface = {color: 0xfcd890, material: 'plaster'};
+const GIRAFFE_PATCH: Surface = {color: 0xb05418, material: 'plaster'};
 const ZEBRA_BLACK: Surface = {color: 0x2c2c34, material: 'plaster'};
 const LION_COAT: Surface = {color: 0xd89c48, material: 'plaster'};
 const BOULDER: Surface = {color: 0xa88c74, material: 'rock'};
@@ -33,7 +35,13 @@ const NECK_SECTIONS = sampleRange(10, (fraction): Point3 => [interpolate(7, 14.4
 const BARREL_RADII = [0.3, 0.8, 1, 1, 1, 1.02, 1.05, 1.05, 0.85, 0.3];
 
 function getGiraffeSurface(row: number, column: number): Surface {
-  return (row + column) % 2 === 0 ? GIRAFFE_PATCH : GIRAFFE_COAT;
+  const isPatch = (row + column) % 2 === 0;
+  const variation = sampleNoise(row * 1.7, column * 2.3) * 0.45;
+  return {...GIRAFFE_COAT, color: mixColors(GIRAFFE_COAT.color, GIRAFFE_PATCH.color, isPatch ? 1 - variation : variation)};
+}
+
+function getZebraSurface(row: number): Surface {
+  return row % 2 === 0 ? WHITE_PAINT : ZEBRA_BLACK;
 }
 
 /** A patterned trunk along z, centred on its pose. */
@@ -57,8 +65,8 @@ function addGiraffe(builder: Builder): void {
 
 function addZebra(builder: Builder): void {
   addAnimal(builder, WHITE_PAINT, {species: 'horse', height: 3.4, hair: ZEBRA_BLACK});
-  addBarrel(builder, row => (row % 2 === 0 ? WHITE_PAINT : ZEBRA_BLACK), {radius: 0.88, length: 3.8, y: 2.65});
-  addBarrel(builder, row => (row % 2 === 0 ? WHITE_PAINT : ZEBRA_BLACK), {radius: 0.58, length: 2.4, y: 3.5, z: 1.55, pitch: -60});
+  addBarrel(builder, getZebraSurface, {radius: 0.88, length: 3.8, y: 2.65});
+  addBarrel(builder, getZebraSurface, {radius: 0.58, length: 2.4, y: 3.5, z: 1.55, pitch: -60});
 }
 
 function addLionRock(builder: Builder): void {
@@ -75,11 +83,10 @@ export const nationalPark: Landmark = {
     builder.addPrism(DRY_GRASS, {plan: SAVANNA, holes: [WATERHOLE], height: GROUND_HEIGHT});
     builder.addPrism(POOL_WATER, {plan: WATERHOLE, height: 0.3});
     builder.place({y: GROUND_HEIGHT}, () => {
-      addTree(builder, {species: 'acacia', radius: 6, x: -8, z: -5});
-      addTree(builder, {species: 'acacia', radius: 4, x: 9.6, z: -7});
+      addTree(builder, {species: 'acacia', radius: 5, x: -11, z: 0});
       builder.repeatAt(listPoints([-13, 2], [6.4, 9], [1, -9], [13, -2]), () => addTree(builder, {species: 'scrub', radius: 1.5}));
-      builder.place({x: 3.4, z: -1.6, yaw: -60, scale: 1.35}, () => addGiraffe(builder));
-      builder.place({x: -4.6, z: 2.4, yaw: 110, scale: 0.9}, () => addGiraffe(builder));
+      builder.place({x: 7.4, z: -4.6, yaw: -65, scale: 1.8}, () => addGiraffe(builder));
+      builder.place({x: -2.6, z: 1.4, yaw: 110, scale: 1.1}, () => addGiraffe(builder));
       builder.repeatAt(listPoints([-10.4, 6], [-5.8, 8.6]), () => builder.place({yaw: 100}, () => addZebra(builder)));
       builder.place({x: 10, z: 4.4}, () => addLionRock(builder));
       builder.addLight({radius: 20, intensity: 1.6, y: 5, z: 7});

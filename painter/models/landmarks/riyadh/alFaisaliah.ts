@@ -28,7 +28,7 @@ const OFFICE_BLOCKS = [
   {bottom: 27.4, top: 36},
 ];
 const BRACING_HEIGHT = 2.4;
-const GLOBE = {radius: 3.2, y: 44};
+const GLOBE = {radius: 3.5, y: 44};
 
 function createFloorPlan(y: number): Point2[] {
   const width = interpolateTable(HALF_WIDTHS, y) * 2;
@@ -59,7 +59,7 @@ export const alFaisaliah: Landmark = {
   yaws: [0],
   build(builder) {
     // Turned so that no corner column stands before the globe.
-    builder.place({yaw: 20}, () => {
+    builder.place({yaw: 30, scale: 0.9}, () => {
       const column = HALF_WIDTHS.map(([y, halfWidth]): Point3 => [halfWidth, y, halfWidth]);
       builder.repeatAround({count: 4}, () => builder.addTube(ALUMINIUM, {path: column, radii: [0.85, 0.6, 0.3]}));
       for (const {bottom, top} of OFFICE_BLOCKS) addOfficeBlock(builder, bottom, top);
