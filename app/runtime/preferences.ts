@@ -12,11 +12,16 @@ function getPhoneLanguage(): Language {
   return languages.find(language => language !== undefined) ?? DEFAULT_LANGUAGE;
 }
 
+/** Where the system does not report the setting, the locale's convention decides. */
+function isPhoneClock24Hour(): boolean {
+  return getCalendars()[0].uses24hourClock ?? !new Intl.DateTimeFormat(getLocales()[0].languageTag, {hour: 'numeric'}).resolvedOptions().hour12;
+}
+
 /** Each field falls back on its own, so that a new or invalid field leaves the others intact. */
 const preferencesSchema = z.object({
   language: languageSchema.catch(getPhoneLanguage),
   unit: temperatureUnitSchema.catch(() => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C')),
-  uses24HourClock: z.boolean().catch(() => getCalendars()[0].uses24hourClock ?? true),
+  uses24HourClock: z.boolean().catch(isPhoneClock24Hour),
   isReminderOn: z.boolean().catch(false),
   reminderTime: timeOfDaySchema.catch('07:30'),
   areAlertsOn: z.boolean().catch(false),

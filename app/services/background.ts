@@ -7,6 +7,6 @@ export interface BackgroundHandlers {
 }
 
 export interface Background {
-  /** Call it while the bundle loads: a background launch runs the handlers without mounting a component. */
+  /** Call it while the bundle loads: on Android a background launch runs the handlers without mounting a component. */
   registerHandlers(handlers: BackgroundHandlers): Promise<void>;
 }
