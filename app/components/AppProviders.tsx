@@ -6,6 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
+import {useHasEnteredForeground} from '@veduta/app/hooks/useHasEnteredForeground';
 import {RuntimeContext} from '@veduta/app/hooks/useRuntime';
 import {startForegroundTasks} from '@veduta/app/runtime/foregroundTasks';
 import type {Runtime} from '@veduta/app/runtime/runtime';
@@ -16,10 +17,17 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-export function AppProviders({runtime, children}: AppProvidersProps): ReactElement {
+export function AppProviders({runtime, children}: AppProvidersProps): ReactElement | null {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const intl = useStore(runtime.preferences, () => runtime.getIntl());
-  useEffect(() => startForegroundTasks(runtime), [runtime]);
+
+  // iOS also mounts the root component when it launches the app for a background task.
+  const hasEnteredForeground = useHasEnteredForeground();
+  useEffect(() => (hasEnteredForeground ? startForegroundTasks(runtime) : undefined), [hasEnteredForeground, runtime]);
+  if (!hasEnteredForeground) {
+    return null;
+  }
+
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>

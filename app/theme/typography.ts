@@ -1,4 +1,4 @@
-import type {TextStyle} from 'react-native';
+import {PixelRatio, type TextStyle} from 'react-native';
 
 import latoBlack from '@veduta/app/assets/fonts/Lato-Black.ttf';
 import latoBold from '@veduta/app/assets/fonts/Lato-Bold.ttf';
@@ -22,3 +22,14 @@ export const TEXT_STYLES = {
   tab: {fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 14},
 } satisfies Record<string, TextStyle>;
 export type TextStyleName = keyof typeof TEXT_STYLES;
+
+/**
+ * How far text follows the user's text size. `compact` is for text that cannot scroll or widen, such as a pinned footer or a grid tile.
+ * Titles and the header bar scale less than body text, as the system's own do.
+ */
+export const MAX_FONT_SCALES = {body: 2, heading: 1.7, title: 1.5, compact: 1.25, bar: 1.1} as const;
+
+/** The current scale of body text, for a length that must grow with it. */
+export function getBodyFontScale(): number {
+  return Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALES.body);
+}

@@ -34,7 +34,7 @@ export function NotificationsSection(): ReactElement {
 
   return (
     <PanelSection title="Notifications" icon="notifications-outline">
-      <SmallText>{nextReminder ? `Next reminder: ${format(nextReminder.date, 'EEE d MMM, HH:mm')}` : 'No reminder is scheduled. Turn it on in Settings.'}</SmallText>
+      <SmallText>{nextReminder ? `Next reminder: ${format(nextReminder.date, 'EEE d MMM, HH:mm O')}` : 'No reminder is scheduled. Turn it on in Settings.'}</SmallText>
       <PanelActions>
         {nextReminder && <PanelButton label="Deliver it now" onPress={deliverNextReminder} />}
         <PanelButton label="Run background refresh" onPress={runBackgroundRefresh} />

@@ -4,14 +4,14 @@ import {Box, Icon, Row, Touchable, type TouchableProps} from '@veduta/app/compon
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {FALLBACK_PHRASE} from '@veduta/app/components/sky/skyThemes';
 import {TownThumbnail} from '@veduta/app/components/sky/TownThumbnail';
-import {HeadingText, SmallText, TitleText} from '@veduta/app/components/text';
+import {HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useLatestScene} from '@veduta/app/hooks/useScenes';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
+import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
 import type {City} from '@veduta/app/weather/city';
 
 const THUMBNAIL_SIZE = 64;
@@ -43,17 +43,17 @@ export function CityRow({city, onSelect, ...accessibilityProps}: CityRowProps): 
         {...accessibilityProps}>
         <Row gap={12} paddingX={GUTTER} paddingY={8}>
           {scene ? <SceneThumbnail scene={scene} size={THUMBNAIL_SIZE} /> : <TownThumbnail phrase={forecast?.phrase ?? FALLBACK_PHRASE} size={THUMBNAIL_SIZE} />}
-          <Box flex={1}>
-            <Row gap={4}>
-              <HeadingText numberOfLines={1} style={{flexShrink: 1}}>
-                {city.place.name}
-              </HeadingText>
-              {isSelected && <Icon name="checkmark-circle-outline" color="accent" size={ICON_SIZES.button} />}
-            </Row>
-            <SmallText color="textSecondary">{subtitle}</SmallText>
-          </Box>
-          {forecast && <ConditionIcon conditionCode={forecast.conditionCode} isDaylight={forecast.isDaylight} />}
-          {forecast && <TitleText>{temperature}</TitleText>}
+          <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+            <Box flex={1}>
+              <Row gap={4}>
+                <HeadingText style={{flexShrink: 1}}>{city.place.name}</HeadingText>
+                {isSelected && <Icon name="checkmark-circle-outline" color="accent" size={ICON_SIZES.button} />}
+              </Row>
+              <SmallText color="textSecondary">{subtitle}</SmallText>
+            </Box>
+            {forecast && <ConditionIcon conditionCode={forecast.conditionCode} isDaylight={forecast.isDaylight} />}
+            {forecast && <TitleText>{temperature}</TitleText>}
+          </MaxFontScaleContext>
         </Row>
       </Touchable>
     </Box>

@@ -1,9 +1,8 @@
 import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
-import {Button, ListRow} from '@veduta/app/components/content';
+import {Button, ErrorText, ListRow} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
-import {SmallText} from '@veduta/app/components/text';
 import {useLocationPermission} from '@veduta/app/hooks/useLocationPermission';
 import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
 import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
@@ -33,11 +32,7 @@ export function LocationPrompt(): ReactElement {
   return (
     <Box gap={8} paddingY={8}>
       <Button label={intl.formatMessage(WEATHER_MESSAGES.useMyLocation)} variant="outline" icon="navigate-outline" isBusy={isLocating} onPress={requestLocation} />
-      {errorMessage !== null && (
-        <SmallText role="alert" color="danger">
-          {errorMessage}
-        </SmallText>
-      )}
+      {errorMessage !== null && <ErrorText>{errorMessage}</ErrorText>}
     </Box>
   );
 }

@@ -5,7 +5,7 @@ import {TextInput} from 'react-native';
 import {RoundButton} from '@veduta/app/components/content';
 import {Icon, Row} from '@veduta/app/components/core';
 import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
-import {ICON_SIZES, MIN_TARGET_SIZE, TEXT_STYLES, useTheme} from '@veduta/app/theme';
+import {ICON_SIZES, MAX_FONT_SCALES, MIN_TARGET_SIZE, TEXT_STYLES, useTheme} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {MAX_SEARCH_QUERY_LENGTH} from '@veduta/domain/place';
 
@@ -29,6 +29,7 @@ export function SearchField({text, onChangeText, autoFocus}: SearchFieldProps): 
     <Row gap={8} radius="control" background={isFocused ? 'surface' : 'page'} style={{paddingLeft: 12, borderWidth: 2, borderColor: isFocused ? colors.accent : colors.page}}>
       <Icon name="search-outline" color="textSecondary" size={ICON_SIZES.button} />
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
         role="searchbox"
         aria-label={label}
         placeholder={label}

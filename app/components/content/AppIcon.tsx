@@ -1,14 +1,14 @@
+import {Image, type ImageProps} from 'expo-image';
 import type {ReactElement} from 'react';
-import {Image} from 'react-native';
 
 import iconImage from '@veduta/app/assets/icon-small.png';
 
 const CORNER_RADIUS_FRACTION = 0.225;
 
-interface AppIconProps {
+interface AppIconProps extends Pick<ImageProps, 'onDisplay' | 'onError'> {
   size: number;
 }
 
-export function AppIcon({size}: AppIconProps): ReactElement {
-  return <Image source={iconImage} fadeDuration={0} aria-hidden style={{width: size, height: size, borderRadius: size * CORNER_RADIUS_FRACTION}} />;
+export function AppIcon({size, ...imageProps}: AppIconProps): ReactElement {
+  return <Image source={iconImage} accessibilityLabel="" {...imageProps} style={{width: size, height: size, borderRadius: size * CORNER_RADIUS_FRACTION}} />;
 }

@@ -35,6 +35,8 @@ export function Chip({label, accessibilityLabel = label, onPress, icon, trailing
   const {colors} = useTheme();
   const {height, paddingX, gap, iconSize, Label} = SIZES[size];
   const {chip, text} = getChipColors({ink, isSelected});
+  // The target is taller than the chip, without taking more room.
+  const targetOutset = (MIN_TARGET_SIZE - height) / 2;
   const borderStyle = {borderWidth: 1, borderColor: ink === 'white' ? colors.onNavyRule : colors.transparent};
   return (
     <Touchable
@@ -42,8 +44,7 @@ export function Chip({label, accessibilityLabel = label, onPress, icon, trailing
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      hitSlop={(MIN_TARGET_SIZE - height) / 2}
-      style={{flexShrink: 1}}>
+      style={{flexShrink: 1, paddingVertical: targetOutset, marginVertical: -targetOutset}}>
       <Row gap={gap} minHeight={height} paddingX={paddingX} radius="full" background={chip} style={borderStyle}>
         {icon && <Icon name={icon} color={text} size={iconSize} />}
         <Label color={text} weight="bold" numberOfLines={1} style={{flexShrink: 1}}>

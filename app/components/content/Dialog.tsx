@@ -2,8 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
 
 import {Box} from '@veduta/app/components/core';
-import {BodyText, HeadingText} from '@veduta/app/components/text';
-import {useTheme} from '@veduta/app/theme';
+import {BodyText, HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
+import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 
 const MAX_WIDTH = 326;
 
@@ -27,15 +27,17 @@ export function Dialog({isOpen, title, message, onDismiss, children}: DialogProp
           alwaysBounceVertical={false}
           contentContainerStyle={{flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 60}}>
           <Box width="100%" background="surface" radius="card" padding={24} gap={8} style={{maxWidth: MAX_WIDTH}} onAccessibilityEscape={onDismiss}>
-            <HeadingText role="heading" align="center">
+            <HeadingText role="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
               {title}
             </HeadingText>
-            <BodyText color="textSecondary" align="center">
-              {message}
-            </BodyText>
-            <Box gap={8} paddingTop={8}>
-              {children}
-            </Box>
+            <MaxFontScaleContext value={MAX_FONT_SCALES.title}>
+              <BodyText color="textSecondary" align="center">
+                {message}
+              </BodyText>
+              <Box gap={8} paddingTop={8}>
+                {children}
+              </Box>
+            </MaxFontScaleContext>
           </Box>
         </ScrollView>
       </KeyboardAvoidingView>

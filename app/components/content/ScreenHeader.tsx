@@ -5,9 +5,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RoundButton} from '@veduta/app/components/content/RoundButton';
 import {Box, Row, Separator} from '@veduta/app/components/core';
-import {HeadingText} from '@veduta/app/components/text';
+import {HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import {GUTTER, HEIGHTS, type InkColor} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, type InkColor, MAX_FONT_SCALES} from '@veduta/app/theme';
 
 const EXIT_BUTTONS = {
   back: {icon: 'chevron-back', message: COMMON_MESSAGES.back},
@@ -34,21 +34,23 @@ export function ScreenHeader({title, exit, ink, children}: ScreenHeaderProps): R
   const exitButton = exit && EXIT_BUTTONS[exit];
   return (
     <Box background={ink ? 'transparent' : 'surface'} paddingTop={insets.top}>
-      <Row minHeight={HEIGHTS.header}>
-        <Box flex={1} align="flex-start">
-          <Box paddingX={ink ? 12 : 6}>{exitButton && <RoundButton label={intl.formatMessage(exitButton.message)} icon={exitButton.icon} ink={ink} onPress={leaveScreen} />}</Box>
-        </Box>
-        {title !== undefined && (
-          <HeadingText role="heading" align="center" maxFontSizeMultiplier={1.5} style={{maxWidth: '60%'}}>
-            {title}
-          </HeadingText>
-        )}
-        <Box flex={title === undefined ? 3 : 1}>
-          <Row gap={4} justify="flex-end" style={{paddingRight: GUTTER}}>
-            {children}
-          </Row>
-        </Box>
-      </Row>
+      <MaxFontScaleContext value={MAX_FONT_SCALES.bar}>
+        <Row minHeight={HEIGHTS.header}>
+          <Box flex={1} align="flex-start">
+            <Box paddingX={ink ? 12 : 6}>{exitButton && <RoundButton label={intl.formatMessage(exitButton.message)} icon={exitButton.icon} ink={ink} onPress={leaveScreen} />}</Box>
+          </Box>
+          {title !== undefined && (
+            <HeadingText role="heading" align="center" style={{maxWidth: '60%'}}>
+              {title}
+            </HeadingText>
+          )}
+          <Box flex={title === undefined ? 3 : 1}>
+            <Row gap={4} justify="flex-end" style={{paddingRight: GUTTER}}>
+              {children}
+            </Row>
+          </Box>
+        </Row>
+      </MaxFontScaleContext>
       {title !== undefined && <Separator />}
     </Box>
   );

@@ -3,7 +3,7 @@ import {type ReactElement, useCallback} from 'react';
 import type {ChoiceProps, OptionProps} from '@veduta/app/components/content/choice';
 import {Box, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
-import {MIN_TARGET_SIZE, RADII} from '@veduta/app/theme';
+import {MAX_FONT_SCALES, MIN_TARGET_SIZE, RADII} from '@veduta/app/theme';
 
 /** The track is drawn shorter than the targets that lie on it. */
 const TRACK_INSET = 4;
@@ -31,7 +31,7 @@ function Segment<Value>({value, label, selectedValue, onSelect, columnCount}: Op
         radius="thumbnail"
         background={isSelected ? 'accent' : 'transparent'}
         style={columnCount === undefined && {minWidth: SEGMENT_SIZE.minWidth, paddingHorizontal: 4}}>
-        <BodyText weight="bold" align="center" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={1.5}>
+        <BodyText weight="bold" align="center" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {label}
         </BodyText>
       </Box>

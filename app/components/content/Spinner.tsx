@@ -10,8 +10,15 @@ export function Spinner(): ReactElement {
   const intl = useIntl();
   const {colors} = useTheme();
   return (
-    <Box align="center" justify="center" padding={24} style={{flexGrow: 1}}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={intl.formatMessage({defaultMessage: 'Loading', description: 'Screen reader label of a spinner'})} />
+    <Box
+      accessible
+      role="progressbar"
+      aria-label={intl.formatMessage({defaultMessage: 'Loading', description: 'Screen reader label of a spinner'})}
+      align="center"
+      justify="center"
+      padding={24}
+      style={{flexGrow: 1}}>
+      <ActivityIndicator size="large" color={colors.accent} aria-hidden />
     </Box>
   );
 }

@@ -30,17 +30,17 @@ export function QualityOption({quality, isSelected, onSelect}: QualityOptionProp
   const note = intl.formatMessage(hasOffer ? SCENE_MESSAGES.oneTimeOffer : QUALITY_NOTES[quality]);
   return (
     <OptionCard label={[name, formatCreditCount(intl, cost), note].join(', ')} isSelected={isSelected} onPress={selectQuality}>
-      <Row gap={4}>
-        <BodyText weight="black" flex={1}>
-          {name}
-        </BodyText>
-        <Icon name="diamond-outline" size={ICON_SIZES.chip} />
-        {hasOffer && (
-          <BodyText color="textSecondary" style={{textDecorationLine: 'line-through'}}>
-            {regularCost}
-          </BodyText>
-        )}
-        <BodyText weight="black">{cost}</BodyText>
+      <Row wrap justify="space-between" style={{columnGap: 4}}>
+        <BodyText weight="black">{name}</BodyText>
+        <Row gap={4}>
+          <Icon name="diamond-outline" size={ICON_SIZES.chip} />
+          {hasOffer && (
+            <BodyText color="textSecondary" style={{textDecorationLine: 'line-through'}}>
+              {regularCost}
+            </BodyText>
+          )}
+          <BodyText weight="black">{cost}</BodyText>
+        </Row>
       </Row>
       <CaptionText color={hasOffer ? 'accent' : 'textSecondary'} weight={hasOffer ? 'bold' : 'regular'}>
         {note}

@@ -7,7 +7,7 @@ import {Section} from '@veduta/app/components/content';
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {STYLE_NAMES} from '@veduta/app/scenes/sceneMessages';
-import {ICON_SIZES, RADII, useTheme} from '@veduta/app/theme';
+import {ICON_SIZES, MAX_FONT_SCALES, RADII, useTheme} from '@veduta/app/theme';
 import {STYLES, type Style} from '@veduta/domain/sceneOptions';
 
 const STYLE_ROWS = [STYLES.slice(0, 2), STYLES.slice(2)];
@@ -37,7 +37,7 @@ function StyleTile({sceneStyle, sample, isSelected, onSelect}: StyleTileProps): 
           </Box>
         )}
       </Box>
-      <SmallText weight="bold" align="center" color={isSelected ? 'accent' : 'text'}>
+      <SmallText weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact} align="center" color={isSelected ? 'accent' : 'text'}>
         {name}
       </SmallText>
     </Touchable>

@@ -8,10 +8,10 @@ import {StyleSheet} from 'react-native';
 import {CREDITS_SAMPLE} from '@veduta/app/assets/samples';
 import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
 import {CREDIT_MESSAGES, formatBalanceLabel} from '@veduta/app/components/credits/messages';
-import {CapitalsText, CaptionText, DisplayText, HeadingText, SmallText, TitleText} from '@veduta/app/components/text';
+import {CapitalsText, CaptionText, DisplayText, HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {GUTTER, useTheme} from '@veduta/app/theme';
+import {GUTTER, MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 import {type Credits, getTotalCredits} from '@veduta/domain/credits';
 
 /** A longer number in the display size would not fit beside the art on a narrow phone. */
@@ -69,33 +69,35 @@ export function BalanceCard({credits: {balance, subscription}}: BalanceCardProps
   const date = subscription.coverageEnd && formatter.formatDate(formatISO(subscription.coverageEnd), 'shortDayMonth');
 
   return (
-    <Row background="navy" radius="card" overflow="hidden" align="stretch">
-      <Box paddingTop={14} paddingBottom={6} style={styles.figures}>
-        <Box accessible role="group" aria-label={formatBalanceLabel(intl, total)} paddingBottom={8}>
-          <CapitalsText color="onNavySecondary">{intl.formatMessage({defaultMessage: 'Balance', description: 'Label above the number of credits'})}</CapitalsText>
-          <Row wrap gap={8} minHeight={60}>
-            <TotalText color="onNavy">{intl.formatNumber(total)}</TotalText>
-            <Icon name="diamond-outline" color="onNavyGold" />
-          </Row>
+    <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+      <Row background="navy" radius="card" overflow="hidden" align="stretch">
+        <Box paddingTop={14} paddingBottom={6} style={styles.figures}>
+          <Box accessible role="group" aria-label={formatBalanceLabel(intl, total)} paddingBottom={8}>
+            <CapitalsText color="onNavySecondary">{intl.formatMessage({defaultMessage: 'Balance', description: 'Label above the number of credits'})}</CapitalsText>
+            <Row wrap gap={8} minHeight={60}>
+              <TotalText color="onNavy">{intl.formatNumber(total)}</TotalText>
+              <Icon name="diamond-outline" color="onNavyGold" />
+            </Row>
+          </Box>
+          <Separator color="onNavyRule" />
+          <BucketRow
+            title={intl.formatMessage(CREDIT_MESSAGES.subscription)}
+            caption={intl.formatMessage(STATUS_MESSAGES[getStatusName(subscription, now)], {date})}
+            count={balance.subscription}
+          />
+          <Separator color="onNavyRule" />
+          <BucketRow
+            title={intl.formatMessage(CREDIT_MESSAGES.pack)}
+            caption={intl.formatMessage({defaultMessage: 'Never expires', description: 'Caption of pack credits on the balance card'})}
+            count={balance.pack}
+          />
         </Box>
-        <Separator color="onNavyRule" />
-        <BucketRow
-          title={intl.formatMessage(CREDIT_MESSAGES.subscription)}
-          caption={intl.formatMessage(STATUS_MESSAGES[getStatusName(subscription, now)], {date})}
-          count={balance.subscription}
-        />
-        <Separator color="onNavyRule" />
-        <BucketRow
-          title={intl.formatMessage(CREDIT_MESSAGES.pack)}
-          caption={intl.formatMessage({defaultMessage: 'Never expires', description: 'Caption of pack credits on the balance card'})}
-          count={balance.pack}
-        />
-      </Box>
-      <Box flex={1} aria-hidden>
-        <Image source={CREDITS_SAMPLE} alt="" contentPosition={ART_POSITION} style={StyleSheet.absoluteFill} />
-        <LinearGradient colors={[colors.navy, `${colors.navy}00`]} start={{x: 0, y: 0}} end={{x: 1, y: 0}} style={styles.fade} />
-      </Box>
-    </Row>
+        <Box flex={1} aria-hidden>
+          <Image source={CREDITS_SAMPLE} alt="" contentPosition={ART_POSITION} style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={[colors.navy, `${colors.navy}00`]} start={{x: 0, y: 0}} end={{x: 1, y: 0}} style={styles.fade} />
+        </Box>
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

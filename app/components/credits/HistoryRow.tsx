@@ -4,11 +4,11 @@ import {useIntl} from 'react-intl';
 import {Box, Icon, type IconName, Row, Separator} from '@veduta/app/components/core';
 import {formatEventDetail, formatEventTime, formatEventTitle} from '@veduta/app/components/credits/eventText';
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
-import {BodyText, CaptionText} from '@veduta/app/components/text';
+import {BodyText, CaptionText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSavedScene} from '@veduta/app/hooks/useScenes';
-import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
+import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
 import {isRefundedJob, type LedgerEvent, type LedgerEventType, sumDeltas} from '@veduta/domain/ledger';
 
 const THUMBNAIL_SIZE = 40;
@@ -49,22 +49,24 @@ export function HistoryRow({event, hasSeparator}: HistoryRowProps): ReactElement
   return (
     <Box paddingX={GUTTER}>
       {hasSeparator && <Separator />}
-      <Row accessible role="group" aria-label={`${title}: ${amount}, ${caption}`} gap={12} paddingY={8}>
-        {scene ? (
-          <SceneThumbnail scene={scene} size={THUMBNAIL_SIZE} />
-        ) : (
-          <Box width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius="thumbnail" background="tint" align="center" justify="center">
-            <Icon name={isRefundedJob(event) ? 'arrow-undo-outline' : ICONS[event.type]} color="accent" size={ICON_SIZES.button} />
+      <MaxFontScaleContext value={MAX_FONT_SCALES.title}>
+        <Row accessible role="group" aria-label={`${title}: ${amount}, ${caption}`} gap={12} paddingY={8}>
+          {scene ? (
+            <SceneThumbnail scene={scene} size={THUMBNAIL_SIZE} />
+          ) : (
+            <Box width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius="thumbnail" background="tint" align="center" justify="center">
+              <Icon name={isRefundedJob(event) ? 'arrow-undo-outline' : ICONS[event.type]} color="accent" size={ICON_SIZES.button} />
+            </Box>
+          )}
+          <Box flex={1} gap={2}>
+            <BodyText weight="bold">{title}</BodyText>
+            <CaptionText color="textSecondary">{caption}</CaptionText>
           </Box>
-        )}
-        <Box flex={1} gap={2}>
-          <BodyText weight="bold">{title}</BodyText>
-          <CaptionText color="textSecondary">{caption}</CaptionText>
-        </Box>
-        <BodyText weight="black" color={delta > 0 ? 'success' : 'text'}>
-          {amount}
-        </BodyText>
-      </Row>
+          <BodyText weight="black" color={delta > 0 ? 'success' : 'text'}>
+            {amount}
+          </BodyText>
+        </Row>
+      </MaxFontScaleContext>
     </Box>
   );
 }

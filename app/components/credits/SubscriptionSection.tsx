@@ -49,12 +49,14 @@ function SubscriptionOffer(): ReactElement {
         <SmallText color="textSecondary">{intl.formatMessage(RULES_MESSAGE, {cap: SUBSCRIPTION_CAP})}</SmallText>
       </Box>
       {billing && <BuyButton billing={billing} product="subscription" />}
-      <Row wrap justify={billing ? 'center' : 'flex-start'}>
-        <CaptionText color="textSecondary">{intl.formatMessage(MESSAGES.renewalTerms)}</CaptionText>
-        <Row>
+      <Row wrap justify={billing ? 'center' : 'flex-start'} style={{columnGap: 4}}>
+        <CaptionText color="textSecondary" style={{paddingVertical: 8}}>
+          {intl.formatMessage(MESSAGES.renewalTerms)}
+        </CaptionText>
+        <Row wrap style={{columnGap: 4, flexShrink: 1}}>
           <TextButton role="link" size="small" label={intl.formatMessage(MESSAGES.terms)} onPress={openTerms} />
           <CaptionText color="textSecondary" aria-hidden>
-            {'· '}
+            ·
           </CaptionText>
           <TextButton role="link" size="small" label={intl.formatMessage(MESSAGES.privacy)} onPress={openPrivacy} />
         </Row>

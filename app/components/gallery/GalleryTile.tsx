@@ -11,7 +11,7 @@ import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {isJobOpen, type SceneJob} from '@veduta/app/scenes/sceneJob';
 import {formatJobTitle, SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
-import {useTheme} from '@veduta/app/theme';
+import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 
 export const TILE_GAP = 4;
 
@@ -71,7 +71,7 @@ export function JobTile({job}: {job: SceneJob}): ReactElement {
     <TileFrame label={label} screen="Progress" sceneId={job.id}>
       <Box flex={1} align="center" justify="center" gap={8} padding={8} background={isOpen ? 'tint' : 'warningBackground'}>
         {isOpen ? <ActivityIndicator color={colors.accent} aria-hidden /> : <Icon name="alert-circle-outline" color="warning" />}
-        <CaptionText color={isOpen ? 'accent' : 'warning'} weight="bold" align="center" numberOfLines={3}>
+        <CaptionText color={isOpen ? 'accent' : 'warning'} weight="bold" align="center" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {label}
         </CaptionText>
       </Box>

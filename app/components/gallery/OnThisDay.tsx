@@ -7,6 +7,7 @@ import {Box, Row, Touchable} from '@veduta/app/components/core';
 import {CardCrop} from '@veduta/app/components/scenes/CardCrop';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
+import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
 import {BodyText, CaptionText, HeadingText, SmallText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
@@ -32,6 +33,7 @@ function OnThisDayCard({scene, yearsAgo}: {scene: SavedScene; yearsAgo: number})
     <Touchable label={`${title}. ${useSceneLabel(scene)}`} onPress={openScene}>
       <CardCrop width={CARD_WIDTH}>
         <Box flex={1} background={placeholder} />
+        <ThumbnailFallback scene={scene} />
         <SceneImage scene={scene} fileName="preview" />
         <Scrim ink={ink} holdEnd={0.32} fadeEnd={0.56} />
       </CardCrop>

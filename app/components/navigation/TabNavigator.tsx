@@ -30,6 +30,8 @@ export function TabNavigator(): ReactElement {
       headerShown: false,
       title: intl.formatMessage(TAB_TITLES[route.name]),
       tabBarIcon: ({color}) => <Ionicons name={TAB_ICONS[route.name]} color={color} size={ICON_SIZES.regular} aria-hidden />,
+      // The bar's height is fixed, so Android would clip a larger label.
+      tabBarAllowFontScaling: false,
       tabBarInactiveTintColor: colors.textSecondary,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: TEXT_STYLES.tab,

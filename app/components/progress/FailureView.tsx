@@ -72,7 +72,7 @@ export function FailureView({job}: FailureViewProps): ReactElement {
           </BodyText>
           <Row gap={4}>
             <Icon name="checkmark-circle-outline" color="success" size={ICON_SIZES.button} />
-            <BodyText color="success" weight="bold">
+            <BodyText color="success" weight="bold" style={{flexShrink: 1}}>
               {wasDelivered ? refundText : intl.formatMessage(MESSAGES.notCharged)}
             </BodyText>
           </Row>

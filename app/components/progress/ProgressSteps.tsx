@@ -5,6 +5,7 @@ import Animated, {interpolate, useAnimatedStyle, useReducedMotion} from 'react-n
 import {Box, Row} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
+import {MAX_FONT_SCALES} from '@veduta/app/theme';
 
 const STEPS = ['queued', 'drawing', 'ready'] as const;
 export type ProgressStep = (typeof STEPS)[number];
@@ -44,7 +45,7 @@ export function ProgressSteps({activeStep}: ProgressStepsProps): ReactElement {
           <Box height={TRACK_HEIGHT} radius="full" overflow="hidden" background={index < activeIndex ? 'onNavy' : 'onNavyRule'}>
             {index === activeIndex && <SweepingBar />}
           </Box>
-          <SmallText color="onNavy" weight={index === activeIndex ? 'black' : 'regular'} align="center">
+          <SmallText maxFontSizeMultiplier={MAX_FONT_SCALES.compact} color="onNavy" weight={index === activeIndex ? 'black' : 'regular'} align="center">
             {intl.formatMessage(STEP_NAMES[step])}
           </SmallText>
         </Box>

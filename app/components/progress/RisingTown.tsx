@@ -1,16 +1,26 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
 import Animated, {interpolate, useAnimatedStyle, useDerivedValue, useReducedMotion, type SharedValue} from 'react-native-reanimated';
-import Svg, {Path} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 
 import {Box} from '@veduta/app/components/core';
 import {BLUE_ROOF_PALETTE, RED_ROOF_PALETTE} from '@veduta/app/components/progress/townPalettes';
 import {Clouds, Sun} from '@veduta/app/components/sky/SkyShapes';
 import {FALLBACK_PHRASE, SKY_THEMES} from '@veduta/app/components/sky/skyThemes';
 import {TownBuilding} from '@veduta/app/components/town/TownBuilding';
-import {getFlatRoofPath, getRoofSlopePath, getWallPath, TOWN_BUILDINGS, TOWN_VIEW_BOX, type Building} from '@veduta/app/components/town/townGeometry';
+import {
+  formatViewBox,
+  getBuildingBounds,
+  getFlatRoofPath,
+  getRoofSlopePath,
+  getWallPath,
+  TOWN_BOUNDS,
+  TOWN_BUILDINGS,
+  type Building,
+} from '@veduta/app/components/town/townGeometry';
 import {TownGround} from '@veduta/app/components/town/TownGround';
+import {TownLayer} from '@veduta/app/components/town/TownLayer';
 import {TownTrees} from '@veduta/app/components/town/TownTrees';
+import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
 import {useTheme} from '@veduta/app/theme';
 
@@ -24,14 +34,6 @@ const RISE_DISTANCE = 16;
 
 const BLUE_ROOF_BUILDING_IDS = ['school', 'cottage'];
 
-function TownLayer({children}: {children: ReactNode}): ReactElement {
-  return (
-    <Svg width="100%" height="100%" viewBox={TOWN_VIEW_BOX} style={StyleSheet.absoluteFill}>
-      {children}
-    </Svg>
-  );
-}
-
 function getOutlinePath(building: Building): string {
   const roofPath = building.roofHeight > 0 ? getRoofSlopePath(building, 'left') + getRoofSlopePath(building, 'right') : getFlatRoofPath(building);
   return getWallPath(building, 'left') + getWallPath(building, 'right') + roofPath;
@@ -39,12 +41,14 @@ function getOutlinePath(building: Building): string {
 
 interface RisingBuildingProps {
   building: Building;
+  /** Points per unit of the town's coordinates. */
+  scale: number;
   startMs: number;
   elapsedMs: SharedValue<number>;
 }
 
 /** A dashed outline, which the building rises into. */
-function RisingBuilding({building, startMs, elapsedMs}: RisingBuildingProps): ReactElement {
+function RisingBuilding({building, scale, startMs, elapsedMs}: RisingBuildingProps): ReactElement {
   const {colors} = useTheme();
   const opacity = useDerivedValue(() => interpolate(elapsedMs.get(), [startMs, startMs + RISE_MS / 2, COMPLETE_AT_MS, LOOP_MS], [0, 1, 1, 0], 'clamp'));
   const outlineStyle = useAnimatedStyle(() => ({opacity: 1 - opacity.get()}));
@@ -52,15 +56,25 @@ function RisingBuilding({building, startMs, elapsedMs}: RisingBuildingProps): Re
     const remainingFraction = interpolate(elapsedMs.get(), [startMs, startMs + RISE_MS], [1, 0], 'clamp');
     return {opacity: opacity.get(), transform: [{translateY: RISE_DISTANCE * remainingFraction ** 3}]};
   });
+
+  // Android keeps a bitmap of each SVG view, so a layer is only as large as its building.
+  const bounds = getBuildingBounds(building);
+  const frameStyle = {
+    position: 'absolute',
+    left: (bounds.left - TOWN_BOUNDS.left) * scale,
+    top: (bounds.top - TOWN_BOUNDS.top) * scale,
+    width: bounds.width * scale,
+    height: bounds.height * scale,
+  } as const;
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, outlineStyle]}>
-        <TownLayer>
+      <Animated.View style={[frameStyle, outlineStyle]}>
+        <TownLayer viewBox={formatViewBox(bounds)}>
           <Path d={getOutlinePath(building)} fill={colors.onNavyRule} stroke={colors.onNavy} strokeDasharray="3 3" strokeLinejoin="round" />
         </TownLayer>
       </Animated.View>
-      <Animated.View style={[StyleSheet.absoluteFill, buildingStyle]}>
-        <TownLayer>
+      <Animated.View style={[frameStyle, buildingStyle]}>
+        <TownLayer viewBox={formatViewBox(bounds)}>
           <TownBuilding building={building} palette={BLUE_ROOF_BUILDING_IDS.includes(building.id) ? BLUE_ROOF_PALETTE : RED_ROOF_PALETTE} />
         </TownLayer>
       </Animated.View>
@@ -73,19 +87,23 @@ export function RisingTown(): ReactElement {
   const loopProgress = useLoopProgress(LOOP_MS);
   const isMotionReduced = useReducedMotion();
   const elapsedMs = useDerivedValue(() => (isMotionReduced ? COMPLETE_AT_MS : loopProgress.get() * LOOP_MS));
+  const [size, handleLayout] = useLayoutSize();
+  const scale = Math.min(size.width / TOWN_BOUNDS.width, size.height / TOWN_BOUNDS.height);
   return (
-    <Box minHeight={140} aria-hidden style={{flexGrow: 8}}>
-      <TownLayer>
-        <Sun phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
-        <Clouds phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
-        <TownGround palette={RED_ROOF_PALETTE} />
-      </TownLayer>
-      {TOWN_BUILDINGS.map((building, index) => (
-        <RisingBuilding key={building.id} building={building} startMs={index * STAGGER_MS} elapsedMs={elapsedMs} />
-      ))}
-      <TownLayer>
-        <TownTrees palette={RED_ROOF_PALETTE} />
-      </TownLayer>
+    <Box minHeight={140} align="center" justify="center" aria-hidden onLayout={handleLayout} style={{flexGrow: 8}}>
+      <Box width={TOWN_BOUNDS.width * scale} height={TOWN_BOUNDS.height * scale} style={{position: 'absolute'}}>
+        <TownLayer>
+          <Sun phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
+          <Clouds phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
+          <TownGround palette={RED_ROOF_PALETTE} />
+        </TownLayer>
+        {TOWN_BUILDINGS.map((building, index) => (
+          <RisingBuilding key={building.id} building={building} scale={scale} startMs={index * STAGGER_MS} elapsedMs={elapsedMs} />
+        ))}
+        <TownLayer>
+          <TownTrees palette={RED_ROOF_PALETTE} />
+        </TownLayer>
+      </Box>
     </Box>
   );
 }

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 
 import {Box} from '@veduta/app/components/core';
 import {Clouds} from '@veduta/app/components/sky/SkyShapes';
 import {FALLBACK_PHRASE, SKY_THEMES} from '@veduta/app/components/sky/skyThemes';
 import {Town} from '@veduta/app/components/town/Town';
-import {TOWN_VIEW_BOX} from '@veduta/app/components/town/townGeometry';
+import {TownLayer} from '@veduta/app/components/town/TownLayer';
 import {useTheme} from '@veduta/app/theme';
 
 const THEME = {...SKY_THEMES.day, clouds: {near: '#B5C7E8', far: 'none'}};
@@ -19,11 +18,11 @@ export function UnpaintedTown(): ReactElement {
   const {colors} = useTheme();
   return (
     <Box minHeight={80} aria-hidden style={{flexGrow: 1, maxHeight: MAX_HEIGHT}}>
-      <Svg width="100%" height="100%" viewBox={TOWN_VIEW_BOX} style={StyleSheet.absoluteFill}>
+      <TownLayer>
         <Clouds phrase={{...FALLBACK_PHRASE, sky: 'partlyCloudy'}} theme={THEME} />
         <Path d={RAIN_PATH} stroke={colors.accent} strokeWidth={3} strokeLinecap="round" />
         <Town palette={THEME.town} />
-      </Svg>
+      </TownLayer>
     </Box>
   );
 }

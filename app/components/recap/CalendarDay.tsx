@@ -5,7 +5,7 @@ import {Box, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {formatSceneCount} from '@veduta/app/scenes/sceneMessages';
-import {MIN_TARGET_SIZE} from '@veduta/app/theme';
+import {MAX_FONT_SCALES, MIN_TARGET_SIZE} from '@veduta/app/theme';
 import {isInRange, type DateRange} from '@veduta/domain/calendar';
 import type {LocalDate} from '@veduta/domain/time';
 
@@ -35,7 +35,7 @@ export function CalendarDay({date, range, sceneCount, isDisabled, onSelect}: Cal
         <Box height={DISC_SIZE} background="tint" style={{position: 'absolute', left: date === range.from ? '50%' : 0, right: date === range.to ? '50%' : 0}} />
       )}
       <Box width={DISC_SIZE} height={DISC_SIZE} align="center" justify="center" radius="full" background={isRangeEnd ? 'accent' : 'transparent'}>
-        <BodyText color={isRangeEnd ? 'onAccent' : plainColor} weight={isDisabled ? 'regular' : 'bold'} maxFontSizeMultiplier={1.4}>
+        <BodyText color={isRangeEnd ? 'onAccent' : plainColor} weight={isDisabled ? 'regular' : 'bold'} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {Number(date.slice('YYYY-MM-'.length))}
         </BodyText>
         {sceneCount > 0 && <Box width={4} height={4} radius="full" background={isRangeEnd ? 'onAccent' : 'accent'} style={{position: 'absolute', bottom: 4}} />}

@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {Button, Dialog, RoundButton} from '@veduta/app/components/content';
 import {SceneAction} from '@veduta/app/components/sceneDetail/SceneAction';
 import {useDisclosure, type Disclosure} from '@veduta/app/hooks/useDisclosure';
+import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
 import {useToast} from '@veduta/app/hooks/useToast';
@@ -25,12 +26,11 @@ const CONFIRMATIONS = defineMessages({
 
 function PhotosDeniedDialog({isOpen, close}: Disclosure): ReactElement {
   const intl = useIntl();
-  const {system} = useRuntime();
-  const {showError} = useToast();
+  const openSystemSettings = useOpenSettings();
   const openSettings = useCallback(() => {
     close();
-    system.openSettings().catch(showError);
-  }, [close, system, showError]);
+    openSystemSettings();
+  }, [close, openSystemSettings]);
   return (
     <Dialog
       isOpen={isOpen}

@@ -1,5 +1,5 @@
 import {Image} from 'expo-image';
-import type {ReactElement, Ref} from 'react';
+import {useCallback, useEffect, useState, type ReactElement, type Ref} from 'react';
 import {useIntl} from 'react-intl';
 import {PixelRatio, StyleSheet, Text, type TextStyle, type View} from 'react-native';
 
@@ -23,6 +23,7 @@ interface StoryCardProps {
   ref: Ref<View>;
   scene: SavedScene;
   imageUri: string;
+  /** Called once the scene and the app icon are both drawn. */
   onDisplay: () => void;
   onError: (error: unknown) => void;
 }
@@ -38,13 +39,21 @@ export function StoryCard({ref, scene, imageUri, onDisplay, onError}: StoryCardP
   const title = `${scene.place.name} ${formatTemperature(scene.weather.temp)}`;
   const titleFontSize = MAX_TITLE_FONT_SIZE * Math.min(1, FULL_SIZE_TITLE_LENGTH / title.length);
 
+  const [isSceneDrawn, setIsSceneDrawn] = useState(false);
+  const [isIconDrawn, setIsIconDrawn] = useState(false);
+  const handleSceneDisplay = useCallback(() => setIsSceneDrawn(true), []);
+  const handleIconDisplay = useCallback(() => setIsIconDrawn(true), []);
+  useEffect(() => {
+    if (isSceneDrawn && isIconDrawn) onDisplay();
+  }, [isSceneDrawn, isIconDrawn, onDisplay]);
+
   function getTextStyle(weight: FontWeight, fontSize: number, inkColor: InkColor): TextStyle {
     return {fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * scale, color: INK_COLORS[inkColor].text, textAlign: 'center'};
   }
 
   return (
     <Box ref={ref} collapsable={false} aria-hidden width={width} height={width / SCENE_ASPECT_RATIO} style={{position: 'absolute', left: -2 * width, bottom: 0}}>
-      <Image source={imageUri} cachePolicy="none" onDisplay={onDisplay} onError={onError} style={StyleSheet.absoluteFill} />
+      <Image source={imageUri} cachePolicy="none" onDisplay={handleSceneDisplay} onError={onError} style={StyleSheet.absoluteFill} />
       <Scrim ink={ink} holdEnd={0.28} fadeEnd={0.52} />
       <Box flex={1} align="center" justify="space-between" paddingX={24 * scale} paddingTop={72 * scale} paddingBottom={26 * scale}>
         <Box gap={2 * scale}>
@@ -59,7 +68,7 @@ export function StoryCard({ref, scene, imageUri, onDisplay, onError}: StoryCardP
           </Text>
         </Box>
         <Row gap={6 * scale} paddingX={12 * scale} paddingY={6 * scale} radius="full" background="whiteInkChip">
-          <AppIcon size={22 * scale} />
+          <AppIcon size={22 * scale} onDisplay={handleIconDisplay} onError={onError} />
           <Text allowFontScaling={false} style={getTextStyle('black', 14, 'white')}>
             Veduta
           </Text>

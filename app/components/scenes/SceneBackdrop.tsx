@@ -4,6 +4,7 @@ import {Box} from '@veduta/app/components/core';
 import {ScenePicture} from '@veduta/app/components/scenes/ScenePicture';
 import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
+import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {INK_STYLES} from '@veduta/app/theme';
 
@@ -18,6 +19,7 @@ export function SceneBackdrop({scene}: SceneBackdropProps): ReactElement {
   const ink = scene.inks.weather;
   return (
     <Box background={INK_STYLES[ink.color].placeholder}>
+      <ThumbnailFallback scene={scene} />
       {scene.kind === 'image' ? <ScenePicture scene={scene} /> : <ScenePlayer scene={scene} />}
       <Scrim ink={ink} {...SCRIM_EXTENT} />
     </Box>

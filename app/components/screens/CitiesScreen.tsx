@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {CityList} from '@veduta/app/components/cities/CityList';
 import {SearchField} from '@veduta/app/components/cities/SearchField';
 import {SearchResults} from '@veduta/app/components/cities/SearchResults';
-import {Screen, ScreenHeader, ScrollContent, Section} from '@veduta/app/components/content';
+import {FormContent, Screen, ScreenHeader, Section} from '@veduta/app/components/content';
 import {useCities} from '@veduta/app/hooks/useCities';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
@@ -46,10 +46,10 @@ export function CitiesScreen(): ReactElement {
       <Section paddingTop={16} paddingBottom={4}>
         <SearchField text={text} onChangeText={setText} autoFocus={hasNoCity} />
       </Section>
-      <ScrollContent keyboardDismissMode="on-drag">
+      <FormContent keyboardDismissMode="on-drag">
         {searchText !== '' && <SearchResults searchText={searchText} onSelect={addPlace} />}
         <CityList onSelect={showCity} />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import {SmallText} from '@veduta/app/components/text';
 import {useRestore} from '@veduta/app/hooks/useRestore';
 import {formatError} from '@veduta/app/lang/errorMessages';
 import type {RootScreenProps} from '@veduta/app/routes';
-import {FONT_FAMILIES, HEIGHTS, RADII, TEXT_STYLES, useTheme} from '@veduta/app/theme';
+import {FONT_FAMILIES, HEIGHTS, MAX_FONT_SCALES, RADII, TEXT_STYLES, useTheme} from '@veduta/app/theme';
 import {RECOVERY_CODE_LENGTH, recoveryCodeSchema} from '@veduta/domain/recoveryCode';
 
 const MESSAGES = defineMessages({
@@ -64,6 +64,7 @@ export function EnterRecoveryCodeScreen({navigation}: RootScreenProps<'EnterReco
           <Box gap={4}>
             <SmallText weight="bold">{label}</SmallText>
             <TextInput
+              maxFontSizeMultiplier={MAX_FONT_SCALES.title}
               aria-label={label}
               value={input}
               placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"

@@ -12,7 +12,7 @@ import {HeadingText, LargeTitleText, SmallText} from '@veduta/app/components/tex
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
 import type {RootScreenProps} from '@veduta/app/routes';
-import {GUTTER, RADII} from '@veduta/app/theme';
+import {GUTTER, MAX_FONT_SCALES, RADII} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {INK_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
@@ -48,7 +48,7 @@ function OnboardingArt(): ReactElement {
           <AppIcon size={28} />
           <HeadingText color="whiteInk">Veduta</HeadingText>
         </Row>
-        <Headline role="heading" color="whiteInk" align="center">
+        <Headline maxFontSizeMultiplier={MAX_FONT_SCALES.compact} role="heading" color="whiteInk" align="center">
           {intl.formatMessage(
             {defaultMessage: 'Your city’s weather,{lineBreak}as a small work of art', description: 'Headline of the first screen; about 22 characters fit on each line'},
             {lineBreak: '\n'},

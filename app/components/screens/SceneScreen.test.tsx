@@ -1,5 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor, within} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 
+import {StoryCard} from '@veduta/app/components/sceneDetail/StoryCard';
 import {pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
 import {listSceneIds} from '@veduta/app/scenes/testing/sceneRuntime';
 import {buildScene} from '@veduta/domain/testing/buildScene';
@@ -35,6 +37,19 @@ test('leads to Settings when access to Photos is denied', async () => {
   await pressControl('Open Settings');
 
   expect(system.openSettings).toHaveBeenCalled();
+});
+
+test('captures the Story card only after both of its images are drawn', async () => {
+  const {mediaExporter} = await openScene(image, [image]);
+  mediaExporter.captureView.mockReturnValue(new Promise(() => undefined));
+  await pressControl('Share Story card');
+  const [sceneImage, iconImage] = within(await waitFor(() => screen.UNSAFE_getByType(StoryCard))).UNSAFE_getAllByType(Image);
+
+  await fireEventAsync(sceneImage, 'display');
+  expect(mediaExporter.captureView).not.toHaveBeenCalled();
+
+  await fireEventAsync(iconImage, 'display');
+  expect(mediaExporter.captureView).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the scene when the deletion is declined', async () => {

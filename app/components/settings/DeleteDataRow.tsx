@@ -32,7 +32,7 @@ export function DeleteDataRow(): ReactElement {
       <ListRow icon="trash-outline" tone="danger" title={intl.formatMessage(MESSAGES.row)} onPress={dialog.open} />
       <Dialog isOpen={dialog.isOpen} title={intl.formatMessage(MESSAGES.title)} message={intl.formatMessage(MESSAGES.message)} onDismiss={dialog.close}>
         <Button variant="danger" label={intl.formatMessage(MESSAGES.confirm)} isBusy={isPending} onPress={confirmDeletion} />
-        <Button variant="plain" label={intl.formatMessage(COMMON_MESSAGES.cancel)} onPress={dialog.close} />
+        <Button variant="outline" label={intl.formatMessage(COMMON_MESSAGES.cancel)} onPress={dialog.close} />
       </Dialog>
     </>
   );

@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {Button, Dialog, SwitchRow} from '@veduta/app/components/content';
+import {Button, Dialog} from '@veduta/app/components/content';
 import {Box, Separator} from '@veduta/app/components/core';
-import {NotificationsBlockedNotice} from '@veduta/app/components/settings/NotificationsBlockedNotice';
-import {CaptionText} from '@veduta/app/components/text';
+import {NotificationSwitch} from '@veduta/app/components/settings/NotificationSwitch';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {useNotificationSwitch} from '@veduta/app/hooks/useNotificationSwitch';
 import {usePreference} from '@veduta/app/hooks/usePreference';
-import {ALERT_DELAY_MESSAGE, CHANNEL_MESSAGES} from '@veduta/app/notifications/messages';
 
 interface NotificationsDialogProps {
   isOpen: boolean;
@@ -19,8 +16,6 @@ export function NotificationsDialog({isOpen, onClose}: NotificationsDialogProps)
   const intl = useIntl();
   const {formatTimeOfDay} = useFormatter();
   const [reminderTime] = usePreference('reminderTime');
-  const reminder = useNotificationSwitch('isReminderOn');
-  const alerts = useNotificationSwitch('areAlertsOn');
 
   return (
     <Dialog
@@ -31,12 +26,10 @@ export function NotificationsDialog({isOpen, onClose}: NotificationsDialogProps)
         {time: formatTimeOfDay(reminderTime)},
       )}
       onDismiss={onClose}>
-      <Box paddingBottom={8}>
-        {(reminder.isBlocked || alerts.isBlocked) && <NotificationsBlockedNotice />}
-        <SwitchRow title={intl.formatMessage(CHANNEL_MESSAGES.reminders)} isOn={reminder.isOn} onChange={reminder.setIsOn} />
+      <Box>
+        <NotificationSwitch channel="reminders" />
         <Separator />
-        <SwitchRow title={intl.formatMessage(CHANNEL_MESSAGES.alerts)} isOn={alerts.isOn} onChange={alerts.setIsOn} />
-        <CaptionText color="textSecondary">{intl.formatMessage(ALERT_DELAY_MESSAGE)}</CaptionText>
+        <NotificationSwitch channel="alerts" />
       </Box>
       <Button label={intl.formatMessage({defaultMessage: 'Done', description: 'Button that closes the dialog that offers notifications'})} onPress={onClose} />
     </Dialog>

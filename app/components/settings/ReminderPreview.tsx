@@ -3,12 +3,12 @@ import type {ReactElement} from 'react';
 
 import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
-import {BodyText, DisplayText, SmallText} from '@veduta/app/components/text';
+import {BodyText, DisplayText, MaxFontScaleContext, SmallText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useWidgetCity} from '@veduta/app/hooks/useWidget';
 import {formatReminder} from '@veduta/app/notifications/reminders';
-import {GRADIENTS, GUTTER, SHADOWS} from '@veduta/app/theme';
+import {GRADIENTS, GUTTER, MAX_FONT_SCALES, SHADOWS} from '@veduta/app/theme';
 import type {TimeOfDay} from '@veduta/domain/time';
 
 interface ReminderPreviewProps {
@@ -29,10 +29,12 @@ export function ReminderPreview({time}: ReminderPreviewProps): ReactElement {
       </DisplayText>
       <Row gap={12} padding={12} radius="sheet" background="surface" style={{boxShadow: SHADOWS.toast}}>
         <AppIcon size={38} />
-        <Box flex={1}>
-          <BodyText weight="bold">{title}</BodyText>
-          <SmallText>{body}</SmallText>
-        </Box>
+        <MaxFontScaleContext value={MAX_FONT_SCALES.title}>
+          <Box flex={1}>
+            <BodyText weight="bold">{title}</BodyText>
+            <SmallText>{body}</SmallText>
+          </Box>
+        </MaxFontScaleContext>
       </Row>
     </LinearGradient>
   );

@@ -4,7 +4,7 @@ import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {TextButton} from '@veduta/app/components/content';
-import {Row} from '@veduta/app/components/core';
+import {Box, Row} from '@veduta/app/components/core';
 import {SETTINGS_TITLES} from '@veduta/app/components/settings/messages';
 import {CaptionText} from '@veduta/app/components/text';
 import {GUTTER} from '@veduta/app/theme';
@@ -18,11 +18,15 @@ function LegalLink({screenName}: {screenName: 'Terms' | 'Privacy' | 'Licenses'})
 
 export function SettingsFooter(): ReactElement {
   return (
-    <Row wrap justify="center" paddingX={GUTTER} paddingBottom={8} style={{columnGap: 16}}>
-      <CaptionText color="textSecondary">Veduta {Constants.expoConfig?.version}</CaptionText>
-      <LegalLink screenName="Privacy" />
-      <LegalLink screenName="Licenses" />
-      <LegalLink screenName="Terms" />
-    </Row>
+    <Box paddingX={GUTTER} paddingBottom={GUTTER}>
+      <Row wrap justify="center" style={{columnGap: 16}}>
+        <LegalLink screenName="Privacy" />
+        <LegalLink screenName="Licenses" />
+        <LegalLink screenName="Terms" />
+      </Row>
+      <CaptionText color="textSecondary" align="center">
+        Veduta {Constants.expoConfig?.version}
+      </CaptionText>
+    </Box>
   );
 }

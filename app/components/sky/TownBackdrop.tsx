@@ -3,13 +3,12 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {Svg} from 'react-native-svg';
 
 import {Precipitation} from '@veduta/app/components/sky/Precipitation';
 import {Clouds, Mist, MoonAndStars, Sun} from '@veduta/app/components/sky/SkyShapes';
 import {getSkyTheme, isSkyCovered} from '@veduta/app/components/sky/skyThemes';
 import {Town} from '@veduta/app/components/town/Town';
-import {TOWN_VIEW_BOX} from '@veduta/app/components/town/townGeometry';
+import {TownLayer} from '@veduta/app/components/town/TownLayer';
 import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
 import type {Size} from '@veduta/domain/framing';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
@@ -19,14 +18,6 @@ const MASK_FADE_HEIGHT = 24;
 const MASK_OPACITY = 0.8;
 const DRIFT_DISTANCE = 8;
 const DRIFT_PERIODS_MS: Record<WeatherPhrase['wind'], number> = {calm: 24_000, breezy: 14_000, gale: 7000};
-
-function TownLayer({children}: {children: ReactNode}): ReactElement {
-  return (
-    <Svg width="100%" height="100%" viewBox={TOWN_VIEW_BOX} style={StyleSheet.absoluteFill}>
-      {children}
-    </Svg>
-  );
-}
 
 function DriftingLayer({wind, children}: {wind: WeatherPhrase['wind']; children: ReactNode}): ReactElement {
   const progress = useLoopProgress(DRIFT_PERIODS_MS[wind]);
@@ -81,7 +72,7 @@ export function TownBackdrop({phrase, size, townFrame}: TownBackdropProps): Reac
   const LightSource = phrase.time === 'night' ? MoonAndStars : Sun;
 
   return (
-    <LinearGradient colors={theme.gradient} style={[size, {overflow: 'hidden'}]} aria-hidden>
+    <LinearGradient colors={theme.gradient} style={[size, {overflow: 'hidden'}]}>
       <View style={[townFrame, {position: 'absolute', left: TOWN_SIDE_MARGIN, right: TOWN_SIDE_MARGIN}]}>
         {!isSkyCovered(phrase) && (
           <TownLayer>

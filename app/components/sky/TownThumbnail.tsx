@@ -16,7 +16,7 @@ interface TownThumbnailProps {
 export function TownThumbnail({phrase, size}: TownThumbnailProps): ReactElement {
   const {gradient, town} = getSkyTheme(phrase);
   return (
-    <LinearGradient colors={gradient} style={{width: size, height: size, padding: 4, borderRadius: RADII.thumbnail}} aria-hidden>
+    <LinearGradient colors={gradient} style={{width: size, height: size, padding: 4, borderRadius: RADII.thumbnail}}>
       <Svg width="100%" height="100%" viewBox={TOWN_VIEW_BOX}>
         <Town palette={town} />
       </Svg>

@@ -1,7 +1,7 @@
-import type {ComponentType} from 'react';
+import {type ComponentType, createContext, useContext} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 
-import {FONT_FAMILIES, TEXT_STYLES, useTheme, type ColorName, type FontWeight, type TextStyleName} from '@veduta/app/theme';
+import {FONT_FAMILIES, MAX_FONT_SCALES, TEXT_STYLES, useTheme, type ColorName, type FontWeight, type TextStyleName} from '@veduta/app/theme';
 
 export interface StyledTextProps extends TextProps {
   color?: ColorName;
@@ -11,22 +11,25 @@ export interface StyledTextProps extends TextProps {
   flex?: number;
 }
 
-function createTextComponent(styleName: TextStyleName, defaultProps: TextProps = {}): ComponentType<StyledTextProps> {
+/** Lowers the maximum scale of all text inside it. */
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALES.body);
+
+function createTextComponent(styleName: TextStyleName, maxFontScale: number = MAX_FONT_SCALES.body): ComponentType<StyledTextProps> {
   return function StyledText({color = 'text', weight, align, flex, style, ...textProps}: StyledTextProps) {
     const {colors} = useTheme();
+    const maxFontSizeMultiplier = Math.min(maxFontScale, useContext(MaxFontScaleContext));
     const weightStyle = weight && {fontFamily: FONT_FAMILIES[weight]};
-    return <Text {...defaultProps} {...textProps} style={[TEXT_STYLES[styleName], {color: colors[color], textAlign: align, flex}, weightStyle, style]} />;
+    return (
+      <Text maxFontSizeMultiplier={maxFontSizeMultiplier} {...textProps} style={[TEXT_STYLES[styleName], {color: colors[color], textAlign: align, flex}, weightStyle, style]} />
+    );
   };
 }
 
-/** Large styles scale less with the user's text size, as the system's own titles do. */
-const TITLE_PROPS: TextProps = {maxFontSizeMultiplier: 1.5};
-
-export const HeroText = createTextComponent('hero', {allowFontScaling: false});
-export const DisplayText = createTextComponent('display', TITLE_PROPS);
-export const LargeTitleText = createTextComponent('largeTitle', TITLE_PROPS);
-export const TitleText = createTextComponent('title', TITLE_PROPS);
-export const HeadingText = createTextComponent('heading');
+export const HeroText = createTextComponent('hero', 1);
+export const DisplayText = createTextComponent('display', MAX_FONT_SCALES.title);
+export const LargeTitleText = createTextComponent('largeTitle', MAX_FONT_SCALES.title);
+export const TitleText = createTextComponent('title', MAX_FONT_SCALES.title);
+export const HeadingText = createTextComponent('heading', MAX_FONT_SCALES.heading);
 export const BodyText = createTextComponent('body');
 export const SmallText = createTextComponent('small');
 export const CapitalsText = createTextComponent('capitals');

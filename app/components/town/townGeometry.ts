@@ -1,6 +1,12 @@
+export type Bounds = Record<'left' | 'top' | 'width' | 'height', number>;
+
+export function formatViewBox({left, top, width, height}: Bounds): string {
+  return `${left} ${top} ${width} ${height}`;
+}
+
 /** The town's SVG coordinate space. Its origin is the centre of the ground. */
-export const TOWN_SIZE = {width: 340, height: 350};
-export const TOWN_VIEW_BOX = `-170 -208 ${TOWN_SIZE.width} ${TOWN_SIZE.height}`;
+export const TOWN_BOUNDS: Bounds = {left: -170, top: -208, width: 340, height: 350};
+export const TOWN_VIEW_BOX = formatViewBox(TOWN_BOUNDS);
 
 const PROJECTION = {horizontal: 0.866, vertical: 0.56};
 const ROOF_OVERHANG = 2.5;
@@ -42,9 +48,23 @@ export function getGroundTransform(depth: number): string {
   return `matrix(${horizontal} ${vertical} ${-horizontal} ${vertical} 0 ${depth})`;
 }
 
+function projectPoint([x, y, z]: Point): {x: number; y: number} {
+  return {x: (x - y) * PROJECTION.horizontal, y: (x + y) * PROJECTION.vertical - z};
+}
+
 function projectPolygon(...points: Point[]): string {
-  const screenPoints = points.map(([x, y, z]) => `${((x - y) * PROJECTION.horizontal).toFixed(1)} ${((x + y) * PROJECTION.vertical - z).toFixed(1)}`);
+  const screenPoints = points.map(projectPoint).map(({x, y}) => `${x.toFixed(1)} ${y.toFixed(1)}`);
   return `M${screenPoints.join('L')}Z`;
+}
+
+/** Returns a rectangle that contains the building with its roof and its strokes. */
+export function getBuildingBounds({corner: [x, y, z], width, depth, height, roofHeight}: Building): Bounds {
+  const margin = ROOF_OVERHANG + 1;
+  const left = projectPoint([x - width - margin, y + margin, z]).x;
+  const right = projectPoint([x + margin, y - depth - margin, z]).x;
+  const top = projectPoint([x - width - margin, y - depth - margin, z + height + roofHeight]).y;
+  const bottom = projectPoint([x + margin, y + margin, z]).y;
+  return {left, top, width: right - left, height: bottom - top};
 }
 
 export type Side = 'left' | 'right';

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {PixelRatio} from 'react-native';
 
 import {Section} from '@veduta/app/components/content';
 import {Box, Row, Separator} from '@veduta/app/components/core';
@@ -9,7 +8,7 @@ import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {type TemperatureRange, TemperatureRangeBar} from '@veduta/app/components/weather/TemperatureRangeBar';
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {HEIGHTS} from '@veduta/app/theme';
+import {getBodyFontScale, HEIGHTS} from '@veduta/app/theme';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import type {DayPoint} from '@veduta/domain/weather/snapshot';
 
@@ -26,7 +25,7 @@ function DayRow({day, overallRange, forecast}: DayRowProps): ReactElement {
   const intl = useIntl();
   const {formatDate, formatTemperature} = useFormatter();
   const {formatChance, describeDay} = useForecastLabels();
-  const fontScale = PixelRatio.getFontScale();
+  const fontScale = getBodyFontScale();
   const isToday = day === forecast.today;
   const title = isToday ? intl.formatMessage({defaultMessage: 'Today', description: 'First row of the daily forecast; about 6 characters fit'}) : formatDate(day.time, 'weekday');
   const temperatureStyle = {minWidth: COLUMN_WIDTHS.temperature * fontScale};

@@ -1,3 +1,4 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {type LayoutChangeEvent, RefreshControl, StyleSheet} from 'react-native';
 import Animated, {clamp, useAnimatedScrollHandler, useAnimatedStyle, useReducedMotion, useSharedValue} from 'react-native-reanimated';
@@ -53,6 +54,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
 
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<Animated.ScrollView>(null);
+  useScrollToTop(scrollRef);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const headerRuleStyle = useScrollFade(scrollOffset, {hiddenAt: expandedOffset, visibleAt: expandedOffset + RADII.sheet});

@@ -2,9 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 
 import {Box} from '@veduta/app/components/core';
+import {MaxFontScaleContext} from '@veduta/app/components/text';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useIsScrolledPast} from '@veduta/app/hooks/useScrollEffects';
-import {RADII} from '@veduta/app/theme';
+import {MAX_FONT_SCALES, RADII} from '@veduta/app/theme';
 
 interface PinnedBannersProps {
   scrollOffset: SharedValue<number>;
@@ -24,7 +25,7 @@ export function PinnedBanners({scrollOffset, visibleLedgeHeight, children}: Pinn
       overflow="hidden"
       onLayout={handleLayout}
       style={{position: 'absolute', left: 0, right: 0, bottom: 0, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet}}>
-      {children}
+      <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>{children}</MaxFontScaleContext>
     </Box>
   );
 }

@@ -3,10 +3,11 @@ import {useIntl} from 'react-intl';
 
 import {Section} from '@veduta/app/components/content';
 import {Box, Icon, Row} from '@veduta/app/components/core';
-import {BodyText, CapitalsText, HeadingText, TitleText} from '@veduta/app/components/text';
+import {BodyText, CapitalsText, HeadingText, MaxFontScaleContext, TitleText} from '@veduta/app/components/text';
 import {SunPath} from '@veduta/app/components/weather/SunPath';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {usePreference} from '@veduta/app/hooks/usePreference';
+import {MAX_FONT_SCALES} from '@veduta/app/theme';
 import type {OffsetTime} from '@veduta/domain/time';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
@@ -23,12 +24,14 @@ function SunEvent({title, time, align}: SunEventProps): ReactElement {
   // "AM" and "PM" at title size would leave no width for the diagram.
   const TimeText = uses24HourClock ? TitleText : HeadingText;
   return (
-    <Box accessible align={align}>
-      <CapitalsText color="textSecondary">{title}</CapitalsText>
-      <TimeText>
-        {time === null ? intl.formatMessage({defaultMessage: 'Not today', description: 'Replaces the time of a sunrise or sunset that does not occur'}) : formatTime(time)}
-      </TimeText>
-    </Box>
+    <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+      <Box accessible align={align}>
+        <CapitalsText color="textSecondary">{title}</CapitalsText>
+        <TimeText>
+          {time === null ? intl.formatMessage({defaultMessage: 'Not today', description: 'Replaces the time of a sunrise or sunset that does not occur'}) : formatTime(time)}
+        </TimeText>
+      </Box>
+    </MaxFontScaleContext>
   );
 }
 

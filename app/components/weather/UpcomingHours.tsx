@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {PixelRatio} from 'react-native';
 
 import {Box, Row, Separator} from '@veduta/app/components/core';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
@@ -7,7 +6,7 @@ import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {GUTTER} from '@veduta/app/theme';
+import {getBodyFontScale, GUTTER} from '@veduta/app/theme';
 import type {HourPoint} from '@veduta/domain/weather/snapshot';
 
 const UPCOMING_HOUR_COUNT = 4;
@@ -16,7 +15,7 @@ const UPCOMING_HOUR_COUNT = 4;
 export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
   const {formatHour, formatTemperature} = useFormatter();
   const {describeHour} = useForecastLabels();
-  const height = LEDGE_ROW_HEIGHT * Math.max(PixelRatio.getFontScale(), 1);
+  const height = LEDGE_ROW_HEIGHT * Math.max(getBodyFontScale(), 1);
 
   return (
     <Box background="surface" paddingX={GUTTER}>

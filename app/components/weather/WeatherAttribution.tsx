@@ -22,7 +22,7 @@ export function WeatherAttribution({attribution}: {attribution: Attribution}): R
 
   return (
     <Row wrap justify="center" style={{columnGap: 12}}>
-      <Row gap={4}>
+      <Row wrap justify="center" style={{columnGap: 4, flexShrink: 1}}>
         <SmallText color="textSecondary">{intl.formatMessage({defaultMessage: 'Data from', description: 'Precedes the Apple Weather logo'})}</SmallText>
         {attribution.logoUrls && !hasLogoFailed ? (
           <Image source={attribution.logoUrls[colorScheme]} accessible accessibilityLabel={WEATHER_SERVICE_NAME} contentFit="contain" style={LOGO_SIZE} onError={handleLogoError} />

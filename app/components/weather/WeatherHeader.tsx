@@ -6,7 +6,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Chip} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
-import {GUTTER, type InkColor} from '@veduta/app/theme';
+import {MaxFontScaleContext} from '@veduta/app/components/text';
+import {GUTTER, type InkColor, MAX_FONT_SCALES} from '@veduta/app/theme';
 import type {City} from '@veduta/app/weather/city';
 
 /** Excludes the top inset. */
@@ -27,24 +28,26 @@ export function WeatherHeader({city, ink, children}: WeatherHeaderProps): ReactE
   const openCities = useCallback(() => navigation.navigate('Cities'), [navigation]);
 
   return (
-    <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
-      <Chip
-        label={city.place.name}
-        accessibilityLabel={intl.formatMessage(
-          {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
-          {city: city.place.name},
-        )}
-        icon={city.isCurrentLocation ? 'navigate-outline' : undefined}
-        trailingIcon="chevron-down"
-        ink={ink}
-        onPress={openCities}
-      />
-      <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
-        {children}
-      </Box>
-      <Box>
-        <BalanceChip ink={ink} />
-      </Box>
-    </Row>
+    <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+      <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
+        <Chip
+          label={city.place.name}
+          accessibilityLabel={intl.formatMessage(
+            {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
+            {city: city.place.name},
+          )}
+          icon={city.isCurrentLocation ? 'navigate-outline' : undefined}
+          trailingIcon="chevron-down"
+          ink={ink}
+          onPress={openCities}
+        />
+        <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
+          {children}
+        </Box>
+        <Box>
+          <BalanceChip ink={ink} />
+        </Box>
+      </Row>
+    </MaxFontScaleContext>
   );
 }

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+
+import {SwitchRow, TextButton} from '@veduta/app/components/content';
+import {Box, type IconName} from '@veduta/app/components/core';
+import {CaptionText, SmallText} from '@veduta/app/components/text';
+import {useNotificationSwitch} from '@veduta/app/hooks/useNotificationSwitch';
+import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
+import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
+import {ALERT_DELAY_MESSAGE, CHANNEL_MESSAGES} from '@veduta/app/notifications/messages';
+import type {NotificationChannel} from '@veduta/app/services/notificationCenter';
+
+const PREFERENCE_KEYS = {reminders: 'isReminderOn', alerts: 'areAlertsOn'} as const;
+
+function BlockedNotice(): ReactElement {
+  const intl = useIntl();
+  const openSettings = useOpenSettings();
+  return (
+    <Box role="alert" align="flex-start" background="warningBackground" radius="control" paddingX={12} paddingTop={12} style={{marginBottom: 12}}>
+      <SmallText color="warning" weight="bold">
+        {intl.formatMessage({defaultMessage: 'Notifications are off for Veduta. Allow them in your phone’s settings.', description: 'The notification permission is denied'})}
+      </SmallText>
+      <TextButton role="link" size="medium" label={intl.formatMessage(COMMON_MESSAGES.openSettings)} onPress={openSettings} />
+    </Box>
+  );
+}
+
+interface NotificationSwitchProps {
+  channel: NotificationChannel;
+  icon?: IconName;
+}
+
+export function NotificationSwitch({channel, icon}: NotificationSwitchProps): ReactElement {
+  const intl = useIntl();
+  const {isOn, setIsOn, isBlocked} = useNotificationSwitch(PREFERENCE_KEYS[channel]);
+  return (
+    <Box>
+      <SwitchRow icon={icon} title={intl.formatMessage(CHANNEL_MESSAGES[channel])} isOn={isOn} onChange={setIsOn} />
+      {isBlocked && <BlockedNotice />}
+      {channel === 'alerts' && (
+        <Box paddingBottom={12}>
+          <CaptionText color="textSecondary">{intl.formatMessage(ALERT_DELAY_MESSAGE)}</CaptionText>
+        </Box>
+      )}
+    </Box>
+  );
+}
