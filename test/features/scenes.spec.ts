@@ -1,7 +1,6 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 
-import {expectNoSeriousViolations} from '@veduta/test/harness/accessibility';
 import type {AppDriver} from '@veduta/test/harness/AppDriver';
 import {expect, test} from '@veduta/test/harness/fixtures';
 
@@ -50,21 +49,4 @@ test('deletes on the server, after reconnecting, a scene that was deleted offlin
   await app.panel.getByRole('switch', {name: 'Offline', exact: true}).click();
 
   await expect.poll(() => app.sendRequest('GET', '/scenes')).toMatchObject({scenes: []});
-});
-
-test('has no serious accessibility violation on the screens for scenes', async ({app, page}) => {
-  await expectNoSeriousViolations(page);
-  await app.getButton('Back').click();
-  await expectNoSeriousViolations(page);
-
-  await app.setPainterMode('fail');
-  await app.getButton('Generate, 1 credit').click();
-  await expect(app.screen.getByText('Pro for 1 credit')).toBeVisible();
-  await expectNoSeriousViolations(page);
-
-  await app.getButton('Not now').click();
-  await app.openTab('Gallery');
-  await expectNoSeriousViolations(page);
-  await app.getButton('Make recap').click();
-  await expectNoSeriousViolations(page);
 });

@@ -35,6 +35,16 @@ export class AppDriver {
     await this.screen.getByRole('tab', {name}).click();
   }
 
+  /** Saves and selects the first search result for `name`, starting from Weather. */
+  async addCity(name: string) {
+    await this.getButton(/, change city$/).click();
+    await this.screen.getByRole('searchbox').fill(name);
+    await this.getButton(new RegExp(`^${name}, `))
+      .first()
+      .click();
+    await expect(this.getButton(`${name}, change city`)).toBeVisible();
+  }
+
   /** Sends a request as the app's device, and returns the response body. */
   async sendRequest(method: string, path: string, data?: object) {
     const token = await this.page.evaluate(key => localStorage.getItem(key), DEVICE_TOKEN_KEY);
