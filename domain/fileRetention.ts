@@ -1,9 +1,13 @@
 import {listLatestScenes, type GalleryScene} from '@veduta/domain/gallery';
 
-export const MAX_ORIGINALS_BYTE_COUNT = 1_000_000_000;
+export const MAX_RETAINED_BYTE_COUNT = 1_000_000_000;
+/** An allowance for each scene's preview, whose size the server does not report. */
+export const PREVIEW_BYTE_COUNT = 150_000;
+
+const getByteCount = (scene: {originalByteCount: number}) => scene.originalByteCount + PREVIEW_BYTE_COUNT;
 
 /**
- * Selects the scenes whose full-size files stay on the phone: each city's latest, then the most recently opened that fit the limit.
+ * Selects the scenes whose original and preview stay on the phone: each city's latest, then the most recently opened that fit the limit.
  * `openedAtMs` is keyed by scene id. A scene that was never opened counts from when it was made.
  */
 export function selectRetainedScenes<Item extends GalleryScene & {originalByteCount: number}>(scenes: Item[], openedAtMs: Record<string, number>): Item[] {
@@ -14,10 +18,10 @@ export function selectRetainedScenes<Item extends GalleryScene & {originalByteCo
     .sort((first, second) => second.usedAtMs - first.usedAtMs);
 
   const retainedScenes = [...latestScenes];
-  let byteCount = retainedScenes.reduce((sum, scene) => sum + scene.originalByteCount, 0);
+  let byteCount = retainedScenes.reduce((sum, scene) => sum + getByteCount(scene), 0);
   for (const {scene} of otherScenes) {
-    byteCount += scene.originalByteCount;
-    if (byteCount > MAX_ORIGINALS_BYTE_COUNT) {
+    byteCount += getByteCount(scene);
+    if (byteCount > MAX_RETAINED_BYTE_COUNT) {
       break;
     }
     retainedScenes.push(scene);

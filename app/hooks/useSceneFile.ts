@@ -12,7 +12,7 @@ export function useSceneFile(scene: SavedScene, fileName: SceneFileName): UseQue
     queryFn: () => scenes.loadFileUri(scene, fileName),
     networkMode: 'offlineFirst',
     staleTime: Infinity,
-    // An original can be evicted, so its URI is looked up again each time it is shown.
-    ...(fileName === 'original' && {gcTime: 0}),
+    // Any file but a thumbnail can be evicted, so its URI is looked up again each time it is shown.
+    ...(fileName !== 'thumbnail' && {gcTime: 0}),
   });
 }

@@ -7,6 +7,7 @@ import type {SceneFileName} from '@veduta/domain/scene';
 
 /** Older scenes download when they are opened, so that a Restore does not fetch a gigabyte unasked. */
 const PREFETCHED_SCENE_COUNT = 20;
+const EVICTABLE_FILE_NAMES = ['original', 'preview'] as const;
 
 async function listStoredPaths({files}: SceneContext, fileName: SceneFileName): Promise<string[]> {
   const directory = getFileDirectory(fileName);
@@ -20,14 +21,14 @@ async function downloadMissingFiles(context: SceneContext, scenes: SavedScene[],
   }
 }
 
-/** Deletes the full-size files that exceed the storage limit. Thumbnails and previews stay. */
-export async function evictOriginals(context: SceneContext): Promise<void> {
+/** Deletes the originals and previews that exceed the storage limit. Thumbnails stay. */
+export async function evictFiles(context: SceneContext): Promise<void> {
   const {records, usage} = context.stores;
   // Listed before the records are read, so that a scene that arrives meanwhile keeps its file.
-  const storedPaths = await listStoredPaths(context, 'original');
+  const storedPaths = (await Promise.all(EVICTABLE_FILE_NAMES.map(fileName => listStoredPaths(context, fileName)))).flat();
   const retainedScenes = selectRetainedScenes(await records.waitUntilLoaded(), usage.getState().openedAtMs);
   const retainedIds = new Set(retainedScenes.map(scene => scene.id));
-  const retainedPaths = new Set(retainedScenes.map(scene => getFilePath(scene, 'original')));
+  const retainedPaths = new Set(retainedScenes.flatMap(scene => EVICTABLE_FILE_NAMES.map(fileName => getFilePath(scene, fileName))));
   await usage.updateState(({openedAtMs}) => ({openedAtMs: Object.fromEntries(Object.entries(openedAtMs).filter(([id]) => retainedIds.has(id)))}));
   await Promise.all(storedPaths.filter(path => !retainedPaths.has(path)).map(path => context.files.deleteFile(path)));
 }
@@ -38,7 +39,8 @@ export async function prefetchFiles(context: SceneContext): Promise<void> {
   const recentScenes = [...scenes.slice(0, PREFETCHED_SCENE_COUNT), ...listLatestScenes(scenes)];
   const retainedScenes = selectRetainedScenes(scenes, context.stores.usage.getState().openedAtMs);
   const retainedRecentScenes = recentScenes.filter(scene => retainedScenes.includes(scene));
-  await downloadMissingFiles(context, retainedRecentScenes, 'original');
-  await downloadMissingFiles(context, recentScenes, 'preview');
+  for (const fileName of EVICTABLE_FILE_NAMES) {
+    await downloadMissingFiles(context, retainedRecentScenes, fileName);
+  }
   await downloadMissingFiles(context, scenes, 'thumbnail');
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import {removeLocalScenes} from '@veduta/app/scenes/applyChanges';
 import {deleteScene, purgeScenes, sendPendingPurge} from '@veduta/app/scenes/deletion';
-import {evictOriginals, prefetchFiles} from '@veduta/app/scenes/fileMaintenance';
+import {evictFiles, prefetchFiles} from '@veduta/app/scenes/fileMaintenance';
 import {cancelJob, submitJob, type JobSubmission} from '@veduta/app/scenes/jobRequests';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
 import {createSceneFiles, type SceneFiles} from '@veduta/app/scenes/sceneFiles';
@@ -44,7 +44,7 @@ export async function openSceneLibrary(core: CoreRuntime): Promise<SceneLibrary>
 
   function scheduleFileMaintenance(): void {
     if (maintenanceQueue.pendingCount === 0) {
-      const maintenance = maintenanceQueue(() => evictOriginals(context).then(() => prefetchFiles(context)));
+      const maintenance = maintenanceQueue(() => evictFiles(context).then(() => prefetchFiles(context)));
       logFailure('Scene file maintenance', maintenance);
     }
   }
