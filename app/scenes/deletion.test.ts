@@ -39,6 +39,12 @@ describe('deleteAllData', () => {
     expect([listSceneIds(library), [...files.contents.keys()], runtime.cities.getState().cities]).toEqual([[], [], []]);
   });
 
+  test('removes the temporary files of exports', async () => {
+    const {runtime, mediaExporter} = await loadSceneRuntime([scene]);
+    await deleteAllData(runtime);
+    expect(mediaExporter.deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
   test('keeps the device token', async () => {
     const {runtime, secrets} = await loadSceneRuntime([scene]);
     await deleteAllData(runtime);

@@ -11,4 +11,6 @@ export interface MediaExporter {
   saveToPhotos(fileUri: string, mediaType: MediaType): Promise<'saved' | 'denied'>;
   /** Opens the share sheet. Sharing and cancelling resolve alike. */
   shareFile(fileUri: string, mediaType: MediaType): Promise<void>;
+  /** Deletes the wallpapers and Story cards that earlier exports left in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
 }

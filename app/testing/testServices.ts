@@ -18,7 +18,12 @@ export function createTestServices<Overrides extends Partial<Services>>(override
     files: new MemoryFileStore(),
     location: new FakeLocation(),
     logger: {warn: jest.fn(), error: jest.fn()},
-    mediaExporter: {captureView: jest.fn(), saveToPhotos: jest.fn().mockResolvedValue('saved'), shareFile: jest.fn().mockResolvedValue(undefined)},
+    mediaExporter: {
+      captureView: jest.fn(),
+      saveToPhotos: jest.fn().mockResolvedValue('saved'),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
+    },
     network: new FakeServer(),
     notificationCenter: new FakeNotificationCenter(),
     secrets: {readDeviceToken: async () => deviceToken, writeDeviceToken: async (token: string) => void (deviceToken = token)},

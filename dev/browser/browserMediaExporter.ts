@@ -30,4 +30,5 @@ export const browserMediaExporter: MediaExporter = {
     startDownload(fileUri, 'veduta-shared', mediaType);
     return Promise.resolve();
   },
+  deleteTemporaryFiles: () => Promise.resolve(),
 };

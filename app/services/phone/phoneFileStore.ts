@@ -13,7 +13,7 @@ async function writeAtomically(path: string, writeContent: (file: File) => unkno
   await temporaryFile.move(destination, {overwrite: true});
 }
 
-async function deleteEntry(entry: File | Directory): Promise<void> {
+export async function deleteEntry(entry: File | Directory): Promise<void> {
   if (entry.exists) {
     entry.delete();
   }

@@ -1,10 +1,14 @@
+import {Directory, Paths} from 'expo-file-system';
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {shareAsync} from 'expo-sharing';
 import {captureRef} from 'react-native-view-shot';
 
 import type {MediaExporter} from '@veduta/app/services/mediaExporter';
+import {deleteEntry} from '@veduta/app/services/phone/phoneFileStore';
 
 const IS_WRITE_ONLY = true;
+/** Where expo-image-manipulator saves its results, inside the cache directory. */
+const MANIPULATOR_DIRECTORY = 'ImageManipulator';
 
 export const phoneMediaExporter: MediaExporter = {
   captureView: view => captureRef(view, {format: 'png', result: 'tmpfile'}),
@@ -17,4 +21,5 @@ export const phoneMediaExporter: MediaExporter = {
     return 'saved';
   },
   shareFile: (fileUri, mimeType) => shareAsync(fileUri, {mimeType}),
+  deleteTemporaryFiles: () => deleteEntry(new Directory(Paths.cache, MANIPULATOR_DIRECTORY)),
 };
