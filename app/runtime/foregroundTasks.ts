@@ -1,5 +1,5 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
-import {AppState, type AppStateStatus} from 'react-native';
+import {AppState} from 'react-native';
 
 import {watchEntitlements} from '@veduta/app/credits/purchases';
 import {watchNotifications, watchPushRegistration} from '@veduta/app/notifications/watchNotifications';
@@ -35,21 +35,8 @@ function countLaunch({logger, preferences}: Runtime): void {
   preferences.updateState(({launchCount}) => ({launchCount: launchCount + 1})).catch(error => logger.warn('Storing launchCount failed', error));
 }
 
-/** iOS also mounts the screens when it launches the app for a background task, so the tasks wait until the app leaves the background. */
 export function startForegroundTasks(runtime: Runtime): () => void {
-  let stopCallbacks: (() => void)[] | null = null;
-
-  function startOnceInForeground(state: AppStateStatus): void {
-    if (state !== 'background' && stopCallbacks === null) {
-      countLaunch(runtime);
-      stopCallbacks = FOREGROUND_TASKS.map(startTask => startTask(runtime));
-    }
-  }
-
-  startOnceInForeground(AppState.currentState);
-  const subscription = AppState.addEventListener('change', startOnceInForeground);
-  return () => {
-    subscription.remove();
-    stopCallbacks?.forEach(stopTask => stopTask());
-  };
+  countLaunch(runtime);
+  const stopCallbacks = FOREGROUND_TASKS.map(startTask => startTask(runtime));
+  return () => stopCallbacks.forEach(stopTask => stopTask());
 }
