@@ -7,7 +7,7 @@ import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
 
 export const RELIEFS = ['flat', 'hills', 'mountains'] as const;
 
-export const terrainSchema = z.object({coast: z.boolean(), river: z.boolean(), lake: z.boolean(), relief: z.enum(RELIEFS)});
+const terrainSchema = z.object({coast: z.boolean(), river: z.boolean(), lake: z.boolean(), relief: z.enum(RELIEFS)});
 export type Terrain = z.infer<typeof terrainSchema>;
 
 /** What the painter knows about a town. The coordinates are the town's centre, never the user's. */
@@ -32,7 +32,7 @@ export const NEIGHBORHOOD_CHARACTERS = ['oldTown', 'towers', 'waterfront', 'leaf
 export type NeighborhoodCharacter = (typeof NEIGHBORHOOD_CHARACTERS)[number];
 
 /** The part of a brief that the atlas supplies. */
-export const sceneSubjectSchema = z.object({
+const sceneSubjectSchema = z.object({
   place: placeFactsSchema,
   /** The id of a listed city, such as `paris`, or null for a regional scene. */
   listedCityId: z.string().nullable(),

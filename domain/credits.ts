@@ -19,7 +19,7 @@ export type Bucket = (typeof BUCKETS)[number];
 export const PRO_OFFER_STATES = ['never', 'pending', 'used'] as const;
 export type ProOfferState = (typeof PRO_OFFER_STATES)[number];
 
-export const balanceSchema = z.object({subscription: z.int().min(0), pack: z.int().min(0)});
+const balanceSchema = z.object({subscription: z.int().min(0), pack: z.int().min(0)});
 export type Balance = z.infer<typeof balanceSchema>;
 
 /** The response of `GET /credits`. `purchaseUserId` is the wallet's id, which is not a credential. */

@@ -13,11 +13,11 @@ export const HOLD_STATUSES = ['open', 'captured', 'failed', 'cancelled'] as cons
 export type HoldStatus = (typeof HOLD_STATUSES)[number];
 
 /** One change to one bucket. A capture has a `delta` of 0, because its hold has already taken the credits. */
-export const ledgerEntrySchema = z.object({id: z.uuid(), delta: z.int(), bucket: z.enum(BUCKETS), reason: z.enum(LEDGER_REASONS), createdAt: z.iso.datetime()});
+const ledgerEntrySchema = z.object({id: z.uuid(), delta: z.int(), bucket: z.enum(BUCKETS), reason: z.enum(LEDGER_REASONS), createdAt: z.iso.datetime()});
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 /** One job, purchase or expiry with all of its entries. The app shows it as one line. */
-export const ledgerEventSchema = z.object({
+const ledgerEventSchema = z.object({
   id: z.int(),
   type: z.enum(LEDGER_EVENT_TYPES),
   /** Null unless the event is a job. */

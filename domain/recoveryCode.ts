@@ -5,7 +5,7 @@ const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const RECOVERY_CODE_LENGTH = 20;
 
 /** Ignores case, spaces, dashes and invisible characters, and reads O as 0, and I and L as 1. */
-export function normalizeRecoveryCode(input: string): string {
+function normalizeRecoveryCode(input: string): string {
   return input
     .normalize('NFKC')
     .toUpperCase()

@@ -14,7 +14,6 @@ export type SceneWeather = z.infer<typeof sceneWeatherSchema>;
 export const sceneIdSchema = z.uuid().toLowerCase();
 
 export const SCENE_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
-export type SceneStatus = (typeof SCENE_STATUSES)[number];
 
 export const FAILURE_REASONS = ['painter_error', 'timeout', 'cancelled'] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
@@ -59,7 +58,6 @@ export type Scene = z.infer<typeof sceneSchema>;
 
 /** The response of `GET /scenes`, newest first. */
 export const scenePageSchema = z.object({scenes: z.array(sceneSchema), nextCursor: z.string().nullable()});
-export type ScenePage = z.infer<typeof scenePageSchema>;
 
 /** The response of `GET /scenes/changes`. Send `cursor` with the next request, at once if `hasMore`. */
 export const sceneChangesSchema = z.object({

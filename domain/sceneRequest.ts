@@ -16,7 +16,7 @@ const captionSchema = z
 /** The phone generates `id`, which makes the request idempotent. */
 const baseRequestSchema = z.object({id: sceneIdSchema, expectedCost: z.int().min(0).max(1000), language: languageTagSchema.optional()});
 
-export const imageRequestSchema = baseRequestSchema.extend({
+const imageRequestSchema = baseRequestSchema.extend({
   kind: z.literal('image'),
   style: styleSchema,
   quality: qualitySchema,
@@ -28,7 +28,7 @@ export const imageRequestSchema = baseRequestSchema.extend({
 });
 export type ImageRequest = z.infer<typeof imageRequestSchema>;
 
-export const videoRequestSchema = baseRequestSchema.extend({kind: z.literal('video'), parentSceneId: sceneIdSchema});
+const videoRequestSchema = baseRequestSchema.extend({kind: z.literal('video'), parentSceneId: sceneIdSchema});
 export type VideoRequest = z.infer<typeof videoRequestSchema>;
 
 export const recapRequestSchema = baseRequestSchema.extend({

@@ -10,7 +10,7 @@ import type {RunningServer} from '@veduta/server/startServer';
 const USAGE_LIMIT_NAMES = Object.keys(settingsSchema.shape).filter(name => /^MAX_.+_PER_/.test(name));
 
 /** Settings that lift every per-address, per-device, per-wallet and per-worker limit. */
-export const RAISED_LIMITS = Object.fromEntries(USAGE_LIMIT_NAMES.map(name => [name, String(MAX_LIMIT)]));
+const RAISED_LIMITS = Object.fromEntries(USAGE_LIMIT_NAMES.map(name => [name, String(MAX_LIMIT)]));
 
 /** Starts the dev server on a free port with raised limits, and with a database and a file directory that `stop` deletes. */
 export async function startTemporaryServer(options: Partial<DevServerOptions> = {}): Promise<RunningServer> {

@@ -26,7 +26,7 @@ function deriveSky({conditionCode, cloudCover}: Conditions): WeatherPhrase['sky'
   return cloudCover >= MIN_CLOUD_COVER.partlyCloudy ? 'partlyCloudy' : 'clear';
 }
 
-export function derivePrecipitation({conditionCode, precipIntensity, temp}: Conditions): WeatherPhrase['precipitation'] {
+function derivePrecipitation({conditionCode, precipIntensity, temp}: Conditions): WeatherPhrase['precipitation'] {
   const {precipitation} = getConditionTraits(conditionCode);
   // Intensity is liquid equivalent, so visible snowfall can be below the threshold.
   if (precipitation === 'snow') return 'snow';

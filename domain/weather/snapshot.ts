@@ -10,7 +10,7 @@ export const SNAPSHOT_HOUR_COUNT = 48;
 export const SNAPSHOT_DAY_COUNT = 10;
 
 export const SNAPSHOT_MAX_AGE_MS = 15 * millisecondsInMinute;
-export const MINUTES_MAX_AGE_MS = 5 * millisecondsInMinute;
+const MINUTES_MAX_AGE_MS = 5 * millisecondsInMinute;
 
 const fractionSchema = z.number().min(0).max(1);
 

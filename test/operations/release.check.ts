@@ -48,6 +48,12 @@ it('finishes the running job on SIGTERM, with the API and the worker started tog
   expect((await device.client.get(`/scenes/${scene.id}`)).data.status).toBe('done');
 });
 
+it('starts a worker without the WeatherKit key', async () => {
+  const deployment = await createTestDeployment();
+  const worker = await deployment.startProcess({ROLE: 'worker', WEATHERKIT_PRIVATE_KEY: ''});
+  expect((await fetch(`${worker.url}/health`)).status).toBe(200);
+});
+
 it('has no dev routes', async () => {
   const deployment = await createTestDeployment();
   const api = await deployment.startProcess({ROLE: 'api'});

@@ -50,5 +50,3 @@ export async function createTestWallet(database: Database) {
     restoreWallet: (claim: OwnershipClaim) => restoreWallet(database, claim, id, now),
   };
 }
-
-export type TestWallet = Awaited<ReturnType<typeof createTestWallet>>;
