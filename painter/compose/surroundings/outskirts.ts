@@ -2,10 +2,10 @@ import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDio
 import {getDistance} from '@veduta/painter/compose/geometry/fields';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {divideArea} from '@veduta/painter/compose/geometry/scatter';
-import type {TownSize} from '@veduta/painter/compose/town/town';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
 import {type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {createCircle, createRectangle, movePolygon, type Point2, rotatePlan} from '@veduta/painter/models/kit';
 import type {LayoutObject} from '@veduta/painter/models/scene/layout';
 

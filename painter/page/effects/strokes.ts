@@ -12,6 +12,9 @@ const TAIL_LAG = 2.2;
 /** In view units. Each curl has a height of its own, so they do not tangle. */
 const CURL_HEIGHTS = {top: 84, bottom: 24};
 
+const HEAT_WAVE_COLUMNS = [-55, -51, -47, 47, 51, 55];
+const HEAT_WAVE = {bottom: 32, height: 17, pointCount: 24};
+
 export function paintSprites(sprites: readonly Sprite[], color: Color): Sprite[] {
   return sprites.map(sprite => ({...sprite, color}));
 }
@@ -40,5 +43,17 @@ export function listWindCurls(context: SceneContext, phase: number, thickness: n
       return [x * 0.8 + offsetX * context.windSign, interpolate(CURL_HEIGHTS.top, CURL_HEIGHTS.bottom, index / gusts.length) + offsetY];
     });
     return listStrokeSegments(points, fraction => thickness * opacity * Math.sqrt(getSine(180 * fraction)));
+  });
+}
+
+/** Returns the segments of wavy lines that rise in threes beside a hot town. */
+export function listHeatWaves({weather: {heat}}: SceneContext, phase: number, thickness: number): Sprite[] {
+  const columns = heat === 1 ? HEAT_WAVE_COLUMNS : [];
+  return columns.flatMap((x, index) => {
+    const points = sampleRange(HEAT_WAVE.pointCount, (fraction): Point2 => [
+      x + getSine(720 * fraction - 1080 * phase),
+      HEAT_WAVE.bottom + 2 * (index % 2) + HEAT_WAVE.height * fraction,
+    ]);
+    return listStrokeSegments(points, fraction => thickness * Math.sqrt(getSine(180 * fraction)));
   });
 }

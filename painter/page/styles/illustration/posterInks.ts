@@ -50,7 +50,7 @@ function listSkyInks({brief, lighting, weather}: SceneContext, {hueShift, horizo
   const strength = COLORWAY_STRENGTHS[brief.phrase.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
   // Rain turns the sky towards green, so its colorways lean the other way.
   const shift = interpolate(hueShift, 0.02 + hueShift / 2, weather.wetness) * strength;
-  const tintFraction = 0.7 * strength * (1 - lighting.darkness) ** 2;
+  const tintFraction = 0.7 * strength * (1 - lighting.darkness) ** 2 * (1 - 0.4 * weather.overcast);
   return lighting.skyRamp.map((color, index) => {
     const ink = toDisplayColor(color).offsetHSL(
       shift * Math.min(1, index / 3) - HAZE_REDDENING * weather.haze * index,

@@ -14,6 +14,7 @@ import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
 import cloudBankShader from '@veduta/painter/page/styles/illustration/sky/cloudBank.glsl';
 import cloudPuffShader from '@veduta/painter/page/styles/illustration/sky/cloudPuff.glsl';
 import {listCloudBanks, listCloudPuffs, listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
+import coronaShader from '@veduta/painter/page/styles/illustration/sky/corona.glsl';
 import moonShader from '@veduta/painter/page/styles/illustration/sky/moon.glsl';
 import archesShader from '@veduta/painter/page/styles/illustration/sky/motifs/arches.glsl';
 import linesShader from '@veduta/painter/page/styles/illustration/sky/motifs/lines.glsl';
@@ -85,6 +86,7 @@ function drawDisc({passes, frame, weather, brief}: Stage, {disc: {x, y, radius}}
   const size = 2 * (radius + interpolate(KEYLINE_REACH, CORONA_REACH, weather.heat));
   const sprites = [{x, y, width: size, height: size, opacity: 1 - 0.55 * weather.fog}];
   if (weather.sunVisibility > 0) passes.drawSprites(frame, sunShader, sprites, {uBarTone: Math.max(weather.haze, brief.phrase.time === 'golden' ? 0.7 : 0)});
+  if (weather.sunVisibility > 0 && weather.heat > 0) passes.drawSprites(frame, coronaShader, sprites);
   if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, sprites);
 }
 

@@ -54,9 +54,11 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float varia
   vec3 floodTint = removeGrey(toDensity(surface.floodlight + 0.1), 1.0);
   // Floodlights shine from below and in front, so they leave roofs and side walls in shade.
   float floodShade = smoothRamp(0.25, -0.15, dot(surface.normal, FLOODLIGHT_DIRECTION)) * getFloodlightLevel(surface);
-  vec3 lamplit = local * vec3(0.6, 0.5, 0.5) + GAMBOGE * 0.1 + min(floodTint, 0.5) * vec3(1.0, 0.5, 0.9) * (0.5 + 0.7 * variation);
+  vec3 lamplit = local * vec3(0.6, 0.5, 0.5) + GAMBOGE * mix(0.34, 0.1, getFloodlightLevel(surface)) + min(floodTint, 0.5) * vec3(1.0, 0.5, 0.9) * (0.5 + 0.7 * variation);
   lamplit += mix(BURNT_SIENNA * 0.5, ROSE * 0.5 + VIOLET * 0.55, 0.3 + 0.7 * variation) * floodShade;
   float lampShare = getLampShare(surface, view);
+  // A lit mountain is too large to be gold, so its light only thins the blue.
+  if (surface.kind == KIND_BACKDROP) return moonlit * (0.92 - 0.36 * lampShare);
   // The blue thins out before the yellow begins, and rose bridges the two.
   return moonlit * smoothRamp(0.8, 0.0, lampShare) + lamplit * smoothRamp(0.3, 1.0, lampShare) + ROSE * lampShare * (1.0 - lampShare);
 }

@@ -1,10 +1,9 @@
-import {getSine, GOLDEN_ANGLE_DEGREES} from '@veduta/painter/models/kit';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
+import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
@@ -14,7 +13,6 @@ import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import bloomShader from '@veduta/painter/page/styles/watercolor/marks/bloom.glsl';
 import {CLEAN_WATER, loadBrush, scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
 import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
-import haloShader from '@veduta/painter/page/styles/watercolor/marks/halo.glsl';
 import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
 import mistShader from '@veduta/painter/page/styles/watercolor/marks/mist.glsl';
 import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
@@ -28,6 +26,7 @@ const SNOW_PIGMENT = createPigment(0xf4f8ff);
 const SMOKE_PIGMENT = createPigment(0xe8e8f4);
 const BOLT_PIGMENT = createPigment(0xfffce4);
 const BOLT_GLOW_PIGMENT = createPigment(0xf4dcff);
+const HEAT_PIGMENT = createPigment(0xf8a060);
 const BIRD_PIGMENT = createPigment(0x38406c);
 const WIND_PIGMENT = createPigment(0x7c94c4);
 const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
@@ -37,6 +36,7 @@ const FOG_AREA = createStrip(-36, 100);
 const MIST_AREA = createStrip(10, 40);
 /** Lighter mist shows only as a cooler distance. */
 const MIN_VISIBLE_MIST = 0.5;
+const MAX_PALE_SKY_DARKNESS = 0.15;
 
 function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
   return listParticles({name: 'blooms', seed, count: 3, livesPerLoop: 1}, phase, (random, age) => {
@@ -61,22 +61,13 @@ function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
   });
 }
 
-/** Two strokes in three are lifted and one is dark, so that rain shows against both the clouds and the paper. */
+/** Some strokes are lifted and some are dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.34).map((streak, index) => {
     const stroke = {...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1))};
-    const load = index % 3 === 0 ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
+    const isDark = index % 3 < (stage.lighting.darkness < MAX_PALE_SKY_DARKNESS ? 2 : 1);
+    const load = isDark ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
     return loadBrush(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35});
-  });
-}
-
-/** Lamps pulse in halos of lifted pigment, which are wider in damp air. */
-function listLampHalos({scene, lighting, weather, toView}: Stage, phase: number): Sprite[] {
-  const lights = lighting.darkness === 1 ? scene.staticMesh.lights : [];
-  return lights.map(({position}, index) => {
-    const {x, y, z} = toView(position);
-    const size = (6 + 4 * Math.max(weather.fog, weather.mist)) * (1 + 0.14 * getSine(720 * phase + index * GOLDEN_ANGLE_DEGREES));
-    return {x, y, depth: z, width: size, height: size};
   });
 }
 
@@ -109,10 +100,10 @@ export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void
   );
   const leaves = listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
   passes.drawSprites(painting, dabShader, [...smoke, ...listLandingDrops(stage, phase)]);
-  passes.drawSprites(painting, haloShader, listLampHalos(stage, phase));
   if (weather.fog + weather.haze > 0) passes.drawSprites(painting, mistShader, [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}]);
   else if (weather.mist > MIN_VISIBLE_MIST) passes.drawSprites(painting, mistShader, [{...MIST_AREA, opacity: weather.mist}]);
   passes.drawSprites(painting, lineShader, paintSprites(listWindCurls(stage, phase, 0.7 + 0.4 * weather.wind), WIND_PIGMENT));
+  passes.drawSprites(painting, lineShader, paintSprites(listHeatWaves(stage, phase, 1.1), HEAT_PIGMENT));
   passes.drawSprites(painting, lineShader, paintSprites(listFlockSegments(stage, phase), BIRD_PIGMENT));
   passes.drawSprites(painting, strokeShader, [...leaves, ...listRainStrokes(stage, phase)]);
   passes.drawSprites(painting, dabShader, snow);

@@ -27,7 +27,7 @@ vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity
 // Salt on a wet wash leaves pale, feathery crystals, which stand for frost.
 float getSaltCoverage(Paper paper) {
   float crystals = getNoise(vView * 0.42 + uSeedOffset) + paper.tooth * 0.42 + paper.mottle * 0.5 + 0.14 * abs(vView.x) / 69.0;
-  return smoothRamp(0.88, 1.04, crystals) * step(0.9, uFrost) * (1.0 - uSnowfall);
+  return smoothRamp(0.84, 1.0, crystals) * step(0.9, uFrost) * (1.0 - uSnowfall);
 }
 
 void main() {
@@ -41,14 +41,14 @@ void main() {
 
   vec3 sky = paintGradedWash(flow, height, activity) + paintCloudGlazes(fields, roughness, height, activity);
   float skippedPaper = smoothRamp(0.0, 0.5, fields.a * 60.0 + roughness + paper.tooth * 3.0 - 13.0 - 30.0 * (1.0 - activity)) * step(uRainfall + uFog, 0.0);
-  sky *= 1.0 - max(skippedPaper * (0.85 - 0.7 * uDarkness), getSaltCoverage(paper) * activity * (0.85 - 0.4 * uDarkness));
+  sky *= 1.0 - max(skippedPaper * (0.85 - 0.7 * uDarkness), getSaltCoverage(paper) * activity * (0.92 - 0.2 * uDarkness));
 
   vec3 ground = mix(uSkyPigments[4] * 0.6, uAccentPigment * 0.6 + uSkyPigments[3] * 0.45, smoothRamp(-0.1, 0.15, flow.mixture)) * (0.9 + flow.dilution);
   ground = removeGrey(ground, 0.4) + VIOLET * 0.4 * uDarkness;
   float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
-  density = removeGrey(density, 0.16 * uOvercast);
+  density = removeGrey(density, 0.16 * uOvercast + 0.3 * uHaze * uDarkness) + VIOLET * 0.55 * uHaze * uDarkness;
   float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22);
   // A first, very thin wash tints the paper above an oval painting.
   float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);

@@ -7,6 +7,8 @@ import dryWashesShader from '@veduta/painter/page/styles/watercolor/town/dryWash
 import findLightsShader from '@veduta/painter/page/styles/watercolor/town/findLights.glsl';
 import findMarksShader from '@veduta/painter/page/styles/watercolor/town/findMarks.glsl';
 import findMotionShader from '@veduta/painter/page/styles/watercolor/town/findMotion.glsl';
+import haloShader from '@veduta/painter/page/styles/watercolor/town/halo.glsl';
+import {listLampHalos, listPulsingHalos} from '@veduta/painter/page/styles/watercolor/town/lampHalos';
 import layMoversShader from '@veduta/painter/page/styles/watercolor/town/layMovers.glsl';
 import layTownShader from '@veduta/painter/page/styles/watercolor/town/layTown.glsl';
 import layWashesShader from '@veduta/painter/page/styles/watercolor/town/layWashes.glsl';
@@ -44,6 +46,8 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   passes.shareUniforms({uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: BLEED_MARGIN});
   const town = renderWashes(stage, region);
+  const halos = listLampHalos(stage);
+  passes.drawSprites(town, haloShader, halos);
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
   const uSurfaceMask = passes.renderLayer(findMotionShader, {area, region: renderMovers ? region : mirrorRegion, filter: 'nearest'});
   const uReflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: 0.4, uniforms: {uTown: town}});
@@ -51,6 +55,7 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   return phase => {
     passes.drawSprites(painting, layTownShader, region, {uTown: town, uSurfaceMask});
     passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
+    passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
     const movers = renderMovers?.(paintMoverShader, phase);
     if (movers) passes.drawSprites(painting, layMoversShader, movers.region, {uMovers: movers.layer});
   };
