@@ -33,20 +33,21 @@ const DEFAULT_OPTIONS: BriefOptions = {
   warmth: 'mild',
 };
 
-const STYLE_SAMPLE_PLACES = {landmark: 'Paris, FR', regional: 'Annecy, FR'};
+const STYLE_SAMPLE_SUBJECTS = {landmark: {place: 'Paris, FR', seed: 1}, regional: {place: 'Annecy, FR', seed: 2}};
+const GOLDEN_TOKYO: Partial<BriefOptions> = {place: 'Tokyo, JP', date: '2027-04-05', time: 'golden', seed: 3};
 
-const STYLE_SAMPLES = Object.entries(STYLE_SAMPLE_PLACES).flatMap(([setName, place]) =>
+const STYLE_SAMPLES = Object.entries(STYLE_SAMPLE_SUBJECTS).flatMap(([setName, subject]) =>
   (['day', 'night'] as const).flatMap(time =>
-    STYLES.map((style): Sample => ({name: `${setName}-${time}-${style}`, options: {place, time, style}, region: THUMBNAIL_REGION, widthPx: 540})),
+    STYLES.map((style): Sample => ({name: `${setName}-${time}-${style}`, options: {...subject, time, style}, region: THUMBNAIL_REGION, widthPx: 540})),
   ),
 );
 
 const SAMPLES: Sample[] = [
   ...STYLE_SAMPLES,
-  {name: 'onboarding', options: {place: 'Tokyo, JP', time: 'golden'}, region: WHOLE_SCENE, widthPx: 1170},
+  {name: 'onboarding', options: GOLDEN_TOKYO, region: WHOLE_SCENE, widthPx: 1170},
   {name: 'credits', options: {time: 'night', sky: 'overcast', precipitation: 'rain'}, region: WHOLE_SCENE, widthPx: 540},
   {name: 'gallery-left', options: {style: 'papercut'}, region: WHOLE_SCENE, widthPx: 486},
-  {name: 'gallery-center', options: {place: 'Tokyo, JP', time: 'golden'}, region: WHOLE_SCENE, widthPx: 540},
+  {name: 'gallery-center', options: GOLDEN_TOKYO, region: WHOLE_SCENE, widthPx: 540},
   {name: 'gallery-right', options: {style: 'pixel', time: 'night'}, region: WHOLE_SCENE, widthPx: 486},
 ];
 
