@@ -6,7 +6,7 @@ import {useIntl} from 'react-intl';
 import {SEVERITY_STYLES} from '@veduta/app/components/alerts/severityStyles';
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
-import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
@@ -45,7 +45,7 @@ export function AlertBanner({cityId, alert, otherAlertCount = 0}: AlertBannerPro
   return (
     <Box background={background}>
       <Touchable label={labelParts.join(', ')} onPress={openAlerts}>
-        <Row gap={12} minHeight={LEDGE_ROW_HEIGHT} paddingX={GUTTER} paddingY={6}>
+        <Row gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER} paddingY={6}>
           <Icon name={icon} color={accent} />
           <Box flex={1}>
             <BodyText color={accent} weight="bold">

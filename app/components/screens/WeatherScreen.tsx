@@ -61,7 +61,7 @@ export function WeatherScreen({navigation, route}: TabScreenProps<'Weather'>): R
   }, [cities, linkedCityId, navigation, showError]);
 
   return (
-    // The ledge's position depends on the size, so the first, unmeasured frame is not shown.
+    // The sheet's position depends on the size, so the first, unmeasured frame is not shown.
     <Box flex={1} onLayout={handleLayout} style={{opacity: size.width > 0 ? 1 : 0}}>
       {city ? <CityView key={city.id} city={city} size={size} /> : <NoCityView />}
     </Box>

@@ -11,7 +11,7 @@ import {getSkyTheme} from '@veduta/app/components/sky/skyThemes';
 import {TownBackdrop, type TownFrame} from '@veduta/app/components/sky/TownBackdrop';
 import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/weather/CurrentConditions';
 import {ForecastSheet} from '@veduta/app/components/weather/ForecastSheet';
-import {getLedgeTop, LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
 import {ScenePrompt} from '@veduta/app/components/weather/ScenePrompt';
 import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
@@ -45,9 +45,9 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   const ink = scene?.inks.weather.color ?? skyTheme.topInk;
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
-  const ledgeTop = getLedgeTop(size, scene !== null);
-  const visibleLedgeHeight = size.height - ledgeTop;
-  const expandedOffset = ledgeTop - headerHeight;
+  const sheetTop = getSheetTop(size, scene !== null);
+  const visibleSheetHeight = size.height - sheetTop;
+  const expandedOffset = sheetTop - headerHeight;
 
   const [townFrame, setTownFrame] = useState<TownFrame>({top: 0, height: 0});
   const handleTownLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => setTownFrame({top: headerHeight + layout.y, height: layout.height}), [headerHeight]);
@@ -72,7 +72,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   return (
     <Screen ink={ink} overflow="hidden">
       <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
-        {scene ? <SceneBackdrop scene={scene} /> : <TownBackdrop phrase={forecast.phrase} size={{width: size.width, height: ledgeTop + RADII.sheet}} townFrame={townFrame} />}
+        {scene ? <SceneBackdrop scene={scene} /> : <TownBackdrop phrase={forecast.phrase} size={{width: size.width, height: sheetTop + RADII.sheet}} townFrame={townFrame} />}
       </Animated.View>
       <WeatherHeader city={city} ink={ink}>
         <CollapsedConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
@@ -104,8 +104,8 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
       <Animated.View style={[{position: 'absolute', top: headerHeight, left: 0, right: 0}, headerRuleStyle]}>
         <Separator />
       </Animated.View>
-      {size.height > 0 && visibleLedgeHeight < LEDGE_ROW_HEIGHT && (
-        <PinnedBanners scrollOffset={scrollOffset} visibleLedgeHeight={visibleLedgeHeight}>
+      {size.height > 0 && visibleSheetHeight < SHEET_ROW_HEIGHT && (
+        <PinnedBanners scrollOffset={scrollOffset} visibleSheetHeight={visibleSheetHeight}>
           <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
         </PinnedBanners>
       )}

@@ -5,7 +5,7 @@ import Animated, {type SharedValue} from 'react-native-reanimated';
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText, CapitalsText, HeadingText} from '@veduta/app/components/text';
 import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow';
-import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {MinuteChart} from '@veduta/app/components/weather/MinuteChart';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useIsScrolledPast, useScrollFade} from '@veduta/app/hooks/useScrollEffects';
@@ -25,7 +25,7 @@ interface NextHourSectionProps {
   onExpand: () => void;
 }
 
-/** On the ledge it shows a one-line summary, which scrolling cross-fades into the heading of the chart. */
+/** While the sheet is collapsed it shows a one-line summary, which scrolling cross-fades into the heading of the chart. */
 export function NextHourSection({forecast, isRefreshing, scrollOffset, onExpand}: NextHourSectionProps): ReactElement {
   const intl = useIntl();
   const formatter = useFormatter();
@@ -58,7 +58,7 @@ export function NextHourSection({forecast, isRefreshing, scrollOffset, onExpand}
           <Touchable
             label={intl.formatMessage({defaultMessage: '{summary}. Show the forecast', description: 'Screen reader label of the next-hour summary'}, {summary: sentence})}
             onPress={onExpand}>
-            <Row gap={12} minHeight={LEDGE_ROW_HEIGHT} paddingX={GUTTER}>
+            <Row gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER}>
               <Icon name="umbrella-outline" color={isUnknown ? 'textSecondary' : 'accent'} />
               <BodyText weight="bold" flex={1}>
                 {sentence}

@@ -5,7 +5,7 @@ import {RoundButton} from '@veduta/app/components/content';
 import {Icon, Row, Touchable} from '@veduta/app/components/core';
 import {NotificationsDialog} from '@veduta/app/components/settings/NotificationsDialog';
 import {BodyText} from '@veduta/app/components/text';
-import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
 import {useNotificationOffer} from '@veduta/app/hooks/useNotificationOffer';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -27,7 +27,7 @@ export function NotificationOffer(): ReactElement {
       {isBannerOpen && (
         <Row background="tint" style={{paddingLeft: GUTTER, paddingRight: 4}}>
           <Touchable label={label} onPress={acceptOffer} style={{flex: 1}}>
-            <Row gap={12} minHeight={LEDGE_ROW_HEIGHT}>
+            <Row gap={12} minHeight={SHEET_ROW_HEIGHT}>
               <Icon name="notifications-outline" color="accent" />
               <BodyText color="accent" weight="bold" flex={1}>
                 {label}

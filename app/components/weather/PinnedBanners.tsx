@@ -9,16 +9,16 @@ import {MAX_FONT_SCALES, RADII} from '@veduta/app/theme';
 
 interface PinnedBannersProps {
   scrollOffset: SharedValue<number>;
-  /** How much of the ledge shows before scrolling. It is negative when the ledge starts below the fold. */
-  visibleLedgeHeight: number;
+  /** How much of the sheet shows before scrolling. It is negative when the sheet starts below the fold. */
+  visibleSheetHeight: number;
   children: ReactNode;
 }
 
-/** Keeps the ledge's banners above the tabs of a short screen, until the ledge has scrolled up to their position. */
-export function PinnedBanners({scrollOffset, visibleLedgeHeight, children}: PinnedBannersProps): ReactElement | null {
+/** Keeps the sheet's banners above the tabs of a short screen, until the sheet has scrolled up to their position. */
+export function PinnedBanners({scrollOffset, visibleSheetHeight, children}: PinnedBannersProps): ReactElement | null {
   const [size, handleLayout] = useLayoutSize();
-  const isLedgeVisible = useIsScrolledPast(scrollOffset, Math.max(size.height - visibleLedgeHeight, 1));
-  if (isLedgeVisible) return null;
+  const isSheetVisible = useIsScrolledPast(scrollOffset, Math.max(size.height - visibleSheetHeight, 1));
+  if (isSheetVisible) return null;
 
   return (
     <Box

@@ -4,7 +4,7 @@ import {ActivityIndicator} from 'react-native';
 
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
-import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -33,7 +33,7 @@ export function StaleWeatherBanner({weather: {status, isFetching, refresh}, fetc
       : intl.formatMessage({defaultMessage: 'Can’t refresh', description: 'The weather failed to load; precedes “Updated 14:05”'});
 
   return (
-    <Row role="status" background="navy" gap={12} minHeight={LEDGE_ROW_HEIGHT} paddingX={GUTTER}>
+    <Row role="status" background="navy" gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER}>
       <Icon name="cloud-offline-outline" color="onNavy" />
       <BodyText color="onNavy" flex={1}>
         <BodyText color="onNavy" weight="bold">

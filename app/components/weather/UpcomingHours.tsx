@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Box, Row, Separator} from '@veduta/app/components/core';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
-import {LEDGE_ROW_HEIGHT} from '@veduta/app/components/weather/ledgeLayout';
+import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {getBodyFontScale, GUTTER} from '@veduta/app/theme';
@@ -11,11 +11,11 @@ import type {HourPoint} from '@veduta/domain/weather/snapshot';
 
 const UPCOMING_HOUR_COUNT = 4;
 
-/** The ledge's first row: the four hours after the current one. */
+/** The sheet's first row: the four hours after the current one. */
 export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
   const {formatHour, formatTemperature} = useFormatter();
   const {describeHour} = useForecastLabels();
-  const height = LEDGE_ROW_HEIGHT * Math.max(getBodyFontScale(), 1);
+  const height = SHEET_ROW_HEIGHT * Math.max(getBodyFontScale(), 1);
 
   return (
     <Box background="surface" paddingX={GUTTER}>
@@ -26,7 +26,7 @@ export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
             <ConditionIcon conditionCode={hour.conditionCode} isDaylight={hour.isDaylight} />
             <Box>
               <CaptionText color="textSecondary">{formatHour(hour.time)}</CaptionText>
-              <BodyText weight="black" style={{lineHeight: 19}}>
+              <BodyText weight="black" style={{lineHeight: 20}}>
                 {formatTemperature(hour.temp)}
               </BodyText>
             </Box>
