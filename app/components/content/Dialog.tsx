@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {Modal, ScrollView} from 'react-native';
 
 import {Box} from '@veduta/app/components/core';
 import {BodyText, HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
-import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
+import {MAX_FONT_SCALES} from '@veduta/app/theme';
 
 const MAX_WIDTH = 326;
 
@@ -18,14 +18,10 @@ interface DialogProps {
 }
 
 export function Dialog({isOpen, title, message, onDismiss, children}: DialogProps): ReactElement {
-  const {colors} = useTheme();
   return (
     <Modal visible={isOpen} transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onDismiss} aria-label={title}>
-      <KeyboardAvoidingView behavior="padding" style={{flex: 1, backgroundColor: colors.backdrop}}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={{flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 60}}>
+      <Box flex={1} background="backdrop">
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 60}}>
           <Box width="100%" background="surface" radius="card" padding={24} gap={8} style={{maxWidth: MAX_WIDTH}} onAccessibilityEscape={onDismiss}>
             <HeadingText role="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
               {title}
@@ -40,7 +36,7 @@ export function Dialog({isOpen, title, message, onDismiss, children}: DialogProp
             </MaxFontScaleContext>
           </Box>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </Box>
     </Modal>
   );
 }

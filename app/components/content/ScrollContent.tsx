@@ -4,15 +4,8 @@ import {ScrollView, type ScrollViewProps} from 'react-native';
 import {useBottomInset} from '@veduta/app/hooks/useBottomInset';
 import {SECTION_GAP} from '@veduta/app/theme';
 
-/** The scrolling body of a screen. It spaces its sections, and clears the home bar and the keyboard. */
+/** The scrolling body of a screen. It spaces its sections, and clears the home bar. */
 export function ScrollContent({contentContainerStyle, ...scrollProps}: ScrollViewProps): ReactElement {
   const paddingBottom = useBottomInset();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      {...scrollProps}
-      contentContainerStyle={[{flexGrow: 1, gap: SECTION_GAP, paddingBottom}, contentContainerStyle]}
-    />
-  );
+  return <ScrollView {...scrollProps} contentContainerStyle={[{flexGrow: 1, gap: SECTION_GAP, paddingBottom}, contentContainerStyle]} />;
 }

@@ -1,8 +1,8 @@
 import {type ReactElement, useCallback, useState} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {StyleSheet, TextInput} from 'react-native';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 
-import {Button, Screen, ScreenHeader, ScrollContent, Section} from '@veduta/app/components/content';
+import {Button, ErrorText, FormContent, Screen, ScreenHeader, Section} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
 import {RecoveryIntro} from '@veduta/app/components/credits/RecoveryIntro';
@@ -12,6 +12,8 @@ import {formatError} from '@veduta/app/lang/errorMessages';
 import type {RootScreenProps} from '@veduta/app/routes';
 import {FONT_FAMILIES, HEIGHTS, MAX_FONT_SCALES, RADII, TEXT_STYLES, useTheme} from '@veduta/app/theme';
 import {RECOVERY_CODE_LENGTH, recoveryCodeSchema} from '@veduta/domain/recoveryCode';
+
+const LATIN_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 const MESSAGES = defineMessages({
   title: {defaultMessage: 'Enter a code', description: 'Title of the form for a recovery code'},
@@ -58,7 +60,7 @@ export function EnterRecoveryCodeScreen({navigation}: RootScreenProps<'EnterReco
   return (
     <Screen background="surface">
       <ScreenHeader title={intl.formatMessage(MESSAGES.title)} exit="back" />
-      <ScrollContent>
+      <FormContent>
         <Section gap={16} paddingY={24}>
           <RecoveryIntro icon="keypad-outline" message={intl.formatMessage(MESSAGES.intro)} />
           <Box gap={4}>
@@ -74,20 +76,17 @@ export function EnterRecoveryCodeScreen({navigation}: RootScreenProps<'EnterReco
               autoComplete="off"
               autoCorrect={false}
               enterKeyHint="go"
+              keyboardType={LATIN_KEYBOARD_TYPE}
               readOnly={isPending}
               onChangeText={changeInput}
               onSubmitEditing={submitCode}
               style={[styles.field, {color: colors.text, borderColor: errorMessage ? colors.danger : colors.accent}]}
             />
-            {errorMessage && (
-              <SmallText role="alert" color="danger">
-                {errorMessage}
-              </SmallText>
-            )}
+            {errorMessage !== null && <ErrorText>{errorMessage}</ErrorText>}
           </Box>
           <Button label={intl.formatMessage(CREDIT_MESSAGES.restore)} isBusy={isPending} onPress={submitCode} />
         </Section>
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }
@@ -98,7 +97,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderWidth: 2,
     borderRadius: RADII.control,
-    outlineWidth: 0,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: TEXT_STYLES.body.fontSize,
   },

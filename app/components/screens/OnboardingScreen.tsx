@@ -6,7 +6,7 @@ import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ONBOARDING_SAMPLE} from '@veduta/app/assets/samples';
-import {AppIcon, Button, Screen} from '@veduta/app/components/content';
+import {AppIcon, Button, ErrorText, Screen} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {HeadingText, LargeTitleText, SmallText} from '@veduta/app/components/text';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
@@ -87,9 +87,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
                 })}
               </SmallText>
             ) : (
-              <SmallText role="alert" color="danger" align="center">
-                {errorMessage}
-              </SmallText>
+              <ErrorText align="center">{errorMessage}</ErrorText>
             )}
           </Box>
           <Button label={intl.formatMessage(WEATHER_MESSAGES.useMyLocation)} icon="navigate-outline" isBusy={isLocating} onPress={requestLocation} />
