@@ -6,6 +6,7 @@ import {
   createRectangle,
   GROUND_COVERS,
   type GroundCover,
+  insetPolygon,
   interpolatePoints,
   interpolateTable,
   type Landmark,
@@ -15,16 +16,15 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {
-  addBalustrade,
   addBellStage,
   addBlock,
   addCupola,
-  addFigure,
   addGableRoof,
   addPedestal,
   addPinnacle,
   addPortal,
   addRange,
+  addStatuette,
   addUplights,
   FLAGSTONES,
   LIMESTONE,
@@ -38,13 +38,13 @@ import {
 const CABIN_RED: Surface = {color: 0xe5483c, material: 'neon', emission: 0.3};
 const WINDOWS: WindowGridStyle = {spacing: 2.2, storeyHeight: 4, fill: [0.4, 0.6], shape: 'round', glass: LIT_GLASS};
 
-const CLOUD_FOREST: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 86, treeDensity: 18};
+const CLOUD_FOREST: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 86, treeDensity: 14};
 
 const SUMMIT = {x: -8, y: 23, z: 0};
 const PEAK_SIZE = {width: 48, depth: 36};
 const PEAK_PROFILE = listPoints([0, SUMMIT.y], [10, SUMMIT.y], [14, 16], [19, 6], [24, 0]);
 /** `[x, height]` of the Eastern Hills, with Guadalupe at the right. */
-const RIDGE_SKYLINE = listPoints([-42, 0], [-30, 13], [-10, 20], [10, 12], [21, 22], [26, 22], [34, 12], [42, 0]);
+const RIDGE_SKYLINE = listPoints([-39, 0], [-29, 12], [-10, 20], [10, 12], [21, 22], [26, 22], [33, 11], [39, 0]);
 const GUADALUPE_SUMMIT = {x: 23.5, y: 21, z: -3};
 const TERRACE_RADIUS = 8.2;
 const NAVE = {width: 6.4, depth: 11, height: 7};
@@ -87,7 +87,7 @@ function addCableway(builder: Builder): void {
 function addSanctuary(builder: Builder): void {
   const terrace = createCircle(TERRACE_RADIUS, 12);
   builder.addPrism(FLAGSTONES, {plan: terrace, height: 3.2, y: -3});
-  addBalustrade(builder, WHITE_PAINT, {plan: terrace, y: 0.2});
+  builder.addPrism(WHITE_PAINT, {plan: terrace, holes: [insetPolygon(terrace, 0.3)], height: 0.7, y: 0.2});
   addBasilica(builder);
   builder.place({z: 4.4}, () => addTowerFront(builder));
   addCableway(builder);
@@ -96,7 +96,7 @@ function addSanctuary(builder: Builder): void {
 
 function addGuadalupeStatue(builder: Builder): void {
   addPedestal(builder, WHITE_PAINT, {width: 2.2, height: 3.4});
-  addFigure(builder, WHITE_PAINT, {height: 5, isRobed: true, hasCloak: true, leftArm: 'staff', rightArm: 'staff', y: 3.4});
+  addStatuette(builder, WHITE_PAINT, {height: 4.4, y: 3.4});
 }
 
 export const monserrate: Landmark = {
@@ -104,7 +104,7 @@ export const monserrate: Landmark = {
   floodlight: 0xf4f4ff,
   maxHiddenFraction: 0.35,
   build(builder) {
-    addMountain(builder, {skyline: RIDGE_SKYLINE, depth: 28, crossSection: 'rounded', cover: CLOUD_FOREST, z: GUADALUPE_SUMMIT.z});
+    addMountain(builder, {skyline: RIDGE_SKYLINE, depth: 24, crossSection: 'rounded', cover: CLOUD_FOREST, z: GUADALUPE_SUMMIT.z});
     addTerrain(builder, {...PEAK_SIZE, getHeight: getPeakHeight, cover: CLOUD_FOREST, clearingRadius: TERRACE_RADIUS + 1, x: SUMMIT.x});
     builder.place(SUMMIT, () => addSanctuary(builder));
     builder.place(GUADALUPE_SUMMIT, () => addGuadalupeStatue(builder));
