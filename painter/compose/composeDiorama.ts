@@ -12,9 +12,9 @@ import {addLighthouse, furnishWaterside} from '@veduta/painter/compose/life/wate
 import {addWindFarm} from '@veduta/painter/compose/plots/farmland';
 import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses';
-import {addParks, addSights, dressSights} from '@veduta/painter/compose/plots/sightGrounds';
+import {addParks, addSights, furnishSights} from '@veduta/painter/compose/plots/sightGrounds';
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
-import {castSubjects} from '@veduta/painter/compose/sites/subjects';
+import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import {addFlyers} from '@veduta/painter/compose/sky/flyers';
 import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
@@ -40,7 +40,7 @@ export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'>;
 /** Fixes the sights first, then the land around them, then the streets between them. */
 function createDraft({brief, town, camera, random}: StagingInput): Draft {
   const projection = createProjection(camera);
-  const chosenSite = chooseSite({town, subjects: castSubjects(town, brief.seed, camera), random}, brief.seed, projection);
+  const chosenSite = chooseSite({town, subjects: createSubjects(town, brief.seed, camera), random}, brief.seed, projection);
   const site = town.hasCanals && chosenSite.plan.crossings.length > 0 ? cutSideCanals(chosenSite, projection) : chosenSite;
   const topography = createTopography(site, town);
   return new Draft(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);
@@ -63,7 +63,7 @@ export function composeDiorama(input: StagingInput): StagedScene {
   const houses = addHouses(draft);
   fillPlots(draft, plotFinder);
 
-  dressSights(draft);
+  furnishSights(draft);
   furnishWaterside(draft);
   furnishStreets(draft, input.wind.yaw);
   plantRemainingGround(draft);

@@ -34,7 +34,7 @@ function getWaterDepth({topography}: Draft, [x, z]: Point2): number {
   return -topography.waterline(x, z);
 }
 
-/** Returns the longest part of any of `lines` on which a boat stays afloat and on the land's outline. */
+/** Returns the longest part of any of `lines` on which a boat stays afloat and within the land's outline. */
 function findLongestCourse(draft: Draft, lines: readonly Polyline[], halfLength: number, isClear: (point: Point2) => boolean): Polyline | undefined {
   const courses = lines.flatMap(line => {
     const points = resamplePolyline(line, 1);

@@ -57,11 +57,11 @@ export function addTraffic(draft: Draft): void {
     .filter(route => route.points.length > MIN_ROUTE_LENGTH)
     .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
   const vehicles = listVehicles(town);
-  const busyness = (town.character === 'towers' ? 1.4 : 1) * (town.character === 'oldTown' ? 0.6 : 1) * town.richness ** 0.6;
+  const trafficDensity = (town.character === 'towers' ? 1.4 : 1) * (town.character === 'oldTown' ? 0.6 : 1) * town.richness ** 0.6;
   const schedule = new MoverSchedule();
   addTrain(draft, schedule);
 
-  for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * busyness; index++) {
+  for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * trafficDensity; index++) {
     const lane = lanes[index % lanes.length];
     const id = vehicles[index % vehicles.length];
     const hull = measureProp(id);

@@ -22,7 +22,7 @@ interface ChannelSection {
 /** The banks stay parallel for this distance on each side of a bridge. */
 const PARALLEL_BANK_LENGTH = 6;
 /** More would dam the narrows. */
-const RECLAIMABLE_WIDTH = 4;
+const RECLAIMABLE_WIDTH = 5;
 /** Wider water at the back would leave the other sights no land. */
 const MAX_BACK_SPAN_WIDTH = 45;
 
@@ -72,7 +72,7 @@ export function drawFrontSpan(context: PlanContext): Plan {
   return createStrait([bridge], [narrows], listPoints([-4, -30], [-35, 0]));
 }
 
-/** One bridge that faces the camera across the mouth of a bay, which a river feeds from the side. */
+/** One bridge across the mouth of a bay, which a river may feed from the side. */
 export function drawBaySpan(context: PlanContext): Plan {
   const {town, random} = context;
   const [{waterWidth}] = listSpanSizes(context);
@@ -82,9 +82,9 @@ export function drawBaySpan(context: PlanContext): Plan {
   const getBayDistance = createBoxField({x: bayX, z: bayZ, yaw: bridge.yaw, width: waterWidth, depth: 200, cornerRadius: bayDepth - PARALLEL_BANK_LENGTH});
   const mouth = toPlanPoint(bridge, 0, 8 - bayDepth);
   const river = roundCorners([[-OFF_LAND, mouth[1]], mouth, toPlanPoint(bridge, 0, OFF_LAND)], 12);
-  const hasRiver = town.terrain.river || town.hasCanals || !town.terrain.coast;
+  const hasRiver = town.terrain.river || town.hasCanals || !town.terrain.coast || town.sights.some(({landmark}) => landmark.site === 'waterfront');
   return createPlan({
-    water: hasRiver ? uniteFields([getBayDistance, createChannelField(river, 7)]) : getBayDistance,
+    water: hasRiver ? uniteFields([getBayDistance, createChannelField(river, getNarrowWidth(context) * 0.42)]) : getBayDistance,
     waterType: 'river',
     channels: hasRiver ? [river] : [],
     reclaimableWidth: RECLAIMABLE_WIDTH,

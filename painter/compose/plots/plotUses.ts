@@ -1,4 +1,6 @@
 import type {Draft} from '@veduta/painter/compose/draft';
+import {sampleFootprint} from '@veduta/painter/compose/geometry/fields';
+import {WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {findFarmBuilding, furnishFarm, furnishFields, furnishOrchard, furnishPasture, furnishWaterTower} from '@veduta/painter/compose/plots/farmland';
 import type {Plot, PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {furnishFormalGarden, furnishGrove, furnishLawn, furnishPond, furnishWaterGarden} from '@veduta/painter/compose/plots/gardens';
@@ -33,6 +35,8 @@ const USES_BY_EVENT: Partial<Record<TownEvent, PlotUse>> = {
 
 /** A Ferris wheel is tall, so it stands to one side. */
 const FAIRGROUND_TARGETS = listPoints([-22, 36], [38, -8]);
+/** With less land than this, houses need all of it. */
+const MIN_FREE_AREA_FOR_SQUARE = 700;
 const MAX_PLOT_COUNT = 18;
 /** Plots behind this nearness show little of their ground, so they get trees. */
 const BACKGROUND_NEARNESS = -26;
@@ -69,6 +73,8 @@ function listRuralUses({town, random}: Draft): PlotUse[] {
 /** Gives the day's event a square in plain view, before houses take the ground. */
 export function addEventSquare(draft: Draft, finder: PlotFinder): void {
   const {site, town, projection} = draft;
+  const freePoints = sampleFootprint(WHOLE_LAND, 5).filter(point => Math.min(draft.getFreeRadius(...point), draft.plots.sample(...point)) > 3);
+  if (freePoints.length * 5 ** 2 < MIN_FREE_AREA_FOR_SQUARE) return;
   const use = USES_BY_EVENT[town.activity.event] ?? FOUNTAIN_SQUARE;
   const {footprint} = site.placements[0];
   const isFairground = town.activity.event === 'fair' && !town.isListed;

@@ -78,7 +78,7 @@ export function addParks(draft: Draft): void {
 }
 
 /** Frames each sight with trees and visitors. */
-export function dressSights(draft: Draft): void {
+export function furnishSights(draft: Draft): void {
   for (const {footprint, subject} of draft.site.placements) {
     if (subject.landmark.site === 'span') continue;
     const surroundings = growFootprint(footprint, GARDEN_MARGIN);

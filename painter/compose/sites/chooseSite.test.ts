@@ -4,7 +4,7 @@ import {beforeAll, describe, expect, it} from 'vitest';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {chooseSite, type Site} from '@veduta/painter/compose/sites/chooseSite';
 import {getOcclusion} from '@veduta/painter/compose/sites/placementCost';
-import {castSubjects} from '@veduta/painter/compose/sites/subjects';
+import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {anyTerrain, createBrief} from '@veduta/painter/compose/testing/briefs';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {type Builder, type Landmark, Random} from '@veduta/painter/models/kit';
@@ -49,7 +49,7 @@ describe('the site of any three landmarks', () => {
     sites = cities.map(({ids, terrain, hasCanals, camera, seed}) => {
       const sights = ids.map(id => ({reference: {type: 'landmark', id} as const, landmark: EXTREME_LANDMARKS[id], seed: 0}));
       const town = {...describeTown(createBrief({terrain})), size: 'city' as const, isListed: true, hasCanals, sights};
-      return chooseSite({town, subjects: castSubjects(town, seed, camera), random: new Random(seed)}, seed, createProjection(camera));
+      return chooseSite({town, subjects: createSubjects(town, seed, camera), random: new Random(seed)}, seed, createProjection(camera));
     });
   });
 

@@ -4,7 +4,7 @@ import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {listPlans} from '@veduta/painter/compose/plans/choosePlans';
 import {mirrorPlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
-import {getOcclusion, getWaterfrontDistance} from '@veduta/painter/compose/sites/placementCost';
+import {getOcclusion, getWaterfrontDistance, MAX_SUNLIT_YAW} from '@veduta/painter/compose/sites/placementCost';
 import {type Arrangement, placeSubjects} from '@veduta/painter/compose/sites/placeSubjects';
 import {addUplands, type Landform} from '@veduta/painter/compose/terrain/uplands';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
@@ -27,7 +27,10 @@ const OWN_PLAN_BONUS = 35;
 function isGoodSite({plan, placements, isValid}: Site): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
   const isAtWater = placements.every(placement => placement.subject.landmark.site !== 'waterfront' || getWaterfrontDistance(placement, plan) <= MAX_GOOD_WATERFRONT_DISTANCE);
-  return isValid && isLarge && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
+  const isSunlit = placements.every(({subject, silhouette}) => subject.landmark.site !== 'backdrop' || silhouette.yaw <= MAX_SUNLIT_YAW);
+  return (
+    isValid && isLarge && isSunlit && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION))
+  );
 }
 
 /** Consecutive values of `variant` go through every plan, each way round, before any repeats. */

@@ -39,12 +39,12 @@ function createInitialPlacements(subjects: readonly Subject[], lots: readonly (P
   });
 }
 
-/** `boldness` falls from 1 to 0 during the search. */
-function perturbPlacement({subject, silhouette, x, z, scale}: Placement, boldness: number, context: SiteContext, random: Random): Placement {
-  const reach = interpolate(1.5, 26, boldness ** 2) * random.nextFloat();
-  const scaleStep = random.nextBoolean() ? random.nextBetween(-1, 1.2) * interpolate(0.05, 0.2, boldness) : 0;
+/** `stepSize` falls from 1 to 0 during the search. */
+function perturbPlacement({subject, silhouette, x, z, scale}: Placement, stepSize: number, context: SiteContext, random: Random): Placement {
+  const reach = interpolate(1.5, 26, stepSize ** 2) * random.nextFloat();
+  const scaleStep = random.nextBoolean() ? random.nextBetween(-1, 1.2) * interpolate(0.05, 0.2, stepSize) : 0;
   const pose = {
-    silhouette: random.nextBoolean(0.25 * boldness) ? random.pickItem(subject.silhouettes) : silhouette,
+    silhouette: random.nextBoolean(0.25 * stepSize) ? random.pickItem(subject.silhouettes) : silhouette,
     x: x + random.nextBetween(-reach, reach),
     z: z + random.nextBetween(-reach, reach),
     scale: subject.idealScale * clamp(scale / subject.idealScale + scaleStep, MIN_SCALE_FRACTION, 1),
@@ -83,8 +83,9 @@ export function placeSubjects(subjects: readonly Subject[], context: SiteContext
   const hasBackdrop = subjects.some(subject => subject.landmark.site === 'backdrop');
   const standing = subjects.filter(needsLot);
   const arrangements = sampleRange(RESTART_COUNT, (_fraction, restart) => {
-    const flankLots = restart % 2 ? otherLots.toReversed() : otherLots;
-    const lots = hasBackdrop && !context.plan.isLeadCentered ? [...flankLots, leadLot] : [leadLot, ...flankLots];
+    // A backdrop is always in the middle, so the plan's mirroring alone decides the sides, for variety.
+    const flankLots = restart % 2 && !hasBackdrop ? otherLots.toReversed() : otherLots;
+    const lots = hasBackdrop ? [...flankLots, leadLot] : [leadLot, ...flankLots];
     const subjectLots = subjects.map(subject => (needsLot(subject) ? lots[standing.indexOf(subject)] : undefined));
     return searchArrangement(subjects, subjectLots, context, random);
   });

@@ -2,7 +2,6 @@ import {type Field, type Footprint, getCircumradius, getMagnitude, getRectangleG
 import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
-import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import {clamp, getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
 
@@ -23,7 +22,9 @@ const EDGE_MARGIN = 0.8;
 const BACK_EDGE_END = 32;
 const BACKDROP_OVERHANG = 8;
 const WATER_MARGIN = 0.8;
-const BROADSIDE_YAW = 35;
+const BROADSIDE_YAW = 26;
+/** Turned further, a backdrop faces away from the sun and shades the town. */
+export const MAX_SUNLIT_YAW = 45;
 const SIDE_WATER_PENALTY = 9;
 const MIN_GAP = 2;
 const STREET_MARGIN = ROAD.width / 2 + 1.1;
@@ -100,12 +101,13 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
   const {plan} = context;
   if (subject.landmark.site === 'span') return 0;
   const shrinkage = 1 - scale / subject.idealScale;
-  let cost = 50 * shrinkage + 160 * shrinkage ** 2 + 500 * shrinkage ** 3 + getStreetCost(placement, context);
+  let cost = subject.importance * (50 * shrinkage + 160 * shrinkage ** 2 + 500 * shrinkage ** 3) + getStreetCost(placement, context);
   cost += 0.5 * Math.max(0, context.getReliefHeight(footprint.x, footprint.z - footprint.depth / 2));
   if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? 3 : 0.35);
-  if (subject.landmark.site === 'waterfront') cost += getWaterfrontCost(placement, plan);
+  if (subject.landmark.site === 'waterfront') cost += subject.importance * getWaterfrontCost(placement, plan);
   if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += 12;
-  if (subject.landmark.site === 'backdrop') return cost + 60 * shrinkage + 1.2 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - BROADSIDE_YAW);
+  if (subject.landmark.site === 'backdrop')
+    return cost + 60 * shrinkage + 1.2 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - BROADSIDE_YAW) + (silhouette.yaw > MAX_SUNLIT_YAW ? 90 : 0);
   // At yaw 0 the front is in the sun.
   const preferredYaw = lot === plan.lots[0] ? plan.leadYaw : 0;
   return silhouette.yaw === preferredYaw ? cost : cost + 3;
@@ -113,12 +115,13 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
 
 /** Returns how much of `target` is lost behind `occluder`. A town may cover a mountain's foot, and a bridge is mostly air. */
 export function getOcclusion(target: Placement, occluder: Placement): number {
-  const targetWeight = {backdrop: 0.35, hilltop: 0.6, span: 1.4, ground: 1, waterfront: 1}[target.subject.landmark.site];
-  return getHiddenFraction(target, occluder) * targetWeight * (occluder.subject.landmark.site === 'span' ? 0.7 : 1);
+  const targetWeight = {backdrop: 0.6, hilltop: 0.6, span: 1.4, ground: 1, waterfront: 1}[target.subject.landmark.site];
+  return getHiddenFraction(target, occluder) * targetWeight * (occluder.subject.landmark.site === 'span' ? 0.85 : 1);
 }
 
 /** Rates how two placements sit together. */
 export function getPairCost(first: Placement, second: Placement): number {
-  const crowding = needsLot(first.subject) && needsLot(second.subject) ? Math.max(0, MIN_VIEW_SEPARATION - Math.abs(first.viewX - second.viewX)) : 0;
+  const hasSpan = first.subject.landmark.site === 'span' || second.subject.landmark.site === 'span';
+  const crowding = hasSpan ? 0 : Math.max(0, MIN_VIEW_SEPARATION - Math.abs(first.viewX - second.viewX));
   return 260 * (getOcclusion(first, second) + getOcclusion(second, first)) + 0.8 * crowding;
 }

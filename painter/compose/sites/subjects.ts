@@ -11,6 +11,8 @@ export interface Subject extends Sight {
   silhouettes: Silhouette[];
   /** The scale that it gets if there is room. */
   idealScale: number;
+  /** Multiplies the cost of making it smaller or taking it from its site. */
+  importance: number;
   /** Scales each of its own axes, on top of its uniform scale. */
   stretch: Point3;
   /** From bank to bank, before scaling. Only a span has one. */
@@ -26,8 +28,9 @@ interface SizeLimits {
 }
 
 const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 50, scale: 1.65};
-const LEADING_LANDMARK_BESIDE_SPAN: SizeLimits = {height: 78, area: 1150, length: 42, scale: 1.45};
-const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 70, area: 1050, length: 43, scale: 1.35};
+/** For one that leads beside a bridge or a better-known landmark. */
+const MODEST_LEADING_LANDMARK: SizeLimits = {height: 78, area: 1150, length: 42, scale: 1.45};
+const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 76, area: 1050, length: 43, scale: 1.35};
 const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 50, area: 560, length: 26, scale: 1.1};
 const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
@@ -38,6 +41,7 @@ const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
 
 /** A hill is mostly scenery, so the limits allow for it. */
 const HILL_ALLOWANCE = 1.2;
+const BEST_KNOWN_IMPORTANCE = 1.7;
 /** A backdrop towers over the town, and takes little of its ground. */
 const BACKDROP_STRETCH: Point3 = [1.08, 1.3, 0.82];
 const NO_STRETCH: Point3 = [1, 1, 1];
@@ -60,7 +64,7 @@ function getIdealScale({height, area, footprint}: Silhouette, limits: SizeLimits
   return Math.min(limits.scale, limits.height / height, allowance * Math.sqrt(limits.area / area), (allowance * limits.length) / Math.max(footprint.width, footprint.depth));
 }
 
-function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, camera: Camera): Subject {
+function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, camera: Camera): Omit<Subject, 'importance'> {
   const {landmark, seed} = sight;
   const span = landmark.site === 'span' ? fitSpan(landmark, waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
@@ -78,7 +82,7 @@ function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, ca
 function keepOrderOfHeights(subjects: readonly Subject[]): Subject[] {
   const getHeight = ({silhouettes}: Subject): number => silhouettes[0].height;
   return subjects.map(subject => {
-    const taller = subjects.filter(other => needsLot(subject) && needsLot(other) && getHeight(other) > getHeight(subject) * 1.25);
+    const taller = subjects.filter(other => needsLot(subject) && needsLot(other) && getHeight(other) > getHeight(subject) * (other.importance > 1 ? 1.05 : 1.25));
     return {...subject, idealScale: Math.min(subject.idealScale, ...taller.map(other => (0.85 * other.idealScale * getHeight(other)) / getHeight(subject)))};
   });
 }
@@ -89,7 +93,7 @@ export function needsLot({landmark}: Sight): boolean {
 }
 
 /** Measures a town's sights. The one that leads the picture with this `seed` comes first. */
-export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'isListed' | 'size'>, seed: number, camera: Camera): Subject[] {
+export function createSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'isListed' | 'size'>, seed: number, camera: Camera): Subject[] {
   const candidates = sights.filter(needsLot);
   const lead = candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length);
   const spanCount = sights.filter(sight => sight.landmark.site === 'span').length;
@@ -98,11 +102,13 @@ export function castSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'is
   // A backdrop takes the back of the land, where the leading sight would have had room to grow.
   const hasBackdrop = sights.some(sight => sight.landmark.site === 'backdrop');
   function getLimits(sight: Sight): SizeLimits {
-    if (sight === lead && spanCount > 0) return LEADING_LANDMARK_BESIDE_SPAN;
+    if (sight === lead && isListed && !hasBackdrop && (spanCount > 0 || sight !== sights[0])) return MODEST_LEADING_LANDMARK;
     if (sight === lead && !hasBackdrop) return leading;
     return isListed && sight === sights[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
   }
   return keepOrderOfHeights(
-    sights.toSorted((first, second) => Number(second === lead) - Number(first === lead)).map(sight => measureSubject(sight, getLimits(sight), waterWidth, camera)),
+    sights
+      .toSorted((first, second) => Number(second === lead) - Number(first === lead))
+      .map(sight => ({...measureSubject(sight, getLimits(sight), waterWidth, camera), importance: sight === sights[0] ? BEST_KNOWN_IMPORTANCE : 1})),
   );
 }

@@ -17,8 +17,8 @@ const TERRACE_WIDTH = 12.5;
 /** The front corner of the lowest terrace. Under mountains it lies further forward, since they take the back of the land. */
 const HILL_TERRACE_CORNERS = listPoints([80, -10], [24, -2], [12, 12]);
 const MOUNTAIN_TERRACE_CORNERS = listPoints([80, 2], [30, 14], [10, 34]);
-/** A listed city's landmarks must stand out against the sky. */
-const LISTED_LANDFORM_SCALE = 0.72;
+/** Several sights need more of the land, and must stand out against the sky. */
+const CRAMPED_LANDFORM_SCALE = 0.76;
 
 /** Terraces that rise towards the back, behind the plan's water and streets. */
 function createBackTerraces(plan: Plan, [frontX, frontZ]: Point2, count: number, random: Random): Field[] {
@@ -33,8 +33,8 @@ function createBackTerraces(plan: Plan, [frontX, frontZ]: Point2, count: number,
 function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
   if (plan.wall.length > 0) return false;
   if (town.terrain.relief === 'mountains') return !town.isListed && random.nextBoolean(0.5);
-  // Houses can stand on terraces but not on hills, and a strait leaves little other land.
-  return plan.crossings.length > 0 || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
+  // Houses can stand on terraces but not on hills, and three landmarks leave little other land.
+  return town.isListed || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
 }
 
 /** Adds the town's relief to a plan: terraces, a landform behind the town, or both. */
@@ -42,7 +42,8 @@ export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; l
   const {town, random} = context;
   const {relief} = town.terrain;
   const hasOwnRelief = flatPlan.terraces.length > 0 || town.sights.some(({landmark}) => landmark.site === 'backdrop' || landmark.site === 'hilltop');
-  if (relief === 'flat' || hasOwnRelief) return {plan: {...flatPlan, water: cacheField(flatPlan.water)}, landform: null};
+  const hasBridgeAtBack = flatPlan.crossings.some(({center: [x, z]}) => x + z < -10);
+  if (relief === 'flat' || hasOwnRelief || (hasBridgeAtBack && relief === 'hills')) return {plan: {...flatPlan, water: cacheField(flatPlan.water)}, landform: null};
 
   const hasTerraces = isTerraced(flatPlan, context);
   const hasLandform = relief === 'mountains' || !hasTerraces;
@@ -53,6 +54,8 @@ export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; l
   const type = relief === 'hills' ? 'hills' : (MOUNTAINS_BY_BIOME[town.biome] ?? 'alps');
   return {
     plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform || town.isListed ? 2 : 3, random) : []},
-    landform: hasLandform ? {type, getHeight: createLandformField(type, town.isListed ? LISTED_LANDFORM_SCALE : 1, random)} : null,
+    landform: hasLandform
+      ? {type, getHeight: createLandformField(type, town.isListed || (town.sights.length > 1 && plan.waterType === 'open') ? CRAMPED_LANDFORM_SCALE : 1, random)}
+      : null,
   };
 }

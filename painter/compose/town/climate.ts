@@ -31,6 +31,10 @@ const MIN_TUNDRA_LATITUDE = 62;
 const MAX_LATITUDES: Partial<Record<Biome, number>> = {mediterranean: 44.5, subtropical: 32};
 /** Nearer the equator, trees keep their leaves all year. */
 const MIN_DECIDUOUS_LATITUDE = 30;
+/** The oceans keep southern winters as mild as northern ones that are this many degrees nearer the equator. */
+const SOUTHERN_LATITUDE_ALLOWANCE = 8;
+/** A hot steppe is savanna in the tropics, and has olives and palms beyond this latitude. */
+const MAX_SAVANNA_LATITUDE = 30;
 
 /** From January, in the northern hemisphere. */
 const TEMPERATE_FOLIAGE: readonly FoliageState[] = ['bare', 'bare', 'spring', 'spring', 'spring', 'summer', 'summer', 'summer', 'summer', 'autumn', 'autumn', 'bare'];
@@ -42,18 +46,23 @@ export function getBeachProbability(biome: Biome, size: TownSize): number {
   return BEACH_PROBABILITIES[biome] ?? (size === 'city' ? 0 : 0.4);
 }
 
+function getWinterLatitude(lat: number): number {
+  return lat < 0 ? -lat - SOUTHERN_LATITUDE_ALLOWANCE : lat;
+}
+
 export function getBiome({climate, lat}: PlaceFacts): Biome {
   const biome = Object.entries(BIOME_BY_CLIMATE_PREFIX).find(([prefix]) => climate.startsWith(prefix))?.[1] ?? 'temperate';
   if (Math.abs(lat) < TROPIC_LATITUDE && ['temperate', 'mediterranean', 'boreal', 'tundra'].includes(biome)) return 'highland';
   // A climate cell in the Alps averages the summits, while its towns lie in wooded valleys.
   if (biome === 'tundra' && Math.abs(lat) < MIN_TUNDRA_LATITUDE) return 'boreal';
-  return Math.abs(lat) > (MAX_LATITUDES[biome] ?? Infinity) ? 'temperate' : biome;
+  if (biome === 'savanna' && Math.abs(lat) > MAX_SAVANNA_LATITUDE) return 'mediterranean';
+  return getWinterLatitude(lat) > (MAX_LATITUDES[biome] ?? Infinity) ? 'temperate' : biome;
 }
 
 export function getFoliageState({place, localTime, phrase}: Pick<Brief, 'place' | 'localTime' | 'phrase'>): FoliageState {
   if (Math.abs(place.lat) < TROPIC_LATITUDE) return 'summer';
   const monthIndex = (toWallClock(localTime).getUTCMonth() + (place.lat < 0 ? 6 : 0)) % 12;
   const foliage = (/^[DE]/.test(place.climate) ? COLD_FOLIAGE : TEMPERATE_FOLIAGE)[monthIndex];
-  if (Math.abs(place.lat) < MIN_DECIDUOUS_LATITUDE) return foliage === 'spring' ? 'spring' : 'summer';
+  if (getWinterLatitude(place.lat) < MIN_DECIDUOUS_LATITUDE) return foliage === 'spring' ? 'spring' : 'summer';
   return foliage === 'spring' && phrase.warmth === 'freezing' ? 'bare' : foliage;
 }

@@ -42,6 +42,7 @@ function listRegionalTrees({country, climate, terrain}: PlaceFacts, biome: Biome
   if (climate.startsWith('B') && climate !== 'BSk' && includesCode(CACTUS_COUNTRIES, country)) return ['cactus', 'cactus', 'cactus', 'scrub'];
   if (includesCode('JP KR', country) && foliage === 'spring') return ['cherry', 'cherry', 'cherry', 'cherry', 'cherry'];
   if (includesCode('CN TW VN', country) && biome === 'subtropical') return ['bamboo'];
+  if (biome === 'mediterranean' && climate === 'BSh') return ['datePalm', 'datePalm', 'datePalm', 'datePalm'];
   if (biome === 'mediterranean' && terrain.coast) return ['datePalm'];
   if (biome === 'subtropical' && foliage === 'spring') return ['jacaranda', 'jacaranda'];
   if (terrain.relief === 'mountains' && biome === 'temperate') return ['conifer', 'conifer', 'conifer', 'conifer', 'conifer', 'conifer'];
