@@ -3,18 +3,21 @@ import {listStrokeSegments} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
-const BIRD_COUNT = 7;
+const BIRD_COUNTS = {standard: 2, pro: 8};
+/** In view units. */
+const BIRD_SPACING = {x: 6.6, y: 2};
 const WING_BEATS_PER_LOOP = 7;
 
-/** Returns the line segments of the birds that soar over a Pro picture in dry daylight. */
+/** Returns the line segments of the birds that soar over the town in dry daylight. */
 export function listFlockSegments({brief: {quality, phrase}, seed}: SceneContext, phase: number): Sprite[] {
-  if (quality !== 'pro' || phrase.time === 'night' || phrase.precipitation !== 'none') return [];
+  if (phrase.time === 'night' || phrase.precipitation !== 'none' || phrase.sky === 'fog' || phrase.wind === 'gale') return [];
   const random = new Random(seed);
-  return sampleRange(BIRD_COUNT, fraction => {
+  const firstX = random.nextBetween(-24, 12);
+  return sampleRange(BIRD_COUNTS[quality], (_fraction, index) => {
     const startAngle = random.nextBetween(0, 360);
-    const halfSpan = 1.6 + 2.2 * fraction;
-    const x = -18 + 46 * fraction + 3 * getSine(360 * phase + startAngle / 4);
-    const y = 84 + 15 * fraction + random.nextBetween(-5, 5) + getSine(720 * phase + startAngle);
+    const halfSpan = 1.7 + 0.3 * index;
+    const x = firstX + BIRD_SPACING.x * index + 3 * getSine(360 * phase + startAngle / 4);
+    const y = 82 + BIRD_SPACING.y * index + random.nextBetween(-5, 5) + getSine(720 * phase + startAngle);
     const tip = 0.22 + 0.3 * getSine(360 * WING_BEATS_PER_LOOP * phase + startAngle);
     const wrist = 0.22 + tip / 2;
     const wings = listPoints([-1, tip], [-0.55, wrist], [-0.25, wrist * 0.75], [0, 0], [0.25, wrist * 0.75], [0.55, wrist], [1, tip]);

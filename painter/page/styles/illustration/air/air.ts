@@ -3,10 +3,9 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
-import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
+import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
-import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
 import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
@@ -18,7 +17,6 @@ import crystalShader from '@veduta/painter/page/styles/illustration/shapes/cryst
 import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
 import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 
-const HEAT_INK = toDisplayColor(0xf4703c);
 /** A print has few, bold marks. */
 const RAIN = {density: 0.26, widthFactor: 1.55};
 const SNOW = {density: 0.5, sizeFactor: 1.35, maxSize: 2};
@@ -67,7 +65,6 @@ export function drawAir(stage: Stage, inks: PosterInks, phase: number): void {
   passes.drawSprites(frame, beamShader, listBeaconSprites(stage, phase).beams);
   passes.drawSprites(frame, barShader, [
     ...paintSprites(listFlockSegments(stage, phase), inks.paperInk),
-    ...paintSprites(listHeatWaves(stage, phase, 1.1), HEAT_INK),
     ...curlShadows,
     ...curls,
     ...paintSprites(listRainDashes(stage, phase), color),

@@ -3,12 +3,15 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {listStars} from '@veduta/painter/page/effects/stars';
+import {listHeatWaves, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {PosterDesign, SkyMotif} from '@veduta/painter/page/styles/illustration/posterDesign';
 import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
 import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
 import cloudBankShader from '@veduta/painter/page/styles/illustration/sky/cloudBank.glsl';
@@ -37,6 +40,8 @@ const MOTIF_SHADERS: Record<SkyMotif, string> = {
   billows: strataShader,
   scallops: linesShader,
 };
+
+const HEAT_INK = toDisplayColor(0xf4844c);
 
 /** In view units. */
 const KEYLINE_REACH = 2.4;
@@ -102,5 +107,6 @@ export function drawSky(stage: Stage, design: PosterDesign, inks: PosterInks, ph
   const clouds = listDriftingClouds(stage, phase);
   passes.drawSprites(frame, rainCurtainShader, listRainCurtains(stage, clouds));
   passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(clouds, design));
+  passes.drawSprites(frame, barShader, paintSprites(listHeatWaves(stage, phase, 0.9), HEAT_INK));
   if (getFlash(stage, phase) > 0) passes.drawSprites(frame, boltShader, listBolts(stage, clouds));
 }

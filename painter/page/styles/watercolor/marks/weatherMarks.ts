@@ -82,11 +82,13 @@ function drawLightning(stage: Stage, painting: Layer, flash: number): void {
   stage.passes.drawSprites(painting, lineShader, bolts);
 }
 
-/** Draws the blooms, stars and lightning that lie behind the clouds. */
+/** Draws the blooms, stars, heat and lightning that lie behind the clouds. */
 export function drawSkyMarks(stage: Stage, painting: Layer, phase: number): void {
   const stars = listStars(stage, phase, 0.7).map(star => loadBrush(scaleSprite(star, 2.1), {pigment: CLEAN_WATER, lift: 1}));
   stage.passes.drawSprites(painting, bloomShader, listBlooms(stage, phase));
   stage.passes.drawSprites(painting, dabShader, stars);
+  const heatWaves = listHeatWaves(stage, phase, 0.9).map(segment => ({...segment, color: HEAT_PIGMENT, opacity: 0.4 - 0.2 * stage.lighting.darkness}));
+  stage.passes.drawSprites(painting, lineShader, heatWaves);
   const flash = getFlash(stage, phase);
   if (flash > 0) drawLightning(stage, painting, flash);
 }
@@ -103,7 +105,6 @@ export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void
   if (weather.fog + weather.haze > 0) passes.drawSprites(painting, mistShader, [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}]);
   else if (weather.mist > MIN_VISIBLE_MIST) passes.drawSprites(painting, mistShader, [{...MIST_AREA, opacity: weather.mist}]);
   passes.drawSprites(painting, lineShader, paintSprites(listWindCurls(stage, phase, 0.7 + 0.4 * weather.wind), WIND_PIGMENT));
-  passes.drawSprites(painting, lineShader, paintSprites(listHeatWaves(stage, phase, 1.1), HEAT_PIGMENT));
   passes.drawSprites(painting, lineShader, paintSprites(listFlockSegments(stage, phase), BIRD_PIGMENT));
   passes.drawSprites(painting, strokeShader, [...leaves, ...listRainStrokes(stage, phase)]);
   passes.drawSprites(painting, dabShader, snow);

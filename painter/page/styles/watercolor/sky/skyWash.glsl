@@ -24,10 +24,10 @@ vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity
   return (uSkyPigments[5] * (firstGlaze * smoothRamp(4.0, 34.0, height) + rainVeil) + mix(uSkyPigments[6], VIOLET, 0.4) * secondGlaze * smoothRamp(14.0, 50.0, height)) * strength;
 }
 
-// Salt on a wet wash leaves pale, feathery crystals, which stand for frost.
+// Salt on a wet wash leaves pale, feathery crystals, which creep in from the sides like frost on a window.
 float getSaltCoverage(Paper paper) {
-  float crystals = getNoise(vView * 0.42 + uSeedOffset) + paper.tooth * 0.42 + paper.mottle * 0.5 + 0.14 * abs(vView.x) / 69.0;
-  return smoothRamp(0.84, 1.0, crystals) * step(0.9, uFrost) * (1.0 - uSnowfall);
+  float crystals = 0.4 + paper.roughness * 0.7 + paper.tooth * 0.55 + paper.mottle * 0.4 + 0.62 * smoothRamp(34.0, 80.0, length((vView - vec2(0.0, 42.0)) * vec2(1.0, 0.8)));
+  return smoothRamp(0.76, 1.02, crystals) * step(0.9, uFrost) * (1.0 - uSnowfall);
 }
 
 void main() {

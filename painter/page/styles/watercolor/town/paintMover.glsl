@@ -8,6 +8,8 @@ const float DENSITY_GAIN = 1.3;
 
 void main() {
   Surface surface = getMeshSurface();
+  // A mover's id changes during the loop, and would change its pigments with it.
+  surface.objectId = 0;
   if (isHidden(surface.position)) discard;
   fragmentColor = layPigment(paintSurface(surface, toView(surface.position).xy) * DENSITY_GAIN, 1.0);
 }
