@@ -21,8 +21,8 @@ export interface CoreRuntime extends Services {
   storage: Storage;
   toasts: Toasts;
   /** These two follow the current preferences. Components call `useIntl` and `useFormatter` instead. */
-  getIntl(): IntlShape;
-  getFormatter(): Formatter;
+  getIntl: () => IntlShape;
+  getFormatter: () => Formatter;
 }
 
 export async function loadCoreRuntime(services: Services): Promise<CoreRuntime> {

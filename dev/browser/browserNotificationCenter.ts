@@ -2,7 +2,7 @@ import type {NotificationCenter} from '@veduta/app/services/notificationCenter';
 import {useNotificationState} from '@veduta/dev/notifications/notificationState';
 import {usePreviewSettings} from '@veduta/dev/previewSettings';
 
-const hasPermission = () => Promise.resolve(!usePreviewSettings.getState().areNotificationsDenied);
+const hasPermission = (): Promise<boolean> => Promise.resolve(!usePreviewSettings.getState().areNotificationsDenied);
 
 /** Delivers to the dev panel. The panel's mirror is its only schedule, and a tap there loads the link's page. */
 export const browserNotificationCenter: NotificationCenter = {

@@ -14,7 +14,7 @@ const ELAPSED_HOURS_LABELS = {'0': 'None', '6': '6 hours', '12': '12 hours', '72
 export function WidgetsSection(): ReactElement {
   const {timeline} = useWidgetState();
   const [elapsedHours, setElapsedHours] = useState<keyof typeof ELAPSED_HOURS_LABELS>('0');
-  const content = timeline.findLast(({date}) => date <= addHours(timeline[0].date, Number(elapsedHours)))?.content;
+  const content = timeline.filter(({date}) => date <= addHours(timeline[0].date, Number(elapsedHours))).at(-1)?.content;
 
   return (
     <PanelSection title="Widgets" icon="grid-outline">

@@ -23,9 +23,11 @@ const SYSTEM_LABELS = defineMessages({
 function IllustrationFrame({children}: {children: ReactNode}): ReactElement {
   return (
     <ColorSchemeContext value="light">
-      <LinearGradient colors={GRADIENTS.wallpaper} aria-hidden style={[FRAME_SIZE, {gap: 8, padding: 12, justifyContent: 'center', borderRadius: RADII.control}]}>
-        {children}
-      </LinearGradient>
+      <Box aria-hidden>
+        <LinearGradient colors={GRADIENTS.wallpaper} style={[FRAME_SIZE, {gap: 8, padding: 12, justifyContent: 'center', borderRadius: RADII.control}]}>
+          {children}
+        </LinearGradient>
+      </Box>
     </ColorSchemeContext>
   );
 }
