@@ -4,9 +4,8 @@ import {useIntl} from 'react-intl';
 import {CityRow} from '@veduta/app/components/cities/CityRow';
 import {LocationPrompt} from '@veduta/app/components/cities/LocationPrompt';
 import {SavedCityRow} from '@veduta/app/components/cities/SavedCityRow';
-import {Section} from '@veduta/app/components/content';
+import {Footnote, Section} from '@veduta/app/components/content';
 import {Box, Separator} from '@veduta/app/components/core';
-import {SmallText} from '@veduta/app/components/text';
 import {useCities} from '@veduta/app/hooks/useCities';
 import {GUTTER} from '@veduta/app/theme';
 
@@ -43,11 +42,7 @@ export const CityList = memo(function CityList({onSelect}: {onSelect: (cityId: s
               </Fragment>
             ))}
           </Section>
-          <Box paddingX={GUTTER} paddingY={8}>
-            <SmallText color="textSecondary" align="center">
-              {intl.formatMessage({defaultMessage: 'Swipe left to delete a city. Its scenes stay.', description: 'Hint under the saved cities'})}
-            </SmallText>
-          </Box>
+          <Footnote>{intl.formatMessage({defaultMessage: 'Swipe left to delete a city. Its scenes stay.', description: 'Hint under the saved cities'})}</Footnote>
         </>
       )}
     </>

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Chip} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {SceneBackdrop} from '@veduta/app/components/scenes/SceneBackdrop';
+import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
@@ -14,6 +15,8 @@ import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 /** The sky is cut off at the top until the details fit on the screen, or until only this much of the scene is left. */
 const MIN_VISIBLE_FRACTION = 0.78;
+/** Keeps the town's name, which some styles put at the bottom edge, above the details. */
+const BOTTOM_OFFSET = 14;
 
 interface SceneMediaProps {
   scene: SavedScene;
@@ -57,7 +60,9 @@ export function SceneMedia({scene}: SceneMediaProps): ReactElement {
           <ScenePlayer scene={scene} />
         </Box>
       ) : (
-        <Box width="100%" style={{position: 'absolute', bottom: 0}}>
+        <Box width="100%" paddingBottom={BOTTOM_OFFSET} style={{position: 'absolute', bottom: 0}}>
+          {/* Fills the offset behind the rounded corners of the details. */}
+          <SceneImage scene={scene} fileName="preview" />
           <SceneBackdrop scene={scene} />
         </Box>
       )}

@@ -54,7 +54,7 @@ export function SceneScreen({route, navigation}: RootScreenProps<'Scene'>): Reac
         <ScreenFooter background="surface" paddingTop={16} style={SHEET_STYLE}>
           <SceneFacts scene={scene} />
           <VideoLinkButton scene={scene} />
-          <Row gap={8} align="flex-start" paddingTop={4}>
+          <Row gap={16} align="flex-start" paddingTop={4}>
             <SaveAction scene={scene} output={isImage ? 'wallpaper' : 'video'} />
             {isImage ? <ShareStoryAction scene={scene} /> : <ShareVideoAction scene={scene} />}
             <DeleteAction scene={scene} />
