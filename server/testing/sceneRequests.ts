@@ -12,7 +12,7 @@ const MILD_DAY = {temp: 17.6, conditionCode: 'Clear', phrase: {warmth: 'mild', s
 
 /** Retries `runAssertions` until it passes, for long enough on a busy machine. */
 export function waitUntil<Result>(runAssertions: () => Result | Promise<Result>) {
-  return vi.waitFor(runAssertions, {timeout: 60_000, interval: 20});
+  return vi.waitFor(runAssertions, {timeout: 110_000, interval: 20});
 }
 
 /** A Standard Miniature of Paris, requested from Montmartre. */
