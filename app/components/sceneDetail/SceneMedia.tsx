@@ -10,7 +10,7 @@ import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {GUTTER, HEIGHTS, RADII} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, INK_STYLES, RADII} from '@veduta/app/theme';
 import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 /** The sky is cut off at the top until the details fit on the screen, or until only this much of the scene is left. */
@@ -60,7 +60,7 @@ export function SceneMedia({scene}: SceneMediaProps): ReactElement {
           <ScenePlayer scene={scene} />
         </Box>
       ) : (
-        <Box width="100%" paddingBottom={BOTTOM_OFFSET} style={{position: 'absolute', bottom: 0}}>
+        <Box width="100%" paddingBottom={BOTTOM_OFFSET} background={INK_STYLES[scene.inks.weather.color].placeholder} style={{position: 'absolute', bottom: 0}}>
           {/* Fills the offset behind the rounded corners of the details. */}
           <SceneImage scene={scene} fileName="preview" />
           <SceneBackdrop scene={scene} />
