@@ -37,9 +37,12 @@ const TEMPERATE_CROPS_BY_SEASON: Partial<Record<FoliageState, readonly Crop[]>> 
 
 const RICE_COUNTRIES = 'JP CN KR KP TW VN TH LA KH MM MY ID PH BD IN LK NP BT MG';
 const CACTUS_COUNTRIES = 'US MX PE CL BO AR';
+/** Their coastal towns are planted with palms, not cacti. */
+const FOG_DESERT_COUNTRIES = 'PE CL';
 
 function listRegionalTrees({country, climate, terrain}: PlaceFacts, biome: Biome, foliage: FoliageState): TreeSpecies[] {
-  if (climate.startsWith('B') && climate !== 'BSk' && includesCode(CACTUS_COUNTRIES, country)) return ['cactus', 'cactus', 'cactus', 'scrub'];
+  const isFogDesert = terrain.coast && includesCode(FOG_DESERT_COUNTRIES, country);
+  if (climate.startsWith('B') && climate !== 'BSk' && includesCode(CACTUS_COUNTRIES, country) && !isFogDesert) return ['cactus', 'cactus', 'cactus', 'scrub'];
   if (includesCode('JP KR', country) && foliage === 'spring') return ['cherry', 'cherry', 'cherry', 'cherry', 'cherry'];
   if (includesCode('CN TW VN', country) && biome === 'subtropical') return ['bamboo'];
   if (biome === 'mediterranean' && climate === 'BSh') return ['datePalm', 'datePalm', 'datePalm', 'datePalm'];
