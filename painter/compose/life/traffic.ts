@@ -58,13 +58,14 @@ export function addTraffic(draft: Draft): void {
     .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
   const vehicles = listVehicles(town);
   const trafficDensity = (town.character === 'towers' ? 1.4 : 1) * (town.character === 'oldTown' ? 0.6 : 1) * town.richness ** 0.6;
+  const hulls = vehicles.map(measureProp);
   const schedule = new MoverSchedule();
   addTrain(draft, schedule);
 
   for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * trafficDensity; index++) {
     const lane = lanes[index % lanes.length];
     const id = vehicles[index % vehicles.length];
-    const hull = measureProp(id);
+    const hull = hulls[index % vehicles.length];
     const copyCount = countCopies(lane, isCarFree ? MAX_WALKING_SPEED : MAX_VEHICLE_SPEED);
     for (let attempt = 0; attempt < ATTEMPTS_PER_VEHICLE; attempt++) {
       const motion: PathMotion = {type: 'path', ...lane, copyCount, offset: random.nextInteger(0, 99) / 100, gait: isCarFree ? 'walk' : 'roll'};

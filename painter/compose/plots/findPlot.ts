@@ -48,6 +48,11 @@ export class PlotFinder {
       for (let column = 0; column < GRID_SIZE; column++) {
         const index = row * GRID_SIZE + column;
         heights[column] = this.clearances[index] > MIN_CLEARANCE && this.isUnused(index) ? heights[column] + 1 : 0;
+        // Most cells are taken, and a run of them needs only its last column on the stack.
+        if (column > 0 && heights[column] === 0 && heights[column - 1] === 0) {
+          stack[0] = column;
+          continue;
+        }
         while (stack.length > 0 && heights[stack[stack.length - 1]] >= heights[column]) {
           const height = heights[stack.pop() ?? 0];
           const left = stack.length > 0 ? stack[stack.length - 1] + 1 : 0;

@@ -65,7 +65,8 @@ function searchArrangement(subjects: readonly Subject[], lots: readonly (Point2 
       if (current.subject.landmark.site === 'span') return;
       const candidate = perturbPlacement(current, 1 - step / STEPS_PER_SUBJECT, context, random);
       const ownCost = getOwnCost(candidate, index);
-      if (ownCost + getSharedCost(candidate) >= ownCosts[index] + getSharedCost(current)) return;
+      const currentCost = ownCosts[index] + getSharedCost(current);
+      if (ownCost >= currentCost || ownCost + getSharedCost(candidate) >= currentCost) return;
       placements[index] = candidate;
       ownCosts[index] = ownCost;
     });
