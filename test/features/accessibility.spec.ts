@@ -19,6 +19,7 @@ test('every screen passes axe, has full-size targets and fits German on the smal
   test.slow();
   await page.goto('/');
   await app.panel.getByRole('radio', {name: '320 × 568'}).click();
+  await app.panel.getByRole('radio', {name: 'Rain', exact: true}).click();
 
   const inspectedNames: string[] = [];
   const tour = new ScreenTour(app, page, screenName =>

@@ -61,7 +61,7 @@ export function FailureView({job}: FailureViewProps): ReactElement {
       <ScreenHeader exit="close">
         <BalanceChip />
       </ScreenHeader>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: GUTTER, paddingVertical: 8}}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: GUTTER, paddingVertical: 8}}>
         <UnpaintedTown />
         <Box align="center" gap={8}>
           <LargeTitleText role="heading" align="center" style={{maxWidth: MAX_TITLE_WIDTH}}>
