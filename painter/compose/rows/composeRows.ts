@@ -1,7 +1,7 @@
 import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDiorama';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
 import {addForeground} from '@veduta/painter/compose/rows/foreground';
-import {addBorderPlants, addGarland, addGrove, addSeasonalBough, FRAMINGS} from '@veduta/painter/compose/rows/framing';
+import {addBorderPlants, addGarland, addGrove, addSeasonalBough, FRAMINGS, getBoughCenter} from '@veduta/painter/compose/rows/framing';
 import {chooseLandPapers} from '@veduta/painter/compose/rows/paperColors';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
@@ -30,11 +30,12 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const towerLevel = town.houseKits.includes('highRise') ? getMaxRoofLevel(sights) : VIEW.bottom;
   const skyline = measureRowsSkyline(sights, x => Math.max(getHorizon(x), towerLevel, plan.rows[0].getHeight(x) + ROOF_ALLOWANCE));
   const sky = composeRowsSky(draft, sights, skyline);
-  addPaperFlyers(draft, sky, skyline, flyerDepth);
+  const boughSide = sky.disc.x > 0 ? -1 : 1;
+  addPaperFlyers(draft, framing === 'bough' ? [sky.disc, getBoughCenter(boughSide)] : [sky.disc], skyline, flyerDepth);
   draft.endDistance();
 
-  if (framing === 'bough') addSeasonalBough(draft, sky.disc.x > 0 ? -1 : 1);
-  if (framing === 'garland' && !town.activity.isStormy) addGarland(draft);
+  if (framing === 'bough') addSeasonalBough(draft, boughSide, skyline);
+  if (framing === 'garland' && !town.activity.isStormy) addGarland(draft, skyline);
   if (plan.hasBay) addBay(draft, plan);
   addTownRows(draft, plan, sights, getLandPaper);
   furnishPromenade(draft, plan, sights);

@@ -3,7 +3,7 @@ import {fillRow} from '@veduta/painter/compose/rows/fillRow';
 import type {LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {addStagedSight, areOverlapping, getSightCeiling, getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {addStagedSight, getClearingCeiling, getSightCeiling, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {BAY_HEIGHT} from '@veduta/painter/compose/rows/water';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
@@ -59,16 +59,15 @@ function addFarTrees(draft: RowsDraft, getHeight: Crest): void {
 
 function addFarSkyline(draft: RowsDraft, getHeight: Crest, sights: readonly StagedSight[]): void {
   const {houseKits} = draft.town;
-  // A tower directly behind a tall sight would blur its outline.
-  const tallSights = sights.filter(sight => needsLot(sight) && getSightTop(sight, sight.x) > getHeight(sight.x) + 12);
+  const standing = sights.filter(needsLot);
   fillRow(draft, {
     getHeight,
     extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH],
     scale: FAR_HOUSE_SCALE,
     density: 1,
     kit: houseKits[houseKits.length - 1],
-    getCeiling: extent => Math.min(getSightCeiling(sights, -1, extent), getMaxRoofLevel(sights)),
-    canHoldHouse: extent => tallSights.every(sight => !areOverlapping(extent, [sight.x - 12, sight.x + 12])),
+    getCeiling: extent => Math.min(getSightCeiling(sights, -1, extent), getMaxRoofLevel(sights), getClearingCeiling(standing, getHeight(extent[0]), extent)),
+    canHoldHouse: () => true,
     canHoldTree: () => false,
     isPromenade: false,
   });

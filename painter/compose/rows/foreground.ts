@@ -144,7 +144,7 @@ function listForegrounds(town: Town): AddForeground[] {
     [addHarbour, hasWater(town)],
     [addBeach, terrain.coast && !hasCanals && town.beachProbability > 0 && town.activity.isPleasant],
     [addRoad, allowsLand],
-    [addFields, allowsLand && (size !== 'city' || town.biome === 'desert')],
+    [addFields, allowsLand && size !== 'city'],
   ];
   return conditions.filter(([, isSuitable]) => isSuitable).map(([addRows]) => addRows);
 }

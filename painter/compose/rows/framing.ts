@@ -1,5 +1,6 @@
 import type {SheetPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {Crest, RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
+import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {type Color, interpolate, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import type {FoliageState} from '@veduta/painter/models/nature/foliage';
@@ -13,6 +14,8 @@ export const FRAMINGS = ['open', 'bough', 'grove', 'garland'] as const;
 const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
 /** A grove's crowns stay outside the safe region. */
 const GROVE = {x: 69, radius: 13.5};
+const BOUGH = {x: 72, y: 77, width: 44, height: 22};
+const GARLAND = {top: 94, sag: 9, bottom: 79};
 
 function isTropical({vegetation}: Town): boolean {
   return vegetation.streetTree === 'coconutPalm' || vegetation.streetTree === 'datePalm';
@@ -29,18 +32,25 @@ function chooseBough({town, random}: RowsDraft): {id: CutoutId; color: Color} {
   return boughs[town.vegetation.foliage];
 }
 
-/** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1). */
-export function addSeasonalBough(draft: RowsDraft, side: number): void {
-  if (draft.town.biome === 'tundra') return;
+export function getBoughCenter(side: number): {x: number; y: number} {
+  return {x: side * (BOUGH.x - BOUGH.width / 2), y: BOUGH.y};
+}
+
+/** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1), unless a tower stands there. */
+export function addSeasonalBough(draft: RowsDraft, side: number, getSkyline: Skyline): void {
+  const {x, y, width, height} = BOUGH;
+  if (draft.town.biome === 'tundra' || getSkyline(getBoughCenter(side).x, width / 2 + 2) > y - height) return;
   draft.addRockingMover(
-    {type: 'cutout', ...chooseBough(draft), width: 44, height: 22, isMirrored: side > 0},
-    {x: side * 72, y: 77, z: draft.claimDepth(6)},
+    {type: 'cutout', ...chooseBough(draft), width, height, isMirrored: side > 0},
+    {x: side * x, y, z: draft.claimDepth(6)},
     {swing: 1.2 + 2 * draft.wind.strength},
   );
 }
 
-export function addGarland(draft: RowsDraft): void {
-  draft.addObject({type: 'cutout', id: 'garland', width: SHEET_HALF_WIDTH * 2, height: 9, color: 0xfff6e4}, {x: 0, y: 94, z: draft.claimDepth()});
+/** Adds pennants across the top, unless a tower reaches them. */
+export function addGarland(draft: RowsDraft, getSkyline: Skyline): void {
+  if (getSkyline(0, SHEET_HALF_WIDTH) > GARLAND.bottom) return;
+  draft.addObject({type: 'cutout', id: 'garland', width: SHEET_HALF_WIDTH * 2, height: GARLAND.sag, color: 0xfff6e4}, {x: 0, y: GARLAND.top, z: draft.claimDepth()});
 }
 
 /** Adds large trees at both sides, like the wings of a stage. */

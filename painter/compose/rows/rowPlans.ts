@@ -40,7 +40,9 @@ type CreatePlan = (input: PlanInput) => RowPlan;
 
 const FULL_EXTENT: Range = [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH];
 /** Behind a landmark bridge, the town stands on the far shore, flatter and smaller. */
-const FAR_SHORE = {level: 5, heightFactor: 0.5, scaleFactor: 0.66};
+const FAR_SHORE = {level: 9, heightFactor: 0.5, scaleFactor: 0.66};
+/** Landmarks leave little room for houses, so they are small and fill it. */
+const LISTED_CITY_HOUSES = {maxScale: 1.3, minDensity: 0.9};
 /** The lowest promenade on which a waterfront landmark is inside the safe region. */
 const WATERFRONT_LEVEL = -26;
 /** The lowest promenade that leaves room for the sea in the thumbnail. */
@@ -165,6 +167,12 @@ export function chooseRowPlan(town: Town, variantIndex: number, random: Random):
   const minLevel = town.terrain.coast ? COAST_LEVEL : VIEW.bottom;
   const nearLevel = Math.max(plan.promenadeLevel, hasSite(town, 'waterfront') ? WATERFRONT_LEVEL : minLevel);
   const {level, heightFactor, scaleFactor} = hasSite(town, 'span') ? FAR_SHORE : {level: nearLevel, heightFactor: 1, scaleFactor: 1};
-  const rows = plan.rows.map((row): Row => ({...row, getHeight: x => level + row.getHeight(x) * heightFactor, scale: row.scale * scaleFactor}));
+  const {maxScale, minDensity} = town.isListed ? LISTED_CITY_HOUSES : {maxScale: Infinity, minDensity: 0};
+  const rows = plan.rows.map((row): Row => ({
+    ...row,
+    getHeight: x => level + row.getHeight(x) * heightFactor,
+    scale: Math.min(maxScale, row.scale * scaleFactor),
+    density: Math.max(minDensity, row.density),
+  }));
   return {...plan, rows, promenadeLevel: level};
 }

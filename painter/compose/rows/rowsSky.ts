@@ -5,15 +5,18 @@ import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/r
 import {getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {clamp, listPoints, sampleRange} from '@veduta/painter/models/kit';
+import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/models/kit';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const BALLOON_HEIGHT = 10;
 const DISC_CLEARANCE = 10;
+const MAX_DISC_LEVEL = 78;
 /** Clouds may pass behind whatever rises above this view y, so that a crowded skyline still has some. */
 const MAX_SKYLINE = 56;
 const SKY_SEARCH_COUNT = 30;
+/** A slender sight's area over the square of its height. A broader one would hide the sun. */
+const MAX_SLENDER_AREA_RATIO = 0.2;
 
 export function measureRowsSkyline(sights: readonly StagedSight[], getLandHeight: Crest): Skyline {
   const getTop: Crest = x => Math.max(getLandHeight(x), ...sights.map(sight => getSightTop(sight, x)));
@@ -27,10 +30,18 @@ function clearDisc(cloud: Cloud, disc: Sky['disc']): Cloud {
   return coversDisc ? {...cloud, x: disc.x + (cloud.x < disc.x ? -clearance : clearance)} : cloud;
 }
 
-/** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind the leading sight. */
+/** Moves the sun or moon up, or else sideways, until it is clear of the skyline and inside the thumbnail. */
+function findOpenSky(disc: Sky['disc'], getSkyline: Skyline): Sky['disc'] {
+  const candidates = [disc.x, ...sampleRange(13, fraction => interpolate(-48, 48, fraction))].map(x => ({x, y: Math.max(disc.y, getSkyline(x, DISC_CLEARANCE) + DISC_CLEARANCE)}));
+  const nearest = findCheapest(candidates, ({x, y}) => Math.hypot(x - disc.x, y - disc.y) + 10 * Math.max(0, y - MAX_DISC_LEVEL)) ?? disc;
+  return {x: nearest.x, y: Math.min(nearest.y, MAX_DISC_LEVEL)};
+}
+
+/** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind a slender leading sight. */
 function chooseDisc({town, phrase, random}: RowsDraft, highDisc: Sky['disc'], lead: StagedSight, getSkyline: Skyline): Sky['disc'] {
   if (phrase.time === 'night') return highDisc;
-  if (phrase.time === 'day') return !hasSite(town, 'backdrop') && random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
+  const isLeadSlender = lead.silhouette.area < MAX_SLENDER_AREA_RATIO * lead.silhouette.top ** 2;
+  if (phrase.time === 'day') return isLeadSlender && !hasSite(town, 'backdrop') && random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
   const gaps = sampleRange(12, () => random.nextBetween(-42, 42));
   const x = findCheapest(gaps, gap => getSkyline(gap, 10)) ?? 0;
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
@@ -41,17 +52,17 @@ export function composeRowsSky(draft: RowsDraft, [lead]: readonly StagedSight[],
   // A diorama's sky has its disc on the left. Here it goes to the side with more room.
   const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
   const sky = composeSky(phrase, (x, halfWidth) => Math.min(MAX_SKYLINE, getSkyline(x * side, halfWidth)), random);
-  const disc = chooseDisc(draft, {x: sky.disc.x * side, y: Math.max(sky.disc.y, getSkyline(sky.disc.x * side, 8) + 9)}, lead, getSkyline);
+  const disc = chooseDisc(draft, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
   const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side}));
   return {disc, clouds: phrase.sky === 'overcast' ? clouds : clouds.map(cloud => clearDisc(cloud, disc))};
 }
 
-/** Adds balloons and birds. They keep clear of the skyline, the sun and each other. */
-export function addPaperFlyers(draft: RowsDraft, {disc}: Sky, getSkyline: Skyline, z: number): void {
+/** Adds balloons and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */
+export function addPaperFlyers(draft: RowsDraft, obstacles: readonly Sky['disc'][], getSkyline: Skyline, z: number): void {
   const {town, random} = draft;
   const {activity, richness, terrain} = town;
   if (!activity.isFlyingWeather) return;
-  const taken = [disc];
+  const taken = [...obstacles];
 
   function claimPosition(height: number): {x: number; y: number} | undefined {
     const candidates = sampleRange(SKY_SEARCH_COUNT, () => ({x: random.nextBetween(-50, 50), y: random.nextBetween(34, SAFE_VIEW.top - height)}));

@@ -1,8 +1,9 @@
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
+import {type MeasuredSight, measureSight} from '@veduta/painter/compose/rows/measureSight';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {areOverlapping, getProtectedLevel, getSightExtent, getSightTop, type MeasuredSight, measureSight, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {areOverlapping, getOverlapFraction, getProtectedLevel, getSightExtent, getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {Sight} from '@veduta/painter/compose/town/sights';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -17,7 +18,7 @@ interface SizeLimits {
 }
 
 const LEADING_LANDMARK: SizeLimits = {width: 78, height: 104, area: 2500, scale: 2};
-const FLANKING_LANDMARK: SizeLimits = {width: 52, height: 84, area: 1150, scale: 1.65};
+const FLANKING_LANDMARK: SizeLimits = {width: 52, height: 84, area: 1300, scale: 1.8};
 const FLANKING_CENTREPIECE: SizeLimits = {width: 36, height: 46, area: 850, scale: 2};
 const LEADING_CENTREPIECE: SizeLimits = {width: 50, height: 66, area: 1500, scale: 2.6};
 
@@ -30,8 +31,8 @@ const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
 const OBLIQUE_YAW = 28;
 const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
 /** All the spans of a picture fit in `height`. At this yaw a bridge faces the lamp and shows the portals of its towers. */
-const SPANS = {height: 46, maxStretch: 1.2, yaw: -46};
-const COSTS = {shrinking: 6, hiding: 60, offCourse: 0.035, wrongRow: 0.5, crowding: 0.9, collision: 100};
+const SPANS = {height: 42, maxStretch: 1.2, yaw: -46};
+const COSTS = {shrinking: 6, hiding: 60, overlap: 30, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
 
 function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
   const measured = measureSight(sight, 0);
@@ -93,9 +94,9 @@ function getConflictCost(first: StagedSight, second: StagedSight): number {
   if (!areOverlapping(getSightExtent(first), getSightExtent(second))) return crowding;
   if (first.rowIndex === second.rowIndex) return COSTS.collision;
   const [back, front] = first.rowIndex < second.rowIndex ? [first, second] : [second, first];
-  // A tower in front of a mountain, or behind a bridge's cables, is a view and not a fault.
-  const isScenic = !needsLot(back) || !needsLot(front);
-  return isScenic ? COSTS.hiding * getHiddenFraction(back, front) ** 2 : crowding + COSTS.hiding * getHiddenFraction(back, front);
+  // A tower in front of a mountain is a view, until it hides much of it.
+  if (back.landmark.site === 'backdrop') return COSTS.hiding * getHiddenFraction(back, front) ** 2;
+  return (front.landmark.site === 'span' ? 0 : crowding) + COSTS.overlap * getOverlapFraction(back, front);
 }
 
 interface Arrangement {
@@ -104,7 +105,21 @@ interface Arrangement {
 }
 
 /** The cheapest partial arrangements that the search keeps after each sight. */
-const BEAM_WIDTH = 40;
+const BEAM_WIDTH = 120;
+
+/** Returns the `BEAM_WIDTH` cheapest ways to add one of `candidates` to one of `arrangements`, the cheapest first. */
+function extendArrangements(arrangements: readonly Arrangement[], candidates: readonly {sight: StagedSight; cost: number}[]): Arrangement[] {
+  let beam: Arrangement[] = [];
+  for (const arrangement of arrangements) {
+    // Conflicts only add cost, so a candidate that is too costly without them need not be compared.
+    const maxCost = beam.at(BEAM_WIDTH - 1)?.cost ?? Infinity;
+    const extensions = candidates
+      .filter(({cost}) => arrangement.cost + cost < maxCost)
+      .map(({sight, cost}) => ({sights: [...arrangement.sights, sight], cost: arrangement.cost + cost + sumBy(arrangement.sights, other => getConflictCost(sight, other))}));
+    beam = [...beam, ...extensions].sort((first, second) => first.cost - second.cost).slice(0, BEAM_WIDTH);
+  }
+  return beam;
+}
 
 function getLimits({isListed}: Town, {rows, lead}: RowPlan, isBestKnown: boolean): SizeLimits {
   if (isListed) return isBestKnown ? LEADING_LANDMARK : FLANKING_LANDMARK;
@@ -117,7 +132,8 @@ function getLimits({isListed}: Town, {rows, lead}: RowPlan, isBestKnown: boolean
 function getPositionCost({x, rowIndex, landmark}: StagedSight, {rows, lead}: RowPlan, isLead: boolean): number {
   const offCourse = isLead ? COSTS.offCourse * Math.abs(x - lead.x) : 0;
   if (landmark.site === 'waterfront') return offCourse + 2 * COSTS.wrongRow * (rows.length - 1 - rowIndex);
-  return offCourse + COSTS.wrongRow * (isLead ? Math.abs(rowIndex - lead.rowIndex) : 0.2 * Math.abs(rowIndex - 1));
+  // The further back a sight stands, the more of it shows against the sky.
+  return offCourse + COSTS.wrongRow * (isLead ? Math.abs(rowIndex - lead.rowIndex) : 0.6 * Math.abs(rowIndex - 0.6));
 }
 
 function chooseYaw({landmark, reference}: Sight, random: Random): number {
@@ -141,16 +157,12 @@ export function stageSights(town: Town, plan: RowPlan, seed: number, random: Ran
     const isBestKnown = sight === standing[0];
     const candidates = listCandidates(measureSight(sight, chooseYaw(sight, random)), getLimits(town, plan, isBestKnown), plan).map(candidate => {
       const fixedCost = sumBy(fixed, other => getConflictCost(candidate.sight, other));
-      const shrinkingCost = (isBestKnown ? 2 : 1) * COSTS.shrinking * candidate.shrinkage;
+      // The cost is convex, so that the sights share any shrinking.
+      const shrinkingCost = (isBestKnown ? 2 : 1) * COSTS.shrinking * candidate.shrinkage * (0.7 + candidate.shrinkage);
       // The random term settles ties, such as which side a flank takes.
       return {...candidate, cost: shrinkingCost + getPositionCost(candidate.sight, plan, isLead) + fixedCost + random.nextBetween(0, 0.15)};
     });
-    arrangements = arrangements
-      .flatMap(({sights, cost}) =>
-        candidates.map(candidate => ({sights: [...sights, candidate.sight], cost: cost + candidate.cost + sumBy(sights, other => getConflictCost(candidate.sight, other))})),
-      )
-      .sort((first, second) => first.cost - second.cost)
-      .slice(0, BEAM_WIDTH);
+    arrangements = extendArrangements(arrangements, candidates);
   }
   return [...arrangements[0].sights, ...fixed];
 }

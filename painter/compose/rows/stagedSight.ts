@@ -1,19 +1,6 @@
+import type {MeasuredSight} from '@veduta/painter/compose/rows/measureSight';
 import type {RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
-import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
-import type {Sight} from '@veduta/painter/compose/town/sights';
-import {Builder, DETAIL_LEVELS, getCosine, getSine, type Range, type Site} from '@veduta/painter/models/kit';
-import {CAMERAS} from '@veduta/painter/models/scene/camera';
-import {mergeMeshes} from '@veduta/painter/models/scene/mergeMeshes';
-import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
-
-/** A sight, measured as the frontal camera sees it. */
-export interface MeasuredSight extends Sight {
-  silhouette: Silhouette;
-  /** Degrees by which it tilts towards the camera. */
-  pitch: number;
-  /** The height of its origin above its front edge, at scale 1. */
-  lift: number;
-}
+import {getCosine, getSine, type Range, type Site} from '@veduta/painter/models/kit';
 
 /** A sight at its position in the picture. */
 export interface StagedSight extends MeasuredSight {
@@ -28,24 +15,17 @@ export interface StagedSight extends MeasuredSight {
 /** A frontal view shows whole facades, so less of a building may be hidden than in a diorama. */
 const MAX_HIDDEN_FRACTIONS: Record<Site, number> = {ground: 0.07, waterfront: 0.07, span: 0.07, hilltop: 0.2, backdrop: 0.3};
 
-/** From the front, a stadium or a courtyard would show only a wall, so anything this low for its depth is tilted. */
-const LOW_SIGHT = {maxHeightPerDepth: 0.62, pitch: 24};
-
-export function measureSight(sight: Sight, yaw: number): MeasuredSight {
-  const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
-  builder.addModel(resolveModel(sight.reference).model, {kind: 'landmark', seed: sight.seed});
-  const mesh = builder.toMesh();
-  const silhouette = measureSilhouette(mesh, yaw, CAMERAS.frontal);
-  const {z, depth} = silhouette.footprint;
-  if (yaw !== 0 || !['ground', 'waterfront'].includes(sight.landmark.site) || silhouette.height > depth * LOW_SIGHT.maxHeightPerDepth)
-    return {...sight, silhouette, pitch: 0, lift: 0};
-  const {pitch} = LOW_SIGHT;
-  const lift = (z + depth / 2) * getSine(pitch);
-  return {...sight, silhouette: measureSilhouette(mergeMeshes([{mesh, pose: {y: lift, pitch}}]), yaw, CAMERAS.frontal), pitch, lift};
-}
+/** In view units. */
+const OVERLAP_STEP = 2;
+/** A sight that ends less than this far below another's foot reads as part of it. */
+const MIN_VERTICAL_GAP = 4;
 
 export function getSightExtent({x, scaleX, silhouette}: StagedSight): Range {
   return [x + silhouette.left * scaleX, x + silhouette.right * scaleX];
+}
+
+export function getSightArea({scaleX, scaleY, silhouette}: StagedSight): number {
+  return silhouette.area * scaleX * scaleY;
 }
 
 export function areOverlapping(first: Range, second: Range): boolean {
@@ -68,13 +48,38 @@ export function getSightCeiling(sights: readonly StagedSight[], rowIndex: number
   return Math.min(...sights.filter(sight => sight.rowIndex <= rowIndex && areOverlapping(getSightExtent(sight), extent)).map(getProtectedLevel));
 }
 
+/** Houses behind a sight reach `fraction` of its height. Beside it they may rise by `slope` per view unit. */
+const CLEARING = {fraction: 0.15, slope: 1.5};
+
+/** Returns how high a house that stands at `level` within `extent` may reach without blurring the outline of a sight in front of it. */
+export function getClearingCeiling(sights: readonly StagedSight[], level: number, extent: Range): number {
+  const ceilings = sights.map(sight => {
+    const [left, right] = getSightExtent(sight);
+    const height = sight.silhouette.top * sight.scaleY;
+    const gap = Math.max(0, left - extent[1], extent[0] - right);
+    return sight.y + height < level ? Infinity : Math.max(level, sight.y + height * CLEARING.fraction) + gap * CLEARING.slope;
+  });
+  return Math.min(...ceilings);
+}
+
+/** Returns the area that the outlines of two sights share, as a fraction of the smaller one. */
+export function getOverlapFraction(first: StagedSight, second: StagedSight): number {
+  const [firstExtent, secondExtent] = [getSightExtent(first), getSightExtent(second)];
+  const bottom = Math.max(first.y, second.y) - MIN_VERTICAL_GAP;
+  let sharedArea = 0;
+  for (let x = Math.max(firstExtent[0], secondExtent[0]) + OVERLAP_STEP / 2; x < Math.min(firstExtent[1], secondExtent[1]); x += OVERLAP_STEP) {
+    sharedArea += OVERLAP_STEP * Math.max(0, Math.min(getSightTop(first, x), getSightTop(second, x)) - bottom);
+  }
+  return sharedArea / Math.min(getSightArea(first), getSightArea(second));
+}
+
 /** A sight that faces the camera is pressed to at most this depth. */
 const MAX_RELIEF_DEPTH = 36;
 
 /** Adds a sight in a row of its own. */
-export function addStagedSight(draft: RowsDraft, {reference, seed, silhouette, pitch, lift, x, y, scaleX, scaleY}: StagedSight): void {
+export function addStagedSight(draft: RowsDraft, {reference, seed, silhouette, tilt, lift, x, y, scaleX, scaleY}: StagedSight): void {
   const {yaw, footprint} = silhouette;
-  const scaleZ = yaw === 0 && pitch === 0 ? Math.min(scaleX, MAX_RELIEF_DEPTH / footprint.depth) : scaleX;
+  const scaleZ = yaw === 0 && !tilt ? Math.min(scaleX, MAX_RELIEF_DEPTH / footprint.depth) : scaleX;
   const thickness = footprint.depth * scaleZ * Math.abs(getCosine(footprint.yaw)) + footprint.width * scaleX * Math.abs(getSine(footprint.yaw));
-  draft.objects.push({model: reference, seed, x, y: y + lift * scaleY, z: draft.claimDepth(thickness) - footprint.z * scaleZ, yaw, pitch, scale: [scaleX, scaleY, scaleZ]});
+  draft.objects.push({model: reference, seed, x, y: y + lift * scaleY, z: draft.claimDepth(thickness) - footprint.z * scaleZ, yaw, ...tilt, scale: [scaleX, scaleY, scaleZ]});
 }

@@ -13,9 +13,13 @@ import {interpolate, type Range, smoothStep} from '@veduta/painter/models/kit';
 const PAD_BLEND_WIDTH = 11;
 const LANE_WIDTH = 7;
 /** Trees, and not houses, stand this close to a sight. */
-const SIGHT_MARGIN = 5;
+const SIGHT_MARGIN = 4;
+/** Houses in the rows behind a sight keep this far from its outline. */
+const OUTLINE_MARGIN = 1.5;
+/** Houses and trees may always be this high, except in front of a sight. */
+const MIN_HEADROOM = 15;
 /** Houses stay below this fraction of the tallest sight, and below a backdrop. */
-const MAX_SKYLINE_FRACTION = 0.55;
+const MAX_SKYLINE_FRACTION = 0.48;
 
 /** Returns a row's crest with a level pad under each of its sights. */
 function levelCrest({getHeight}: Row, sights: readonly StagedSight[]): Crest {
@@ -62,16 +66,21 @@ export function addTownRows(draft: RowsDraft, plan: RowPlan, sights: readonly St
     if (laneX !== undefined) taken.push([laneX - laneWidth, laneX + laneWidth]);
     const isFree = (extent: Range): boolean => taken.every(other => !areOverlapping(other, extent));
     // Windows behind a sight would blur its outline.
-    const isBehindSight = ([left, right]: Range): boolean => standing.some(sight => sight.rowIndex > rowIndex && getSightTop(sight, (left + right) / 2) > getHeight(left) + 4);
-
-    const sightMargin = ownSights.length > 0 && !isPromenade ? SIGHT_MARGIN : 0;
+    const isBehindSight = ([left, right]: Range): boolean =>
+      standing.some(
+        sight => sight.rowIndex > rowIndex && Math.max(...sampleCrest(x => getSightTop(sight, x), [left - OUTLINE_MARGIN, right + OUTLINE_MARGIN])) > getHeight(left) + 2,
+      );
+    const sightMargin = ownSights.length > 0 && (town.isListed || !isPromenade) ? SIGHT_MARGIN : 0;
+    // A landmark needs plain ground around it, so parkland reaches from it to the promenade.
+    const parks = town.isListed && rowIndex > 0 && !isPromenade ? standing.map(getSightExtent) : [];
+    const isBuildable = ([left, right]: Range): boolean => [...taken, ...parks].every(other => !areOverlapping(other, [left - sightMargin, right + sightMargin]));
 
     fillRow(draft, {
       ...row,
       getHeight,
       kit: chooseKit(town, rowIndex, rows.length),
-      getCeiling: extent => Math.min(getSightCeiling(sights, rowIndex, extent), Math.max(getMaxRoofLevel(sights), getHeight(extent[0]) + 14)),
-      canHoldHouse: extent => isFree([extent[0] - sightMargin, extent[1] + sightMargin]) && !isBehindSight(extent),
+      getCeiling: extent => Math.min(getSightCeiling(sights, rowIndex, extent), Math.max(getMaxRoofLevel(sights), getHeight(extent[0]) + MIN_HEADROOM)),
+      canHoldHouse: extent => isBuildable(extent) && !isBehindSight(extent),
       canHoldTree: isFree,
       isPromenade,
     });
@@ -79,7 +88,7 @@ export function addTownRows(draft: RowsDraft, plan: RowPlan, sights: readonly St
     if (isPromenade) return;
 
     const bottom = plan.hasBay ? promenadeLevel - 8 : Math.min(...sampleCrest(crests[rowIndex + 1], undefined, 40), ...sampleCrest(getHeight)) - 3;
-    const hasTownWall = town.character === 'oldTown' && rowIndex === rows.length - 2;
+    const hasTownWall = town.character === 'oldTown' && !town.isListed && rowIndex === rows.length - 2;
     const paper = hasTownWall ? getWallPaper(town) : getLandPaper(rowIndex);
     const z = draft.addSheet({...paper, getHeight, bottom});
     if (laneX === undefined) return;

@@ -57,8 +57,8 @@ bool isSkyWarm() {
 vec3 applyAir(vec3 color, Surface surface) {
   float beyondTown = uTownDepth - surface.position.z;
   float remoteness = beyondTown < 0.0 || surface.kind == KIND_PROP ? 0.0 : 0.34 + beyondTown * 0.001;
-  remoteness *= surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW ? 0.25 : surface.kind == KIND_HOUSE ? 1.55 : 1.0;
-  if (surface.kind == KIND_HOUSE && beyondTown < 0.0) remoteness = 0.5 * saturate((uPromenadeDepth - 30.0 - surface.position.z) / (uPromenadeDepth - uTownDepth));
+  remoteness *= surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW ? 0.25 : surface.kind == KIND_HOUSE ? 1.85 : 1.0;
+  if (surface.kind == KIND_HOUSE && beyondTown < 0.0) remoteness = 0.62 * saturate((uPromenadeDepth - 30.0 - surface.position.z) / (uPromenadeDepth - uTownDepth));
   if (isSkyWarm()) color = mix(color, mix(uSkyPapers[7], uSkyPapers[3], getLuminance(color)), saturate(remoteness * 1.6));
   vec3 distant = mix(color, mix(uSkyPapers[4], uSkyPapers[5], 0.5), isSkyWarm() ? 0.0 : remoteness);
   float veil = (uFog * 0.58 + uHaze * 0.42) * saturate((uFrontDepth - surface.position.z) / (uFrontDepth - uTownDepth) * 1.3 - 0.3);

@@ -61,7 +61,9 @@ void main() {
   float height = readHeight(vec2(0.0));
   float backlighting = getBacklighting();
   vec2 occlusion = hasTag(paper, TAG_GLOWING) ? vec2(0.0) : measureOcclusion(height, backlighting);
-  float shadow = 1.0 - (1.0 - occlusion.x * mix(0.46, 0.25, backlighting)) * (1.0 - occlusion.y * 0.48 * (1.0 - backlighting));
+  // A deeper shadow on the sky outlines pale buildings.
+  float contactStrength = paper.a > 0.0 ? 0.48 : 0.7;
+  float shadow = 1.0 - (1.0 - occlusion.x * mix(0.46, 0.25, backlighting)) * (1.0 - occlusion.y * contactStrength * (1.0 - backlighting));
 
   // Pale edges would wash out the thin bars of a lattice, which is plain paper.
   float edgeStrength = hasTag(paper, TAG_PLAIN) ? 0.16 : 0.45;

@@ -1,0 +1,56 @@
+import {describe, expect, it} from 'vitest';
+
+import {LISTED_CITIES} from '@veduta/atlas/listedCities';
+import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {RAISED_VIEWS} from '@veduta/painter/compose/rows/measureSight';
+import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
+import {getOverlapFraction, getSightExtent} from '@veduta/painter/compose/rows/stagedSight';
+import {stageSights} from '@veduta/painter/compose/rows/stageSights';
+import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
+import {describeTown} from '@veduta/painter/compose/town/town';
+import {Random} from '@veduta/painter/models/kit';
+import {listLandmarkIds} from '@veduta/painter/models/landmarks/registry';
+
+function stageCity(city, seed) {
+  const town = describeTown(createCityBrief(city, {style: 'papercut', seed}));
+  const random = new Random(seed);
+  return stageSights(town, chooseRowPlan(town, seed, random), seed, random);
+}
+
+function getBounds(sight) {
+  const [left, right] = getSightExtent(sight);
+  return {id: sight.reference.id, left, right, bottom: sight.y, top: sight.y + sight.silhouette.top * sight.scaleY};
+}
+
+function listOverlaps(sights) {
+  return sights.flatMap((first, index) => sights.slice(index + 1).map(second => ({ids: [first.reference.id, second.reference.id], fraction: getOverlapFraction(first, second)})));
+}
+
+describe('the landmarks of every listed city', () => {
+  const stagings = LISTED_CITIES.map(stageCity);
+  const bounds = stagings.flat().map(getBounds);
+
+  it('are all staged', () => {
+    expect(stagings.map(sights => sights.length)).toEqual(LISTED_CITIES.map(city => city.landmarks.length));
+  });
+
+  it('are inside the safe region', () => {
+    expect(bounds.filter(({left, right, bottom, top}) => left < SAFE_VIEW.left || right > SAFE_VIEW.right || bottom < SAFE_VIEW.bottom || top > SAFE_VIEW.top)).toEqual([]);
+  });
+
+  it('are larger than a house', () => {
+    expect(bounds.filter(({left, right, bottom, top}) => Math.max(right - left, top - bottom) < 24)).toEqual([]);
+  });
+
+  it('barely overlap, except in front of a backdrop', () => {
+    const overlaps = stagings.flatMap(sights => listOverlaps(sights.filter(sight => sight.landmark.site !== 'backdrop')));
+
+    expect(overlaps.filter(({fraction}) => fraction > 0.15)).toEqual([]);
+  });
+});
+
+describe('RAISED_VIEWS', () => {
+  it('names only landmarks that exist', () => {
+    expect(listLandmarkIds()).toEqual(expect.arrayContaining(Object.keys(RAISED_VIEWS)));
+  });
+});
