@@ -10,7 +10,7 @@ const FIELD = {halfWidth: 78, bottom: -76, denseTop: 55, top: 150};
 export function listRainStreaks({weather: {rainfall, wind}, windSign, seed}: SceneContext, phase: number, density = 1): Sprite[] {
   if (rainfall === 0) return [];
   const strength = smoothStep(0.1, 1.1, rainfall);
-  const count = density * (1300 + 2300 * strength ** 2 + 3000 * smoothStep(0.35, 0.2, rainfall));
+  const count = density * (1500 + 2100 * strength + 1000 * smoothStep(0.4, 0.28, rainfall));
   const angle = windSign * interpolate(0.07, 0.72, wind ** 1.3);
   return listParticles({name: 'rain', seed, count, livesPerLoop: 12}, phase, (random, age) => {
     const nearness = random.nextFloat() ** 3;
@@ -19,10 +19,10 @@ export function listRainStreaks({weather: {rainfall, wind}, windSign, seed}: Sce
     return {
       x: random.nextBetween(-FIELD.halfWidth, FIELD.halfWidth) + travel * Math.sin(angle),
       y,
-      width: interpolate(0.18, 0.23, strength) * (1 + nearness * 0.7),
-      height: interpolate(1.7, 9, strength) * (0.7 + nearness * 1.2),
+      width: 0.23 * (1 + nearness * 0.7),
+      height: interpolate(1.3, 10, strength) * (0.7 + nearness * 1.2),
       angle,
-      opacity: (0.26 + 0.42 * nearness) * getLifeOpacity(age, 0.15) * smoothStep(FIELD.top - 30, FIELD.denseTop, y),
+      opacity: (interpolate(0.44, 0.28, strength) + 0.42 * nearness) * getLifeOpacity(age, 0.15) * smoothStep(FIELD.top - 30, FIELD.denseTop, y),
     };
   });
 }

@@ -6,7 +6,7 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** Long, level strokes of moving air. `parameters` are a gust's age from 0 to 1 and a random number. */
 export function listGusts({weather: {wind}, windSign, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'gusts', seed, count: 18 * wind ** 2, livesPerLoop: wind < 1 ? 2 : 4}, phase, (random, age) => ({
+  return listParticles({name: 'gusts', seed, count: 24 * wind ** 1.5, livesPerLoop: wind < 1 ? 2 : 4}, phase, (random, age) => ({
     x: random.nextBetween(-58, 58) + (age - 0.5) * 34 * windSign,
     y: random.nextBetween(2, 84),
     width: random.nextBetween(40, 64) * interpolate(0.7, 1.15, wind),
@@ -18,8 +18,8 @@ export function listGusts({weather: {wind}, windSign, seed}: SceneContext, phase
 
 /** Leaves or petals that tumble downwind. `parameters[0]` is a random number, for their colour. */
 export function listBlownLeaves({weather: {wind}, windSign, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'leaves', seed, count: 90 * wind ** 2, livesPerLoop: 2}, phase, (random, age) => {
-    const length = random.nextBetween(1.1, 2);
+  return listParticles({name: 'leaves', seed, count: 130 * wind ** 1.5, livesPerLoop: 2}, phase, (random, age) => {
+    const length = random.nextBetween(1.4, 2.4);
     const spin = age * random.nextBetween(1.5, 3) + random.nextFloat();
     return {
       x: random.nextBetween(-66, 66) + (age - 0.5) * 110 * wind * windSign,

@@ -1,3 +1,4 @@
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import type {LightColorName} from '@veduta/painter/page/light/lightKeys';
 import type {Weather} from '@veduta/painter/page/light/weather';
 
@@ -10,39 +11,65 @@ export interface ColorShift {
 
 /** How one kind of weather changes the light at full strength. */
 export interface LightModifier {
-  cause: keyof Weather;
   /** The shift of `horizonColor` also applies to the sky ramp. */
   shifts: Partial<Record<LightColorName, ColorShift>>;
-  /** The shift fades out along the sky ramp, whose deep blues it would turn grey. */
-  isNearHorizon?: boolean;
+  /** Takes over from `shifts.horizonColor` along the sky ramp, whose deep blues a warm shift would turn grey. */
+  outerRampShift?: ColorShift;
   minLampLevel?: number;
   minDarkness?: number;
   minShadowSoftness?: number;
 }
 
-/** Applied in order. */
-export const LIGHT_MODIFIERS: LightModifier[] = [
-  {
-    cause: 'heat',
-    isNearHorizon: true,
+/** Each band has a backdrop of its own: ice white, steel blue, sky blue, turquoise over sand, or orange. */
+export const WARMTH_MODIFIERS: Record<WeatherPhrase['warmth'], LightModifier> = {
+  freezing: {
+    shifts: {
+      ambientColor: {hue: 0xb0ccff, amount: 0.5, gain: 1},
+      horizonColor: {hue: 0xd4e2ff, amount: 0.6, gain: 1.08},
+      floorColor: {hue: 0xd8e6fc, amount: 0.8, gain: 1.2},
+    },
+    outerRampShift: {hue: 0x88b0ec, amount: 0.4, gain: 1.15},
+  },
+  cold: {
+    shifts: {
+      sunColor: {hue: 0xf4f0ff, amount: 0.7, gain: 0.95},
+      ambientColor: {hue: 0xacc0ff, amount: 0.55, gain: 1},
+      zenithColor: {hue: 0x4c74b8, amount: 0.75, gain: 0.95},
+      horizonColor: {hue: 0xb0c6ec, amount: 0.85, gain: 0.9},
+      floorColor: {hue: 0x88a4d8, amount: 0.9, gain: 0.7},
+      glowColor: {hue: 0xf0f0ff, amount: 0.7, gain: 0.9},
+      litTint: {hue: 0xdce8ff, amount: 0.7, gain: 0.95},
+    },
+    outerRampShift: {hue: 0x6c90cc, amount: 0.8, gain: 0.9},
+  },
+  mild: {shifts: {}},
+  warm: {
+    shifts: {
+      sunColor: {hue: 0xffe0a8, amount: 0.4, gain: 1.06},
+      ambientColor: {hue: 0xffe8d0, amount: 0.18, gain: 1},
+      zenithColor: {hue: 0x10a0d8, amount: 0.55, gain: 1.1},
+      horizonColor: {hue: 0xe0f8dc, amount: 0.7, gain: 1.14},
+      floorColor: {hue: 0xffe0b0, amount: 1, gain: 1.26},
+      glowColor: {hue: 0xffd890, amount: 0.6, gain: 1.1},
+      litTint: {hue: 0xffeec8, amount: 0.4, gain: 1},
+    },
+    outerRampShift: {hue: 0x28b4cc, amount: 0.55, gain: 1.08},
+  },
+  hot: {
     shifts: {
       sunColor: {hue: 0xffe0a8, amount: 0.5, gain: 1.1},
       ambientColor: {hue: 0xffe0c8, amount: 0.25, gain: 1},
-      horizonColor: {hue: 0xffe6b4, amount: 0.85, gain: 1.16},
+      horizonColor: {hue: 0xffe0ac, amount: 0.9, gain: 1.14},
       floorColor: {hue: 0xffc484, amount: 1, gain: 1},
       glowColor: {hue: 0xffd070, amount: 0.6, gain: 1.2},
       litTint: {hue: 0xffe8c0, amount: 0.5, gain: 1},
     },
+    outerRampShift: {hue: 0x40b0d0, amount: 0.3, gain: 1.05},
   },
-  {
-    cause: 'frost',
-    isNearHorizon: true,
-    shifts: {
-      ambientColor: {hue: 0xb0ccff, amount: 0.5, gain: 1},
-      horizonColor: {hue: 0xd4e2ff, amount: 0.6, gain: 1.08},
-      floorColor: {hue: 0xd0defc, amount: 0.8, gain: 1.14},
-    },
-  },
+};
+
+/** Applied in order after the warmth, each at the strength of its `cause`. */
+export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   {
     cause: 'rainfall',
     shifts: {

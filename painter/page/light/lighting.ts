@@ -2,7 +2,7 @@ import {Color, MathUtils, Vector3} from 'three';
 
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
-import {type ColorShift, LIGHT_MODIFIERS, type LightModifier} from '@veduta/painter/page/light/lightModifiers';
+import {type ColorShift, LIGHT_MODIFIERS, type LightModifier, WARMTH_MODIFIERS} from '@veduta/painter/page/light/lightModifiers';
 import type {Weather} from '@veduta/painter/page/light/weather';
 
 /** The light of a scene, in linear colours. Every shader has each field as a uniform, such as `uSunColor`. */
@@ -20,6 +20,8 @@ export interface Lighting extends Record<LightColorName, Color> {
 
 /** Weather shifts hues less outside the day, so that the time of day stays recognisable. */
 const HUE_SHIFT_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.5, golden: 0.45, night: 0.35};
+/** Warmth tints a grey day less, so that it stays grey. */
+const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<WeatherPhrase['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
 
@@ -28,6 +30,7 @@ export function getLighting(phrase: WeatherPhrase, weather: Weather): Lighting {
   const lighting = blendKeys(clear, overcast, weather.overcast);
   if (phrase.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[phrase.warmth];
   lighting.sunDirection.normalize();
+  applyModifier(lighting, WARMTH_MODIFIERS[phrase.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), HUE_SHIFT_STRENGTHS[phrase.time]);
   for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[phrase.time]);
   return lighting;
 }
@@ -50,16 +53,16 @@ function toLinearColor(keyColor: KeyColor): Color {
 }
 
 function applyModifier(lighting: Lighting, modifier: LightModifier, strength: number, hueStrength: number): void {
-  const {shifts, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
-  for (const name of LIGHT_COLOR_NAMES) {
-    const shift = shifts[name];
-    if (!shift) continue;
-    const colors = name === 'horizonColor' ? [lighting[name], ...lighting.skyRamp] : [lighting[name]];
-    colors.forEach((color, index) => {
-      const weight = modifier.isNearHorizon ? strength * (1 - MathUtils.smoothstep(index, 2, 7)) : strength;
-      shiftColor(color, {hue: shift.hue, amount: shift.amount * weight * hueStrength, gain: MathUtils.lerp(1, shift.gain, weight * Math.sqrt(hueStrength))});
-    });
+  const {shifts, outerRampShift, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
+  function applyShift(color: Color, shift: ColorShift | undefined, weight: number): void {
+    if (shift) shiftColor(color, {hue: shift.hue, amount: shift.amount * weight * hueStrength, gain: MathUtils.lerp(1, shift.gain, weight * Math.sqrt(hueStrength))});
   }
+  for (const name of LIGHT_COLOR_NAMES) applyShift(lighting[name], shifts[name], strength);
+  lighting.skyRamp.forEach((color, index) => {
+    const outerFraction = outerRampShift ? MathUtils.smoothstep(index, 1, 6) : 0;
+    applyShift(color, shifts.horizonColor, strength * (1 - outerFraction));
+    applyShift(color, outerRampShift, strength * outerFraction);
+  });
   lighting.lampLevel = Math.max(lighting.lampLevel, minLampLevel * strength);
   lighting.darkness = Math.max(lighting.darkness, minDarkness * strength);
   lighting.shadowSoftness = Math.max(lighting.shadowSoftness, minShadowSoftness * strength);

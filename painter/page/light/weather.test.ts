@@ -57,6 +57,13 @@ describe('getLighting', () => {
     fc.assert(fc.property(phrases, phrase => getLight({...phrase, time: 'dawn'}).sunDirection.x * getLight({...phrase, time: 'golden'}).sunDirection.x < 0));
   });
 
+  it.each(['clear', 'overcast'])('gives neighbouring warmth bands different backdrops on a day that is %s', sky => {
+    const colors = WARMTH_BANDS.map(warmth => getLight({...CLEAR_NIGHT, time: 'day', sky, warmth}).floorColor);
+    const distances = colors.slice(1).map((color, index) => Math.hypot(color.r - colors[index].r, color.g - colors[index].g, color.b - colors[index].b));
+
+    expect(Math.min(...distances)).toBeGreaterThan(0.1);
+  });
+
   it('lights windows under an overcast sky', () => {
     fc.assert(fc.property(phrases, phrase => getLight({...phrase, sky: 'overcast'}).lampLevel > 0));
   });

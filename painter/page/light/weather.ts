@@ -31,7 +31,7 @@ type PrecipitationAmounts = Pick<Weather, 'overcast' | 'mist' | 'rainfall' | 'sn
 
 const PRECIPITATION_AMOUNTS: Record<WeatherPhrase['precipitation'], PrecipitationAmounts> = {
   none: {overcast: 0, mist: 0, rainfall: 0, snowfall: 0, wetness: 0, snowCover: 0},
-  drizzle: {overcast: 0.25, mist: 0.7, rainfall: 0.2, snowfall: 0, wetness: 0.6, snowCover: 0},
+  drizzle: {overcast: 0.25, mist: 0.7, rainfall: 0.28, snowfall: 0, wetness: 0.75, snowCover: 0},
   rain: {overcast: 0.35, mist: 0.25, rainfall: 0.55, snowfall: 0, wetness: 0.9, snowCover: 0},
   downpour: {overcast: 0.55, mist: 0.6, rainfall: 1, snowfall: 0, wetness: 1, snowCover: 0},
   thunderstorm: {overcast: 0.65, mist: 0.2, rainfall: 0.8, snowfall: 0, wetness: 1, snowCover: 0},
@@ -52,8 +52,8 @@ const SKY_AMOUNTS: Record<WeatherPhrase['sky'], {overcast: number; transparency:
 const SHOWER_OVERCAST = 0.15;
 const DAWN_MIST = 0.8;
 const WIND_AMOUNTS: Record<WeatherPhrase['wind'], number> = {calm: 0, breezy: 0.5, gale: 1};
-const HEAT_AMOUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 0, cold: 0, mild: 0, warm: 0.35, hot: 1};
-const FROST_AMOUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 1, cold: 0.2, mild: 0, warm: 0, hot: 0};
+const HEAT_AMOUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 0, cold: 0, mild: 0, warm: 0.5, hot: 1};
+const FROST_AMOUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 1, cold: 0.55, mild: 0, warm: 0, hot: 0};
 
 export function getWeather({phrase, localTime, place}: Pick<Brief, 'phrase' | 'localTime'> & {place: {lat: number}}): Weather {
   const precipitation = PRECIPITATION_AMOUNTS[phrase.precipitation];

@@ -16,8 +16,8 @@ export interface PaperPalette {
   backlight: Color;
 }
 
-/** Each seed takes slightly different papers. In turns of the hue circle. */
-const SKY_HUE_SHIFTS = [0, -0.035, 0.012, -0.018, 0.024];
+/** Each seed takes slightly different papers, in turns of the hue circle. A larger shift would read as another warmth band. */
+const SKY_HUE_SHIFTS = [0, -0.014, 0.007, -0.007, 0.012];
 const HOT_SKY_PAPERS = [0xffc860, 0xffdc88, 0xffecb4, 0xf4f4d8];
 const BACKLIGHTS = [0xffa850, 0xff9068, 0xffc070];
 
@@ -25,7 +25,7 @@ const BACKLIGHTS = [0xffa850, 0xff9068, 0xffc070];
 function chooseSkyPapers({weather, brief}: SceneContext, ramp: Color[]): Color[] {
   if (brief.phrase.time !== 'day' || weather.haze > 0) return ramp;
   if (weather.overcast >= 0.5) return [scaleColor(ramp[0], 0.94), mixColors(ramp[2], ramp[3], 0.2), mixColors(ramp[2], ramp[3], 0.65), ...ramp.slice(3)];
-  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [0.1, 0.45, 0.8].map(fraction => mixColors(ramp[2], ramp[3], fraction));
+  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [0, 0.25, 0.5, 0.75].map(fraction => mixColors(ramp[3], ramp[4], fraction));
   return [...innerPapers, ...ramp.slice(innerPapers.length)];
 }
 

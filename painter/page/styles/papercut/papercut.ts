@@ -1,3 +1,4 @@
+import {prepareButterflies} from '@veduta/painter/page/styles/papercut/air/butterflies';
 import {prepareFrost} from '@veduta/painter/page/styles/papercut/air/frost';
 import {preparePrecipitation} from '@veduta/painter/page/styles/papercut/air/paperPrecipitation';
 import {prepareGusts, prepareHeat} from '@veduta/painter/page/styles/papercut/air/quilling';
@@ -40,6 +41,7 @@ export const PAPERCUT: StyleDefinition = {
       prepareHeat(stage),
       preparePrecipitation(stage),
       drawSurround,
+      prepareButterflies(stage),
       prepareFrost(stage),
       prepareNameRibbon(stage),
     ];

@@ -6,6 +6,6 @@ void main() {
   float fromHead = (vParameters.x * 1.4 - 0.1 - along) / 1.2;
   float strength = smoothRamp(0.0, 0.15, fromHead) * smoothRamp(1.0, 0.15, fromHead) * smoothRamp(1.0, 0.8, abs(along));
   float lineDistance = abs(vLocal.y - curve) * vSize.y * 0.5;
-  float stroke = smoothRamp(uPixelSize + 0.08, 0.0, lineDistance - 0.16 * strength) * 0.6 + smoothRamp(1.4, 0.0, lineDistance) * 0.14;
+  float stroke = smoothRamp(uPixelSize + 0.08, 0.0, lineDistance - 0.3 * strength) * 0.72 + smoothRamp(1.4, 0.0, lineDistance) * 0.14;
   fragmentColor = vec4(mix(vec3(1.0), vec3(0.62, 0.7, 0.94), uDarkness), 1.0) * stroke * strength * vColor.a;
 }

@@ -45,13 +45,13 @@ function traceSnowflake(radius: number): Polygon[] {
 function listShowers({brief: {phrase}}: SceneContext): Shower[] {
   const blue = phrase.time === 'night' ? 0x8cb0f0 : 0xc4eeff;
   const drops = {name: 'drops', shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46, livesPerLoop: 4};
-  const beads = [0, 2, 3.8, 5.4].map((y, index) => movePolygon(createCircle(0.62 - index * 0.1, 12), 0, y));
+  const beads = [0, 2.3, 4.3, 6].map((y, index) => movePolygon(createCircle(0.8 - index * 0.13, 12), 0, y));
   const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70, livesPerLoop: 6};
   const flakes = {name: 'flakes', shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, livesPerLoop: 1, isFluttering: true};
   const dots = {name: 'dots', shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, livesPerLoop: 1, isFluttering: true};
   const showers: Record<WeatherPhrase['precipitation'], Shower[]> = {
     none: [],
-    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: phrase.time === 'night' ? blue : 0x3c88d8, lift: 0.3}], count: 230, travel: 26, livesPerLoop: 3}],
+    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: phrase.time === 'night' ? blue : 0x2c74cc, lift: 0.3}], count: 190, travel: 26, livesPerLoop: 3}],
     rain: [{...drops, count: 150}],
     downpour: [
       {...strips, count: 230},

@@ -14,7 +14,7 @@ const LEAF_PAPERS = [0xe89038, 0x78b850];
 function traceCurl(length: number, radius: number): Point2[] {
   const tail = sampleRange(24, (along): Point2 => [(along - 1) * length, -radius - 1.6 * getSine((1 - along) * 250) * (1 - along)]);
   const curl = sampleRange(40, (along): Point2 => [radius * (1 - along * 0.72) * getSine(along * 470), -radius * (1 - along * 0.72) * getCosine(along * 470)]);
-  return createBand([...tail, ...curl.slice(1)], along => 1.15 * Math.sqrt(Math.abs(getSine(180 * along))));
+  return createBand([...tail, ...curl.slice(1)], along => 1.45 * Math.sqrt(Math.abs(getSine(180 * along))));
 }
 
 /** Wind is curled strips and tumbling leaves. */
@@ -24,7 +24,7 @@ export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer |
   const outlines = [traceCurl(34, 4.4), movePolygon(scalePolygon(traceCurl(24, 2.8), 1, -1), -7, -10.5)].map(outline => scalePolygon(outline, windSign, 1));
   const drawGusts = createCutout(stage, [{outlines, color: mixColors(cloud, 0xffffff, 0.5), lift: 0.8}]);
   const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(3.4, 1.8), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
-  const gustCount = weather.wind < 1 ? 2 : 6;
+  const gustCount = weather.wind < 1 ? 3 : 7;
 
   return phase => {
     const random = new Random(seed);
@@ -32,7 +32,7 @@ export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer |
       sampleRange(gustCount, (height, index) => {
         const age = (phase * (weather.wind < 1 ? 1 : 2) + 0.25 + ((index * 0.38) % 0.55)) % 1;
         const x = windSign * (14 + (age - 0.5) * 44) + (index % 2 === 0 ? -1 : 1) * random.nextBetween(18, 40);
-        return {x, y: interpolate(22, 84, height), scale: random.nextBetween(0.7, 1) * getLifeOpacity(age, 0.2)};
+        return {x, y: interpolate(40, 80, height), depth: ROW_DEPTHS.town, scale: random.nextBetween(0.7, 1) * getLifeOpacity(age, 0.2)};
       }),
     );
     const leaves = listBlownLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));

@@ -16,9 +16,11 @@ const CRATERS = listPoints([-0.42, 0.3, 0.2], [0.3, -0.42, 0.15], [0.52, 0.28, 0
 
 /** The outer rays, inner rays, disc and centre. */
 const SUN_PAPERS = {
-  day: [0xffa838, 0xffc850, 0xffd860, 0xffe890],
-  hot: [0xf05828, 0xff8c28, 0xffb030, 0xffd050],
-  freezing: [0xf8e0a8, 0xfff0c8, 0xfff0b0, 0xfffadc],
+  freezing: [0xe8f0ff, 0xfff8e4, 0xfff4c8, 0xfffce8],
+  cold: [0xf8e0a0, 0xfff0c0, 0xffeca0, 0xfff6cc],
+  mild: [0xffbc40, 0xffd458, 0xffdc64, 0xffec98],
+  warm: [0xff8c30, 0xffb440, 0xffcc48, 0xffe070],
+  hot: [0xe84424, 0xff7c28, 0xffa428, 0xffc848],
   dawn: [0xffa8a0, 0xffc8a8, 0xffe4b0, 0xfff4d4],
   golden: [0xf05838, 0xff8038, 0xff9c38, 0xffbc50],
 } as const;
@@ -27,8 +29,7 @@ const SUN_PAPERS = {
 const RAY_PROFILES: readonly ((across: number) => number)[] = [across => Math.abs(2 * across - 1), across => 0.3 + 0.55 * getScallop(across), across => 1.15 - getScallop(across)];
 
 function chooseSunPapers({time, warmth}: WeatherPhrase): readonly Color[] {
-  if (time === 'dawn' || time === 'golden') return SUN_PAPERS[time];
-  return warmth === 'hot' || warmth === 'freezing' ? SUN_PAPERS[warmth] : SUN_PAPERS.day;
+  return SUN_PAPERS[time === 'dawn' || time === 'golden' ? time : warmth];
 }
 
 /** A disc on two wheels of rays, which turn to and fro against each other. Through fog or haze it has no rays. */
@@ -40,7 +41,7 @@ export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | 
   const [outerRays, innerRays, rim, center] = (weather.haze > 0 ? SUN_PAPERS.golden : chooseSunPapers(brief.phrase)).map(color => mixColors(color, vellum, weather.fog * 0.8));
   const rayCount = [12, 16, 20][getVariantIndex(brief) % 3];
   const getRayProfile = RAY_PROFILES[Math.floor(getVariantIndex(brief) / 2) % RAY_PROFILES.length];
-  const rayLength = radius * (0.5 + 0.45 * weather.heat);
+  const rayLength = radius * (0.5 + 0.45 * weather.heat - 0.15 * weather.frost);
   const wheels = (weather.sunVisibility < 1 ? [] : [outerRays, innerRays]).map((color, index) =>
     createCutout(stage, [
       {

@@ -1,4 +1,5 @@
 import {clamp, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {listButterflies} from '@veduta/painter/page/effects/butterflies';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
@@ -16,14 +17,14 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   const {weather, lighting, windSign} = stage;
   const angle = windSign * Math.atan(RAIN_SLOPES[weather.wind * 2]);
   const isPaleSky = weather.rainfall < 0.3 && lighting.darkness < 0.5;
-  const nearColor = isPaleSky ? 0x5888c8 : mixColors(lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.6);
+  const nearColor = isPaleSky ? 0x4878c0 : mixColors(lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.6);
   const farColor = mixColors(nearColor, lighting.skyRamp[3].getHex(), 0.45);
   return listRainStreaks(stage, phase, 0.26)
     .filter(({opacity = 1}) => opacity > 0.1)
     .map(({x, y, height, opacity = 1}) => {
       const center = snapToGrid(x, y);
       const streak = {x: center.x + CELL_SIZE * 0.1, y: center.y, width: CELL_SIZE * Math.cos(angle), height: height * 0.68, angle};
-      return createStroke(streak, opacity > 0.3 ? nearColor : farColor);
+      return createStroke(streak, opacity > 0.37 ? nearColor : farColor);
     });
 }
 
@@ -45,7 +46,7 @@ function listFlakeStamps(stage: Stage, phase: number): Sprite[] {
 function listGustStamps(stage: Stage, phase: number): Sprite[] {
   const color = mixColors(stage.lighting.cloudLitColor.getHex(), 0xffffff, 0.6);
   return listGusts(stage, phase)
-    .slice(0, 11)
+    .slice(0, 14 * stage.weather.wind)
     .flatMap(({x, y, width, parameters: [age] = [0]}) =>
       sampleRange(150, along => along)
         .filter(along => along < age * 2.4 && along > age * 2.4 - 1.4)
@@ -92,6 +93,10 @@ function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number)
     });
 }
 
+function listButterflyStamps(stage: Stage, phase: number): Sprite[] {
+  return listButterflies(stage, phase).map(({x, y, color, hasOpenWings}) => createStamp(hasOpenWings ? BITMAPS.openButterfly : BITMAPS.foldedButterfly, x, y, color));
+}
+
 /** Frost glitters by day and night, and fireflies come out on warm nights. */
 function listGlints({weather, brief, seed}: Stage, phase: number): Sprite[] {
   const hasFireflies = brief.phrase.time === 'night' && weather.heat > 0 && weather.rainfall === 0;
@@ -102,11 +107,11 @@ function listGlints({weather, brief, seed}: Stage, phase: number): Sprite[] {
   });
 }
 
-/** Draws everything in front of the town: fog, birds, wind, heat, frost and precipitation. */
+/** Draws everything in front of the town: fog, birds, butterflies, wind, heat, frost and precipitation. */
 export function drawPixelAir(stage: Stage, phase: number): void {
   const {passes, frame, weather} = stage;
   if (Math.max(weather.fog, weather.haze, weather.mist) > 0.5) passes.drawSprites(frame, ditherFogShader, [frame.area]);
-  const listers = [listBirdStamps, listGustStamps, listHeatStamps, listGlints, listLeafStamps, listSplashes, listRainStrokes, listFlakeStamps];
+  const listers = [listBirdStamps, listButterflyStamps, listGustStamps, listHeatStamps, listGlints, listLeafStamps, listSplashes, listRainStrokes, listFlakeStamps];
   const stamps = listers.flatMap(listStamps => listStamps(stage, phase));
   drawStamps(stage, stamps);
 }

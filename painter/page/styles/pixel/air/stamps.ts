@@ -29,6 +29,8 @@ export const BITMAPS = {
   splash: parseBitmap('#...# .#.#.'),
   birdUpstroke: parseBitmap('#.....# .##.##. ..###.. ...#...'),
   birdDownstroke: parseBitmap('....... .##.##. #.###.# ...#...'),
+  openButterfly: parseBitmap('##...## ###.### ####### .#####. .##.##. .#...#.'),
+  foldedButterfly: parseBitmap('.#.#. ##.## ##### .###. .#.#. .....'),
   risingLeaf: parseBitmap('..## .### ##..'),
   fallingLeaf: parseBitmap('##.. ###. ..##'),
 };

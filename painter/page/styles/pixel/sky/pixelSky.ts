@@ -13,15 +13,15 @@ import {listCumulusPuffs, listFarBanks, listNearBanks} from '@veduta/painter/pag
 import puffShader from '@veduta/painter/page/styles/pixel/sky/puff.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-const SUN_COLORS: Record<WeatherPhrase['time'], Color> = {day: 0xffd848, dawn: 0xfff0c8, golden: 0xffec90, night: 0};
-const HOT_SUN_COLOR: Color = 0xffa818;
+const DAY_SUN_COLORS: Record<WeatherPhrase['warmth'], Color> = {freezing: 0xffffff, cold: 0xfff4c4, mild: 0xffd848, warm: 0xffc028, hot: 0xff9018};
+const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
 const HAZY_SUN_COLOR: Color = 0xf06030;
 /** In view units. */
 const DISC_RADII: Record<WeatherPhrase['time'], number> = {day: 6.9, dawn: 8.5, golden: 10, night: 8.1};
 
 function chooseSunColor({weather, brief: {phrase}}: Stage): Color {
   if (weather.haze > 0) return HAZY_SUN_COLOR;
-  return weather.heat === 1 && phrase.time === 'day' ? HOT_SUN_COLOR : SUN_COLORS[phrase.time];
+  return phrase.time === 'dawn' || phrase.time === 'golden' ? LOW_SUN_COLORS[phrase.time] : DAY_SUN_COLORS[phrase.warmth];
 }
 
 function listStarStamps(stage: Stage, phase: number): Sprite[] {
