@@ -14,6 +14,8 @@ const UNCOMPILED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro bundles this source. The CommonJS build hides its gesture callbacks from the worklets plugin.
+  moduleNameMapper: {'^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable'},
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js', '<rootDir>/../test/seedPropertyTests.ts'],
   // The preset does not compile .mjs files, which d3 ships.
