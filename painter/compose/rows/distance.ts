@@ -19,6 +19,8 @@ const FAR_HOUSE_SCALE = 1.1;
 const MAX_PEAK_BASE = 6;
 /** Of the furthest sheet of land, above the town's back row. */
 const HORIZON_RISES: Record<Terrain['relief'], number> = {flat: 11, hills: 17, mountains: 10};
+/** Lower, so that more of each landmark stands against the sky. */
+const LISTED_HORIZON_RISE = 9;
 
 function addPeaks(draft: RowsDraft, horizon: number, leadX: number): Crest {
   const {town, random} = draft;
@@ -85,7 +87,8 @@ export function addDistance(draft: RowsDraft, {rows, promenadeLevel, hasBay}: Ro
   const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(draft, level + 10, sights[0].x) : () => level;
   if (hasBay) return x => Math.max(getPeakHeight(x), level + 8);
 
-  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(draft, level + HORIZON_RISES[town.terrain.relief], 5);
+  const horizonRise = town.isListed ? LISTED_HORIZON_RISE : HORIZON_RISES[town.terrain.relief];
+  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(draft, level + horizonRise, 5);
   const getNearHeight = createHills(draft, level + 6, 3);
   if (town.terrain.relief === 'flat') addFarTrees(draft, getFarHeight);
   draft.addSheet({...getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});

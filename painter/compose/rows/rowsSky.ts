@@ -1,3 +1,4 @@
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
@@ -12,7 +13,8 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 const BALLOON_HEIGHT = 10;
 const DISC_CLEARANCE = 10;
 const MAX_DISC_LEVEL = 78;
-/** Clouds may pass behind whatever rises above this view y, so that a crowded skyline still has some. */
+const MIN_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], number>> = {partlyCloudy: 3, overcast: 5};
+/** Where too few clouds fit beside the skyline, they may pass behind whatever rises above this view y. */
 const MAX_SKYLINE = 56;
 const SKY_SEARCH_COUNT = 30;
 /** A slender sight's area over the square of its height. A broader one would hide the sun. */
@@ -51,7 +53,9 @@ export function composeRowsSky(draft: RowsDraft, [lead]: readonly StagedSight[],
   const {phrase, random} = draft;
   // A diorama's sky has its disc on the left. Here it goes to the side with more room.
   const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
-  const sky = composeSky(phrase, (x, halfWidth) => Math.min(MAX_SKYLINE, getSkyline(x * side, halfWidth)), random);
+  const composeSkyAbove = (maxLevel: number): Sky => composeSky(phrase, (x, halfWidth) => Math.min(maxLevel, getSkyline(x * side, halfWidth)), random);
+  const openSky = composeSkyAbove(Infinity);
+  const sky = openSky.clouds.length >= (MIN_CLOUD_COUNTS[phrase.sky] ?? 0) ? openSky : composeSkyAbove(MAX_SKYLINE);
   const disc = chooseDisc(draft, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
   const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side}));
   return {disc, clouds: phrase.sky === 'overcast' ? clouds : clouds.map(cloud => clearDisc(cloud, disc))};

@@ -2,7 +2,7 @@ import {describe, expect, it} from 'vitest';
 
 import {LISTED_CITIES} from '@veduta/atlas/listedCities';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
-import {RAISED_VIEWS} from '@veduta/painter/compose/rows/measureSight';
+import {LANDMARK_PITCHES} from '@veduta/painter/compose/rows/measureSight';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {getOverlapFraction, getSightExtent} from '@veduta/painter/compose/rows/stagedSight';
 import {stageSights} from '@veduta/painter/compose/rows/stageSights';
@@ -49,8 +49,8 @@ describe('the landmarks of every listed city', () => {
   });
 });
 
-describe('RAISED_VIEWS', () => {
+describe('LANDMARK_PITCHES', () => {
   it('names only landmarks that exist', () => {
-    expect(listLandmarkIds()).toEqual(expect.arrayContaining(Object.keys(RAISED_VIEWS)));
+    expect(listLandmarkIds()).toEqual(expect.arrayContaining(Object.keys(LANDMARK_PITCHES)));
   });
 });

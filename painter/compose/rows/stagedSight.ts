@@ -77,9 +77,9 @@ export function getOverlapFraction(first: StagedSight, second: StagedSight): num
 const MAX_RELIEF_DEPTH = 36;
 
 /** Adds a sight in a row of its own. */
-export function addStagedSight(draft: RowsDraft, {reference, seed, silhouette, tilt, lift, x, y, scaleX, scaleY}: StagedSight): void {
+export function addStagedSight(draft: RowsDraft, {reference, seed, silhouette, pitch, lift, x, y, scaleX, scaleY}: StagedSight): void {
   const {yaw, footprint} = silhouette;
-  const scaleZ = yaw === 0 && !tilt ? Math.min(scaleX, MAX_RELIEF_DEPTH / footprint.depth) : scaleX;
+  const scaleZ = yaw === 0 && pitch === 0 ? Math.min(scaleX, MAX_RELIEF_DEPTH / footprint.depth) : scaleX;
   const thickness = footprint.depth * scaleZ * Math.abs(getCosine(footprint.yaw)) + footprint.width * scaleX * Math.abs(getSine(footprint.yaw));
-  draft.objects.push({model: reference, seed, x, y: y + lift * scaleY, z: draft.claimDepth(thickness) - footprint.z * scaleZ, yaw, ...tilt, scale: [scaleX, scaleY, scaleZ]});
+  draft.objects.push({model: reference, seed, x, y: y + lift * scaleY, z: draft.claimDepth(thickness) - footprint.z * scaleZ, yaw, pitch, scale: [scaleX, scaleY, scaleZ]});
 }

@@ -14,7 +14,7 @@ const PAD_BLEND_WIDTH = 11;
 const LANE_WIDTH = 7;
 /** Trees, and not houses, stand this close to a sight. */
 const SIGHT_MARGIN = 4;
-/** Houses in the rows behind a sight keep this far from its outline. */
+/** Houses and trees in the rows behind a sight keep this far from its outline. */
 const OUTLINE_MARGIN = 1.5;
 /** Houses and trees may always be this high, except in front of a sight. */
 const MIN_HEADROOM = 15;
@@ -65,7 +65,7 @@ export function addTownRows(draft: RowsDraft, plan: RowPlan, sights: readonly St
     const taken = [...ownSights.map(getSightExtent), ...(rowIndex === 0 ? addSideAttraction(draft, {...row, getHeight}, sights) : [])];
     if (laneX !== undefined) taken.push([laneX - laneWidth, laneX + laneWidth]);
     const isFree = (extent: Range): boolean => taken.every(other => !areOverlapping(other, extent));
-    // Windows behind a sight would blur its outline.
+    // Windows or leaves behind a sight would blur its outline.
     const isBehindSight = ([left, right]: Range): boolean =>
       standing.some(
         sight => sight.rowIndex > rowIndex && Math.max(...sampleCrest(x => getSightTop(sight, x), [left - OUTLINE_MARGIN, right + OUTLINE_MARGIN])) > getHeight(left) + 2,
@@ -81,7 +81,7 @@ export function addTownRows(draft: RowsDraft, plan: RowPlan, sights: readonly St
       kit: chooseKit(town, rowIndex, rows.length),
       getCeiling: extent => Math.min(getSightCeiling(sights, rowIndex, extent), Math.max(getMaxRoofLevel(sights), getHeight(extent[0]) + MIN_HEADROOM)),
       canHoldHouse: extent => isBuildable(extent) && !isBehindSight(extent),
-      canHoldTree: isFree,
+      canHoldTree: extent => isFree(extent) && !isBehindSight(extent),
       isPromenade,
     });
     for (const sight of ownSights) addStagedSight(draft, sight);

@@ -23,7 +23,6 @@ const layoutObjectSchema = z.object({
   z: z.number(),
   yaw: z.number(),
   pitch: z.number().optional(),
-  roll: z.number().optional(),
   scale: z.union([z.number().positive(), pointSchema]),
 });
 export type LayoutObject = z.infer<typeof layoutObjectSchema>;

@@ -20,6 +20,8 @@ export interface Lighting extends Record<LightColorName, Color> {
 
 /** Weather shifts hues less outside the day, so that the time of day stays recognisable. */
 const HUE_SHIFT_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.5, golden: 0.45, night: 0.35};
+/** A stronger shift towards blue or turquoise would turn the sky of dawn and dusk grey. */
+const WARMTH_HUE_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.35, golden: 0.25, night: 0.4};
 /** Warmth tints a grey day less, so that it stays grey. */
 const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** The daytime sun stands lower in cold weather. */
@@ -30,7 +32,7 @@ export function getLighting(phrase: WeatherPhrase, weather: Weather): Lighting {
   const lighting = blendKeys(clear, overcast, weather.overcast);
   if (phrase.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[phrase.warmth];
   lighting.sunDirection.normalize();
-  applyModifier(lighting, WARMTH_MODIFIERS[phrase.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), HUE_SHIFT_STRENGTHS[phrase.time]);
+  applyModifier(lighting, WARMTH_MODIFIERS[phrase.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[phrase.time]);
   for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[phrase.time]);
   return lighting;
 }

@@ -33,7 +33,7 @@ export function createPaperPalette(scene: SceneContext): PaperPalette {
   const {lighting, weather, brief} = scene;
   const hueShift = SKY_HUE_SHIFTS[getVariantIndex(brief) % SKY_HUE_SHIFTS.length] * (brief.phrase.time === 'day' && weather.haze === 0 ? 1 : 0.4);
   // Grey days are cut from tinted paper, and a shift towards violet needs muting.
-  const saturationShift = interpolate(-3 * Math.max(0, hueShift), 0.1, weather.overcast);
+  const saturationShift = interpolate(-3 * Math.max(0, hueShift), 0.03, weather.overcast);
   const ramp = lighting.skyRamp.map((color, index) =>
     color
       .clone()

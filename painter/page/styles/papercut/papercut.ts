@@ -1,4 +1,5 @@
 import {prepareButterflies} from '@veduta/painter/page/styles/papercut/air/butterflies';
+import {prepareFireflies} from '@veduta/painter/page/styles/papercut/air/fireflies';
 import {prepareFrost} from '@veduta/painter/page/styles/papercut/air/frost';
 import {preparePrecipitation} from '@veduta/painter/page/styles/papercut/air/paperPrecipitation';
 import {prepareGusts, prepareHeat} from '@veduta/painter/page/styles/papercut/air/quilling';
@@ -42,6 +43,7 @@ export const PAPERCUT: StyleDefinition = {
       preparePrecipitation(stage),
       drawSurround,
       prepareButterflies(stage),
+      prepareFireflies(stage),
       prepareFrost(stage),
       prepareNameRibbon(stage),
     ];

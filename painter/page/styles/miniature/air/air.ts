@@ -1,3 +1,4 @@
+import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
@@ -49,6 +50,7 @@ export function prepareAir(stage: Stage): FrameDrawer {
     if (weather.snowCover === 0 && weather.frost < 1) passes.drawSprites(frame, leafShader, listBlownLeaves(stage, phase));
     passes.drawSprites(frame, rainStreakShader, listRainStreaks(stage, phase));
     passes.drawSprites(frame, snowflakeShader, listSnowflakes(stage, phase));
+    passes.drawSprites(frame, moteShader, listFireflies(stage, phase));
     if (stage.brief.quality === 'pro') passes.drawSprites(frame, moteShader, listMotes(stage, phase));
   };
 }

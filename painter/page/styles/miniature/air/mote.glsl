@@ -1,4 +1,4 @@
-// Pro only. A speck of light in the air. The nearest, by `vParameters.x`, open into discs of bokeh.
+// A firefly or a speck of light in the air. The nearest, by `vParameters.x`, open into discs of bokeh.
 
 const vec3 MOTE_COLOR = vec3(1.2, 0.82, 0.36);
 

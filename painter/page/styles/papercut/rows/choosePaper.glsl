@@ -5,6 +5,8 @@
 #include "paperTags.glsl"
 
 const vec3 PULP_COLOR = vec3(1.0, 0.96, 0.89);
+const vec3 PATINA_COLOR = vec3(0.7, 0.96, 0.86);
+const vec3 LANDMARK_GLASS_TINT = vec3(0.56, 0.66, 0.8);
 const vec3 WINDOW_LIGHT = vec3(1.0, 0.85, 0.48);
 // Deeper, so that it shows in a floodlit wall.
 const vec3 HALL_LIGHT = vec3(1.0, 0.66, 0.2);
@@ -31,6 +33,15 @@ vec3 getContourColor(Surface surface, float contourIndex) {
 // Faces that turn away from the lamp are cut from a darker paper.
 float getFoldShade(vec3 normal) {
   return normal.x > 0.6 || normal.y < -0.6 ? 0.8 : normal.x < -0.8 ? 0.88 : 1.0;
+}
+
+// Separates a landmark from its background: the town's ground is darker than its stone and patina, and its glass is darker than the sky.
+vec3 applyEmphasis(vec3 color, Surface surface) {
+  if (surface.kind == KIND_GROUND && surface.position.z < uPromenadeDepth) return color * mix(vec3(0.96), color, 0.22);
+  if (surface.kind != KIND_LANDMARK) return mix(color, PULP_COLOR, 0.06);
+  if (surface.material == MATERIAL_CURTAIN_WALL) return color * LANDMARK_GLASS_TINT;
+  bool isDarkPatina = surface.material == MATERIAL_ROOF && color.g > max(color.r, color.b) + 0.04 && color.g < 0.66;
+  return isDarkPatina ? mix(color, PATINA_COLOR, 0.4) : mix(vec3(getLuminance(color)), color, mix(1.12, 0.85, getBacklighting()));
 }
 
 vec3 applyWinter(vec3 color, Surface surface) {
@@ -79,7 +90,7 @@ void main() {
   gl_FragDepth = 0.5 - 0.5 * depth / DEPTH_RANGE;
 
   vec3 color = isLandform(surface) ? getContourColor(surface, contourIndex) : surface.color * getFoldShade(surface.normal);
-  color = applyLight(applyWinter(mix(color, PULP_COLOR, 0.06), surface), surface);
+  color = applyLight(applyWinter(applyEmphasis(color, surface), surface), surface);
   if (surface.material == MATERIAL_WATER) {
     float lightness = smoothRamp(0.3, 0.9, getLuminance(surface.color)) * 2.0;
     vec3 mirroredSky = mix(mix(uSkyPapers[7], uSkyPapers[4], saturate(lightness)), uSkyPapers[2], saturate(lightness - 1.0));

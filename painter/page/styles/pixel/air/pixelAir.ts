@@ -1,5 +1,6 @@
 import {clamp, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
+import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
@@ -97,21 +98,35 @@ function listButterflyStamps(stage: Stage, phase: number): Sprite[] {
   return listButterflies(stage, phase).map(({x, y, color, hasOpenWings}) => createStamp(hasOpenWings ? BITMAPS.openButterfly : BITMAPS.foldedButterfly, x, y, color));
 }
 
-/** Frost glitters by day and night, and fireflies come out on warm nights. */
-function listGlints({weather, brief, seed}: Stage, phase: number): Sprite[] {
-  const hasFireflies = brief.phrase.time === 'night' && weather.heat > 0 && weather.rainfall === 0;
-  const bitmaps = hasFireflies ? [BITMAPS.dot, BITMAPS.dot, BITMAPS.block] : [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle];
-  return listParticles({name: 'glints', seed, count: weather.frost === 1 || hasFireflies ? 36 : 0, livesPerLoop: 3}, phase, (random, age) => {
+function listFireflyStamps(stage: Stage, phase: number): Sprite[] {
+  return listFireflies(stage, phase).map(({x, y, opacity = 1}) => createStamp(opacity > 0.8 ? BITMAPS.ball : BITMAPS.block, x, y, 0xe8f4a0));
+}
+
+/** Frost glitters by day and night. */
+function listGlints({weather, seed}: Stage, phase: number): Sprite[] {
+  const bitmaps = [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle];
+  return listParticles({name: 'glints', seed, count: weather.frost === 1 ? 36 : 0, livesPerLoop: 3}, phase, (random, age) => {
     const bitmap = bitmaps[Math.floor(getLifeOpacity(age, 0.5) * 2.99)];
-    return createStamp(bitmap, random.nextBetween(-62, 62), random.nextBetween(-26, 44) + age * 2, hasFireflies ? 0xe8f4a0 : 0xffffff);
+    return createStamp(bitmap, random.nextBetween(-62, 62), random.nextBetween(-26, 44) + age * 2, 0xffffff);
   });
 }
 
-/** Draws everything in front of the town: fog, birds, butterflies, wind, heat, frost and precipitation. */
+/** Draws everything in front of the town: fog, birds, insects, wind, heat, frost and precipitation. */
 export function drawPixelAir(stage: Stage, phase: number): void {
   const {passes, frame, weather} = stage;
   if (Math.max(weather.fog, weather.haze, weather.mist) > 0.5) passes.drawSprites(frame, ditherFogShader, [frame.area]);
-  const listers = [listBirdStamps, listButterflyStamps, listGustStamps, listHeatStamps, listGlints, listLeafStamps, listSplashes, listRainStrokes, listFlakeStamps];
+  const listers = [
+    listBirdStamps,
+    listButterflyStamps,
+    listFireflyStamps,
+    listGustStamps,
+    listHeatStamps,
+    listGlints,
+    listLeafStamps,
+    listSplashes,
+    listRainStrokes,
+    listFlakeStamps,
+  ];
   const stamps = listers.flatMap(listStamps => listStamps(stage, phase));
   drawStamps(stage, stamps);
 }
