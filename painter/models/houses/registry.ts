@@ -3,6 +3,7 @@ import {african} from '@veduta/painter/models/houses/african';
 import {alpine} from '@veduta/painter/models/houses/alpine';
 import {andean} from '@veduta/painter/models/houses/andean';
 import {arabian} from '@veduta/painter/models/houses/arabian';
+import {athenian} from '@veduta/painter/models/houses/athenian';
 import {australian} from '@veduta/painter/models/houses/australian';
 import {british} from '@veduta/painter/models/houses/british';
 import {brownstone} from '@veduta/painter/models/houses/brownstone';
@@ -10,6 +11,7 @@ import {caribbean} from '@veduta/painter/models/houses/caribbean';
 import {centralEuropean} from '@veduta/painter/models/houses/centralEuropean';
 import {chinese} from '@veduta/painter/models/houses/chinese';
 import {easternEuropean} from '@veduta/painter/models/houses/easternEuropean';
+import {gruenderzeit} from '@veduta/painter/models/houses/gruenderzeit';
 import {haussmann} from '@veduta/painter/models/houses/haussmann';
 import {highRise} from '@veduta/painter/models/houses/highRise';
 import {himalayan} from '@veduta/painter/models/houses/himalayan';
@@ -27,8 +29,8 @@ import {persian} from '@veduta/painter/models/houses/persian';
 import {sahelian} from '@veduta/painter/models/houses/sahelian';
 import {scottish} from '@veduta/painter/models/houses/scottish';
 import {southAsian} from '@veduta/painter/models/houses/southAsian';
-import {southeastAsian} from '@veduta/painter/models/houses/southeastAsian';
 import {southIndian} from '@veduta/painter/models/houses/southIndian';
+import {southeastAsian} from '@veduta/painter/models/houses/southeastAsian';
 import {southwestern} from '@veduta/painter/models/houses/southwestern';
 import {victorian} from '@veduta/painter/models/houses/victorian';
 import {vietnamese} from '@veduta/painter/models/houses/vietnamese';
@@ -39,6 +41,7 @@ const HOUSE_KITS: Record<HouseKitId, HouseKit> = {
   alpine,
   andean,
   arabian,
+  athenian,
   australian,
   british,
   scottish,
@@ -47,6 +50,7 @@ const HOUSE_KITS: Record<HouseKitId, HouseKit> = {
   centralEuropean,
   chinese,
   easternEuropean,
+  gruenderzeit,
   haussmann,
   highRise,
   himalayan,
