@@ -10,12 +10,12 @@ export const amsterdam: ListedCity = {
   houseKits: ['lowCountries'],
   streetLife: ['bicycle', 'tourBoat', 'blueTram'],
   landmarks: [
+    {
+      id: 'amsterdam/canalRing',
+      name: {en: 'Canal Ring', es: 'Cinturón de canales', fr: 'Ceinture de canaux', de: 'Grachtengürtel', it: 'Cintura dei canali', pt: 'Cinturão de canais'},
+    },
     {id: 'amsterdam/rijksmuseum', name: {en: 'Rijksmuseum'}},
     {id: 'amsterdam/westerkerk', name: {en: 'Westerkerk'}},
-    {
-      id: 'amsterdam/deGooyer',
-      name: {en: 'De Gooyer Windmill', es: 'Molino De Gooyer', fr: 'Moulin De Gooyer', de: 'Windmühle De Gooyer', it: 'Mulino De Gooyer', pt: 'Moinho De Gooyer'},
-    },
   ],
   neighborhoods: [
     {name: 'Jordaan', lat: 52.377, lon: 4.881, character: 'oldTown'},

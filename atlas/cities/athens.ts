@@ -6,7 +6,7 @@ export const athens: ListedCity = {
   name: {en: 'Athens', es: 'Atenas', fr: 'Athènes', de: 'Athen', it: 'Atene', pt: 'Atenas'},
   country: 'GR',
   terrain: {coast: false, river: false, lake: false, relief: 'hills'},
-  houseKits: ['whitewashed', 'mediterranean'],
+  houseKits: ['athenian'],
   streetLife: ['yellowTaxi', 'scooter'],
   landmarks: [
     {id: 'athens/acropolis', name: {en: 'Acropolis', es: 'Acrópolis', fr: 'Acropole', de: 'Akropolis', it: 'Acropoli', pt: 'Acrópole'}},

@@ -10,7 +10,7 @@ export const bangkok: ListedCity = {
   streetLife: ['tukTuk', 'longtailBoat', 'scooter', 'ferry'],
   landmarks: [
     {id: 'bangkok/watArun', name: {en: 'Wat Arun'}},
-    {id: 'bangkok/grandPalace', name: {en: 'Grand Palace', es: 'Gran Palacio', fr: 'Grand Palais', de: 'Großer Palast', it: 'Grande Palazzo Reale', pt: 'Grande Palácio'}},
+    {id: 'bangkok/grandPalace', name: {en: 'Grand Palace', es: 'Gran Palacio', fr: 'Palais royal', de: 'Großer Palast', it: 'Grande Palazzo Reale', pt: 'Grande Palácio'}},
     {id: 'bangkok/giantSwing', name: {en: 'Giant Swing', es: 'Columpio Gigante', fr: 'Balançoire géante', de: 'Große Schaukel', it: 'Altalena gigante', pt: 'Balanço Gigante'}},
   ],
   neighborhoods: [

@@ -6,7 +6,7 @@ export const berlin: ListedCity = {
   name: {en: 'Berlin', es: 'Berlín', it: 'Berlino', pt: 'Berlim'},
   country: 'DE',
   terrain: {coast: false, river: true, lake: false, relief: 'flat'},
-  houseKits: ['centralEuropean'],
+  houseKits: ['gruenderzeit'],
   streetLife: ['yellowTram', 'bicycle', 'tourBoat'],
   landmarks: [
     {

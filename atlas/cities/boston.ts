@@ -6,7 +6,7 @@ export const boston: ListedCity = {
   name: {en: 'Boston'},
   country: 'US',
   terrain: {coast: true, river: true, lake: false, relief: 'flat'},
-  houseKits: ['brownstone'],
+  houseKits: ['brownstone', 'highRise'],
   streetLife: ['greenTram', 'sailboat', 'ferry'],
   landmarks: [
     {id: 'boston/fenwayPark', name: {en: 'Fenway Park'}},

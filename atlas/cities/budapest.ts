@@ -6,7 +6,7 @@ export const budapest: ListedCity = {
   name: {en: 'Budapest', pt: 'Budapeste'},
   country: 'HU',
   terrain: {coast: false, river: true, lake: false, relief: 'hills'},
-  houseKits: ['centralEuropean'],
+  houseKits: ['gruenderzeit'],
   streetLife: ['yellowTram', 'tourBoat'],
   landmarks: [
     {

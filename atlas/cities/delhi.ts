@@ -3,7 +3,7 @@ import type {ListedCity} from '@veduta/atlas/listedCity';
 export const delhi: ListedCity = {
   id: 'delhi',
   placeId: '1273294',
-  name: {en: 'Delhi', pt: 'Deli'},
+  name: {en: 'Delhi', pt: 'Délhi'},
   country: 'IN',
   terrain: {coast: false, river: false, lake: false, relief: 'flat'},
   houseKits: ['southAsian'],

@@ -6,7 +6,7 @@ export const hamburg: ListedCity = {
   name: {en: 'Hamburg', es: 'Hamburgo', fr: 'Hambourg', it: 'Amburgo', pt: 'Hamburgo'},
   country: 'DE',
   terrain: {coast: false, river: true, lake: true, relief: 'flat'},
-  houseKits: ['lowCountries', 'centralEuropean'],
+  houseKits: ['lowCountries', 'gruenderzeit'],
   streetLife: ['ferry', 'sailboat', 'tourBoat', 'bicycle'],
   landmarks: [
     {id: 'hamburg/elbphilharmonie', name: {en: 'Elbphilharmonie', es: 'Filarmónica del Elba', fr: 'Philharmonie de l’Elbe', pt: 'Filarmônica do Elba'}},

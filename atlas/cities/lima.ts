@@ -18,7 +18,10 @@ export const lima: ListedCity = {
       id: 'lima/laMarinaLighthouse',
       name: {en: 'La Marina Lighthouse', es: 'Faro La Marina', fr: 'Phare de la Marine', de: 'Leuchtturm La Marina', it: 'Faro La Marina', pt: 'Farol La Marina'},
     },
-    {id: 'lima/huacaPucllana', name: {en: 'Huaca Pucllana'}},
+    {
+      id: 'lima/municipalPalace',
+      name: {en: 'Municipal Palace', es: 'Palacio Municipal', fr: 'Palais municipal', de: 'Rathaus von Lima', it: 'Palazzo municipale', pt: 'Palácio Municipal'},
+    },
   ],
   neighborhoods: [
     {name: 'Miraflores', lat: -12.122, lon: -77.03, character: 'waterfront'},

@@ -3,7 +3,7 @@ import type {ListedCity} from '@veduta/atlas/listedCity';
 export const marrakesh: ListedCity = {
   id: 'marrakesh',
   placeId: '2542997',
-  name: {en: 'Marrakesh', es: 'Marrakech', fr: 'Marrakech', de: 'Marrakesch', it: 'Marrakech', pt: 'Marraquexe'},
+  name: {en: 'Marrakesh', es: 'Marrakech', fr: 'Marrakech', de: 'Marrakesch', it: 'Marrakech', pt: 'Marrakech'},
   country: 'MA',
   terrain: {coast: false, river: false, lake: false, relief: 'flat'},
   houseKits: ['medina'],

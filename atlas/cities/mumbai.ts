@@ -3,7 +3,7 @@ import type {ListedCity} from '@veduta/atlas/listedCity';
 export const mumbai: ListedCity = {
   id: 'mumbai',
   placeId: '1275339',
-  name: {en: 'Mumbai', es: 'Bombay', fr: 'Bombay', pt: 'Bombaim'},
+  name: {en: 'Mumbai', es: 'Bombay', fr: 'Bombay'},
   country: 'IN',
   terrain: {coast: true, river: false, lake: false, relief: 'flat'},
   houseKits: ['southAsian', 'highRise'],

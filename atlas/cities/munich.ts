@@ -6,7 +6,7 @@ export const munich: ListedCity = {
   name: {en: 'Munich', es: 'Múnich', de: 'München', it: 'Monaco di Baviera', pt: 'Munique'},
   country: 'DE',
   terrain: {coast: false, river: true, lake: false, relief: 'flat'},
-  houseKits: ['centralEuropean'],
+  houseKits: ['centralEuropean', 'gruenderzeit'],
   streetLife: ['blueTram', 'bicycle'],
   landmarks: [
     {id: 'munich/frauenkirche', name: {en: 'Frauenkirche'}},

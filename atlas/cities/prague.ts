@@ -6,7 +6,7 @@ export const prague: ListedCity = {
   name: {en: 'Prague', es: 'Praga', de: 'Prag', it: 'Praga', pt: 'Praga'},
   country: 'CZ',
   terrain: {coast: false, river: true, lake: false, relief: 'hills'},
-  houseKits: ['centralEuropean'],
+  houseKits: ['gruenderzeit', 'centralEuropean'],
   streetLife: ['redTram', 'tourBoat'],
   landmarks: [
     {id: 'prague/charlesBridge', name: {en: 'Charles Bridge', es: 'Puente de Carlos', fr: 'Pont Charles', de: 'Karlsbrücke', it: 'Ponte Carlo', pt: 'Ponte Carlos'}},

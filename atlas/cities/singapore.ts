@@ -7,7 +7,7 @@ export const singapore: ListedCity = {
   country: 'SG',
   terrain: {coast: true, river: false, lake: false, relief: 'flat'},
   houseKits: ['southeastAsian', 'highRise'],
-  streetLife: ['tourBoat', 'doubleDeckerBus', 'ferry'],
+  streetLife: ['tourBoat', 'ferry'],
   landmarks: [
     {id: 'singapore/marinaBaySands', name: {en: 'Marina Bay Sands'}},
     {id: 'singapore/merlion', name: {en: 'Merlion'}},

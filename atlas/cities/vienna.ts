@@ -6,7 +6,7 @@ export const vienna: ListedCity = {
   name: {en: 'Vienna', es: 'Viena', fr: 'Vienne', de: 'Wien', pt: 'Viena'},
   country: 'AT',
   terrain: {coast: false, river: true, lake: false, relief: 'flat'},
-  houseKits: ['centralEuropean'],
+  houseKits: ['gruenderzeit'],
   streetLife: ['redTram', 'bicycle', 'tourBoat'],
   landmarks: [
     {

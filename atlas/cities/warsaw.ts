@@ -6,7 +6,7 @@ export const warsaw: ListedCity = {
   name: {en: 'Warsaw', es: 'Varsovia', fr: 'Varsovie', de: 'Warschau', it: 'Varsavia', pt: 'Varsóvia'},
   country: 'PL',
   terrain: {coast: false, river: true, lake: false, relief: 'flat'},
-  houseKits: ['centralEuropean', 'highRise'],
+  houseKits: ['gruenderzeit', 'highRise'],
   streetLife: ['yellowTram', 'bicycle'],
   landmarks: [
     {

@@ -12,8 +12,8 @@ export const zurich: ListedCity = {
     {id: 'zurich/grossmuenster', name: {en: 'Grossmünster'}},
     {id: 'zurich/fraumuenster', name: {en: 'Fraumünster'}},
     {
-      id: 'zurich/operaHouse',
-      name: {en: 'Zurich Opera House', es: 'Ópera de Zúrich', fr: 'Opéra de Zurich', de: 'Opernhaus Zürich', it: 'Teatro dell’Opera di Zurigo', pt: 'Ópera de Zurique'},
+      id: 'zurich/stPeter',
+      name: {en: 'St. Peter’s Church', es: 'Iglesia de San Pedro', fr: 'Église Saint-Pierre', de: 'Kirche St. Peter', it: 'Chiesa di San Pietro', pt: 'Igreja de São Pedro'},
     },
   ],
   neighborhoods: [

@@ -1,8 +1,10 @@
-import {type Builder, listPoints, type Point2, type Point3, type Pose, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, FULL_TURN_DEGREES, listPoints, type Point2, type Point3, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addFigure, type ArmPose} from '@veduta/painter/models/parts/figures';
 
 /** Animals are modelled 10 high at the shoulder, facing +z, and scaled to their height. */
 const MODEL_HEIGHT = 10;
+const MANE_LOCK = listPoints([0, 0.9, 0.15], [0, 1.35, -0.4], [0, 1.5, -1.5]);
+const MANE_LOCK_COUNT = 10;
 
 interface Anatomy {
   /** From the hips to the shoulders. */
@@ -82,6 +84,23 @@ function addAnimalLeg(builder: Builder, surface: Surface, {bodyRadius, legRadius
   const x = side * bodyRadius * 0.55;
   const path = [[x * 0.8, 0, z] as const, ...LEG_POSES[pose].map(([drop, reach]): Point3 => [x, -drop * length, z + reach * length])];
   builder.addTube(surface, {path, radii: [bodyRadius * 0.58, legRadius * 1.1, legRadius]});
+  const [, footY, footZ] = path[path.length - 1];
+  builder.addTrim(() => builder.addSphere(surface, {radius: legRadius * 1.3, x, y: footY + legRadius * 0.7, z: footZ + legRadius * 0.5, scale: [1, 0.6, 1.3]}));
+}
+
+/** A mane of swept-back locks, with the eyes and nose, for a head of radius 1. */
+function addLionFeatures(builder: Builder, coat: Surface, hair: Surface): void {
+  const recess = shadeSurface(coat, 0.45);
+  builder.addSphere(shadeSurface(hair, 0.85), {radius: 1.5, y: -0.4, z: -0.75, scale: [0.95, 1.15, 0.85]});
+  builder.addFeature(() => {
+    for (let index = 0; index < MANE_LOCK_COUNT; index++) {
+      builder.addTube(hair, {path: MANE_LOCK, radii: [0.3, 0.46, 0.1], y: -0.25, roll: (index * FULL_TURN_DEGREES) / MANE_LOCK_COUNT});
+    }
+  });
+  builder.addTrim(() => {
+    builder.addSphere(recess, {radius: 0.22, y: -0.02, z: 1.62, scale: [1.3, 0.8, 0.8]});
+    builder.mirrorX(() => builder.addSphere(recess, {radius: 0.14, x: 0.42, y: 0.58, z: 0.7}));
+  });
 }
 
 /** Builds the neck and head from a frame at the shoulders. */
@@ -92,7 +111,8 @@ function addAnimalHead(builder: Builder, coat: Surface, {bodyRadius, head, muzzl
   builder.place({y: head[0], z: head[1]}, () => {
     builder.addSphere(extremities, {radius: headRadius});
     builder.addTube(extremities, {path: listPoints([0, 0, 0], [0, ...muzzle]), radii: [headRadius * 0.88, headRadius * 0.52]});
-    if (mane === 'ruff') builder.addSphere(hair, {radius: headRadius * 1.6, y: -0.7, z: -1.3, scale: [0.95, 1.15, 0.85]});
+    builder.addSphere(extremities, {radius: headRadius * 0.56, y: muzzle[0], z: muzzle[1]});
+    if (mane === 'ruff') builder.place({scale: headRadius}, () => addLionFeatures(builder, extremities, hair));
     builder.mirrorX(() => {
       builder.addFeature(() => builder.addCylinder(extremities, {radius: 0.45, topRadius: 0, height: 1.2, x: headRadius * 0.55, y: headRadius * 0.6, roll: -20}));
       if (horn) builder.addTube(hair, {path: horn, radii: [0.4, 0.12]});

@@ -21,7 +21,7 @@ import {
 import {addArcade} from '@veduta/painter/models/parts/classical';
 import {addStreetLamp} from '@veduta/painter/models/parts/fixtures';
 import {addTruss} from '@veduta/painter/models/parts/lattices';
-import {ASPHALT} from '@veduta/painter/models/parts/surfaces';
+import {ASPHALT, LAMP_GLASS} from '@veduta/painter/models/parts/surfaces';
 
 const DECK_THICKNESS = 0.6;
 const LANE_PAINT: Surface = {color: 0xf5f1e6, material: 'road'};
@@ -54,16 +54,20 @@ export interface HungCurveOptions extends Pose {
   rise: number;
   deck: Deck;
   thickness: number;
+  /** Strings lamps along the top of each curve. */
+  hasLamps?: boolean;
 }
 
 /** A suspension cable or an arch rib on each side of the deck, tied to it by vertical hangers or posts. */
 export function addHungCurves(builder: Builder, surface: Surface, options: HungCurveOptions): void {
-  const {from, to, rise, deck, thickness} = options;
+  const {from, to, rise, deck, thickness, hasLamps = false} = options;
   const [start, end] = liftOutline([from, to], deck.width / 2);
   builder.place(options, () => {
     const path = createParabola({from: start, to: end, rise, pointCount: Math.max(4, builder.countBays(Math.abs(to[0] - from[0]), 1.2)) + 1});
+    const lamps = path.filter((_point, index) => index % 2 === 1);
     builder.mirrorZ(() => {
       builder.addTube(surface, {path, radius: thickness / 2});
+      if (hasLamps) builder.addFeature(() => lamps.forEach(([x, y, z]) => builder.addSphere(LAMP_GLASS, {radius: 0.22, x, y: y + thickness, z})));
       builder.addFeature(() => path.slice(1, -1).forEach(point => builder.addBeam(surface, {from: point, to: [point[0], deck.height, point[2]], thickness: thickness * 0.22})));
     });
   });

@@ -13,11 +13,14 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
+import {addSculptedHead} from '@veduta/painter/models/parts/heads';
 
 /** Figures are modelled 10 high, with the hips at the origin of the upper body, and scaled to their height. */
 const MODEL_HEIGHT = 10;
 const SHOULDER: Point3 = [1, 2.85, 0];
 const ROBE_POINT_COUNT = 20;
+/** A smaller figure's face would cover only a few pixels. */
+const MIN_HEIGHT_FOR_FACE = 8;
 
 /** The elbow and the hand, or the knee and the foot, of the limb at +x, relative to the hips. */
 export interface Limb {
@@ -71,7 +74,7 @@ export interface FigureOptions extends Pose {
   addToHead?: () => void;
 }
 
-function addHead(builder: Builder, surface: Surface): void {
+function addPlainHead(builder: Builder, surface: Surface): void {
   builder.addSphere(surface, {radius: 0.68, scale: [0.82, 1, 0.9]});
   builder.addFeature(() => builder.addSphere(shadeSurface(surface, 0.9), {radius: 0.68, y: 0.08, z: -0.2, scale: [0.95, 1, 0.9]}));
   builder.addTrim(() => builder.addBeam(surface, {from: [0, 0.15, 0.5], to: [0, -0.18, 0.62], thickness: 0.16}));
@@ -123,7 +126,8 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
     builder.place({y: hipHeight * scale, scale}, () => {
       builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 8), y)), creaseAngle: 70});
       builder.place({y: 4.22, z: 0.08}, () => {
-        addHead(builder, surface);
+        if (height < MIN_HEIGHT_FOR_FACE) addPlainHead(builder, surface);
+        else addSculptedHead(builder, surface, {radius: 0.66, hairStyle: isRobed ? 'bun' : 'short', pitch: -8});
         options.addToHead?.();
       });
       addArm(builder, surface, leftArm, isRobed, options.addToLeftHand);

@@ -43,6 +43,8 @@ export const CHILEAN_FLAG: FlagPattern = [[NAVY, WHITE, WHITE], [RED]];
 
 export const COLOMBIAN_FLAG: FlagPattern = [[YELLOW], [YELLOW], [NAVY], [RED]];
 
+export const PERUVIAN_FLAG: FlagPattern = [[RED, WHITE, RED]];
+
 export const KENYAN_FLAG: FlagPattern = [[BLACK], [BLACK], [WHITE], [RED], [RED], [WHITE], [GREEN], [GREEN]];
 
 export const INDIAN_FLAG: FlagPattern = [[ORANGE], [WHITE, WHITE, NAVY, WHITE, WHITE], [GREEN]];

@@ -1,7 +1,9 @@
 export * from '@veduta/painter/models/parts/animals';
 export * from '@veduta/painter/models/parts/ballparks';
 export * from '@veduta/painter/models/parts/baroqueHelms';
+export * from '@veduta/painter/models/parts/basins';
 export * from '@veduta/painter/models/parts/bridges';
+export * from '@veduta/painter/models/parts/cableways';
 export * from '@veduta/painter/models/parts/capitols';
 export * from '@veduta/painter/models/parts/chhatris';
 export * from '@veduta/painter/models/parts/classical';
@@ -14,6 +16,7 @@ export * from '@veduta/painter/models/parts/figures';
 export * from '@veduta/painter/models/parts/fixtures';
 export * from '@veduta/painter/models/parts/flags';
 export * from '@veduta/painter/models/parts/gothic';
+export * from '@veduta/painter/models/parts/heads';
 export * from '@veduta/painter/models/parts/heraldry';
 export * from '@veduta/painter/models/parts/lattices';
 export * from '@veduta/painter/models/parts/merlons';

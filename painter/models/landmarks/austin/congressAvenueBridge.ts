@@ -52,10 +52,10 @@ function addSpectators(builder: Builder, {length, deck}: Span): void {
 function addBats(builder: Builder, length: number): void {
   const {random} = builder;
   FLIGHT_PATH.forEach(([lengthFraction, y, z], index) => {
-    const spread = interpolate(1.2, 4.6, index / BAT_COUNT) * random.nextBetween(0.5, 1);
+    const spread = interpolate(1.6, 6.6, index / BAT_COUNT) * random.nextBetween(0.5, 1);
     const angle = index * GOLDEN_ANGLE_DEGREES;
     const position = {x: lengthFraction * length + spread * getCosine(angle) * 1.4, y: y + spread * getSine(angle), z};
-    builder.addExtrusion(BAT_FUR, {...position, outline: BAT_OUTLINE, depth: 0.08, yaw: 25, roll: random.nextBetween(-30, 30), scale: interpolate(0.7, 1.8, index / BAT_COUNT)});
+    builder.addExtrusion(BAT_FUR, {...position, outline: BAT_OUTLINE, depth: 0.08, yaw: 25, roll: random.nextBetween(-30, 30), scale: interpolate(1, 2.5, index / BAT_COUNT)});
   });
 }
 

@@ -7,7 +7,6 @@ import {
   GROUND_COVERS,
   type GroundCover,
   insetPolygon,
-  interpolatePoints,
   interpolateTable,
   type Landmark,
   listPoints,
@@ -18,6 +17,7 @@ import {
 import {
   addBellStage,
   addBlock,
+  addCableway,
   addCupola,
   addGableRoof,
   addPedestal,
@@ -29,7 +29,6 @@ import {
   FLAGSTONES,
   LIMESTONE,
   LIT_GLASS,
-  STEEL,
   TERRACOTTA,
   WHITE_PAINT,
   type WindowGridStyle,
@@ -75,13 +74,10 @@ function addTowerFront(builder: Builder): void {
   });
 }
 
-function addCableway(builder: Builder): void {
+function addStations(builder: Builder): void {
   for (const [x, y, z] of [UPPER_STATION, LOWER_STATION]) {
     addRange(builder, WHITE_PAINT, {width: 3, depth: 2.6, height: 6, roof: TERRACOTTA, roofHeight: 1, windows: WINDOWS, x, y: y - 5.6, z});
   }
-  const [x, y, z] = interpolatePoints(LOWER_STATION, UPPER_STATION, 0.5);
-  builder.addBeam(STEEL, {from: LOWER_STATION, to: UPPER_STATION, thickness: 0.16, z: 1.2});
-  addBlock(builder, CABIN_RED, {plan: createRectangle(2, 2), height: 2, windows: {spacing: 0.8, fill: [0.8, 0.5], glass: LIT_GLASS}, x, y: y - 1.6, z: z + 1.8});
 }
 
 function addSanctuary(builder: Builder): void {
@@ -90,7 +86,8 @@ function addSanctuary(builder: Builder): void {
   builder.addPrism(WHITE_PAINT, {plan: terrace, holes: [insetPolygon(terrace, 0.3)], height: 0.7, y: 0.2});
   addBasilica(builder);
   builder.place({z: 4.4}, () => addTowerFront(builder));
-  addCableway(builder);
+  addStations(builder);
+  addCableway(builder, {from: LOWER_STATION, to: UPPER_STATION, z: 1.3});
   addUplights(builder, {plan: createRectangle(12, 11), color: 0xf4f4ff});
 }
 

@@ -1,4 +1,5 @@
-import {type Builder, createCircle, createRectangle, createStar, insetPolygon, type Landmark, scalePolygon, type Surface} from '@veduta/painter/models/kit';
+import {addShapedGable, type GableShape} from '@veduta/painter/models/houses/parts/gables';
+import {type Builder, type Color, createCircle, createRectangle, createStar, insetPolygon, type Landmark, scalePolygon, type Surface} from '@veduta/painter/models/kit';
 import {
   addArcade,
   addBalustrade,
@@ -7,13 +8,16 @@ import {
   addCrenellations,
   addDrum,
   addFigure,
+  addGableRoof,
   addPinnacle,
   addPortal,
   addRange,
   addRelief,
   addSpire,
+  addStatuette,
   addTurret,
   addUplights,
+  addWindow,
   addWindowGrid,
   DARK_OPENING,
   GOLD,
@@ -38,6 +42,12 @@ const LANTERNS = [
   {radius: 1.45, height: 4.6, y: 39},
 ];
 const SPIRE = {radius: 1.4, height: 9, y: 43.6};
+const GUILD_HOUSE = {width: 4.8, depth: 6, storeyHeight: 3, gableHeight: 4.6};
+const GUILD_HOUSES: readonly {color: Color; storeyCount: number; gable: GableShape}[] = [
+  {color: 0xf0e0c0, storeyCount: 4, gable: 'scroll'},
+  {color: 0xb8b0a4, storeyCount: 5, gable: 'bell'},
+  {color: 0xf8ecd4, storeyCount: 5, gable: 'neck'},
+];
 
 function addTower(builder: Builder): void {
   addBlock(builder, GOBERTANGE_STONE, {...SHAFT, cornice: PALE_STONE, windows: {spacing: 1.9, storeyHeight: 5.2, fill: [0.42, 0.7], shape: 'pointed', frame: PALE_STONE}});
@@ -68,6 +78,24 @@ function addTownHall(builder: Builder): void {
   addUplights(builder, {plan: HALL_PLAN, color: 0xe080ff});
 }
 
+/** A narrow baroque front, almost all glass, with gilded pilasters and a gilded figure on its gable. */
+function addGuildHouse(builder: Builder, index: number): void {
+  const {width, depth, storeyHeight, gableHeight} = GUILD_HOUSE;
+  const {color, storeyCount, gable} = GUILD_HOUSES[index];
+  const wall: Surface = {color, material: 'stone'};
+  const plan = createRectangle(width, depth);
+  const height = storeyCount * storeyHeight;
+  addBlock(builder, wall, {plan, height, windows: {spacing: 1.5, storeyHeight, fill: [0.62, 0.66], frame: PALE_STONE}});
+  for (let storey = 1; storey <= storeyCount; storey++) addBand(builder, GOLD, {plan, height: 0.25, y: storey * storeyHeight - 0.3});
+  addGableRoof(builder, SLATE, {width, depth: depth - 0.6, height: gableHeight * 0.66, overhang: 0.05, wall, y: height});
+  builder.place({z: depth / 2}, () => {
+    builder.addFeature(() => builder.repeatAlong({length: width - 0.4, count: 3, includesEnds: true}, () => builder.addBox(GOLD, {width: 0.2, height, depth: 0.3})));
+    addShapedGable(builder, {wall, trim: GOLD}, {shape: gable, width, height: gableHeight, y: height});
+    addWindow(builder, {width: 1.1, height: 1.8, shape: 'round', frame: GOLD, y: height + 0.7});
+    addStatuette(builder, GOLD, {height: 2, y: height + gableHeight, z: -0.2});
+  });
+}
+
 function addFlowerCarpet(builder: Builder): void {
   const plan = createRectangle(24, 8);
   [LAWN, BEGONIA_WHITE, BEGONIA_RED].forEach((surface, layer) => builder.addPrism(surface, {plan: insetPolygon(plan, layer * 0.4), height: 0.15 + layer * 0.04}));
@@ -85,7 +113,9 @@ export const grandPlace: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.place({z: -5}, () => addTownHall(builder));
-    builder.place({z: 6}, () => addFlowerCarpet(builder));
+    builder.place({x: 2.6, z: -7.5}, () => addTownHall(builder));
+    builder.place({x: 4, z: 5.5}, () => addFlowerCarpet(builder));
+    const guildRow = {length: GUILD_HOUSE.width * GUILD_HOUSES.length, count: GUILD_HOUSES.length, x: -14.4, z: 5, yaw: 90};
+    builder.repeatAlong(guildRow, ({index}) => addGuildHouse(builder, index));
   },
 };

@@ -1,5 +1,5 @@
 import {type Builder, createRectangle, createRoundedRectangle, type Landmark, liftPlan, listPoints, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addPodium} from '@veduta/painter/models/parts';
+import {addPodium, addSculptedHead} from '@veduta/painter/models/parts';
 
 const CORE_STONE: Surface = {color: 0xe6bc78, material: 'stone'};
 const WEATHERED_STONE: Surface = {color: 0xd09c64, material: 'stone'};
@@ -31,12 +31,7 @@ function addSphinxHead(builder: Builder): void {
   const headdressRows = listPoints([-1.3, 3.9], [-0.7, 4.3], [-0.1, 3.9], [0.5, 3.4], [1.1, 2.8], [1.6, 1.7]);
   const sections = headdressRows.map(([y, width]) => liftPlan(createRectangle(width, 1.7, 0.4), y));
   builder.addSkin(row => shadeSurface(SPHINX_STONE, row % 2 === 0 ? 1.05 : 0.8), {sections, z: -0.4});
-  builder.addSphere(shadeSurface(SPHINX_STONE, 1.08), {radius: 1.25, z: 0.4, scale: [0.85, 1, 0.8]});
-  builder.addFeature(() => {
-    const carving = shadeSurface(SPHINX_STONE, 0.5);
-    builder.mirrorX(() => builder.addBox(carving, {width: 0.42, height: 0.16, depth: 0.2, x: 0.42, y: 0.2, z: 1.25}));
-    builder.addBox(carving, {width: 0.6, height: 0.1, depth: 0.2, y: -0.6, z: 1.22});
-  });
+  addSculptedHead(builder, SPHINX_STONE, {radius: 1.35, z: 0.35, pitch: -8});
 }
 
 function addSphinx(builder: Builder): void {

@@ -10,11 +10,11 @@ const HOUSE_COUNT = 3;
 const HOUSE_SPACING = 15.4;
 /** The houses stand in echelon along the quay, so that each shows its whole profile. */
 const ECHELON = {slope: -0.5, yaw: 90};
-const SLAB = {width: 2.2, x: 1.55};
-const LEG = {depth: 4.8, height: 16};
-const JIB = {length: 13.4, height: 7};
+const SLAB = {width: 2.6, x: 1.9};
+const LEG = {depth: 5.2, height: 12.8};
+const JIB = {length: 14, height: 6.4};
 const LEG_Z = (LEG.depth - JIB.length) / 2;
-const STAIR_TOWER = {width: 1.3, z: 2.6};
+const STAIR_TOWER = {width: 1.1, z: 2};
 
 /** One of a house's two slabs: an inverted L whose jib reaches out towards +z. */
 function addSlab(builder: Builder): void {

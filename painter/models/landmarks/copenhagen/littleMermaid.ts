@@ -1,8 +1,8 @@
-import {type Builder, createEllipse, type Landmark, liftPlan, listPoints, movePolygon, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {POOL_WATER} from '@veduta/painter/models/parts';
+import {type Builder, createEllipse, type Landmark, liftPlan, listPoints, movePolygon, type Point3, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
+import {addSculptedHead, POOL_WATER} from '@veduta/painter/models/parts';
 
-const PATINATED_BRONZE: Surface = {color: 0x64a088, material: 'gloss'};
-const HAIR = shadeSurface(PATINATED_BRONZE, 0.72);
+const PATINATED_BRONZE: Surface = {color: 0x7ca484, material: 'gloss'};
+const HAIR = shadeSurface(PATINATED_BRONZE, 0.8);
 const BOULDER: Surface = {color: 0xc4b0a0, material: 'stone'};
 const HARBOUR_WATER: Surface = {...POOL_WATER, color: 0x3ca8c8};
 
@@ -21,6 +21,8 @@ const TORSO_SECTIONS = [
   [-0.9, 5.8, 0.95, 0.9],
   [-0.8, 6.6, 0.8, 0.8],
 ];
+const SUPPORTING_ARM = listPoints([-1.4, 5.1, 0.35], [-2.4, 4.75, 0.35], [-2.75, 2.3, 0.2], [-2.6, 0.1, 0.8]);
+const RESTING_ARM = listPoints([-0.6, 5.1, 0.35], [0.4, 4.75, 0.4], [1, 2.8, 1], [-0.5, 1.85, 1.9]);
 
 function addStone(builder: Builder, x: number, z: number, radius: number): void {
   const {random} = builder;
@@ -35,36 +37,37 @@ function addShore(builder: Builder): void {
   builder.addSphere(BOULDER, {radius: 5, subdivision: 1, x: -0.6, y: 5.1, z: 0.6, roll: -6, scale: [1.12, 0.64, 0.88]});
 }
 
-/** She looks down over her left shoulder, with her hair gathered behind. */
+/** Her hair is gathered at the nape and falls down her back. */
 function addHead(builder: Builder): void {
-  builder.addSphere(PATINATED_BRONZE, {radius: 1.05, scale: [0.82, 1.05, 0.92]});
-  builder.addSphere(HAIR, {radius: 1.12, y: 0.18, z: -0.32, scale: [0.98, 0.96, 0.95]});
-  builder.mirrorX(() =>
-    builder.addTube(HAIR, {path: smoothCurve(listPoints([0.45, 0.3, -0.3], [0.7, -0.7, -0.5], [0.4, -1.8, -0.7], [0, -3.4, -0.6])), radii: [0.6, 0.6, 0.5, 0.2]}),
-  );
-  builder.addFeature(() => builder.addBeam(PATINATED_BRONZE, {from: [0, 0.2, 0.85], to: [0, -0.3, 1], thickness: 0.18}));
+  addSculptedHead(builder, PATINATED_BRONZE, {radius: 1.08, hairStyle: 'bun'});
+  builder.addTube(HAIR, {path: smoothCurve(listPoints([0, -0.2, -1.1], [-0.1, -1.3, -1.25], [0.1, -2.9, -1])), radii: [0.45, 0.42, 0.15]});
 }
 
-/** Her legs are folded to one side and end in fins that hang over the stone. */
-function addLegsAndFins(builder: Builder): void {
-  const leg = smoothCurve(listPoints([-0.4, 0.9, 0.2], [-0.5, 0.7, 1.8], [0.3, 0.3, 2.7], [2.1, 0, 2.2], [3.7, -0.5, 1.5]));
-  const fin = listPoints([0, 0.3], [1.1, 1], [2.9, 1.2], [1.6, -0.1], [2.3, -1.9], [0.8, -1.2], [0, -0.3]);
-  builder.addTube(PATINATED_BRONZE, {path: leg, radii: [1.25, 1.05, 0.8, 0.62, 0.3]});
-  builder.addTube(PATINATED_BRONZE, {path: leg, radii: [1.2, 1, 0.75, 0.6, 0.3], x: 0.7, y: 0.25, scale: [0.8, 1, 0.76]});
-  builder.addExtrusion(PATINATED_BRONZE, {outline: fin, depth: 0.3, x: 3.5, y: -0.4, z: 1.5, roll: -18});
+/** Her legs are folded to one side, and each ends in a ribbed fin that trails over the stone. */
+function addLeg(builder: Builder): void {
+  builder.addTube(PATINATED_BRONZE, {path: listPoints([0.1, 0.9, -0.1], [-0.3, 0.85, 1.5], [-0.6, 0.5, 3]), radii: [1.1, 0.98, 0.66]});
+  builder.addSphere(PATINATED_BRONZE, {radius: 0.68, x: -0.6, y: 0.5, z: 3});
+  builder.addTube(PATINATED_BRONZE, {path: smoothCurve(listPoints([-0.6, 0.45, 3], [1, 0.15, 2.6], [2.7, -0.15, 1.9])), radii: [0.62, 0.66, 0.45, 0.28]});
+  builder.repeatAround({count: 4, sweep: 44, x: 2.5, y: -0.1, z: 2, yaw: 96}, () =>
+    builder.addTube(HAIR, {path: smoothCurve(listPoints([0, 0, 0], [0, -0.3, 1], [0, -1.3, 1.8], [0, -1.7, 2.5]), 2), radii: [0.22, 0.3, 0.24, 0.05]}),
+  );
+}
+
+function addArm(builder: Builder, path: readonly Point3[]): void {
+  const [x, y, z] = path[path.length - 1];
+  builder.addTube(PATINATED_BRONZE, {path: smoothCurve(path), radii: [0.42, 0.52, 0.48, 0.42, 0.34, 0.35, 0.22]});
+  builder.addSphere(PATINATED_BRONZE, {radius: 0.34, x, y, z: z + 0.2, scale: [0.95, 0.5, 1.5]});
 }
 
 function addMermaid(builder: Builder): void {
-  const sections = TORSO_SECTIONS.map(([x, y, width, depth]) => liftPlan(movePolygon(createEllipse(width, depth, 12), x, y * 0.07), y));
-  const arms = [listPoints([-2.3, 4.9, 0.4], [-2.7, 2.3, 0.3], [-2.5, -0.5, 0.9]), listPoints([0.3, 4.9, 0.4], [1.3, 2.8, 0.9], [-0.3, 1.7, 2.1])];
+  const sections = TORSO_SECTIONS.map(([x, y, width, depth]) => liftPlan(movePolygon(createEllipse(width, depth, 14), x, y * 0.07), y));
   builder.addSkin(PATINATED_BRONZE, {sections, creaseAngle: 80});
-  builder.place({x: -0.65, y: 7.2, z: 0.7, yaw: 55, pitch: 10}, () => addHead(builder));
-  for (const arm of arms) {
-    const [x, y, z] = arm[0];
-    builder.addSphere(PATINATED_BRONZE, {radius: 0.54, x, y, z});
-    builder.addTube(PATINATED_BRONZE, {path: smoothCurve(arm), radii: [0.5, 0.38, 0.27]});
-  }
-  addLegsAndFins(builder);
+  builder.place({x: -0.88, y: 3.95, z: 0.85}, () => builder.mirrorX(() => builder.addSphere(PATINATED_BRONZE, {radius: 0.52, x: 0.5})));
+  builder.place({x: -0.7, y: 7.1, z: 0.65, yaw: 52, pitch: -8}, () => addHead(builder));
+  addArm(builder, SUPPORTING_ARM);
+  addArm(builder, RESTING_ARM);
+  builder.place({x: -0.6}, () => addLeg(builder));
+  builder.place({x: 0.4, y: 0.3, yaw: 22, scale: 0.86}, () => addLeg(builder));
 }
 
 export const littleMermaid: Landmark = {

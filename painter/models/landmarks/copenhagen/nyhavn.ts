@@ -1,7 +1,8 @@
-import {type Builder, type Color, createRectangle, insetPolygon, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createRectangle, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
 import {addBoatLantern, addHull} from '@veduta/painter/models/life/boatParts';
 import {
   addAwning,
+  addBasin,
   addChimney,
   addGableRoof,
   addRange,
@@ -68,9 +69,7 @@ function addSchooner(builder: Builder, color: Color): void {
 }
 
 function addCanal(builder: Builder): void {
-  const plan = createRectangle(ROW_LENGTH + 1, 7.4);
-  builder.addPrism(GRANITE, {plan, holes: [insetPolygon(plan, 0.4)], height: WATER_HEIGHT + 0.2});
-  builder.addPrism({...POOL_WATER, color: 0x3ca8c8}, {plan: insetPolygon(plan, 0.4), height: WATER_HEIGHT});
+  addBasin(builder, GRANITE, {plan: createRectangle(ROW_LENGTH + 1, 7.4), height: WATER_HEIGHT + 0.2, water: {...POOL_WATER, color: 0x3ca8c8}});
   builder.repeatAlong({length: ROW_LENGTH - 2, count: 2, x: -0.6, y: WATER_HEIGHT}, ({index}) => addSchooner(builder, index === 0 ? 0x28344c : 0xa8382c));
 }
 

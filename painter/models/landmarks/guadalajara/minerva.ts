@@ -1,7 +1,7 @@
 import {type Builder, createArc, createCircle, createEllipse, createParabola, type Landmark, liftOutline, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addFigure, addPedestal, LAWN, LIMESTONE, PALE_STONE, POOL_WATER} from '@veduta/painter/models/parts';
+import {addBasin, addFigure, addPedestal, LAWN, LIMESTONE, PALE_STONE} from '@veduta/painter/models/parts';
 
-const PATINA: Surface = {color: 0x5c8a78, material: 'metal'};
+const PATINA: Surface = {color: 0x78a890, material: 'metal'};
 const BLUE_AGAVE: Surface = {color: 0x78b0b0, material: 'foliage'};
 const SPRAY: Surface = {color: 0xe4f6ff, material: 'neon', emission: 0.6};
 
@@ -24,7 +24,7 @@ function addShield(builder: Builder): void {
 }
 
 function addHelmet(builder: Builder): void {
-  builder.addSphere(PATINA, {radius: 0.76, y: 0.35, z: -0.1, scale: [0.95, 0.8, 1.1]});
+  builder.addSphere(PATINA, {radius: 0.72, y: 0.46, z: -0.2, pitch: -20, scale: [0.95, 0.7, 1.05]});
   builder.addExtrusion(shadeSurface(PATINA, 1.2), {outline: createArc({radius: 1.3, startAngle: -30, endAngle: 140}), depth: 0.3, y: 0.5, yaw: 90});
 }
 
@@ -32,13 +32,11 @@ function addAgave(builder: Builder): void {
   builder.repeatAround({count: 7}, index => builder.addCylinder(BLUE_AGAVE, {radius: 0.26, topRadius: 0, height: 2, sides: 3, pitch: index % 2 === 0 ? 48 : 18}));
 }
 
-function addBasin(builder: Builder): void {
+function addRoundabout(builder: Builder): void {
   const rim = createCircle(BASIN_RADIUS + 0.6, 32);
-  const water = createCircle(BASIN_RADIUS, 32);
   const jet = createParabola({from: [0, 0.7, 8.8], to: [0, 0.7, 5], rise: 3.4, pointCount: 8});
   builder.addPrism(LAWN, {plan: createCircle(LAWN_RADIUS, 32), holes: [rim], height: 0.4});
-  builder.addPrism(PALE_STONE, {plan: rim, holes: [water], height: 1.1});
-  builder.addPrism(POOL_WATER, {plan: water, height: 0.8});
+  addBasin(builder, PALE_STONE, {plan: rim, height: 1, rimWidth: 0.6});
   builder.addFeature(() => {
     builder.repeatAround({count: 18, radius: 11.2, y: 0.4}, () => addAgave(builder));
     builder.repeatAround({count: 18}, () => builder.addTube(SPRAY, {path: jet, radii: [0.1, 0.22]}));
@@ -53,7 +51,7 @@ export const minerva: Landmark = {
   maxHiddenFraction: 0.08,
   yaws: [0],
   build(builder) {
-    addBasin(builder);
+    addRoundabout(builder);
     addPedestal(builder, LIMESTONE, {width: 13, depth: 2.6, height: 3.8});
     addPedestal(builder, LIMESTONE, {width: 4.8, height: PEDESTAL_HEIGHT});
     addFigure(builder, PATINA, {

@@ -13,6 +13,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {
   addBand,
+  addBasin,
   addBlock,
   addDrum,
   addGableRoof,
@@ -82,8 +83,7 @@ function addWaterCastle(builder: Builder): void {
 function addCanal(builder: Builder): void {
   const plan = createRectangle(WAREHOUSE.width + 2, CANAL.width);
   const footbridge = {length: CANAL.width + 2, deck: {height: 1.5, width: 2.6}};
-  builder.addPrism({...POOL_WATER, color: 0x3c9cb0}, {plan, height: 0.3});
-  builder.addPrism(GRANITE, {plan: insetPolygon(plan, -0.5), holes: [plan], height: 0.6});
+  addBasin(builder, GRANITE, {plan: insetPolygon(plan, -0.5), height: 0.55, rimWidth: 0.5, water: {...POOL_WATER, color: 0x3c9cb0}});
   builder.place({x: 8.2, z: 0.8, yaw: 90}, () => {
     builder.addBox(GRANITE, {width: footbridge.length, height: 0.35, depth: footbridge.deck.width, y: 1.15});
     addHungCurves(builder, LOADING_DOOR, {from: [-4, 1.4], to: [4, 1.4], rise: 2.4, deck: footbridge.deck, thickness: 0.45});

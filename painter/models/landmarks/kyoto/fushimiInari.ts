@@ -21,23 +21,23 @@ const EMBANKMENT: Surface = {color: 0x4c8848, material: 'grass'};
 const COVER: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 90, treeDensity: 0};
 
 const HILL = {width: 32, depth: 28, height: 8, z: -3};
-const TRAIL = smoothCurve(listPoints([-6, 12], [-3, 8.6], [2, 7.6], [7, 6], [9.4, 1.6], [8, -3], [3.6, -4.6], [-1, -4]), 4);
+const TRAIL = smoothCurve(listPoints([7, 17], [6, 12], [5, 7], [5, 2], [4.6, -3], [3, -7.4]), 3);
 const CEDARS = listPoints([-13, 1], [-11.5, -5], [-8.5, -9.5], [-3, -11], [2, -10.5], [6.5, -9.5], [11, -7], [14, -2.5]);
-const BAMBOOS = listPoints([-9.5, 4], [-4.6, 3], [-0.5, 2], [3.4, 1]);
+const BAMBOOS = listPoints([-9.5, 4], [-5.6, 3], [-2, 2]);
 
 function getHillHeight(x: number, z: number): number {
   return HILL.height * smoothStep(1, 0.5, Math.hypot((2 * x) / HILL.width, (2 * z) / HILL.depth)) * smoothStep(18, -6, z);
 }
 
-/** The Senbon Torii: gates so close together that they roof the trail. */
+/** The Senbon Torii: a file of gates that climbs the hill. */
 function addGateTunnel(builder: Builder): void {
   TRAIL.slice(1).forEach(([x, z], index) => {
     const [previousX, previousZ] = TRAIL[index];
     const y = getHillHeight(x, z) + 0.4;
     builder.place({x, z, yaw: toDegrees(Math.atan2(x - previousX, z - previousZ))}, () => {
-      builder.addCylinder(EMBANKMENT, {radius: 2.4 + y * 0.6, topRadius: 2.4, height: y - 0.3, sides: 7});
-      builder.addBox(GRANITE, {width: 3.8, height: 0.3, depth: 1.4, y: y - 0.3});
-      addTorii(builder, {height: 8, cap: shadeSurface(SHRINE_VERMILION, index % 2 === 0 ? 1.08 : 0.94), y, scale: 0.6});
+      builder.addCylinder(EMBANKMENT, {radius: 2.9 + y * 0.4, topRadius: 2.9, height: y - 0.3, sides: 7});
+      builder.addBox(GRANITE, {width: 5.2, height: 0.3, depth: 1.9, y: y - 0.3});
+      addTorii(builder, {height: 8, y, scale: [0.8, 0.8, 0.6]});
       if (index % 3 === 0) builder.addLight({radius: 7, y: y + 2});
     });
   });
@@ -77,11 +77,11 @@ export const fushimiInari: Landmark = {
       for (const [x, z] of CEDARS) addTree(builder, {species: 'conifer', radius: builder.random.nextBetween(2.4, 3.2), x, y: getHillHeight(x, z) - 0.5, z});
       for (const [x, z] of BAMBOOS) addTree(builder, {species: 'bamboo', radius: 1.5, x, y: getHillHeight(x, z) - 0.5, z});
     });
-    builder.place({x: -7, z: 11}, () => {
-      addTorii(builder, {height: 8, scale: 2.1});
-      builder.mirrorX(() => builder.place({x: 9, z: 1.5, yaw: -50, scale: 1.15}, () => addFox(builder)));
+    builder.place({x: -9, z: 11}, () => {
+      addTorii(builder, {height: 8, scale: 1.8});
+      builder.mirrorX(() => builder.place({x: 7.6, z: 1.5, yaw: -50, scale: 1.15}, () => addFox(builder)));
       builder.addLight({radius: 14, y: 3, z: 4});
     });
-    for (const x of [7, 11]) addStoneLantern(builder, {x, z: 11, scale: 1.2});
+    for (const x of [2.4, 11]) addStoneLantern(builder, {x, z: 14, scale: 1.2});
   },
 };

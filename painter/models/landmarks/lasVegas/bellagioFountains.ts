@@ -1,18 +1,7 @@
-import {
-  type Builder,
-  type Color,
-  createEllipse,
-  createRectangle,
-  getCosine,
-  insetPolygon,
-  type Landmark,
-  listPoints,
-  type Pose,
-  scalePolygon,
-  type Surface,
-} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createEllipse, createRectangle, getCosine, type Landmark, listPoints, type Pose, scalePolygon, type Surface} from '@veduta/painter/models/kit';
 import {
   addBand,
+  addBasin,
   addBlock,
   addCupola,
   addDome,
@@ -72,10 +61,7 @@ function addJet(builder: Builder, options: Pose & {height: number}): void {
 
 /** A long arc of fanning jets, and a ring of tall ones in the middle. */
 function addLake(builder: Builder): void {
-  const shore = createEllipse(LAKE.width, LAKE.depth);
-  const water = insetPolygon(shore, 0.5);
-  builder.addPrism(PALE_STONE, {plan: shore, holes: [water], height: 0.8});
-  builder.addPrism({...POOL_WATER, color: 0x30a8c4}, {plan: water, height: 0.5});
+  addBasin(builder, PALE_STONE, {plan: createEllipse(LAKE.width, LAKE.depth), height: 0.7, rimWidth: 0.5, water: {...POOL_WATER, color: 0x30a8c4}});
   builder.repeatAlong({length: 27, count: 18}, ({x}) => addJet(builder, {height: 5.2 - 2 * getCosine(x * 20), y: 0.5, z: 4 - x * x * 0.026, roll: -x * 1.2}));
   builder.repeatAround({count: 8, radius: 2, z: -1}, () => addJet(builder, {height: 10, y: 0.5, pitch: 9}));
   addJet(builder, {height: 15, y: 0.5, z: -1});

@@ -1,8 +1,8 @@
 import {type Builder, createArch, createRectangle, type Landmark, liftPlan, listPoints, scalePolygon, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addGlassTower, addObelisk, addPedestal, addPortal, DARK_IRON, GOLD, LIT_GLASS} from '@veduta/painter/models/parts';
+import {addGlassTower, addObelisk, addPedestal, addPortal, addSculptedHead, GOLD, LIT_GLASS} from '@veduta/painter/models/parts';
 
-const BLACK_GLASS: Surface = {color: 0x14161e, material: 'curtainWall'};
-const GLAZING_BARS: Surface = {color: 0x242836, material: 'gloss', floodlight: 0x404060};
+const BLACK_GLASS: Surface = {color: 0x283044, material: 'curtainWall'};
+const GLAZING_BARS: Surface = {color: 0x3c465c, material: 'gloss', floodlight: 0x404060};
 const EDGE_LIGHT: Surface = {color: 0xd8e4ff, material: 'neon', emission: 0.9};
 const SANDSTONE: Surface = {color: 0xe8bc80, material: 'stone'};
 const LAPIS: Surface = {color: 0x3468b8, material: 'gloss'};
@@ -25,12 +25,10 @@ function addGlassPyramid(builder: Builder): void {
 
 function addSphinxHead(builder: Builder): void {
   builder.addSkin(row => (row % 2 === 0 ? GOLD : LAPIS), {sections: HEADDRESS.map(([y, width, depth]) => liftPlan(createRectangle(width, depth, 0.6), y))});
-  builder.addSphere(SANDSTONE, {radius: 1.45, y: 7, z: 1.2, scale: [1, 1.2, 1]});
+  addSculptedHead(builder, SANDSTONE, {radius: 1.95, y: 7, z: 1.2, pitch: -8});
   builder.addFeature(() => {
-    builder.addBeam(SANDSTONE, {from: [0, 7.4, 2.5], to: [0, 6.7, 2.7], thickness: 0.4});
     builder.addBox(LAPIS, {width: 0.55, height: 1.4, depth: 0.55, y: 4.2, z: 2});
     builder.mirrorX(() => [LAPIS, GOLD, LAPIS, GOLD].forEach((stripe, index) => builder.addBox(stripe, {width: 1.1, height: 0.5, depth: 1, x: 1.4, y: 3.2 + index * 0.5, z: 1.3})));
-    builder.mirrorX(() => builder.addBox(DARK_IRON, {width: 0.55, height: 0.2, depth: 0.3, x: 0.6, y: 7.3, z: 2.4}));
   });
 }
 

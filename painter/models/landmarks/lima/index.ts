@@ -1,3 +1,3 @@
 export {cathedral} from '@veduta/painter/models/landmarks/lima/cathedral';
-export {huacaPucllana} from '@veduta/painter/models/landmarks/lima/huacaPucllana';
 export {laMarinaLighthouse} from '@veduta/painter/models/landmarks/lima/laMarinaLighthouse';
+export {municipalPalace} from '@veduta/painter/models/landmarks/lima/municipalPalace';

@@ -1,5 +1,5 @@
-import {type Builder, createParabola, createRectangle, type Deck, type Landmark, liftOutline, listPoints, type Point2, type Surface} from '@veduta/painter/models/kit';
-import {addArcade, addDeck, addFigure, addHungCurves, addPedestal, addPier, addTrussSpan, CONCRETE, LAMP_GLASS} from '@veduta/painter/models/parts';
+import {type Builder, createRectangle, type Deck, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
+import {addArcade, addDeck, addFigure, addHungCurves, addPedestal, addPier, addTrussSpan, CONCRETE} from '@veduta/painter/models/parts';
 
 const RED_STEEL: Surface = {color: 0xcc4430, material: 'metal'};
 const STATUE_CONCRETE: Surface = {...CONCRETE, color: 0xece8de, floodlight: 0xe8f0ff};
@@ -26,14 +26,6 @@ function addTower(builder: Builder, deck: Deck): void {
   builder.mirrorX(() => builder.addLight({radius: 15, intensity: 2.4, x: 4, y: deck.height + 3}));
 }
 
-/** The main cables, each with its string of lamps. */
-function addLitCables(builder: Builder, options: {from: Point2; to: Point2; rise: number; deck: Deck}): void {
-  const [from, to] = liftOutline([options.from, options.to], options.deck.width / 2);
-  const lamps = createParabola({from, to, rise: options.rise, pointCount: Math.round((to[0] - from[0]) / 2)});
-  addHungCurves(builder, RED_STEEL, {...options, thickness: 0.42});
-  builder.addFeature(() => builder.mirrorZ(() => lamps.forEach(([x, y, z]) => builder.addSphere(LAMP_GLASS, {radius: 0.17, x, y: y + 0.35, z}))));
-}
-
 /** Cristo Rei overlooks the bridge from the south bank. */
 function addCristoRei(builder: Builder): void {
   const plan = createRectangle(3.6, 3.6);
@@ -50,12 +42,13 @@ export const april25Bridge: Landmark = {
   build(builder, span) {
     const {length, deck} = span;
     const towerX = length * TOWER_POSITION;
+    const cable = {deck, thickness: 0.42, hasLamps: true};
     addDeck(builder, RED_STEEL, span);
     addTrussSpan(builder, RED_STEEL, {...span, getHeight: () => -TRUSS_DEPTH, thickness: 0.34});
-    addLitCables(builder, {from: [-towerX, TOWER_HEIGHT], to: [towerX, TOWER_HEIGHT], rise: deck.height + 3 - TOWER_HEIGHT, deck});
+    addHungCurves(builder, RED_STEEL, {...cable, from: [-towerX, TOWER_HEIGHT], to: [towerX, TOWER_HEIGHT], rise: deck.height + 3 - TOWER_HEIGHT});
     builder.mirrorX(() => {
       builder.place({x: towerX}, () => addTower(builder, deck));
-      addLitCables(builder, {from: [towerX, TOWER_HEIGHT], to: [length / 2 + 1, deck.height + 0.6], rise: -3, deck});
+      addHungCurves(builder, RED_STEEL, {...cable, from: [towerX, TOWER_HEIGHT], to: [length / 2 + 1, deck.height + 0.6], rise: -3});
       builder.mirrorZ(() => builder.addBox(CONCRETE, {width: 2.4, height: deck.height + 1.4, depth: 1.1, x: length / 2 + 1.2, z: deck.width / 2 + 0.5}));
     });
     builder.place({x: -length / 2 - 2.6, z: -6.4}, () => addCristoRei(builder));

@@ -1,5 +1,6 @@
 import {type Builder, createRectangle, insetPolygon, type Landmark, type Surface} from '@veduta/painter/models/kit';
-import {addGlassTower, GRANITE, STEEL} from '@veduta/painter/models/parts';
+import {getProp} from '@veduta/painter/models/life/registry';
+import {addArcade, addGlassTower, addUplights, GRANITE, RED_BRICK, STEEL} from '@veduta/painter/models/parts';
 
 const HOTEL_GLASS: Surface = {color: 0x86b8cc, material: 'curtainWall'};
 const APARTMENT_GLASS: Surface = {color: 0x5e92b0, material: 'curtainWall'};
@@ -9,11 +10,12 @@ const BLADE: Surface = {color: 0xc4e0ea, material: 'gloss', floodlight: 0x9cc8ff
 
 const WIDTH = 15;
 const HOTEL = {depth: 6, height: 27};
-const APARTMENTS = {depth: 8.8, height: 29};
+const APARTMENTS = {depth: 9.6, height: 29};
 /** The apartments overhang the hotel on one side only. */
 const CANTILEVER = APARTMENTS.depth - HOTEL.depth;
 const SKY_BAR_HEIGHT = 1.8;
 const BLADE_HEIGHT = 6;
+const VIADUCT = {length: 24, height: 7, depth: 3.8};
 
 function addApartments(builder: Builder): void {
   const plan = createRectangle(WIDTH, APARTMENTS.depth);
@@ -37,17 +39,26 @@ function addBlade(builder: Builder): void {
   builder.mirrorX(() => builder.addBeacon({x: WIDTH / 2, y: BLADE_HEIGHT + 0.4}));
 }
 
+/** The brick railway arches of Castlefield, which carry the trams past the tower. */
+function addViaduct(builder: Builder): void {
+  const {length, height, depth} = VIADUCT;
+  addArcade(builder, RED_BRICK, {length, height, depth, count: 5});
+  builder.addBox(GRANITE, {width: length + 0.3, height: 0.4, depth: depth + 0.4, y: height});
+  builder.place({y: height + 0.4, scale: 1.6}, () => getProp('yellowTram').build(builder));
+  addUplights(builder, {plan: createRectangle(length, depth)});
+}
+
 export const beethamTower: Landmark = {
   site: 'ground',
   floodlight: 0x485870,
   yaws: [0],
   build(builder) {
     // The narrow side faces the front, where the overhang shows in profile.
-    builder.place({yaw: -90, x: 3}, () => {
+    builder.place({yaw: -90, x: 1.5, z: -2.5}, () => {
       addGlassTower(builder, HOTEL_GLASS, {plan: createRectangle(WIDTH, HOTEL.depth), height: HOTEL.height, storeyHeight: 1.4, spacing: 1.25, mullions: PALE_PANEL});
       builder.place({y: HOTEL.height, z: CANTILEVER / 2}, () => addApartments(builder));
       builder.place({y: HOTEL.height + SKY_BAR_HEIGHT + APARTMENTS.height, z: 0.2 - HOTEL.depth / 2}, () => addBlade(builder));
-      addGlassTower(builder, HOTEL_GLASS, {plan: createRectangle(WIDTH, 8), height: 5.4, spandrels: PALE_PANEL, litFraction: 0.9, z: 7});
     });
+    builder.place({z: 8}, () => addViaduct(builder));
   },
 };

@@ -1,8 +1,9 @@
-import {type Builder, createRectangle, insetPolygon, type Landmark, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createRectangle, type Landmark, type Surface} from '@veduta/painter/models/kit';
 import {addTree} from '@veduta/painter/models/nature/trees';
 import {
   addArcade,
   addBalustrade,
+  addBasin,
   addBlock,
   addCrenellations,
   addFinial,
@@ -21,7 +22,7 @@ const BASIN_WATER: Surface = {color: 0x4ca8a8, material: 'pool'};
 
 const PAVILION = {width: 11, depth: 8, height: 12};
 const PAVILION_Z = -8.5;
-const BASIN = createRectangle(22, 14);
+const BASIN = createRectangle(24.2, 16.2);
 
 function addBalconyPorch(builder: Builder): void {
   builder.addPanel(LIT_GLASS, {width: 9, height: 4.4});
@@ -56,8 +57,7 @@ export const menara: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.addPrism(PALE_BRICK, {plan: insetPolygon(BASIN, -1.1), holes: [BASIN], height: 1.1, z: 5.4});
-    builder.addPrism(BASIN_WATER, {plan: BASIN, height: 0.8, z: 5.4});
+    addBasin(builder, PALE_BRICK, {plan: BASIN, height: 1.1, rimWidth: 1.1, water: BASIN_WATER, z: 5.4});
     builder.place({z: PAVILION_Z}, () => addPavilion(builder));
     builder.mirrorX(() => addGarden(builder));
   },

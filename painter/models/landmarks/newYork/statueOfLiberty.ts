@@ -60,15 +60,6 @@ function addCrown(builder: Builder): void {
   });
 }
 
-function addFacialFeatures(builder: Builder): void {
-  const recess = shadeSurface(PATINA, 0.66);
-  builder.mirrorX(() => {
-    builder.addSphere(recess, {radius: 0.11, x: 0.22, y: 0.05, z: 0.53, scale: [1.1, 0.5, 0.6]});
-    builder.addTube(shadeSurface(PATINA, 0.88), {path: listPoints([0.48, 0.2, 0.15], [0.55, -0.3, 0], [0.45, -0.9, 0]), radii: [0.18, 0.16, 0.1]});
-  });
-  builder.addSphere(recess, {radius: 0.14, y: -0.34, z: 0.5, scale: [1, 0.3, 0.5]});
-}
-
 /** The mantle falls in folds from the left shoulder across the body. */
 function addMantleFolds(builder: Builder): void {
   for (const drop of [0, 0.8, 1.6, 2.4]) {
@@ -86,10 +77,7 @@ function addStatue(builder: Builder): void {
     leftArm: {joint: [1.55, 1.4, -0.1], end: [1.55, 1, 0.9]},
     addToRightHand: () => addTorch(builder),
     addToLeftHand: () => builder.addBox(shadeSurface(PATINA, 1.1), {width: 1.15, height: 2, depth: 0.24, yaw: 35, roll: -14}),
-    addToHead: () => {
-      addCrown(builder);
-      builder.addTrim(() => addFacialFeatures(builder));
-    },
+    addToHead: () => addCrown(builder),
   });
   builder.addFeature(() => builder.place({scale: FIGURE_HEIGHT / 10}, () => addMantleFolds(builder)));
 }

@@ -12,7 +12,7 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addBalustrade, PALE_STONE} from '@veduta/painter/models/parts';
+import {addBalustrade, addSculptedHead, PALE_STONE} from '@veduta/painter/models/parts';
 
 const SOAPSTONE: Surface = {color: 0xe8eadc, material: 'plaster'};
 const SHADED_SOAPSTONE = shadeSurface(SOAPSTONE, 0.88);
@@ -44,16 +44,6 @@ function addOutstretchedArm(builder: Builder): void {
   builder.addSphere(SOAPSTONE, {radius: 1, x: WRIST_X + 0.7, y: SHOULDER_HEIGHT + 0.05, scale: [1.1, 0.52, 0.28]});
 }
 
-function addHead(builder: Builder): void {
-  builder.addSphere(SOAPSTONE, {radius: 1.4, scale: [0.76, 1, 0.85]});
-  builder.addSphere(SHADED_SOAPSTONE, {radius: 1.7, y: -0.2, z: -0.45, scale: [0.8, 1.02, 0.68]});
-  builder.addFeature(() => builder.addSphere(SHADED_SOAPSTONE, {radius: 0.62, y: -1.05, z: 0.55}));
-  builder.addTrim(() => {
-    builder.addBeam(SOAPSTONE, {from: [0, 0.35, 1.08], to: [0, -0.35, 1.26], thickness: 0.26});
-    builder.mirrorX(() => builder.addSphere(shadeSurface(SOAPSTONE, 0.7), {radius: 0.2, x: 0.42, y: 0.2, z: 0.98, scale: [1.2, 0.55, 0.8]}));
-  });
-}
-
 export const christTheRedeemer: Landmark = {
   site: 'hilltop',
   hill: {height: 33, radius: 19, summitRadius: 4.2, cover: 'forest'},
@@ -68,7 +58,7 @@ export const christTheRedeemer: Landmark = {
     builder.place({y: TERRACE_HEIGHT + PEDESTAL_HEIGHT, yaw: 20, scale: 1.2}, () => {
       addRobe(builder);
       builder.mirrorX(() => addOutstretchedArm(builder));
-      builder.place({y: 19.7, z: 0.25, pitch: 6}, () => addHead(builder));
+      addSculptedHead(builder, SOAPSTONE, {radius: 1.5, hairStyle: 'long', hasBeard: true, y: 19.8, z: 0.25, pitch: -4});
       builder.addLight({radius: 22, color: 0xe8f0ff, intensity: 3, y: 5, z: 8});
     });
   },

@@ -11,7 +11,21 @@ import {
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addAnimal, addBlock, addColumn, addFigure, addFinial, addRailing, addRange, addRelief, addStatuette, addWindow, MARBLE, TERRACOTTA} from '@veduta/painter/models/parts';
+import {
+  addAnimal,
+  addBasin,
+  addBlock,
+  addColumn,
+  addFigure,
+  addFinial,
+  addRailing,
+  addRange,
+  addRelief,
+  addStatuette,
+  addWindow,
+  MARBLE,
+  TERRACOTTA,
+} from '@veduta/painter/models/parts';
 
 const TRAVERTINE: Surface = {color: 0xf4ead4, material: 'stone'};
 const NICHE = shadeSurface(TRAVERTINE, 0.62);
@@ -119,7 +133,6 @@ export const treviFountain: Landmark = {
       addTriumphalArch(builder);
       addReef(builder);
     });
-    builder.addPrism(TRAVERTINE, {plan: insetPolygon(basin, -0.7), holes: [basin], height: 0.9});
-    builder.addPrism(BASIN_WATER, {plan: basin, height: 0.6});
+    addBasin(builder, TRAVERTINE, {plan: insetPolygon(basin, -0.7), height: 0.8, rimWidth: 0.7, water: BASIN_WATER});
   },
 };

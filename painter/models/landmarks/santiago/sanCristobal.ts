@@ -4,7 +4,6 @@ import {
   type Builder,
   type Color,
   createCircle,
-  createParabola,
   createRectangle,
   GROUND_COVERS,
   type GroundCover,
@@ -16,12 +15,12 @@ import {
 import {
   addBalustrade,
   addBlock,
+  addCableway,
   addDome,
   addDrum,
   addFigure,
   addHipRoof,
   addPodium,
-  DARK_IRON,
   LAMP_GLASS,
   type Limb,
   LIMESTONE,
@@ -73,23 +72,13 @@ function addStation(builder: Builder, [x, y, z]: Point3): void {
   addHipRoof(builder, TERRACOTTA, {width: 3, depth: 3, height: 1.2, x, y: y + 0.4, z});
 }
 
-function addCableway(builder: Builder): void {
-  for (const station of [LOWER_STATION, UPPER_STATION]) addStation(builder, station);
-  const path = createParabola({from: LOWER_STATION, to: UPPER_STATION, rise: 1, pointCount: CABIN_COLORS.length + 2});
-  builder.addWire(DARK_IRON, {path, thickness: 0.12, z: 1.4});
-  CABIN_COLORS.forEach((color, index) => {
-    const [x, y, z] = path[index + 1];
-    const profile = listPoints([0.6, -2.2], [1, -1.6], [1, -1], [0.6, -0.5], [0.05, -0.4], [0.05, 0]);
-    builder.addLathe(row => (row === 1 ? LIT_GLASS : {color, material: 'gloss'}), {profile, sides: 8, x, y, z: z + 1.4});
-  });
-}
-
 function addSanctuary(builder: Builder): void {
   const terrace = createCircle(TERRACE_RADIUS, 12);
   addPodium(builder, LIMESTONE, {plan: terrace, height: 2, stepCount: 3, y: -1.6});
   addBalustrade(builder, PALE_STONE, {plan: terrace, y: 0.4});
   addVirgin(builder);
-  addCableway(builder);
+  for (const station of [LOWER_STATION, UPPER_STATION]) addStation(builder, station);
+  addCableway(builder, {from: LOWER_STATION, to: UPPER_STATION, cabinColors: CABIN_COLORS, y: 0.6, z: 1.4});
 }
 
 export const sanCristobal: Landmark = {

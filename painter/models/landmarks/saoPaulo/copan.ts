@@ -1,11 +1,11 @@
 import {type Builder, getSine, type Landmark, liftPlan, movePolygon, type Point2, sampleRange, shadeSurface, type Surface, type SurfacePattern} from '@veduta/painter/models/kit';
 import {addBlock, addGlassTower, CONCRETE, GRANITE, LIT_GLASS} from '@veduta/painter/models/parts';
 
-const SUNSHADE: Surface = {color: 0xece6d8, material: 'concrete'};
+const SUNSHADE: Surface = {color: 0xfcf4e2, material: 'concrete'};
 const APARTMENT_GLASS: Surface = {color: 0x586470, material: 'curtainWall'};
 
-const SLAB = {length: 31, depth: 4.6, height: 33, y: 4};
-const WAVE_AMPLITUDE = 3.6;
+const SLAB = {length: 37, depth: 4.6, height: 31, y: 4};
+const WAVE_AMPLITUDE = 4.6;
 const SUNSHADE_THICKNESS = 0.56;
 const SUNSHADE_COUNT = 26;
 /** The two service floors, where a missing sunshade leaves a dark line. */

@@ -3,7 +3,6 @@ import {
   createCircle,
   createParabola,
   createRoundedRectangle,
-  insetPolygon,
   type Landmark,
   liftPlan,
   listPoints,
@@ -12,7 +11,7 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {DARK_OPENING, GRANITE, PALE_STONE, POOL_WATER} from '@veduta/painter/models/parts';
+import {addBasin, DARK_OPENING, GRANITE, PALE_STONE} from '@veduta/painter/models/parts';
 
 const WHITE_CEMENT: Surface = {color: 0xfaf8f0, material: 'stone'};
 const MANE = shadeSurface(WHITE_CEMENT, 0.94);
@@ -91,9 +90,7 @@ export const merlion: Landmark = {
   maxHiddenFraction: 0.08,
   yaws: [0],
   build(builder) {
-    const basin = createRoundedRectangle(23, 27, 8);
-    builder.addPrism(PALE_STONE, {plan: insetPolygon(basin, -0.7), holes: [basin], height: 0.7});
-    builder.addPrism(POOL_WATER, {plan: basin, height: 0.45});
+    addBasin(builder, PALE_STONE, {plan: createRoundedRectangle(24.4, 28.4, 8.7), height: 0.65, rimWidth: 0.7});
     builder.place({x: 3.4, z: -5.4, yaw: STATUE_YAW}, () => {
       addWaves(builder);
       addJet(builder);

@@ -1,5 +1,5 @@
-import {type Builder, createParabola, type Deck, interpolate, type Landmark, liftOutline, type Point2, type Point3, type Span, type Surface} from '@veduta/painter/models/kit';
-import {addAnimal, addDeck, addHungCurves, addPedestal, addPier, addTrussSpan, CONCRETE, LAMP_GLASS, PALE_STONE} from '@veduta/painter/models/parts';
+import {type Builder, type Deck, interpolate, type Landmark, type Point3, type Span, type Surface} from '@veduta/painter/models/kit';
+import {addAnimal, addDeck, addHungCurves, addPedestal, addPier, addTrussSpan, CONCRETE, PALE_STONE} from '@veduta/painter/models/parts';
 
 const GREEN_STEEL: Surface = {color: 0x48b484, material: 'metal'};
 
@@ -8,7 +8,6 @@ const TOWER_HEIGHT = 26;
 const TOWER_POSITION = 0.29;
 /** The struts above the roadway, with a cross between each pair. */
 const STRUT_HEIGHTS = [9, 15, 20.4, TOWER_HEIGHT - 1];
-const LAMP_SPACING = 2.4;
 
 function addTower(builder: Builder, deck: Deck): void {
   const getLegPoint = (y: number, side = 1): Point3 => [0, y, side * (deck.width / 2 + interpolate(1.2, 0, y / TOWER_HEIGHT))];
@@ -20,14 +19,6 @@ function addTower(builder: Builder, deck: Deck): void {
     STRUT_HEIGHTS.slice(1).forEach((y, index) => builder.addBeam(GREEN_STEEL, {from: getLegPoint(STRUT_HEIGHTS[index]), to: getLegPoint(y, -1), thickness: 0.42}));
     builder.addBeacon({y: TOWER_HEIGHT + 0.7, z: deck.width / 2});
   });
-}
-
-/** A main cable with its string of lamps. */
-function addLitCable(builder: Builder, deck: Deck, from: Point2, to: Point2, rise: number): void {
-  const [start, end] = liftOutline([from, to], deck.width / 2);
-  const lamps = createParabola({from: start, to: end, rise, pointCount: Math.round((to[0] - from[0]) / LAMP_SPACING) + 3});
-  addHungCurves(builder, GREEN_STEEL, {deck, from, to, rise, thickness: 0.42});
-  builder.addFeature(() => builder.mirrorZ(() => lamps.slice(1, -1).forEach(([x, y, z]) => builder.addSphere(LAMP_GLASS, {radius: 0.26, x, y: y + 0.4, z}))));
 }
 
 /** The pair of concrete lions at the Stanley Park end. */
@@ -48,12 +39,13 @@ export const lionsGateBridge: Landmark = {
   build(builder, span) {
     const {length, deck} = span;
     const towerX = length * TOWER_POSITION;
+    const cable = {deck, thickness: 0.42, hasLamps: true};
     addDeck(builder, GREEN_STEEL, span);
     addTrussSpan(builder, GREEN_STEEL, {...span, getHeight: () => -1.2, thickness: 0.26});
-    addLitCable(builder, deck, [-towerX, TOWER_HEIGHT], [towerX, TOWER_HEIGHT], deck.height + 3 - TOWER_HEIGHT);
+    addHungCurves(builder, GREEN_STEEL, {...cable, from: [-towerX, TOWER_HEIGHT], to: [towerX, TOWER_HEIGHT], rise: deck.height + 3 - TOWER_HEIGHT});
     builder.mirrorX(() => {
       builder.place({x: towerX}, () => addTower(builder, deck));
-      addLitCable(builder, deck, [towerX, TOWER_HEIGHT], [length / 2, deck.height], -2.4);
+      addHungCurves(builder, GREEN_STEEL, {...cable, from: [towerX, TOWER_HEIGHT], to: [length / 2, deck.height], rise: -2.4});
     });
     addLions(builder, span);
   },

@@ -13,7 +13,7 @@ import {
   type Surface,
   toDegrees,
 } from '@veduta/painter/models/kit';
-import {addPedestal, GRANITE, LIMESTONE, POOL_WATER} from '@veduta/painter/models/parts';
+import {addBasin, addPedestal, addSculptedHead, GRANITE, LIMESTONE} from '@veduta/painter/models/parts';
 
 const PATINA: Surface = {color: 0x78ac9c, material: 'roof'};
 const DARK_PATINA = shadeSurface(PATINA, 0.76);
@@ -35,7 +35,7 @@ const SHIELD_PROFILE = listPoints([2.4, 0], [2.4, 0.25], [2.05, 0.3], [0.7, 0.65
 const WAVE = listPoints([-1.3, 0], [-0.7, 1.2], [0.3, 1.9], [1.2, 1.5], [0.5, 1.2], [0.5, 0.6], [1.3, 0]);
 
 function addBody(builder: Builder): void {
-  builder.addSkin(PATINA, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 12), y)), creaseAngle: 80});
+  builder.addSkin(PATINA, {sections: smoothCurve(TORSO_SECTIONS, 2).map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 12), y)), creaseAngle: 80});
   builder.mirrorX(() => builder.addSphere(PATINA, {radius: 0.7, x: 0.62, y: 9.2, z: 0.55}));
 }
 
@@ -55,16 +55,8 @@ function addTail(builder: Builder): void {
   builder.addExtrusion(PATINA, {outline: TAIL_FIN, depth: 0.45, x: -5, y: 6, roll: 8});
 }
 
-function addHead(builder: Builder): void {
-  builder.addSphere(PATINA, {radius: 1.2, scale: [0.84, 1, 0.9]});
-  builder.addSphere(DARK_PATINA, {radius: 1.2, y: 0.25, z: -0.35});
-  builder.addTube(DARK_PATINA, {path: smoothCurve(listPoints([0, 0.3, -1], [-0.7, -0.8, -1.5], [-0.9, -2.8, -1.3]), 2), radii: [0.8, 0.7, 0.25]});
-  builder.addTrim(() => builder.mirrorX(() => builder.addSphere(DARK_PATINA, {radius: 0.2, x: 0.38, y: 0.15, z: 0.92, scale: [1.2, 0.6, 0.8]})));
-  builder.addTrim(() => builder.addBeam(PATINA, {from: [0, 0.25, 0.95], to: [0, -0.3, 1.12], thickness: 0.24}));
-}
-
 function addWeapons(builder: Builder): void {
-  for (const path of [SWORD_ARM, SHIELD_ARM]) builder.addTube(PATINA, {path, radii: [0.6, 0.62, 0.48, 0.36]});
+  for (const path of [SWORD_ARM, SHIELD_ARM]) builder.addTube(PATINA, {path: smoothCurve(path, 3), radii: [0.6, 0.64, 0.52, 0.42, 0.46, 0.3]});
   builder.place({x: -2.9, y: 15.3, z: 0.3}, () => {
     builder.addSphere(PATINA, {radius: 0.52});
     builder.addExtrusion(BURNISHED_BRONZE, {outline: BLADE, depth: 0.3, roll: -58});
@@ -72,10 +64,8 @@ function addWeapons(builder: Builder): void {
   builder.addLathe(row => (row === 2 ? PATINA : BURNISHED_BRONZE), {profile: SHIELD_PROFILE, x: 3.6, y: 9.2, z: 1.4, pitch: 84, yaw: 18});
 }
 
-function addBasin(builder: Builder): void {
-  const water = createCircle(BASIN_RADIUS - 0.6);
-  builder.addPrism(GRANITE, {plan: createCircle(BASIN_RADIUS), holes: [water], height: 0.8});
-  builder.addPrism(POOL_WATER, {plan: water, height: 0.5});
+function addPool(builder: Builder): void {
+  addBasin(builder, GRANITE, {plan: createCircle(BASIN_RADIUS), height: 0.8, rimWidth: 0.6});
   builder.repeatAround({count: 3, radius: BASIN_RADIUS - 1, sweep: 140}, () => builder.addLight({radius: 16, color: 0xd8f4ff, y: 6}));
 }
 
@@ -86,7 +76,7 @@ export const mermaid: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    addBasin(builder);
+    addPool(builder);
     addPedestal(builder, LIMESTONE, {...PEDESTAL, yaw: 20});
     builder.place({y: PEDESTAL.height, yaw: 20, scale: 1.2}, () => {
       builder.mirrorZ(() => builder.repeatAlong({length: 6.4, count: 3, z: 1.5}, () => builder.addExtrusion(PATINA, {outline: WAVE, depth: 1, scale: 0.85})));
@@ -94,7 +84,7 @@ export const mermaid: Landmark = {
         addBody(builder);
         addTail(builder);
         addWeapons(builder);
-        builder.place({y: 12.8, yaw: 25}, () => addHead(builder));
+        addSculptedHead(builder, PATINA, {radius: 1.3, hairStyle: 'bun', y: 12.9, yaw: 25, pitch: -14});
       });
     });
   },
