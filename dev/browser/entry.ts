@@ -1,7 +1,12 @@
+import {enableScreens} from 'react-native-screens';
+
 import {registerApp} from '@veduta/app/registerApp';
 import {createBrowserServices} from '@veduta/dev/browser/browserServices';
 import {BrowserShell} from '@veduta/dev/browser/BrowserShell';
 import {addDevServices} from '@veduta/dev/devServices';
+
+// As on a phone, an inactive tab is hidden instead of covered, which takes its controls out of the keyboard order.
+enableScreens();
 
 const services = addDevServices(createBrowserServices());
 // `?billing=none` previews an entry point that supplies no Billing.

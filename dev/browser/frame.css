@@ -53,7 +53,23 @@ body.framed > div:empty {
  * A covered screen keeps its layout on a phone. In a browser React Navigation sets `display: none`,
  * so a virtualized list would measure its rows as empty and mount all of them.
  */
-#root [aria-hidden='true'][style*='display: none'] {
+#root [style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
   display: flex !important;
   visibility: hidden;
+}
+
+/* As on a phone, text does not shrink to fit a row unless its style says so. */
+:where(#root [dir='auto']) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
+
+/* The app draws its own border around a focused field. */
+#root input {
+  outline: none;
+}
+
+/* Dragging an image would interrupt the app's pan gestures. */
+#root img {
+  pointer-events: none;
 }

@@ -5,11 +5,9 @@ import {expect, type Page} from '@playwright/test';
 export async function expectNoSeriousViolations(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
-    // React Navigation hides an inactive tab from screen readers, but in a browser leaves its controls in the keyboard order.
     const {violations} = await new AxeBuilder({page})
       .options({resultTypes: ['violations']})
       .include('body > div')
-      .disableRules('aria-hidden-focus')
       .analyze();
     const seriousViolations = violations.filter(({impact}) => impact === 'serious' || impact === 'critical');
     expect(seriousViolations.flatMap(({id, nodes}) => nodes.map(node => `${colorScheme} ${id}: ${node.html}`))).toEqual([]);

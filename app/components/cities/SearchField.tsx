@@ -45,7 +45,7 @@ export function SearchField({text, onChangeText, autoFocus}: SearchFieldProps): 
         enterKeyHint="search"
         keyboardAppearance={colorScheme}
         maxLength={MAX_SEARCH_QUERY_LENGTH}
-        style={{flex: 1, minWidth: 0, minHeight: MIN_TARGET_SIZE, fontFamily, fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0}}
+        style={{flex: 1, minWidth: 0, minHeight: MIN_TARGET_SIZE, fontFamily, fontSize, color: colors.text}}
       />
       {text !== '' && (
         <RoundButton

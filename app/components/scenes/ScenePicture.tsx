@@ -26,7 +26,6 @@ export function ScenePicture({scene, isZoomable = false}: ScenePictureProps): Re
       cachePolicy="memory"
       transition={SCENE_FADE_MS}
       style={{width: '100%', aspectRatio: SCENE_ASPECT_RATIO}}
-      draggable={false}
     />
   );
 }
