@@ -90,7 +90,7 @@ export function RisingTown(): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const scale = Math.min(size.width / TOWN_BOUNDS.width, size.height / TOWN_BOUNDS.height);
   return (
-    <Box minHeight={140} align="center" justify="center" aria-hidden onLayout={handleLayout} style={{flexGrow: 8}}>
+    <Box minHeight={96} align="center" justify="center" aria-hidden onLayout={handleLayout} style={{flexGrow: 8}}>
       <Box width={TOWN_BOUNDS.width * scale} height={TOWN_BOUNDS.height * scale} style={{position: 'absolute'}}>
         <TownLayer>
           <Sun phrase={FALLBACK_PHRASE} theme={SKY_THEMES.day} />
