@@ -3,7 +3,7 @@ import {ActivityIndicator} from 'react-native';
 
 import {Icon, Row, Touchable, type IconName} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
-import {GUTTER, HEIGHTS, ICON_SIZES, useTheme, type ColorName} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, ICON_SIZES, MAX_FONT_SCALES, useTheme, type ColorName} from '@veduta/app/theme';
 
 interface ButtonColors {
   background: ColorName;
@@ -50,11 +50,16 @@ export function Button({label, onPress, variant = 'primary', icon, detail, isDis
         style={{borderWidth: 2, borderColor: colors[border]}}>
         {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
         {icon && !isBusy && <Icon name={icon} color={content} size={ICON_SIZES.button} />}
-        <BodyText color={content} weight={variant === 'plain' ? 'bold' : 'black'} align={detail ? 'left' : 'center'} style={{flexShrink: 1, flexGrow: detail ? 1 : 0}}>
+        <BodyText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+          color={content}
+          weight={variant === 'plain' ? 'bold' : 'black'}
+          align={detail ? 'left' : 'center'}
+          style={{flexShrink: 1, flexGrow: detail ? 1 : 0}}>
           {label}
         </BodyText>
         {detail !== undefined && (
-          <BodyText color={content} weight="bold">
+          <BodyText maxFontSizeMultiplier={MAX_FONT_SCALES.heading} color={content} weight="bold">
             {detail}
           </BodyText>
         )}

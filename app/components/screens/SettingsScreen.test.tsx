@@ -110,8 +110,8 @@ test.each([
   ['ios', 'Tap Edit'],
   ['android', 'Tap Widgets'],
 ])('the widget guide has the steps of %s', async (platform, expectedStep) => {
-  await openSettings();
   const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+  await openSettings();
   await pressControl('button', 'How to add a widget');
   expect(await screen.findByText(expectedStep)).toBeOnTheScreen();
   replacedPlatform.restore();
