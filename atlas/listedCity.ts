@@ -14,6 +14,7 @@ export const HOUSE_KIT_IDS = [
   'gruenderzeit',
   'easternEuropean',
   'mediterranean',
+  'ensanche',
   'whitewashed',
   'athenian',
   'ottoman',

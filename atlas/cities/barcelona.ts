@@ -7,7 +7,7 @@ export const barcelona: ListedCity = {
   country: 'ES',
   terrain: {coast: true, river: false, lake: false, relief: 'hills'},
   hasBeach: true,
-  houseKits: ['mediterranean'],
+  houseKits: ['ensanche'],
   streetLife: ['scooter', 'blackTaxi', 'sailboat', 'bicycle'],
   landmarks: [
     {id: 'barcelona/sagradaFamilia', name: {en: 'Sagrada Família', es: 'Sagrada Familia'}},

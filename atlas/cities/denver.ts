@@ -17,8 +17,8 @@ export const denver: ListedCity = {
     {id: 'denver/blueBear', name: {en: 'Big Blue Bear', es: 'Gran Oso Azul', fr: 'Grand Ours bleu', de: 'Großer Blauer Bär', it: 'Grande Orso Blu', pt: 'Grande Urso Azul'}},
   ],
   neighborhoods: [
-    {name: 'LoDo', lat: 39.752, lon: -104.999, character: 'oldTown'},
     {name: 'Downtown', lat: 39.745, lon: -104.991, character: 'towers'},
+    {name: 'LoDo', lat: 39.752, lon: -104.999, character: 'oldTown'},
     {name: 'Capitol Hill', lat: 39.733, lon: -104.98, character: 'oldTown'},
     {name: 'RiNo', lat: 39.766, lon: -104.98, character: 'nightlife'},
     {name: 'Cherry Creek', lat: 39.719, lon: -104.951, character: 'leafy'},

@@ -27,10 +27,10 @@ export const jakarta: ListedCity = {
     },
   ],
   neighborhoods: [
+    {name: 'Sudirman', lat: -6.225, lon: 106.809, character: 'towers'},
     {name: 'Kota Tua', lat: -6.135, lon: 106.813, character: 'oldTown'},
     {name: 'Glodok', lat: -6.145, lon: 106.814, character: 'oldTown'},
     {name: 'Menteng', lat: -6.196, lon: 106.833, character: 'leafy'},
-    {name: 'Sudirman', lat: -6.225, lon: 106.809, character: 'towers'},
     {name: 'Kuningan', lat: -6.229, lon: 106.828, character: 'towers'},
     {name: 'Kemang', lat: -6.262, lon: 106.815, character: 'nightlife'},
     {name: 'Blok M', lat: -6.244, lon: 106.8, character: 'nightlife'},

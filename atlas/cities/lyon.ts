@@ -6,7 +6,7 @@ export const lyon: ListedCity = {
   name: {en: 'Lyon', it: 'Lione'},
   country: 'FR',
   terrain: {coast: false, river: true, lake: false, relief: 'hills'},
-  houseKits: ['mediterranean', 'haussmann'],
+  houseKits: ['ensanche', 'haussmann'],
   streetLife: ['tourBoat', 'bicycle', 'scooter'],
   landmarks: [
     {

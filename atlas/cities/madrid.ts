@@ -6,7 +6,7 @@ export const madrid: ListedCity = {
   name: {en: 'Madrid', pt: 'Madri'},
   country: 'ES',
   terrain: {coast: false, river: false, lake: false, relief: 'flat'},
-  houseKits: ['mediterranean', 'gruenderzeit'],
+  houseKits: ['ensanche'],
   streetLife: ['scooter', 'bicycle'],
   landmarks: [
     {

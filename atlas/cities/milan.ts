@@ -6,7 +6,7 @@ export const milan: ListedCity = {
   name: {en: 'Milan', es: 'Milán', de: 'Mailand', it: 'Milano', pt: 'Milão'},
   country: 'IT',
   terrain: {coast: false, river: false, lake: false, relief: 'flat'},
-  houseKits: ['mediterranean', 'highRise'],
+  houseKits: ['ensanche', 'highRise'],
   streetLife: ['yellowTram', 'scooter', 'bicycle'],
   landmarks: [
     {id: 'milan/duomo', name: {en: 'Milan Cathedral', es: 'Catedral de Milán', fr: 'Cathédrale de Milan', de: 'Mailänder Dom', it: 'Duomo di Milano', pt: 'Catedral de Milão'}},

@@ -5,8 +5,8 @@ export const rome: ListedCity = {
   placeId: '3169070',
   name: {en: 'Rome', es: 'Roma', de: 'Rom', it: 'Roma', pt: 'Roma'},
   country: 'IT',
-  terrain: {coast: false, river: true, lake: false, relief: 'hills'},
-  houseKits: ['mediterranean'],
+  terrain: {coast: false, river: true, lake: false, relief: 'flat'},
+  houseKits: ['ensanche'],
   streetLife: ['scooter'],
   landmarks: [
     {id: 'rome/colosseum', name: {en: 'Colosseum', es: 'Coliseo', fr: 'Colisée', de: 'Kolosseum', it: 'Colosseo', pt: 'Coliseu'}},

@@ -24,12 +24,12 @@ export const seoul: ListedCity = {
     {id: 'seoul/lotteWorldTower', name: {en: 'Lotte World Tower'}},
   ],
   neighborhoods: [
+    {name: 'Gangnam', lat: 37.498, lon: 127.028, character: 'towers'},
     {name: 'Bukchon', lat: 37.582, lon: 126.985, character: 'oldTown'},
     {name: 'Insa-dong', lat: 37.574, lon: 126.985, character: 'oldTown'},
     {name: 'Myeong-dong', lat: 37.564, lon: 126.985, character: 'nightlife'},
     {name: 'Hongdae', lat: 37.555, lon: 126.923, character: 'nightlife'},
     {name: 'Itaewon', lat: 37.534, lon: 126.994, character: 'nightlife'},
-    {name: 'Gangnam', lat: 37.498, lon: 127.028, character: 'towers'},
     {name: 'Yeouido', lat: 37.522, lon: 126.924, character: 'towers'},
     {name: 'Jamsil', lat: 37.513, lon: 127.1, character: 'towers'},
     {name: 'Seongsu-dong', lat: 37.544, lon: 127.05, character: 'leafy'},

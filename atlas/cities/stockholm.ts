@@ -6,7 +6,7 @@ export const stockholm: ListedCity = {
   name: {en: 'Stockholm', es: 'Estocolmo', it: 'Stoccolma', pt: 'Estocolmo'},
   country: 'SE',
   terrain: {coast: true, river: false, lake: true, relief: 'flat'},
-  houseKits: ['gruenderzeit', 'nordic'],
+  houseKits: ['nordic', 'gruenderzeit'],
   streetLife: ['ferry', 'blueTram', 'sailboat', 'bicycle'],
   landmarks: [
     {

@@ -17,9 +17,9 @@ export const sydney: ListedCity = {
     {id: 'sydney/sydneyTower', name: {en: 'Sydney Tower', es: 'Torre de Sídney', fr: 'Tour de Sydney', pt: 'Torre de Sydney'}},
   ],
   neighborhoods: [
+    {name: 'Sydney CBD', lat: -33.869, lon: 151.209, character: 'towers'},
     {name: 'The Rocks', lat: -33.859, lon: 151.208, character: 'oldTown'},
     {name: 'Darling Harbour', lat: -33.873, lon: 151.2, character: 'waterfront'},
-    {name: 'Sydney CBD', lat: -33.869, lon: 151.209, character: 'towers'},
     {name: 'Surry Hills', lat: -33.886, lon: 151.211, character: 'nightlife'},
     {name: 'Kings Cross', lat: -33.874, lon: 151.223, character: 'nightlife'},
     {name: 'Paddington', lat: -33.884, lon: 151.229, character: 'oldTown'},

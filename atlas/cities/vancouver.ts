@@ -14,8 +14,8 @@ export const vancouver: ListedCity = {
     {id: 'vancouver/scienceWorld', name: {en: 'Science World'}},
   ],
   neighborhoods: [
-    {name: 'Gastown', lat: 49.283, lon: -123.106, character: 'oldTown'},
     {name: 'Downtown', lat: 49.282, lon: -123.12, character: 'towers'},
+    {name: 'Gastown', lat: 49.283, lon: -123.106, character: 'oldTown'},
     {name: 'Yaletown', lat: 49.275, lon: -123.122, character: 'towers'},
     {name: 'Kitsilano', lat: 49.268, lon: -123.163, character: 'waterfront'},
     {name: 'West End', lat: 49.286, lon: -123.135, character: 'leafy'},

@@ -11,6 +11,7 @@ import {caribbean} from '@veduta/painter/models/houses/caribbean';
 import {centralEuropean} from '@veduta/painter/models/houses/centralEuropean';
 import {chinese} from '@veduta/painter/models/houses/chinese';
 import {easternEuropean} from '@veduta/painter/models/houses/easternEuropean';
+import {ensanche} from '@veduta/painter/models/houses/ensanche';
 import {gruenderzeit} from '@veduta/painter/models/houses/gruenderzeit';
 import {haussmann} from '@veduta/painter/models/houses/haussmann';
 import {highRise} from '@veduta/painter/models/houses/highRise';
@@ -50,6 +51,7 @@ const HOUSE_KITS: Record<HouseKitId, HouseKit> = {
   centralEuropean,
   chinese,
   easternEuropean,
+  ensanche,
   gruenderzeit,
   haussmann,
   highRise,

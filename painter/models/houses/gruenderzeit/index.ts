@@ -1,5 +1,5 @@
 import {centralEuropean} from '@veduta/painter/models/houses/centralEuropean';
-import {stuccoBlock} from '@veduta/painter/models/houses/gruenderzeit/stuccoBlock';
+import {stuccoBlock} from '@veduta/painter/models/houses/common/stuccoBlock';
 import type {HouseKit} from '@veduta/painter/models/houses/houseKit';
 import {createHouseBuilder} from '@veduta/painter/models/houses/parts';
 

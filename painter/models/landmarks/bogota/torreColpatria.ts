@@ -87,6 +87,7 @@ function addArena(builder: Builder): void {
 export const torreColpatria: Landmark = {
   site: 'ground',
   floodlight: 0xffd010,
+  maxHiddenFraction: 0.04,
   yaws: [0],
   build(builder) {
     builder.place({x: 8, z: -2}, () => addTower(builder));

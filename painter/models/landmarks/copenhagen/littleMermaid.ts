@@ -1,9 +1,9 @@
 import {type Builder, createEllipse, type Landmark, liftPlan, listPoints, movePolygon, type Point3, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addSculptedHead, POOL_WATER} from '@veduta/painter/models/parts';
 
-const PATINATED_BRONZE: Surface = {color: 0x7ca484, material: 'gloss'};
-const HAIR = shadeSurface(PATINATED_BRONZE, 0.8);
-const BOULDER: Surface = {color: 0xc4b0a0, material: 'stone'};
+const WEATHERED_BRONZE: Surface = {color: 0xa08860, material: 'gloss'};
+const HAIR = shadeSurface(WEATHERED_BRONZE, 0.8);
+const BOULDER: Surface = {color: 0xc4bcb4, material: 'stone'};
 const HARBOUR_WATER: Surface = {...POOL_WATER, color: 0x3ca8c8};
 
 const SHALLOWS = createEllipse(19, 15, 22);
@@ -39,15 +39,15 @@ function addShore(builder: Builder): void {
 
 /** Her hair is gathered at the nape and falls down her back. */
 function addHead(builder: Builder): void {
-  addSculptedHead(builder, PATINATED_BRONZE, {radius: 1.08, hairStyle: 'bun'});
+  addSculptedHead(builder, WEATHERED_BRONZE, {radius: 1.08, hairStyle: 'bun'});
   builder.addTube(HAIR, {path: smoothCurve(listPoints([0, -0.2, -1.1], [-0.1, -1.3, -1.25], [0.1, -2.9, -1])), radii: [0.45, 0.42, 0.15]});
 }
 
 /** Her legs are folded to one side, and each ends in a ribbed fin that trails over the stone. */
 function addLeg(builder: Builder): void {
-  builder.addTube(PATINATED_BRONZE, {path: listPoints([0.1, 0.9, -0.1], [-0.3, 0.85, 1.5], [-0.6, 0.5, 3]), radii: [1.1, 0.98, 0.66]});
-  builder.addSphere(PATINATED_BRONZE, {radius: 0.68, x: -0.6, y: 0.5, z: 3});
-  builder.addTube(PATINATED_BRONZE, {path: smoothCurve(listPoints([-0.6, 0.45, 3], [1, 0.15, 2.6], [2.7, -0.15, 1.9])), radii: [0.62, 0.66, 0.45, 0.28]});
+  builder.addTube(WEATHERED_BRONZE, {path: listPoints([0.1, 0.9, -0.1], [-0.3, 0.85, 1.5], [-0.6, 0.5, 3]), radii: [1.1, 0.98, 0.66]});
+  builder.addSphere(WEATHERED_BRONZE, {radius: 0.68, x: -0.6, y: 0.5, z: 3});
+  builder.addTube(WEATHERED_BRONZE, {path: smoothCurve(listPoints([-0.6, 0.45, 3], [1, 0.15, 2.6], [2.7, -0.15, 1.9])), radii: [0.62, 0.66, 0.45, 0.28]});
   builder.repeatAround({count: 4, sweep: 44, x: 2.5, y: -0.1, z: 2, yaw: 96}, () =>
     builder.addTube(HAIR, {path: smoothCurve(listPoints([0, 0, 0], [0, -0.3, 1], [0, -1.3, 1.8], [0, -1.7, 2.5]), 2), radii: [0.22, 0.3, 0.24, 0.05]}),
   );
@@ -55,14 +55,14 @@ function addLeg(builder: Builder): void {
 
 function addArm(builder: Builder, path: readonly Point3[]): void {
   const [x, y, z] = path[path.length - 1];
-  builder.addTube(PATINATED_BRONZE, {path: smoothCurve(path), radii: [0.42, 0.52, 0.48, 0.42, 0.34, 0.35, 0.22]});
-  builder.addSphere(PATINATED_BRONZE, {radius: 0.34, x, y, z: z + 0.2, scale: [0.95, 0.5, 1.5]});
+  builder.addTube(WEATHERED_BRONZE, {path: smoothCurve(path), radii: [0.42, 0.52, 0.48, 0.42, 0.34, 0.35, 0.22]});
+  builder.addSphere(WEATHERED_BRONZE, {radius: 0.34, x, y, z: z + 0.2, scale: [0.95, 0.5, 1.5]});
 }
 
 function addMermaid(builder: Builder): void {
   const sections = TORSO_SECTIONS.map(([x, y, width, depth]) => liftPlan(movePolygon(createEllipse(width, depth, 14), x, y * 0.07), y));
-  builder.addSkin(PATINATED_BRONZE, {sections, creaseAngle: 80});
-  builder.place({x: -0.88, y: 3.95, z: 0.85}, () => builder.mirrorX(() => builder.addSphere(PATINATED_BRONZE, {radius: 0.52, x: 0.5})));
+  builder.addSkin(WEATHERED_BRONZE, {sections, creaseAngle: 80});
+  builder.place({x: -0.88, y: 3.95, z: 0.85}, () => builder.mirrorX(() => builder.addSphere(WEATHERED_BRONZE, {radius: 0.52, x: 0.5})));
   builder.place({x: -0.7, y: 7.1, z: 0.65, yaw: 52, pitch: -8}, () => addHead(builder));
   addArm(builder, SUPPORTING_ARM);
   addArm(builder, RESTING_ARM);

@@ -51,6 +51,7 @@ function addViaduct(builder: Builder): void {
 export const beethamTower: Landmark = {
   site: 'ground',
   floodlight: 0x485870,
+  maxHiddenFraction: 0.04,
   yaws: [0],
   build(builder) {
     // The narrow side faces the front, where the overhang shows in profile.
