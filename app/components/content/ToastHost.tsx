@@ -7,7 +7,7 @@ import {useStore} from 'zustand';
 import {Box, Icon, Row} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {GUTTER, HEIGHTS, SHADOWS} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, SHADOWS, useTheme} from '@veduta/app/theme';
 
 const ENTER_DURATION_MS = 250;
 const BOTTOM_OFFSET = 88;
@@ -26,6 +26,7 @@ function ToastLayer({children}: {children: ReactElement}): ReactElement {
 export function ToastHost(): ReactElement | null {
   const {toasts} = useRuntime();
   const toast = useStore(toasts, state => state.toast);
+  const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -45,7 +46,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <ToastLayer>
       <Animated.View key={toast.message} entering={animation} style={{position: 'absolute', left: GUTTER, right: GUTTER, bottom: BOTTOM_OFFSET, pointerEvents: 'none'}}>
-        <Row role="alert" background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{boxShadow: SHADOWS.toast}}>
+        <Row role="alert" background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.toast}}>
           <Box width={8} background={color} />
           <Row flex={1} gap={8} padding={12} minHeight={HEIGHTS.button}>
             <Icon name={icon} color={color} />
