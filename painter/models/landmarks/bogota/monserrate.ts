@@ -12,7 +12,6 @@ import {
   listPoints,
   mirrorPolygon,
   type Point3,
-  type Surface,
 } from '@veduta/painter/models/kit';
 import {
   addBellStage,
@@ -34,7 +33,6 @@ import {
   type WindowGridStyle,
 } from '@veduta/painter/models/parts';
 
-const CABIN_RED: Surface = {color: 0xe5483c, material: 'neon', emission: 0.3};
 const WINDOWS: WindowGridStyle = {spacing: 2.2, storeyHeight: 4, fill: [0.4, 0.6], shape: 'round', glass: LIT_GLASS};
 
 const CLOUD_FOREST: GroundCover = {...GROUND_COVERS.forest, cliffAngle: 86, treeDensity: 14};

@@ -1,7 +1,7 @@
 import {type Builder, createArc, createCircle, createEllipse, createParabola, type Landmark, liftOutline, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addBasin, addFigure, addPedestal, LAWN, LIMESTONE, PALE_STONE} from '@veduta/painter/models/parts';
 
-const PATINA: Surface = {color: 0x587474, material: 'metal'};
+const PATINA: Surface = {color: 0x6c8c8c, material: 'metal'};
 const BLUE_AGAVE: Surface = {color: 0x78b0b0, material: 'foliage'};
 const SPRAY: Surface = {color: 0xe4f6ff, material: 'neon', emission: 0.6};
 

@@ -37,7 +37,7 @@ function addGateTunnel(builder: Builder): void {
     builder.place({x, z, yaw: toDegrees(Math.atan2(x - previousX, z - previousZ))}, () => {
       builder.addCylinder(EMBANKMENT, {radius: 2.9 + y * 0.4, topRadius: 2.9, height: y - 0.3, sides: 7});
       builder.addBox(GRANITE, {width: 5.2, height: 0.3, depth: 1.9, y: y - 0.3});
-      addTorii(builder, {height: 8, y, scale: [0.8, 0.8, 0.6]});
+      addTorii(builder, {height: 8, cap: shadeSurface(SHRINE_VERMILION, 1.1), y, scale: [0.8, 0.8, 0.6]});
       if (index % 3 === 0) builder.addLight({radius: 7, y: y + 2});
     });
   });
