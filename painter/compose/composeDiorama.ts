@@ -15,6 +15,7 @@ import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses'
 import {addParks, addSights, furnishSights} from '@veduta/painter/compose/plots/sightGrounds';
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
+import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import {addFlyers} from '@veduta/painter/compose/sky/flyers';
 import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
@@ -61,6 +62,8 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addWindFarm(draft);
   addEventSquare(draft, plotFinder);
   const houses = addHouses(draft);
+  const isVisible = createVisibilityTest(draft, houses);
+  addTraffic(draft, isVisible);
   fillPlots(draft, plotFinder);
 
   furnishSights(draft);
@@ -69,11 +72,12 @@ export function composeDiorama(input: StagingInput): StagedScene {
   plantRemainingGround(draft);
   plantHills(draft);
   addPedestrians(draft);
-  addTraffic(draft);
-  addBoats(draft);
+  addBoats(draft, isVisible);
 
   const skyline = measureSkyline(draft, houses);
-  const sky = composeSky(input.brief.phrase, skyline, input.random);
+  const {phrase} = input.brief;
+  const {lightAzimuth} = input.town.viewpoint;
+  const sky = {...composeSky(phrase, skyline, input.random, phrase.time === 'dawn' || (lightAzimuth ?? 0) > 0), lightAzimuth};
   addFlyers(draft, sky, skyline);
   return {ground: traceGround(draft), objects: draft.objects, movers: draft.movers, sky};
 }

@@ -8,7 +8,7 @@ import {listIslets} from '@veduta/painter/compose/sky/islets';
 import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
-import {CAMERAS} from '@veduta/painter/models/scene/camera';
+import {type Camera, CAMERAS} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>> = {
@@ -17,6 +17,15 @@ const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>>
   watercolor: {staging: 'diorama', camera: CAMERAS.sketch, base: 'landscape'},
   pixel: {staging: 'diorama', camera: CAMERAS.isometric, base: 'island'},
   papercut: {staging: 'rows', camera: CAMERAS.frontal, base: 'none'},
+};
+
+/** The fraction of a viewpoint's camera offset that each style follows. Pixel's lines need their exact slope, and a poster its horizon. */
+const CAMERA_FREEDOMS: Record<Style, Camera> = {
+  miniature: {azimuth: 1, elevation: 1},
+  illustration: {azimuth: 0.8, elevation: 0},
+  watercolor: {azimuth: 1, elevation: 0.4},
+  pixel: {azimuth: 0, elevation: 0},
+  papercut: {azimuth: 0, elevation: 0},
 };
 
 const COMPOSERS = {diorama: composeDiorama, rows: composeRows};
@@ -29,15 +38,22 @@ function roundNumber(_key: string, value: unknown): unknown {
   return typeof value === 'number' ? Math.round(value * 100) / 100 : value;
 }
 
+function getCamera(style: Style, offset: Camera): Camera {
+  const {azimuth, elevation} = STYLE_STAGINGS[style].camera;
+  const freedom = CAMERA_FREEDOMS[style];
+  return {azimuth: azimuth + Math.round(offset.azimuth * freedom.azimuth), elevation: elevation + Math.round(offset.elevation * freedom.elevation)};
+}
+
 /** Composes the picture that a brief asks for. The same brief gives the same layout, exactly as it reads back from JSON. */
 export function composeLayout(brief: Brief): Layout {
   const {phrase, place, neighborhood, seed} = brief;
-  const staging = STYLE_STAGINGS[brief.style];
+  const town = describeTown(brief);
+  const staging = {...STYLE_STAGINGS[brief.style], camera: getCamera(brief.style, town.viewpoint.cameraOffset)};
   const random = new Random(hashSeed(place.id, neighborhood?.name ?? '', seed));
   // The wind blows across the picture, where flags and smoke show it best.
   const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WIND_STRENGTHS[phrase.wind]};
   const clock = toWallClock(brief.localTime);
-  const input = {brief, town: describeTown(brief), camera: staging.camera, wind, random};
+  const input = {brief, town, camera: staging.camera, wind, random};
   const scene = COMPOSERS[staging.staging](input);
   if (staging.base === 'island') scene.movers.push(...listIslets(input));
   const layout: Layout = {

@@ -42,6 +42,8 @@ export class Draft {
   readonly pavements = new DistanceGrid();
   /** Squares and garden paths, which cut through lawns. */
   readonly plazas = new DistanceGrid();
+  /** Ground on which a tree would hide one of the town's typical vehicles. */
+  readonly sightLines = new DistanceGrid();
   /** The distance from the nearest edge, water, road, wall or slope. */
   readonly getClearance: Field;
   /** The ground between buildings is grass or sand, and not paving. */

@@ -6,7 +6,8 @@ import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {countCopies, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addCircuit} from '@veduta/painter/compose/life/people';
-import {measureProp} from '@veduta/painter/compose/life/traffic';
+import {measureProp} from '@veduta/painter/compose/life/vehicles';
+import type {VisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {getEdgeDistance, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {BRIDGE_CLEARANCE} from '@veduta/painter/models/ground/structures/bridges';
 import {liftPlan, type Point2} from '@veduta/painter/models/kit';
@@ -15,6 +16,8 @@ import type {PathMotion, SwayMotion} from '@veduta/painter/models/scene/layout';
 
 /** In scene units per second. A tour boat is 11 long. */
 const MAX_BOAT_SPEED = 5.6;
+/** A boat that the town is known for shrinks until it fits a narrow river. */
+const TYPICAL_BOAT_SCALES = [1, 0.8, 0.6];
 const MIN_COURSE_LENGTH = 26;
 /** From the waterline to a course in open water, the widest first. */
 const OFFSHORE_DISTANCES = [17, 11, 6];
@@ -77,19 +80,21 @@ function tryAddCruisingBoats(draft: Draft, id: PropId, schedule: MoverSchedule):
   return true;
 }
 
-function addMooredBoat(draft: Draft, id: PropId, schedule: MoverSchedule, moorings: readonly Point2[]): void {
+function tryMoorBoat(draft: Draft, id: PropId, scale: number, schedule: MoverSchedule, moorings: readonly Point2[]): boolean {
   const {random, topography, town} = draft;
   const hull = measureProp(id);
+  const [length, breadth] = [hull.length * scale, hull.breadth * scale];
   for (const [x, z] of moorings) {
     const yaw = getHeading(getGradient(topography.water, x, z)) + random.pickItem([-90, 90]);
-    const keel = [-0.5, 0, 0.5].map(along => toPlanPoint({x, z, yaw}, along * hull.length, 0));
-    const isAfloat = keel.every(point => Math.min(getWaterDepth(draft, point), getEdgeDistance(...point), draft.obstacles.sample(...point)) > hull.breadth / 2 + 0.3);
+    const keel = [-0.5, 0, 0.5].map(along => toPlanPoint({x, z, yaw}, along * length, 0));
+    const isAfloat = keel.every(point => Math.min(getWaterDepth(draft, point), getEdgeDistance(...point), draft.obstacles.sample(...point)) > breadth / 2 + 0.3);
     const motion: SwayMotion = {type: 'sway', position: [x, WATER_LEVEL, z], yaw, drift: [0, 0.07, 0], tilt: town.activity.isStormy ? 7 : 2.5, offset: random.nextFloat()};
-    if (!isAfloat || !schedule.tryReserve({motion, scale: 1}, hull)) continue;
-    draft.addMover({type: 'prop', id}, motion);
-    draft.obstacles.addShape({x, z, yaw, width: hull.length + 3, depth: hull.breadth + 3});
-    return;
+    if (!isAfloat || !schedule.tryReserve({motion, scale}, hull)) continue;
+    draft.addMover({type: 'prop', id}, motion, scale);
+    draft.obstacles.addShape({x, z, yaw, width: length + 3, depth: breadth + 3});
+    return true;
   }
+  return false;
 }
 
 function addSkaters(draft: Draft): void {
@@ -104,7 +109,7 @@ function addSkaters(draft: Draft): void {
 }
 
 /** Puts boats on the water, or skaters on the ice. */
-export function addBoats(draft: Draft): void {
+export function addBoats(draft: Draft, isVisible: VisibilityTest): void {
   const {site, topography, town, random, projection} = draft;
   if (site.plan.waterType === 'none') return;
   if (topography.isFrozen) return addSkaters(draft);
@@ -115,8 +120,13 @@ export function addBoats(draft: Draft): void {
   const moored: PropId[] = [...fleet.filter(id => id !== cruiser || town.transport.isCarFree), 'rowingBoat'];
   const moorings: Point2[] = [];
   // The near bank hides the water under it.
-  const isInView = ([x, z]: Point2): boolean => topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0;
+  const isInView = ([x, z]: Point2): boolean =>
+    topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0 && isVisible(x, WATER_LEVEL + 1, z);
   scatterIn(random, WHOLE_LAND, 160, point => getWaterDepth(draft, point) > 1.2 && isInView(point) && moorings.push(point) > 0);
   const mooredCount = (site.plan.waterType === 'open' || site.plan.crossings.length > 0 ? 3 : 2) * town.richness + (town.character === 'waterfront' || town.hasCanals ? 3 : 0);
-  for (let index = 0; index < mooredCount; index++) addMooredBoat(draft, moored[index % moored.length], schedule, moorings);
+  for (let index = 0; index < mooredCount; index++) {
+    const id = moored[index % moored.length];
+    const scales = index < town.transport.typicalBoats.length ? TYPICAL_BOAT_SCALES : [1];
+    for (const scale of scales) if (tryMoorBoat(draft, id, scale, schedule, moorings)) break;
+  }
 }

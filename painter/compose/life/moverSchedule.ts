@@ -47,8 +47,9 @@ export class MoverSchedule {
       const discs: Disc[] = [];
       for (const {x, z, yaw} of getPoses(reserved.length / PHASE_COUNT)) {
         const copy = offsets.map(offset => ({x: x + offset * getCosine(yaw), z: z - offset * getSine(yaw), radius}));
+        const bounds = [{x, z, radius: radius + (length * mover.scale) / 2}];
         // A path may cross itself, so a mover's own copies can meet too.
-        if (areTouching(copy, others) || areTouching(copy, discs)) return false;
+        if ([others, discs].some(obstacles => areTouching(bounds, obstacles) && areTouching(copy, obstacles))) return false;
         discs.push(...copy);
       }
       reserved.push(discs);

@@ -9,8 +9,8 @@ import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
 
 const STROLL = {width: 3.4, depth: 0.8};
-const STROLLER_COUNT = 30;
-const GROUP_COUNT = 10;
+const STROLLER_COUNT = 34;
+const GROUP_COUNT = 15;
 
 /** Sends `copyCount` equal figures around the ellipse that fills `area`, `lift` above the ground. */
 export function addCircuit(

@@ -1,28 +1,36 @@
 import type {Draft} from '@veduta/painter/compose/draft';
+import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
-import {countCopies, type Hull, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
+import {countCopies, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
+import {addParkedVehicles} from '@veduta/painter/compose/life/parking';
 import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
+import {listVehicles, type Vehicle} from '@veduta/painter/compose/life/vehicles';
+import {reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
-import type {Town} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import {type TownSize} from '@veduta/painter/models/houses/houseKit';
-import {measureModel, type Point3} from '@veduta/painter/models/kit';
-import {getProp, type PropId} from '@veduta/painter/models/life/registry';
+import type {Point2, Point3} from '@veduta/painter/models/kit';
+import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
+import {createPoseSampler, type MoverPose} from '@veduta/painter/models/scene/moverPoses';
+
+type Lane = Pick<PathMotion, 'points' | 'isClosed'>;
+
+interface TrafficContext {
+  draft: Draft;
+  schedule: MoverSchedule;
+  isVisible: VisibilityTest;
+}
 
 /** In scene units per second. A car is 2.7 long. */
 const MAX_VEHICLE_SPEED = 6.5;
 const MAX_WALKING_SPEED = 2.2;
 const LANE_OFFSET = ROAD.width / 4;
 const MIN_ROUTE_LENGTH = 20;
-const ATTEMPTS_PER_VEHICLE = 8;
-const VEHICLES_PER_ROUTE: Record<TownSize, number> = {village: 0.9, town: 1.2, city: 1.8};
-
-export function measureProp(id: PropId): Hull & {height: number} {
-  const {width, depth, height} = measureModel(getProp(id));
-  return {length: width, breadth: depth, height};
-}
+const ATTEMPTS_PER_LANE = 10;
+const WHEEL_HEIGHT = 0.5;
+const VEHICLES_PER_ROUTE: Record<TownSize, number> = {village: 1.2, town: 2, city: 3.2};
 
 /** Keeps the points at which the lane bends or changes its gradient. */
 function createLanePoints({streets}: Draft, route: Route, kerbSide: number): Point3[] {
@@ -39,39 +47,51 @@ function listOpenSegments({site, streets}: Draft): StreetSegment[] {
   return streets.segments.filter(({points}) => footbridges.every(({getDistance}) => points.every(point => getDistance(...point) > 0)));
 }
 
-/** Lists what travels on the streets, in the order in which it is added. */
-function listVehicles({transport, activity, size, vegetation}: Town): PropId[] {
-  if (transport.isCarFree) return [activity.pedestrian];
-  const {typicalVehicles, commonVehicles} = transport;
-  const isExposed = (id: PropId): boolean => id === 'bicycle' || id === 'scooter';
-  const typical = typicalVehicles.filter(id => !isExposed(id) || !(activity.isStormy || activity.isSnowing));
-  const farmVehicles: PropId[] = size === 'village' && vegetation.crops.length > 0 ? ['car', 'tractor'] : [];
-  return [...typical, ...farmVehicles, ...commonVehicles];
-}
-
-export function addTraffic(draft: Draft): void {
-  const {town, random} = draft;
-  const {isCarFree, drivesOnLeft} = town.transport;
-  const kerbSide = drivesOnLeft ? -1 : 1;
-  const lanes = findRoutes(listOpenSegments(draft), kerbSide, random)
-    .filter(route => route.points.length > MIN_ROUTE_LENGTH)
-    .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
-  const vehicles = listVehicles(town);
-  const trafficDensity = (town.character === 'towers' ? 1.4 : 1) * (town.character === 'oldTown' ? 0.6 : 1) * town.richness ** 0.6;
-  const hulls = vehicles.map(measureProp);
-  const schedule = new MoverSchedule();
-  addTrain(draft, schedule);
-
-  for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * trafficDensity; index++) {
-    const lane = lanes[index % lanes.length];
-    const id = vehicles[index % vehicles.length];
-    const hull = hulls[index % vehicles.length];
+/** Schedules a vehicle on the first of `lanes` that has room. Returns where a still shows its copies, or undefined if it did not fit. */
+function tryAddVehicle({draft, schedule, isVisible}: TrafficContext, {id, hull, scale}: Vehicle, lanes: readonly Lane[], mustBeVisible: boolean): Point2[] | undefined {
+  const {isCarFree} = draft.town.transport;
+  for (const lane of lanes) {
     const copyCount = countCopies(lane, isCarFree ? MAX_WALKING_SPEED : MAX_VEHICLE_SPEED);
-    for (let attempt = 0; attempt < ATTEMPTS_PER_VEHICLE; attempt++) {
-      const motion: PathMotion = {type: 'path', ...lane, copyCount, offset: random.nextInteger(0, 99) / 100, gait: isCarFree ? 'walk' : 'roll'};
-      if (isFadingInStill(motion) || !schedule.tryReserve({motion, scale: 1}, hull)) continue;
-      draft.addMover({type: 'prop', id}, motion);
-      break;
+    for (let attempt = 0; attempt < ATTEMPTS_PER_LANE; attempt++) {
+      const motion: PathMotion = {type: 'path', ...lane, copyCount, offset: draft.random.nextInteger(0, 99) / 100, gait: isCarFree ? 'walk' : 'roll'};
+      if (isFadingInStill(motion)) continue;
+      const visiblePoses = createPoseSampler({motion, scale})(0).filter(pose => pose.scale[0] === scale && isWhollyVisible(pose, hull.length * scale, isVisible));
+      if ((mustBeVisible && visiblePoses.length === 0) || !schedule.tryReserve({motion, scale}, hull)) continue;
+      draft.addMover({type: 'prop', id}, motion, scale);
+      return visiblePoses.map(({x, z}) => [x, z]);
     }
   }
+  return undefined;
+}
+
+function isWhollyVisible(pose: MoverPose, length: number, isVisible: VisibilityTest): boolean {
+  return [-0.35, 0, 0.35].map(along => toPlanPoint(pose, along * length, 0)).every(([x, z]) => isVisible(x, pose.y + WHEEL_HEIGHT, z));
+}
+
+function listLanes(draft: Draft): Lane[] {
+  const kerbSide = draft.town.transport.drivesOnLeft ? -1 : 1;
+  return findRoutes(listOpenSegments(draft), kerbSide, draft.random)
+    .filter(route => route.points.length > MIN_ROUTE_LENGTH)
+    .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
+}
+
+/** Fills the streets. Each of the town's typical vehicles comes first, in plain view: driving if it can, and otherwise parked. */
+export function addTraffic(draft: Draft, isVisible: VisibilityTest): void {
+  const {town, random} = draft;
+  const context = {draft, schedule: new MoverSchedule(), isVisible};
+  const lanes = listLanes(draft);
+  const vehicles = listVehicles(town);
+  const typicalCount = new Set(vehicles.filter(vehicle => vehicle.isTypical)).size;
+  const density = (town.character === 'towers' ? 1.2 : 1) * (town.character === 'oldTown' ? 0.8 : 1) * town.richness ** 0.5;
+  const visibleIds: PropId[] = [];
+  addTrain(draft, context.schedule);
+
+  for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * density; index++) {
+    const vehicle = vehicles[index % vehicles.length];
+    const mustBeVisible = index < typicalCount;
+    const positions = tryAddVehicle(context, vehicle, mustBeVisible ? random.shuffleItems(lanes) : [lanes[index % lanes.length]], mustBeVisible) ?? [];
+    visibleIds.push(...positions.map(() => vehicle.id));
+    if (mustBeVisible && positions.length > 0) reserveSightLine(draft, positions[0]);
+  }
+  addParkedVehicles(draft, vehicles, visibleIds, isVisible);
 }

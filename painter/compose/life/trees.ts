@@ -21,6 +21,7 @@ export function tryPlantTree(draft: Draft, [x, z]: Point2, options: {species?: T
   const isSlender = SLENDER_SPECIES.includes(species);
   const claimedFraction = CLAIMED_FRACTION * (isSlender ? 0.6 : 1);
   if (draft.getClearance(x, z) < 0.45 || draft.obstacles.sample(x, z) < fullRadius * claimedFraction || draft.plazas.sample(x, z) < 0.5) return false;
+  if (draft.sightLines.sample(x, z) < 0) return false;
 
   const reach = fullRadius * claimedFraction;
   const heightLimit = draft.getHeightLimit(listPoints([x, z], [x - reach, z + reach], [x + reach, z - reach]));

@@ -4,15 +4,23 @@ import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
 import {listPlans} from '@veduta/painter/compose/plans/choosePlans';
 import {mirrorPlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
-import {getOcclusion, getWaterfrontDistance, MAX_SUNLIT_YAW} from '@veduta/painter/compose/sites/placementCost';
+import {getOcclusion, getWaterfrontDistance, isSunlit} from '@veduta/painter/compose/sites/placementCost';
 import {type Arrangement, placeSubjects} from '@veduta/painter/compose/sites/placeSubjects';
+import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import {addUplands, type Landform} from '@veduta/painter/compose/terrain/uplands';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 
 /** A plan with the subjects placed on it. */
 export interface Site extends Arrangement {
   plan: Plan;
   landform: Landform | null;
+}
+
+interface PlanChoice {
+  /** An index into the town's plans, which wraps around. */
+  variant: number;
+  isMirrored: boolean;
 }
 
 /** A subject that has to shrink below this fraction of its ideal scale is too small. */
@@ -24,42 +32,44 @@ const USUAL_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 12;
 const OWN_PLAN_BONUS = 35;
 
-function isGoodSite({plan, placements, isValid}: Site): boolean {
+function isGoodSite({plan, placements, isValid}: Site, sunlitYaw: number): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
   const isAtWater = placements.every(placement => placement.subject.landmark.site !== 'waterfront' || getWaterfrontDistance(placement, plan) <= MAX_GOOD_WATERFRONT_DISTANCE);
-  const isSunlit = placements.every(({subject, silhouette}) => subject.landmark.site !== 'backdrop' || silhouette.yaw <= MAX_SUNLIT_YAW);
-  return (
-    isValid && isLarge && isSunlit && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION))
-  );
+  const isLit = placements.every(placement => placement.subject.landmark.site !== 'backdrop' || isSunlit(placement, sunlitYaw));
+  return isValid && isLarge && isLit && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
 }
 
-/** Consecutive values of `variant` go through every plan, each way round, before any repeats. */
-function drawPlan(context: PlanContext, variant: number): Plan {
+/** Consecutive seeds go through every plan, each way round, before any repeats. Later attempts take the plans of distant seeds, so that pictures in a row still differ. */
+function choosePlan(town: Town, seed: number, attempt: number): PlanChoice {
+  const planCount = listPlans(town).length;
+  // A span or a backdrop suits the viewpoint only one way round, so the seed's own plan is drawn twice.
+  if (!town.sights.every(needsLot) && attempt < USUAL_ATTEMPT_COUNT) return {variant: seed + [0, 0, 3][attempt], isMirrored: town.viewpoint.isMirrored};
+  const variant = seed + ([0, planCount, planCount + 2].at(attempt) ?? attempt);
+  return {variant, isMirrored: ((variant % planCount) + Math.floor(variant / planCount)) % 2 === 1};
+}
+
+function drawPlan(context: PlanContext, {variant, isMirrored}: PlanChoice): Plan {
   const plans = listPlans(context.town);
-  const planIndex = variant % plans.length;
-  const drawn = plans[planIndex](context);
+  const drawn = plans[variant % plans.length](context);
   // Where one sight always leads, its position varies instead.
   const isOffCenter = context.subjects.length === 1 && !drawn.isLeadCentered && variant % 3 === 2;
   const plan = isOffCenter ? {...drawn, lots: [mixPoints(drawn.lots[0], drawn.lots[1], 0.75)]} : drawn;
-  return (planIndex + Math.floor(variant / plans.length)) % 2 ? mirrorPlan(plan) : plan;
+  return isMirrored ? mirrorPlan(plan) : plan;
 }
 
-function draftSite(context: PlanContext, variant: number, projection: Projection): Site {
-  const {plan, landform} = addUplands(drawPlan(context, variant), context);
+function draftSite(context: PlanContext, choice: PlanChoice, projection: Projection): Site {
+  const {plan, landform} = addUplands(drawPlan(context, choice), context);
   const streetPoints = plan.streets.flatMap(street => resamplePolyline(street, 3)).filter(([x, z]) => getEdgeDistance(x, z) > 0);
   const getReliefHeight: Field = landform?.getHeight ?? (() => 0);
-  return {plan, landform, ...placeSubjects(context.subjects, {plan, projection, streetPoints, getReliefHeight}, context.random)};
+  return {plan, landform, ...placeSubjects(context.subjects, {plan, projection, streetPoints, getReliefHeight, sunlitYaw: context.town.viewpoint.sunlitYaw}, context.random)};
 }
 
 /** Uses the plan that `seed` selects if the subjects fit it well, and otherwise the best of a few. */
 export function chooseSite(context: PlanContext, seed: number, projection: Projection): Site {
-  // The fallbacks are the plans of the most distant seeds in the cycle, so that pictures in a row still differ.
-  const planCount = listPlans(context.town).length;
-  const offsets = [0, planCount, planCount + 2];
   const drafts: Site[] = [];
   while (drafts.length < (drafts.some(draft => draft.isValid) ? USUAL_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT)) {
-    const draft = draftSite(context, seed + (offsets.at(drafts.length) ?? drafts.length), projection);
-    if (isGoodSite(draft)) return draft;
+    const draft = draftSite(context, choosePlan(context.town, seed, drafts.length), projection);
+    if (isGoodSite(draft, context.town.viewpoint.sunlitYaw)) return draft;
     drafts.push(draft);
   }
   const validDrafts = drafts.filter(draft => draft.isValid);

@@ -1,7 +1,6 @@
-import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {findCheapest, sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createPlacement, type Placement, type SubjectPose} from '@veduta/painter/compose/sites/placement';
-import {getPairCost, getPairViolation, getPlacementCost, getViolation, type SiteContext} from '@veduta/painter/compose/sites/placementCost';
+import {getPairCost, getPairViolation, getPlacementCost, getViolation, isSunlit, type SiteContext} from '@veduta/painter/compose/sites/placementCost';
 import {needsLot, type Subject} from '@veduta/painter/compose/sites/subjects';
 import {getTerraceLevel} from '@veduta/painter/compose/terrain/terraces';
 import {clamp, interpolate, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
@@ -16,7 +15,7 @@ export interface Arrangement {
 const RESTART_COUNT = 4;
 const STEPS_PER_SUBJECT = 170;
 const MIN_SCALE_FRACTION = 0.4;
-const BACKDROP_SETBACK = -34;
+const BACKDROP_SETBACK = 32;
 
 /** Any violation costs more than any flaw, and a smaller one costs less, which leads the search out of it. */
 function getViolationCost(violation: number): number {
@@ -29,12 +28,18 @@ function placeOnGround(subject: Subject, pose: Omit<SubjectPose, 'y'>, {plan, pr
   return createPlacement(subject, {silhouette, x, y, z, scale}, projection);
 }
 
+/** Returns the point at `viewX` that lies `BACKDROP_SETBACK` behind the land's centre. */
+function getBackdropPosition({projection: {getViewX, getNearness}}: SiteContext, viewX = 0): Point2 {
+  return [viewX * getViewX(1, 0) - BACKDROP_SETBACK * getNearness(1, 0), viewX * getViewX(0, 1) - BACKDROP_SETBACK * getNearness(0, 1)];
+}
+
 function createInitialPlacements(subjects: readonly Subject[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Placement[] {
   const spans = subjects.filter(subject => subject.landmark.site === 'span');
   return subjects.map((subject, index) => {
     const crossing = spans.includes(subject) ? context.plan.crossings[spans.indexOf(subject)] : undefined;
-    const silhouette = subject.silhouettes.find(({yaw}) => yaw === crossing?.yaw) ?? random.pickItem(subject.silhouettes);
-    const [x, z] = crossing?.center ?? lots[index] ?? toPlanPoint({x: 0, z: 0, yaw: silhouette.yaw}, 0, BACKDROP_SETBACK);
+    const silhouettes = subject.silhouettes.filter(silhouette => subject.landmark.site !== 'backdrop' || isSunlit({silhouette}, context.sunlitYaw));
+    const silhouette = silhouettes.find(({yaw}) => yaw === crossing?.yaw) ?? random.pickItem(silhouettes);
+    const [x, z] = crossing?.center ?? lots[index] ?? getBackdropPosition(context, subject.targetViewX);
     return placeOnGround(subject, {silhouette, x, z, scale: subject.idealScale * (crossing ? 1 : 0.85)}, context);
   });
 }
@@ -78,15 +83,19 @@ function searchArrangement(subjects: readonly Subject[], lots: readonly (Point2 
   return {placements, isValid, cost: sumBy(ownCosts, cost => cost) + sumBy(placements, getSharedCost) / 2};
 }
 
-/** Finds a position, yaw and scale for each subject on a plan. The first subject that needs a lot gets the first lot, unless a backdrop rises there. */
+/** The leading sight gets the plan's first lot, or else the lot that is nearest to its `targetViewX`. */
+function chooseLeadLot({plan, projection}: SiteContext, targetViewX: number | undefined): Point2 {
+  if (targetViewX === undefined) return plan.lots[0];
+  return findCheapest(plan.lots, lot => Math.abs(projection.getViewX(...lot) - targetViewX)) ?? plan.lots[0];
+}
+
+/** Finds a position, yaw and scale for each subject on a plan. The first subject that needs a lot leads. */
 export function placeSubjects(subjects: readonly Subject[], context: SiteContext, random: Random): Arrangement {
-  const [leadLot, ...otherLots] = context.plan.lots;
-  const hasBackdrop = subjects.some(subject => subject.landmark.site === 'backdrop');
   const standing = subjects.filter(needsLot);
+  const leadLot = chooseLeadLot(context, standing.at(0)?.targetViewX);
+  const otherLots = context.plan.lots.filter(lot => lot !== leadLot);
   const arrangements = sampleRange(RESTART_COUNT, (_fraction, restart) => {
-    // A backdrop is always in the middle, so the plan's mirroring alone decides the sides, for variety.
-    const flankLots = restart % 2 && !hasBackdrop ? otherLots.toReversed() : otherLots;
-    const lots = hasBackdrop ? [...flankLots, leadLot] : [leadLot, ...flankLots];
+    const lots = [leadLot, ...(restart % 2 ? otherLots.toReversed() : otherLots)];
     const subjectLots = subjects.map(subject => (needsLot(subject) ? lots[standing.indexOf(subject)] : undefined));
     return searchArrangement(subjects, subjectLots, context, random);
   });

@@ -13,6 +13,8 @@ export interface SiteContext {
   streetPoints: readonly Point2[];
   /** The height that hills and mountains would have if nothing stood in their way. */
   getReliefHeight: Field;
+  /** The yaw at which a front faces the light. */
+  sunlitYaw: number;
 }
 
 /** Covers trim that a silhouette leaves out, such as antennas and cornices. */
@@ -22,9 +24,12 @@ const EDGE_MARGIN = 0.8;
 const BACK_EDGE_END = 32;
 const BACKDROP_OVERHANG = 8;
 const WATER_MARGIN = 0.8;
-const BROADSIDE_YAW = 26;
+/** In degrees from the sunlit yaw. */
+const BROADSIDE_TURN = 26;
 /** Turned further, a backdrop faces away from the sun and shades the town. */
-export const MAX_SUNLIT_YAW = 45;
+const MAX_SUNLIT_TURN = 45;
+/** Per view unit between a subject and its `targetViewX`. */
+const TARGET_WEIGHT = 2;
 const SIDE_WATER_PENALTY = 9;
 const MIN_GAP = 2;
 const STREET_MARGIN = ROAD.width / 2 + 1.1;
@@ -95,10 +100,21 @@ export function hasRoomForRoundabout(footprint: Footprint, {water}: Plan): boole
   return Math.min(getEdgeDistance(x, z), water(x, z)) > getRoundaboutRadius(footprint) + STREET_MARGIN;
 }
 
+export function isSunlit({silhouette}: Pick<Placement, 'silhouette'>, sunlitYaw: number): boolean {
+  return Math.abs(silhouette.yaw - sunlitYaw) <= MAX_SUNLIT_TURN;
+}
+
+/** A backdrop stands against either of the land's back edges, and faces both the camera and the light. */
+function getBackdropCost(placement: Placement, sunlitYaw: number): number {
+  const {x, z, nearness, silhouette} = placement;
+  const turn = Math.abs(silhouette.yaw - sunlitYaw);
+  return 1.2 * (Math.min(x, z) + 40) + 0.3 * (nearness + 45) + 0.25 * Math.abs(turn - BROADSIDE_TURN) + (isSunlit(placement, sunlitYaw) ? 0 : 90);
+}
+
 /** Rates one placement on its own. A lower cost is better. */
 export function getPlacementCost(placement: Placement, lot: Point2 | undefined, context: SiteContext): number {
-  const {subject, footprint, scale, silhouette, nearness} = placement;
-  const {plan} = context;
+  const {subject, footprint, scale, silhouette, viewX} = placement;
+  const {plan, sunlitYaw} = context;
   if (subject.landmark.site === 'span') return 0;
   const shrinkage = 1 - scale / subject.idealScale;
   let cost = subject.importance * (50 * shrinkage + 160 * shrinkage ** 2 + 500 * shrinkage ** 3) + getStreetCost(placement, context);
@@ -106,10 +122,9 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
   if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? 3 : 0.35);
   if (subject.landmark.site === 'waterfront') cost += subject.importance * getWaterfrontCost(placement, plan);
   if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += 12;
-  if (subject.landmark.site === 'backdrop')
-    return cost + 60 * shrinkage + 1.2 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - BROADSIDE_YAW) + (silhouette.yaw > MAX_SUNLIT_YAW ? 90 : 0);
-  // At yaw 0 the front is in the sun.
-  const preferredYaw = lot === plan.lots[0] ? plan.leadYaw : 0;
+  if (subject.targetViewX !== undefined) cost += TARGET_WEIGHT * Math.abs(viewX - subject.targetViewX);
+  if (subject.landmark.site === 'backdrop') return cost + 60 * shrinkage + getBackdropCost(placement, sunlitYaw);
+  const preferredYaw = lot === plan.lots[0] ? plan.leadYaw : sunlitYaw;
   return silhouette.yaw === preferredYaw ? cost : cost + 3;
 }
 

@@ -17,6 +17,8 @@ export interface Subject extends Sight {
   stretch: Point3;
   /** From bank to bank, before scaling. Only a span has one. */
   spanLength?: number;
+  /** Where the viewpoint asks for it, across the picture. */
+  targetViewX?: number;
 }
 
 /** A subject grows until it reaches one of these limits. `area` is in the picture, `length` on the ground. */
@@ -42,10 +44,11 @@ const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
 /** A hill is mostly scenery, so the limits allow for it. */
 const HILL_ALLOWANCE = 1.2;
 const BEST_KNOWN_IMPORTANCE = 1.7;
+const MIN_BEST_KNOWN_BACKDROP_SCALE = 0.9;
 /** A backdrop towers over the town, and takes little of its ground. */
 const BACKDROP_STRETCH: Point3 = [1.08, 1.3, 0.82];
 const NO_STRETCH: Point3 = [1, 1, 1];
-const BACKDROP_YAWS = [0, 20, 40, 65, 90];
+const BACKDROP_YAWS = [0, 20, 45, 70, 90];
 /** The width of the water under each span, by the number of spans in the picture. */
 const SPAN_WATER_WIDTHS = [45, 36, 30];
 const LEADING_SPAN_WATER_WIDTH = 56;
@@ -93,7 +96,7 @@ export function needsLot({landmark}: Sight): boolean {
 }
 
 /** Measures a town's sights. The one that leads the picture with this `seed` comes first. */
-export function createSubjects({sights, isListed, size}: Pick<Town, 'sights' | 'isListed' | 'size'>, seed: number, camera: Camera): Subject[] {
+export function createSubjects({sights, isListed, size, viewpoint}: Pick<Town, 'sights' | 'isListed' | 'size' | 'viewpoint'>, seed: number, camera: Camera): Subject[] {
   const candidates = sights.filter(needsLot);
   const lead = candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length);
   const spanCount = sights.filter(sight => sight.landmark.site === 'span').length;
@@ -106,9 +109,11 @@ export function createSubjects({sights, isListed, size}: Pick<Town, 'sights' | '
     if (sight === lead && !hasBackdrop) return leading;
     return isListed && sight === sights[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
   }
-  return keepOrderOfHeights(
-    sights
-      .toSorted((first, second) => Number(second === lead) - Number(first === lead))
-      .map(sight => ({...measureSubject(sight, getLimits(sight), waterWidth, camera), importance: sight === sights[0] ? BEST_KNOWN_IMPORTANCE : 1})),
-  );
+  function createSubject(sight: Sight): Subject {
+    const subject = {...measureSubject(sight, getLimits(sight), waterWidth, camera), importance: sight === sights[0] ? BEST_KNOWN_IMPORTANCE : 1};
+    if (sight.landmark.site !== 'backdrop') return hasBackdrop && sight === lead ? {...subject, targetViewX: viewpoint.leadViewX} : subject;
+    const minScale = sight === sights[0] ? MIN_BEST_KNOWN_BACKDROP_SCALE : 0;
+    return {...subject, idealScale: Math.max(minScale, viewpoint.backdropScale), targetViewX: viewpoint.backdropViewX};
+  }
+  return keepOrderOfHeights(sights.toSorted((first, second) => Number(second === lead) - Number(first === lead)).map(createSubject));
 }

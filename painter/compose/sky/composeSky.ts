@@ -26,11 +26,11 @@ export const CLOUD_HEIGHT_PER_WIDTH = 0.4;
 const DISC_RADIUS = 10;
 const ATTEMPTS_PER_CLOUD = 60;
 
-/** The sun and moon stand on the left, where the light comes from, and low at dawn and dusk. */
-function placeDisc({time}: WeatherPhrase, getSkyline: Skyline, random: Random): Sky['disc'] {
+/** The sun and moon stand on the side that the light comes from, and low at dawn and dusk. */
+function placeDisc({time}: WeatherPhrase, getSkyline: Skyline, random: Random, isLitFromRight: boolean): Sky['disc'] {
   const preferredY = time === 'dawn' || time === 'golden' ? random.nextBetween(42, 52) : random.nextBetween(62, 76);
   const candidates = sampleRange(8, () => {
-    const x = random.nextBetween(-46, -26);
+    const x = random.nextBetween(-46, -26) * (isLitFromRight ? -1 : 1);
     return {x, y: Math.max(preferredY, getSkyline(x, DISC_RADIUS * 0.7) + DISC_RADIUS * 0.7)};
   });
   return findCheapest(candidates, ({y}) => y) ?? candidates[0];
@@ -41,10 +41,10 @@ function areApart(first: Omit<Cloud, 'seed'>, second: Omit<Cloud, 'seed'>, minSe
 }
 
 /** Fits clouds and the sun or moon above a skyline. They stay below the top of the safe region, since the app writes above it. */
-export function composeSky(phrase: WeatherPhrase, getSkyline: Skyline, random: Random): Sky {
+export function composeSky(phrase: WeatherPhrase, getSkyline: Skyline, random: Random, isLitFromRight = false): Sky {
   const isShowery = phrase.precipitation !== 'none' && (phrase.sky === 'clear' || phrase.sky === 'haze');
   const {count, width: widths, isDense} = CLOUD_COVERS[isShowery ? 'partlyCloudy' : phrase.sky];
-  const disc = placeDisc(phrase, getSkyline, random);
+  const disc = placeDisc(phrase, getSkyline, random, isLitFromRight);
   const discArea = {x: disc.x, y: disc.y - DISC_RADIUS / 2, width: DISC_RADIUS * 2.6};
   const cloudCount = random.nextInteger(...count);
   const clouds: Cloud[] = [];

@@ -86,7 +86,7 @@ function addSkyLanterns(draft: Draft, getSkyline: Skyline): void {
 
 function listBalloonScales({town, random}: Draft): number[] {
   if (!town.activity.isBalloonWeather) return [];
-  if (town.activity.event === 'balloons') return town.isPro ? [1.3, 1, 0.8, 0.6, 0.5] : [1.2, 0.85, 0.6];
+  if (town.activity.event === 'balloons') return town.isPro ? [2, 1.5, 1.2, 1, 0.8, 0.6, 0.5] : [1.9, 1.3, 0.9, 0.6];
   if (town.isPro) return [1.15, 0.7];
   return random.nextBoolean(0.3) ? [1.05] : [];
 }

@@ -1,6 +1,7 @@
 import {getListedCity} from '@veduta/atlas/listedCities';
 import type {HouseKitId, ListedCity} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter, PlaceFacts, Terrain} from '@veduta/domain/brief';
+import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
 import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
 import {includesCode} from '@veduta/painter/compose/town/countries';
@@ -30,6 +31,7 @@ export interface Town {
   character: NeighborhoodCharacter | null;
   /** The best known first. */
   sights: readonly Sight[];
+  viewpoint: Viewpoint;
   /** The main kit, then any that are mixed in towards the back. */
   houseKits: readonly HouseKitId[];
   palette: TownPalette;
@@ -101,6 +103,7 @@ export function describeTown(brief: Brief): Town {
   const terrain = city?.terrain ?? place.terrain;
   const character = getCharacter(brief, terrain);
   const houseKits = listHouseKits(place, city, character);
+  const sights = listSights(brief, houseKits[0]);
   const biome = getBiome(place);
   const foliage = getFoliageState(brief);
   const {palette} = getHouseKit(houseKits[0]);
@@ -115,7 +118,8 @@ export function describeTown(brief: Brief): Town {
     beachProbability: city ? Number(city.hasBeach ?? false) : getBeachProbability(biome, size),
     biome,
     character,
-    sights: listSights(brief, houseKits[0]),
+    sights,
+    viewpoint: chooseViewpoint(brief, sights),
     houseKits,
     palette: createPalette({...palette, plinth}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),

@@ -90,6 +90,8 @@ const skySchema = z.object({
   clouds: z.array(cloudSchema),
   /** A clear position for the sun or the moon, in view coordinates. The style decides whether either shows. */
   disc: z.object({x: z.number(), y: z.number()}),
+  /** Turns the light to this azimuth, in degrees like the camera's. Without it, each time of day has its own. */
+  lightAzimuth: z.number().optional(),
 });
 export type Sky = z.infer<typeof skySchema>;
 

@@ -27,11 +27,12 @@ const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<WeatherPhrase['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
 
-export function getLighting(phrase: WeatherPhrase, weather: Weather): Lighting {
+export function getLighting(phrase: WeatherPhrase, weather: Weather, lightAzimuth?: number): Lighting {
   const {clear, overcast} = LIGHT_KEYS[phrase.time];
   const lighting = blendKeys(clear, overcast, weather.overcast);
   if (phrase.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[phrase.warmth];
   lighting.sunDirection.normalize();
+  if (lightAzimuth !== undefined) lighting.sunDirection.setFromSphericalCoords(1, Math.acos(lighting.sunDirection.y), MathUtils.degToRad(lightAzimuth));
   applyModifier(lighting, WARMTH_MODIFIERS[phrase.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[phrase.time]);
   for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[phrase.time]);
   return lighting;
@@ -70,7 +71,7 @@ function applyModifier(lighting: Lighting, modifier: LightModifier, strength: nu
   lighting.shadowSoftness = Math.max(lighting.shadowSoftness, minShadowSoftness * strength);
 }
 
-function shiftColor(color: Color, {hue, amount, gain}: ColorShift): void {
+export function shiftColor(color: Color, {hue, amount, gain}: ColorShift): void {
   const target = new Color(hue);
   target.multiplyScalar(getLuminance(color) / getLuminance(target));
   color.lerp(target, amount).multiplyScalar(gain);

@@ -56,7 +56,7 @@ function placeDisc({brief, layout}: DesignInput, motif: SkyMotif, random: Random
   const {time} = brief.phrase;
   if (time === 'night') return {x, y, radius: random.nextBetween(10, 13)};
   if (motif === 'rings' || motif === 'arches') return {x: 0, y: horizon + (time === 'day' ? 18 : 8), radius: motif === 'rings' ? 43 : 32};
-  if (time === 'dawn') return {x: -x, y: horizon + 19, radius: random.nextBetween(17, 22)};
+  if (time === 'dawn') return {x: Math.abs(x), y: horizon + 19, radius: random.nextBetween(17, 22)};
   return time === 'golden' ? {x: x * 0.8, y: y - 2, radius: random.nextBetween(22, 29)} : {x, y: y - 3, radius: random.nextBetween(12, 17)};
 }
 

@@ -35,6 +35,9 @@ const SKY_MIXTURES = [
   {hueShift: 0.035, accent: 0xa8e8e4, hasWhiteSun: true},
 ];
 
+const HORIZON_GLAZE = 0.8;
+const GLAZED_LEVEL_COUNT = 4;
+
 /** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
 const RAIN_HUE_CORRECTION = 0.025;
 
@@ -63,6 +66,9 @@ export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brie
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
   const shift = (hueShift * (1 - 0.5 * weather.overcast) + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
   const skyPigments = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));
+  // By day the accent also glazes the lower sky. At other hours, the horizon's own hue tells the time.
+  const glaze = time === 'day' ? HORIZON_GLAZE * (1 - 0.6 * Math.max(weather.overcast, weather.haze, weather.heat ** 2, weather.frost)) : 0;
+  skyPigments.slice(0, GLAZED_LEVEL_COUNT).forEach((pigment, index) => pigment.lerp(createPigment(accent), glaze * (1 - (index / GLAZED_LEVEL_COUNT) ** 2)));
   // Dark clouds take the sky's own pigments, since a second dark mixture over the first would be muddy.
   const skyShare = 0.7 * lighting.darkness;
   return {

@@ -64,7 +64,7 @@ vec3 getEmittedLight(Surface surface, Illumination light, vec3 albedo) {
   if (surface.material == MATERIAL_LAMP) emitted = albedo * LAMP_COLOR * emission * 9.0 * uLampLevel;
   if (surface.material == MATERIAL_NEON) emitted = albedo * emission * 2.6 * uLampLevel;
   // The name and the gold rim stay readable in any light.
-  if (surface.material == MATERIAL_PLINTH) emitted = albedo * (emission * 0.22 + uDarkness * (0.1 + 0.45 * smoothRamp(0.25, 0.5, albedo.g)));
+  if (surface.material == MATERIAL_PLINTH) emitted = albedo * (emission * (uSunDirection.z > 0.0 ? 0.22 : 0.6) + uDarkness * (0.1 + 0.45 * smoothRamp(0.25, 0.5, albedo.g)));
 
   // Floodlights stand on the ground, so they favour walls and undersides, and fronts over sides.
   float floodFactor = saturate(0.62 - 0.5 * surface.normal.y + 0.22 * (surface.normal.z - surface.normal.x));

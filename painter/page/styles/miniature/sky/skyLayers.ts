@@ -1,8 +1,10 @@
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import backdropShader from '@veduta/painter/page/styles/miniature/sky/backdrop.glsl';
+import {tintBackdrop} from '@veduta/painter/page/styles/miniature/sky/backdropTint';
 import {drawCloudDeck} from '@veduta/painter/page/styles/miniature/sky/cloudDeck';
 import cloudPuffShader from '@veduta/painter/page/styles/miniature/sky/cloudPuff.glsl';
 import {listCloudPuffs} from '@veduta/painter/page/styles/miniature/sky/cloudPuffs';
@@ -34,7 +36,7 @@ function renderBackdrop(stage: Stage, town: TownLayers): Layer {
   const {passes, weather, brief} = stage;
   const options = {area: FRAME_AREA, resolution: Math.min(0.7, BACKDROP_PIXELS_PER_UNIT / passes.pixelsPerUnit)};
   const isPro = brief.quality === 'pro';
-  const light = passes.renderLayer(backdropShader, {...options, format: 'rgba16f'});
+  const light = passes.renderLayer(backdropShader, {...options, format: 'rgba16f', uniforms: toUniforms(tintBackdrop(stage))});
   if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
   if (isPro && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA]);
   if (weather.rainbow > 0) passes.drawSprites(light, rainbowShader, [FRAME_AREA]);

@@ -22,13 +22,12 @@ const MIN_DISC_HEIGHT = 26;
 const RAINBOW_RADIUS = 60;
 const HALO_SIZE_PER_RADIUS = 7;
 
-/** The sun rises on the right, where the light of dawn comes from. */
-function placeDisc({layout, brief, weather}: Stage): Sprite {
+function placeDisc({layout, weather}: Stage): Sprite {
   const {x} = layout.sky.disc;
   const radius = DISC_RADIUS * (1 + 0.5 * weather.heat * weather.sunVisibility);
   const size = radius * HALO_SIZE_PER_RADIUS;
   const y = Math.max(layout.sky.disc.y, getHorizonHeight(layout) + MIN_DISC_HEIGHT);
-  return {x: brief.phrase.time === 'dawn' ? -x : x, y, width: size, height: size, opacity: 1 - 0.25 * weather.fog, parameters: [radius]};
+  return {x, y, width: size, height: size, opacity: 1 - 0.25 * weather.fog, parameters: [radius]};
 }
 
 /** Paints everything behind the town that does not move. */
