@@ -1,7 +1,7 @@
 import {type Builder, createEllipse, type Landmark, liftPlan, listPoints, movePolygon, type Point3, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addSculptedHead, POOL_WATER} from '@veduta/painter/models/parts';
 
-const WEATHERED_BRONZE: Surface = {color: 0xc4a468, material: 'gloss'};
+const WEATHERED_BRONZE: Surface = {color: 0xb09468, material: 'gloss'};
 const HAIR = shadeSurface(WEATHERED_BRONZE, 0.8);
 const BOULDER: Surface = {color: 0xc4bcb4, material: 'stone'};
 const HARBOUR_WATER: Surface = {...POOL_WATER, color: 0x3ca8c8};
