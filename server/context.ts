@@ -6,6 +6,7 @@ import type {Painter} from '@veduta/painter/host/painter';
 import type {Database} from '@veduta/server/database/database';
 import type {FileLinks} from '@veduta/server/files/fileLinks';
 import type {FileStore} from '@veduta/server/files/fileStore';
+import type {QueueName} from '@veduta/server/jobs/queue';
 import type {PurchaseVerifier} from '@veduta/server/purchases/purchaseVerifier';
 import type {Settings} from '@veduta/server/settings';
 import type {WeatherCache} from '@veduta/server/weather/weatherCache';
@@ -23,7 +24,7 @@ export interface ServerServices {
   clock: Clock;
   createApiServices: () => Promise<ApiServices>;
   /** Called once per job runner. */
-  createPainter: () => Promise<Painter>;
+  createPainter: (queueName: QueueName) => Promise<Painter>;
 }
 
 /** What every process has, whatever its role. */

@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {systemClock} from '@veduta/domain/time';
+import type {ChromiumPainterOptions} from '@veduta/painter/host/chromiumPainter';
 import type {Painter} from '@veduta/painter/host/painter';
-import type {ApiServices} from '@veduta/server/context';
+import type {ApiServices, ServerServices} from '@veduta/server/context';
+import type {QueueName} from '@veduta/server/jobs/queue';
 import {createLogger} from '@veduta/server/logger';
 import {runServerProcess} from '@veduta/server/processLifecycle';
 import {createPurchaseVerifiers} from '@veduta/server/purchases/createPurchaseVerifiers';
@@ -17,6 +19,9 @@ import {parseWeatherKitSettings} from '@veduta/server/weather/weatherKit/setting
 // The release entry point. It runs only as the bundle `lib/main.js` that `npm run build` writes.
 const {gazetteerPath, pageScriptPath} = getReleaseAssetPaths(path.dirname(import.meta.dirname));
 
+/** A launch would double the time of a picture, but adds little to that of a video. */
+const PAINTER_OPTIONS: Record<QueueName, Partial<ChromiumPainterOptions>> = {image: {shouldWarmUp: true}, video: {idleTimeoutMs: 30_000}};
+
 async function createApiServices(settings: Settings): Promise<ApiServices> {
   return {
     weatherProvider: createWeatherKitProvider(parseWeatherKitSettings(process.env), systemClock),
@@ -25,14 +30,18 @@ async function createApiServices(settings: Settings): Promise<ApiServices> {
   };
 }
 
-async function createPainter(chromiumPath: string | undefined): Promise<Painter> {
+async function createPainter(queueName: QueueName, chromiumPath: string | undefined): Promise<Painter> {
   // Imported on demand, so that a process that only serves the API loads neither Playwright nor sharp.
   const {createChromiumPainter} = await import('@veduta/painter/host/chromiumPainter');
-  return createChromiumPainter({pageScript: await readFile(pageScriptPath, 'utf8'), chromiumPath});
+  return createChromiumPainter({pageScript: await readFile(pageScriptPath, 'utf8'), chromiumPath, ...PAINTER_OPTIONS[queueName]});
 }
 
 await runServerProcess(async () => {
   const settings = parseSettings(process.env);
-  const services = {clock: systemClock, createApiServices: () => createApiServices(settings), createPainter: () => createPainter(settings.CHROMIUM_PATH)};
+  const services: ServerServices = {
+    clock: systemClock,
+    createApiServices: () => createApiServices(settings),
+    createPainter: queueName => createPainter(queueName, settings.CHROMIUM_PATH),
+  };
   return startServer({settings, services, logger: createLogger(settings.LOG_LEVEL)});
 });

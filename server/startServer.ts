@@ -55,7 +55,7 @@ export async function startServer({settings, services, logger, extendApi}: Serve
   try {
     if (settings.ROLE !== 'api') {
       for (const queueName of QUEUE_NAMES) {
-        components.push(await startRunner(context, queueName, await services.createPainter()));
+        components.push(await startRunner(context, queueName, await services.createPainter(queueName)));
       }
     }
 

@@ -1,9 +1,25 @@
-import {type Browser, chromium, type JSHandle} from 'playwright-core';
+import {type Browser, chromium, type JSHandle, type Page} from 'playwright-core';
 
 import {PAGE_GLOBAL_NAME, type PageApi} from '@veduta/painter/protocol/pageApi';
 
 /** WebCodecs needs a secure origin. The host answers this address itself, so no request leaves the browser. */
 const PAGE_URL = 'https://painter.invalid/';
+
+const DISABLED_FEATURES = [
+  // These start renderer processes that the painter never uses.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // These make network requests. Playwright disables them too, but this list replaces its own.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
 
 const CHROMIUM_ARGUMENTS = [
   // On Linux this selects Mesa, which is about three times as fast as the SwiftShader fallback.
@@ -14,11 +30,14 @@ const CHROMIUM_ARGUMENTS = [
   // A software renderer on a busy machine can exceed the watchdog's limit. The job's own timeout covers a freeze.
   '--disable-gpu-watchdog',
   '--host-resolver-rules=MAP * ~NOTFOUND',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
 ];
 
 /** One Chromium process tree with the painter's page loaded. */
 export interface BrowserSession {
   page: JSHandle<PageApi>;
+  /** Starts to free the meshes and canvases of finished jobs, which V8 would keep through several more jobs. */
+  requestGarbageCollection(): void;
   /** Kills the process tree, also when it is frozen, and removes its profile. Pending page calls reject. */
   kill(): Promise<void>;
 }
@@ -37,8 +56,13 @@ export async function launchBrowserSession(executablePath: string, pageScript: s
   });
   try {
     const processId = await getBrowserProcessId(browser);
-    const page = await loadPage(browser, pageScript);
-    return {page, kill: () => killBrowser(browser, processId)};
+    const page = await openEmptyPage(browser);
+    return {
+      page: await page.evaluateHandle<PageApi>(`${pageScript};${PAGE_GLOBAL_NAME}.createPageApi()`),
+      // The request fails only if the browser has died, which the next job detects.
+      requestGarbageCollection: () => void page.requestGC().catch(() => undefined),
+      kill: () => killBrowser(browser, processId),
+    };
   } catch (error) {
     await browser.close();
     throw error;
@@ -53,11 +77,11 @@ async function getBrowserProcessId(browser: Browser): Promise<number> {
   return browserProcess.id;
 }
 
-async function loadPage(browser: Browser, pageScript: string): Promise<JSHandle<PageApi>> {
+async function openEmptyPage(browser: Browser): Promise<Page> {
   const page = await browser.newPage({offline: true, viewport: {width: 1, height: 1}});
   await page.route(PAGE_URL, route => route.fulfill({contentType: 'text/html', body: '<!doctype html>'}));
   await page.goto(PAGE_URL);
-  return page.evaluateHandle<PageApi>(`${pageScript};${PAGE_GLOBAL_NAME}.createPageApi()`);
+  return page;
 }
 
 async function killBrowser(browser: Browser, processId: number): Promise<void> {

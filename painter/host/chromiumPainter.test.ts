@@ -7,6 +7,7 @@ import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, WIND_BANDS}
 import {createParisBrief} from '@veduta/painter/host/testing/briefs';
 import {measureDifference} from '@veduta/painter/host/testing/images';
 import {createSmallPainter, NEVER_ABORTED} from '@veduta/painter/host/testing/painters';
+import {WARM_UP_BRIEFS} from '@veduta/painter/host/warmUpBriefs';
 import {layoutSchema} from '@veduta/painter/models/scene/layout';
 
 let painter;
@@ -50,6 +51,10 @@ describe('paintImage', () => {
     await paintOriginal(createParisBrief({time: 'night', sky: 'fog', precipitation: 'thunderstorm', wind: 'gale'}, {seed: 2}));
 
     expect(await measureDifference(await paintOriginal(createParisBrief()), scene.files.original)).toBe(0);
+  });
+
+  it('paints the town that warms it up', async () => {
+    expect(await sharp(await paintOriginal(WARM_UP_BRIEFS[0])).metadata()).toMatchObject({format: 'jpeg'});
   });
 
   it("letters the town's name on the plinth", async () => {

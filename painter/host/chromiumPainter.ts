@@ -7,11 +7,13 @@ import {measureInk, TEXT_REGIONS} from '@veduta/painter/host/inks';
 import type {PaintedVideo, Painter, RecapFrame} from '@veduta/painter/host/painter';
 import {createSceneFiles, decodePreview} from '@veduta/painter/host/sceneFiles';
 import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
+import {WARM_UP_BRIEFS} from '@veduta/painter/host/warmUpBriefs';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
-import type {Base64, DrawRequest, EncodedVideo} from '@veduta/painter/protocol/pageApi';
+import type {Base64, DrawRequest, EncodedVideo, RecapScene} from '@veduta/painter/protocol/pageApi';
 
 /** The smallest width at which both sides of a 9:16 frame are even, as H.264 requires. */
 const WIDTH_STEP = 18;
+const WARM_UP_SIZE: Size = {width: 144, height: 256};
 
 export interface ChromiumPainterOptions {
   /** The result of `buildPageScript`. */
@@ -20,6 +22,10 @@ export interface ChromiumPainterOptions {
   chromiumPath?: string;
   /** Multiplies the width and height of every original. Contact sheets use less than 1. */
   scale?: number;
+  /** Frees Chromium's memory after this long without a job. The next job then waits for a launch. */
+  idleTimeoutMs?: number;
+  /** Compiles the shaders of every style in the background, until the first job arrives. */
+  shouldWarmUp?: boolean;
 }
 
 export interface ChromiumPainter extends Painter {
@@ -28,10 +34,11 @@ export interface ChromiumPainter extends Painter {
 }
 
 /** Launches Chromium, and resolves once the painter's page is ready. */
-export async function createChromiumPainter({pageScript, chromiumPath, scale = 1}: ChromiumPainterOptions): Promise<ChromiumPainter> {
+export async function createChromiumPainter({pageScript, chromiumPath, scale = 1, idleTimeoutMs, shouldWarmUp = false}: ChromiumPainterOptions): Promise<ChromiumPainter> {
   const executablePath = findChromium(chromiumPath);
-  const browser = new WarmBrowser(() => launchBrowserSession(executablePath, pageScript));
+  const browser = new WarmBrowser(() => launchBrowserSession(executablePath, pageScript), idleTimeoutMs);
   const hasVideoEncoder = await browser.runJob(page => page.evaluate(api => api.canEncodeVideo()));
+  if (shouldWarmUp) void browser.runBackgroundJobs(WARM_UP_BRIEFS.map(brief => page => drawWarmUpImage(page, brief)));
 
   function createRequest(brief: Brief, layout: Layout, size: Size): DrawRequest {
     return {brief, layoutJson: JSON.stringify(layout), size: scaleSize(size, scale)};
@@ -66,13 +73,24 @@ function scaleSize(size: Size, scale: number): Size {
   return {width, height: width / SCENE_ASPECT_RATIO};
 }
 
+function drawWarmUpImage(page: BrowserSession['page'], brief: Brief): Promise<Base64> {
+  return page.evaluate((api, request) => api.drawImage(request), {brief, layoutJson: JSON.stringify(composeLayout(brief)), size: WARM_UP_SIZE});
+}
+
+async function loadRecapScene(frame: RecapFrame): Promise<RecapScene> {
+  const jpeg = await frame.loadImage();
+  return {jpeg: jpeg.toString('base64'), caption: frame.caption, ink: measureInk(await decodePreview(jpeg), TEXT_REGIONS.story)};
+}
+
 async function encodeRecap(page: BrowserSession['page'], title: string, frames: RecapFrame[], size: Size): Promise<EncodedVideo> {
   const writer = await page.evaluateHandle((api, outline) => api.startRecap(outline), {title, sceneCount: frames.length, size});
-  for (const frame of frames) {
-    const jpeg = await frame.loadImage();
-    const ink = measureInk(await decodePreview(jpeg), TEXT_REGIONS.story);
-    await writer.evaluate((recap, scene) => recap.addScene(scene), {jpeg: jpeg.toString('base64'), caption: frame.caption, ink});
+  const addScene = (scene: RecapScene): Promise<void> => writer.evaluate((recap, input) => recap.addScene(input), scene);
+  let nextScene = await loadRecapScene(frames[0]);
+  for (const frame of frames.slice(1)) {
+    // The host loads each scene while the page encodes the one before it.
+    [, nextScene] = await Promise.all([addScene(nextScene), loadRecapScene(frame)]);
   }
+  await addScene(nextScene);
   const video = await writer.evaluate(recap => recap.finishRecap());
   await writer.dispose();
   return video;

@@ -10,6 +10,9 @@ const JPEG_QUALITY = 84;
 /** An image whose channels all stay within this many levels of its first pixel is blank. */
 const BLANK_TOLERANCE = 4;
 
+// No image is processed twice, so the cache of libvips would only hold memory.
+sharp.cache(false);
+
 /** Derives the preview, thumbnail and inks from `poster`, which for an image is the original. Rejects a blank picture. */
 export async function createSceneFiles(original: Buffer, poster = original): Promise<PaintedScene> {
   const image = await decodePreview(poster);

@@ -2,13 +2,17 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {afterEach, describe, expect, it, vi} from 'vitest';
+import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
 
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
+import {launchBrowserSession} from '@veduta/painter/host/browserSession';
+import {findChromium} from '@veduta/painter/host/findChromium';
 import {createParisBrief} from '@veduta/painter/host/testing/briefs';
 import {measureDifference} from '@veduta/painter/host/testing/images';
 import {createSmallPainter, NEVER_ABORTED} from '@veduta/painter/host/testing/painters';
 import {listChromiumProcesses, listRunningIds, signalChromium} from '@veduta/painter/host/testing/processes';
+import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
+import {PAGE_GLOBAL_NAME} from '@veduta/painter/protocol/pageApi';
 
 /** Makes a video take at least nine seconds on any machine. */
 const SLOW_ENCODER_SCRIPT = `{
@@ -106,6 +110,52 @@ it('keeps its browser when a job is aborted before it starts', async () => {
   await expect(painter.paintImage(brief, AbortSignal.abort())).rejects.toThrow('aborted');
 
   expect(listRunningIds(browsers)).toHaveLength(1);
+});
+
+describe('an idle timeout', () => {
+  it('ends every process, and the next job launches a new browser', async () => {
+    painter = await createSmallPainter({idleTimeoutMs: 100});
+    const processes = listChromiumProcesses();
+
+    await expect.poll(() => listRunningIds(processes), {timeout: 20_000}).toEqual([]);
+
+    expect(processes).not.toEqual([]);
+    await expectPicture();
+  });
+
+  it('does not interrupt a job that outlasts it', async () => {
+    painter = await createSmallPainter({idleTimeoutMs: 10});
+
+    await expectPicture();
+  });
+});
+
+describe('background jobs', () => {
+  let browser;
+
+  beforeEach(() => {
+    const pageScript = `const ${PAGE_GLOBAL_NAME} = {createPageApi: () => ({canDraw: () => true})}`;
+    browser = new WarmBrowser(() => launchBrowserSession(findChromium(process.env.CHROMIUM_PATH), pageScript));
+  });
+
+  afterEach(() => browser.close());
+
+  it('stop when a job arrives', async () => {
+    const names = [];
+    const createJob = name => async () => names.push(name);
+    const submitJob = async () => void browser.runJob(createJob('foreground'));
+
+    await browser.runBackgroundJobs([createJob('first'), submitJob, createJob('skipped')]);
+    await browser.runJob(createJob('last'));
+
+    expect(names).toEqual(['first', 'foreground', 'last']);
+  });
+
+  it('fail without failing the next job', async () => {
+    await browser.runBackgroundJobs([() => Promise.reject(new Error('Crashed.'))]);
+
+    expect(await browser.runJob(page => page.evaluate(api => api.canDraw()))).toBe(true);
+  });
 });
 
 it('rejects jobs after it is closed', async () => {

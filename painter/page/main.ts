@@ -14,15 +14,28 @@ export async function createPageApi(): Promise<PageApi> {
   return {
     canDraw: () => gpu.canDraw(),
     canEncodeVideo,
-    drawImage: request => drawJpegs(gpu, request, {phases: [0], isAnimated: false})[0],
-    drawLoopFrames: (request, phases) => drawJpegs(gpu, request, {phases, isAnimated: true}),
+    drawImage: request => drawImage(gpu, request),
+    drawLoopFrames: (request, phases) => drawLoopFrames(gpu, request, phases),
     drawLoop: request => drawLoop(gpu, request),
     startRecap,
   };
 }
 
-function drawJpegs(gpu: Gpu, request: DrawRequest, {phases, isAnimated}: {phases: number[]; isAnimated: boolean}): Base64[] {
-  const frames = createSceneFrames(gpu, request, {isAnimated});
+function drawImage(gpu: Gpu, request: DrawRequest): Base64 {
+  const frames = createSceneFrames(gpu, request, {isAnimated: false});
+  frames.drawFrame(0);
+  const image = frames.readFrame();
+  frames.dispose();
+  if (request.brief.quality === 'pro') {
+    // The next job seldom reuses these large targets, and the JPEG encoder needs two more copies of the frame.
+    gpu.targets.disposeFreeTargets();
+    gpu.flushCommands();
+  }
+  return encodeJpeg(image);
+}
+
+function drawLoopFrames(gpu: Gpu, request: DrawRequest, phases: number[]): Base64[] {
+  const frames = createSceneFrames(gpu, request, {isAnimated: true});
   const jpegs = phases.map(phase => {
     frames.drawFrame(phase);
     return encodeJpeg(frames.readFrame());

@@ -10,7 +10,7 @@ const OPAQUE_ALPHA = 255;
 
 /** The frames of one scene. After an error the host replaces the browser, so only a successful job calls `dispose`. */
 export interface SceneFrames {
-  /** Queues the drawing of the frame at `phase`, from 0 to 1. */
+  /** Starts the drawing of the frame at `phase`, from 0 to 1. */
   drawFrame(phase: number): void;
   /** Waits for the last frame that was drawn. The next call overwrites the result. */
   readFrame(): ImageData;
@@ -30,6 +30,7 @@ export function createSceneFrames(gpu: Gpu, {brief, layoutJson, size}: DrawReque
       passes.shareUniforms({uPhase: phase});
       drawStyleFrame(phase);
       if (output !== stage.frame) passes.drawLayer(output, stage.frame);
+      gpu.flushCommands();
     },
     readFrame() {
       // When the GPU process dies, a read can succeed without writing anything.

@@ -3,7 +3,9 @@ import {createChromiumPainter} from '@veduta/painter/host/chromiumPainter';
 
 export const NEVER_ABORTED = new AbortController().signal;
 
+const pageScript = await buildPageScript();
+
 /** Launches a painter at a tenth of the size. `scriptPrefix` runs in the page first, to inject a fault. */
-export async function createSmallPainter({scriptPrefix = ''} = {}) {
-  return createChromiumPainter({pageScript: `${scriptPrefix};${await buildPageScript()}`, chromiumPath: process.env.CHROMIUM_PATH, scale: 0.1});
+export async function createSmallPainter({scriptPrefix = '', ...options} = {}) {
+  return createChromiumPainter({pageScript: `${scriptPrefix};${pageScript}`, chromiumPath: process.env.CHROMIUM_PATH, scale: 0.1, ...options});
 }

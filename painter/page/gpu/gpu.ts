@@ -67,6 +67,11 @@ export class Gpu {
     if (errorCode !== context.NO_ERROR) throw new Error(`WebGL reported error 0x${errorCode.toString(16)}.`);
   }
 
+  /** Starts the queued commands, which a software renderer otherwise leaves until their result is needed. */
+  flushCommands(): void {
+    this.renderer.getContext().flush();
+  }
+
   clearLayer(layer: Layer): void {
     this.renderer.setRenderTarget(layer.target);
     this.renderer.clear();

@@ -63,6 +63,11 @@ export class PassRenderer {
     return layer;
   }
 
+  /** Frees a large intermediate layer before the job ends, which lowers the peak memory. */
+  disposeLayer(layer: Layer): void {
+    this.gpu.targets.disposeTarget(layer.target);
+  }
+
   /** Replaces pixels of `layer` with the output of `shader`. */
   fillLayer(layer: Layer, shader: string, {uniforms = {}, region = [layer.area]}: PassOptions = {}): void {
     this.drawQuads(layer, shader, region, uniforms, {isBlended: false});

@@ -33,7 +33,7 @@ export class TargetPool {
       this.usedEntries.push(entry);
       return entry.target;
     }
-    for (const entry of this.freeEntries.splice(0)) entry.target.dispose();
+    this.disposeFreeTargets();
     const textureFilter = filter === 'linear' ? LinearFilter : NearestFilter;
     const target = new WebGLRenderTarget(width, height, {
       ...TEXTURE_FORMATS[format],
@@ -49,5 +49,14 @@ export class TargetPool {
 
   releaseTargets(): void {
     this.freeEntries.push(...this.usedEntries.splice(0));
+  }
+
+  disposeTarget(target: WebGLRenderTarget): void {
+    this.usedEntries = this.usedEntries.filter(entry => entry.target !== target);
+    target.dispose();
+  }
+
+  disposeFreeTargets(): void {
+    for (const entry of this.freeEntries.splice(0)) entry.target.dispose();
   }
 }

@@ -23,6 +23,8 @@ export function createMoverRenderer(passes: PassRenderer, scene: SceneGeometry, 
   const layer = passes.createLayer({area, resolution: supersampling, hasDepth: true});
   const basis = getCameraBasis(scene.layout.camera);
   return (shader, phase, uniforms) => {
+    // The GPU process draws the sky and the town while this thread builds the mesh.
+    passes.gpu.flushCommands();
     const mesh = buildMovingMesh(scene, phase);
     const geometry = createMeshGeometry(mesh);
     passes.gpu.clearLayer(layer);

@@ -64,7 +64,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     brief,
     layout,
     weather,
-    lighting: getLighting(brief.phrase, weather),
+    lighting: getLighting(brief.phrase, weather, layout.sky.lightAzimuth),
     seed: hashSeed(brief.place.id, brief.seed),
     windSign: projectPoint(basis, [getCosine(layout.wind.yaw), 0, -getSine(layout.wind.yaw)]).x < 0 ? -1 : 1,
     // Rows reach the bottom of the frame, even where only movers cover it.
@@ -72,8 +72,9 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
   };
 
   shareSceneUniforms(context, style.supersampling);
-  const findRegion = drawGBuffer(passes, geometries, context.townArea, style.supersampling);
+  // The shadow map is queued first, because `drawGBuffer` waits for the GPU process.
   if (style.hasShadowMap) drawShadowMap(passes, geometries, context.lighting.sunDirection);
+  const findRegion = drawGBuffer(passes, geometries, context.townArea, style.supersampling);
   return {
     ...context,
     frame: passes.createLayer({area: FRAME_AREA, filter: 'nearest'}),

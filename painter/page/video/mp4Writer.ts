@@ -53,6 +53,8 @@ export function createMp4Writer({width, height}: Size, {bitsPerPixel}: {bitsPerP
       if (frameCount === 0) encodeImage(image, -1, 1, {keyFrame: true});
       encodeImage(image, frameCount, length, {keyFrame: isKeyFrame || frameCount === 0});
       frameCount += length;
+      // The encoder takes queued frames only between tasks of the event loop, so it would otherwise work in bursts.
+      await scheduler.postTask(() => undefined);
       if (encoder.encodeQueueSize > MAX_QUEUED_FRAME_COUNT) await new Promise(resolve => encoder.addEventListener('dequeue', resolve, {once: true}));
     },
     async finishVideo() {

@@ -11,6 +11,14 @@ const HOLD_INTERVAL_FRAME_COUNT = 5;
 /** Returns a function that appends one slide to the video, dissolving from the slide before it. */
 export function createSlideshow(writer: Mp4Writer, {width, height}: Size): (slide: HTMLCanvasElement, timing: SlideTiming) => Promise<void> {
   const frame = createCanvasContext({width, height}, {isOpaque: true});
+  const image = new ImageData(width, height);
+
+  /** `getImageData` would allocate a buffer for every frame, which takes longer than drawing the frame. */
+  async function readFrame(): Promise<void> {
+    const snapshot = new VideoFrame(frame.canvas, {timestamp: 0});
+    await snapshot.copyTo(image.data, {format: 'RGBX'});
+    snapshot.close();
+  }
 
   return async (slide, {dissolveFrameCount, motionFrameCount, holdFrameCount}) => {
     const startZoom = ZOOM_PER_FRAME * (motionFrameCount - dissolveFrameCount);
@@ -19,10 +27,10 @@ export function createSlideshow(writer: Mp4Writer, {width, height}: Size): (slid
       frame.globalAlpha = step < dissolveFrameCount ? 1 - smoothStep(dissolveFrameCount, 0, step) / smoothStep(dissolveFrameCount, 0, step - 1) : 1;
       const zoom = startZoom * (1 - step / motionFrameCount) ** 2;
       frame.drawImage(slide, (-width * zoom) / 2, (-height * zoom) / 2, width * (1 + zoom), height * (1 + zoom));
+      await readFrame();
       // Without a key frame after a dissolve, the encoder leaves traces of the previous slide.
-      await writer.addFrame(frame.getImageData(0, 0, width, height), {isKeyFrame: step === dissolveFrameCount});
+      await writer.addFrame(image, {isKeyFrame: step === dissolveFrameCount});
     }
-    const image = frame.getImageData(0, 0, width, height);
     for (let remaining = holdFrameCount; remaining > 0; remaining -= HOLD_INTERVAL_FRAME_COUNT) {
       await writer.addFrame(image, {length: Math.min(remaining, HOLD_INTERVAL_FRAME_COUNT)});
     }

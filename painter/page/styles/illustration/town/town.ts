@@ -23,7 +23,9 @@ export function prepareTown(stage: Stage): FrameDrawer {
 
   const region = findRegion({margin: 0.5});
   const town = passes.createLayer({area});
-  passes.drawLayer(town, passes.renderLayer(printTownShader, {area, region, resolution: 2}), region);
+  const supersampledTown = passes.renderLayer(printTownShader, {area, region, resolution: 2});
+  passes.drawLayer(town, supersampledTown, region);
+  passes.disposeLayer(supersampledTown);
 
   const waterRegion = findRegion({materials: ['water', 'pool']});
   const wetRegion = weather.wetness > 0 ? findRegion({materials: ['road', 'paving']}) : [];

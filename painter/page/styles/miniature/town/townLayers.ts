@@ -52,6 +52,7 @@ export function renderTownLayers(stage: Stage): TownLayers {
   const shaded = passes.renderLayer(shadeTownShader, {area, region, resolution: 2, uniforms: {...FINISH_UNIFORMS, uOcclusion: occlusion, uBounce: bounce, uLampLight: lampLight}});
   const focus = passes.blurLayer(passes.renderLayer(focusShader, {area, region, resolution: 0.15}), BLUR_RADII.focus);
   const color = passes.renderLayer(lensShader, {area, region, uniforms: {uSource: shaded, uFocus: focus}});
+  passes.disposeLayer(shaded);
 
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? [...WATER, ...STREETS] : WATER});
   const reflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: lightResolution * 0.6, uniforms: {uTown: color}});

@@ -29,5 +29,7 @@ export function prepareRows({passes, frame, geometries, townArea: area, findRegi
   const {flat, shaded} = renderLayeredPaper(passes, geometries, area, region);
   const lights = passes.renderLayer(findLightsShader, {area, resolution: GLOW_PIXELS_PER_UNIT / passes.pixelsPerUnit, uniforms: {uPaper: flat}});
   const rows = passes.renderLayer(finishRowsShader, {area, region, filter: 'nearest', uniforms: {uRows: shaded, uGlow: passes.blurLayer(lights, GLOW_RADIUS)}});
+  passes.disposeLayer(flat);
+  passes.disposeLayer(shaded);
   return () => passes.drawLayer(frame, rows, region);
 }
