@@ -8,9 +8,18 @@ import {createRoundedRectangle} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 const CITY = {population: 400_000};
+const COASTAL_VILLAGE = {place: {population: 900}, terrain: {coast: true}};
+const RIVER_VILLAGE = {place: {population: 900}, terrain: {river: true}};
+const KANSAS_VILLAGE = {place: {population: 900, country: 'US', regionCode: 'KS'}};
 
+const layoutsByBrief = new Map<string, Layout>();
+
+/** Tests share equal layouts, because composing costs more than checking. */
 function composeTown(changes: BriefChanges) {
-  return composeLayout(createBrief(changes));
+  const brief = createBrief(changes);
+  const layout = layoutsByBrief.get(JSON.stringify(brief)) ?? composeLayout(brief);
+  layoutsByBrief.set(JSON.stringify(brief), layout);
+  return layout;
 }
 
 function composeSeeds(changes: BriefChanges, seedCount: number) {
@@ -30,12 +39,12 @@ function hasWaterAtEdge({ground}: Layout) {
 }
 
 describe('place facts', () => {
-  it('give a coastal town the sea', () => {
-    expect(composeSeeds({terrain: {coast: true}}, 6).every(hasWaterAtEdge)).toBe(true);
+  it('give a coastal village the sea', () => {
+    expect(composeSeeds(COASTAL_VILLAGE, 12).every(hasWaterAtEdge)).toBe(true);
   });
 
-  it('give an inland town no sea', () => {
-    expect(composeSeeds({place: {country: 'US', regionCode: 'KS'}}, 9).some(hasWaterAtEdge)).toBe(false);
+  it('give an inland village no sea', () => {
+    expect(composeSeeds(KANSAS_VILLAGE, 12).some(hasWaterAtEdge)).toBe(false);
   });
 
   it('give a flat town neither hills nor terraces', () => {
@@ -102,8 +111,8 @@ describe('a neighborhood', () => {
 });
 
 describe('variety', () => {
-  it.each([{}, {river: true}, {coast: true}])('moves most of the roads and water between any two of 12 seeds, in a village with terrain %o', terrain => {
-    const maps = composeSeeds({place: {population: 900}, terrain}, 12).map(({ground}) => createLandGrid((x, z) => ['road', 'water'].indexOf(findSurface(ground, [x, z]).material)));
+  it.each([KANSAS_VILLAGE, RIVER_VILLAGE, COASTAL_VILLAGE])('moves most of the roads and water between any two of 12 seeds, in the village %o', village => {
+    const maps = composeSeeds(village, 12).map(({ground}) => createLandGrid((x, z) => ['road', 'water'].indexOf(findSurface(ground, [x, z]).material)));
 
     const overlaps = maps.flatMap((map, index) =>
       maps.slice(0, index).map(other => map.filter((kind, cell) => kind >= 0 && kind === other[cell]).length / map.filter((kind, cell) => kind >= 0 || other[cell] >= 0).length),

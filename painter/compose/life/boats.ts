@@ -7,17 +7,19 @@ import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {countCopies, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addCircuit} from '@veduta/painter/compose/life/people';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
-import type {VisibilityTest} from '@veduta/painter/compose/sites/visibility';
+import {isWhollyVisible, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {getEdgeDistance, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {BRIDGE_CLEARANCE} from '@veduta/painter/models/ground/structures/bridges';
 import {liftPlan, type Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion, SwayMotion} from '@veduta/painter/models/scene/layout';
+import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 
 /** In scene units per second. A tour boat is 11 long. */
 const MAX_BOAT_SPEED = 5.6;
 /** A boat that the town is known for shrinks until it fits a narrow river. */
 const TYPICAL_BOAT_SCALES = [1, 0.8, 0.6];
+const LONG_BOAT_LENGTH = 11;
 const MIN_COURSE_LENGTH = 26;
 /** From the waterline to a course in open water, the widest first. */
 const OFFSHORE_DISTANCES = [17, 11, 6];
@@ -97,6 +99,24 @@ function tryMoorBoat(draft: Draft, id: PropId, scale: number, schedule: MoverSch
   return false;
 }
 
+/** Lists points of water that the camera sees, first those where it would also see both ends of a long boat. */
+function listMoorings(draft: Draft, isVisible: VisibilityTest): Point2[] {
+  const {topography, random, projection} = draft;
+  const moorings: Point2[] = [];
+  // The near bank hides the water under it.
+  const isClearOfBank = ([x, z]: Point2): boolean => topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0;
+  const broadsideYaw = getHeading([projection.getViewX(1, 0), projection.getViewX(0, 1)]);
+  const showsLength = ([x, z]: Point2, length: number): boolean => isWhollyVisible({x, y: WATER_LEVEL, z, yaw: broadsideYaw}, length, isVisible);
+  scatterIn(random, WHOLE_LAND, 160, point => getWaterDepth(draft, point) > 1.2 && isClearOfBank(point) && showsLength(point, 0) && moorings.push(point) > 0);
+  const openMoorings = moorings.filter(point => showsLength(point, LONG_BOAT_LENGTH));
+  return [...new Set([...openMoorings, ...moorings])];
+}
+
+function isVisibleInStill({movers}: Draft, id: PropId, isVisible: VisibilityTest): boolean {
+  const poses = movers.filter(({model}) => model.type === 'prop' && model.id === id).flatMap(mover => createPoseSampler(mover)(0));
+  return poses.some(pose => pose.scale[0] === 1 && isWhollyVisible(pose, measureProp(id).length, isVisible));
+}
+
 function addSkaters(draft: Draft): void {
   const {random, town} = draft;
   scatterIn(random, WHOLE_LAND, 24 * town.activity.crowd * town.richness, ([x, z]) => {
@@ -110,19 +130,16 @@ function addSkaters(draft: Draft): void {
 
 /** Puts boats on the water, or skaters on the ice. */
 export function addBoats(draft: Draft, isVisible: VisibilityTest): void {
-  const {site, topography, town, random, projection} = draft;
+  const {site, topography, town} = draft;
   if (site.plan.waterType === 'none') return;
   if (topography.isFrozen) return addSkaters(draft);
 
   const schedule = new MoverSchedule();
   const fleet = listFleet(draft);
   const cruiser = site.plan.waterType === 'pond' ? undefined : fleet.find(id => tryAddCruisingBoats(draft, id, schedule));
-  const moored: PropId[] = [...fleet.filter(id => id !== cruiser || town.transport.isCarFree), 'rowingBoat'];
-  const moorings: Point2[] = [];
-  // The near bank hides the water under it.
-  const isInView = ([x, z]: Point2): boolean =>
-    topography.water(x + 4 * projection.getNearness(1, 0), z + 4 * projection.getNearness(0, 1)) < 0 && isVisible(x, WATER_LEVEL + 1, z);
-  scatterIn(random, WHOLE_LAND, 160, point => getWaterDepth(draft, point) > 1.2 && isInView(point) && moorings.push(point) > 0);
+  const needsMooring = (id: PropId): boolean => id !== cruiser || town.transport.isCarFree || !isVisibleInStill(draft, id, isVisible);
+  const moored: PropId[] = [...fleet.filter(needsMooring), 'rowingBoat'];
+  const moorings = listMoorings(draft, isVisible);
   const mooredCount = (site.plan.waterType === 'open' || site.plan.crossings.length > 0 ? 3 : 2) * town.richness + (town.character === 'waterfront' || town.hasCanals ? 3 : 0);
   for (let index = 0; index < mooredCount; index++) {
     const id = moored[index % moored.length];

@@ -1,19 +1,18 @@
 import type {Draft} from '@veduta/painter/compose/draft';
-import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {countCopies, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addParkedVehicles} from '@veduta/painter/compose/life/parking';
 import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
 import {listVehicles, type Vehicle} from '@veduta/painter/compose/life/vehicles';
-import {reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
+import {isWhollyVisible, reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import type {Point2, Point3} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
-import {createPoseSampler, type MoverPose} from '@veduta/painter/models/scene/moverPoses';
+import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 
 type Lane = Pick<PathMotion, 'points' | 'isClosed'>;
 
@@ -29,7 +28,6 @@ const MAX_WALKING_SPEED = 2.2;
 const LANE_OFFSET = ROAD.width / 4;
 const MIN_ROUTE_LENGTH = 20;
 const ATTEMPTS_PER_LANE = 10;
-const WHEEL_HEIGHT = 0.5;
 const VEHICLES_PER_ROUTE: Record<TownSize, number> = {village: 1.2, town: 2, city: 3.2};
 
 /** Keeps the points at which the lane bends or changes its gradient. */
@@ -62,10 +60,6 @@ function tryAddVehicle({draft, schedule, isVisible}: TrafficContext, {id, hull, 
     }
   }
   return undefined;
-}
-
-function isWhollyVisible(pose: MoverPose, length: number, isVisible: VisibilityTest): boolean {
-  return [-0.35, 0, 0.35].map(along => toPlanPoint(pose, along * length, 0)).every(([x, z]) => isVisible(x, pose.y + WHEEL_HEIGHT, z));
 }
 
 function listLanes(draft: Draft): Lane[] {

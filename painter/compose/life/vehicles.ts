@@ -15,9 +15,13 @@ export interface Vehicle {
 const MAX_VEHICLE_SCALE = 1.2;
 const MAX_ENLARGED_BREADTH = 1.7;
 
+const propBounds = new Map<PropId, ReturnType<typeof measureModel>>();
+
+/** Builds each prop only once. */
 export function measureProp(id: PropId): Hull & {height: number} {
-  const {width, depth, height} = measureModel(getProp(id));
-  return {length: width, breadth: depth, height};
+  const bounds = propBounds.get(id) ?? measureModel(getProp(id));
+  propBounds.set(id, bounds);
+  return {length: bounds.width, breadth: bounds.depth, height: bounds.height};
 }
 
 function isTwoWheeler(id: PropId): boolean {

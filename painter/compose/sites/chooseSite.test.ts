@@ -5,6 +5,7 @@ import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {chooseSite, type Site} from '@veduta/painter/compose/sites/chooseSite';
 import {getOcclusion} from '@veduta/painter/compose/sites/placementCost';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
+import {chooseViewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {anyTerrain, createBrief} from '@veduta/painter/compose/testing/briefs';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {type Builder, type Landmark, Random} from '@veduta/painter/models/kit';
@@ -37,7 +38,7 @@ const anyCity = fc.record({
   ids: fc.array(fc.constantFrom(...Object.keys(EXTREME_LANDMARKS)), {minLength: 3, maxLength: 3}),
   terrain: anyTerrain,
   hasCanals: fc.constantFrom(false, false, false, true),
-  camera: fc.constantFrom(CAMERAS.diorama, CAMERAS.isometric),
+  isIsometric: fc.boolean(),
   seed: fc.nat(),
 });
 
@@ -46,9 +47,12 @@ describe('the site of any three landmarks', () => {
   let sites: Site[];
 
   beforeAll(() => {
-    sites = cities.map(({ids, terrain, hasCanals, camera, seed}) => {
+    sites = cities.map(({ids, terrain, hasCanals, isIsometric, seed}) => {
       const sights = ids.map(id => ({reference: {type: 'landmark', id} as const, landmark: EXTREME_LANDMARKS[id], seed: 0}));
-      const town = {...describeTown(createBrief({terrain})), size: 'city' as const, isListed: true, hasCanals, sights};
+      const brief = createBrief({terrain, seed});
+      const town = {...describeTown(brief), size: 'city' as const, isListed: true, hasCanals, sights, viewpoint: chooseViewpoint(brief, sights)};
+      const {azimuth, elevation} = town.viewpoint.cameraOffset;
+      const camera = isIsometric ? CAMERAS.isometric : {azimuth: CAMERAS.diorama.azimuth + azimuth, elevation: CAMERAS.diorama.elevation + elevation};
       return chooseSite({town, subjects: createSubjects(town, seed, camera), random: new Random(seed)}, seed, createProjection(camera));
     });
   });

@@ -32,10 +32,10 @@ const USUAL_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 12;
 const OWN_PLAN_BONUS = 35;
 
-function isGoodSite({plan, placements, isValid}: Site, sunlitYaw: number): boolean {
+function isGoodSite({plan, placements, isValid}: Site, {viewpoint}: Town): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
   const isAtWater = placements.every(placement => placement.subject.landmark.site !== 'waterfront' || getWaterfrontDistance(placement, plan) <= MAX_GOOD_WATERFRONT_DISTANCE);
-  const isLit = placements.every(placement => placement.subject.landmark.site !== 'backdrop' || isSunlit(placement, sunlitYaw));
+  const isLit = placements.every(placement => placement.subject.landmark.site !== 'backdrop' || isSunlit(placement, viewpoint));
   return isValid && isLarge && isLit && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
 }
 
@@ -61,7 +61,7 @@ function draftSite(context: PlanContext, choice: PlanChoice, projection: Project
   const {plan, landform} = addUplands(drawPlan(context, choice), context);
   const streetPoints = plan.streets.flatMap(street => resamplePolyline(street, 3)).filter(([x, z]) => getEdgeDistance(x, z) > 0);
   const getReliefHeight: Field = landform?.getHeight ?? (() => 0);
-  return {plan, landform, ...placeSubjects(context.subjects, {plan, projection, streetPoints, getReliefHeight, sunlitYaw: context.town.viewpoint.sunlitYaw}, context.random)};
+  return {plan, landform, ...placeSubjects(context.subjects, {plan, projection, streetPoints, getReliefHeight, viewpoint: context.town.viewpoint}, context.random)};
 }
 
 /** Uses the plan that `seed` selects if the subjects fit it well, and otherwise the best of a few. */
@@ -69,7 +69,7 @@ export function chooseSite(context: PlanContext, seed: number, projection: Proje
   const drafts: Site[] = [];
   while (drafts.length < (drafts.some(draft => draft.isValid) ? USUAL_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT)) {
     const draft = draftSite(context, choosePlan(context.town, seed, drafts.length), projection);
-    if (isGoodSite(draft, context.town.viewpoint.sunlitYaw)) return draft;
+    if (isGoodSite(draft, context.town)) return draft;
     drafts.push(draft);
   }
   const validDrafts = drafts.filter(draft => draft.isValid);

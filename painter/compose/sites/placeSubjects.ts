@@ -37,7 +37,7 @@ function createInitialPlacements(subjects: readonly Subject[], lots: readonly (P
   const spans = subjects.filter(subject => subject.landmark.site === 'span');
   return subjects.map((subject, index) => {
     const crossing = spans.includes(subject) ? context.plan.crossings[spans.indexOf(subject)] : undefined;
-    const silhouettes = subject.silhouettes.filter(silhouette => subject.landmark.site !== 'backdrop' || isSunlit({silhouette}, context.sunlitYaw));
+    const silhouettes = subject.silhouettes.filter(silhouette => subject.landmark.site !== 'backdrop' || isSunlit({silhouette}, context.viewpoint));
     const silhouette = silhouettes.find(({yaw}) => yaw === crossing?.yaw) ?? random.pickItem(silhouettes);
     const [x, z] = crossing?.center ?? lots[index] ?? getBackdropPosition(context, subject.targetViewX);
     return placeOnGround(subject, {silhouette, x, z, scale: subject.idealScale * (crossing ? 1 : 0.85)}, context);

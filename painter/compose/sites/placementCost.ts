@@ -2,6 +2,7 @@ import {type Field, type Footprint, getCircumradius, getMagnitude, getRectangleG
 import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
+import {USUAL_LIGHT_AZIMUTH, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import {clamp, getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
 
@@ -13,8 +14,7 @@ export interface SiteContext {
   streetPoints: readonly Point2[];
   /** The height that hills and mountains would have if nothing stood in their way. */
   getReliefHeight: Field;
-  /** The yaw at which a front faces the light. */
-  sunlitYaw: number;
+  viewpoint: Viewpoint;
 }
 
 /** Covers trim that a silhouette leaves out, such as antennas and cornices. */
@@ -24,10 +24,11 @@ const EDGE_MARGIN = 0.8;
 const BACK_EDGE_END = 32;
 const BACKDROP_OVERHANG = 8;
 const WATER_MARGIN = 0.8;
-/** In degrees from the sunlit yaw. */
-const BROADSIDE_TURN = 26;
-/** Turned further, a backdrop faces away from the sun and shades the town. */
-const MAX_SUNLIT_TURN = 45;
+const BROADSIDE_YAW = 26;
+/** Turned further from the light, in degrees, a backdrop shades the town. */
+const MAX_SUNLIT_TURN = 95;
+/** A backdrop stands at least this far behind every other sight. */
+const MIN_BACKDROP_SETBACK = 14;
 /** Per view unit between a subject and its `targetViewX`. */
 const TARGET_WEIGHT = 2;
 const SIDE_WATER_PENALTY = 9;
@@ -100,21 +101,21 @@ export function hasRoomForRoundabout(footprint: Footprint, {water}: Plan): boole
   return Math.min(getEdgeDistance(x, z), water(x, z)) > getRoundaboutRadius(footprint) + STREET_MARGIN;
 }
 
-export function isSunlit({silhouette}: Pick<Placement, 'silhouette'>, sunlitYaw: number): boolean {
-  return Math.abs(silhouette.yaw - sunlitYaw) <= MAX_SUNLIT_TURN;
+export function isSunlit({silhouette}: Pick<Placement, 'silhouette'>, {lightAzimuth = USUAL_LIGHT_AZIMUTH}: Viewpoint): boolean {
+  return Math.abs(silhouette.yaw - lightAzimuth) <= MAX_SUNLIT_TURN;
 }
 
 /** A backdrop stands against either of the land's back edges, and faces both the camera and the light. */
-function getBackdropCost(placement: Placement, sunlitYaw: number): number {
+function getBackdropCost(placement: Placement, viewpoint: Viewpoint): number {
   const {x, z, nearness, silhouette} = placement;
-  const turn = Math.abs(silhouette.yaw - sunlitYaw);
-  return 1.2 * (Math.min(x, z) + 40) + 0.3 * (nearness + 45) + 0.25 * Math.abs(turn - BROADSIDE_TURN) + (isSunlit(placement, sunlitYaw) ? 0 : 90);
+  const broadsideYaw = viewpoint.isMirrored ? 90 - BROADSIDE_YAW : BROADSIDE_YAW;
+  return 1.2 * (Math.min(x, z) + 40) + 0.7 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - broadsideYaw) + (isSunlit(placement, viewpoint) ? 0 : 90);
 }
 
 /** Rates one placement on its own. A lower cost is better. */
 export function getPlacementCost(placement: Placement, lot: Point2 | undefined, context: SiteContext): number {
   const {subject, footprint, scale, silhouette, viewX} = placement;
-  const {plan, sunlitYaw} = context;
+  const {plan, viewpoint} = context;
   if (subject.landmark.site === 'span') return 0;
   const shrinkage = 1 - scale / subject.idealScale;
   let cost = subject.importance * (50 * shrinkage + 160 * shrinkage ** 2 + 500 * shrinkage ** 3) + getStreetCost(placement, context);
@@ -123,8 +124,8 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
   if (subject.landmark.site === 'waterfront') cost += subject.importance * getWaterfrontCost(placement, plan);
   if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += 12;
   if (subject.targetViewX !== undefined) cost += TARGET_WEIGHT * Math.abs(viewX - subject.targetViewX);
-  if (subject.landmark.site === 'backdrop') return cost + 60 * shrinkage + getBackdropCost(placement, sunlitYaw);
-  const preferredYaw = lot === plan.lots[0] ? plan.leadYaw : sunlitYaw;
+  if (subject.landmark.site === 'backdrop') return cost + 60 * shrinkage + getBackdropCost(placement, viewpoint);
+  const preferredYaw = lot === plan.lots[0] ? plan.leadYaw : viewpoint.sunlitYaw;
   return silhouette.yaw === preferredYaw ? cost : cost + 3;
 }
 
@@ -134,9 +135,14 @@ export function getOcclusion(target: Placement, occluder: Placement): number {
   return getHiddenFraction(target, occluder) * targetWeight * (occluder.subject.landmark.site === 'span' ? 0.85 : 1);
 }
 
+/** Returns by how much `placement`, if it is a backdrop, stands too far forward of `other`. */
+function getBackdropIntrusion(placement: Placement, other: Placement): number {
+  return placement.subject.landmark.site === 'backdrop' ? Math.max(0, placement.nearness + MIN_BACKDROP_SETBACK - other.nearness) : 0;
+}
+
 /** Rates how two placements sit together. */
 export function getPairCost(first: Placement, second: Placement): number {
   const hasSpan = first.subject.landmark.site === 'span' || second.subject.landmark.site === 'span';
   const crowding = hasSpan ? 0 : Math.max(0, MIN_VIEW_SEPARATION - Math.abs(first.viewX - second.viewX));
-  return 260 * (getOcclusion(first, second) + getOcclusion(second, first)) + 0.8 * crowding;
+  return 260 * (getOcclusion(first, second) + getOcclusion(second, first)) + 0.8 * crowding + 4 * (getBackdropIntrusion(first, second) + getBackdropIntrusion(second, first));
 }

@@ -33,6 +33,8 @@ const FRAMINGS: readonly Framing[] = [
   {cameraOffset: {azimuth: 13, elevation: -1}, isMirrored: true, backdropViewX: -24, backdropScale: 0.78, leadViewX: 10},
 ];
 
+/** Of the daytime sun, unless a viewpoint turns it. */
+export const USUAL_LIGHT_AZIMUTH = -49;
 /** The mirror image of the usual light. It leaves a front at yaw 0 in the shade. */
 const MIRRORED_LIGHT = {sunlitYaw: 90, lightAzimuth: 132} as const;
 /** The usual light, turned to follow a camera that would otherwise see mostly shade. */

@@ -1,12 +1,15 @@
 import type {Draft} from '@veduta/painter/compose/draft';
+import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading} from '@veduta/painter/compose/geometry/polylines';
 import type {House} from '@veduta/painter/compose/houses/packHouses';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import {getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
+import type {MoverPose} from '@veduta/painter/models/scene/moverPoses';
 
 /** Tells whether the camera sees a point past the sights and houses. */
 export type VisibilityTest = (x: number, y: number, z: number) => boolean;
 
+const WHEEL_HEIGHT = 0.5;
 /** A street tree hides about this much ground behind it. */
 const SIGHT_LINE = {width: 10, depth: 7};
 
@@ -24,6 +27,11 @@ export function createVisibilityTest({site, projection, topography}: Draft, hous
     );
     return !isBehindHouse && !isBehindSight(site.placements, projection, x, y, z);
   };
+}
+
+/** Tells whether the camera sees the whole `length` of a vehicle or boat, above its wheels or waterline. */
+export function isWhollyVisible(pose: Pick<MoverPose, 'x' | 'y' | 'z' | 'yaw'>, length: number, isVisible: VisibilityTest): boolean {
+  return [-0.35, 0, 0.35].map(along => toPlanPoint(pose, along * length, 0)).every(([x, z]) => isVisible(x, pose.y + WHEEL_HEIGHT, z));
 }
 
 /** Keeps trees from being planted between a point and the camera. */

@@ -42,7 +42,7 @@ describe('the landscape of any town', () => {
   });
 
   it('shows each centrepiece from its low camera, inside the safe region', () => {
-    const sights = layouts.slice(0, 6).flatMap(viewSights);
+    const sights = layouts.slice(0, 6).flatMap(layout => viewSights(layout));
 
     expect(sights.filter(sight => sight.visibleFraction < 0.7 || !sight.isInSafeRegion)).toEqual([]);
   });

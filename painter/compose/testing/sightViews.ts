@@ -1,8 +1,10 @@
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {getModelName} from '@veduta/painter/compose/testing/groundFaults';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {Builder, DETAIL_LEVELS, type Point3} from '@veduta/painter/models/kit';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
+import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 
 export interface SightView {
@@ -57,15 +59,20 @@ function isSafe([x, y]: Point3): boolean {
   return x >= SAFE_VIEW.left && x <= SAFE_VIEW.right && y >= SAFE_VIEW.bottom && y <= SAFE_VIEW.top;
 }
 
-/** Draws a layout's buildings and trees, to see each landmark or centrepiece as the camera does. */
-export function viewSights(layout: Layout): SightView[] {
+/** Lists a layout's objects, and each copy of its movers where a still shows it. */
+function listPosedObjects({objects, movers}: Layout): LayoutObject[] {
+  return [...objects, ...movers.flatMap(mover => createPoseSampler(mover)(0).map(pose => ({...pose, model: mover.model, seed: mover.seed})))];
+}
+
+/** Draws a layout's buildings and trees, to see as the camera does each landmark or centrepiece, and each prop in `propIds`. */
+export function viewSights(layout: Layout, {propIds = []}: {propIds?: readonly string[]} = {}): SightView[] {
   // In rows, the ground is made of objects too.
-  const drawn = layout.objects
-    .filter(({model}) => layout.staging === 'rows' || ['landmark', 'centrepiece', 'house', 'tree'].includes(model.type))
-    .map(object => ({...drawObject(object, layout), model: object.model}));
-  return drawn.flatMap(({model, vertices, image}) => {
-    if (model.type !== 'landmark' && model.type !== 'centrepiece') return [];
+  const solids = layout.objects.filter(({model}) => layout.staging === 'rows' || ['landmark', 'centrepiece', 'house', 'tree'].includes(model.type));
+  const props = listPosedObjects(layout).filter(({model}) => model.type === 'prop' && propIds.includes(model.id));
+  const drawn = [...solids, ...props].map(object => ({...drawObject(object, layout), object}));
+  return drawn.flatMap(({object, vertices, image}) => {
+    if (object.model.type !== 'landmark' && object.model.type !== 'centrepiece' && !props.includes(object)) return [];
     const visible = [...image].filter(([pixel, depth]) => drawn.every(other => (other.image.get(pixel) ?? -Infinity) <= depth));
-    return [{id: model.id, area: image.size, visibleFraction: visible.length / image.size, isInSafeRegion: vertices.every(isSafe)}];
+    return [{id: getModelName(object), area: image.size, visibleFraction: visible.length / image.size, isInSafeRegion: vertices.every(isSafe)}];
   });
 }
