@@ -5,10 +5,13 @@ import {expect, type Page} from '@playwright/test';
 export async function expectNoSeriousViolations(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
-    const {violations} = await new AxeBuilder({page})
+    // The page has no frames, so axe need not open a second page to merge their results.
+    const axe = new AxeBuilder({page})
+      .setLegacyMode()
       .options({resultTypes: ['violations']})
-      .include('body > div')
-      .analyze();
+      .include('body > div');
+    // The themes differ only in colour.
+    const {violations} = await (colorScheme === 'dark' ? axe.withRules('color-contrast') : axe).analyze();
     const seriousViolations = violations.filter(({impact}) => impact === 'serious' || impact === 'critical');
     expect(seriousViolations.flatMap(({id, nodes}) => nodes.map(node => `${colorScheme} ${id}: ${node.html}`))).toEqual([]);
   }
