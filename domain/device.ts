@@ -2,6 +2,9 @@ import {z} from 'zod';
 
 import {languageTagSchema} from '@veduta/domain/language';
 
+/** The body of `POST /devices`. An install whose token the server does not know sends that token, and keeps it. */
+export const deviceRegistrationSchema = z.object({token: z.base64url().length(43).optional()});
+
 /** The response of `POST /devices`. Later requests send `token` as a bearer token. */
 export const deviceCredentialsSchema = z.object({id: z.uuid(), token: z.string()});
 export type DeviceCredentials = z.infer<typeof deviceCredentialsSchema>;

@@ -9,7 +9,8 @@ const REQUEST = {path: '/echo', schema: z.object({token: z.string()})};
 function createClient() {
   const services = createTestServices();
   services.network.setHandler('GET /echo', ({token}) => {
-    if (token === 'unknown') throw new ApiError('unauthorized', 'Unknown token');
+    const isRegistered = services.network.getRequests('POST /devices').some(({body}) => body.token === token);
+    if (token === 'unknown' && !isRegistered) throw new ApiError('unauthorized', 'Unknown token');
     return {token};
   });
   return {...services, api: createApiClient(services)};
@@ -39,10 +40,18 @@ test('registers on the next request after an offline first launch', async () => 
   await expect(api.sendRequest(REQUEST)).resolves.toEqual({token: 'token-1'});
 });
 
-test('replaces a token that the server does not know, once for concurrent requests', async () => {
+test('registers a token that the server does not know, once for concurrent requests', async () => {
+  const {api, network, secrets} = createClient();
+  await secrets.writeDeviceToken('unknown');
+  await expect(Promise.all([api.sendRequest(REQUEST), api.sendRequest(REQUEST)])).resolves.toEqual([{token: 'unknown'}, {token: 'unknown'}]);
+  expect(network.getRequests('POST /devices')).toHaveLength(1);
+});
+
+test('keeps the stored token after the server rejects it', async () => {
   const {api, secrets} = createClient();
   await secrets.writeDeviceToken('unknown');
-  await expect(Promise.all([api.sendRequest(REQUEST), api.sendRequest(REQUEST)])).resolves.toEqual([{token: 'token-1'}, {token: 'token-1'}]);
+  await api.sendRequest(REQUEST);
+  await expect(secrets.readDeviceToken()).resolves.toBe('unknown');
 });
 
 test("rejects with the server's error code", async () => {

@@ -30,8 +30,9 @@ export interface ApiClient {
 
 export function createApiClient({apiUrl, network, secrets}: Pick<Services, 'apiUrl' | 'network' | 'secrets'>): ApiClient {
   const http = axios.create({baseURL: apiUrl, adapter: network.sendRequest});
-  // Concurrent requests share one promise, so that the device registers only once.
+  // Concurrent requests share these promises, so that the device registers only once.
   let tokenPromise: Promise<string> | null = null;
+  let reregistrationPromise: Promise<unknown> | null = null;
 
   async function sendWithToken<Response>(request: ApiRequest<Response>, token: string | null): Promise<Response> {
     const {method = 'GET', path, query, body, schema, signal, timeoutMs = DEFAULT_TIMEOUT_MS} = request;
@@ -56,30 +57,33 @@ export function createApiClient({apiUrl, network, secrets}: Pick<Services, 'apiU
     return (await secrets.readDeviceToken()) ?? registerDevice();
   }
 
-  function cacheToken(promise: Promise<string>): Promise<string> {
-    tokenPromise = promise;
-    promise.catch(() => {
+  function getToken(): Promise<string> {
+    tokenPromise ??= loadToken().catch((error: unknown) => {
       tokenPromise = null;
+      throw error;
     });
-    return promise;
+    return tokenPromise;
   }
 
-  function getToken(): Promise<string> {
-    return tokenPromise ?? cacheToken(loadToken());
+  /** The token is the wallet's only key, so it is never replaced: the wallet returns if the server's database does. */
+  function registerExistingToken(token: string): Promise<unknown> {
+    reregistrationPromise ??= sendWithToken({...REGISTRATION_REQUEST, body: {token}}, null).finally(() => {
+      reregistrationPromise = null;
+    });
+    return reregistrationPromise;
   }
 
   return {
     async sendRequest(request) {
-      const usedTokenPromise = getToken();
+      const token = await getToken();
       try {
-        return await sendWithToken(request, await usedTokenPromise);
+        return await sendWithToken(request, token);
       } catch (error) {
         if (!hasErrorCode(error, 'unauthorized')) {
           throw error;
         }
-        // The server does not know the token. A concurrent request may already have replaced it.
-        const newToken = await (tokenPromise === usedTokenPromise ? cacheToken(registerDevice()) : getToken());
-        return sendWithToken(request, newToken);
+        await registerExistingToken(token);
+        return sendWithToken(request, token);
       }
     },
     resolveUrl: link => http.getUri({url: link}),

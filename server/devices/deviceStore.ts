@@ -13,9 +13,12 @@ export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
+function generateToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
+
 /** Creates a device with an empty wallet of its own. Only the hash of the returned token is stored. */
-export async function createDevice(database: Database): Promise<DeviceCredentials> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+export async function createDevice(database: Database, token = generateToken()): Promise<DeviceCredentials> {
   return database.transaction(async transaction => {
     const [wallet] = await transaction.insert(wallets).values({}).returning({id: wallets.id});
     const [device] = await transaction
@@ -29,6 +32,11 @@ export async function createDevice(database: Database): Promise<DeviceCredential
 export async function findDeviceId(database: Queryable, tokenHash: string): Promise<string | undefined> {
   const matches = await database.select({id: devices.id}).from(devices).where(eq(devices.tokenHash, tokenHash));
   return matches.at(0)?.id;
+}
+
+export async function findOrCreateDevice(database: Database, token: string): Promise<DeviceCredentials> {
+  const id = await findDeviceId(database, hashToken(token));
+  return id === undefined ? createDevice(database, token) : {id, token};
 }
 
 /** Never cache the result: a restore through any API process moves the device to another wallet. */

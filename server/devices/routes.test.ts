@@ -1,3 +1,5 @@
+import {randomBytes} from 'node:crypto';
+
 import {eq} from 'drizzle-orm';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
@@ -24,6 +26,25 @@ describe('POST /devices', () => {
   it('does not store the token', async () => {
     const device = await server.createDevice();
     expect(JSON.stringify(await getDeviceRow(device.id))).not.toContain(device.token);
+  });
+
+  it('registers an unknown token that an install already has', async () => {
+    const token = randomBytes(32).toString('base64url');
+    await server.client.post('/devices', {token});
+    expect((await server.client.get('/credits', {headers: {authorization: `Bearer ${token}`}})).status).toBe(200);
+  });
+
+  it('returns the existing device for a known token', async () => {
+    const {id, token} = await server.createDevice();
+    expect((await server.client.post('/devices', {token})).data).toEqual({id, token});
+  });
+
+  it('refuses a short token', async () => {
+    expect(await server.client.post('/devices', {token: 'password'})).toMatchObject({status: 400, data: {code: 'invalid_request'}});
+  });
+
+  it('accepts a request without a body', async () => {
+    expect((await fetch(`${server.client.defaults.baseURL}/devices`, {method: 'POST'})).status).toBe(201);
   });
 });
 

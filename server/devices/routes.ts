@@ -1,8 +1,8 @@
 import {secondsInHour} from 'date-fns/constants';
 
-import {deviceCredentialsSchema, pushRegistrationSchema} from '@veduta/domain/device';
+import {deviceCredentialsSchema, deviceRegistrationSchema, pushRegistrationSchema} from '@veduta/domain/device';
 import type {ServerContext} from '@veduta/server/context';
-import {createDevice, savePushRegistration} from '@veduta/server/devices/deviceStore';
+import {createDevice, findOrCreateDevice, savePushRegistration} from '@veduta/server/devices/deviceStore';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
 import {createRateLimit} from '@veduta/server/limits/rateLimit';
@@ -14,11 +14,18 @@ export function registerDeviceRoutes(api: Api, {database, settings}: ServerConte
     '/devices',
     {
       config: {isPublic: true},
-      schema: {operationId: 'createDevice', summary: 'Register an anonymous device with an empty wallet', tags: ['devices'], response: {201: deviceCredentialsSchema}},
+      schema: {
+        operationId: 'createDevice',
+        summary: 'Register an anonymous device with an empty wallet',
+        tags: ['devices'],
+        body: deviceRegistrationSchema.nullish(),
+        response: {201: deviceCredentialsSchema},
+      },
     },
     async (request, reply) => {
       await newDeviceLimit.consume(getClientAddress(request));
-      return reply.code(201).send(await createDevice(database));
+      const token = request.body?.token;
+      return reply.code(201).send(token ? await findOrCreateDevice(database, token) : await createDevice(database));
     },
   );
 
