@@ -1,18 +1,20 @@
 import type {Draft} from '@veduta/painter/compose/draft';
-import {type Footprint, getGradient, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {getGradient, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading} from '@veduta/painter/compose/geometry/polylines';
 import {divideArea, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import type {Vehicle} from '@veduta/painter/compose/life/vehicles';
-import {reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
+import {isWhollyVisible, reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import type {Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
 const MIN_VISIBLE_COUNTS: Record<TownSize, number> = {village: 2, town: 5, city: 9};
 const MAX_CAR_LENGTH = 4;
+/** An ordinary car parks within this distance of a kerb, quay or wall. */
+const MAX_CAR_CLEARANCE = 2.7;
 const SPOT_SPACING = 1.4;
 const MIN_FREE_RADIUS = 0.7;
-/** From the middle of a street. Only a typical vehicle may park further away, on a quay or a square. */
+/** From the middle of a street. Only in a city may a vehicle park further away, on a quay or a square. */
 const MAX_KERBSIDE_DISTANCE = 5;
 /** In units of distance from a street. */
 const MAX_DISTANCE_COST = 12;
@@ -34,12 +36,13 @@ function listSpots(draft: Draft, isVisible: VisibilityTest): Point2[] {
     .map(({x, z}) => [x, z]);
 }
 
-/** Parks a vehicle along the nearest street, shore or wall, on the first of `spots` that has room. Returns whether it did. */
-function tryParkVehicle(draft: Draft, {id, hull, scale, isTypical}: Vehicle, spots: readonly Point2[]): boolean {
+/** Parks a vehicle along the nearest street, shore or wall, on the first of `spots` that has room and shows it whole. Returns whether it did. */
+function tryParkVehicle(draft: Draft, {id, hull, scale, isTypical}: Vehicle, spots: readonly Point2[], isVisible: VisibilityTest): boolean {
   const hasRoom = (point: Point2): boolean => draft.getFreeRadius(...point) > (hull.breadth * scale) / 2 + 0.1;
   for (const [x, z] of spots.filter(hasRoom)) {
-    const bay: Footprint = {x, z, width: hull.length * scale, depth: hull.breadth * scale, yaw: getHeading(getGradient(draft.getClearance, x, z)) + 90};
+    const bay = {x, z, width: hull.length * scale, depth: hull.breadth * scale, yaw: getHeading(getGradient(draft.getClearance, x, z)) + 90};
     if (![-0.45, -0.2, 0.2, 0.45].every(along => hasRoom(toPlanPoint(bay, along * bay.width, 0)))) continue;
+    if (!isWhollyVisible({x, y: draft.topography.getLevel(x, z), z, yaw: bay.yaw}, bay.width, isVisible)) continue;
     draft.addObject({type: 'prop', id}, {x, z, yaw: bay.yaw, scale});
     draft.obstacles.addShape(growFootprint(bay, 0.1));
     draft.pavements.addShape(growFootprint(bay, 0.8));
@@ -56,9 +59,12 @@ export function addParkedVehicles(draft: Draft, vehicles: readonly Vehicle[], vi
   const extraCount = MIN_VISIBLE_COUNTS[draft.town.size] - visibleIds.length - missing.length;
   if (missing.length === 0 && extraCount <= 0) return;
 
-  const spots = listSpots(draft, isVisible);
-  const kerbsideSpots = spots.filter(spot => draft.streets.getDistance(...spot) < MAX_KERBSIDE_DISTANCE && draft.getLawnDistance(...spot) > 1);
-  for (const vehicle of missing) tryParkVehicle(draft, vehicle, draft.town.size === 'city' ? spots : kerbsideSpots);
+  const spots = listSpots(draft, isVisible).filter(spot => draft.town.size === 'city' || draft.streets.getDistance(...spot) < MAX_KERBSIDE_DISTANCE);
+  for (const vehicle of missing) {
+    // A partly hidden tram is better than none.
+    if (!tryParkVehicle(draft, vehicle, spots, isVisible)) tryParkVehicle(draft, vehicle, spots, () => true);
+  }
+  const unusedSpots = spots.filter(spot => draft.plots.sample(...spot) > 0 && draft.getClearance(...spot) < MAX_CAR_CLEARANCE && draft.topography.getLevel(...spot) === 0);
   const cars = vehicles.filter(({hull}) => hull.length <= MAX_CAR_LENGTH);
-  for (let index = 0; index < extraCount; index++) tryParkVehicle(draft, cars[index % cars.length], kerbsideSpots);
+  for (let index = 0; index < extraCount; index++) tryParkVehicle(draft, cars[index % cars.length], unusedSpots, isVisible);
 }
