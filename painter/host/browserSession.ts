@@ -1,4 +1,4 @@
-import {type Browser, chromium, type JSHandle, type Page} from 'playwright-core';
+import {type Browser, chromium, type JSHandle} from 'playwright-core';
 
 import {PAGE_GLOBAL_NAME, type PageApi} from '@veduta/painter/protocol/pageApi';
 
@@ -36,8 +36,6 @@ const CHROMIUM_ARGUMENTS = [
 /** One Chromium process tree with the painter's page loaded. */
 export interface BrowserSession {
   page: JSHandle<PageApi>;
-  /** Starts to free the meshes and canvases of finished jobs, which V8 would keep through several more jobs. */
-  requestGarbageCollection(): void;
   /** Kills the process tree, also when it is frozen, and removes its profile. Pending page calls reject. */
   kill(): Promise<void>;
 }
@@ -56,13 +54,8 @@ export async function launchBrowserSession(executablePath: string, pageScript: s
   });
   try {
     const processId = await getBrowserProcessId(browser);
-    const page = await openEmptyPage(browser);
-    return {
-      page: await page.evaluateHandle<PageApi>(`${pageScript};${PAGE_GLOBAL_NAME}.createPageApi()`),
-      // The request fails only if the browser has died, which the next job detects.
-      requestGarbageCollection: () => void page.requestGC().catch(() => undefined),
-      kill: () => killBrowser(browser, processId),
-    };
+    const page = await loadPage(browser, pageScript);
+    return {page, kill: () => killBrowser(browser, processId)};
   } catch (error) {
     await browser.close();
     throw error;
@@ -77,11 +70,11 @@ async function getBrowserProcessId(browser: Browser): Promise<number> {
   return browserProcess.id;
 }
 
-async function openEmptyPage(browser: Browser): Promise<Page> {
+async function loadPage(browser: Browser, pageScript: string): Promise<JSHandle<PageApi>> {
   const page = await browser.newPage({offline: true, viewport: {width: 1, height: 1}});
   await page.route(PAGE_URL, route => route.fulfill({contentType: 'text/html', body: '<!doctype html>'}));
   await page.goto(PAGE_URL);
-  return page;
+  return page.evaluateHandle<PageApi>(`${pageScript};${PAGE_GLOBAL_NAME}.createPageApi()`);
 }
 
 async function killBrowser(browser: Browser, processId: number): Promise<void> {

@@ -55,9 +55,8 @@ export class WarmBrowser {
     try {
       if (!(await rejectOnAbort(this.isSessionUsable(), signal))) await this.killSession();
       this.session ??= this.launchSession();
-      const session = await rejectOnAbort(this.session, signal);
-      const result = await rejectOnAbort(job(session.page), signal);
-      session.requestGarbageCollection();
+      const {page} = await rejectOnAbort(this.session, signal);
+      const result = await rejectOnAbort(job(page), signal);
       this.startIdleTimer();
       return result;
     } catch (error) {

@@ -16,5 +16,7 @@ export function encodeJpeg(image: ImageData): Base64 {
   context.putImageData(image, 0, 0);
   // `toBlob` waits for idle time, which can take a second on a busy machine.
   const [, base64] = context.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+  // Frees the pixels now. The garbage collector would keep them through several more jobs.
+  context.canvas.width = 0;
   return base64;
 }

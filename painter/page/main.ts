@@ -25,12 +25,8 @@ function drawImage(gpu: Gpu, request: DrawRequest): Base64 {
   const frames = createSceneFrames(gpu, request, {isAnimated: false});
   frames.drawFrame(0);
   const image = frames.readFrame();
+  // This comes first, because the JPEG encoder needs two more copies of the frame.
   frames.dispose();
-  if (request.brief.quality === 'pro') {
-    // The next job seldom reuses these large targets, and the JPEG encoder needs two more copies of the frame.
-    gpu.targets.disposeFreeTargets();
-    gpu.flushCommands();
-  }
   return encodeJpeg(image);
 }
 

@@ -19,7 +19,7 @@ export interface SceneFrames {
 
 export function createSceneFrames(gpu: Gpu, {brief, layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
   const style = STYLE_DEFINITIONS[brief.style];
-  const passes = new PassRenderer(gpu, (style.gridSize ?? size).width / VIEW.width);
+  const passes = new PassRenderer(gpu, (style.gridSize ?? size).width / VIEW.width, brief.quality === 'pro' ? 'free' : 'keep');
   const stage = createStage(passes, style, {brief, layout: JSON.parse(layoutJson) as Layout, isAnimated});
   const drawStyleFrame = style.prepareFrames(stage);
   const output = style.gridSize ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;

@@ -35,6 +35,8 @@ export class PassRenderer {
     readonly gpu: Gpu,
     /** The frame's pixels per view unit. */
     readonly pixelsPerUnit: number,
+    /** Keeping the render targets for the next job saves time, and freeing them saves memory. */
+    private readonly targetPolicy: 'keep' | 'free',
   ) {}
 
   /** Sets uniforms for all later passes. */
@@ -63,9 +65,9 @@ export class PassRenderer {
     return layer;
   }
 
-  /** Frees a large intermediate layer before the job ends, which lowers the peak memory. */
+  /** Ends the use of a large intermediate layer, which can lower the job's peak memory. */
   disposeLayer(layer: Layer): void {
-    this.gpu.targets.disposeTarget(layer.target);
+    if (this.targetPolicy === 'free') this.gpu.targets.disposeTarget(layer.target);
   }
 
   /** Replaces pixels of `layer` with the output of `shader`. */
@@ -106,6 +108,8 @@ export class PassRenderer {
   dispose(): void {
     for (const resource of this.resources) resource.dispose();
     this.gpu.targets.releaseTargets();
+    if (this.targetPolicy === 'free') this.gpu.targets.disposeFreeTargets();
+    this.gpu.flushCommands();
   }
 
   private getPixelSize({width, height}: Size, resolution: number): Size {
