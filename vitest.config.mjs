@@ -1,12 +1,19 @@
 import {defineConfig} from 'vitest/config';
 
+const SHARED_OPTIONS = {
+  setupFiles: ['test/seedPropertyTests.ts'],
+  // Many tests start PostgreSQL connections or Chromium, which are slow on a two-core machine.
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+};
+
 export default defineConfig({
   test: {
-    include: ['{atlas,bench,dev,domain,painter,server}/**/*.test.ts'],
     globalSetup: ['server/testing/dropTemplates.ts'],
-    setupFiles: ['test/seedPropertyTests.ts'],
-    // Many tests start PostgreSQL connections or Chromium, which are slow on a two-core machine.
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    projects: [
+      {test: {...SHARED_OPTIONS, name: 'backend', include: ['{atlas,bench,dev,domain,server}/**/*.test.ts']}},
+      // The painter's tests mock no module, so they can share its hundreds of models instead of loading them for each file.
+      {test: {...SHARED_OPTIONS, name: 'painter', include: ['painter/**/*.test.ts'], isolate: false}},
+    ],
   },
 });
