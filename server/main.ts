@@ -20,7 +20,7 @@ import {parseWeatherKitSettings} from '@veduta/server/weather/weatherKit/setting
 const {gazetteerPath, pageScriptPath} = getReleaseAssetPaths(path.dirname(import.meta.dirname));
 
 /** A launch would double the time of a picture, but adds little to that of a video. */
-const PAINTER_OPTIONS: Record<QueueName, Partial<ChromiumPainterOptions>> = {image: {shouldWarmUp: true}, video: {idleTimeoutMs: 30_000}};
+const PAINTER_OPTIONS: Record<QueueName, Partial<ChromiumPainterOptions>> = {image: {shouldWarmUp: true}, video: {idleTimeoutMs: 5000}};
 
 async function createApiServices(settings: Settings): Promise<ApiServices> {
   return {

@@ -7,6 +7,9 @@ import {canEncodeVideo} from '@veduta/painter/page/video/mp4Writer';
 import {startRecap} from '@veduta/painter/page/video/recap';
 import type {Base64, DrawRequest, PageApi} from '@veduta/painter/protocol/pageApi';
 
+/** V8's garbage collector. `last-resort` also shrinks the heap, but slows the next job. */
+declare function gc(options: {type: 'major'; flavor: 'last-resort'}): void;
+
 /** The entry point of the page script. */
 export async function createPageApi(): Promise<PageApi> {
   await loadFonts();
@@ -27,6 +30,8 @@ function drawImage(gpu: Gpu, request: DrawRequest): Base64 {
   const image = frames.readFrame();
   // This comes first, because the JPEG encoder needs two more copies of the frame.
   frames.dispose();
+  // V8 would keep the large buffers of this job through several more. The timer runs after the reply.
+  if (request.brief.quality === 'pro') setTimeout(() => gc({type: 'major', flavor: 'last-resort'}));
   return encodeJpeg(image);
 }
 
