@@ -29,7 +29,7 @@ const PARAPET_WIDTH = 0.8;
 /** The pavement between a lawn and a street, wall or edge. */
 const LAWN_SETBACK = 1.1;
 
-/** A diorama while it is being furnished: what stands where, and which ground is still free. */
+/** A diorama while it is being populated: what stands where, and which ground is still free. */
 export class Draft {
   readonly objects: LayoutObject[] = [];
   readonly movers: Mover[] = [];

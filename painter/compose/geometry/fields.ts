@@ -28,7 +28,7 @@ export function getDistance(first: Point2, second: Point2): number {
 }
 
 /** The signed distance from a rounded rectangle that is centred on the origin. */
-export function getBoxDistance(x: number, z: number, width: number, depth: number, cornerRadius: number): number {
+function getBoxDistance(x: number, z: number, width: number, depth: number, cornerRadius: number): number {
   const beyondX = Math.abs(x) - width / 2 + cornerRadius;
   const beyondZ = Math.abs(z) - depth / 2 + cornerRadius;
   return (beyondX > 0 && beyondZ > 0 ? getMagnitude(beyondX, beyondZ) : Math.max(beyondX, beyondZ)) - cornerRadius;

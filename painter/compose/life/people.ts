@@ -26,7 +26,7 @@ export function addCircuit(
 }
 
 /** A person who walks up and down, along the nearest street or shore. */
-export function tryAddStroller(draft: Draft, [x, z]: Point2): boolean {
+function tryAddStroller(draft: Draft, [x, z]: Point2): boolean {
   const area = {...STROLL, x, z, yaw: getHeading(getGradient(draft.getClearance, x, z)) + 90};
   const {radius} = getBulk(draft.town.activity.pedestrian);
   const isFree = (point: Point2): boolean => draft.getClearance(...point) > 0.6 && draft.obstacles.sample(...point) > radius + STROLL.depth / 2;

@@ -18,7 +18,7 @@ const GARLAND_SPACING = 8;
 const LANTERN_COLORS = [0xffd27a, 0xff6a5a, 0xff7ac0, 0x6ad8ff];
 
 /** Lines streets and quays with lamps and trees. */
-function furnishKerbs(draft: Draft): void {
+function populateKerbs(draft: Draft): void {
   const {streets, topography, site, town, random} = draft;
   const hasPromenade = site.plan.waterType !== 'none' && site.plan.shore !== 'bank';
   const lines = [...(hasPromenade ? traceLines(topography.water, 1.8, KERB_SPACING) : []), ...traceLines(streets.getDistance, HALF_ROAD_WIDTH + 0.8, KERB_SPACING)];
@@ -66,7 +66,7 @@ function addWeatherSigns(draft: Draft, windYaw: number): void {
   if (activity.event === 'kites') scatterInView(draft, 'kite', 4, isAnywhere, windYaw);
 }
 
-export function furnishStreets(draft: Draft, windYaw: number): void {
+export function populateStreets(draft: Draft, windYaw: number): void {
   const {town, streets} = draft;
   if (town.character === 'nightlife') {
     addGarlands(draft, 'stringLights');
@@ -76,7 +76,7 @@ export function furnishStreets(draft: Draft, windYaw: number): void {
   }
   if (town.isPro || town.character === 'oldTown') scatterInView(draft, 'marketStall', 4, point => draft.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
   addWeatherSigns(draft, windYaw);
-  furnishKerbs(draft);
+  populateKerbs(draft);
 }
 
 /** Plants the odd corners that no plot could take: copses in the country, single trees in a city. */

@@ -56,7 +56,7 @@ function lineShore(draft: Draft, ids: readonly FurnishingId[], {setback, spacing
   }
 }
 
-function furnishBeach(draft: Draft): void {
+function populateBeach(draft: Draft): void {
   const {activity, biome, richness} = draft.town;
   if (biome === 'boreal' || biome === 'tundra') lineShore(draft, ['boulders'], {setback: 1, spacing: 4, probability: 0.45});
   if (biome === 'temperate') lineShore(draft, ['beachHut'], {setback: 6.6, spacing: 2.9, probability: 0.4});
@@ -65,9 +65,9 @@ function furnishBeach(draft: Draft): void {
 }
 
 /** Adds piers, and whatever belongs on a beach or a bank. */
-export function furnishWaterside(draft: Draft): void {
+export function populateWaterside(draft: Draft): void {
   const {waterType, shore} = draft.site.plan;
   if (waterType === 'open') addPiers(draft);
-  if (shore === 'beach') furnishBeach(draft);
+  if (shore === 'beach') populateBeach(draft);
   if (shore === 'bank') lineShore(draft, ['reeds', 'reeds', 'boulders'], {setback: 0.4, spacing: 3.5, probability: 0.3});
 }

@@ -33,7 +33,7 @@ export function findFarmBuilding({country, terrain, biome}: Town): FarmBuilding 
 }
 
 /** A patchwork of crops. */
-export function furnishFields(draft: Draft, area: Footprint): void {
+export function populateFields(draft: Draft, area: Footprint): void {
   const {random, town} = draft;
   const crops = random.shuffleItems(town.vegetation.crops);
   divideArea(area, 11, 8).forEach((cell, index) => {
@@ -46,19 +46,19 @@ export function furnishFields(draft: Draft, area: Footprint): void {
 }
 
 /** A barn or a windmill at the end of its fields that is further from the camera. */
-export function furnishFarm(draft: Draft, plot: Plot): void {
+export function populateFarm(draft: Draft, plot: Plot): void {
   const building = findFarmBuilding(draft.town) ?? 'barn';
   const yardWidth = FARMYARD_WIDTHS[building];
   const farSide = plot.yaw === 0 ? -1 : 1;
   const [yardX, yardZ] = toPlanPoint(plot, (farSide * (plot.width - yardWidth)) / 2, 0);
   const isBuilt = building === 'barn' ? tryAddFurnishing(draft, building, [yardX, yardZ], plot.yaw) : tryAddRotor(draft, building, [yardX, yardZ], plot.yaw);
   if (!isBuilt) {
-    furnishFields(draft, plot);
+    populateFields(draft, plot);
     return;
   }
   const yard = {...plot, x: yardX, z: yardZ, width: yardWidth};
   const [x, z] = toPlanPoint(plot, (-farSide * yardWidth) / 2, 0);
-  if (plot.width - yardWidth > 4) furnishFields(draft, {...plot, x, z, width: plot.width - yardWidth});
+  if (plot.width - yardWidth > 4) populateFields(draft, {...plot, x, z, width: plot.width - yardWidth});
   scatterIn(draft.random, growFootprint(yard, 1), 1, point => tryAddFurnishing(draft, 'tractor', point));
   scatterIn(draft.random, yard, 3, point => tryAddFurnishing(draft, 'hayBale', point));
 }
@@ -68,7 +68,7 @@ export function chooseLivestock({town, random}: Pick<Draft, 'town' | 'random'>):
   return town.biome === 'tundra' ? 'sheep' : random.pickItem<FurnishingId>(['cow', 'cow', 'sheep', 'sheep', 'horse']);
 }
 
-export function furnishPasture(draft: Draft, plot: Plot): void {
+export function populatePasture(draft: Draft, plot: Plot): void {
   const livestock = chooseLivestock(draft);
   draft.addStructure('fence', plot, {height: 1.1, color: draft.random.pickItem([0xf6f0e2, 0x8c6844])});
   const herdSize = Math.min(9, (plot.width * plot.depth) / (livestock === 'sheep' ? 22 : 40));
@@ -76,13 +76,13 @@ export function furnishPasture(draft: Draft, plot: Plot): void {
   draft.obstacles.addShape(plot);
 }
 
-export function furnishOrchard(draft: Draft, plot: Plot): void {
+export function populateOrchard(draft: Draft, plot: Plot): void {
   const {biome} = draft.town;
   if (biome === 'desert') draft.lawns.addShape(plot.extent);
   for (const {x, z} of divideArea(plot, 4.6, 4.6)) tryPlantTree(draft, [x, z], {species: ORCHARD_TREES[biome] ?? 'cherry', radius: draft.random.nextBetween(1.8, 2.1)});
 }
 
-export function furnishWaterTower(draft: Draft, plot: Plot): void {
+export function populateWaterTower(draft: Draft, plot: Plot): void {
   tryAddFurnishing(draft, 'waterTower', [plot.x, plot.z], 0);
   scatterIn(draft.random, plot, (plot.width * plot.depth) / 60, point => tryPlantTree(draft, point));
 }

@@ -20,7 +20,7 @@ function addLawnStructure(draft: Draft, id: StructureId, footprint: Footprint, c
 }
 
 /** Adds a flower bed, or in winter a hedge, if all of it lies on free lawn. */
-export function tryAddBorder(draft: Draft, {x, z, width, yaw}: Omit<Footprint, 'depth'>): void {
+function tryAddBorder(draft: Draft, {x, z, width, yaw}: Omit<Footprint, 'depth'>): void {
   const border = {x, z, width, depth: BORDER_WIDTH, yaw};
   const isOnFreeLawn = sampleFootprint({...border, depth: 0}, 1.2).every(point => draft.getLawnDistance(...point) < -0.5 && draft.obstacles.sample(...point) > 0.5);
   const isInFlower = draft.town.vegetation.foliage !== 'bare' && !draft.town.activity.isSnowing;
@@ -46,7 +46,7 @@ function getTreeCount({town}: Draft, {width, depth}: Footprint, areaPerTree: num
 }
 
 /** A lawn with a few trees and a border. */
-export function furnishLawn(draft: Draft, plot: Plot): void {
+export function populateLawn(draft: Draft, plot: Plot): void {
   draft.lawns.addShape(plot.extent);
   const [x, z] = toPlanPoint(plot, 0, plot.depth / 2 - 1);
   tryAddBorder(draft, {x, z, width: plot.width - 2.6, yaw: plot.yaw});
@@ -56,13 +56,13 @@ export function furnishLawn(draft: Draft, plot: Plot): void {
 }
 
 /** Trees that stand close together. */
-export function furnishGrove(draft: Draft, plot: Plot): void {
+export function populateGrove(draft: Draft, plot: Plot): void {
   if (!draft.isRural || draft.town.biome === 'desert') draft.lawns.addShape(plot.extent);
   scatterIn(draft.random, plot, getTreeCount(draft, plot, 26), point => tryPlantTree(draft, point));
 }
 
 /** Four lawns around an ornament. */
-export function furnishFormalGarden(draft: Draft, plot: Plot): void {
+export function populateFormalGarden(draft: Draft, plot: Plot): void {
   const {random} = draft;
   const reach = {x: plot.x, z: plot.z, width: plot.extent.width + 2 * Math.abs(plot.extent.x - plot.x), depth: plot.extent.depth + 2 * Math.abs(plot.extent.z - plot.z)};
   draft.lawns.addShape(plot.extent);
@@ -77,7 +77,7 @@ export function furnishFormalGarden(draft: Draft, plot: Plot): void {
 }
 
 /** A long basin between rows of trees. */
-export function furnishWaterGarden(draft: Draft, plot: Plot): void {
+export function populateWaterGarden(draft: Draft, plot: Plot): void {
   draft.lawns.addShape(plot.extent);
   const basin = {...plot, width: plot.width - 6, depth: Math.min(5, plot.depth - 4)};
   draft.plazas.addShape(growFootprint(basin, 1.2));
@@ -89,7 +89,7 @@ export function furnishWaterGarden(draft: Draft, plot: Plot): void {
   addCrowd(draft, plot, 3);
 }
 
-export function furnishPond(draft: Draft, plot: Plot): void {
+export function populatePond(draft: Draft, plot: Plot): void {
   const pond = {...plot, width: Math.min(17, plot.width - 1), depth: Math.min(12, plot.depth - 1), cornerRadius: 6};
   if (draft.isRural) {
     draft.addStructure('pond', pond, {color: draft.town.palette.plaza});

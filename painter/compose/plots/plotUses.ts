@@ -1,36 +1,36 @@
 import type {Draft} from '@veduta/painter/compose/draft';
 import {sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
-import {findFarmBuilding, furnishFarm, furnishFields, furnishOrchard, furnishPasture, furnishWaterTower} from '@veduta/painter/compose/plots/farmland';
+import {findFarmBuilding, populateFarm, populateFields, populateOrchard, populatePasture, populateWaterTower} from '@veduta/painter/compose/plots/farmland';
 import type {Plot, PlotFinder} from '@veduta/painter/compose/plots/findPlot';
-import {furnishFormalGarden, furnishGrove, furnishLawn, furnishPond, furnishWaterGarden} from '@veduta/painter/compose/plots/gardens';
-import {furnishCafe, furnishFair, furnishFountainSquare, furnishMarket, furnishPitch, furnishRink, furnishTennisCourt} from '@veduta/painter/compose/plots/squares';
+import {populateFormalGarden, populateGrove, populateLawn, populatePond, populateWaterGarden} from '@veduta/painter/compose/plots/gardens';
+import {populateCafe, populateFair, populateFountainSquare, populateMarket, populatePitch, populateRink, populateTennisCourt} from '@veduta/painter/compose/plots/squares';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import type {TownEvent} from '@veduta/painter/compose/town/activity';
 import {type Setting} from '@veduta/painter/compose/town/town';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
 interface PlotUse {
-  furnish: (draft: Draft, plot: Plot) => void;
+  populate: (draft: Draft, plot: Plot) => void;
   minWidth: number;
   minDepth: number;
   maxArea?: number;
 }
 
-const FOUNTAIN_SQUARE: PlotUse = {furnish: furnishFountainSquare, minWidth: 9, minDepth: 8, maxArea: 200};
-const FIELDS: PlotUse = {furnish: furnishFields, minWidth: 8, minDepth: 6};
-const FARM: PlotUse = {furnish: furnishFarm, minWidth: 14, minDepth: 12};
-const PASTURE: PlotUse = {furnish: furnishPasture, minWidth: 10, minDepth: 8};
-const ORCHARD: PlotUse = {furnish: furnishOrchard, minWidth: 10, minDepth: 9};
-const WATER_TOWER: PlotUse = {furnish: furnishWaterTower, minWidth: 7, minDepth: 7, maxArea: 220};
-const FORMAL_GARDEN: PlotUse = {furnish: furnishFormalGarden, minWidth: 13, minDepth: 12};
-const POND: PlotUse = {furnish: furnishPond, minWidth: 12, minDepth: 9, maxArea: 330};
+const FOUNTAIN_SQUARE: PlotUse = {populate: populateFountainSquare, minWidth: 9, minDepth: 8, maxArea: 200};
+const FIELDS: PlotUse = {populate: populateFields, minWidth: 8, minDepth: 6};
+const FARM: PlotUse = {populate: populateFarm, minWidth: 14, minDepth: 12};
+const PASTURE: PlotUse = {populate: populatePasture, minWidth: 10, minDepth: 8};
+const ORCHARD: PlotUse = {populate: populateOrchard, minWidth: 10, minDepth: 9};
+const WATER_TOWER: PlotUse = {populate: populateWaterTower, minWidth: 7, minDepth: 7, maxArea: 220};
+const FORMAL_GARDEN: PlotUse = {populate: populateFormalGarden, minWidth: 13, minDepth: 12};
+const POND: PlotUse = {populate: populatePond, minWidth: 12, minDepth: 9, maxArea: 330};
 
 const USES_BY_EVENT: Partial<Record<TownEvent, PlotUse>> = {
-  market: {furnish: furnishMarket, minWidth: 8, minDepth: 6},
-  fair: {furnish: furnishFair, minWidth: 12, minDepth: 9},
-  match: {furnish: furnishPitch, minWidth: 14, minDepth: 9},
-  skating: {furnish: furnishRink, minWidth: 11, minDepth: 8},
+  market: {populate: populateMarket, minWidth: 8, minDepth: 6},
+  fair: {populate: populateFair, minWidth: 12, minDepth: 9},
+  match: {populate: populatePitch, minWidth: 14, minDepth: 9},
+  skating: {populate: populateRink, minWidth: 11, minDepth: 8},
 };
 
 /** A Ferris wheel is tall, so it stands to one side. */
@@ -46,11 +46,11 @@ function canHold({width, depth}: Plot, {minWidth, minDepth, maxArea = Infinity}:
 }
 
 function listUrbanUses({town, site, random}: Draft): PlotUse[] {
-  const uses: PlotUse[] = [FORMAL_GARDEN, {furnish: furnishFormalGarden, minWidth: 18, minDepth: 15}];
-  if (site.plan.waterType === 'none' && site.plan.parks.length === 0) uses.push(random.pickItem([POND, {furnish: furnishWaterGarden, minWidth: 16, minDepth: 9}]));
-  if (town.activity.event !== 'market') uses.push({furnish: furnishMarket, minWidth: 9, minDepth: 5, maxArea: 60 * town.richness ** 2});
-  if (!town.isListed) uses.push({furnish: furnishTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120});
-  if (town.activity.isPleasant) uses.push({furnish: furnishCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {furnish: furnishCafe, minWidth: 7, minDepth: 4, maxArea: 50});
+  const uses: PlotUse[] = [FORMAL_GARDEN, {populate: populateFormalGarden, minWidth: 18, minDepth: 15}];
+  if (site.plan.waterType === 'none' && site.plan.parks.length === 0) uses.push(random.pickItem([POND, {populate: populateWaterGarden, minWidth: 16, minDepth: 9}]));
+  if (town.activity.event !== 'market') uses.push({populate: populateMarket, minWidth: 9, minDepth: 5, maxArea: 60 * town.richness ** 2});
+  if (!town.isListed) uses.push({populate: populateTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120});
+  if (town.activity.isPleasant) uses.push({populate: populateCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {populate: populateCafe, minWidth: 7, minDepth: 4, maxArea: 50});
   return random.shuffleItems(uses);
 }
 
@@ -81,7 +81,7 @@ export function addEventSquare(draft: Draft, finder: PlotFinder): void {
   const target: Point2 = isFairground ? draft.random.pickItem(FAIRGROUND_TARGETS) : [footprint.x + 16, footprint.z + 26];
   const plot = finder.findPlot({minSide: use.minDepth, maxLength: use.minWidth + 6, maxBreadth: use.minDepth + 4, target, attraction: 3});
   if (!plot || !canHold(plot, use) || isBehindSight(site.placements, projection, plot.x, draft.topography.getLevel(plot.x, plot.z), plot.z)) return;
-  use.furnish(draft, {...plot, extent: {...plot, cornerRadius: 1.6}});
+  use.populate(draft, {...plot, extent: {...plot, cornerRadius: 1.6}});
   // The claim includes the crowd around the square.
   draft.plots.addShape({...plot, width: plot.width + 4.4, depth: plot.depth + 4.4});
 }
@@ -96,9 +96,9 @@ export function fillPlots(draft: Draft, finder: PlotFinder): void {
     const isBackground =
       projection.getNearness(plot.x, plot.z) < BACKGROUND_NEARNESS || isBehindSight(site.placements, projection, plot.x, topography.getLevel(plot.x, plot.z), plot.z);
     const useIndex = isBackground ? -1 : unusedUses.findIndex(use => canHold(plot, use));
-    const furnishPlainly = isBackground || draft.isRural ? furnishGrove : furnishLawn;
-    const furnish = useIndex < 0 ? furnishPlainly : unusedUses.splice(useIndex, 1)[0].furnish;
-    furnish(draft, plot);
+    const populatePlainPlot = isBackground || draft.isRural ? populateGrove : populateLawn;
+    const populate = useIndex < 0 ? populatePlainPlot : unusedUses.splice(useIndex, 1)[0].populate;
+    populate(draft, plot);
     draft.plots.addShape(draft.isRural ? plot : plot.extent);
   }
 }

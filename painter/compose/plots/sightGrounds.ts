@@ -5,7 +5,7 @@ import {addCrowd} from '@veduta/painter/compose/life/people';
 import {tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {tryPlantTree} from '@veduta/painter/compose/life/trees';
 import {createPlot} from '@veduta/painter/compose/plots/findPlot';
-import {addCrossPaths, addFrontBorders, furnishFormalGarden, furnishWaterGarden, LAWN_HEIGHT} from '@veduta/painter/compose/plots/gardens';
+import {addCrossPaths, addFrontBorders, populateFormalGarden, populateWaterGarden, LAWN_HEIGHT} from '@veduta/painter/compose/plots/gardens';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
 import {scaleVector} from '@veduta/painter/models/kit';
 
@@ -52,7 +52,7 @@ export function addSights(draft: Draft): void {
 }
 
 /** A park around the plan's pond, with a path along the water. */
-function furnishPondPark(draft: Draft, park: Footprint): void {
+function populatePondPark(draft: Draft, park: Footprint): void {
   const {random, topography, town} = draft;
   if (town.biome === 'desert') draft.lawns.addShape(park, (x, z) => topography.water(x, z) - 12);
   else if (!draft.isRural) draft.lawns.addShape(park);
@@ -69,16 +69,16 @@ export function addParks(draft: Draft): void {
   for (const park of parks) {
     const plot = createPlot(growFootprint(park, -0.3 * (park.cornerRadius ?? 0)), park);
     const isIntact = sampleFootprint(growFootprint(plot, -3), 3).every(point => draft.getFreeRadius(...point) > 0.5);
-    if (waterType === 'pond') furnishPondPark(draft, park);
+    if (waterType === 'pond') populatePondPark(draft, park);
     else if (!isIntact) continue;
-    else if (plot.width > plot.depth * 1.4) furnishWaterGarden(draft, plot);
-    else furnishFormalGarden(draft, plot);
+    else if (plot.width > plot.depth * 1.4) populateWaterGarden(draft, plot);
+    else populateFormalGarden(draft, plot);
     draft.plots.addShape(park);
   }
 }
 
 /** Frames each sight with trees and visitors. */
-export function furnishSights(draft: Draft): void {
+export function populateSights(draft: Draft): void {
   for (const {footprint, subject} of draft.site.placements) {
     if (subject.landmark.site === 'span') continue;
     const surroundings = growFootprint(footprint, GARDEN_MARGIN);

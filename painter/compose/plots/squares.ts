@@ -22,7 +22,7 @@ function addAtCorners(draft: Draft, id: PropId, plot: Plot, inset: number): void
   for (const corner of createRectangle(plot.width - 2 * inset, plot.depth - 2 * inset)) tryAddFurnishing(draft, id, toPlanPoint(plot, ...corner), plot.yaw);
 }
 
-export function furnishFountainSquare(draft: Draft, plot: Plot): void {
+export function populateFountainSquare(draft: Draft, plot: Plot): void {
   paveSquare(draft, plot);
   const {activity} = draft.town;
   if (tryAddFurnishing(draft, 'fountain', [plot.x, plot.z]) && activity.crowd > 0.4) {
@@ -34,19 +34,19 @@ export function furnishFountainSquare(draft: Draft, plot: Plot): void {
   addCrowd(draft, plot, 4);
 }
 
-export function furnishCafe(draft: Draft, plot: Plot): void {
+export function populateCafe(draft: Draft, plot: Plot): void {
   paveSquare(draft, plot);
   for (const {x, z} of divideArea(plot, 3.7, 3.7)) tryAddFurnishing(draft, 'parasol', [x, z]);
   addCrowd(draft, plot, 3);
 }
 
-export function furnishMarket(draft: Draft, plot: Plot): void {
+export function populateMarket(draft: Draft, plot: Plot): void {
   paveSquare(draft, plot);
   for (const cell of divideArea(plot, 3.4, 5)) tryAddFurnishing(draft, 'marketStall', toPlanPoint(cell, 0, -0.8), plot.yaw);
   addCrowd(draft, growFootprint(plot, 1), 9);
 }
 
-export function furnishFair(draft: Draft, plot: Plot): void {
+export function populateFair(draft: Draft, plot: Plot): void {
   paveSquare(draft, plot);
   // In a listed city, a Ferris wheel would be taken for a landmark.
   const hasWheel = !draft.town.isListed && tryAddRotor(draft, 'ferrisWheelStand', toPlanPoint(plot, 0, 3.6 - plot.depth / 2), plot.yaw);
@@ -69,20 +69,20 @@ function addPlayers(draft: Draft, id: PropId, cells: readonly Footprint[]): void
   }
 }
 
-export function furnishRink(draft: Draft, plot: Plot): void {
+export function populateRink(draft: Draft, plot: Plot): void {
   paveSquare(draft, plot);
   addPlayingSurface(draft, 'iceRink', {...plot, cornerRadius: plot.depth * 0.4}, RINK_BOARDS);
   addPlayers(draft, 'skater', divideArea(growFootprint(plot, -1.2), 4, 3.5));
   addAtCorners(draft, 'streetLamp', plot, 0.3);
 }
 
-export function furnishPitch(draft: Draft, plot: Plot): void {
+export function populatePitch(draft: Draft, plot: Plot): void {
   const pitch = {...plot, width: Math.min(plot.width, plot.depth * 1.8), depth: Math.min(plot.depth, plot.width * 0.68)};
   addPlayingSurface(draft, 'footballPitch', pitch, mixColors(draft.town.palette.lawn, 0x4c9c48, 0.6));
   addPlayers(draft, 'person', divideArea(growFootprint(pitch, -1.4), 3.6, 3.6));
 }
 
-export function furnishTennisCourt(draft: Draft, plot: Plot): void {
+export function populateTennisCourt(draft: Draft, plot: Plot): void {
   const court = {...plot, width: Math.min(plot.width, 13), depth: Math.min(plot.depth, 7.5)};
   addPlayingSurface(draft, 'tennisCourt', court, CLAY_COURT);
   if (draft.town.activity.isPleasant) addPlayers(draft, 'person', divideArea(court, court.width / 2, court.depth));

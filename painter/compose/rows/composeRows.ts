@@ -7,7 +7,7 @@ import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
 import {addPaperFlyers, composeRowsSky, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
 import {stageSights} from '@veduta/painter/compose/rows/stageSights';
-import {furnishPromenade} from '@veduta/painter/compose/rows/streetLife';
+import {populatePromenade} from '@veduta/painter/compose/rows/streetLife';
 import {addTownRows, getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
 import {addBay} from '@veduta/painter/compose/rows/water';
@@ -38,7 +38,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   if (framing === 'garland' && !town.activity.isStormy) addGarland(draft, skyline);
   if (plan.hasBay) addBay(draft, plan);
   addTownRows(draft, plan, sights, getLandPaper);
-  furnishPromenade(draft, plan, sights);
+  populatePromenade(draft, plan, sights);
   addForeground(draft, plan, sights, getLandPaper);
   if (framing === 'grove') addGrove(draft, getLandPaper(3));
   addBorderPlants(draft);

@@ -38,14 +38,14 @@ function addQuayWall(draft: RowsDraft, level: number, getHeight: Crest = () => l
   draft.addSheet({...getWallPaper(draft.town), getHeight, bottom: level - 12});
 }
 
-/** Adds sheets of land from `top` to the bottom of the picture. `furnishSheet` adds what stands behind each crest. */
-function addLandSheets(draft: RowsDraft, top: number, getPaper: LandPapers, furnishSheet: (getHeight: Crest, index: number) => void): void {
+/** Adds sheets of land from `top` to the bottom of the picture. `populateSheet` adds what stands behind each crest. */
+function addLandSheets(draft: RowsDraft, top: number, getPaper: LandPapers, populateSheet: (getHeight: Crest, index: number) => void): void {
   const amplitude = draft.town.terrain.relief === 'flat' && draft.town.biome !== 'desert' ? 1 : 3;
   const offset = draft.random.nextBetween(0, FULL_TURN_DEGREES);
   for (let index = 0, y = top; y > VIEW.bottom + 2; index++, y -= LAND_SHEET_SPACING) {
     const level = y;
     const getHeight: Crest = x => level + Math.min(index + 0.15, 1) * amplitude * getSine(x * 2.8 + offset + index * 160);
-    furnishSheet(getHeight, index);
+    populateSheet(getHeight, index);
     draft.addSheet({...getPaper(index), getHeight, bottom: level - LAND_SHEET_SPACING - amplitude - 3});
   }
 }

@@ -24,7 +24,7 @@ export function getSightExtent({x, scaleX, silhouette}: StagedSight): Range {
   return [x + silhouette.left * scaleX, x + silhouette.right * scaleX];
 }
 
-export function getSightArea({scaleX, scaleY, silhouette}: StagedSight): number {
+function getSightArea({scaleX, scaleY, silhouette}: StagedSight): number {
   return silhouette.area * scaleX * scaleY;
 }
 

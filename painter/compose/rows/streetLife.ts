@@ -32,7 +32,7 @@ function listStands({town: {activity, character}, phrase}: RowsDraft): Stand[] {
 }
 
 /** Adds lamps, people and the day's event along a level promenade. */
-export function furnishPromenade(draft: RowsDraft, {rows, promenadeLevel, hasBay}: RowPlan, sights: readonly StagedSight[]): void {
+export function populatePromenade(draft: RowsDraft, {rows, promenadeLevel, hasBay}: RowPlan, sights: readonly StagedSight[]): void {
   const {town, random} = draft;
   const {activity, richness, character} = town;
   const {extent, scale: houseScale} = rows[rows.length - 1];

@@ -64,7 +64,7 @@ export function addWaves(draft: RowsDraft, y: number, {index, isMoving}: {index:
 }
 
 /** Adds a boat, or a skater on ice, that reaches no higher than `ceiling`. The next sheet of water hides its keel. */
-export function addBoat(draft: RowsDraft, {x, y, index, ceiling}: {x: number; y: number; index: number; ceiling: number}): void {
+function addBoat(draft: RowsDraft, {x, y, index, ceiling}: {x: number; y: number; index: number; ceiling: number}): void {
   const {town, random, wind} = draft;
   const boats = listBoats(town);
   const id = isFrozen(town) ? 'skater' : boats[index % boats.length];

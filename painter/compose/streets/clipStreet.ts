@@ -23,7 +23,7 @@ export const TUNNEL = {width: 6.2, height: 4.1, depth: 6} as const satisfies Par
 const VERGE_WIDTH = 0.7;
 const MAX_BRIDGE_LENGTH = 28;
 
-export function isOverWater({water}: Topography, [x, z]: Point2): boolean {
+function isOverWater({water}: Topography, [x, z]: Point2): boolean {
   return water(x, z) < HALF_ROAD_WIDTH + VERGE_WIDTH;
 }
 

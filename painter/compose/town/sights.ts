@@ -47,7 +47,7 @@ const RURAL_CENTREPIECES = ['waterTower', 'windmill', 'assemblyHall'];
 const MAX_RURAL_POPULATION = 15_000;
 const MIN_POPULATION_FOR_TWO_CENTREPIECES = 8_000;
 
-export function getFaith({country, regionCode}: PlaceFacts): Faith | null {
+function getFaith({country, regionCode}: PlaceFacts): Faith | null {
   const regionKey = `${country}.${regionCode}`;
   return regionKey in REGIONAL_FAITHS ? REGIONAL_FAITHS[regionKey] : (findByCountry(COUNTRIES_BY_FAITH, country) ?? null);
 }

@@ -18,7 +18,7 @@ function addSlab(builder: Builder, {surface, wall, bottom, top, polygons}: Slab)
 }
 
 function addMarking(builder: Builder, {x, z, yaw, type}: Marking): void {
-  builder.place({x, y: ROAD.top, z, yaw}, () => {
+  builder.addAtPose({x, y: ROAD.top, z, yaw}, () => {
     if (type === 'dash') builder.addBox(ROAD_PAINT, {width: 1.3, height: PAINT_THICKNESS, depth: 0.18});
     else builder.repeatAlong({length: ROAD.width - 0.3, count: 5, yaw: 90}, () => builder.addBox(ROAD_PAINT, {width: 0.45, height: PAINT_THICKNESS, depth: 1.6}));
   });

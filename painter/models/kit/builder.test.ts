@@ -39,6 +39,6 @@ it.each([
 });
 
 it('records a flag in scene coordinates and units', () => {
-  const {flags} = buildMesh(builder => builder.place({x: 10, scale: 2}, () => builder.addFlag({width: 3, height: 2, pattern: [[0]], y: 4})));
+  const {flags} = buildMesh(builder => builder.addAtPose({x: 10, scale: 2}, () => builder.addFlag({width: 3, height: 2, pattern: [[0]], y: 4})));
   expect(flags).toEqual([{position: [10, 8, 0], width: 6, height: 4, pattern: [[0]]}]);
 });

@@ -17,7 +17,7 @@ import {ShapeBuilder} from '@veduta/painter/models/kit/shapeBuilder';
 import {type Pose, transformPoint} from '@veduta/painter/models/kit/transform';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
-export const WARM_LIGHT: Color = 0xffc27a;
+const WARM_LIGHT: Color = 0xffc27a;
 
 const CLOCK_DIAL: Surface = {color: 0xfff6dc, material: 'neon', emission: 0.5};
 const CLOCK_IRON: Surface = {color: 0x2c3240, material: 'plaster', floodlight: 0};
@@ -65,7 +65,7 @@ export class Builder extends ShapeBuilder {
     const object: MeshObject = {kind: placement.kind, firstIndex: this.writer.indexCount, indexCount: 0};
     this.objects.push(object);
     this.writer.object = {id: this.objects.length, kindId: OBJECT_KIND_IDS[placement.kind], floodlight: model.floodlight ?? 0};
-    this.random.runWithSeed(placement.seed, () => this.place(placement, () => model.build(this)));
+    this.random.runWithSeed(placement.seed, () => this.addAtPose(placement, () => model.build(this)));
     this.writer.object = outerObject;
     object.indexCount = this.writer.indexCount - object.firstIndex;
   }
@@ -100,7 +100,7 @@ export class Builder extends ShapeBuilder {
     const addHand = (turns: number, start: number, end: number, thickness: number): void =>
       this.addBeam(hands, {from: [0, radius * start, 0], to: [0, radius * end, 0], thickness: radius * thickness, depth: 0.06, z: 0.2, roll: -360 * turns});
     this.addFeature(() =>
-      this.place(options, () => {
+      this.addAtPose(options, () => {
         this.addExtrusion(rim, {outline: createCircle(radius * 1.15), depth: 0.24});
         this.addShape(dial, {outline: createCircle(radius), z: 0.12});
         addHand(this.clockHour / 12, -0.1, 0.55, 0.15);

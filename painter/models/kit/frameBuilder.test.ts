@@ -20,7 +20,7 @@ it.each([
   {pose: {roll: 90}, local: {x: 1}, expected: [0, 1, 0]},
   {pose: {x: 5, yaw: 90, pitch: 90, scale: 2}, local: {y: 1}, expected: [7, 0, 0]},
 ])('maps $local through $pose', ({pose, local, expected}) => {
-  expectLightAt(builder => builder.place(pose, () => builder.addLight({...local, radius: 1})), expected);
+  expectLightAt(builder => builder.addAtPose(pose, () => builder.addLight({...local, radius: 1})), expected);
 });
 
 it.each([

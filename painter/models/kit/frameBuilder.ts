@@ -51,7 +51,7 @@ export class FrameBuilder {
   }
 
   /** Runs `build` in the frame that `pose` describes. */
-  place(pose: Pose, build: () => void): void {
+  addAtPose(pose: Pose, build: () => void): void {
     const outerTransform = this.writer.transform;
     this.writer.transform = applyPose(outerTransform, pose);
     build();
@@ -61,27 +61,27 @@ export class FrameBuilder {
   /** Runs `build` as written, then mirrored from right to left. */
   mirrorX(build: () => void): void {
     build();
-    this.place({scale: [-1, 1, 1]}, build);
+    this.addAtPose({scale: [-1, 1, 1]}, build);
   }
 
   /** Runs `build` as written, then mirrored from front to back. */
   mirrorZ(build: () => void): void {
     build();
-    this.place({scale: [1, 1, -1]}, build);
+    this.addAtPose({scale: [1, 1, -1]}, build);
   }
 
   /** Runs `build` at each point of a plan, such as the corners of a tower. */
   repeatAt(points: Polygon, build: (index: number) => void): void {
-    points.forEach(([x, z], index) => this.place({x, z}, () => build(index)));
+    points.forEach(([x, z], index) => this.addAtPose({x, z}, () => build(index)));
   }
 
   /** Runs `build` in frames around the y axis, each with +z pointing outwards. The first faces the front. */
   repeatAround(layout: RingLayout, build: (index: number) => void): void {
     const {count, radius = 0, sweep} = layout;
-    this.place(layout, () => {
+    this.addAtPose(layout, () => {
       for (let index = 0; index < count; index++) {
         const yaw = sweep === undefined || count === 1 ? (index * FULL_TURN_DEGREES) / count : sweep * (index / (count - 1) - 0.5);
-        this.place({x: radius * getSine(yaw), z: radius * getCosine(yaw), yaw}, () => build(index));
+        this.addAtPose({x: radius * getSine(yaw), z: radius * getCosine(yaw), yaw}, () => build(index));
       }
     });
   }
@@ -93,10 +93,10 @@ export class FrameBuilder {
     const width = length / bayCount;
     const count = includesEnds ? bayCount + 1 : bayCount;
     this.runIsolated(true, () =>
-      this.place(layout, () => {
+      this.addAtPose(layout, () => {
         for (let index = 0; index < count; index++) {
           const x = (index - (count - 1) / 2) * width;
-          this.place({x}, () => build({index, count, x, width}));
+          this.addAtPose({x}, () => build({index, count, x, width}));
         }
       }),
     );
@@ -113,7 +113,7 @@ export class FrameBuilder {
     corners.forEach((start, index) => {
       const end = corners[(index + 1) % corners.length];
       const pose = {x: (start[0] + end[0]) / 2, z: (start[1] + end[1]) / 2, yaw: toDegrees(Math.atan2(...getEdgeNormal(start, end)))};
-      this.place(pose, () => build({index, width: Math.hypot(end[0] - start[0], end[1] - start[1])}));
+      this.addAtPose(pose, () => build({index, width: Math.hypot(end[0] - start[0], end[1] - start[1])}));
     });
   }
 

@@ -2,7 +2,7 @@ export * from '@veduta/painter/models/kit/builder';
 export * from '@veduta/painter/models/kit/color';
 export * from '@veduta/painter/models/kit/curves';
 export * from '@veduta/painter/models/kit/detail';
-export type {Bay, BayDivision, Facade} from '@veduta/painter/models/kit/frameBuilder';
+export type {Bay, Facade} from '@veduta/painter/models/kit/frameBuilder';
 export type {SurfacePattern} from '@veduta/painter/models/kit/geometry/skin';
 export * from '@veduta/painter/models/kit/landmark';
 export * from '@veduta/painter/models/kit/landmarkModel';

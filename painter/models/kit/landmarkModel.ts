@@ -34,7 +34,7 @@ function buildSpan(builder: Builder, landmark: SpanLandmark, {spanLength = (land
 
 function buildHilltop(builder: Builder, landmark: HilltopLandmark): void {
   addHill(builder, landmark.hill);
-  builder.place({y: landmark.hill.height}, () => landmark.build(builder));
+  builder.addAtPose({y: landmark.hill.height}, () => landmark.build(builder));
 }
 
 /** Returns a landmark together with what its site adds: a hill, or ramps. */

@@ -34,7 +34,7 @@ const poseArbitrary = fc.record({
 });
 
 describe.each(SOLIDS)('$name', ({volume, build}) => {
-  const buildPosed = pose => buildMesh(builder => builder.place(pose, () => build(builder)));
+  const buildPosed = pose => buildMesh(builder => builder.addAtPose(pose, () => build(builder)));
 
   it('is closed and faces outwards in any pose, mirrored or not', () => {
     fc.assert(

@@ -51,7 +51,7 @@ export class ShapeBuilder extends FrameBuilder {
   /** An upright outline given a depth, centred on z: gables, arches, pierced walls. */
   addExtrusion(surface: Surface, options: Pose & {outline: Polygon; depth: number; holes?: readonly Polygon[]}): void {
     const {outline, depth, holes} = options;
-    this.writeShape(surface, options, () => this.place({pitch: -90}, () => writePrism(this.writer, outline, -depth / 2, depth / 2, holes)));
+    this.writeShape(surface, options, () => this.addAtPose({pitch: -90}, () => writePrism(this.writer, outline, -depth / 2, depth / 2, holes)));
   }
 
   /** A flat rectangle on a wall. It stands on its pose, centred in x, and faces +z. */
@@ -89,7 +89,7 @@ export class ShapeBuilder extends FrameBuilder {
   addCylinder(surface: Surface, options: Pose & Revolved & {radius: number; topRadius?: number; height: number}): void {
     const radius = this.thickenMember(options.radius * 2) / 2;
     const topRadius = options.topRadius === 0 ? 0 : this.thickenMember((options.topRadius ?? radius) * 2) / 2;
-    this.place(options, () => this.addLathe(surface, {profile: listPoints([radius, 0], [topRadius, options.height]), sides: options.sides}));
+    this.addAtPose(options, () => this.addLathe(surface, {profile: listPoints([radius, 0], [topRadius, options.height]), sides: options.sides}));
   }
 
   /** A sphere centred on its pose. A `scale` per axis makes an ellipsoid. */
@@ -125,7 +125,7 @@ export class ShapeBuilder extends FrameBuilder {
 
   /** A surface through cross-sections: twisted and tapered towers, shells, hulls, any free form. */
   addSkin(surface: Surface | SurfacePattern, options: Pose & SkinShape): void {
-    if (typeof surface === 'function') this.place(options, () => writeSkin(this.writer, options, surface));
+    if (typeof surface === 'function') this.addAtPose(options, () => writeSkin(this.writer, options, surface));
     else this.writeShape(surface, options, () => writeSkin(this.writer, options));
   }
 
@@ -136,7 +136,7 @@ export class ShapeBuilder extends FrameBuilder {
 
   private writeShape(surface: Surface, pose: Pose, write: () => void): void {
     this.writer.setSurface(surface);
-    this.place(pose, write);
+    this.addAtPose(pose, write);
   }
 
   private thickenMember(thickness: number): number {

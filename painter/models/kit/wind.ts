@@ -45,7 +45,7 @@ export function addSmokePlume(builder: Builder, {position, size}: SmokeSource, {
   const [x, y, z] = position;
   const drift = interpolate(1, 6, strength);
   const rise = interpolate(4.2, 1.4, strength);
-  builder.place({x, y, z, yaw, scale: size}, () => {
+  builder.addAtPose({x, y, z, yaw, scale: size}, () => {
     for (let puff = 0; puff < PUFF_COUNT; puff++) {
       const age = (puff / PUFF_COUNT + phase * Math.round(1 + 2 * strength) + getPhaseOffset(position)) % 1;
       const radius = interpolate(0.22, 0.85, age) * smoothStep(1, 0.72, age) * smoothStep(-0.04, 0.06, age);

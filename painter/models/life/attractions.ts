@@ -8,7 +8,7 @@ export function addLighthouse(builder: Builder): void {
   builder.addCylinder({...GRANITE, material: 'masonry'}, {radius: 3.3, topRadius: 3, height: 0.9});
   builder.addLathe(row => (row % 2 === 0 ? WHITE_PAINT : band), {profile: sampleRange(6, (up): Point2 => [interpolate(2.3, 1.4, up), interpolate(0.8, galleryHeight, up)])});
   for (const y of [1, 6.4, 11.4]) addWindow(builder, {width: 0.7, height: 1.4, shape: 'round', y, z: 2.36 - y * 0.072, pitch: -4});
-  builder.place({y: galleryHeight}, () => {
+  builder.addAtPose({y: galleryHeight}, () => {
     builder.addLathe(DARK_IRON, {profile: listPoints([1.4, 0], [2.2, 0.5], [2.2, 0.7])});
     addBalustrade(builder, WHITE_PAINT, {plan: createCircle(2.1, 10), thickness: 0.07, y: 0.7});
     builder.addCylinder({...LAMP_GLASS, emission: 0.6}, {radius: 1.05, height: 1.9, y: 0.7});

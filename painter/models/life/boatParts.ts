@@ -76,7 +76,7 @@ export function addSail(builder: Builder, surface: Surface | SurfacePattern, {lu
 
 export function addFunnel(builder: Builder, color: Color, options: Pose & {radius: number; height: number}): void {
   const {radius, height} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addCylinder(createPaint(color), {radius, height});
     builder.addCylinder(DARK_IRON, {radius: radius * 1.08, height: 0.25, y: height});
   });

@@ -25,7 +25,7 @@ function addCarBody(builder: Builder, color: Color, length: number): void {
 export function addSaloon(builder: Builder, {color, roofColor = color, length = 2.7, cabinLength = 1.6, cabinHeight = 0.44, isTaxi = false}: CarOptions): void {
   const plan = createRectangle(cabinLength, CAR_WIDTH - 0.18, 0.2);
   addCarBody(builder, color, length);
-  builder.place({x: -0.18, y: WAIST_HEIGHT - 0.02}, () => {
+  builder.addAtPose({x: -0.18, y: WAIST_HEIGHT - 0.02}, () => {
     builder.addLoft(CAR_GLASS, {plan, rings: listPoints([0, 0], [cabinHeight, 0.14])});
     builder.addLoft(createPaint(roofColor), {plan, rings: listPoints([cabinHeight, 0.1], [cabinHeight + 0.12, 0.24])});
     builder.addTrim(() => builder.addBox(createPaint(roofColor), {width: 0.12, height: cabinHeight, depth: CAR_WIDTH - 0.24}));

@@ -28,7 +28,7 @@ export function addPerson(builder: Builder, options: PersonOptions = {}): void {
   const {hands = listPoints([-stride, 0.72, -0.32], [stride, 0.72, 0.32]), feet = listPoints([stride, 0, -0.11], [-stride, 0, 0.11])} = options;
   const trousers = createFabric(random.pickItem(TROUSER_COLORS));
   const hem: Point2 = hasLongHem ? [0.33, 0.4] : [0.24, HIP_HEIGHT - 0.04];
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (const foot of feet) builder.addBeam(trousers, {from: foot, to: [0, HIP_HEIGHT, Math.sign(foot[2]) * 0.1], thickness: 0.16});
     builder.addLathe(createFabric(top), {profile: listPoints(hem, [0.25, SHOULDER_HEIGHT], [0, SHOULDER_HEIGHT + 0.13]), scale: [0.82, 1, 1]});
     builder.addSphere({color: random.pickItem(SKIN_COLORS), material: 'plaster'}, {radius: 0.2, y: HEAD_HEIGHT});
@@ -41,7 +41,7 @@ export function addPerson(builder: Builder, options: PersonOptions = {}): void {
 
 /** A seated rider whose hips are at the pose. */
 export function addRider(builder: Builder, pose: Pose): void {
-  builder.place(pose, () =>
+  builder.addAtPose(pose, () =>
     addPerson(builder, {hasLongHem: false, hands: listPoints([0.55, 1, -0.25], [0.55, 1, 0.25]), feet: listPoints([0.4, 0.2, -0.22], [0.3, 0.1, 0.22]), y: -HIP_HEIGHT}),
   );
 }
@@ -59,7 +59,7 @@ export function addPersonWithUmbrella(builder: Builder): void {
 }
 
 export function addSkater(builder: Builder): void {
-  builder.place({roll: -16}, () =>
+  builder.addAtPose({roll: -16}, () =>
     addPersonInCoat(builder, {hands: listPoints([0.15, 1.25, -0.8], [-0.2, 1.15, 0.8]), feet: listPoints([0.05, 0.02, -0.08], [-0.62, 0.25, 0.14])}),
   );
 }
@@ -72,7 +72,7 @@ export function addKiteFlyer(builder: Builder): void {
   const tail = sampleRange(6, (along): Point3 => [0.35 * getSine(along * 400), -1.6 - along * 2.8, 0]);
   addPerson(builder, {hands: [[0, 0.72, -0.32], hand]});
   builder.addTrim(() => builder.addWire(WHITE_PAINT, {path: createParabola({from: hand, to: kite, rise: -0.8, pointCount: 6}), thickness: 0.04}));
-  builder.place({x: kite[0], y: kite[1], roll: 28, pitch: -20}, () => {
+  builder.addAtPose({x: kite[0], y: kite[1], roll: 28, pitch: -20}, () => {
     corners.forEach((corner, index) => builder.addFace(createFabric(colors[index % 2]), [[0, 0, 0.15], corner, corners[(index + 1) % 4]]));
     builder.addFeature(() => builder.addWire(createFabric(colors[0]), {path: tail, thickness: 0.13}));
   });

@@ -23,7 +23,7 @@ export function addJunk(builder: Builder): void {
   addHull(builder, {length: 8.5, beam: 2.8, freeboard: 0.8, color: TEAK, strakeColor: 0xc89040, sheer: [1, 0.7]});
   addGlazedDeck(builder, {length: 2.4, width: 1.9, color: TEAK, height: 0.9, x: -2.5, y: 1.1});
   for (const [x, size] of listPoints([0.3, 1], [3, 0.7], [-3.2, 0.55])) {
-    builder.place({x, y: x < 0 ? 1.7 : 0.8, scale: size}, () => {
+    builder.addAtPose({x, y: x < 0 ? 1.7 : 0.8, scale: size}, () => {
       addMast(builder, 0, 7);
       addSail(builder, getPanel, {luff: listPoints([0.8, 1.3], [0.7, 5.4]), leech: listPoints([-2.7, 1.6], [-1.7, 7.4])});
     });

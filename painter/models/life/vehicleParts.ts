@@ -38,7 +38,7 @@ export function addRunningGear(builder: Builder, {length, width}: VehicleSize): 
 export function addGlazedDeck(builder: Builder, options: Pose & VehicleSize & {color: Color; roofColor?: Color; height?: number}): void {
   const {length, width, color, roofColor = color, height = 0.68} = options;
   const plan = createRectangle(length, width, width * 0.16);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism({...LIT_GLASS, emission: 0.75}, {plan: insetPolygon(plan, 0.05), height});
     builder.addLoft(createPaint(roofColor), {plan, rings: listPoints([height, -0.02], [height + 0.14, 0], [height + 0.26, 0.2])});
     builder.addFeature(() =>

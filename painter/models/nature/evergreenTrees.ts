@@ -46,7 +46,7 @@ export function addCypress(builder: Builder): void {
       const y = interpolate(0.5, 3, tuft / tuftCount);
       const surface = createFoliage(scaleColor(color, random.nextBetween(0.95, 1.2)));
       const z = interpolateTable(radiusByHeight, y) * 0.8;
-      builder.place({yaw: tuft * GOLDEN_ANGLE_DEGREES}, () => builder.addSphere(surface, {radius: 0.13, subdivision: 0, normalBias: [0, 0, 1], y, z, scale: [1, 2.2, 1]}));
+      builder.addAtPose({yaw: tuft * GOLDEN_ANGLE_DEGREES}, () => builder.addSphere(surface, {radius: 0.13, subdivision: 0, normalBias: [0, 0, 1], y, z, scale: [1, 2.2, 1]}));
     }
   });
 }

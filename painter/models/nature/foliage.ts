@@ -69,7 +69,7 @@ function addLeafTufts(builder: Builder, {center, radius}: Lobe, {color, highligh
 /** Lobes covered in leaf tufts. Their normals lean away from the crown's centre, so that it shades as one soft mass. */
 export function addCrown(builder: Builder, options: CrownOptions): void {
   const surface = createFoliage(scaleColor(options.color, 0.94));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (const lobe of options.lobes) {
       const [x, y, z] = lobe.center;
       builder.addSphere(surface, {radius: lobe.radius, subdivision: 1, normalBias: scaleVector(normalizeVector(lobe.center), 0.4), x, y, z});
@@ -124,6 +124,6 @@ export function addBareTree(builder: Builder, bark: Surface, {height, reach}: {h
   for (let index = 0; index < branchCount; index++) {
     const up = index / branchCount;
     const tip: Point3 = [0, height * interpolate(0.5, 0.95, up), reach * Math.sqrt(1 - up * up)];
-    builder.place({yaw: index * GOLDEN_ANGLE_DEGREES}, () => addBareBranch(builder, bark, [0, height * interpolate(0.28, 0.7, up), 0], tip));
+    builder.addAtPose({yaw: index * GOLDEN_ANGLE_DEGREES}, () => addBareBranch(builder, bark, [0, height * interpolate(0.28, 0.7, up), 0], tip));
   }
 }

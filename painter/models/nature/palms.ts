@@ -24,7 +24,7 @@ export function addCoconutPalm(builder: Builder): void {
   const height = random.nextBetween(2.3, 2.8);
   const lean = random.nextBetween(0.15, 0.5);
   builder.addTube(PALM_BARK, {path: sampleRange(6, (up): Point3 => [lean * getSine(up * 90), height * up, 0]), radii: [0.13, 0.08, 0.07, 0.06]});
-  builder.place({x: lean, y: height}, () => {
+  builder.addAtPose({x: lean, y: height}, () => {
     builder.repeatAround({count: 8}, () => addFrond(builder, 0x489448, {length: 1.15, angle: random.nextBetween(12, 28), droop: 0.68}));
     builder.repeatAround({count: 5, yaw: 20}, () => addFrond(builder, 0x6cb04c, {length: 1.05, angle: 58, droop: 0.55}));
     addFruit(builder, 0x6c5030);
@@ -35,7 +35,7 @@ export function addDatePalm(builder: Builder): void {
   const height = builder.random.nextBetween(2, 2.5);
   const leafScars = sampleRange(12, (up, index): Point2 => [(index % 2 === 0 ? 0.095 : 0.125) + 0.05 * (1 - up) ** 4, height * up]);
   builder.addLathe(PALM_BARK, {profile: leafScars});
-  builder.place({y: height}, () => {
+  builder.addAtPose({y: height}, () => {
     builder.repeatAround({count: 8}, () => addFrond(builder, 0x54844c, {length: 0.95, angle: 4, droop: 0.5}));
     builder.repeatAround({count: 7, yaw: 20}, () => addFrond(builder, 0x649850, {length: 1, angle: 40, droop: 0.45}));
     builder.repeatAround({count: 4, yaw: 45}, () => addFrond(builder, 0x7cac58, {length: 0.85, angle: 75, droop: 0.3}));

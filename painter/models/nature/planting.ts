@@ -9,7 +9,7 @@ const SOIL: Surface = {color: 0x8c6844, material: 'soil'};
 export function addHedge(builder: Builder, options: Pose & {length: number}): void {
   const {random} = builder;
   const {length} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLoft(createFoliage(HEDGE_GREEN), {plan: createRectangle(length, 1, 0.2), rings: listPoints([0, 0.05], [0.8, 0], [1.05, 0.2])});
     builder.addTrim(() =>
       builder.repeatAlong({length: length - 0.3, spacing: 0.42}, ({index}) => {
@@ -68,7 +68,7 @@ export function addCropField(builder: Builder, options: Pose & {width: number; d
   const length = width - 0.6;
   const outline = createArch({width: section[0], height: section[1]});
   const pickShade = (base: Color): Surface => createFoliage(scaleColor(base, random.nextBetween(0.93, 1.07)));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addBox(ground, {width, height: 0.14, depth});
     builder.repeatAlong({length: depth - 0.4, spacing, yaw: 90}, ({index}) => {
       builder.addExtrusion(pickShade(color), {outline, depth: length});

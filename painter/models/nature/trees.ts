@@ -61,7 +61,7 @@ export interface TreeOptions extends Pose {
 export function addTree(builder: Builder, options: TreeOptions): void {
   const {species, foliage = 'summer', radius} = options;
   const yaw = builder.random.nextBetween(0, FULL_TURN_DEGREES);
-  builder.place(options, () => builder.place({yaw, scale: radius}, () => TREE_MODELS[species].build(builder, foliage)));
+  builder.addAtPose(options, () => builder.addAtPose({yaw, scale: radius}, () => TREE_MODELS[species].build(builder, foliage)));
 }
 
 export function getTreeHeight(species: TreeSpecies, radius: number): number {

@@ -60,7 +60,7 @@ function addBranch(builder: Builder, bark: Color, forkCount: number): void {
   addStem(builder, bark, listPoints([0, -0.1], [0, 1]), [0.2, 0.15]);
   if (forkCount === 0) return;
   for (const roll of [-28, 28]) {
-    builder.place({y: 0.97, roll: roll + builder.random.nextBetween(-10, 10), scale: [0.7, 0.7, 1]}, () => addBranch(builder, bark, forkCount - 1));
+    builder.addAtPose({y: 0.97, roll: roll + builder.random.nextBetween(-10, 10), scale: [0.7, 0.7, 1]}, () => addBranch(builder, bark, forkCount - 1));
   }
 }
 
@@ -99,7 +99,7 @@ function addPalm(builder: Builder, lean: number): void {
   const y = 2.35;
   addStem(builder, 0x9a7048, listPoints([0, -0.4], [x * 0.25, 1.1], [x, y]), [0.22, 0.12], -1);
   [-18, 14, 44, 72].forEach((angle, index) => {
-    builder.place({x, y, scale: [1.15, 1.15, 1]}, () =>
+    builder.addAtPose({x, y, scale: [1.15, 1.15, 1]}, () =>
       builder.mirrorX(() => addPiece(builder, PALM_GREENS[index % PALM_GREENS.length], createFrond(angle), {level: index * 0.5})),
     );
   });
@@ -116,7 +116,7 @@ function addSaguaro(builder: Builder): void {
 
 function addBambooClump(builder: Builder): void {
   for (const roll of [-9, 1, 10]) {
-    builder.place({roll}, () => {
+    builder.addAtPose({roll}, () => {
       addStem(builder, 0x9cb858, listPoints([0, -0.4], [0, 2.6]), [0.1, 0.05], 0);
       for (let node = 0; node < 7; node++) addFoldedPiece(builder, PALM_GREENS[node % 3], createHalfLeaf(0.7, 0.18), {y: 1 + node * 0.25, roll: node % 2 ? 55 : -55, level: 1});
     });
@@ -143,5 +143,5 @@ const PAPER_TREES: Record<TreeSpecies, (builder: Builder, foliage: FoliageState)
 
 /** A flat tree of the same size as its solid counterpart. Its trunk continues below y = 0, behind the ground. */
 export function addPaperTree(builder: Builder, {species, foliage, radius}: {species: TreeSpecies; foliage: FoliageState; radius: number}): void {
-  builder.place({scale: [radius, radius, Math.max(1, radius * LEVEL_SCALE)]}, () => PAPER_TREES[species](builder, foliage));
+  builder.addAtPose({scale: [radius, radius, Math.max(1, radius * LEVEL_SCALE)]}, () => PAPER_TREES[species](builder, foliage));
 }

@@ -31,7 +31,7 @@ function addStalks(builder: Builder, {width, height}: CutoutOptions, stemColor: 
     const tip: Point2 = [spread * width, reach * height * builder.random.nextBetween(0.8, 0.9)];
     const stem = createBand(smoothCurve(listPoints([0, -1], [tip[0] * 0.35, tip[1] * 0.55], tip)), () => height * 0.028);
     addPiece(builder, stemColor, stem);
-    builder.place({x: tip[0], y: tip[1], roll: -spread * 50}, addHead);
+    builder.addAtPose({x: tip[0], y: tip[1], roll: -spread * 50}, addHead);
   }
 }
 
@@ -70,7 +70,7 @@ function addBough(builder: Builder, {width, height}: CutoutOptions, addSprig: (i
   for (const path of [limb, ...twigs]) {
     const outline = createBand(path, along => interpolate(path === limb ? 2.2 : 0.9, 0.25, along));
     addPiece(builder, BOUGH_BROWN, outline);
-    path.slice(-5).forEach(([x, y], index) => builder.place({x, y, roll: (index % 2 === 0 ? -140 : -35) + builder.random.nextBetween(-20, 20)}, () => addSprig(index)));
+    path.slice(-5).forEach(([x, y], index) => builder.addAtPose({x, y, roll: (index % 2 === 0 ? -140 : -35) + builder.random.nextBetween(-20, 20)}, () => addSprig(index)));
   }
 }
 

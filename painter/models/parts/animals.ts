@@ -108,11 +108,11 @@ function addAnimalHead(builder: Builder, coat: Surface, {bodyRadius, head, muzzl
   const neck = listPoints([0, 0, 0], [0, head[0] * 0.6, head[1] * 0.48], [0, head[0], head[1]]);
   builder.addTube(coat, {path: neck, radii: [bodyRadius * 0.88, headRadius * 0.85]});
   if (mane === 'crest') builder.addTube(hair, {path: neck, radii: [1.2, 1.3, 0.8], y: 0.7, z: -0.7, scale: [0.4, 1, 1]});
-  builder.place({y: head[0], z: head[1]}, () => {
+  builder.addAtPose({y: head[0], z: head[1]}, () => {
     builder.addSphere(extremities, {radius: headRadius});
     builder.addTube(extremities, {path: listPoints([0, 0, 0], [0, ...muzzle]), radii: [headRadius * 0.88, headRadius * 0.52]});
     builder.addSphere(extremities, {radius: headRadius * 0.56, y: muzzle[0], z: muzzle[1]});
-    if (mane === 'ruff') builder.place({scale: headRadius}, () => addLionFeatures(builder, extremities, hair));
+    if (mane === 'ruff') builder.addAtPose({scale: headRadius}, () => addLionFeatures(builder, extremities, hair));
     builder.mirrorX(() => {
       builder.addFeature(() => builder.addCylinder(extremities, {radius: 0.45, topRadius: 0, height: 1.2, x: headRadius * 0.55, y: headRadius * 0.6, roll: -20}));
       if (horn) builder.addTube(hair, {path: horn, radii: [0.4, 0.12]});
@@ -130,16 +130,16 @@ export function addAnimal(builder: Builder, surface: Surface, options: AnimalOpt
   const spine = [-bodyRadius, -bodyRadius * 0.6, 0.2, bodyLength / 2, bodyLength, bodyLength + bodyRadius * 0.6, bodyLength + bodyRadius].map((z): Point3 => [0, 0, z]);
   const tail = listPoints([0, 1.2, 0.6], [0, 0.8, -1.2], [0, -1.6 * hipFraction, -1.8], [0, -4.6 * hipFraction, -1.7]);
 
-  builder.place(options, () =>
-    builder.place({y: (MODEL_HEIGHT - bodyRadius) * hipFraction * scale, z: (-bodyLength / 2) * scale, pitch, scale}, () => {
+  builder.addAtPose(options, () =>
+    builder.addAtPose({y: (MODEL_HEIGHT - bodyRadius) * hipFraction * scale, z: (-bodyLength / 2) * scale, pitch, scale}, () => {
       builder.addTube(surface, {path: spine, radii: [0.3, 0.8, 1, 0.92, 1.04, 0.8, 0.3].map(fraction => fraction * bodyRadius)});
       if (tailRadius > 0) builder.addTube(hair, {path: tail, radii: [tailRadius * 0.6, tailRadius, tailRadius * 0.4], z: -bodyRadius});
       [1, -1].forEach((side, index) => {
         addAnimalLeg(builder, extremities, anatomy, forelegs[index], side, bodyLength);
         addAnimalLeg(builder, extremities, anatomy, hindLegs, side, 0);
       });
-      builder.place({z: bodyLength}, () => addAnimalHead(builder, surface, anatomy, options));
-      if (addToBack) builder.place({y: bodyRadius * 0.92, z: bodyLength * 0.58, pitch: -pitch * 0.7}, addToBack);
+      builder.addAtPose({z: bodyLength}, () => addAnimalHead(builder, surface, anatomy, options));
+      if (addToBack) builder.addAtPose({y: bodyRadius * 0.92, z: bodyLength * 0.58, pitch: -pitch * 0.7}, addToBack);
     }),
   );
 }

@@ -43,7 +43,7 @@ export function addBaseballField(builder: Builder, {plan, lengths}: {plan: Polyg
   builder.addPrism(INFIELD_CLAY, {plan: infield, holes: [infieldGrass], height: FIELD_HEIGHT});
   builder.addPrism(OUTFIELD_GRASS, {plan: infieldGrass, height: FIELD_HEIGHT});
   builder.addLight({radius: 24, color: STADIUM_LAMP.color, intensity: 3, x: lengths[1] * 0.4, y: 9, z: -lengths[0] * 0.4});
-  builder.place({y: FIELD_HEIGHT}, () => {
+  builder.addAtPose({y: FIELD_HEIGHT}, () => {
     builder.addCylinder(INFIELD_CLAY, {radius: 0.85, topRadius: 0.4, height: 0.3, x: center, z: -center});
     builder.addFeature(() => {
       builder.repeatAt(diamond, () => builder.addBox(WHITE_PAINT, {width: 0.55, height: 0.2, depth: 0.55}));
@@ -69,7 +69,7 @@ export function addBallparkStand(builder: Builder, seats: Surface, options: Pose
   const rowCount = Math.round(depth / SEAT_ROW_DEPTH);
   const rowHeight = height / rowCount;
   const addAisle = (): void => builder.addBeam(CONCRETE, {from: [0, height, -SEAT_ROW_DEPTH], to: [0, rowHeight, -depth], thickness: 0.26});
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (let row = 0; row < rowCount; row++) {
       builder.addPrism(seats, {plan: createStandPlan([offsets[0] + (depth * row) / rowCount, offsets[1]], lengths), height: rowHeight, y: row * rowHeight});
     }
@@ -84,7 +84,7 @@ export function addBallparkStand(builder: Builder, seats: Surface, options: Pose
 /** A braced mast with a bank of lamps that faces +z. */
 export function addLightTower(builder: Builder, surface: Surface, options: Pose & {height: number}): void {
   const {height} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addLattice(builder, surface, {sections: sampleRange(4, fraction => listPoints([-0.8, fraction * height, 0], [0.8, fraction * height, 0])), thickness: 0.3});
     builder.addBox(surface, {width: 4, height: 2.2, depth: 0.3, y: height});
     for (const y of [0.2, 0.85, 1.5]) builder.repeatAlong({length: 3.7, count: 5, y: height + y}, () => builder.addBox(STADIUM_LAMP, {width: 0.55, height: 0.48, depth: 0.45}));

@@ -10,7 +10,7 @@ const UPPER_BULB = smoothCurve(listPoints([0.58, 2.1], [0.38, 2.26], [0.54, 2.56
 /** A tower's cap of two bulbs with a lit lantern between them. It is about five times as high as its `radius`. */
 export function addBaroqueHelm(builder: Builder, surface: Surface, options: Pose & {radius: number}): void {
   const {radius} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: scalePolygon(LOWER_BULB, radius), sides: 8});
     addDrum(builder, surface, {radius: radius * 0.46, height: radius * 0.8, sides: 8, glass: LIT_GLASS, y: radius * 1.3});
     builder.addLathe(surface, {profile: scalePolygon(UPPER_BULB, radius), sides: 8});

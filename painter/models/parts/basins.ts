@@ -8,7 +8,7 @@ const FREEBOARD = 0.2;
 export function addBasin(builder: Builder, surface: Surface, options: Pose & {plan: Polygon; height: number; rimWidth?: number; water?: Surface}): void {
   const {plan, height, rimWidth = 0.4, water = POOL_WATER} = options;
   const waterPlan = insetPolygon(plan, rimWidth);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan, holes: [waterPlan], height});
     builder.addPrism(water, {plan: waterPlan, height: height - FREEBOARD});
   });

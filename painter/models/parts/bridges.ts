@@ -62,7 +62,7 @@ export interface HungCurveOptions extends Pose {
 export function addHungCurves(builder: Builder, surface: Surface, options: HungCurveOptions): void {
   const {from, to, rise, deck, thickness, hasLamps = false} = options;
   const [start, end] = liftOutline([from, to], deck.width / 2);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     const path = createParabola({from: start, to: end, rise, pointCount: Math.max(4, builder.countBays(Math.abs(to[0] - from[0]), 1.2)) + 1});
     const lamps = path.filter((_point, index) => index % 2 === 1);
     builder.mirrorZ(() => {
@@ -89,7 +89,7 @@ export function addStayCables(builder: Builder, surface: Surface, options: StayC
     to: interpolatePoints(anchors[0], anchors[1], fraction),
     thickness: 0.12,
   }));
-  builder.place(options, () => cables.forEach(cable => builder.addBeam(surface, cable)));
+  builder.addAtPose(options, () => cables.forEach(cable => builder.addBeam(surface, cable)));
 }
 
 /** A through truss on each side of the deck. `getHeight` gives its height above the deck at each fraction of `length`. */
@@ -99,7 +99,7 @@ export function addTrussSpan(builder: Builder, surface: Surface, options: Pose &
   const lowerChord = sampleRange(pointCount, (fraction): Point3 => [(fraction - 0.5) * length, deck.height, deck.width / 2]);
   const upperChord = sampleRange(pointCount, (fraction, index) => addVectors(lowerChord[index], [0, getHeight(fraction), 0]));
   const overheadJoints = upperChord.filter(([, y]) => y > deck.height + 3);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.mirrorZ(() => addTruss(builder, surface, {lowerChord, upperChord, thickness}));
     builder.addFeature(() => overheadJoints.forEach(([x, y, z]) => builder.addBeam(surface, {from: [x, y, z], to: [x, y, -z], thickness: thickness * 0.56})));
   });
@@ -111,7 +111,7 @@ export function addMasonryArches(builder: Builder, surface: Surface, options: Po
   const height = deck.height - 0.2 - SPRINGING_HEIGHT;
   const pierWidth = Math.min(1.6, (length / count) * 0.22);
   const arch: ArchOptions = {width: length / count - pierWidth, height: height - 0.55};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addArcade(builder, surface, {length, height, depth: deck.width, count, fill: [(arch.width * count) / length, arch.height / height], y: SPRINGING_HEIGHT});
     builder.repeatAlong({length, count, includesEnds: true}, () => addPier(builder, surface, {width: pierWidth, depth: deck.width + 0.6, top: SPRINGING_HEIGHT + height * 0.55}));
     builder.repeatAlong({length, count, y: SPRINGING_HEIGHT}, () =>

@@ -9,7 +9,7 @@ const CABIN_WINDOW_ROW = 1;
 /** A taut cable with evenly spaced cabins, one for each of `cabinColors`. */
 export function addCableway(builder: Builder, options: Pose & {from: Point3; to: Point3; cabinColors?: readonly Color[]}): void {
   const {from, to, cabinColors = [CABIN_RED]} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addBeam(DARK_IRON, {from, to, thickness: 0.12});
     cabinColors.forEach((color, index) => {
       const [x, y, z] = interpolatePoints(from, to, (index + 1) / (cabinColors.length + 1));

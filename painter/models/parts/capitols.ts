@@ -21,7 +21,7 @@ const WING_WINDOWS: WindowGridStyle = {spacing: 1.8, storeyHeight: 2.9, fill: [0
 export function addCapitolWing(builder: Builder, surface: Surface, options: CapitolWingOptions): void {
   const {width, depth, height, roof, trim = surface} = options;
   const plan = createRectangle(width, depth);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, surface, {plan, height, cornice: trim, piers: trim, windows: {...WING_WINDOWS, frame: trim}});
     addBand(builder, shadeSurface(surface, 0.9), {plan, height: 0.6, projection: 0.3});
     addBalustrade(builder, trim, {plan, y: height});
@@ -36,7 +36,7 @@ export function addCapitolDrum(builder: Builder, surface: Surface, options: Pose
   const plinthTop = height * 0.16;
   const colonnadeTop = height * 0.68;
   const wall = {radius: radius * 0.82, sides: columnCount, glass: LIT_GLASS};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addCylinder(surface, {radius: radius + 0.5, height: plinthTop});
     addDrum(builder, shadeSurface(surface, 0.88), {...wall, height: colonnadeTop - plinthTop - 0.1, y: plinthTop});
     addPeristyle(builder, surface, {plan, height: colonnadeTop - plinthTop, columnRadius: radius / columnCount, spacing: radius, y: plinthTop});

@@ -4,7 +4,7 @@ import {addDome} from '@veduta/painter/models/parts/domes';
 /** An open, domed Indian roof pavilion with wide eaves. `height` is that of its pillars. */
 export function addChhatri(builder: Builder, surface: Surface, options: Pose & {radius: number; height: number; dome?: Surface; sides?: number}): void {
   const {radius, height, dome = surface, sides = 8} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addCylinder(surface, {radius: radius * 1.15, height: 0.3, sides});
     builder.repeatAt(createCircle(radius * 0.9, sides), () => builder.addCylinder(surface, {radius: radius * 0.11, height, sides: 4}));
     builder.addLathe(surface, {profile: scalePolygon(listPoints([1.45, -0.08], [0.95, 0.14], [0.95, 0.3]), radius), sides, y: height});

@@ -27,7 +27,7 @@ export interface ColumnSize {
 
 export function addColumn(builder: Builder, surface: Surface, options: Pose & ColumnSize): void {
   const {height, columnRadius = height / COLUMN_SLENDERNESS} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: scalePolygon(COLUMN_PROFILE, columnRadius, height)});
     builder.addBox(surface, {width: columnRadius * 2.7, height: height * 0.035, depth: columnRadius * 2.7, y: height * 0.965});
   });
@@ -44,7 +44,7 @@ export function addPeristyle(builder: Builder, surface: Surface, options: Pose &
   const {plan, height, columnRadius = height / COLUMN_SLENDERNESS, spacing = columnRadius * 4.4} = options;
   const columnHeight = height * 0.84;
   const entablature = listPoints([columnHeight, -columnRadius], [height * 0.95, -columnRadius], [height * 0.97, -columnRadius * 1.8], [height, -columnRadius * 1.8]);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.forEachEdge(plan, edge =>
       builder.repeatAlong({length: edge.width, spacing}, bay => addColumn(builder, surface, {height: columnHeight, columnRadius, x: -bay.width / 2})),
     );
@@ -56,7 +56,7 @@ export function addPeristyle(builder: Builder, surface: Surface, options: Pose &
 export function addPediment(builder: Builder, surface: Surface, options: Pose & {width: number; depth: number; height?: number; roof?: Surface}): void {
   const {width, depth, height = width * 0.2, roof} = options;
   const outline = createTriangle(width, height);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion(roof ?? surface, {outline, depth});
     builder.mirrorZ(() => {
       builder.addShape(shadeSurface(surface, 0.84), {outline, z: depth / 2});
@@ -69,7 +69,7 @@ export function addPediment(builder: Builder, surface: Surface, options: Pose & 
 export function addPortico(builder: Builder, surface: Surface, options: Pose & ColumnSize & {width: number; depth: number; count: number; roof?: Surface}): void {
   const {width, depth, height, count, roof, columnRadius = Math.min(height / COLUMN_SLENDERNESS, width / count / 3.4)} = options;
   const entablatureHeight = height * 0.16;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addColonnade(builder, surface, {length: width - columnRadius * 3, count, height, columnRadius, z: depth - columnRadius * 1.5});
     builder.addBox(surface, {width, height: entablatureHeight, depth, y: height, z: depth / 2});
     addPediment(builder, surface, {width: width + 0.5, depth, roof, y: height + entablatureHeight, z: depth / 2});

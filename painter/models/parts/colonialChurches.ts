@@ -21,7 +21,7 @@ export interface BellStageOptions extends Pose {
 export function addBellStage(builder: Builder, surface: Surface, options: BellStageOptions): void {
   const {width, height, trim, archCount = 1} = options;
   const plan = createRectangle(width, width);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan, height});
     addCornice(builder, trim, {plan, projection: 0.45, y: height - 0.4});
     builder.addFeature(() => {
@@ -44,7 +44,7 @@ export function addFrontispiece(builder: Builder, surface: Surface, options: Pos
   const lowerTier = {width, height: height * 0.48, y: 0};
   const upperTier = {width: width * 0.78, height: height * 0.36, y: lowerTier.height};
   const crest = createArch({width: upperTier.width, height: height * 0.16, shape: 'segmental'});
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (const tier of [lowerTier, upperTier]) {
       builder.addBox(shadeSurface(surface, 0.86), {...tier, depth: 0.7});
       builder.addBox(surface, {width: tier.width + 0.4, height: 0.45, depth: 1.9, y: tier.y + tier.height - 0.4});
@@ -64,7 +64,7 @@ export function addVaultedNave(builder: Builder, surface: Surface, options: Pose
   const plan = createRectangle(width, length);
   const clerestory = {width: width * 0.42, depth: length - 1};
   const windows: WindowGridStyle = {spacing: 3.4, storeyHeight: height / 2, fill: [0.32, 0.55], shape: 'round', frame: trim};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, surface, {plan, height, cornice: trim, piers: trim, windows});
     builder.addPrism(roof, {plan: insetPolygon(plan, 0.3), height: 0.2, y: height});
     addBalustrade(builder, trim, {plan, y: height});

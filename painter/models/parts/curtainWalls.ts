@@ -66,7 +66,7 @@ export function addGlassTower(builder: Builder, glass: Surface, options: GlassTo
   const paneRandom = new Random(builder.random.nextSeed());
   const getCell: SurfacePattern = row => (row % 2 === 0 ? pickGlass(paneRandom, {color: glass.color, material: 'curtainWall', litFraction}) : spandrels);
 
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     const storeyCount = builder.countBays(height, storeyHeight);
     const fractions = [0, ...sampleRange(storeyCount, (_fraction, storey) => [(storey + 1 - spandrelFraction) / storeyCount, (storey + 1) / storeyCount]).flat()];
     const frames = fractions.map(fraction => getTowerSection(options, fraction));
@@ -88,7 +88,7 @@ export function addDiagrid(builder: Builder, surface: Surface, options: GlassTow
   const {tierCount, thickness} = options;
   const frames = sampleRange(tierCount + 1, fraction => getTowerSection(options, fraction));
   builder.addFeature(() =>
-    builder.place(options, () =>
+    builder.addAtPose(options, () =>
       frames.slice(1).forEach((upper, tier) =>
         upper.forEach((corner, index) => {
           const next = (index + 1) % upper.length;

@@ -70,7 +70,7 @@ export function addCurvedRoof(builder: Builder, surface: Surface, options: Curve
   const createSlopeLine = (side: number, along: number): Point3[] => sampleRange(SLOPE_POINT_COUNT, up => getPoint(side, along, up));
   const soffit = createRing(0.4).map(([x, , z]): Point3 => [x, -0.05, z]);
 
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addSkin(surface, {sections: [soffit, ...sampleRange(SLOPE_POINT_COUNT, createRing)], creaseAngle: 20});
     if (topWidth && !topDepth && !sides) addRidge(builder, ridges, topWidth, height);
     builder.addFeature(() => {
@@ -104,10 +104,10 @@ export function addGabledCurvedRoof(
   const topDepth = depth * 0.52;
   const gableHeight = height * (1 - HIPPED_FRACTION);
   const verge = mirrorPolygon(sampleRange(4, (up): Point2 => [(topDepth / 2) * (1 - up), gableHeight * up * (0.7 + 0.3 * up)]));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addCurvedRoof(builder, surface, {width, depth, height: height * HIPPED_FRACTION, topWidth, topDepth, fascia, ridges});
     addRidge(builder, ridges, topWidth, height);
-    builder.place({y: height * HIPPED_FRACTION, yaw: 90}, () => {
+    builder.addAtPose({y: height * HIPPED_FRACTION, yaw: 90}, () => {
       builder.addExtrusion(surface, {outline: verge, depth: topWidth});
       builder.mirrorZ(() => {
         builder.addShape(gable, {outline: verge, z: topWidth / 2});
@@ -123,7 +123,7 @@ export function addGabledCurvedRoof(
 export function addTimberStorey(builder: Builder, surface: Surface, options: Pose & {plan: Polygon; height: number; wall?: Surface}): void {
   const {plan, height, wall = WHITE_PAINT} = options;
   const screen: Surface = {color: scaleColor(surface.color, 0.5), material: 'window', emission: 0.7};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(wall, {plan, height});
     builder.addLoft(surface, {plan, rings: listPoints([height - 0.9, -0.1], [height, -0.9])});
     builder.addPrism(surface, {plan: insetPolygon(plan, -0.8), height: 0.2});
@@ -155,7 +155,7 @@ export interface PagodaOptions extends Pose, CurvedRoofStyle {
 export function addPagoda(builder: Builder, surface: Surface, options: PagodaOptions): void {
   const {storeys, storeyHeight, overhang, roof, wall, fascia, ridges, sides} = options;
   const widths = sampleRange(storeys, fraction => interpolate(options.width, options.topWidth, fraction));
-  builder.place(options, () =>
+  builder.addAtPose(options, () =>
     widths.forEach((width, storey) => {
       const y = storey * storeyHeight;
       const top = storey === storeys - 1 ? {height: storeyHeight * 0.67} : {height: storeyHeight * 0.34, topWidth: widths[storey + 1], topDepth: widths[storey + 1]};

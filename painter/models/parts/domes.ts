@@ -39,7 +39,7 @@ export function addDome(builder: Builder, surface: Surface, options: DomeOptions
   const {radius, shape = 'round', height = radius * DOME_SHAPES[shape].heightRatio, ribs, stripes, finial} = options;
   const sides = options.sides ?? (stripes && 16);
   const profile = scalePolygon(DOME_SHAPES[shape].profile, radius, height);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(stripes ? (_row, column) => (column % 2 === 0 ? surface : stripes) : surface, {profile, sides});
     if (finial) addFinial(builder, GOLD, {shape: finial, height: 0.9 + radius * 0.5, y: height - 0.15});
     if (!ribs) return;
@@ -63,7 +63,7 @@ export function addDrum(builder: Builder, surface: Surface, options: DrumOptions
   const {radius, height, sides = 12, glass} = options;
   const plan = createCircle(radius, sides);
   const corniceHeight = Math.min(0.5, height * 0.14);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan, height: height - corniceHeight});
     addCornice(builder, surface, {plan, height: corniceHeight, projection: Math.min(0.35, radius * 0.16), y: height - corniceHeight});
     builder.forEachFacade(plan, ({width}) => addWindow(builder, {width: width * 0.5, height: height * 0.6, shape: 'round', glass, y: height * 0.16}));
@@ -73,7 +73,7 @@ export function addDrum(builder: Builder, surface: Surface, options: DrumOptions
 /** A small domed turret: the lantern on a dome, a belfry or a rooftop kiosk. `height` is that of its walls. */
 export function addCupola(builder: Builder, surface: Surface, options: DrumOptions & {roof?: Surface; shape?: DomeShape; finial?: FinialShape}): void {
   const {radius, height, sides = 8, glass = LIT_GLASS, roof = surface, shape, finial = 'spike'} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addDrum(builder, surface, {radius, height, sides, glass});
     addDome(builder, roof, {radius: radius * (shape === 'onion' ? 1.25 : 1.02), shape, finial, y: height});
   });
@@ -98,7 +98,7 @@ export function addGeodesicFrame(builder: Builder, surface: Surface, options: Ge
   const {radius, nodes} = options;
   const {joints, triangles} = createGeodesicMesh(options);
   const thickness = 0.08 + radius * 0.008;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (const corners of triangles) {
       // Two faces share each edge in opposite directions, so the ascending direction builds it once.
       const ascendingEdges = [0, 1, 2].filter(edge => corners[edge] < corners[(edge + 1) % 3]);
@@ -112,6 +112,6 @@ export function addGeodesicFrame(builder: Builder, surface: Surface, options: Ge
 export function addGeodesicDome(builder: Builder, surface: Surface, options: GeodesicOptions & {struts: Surface}): void {
   const {joints, triangles} = createGeodesicMesh(options);
   const facets = triangles.map(corners => corners.map(index => joints[index]));
-  builder.place(options, () => facets.forEach(facet => builder.addFace(surface, facet)));
+  builder.addAtPose(options, () => facets.forEach(facet => builder.addFace(surface, facet)));
   builder.addFeature(() => addGeodesicFrame(builder, options.struts, options));
 }

@@ -10,7 +10,7 @@ export function addDoricColumn(builder: Builder, surface: Surface, options: Pose
   const blockHeight = radius * 0.45;
   const shaftHeight = height - blockHeight * 2;
   const sections = scalePolygon(SHAFT_PROFILE, radius, shaftHeight).map(([distance, y]) => liftPlan(createStar(distance, distance * 0.9, FLUTE_COUNT), y));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addSkin(surface, {sections, creaseAngle: 20});
     builder.addCylinder(surface, {radius: radius * 0.78, topRadius: radius * 1.15, height: blockHeight, sides: 8, y: shaftHeight});
     builder.addBox(surface, {width: radius * 2.3, height: blockHeight, depth: radius * 2.3, y: height - blockHeight});
@@ -21,7 +21,7 @@ export function addDoricColumn(builder: Builder, surface: Surface, options: Pose
 export function addDoricFrieze(builder: Builder, surface: Surface, options: Pose & {length: number; height: number}): void {
   const {length, height} = options;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addPanel(shadeSurface(surface, 0.76), {width: length, height});
       builder.addBox(surface, {width: length, height: 0.16, depth: 0.36, y: -0.16});
       builder.repeatAlong({length: length - height / 2, spacing: height * 1.15, includesEnds: true}, bay => builder.addBox(surface, {width: bay.width * 0.44, height, depth: 0.3}));

@@ -85,7 +85,7 @@ function addArm(builder: Builder, surface: Surface, pose: ArmPose, hasSleeve: bo
   const hand = {x: end[0], y: end[1], z: end[2]};
   builder.addTube(surface, {path: [[0.4, 2.7, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.85)], radii: hasSleeve ? [0.45, 0.5, 0.5, 0.44] : [0.4, 0.44, 0.33, 0.22]});
   builder.addSphere(surface, {...hand, radius: 0.32});
-  if (addToHand) builder.place(hand, addToHand);
+  if (addToHand) builder.addAtPose(hand, addToHand);
 }
 
 function addLeg(builder: Builder, surface: Surface, {joint, end}: Limb): void {
@@ -122,18 +122,18 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
   const {height, stance = 'standing', leftArm = 'down', rightArm = 'down', isRobed = false} = options;
   const {hipHeight, leg} = STANCES[stance];
   const scale = height / MODEL_HEIGHT;
-  builder.place(options, () =>
-    builder.place({y: hipHeight * scale, scale}, () => {
+  builder.addAtPose(options, () =>
+    builder.addAtPose({y: hipHeight * scale, scale}, () => {
       builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 8), y)), creaseAngle: 70});
-      builder.place({y: 4.22, z: 0.08}, () => {
+      builder.addAtPose({y: 4.22, z: 0.08}, () => {
         if (height < MIN_HEIGHT_FOR_FACE) addPlainHead(builder, surface);
         else addSculptedHead(builder, surface, {radius: 0.66, hairStyle: isRobed ? 'bun' : 'short', pitch: -8});
         options.addToHead?.();
       });
       addArm(builder, surface, leftArm, isRobed, options.addToLeftHand);
-      builder.place({scale: [-1, 1, 1]}, () => addArm(builder, surface, rightArm, isRobed, options.addToRightHand));
+      builder.addAtPose({scale: [-1, 1, 1]}, () => addArm(builder, surface, rightArm, isRobed, options.addToRightHand));
       addLeg(builder, surface, leg);
-      builder.place({scale: [-1, 1, stance === 'striding' ? -1 : 1]}, () => addLeg(builder, surface, leg));
+      builder.addAtPose({scale: [-1, 1, stance === 'striding' ? -1 : 1]}, () => addLeg(builder, surface, leg));
       if (isRobed) addRobe(builder, surface, hipHeight, leg);
       if (options.hasCloak) addCloak(builder, surface, hipHeight);
       if (options.hasWings) builder.mirrorX(() => builder.addExtrusion(surface, {outline: WING_OUTLINE, depth: 0.3, x: 0.3, y: 2.2, z: -0.6, yaw: 28}));
@@ -159,7 +159,7 @@ export function addPedestal(builder: Builder, surface: Surface, options: Pose & 
 /** A sunken panel on a wall, with a crowd carved in relief. It stands on its pose. */
 export function addRelief(builder: Builder, surface: Surface, options: Pose & {width: number; height: number}): void {
   const {width, height} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addFeature(() => builder.addPanel(shadeSurface(surface, 0.8), {width, height}));
     builder.addFeature(() =>
       builder.repeatAlong({length: width * 0.92, spacing: Math.max(0.5, height * 0.3)}, () => {

@@ -20,7 +20,7 @@ const CANVAS_WHITE: Color = 0xfff8ec;
 const SHOP_LIGHT: Color = 0xffb060;
 
 export function addStreetLamp(builder: Builder, pose: Pose = {}): void {
-  builder.place(pose, () => {
+  builder.addAtPose(pose, () => {
     builder.addTube(DARK_IRON, {path: listPoints([0, 0, 0], [0, 0.6, 0], [0, 2.6, 0]), radii: [0.19, 0.08, 0.06]});
     builder.addSphere(LAMP_GLASS, {radius: 0.29, y: 2.8});
     builder.addCylinder(DARK_IRON, {radius: 0.24, topRadius: 0, height: 0.3, y: 3});
@@ -31,7 +31,7 @@ export function addStreetLamp(builder: Builder, pose: Pose = {}): void {
 export function addFlagpole(builder: Builder, options: Pose & {height: number; pattern: FlagPattern; flagWidth?: number}): void {
   const {height, pattern, flagWidth = 1.4 + height * 0.2} = options;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addCylinder(WHITE_PAINT, {radius: 0.06 + height * 0.005, height});
       builder.addSphere(GOLD, {radius: 0.17, y: height});
       builder.addFlag({width: flagWidth, height: flagWidth * 0.64, pattern, y: height - 0.2});
@@ -43,7 +43,7 @@ export function addFlagpole(builder: Builder, options: Pose & {height: number; p
 export function addChimney(builder: Builder, surface: Surface, options: Pose & {height: number; width?: number; potCount?: number}): void {
   const {height, width = 0.65, potCount = 1} = options;
   const depth = Math.max(width, potCount * 0.48);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addBox(surface, {width, height, depth});
     builder.addSmoke({y: height + 0.5});
     builder.addTrim(() => builder.addBox(shadeSurface(surface, 1.1), {width: width + 0.16, height: 0.12, depth: depth + 0.16, y: height}));
@@ -57,7 +57,7 @@ export function addChimney(builder: Builder, surface: Surface, options: Pose & {
 export function addAwning(builder: Builder, options: Pose & {width: number; color: Color}): void {
   const {width, color} = options;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       const stripeCount = 2 * builder.countBays(width, 0.95) + 1;
       const sections = listPoints([0, 0.1], [-0.55, 1.2], [-0.78, 1.2]).map(([y, z]) => sampleRange(stripeCount + 1, (fraction): Point3 => [(fraction - 0.5) * width, y, z]));
       builder.addSkin((_row, stripe) => ({color: stripe % 2 === 0 ? color : CANVAS_WHITE, material: 'neon', emission: 0.06}), {sections, isOpen: true});
@@ -70,7 +70,7 @@ export function addAwning(builder: Builder, options: Pose & {width: number; colo
 export function addShopfront(builder: Builder, options: Pose & {width: number; color: Color; hasAwning?: boolean}): void {
   const {width, color, hasAwning = true} = options;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addBox({color, material: 'plaster'}, {width, height: 2.05, depth: 0.2});
       builder.repeatAlong({length: width, spacing: 1.6}, bay => builder.addPanel(LIT_GLASS, {width: bay.width - 0.4, height: 1.3, y: 0.35, z: 0.1}));
       if (hasAwning) addAwning(builder, {width, color, y: 2.15});
@@ -83,7 +83,7 @@ export function addBalcony(builder: Builder, surface: Surface, options: Pose & {
   const {width, depth = 0.45, railing = DARK_IRON} = options;
   const railHeight = 0.58;
   const handrail = listPoints([-width / 2, 0], [-width / 2, depth], [width / 2, depth], [width / 2, 0]);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addFeature(() => {
       builder.addBox(surface, {width, height: 0.13, depth, y: -0.1, z: depth / 2});
       // A flat rail is not thickened, so it stays a fine line in coarse styles.
@@ -121,7 +121,7 @@ export function addNeonSign(builder: Builder, options: Pose & {width: number; he
   const glyphSize = Math.min(width, height);
   const length = Math.max(width, height);
   const roll = height > width ? 90 : 0;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addFeature(() => builder.addBox({color, material: 'neon', emission: 0.55}, {width, height, depth: 0.3, z: 0.15}));
     builder.addTrim(() =>
       builder.repeatAlong({length, count: Math.round(length / glyphSize), y: height / 2, z: 0.3, roll}, () => {
@@ -135,8 +135,8 @@ export function addNeonSign(builder: Builder, options: Pose & {width: number; he
 /** A tiered fountain in a round basin. */
 export function addFountain(builder: Builder, surface: Surface, options: Pose & {radius: number}): void {
   const spray: Surface = {color: 0xe2fbff, material: 'neon', emission: 0.2};
-  builder.place(options, () =>
-    builder.place({scale: options.radius / 2.6}, () => {
+  builder.addAtPose(options, () =>
+    builder.addAtPose({scale: options.radius / 2.6}, () => {
       builder.addLathe(surface, {profile: listPoints([2.6, 0], [2.6, 0.6], [2.25, 0.6], [2.25, 0.3])});
       builder.addCylinder(POOL_WATER, {radius: 2.3, height: 0.45});
       builder.addLathe(surface, {profile: listPoints([0.45, 0], [0.2, 1.3], [1.1, 1.7], [0.15, 1.7], [0.12, 2.4], [0.55, 2.6], [0, 2.7])});

@@ -17,7 +17,7 @@ export interface GothicStyle {
 export function addTraceryGable(builder: Builder, surface: Surface, options: Pose & {width: number; height: number}): void {
   const outline = createTriangle(options.width, options.height);
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addExtrusion(surface, {outline, depth: 0.3, z: 0.2});
       builder.addShape(shadeSurface(surface, 0.62), {outline: scalePolygon(outline, 0.52), y: options.height * 0.12, z: 0.35});
     }),
@@ -28,7 +28,7 @@ export function addTraceryGable(builder: Builder, surface: Surface, options: Pos
 export function addPinnacledButtress(builder: Builder, surface: Surface, options: Pose & {width: number; height: number}): void {
   const {width, height} = options;
   const radius = width * Math.SQRT1_2;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: listPoints([radius, 0], [radius, height * 0.52], [radius * 0.8, height * 0.6], [radius * 0.8, height]), sides: 4});
     addPinnacle(builder, surface, {radius: radius * 0.66, height: width * 3.6, y: height});
   });
@@ -50,7 +50,7 @@ export interface GothicStageOptions extends Pose, GothicStyle {
 /** One storey of a tower or a hall, with a lancet in each bay and a pinnacled buttress at each corner. */
 export function addGothicStage(builder: Builder, surface: Surface, options: GothicStageOptions): void {
   const {plan, height, spacing, trim, buttressWidth = 1, hasGables = false} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan, height});
     addBand(builder, trim, {plan, height: 0.4, y: height - 0.5});
     builder.repeatAt(plan, () => addPinnacledButtress(builder, trim, {width: buttressWidth, height}));
@@ -72,7 +72,7 @@ export interface GothicTowerOptions extends Omit<GothicStageOptions, 'plan' | 'h
 export function addGothicTower(builder: Builder, surface: Surface, options: GothicTowerOptions): number {
   const {stages, trim, glass, spacing, buttressWidth, hasGables} = options;
   let y = 0;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (const stage of stages) {
       addGothicStage(builder, surface, {trim, glass, spacing, buttressWidth, hasGables, ...stage, y});
       y += stage.height;
@@ -120,7 +120,7 @@ export function addGothicNave(builder: Builder, surface: Surface, options: Gothi
   const outerWidth = width + aisleWidth * 2;
   const aisleHeight = height * AISLE_HEIGHT_FRACTION;
   const bays = {length, count: bayCount, x: width / 2, yaw: 90};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addBox(surface, {width, height, depth: length});
     builder.addBox(surface, {width: outerWidth, height: aisleHeight, depth: length});
     builder.addExtrusion(roof, {outline: createTriangle(outerWidth + 0.4, height * 0.25), depth: length, y: aisleHeight});
@@ -132,6 +132,6 @@ export function addGothicNave(builder: Builder, surface: Surface, options: Gothi
         addPinnacle(builder, trim, {height: roofHeight * 0.5, radius: 0.4, y: height - 0.3, z: 0.3});
       });
     });
-    builder.place({z: -length / 2}, () => addGothicApse(builder, surface, options));
+    builder.addAtPose({z: -length / 2}, () => addGothicApse(builder, surface, options));
   });
 }

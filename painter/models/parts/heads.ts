@@ -52,8 +52,8 @@ export function addSculptedHead(builder: Builder, surface: Surface, options: Hea
   const {radius, hairStyle, hasBeard = false} = options;
   const hair = shadeSurface(surface, 0.8);
   const sections = SKULL_SECTIONS.map(([y, width, depth, z]) => liftPlan(movePolygon(createEllipse(width, depth, 14), 0, z), y));
-  builder.place(options, () =>
-    builder.place({scale: radius}, () => {
+  builder.addAtPose(options, () =>
+    builder.addAtPose({scale: radius}, () => {
       builder.addSkin(surface, {sections, creaseAngle: 80});
       builder.addFeature(() => addFacialFeatures(builder, surface));
       if (hairStyle) addHair(builder, hair, hairStyle);

@@ -6,8 +6,8 @@ const CROWN_OUTLINE = mirrorPolygon(listPoints([0.18, 0.7], [0.29, 0.95], [0.11,
 
 /** A carved, quartered shield under a crown. It stands on its pose and faces +z. */
 export function addCoatOfArms(builder: Builder, surface: Surface, options: Pose & {height: number}): void {
-  builder.place(options, () =>
-    builder.place({scale: options.height}, () => {
+  builder.addAtPose(options, () =>
+    builder.addAtPose({scale: options.height}, () => {
       builder.addExtrusion(shadeSurface(surface, 0.84), {outline: SHIELD_OUTLINE, depth: 0.12});
       builder.addExtrusion(surface, {outline: CROWN_OUTLINE, depth: 0.18});
       builder.addFeature(() => builder.addWire(surface, {path: liftOutline(SHIELD_OUTLINE), thickness: 0.07, depth: 0.2, isClosed: true}));

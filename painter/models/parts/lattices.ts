@@ -41,7 +41,7 @@ export function addLattice(builder: Builder, surface: Surface | SurfacePattern, 
   const getSurface = typeof surface === 'function' ? surface : (): Surface => surface;
   const cornerCount = sections[0].length;
   const isMast = cornerCount > 2;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     if (isMast) builder.addLatticeCore(() => builder.addSkin((row, column) => shadeSurface(getSurface(row, column), 0.58), {sections}));
     sections.slice(1).forEach((upper, row) => {
       const lower = sections[row];
@@ -71,13 +71,13 @@ export function addLatticeTower(builder: Builder, surface: Surface | SurfacePatt
     const offset = getHalfWidth(y) - width / 2;
     return liftPlan(movePolygon(createRectangle(width, width), offset, offset), y);
   });
-  builder.place(options, () => builder.repeatAround({count: getLegWidth ? 4 : 1}, () => addLattice(builder, surface, {sections, thickness})));
+  builder.addAtPose(options, () => builder.repeatAround({count: getLegWidth ? 4 : 1}, () => addLattice(builder, surface, {sections, thickness})));
 }
 
 /** A flat truss between two chords with equal numbers of points. */
 export function addTruss(builder: Builder, surface: Surface, options: Pose & {lowerChord: readonly Point3[]; upperChord: readonly Point3[]; thickness: number}): void {
   const {lowerChord, upperChord, thickness} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addBeam(surface, {from: lowerChord[0], to: upperChord[0], thickness: thickness * 0.56});
     addLattice(builder, surface, {sections: lowerChord.map((point, index) => [point, upperChord[index]]), thickness});
   });

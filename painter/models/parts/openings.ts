@@ -37,7 +37,7 @@ export function addWindow(builder: Builder, options: Pose & WindowStyle & {width
   const {width, height, shape = 'flat', frame, hasBars = false, shutters} = options;
   const outline = createArch({width, height, shape});
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addShape(options.glass ?? pickGlass(builder.random), {outline, layer: 2});
       if (shutters) builder.mirrorX(() => builder.addPanel(shutters, {width: width * 0.42, height, x: width * 0.73, layer: 3}));
       if (!frame) return;
@@ -66,7 +66,7 @@ export function addWindowGrid(builder: Builder, options: Pose & WindowGridStyle 
   const {width, height, spacing = 1.7, storeyHeight = 2.1, fill = [0.5, 0.6], shape, glass, frame, hasBars, shutters} = options;
   if (width < spacing / 2) return;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       const rowCount = builder.countBays(height, storeyHeight);
       const rowHeight = height / rowCount;
       for (let row = 0; row < rowCount; row++) {
@@ -83,7 +83,7 @@ export function addPortal(builder: Builder, surface: Surface, options: Pose & Ar
   const {width, height, shape, door = DARK_OPENING} = options;
   const createOrder = (inset: number): Polygon => createArch({width: width * (1 - inset), height: height - width * inset * 0.75, shape});
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addShape(shadeSurface(surface, 0.76), {outline: createOrder(0), layer: 4});
       builder.addShape(door, {outline: createOrder(0.42), layer: 5});
       builder.addWire(surface, {path: liftOutline(createOrder(0), 0.12), thickness: width * 0.1});
@@ -97,7 +97,7 @@ export function addRoseWindow(builder: Builder, surface: Surface, options: Pose 
   const {radius} = options;
   const addRing = (ringRadius: number, thickness: number): void => builder.addWire(surface, {path: liftOutline(createCircle(ringRadius, 16), 0.1), thickness, isClosed: true});
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addShape(STAINED_BLUE, {outline: createCircle(radius, 16), layer: 2});
       builder.addShape(STAINED_ROSE, {outline: createCircle(radius * 0.5, 12), layer: 3});
       addRing(radius * 1.05, radius * 0.17);

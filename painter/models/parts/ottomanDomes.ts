@@ -18,7 +18,7 @@ export interface OttomanDomeOptions extends Pose {
 export function addOttomanDome(builder: Builder, surface: Surface, options: OttomanDomeOptions): void {
   const {radius, drumHeight, rise, roof, finial} = options;
   const sides = Math.max(8, Math.round(radius * WINDOWS_PER_UNIT_RADIUS));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addDrum(builder, surface, {radius, height: drumHeight, sides, glass: LIT_GLASS});
     addDome(builder, roof, {radius, height: rise, stripes: shadeSurface(roof, 1.08), sides: sides * 2, finial, y: drumHeight});
     builder.addFeature(() =>

@@ -32,7 +32,7 @@ export interface PalaceRoofOptions extends Pose, PalaceRoofStyle {
 /** A painted beam around `plan`, with a cartouche and a bracket in each bay. */
 export function addPaintedFrieze(builder: Builder, surface: Surface, options: Pose & {plan: Polygon; height: number; brackets: Surface}): void {
   const {plan, height, brackets} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan, height});
     builder.forEachFacade(plan, ({width}) =>
       builder.repeatAlong({length: width, spacing: 1.4}, bay => {
@@ -51,7 +51,7 @@ export function addDoubleEavedRoof(builder: Builder, options: PalaceRoofOptions)
   const clerestoryBase = FRIEZE_HEIGHT + SKIRT_HEIGHT * 0.7;
   const skirt = {width: width + EAVES_OVERHANG * 2, depth: depth + EAVES_OVERHANG * 2, height: SKIRT_HEIGHT, y: FRIEZE_HEIGHT};
   const upperRoof = {width: topWidth + EAVES_OVERHANG * 2, depth: topDepth + EAVES_OVERHANG * 2, height: roofHeight, ridges, fascia, y: clerestoryBase + CLERESTORY_HEIGHT};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addPaintedFrieze(builder, frieze, {plan: createRectangle(width, depth), height: FRIEZE_HEIGHT, brackets});
     addCurvedRoof(builder, roof, {...skirt, topWidth: topWidth - 0.8, topDepth: topDepth - 0.8, ridges, fascia});
     addPaintedFrieze(builder, frieze, {plan: createRectangle(topWidth, topDepth), height: CLERESTORY_HEIGHT, brackets, y: clerestoryBase});
@@ -64,7 +64,7 @@ export function addDoubleEavedRoof(builder: Builder, options: PalaceRoofOptions)
 export function addPalaceHall(builder: Builder, surface: Surface, options: PalaceRoofOptions & {height: number}): void {
   const {width, depth, height, y = 0} = options;
   const plan = createRectangle(width - 0.9, depth - 0.9);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(shadeSurface(surface, 0.8), {plan, height});
     builder.forEachFacade(plan, facade => {
       addWindowGrid(builder, {width: facade.width, height, spacing: 1.7, storeyHeight: height, fill: [0.56, 0.7], glass: LATTICE_DOOR});
@@ -88,7 +88,7 @@ export interface TerraceOptions extends Pose {
 /** Stacked, balustraded terraces with a flight of stairs up the front of each. */
 export function addPalaceTerraces(builder: Builder, surface: Surface, options: TerraceOptions): void {
   const {count, height, treadDepth, stairWidth} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (let level = 0; level < count; level++) {
       const plan = insetPolygon(options.plan, (level + 1 - count) * treadDepth);
       const front = Math.max(...plan.map(([, z]) => z));
@@ -105,7 +105,7 @@ export function addPalaceWall(builder: Builder, surface: Surface, {path, height,
   path.slice(1).forEach(([endX, endZ], index) => {
     const [startX, startZ] = path[index];
     const length = Math.hypot(endX - startX, endZ - startZ) + 0.9;
-    builder.place({x: (startX + endX) / 2, z: (startZ + endZ) / 2, yaw: toDegrees(Math.atan2(endX - startX, endZ - startZ))}, () => {
+    builder.addAtPose({x: (startX + endX) / 2, z: (startZ + endZ) / 2, yaw: toDegrees(Math.atan2(endX - startX, endZ - startZ))}, () => {
       builder.addBox(surface, {width: 1, height, depth: length});
       builder.addExtrusion(coping, {outline: createTriangle(1.9, 0.8), depth: length + 0.6, y: height});
     });

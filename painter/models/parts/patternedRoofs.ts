@@ -16,10 +16,10 @@ export interface PatternedRoofOptions extends Pose {
 export function addPatternedRoof(builder: Builder, surface: Surface, options: PatternedRoofOptions): void {
   const {length, depth, height, decorateSlope} = options;
   const pitch = -toDegrees(Math.atan2(depth / 2, height));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion(surface, {outline: createTriangle(depth, height), depth: length, yaw: 90});
     builder.repeatAround({count: 2, radius: depth / 2}, () =>
-      builder.place({pitch}, () => builder.addIfFacingCamera([0, 0, 1], () => builder.addFeature(() => decorateSlope(Math.hypot(depth / 2, height))))),
+      builder.addAtPose({pitch}, () => builder.addIfFacingCamera([0, 0, 1], () => builder.addFeature(() => decorateSlope(Math.hypot(depth / 2, height))))),
     );
   });
 }

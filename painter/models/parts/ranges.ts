@@ -11,7 +11,7 @@ export function addGabledDormer(builder: Builder, surface: Surface, options: Pos
   const depth = width * 1.2;
   const outline = mirrorPolygon(listPoints([width / 2, 0], [width / 2, height], [0, height + width * 0.75]));
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addExtrusion(roof, {outline, depth, z: -depth / 2 - 0.2});
       builder.addExtrusion(surface, {outline: scalePolygon(outline, 1.06), depth: 0.24, z: -0.12});
       addWindow(builder, {width: width * 0.5, height: height * 0.9, shape: 'round', y: height * 0.22});
@@ -33,7 +33,7 @@ export interface RangeOptions extends Omit<BlockOptions, 'plan'> {
 export function addRange(builder: Builder, surface: Surface, options: RangeOptions): void {
   const {width, depth, height, roof, roofHeight, isHipped = false, dormerRowCount = 0, cornice = surface} = options;
   addBlock(builder, surface, {...options, plan: createRectangle(width, depth)});
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     if (isHipped) addHipRoof(builder, roof, {width, depth, height: roofHeight, overhang: 0.1, y: height});
     else addGableRoof(builder, roof, {width: depth, depth: width, height: roofHeight, overhang: 0.1, wall: surface, y: height, yaw: 90});
     for (let row = 0; row < dormerRowCount; row++) {

@@ -38,7 +38,7 @@ export function addGableRoof(builder: Builder, surface: Surface, options: RoofOp
   const eaveX = width / 2 + overhang;
   const eaveY = (-overhang * height) / (width / 2);
   const slopes = mirrorPolygon(listPoints([0, height], [eaveX, eaveY], [eaveX, eaveY + ROOF_THICKNESS], [0, height + ROOF_THICKNESS]));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion(wall, {outline: createTriangle(width, height), depth});
     builder.addExtrusion(surface, {outline: slopes, depth: depth + overhang * 2});
     builder.addTrim(() =>
@@ -57,7 +57,7 @@ export function addHipRoof(builder: Builder, surface: Surface, options: RoofOpti
   const {width, depth, height, overhang = 0.4} = options;
   const plan = createRectangle(width + overhang * 2, depth + overhang * 2);
   const run = Math.min(width, depth) / 2 + overhang - 0.02;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLoft(surface, {plan, rings: listPoints([0, 0], [ROOF_THICKNESS, 0], [height, run])});
     builder.addTrim(() =>
       builder.forEachEdge(plan, edge =>
@@ -73,7 +73,7 @@ export function addHipRoof(builder: Builder, surface: Surface, options: RoofOpti
 /** A round-headed attic window that stands on a roof, with its face at z = 0. */
 export function addDormer(builder: Builder, surface: Surface, options: Pose): void {
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addExtrusion(surface, {outline: createArch({width: 0.82, height: 1.25}), depth: 0.9, z: -0.45});
       addWindow(builder, {width: 0.5, height: 0.75, y: 0.16});
     }),
@@ -88,7 +88,7 @@ export function addMansardRoof(builder: Builder, surface: Surface, options: Omit
   const breakInset = height * 0.28;
   const topInset = Math.min(breakInset + 1.6, Math.min(width, depth) / 2 - 0.1);
   const top: Surface = {...surface, color: mixColors(surface.color, 0xbccadb, 0.45)};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLoft(surface, {plan, rings: listPoints([0, -0.05], [breakHeight * 0.55, breakInset * 0.36], [breakHeight, breakInset])});
     builder.addLoft(top, {plan, rings: listPoints([breakHeight, breakInset - 0.12], [breakHeight + 0.12, breakInset - 0.12], [height, topInset])});
     builder.forEachFacade(plan, facade => {
@@ -108,7 +108,7 @@ export function addMansardRoof(builder: Builder, surface: Surface, options: Omit
 export function addBarrelRoof(builder: Builder, surface: Surface, options: Omit<RoofOptions, 'overhang'> & {ribs?: Surface}): void {
   const {width, depth, height, ribs} = options;
   const outline = scalePolygon(createArc({radius: 1, startAngle: 0, endAngle: 180}), width / 2, height);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion(surface, {outline, depth});
     if (!ribs) return;
     const addRib = (): void => builder.addWire(ribs, {path: liftOutline(outline), thickness: 0.24, yaw: 90});

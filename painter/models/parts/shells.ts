@@ -30,7 +30,7 @@ export interface ParametricSurfaceOptions extends Pose {
 export function addParametricSurface(builder: Builder, surface: Surface | SurfacePattern, options: ParametricSurfaceOptions): void {
   const {getPoint, rowCount = 10, columnCount = 10, edge} = options;
   const sections = sampleRange(rowCount + 1, rowFraction => sampleRange(columnCount + 1, columnFraction => getPoint(rowFraction, columnFraction)));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addSkin(surface, {sections, isOpen: true});
     if (!edge) return;
     const boundaries = [sections[0], sections[rowCount], sections.map(section => section[0]), sections.map(section => section[columnCount])];
@@ -62,7 +62,7 @@ export function addShell(builder: Builder, surface: Surface, options: ShellOptio
     return [(width / 2) * (1 - alongRib ** 1.9), ridgeY * alongRib, ridgeZ * alongRib ** 1.3];
   }
   const ribShades = [surface, shadeSurface(surface, 0.96)];
-  builder.place(options, () =>
+  builder.addAtPose(options, () =>
     builder.mirrorX(() => {
       addParametricSurface(builder, row => ribShades[row % 2], {getPoint, columnCount: 8, edge: surface});
       if (!glass) return;
@@ -94,7 +94,7 @@ export function addStadium(builder: Builder, surface: Surface, options: StadiumO
   });
   const wallRings = listPoints([0, 0], [height, 0], [height, 0.5]);
   const createSections = (rings: Point2[]): Point3[][] => rings.map(([y, inset]) => liftPlan(insetPolygon(plan, inset), y));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addSkin(row => (row < wallRings.length ? surface : seats), {sections: createSections([...wallRings, ...tiers.flat(), [0.2, standDepth]])});
     builder.addPrism(LAWN, {plan: insetPolygon(plan, standDepth), height: 0.4});
     builder.addLight({radius: height + standDepth * 2.5, color: 0xf0f6ff, intensity: 5, y: height});

@@ -8,7 +8,7 @@ export function addTorii(builder: Builder, options: Pose & {height: number; cap?
   const {height, cap = DARK_IRON} = options;
   const halfSpan = height * 0.36;
   const lintel = createParabola({from: [-halfSpan * 1.6, height + 0.4, 0], to: [halfSpan * 1.6, height + 0.4, 0], rise: -0.45, pointCount: 7});
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.mirrorX(() => {
       builder.addCylinder(SHRINE_VERMILION, {radius: 0.42, height, x: halfSpan});
       builder.addCylinder(DARK_IRON, {radius: 0.5, height: 1, x: halfSpan});
@@ -21,7 +21,7 @@ export function addTorii(builder: Builder, options: Pose & {height: number; cap?
 }
 
 export function addStoneLantern(builder: Builder, pose: Pose = {}): void {
-  builder.place(pose, () => {
+  builder.addAtPose(pose, () => {
     builder.addCylinder(GRANITE, {radius: 0.55, topRadius: 0.3, height: 1.6, sides: 6});
     builder.addBox(LAMP_GLASS, {width: 0.65, height: 0.6, depth: 0.65, y: 1.6});
     builder.addCylinder(GRANITE, {radius: 0.9, topRadius: 0, height: 0.7, sides: 4, y: 2.2});

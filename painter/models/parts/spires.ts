@@ -44,7 +44,7 @@ const FINIAL_EMBLEMS: Partial<Record<FinialShape, Polygon>> = {cross: CROSS_OUTL
 export function addFinial(builder: Builder, surface: Surface, options: Pose & {height: number; shape?: FinialShape}): void {
   const {height, shape = 'spike'} = options;
   const emblem = FINIAL_EMBLEMS[shape];
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: scalePolygon(shape === 'rings' ? RINGED_PROFILE : SPIKE_PROFILE, emblem ? height * 0.66 : height)});
     if (emblem) builder.addExtrusion(surface, {outline: scalePolygon(emblem, height), depth: height * 0.08});
   });
@@ -72,7 +72,7 @@ export function addSpire(builder: Builder, surface: Surface, options: SpireOptio
   const {radius, height, sides = 8, ribs, pinnacles, finial} = options;
   const foot: Point3 = [0, height * 0.08, radius * 0.8];
   const apex: Point3 = [0, height, 0.05];
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: listPoints([radius, 0], [foot[2], foot[1]], [apex[2], apex[1]]), sides});
     if (pinnacles) builder.repeatAround({count: 4, radius: radius * 1.15, yaw: 45}, () => addPinnacle(builder, pinnacles, {height: height * 0.3, radius: radius * 0.22, yaw: 45}));
     if (finial) addFinial(builder, GOLD, {shape: finial, height: 1 + height * 0.07, y: height - 0.3});
@@ -110,7 +110,7 @@ export function addMinaret(builder: Builder, surface: Surface, options: MinaretO
   const capProfile = scalePolygon(MINARET_CAPS[cap], radius);
   const shaftHeight = height - capProfile[capProfile.length - 1][1];
   const balcony = scalePolygon(listPoints([0.8, -0.9], [1.55, 0], [1.55, 0.55], [1.35, 0.55], [1.35, 0.2]), radius);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: listPoints([radius * 1.35, 0], [radius * 1.35, height * 0.14], [radius, height * 0.2], [radius * 0.74, shaftHeight]), sides});
     builder.addLathe(roof, {profile: capProfile, sides, y: shaftHeight});
     addFinial(builder, GOLD, {height: 0.8 + radius, y: height - 0.3});
@@ -129,7 +129,7 @@ export function addFlyingButtress(builder: Builder, surface: Surface, options: P
   const {reach, height} = options;
   const pierHeight = height * 0.66;
   const underside = sampleRange(5, (fraction): Point2 => [reach * getCosine(fraction * 90), interpolate(pierHeight * 0.72, height * 0.88, getSine(fraction * 90) ** 1.6)]);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addBox(surface, {width: 0.6, height: pierHeight, depth: 1.3, z: reach});
     addPinnacle(builder, surface, {height: height * 0.22, y: pierHeight, z: reach + 0.2});
     builder.addFeature(() => builder.addExtrusion(surface, {outline: listPoints(...underside, [0, height], [reach, pierHeight]), depth: 0.36, yaw: -90}));

@@ -57,9 +57,9 @@ function addThaiRoofTier(builder: Builder, surface: Surface, {width, height, bor
 
 /** Steep gable roofs along z that telescope out of one another, with bordered tiles, gilded gables and horns. */
 export function addThaiRoof(builder: Builder, surface: Surface, options: ThaiRoofOptions): void {
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (let tier = 0; tier < options.tierCount; tier++) {
-      builder.place({y: tier * GABLE_TIER_RISE}, () => addThaiRoofTier(builder, surface, options, options.depth * (1 - tier * 0.26)));
+      builder.addAtPose({y: tier * GABLE_TIER_RISE}, () => addThaiRoofTier(builder, surface, options, options.depth * (1 - tier * 0.26)));
     }
   });
 }
@@ -68,7 +68,7 @@ export function addThaiRoof(builder: Builder, surface: Surface, options: ThaiRoo
 export function addThaiHall(builder: Builder, surface: Surface, options: Pose & {width: number; depth: number; wallHeight: number; border: Surface}): void {
   const {width, depth, wallHeight, border} = options;
   const plan = createRectangle(width - 3.4, depth - 3.4);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, WHITE_PAINT, {plan, height: wallHeight, windows: {spacing: 2, storeyHeight: wallHeight, shape: 'ogee', glass: LIT_GLASS, frame: GOLD}});
     addPeristyle(builder, WHITE_PAINT, {plan: insetPolygon(plan, -0.9), height: wallHeight - 0.15, columnRadius: 0.26, spacing: 2});
     addThaiRoof(builder, surface, {width, depth, height: width * 0.62, tierCount: 3, border, y: wallHeight});

@@ -7,7 +7,7 @@ export function addTheatreSign(builder: Builder, options: Pose & {width: number;
   const {width, height, color} = options;
   const star = createStar(width * 0.42, width * 0.17, 4);
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addBox({color, material: 'neon', emission: 0.7}, {width, height, depth: 0.3, z: 0.15});
       builder.repeatAlong({length: height, count: Math.round(height / width), y: height / 2, z: 0.3, roll: 90}, () => builder.addShape(SIGN_LAMP, {outline: star}));
     }),

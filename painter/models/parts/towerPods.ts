@@ -10,7 +10,7 @@ export interface PodTier {
 
 /** The round head of an observation tower, stacked from the bottom up. Tiers of window glass get mullions of `surface`. */
 export function addTowerPod(builder: Builder, surface: Surface, options: Pose & {tiers: readonly PodTier[]}): void {
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     let y = 0;
     for (const tier of options.tiers) {
       const [radius, topRadius] = tier.radii;
@@ -27,7 +27,7 @@ export function addTowerPod(builder: Builder, surface: Surface, options: Pose & 
 /** A ring of `radius` that spokes hold clear of a pod. */
 export function addPodHalo(builder: Builder, surface: Surface, options: Pose & {radius: number; width: number; spokeCount: number}): void {
   const {radius, width, spokeCount} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan: createCircle(radius, 36), holes: [createCircle(radius - width, 36)], height: 0.35});
     builder.addFeature(() => builder.repeatAround({count: spokeCount}, () => builder.addBeam(surface, {from: [0, 0.1, 0], to: [0, 0.1, radius - width / 2], thickness: 0.2})));
   });

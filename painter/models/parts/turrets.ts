@@ -20,7 +20,7 @@ export function addTurret(builder: Builder, surface: Surface, options: TurretOpt
   const headRadius = radius * 1.16;
   const headHeight = Math.min(radius * 2.4, height * 0.6);
   const headY = height - headHeight;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: listPoints([radius, 0], [radius, headY - radius * 0.3], [headRadius, headY], [headRadius, height]), sides});
     builder.addLathe(roof, {profile: listPoints([radius * 1.36, 0], [radius * 0.95, capHeight * 0.16], [0, capHeight]), sides, y: height});
     builder.addTrim(() =>

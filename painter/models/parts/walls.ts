@@ -30,7 +30,7 @@ export interface BlockOptions extends Pose, BlockStyle {
 /** A building's mass: walls on any plan, with an optional cornice, windows and piers. */
 export function addBlock(builder: Builder, surface: Surface, options: BlockOptions): void {
   const {plan, height, cornice, windows, piers, decorateFacade} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addPrism(surface, {plan, height});
     if (cornice) addCornice(builder, cornice, {plan, y: height - 0.45});
     builder.forEachFacade(plan, facade => {
@@ -57,7 +57,7 @@ export interface Tier {
 export function addSetbacks(builder: Builder, surface: Surface, options: Pose & BlockStyle & {tiers: readonly Tier[]}): number {
   const {tiers, cornice, windows, piers} = options;
   let y = 0;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     for (const {width, depth = width, height, chamfer} of tiers) {
       addBlock(builder, surface, {plan: createRectangle(width, depth, chamfer), height, cornice, windows, piers, y});
       y += height;
@@ -69,7 +69,7 @@ export function addSetbacks(builder: Builder, surface: Surface, options: Pose & 
 /** Battlements along the edges of `plan`. */
 export function addCrenellations(builder: Builder, surface: Surface, options: Pose & {plan: Polygon; height?: number; spacing?: number}): void {
   const {plan, height = 0.75, spacing = 1.3} = options;
-  builder.place(options, () =>
+  builder.addAtPose(options, () =>
     builder.forEachEdge(plan, edge => builder.repeatAlong({length: edge.width, spacing}, bay => builder.addBox(surface, {width: bay.width * 0.56, height, depth: 0.45, z: -0.23}))),
   );
 }
@@ -78,7 +78,7 @@ export function addCrenellations(builder: Builder, surface: Surface, options: Po
 export function addRailing(builder: Builder, surface: Surface, options: Pose & {length: number; height?: number; thickness?: number}): void {
   const {length, height = 0.7, thickness = 0.08} = options;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addBeam(surface, {from: [-length / 2, height, 0], to: [length / 2, height, 0], thickness: thickness * 1.3});
       builder.repeatAlong({length, spacing: 0.3 + thickness * 1.8, includesEnds: true}, () => builder.addBeam(surface, {from: [0, 0, 0], to: [0, height, 0], thickness}));
     }),
@@ -88,7 +88,7 @@ export function addRailing(builder: Builder, surface: Surface, options: Pose & {
 /** A balustrade along the edges of `plan`. */
 export function addBalustrade(builder: Builder, surface: Surface, options: Pose & {plan: Polygon; height?: number; thickness?: number}): void {
   const {plan, height, thickness = 0.17} = options;
-  builder.place(options, () => builder.forEachEdge(plan, edge => addRailing(builder, surface, {length: edge.width, height, thickness})));
+  builder.addAtPose(options, () => builder.forEachEdge(plan, edge => addRailing(builder, surface, {length: edge.width, height, thickness})));
 }
 
 const RISER_HEIGHT = 0.35;
@@ -101,7 +101,7 @@ export function addStairs(builder: Builder, surface: Surface, options: Pose & {w
     const run = depth * (1 - step / stepCount);
     return listPoints([run, (height * step) / stepCount], [run, (height * (step + 1)) / stepCount]);
   });
-  builder.place(options, () => builder.addExtrusion(surface, {outline: listPoints([0, 0], ...treads.flat(), [0, height]), depth: width, yaw: -90}));
+  builder.addAtPose(options, () => builder.addExtrusion(surface, {outline: listPoints([0, 0], ...treads.flat(), [0, height]), depth: width, yaw: -90}));
 }
 
 /** A platform with steps on every side, or a stepped pyramid. `plan` is its top. */
@@ -116,7 +116,7 @@ export function addPodium(builder: Builder, surface: Surface, options: Pose & {p
 
 /** Lamps on the ground before each visible wall of `plan`, which give a floodlit building highlights and a pool of light. */
 export function addUplights(builder: Builder, options: Pose & {plan: Polygon; color?: Color}): void {
-  builder.place(options, () =>
+  builder.addAtPose(options, () =>
     builder.forEachFacade(options.plan, ({width}) => {
       const count = Math.ceil(width / 9);
       builder.repeatAlong({length: width, count}, bay => builder.addLight({radius: 14, color: options.color, intensity: bay.width * 0.15, y: 1.8, z: 4}));

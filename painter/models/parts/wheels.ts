@@ -28,11 +28,11 @@ export function addFerrisWheel(builder: Builder, surface: Surface, options: Ferr
   const addFrame = (): void =>
     builder.mirrorX(() => builder.addTube(surface, {path: listPoints([radius * 0.4, 0, -radius * 0.3], [0, hubHeight, -1.6]), radius: 0.2 + radius * 0.016}));
 
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     if (isCantilevered) addFrame();
     else builder.mirrorZ(addFrame);
     builder.addBox(CONCRETE, {width: radius * 0.9, height: 0.7, depth: 4});
-    builder.place({y: hubHeight}, () => {
+    builder.addAtPose({y: hubHeight}, () => {
       builder.addTube(surface, {path: listPoints([0, 0, -2], [0, 0, 2]), radius: 0.3 + radius * 0.03});
       builder.addWire(rim, {path: innerRim, thickness: 0.26, isClosed: true});
       builder.mirrorZ(() => {

@@ -72,7 +72,7 @@ export function buildMovingMesh({layout, detail, staticMesh, movers}: SceneGeome
   function addWindEffects(builder: Builder): void {
     addFlagsAndSmoke(builder, {flags: staticMesh.flags, smokeSources}, {...layout.wind, phase});
     for (const {mesh, pose} of instances) {
-      builder.place(pose, () => addFlagsAndSmoke(builder, mesh, {...layout.wind, yaw: layout.wind.yaw - pose.yaw, phase}));
+      builder.addAtPose(pose, () => addFlagsAndSmoke(builder, mesh, {...layout.wind, yaw: layout.wind.yaw - pose.yaw, phase}));
     }
   }
 

@@ -7,7 +7,7 @@ import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference'
 /** Every mover returns to its start after this time. */
 export const LOOP_DURATION_SECONDS = 6;
 
-export const STAGINGS = ['diorama', 'rows'] as const;
+const STAGINGS = ['diorama', 'rows'] as const;
 
 /** What the land stands on. */
 export const BASES = ['plinth', 'island', 'landscape', 'none'] as const;

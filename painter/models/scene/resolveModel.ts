@@ -51,7 +51,7 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: 'plant', model: {build: builder => addPaperTree(builder, reference)}};
     case 'cutout': {
       const {kind, build} = CUTOUTS[reference.id];
-      return {kind, model: {build: builder => builder.place({scale: [reference.isMirrored ? -1 : 1, 1, 1]}, () => build(builder, reference))}};
+      return {kind, model: {build: builder => builder.addAtPose({scale: [reference.isMirrored ? -1 : 1, 1, 1]}, () => build(builder, reference))}};
     }
   }
 }

@@ -75,7 +75,7 @@ export function buildOrnateBridge(builder: Builder, options: StructureOptions): 
   const finial = listPoints([0.5, 0], [0.22, 0.4], [0.46, 0.9], [0.14, 1.4], [0.24, 1.6], [0, 1.9]);
   builder.mirrorX(() =>
     builder.mirrorZ(() =>
-      builder.place({x: options.width / 2 - 0.5, z: options.depth / 2 + 0.1}, () => {
+      builder.addAtPose({x: options.width / 2 - 0.5, z: options.depth / 2 + 0.1}, () => {
         builder.addBox(PALE_STONE, {y: FOOTING, width: 1.2, height: 3.6 - FOOTING, depth: 1.2});
         builder.addBox(PALE_STONE, {y: 3.6, width: 1.55, height: 0.3, depth: 1.55});
         builder.addLathe(GILDING, {y: 3.9, profile: finial});

@@ -24,7 +24,7 @@ export function buildStation(builder: Builder, {width, depth, color}: StructureO
   const platformHeight = 0.7;
   const room = {width: 6, height: 4.6, depth: depth - 1.4};
   builder.addBox({color: 0xd8ccb8, material: 'paving'}, {width, height: platformHeight, depth});
-  builder.place({y: platformHeight, z: -0.6}, () => {
+  builder.addAtPose({y: platformHeight, z: -0.6}, () => {
     builder.addBox({color: 0xf2e2c0, material: 'plaster'}, room);
     builder.addExtrusion(canopy, {outline: createTriangle(room.width + 1, 2), depth: room.depth + 0.6, y: room.height});
     builder.addClock({y: 3.6, z: room.depth / 2, radius: 0.65});

@@ -52,5 +52,5 @@ export function buildFence(builder: Builder, {width, height, depth, color}: Stru
     for (const fraction of [0.42, 0.8]) builder.addBeam(timber, {from: [-length / 2, height * fraction, distance], to: [length / 2, height * fraction, distance], thickness: 0.14});
   }
   builder.mirrorZ(() => addSide(width, depth / 2));
-  builder.place({yaw: 90}, () => builder.mirrorZ(() => addSide(depth, width / 2)));
+  builder.addAtPose({yaw: 90}, () => builder.mirrorZ(() => addSide(depth, width / 2)));
 }

@@ -30,7 +30,7 @@ export const assemblyHall = createGardenCentrepiece(roundhouse.palette, (builder
   const radius = random.nextBetween(6, 7.5);
   addThatchedRotunda(builder, finishes, radius, random.nextInteger(2, 3));
   for (const side of random.pickItem([[-1], [1], [-1, 1]])) {
-    builder.place({scale: 0.7, x: side * (radius + 2.6), z: 2.5}, () => addThatchedRotunda(builder, finishes, 4.2, 1));
+    builder.addAtPose({scale: 0.7, x: side * (radius + 2.6), z: 2.5}, () => addThatchedRotunda(builder, finishes, 4.2, 1));
   }
   addUplights(builder, {plan: createRectangle(radius * 2, radius * 2)});
 });

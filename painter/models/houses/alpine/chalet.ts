@@ -30,7 +30,7 @@ export const chalet: HouseType = {
       addJettiedWalls(builder, body, {groundWall: body.trim, overhang: 0.12, ground: {windows, base: FOOTING_STONE}, upper: {windows, cladding: 'clapboards'}});
       addPitchedRoof(builder, body, {form: 'frontGable', rise: 2, overhang: 0.7, bargeboard: joinery, chimney: body.trim});
       for (let storey = 1; storey < storeys; storey++) {
-        builder.place({y: storey * STOREY_HEIGHT, z: depth / 2}, () => {
+        builder.addAtPose({y: storey * STOREY_HEIGHT, z: depth / 2}, () => {
           addSolidBalcony(builder, joinery, {width: width - 0.2});
           builder.repeatAlong({length: width - 0.4, spacing: 1.5}, () => addWindowBox(builder, {y: 0.88, z: BALCONY_DEPTH - 0.12}));
         });

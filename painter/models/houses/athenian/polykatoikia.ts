@@ -40,7 +40,7 @@ export const polykatoikia: HouseType = {
   build(builder, house) {
     addWing(builder, house, {width: house.width - BALCONY_DEPTH * 2, depth: house.depth - BALCONY_DEPTH * 2}, body => {
       addWalls(builder, body, {windows: {spacing: 1.9, width: 1.25, height: 1.5}});
-      for (let storey = 1; storey < body.storeys; storey++) builder.place({y: storey * STOREY_HEIGHT}, () => addWraparoundBalcony(builder, body));
+      for (let storey = 1; storey < body.storeys; storey++) builder.addAtPose({y: storey * STOREY_HEIGHT}, () => addWraparoundBalcony(builder, body));
       addFlatRoof(builder, body, {coping: body.trim, items: [addSolarHeater, addSolarHeater, addStairHead, addPottedPlants]});
     });
   },

@@ -27,7 +27,7 @@ function addScreenFront(builder: Builder, design: CivicDesign, height: number): 
   const width = NAVE_WIDTH + 0.6;
   const gableHeight = builder.random.nextBetween(3.8, 5.2);
   addCivicWalls(builder, createMass(design, {width, depth: 1.6, height}));
-  builder.place({z: 0.8}, () => {
+  builder.addAtPose({z: 0.8}, () => {
     addShapedGable(builder, design, {shape: builder.random.pickItem(['scroll', 'bell', 'neck']), width, height: gableHeight, y: height});
     addFinial(builder, GOLD, {shape: 'cross', height: 2, y: height + gableHeight, z: -0.2});
     addWindow(builder, {width: 1.2, height: 2.4, shape: 'round', glass: DARK_OPENING, frame: trim, y: height + 0.6});
@@ -46,12 +46,12 @@ function buildBaroqueChurch(builder: Builder, design: CivicDesign): void {
   const towerHeight = nave.height + random.nextBetween(6, 9) + (towerSites.length === 1 ? 4 : 0);
 
   addNave(builder, nave);
-  builder.place({z: front}, () => addScreenFront(builder, design, nave.height + 1));
+  builder.addAtPose({z: front}, () => addScreenFront(builder, design, nave.height + 1));
   builder.repeatAt(towerSites, () => addTower(builder, design, {width: TOWER_WIDTH, height: towerHeight, topStage: 'belfry', finial: 'cross'}));
   addUplights(builder, {plan: nave.plan});
   if (random.nextBoolean(0.3)) return;
-  builder.place({z: 4.2 - front}, () => {
-    builder.place({yaw: 90}, () => addNave(builder, createMass(nave, {width: 7.4, depth: NAVE_WIDTH + 5, height: nave.height - 0.1})));
+  builder.addAtPose({z: 4.2 - front}, () => {
+    builder.addAtPose({yaw: 90}, () => addNave(builder, createMass(nave, {width: 7.4, depth: NAVE_WIDTH + 5, height: nave.height - 0.1})));
     addDomedDrum(builder, design, {radius: random.nextBetween(3.2, 3.9), height: 5, finial: 'cross', ribs: design.trim, y: nave.height});
   });
 }

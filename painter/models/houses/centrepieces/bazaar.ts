@@ -25,7 +25,7 @@ function buildBazaar(builder: Builder, design: CivicDesign): void {
     }),
   );
   addPorch(builder, {...hall, porch: 'iwan'});
-  builder.mirrorX(() => builder.place({x: hall.width / 4 + 2}, () => addMarketStalls(builder, stallRow)));
+  builder.mirrorX(() => builder.addAtPose({x: hall.width / 4 + 2}, () => addMarketStalls(builder, stallRow)));
   addTower(builder, design, {width: 4.2, height: random.nextBetween(14, 19), topStage: 'clock', x: random.pickItem([-1, 0, 1]) * (hall.width / 2 - 1.6), z: -hall.depth / 2});
   addUplights(builder, {plan: hall.plan});
 }

@@ -45,7 +45,7 @@ function buildCastle(builder: Builder, design: CivicDesign): void {
 
   addCurtainWalls(builder, design, plan);
   builder.repeatAt(plan, () => addBastion(builder, design, bastion));
-  builder.place({x: side * 1.5, z: -1.5}, () => addHall(builder, keep, random.pickItem(['hip', 'sideGable'])));
+  builder.addAtPose({x: side * 1.5, z: -1.5}, () => addHall(builder, keep, random.pickItem(['hip', 'sideGable'])));
   addTower(builder, design, {width: 4.8, height: keep.height + random.nextBetween(5, 9), topStage: 'belfry', x: -side * 4, z: -2.6});
   addUplights(builder, {plan});
 }

@@ -43,15 +43,15 @@ export const cinema: Centrepiece = {
     const pylonHeight = height + random.nextBetween(6, 11);
     const tiers = sampleRange(3, (_fraction, tier) => ({width: 5 - tier * 1.4, height: tier === 0 ? pylonHeight : 1.8}));
 
-    builder.place({z: -FOYER_DEPTH / 2 - 1}, () => {
+    builder.addAtPose({z: -FOYER_DEPTH / 2 - 1}, () => {
       addBlock(builder, wall, {plan: createRectangle(width - 1, AUDITORIUM_DEPTH), height: height - 2.6, cornice: accent, piers: trim});
       addBarrelRoof(builder, roof, {width: width - 1, depth: AUDITORIUM_DEPTH, height: 2.6, ribs: shadeSurface(roof, 1.2), y: height - 2.6});
     });
-    builder.place({z: AUDITORIUM_DEPTH / 2 - 1}, () => {
+    builder.addAtPose({z: AUDITORIUM_DEPTH / 2 - 1}, () => {
       addBlock(builder, wall, {plan, height, piers: trim, windows: {spacing: 2.2, storeyHeight: CIVIC_STOREY_HEIGHT}});
       addFlatRoof(builder, foyer, {coping: accent});
-      builder.place({z: FOYER_DEPTH / 2}, () => addMarquee(builder, foyer));
-      builder.place({x: random.pickItem([0, 0, -width * 0.3]), z: 0.4}, () => {
+      builder.addAtPose({z: FOYER_DEPTH / 2}, () => addMarquee(builder, foyer));
+      builder.addAtPose({x: random.pickItem([0, 0, -width * 0.3]), z: 0.4}, () => {
         const top = addSetbacks(builder, trim, {tiers, piers: wall});
         addFinial(builder, GOLD, {height: 3, y: top});
         addStarSign(builder, {length: pylonHeight - 7, height: 2.2, color: accent.color, roll: 90, y: pylonHeight / 2 + 2.6, z: 2.8});

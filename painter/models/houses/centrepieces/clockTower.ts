@@ -21,7 +21,7 @@ export function createClockTower(style: CivicStyle): Centrepiece {
 
 function addArcadedWings(builder: Builder, design: CivicDesign): void {
   const wings = createMass(design, {width: builder.random.nextBetween(19, 24), depth: 6.6, height: 4.6});
-  builder.place({z: -1.2}, () => {
+  builder.addAtPose({z: -1.2}, () => {
     addLoggia(builder, wings);
     addCivicRoof(builder, wings, 'hip');
   });
@@ -29,7 +29,7 @@ function addArcadedWings(builder: Builder, design: CivicDesign): void {
 
 function addGuildHall(builder: Builder, design: CivicDesign): void {
   const hall = createMass(design, {width: builder.random.nextBetween(10, 13), depth: 9.5, height: 2 * CIVIC_STOREY_HEIGHT + 0.8});
-  builder.place({x: hall.width / 2 + 2, z: -1.6}, () => {
+  builder.addAtPose({x: hall.width / 2 + 2, z: -1.6}, () => {
     // A plain gable beside a tower would pass for a church.
     addHall(builder, hall, design.gable ? 'frontGable' : 'hip');
     addMarketStalls(builder, hall);
@@ -41,7 +41,7 @@ function buildClockTower(builder: Builder, design: CivicDesign): void {
   const width = random.nextBetween(5, 6.2);
   const plan = createRectangle(width + 1.2, width + 1.2);
   const hasGuildHall = random.nextBoolean(0.45);
-  builder.place({x: hasGuildHall ? -3.5 : 0}, () => {
+  builder.addAtPose({x: hasGuildHall ? -3.5 : 0}, () => {
     addPodium(builder, design.trim, {plan, height: 0.7});
     addTower(builder, design, {width, height: random.nextBetween(15, 20), topStage: 'clock', y: 0.7});
     if (hasGuildHall) addGuildHall(builder, design);

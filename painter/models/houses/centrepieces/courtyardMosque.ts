@@ -24,13 +24,13 @@ function buildCourtyardMosque(builder: Builder, design: CivicDesign): void {
   const {random} = builder;
   const hall = createMass({...design, roof: design.trim}, {width: random.nextBetween(16, 21), depth: HALL_DEPTH, height: random.nextBetween(5.5, 7)});
   const minaret = {width: random.nextBetween(4.4, 5.4), height: random.nextBetween(20, 26), topStage: 'belfry', finial: 'crescent'} as const;
-  builder.place({z: -COURT_DEPTH / 2}, () => {
+  builder.addAtPose({z: -COURT_DEPTH / 2}, () => {
     addHall(builder, hall, 'hip');
     builder.repeatAlong({length: hall.width - 1.6, count: random.nextInteger(3, 5), y: hall.height + 0.4}, bay =>
       addHipRoof(builder, GLAZED_TILES, {width: bay.width, depth: HALL_DEPTH - 1.6, height: 2.2, overhang: 0}),
     );
     addUplights(builder, {plan: hall.plan});
   });
-  builder.place({z: HALL_DEPTH / 2}, () => addCourt(builder, design, hall.width));
+  builder.addAtPose({z: HALL_DEPTH / 2}, () => addCourt(builder, design, hall.width));
   addTower(builder, design, {...minaret, x: random.pickItem([-1, 1]) * (hall.width / 2 - 1.6), z: random.pickItem([-6.2, 2])});
 }

@@ -12,7 +12,7 @@ export function createDomedMosque(style: CivicStyle, cap: MinaretCap): Centrepie
 
 function addDomedGallery(builder: Builder, hall: CivicMass): void {
   const gallery = createMass(hall, {width: hall.width - 1, depth: 3.6, height: 4.4});
-  builder.place({z: hall.depth / 2 + 1.6}, () => {
+  builder.addAtPose({z: hall.depth / 2 + 1.6}, () => {
     addLoggia(builder, gallery);
     builder.repeatAlong({length: gallery.width, count: Math.round(gallery.width / 2.9), y: gallery.height}, () => addDome(builder, hall.accent, {radius: 1.25, shape: hall.dome}));
   });

@@ -21,7 +21,7 @@ function buildGardenPavilion(builder: Builder, {wall, roof, trim, accent}: Finis
 
   builder.addLoft(GRANITE, {plan, rings: listPoints([0, -0.5], [terraceHeight, 0])});
   addStairs(builder, MARBLE, {width: 4, height: terraceHeight, depth: terraceHeight * 1.3, z: terraceRadius * getCosine(180 / sides)});
-  builder.place({y: terraceHeight}, () => {
+  builder.addAtPose({y: terraceHeight}, () => {
     addBalustrade(builder, MARBLE, {plan: insetPolygon(plan, 0.2), thickness: 0.22});
     addPagoda(builder, trim, {width, topWidth: width * 0.66, storeys, storeyHeight: STOREY_RISE, overhang: 2.5, roof, wall, fascia: accent, sides});
     addFinial(builder, GOLD, {height: 3, y: (storeys + 0.3) * STOREY_RISE});

@@ -22,6 +22,6 @@ function buildGateTower(builder: Builder, finishes: Finishes): void {
   builder.repeatAround({count: 2, radius: width / 2, yaw: 90}, () => addCladding(builder, stone, {cladding: 'masonry', width: depth, height}));
   addCornice(builder, shadeSurface(stone, 1.12), {plan, y: height - 0.4});
   addCrenellations(builder, stone, {plan: insetPolygon(plan, -0.3), y: height + 0.1});
-  builder.place({y: height + 0.1}, () => addTimberHall(builder, createMass(finishes, {width: width - 6, depth: 7.6, height: 4}), random.nextInteger(2, 3)));
+  builder.addAtPose({y: height + 0.1}, () => addTimberHall(builder, createMass(finishes, {width: width - 6, depth: 7.6, height: 4}), random.nextInteger(2, 3)));
   addUplights(builder, {plan});
 }

@@ -20,7 +20,7 @@ const DEPTH = 6.5;
 
 /** A resort or country hotel: tiers of verandas between one or two corner towers. */
 export function createGrandHotel(style: CivicStyle): Centrepiece {
-  return {...createCentrepiece(style, (builder, design) => builder.place({scale: SCALE}, () => buildGrandHotel(builder, design))), apron: 'garden'};
+  return {...createCentrepiece(style, (builder, design) => builder.addAtPose({scale: SCALE}, () => buildGrandHotel(builder, design))), apron: 'garden'};
 }
 
 function buildGrandHotel(builder: Builder, design: CivicDesign): void {

@@ -41,7 +41,7 @@ function buildMarketHall(builder: Builder, design: CivicDesign): void {
   addLoggia(builder, arcade);
   addMarketStalls(builder, arcade);
   if (aisleWidth > 0) addSkirtRoof(builder, upper, {y: ARCADE_HEIGHT + 1.6, projection: aisleWidth + 0.5});
-  builder.place({y: upperBottom}, () => addHall(builder, upper, random.pickItem(['hip', 'sideGable'])));
+  builder.addAtPose({y: upperBottom}, () => addHall(builder, upper, random.pickItem(['hip', 'sideGable'])));
   addTower(builder, design, {width: 3.4, height: upperBottom + upper.height + getRoofRise(upper) + random.nextBetween(4.2, 6), topStage: 'clock'});
   addUplights(builder, {plan: arcade.plan});
 }

@@ -18,9 +18,9 @@ function buildOrthodoxChurch(builder: Builder, design: CivicDesign): void {
   const arm = createMass(design, {width: ARM_WIDTH, depth: width + 3.4, height});
   const hasBellTower = random.nextBoolean(0.65);
 
-  builder.place({x: hasBellTower ? 1.5 : 0}, () => {
+  builder.addAtPose({x: hasBellTower ? 1.5 : 0}, () => {
     addHall(builder, square, 'hip');
-    for (const yaw of [0, 90]) builder.place({yaw}, () => addNave(builder, arm));
+    for (const yaw of [0, 90]) builder.addAtPose({yaw}, () => addNave(builder, arm));
     addCivicDoor(builder, design, {z: arm.depth / 2});
     addDomedDrum(builder, design, {radius: random.nextBetween(2.7, 3.3), height: random.nextBetween(5.5, 7.5), finial: 'cross', y: height});
     if (random.nextBoolean(0.55)) {

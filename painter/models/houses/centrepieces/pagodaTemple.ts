@@ -19,9 +19,9 @@ function buildPagodaTemple(builder: Builder, finishes: Finishes, sides?: number)
   const side = random.pickItem([-1, 1]);
 
   addPodium(builder, GRANITE, {plan: createRectangle(24, 11.5), height: PODIUM_HEIGHT});
-  builder.place({x: side * 6.8, y: PODIUM_HEIGHT}, () => {
+  builder.addAtPose({x: side * 6.8, y: PODIUM_HEIGHT}, () => {
     addPagoda(builder, trim, {width, topWidth: width * 0.62, storeys, storeyHeight, overhang: 2, roof, wall, fascia: accent, sides});
     addFinial(builder, GOLD, {shape: 'rings', height: 5.5, y: (storeys + 0.3) * storeyHeight});
   });
-  builder.place({x: -side * 5.6, y: PODIUM_HEIGHT}, () => addTimberHall(builder, createMass(finishes, {width: 9.5, depth: 6.5, height: 4}), random.nextInteger(1, 2)));
+  builder.addAtPose({x: -side * 5.6, y: PODIUM_HEIGHT}, () => addTimberHall(builder, createMass(finishes, {width: 9.5, depth: 6.5, height: 4}), random.nextInteger(1, 2)));
 }

@@ -23,7 +23,7 @@ export function createPalace(style: CivicStyle): Centrepiece {
 function addPalaceTier(builder: Builder, tier: CivicMass): void {
   addHall(builder, tier, 'hip');
   addSkirtRoof(builder, {...tier, roof: tier.trim}, {y: tier.height, projection: 0.8});
-  builder.repeatAt(insetPolygon(tier.plan, 1.2), () => builder.place({scale: 1.6, y: tier.height}, () => addRoofKiosk(builder, tier)));
+  builder.repeatAt(insetPolygon(tier.plan, 1.2), () => builder.addAtPose({scale: 1.6, y: tier.height}, () => addRoofKiosk(builder, tier)));
 }
 
 function buildPalace(builder: Builder, design: CivicDesign): void {
@@ -32,7 +32,7 @@ function buildPalace(builder: Builder, design: CivicDesign): void {
   const upper = createMass(design, {width: lower.width - 8, depth: 8, height: random.nextInteger(1, 2) * CIVIC_STOREY_HEIGHT + 1});
   addPalaceTier(builder, lower);
   addPorch(builder, lower);
-  builder.place({y: lower.height, z: -0.8}, () => {
+  builder.addAtPose({y: lower.height, z: -0.8}, () => {
     addPalaceTier(builder, upper);
     addTowerCrown(builder, createMass(design, {width: 5.4, depth: 5.4, height: upper.height}), design.crown, 'spike');
   });

@@ -19,8 +19,9 @@ function buildParishChurch(builder: Builder, design: CivicDesign): void {
   const towerPositions = random.pickItem([[0], [0], [0], [-cornerX], [-cornerX], [-cornerX, cornerX]]);
 
   addNave(builder, nave);
-  builder.place({z: -front - 1}, () => addNave(builder, createMass(design, {width: nave.width - 3, depth: CHANCEL_LENGTH + 2.6, height: nave.height - 1.4})));
-  if (random.nextBoolean()) builder.place({yaw: 90, z: 4 - front}, () => addNave(builder, createMass(design, {width: 6.4, depth: nave.width + 6.5, height: nave.height - 0.1})));
+  builder.addAtPose({z: -front - 1}, () => addNave(builder, createMass(design, {width: nave.width - 3, depth: CHANCEL_LENGTH + 2.6, height: nave.height - 1.4})));
+  if (random.nextBoolean())
+    builder.addAtPose({yaw: 90, z: 4 - front}, () => addNave(builder, createMass(design, {width: 6.4, depth: nave.width + 6.5, height: nave.height - 0.1})));
   addCivicDoor(builder, design, {z: front});
   addUplights(builder, {plan: nave.plan});
   for (const x of towerPositions) addTower(builder, design, {...tower, x, z: x === 0 ? front + 1.6 : front - 1.4});

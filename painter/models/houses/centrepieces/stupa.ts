@@ -15,7 +15,7 @@ export function addStupaBody(builder: Builder, {roof, trim, accent}: Finishes, o
   const {radius, shape} = options;
   const domeTop = radius * (shape === 'bell' ? 1.45 : 1.15);
   const rings = sampleRange(7, fraction => listPoints([0.25 - fraction * 0.19, fraction * 1.1], [0.17 - fraction * 0.13, fraction * 1.1 + 0.17])).flat();
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addCylinder(trim, {radius: radius * 1.1, topRadius: radius * 1.04, height: radius * 0.2});
     addDome(builder, roof, {radius, shape, y: radius * 0.2});
     builder.addBox(accent, {width: radius * 0.5, height: radius * 0.4, depth: radius * 0.5, y: domeTop - radius * 0.1});

@@ -26,7 +26,7 @@ function buildTieredTemple(builder: Builder, finishes: Finishes, tierCount: numb
   addShrine(builder, finishes, {tierCount, plinthHeight: random.nextBetween(2.4, 5)});
   for (const side of random.pickItem([[-1], [1], [-1, 1], [-1, 1]])) {
     const pose = {scale: random.nextBetween(0.45, 0.62), x: side * 9.4, z: random.nextBetween(-2, 3)};
-    builder.place(pose, () => addShrine(builder, finishes, {tierCount: Math.max(2, tierCount - 2), plinthHeight: 2.4}));
+    builder.addAtPose(pose, () => addShrine(builder, finishes, {tierCount: Math.max(2, tierCount - 2), plinthHeight: 2.4}));
   }
   addUplights(builder, {plan: createRectangle(12, 12)});
 }

@@ -10,7 +10,7 @@ const MIN_WIDTH_FOR_WINGS = 20;
 function addWings(builder: Builder, hall: CivicMass): void {
   if (hall.width < MIN_WIDTH_FOR_WINGS) return;
   const wing = createMass(hall, {width: WING_WIDTH, depth: DEPTH + 2.6, height: hall.height + 0.3});
-  builder.mirrorX(() => builder.place({x: (hall.width - WING_WIDTH) / 2 + 0.7}, () => addHall(builder, wing, 'frontGable')));
+  builder.mirrorX(() => builder.addAtPose({x: (hall.width - WING_WIDTH) / 2 + 0.7}, () => addHall(builder, wing, 'frontGable')));
 }
 
 function addFrontTowerScheme(builder: Builder, hall: CivicMass): void {

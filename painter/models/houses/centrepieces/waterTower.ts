@@ -30,7 +30,7 @@ function addElevatedTank(builder: Builder, {accent}: Finishes): void {
   const levels = sampleRange(4, fraction => fraction * height);
   addLatticeTower(builder, paint, {levels, getHalfWidth: y => radius * interpolate(0.9, 0.66, y / height), thickness: 0.5});
   builder.addCylinder(paint, {radius: 0.55, height});
-  builder.place({y: height}, () => {
+  builder.addAtPose({y: height}, () => {
     builder.addLathe(paint, {profile: listPoints([0.5, -2.4], [radius * 0.7, -1.6], [radius, 0], [radius, tankHeight])});
     builder.addCylinder(accent, {radius: radius + 0.05, height: tankHeight * 0.3, y: tankHeight * 0.38});
     builder.addCylinder(accent, {radius: radius + 0.4, topRadius: 0, height: 2.6, y: tankHeight});
@@ -45,8 +45,8 @@ export const waterTower = createGardenCentrepiece(DEPOT_PALETTE, (builder, finis
   const {random} = builder;
   const side = random.pickItem([-1, 1]);
   const depot = createHouse({...finishes, width: 8.5, depth: 4.6, storeys: random.nextInteger(1, 2), isCorner: true, hasShop: false, townSize: 'town'});
-  builder.place({x: side * 6.8, z: -1.5}, () => addElevatedTank(builder, finishes));
-  builder.place({scale: 1.5, x: -side * 5}, () => {
+  builder.addAtPose({x: side * 6.8, z: -1.5}, () => addElevatedTank(builder, finishes));
+  builder.addAtPose({scale: 1.5, x: -side * 5}, () => {
     addWalls(builder, depot, {cladding: 'battens', corners: depot.trim, windows: {hasBars: true}});
     addPitchedRoof(builder, depot, {form: random.pickItem(['hip', 'sideGable']), rise: 2.1, bargeboard: depot.trim, dormerCount: 2, chimney: RED_BRICK});
     addVeranda(builder, depot, {depth: 1.5});

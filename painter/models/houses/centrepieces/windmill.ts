@@ -45,11 +45,11 @@ function buildWindmill(builder: Builder, finishes: Finishes): void {
     builder.repeatAround({count: 4, radius, y: height * fraction}, () => addWindow(builder, {width: 1, height: 1.6, shape: 'round', frame: trim, hasBars: true}));
   }
   if (height > 15) addReefingStage(builder, trim, height * 0.3);
-  builder.place({yaw: 20, y: height + 1}, () => {
+  builder.addAtPose({yaw: 20, y: height + 1}, () => {
     builder.addCylinder(trim, {radius: 0.55, height: 4.6, pitch: 82});
-    for (const roll of [0, 90, 180, 270]) builder.place({pitch: -8, roll: roll + sailAngle, y: 0.6, z: 4.1}, () => addSail(builder, height * 0.3 + 6.5));
+    for (const roll of [0, 90, 180, 270]) builder.addAtPose({pitch: -8, roll: roll + sailAngle, y: 0.6, z: 4.1}, () => addSail(builder, height * 0.3 + 6.5));
   });
-  builder.place({scale: 1.35, x: 7, z: -1}, () => {
+  builder.addAtPose({scale: 1.35, x: 7, z: -1}, () => {
     addWalls(builder, millHouse, {windows: {hasBars: true, shutters: accent}});
     addPitchedRoof(builder, millHouse, {form: 'sideGable', rise: 2.2, chimney: wall});
   });

@@ -27,7 +27,7 @@ export const colonialHouse: HouseType = {
     addWalls(builder, house, {base: {...accent, material: 'plaster'}, baseHeight: 0.7, corners: house.trim, windows: {spacing: 1.9, height: 1.35, hasBars: true}, addShop});
     addPitchedRoof(builder, house, {form: house.isCorner ? 'hip' : 'sideGable', rise: 1.55, overhang: 0.45});
     if (storeys === 1) return;
-    builder.place({y: (storeys - 1) * STOREY_HEIGHT + 0.45, z: depth / 2}, () => {
+    builder.addAtPose({y: (storeys - 1) * STOREY_HEIGHT + 0.45, z: depth / 2}, () => {
       const length = width * random.nextBetween(0.5, 0.85);
       addBalcony(builder, accent, {width: length, depth: 0.8, railing: accent});
       builder.addFeature(() => {

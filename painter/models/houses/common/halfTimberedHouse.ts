@@ -24,7 +24,7 @@ export const halfTimberedHouse: HouseType = {
     });
     addPitchedRoof(builder, house, {form: 'frontGable', rise, overhang: 0.25, bargeboard: accent, chimney: RED_BRICK});
     builder.addFeature(() =>
-      builder.place({y: height, z: depth / 2}, () => {
+      builder.addAtPose({y: height, z: depth / 2}, () => {
         builder.addPanel(accent, {width: width * 0.46, height: 0.2, y: rise * 0.5});
         builder.mirrorX(() => builder.addPanel(accent, {width: 0.2, height: rise * 0.56, x: width * 0.19}));
       }),

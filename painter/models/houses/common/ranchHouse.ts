@@ -26,7 +26,7 @@ export const ranchHouse: HouseType = {
       addPitchedRoof(builder, garage, {form: isHipped ? 'hip' : 'frontGable', rise: 1, overhang: 0.25, bargeboard: trim});
       builder.addFeature(() => [0.05, 0.65, 1.25].forEach(y => builder.addPanel(trim, {width: 2.1, height: 0.54, y, z: garage.depth / 2})));
     });
-    builder.place({x: (width - lawnWidth) / 2 - 0.2, z: (depth - YARD_DEPTH) / 2}, () => {
+    builder.addAtPose({x: (width - lawnWidth) / 2 - 0.2, z: (depth - YARD_DEPTH) / 2}, () => {
       builder.addFeature(() => builder.addBox(LAWN, {width: lawnWidth, height: 0.12, depth: YARD_DEPTH}));
       addPicketFence(builder, trim, {length: lawnWidth, z: YARD_DEPTH / 2});
     });

@@ -19,11 +19,11 @@ export const roundhouse: HouseType = {
   palette: {wall: listSurfaces('plaster', 0xdc9860, 0xf4e4c4, 0xcc8050), roof: THATCHES, trim: LIMEWASHES, accent: listSurfaces('plaster', 0x8c4030, 0x2c8c8c, 0x584038)},
   build(builder, house) {
     const radius = Math.min(house.width, house.depth) * 0.38;
-    builder.place({x: -0.5, z: -0.2}, () => {
+    builder.addAtPose({x: -0.5, z: -0.2}, () => {
       addThatchedDrum(builder, house, radius);
       addDoor(builder, house, {z: radius});
       builder.repeatAround({count: 2, sweep: 130, radius}, () => addWindow(builder, {width: 0.55, height: 0.6, frame: house.trim, y: 1}));
     });
-    builder.place({scale: 0.55, x: house.width / 2 - 0.8, z: house.depth / 2 - 0.9}, () => addThatchedDrum(builder, house, 1.5));
+    builder.addAtPose({scale: 0.55, x: house.width / 2 - 0.8, z: house.depth / 2 - 0.9}, () => addThatchedDrum(builder, house, 1.5));
   },
 };

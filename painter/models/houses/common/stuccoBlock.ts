@@ -62,8 +62,8 @@ export const stuccoBlock: HouseType = {
       },
     });
     addCornice(builder, trim, {plan, height: 0.45, projection: 0.28, y: height - 0.45});
-    builder.place({y: height}, () => addTruncatedRoof(builder, house));
+    builder.addAtPose({y: height}, () => addTruncatedRoof(builder, house));
     const hasTurret = isCorner && storeys >= 3 && builder.random.nextBoolean(0.6);
-    if (hasTurret) builder.place({x: width / 2 - 0.7, z: depth / 2 - 0.7}, () => addCornerTurret(builder, house));
+    if (hasTurret) builder.addAtPose({x: width / 2 - 0.7, z: depth / 2 - 0.7}, () => addCornerTurret(builder, house));
   },
 };

@@ -33,7 +33,7 @@ export const tenement: HouseType = {
     addCornice(builder, trim, {plan, height: 0.3, projection: 0.18, y: height - 0.32});
     addPitchedRoof(builder, house, {form: isCorner ? 'hip' : 'sideGable', rise: 2.7, overhang: 0.2, dormerCount: isCorner ? 1 : 2, chimney: trim});
     if (!isCorner || storeys < 3 || random.nextBoolean(0.6)) return;
-    builder.place({x: width / 2 - 0.5, y: height - 1.4, z: depth / 2 - 0.5}, () => {
+    builder.addAtPose({x: width / 2 - 0.5, y: height - 1.4, z: depth / 2 - 0.5}, () => {
       builder.addCylinder(trim, {radius: 0.5, topRadius: 1.05, height: 0.7, sides: 8, y: -0.7});
       addCupola(builder, trim, {radius: 1.05, height: 2.4, roof: GREEN_COPPER, shape: 'onion'});
     });

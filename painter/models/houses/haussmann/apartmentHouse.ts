@@ -34,7 +34,7 @@ function addEntrance(builder: Builder, width: number, doorColor: Color): void {
 }
 
 function addCornerDome(builder: Builder, roof: Surface, pose: Pose): void {
-  builder.place(pose, () => {
+  builder.addAtPose(pose, () => {
     addDrum(builder, DRESSED_STONE, {radius: 1.85, height: 2, sides: 10});
     addDome(builder, roof, {radius: 1.95, shape: 'pointed', finial: 'spike', y: 2});
   });
@@ -56,7 +56,7 @@ function buildApartmentHouse(builder: Builder, {wall, roof, accent, width, depth
     if (hasShop) addShopfront(builder, {width: facade.width - 0.5, color: accent.color, hasAwning: random.nextBoolean(0.8)});
     else addEntrance(builder, facade.width, accent.color);
     for (let storey = 1; storey < storeys; storey++) {
-      builder.place({y: GROUND_FLOOR_HEIGHT + (storey - 1) * UPPER_STOREY_HEIGHT}, () => addUpperStorey(builder, facade.width, storey === 1 || storey === storeys - 1));
+      builder.addAtPose({y: GROUND_FLOOR_HEIGHT + (storey - 1) * UPPER_STOREY_HEIGHT}, () => addUpperStorey(builder, facade.width, storey === 1 || storey === storeys - 1));
     }
   });
 

@@ -42,7 +42,7 @@ export const chateau: Centrepiece = {
     builder.repeatAlong({length: width - 6, count: 4, y: height, z: DEPTH / 2}, () => addDormer(builder, PALE_STONE, {scale: 1.7}));
     builder.mirrorX(() => addChimney(builder, RED_BRICK, {height: 5, width: 0.8, potCount: 3, x: width * 0.26, y: height + 2.6, z: -1}));
     builder.repeatAt(plan.slice(0, random.pickItem([2, 4])), () => addRoundTower(builder, wall, towerRadius, height + 2.5));
-    if (random.nextBoolean(0.6)) builder.place({z: -DEPTH / 2}, () => addRoundTower(builder, wall, 3, height + 9));
+    if (random.nextBoolean(0.6)) builder.addAtPose({z: -DEPTH / 2}, () => addRoundTower(builder, wall, 3, height + 9));
     addPortal(builder, MARBLE, {width: 3, height: 4, y: 0.9, z: DEPTH / 2});
     addStairs(builder, wall, {width: 5, height: 0.9, depth: 2, z: DEPTH / 2});
     addUplights(builder, {plan});

@@ -69,6 +69,6 @@ export const gothicChurch: Centrepiece = {
     addNave(builder, wall, roof, length);
     addRoseWindow(builder, PALE_STONE, {radius: 1.7, y: 8.6, z: length / 2});
     addPortal(builder, PALE_STONE, {width: 3.4, height: 5.4, shape: 'pointed', z: length / 2});
-    for (const x of towerPositions) builder.place({x, z: length / 2 + (x === 0 ? 1.4 : -1.6)}, () => addTower(builder, wall, spire, towerHeight));
+    for (const x of towerPositions) builder.addAtPose({x, z: length / 2 + (x === 0 ? 1.4 : -1.6)}, () => addTower(builder, wall, spire, towerHeight));
   },
 };

@@ -21,7 +21,7 @@ const DEPTH = 9;
 
 function addPavilion(builder: Builder, wall: Surface, {width, depth, height, x}: {width: number; depth: number; height: number; x: number}): void {
   const plan = createRectangle(width, depth);
-  builder.place({x}, () => {
+  builder.addAtPose({x}, () => {
     addBlock(builder, wall, {plan, height, cornice: PALE_STONE, windows: WINDOWS});
     builder.addFeature(() => builder.repeatAt(insetPolygon(plan, 0.2), () => builder.addBox(PALE_STONE, {width: 0.65, height: height - 0.2, depth: 0.65})));
     addMansardRoof(builder, SLATE, {width, depth, height: 3.8, dormers: PALE_STONE, y: height});
@@ -47,8 +47,8 @@ export const townHall: Centrepiece = {
     const height = random.pickItem([7.5, 10.6]);
     addPavilion(builder, wall, {width, depth: DEPTH, height, x: 0});
     if (width > 20.5) builder.mirrorX(() => addPavilion(builder, wall, {width: 5.4, depth: DEPTH + 1.8, height: height + 1.2, x: width / 2 - 2.4}));
-    builder.place({z: 2}, () => addBelfry(builder, height));
-    builder.place({z: DEPTH / 2}, () => {
+    builder.addAtPose({z: 2}, () => addBelfry(builder, height));
+    builder.addAtPose({z: DEPTH / 2}, () => {
       addArcade(builder, PALE_STONE, {length: 7.4, height: 3.6, depth: 1.8, count: 3, z: 0.9});
       addPortico(builder, PALE_STONE, {width: 7.2, depth: 1.7, height: height - 4.2, count: 4, roof: SLATE, y: 3.6});
     });

@@ -19,11 +19,11 @@ export const clusterTower = createGardenCentrepiece(officeTower.palette, (builde
   addLobby(builder, createMass(finishes, {width: 16, depth: 16, height: LOBBY_HEIGHT}));
   builder.repeatAt(SHAFT_SITES, index => {
     addGlassTower(builder, wall, {plan, height: heights[index], cornerPosts: trim, y: LOBBY_HEIGHT});
-    builder.place({y: LOBBY_HEIGHT + heights[index]}, () => {
+    builder.addAtPose({y: LOBBY_HEIGHT + heights[index]}, () => {
       addCornice(builder, trim, {plan, projection: 0.25});
       builder.addPrism(LAWN, {plan: insetPolygon(plan, 0.4), height: 0.6});
       if (index === SHAFT_SITES.length - 1) addMast(builder, {height: 7});
-      else builder.addFeature(() => builder.place({scale: 2.2}, () => addPottedPlants(builder)));
+      else builder.addFeature(() => builder.addAtPose({scale: 2.2}, () => addPottedPlants(builder)));
     });
   });
 });

@@ -13,7 +13,7 @@ export const observationTower = createGardenCentrepiece({...officeTower.palette,
   addLobby(builder, createMass(finishes, {width: 12, depth: 12, height: LOBBY_HEIGHT}));
   builder.addLathe(trim, {profile: listPoints([3.6, LOBBY_HEIGHT], [2, height * 0.3], [1.3, height + 7])});
   deckRadii.forEach((radius, index) =>
-    builder.place({y: height - 3 + index * 6}, () => {
+    builder.addAtPose({y: height - 3 + index * 6}, () => {
       builder.addCylinder(trim, {radius: 1.5, topRadius: radius, height: 2});
       builder.addCylinder(LIT_GLASS, {radius: radius - 0.2, height: 1.7, y: 2});
       builder.addCylinder(accent, {radius: radius + 0.2, topRadius: 1.4, height: 1.2, y: 3.7});

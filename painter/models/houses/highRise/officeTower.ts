@@ -21,7 +21,7 @@ export const officeTower: HouseType = {
       return;
     }
     const plantRoom = createMass({...house, wall: trim}, {width: width * 0.62, depth: depth * 0.62, height: 1});
-    builder.place({y: height}, () => {
+    builder.addAtPose({y: height}, () => {
       builder.addPrism(trim, {plan: plantRoom.plan, height: plantRoom.height});
       addFlatRoof(builder, plantRoom, {items: [addVentilationUnit]});
       if (storeys >= MIN_STOREYS_FOR_MAST) addMast(builder, {height: 3.6, x: -1, y: 1, z: -1});

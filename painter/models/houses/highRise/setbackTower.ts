@@ -13,6 +13,6 @@ export const setbackTower: HouseType = {
     addLobby(builder, house);
     addSetbacks(builder, wall, {tiers, cornice: trim, piers: shadeSurface(wall, 1.06), windows: {spacing: 1.5, fill: [0.56, 0.62]}, y: LOBBY_HEIGHT});
     if (builder.random.nextBoolean()) addHipRoof(builder, roof, {...tiers[2], height: 2.8, overhang: 0, y: height});
-    else builder.place({y: height}, () => addTimberTank(builder));
+    else builder.addAtPose({y: height}, () => addTimberTank(builder));
   },
 };

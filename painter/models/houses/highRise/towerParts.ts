@@ -17,7 +17,7 @@ export function addLobby(builder: Builder, {trim, plan}: Mass): void {
 
 /** An aerial with a warning light. */
 export function addMast(builder: Builder, options: Pose & {height: number}): void {
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addCylinder(STEEL, {radius: options.height * 0.05, topRadius: 0.05, height: options.height, sides: 6});
     builder.addBeacon({radius: 0.2, y: options.height});
   });

@@ -25,7 +25,7 @@ export const tibetanHouse: HouseType = {
     addWalls(builder, house, {cladding: 'masonry', windows: {hasBars: true}, addShop: addOpenShop, decorateWindow: () => addWindowHood(builder, accent, {depth: 0.35})});
     addBand(builder, accent, {plan, height: 0.3, projection: 0.05, y: height - 0.3});
     addFlatRoof(builder, {...house, wall: accent}, {coping: house.wall, items: [addSolarHeater, addPottedPlants]});
-    builder.place({y: height, z: depth / 2 - 0.2}, () => {
+    builder.addAtPose({y: height, z: depth / 2 - 0.2}, () => {
       builder.addFeature(() => builder.mirrorX(() => builder.addBox(TIMBER, {width: 0.12, height: 2, depth: 0.12, x: width / 2 - 0.2})));
       addClothLine(builder, {length: width - 0.4, y: 1.9});
     });

@@ -34,6 +34,6 @@ export const castleKeep = createGardenCentrepiece(KEEP_PALETTE, (builder, finish
   );
   const {plan} = storeys[0];
   builder.addLoft({...finishes.accent, material: 'masonry'}, {plan, rings: listPoints([0, -2.6], [baseHeight * 0.45, -1.1], [baseHeight, -0.3])});
-  storeys.forEach((storey, index) => builder.place({y: baseHeight + index * STOREY_RISE}, () => addKeepStorey(builder, storey, storeys.at(index + 1), (index % 2) * 90)));
+  storeys.forEach((storey, index) => builder.addAtPose({y: baseHeight + index * STOREY_RISE}, () => addKeepStorey(builder, storey, storeys.at(index + 1), (index % 2) * 90)));
   addUplights(builder, {plan: insetPolygon(plan, -1.5)});
 });

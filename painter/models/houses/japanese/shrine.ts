@@ -14,10 +14,10 @@ export const shrine = createGardenCentrepiece(SHRINE_PALETTE, (builder, finishes
   const {random} = builder;
   const hall = createMass(finishes, {width: random.nextBetween(12, 16), depth: 8, height: 4.8});
   const platformHeight = random.nextBetween(1.4, 3);
-  builder.place({z: -4}, () => {
+  builder.addAtPose({z: -4}, () => {
     builder.addLoft(GRANITE, {plan: hall.plan, rings: listPoints([0, -2.4], [platformHeight, -2])});
     addStairs(builder, PALE_STONE, {width: 4.4, height: platformHeight, depth: 3, z: hall.depth / 2 + 2});
-    builder.place({y: platformHeight}, () => addTimberHall(builder, hall, random.nextInteger(1, 2)));
+    builder.addAtPose({y: platformHeight}, () => addTimberHall(builder, hall, random.nextInteger(1, 2)));
   });
   addTorii(builder, {height: random.nextBetween(7, 9), z: 9});
   builder.repeatAt(listPoints([-5.6, 6], [5.6, 6]), () => addStoneLantern(builder));

@@ -31,7 +31,7 @@ export const suburbanHouse: HouseType = {
       addAirConditioner(builder, {yaw: 90, x: width / 2, y: 0.1});
       if (!body.hasShop) builder.addFeature(() => builder.addBox(GARDEN_LEAVES, {width: width * 0.34, height: 0.8, depth: 0.55, x: -width * 0.32, z: depth / 2 + 0.5}));
       if (storeys === 1) return;
-      builder.place({x: -width * 0.15, y: (storeys - 1) * STOREY_HEIGHT + 0.1, z: depth / 2}, () => {
+      builder.addAtPose({x: -width * 0.15, y: (storeys - 1) * STOREY_HEIGHT + 0.1, z: depth / 2}, () => {
         addSolidBalcony(builder, body.accent, {width: width * 0.6});
         addClothLine(builder, {length: width * 0.4, y: 1.6, z: 0.6});
       });

@@ -41,7 +41,7 @@ export interface FacadeStyle {
 
 /** A painted door with a light over it. */
 export function addDoor(builder: Builder, {accent, trim}: Finishes, options: Pose & {shape?: ArchShape}): void {
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addWindow(builder, {width: 0.95, height: WINDOW_HEAD_HEIGHT, shape: options.shape, glass: accent, frame: trim});
     builder.addLight({radius: 5.5, intensity: 1.9, y: 1.7, z: 1.7});
   });
@@ -87,7 +87,7 @@ export function addWalls(builder: Builder, house: House, style: FacadeStyle = {}
   builder.forEachFacade(plan, facade => {
     addWallFinish(builder, house, style, facade.width);
     for (let storey = 0; storey < storeys; storey++) {
-      builder.place({y: storey * STOREY_HEIGHT}, () => addStoreyOpenings(builder, house, style, facade, storey));
+      builder.addAtPose({y: storey * STOREY_HEIGHT}, () => addStoreyOpenings(builder, house, style, facade, storey));
     }
     style.decorateFacade?.(facade);
   });

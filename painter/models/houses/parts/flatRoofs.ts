@@ -23,11 +23,11 @@ export function addFlatRoof(builder: Builder, mass: Mass, {coping, items = []}: 
   const deck = insetPolygon(plan, PARAPET_THICKNESS);
   const slots = random.shuffleItems(listSlotOffsets(width).flatMap(x => listSlotOffsets(depth).map((z): Point2 => [x, z])));
   const chosenItems = random.shuffleItems(items).slice(0, random.nextInteger(2, 3));
-  builder.place({y: mass.height}, () => {
+  builder.addAtPose({y: mass.height}, () => {
     builder.addPrism(wall, {plan, holes: [deck], height: PARAPET_HEIGHT});
     builder.addPrism(roof, {plan: deck, height: 0.1});
     if (coping) builder.addFeature(() => builder.addPrism(coping, {plan: insetPolygon(plan, -0.1), holes: [deck], height: 0.14, y: PARAPET_HEIGHT}));
-    builder.addFeature(() => builder.repeatAt(slots.slice(0, chosenItems.length), index => builder.place({y: 0.1}, () => chosenItems[index](builder, mass))));
+    builder.addFeature(() => builder.repeatAt(slots.slice(0, chosenItems.length), index => builder.addAtPose({y: 0.1}, () => chosenItems[index](builder, mass))));
   });
 }
 
@@ -60,7 +60,7 @@ export function addTerracedBody(builder: Builder, house: House, {facade, coping,
   addWing(builder, house, {storeys: storeys - 1, roof: deck}, lower => {
     addWalls(builder, lower, facade);
     addFlatRoof(builder, lower, {coping});
-    builder.addFeature(() => builder.place({x: -side * width * 0.27, y: lower.height + 0.1, z: depth * 0.14}, () => addTerraceItem(builder, house)));
+    builder.addFeature(() => builder.addAtPose({x: -side * width * 0.27, y: lower.height + 0.1, z: depth * 0.14}, () => addTerraceItem(builder, house)));
   });
   addWing(
     builder,

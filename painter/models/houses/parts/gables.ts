@@ -18,7 +18,7 @@ const GABLE_THICKNESS = 0.45;
 export function addShapedGable(builder: Builder, {wall, trim}: Pick<Finishes, 'wall' | 'trim'>, options: Pose & {shape: GableShape; width: number; height: number}): void {
   const outline = mirrorPolygon(scalePolygon(GABLE_OUTLINES[options.shape], options.width / 2, options.height));
   const z = -GABLE_THICKNESS / 2;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion(wall, {outline, depth: GABLE_THICKNESS, z});
     builder.addTrim(() => builder.addWire(trim, {path: liftOutline(outline, z), thickness: 0.17, depth: GABLE_THICKNESS + 0.14}));
   });

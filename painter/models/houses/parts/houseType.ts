@@ -27,6 +27,6 @@ export function createHouseBuilder(listHouseTypes: (plot: HousePlot) => readonly
     const {palette, maxStoreys = storeys, build} = builder.random.pickItem(listHouseTypes(plot));
     const house = createHouse({...plot, ...pickFinishes(builder.random, palette), storeys: Math.min(storeys, maxStoreys)});
     const stretch = builder.random.nextFloat() * Math.min(MAX_STRETCH_FRACTION, MAX_STRETCH_HEIGHT / house.height);
-    builder.place({scale: [1, 1 + stretch, 1]}, () => build(builder, house));
+    builder.addAtPose({scale: [1, 1 + stretch, 1]}, () => build(builder, house));
   };
 }

@@ -32,7 +32,7 @@ export function createHouse(source: Finishes & HousePlot): House {
 /** Runs `build` at a pose, on a copy of `house` that has the other `options` changed. */
 export function addWing(builder: Builder, house: House, options: Omit<Pose, 'pitch' | 'roll' | 'scale'> & Partial<Finishes & HousePlot>, build: (wing: House) => void): void {
   const {x, y, z, yaw, ...changes} = options;
-  builder.place({x, y, z, yaw}, () => build(createHouse({...house, ...changes})));
+  builder.addAtPose({x, y, z, yaw}, () => build(createHouse({...house, ...changes})));
 }
 
 /** Runs `build` on the part of `house` that lies `distance` behind the street, leaving room for a porch or a bay. */

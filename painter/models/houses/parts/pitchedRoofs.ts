@@ -29,7 +29,7 @@ function addGabledForm(builder: Builder, mass: Mass, {form, rise, overhang = 0.3
   const {wall, roof, trim} = mass;
   const [span, length] = form === 'frontGable' ? [mass.width, mass.depth] : [mass.depth, mass.width];
   const slopes = gable ? {depth: length - 0.6, overhang: 0.05} : {depth: length, overhang, bargeboard};
-  builder.place({yaw: form === 'frontGable' ? 0 : 90}, () => {
+  builder.addAtPose({yaw: form === 'frontGable' ? 0 : 90}, () => {
     addGableRoof(builder, roof, {...slopes, width: span, height: rise, wall});
     builder.addTrim(() => builder.addBox(shadeSurface(roof, 1.16), {width: 0.3, height: 0.24, depth: slopes.depth + slopes.overhang * 2 + 0.06, y: rise + 0.14}));
     builder.repeatAround({count: 2, radius: length / 2}, () => {
@@ -61,13 +61,13 @@ function addGabledDormer(builder: Builder, {trim, roof}: Finishes, depth: number
 export function addPitchedRoof(builder: Builder, mass: Mass, style: PitchedRoofStyle): void {
   const {form, rise, dormerCount = 0, chimney} = style;
   const {width, depth} = mass;
-  builder.place({y: mass.height}, () => {
+  builder.addAtPose({y: mass.height}, () => {
     if (form === 'hip') addHippedForm(builder, mass, style);
     else addGabledForm(builder, mass, style);
     if (dormerCount > 0 && form !== 'frontGable') {
       const scale = Math.max(1, rise / HOUSE_ROOF_RISE);
       const row = {length: form === 'hip' ? width - depth * 0.45 : width * 0.86, count: dormerCount, y: rise * 0.22, z: depth * 0.39};
-      builder.addFeature(() => builder.repeatAlong(row, () => builder.place({scale}, () => addGabledDormer(builder, mass, (depth * 0.3) / scale))));
+      builder.addFeature(() => builder.repeatAlong(row, () => builder.addAtPose({scale}, () => addGabledDormer(builder, mass, (depth * 0.3) / scale))));
     }
     if (!chimney) return;
     const side = builder.random.pickItem([-1, 1]);

@@ -16,7 +16,7 @@ function addColumnedPorch(builder: Builder, hall: CivicMass): void {
 
 function addArcadedPorch(builder: Builder, hall: CivicMass): void {
   const loggia = createMass({...hall, wall: hall.trim}, {width: Math.max(PORCH_WIDTH, hall.width * 0.5), depth: 2.8, height: 3.9});
-  builder.place({z: 1.1}, () => {
+  builder.addAtPose({z: 1.1}, () => {
     addLoggia(builder, loggia);
     addBalustrade(builder, hall.trim, {plan: loggia.plan, y: loggia.height});
   });
@@ -24,7 +24,7 @@ function addArcadedPorch(builder: Builder, hall: CivicMass): void {
 
 /** A gabled bay that stands forward of the middle of the front. */
 function addFrontispiece(builder: Builder, hall: CivicMass): void {
-  builder.place({z: -1.9}, () => addHall(builder, createMass(hall, {width: 6.4, depth: 6.6, height: hall.height + 1}), 'frontGable'));
+  builder.addAtPose({z: -1.9}, () => addHall(builder, createMass(hall, {width: 6.4, depth: 6.6, height: hall.height + 1}), 'frontGable'));
   addCivicDoor(builder, hall, {z: 1.4});
 }
 
@@ -48,5 +48,5 @@ const PORCHES: Record<Porch, (builder: Builder, hall: CivicMass) => void> = {por
 
 /** The design's entrance, in the middle of the front of `hall`. */
 export function addPorch(builder: Builder, hall: CivicMass): void {
-  builder.place({z: hall.depth / 2}, () => PORCHES[hall.porch](builder, hall));
+  builder.addAtPose({z: hall.depth / 2}, () => PORCHES[hall.porch](builder, hall));
 }

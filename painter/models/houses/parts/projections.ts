@@ -10,7 +10,7 @@ const POST_BRACKET = mirrorPolygon(listPoints([0.08, -0.6], [0.24, -0.24], [0.62
 export function addLeanToRoof(builder: Builder, surface: Surface, options: Pose & {width: number; depth: number}): void {
   const {width, depth} = options;
   const drop = depth * 0.3;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion(surface, {outline: listPoints([0, 0], [depth, -drop], [depth, -drop - 0.14], [0, -0.14]), depth: width, yaw: -90});
     const addRib = (): void => builder.addBeam(shadeSurface(surface, 1.1), {from: [0, 0, 0], to: [0, -drop, depth], thickness: 0.12});
     builder.addTrim(() => builder.repeatAlong({length: width, spacing: 0.65}, addRib));
@@ -21,7 +21,7 @@ export function addLeanToRoof(builder: Builder, surface: Surface, options: Pose 
 export function addVeranda(builder: Builder, house: House, {depth, levelCount = 1, posts = house.trim}: {depth: number; levelCount?: number; posts?: Surface}): void {
   const length = house.width - 0.3;
   const height = levelCount * STOREY_HEIGHT + 0.05;
-  builder.place({z: house.depth / 2}, () => {
+  builder.addAtPose({z: house.depth / 2}, () => {
     addLeanToRoof(builder, house.roof, {width: house.width + 0.2, depth: depth + 0.1, y: height + depth * 0.3 + 0.1});
     for (let level = house.hasShop ? 1 : 0; level < levelCount; level++) {
       addBalcony(builder, posts, {width: length, depth: depth - 0.1, railing: posts, y: level * STOREY_HEIGHT + 0.15});
@@ -43,9 +43,9 @@ export function addBayWindow(builder: Builder, house: House, {x, width, storeyCo
   if (storeyCount <= firstStorey) return;
   const plan = mirrorPolygon(listPoints([width / 2 - 0.55, BAY_PROJECTION], [width / 2, 0]));
   const top = storeyCount * STOREY_HEIGHT;
-  builder.place({x, z: house.depth / 2}, () => {
+  builder.addAtPose({x, z: house.depth / 2}, () => {
     for (let storey = firstStorey; storey < storeyCount; storey++) {
-      builder.place({y: storey * STOREY_HEIGHT}, () => {
+      builder.addAtPose({y: storey * STOREY_HEIGHT}, () => {
         builder.addPrism(wall, {plan, height: 0.65});
         builder.addPrism(trim, {plan, height: STOREY_HEIGHT - 0.65, y: 0.65});
         builder.forEachFacade(plan, facade => addWindow(builder, {width: facade.width - 0.3, height: 1.05, y: 0.8}));
@@ -60,7 +60,7 @@ export function addOriel(builder: Builder, surface: Surface, options: Pose & {wi
   const {width, roof = surface} = options;
   const plan = movePolygon(createRectangle(width, 0.9), 0, 0.2);
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addLoft(surface, {plan, rings: listPoints([0, 0.35], [0.35, 0], [2, 0])});
       builder.addLoft(roof, {plan, rings: listPoints([2, -0.18], [2.08, -0.18], [2.45, 0.35])});
       builder.forEachFacade(plan, facade => {
@@ -74,7 +74,7 @@ export function addOriel(builder: Builder, surface: Surface, options: Pose & {wi
 /** Iron landings and ladders up the front of a house. */
 export function addFireEscape(builder: Builder, {storeys, depth}: House): void {
   for (let storey = 1; storey < storeys; storey++) {
-    builder.place({y: storey * STOREY_HEIGHT + 0.5, z: depth / 2}, () => {
+    builder.addAtPose({y: storey * STOREY_HEIGHT + 0.5, z: depth / 2}, () => {
       addBalcony(builder, DARK_IRON, {width: 2.8, depth: 0.65});
       if (storey < storeys - 1) builder.addTrim(() => builder.addBeam(DARK_IRON, {from: [-0.9, 0, 0.4], to: [0.9, STOREY_HEIGHT, 0.4], thickness: 0.1, depth: 0.36}));
     });
@@ -83,7 +83,7 @@ export function addFireEscape(builder: Builder, {storeys, depth}: House): void {
 
 /** A deep cornice on brackets, along the top of a flat-roofed front. */
 export function addBracketedCornice(builder: Builder, surface: Surface, {width, depth, height}: Mass): void {
-  builder.place({y: height, z: depth / 2}, () => {
+  builder.addAtPose({y: height, z: depth / 2}, () => {
     builder.addExtrusion(surface, {outline: listPoints([-0.35, 0], [0.08, 0], [0.08, 0.5], [0.5, 0.62], [0.5, 0.82], [-0.35, 0.82]), depth: width + 0.12, yaw: -90});
     addBeamEnds(builder, shadeSurface(surface, 0.8), {length: width, projection: 0.4, y: 0.3});
   });

@@ -91,7 +91,7 @@ export function addShadeCanopy(builder: Builder): void {
 /** A carpet that lies out to air. */
 export function addCarpet(builder: Builder): void {
   const [field, border] = builder.random.shuffleItems(listSurfaces('fabric', 0xc03038, 0xe8a838, 0x28589c));
-  builder.place({pitch: -90}, () => {
+  builder.addAtPose({pitch: -90}, () => {
     builder.addShape(border, {outline: createRectangle(1.5, 2)});
     builder.addShape(field, {outline: createRectangle(1.15, 1.65), layer: 2});
     builder.addShape(WHITE_PAINT, {outline: createStar(0.55, 0.35, 2), layer: 3});

@@ -61,7 +61,7 @@ export function addLanternShop(builder: Builder, width: number): void {
 /** An upright neon sign that projects from a wall at z = 0 and reads from both sides. */
 export function addBladeSign(builder: Builder, options: Pose & {height: number}): void {
   const color = builder.random.pickItem(SIGN_COLORS);
-  builder.place(options, () => builder.repeatAround({count: 2, yaw: 90, z: 0.6}, () => addNeonSign(builder, {width: 0.95, height: options.height, color, z: -0.12})));
+  builder.addAtPose(options, () => builder.repeatAround({count: 2, yaw: 90, z: 0.6}, () => addNeonSign(builder, {width: 0.95, height: options.height, color, z: -0.12})));
 }
 
 /** A glowing board with a row of stars on both faces, centred on its pose and running along x. */
@@ -69,7 +69,7 @@ export function addStarSign(builder: Builder, options: Pose & {length: number; h
   const {length, height, color} = options;
   const star = createStar(height * 0.36, height * 0.16, 5);
   const addStars = (): void => builder.repeatAlong({length, count: Math.round(length / height), z: 0.2}, () => builder.addShape(LETTERING, {outline: star}));
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addExtrusion({color, material: 'neon', emission: 0.6}, {outline: createRectangle(length + 0.4, height, height * 0.2), depth: 0.4});
     builder.addFeature(() => builder.mirrorZ(addStars));
   });

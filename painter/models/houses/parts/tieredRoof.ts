@@ -15,7 +15,7 @@ export function addTieredRoof(builder: Builder, {roof, trim}: Finishes, options:
   const {tierCount, tierHeight} = options;
   const roofHeight = tierHeight * 1.25;
   const widths = sampleRange(tierCount, fraction => interpolate(options.width, options.topWidth, fraction));
-  builder.place(options, () =>
+  builder.addAtPose(options, () =>
     widths.forEach((width, tier) => {
       const y = tier * tierHeight;
       if (tier > 0) builder.addBox(trim, {width: width * 0.75, height: tierHeight, depth: width * 0.75, y: y - tierHeight});

@@ -19,5 +19,5 @@ export function addTimberHall(builder: Builder, hall: Mass, tierCount: number): 
   }
   const upper = createMass(hall, {width: width - TIER_INSET * 2, depth: depth - TIER_INSET * 2, height: height * 0.85});
   addCurvedRoof(builder, roof, {...eaves, height: SKIRT_RISE, topWidth: upper.width, topDepth: upper.depth});
-  builder.place({y: height + SKIRT_RISE - 0.2}, () => addTimberHall(builder, upper, tierCount - 1));
+  builder.addAtPose({y: height + SKIRT_RISE - 0.2}, () => addTimberHall(builder, upper, tierCount - 1));
 }

@@ -109,7 +109,7 @@ function addLanternCrown(builder: Builder, {wall, accent, finial}: CrownFinishes
 /** A glazed timber room under wide eaves, as on Ottoman clock towers. */
 function addLookoutCrown(builder: Builder, finishes: CrownFinishes): void {
   addBlock(builder, TIMBER, {plan: createRectangle(3.6, 3.6), height: 2.8, windows: {spacing: 1, shape: 'round', glass: LIT_GLASS}});
-  builder.place({y: 2.8}, () => addPyramidCrown(builder, finishes));
+  builder.addAtPose({y: 2.8}, () => addPyramidCrown(builder, finishes));
 }
 
 function addTieredCrown(builder: Builder, finishes: CrownFinishes): void {
@@ -118,12 +118,12 @@ function addTieredCrown(builder: Builder, finishes: CrownFinishes): void {
 }
 
 function addKioskCrown(builder: Builder, finishes: CrownFinishes): void {
-  builder.place({scale: 2.3}, () => addRoofKiosk(builder, finishes));
+  builder.addAtPose({scale: 2.3}, () => addRoofKiosk(builder, finishes));
   addFinial(builder, GOLD, {shape: finishes.finial, height: 1.6, y: 6.2});
 }
 
 function addWindCatcherCrown(builder: Builder, finishes: CrownFinishes): void {
-  builder.place({scale: 2.1, y: -1.5}, () => addWindCatcher(builder, finishes));
+  builder.addAtPose({scale: 2.1, y: -1.5}, () => addWindCatcher(builder, finishes));
 }
 
 const TOWER_CROWNS = {
@@ -148,5 +148,5 @@ export type TowerCrown = keyof typeof TOWER_CROWNS;
 
 /** The spire, dome or parapet on top of a square `tower`. */
 export function addTowerCrown(builder: Builder, tower: Mass, crown: TowerCrown, finial: FinialShape): void {
-  builder.place({scale: tower.width / TOWER_WIDTH, y: tower.height}, () => TOWER_CROWNS[crown](builder, {...tower, finial}));
+  builder.addAtPose({scale: tower.width / TOWER_WIDTH, y: tower.height}, () => TOWER_CROWNS[crown](builder, {...tower, finial}));
 }

@@ -25,7 +25,7 @@ export function addTower(builder: Builder, design: CivicDesign, options: TowerOp
   const stageBottom = height - width - 0.5;
   const shaftHeight = stageBottom - DOOR_CLEARANCE;
   const louvre = {width: width * 0.22, height: width * 0.64, shape: arch, glass: DARK_OPENING, frame: trim, x: width * 0.17, y: stageBottom + 0.7};
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addCivicWalls(builder, tower, ({index}) => {
       if (topStage === 'clock') builder.addClock({radius: width * 0.29, y: stageBottom + width * 0.5});
       else builder.mirrorX(() => addWindow(builder, louvre));
@@ -43,7 +43,7 @@ export function addDomedDrum(builder: Builder, design: CivicDesign, options: Pos
   const {radius, height, finial, ribs} = options;
   const {wall, roof, accent, dome} = design;
   const isSwelling = dome === 'onion' || dome === 'bulbous';
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addDrum(builder, wall, {radius, height, sides: radius > 2 ? 12 : 8, glass: LIT_GLASS});
     if (dome) addDome(builder, accent, {radius: radius * (isSwelling ? 1.14 : 0.98), shape: dome, finial, ribs, y: height});
     else addSpire(builder, roof, {radius: radius * 1.3, height: radius * 1.1, sides: 12, finial, y: height});

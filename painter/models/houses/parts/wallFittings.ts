@@ -15,7 +15,7 @@ export function addPaperLantern(builder: Builder, pose: Pose): void {
 
 export function addAirConditioner(builder: Builder, pose: Pose): void {
   builder.addTrim(() =>
-    builder.place(pose, () => {
+    builder.addAtPose(pose, () => {
       builder.addBox(APPLIANCE_CASING, {width: 0.7, height: 0.46, depth: 0.36, z: 0.18});
       builder.addShape(DARK_IRON, {outline: createCircle(0.17, 6), x: -0.1, y: 0.23, z: 0.36});
     }),
@@ -32,7 +32,7 @@ export function addSolidBalcony(builder: Builder, surface: Surface, options: Pos
   const x = options.width / 2;
   const parapet = mirrorPolygon(listPoints([x, 0.75], [x, 0], [x - 0.12, 0], [x - 0.12, 0.63]));
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addBox(CONCRETE, {width: options.width + 0.1, height: 0.14, depth: 0.8, y: 0.1, z: 0.4});
       builder.addPrism(surface, {plan: parapet, height: 0.62, y: 0.24});
     }),
@@ -49,7 +49,7 @@ export function addBeamEnds(builder: Builder, surface: Surface, options: Pose & 
 export function addClothLine(builder: Builder, options: Pose & {length: number}): void {
   const {length} = options;
   builder.addFeature(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       const cloths = builder.random.shuffleItems([...BRIGHT_CLOTHS, WHITE_PAINT, WHITE_PAINT]);
       builder.addTrim(() => builder.addBeam(DARK_IRON, {from: [-length / 2, 0, 0], to: [length / 2, 0, 0], thickness: 0.04}));
       builder.repeatAlong({length: length - 0.2, spacing: 0.55}, ({index, width}) => {
@@ -65,14 +65,14 @@ export function addFloweringVine(builder: Builder, options: Pose & {height: numb
   const {random} = builder;
   const clusters = sampleRange(6, fraction => ({radius: 0.3 + 0.2 * getSine(fraction * 140), x: -1.5 * fraction ** 3, y: 0.4 + (options.height - 0.4) * getSine(fraction * 90)}));
   builder.addFeature(() =>
-    builder.place(options, () => clusters.forEach((cluster, index) => builder.addSphere(index < 2 ? GARDEN_LEAVES : random.pickItem(BLOSSOMS), {...cluster, z: 0.15}))),
+    builder.addAtPose(options, () => clusters.forEach((cluster, index) => builder.addSphere(index < 2 ? GARDEN_LEAVES : random.pickItem(BLOSSOMS), {...cluster, z: 0.15}))),
   );
 }
 
 /** A centred picket fence along x. */
 export function addPicketFence(builder: Builder, surface: Surface, options: Pose & {length: number}): void {
   builder.addTrim(() =>
-    builder.place(options, () => {
+    builder.addAtPose(options, () => {
       builder.addBox(surface, {width: options.length, height: 0.1, depth: 0.06, y: 0.42});
       builder.repeatAlong({length: options.length, spacing: 0.32}, () => builder.addPanel(surface, {width: 0.16, height: 0.72}));
     }),

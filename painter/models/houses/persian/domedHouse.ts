@@ -12,7 +12,7 @@ export const domedHouse: HouseType = {
     addWalls(builder, house, {cladding: 'masonry', windows: {width: 0.9, height: 1.4, shape: 'ogee', hasBars: true}, addShop: addOpenShop});
     addBand(builder, accent, {plan, height: 0.32, projection: 0.04, y: height - 0.2});
     addFlatRoof(builder, house);
-    builder.place({x: random.nextBetween(-0.6, 0.6), y: height}, () => {
+    builder.addAtPose({x: random.nextBetween(-0.6, 0.6), y: height}, () => {
       builder.addCylinder(wall, {radius: radius + 0.25, height: 0.5, sides: 8});
       addDome(builder, wall, {radius, height: radius * 0.8, y: 0.5});
       builder.addFeature(() => builder.addCylinder(accent, {radius: 0.35, topRadius: 0.2, height: 0.4, sides: 6, y: 0.42 + radius * 0.8}));

@@ -33,10 +33,10 @@ export const earthMosque: Centrepiece = {
     addEarthButtresses(builder, hall, 2);
     const addVentCap = (): void => builder.addCylinder(TERRACOTTA, {radius: 0.5, topRadius: 0.15, height: 0.7, sides: 6});
     builder.addFeature(() => builder.mirrorZ(() => builder.repeatAlong({length: hall.width - 2, spacing: 2.6, y: hall.height, z: 1.8}, addVentCap)));
-    builder.place({z: DEPTH / 2}, () => {
+    builder.addAtPose({z: DEPTH / 2}, () => {
       addEarthTower(builder, hall, towerHeight);
       addWindow(builder, {width: 1.6, height: 3, shape: 'round', glass: LIT_GLASS, frame: hall.trim, z: 2.2});
-      if (random.nextBoolean(0.65)) builder.mirrorX(() => builder.place({x: hall.width * 0.36}, () => addEarthTower(builder, hall, towerHeight * 0.75)));
+      if (random.nextBoolean(0.65)) builder.mirrorX(() => builder.addAtPose({x: hall.width * 0.36}, () => addEarthTower(builder, hall, towerHeight * 0.75)));
     });
     addUplights(builder, {plan: hall.plan});
   },

@@ -36,7 +36,7 @@ export const earthPalace = createGardenCentrepiece(earthHouse.palette, (builder,
   const gatehouse = createMass(finishes, {width: 8, depth: 8, height: range.height + random.nextBetween(4.5, 8)});
   addPaintedBlock(builder, range);
   builder.mirrorX(() => addDome(builder, finishes.trim, {radius: 2, x: range.width / 4 + 2, y: range.height}));
-  builder.place({z: 3}, () => {
+  builder.addAtPose({z: 3}, () => {
     addPaintedBlock(builder, gatehouse);
     addDome(builder, finishes.trim, {radius: 3.3, shape: 'pointed', y: gatehouse.height});
     addPortal(builder, finishes.accent, {width: 3.6, height: 4.6, door: LIT_GLASS, z: gatehouse.depth / 2});

@@ -35,7 +35,7 @@ function addShikhara(builder: Builder, {roof, accent}: Finishes, options: Pose &
     const plan = scalePolygon(SPIRE_PLAN, radius * (1 - 0.68 * fraction ** 2.1));
     return [liftPlan(plan, height * fraction), liftPlan(plan, height * (fraction + 0.02))];
   }).flat();
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     builder.addSkin(row => (row % 2 === 0 ? shadeSurface(roof, 0.8) : roof), {sections, creaseAngle: 20});
     builder.addSphere(accent, {radius: radius * 0.44, scale: [1, 0.42, 1], y: height * 1.02 + radius * 0.12});
     addFinial(builder, GOLD, {height: radius * 0.7, y: height * 1.02 + radius * 0.24});
@@ -66,8 +66,8 @@ function buildShikharaTemple(builder: Builder, finishes: Finishes): void {
   const plan = createRectangle(hasSideShrines ? 21 : 13, 19);
   addPodium(builder, finishes.trim, {plan, height: PLINTH_HEIGHT, stepCount: 2});
   addStairs(builder, finishes.accent, {width: 4, height: PLINTH_HEIGHT, depth: 2.4, z: 9.5});
-  builder.place({y: PLINTH_HEIGHT, z: 4.2}, () => addMandapa(builder, finishes, random.nextBetween(7, 9)));
-  builder.place({y: PLINTH_HEIGHT, z: -4}, () => {
+  builder.addAtPose({y: PLINTH_HEIGHT, z: 4.2}, () => addMandapa(builder, finishes, random.nextBetween(7, 9)));
+  builder.addAtPose({y: PLINTH_HEIGHT, z: -4}, () => {
     addBlock(builder, finishes.wall, {
       plan: scalePolygon(SPIRE_PLAN, radius * 1.12),
       height: WALL_HEIGHT,
@@ -80,7 +80,7 @@ function buildShikharaTemple(builder: Builder, finishes: Finishes): void {
     );
     addFlagpole(builder, {height: 6, pattern: SAFFRON_FLAG, x: 1, y: WALL_HEIGHT + height - 1});
   });
-  if (hasSideShrines) builder.mirrorX(() => builder.place({x: 7.8, y: PLINTH_HEIGHT, z: 5}, () => addSideShrine(builder, finishes)));
+  if (hasSideShrines) builder.mirrorX(() => builder.addAtPose({x: 7.8, y: PLINTH_HEIGHT, z: 5}, () => addSideShrine(builder, finishes)));
   addUplights(builder, {plan});
 }
 

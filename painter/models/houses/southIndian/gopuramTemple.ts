@@ -31,7 +31,7 @@ function addGopuram(builder: Builder, finishes: Finishes): void {
   addPortal(builder, finishes.trim, {width: 3.4, height: 4.6, shape: 'flat', z: 4.15});
   sampleRange(tierCount, fraction => ({width: interpolate(10.8, 5.4, fraction), depth: interpolate(6.8, 2.8, fraction), height: TIER_HEIGHT})).forEach((size, tier) => {
     const colors = {...finishes, wall: scheme[tier % scheme.length], accent: scheme[(tier + 1) % scheme.length]};
-    builder.place({y: GATE_HEIGHT + tier * TIER_HEIGHT}, () => addShrineTier(builder, createMass(colors, size)));
+    builder.addAtPose({y: GATE_HEIGHT + tier * TIER_HEIGHT}, () => addShrineTier(builder, createMass(colors, size)));
   });
   addBarrelRoof(builder, finishes.accent, {width: 3.2, depth: 6.2, height: 2.1, ribs: GOLD, yaw: 90, y: top});
   builder.repeatAlong({length: 5.6, count: 5, y: top + 2}, () => addFinial(builder, GOLD, {height: 1.6}));
@@ -43,7 +43,7 @@ function buildGopuramTemple(builder: Builder, finishes: Finishes): void {
   builder.forEachFacade(plan, ({width}) =>
     builder.addFeature(() => builder.repeatAlong({length: width, spacing: 1.4}, bay => builder.addPanel(finishes.accent, {width: bay.width / 2, height: ENCLOSURE_HEIGHT}))),
   );
-  builder.place({z: 5}, () => addGopuram(builder, finishes));
+  builder.addAtPose({z: 5}, () => addGopuram(builder, finishes));
   builder.mirrorX(() => addCupola(builder, finishes.wall, {radius: 2, height: 5, roof: finishes.roof, shape: 'bulbous', x: 6.4, z: -3.4}));
   addUplights(builder, {plan});
 }

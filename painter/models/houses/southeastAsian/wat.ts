@@ -31,8 +31,8 @@ function buildWat(builder: Builder, finishes: Finishes): void {
   const chedi = {...finishes, roof: random.pickItem([GOLD, GOLD, WHITE_PAINT]), accent: GOLD};
   const baseHeight = random.nextBetween(4, 7);
   addPodium(builder, PALE_STONE, {plan: createRectangle(23, 19), height: TERRACE_HEIGHT});
-  builder.place({x: 5.4, y: TERRACE_HEIGHT}, () => addOrdinationHall(builder, finishes, random.nextBetween(12, 15), random.nextInteger(2, 3)));
-  builder.place({x: -6, y: TERRACE_HEIGHT, z: random.pickItem([-3.5, 3.5])}, () => {
+  builder.addAtPose({x: 5.4, y: TERRACE_HEIGHT}, () => addOrdinationHall(builder, finishes, random.nextBetween(12, 15), random.nextInteger(2, 3)));
+  builder.addAtPose({x: -6, y: TERRACE_HEIGHT, z: random.pickItem([-3.5, 3.5])}, () => {
     addPodium(builder, finishes.wall, {plan: createRectangle(7.6, 7.6, 1.4), height: baseHeight, stepCount: 4, treadDepth: 0.42});
     addStupaBody(builder, chedi, {radius: 3.5, shape: 'bell', scale: [1, random.nextBetween(1.4, 1.8), 1], y: baseHeight});
   });

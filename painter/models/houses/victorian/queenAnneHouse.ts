@@ -16,7 +16,7 @@ export const queenAnneHouse: HouseType = {
       addPitchedRoof(builder, {...body, wall: builder.random.pickItem([wall, accent])}, {form: 'frontGable', rise: 2.7, overhang: 0.25, bargeboard: trim, chimney: RED_BRICK});
       addBayWindow(builder, body, {x: 1.15 - width / 2, width: 2.2, storeyCount: storeys});
       if (!body.isCorner || storeys === 1 || builder.random.nextBoolean()) return;
-      builder.place({x: width / 2 - 0.6, z: depth / 2 - 0.5}, () => {
+      builder.addAtPose({x: width / 2 - 0.6, z: depth / 2 - 0.5}, () => {
         builder.addCylinder(wall, {radius: 1.1, height: height - 3.2, sides: 8, y: 2.3});
         addDrum(builder, trim, {radius: 1.1, height: 1.9, sides: 8, y: height - 0.9});
         addSpire(builder, roof, {radius: 1.45, height: 2.5, y: height + 1});

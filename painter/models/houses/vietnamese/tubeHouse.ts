@@ -25,7 +25,7 @@ export const tubeHouse: HouseType = {
     const {roof, trim, accent, width, depth, height, storeys} = house;
     addWalls(builder, house, {windows: {spacing: 1.9, height: 1.35, shutters: accent}, corners: trim, addShop: addOpenShop});
     for (let storey = 1; storey < storeys; storey++) {
-      builder.place({y: storey * STOREY_HEIGHT + 0.5, z: depth / 2}, () => {
+      builder.addAtPose({y: storey * STOREY_HEIGHT + 0.5, z: depth / 2}, () => {
         addBalcony(builder, trim, {width: width - 0.2, depth: 0.7});
         addWindowBox(builder, {scale: 1.4, x: random.nextBetween(-1, 1), y: 0.6, z: 0.45});
       });
@@ -35,8 +35,8 @@ export const tubeHouse: HouseType = {
       return;
     }
     addFlatRoof(builder, {...house, roof: random.pickItem(TERRACE_DECKS)}, {coping: trim});
-    builder.addFeature(() => builder.place({y: height, z: -depth * 0.3}, () => addWaterTank(builder)));
-    builder.place({y: height}, () => {
+    builder.addFeature(() => builder.addAtPose({y: height, z: -depth * 0.3}, () => addWaterTank(builder)));
+    builder.addAtPose({y: height}, () => {
       builder.repeatAt(movePolygon(createRectangle(width - 0.4, depth / 2 - 0.3), 0, depth / 4), () => builder.addBox(trim, {width: 0.16, height: 1.6, depth: 0.16}));
       addHipRoof(builder, roof, {width, depth: depth / 2, height: 0.8, overhang: 0.1, y: 1.6, z: depth / 4});
     });

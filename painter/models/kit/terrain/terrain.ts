@@ -50,7 +50,7 @@ function addWoods(builder: Builder, turf: readonly Facet[], {cover, clearingRadi
 /** A landform from any height field, coloured by slope and height and wooded where it is gentle. */
 export function addTerrain(builder: Builder, options: TerrainOptions): void {
   const {width, depth, getHeight, cover} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     const spokeCount = clamp(builder.countBays((width + depth) * 1.2, FACET_SIZE), 28, 120);
     const ringCount = clamp(builder.countBays(Math.hypot(Math.max(width, depth) / 2, getHeight(0, 0)), FACET_SIZE), 12, 42);
     const turf: Facet[] = [];

@@ -47,10 +47,10 @@ function addCanalHouse(builder: Builder, {color, storeyCount, gable, roll}: Cana
   const wall: Surface = {color, material: 'brick'};
   const height = storeyCount * storeyHeight;
   const windows: WindowGridStyle = {spacing: 1.55, storeyHeight, fill: [0.56, 0.64], frame: WHITE_PAINT, hasBars: true};
-  builder.place({roll}, () => {
+  builder.addAtPose({roll}, () => {
     addBlock(builder, wall, {plan: createRectangle(width, depth), height, windows});
     addGableRoof(builder, TERRACOTTA, {width, depth: depth - 0.6, height: GABLE_HEIGHT * 0.66, overhang: 0.05, wall, y: height});
-    builder.place({y: height, z: depth / 2}, () => {
+    builder.addAtPose({y: height, z: depth / 2}, () => {
       addShapedGable(builder, {wall: WHITE_PAINT, trim: WHITE_PAINT}, {shape: gable, width, height: GABLE_HEIGHT});
       addShapedGable(builder, {wall, trim: wall}, {shape: gable, width: width - 1.1, height: GABLE_HEIGHT - 0.6, z: 0.1});
       addWindow(builder, {...windows, width: 1, height: 1.8, shape: 'round', y: 0.6, z: 0.1});
@@ -79,8 +79,8 @@ function addBridge(builder: Builder): void {
 
 function addCanal(builder: Builder): void {
   addBasin(builder, QUAY_BRICK, {plan: createRectangle(QUAY.width, CANAL.width), height: CANAL.waterHeight + 0.2, water: CANAL_WATER});
-  builder.place({x: -5, y: CANAL.waterHeight}, () => getProp('tourBoat').build(builder));
-  builder.place({x: BRIDGE.x, yaw: 90}, () => addBridge(builder));
+  builder.addAtPose({x: -5, y: CANAL.waterHeight}, () => getProp('tourBoat').build(builder));
+  builder.addAtPose({x: BRIDGE.x, yaw: 90}, () => addBridge(builder));
 }
 
 export const canalRing: Landmark = {
@@ -92,6 +92,6 @@ export const canalRing: Landmark = {
     builder.addBox(FLAGSTONES, QUAY);
     builder.repeatAlong({length: ROW_LENGTH, count: HOUSES.length, y: QUAY.height - 0.1, z: -5.9}, ({index}) => addCanalHouse(builder, HOUSES[index]));
     builder.repeatAlong({length: ROW_LENGTH, count: 3, x: -2.6, y: QUAY.height, z: -0.5}, () => addStreetLamp(builder));
-    builder.place({z: CANAL.z}, () => addCanal(builder));
+    builder.addAtPose({z: CANAL.z}, () => addCanal(builder));
   },
 };

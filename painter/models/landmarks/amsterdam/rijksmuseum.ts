@@ -64,7 +64,7 @@ function addTower(builder: Builder): void {
 function addGate(builder: Builder): void {
   const {width, height} = GATE;
   addRange(builder, DUTCH_BRICK, {width: 12, depth: width, height, roof: SLATE, roofHeight: 6.4, cornice: LIMESTONE, yaw: 90});
-  builder.place({z: 6}, () => {
+  builder.addAtPose({z: 6}, () => {
     builder.addFeature(() => builder.addPanel(DARK_OPENING, {width: width - 0.4, height: 4}));
     addArcade(builder, LIMESTONE, {length: width, height: 4.4, depth: 0.6, count: 4, fill: [0.74, 0.84], z: 0.35});
     addRelief(builder, LIMESTONE, {width, height: 1.4, y: 4.6});
@@ -90,7 +90,7 @@ function addPond(builder: Builder): void {
   const plan = createRoundedRectangle(14, 4.6, 2.2);
   builder.addPrism(LIMESTONE, {plan, height: 0.3});
   builder.addPrism(POOL_WATER, {plan: insetPolygon(plan, 0.4), height: 0.36});
-  builder.mirrorX(() => builder.place({x: 12}, () => addFlowerBed(builder, {length: 7})));
+  builder.mirrorX(() => builder.addAtPose({x: 12}, () => addFlowerBed(builder, {length: 7})));
 }
 
 export const rijksmuseum: Landmark = {
@@ -102,11 +102,11 @@ export const rijksmuseum: Landmark = {
     addStoneBands(builder, createRectangle(WING.width, WING.depth), WING.height);
     addGate(builder);
     builder.mirrorX(() => {
-      builder.place({x: 6.6, z: 4.6}, () => addTower(builder));
-      builder.place({x: 17.6}, () => addCornerPavilion(builder));
+      builder.addAtPose({x: 6.6, z: 4.6}, () => addTower(builder));
+      builder.addAtPose({x: 17.6}, () => addCornerPavilion(builder));
       builder.addFeature(() => builder.addBox(SKYLIGHT, {width: 4.4, height: 2.6, depth: 0.3, x: 11.6, y: 12, z: 2.6, pitch: -42}));
     });
-    builder.place({z: 10.6}, () => addPond(builder));
+    builder.addAtPose({z: 10.6}, () => addPond(builder));
     addUplights(builder, {plan: createRectangle(40, 12)});
   },
 };

@@ -61,9 +61,9 @@ function addTower(builder: Builder): void {
     for (let y = 0; y < SHAFT.height; y += 1.5) builder.repeatAt(insetPolygon(SHAFT.plan, 0.3), () => builder.addBox(SANDSTONE, {width: 0.8, height: 0.6, depth: 0.8, y}));
   });
   addPortal(builder, SANDSTONE, {width: 3.2, height: 5, z: 3.4});
-  for (const {surface, width, height, y} of STAGES) builder.place({y}, () => addStage(builder, surface, width, height));
+  for (const {surface, width, height, y} of STAGES) builder.addAtPose({y}, () => addStage(builder, surface, width, height));
   builder.repeatAround({count: 4, radius: 2.6, y: 38}, () => builder.addClock({radius: 1.35, dial: DIAL_RED, rim: GOLD, hands: GOLD}));
-  builder.place({y: CROWN_Y}, () => addCrown(builder));
+  builder.addAtPose({y: CROWN_Y}, () => addCrown(builder));
 }
 
 /** The nave and both transepts end in the same scrolled gable. */
@@ -81,9 +81,9 @@ export const westerkerk: Landmark = {
   site: 'waterfront',
   floodlight: 0xffdca8,
   build(builder) {
-    builder.place({z: 9}, () => addTower(builder));
-    builder.place({z: -3, yaw: 90}, () => addGabledHall(builder, NAVE.depth, NAVE.width));
-    for (const z of [1.6, -7.6]) builder.place({z}, () => addGabledHall(builder, 14.4, 5.4));
+    builder.addAtPose({z: 9}, () => addTower(builder));
+    builder.addAtPose({z: -3, yaw: 90}, () => addGabledHall(builder, NAVE.depth, NAVE.width));
+    for (const z of [1.6, -7.6]) builder.addAtPose({z}, () => addGabledHall(builder, 14.4, 5.4));
     addRange(builder, BROWN_BRICK, {
       width: NAVE.depth - 0.4,
       depth: 13.6,

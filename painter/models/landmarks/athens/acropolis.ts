@@ -51,7 +51,7 @@ function addColonnadeSide(builder: Builder, {index, width}: Facade): void {
   builder.repeatAlong({length: width, count: isGableEnd ? TEMPLE.frontBayCount : TEMPLE.sideBayCount}, bay =>
     addDoricColumn(builder, shadeSurface(PENTELIC_MARBLE, builder.random.nextBetween(0.95, 1.03)), {...COLUMN, x: -bay.width / 2}),
   );
-  builder.place({y: COLUMN.height}, () => {
+  builder.addAtPose({y: COLUMN.height}, () => {
     builder.addBox(PENTELIC_MARBLE, {width: length, height: height - 0.3, depth});
     addDoricFrieze(builder, PENTELIC_MARBLE, {length: width + depth, height: 0.95, y: 1.05, z: depth / 2});
     if (isGableEnd) builder.addBox(PENTELIC_MARBLE, {width: length + 0.7, height: 0.3, depth: depth + 0.7, y: height - 0.3});
@@ -70,12 +70,12 @@ function addCella(builder: Builder): void {
 function addParthenon(builder: Builder): void {
   const plan = createRectangle(TEMPLE.width, TEMPLE.length);
   addPodium(builder, PENTELIC_MARBLE, {plan: insetPolygon(plan, -0.8), height: STEPS_HEIGHT, stepCount: 3, treadDepth: 0.4});
-  builder.place({y: STEPS_HEIGHT}, () => {
+  builder.addAtPose({y: STEPS_HEIGHT}, () => {
     builder.forEachEdge(plan, side => addColonnadeSide(builder, side));
     addCella(builder);
     builder.addLight({radius: 16, color: 0xffa850, intensity: 2.6, y: 4, z: 4});
   });
-  builder.place({y: STEPS_HEIGHT + COLUMN.height + ENTABLATURE.height}, () => {
+  builder.addAtPose({y: STEPS_HEIGHT + COLUMN.height + ENTABLATURE.height}, () => {
     addPediment(builder, PENTELIC_MARBLE, {width: TEMPLE.width + 1.8, depth: 1, height: 2.9, z: -TEMPLE.length / 2});
     for (const outline of PEDIMENT_FRAGMENTS) builder.addExtrusion(PENTELIC_MARBLE, {outline, depth: 1.3, z: TEMPLE.length / 2});
   });
@@ -115,8 +115,8 @@ export const acropolis: Landmark = {
   yaws: [0],
   build(builder) {
     addCitadel(builder);
-    builder.place({x: TEMPLE.x, y: 0.3}, () => addParthenon(builder));
-    builder.place({x: -12, y: 0.3, z: 5.5}, () => addErechtheion(builder));
+    builder.addAtPose({x: TEMPLE.x, y: 0.3}, () => addParthenon(builder));
+    builder.addAtPose({x: -12, y: 0.3, z: 5.5}, () => addErechtheion(builder));
     addFlagpole(builder, {height: 12, flagWidth: 4, pattern: GREEK_FLAG, x: -12, z: -7});
   },
 };

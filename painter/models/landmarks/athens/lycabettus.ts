@@ -33,10 +33,10 @@ export const lycabettus: Landmark = {
   build(builder) {
     const plan = createCircle(TERRACE.radius, 10);
     builder.addPrism(LIMESTONE, {plan, height: TERRACE.footing + TERRACE.height, y: -TERRACE.footing});
-    builder.place({y: TERRACE.height}, () => {
+    builder.addAtPose({y: TERRACE.height}, () => {
       builder.addPrism(WHITEWASH, {plan, holes: [insetPolygon(plan, 0.3)], height: 0.6});
-      builder.place({x: CHAPEL.x, z: CHAPEL.z}, () => addChapel(builder));
-      builder.place(BELL_TOWER, () => addBellTower(builder));
+      builder.addAtPose({x: CHAPEL.x, z: CHAPEL.z}, () => addChapel(builder));
+      builder.addAtPose(BELL_TOWER, () => addBellTower(builder));
       addFlagpole(builder, {height: 10, flagWidth: 3.8, pattern: GREEK_FLAG, x: -4.2, z: 2.6});
       builder.addLight({radius: 14, intensity: 2.4, x: 2, y: 1, z: 7});
     });

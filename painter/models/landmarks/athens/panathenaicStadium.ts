@@ -73,7 +73,7 @@ export const panathenaicStadium: Landmark = {
   floodlight: 0xb8c0d8,
   maxHiddenFraction: 0.05,
   build(builder) {
-    builder.place({z: BEND_Z}, () => {
+    builder.addAtPose({z: BEND_Z}, () => {
       addMarbleStands(builder);
       addTrack(builder);
       addPineGrove(builder);

@@ -19,7 +19,7 @@ function addShaft(builder: Builder): void {
   for (const {width, chamfer, top} of TIERS) {
     const height = top - y;
     const faceWidth = width - chamfer * 2;
-    builder.place({y}, () => {
+    builder.addAtPose({y}, () => {
       addGlassTower(builder, DARK_GLASS, {plan: createRectangle(width, width, chamfer), height, spandrels: shadeSurface(RED_GRANITE, 0.8), spacing: 1.1, storeyHeight: 1.5});
       builder.repeatAround({count: 4, radius: width / 2}, () => {
         builder.mirrorX(() => builder.addBox(RED_GRANITE, {width: 1.5, height: height + 0.9, depth: 1.2, x: faceWidth / 2 - 0.5}));
@@ -49,6 +49,6 @@ export const bankOfAmericaPlaza: Landmark = {
     addBlock(builder, RED_GRANITE, {plan: lobbyPlan, height: 6, cornice: RED_GRANITE, windows: {storeyHeight: 5}});
     builder.forEachFacade(lobbyPlan, () => addPortal(builder, RED_GRANITE, {width: 5.4, height: 5.4, door: LIT_GLASS}));
     addShaft(builder);
-    builder.place({y: TIERS[TIERS.length - 1].top}, () => addCrown(builder));
+    builder.addAtPose({y: TIERS[TIERS.length - 1].top}, () => addCrown(builder));
   },
 };

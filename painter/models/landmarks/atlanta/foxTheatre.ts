@@ -45,7 +45,7 @@ function addMarquee(builder: Builder): void {
   builder.addPrism(LAMP_GLASS, {plan, height: 1.3, y: 3.2, z: 1.6});
   for (const y of [2.9, 4.5]) builder.addPrism({color: SIGN_RED, material: 'neon', emission: 0.4}, {plan: insetPolygon(plan, -0.15), height: 0.35, y, z: 1.6});
   builder.addPrism(CREAM_BRICK, {plan: insetPolygon(plan, 0.3), height: 0.1, y: 4.85, z: 1.6});
-  builder.place({y: 5.4, z: 2.2, yaw: 30}, () => {
+  builder.addAtPose({y: 5.4, z: 2.2, yaw: 30}, () => {
     builder.addExtrusion(GOLD, {outline: createArch({width: 3, height: 10.4, shape: 'ogee'}), depth: 0.6, y: -0.6});
     addTheatreSign(builder, {width: 2.3, height: 7.4, color: SIGN_RED, y: 0.3, z: 0.2});
   });
@@ -55,8 +55,8 @@ function addMarquee(builder: Builder): void {
 function addEntrance(builder: Builder): void {
   addStripedWalls(builder, createRectangle(ENTRANCE.width, 2), ENTRANCE.height);
   addPortal(builder, CREAM_BRICK, {width: 5.6, height: 10.4, shape: 'ogee', door: LIT_GLASS, z: 1});
-  builder.mirrorX(() => builder.place({x: ENTRANCE.width / 2 + 0.8}, () => addMinaretTower(builder, 14)));
-  builder.place({z: 1}, () => addMarquee(builder));
+  builder.mirrorX(() => builder.addAtPose({x: ENTRANCE.width / 2 + 0.8}, () => addMinaretTower(builder, 14)));
+  builder.addAtPose({z: 1}, () => addMarquee(builder));
 }
 
 function addDomedPavilion(builder: Builder): void {
@@ -76,13 +76,13 @@ export const foxTheatre: Landmark = {
   maxHiddenFraction: 0.1,
   build(builder) {
     const plan = createRectangle(AUDITORIUM.width, AUDITORIUM.depth);
-    builder.place({z: -2}, () => {
+    builder.addAtPose({z: -2}, () => {
       addStripedWalls(builder, plan, AUDITORIUM.height);
       builder.forEachFacade(plan, ({width}) => addWindowGrid(builder, {width: width - 1, height: 8.4, spacing: 2.6, storeyHeight: 4.2, shape: 'ogee', frame: CREAM_BRICK}));
       addHipRoof(builder, TERRACOTTA, {width: 12, depth: 9, height: 2.4, x: -5.6, y: AUDITORIUM.height, z: -1});
-      builder.place(ENTRANCE, () => addEntrance(builder));
-      builder.place(DOMED_PAVILION, () => addDomedPavilion(builder));
-      builder.place({x: 12, z: -6}, () => addMinaretTower(builder, 17));
+      builder.addAtPose(ENTRANCE, () => addEntrance(builder));
+      builder.addAtPose(DOMED_PAVILION, () => addDomedPavilion(builder));
+      builder.addAtPose({x: 12, z: -6}, () => addMinaretTower(builder, 17));
       addUplights(builder, {plan});
     });
   },

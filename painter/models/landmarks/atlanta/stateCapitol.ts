@@ -53,7 +53,7 @@ export const stateCapitol: Landmark = {
   site: 'ground',
   apron: 'garden',
   build(builder) {
-    builder.place({z: -2}, () => {
+    builder.addAtPose({z: -2}, () => {
       const finishes = {roof: GREY_ROOF, trim: PALE_STONE};
       addCapitolWing(builder, INDIANA_LIMESTONE, {...finishes, width: END_PAVILION.x * 2, depth: 10, height: WALL_HEIGHT - 0.2});
       addCapitolWing(builder, INDIANA_LIMESTONE, {...finishes, ...CENTER});
@@ -61,10 +61,10 @@ export const stateCapitol: Landmark = {
         addCapitolWing(builder, INDIANA_LIMESTONE, {...finishes, ...END_PAVILION, height: WALL_HEIGHT});
         addPediment(builder, PALE_STONE, {...END_PAVILION, depth: END_PAVILION.depth + 0.5, height: 1.8, roof: GREY_ROOF, y: WALL_HEIGHT + 0.2});
       });
-      builder.place({z: CENTER.depth / 2}, () => addEntrance(builder));
+      builder.addAtPose({z: CENTER.depth / 2}, () => addEntrance(builder));
       builder.addPrism(INDIANA_LIMESTONE, {plan: createRectangle(10.4, 10.4, 2), height: DRUM.y});
       addCapitolDrum(builder, PALE_STONE, DRUM);
-      builder.place({y: DRUM.y + DRUM.height}, () => addGoldDome(builder));
+      builder.addAtPose({y: DRUM.y + DRUM.height}, () => addGoldDome(builder));
       addUplights(builder, {plan: createRectangle(32, 15)});
     });
   },

@@ -83,12 +83,12 @@ export const warMemorialMuseum: Landmark = {
     const plan = createRoundedRectangle(TERRACE.width, TERRACE.depth, 7);
     builder.addLoft(LAWN, {plan, rings: listPoints([0, 0], [TERRACE.height, 1.6])});
     addStairs(builder, PORTLAND_STONE, {width: 8, height: TERRACE.height + 0.1, depth: 2.6, z: 12.6});
-    builder.place({y: TERRACE.height}, () => {
+    builder.addAtPose({y: TERRACE.height}, () => {
       builder.addBox(FLAGSTONES, {width: 15, height: 0.12, depth: 7, z: 9.2});
       addRange(builder, PORTLAND_STONE, {...GALLERIES, roof: GREY_ROOF, roofHeight: 0.9, isHipped: true, cornice: MARBLE, piers: PORTLAND_STONE, windows: WINDOWS});
-      builder.place({z: PORTICO.z}, () => addDoricFront(builder));
-      builder.place({z: APSE.z}, () => addAtrium(builder));
-      builder.place({z: 11}, () => addCenotaph(builder));
+      builder.addAtPose({z: PORTICO.z}, () => addDoricFront(builder));
+      builder.addAtPose({z: APSE.z}, () => addAtrium(builder));
+      builder.addAtPose({z: 11}, () => addCenotaph(builder));
       addUplights(builder, {plan: createRectangle(GALLERIES.width, 13)});
     });
   },

@@ -34,7 +34,7 @@ function addOpenArch(builder: Builder, width: number, deck: Deck): void {
   const soffit = deck.height - 0.6;
   const rib = createParabola({from: [-width / 2, SPRINGING_HEIGHT, 0], to: [width / 2, SPRINGING_HEIGHT, 0], rise: soffit - SPRINGING_HEIGHT - 0.5, pointCount: 11});
   builder.mirrorZ(() =>
-    builder.place({z: deck.width / 2 - 0.3}, () => {
+    builder.addAtPose({z: deck.width / 2 - 0.3}, () => {
       builder.addWire(PALE_CONCRETE, {path: rib, thickness: 0.7, depth: 1.2});
       for (const from of rib) builder.addBeam(PALE_CONCRETE, {from, to: [from[0], soffit, 0], thickness: 0.32, depth: 0.9});
     }),

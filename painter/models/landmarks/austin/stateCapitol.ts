@@ -49,7 +49,7 @@ function addEntranceArch(builder: Builder): void {
 function addLibertyDome(builder: Builder): void {
   const addStar = (): void => builder.addExtrusion(GOLD, {outline: createStar(1.7, 0.7, 5), depth: 0.4, y: 1.2});
   addDome(builder, PALE_GRANITE, {...DOME, shape: 'pointed', ribs: SUNSET_GRANITE, ribCount: DRUM.columnCount});
-  builder.place({y: DOME.height - 1}, () => {
+  builder.addAtPose({y: DOME.height - 1}, () => {
     builder.addCylinder(PALE_GRANITE, {radius: 1.7, height: 0.5});
     addDrum(builder, PALE_GRANITE, {radius: 1.1, height: 3.4, sides: 8, glass: LIT_GLASS});
     addDome(builder, PALE_GRANITE, {radius: 1.2, shape: 'bell', y: 3.4});
@@ -69,10 +69,10 @@ export const stateCapitol: Landmark = {
       addPortico(builder, PALE_GRANITE, {width: 5.4, depth: 0.9, count: 4, height: 5.4, x: END_PAVILION.x, y: 3.4, z: END_PAVILION.depth / 2});
       addMansardRoof(builder, COPPER_ROOF, {width: 2.8, depth: 2.8, height: 2.2, x: 4.9, y: CENTER.height, z: 5.6});
     });
-    builder.place({z: CENTER.depth / 2}, () => addEntranceArch(builder));
+    builder.addAtPose({z: CENTER.depth / 2}, () => addEntranceArch(builder));
     builder.addCylinder(SUNSET_GRANITE, {radius: 6, height: DRUM.y, sides: 8});
     addCapitolDrum(builder, PALE_GRANITE, DRUM);
-    builder.place({y: DRUM.y + DRUM.height}, () => addLibertyDome(builder));
+    builder.addAtPose({y: DRUM.y + DRUM.height}, () => addLibertyDome(builder));
     addUplights(builder, {plan: createRectangle(31, CENTER.depth)});
   },
 };

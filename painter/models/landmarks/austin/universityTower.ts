@@ -52,7 +52,7 @@ function addCrown(builder: Builder): void {
   const clockPlan = createRectangle(CLOCK_STAGE.width, CLOCK_STAGE.width);
   const belfryPlan = createRectangle(BELFRY.width, BELFRY.width);
   addBlock(builder, PALE_STONE, {plan: clockPlan, height: CLOCK_STAGE.height, cornice: PALE_STONE, decorateFacade: () => builder.addClock({radius: 1.8, rim: GOLD, y: 3.1})});
-  builder.place({y: CLOCK_STAGE.height}, () => {
+  builder.addAtPose({y: CLOCK_STAGE.height}, () => {
     builder.repeatAt(insetPolygon(clockPlan, 0.2), () => addFinial(builder, PALE_STONE, {height: 1.8}));
     builder.addPrism(LIT_GLASS, {plan: insetPolygon(belfryPlan, 0.7), height: BELFRY.height - 0.5});
     addPeristyle(builder, PALE_STONE, {plan: belfryPlan, height: BELFRY.height, columnRadius: 0.28});
@@ -70,9 +70,9 @@ export const universityTower: Landmark = {
     builder.mirrorX(() => addRange(builder, LIMESTONE, {...SIDE_WING, ...TILED_ROOF}));
     builder.addPanel(DARK_OPENING, {width: 14, height: 3.8, z: frontZ + 0.1});
     addArcade(builder, PALE_STONE, {length: 15, height: 4.2, depth: 0.9, count: 7, z: frontZ + 0.55});
-    builder.place({z: SHAFT.z}, () => {
+    builder.addAtPose({z: SHAFT.z}, () => {
       addShaft(builder);
-      builder.place({y: SHAFT.height}, () => addCrown(builder));
+      builder.addAtPose({y: SHAFT.height}, () => addCrown(builder));
     });
     addUplights(builder, {plan: createRectangle(25, SIDE_WING.depth)});
   },

@@ -33,7 +33,7 @@ export const giantSwing: Landmark = {
   maxHiddenFraction: 0.12,
   yaws: [0],
   build(builder) {
-    builder.place({z: 5.5}, () => addSwing(builder));
+    builder.addAtPose({z: 5.5}, () => addSwing(builder));
     addThaiHall(builder, THAI_ORANGE_TILE, {width: 8.4, depth: 16, wallHeight: 4.4, border: THAI_GREEN_TILE, z: -5.5, yaw: 90});
   },
 };

@@ -42,7 +42,7 @@ function addPrasatSpire(builder: Builder): void {
 function addPavilion(builder: Builder): void {
   addBlock(builder, CREAM_STUCCO, {plan: createRectangle(5.8, 8), height: WALL_HEIGHT + 0.6, cornice: WHITE_PAINT, piers: WHITE_PAINT, windows: WINDOWS});
   for (const yaw of [0, 90]) addThaiRoof(builder, THAI_GREEN_TILE, {width: 6.6, depth: 9, height: 3.6, tierCount: 2, border: THAI_ORANGE_TILE, y: WALL_HEIGHT + 0.7, yaw});
-  builder.place({y: WALL_HEIGHT + 4.6}, () => addPrasatSpire(builder));
+  builder.addAtPose({y: WALL_HEIGHT + 4.6}, () => addPrasatSpire(builder));
 }
 
 /** The Chakri Maha Prasat: a European palace under Siamese roofs and three spires. */
@@ -50,8 +50,8 @@ function addThroneHall(builder: Builder): void {
   const plan = createRectangle(PAVILION_X * 2, 5.6);
   addBlock(builder, CREAM_STUCCO, {plan, height: WALL_HEIGHT, cornice: WHITE_PAINT, piers: WHITE_PAINT, windows: WINDOWS});
   addThaiRoof(builder, THAI_GREEN_TILE, {width: 6.8, depth: PAVILION_X * 2, height: 3.4, tierCount: 1, border: THAI_ORANGE_TILE, y: WALL_HEIGHT + 0.1, yaw: 90});
-  builder.mirrorX(() => builder.place({x: PAVILION_X}, () => addPavilion(builder)));
-  builder.place({scale: 1.18}, () => addPavilion(builder));
+  builder.mirrorX(() => builder.addAtPose({x: PAVILION_X}, () => addPavilion(builder)));
+  builder.addAtPose({scale: 1.18}, () => addPavilion(builder));
   addStairs(builder, MARBLE, {width: 5, height: 2, depth: 2.4, z: 4.7});
   addUplights(builder, {plan});
 }
@@ -77,8 +77,8 @@ export const grandPalace: Landmark = {
   maxHiddenFraction: 0.08,
   yaws: [0],
   build(builder) {
-    builder.place({x: 3, z: -5.5}, () => addThroneHall(builder));
-    builder.place({x: -14, z: 6, scale: 0.95}, () => addGoldenChedi(builder));
+    builder.addAtPose({x: 3, z: -5.5}, () => addThroneHall(builder));
+    builder.addAtPose({x: -14, z: 6, scale: 0.95}, () => addGoldenChedi(builder));
     addThaiHall(builder, BLUE_TILE, {width: 7, depth: 13, wallHeight: 3.2, border: THAI_ORANGE_TILE, x: 13, z: 8, yaw: 90, scale: 0.9});
   },
 };

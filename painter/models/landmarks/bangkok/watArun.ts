@@ -67,8 +67,8 @@ function addNiches(builder: Builder): void {
 
 function addPrang(builder: Builder, courseCount: number): void {
   addCourses(builder, BODY_WIDTHS, BODY_HEIGHT, courseCount);
-  builder.place({y: BODY_HEIGHT}, () => addNiches(builder));
-  builder.place({y: BODY_HEIGHT + NICHE_HEIGHT}, () => {
+  builder.addAtPose({y: BODY_HEIGHT}, () => addNiches(builder));
+  builder.addAtPose({y: BODY_HEIGHT + NICHE_HEIGHT}, () => {
     addCourses(builder, CROWN_WIDTHS, CROWN_HEIGHT, courseCount / 2);
     addFinial(builder, GOLD, {height: 6, y: CROWN_HEIGHT});
   });
@@ -101,10 +101,10 @@ export const watArun: Landmark = {
   maxHiddenFraction: 0.1,
   build(builder) {
     addPodium(builder, WHITE_STUCCO, {plan: createRectangle(28.4, 28.4, 1), height: 1, treadDepth: 0.3});
-    builder.place({y: 1}, () => {
+    builder.addAtPose({y: 1}, () => {
       addPrang(builder, 16);
       for (const y of TERRACE_HEIGHTS) addTerrace(builder, y);
-      builder.repeatAt(SATELLITE_PLAN, () => builder.place({scale: [0.32, 0.42, 0.32]}, () => addPrang(builder, 6)));
+      builder.repeatAt(SATELLITE_PLAN, () => builder.addAtPose({scale: [0.32, 0.42, 0.32]}, () => addPrang(builder, 6)));
       builder.repeatAround({count: 4}, () => addApproach(builder));
     });
   },

@@ -111,15 +111,15 @@ export const casaBatllo: Landmark = {
   yaws: [0],
   build(builder) {
     const {width, depth, height} = HOUSE;
-    builder.place({x: -6.5}, () => addCasaAmatller(builder));
-    builder.place({x: 5}, () => {
+    builder.addAtPose({x: -6.5}, () => addCasaAmatller(builder));
+    builder.addAtPose({x: 5}, () => {
       builder.addBox(BONE, HOUSE);
       builder.addBox(TERRACOTTA, {width: width - 0.8, height: 0.1, depth: depth - 0.8, y: height});
       builder.addBox(WALL_MOSAIC, {width, height, depth: 0.2, z: depth / 2 + 0.1});
       builder.repeatAround({count: 2, radius: width / 2, yaw: 90}, () => addWindowGrid(builder, {width: depth - 1, height, spacing: 2.6, storeyHeight: 3.4, shape: 'segmental'}));
-      builder.place({z: depth / 2 + 0.2}, () => decorateFacade(builder));
-      builder.place({y: height, z: depth / 2 - 2.2}, () => addDragonRoof(builder));
-      builder.place({x: -3.4, y: height - 1.4, z: depth / 2}, () => addCrossTurret(builder));
+      builder.addAtPose({z: depth / 2 + 0.2}, () => decorateFacade(builder));
+      builder.addAtPose({y: height, z: depth / 2 - 2.2}, () => addDragonRoof(builder));
+      builder.addAtPose({x: -3.4, y: height - 1.4, z: depth / 2}, () => addCrossTurret(builder));
       addUplights(builder, {plan: createRectangle(width, depth), color: 0x90a8ff});
     });
   },

@@ -47,7 +47,7 @@ function addHypostyleHall(builder: Builder): void {
   );
   builder.addWire(WHITE_MOSAIC, {path: liftPlan(plan, TERRACE_Y + 1.1), thickness: 0.36, isClosed: true});
   builder.repeatAlong({length: width - 2, count: 3}, () => {
-    builder.place({y: TERRACE_Y, z: -2.6}, () => addTree(builder, {species: 'datePalm', foliage: 'summer', radius: 2.2}));
+    builder.addAtPose({y: TERRACE_Y, z: -2.6}, () => addTree(builder, {species: 'datePalm', foliage: 'summer', radius: 2.2}));
     builder.addLight({radius: 9, y: floorY + 3, z: 5.4});
   });
 }
@@ -63,7 +63,7 @@ function addDragonStair(builder: Builder): void {
   const wall = listPoints([4.4, 0], [4.4, 3], [5.2, 5.4], [7, 7], [12, 7], [12, 0]);
   addStairs(builder, WHITE_MOSAIC, {width: 9, height: HALL.floorY, depth: 10});
   builder.addExtrusion(LAWN, {outline: listPoints([0, 0], [9.6, 0], [9.6, 0.8], [0, HALL.floorY + 0.4]), depth: 2.6, yaw: -90});
-  builder.place({y: 3.6, z: 5, pitch: 16, scale: 1.25}, () => addSalamander(builder));
+  builder.addAtPose({y: 3.6, z: 5, pitch: 16, scale: 1.25}, () => addSalamander(builder));
   builder.mirrorX(() => {
     builder.addPrism(WHITE_MOSAIC, {plan: wall, height: 3});
     builder.addPrism(LAWN, {plan: insetPolygon(wall, 0.5), height: 3.1});
@@ -106,15 +106,15 @@ export const parkGuell: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.place({z: -8}, () => addHypostyleHall(builder));
-    builder.place({z: -3}, () => addDragonStair(builder));
-    builder.place({x: -10.4, z: 8.4}, () => {
+    builder.addAtPose({z: -8}, () => addHypostyleHall(builder));
+    builder.addAtPose({z: -3}, () => addDragonStair(builder));
+    builder.addAtPose({x: -10.4, z: 8.4}, () => {
       addLodge(builder, BLUE_MOSAIC);
-      builder.place({y: 9.4}, () => addChequeredSpire(builder));
+      builder.addAtPose({y: 9.4}, () => addChequeredSpire(builder));
     });
-    builder.place({x: 10.4, z: 8.4}, () => {
+    builder.addAtPose({x: 10.4, z: 8.4}, () => {
       addLodge(builder, MOSAICS[1]);
-      builder.place({y: 9.4}, () => addMushroomCap(builder));
+      builder.addAtPose({y: 9.4}, () => addMushroomCap(builder));
     });
   },
 };

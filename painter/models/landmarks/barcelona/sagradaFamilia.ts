@@ -70,10 +70,10 @@ function addTranseptFront(builder: Builder, surface: Surface): void {
   builder.addBox(surface, {width: 12, height: 21, depth: 2});
   builder.addBox(surface, {width: 3, height: 0.9, depth: 1, y: 29});
   builder.mirrorX(() => {
-    for (const {x, height} of BELL_TOWERS) builder.place({x}, () => addBellTower(builder, surface, height));
-    builder.place({x: 5.8, z: 1.7}, () => addGrottoPortal(builder, surface, 4.6, 11));
+    for (const {x, height} of BELL_TOWERS) builder.addAtPose({x}, () => addBellTower(builder, surface, height));
+    builder.addAtPose({x: 5.8, z: 1.7}, () => addGrottoPortal(builder, surface, 4.6, 11));
   });
-  builder.place({z: 2.2}, () => addGrottoPortal(builder, surface, 6.6, 17));
+  builder.addAtPose({z: 2.2}, () => addGrottoPortal(builder, surface, 6.6, 17));
 }
 
 function addCentralTowers(builder: Builder): void {
@@ -111,7 +111,7 @@ export const sagradaFamilia: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({x: -2}, () => {
+    builder.addAtPose({x: -2}, () => {
       addRange(builder, NEW_SANDSTONE, {...NAVE, roof: OLD_SANDSTONE, roofHeight: 5, isHipped: true});
       builder.forEachEdge(createRectangle(NAVE.width, NAVE.depth), ({width}) => builder.repeatAlong({length: width, spacing: 3.3}, bay => addNaveBay(builder, bay)));
     });
@@ -120,7 +120,7 @@ export const sagradaFamilia: Landmark = {
     // The cypress over the Nativity portal.
     builder.addLathe(GREEN_MOSAIC, {profile: listPoints([0.4, 0], [1.15, 1.6], [0.8, 4], [0, 7]), y: 20, z: TRANSEPT_Z + 2.8});
     addCentralTowers(builder);
-    builder.place({x: 11}, () => addApse(builder));
+    builder.addAtPose({x: 11}, () => addApse(builder));
     addUplights(builder, {plan: createRectangle(NAVE.width, 22)});
   },
 };

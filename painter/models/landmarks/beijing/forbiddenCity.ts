@@ -27,9 +27,9 @@ function addMeridianGate(builder: Builder): void {
   addPalaceHall(builder, PALACE_RED, {...ROOF_STYLE, width: 14, depth: 4.6, height: 2.4, roofHeight: 3, y: RAMPART_HEIGHT});
   builder.mirrorX(() => {
     builder.addLight({radius: 13, x: 5, y: 2, z: 8});
-    builder.place({y: RAMPART_HEIGHT}, () => {
+    builder.addAtPose({y: RAMPART_HEIGHT}, () => {
       addPalaceWall(builder, PALACE_RED, {path: listPoints([7, 0], [WING_X, 0], [WING_X, WING_LENGTH - 2]), height: 1.8, coping: IMPERIAL_YELLOW});
-      builder.place({x: WING_X, z: WING_LENGTH, scale: 0.85}, () => {
+      builder.addAtPose({x: WING_X, z: WING_LENGTH, scale: 0.85}, () => {
         addPalaceHall(builder, PALACE_RED, {...ROOF_STYLE, width: 4.2, depth: 4.2, height: 2, roofHeight: 2.6});
         builder.addSphere(GOLD, {radius: 0.5, y: 10});
       });
@@ -40,7 +40,7 @@ function addMeridianGate(builder: Builder): void {
 /** The Hall of Supreme Harmony, on three marble terraces. */
 function addThroneHall(builder: Builder): void {
   addPalaceTerraces(builder, MARBLE, {plan: createRectangle(23, 9.6), count: 3, height: 1.9, treadDepth: 1.2, stairWidth: 5});
-  builder.place({y: 5.7, scale: 1.3}, () => addPalaceHall(builder, PALACE_RED, {...ROOF_STYLE, width: 15.5, depth: 6, height: 3.4, roofHeight: 4}));
+  builder.addAtPose({y: 5.7, scale: 1.3}, () => addPalaceHall(builder, PALACE_RED, {...ROOF_STYLE, width: 15.5, depth: 6, height: 3.4, roofHeight: 4}));
 }
 
 export const forbiddenCity: Landmark = {
@@ -51,7 +51,7 @@ export const forbiddenCity: Landmark = {
     const [x, z] = [COURT.width / 2, COURT.depth / 2];
     builder.addBox(FLAGSTONES, {...COURT, height: 0.15});
     builder.mirrorX(() => addPalaceWall(builder, PALACE_RED, {path: listPoints([x - 1, 5], [x, 5], [x, -z]), height: 3.4, coping: IMPERIAL_YELLOW}));
-    builder.place({z: 6.5}, () => addMeridianGate(builder));
-    builder.place({z: -8.4}, () => addThroneHall(builder));
+    builder.addAtPose({z: 6.5}, () => addMeridianGate(builder));
+    builder.addAtPose({z: -8.4}, () => addThroneHall(builder));
   },
 };

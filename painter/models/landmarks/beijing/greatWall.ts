@@ -76,6 +76,6 @@ export const greatWall: Landmark = {
   build(builder) {
     addTerrain(builder, {...RANGE, getHeight: getRangeHeight, cover: COVER});
     addWall(builder);
-    WATCHTOWER_XS.map(x => getWallPoint(x, 0)).forEach(([x, y, z], index) => builder.place({x, y, z}, () => addWatchtower(builder, index === 2)));
+    WATCHTOWER_XS.map(x => getWallPoint(x, 0)).forEach(([x, y, z], index) => builder.addAtPose({x, y, z}, () => addWatchtower(builder, index === 2)));
   },
 };

@@ -34,7 +34,7 @@ function addTier(builder: Builder, {radius, eavesRadius, topRadius, roofHeight}:
   const rib = slope.map(([distance, y]): Point3 => [0, y, distance]);
   addPaintedFrieze(builder, PAINTED_BEAMS, {plan: createCircle(radius, 24), height: FRIEZE_HEIGHT, brackets: GOLD});
   addBand(builder, BLUE_TILE, {plan: createCircle(radius, 24), height: 0.4, projection: 0.06, y: 1.2});
-  builder.place({y: FRIEZE_HEIGHT}, () => {
+  builder.addAtPose({y: FRIEZE_HEIGHT}, () => {
     builder.addLathe(BLUE_TILE, {profile: slope});
     builder.addCylinder(PAINTED_BEAMS, {radius: eavesRadius - 0.1, height: 0.25, y: -0.25});
     builder.addTrim(() => builder.repeatAround({count: Math.round(eavesRadius * 6)}, () => builder.addWire(shadeSurface(BLUE_TILE, 1.25), {path: rib, thickness: 0.15})));
@@ -51,9 +51,9 @@ function addHall(builder: Builder): void {
   const plan = createCircle(TIERS[0].radius, 12);
   addBlock(builder, RED_LACQUER, {plan, height: DOOR_HEIGHT, windows: {spacing: 1, storeyHeight: 4, fill: [0.6, 0.7], glass: LATTICE_DOOR, frame: GOLD}});
   builder.repeatAt(plan, () => builder.addCylinder(RED_LACQUER, {radius: 0.34, height: DOOR_HEIGHT}));
-  for (const tier of TIERS) builder.place({y: tier.y}, () => addTier(builder, tier));
+  for (const tier of TIERS) builder.addAtPose({y: tier.y}, () => addTier(builder, tier));
   builder.addLathe(GOLD, {profile: smoothCurve(listPoints([0.9, 0], [0.5, 0.7], [0.95, 1.6], [0.7, 2.4], [0, 2.7]), 2), y: APEX});
-  builder.place({y: TIERS[2].y, z: 4.6, pitch: 12}, () => addNameBoard(builder));
+  builder.addAtPose({y: TIERS[2].y, z: 4.6, pitch: 12}, () => addNameBoard(builder));
   builder.repeatAround({count: 5, radius: 11, sweep: 240}, () => builder.addLight({radius: 13, intensity: 1.4, y: 2}));
 }
 
@@ -64,6 +64,6 @@ export const templeOfHeaven: Landmark = {
   maxHiddenFraction: 0.08,
   build(builder) {
     addPalaceTerraces(builder, MARBLE, {plan: createCircle(10, 24), count: 3, height: TERRACE_HEIGHT, treadDepth: 1.7, stairWidth: 3.6});
-    builder.place({y: TERRACE_HEIGHT * 3, scale: 1.1}, () => addHall(builder));
+    builder.addAtPose({y: TERRACE_HEIGHT * 3, scale: 1.1}, () => addHall(builder));
   },
 };

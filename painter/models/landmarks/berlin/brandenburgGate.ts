@@ -77,11 +77,11 @@ export const brandenburgGate: Landmark = {
   yaws: [0],
   build(builder) {
     builder.mirrorX(() => {
-      for (const x of COLUMN_OFFSETS) builder.place({x}, () => addPassageWall(builder));
-      builder.place({x: GUARDHOUSE.x, z: 1.4}, () => addGuardhouse(builder));
+      for (const x of COLUMN_OFFSETS) builder.addAtPose({x}, () => addPassageWall(builder));
+      builder.addAtPose({x: GUARDHOUSE.x, z: 1.4}, () => addGuardhouse(builder));
     });
-    builder.place({y: COLUMN.height}, () => addEntablature(builder));
-    builder.place({y: COLUMN.height + ENTABLATURE_HEIGHT}, () => addAttic(builder));
-    builder.place({y: COLUMN.height + ENTABLATURE_HEIGHT + ATTIC_HEIGHT}, () => addQuadriga(builder));
+    builder.addAtPose({y: COLUMN.height}, () => addEntablature(builder));
+    builder.addAtPose({y: COLUMN.height + ENTABLATURE_HEIGHT}, () => addAttic(builder));
+    builder.addAtPose({y: COLUMN.height + ENTABLATURE_HEIGHT + ATTIC_HEIGHT}, () => addQuadriga(builder));
   },
 };

@@ -85,8 +85,8 @@ export const reichstag: Landmark = {
     addBalustrade(builder, PALE_STONE, {plan, y: BODY.height});
     builder.repeatAt(insetPolygon(plan, 1.8), () => addCornerTower(builder));
     builder.addCylinder(CONCRETE, {radius: DOME.radius + 0.6, height: DOME.y - BODY.height, y: BODY.height});
-    builder.place({y: DOME.y}, () => addGlassDome(builder));
-    builder.place({z: BODY.depth / 2}, () => addWestPortico(builder));
+    builder.addAtPose({y: DOME.y}, () => addGlassDome(builder));
+    builder.addAtPose({z: BODY.depth / 2}, () => addWestPortico(builder));
     addUplights(builder, {plan: insetPolygon(plan, -2)});
   },
 };

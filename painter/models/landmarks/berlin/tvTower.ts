@@ -70,7 +70,7 @@ export const tvTower: Landmark = {
     builder.repeatAround({count: 3}, () => addPavilionWing(builder));
     builder.addLathe(SHAFT_CONCRETE, {profile: SHAFT_PROFILE});
     for (const drop of [2.4, 4]) builder.addCylinder(STAINLESS_STEEL, {radius: 2.5, height: 0.5, y: SPHERE.y - SPHERE.radius - drop});
-    builder.place({y: SPHERE.y}, () => addFacetedSphere(builder));
-    builder.place({y: SPHERE.y + SPHERE.radius - 0.4}, () => addAntenna(builder));
+    builder.addAtPose({y: SPHERE.y}, () => addFacetedSphere(builder));
+    builder.addAtPose({y: SPHERE.y + SPHERE.radius - 0.4}, () => addAntenna(builder));
   },
 };

@@ -83,7 +83,7 @@ function addSanctuary(builder: Builder): void {
   builder.addPrism(FLAGSTONES, {plan: terrace, height: 3.2, y: -3});
   builder.addPrism(WHITE_PAINT, {plan: terrace, holes: [insetPolygon(terrace, 0.3)], height: 0.7, y: 0.2});
   addBasilica(builder);
-  builder.place({z: 4.4}, () => addTowerFront(builder));
+  builder.addAtPose({z: 4.4}, () => addTowerFront(builder));
   addStations(builder);
   addCableway(builder, {from: LOWER_STATION, to: UPPER_STATION, z: 1.3});
   addUplights(builder, {plan: createRectangle(12, 11), color: 0xf4f4ff});
@@ -101,7 +101,7 @@ export const monserrate: Landmark = {
   build(builder) {
     addMountain(builder, {skyline: RIDGE_SKYLINE, depth: 24, crossSection: 'rounded', cover: CLOUD_FOREST, z: GUADALUPE_SUMMIT.z});
     addTerrain(builder, {...PEAK_SIZE, getHeight: getPeakHeight, cover: CLOUD_FOREST, clearingRadius: TERRACE_RADIUS + 1, x: SUMMIT.x});
-    builder.place(SUMMIT, () => addSanctuary(builder));
-    builder.place(GUADALUPE_SUMMIT, () => addGuadalupeStatue(builder));
+    builder.addAtPose(SUMMIT, () => addSanctuary(builder));
+    builder.addAtPose(GUADALUPE_SUMMIT, () => addGuadalupeStatue(builder));
   },
 };

@@ -59,11 +59,11 @@ function addWestFront(builder: Builder): void {
   const plan = createRectangle(FRONT.width, FRONT.depth);
   addBlock(builder, SANDSTONE, {plan, height: FRONT.height, cornice: CARVED_STONE});
   addBand(builder, CARVED_STONE, {plan, height: 0.6, projection: 0.4, y: 6.8});
-  builder.place({z: FRONT.depth / 2}, () => decorateFront(builder));
+  builder.addAtPose({z: FRONT.depth / 2}, () => decorateFront(builder));
   builder.addExtrusion(SANDSTONE, {outline: mirrorPolygon(listPoints([5.4, 0], [3.8, 0.7], [3.2, 2.2])), depth: 1.4, y: FRONT.height, z: 1.5});
   addPediment(builder, CARVED_STONE, {width: 7.2, depth: 1.6, height: 1.9, y: FRONT.height + 2.2, z: 1.5});
   addFinial(builder, GOLD, {shape: 'cross', height: 2.4, y: FRONT.height + 4, z: 1.5});
-  builder.mirrorX(() => builder.place({x: TOWER_X, y: FRONT.height}, () => addTower(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: TOWER_X, y: FRONT.height}, () => addTower(builder)));
   addStairs(builder, GRANITE, {width: FRONT.width, height: 0.7, depth: 2.4, z: FRONT.depth / 2});
   addUplights(builder, {plan});
 }
@@ -81,8 +81,8 @@ export const primatialCathedral: Landmark = {
   apron: 'plaza',
   yaws: [0],
   build(builder) {
-    builder.place({z: -5}, () => addNave(builder));
-    builder.place({z: FRONT.z}, () => addWestFront(builder));
+    builder.addAtPose({z: -5}, () => addNave(builder));
+    builder.addAtPose({z: FRONT.z}, () => addWestFront(builder));
     // The statue of Bolívar, after whom the square is named.
     addPedestal(builder, GRANITE, {width: 1.8, height: 2.6, x: -3, z: 13});
     addFigure(builder, BRONZE, {height: 3.8, hasCloak: true, x: -3, y: 2.6, z: 13});

@@ -53,7 +53,7 @@ function addCrown(builder: Builder): void {
 function addTower(builder: Builder): void {
   const lobby = createRectangle(15, 15, 2);
   addBlock(builder, RED_BRICK, {plan: lobby, height: LOBBY_HEIGHT, cornice: CONCRETE, windows: {storeyHeight: 3, fill: [0.7, 0.8], glass: LIT_GLASS}});
-  builder.place({y: LOBBY_HEIGHT}, () => {
+  builder.addAtPose({y: LOBBY_HEIGHT}, () => {
     addGlassTower(builder, DARK_GLASS, {plan: PLAN, height: SHAFT_HEIGHT, litFraction: 0.04});
     builder.addFeature(() =>
       builder.forEachFacade(PLAN, ({width}) => {
@@ -62,7 +62,7 @@ function addTower(builder: Builder): void {
       }),
     );
   });
-  builder.place({y: LOBBY_HEIGHT + SHAFT_HEIGHT}, () => addCrown(builder));
+  builder.addAtPose({y: LOBBY_HEIGHT + SHAFT_HEIGHT}, () => addCrown(builder));
 }
 
 /** The brick Santamaría arena, moved from a few blocks away to the tower's foot. */
@@ -77,7 +77,7 @@ function addArena(builder: Builder): void {
   }
   builder.forEachFacade(plan, ({width}) => addWindowGrid(builder, {...windows, width, height: ARENA.height}));
   addCrenellations(builder, ARENA_BRICK, {plan, y: ARENA.height});
-  builder.place({z: ARENA.radius}, () => {
+  builder.addAtPose({z: ARENA.radius}, () => {
     const gate = createRectangle(6, 2);
     addBlock(builder, ARENA_BRICK, {plan: gate, height: 8, windows});
     addCrenellations(builder, ARENA_BRICK, {plan: gate, y: 8});
@@ -90,7 +90,7 @@ export const torreColpatria: Landmark = {
   maxHiddenFraction: 0.04,
   yaws: [0],
   build(builder) {
-    builder.place({x: 8, z: -2}, () => addTower(builder));
-    builder.place({x: -8, z: 1}, () => addArena(builder));
+    builder.addAtPose({x: 8, z: -2}, () => addTower(builder));
+    builder.addAtPose({x: -8, z: 1}, () => addArena(builder));
   },
 };

@@ -42,7 +42,7 @@ function addGreenMonster(builder: Builder): void {
   const {length, height} = MONSTER;
   builder.addBox(FENWAY_GREEN, {width: length, height, depth: 2.4, z: -1.2});
   addStairs(builder, shadeSurface(FENWAY_GREEN, 1.4), {width: length - 1, height: 0.8, depth: 1.6, y: height, z: -2.3});
-  builder.addFeature(() => builder.place({y: 0.9}, () => addScoreboard(builder)));
+  builder.addFeature(() => builder.addAtPose({y: 0.9}, () => addScoreboard(builder)));
   builder.mirrorX(() => addLightTower(builder, FENWAY_GREEN, {height: 7, x: 4.6, y: height, z: -2.2}));
 }
 
@@ -56,7 +56,7 @@ function addGrandstand(builder: Builder): void {
     windows: {spacing: 1.2, fill: [0.75, 0.6], glass: LIT_GLASS},
     y: STREET_WALL_HEIGHT,
   });
-  builder.place({y: STREET_WALL_HEIGHT + 3}, () => {
+  builder.addAtPose({y: STREET_WALL_HEIGHT + 3}, () => {
     builder.addPrism(CANOPY, {plan: createStandPlan([4.8, 7.9], upperLengths), height: 0.3});
     for (const z of [-3, -12]) addLightTower(builder, FENWAY_GREEN, {height: 6, x: -7, z, yaw: 90});
   });
@@ -67,7 +67,7 @@ function addBleachers(builder: Builder): void {
   addBlock(builder, RED_BRICK, {plan: createRectangle(4.6, 6), height: 5, cornice: PALE_STONE, windows: CONCOURSE_ARCHES, x: RIGHT_FIELD_X + 2.3, z: 5});
   addHipRoof(builder, FENWAY_GREEN, {width: 4, depth: 5.4, height: 0.9, x: RIGHT_FIELD_X + 2.3, y: 5, z: 5});
   addStairs(builder, shadeSurface(FENWAY_GREEN, 1.2), {width: 15, height: 2.4, depth: 3.8, x: RIGHT_FIELD_X + 3.8, z: -5.5, yaw: -90});
-  builder.place({x: 20.2, z: -18.2, yaw: -45}, () => {
+  builder.addAtPose({x: 20.2, z: -18.2, yaw: -45}, () => {
     addStairs(builder, RED_SEATS, {width: 9, height: 3.4, depth: 3.8});
     builder.addBox(FENWAY_GREEN, {width: 9, height: 4.4, depth: 0.6});
     addFlagpole(builder, {height: 7, pattern: UNITED_STATES_FLAG, y: 4.4});
@@ -80,9 +80,9 @@ export const fenwayPark: Landmark = {
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
-    builder.place(HOME_PLATE, () => {
+    builder.addAtPose(HOME_PLATE, () => {
       addBaseballField(builder, {plan: FIELD_PLAN, lengths: STAND_LENGTHS});
-      builder.place({x: MONSTER.length / 2 - 2, z: MONSTER.z}, () => addGreenMonster(builder));
+      builder.addAtPose({x: MONSTER.length / 2 - 2, z: MONSTER.z}, () => addGreenMonster(builder));
       addGrandstand(builder);
       addBleachers(builder);
       builder.repeatAt(listPoints([0, MONSTER.z], [RIGHT_FIELD_X, 0]), () => builder.addCylinder(FOUL_POLE, {radius: 0.16, height: 10}));

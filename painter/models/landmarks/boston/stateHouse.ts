@@ -51,7 +51,7 @@ function addLoggia(builder: Builder): void {
 
 function addGoldenDome(builder: Builder): void {
   addBlock(builder, RED_BRICK, {plan: createRectangle(10.4, 10), height: ATTIC_HEIGHT, cornice: WHITE_PAINT, windows: {spacing: 2, storeyHeight: 3, frame: WHITE_PAINT}});
-  builder.place({y: ATTIC_HEIGHT}, () => {
+  builder.addAtPose({y: ATTIC_HEIGHT}, () => {
     addPediment(builder, WHITE_PAINT, {width: 11, depth: 10.6, roof: SLATE});
     builder.addShape(RED_BRICK, {outline: createTriangle(9, 1.8), y: 0.1, z: 5.35});
     builder.addLathe(WHITE_PAINT, {profile: listPoints([DOME_RADIUS, 0], [DOME_RADIUS, 2.4], [DOME_RADIUS + 0.3, 2.8])});
@@ -70,8 +70,8 @@ function addBulfinchFront(builder: Builder): void {
   addBalustrade(builder, WHITE_PAINT, {plan, y: height});
   addHipRoof(builder, SLATE, {width: width - 1.6, depth: depth - 1.6, height: 1.8, y: height});
   builder.repeatAt(createRectangle(width - 3, 4), () => addChimney(builder, RED_BRICK, {height: 3, potCount: 0, width: 0.9, y: height}));
-  builder.place({z: (depth + LOGGIA.depth) / 2}, () => addLoggia(builder));
-  builder.place({y: height}, () => addGoldenDome(builder));
+  builder.addAtPose({z: (depth + LOGGIA.depth) / 2}, () => addLoggia(builder));
+  builder.addAtPose({y: height}, () => addGoldenDome(builder));
   addUplights(builder, {plan: insetPolygon(plan, -2)});
 }
 
@@ -83,7 +83,7 @@ export const stateHouse: Landmark = {
     builder.addBox(GRANITE, {width: 34, height: TERRACE_HEIGHT, depth: 16, z: -1.5});
     builder.mirrorX(() => builder.addExtrusion(LAWN, {outline: listPoints([0, 0], [3, 0], [0, TERRACE_HEIGHT]), depth: 12.5, x: 10.75, z: 6.5, yaw: -90}));
     addStairs(builder, CONCRETE, {width: 9, height: TERRACE_HEIGHT, depth: 3, z: 6.5});
-    builder.place({y: TERRACE_HEIGHT, z: -3}, () => {
+    builder.addAtPose({y: TERRACE_HEIGHT, z: -3}, () => {
       addBulfinchFront(builder);
       builder.mirrorX(() => addCapitolWing(builder, MARBLE, {...WING, roof: GREEN_COPPER}));
       addFlagpole(builder, {height: 8, pattern: UNITED_STATES_FLAG, x: -15, z: 8.6});

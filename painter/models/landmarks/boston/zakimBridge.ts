@@ -51,7 +51,7 @@ export const zakimBridge: Landmark = {
   build(builder, span) {
     addDeck(builder, PYLON_CONCRETE, span);
     builder.mirrorX(() => {
-      builder.place({x: span.length * PYLON_POSITION}, () => addPylon(builder, span.deck));
+      builder.addAtPose({x: span.length * PYLON_POSITION}, () => addPylon(builder, span.deck));
       addCables(builder, span);
     });
   },

@@ -38,7 +38,7 @@ const RING = sampleRange(6, (_fraction, index) => {
 });
 
 function addAtom(builder: Builder, [x, y, z]: Point3, hasWindows: boolean): void {
-  builder.place({x, y, z}, () => {
+  builder.addAtPose({x, y, z}, () => {
     builder.addLathe(row => ({color: REFLECTION_COLORS[row], material: 'gloss'}), {profile: SPHERE_PROFILE, sides: 24});
     builder.repeatAround({count: 3}, () => {
       builder.addTrim(() => builder.addWire(TUBE_STEEL, {path: liftOutline(createCircle(SPHERE_RADIUS)), thickness: 0.1, isClosed: true}));

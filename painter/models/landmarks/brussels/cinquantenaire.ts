@@ -47,7 +47,7 @@ function addTripleArch(builder: Builder): void {
 /** Brabant raising the national flag, behind four horses. */
 function addChariotGroup(builder: Builder): void {
   addPedestal(builder, ARCH_STONE, {width: 8, depth: 4.4, height: 2.6});
-  builder.place({y: 2.6}, () => {
+  builder.addAtPose({y: 2.6}, () => {
     builder.repeatAlong({length: 7, count: 4, z: 0.7}, ({x}) => addAnimal(builder, GREEN_COPPER, {species: 'horse', height: 2.8, stance: 'walking', yaw: x * 7}));
     builder.addCylinder(GREEN_COPPER, {radius: 1.1, height: 2.2, z: -1.5});
     addFigure(builder, GREEN_COPPER, {height: 4.6, isRobed: true, leftArm: 'raised', y: 2, z: -1.5});
@@ -76,8 +76,8 @@ export const cinquantenaire: Landmark = {
   yaws: [0],
   build(builder) {
     addTripleArch(builder);
-    builder.place({y: ROOF_Y}, () => addChariotGroup(builder));
-    builder.mirrorX(() => builder.place({x: 12, z: WING.radius}, () => addWing(builder)));
+    builder.addAtPose({y: ROOF_Y}, () => addChariotGroup(builder));
+    builder.mirrorX(() => builder.addAtPose({x: 12, z: WING.radius}, () => addWing(builder)));
     builder.addFeature(() =>
       builder.repeatAlong({length: 3.6, count: 3, y: 5.4, z: 2}, ({index}) =>
         builder.addBox({color: BELGIAN_FLAG[0][index], material: 'fabric'}, {width: 1.2, height: 7, depth: 0.1}),

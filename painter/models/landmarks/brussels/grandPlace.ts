@@ -74,7 +74,7 @@ function addTownHall(builder: Builder): void {
   builder.forEachEdge(HALL_PLAN, ({width}) => addArcade(builder, PALE_STONE, {length: width, height: 3.6, depth: 0.8, count: Math.round(width / 1.8), shape: 'pointed', z: 0.45}));
   addCrenellations(builder, PALE_STONE, {plan: insetPolygon(HALL_PLAN, -0.35), spacing: 0.9, y: HALL.height});
   builder.repeatAt(HALL_PLAN, () => addTurret(builder, PALE_STONE, {radius: 0.85, height: HALL.height + 3.6, capHeight: 5, finial: 'spike'}));
-  builder.place({x: TOWER_X, z: 2.9}, () => addTower(builder));
+  builder.addAtPose({x: TOWER_X, z: 2.9}, () => addTower(builder));
   addUplights(builder, {plan: HALL_PLAN, color: 0xe080ff});
 }
 
@@ -88,7 +88,7 @@ function addGuildHouse(builder: Builder, index: number): void {
   addBlock(builder, wall, {plan, height, windows: {spacing: 1.5, storeyHeight, fill: [0.62, 0.66], frame: PALE_STONE}});
   for (let storey = 1; storey <= storeyCount; storey++) addBand(builder, GOLD, {plan, height: 0.25, y: storey * storeyHeight - 0.3});
   addGableRoof(builder, SLATE, {width, depth: depth - 0.6, height: gableHeight * 0.66, overhang: 0.05, wall, y: height});
-  builder.place({z: depth / 2}, () => {
+  builder.addAtPose({z: depth / 2}, () => {
     builder.addFeature(() => builder.repeatAlong({length: width - 0.4, count: 3, includesEnds: true}, () => builder.addBox(GOLD, {width: 0.2, height, depth: 0.3})));
     addShapedGable(builder, {wall, trim: GOLD}, {shape: gable, width, height: gableHeight, y: height});
     addWindow(builder, {width: 1.1, height: 1.8, shape: 'round', frame: GOLD, y: height + 0.7});
@@ -113,8 +113,8 @@ export const grandPlace: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.place({x: 2.6, z: -7.5}, () => addTownHall(builder));
-    builder.place({x: 4, z: 5.5}, () => addFlowerCarpet(builder));
+    builder.addAtPose({x: 2.6, z: -7.5}, () => addTownHall(builder));
+    builder.addAtPose({x: 4, z: 5.5}, () => addFlowerCarpet(builder));
     const guildRow = {length: GUILD_HOUSE.width * GUILD_HOUSES.length, count: GUILD_HOUSES.length, x: -14.4, z: 5, yaw: 90};
     builder.repeatAlong(guildRow, ({index}) => addGuildHouse(builder, index));
   },

@@ -84,9 +84,9 @@ export const chainBridge: Landmark = {
     addChains(builder, deck, [-pylonX, chainY], [pylonX, chainY], 2 - CHAIN_HEIGHT);
     builder.mirrorX(() => {
       addPier(builder, PYLON_STONE, {width: PYLON.depth + 0.8, depth: PYLON.width, top: deck.height - 0.15, x: pylonX});
-      builder.place({x: pylonX, y: deck.height - 0.15, yaw: 90}, () => addPylon(builder));
+      builder.addAtPose({x: pylonX, y: deck.height - 0.15, yaw: 90}, () => addPylon(builder));
       addChains(builder, deck, [pylonX, chainY], [length / 2 + 1, deck.height + 0.6], -1.4);
-      builder.mirrorZ(() => builder.place({x: length / 2 + 3, z: deck.width / 2 + 1.3}, () => addLion(builder, deck)));
+      builder.mirrorZ(() => builder.addAtPose({x: length / 2 + 3, z: deck.width / 2 + 1.3}, () => addLion(builder, deck)));
     });
   },
 };

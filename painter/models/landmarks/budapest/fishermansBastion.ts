@@ -97,7 +97,7 @@ export const fishermansBastion: Landmark = {
   build(builder) {
     builder.addCylinder(FLAGSTONES, {radius: RAMPART.radius - 0.6, height: 0.2});
     addRampart(builder);
-    builder.place({x: CHURCH.x, z: CHURCH.z}, () => addMatthiasChurch(builder));
+    builder.addAtPose({x: CHURCH.x, z: CHURCH.z}, () => addMatthiasChurch(builder));
     addPedestal(builder, WHITE_LIMESTONE, {width: 2.8, depth: 1.6, height: 3.4, z: 4});
     addEquestrian(builder, GREEN_COPPER, {height: 3.8, y: 3.4, z: 4, yaw: 90});
   },

@@ -76,9 +76,9 @@ export const parliament: Landmark = {
     addWing(builder, CENTRAL_WING);
     addCentralDome(builder);
     builder.mirrorX(() => {
-      builder.place({x: END_PAVILION_X}, () => addWing(builder, END_PAVILION));
-      builder.place({x: CHAMBER.x}, () => addChamber(builder));
-      builder.place({x: CENTRAL_WING.width / 2 + 0.8, z: CENTRAL_WING.depth / 2 - 0.8}, () => addRiverSpire(builder));
+      builder.addAtPose({x: END_PAVILION_X}, () => addWing(builder, END_PAVILION));
+      builder.addAtPose({x: CHAMBER.x}, () => addChamber(builder));
+      builder.addAtPose({x: CENTRAL_WING.width / 2 + 0.8, z: CENTRAL_WING.depth / 2 - 0.8}, () => addRiverSpire(builder));
     });
     addUplights(builder, {plan: createRectangle(RIVER_WING.width, CENTRAL_WING.depth - 2)});
   },

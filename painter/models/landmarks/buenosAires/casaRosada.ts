@@ -72,10 +72,10 @@ export const casaRosada: Landmark = {
     for (const y of [3, 5.9]) addBand(builder, PALE_PINK, {plan: PLAN, y});
     addBalustrade(builder, PALE_PINK, {plan: PLAN, y: WALL_HEIGHT});
     addHipRoof(builder, PALE_ROOF, {width: 30, depth: 11, height: 1.4, y: WALL_HEIGHT});
-    builder.place({z: FRONT_Z - 0.4}, () => addCentralArch(builder));
+    builder.addAtPose({z: FRONT_Z - 0.4}, () => addCentralArch(builder));
     builder.mirrorX(() => {
-      builder.place({x: 13.7, z: FRONT_Z - 1.5}, () => addMansardPavilion(builder));
-      builder.place({x: 7.6, z: FRONT_Z}, () => addLoggia(builder));
+      builder.addAtPose({x: 13.7, z: FRONT_Z - 1.5}, () => addMansardPavilion(builder));
+      builder.addAtPose({x: 7.6, z: FRONT_Z}, () => addLoggia(builder));
       addCupola(builder, PALE_PINK, {radius: 1.5, height: 1.6, roof: GREEN_COPPER, x: 8, y: 10.2, z: -1});
     });
     addUplights(builder, {plan: PLAN, color: 0xff70b0});

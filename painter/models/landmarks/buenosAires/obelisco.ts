@@ -25,7 +25,7 @@ const TOP_INSET = (SHAFT.width - SHAFT.topWidth) / 2;
 function addShaft(builder: Builder): void {
   builder.addLoft(WHITE_STONE, {plan: PLAN, rings: listPoints([0, 0], [SHAFT.height, TOP_INSET], [SHAFT.height + APEX_HEIGHT, SHAFT.width / 2])});
   builder.forEachFacade(PLAN, () =>
-    builder.place({pitch: -toDegrees(Math.atan(TOP_INSET / SHAFT.height))}, () => {
+    builder.addAtPose({pitch: -toDegrees(Math.atan(TOP_INSET / SHAFT.height))}, () => {
       addWindow(builder, {width: 0.9, height: 1.3, glass: LIT_GLASS, y: SHAFT.height - 1.8});
       builder.addTrim(() => {
         for (const y of [6, 6.8, 7.6, 8.4]) builder.addPanel(shadeSurface(WHITE_STONE, 0.76), {width: 3.6, height: 0.2, y});

@@ -36,6 +36,6 @@ export const puenteDeLaMujer: Landmark = {
     builder.addCylinder(WHITE_STEEL, {radius: 1.8, topRadius: 2.8, height: deck.height - 1 - PIER_BOTTOM, x: length * PIVOT_FRACTION, y: PIER_BOTTOM});
     builder.mirrorX(() => addPier(builder, WHITE_STEEL, {width: 1, depth: 3, top: deck.height - 1, x: length * 0.42}));
     builder.repeatAlong({length, count: 4}, () => builder.addLight({radius: 6, y: deck.height + 1}));
-    builder.place({y: deck.height}, () => addNeedle(builder, span));
+    builder.addAtPose({y: deck.height}, () => addNeedle(builder, span));
   },
 };

@@ -50,7 +50,7 @@ export const cairoTower: Landmark = {
     addPodium(builder, ASWAN_GRANITE, {plan: createCircle(5), height: 1.4});
     addDrum(builder, ASWAN_GRANITE, {radius: 3.6, height: 4, glass: LIT_GLASS, y: 1.4});
     addLotusLattice(builder);
-    builder.place({y: LATTICE.top}, () => addObservationDecks(builder));
+    builder.addAtPose({y: LATTICE.top}, () => addObservationDecks(builder));
     builder.mirrorX(() => addTree(builder, {species: 'datePalm', radius: 2, x: 5.6, z: 2}));
   },
 };

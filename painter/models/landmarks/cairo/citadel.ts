@@ -39,7 +39,7 @@ function addRamparts(builder: Builder): void {
 function addPrayerHall(builder: Builder): void {
   const lead = {roof: SILVER_LEAD};
   addBlock(builder, ALABASTER, {...HALL, cornice: ALABASTER, windows: {spacing: 2, storeyHeight: 3.2, fill: [0.4, 0.6], shape: 'round', frame: PALE_STONE}});
-  builder.place({y: HALL.height}, () => {
+  builder.addAtPose({y: HALL.height}, () => {
     builder.addBox(ALABASTER, {width: 7.6, height: 4.6, depth: 7.6});
     addOttomanDome(builder, ALABASTER, {...lead, radius: 3.9, drumHeight: 1.7, rise: 3.9, finial: 'crescent', y: 4.6});
     builder.repeatAround({count: 4, radius: 3.5}, () => addOttomanDome(builder, ALABASTER, {...lead, radius: 3, drumHeight: 1.6, rise: 2.8}));
@@ -63,7 +63,7 @@ export const citadel: Landmark = {
   yaws: [0],
   build(builder) {
     addRamparts(builder);
-    builder.place({x: HALL_X, y: RAMPART.height}, () => addPrayerHall(builder));
-    builder.place({x: -7.2, y: RAMPART.height}, () => addCourtyard(builder));
+    builder.addAtPose({x: HALL_X, y: RAMPART.height}, () => addPrayerHall(builder));
+    builder.addAtPose({x: -7.2, y: RAMPART.height}, () => addCourtyard(builder));
   },
 };

@@ -41,7 +41,7 @@ function addSphinx(builder: Builder): void {
     builder.addLoft(SPHINX_STONE, {plan: createRoundedRectangle(1.2, 5, 0.5), rings: listPoints([0, 0], [1, 0], [1.3, 0.25]), x: 1.25, z: 3.2});
     builder.addSphere(SPHINX_STONE, {radius: 1.2, x: 1.5, y: 1, z: -3.6, scale: [0.7, 1, 1.4]});
   });
-  builder.place({y: 4.7, z: 1.2}, () => addSphinxHead(builder));
+  builder.addAtPose({y: 4.7, z: 1.2}, () => addSphinxHead(builder));
   builder.addLight({radius: 10, y: 2, z: 6});
 }
 
@@ -56,7 +56,7 @@ export const pyramids: Landmark = {
     addPyramid(builder, WEATHERED_STONE, MENKAURE);
     addCasingCap(builder);
     builder.repeatAlong({length: 12, count: 3, x: 14, z: 12}, () => addPyramid(builder, WEATHERED_STONE, QUEEN));
-    builder.place({x: -4.4, z: 9.4, yaw: -8, scale: 1.4}, () => addSphinx(builder));
+    builder.addAtPose({x: -4.4, z: 9.4, yaw: -8, scale: 1.4}, () => addSphinx(builder));
     builder.repeatAt(listPoints([9, 10], [22, -4], [-9, 4]), () => builder.addLight({radius: 22, intensity: 2.6, y: 9}));
   },
 };

@@ -77,9 +77,9 @@ export const cityHall: Landmark = {
     addWing(builder, plan);
     addBalustrade(builder, DRESSINGS, {plan, y: EAVES});
     addHipRoof(builder, TERRACOTTA, {width: WIDTH - 4, depth: DEPTH - 1, height: 2.6, overhang: 0, y: EAVES});
-    builder.mirrorX(() => builder.place({x: WIDTH / 2 - 2.3}, () => addEndPavilion(builder)));
-    builder.place({z: DEPTH / 2}, () => addFrontispiece(builder));
-    builder.place({z: 2}, () => addClockTower(builder));
+    builder.mirrorX(() => builder.addAtPose({x: WIDTH / 2 - 2.3}, () => addEndPavilion(builder)));
+    builder.addAtPose({z: DEPTH / 2}, () => addFrontispiece(builder));
+    builder.addAtPose({z: 2}, () => addClockTower(builder));
     addUplights(builder, {plan: createRectangle(WIDTH, DEPTH + 3)});
   },
 };

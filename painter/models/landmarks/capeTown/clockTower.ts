@@ -56,7 +56,7 @@ export const clockTower: Landmark = {
     STOREYS.forEach((storey, index) => addStorey(builder, storey, index === STOREYS.length - 1));
     builder.addPrism(LEAD, {plan: gallery, height: 0.2, y: STOREYS[2].y});
     addBalustrade(builder, WHITE_PAINT, {plan: gallery, height: 0.9, thickness: 0.09, y: STOREYS[2].y + 0.2});
-    builder.place({y: ROOF_BASE}, () => addRoof(builder));
+    builder.addAtPose({y: ROOF_BASE}, () => addRoof(builder));
     addUplights(builder, {plan: createRectangle(8, 8)});
   },
 };

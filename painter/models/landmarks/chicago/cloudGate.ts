@@ -55,7 +55,7 @@ function getMirroredSurface(row: number, column: number): Surface {
 function addPlaza(builder: Builder): void {
   const plan = createRectangle(PLAZA.width, PLAZA.depth);
   builder.addBox({...FLAGSTONES, color: MIRRORED_PLAZA, floodlight: 0}, PLAZA);
-  builder.place({y: PLAZA.height}, () =>
+  builder.addAtPose({y: PLAZA.height}, () =>
     builder.addFeature(() => {
       builder.repeatAt(insetPolygon(plan, 0.8), () => addStreetLamp(builder));
       builder.repeatAt(listPoints([-8, 8.6], [-6.8, 9], [0, 5], [1.4, 8.4], [7, 9], [12.6, 5], [-12.6, 5.4]), () => getProp('person').build(builder));

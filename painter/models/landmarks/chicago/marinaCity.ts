@@ -54,7 +54,7 @@ function addTower(builder: Builder): void {
   builder.addCylinder({...WHITE_CONCRETE, floodlight: 0xffe8c0}, {radius: 1.8, height: roofHeight + 4.4});
   builder.repeatAround({count: PETAL_COUNT, radius: RADIUS + 0.3}, () => builder.addBox(WHITE_CONCRETE, {width: 0.24, height: roofHeight, depth: 0.4}));
   addGarage(builder);
-  builder.place({y: APARTMENTS.bottom}, () => addApartments(builder));
+  builder.addAtPose({y: APARTMENTS.bottom}, () => addApartments(builder));
   builder.addLight({radius: 14, y: 5, z: RADIUS + 3});
 }
 
@@ -64,6 +64,6 @@ export const marinaCity: Landmark = {
   yaws: [0],
   build(builder) {
     addGlassTower(builder, APARTMENT_GLASS, {plan: createRectangle(PODIUM.width, PODIUM.depth), height: PODIUM.height, spandrels: CONCRETE, mullions: CONCRETE, litFraction: 1});
-    builder.place({y: PODIUM.height}, () => builder.repeatAt(TOWER_CENTERS, () => addTower(builder)));
+    builder.addAtPose({y: PODIUM.height}, () => builder.repeatAt(TOWER_CENTERS, () => addTower(builder)));
   },
 };

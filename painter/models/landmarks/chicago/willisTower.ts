@@ -49,8 +49,8 @@ export const willisTower: Landmark = {
     addGlassTower(builder, BRONZE_GLASS, {plan: createRectangle(18, 18), height: 3.6, spandrels: ROOF_DECK, mullions: BLACK_ALUMINIUM, litFraction: 1});
     builder.addPrism(LAWN, {plan: createRectangle(17, 17), height: 0.15, y: 3.6});
     TUBE_HEIGHTS.forEach((heights, row) =>
-      heights.forEach((height, column) => builder.place({x: (column - 1) * TUBE_WIDTH, z: (row - 1) * TUBE_WIDTH}, () => addBundledTube(builder, height))),
+      heights.forEach((height, column) => builder.addAtPose({x: (column - 1) * TUBE_WIDTH, z: (row - 1) * TUBE_WIDTH}, () => addBundledTube(builder, height))),
     );
-    for (const x of [-TUBE_WIDTH - 0.3, 0.3]) builder.place({x, y: ROOF_HEIGHT}, () => addAntenna(builder));
+    for (const x of [-TUBE_WIDTH - 0.3, 0.3]) builder.addAtPose({x, y: ROOF_HEIGHT}, () => addAntenna(builder));
   },
 };

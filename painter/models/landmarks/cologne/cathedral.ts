@@ -53,7 +53,7 @@ function addTower(builder: Builder): void {
   const top = addGothicTower(builder, WEATHERED_STONE, {...GOTHIC, spacing: 4, hasGables: true, stages: TOWER_STAGES});
   // Free-standing turrets carry the square outline up past the octagon.
   builder.repeatAt(createRectangle(6.3, 6.3), () => addPinnacledButtress(builder, TRACERY, {width: 1.6, height: 8.5, y: top - OCTAGON_HEIGHT}));
-  builder.place({y: top}, () => addOpenworkSpire(builder));
+  builder.addAtPose({y: top}, () => addOpenworkSpire(builder));
 }
 
 /** A gabled portal under a great window, on a wall at z = 0. */
@@ -77,12 +77,12 @@ export const cathedral: Landmark = {
   apron: 'plaza',
   floodlight: 0xe4fff0,
   build(builder) {
-    builder.mirrorX(() => builder.place(TOWER, () => addTower(builder)));
+    builder.mirrorX(() => builder.addAtPose(TOWER, () => addTower(builder)));
     builder.addBox(WEATHERED_STONE, {width: 6, height: NAVE.height, depth: 8, z: TOWER.z});
     addGableRoof(builder, LEAD, {width: 6, depth: 8, height: NAVE.roofHeight, overhang: 0, y: NAVE.height, z: TOWER.z});
-    builder.place({z: TOWER.z + 4}, () => addEntranceFront(builder, 3.6));
+    builder.addAtPose({z: TOWER.z + 4}, () => addEntranceFront(builder, 3.6));
     addGothicNave(builder, WEATHERED_STONE, {...GOTHIC, ...NAVE, roof: LEAD, z: -0.5});
-    builder.place({z: TRANSEPT.z}, () => addTransept(builder));
+    builder.addAtPose({z: TRANSEPT.z}, () => addTransept(builder));
     addUplights(builder, {plan: createRectangle(23, 36), color: 0xe4fff0});
     builder.addLight({radius: 30, color: 0xe4fff0, intensity: 2.4, x: 6, y: 44, z: TOWER.z + 13});
   },

@@ -29,7 +29,7 @@ function addSlab(builder: Builder): void {
 
 function addCraneHouse(builder: Builder): void {
   const stairPlan = createRectangle(STAIR_TOWER.width, STAIR_TOWER.width);
-  builder.mirrorX(() => builder.place({x: SLAB.x}, () => addSlab(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: SLAB.x}, () => addSlab(builder)));
   builder.addBox(SLATE, {width: 1.4, height: LEG.height + JIB.height - 0.6, depth: LEG.depth - 1, z: LEG_Z});
   builder.addBox(SLATE, {width: 1.4, height: JIB.height - 1, depth: JIB.length - 5, y: LEG.height});
   addGlassTower(builder, BLUE_GLASS, {plan: stairPlan, height: LEG.height, mullions: ALUMINIUM, litFraction: 1, z: STAIR_TOWER.z});
@@ -43,6 +43,8 @@ export const craneHouses: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.repeatAlong({length: HOUSE_COUNT * HOUSE_SPACING, count: HOUSE_COUNT}, ({x}) => builder.place({z: x * ECHELON.slope, yaw: ECHELON.yaw}, () => addCraneHouse(builder)));
+    builder.repeatAlong({length: HOUSE_COUNT * HOUSE_SPACING, count: HOUSE_COUNT}, ({x}) =>
+      builder.addAtPose({z: x * ECHELON.slope, yaw: ECHELON.yaw}, () => addCraneHouse(builder)),
+    );
   },
 };

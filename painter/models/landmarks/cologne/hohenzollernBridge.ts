@@ -67,14 +67,14 @@ export const hohenzollernBridge: Landmark = {
   floodlight: 0xffb050,
   build(builder, span) {
     const {length, deck} = span;
-    builder.place({y: deck.height}, () => {
+    builder.addAtPose({y: deck.height}, () => {
       addRailway(builder, span);
-      for (const {center, share, rise} of ARCHES) builder.place({x: center * length}, () => addTiedArch(builder, share * length - 0.5, rise, deck.width));
+      for (const {center, share, rise} of ARCHES) builder.addAtPose({x: center * length}, () => addTiedArch(builder, share * length - 0.5, rise, deck.width));
       builder.repeatAlong({length: CARRIAGE.length * CARRIAGE.count, count: CARRIAGE.count, x: -3, y: 0.15, z: deck.width / 4}, () => addCarriage(builder));
     });
     builder.mirrorX(() => {
       for (const fraction of [0.2, 0.5]) addPier(builder, GRANITE, {width: 2.4, depth: deck.width + 1.4, top: deck.height - 1, x: length * fraction});
-      builder.mirrorZ(() => builder.place({x: length / 2 + 2.2, z: deck.width / 2 + 1.4}, () => addEmperor(builder, deck)));
+      builder.mirrorZ(() => builder.addAtPose({x: length / 2 + 2.2, z: deck.width / 2 + 1.4}, () => addEmperor(builder, deck)));
     });
   },
 };

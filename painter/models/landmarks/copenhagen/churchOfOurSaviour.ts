@@ -81,7 +81,7 @@ function addTower(builder: Builder): void {
   addBalustrade(builder, GOLD, {plan, y: height});
   builder.repeatAt(insetPolygon(plan, 0.4), () => addFigure(builder, GREEN_COPPER, {height: 3, isRobed: true, y: height}));
   addDrum(builder, shadeSurface(GREEN_COPPER, 0.75), {radius: 3.2, height: OCTAGON_HEIGHT, sides: 8, glass: GOLD, y: height});
-  builder.place({y: height + OCTAGON_HEIGHT}, () => addSpiralSpire(builder));
+  builder.addAtPose({y: height + OCTAGON_HEIGHT}, () => addSpiralSpire(builder));
 }
 
 export const churchOfOurSaviour: Landmark = {
@@ -90,7 +90,7 @@ export const churchOfOurSaviour: Landmark = {
   floodlight: 0xffd080,
   build(builder) {
     for (const yaw of [0, 90]) addRange(builder, DANISH_BRICK, {...ARM, ...BAROQUE_STYLE, roof: BLACK_TILE, roofHeight: 5, isHipped: true, z: -1, yaw});
-    builder.place({z: 7}, () => addTower(builder));
+    builder.addAtPose({z: 7}, () => addTower(builder));
     addUplights(builder, {plan: createRectangle(20, 20)});
   },
 };

@@ -62,12 +62,12 @@ function addArm(builder: Builder, path: readonly Point3[]): void {
 function addMermaid(builder: Builder): void {
   const sections = TORSO_SECTIONS.map(([x, y, width, depth]) => liftPlan(movePolygon(createEllipse(width, depth, 14), x, y * 0.07), y));
   builder.addSkin(WEATHERED_BRONZE, {sections, creaseAngle: 80});
-  builder.place({x: -0.88, y: 3.95, z: 0.85}, () => builder.mirrorX(() => builder.addSphere(WEATHERED_BRONZE, {radius: 0.52, x: 0.5})));
-  builder.place({x: -0.7, y: 7.1, z: 0.65, yaw: 52, pitch: -8}, () => addHead(builder));
+  builder.addAtPose({x: -0.88, y: 3.95, z: 0.85}, () => builder.mirrorX(() => builder.addSphere(WEATHERED_BRONZE, {radius: 0.52, x: 0.5})));
+  builder.addAtPose({x: -0.7, y: 7.1, z: 0.65, yaw: 52, pitch: -8}, () => addHead(builder));
   addArm(builder, SUPPORTING_ARM);
   addArm(builder, RESTING_ARM);
-  builder.place({x: -0.6}, () => addLeg(builder));
-  builder.place({x: 0.4, y: 0.3, yaw: 22, scale: 0.86}, () => addLeg(builder));
+  builder.addAtPose({x: -0.6}, () => addLeg(builder));
+  builder.addAtPose({x: 0.4, y: 0.3, yaw: 22, scale: 0.86}, () => addLeg(builder));
 }
 
 export const littleMermaid: Landmark = {
@@ -76,7 +76,7 @@ export const littleMermaid: Landmark = {
   maxHiddenFraction: 0.08,
   build(builder) {
     addShore(builder);
-    builder.place({y: SEAT_Y, scale: STATUE_SCALE}, () => addMermaid(builder));
+    builder.addAtPose({y: SEAT_Y, scale: STATUE_SCALE}, () => addMermaid(builder));
     builder.mirrorX(() => builder.addLight({radius: 20, intensity: 2, x: 6, y: 15, z: 8}));
   },
 };

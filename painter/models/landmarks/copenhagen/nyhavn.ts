@@ -81,6 +81,6 @@ export const nyhavn: Landmark = {
   build(builder) {
     builder.addBox(FLAGSTONES, {width: ROW_LENGTH + 1, height: QUAY_HEIGHT, depth: 10, z: -3.6});
     builder.repeatAlong({length: ROW_LENGTH, count: HOUSES.length, y: QUAY_HEIGHT, z: -4.8}, ({index}) => addMerchantHouse(builder, HOUSES[index]));
-    builder.place({z: 4.8}, () => addCanal(builder));
+    builder.addAtPose({z: 4.8}, () => addCanal(builder));
   },
 };

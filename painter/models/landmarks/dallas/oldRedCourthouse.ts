@@ -42,7 +42,7 @@ function addEntrancePavilion(builder: Builder): void {
   addGableRoof(builder, BLUE_SLATE, {width: PAVILION_WIDTH, depth: 7, height: 4, overhang: 0, wall: RED_SANDSTONE, bargeboard: BLUE_GRANITE, y: BODY.height + 1, z: -2.5});
   addWindowGrid(builder, {...WINDOWS, width: 3, height: 2.4, spacing: 1, y: BODY.height + 1, z: 1});
   addPortal(builder, BLUE_GRANITE, {width: 4, height: 4, z: 1.05});
-  builder.mirrorX(() => builder.place({x: PAVILION_WIDTH / 2, z: 0.6}, () => addStripedTurret(builder, 0.95)));
+  builder.mirrorX(() => builder.addAtPose({x: PAVILION_WIDTH / 2, z: 0.6}, () => addStripedTurret(builder, 0.95)));
 }
 
 function addClockTower(builder: Builder): void {

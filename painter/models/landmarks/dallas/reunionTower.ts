@@ -44,7 +44,7 @@ export const reunionTower: Landmark = {
   yaws: [0],
   floodlight: 0xa8a8c0,
   build(builder) {
-    builder.place({x: -4, z: 1}, () => {
+    builder.addAtPose({x: -4, z: 1}, () => {
       addShafts(builder);
       addTowerPod(builder, DECK_METAL, {tiers: DECKS, y: BALL.y - 6.4});
       addGeodesicFrame(builder, STRUTS, {radius: BALL.radius, height: BALL.radius * 2, nodes: LAMP_GLASS, y: BALL.y - BALL.radius});

@@ -64,9 +64,9 @@ export const indiaGate: Landmark = {
   yaws: [0],
   build(builder) {
     addArcade(builder, BUFF_SANDSTONE, {...GATE, length: GATE.width, count: 1, fill: [ARCH.width / GATE.width, ARCH.height / GATE.height]});
-    builder.mirrorX(() => builder.place({x: (GATE.width - PIER_WIDTH) / 2}, () => addPierMouldings(builder)));
+    builder.mirrorX(() => builder.addAtPose({x: (GATE.width - PIER_WIDTH) / 2}, () => addPierMouldings(builder)));
     builder.addFeature(() => builder.forEachFacade(PLAN, facade => decorateFacade(builder, facade)));
-    builder.place({y: GATE.height}, () => addAttic(builder));
+    builder.addAtPose({y: GATE.height}, () => addAttic(builder));
     builder.mirrorX(() => addFlagpole(builder, {height: 8, pattern: INDIAN_FLAG, x: 10, z: 6}));
     builder.addLight({radius: 12, y: 10});
   },

@@ -29,7 +29,7 @@ function addTower(builder: Builder): void {
   for (const {y, height, radius, topRadius, surface, bands} of STOREYS) {
     const sections = BAND_EDGES.map(fraction => liftPlan(scalePolygon(FLUTED_PLAN, interpolate(radius, topRadius, fraction)), y + height * fraction));
     builder.addSkin(row => (row % 2 === 0 ? surface : bands), {sections, creaseAngle: 10});
-    builder.place({y: y + height}, () => addCorbelledBalcony(builder, topRadius));
+    builder.addAtPose({y: y + height}, () => addCorbelledBalcony(builder, topRadius));
   }
   addPortal(builder, RED_SANDSTONE, {width: 2.4, height: 3.8, shape: 'ogee', z: 5.3});
 }
@@ -53,8 +53,8 @@ export const qutbMinar: Landmark = {
   floodlight: 0xffd098,
   yaws: [0],
   build(builder) {
-    builder.place({x: 2}, () => addTower(builder));
-    builder.place({x: -6.6, z: 1}, () => addMosqueScreen(builder));
-    builder.place({x: 10.4, z: -1}, () => addAlaiDarwaza(builder));
+    builder.addAtPose({x: 2}, () => addTower(builder));
+    builder.addAtPose({x: -6.6, z: 1}, () => addMosqueScreen(builder));
+    builder.addAtPose({x: 10.4, z: -1}, () => addAlaiDarwaza(builder));
   },
 };

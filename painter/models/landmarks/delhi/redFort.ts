@@ -36,7 +36,7 @@ function addOctagonalTower(builder: Builder, radius: number, height: number): vo
 /** The Lahori Gate, whose gallery carries seven marble domes between two slender minarets. */
 function addGatehouse(builder: Builder): void {
   builder.addBox(RED_SANDSTONE, GATEHOUSE);
-  builder.place({z: GATEHOUSE.depth / 2}, () => {
+  builder.addAtPose({z: GATEHOUSE.depth / 2}, () => {
     addPortal(builder, PALE_SANDSTONE, {width: 5.4, height: 9.8, shape: 'ogee'});
     addWindowGrid(builder, {...BLIND_ARCHES, width: 7, height: 2.6, spacing: 1.3, y: 10.4});
     addArcade(builder, RED_SANDSTONE, {length: 7.7, height: 2.3, depth: 1, count: 7, shape: 'ogee', y: GATEHOUSE.height, z: -0.5});
@@ -49,7 +49,7 @@ function addCurtainWall(builder: Builder): void {
   const plan = createRectangle(9, 3);
   addBlock(builder, RED_SANDSTONE, {plan, height: WALL_HEIGHT, windows: BLIND_ARCHES, x: 12});
   addShapedMerlons(builder, RED_SANDSTONE, {...MERLONS, plan, x: 12, y: WALL_HEIGHT});
-  builder.place({x: 17}, () => addOctagonalTower(builder, 2.2, WALL_HEIGHT + 1.4));
+  builder.addAtPose({x: 17}, () => addOctagonalTower(builder, 2.2, WALL_HEIGHT + 1.4));
 }
 
 function addBarbican(builder: Builder): void {
@@ -66,15 +66,15 @@ export const redFort: Landmark = {
   yaws: [0],
   build(builder) {
     builder.addPrism(LAWN, {plan: createRoundedRectangle(38, 15, 2), height: 0.3});
-    builder.place({z: -4}, () => {
+    builder.addAtPose({z: -4}, () => {
       addGatehouse(builder);
       addFlagpole(builder, {height: 13, pattern: INDIAN_FLAG, flagWidth: 5, y: GATEHOUSE.height});
       builder.mirrorX(() => {
-        builder.place({x: TOWER.x, z: 1.8}, () => addOctagonalTower(builder, TOWER.radius, TOWER.height));
+        builder.addAtPose({x: TOWER.x, z: 1.8}, () => addOctagonalTower(builder, TOWER.radius, TOWER.height));
         addCurtainWall(builder);
       });
       addUplights(builder, {plan: createRectangle(36, 5), y: 3});
     });
-    builder.place({z: 4.2}, () => addBarbican(builder));
+    builder.addAtPose({z: 4.2}, () => addBarbican(builder));
   },
 };

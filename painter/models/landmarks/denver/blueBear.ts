@@ -70,9 +70,9 @@ export const blueBear: Landmark = {
   floodlight: 0x9098b0,
   build(builder) {
     // Turned so that the bear shows in profile, on the sunny side of the glass.
-    builder.place({x: -1, z: 1.5, yaw: -122}, () => {
+    builder.addAtPose({x: -1, z: 1.5, yaw: -122}, () => {
       addLobby(builder);
-      builder.place({z: -1.5}, () => addBear(builder));
+      builder.addAtPose({z: -1.5}, () => addBear(builder));
     });
   },
 };

@@ -49,11 +49,11 @@ function addGoldDome(builder: Builder): void {
 function addTower(builder: Builder): void {
   const plan = createRectangle(TOWER_BASE.width, TOWER_BASE.width, 1.2);
   addBlock(builder, WHITE_GRANITE, {plan, height: TOWER_BASE.height, cornice: DRESSED_GRANITE});
-  builder.place({y: TOWER_BASE.height}, () => {
+  builder.addAtPose({y: TOWER_BASE.height}, () => {
     addCapitolDrum(builder, DRESSED_GRANITE, LOWER_DRUM);
     addBalustrade(builder, DRESSED_GRANITE, {plan: createCircle(UPPER_DRUM.radius + 0.3, UPPER_DRUM.sides), y: LOWER_DRUM.height});
     addDrum(builder, WHITE_GRANITE, {...UPPER_DRUM, glass: LIT_GLASS, y: LOWER_DRUM.height});
-    builder.place({y: LOWER_DRUM.height + UPPER_DRUM.height}, () => addGoldDome(builder));
+    builder.addAtPose({y: LOWER_DRUM.height + UPPER_DRUM.height}, () => addGoldDome(builder));
   });
 }
 
@@ -67,10 +67,10 @@ export const stateCapitol: Landmark = {
     builder.addLoft(LAWN, {plan: terrace.plan, rings: listPoints([0, -1], [terrace.height, 0])});
     // One of the west steps lies exactly a mile above sea level.
     addStairs(builder, DRESSED_GRANITE, {width: 9, height: terrace.height + 0.1, depth: 3, z: 9.2});
-    builder.place({y: terrace.height}, () => {
+    builder.addAtPose({y: terrace.height}, () => {
       for (const block of [WINGS, CROSSING]) addCapitolWing(builder, WHITE_GRANITE, {...block, roof: SLATE, trim: DRESSED_GRANITE});
-      builder.place({z: CROSSING.depth / 2}, () => addPorch(builder, 9.6, 6));
-      builder.mirrorX(() => builder.place({x: WINGS.width / 2, yaw: 90}, () => addPorch(builder, 7, 4)));
+      builder.addAtPose({z: CROSSING.depth / 2}, () => addPorch(builder, 9.6, 6));
+      builder.mirrorX(() => builder.addAtPose({x: WINGS.width / 2, yaw: 90}, () => addPorch(builder, 7, 4)));
       addTower(builder);
       addFlagpole(builder, {height: 5, pattern: UNITED_STATES_FLAG, x: -9, y: WINGS.height + 1});
       addUplights(builder, {plan: createRectangle(WINGS.width + 2, CROSSING.depth)});

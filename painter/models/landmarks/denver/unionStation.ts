@@ -42,11 +42,11 @@ function addHallFront(builder: Builder): void {
 function addRooftopSign(builder: Builder): void {
   builder.addExtrusion(MARBLE, {outline: createArch({width: 4.2, height: 3.8}), depth: 0.9});
   builder.addClock({radius: 1.45, y: 1.8, z: 0.5});
-  builder.place({y: -1.4}, () => {
+  builder.addAtPose({y: -1.4}, () => {
     for (const radius of [SIGN_RADIUS - 0.6, SIGN_RADIUS + 0.6]) {
       builder.addWire(DARK_IRON, {path: liftOutline(createArc({radius, startAngle: 10, endAngle: 170}), -0.2), thickness: 0.15});
     }
-    for (const roll of SIGN_ANGLES) builder.place({roll}, () => builder.addBox(ORANGE_NEON, {width: 0.85, height: 1.8, depth: 0.25, y: SIGN_RADIUS - 0.9}));
+    for (const roll of SIGN_ANGLES) builder.addAtPose({roll}, () => builder.addBox(ORANGE_NEON, {width: 0.85, height: 1.8, depth: 0.25, y: SIGN_RADIUS - 0.9}));
   });
   builder.mirrorX(() => builder.repeatAlong({length: 4, count: 6, x: 4.4, y: 0.9}, () => builder.addBox(ORANGE_NEON, {width: 0.46, height: 0.9, depth: 0.25})));
   builder.addLight({radius: 12, color: ORANGE_NEON.color, y: 3, z: 2.5});
@@ -70,8 +70,8 @@ export const unionStation: Landmark = {
     addBand(builder, MARBLE, {plan, height: 0.45, projection: 0.5, y: 10.9});
     addBalustrade(builder, MARBLE, {plan, y: height});
     addHipRoof(builder, GREEN_ROOF, {width, depth, height: 2, overhang: -0.9, y: height});
-    builder.place({z: depth / 2}, () => addHallFront(builder));
-    builder.place({y: height, z: depth / 2 - 0.2}, () => addRooftopSign(builder));
+    builder.addAtPose({z: depth / 2}, () => addHallFront(builder));
+    builder.addAtPose({y: height, z: depth / 2 - 0.2}, () => addRooftopSign(builder));
     builder.mirrorX(() => addWing(builder));
     addUplights(builder, {plan: createRectangle(34, depth)});
   },

@@ -60,13 +60,13 @@ function addExoskeleton(builder: Builder): void {
 }
 
 function addCantilevers(builder: Builder): void {
-  builder.place({x: 4.6, y: 38.4}, () => {
+  builder.addAtPose({x: 4.6, y: 38.4}, () => {
     builder.addCylinder(WHITE_STEEL, {radius: 1, topRadius: 3.2, height: 1});
     builder.addCylinder({color: 0x58a880, material: 'neon', emission: 0.4}, {radius: 2.7, height: 0.15, y: 1});
     builder.addBeam(WHITE_STEEL, {from: [0, 0.2, 0], to: [-2.6, -3, 0], thickness: 0.7});
   });
   const restaurant = createRoundedRectangle(3.6, 11, 1.6);
-  builder.place({x: MAST_X - 1, y: 34}, () => {
+  builder.addAtPose({x: MAST_X - 1, y: 34}, () => {
     builder.addLoft(WHITE_STEEL, {plan: restaurant, rings: listPoints([-0.9, 1], [0, 0])});
     addGlassTower(builder, BLUE_GLASS, {plan: restaurant, height: 1.6, spandrels: WHITE_STEEL, litFraction: 1});
   });
@@ -78,7 +78,7 @@ export const burjAlArab: Landmark = {
   yaws: [0],
   build(builder) {
     builder.addLoft(PALE_STONE, {plan: createEllipse(26, 19), rings: listPoints([0, 0], [1, 0.8])});
-    builder.place({y: 1}, () => {
+    builder.addAtPose({y: 1}, () => {
       addGlassTower(builder, BLUE_GLASS, {plan: createHotelPlan, height: HOTEL_HEIGHT, storeyHeight: 1.5, litFraction: 0.25});
       addSail(builder);
       addExoskeleton(builder);

@@ -68,7 +68,7 @@ export const museumOfTheFuture: Landmark = {
   yaws: [0],
   build(builder) {
     addGardenMound(builder);
-    builder.place({y: RING_CENTER_Y, yaw: 18, roll: RING_TILT_DEGREES}, () => {
+    builder.addAtPose({y: RING_CENTER_Y, yaw: 18, roll: RING_TILT_DEGREES}, () => {
       addParametricSurface(builder, STAINLESS_STEEL, {getPoint: (ring, tube) => getRingPoint(ring * 360 - 90, tube * 360), rowCount: 41, columnCount: 21});
       builder.addFeature(() => addCalligraphy(builder));
     });

@@ -47,7 +47,7 @@ function addCenterBlock(builder: Builder): void {
   addHipRoof(builder, BLUE_SLATE, {width: 9.4, depth: 9.4, height: 1.6, y: CENTER.height});
   addPortico(builder, MARBLE, {width: 8, depth: 2.4, height: 6.6, count: 4, roof: BLUE_SLATE, z: 5.5});
   builder.repeatAlong({length: 10, count: 3, includesEnds: true, y: CENTER.height, z: 5.2}, () => addFigure(builder, MARBLE, {height: 2.3, isRobed: true}));
-  builder.place({y: CENTER.height, scale: 1.12}, () => addDomedTower(builder));
+  builder.addAtPose({y: CENTER.height, scale: 1.12}, () => addDomedTower(builder));
 }
 
 function addArcadedWing(builder: Builder): void {
@@ -61,7 +61,7 @@ function addArcadedWing(builder: Builder): void {
 function addEndPavilion(builder: Builder): void {
   addBlock(builder, PORTLAND_STONE, {...PAVILION, ...GEORGIAN_STYLE});
   addColonnade(builder, MARBLE, {length: 1.9, count: 2, height: 7.8, columnRadius: 0.36, z: 6.3});
-  builder.place({y: PAVILION.height}, () => {
+  builder.addAtPose({y: PAVILION.height}, () => {
     addBalustrade(builder, MARBLE, {plan: PAVILION.plan});
     addHipRoof(builder, BLUE_SLATE, {width: 4, depth: 10, height: 1.4});
     builder.repeatAt(PAVILION.plan, () => addFinial(builder, MARBLE, {height: 2}));
@@ -77,8 +77,8 @@ export const customHouse: Landmark = {
   build(builder) {
     addCenterBlock(builder);
     builder.mirrorX(() => {
-      builder.place({x: 8.2}, () => addArcadedWing(builder));
-      builder.place({x: WIDTH / 2 - 2.8}, () => addEndPavilion(builder));
+      builder.addAtPose({x: 8.2}, () => addArcadedWing(builder));
+      builder.addAtPose({x: WIDTH / 2 - 2.8}, () => addEndPavilion(builder));
     });
     addUplights(builder, {plan: createRectangle(WIDTH, 12)});
   },

@@ -69,14 +69,14 @@ export const hapennyBridge: Landmark = {
     const halfWidth = span.deck.width / 2;
     builder.addWire(FOOTWAY, {path: createFootwayCurve(span, 25), thickness: 0.3, depth: span.deck.width});
     builder.mirrorZ(() =>
-      builder.place({z: halfWidth}, () => {
+      builder.addAtPose({z: halfWidth}, () => {
         addRib(builder, span);
         addCamberedRailing(builder, span);
         builder.mirrorX(() => addPedestal(builder, GRANITE, {width: 1.4, height: 3.2 - PIER_BOTTOM, x: span.length / 2 + 0.3, y: PIER_BOTTOM, z: 0.4}));
       }),
     );
     for (const position of LAMP_POSITIONS) {
-      builder.place({x: position * span.length, y: getFootwayHeight(span, position), yaw: 90}, () => addLampArch(builder, halfWidth));
+      builder.addAtPose({x: position * span.length, y: getFootwayHeight(span, position), yaw: 90}, () => addLampArch(builder, halfWidth));
       builder.addLight({radius: 9, color: RIB_IRON.floodlight, x: position * span.length});
     }
   },

@@ -38,7 +38,7 @@ function addPostOffice(builder: Builder): void {
   addBand(builder, MARBLE, {plan, y: 3.1});
   addBalustrade(builder, MARBLE, {plan, height: 0.9, y: height});
   addHipRoof(builder, GREEN_COPPER, {width: width - 2.4, depth: depth - 2.4, height: 1.6, y: height});
-  builder.place({z: depth / 2}, () => {
+  builder.addAtPose({z: depth / 2}, () => {
     addPortico(builder, MARBLE, {width: 11.4, depth: 3.2, height: 8.4, count: 6, roof: GREEN_COPPER});
     addFigure(builder, MARBLE, {height: 2.8, isRobed: true, rightArm: 'staff', y: 12.1, z: 2.8});
     builder.mirrorX(() => addFigure(builder, MARBLE, {height: 2.6, isRobed: true, x: 5.3, y: 10, z: 2.8}));
@@ -53,7 +53,7 @@ export const spire: Landmark = {
   floodlight: 0xffe0b8,
   maxHiddenFraction: 0.06,
   build(builder) {
-    builder.place({x: 12.6, z: 5}, () => addNeedle(builder));
-    builder.place({x: -3.4, z: -3}, () => addPostOffice(builder));
+    builder.addAtPose({x: 12.6, z: 5}, () => addNeedle(builder));
+    builder.addAtPose({x: -3.4, z: -3}, () => addPostOffice(builder));
   },
 };

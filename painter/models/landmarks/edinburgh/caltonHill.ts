@@ -15,7 +15,7 @@ function addNationalMonument(builder: Builder): void {
   const returnLength = COLUMN_SPACING * 2;
   const architrave = mirrorPolygon(listPoints([halfLength + 0.7, 0.7], [halfLength + 0.7, -returnLength - 0.7], [halfLength - 0.7, -returnLength - 0.7], [halfLength - 0.7, -0.7]));
   addPodium(builder, WEATHERED_STONE, {plan: createRectangle(17.8, 6.2), height: STYLOBATE_HEIGHT + 2, stepCount: 6, treadDepth: 0.25, y: -2, z: -returnLength / 2});
-  builder.place({y: STYLOBATE_HEIGHT}, () => {
+  builder.addAtPose({y: STYLOBATE_HEIGHT}, () => {
     addColonnade(builder, CRAIGLEITH_STONE, {...COLONNADE, count: FRONT_COLUMN_COUNT});
     builder.mirrorX(() => addColonnade(builder, CRAIGLEITH_STONE, {...COLONNADE, length: returnLength / 2, count: 2, x: halfLength, z: -returnLength * 0.75, yaw: 90}));
     builder.addPrism(WEATHERED_STONE, {plan: architrave, height: 1.3, y: COLONNADE.height});
@@ -57,9 +57,9 @@ export const caltonHill: Landmark = {
   floodlight: 0xffdca8,
   yaws: [0],
   build(builder) {
-    builder.place({x: 1, z: -3}, () => addNationalMonument(builder));
-    builder.place({x: -8.4, z: 4}, () => addNelsonMonument(builder));
-    builder.place({x: 8, z: 7.4, scale: 0.85}, () => addDugaldStewartMonument(builder));
+    builder.addAtPose({x: 1, z: -3}, () => addNationalMonument(builder));
+    builder.addAtPose({x: -8.4, z: 4}, () => addNelsonMonument(builder));
+    builder.addAtPose({x: 8, z: 7.4, scale: 0.85}, () => addDugaldStewartMonument(builder));
     builder.addLight({radius: 14, y: 2, z: 2});
   },
 };

@@ -42,7 +42,7 @@ function addOutcrops(builder: Builder): void {
     const rock = shadeSurface(BASALT, random.nextBetween(0.85, 1.2));
     const profile = listPoints([3.4, 0], [2.6, height * 0.6], [2, height], [0, height + 0.6]);
     builder.addLathe(row => (row === 2 ? LAWN : rock), {profile, sides: 5, z: 18.6 - height * 0.38, yaw: random.nextBetween(0, 72)});
-    if (index % 3 === 0) builder.place({z: 20}, () => addTree(builder, {species: 'conifer', foliage: 'summer', radius: 1.4}));
+    if (index % 3 === 0) builder.addAtPose({z: 20}, () => addTree(builder, {species: 'conifer', foliage: 'summer', radius: 1.4}));
   });
 }
 
@@ -80,7 +80,7 @@ function addHalfMoonBattery(builder: Builder): void {
 function addCrowSteppedHall(builder: Builder, options: Pose & {width: number; depth: number; height: number}): void {
   const {width, depth, height} = options;
   addRange(builder, SANDSTONE, {...options, roof: GREY_SLATE, roofHeight: depth * 0.48, windows: SASHES});
-  builder.place(options, () =>
+  builder.addAtPose(options, () =>
     builder.mirrorX(() => {
       addShapedGable(builder, {wall: SANDSTONE, trim: DRESSING}, {shape: 'stepped', width: depth, height: depth * 0.68, x: width / 2 + 0.2, y: height, yaw: 90});
       addChimney(builder, SANDSTONE, {height: 1.8, potCount: 2, x: width / 5, y: height + depth * 0.4});
@@ -95,7 +95,7 @@ function addRoyalPalace(builder: Builder): void {
   addCrenellations(builder, DRESSING, {plan, y: 12});
   addHipRoof(builder, GREY_SLATE, {width: 5, depth: 6, height: 1.4, y: 12});
   builder.repeatAt(plan.slice(1, 3), () => addCupola(builder, SANDSTONE, {radius: 1, height: 2.6, roof: GREY_SLATE, shape: 'bell', y: 11}));
-  builder.place({x: -3, z: 3.4}, () => {
+  builder.addAtPose({x: -3, z: 3.4}, () => {
     addBlock(builder, SANDSTONE, {plan: towerPlan, height: 17, cornice: DRESSING});
     addCrenellations(builder, DRESSING, {plan: insetPolygon(towerPlan, -0.3), y: 17});
     builder.addClock({radius: 0.6, y: 14.6, z: 1.5});
@@ -118,9 +118,9 @@ export const edinburghCastle: Landmark = {
   build(builder) {
     addOutcrops(builder);
     addRamparts(builder);
-    builder.place({x: 6.8, z: 5}, () => addHalfMoonBattery(builder));
-    builder.place({x: 6, y: WARD_HEIGHT, z: -2.5}, () => addRoyalPalace(builder));
-    builder.place({x: -3, z: 11.4}, () => addGatehouse(builder));
+    builder.addAtPose({x: 6.8, z: 5}, () => addHalfMoonBattery(builder));
+    builder.addAtPose({x: 6, y: WARD_HEIGHT, z: -2.5}, () => addRoyalPalace(builder));
+    builder.addAtPose({x: -3, z: 11.4}, () => addGatehouse(builder));
     addCrowSteppedHall(builder, {width: 9, depth: 5, height: 8, x: -2, y: WARD_HEIGHT, z: -2});
     addCrowSteppedHall(builder, {width: 12, depth: 5, height: 9.4, x: -9.4, y: WARD_HEIGHT, z: -1, yaw: 90});
     addCrowSteppedHall(builder, {width: 5.4, depth: 3.2, height: 3, x: -3.4, y: WARD_HEIGHT, z: 5});

@@ -92,10 +92,10 @@ export const scottMonument: Landmark = {
   maxHiddenFraction: 0.08,
   build(builder) {
     addPodium(builder, WEATHERED_STONE, {plan: createRectangle(16.6, 16.6), height: PODIUM_HEIGHT, treadDepth: 0.3});
-    builder.place({y: PODIUM_HEIGHT}, () => {
+    builder.addAtPose({y: PODIUM_HEIGHT}, () => {
       addCanopy(builder);
       builder.repeatAround({count: 4, radius: BUTTRESS_DISTANCE, yaw: 45}, () => addButtressTower(builder));
-      for (const {width, height, y} of TIERS) builder.place({y}, () => addTier(builder, width, height));
+      for (const {width, height, y} of TIERS) builder.addAtPose({y}, () => addTier(builder, width, height));
       addSpire(builder, SOOTY_STONE, {radius: 1.3, height: 11, ribs: WEATHERED_STONE, y: SPIRE_Y});
       for (const {width, y} of TIERS) addUplights(builder, {plan: createRectangle(width + 4, width + 4), y});
       addUplights(builder, {plan: createRectangle(15, 15)});

@@ -62,10 +62,10 @@ export const arches: Landmark = {
   build(builder) {
     addArcade(builder, OCHRE_PLASTER, {...GATE, count: 2, fill: [(ARCH.width * 2) / GATE.length, ARCH.height / GATE.height]});
     builder.addFeature(() => {
-      builder.place({z: GATE.depth / 2}, () => decorateFront(builder));
+      builder.addAtPose({z: GATE.depth / 2}, () => decorateFront(builder));
       builder.forEachFacade(PLAN, ({width}) => addTiledFrieze(builder, width));
       builder.mirrorX(() => addPortal(builder, CANTERA, {width: 2.8, height: 5, x: GATE.length / 2, yaw: 90}));
     });
-    builder.place({y: GATE.height}, () => addRoofTerrace(builder));
+    builder.addAtPose({y: GATE.height}, () => addRoofTerrace(builder));
   },
 };

@@ -45,12 +45,12 @@ function addTower(builder: Builder): void {
   addBellStage(builder, GOLDEN_STONE, {width: 4.7, height: TOWER.belfryHeight, trim: PALE_STONE, archCount: 2, y: TOWER.baseHeight});
   addDrum(builder, PALE_STONE, {radius: 2.4, height: 2, sides: 8, glass: DARK_OPENING, y: belfryTop});
   builder.repeatAt(createRectangle(4.2, 4.2), () => addPinnacle(builder, YELLOW_TILE, {height: 3.8, radius: 0.45, y: belfryTop}));
-  builder.place({y: belfryTop + 2}, () => addTiledSpire(builder));
+  builder.addAtPose({y: belfryTop + 2}, () => addTiledSpire(builder));
 }
 
 function addWestFront(builder: Builder): void {
   const pediment = createArch({width: 7, height: 3.8});
-  builder.mirrorX(() => builder.place({x: TOWER.x}, () => addTower(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: TOWER.x}, () => addTower(builder)));
   addBlock(builder, GOLDEN_STONE, {plan: createRectangle(7.2, 4.4), height: 12, cornice: PALE_STONE});
   builder.addExtrusion(GOLDEN_STONE, {outline: pediment, depth: 1, y: 12, z: 1.7});
   builder.addWire(PALE_STONE, {path: liftOutline(pediment, 2.1), thickness: 0.45, y: 12});
@@ -64,10 +64,10 @@ export const cathedral: Landmark = {
   site: 'ground',
   apron: 'plaza',
   build(builder) {
-    builder.place({scale: 1.15}, () => {
+    builder.addAtPose({scale: 1.15}, () => {
       addVaultedNave(builder, GOLDEN_STONE, {...NAVE, trim: PALE_STONE, roof: TERRACOTTA, z: -2.5});
-      builder.place({z: FRONT_Z}, () => addWestFront(builder));
-      builder.place({x: 3, y: NAVE.height, z: -7}, () => {
+      builder.addAtPose({z: FRONT_Z}, () => addWestFront(builder));
+      builder.addAtPose({x: 3, y: NAVE.height, z: -7}, () => {
         addDrum(builder, GOLDEN_STONE, {radius: 4.1, height: 5.6, glass: LIT_GLASS});
         addDome(builder, YELLOW_TILE, {radius: 4, ribs: BLUE_TILE, y: 5.6});
         addCupola(builder, PALE_STONE, {radius: 0.95, height: 2, roof: YELLOW_TILE, finial: 'cross', y: 9.4});

@@ -16,7 +16,7 @@ function addSpear(builder: Builder): void {
 }
 
 function addShield(builder: Builder): void {
-  builder.place({x: 0.3, y: -1.5, z: 0.7, yaw: 20}, () => {
+  builder.addAtPose({x: 0.3, y: -1.5, z: 0.7, yaw: 20}, () => {
     builder.addSphere(PATINA, {radius: 1, scale: [1.25, 2, 0.3]});
     builder.addWire(shadeSurface(PATINA, 1.3), {path: liftOutline(createEllipse(2.5, 4, 16)), thickness: 0.2, isClosed: true});
     builder.addSphere(shadeSurface(PATINA, 1.3), {radius: 0.42, z: 0.2});

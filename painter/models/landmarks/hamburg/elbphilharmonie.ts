@@ -73,7 +73,7 @@ function addGlassHall(builder: Builder): void {
   const paneRandom = new Random(builder.random.nextSeed());
   const pickPane: SurfacePattern = row => (paneRandom.nextBoolean((row / PANE_COUNTS.up) * 0.5) ? FRITTED_GLASS : pickGlass(paneRandom, CLEAR_GLASS));
   builder.addSkin(pickPane, {sections, isOpen: true, creaseAngle: 20});
-  builder.place({y: bottom}, () => builder.forEachFacade(PLAN, facade => decorateGlassFacade(builder, facade)));
+  builder.addAtPose({y: bottom}, () => builder.forEachFacade(PLAN, facade => decorateGlassFacade(builder, facade)));
   addParametricSurface(builder, ROOF_SEQUINS, {getPoint: getRoofPoint, rowCount: PANE_COUNTS.along, columnCount: PANE_COUNTS.across, edge: ROOF_SEQUINS});
 }
 

@@ -72,7 +72,7 @@ function addWaterCastle(builder: Builder): void {
   addBlock(builder, CLINKER, {...tower, cornice: YELLOW_BRICK, decorateFacade: () => builder.addClock({radius: 0.85, y: tower.height - 1.7})});
   addSpire(builder, GREEN_COPPER, {radius: 2.2, height: 4.4, sides: 4, finial: 'spike', x: tower.x, y: tower.height});
   builder.mirrorZ(() =>
-    builder.place({x: width / 2, z: depth / 2 - 1.2}, () => {
+    builder.addAtPose({x: width / 2, z: depth / 2 - 1.2}, () => {
       for (const y of [0, 3.4]) addDrum(builder, CLINKER, {radius: 1.6, height: 3.4, sides: 8, glass: LIT_GLASS, y});
       addSpire(builder, GREEN_COPPER, {radius: 2, height: 2.6, y: 6.8});
     }),
@@ -84,7 +84,7 @@ function addCanal(builder: Builder): void {
   const plan = createRectangle(WAREHOUSE.width + 2, CANAL.width);
   const footbridge = {length: CANAL.width + 2, deck: {height: 1.5, width: 2.6}};
   addBasin(builder, GRANITE, {plan: insetPolygon(plan, -0.5), height: 0.55, rimWidth: 0.5, water: {...POOL_WATER, color: 0x3c9cb0}});
-  builder.place({x: 8.2, z: 0.8, yaw: 90}, () => {
+  builder.addAtPose({x: 8.2, z: 0.8, yaw: 90}, () => {
     builder.addBox(GRANITE, {width: footbridge.length, height: 0.35, depth: footbridge.deck.width, y: 1.15});
     addHungCurves(builder, LOADING_DOOR, {from: [-4, 1.4], to: [4, 1.4], rise: 2.4, deck: footbridge.deck, thickness: 0.45});
     addStairs(builder, GRANITE, {width: footbridge.deck.width, height: 1.5, depth: 2, x: -footbridge.length / 2, yaw: -90});
@@ -97,8 +97,8 @@ export const speicherstadt: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({z: WAREHOUSE.z}, () => addWarehouse(builder));
-    builder.place({z: CANAL.z}, () => addCanal(builder));
-    builder.place({x: WATER_CASTLE.x, z: WATER_CASTLE.z}, () => addWaterCastle(builder));
+    builder.addAtPose({z: WAREHOUSE.z}, () => addWarehouse(builder));
+    builder.addAtPose({z: CANAL.z}, () => addCanal(builder));
+    builder.addAtPose({x: WATER_CASTLE.x, z: WATER_CASTLE.z}, () => addWaterCastle(builder));
   },
 };

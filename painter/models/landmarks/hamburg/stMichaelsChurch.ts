@@ -76,14 +76,14 @@ export const stMichaelsChurch: Landmark = {
   site: 'ground',
   apron: 'plaza',
   build(builder) {
-    builder.place({z: NAVE.z}, () => {
+    builder.addAtPose({z: NAVE.z}, () => {
       addHall(builder, NAVE.width, NAVE.depth);
-      builder.place({scale: [1, 0.98, 1]}, () => addHall(builder, TRANSEPT.width, TRANSEPT.depth));
+      builder.addAtPose({scale: [1, 0.98, 1]}, () => addHall(builder, TRANSEPT.width, TRANSEPT.depth));
     });
-    builder.place({z: TOWER.z}, () => {
+    builder.addAtPose({z: TOWER.z}, () => {
       addBrickShaft(builder);
-      builder.place({y: TOWER.height}, () => addCopperStages(builder));
-      builder.place({y: TOWER.height + BELFRY_HEIGHT + CLOCK_STAGE_HEIGHT}, () => addRotunda(builder));
+      builder.addAtPose({y: TOWER.height}, () => addCopperStages(builder));
+      builder.addAtPose({y: TOWER.height + BELFRY_HEIGHT + CLOCK_STAGE_HEIGHT}, () => addRotunda(builder));
     });
     addUplights(builder, {plan: createRectangle(16, 26)});
   },

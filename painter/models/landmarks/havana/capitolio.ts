@@ -36,7 +36,7 @@ function addWing(builder: Builder): void {
 
 function addGildedDome(builder: Builder): void {
   addCapitolDrum(builder, WHITE_LIMESTONE, {...DRUM, columnCount: 20});
-  builder.place({y: DRUM.y + DRUM.height}, () => {
+  builder.addAtPose({y: DRUM.y + DRUM.height}, () => {
     addDome(builder, GOLD, {...DOME, shape: 'pointed', ribs: WHITE_LIMESTONE, ribCount: 16});
     addCupola(builder, GOLD, {radius: 1.1, height: 3, shape: 'bell', y: DOME.height - 0.5});
   });
@@ -47,7 +47,7 @@ export const capitolio: Landmark = {
   apron: 'garden',
   yaws: [0],
   build(builder) {
-    builder.place({z: -2.5}, () => {
+    builder.addAtPose({z: -2.5}, () => {
       addCapitolWing(builder, WHITE_LIMESTONE, {width: 11.6, depth: 11.6, height: DRUM.y, roof: ROOF});
       builder.mirrorX(() => addWing(builder));
       addGildedDome(builder);

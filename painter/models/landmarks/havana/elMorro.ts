@@ -41,8 +41,8 @@ function addReef(builder: Builder): void {
 
 function addLighthouse(builder: Builder): void {
   builder.addLathe(PALE_STONE, {profile: listPoints([2.9, 0], [2.9, 1], [2.5, 1.3], [1.75, LIGHTHOUSE_HEIGHT - 1], [2.5, LIGHTHOUSE_HEIGHT - 0.3], [2.5, LIGHTHOUSE_HEIGHT])});
-  for (const y of [3, 8, 13]) builder.place({yaw: 25}, () => addWindow(builder, {width: 0.6, height: 1.2, glass: DARK_OPENING, y, z: 2.56 - y * 0.048}));
-  builder.place({y: LIGHTHOUSE_HEIGHT}, () => {
+  for (const y of [3, 8, 13]) builder.addAtPose({yaw: 25}, () => addWindow(builder, {width: 0.6, height: 1.2, glass: DARK_OPENING, y, z: 2.56 - y * 0.048}));
+  builder.addAtPose({y: LIGHTHOUSE_HEIGHT}, () => {
     addBalustrade(builder, DARK_IRON, {plan: createCircle(2.3, 10), thickness: 0.09});
     addCupola(builder, WHITE_PAINT, {radius: 1.5, height: 3, roof: STEEL});
     builder.addBeacon({color: 0xfff0c0, hasBeam: true, y: 1.7});
@@ -72,8 +72,8 @@ export const elMorro: Landmark = {
     addReef(builder);
     builder.addLoft(CORAL_STONE, {plan: RAMPART_PLAN, rings: listPoints([ROCK_HEIGHT - 1, -0.8], [RAMPART_TOP, 0])});
     addBand(builder, PALE_STONE, {plan: RAMPART_PLAN, projection: 0.3, y: RAMPART_TOP - 0.9});
-    builder.place({y: RAMPART_TOP}, () => addBattery(builder));
-    builder.place({x: -9, y: RAMPART_TOP, z: 2.8}, () => addLighthouse(builder));
+    builder.addAtPose({y: RAMPART_TOP}, () => addBattery(builder));
+    builder.addAtPose({x: -9, y: RAMPART_TOP, z: 2.8}, () => addLighthouse(builder));
     addUplights(builder, {plan: createRectangle(26, 14), y: ROCK_HEIGHT});
   },
 };

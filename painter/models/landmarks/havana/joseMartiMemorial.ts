@@ -41,8 +41,8 @@ function addTier(builder: Builder, radius: number): void {
 
 function addTower(builder: Builder): void {
   const radii = sampleRange(TIER_COUNT, fraction => interpolate(TIP_RADII.bottom, TIP_RADII.top, fraction));
-  radii.forEach((radius, tier) => builder.place({y: tier * TIER_HEIGHT}, () => addTier(builder, radius)));
-  builder.place({y: TIER_COUNT * TIER_HEIGHT}, () => {
+  radii.forEach((radius, tier) => builder.addAtPose({y: tier * TIER_HEIGHT}, () => addTier(builder, radius)));
+  builder.addAtPose({y: TIER_COUNT * TIER_HEIGHT}, () => {
     builder.addPrism(LIT_GLASS, {plan: createTowerPlan(2.8), height: 1.6});
     builder.addPrism(GREY_MARBLE, {plan: createTowerPlan(3.1), height: 0.9, y: 1.6});
     builder.addPrism(GREY_MARBLE, {plan: createTowerPlan(2), height: 1.4, y: 2.5});
@@ -60,7 +60,7 @@ export const joseMartiMemorial: Landmark = {
   build(builder) {
     builder.addLoft(LAWN, {plan: createRectangle(22, 21, 5), rings: listPoints([0, 0], [1, 1])});
     addPodium(builder, GREY_MARBLE, {plan: createCircle(7.4, 10), height: PODIUM_HEIGHT, stepCount: 3, z: TOWER_Z});
-    builder.place({y: PODIUM_HEIGHT, z: TOWER_Z, yaw: 20}, () => addTower(builder));
+    builder.addAtPose({y: PODIUM_HEIGHT, z: TOWER_Z, yaw: 20}, () => addTower(builder));
     addPodium(builder, GREY_MARBLE, {plan: createRectangle(10, 4.4), height: PODIUM_HEIGHT - 0.2, treadDepth: 0.3, z: 6.6});
     builder.addBox(MARBLE, {width: 3, height: 3, depth: 2.4, x: -1, y: 2.8, z: 5.6});
     addFigure(builder, MARBLE, {height: 11, stance: 'seated', isRobed: true, leftArm: 'resting', rightArm: 'bent', x: -1, y: 2.8, z: 5.6});

@@ -55,7 +55,7 @@ export const bankOfChinaTower: Landmark = {
     const addEntrance = (): void => addPortal(builder, GRANITE, {width: 3.6, height: 4.2, door: LIT_GLASS});
     addBlock(builder, GRANITE, {plan, height: BASE_HEIGHT, cornice: MARBLE, windows: {fill: [0.4, 0.4]}, decorateFacade: addEntrance});
     addUplights(builder, {plan});
-    builder.place({y: BASE_HEIGHT}, () => {
+    builder.addAtPose({y: BASE_HEIGHT}, () => {
       builder.repeatAround({count: 4}, index => addShaft(builder, SHAFT_MODULE_COUNTS[index]));
       addBrace(builder, [0, MODULE_HEIGHT, 0], [0, APEX, 0]);
       addTwinMasts(builder);

@@ -48,8 +48,8 @@ function addHand(builder: Builder): void {
 function addArms(builder: Builder): void {
   builder.addTube(STATUE_BRONZE, {path: smoothCurve(listPoints([-3.4, 9, 0], [-4.7, 4.8, 1], [-3.9, 6.2, 3.9])), radii: [1.5, 1.6, 0.75]});
   builder.addTube(STATUE_BRONZE, {path: smoothCurve(listPoints([3.4, 9, 0], [4.7, 4.8, 0.6], [3.5, 3.2, 3.4])), radii: [1.5, 1.6, 0.75]});
-  builder.place({x: -3.9, y: 6.2, z: 4.1}, () => addHand(builder));
-  builder.place({x: 3.4, y: 3.3, z: 3.3, pitch: 95}, () => addHand(builder));
+  builder.addAtPose({x: -3.9, y: 6.2, z: 4.1}, () => addHand(builder));
+  builder.addAtPose({x: 3.4, y: 3.3, z: 3.3, pitch: 95}, () => addHand(builder));
 }
 
 function addBuddha(builder: Builder): void {
@@ -63,7 +63,7 @@ function addBuddha(builder: Builder): void {
     builder.addFeature(() => builder.addTube(DARK_BRONZE, {path: fold, radius: 0.18}));
   }
   addArms(builder);
-  builder.place({y: 13.2, z: 0.3, pitch: -12}, () => addHead(builder));
+  builder.addAtPose({y: 13.2, z: 0.3, pitch: -12}, () => addHead(builder));
 }
 
 export const tianTanBuddha: Landmark = {
@@ -79,7 +79,7 @@ export const tianTanBuddha: Landmark = {
       builder.addFeature(() => addFigure(builder, STATUE_BRONZE, {height: 4, stance: 'seated', isRobed: true, leftArm: 'bent', rightArm: 'bent', yaw: 90}));
       builder.addLight({radius: 15, intensity: 1.4, y: 9});
     });
-    builder.place({y: altarHeight}, () => addLotusThrone(builder));
-    builder.place({y: altarHeight + LOTUS_HEIGHT, z: -0.6, scale: 1.08}, () => addBuddha(builder));
+    builder.addAtPose({y: altarHeight}, () => addLotusThrone(builder));
+    builder.addAtPose({y: altarHeight + LOTUS_HEIGHT, z: -0.6, scale: 1.08}, () => addBuddha(builder));
   },
 };

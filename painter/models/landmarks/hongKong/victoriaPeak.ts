@@ -54,11 +54,11 @@ function addTramway(builder: Builder): void {
   const drop = TRACK_TOP[1] - TRACK_FOOT[1];
   const length = Math.hypot(run, drop);
   addBlock(builder, CONCRETE, {plan: createRectangle(4.4, 6), height: 6, cornice: GREEN_COPPER, y: -3, z: 6.6});
-  builder.place({y: TRACK_TOP[1], z: TRACK_TOP[0], pitch: toDegrees(Math.atan2(drop, run))}, () => {
+  builder.addAtPose({y: TRACK_TOP[1], z: TRACK_TOP[0], pitch: toDegrees(Math.atan2(drop, run))}, () => {
     builder.addBox(CONCRETE, {width: 3, height: 2, depth: length, y: -2, z: length / 2});
     builder.addFeature(() => builder.mirrorX(() => builder.addBeam(DARK_IRON, {from: [0.7, 0.15, 0], to: [0.7, 0.15, length], thickness: 0.18})));
     builder.addTrim(() => builder.repeatAlong({length, spacing: 0.9, z: length / 2, yaw: 90}, () => builder.addBox(TIMBER, {width: 0.3, height: 0.1, depth: 2.2})));
-    for (const z of [6.5, 11.4]) builder.place({y: 0.3, z}, () => addTramCar(builder));
+    for (const z of [6.5, 11.4]) builder.addAtPose({y: 0.3, z}, () => addTramCar(builder));
   });
 }
 

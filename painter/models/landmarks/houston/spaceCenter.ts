@@ -80,8 +80,8 @@ export const spaceCenter: Landmark = {
   floodlight: 0xfff4e8,
   build(builder) {
     builder.repeatAt(listPoints([13, 0], [-1, 1.6], [-1, -1.6]), () => addPedestal(builder, CONCRETE, {width: 1.4, height: CARRIER_HEIGHT - 1.4}));
-    builder.place({y: CARRIER_HEIGHT}, () => addCarrier(builder));
-    builder.place({x: -0.5, y: ORBITER_HEIGHT, roll: 3}, () => addOrbiter(builder));
+    builder.addAtPose({y: CARRIER_HEIGHT}, () => addCarrier(builder));
+    builder.addAtPose({x: -0.5, y: ORBITER_HEIGHT, roll: 3}, () => addOrbiter(builder));
     addUplights(builder, {plan: createRectangle(34, 8), color: 0xb0c8ff});
   },
 };

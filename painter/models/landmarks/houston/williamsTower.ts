@@ -48,7 +48,7 @@ export const williamsTower: Landmark = {
   maxHiddenFraction: 0.08,
   floodlight: 0x90a0c8,
   build(builder) {
-    builder.place(TOWER, () => addTower(builder));
-    builder.place({x: WATERWALL.x, z: WATERWALL.z, yaw: 15}, () => addWaterwall(builder));
+    builder.addAtPose(TOWER, () => addTower(builder));
+    builder.addAtPose({x: WATERWALL.x, z: WATERWALL.z, yaw: 15}, () => addWaterwall(builder));
   },
 };

@@ -50,7 +50,7 @@ function addCourtyard(builder: Builder): void {
   builder.addPrism(MARBLE, {plan: insetPolygon(plan, 2.8), height: 0.2});
   builder.forEachFacade(plan, facade => addWindowGrid(builder, {...WINDOWS, width: facade.width - 1, height}));
   builder.forEachEdge(insetPolygon(plan, 1.4), edge =>
-    builder.repeatAlong({length: edge.width, spacing: 2.9}, bay => builder.place({x: -bay.width / 2}, () => addSmallDome(builder, 1.3, height))),
+    builder.repeatAlong({length: edge.width, spacing: 2.9}, bay => builder.addAtPose({x: -bay.width / 2}, () => addSmallDome(builder, 1.3, height))),
   );
   addCupola(builder, MARBLE, {radius: 1.3, height: 2.4, sides: 6, roof: BLUE_LEAD});
   builder.mirrorZ(() => addMinaret(builder, MARBLE, {...COURTYARD_MINARET, roof: BLUE_LEAD, x: -width / 2, z: HALL.depth / 2 + 0.5}));
@@ -63,7 +63,7 @@ export const blueMosque: Landmark = {
   floodlight: 0xf0e4d0,
   yaws: [0],
   build(builder) {
-    builder.place({x: HALL.x}, () => addPrayerHall(builder));
-    builder.place({x: COURTYARD.x}, () => addCourtyard(builder));
+    builder.addAtPose({x: HALL.x}, () => addPrayerHall(builder));
+    builder.addAtPose({x: COURTYARD.x}, () => addCourtyard(builder));
   },
 };

@@ -55,7 +55,7 @@ export const galataTower: Landmark = {
   maxHiddenFraction: 0.3,
   build(builder) {
     addShaft(builder);
-    builder.place({y: SHAFT_HEIGHT}, () => addCrown(builder));
+    builder.addAtPose({y: SHAFT_HEIGHT}, () => addCrown(builder));
     addUplights(builder, {plan: createRectangle(RADIUS * 2, RADIUS * 2)});
   },
 };

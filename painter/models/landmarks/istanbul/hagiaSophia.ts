@@ -43,7 +43,7 @@ function addTympanum(builder: Builder): void {
   builder.addFeature(() => builder.addWire(FADED_PLASTER, {path: liftOutline(arch), thickness: 0.9, depth: 1.6, y: 10}));
   addWindowGrid(builder, {...WINDOWS, width: 8.6, height: 2.8, spacing: 1.25, glass: LIT_GLASS, y: 10.6});
   addWindowGrid(builder, {...WINDOWS, width: 6.4, height: 3, spacing: 1.25, glass: LIT_GLASS, y: 13.2});
-  builder.mirrorX(() => builder.place({x: BUTTRESS.x, z: BUTTRESS.depth / 2 - 0.4}, () => addButtress(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: BUTTRESS.x, z: BUTTRESS.depth / 2 - 0.4}, () => addButtress(builder)));
 }
 
 function addBasilica(builder: Builder): void {

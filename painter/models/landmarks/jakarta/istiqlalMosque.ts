@@ -20,7 +20,7 @@ function addPrayerHall(builder: Builder): void {
     builder.repeatAlong({length: width - 1.2, count: 7, includesEnds: true, z: -0.5}, () => builder.addBox(GREY_MARBLE, {width: 0.8, height: HALL.height, depth: 1})),
   );
   builder.addPrism(GREY_MARBLE, {plan: insetPolygon(plan, -0.5), height: 1.4, y: HALL.height});
-  builder.place({y: HALL.height + 1.4}, () => {
+  builder.addAtPose({y: HALL.height + 1.4}, () => {
     builder.addPrism(FLAT_ROOF, {plan: insetPolygon(plan, 0.3), height: 0.1});
     addBlock(builder, GREY_MARBLE, {plan: createCircle(DOME_RADIUS + 0.3), height: 2.2, cornice: GREY_MARBLE, windows: {fill: [0.9, 0.7], glass: STEEL_SCREEN}});
     addDome(builder, DOME_WHITE, {radius: DOME_RADIUS, y: 2.2});
@@ -56,9 +56,9 @@ export const istiqlalMosque: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({x: -COURT.width / 2}, () => addPrayerHall(builder));
-    builder.place({x: HALL.width / 2}, () => addCourt(builder));
-    builder.place({x: 5.4}, () => {
+    builder.addAtPose({x: -COURT.width / 2}, () => addPrayerHall(builder));
+    builder.addAtPose({x: HALL.width / 2}, () => addCourt(builder));
+    builder.addAtPose({x: 5.4}, () => {
       addBlock(builder, GREY_MARBLE, {
         plan: createRectangle(5, 8),
         height: 7,
@@ -68,6 +68,6 @@ export const istiqlalMosque: Landmark = {
       });
       addDome(builder, DOME_WHITE, {radius: 2, finial: 'spike', y: 7});
     });
-    builder.place({x: 15, z: -8}, () => addSingleMinaret(builder));
+    builder.addAtPose({x: 15, z: -8}, () => addSingleMinaret(builder));
   },
 };

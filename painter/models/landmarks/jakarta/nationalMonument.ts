@@ -55,7 +55,7 @@ export const nationalMonument: Landmark = {
     builder.repeatAt(createRectangle(25, 25), () => addFlagpole(builder, {height: 7, pattern: INDONESIAN_FLAG}));
     addCup(builder);
     builder.addLoft(OBELISK_MARBLE, {plan: createRectangle(OBELISK.width, OBELISK.width), rings: listPoints([CUP.top, -0.8], [CUP.top + 2, 0], [OBELISK.top, OBELISK.taper])});
-    builder.place({y: OBELISK.top}, () => addViewingDeck(builder));
-    builder.place({y: OBELISK.top + 2.9, scale: 1.15}, () => addFlame(builder));
+    builder.addAtPose({y: OBELISK.top}, () => addViewingDeck(builder));
+    builder.addAtPose({y: OBELISK.top + 2.9, scale: 1.15}, () => addFlame(builder));
   },
 };

@@ -34,7 +34,7 @@ function addPiers(builder: Builder): void {
 function addCouple(builder: Builder): void {
   const addBouquet = (): void => builder.repeatAround({count: 5, radius: 0.4, y: 0.6}, () => builder.addSphere(GOLD, {radius: 0.38}));
   addFigure(builder, STATUE_BRONZE, {height: FIGURE_HEIGHT, stance: 'striding', rightArm: WAVING_ARM, x: -1.9});
-  builder.place({x: 2.1, scale: 0.92}, () => {
+  builder.addAtPose({x: 2.1, scale: 0.92}, () => {
     addFigure(builder, STATUE_BRONZE, {height: FIGURE_HEIGHT, stance: 'striding', rightArm: 'raised', leftArm: 'staff', addToLeftHand: addBouquet});
     builder.addCylinder(STATUE_BRONZE, {radius: 1.6, topRadius: 0.8, height: 3.2, y: 2.7});
   });
@@ -47,9 +47,9 @@ export const selamatDatangMonument: Landmark = {
   yaws: [0],
   build(builder) {
     addPond(builder);
-    builder.place({yaw: 20}, () => {
+    builder.addAtPose({yaw: 20}, () => {
       addPiers(builder);
-      builder.place({y: PEDESTAL_HEIGHT}, () => addCouple(builder));
+      builder.addAtPose({y: PEDESTAL_HEIGHT}, () => addCouple(builder));
       builder.addLight({radius: 14, y: PEDESTAL_HEIGHT + 3, z: 5});
     });
   },

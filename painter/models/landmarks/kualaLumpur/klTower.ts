@@ -57,8 +57,8 @@ export const klTower: Landmark = {
     addBlock(builder, PALE_STONE, {plan: lobby, height: 3.4, cornice: WHITE_PAINT, windows: {spacing: 2.2, storeyHeight: 3, shape: 'ogee', fill: [0.75, 0.9], glass: LIT_GLASS}});
     builder.addCylinder(GREEN_COPPER, {radius: 4.6, topRadius: 2.2, height: 1.3, y: 3.45});
     builder.addSkin(SHAFT_CONCRETE, {sections: [liftPlan(scalePolygon(flutes, SHAFT_RADII.foot), 0), liftPlan(scalePolygon(flutes, SHAFT_RADII.top), SHAFT_HEIGHT)]});
-    builder.place({y: SHAFT_HEIGHT}, () => addPod(builder));
-    builder.place({y: SHAFT_HEIGHT + 13}, () => addAntenna(builder));
+    builder.addAtPose({y: SHAFT_HEIGHT}, () => addPod(builder));
+    builder.addAtPose({y: SHAFT_HEIGHT + 13}, () => addAntenna(builder));
     builder.addLight({radius: 14, color: 0xd0a0ff, y: 6, z: 5});
   },
 };

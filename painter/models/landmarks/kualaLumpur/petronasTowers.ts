@@ -36,7 +36,7 @@ function addTower(builder: Builder): void {
     const taper = listPoints([0, 1], [1, y === 0 ? 1 : 0.94]);
     addGlassTower(builder, GREEN_GLASS, {plan: createFloorPlan(radius), height, taper, storeyHeight: 1.4, spandrels: STAINLESS_STEEL, spandrelFraction: 0.48, y});
   }
-  builder.place({y: PINNACLE_BASE}, () => addMast(builder));
+  builder.addAtPose({y: PINNACLE_BASE}, () => addMast(builder));
 }
 
 /** Two decks, propped at the middle by an inverted V. */
@@ -61,8 +61,8 @@ export const petronasTowers: Landmark = {
   yaws: [0],
   build(builder) {
     // The pair is turned towards the camera, so that the near tower does not hide the bridge.
-    builder.place({z: -1.5, yaw: 18}, () => {
-      builder.mirrorX(() => builder.place({x: TOWER_X}, () => addTower(builder)));
+    builder.addAtPose({z: -1.5, yaw: 18}, () => {
+      builder.mirrorX(() => builder.addAtPose({x: TOWER_X}, () => addTower(builder)));
       addSkybridge(builder);
       addBlock(builder, PALE_STONE, {plan: createRectangle(14, 8, 1.5), height: 5, cornice: STAINLESS_STEEL, windows: {fill: [0.8, 0.55], glass: LIT_GLASS}});
       addDome(builder, GREEN_COPPER, {radius: 2.8, height: 1.6, ribs: STAINLESS_STEEL, y: 5});

@@ -39,13 +39,13 @@ function addClockTower(builder: Builder): void {
   builder.forEachFacade(plan, () => addWindowGrid(builder, {...ARCADE, width: 3.4, height: 7.6, storeyHeight: 3.8, y: 8.6, z: 0.03}));
   addArcade(builder, WHITE_PAINT, {length: 6, height: 5, depth: 2, count: 1, shape: 'ogee', fill: [0.6, 0.86], z: 3.4});
   addCrenellations(builder, WHITE_PAINT, {plan: createRectangle(6, 2), spacing: 0.9, height: 0.5, y: 5, z: 3.4});
-  builder.place({y: CLOCK_STAGE_BASE}, () => {
+  builder.addAtPose({y: CLOCK_STAGE_BASE}, () => {
     addBlock(builder, SALMON_BRICK, {plan, height: 5, cornice: WHITE_PAINT, decorateFacade: () => builder.addClock({radius: 1.6, rim: WHITE_PAINT, y: 2.3})});
     builder.repeatAt(plan, () => {
       builder.addCylinder(WHITE_PAINT, {radius: 0.4, height: 6});
       addDome(builder, POLISHED_COPPER, {radius: 0.55, shape: 'onion', sides: 6, y: 6});
     });
-    builder.place({y: 5}, () => addOnionLantern(builder, 2.1));
+    builder.addAtPose({y: 5}, () => addOnionLantern(builder, 2.1));
   });
 }
 
@@ -55,7 +55,7 @@ function addStairTower(builder: Builder): void {
   const stair = sampleRange(37, (fraction): Point3 => [2.2 * getSine(fraction * 1080), 1 + fraction * (height - 1.6), 2.2 * getCosine(fraction * 1080)]);
   addBlock(builder, SALMON_BRICK, {plan: createCircle(2.2, 8), height, cornice: WHITE_PAINT, windows: {...ARCADE, fill: [0.6, 0.45]}});
   builder.addFeature(() => builder.addTube(WHITE_PAINT, {path: stair, radius: 0.26}));
-  builder.place({y: height}, () => addOnionLantern(builder, 1.9));
+  builder.addAtPose({y: height}, () => addOnionLantern(builder, 1.9));
 }
 
 function addArcadedBlock(builder: Builder, {width, depth, height}: typeof RANGE): void {
@@ -73,11 +73,11 @@ export const sultanAbdulSamadBuilding: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.place({z: -1.6}, () => addArcadedBlock(builder, RANGE));
-    builder.place({z: 0.6}, () => addClockTower(builder));
+    builder.addAtPose({z: -1.6}, () => addArcadedBlock(builder, RANGE));
+    builder.addAtPose({z: 0.6}, () => addClockTower(builder));
     builder.mirrorX(() => {
-      builder.place({x: 10.6, z: 2}, () => addStairTower(builder));
-      builder.place({x: 17, z: -1.2}, () => addArcadedBlock(builder, {width: 5, depth: 8.4, height: 8}));
+      builder.addAtPose({x: 10.6, z: 2}, () => addStairTower(builder));
+      builder.addAtPose({x: 17, z: -1.2}, () => addArcadedBlock(builder, {width: 5, depth: 8.4, height: 8}));
     });
     addUplights(builder, {plan: createRectangle(RANGE.width, RANGE.depth)});
   },

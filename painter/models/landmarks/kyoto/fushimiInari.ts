@@ -34,7 +34,7 @@ function addGateTunnel(builder: Builder): void {
   TRAIL.slice(1).forEach(([x, z], index) => {
     const [previousX, previousZ] = TRAIL[index];
     const y = getHillHeight(x, z) + 0.4;
-    builder.place({x, z, yaw: toDegrees(Math.atan2(x - previousX, z - previousZ))}, () => {
+    builder.addAtPose({x, z, yaw: toDegrees(Math.atan2(x - previousX, z - previousZ))}, () => {
       builder.addCylinder(EMBANKMENT, {radius: 2.9 + y * 0.4, topRadius: 2.9, height: y - 0.3, sides: 7});
       builder.addBox(GRANITE, {width: 5.2, height: 0.3, depth: 1.9, y: y - 0.3});
       addTorii(builder, {height: 8, cap: shadeSurface(SHRINE_VERMILION, 1.1), y, scale: [0.8, 0.8, 0.6]});
@@ -52,7 +52,7 @@ function addSummitShrine(builder: Builder): void {
 /** A seated fox, Inari's messenger, in a votive bib. */
 function addFox(builder: Builder): void {
   addPedestal(builder, GRANITE, {width: 2, depth: 2.6, height: 2.4});
-  builder.place({y: 2.4}, () => {
+  builder.addAtPose({y: 2.4}, () => {
     builder.addTube(FOX_STONE, {path: listPoints([0, 0, -0.3], [0, 1.4, 0], [0, 3, 0.3]), radii: [0.95, 0.7, 0.4]});
     builder.addTube(FOX_STONE, {path: listPoints([0, 3.2, -0.2], [0, 3.2, 0.4], [0, 3, 1.6]), radii: [0.35, 0.58, 0.1]});
     builder.addTube(FOX_STONE, {path: listPoints([0, 0.2, -1], [0, 1.4, -1.6], [0, 2.5, -1.5], [0, 3.6, -1.2]), radii: [0.25, 0.55, 0.5, 0.05]});
@@ -70,16 +70,16 @@ export const fushimiInari: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.place({z: HILL.z}, () => {
+    builder.addAtPose({z: HILL.z}, () => {
       addTerrain(builder, {width: HILL.width, depth: HILL.depth, getHeight: getHillHeight, cover: COVER});
       addGateTunnel(builder);
-      builder.place({x: -5.5, y: HILL.height, z: -4}, () => addSummitShrine(builder));
+      builder.addAtPose({x: -5.5, y: HILL.height, z: -4}, () => addSummitShrine(builder));
       for (const [x, z] of CEDARS) addTree(builder, {species: 'conifer', radius: builder.random.nextBetween(2.4, 3.2), x, y: getHillHeight(x, z) - 0.5, z});
       for (const [x, z] of BAMBOOS) addTree(builder, {species: 'bamboo', radius: 1.5, x, y: getHillHeight(x, z) - 0.5, z});
     });
-    builder.place({x: -9, z: 11}, () => {
+    builder.addAtPose({x: -9, z: 11}, () => {
       addTorii(builder, {height: 8, scale: 1.8});
-      builder.mirrorX(() => builder.place({x: 7.6, z: 1.5, yaw: -50, scale: 1.15}, () => addFox(builder)));
+      builder.mirrorX(() => builder.addAtPose({x: 7.6, z: 1.5, yaw: -50, scale: 1.15}, () => addFox(builder)));
       builder.addLight({radius: 14, y: 3, z: 4});
     });
     for (const x of [2.4, 11]) addStoneLantern(builder, {x, z: 14, scale: 1.2});

@@ -62,15 +62,15 @@ function addPhoenix(builder: Builder): void {
 function addPavilion(builder: Builder): void {
   const eaves = {fascia: GOLD_LEAF, ridges: SHINGLES, y: GILDED_STOREY_HEIGHT + 0.1};
   addGroundFloor(builder);
-  builder.place({x: -9, z: 1.5}, () => addFishingDeck(builder));
-  builder.place({y: SECOND_FLOOR}, () => {
+  builder.addAtPose({x: -9, z: 1.5}, () => addFishingDeck(builder));
+  builder.addAtPose({y: SECOND_FLOOR}, () => {
     addGildedStorey(builder, HALL_PLAN, {fill: [0.7, 0.8], glass: shadeSurface(GOLD_LEAF, 0.9)});
     addCurvedRoof(builder, SHINGLES, {...eaves, width: 17.6, depth: 14.2, height: 1.8, topWidth: 7.6, topDepth: 7.6});
   });
-  builder.place({y: THIRD_FLOOR}, () => {
+  builder.addAtPose({y: THIRD_FLOOR}, () => {
     addGildedStorey(builder, SANCTUM_PLAN, {shape: 'ogee', fill: [0.56, 0.5], glass: PAPER_SCREEN});
     addCurvedRoof(builder, SHINGLES, {...eaves, width: 11.6, height: 3.6});
-    builder.place({y: GILDED_STOREY_HEIGHT + 3.3}, () => addPhoenix(builder));
+    builder.addAtPose({y: GILDED_STOREY_HEIGHT + 3.3}, () => addPhoenix(builder));
   });
   addUplights(builder, {plan: HALL_PLAN, y: 4});
 }
@@ -93,6 +93,6 @@ export const kinkakuJi: Landmark = {
   maxHiddenFraction: 0.05,
   build(builder) {
     addMirrorPond(builder);
-    builder.place({x: 1, z: -3, scale: 1.15}, () => addPavilion(builder));
+    builder.addAtPose({x: 1, z: -3, scale: 1.15}, () => addPavilion(builder));
   },
 };

@@ -58,7 +58,7 @@ function addMainHall(builder: Builder): void {
   addTimberStorey(builder, ZELKOVA, {plan: createRectangle(HALL.width, HALL.depth), height: HALL.height});
   addCurvedRoof(builder, CYPRESS_BARK, {width: HALL.width + 5, depth: HALL.depth + 5, height: 7, topWidth: 10, fascia: STAGE_BOARDS, y: HALL.height});
   builder.mirrorX(() =>
-    builder.place({x: 6.2, z: 6}, () => {
+    builder.addAtPose({x: 6.2, z: 6}, () => {
       builder.repeatAt(createRectangle(3, 4.4), () => builder.addBox(ZELKOVA, {width: 0.45, height: 4.4, depth: 0.45}));
       addGabledCurvedRoof(builder, CYPRESS_BARK, {width: 8, depth: 6, height: 3, gable: WHITE_PAINT, fascia: STAGE_BOARDS, y: 4.4, yaw: 90});
     }),
@@ -77,8 +77,8 @@ export const kiyomizuDera: Landmark = {
   yaws: [0],
   build(builder) {
     addTerrain(builder, {...HILL, getHeight: getHillHeight, cover: COVER, clearingRadius: 6});
-    builder.place({x: 4, z: 6.5}, () => addStage(builder));
-    builder.place({x: 4, y: STAGE.height + 0.3, z: -3}, () => addMainHall(builder));
-    builder.place({x: -11.5, y: STAGE.height - 1, z: -3}, () => addThreeStoreyPagoda(builder));
+    builder.addAtPose({x: 4, z: 6.5}, () => addStage(builder));
+    builder.addAtPose({x: 4, y: STAGE.height + 0.3, z: -3}, () => addMainHall(builder));
+    builder.addAtPose({x: -11.5, y: STAGE.height - 1, z: -3}, () => addThreeStoreyPagoda(builder));
   },
 };

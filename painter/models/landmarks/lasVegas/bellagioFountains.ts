@@ -74,9 +74,9 @@ export const bellagioFountains: Landmark = {
   maxHiddenFraction: 0.05,
   floodlight: 0xc0a890,
   build(builder) {
-    builder.mirrorX(() => WING_BAYS.forEach(pose => builder.place(pose, () => addWingBay(builder))));
-    builder.place({z: CENTER.z}, () => addCentralTower(builder));
+    builder.mirrorX(() => WING_BAYS.forEach(pose => builder.addAtPose(pose, () => addWingBay(builder))));
+    builder.addAtPose({z: CENTER.z}, () => addCentralTower(builder));
     addLakesideVillas(builder);
-    builder.place({z: LAKE.z}, () => addLake(builder));
+    builder.addAtPose({z: LAKE.z}, () => addLake(builder));
   },
 };

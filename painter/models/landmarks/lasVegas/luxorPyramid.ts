@@ -50,8 +50,8 @@ export const luxorPyramid: Landmark = {
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
-    builder.place({z: PYRAMID.z}, () => addGlassPyramid(builder));
-    builder.place({z: 11}, () => addSphinx(builder));
+    builder.addAtPose({z: PYRAMID.z}, () => addGlassPyramid(builder));
+    builder.addAtPose({z: 11}, () => addSphinx(builder));
     addPedestal(builder, SANDSTONE, {width: 2.6, height: 1.4, x: -9.5, z: 13});
     addObelisk(builder, SANDSTONE, {width: 1.9, height: 13, x: -9.5, z: 13});
   },

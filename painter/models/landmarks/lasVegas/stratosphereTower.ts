@@ -28,14 +28,14 @@ const MAST = {y: POD_BASE + 12.5, height: 12};
 
 /** The drop tower up the mast, the arm that spins riders over the edge and the track that tips them off it. */
 function addRides(builder: Builder): void {
-  builder.place({y: MAST.y}, () => {
+  builder.addAtPose({y: MAST.y}, () => {
     addLatticeTower(builder, WHITE_PAINT, {levels: sampleRange(7, fraction => fraction * MAST.height), getHalfWidth: y => 1 - y * 0.04, thickness: 0.28});
     builder.addBox(RIDE_RED, {width: 2.6, height: 0.9, depth: 2.6, y: 4.5});
     builder.addCylinder(RIDE_RED, {radius: 0.7, topRadius: 0.1, height: 4, y: MAST.height});
     builder.addBeacon({y: MAST.height + 4});
   });
   builder.addFeature(() =>
-    builder.place({y: DECK_HEIGHT, yaw: 20}, () => {
+    builder.addAtPose({y: DECK_HEIGHT, yaw: 20}, () => {
       builder.addTube(RIDE_GREEN, {path: smoothCurve(listPoints([6.4, 0, 0], [7.4, 3.2, 0], [9.2, 3.4, 0], [9.6, 2, 0])), radius: 0.26});
       builder.repeatAround({count: 5, x: 9.6}, () => builder.addBeam(RIDE_GREEN, {from: [0, 2, 0], to: [0, 0.4, 1.1], thickness: 0.2}));
       builder.addBeam(GOLD, {from: [-5, 1.4, 2.5], to: [-9, 0.2, 4.5], thickness: 0.55});

@@ -36,7 +36,7 @@ function addTower(builder: Builder): void {
   const windows: WindowGridStyle = {spacing: 4.4, storeyHeight: 3.6, fill: [0.2, 0.4], frame: WHITE_PAINT};
   addBlock(builder, CREAM_STUCCO, {plan: createRectangle(TOWER.width, TOWER.width), height: TOWER.baseHeight, cornice: WHITE_PAINT, piers: PALE_STONE, windows});
   addBellStage(builder, CREAM_STUCCO, {width: 4.9, height: TOWER.belfryHeight, trim: WHITE_PAINT, y: TOWER.baseHeight});
-  builder.place({y: TOWER.baseHeight + TOWER.belfryHeight}, () => {
+  builder.addAtPose({y: TOWER.baseHeight + TOWER.belfryHeight}, () => {
     addDrum(builder, CREAM_STUCCO, {radius: 2.3, height: 2.2, sides: 8, glass: DARK_OPENING});
     builder.addLathe(SPIRE_SLATE, {profile: listPoints([2.4, 0], [2, 1.2], [1.1, 2.6], [0.3, 5.4]), sides: 8, y: 2.2});
     addFinial(builder, GOLD, {shape: 'cross', height: 2.2, y: 7.4});
@@ -45,7 +45,7 @@ function addTower(builder: Builder): void {
 
 function addWestFront(builder: Builder): void {
   const plan = createRectangle(11.4, 4);
-  builder.mirrorX(() => builder.place({x: TOWER.x}, () => addTower(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: TOWER.x}, () => addTower(builder)));
   addBlock(builder, CREAM_STUCCO, {plan, height: 10.4, cornice: WHITE_PAINT});
   addBalustrade(builder, WHITE_PAINT, {plan, y: 10.4});
   addFrontispiece(builder, PORTAL_STONE, {width: 5.2, height: 14, z: 2.2});
@@ -63,7 +63,7 @@ function addBoxBalcony(builder: Builder): void {
 function addArchbishopsPalace(builder: Builder): void {
   addCapitolWing(builder, PORTAL_STONE, {width: 11, depth: 10, height: 9, roof: TERRACOTTA});
   addFrontispiece(builder, PALE_STONE, {width: 3.2, height: 11.4, z: 5.1});
-  builder.mirrorX(() => builder.place({x: 3.6, y: 3.8, z: 5.3}, () => addBoxBalcony(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: 3.6, y: 3.8, z: 5.3}, () => addBoxBalcony(builder)));
 }
 
 export const cathedral: Landmark = {
@@ -72,11 +72,11 @@ export const cathedral: Landmark = {
   floodlight: 0xffd490,
   yaws: [0],
   build(builder) {
-    builder.place({x: CATHEDRAL_X}, () => {
+    builder.addAtPose({x: CATHEDRAL_X}, () => {
       addVaultedNave(builder, CREAM_STUCCO, {...NAVE, trim: WHITE_PAINT, roof: {color: 0xc8a888, material: 'tile'}, z: -4});
-      builder.place({z: FRONT_Z}, () => addWestFront(builder));
+      builder.addAtPose({z: FRONT_Z}, () => addWestFront(builder));
     });
-    builder.place({x: -11, z: 2}, () => addArchbishopsPalace(builder));
+    builder.addAtPose({x: -11, z: 2}, () => addArchbishopsPalace(builder));
     addFountain(builder, BRONZE, {radius: 2.2, x: -2, z: 11.6});
     builder.mirrorX(() => addTree(builder, {species: 'datePalm', radius: 1.9, x: 16, z: 11}));
   },

@@ -28,7 +28,7 @@ function addTower(builder: Builder): void {
   addPodium(builder, PALE_STONE, {plan: createCircle(3.4, 16), height: 0.7});
   builder.addLathe(row => (row % 2 === 0 ? NAVY_IRON : WHITE_PAINT), {profile: TOWER_PROFILE});
   addWindow(builder, {width: 1.1, height: 2.2, shape: 'round', glass: LIT_GLASS, frame: WHITE_PAINT, y: 0.7, z: 2.66});
-  builder.place({y: GALLERY_Y}, () => {
+  builder.addAtPose({y: GALLERY_Y}, () => {
     builder.addCylinder(NAVY_IRON, {radius: 1.8, topRadius: 2.8, height: 0.7, y: -0.5});
     addBalustrade(builder, WHITE_PAINT, {plan: createCircle(2.6, 10), thickness: 0.1, y: 0.2});
     addCupola(builder, WHITE_PAINT, {radius: 1.6, height: 3.4, roof: NAVY_IRON});
@@ -39,7 +39,7 @@ function addTower(builder: Builder): void {
 
 function addParaglider(builder: Builder, color: Color, pose: Pose): void {
   const arc = createArc({radius: 4.4, startAngle: 40, endAngle: 140, pointCount: 8});
-  builder.place(pose, () => {
+  builder.addAtPose(pose, () => {
     builder.addSkin((_row, cell) => ({color: cell % 3 === 0 ? 0xfff8ec : color, material: 'fabric'}), {
       sections: [liftOutline(arc, -1), liftOutline(scalePolygon(arc, 1.08)), liftOutline(arc, 1)],
       isOpen: true,
@@ -54,7 +54,7 @@ export const laMarinaLighthouse: Landmark = {
   yaws: [0],
   build(builder) {
     addPeak(builder, {profile: CLIFF_PROFILE, depth: 20, cover: CLIFF_COVER, roughness: 1.8});
-    builder.place({y: CLIFF_HEIGHT}, () => {
+    builder.addAtPose({y: CLIFF_HEIGHT}, () => {
       addTower(builder);
       builder.repeatAt(listPoints([-6.4, 0], [6, -2], [-3.6, -4]), () => addTree(builder, {species: 'datePalm', radius: 1.9}));
     });

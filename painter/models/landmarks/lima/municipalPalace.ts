@@ -50,7 +50,7 @@ function addCentralBay(builder: Builder): void {
   builder.addBox(WHITE_PAINT, {width: 9.6, height: 0.5, depth: 2.4, y: ARCADE_HEIGHT});
   addRailing(builder, WHITE_PAINT, {length: 9.4, y: ARCADE_HEIGHT + 0.5, z: 1.1});
   addColonnade(builder, WHITE_PAINT, {length: 8.4, count: 4, height: PALACE.height - ARCADE_HEIGHT - 0.5, columnRadius: 0.4, y: ARCADE_HEIGHT + 0.5, z: 0.4});
-  builder.place({y: PALACE.height}, () => {
+  builder.addAtPose({y: PALACE.height}, () => {
     builder.addExtrusion(LIMA_YELLOW, {outline: CREST, depth: 1.4});
     builder.addFeature(() => builder.addWire(WHITE_PAINT, {path: liftOutline(CREST), thickness: 0.4, depth: 1.8, isClosed: true}));
     builder.addClock({radius: 1.1, rim: WHITE_PAINT, y: 2.2, z: 0.75});
@@ -71,7 +71,7 @@ function addRoofTerrace(builder: Builder): void {
   addBalustrade(builder, WHITE_PAINT, {plan: PLAN});
   builder.repeatAt(PLAN, () => addPinnacle(builder, WHITE_PAINT, {height: 2.6, radius: 0.4}));
   builder.mirrorX(() =>
-    builder.place({x: BALCONY.x, z: 2.2}, () => {
+    builder.addAtPose({x: BALCONY.x, z: 2.2}, () => {
       const plan = createRectangle(6, 5.4);
       addBlock(builder, LIMA_YELLOW, {plan, height: 3.6, cornice: WHITE_PAINT, windows: {shape: 'round', storeyHeight: 3, frame: WHITE_PAINT}});
       addHipRoof(builder, TERRACOTTA, {width: 6, depth: 5.4, height: 1, overhang: -0.3, y: 3.6});
@@ -87,10 +87,10 @@ export const municipalPalace: Landmark = {
   maxHiddenFraction: 0.12,
   build(builder) {
     addWalls(builder);
-    builder.place({y: PALACE.height}, () => addRoofTerrace(builder));
-    builder.place({z: PALACE.depth / 2}, () => {
+    builder.addAtPose({y: PALACE.height}, () => addRoofTerrace(builder));
+    builder.addAtPose({z: PALACE.depth / 2}, () => {
       addCentralBay(builder);
-      builder.mirrorX(() => builder.place({x: BALCONY.x, y: ARCADE_HEIGHT + 0.9}, () => addBoxBalcony(builder)));
+      builder.mirrorX(() => builder.addAtPose({x: BALCONY.x, y: ARCADE_HEIGHT + 0.9}, () => addBoxBalcony(builder)));
     });
     addUplights(builder, {plan: PLAN});
   },

@@ -47,10 +47,10 @@ export const april25Bridge: Landmark = {
     addTrussSpan(builder, RED_STEEL, {...span, getHeight: () => -TRUSS_DEPTH, thickness: 0.34});
     addHungCurves(builder, RED_STEEL, {...cable, from: [-towerX, TOWER_HEIGHT], to: [towerX, TOWER_HEIGHT], rise: deck.height + 3 - TOWER_HEIGHT});
     builder.mirrorX(() => {
-      builder.place({x: towerX}, () => addTower(builder, deck));
+      builder.addAtPose({x: towerX}, () => addTower(builder, deck));
       addHungCurves(builder, RED_STEEL, {...cable, from: [towerX, TOWER_HEIGHT], to: [length / 2 + 1, deck.height + 0.6], rise: -3});
       builder.mirrorZ(() => builder.addBox(CONCRETE, {width: 2.4, height: deck.height + 1.4, depth: 1.1, x: length / 2 + 1.2, z: deck.width / 2 + 0.5}));
     });
-    builder.place({x: -length / 2 - 2.6, z: -6.4}, () => addCristoRei(builder));
+    builder.addAtPose({x: -length / 2 - 2.6, z: -6.4}, () => addCristoRei(builder));
   },
 };

@@ -44,7 +44,7 @@ const TOP_STOREY = {plan: createRectangle(8.4, 8.4), height: 5.4};
 
 /** A round sentry box on a corbel, under a dome ribbed like a melon. */
 function addBartizan(builder: Builder, pose: Pose): void {
-  builder.place(pose, () => {
+  builder.addAtPose(pose, () => {
     builder.addLathe(LIOZ_STONE, {profile: listPoints([0.2, -2], [1.2, -0.2], [1.2, 0])});
     addDrum(builder, LIOZ_STONE, {radius: 1.1, height: 2.6, sides: 8, glass: DARK_OPENING});
     addDome(builder, MARBLE, {radius: 1.2, shape: 'bulbous', stripes: shadeSurface(LIOZ_STONE, 0.88), y: 2.6});
@@ -69,7 +69,7 @@ function addBastion(builder: Builder): void {
   addBlock(builder, LIOZ_STONE, {...BASTION, cornice: MARBLE, windows: {spacing: 3, storeyHeight: 5, fill: [0.3, 0.2], glass: DARK_OPENING, frame: MARBLE}});
   addShieldParapet(builder, plan, height);
   builder.repeatAt(plan, () => addBartizan(builder, {y: height - 0.4}));
-  builder.place({y: height, z: 5.6}, () => {
+  builder.addAtPose({y: height, z: 5.6}, () => {
     const cloister = createRectangle(4, 5);
     builder.addPrism(DARK_OPENING, {plan: cloister, height: 0.2});
     addBalustrade(builder, MARBLE, {plan: cloister, height: 1});
@@ -95,13 +95,13 @@ function addKeep(builder: Builder): void {
   for (const y of [5, 9.4, 15.2]) addBand(builder, MARBLE, {plan, height: 0.4, y});
   builder.forEachFacade(plan, ({index}) => {
     builder.mirrorX(() => addWindow(builder, {width: 0.9, height: 2.4, shape: 'round', frame: MARBLE, x: index === 0 ? 2.6 : 0.6, y: 16.4}));
-    builder.place({y: 9.8, scale: [index === 0 ? 1 : 0.42, 1, 1]}, () => addRoyalLoggia(builder));
+    builder.addAtPose({y: 9.8, scale: [index === 0 ? 1 : 0.42, 1, 1]}, () => addRoyalLoggia(builder));
     if (index === 0) addCoatOfArms(builder, MARBLE, {height: 3, y: 16});
     builder.addFeature(() => builder.repeatAlong({length: 10, spacing: 1}, () => builder.addBox(MARBLE, {width: 0.4, height: 1, depth: 1.2, y: height - 1.5})));
   });
   addCornice(builder, LIOZ_STONE, {plan, height: 0.7, projection: 0.8, y: height - 0.7});
   addShieldParapet(builder, insetPolygon(plan, -0.7), height);
-  builder.place({y: height}, () => {
+  builder.addAtPose({y: height}, () => {
     addBlock(builder, LIOZ_STONE, {...TOP_STOREY, cornice: MARBLE, windows: {spacing: 3.6, storeyHeight: 5, fill: [0.26, 0.42], shape: 'round'}});
     builder.addPrism(FLAGSTONES, {plan: insetPolygon(TOP_STOREY.plan, 0.4), height: 0.2, y: TOP_STOREY.height});
     builder.forEachEdge(TOP_STOREY.plan, () => builder.repeatAlong({length: 6, count: 5, y: TOP_STOREY.height}, () => addPinnacle(builder, MARBLE, {height: 1.8, radius: 0.45})));
@@ -116,7 +116,7 @@ export const belemTower: Landmark = {
   maxHiddenFraction: 0.06,
   build(builder) {
     addBastion(builder);
-    builder.place({z: KEEP.z}, () => addKeep(builder));
+    builder.addAtPose({z: KEEP.z}, () => addKeep(builder));
     addUplights(builder, {plan: BASTION.plan});
   },
 };

@@ -38,7 +38,7 @@ function addAttic(builder: Builder): void {
   addRelief(builder, MARBLE, {width: 7, height: 3.6, y: 1, z: 2.4});
   addCoatOfArms(builder, MARBLE, {height: 4.6, y: 0.8, z: 2.8});
   builder.mirrorX(() => builder.addExtrusion(LIOZ_STONE, {outline: scroll, depth: 3, x: 4.5}));
-  builder.place({y: ATTIC.height}, () => {
+  builder.addAtPose({y: ATTIC.height}, () => {
     addPodium(builder, LIOZ_STONE, {plan: createRectangle(2.6, 1.8), height: 1.4});
     addFigure(builder, MARBLE, {height: 5.8, isRobed: true, hasCloak: true, leftArm: 'outstretched', rightArm: 'outstretched', y: 1.4});
     builder.mirrorX(() => {
@@ -58,7 +58,7 @@ function addArch(builder: Builder): void {
     for (const x of COLUMN_XS) addColumn(builder, MARBLE, {height: height - 2.6, columnRadius: 0.42, x, y: 2.6, z: depth / 2 + 0.7});
     for (const x of [4, 5.8]) addFigure(builder, MARBLE, {height: 3, hasCloak: true, x, y: height + ENTABLATURE_HEIGHT, z: depth / 2 + 0.8});
   });
-  builder.place({y: height + ENTABLATURE_HEIGHT}, () => addAttic(builder));
+  builder.addAtPose({y: height + ENTABLATURE_HEIGHT}, () => addAttic(builder));
 }
 
 function addArcadedWing(builder: Builder): void {
@@ -93,11 +93,11 @@ export const ruaAugustaArch: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({z: -4}, () => {
+    builder.addAtPose({z: -4}, () => {
       addArch(builder);
-      builder.mirrorX(() => builder.place({x: (ARCH.width + WING.width) / 2, z: -0.4}, () => addArcadedWing(builder)));
+      builder.mirrorX(() => builder.addAtPose({x: (ARCH.width + WING.width) / 2, z: -0.4}, () => addArcadedWing(builder)));
       addUplights(builder, {plan: createRectangle(ARCH.width + WING.width * 2, ARCH.depth)});
     });
-    builder.place({z: 6.6}, () => addKingJoseStatue(builder));
+    builder.addAtPose({z: 6.6}, () => addKingJoseStatue(builder));
   },
 };

@@ -87,11 +87,11 @@ export const bigBen: Landmark = {
   site: 'waterfront',
   floodlight: 0xffc470,
   build(builder) {
-    builder.place({x: 10, z: 1}, () => {
+    builder.addAtPose({x: 10, z: 1}, () => {
       addShaft(builder);
-      builder.place({y: SHAFT.height}, () => addClockStage(builder));
-      builder.place({y: SHAFT.height + CLOCK_STAGE.height}, () => addBelfryAndSpire(builder));
+      builder.addAtPose({y: SHAFT.height}, () => addClockStage(builder));
+      builder.addAtPose({y: SHAFT.height + CLOCK_STAGE.height}, () => addBelfryAndSpire(builder));
     });
-    builder.place({x: -4, z: -1}, () => addPalaceWing(builder));
+    builder.addAtPose({x: -4, z: -1}, () => addPalaceWing(builder));
   },
 };

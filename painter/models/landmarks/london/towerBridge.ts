@@ -95,11 +95,11 @@ export const towerBridge: Landmark = {
     const halfOpening = towerX - TOWER.width / 2;
     addDeck(builder, BLUE_STEEL, span);
     addHungCurves(builder, BLUE_STEEL, {from: [-halfOpening, -1], to: [halfOpening, -1], rise: deck.height + 0.6, deck, thickness: 0.7});
-    builder.mirrorZ(() => builder.place({y: WALKWAY.bottom, z: 2}, () => addWalkway(builder, halfOpening * 2)));
+    builder.mirrorZ(() => builder.addAtPose({y: WALKWAY.bottom, z: 2}, () => addWalkway(builder, halfOpening * 2)));
     builder.mirrorX(() => {
-      builder.place({x: towerX}, () => addTower(builder, deck));
+      builder.addAtPose({x: towerX}, () => addTower(builder, deck));
       builder.mirrorZ(() => addChain(builder, span));
-      builder.place({x: length / 2 + 2}, () => addAbutmentGate(builder));
+      builder.addAtPose({x: length / 2 + 2}, () => addAbutmentGate(builder));
     });
   },
 };

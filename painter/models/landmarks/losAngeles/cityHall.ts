@@ -66,8 +66,8 @@ export const cityHall: Landmark = {
       addRange(builder, WHITE_TERRACOTTA, {...WING, roof: TERRACOTTA, roofHeight: 1.8, isHipped: true, cornice: WHITE_TERRACOTTA, windows: WINDOWS, y: BASE.height}),
     );
     addShaft(builder);
-    builder.place({y: SHAFT.height}, () => addCrown(builder));
-    builder.place({z: BASE.depth / 2}, () => addForecourt(builder));
+    builder.addAtPose({y: SHAFT.height}, () => addCrown(builder));
+    builder.addAtPose({z: BASE.depth / 2}, () => addForecourt(builder));
     addUplights(builder, {plan});
   },
 };

@@ -66,10 +66,10 @@ export const griffithObservatory: Landmark = {
     const plan = createRectangle(WINGS.width, WINGS.depth);
     addBlock(builder, WHITE_CONCRETE, {plan, height: WINGS.height, cornice: WHITE_CONCRETE, piers: WHITE_CONCRETE, windows: GRILLED_WINDOWS});
     builder.addPrism(FLAGSTONES, {plan: insetPolygon(plan, 0.4), height: 0.2, y: WINGS.height});
-    builder.place({z: PLANETARIUM.z}, () => addPlanetarium(builder));
-    builder.mirrorX(() => builder.place({x: TELESCOPE.x}, () => addTelescopeDome(builder)));
-    builder.place({z: 1.8}, () => addEntranceHall(builder));
-    builder.place({z: 9.2}, () => addAstronomersMonument(builder));
+    builder.addAtPose({z: PLANETARIUM.z}, () => addPlanetarium(builder));
+    builder.mirrorX(() => builder.addAtPose({x: TELESCOPE.x}, () => addTelescopeDome(builder)));
+    builder.addAtPose({z: 1.8}, () => addEntranceHall(builder));
+    builder.addAtPose({z: 9.2}, () => addAstronomersMonument(builder));
     addUplights(builder, {plan: createRectangle(26, 7)});
   },
 };

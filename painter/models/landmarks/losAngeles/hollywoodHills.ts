@@ -26,7 +26,7 @@ const MAST = {x: 14, y: 28.5, height: 12};
 /** The sign's lettering is a trademark, so its nine panels are left blank. */
 function addSign(builder: Builder): void {
   builder.repeatAlong({...SIGN, count: PANEL_RISES.length}, ({index}) =>
-    builder.place({y: PANEL_RISES[index]}, () => {
+    builder.addAtPose({y: PANEL_RISES[index]}, () => {
       builder.addBox(WHITE_SHEET_METAL, PANEL);
       builder.addFeature(() => builder.mirrorX(() => builder.addWire(STEEL, {path: listPoints([1.2, -8, -0.3], [1.2, PANEL.height - 1, -0.3], [1.2, 2, -6]), thickness: 0.18})));
     }),
@@ -48,6 +48,6 @@ export const hollywoodHills: Landmark = {
   build(builder) {
     addMountain(builder, {skyline: SKYLINE, depth: 34, crossSection: 'rounded', cover: CHAPARRAL, roughness: 1.7});
     addSign(builder);
-    builder.place(MAST, () => addRadioStation(builder));
+    builder.addAtPose(MAST, () => addRadioStation(builder));
   },
 };

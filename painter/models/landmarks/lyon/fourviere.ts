@@ -65,12 +65,12 @@ function addBasilica(builder: Builder): void {
   addGableRoof(builder, GREY_SLATE, {...NAVE, height: 3, overhang: 0, y: NAVE.height});
   addRailing(builder, GREEN_COPPER, {length: NAVE.depth, thickness: 0.16, y: NAVE.height + 3.1, yaw: 90});
   builder.repeatAt(NAVE_PLAN, () => addOctagonalTower(builder));
-  builder.place({z: NAVE.depth / 2}, () => addWestFront(builder));
+  builder.addAtPose({z: NAVE.depth / 2}, () => addWestFront(builder));
   builder.repeatAround({count: 2, radius: NAVE.width / 2, yaw: 90}, () => {
     builder.repeatAlong({length: 11, count: 3}, () => builder.mirrorX(() => addWindow(builder, {...LANCET, width: 0.85, height: 5.6, x: 0.6, y: 5.6})));
     builder.mirrorX(() => addTurret(builder, MARBLE, {radius: 0.7, height: NAVE.height + 0.6, capHeight: 1.4, sides: 4, x: 1.83, z: 0.3}));
   });
-  builder.place({z: -NAVE.depth / 2 - 1}, () => {
+  builder.addAtPose({z: -NAVE.depth / 2 - 1}, () => {
     addDrum(builder, WHITE_STONE, {radius: 3.4, height: NAVE.height, glass: LIT_GLASS});
     addSpire(builder, GREY_SLATE, {radius: 3.6, height: 5.4, y: NAVE.height});
     addFigure(builder, GREEN_COPPER, {height: 2.8, hasWings: true, rightArm: 'raised', y: NAVE.height + 5});
@@ -92,7 +92,7 @@ export const fourviere: Landmark = {
   floodlight: 0xffe8c0,
   build(builder) {
     builder.addLoft(LIMESTONE, {plan: createCircle(12.6, 16), rings: listPoints([-2, 0], [0.1, 0])});
-    builder.place({x: -1.5}, () => addBasilica(builder));
-    builder.place({x: 9.4, z: 3.4}, () => addGoldenVirginChapel(builder));
+    builder.addAtPose({x: -1.5}, () => addBasilica(builder));
+    builder.addAtPose({x: 9.4, z: 3.4}, () => addGoldenVirginChapel(builder));
   },
 };

@@ -42,6 +42,6 @@ export const partDieuTower: Landmark = {
   build(builder) {
     addPodium(builder, CONCRETE, {plan: createCircle(RADIUS + 1.2), height: 0.7});
     addShaft(builder);
-    builder.place({y: ROOF_Y}, () => addPyramid(builder));
+    builder.addAtPose({y: ROOF_Y}, () => addPyramid(builder));
   },
 };

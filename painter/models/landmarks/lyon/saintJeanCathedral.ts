@@ -33,7 +33,7 @@ const TOWER_STOREY_HEIGHT = 8.4;
 function addTower(builder: Builder, options: Pose & {width: number; height: number}): void {
   const {width, height} = options;
   const plan = createRectangle(width, width);
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, CREAM_STONE, {plan, height, cornice: PALE_STONE});
     addBand(builder, PALE_STONE, {plan, y: height - 5});
     builder.forEachFacade(plan, () => builder.mirrorX(() => addWindow(builder, {...LANCET, glass: DARK_OPENING, width: 1, height: 3.2, x: 0.85, y: height - 4.2})));
@@ -87,13 +87,13 @@ export const saintJeanCathedral: Landmark = {
   floodlight: 0xffbc70,
   build(builder) {
     addNave(builder);
-    builder.place({z: 12.6}, () => {
+    builder.addAtPose({z: 12.6}, () => {
       addBlock(builder, CREAM_STONE, {...WEST_FRONT, cornice: PALE_STONE});
       addBand(builder, PALE_STONE, {plan: WEST_FRONT.plan, projection: 0.45, y: 8.1});
       builder.mirrorX(() => addTower(builder, {width: 4.4, height: 5, x: 5.7, y: WEST_FRONT.height}));
       builder.mirrorX(() => addWindowGrid(builder, {...LANCET, width: 3, height: WEST_FRONT.height, spacing: 3, storeyHeight: TOWER_STOREY_HEIGHT, x: 8, yaw: 90}));
-      builder.place({z: 2.3}, () => decorateWestFacade(builder));
-      builder.place({y: WEST_FRONT.height, z: 2.3}, () => addGreatGable(builder));
+      builder.addAtPose({z: 2.3}, () => decorateWestFacade(builder));
+      builder.addAtPose({y: WEST_FRONT.height, z: 2.3}, () => addGreatGable(builder));
     });
     builder.mirrorX(() => addTower(builder, {width: 5.6, height: 22, x: 6.2, z: -8.4}));
     addDrum(builder, CREAM_STONE, {radius: 3.6, height: 12, glass: LIT_GLASS, z: -11.4});

@@ -34,7 +34,7 @@ const WING_YAW = -18;
 /** A mass under the crest of pinnacles that makes the palace look like a wedding cake. */
 function addCrestedBlock(builder: Builder, options: Pose & {plan: Polygon; height: number}): void {
   const {plan, height} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, WHITE_STONE, {...PLATERESQUE_STYLE, plan, height});
     builder.addLoft(ZINC, {plan, rings: listPoints([0, 0.3], [0.7, 1.2]), y: height});
     addBalustrade(builder, MARBLE, {plan, y: height});
@@ -56,7 +56,7 @@ function addCentralTower(builder: Builder): void {
   builder.addExtrusion(WHITE_STONE, {outline: createArch({width: 5.6, height: 11, shape: 'ogee'}), depth: 0.8, z: 4.6});
   addPortal(builder, MARBLE, {width: 4.6, height: 6.4, door: LIT_GLASS, z: 5});
   addRelief(builder, MARBLE, {width: 3.4, height: 1.6, y: 7, z: 5});
-  builder.mirrorX(() => builder.place({x: 5.4, z: 4}, () => addSideTower(builder, 1.7, 20.6)));
+  builder.mirrorX(() => builder.addAtPose({x: 5.4, z: 4}, () => addSideTower(builder, 1.7, 20.6)));
 }
 
 /** The goddess Cybele in a chariot drawn by two lions. */
@@ -81,14 +81,14 @@ export const cibelesPalace: Landmark = {
   floodlight: 0xffc8d8,
   maxHiddenFraction: 0.08,
   build(builder) {
-    builder.place({z: -6}, () => addCentralTower(builder));
+    builder.addAtPose({z: -6}, () => addCentralTower(builder));
     builder.mirrorX(() =>
-      builder.place({x: 5.4, z: -6, yaw: WING_YAW}, () => {
+      builder.addAtPose({x: 5.4, z: -6, yaw: WING_YAW}, () => {
         addCrestedBlock(builder, {plan: createRectangle(WING.length, WING.depth), height: WING.height, x: WING.length / 2});
-        builder.place({x: WING.length + 0.8, z: 1.2}, () => addSideTower(builder, 2.6, 15.4));
+        builder.addAtPose({x: WING.length + 0.8, z: 1.2}, () => addSideTower(builder, 2.6, 15.4));
       }),
     );
-    builder.place({z: 7}, () => addCibelesFountain(builder));
+    builder.addAtPose({z: 7}, () => addCibelesFountain(builder));
     addUplights(builder, {plan: createRectangle(32, 9), z: -5});
   },
 };

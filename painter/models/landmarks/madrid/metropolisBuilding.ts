@@ -47,7 +47,7 @@ function addStreetWings(builder: Builder): void {
   const windows = {spacing: 2.3, storeyHeight: 3.8, shape: 'segmental', frame: MARBLE} as const;
   addBlock(builder, WHITE_STUCCO, {plan: WEDGE, height: WALL_HEIGHT, cornice: MARBLE, piers: MARBLE, windows});
   builder.addLoft(BLACK_SLATE, {plan: WEDGE, rings: listPoints([0, 0.2], [2.8, 1.2]), y: WALL_HEIGHT});
-  builder.place({y: WALL_HEIGHT + 2.8}, () => {
+  builder.addAtPose({y: WALL_HEIGHT + 2.8}, () => {
     const terrace = insetPolygon(WEDGE, 1.2);
     builder.addPrism(TERRACOTTA, {plan: terrace, height: 0.15});
     addBalustrade(builder, MARBLE, {plan: terrace});
@@ -94,8 +94,8 @@ export const metropolisBuilding: Landmark = {
   floodlight: 0xffd8a0,
   build(builder) {
     addStreetWings(builder);
-    builder.place({z: ROTUNDA.z}, () => addRotunda(builder));
-    builder.place({y: WALL_HEIGHT + ROTUNDA.atticHeight, z: ROTUNDA.z}, () => addGildedDome(builder));
+    builder.addAtPose({z: ROTUNDA.z}, () => addRotunda(builder));
+    builder.addAtPose({y: WALL_HEIGHT + ROTUNDA.atticHeight, z: ROTUNDA.z}, () => addGildedDome(builder));
     addUplights(builder, {plan: createRectangle(14, 21)});
   },
 };

@@ -67,8 +67,8 @@ export const puertaDeAlcala: Landmark = {
     builder.repeatAround({count: 2, radius: GATE.depth / 2}, () => decorateFacade(builder));
     builder.addLoft(PALE_STONE, {plan, rings: listPoints([GATE.height, -0.6], [CORNICE_Y - 0.6, -0.6], [CORNICE_Y - 0.3, -1], [CORNICE_Y, -1])});
     builder.addLoft(GREY_GRANITE, {plan, rings: listPoints([0, 0], [0.9, 0], [1.3, 1.4]), y: CORNICE_Y});
-    builder.place({y: CORNICE_Y}, () => addAttic(builder));
-    builder.mirrorX(() => [9, 13.4].forEach(x => builder.place({x, y: CORNICE_Y, z: 0.7}, () => addTrophy(builder))));
+    builder.addAtPose({y: CORNICE_Y}, () => addAttic(builder));
+    builder.mirrorX(() => [9, 13.4].forEach(x => builder.addAtPose({x, y: CORNICE_Y, z: 0.7}, () => addTrophy(builder))));
     builder.repeatAlong({length: 21, count: 3, z: 5.4}, () => addFlowerBed(builder, {length: 5.6}));
     addUplights(builder, {plan});
   },

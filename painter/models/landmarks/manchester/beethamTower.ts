@@ -20,7 +20,7 @@ const VIADUCT = {length: 24, height: 7, depth: 3.8};
 function addApartments(builder: Builder): void {
   const plan = createRectangle(WIDTH, APARTMENTS.depth);
   builder.addPrism(SKY_BAR, {plan, height: SKY_BAR_HEIGHT});
-  builder.place({y: SKY_BAR_HEIGHT}, () => {
+  builder.addAtPose({y: SKY_BAR_HEIGHT}, () => {
     addGlassTower(builder, APARTMENT_GLASS, {plan, height: APARTMENTS.height, storeyHeight: 1.4, spacing: 1.25});
     builder.addPrism(GRANITE, {plan: insetPolygon(plan, 0.4), height: 0.2, y: APARTMENTS.height});
     builder.forEachFacade(plan, ({width}) =>
@@ -44,7 +44,7 @@ function addViaduct(builder: Builder): void {
   const {length, height, depth} = VIADUCT;
   addArcade(builder, RED_BRICK, {length, height, depth, count: 5});
   builder.addBox(GRANITE, {width: length + 0.3, height: 0.4, depth: depth + 0.4, y: height});
-  builder.place({y: height + 0.4, scale: 1.6}, () => getProp('yellowTram').build(builder));
+  builder.addAtPose({y: height + 0.4, scale: 1.6}, () => getProp('yellowTram').build(builder));
   addUplights(builder, {plan: createRectangle(length, depth)});
 }
 
@@ -55,11 +55,11 @@ export const beethamTower: Landmark = {
   yaws: [0],
   build(builder) {
     // The narrow side faces the front, where the overhang shows in profile.
-    builder.place({yaw: -90, x: 1.5, z: -2.5}, () => {
+    builder.addAtPose({yaw: -90, x: 1.5, z: -2.5}, () => {
       addGlassTower(builder, HOTEL_GLASS, {plan: createRectangle(WIDTH, HOTEL.depth), height: HOTEL.height, storeyHeight: 1.4, spacing: 1.25, mullions: PALE_PANEL});
-      builder.place({y: HOTEL.height, z: CANTILEVER / 2}, () => addApartments(builder));
-      builder.place({y: HOTEL.height + SKY_BAR_HEIGHT + APARTMENTS.height, z: 0.2 - HOTEL.depth / 2}, () => addBlade(builder));
+      builder.addAtPose({y: HOTEL.height, z: CANTILEVER / 2}, () => addApartments(builder));
+      builder.addAtPose({y: HOTEL.height + SKY_BAR_HEIGHT + APARTMENTS.height, z: 0.2 - HOTEL.depth / 2}, () => addBlade(builder));
     });
-    builder.place({z: 8}, () => addViaduct(builder));
+    builder.addAtPose({z: 8}, () => addViaduct(builder));
   },
 };

@@ -44,8 +44,8 @@ export const centralLibrary: Landmark = {
   floodlight: 0xffe8cc,
   build(builder) {
     addRotunda(builder);
-    builder.place({y: ATTIC_Y}, () => addRoof(builder));
-    builder.place({z: RADIUS}, () => addEntrancePortico(builder));
+    builder.addAtPose({y: ATTIC_Y}, () => addRoof(builder));
+    builder.addAtPose({z: RADIUS}, () => addEntrancePortico(builder));
     addUplights(builder, {plan: createCircle(RADIUS, 8)});
   },
 };

@@ -69,10 +69,10 @@ export const townHall: Landmark = {
   build(builder) {
     addRange(builder, SPINKWELL_STONE, {...FRONT, ...GOTHIC_STYLE, roof: SLATE, roofHeight: 5});
     addRange(builder, SPINKWELL_STONE, {...GOTHIC_STYLE, width: 26, depth: 5, height: 10, roof: SLATE, roofHeight: 4, dormerRowCount: 1, z: -8});
-    builder.place({z: FRONT.z + 0.4}, () => addClockTower(builder));
-    builder.place({z: FACADE_Z}, () => addEntrance(builder));
+    builder.addAtPose({z: FRONT.z + 0.4}, () => addClockTower(builder));
+    builder.addAtPose({z: FACADE_Z}, () => addEntrance(builder));
     builder.mirrorX(() => {
-      builder.place({x: 14, z: FRONT.z}, () => addCornerPavilion(builder));
+      builder.addAtPose({x: 14, z: FRONT.z}, () => addCornerPavilion(builder));
       addRange(builder, SPINKWELL_STONE, {...GOTHIC_STYLE, width: 10, depth: 5, height: 10.4, roof: SLATE, roofHeight: 4, dormerRowCount: 1, x: 12.6, z: -4.6, yaw: 104});
       for (const x of [5.7, 9.1]) addGabledDormer(builder, DRESSING, {width: 2.4, height: 2, roof: SLATE, x, y: FRONT.height, z: FACADE_Z + 0.2});
       addChimney(builder, SPINKWELL_STONE, {height: 3, potCount: 3, x: 7.4, y: 15, z: FRONT.z});

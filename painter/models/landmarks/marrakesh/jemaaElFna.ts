@@ -81,9 +81,9 @@ export const jemaaElFna: Landmark = {
   yaws: [0],
   build(builder) {
     builder.addBox({color: 0xdcb498, material: 'paving'}, {...SQUARE, height: 0.2});
-    builder.place({x: 8.5, z: -9.3}, () => addTerraceCafe(builder));
-    builder.place({x: -8.5, z: -9.3}, () => addCarpetSouk(builder));
-    builder.place({z: -9.3}, () => addSquareMinaret(builder));
+    builder.addAtPose({x: 8.5, z: -9.3}, () => addTerraceCafe(builder));
+    builder.addAtPose({x: -8.5, z: -9.3}, () => addCarpetSouk(builder));
+    builder.addAtPose({z: -9.3}, () => addSquareMinaret(builder));
     builder.repeatAlong({length: 27, count: 7, z: -2}, () => addFoodStall(builder, WHITE_CANVAS));
     builder.repeatAlong({length: 27, count: 7, z: 3.2}, ({index}) => addFoodStall(builder, index % 2 === 0 ? GREEN_CANVAS : WHITE_CANVAS));
     builder.repeatAlong({length: 26, count: 3, z: 8.8}, ({index}) => addAudience(builder, CARPET_COLORS[index]));

@@ -45,8 +45,8 @@ function addStage(builder: Builder, {width, height}: typeof SHAFT, panels: typeo
 
 function addMinaretTower(builder: Builder): void {
   addStage(builder, SHAFT, ARCH_PANELS);
-  builder.place({y: SHAFT.height}, () => addStage(builder, LANTERN, [{y: 1.8, width: 3, height: 3.8, count: 2}]));
-  builder.place({y: SHAFT.height + LANTERN.height}, () => {
+  builder.addAtPose({y: SHAFT.height}, () => addStage(builder, LANTERN, [{y: 1.8, width: 3, height: 3.8, count: 2}]));
+  builder.addAtPose({y: SHAFT.height + LANTERN.height}, () => {
     addDome(builder, CARVING, {radius: 1.6, height: 2.6, ribs: ROSE_SANDSTONE});
     builder.addCylinder(GOLD, {radius: 0.1, height: 7.4});
     for (const [radius, y] of listPoints([0.8, 3.5], [0.6, 5], [0.4, 6.1])) builder.addSphere(GOLD, {radius, y});
@@ -66,8 +66,8 @@ export const koutoubia: Landmark = {
   floodlight: 0xffd088,
   yaws: [0],
   build(builder) {
-    builder.place({x: 6.5, z: 3.5}, () => addMinaretTower(builder));
-    builder.place({x: -4, z: -2}, () => addPrayerHall(builder));
+    builder.addAtPose({x: 6.5, z: 3.5}, () => addMinaretTower(builder));
+    builder.addAtPose({x: -4, z: -2}, () => addPrayerHall(builder));
     builder.repeatAt(listPoints([-9, 7.6], [-2, 8], [9, -6]), () => addTree(builder, {species: 'datePalm', radius: 2.7}));
   },
 };

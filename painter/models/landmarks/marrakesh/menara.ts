@@ -39,7 +39,7 @@ function addPavilion(builder: Builder): void {
   builder.repeatAt(plan, () => builder.addBox(PALE_BRICK, {width: 0.8, height: PAVILION.height + 0.6, depth: 0.8}));
   addHipRoof(builder, GREEN_TILE, {width: 9, depth: 7.6, height: 4.2, y: PAVILION.height});
   addFinial(builder, GOLD, {height: 2, y: PAVILION.height + 4});
-  builder.place({z: PAVILION.depth / 2}, () => addBalconyPorch(builder));
+  builder.addAtPose({z: PAVILION.depth / 2}, () => addBalconyPorch(builder));
   addUplights(builder, {plan, z: 2});
 }
 
@@ -58,7 +58,7 @@ export const menara: Landmark = {
   yaws: [0],
   build(builder) {
     addBasin(builder, PALE_BRICK, {plan: BASIN, height: 1.1, rimWidth: 1.1, water: BASIN_WATER, z: 5.4});
-    builder.place({z: PAVILION_Z}, () => addPavilion(builder));
+    builder.addAtPose({z: PAVILION_Z}, () => addPavilion(builder));
     builder.mirrorX(() => addGarden(builder));
   },
 };

@@ -31,7 +31,7 @@ function addCanopyMast(builder: Builder): void {
 /** A tubular mast whose bank of lamps leans over the ground, towards -z. */
 function addLeaningLightTower(builder: Builder): void {
   builder.addCylinder(WHITE_PAINT, {radius: 0.65, topRadius: 0.38, height: LIGHT_TOWER_HEIGHT + 0.4});
-  builder.place({y: LIGHT_TOWER_HEIGHT, pitch: -16}, () => {
+  builder.addAtPose({y: LIGHT_TOWER_HEIGHT, pitch: -16}, () => {
     builder.addExtrusion(STEEL, {outline: mirrorPolygon(listPoints([0.4, -0.4], [2.1, 0.8], [2.1, 3.2], [1.4, 3.8])), depth: 0.4});
     for (const y of [0.9, 1.7, 2.5]) builder.repeatAlong({length: 3.7, count: 4, y}, () => builder.addBox(LAMP_BANK, {width: 0.7, height: 0.6, depth: 0.6}));
   });

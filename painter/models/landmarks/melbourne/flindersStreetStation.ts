@@ -49,7 +49,7 @@ function addEntranceFront(builder: Builder): void {
   builder.addClock({radius: 1, rim: BANDED_BRICK, y: 11.5, z: 1.6});
   addStairs(builder, GRANITE, {width: 8, height: 1, depth: 2, z: 0.8});
   builder.mirrorX(() =>
-    builder.place({x: 5.7}, () => {
+    builder.addAtPose({x: 5.7}, () => {
       addBandedBlock(builder, createRectangle(2.6, 2.6), 11);
       addCupola(builder, OCHRE_RENDER, {radius: 1.4, height: 1.9, roof: GREEN_COPPER, y: 11});
     }),
@@ -69,7 +69,7 @@ function addOfficeWing(builder: Builder): void {
   for (const y of [2.8, 5.7, 8.4]) addBand(builder, OCHRE_RENDER, {plan, height: 0.7, y});
   addBalustrade(builder, CREAM_RENDER, {plan, y: WING.height});
   builder.addBox(GREEN_COPPER, {width: WING.width, height: 0.25, depth: 2.4, x: WING.x, y: 2.6, z: WING.depth / 2 + 1});
-  builder.place({x: 2.4, z: 2.4}, () => {
+  builder.addAtPose({x: 2.4, z: 2.4}, () => {
     addBlock(builder, OCHRE_RENDER, {plan: createRectangle(4.8, 4.8), height: 10.6, cornice: CREAM_RENDER, windows: WINDOWS});
     addDome(builder, GREEN_COPPER, {radius: 2.3, sides: 8, finial: 'spike', y: 10.6});
   });
@@ -80,7 +80,7 @@ function addClockTower(builder: Builder): void {
   const plan = createRectangle(width, width);
   addBandedBlock(builder, plan, shaftHeight);
   builder.forEachFacade(plan, () => addWindowGrid(builder, {...WINDOWS, width: 2, height: shaftHeight - 1, storeyHeight: 4.2}));
-  builder.place({y: shaftHeight}, () => {
+  builder.addAtPose({y: shaftHeight}, () => {
     addBlock(builder, OCHRE_RENDER, {plan, height: 4.4, cornice: CREAM_RENDER, decorateFacade: () => builder.addClock({radius: 1.4, y: 2})});
     builder.repeatAt(plan, () => addPinnacle(builder, CREAM_RENDER, {height: 2.6, y: 4.4}));
     addCupola(builder, OCHRE_RENDER, {radius: 1.6, height: 2.4, shape: 'bell', y: 4.4});
@@ -93,13 +93,13 @@ export const flindersStreetStation: Landmark = {
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
-    builder.place({x: ENTRANCE.x, z: -1}, () => {
+    builder.addAtPose({x: ENTRANCE.x, z: -1}, () => {
       addBandedBlock(builder, createRectangle(ENTRANCE.width, ENTRANCE.depth), ENTRANCE.height);
-      builder.place({z: ENTRANCE.depth / 2}, () => addEntranceFront(builder));
-      builder.place({y: ENTRANCE.height}, () => addCopperDome(builder));
+      builder.addAtPose({z: ENTRANCE.depth / 2}, () => addEntranceFront(builder));
+      builder.addAtPose({y: ENTRANCE.height}, () => addCopperDome(builder));
     });
     addOfficeWing(builder);
-    builder.place(CLOCK_TOWER, () => addClockTower(builder));
+    builder.addAtPose(CLOCK_TOWER, () => addClockTower(builder));
     addUplights(builder, {plan: createRectangle(36, ENTRANCE.depth)});
   },
 };

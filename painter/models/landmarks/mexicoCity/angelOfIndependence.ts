@@ -37,7 +37,7 @@ function addShaft(builder: Builder): void {
   for (const y of [SHAFT.bottom, 16]) builder.addCylinder(PALE_STONE, {radius: 2, topRadius: 1.75, height: 0.8, y});
   for (const y of [22, 29]) builder.addCylinder(GILDING, {radius: 1.65, height: 0.7, y});
   builder.addFeature(() => builder.repeatAround({count: 6, radius: SHAFT.radius}, () => addWreath(builder, 0.65, {y: 14})));
-  builder.place({y: SHAFT.top}, () => {
+  builder.addAtPose({y: SHAFT.top}, () => {
     builder.addLathe(CHILUCA_STONE, {profile: listPoints([1.6, 0], [1.4, 0.4], [1.7, 1.8], [2.3, 2.8])});
     builder.repeatAround({count: 4, radius: 2.1, yaw: 45}, () => builder.addSphere(PALE_STONE, {radius: 0.65, y: 1.9, scale: [1, 1.5, 1]}));
     builder.addBox(CHILUCA_STONE, {width: 4.4, height: 0.5, depth: 4.4, y: 2.8});

@@ -45,7 +45,7 @@ const DOME_PROFILE = listPoints([1, 0], [0.99, 0.16], [0.93, 0.42], [0.81, 0.68]
 
 function addTiledDome(builder: Builder, radius: number, pose: Pose): void {
   const profile = scalePolygon(DOME_PROFILE, radius);
-  builder.place(pose, () => {
+  builder.addAtPose(pose, () => {
     builder.addLathe(row => DOME_TILES[clamp(row, 0, DOME_TILES.length - 1)], {profile, sides: 24});
     builder.addFeature(() => builder.repeatAround({count: 12}, () => builder.addWire(DOME_RIBS, {path: liftOutline(profile), thickness: 0.2})));
     builder.addCylinder(DOME_RIBS, {radius: radius * 0.26, topRadius: radius * 0.16, height: 0.6, y: radius * 1.12});
@@ -84,7 +84,7 @@ export const bellasArtes: Landmark = {
   yaws: [0],
   build(builder) {
     addBlock(builder, MARBLE, {plan: PLAN, height: WALL_HEIGHT, cornice: MARBLE, piers: MARBLE, windows: WINDOWS});
-    builder.place({y: WALL_HEIGHT}, () => {
+    builder.addAtPose({y: WALL_HEIGHT}, () => {
       builder.addPrism(ROOF, {plan: insetPolygon(PLAN, 0.5), height: 0.2});
       addBalustrade(builder, MARBLE, {plan: PLAN});
       builder.repeatAt(insetPolygon(PLAN, 1.2), () => addPedestal(builder, MARBLE, {width: 2.4, height: 1.5}));
@@ -95,9 +95,9 @@ export const bellasArtes: Landmark = {
         addDrum(builder, MARBLE, {radius: 4, height: 2, x: 7, z: 2.4});
         addTiledDome(builder, 3.8, {x: 7, y: 2, z: 2.4});
       });
-      builder.place({y: 12.4, z: 1.4}, () => addEagleGroup(builder));
+      builder.addAtPose({y: 12.4, z: 1.4}, () => addEagleGroup(builder));
     });
-    builder.place({z: FRONT_Z}, () => addEntrance(builder));
+    builder.addAtPose({z: FRONT_Z}, () => addEntrance(builder));
     addUplights(builder, {plan: PLAN});
   },
 };

@@ -32,7 +32,7 @@ const CATHEDRAL_X = -5;
 function addTower(builder: Builder): void {
   const plan = createRectangle(TOWER.width, TOWER.width);
   addBlock(builder, GREY_STONE, {plan, height: TOWER.baseHeight, cornice: CARVED_STONE, windows: {spacing: 4, storeyHeight: 3.6, fill: [0.18, 0.36], frame: CARVED_STONE}});
-  builder.place({y: TOWER.baseHeight}, () => {
+  builder.addAtPose({y: TOWER.baseHeight}, () => {
     addBellStage(builder, GREY_STONE, {width: 5, height: 5.2, trim: CARVED_STONE, archCount: 2});
     addBellStage(builder, GREY_STONE, {width: 4.2, height: 4.6, trim: CARVED_STONE, y: 5.2});
     builder.addLathe(CARVED_STONE, {profile: BELL_CAP_PROFILE, y: 9.9});
@@ -41,7 +41,7 @@ function addTower(builder: Builder): void {
 }
 
 function addWestFront(builder: Builder): void {
-  builder.mirrorX(() => builder.place({x: TOWER.x}, () => addTower(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: TOWER.x}, () => addTower(builder)));
   addBlock(builder, GREY_STONE, {plan: createRectangle(10, 4), height: 11, cornice: CARVED_STONE});
   addFrontispiece(builder, CARVED_STONE, {width: 4.4, height: 12.8, z: 2.2});
   builder.mirrorX(() => addFrontispiece(builder, CARVED_STONE, {width: 2.7, height: 9.6, x: 3.8, z: 2.1}));
@@ -54,7 +54,7 @@ function addWestFront(builder: Builder): void {
 function addTabernacle(builder: Builder): void {
   const outline = mirrorPolygon(listPoints([5, 0], [5, 4.6], [3.8, 5.2], [3.4, 6.6], [2, 8.4]));
   for (const yaw of [0, 90]) {
-    builder.place({yaw}, () => {
+    builder.addAtPose({yaw}, () => {
       builder.addExtrusion(RED_TEZONTLE, {outline, depth: 10.1});
       builder.addFeature(() => builder.addWire(CARVED_STONE, {path: liftOutline(outline, 5), thickness: 0.4}));
       addFrontispiece(builder, CARVED_STONE, {width: 4, height: 9.8, z: 5.1});
@@ -68,14 +68,14 @@ export const metropolitanCathedral: Landmark = {
   apron: 'plaza',
   yaws: [0],
   build(builder) {
-    builder.place({x: CATHEDRAL_X}, () => {
+    builder.addAtPose({x: CATHEDRAL_X}, () => {
       addVaultedNave(builder, GREY_STONE, {...NAVE, trim: CARVED_STONE, roof: TERRACOTTA, z: -3});
-      builder.place({z: FRONT_Z}, () => addWestFront(builder));
+      builder.addAtPose({z: FRONT_Z}, () => addWestFront(builder));
       addDrum(builder, GREY_STONE, {radius: 3.6, height: 4, sides: 8, glass: LIT_GLASS, y: 11, z: -8});
       addDome(builder, CARVED_STONE, {radius: 3.4, ribs: GREY_STONE, ribCount: 8, y: 15, z: -8});
       addCupola(builder, CARVED_STONE, {radius: 0.9, height: 3, y: 18.1, z: -8});
     });
-    builder.place({x: 10, z: 4.6}, () => addTabernacle(builder));
+    builder.addAtPose({x: 10, z: 4.6}, () => addTabernacle(builder));
     addFlagpole(builder, {height: 23, pattern: MEXICAN_FLAG, flagWidth: 7, x: 14, z: -4});
   },
 };

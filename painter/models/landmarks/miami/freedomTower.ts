@@ -54,7 +54,7 @@ function addShaft(builder: Builder): void {
   });
   addBand(builder, PALE_STONE, {plan, height: 0.4, projection: 0.3, y: 22.8});
   addPinnacledParapet(builder, plan, SHAFT.height);
-  builder.place({z: SHAFT.width / 2}, () => {
+  builder.addAtPose({z: SHAFT.width / 2}, () => {
     addPortal(builder, PALE_STONE, {width: 3.4, height: 4.8, door: LIT_GLASS});
     addPortico(builder, PALE_STONE, {width: 5.4, depth: 0.9, height: 5.4, count: 2});
   });
@@ -65,7 +65,7 @@ function addCrown(builder: Builder): void {
   const plan = createRectangle(BELVEDERE.width, BELVEDERE.width);
   addBlock(builder, OCHRE_STUCCO, {plan, height: BELVEDERE.height, piers: PALE_STONE, windows: {shape: 'round', storeyHeight: 4.6, glass: LIT_GLASS}});
   addPinnacledParapet(builder, plan, BELVEDERE.height);
-  builder.place({y: BELVEDERE.height}, () => {
+  builder.addAtPose({y: BELVEDERE.height}, () => {
     addDrum(builder, OCHRE_STUCCO, {radius: 1.9, height: 4.4, sides: 8, glass: LIT_GLASS});
     addPeristyle(builder, PALE_STONE, {plan: createCircle(2.1, 8), height: 4.6, columnRadius: 0.2, spacing: 2});
     builder.repeatAt(createCircle(2.1, 8), () => addPinnacle(builder, PALE_STONE, {height: 1.3, y: 4.6}));
@@ -80,7 +80,7 @@ export const freedomTower: Landmark = {
   floodlight: 0xd8b888,
   build(builder) {
     addBase(builder);
-    builder.place({z: SHAFT.z}, () => addShaft(builder));
-    builder.place({y: SHAFT.height, z: SHAFT.z}, () => addCrown(builder));
+    builder.addAtPose({z: SHAFT.z}, () => addShaft(builder));
+    builder.addAtPose({y: SHAFT.height, z: SHAFT.z}, () => addCrown(builder));
   },
 };

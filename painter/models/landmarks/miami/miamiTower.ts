@@ -38,7 +38,7 @@ function addTiers(builder: Builder): void {
     y += height;
     builder.addPrism(GRANITE, {plan: insetPolygon(plan, 0.5), height: 0.1, y});
   }
-  builder.place({x: 4, y, z: 4}, () => addHelipad(builder));
+  builder.addAtPose({x: 4, y, z: 4}, () => addHelipad(builder));
 }
 
 function addHelipad(builder: Builder): void {
@@ -60,8 +60,8 @@ export const miamiTower: Landmark = {
       litFraction: 0,
     });
     builder.addBox(LAWN, {width: GARAGE.width - 1, height: 0.12, depth: GARAGE.depth - 1, y: GARAGE.height});
-    builder.place({y: GARAGE.height}, () => {
-      builder.place(CORNER, () => addTiers(builder));
+    builder.addAtPose({y: GARAGE.height}, () => {
+      builder.addAtPose(CORNER, () => addTiers(builder));
       builder.repeatAt(listPoints([7, 3], [6.6, 6.6], [3, 7]), () => addTree(builder, {species: 'coconutPalm', radius: 1.7}));
     });
   },

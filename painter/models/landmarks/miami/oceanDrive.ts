@@ -50,7 +50,7 @@ function addHotel(builder: Builder, hotel: Hotel): void {
     addBand(builder, {color: hotel.accent, material: 'plaster'}, {plan, height: 0.14, projection: 0.45, y: storey * STOREY_HEIGHT - 0.3});
     addBand(builder, neon, {plan, height: 0.2, projection: 0.47, y: storey * STOREY_HEIGHT - 0.5});
   }
-  builder.place({z: depth / 2}, () => addFin(builder, hotel, neon));
+  builder.addAtPose({z: depth / 2}, () => addFin(builder, hotel, neon));
   addAwning(builder, {width: 6, color: hotel.neon, y: 2.3, z: depth / 2 + 0.8});
 }
 

@@ -79,7 +79,7 @@ function getGableHeight(x: number): number {
 
 /** A pedimented door and a round-headed window, with a Gothic window above where the gable has room. */
 function addFacadeBay(builder: Builder, scale: number, hasLancet: boolean): void {
-  builder.place({scale}, () => {
+  builder.addAtPose({scale}, () => {
     addWindow(builder, {width: 2, height: 4.2, glass: BRONZE, frame: MARBLE, y: 0.6});
     addWindow(builder, {...WINDOW, shape: 'round', width: 1.6, height: 3.2, y: 7.8});
     builder.addFeature(() => [5.3, 11.3].forEach(y => builder.addExtrusion(MARBLE, {outline: createTriangle(3, 1), depth: 0.9, y})));
@@ -93,13 +93,13 @@ function addWestFront(builder: Builder): void {
   addCresting(builder, width, getGableHeight);
   addFacadeBay(builder, 1.32, true);
   builder.mirrorX(() => {
-    builder.place({x: 6.45}, () => addFacadeBay(builder, 1.05, true));
-    builder.place({x: 11.5}, () => addFacadeBay(builder, 1.05, false));
+    builder.addAtPose({x: 6.45}, () => addFacadeBay(builder, 1.05, true));
+    builder.addAtPose({x: 11.5}, () => addFacadeBay(builder, 1.05, false));
     for (const x of BUTTRESS_OFFSETS) {
       const height = getGableHeight(x) + 1.4;
       addPedestal(builder, MARBLE, {width: 1.5, height, x});
       for (const y of [3.6, 8.6, 13.6]) addStatuette(builder, shadeSurface(CANDOGLIA_MARBLE, 0.84), {height: 2.2, x, y, z: 0.85});
-      builder.place({x, y: height, scale: 1.2}, () => addSaintSpire(builder, 0));
+      builder.addAtPose({x, y: height, scale: 1.2}, () => addSaintSpire(builder, 0));
     }
   });
   addStairs(builder, ROOF_SLABS, {width, height: 0.7, depth: 2.4});
@@ -122,8 +122,8 @@ export const duomo: Landmark = {
   yaws: [0],
   build(builder) {
     VESSELS.forEach((vessel, index) => addVessel(builder, vessel, index === 0 ? 3 : VESSELS[index - 1].height + 1));
-    builder.place({z: LENGTH / 2 + FACADE.depth}, () => addWestFront(builder));
-    builder.place({y: VESSELS[2].height, z: CROSSING_Z}, () => addGreatSpire(builder));
+    builder.addAtPose({z: LENGTH / 2 + FACADE.depth}, () => addWestFront(builder));
+    builder.addAtPose({y: VESSELS[2].height, z: CROSSING_Z}, () => addGreatSpire(builder));
     addUplights(builder, {plan: createRectangle(FACADE.width, LENGTH + 4), color: 0xfff0dc});
   },
 };

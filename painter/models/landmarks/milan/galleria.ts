@@ -56,7 +56,7 @@ function addEntranceArch(builder: Builder): void {
   addCornice(builder, PALE_STONE, {plan: createRectangle(width, depth), height: 0.7, projection: 0.7, y: height - 2.4});
   addCornice(builder, PALE_STONE, {plan: createRectangle(width, depth), y: height});
   builder.addExtrusion(PALE_STONE, {outline: createArch({width: 8, height: 2.4, shape: 'segmental'}), depth, y: height + 0.4});
-  builder.place({z: depth / 2}, () => {
+  builder.addAtPose({z: depth / 2}, () => {
     builder.addFeature(() => builder.addWire(PALE_STONE, {path: liftOutline(createArch(OPENING)), thickness: 0.55}));
     addRelief(builder, PALE_STONE, {width: 7, height: 1.4, y: height - 1.5});
     builder.mirrorX(() => {
@@ -77,7 +77,7 @@ export const galleria: Landmark = {
     const blockSpacing = STREET.width + BLOCK.width;
     builder.repeatAt(createRectangle(blockSpacing, blockSpacing), () => addCornerBlock(builder));
     addGlassRoofs(builder);
-    builder.place({z: STREET.length / 2 + 0.8}, () => addEntranceArch(builder));
+    builder.addAtPose({z: STREET.length / 2 + 0.8}, () => addEntranceArch(builder));
     builder.mirrorX(() => addArcade(builder, PALE_STONE, {length: STREET.width, height: BLOCK.height, depth: 1, count: 1, fill: [0.8, 0.9], x: STREET.length / 2 - 0.4, yaw: 90}));
     builder.repeatAround({count: 4, radius: 10}, () => builder.addLight({radius: 12, intensity: 3, y: 5}));
   },

@@ -49,7 +49,7 @@ const CLOCK_STAGE = {width: 3.8, height: 5};
 /** A roofed fighting gallery that projects on corbels from the top of `plan`. */
 function addGallery(builder: Builder, plan: Polygon, y: number, roofRun: number): void {
   const outerPlan = insetPolygon(plan, -0.6);
-  builder.place({y}, () => {
+  builder.addAtPose({y}, () => {
     builder.addLoft(BRICK, {plan, rings: listPoints([-0.8, 0], [0, -0.6], [GALLERY_HEIGHT - 0.6, -0.6])});
     builder.addLoft(BROWN_TILES, {plan, rings: listPoints([GALLERY_HEIGHT - 0.6, -0.9], [GALLERY_HEIGHT - 0.3 + roofRun * 0.4, roofRun])});
     builder.forEachFacade(outerPlan, ({width}) => {
@@ -73,7 +73,7 @@ function addGateTower(builder: Builder): void {
   const addDial = (): void => builder.addClock({radius: 1.3, rim: GOLD, y: 2.6});
   addBlock(builder, BRICK, {plan: createRectangle(CLOCK_STAGE.width, CLOCK_STAGE.width), height: CLOCK_STAGE.height, cornice: PALE_STONE, decorateFacade: addDial, y: clockY});
   addCupola(builder, LIMESTONE, {radius: 1.7, height: 3.2, roof: {...SLATE, color: 0x7c9894}, shape: 'pointed', y: clockY + CLOCK_STAGE.height});
-  builder.place({z: GATE_TOWER.depth / 2 + 0.06}, () => {
+  builder.addAtPose({z: GATE_TOWER.depth / 2 + 0.06}, () => {
     addPortal(builder, PALE_STONE, {width: 3.8, height: 5.2});
     addRelief(builder, MARBLE, {width: 3.8, height: 2.4, y: 6.2});
     addWindow(builder, {width: 1.6, height: 3.2, shape: 'round', glass: DARK_OPENING, frame: MARBLE, y: 12});
@@ -104,15 +104,15 @@ export const sforzaCastle: Landmark = {
     const plan = createRectangle(COURTYARD.width, COURTYARD.depth);
     const frontZ = COURTYARD.z + COURTYARD.depth / 2;
     const rearTowerPlan = createRectangle(4.6, 4.6);
-    builder.place({z: COURTYARD.z}, () => {
+    builder.addAtPose({z: COURTYARD.z}, () => {
       builder.addPrism(LAWN, {plan, height: 0.2});
       builder.forEachEdge(plan, edge => addCurtainWall(builder, edge));
       addUplights(builder, {plan: insetPolygon(plan, -2.5)});
     });
-    builder.place({z: frontZ}, () => addGateTower(builder));
+    builder.addAtPose({z: frontZ}, () => addGateTower(builder));
     builder.mirrorX(() => {
-      builder.place({x: COURTYARD.width / 2, z: frontZ}, () => addRoundTower(builder));
-      builder.place({x: COURTYARD.width / 2, z: frontZ - COURTYARD.depth}, () => {
+      builder.addAtPose({x: COURTYARD.width / 2, z: frontZ}, () => addRoundTower(builder));
+      builder.addAtPose({x: COURTYARD.width / 2, z: frontZ - COURTYARD.depth}, () => {
         builder.addPrism(BRICK, {plan: rearTowerPlan, height: ROUND_TOWER.height});
         addGallery(builder, rearTowerPlan, ROUND_TOWER.height, 2.2);
       });

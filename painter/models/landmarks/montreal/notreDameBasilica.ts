@@ -79,10 +79,10 @@ export const notreDameBasilica: Landmark = {
   floodlight: 0xe8d0a8,
   yaws: [0],
   build(builder) {
-    builder.place({z: FRONT_Z - NAVE.depth / 2 - 2}, () => addNave(builder));
-    builder.place({z: FRONT_Z}, () => {
+    builder.addAtPose({z: FRONT_Z - NAVE.depth / 2 - 2}, () => addNave(builder));
+    builder.addAtPose({z: FRONT_Z}, () => {
       addPorch(builder);
-      builder.mirrorX(() => builder.place({x: TOWER.x}, () => addTower(builder)));
+      builder.mirrorX(() => builder.addAtPose({x: TOWER.x}, () => addTower(builder)));
       builder.addLight({radius: 12, color: 0x4070ff, intensity: 3, y: 4, z: 5});
     });
   },

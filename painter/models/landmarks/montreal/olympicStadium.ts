@@ -72,7 +72,7 @@ export const olympicStadium: Landmark = {
   yaws: [0],
   build(builder) {
     const roofAnchors = liftPlan(movePolygon(createEllipse(13, 11, 12), 5, 0), 9.8);
-    builder.place(BOWL, () => addBowl(builder));
+    builder.addAtPose(BOWL, () => addBowl(builder));
     addTower(builder);
     builder.addFeature(() => roofAnchors.forEach(to => builder.addBeam(STEEL, {from: CABLE_ANCHOR, to, thickness: 0.11})));
   },

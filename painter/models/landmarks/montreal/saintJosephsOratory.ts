@@ -35,7 +35,7 @@ const TREE_RINGS = [
 
 function addGabledHall(builder: Builder, options: Pose & typeof NAVE): void {
   const {width, depth, height} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, PALE_GRANITE, {plan: createRectangle(width, depth), height, cornice: MARBLE, windows: WINDOWS});
     addGableRoof(builder, GREEN_COPPER, {width, depth, height: 3, overhang: 0.1, wall: PALE_GRANITE, bargeboard: MARBLE, y: height});
   });
@@ -46,7 +46,7 @@ function addCopperDome(builder: Builder): void {
   addBlock(builder, PALE_GRANITE, {plan: crossing, height: DRUM.y, cornice: MARBLE});
   builder.repeatAt(insetPolygon(crossing, 0.5), () => addCupola(builder, PALE_GRANITE, {radius: 0.95, height: 3, roof: GREEN_COPPER, shape: 'pointed', y: DRUM.y}));
   addBlock(builder, PALE_GRANITE, {...DRUM, plan: createCircle(DRUM.radius, 8), cornice: MARBLE, windows: {...WINDOWS, spacing: 1.2, fill: [0.5, 0.66]}});
-  builder.place({y: DRUM.y + DRUM.height}, () => {
+  builder.addAtPose({y: DRUM.y + DRUM.height}, () => {
     addDome(builder, GREEN_COPPER, {radius: DRUM.radius - 0.2, height: DOME_HEIGHT, shape: 'pointed', sides: 8, ribs: shadeSurface(GREEN_COPPER, 1.15)});
     addDrum(builder, GREEN_COPPER, {radius: 1.1, height: 3, sides: 8, glass: LIT_GLASS, y: DOME_HEIGHT - 0.8});
     addSpire(builder, GREEN_COPPER, {radius: 1.3, height: 1.8, y: DOME_HEIGHT + 2.2});
@@ -75,8 +75,8 @@ export const saintJosephsOratory: Landmark = {
     addGabledHall(builder, NAVE);
     addGabledHall(builder, {...TRANSEPT, z: CROSSING_Z, yaw: 90});
     addPortico(builder, MARBLE, {width: 8.4, depth: 1.8, count: 4, height: 8.2, roof: GREEN_COPPER, z: NAVE.depth / 2});
-    builder.place({z: CROSSING_Z}, () => addCopperDome(builder));
-    builder.place({y: -HILL.height, z: HILL.summitRadius - 0.4}, () => addPilgrimStairs(builder));
+    builder.addAtPose({z: CROSSING_Z}, () => addCopperDome(builder));
+    builder.addAtPose({y: -HILL.height, z: HILL.summitRadius - 0.4}, () => addPilgrimStairs(builder));
     builder.addFeature(() => addWoods(builder));
     addUplights(builder, {plan: createRectangle(TRANSEPT.depth, NAVE.depth)});
   },

@@ -57,9 +57,9 @@ export const gatewayOfIndia: Landmark = {
   yaws: [0],
   build(builder) {
     addPodium(builder, GRANITE, {plan: createRectangle(29, 13), height: 0.7});
-    builder.place({y: 0.7}, () => {
+    builder.addAtPose({y: 0.7}, () => {
       addCentralHall(builder);
-      builder.mirrorX(() => builder.place({x: (HALL.width + WING.width) / 2}, () => addSideHall(builder)));
+      builder.mirrorX(() => builder.addAtPose({x: (HALL.width + WING.width) / 2}, () => addSideHall(builder)));
     });
     addUplights(builder, {plan: createRectangle(27, 10)});
   },

@@ -54,12 +54,12 @@ function addCentralTower(builder: Builder): void {
   addBlock(builder, SANDSTONE, {plan, height: TOWER.height, cornice: WHITE_LIMESTONE, windows: ARCADES});
   builder.repeatAt(plan, () => addTurret(builder, SANDSTONE, {radius: 0.7, height: TOWER.height + 2, capHeight: 3, roof: WHITE_LIMESTONE}));
   addDrum(builder, SANDSTONE, {radius: 4, height: 4.2, sides: 8, glass: LIT_GLASS, y: TOWER.height});
-  builder.place({y: TOWER.height + 4.2}, () => {
+  builder.addAtPose({y: TOWER.height + 4.2}, () => {
     builder.repeatAt(createCircle(4.1, 8), () => addPinnacle(builder, WHITE_LIMESTONE, {height: 2}));
     addDome(builder, DOME_STONE, {radius: 3.8, height: 5.6, shape: 'pointed', sides: 8, ribs: MARBLE});
     addFigure(builder, MARBLE, {height: 3.8, isRobed: true, rightArm: 'raised', y: 5.4});
   });
-  builder.place({y: 12, z: 4.3}, () => addGable(builder, 6));
+  builder.addAtPose({y: 12, z: 4.3}, () => addGable(builder, 6));
   builder.addClock({radius: 1.05, y: 13.5, z: 4.65});
   addArcade(builder, WHITE_LIMESTONE, {length: 7, height: 4, depth: 2, count: 3, shape: 'pointed', z: 5});
 }
@@ -69,7 +69,7 @@ function addWing(builder: Builder): void {
   addRange(builder, WING_STONE, {...RANGE_STYLE, width: WING.length, depth: WING.width, yaw: 90});
   for (const y of [3.2, 6.3]) addBand(builder, RED_BRICK, {plan, y});
   builder.repeatAt(plan, () => addDomedTurret(builder, 11.6));
-  builder.place({y: RANGE_STYLE.height, z: WING.length / 2 + 0.2}, () => {
+  builder.addAtPose({y: RANGE_STYLE.height, z: WING.length / 2 + 0.2}, () => {
     addGable(builder, 5.4);
     addRoseWindow(builder, WHITE_LIMESTONE, {radius: 0.95, y: 1.5, z: 0.3});
   });
@@ -83,10 +83,10 @@ export const terminus: Landmark = {
   yaws: [0],
   build(builder) {
     addRange(builder, SANDSTONE, {...RANGE_STYLE, width: 31, depth: 6.6, isHipped: true, dormerRowCount: 1, z: MAIN_RANGE_Z});
-    builder.place({z: MAIN_RANGE_Z + 1}, () => addCentralTower(builder));
+    builder.addAtPose({z: MAIN_RANGE_Z + 1}, () => addCentralTower(builder));
     builder.addPrism(LAWN, {plan: createEllipse(11, 4.6), height: 0.3, z: 5});
     builder.mirrorX(() => {
-      builder.place({x: WING.x, z: WING.z}, () => addWing(builder));
+      builder.addAtPose({x: WING.x, z: WING.z}, () => addWing(builder));
       addPedestal(builder, SANDSTONE, {width: 1.2, height: 2.4, x: 2, z: 8.4});
       addAnimal(builder, WHITE_LIMESTONE, {species: 'lion', stance: 'lying', height: 1, x: 2, y: 2.4, z: 8.4});
       addRailing(builder, DARK_IRON, {length: 5.6, height: 1.4, x: 5.4, z: 8.4});

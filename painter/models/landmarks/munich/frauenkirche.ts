@@ -68,7 +68,7 @@ function addTower(builder: Builder): void {
     addBand(builder, LIMESTONE, {plan, projection: 0.26, y: y - 0.25});
   }
   builder.repeatAt(insetPolygon(plan, 0.35), () => builder.addBox(PALE_BRICK, {width: 1.1, height: y - 0.1, depth: 1.1}));
-  builder.place({y}, () => addTowerTop(builder));
+  builder.addAtPose({y}, () => addTowerTop(builder));
 }
 
 /** A hall church: one plain wall of tall windows under one great roof. */
@@ -92,8 +92,8 @@ export const frauenkirche: Landmark = {
   apron: 'plaza',
   build(builder) {
     addNave(builder);
-    builder.mirrorX(() => builder.place({x: TOWER.x, z: TOWER.z}, () => addTower(builder)));
-    builder.place({z: TOWER.z}, () => addWestPorch(builder));
+    builder.mirrorX(() => builder.addAtPose({x: TOWER.x, z: TOWER.z}, () => addTower(builder)));
+    builder.addAtPose({z: TOWER.z}, () => addWestPorch(builder));
     addUplights(builder, {plan: createRectangle(NAVE.width + 2, 32)});
   },
 };

@@ -77,10 +77,10 @@ function addTower(builder: Builder): void {
   const clockPlan = createRectangle(CLOCK_STAGE.width, CLOCK_STAGE.width);
   for (const y of [0, TOWER.height / 2]) addGothicStage(builder, SHELL_LIMESTONE, {...GOTHIC, plan, height: TOWER.height / 2, spacing: 1.8, y});
   addPortal(builder, TRACERY, {width: 4.2, height: 5.4, shape: 'pointed', z: TOWER.width / 2 + 0.1});
-  builder.place({y: 12.4, z: TOWER.width / 2}, () => addGlockenspiel(builder));
+  builder.addAtPose({y: 12.4, z: TOWER.width / 2}, () => addGlockenspiel(builder));
   addBlock(builder, SHELL_LIMESTONE, {plan: clockPlan, height: CLOCK_STAGE.height, cornice: TRACERY, y: TOWER.height});
   builder.forEachFacade(clockPlan, () => builder.addClock({radius: 1.6, rim: GOLD, y: TOWER.height + 3}));
-  builder.place({y: TOWER.height + CLOCK_STAGE.height}, () => {
+  builder.addAtPose({y: TOWER.height + CLOCK_STAGE.height}, () => {
     addBalustrade(builder, TRACERY, {plan: clockPlan});
     builder.repeatAt(clockPlan, () => addPinnacle(builder, TRACERY, {height: 5, radius: 0.55}));
     addGothicStage(builder, SHELL_LIMESTONE, {...GOTHIC, plan: createCircle(2.2, 8), height: 5.5, spacing: 2, buttressWidth: 0.5, hasGables: true});
@@ -111,10 +111,10 @@ export const newTownHall: Landmark = {
       dormerRowCount: 1,
       decorateFacade: facade => decorateFacade(builder, facade),
     });
-    for (const {x, width, height} of GABLES) builder.place({x, y: RANGE.height, z: RANGE.depth / 2}, () => addPinnacledGable(builder, width, height));
+    for (const {x, width, height} of GABLES) builder.addAtPose({x, y: RANGE.height, z: RANGE.depth / 2}, () => addPinnacledGable(builder, width, height));
     builder.mirrorX(() => addTurret(builder, TRACERY, {radius: 1.1, height: 16, capHeight: 5, x: RANGE.width / 2, z: RANGE.depth / 2}));
-    builder.place({x: TOWER.x, z: TOWER.z}, () => addTower(builder));
-    builder.place({x: 8, z: 10}, () => addMarianColumn(builder));
+    builder.addAtPose({x: TOWER.x, z: TOWER.z}, () => addTower(builder));
+    builder.addAtPose({x: 8, z: 10}, () => addMarianColumn(builder));
     addUplights(builder, {plan: createRectangle(RANGE.width, RANGE.depth)});
   },
 };

@@ -73,11 +73,11 @@ export const olympicPark: Landmark = {
   maxHiddenFraction: 0.05,
   yaws: [0],
   build(builder) {
-    builder.place({x: TOWER.x, z: TOWER.z}, () => addTower(builder));
-    builder.place({x: STADIUM.x, z: STADIUM.z}, () => {
+    builder.addAtPose({x: TOWER.x, z: TOWER.z}, () => addTower(builder));
+    builder.addAtPose({x: STADIUM.x, z: STADIUM.z}, () => {
       addStadium(builder, CONCRETE, {plan: createEllipse(STADIUM.width, STADIUM.depth), height: STADIUM.height, standDepth: 3.6, seats: GREEN_SEATS});
       builder.addPrism(TERRACOTTA, {plan: createEllipse(STADIUM.width - 7.4, STADIUM.depth - 7.4), holes: [createRoundedRectangle(12, 6.4, 2.4)], height: 0.55});
-      for (const tent of TENTS) builder.place(tent, () => addTent(builder, tent.rise));
+      for (const tent of TENTS) builder.addAtPose(tent, () => addTent(builder, tent.rise));
     });
   },
 };

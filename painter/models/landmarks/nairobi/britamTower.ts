@@ -41,7 +41,7 @@ export const britamTower: Landmark = {
   floodlight: 0x7898d0,
   yaws: [0],
   build(builder) {
-    builder.place({yaw: 63}, () => {
+    builder.addAtPose({yaw: 63}, () => {
       const lobby = createRectangle(BASE_WIDTH + 1, BASE_WIDTH + 1);
       addBlock(builder, CERAMIC_SCREEN, {plan: lobby, height: LOBBY_HEIGHT, cornice: CERAMIC_SCREEN, windows: {fill: [0.8, 0.8], glass: LIT_GLASS}});
       addGlassTower(builder, BLUE_GLASS, {
@@ -55,6 +55,6 @@ export const britamTower: Landmark = {
         y: LOBBY_HEIGHT,
       });
     });
-    builder.place({y: LOBBY_HEIGHT + PRISM_HEIGHT}, () => addTurbineMast(builder));
+    builder.addAtPose({y: LOBBY_HEIGHT + PRISM_HEIGHT}, () => addTurbineMast(builder));
   },
 };

@@ -16,7 +16,7 @@ function addTower(builder: Builder): void {
   builder.addFeature(() =>
     builder.repeatAround({count: SHAFT.sides, radius: SHAFT.radius, yaw: 9}, () => builder.addBox(TERRACOTTA_CONCRETE, {width: 0.34, height: SHAFT.height, depth: 0.6})),
   );
-  builder.place({y: SHAFT.height}, () => {
+  builder.addAtPose({y: SHAFT.height}, () => {
     builder.addLathe(PALE_CONCRETE, {profile: listPoints([5.4, 0], [5.4, 0.6], [3.6, 0.8], [3.6, 2.4], [7, 4.4])});
     addGlassTower(builder, BRONZE_GLASS, {plan: createCircle(6.7), height: 1.7, spandrels: RIM_LIGHT, mullions: PALE_CONCRETE, litFraction: 1, y: 4.4});
     builder.addLathe(PALE_CONCRETE, {profile: listPoints([7.1, 6.1], [3, 7.4], [3, 8.4], [4.4, 9.2], [4.4, 9.6])});
@@ -42,8 +42,8 @@ export const conventionCentre: Landmark = {
   build(builder) {
     const plan = createRectangle(28, 15, 1.5);
     addBlock(builder, TERRACOTTA_CONCRETE, {plan, height: PODIUM_HEIGHT, cornice: PALE_CONCRETE, piers: PALE_CONCRETE, windows: {storeyHeight: 3, glass: LIT_GLASS}});
-    builder.place({x: 7, y: PODIUM_HEIGHT, z: -1.5}, () => addTower(builder));
-    builder.place({x: -6.6, y: PODIUM_HEIGHT}, () => addAmphitheatre(builder));
+    builder.addAtPose({x: 7, y: PODIUM_HEIGHT, z: -1.5}, () => addTower(builder));
+    builder.addAtPose({x: -6.6, y: PODIUM_HEIGHT}, () => addAmphitheatre(builder));
     addStairs(builder, PALE_CONCRETE, {width: 7, height: PODIUM_HEIGHT, depth: 3.6, x: 5, z: 7.5});
     builder.repeatAlong({length: 13, count: 3, x: -7, z: 10}, () => addFlagpole(builder, {height: 6.4, pattern: KENYAN_FLAG}));
     addUplights(builder, {plan: createRectangle(10, 10), x: 7, y: PODIUM_HEIGHT});

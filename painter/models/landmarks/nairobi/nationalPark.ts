@@ -56,8 +56,8 @@ function addBarrel(builder: Builder, options: Pose & {radius: number; length: nu
 }
 
 function addGiraffe(builder: Builder): void {
-  builder.place({y: 5.9, z: -2.6, pitch: 76}, () => addPatchedLimb(builder, GIRAFFE_BODY, 9));
-  builder.place({y: 6.8, z: 1.2, pitch: 20}, () => addPatchedLimb(builder, GIRAFFE_NECK, 6));
+  builder.addAtPose({y: 5.9, z: -2.6, pitch: 76}, () => addPatchedLimb(builder, GIRAFFE_BODY, 9));
+  builder.addAtPose({y: 6.8, z: 1.2, pitch: 20}, () => addPatchedLimb(builder, GIRAFFE_NECK, 6));
   builder.addSphere(GIRAFFE_PATCH, {radius: 0.34, y: 14, z: 5.85});
   builder.addTube(GIRAFFE_COAT, {path: listPoints([0, 14.6, 3.5], [0, 14.6, 4.4], [0, 14, 5.9]), radii: [0.4, 0.62, 0.3]});
   builder.addTube(GIRAFFE_PATCH, {path: listPoints([0, 6.4, -2.5], [0, 5.4, -3], [0, 3.6, -3]), radii: [0.1, 0.1, 0.22]});
@@ -89,13 +89,13 @@ export const nationalPark: Landmark = {
   build(builder) {
     builder.addPrism(DRY_GRASS, {plan: SAVANNA, holes: [WATERHOLE], height: GROUND_HEIGHT});
     builder.addPrism(POOL_WATER, {plan: WATERHOLE, height: 0.3});
-    builder.place({y: GROUND_HEIGHT}, () => {
+    builder.addAtPose({y: GROUND_HEIGHT}, () => {
       addTree(builder, {species: 'acacia', radius: 5, x: -11, z: 0});
       builder.repeatAt(listPoints([-13, 2], [6.4, 9], [1, -9], [13, -2]), () => addTree(builder, {species: 'scrub', radius: 1.5}));
-      builder.place({x: 7.4, z: -4.6, yaw: -65, scale: 1.8}, () => addGiraffe(builder));
-      builder.place({x: -2.6, z: 1.4, yaw: 110, scale: 1.1}, () => addGiraffe(builder));
-      builder.repeatAt(listPoints([-10.4, 6], [-5.8, 8.6]), () => builder.place({yaw: 100}, () => addZebra(builder)));
-      builder.place({x: 10, z: 4.4}, () => addLionRock(builder));
+      builder.addAtPose({x: 7.4, z: -4.6, yaw: -65, scale: 1.8}, () => addGiraffe(builder));
+      builder.addAtPose({x: -2.6, z: 1.4, yaw: 110, scale: 1.1}, () => addGiraffe(builder));
+      builder.repeatAt(listPoints([-10.4, 6], [-5.8, 8.6]), () => builder.addAtPose({yaw: 100}, () => addZebra(builder)));
+      builder.addAtPose({x: 10, z: 4.4}, () => addLionRock(builder));
       builder.addLight({radius: 20, intensity: 1.6, y: 5, z: 7});
     });
   },

@@ -86,7 +86,7 @@ export const laBrancheHouse: Landmark = {
   yaws: [0],
   build(builder) {
     builder.addPrism(SALMON_STUCCO, {plan: WALL_PLAN, height: STOREY_HEIGHT * STOREY_COUNT});
-    for (let storey = 0; storey < STOREY_COUNT; storey++) builder.place({y: storey * STOREY_HEIGHT}, () => addGallery(builder, storey));
-    builder.place({y: STOREY_HEIGHT * STOREY_COUNT}, () => addRoof(builder));
+    for (let storey = 0; storey < STOREY_COUNT; storey++) builder.addAtPose({y: storey * STOREY_HEIGHT}, () => addGallery(builder, storey));
+    builder.addAtPose({y: STOREY_HEIGHT * STOREY_COUNT}, () => addRoof(builder));
   },
 };

@@ -49,7 +49,7 @@ function addFront(builder: Builder): void {
   const plan = createRectangle(FRONT.width, FRONT.depth);
   builder.addPrism(WHITE_STUCCO, {plan, height: FRONT.height});
   for (const top of STOREY_TOPS) addCornice(builder, MARBLE, {plan, projection: 0.7, y: top - 0.45});
-  builder.place({z: FRONT.depth / 2}, () => {
+  builder.addAtPose({z: FRONT.depth / 2}, () => {
     addPortal(builder, MARBLE, {width: 2.8, height: 4.8});
     addWindow(builder, {...ARCHED_WINDOW, width: 1.7, height: 3.6, y: 7.2});
     builder.mirrorX(() => {
@@ -68,7 +68,7 @@ function addCentralTower(builder: Builder): void {
   addBlock(builder, WHITE_STUCCO, {plan, height: CLOCK_STAGE.height, cornice: MARBLE});
   builder.addClock({radius: 1.4, y: 2.3, z: 2});
   builder.mirrorX(() => addColumn(builder, MARBLE, {height: 4.5, x: 2.4, z: 2.1}));
-  builder.place({y: CLOCK_STAGE.height}, () => {
+  builder.addAtPose({y: CLOCK_STAGE.height}, () => {
     addPediment(builder, MARBLE, {width: CLOCK_STAGE.width + 0.6, depth: 4.6, roof: DARK_SLATE});
     addDrum(builder, WHITE_STUCCO, {radius: 2.2, height: 5.4, sides: 6, glass: DARK_OPENING});
     addSpire(builder, DARK_SLATE, {radius: 2.6, height: 14, sides: 6, finial: 'cross', y: 5.4});
@@ -93,7 +93,7 @@ export const stLouisCathedral: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({z: -NAVE.depth / 2}, () => {
+    builder.addAtPose({z: -NAVE.depth / 2}, () => {
       addBlock(builder, WHITE_STUCCO, {
         ...NAVE,
         plan: createRectangle(NAVE.width, NAVE.depth),
@@ -104,8 +104,8 @@ export const stLouisCathedral: Landmark = {
       addGableRoof(builder, DARK_SLATE, {...NAVE, height: 4, wall: WHITE_STUCCO, y: NAVE.height});
     });
     addFront(builder);
-    builder.mirrorX(() => builder.place({x: SIDE_TOWER.x, z: 0.3}, () => addSideTower(builder)));
-    builder.place({y: FRONT.height}, () => addCentralTower(builder));
-    builder.place({z: SQUARE.z}, () => addJacksonSquare(builder));
+    builder.mirrorX(() => builder.addAtPose({x: SIDE_TOWER.x, z: 0.3}, () => addSideTower(builder)));
+    builder.addAtPose({y: FRONT.height}, () => addCentralTower(builder));
+    builder.addAtPose({z: SQUARE.z}, () => addJacksonSquare(builder));
   },
 };

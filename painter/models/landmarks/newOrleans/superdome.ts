@@ -36,7 +36,7 @@ export const superdome: Landmark = {
   build(builder) {
     addBlock(builder, CONCRETE, {plan: createCircle(PODIUM.radius, SIDE_COUNT / 2), height: PODIUM.height, windows: {fill: [0.8, 0.6]}});
     builder.repeatAround({count: 8, radius: PODIUM.radius}, () => addGate(builder));
-    builder.place({y: PODIUM.height}, () => {
+    builder.addAtPose({y: PODIUM.height}, () => {
       builder.addLathe(getWallPanel, {profile: WALL_PROFILE, sides: SIDE_COUNT});
       addRoof(builder);
     });

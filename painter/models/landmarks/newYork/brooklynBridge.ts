@@ -86,7 +86,7 @@ export const brooklynBridge: Landmark = {
     addDeck(builder, TAN_STEEL, span);
     addTrussSpan(builder, TAN_STEEL, {...span, getHeight: () => -1.3, thickness: 0.26});
     builder.addBox(TIMBER, {width: span.length, height: 0.5, depth: 1.2, y: span.deck.height});
-    builder.mirrorX(() => builder.place({x: span.length * TOWER_POSITION, yaw: 90}, () => addTower(builder, span.deck)));
+    builder.mirrorX(() => builder.addAtPose({x: span.length * TOWER_POSITION, yaw: 90}, () => addTower(builder, span.deck)));
     addCables(builder, span);
   },
 };

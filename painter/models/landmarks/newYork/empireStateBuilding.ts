@@ -53,6 +53,6 @@ export const empireStateBuilding: Landmark = {
     }
     builder.mirrorX(() => addStripedBlock(builder, INDIANA_LIMESTONE, {...WING, height: WING.top - WING.bottom, y: WING.bottom}));
     addPortal(builder, PALE_STONE, {width: 3.6, height: 4.4, shape: 'flat', door: LIT_GLASS, z: SETBACKS[0].depth / 2 + 0.1});
-    builder.place({y}, () => addMooringMast(builder));
+    builder.addAtPose({y}, () => addMooringMast(builder));
   },
 };

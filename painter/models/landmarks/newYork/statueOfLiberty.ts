@@ -55,7 +55,7 @@ function addTorch(builder: Builder): void {
 
 function addCrown(builder: Builder): void {
   builder.addLathe(shadeSurface(PATINA, 0.88), {profile: listPoints([0.56, 0.26], [0.64, 0.56], [0.4, 0.56]), pitch: -12});
-  builder.place({y: 0.3, z: 0.25, pitch: -6}, () => {
+  builder.addAtPose({y: 0.3, z: 0.25, pitch: -6}, () => {
     for (const roll of [-78, -52, -26, 0, 26, 52, 78]) builder.addLathe(PATINA, {profile: listPoints([0.2, 0.4], [0, 1.85]), sides: 4, roll});
   });
 }
@@ -79,7 +79,7 @@ function addStatue(builder: Builder): void {
     addToLeftHand: () => builder.addBox(shadeSurface(PATINA, 1.1), {width: 1.15, height: 2, depth: 0.24, yaw: 35, roll: -14}),
     addToHead: () => addCrown(builder),
   });
-  builder.addFeature(() => builder.place({scale: FIGURE_HEIGHT / 10}, () => addMantleFolds(builder)));
+  builder.addFeature(() => builder.addAtPose({scale: FIGURE_HEIGHT / 10}, () => addMantleFolds(builder)));
 }
 
 export const statueOfLiberty: Landmark = {
@@ -87,7 +87,7 @@ export const statueOfLiberty: Landmark = {
   yaws: [0],
   build(builder) {
     addFort(builder);
-    builder.place({y: TERRACE_TOP}, () => addGranitePedestal(builder));
-    builder.place({y: TERRACE_TOP + PEDESTAL.height, yaw: 24}, () => addStatue(builder));
+    builder.addAtPose({y: TERRACE_TOP}, () => addGranitePedestal(builder));
+    builder.addAtPose({y: TERRACE_TOP + PEDESTAL.height, yaw: 24}, () => addStatue(builder));
   },
 };

@@ -103,9 +103,9 @@ export const osakaCastle: Landmark = {
   build(builder) {
     const plan = createRectangle(BASE.width, BASE.depth);
     addRampart(builder, plan);
-    builder.place({y: BASE.height}, () => {
-      for (const tier of TIERS) builder.place({y: tier.y}, () => addTier(builder, tier));
-      builder.place({y: LOOKOUT.y}, () => addLookout(builder));
+    builder.addAtPose({y: BASE.height}, () => {
+      for (const tier of TIERS) builder.addAtPose({y: tier.y}, () => addTier(builder, tier));
+      builder.addAtPose({y: LOOKOUT.y}, () => addLookout(builder));
       addUplights(builder, {plan, color: 0xf0f4ff});
     });
   },

@@ -40,7 +40,7 @@ function addShaft(builder: Builder): void {
   addLatticeTower(builder, SILVER_STEEL, {levels: SHAFT_LEVELS, getHalfWidth: getShaftHalfWidth, thickness: 0.55});
   builder.addCylinder(shadeSurface(CLADDING, 0.7), {radius: 1.5, height: 26, y: SHAFT_LEVELS[0]});
   builder.repeatAround({count: 4}, () => {
-    builder.place({y: 18, z: 3.8, pitch: -3.4}, () => {
+    builder.addAtPose({y: 18, z: 3.8, pitch: -3.4}, () => {
       builder.addBox(CLADDING, {width: 3.2, height: 15, depth: 0.4});
       addNeonSign(builder, {width: 2.3, height: 14, color: 0x3478d8, y: 0.5, z: 0.1});
     });
@@ -61,7 +61,7 @@ function addObservatory(builder: Builder): void {
     mullions: CLADDING,
     litFraction: 1,
   });
-  builder.place({y: OBSERVATORY.height}, () => {
+  builder.addAtPose({y: OBSERVATORY.height}, () => {
     builder.addWire(GOLD, {path: liftPlan(insetPolygon(plan, -0.3), 0), thickness: 0.4, isClosed: true});
     addDrum(builder, CLADDING, {radius: 3.7, height: 2.4, sides: 8, glass: LIT_GLASS});
     addBalustrade(builder, SILVER_STEEL, {plan: createCircle(3.8, 8), y: 2.4});
@@ -77,7 +77,7 @@ export const tsutenkaku: Landmark = {
   build(builder) {
     addBase(builder);
     addShaft(builder);
-    builder.place({y: OBSERVATORY.y}, () => addObservatory(builder));
+    builder.addAtPose({y: OBSERVATORY.y}, () => addObservatory(builder));
     builder.addLight({radius: 16, color: 0xff80c0, y: 4});
   },
 };

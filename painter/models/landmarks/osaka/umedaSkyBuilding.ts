@@ -44,8 +44,8 @@ export const umedaSkyBuilding: Landmark = {
   floodlight: 0xb0d0ff,
   yaws: [0],
   build(builder) {
-    builder.mirrorX(() => builder.place({x: (GAP + TOWER.width) / 2}, () => addTower(builder)));
-    builder.place({y: TOWER.height}, () => addFloatingGarden(builder));
+    builder.mirrorX(() => builder.addAtPose({x: (GAP + TOWER.width) / 2}, () => addTower(builder)));
+    builder.addAtPose({y: TOWER.height}, () => addFloatingGarden(builder));
     addCrossings(builder);
     addFountain(builder, GRANITE, {radius: 3, x: 1, z: 3});
   },

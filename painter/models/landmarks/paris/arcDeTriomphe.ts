@@ -65,7 +65,7 @@ function decorateFacade(builder: Builder, {width}: Facade): void {
   }
   builder.mirrorX(() => {
     addRelief(builder, PALE_STONE, {width: 3.6, height: 2.3, x: PIER_X, y: 9.7});
-    builder.place({x: PIER_X}, () => addSculptureGroup(builder));
+    builder.addAtPose({x: PIER_X}, () => addSculptureGroup(builder));
   });
 }
 
@@ -75,7 +75,7 @@ export const arcDeTriomphe: Landmark = {
   maxHiddenFraction: 0.12,
   yaws: [0],
   build(builder) {
-    builder.mirrorX(() => builder.place({x: PIER_X}, () => addArchPier(builder)));
+    builder.mirrorX(() => builder.addAtPose({x: PIER_X}, () => addArchPier(builder)));
     addVault(builder);
     addAttic(builder);
     builder.forEachFacade(PLAN, facade => decorateFacade(builder, facade));

@@ -60,7 +60,7 @@ function addWestFront(builder: Builder): void {
     if (index === 0) decorateWestFacade(builder);
     else for (const y of [1.6, 8.9]) addWindow(builder, {...LANCET, width: 1.3, height: 3.8, y});
   });
-  builder.mirrorX(() => builder.place({x: 4.7, y: WEST_FRONT.height}, () => addBellTower(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: 4.7, y: WEST_FRONT.height}, () => addBellTower(builder)));
   addUplights(builder, {plan});
   builder.addLight({radius: 14, y: 20, z: 8});
 }
@@ -74,14 +74,14 @@ function addBayWindows(builder: Builder): void {
 }
 
 function addNave(builder: Builder): void {
-  builder.place({z: APSE_Z + NAVE.length / 2}, () => {
+  builder.addAtPose({z: APSE_Z + NAVE.length / 2}, () => {
     builder.addBox(LIMESTONE, {width: NAVE.width, height: NAVE.height, depth: NAVE.length});
     builder.addBox(LIMESTONE, {width: AISLE.width, height: AISLE.height, depth: NAVE.length});
     builder.addExtrusion(LEAD, {outline: createTriangle(AISLE.width + 0.4, 4), depth: NAVE.length, y: AISLE.height});
     addGableRoof(builder, LEAD, {width: NAVE.width, depth: NAVE.length, height: ROOF_HEIGHT, overhang: 0.2, wall: LIMESTONE, y: NAVE.height});
   });
   builder.mirrorX(() => {
-    for (const z of [9.4, 6.4, 3.4, -5.9, -8.6]) builder.place({x: NAVE.width / 2, z, yaw: 90}, () => addBayWindows(builder));
+    for (const z of [9.4, 6.4, 3.4, -5.9, -8.6]) builder.addAtPose({x: NAVE.width / 2, z, yaw: 90}, () => addBayWindows(builder));
     for (const z of [7.9, 4.9, -7.3]) addFlyingButtress(builder, PALE_STONE, {reach: 3.3, height: 12.4, x: NAVE.width / 2, z, yaw: 90});
   });
 }
@@ -127,11 +127,11 @@ export const notreDame: Landmark = {
   site: 'waterfront',
   apron: 'plaza',
   build(builder) {
-    builder.place({z: WEST_FRONT.z}, () => addWestFront(builder));
+    builder.addAtPose({z: WEST_FRONT.z}, () => addWestFront(builder));
     addNave(builder);
-    builder.place({z: CROSSING_Z, yaw: 90}, () => addTransept(builder));
-    builder.place({z: CROSSING_Z}, () => addCrossingSpire(builder));
-    builder.place({z: APSE_Z}, () => addApse(builder));
+    builder.addAtPose({z: CROSSING_Z, yaw: 90}, () => addTransept(builder));
+    builder.addAtPose({z: CROSSING_Z}, () => addCrossingSpire(builder));
+    builder.addAtPose({z: APSE_Z}, () => addApse(builder));
     addUplights(builder, {plan: createRectangle(AISLE.width + 2, NAVE.length), y: 3});
   },
 };

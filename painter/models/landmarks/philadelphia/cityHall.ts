@@ -42,7 +42,7 @@ function addRange(builder: Builder): void {
   addBlock(builder, WHITE_MARBLE, {...FACADE, plan: createRectangle(side - 4, depth), height});
   addMansardRoof(builder, SLATE, {width: side - 4, depth, height: 2.6, dormers: MARBLE, y: height});
   addPavilion(builder, {width: 7, height: 12.4, roofHeight: 4.6});
-  builder.place({x: side / 2 - 1}, () => addPavilion(builder, {width: 5.6, height: 10.6, roofHeight: 3.6}));
+  builder.addAtPose({x: side / 2 - 1}, () => addPavilion(builder, {width: 5.6, height: 10.6, roofHeight: 3.6}));
 }
 
 function addMasonryTower(builder: Builder): void {
@@ -75,10 +75,10 @@ function addClockStage(builder: Builder): void {
     builder.addFeature(() => addFigure(builder, BRONZE, {height: 2.6, isRobed: true, y: CLOCK_STAGE_HEIGHT}));
   });
   addDrum(builder, PAINTED_IRON, {radius: 3, height: 3, sides: 8, y: CLOCK_STAGE_HEIGHT});
-  builder.place({y: CLOCK_STAGE_HEIGHT + 3}, () => {
+  builder.addAtPose({y: CLOCK_STAGE_HEIGHT + 3}, () => {
     builder.addLathe(shadeSurface(PAINTED_IRON, 0.9), {profile: CUPOLA_PROFILE, sides: 8});
     builder.addFeature(() => builder.repeatAround({count: 8, yaw: 22.5}, () => builder.addWire(PAINTED_IRON, {path: liftOutline(CUPOLA_PROFILE), thickness: 0.28})));
-    builder.place({y: 8.6}, () => addWilliamPenn(builder));
+    builder.addAtPose({y: 8.6}, () => addWilliamPenn(builder));
   });
 }
 
@@ -87,8 +87,8 @@ export const cityHall: Landmark = {
   apron: 'plaza',
   build(builder) {
     builder.repeatAround({count: 4, radius: COURTYARD_BLOCK.side / 2 - 1}, () => addRange(builder));
-    builder.place({z: TOWER.z}, () => addMasonryTower(builder));
-    builder.place({y: TOWER.height + 0.3, z: TOWER.z}, () => addClockStage(builder));
+    builder.addAtPose({z: TOWER.z}, () => addMasonryTower(builder));
+    builder.addAtPose({y: TOWER.height + 0.3, z: TOWER.z}, () => addClockStage(builder));
     addUplights(builder, {plan: createRectangle(25, 25)});
   },
 };

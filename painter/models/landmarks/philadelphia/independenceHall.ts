@@ -39,7 +39,7 @@ function addHall(builder: Builder): void {
   builder.addExtrusion(SHINGLES, {outline: gambrel, depth: width - 0.4, y: height, yaw: 90});
   addBalustrade(builder, WHITE_PAINT, {plan: createRectangle(width - 2, 3), height: 0.9, y: height + 2.6});
   builder.mirrorX(() =>
-    builder.place({x: width / 2 - 0.4, y: height, yaw: 90}, () => {
+    builder.addAtPose({x: width / 2 - 0.4, y: height, yaw: 90}, () => {
       builder.addExtrusion(RED_BRICK, {outline: scalePolygon(gambrel, 1.03), depth: 0.8});
       addArcade(builder, RED_BRICK, {length: 3.6, height: 2.4, depth: 0.8, count: 3, fill: [0.45, 0.7], y: 2.4});
     }),
@@ -60,7 +60,7 @@ function addTower(builder: Builder): void {
   for (const y of [4, 9.2]) addBand(builder, WHITE_PAINT, {plan, y});
   builder.forEachFacade(plan, () => addWindow(builder, {...sash, width: 1.4, height: 2.2, y: 10.3}));
   for (const y of [1.1, 5]) builder.mirrorX(() => addWindow(builder, {...sash, width: 1.1, height: 2.2, x: TOWER.width / 2, y, z: 1, yaw: 90}));
-  builder.place({z: TOWER.width / 2}, () => {
+  builder.addAtPose({z: TOWER.width / 2}, () => {
     addPortal(builder, WHITE_PAINT, {width: 2.4, height: 3.3, shape: 'flat'});
     addWindow(builder, {...sash, width: 1.6, height: 3.6, shape: 'round', y: 4.9});
     builder.mirrorX(() => addWindow(builder, {...sash, width: 0.7, height: 2.5, x: 1.45, y: 4.9}));
@@ -73,10 +73,10 @@ function addSteeple(builder: Builder): void {
   const clockPlan = createRectangle(CLOCK_STAGE.width, CLOCK_STAGE.width);
   const brickPlan = createRectangle(BRICK_STAGE.width, BRICK_STAGE.width);
   addBlock(builder, RED_BRICK, {plan: brickPlan, height: BRICK_STAGE.height, cornice: WHITE_PAINT, windows: {...SASHES, shape: 'round', spacing: 4, fill: [0.3, 0.8]}});
-  builder.place({y: BRICK_STAGE.height}, () => {
+  builder.addAtPose({y: BRICK_STAGE.height}, () => {
     builder.repeatAt(brickPlan, () => addFinial(builder, WHITE_PAINT, {height: 1.8}));
     addBlock(builder, WHITE_PAINT, {plan: clockPlan, height: CLOCK_STAGE.height, cornice: WHITE_PAINT, decorateFacade: () => builder.addClock({radius: 1.35, rim: GOLD, y: 2.7})});
-    builder.place({y: CLOCK_STAGE.height}, () => {
+    builder.addAtPose({y: CLOCK_STAGE.height}, () => {
       addBalustrade(builder, WHITE_PAINT, {plan: clockPlan});
       addDrum(builder, WHITE_PAINT, {radius: 1.8, height: 4.4, sides: 8, glass: DARK_OPENING});
       addDome(builder, WHITE_PAINT, {radius: 1.8, height: 1.5, sides: 8, y: 4.4});
@@ -92,11 +92,11 @@ export const independenceHall: Landmark = {
   floodlight: 0xffdcb0,
   yaws: [0],
   build(builder) {
-    builder.place({z: -2}, () => {
+    builder.addAtPose({z: -2}, () => {
       addHall(builder);
       builder.mirrorX(() => addWing(builder));
-      builder.place({z: TOWER.z}, () => addTower(builder));
-      builder.place({y: TOWER.height, z: TOWER.z}, () => addSteeple(builder));
+      builder.addAtPose({z: TOWER.z}, () => addTower(builder));
+      builder.addAtPose({y: TOWER.height, z: TOWER.z}, () => addSteeple(builder));
     });
   },
 };

@@ -64,10 +64,10 @@ export const libertyBell: Landmark = {
     const yokeHeight = LIP_HEIGHT + BELL_HEIGHT;
     addPodium(builder, MARBLE, {plan: createCircle(9.4, 32), height: PLATFORM_HEIGHT});
     builder.addCylinder(FLAGSTONES, {radius: 8.8, height: 0.06, y: PLATFORM_HEIGHT});
-    builder.place({yaw: 18}, () => {
+    builder.addAtPose({yaw: 18}, () => {
       builder.mirrorX(() => builder.mirrorZ(() => builder.addBeam(STAND_STEEL, {from: [8, PLATFORM_HEIGHT, 2], to: [7.6, yokeHeight + 0.8, 0], thickness: 0.7})));
-      builder.place({y: LIP_HEIGHT}, () => addBell(builder));
-      builder.place({y: yokeHeight}, () => addYoke(builder));
+      builder.addAtPose({y: LIP_HEIGHT}, () => addBell(builder));
+      builder.addAtPose({y: yokeHeight}, () => addYoke(builder));
     });
     addUplights(builder, {plan: createRectangle(10, 10), y: 5});
   },

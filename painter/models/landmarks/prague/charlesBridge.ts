@@ -45,7 +45,7 @@ function addWalkway(builder: Builder, {length, deck}: Span): void {
   const bayWidth = length / ARCH_COUNT;
   builder.addBox(FLAGSTONES, {width: length, height: 0.2, depth: deck.width, y: -0.2});
   builder.mirrorZ(() =>
-    builder.place({z: -deck.width / 2}, () => {
+    builder.addAtPose({z: -deck.width / 2}, () => {
       builder.addBox(SANDSTONE, {width: length, height: PARAPET_HEIGHT + 0.3, depth: 0.45, y: -0.3});
       builder.repeatAlong({length: length - bayWidth, count: ARCH_COUNT - 1, z: -0.4}, ({index}) => addSaint(builder, index));
       builder.addFeature(() => builder.repeatAlong({length: length - bayWidth * 2, count: ARCH_COUNT - 2}, () => addStreetLamp(builder, {y: PARAPET_HEIGHT, scale: 0.7})));
@@ -85,10 +85,10 @@ export const charlesBridge: Landmark = {
   build(builder, span) {
     const {length, deck} = span;
     addMasonryArches(builder, SANDSTONE, {...span, count: ARCH_COUNT});
-    builder.place({y: deck.height}, () => {
+    builder.addAtPose({y: deck.height}, () => {
       addWalkway(builder, span);
-      builder.place({x: -length / 2 - 1.5, yaw: 90}, () => addBridgeTower(builder, OLD_TOWN_TOWER_HEIGHT, deck));
-      builder.place({x: length / 2 + 1.5, yaw: 90}, () => addBridgeTower(builder, LESSER_TOWN_TOWER_HEIGHT, deck));
+      builder.addAtPose({x: -length / 2 - 1.5, yaw: 90}, () => addBridgeTower(builder, OLD_TOWN_TOWER_HEIGHT, deck));
+      builder.addAtPose({x: length / 2 + 1.5, yaw: 90}, () => addBridgeTower(builder, LESSER_TOWN_TOWER_HEIGHT, deck));
     });
   },
 };

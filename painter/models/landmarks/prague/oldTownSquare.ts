@@ -71,7 +71,7 @@ function addTynChurch(builder: Builder): void {
   addWindow(builder, {...LANCET, width: 2.8, height: 7, y: 10, z: 2});
   builder.addFeature(() => builder.addExtrusion(GOLD, {outline: createStar(1.2, 0.8, 10), depth: 0.3, y: height + 3.4, z: 2.1}));
   addFinial(builder, GOLD, {shape: 'cross', height: 2.8, y: height + roofHeight, z: 1.8});
-  builder.mirrorX(() => builder.place({x: TYN_TOWER.x}, () => addTynTower(builder)));
+  builder.mirrorX(() => builder.addAtPose({x: TYN_TOWER.x}, () => addTynTower(builder)));
   builder.addLight({radius: 18, intensity: 2.4, y: 18, z: 8});
 }
 
@@ -99,13 +99,13 @@ function addAstronomicalClock(builder: Builder): void {
   builder.addExtrusion(BLACK_SLATE, {outline: createTriangle(6, 3), depth: 2.4, y: 13});
   builder.mirrorX(() => addWindow(builder, {width: 0.8, height: 1.1, glass: SKY_ENAMEL, frame: GOLD, x: 1, y: 11.4, z: 1}));
   for (const y of [3.4, 8.5]) builder.addExtrusion(GOLD, {outline: createCircle(dialRadius + 0.25), depth: 0.3, y, z: 1});
-  builder.place({y: 8.5, z: 1.15}, () => {
+  builder.addAtPose({y: 8.5, z: 1.15}, () => {
     builder.addShape(SKY_ENAMEL, {outline: createCircle(dialRadius - 0.1)});
     builder.addShape(DUSK_ENAMEL, {outline: createArc({radius: dialRadius - 0.1, startAngle: 190, endAngle: 350}), layer: 3});
     builder.addShape(DARK_IRON, {outline: createCircle(0.8), y: -1.15, layer: 5});
     builder.addWire(GOLD, {path: liftOutline(createCircle(1.25, 14), 0.2), thickness: 0.22, isClosed: true, x: 0.3, y: 0.45});
   });
-  builder.place({y: 3.4, z: 1.15}, () => {
+  builder.addAtPose({y: 3.4, z: 1.15}, () => {
     builder.addShape(WHITE_PAINT, {outline: createCircle(dialRadius - 0.1)});
     builder.addShape(DUSK_ENAMEL, {outline: createCircle(0.7), layer: 3});
     for (const [x, y] of createCircle(1.5, 12)) builder.addShape(GOLD, {outline: createCircle(0.34, 8), x, y, layer: 3});
@@ -124,7 +124,7 @@ function addTownHallTower(builder: Builder): void {
   addHipRoof(builder, BLACK_SLATE, {width, depth: width - 1, height: roofHeight, y: height});
   addFinial(builder, GOLD, {height: 2.4, y: height + roofHeight - 0.3});
   builder.repeatAt(plan, () => addSpirelet(builder, {y: height}));
-  builder.place({z: width / 2}, () => addAstronomicalClock(builder));
+  builder.addAtPose({z: width / 2}, () => addAstronomicalClock(builder));
 }
 
 export const oldTownSquare: Landmark = {
@@ -133,10 +133,10 @@ export const oldTownSquare: Landmark = {
   maxHiddenFraction: 0.06,
   yaws: [0],
   build(builder) {
-    builder.place(TYN_CHURCH, () => {
+    builder.addAtPose(TYN_CHURCH, () => {
       addTynChurch(builder);
       builder.repeatAlong({length: 15, count: HOUSE_COLORS.length, z: 4.8}, bay => addGabledHouse(builder, bay));
     });
-    builder.place({x: CLOCK_TOWER.x, z: CLOCK_TOWER.z}, () => addTownHallTower(builder));
+    builder.addAtPose({x: CLOCK_TOWER.x, z: CLOCK_TOWER.z}, () => addTownHallTower(builder));
   },
 };

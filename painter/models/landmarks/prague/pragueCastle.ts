@@ -64,8 +64,8 @@ function addGreatTower(builder: Builder): void {
 function addCathedral(builder: Builder): void {
   addGothicNave(builder, CATHEDRAL_STONE, {...GOTHIC, ...NAVE, roof: CATHEDRAL_ROOF, yaw: -90});
   addTurret(builder, GREEN_COPPER, {radius: 0.55, height: 3, capHeight: 5, x: 4, y: NAVE.height + NAVE.roofHeight - 1});
-  builder.mirrorZ(() => builder.place({x: WEST_TOWER.x, z: WEST_TOWER.z}, () => addWestTower(builder)));
-  builder.place({x: GREAT_TOWER.x, z: GREAT_TOWER.z}, () => addGreatTower(builder));
+  builder.mirrorZ(() => builder.addAtPose({x: WEST_TOWER.x, z: WEST_TOWER.z}, () => addWestTower(builder)));
+  builder.addAtPose({x: GREAT_TOWER.x, z: GREAT_TOWER.z}, () => addGreatTower(builder));
   builder.mirrorX(() => builder.addLight({radius: 18, intensity: 2.4, x: 7, y: 14, z: 10}));
 }
 
@@ -75,7 +75,7 @@ export const pragueCastle: Landmark = {
   floodlight: 0xffd898,
   yaws: [0],
   build(builder) {
-    builder.place({z: -2.5}, () => addCathedral(builder));
+    builder.addAtPose({z: -2.5}, () => addCathedral(builder));
     for (const {color, ...wing} of PALACE_WINGS) {
       const walls = {depth: 4.2, height: 6.4 + PALACE_FOOTING, cornice: WHITE_PAINT, windows: {spacing: 1.25, frame: WHITE_PAINT, fill: [0.42, 0.5]}} as const;
       addRange(builder, {color, material: 'plaster'}, {...wing, ...walls, roof: TERRACOTTA, roofHeight: 2, y: -PALACE_FOOTING});

@@ -55,7 +55,7 @@ export const christTheRedeemer: Landmark = {
     builder.addPrism(PALE_STONE, {plan: terrace, height: TERRACE_HEIGHT + 1, y: -1});
     addBalustrade(builder, PALE_STONE, {plan: terrace, y: TERRACE_HEIGHT});
     builder.addCylinder(BLACK_GRANITE, {radius: 2.6, topRadius: 2.2, height: PEDESTAL_HEIGHT, sides: 8, y: TERRACE_HEIGHT});
-    builder.place({y: TERRACE_HEIGHT + PEDESTAL_HEIGHT, yaw: 20, scale: 1.2}, () => {
+    builder.addAtPose({y: TERRACE_HEIGHT + PEDESTAL_HEIGHT, yaw: 20, scale: 1.2}, () => {
       addRobe(builder);
       builder.mirrorX(() => addOutstretchedArm(builder));
       addSculptedHead(builder, SOAPSTONE, {radius: 1.5, hairStyle: 'long', hasBeard: true, y: 19.8, z: 0.25, pitch: -4});

@@ -14,7 +14,7 @@ const TRACK_HEIGHT = LOWER_TIER.height + UPPER_TIER.height;
 function addTrack(builder: Builder): void {
   builder.addBox(FLAGSTONES, {width: LENGTH, height: 0.15, depth: 2});
   builder.mirrorZ(() => builder.addBox(WHITEWASH, {width: LENGTH, height: 0.7, depth: 0.22, y: -0.2, z: 1.1}));
-  builder.place({x: 3, y: 0.1, scale: 1.2}, () => addTram(builder, TRAM_YELLOW));
+  builder.addAtPose({x: 3, y: 0.1, scale: 1.2}, () => addTram(builder, TRAM_YELLOW));
   builder.addFeature(() => builder.repeatAlong({length: LENGTH - 1, count: 4, includesEnds: true}, () => builder.addCylinder(DARK_IRON, {radius: 0.08, height: 3.9, z: -1.1})));
   builder.addTrim(() => builder.addBeam(DARK_IRON, {from: [0.5 - LENGTH / 2, 3.8, -1], to: [LENGTH / 2 - 0.5, 3.8, -1], thickness: 0.06}));
 }
@@ -29,7 +29,7 @@ export const lapaArches: Landmark = {
     addArcade(builder, WHITEWASH, {...LOWER_TIER, length: LENGTH, count: ARCH_COUNT, fill: [0.68, 0.86]});
     addArcade(builder, WHITEWASH, {...UPPER_TIER, length: LENGTH, count: ARCH_COUNT, fill: [0.7, 0.8], y: LOWER_TIER.height});
     builder.repeatAlong({length: LENGTH, count: ARCH_COUNT, includesEnds: true}, () => builder.addBox(GRANITE, {width: 1.35, height: 0.9, depth: LOWER_TIER.depth + 0.4}));
-    builder.place({y: TRACK_HEIGHT}, () => addTrack(builder));
+    builder.addAtPose({y: TRACK_HEIGHT}, () => addTrack(builder));
     addUplights(builder, {plan: createRectangle(LENGTH, LOWER_TIER.depth)});
   },
 };

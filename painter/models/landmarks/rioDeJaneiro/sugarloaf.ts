@@ -12,7 +12,7 @@ const UPPER_STATION: Point3 = [8, 28.4, -1];
 const LOWER_STATION: Point3 = [-10, 10.6, 3];
 
 function addStation(builder: Builder, [x, y, z]: Point3): void {
-  builder.place({x, y, z}, () => {
+  builder.addAtPose({x, y, z}, () => {
     addBlock(builder, WHITE_PAINT, {plan: createRectangle(2.8, 2.4), height: 2.2, cornice: CONCRETE, windows: {spacing: 1, fill: [0.8, 0.5], glass: LIT_GLASS}});
     builder.addLight({radius: 12, intensity: 2.5, y: 2, z: 5});
   });

@@ -59,7 +59,7 @@ export const alFaisaliah: Landmark = {
   yaws: [0],
   build(builder) {
     // Turned so that no corner column stands before the globe.
-    builder.place({yaw: 30, scale: 0.9}, () => {
+    builder.addAtPose({yaw: 30, scale: 0.9}, () => {
       const column = HALF_WIDTHS.map(([y, halfWidth]): Point3 => [halfWidth, y, halfWidth]);
       builder.repeatAround({count: 4}, () => builder.addTube(ALUMINIUM, {path: column, radii: [0.85, 0.6, 0.3]}));
       for (const {bottom, top} of OFFICE_BLOCKS) addOfficeBlock(builder, bottom, top);

@@ -59,10 +59,10 @@ export const kingdomCentre: Landmark = {
   yaws: [0],
   build(builder) {
     addGlassTower(builder, BLUE_GLASS, {plan: createRoundedRectangle(25, 16, 5), height: 4, spandrels: LIMESTONE, spandrelFraction: 0.55, litFraction: 0.9});
-    builder.place({yaw: 18}, () => {
+    builder.addAtPose({yaw: 18}, () => {
       addGlassTower(builder, BLUE_GLASS, {plan: createAlmondPlan(-TOWER.width / 2, 13), height: OPENING.bottom, storeyHeight: 1.5, litFraction: 0.28});
       builder.mirrorX(() => addProng(builder));
-      builder.place({y: TOWER.height - 2}, () => addSkyBridge(builder));
+      builder.addAtPose({y: TOWER.height - 2}, () => addSkyBridge(builder));
     });
   },
 };

@@ -64,8 +64,8 @@ export const masmak: Landmark = {
     addShapedMerlons(builder, PALE_MUD, {...MERLONS, plan: PLAN, y: WALL_HEIGHT});
     builder.repeatAt(PLAN, () => addWatchtower(builder));
     builder.addFeature(() => builder.forEachFacade(PLAN, ({width}) => decorateWall(builder, width - 6)));
-    builder.place({z: 8}, () => addGate(builder));
-    builder.place({x: 1, z: -2.6}, () => addKeep(builder));
+    builder.addAtPose({z: 8}, () => addGate(builder));
+    builder.addAtPose({x: 1, z: -2.6}, () => addKeep(builder));
     builder.repeatAt(listPoints([-5, 2], [-6, 11], [14.4, 0]), () => addTree(builder, {species: 'datePalm', radius: 2.3}));
     addUplights(builder, {plan: PLAN});
   },

@@ -67,7 +67,7 @@ function addOuterBay(builder: Builder, bay: Facade, tier: number): void {
 function addInnerBay(builder: Builder, {width}: Facade): void {
   const brick = shadeSurface(ROMAN_BRICK, builder.random.nextBetween(1, 1.12));
   for (const y of [0, TIER_HEIGHT]) {
-    builder.place({y}, () => addArchedBay(builder, brick, width));
+    builder.addAtPose({y}, () => addArchedBay(builder, brick, width));
     builder.addFeature(() => builder.addBox(TRAVERTINE, {width: width + 0.1, height: 0.35, depth: 0.5, y: y + TIER_HEIGHT - 0.4}));
   }
   builder.addBox(brick, {width, height: builder.random.nextBetween(0.4, 1.7), depth: WALL_DEPTH, y: TIER_HEIGHT * 2, z: -WALL_DEPTH / 2});
@@ -92,7 +92,7 @@ export const colosseum: Landmark = {
   maxHiddenFraction: 0.12,
   yaws: [0],
   build(builder) {
-    FALLEN_BAYS.forEach((_range, tier) => builder.place({y: tier * TIER_HEIGHT}, () => builder.forEachEdge(OUTER_PLAN, bay => addOuterBay(builder, bay, tier))));
+    FALLEN_BAYS.forEach((_range, tier) => builder.addAtPose({y: tier * TIER_HEIGHT}, () => builder.forEachEdge(OUTER_PLAN, bay => addOuterBay(builder, bay, tier))));
     builder.forEachEdge(INNER_PLAN, bay => addInnerBay(builder, bay));
     addArena(builder);
   },

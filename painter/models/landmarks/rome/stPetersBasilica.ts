@@ -72,7 +72,7 @@ function addGreatDome(builder: Builder): void {
     addDormer(builder, PALE_STONE, {y: 1.2, z: radius + 0.05});
     addDormer(builder, PALE_STONE, {y: 4.6, z: radius - 0.95, scale: 0.7});
   });
-  builder.place({y: springing + DOME_HEIGHT - 1}, () => {
+  builder.addAtPose({y: springing + DOME_HEIGHT - 1}, () => {
     builder.addCylinder(PALE_STONE, {radius: 2.2, height: 0.8});
     addDrum(builder, PALE_STONE, {radius: 1.55, height: 3.2, sides: 10, glass: LIT_GLASS, y: 0.8});
     addSpire(builder, LEAD, {radius: 1.5, height: 3, y: 4});
@@ -107,11 +107,11 @@ export const stPetersBasilica: Landmark = {
     builder.addPrism(ROOF_TILES, {plan: insetPolygon(bodyPlan, 0.6), height: 0.25, y: BODY.height, z: BODY.z});
     addGableRoof(builder, ROOF_TILES, {width: 7, depth: 6, height: 2, y: BODY.height + 0.3, z: -3});
     addBlock(builder, TRAVERTINE, {plan: createRectangle(FACADE.width, FACADE.depth), height: FACADE.height, cornice: PALE_STONE, z: FACADE.z});
-    builder.place({z: FACADE.z + FACADE.depth / 2}, () => decorateFacade(builder));
-    builder.place({y: BODY.height, z: DRUM.z}, () => addGreatDome(builder));
+    builder.addAtPose({z: FACADE.z + FACADE.depth / 2}, () => decorateFacade(builder));
+    builder.addAtPose({y: BODY.height, z: DRUM.z}, () => addGreatDome(builder));
     builder.mirrorX(() => {
       addCupola(builder, TRAVERTINE, {radius: 2.3, height: 5, roof: LEAD, shape: 'pointed', x: 8.2, y: BODY.height, z: -3.4});
-      builder.place({x: PIAZZA.centerX, z: PIAZZA.z}, () => addColonnadeArm(builder));
+      builder.addAtPose({x: PIAZZA.centerX, z: PIAZZA.z}, () => addColonnadeArm(builder));
     });
     addPedestal(builder, GRANITE, {width: 1.7, height: 1.6, z: PIAZZA.z});
     addObelisk(builder, {color: 0xd8ac90, material: 'stone'}, {width: 1.1, height: 8, y: 1.6, z: PIAZZA.z});

@@ -92,7 +92,7 @@ function addTriumphalArch(builder: Builder): void {
     addStatuette(builder, MARBLE, {height: 3.6, x: 4.3, y: REEF.height + 0.8, z: 0.3});
     addRelief(builder, MARBLE, {width: 1.8, height: 2, x: 4.3, y: 10.4});
   });
-  builder.place({y: PALACE.height}, () => addAttic(builder));
+  builder.addAtPose({y: PALACE.height}, () => addAttic(builder));
 }
 
 /** A stone bowl that overflows in streaks. */
@@ -111,7 +111,7 @@ function addReef(builder: Builder): void {
     const pose = {z: reach * (REEF.depth - Math.abs(x) * 0.2) - 0.4, yaw: random.nextBetween(0, 360), roll: random.nextBetween(-14, 14)};
     builder.addCylinder(shadeSurface(TRAVERTINE, random.nextBetween(0.8, 0.98)), {...pose, radius: 1.7, topRadius: 0.8, height, sides: 5});
   });
-  [4.4, 3, 1.7].forEach((height, step) => builder.place({z: 1.6 + step * 1.1}, () => addCascade(builder, 1.6 + step * 0.6, height)));
+  [4.4, 3, 1.7].forEach((height, step) => builder.addAtPose({z: 1.6 + step * 1.1}, () => addCascade(builder, 1.6 + step * 0.6, height)));
   builder.mirrorX(() => {
     addAnimal(builder, MARBLE, {species: 'horse', stance: 'rearing', height: 2.7, x: 4.6, y: 1.9, z: 3.4, yaw: 40});
     builder.addLight({radius: 11, color: 0xa0f4ff, intensity: 1.3, x: 5, y: 2, z: 7.5});
@@ -127,9 +127,9 @@ export const treviFountain: Landmark = {
   build(builder) {
     const wallZ = PALACE.z + PALACE.depth / 2;
     const basin = movePolygon(createRoundedRectangle(BASIN.width, BASIN.depth, 5), 0, wallZ + BASIN.depth / 2 - 0.5);
-    builder.place({z: PALACE.z}, () => addPalace(builder));
-    builder.mirrorX(() => builder.place({x: (PALACE.width + ARCH.width) / 4, z: wallZ}, () => addWingFront(builder)));
-    builder.place({z: wallZ + ARCH.depth}, () => {
+    builder.addAtPose({z: PALACE.z}, () => addPalace(builder));
+    builder.mirrorX(() => builder.addAtPose({x: (PALACE.width + ARCH.width) / 4, z: wallZ}, () => addWingFront(builder)));
+    builder.addAtPose({z: wallZ + ARCH.depth}, () => {
       addTriumphalArch(builder);
       addReef(builder);
     });

@@ -57,7 +57,7 @@ function addTiledDome(builder: Builder): void {
 function addFrontispiece(builder: Builder): void {
   const outline = mirrorPolygon(listPoints([4.6, 0], [4.6, 12.4], [3.4, 12.8], [3, 14.2], [1.7, 14.6], [1.1, 16], [0, 16.6]));
   builder.addExtrusion(CAST_STONE, {outline, depth: 2, z: 1});
-  builder.place({z: 2}, () => {
+  builder.addAtPose({z: 2}, () => {
     builder.addFeature(() => builder.addWire(PALE_STONE, {path: liftOutline(outline), thickness: 0.4}));
     addPortal(builder, PALE_STONE, {width: 3.6, height: 5});
     addWindow(builder, {width: 2.4, height: 4.8, shape: 'round', glass: LIT_GLASS, frame: PALE_STONE, hasBars: true, y: 6.6});
@@ -95,7 +95,7 @@ function addBellTower(builder: Builder): void {
     addBalcony(builder, CAST_STONE, {width: 3, y: SHAFT.height - 5});
   }
   addBlock(builder, CREAM_STUCCO, {plan, height: SHAFT.height, cornice: CAST_STONE, decorateFacade});
-  builder.place({y: SHAFT.height}, () => {
+  builder.addAtPose({y: SHAFT.height}, () => {
     for (const stage of STAGES) addBelfryStage(builder, stage);
     addDome(builder, BLUE_TILE, {radius: 1.4, height: 2.8, shape: 'bell', stripes: YELLOW_TILE, finial: 'spike', y: 15.2});
     addUplights(builder, {plan});
@@ -108,7 +108,7 @@ export const californiaTower: Landmark = {
   yaws: [0],
   build(builder) {
     const plan = createRectangle(HALL.width, HALL.depth);
-    builder.place({x: HALL.x, z: HALL.z}, () => {
+    builder.addAtPose({x: HALL.x, z: HALL.z}, () => {
       addBlock(builder, CREAM_STUCCO, {
         plan,
         height: HALL.height,
@@ -117,10 +117,10 @@ export const californiaTower: Landmark = {
       });
       addHipRoof(builder, TERRACOTTA, {width: HALL.width, depth: HALL.depth, height: 2.4, overhang: 0, y: HALL.height});
       addTiledDome(builder);
-      builder.place({z: HALL.depth / 2}, () => addFrontispiece(builder));
+      builder.addAtPose({z: HALL.depth / 2}, () => addFrontispiece(builder));
       addUplights(builder, {plan: insetPolygon(plan, -2)});
     });
     addRange(builder, CREAM_STUCCO, {width: 8, depth: 9, height: 7, roof: TERRACOTTA, roofHeight: 2, windows: {storeyHeight: 3, shape: 'round'}, x: 6, z: -1.5});
-    builder.place({x: SHAFT.x, z: SHAFT.z}, () => addBellTower(builder));
+    builder.addAtPose({x: SHAFT.x, z: SHAFT.z}, () => addBellTower(builder));
   },
 };

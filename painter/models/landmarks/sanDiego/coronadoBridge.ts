@@ -73,7 +73,7 @@ export const coronadoBridge: Landmark = {
     builder.addFeature(() =>
       CAR_FRACTIONS.forEach((fraction, index) => {
         const lane = index % 2 === 0 ? {z: 1.1} : {z: -1.1, yaw: 180};
-        builder.place(getRoadPose(span, fraction), () => builder.place({...lane, y: 0.1, scale: 0.85}, () => getProp('car').build(builder)));
+        builder.addAtPose(getRoadPose(span, fraction), () => builder.addAtPose({...lane, y: 0.1, scale: 0.85}, () => getProp('car').build(builder)));
       }),
     );
   },

@@ -46,7 +46,7 @@ function addBallroom(builder: Builder): void {
 function addGuestWing(builder: Builder): void {
   const {width, depth, x, z} = GUEST_WING;
   addRange(builder, WHITE_CLAPBOARD, {...GUEST_WING, roof: RED_SHINGLES, roofHeight: 4, dormerRowCount: 1, windows: {storeyHeight: 2.6}});
-  builder.place({x, z: z + depth / 2}, () => {
+  builder.addAtPose({x, z: z + depth / 2}, () => {
     for (const y of [2.8, 5.4]) addBalcony(builder, WHITE_CLAPBOARD, {width, depth: 1.1, railing: WHITE_CLAPBOARD, y});
     addRange(builder, WHITE_CLAPBOARD, {width: 6, depth: 4.6, height: 9, roof: RED_SHINGLES, roofHeight: 3, windows: {spacing: 1.3}, z: -1, yaw: 90});
     addAwning(builder, {width: 4, color: RED_SHINGLES.color, y: 2.6, z: 2});
@@ -64,8 +64,8 @@ export const hotelDelCoronado: Landmark = {
   yaws: [0],
   build(builder) {
     addGuestWing(builder);
-    builder.place({x: BALLROOM.x, z: BALLROOM.z}, () => addBallroom(builder));
-    builder.place({x: -14.6, z: 2.4}, () => addCornerTurret(builder));
+    builder.addAtPose({x: BALLROOM.x, z: BALLROOM.z}, () => addBallroom(builder));
+    builder.addAtPose({x: -14.6, z: 2.4}, () => addCornerTurret(builder));
     addUplights(builder, {plan: createRectangle(32, 14)});
   },
 };

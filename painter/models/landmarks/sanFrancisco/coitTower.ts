@@ -38,7 +38,7 @@ export const coitTower: Landmark = {
   build(builder) {
     addBase(builder);
     addFlutedShaft(builder);
-    builder.place({y: SHAFT.top}, () => addLoggia(builder));
+    builder.addAtPose({y: SHAFT.top}, () => addLoggia(builder));
     addUplights(builder, {plan: createRectangle(6, 6), y: 3});
   },
 };

@@ -23,7 +23,7 @@ function addTower(builder: Builder, deck: Deck): void {
       builder.addBox(INTERNATIONAL_ORANGE, {width: width * 0.66, height: top + 1.6, depth, y: -1, z: legZ});
     });
     builder.addBox(INTERNATIONAL_ORANGE, {width: 0.8, height: STRUT_HEIGHT, depth: deck.width, y: top - STRUT_HEIGHT});
-    builder.place({y: top - STRUT_HEIGHT, yaw: 90}, () => {
+    builder.addAtPose({y: top - STRUT_HEIGHT, yaw: 90}, () => {
       builder.addFeature(() => builder.mirrorX(() => builder.addExtrusion(INTERNATIONAL_ORANGE, {outline: listPoints([0, 0], [0, -1.6], [-1.3, 0]), depth: 0.7, x: legZ})));
       builder.addTrim(() => builder.repeatAlong({length: deck.width - 1, count: 6}, () => builder.addBox(RECESSED_STEEL, {width: 0.24, height: 1.2, depth: 0.9, y: 0.3})));
     });
@@ -51,7 +51,7 @@ export const goldenGateBridge: Landmark = {
   build(builder, span) {
     addDeck(builder, INTERNATIONAL_ORANGE, span);
     addTrussSpan(builder, INTERNATIONAL_ORANGE, {...span, getHeight: () => -TRUSS_DEPTH, thickness: 0.29});
-    builder.mirrorX(() => builder.place({x: span.length * TOWER_POSITION}, () => addTower(builder, span.deck)));
+    builder.mirrorX(() => builder.addAtPose({x: span.length * TOWER_POSITION}, () => addTower(builder, span.deck)));
     addCables(builder, span);
   },
 };

@@ -54,7 +54,7 @@ export const granTorre: Landmark = {
   build(builder) {
     addMall(builder);
     addGlassTower(builder, SKY_GLASS, {plan: createTowerPlan(), height: SHAFT.height, taper: TAPER, storeyHeight: 1.6, mullions: STEEL, litFraction: 0.25});
-    builder.place({y: SHAFT.height}, () => {
+    builder.addAtPose({y: SHAFT.height}, () => {
       builder.addBox(LIT_GLASS, {width: 5, height: 3.4, depth: 5});
       builder.repeatAround({count: 4}, () => addCrownScreen(builder));
       builder.mirrorX(() => builder.addBeacon({x: CROWN.topRadius, y: CROWN.height + 0.2}));

@@ -41,7 +41,7 @@ function addFront(builder: Builder): void {
   addBlock(builder, WHITE_STUCCO, {plan: createRectangle(8, 2.6), height: 10.6, cornice: WHITE_STUCCO});
   addBalustrade(builder, WHITE_STUCCO, {plan: createRectangle(8, 2.6), y: 10.6});
   builder.repeatAlong({length: 8, count: 3, includesEnds: true}, () => addPinnacle(builder, WHITE_STUCCO, {height: 3, radius: 0.4, y: 10.6, z: 1.2}));
-  builder.place({z: 1.3}, () => {
+  builder.addAtPose({z: 1.3}, () => {
     addPortico(builder, WHITE_STUCCO, {width: 7.6, depth: 1, height: 7.2, count: 4, columnRadius: 0.34});
     addPortal(builder, GRANITE, {width: 2.8, height: 4.2});
     addWindowGrid(builder, {width: 6.6, height: 2.6, spacing: 2.2, fill: [0.45, 0.8], glass: LIT_GLASS, y: 4.5});
@@ -57,9 +57,9 @@ export const laMoneda: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({z: -2}, () => {
+    builder.addAtPose({z: -2}, () => {
       addRanges(builder);
-      builder.place({z: FRONT_Z}, () => addFront(builder));
+      builder.addAtPose({z: FRONT_Z}, () => addFront(builder));
       builder.mirrorX(() => {
         builder.addBox(LAWN, {width: 11, height: 0.3, depth: 3.4, x: 10.6, z: FRONT_Z + 3});
         for (const x of [8, 14]) addFlagpole(builder, {height: 5, pattern: CHILEAN_FLAG, x, z: FRONT_Z + 4});

@@ -88,6 +88,6 @@ export const sanCristobal: Landmark = {
   build(builder) {
     addMountain(builder, {skyline: ANDES_SKYLINE, depth: 26, cover: ANDES_COVER, roughness: 1.8, z: -6});
     addPeak(builder, {profile: HILL_PROFILE, depth: 28, cover: PARK_COVER, roughness: 0.5, x: SUMMIT.x, z: SUMMIT.z});
-    builder.place(SUMMIT, () => addSanctuary(builder));
+    builder.addAtPose(SUMMIT, () => addSanctuary(builder));
   },
 };

@@ -49,7 +49,7 @@ export const copan: Landmark = {
   build(builder) {
     const arcadePlan = createWavePlan(SLAB.length + 1, SLAB.depth + 3.4);
     addBlock(builder, CONCRETE, {plan: arcadePlan, height: SLAB.y, cornice: SUNSHADE, windows: {storeyHeight: 3, fill: [1, 0.8], glass: LIT_GLASS}});
-    builder.place({y: SLAB.y}, () => addApartments(builder));
-    builder.place({y: SLAB.y + SLAB.height}, () => addRoof(builder));
+    builder.addAtPose({y: SLAB.y}, () => addApartments(builder));
+    builder.addAtPose({y: SLAB.y + SLAB.height}, () => addRoof(builder));
   },
 };

@@ -34,7 +34,7 @@ function addGallery(builder: Builder): void {
 
 function addBelvedere(builder: Builder): void {
   addPodium(builder, GRANITE, {plan: createRectangle(37, 17), height: PLAZA_HEIGHT});
-  builder.place({y: PLAZA_HEIGHT}, () => {
+  builder.addAtPose({y: PLAZA_HEIGHT}, () => {
     builder.mirrorX(() => builder.addBox(POOL_WATER, {width: 4.6, height: 0.15, depth: 15, x: 15.8}));
     addStairs(builder, CONCRETE, {width: 2, height: 5.7, depth: 6, x: 10, yaw: -90});
     builder.repeatAlong({length: 21, count: 6, x: -1, z: 6.8}, ({index}) => {

@@ -41,7 +41,7 @@ function addRooftopSign(builder: Builder): void {
     builder.addWire(DARK_IRON, {path: listPoints([0, ARCADE.height, -0.3], [0, top, -0.3], [0, ARCADE.height, -4]), thickness: 0.16}),
   );
   for (let row = 0; row < rowCount; row++) {
-    builder.place({x, y: y + row * rowHeight}, () => {
+    builder.addAtPose({x, y: y + row * rowHeight}, () => {
       builder.addBox(DARK_IRON, {width, height: 0.16, depth: 0.3, y: -0.16});
       builder.repeatAlong({length: width, count: 6}, () => builder.addBox(RED_NEON, {width: 1.7, height: 1.9, depth: 0.2}));
     });
@@ -71,10 +71,10 @@ export const pikePlaceMarket: Landmark = {
     builder.addBox(BRICK_STREET, {width: width + 1, height: 0.15, depth: depth + 6});
     addBlock(builder, CREAM_STUCCO, {plan, height, cornice: MARKET_GREEN, decorateFacade, z});
     addHipRoof(builder, TAR_ROOF, {width, depth, height: 1, overhang: -0.3, y: height, z});
-    builder.place({z: z + depth / 2}, () => {
+    builder.addAtPose({z: z + depth / 2}, () => {
       addArcadeFront(builder);
       addRooftopSign(builder);
     });
-    builder.addFeature(() => builder.place({x: CLOCK.x, z: 5.8}, () => addBronzePig(builder)));
+    builder.addFeature(() => builder.addAtPose({x: CLOCK.x, z: 5.8}, () => addBronzePig(builder)));
   },
 };

@@ -61,7 +61,7 @@ export const gyeongbokgung: Landmark = {
     const [x, z] = [COURT.width / 2, COURT.depth / 2];
     builder.addBox(FLAGSTONES, {...COURT, height: 0.15});
     builder.mirrorX(() => addPalaceWall(builder, GATE_MASONRY, {path: listPoints([9, z - 1], [x, z - 1], [x, -z], [11, -z]), height: 2.8, coping: ROOF_STYLE.roof}));
-    builder.place({z: z - 1}, () => addMainGate(builder));
-    builder.place({z: -7}, () => addThroneHall(builder));
+    builder.addAtPose({z: z - 1}, () => addMainGate(builder));
+    builder.addAtPose({z: -7}, () => addThroneHall(builder));
   },
 };

@@ -69,7 +69,7 @@ export const lotteWorldTower: Landmark = {
   yaws: [0],
   build(builder) {
     builder.addLathe(SEAM_GLASS, {profile: sampleRange(9, (fraction): Point2 => [interpolateTable(RADII, fraction * LANTERN_BASE) - 0.7, fraction * LANTERN_BASE])});
-    builder.place({yaw: SEAM_YAW}, () => builder.mirrorX(() => addHalfTower(builder)));
+    builder.addAtPose({yaw: SEAM_YAW}, () => builder.mirrorX(() => addHalfTower(builder)));
     addUplights(builder, {plan: createRectangle(11, 11)});
   },
 };

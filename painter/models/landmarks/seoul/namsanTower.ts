@@ -44,8 +44,8 @@ export const namsanTower: Landmark = {
   build(builder) {
     addGlassTower(builder, DECK_GLASS, {...DECK_STYLE, plan: createCircle(4.4, 16), height: 3.4});
     builder.addCylinder(SHAFT_CONCRETE, {radius: 2, topRadius: 1.55, height: SHAFT_HEIGHT});
-    builder.place({y: SHAFT_HEIGHT}, () => addPod(builder));
-    builder.place({y: SHAFT_HEIGHT + POD_HEIGHT}, () => addMast(builder));
-    builder.place({x: -4.6, z: 5.6}, () => addPalgakjeong(builder));
+    builder.addAtPose({y: SHAFT_HEIGHT}, () => addPod(builder));
+    builder.addAtPose({y: SHAFT_HEIGHT + POD_HEIGHT}, () => addMast(builder));
+    builder.addAtPose({x: -4.6, z: 5.6}, () => addPalgakjeong(builder));
   },
 };

@@ -58,7 +58,7 @@ function addCustomHouse(builder: Builder): void {
   const clockStage = createRectangle(4.4, 4.4);
   addFrontage(builder, BUND_GRANITE, 11, 14);
   addColonnade(builder, PALE_STONE, {length: 5, count: 4, height: 3.2, columnRadius: 0.34, z: DEPTH / 2 + 0.6});
-  builder.place({y: 14, z: 1}, () => {
+  builder.addAtPose({y: 14, z: 1}, () => {
     addBlock(builder, BUND_GRANITE, {plan: createRectangle(6.2, 6.2), height: 4, cornice: PALE_STONE, piers: BUND_GRANITE, windows: WINDOWS});
     addBlock(builder, BUND_GRANITE, {plan: clockStage, height: 5.4, cornice: PALE_STONE, decorateFacade: () => builder.addClock({radius: 1.6, y: 2.7}), y: 4});
     addSetbacks(builder, BUND_GRANITE, {
@@ -87,8 +87,8 @@ export const bund: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({x: -11}, () => addBank(builder));
-    builder.place({x: 3.5}, () => addCustomHouse(builder));
-    builder.place({x: 14.5}, () => addPeaceHotel(builder));
+    builder.addAtPose({x: -11}, () => addBank(builder));
+    builder.addAtPose({x: 3.5}, () => addCustomHouse(builder));
+    builder.addAtPose({x: 14.5}, () => addPeaceHotel(builder));
   },
 };

@@ -73,8 +73,8 @@ export const shanghaiTower: Landmark = {
   apron: 'plaza',
   yaws: [0],
   build(builder) {
-    builder.place({x: 9.5, z: -3, yaw: -25}, () => addTwistedTower(builder));
-    builder.place({x: -2.6, z: -1, yaw: 22}, () => addWorldFinancialCenter(builder));
-    builder.place({x: -12, z: 4}, () => addJinMaoTower(builder));
+    builder.addAtPose({x: 9.5, z: -3, yaw: -25}, () => addTwistedTower(builder));
+    builder.addAtPose({x: -2.6, z: -1, yaw: 22}, () => addWorldFinancialCenter(builder));
+    builder.addAtPose({x: -12, z: 4}, () => addJinMaoTower(builder));
   },
 };

@@ -71,7 +71,7 @@ function addMuseumPetal(builder: Builder, reach: number): void {
     return rib.map(([x, drop]): Point3 => [x, 2 + reach * reach * 0.17 * fraction ** 2 + drop * 1.3, reach * fraction - drop * fraction * 0.3]);
   });
   builder.addSkin(WHITE_CLADDING, {sections});
-  builder.addFeature(() => builder.place({z: 0.04}, () => builder.addFace(LIT_GLASS, sections[sections.length - 1])));
+  builder.addFeature(() => builder.addAtPose({z: 0.04}, () => builder.addFace(LIT_GLASS, sections[sections.length - 1])));
 }
 
 /** The ArtScience Museum: a lotus of ten petals above a pond. */
@@ -87,9 +87,9 @@ export const marinaBaySands: Landmark = {
   floodlight: 0xe8e0ff,
   yaws: [0],
   build(builder) {
-    for (const x of TOWER_XS) builder.place({x, z: -2.5}, () => addTower(builder));
-    builder.place({x: -1.6, y: TOWER.height + 3, z: -2.3}, () => addSkyPark(builder));
-    builder.place({x: -15.5, z: 6.8}, () => addMuseum(builder));
+    for (const x of TOWER_XS) builder.addAtPose({x, z: -2.5}, () => addTower(builder));
+    builder.addAtPose({x: -1.6, y: TOWER.height + 3, z: -2.3}, () => addSkyPark(builder));
+    builder.addAtPose({x: -15.5, z: 6.8}, () => addMuseum(builder));
     for (const x of [-1, 12.5]) {
       addBlock(builder, WHITE_CLADDING, {plan: createRectangle(12, 6), height: 2.4, windows: {fill: [0.85, 0.9], glass: LIT_GLASS}, x, z: 6});
       addBarrelRoof(builder, STEEL, {width: 6.4, depth: 12.4, height: 1.8, ribs: WHITE_CLADDING, x, y: 2.4, z: 6, yaw: 90});

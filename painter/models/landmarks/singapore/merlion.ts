@@ -40,7 +40,7 @@ function addFishBody(builder: Builder): void {
 function addTail(builder: Builder): void {
   builder.addTube(WHITE_CEMENT, {path: smoothCurve(listPoints([0, 2.2, -0.5], [0, 1.6, -4], [0, 3, -6.4], [0, 5.6, -6.8])), radii: [2.4, 1.7, 1.1, 0.7]});
   for (const pitch of [-56, -34, -12, 10, 32]) {
-    builder.place({y: 5.2, z: -6.8, pitch}, () => builder.addSphere(WHITE_CEMENT, {radius: 0.7, y: 2, scale: [0.8, 3.2, 1]}));
+    builder.addAtPose({y: 5.2, z: -6.8, pitch}, () => builder.addSphere(WHITE_CEMENT, {radius: 0.7, y: 2, scale: [0.8, 3.2, 1]}));
   }
 }
 
@@ -71,7 +71,7 @@ function addLionFace(builder: Builder): void {
 
 function addWaves(builder: Builder): void {
   const crest = smoothCurve(listPoints([-1.8, 0, 0.5], [-0.6, 2.2, 0], [0.8, 3.3, 0], [1.6, 2.4, 0.3]), 3);
-  builder.place({z: -1.6, scale: [0.9, 1, 1.2]}, () => {
+  builder.addAtPose({z: -1.6, scale: [0.9, 1, 1.2]}, () => {
     builder.addCylinder(WAVE_GLASS[0], {radius: 5, topRadius: 4.2, height: BASE_HEIGHT});
     builder.repeatAround({count: 12, radius: 4.8, y: 0.4}, index => builder.addTube(WAVE_GLASS[index % 2], {path: crest, radii: [1, 0.8, 0.2]}));
   });
@@ -91,14 +91,14 @@ export const merlion: Landmark = {
   yaws: [0],
   build(builder) {
     addBasin(builder, PALE_STONE, {plan: createRoundedRectangle(24.4, 28.4, 8.7), height: 0.65, rimWidth: 0.7});
-    builder.place({x: 3.4, z: -5.4, yaw: STATUE_YAW}, () => {
+    builder.addAtPose({x: 3.4, z: -5.4, yaw: STATUE_YAW}, () => {
       addWaves(builder);
       addJet(builder);
-      builder.place({y: BASE_HEIGHT}, () => {
+      builder.addAtPose({y: BASE_HEIGHT}, () => {
         addFishBody(builder);
         addTail(builder);
       });
-      builder.place({y: BASE_HEIGHT + HEAD_HEIGHT}, () => {
+      builder.addAtPose({y: BASE_HEIGHT + HEAD_HEIGHT}, () => {
         addMane(builder);
         addLionFace(builder);
       });

@@ -53,7 +53,7 @@ function addSupertree(builder: Builder): void {
     for (let index = 0; index < 70; index++) {
       const y = index * 0.28;
       const tuft = {radius: 0.62, subdivision: 0, y: y + 0.5, z: 1.05 + 1.1 * (1 - y / 20) ** 2};
-      builder.place({yaw: index * GOLDEN_ANGLE_DEGREES}, () => builder.addSphere(builder.random.pickItem(PLANTING), tuft));
+      builder.addAtPose({yaw: index * GOLDEN_ANGLE_DEGREES}, () => builder.addSphere(builder.random.pickItem(PLANTING), tuft));
     }
   });
 }
@@ -69,7 +69,7 @@ export const supertreeGrove: Landmark = {
   apron: 'garden',
   yaws: [0],
   build(builder) {
-    for (const pose of SUPERTREES) builder.place(pose, () => addSupertree(builder));
+    for (const pose of SUPERTREES) builder.addAtPose(pose, () => addSupertree(builder));
     addSkyway(builder);
     builder.repeatAt(listPoints([-4, 8], [11, 5], [-8, -5]), () => addTree(builder, {species: 'coconutPalm', radius: 2}));
   },

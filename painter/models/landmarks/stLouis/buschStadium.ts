@@ -68,7 +68,7 @@ export const buschStadium: Landmark = {
   yaws: [0],
   maxHiddenFraction: 0.1,
   build(builder) {
-    builder.place(HOME_PLATE, () => {
+    builder.addAtPose(HOME_PLATE, () => {
       addBaseballField(builder, {plan: [[-2, 2], ...createOutfieldEdge(13.9)], lengths: STAND_LENGTHS});
       addGrandstand(builder);
       builder.repeatAt(listPoints([-7, -19], [19, 7]), () => addGateTower(builder));

@@ -56,7 +56,7 @@ export const gatewayArch: Landmark = {
   build(builder) {
     const sections = sampleRange(SEGMENT_COUNT + 1, fraction => createSection(fraction * 2 - 1));
     addPark(builder);
-    builder.place({yaw: ARCH_YAW}, () => {
+    builder.addAtPose({yaw: ARCH_YAW}, () => {
       builder.addSkin(row => shadeSurface(STAINLESS_STEEL, row % 2 === 0 ? 1 : 0.96), {sections});
       builder.mirrorX(() => builder.addLight({radius: 16, color: 0xd8e4ff, x: ARCH.span / 2 - 5, y: 3, z: 3}));
     });

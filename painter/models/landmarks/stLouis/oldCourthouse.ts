@@ -32,7 +32,7 @@ const DOME = {radius: 3.8, height: 5.6};
 
 function addGabledWing(builder: Builder, options: Pose & {width: number; depth: number}): void {
   const {width, depth} = options;
-  builder.place(options, () => {
+  builder.addAtPose(options, () => {
     addBlock(builder, WHITE_STONE, {...FACADE, plan: createRectangle(width, depth), height: WALL_HEIGHT});
     addPediment(builder, MARBLE, {width: width + 0.5, depth: depth + 0.4, roof: PALE_COPPER, y: WALL_HEIGHT});
   });
@@ -47,7 +47,7 @@ function addCopperDome(builder: Builder): void {
       builder.addShape(LIT_GLASS, {outline: createCircle(0.3, 10), z: 0.3});
     }),
   );
-  builder.place({y: DOME.height - 0.4}, () => {
+  builder.addAtPose({y: DOME.height - 0.4}, () => {
     builder.addCylinder(MARBLE, {radius: 1.7, height: 0.4});
     addBalustrade(builder, MARBLE, {plan: createCircle(1.6, 8), thickness: 0.1, y: 0.4});
     addCupola(builder, MARBLE, {radius: 1.05, height: 3.8, roof: GREEN_COPPER});
@@ -62,14 +62,14 @@ export const oldCourthouse: Landmark = {
   build(builder) {
     builder.addBox(GRANITE, {width: 28.4, height: BASEMENT_HEIGHT, depth: 18, z: -1});
     addStairs(builder, CONCRETE, {width: CENTRAL_WING.width, height: BASEMENT_HEIGHT, depth: 2, z: 8});
-    builder.place({y: BASEMENT_HEIGHT, z: -2.4}, () => {
+    builder.addAtPose({y: BASEMENT_HEIGHT, z: -2.4}, () => {
       addGabledWing(builder, CENTRAL_WING);
       addGabledWing(builder, {width: 6, depth: SIDE_WING.x * 2, yaw: 90});
       builder.mirrorX(() => addGabledWing(builder, SIDE_WING));
       addPortico(builder, MARBLE, {width: CENTRAL_WING.width, depth: 3, count: 6, height: 6.9, roof: PALE_COPPER, z: CENTRAL_WING.depth / 2});
       addBlock(builder, WHITE_STONE, {plan: createCircle(5.4, 8), height: DRUM.y, cornice: MARBLE});
       addCapitolDrum(builder, MARBLE, DRUM);
-      builder.place({y: DRUM.y + DRUM.height}, () => addCopperDome(builder));
+      builder.addAtPose({y: DRUM.y + DRUM.height}, () => addCopperDome(builder));
       addUplights(builder, {plan: createRectangle(27, 17)});
     });
   },

@@ -67,7 +67,7 @@ function addTower(builder: Builder): void {
   const topPlan = insetPolygon(plan, taper);
   builder.addLoft(MONK_BRICK, {plan, rings: listPoints([0, 0], [height, taper])});
   builder.forEachFacade(plan, () =>
-    builder.place({pitch: -toDegrees(taper / height)}, () => {
+    builder.addAtPose({pitch: -toDegrees(taper / height)}, () => {
       builder.addFeature(() => builder.mirrorX(() => builder.addPanel(shadeSurface(MONK_BRICK, 0.84), {width: 0.35, height: height - 6, x: 2.2, y: 1})));
       builder.addTrim(() => addBrickPatches(builder, height - 5));
       for (const y of [8, 15, 22, 28]) addWindow(builder, {width: 0.55, height: 1.5, shape: 'round', y});
@@ -76,7 +76,7 @@ function addTower(builder: Builder): void {
   );
   builder.addLoft(GREEN_COPPER, {plan: topPlan, rings: listPoints([0, -0.4], [0.4, -0.4], [1.1, 0.8]), y: height});
   builder.repeatAt(topPlan, () => addFinial(builder, GOLD, {height: 1.8, y: height + 0.4}));
-  builder.place({y: height + 1}, () => addLantern(builder));
+  builder.addAtPose({y: height + 1}, () => addLantern(builder));
 }
 
 function decorateLakeFacade(builder: Builder): void {
@@ -105,8 +105,8 @@ export const cityHall: Landmark = {
   floodlight: 0xffc898,
   maxHiddenFraction: 0.08,
   build(builder) {
-    builder.place({x: -2.6}, () => addCourtyardRanges(builder));
-    builder.place({x: 12, z: 6}, () => addTower(builder));
+    builder.addAtPose({x: -2.6}, () => addCourtyardRanges(builder));
+    builder.addAtPose({x: 12, z: 6}, () => addTower(builder));
     builder.addLight({radius: 20, x: 17, y: 14, z: 15});
   },
 };

@@ -27,7 +27,7 @@ const MERIDIAN_PATH = MERIDIAN.map(([distance, y]): Point3 => [0, y, distance]);
 
 /** Runs `build` in a frame on the sphere, with z pointing outwards. */
 function placeAtLatitude(builder: Builder, latitude: number, build: () => void): void {
-  builder.place({y: CENTER_Y + RADIUS * getSine(latitude), z: RADIUS * getCosine(latitude), pitch: -latitude}, build);
+  builder.addAtPose({y: CENTER_Y + RADIUS * getSine(latitude), z: RADIUS * getCosine(latitude), pitch: -latitude}, build);
 }
 
 function addGlobe(builder: Builder): void {
@@ -46,7 +46,7 @@ function addGlobe(builder: Builder): void {
 function addGondolaTrack(builder: Builder, latitude: number): void {
   builder.mirrorX(() => builder.addWire(RAIL, {path: MERIDIAN_PATH, thickness: 0.3, x: 0.5, y: 0.15, z: 0.15}));
   placeAtLatitude(builder, latitude, () =>
-    builder.place({z: 1.8, pitch: latitude}, () => {
+    builder.addAtPose({z: 1.8, pitch: latitude}, () => {
       builder.addSphere(GONDOLA_GLASS, {radius: 1.55});
       builder.addFeature(() => builder.repeatAround({count: 3}, () => builder.addWire(WHITE_PANEL, {path: liftOutline(createCircle(1.58, 12)), thickness: 0.14, isClosed: true})));
     }),
@@ -60,8 +60,8 @@ export const globen: Landmark = {
   build(builder) {
     addBlock(builder, CONCRETE, {plan: createCircle(RADIUS + 0.8, 16), height: 3, cornice: GRANITE, windows: {glass: LIT_GLASS, fill: [0.84, 0.7]}});
     addGlobe(builder);
-    builder.place({x: -1.6}, () => addGondolaTrack(builder, 34));
-    builder.place({x: 1.6}, () => addGondolaTrack(builder, 70));
+    builder.addAtPose({x: -1.6}, () => addGondolaTrack(builder, 34));
+    builder.addAtPose({x: 1.6}, () => addGondolaTrack(builder, 70));
     addUplights(builder, {plan: createCircle(RADIUS, 8), color: VIOLET_LIGHT, y: 3});
   },
 };

@@ -57,7 +57,7 @@ function addGabledHouse(builder: Builder, {wall, gable, width, storeyCount}: Gab
     addWindowGrid(builder, {...WINDOW, width: HOUSE_DEPTH - 1, height, spacing: 2.3, storeyHeight: STOREY_HEIGHT, fill: [0.42, 0.52]}),
   );
   addChimney(builder, BLACK_SHEET, {height: 2.4, y: height + 4, z: -2});
-  builder.place({z: HOUSE_DEPTH / 2}, () => {
+  builder.addAtPose({z: HOUSE_DEPTH / 2}, () => {
     addShapedGable(builder, {wall, trim: PALE_STONE}, {shape: gable, width, height: GABLE_HEIGHT, y: height, z: 0.15});
     for (const [x, y] of listPoints([-1, 0.5], [1, 0.5], [0, 3.2])) addWindow(builder, {...WINDOW, x, y: height + y, z: 0.15, scale: 0.85});
     for (let storey = 1; storey < storeyCount; storey++) {
@@ -94,8 +94,8 @@ export const stortorget: Landmark = {
   maxHiddenFraction: 0.08,
   yaws: [0],
   build(builder) {
-    for (const house of HOUSES) builder.place({x: house.x}, () => addGabledHouse(builder, house));
-    builder.place({x: 4, z: -7}, () => addCathedralTower(builder));
-    builder.place({x: -3, z: 8.6}, () => addWell(builder));
+    for (const house of HOUSES) builder.addAtPose({x: house.x}, () => addGabledHouse(builder, house));
+    builder.addAtPose({x: 4, z: -7}, () => addCathedralTower(builder));
+    builder.addAtPose({x: -3, z: 8.6}, () => addWell(builder));
   },
 };

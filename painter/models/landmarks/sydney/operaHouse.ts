@@ -54,7 +54,7 @@ export const operaHouse: Landmark = {
   maxHiddenFraction: 0.1,
   build(builder) {
     addGranitePodium(builder);
-    builder.place({x: 1, y: PODIUM.height, z: -4.6, yaw: 3}, () => addHall(builder));
-    builder.place({x: 0.5, y: PODIUM.height, z: 5.6, yaw: -3, scale: 0.8}, () => addHall(builder));
+    builder.addAtPose({x: 1, y: PODIUM.height, z: -4.6, yaw: 3}, () => addHall(builder));
+    builder.addAtPose({x: 0.5, y: PODIUM.height, z: 5.6, yaw: -3, scale: 0.8}, () => addHall(builder));
   },
 };

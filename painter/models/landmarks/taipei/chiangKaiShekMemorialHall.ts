@@ -74,15 +74,15 @@ export const chiangKaiShekMemorialHall: Landmark = {
   floodlight: 0xfff0d8,
   maxHiddenFraction: 0.06,
   build(builder) {
-    builder.place({z: -4}, () => {
+    builder.addAtPose({z: -4}, () => {
       addPalaceTerraces(builder, MARBLE, {plan: createRectangle(17, 17), count: 3, height: TERRACE_HEIGHT, treadDepth: 1.6, stairWidth: 6.4});
-      builder.place({y: TERRACE_HEIGHT * 3}, () => addChamber(builder));
-      builder.place({y: TERRACE_HEIGHT * 3 + HALL.height}, () => addOctagonalRoof(builder));
+      builder.addAtPose({y: TERRACE_HEIGHT * 3}, () => addChamber(builder));
+      builder.addAtPose({y: TERRACE_HEIGHT * 3 + HALL.height}, () => addOctagonalRoof(builder));
     });
     builder.mirrorX(() => {
       builder.addBox(LAWN, {width: 7, height: 0.2, depth: 4, x: 7.8, z: 10.4});
       builder.addPrism(FLOWER_BED, {plan: createEllipse(5, 2.2, 12), height: 0.4, x: 7.8, z: 10.4});
     });
-    builder.place({z: 14.4}, () => addGate(builder));
+    builder.addAtPose({z: 14.4}, () => addGate(builder));
   },
 };

@@ -34,7 +34,7 @@ export const grandHotel: Landmark = {
   yaws: [0],
   build(builder) {
     addPalaceTerraces(builder, MARBLE, {plan: createRectangle(30, 17), count: 1, height: PODIUM_HEIGHT, treadDepth: 2.6, stairWidth: 8});
-    builder.place({y: PODIUM_HEIGHT, z: -2}, () => addGuestFloors(builder));
-    builder.place({y: PODIUM_HEIGHT, z: 5.4, scale: 0.8}, () => addPalaceHall(builder, VERMILION, {...ROOF_STYLE, width: 11, depth: 4.4, height: 3.4, roofHeight: 2.4}));
+    builder.addAtPose({y: PODIUM_HEIGHT, z: -2}, () => addGuestFloors(builder));
+    builder.addAtPose({y: PODIUM_HEIGHT, z: 5.4, scale: 0.8}, () => addPalaceHall(builder, VERMILION, {...ROOF_STYLE, width: 11, depth: 4.4, height: 3.4, roofHeight: 2.4}));
   },
 };

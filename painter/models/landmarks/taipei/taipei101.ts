@@ -53,7 +53,7 @@ export const taipei101: Landmark = {
   floodlight: 0xc0f0ff,
   build(builder) {
     addBase(builder);
-    for (let index = 0; index < MODULE.count; index++) builder.place({y: BASE_HEIGHT + WAIST_HEIGHT + index * MODULE.height}, () => addModule(builder));
-    builder.place({y: SHAFT_TOP}, () => addCrown(builder));
+    for (let index = 0; index < MODULE.count; index++) builder.addAtPose({y: BASE_HEIGHT + WAIST_HEIGHT + index * MODULE.height}, () => addModule(builder));
+    builder.addAtPose({y: SHAFT_TOP}, () => addCrown(builder));
   },
 };

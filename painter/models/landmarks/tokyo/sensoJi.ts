@@ -36,7 +36,7 @@ function addThunderGate(builder: Builder): void {
   builder.mirrorX(() => addTimberStorey(builder, VERMILION, {plan: createRectangle(2.4, 3.2), height: 7, x: 3.7}));
   builder.addBox(VERMILION, {width: 9, height: 1.3, depth: 3.5, y: 5.7});
   addGabledCurvedRoof(builder, GREY_TILE, {...ROOF_STYLE, width: 13.4, depth: 6.6, height: 3.2, y: 7});
-  builder.place({y: 1.7, z: 1.7}, () => addGreatLantern(builder));
+  builder.addAtPose({y: 1.7, z: 1.7}, () => addGreatLantern(builder));
 }
 
 export const sensoJi: Landmark = {
@@ -45,8 +45,8 @@ export const sensoJi: Landmark = {
   maxHiddenFraction: 0.07,
   yaws: [0],
   build(builder) {
-    builder.place({x: 6, z: -6}, () => addMainHall(builder));
-    builder.place({x: -9.8, z: -0.5}, () => addFiveStoreyPagoda(builder));
-    builder.place({x: 3.5, z: 10}, () => addThunderGate(builder));
+    builder.addAtPose({x: 6, z: -6}, () => addMainHall(builder));
+    builder.addAtPose({x: -9.8, z: -0.5}, () => addFiveStoreyPagoda(builder));
+    builder.addAtPose({x: 3.5, z: 10}, () => addThunderGate(builder));
   },
 };

@@ -66,7 +66,7 @@ function addScottishTower(builder: Builder): void {
 function addNormanTower(builder: Builder): void {
   addRoundTower(builder, 3.1, 15.5);
   builder.repeatAround({count: 6, radius: 3.4, y: 15.5}, () => addPinnacle(builder, CAST_STONE, {height: 2.6}));
-  builder.place({x: -1.6, z: -2.2}, () => addRoundTower(builder, 1.2, 20));
+  builder.addAtPose({x: -1.6, z: -2.2}, () => addRoundTower(builder, 1.2, 20));
 }
 
 function addGabledBay(builder: Builder): void {
@@ -93,14 +93,14 @@ function addCastle(builder: Builder): void {
   addBlock(builder, GREY_SANDSTONE, {plan, height: HALL.height, cornice: CAST_STONE, windows: WINDOWS});
   addCrenellations(builder, CAST_STONE, {plan: insetPolygon(plan, -0.3), y: HALL.height});
   addHipRoof(builder, RED_TILE, {width: HALL.width - 1, depth: HALL.depth - 1, height: 5.4, overhang: 0, y: HALL.height});
-  builder.place({z: HALL.depth / 2}, () => addEntranceTower(builder));
+  builder.addAtPose({z: HALL.depth / 2}, () => addEntranceTower(builder));
   builder.mirrorX(() => {
-    builder.place({x: 5.5, z: HALL.depth / 2}, () => addGabledBay(builder));
+    builder.addAtPose({x: 5.5, z: HALL.depth / 2}, () => addGabledBay(builder));
     for (const x of [3, 7.6]) addChimney(builder, CAST_STONE, {height: 6, width: 0.9, potCount: 3, x, y: 11, z: -1});
     addTurret(builder, CAST_STONE, {...CORNER_TURRET, x: HALL.width / 2, y: 8.5, z: -HALL.depth / 2});
   });
-  builder.place(TOWER_POSITION, () => addScottishTower(builder));
-  builder.place({...TOWER_POSITION, x: -TOWER_POSITION.x}, () => addNormanTower(builder));
+  builder.addAtPose(TOWER_POSITION, () => addScottishTower(builder));
+  builder.addAtPose({...TOWER_POSITION, x: -TOWER_POSITION.x}, () => addNormanTower(builder));
   addUplights(builder, {plan: insetPolygon(plan, -2)});
 }
 
@@ -114,6 +114,6 @@ export const casaLoma: Landmark = {
     builder.addPrism(LAWN, {plan: insetPolygon(plan, 0.6), height: 0.1, y: TERRACE.height});
     addBalustrade(builder, CAST_STONE, {plan, y: TERRACE.height});
     addStairs(builder, CAST_STONE, {width: 5, height: TERRACE.height, depth: 2, z: TERRACE.depth / 2});
-    builder.place({y: TERRACE.height, z: -1.5}, () => addCastle(builder));
+    builder.addAtPose({y: TERRACE.height, z: -1.5}, () => addCastle(builder));
   },
 };

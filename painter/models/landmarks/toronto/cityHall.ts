@@ -59,11 +59,11 @@ export const cityHall: Landmark = {
   build(builder) {
     addBlock(builder, CONCRETE, {plan: createRectangle(PODIUM.width, PODIUM.depth), height: PODIUM.height, cornice: RIBBED_CONCRETE, windows: {fill: [0.8, 0.8]}, z: PODIUM.z});
     builder.addBox(LAWN, {width: PODIUM.width - 2, height: 0.15, depth: PODIUM.depth - 2, y: PODIUM.height, z: PODIUM.z});
-    builder.place({y: PODIUM.height, z: -0.6}, () => {
-      for (const tower of TOWERS) builder.place({yaw: tower.yaw}, () => addTower(builder, tower));
-      builder.place({z: -1.6}, () => addCouncilChamber(builder));
+    builder.addAtPose({y: PODIUM.height, z: -0.6}, () => {
+      for (const tower of TOWERS) builder.addAtPose({yaw: tower.yaw}, () => addTower(builder, tower));
+      builder.addAtPose({z: -1.6}, () => addCouncilChamber(builder));
     });
     addFlagpole(builder, {height: 9, pattern: CANADIAN_FLAG, x: -13, z: POOL.z});
-    builder.place({z: POOL.z}, () => addReflectingPool(builder));
+    builder.addAtPose({z: POOL.z}, () => addReflectingPool(builder));
   },
 };

@@ -41,9 +41,9 @@ export const cnTower: Landmark = {
   floodlight: 0x9868f0,
   build(builder) {
     addGlassTower(builder, LIT_GLASS, {plan: createCircle(6, 18), height: 2.6, spandrels: WHITE_PAINT, mullions: WHITE_PAINT, litFraction: 1});
-    builder.place({yaw: 15}, () => addShaft(builder));
-    builder.place({y: POD_HEIGHT}, () => addMainPod(builder));
-    builder.place({y: SKY_POD_HEIGHT}, () => addAntenna(builder));
+    builder.addAtPose({yaw: 15}, () => addShaft(builder));
+    builder.addAtPose({y: POD_HEIGHT}, () => addMainPod(builder));
+    builder.addAtPose({y: SKY_POD_HEIGHT}, () => addAntenna(builder));
     addUplights(builder, {plan: createRectangle(8, 8), color: 0xb080ff, y: 3});
   },
 };

@@ -24,7 +24,7 @@ function addTower(builder: Builder, deck: Deck): void {
 /** The pair of concrete lions at the Stanley Park end. */
 function addLions(builder: Builder, {length, deck}: Span): void {
   builder.mirrorZ(() =>
-    builder.place({x: length / 2 + 3, z: deck.width / 2 + 1.5, yaw: 90}, () => {
+    builder.addAtPose({x: length / 2 + 3, z: deck.width / 2 + 1.5, yaw: 90}, () => {
       addPedestal(builder, CONCRETE, {width: 2.2, depth: 5.4, height: deck.height});
       addAnimal(builder, PALE_STONE, {species: 'lion', stance: 'lying', height: 3, y: deck.height});
     }),
@@ -44,7 +44,7 @@ export const lionsGateBridge: Landmark = {
     addTrussSpan(builder, GREEN_STEEL, {...span, getHeight: () => -1.2, thickness: 0.26});
     addHungCurves(builder, GREEN_STEEL, {...cable, from: [-towerX, TOWER_HEIGHT], to: [towerX, TOWER_HEIGHT], rise: deck.height + 3 - TOWER_HEIGHT});
     builder.mirrorX(() => {
-      builder.place({x: towerX}, () => addTower(builder, deck));
+      builder.addAtPose({x: towerX}, () => addTower(builder, deck));
       addHungCurves(builder, GREEN_STEEL, {...cable, from: [towerX, TOWER_HEIGHT], to: [length / 2, deck.height], rise: -2.4});
     });
     addLions(builder, span);

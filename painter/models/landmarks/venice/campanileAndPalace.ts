@@ -67,7 +67,7 @@ function addCampanile(builder: Builder): void {
   addPodium(builder, MARBLE, {plan: insetPolygon(plan, -0.3), height: 0.7});
   builder.addPrism(shadeSurface(BRICK, 0.88), {plan: insetPolygon(plan, 0.25), height: shaftHeight});
   builder.forEachEdge(plan, () => addArcade(builder, BRICK, {length: width - 0.02, height: shaftHeight, depth: 0.3, count: 4, fill: [0.56, 0.97], z: -0.15}));
-  builder.place({y: shaftHeight}, () => addBelfry(builder, plan));
+  builder.addAtPose({y: shaftHeight}, () => addBelfry(builder, plan));
   addUplights(builder, {plan});
 }
 
@@ -107,7 +107,7 @@ function addDogesPalace(builder: Builder): void {
   builder.addPrism(LOGGIA_WALL, {plan: insetPolygon(plan, 0.8), height: wallY});
   builder.forEachEdge(plan, edge => addPalaceArcades(builder, edge));
   addBlock(builder, PINK_MARBLE, {plan, height: wallHeight, decorateFacade: facade => decorateUpperWall(builder, facade), y: wallY});
-  builder.place({y: wallY + wallHeight}, () => {
+  builder.addAtPose({y: wallY + wallHeight}, () => {
     addHipRoof(builder, {color: 0xb0bcc0, material: 'roof'}, {width: width - 0.8, depth: depth - 0.8, height: 2.4, overhang: 0});
     builder.addFeature(() => builder.forEachEdge(plan, edge => builder.repeatAlong({length: edge.width, spacing: 0.95}, addMerlon)));
     builder.repeatAt(plan, () => addPinnacle(builder, MARBLE, {height: 3}));
@@ -123,8 +123,8 @@ export const campanileAndPalace: Landmark = {
   yaws: [0],
   build(builder) {
     const lionColumn = {x: -8.5, z: 6.5};
-    builder.place({x: CAMPANILE.x, z: CAMPANILE.z}, () => addCampanile(builder));
-    builder.place({x: PALACE.x}, () => addDogesPalace(builder));
+    builder.addAtPose({x: CAMPANILE.x, z: CAMPANILE.z}, () => addCampanile(builder));
+    builder.addAtPose({x: PALACE.x}, () => addDogesPalace(builder));
     addColumn(builder, GRANITE, {...lionColumn, height: 9, columnRadius: 0.5});
     addAnimal(builder, BRONZE, {...lionColumn, species: 'lion', height: 1.5, y: 9, yaw: 90});
   },

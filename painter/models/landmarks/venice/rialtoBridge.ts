@@ -39,7 +39,7 @@ function addSingleArch(builder: Builder, span: Span): void {
   const walkway = [end, PORTICO.width / 2, -PORTICO.width / 2, -end].map((x): Point2 => [x, getStepHeight(span, x)]);
   builder.addExtrusion(ISTRIAN_STONE, {outline: listPoints([-end, PIER_BOTTOM], ...arch, [end, PIER_BOTTOM], ...walkway), depth: deck.width});
   builder.mirrorZ(() =>
-    builder.place({z: deck.width / 2}, () => {
+    builder.addAtPose({z: deck.width / 2}, () => {
       builder.addWire(shadeSurface(ISTRIAN_STONE, 0.86), {path: liftOutline(arch), thickness: 0.6});
       for (const y of [0, 1.1]) builder.addWire(MARBLE, {path: liftOutline(walkway), thickness: 0.28, depth: 0.55, y});
       builder.addFeature(() => builder.repeatAlong({length, spacing: 0.6}, ({x}) => builder.addBox(MARBLE, {width: 0.24, height: 1.1, depth: 0.24, y: getStepHeight(span, x)})));
@@ -79,9 +79,9 @@ export const rialtoBridge: Landmark = {
   build(builder, span) {
     addSingleArch(builder, span);
     builder.mirrorZ(() =>
-      builder.place({z: SHOP.z}, () => {
+      builder.addAtPose({z: SHOP.z}, () => {
         builder.mirrorX(() => addShopRow(builder, span));
-        builder.place({y: CROWN_HEIGHT}, () => addCentralPortico(builder));
+        builder.addAtPose({y: CROWN_HEIGHT}, () => addCentralPortico(builder));
       }),
     );
   },

@@ -93,7 +93,7 @@ function addUpperFacade(builder: Builder): void {
     addTabernacle(builder, CENTRAL_BAY_WIDTH / 2 + 0.1);
     for (const x of SIDE_BAY.offsets) {
       addTabernacle(builder, x + SIDE_BAY.width / 2);
-      builder.place({x}, () => {
+      builder.addAtPose({x}, () => {
         addCrestedGable(builder, SIDE_BAY.width - 0.5, 7.2);
         addMosaic(builder, 3.8, 3);
       });
@@ -119,11 +119,11 @@ function addNarthex(builder: Builder): void {
   });
   addPortalBay(builder, CENTRAL_BAY_WIDTH, terraceHeight + 1.2);
   builder.mirrorX(() => {
-    for (const x of SIDE_BAY.offsets) builder.place({x}, () => addPortalBay(builder, SIDE_BAY.width, terraceHeight));
+    for (const x of SIDE_BAY.offsets) builder.addAtPose({x}, () => addPortalBay(builder, SIDE_BAY.width, terraceHeight));
     addRailing(builder, MARBLE, {length: 11, thickness: 0.15, x: 9.4, y: terraceHeight, z: 0.9});
     addWindowGrid(builder, {...flankArches, width: depth - 1, height: terraceHeight, x: width / 2, z: -depth / 2, yaw: 90});
   });
-  builder.place({y: terraceHeight, z: -1.4}, () => addUpperFacade(builder));
+  builder.addAtPose({y: terraceHeight, z: -1.4}, () => addUpperFacade(builder));
 }
 
 export const stMarksBasilica: Landmark = {
@@ -136,11 +136,11 @@ export const stMarksBasilica: Landmark = {
     const arm = {width: CROSS.length, depth: CROSS.armWidth, height: CROSS.height, roof: LEAD, roofHeight: 1.2, isHipped: true, cornice: MARBLE};
     for (const yaw of [0, 90])
       addRange(builder, BRICK, {...arm, windows: {shape: 'round', spacing: 2.6, storeyHeight: 4.2, fill: [0.42, 0.5], frame: MARBLE}, z: CROSS.z - 1, yaw});
-    builder.place({y: CROSS.height, z: CROSS.z - 1}, () => {
+    builder.addAtPose({y: CROSS.height, z: CROSS.z - 1}, () => {
       addLanternDome(builder, 4.7, 6);
       builder.repeatAround({count: 4, radius: DOME_OFFSET}, () => addLanternDome(builder, 3.8, 3.6));
     });
-    builder.place({z: FACADE.z}, () => addNarthex(builder));
+    builder.addAtPose({z: FACADE.z}, () => addNarthex(builder));
     addUplights(builder, {plan: createRectangle(FACADE.width, FACADE.z * 2 + 2)});
   },
 };

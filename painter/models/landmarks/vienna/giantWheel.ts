@@ -31,7 +31,7 @@ const OUTER_RIM = createCircle(RADIUS, RIM_SIDES);
 function addCabin(builder: Builder): void {
   const {width, height, depth} = CABIN;
   const plan = createRectangle(width, depth);
-  builder.place({y: -height - 0.6}, () => {
+  builder.addAtPose({y: -height - 0.6}, () => {
     builder.addPrism(CABIN_RED, {plan, height});
     builder.addLoft(shadeSurface(CABIN_RED, 0.9), {plan, rings: listPoints([height, -0.15], [height + 0.4, 0.6])});
     builder.forEachFacade(plan, facade =>
@@ -70,12 +70,12 @@ export const giantWheel: Landmark = {
   build(builder) {
     builder.mirrorX(() => builder.mirrorZ(() => addLeg(builder)));
     addRange(builder, WHITE_PAINT, {width: 9, depth: 3.4, height: 2.8, roof: GREEN_COPPER, roofHeight: 1.3, isHipped: true, windows: {shape: 'round', glass: LIT_GLASS}, z: 4.6});
-    builder.place({y: HUB_HEIGHT}, () => {
+    builder.addAtPose({y: HUB_HEIGHT}, () => {
       builder.addTube(IRONWORK, {path: listPoints([0, 0, -3.6], [0, 0, 3.6]), radius: 0.95});
       builder.mirrorZ(() => addRim(builder));
       OUTER_RIM.forEach(([x, y], index) => {
         builder.addBeam(IRONWORK, {from: [x, y, -RIM_Z], to: [x, y, RIM_Z], thickness: 0.18});
-        if (index % 2 === 0) builder.place({x, y}, () => addCabin(builder));
+        if (index % 2 === 0) builder.addAtPose({x, y}, () => addCabin(builder));
       });
       builder.addLight({radius: RADIUS * 1.5, intensity: 2.6, z: 7});
     });

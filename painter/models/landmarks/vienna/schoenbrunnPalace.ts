@@ -74,7 +74,7 @@ function addPalace(builder: Builder): void {
   addArcade(builder, WHITE_PAINT, {length: 7, height: 3, depth: 2, count: 5, z: frontZ + 1});
   addRailing(builder, DARK_IRON, {length: 7, y: 3, z: frontZ + 1.9});
   builder.mirrorX(() => {
-    builder.place({x: END_PAVILION.x, z: 0.8}, () => addPalaceBlock(builder, END_PAVILION));
+    builder.addAtPose({x: END_PAVILION.x, z: 0.8}, () => addPalaceBlock(builder, END_PAVILION));
     addStairs(builder, WHITE_PAINT, {width: 1.8, height: 3, depth: 5, x: 3.4, z: frontZ + 1, yaw: 76});
   });
   addUplights(builder, {plan: createRectangle(WINGS.width, CENTRAL_BLOCK.depth)});
@@ -110,8 +110,8 @@ function addParterre(builder: Builder): void {
 function addGlorietteHill(builder: Builder): void {
   const profile = smoothCurve(listPoints([0.62, 0], [0.52, 0.4], [0.44, 0.85], [0.36, 1]), 2);
   builder.addLathe(GARDEN_LAWN, {profile, sides: 28, scale: [HILL.width, HILL.height, HILL.depth]});
-  builder.place({y: HILL.height}, () => addGloriette(builder));
-  builder.mirrorX(() => HILL_TREES.forEach(([x, y, z]) => builder.place({x, y, z}, () => addTree(builder, {species: 'conifer', foliage: 'summer', radius: 2}))));
+  builder.addAtPose({y: HILL.height}, () => addGloriette(builder));
+  builder.mirrorX(() => HILL_TREES.forEach(([x, y, z]) => builder.addAtPose({x, y, z}, () => addTree(builder, {species: 'conifer', foliage: 'summer', radius: 2}))));
 }
 
 export const schoenbrunnPalace: Landmark = {
@@ -121,10 +121,10 @@ export const schoenbrunnPalace: Landmark = {
   maxHiddenFraction: 0.08,
   yaws: [0],
   build(builder) {
-    builder.place({z: PALACE_Z}, () => addPalace(builder));
-    builder.place({z: HILL.z}, () => addGlorietteHill(builder));
+    builder.addAtPose({z: PALACE_Z}, () => addPalace(builder));
+    builder.addAtPose({z: HILL.z}, () => addGlorietteHill(builder));
     builder.addBox(GRAVEL, {width: WINGS.width + 1, height: 0.15, depth: 10, z: 9});
-    builder.mirrorX(() => builder.place({x: PARTERRE.x, z: PARTERRE.z}, () => addParterre(builder)));
+    builder.mirrorX(() => builder.addAtPose({x: PARTERRE.x, z: PARTERRE.z}, () => addParterre(builder)));
     addFountain(builder, WHITE_PAINT, {radius: 2.4, z: PARTERRE.z + 0.4});
   },
 };

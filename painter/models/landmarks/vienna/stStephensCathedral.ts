@@ -109,7 +109,7 @@ function addWestFront(builder: Builder): void {
   const storeyHeight = 3.4;
   addBlock(builder, SANDSTONE, {plan: createRectangle(width, NAVE.depth + 1), height, cornice: TRACERY, windows: {shape: 'round', spacing: 4, storeyHeight: 5, fill: [0.3, 0.55]}});
   builder.mirrorZ(() =>
-    builder.place({y: height, z: 4.6}, () => {
+    builder.addAtPose({y: height, z: 4.6}, () => {
       for (const storey of [0, 1, 2]) addDrum(builder, SANDSTONE, {radius: 2, height: storeyHeight, sides: 8, glass: DARK_OPENING, y: storey * storeyHeight});
       addSpire(builder, SANDSTONE, {radius: 2, height: 8, ribs: TRACERY, finial: 'spike', y: storeyHeight * 3});
     }),
@@ -130,9 +130,9 @@ export const stStephensCathedral: Landmark = {
   yaws: [0],
   build(builder) {
     addHalls(builder);
-    builder.place(SOUTH_TOWER, () => addSouthTower(builder));
-    builder.place({x: SOUTH_TOWER.x, z: -7.5}, () => addNorthTower(builder));
-    builder.place({x: WEST_FRONT.x}, () => addWestFront(builder));
+    builder.addAtPose(SOUTH_TOWER, () => addSouthTower(builder));
+    builder.addAtPose({x: SOUTH_TOWER.x, z: -7.5}, () => addNorthTower(builder));
+    builder.addAtPose({x: WEST_FRONT.x}, () => addWestFront(builder));
     addUplights(builder, {plan: createRectangle(38, NAVE.depth + 4)});
   },
 };

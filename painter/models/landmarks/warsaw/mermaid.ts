@@ -44,7 +44,7 @@ function addScaleRing(builder: Builder, index: number): void {
   const [runX, runY] = subtractVectors(TAIL_PATH[index + 1], TAIL_PATH[index]);
   const radius = interpolateTable(TAIL_RADII, index / (TAIL_PATH.length - 1));
   const ring = {count: SCALES_PER_RING, radius: radius * 0.94, yaw: (index * 180) / SCALES_PER_RING};
-  builder.place({x, y, z, roll: toDegrees(Math.atan2(-runX, runY))}, () =>
+  builder.addAtPose({x, y, z, roll: toDegrees(Math.atan2(-runX, runY))}, () =>
     builder.repeatAround(ring, () => builder.addSphere(PATINA, {radius: 0.5, subdivision: 0, scale: [radius * 0.55, 1, 0.36]})),
   );
 }
@@ -57,7 +57,7 @@ function addTail(builder: Builder): void {
 
 function addWeapons(builder: Builder): void {
   for (const path of [SWORD_ARM, SHIELD_ARM]) builder.addTube(PATINA, {path: smoothCurve(path, 3), radii: [0.6, 0.64, 0.52, 0.42, 0.46, 0.3]});
-  builder.place({x: -2.9, y: 15.3, z: 0.3}, () => {
+  builder.addAtPose({x: -2.9, y: 15.3, z: 0.3}, () => {
     builder.addSphere(PATINA, {radius: 0.52});
     builder.addExtrusion(BURNISHED_BRONZE, {outline: BLADE, depth: 0.3, roll: -58});
   });
@@ -78,9 +78,9 @@ export const mermaid: Landmark = {
   build(builder) {
     addPool(builder);
     addPedestal(builder, LIMESTONE, {...PEDESTAL, yaw: 20});
-    builder.place({y: PEDESTAL.height, yaw: 20, scale: 1.2}, () => {
+    builder.addAtPose({y: PEDESTAL.height, yaw: 20, scale: 1.2}, () => {
       builder.mirrorZ(() => builder.repeatAlong({length: 6.4, count: 3, z: 1.5}, () => builder.addExtrusion(PATINA, {outline: WAVE, depth: 1, scale: 0.85})));
-      builder.place({x: 0.8}, () => {
+      builder.addAtPose({x: 0.8}, () => {
         addBody(builder);
         addTail(builder);
         addWeapons(builder);

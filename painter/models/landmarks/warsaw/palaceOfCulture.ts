@@ -32,7 +32,7 @@ const WING = {width: 9, height: 6.6, x: 12.5, z: 8};
 function addCrownedBlock(builder: Builder, {width, height}: typeof BASE, y = 0): void {
   const plan = createRectangle(width, width);
   addBlock(builder, CERAMIC_STONE, {plan, height, cornice: ORNAMENT, piers: ORNAMENT, windows: WINDOWS, y});
-  builder.place({y: y + height}, () => addParapet(builder, plan));
+  builder.addAtPose({y: y + height}, () => addParapet(builder, plan));
 }
 
 function addParapet(builder: Builder, plan: Polygon): void {
@@ -46,7 +46,7 @@ function addClockStage(builder: Builder): void {
   const {width, height} = CLOCK_STAGE;
   const plan = createRectangle(width, width);
   addBlock(builder, CERAMIC_STONE, {plan, height, cornice: ORNAMENT, decorateFacade: () => builder.addClock({radius: 2, y: 4.7})});
-  builder.place({y: height}, () => {
+  builder.addAtPose({y: height}, () => {
     addParapet(builder, plan);
     addDrum(builder, CERAMIC_STONE, {radius: 2.1, height: LANTERN_HEIGHT, sides: 8, glass: LIT_GLASS});
     builder.addLathe(SPIRE_METAL, {profile: SPIRE_PROFILE, sides: 8, y: LANTERN_HEIGHT});
@@ -60,7 +60,7 @@ function addTower(builder: Builder): void {
   builder.repeatAt(insetPolygon(shaftPlan, 0.5), () => addPedestal(builder, CERAMIC_STONE, {width: 2.2, height: SHAFT.height - 4}));
   builder.repeatAt(createRectangle(CORNER_TOWER.spacing, CORNER_TOWER.spacing), () => addCrownedBlock(builder, CORNER_TOWER, BASE.height));
   addCrownedBlock(builder, UPPER_SHAFT, SHAFT.height);
-  builder.place({y: SHAFT.height + UPPER_SHAFT.height}, () => addClockStage(builder));
+  builder.addAtPose({y: SHAFT.height + UPPER_SHAFT.height}, () => addClockStage(builder));
 }
 
 export const palaceOfCulture: Landmark = {

@@ -87,10 +87,10 @@ export const royalCastle: Landmark = {
     addRange(builder, CORAL_PLASTER, {...WALLS, width: FRONT_WIDTH, dormerRowCount: 1});
     builder.mirrorX(() => {
       addRange(builder, CORAL_PLASTER, {...WALLS, ...SIDE_WING, yaw: 90});
-      builder.place({x: FRONT_WIDTH / 2 - 0.7, z: WALLS.depth / 2 - 0.7}, () => addCornerTurret(builder));
+      builder.addAtPose({x: FRONT_WIDTH / 2 - 0.7, z: WALLS.depth / 2 - 0.7}, () => addCornerTurret(builder));
     });
-    builder.place({z: CLOCK_TOWER.z}, () => addClockTower(builder));
-    builder.place({x: COLUMN.x, z: COLUMN.z}, () => addSigismundsColumn(builder));
+    builder.addAtPose({z: CLOCK_TOWER.z}, () => addClockTower(builder));
+    builder.addAtPose({x: COLUMN.x, z: COLUMN.z}, () => addSigismundsColumn(builder));
     addUplights(builder, {plan: createRectangle(FRONT_WIDTH, WALLS.depth)});
   },
 };

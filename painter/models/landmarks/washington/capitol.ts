@@ -38,7 +38,7 @@ function addGreatDome(builder: Builder): void {
   builder.addLathe(DOME_IRON, {profile: listPoints([5.4, -1], [4.9, -0.2], [5.2, 0])});
   addDome(builder, DOME_IRON, {radius: DOME.radius, height: DOME.height, shape: 'round', ribs: MARBLE, ribCount: DRUM.columnCount});
   builder.repeatAround({count: DRUM.columnCount, radius: 4.92, y: 1.4}, () => addWindow(builder, {width: 0.45, height: 1.1, shape: 'round', glass: LIT_GLASS, pitch: -11}));
-  builder.place({y: DOME.height - 0.5}, () => {
+  builder.addAtPose({y: DOME.height - 0.5}, () => {
     builder.addCylinder(DOME_IRON, {radius: 1.8, height: 0.9});
     builder.addCylinder(LIT_GLASS, {radius: 0.75, height: 3.6});
     addPeristyle(builder, DOME_IRON, {plan: createCircle(1.1, 10), height: 3, columnRadius: 0.15, y: 0.9});
@@ -53,18 +53,18 @@ export const capitol: Landmark = {
   floodlight: 0xd8b888,
   yaws: [0],
   build(builder) {
-    builder.place({z: -2.5}, () => {
+    builder.addAtPose({z: -2.5}, () => {
       addCapitolWing(builder, MARBLE, {width: CHAMBER.x * 2, depth: 8, height: WALL_HEIGHT - 0.6, roof: PALE_COPPER});
       addCapitolWing(builder, MARBLE, {...CENTER, height: WALL_HEIGHT, roof: PALE_COPPER});
-      builder.place({z: CENTER.depth / 2}, () => addEntrance(builder, 11, 8));
+      builder.addAtPose({z: CENTER.depth / 2}, () => addEntrance(builder, 11, 8));
       builder.mirrorX(() => {
         addCapitolWing(builder, MARBLE, {...CHAMBER, height: WALL_HEIGHT, roof: PALE_COPPER});
-        builder.place({x: CHAMBER.x, z: CHAMBER.depth / 2}, () => addEntrance(builder, 7.4, 6));
+        builder.addAtPose({x: CHAMBER.x, z: CHAMBER.depth / 2}, () => addEntrance(builder, 7.4, 6));
         addFlagpole(builder, {height: 4.5, pattern: UNITED_STATES_FLAG, x: CHAMBER.x, y: WALL_HEIGHT + 1});
       });
       addBlock(builder, MARBLE, {plan: createRectangle(13.6, 13.6, 3.4), height: DRUM.y - WALL_HEIGHT, cornice: MARBLE, y: WALL_HEIGHT});
       addCapitolDrum(builder, DOME_IRON, DRUM);
-      builder.place({y: DOME.y}, () => addGreatDome(builder));
+      builder.addAtPose({y: DOME.y}, () => addGreatDome(builder));
     });
   },
 };

@@ -28,7 +28,7 @@ function addPyramidion(builder: Builder): void {
   const plan = createRectangle(SHAFT.topWidth, SHAFT.topWidth);
   builder.addLoft(UPPER_MARBLE, {plan, rings: listPoints([0, 0], [PYRAMIDION_HEIGHT, SHAFT.topWidth / 2])});
   builder.forEachFacade(plan, () =>
-    builder.place({pitch: -toDegrees(Math.atan2(SHAFT.topWidth / 2, PYRAMIDION_HEIGHT))}, () =>
+    builder.addAtPose({pitch: -toDegrees(Math.atan2(SHAFT.topWidth / 2, PYRAMIDION_HEIGHT))}, () =>
       builder.mirrorX(() => {
         addWindow(builder, {width: 0.6, height: 0.45, glass: DARK_OPENING, x: 0.65, y: 0.6});
         builder.addBeacon({radius: 0.16, x: 0.55, y: 2});
@@ -52,7 +52,7 @@ export const washingtonMonument: Landmark = {
   build(builder) {
     addFlagCircle(builder);
     addShaft(builder);
-    builder.place({y: SHAFT.height}, () => addPyramidion(builder));
+    builder.addAtPose({y: SHAFT.height}, () => addPyramidion(builder));
     addUplights(builder, {plan: createRectangle(SHAFT.baseWidth, SHAFT.baseWidth)});
   },
 };

@@ -90,7 +90,7 @@ function addSouthPortico(builder: Builder): void {
 
 function addSouthLawn(builder: Builder): void {
   builder.addPrism(LAWN, {plan: createRoundedRectangle(28, 13, 3), height: 0.15, z: 6.6});
-  builder.addFeature(() => builder.mirrorX(() => builder.place({x: 9, z: 10}, () => addHedge(builder, {length: 7}))));
+  builder.addFeature(() => builder.mirrorX(() => builder.addAtPose({x: 9, z: 10}, () => addHedge(builder, {length: 7}))));
   builder.addPrism(FLAGSTONES, {plan: createEllipse(22, 7), height: 0.2, z: 2.6});
   builder.addCylinder(RED_TULIPS, {radius: 3, height: 0.45, z: 9.6});
   addFountain(builder, MARBLE, {radius: 2.2, y: 0.15, z: 9.6});
@@ -103,8 +103,8 @@ export const whiteHouse: Landmark = {
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {
-    builder.place({z: RESIDENCE.z}, () => addResidence(builder));
-    builder.place({z: RESIDENCE.z + RESIDENCE.depth / 2}, () => addSouthPortico(builder));
+    builder.addAtPose({z: RESIDENCE.z}, () => addResidence(builder));
+    builder.addAtPose({z: RESIDENCE.z + RESIDENCE.depth / 2}, () => addSouthPortico(builder));
     addSouthLawn(builder);
     addUplights(builder, {plan: createRectangle(RESIDENCE.width, RESIDENCE.depth + 2), z: RESIDENCE.z});
   },

@@ -49,7 +49,7 @@ function addChurch(builder: Builder): void {
   addRange(builder, SANDSTONE, {...hall, width: 18, depth: 7, z: 1});
   addRange(builder, SANDSTONE, {...hall, width: 8, depth: 15, height: 6, roofHeight: 4, z: -6.6, yaw: 90});
   builder.repeatAround({count: 2, radius: 9, yaw: 90, z: 1}, () => addRoseWindow(builder, PALE_STONE, {radius: 1.1, y: height + 2}));
-  builder.place({z: length / 2}, () => addChoirWall(builder));
+  builder.addAtPose({z: length / 2}, () => addChoirWall(builder));
 }
 
 export const fraumuenster: Landmark = {
@@ -57,7 +57,7 @@ export const fraumuenster: Landmark = {
   floodlight: 0xffe8c4,
   build(builder) {
     addChurch(builder);
-    builder.place({x: 6.8, z: 7.8}, () => addClockTower(builder));
+    builder.addAtPose({x: 6.8, z: 7.8}, () => addClockTower(builder));
     addUplights(builder, {plan: createRectangle(18, NAVE.length)});
   },
 };

@@ -63,7 +63,7 @@ function addTower(builder: Builder): void {
   });
   addBalustrade(builder, DRESSING, {plan: insetPolygon(plan, -0.25), height: 0.9, y: height});
   addFlagpole(builder, {height: 4.4, pattern: ZURICH_FLAG, flagWidth: 2.8, x: 3, y: height, z: 3});
-  builder.place({y: height}, () => addTowerCrown(builder));
+  builder.addAtPose({y: height}, () => addTowerCrown(builder));
 }
 
 /** Charlemagne sits in a niche of the south tower, with a golden crown and a sword across his knees. */
@@ -87,10 +87,10 @@ export const grossmuenster: Landmark = {
   apron: 'plaza',
   floodlight: 0xffd8a0,
   build(builder) {
-    builder.place({z: -2.6}, () => addNave(builder));
-    builder.place({z: 10}, () => {
-      builder.mirrorX(() => builder.place({x: 5.2}, () => addTower(builder)));
-      builder.addFeature(() => builder.place({x: 8, y: 17.4, yaw: 90}, () => addCharlemagne(builder)));
+    builder.addAtPose({z: -2.6}, () => addNave(builder));
+    builder.addAtPose({z: 10}, () => {
+      builder.mirrorX(() => builder.addAtPose({x: 5.2}, () => addTower(builder)));
+      builder.addFeature(() => builder.addAtPose({x: 8, y: 17.4, yaw: 90}, () => addCharlemagne(builder)));
       addRange(builder, SANDSTONE, {width: 5, depth: 5, height: 15, roof: BROWN_TILE, roofHeight: 3, cornice: DRESSING});
       addWindow(builder, {...ROMANESQUE_WINDOW, width: 2.4, height: 6, glass: LIT_GLASS, hasBars: true, y: 6.6, z: 2.5});
     });

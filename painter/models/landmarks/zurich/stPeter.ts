@@ -35,7 +35,7 @@ function addGreatDial(builder: Builder): void {
   builder.addShape(GOLD, {outline: createCircle(radius + 0.2), layer: 2});
   builder.addShape(CHAPTER_RING, {outline: createCircle(radius), layer: 3});
   for (let hour = 0; hour < 12; hour++) {
-    builder.place({roll: hour * 30}, () => builder.addPanel(GOLD, {width: hour % 3 === 0 ? 0.7 : 0.4, height: 0.95, y: radius - 1.15, layer: 4}));
+    builder.addAtPose({roll: hour * 30}, () => builder.addPanel(GOLD, {width: hour % 3 === 0 ? 0.7 : 0.4, height: 0.95, y: radius - 1.15, layer: 4}));
   }
   builder.addClock({radius: radius * 0.6, rim: DIAL_RED, hands: shadeSurface(GOLD, 0.8)});
 }
@@ -44,7 +44,7 @@ function addGreatDial(builder: Builder): void {
 function addHelm(builder: Builder): void {
   builder.addLoft(LARCH_SHINGLES, {plan: TOWER_PLAN, rings: listPoints([0, -0.5], [0.2, -0.5], [2.6, 1.3], [HELM_HEIGHT, TOWER.width / 2 - 0.1])});
   builder.forEachEdge(TOWER_PLAN, () =>
-    builder.place({y: 1.4, z: -1.5}, () => {
+    builder.addAtPose({y: 1.4, z: -1.5}, () => {
       builder.addBox(DIAL_RED, {width: 2, height: 2.2, depth: 2.2});
       addWindow(builder, {width: 1.2, height: 1.2, glass: LIT_GLASS, frame: WHITE_PAINT, hasBars: true, y: 0.6, z: 1.1});
       addSpire(builder, LARCH_SHINGLES, {radius: 1.8, height: 2.8, sides: 4, y: 2.2});
@@ -58,11 +58,11 @@ function addTower(builder: Builder): void {
   addBlock(builder, TOWER_STONE, {plan: TOWER_PLAN, height: TOWER.height});
   for (const y of [9.6, 15.6]) addBand(builder, GRANITE, {plan: TOWER_PLAN, height: 0.4, y});
   builder.forEachFacade(TOWER_PLAN, () => {
-    builder.addFeature(() => builder.place({y: DIAL.y}, () => addGreatDial(builder)));
+    builder.addFeature(() => builder.addAtPose({y: DIAL.y}, () => addGreatDial(builder)));
     builder.mirrorX(() => addWindow(builder, {width: 1.5, height: 3.8, shape: 'pointed', glass: DARK_OPENING, frame: PALE_STONE, x: 1.6, y: 10.8}));
     addWindow(builder, {width: 1.1, height: 2.8, shape: 'round', frame: GRANITE, y: 4});
   });
-  builder.place({y: TOWER.height}, () => addHelm(builder));
+  builder.addAtPose({y: TOWER.height}, () => addHelm(builder));
   addUplights(builder, {plan: TOWER_PLAN});
 }
 
@@ -74,6 +74,6 @@ export const stPeter: Landmark = {
   build(builder) {
     const windows: WindowGridStyle = {spacing: 3, storeyHeight: 9, fill: [0.42, 0.6], shape: 'round', frame: GRANITE, hasBars: true};
     addRange(builder, LIME_RENDER, {...NAVE, roof: BROWN_TILE, cornice: PALE_STONE, dormerRowCount: 1, windows});
-    builder.place({x: TOWER.x}, () => addTower(builder));
+    builder.addAtPose({x: TOWER.x}, () => addTower(builder));
   },
 };

@@ -26,7 +26,7 @@ const SUBTITLE: FittedText = {x: 0, y: -50.4, width: 70, height: 4, fontFamily: 
 const STRIPE_HEIGHT = 2.2;
 const SNOW_STYLE = '#f8fbff';
 
-/** Inks already hold display values, so no conversion is wanted. */
+/** Inks already hold display values, so no conversion is needed. */
 function toFillStyle(ink: Color): string {
   return `#${ink.getHexString(LinearSRGBColorSpace)}`;
 }

@@ -13,7 +13,7 @@ export interface Bitmap {
 }
 
 /** Parses rows of `#` and `.`, separated by spaces. */
-export function parseBitmap(text: string): Bitmap {
+function parseBitmap(text: string): Bitmap {
   const rows = text.split(' ');
   const masks = rows.map(row => [...row].reduce((mask, character, column) => mask + (character === '#' ? 2 ** column : 0), 0));
   return {columnCount: rows[0].length, rowCount: rows.length, rowPairs: [0, 2, 4, 6].map(row => (masks.at(row) ?? 0) + 256 * (masks.at(row + 1) ?? 0))};
