@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {systemClock} from '@veduta/domain/time';
-import type {ChromiumPainterOptions} from '@veduta/painter/host/chromiumPainter';
 import type {Painter} from '@veduta/painter/host/painter';
 import type {ApiServices, ServerServices} from '@veduta/server/context';
 import type {QueueName} from '@veduta/server/jobs/queue';
@@ -19,9 +18,6 @@ import {parseWeatherKitSettings} from '@veduta/server/weather/weatherKit/setting
 // The release entry point. It runs only as the bundle `lib/main.js` that `npm run build` writes.
 const {gazetteerPath, pageScriptPath} = getReleaseAssetPaths(path.dirname(import.meta.dirname));
 
-/** A launch would double the time of a picture, but adds little to that of a video. */
-const PAINTER_OPTIONS: Record<QueueName, Partial<ChromiumPainterOptions>> = {image: {shouldWarmUp: true}, video: {idleTimeoutMs: 5000}};
-
 async function createApiServices(settings: Settings): Promise<ApiServices> {
   return {
     weatherProvider: createWeatherKitProvider(parseWeatherKitSettings(process.env), systemClock),
@@ -33,7 +29,7 @@ async function createApiServices(settings: Settings): Promise<ApiServices> {
 async function createPainter(queueName: QueueName, chromiumPath: string | undefined): Promise<Painter> {
   // Imported on demand, so that a process that only serves the API loads neither Playwright nor sharp.
   const {createChromiumPainter} = await import('@veduta/painter/host/chromiumPainter');
-  return createChromiumPainter({pageScript: await readFile(pageScriptPath, 'utf8'), chromiumPath, ...PAINTER_OPTIONS[queueName]});
+  return createChromiumPainter({pageScript: await readFile(pageScriptPath, 'utf8'), chromiumPath, shouldWarmUp: queueName === 'image'});
 }
 
 await runServerProcess(async () => {

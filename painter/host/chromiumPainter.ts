@@ -22,8 +22,6 @@ export interface ChromiumPainterOptions {
   chromiumPath?: string;
   /** Multiplies the width and height of every original. Contact sheets use less than 1. */
   scale?: number;
-  /** Frees Chromium's memory after this long without a job. The next job then waits for a launch. */
-  idleTimeoutMs?: number;
   /** Compiles the shaders of every style in the background, until the first job arrives. */
   shouldWarmUp?: boolean;
 }
@@ -34,9 +32,9 @@ export interface ChromiumPainter extends Painter {
 }
 
 /** Launches Chromium, and resolves once the painter's page is ready. */
-export async function createChromiumPainter({pageScript, chromiumPath, scale = 1, idleTimeoutMs, shouldWarmUp = false}: ChromiumPainterOptions): Promise<ChromiumPainter> {
+export async function createChromiumPainter({pageScript, chromiumPath, scale = 1, shouldWarmUp = false}: ChromiumPainterOptions): Promise<ChromiumPainter> {
   const executablePath = findChromium(chromiumPath);
-  const browser = new WarmBrowser(() => launchBrowserSession(executablePath, pageScript), idleTimeoutMs);
+  const browser = new WarmBrowser(() => launchBrowserSession(executablePath, pageScript));
   const hasVideoEncoder = await browser.runJob(page => page.evaluate(api => api.canEncodeVideo()));
   if (shouldWarmUp) void browser.runBackgroundJobs(WARM_UP_BRIEFS.map(brief => page => drawWarmUpImage(page, brief)));
 

@@ -12,14 +12,9 @@ export class WarmBrowser {
   private session: Promise<BrowserSession> | null = null;
   private lastTask: Promise<unknown> = Promise.resolve();
   private jobCount = 0;
-  private idleTimer: NodeJS.Timeout | undefined;
   private readonly closing = new AbortController();
 
-  /** With `idleTimeoutMs`, a session ends that long after its last job, and the next job launches another. */
-  constructor(
-    private readonly launchSession: () => Promise<BrowserSession>,
-    private readonly idleTimeoutMs?: number,
-  ) {}
+  constructor(private readonly launchSession: () => Promise<BrowserSession>) {}
 
   runJob<Result>(job: Job<Result>, signal?: AbortSignal): Promise<Result> {
     this.jobCount += 1;
@@ -51,23 +46,15 @@ export class WarmBrowser {
   private async runExclusiveJob<Result>(job: Job<Result>, signals: AbortSignal[]): Promise<Result> {
     const signal = AbortSignal.any(signals);
     signal.throwIfAborted();
-    clearTimeout(this.idleTimer);
     try {
       if (!(await rejectOnAbort(this.isSessionUsable(), signal))) await this.killSession();
       this.session ??= this.launchSession();
       const {page} = await rejectOnAbort(this.session, signal);
-      const result = await rejectOnAbort(job(page), signal);
-      this.startIdleTimer();
-      return result;
+      return await rejectOnAbort(job(page), signal);
     } catch (error) {
       await this.killSession();
       throw error;
     }
-  }
-
-  private startIdleTimer(): void {
-    if (this.idleTimeoutMs === undefined) return;
-    this.idleTimer = setTimeout(() => void this.enqueueTask(() => this.killSession()), this.idleTimeoutMs);
   }
 
   /** Detects a browser that died while it was idle, which must not fail the next job. */
@@ -77,7 +64,6 @@ export class WarmBrowser {
   }
 
   private async killSession(): Promise<void> {
-    clearTimeout(this.idleTimer);
     // A launch that failed has already closed its browser.
     const session = await this.session?.catch(() => null);
     this.session = null;
