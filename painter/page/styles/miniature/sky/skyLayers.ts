@@ -4,7 +4,7 @@ import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import backdropShader from '@veduta/painter/page/styles/miniature/sky/backdrop.glsl';
-import {tintBackdrop} from '@veduta/painter/page/styles/miniature/sky/backdropTint';
+import {tintBackdrop} from '@veduta/painter/page/light/backdropTint';
 import {drawCloudDeck} from '@veduta/painter/page/styles/miniature/sky/cloudDeck';
 import cloudPuffShader from '@veduta/painter/page/styles/miniature/sky/cloudPuff.glsl';
 import {listCloudPuffs} from '@veduta/painter/page/styles/miniature/sky/cloudPuffs';

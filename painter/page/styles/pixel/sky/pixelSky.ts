@@ -3,6 +3,7 @@ import type {Color} from '@veduta/painter/models/kit';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {tintSky} from '@veduta/painter/page/light/backdropTint';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {BITMAPS, createStamp, createStroke, drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
@@ -49,6 +50,8 @@ export function preparePixelSky(stage: Stage): {drawSky: FrameDrawer; drawNearCl
     uDiscRadius: DISC_RADII[time] * (time === 'day' ? 1 + 0.5 * weather.heat : 1),
     uDiscColor: toDisplayColor(chooseSunColor(stage)),
   };
+  const {skyRamp, cloudShadeColor} = tintSky(stage);
+  passes.shareUniforms({uSkyRamp: skyRamp, uCloudShadeColor: cloudShadeColor});
   return {
     drawSky(phase) {
       const flash = getFlash(stage, phase);

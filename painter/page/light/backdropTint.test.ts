@@ -3,7 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {TIMES_OF_DAY} from '@veduta/domain/weatherPhrase';
 import {getLighting, getLuminance} from '@veduta/painter/page/light/lighting';
 import {getWeather} from '@veduta/painter/page/light/weather';
-import {tintBackdrop} from '@veduta/painter/page/styles/miniature/sky/backdropTint';
+import {tintBackdrop} from '@veduta/painter/page/light/backdropTint';
 
 function listFloorColors(phraseChanges) {
   const phrase = {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day', ...phraseChanges};
