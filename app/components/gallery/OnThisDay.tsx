@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {ScrollView} from 'react-native';
+import {FlatList} from 'react-native';
 
 import {Box, Row, Touchable} from '@veduta/app/components/core';
 import {CardCrop} from '@veduta/app/components/scenes/CardCrop';
@@ -18,11 +18,13 @@ import {GUTTER, INK_STYLES, SECTION_GAP} from '@veduta/app/theme';
 import {getYearsAgo, listOnThisDay} from '@veduta/domain/gallery';
 
 const CARD_WIDTH = 156;
+const VISIBLE_CARD_COUNT = 3;
 /** Larger text would leave the part of the scene for which its ink was measured. */
 const MAX_FONT_SIZE_MULTIPLIER = 1.2;
 
-function OnThisDayCard({scene, yearsAgo}: {scene: SavedScene; yearsAgo: number}): ReactElement {
+function OnThisDayCard({scene}: {scene: SavedScene}): ReactElement {
   const intl = useIntl();
+  const yearsAgo = getYearsAgo(scene, useToday());
   const navigation = useNavigation();
   const {formatTemperature} = useFormatter();
   const openScene = useCallback(() => navigation.navigate('Scene', {sceneId: scene.id}), [navigation, scene.id]);
@@ -49,6 +51,8 @@ function OnThisDayCard({scene, yearsAgo}: {scene: SavedScene; yearsAgo: number})
   );
 }
 
+const renderCard = ({item}: {item: SavedScene}) => <OnThisDayCard scene={item} />;
+
 interface OnThisDayProps {
   scenes: SavedScene[];
 }
@@ -70,11 +74,15 @@ export function OnThisDay({scenes}: OnThisDayProps): ReactElement | null {
         </HeadingText>
         <SmallText color="textSecondary">{formatDate(today, 'dayMonth')}</SmallText>
       </Row>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{gap: 8, padding: GUTTER, paddingTop: 12}}>
-        {matchingScenes.map(scene => (
-          <OnThisDayCard key={scene.id} scene={scene} yearsAgo={getYearsAgo(scene, today)} />
-        ))}
-      </ScrollView>
+      <FlatList
+        horizontal
+        data={matchingScenes}
+        renderItem={renderCard}
+        initialNumToRender={VISIBLE_CARD_COUNT}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{gap: 8, padding: GUTTER, paddingTop: 12}}
+      />
       <Box height={SECTION_GAP} background="page" />
     </Box>
   );
