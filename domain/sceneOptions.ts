@@ -11,3 +11,7 @@ export type Quality = z.infer<typeof qualitySchema>;
 export const SCENE_KINDS = ['image', 'video', 'recap'] as const;
 export const sceneKindSchema = z.enum(SCENE_KINDS);
 export type SceneKind = z.infer<typeof sceneKindSchema>;
+
+export const VIEWS = ['town', 'street', 'skyline', 'closeUp', 'globe', 'aerial'] as const;
+export const viewSchema = z.enum(VIEWS);
+export type View = z.infer<typeof viewSchema>;
