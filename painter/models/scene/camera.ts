@@ -1,11 +1,37 @@
+import {z} from 'zod';
+
 import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 import {getCosine, getSine, type Point3} from '@veduta/painter/models/kit';
 
-/** An orthographic camera that looks at the origin. Angles are in degrees; at azimuth 0 it stands on the +z axis. */
-export interface Camera {
-  elevation: number;
-  azimuth: number;
-}
+const lensSchema = z.object({
+  /** The camera's position in the scene. */
+  eye: z.tuple([z.number(), z.number(), z.number()]).readonly(),
+  /** In view units: an object at this distance appears at its size in scene units. */
+  focalLength: z.number().positive(),
+  /** The view y of the lens axis. A level camera has its horizon there, and its verticals stay upright. */
+  shift: z.number(),
+  /** The distance of the subject along the lens axis, in scene units. */
+  focusDistance: z.number().positive(),
+});
+export type Lens = z.infer<typeof lensSchema>;
+
+/** The point of the picture plane that appears at the view's origin, in scene units, and the view units per scene unit. */
+const viewportSchema = z.object({x: z.number(), y: z.number(), zoom: z.number().positive()});
+export type Viewport = z.infer<typeof viewportSchema>;
+
+export const DEFAULT_VIEWPORT: Viewport = {x: 0, y: 0, zoom: 1};
+
+/** Angles are in degrees. At azimuth 0 the camera looks along -z, and a positive elevation pitches it down. */
+export const cameraSchema = z.object({
+  elevation: z.number(),
+  azimuth: z.number(),
+  /** Makes the camera a perspective one. Without it, the camera is orthographic and looks at the origin. */
+  lens: lensSchema.optional(),
+  /** Pans and zooms an orthographic camera. */
+  viewport: viewportSchema.optional(),
+});
+export type Camera = z.infer<typeof cameraSchema>;
+export type PerspectiveCamera = Camera & {lens: Lens};
 
 export const CAMERAS = {
   diorama: {elevation: 32, azimuth: 37},
@@ -19,8 +45,13 @@ export const CAMERAS = {
 
 const VIEW_WIDTH = 138;
 
-/** The picture in view coordinates: scene units along the camera's `right` and `up` axes, from the origin. */
+/** The picture in view coordinates, which are the same for every camera. `createViewProjection` maps the scene into them. */
 export const VIEW = {left: -VIEW_WIDTH / 2, bottom: -68, width: VIEW_WIDTH, height: VIEW_WIDTH / SCENE_ASPECT_RATIO} as const;
+
+/** Returns the view y at `fraction` of the picture's height, counted from its bottom. */
+export function getViewHeight(fraction: number): number {
+  return VIEW.bottom + VIEW.height * fraction;
+}
 
 /** Unit vectors in scene coordinates. */
 export interface CameraAxes {
