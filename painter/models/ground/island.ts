@@ -4,6 +4,7 @@ import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {
   type Builder,
   type Color,
+  type FoliageState,
   FULL_TURN_DEGREES,
   getCosine,
   getSine,
@@ -16,7 +17,6 @@ import {
   sampleRange,
   type Surface,
 } from '@veduta/painter/models/kit';
-import type {FoliageState} from '@veduta/painter/models/nature/foliage';
 import {addTree, type TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 const TOPSOIL: Surface = {color: 0xa86844, material: 'plinth'};

@@ -1,20 +1,24 @@
 import type {Color} from '@veduta/painter/models/kit/color';
 import type {LevelOfDetail} from '@veduta/painter/models/kit/detail';
+import {DEFAULT_ENVIRONMENT, type Environment} from '@veduta/painter/models/kit/environment';
 import type {Surface} from '@veduta/painter/models/kit/materials';
 import {
   type Beacon,
+  createEmptyLists,
   type FlagAnchor,
   type FlagPattern,
   type Mesh,
   type MeshObject,
+  type MovingPart,
   OBJECT_KIND_IDS,
   type ObjectKind,
   type PointLight,
   type SmokeSource,
 } from '@veduta/painter/models/kit/mesh';
+import {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
 import {createCircle} from '@veduta/painter/models/kit/polygons';
 import {ShapeBuilder} from '@veduta/painter/models/kit/shapeBuilder';
-import {type Pose, transformPoint} from '@veduta/painter/models/kit/transform';
+import {applyPose, type Pose, transformPoint} from '@veduta/painter/models/kit/transform';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
 const WARM_LIGHT: Color = 0xffc27a;
@@ -33,6 +37,10 @@ export interface Model {
 export interface ModelPlacement extends Pose {
   kind: ObjectKind;
   seed: number;
+  /** Replaces the builder's level of detail for this model. */
+  detail?: LevelOfDetail;
+  /** Replaces the builder's view direction for this model. */
+  viewDirection?: Point3 | null;
 }
 
 export interface BuilderOptions {
@@ -41,33 +49,70 @@ export interface BuilderOptions {
   viewDirection?: Point3 | null;
   /** The scene's local time in hours, such as 14.5. */
   clockHour?: number;
+  environment?: Environment;
+  /** Keeps moving parts in `Mesh.movingParts`. Otherwise they are built into the mesh at phase 0. */
+  separatesMovingParts?: boolean;
+  /** The models travel along a path, so people walk and cyclists pedal. */
+  isTraveling?: boolean;
 }
 
 type Position = Pick<Pose, 'x' | 'y' | 'z'>;
 
 /** Collects models into one mesh. To frames and shapes it adds anchors, by which a model declares what depends on the scene. */
 export class Builder extends ShapeBuilder {
+  readonly environment: Environment;
+  readonly isTraveling: boolean;
+  private readonly separatesMovingParts: boolean;
   private readonly clockHour: number;
   private readonly objects: MeshObject[] = [];
   private readonly lights: PointLight[] = [];
   private readonly flags: FlagAnchor[] = [];
   private readonly smokeSources: SmokeSource[] = [];
   private readonly beacons: Beacon[] = [];
+  private readonly movingParts: MovingPart[] = [];
 
-  constructor({detail, viewDirection = null, clockHour = 0}: BuilderOptions) {
+  constructor({detail, viewDirection = null, clockHour = 0, environment = DEFAULT_ENVIRONMENT, separatesMovingParts = false, isTraveling = false}: BuilderOptions) {
     super(detail, viewDirection);
     this.clockHour = clockHour;
+    this.environment = environment;
+    this.separatesMovingParts = separatesMovingParts;
+    this.isTraveling = isTraveling;
   }
 
   /** Builds `model` as an object with its own id and random sequence. */
   addModel(model: Model, placement: ModelPlacement): void {
-    const outerObject = this.writer.object;
+    const outerState = {object: this.writer.object, detail: this.writer.detail, viewDirection: this.writer.viewDirection};
+    const {detail = outerState.detail, viewDirection = outerState.viewDirection} = placement;
     const object: MeshObject = {kind: placement.kind, firstIndex: this.writer.indexCount, indexCount: 0};
     this.objects.push(object);
     this.writer.object = {id: this.objects.length, kindId: OBJECT_KIND_IDS[placement.kind], floodlight: model.floodlight ?? 0};
+    this.writer.detail = detail;
+    this.writer.viewDirection = viewDirection;
     this.random.runWithSeed(placement.seed, () => this.addAtPose(placement, () => model.build(this)));
-    this.writer.object = outerObject;
+    Object.assign(this.writer, outerState);
     object.indexCount = this.writer.indexCount - object.firstIndex;
+  }
+
+  /** Runs `build` once and shows it at each of `getPoses(phase)`. The poses at phase 1 must look like those at phase 0. Anchors belong outside `build`. */
+  addMovingPart(getPoses: (phase: number) => readonly Pose[], build: () => void): void {
+    const seed = this.random.nextSeed();
+    const buildCopy = (): void => this.random.runWithSeed(seed, build);
+    if (!this.separatesMovingParts) {
+      for (const pose of getPoses(0)) this.addAtPose(pose, buildCopy);
+      return;
+    }
+
+    const modelWriter = this.writer;
+    const {transform} = modelWriter;
+    this.writer = new MeshWriter(modelWriter.detail, null);
+    this.writer.object = modelWriter.object;
+    // The part is built at its size in the scene, which decides its thickness and tessellation.
+    this.addAtPose({scale: transform.scale}, buildCopy);
+    this.movingParts.push({
+      mesh: {...this.writer.toArrays(), ...createEmptyLists()},
+      getTransforms: phase => getPoses(phase).map(pose => applyPose(applyPose(transform, pose), {scale: 1 / transform.scale})),
+    });
+    this.writer = modelWriter;
   }
 
   /** A point light that is on after dark. A street lamp has a radius of 7.5 and an intensity of 2.4. */
@@ -113,7 +158,15 @@ export class Builder extends ShapeBuilder {
   }
 
   toMesh(): Mesh {
-    return {...this.writer.toArrays(), objects: this.objects, lights: this.lights, flags: this.flags, smokeSources: this.smokeSources, beacons: this.beacons};
+    return {
+      ...this.writer.toArrays(),
+      objects: this.objects,
+      lights: this.lights,
+      flags: this.flags,
+      smokeSources: this.smokeSources,
+      beacons: this.beacons,
+      movingParts: this.movingParts,
+    };
   }
 
   private toScenePoint({x = 0, y = 0, z = 0}: Position): Point3 {

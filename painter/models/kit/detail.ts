@@ -1,5 +1,5 @@
-/** A part is silhouette unless a model adds it inside `addFeature` or `addTrim`. */
-export const PART_CLASSES = ['silhouette', 'feature', 'trim'] as const;
+/** A part is silhouette unless a model adds it inside `addFeature`, `addTrim` or `addFineDetail`. */
+export const PART_CLASSES = ['silhouette', 'feature', 'trim', 'fine'] as const;
 export type PartClass = (typeof PART_CLASSES)[number];
 
 export interface LevelOfDetail {
@@ -11,11 +11,14 @@ export interface LevelOfDetail {
   minSpacing: number;
   /** Gives lattices a dark core, for styles in which open bracing turns into noise. */
   hasSolidLattices: boolean;
+  /** View units per scene unit, which is 1 in the `town` view. It sets the size of leaves and the tessellation of curves. */
+  magnification: number;
 }
 
 export const DETAIL_LEVELS = {
-  full: {finestPart: 'trim', minThickness: 0.06, minSpacing: 0, hasSolidLattices: false},
-  medium: {finestPart: 'feature', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false},
-  low: {finestPart: 'feature', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true},
-  silhouette: {finestPart: 'silhouette', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true},
+  near: {finestPart: 'fine', minThickness: 0.02, minSpacing: 0, hasSolidLattices: false, magnification: 6},
+  full: {finestPart: 'trim', minThickness: 0.06, minSpacing: 0, hasSolidLattices: false, magnification: 1},
+  medium: {finestPart: 'feature', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false, magnification: 1},
+  low: {finestPart: 'feature', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true, magnification: 1},
+  silhouette: {finestPart: 'silhouette', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true, magnification: 1},
 } as const satisfies Record<string, LevelOfDetail>;

@@ -41,13 +41,19 @@ export interface Facade {
 export class FrameBuilder {
   /** Seeded per object. Dropped parts and hidden facades do not shift its sequence. */
   readonly random = new Random(0);
-  protected readonly writer: MeshWriter;
+  protected writer: MeshWriter;
 
-  constructor(
-    protected readonly detail: LevelOfDetail,
-    viewDirection: Point3 | null,
-  ) {
-    this.writer = new MeshWriter(viewDirection);
+  constructor(detail: LevelOfDetail, viewDirection: Point3 | null) {
+    this.writer = new MeshWriter(detail, viewDirection);
+  }
+
+  /** View units per unit of the current frame, for a model that chooses how many leaves or facets to build. */
+  get viewScale(): number {
+    return this.writer.viewScale;
+  }
+
+  protected get detail(): LevelOfDetail {
+    return this.writer.detail;
   }
 
   /** Runs `build` in the frame that `pose` describes. */
@@ -138,6 +144,16 @@ export class FrameBuilder {
     this.writer.dropsBackFaces = true;
     this.runIsolated(this.includesPart('trim'), build);
     this.writer.dropsBackFaces = droppedBackFaces;
+  }
+
+  /** Tags what shows only from the pavement: door handles, goods in a window, spokes. */
+  addFineDetail(build: () => void): void {
+    this.runIsolated(this.includesPart('fine'), build);
+  }
+
+  /** Builds one of two versions of a part: `detailed` where `partClass` is shown, and `simple` elsewhere. */
+  addByDetail(partClass: PartClass, {detailed, simple}: {detailed: () => void; simple: () => void}): void {
+    this.runIsolated(true, this.includesPart(partClass) ? detailed : simple);
   }
 
   /** Tags the solid core of a lattice, which only coarse styles show. */

@@ -2,6 +2,7 @@ export * from '@veduta/painter/models/kit/builder';
 export * from '@veduta/painter/models/kit/color';
 export * from '@veduta/painter/models/kit/curves';
 export * from '@veduta/painter/models/kit/detail';
+export * from '@veduta/painter/models/kit/environment';
 export type {Bay, Facade} from '@veduta/painter/models/kit/frameBuilder';
 export type {SurfacePattern} from '@veduta/painter/models/kit/geometry/skin';
 export * from '@veduta/painter/models/kit/landmark';

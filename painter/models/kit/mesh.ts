@@ -1,4 +1,5 @@
 import type {Color} from '@veduta/painter/models/kit/color';
+import type {Transform} from '@veduta/painter/models/kit/transform';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
 export const OBJECT_KINDS = ['ground', 'landmark', 'backdrop', 'house', 'plant', 'prop', 'sky'] as const;
@@ -45,6 +46,14 @@ export interface Beacon {
   hasBeam: boolean;
 }
 
+/** A rigid part that moves within its model: a wheel, a cabin, a leg. */
+export interface MovingPart {
+  /** Its vertices carry the object id of its model, and it lists no objects of its own. */
+  mesh: Mesh;
+  /** Maps `mesh` to its model's mesh, once for each copy, at a `phase` of the loop from 0 to 1. */
+  getTransforms: (phase: number) => Transform[];
+}
+
 /** Indexed triangles with counter-clockwise front faces, and what the models anchored to them, all in scene coordinates. */
 export interface Mesh {
   /** x, y, z. */
@@ -63,4 +72,12 @@ export interface Mesh {
   flags: FlagAnchor[];
   smokeSources: SmokeSource[];
   beacons: Beacon[];
+  movingParts: MovingPart[];
+}
+
+export type MeshArrays = Pick<Mesh, 'positions' | 'normals' | 'colors' | 'floodlights' | 'tags' | 'indices'>;
+
+/** Returns the lists of a mesh that has no objects and no anchors. */
+export function createEmptyLists(): Omit<Mesh, keyof MeshArrays> {
+  return {objects: [], lights: [], flags: [], smokeSources: [], beacons: [], movingParts: []};
 }

@@ -1,15 +1,14 @@
 import type {Color} from '@veduta/painter/models/kit/color';
+import type {LevelOfDetail} from '@veduta/painter/models/kit/detail';
 import {FLOODLIT_MATERIALS, MATERIAL_IDS, type Surface} from '@veduta/painter/models/kit/materials';
 import {clamp} from '@veduta/painter/models/kit/math';
-import type {Mesh} from '@veduta/painter/models/kit/mesh';
+import type {MeshArrays} from '@veduta/painter/models/kit/mesh';
 import {applyBasis, IDENTITY_TRANSFORM, type Transform} from '@veduta/painter/models/kit/transform';
 import {getDotProduct, getLength, type Point3} from '@veduta/painter/models/kit/vector';
 
 const INITIAL_VERTEX_CAPACITY = 1024;
 /** The cosine below which a face counts as edge-on to the camera. */
 const EDGE_ON_COSINE = 0.001;
-
-export type MeshArrays = Pick<Mesh, 'positions' | 'normals' | 'colors' | 'floodlights' | 'tags' | 'indices'>;
 
 /** What every vertex of the current object carries. */
 export interface ObjectTags {
@@ -52,7 +51,15 @@ export class MeshWriter {
   private packedTags = 0;
 
   /** `viewDirection` points towards the camera. It is null for a mesh that is seen from every side. */
-  constructor(private readonly viewDirection: Point3 | null) {}
+  constructor(
+    public detail: LevelOfDetail,
+    public viewDirection: Point3 | null,
+  ) {}
+
+  /** View units per local unit. */
+  get viewScale(): number {
+    return this.transform.scale * this.detail.magnification;
+  }
 
   /** Sets the surface of the vertices that follow. */
   setSurface({color, material, emission = 0, floodlight}: Surface): void {

@@ -1,5 +1,5 @@
-import type {Builder, Color, Point2, Surface} from '@veduta/painter/models/kit';
-import {addBareTree, addBoughs, addCrown, addTrunk, BARK, createFoliage, createLobes, type FoliageState, LEAF_GREENS} from '@veduta/painter/models/nature/foliage';
+import type {Builder, Color, FoliageState, Point2, Surface} from '@veduta/painter/models/kit';
+import {addBareTree, addBoughs, addCrown, addTrunk, BARK, createFoliage, createLobes, LEAF_GREENS} from '@veduta/painter/models/nature/foliage';
 
 interface DeciduousSpecies {
   bark: Surface;

@@ -1,10 +1,9 @@
-import {type Builder, FULL_TURN_DEGREES, type Pose} from '@veduta/painter/models/kit';
+import {type Builder, type FoliageState, FULL_TURN_DEGREES, type Pose} from '@veduta/painter/models/kit';
 import {addDeciduousTree, DECIDUOUS_SPECIES} from '@veduta/painter/models/nature/deciduousTrees';
 import {addAcacia, addBamboo, addCactus, addConifer, addCypress, addOlive, addScrub, addStonePine, addTropicalTree} from '@veduta/painter/models/nature/evergreenTrees';
-import type {FoliageState} from '@veduta/painter/models/nature/foliage';
 import {addCoconutPalm, addDatePalm} from '@veduta/painter/models/nature/palms';
 
-export {FOLIAGE_STATES, type FoliageState} from '@veduta/painter/models/nature/foliage';
+export {FOLIAGE_STATES, type FoliageState} from '@veduta/painter/models/kit';
 
 export const TREE_SPECIES = [
   'broadleaf',

@@ -21,6 +21,7 @@ function allocateMesh(instances: readonly MeshInstance[]): Mesh {
     flags: [],
     smokeSources: [],
     beacons: [],
+    movingParts: [],
   };
 }
 

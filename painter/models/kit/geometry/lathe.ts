@@ -5,10 +5,11 @@ import {createCircle, getEdgeNormal, orientPlan} from '@veduta/painter/models/ki
 import type {Point2} from '@veduta/painter/models/kit/vector';
 
 const CREASE_COSINE = getCosine(DEFAULT_CREASE_DEGREES);
+const MAX_ROUND_SIDES = 96;
 
 /** Returns how many sides make a circle of this local radius look round in the picture. */
 export function countRoundSides(writer: MeshWriter, radius: number): number {
-  return clamp(Math.round(12 * Math.sqrt(radius * writer.transform.scale)), 4, 40);
+  return clamp(Math.round(12 * Math.sqrt(radius * writer.viewScale)), 4, MAX_ROUND_SIDES);
 }
 
 function blendNormals(normal: Point2, neighbor: Point2): Point2 {

@@ -10,7 +10,7 @@ export interface Icosphere {
   faces: readonly {corners: Corners; normal: Point3}[];
 }
 
-/** The scene radius up to which each subdivision level looks round. */
+/** The radius in view units up to which each subdivision level looks round. */
 const MAX_RADIUS_BY_SUBDIVISION = [0.36, 1.4, 4.5, Infinity];
 
 function createIcosphere(points: Point3[], triangles: Corners[]): Icosphere {
@@ -66,8 +66,8 @@ export interface SphereShape {
 }
 
 export function writeSphere(writer: MeshWriter, {radius, subdivision, normalBias}: SphereShape): void {
-  const sceneRadius = radius * writer.transform.scale;
-  const {points, faces} = ICOSPHERES[subdivision ?? MAX_RADIUS_BY_SUBDIVISION.findIndex(maxRadius => sceneRadius <= maxRadius)];
+  const viewRadius = radius * writer.viewScale;
+  const {points, faces} = ICOSPHERES[subdivision ?? MAX_RADIUS_BY_SUBDIVISION.findIndex(maxRadius => viewRadius <= maxRadius)];
   const firstVertex = writer.vertexCount;
   for (const point of points) writer.addVertex(scaleVector(point, radius), normalBias ? addVectors(point, normalBias) : point);
   for (const {corners, normal} of faces) {

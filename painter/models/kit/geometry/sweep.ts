@@ -6,7 +6,7 @@ import {createCircle, createRectangle} from '@veduta/painter/models/kit/polygons
 import {applyBasis, type Basis} from '@veduta/painter/models/kit/transform';
 import {addVectors, getCrossProduct, normalizeVector, type Point3, scaleVector, subtractVectors} from '@veduta/painter/models/kit/vector';
 
-/** The open end of a member thinner than this, in scene units, is too small to see. */
+/** The open end of a member thinner than this, in view units, is too small to see. */
 const MIN_CAPPED_THICKNESS = 0.3;
 
 /** Returns a frame whose y axis is `direction` and whose z axis is as near to `reference` as it can be. */
@@ -20,7 +20,7 @@ function chooseReference(direction: Point3): Point3 {
 }
 
 function writeCaps(writer: MeshWriter, start: Point3[], end: Point3[], thickness: number): void {
-  if (thickness * writer.transform.scale < MIN_CAPPED_THICKNESS) return;
+  if (thickness * writer.viewScale < MIN_CAPPED_THICKNESS) return;
   writeConvexFace(writer, start.toReversed());
   writeConvexFace(writer, end);
 }

@@ -17,7 +17,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 
 /** A paper theatre: rows of cut card in a shadow box, which is lit from behind after dark. */
 export const PAPERCUT: StyleDefinition = {
-  detail: {finestPart: 'trim', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false},
+  detail: {finestPart: 'trim', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false, magnification: 1},
   // The G-buffer only hides sprites. The rows are drawn into a lighter buffer of their own at twice the resolution.
   supersampling: 1,
   hasShadowMap: false,

@@ -1,24 +1,24 @@
 import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
-import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 import {GARLAND_BOTTOM, prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
 import {paintMargin} from '@veduta/painter/page/styles/watercolor/margin/margin';
 import {drawAirMarks, drawSkyMarks, PRECIPITATION_BOTTOM} from '@veduta/painter/page/styles/watercolor/marks/weatherMarks';
-import dryPaintingShader from '@veduta/painter/page/styles/watercolor/paper/dryPainting.glsl';
 import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
 import {liftTownGlow, prepareTown} from '@veduta/painter/page/styles/watercolor/town/town';
+import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
+import dryPaintingShader from '@veduta/painter/page/styles/watercolor/paper/dryPainting.glsl';
 
 const ANIMATED_BOTTOMS = {standard: PRECIPITATION_BOTTOM, pro: GARLAND_BOTTOM - 4};
 
 /** A page of a sketchbook: pencil and transparent washes that dissolve into the paper. */
 export const WATERCOLOR: StyleDefinition = {
-  detail: {finestPart: 'feature', minThickness: 0.28, minSpacing: 1.7, hasSolidLattices: false},
+  detail: {finestPart: 'feature', minThickness: 0.28, minSpacing: 1.7, hasSolidLattices: false, magnification: 1},
   // Every edge is displaced and resampled, which also antialiases it.
   supersampling: 1,
   hasShadowMap: true,
