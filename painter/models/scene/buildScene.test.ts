@@ -6,7 +6,7 @@ import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
 import {DETAIL_LEVELS, type Mesh} from '@veduta/painter/models/kit';
 import {buildMovingMesh, buildScene} from '@veduta/painter/models/scene/buildScene';
 import {layoutSchema} from '@veduta/painter/models/scene/layout';
-import storedLayout from '@veduta/painter/models/scene/testing/layoutVersion1.json';
+import {RELEASE_1_SCENES} from '@veduta/painter/models/scene/testing/release1Scenes';
 import {buildMesh, countTriangles, getLowestY, listMeshDefects} from '@veduta/painter/models/testing/meshChecks';
 
 function sumPositions({positions}: Mesh) {
@@ -14,7 +14,7 @@ function sumPositions({positions}: Mesh) {
 }
 
 describe('a stored version 1 layout', () => {
-  const layout = layoutSchema.parse(storedLayout);
+  const layout = layoutSchema.parse(RELEASE_1_SCENES.miniature.layout);
   const scene = buildScene(layout, DETAIL_LEVELS.medium);
 
   it('builds a sound mesh', () => {

@@ -1,8 +1,9 @@
+import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {buildIslet} from '@veduta/painter/models/ground/island';
 import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {type Builder, createLandmarkModel, type Model, type ObjectKind} from '@veduta/painter/models/kit';
+import {type Builder, createLandmarkModel, type Landmark, type Model, type ObjectKind} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import {getProp, type PropId} from '@veduta/painter/models/life/registry';
 import {addWake} from '@veduta/painter/models/life/wake';
@@ -23,6 +24,12 @@ function buildProp(builder: Builder, {id, wakeLength}: {id: PropId; wakeLength?:
   if (wakeLength) addWake(builder, {length: wakeLength});
 }
 
+function getCenterpiece(kitId: HouseKitId, id: string): Landmark {
+  const {centrepieces} = getHouseKit(kitId);
+  if (!Object.hasOwn(centrepieces, id)) throw new Error(`No centrepiece model has the id "${kitId}/${id}".`);
+  return centrepieces[id];
+}
+
 export function resolveModel(reference: ModelReference): ResolvedModel {
   switch (reference.type) {
     case 'landmark': {
@@ -30,7 +37,7 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: landmark.site === 'backdrop' ? 'backdrop' : 'landmark', model: createLandmarkModel(landmark, reference)};
     }
     case 'centrepiece':
-      return {kind: 'landmark', model: createLandmarkModel(getHouseKit(reference.kit).centrepieces[reference.id])};
+      return {kind: 'landmark', model: createLandmarkModel(getCenterpiece(reference.kit, reference.id))};
     case 'house':
       return {kind: 'house', model: {build: builder => getHouseKit(reference.kit).buildHouse(builder, reference)}};
     case 'tree':
