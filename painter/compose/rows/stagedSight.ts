@@ -13,7 +13,7 @@ export interface StagedSight extends MeasuredSight {
 }
 
 /** A frontal view shows whole facades, so less of a building may be hidden than in a diorama. */
-const MAX_HIDDEN_FRACTIONS: Record<Site, number> = {ground: 0.07, waterfront: 0.07, span: 0.07, hilltop: 0.2, backdrop: 0.3};
+const MAX_HIDDEN_FRACTIONS: Record<Site, number> = {ground: 0.07, waterfront: 0.07, island: 0.07, span: 0.07, gorge: 0.07, hilltop: 0.2, backdrop: 0.3};
 
 /** In view units. */
 const OVERLAP_STEP = 2;

@@ -131,7 +131,7 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
 
 /** Returns how much of `target` is lost behind `occluder`. A town may cover a mountain's foot, and a bridge is mostly air. */
 export function getOcclusion(target: Placement, occluder: Placement): number {
-  const targetWeight = {backdrop: 0.6, hilltop: 0.6, span: 1.4, ground: 1, waterfront: 1}[target.subject.landmark.site];
+  const targetWeight = {backdrop: 0.6, hilltop: 0.6, span: 1.4, gorge: 1.4, ground: 1, waterfront: 1, island: 1}[target.subject.landmark.site];
   return getHiddenFraction(target, occluder) * targetWeight * (occluder.subject.landmark.site === 'span' ? 0.85 : 1);
 }
 

@@ -21,6 +21,8 @@ interface LandmarkTraits {
   yaws?: readonly number[];
   /** The ground that the layout lays around it. */
   apron?: 'garden' | 'round' | 'plaza';
+  /** A place of worship, a tomb or a holy site. A scene that shows one has no balloons or fairground. */
+  isSacred?: boolean;
 }
 
 /** A `waterfront` landmark has the water at +z. A `backdrop` is a mountain behind the town, about 84 wide and 34 deep. */
@@ -46,8 +48,15 @@ export interface HilltopLandmark extends LandmarkTraits {
   build: (builder: Builder) => void;
 }
 
+/** It stands in open water, on an islet that the layout lays under it. With a `hill`, it is built with y = 0 at the summit. */
+export interface IslandLandmark extends LandmarkTraits {
+  site: 'island';
+  hill?: Hill;
+  build: (builder: Builder) => void;
+}
+
 export interface Deck {
-  /** Of the road above the banks: at most 4. */
+  /** Of the road above y = 0: at most 4 for a `span`, and from 8 to 16 for a `gorge`. */
   height: number;
   width: number;
 }
@@ -58,9 +67,9 @@ export interface Span {
   deck: Deck;
 }
 
-/** A bridge along x, centred, with y = 0 at the banks. The ramps up to its deck are added for it. */
+/** A bridge along x, centred, with y = 0 at the quays. Its site adds the way up to its deck: ramps for a `span`, and cliffs for a `gorge`. */
 export interface SpanLandmark extends LandmarkTraits {
-  site: 'span';
+  site: 'span' | 'gorge';
   /** The lengths at which it keeps its character. */
   length: Range;
   deck: Deck;
@@ -70,8 +79,12 @@ export interface SpanLandmark extends LandmarkTraits {
 }
 
 /** A model with a site. Its footprint, height and profile are measured, never declared. */
-export type Landmark = StandingLandmark | HilltopLandmark | SpanLandmark;
+export type Landmark = StandingLandmark | HilltopLandmark | IslandLandmark | SpanLandmark;
 export type Site = Landmark['site'];
+
+export function isBridge(landmark: Landmark): landmark is SpanLandmark {
+  return landmark.site === 'span' || landmark.site === 'gorge';
+}
 
 export function getRampLength(deckHeight: number): number {
   return deckHeight * RAMP_RUN_PER_RISE;

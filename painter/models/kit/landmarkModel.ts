@@ -1,8 +1,9 @@
 import type {Builder, Model} from '@veduta/painter/models/kit/builder';
 import type {Color} from '@veduta/painter/models/kit/color';
-import {getRampLength, type HilltopLandmark, type Landmark, type Span, type SpanLandmark} from '@veduta/painter/models/kit/landmark';
+import {getRampLength, type Hill, type Landmark, type Span, type SpanLandmark} from '@veduta/painter/models/kit/landmark';
 import type {Surface} from '@veduta/painter/models/kit/materials';
 import {listPoints} from '@veduta/painter/models/kit/polygons';
+import {addGorgeCliffs} from '@veduta/painter/models/kit/terrain/gorge';
 import {addHill} from '@veduta/painter/models/kit/terrain/hill';
 
 const WARM_FLOODLIGHT: Color = 0xffca8a;
@@ -28,23 +29,26 @@ export interface SpanOptions {
 
 function buildSpan(builder: Builder, landmark: SpanLandmark, {spanLength = (landmark.length[0] + landmark.length[1]) / 2, hasRamps = true}: SpanOptions): void {
   const span = {length: spanLength, deck: landmark.deck};
-  if (hasRamps) addRamps(builder, span);
+  const addApproaches = landmark.site === 'gorge' ? addGorgeCliffs : addRamps;
+  if (hasRamps) addApproaches(builder, span);
   landmark.build(builder, span);
 }
 
-function buildHilltop(builder: Builder, landmark: HilltopLandmark): void {
-  addHill(builder, landmark.hill);
-  builder.addAtPose({y: landmark.hill.height}, () => landmark.build(builder));
+function buildOnHill(builder: Builder, {hill, build}: Model & {hill?: Hill}): void {
+  if (hill) addHill(builder, hill);
+  builder.addAtPose({y: hill?.height}, () => build(builder));
 }
 
-/** Returns a landmark together with what its site adds: a hill, or ramps. */
+/** Returns a landmark together with what its site adds: a hill, ramps or cliffs. */
 export function createLandmarkModel(landmark: Landmark, spanOptions: SpanOptions = {}): Model {
   const {floodlight = WARM_FLOODLIGHT} = landmark;
   switch (landmark.site) {
     case 'span':
+    case 'gorge':
       return {floodlight, build: builder => buildSpan(builder, landmark, spanOptions)};
     case 'hilltop':
-      return {floodlight, build: builder => buildHilltop(builder, landmark)};
+    case 'island':
+      return {floodlight, build: builder => buildOnHill(builder, landmark)};
     default:
       return {floodlight, build: landmark.build};
   }

@@ -79,6 +79,7 @@ function addGabledHall(builder: Builder, length: number, width: number): void {
 
 export const westerkerk: Landmark = {
   site: 'waterfront',
+  isSacred: true,
   floodlight: 0xffdca8,
   build(builder) {
     builder.addAtPose({z: 9}, () => addTower(builder));

@@ -72,6 +72,7 @@ function addGoldenChedi(builder: Builder): void {
 
 export const grandPalace: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffd890,
   maxHiddenFraction: 0.08,

@@ -97,6 +97,7 @@ function addApproach(builder: Builder): void {
 
 export const watArun: Landmark = {
   site: 'waterfront',
+  isSacred: true,
   floodlight: GOLDEN_LIGHT,
   maxHiddenFraction: 0.1,
   build(builder) {

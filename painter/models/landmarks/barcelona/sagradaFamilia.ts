@@ -106,6 +106,7 @@ function addNaveBay(builder: Builder, {index, width}: Bay): void {
 
 export const sagradaFamilia: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffd090,
   maxHiddenFraction: 0.1,

@@ -59,6 +59,7 @@ function addHall(builder: Builder): void {
 
 export const templeOfHeaven: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffe8c8,
   maxHiddenFraction: 0.08,

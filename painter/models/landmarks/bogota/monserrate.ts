@@ -96,6 +96,7 @@ function addGuadalupeStatue(builder: Builder): void {
 
 export const monserrate: Landmark = {
   site: 'backdrop',
+  isSacred: true,
   floodlight: 0xf4f4ff,
   maxHiddenFraction: 0.35,
   build(builder) {

@@ -78,6 +78,7 @@ function addNave(builder: Builder): void {
 
 export const primatialCathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   yaws: [0],
   build(builder) {

@@ -59,6 +59,7 @@ function addCourtyard(builder: Builder): void {
 
 export const citadel: Landmark = {
   site: 'ground',
+  isSacred: true,
   floodlight: 0xffd090,
   yaws: [0],
   build(builder) {

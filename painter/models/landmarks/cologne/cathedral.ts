@@ -74,6 +74,7 @@ function addTransept(builder: Builder): void {
 
 export const cathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xe4fff0,
   build(builder) {

@@ -86,6 +86,7 @@ function addTower(builder: Builder): void {
 
 export const churchOfOurSaviour: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffd080,
   build(builder) {

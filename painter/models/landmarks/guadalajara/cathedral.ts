@@ -62,6 +62,7 @@ function addWestFront(builder: Builder): void {
 
 export const cathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   build(builder) {
     builder.addAtPose({scale: 1.15}, () => {

@@ -74,6 +74,7 @@ function addRotunda(builder: Builder): void {
 
 export const stMichaelsChurch: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   build(builder) {
     builder.addAtPose({z: NAVE.z}, () => {

@@ -68,6 +68,7 @@ function addBuddha(builder: Builder): void {
 
 export const tianTanBuddha: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffe0a0,
   maxHiddenFraction: 0.12,

@@ -59,6 +59,7 @@ function addCourtyard(builder: Builder): void {
 
 export const blueMosque: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xf0e4d0,
   yaws: [0],

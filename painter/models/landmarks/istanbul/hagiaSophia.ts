@@ -65,6 +65,7 @@ function addBasilica(builder: Builder): void {
 
 export const hagiaSophia: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffc488,
   yaws: [0],

@@ -51,6 +51,7 @@ function addSingleMinaret(builder: Builder): void {
 
 export const istiqlalMosque: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xfff0d8,
   maxHiddenFraction: 0.1,

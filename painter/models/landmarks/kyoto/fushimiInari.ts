@@ -66,6 +66,7 @@ function addFox(builder: Builder): void {
 
 export const fushimiInari: Landmark = {
   site: 'ground',
+  isSacred: true,
   floodlight: 0xffb070,
   maxHiddenFraction: 0.06,
   yaws: [0],

@@ -89,6 +89,7 @@ function addMirrorPond(builder: Builder): void {
 
 export const kinkakuJi: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   maxHiddenFraction: 0.05,
   build(builder) {

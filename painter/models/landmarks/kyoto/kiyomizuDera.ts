@@ -73,6 +73,7 @@ function addThreeStoreyPagoda(builder: Builder): void {
 
 export const kiyomizuDera: Landmark = {
   site: 'ground',
+  isSacred: true,
   maxHiddenFraction: 0.1,
   yaws: [0],
   build(builder) {

@@ -68,6 +68,7 @@ function addArchbishopsPalace(builder: Builder): void {
 
 export const cathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xffd490,
   yaws: [0],

@@ -88,6 +88,7 @@ function addGoldenVirginChapel(builder: Builder): void {
 
 export const fourviere: Landmark = {
   site: 'hilltop',
+  isSacred: true,
   hill: {height: 9, radius: 19, summitRadius: 12, cover: 'forest'},
   floodlight: 0xffe8c0,
   build(builder) {

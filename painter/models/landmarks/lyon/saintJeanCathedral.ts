@@ -83,6 +83,7 @@ function addNave(builder: Builder): void {
 
 export const saintJeanCathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xffbc70,
   build(builder) {

@@ -62,6 +62,7 @@ function addPrayerHall(builder: Builder): void {
 
 export const koutoubia: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'garden',
   floodlight: 0xffd088,
   yaws: [0],

@@ -65,6 +65,7 @@ function addTabernacle(builder: Builder): void {
 
 export const metropolitanCathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   yaws: [0],
   build(builder) {

@@ -116,6 +116,7 @@ function addGreatSpire(builder: Builder): void {
 
 export const duomo: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xf4e8dc,
   maxHiddenFraction: 0.1,

@@ -75,6 +75,7 @@ function addNave(builder: Builder): void {
 
 export const notreDameBasilica: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xe8d0a8,
   yaws: [0],

@@ -69,6 +69,7 @@ function addWoods(builder: Builder): void {
 
 export const saintJosephsOratory: Landmark = {
   site: 'hilltop',
+  isSacred: true,
   hill: HILL,
   floodlight: 0xffe4c0,
   build(builder) {

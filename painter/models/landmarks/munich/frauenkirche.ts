@@ -89,6 +89,7 @@ function addWestPorch(builder: Builder): void {
 
 export const frauenkirche: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   build(builder) {
     addNave(builder);

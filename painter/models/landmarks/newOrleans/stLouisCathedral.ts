@@ -89,6 +89,7 @@ function addJacksonSquare(builder: Builder): void {
 
 export const stLouisCathedral: Landmark = {
   site: 'waterfront',
+  isSacred: true,
   floodlight: 0xffecd0,
   maxHiddenFraction: 0.1,
   yaws: [0],

@@ -125,6 +125,7 @@ function addCrossingSpire(builder: Builder): void {
 
 export const notreDame: Landmark = {
   site: 'waterfront',
+  isSacred: true,
   apron: 'plaza',
   build(builder) {
     builder.addAtPose({z: WEST_FRONT.z}, () => addWestFront(builder));

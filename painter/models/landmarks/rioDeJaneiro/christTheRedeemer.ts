@@ -46,6 +46,7 @@ function addOutstretchedArm(builder: Builder): void {
 
 export const christTheRedeemer: Landmark = {
   site: 'hilltop',
+  isSacred: true,
   hill: {height: 33, radius: 19, summitRadius: 4.2, cover: 'forest'},
   floodlight: 0xe8f0ff,
   maxHiddenFraction: 0.35,

@@ -98,6 +98,7 @@ function addColonnadeArm(builder: Builder): void {
 
 export const stPetersBasilica: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xffe0b0,
   build(builder) {

@@ -41,6 +41,7 @@ function addThunderGate(builder: Builder): void {
 
 export const sensoJi: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   maxHiddenFraction: 0.07,
   yaws: [0],

@@ -128,6 +128,7 @@ function addNarthex(builder: Builder): void {
 
 export const stMarksBasilica: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xd0ac80,
   maxHiddenFraction: 0.08,

@@ -124,6 +124,7 @@ function addNorthTower(builder: Builder): void {
 
 export const stStephensCathedral: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xffe4b8,
   maxHiddenFraction: 0.14,

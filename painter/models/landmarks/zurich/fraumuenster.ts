@@ -54,6 +54,7 @@ function addChurch(builder: Builder): void {
 
 export const fraumuenster: Landmark = {
   site: 'waterfront',
+  isSacred: true,
   floodlight: 0xffe8c4,
   build(builder) {
     addChurch(builder);

@@ -84,6 +84,7 @@ function addNave(builder: Builder): void {
 
 export const grossmuenster: Landmark = {
   site: 'waterfront',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xffd8a0,
   build(builder) {

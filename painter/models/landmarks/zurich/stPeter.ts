@@ -68,6 +68,7 @@ function addTower(builder: Builder): void {
 
 export const stPeter: Landmark = {
   site: 'ground',
+  isSacred: true,
   apron: 'plaza',
   floodlight: 0xfff0d0,
   yaws: [0],
