@@ -1,5 +1,5 @@
+import {createPhoneServices} from '@veduta/app/phoneServices';
 import {registerApp} from '@veduta/app/registerApp';
-import {createPhoneServices} from '@veduta/app/services/phone/phoneServices';
 import {getApiUrl} from '@veduta/app/services/apiUrl';
 
 registerApp(createPhoneServices(getApiUrl()));

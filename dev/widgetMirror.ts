@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-import type {WidgetHost} from '@veduta/app/services/widgetHost';
+import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
 import type {WidgetEntry} from '@veduta/app/widgets/widgetTimeline';
 
 export const useWidgetState = create<{timeline: WidgetEntry[]}>(() => ({timeline: []}));

@@ -1,8 +1,8 @@
 import {useStore} from 'zustand';
 
+import type {City} from '@veduta/app/cities/city';
+import {findCity, getSelectedCity} from '@veduta/app/cities/cityStore';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import type {City} from '@veduta/app/weather/city';
-import {findCity, getSelectedCity} from '@veduta/app/weather/cityStore';
 
 /** The current location first, then the saved cities. */
 export function useCities(): City[] {

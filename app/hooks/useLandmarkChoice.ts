@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 
+import type {City} from '@veduta/app/cities/city';
 import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
 import {usePreference} from '@veduta/app/hooks/usePreference';
-import type {City} from '@veduta/app/weather/city';
 
 interface LandmarkChoice {
   /** The landmarks that a scene of the city will show. Undefined until the server has named them. */

@@ -2,11 +2,11 @@ import {useMutation} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
+import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
+import {requestCurrentCity} from '@veduta/app/cities/currentLocation';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useShowCity} from '@veduta/app/hooks/useShowCity';
 import {formatError} from '@veduta/app/lang/errorMessages';
-import {CURRENT_CITY_ID} from '@veduta/app/weather/city';
-import {requestCurrentCity} from '@veduta/app/weather/currentLocation';
 
 interface LocationRequest {
   requestLocation: () => void;

@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
-import type {Preferences} from '@veduta/app/runtime/preferences';
+import type {Preferences} from '@veduta/app/storage/preferences';
 
 /** Like `useState`, for one stored preference. A failed save shows a toast. */
 export function usePreference<Key extends keyof Preferences>(key: Key): [Preferences[Key], (value: Preferences[Key]) => void] {

@@ -1,9 +1,9 @@
 import {useStore} from 'zustand';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {findLatestScene} from '@veduta/app/scenes/rules/gallery';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import type {SceneJob} from '@veduta/app/scenes/sceneJob';
-import {findLatestScene} from '@veduta/domain/gallery';
 
 /** Every done scene, newest first. */
 export function useSavedScenes(): SavedScene[] {

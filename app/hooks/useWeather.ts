@@ -1,11 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 
+import type {City} from '@veduta/app/cities/city';
 import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import type {City} from '@veduta/app/weather/city';
 import {getWeatherQuery} from '@veduta/app/weather/weatherQuery';
 import {type Forecast, getForecast} from '@veduta/domain/weather/forecast';
 

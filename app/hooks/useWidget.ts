@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
+import type {City} from '@veduta/app/cities/city';
+import {getWidgetCity} from '@veduta/app/cities/widgetCity';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {createSerialTask} from '@veduta/app/utils/serialTask';
-import type {City} from '@veduta/app/weather/city';
 import {watchWidgetInputs} from '@veduta/app/widgets/watchWidgets';
-import {getWidgetCity} from '@veduta/app/widgets/widgetCity';
 import type {WidgetContent} from '@veduta/app/widgets/widgetContent';
 import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
 

@@ -1,6 +1,6 @@
 import type {IntlShape} from 'react-intl';
 
-import type {Preferences} from '@veduta/app/runtime/preferences';
+import type {Preferences} from '@veduta/app/storage/preferences';
 import {getLocalDate, type TimeOfDay, toEpochDayTime, toOffsetOf, toWallClock, type Clock, type LocalDate, type OffsetTime} from '@veduta/domain/time';
 import {convertTemperature} from '@veduta/domain/weather/units';
 

@@ -1,8 +1,8 @@
 import {millisecondsInWeek} from 'date-fns/constants';
 import {z} from 'zod';
 
+import type {City} from '@veduta/app/cities/city';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import type {City} from '@veduta/app/weather/city';
 import {getForecast} from '@veduta/domain/weather/forecast';
 import type {WeatherAlert} from '@veduta/domain/weather/snapshot';
 

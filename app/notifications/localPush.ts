@@ -1,9 +1,9 @@
 import {z} from 'zod';
 
+import {getWidgetCity} from '@veduta/app/cities/widgetCity';
 import {buildAlertLink} from '@veduta/app/links';
+import type {Push, PushContext} from '@veduta/app/notifications/push';
 import {buildReminders} from '@veduta/app/notifications/reminders';
-import type {Push, PushContext} from '@veduta/app/services/push';
-import {getWidgetCity} from '@veduta/app/widgets/widgetCity';
 
 /** A `Push` that raises its notifications on the phone, so it needs no push provider. */
 export function createLocalPush(context: PushContext): Push {

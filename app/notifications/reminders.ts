@@ -1,11 +1,11 @@
 import {addDays, parseISO, subHours} from 'date-fns';
 
+import type {City} from '@veduta/app/cities/city';
 import {buildWeatherLink} from '@veduta/app/links';
+import type {PushContext} from '@veduta/app/notifications/push';
 import type {ScheduledNotification} from '@veduta/app/services/notificationCenter';
-import type {PushContext} from '@veduta/app/services/push';
-import type {City} from '@veduta/app/weather/city';
+import {toDeviceDate} from '@veduta/app/utils/calendar';
 import {createForecastLabels} from '@veduta/app/weather/forecastLabels';
-import {toDeviceDate} from '@veduta/domain/calendar';
 import type {TimeOfDay} from '@veduta/domain/time';
 import {findDayAt} from '@veduta/domain/weather/timeSeries';
 

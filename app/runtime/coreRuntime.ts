@@ -6,9 +6,9 @@ import {createFormatter, type Formatter} from '@veduta/app/lang/formatter';
 import {createAppIntl} from '@veduta/app/lang/intl';
 import {createApiClient, type ApiClient} from '@veduta/app/network/apiClient';
 import {createQueryClient} from '@veduta/app/network/queryClient';
-import {openPreferences, type Preferences} from '@veduta/app/runtime/preferences';
 import {createToasts, type Toasts} from '@veduta/app/runtime/toasts';
 import type {Services} from '@veduta/app/services/services';
+import {openPreferences, type Preferences} from '@veduta/app/storage/preferences';
 import {createStorage, type PersistedStore, type Storage} from '@veduta/app/storage/storage';
 import type {Language} from '@veduta/domain/language';
 

@@ -1,11 +1,11 @@
+import {type CityStore, openCityStore} from '@veduta/app/cities/cityStore';
+import type {Push} from '@veduta/app/notifications/push';
 import {updatePushRegistration} from '@veduta/app/notifications/pushRegistration';
 import {updateNotifications} from '@veduta/app/notifications/updateNotifications';
 import {loadCoreRuntime, type CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import {openSceneLibrary, type SceneLibrary} from '@veduta/app/scenes/sceneLibrary';
-import type {Push} from '@veduta/app/services/push';
 import type {Services} from '@veduta/app/services/services';
 import {createSerialTask} from '@veduta/app/utils/serialTask';
-import {type CityStore, openCityStore} from '@veduta/app/weather/cityStore';
 import {openSnapshotStore, type SnapshotStore} from '@veduta/app/weather/snapshotStore';
 import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
 

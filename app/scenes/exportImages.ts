@@ -1,7 +1,7 @@
 import {ImageManipulator, SaveFormat, type ImageManipulatorContext} from 'expo-image-manipulator';
 
+import {getWallpaperCrop} from '@veduta/app/scenes/rules/wallpaper';
 import {VIDEO_SIZE, type Size} from '@veduta/domain/framing';
-import {getWallpaperCrop} from '@veduta/domain/wallpaper';
 
 export const STORY_CARD_SIZE = VIDEO_SIZE;
 

@@ -1,10 +1,10 @@
 import type {IntlShape} from 'react-intl';
 
 import type {Formatter} from '@veduta/app/lang/formatter';
+import {listScenePlaces} from '@veduta/app/scenes/rules/gallery';
+import type {RecapPreset} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
-import {listScenePlaces} from '@veduta/domain/gallery';
-import type {RecapPreset} from '@veduta/domain/recap';
 
 const NO_BREAK_SPACE = '\u00A0';
 

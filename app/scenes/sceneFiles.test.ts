@@ -1,6 +1,6 @@
 import {getFilePath} from '@veduta/app/scenes/paths';
+import {MAX_RETAINED_BYTE_COUNT} from '@veduta/app/scenes/rules/fileRetention';
 import {loadSceneRuntime, waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
-import {MAX_RETAINED_BYTE_COUNT} from '@veduta/domain/fileRetention';
 import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
 
 const scene = buildScene({originalByteCount: MAX_RETAINED_BYTE_COUNT});

@@ -3,11 +3,11 @@ import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
 import {RECORDS_DIRECTORY} from '@veduta/app/scenes/paths';
+import {sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
 import {savedSceneSchema, type SavedScene} from '@veduta/app/scenes/savedScene';
 import type {Services} from '@veduta/app/services/services';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 import {decodeVersionedJson, encodeVersionedJson} from '@veduta/app/storage/versionedJson';
-import {sortNewestFirst} from '@veduta/domain/gallery';
 
 const SHARD_FORMAT = {version: 1, schema: z.array(savedSceneSchema)};
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {buildSubmission, listJobStatuses, listSceneIds, loadSceneRuntime} from '@veduta/app/scenes/testing/sceneRuntime';
-import {addToDate} from '@veduta/domain/calendar';
+import {addToDate} from '@veduta/app/utils/calendar';
 import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
 
 test('turns a job that finished while the app was closed into a scene', async () => {

@@ -1,5 +1,5 @@
-import type {Preferences} from '@veduta/app/runtime/preferences';
 import {FakeSceneApi} from '@veduta/app/scenes/testing/FakeSceneApi';
+import type {Preferences} from '@veduta/app/storage/preferences';
 import {refreshWeather} from '@veduta/app/weather/refreshWeather';
 import {addTestCity, PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';

@@ -1,9 +1,9 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
+import type {City} from '@veduta/app/cities/city';
+import {getWidgetCity} from '@veduta/app/cities/widgetCity';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import type {City} from '@veduta/app/weather/city';
 import {refreshWeather} from '@veduta/app/weather/refreshWeather';
-import {getWidgetCity} from '@veduta/app/widgets/widgetCity';
 import {getSnapshotAgeMs} from '@veduta/domain/weather/snapshot';
 
 /** Until this age the widgets follow the stored hourly forecast. */

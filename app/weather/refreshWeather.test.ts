@@ -1,6 +1,6 @@
 import {addMinutes} from 'date-fns/addMinutes';
 
-import {findCity} from '@veduta/app/weather/cityStore';
+import {findCity} from '@veduta/app/cities/cityStore';
 import {refreshWeather} from '@veduta/app/weather/refreshWeather';
 import {addTestCity, PARIS, setWeatherHandlers, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';

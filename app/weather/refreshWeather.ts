@@ -1,10 +1,10 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 
+import {type City, getCityParams} from '@veduta/app/cities/city';
+import {findCity} from '@veduta/app/cities/cityStore';
+import {updateCurrentCity} from '@veduta/app/cities/currentLocation';
+import {fetchPlaceDetails} from '@veduta/app/cities/placeRequests';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import {type City, getCityParams} from '@veduta/app/weather/city';
-import {findCity} from '@veduta/app/weather/cityStore';
-import {updateCurrentCity} from '@veduta/app/weather/currentLocation';
-import {fetchPlaceDetails} from '@veduta/app/weather/placeRequests';
 import {getWeatherQuery} from '@veduta/app/weather/weatherQuery';
 import type {Language} from '@veduta/domain/language';
 

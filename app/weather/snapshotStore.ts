@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
+import type {City} from '@veduta/app/cities/city';
+import {type CitiesState, type CityStore, findCity} from '@veduta/app/cities/cityStore';
 import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
-import type {City} from '@veduta/app/weather/city';
-import {type CitiesState, type CityStore, findCity} from '@veduta/app/weather/cityStore';
 import {type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 
 const snapshotEntrySchema = z.object({

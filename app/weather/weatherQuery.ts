@@ -1,8 +1,8 @@
 import type {QueryObserverOptions, QueryState} from '@tanstack/react-query';
 
+import {type City, getCityParams} from '@veduta/app/cities/city';
+import {findCity} from '@veduta/app/cities/cityStore';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import {type City, getCityParams} from '@veduta/app/weather/city';
-import {findCity} from '@veduta/app/weather/cityStore';
 import type {Language} from '@veduta/domain/language';
 import {getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 

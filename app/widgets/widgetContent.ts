@@ -1,9 +1,9 @@
 import type {IntlShape} from 'react-intl';
 
-import {getSkyThemeName} from '@veduta/app/components/sky/skyThemes';
+import type {City} from '@veduta/app/cities/city';
 import type {Formatter} from '@veduta/app/lang/formatter';
 import {buildWeatherLink} from '@veduta/app/links';
-import type {City} from '@veduta/app/weather/city';
+import {getSkyThemeName} from '@veduta/app/theme/skyThemes';
 import {type ConditionIconName, getConditionIconName} from '@veduta/app/weather/conditionIcons';
 import {createWeatherFormat} from '@veduta/app/weather/weatherFormat';
 import {WEATHER_MESSAGES, WEATHER_SERVICE_NAME} from '@veduta/app/weather/weatherMessages';

@@ -1,5 +1,5 @@
 import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
-import {SKY_THEMES, type SkyThemeName} from '@veduta/app/components/sky/skyThemes';
+import {SKY_THEMES, type SkyThemeName} from '@veduta/app/theme/skyThemes';
 import {type Ink, INK_COLORS, SCENE_ASPECT_RATIO, type Size, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
 
 export const WIDGET_SIZES = ['small', 'medium'] as const;

@@ -3,9 +3,9 @@ import {getLocales} from 'expo-localization';
 import fc from 'fast-check';
 
 import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
+import {updateCurrentCity} from '@veduta/app/cities/currentLocation';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
 import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
-import {updateCurrentCity} from '@veduta/app/weather/currentLocation';
 import {PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';

@@ -1,9 +1,9 @@
+import type {City} from '@veduta/app/cities/city';
+import {getWidgetCity} from '@veduta/app/cities/widgetCity';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import type {City} from '@veduta/app/weather/city';
-import {getWidgetCity} from '@veduta/app/widgets/widgetCity';
+import {findLatestScene} from '@veduta/app/scenes/rules/gallery';
 import {getWidgetContent, type WidgetContent, type WidgetInputs} from '@veduta/app/widgets/widgetContent';
 import {buildScenePicture, type WidgetPicture} from '@veduta/app/widgets/widgetPicture';
-import {findLatestScene} from '@veduta/domain/gallery';
 import {getForecast, listForecastChanges} from '@veduta/domain/weather/forecast';
 
 export interface WidgetEntry {

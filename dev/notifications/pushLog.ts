@@ -1,4 +1,4 @@
-import type {Push} from '@veduta/app/services/push';
+import type {Push} from '@veduta/app/notifications/push';
 import {useNotificationState} from '@veduta/dev/notifications/notificationState';
 
 const MAX_LOGGED_CALL_COUNT = 3;

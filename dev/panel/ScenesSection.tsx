@@ -4,9 +4,9 @@ import {z} from 'zod';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import type {Runtime} from '@veduta/app/runtime/runtime';
+import {toDeviceDate} from '@veduta/app/utils/calendar';
 import {painterSwitchSchema, type PainterMode} from '@veduta/dev/painterMode';
 import {PanelActions, PanelButton, PanelChoice, PanelSection} from '@veduta/dev/panel/controls';
-import {toDeviceDate} from '@veduta/domain/calendar';
 
 const PAINTER_MODE_LABELS: Record<PainterMode, string> = {real: 'Real', quick: 'Quick', fail: 'Fails', hang: 'Never finishes'};
 const PAINTER_REQUEST = {path: '/dev/painter', schema: painterSwitchSchema};

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Modal, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Button, RoundButton} from '@veduta/app/components/content';
+import {Button, CircleButton} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
 import {GUTTER} from '@veduta/app/theme';
@@ -17,7 +17,7 @@ export function PhoneShell({children}: {children: ReactNode}): ReactElement {
     <PreviewTheme>
       {children}
       <Box style={{position: 'absolute', right: 0, top: '30%'}}>
-        <RoundButton label="Open the dev panel" icon="construct-outline" ink="white" onPress={panel.open} />
+        <CircleButton label="Open the dev panel" icon="construct-outline" ink="white" onPress={panel.open} />
       </Box>
       <Modal visible={panel.isOpen} animationType="slide" onRequestClose={panel.close}>
         <Box flex={1} gap={8} background="page" paddingX={GUTTER} paddingTop={insets.top + 8} paddingBottom={insets.bottom + 8}>

@@ -1,6 +1,6 @@
+import {createPhoneServices} from '@veduta/app/phoneServices';
 import {registerApp} from '@veduta/app/registerApp';
 import {getApiUrl} from '@veduta/app/services/apiUrl';
-import {createPhoneServices} from '@veduta/app/services/phone/phoneServices';
 import {addDevServices} from '@veduta/dev/devServices';
 import {PhoneShell} from '@veduta/dev/phone/PhoneShell';
 

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {renderToStaticMarkup} from 'react-dom/server';
 import {Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg} from 'react-native-svg';
 
-import {scatterPoints} from '@veduta/app/components/sky/scatterPoints';
-import {Clouds, Mist, MoonAndStars, Sun} from '@veduta/app/components/sky/SkyShapes';
-import {FALLBACK_PHRASE, getSkyTheme, isSkyCovered, type SkyThemeName} from '@veduta/app/components/sky/skyThemes';
+import {scatterPoints} from '@veduta/app/components/town/scatterPoints';
+import {Clouds, Mist, MoonAndStars, Sun} from '@veduta/app/components/town/SkyShapes';
 import {Town} from '@veduta/app/components/town/Town';
+import {FALLBACK_PHRASE, getSkyTheme, isSkyCovered, type SkyThemeName} from '@veduta/app/theme/skyThemes';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 const PICTURE_SIZE = {width: 540, height: 960};

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import {addToDate, toDeviceDate} from '@veduta/domain/calendar';
+import {addToDate, toDeviceDate} from '@veduta/app/utils/calendar';
 import {buildSceneOn} from '@veduta/domain/testing/buildScene';
 import {expect, test} from '@veduta/test/harness/fixtures';
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
+import type {City} from '@veduta/app/cities/city';
 import {AlertBanner} from '@veduta/app/components/alerts/AlertBanner';
 import {AlertDetails} from '@veduta/app/components/alerts/AlertDetails';
 import {QueryFallback, ScrollContent, StatusMessage} from '@veduta/app/components/content';
@@ -10,7 +11,6 @@ import {WeatherAttribution} from '@veduta/app/components/weather/WeatherAttribut
 import {useCity} from '@veduta/app/hooks/useCities';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import {GUTTER} from '@veduta/app/theme';
-import type {City} from '@veduta/app/weather/city';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 
 function AlertEndedMessage(): ReactElement {

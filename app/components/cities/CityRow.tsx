@@ -1,10 +1,10 @@
 import {type ReactElement, useCallback} from 'react';
 
+import type {City} from '@veduta/app/cities/city';
 import {Box, Icon, Row, Touchable, type TouchableProps} from '@veduta/app/components/core';
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
-import {FALLBACK_PHRASE} from '@veduta/app/components/sky/skyThemes';
-import {TownThumbnail} from '@veduta/app/components/sky/TownThumbnail';
 import {HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
+import {TownThumbnail} from '@veduta/app/components/town/TownThumbnail';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
@@ -12,7 +12,7 @@ import {useLatestScene} from '@veduta/app/hooks/useScenes';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
-import type {City} from '@veduta/app/weather/city';
+import {FALLBACK_PHRASE} from '@veduta/app/theme/skyThemes';
 
 const THUMBNAIL_SIZE = 64;
 

@@ -2,7 +2,7 @@ import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 import {TextInput} from 'react-native';
 
-import {RoundButton} from '@veduta/app/components/content';
+import {CircleButton} from '@veduta/app/components/content';
 import {Icon, Row} from '@veduta/app/components/core';
 import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
 import {ICON_SIZES, MAX_FONT_SCALES, MIN_TARGET_SIZE, TEXT_STYLES, useTheme} from '@veduta/app/theme';
@@ -48,7 +48,7 @@ export function SearchField({text, onChangeText, autoFocus}: SearchFieldProps): 
         style={{flex: 1, minWidth: 0, minHeight: MIN_TARGET_SIZE, fontFamily, fontSize, color: colors.text}}
       />
       {text !== '' && (
-        <RoundButton
+        <CircleButton
           label={intl.formatMessage({defaultMessage: 'Clear search', description: 'Button that empties the search field'})}
           icon="close-circle-outline"
           onPress={clearText}

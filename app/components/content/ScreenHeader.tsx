@@ -3,7 +3,7 @@ import {useCallback, type ReactElement, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {RoundButton} from '@veduta/app/components/content/RoundButton';
+import {CircleButton} from '@veduta/app/components/content/CircleButton';
 import {Box, Row, Separator} from '@veduta/app/components/core';
 import {HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -37,7 +37,9 @@ export function ScreenHeader({title, exit, ink, children}: ScreenHeaderProps): R
       <MaxFontScaleContext value={MAX_FONT_SCALES.bar}>
         <Row minHeight={HEIGHTS.header}>
           <Box flex={1} align="flex-start">
-            <Box paddingX={ink ? 12 : 6}>{exitButton && <RoundButton label={intl.formatMessage(exitButton.message)} icon={exitButton.icon} ink={ink} onPress={leaveScreen} />}</Box>
+            <Box paddingX={ink ? 12 : 6}>
+              {exitButton && <CircleButton label={intl.formatMessage(exitButton.message)} icon={exitButton.icon} ink={ink} onPress={leaveScreen} />}
+            </Box>
           </Box>
           {title !== undefined && (
             <HeadingText role="heading" align="center" style={{maxWidth: '60%'}}>

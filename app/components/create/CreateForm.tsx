@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {STYLE_SAMPLES} from '@veduta/app/assets/samples';
+import type {City} from '@veduta/app/cities/city';
 import {ScreenFooter, ScrollContent} from '@veduta/app/components/content';
 import {Box, Row, Separator} from '@veduta/app/components/core';
 import {GenerateButton} from '@veduta/app/components/create/GenerateButton';
@@ -12,7 +13,6 @@ import {BuyingUnavailableNotice} from '@veduta/app/components/credits/BuyingUnav
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useWeather} from '@veduta/app/hooks/useWeather';
-import type {City} from '@veduta/app/weather/city';
 import {QUALITIES, type Quality} from '@veduta/domain/sceneOptions';
 
 interface CreateFormProps {

@@ -1,15 +1,15 @@
 import {useCallback, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
+import {getCityParams, type City} from '@veduta/app/cities/city';
 import {Button} from '@veduta/app/components/content';
 import type {IconName} from '@veduta/app/components/core';
-import {SpendButton, type CommonRequestFields} from '@veduta/app/components/scenes/SpendButton';
+import {SpendButton, type CommonRequestFields} from '@veduta/app/components/jobs/SpendButton';
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import type {JobSubmission} from '@veduta/app/scenes/jobRequests';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
-import {getCityParams, type City} from '@veduta/app/weather/city';
 import type {SceneWeather} from '@veduta/domain/scene';
 import type {Quality, Style} from '@veduta/domain/sceneOptions';
 import {getSceneWeather} from '@veduta/domain/weather/forecast';

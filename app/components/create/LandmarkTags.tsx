@@ -1,12 +1,12 @@
 import {useCallback, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
+import type {City} from '@veduta/app/cities/city';
 import {Chip, Tag} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
-import type {City} from '@veduta/app/weather/city';
 
 interface LandmarkTagsProps {
   city: City;

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import type {City} from '@veduta/app/cities/city';
 import {Section} from '@veduta/app/components/content';
 import {Box, Icon, Row} from '@veduta/app/components/core';
 import {LandmarkTags} from '@veduta/app/components/create/LandmarkTags';
@@ -10,7 +11,6 @@ import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {ICON_SIZES} from '@veduta/app/theme';
-import type {City} from '@veduta/app/weather/city';
 
 const ICON_COLUMN_WIDTH = 32;
 

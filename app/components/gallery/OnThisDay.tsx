@@ -12,10 +12,10 @@ import {BodyText, CaptionText, HeadingText, SmallText} from '@veduta/app/compone
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
 import {useToday} from '@veduta/app/hooks/useToday';
+import {getYearsAgo, listOnThisDay} from '@veduta/app/scenes/rules/gallery';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
 import {GUTTER, INK_STYLES, SECTION_GAP} from '@veduta/app/theme';
-import {getYearsAgo, listOnThisDay} from '@veduta/domain/gallery';
 
 const CARD_WIDTH = 156;
 const VISIBLE_CARD_COUNT = 3;

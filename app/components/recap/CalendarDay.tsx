@@ -6,7 +6,7 @@ import {BodyText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {formatSceneCount} from '@veduta/app/scenes/sceneMessages';
 import {MAX_FONT_SCALES, MIN_TARGET_SIZE} from '@veduta/app/theme';
-import {isInRange, type DateRange} from '@veduta/domain/calendar';
+import {isInRange, type DateRange} from '@veduta/app/utils/calendar';
 import type {LocalDate} from '@veduta/domain/time';
 
 const DISC_SIZE = 40;

@@ -3,12 +3,12 @@ import {getCalendars} from 'expo-localization';
 import {useCallback, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {RoundButton} from '@veduta/app/components/content';
+import {CircleButton} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {CalendarDay} from '@veduta/app/components/recap/CalendarDay';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {addToDate, getMonthStart, listMonthWeeks, type DateRange} from '@veduta/domain/calendar';
+import {addToDate, getMonthStart, listMonthWeeks, type DateRange} from '@veduta/app/utils/calendar';
 import type {LocalDate} from '@veduta/domain/time';
 
 const MAX_WIDTH = 370;
@@ -47,11 +47,11 @@ export function RangeCalendar({visibleDate, range, bounds, sceneDates, onSelect,
   return (
     <Box width="100%" paddingX={6} style={{maxWidth: MAX_WIDTH, alignSelf: 'center'}}>
       <Row paddingX={4}>
-        <RoundButton label={previousLabel} icon="chevron-back" isDisabled={monthStart <= bounds.from} onPress={showPreviousMonth} />
+        <CircleButton label={previousLabel} icon="chevron-back" isDisabled={monthStart <= bounds.from} onPress={showPreviousMonth} />
         <BodyText role="heading" aria-live="polite" weight="black" align="center" flex={1}>
           {formatDate(monthStart, 'monthYear')}
         </BodyText>
-        <RoundButton label={nextLabel} icon="chevron-forward" isDisabled={isInMonth(bounds.to)} onPress={showNextMonth} />
+        <CircleButton label={nextLabel} icon="chevron-forward" isDisabled={isInMonth(bounds.to)} onPress={showNextMonth} />
       </Row>
       <Row paddingY={4} aria-hidden>
         {weeks[0].map(date => (

@@ -7,10 +7,10 @@ import {RangeCalendar} from '@veduta/app/components/recap/RangeCalendar';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useToday} from '@veduta/app/hooks/useToday';
+import {getSelectableRange} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {GUTTER} from '@veduta/app/theme';
-import {setRangeEnd, type DateRange} from '@veduta/domain/calendar';
-import {getSelectableRange} from '@veduta/domain/recap';
+import {setRangeEnd, type DateRange} from '@veduta/app/utils/calendar';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';
 
 const END_NAMES = defineMessages({

@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {MAX_SAVED_CITIES} from '@veduta/app/cities/cityStore';
 import {renderApp} from '@veduta/app/testing/renderApp';
-import {MAX_SAVED_CITIES} from '@veduta/app/weather/cityStore';
 import {addTestCity, PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 

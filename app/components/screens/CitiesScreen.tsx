@@ -1,6 +1,8 @@
 import {type ReactElement, useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
 
+import {createSavedCity} from '@veduta/app/cities/city';
+import {canSaveCity, MAX_SAVED_CITIES} from '@veduta/app/cities/cityStore';
 import {CityList} from '@veduta/app/components/cities/CityList';
 import {SearchField} from '@veduta/app/components/cities/SearchField';
 import {SearchResults} from '@veduta/app/components/cities/SearchResults';
@@ -10,8 +12,6 @@ import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useShowCity} from '@veduta/app/hooks/useShowCity';
 import {useToast} from '@veduta/app/hooks/useToast';
-import {createSavedCity} from '@veduta/app/weather/city';
-import {canSaveCity, MAX_SAVED_CITIES} from '@veduta/app/weather/cityStore';
 import type {Place} from '@veduta/domain/place';
 
 export function CitiesScreen(): ReactElement {

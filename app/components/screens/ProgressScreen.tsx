@@ -2,9 +2,9 @@ import {CommonActions, useFocusEffect, useNavigation} from '@react-navigation/na
 import {useCallback, type ReactElement} from 'react';
 
 import {Screen} from '@veduta/app/components/content';
-import {CancelJobAction} from '@veduta/app/components/progress/CancelJobAction';
-import {FailureView} from '@veduta/app/components/progress/FailureView';
-import {ProgressView} from '@veduta/app/components/progress/ProgressView';
+import {CancelJobAction} from '@veduta/app/components/jobs/CancelJobAction';
+import {FailureView} from '@veduta/app/components/jobs/FailureView';
+import {ProgressView} from '@veduta/app/components/jobs/ProgressView';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSavedScene, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import type {RootScreenProps} from '@veduta/app/routes';

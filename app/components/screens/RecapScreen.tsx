@@ -12,12 +12,12 @@ import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {useSavedScenes} from '@veduta/app/hooks/useScenes';
 import {useToday} from '@veduta/app/hooks/useToday';
 import type {RootScreenProps} from '@veduta/app/routes';
+import {filterByPlace} from '@veduta/app/scenes/rules/gallery';
+import {getDefaultSelection, getPresetSelection, listRecapScenes, RECAP_PRESETS, type RecapPreset} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
 import {GUTTER} from '@veduta/app/theme';
-import type {DateRange} from '@veduta/domain/calendar';
-import {filterByPlace} from '@veduta/domain/gallery';
-import {getDefaultSelection, getPresetSelection, listRecapScenes, RECAP_PRESETS, type RecapPreset} from '@veduta/domain/recap';
+import type {DateRange} from '@veduta/app/utils/calendar';
 
 const PREVIEW_CARD_COUNT = 5;
 

@@ -1,7 +1,7 @@
 import {fireEventAsync, screen, waitFor, within} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 
-import {StoryCard} from '@veduta/app/components/sceneDetail/StoryCard';
+import {StoryCard} from '@veduta/app/components/scenes/detail/StoryCard';
 import {pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
 import {listSceneIds} from '@veduta/app/scenes/testing/sceneRuntime';
 import {buildScene} from '@veduta/domain/testing/buildScene';

@@ -2,16 +2,16 @@ import {useCallback, useEffect, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView} from 'react-native';
 
-import {RoundButton, Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
+import {CircleButton, Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
-import {DeleteAction} from '@veduta/app/components/sceneDetail/DeleteAction';
-import {SaveAction} from '@veduta/app/components/sceneDetail/SaveAction';
-import {SceneFacts} from '@veduta/app/components/sceneDetail/SceneFacts';
-import {SceneMedia} from '@veduta/app/components/sceneDetail/SceneMedia';
-import {ShareStoryAction} from '@veduta/app/components/sceneDetail/ShareStoryAction';
-import {ShareVideoAction} from '@veduta/app/components/sceneDetail/ShareVideoAction';
-import {VideoLinkButton} from '@veduta/app/components/sceneDetail/VideoLinkButton';
+import {DeleteAction} from '@veduta/app/components/scenes/detail/DeleteAction';
+import {SaveAction} from '@veduta/app/components/scenes/detail/SaveAction';
+import {SceneFacts} from '@veduta/app/components/scenes/detail/SceneFacts';
+import {SceneMedia} from '@veduta/app/components/scenes/detail/SceneMedia';
+import {ShareStoryAction} from '@veduta/app/components/scenes/detail/ShareStoryAction';
+import {ShareVideoAction} from '@veduta/app/components/scenes/detail/ShareVideoAction';
+import {VideoLinkButton} from '@veduta/app/components/scenes/detail/VideoLinkButton';
 import {MissingSceneView} from '@veduta/app/components/scenes/MissingSceneView';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSavedScene} from '@veduta/app/hooks/useScenes';
@@ -39,7 +39,7 @@ export function SceneScreen({route, navigation}: RootScreenProps<'Scene'>): Reac
         <ScreenHeader exit="back" ink={ink}>
           <Row style={!isImage && {marginRight: -4}}>
             {isImage && <SaveAction scene={scene} output="original" />}
-            <RoundButton
+            <CircleButton
               label={intl.formatMessage({defaultMessage: 'Full screen', description: 'Button that shows a scene on the whole screen'})}
               icon="expand-outline"
               ink={ink}

@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 
+import type {City} from '@veduta/app/cities/city';
+import {findCity} from '@veduta/app/cities/cityStore';
 import {Button, QueryFallback, Screen, StatusMessage} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {ForecastView} from '@veduta/app/components/weather/ForecastView';
@@ -12,8 +14,6 @@ import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import type {TabScreenProps} from '@veduta/app/routes';
-import type {City} from '@veduta/app/weather/city';
-import {findCity} from '@veduta/app/weather/cityStore';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {Size} from '@veduta/domain/framing';
 

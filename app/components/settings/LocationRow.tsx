@@ -2,12 +2,12 @@ import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useCallback} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
+import {requestCurrentCity} from '@veduta/app/cities/currentLocation';
 import {ListRow} from '@veduta/app/components/content';
 import {useLocationPermission} from '@veduta/app/hooks/useLocationPermission';
 import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
-import {requestCurrentCity} from '@veduta/app/weather/currentLocation';
 
 const PERMISSION_MESSAGES = defineMessages({
   granted: {defaultMessage: 'While using', description: 'Status of the location permission'},

@@ -4,8 +4,8 @@ import {Circle, Ellipse, G, Rect} from 'react-native-svg';
 import {TownBuilding} from '@veduta/app/components/town/TownBuilding';
 import {TOWN_BUILDINGS} from '@veduta/app/components/town/townGeometry';
 import {TownGround} from '@veduta/app/components/town/TownGround';
-import type {TownPalette} from '@veduta/app/components/town/townPalette';
 import {TownTrees} from '@veduta/app/components/town/TownTrees';
+import type {TownPalette} from '@veduta/app/theme/townPalettes';
 
 const STREET_LAMP_TRANSFORMS = ['translate(-28 14)', 'translate(26 15)'];
 

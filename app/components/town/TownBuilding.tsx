@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {G, Path} from 'react-native-svg';
 
 import {type Building, getFlatRoofPath, getRoofSlopePath, getWallPath, listWindowPaths, type Side} from '@veduta/app/components/town/townGeometry';
-import type {TownPalette} from '@veduta/app/components/town/townPalette';
+import type {TownPalette} from '@veduta/app/theme/townPalettes';
 
 /** Repeated along each wall. The lengths are prime, so that the pattern does not line up with the floors. */
 const LIT_WINDOW_PATTERNS: Record<Side, boolean[]> = {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 
 import {getGroundTransform, getShadowPath, TOWN_BUILDINGS} from '@veduta/app/components/town/townGeometry';
-import type {TownPalette} from '@veduta/app/components/town/townPalette';
+import type {TownPalette} from '@veduta/app/theme/townPalettes';
 
 const GROUND_RECTANGLE = {x: -100, y: -100, width: 200, height: 200, rx: 18};
 /** The on-screen width of the projected ground rectangle. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Circle, Ellipse, G, Rect} from 'react-native-svg';
 
-import type {TownPalette} from '@veduta/app/components/town/townPalette';
+import type {TownPalette} from '@veduta/app/theme/townPalettes';
 
 const TREE_TRANSFORMS = [
   'translate(80 48) scale(0.85)',

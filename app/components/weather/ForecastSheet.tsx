@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {type IntlShape, useIntl} from 'react-intl';
 import Animated, {clamp, type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
 
+import type {City} from '@veduta/app/cities/city';
 import {ListSection} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow';
@@ -13,7 +14,6 @@ import {hasStatusBanner, StatusBanners} from '@veduta/app/components/weather/Sta
 import {UpcomingHours} from '@veduta/app/components/weather/UpcomingHours';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII, SECTION_GAP} from '@veduta/app/theme';
-import type {City} from '@veduta/app/weather/city';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 

@@ -4,24 +4,24 @@ import {type LayoutChangeEvent, RefreshControl, StyleSheet} from 'react-native';
 import Animated, {clamp, useAnimatedScrollHandler, useAnimatedStyle, useReducedMotion, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import type {City} from '@veduta/app/cities/city';
 import {Screen} from '@veduta/app/components/content';
 import {Box, Separator} from '@veduta/app/components/core';
 import {SceneBackdrop} from '@veduta/app/components/scenes/SceneBackdrop';
-import {getSkyTheme} from '@veduta/app/components/sky/skyThemes';
-import {TownBackdrop, type TownFrame} from '@veduta/app/components/sky/TownBackdrop';
+import {TownBackdrop, type TownFrame} from '@veduta/app/components/town/TownBackdrop';
 import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/weather/CurrentConditions';
 import {ForecastSheet} from '@veduta/app/components/weather/ForecastSheet';
-import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
 import {ScenePrompt} from '@veduta/app/components/weather/ScenePrompt';
 import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
+import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useLatestScene} from '@veduta/app/hooks/useScenes';
 import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII} from '@veduta/app/theme';
-import type {City} from '@veduta/app/weather/city';
+import {getSkyTheme} from '@veduta/app/theme/skyThemes';
 import {INK_COLORS, type Size} from '@veduta/domain/framing';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 

@@ -1,7 +1,7 @@
 import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
-import {RoundButton} from '@veduta/app/components/content';
+import {CircleButton} from '@veduta/app/components/content';
 import {Icon, Row, Touchable} from '@veduta/app/components/core';
 import {NotificationsDialog} from '@veduta/app/components/settings/NotificationsDialog';
 import {BodyText} from '@veduta/app/components/text';
@@ -34,7 +34,7 @@ export function NotificationOffer(): ReactElement {
               </BodyText>
             </Row>
           </Touchable>
-          <RoundButton label={intl.formatMessage(COMMON_MESSAGES.notNow)} icon="close-outline" onPress={closeBanner} />
+          <CircleButton label={intl.formatMessage(COMMON_MESSAGES.notNow)} icon="close-outline" onPress={closeBanner} />
         </Row>
       )}
       <NotificationsDialog isOpen={isDialogOpen} onClose={closeDialog} />

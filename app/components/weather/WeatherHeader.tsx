@@ -3,12 +3,12 @@ import {type ReactElement, type ReactNode, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import type {City} from '@veduta/app/cities/city';
 import {Chip} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {MaxFontScaleContext} from '@veduta/app/components/text';
 import {GUTTER, type InkColor, MAX_FONT_SCALES} from '@veduta/app/theme';
-import type {City} from '@veduta/app/weather/city';
 
 /** Excludes the top inset. */
 export const WEATHER_HEADER_HEIGHT = 52;

@@ -3,7 +3,7 @@ import {defineTask} from 'expo-task-manager';
 import {Platform} from 'react-native';
 
 import type {Background} from '@veduta/app/services/background';
-import {registerAndroidWidgetHandler} from '@veduta/app/services/phone/androidWidgetHost';
+import {registerAndroidWidgetHandler} from '@veduta/app/widgets/android/androidWidgetHost';
 
 const REFRESH_TASK_NAME = 'refreshWeather';
 /** A lower bound: the system picks the actual times. A task that is already registered keeps its old interval. */

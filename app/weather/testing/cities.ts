@@ -1,6 +1,6 @@
+import {createSavedCity} from '@veduta/app/cities/city';
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import type {FakeServer} from '@veduta/app/testing/FakeServer';
-import {createSavedCity} from '@veduta/app/weather/city';
 import {PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 

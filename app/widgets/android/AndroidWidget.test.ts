@@ -1,8 +1,8 @@
 import {AppRegistry, NativeModules} from 'react-native';
 
-import {androidWidgetHost, registerAndroidWidgetHandler} from '@veduta/app/services/phone/androidWidgetHost';
 import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
+import {androidWidgetHost, registerAndroidWidgetHandler} from '@veduta/app/widgets/android/androidWidgetHost';
 import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
 import {buildScene, TOKYO} from '@veduta/domain/testing/buildScene';
 

@@ -1,0 +1,72 @@
+import {getSelectedCity} from '@veduta/app/cities/cityStore';
+import {requestCurrentCity, updateCurrentCity} from '@veduta/app/cities/currentLocation';
+import {refreshWeather} from '@veduta/app/weather/refreshWeather';
+import {addTestCity, PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
+import {setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
+
+afterEach(() => jest.useRealTimers());
+
+test('only rounded coordinates leave the phone, without a place id', async () => {
+  const {runtime, server} = await setUpWeatherTest();
+
+  await requestCurrentCity(runtime);
+  await refreshWeather(runtime);
+
+  const queries = [...server.getRequests('GET /places/at'), ...server.getRequests('GET /weather')].map(request => request.query);
+  expect(queries).toEqual(Array(2).fill({lat: 48.86, lon: 2.29, language: 'en'}));
+});
+
+test('a refusal is never followed by another prompt', async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  location.promptAnswer = 'denied';
+
+  expect([await requestCurrentCity(runtime), await requestCurrentCity(runtime), await updateCurrentCity(runtime)]).toEqual(['denied', 'denied', 'denied']);
+  expect(location.promptCount).toBe(1);
+});
+
+test('gives up after 10 s without a fix', async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  location.getCoordinates = () => new Promise(() => {});
+  jest.useFakeTimers();
+
+  const pendingResult = requestCurrentCity(runtime);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await pendingResult).toBe('noFix');
+});
+
+test("follows a traveller, and does not show the previous city's weather", async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  await requestCurrentCity(runtime);
+  await refreshWeather(runtime);
+
+  location.coordinates = {lat: 35.66, lon: 139.7};
+  await updateCurrentCity(runtime);
+
+  const {cities} = runtime.cities.getState();
+  expect(cities).toMatchObject([{place: TOKYO, isCurrentLocation: true}]);
+  expect(runtime.snapshots.findSnapshot(cities[0])).toBeUndefined();
+});
+
+test("a revoked permission turns the city into a saved one, without the user's position", async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  await requestCurrentCity(runtime);
+
+  location.permission = 'denied';
+  await updateCurrentCity(runtime);
+
+  expect(getSelectedCity(runtime.cities.getState())).toMatchObject({place: PARIS, isCurrentLocation: false, coordinates: {lat: 48.85, lon: 2.35}});
+});
+
+test("a fix that arrives after the user's data was deleted is not stored", async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  await addTestCity(runtime);
+  location.getCoordinates = async () => {
+    await runtime.storage.clearUserData();
+    return location.coordinates;
+  };
+
+  await requestCurrentCity(runtime);
+
+  expect(runtime.cities.getState().cities).toEqual([]);
+});

@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {defineMessages, FormattedMessage, useIntl} from 'react-intl';
+import {ScrollView} from 'react-native';
+
+import {Button, Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
+import {Box, Icon, Row} from '@veduta/app/components/core';
+import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
+import {ProOfferCard} from '@veduta/app/components/jobs/ProOfferCard';
+import {RetryJobButton} from '@veduta/app/components/jobs/RetryJobButton';
+import {UnpaintedTown} from '@veduta/app/components/jobs/UnpaintedTown';
+import {BodyText, LargeTitleText} from '@veduta/app/components/text';
+import {useCredits} from '@veduta/app/hooks/useCredits';
+import {usePreference} from '@veduta/app/hooks/usePreference';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
+import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
+
+const MAX_TITLE_WIDTH = 280;
+
+const MESSAGES = defineMessages({
+  serverFailure: {defaultMessage: 'Something went wrong on our side.', description: 'Why a scene failed'},
+  undelivered: {defaultMessage: 'Your request didn’t reach us.', description: 'Why a scene failed: the connection was lost'},
+  notCharged: {defaultMessage: 'You weren’t charged', description: 'Shown when a scene’s request never arrived'},
+});
+
+/** True only on the first failure screen that finds the offer pending. */
+function useIsProOfferShown(): boolean {
+  const isOfferPending = useCredits().data?.pendingProOffer ?? false;
+  const [hasSeenProOffer, setHasSeenProOffer] = usePreference('hasSeenProOffer');
+  const [wasSeenBeforeMount] = useState(hasSeenProOffer);
+  useEffect(() => {
+    if (isOfferPending) {
+      setHasSeenProOffer(true);
+    }
+  }, [isOfferPending, setHasSeenProOffer]);
+  return isOfferPending && !wasSeenBeforeMount;
+}
+
+interface FailureViewProps {
+  job: SceneJob;
+}
+
+/** Leaving it removes the failed job from the Gallery. */
+export function FailureView({job}: FailureViewProps): ReactElement {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const {scenes} = useRuntime();
+  const isProOfferShown = useIsProOfferShown();
+  const leaveScreen = useCallback(() => navigation.goBack(), [navigation]);
+  useEffect(() => () => scenes.dismissFailedJob(job.id), [scenes, job.id]);
+
+  const wasDelivered = job.status !== 'undelivered';
+  const refundText = intl.formatMessage(
+    {defaultMessage: '{count, plural, one {# credit refunded} other {# credits refunded}}', description: 'Shown after a scene failed'},
+    {count: job.costCredits},
+  );
+  return (
+    <Screen background="surface">
+      <ScreenHeader exit="close">
+        <BalanceChip />
+      </ScreenHeader>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: GUTTER, paddingVertical: 8}}>
+        <UnpaintedTown />
+        <Box align="center" gap={8}>
+          <LargeTitleText role="heading" align="center" style={{maxWidth: MAX_TITLE_WIDTH}}>
+            <FormattedMessage defaultMessage="That one didn’t come out" description="Title shown when a scene failed" />
+          </LargeTitleText>
+          <BodyText color="textSecondary" align="center">
+            {intl.formatMessage(wasDelivered ? MESSAGES.serverFailure : MESSAGES.undelivered)}
+          </BodyText>
+          <Row gap={4}>
+            <Icon name="checkmark-circle-outline" color="success" size={ICON_SIZES.button} />
+            <BodyText color="success" weight="bold" style={{flexShrink: 1}}>
+              {wasDelivered ? refundText : intl.formatMessage(MESSAGES.notCharged)}
+            </BodyText>
+          </Row>
+        </Box>
+        {isProOfferShown && <ProOfferCard sceneStyle={job.style} />}
+      </ScrollView>
+      <ScreenFooter gap={4}>
+        <RetryJobButton job={job} usesProOffer={isProOfferShown} />
+        <Button label={intl.formatMessage(COMMON_MESSAGES.notNow)} variant="plain" onPress={leaveScreen} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

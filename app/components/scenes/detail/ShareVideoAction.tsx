@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+
+import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
+import type {SavedScene} from '@veduta/app/scenes/savedScene';
+
+interface ShareVideoActionProps {
+  scene: SavedScene;
+}
+
+export function ShareVideoAction({scene}: ShareVideoActionProps): ReactElement {
+  const intl = useIntl();
+  const {mediaExporter} = useRuntime();
+  const {startExport, isExporting} = useSceneExport(scene, (originalUri, mediaType) => mediaExporter.shareFile(originalUri, mediaType));
+  const label = intl.formatMessage({defaultMessage: 'Share video', description: 'Action that opens the share sheet for a video'});
+  return <SceneAction label={label} icon="share-outline" isBusy={isExporting} onPress={startExport} />;
+}

@@ -1,0 +1,50 @@
+import {listOnThisDay, type GalleryScene} from '@veduta/app/scenes/rules/gallery';
+import {addToDate, getMonthStart, getYearStart, isInRange, type DateRange} from '@veduta/app/utils/calendar';
+import {MAX_RECAP_FRAMES, MIN_RECAP_FRAMES} from '@veduta/domain/sceneRequest';
+import {getLocalDate, type LocalDate} from '@veduta/domain/time';
+
+export const RECAP_PRESETS = ['lastSevenDays', 'thisMonth', 'thisYear', 'onThisDay'] as const;
+export type RecapPreset = (typeof RECAP_PRESETS)[number];
+
+/** `preset` is null for a range picked in the calendar. */
+export interface RecapSelection extends DateRange {
+  preset: RecapPreset | null;
+}
+
+/** Returns the range that covers `today` and every scene. A scene of a city further east can be dated tomorrow. */
+export function getSelectableRange(scenes: GalleryScene[], today: LocalDate): DateRange {
+  const dates = scenes.map(scene => getLocalDate(scene.createdAt));
+  return {from: dates.reduce((earliest, date) => (date < earliest ? date : earliest), today), to: dates.reduce((latest, date) => (date > latest ? date : latest), today)};
+}
+
+export function getPresetSelection(preset: RecapPreset, scenes: GalleryScene[], today: LocalDate): RecapSelection {
+  switch (preset) {
+    case 'lastSevenDays':
+      return {preset, from: addToDate(today, {days: -6}), to: today};
+    case 'thisMonth':
+      return {preset, from: getMonthStart(today), to: today};
+    case 'thisYear':
+      return {preset, from: getYearStart(today), to: today};
+    case 'onThisDay':
+      return {preset, ...getSelectableRange(listOnThisDay(scenes, today), today)};
+  }
+}
+
+/** Lists the images in `selection`, oldest first. */
+export function listRecapScenes<Item extends GalleryScene>(scenes: Item[], selection: RecapSelection): Item[] {
+  const candidates = selection.preset === 'onThisDay' ? listOnThisDay(scenes, selection.to) : scenes;
+  return candidates.filter(scene => scene.kind === 'image' && isInRange(getLocalDate(scene.createdAt), selection)).reverse();
+}
+
+/** Returns the first preset with enough scenes for a recap, or else the range of all scenes. */
+export function getDefaultSelection(scenes: GalleryScene[], today: LocalDate): RecapSelection {
+  const presetSelections = RECAP_PRESETS.map(preset => getPresetSelection(preset, scenes, today));
+  return presetSelections.find(selection => listRecapScenes(scenes, selection).length >= MIN_RECAP_FRAMES) ?? {preset: null, ...getSelectableRange(scenes, today)};
+}
+
+/** Reduces `scenes` to the most that a recap takes, spread evenly and keeping the first and the last. */
+export function limitRecapScenes<Item>(scenes: Item[]): Item[] {
+  const step = (scenes.length - 1) / (MAX_RECAP_FRAMES - 1);
+  const selectedIndexes = new Set(Array.from({length: MAX_RECAP_FRAMES}, (_, frameIndex) => Math.round(frameIndex * step)));
+  return scenes.filter((_scene, index) => selectedIndexes.has(index));
+}

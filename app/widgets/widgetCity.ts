@@ -1,7 +1,0 @@
-import type {City} from '@veduta/app/weather/city';
-import {type CitiesState, findCity} from '@veduta/app/weather/cityStore';
-
-/** Returns the city of the widgets and the reminder: the chosen one, else the current location, else the first saved city. */
-export function getWidgetCity(state: CitiesState, widgetCityId: string | null): City | null {
-  return findCity(state, widgetCityId) ?? state.cities.at(0) ?? null;
-}
