@@ -24,13 +24,18 @@ export const SMALL_WIDGET_REGION: Region = {left: 0, top: 650 / 2880, width: 1, 
 export const LANDMARK_SAFE_REGION: Region = {left: 190 / 1620, top: 1040 / 2880, width: 1240 / 1620, height: 1360 / 2880};
 
 /** The text colour and scrim opacity that keep text readable over one part of a scene. */
-export const inkSchema = z.object({color: z.enum(['white', 'navy']), scrimOpacity: z.number().min(0).max(1)});
-export type Ink = z.infer<typeof inkSchema>;
+export const textOverlayStyleSchema = z.object({color: z.enum(['white', 'navy']), scrimOpacity: z.number().min(0).max(1)});
+export type TextOverlayStyle = z.infer<typeof textOverlayStyleSchema>;
 
-export const INK_COLORS: Record<Ink['color'], {text: string; scrim: string}> = {
+export const TEXT_OVERLAY_COLORS: Record<TextOverlayStyle['color'], {text: string; scrim: string}> = {
   white: {text: '#FFFFFF', scrim: '#141878'},
   navy: {text: '#0C1B38', scrim: '#FFFFFF'},
 };
 
-export const sceneInksSchema = z.object({weather: inkSchema, story: inkSchema, onThisDay: inkSchema, smallWidget: inkSchema});
-export type SceneInks = z.infer<typeof sceneInksSchema>;
+export const sceneTextOverlaysSchema = z.object({
+  weather: textOverlayStyleSchema,
+  story: textOverlayStyleSchema,
+  onThisDay: textOverlayStyleSchema,
+  smallWidget: textOverlayStyleSchema,
+});
+export type SceneTextOverlays = z.infer<typeof sceneTextOverlaysSchema>;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {sceneInksSchema} from '@veduta/domain/framing';
+import {sceneTextOverlaysSchema} from '@veduta/domain/framing';
 import {placeSchema} from '@veduta/domain/place';
 import {qualitySchema, sceneKindSchema, styleSchema} from '@veduta/domain/sceneOptions';
 import {offsetTimeSchema} from '@veduta/domain/time';
@@ -51,7 +51,7 @@ export const sceneSchema = z.object({
   remoteKey: z.string().nullable(),
   files: sceneFilesSchema.nullable(),
   originalByteCount: z.int().nullable(),
-  inks: sceneInksSchema.nullable(),
+  inks: sceneTextOverlaysSchema.nullable(),
   durationSeconds: z.number().nullable(),
 });
 export type Scene = z.infer<typeof sceneSchema>;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {sceneInksSchema} from '@veduta/domain/framing';
+import {sceneTextOverlaysSchema} from '@veduta/domain/framing';
 import {sceneSchema} from '@veduta/domain/scene';
 
 /** A done scene as the phone stores it. File links are left out because they expire. */
@@ -18,5 +18,5 @@ export const savedSceneSchema = sceneSchema
     createdAt: true,
     durationSeconds: true,
   })
-  .extend({inks: sceneInksSchema, originalByteCount: z.int()});
+  .extend({inks: sceneTextOverlaysSchema, originalByteCount: z.int()});
 export type SavedScene = z.infer<typeof savedSceneSchema>;

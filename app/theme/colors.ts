@@ -1,4 +1,4 @@
-import {INK_COLORS} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
 
 /** Colours that are drawn over art or navy, and so do not change with the colour scheme. */
 const FIXED_COLORS = {
@@ -8,9 +8,9 @@ const FIXED_COLORS = {
   onNavyGold: '#FFCB6B',
   onNavyRule: '#FFFFFF38',
   onNavyOutline: '#FFFFFF99',
-  whiteInk: INK_COLORS.white.text,
+  whiteInk: TEXT_OVERLAY_COLORS.white.text,
   whiteInkChip: '#0C1B38B8',
-  navyInk: INK_COLORS.navy.text,
+  navyInk: TEXT_OVERLAY_COLORS.navy.text,
   navyInkChip: '#FFFFFFD6',
   backdrop: '#080E1C99',
   viewerBackground: '#000000',

@@ -1,7 +1,7 @@
 import type {ColorName} from '@veduta/app/theme/colors';
-import type {Ink} from '@veduta/domain/framing';
+import type {TextOverlayStyle} from '@veduta/domain/framing';
 
-export type InkColor = Ink['color'];
+export type InkColor = TextOverlayStyle['color'];
 
 /** How text, chips and the status bar are drawn over art. `placeholder` keeps the text readable until the art has loaded. */
 export const INK_STYLES: Record<InkColor, {text: ColorName; chip: ColorName; placeholder: ColorName; statusBar: 'light' | 'dark'}> = {

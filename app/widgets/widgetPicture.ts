@@ -1,6 +1,6 @@
 import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
 import {SKY_THEMES, type SkyThemeName} from '@veduta/app/theme/skyThemes';
-import {type Ink, INK_COLORS, SCENE_ASPECT_RATIO, type Size, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
+import {type TextOverlayStyle, TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO, type Size, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
 
 export const WIDGET_SIZES = ['small', 'medium'] as const;
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
@@ -22,8 +22,8 @@ export interface WidgetPicture {
   ink: {text: string; scrimTop: string; scrimBottom: string};
 }
 
-function buildPicture(source: WidgetImage['source'], cropTops: Record<WidgetSize, number>, {color, scrimOpacity}: Ink): WidgetPicture {
-  const {text, scrim} = INK_COLORS[color];
+function buildPicture(source: WidgetImage['source'], cropTops: Record<WidgetSize, number>, {color, scrimOpacity}: TextOverlayStyle): WidgetPicture {
+  const {text, scrim} = TEXT_OVERLAY_COLORS[color];
   const scrimAlpha = Math.round(scrimOpacity * 255);
   return {
     images: {small: {source, cropTop: cropTops.small}, medium: {source, cropTop: cropTops.medium}},
@@ -31,7 +31,7 @@ function buildPicture(source: WidgetImage['source'], cropTops: Record<WidgetSize
   };
 }
 
-export function buildScenePicture(previewUri: string, ink: Ink): WidgetPicture {
+export function buildScenePicture(previewUri: string, ink: TextOverlayStyle): WidgetPicture {
   return buildPicture(previewUri, {small: SMALL_WIDGET_REGION.top, medium: THUMBNAIL_REGION.top}, ink);
 }
 

@@ -1,5 +1,5 @@
 import type {Brief} from '@veduta/domain/brief';
-import {Draft} from '@veduta/painter/compose/draft';
+import {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {addHouses} from '@veduta/painter/compose/houses/addHouses';
 import {addBoats} from '@veduta/painter/compose/life/boats';
@@ -12,7 +12,7 @@ import {addLighthouse, populateWaterside} from '@veduta/painter/compose/life/wat
 import {addWindFarm} from '@veduta/painter/compose/plots/farmland';
 import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses';
-import {addParks, addSights, populateSights} from '@veduta/painter/compose/plots/sightGrounds';
+import {addParks, addLandmarks, populateLandmarkGrounds} from '@veduta/painter/compose/plots/landmarkGrounds';
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
@@ -38,46 +38,46 @@ export interface StagingInput extends Pick<Layout, 'camera' | 'wind'> {
 
 export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'>;
 
-/** Fixes the sights first, then the land around them, then the streets between them. */
-function createDraft({brief, town, camera, random}: StagingInput): Draft {
+/** Fixes the landmarks first, then the land around them, then the streets between them. */
+function createLayoutBuilder({brief, town, camera, random}: StagingInput): LayoutBuilder {
   const projection = createProjection(camera);
   const chosenSite = chooseSite({town, subjects: createSubjects(town, brief.seed, camera), random}, brief.seed, projection);
   const site = town.hasCanals && chosenSite.plan.crossings.length > 0 ? cutSideCanals(chosenSite, projection) : chosenSite;
   const topography = createTopography(site, town);
-  return new Draft(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);
+  return new LayoutBuilder(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);
 }
 
 /** Composes a town on a square of land. Each step takes ground from what the earlier ones left, so the order is one of importance. */
 export function composeDiorama(input: StagingInput): StagedScene {
-  const draft = createDraft(input);
-  const plotFinder = new PlotFinder(draft);
+  const builder = createLayoutBuilder(input);
+  const plotFinder = new PlotFinder(builder);
 
-  addStreetWorks(draft);
-  addSights(draft);
-  addRailway(draft);
-  addTerraceStairs(draft);
-  addTownWall(draft);
-  addLighthouse(draft);
-  addParks(draft);
-  addWindFarm(draft);
-  addEventSquare(draft, plotFinder);
-  const houses = addHouses(draft);
-  const isVisible = createVisibilityTest(draft, houses);
-  addTraffic(draft, isVisible);
-  fillPlots(draft, plotFinder);
+  addStreetWorks(builder);
+  addLandmarks(builder);
+  addRailway(builder);
+  addTerraceStairs(builder);
+  addTownWall(builder);
+  addLighthouse(builder);
+  addParks(builder);
+  addWindFarm(builder);
+  addEventSquare(builder, plotFinder);
+  const houses = addHouses(builder);
+  const isVisible = createVisibilityTest(builder, houses);
+  addTraffic(builder, isVisible);
+  fillPlots(builder, plotFinder);
 
-  populateSights(draft);
-  populateWaterside(draft);
-  populateStreets(draft, input.wind.yaw);
-  plantRemainingGround(draft);
-  plantHills(draft);
-  addPedestrians(draft);
-  addBoats(draft, isVisible);
+  populateLandmarkGrounds(builder);
+  populateWaterside(builder);
+  populateStreets(builder, input.wind.yaw);
+  plantRemainingGround(builder);
+  plantHills(builder);
+  addPedestrians(builder);
+  addBoats(builder, isVisible);
 
-  const skyline = measureSkyline(draft, houses);
+  const skyline = measureSkyline(builder, houses);
   const {phrase} = input.brief;
   const {lightAzimuth} = input.town.viewpoint;
   const sky = {...composeSky(phrase, skyline, input.random, phrase.time === 'dawn' || (lightAzimuth ?? 0) > 0), lightAzimuth};
-  addFlyers(draft, sky, skyline);
-  return {ground: traceGround(draft), objects: draft.objects, movers: draft.movers, sky};
+  addFlyers(builder, sky, skyline);
+  return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky};
 }

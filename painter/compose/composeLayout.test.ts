@@ -4,7 +4,7 @@ import {beforeAll, describe, expect, it} from 'vitest';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {anyTownBrief} from '@veduta/painter/compose/testing/briefs';
 import {listCollidingMovers, listOverlappingObjects, listStrayMovers, listUngroundedObjects} from '@veduta/painter/compose/testing/groundFaults';
-import {viewSights} from '@veduta/painter/compose/testing/sightViews';
+import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
 
 describe('the layout of any town', () => {
@@ -37,7 +37,7 @@ describe('the layout of any town', () => {
   });
 
   it('shows each centrepiece unhidden, inside the safe region', () => {
-    expectNoFaults(layout => viewSights(layout).filter(sight => sight.visibleFraction < 0.7 || !sight.isInSafeRegion), 15);
+    expectNoFaults(layout => measureLandmarkVisibility(layout).filter(instance => instance.visibleFraction < 0.7 || !instance.isInSafeRegion), 15);
   });
 
   it('survives JSON and its schema unchanged', () => {

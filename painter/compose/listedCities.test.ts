@@ -5,7 +5,7 @@ import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {findSurface, getModelName, listOverlappingObjects, listUngroundedObjects} from '@veduta/painter/compose/testing/groundFaults';
-import {viewSights} from '@veduta/painter/compose/testing/sightViews';
+import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {hashSeed} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
@@ -25,14 +25,14 @@ describe.each(LISTED_CITIES)('the layout of $id', ({id, landmarks, streetLife}) 
 
   beforeAll(() => {
     layout = composeCity(id, hashSeed(id));
-    views = viewSights(layout, {propIds: streetLife});
+    views = measureLandmarkVisibility(layout, {propIds: streetLife});
   });
 
   it('shows all three landmarks on sound ground', () => {
-    const sights = views.filter(view => !streetLife.includes(view.id));
+    const instances = views.filter(view => !streetLife.includes(view.id));
 
-    expect(sights.map(sight => sight.id).sort()).toEqual(landmarks.map(landmark => landmark.id).sort());
-    expect(sights.filter(sight => sight.visibleFraction < 0.6 || !sight.isInSafeRegion)).toEqual([]);
+    expect(instances.map(instance => instance.id).sort()).toEqual(landmarks.map(landmark => landmark.id).sort());
+    expect(instances.filter(instance => instance.visibleFraction < 0.6 || !instance.isInSafeRegion)).toEqual([]);
     expect([...listUngroundedObjects(layout), ...listOverlappingObjects(layout)]).toEqual([]);
   });
 

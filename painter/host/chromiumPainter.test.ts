@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
-import {sceneInksSchema} from '@veduta/domain/framing';
+import {sceneTextOverlaysSchema} from '@veduta/domain/framing';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, WIND_BANDS} from '@veduta/domain/weatherPhrase';
 import {createParisBrief} from '@veduta/painter/host/testing/briefs';
@@ -40,7 +40,7 @@ describe('paintImage', () => {
   });
 
   it('returns an ink for each placement', () => {
-    expect(sceneInksSchema.parse(scene.inks)).toEqual(scene.inks);
+    expect(sceneTextOverlaysSchema.parse(scene.inks)).toEqual(scene.inks);
   });
 
   it('returns a layout that can be stored as JSON', () => {

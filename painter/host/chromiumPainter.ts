@@ -3,7 +3,7 @@ import {IMAGE_SIZES, SCENE_ASPECT_RATIO, type Size, VIDEO_SIZE} from '@veduta/do
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {type BrowserSession, launchBrowserSession} from '@veduta/painter/host/browserSession';
 import {findChromium} from '@veduta/painter/host/findChromium';
-import {measureInk, TEXT_REGIONS} from '@veduta/painter/host/inks';
+import {measureTextOverlay, TEXT_REGIONS} from '@veduta/painter/host/textOverlays';
 import type {PaintedVideo, Painter, RecapFrame} from '@veduta/painter/host/painter';
 import {createSceneFiles, decodePreview} from '@veduta/painter/host/sceneFiles';
 import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
@@ -77,7 +77,7 @@ function drawWarmUpImage(page: BrowserSession['page'], brief: Brief): Promise<Ba
 
 async function loadRecapScene(frame: RecapFrame): Promise<RecapScene> {
   const jpeg = await frame.loadImage();
-  return {jpeg: jpeg.toString('base64'), caption: frame.caption, ink: measureInk(await decodePreview(jpeg), TEXT_REGIONS.story)};
+  return {jpeg: jpeg.toString('base64'), caption: frame.caption, ink: measureTextOverlay(await decodePreview(jpeg), TEXT_REGIONS.story)};
 }
 
 async function encodeRecap(page: BrowserSession['page'], title: string, frames: RecapFrame[], size: Size): Promise<EncodedVideo> {

@@ -1,7 +1,7 @@
 import sharp, {type Sharp} from 'sharp';
 
 import {type Region, type Size, THUMBNAIL_REGION} from '@veduta/domain/framing';
-import {measureInks, type RgbImage} from '@veduta/painter/host/inks';
+import {measureTextOverlays, type RgbImage} from '@veduta/painter/host/textOverlays';
 import type {PaintedScene} from '@veduta/painter/host/painter';
 
 const PREVIEW_SIZE: Size = {width: 540, height: 960};
@@ -19,7 +19,7 @@ export async function createSceneFiles(original: Buffer, poster = original): Pro
   if (isBlank(image)) throw new Error('The painter drew a blank picture.');
   const source = sharp(image.pixels, {raw: {...PREVIEW_SIZE, channels: 3}}).jpeg({quality: JPEG_QUALITY});
   const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, THUMBNAIL_REGION).resize(THUMBNAIL_WIDTH).toBuffer()]);
-  return {files: {original, preview, thumbnail}, inks: measureInks(image)};
+  return {files: {original, preview, thumbnail}, inks: measureTextOverlays(image)};
 }
 
 export async function decodePreview(jpeg: Buffer): Promise<RgbImage> {

@@ -1,5 +1,5 @@
 import type {Brief} from '@veduta/domain/brief';
-import type {Ink, Size} from '@veduta/domain/framing';
+import type {TextOverlayStyle, Size} from '@veduta/domain/framing';
 
 /** The global variable that holds the exports of the page script. */
 export const PAGE_GLOBAL_NAME = 'vedutaPage';
@@ -23,7 +23,7 @@ export interface RecapOutline {
 export interface RecapScene {
   jpeg: Base64;
   caption: string;
-  ink: Ink;
+  ink: TextOverlayStyle;
 }
 
 export interface EncodedVideo {

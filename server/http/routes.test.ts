@@ -5,7 +5,7 @@ import {z} from 'zod';
 
 import {errorResponseSchema} from '@veduta/domain/apiError';
 import {creditsSchema} from '@veduta/domain/credits';
-import {inkSchema} from '@veduta/domain/framing';
+import {textOverlayStyleSchema} from '@veduta/domain/framing';
 import {placeSchema} from '@veduta/domain/place';
 import {sceneSchema} from '@veduta/domain/scene';
 import {offsetTimeSchema} from '@veduta/domain/time';
@@ -16,7 +16,7 @@ import {startTestServer, type TestServer} from '@veduta/server/testing/testServe
 const NAMED_SCHEMAS = {
   Credits: creditsSchema,
   Error: errorResponseSchema,
-  Ink: inkSchema,
+  Ink: textOverlayStyleSchema,
   OffsetTime: offsetTimeSchema,
   Place: placeSchema,
   Scene: sceneSchema,

@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
 import type {Brief} from '@veduta/domain/brief';
-import type {SceneInks} from '@veduta/domain/framing';
+import type {SceneTextOverlays} from '@veduta/domain/framing';
 import type {Place} from '@veduta/domain/place';
 import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
 import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
@@ -55,7 +55,7 @@ export const scenes = pgTable(
     recap: jsonb().$type<Pick<RecapRequest, 'title' | 'frames'>>(),
 
     originalByteCount: integer(),
-    inks: jsonb().$type<SceneInks>(),
+    inks: jsonb().$type<SceneTextOverlays>(),
     durationSeconds: doublePrecision(),
   },
   table => [

@@ -2,10 +2,10 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {INK_COLORS, type Ink} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
 
 interface ScrimProps {
-  ink: Ink;
+  ink: TextOverlayStyle;
   /** Fractions of the parent's height. The scrim is at full strength down to `holdEnd` and gone at `fadeEnd`. */
   holdEnd: number;
   fadeEnd: number;
@@ -15,7 +15,7 @@ interface ScrimProps {
 export function Scrim({ink, holdEnd, fadeEnd}: ScrimProps): ReactElement {
   const getColor = (strength: number) => {
     const alpha = Math.round(ink.scrimOpacity * strength * 255);
-    return INK_COLORS[ink.color].scrim + alpha.toString(16).padStart(2, '0');
+    return TEXT_OVERLAY_COLORS[ink.color].scrim + alpha.toString(16).padStart(2, '0');
   };
   const getLocation = (fadeProgress: number) => holdEnd + (fadeEnd - holdEnd) * fadeProgress;
   // The stops sample a smoothstep curve, because a linear fade shows a band at each end.

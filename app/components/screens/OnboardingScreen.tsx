@@ -14,14 +14,14 @@ import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
 import type {RootScreenProps} from '@veduta/app/routes';
 import {GUTTER, MAX_FONT_SCALES, RADII} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
-import {INK_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 /** Fractions of the picture's height: the part to keep above the sheet, and the most sky that a short screen may crop. */
 const PREFERRED_VISIBLE_FRACTION = 0.93;
 const MAX_CROPPED_FRACTION = 0.18;
 /** Beyond this, the remaining sky is too low for the large headline. */
 const COMPACT_CROPPED_FRACTION = 0.12;
-const SCRIM_COLORS = [`${INK_COLORS.white.scrim}A6`, `${INK_COLORS.white.scrim}80`, `${INK_COLORS.white.scrim}00`] as const;
+const SCRIM_COLORS = [`${TEXT_OVERLAY_COLORS.white.scrim}A6`, `${TEXT_OVERLAY_COLORS.white.scrim}80`, `${TEXT_OVERLAY_COLORS.white.scrim}00`] as const;
 const MIN_LARGE_TITLE_WIDTH = 360;
 
 function OnboardingArt(): ReactElement {

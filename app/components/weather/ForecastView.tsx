@@ -22,7 +22,7 @@ import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII} from '@veduta/app/theme';
 import {getSkyTheme} from '@veduta/app/theme/skyThemes';
-import {INK_COLORS, type Size} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS, type Size} from '@veduta/domain/framing';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
 const PARALLAX_RATE = 0.5;
@@ -81,7 +81,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
         ref={scrollRef}
         onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
-        refreshControl={<RefreshControl refreshing={isPullRefreshing} onRefresh={handlePull} tintColor={INK_COLORS[ink].text} />}>
+        refreshControl={<RefreshControl refreshing={isPullRefreshing} onRefresh={handlePull} tintColor={TEXT_OVERLAY_COLORS[ink].text} />}>
         <Box minHeight={expandedOffset} gap={8}>
           <CurrentConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
           <Box flex={1} onLayout={handleTownLayout} />

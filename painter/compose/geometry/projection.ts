@@ -14,7 +14,7 @@ export interface Projection {
   getViewX: (x: number, z: number) => number;
   getViewY: (x: number, y: number, z: number) => number;
   /** The horizontal distance from the origin towards the camera. */
-  getNearness: (x: number, z: number) => number;
+  getGroundDepth: (x: number, z: number) => number;
 }
 
 export function createProjection(camera: Camera): Projection {
@@ -22,6 +22,6 @@ export function createProjection(camera: Camera): Projection {
   return {
     getViewX: (x, z) => x * right[0] + z * right[2],
     getViewY: (x, y, z) => x * up[0] + y * up[1] + z * up[2],
-    getNearness: (x, z) => z * right[0] - x * right[2],
+    getGroundDepth: (x, z) => z * right[0] - x * right[2],
   };
 }

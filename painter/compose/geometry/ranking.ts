@@ -1,12 +1,12 @@
-/** Returns the item with the lowest cost, or undefined for an empty list. */
-export function findCheapest<Item>(items: readonly Item[], getCost: (item: Item) => number): Item | undefined {
-  let cheapest: Item | undefined;
-  let lowestCost = Infinity;
+/** Returns the item with the lowest value, or undefined for an empty list. */
+export function findMinBy<Item>(items: readonly Item[], getValue: (item: Item) => number): Item | undefined {
+  let minItem: Item | undefined;
+  let minValue = Infinity;
   for (const item of items) {
-    const cost = getCost(item);
-    if (cost < lowestCost) [cheapest, lowestCost] = [item, cost];
+    const value = getValue(item);
+    if (value < minValue) [minItem, minValue] = [item, value];
   }
-  return cheapest;
+  return minItem;
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {

@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {traceLines} from '@veduta/painter/compose/geometry/contours';
 import {type Field, getGradient} from '@veduta/painter/compose/geometry/fields';
 import {getTangent, offsetPolyline, type Polyline, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
@@ -30,7 +30,7 @@ function traceFrontageLines(field: Field, level: number): Polyline[] {
 }
 
 /** Lists frontages in the order in which they get houses. */
-export function listFrontages({streets, topography, site, isRural}: Draft): Frontage[] {
+export function listFrontages({streets, topography, site, isRural}: LayoutBuilder): Frontage[] {
   const setback = HALF_ROAD_WIDTH + SIDEWALK_WIDTH;
   const backEdges = [createLineAlongX(-EDGE_LINE, -50, 50), createLineAlongZ(-EDGE_LINE, 50, -50)];
   const frontEdges = [createLineAlongX(EDGE_LINE, 50, -50), createLineAlongZ(EDGE_LINE, -50, 50)];

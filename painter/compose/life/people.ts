@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type Footprint, getGradient, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading} from '@veduta/painter/compose/geometry/polylines';
 import {getBulk, tryAddFurnishing} from '@veduta/painter/compose/life/props';
@@ -14,50 +14,52 @@ const GROUP_COUNT = 15;
 
 /** Sends `copyCount` equal figures around the ellipse that fills `area`, `lift` above the ground. */
 export function addCircuit(
-  draft: Draft,
+  builder: LayoutBuilder,
   id: PropId,
   area: Footprint,
   {copyCount = 1, lift = 0, gait = 'walk'}: Partial<Pick<PathMotion, 'copyCount' | 'gait'>> & {lift?: number} = {},
 ): void {
-  const {random, topography} = draft;
+  const {random, topography} = builder;
   const ellipse = createEllipse(area.width, area.depth, area.depth > 2 ? 16 : 8).map(point => toPlanPoint(area, ...point));
   const points = liftPlan(random.nextBoolean() ? ellipse : ellipse.reverse(), topography.getLevel(area.x, area.z) + lift);
-  draft.addMover({type: 'prop', id}, {type: 'path', points, isClosed: true, copyCount, offset: random.nextFloat(), gait});
+  builder.addMover({type: 'prop', id}, {type: 'path', points, isClosed: true, copyCount, offset: random.nextFloat(), gait});
 }
 
 /** A person who walks up and down, along the nearest street or shore. */
-function tryAddStroller(draft: Draft, [x, z]: Point2): boolean {
-  const area = {...STROLL, x, z, yaw: getHeading(getGradient(draft.getClearance, x, z)) + 90};
-  const {radius} = getBulk(draft.town.activity.pedestrian);
-  const isFree = (point: Point2): boolean => draft.getClearance(...point) > 0.6 && draft.obstacles.sample(...point) > radius + STROLL.depth / 2;
+function tryAddPedestrian(builder: LayoutBuilder, [x, z]: Point2): boolean {
+  const area = {...STROLL, x, z, yaw: getHeading(getGradient(builder.getClearance, x, z)) + 90};
+  const {radius} = getBulk(builder.town.activity.pedestrian);
+  const isFree = (point: Point2): boolean => builder.getClearance(...point) > 0.6 && builder.obstacles.sample(...point) > radius + STROLL.depth / 2;
   if (![0, -0.5, 0.5, -0.25, 0.25].every(along => isFree(toPlanPoint(area, along * STROLL.width, 0)))) return false;
-  addCircuit(draft, draft.town.activity.pedestrian, area, {lift: 0.06});
-  draft.obstacles.addShape(growFootprint(area, radius + 0.15));
+  addCircuit(builder, builder.town.activity.pedestrian, area, {lift: 0.06});
+  builder.obstacles.addShape(growFootprint(area, radius + 0.15));
   return true;
 }
 
 /** One to three people who stand together. */
-function tryAddGroup(draft: Draft, [x, z]: Point2): boolean {
-  const {random, town} = draft;
+function tryAddGroup(builder: LayoutBuilder, [x, z]: Point2): boolean {
+  const {random, town} = builder;
   const yaw = random.nextInteger(0, 359);
   const turns = [0, 120, 240].slice(0, random.nextInteger(1, 3));
-  return turns.filter(turn => tryAddFurnishing(draft, town.activity.pedestrian, toPlanPoint({x, z, yaw: yaw + turn}, -0.85, 0), yaw + turn)).length > 0;
+  return turns.filter(turn => tryAddFurnishing(builder, town.activity.pedestrian, toPlanPoint({x, z, yaw: yaw + turn}, -0.85, 0), yaw + turn)).length > 0;
 }
 
 /** Fills `area` with about `count` strollers and groups on a fair day, and fewer in bad weather or at night. */
-export function addCrowd(draft: Draft, area: Footprint, count: number): void {
-  const {random, town} = draft;
-  scatterIn(random, area, count * town.activity.crowd * town.richness, point => (random.nextBoolean(0.4) ? tryAddStroller(draft, point) : tryAddGroup(draft, point)));
+export function addCrowd(builder: LayoutBuilder, area: Footprint, count: number): void {
+  const {random, town} = builder;
+  scatterIn(random, area, count * town.activity.crowd * town.propDensity, point => (random.nextBoolean(0.4) ? tryAddPedestrian(builder, point) : tryAddGroup(builder, point)));
 }
 
 /** Puts people on the pavements that the camera can see. */
-export function addPedestrians(draft: Draft): void {
-  const {random, town, site, projection, topography} = draft;
-  const amount = town.activity.crowd * town.richness * (town.size === 'village' ? 0.5 : 1);
+export function addPedestrians(builder: LayoutBuilder): void {
+  const {random, town, site, projection, topography} = builder;
+  const amount = town.activity.crowd * town.propDensity * (town.size === 'village' ? 0.5 : 1);
   function isPavement([x, z]: Point2): boolean {
-    const isPaved = draft.isRural ? Math.min(draft.pavements.sample(x, z), draft.streets.getDistance(x, z) - 4, topography.water(x, z) - 4) < 0 : draft.plots.sample(x, z) > 0;
-    return (isPaved || draft.plazas.sample(x, z) < 0) && !isBehindSight(site.placements, projection, x, topography.getLevel(x, z), z);
+    const isPaved = builder.isRural
+      ? Math.min(builder.pavements.sample(x, z), builder.streets.getDistance(x, z) - 4, topography.water(x, z) - 4) < 0
+      : builder.plots.sample(x, z) > 0;
+    return (isPaved || builder.plazas.sample(x, z) < 0) && !isBehindSight(site.placements, projection, x, topography.getLevel(x, z), z);
   }
-  scatterIn(random, WHOLE_LAND, STROLLER_COUNT * amount, point => isPavement(point) && tryAddStroller(draft, point));
-  scatterIn(random, WHOLE_LAND, GROUP_COUNT * amount, point => isPavement(point) && tryAddGroup(draft, point));
+  scatterIn(random, WHOLE_LAND, STROLLER_COUNT * amount, point => isPavement(point) && tryAddPedestrian(builder, point));
+  scatterIn(random, WHOLE_LAND, GROUP_COUNT * amount, point => isPavement(point) && tryAddGroup(builder, point));
 }

@@ -1,4 +1,4 @@
-import type {Bulk, Draft} from '@veduta/painter/compose/draft';
+import type {BoundingCylinder, LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import type {Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
@@ -6,10 +6,10 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export type FurnishingId = PropId | FixtureId;
 
-const PERSON: Bulk = {radius: 0.45, height: 0};
+const PERSON: BoundingCylinder = {radius: 0.45, height: 0};
 
-/** A `height` of 0 marks something too slight to hide a sight. */
-const BULKS: Partial<Record<FurnishingId, Bulk>> = {
+/** A `height` of 0 marks something too slight to hide a landmark. */
+const BULKS: Partial<Record<FurnishingId, BoundingCylinder>> = {
   personWithUmbrella: {radius: 0.8, height: 0},
   streetLamp: {radius: 0.3, height: 0},
   flagpole: {radius: 0.5, height: 5},
@@ -39,7 +39,7 @@ const BULKS: Partial<Record<FurnishingId, Bulk>> = {
   boulders: {radius: 1.5, height: 0},
 };
 
-export function getBulk(id: FurnishingId): Bulk {
+export function getBulk(id: FurnishingId): BoundingCylinder {
   return BULKS[id] ?? PERSON;
 }
 
@@ -52,6 +52,6 @@ export function toModelReference(id: FurnishingId): ModelReference {
 }
 
 /** Adds a prop or a fixture if there is room, facing any way unless `yaw` is given. Returns whether it did. */
-export function tryAddFurnishing(draft: Draft, id: FurnishingId, [x, z]: Point2, yaw = draft.random.nextInteger(0, 359)): boolean {
-  return draft.tryAddObject(toModelReference(id), {x, z, yaw}, getBulk(id));
+export function tryAddFurnishing(builder: LayoutBuilder, id: FurnishingId, [x, z]: Point2, yaw = builder.random.nextInteger(0, 359)): boolean {
+  return builder.tryAddObject(toModelReference(id), {x, z, yaw}, getBulk(id));
 }

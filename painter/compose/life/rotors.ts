@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {sampleFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {WINDMILL_HUB} from '@veduta/painter/models/ground/fixtures/farm';
@@ -22,14 +22,14 @@ const ROTORS_BY_SUPPORT = {
 } satisfies Partial<Record<FixtureId, Rotor>>;
 
 /** Adds a fixed support with a part that turns on it, if both have room. Returns whether it did. */
-export function tryAddRotor(draft: Draft, support: keyof typeof ROTORS_BY_SUPPORT, [x, z]: Point2, yaw: number): boolean {
+export function tryAddRotor(builder: LayoutBuilder, support: keyof typeof ROTORS_BY_SUPPORT, [x, z]: Point2, yaw: number): boolean {
   const {id, hub, radius, angle, stormAngle} = ROTORS_BY_SUPPORT[support];
   const [hubX, hubZ] = toPlanPoint({x, z, yaw}, 0, hub[2]);
   const sweep = {x: hubX, z: hubZ, width: 2 * radius, depth: 1.5, yaw};
-  const hasRoom = sampleFootprint(sweep, 3).every(point => draft.obstacles.sample(...point) > 0 && draft.topography.getLevel(...point) <= draft.topography.getLevel(x, z));
-  if (!hasRoom || draft.getHeightLimit(sampleFootprint(sweep, 4)) < hub[1] || !tryAddFurnishing(draft, support, [x, z], yaw)) return false;
-  const position: Point3 = [hubX, draft.topography.getLevel(x, z) + hub[1], hubZ];
-  draft.addMover({type: 'fixture', id}, {type: 'spin', position, yaw, angle: draft.town.activity.isStormy ? stormAngle : angle});
-  draft.obstacles.addShape(sweep);
+  const hasRoom = sampleFootprint(sweep, 3).every(point => builder.obstacles.sample(...point) > 0 && builder.topography.getLevel(...point) <= builder.topography.getLevel(x, z));
+  if (!hasRoom || builder.getHeightLimit(sampleFootprint(sweep, 4)) < hub[1] || !tryAddFurnishing(builder, support, [x, z], yaw)) return false;
+  const position: Point3 = [hubX, builder.topography.getLevel(x, z) + hub[1], hubZ];
+  builder.addMover({type: 'fixture', id}, {type: 'spin', position, yaw, angle: builder.town.activity.isStormy ? stormAngle : angle});
+  builder.obstacles.addShape(sweep);
   return true;
 }

@@ -1,5 +1,5 @@
 import {getTangent, type Polyline} from '@veduta/painter/compose/geometry/polylines';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
 import {countSegmentsAt, reverseSegment, type StreetNode, type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
@@ -55,7 +55,7 @@ function followLanes(first: Lane, unused: Set<Lane>, kerbSide: number, random: R
     lanes.push(current);
     unused.delete(current);
     const onward = [...unused].filter(next => next.start === current.end && next.segment !== current.segment);
-    lane = findCheapest(onward, next => random.nextBetween(0, 1.6) - kerbSide * getTurn(current, next));
+    lane = findMinBy(onward, next => random.nextBetween(0, 1.6) - kerbSide * getTurn(current, next));
   }
   return lanes;
 }

@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {traceLines} from '@veduta/painter/compose/geometry/contours';
 import {getDistance, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
@@ -18,85 +18,85 @@ const GARLAND_SPACING = 8;
 const LANTERN_COLORS = [0xffd27a, 0xff6a5a, 0xff7ac0, 0x6ad8ff];
 
 /** Lines streets and quays with lamps and trees. */
-function populateKerbs(draft: Draft): void {
-  const {streets, topography, site, town, random} = draft;
+function populateKerbs(builder: LayoutBuilder): void {
+  const {streets, topography, site, town, random} = builder;
   const hasPromenade = site.plan.waterType !== 'none' && site.plan.shore !== 'bank';
   const lines = [...(hasPromenade ? traceLines(topography.water, 1.8, KERB_SPACING) : []), ...traceLines(streets.getDistance, HALF_ROAD_WIDTH + 0.8, KERB_SPACING)];
-  const treeProbability = town.character === 'leafy' ? 1 : 0.6 * Math.sqrt(town.richness);
+  const treeProbability = town.character === 'leafy' ? 1 : 0.6 * Math.sqrt(town.propDensity);
   const lamps: Point2[] = [];
   const lampSpacing = town.size === 'village' ? 14 : 8;
   for (const line of lines) {
     line.forEach((point, index) => {
       if (index % 2 === 0) {
-        if (lamps.every(lamp => getDistance(lamp, point) > lampSpacing) && tryAddFurnishing(draft, 'streetLamp', point, 0)) lamps.push(point);
+        if (lamps.every(lamp => getDistance(lamp, point) > lampSpacing) && tryAddFurnishing(builder, 'streetLamp', point, 0)) lamps.push(point);
         return;
       }
-      const hidesStreet = measureHiddenGround(draft, ...point, 4, 0).street > 3;
-      if (draft.plots.sample(...point) > 0 && random.nextBoolean(treeProbability * (hidesStreet ? 0.5 : 1))) {
-        tryPlantTree(draft, point, {species: town.vegetation.streetTree, radius: random.nextBetween(1.9, 2.4)});
+      const hidesStreet = measureHiddenGround(builder, ...point, 4, 0).street > 3;
+      if (builder.plots.sample(...point) > 0 && random.nextBoolean(treeProbability * (hidesStreet ? 0.5 : 1))) {
+        tryPlantTree(builder, point, {species: town.vegetation.streetTree, radius: random.nextBetween(1.9, 2.4)});
       }
     });
   }
 }
 
 /** Strings bunting or lights across the streets. */
-function addGarlands(draft: Draft, id: 'bunting' | 'stringLights'): void {
-  for (const {points} of draft.streets.segments) {
+function addGarlands(builder: LayoutBuilder, id: 'bunting' | 'stringLights'): void {
+  for (const {points} of builder.streets.segments) {
     for (let index = GARLAND_SPACING - 2; index < points.length - 4; index += GARLAND_SPACING) {
       const garland = {...GARLAND, x: points[index][0], z: points[index][1], yaw: getHeading(getTangent(points, index)) + 90};
       const poles = [-0.5, 0.5].map(side => toPlanPoint(garland, side * garland.width, 0));
-      if (poles.every(pole => draft.getFreeRadius(...pole) > 0.2)) draft.addStructure(id, garland, {height: GARLAND.height, color: draft.random.pickItem(LANTERN_COLORS)});
+      if (poles.every(pole => builder.getFreeRadius(...pole) > 0.2)) builder.addStructure(id, garland, {height: GARLAND.height, color: builder.random.pickItem(LANTERN_COLORS)});
     }
   }
 }
 
-function scatterInView(draft: Draft, id: FurnishingId, count: number, isSuitable: (point: Point2) => boolean, yaw?: number): void {
-  const {random, site, projection, topography} = draft;
-  const isInView = ([x, z]: Point2): boolean => projection.getNearness(x, z) > -15 && !isBehindSight(site.placements, projection, x, topography.getLevel(x, z), z);
-  scatterIn(random, WHOLE_LAND, count * draft.town.richness, point => isInView(point) && isSuitable(point) && tryAddFurnishing(draft, id, point, yaw));
+function scatterInView(builder: LayoutBuilder, id: FurnishingId, count: number, isSuitable: (point: Point2) => boolean, yaw?: number): void {
+  const {random, site, projection, topography} = builder;
+  const isInView = ([x, z]: Point2): boolean => projection.getGroundDepth(x, z) > -15 && !isBehindSight(site.placements, projection, x, topography.getLevel(x, z), z);
+  scatterIn(random, WHOLE_LAND, count * builder.town.propDensity, point => isInView(point) && isSuitable(point) && tryAddFurnishing(builder, id, point, yaw));
 }
 
 /** Adds the things by which a viewer tells the weather: flags, snowmen, parasols and kites. */
-function addWeatherSigns(draft: Draft, windYaw: number): void {
-  const {activity} = draft.town;
+function addWeatherSigns(builder: LayoutBuilder, windYaw: number): void {
+  const {activity} = builder.town;
   const isAnywhere = (): boolean => true;
-  scatterInView(draft, 'flagpole', activity.isStormy || draft.town.isPro ? 5 : 2, point => draft.getClearance(...point) < 2.5);
-  if (activity.isSnowing) scatterInView(draft, 'snowman', 5, isAnywhere, 30);
-  if (activity.isBeachWeather) scatterInView(draft, 'parasol', 5, point => draft.pavements.sample(...point) < 1.5);
-  if (activity.event === 'kites') scatterInView(draft, 'kite', 4, isAnywhere, windYaw);
+  scatterInView(builder, 'flagpole', activity.isStormy || builder.town.isPro ? 5 : 2, point => builder.getClearance(...point) < 2.5);
+  if (activity.isSnowing) scatterInView(builder, 'snowman', 5, isAnywhere, 30);
+  if (activity.isBeachWeather) scatterInView(builder, 'parasol', 5, point => builder.pavements.sample(...point) < 1.5);
+  if (activity.event === 'kites') scatterInView(builder, 'kite', 4, isAnywhere, windYaw);
 }
 
-export function populateStreets(draft: Draft, windYaw: number): void {
-  const {town, streets} = draft;
+export function populateStreets(builder: LayoutBuilder, windYaw: number): void {
+  const {town, streets} = builder;
   if (town.character === 'nightlife') {
-    addGarlands(draft, 'stringLights');
-    scatterInView(draft, 'neonSign', 10, point => streets.getDistance(...point) < 5, 35);
+    addGarlands(builder, 'stringLights');
+    scatterInView(builder, 'neonSign', 10, point => streets.getDistance(...point) < 5, 35);
   } else if (town.activity.event === 'festival' || town.character === 'oldTown' || town.isPro) {
-    addGarlands(draft, town.activity.isDark ? 'stringLights' : 'bunting');
+    addGarlands(builder, town.activity.isDark ? 'stringLights' : 'bunting');
   }
-  if (town.isPro || town.character === 'oldTown') scatterInView(draft, 'marketStall', 4, point => draft.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
-  addWeatherSigns(draft, windYaw);
-  populateKerbs(draft);
+  if (town.isPro || town.character === 'oldTown') scatterInView(builder, 'marketStall', 4, point => builder.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
+  addWeatherSigns(builder, windYaw);
+  populateKerbs(builder);
 }
 
 /** Plants the odd corners that no plot could take: copses in the country, single trees in a city. */
-export function plantRemainingGround(draft: Draft): void {
-  const {random, town} = draft;
+export function plantRemainingGround(builder: LayoutBuilder): void {
+  const {random, town} = builder;
   const noiseOffset = random.nextBetween(0, 100);
-  const isUnused = (point: Point2): boolean => draft.plots.sample(...point) > 0.5 && draft.getFreeRadius(...point) > (draft.isRural ? 1.5 : 2.4);
+  const isUnused = (point: Point2): boolean => builder.plots.sample(...point) > 0.5 && builder.getFreeRadius(...point) > (builder.isRural ? 1.5 : 2.4);
   scatterIn(
     random,
     WHOLE_LAND,
-    (draft.isRural ? 22 : 10) * town.richness,
-    ([x, z]) => isUnused([x, z]) && sampleNoise(x / 12 + noiseOffset, z / 12) > 0.3 && tryPlantTree(draft, [x, z]),
+    (builder.isRural ? 22 : 10) * town.propDensity,
+    ([x, z]) => isUnused([x, z]) && sampleNoise(x / 12 + noiseOffset, z / 12) > 0.3 && tryPlantTree(builder, [x, z]),
   );
-  if (!draft.isRural) return;
+  if (!builder.isRural) return;
   const isBarren = town.biome === 'tundra' || town.biome === 'desert';
-  const isUnpaved = (point: Point2): boolean => isUnused(point) && draft.pavements.sample(...point) > 1;
+  const isUnpaved = (point: Point2): boolean => isUnused(point) && builder.pavements.sample(...point) > 1;
   scatterIn(
     random,
     WHOLE_LAND,
-    8 * town.richness,
-    point => isUnpaved(point) && (isBarren ? tryAddFurnishing(draft, 'boulders', point) : tryPlantTree(draft, point, {species: 'scrub'})),
+    8 * town.propDensity,
+    point => isUnpaved(point) && (isBarren ? tryAddFurnishing(builder, 'boulders', point) : tryPlantTree(builder, point, {species: 'scrub'})),
   );
 }

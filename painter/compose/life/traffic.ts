@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {countCopies, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addParkedVehicles} from '@veduta/painter/compose/life/parking';
@@ -17,7 +17,7 @@ import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 type Lane = Pick<PathMotion, 'points' | 'isClosed'>;
 
 interface TrafficContext {
-  draft: Draft;
+  builder: LayoutBuilder;
   schedule: MoverSchedule;
   isVisible: VisibilityTest;
 }
@@ -31,7 +31,7 @@ const ATTEMPTS_PER_LANE = 10;
 const VEHICLES_PER_ROUTE: Record<TownSize, number> = {village: 1.2, town: 2, city: 3.2};
 
 /** Keeps the points at which the lane bends or changes its gradient. */
-function createLanePoints({streets}: Draft, route: Route, kerbSide: number): Point3[] {
+function createLanePoints({streets}: LayoutBuilder, route: Route, kerbSide: number): Point3[] {
   const lane = offsetPolyline(route.points, kerbSide * LANE_OFFSET);
   const heights = route.points.map(point => streets.getHeight(...point));
   const bends = new Set(simplifyPolyline(lane, 0.06).map(String));
@@ -40,52 +40,52 @@ function createLanePoints({streets}: Draft, route: Route, kerbSide: number): Poi
 }
 
 /** A landmark footbridge is closed to traffic. */
-function listOpenSegments({site, streets}: Draft): StreetSegment[] {
+function listOpenSegments({site, streets}: LayoutBuilder): StreetSegment[] {
   const footbridges = site.placements.filter(({subject: {landmark}}) => landmark.site === 'span' && landmark.isFootbridge);
   return streets.segments.filter(({points}) => footbridges.every(({getDistance}) => points.every(point => getDistance(...point) > 0)));
 }
 
 /** Schedules a vehicle on the first of `lanes` that has room. Returns where a still shows its copies, or undefined if it did not fit. */
-function tryAddVehicle({draft, schedule, isVisible}: TrafficContext, {id, hull, scale}: Vehicle, lanes: readonly Lane[], mustBeVisible: boolean): Point2[] | undefined {
-  const {isCarFree} = draft.town.transport;
+function tryAddVehicle({builder, schedule, isVisible}: TrafficContext, {id, hull, scale}: Vehicle, lanes: readonly Lane[], mustBeVisible: boolean): Point2[] | undefined {
+  const {isCarFree} = builder.town.transport;
   for (const lane of lanes) {
     const copyCount = countCopies(lane, isCarFree ? MAX_WALKING_SPEED : MAX_VEHICLE_SPEED);
     for (let attempt = 0; attempt < ATTEMPTS_PER_LANE; attempt++) {
-      const motion: PathMotion = {type: 'path', ...lane, copyCount, offset: draft.random.nextInteger(0, 99) / 100, gait: isCarFree ? 'walk' : 'roll'};
+      const motion: PathMotion = {type: 'path', ...lane, copyCount, offset: builder.random.nextInteger(0, 99) / 100, gait: isCarFree ? 'walk' : 'roll'};
       if (isFadingInStill(motion)) continue;
       const visiblePoses = createPoseSampler({motion, scale})(0).filter(pose => pose.scale[0] === scale && isWhollyVisible(pose, hull.length * scale, isVisible));
       if ((mustBeVisible && visiblePoses.length === 0) || !schedule.tryReserve({motion, scale}, hull)) continue;
-      draft.addMover({type: 'prop', id}, motion, scale);
+      builder.addMover({type: 'prop', id}, motion, scale);
       return visiblePoses.map(({x, z}) => [x, z]);
     }
   }
   return undefined;
 }
 
-function listLanes(draft: Draft): Lane[] {
-  const kerbSide = draft.town.transport.drivesOnLeft ? -1 : 1;
-  return findRoutes(listOpenSegments(draft), kerbSide, draft.random)
+function listLanes(builder: LayoutBuilder): Lane[] {
+  const kerbSide = builder.town.transport.drivesOnLeft ? -1 : 1;
+  return findRoutes(listOpenSegments(builder), kerbSide, builder.random)
     .filter(route => route.points.length > MIN_ROUTE_LENGTH)
-    .map(route => ({points: createLanePoints(draft, route, kerbSide), isClosed: route.isClosed}));
+    .map(route => ({points: createLanePoints(builder, route, kerbSide), isClosed: route.isClosed}));
 }
 
 /** Fills the streets. Each of the town's typical vehicles comes first, in plain view: driving if it can, and otherwise parked. */
-export function addTraffic(draft: Draft, isVisible: VisibilityTest): void {
-  const {town, random} = draft;
-  const context = {draft, schedule: new MoverSchedule(), isVisible};
-  const lanes = listLanes(draft);
+export function addTraffic(builder: LayoutBuilder, isVisible: VisibilityTest): void {
+  const {town, random} = builder;
+  const context = {builder, schedule: new MoverSchedule(), isVisible};
+  const lanes = listLanes(builder);
   const vehicles = listVehicles(town);
   const typicalCount = new Set(vehicles.filter(vehicle => vehicle.isTypical)).size;
-  const density = (town.character === 'towers' ? 1.2 : 1) * (town.character === 'oldTown' ? 0.8 : 1) * town.richness ** 0.5;
+  const density = (town.character === 'towers' ? 1.2 : 1) * (town.character === 'oldTown' ? 0.8 : 1) * town.propDensity ** 0.5;
   const visibleIds: PropId[] = [];
-  addTrain(draft, context.schedule);
+  addTrain(builder, context.schedule);
 
   for (let index = 0; index < lanes.length * VEHICLES_PER_ROUTE[town.size] * density; index++) {
     const vehicle = vehicles[index % vehicles.length];
     const mustBeVisible = index < typicalCount;
     const positions = tryAddVehicle(context, vehicle, mustBeVisible ? random.shuffleItems(lanes) : [lanes[index % lanes.length]], mustBeVisible) ?? [];
     visibleIds.push(...positions.map(() => vehicle.id));
-    if (mustBeVisible && positions.length > 0) reserveSightLine(draft, positions[0]);
+    if (mustBeVisible && positions.length > 0) reserveSightLine(builder, positions[0]);
   }
-  addParkedVehicles(draft, vehicles, visibleIds, isVisible);
+  addParkedVehicles(builder, vehicles, visibleIds, isVisible);
 }

@@ -10,7 +10,7 @@ function getCanalParts(canals: Polyline[]): Partial<Plan> {
   return {water: uniteFields(canals.map(canal => createChannelField(canal, CANAL_HALF_WIDTH))), waterType: 'canal', channels: canals};
 }
 
-/** Two canals that cross in front of the leading sight. */
+/** Two canals that cross in front of the leading landmark. */
 export function drawCanalCrossing({random}: PlanContext): Plan {
   const [x, z] = [random.nextBetween(8, 15), random.nextBetween(10, 16)];
   return createPlan({
@@ -20,7 +20,7 @@ export function drawCanalCrossing({random}: PlanContext): Plan {
   });
 }
 
-/** Concentric canals around the leading sight. */
+/** Concentric canals around the leading landmark. */
 export function drawCanalRings({random}: PlanContext): Plan {
   const inner = random.nextBetween(-3, 1);
   const rings = [inner + 38, inner].map((corner, index) => roundCorners(listPoints([-OFF_LAND, corner], [corner, corner], [corner, -OFF_LAND]), index === 0 ? 36 : 16));

@@ -38,10 +38,10 @@ function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, h
   return plans;
 }
 
-/** Lists the plans that suit a town's facts and the sites of its sights, in the order in which seeds cycle through them. */
+/** Lists the plans that suit a town's facts and the sites of its landmarks, in the order in which seeds cycle through them. */
 export function listPlans(town: Town): readonly DrawPlan[] {
   const {coast, lake, river} = town.terrain;
-  const sites = town.sights.map(sight => sight.landmark.site);
+  const sites = town.landmarks.map(instance => instance.landmark.site);
   const spanCount = sites.filter(site => site === 'span').length;
   if (spanCount > 0) return SPAN_PLANS[spanCount - 1];
   if (town.hasCanals) return [...CANAL_PLANS, coast ? drawEstuary : drawBend];

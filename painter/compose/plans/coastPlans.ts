@@ -19,7 +19,7 @@ function getCoastParts(context: PlanContext, coastline: Polyline, shore = choose
 
 /** How far the water gives way: three landmarks need more land than one centrepiece. */
 function getLandGain({town, random}: PlanContext): number {
-  const hasThreeOnLand = town.isListed && town.sights.every(({landmark}) => landmark.site !== 'waterfront');
+  const hasThreeOnLand = town.isListed && town.landmarks.every(({landmark}) => landmark.site !== 'waterfront');
   return (hasThreeOnLand ? 6 : 0) - (town.character === 'waterfront' ? 5 : 0) + random.nextBetween(-3, 3);
 }
 
@@ -60,7 +60,7 @@ export function drawCove(context: PlanContext): Plan {
   return createPlan({...getCoastParts(context, coastline), lots: listPoints([-8, -24], [33, -12], [-37, -6])});
 }
 
-/** The leading sight on a headland between two bays. */
+/** The leading landmark on a headland between two bays. */
 export function drawHeadland(context: PlanContext): Plan {
   const neck = 21 + getLandGain(context) / 2;
   const coastline = roundCorners(listPoints([-OFF_LAND, 38], [-30, 34], [-10, neck], [10, 42], [40, 30], [neck + 6, -4], [38, -24], [42, -OFF_LAND]), 16);

@@ -12,7 +12,7 @@ function createBlobField(random: Random, [centerX, centerZ]: Point2, radius: num
   };
 }
 
-/** A ring road that fits around the leading sight, with avenues leading out of it. */
+/** A ring road that fits around the leading landmark, with avenues leading out of it. */
 export function createRoundabout({subjects: [lead], random}: PlanContext, [x, z]: Point2): Polyline[] {
   const radius = clamp(getCircumradius(lead.silhouettes[0].footprint) * lead.idealScale + 4.2, 15, 24);
   const backAvenue = random.nextBoolean() ? createLineAlongX(z, x - radius, -OFF_LAND) : createLineAlongZ(x, z - radius, -OFF_LAND);
@@ -24,7 +24,7 @@ export function drawRoundabout(context: PlanContext): Plan {
   return createPlan({streets: createRoundabout(context, center), lots: [center, [30, -30], [-31, 28]], isLeadCentered: true});
 }
 
-/** The leading sight in a square, with a street along each side. */
+/** The leading landmark in a square, with a street along each side. */
 export function drawTownSquare({subjects: [lead], random}: PlanContext): Plan {
   const {width, depth} = lead.silhouettes[0].footprint;
   const reach = clamp((Math.max(width, depth) * lead.idealScale) / 2 + 5, 18, 24);
@@ -36,7 +36,7 @@ export function drawTownSquare({subjects: [lead], random}: PlanContext): Plan {
   });
 }
 
-/** A long high street, and a side street that ends at the leading sight. */
+/** A long high street, and a side street that ends at the leading landmark. */
 export function drawMainStreet({random}: PlanContext): Plan {
   const [x, z] = [random.nextBetween(-16, -4), random.nextBetween(6, 13)];
   return createPlan({streets: [createLineAlongX(z), createLineAlongZ(x, z)], lots: listPoints([x, z - 26], [31, -22], [-31, 32])});
@@ -56,7 +56,7 @@ export function drawPark({town, random}: PlanContext): Plan {
   });
 }
 
-/** A mall between two avenues, which leads to the leading sight. */
+/** A mall between two avenues, which leads to the leading landmark. */
 export function drawAvenue({random}: PlanContext): Plan {
   const [x, z] = [random.nextBetween(-6, 4), random.nextBetween(-8, -2)];
   return createPlan({
@@ -67,7 +67,7 @@ export function drawAvenue({random}: PlanContext): Plan {
   });
 }
 
-/** A ring road around a green, with the leading sight behind it. */
+/** A ring road around a green, with the leading landmark behind it. */
 export function drawGreen({random}: PlanContext): Plan {
   const [x, z, radius] = [random.nextBetween(4, 12), random.nextBetween(8, 14), random.nextBetween(14, 17)];
   return createPlan({
@@ -77,7 +77,7 @@ export function drawGreen({random}: PlanContext): Plan {
   });
 }
 
-/** A road that winds towards the camera, with the leading sight to one side. */
+/** A road that winds towards the camera, with the leading landmark to one side. */
 export function drawWindingRoad({random}: PlanContext): Plan {
   const [x, backZ, frontZ] = [random.nextBetween(-10, -2), random.nextBetween(-16, -10), random.nextBetween(16, 23)];
   return createPlan({
@@ -86,7 +86,7 @@ export function drawWindingRoad({random}: PlanContext): Plan {
   });
 }
 
-/** Two roads that cross, with the leading sight to one side and open country behind. */
+/** Two roads that cross, with the leading landmark to one side and open country behind. */
 export function drawCrossroads({random}: PlanContext): Plan {
   const [x, z] = [random.nextBetween(0, 8), random.nextBetween(18, 25)];
   return createPlan({
@@ -116,7 +116,7 @@ export function drawWalledTown({random}: PlanContext): Plan {
   });
 }
 
-/** Rings of houses that climb a hill to the leading sight. */
+/** Rings of houses that climb a hill to the leading landmark. */
 export function drawHillTown({random}: PlanContext): Plan {
   const center: Point2 = [random.nextBetween(-18, -10), random.nextBetween(-20, -12)];
   const getSummitDistance = createBlobField(random, center, 17, 0.06);

@@ -1,6 +1,6 @@
 import {EMPTY_FIELD, type Field, type Footprint} from '@veduta/painter/compose/geometry/fields';
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
-import type {Subject} from '@veduta/painter/compose/sites/subjects';
+import type {MeasuredLandmark} from '@veduta/painter/compose/sites/subjects';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {createCircle, listPoints, movePolygon, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
 
@@ -31,11 +31,11 @@ export interface Plan {
   channels: Polyline[];
   /** Landmarks avoid these where they can, and cut them where they cannot. */
   streets: Polyline[];
-  /** Where sights should stand, the leading one's first. */
+  /** Where landmarks should stand, the leading one's first. */
   lots: Point2[];
-  /** The streets are drawn around the first lot, so its sight must stay centred on it. */
+  /** The streets are drawn around the first lot, so its landmark must stay centred on it. */
   isLeadCentered: boolean;
-  /** The way that the sight on the first lot should face. */
+  /** The way that the landmark on the first lot should face. */
   leadYaw: number;
   /** The camera is not quite on the diagonal, so a few plans work only one way round. Mirroring them exchanges their lots. */
   isMirrorable: boolean;
@@ -48,13 +48,13 @@ export interface Plan {
   wall: Polyline;
   /** A straight track across the land. */
   railway: Footprint | null;
-  /** How far a waterfront sight may stand out in the water, on land that is added for it. */
+  /** How far a waterfront landmark may stand out in the water, on land that is added for it. */
   reclaimableWidth: number;
 }
 
 export interface PlanContext {
   town: Town;
-  subjects: readonly Subject[];
+  subjects: readonly MeasuredLandmark[];
   random: Random;
 }
 

@@ -30,7 +30,7 @@ export function drawRiverside(context: PlanContext): Plan {
   });
 }
 
-/** A river along the front, and a mall that leads from it to the leading sight. */
+/** A river along the front, and a mall that leads from it to the leading landmark. */
 export function drawEmbankment(context: PlanContext): Plan {
   const {random} = context;
   const halfWidth = getHalfWidth(context);
@@ -44,7 +44,7 @@ export function drawEmbankment(context: PlanContext): Plan {
   });
 }
 
-/** A river that curves around the leading sight. */
+/** A river that curves around the leading landmark. */
 export function drawBend(context: PlanContext): Plan {
   const {random} = context;
   const halfWidth = getHalfWidth(context);
@@ -73,7 +73,7 @@ export function drawFrontBend(context: PlanContext): Plan {
   });
 }
 
-/** A river that parts around an island, on which a sight stands. */
+/** A river that parts around an island, on which a landmark stands. */
 export function drawIsland(context: PlanContext): Plan {
   const {random, subjects} = context;
   const [islandX, islandZ] = [random.nextBetween(13, 18), random.nextBetween(-4, 2)];
@@ -93,7 +93,7 @@ export function drawIsland(context: PlanContext): Plan {
   });
 }
 
-/** A river that swings towards the camera, with sights on both banks. */
+/** A river that swings towards the camera, with landmarks on both banks. */
 export function drawMeander(context: PlanContext): Plan {
   const {random} = context;
   const halfWidth = getHalfWidth(context);
@@ -106,7 +106,7 @@ export function drawMeander(context: PlanContext): Plan {
   });
 }
 
-/** The leading sight in a roundabout, with the river across the front corner. */
+/** The leading landmark in a roundabout, with the river across the front corner. */
 export function drawRiverRoundabout(context: PlanContext): Plan {
   const center: Point2 = [-8, -10];
   return createPlan({

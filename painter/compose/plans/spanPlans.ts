@@ -23,7 +23,7 @@ interface ChannelSection {
 const PARALLEL_BANK_LENGTH = 6;
 /** More would dam the narrows. */
 const RECLAIMABLE_WIDTH = 5;
-/** Wider water at the back would leave the other sights no land. */
+/** Wider water at the back would leave the other landmarks no land. */
 const MAX_BACK_SPAN_WIDTH = 45;
 
 function listSpanSizes({subjects}: PlanContext): SpanSize[] {
@@ -82,7 +82,7 @@ export function drawBaySpan(context: PlanContext): Plan {
   const getBayDistance = createBoxField({x: bayX, z: bayZ, yaw: bridge.yaw, width: waterWidth, depth: 200, cornerRadius: bayDepth - PARALLEL_BANK_LENGTH});
   const mouth = toPlanPoint(bridge, 0, 8 - bayDepth);
   const river = roundCorners([[-OFF_LAND, mouth[1]], mouth, toPlanPoint(bridge, 0, OFF_LAND)], 12);
-  const hasRiver = town.terrain.river || town.hasCanals || !town.terrain.coast || town.sights.some(({landmark}) => landmark.site === 'waterfront');
+  const hasRiver = town.terrain.river || town.hasCanals || !town.terrain.coast || town.landmarks.some(({landmark}) => landmark.site === 'waterfront');
   return createPlan({
     water: hasRiver ? uniteFields([getBayDistance, createChannelField(river, getNarrowWidth(context) * 0.42)]) : getBayDistance,
     waterType: 'river',
@@ -103,7 +103,7 @@ export function drawBackSpan(context: PlanContext): Plan {
   return createStrait([bridge], [mouth, {z: -64, x: 26, width: 30}], listPoints([-28, -32], [-27, 24]));
 }
 
-/** One bridge at the head of a channel that flows towards the camera, between the other two sights. */
+/** One bridge at the head of a channel that flows towards the camera, between the other two landmarks. */
 export function drawGatewaySpan(context: PlanContext): Plan {
   const {random} = context;
   const [{waterWidth, reach}] = listSpanSizes(context);

@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type Footprint, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {divideArea, scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {type FurnishingId, tryAddFurnishing} from '@veduta/painter/compose/life/props';
@@ -33,71 +33,71 @@ export function findFarmBuilding({country, terrain, biome}: Town): FarmBuilding 
 }
 
 /** A patchwork of crops. */
-export function populateFields(draft: Draft, area: Footprint): void {
-  const {random, town} = draft;
+export function populateFields(builder: LayoutBuilder, area: Footprint): void {
+  const {random, town} = builder;
   const crops = random.shuffleItems(town.vegetation.crops);
   divideArea(area, 11, 8).forEach((cell, index) => {
     const {x, z, width, depth, yaw = 0} = growFootprint(cell, -FIELD_GAP);
     const crop = crops[index % crops.length];
-    if (random.nextBoolean()) draft.addObject({type: 'field', crop, width, depth}, {x, z, yaw});
-    else draft.addObject({type: 'field', crop, width: depth, depth: width}, {x, z, yaw: yaw + 90});
+    if (random.nextBoolean()) builder.addObject({type: 'field', crop, width, depth}, {x, z, yaw});
+    else builder.addObject({type: 'field', crop, width: depth, depth: width}, {x, z, yaw: yaw + 90});
   });
-  draft.obstacles.addShape(area);
+  builder.obstacles.addShape(area);
 }
 
 /** A barn or a windmill at the end of its fields that is further from the camera. */
-export function populateFarm(draft: Draft, plot: Plot): void {
-  const building = findFarmBuilding(draft.town) ?? 'barn';
+export function populateFarm(builder: LayoutBuilder, plot: Plot): void {
+  const building = findFarmBuilding(builder.town) ?? 'barn';
   const yardWidth = FARMYARD_WIDTHS[building];
   const farSide = plot.yaw === 0 ? -1 : 1;
   const [yardX, yardZ] = toPlanPoint(plot, (farSide * (plot.width - yardWidth)) / 2, 0);
-  const isBuilt = building === 'barn' ? tryAddFurnishing(draft, building, [yardX, yardZ], plot.yaw) : tryAddRotor(draft, building, [yardX, yardZ], plot.yaw);
+  const isBuilt = building === 'barn' ? tryAddFurnishing(builder, building, [yardX, yardZ], plot.yaw) : tryAddRotor(builder, building, [yardX, yardZ], plot.yaw);
   if (!isBuilt) {
-    populateFields(draft, plot);
+    populateFields(builder, plot);
     return;
   }
   const yard = {...plot, x: yardX, z: yardZ, width: yardWidth};
   const [x, z] = toPlanPoint(plot, (-farSide * yardWidth) / 2, 0);
-  if (plot.width - yardWidth > 4) populateFields(draft, {...plot, x, z, width: plot.width - yardWidth});
-  scatterIn(draft.random, growFootprint(yard, 1), 1, point => tryAddFurnishing(draft, 'tractor', point));
-  scatterIn(draft.random, yard, 3, point => tryAddFurnishing(draft, 'hayBale', point));
+  if (plot.width - yardWidth > 4) populateFields(builder, {...plot, x, z, width: plot.width - yardWidth});
+  scatterIn(builder.random, growFootprint(yard, 1), 1, point => tryAddFurnishing(builder, 'tractor', point));
+  scatterIn(builder.random, yard, 3, point => tryAddFurnishing(builder, 'hayBale', point));
 }
 
-export function chooseLivestock({town, random}: Pick<Draft, 'town' | 'random'>): FurnishingId {
+export function chooseLivestock({town, random}: Pick<LayoutBuilder, 'town' | 'random'>): FurnishingId {
   if (town.biome === 'desert') return town.houseKits[0] === 'medina' ? 'camel' : 'horse';
   return town.biome === 'tundra' ? 'sheep' : random.pickItem<FurnishingId>(['cow', 'cow', 'sheep', 'sheep', 'horse']);
 }
 
-export function populatePasture(draft: Draft, plot: Plot): void {
-  const livestock = chooseLivestock(draft);
-  draft.addStructure('fence', plot, {height: 1.1, color: draft.random.pickItem([0xf6f0e2, 0x8c6844])});
+export function populatePasture(builder: LayoutBuilder, plot: Plot): void {
+  const livestock = chooseLivestock(builder);
+  builder.addStructure('fence', plot, {height: 1.1, color: builder.random.pickItem([0xf6f0e2, 0x8c6844])});
   const herdSize = Math.min(9, (plot.width * plot.depth) / (livestock === 'sheep' ? 22 : 40));
-  scatterIn(draft.random, growFootprint(plot, -2.2), herdSize, point => tryAddFurnishing(draft, livestock, point));
-  draft.obstacles.addShape(plot);
+  scatterIn(builder.random, growFootprint(plot, -2.2), herdSize, point => tryAddFurnishing(builder, livestock, point));
+  builder.obstacles.addShape(plot);
 }
 
-export function populateOrchard(draft: Draft, plot: Plot): void {
-  const {biome} = draft.town;
-  if (biome === 'desert') draft.lawns.addShape(plot.extent);
-  for (const {x, z} of divideArea(plot, 4.6, 4.6)) tryPlantTree(draft, [x, z], {species: ORCHARD_TREES[biome] ?? 'cherry', radius: draft.random.nextBetween(1.8, 2.1)});
+export function populateOrchard(builder: LayoutBuilder, plot: Plot): void {
+  const {biome} = builder.town;
+  if (biome === 'desert') builder.lawns.addShape(plot.extent);
+  for (const {x, z} of divideArea(plot, 4.6, 4.6)) tryPlantTree(builder, [x, z], {species: ORCHARD_TREES[biome] ?? 'cherry', radius: builder.random.nextBetween(1.8, 2.1)});
 }
 
-export function populateWaterTower(draft: Draft, plot: Plot): void {
-  tryAddFurnishing(draft, 'waterTower', [plot.x, plot.z], 0);
-  scatterIn(draft.random, plot, (plot.width * plot.depth) / 60, point => tryPlantTree(draft, point));
+export function populateWaterTower(builder: LayoutBuilder, plot: Plot): void {
+  tryAddFurnishing(builder, 'waterTower', [plot.x, plot.z], 0);
+  scatterIn(builder.random, plot, (plot.width * plot.depth) / 60, point => tryPlantTree(builder, point));
 }
 
 /** Stands wind turbines on the skyline of some flat towns. */
-export function addWindFarm(draft: Draft): void {
-  const {town, random, projection} = draft;
+export function addWindFarm(builder: LayoutBuilder): void {
+  const {town, random, projection} = builder;
   if (town.size === 'city' || town.terrain.relief !== 'flat' || !includesCode(WIND_FARM_COUNTRIES, town.country) || !random.nextBoolean(0.3)) return;
   const side = random.pickItem([-1, 1]);
-  const isOnSkyline = (point: Point2): boolean => projection.getNearness(...point) < 0 && side * projection.getViewX(...point) > 0 && getEdgeDistance(...point) < 7;
+  const isOnSkyline = (point: Point2): boolean => projection.getGroundDepth(...point) < 0 && side * projection.getViewX(...point) > 0 && getEdgeDistance(...point) < 7;
   scatterIn(
     random,
     WHOLE_LAND,
     3,
-    point => isOnSkyline(point) && draft.plots.sample(...point) > 1 && draft.obstacles.sample(...point) > 5 && tryAddRotor(draft, 'windTurbine', point, 25),
+    point => isOnSkyline(point) && builder.plots.sample(...point) > 1 && builder.obstacles.sample(...point) > 5 && tryAddRotor(builder, 'windTurbine', point, 25),
     120,
   );
 }

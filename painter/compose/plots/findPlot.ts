@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type Footprint, getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {DistanceGrid, GRID_REACH, GRID_SIZE} from '@veduta/painter/compose/geometry/grid';
 import {clamp, type Point2} from '@veduta/painter/models/kit';
@@ -31,12 +31,12 @@ const MIN_CLEARANCE = 1;
 const MIN_GAP = 1.1;
 const MAX_STRETCH = 6;
 
-/** Finds free rectangles on a draft. It sees every shape that is added to the draft after it was created. */
+/** Finds free rectangles on a builder. It sees every shape that is added to the builder after it was created. */
 export class PlotFinder {
   private readonly clearances: Float32Array;
 
-  constructor(private readonly draft: Draft) {
-    this.clearances = DistanceGrid.fromField(draft.getClearance).values;
+  constructor(private readonly builder: LayoutBuilder) {
+    this.clearances = DistanceGrid.fromField(builder.getClearance).values;
   }
 
   /** Returns the best free rectangle, by the largest-rectangle-in-a-histogram method. */
@@ -67,7 +67,7 @@ export class PlotFinder {
   }
 
   private isUnused(index: number): boolean {
-    return this.draft.obstacles.values[index] > MIN_GAP && this.draft.plots.values[index] > MIN_GAP;
+    return this.builder.obstacles.values[index] > MIN_GAP && this.builder.plots.values[index] > MIN_GAP;
   }
 
   private canCover({left, right, back, front}: CellRange): boolean {

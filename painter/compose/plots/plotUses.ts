@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import {findFarmBuilding, populateFarm, populateFields, populateOrchard, populatePasture, populateWaterTower} from '@veduta/painter/compose/plots/farmland';
@@ -11,7 +11,7 @@ import {type Setting} from '@veduta/painter/compose/town/town';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
 interface PlotUse {
-  populate: (draft: Draft, plot: Plot) => void;
+  populate: (builder: LayoutBuilder, plot: Plot) => void;
   minWidth: number;
   minDepth: number;
   maxArea?: number;
@@ -38,23 +38,23 @@ const FAIRGROUND_TARGETS = listPoints([-22, 36], [38, -8]);
 /** With less land than this, houses need all of it. */
 const MIN_FREE_AREA_FOR_SQUARE = 700;
 const MAX_PLOT_COUNT = 18;
-/** Plots behind this nearness show little of their ground, so they get trees. */
-const BACKGROUND_NEARNESS = -26;
+/** Plots behind this groundDepth show little of their ground, so they get trees. */
+const BACKGROUND_GROUND_DEPTH = -26;
 
 function canHold({width, depth}: Plot, {minWidth, minDepth, maxArea = Infinity}: PlotUse): boolean {
   return width >= minWidth && depth >= minDepth && width * depth <= maxArea;
 }
 
-function listUrbanUses({town, site, random}: Draft): PlotUse[] {
+function listUrbanUses({town, site, random}: LayoutBuilder): PlotUse[] {
   const uses: PlotUse[] = [FORMAL_GARDEN, {populate: populateFormalGarden, minWidth: 18, minDepth: 15}];
   if (site.plan.waterType === 'none' && site.plan.parks.length === 0) uses.push(random.pickItem([POND, {populate: populateWaterGarden, minWidth: 16, minDepth: 9}]));
-  if (town.activity.event !== 'market') uses.push({populate: populateMarket, minWidth: 9, minDepth: 5, maxArea: 60 * town.richness ** 2});
+  if (town.activity.event !== 'market') uses.push({populate: populateMarket, minWidth: 9, minDepth: 5, maxArea: 60 * town.propDensity ** 2});
   if (!town.isListed) uses.push({populate: populateTennisCourt, minWidth: 12, minDepth: 7, maxArea: 120});
   if (town.activity.isPleasant) uses.push({populate: populateCafe, minWidth: 6, minDepth: 4, maxArea: 100}, {populate: populateCafe, minWidth: 7, minDepth: 4, maxArea: 50});
   return random.shuffleItems(uses);
 }
 
-function listRuralUses({town, random}: Draft): PlotUse[] {
+function listRuralUses({town, random}: LayoutBuilder): PlotUse[] {
   const hasCrops = town.vegetation.crops.length > 0;
   const fields = hasCrops ? FIELDS : PASTURE;
   const farm = hasCrops && findFarmBuilding(town) ? FARM : fields;
@@ -66,39 +66,39 @@ function listRuralUses({town, random}: Draft): PlotUse[] {
     woods: [pond, FORMAL_GARDEN],
     urban: [ORCHARD, PASTURE, fields, ORCHARD],
   };
-  const hasWaterTower = town.houseKits[0] === 'northAmerican' && town.sights.every(({reference}) => reference.id !== 'waterTower') && random.nextBoolean(0.7);
+  const hasWaterTower = town.houseKits[0] === 'northAmerican' && town.landmarks.every(({reference}) => reference.id !== 'waterTower') && random.nextBoolean(0.7);
   return hasWaterTower ? [WATER_TOWER, ...usesBySetting[town.setting]] : usesBySetting[town.setting];
 }
 
 /** Gives the day's event a square in plain view, before houses take the ground. */
-export function addEventSquare(draft: Draft, finder: PlotFinder): void {
-  const {site, town, projection} = draft;
-  const freePoints = sampleFootprint(WHOLE_LAND, 5).filter(point => Math.min(draft.getFreeRadius(...point), draft.plots.sample(...point)) > 3);
+export function addEventSquare(builder: LayoutBuilder, finder: PlotFinder): void {
+  const {site, town, projection} = builder;
+  const freePoints = sampleFootprint(WHOLE_LAND, 5).filter(point => Math.min(builder.getFreeRadius(...point), builder.plots.sample(...point)) > 3);
   if (freePoints.length * 5 ** 2 < MIN_FREE_AREA_FOR_SQUARE) return;
   const use = USES_BY_EVENT[town.activity.event] ?? FOUNTAIN_SQUARE;
   const {footprint} = site.placements[0];
   const isFairground = town.activity.event === 'fair' && !town.isListed;
-  const target: Point2 = isFairground ? draft.random.pickItem(FAIRGROUND_TARGETS) : [footprint.x + 16, footprint.z + 26];
+  const target: Point2 = isFairground ? builder.random.pickItem(FAIRGROUND_TARGETS) : [footprint.x + 16, footprint.z + 26];
   const plot = finder.findPlot({minSide: use.minDepth, maxLength: use.minWidth + 6, maxBreadth: use.minDepth + 4, target, attraction: 3});
-  if (!plot || !canHold(plot, use) || isBehindSight(site.placements, projection, plot.x, draft.topography.getLevel(plot.x, plot.z), plot.z)) return;
-  use.populate(draft, {...plot, extent: {...plot, cornerRadius: 1.6}});
+  if (!plot || !canHold(plot, use) || isBehindSight(site.placements, projection, plot.x, builder.topography.getLevel(plot.x, plot.z), plot.z)) return;
+  use.populate(builder, {...plot, extent: {...plot, cornerRadius: 1.6}});
   // The claim includes the crowd around the square.
-  draft.plots.addShape({...plot, width: plot.width + 4.4, depth: plot.depth + 4.4});
+  builder.plots.addShape({...plot, width: plot.width + 4.4, depth: plot.depth + 4.4});
 }
 
 /** Gives all remaining ground a use, from the largest plot down. Each special use appears once. */
-export function fillPlots(draft: Draft, finder: PlotFinder): void {
-  const {site, projection, topography, town} = draft;
-  const unusedUses = draft.isRural && (town.size !== 'city' || site.plan.wall.length > 0) ? listRuralUses(draft) : listUrbanUses(draft);
+export function fillPlots(builder: LayoutBuilder, finder: PlotFinder): void {
+  const {site, projection, topography, town} = builder;
+  const unusedUses = builder.isRural && (town.size !== 'city' || site.plan.wall.length > 0) ? listRuralUses(builder) : listUrbanUses(builder);
   for (let count = 0; count < MAX_PLOT_COUNT; count++) {
-    const plot = finder.findPlot({minSide: draft.isRural ? 5 : 3, maxLength: 28, maxBreadth: 19, target: [50, 50], attraction: 0.2});
+    const plot = finder.findPlot({minSide: builder.isRural ? 5 : 3, maxLength: 28, maxBreadth: 19, target: [50, 50], attraction: 0.2});
     if (!plot) return;
     const isBackground =
-      projection.getNearness(plot.x, plot.z) < BACKGROUND_NEARNESS || isBehindSight(site.placements, projection, plot.x, topography.getLevel(plot.x, plot.z), plot.z);
+      projection.getGroundDepth(plot.x, plot.z) < BACKGROUND_GROUND_DEPTH || isBehindSight(site.placements, projection, plot.x, topography.getLevel(plot.x, plot.z), plot.z);
     const useIndex = isBackground ? -1 : unusedUses.findIndex(use => canHold(plot, use));
-    const populatePlainPlot = isBackground || draft.isRural ? populateGrove : populateLawn;
+    const populatePlainPlot = isBackground || builder.isRural ? populateGrove : populateLawn;
     const populate = useIndex < 0 ? populatePlainPlot : unusedUses.splice(useIndex, 1)[0].populate;
-    populate(draft, plot);
-    draft.plots.addShape(draft.isRural ? plot : plot.extent);
+    populate(builder, plot);
+    builder.plots.addShape(builder.isRural ? plot : plot.extent);
   }
 }

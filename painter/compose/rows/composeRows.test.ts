@@ -5,7 +5,7 @@ import {getListedCity} from '@veduta/atlas/listedCities';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {anyTownBrief, createBrief, createCityBrief} from '@veduta/painter/compose/testing/briefs';
-import {viewSights} from '@veduta/painter/compose/testing/sightViews';
+import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {sampleRange} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -64,7 +64,7 @@ describe('the rows of any town', () => {
 
   it('show each centrepiece nearly whole, inside the safe region', () => {
     checkTowns(brief => {
-      const views = viewSights(composeLayout(brief));
+      const views = measureLandmarkVisibility(composeLayout(brief));
 
       expect(views).not.toEqual([]);
       expect(views.filter(view => view.visibleFraction < 0.7 || !view.isInSafeRegion)).toEqual([]);
@@ -131,7 +131,7 @@ describe('the rows of a listed city', () => {
   const cityIds = ['sanFrancisco', 'rioDeJaneiro', 'capeTown', 'hamburg', 'athens', 'toronto'];
 
   it.each(cityIds.map((id, seed) => [id, seed]))('show every landmark of %s large, unhidden and inside the safe region (seed %i)', (id, seed) => {
-    const views = viewSights(composeCity(id, seed));
+    const views = measureLandmarkVisibility(composeCity(id, seed));
     // The town stands in front of a backdrop's foothills.
     const getMinVisibleFraction = view => (getLandmark(view.id).site === 'backdrop' ? 0.5 : 0.6);
     const isWellShown = view => view.area > 120 && view.visibleFraction > getMinVisibleFraction(view) && view.isInSafeRegion;

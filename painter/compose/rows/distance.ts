@@ -49,7 +49,7 @@ function addFarTrees(draft: RowsDraft, getHeight: Crest): void {
   const {town, random} = draft;
   const {trees, foliage} = town.vegetation;
   const z = draft.claimDepth();
-  for (let groveIndex = 0; groveIndex < (town.biome === 'desert' ? 2 : 5) * town.richness; groveIndex++) {
+  for (let groveIndex = 0; groveIndex < (town.biome === 'desert' ? 2 : 5) * town.propDensity; groveIndex++) {
     const groveX = random.nextBetween(-66, 66);
     const species = random.pickItem(trees);
     for (const offset of [-3, 0, 3.2]) {

@@ -75,7 +75,7 @@ export function fillRow(draft: RowsDraft, site: RowSite): void {
   const trees: Filling[] = [];
   for (let left = site.extent[0] + random.nextBetween(0, 4); left < site.extent[1];) {
     const house = random.nextBoolean(density) ? fitHouse(draft, site, left) : undefined;
-    const tree = !house && random.nextBoolean(0.55 * town.richness) ? fitTree(draft, site, left) : undefined;
+    const tree = !house && random.nextBoolean(0.55 * town.propDensity) ? fitTree(draft, site, left) : undefined;
     if (house) houses.push(house);
     if (tree) trees.push(tree);
     left += (house ?? tree)?.width ?? 3;

@@ -55,7 +55,7 @@ function addHerd(draft: RowsDraft, getHeight: Crest, scale: number): void {
   const model = toModelReference(town.activity.isSnowing ? 'snowman' : chooseLivestock(draft));
   const z = draft.claimDepth();
   const centerX = random.pickItem([-1, 1]) * random.nextBetween(18, 40);
-  for (const offset of sampleRange(town.activity.isSnowing ? 1 : Math.round(2.6 * town.richness), (_fraction, index) => index * scale * 3.8 - 12)) {
+  for (const offset of sampleRange(town.activity.isSnowing ? 1 : Math.round(2.6 * town.propDensity), (_fraction, index) => index * scale * 3.8 - 12)) {
     const x = centerX + offset + random.nextBetween(-1, 1);
     draft.addRockingMover(model, {x, y: getHeight(x) - 0.5, z, yaw: town.activity.isSnowing ? 0 : random.pickItem([0, 180]), scale}, {swing: 3, cycleCount: 2});
   }
@@ -64,7 +64,7 @@ function addHerd(draft: RowsDraft, getHeight: Crest, scale: number): void {
 function addShrubs(draft: RowsDraft, getHeight: Crest): void {
   const {town, random} = draft;
   const z = draft.claimDepth();
-  for (const x of sampleRange(Math.round(5 * town.richness), fraction => interpolate(-60, 60, fraction) + random.nextBetween(-9, 9))) {
+  for (const x of sampleRange(Math.round(5 * town.propDensity), fraction => interpolate(-60, 60, fraction) + random.nextBetween(-9, 9))) {
     draft.addObject({type: 'paperTree', species: 'scrub', foliage: 'summer', radius: random.nextBetween(3, 5.5)}, {x, y: getHeight(x) - 0.6, z: z + random.nextBetween(-2, 2)});
   }
 }
@@ -103,7 +103,7 @@ const addBeach: AddForeground = (draft, {level, sights, getLandPaper}) => {
   draft.addSheet({color: sand, material: 'sand', pattern: 'ripples', accent: scaleColor(sand, 0.92), getHeight: x => level - 2.4 + 0.7 * getSine(x * 5), bottom: level - 16});
   const z = draft.claimDepth(6);
   const side = random.pickItem([-1, 1]);
-  for (let index = 0; index < 4 * town.richness; index++) {
+  for (let index = 0; index < 4 * town.propDensity; index++) {
     draft.addObject({type: 'fixture', id: 'beachHut'}, {x: side * (62 - index * 6.4), y: level - 6.5, z, scale: 2.4});
     if (town.activity.isBeachWeather) draft.addObject({type: 'prop', id: 'parasol'}, {x: -side * (56 - index * 11), y: level - 7 - (index % 2) * 2, z, scale: 2.9});
   }
@@ -127,7 +127,7 @@ const addSkatingPond: AddForeground = (draft, {level, getLandPaper}) => {
   draft.addSheet({...getLandPaper(2), getHeight: () => level + 0.4, bottom: level - 8});
   draft.addSheet({color: 0xb4dcf0, material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight: x => level - 2 - (x / 40) ** 2, bottom: level - 22});
   const z = draft.claimDepth();
-  for (const [index, x] of sampleRange(Math.round(4 * draft.town.richness), across => interpolate(-44, 44, across)).entries()) {
+  for (const [index, x] of sampleRange(Math.round(4 * draft.town.propDensity), across => interpolate(-44, 44, across)).entries()) {
     const pose = {x, y: level - 7 - (index % 2) * 4.5, z: z + (index % 2) * 4, yaw: (index % 2) * 180, scale: 4.2};
     draft.addRockingMover({type: 'prop', id: 'skater'}, pose, {swing: 5, drift: [9, 0.8]});
   }

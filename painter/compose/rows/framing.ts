@@ -76,7 +76,7 @@ function chooseBorderPlant({town, random, objects, movers}: RowsDraft): {id: Cut
 export function addBorderPlants(draft: RowsDraft): void {
   const {town, random} = draft;
   const z = draft.claimDepth(8);
-  const positions = sampleRange(Math.round(3 * town.richness), fraction => ({distance: interpolate(64, 38, fraction), height: interpolate(23, 12, fraction)}));
+  const positions = sampleRange(Math.round(3 * town.propDensity), fraction => ({distance: interpolate(64, 38, fraction), height: interpolate(23, 12, fraction)}));
   positions.forEach(({distance, height}, index) => {
     for (const side of [-1, 1]) {
       const size = height * random.nextBetween(0.85, 1.1);

@@ -1,12 +1,12 @@
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
-import type {Sight} from '@veduta/painter/compose/town/sights';
+import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {Builder, DETAIL_LEVELS, getSine} from '@veduta/painter/models/kit';
 import {CAMERAS} from '@veduta/painter/models/scene/camera';
 import {mergeMeshes} from '@veduta/painter/models/scene/mergeMeshes';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 
 /** A sight, measured as the frontal camera sees it. */
-export interface MeasuredSight extends Sight {
+export interface MeasuredSight extends LandmarkInstance {
   silhouette: Silhouette;
   /** Degrees by which it tilts towards the camera. */
   pitch: number;
@@ -20,11 +20,11 @@ const LOW_SIGHT = {maxHeightPerDepth: 0.62, pitch: 24};
 /** For landmarks that are known by their plan, such as a curve or a basin. */
 export const LANDMARK_PITCHES: Partial<Record<string, number>> = {'athens/panathenaicStadium': 14, 'marrakesh/menara': 14, 'saoPaulo/copan': 24, 'toronto/cityHall': 20};
 
-function isLow({landmark}: Sight, {yaw, height, footprint}: Silhouette): boolean {
+function isLow({landmark}: LandmarkInstance, {yaw, height, footprint}: Silhouette): boolean {
   return yaw === 0 && ['ground', 'waterfront'].includes(landmark.site) && height <= footprint.depth * LOW_SIGHT.maxHeightPerDepth;
 }
 
-export function measureSight(sight: Sight, yaw: number): MeasuredSight {
+export function measureSight(sight: LandmarkInstance, yaw: number): MeasuredSight {
   const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
   builder.addModel(resolveModel(sight.reference).model, {kind: 'landmark', seed: sight.seed});
   const mesh = builder.toMesh();

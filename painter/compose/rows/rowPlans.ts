@@ -130,12 +130,12 @@ const createHeadland: CreatePlan = ({side, isFlat}) => {
   return {rows: [createTier(2 * rise, 0, 1.1), createTier(rise, 10, 1.25), createTier(0, 24, 1.4)], promenadeLevel: -26, lead: {rowIndex: 0, x: side * 26}, hasBay: true};
 };
 
-export function hasSite({sights}: Town, site: Site): boolean {
-  return sights.some(sight => sight.landmark.site === site);
+export function hasSite({landmarks}: Town, site: Site): boolean {
+  return landmarks.some(sight => sight.landmark.site === site);
 }
 
 function listSuitablePlans(town: Town): CreatePlan[] {
-  const {terrain, isListed, sights} = town;
+  const {terrain, isListed, landmarks} = town;
   // A backdrop needs a low town in front of it.
   const hasSlopes = terrain.relief !== 'flat' && !hasSite(town, 'backdrop');
   const conditions: [CreatePlan, boolean][] = [
@@ -145,7 +145,7 @@ function listSuitablePlans(town: Town): CreatePlan[] {
     [createVista, true],
     [createSlope, hasSlopes],
     [createGreen, !hasSite(town, 'span') && (town.size !== 'city' || isListed || town.character === 'leafy')],
-    [createHeadland, (terrain.coast || terrain.lake) && !isListed && sights.length === 1],
+    [createHeadland, (terrain.coast || terrain.lake) && !isListed && landmarks.length === 1],
     [createAvenue, true],
     [createValley, hasSlopes],
   ];

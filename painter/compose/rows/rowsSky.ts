@@ -1,6 +1,6 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
 import {getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
@@ -35,7 +35,7 @@ function clearDisc(cloud: Cloud, disc: Sky['disc']): Cloud {
 /** Moves the sun or moon up, or else sideways, until it is clear of the skyline and inside the thumbnail. */
 function findOpenSky(disc: Sky['disc'], getSkyline: Skyline): Sky['disc'] {
   const candidates = [disc.x, ...sampleRange(13, fraction => interpolate(-48, 48, fraction))].map(x => ({x, y: Math.max(disc.y, getSkyline(x, DISC_CLEARANCE) + DISC_CLEARANCE)}));
-  const nearest = findCheapest(candidates, ({x, y}) => Math.hypot(x - disc.x, y - disc.y) + 10 * Math.max(0, y - MAX_DISC_LEVEL)) ?? disc;
+  const nearest = findMinBy(candidates, ({x, y}) => Math.hypot(x - disc.x, y - disc.y) + 10 * Math.max(0, y - MAX_DISC_LEVEL)) ?? disc;
   return {x: nearest.x, y: Math.min(nearest.y, MAX_DISC_LEVEL)};
 }
 
@@ -45,7 +45,7 @@ function chooseDisc({town, phrase, random}: RowsDraft, highDisc: Sky['disc'], le
   const isLeadSlender = lead.silhouette.area < MAX_SLENDER_AREA_RATIO * lead.silhouette.top ** 2;
   if (phrase.time === 'day') return isLeadSlender && !hasSite(town, 'backdrop') && random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
   const gaps = sampleRange(12, () => random.nextBetween(-42, 42));
-  const x = findCheapest(gaps, gap => getSkyline(gap, 10)) ?? 0;
+  const x = findMinBy(gaps, gap => getSkyline(gap, 10)) ?? 0;
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
 }
 
@@ -64,7 +64,7 @@ export function composeRowsSky(draft: RowsDraft, [lead]: readonly StagedSight[],
 /** Adds balloons and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */
 export function addPaperFlyers(draft: RowsDraft, obstacles: readonly Sky['disc'][], getSkyline: Skyline, z: number): void {
   const {town, random} = draft;
-  const {activity, richness, terrain} = town;
+  const {activity, propDensity, terrain} = town;
   if (!activity.isFlyingWeather) return;
   const taken = [...obstacles];
 
@@ -75,13 +75,13 @@ export function addPaperFlyers(draft: RowsDraft, obstacles: readonly Sky['disc']
     return position;
   }
 
-  const hasSoleBalloon = activity.isBalloonWeather && random.nextBoolean(0.3 * richness ** 2);
+  const hasSoleBalloon = activity.isBalloonWeather && random.nextBoolean(0.3 * propDensity ** 2);
   for (const scale of activity.event === 'balloons' ? [1.9, 1.3, 0.9] : [1.5].filter(() => hasSoleBalloon)) {
     const position = claimPosition(BALLOON_HEIGHT * scale);
     if (position) draft.addRockingMover({type: 'prop', id: 'balloon'}, {...position, z, scale}, {swing: 3, drift: [1.5, 1.8]});
   }
 
-  const flock = terrain.coast || random.nextBoolean(0.6 * richness) ? claimPosition(8) : undefined;
+  const flock = terrain.coast || random.nextBoolean(0.6 * propDensity) ? claimPosition(8) : undefined;
   if (!flock) return;
   for (const [x, y, width] of listPoints([-6, 1, 5.6], [1, 5.5, 6.6], [7, 0, 4.6])) {
     const bird: ModelReference = {type: 'cutout', id: 'bird', width, height: width * 0.24, color: 0xffffff};

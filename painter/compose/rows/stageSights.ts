@@ -5,7 +5,7 @@ import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
 import {areOverlapping, getOverlapFraction, getProtectedLevel, getSightExtent, getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
-import type {Sight} from '@veduta/painter/compose/town/sights';
+import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {DEFAULT_YAWS, getCosine, interpolate, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
 
@@ -34,7 +34,7 @@ const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
 const SPANS = {height: 42, maxStretch: 1.2, yaw: -46};
 const COSTS = {shrinking: 6, hiding: 60, overlap: 30, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
 
-function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
+function stageBackdrop(sight: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedSight {
   const measured = measureSight(sight, 0);
   const {left, right, top} = measured.silhouette;
   const y = rows[0].getHeight(0) + BACKDROP.rise;
@@ -45,7 +45,7 @@ function stageBackdrop(sight: Sight, index: number, count: number, {rows}: RowPl
 }
 
 /** Spans cross the water in front of the town, each further one above the last. */
-function stageSpan(sight: Sight, index: number, count: number, {rows}: RowPlan): StagedSight {
+function stageSpan(sight: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedSight {
   const spanLength = sight.landmark.site === 'span' ? sight.landmark.length[1] : undefined;
   const reference = {type: 'landmark', id: sight.reference.id, spanLength, hasRamps: false} as const;
   const measured = measureSight({...sight, reference}, SPANS.yaw);
@@ -136,19 +136,19 @@ function getPositionCost({x, rowIndex, landmark}: StagedSight, {rows, lead}: Row
   return offCourse + COSTS.wrongRow * (isLead ? Math.abs(rowIndex - lead.rowIndex) : 0.6 * Math.abs(rowIndex - 0.6));
 }
 
-function chooseYaw({landmark, reference}: Sight, random: Random): number {
+function chooseYaw({landmark, reference}: LandmarkInstance, random: Random): number {
   const [frontYaw] = landmark.yaws ?? DEFAULT_YAWS;
   return reference.type === 'centrepiece' ? frontYaw + random.pickItem([0, 0, OBLIQUE_YAW, -OBLIQUE_YAW]) : frontYaw;
 }
 
 /** Sizes and positions every sight, by a beam search over rows, positions and sizes. The best known of those on land comes first. */
 export function stageSights(town: Town, plan: RowPlan, seed: number, random: Random): StagedSight[] {
-  const listBySite = (site: Site): Sight[] => town.sights.filter(sight => sight.landmark.site === site);
+  const listBySite = (site: Site): LandmarkInstance[] => town.landmarks.filter(sight => sight.landmark.site === site);
   const fixed = [
     ...listBySite('backdrop').map((sight, index, all) => stageBackdrop(sight, index, all.length, plan)),
     ...listBySite('span').map((sight, index, all) => stageSpan(sight, index, all.length, plan)),
   ];
-  const standing = town.sights.filter(needsLot);
+  const standing = town.landmarks.filter(needsLot);
   const lead = standing.at(town.isListed ? LEAD_INDICES[seed % LEAD_INDICES.length] % standing.length : 0);
 
   let arrangements: Arrangement[] = [{sights: [], cost: 0}];

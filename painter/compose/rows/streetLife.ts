@@ -34,7 +34,7 @@ function listStands({town: {activity, character}, phrase}: RowsDraft): Stand[] {
 /** Adds lamps, people and the day's event along a level promenade. */
 export function populatePromenade(draft: RowsDraft, {rows, promenadeLevel, hasBay}: RowPlan, sights: readonly StagedSight[]): void {
   const {town, random} = draft;
-  const {activity, richness, character} = town;
+  const {activity, propDensity, character} = town;
   const {extent, scale: houseScale} = rows[rows.length - 1];
   const scale = 1 + houseScale * 1.15;
   const y = promenadeLevel - 0.1;
@@ -59,7 +59,7 @@ export function populatePromenade(draft: RowsDraft, {rows, promenadeLevel, hasBa
   }
 
   const pedestrian: ModelReference = {type: 'prop', id: activity.pedestrian};
-  for (const x of slots.slice(0, Math.ceil(5 * activity.crowd * richness))) {
+  for (const x of slots.slice(0, Math.ceil(5 * activity.crowd * propDensity))) {
     draft.addRockingMover(pedestrian, {x, y, z: z + 2, yaw: random.pickItem([0, 180]), scale}, {swing: 4, drift: [1.2, 0], cycleCount: 2});
   }
   if (hasBay || activity.crowd < 0.4) return;
@@ -75,7 +75,7 @@ export function addTrafficLane(draft: RowsDraft, lane: Pick<Procession, 'getHeig
     draft.addProcession({type: 'prop', id: town.activity.pedestrian}, {...lane, z, copyCount: 5, offset: random.nextFloat(), gait: 'walk'});
     return;
   }
-  const count = Math.round((town.size === 'city' ? 1.6 : 1) * town.richness);
+  const count = Math.round((town.size === 'city' ? 1.6 : 1) * town.propDensity);
   const start = random.nextFloat();
   [...random.shuffleItems(typicalVehicles).slice(0, Math.max(1, count - 1)), ...random.shuffleItems(commonVehicles)].slice(0, count).forEach((id, index) => {
     draft.addProcession({type: 'prop', id}, {...lane, z, copyCount: 2, offset: start + (index + random.nextBetween(0, 0.3)) / count, gait: 'roll'});

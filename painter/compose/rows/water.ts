@@ -20,7 +20,7 @@ const ICE_COLORS = [0xd4ecf8, 0xb4dcf0];
 const WAVE_SPACINGS: Range = [3.4, 6.2];
 
 /** Returns 0 for water at the horizon and 1 for water at the bottom of the picture. */
-function getNearness(y: number): number {
+function getGroundDepth(y: number): number {
   return clamp((10 - y) / (10 - VIEW.bottom), 0, 1);
 }
 
@@ -41,14 +41,14 @@ function listBoats({terrain, size, transport, activity}: Town): PropId[] {
 /** Returns the levels of the waves from `top` down to `bottom`. They lie further apart as they come nearer. */
 export function listWaveLevels(top: number, bottom: number): number[] {
   const levels: number[] = [];
-  for (let y = top; y > bottom; y -= interpolate(...WAVE_SPACINGS, getNearness(y))) levels.push(y);
+  for (let y = top; y > bottom; y -= interpolate(...WAVE_SPACINGS, getGroundDepth(y))) levels.push(y);
   return levels;
 }
 
 /** Adds one sheet of water or ice. Neighbouring sheets that move slide against each other, as in a stage's wave machine. */
 export function addWaves(draft: RowsDraft, y: number, {index, isMoving}: {index: number; isMoving: boolean}): void {
   const {town, wind} = draft;
-  const nearness = getNearness(y);
+  const nearness = getGroundDepth(y);
   if (isFrozen(town)) {
     const getHeight: Crest = x => y + 0.8 + 0.6 * getSine(x * 4 + index * 130);
     draft.addSheet({color: ICE_COLORS[index % 2], material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight, bottom: y - WAVE_DEPTH});
@@ -69,7 +69,7 @@ function addBoat(draft: RowsDraft, {x, y, index, ceiling}: {x: number; y: number
   const boats = listBoats(town);
   const id = isFrozen(town) ? 'skater' : boats[index % boats.length];
   const {width, height, depth} = measureModel(getProp(id));
-  const scale = Math.min(interpolate(1.8, 3.6, getNearness(y)) * (id === 'skater' ? 1.8 : 1), 27 / width, (ceiling - y) / height);
+  const scale = Math.min(interpolate(1.8, 3.6, getGroundDepth(y)) * (id === 'skater' ? 1.8 : 1), 27 / width, (ceiling - y) / height);
   if (scale < 1) return;
   const pose = {x, y: y + 1.3, z: draft.claimDepth(depth * scale - ROW_GAP / 2), yaw: random.pickItem([0, 180]), scale};
   draft.addRockingMover({type: 'prop', id}, pose, {swing: interpolate(2, 8, wind.strength), drift: [id === 'skater' ? 10 : 4, 0.3]});
@@ -111,7 +111,7 @@ export function addOpenWater(draft: RowsDraft, top: number, sights: readonly Sta
   const spans = sights.filter(sight => sight.landmark.site === 'span');
   const levels = listWaveLevels(top, VIEW.bottom + 1);
   const getWaterline = (span: StagedSight): number => span.y - span.scaleY;
-  const boatInterval = town.richness > 1 || town.activity.event === 'regatta' ? 1 : 2;
+  const boatInterval = town.propDensity > 1 || town.activity.event === 'regatta' ? 1 : 2;
   let side = random.pickItem([-1, 1]);
   let boatIndex = 0;
   levels.forEach((level, index) => {

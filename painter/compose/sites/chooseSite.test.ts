@@ -48,9 +48,9 @@ describe('the site of any three landmarks', () => {
 
   beforeAll(() => {
     sites = cities.map(({ids, terrain, hasCanals, isIsometric, seed}) => {
-      const sights = ids.map(id => ({reference: {type: 'landmark', id} as const, landmark: EXTREME_LANDMARKS[id], seed: 0}));
+      const landmarks = ids.map(id => ({reference: {type: 'landmark', id} as const, landmark: EXTREME_LANDMARKS[id], seed: 0}));
       const brief = createBrief({terrain, seed});
-      const town = {...describeTown(brief), size: 'city' as const, isListed: true, hasCanals, sights, viewpoint: chooseViewpoint(brief, sights)};
+      const town = {...describeTown(brief), size: 'city' as const, isListed: true, hasCanals, landmarks, viewpoint: chooseViewpoint(brief, landmarks)};
       const {azimuth, elevation} = town.viewpoint.cameraOffset;
       const camera = isIsometric ? CAMERAS.isometric : {azimuth: CAMERAS.diorama.azimuth + azimuth, elevation: CAMERAS.diorama.elevation + elevation};
       return chooseSite({town, subjects: createSubjects(town, seed, camera), random: new Random(seed)}, seed, createProjection(camera));

@@ -1,7 +1,7 @@
 import type {Field} from '@veduta/painter/compose/geometry/fields';
 import {mixPoints, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {listPlans} from '@veduta/painter/compose/plans/choosePlans';
 import {mirrorPlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
 import {getOcclusion, getWaterfrontDistance, isSunlit} from '@veduta/painter/compose/sites/placementCost';
@@ -43,7 +43,7 @@ function isGoodSite({plan, placements, isValid}: Site, {viewpoint}: Town): boole
 function choosePlan(town: Town, seed: number, attempt: number): PlanChoice {
   const planCount = listPlans(town).length;
   // A span or a backdrop suits the viewpoint only one way round, so the seed's own plan is drawn twice.
-  if (!town.sights.every(needsLot) && attempt < USUAL_ATTEMPT_COUNT) return {variant: seed + [0, 0, 3][attempt], isMirrored: town.viewpoint.isMirrored};
+  if (!town.landmarks.every(needsLot) && attempt < USUAL_ATTEMPT_COUNT) return {variant: seed + [0, 0, 3][attempt], isMirrored: town.viewpoint.isMirrored};
   const variant = seed + ([0, planCount, planCount + 2].at(attempt) ?? attempt);
   return {variant, isMirrored: ((variant % planCount) + Math.floor(variant / planCount)) % 2 === 1};
 }
@@ -51,13 +51,13 @@ function choosePlan(town: Town, seed: number, attempt: number): PlanChoice {
 function drawPlan(context: PlanContext, {variant, isMirrored}: PlanChoice): Plan {
   const plans = listPlans(context.town);
   const drawn = plans[variant % plans.length](context);
-  // Where one sight always leads, its position varies instead.
+  // Where one landmark always leads, its position varies instead.
   const isOffCenter = context.subjects.length === 1 && !drawn.isLeadCentered && variant % 3 === 2;
   const plan = isOffCenter ? {...drawn, lots: [mixPoints(drawn.lots[0], drawn.lots[1], 0.75)]} : drawn;
   return isMirrored ? mirrorPlan(plan) : plan;
 }
 
-function draftSite(context: PlanContext, choice: PlanChoice, projection: Projection): Site {
+function createCandidateSite(context: PlanContext, choice: PlanChoice, projection: Projection): Site {
   const {plan, landform} = addUplands(drawPlan(context, choice), context);
   const streetPoints = plan.streets.flatMap(street => resamplePolyline(street, 3)).filter(([x, z]) => getEdgeDistance(x, z) > 0);
   const getReliefHeight: Field = landform?.getHeight ?? (() => 0);
@@ -66,13 +66,13 @@ function draftSite(context: PlanContext, choice: PlanChoice, projection: Project
 
 /** Uses the plan that `seed` selects if the subjects fit it well, and otherwise the best of a few. */
 export function chooseSite(context: PlanContext, seed: number, projection: Projection): Site {
-  const drafts: Site[] = [];
-  while (drafts.length < (drafts.some(draft => draft.isValid) ? USUAL_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT)) {
-    const draft = draftSite(context, choosePlan(context.town, seed, drafts.length), projection);
-    if (isGoodSite(draft, context.town)) return draft;
-    drafts.push(draft);
+  const candidates: Site[] = [];
+  while (candidates.length < (candidates.some(candidate => candidate.isValid) ? USUAL_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT)) {
+    const candidate = createCandidateSite(context, choosePlan(context.town, seed, candidates.length), projection);
+    if (isGoodSite(candidate, context.town)) return candidate;
+    candidates.push(candidate);
   }
-  const validDrafts = drafts.filter(draft => draft.isValid);
+  const validCandidates = candidates.filter(candidate => candidate.isValid);
   // The seed's own plan wins unless another is clearly better.
-  return findCheapest(validDrafts.length > 0 ? validDrafts : drafts, draft => draft.cost - (draft === drafts[0] ? OWN_PLAN_BONUS : 0)) ?? drafts[0];
+  return findMinBy(validCandidates.length > 0 ? validCandidates : candidates, candidate => candidate.cost - (candidate === candidates[0] ? OWN_PLAN_BONUS : 0)) ?? candidates[0];
 }

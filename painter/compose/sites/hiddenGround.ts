@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {createBoxField, EMPTY_FIELD} from '@veduta/painter/compose/geometry/fields';
 import {HALF_ROAD_WIDTH} from '@veduta/painter/compose/streets/clipStreet';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
@@ -14,8 +14,8 @@ export interface HiddenGround {
 const STEP = 1.5;
 
 /** Measures what something of this `height` and `radius` hides behind it. */
-export function measureHiddenGround({projection, topography, streets, plots, site}: Draft, x: number, z: number, height: number, radius: number): HiddenGround {
-  const [towardsX, towardsZ] = [projection.getNearness(1, 0), projection.getNearness(0, 1)];
+export function measureHiddenGround({projection, topography, streets, plots, site}: LayoutBuilder, x: number, z: number, height: number, radius: number): HiddenGround {
+  const [towardsX, towardsZ] = [projection.getGroundDepth(1, 0), projection.getGroundDepth(0, 1)];
   const reach = radius - projection.getViewY(0, height * 0.85, 0) / projection.getViewY(towardsX, 0, towardsZ);
   const getTrackDistance = site.plan.railway ? createBoxField(site.plan.railway) : EMPTY_FIELD;
   const hidden = {water: 0, street: 0, plot: 0};

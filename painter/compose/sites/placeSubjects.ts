@@ -1,7 +1,7 @@
-import {findCheapest, sumBy} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createPlacement, type Placement, type SubjectPose} from '@veduta/painter/compose/sites/placement';
 import {getPairCost, getPairViolation, getPlacementCost, getViolation, isSunlit, type SiteContext} from '@veduta/painter/compose/sites/placementCost';
-import {needsLot, type Subject} from '@veduta/painter/compose/sites/subjects';
+import {needsLot, type MeasuredLandmark} from '@veduta/painter/compose/sites/subjects';
 import {getTerraceLevel} from '@veduta/painter/compose/terrain/terraces';
 import {clamp, interpolate, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
 
@@ -22,18 +22,18 @@ function getViolationCost(violation: number): number {
   return violation > 0 ? 120 + 12 * violation : 0;
 }
 
-function placeOnGround(subject: Subject, pose: Omit<SubjectPose, 'y'>, {plan, projection}: SiteContext): Placement {
+function placeOnGround(subject: MeasuredLandmark, pose: Omit<SubjectPose, 'y'>, {plan, projection}: SiteContext): Placement {
   const {silhouette, x, z, scale} = pose;
   const y = subject.landmark.site === 'waterfront' ? 0 : getTerraceLevel(plan.terraces, x, z);
   return createPlacement(subject, {silhouette, x, y, z, scale}, projection);
 }
 
 /** Returns the point at `viewX` that lies `BACKDROP_SETBACK` behind the land's centre. */
-function getBackdropPosition({projection: {getViewX, getNearness}}: SiteContext, viewX = 0): Point2 {
-  return [viewX * getViewX(1, 0) - BACKDROP_SETBACK * getNearness(1, 0), viewX * getViewX(0, 1) - BACKDROP_SETBACK * getNearness(0, 1)];
+function getBackdropPosition({projection: {getViewX, getGroundDepth}}: SiteContext, viewX = 0): Point2 {
+  return [viewX * getViewX(1, 0) - BACKDROP_SETBACK * getGroundDepth(1, 0), viewX * getViewX(0, 1) - BACKDROP_SETBACK * getGroundDepth(0, 1)];
 }
 
-function createInitialPlacements(subjects: readonly Subject[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Placement[] {
+function createInitialPlacements(subjects: readonly MeasuredLandmark[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Placement[] {
   const spans = subjects.filter(subject => subject.landmark.site === 'span');
   return subjects.map((subject, index) => {
     const crossing = spans.includes(subject) ? context.plan.crossings[spans.indexOf(subject)] : undefined;
@@ -58,7 +58,7 @@ function perturbPlacement({subject, silhouette, x, z, scale}: Placement, stepSiz
 }
 
 /** Improves one subject's placement at a time by random steps (stochastic hill climbing). */
-function searchArrangement(subjects: readonly Subject[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Arrangement {
+function searchArrangement(subjects: readonly MeasuredLandmark[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Arrangement {
   const placements = createInitialPlacements(subjects, lots, context, random);
   const getOwnCost = (placement: Placement, index: number): number => getViolationCost(getViolation(placement, context.plan)) + getPlacementCost(placement, lots[index], context);
   const getSharedCost = (placement: Placement): number =>
@@ -83,14 +83,14 @@ function searchArrangement(subjects: readonly Subject[], lots: readonly (Point2 
   return {placements, isValid, cost: sumBy(ownCosts, cost => cost) + sumBy(placements, getSharedCost) / 2};
 }
 
-/** The leading sight gets the plan's first lot, or else the lot that is nearest to its `targetViewX`. */
+/** The leading landmark gets the plan's first lot, or else the lot that is nearest to its `targetViewX`. */
 function chooseLeadLot({plan, projection}: SiteContext, targetViewX: number | undefined): Point2 {
   if (targetViewX === undefined) return plan.lots[0];
-  return findCheapest(plan.lots, lot => Math.abs(projection.getViewX(...lot) - targetViewX)) ?? plan.lots[0];
+  return findMinBy(plan.lots, lot => Math.abs(projection.getViewX(...lot) - targetViewX)) ?? plan.lots[0];
 }
 
 /** Finds a position, yaw and scale for each subject on a plan. The first subject that needs a lot leads. */
-export function placeSubjects(subjects: readonly Subject[], context: SiteContext, random: Random): Arrangement {
+export function placeSubjects(subjects: readonly MeasuredLandmark[], context: SiteContext, random: Random): Arrangement {
   const standing = subjects.filter(needsLot);
   const leadLot = chooseLeadLot(context, standing.at(0)?.targetViewX);
   const otherLots = context.plan.lots.filter(lot => lot !== leadLot);
@@ -100,5 +100,5 @@ export function placeSubjects(subjects: readonly Subject[], context: SiteContext
     return searchArrangement(subjects, subjectLots, context, random);
   });
   // The noise lets arrangements of nearly equal cost take turns.
-  return findCheapest(arrangements, ({cost}) => cost + random.nextBetween(0, 5)) ?? arrangements[0];
+  return findMinBy(arrangements, ({cost}) => cost + random.nextBetween(0, 5)) ?? arrangements[0];
 }

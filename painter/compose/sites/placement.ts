@@ -1,7 +1,7 @@
 import {createBoxField, type Field, type Footprint} from '@veduta/painter/compose/geometry/fields';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import type {Silhouette, SilhouetteColumn} from '@veduta/painter/compose/sites/silhouette';
-import type {Subject} from '@veduta/painter/compose/sites/subjects';
+import type {MeasuredLandmark} from '@veduta/painter/compose/sites/subjects';
 
 export interface SubjectPose {
   silhouette: Silhouette;
@@ -13,16 +13,16 @@ export interface SubjectPose {
 
 /** A subject at a position, with that position in view coordinates. */
 export interface Placement extends SubjectPose {
-  subject: Subject;
+  subject: MeasuredLandmark;
   footprint: Required<Footprint>;
   /** The signed distance from `footprint`. */
   getDistance: Field;
   viewX: number;
   viewY: number;
-  nearness: number;
+  groundDepth: number;
 }
 
-export function createPlacement(subject: Subject, {silhouette, x, y, z, scale}: SubjectPose, {getViewX, getViewY, getNearness}: Projection): Placement {
+export function createPlacement(subject: MeasuredLandmark, {silhouette, x, y, z, scale}: SubjectPose, {getViewX, getViewY, getGroundDepth}: Projection): Placement {
   const unscaled = silhouette.footprint;
   const footprint = {
     x: x + unscaled.x * scale,
@@ -32,7 +32,19 @@ export function createPlacement(subject: Subject, {silhouette, x, y, z, scale}: 
     yaw: unscaled.yaw,
     cornerRadius: unscaled.cornerRadius * scale,
   };
-  return {subject, silhouette, x, y, z, scale, footprint, getDistance: createBoxField(footprint), viewX: getViewX(x, z), viewY: getViewY(x, y, z), nearness: getNearness(x, z)};
+  return {
+    subject,
+    silhouette,
+    x,
+    y,
+    z,
+    scale,
+    footprint,
+    getDistance: createBoxField(footprint),
+    viewX: getViewX(x, z),
+    viewY: getViewY(x, y, z),
+    groundDepth: getGroundDepth(x, z),
+  };
 }
 
 /** Returns what a placed subject covers at `viewX`, in view coordinates, or undefined where it covers nothing. */
@@ -40,8 +52,8 @@ export function getColumnAt(placement: Placement, viewX: number): SilhouetteColu
   const {silhouette, scale, viewY} = placement;
   const index = Math.floor((viewX - placement.viewX) / scale - silhouette.left);
   if (index < 0 || index >= silhouette.columns.length) return undefined;
-  const {bottom, top, nearness} = silhouette.columns[index];
-  return bottom > top ? undefined : {bottom: viewY + bottom * scale, top: viewY + top * scale, nearness: placement.nearness + nearness * scale};
+  const {bottom, top, groundDepth} = silhouette.columns[index];
+  return bottom > top ? undefined : {bottom: viewY + bottom * scale, top: viewY + top * scale, groundDepth: placement.groundDepth + groundDepth * scale};
 }
 
 /** Returns the fraction of `target`'s area in the picture that `occluder` covers from in front. */
@@ -53,7 +65,8 @@ export function getHiddenFraction(target: Placement, occluder: Placement): numbe
   for (let viewX = left + step / 2; viewX < right; viewX += step) {
     const behind = getColumnAt(target, viewX);
     const inFront = getColumnAt(occluder, viewX);
-    if (behind && inFront && inFront.nearness > behind.nearness) hiddenArea += step * Math.max(0, Math.min(behind.top, inFront.top) - Math.max(behind.bottom, inFront.bottom));
+    if (behind && inFront && inFront.groundDepth > behind.groundDepth)
+      hiddenArea += step * Math.max(0, Math.min(behind.top, inFront.top) - Math.max(behind.bottom, inFront.bottom));
   }
   return hiddenArea / (target.silhouette.area * target.scale ** 2);
 }

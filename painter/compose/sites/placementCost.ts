@@ -27,7 +27,7 @@ const WATER_MARGIN = 0.8;
 const BROADSIDE_YAW = 26;
 /** Turned further from the light, in degrees, a backdrop shades the town. */
 const MAX_SUNLIT_TURN = 95;
-/** A backdrop stands at least this far behind every other sight. */
+/** A backdrop stands at least this far behind every other landmark. */
 const MIN_BACKDROP_SETBACK = 14;
 /** Per view unit between a subject and its `targetViewX`. */
 const TARGET_WEIGHT = 2;
@@ -107,9 +107,9 @@ export function isSunlit({silhouette}: Pick<Placement, 'silhouette'>, {lightAzim
 
 /** A backdrop stands against either of the land's back edges, and faces both the camera and the light. */
 function getBackdropCost(placement: Placement, viewpoint: Viewpoint): number {
-  const {x, z, nearness, silhouette} = placement;
+  const {x, z, groundDepth, silhouette} = placement;
   const broadsideYaw = viewpoint.isMirrored ? 90 - BROADSIDE_YAW : BROADSIDE_YAW;
-  return 1.2 * (Math.min(x, z) + 40) + 0.7 * (nearness + 45) + 0.25 * Math.abs(silhouette.yaw - broadsideYaw) + (isSunlit(placement, viewpoint) ? 0 : 90);
+  return 1.2 * (Math.min(x, z) + 40) + 0.7 * (groundDepth + 45) + 0.25 * Math.abs(silhouette.yaw - broadsideYaw) + (isSunlit(placement, viewpoint) ? 0 : 90);
 }
 
 /** Rates one placement on its own. A lower cost is better. */
@@ -137,7 +137,7 @@ export function getOcclusion(target: Placement, occluder: Placement): number {
 
 /** Returns by how much `placement`, if it is a backdrop, stands too far forward of `other`. */
 function getBackdropIntrusion(placement: Placement, other: Placement): number {
-  return placement.subject.landmark.site === 'backdrop' ? Math.max(0, placement.nearness + MIN_BACKDROP_SETBACK - other.nearness) : 0;
+  return placement.subject.landmark.site === 'backdrop' ? Math.max(0, placement.groundDepth + MIN_BACKDROP_SETBACK - other.groundDepth) : 0;
 }
 
 /** Rates how two placements sit together. */

@@ -6,7 +6,7 @@ import {DEFAULT_MAX_HIDDEN_FRACTION, type Point2} from '@veduta/painter/models/k
 const MAX_HIDDEN_HEIGHT = 6;
 /** The town may climb this far up a hill or a mountain in the picture. */
 const HIDDEN_FRACTION_OF_SLOPES = 0.4;
-/** What stands behind a sight stays below this fraction of it, which keeps its outline against the sky. */
+/** What stands behind a landmark stays below this fraction of it, which keeps its outline against the sky. */
 const BACKGROUND_FRACTION = 0.62;
 
 function getHiddenAllowance({subject: {landmark}}: Placement, columnHeight: number): number {
@@ -15,10 +15,10 @@ function getHiddenAllowance({subject: {landmark}}: Placement, columnHeight: numb
   return Math.min(MAX_HIDDEN_HEIGHT, 1 + columnHeight * (landmark.maxHiddenFraction ?? DEFAULT_MAX_HIDDEN_FRACTION));
 }
 
-/** Returns how tall something may be that stands on `points` at level `y`, without hiding a sight, or overtopping one beyond `minBackgroundHeight`. */
+/** Returns how tall something may be that stands on `points` at level `y`, without hiding a landmark, or overtopping one beyond `minBackgroundHeight`. */
 export function getHeightLimit(
   placements: readonly Placement[],
-  {getViewX, getViewY, getNearness}: Projection,
+  {getViewX, getViewY, getGroundDepth}: Projection,
   points: readonly Point2[],
   y: number,
   minBackgroundHeight: number,
@@ -29,7 +29,7 @@ export function getHeightLimit(
     for (const placement of placements) {
       const column = getColumnAt(placement, getViewX(x, z));
       if (!column) continue;
-      const isInFront = getNearness(x, z) > column.nearness;
+      const isInFront = getGroundDepth(x, z) > column.groundDepth;
       const ceiling = isInFront
         ? column.bottom + getHiddenAllowance(placement, column.top - column.bottom)
         : placement.viewY + placement.silhouette.top * placement.scale * BACKGROUND_FRACTION;
@@ -40,10 +40,10 @@ export function getHeightLimit(
   return limit;
 }
 
-/** Tells whether a sight covers the point in the picture. */
-export function isBehindSight(placements: readonly Placement[], {getViewX, getViewY, getNearness}: Projection, x: number, y: number, z: number): boolean {
+/** Tells whether a landmark covers the point in the picture. */
+export function isBehindSight(placements: readonly Placement[], {getViewX, getViewY, getGroundDepth}: Projection, x: number, y: number, z: number): boolean {
   return placements.some(placement => {
     const column = getColumnAt(placement, getViewX(x, z));
-    return column !== undefined && getNearness(x, z) < column.nearness && getViewY(x, y, z) < column.top;
+    return column !== undefined && getGroundDepth(x, z) < column.groundDepth && getViewY(x, y, z) < column.top;
   });
 }

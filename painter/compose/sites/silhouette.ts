@@ -9,7 +9,7 @@ export interface SilhouetteColumn {
   bottom: number;
   top: number;
   /** Of its part nearest to the camera. */
-  nearness: number;
+  groundDepth: number;
 }
 
 /** A model at the origin, at scale 1 and one yaw, as the ground and the camera see it. */
@@ -52,23 +52,23 @@ function measureExtent({positions}: Mesh): Required<Footprint> & {height: number
 }
 
 function measureColumns({positions, indices}: Mesh, camera: Camera): {left: number; columns: SilhouetteColumn[]} {
-  const {getViewX, getViewY, getNearness} = createProjection(camera);
+  const {getViewX, getViewY, getGroundDepth} = createProjection(camera);
   const view = new Float32Array(positions.length);
   let [left, right] = [Infinity, -Infinity];
   for (let offset = 0; offset < positions.length; offset += 3) {
     view[offset] = getViewX(positions[offset], positions[offset + 2]);
     view[offset + 1] = getViewY(positions[offset], Math.max(WATER_LEVEL, positions[offset + 1]), positions[offset + 2]);
-    view[offset + 2] = getNearness(positions[offset], positions[offset + 2]);
+    view[offset + 2] = getGroundDepth(positions[offset], positions[offset + 2]);
     left = Math.min(left, Math.floor(view[offset]));
     right = Math.max(right, Math.floor(view[offset]) + 1);
   }
-  const columns = Array.from({length: right - left}, () => ({bottom: Infinity, top: -Infinity, nearness: -Infinity}));
+  const columns = Array.from({length: right - left}, () => ({bottom: Infinity, top: -Infinity, groundDepth: -Infinity}));
 
-  function addPoint(columnX: number, viewY: number, nearness: number): void {
+  function addPoint(columnX: number, viewY: number, groundDepth: number): void {
     const column = columns[columnX - left];
     column.bottom = Math.min(column.bottom, viewY);
     column.top = Math.max(column.top, viewY);
-    column.nearness = Math.max(column.nearness, nearness);
+    column.groundDepth = Math.max(column.groundDepth, groundDepth);
   }
 
   for (let corner = 0; corner < indices.length; corner++) {

@@ -1,12 +1,12 @@
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
-import type {Sight} from '@veduta/painter/compose/town/sights';
+import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {type TownSize} from '@veduta/painter/models/houses/houseKit';
 import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
-/** A sight, measured and sized for its role in one picture. */
-export interface Subject extends Sight {
+/** A landmark, measured and sized for its role in one picture. */
+export interface MeasuredLandmark extends LandmarkInstance {
   /** One for each yaw that it may take. */
   silhouettes: Silhouette[];
   /** The scale that it gets if there is room. */
@@ -55,7 +55,7 @@ const LEADING_SPAN_WATER_WIDTH = 56;
 /** Nearly broadside to the camera, but not so nearly that a bridge's towers are seen edge-on. */
 export const OBLIQUE_SPAN_YAW = 16;
 const SPAN_YAWS = [0, OBLIQUE_SPAN_YAW, 90 - OBLIQUE_SPAN_YAW, 90];
-/** Indices into the sights, so that the best known leads most often. Its length shares no factor with the number of plans. */
+/** Indices into the landmarks, so that the best known leads most often. Its length shares no factor with the number of plans. */
 const LEAD_ROTATION = [0, 0, 1, 0, 2, 0, 0, 1, 0, 0, 2];
 
 function fitSpan({length: [minLength, maxLength]}: SpanLandmark, waterWidth: number): {scale: number; spanLength: number} {
@@ -67,8 +67,8 @@ function getIdealScale({height, area, footprint}: Silhouette, limits: SizeLimits
   return Math.min(limits.scale, limits.height / height, allowance * Math.sqrt(limits.area / area), (allowance * limits.length) / Math.max(footprint.width, footprint.depth));
 }
 
-function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, camera: Camera): Omit<Subject, 'importance'> {
-  const {landmark, seed} = sight;
+function measureSubject(instance: LandmarkInstance, limits: SizeLimits, waterWidth: number, camera: Camera): Omit<MeasuredLandmark, 'importance'> {
+  const {landmark, seed} = instance;
   const span = landmark.site === 'span' ? fitSpan(landmark, waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
   const stretch = isBackdrop ? BACKDROP_STRETCH : NO_STRETCH;
@@ -78,42 +78,46 @@ function measureSubject(sight: Sight, limits: SizeLimits, waterWidth: number, ca
   const standingYaws = isBackdrop ? BACKDROP_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
   const silhouettes = (span ? SPAN_YAWS : standingYaws).map(yaw => measureSilhouette(mesh, yaw, camera));
   const standingScale = isBackdrop ? 1 : getIdealScale(silhouettes[0], limits, landmark.site === 'hilltop' ? HILL_ALLOWANCE : 1);
-  return {...sight, silhouettes, idealScale: span?.scale ?? standingScale, stretch, spanLength: span?.spanLength};
+  return {...instance, silhouettes, idealScale: span?.scale ?? standingScale, stretch, spanLength: span?.spanLength};
 }
 
 /** Keeps an enlarged subject from overtopping one that was modelled clearly taller. */
-function keepOrderOfHeights(subjects: readonly Subject[]): Subject[] {
-  const getHeight = ({silhouettes}: Subject): number => silhouettes[0].height;
+function keepOrderOfHeights(subjects: readonly MeasuredLandmark[]): MeasuredLandmark[] {
+  const getHeight = ({silhouettes}: MeasuredLandmark): number => silhouettes[0].height;
   return subjects.map(subject => {
     const taller = subjects.filter(other => needsLot(subject) && needsLot(other) && getHeight(other) > getHeight(subject) * (other.importance > 1 ? 1.05 : 1.25));
     return {...subject, idealScale: Math.min(subject.idealScale, ...taller.map(other => (0.85 * other.idealScale * getHeight(other)) / getHeight(subject)))};
   });
 }
 
-/** Spans and backdrops have sites of their own. Every other sight stands on a lot. */
-export function needsLot({landmark}: Sight): boolean {
+/** Spans and backdrops have sites of their own. Every other landmark stands on a lot. */
+export function needsLot({landmark}: LandmarkInstance): boolean {
   return landmark.site !== 'span' && landmark.site !== 'backdrop';
 }
 
-/** Measures a town's sights. The one that leads the picture with this `seed` comes first. */
-export function createSubjects({sights, isListed, size, viewpoint}: Pick<Town, 'sights' | 'isListed' | 'size' | 'viewpoint'>, seed: number, camera: Camera): Subject[] {
-  const candidates = sights.filter(needsLot);
+/** Measures a town's landmarks. The one that leads the picture with this `seed` comes first. */
+export function createSubjects(
+  {landmarks, isListed, size, viewpoint}: Pick<Town, 'landmarks' | 'isListed' | 'size' | 'viewpoint'>,
+  seed: number,
+  camera: Camera,
+): MeasuredLandmark[] {
+  const candidates = landmarks.filter(needsLot);
   const lead = candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length);
-  const spanCount = sights.filter(sight => sight.landmark.site === 'span').length;
+  const spanCount = landmarks.filter(instance => instance.landmark.site === 'span').length;
   const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
-  const waterWidth = spanCount === 1 && sights[0].landmark.site === 'span' ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
-  // A backdrop takes the back of the land, where the leading sight would have had room to grow.
-  const hasBackdrop = sights.some(sight => sight.landmark.site === 'backdrop');
-  function getLimits(sight: Sight): SizeLimits {
-    if (sight === lead && isListed && !hasBackdrop && (spanCount > 0 || sight !== sights[0])) return MODEST_LEADING_LANDMARK;
-    if (sight === lead && !hasBackdrop) return leading;
-    return isListed && sight === sights[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
+  const waterWidth = spanCount === 1 && landmarks[0].landmark.site === 'span' ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
+  // A backdrop takes the back of the land, where the leading landmark would have had room to grow.
+  const hasBackdrop = landmarks.some(instance => instance.landmark.site === 'backdrop');
+  function getLimits(instance: LandmarkInstance): SizeLimits {
+    if (instance === lead && isListed && !hasBackdrop && (spanCount > 0 || instance !== landmarks[0])) return MODEST_LEADING_LANDMARK;
+    if (instance === lead && !hasBackdrop) return leading;
+    return isListed && instance === landmarks[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
   }
-  function createSubject(sight: Sight): Subject {
-    const subject = {...measureSubject(sight, getLimits(sight), waterWidth, camera), importance: sight === sights[0] ? BEST_KNOWN_IMPORTANCE : 1};
-    if (sight.landmark.site !== 'backdrop') return hasBackdrop && sight === lead ? {...subject, targetViewX: viewpoint.leadViewX} : subject;
-    const minScale = sight === sights[0] ? MIN_BEST_KNOWN_BACKDROP_SCALE : 0;
+  function createSubject(instance: LandmarkInstance): MeasuredLandmark {
+    const subject = {...measureSubject(instance, getLimits(instance), waterWidth, camera), importance: instance === landmarks[0] ? BEST_KNOWN_IMPORTANCE : 1};
+    if (instance.landmark.site !== 'backdrop') return hasBackdrop && instance === lead ? {...subject, targetViewX: viewpoint.leadViewX} : subject;
+    const minScale = instance === landmarks[0] ? MIN_BEST_KNOWN_BACKDROP_SCALE : 0;
     return {...subject, idealScale: Math.max(minScale, viewpoint.backdropScale), targetViewX: viewpoint.backdropViewX};
   }
-  return keepOrderOfHeights(sights.toSorted((first, second) => Number(second === lead) - Number(first === lead)).map(createSubject));
+  return keepOrderOfHeights(landmarks.toSorted((first, second) => Number(second === lead) - Number(first === lead)).map(createSubject));
 }

@@ -4,7 +4,7 @@ import {getListedCity} from '@veduta/atlas/listedCities';
 import {THUMBNAIL_REGION} from '@veduta/domain/framing';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {chooseViewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {getModelName} from '@veduta/painter/compose/testing/groundFaults';
@@ -40,7 +40,7 @@ describe('12 Miniatures of Tokyo in a row', () => {
   it('keep Mount Fuji behind the other landmarks', () => {
     const furthestIds = layouts.map(({objects, camera}) => {
       const landmarks = objects.filter(({model}) => model.type === 'landmark');
-      return getModelName(findCheapest(landmarks, ({x, z}) => createProjection(camera).getNearness(x, z)));
+      return getModelName(findMinBy(landmarks, ({x, z}) => createProjection(camera).getGroundDepth(x, z)));
     });
 
     expect(new Set(furthestIds)).toEqual(new Set(['tokyo/mountFuji']));

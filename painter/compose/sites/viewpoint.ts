@@ -1,5 +1,5 @@
 import type {Brief} from '@veduta/domain/brief';
-import type {Sight} from '@veduta/painter/compose/town/sights';
+import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {clamp, DEFAULT_YAWS} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
@@ -15,7 +15,7 @@ export interface Viewpoint {
   lightAzimuth?: number;
   backdropViewX: number;
   backdropScale: number;
-  /** Where the leading sight stands in a town with a backdrop. */
+  /** Where the leading landmark stands in a town with a backdrop. */
   leadViewX: number;
 }
 
@@ -44,28 +44,28 @@ const FRONT_RIGHT_LIGHT = {sunlitYaw: 0, lightAzimuth: 62} as const;
 const MAX_FRONTAL_OFFSET = -10;
 const MAX_FIXED_FRONT_OFFSET = 10;
 
-function hasFixedFront({landmark}: Sight): boolean {
+function hasFixedFront({landmark}: LandmarkInstance): boolean {
   return landmark.site !== 'span' && landmark.site !== 'backdrop' && !(landmark.yaws ?? DEFAULT_YAWS).includes(90);
 }
 
-function chooseLight({isMirrored, cameraOffset}: Framing, sights: readonly Sight[], {time}: Brief['phrase']): Pick<Viewpoint, 'sunlitYaw' | 'lightAzimuth'> {
+function chooseLight({isMirrored, cameraOffset}: Framing, landmarks: readonly LandmarkInstance[], {time}: Brief['phrase']): Pick<Viewpoint, 'sunlitYaw' | 'lightAzimuth'> {
   const leftLight = isMirrored ? FRONT_LEFT_LIGHT : ({sunlitYaw: 0} as const);
   // The sun always rises on the right and sets on the left.
   if (time === 'dawn') return {sunlitYaw: isMirrored ? 90 : 0};
   if (time === 'golden') return leftLight;
-  if (sights.some(hasFixedFront)) return cameraOffset.azimuth <= MAX_FRONTAL_OFFSET ? FRONT_RIGHT_LIGHT : leftLight;
+  if (landmarks.some(hasFixedFront)) return cameraOffset.azimuth <= MAX_FRONTAL_OFFSET ? FRONT_RIGHT_LIGHT : leftLight;
   return isMirrored ? MIRRORED_LIGHT : leftLight;
 }
 
 /** Keeps the camera from seeing the best-known front, or one of two bridges that are square to each other, nearly edge-on. */
-function limitAzimuthOffset(offset: number, sights: readonly Sight[]): number {
-  const spanCount = sights.filter(({landmark}) => landmark.site === 'span').length;
-  return clamp(offset, spanCount > 1 ? 0 : -Infinity, hasFixedFront(sights[0]) ? MAX_FIXED_FRONT_OFFSET : Infinity);
+function limitAzimuthOffset(offset: number, landmarks: readonly LandmarkInstance[]): number {
+  const spanCount = landmarks.filter(({landmark}) => landmark.site === 'span').length;
+  return clamp(offset, spanCount > 1 ? 0 : -Infinity, hasFixedFront(landmarks[0]) ? MAX_FIXED_FRONT_OFFSET : Infinity);
 }
 
-/** Consecutive seeds take the viewpoints in turn. `sights` starts with the best known. */
-export function chooseViewpoint({seed, phrase}: Pick<Brief, 'seed' | 'phrase'>, sights: readonly Sight[]): Viewpoint {
+/** Consecutive seeds take the viewpoints in turn. `landmarks` starts with the best known. */
+export function chooseViewpoint({seed, phrase}: Pick<Brief, 'seed' | 'phrase'>, landmarks: readonly LandmarkInstance[]): Viewpoint {
   const framing = FRAMINGS[seed % FRAMINGS.length];
-  const cameraOffset = {...framing.cameraOffset, azimuth: limitAzimuthOffset(framing.cameraOffset.azimuth, sights)};
-  return {...framing, cameraOffset, ...chooseLight(framing, sights, phrase)};
+  const cameraOffset = {...framing.cameraOffset, azimuth: limitAzimuthOffset(framing.cameraOffset.azimuth, landmarks)};
+  return {...framing, cameraOffset, ...chooseLight(framing, landmarks, phrase)};
 }

@@ -1,7 +1,7 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {type Random, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
@@ -33,7 +33,7 @@ function placeDisc({time}: WeatherPhrase, getSkyline: Skyline, random: Random, i
     const x = random.nextBetween(-46, -26) * (isLitFromRight ? -1 : 1);
     return {x, y: Math.max(preferredY, getSkyline(x, DISC_RADIUS * 0.7) + DISC_RADIUS * 0.7)};
   });
-  return findCheapest(candidates, ({y}) => y) ?? candidates[0];
+  return findMinBy(candidates, ({y}) => y) ?? candidates[0];
 }
 
 function areApart(first: Omit<Cloud, 'seed'>, second: Omit<Cloud, 'seed'>, minSeparation: number): boolean {

@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
@@ -19,7 +19,7 @@ const LANTERN_STREAM_COUNT = 9;
 const FLOCK = {width: 26, height: 11};
 const SEARCH_ATTEMPT_COUNT = 40;
 
-function claimAirSpace({random}: Draft, {width, height}: Omit<AirSpace, 'x' | 'y'>, getSkyline: Skyline, taken: AirSpace[]): AirSpace | undefined {
+function claimAirSpace({random}: LayoutBuilder, {width, height}: Omit<AirSpace, 'x' | 'y'>, getSkyline: Skyline, taken: AirSpace[]): AirSpace | undefined {
   const candidates = sampleRange(SEARCH_ATTEMPT_COUNT, () => ({
     x: random.nextBetween(-1, 1) * (SAFE_VIEW.right - width / 2),
     y: random.nextBetween(34, SAFE_VIEW.top - height - 3),
@@ -33,50 +33,50 @@ function claimAirSpace({random}: Draft, {width, height}: Omit<AirSpace, 'x' | 'y
 }
 
 /** Returns the point of the scene, above the line through the origin that faces the camera, that appears at a view position. */
-function toScenePoint({projection}: Draft, viewX: number, viewY: number): Point3 {
+function toScenePoint({projection}: LayoutBuilder, viewX: number, viewY: number): Point3 {
   return [viewX * projection.getViewX(1, 0), viewY / projection.getViewY(0, 1, 0), viewX * projection.getViewX(0, 1)];
 }
 
-function addBalloon(draft: Draft, space: AirSpace, scale: number): void {
-  const {random} = draft;
-  draft.addMover(
+function addBalloon(builder: LayoutBuilder, space: AirSpace, scale: number): void {
+  const {random} = builder;
+  builder.addMover(
     {type: 'prop', id: 'balloon'},
-    {type: 'sway', position: toScenePoint(draft, space.x, space.y + 1), yaw: 0, drift: [0.7, 0.9, -0.5], tilt: 1.2, offset: random.nextFloat()},
+    {type: 'sway', position: toScenePoint(builder, space.x, space.y + 1), yaw: 0, drift: [0.7, 0.9, -0.5], tilt: 1.2, offset: random.nextFloat()},
     scale,
   );
 }
 
 /** Birds that wheel on two rings, one above the other. */
-function addFlock(draft: Draft, space: AirSpace): void {
-  const [centerX, centerY, centerZ] = toScenePoint(draft, space.x, space.y + space.height / 2);
+function addFlock(builder: LayoutBuilder, space: AirSpace): void {
+  const [centerX, centerY, centerZ] = toScenePoint(builder, space.x, space.y + space.height / 2);
   for (const {size, lift, copyCount} of [
     {size: 0.75, lift: 0, copyCount: 3},
     {size: 0.45, lift: 2.5, copyCount: 2},
   ]) {
     const toFlightPoint = ([x, z]: Point2, index: number): Point3 => [centerX + x, centerY + lift + 0.6 * getSine(index * 45), centerZ + z];
     const points = createEllipse(space.width * size, space.width * size * 0.7, 16).map(toFlightPoint);
-    draft.addMover({type: 'prop', id: 'bird'}, {type: 'path', points, isClosed: true, copyCount, offset: draft.random.nextFloat(), gait: 'fly'}, 1.15);
+    builder.addMover({type: 'prop', id: 'bird'}, {type: 'path', points, isClosed: true, copyCount, offset: builder.random.nextFloat(), gait: 'fly'}, 1.15);
   }
 }
 
-function addAirship(draft: Draft, space: AirSpace): void {
-  const {random} = draft;
+function addAirship(builder: LayoutBuilder, space: AirSpace): void {
+  const {random} = builder;
   const yaw = space.x < 0 ? 15 : 235;
-  draft.addMover(
+  builder.addMover(
     {type: 'fixture', id: 'airship'},
-    {type: 'sway', position: toScenePoint(draft, space.x, space.y), yaw, drift: [1, 0.5, -0.4], tilt: 1, offset: random.nextFloat()},
+    {type: 'sway', position: toScenePoint(builder, space.x, space.y), yaw, drift: [1, 0.5, -0.4], tilt: 1, offset: random.nextFloat()},
   );
 }
 
 /** Lanterns that rise from behind the skyline, on both sides of the town. */
-function addSkyLanterns(draft: Draft, getSkyline: Skyline): void {
-  const {random} = draft;
+function addSkyLanterns(builder: LayoutBuilder, getSkyline: Skyline): void {
+  const {random} = builder;
   for (const viewX of sampleRange(LANTERN_STREAM_COUNT, fraction => (2 * fraction - 1) * SAFE_VIEW.right + random.nextBetween(-4, 4))) {
     const bottom = getSkyline(viewX, 5);
     const top = Math.min(SAFE_VIEW.top, bottom + random.nextBetween(30, 50));
     if (top - bottom < 25) continue;
-    const points = [toScenePoint(draft, viewX, bottom), toScenePoint(draft, viewX + 4, top)];
-    draft.addMover(
+    const points = [toScenePoint(builder, viewX, bottom), toScenePoint(builder, viewX + 4, top)];
+    builder.addMover(
       {type: 'fixture', id: 'skyLantern'},
       {type: 'path', points, isClosed: false, copyCount: 3, offset: random.nextBetween(0.2, 0.8), gait: 'drift'},
       random.nextBetween(0.6, 1.15),
@@ -84,7 +84,7 @@ function addSkyLanterns(draft: Draft, getSkyline: Skyline): void {
   }
 }
 
-function listBalloonScales({town, random}: Draft): number[] {
+function listBalloonScales({town, random}: LayoutBuilder): number[] {
   if (!town.activity.isBalloonWeather) return [];
   if (town.activity.event === 'balloons') return town.isPro ? [2, 1.5, 1.2, 1, 0.8, 0.6, 0.5] : [1.9, 1.3, 0.9, 0.6];
   if (town.isPro) return [1.15, 0.7];
@@ -92,19 +92,19 @@ function listBalloonScales({town, random}: Draft): number[] {
 }
 
 /** Adds balloons and birds where the clouds and the skyline leave room. Pro also gets an airship by day and lanterns by night. */
-export function addFlyers(draft: Draft, {clouds, disc}: Sky, getSkyline: Skyline): void {
-  const {town, random} = draft;
+export function addFlyers(builder: LayoutBuilder, {clouds, disc}: Sky, getSkyline: Skyline): void {
+  const {town, random} = builder;
   const {activity, isPro, terrain} = town;
-  if (isPro && activity.isLanternWeather) addSkyLanterns(draft, getSkyline);
+  if (isPro && activity.isLanternWeather) addSkyLanterns(builder, getSkyline);
   if (!activity.isFlyingWeather) return;
 
   const taken: AirSpace[] = [...clouds.map(cloud => ({...cloud, height: cloud.width * CLOUD_HEIGHT_PER_WIDTH})), {x: disc.x, y: disc.y - 7, width: 14, height: 14}];
-  const airshipSpace = isPro && activity.event !== 'balloons' && random.nextBoolean(0.6) ? claimAirSpace(draft, AIRSHIP, getSkyline, taken) : undefined;
-  if (airshipSpace) addAirship(draft, airshipSpace);
-  for (const scale of listBalloonScales(draft)) {
-    const space = claimAirSpace(draft, {width: BALLOON.width * scale, height: BALLOON.height * scale}, getSkyline, taken);
-    if (space) addBalloon(draft, space, scale);
+  const airshipSpace = isPro && activity.event !== 'balloons' && random.nextBoolean(0.6) ? claimAirSpace(builder, AIRSHIP, getSkyline, taken) : undefined;
+  if (airshipSpace) addAirship(builder, airshipSpace);
+  for (const scale of listBalloonScales(builder)) {
+    const space = claimAirSpace(builder, {width: BALLOON.width * scale, height: BALLOON.height * scale}, getSkyline, taken);
+    if (space) addBalloon(builder, space, scale);
   }
-  const flockSpace = terrain.coast || isPro || random.nextBoolean() ? claimAirSpace(draft, FLOCK, getSkyline, taken) : undefined;
-  if (flockSpace) addFlock(draft, flockSpace);
+  const flockSpace = terrain.coast || isPro || random.nextBoolean() ? claimAirSpace(builder, FLOCK, getSkyline, taken) : undefined;
+  if (flockSpace) addFlock(builder, flockSpace);
 }

@@ -1,4 +1,4 @@
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import type {House} from '@veduta/painter/compose/houses/packHouses';
 import {getColumnAt} from '@veduta/painter/compose/sites/placement';
 import {getEdgeDistance, LAND} from '@veduta/painter/models/ground/dimensions';
@@ -11,7 +11,7 @@ export type Skyline = (viewX: number, halfWidth: number) => number;
 /** Allows for the trees that may stand anywhere on the land. */
 const TREE_HEIGHT = 8;
 
-export function measureSkyline({site, topography, projection}: Draft, houses: readonly House[]): Skyline {
+export function measureSkyline({site, topography, projection}: LayoutBuilder, houses: readonly House[]): Skyline {
   const tops = new Float32Array(VIEW.width + 1);
   const toIndex = (viewX: number): number => clamp(Math.round(viewX - VIEW.left), 0, VIEW.width);
 

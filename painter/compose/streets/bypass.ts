@@ -1,7 +1,7 @@
 import {traceLines} from '@veduta/painter/compose/geometry/contours';
 import {type Field, getDistance, intersectRounded} from '@veduta/painter/compose/geometry/fields';
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {SHORE_ROAD_DISTANCE} from '@veduta/painter/compose/plans/plan';
 import {HALF_ROAD_WIDTH, type StreetConstraints} from '@veduta/painter/compose/streets/clipStreet';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
@@ -19,8 +19,8 @@ function isDrivable(line: Polyline): boolean {
   return !hasHairpin && line.filter(point => getEdgeDistance(...point) < HALF_ROAD_WIDTH).length <= MAX_POINTS_AT_EDGE;
 }
 
-/** Finds a road that follows the shore and swings around whatever is in its way, for a plan whose own streets the sights have cut. */
+/** Finds a road that follows the shore and swings around whatever is in its way, for a plan whose own streets the landmarks have cut. */
 export function findBypass({topography, barriers}: StreetConstraints, isInView: (point: Point2) => boolean): Polyline | undefined {
   const freeGround: Field = (x, z) => intersectRounded(SHORE_ROAD_DISTANCE - topography.water(x, z), BARRIER_DISTANCE - barriers(x, z), CURVE_RADIUS);
-  return findCheapest(traceLines(freeGround, 0, 1).filter(isDrivable), line => -line.filter(isInView).length);
+  return findMinBy(traceLines(freeGround, 0, 1).filter(isDrivable), line => -line.filter(isInView).length);
 }

@@ -7,7 +7,7 @@ import type {Point2} from '@veduta/painter/models/kit';
 /** What decides where a street can run. */
 export interface StreetConstraints {
   topography: Topography;
-  /** The distance from sights, terraces and relief. */
+  /** The distance from landmarks, terraces and relief. */
   barriers: Field;
   /** Negative along the deck of a landmark bridge. */
   decks: Field;

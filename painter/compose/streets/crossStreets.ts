@@ -1,7 +1,7 @@
 import type {Field} from '@veduta/painter/compose/geometry/fields';
 import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {createSideField, findRuns, getTangent, mixPoints, type Polyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
-import {findCheapest, sumBy} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createLineAlongX, createLineAlongZ} from '@veduta/painter/compose/plans/plan';
 import {classifyEnd, clipStreet, type StreetConstraints} from '@veduta/painter/compose/streets/clipStreet';
 import {type Random, sampleRange} from '@veduta/painter/models/kit';
@@ -52,7 +52,7 @@ function listUsableBlocks(stretch: Polyline, network: Field, {constraints, reser
     .filter(block => block.length > MIN_LENGTH && block.every(point => reserved(point[0], point[1]) > 0) && !hasParallelNeighbour(block, network));
 }
 
-/** A street earns its place by crossing water and by running along a sight. */
+/** A street earns its place by crossing water and by running along a landmark. */
 function rateBlock(block: Polyline, {topography, barriers}: StreetConstraints): number {
   const isBridge = block.some(point => topography.water(point[0], point[1]) < 0);
   return block.length * 0.4 + (isBridge ? 40 : 0) + block.filter(point => barriers(point[0], point[1]) < 8).length * 0.3;
@@ -69,7 +69,7 @@ export function findCrossStreets(streets: readonly Polyline[], options: CrossStr
   const added: Polyline[] = [];
   for (let count = 0; count < MAX_CROSS_STREET_COUNT && sumBy([...streets, ...added], street => street.length) < targetLength; count++) {
     const candidates = lines.map(stretches => stretches.flatMap(stretch => listUsableBlocks(stretch, network.sample, options))).filter(blocks => blocks.length > 0);
-    const best = findCheapest(candidates, blocks => -sumBy(blocks, block => rateBlock(block, constraints)) - random.nextBetween(0, 16)) ?? [];
+    const best = findMinBy(candidates, blocks => -sumBy(blocks, block => rateBlock(block, constraints)) - random.nextBetween(0, 16)) ?? [];
     best.forEach(block => addCenterLine(network, block));
     added.push(...best);
   }

@@ -81,7 +81,7 @@ function createOverrun({points}: StreetSegment): Polyline {
   ];
 }
 
-/** A sight with a round apron gets a ring road where there is room, unless the plan has already drawn its streets around it. */
+/** A landmark with a round apron gets a ring road where there is room, unless the plan has already drawn its streets around it. */
 function listRoundabouts({plan, placements}: Site): Polyline[] {
   return placements
     .slice(plan.isLeadCentered ? 1 : 0)
@@ -89,7 +89,7 @@ function listRoundabouts({plan, placements}: Site): Polyline[] {
     .map(({footprint}) => createRing([footprint.x, footprint.z], getRoundaboutRadius(footprint)));
 }
 
-/** Lays the plan's streets where the sights leave room, and adds cross streets and bridges. */
+/** Lays the plan's streets where the landmarks leave room, and adds cross streets and bridges. */
 export function createStreetNetwork(site: Site, topography: Topography, town: Town, projection: Projection, random: Random): StreetNetwork {
   const {plan, placements} = site;
   const constraints = createConstraints(site, topography);

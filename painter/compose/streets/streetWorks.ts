@@ -1,5 +1,5 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
-import type {Draft} from '@veduta/painter/compose/draft';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
 import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
 import {reverseSegment} from '@veduta/painter/compose/streets/streetGraph';
@@ -11,7 +11,7 @@ const IRON_BRIDGE_KITS: readonly HouseKitId[] = ['northAmerican', 'brownstone', 
 const IRON_COLORS = [0xc4483a, 0x3f7f78, 0x3f6ca8];
 const VERMILION = 0xd8482c;
 
-function chooseBridge({town, site, random}: Draft, index: number): {id: StructureId; color: Color} {
+function chooseBridge({town, site, random}: LayoutBuilder, index: number): {id: StructureId; color: Color} {
   const [kit] = town.houseKits;
   const stoneColor = mixColors(town.palette.wall, 0xf4e6c8, 0.55);
   // A landmark bridge has no rival.
@@ -23,19 +23,19 @@ function chooseBridge({town, site, random}: Draft, index: number): {id: Structur
 }
 
 /** Adds the bridges and tunnel mouths of the street network. */
-export function addStreetWorks(draft: Draft): void {
-  const {bridges, segments} = draft.streets;
+export function addStreetWorks(builder: LayoutBuilder): void {
+  const {bridges, segments} = builder.streets;
   bridges.forEach((bridge, index) => {
-    const {id, color} = chooseBridge(draft, index);
-    draft.addStructure(id, bridge, {color, y: 0});
-    draft.obstacles.addShape({...bridge, depth: bridge.depth + 1.6});
+    const {id, color} = chooseBridge(builder, index);
+    builder.addStructure(id, bridge, {color, y: 0});
+    builder.obstacles.addShape({...bridge, depth: bridge.depth + 1.6});
   });
   for (const {points, end} of [...segments, ...segments.map(reverseSegment)]) {
     if (end.type !== 'tunnel') continue;
     const ahead = getTangent(points, points.length - 1);
     const setback = TUNNEL.depth / 2 + 2;
     const tunnel = {...TUNNEL, x: end.position[0] + ahead[0] * setback, z: end.position[1] + ahead[1] * setback, yaw: getHeading(ahead) - 90};
-    draft.addStructure('tunnel', tunnel, {height: TUNNEL.height, color: draft.town.palette.wall, y: 0});
-    draft.obstacles.addShape(tunnel);
+    builder.addStructure('tunnel', tunnel, {height: TUNNEL.height, color: builder.town.palette.wall, y: 0});
+    builder.obstacles.addShape(tunnel);
   }
 }

@@ -4,7 +4,7 @@ import {beforeAll, describe, expect, it} from 'vitest';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {anyTownBrief, createBrief} from '@veduta/painter/compose/testing/briefs';
-import {viewSights} from '@veduta/painter/compose/testing/sightViews';
+import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
 import {SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
@@ -36,15 +36,15 @@ describe('the landscape of any town', () => {
   });
 
   it('ends its roads before the horizon', () => {
-    const nearnesses = layouts.flatMap(({surroundings, camera}) => surroundings.roads.flat().map(([x, z]) => createProjection(camera).getNearness(x, z)));
+    const groundDepths = layouts.flatMap(({surroundings, camera}) => surroundings.roads.flat().map(([x, z]) => createProjection(camera).getGroundDepth(x, z)));
 
-    expect(Math.min(...nearnesses)).toBeGreaterThan(SURROUNDINGS_EXTENT.horizon);
+    expect(Math.min(...groundDepths)).toBeGreaterThan(SURROUNDINGS_EXTENT.horizon);
   });
 
   it('shows each centrepiece from its low camera, inside the safe region', () => {
-    const sights = layouts.slice(0, 6).flatMap(layout => viewSights(layout));
+    const landmarks = layouts.slice(0, 6).flatMap(layout => measureLandmarkVisibility(layout));
 
-    expect(sights.filter(sight => sight.visibleFraction < 0.7 || !sight.isInSafeRegion)).toEqual([]);
+    expect(landmarks.filter(instance => instance.visibleFraction < 0.7 || !instance.isInSafeRegion)).toEqual([]);
   });
 
   it('survives JSON and its schema unchanged', () => {

@@ -10,9 +10,9 @@ import type {Layout} from '@veduta/painter/models/scene/layout';
 const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra'];
 const MIN_TOWER_STOREYS = 9;
 
-function listLandforms({terrain, biome, sights}: Town): RidgeType[] {
+function listLandforms({terrain, biome, landmarks}: Town): RidgeType[] {
   // Nameless peaks would compete with a famous mountain.
-  const relief = sights.some(({landmark}) => landmark.site === 'backdrop') ? 'hills' : terrain.relief;
+  const relief = landmarks.some(({landmark}) => landmark.site === 'backdrop') ? 'hills' : terrain.relief;
   if (biome === 'desert') return [({flat: 'dunes', hills: 'mesas', mountains: 'peaks'} as const)[relief], 'dunes', 'plain'];
   const cover = biome === 'tundra' ? 'plain' : 'forest';
   if (relief === 'mountains') return [SNOWY_BIOMES.includes(biome) ? 'snowyPeaks' : 'peaks', 'peaks', 'hills'];

@@ -37,12 +37,12 @@ function continueRoad([exitX, exitZ]: Point2, meander: number): Point2[] {
 }
 
 /** Continues each road that leaves the land, for as long as the ground is level, dry and short of the horizon. */
-export function listOuterRoads(ground: Ground, shores: OuterShores, {getNearness}: Projection): Point2[][] {
+export function listOuterRoads(ground: Ground, shores: OuterShores, {getGroundDepth}: Projection): Point2[][] {
   const exits = findRoadSlab(ground)?.polygons.flatMap(([outline]) => listExits(outline)) ?? [];
   return exits
     .map(exit => {
       const line = continueRoad(exit, shores.meander);
-      const blockedIndex = line.findIndex(point => getOuterHeight(ground, shores, point) !== 0 || getNearness(...point) < SURROUNDINGS_EXTENT.horizon + 1);
+      const blockedIndex = line.findIndex(point => getOuterHeight(ground, shores, point) !== 0 || getGroundDepth(...point) < SURROUNDINGS_EXTENT.horizon + 1);
       return blockedIndex < 0 ? line : line.slice(0, blockedIndex);
     })
     .filter(line => line.length > 1);

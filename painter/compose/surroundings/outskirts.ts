@@ -12,19 +12,19 @@ import type {LayoutObject} from '@veduta/painter/models/scene/layout';
 const LOT_SIZE = 9;
 const OUTSKIRTS_SIZE = 200;
 /** Lots nearer to the camera are outside the picture. */
-const MAX_NEARNESS = 66;
-/** Houses stand only behind this nearness, where they hide nothing of the town. */
-const MAX_HOUSE_NEARNESS = -4;
+const MAX_GROUND_DEPTH = 66;
+/** Houses stand only behind this groundDepth, where they hide nothing of the town. */
+const MAX_HOUSE_GROUND_DEPTH = -4;
 const HOUSE_PROBABILITIES: Record<TownSize, number> = {village: 0.06, town: 0.25, city: 0.6};
 const COPSE_PROBABILITIES = {arid: 0.12, farmland: 0.42, parkland: 0.75};
 /** Smaller objects look more distant, which an orthographic camera does not show by itself. */
 const DISTANT_SCALE = 0.7;
 
 function listFreeLots({camera}: StagingInput, {ground}: StagedScene, surroundings: Surroundings): Point2[] {
-  const {getViewX, getNearness} = createProjection(camera);
+  const {getViewX, getGroundDepth} = createProjection(camera);
   const roadPoints = surroundings.roads.flat();
   const isInPicture = (lot: Point2): boolean =>
-    Math.abs(getViewX(...lot)) < SURROUNDINGS_EXTENT.halfWidth && getNearness(...lot) > SURROUNDINGS_EXTENT.horizon + LOT_SIZE / 2 && getNearness(...lot) < MAX_NEARNESS;
+    Math.abs(getViewX(...lot)) < SURROUNDINGS_EXTENT.halfWidth && getGroundDepth(...lot) > SURROUNDINGS_EXTENT.horizon + LOT_SIZE / 2 && getGroundDepth(...lot) < MAX_GROUND_DEPTH;
   const isOpenGround = (point: Point2): boolean => getEdgeDistance(...point) < 0 && getOuterHeight(ground, surroundings, point) === 0;
   return divideArea({x: 0, z: 0, width: OUTSKIRTS_SIZE, depth: OUTSKIRTS_SIZE}, LOT_SIZE + 1, LOT_SIZE + 1)
     .map(({x, z}): Point2 => [x, z])
@@ -52,12 +52,12 @@ function listCopseTrees({town: {vegetation}, random}: StagingInput, lot: Point2)
 /** Returns the houses and trees that stand around the land. */
 export function listOutskirts(input: StagingInput, scene: StagedScene, surroundings: Surroundings): LayoutObject[] {
   const {town, camera, random} = input;
-  const {getNearness} = createProjection(camera);
+  const {getGroundDepth} = createProjection(camera);
   const houses = listHouseCopies(scene);
   const landUse = surroundings.isFarmed ? 'farmland' : 'parkland';
-  const copseProbability = COPSE_PROBABILITIES[town.biome === 'desert' ? 'arid' : landUse] * town.richness;
+  const copseProbability = COPSE_PROBABILITIES[town.biome === 'desert' ? 'arid' : landUse] * town.propDensity;
   return listFreeLots(input, scene, surroundings).flatMap(([x, z]) => {
-    const hasHouse = houses.length > 0 && getNearness(x, z) < MAX_HOUSE_NEARNESS && random.nextBoolean(HOUSE_PROBABILITIES[town.size]);
+    const hasHouse = houses.length > 0 && getGroundDepth(x, z) < MAX_HOUSE_GROUND_DEPTH && random.nextBoolean(HOUSE_PROBABILITIES[town.size]);
     if (hasHouse) return [{...random.pickItem(houses), x, y: 0, z, yaw: random.pickItem([0, 90])}];
     return random.nextBoolean(copseProbability) ? listCopseTrees(input, [x, z]) : [];
   });

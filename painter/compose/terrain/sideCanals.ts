@@ -1,7 +1,7 @@
 import {uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {cacheField} from '@veduta/painter/compose/geometry/grid';
 import {findRuns, type Polyline, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
-import {findCheapest} from '@veduta/painter/compose/geometry/ranking';
+import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {createLineAlongX, createLineAlongZ} from '@veduta/painter/compose/plans/plan';
 import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
@@ -13,7 +13,7 @@ import {sampleRange} from '@veduta/painter/models/kit';
 const HALF_WIDTH = 4;
 const CANAL_COUNT = 3;
 const MAX_OFFSET = 32;
-const MIN_SIGHT_DISTANCE = HALF_WIDTH + 1.5;
+const MIN_LANDMARK_DISTANCE = HALF_WIDTH + 1.5;
 /** A canal counts only where it has room for houses between itself and other water. */
 const MIN_WATER_DISTANCE = 13;
 const MIN_VISIBLE_LENGTH = 6;
@@ -25,13 +25,13 @@ function findSideCanal({plan, placements}: Site, projection: Projection): Polyli
     .flatMap(offset => [createLineAlongX(offset), createLineAlongZ(offset)])
     .map(line => resamplePolyline(line, 1))
     .flatMap(points => findRuns(points, point => plan.water(...point) > -2 && getEdgeDistance(...point) > -2).map(({first, last}) => points.slice(first, last + 1)))
-    .filter(cut => cut.every(point => placements.every(({getDistance}) => getDistance(...point) > MIN_SIGHT_DISTANCE)))
+    .filter(cut => cut.every(point => placements.every(({getDistance}) => getDistance(...point) > MIN_LANDMARK_DISTANCE)))
     .filter(cut => measureVisibleLength(cut) > MIN_VISIBLE_LENGTH);
-  const best = findCheapest(cuts, cut => -measureVisibleLength(cut));
+  const best = findMinBy(cuts, cut => -measureVisibleLength(cut));
   return best && [best[0], best[best.length - 1]];
 }
 
-/** Cuts canals between the sights of a canal city whose plan was drawn for a landmark bridge. */
+/** Cuts canals between the landmarks of a canal city whose plan was drawn for a landmark bridge. */
 export function cutSideCanals(site: Site, projection: Projection): Site {
   let {plan} = site;
   for (let count = 0; count < CANAL_COUNT; count++) {

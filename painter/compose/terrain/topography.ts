@@ -32,7 +32,7 @@ const SHORE_WIDTHS: Record<ShoreType, number> = {quay: 0, bank: 2, beach: 8};
 
 const PLATFORM_MARGIN = 2.4;
 
-/** Adds a platform under each waterfront sight that stands out in the water. */
+/** Adds a platform under each waterfront landmark that stands out in the water. */
 function reclaimLand(water: Field, placements: readonly Placement[]): Field {
   const platforms = placements.filter(({subject, footprint}) => subject.landmark.site === 'waterfront' && sampleFootprint(footprint, 4).some(point => water(...point) < 0.7));
   const getPlatformDistance = uniteFields(platforms.map(({getDistance}) => getDistance));

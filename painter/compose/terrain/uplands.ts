@@ -17,7 +17,7 @@ const TERRACE_WIDTH = 12.5;
 /** The front corner of the lowest terrace. Under mountains it lies further forward, since they take the back of the land. */
 const HILL_TERRACE_CORNERS = listPoints([80, -10], [24, -2], [12, 12]);
 const MOUNTAIN_TERRACE_CORNERS = listPoints([80, 2], [30, 14], [10, 34]);
-/** Several sights need more of the land, and must stand out against the sky. */
+/** Several landmarks need more of the land, and must stand out against the sky. */
 const CRAMPED_LANDFORM_SCALE = 0.76;
 
 /** Terraces that rise towards the back, behind the plan's water and streets. */
@@ -41,7 +41,7 @@ function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
 export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; landform: Landform | null} {
   const {town, random} = context;
   const {relief} = town.terrain;
-  const hasOwnRelief = flatPlan.terraces.length > 0 || town.sights.some(({landmark}) => landmark.site === 'backdrop' || landmark.site === 'hilltop');
+  const hasOwnRelief = flatPlan.terraces.length > 0 || town.landmarks.some(({landmark}) => landmark.site === 'backdrop' || landmark.site === 'hilltop');
   const hasBridgeAtBack = flatPlan.crossings.some(({center: [x, z]}) => x + z < -10);
   if (relief === 'flat' || hasOwnRelief || (hasBridgeAtBack && relief === 'hills')) return {plan: {...flatPlan, water: cacheField(flatPlan.water)}, landform: null};
 
@@ -55,7 +55,7 @@ export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; l
   return {
     plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform || town.isListed ? 2 : 3, random) : []},
     landform: hasLandform
-      ? {type, getHeight: createLandformField(type, town.isListed || (town.sights.length > 1 && plan.waterType === 'open') ? CRAMPED_LANDFORM_SCALE : 1, random)}
+      ? {type, getHeight: createLandformField(type, town.isListed || (town.landmarks.length > 1 && plan.waterType === 'open') ? CRAMPED_LANDFORM_SCALE : 1, random)}
       : null,
   };
 }

@@ -30,7 +30,7 @@ describe('house kits', () => {
 
 describe('centrepieces', () => {
   function listCentrepieces(country: string) {
-    return Array.from({length: 30}, (_value, id) => createTown({place: {country, id: String(id)}}).sights).flat();
+    return Array.from({length: 30}, (_value, id) => createTown({place: {country, id: String(id)}}).landmarks).flat();
   }
 
   it.each([
@@ -49,9 +49,9 @@ describe('centrepieces', () => {
   });
 
   it('stay the same, like the palette, whatever the seed and the weather', () => {
-    const {sights, palette} = createTown({seed: 1});
+    const {landmarks, palette} = createTown({seed: 1});
 
-    expect(createTown({seed: 2, phrase: {precipitation: 'rain'}})).toMatchObject({sights, palette});
+    expect(createTown({seed: 2, phrase: {precipitation: 'rain'}})).toMatchObject({landmarks, palette});
   });
 });
 

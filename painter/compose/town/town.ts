@@ -7,7 +7,7 @@ import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@vedut
 import {includesCode} from '@veduta/painter/compose/town/countries';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
 import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
-import {chooseCentrepieces, getLandmarkSight, type Sight} from '@veduta/painter/compose/town/sights';
+import {chooseCentrepieces, getLandmarkInstance, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
 import {type TownSize} from '@veduta/painter/models/houses/houseKit';
@@ -30,7 +30,7 @@ export interface Town {
   biome: Biome;
   character: NeighborhoodCharacter | null;
   /** The best known first. */
-  sights: readonly Sight[];
+  landmarks: readonly LandmarkInstance[];
   viewpoint: Viewpoint;
   /** The main kit, then any that are mixed in towards the back. */
   houseKits: readonly HouseKitId[];
@@ -40,14 +40,14 @@ export interface Town {
   activity: Activity;
   isPro: boolean;
   /** Scales the number of small things: 1 for Standard, more for Pro. */
-  richness: number;
+  propDensity: number;
 }
 
 const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyline: 1_000_000, signatureTower: 5_000_000};
 /** Where a city of 200,000 already has a skyline. */
 const HIGH_RISE_COUNTRIES = 'US CA AU BR AR CL UY CO CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
 const LOW_RISE_KITS: readonly HouseKitId[] = ['sahelian', 'medina', 'himalayan'];
-const PRO_RICHNESS = 1.7;
+const PRO_PROP_DENSITY = 1.7;
 
 /** Seeds cycle through these, which changes the colour of a whole picture. */
 const SETTINGS_BY_SIZE: Record<TownSize, readonly Setting[]> = {
@@ -82,8 +82,8 @@ function hasSkyline(place: PlaceFacts): boolean {
   return population >= (includesCode(HIGH_RISE_COUNTRIES, country) ? MIN_POPULATIONS.towerDistrict : MIN_POPULATIONS.skyline);
 }
 
-function listSights({place, landmarkIds}: Brief, kit: HouseKitId): Sight[] {
-  if (landmarkIds.length > 0) return landmarkIds.map(getLandmarkSight);
+function listLandmarkInstances({place, landmarkIds}: Brief, kit: HouseKitId): LandmarkInstance[] {
+  if (landmarkIds.length > 0) return landmarkIds.map(getLandmarkInstance);
   const hasSignatureTower = hasSkyline(place) && (includesCode(HIGH_RISE_COUNTRIES, place.country) || place.population >= MIN_POPULATIONS.signatureTower);
   return hasSignatureTower ? [chooseCentrepieces(place, 'highRise')[0], chooseCentrepieces(place, kit)[0]] : chooseCentrepieces(place, kit);
 }
@@ -103,7 +103,7 @@ export function describeTown(brief: Brief): Town {
   const terrain = city?.terrain ?? place.terrain;
   const character = getCharacter(brief, terrain);
   const houseKits = listHouseKits(place, city, character);
-  const sights = listSights(brief, houseKits[0]);
+  const landmarks = listLandmarkInstances(brief, houseKits[0]);
   const biome = getBiome(place);
   const foliage = getFoliageState(brief);
   const {palette} = getHouseKit(houseKits[0]);
@@ -118,14 +118,14 @@ export function describeTown(brief: Brief): Town {
     beachProbability: city ? Number(city.hasBeach ?? false) : getBeachProbability(biome, size),
     biome,
     character,
-    sights,
-    viewpoint: chooseViewpoint(brief, sights),
+    landmarks,
+    viewpoint: chooseViewpoint(brief, landmarks),
     houseKits,
     palette: createPalette({...palette, plinth}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
     transport: chooseTransport(place, city),
     activity: getActivity(brief, character, terrain.coast || terrain.lake),
     isPro: brief.quality === 'pro',
-    richness: brief.quality === 'pro' ? PRO_RICHNESS : 1,
+    propDensity: brief.quality === 'pro' ? PRO_PROP_DENSITY : 1,
   };
 }

@@ -1,6 +1,6 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {FULL_TURN_DEGREES, getSine} from '@veduta/painter/models/kit';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -15,11 +15,11 @@ export function hasFireflies({time, warmth, precipitation}: WeatherPhrase): bool
 
 /** `opacity` is a firefly's brightness. */
 export function listFireflies({brief, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'fireflies', seed, count: hasFireflies(brief.phrase) ? FIREFLY_COUNT : 0, livesPerLoop: 2}, phase, (random, age) => ({
+  return listParticles({name: 'fireflies', seed, count: hasFireflies(brief.phrase) ? FIREFLY_COUNT : 0, cyclesPerLoop: 2}, phase, (random, age) => ({
     x: random.nextBetween(-64, 64) + 1.5 * getSine(FULL_TURN_DEGREES * (age + random.nextFloat())),
     y: random.nextBetween(-30, 48) + 4 * age,
     width: GLOW_DIAMETER,
     height: GLOW_DIAMETER,
-    opacity: getLifeOpacity(age, 0.4),
+    opacity: getFadeOpacity(age, 0.4),
   }));
 }

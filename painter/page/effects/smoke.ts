@@ -1,5 +1,5 @@
 import {interpolate, Random} from '@veduta/painter/models/kit';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -12,7 +12,7 @@ export function listSmokePuffs({meshes: [staticMesh], layout, weather: {wind}, l
   const sources = new Random(seed).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);
   return sources.flatMap(({position, size}, index) => {
     const {x, y, z} = toView(position);
-    return listParticles({name: `smoke${index}`, seed, count: SMOKE_PUFF_COUNT, livesPerLoop: 1 + 2 * wind}, phase, (random, age) => {
+    return listParticles({name: `smoke${index}`, seed, count: SMOKE_PUFF_COUNT, cyclesPerLoop: 1 + 2 * wind}, phase, (random, age) => {
       const diameter = size * interpolate(1.2, 5, age);
       return {
         x: x + size * (windSign * interpolate(1.8, 12, wind) * age ** 1.4 + random.nextBetween(-0.7, 0.7) * age),
@@ -21,7 +21,7 @@ export function listSmokePuffs({meshes: [staticMesh], layout, weather: {wind}, l
         width: diameter,
         height: diameter,
         color,
-        opacity: getLifeOpacity(age, 0.06) * (1 - age) * 0.9,
+        opacity: getFadeOpacity(age, 0.06) * (1 - age) * 0.9,
         parameters: [random.nextBetween(0, 200), 1],
       };
     });

@@ -1,24 +1,24 @@
 import {getSine, interpolate} from '@veduta/painter/models/kit';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** Long, level strokes of moving air. `parameters` are a gust's age from 0 to 1 and a random number. */
 export function listGusts({weather: {wind}, windSign, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'gusts', seed, count: 24 * wind ** 1.5, livesPerLoop: wind < 1 ? 2 : 4}, phase, (random, age) => ({
+  return listParticles({name: 'gusts', seed, count: 24 * wind ** 1.5, cyclesPerLoop: wind < 1 ? 2 : 4}, phase, (random, age) => ({
     x: random.nextBetween(-58, 58) + (age - 0.5) * 34 * windSign,
     y: random.nextBetween(2, 84),
     width: random.nextBetween(40, 64) * interpolate(0.7, 1.15, wind),
     height: 7,
-    opacity: getLifeOpacity(age, 0.2),
+    opacity: getFadeOpacity(age, 0.2),
     parameters: [age, random.nextFloat()],
   }));
 }
 
 /** Leaves or petals that tumble downwind. `parameters[0]` is a random number, for their colour. */
 export function listBlownLeaves({weather: {wind}, windSign, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'leaves', seed, count: 130 * wind ** 1.5, livesPerLoop: 2}, phase, (random, age) => {
+  return listParticles({name: 'leaves', seed, count: 130 * wind ** 1.5, cyclesPerLoop: 2}, phase, (random, age) => {
     const length = random.nextBetween(1.4, 2.4);
     const spin = age * random.nextBetween(1.5, 3) + random.nextFloat();
     return {
@@ -27,7 +27,7 @@ export function listBlownLeaves({weather: {wind}, windSign, seed}: SceneContext,
       width: length,
       height: length * (0.4 + 0.2 * getSine(720 * spin)),
       angle: spin * 2 * Math.PI,
-      opacity: getLifeOpacity(age, 0.08),
+      opacity: getFadeOpacity(age, 0.08),
       parameters: [random.nextFloat()],
     };
   });

@@ -1,4 +1,4 @@
-import {type Ink, INK_COLORS} from '@veduta/domain/framing';
+import {type TextOverlayStyle, TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
 import {createCanvasContext, encodeJpeg} from '@veduta/painter/page/canvas';
 import {createMp4Writer} from '@veduta/painter/page/video/mp4Writer';
 import {createRecapMosaic} from '@veduta/painter/page/video/recapMosaic';
@@ -51,11 +51,11 @@ function drawTitleSlide(slide: CanvasRenderingContext2D, scene: ImageBitmap, tit
   slide.drawImage(scene, 0, 0, width, height);
   slide.fillStyle = TITLE_SCRIM_COLOR;
   slide.fillRect(0, 0, width, height);
-  drawText(slide, title, INK_COLORS.white.text, TITLE_STYLE);
+  drawText(slide, title, TEXT_OVERLAY_COLORS.white.text, TITLE_STYLE);
 }
 
-function drawSceneSlide(slide: CanvasRenderingContext2D, scene: ImageBitmap, ink: Ink, text: string, style: TextStyle): void {
+function drawSceneSlide(slide: CanvasRenderingContext2D, scene: ImageBitmap, ink: TextOverlayStyle, text: string, style: TextStyle): void {
   slide.drawImage(scene, 0, 0, slide.canvas.width, slide.canvas.height);
   drawScrim(slide, ink);
-  drawText(slide, text, INK_COLORS[ink.color].text, style);
+  drawText(slide, text, TEXT_OVERLAY_COLORS[ink.color].text, style);
 }

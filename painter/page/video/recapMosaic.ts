@@ -1,4 +1,4 @@
-import {INK_COLORS, type Size, THUMBNAIL_REGION} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS, type Size, THUMBNAIL_REGION} from '@veduta/domain/framing';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
 import {drawText, type TextStyle} from '@veduta/painter/page/video/recapText';
 import type {RecapOutline} from '@veduta/painter/protocol/pageApi';
@@ -23,7 +23,7 @@ export function createRecapMosaic({title, sceneCount, size}: RecapOutline): Reca
   context.fillStyle = BACKGROUND_COLOR;
   context.fillRect(0, 0, size.width, size.height);
   context.imageSmoothingQuality = 'medium';
-  drawText(context, title, INK_COLORS.white.text, TITLE_STYLE);
+  drawText(context, title, TEXT_OVERLAY_COLORS.white.text, TITLE_STYLE);
   drawText(context, 'Veduta', WORDMARK_COLOR, WORDMARK_STYLE);
   const {columnCount, rowCount, cellSize} = chooseGrid(sceneCount, size);
 

@@ -1,4 +1,4 @@
-import {type Ink, INK_COLORS} from '@veduta/domain/framing';
+import {type TextOverlayStyle, TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
 import {sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {CAPTION_FONT_FAMILY} from '@veduta/painter/page/fonts';
 
@@ -34,12 +34,12 @@ export function drawText(context: CanvasRenderingContext2D, text: string, color:
 }
 
 /** Tints the top of a scene, so that text in the colour of `ink` is readable. */
-export function drawScrim(context: CanvasRenderingContext2D, {color, scrimOpacity}: Ink): void {
+export function drawScrim(context: CanvasRenderingContext2D, {color, scrimOpacity}: TextOverlayStyle): void {
   const {width, height} = context.canvas;
   const gradient = context.createLinearGradient(0, SCRIM.fadeStart * height, 0, SCRIM.fadeEnd * height);
   for (const offset of sampleRange(9, fraction => fraction)) {
     const alphaByte = Math.round(255 * scrimOpacity * smoothStep(1, 0, offset));
-    gradient.addColorStop(offset, `${INK_COLORS[color].scrim}${alphaByte.toString(16).padStart(2, '0')}`);
+    gradient.addColorStop(offset, `${TEXT_OVERLAY_COLORS[color].scrim}${alphaByte.toString(16).padStart(2, '0')}`);
   }
   context.fillStyle = gradient;
   context.fillRect(0, 0, width, SCRIM.fadeEnd * height);

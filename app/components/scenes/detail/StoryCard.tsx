@@ -11,7 +11,7 @@ import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {STORY_CARD_SIZE} from '@veduta/app/scenes/exportImages';
 import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import {FONT_FAMILIES, type FontWeight, type InkColor} from '@veduta/app/theme';
-import {INK_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 /** The card's lengths are given for this width, and scaled to the width at which it is captured. */
 const DESIGN_WIDTH = 390;
@@ -48,7 +48,7 @@ export function StoryCard({ref, scene, imageUri, onDisplay, onError}: StoryCardP
   }, [isSceneDrawn, isIconDrawn, onDisplay]);
 
   function getTextStyle(weight: FontWeight, fontSize: number, inkColor: InkColor): TextStyle {
-    return {fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * scale, color: INK_COLORS[inkColor].text, textAlign: 'center'};
+    return {fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * scale, color: TEXT_OVERLAY_COLORS[inkColor].text, textAlign: 'center'};
   }
 
   return (

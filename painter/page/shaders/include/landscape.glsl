@@ -29,7 +29,7 @@ float getSkyWave(vec2 view, float position, float cycleCount) {
 }
 
 // The level distance from the origin towards the camera.
-float getNearness(vec3 position) {
+float getGroundDepth(vec3 position) {
   return dot(position.xz, normalize(getCameraDirection().xz));
 }
 

@@ -1,7 +1,7 @@
 import {getSine} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
@@ -37,8 +37,8 @@ function listSnowDots(stage: Stage, phase: number): Sprite[] {
 }
 
 function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Sprite[] {
-  return listParticles({name: 'crystals', seed, count: 16 * weather.snowfall, livesPerLoop: 1}, phase, (random, age) => {
-    const size = random.nextBetween(4.5, 8.5) * getLifeOpacity(age, 0.12);
+  return listParticles({name: 'crystals', seed, count: 16 * weather.snowfall, cyclesPerLoop: 1}, phase, (random, age) => {
+    const size = random.nextBetween(4.5, 8.5) * getFadeOpacity(age, 0.12);
     const x = random.nextBetween(-64, 64) + (age - 0.5) * windSign * (4 + 50 * weather.wind);
     return {x, y: random.nextBetween(44, 104) - 24 * age, width: size, height: size, angle: age * random.nextBetween(-3, 3)};
   });
@@ -47,7 +47,7 @@ function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Spri
 /** Frost glitters in the air when nothing falls through it. Without a sun it stays low, where it cannot be taken for stars. */
 function listFrostSparkles({weather, brief, seed}: Stage, phase: number): Sprite[] {
   const count = weather.frost === 1 && brief.phrase.precipitation === 'none' ? 46 : 0;
-  return listParticles({name: 'frost', seed, count, livesPerLoop: 3}, phase, (random, age) => {
+  return listParticles({name: 'frost', seed, count, cyclesPerLoop: 3}, phase, (random, age) => {
     const size = random.nextBetween(2, 5.5) * getSine(180 * age);
     return {x: random.nextBetween(-66, 66), y: random.nextBetween(-20, weather.sunVisibility > 0 ? 88 : 26), width: size, height: size};
   });

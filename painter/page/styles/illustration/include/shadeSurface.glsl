@@ -60,11 +60,11 @@ float getLightLevel(Surface surface, vec2 view) {
 
 // Fades distant and fogbound things in flat steps.
 vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
-  float nearness = getNearness(surface.position);
+  float groundDepth = getGroundDepth(surface.position);
   bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
-  float remoteness = smoothRamp(14.0, -60.0, nearness) * (surface.kind == KIND_BACKDROP || isWater(surface) ? 0.2 : 0.12 + 0.5 * saturate(getOutskirtsDistance(surface.position)));
+  float remoteness = smoothRamp(14.0, -60.0, groundDepth) * (surface.kind == KIND_BACKDROP || isWater(surface) ? 0.2 : 0.12 + 0.5 * saturate(getOutskirtsDistance(surface.position)));
   float lowness = smoothRamp(26.0, 2.0, surface.position.y);
-  float vapor = smoothRamp(62.0, -56.0, nearness) * (uFog * (0.5 + 0.35 * lowness) + 0.4 * uHaze + 0.26 * uMist * lowness);
+  float vapor = smoothRamp(62.0, -56.0, groundDepth) * (uFog * (0.5 + 0.35 * lowness) + 0.4 * uHaze + 0.26 * uMist * lowness);
   float fade = isLandmark ? vapor * 0.8 : remoteness + vapor - remoteness * vapor;
   return mix(color, uDistanceInk, min(screenTone(view, FINE_PITCH, fade * 6.0, 0.4) / 6.0, 0.9));
 }

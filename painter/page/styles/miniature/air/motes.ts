@@ -1,5 +1,5 @@
 import {getSine} from '@veduta/painter/models/kit';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
@@ -7,15 +7,15 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 export function listMotes({brief, seed, windSign, weather}: Stage, phase: number): Sprite[] {
   // By day, bokeh would look like dirt on the lens, and specks under a grey sky like snow.
   const isDay = brief.phrase.time === 'day';
-  const specks = listParticles({name: 'specks', seed, count: 90 * (isDay ? weather.sunVisibility : 1 - weather.wetness), livesPerLoop: 1}, phase, (random, age) => {
+  const specks = listParticles({name: 'specks', seed, count: 90 * (isDay ? weather.sunVisibility : 1 - weather.wetness), cyclesPerLoop: 1}, phase, (random, age) => {
     const size = random.nextBetween(1, 2.2);
     const x = random.nextBetween(-62, 62) + windSign * age * (3 + 30 * weather.wind) + getSine(360 * (age + random.nextFloat()));
-    return {x, y: random.nextBetween(0, 48) + age * 6, width: size, height: size, opacity: getLifeOpacity(age, 0.4), parameters: [0]};
+    return {x, y: random.nextBetween(0, 48) + age * 6, width: size, height: size, opacity: getFadeOpacity(age, 0.4), parameters: [0]};
   });
-  const bokeh = listParticles({name: 'bokeh', seed, count: isDay ? 0 : 24, livesPerLoop: 1}, phase, (random, age) => {
+  const bokeh = listParticles({name: 'bokeh', seed, count: isDay ? 0 : 24, cyclesPerLoop: 1}, phase, (random, age) => {
     const size = random.nextBetween(3, 9);
     const x = random.nextBetween(-70, 70);
-    return {x: x + windSign * age * 3, y: -52 + Math.abs(x - 6) * 0.42 - random.nextBetween(0, 16), width: size, height: size, opacity: getLifeOpacity(age, 0.4), parameters: [1]};
+    return {x: x + windSign * age * 3, y: -52 + Math.abs(x - 6) * 0.42 - random.nextBetween(0, 16), width: size, height: size, opacity: getFadeOpacity(age, 0.4), parameters: [1]};
   });
   return [...specks, ...bokeh];
 }

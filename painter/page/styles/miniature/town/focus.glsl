@@ -4,8 +4,8 @@
 
 void main() {
   Surface surface = readSurface(toTexel(vView));
-  float nearness = dot(surface.position.xz, normalize(getCameraDirection().xz));
+  float groundDepth = dot(surface.position.xz, normalize(getCameraDirection().xz));
   bool isSharp = surface.kind == KIND_LANDMARK || surface.material == MATERIAL_PLINTH;
-  float defocus = isSharp ? 0.0 : 0.7 * smoothRamp(42.0, 68.0, nearness) + smoothRamp(-26.0, -64.0, nearness);
+  float defocus = isSharp ? 0.0 : 0.7 * smoothRamp(42.0, 68.0, groundDepth) + smoothRamp(-26.0, -64.0, groundDepth);
   fragmentColor = surface.material == MATERIAL_NONE ? vec4(0.0) : vec4(defocus, 0.0, 0.0, 1.0);
 }

@@ -15,7 +15,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand} from '@veduta/painter/models/paper/pieces';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, type CutoutPose, foldShape, type PaperShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -30,7 +30,7 @@ interface Shower {
   count: number;
   /** How far a piece falls in one life, in view units. */
   travel: number;
-  livesPerLoop: number;
+  cyclesPerLoop: number;
   /** A flake turns and wanders as it falls, and a drop points along its path. */
   isFluttering?: boolean;
 }
@@ -44,27 +44,27 @@ function traceSnowflake(radius: number): Polygon[] {
 
 function listShowers({brief: {phrase}}: SceneContext): Shower[] {
   const blue = phrase.time === 'night' ? 0x8cb0f0 : 0xc4eeff;
-  const drops = {name: 'drops', shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46, livesPerLoop: 4};
+  const drops = {name: 'drops', shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46, cyclesPerLoop: 4};
   const beads = [0, 2.3, 4.3, 6].map((y, index) => movePolygon(createCircle(0.8 - index * 0.13, 12), 0, y));
-  const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70, livesPerLoop: 6};
-  const flakes = {name: 'flakes', shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, livesPerLoop: 1, isFluttering: true};
-  const dots = {name: 'dots', shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, livesPerLoop: 1, isFluttering: true};
+  const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70, cyclesPerLoop: 6};
+  const flakes = {name: 'flakes', shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, cyclesPerLoop: 1, isFluttering: true};
+  const dots = {name: 'dots', shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, cyclesPerLoop: 1, isFluttering: true};
   const showers: Record<WeatherPhrase['precipitation'], Shower[]> = {
     none: [],
-    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: phrase.time === 'night' ? blue : 0x2c74cc, lift: 0.3}], count: 190, travel: 26, livesPerLoop: 3}],
+    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: phrase.time === 'night' ? blue : 0x2c74cc, lift: 0.3}], count: 190, travel: 26, cyclesPerLoop: 3}],
     rain: [{...drops, count: 150}],
     downpour: [
       {...strips, count: 230},
-      {...drops, count: 90, livesPerLoop: 6},
+      {...drops, count: 90, cyclesPerLoop: 6},
     ],
     thunderstorm: [
       {...strips, count: 110},
-      {...drops, count: 70, livesPerLoop: 6},
+      {...drops, count: 70, cyclesPerLoop: 6},
     ],
     sleet: [
       {...drops, count: 80},
-      {...flakes, count: 30, livesPerLoop: 3},
-      {...dots, count: 110, livesPerLoop: 4},
+      {...flakes, count: 30, cyclesPerLoop: 3},
+      {...dots, count: 110, cyclesPerLoop: 4},
     ],
     snow: [
       {...dots, count: 190},
@@ -82,7 +82,7 @@ function listFallingPoses({weather, windSign, seed}: SceneContext, shower: Showe
     const x = random.nextBetween(-FALL.halfWidth, FALL.halfWidth) + distance * Math.sin(slant) + (shower.isFluttering ? 1.6 * getSine(turn * 540) : 0);
     const y = interpolate(FALL.bottom, FALL.top, random.nextFloat() ** 0.8) - distance * Math.cos(slant);
     // Paper cannot fade, so a piece shrinks away instead.
-    const scale = random.nextBetween(0.6, 1) * getLifeOpacity(age, 0.1) * smoothStep(FALL.top + 14, FALL.top - 6, y);
+    const scale = random.nextBetween(0.6, 1) * getFadeOpacity(age, 0.1) * smoothStep(FALL.top + 14, FALL.top - 6, y);
     // Some fall behind the rows, which keeps the town readable.
     const depth = random.nextBoolean(0.4) ? ROW_DEPTHS.town : undefined;
     return {x, y, depth, scale, angle: shower.isFluttering ? turn * 3 : slant};

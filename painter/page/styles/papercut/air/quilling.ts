@@ -1,7 +1,7 @@
 import {getCosine, getSine, interpolate, mixColors, movePolygon, type Point2, Random, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand, createHalfLeaf} from '@veduta/painter/models/paper/pieces';
-import {getLifeOpacity} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, foldShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
@@ -32,7 +32,7 @@ export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer |
       sampleRange(gustCount, (height, index) => {
         const age = (phase * (weather.wind < 1 ? 1 : 2) + 0.25 + ((index * 0.38) % 0.55)) % 1;
         const x = windSign * (14 + (age - 0.5) * 44) + (index % 2 === 0 ? -1 : 1) * random.nextBetween(18, 40);
-        return {x, y: interpolate(40, 80, height), depth: ROW_DEPTHS.town, scale: random.nextBetween(0.7, 1) * getLifeOpacity(age, 0.2)};
+        return {x, y: interpolate(40, 80, height), depth: ROW_DEPTHS.town, scale: random.nextBetween(0.7, 1) * getFadeOpacity(age, 0.2)};
       }),
     );
     const leaves = listBlownLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
@@ -56,7 +56,7 @@ export function prepareHeat(stage: Stage): FrameDrawer | null {
     drawStrips(
       sampleRange(5, (across, index) => {
         const age = (phase + 0.3 + ((index * 0.29) % 0.45)) % 1;
-        return {x: interpolate(-56, 56, across), y: 18 + age * 34, depth: ROW_DEPTHS.town, scale: getLifeOpacity(age, 0.25)};
+        return {x: interpolate(-56, 56, across), y: 18 + age * 34, depth: ROW_DEPTHS.town, scale: getFadeOpacity(age, 0.25)};
       }),
     );
 }

@@ -14,7 +14,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
-import {getLifeOpacity} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import type {Weather} from '@veduta/painter/page/light/weather';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
@@ -50,10 +50,10 @@ export function prepareVellum(stage: Stage, {vellum}: PaperPalette): FrameDrawer
   if (!veil) return null;
   const random = new Random(stage.seed);
   const drawBanks = createCutout(stage, [{outlines: traceBank(), color: mixColors(vellum, 0xffffff, 0.25), lift: 0.7}]);
-  const banks = sampleRange(veil.count, (nearness, index) => ({
+  const banks = sampleRange(veil.count, (proximity, index) => ({
     x: (index % 2 === 0 ? -1 : 1) * random.nextBetween(20, 56),
-    y: interpolate(...veil.levels, nearness),
-    depth: interpolate(ROW_DEPTHS.town, getFrontDepth(stage.layout), stage.weather.fog > 0 ? nearness ** 1.5 * 1.3 : nearness * 0.2),
+    y: interpolate(...veil.levels, proximity),
+    depth: interpolate(ROW_DEPTHS.town, getFrontDepth(stage.layout), stage.weather.fog > 0 ? proximity ** 1.5 * 1.3 : proximity * 0.2),
     scale: random.nextBetween(0.75, 1.1),
     opacity: veil.opacity,
   }));
@@ -72,7 +72,7 @@ export function prepareSmoke(stage: Stage, {vellum}: PaperPalette): FrameDrawer 
         sampleRange(PUFF_COUNT, (_fraction, index) => {
           const age = (index / PUFF_COUNT + phase + chimneyIndex * 0.37) % 1;
           const drift = windSign * interpolate(2, 13, weather.wind) * age ** 1.5;
-          return {x: x + drift, y: y + 0.6 + age * interpolate(10, 4, weather.wind), depth, scale: interpolate(0.3, 1.1, age) * getLifeOpacity(age, 0.15)};
+          return {x: x + drift, y: y + 0.6 + age * interpolate(10, 4, weather.wind), depth, scale: interpolate(0.3, 1.1, age) * getFadeOpacity(age, 0.15)};
         }),
       ),
     );

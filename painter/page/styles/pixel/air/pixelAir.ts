@@ -1,7 +1,7 @@
 import {clamp, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
 import {listFireflies} from '@veduta/painter/page/effects/fireflies';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
@@ -30,7 +30,7 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
 }
 
 function listSplashes(stage: Stage, phase: number): Sprite[] {
-  return listParticles({name: 'splashes', seed: stage.seed, count: 70 * stage.weather.rainfall, livesPerLoop: 10}, phase, (random, age) => {
+  return listParticles({name: 'splashes', seed: stage.seed, count: 70 * stage.weather.rainfall, cyclesPerLoop: 10}, phase, (random, age) => {
     const {x, y} = stage.toView([random.nextBetween(-44, 44), 0, random.nextBetween(-44, 44)]);
     return createStamp(age < 0.5 ? BITMAPS.dot : BITMAPS.splash, x, y, mixColors(stage.lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.5));
   });
@@ -73,7 +73,7 @@ function listHeatStamps({weather}: Stage, phase: number): Sprite[] {
   return sampleRange(weather.heat === 1 ? 10 : 0, (across, index) => {
     const age = (phase * 2 + 0.3 + (index % 3) * 0.17) % 1;
     const x = interpolate(-62, 62, across);
-    return sampleRange(Math.round(24 * getLifeOpacity(age, 0.4)), (_fraction, row) => {
+    return sampleRange(Math.round(24 * getFadeOpacity(age, 0.4)), (_fraction, row) => {
       const y = 40 - Math.abs(x) * 0.45 + age * 12 + row * CELL_SIZE;
       return createStamp(BITMAPS.block, x + 0.7 * getSine(y * 70), y, 0xffb868);
     });
@@ -105,8 +105,8 @@ function listFireflyStamps(stage: Stage, phase: number): Sprite[] {
 /** Frost glitters by day and night. */
 function listGlints({weather, seed}: Stage, phase: number): Sprite[] {
   const bitmaps = [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle];
-  return listParticles({name: 'glints', seed, count: weather.frost === 1 ? 36 : 0, livesPerLoop: 3}, phase, (random, age) => {
-    const bitmap = bitmaps[Math.floor(getLifeOpacity(age, 0.5) * 2.99)];
+  return listParticles({name: 'glints', seed, count: weather.frost === 1 ? 36 : 0, cyclesPerLoop: 3}, phase, (random, age) => {
+    const bitmap = bitmaps[Math.floor(getFadeOpacity(age, 0.5) * 2.99)];
     return createStamp(bitmap, random.nextBetween(-62, 62), random.nextBetween(-26, 44) + age * 2, 0xffffff);
   });
 }

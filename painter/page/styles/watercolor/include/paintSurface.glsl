@@ -65,9 +65,9 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float varia
 
 // Distance and fog replace local colour with one cool wash, so that far things merge into a silhouette instead of fading away.
 vec3 applyAtmosphere(vec3 density, Surface surface) {
-  float nearness = getNearness(surface.position);
-  float remoteness = isSubject(surface) ? 0.0 : smoothRamp(16.0, -62.0, nearness) * (0.18 + 0.55 * saturate(getOutskirtsDistance(surface.position) * 0.15));
-  float vapor = smoothRamp(55.0, -45.0, nearness) * (0.85 * uFog + 0.45 * uHaze + 0.2 * uMist) * (isSubject(surface) ? 0.75 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
+  float groundDepth = getGroundDepth(surface.position);
+  float remoteness = isSubject(surface) ? 0.0 : smoothRamp(16.0, -62.0, groundDepth) * (0.18 + 0.55 * saturate(getOutskirtsDistance(surface.position) * 0.15));
+  float vapor = smoothRamp(55.0, -45.0, groundDepth) * (0.85 * uFog + 0.45 * uHaze + 0.2 * uMist) * (isSubject(surface) ? 0.75 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
   vec3 silhouette = uAirPigment * min(0.35 + getLuminance(density) * 1.1 + (isSubject(surface) ? 0.7 : 0.0), 1.8);
   return mix(density, silhouette, remoteness + vapor - remoteness * vapor);
 }

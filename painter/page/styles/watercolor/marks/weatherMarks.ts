@@ -1,6 +1,6 @@
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
-import {getLifeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
@@ -39,14 +39,14 @@ const MIN_VISIBLE_MIST = 0.5;
 const MAX_PALE_SKY_DARKNESS = 0.15;
 
 function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
-  return listParticles({name: 'blooms', seed, count: 3, livesPerLoop: 1}, phase, (random, age) => {
+  return listParticles({name: 'blooms', seed, count: 3, cyclesPerLoop: 1}, phase, (random, age) => {
     const size = random.nextBetween(28, 40);
     return {
       x: random.nextBetween(-32, 32),
       y: random.nextBetween(62, 94),
       width: size * 1.5,
       height: size,
-      opacity: getLifeOpacity(age, 0.35) * (1.2 - 0.8 * lighting.darkness),
+      opacity: getFadeOpacity(age, 0.35) * (1.2 - 0.8 * lighting.darkness),
       parameters: [age],
     };
   });
@@ -54,7 +54,7 @@ function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
 
 /** Drops land at the foot of the painting, spread, and sink into the paper. */
 function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
-  return listParticles({name: 'drops', seed, count: 10, livesPerLoop: 2}, phase, (random, age) => {
+  return listParticles({name: 'drops', seed, count: 10, cyclesPerLoop: 2}, phase, (random, age) => {
     const size = random.nextBetween(1.2, 4.6) * age ** 0.25;
     const drop = {x: random.pickItem([-1, 1]) * random.nextBetween(42, 64), y: random.nextBetween(-36, -22), width: size, height: size, opacity: 0.9 * (1 - age ** 2)};
     return loadBrush(drop, {pigment: random.pickItem([WIND_PIGMENT, ...LEAF_PIGMENTS])});

@@ -18,6 +18,6 @@ void main() {
   float silhouette = isHorizon || occluder.material == MATERIAL_FOLIAGE ? 0.0 : isEdge * pressure * (isOutline ? 1.0 : 0.6);
   float creasePressure = surface.material >= MATERIAL_METAL ? 0.0 : surface.kind == KIND_LANDMARK ? 0.6 : surface.kind == KIND_HOUSE ? 0.25 + 0.4 * uPro : 0.0;
   float line = max(silhouette, findCrease(texel, LINE_WIDTH * 0.6) * creasePressure);
-  float visibility = 1.0 - smoothRamp(20.0, -70.0, getNearness(occluder.position)) * (occluder.kind == KIND_LANDMARK ? 0.4 * uFog : 0.6 + 0.4 * uFog);
+  float visibility = 1.0 - smoothRamp(20.0, -70.0, getGroundDepth(occluder.position)) * (occluder.kind == KIND_LANDMARK ? 0.4 * uFog : 0.6 + 0.4 * uFog);
   fragmentColor = vec4(line * visibility, isEdge * float(isOutline && !isHorizon), surface.material == MATERIAL_FOLIAGE, surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind >= KIND_PROP);
 }

@@ -16,6 +16,6 @@ void main() {
   }
   float dilution = smoothRamp(22.0, 0.0, readFlow(vView).paintedDepth) * saturate(0.5 + getOutskirtsDistance(surface.position) * 0.1);
   // Land runs wet into the horizon, while water keeps its level edge.
-  float horizonFade = isCountryside(surface) || isStreet(surface) ? smoothRamp(-67.0, -54.0, getNearness(surface.position)) : 1.0;
+  float horizonFade = isCountryside(surface) || isStreet(surface) ? smoothRamp(-67.0, -54.0, getGroundDepth(surface.position)) : 1.0;
   fragmentColor = layPigment(density * (1.0 - 0.45 * dilution), 1.0) * getPaintCoverage(surface, vView) * horizonFade;
 }

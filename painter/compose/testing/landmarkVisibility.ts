@@ -7,7 +7,7 @@ import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 
-export interface SightView {
+export interface LandmarkVisibility {
   id: string;
   /** In square view units. */
   area: number;
@@ -65,7 +65,7 @@ function listPosedObjects({objects, movers}: Layout): LayoutObject[] {
 }
 
 /** Draws a layout's buildings and trees, to see as the camera does each landmark or centrepiece, and each prop in `propIds`. */
-export function viewSights(layout: Layout, {propIds = []}: {propIds?: readonly string[]} = {}): SightView[] {
+export function measureLandmarkVisibility(layout: Layout, {propIds = []}: {propIds?: readonly string[]} = {}): LandmarkVisibility[] {
   // In rows, the ground is made of objects too.
   const solids = layout.objects.filter(({model}) => layout.staging === 'rows' || ['landmark', 'centrepiece', 'house', 'tree'].includes(model.type));
   const props = listPosedObjects(layout).filter(({model}) => model.type === 'prop' && propIds.includes(model.id));

@@ -8,7 +8,7 @@ import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 /** What a scene is built around: a listed city's landmark, or another town's centrepiece. */
-export interface Sight {
+export interface LandmarkInstance {
   reference: Extract<ModelReference, {type: 'landmark' | 'centrepiece'}>;
   landmark: Landmark;
   seed: number;
@@ -53,7 +53,7 @@ function getFaith({country, regionCode}: PlaceFacts): Faith | null {
 }
 
 /** The place id alone decides, so that a town stays itself from picture to picture. */
-export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): Sight[] {
+export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): LandmarkInstance[] {
   const faith = getFaith(place);
   const suitable = Object.entries(getHouseKit(kit).centrepieces)
     .filter(([, centrepiece]) => !centrepiece.faith || centrepiece.faith === faith)
@@ -69,6 +69,6 @@ export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): Sight[] 
   return chosen.map(([id, landmark]) => ({reference: {type: 'centrepiece', kit, id}, landmark, seed: hashSeed(place.id, id)}));
 }
 
-export function getLandmarkSight(id: string): Sight {
+export function getLandmarkInstance(id: string): LandmarkInstance {
   return {reference: {type: 'landmark', id}, landmark: getLandmark(id), seed: 0};
 }

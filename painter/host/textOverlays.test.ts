@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import {Color, SRGBColorSpace} from 'three';
 import {describe, expect, it} from 'vitest';
 
-import {INK_COLORS} from '@veduta/domain/framing';
-import {measureInk} from '@veduta/painter/host/inks';
+import {TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
+import {measureTextOverlay} from '@veduta/painter/host/textOverlays';
 
 const WHOLE_IMAGE = [{left: 0, top: 0, width: 1, height: 1}];
 const byte = fc.integer({min: 0, max: 255});
@@ -16,24 +16,24 @@ function createImage(pixelColors) {
 /** Uses three's colour conversion, as a reference that is independent of the code under test. */
 function getLowestContrast(pixelColors, {color, scrimOpacity}) {
   const getLuminance = ({r, g, b}) => 0.2126 * r + 0.7152 * g + 0.0722 * b + 0.05;
-  const scrim = new Color(INK_COLORS[color].scrim).convertLinearToSRGB().toArray();
+  const scrim = new Color(TEXT_OVERLAY_COLORS[color].scrim).convertLinearToSRGB().toArray();
   const ratios = pixelColors.map(pixel => {
     const blended = pixel.map((value, channel) => (value / 255) * (1 - scrimOpacity) + scrim[channel] * scrimOpacity);
-    const ratio = getLuminance(new Color().setRGB(...blended, SRGBColorSpace)) / getLuminance(new Color(INK_COLORS[color].text));
+    const ratio = getLuminance(new Color().setRGB(...blended, SRGBColorSpace)) / getLuminance(new Color(TEXT_OVERLAY_COLORS[color].text));
     return Math.max(ratio, 1 / ratio);
   });
   return Math.min(...ratios);
 }
 
-describe('measureInk', () => {
+describe('measureTextOverlay', () => {
   it('reaches a contrast of 4.8 over any colours', () => {
-    fc.assert(fc.property(colors, pixelColors => getLowestContrast(pixelColors, measureInk(createImage(pixelColors), WHOLE_IMAGE)) > 4.799));
+    fc.assert(fc.property(colors, pixelColors => getLowestContrast(pixelColors, measureTextOverlay(createImage(pixelColors), WHOLE_IMAGE)) > 4.799));
   });
 
   it('uses the lowest opacity that does', () => {
     fc.assert(
       fc.property(colors, pixelColors => {
-        const {color, scrimOpacity} = measureInk(createImage(pixelColors), WHOLE_IMAGE);
+        const {color, scrimOpacity} = measureTextOverlay(createImage(pixelColors), WHOLE_IMAGE);
         return scrimOpacity === 0 || getLowestContrast(pixelColors, {color, scrimOpacity: scrimOpacity - 0.05}) < 4.801;
       }),
     );
@@ -43,7 +43,7 @@ describe('measureInk', () => {
     fc.assert(
       fc.property(colors, pixelColors => {
         const expected = getLowestContrast(pixelColors, {color: 'white', scrimOpacity: 0.4}) >= 4.8 ? 'white' : 'navy';
-        return measureInk(createImage(pixelColors), WHOLE_IMAGE).color === expected;
+        return measureTextOverlay(createImage(pixelColors), WHOLE_IMAGE).color === expected;
       }),
     );
   });
@@ -54,7 +54,7 @@ describe('measureInk', () => {
   ])('with %i stars in 1,000 dark pixels is %s', (starCount, expected) => {
     const pixelColors = Array.from({length: 1000}, (_, index) => (index < starCount ? [255, 255, 255] : [10, 16, 48]));
 
-    expect(measureInk(createImage(pixelColors), WHOLE_IMAGE).color).toBe(expected);
+    expect(measureTextOverlay(createImage(pixelColors), WHOLE_IMAGE).color).toBe(expected);
   });
 
   it('ignores pixels outside its regions', () => {
@@ -63,6 +63,6 @@ describe('measureInk', () => {
       [0, 0, 0],
     ]);
 
-    expect(measureInk(image, [{left: 0.5, top: 0, width: 0.5, height: 1}])).toEqual({color: 'white', scrimOpacity: 0});
+    expect(measureTextOverlay(image, [{left: 0.5, top: 0, width: 0.5, height: 1}])).toEqual({color: 'white', scrimOpacity: 0});
   });
 });

@@ -1,4 +1,4 @@
-import {type Ink, INK_COLORS, type Region, type SceneInks, type Size} from '@veduta/domain/framing';
+import {type TextOverlayStyle, TEXT_OVERLAY_COLORS, type Region, type SceneTextOverlays, type Size} from '@veduta/domain/framing';
 
 /** Three bytes per pixel, top row first. */
 export interface RgbImage extends Size {
@@ -9,11 +9,11 @@ export interface RgbImage extends Size {
 const MIN_CONTRAST_RATIO = 4.8;
 const MAX_FAILING_PIXEL_FRACTION = 0.005;
 const SCRIM_OPACITIES = Array.from({length: 21}, (_, step) => step / 20);
-const MAX_WHITE_INK_SCRIM_OPACITY = 0.4;
+const MAX_WHITE_TEXT_SCRIM_OPACITY = 0.4;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
 /** The parts of a scene that lie behind text in each placement. The widget's text leaves its centre free. */
-export const TEXT_REGIONS: Record<keyof SceneInks, Region[]> = {
+export const TEXT_REGIONS: Record<keyof SceneTextOverlays, Region[]> = {
   weather: [{left: 0.04, top: 0.02, width: 0.92, height: 0.255}],
   story: [{left: 0.08, top: 0.09, width: 0.84, height: 0.19}],
   onThisDay: [{left: 0.06, top: 0.14, width: 0.88, height: 0.18}],
@@ -23,19 +23,19 @@ export const TEXT_REGIONS: Record<keyof SceneInks, Region[]> = {
   ],
 };
 
-export function measureInks(image: RgbImage): SceneInks {
+export function measureTextOverlays(image: RgbImage): SceneTextOverlays {
   return {
-    weather: measureInk(image, TEXT_REGIONS.weather),
-    story: measureInk(image, TEXT_REGIONS.story),
-    onThisDay: measureInk(image, TEXT_REGIONS.onThisDay),
-    smallWidget: measureInk(image, TEXT_REGIONS.smallWidget),
+    weather: measureTextOverlay(image, TEXT_REGIONS.weather),
+    story: measureTextOverlay(image, TEXT_REGIONS.story),
+    onThisDay: measureTextOverlay(image, TEXT_REGIONS.onThisDay),
+    smallWidget: measureTextOverlay(image, TEXT_REGIONS.smallWidget),
   };
 }
 
 /** Returns white ink if a light scrim makes it readable over `regions`, else navy ink, with the lowest sufficient opacity. */
-export function measureInk(image: RgbImage, regions: Region[]): Ink {
+export function measureTextOverlay(image: RgbImage, regions: Region[]): TextOverlayStyle {
   const rows = regions.flatMap(region => listRows(image, region));
-  const whiteOpacity = SCRIM_OPACITIES.find(opacity => opacity <= MAX_WHITE_INK_SCRIM_OPACITY && isReadable(rows, {color: 'white', scrimOpacity: opacity}));
+  const whiteOpacity = SCRIM_OPACITIES.find(opacity => opacity <= MAX_WHITE_TEXT_SCRIM_OPACITY && isReadable(rows, {color: 'white', scrimOpacity: opacity}));
   if (whiteOpacity !== undefined) return {color: 'white', scrimOpacity: whiteOpacity};
   return {color: 'navy', scrimOpacity: SCRIM_OPACITIES.find(opacity => isReadable(rows, {color: 'navy', scrimOpacity: opacity})) ?? 1};
 }
@@ -50,10 +50,10 @@ function listRows({pixels, width, height}: RgbImage, region: Region): Uint8Array
   });
 }
 
-function isReadable(rows: Uint8Array[], {color, scrimOpacity}: Ink): boolean {
-  const textLuminance = parseHexColor(INK_COLORS[color].text).reduce((sum, value, channel) => sum + getChannelLuminance(value, channel), 0);
+function isReadable(rows: Uint8Array[], {color, scrimOpacity}: TextOverlayStyle): boolean {
+  const textLuminance = parseHexColor(TEXT_OVERLAY_COLORS[color].text).reduce((sum, value, channel) => sum + getChannelLuminance(value, channel), 0);
   // For each channel, the luminance that every byte value contributes once the scrim is blended over it.
-  const [red, green, blue] = parseHexColor(INK_COLORS[color].scrim).map((scrimValue, channel) =>
+  const [red, green, blue] = parseHexColor(TEXT_OVERLAY_COLORS[color].scrim).map((scrimValue, channel) =>
     Float64Array.from({length: 256}, (_, value) => getChannelLuminance(value + (scrimValue - value) * scrimOpacity, channel)),
   );
   let remainingFailures = (rows.reduce((sum, row) => sum + row.length, 0) / 3) * MAX_FAILING_PIXEL_FRACTION;

@@ -16,21 +16,21 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 export type ObjectPose = Pick<LayoutObject, 'x' | 'z'> & Partial<Omit<LayoutObject, 'model'>>;
 
 /** The room that a small object takes up. */
-export interface Bulk {
+export interface BoundingCylinder {
   radius: number;
   height: number;
 }
 
 /** Small seeds keep the JSON short. */
 const MAX_OBJECT_SEED = 9999;
-/** Anything up to this height may stand behind any sight, and more in a city of towers. */
+/** Anything up to this height may stand behind any landmark, and more in a city of towers. */
 const BACKGROUND_HEIGHT = 12;
 const PARAPET_WIDTH = 0.8;
 /** The pavement between a lawn and a street, wall or edge. */
 const LAWN_SETBACK = 1.1;
 
 /** A diorama while it is being populated: what stands where, and which ground is still free. */
-export class Draft {
+export class LayoutBuilder {
   readonly objects: LayoutObject[] = [];
   readonly movers: Mover[] = [];
   /** Buildings, trees and anything else that is solid. */
@@ -95,8 +95,8 @@ export class Draft {
     this.addObject({type: 'structure', id, width: footprint.width, height, depth: footprint.depth, color}, {...footprint, y});
   }
 
-  /** Adds a small object if its ground is free and it hides no sight. Returns whether it did. */
-  tryAddObject(model: ModelReference, pose: ObjectPose, {radius, height}: Bulk): boolean {
+  /** Adds a small object if its ground is free and it hides no landmark. Returns whether it did. */
+  tryAddObject(model: ModelReference, pose: ObjectPose, {radius, height}: BoundingCylinder): boolean {
     const {x, z} = pose;
     if (this.getFreeRadius(x, z) < radius || this.getHeightLimit([[x, z]]) < height) return false;
     this.addObject(model, pose);
