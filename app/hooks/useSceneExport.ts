@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import type {MediaType} from '@veduta/app/services/mediaExporter';
 
 interface SceneExport {

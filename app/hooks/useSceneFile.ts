@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import type {SceneFileName} from '@veduta/domain/scene';
 
 /** The local URI of one of a scene's files. A missing file is downloaded first. */

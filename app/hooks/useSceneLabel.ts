@@ -1,8 +1,8 @@
 import {useIntl} from 'react-intl';
 
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {STYLE_NAMES} from '@veduta/app/scenes/sceneMessages';
+import {STYLE_NAMES} from '@veduta/app/scenes/messages';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 /** Describes a scene's art for screen readers. */
 export function useSceneLabel({kind, place, style, weather, frameCount}: SavedScene): string {

@@ -2,8 +2,7 @@ import {useStore} from 'zustand';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {findLatestScene} from '@veduta/app/scenes/rules/gallery';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import type {SavedScene, SceneJob} from '@veduta/app/scenes/schemas';
 
 /** Every done scene, newest first. */
 export function useSavedScenes(): SavedScene[] {

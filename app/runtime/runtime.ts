@@ -3,7 +3,7 @@ import type {Push} from '@veduta/app/notifications/push';
 import {updatePushRegistration} from '@veduta/app/notifications/pushRegistration';
 import {updateNotifications} from '@veduta/app/notifications/updateNotifications';
 import {loadCoreRuntime, type CoreRuntime} from '@veduta/app/runtime/coreRuntime';
-import {openSceneLibrary, type SceneLibrary} from '@veduta/app/scenes/sceneLibrary';
+import {openSceneLibrary, type SceneLibrary} from '@veduta/app/scenes/library';
 import type {Services} from '@veduta/app/services/services';
 import {createSerialTask} from '@veduta/app/utils/serialTask';
 import {openSnapshotStore, type SnapshotStore} from '@veduta/app/weather/snapshotStore';

@@ -1,6 +1,5 @@
-import {savedSceneSchema} from '@veduta/app/scenes/savedScene';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
-import {sceneJobSchema, type SceneJob} from '@veduta/app/scenes/sceneJob';
+import {savedSceneSchema, type SceneJob, sceneJobSchema} from '@veduta/app/scenes/schemas';
 import type {Scene} from '@veduta/domain/scene';
 
 function applySceneToJobs(jobs: SceneJob[], scene: Scene): SceneJob[] {

@@ -1,8 +1,8 @@
 import {getFileDirectory, getFilePath} from '@veduta/app/scenes/paths';
 import {selectRetainedScenes} from '@veduta/app/scenes/rules/fileRetention';
 import {listLatestScenes} from '@veduta/app/scenes/rules/gallery';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import type {SceneFileName} from '@veduta/domain/scene';
 
 /** Older scenes download when they are opened, so that a Restore does not fetch a gigabyte unasked. */

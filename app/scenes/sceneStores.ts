@@ -1,8 +1,8 @@
 import {z} from 'zod';
 
 import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
-import {sceneJobSchema} from '@veduta/app/scenes/sceneJob';
-import {openSceneRecords, type SceneRecords} from '@veduta/app/scenes/sceneRecords';
+import {openSceneRecords, type SceneRecords} from '@veduta/app/scenes/records';
+import {sceneJobSchema} from '@veduta/app/scenes/schemas';
 import type {PersistedStore} from '@veduta/app/storage/storage';
 
 const jobsSchema = z.object({

@@ -2,7 +2,7 @@ import {QueryObserver} from '@tanstack/react-query';
 
 import {refreshCredits} from '@veduta/app/credits/queries';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import {isJobOpen, type SceneJob} from '@veduta/app/scenes/sceneJob';
+import {isJobOpen, type SceneJob} from '@veduta/app/scenes/schemas';
 
 /** An image takes a few seconds, so its polling interval is a noticeable part of the wait. */
 const IMAGE_POLL_INTERVAL_MS = 400;

@@ -8,8 +8,8 @@ import {SpendButton, type CommonRequestFields} from '@veduta/app/components/jobs
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
 import {useWeather} from '@veduta/app/hooks/useWeather';
-import type {JobSubmission} from '@veduta/app/scenes/jobRequests';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import type {JobSubmission} from '@veduta/app/scenes/jobs';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import type {SceneWeather} from '@veduta/domain/scene';
 import type {Quality, Style} from '@veduta/domain/sceneOptions';
 import {getSceneWeather} from '@veduta/domain/weather/forecast';

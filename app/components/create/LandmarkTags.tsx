@@ -6,7 +6,7 @@ import {Chip, Tag} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 
 interface LandmarkTagsProps {
   city: City;

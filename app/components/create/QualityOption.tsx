@@ -6,7 +6,7 @@ import {Icon, Row} from '@veduta/app/components/core';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {useJobCost} from '@veduta/app/hooks/useJobCost';
 import {formatCreditCount} from '@veduta/app/lang/commonMessages';
-import {QUALITY_NAMES, SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {QUALITY_NAMES, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {ICON_SIZES} from '@veduta/app/theme';
 import type {Quality} from '@veduta/domain/sceneOptions';
 

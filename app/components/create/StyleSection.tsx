@@ -6,7 +6,7 @@ import type {StyleSamples} from '@veduta/app/assets/samples';
 import {Section} from '@veduta/app/components/content';
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
-import {STYLE_NAMES} from '@veduta/app/scenes/sceneMessages';
+import {STYLE_NAMES} from '@veduta/app/scenes/messages';
 import {ICON_SIZES, MAX_FONT_SCALES, RADII, useTheme} from '@veduta/app/theme';
 import {STYLES, type Style} from '@veduta/domain/sceneOptions';
 

@@ -4,8 +4,7 @@ import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
 
 import {Box} from '@veduta/app/components/core';
 import {JobTile, SceneTile, TILE_GAP} from '@veduta/app/components/gallery/GalleryTile';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import type {SavedScene, SceneJob} from '@veduta/app/scenes/schemas';
 import {GUTTER} from '@veduta/app/theme';
 
 const COLUMN_COUNT = 3;

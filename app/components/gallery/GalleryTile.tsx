@@ -8,9 +8,8 @@ import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {CaptionText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {isJobOpen, type SceneJob} from '@veduta/app/scenes/sceneJob';
-import {formatJobTitle, SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {formatJobTitle, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {isJobOpen, type SavedScene, type SceneJob} from '@veduta/app/scenes/schemas';
 import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 
 export const TILE_GAP = 4;

@@ -12,9 +12,9 @@ import {BodyText, CaptionText, HeadingText, SmallText} from '@veduta/app/compone
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
 import {useToday} from '@veduta/app/hooks/useToday';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {getYearsAgo, listOnThisDay} from '@veduta/app/scenes/rules/gallery';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER, INK_STYLES, SECTION_GAP} from '@veduta/app/theme';
 
 const CARD_WIDTH = 156;

@@ -3,8 +3,8 @@ import {useIntl} from 'react-intl';
 
 import type {IconName} from '@veduta/app/components/core';
 import {SpendButton, type CommonRequestFields} from '@veduta/app/components/jobs/SpendButton';
-import type {JobSubmission} from '@veduta/app/scenes/jobRequests';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {JobSubmission} from '@veduta/app/scenes/jobs';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface AnimateButtonProps {
   scene: SavedScene;

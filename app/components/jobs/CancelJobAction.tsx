@@ -8,7 +8,7 @@ import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import type {SceneJob} from '@veduta/app/scenes/schemas';
 
 const MAX_TEXT_WIDTH = 250;
 

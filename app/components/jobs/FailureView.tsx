@@ -14,7 +14,7 @@ import {useCredits} from '@veduta/app/hooks/useCredits';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import type {SceneJob} from '@veduta/app/scenes/schemas';
 import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
 
 const MAX_TITLE_WIDTH = 280;

@@ -6,7 +6,7 @@ import {STYLE_SAMPLES} from '@veduta/app/assets/samples';
 import {Box, Row} from '@veduta/app/components/core';
 import {CapitalsText, HeadingText, SmallText} from '@veduta/app/components/text';
 import {useJobCost} from '@veduta/app/hooks/useJobCost';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {RADII} from '@veduta/app/theme';
 import type {Style} from '@veduta/domain/sceneOptions';
 

@@ -10,9 +10,8 @@ import {ProgressSteps, type ProgressStep} from '@veduta/app/components/jobs/Prog
 import {RisingTown} from '@veduta/app/components/jobs/RisingTown';
 import {BodyText, LargeTitleText} from '@veduta/app/components/text';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
-import {formatJobTitle, formatSceneCount, formatStyleAndQuality} from '@veduta/app/scenes/sceneMessages';
+import {formatJobTitle, formatSceneCount, formatStyleAndQuality} from '@veduta/app/scenes/messages';
+import type {SavedScene, SceneJob} from '@veduta/app/scenes/schemas';
 import {GRADIENTS, GUTTER} from '@veduta/app/theme';
 
 const SKY_LOCATIONS = [0, 0.26, 0.5, 1] as const;

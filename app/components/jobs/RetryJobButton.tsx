@@ -8,8 +8,8 @@ import {AnimateButton} from '@veduta/app/components/jobs/AnimateButton';
 import {useCities} from '@veduta/app/hooks/useCities';
 import {useSavedScene} from '@veduta/app/hooks/useScenes';
 import type {RootNavigation} from '@veduta/app/routes';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import type {SceneJob} from '@veduta/app/scenes/schemas';
 
 interface RetryJobButtonProps {
   job: SceneJob;

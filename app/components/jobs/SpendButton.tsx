@@ -13,7 +13,7 @@ import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
 import {formatCreditCount} from '@veduta/app/lang/commonMessages';
 import {hasErrorCode} from '@veduta/app/network/requestError';
-import type {JobSubmission} from '@veduta/app/scenes/jobRequests';
+import type {JobSubmission} from '@veduta/app/scenes/jobs';
 import type {PricedJob} from '@veduta/domain/credits';
 import type {SceneRequest} from '@veduta/domain/sceneRequest';
 

@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {Box, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {formatSceneCount} from '@veduta/app/scenes/sceneMessages';
+import {formatSceneCount} from '@veduta/app/scenes/messages';
 import {MAX_FONT_SCALES, MIN_TARGET_SIZE} from '@veduta/app/theme';
 import {isInRange, type DateRange} from '@veduta/app/utils/calendar';
 import type {LocalDate} from '@veduta/domain/time';

@@ -8,7 +8,7 @@ import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useToday} from '@veduta/app/hooks/useToday';
 import {getSelectableRange} from '@veduta/app/scenes/rules/recap';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER} from '@veduta/app/theme';
 import {setRangeEnd, type DateRange} from '@veduta/app/utils/calendar';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';

@@ -5,13 +5,13 @@ import {Button, ScreenFooter} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {SpendButton, type CommonRequestFields} from '@veduta/app/components/jobs/SpendButton';
+import {formatRecapCaption, formatRecapTitle} from '@veduta/app/components/recap/recapText';
 import {HeadingText, SmallText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import type {JobSubmission} from '@veduta/app/scenes/jobRequests';
-import {formatRecapCaption, formatRecapTitle} from '@veduta/app/scenes/recapText';
+import type {JobSubmission} from '@veduta/app/scenes/jobs';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {limitRecapScenes, type RecapPreset} from '@veduta/app/scenes/rules/recap';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {MAX_RECAP_FRAMES, MIN_RECAP_FRAMES} from '@veduta/domain/sceneRequest';
 
 function formatLimitNote(intl: IntlShape, sceneCount: number): string {

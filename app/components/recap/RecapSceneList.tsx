@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ListRow, ListSection} from '@veduta/app/components/content';
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface RecapSceneListProps {
   scenes: SavedScene[];

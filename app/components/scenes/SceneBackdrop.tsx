@@ -5,7 +5,7 @@ import {ScenePicture} from '@veduta/app/components/scenes/ScenePicture';
 import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
 import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {INK_STYLES} from '@veduta/app/theme';
 
 const SCRIM_EXTENT = {holdEnd: 0.275, fadeEnd: 0.52};

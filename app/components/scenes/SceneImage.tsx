@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 const FADE_MS = 120;
 

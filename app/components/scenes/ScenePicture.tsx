@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {SCENE_FADE_MS} from '@veduta/app/theme';
 import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 

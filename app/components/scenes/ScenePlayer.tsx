@@ -9,7 +9,7 @@ import {Box, Icon, Touchable} from '@veduta/app/components/core';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 const MESSAGES = defineMessages({

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Box} from '@veduta/app/components/core';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface SceneThumbnailProps {
   scene: SavedScene;

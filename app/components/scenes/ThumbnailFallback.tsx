@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Box} from '@veduta/app/components/core';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {THUMBNAIL_REGION} from '@veduta/domain/framing';
 
 interface ThumbnailFallbackProps {

@@ -9,8 +9,8 @@ import {OnThisDay} from '@veduta/app/components/gallery/OnThisDay';
 import {useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import {TAB_TITLES} from '@veduta/app/lang/commonMessages';
 import type {TabScreenProps} from '@veduta/app/routes';
+import {formatSceneCount, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {filterByPlace, listScenePlaces} from '@veduta/app/scenes/rules/gallery';
-import {formatSceneCount, SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
 
 export function GalleryScreen({navigation}: TabScreenProps<'Gallery'>): ReactElement {
   const intl = useIntl();

@@ -8,8 +8,7 @@ import {ProgressView} from '@veduta/app/components/jobs/ProgressView';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSavedScene, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import type {RootScreenProps} from '@veduta/app/routes';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {isJobOpen} from '@veduta/app/scenes/sceneJob';
+import {isJobOpen, type SavedScene} from '@veduta/app/scenes/schemas';
 
 /** Once the file's download has ended, replaces the screens that made `scene` with the scene itself. */
 function SceneRedirect({scene}: {scene: SavedScene}): null {

@@ -12,10 +12,10 @@ import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {useSavedScenes} from '@veduta/app/hooks/useScenes';
 import {useToday} from '@veduta/app/hooks/useToday';
 import type {RootScreenProps} from '@veduta/app/routes';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {filterByPlace} from '@veduta/app/scenes/rules/gallery';
 import {getDefaultSelection, getPresetSelection, listRecapScenes, RECAP_PRESETS, type RecapPreset} from '@veduta/app/scenes/rules/recap';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER} from '@veduta/app/theme';
 import type {DateRange} from '@veduta/app/utils/calendar';
 

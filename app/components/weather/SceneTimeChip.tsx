@@ -5,7 +5,7 @@ import {useIntl} from 'react-intl';
 import {Chip} from '@veduta/app/components/content';
 import {Row} from '@veduta/app/components/core';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 /** Says when the scene behind the weather was made, and opens it. */
 export function SceneTimeChip({scene}: {scene: SavedScene}): ReactElement {

@@ -3,7 +3,7 @@ import {Directory, File, Paths} from 'expo-file-system';
 import {ImageManipulator} from 'expo-image-manipulator';
 import {createWidget, widgetsDirectory} from 'expo-widgets';
 
-import {saveJpeg} from '@veduta/app/scenes/exportImages';
+import {saveJpeg} from '@veduta/app/scenes/export';
 import {IosWidget} from '@veduta/app/widgets/ios/IosWidget';
 import {buildIosWidgetProps} from '@veduta/app/widgets/ios/iosWidgetProps';
 import type {WidgetHost} from '@veduta/app/widgets/widgetHost';

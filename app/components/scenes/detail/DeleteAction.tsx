@@ -7,7 +7,7 @@ import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface DeleteActionProps {
   scene: SavedScene;

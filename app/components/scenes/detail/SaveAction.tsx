@@ -9,8 +9,8 @@ import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
 import {useToast} from '@veduta/app/hooks/useToast';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import {createWallpaper} from '@veduta/app/scenes/exportImages';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import {createWallpaper} from '@veduta/app/scenes/export';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 const LABELS = defineMessages({
   wallpaper: {defaultMessage: 'Save as wallpaper', description: 'Action that saves a phone-sized crop of a scene to Photos'},

@@ -7,8 +7,8 @@ import {SmallText, TitleText} from '@veduta/app/components/text';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {formatSceneCount, formatStyleAndQuality, SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import {formatSceneCount, formatStyleAndQuality, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface SceneFactsProps {
   scene: SavedScene;

@@ -9,7 +9,7 @@ import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER, HEIGHTS, INK_STYLES, RADII} from '@veduta/app/theme';
 import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 

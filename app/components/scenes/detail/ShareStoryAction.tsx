@@ -6,8 +6,8 @@ import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {StoryCard} from '@veduta/app/components/scenes/detail/StoryCard';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
-import {createStoryCardFile} from '@veduta/app/scenes/exportImages';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import {createStoryCardFile} from '@veduta/app/scenes/export';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface MountedCard {
   imageUri: string;

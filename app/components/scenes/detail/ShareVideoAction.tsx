@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface ShareVideoActionProps {
   scene: SavedScene;

@@ -8,8 +8,8 @@ import {Box, Row} from '@veduta/app/components/core';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import {STORY_CARD_SIZE} from '@veduta/app/scenes/exportImages';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
+import {STORY_CARD_SIZE} from '@veduta/app/scenes/export';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {FONT_FAMILIES, type FontWeight, type InkColor} from '@veduta/app/theme';
 import {TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 

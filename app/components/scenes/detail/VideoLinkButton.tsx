@@ -6,9 +6,8 @@ import {Button} from '@veduta/app/components/content';
 import type {IconName} from '@veduta/app/components/core';
 import {AnimateButton} from '@veduta/app/components/jobs/AnimateButton';
 import {useSavedScene, useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {isJobOpen} from '@veduta/app/scenes/sceneJob';
-import {formatJobTitle} from '@veduta/app/scenes/sceneMessages';
+import {formatJobTitle} from '@veduta/app/scenes/messages';
+import {isJobOpen, type SavedScene} from '@veduta/app/scenes/schemas';
 
 interface LinkButtonProps {
   label: string;

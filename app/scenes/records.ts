@@ -4,7 +4,7 @@ import {createStore} from 'zustand/vanilla';
 
 import {RECORDS_DIRECTORY} from '@veduta/app/scenes/paths';
 import {sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
-import {savedSceneSchema, type SavedScene} from '@veduta/app/scenes/savedScene';
+import {savedSceneSchema, type SavedScene} from '@veduta/app/scenes/schemas';
 import type {Services} from '@veduta/app/services/services';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 import {decodeVersionedJson, encodeVersionedJson} from '@veduta/app/storage/versionedJson';

@@ -1,10 +1,10 @@
 import type {IntlShape} from 'react-intl';
 
 import type {Formatter} from '@veduta/app/lang/formatter';
+import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {listScenePlaces} from '@veduta/app/scenes/rules/gallery';
 import type {RecapPreset} from '@veduta/app/scenes/rules/recap';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/sceneMessages';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {hasErrorCode} from '@veduta/app/network/requestError';
 import {applyScenes, removeLocalScenes} from '@veduta/app/scenes/applyChanges';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
-import type {SceneJob} from '@veduta/app/scenes/sceneJob';
+import type {SceneJob} from '@veduta/app/scenes/schemas';
 import {sceneSchema, type Scene} from '@veduta/domain/scene';
 import type {SceneRequest} from '@veduta/domain/sceneRequest';
 

@@ -1,6 +1,6 @@
 import {applyScenes, removeLocalScenes} from '@veduta/app/scenes/applyChanges';
 import {sendPendingDeletes, sendPendingPurge} from '@veduta/app/scenes/deletion';
-import {cancelJob} from '@veduta/app/scenes/jobRequests';
+import {cancelJob} from '@veduta/app/scenes/jobs';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
 import {sceneChangesSchema, type Scene, type SceneChanges} from '@veduta/domain/scene';
 

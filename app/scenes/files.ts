@@ -1,7 +1,7 @@
 import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import {getFilePath} from '@veduta/app/scenes/paths';
-import type {SavedScene} from '@veduta/app/scenes/savedScene';
-import type {SceneRecords} from '@veduta/app/scenes/sceneRecords';
+import type {SceneRecords} from '@veduta/app/scenes/records';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {sceneFilesSchema, sceneSchema, type Scene, type SceneFileName} from '@veduta/domain/scene';
 
 const sceneWithFilesSchema = sceneSchema.extend({files: sceneFilesSchema});

@@ -4,13 +4,13 @@ import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import {removeLocalScenes} from '@veduta/app/scenes/applyChanges';
 import {deleteScene, purgeScenes, sendPendingPurge} from '@veduta/app/scenes/deletion';
 import {evictFiles, prefetchFiles} from '@veduta/app/scenes/fileMaintenance';
-import {cancelJob, submitJob, type JobSubmission} from '@veduta/app/scenes/jobRequests';
+import {createSceneFiles, type SceneFiles} from '@veduta/app/scenes/files';
+import {cancelJob, submitJob, type JobSubmission} from '@veduta/app/scenes/jobs';
+import type {SceneRecords} from '@veduta/app/scenes/records';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
-import {createSceneFiles, type SceneFiles} from '@veduta/app/scenes/sceneFiles';
-import {isJobOpen, type SceneJob} from '@veduta/app/scenes/sceneJob';
-import type {SceneRecords} from '@veduta/app/scenes/sceneRecords';
 import {openSceneStores} from '@veduta/app/scenes/sceneStores';
-import {syncScenes} from '@veduta/app/scenes/syncScenes';
+import {isJobOpen, type SceneJob} from '@veduta/app/scenes/schemas';
+import {syncScenes} from '@veduta/app/scenes/sync';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 
 /** The user's scenes on this phone, kept in step with the server. */
