@@ -1,7 +1,8 @@
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {findListedCityByPlaceId} from '@veduta/atlas/listedCities';
-import type {LocalizedName} from '@veduta/atlas/listedCity';
+import type {ListedLandmark, LocalizedName} from '@veduta/atlas/listedCity';
 import type {Neighborhood} from '@veduta/atlas/locate/neighborhoods';
+import {selectLandmarks} from '@veduta/atlas/selectLandmarks';
 import type {SceneSubject} from '@veduta/domain/brief';
 import {type Language, LANGUAGES} from '@veduta/domain/language';
 import type {Place} from '@veduta/domain/place';
@@ -44,8 +45,13 @@ export function describePlace(gazetteer: Gazetteer, entry: Entry, language: Lang
   return {id, name: getPlaceName(entry, language), region: regionLabel === countryName ? null : regionLabel, country, countryName, lat, lon, timezone};
 }
 
+function listDefaultLandmarks(town: Entry): ListedLandmark[] {
+  const listedCity = findListedCityByPlaceId(town.id);
+  return listedCity ? selectLandmarks(listedCity) : [];
+}
+
 export function listLandmarkNames(city: Entry, language: Language): string[] {
-  return findListedCityByPlaceId(city.id)?.landmarks.map(landmark => translateName(landmark.name, language)) ?? [];
+  return listDefaultLandmarks(city).map(landmark => translateName(landmark.name, language));
 }
 
 export function describeSceneSubject(town: Entry, neighborhood: Neighborhood | null, language: Language): SceneSubject {
@@ -55,7 +61,7 @@ export function describeSceneSubject(town: Entry, neighborhood: Neighborhood | n
   return {
     place: {id, name: getPlaceName(town, language), lat, lon, country: region.country, regionCode: region.code, population, elevation, climate, terrain},
     listedCityId: listedCity?.id ?? null,
-    landmarkIds: listedCity?.landmarks.map(landmark => landmark.id) ?? [],
+    landmarkIds: listDefaultLandmarks(town).map(landmark => landmark.id),
     neighborhood,
   };
 }

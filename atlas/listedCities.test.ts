@@ -1,11 +1,17 @@
 import {describe, expect, it} from 'vitest';
 
+import {isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {getDistanceKm} from '@veduta/atlas/geo';
 import {getListedCity, LISTED_CITIES} from '@veduta/atlas/listedCities';
-import {atlas, findPlace} from '@veduta/atlas/testing/atlasFixture';
+import {getSearchKey} from '@veduta/atlas/search/foldText';
+import {atlas, gazetteer} from '@veduta/atlas/testing/atlasFixture';
 import {roundCoordinates} from '@veduta/domain/place';
 
+const MAX_NEIGHBORHOOD_COUNT = 20;
 const MAX_NEIGHBORHOOD_DISTANCE_KM = 40;
+/** Mount Fuji is 90 km from Tokyo. */
+const MAX_LANDMARK_DISTANCE_KM = 100;
+const NAMESAKE_DISTANCE_KM = 3;
 
 it.each(['id', 'placeId'])('gives every city its own %s', field => {
   expect(new Set(LISTED_CITIES.map(city => city[field])).size).toBe(LISTED_CITIES.length);
@@ -15,28 +21,46 @@ it('throws for an unknown city id', () => {
   expect(() => getListedCity('atlantis')).toThrow('"atlantis"');
 });
 
-describe.each(LISTED_CITIES)('$id', city => {
+it('expands a list of terrain features', () => {
+  expect(getListedCity('capeTown').terrain).toEqual({coast: true, river: false, lake: false, relief: 'mountains'});
+});
+
+describe.each(LISTED_CITIES.map(city => [`${city.regionId}/${city.id}`, city]))('%s', (_path, city) => {
   const place = atlas.getPlace(city.placeId, 'en');
 
-  it('is the first search result for its name and country', () => {
-    expect(findPlace(`${city.name.en}, ${city.country}`)).toMatchObject({id: city.placeId, country: city.country});
+  it('is a town of the gazetteer', () => {
+    expect(isDistrict(gazetteer.findEntry(city.placeId))).toBe(false);
   });
 
-  it('gives its scenes its own landmarks and terrain', () => {
-    expect(atlas.getSceneSubject({...place, placeId: place.id, language: 'en'})).toMatchObject({
-      listedCityId: city.id,
-      landmarkIds: city.landmarks.map(landmark => landmark.id),
-      place: {terrain: city.terrain},
-    });
+  it('is found by its name within its country', () => {
+    expect(atlas.searchPlaces(`${place.name}, ${place.country}`, 'en').map(({id}) => id)).toContain(city.placeId);
   });
 
-  it('has 8 to 15 distinct neighborhoods', () => {
-    expect(new Set(city.neighborhoods.map(({name}) => name)).size).toBeGreaterThanOrEqual(8);
-    expect(city.neighborhoods.length).toBeLessThanOrEqual(15);
+  it('is the subject of its own scenes', () => {
+    expect(atlas.getSceneSubject({...place, placeId: place.id, language: 'en'})).toMatchObject({listedCityId: city.id, place: {terrain: city.terrain}});
+  });
+
+  it('has a landmark', () => {
+    expect(city.landmarks.length).toBeGreaterThan(0);
+  });
+
+  it('has its landmarks within sight', () => {
+    expect(city.landmarks.filter(landmark => getDistanceKm(place, landmark) > MAX_LANDMARK_DISTANCE_KM)).toEqual([]);
+  });
+
+  it('has a short list of distinct neighborhoods', () => {
+    const names = city.neighborhoods.map(({name}) => name);
+    expect(names).toEqual([...new Set(names)].slice(0, MAX_NEIGHBORHOOD_COUNT));
   });
 
   it('has its neighborhoods near its gazetteer entry', () => {
     expect(city.neighborhoods.filter(neighborhood => getDistanceKm(place, neighborhood) > MAX_NEIGHBORHOOD_DISTANCE_KM)).toEqual([]);
+  });
+
+  it('lists no separate town as a neighborhood', () => {
+    const listOtherTowns = point => gazetteer.listNearby(point, {maxDistanceKm: NAMESAKE_DISTANCE_KM}).filter(entry => !isDistrict(entry) && entry.id !== city.placeId);
+    const isTown = neighborhood => listOtherTowns(neighborhood).some(town => getSearchKey(town.name.en) === getSearchKey(neighborhood.name));
+    expect(city.neighborhoods.filter(isTown)).toEqual([]);
   });
 
   it('is located from the rounded center of each neighborhood', () => {

@@ -1,24 +1,28 @@
-import {AFRICAN_CITIES} from '@veduta/atlas/cityLists/africa';
-import {ASIAN_CITIES} from '@veduta/atlas/cityLists/asia';
-import {EUROPEAN_CITIES} from '@veduta/atlas/cityLists/europe';
-import {NORTH_AMERICAN_CITIES} from '@veduta/atlas/cityLists/northAmerica';
-import {OCEANIAN_CITIES} from '@veduta/atlas/cityLists/oceania';
-import {SOUTH_AMERICAN_CITIES} from '@veduta/atlas/cityLists/southAmerica';
-import type {ListedCity} from '@veduta/atlas/listedCity';
+import * as REGIONS from '@veduta/atlas/cities';
+import type {CityDefinition, ListedCity, TerrainFeature} from '@veduta/atlas/listedCity';
+import type {Terrain} from '@veduta/domain/brief';
+
+function createTerrain(features: TerrainFeature[]): Terrain {
+  const relief = features.find(feature => feature === 'hills' || feature === 'mountains') ?? 'flat';
+  return {coast: features.includes('coast'), river: features.includes('river'), lake: features.includes('lake'), relief};
+}
+
+function createListedCity(regionId: string, id: string, {terrain, landmarks, neighborhoods = [], ...facts}: CityDefinition): ListedCity {
+  const listedLandmarks = Object.entries(landmarks).map(([modelName, landmark]) => ({id: `${id}/${modelName}`, ...landmark}));
+  return {...facts, id, regionId, terrain: createTerrain(terrain), landmarks: listedLandmarks, neighborhoods};
+}
 
 /** Every city with modelled landmarks. The painter's page bundles this module, so it must not import Node APIs. */
-export const LISTED_CITIES: readonly ListedCity[] = [
-  ...NORTH_AMERICAN_CITIES,
-  ...SOUTH_AMERICAN_CITIES,
-  ...EUROPEAN_CITIES,
-  ...ASIAN_CITIES,
-  ...AFRICAN_CITIES,
-  ...OCEANIAN_CITIES,
-];
+export const LISTED_CITIES: readonly ListedCity[] = Object.entries(REGIONS).flatMap(([regionId, cities]) =>
+  Object.entries<CityDefinition>(cities).map(([id, definition]) => createListedCity(regionId, id, definition)),
+);
+
+const CITIES_BY_ID: ReadonlyMap<string, ListedCity> = new Map(LISTED_CITIES.map(city => [city.id, city]));
+const CITIES_BY_PLACE_ID: ReadonlyMap<string, ListedCity> = new Map(LISTED_CITIES.map(city => [city.placeId, city]));
 
 /** Throws for an unknown id: stored briefs refer to these ids, so a released city is never removed. */
 export function getListedCity(id: string): ListedCity {
-  const city = LISTED_CITIES.find(candidate => candidate.id === id);
+  const city = CITIES_BY_ID.get(id);
   if (!city) {
     throw new Error(`Unknown listed city id "${id}"`);
   }
@@ -26,5 +30,5 @@ export function getListedCity(id: string): ListedCity {
 }
 
 export function findListedCityByPlaceId(placeId: string): ListedCity | undefined {
-  return LISTED_CITIES.find(city => city.placeId === placeId);
+  return CITIES_BY_PLACE_ID.get(placeId);
 }

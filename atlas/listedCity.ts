@@ -73,10 +73,13 @@ export type StreetLifeId = (typeof STREET_LIFE_IDS)[number];
 /** The English name, plus each language that has a usual translation. */
 export type LocalizedName = {en: string} & Partial<Record<Language, string>>;
 
-export interface ListedLandmark {
+export interface LandmarkDefinition extends Coordinates {
+  name: LocalizedName;
+}
+
+export interface ListedLandmark extends LandmarkDefinition {
   /** The id of its model in the painter, `<city id>/<landmark>`. */
   id: string;
-  name: LocalizedName;
 }
 
 export interface ListedNeighborhood extends Coordinates {
@@ -84,16 +87,16 @@ export interface ListedNeighborhood extends Coordinates {
   character: NeighborhoodCharacter;
 }
 
-/** A city with modelled landmarks. */
-export interface ListedCity {
-  /** camelCase, equal to the names of its data file and its model directory. */
-  id: string;
+export type TerrainFeature = 'coast' | 'river' | 'lake' | 'hills' | 'mountains';
+
+/** The data file of a city with modelled landmarks. The gazetteer supplies its position, country, population and climate. */
+export interface CityDefinition {
   /** Its gazetteer entry. Matching by id keeps namesakes apart. */
   placeId: string;
-  name: LocalizedName;
-  country: string;
-  /** Overrides the gazetteer's derived terrain facts. */
-  terrain: Terrain;
+  /** Replaces the gazetteer's names. */
+  name?: LocalizedName;
+  /** Replaces the gazetteer's derived terrain facts. An empty list means flat land without water. */
+  terrain: TerrainFeature[];
   /** A city of canals, such as Venice, gets canal plans. */
   hasCanals?: boolean;
   /** A city that is known for its beach gets one. Any other meets the water at a quay. */
@@ -102,9 +105,22 @@ export interface ListedCity {
   isCarFree?: boolean;
   /** The main kit, then any kits that are mixed in towards the back. */
   houseKits: [HouseKitId, ...HouseKitId[]];
-  streetLife: StreetLifeId[];
+  /** Replaces the vehicles that are typical of its country. */
+  streetLife?: StreetLifeId[];
+  /** One or more, keyed by the export name of the model. The best known first. */
+  landmarks: Record<string, LandmarkDefinition>;
   /** The best known first. */
-  landmarks: [ListedLandmark, ListedLandmark, ListedLandmark];
+  neighborhoods?: ListedNeighborhood[];
+}
+
+/** A `CityDefinition` with its ids and defaults filled in. */
+export interface ListedCity extends Omit<CityDefinition, 'terrain' | 'landmarks' | 'neighborhoods'> {
+  /** camelCase, equal to the names of its data file and its model module. */
+  id: string;
+  /** The name of the directory that holds its files. */
+  regionId: string;
+  terrain: Terrain;
   /** The best known first. */
+  landmarks: ListedLandmark[];
   neighborhoods: ListedNeighborhood[];
 }

@@ -3,11 +3,13 @@ import {join} from 'node:path';
 
 import {tsvParse} from 'd3-dsv';
 
-import {loadAtlas} from '@veduta/atlas/loadAtlas';
+import {createAtlas} from '@veduta/atlas/createAtlas';
+import {loadGazetteer} from '@veduta/atlas/loadAtlas';
 
 export const MIN_ACCURACY = 0.95;
 
-export const atlas = await loadAtlas();
+export const gazetteer = await loadGazetteer();
+export const atlas = createAtlas(gazetteer);
 
 /** Reads a table of model-labelled cases from this directory. */
 export function readCases(fileName) {

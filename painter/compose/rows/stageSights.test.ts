@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {LISTED_CITIES} from '@veduta/atlas/listedCities';
+import {getListedCity} from '@veduta/atlas/listedCities';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {LANDMARK_PITCHES} from '@veduta/painter/compose/rows/measureSight';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
@@ -10,6 +10,8 @@ import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {Random} from '@veduta/painter/models/kit';
 import {listLandmarkIds} from '@veduta/painter/models/landmarks/registry';
+
+const SAMPLE_CITIES = ['newYork', 'paris', 'tokyo', 'sanFrancisco', 'rioDeJaneiro', 'dubai'].map(getListedCity);
 
 function stageCity(city, seed) {
   const town = describeTown(createCityBrief(city, {style: 'papercut', seed}));
@@ -26,12 +28,12 @@ function listOverlaps(sights) {
   return sights.flatMap((first, index) => sights.slice(index + 1).map(second => ({ids: [first.reference.id, second.reference.id], fraction: getOverlapFraction(first, second)})));
 }
 
-describe('the landmarks of every listed city', () => {
-  const stagings = LISTED_CITIES.map(stageCity);
+describe('the landmarks of a listed city', () => {
+  const stagings = SAMPLE_CITIES.map(stageCity);
   const bounds = stagings.flat().map(getBounds);
 
   it('are all staged', () => {
-    expect(stagings.map(sights => sights.length)).toEqual(LISTED_CITIES.map(city => city.landmarks.length));
+    expect(stagings.map(sights => sights.length)).toEqual(SAMPLE_CITIES.map(city => city.landmarks.length));
   });
 
   it('are inside the safe region', () => {

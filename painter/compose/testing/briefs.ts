@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import {describeSceneSubject} from '@veduta/atlas/describePlace';
 import type {ListedCity} from '@veduta/atlas/listedCity';
+import {gazetteer} from '@veduta/atlas/testing/atlasFixture';
 import {type Brief, NEIGHBORHOOD_CHARACTERS, type PlaceFacts, RELIEFS, type Terrain} from '@veduta/domain/brief';
 import {QUALITIES} from '@veduta/domain/sceneOptions';
 import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, type WeatherPhrase, WIND_BANDS} from '@veduta/domain/weatherPhrase';
@@ -32,8 +34,10 @@ export function createBrief({place, terrain, phrase, ...fields}: BriefChanges = 
   };
 }
 
-export function createCityBrief({id, placeId, country, landmarks}: ListedCity, changes: BriefChanges = {}): Brief {
-  return createBrief({place: {id: placeId, country, population: 2_000_000}, listedCityId: id, landmarkIds: landmarks.map(landmark => landmark.id), ...changes});
+/** A listed city with its real position and climate, and its best-known landmarks. */
+export function createCityBrief({placeId}: ListedCity, {place, ...changes}: BriefChanges = {}): Brief {
+  const subject = describeSceneSubject(gazetteer.findEntry(placeId), null, 'en');
+  return createBrief({...subject, ...changes, place: {...subject.place, ...place}});
 }
 
 export const anyTerrain = fc.record({coast: fc.boolean(), river: fc.boolean(), lake: fc.boolean(), relief: fc.constantFrom(...RELIEFS)});

@@ -1,16 +1,11 @@
 import type {Landmark} from '@veduta/painter/models/kit';
-import * as africa from '@veduta/painter/models/landmarks/regions/africa';
-import * as asia from '@veduta/painter/models/landmarks/regions/asia';
-import * as europe from '@veduta/painter/models/landmarks/regions/europe';
-import * as northAmerica from '@veduta/painter/models/landmarks/regions/northAmerica';
-import * as oceania from '@veduta/painter/models/landmarks/regions/oceania';
-import * as southAmerica from '@veduta/painter/models/landmarks/regions/southAmerica';
+import * as REGIONS from '@veduta/painter/models/landmarks';
 
 /** A region exports each city under its id, and a city exports each landmark under its name. */
-const LANDMARKS_BY_CITY: Record<string, Record<string, Landmark>> = {...africa, ...asia, ...europe, ...northAmerica, ...oceania, ...southAmerica};
+const LANDMARKS_BY_CITY = Object.values(REGIONS).flatMap(region => Object.entries<Record<string, Landmark>>(region));
 
 const LANDMARKS_BY_ID: ReadonlyMap<string, Landmark> = new Map(
-  Object.entries(LANDMARKS_BY_CITY).flatMap(([cityId, landmarks]) => Object.entries(landmarks).map(([name, landmark]) => [`${cityId}/${name}`, landmark] as const)),
+  LANDMARKS_BY_CITY.flatMap(([cityId, landmarks]) => Object.entries(landmarks).map(([name, landmark]) => [`${cityId}/${name}`, landmark] as const)),
 );
 
 /** Lists ids such as `paris/eiffelTower`. Stored layouts refer to them, so a released id is never removed. */

@@ -1,0 +1,2 @@
+export {rioDeJaneiro} from '@veduta/atlas/cities/brazil/rioDeJaneiro';
+export {saoPaulo} from '@veduta/atlas/cities/brazil/saoPaulo';

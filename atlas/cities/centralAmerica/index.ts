@@ -1,0 +1,1 @@
+export {havana} from '@veduta/atlas/cities/centralAmerica/havana';

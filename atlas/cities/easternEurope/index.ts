@@ -1,0 +1,3 @@
+export {budapest} from '@veduta/atlas/cities/easternEurope/budapest';
+export {prague} from '@veduta/atlas/cities/easternEurope/prague';
+export {warsaw} from '@veduta/atlas/cities/easternEurope/warsaw';

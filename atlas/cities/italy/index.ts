@@ -1,0 +1,3 @@
+export {milan} from '@veduta/atlas/cities/italy/milan';
+export {rome} from '@veduta/atlas/cities/italy/rome';
+export {venice} from '@veduta/atlas/cities/italy/venice';

@@ -1,0 +1,3 @@
+export {amsterdam} from '@veduta/atlas/cities/northernEurope/amsterdam';
+export {copenhagen} from '@veduta/atlas/cities/northernEurope/copenhagen';
+export {stockholm} from '@veduta/atlas/cities/northernEurope/stockholm';

@@ -1,0 +1,5 @@
+export {denver} from '@veduta/atlas/cities/usWest/denver';
+export {losAngeles} from '@veduta/atlas/cities/usWest/losAngeles';
+export {sanDiego} from '@veduta/atlas/cities/usWest/sanDiego';
+export {sanFrancisco} from '@veduta/atlas/cities/usWest/sanFrancisco';
+export {seattle} from '@veduta/atlas/cities/usWest/seattle';

@@ -1,0 +1,2 @@
+export * as vienna from '@veduta/painter/models/landmarks/austriaAndSwitzerland/vienna';
+export * as zurich from '@veduta/painter/models/landmarks/austriaAndSwitzerland/zurich';

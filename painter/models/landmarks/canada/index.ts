@@ -1,0 +1,3 @@
+export * as montreal from '@veduta/painter/models/landmarks/canada/montreal';
+export * as toronto from '@veduta/painter/models/landmarks/canada/toronto';
+export * as vancouver from '@veduta/painter/models/landmarks/canada/vancouver';

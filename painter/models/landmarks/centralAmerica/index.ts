@@ -1,0 +1,1 @@
+export * as havana from '@veduta/painter/models/landmarks/centralAmerica/havana';

@@ -1,3 +1,0 @@
-export {cathedral} from '@veduta/painter/models/landmarks/cologne/cathedral';
-export {craneHouses} from '@veduta/painter/models/landmarks/cologne/craneHouses';
-export {hohenzollernBridge} from '@veduta/painter/models/landmarks/cologne/hohenzollernBridge';

@@ -1,3 +1,0 @@
-export {burjAlArab} from '@veduta/painter/models/landmarks/dubai/burjAlArab';
-export {burjKhalifa} from '@veduta/painter/models/landmarks/dubai/burjKhalifa';
-export {museumOfTheFuture} from '@veduta/painter/models/landmarks/dubai/museumOfTheFuture';

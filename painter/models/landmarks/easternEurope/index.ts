@@ -1,0 +1,3 @@
+export * as budapest from '@veduta/painter/models/landmarks/easternEurope/budapest';
+export * as prague from '@veduta/painter/models/landmarks/easternEurope/prague';
+export * as warsaw from '@veduta/painter/models/landmarks/easternEurope/warsaw';

@@ -1,0 +1,3 @@
+export {frauenkirche} from '@veduta/painter/models/landmarks/germany/munich/frauenkirche';
+export {newTownHall} from '@veduta/painter/models/landmarks/germany/munich/newTownHall';
+export {olympicPark} from '@veduta/painter/models/landmarks/germany/munich/olympicPark';

@@ -1,0 +1,3 @@
+export * as milan from '@veduta/painter/models/landmarks/italy/milan';
+export * as rome from '@veduta/painter/models/landmarks/italy/rome';
+export * as venice from '@veduta/painter/models/landmarks/italy/venice';

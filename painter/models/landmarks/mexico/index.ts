@@ -1,0 +1,2 @@
+export * as guadalajara from '@veduta/painter/models/landmarks/mexico/guadalajara';
+export * as mexicoCity from '@veduta/painter/models/landmarks/mexico/mexicoCity';

@@ -1,0 +1,3 @@
+export {churchOfOurSaviour} from '@veduta/painter/models/landmarks/northernEurope/copenhagen/churchOfOurSaviour';
+export {littleMermaid} from '@veduta/painter/models/landmarks/northernEurope/copenhagen/littleMermaid';
+export {nyhavn} from '@veduta/painter/models/landmarks/northernEurope/copenhagen/nyhavn';

@@ -1,0 +1,3 @@
+export {harbourBridge} from '@veduta/painter/models/landmarks/oceania/auckland/harbourBridge';
+export {skyTower} from '@veduta/painter/models/landmarks/oceania/auckland/skyTower';
+export {warMemorialMuseum} from '@veduta/painter/models/landmarks/oceania/auckland/warMemorialMuseum';

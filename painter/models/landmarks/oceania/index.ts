@@ -1,0 +1,3 @@
+export * as auckland from '@veduta/painter/models/landmarks/oceania/auckland';
+export * as melbourne from '@veduta/painter/models/landmarks/oceania/melbourne';
+export * as sydney from '@veduta/painter/models/landmarks/oceania/sydney';
