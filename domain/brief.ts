@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {coordinatesSchema, placeIdSchema} from '@veduta/domain/place';
-import {qualitySchema, styleSchema} from '@veduta/domain/sceneOptions';
+import {qualitySchema, styleSchema, viewSchema} from '@veduta/domain/sceneOptions';
 import {offsetTimeSchema} from '@veduta/domain/time';
 import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
 
@@ -45,11 +45,20 @@ export type SceneSubject = z.infer<typeof sceneSubjectSchema>;
 
 /** The painter's whole input, stored with the scene. The same brief gives the same layout. */
 export const briefSchema = sceneSubjectSchema.extend({
-  version: z.literal(1),
+  version: z.literal(2),
   phrase: weatherPhraseSchema,
   localTime: offsetTimeSchema,
   style: styleSchema,
+  view: viewSchema,
   quality: qualitySchema,
   seed: z.int().nonnegative(),
 });
 export type Brief = z.infer<typeof briefSchema>;
+
+const version1BriefSchema = briefSchema
+  .omit({view: true})
+  .extend({version: z.literal(1)})
+  .transform((brief): Brief => ({...brief, version: 2, view: 'town'}));
+
+/** Parses a brief of any released version into the current one. */
+export const storedBriefSchema = z.discriminatedUnion('version', [version1BriefSchema, briefSchema]);

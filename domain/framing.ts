@@ -1,17 +1,17 @@
 import {z} from 'zod';
 
-import type {Quality} from '@veduta/domain/sceneOptions';
+import type {Quality, Style} from '@veduta/domain/sceneOptions';
 
 export interface Size {
   width: number;
   height: number;
 }
 
+const fractionSchema = z.number().min(0).max(1);
+
 /** A region of a 9:16 scene, in fractions of the scene's width and height. */
-export interface Region extends Size {
-  left: number;
-  top: number;
-}
+const regionSchema = z.object({left: fractionSchema, top: fractionSchema, width: fractionSchema, height: fractionSchema});
+export type Region = z.infer<typeof regionSchema>;
 
 export const IMAGE_SIZES: Record<Quality, Size> = {standard: {width: 1440, height: 2560}, pro: {width: 2160, height: 3840}};
 export const VIDEO_SIZE: Size = {width: 1080, height: 1920};
@@ -22,6 +22,57 @@ export const SMALL_WIDGET_REGION: Region = {left: 0, top: 650 / 2880, width: 1, 
 
 /** Landmarks stay inside this region, so that the wallpaper and thumbnail crops keep them whole. */
 export const LANDMARK_SAFE_REGION: Region = {left: 190 / 1620, top: 1040 / 2880, width: 1240 / 1620, height: 1360 / 2880};
+
+/** The parts of one scene that each placement shows or keeps clear. */
+export const sceneCropsSchema = z.object({
+  /** This and the widgets' crops are squares of the scene's full width. */
+  thumbnail: regionSchema,
+  smallWidget: regionSchema,
+  mediumWidget: regionSchema,
+  /** The full-height column that the narrowest phone shows. A wallpaper of any shape is centered on it, as far as the scene allows. */
+  wallpaper: regionSchema,
+  /** A Story card shows the whole scene, with its badge centered in this region. */
+  storyBadge: regionSchema,
+  /** The lettering of the town's name, which nothing may cover. Null where a scene has none. */
+  name: regionSchema.nullable(),
+});
+export type SceneCrops = z.infer<typeof sceneCropsSchema>;
+
+const STORY_BADGE_SIZE = {left: 0.14, width: 0.72, height: 0.05};
+const FOOTER_BADGE_REGION: Region = {...STORY_BADGE_SIZE, top: 0.915};
+const BELOW_CAPTION_BADGE_REGION: Region = {...STORY_BADGE_SIZE, top: 0.275};
+
+/** Returns the badge's region at the foot of a Story card, or below the card's caption where it would cover `name`. */
+export function getStoryBadgeRegion(name: Region | null): Region {
+  const {top, height} = FOOTER_BADGE_REGION;
+  const coversName = name !== null && name.top < top + height && name.top + name.height > top;
+  return coversName ? BELOW_CAPTION_BADGE_REGION : FOOTER_BADGE_REGION;
+}
+
+/** For a scene whose subject lies in LANDMARK_SAFE_REGION and that letters no name, such as a recap. */
+export const DEFAULT_CROPS: SceneCrops = {
+  thumbnail: THUMBNAIL_REGION,
+  smallWidget: SMALL_WIDGET_REGION,
+  mediumWidget: THUMBNAIL_REGION,
+  wallpaper: {...LANDMARK_SAFE_REGION, top: 0, height: 1},
+  storyBadge: FOOTER_BADGE_REGION,
+  name: null,
+};
+
+/** Where each style letters the name in the `town` view. */
+export const TOWN_NAME_REGIONS: Record<Style, Region> = {
+  miniature: {left: 0.02, top: 0.72, width: 0.56, height: 0.18},
+  illustration: {left: 0.12, top: 0.855, width: 0.76, height: 0.085},
+  watercolor: {left: 0.22, top: 0.863, width: 0.56, height: 0.05},
+  pixel: {left: 0.16, top: 0.948, width: 0.68, height: 0.04},
+  papercut: {left: 0.15, top: 0.945, width: 0.7, height: 0.043},
+};
+
+/** Returns the crops of the `town` view. Scenes of release 1.0 store no crops and rely on these values. */
+export function getTownCrops(style: Style): SceneCrops {
+  const name = TOWN_NAME_REGIONS[style];
+  return {...DEFAULT_CROPS, storyBadge: getStoryBadgeRegion(name), name};
+}
 
 /** The text colour and scrim opacity that keep text readable over one part of a scene. */
 export const textOverlayStyleSchema = z.object({color: z.enum(['white', 'navy']), scrimOpacity: z.number().min(0).max(1)});

@@ -13,5 +13,7 @@ export const weatherPhraseSchema = z.object({
   precipitation: z.enum(PRECIPITATION_KINDS),
   wind: z.enum(WIND_BANDS),
   time: z.enum(TIMES_OF_DAY),
+  /** Snow from the hours before still covers the ground. */
+  hasLyingSnow: z.boolean().optional(),
 });
 export type WeatherPhrase = z.infer<typeof weatherPhraseSchema>;

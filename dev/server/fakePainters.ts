@@ -5,7 +5,7 @@ import {setTimeout} from 'node:timers/promises';
 
 import sharp from 'sharp';
 
-import {IMAGE_SIZES, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import {DEFAULT_CROPS, IMAGE_SIZES, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
 import type {PaintedScene, PaintedVideo, Painter} from '@veduta/painter/host/painter';
 
 const QUICK_DELAY_MS = 600;
@@ -28,12 +28,13 @@ async function paintSolidColor(seed: number, originalSize: Size, signal: AbortSi
   return {
     files: {original: await createJpeg(originalSize), preview: await createJpeg(PREVIEW_SIZE), thumbnail: await createJpeg(THUMBNAIL_SIZE)},
     inks: {weather: INK, story: INK, onThisDay: INK, smallWidget: INK},
+    crops: DEFAULT_CROPS,
   };
 }
 
 async function loadSampleVideo(_input: unknown, signal: AbortSignal): Promise<PaintedVideo> {
-  const {files, inks} = await paintSolidColor(0, VIDEO_SIZE, signal);
-  return {files: {...files, original: await readFile(SAMPLE_VIDEO_PATH)}, inks, durationSeconds: SAMPLE_VIDEO_SECONDS};
+  const {files, inks, crops} = await paintSolidColor(0, VIDEO_SIZE, signal);
+  return {files: {...files, original: await readFile(SAMPLE_VIDEO_PATH)}, inks, crops, durationSeconds: SAMPLE_VIDEO_SECONDS};
 }
 
 function rejectJob(): Promise<never> {

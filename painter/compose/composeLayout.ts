@@ -1,4 +1,5 @@
 import type {Brief} from '@veduta/domain/brief';
+import {getTownCrops} from '@veduta/domain/framing';
 import type {Style} from '@veduta/domain/sceneOptions';
 import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
@@ -57,12 +58,15 @@ export function composeLayout(brief: Brief): Layout {
   const scene = COMPOSERS[staging.staging](input);
   if (staging.base === 'island') scene.movers.push(...listIslets(input));
   const layout: Layout = {
-    version: 1,
+    version: 2,
+    view: brief.view,
+    crops: getTownCrops(brief.style),
     ...staging,
     clockHour: clock.getUTCHours() + clock.getUTCMinutes() / 60,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
-  return JSON.parse(JSON.stringify(layout, roundNumber)) as Layout;
+  // Crops are fractions of the picture, for which two decimals are too few.
+  return {...(JSON.parse(JSON.stringify(layout, roundNumber)) as Layout), crops: layout.crops};
 }

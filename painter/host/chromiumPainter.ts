@@ -1,14 +1,15 @@
 import type {Brief} from '@veduta/domain/brief';
-import {IMAGE_SIZES, SCENE_ASPECT_RATIO, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import {DEFAULT_CROPS, IMAGE_SIZES, SCENE_ASPECT_RATIO, type SceneCrops, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
+import {parseStoredLayout} from '@veduta/painter/compose/migration/parseStoredLayout';
 import {type BrowserSession, launchBrowserSession} from '@veduta/painter/host/browserSession';
 import {findChromium} from '@veduta/painter/host/findChromium';
-import {measureTextOverlay, TEXT_REGIONS} from '@veduta/painter/host/textOverlays';
+import {measureTextOverlay, STORY_TEXT_REGION} from '@veduta/painter/host/textOverlays';
 import type {PaintedVideo, Painter, RecapFrame} from '@veduta/painter/host/painter';
 import {createSceneFiles, decodePreview} from '@veduta/painter/host/sceneFiles';
 import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
 import {WARM_UP_BRIEFS} from '@veduta/painter/host/warmUpBriefs';
-import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {Base64, DrawRequest, EncodedVideo, RecapScene} from '@veduta/painter/protocol/pageApi';
 
 /** The smallest width at which both sides of a 9:16 frame are even, as H.264 requires. */
@@ -47,14 +48,17 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
       browser.runJob(async page => {
         const layout = composeLayout(brief);
         const jpeg = await page.evaluate((api, request) => api.drawImage(request), createRequest(brief, layout, IMAGE_SIZES[brief.quality]));
-        return {...(await createSceneFiles(decodeBase64(jpeg))), layout};
+        return {...(await createSceneFiles(decodeBase64(jpeg), layout.crops)), layout};
       }, signal),
-    paintVideo: ({brief, layout}, signal) =>
-      browser.runJob(
-        async page => toPaintedVideo(await page.evaluate((api, request) => api.drawLoop(request), createRequest(brief, layoutSchema.parse(layout), VIDEO_SIZE))),
+    async paintVideo({brief, layout: storedLayout}, signal) {
+      const layout = parseStoredLayout(storedLayout, brief);
+      return browser.runJob(
+        async page => toPaintedVideo(await page.evaluate((api, request) => api.drawLoop(request), createRequest(brief, layout, VIDEO_SIZE)), layout.crops),
         signal,
-      ),
-    paintRecap: ({title, frames}, signal) => browser.runJob(async page => toPaintedVideo(await encodeRecap(page, title, frames, scaleSize(VIDEO_SIZE, scale))), signal),
+      );
+    },
+    paintRecap: ({title, frames}, signal) =>
+      browser.runJob(async page => toPaintedVideo(await encodeRecap(page, title, frames, scaleSize(VIDEO_SIZE, scale)), DEFAULT_CROPS), signal),
     paintLoopFrames: (brief, phases) =>
       browser.runJob(async page => {
         const request = createRequest(brief, composeLayout(brief), VIDEO_SIZE);
@@ -77,7 +81,7 @@ function drawWarmUpImage(page: BrowserSession['page'], brief: Brief): Promise<Ba
 
 async function loadRecapScene(frame: RecapFrame): Promise<RecapScene> {
   const jpeg = await frame.loadImage();
-  return {jpeg: jpeg.toString('base64'), caption: frame.caption, ink: measureTextOverlay(await decodePreview(jpeg), TEXT_REGIONS.story)};
+  return {jpeg: jpeg.toString('base64'), caption: frame.caption, ink: measureTextOverlay(await decodePreview(jpeg), [STORY_TEXT_REGION])};
 }
 
 async function encodeRecap(page: BrowserSession['page'], title: string, frames: RecapFrame[], size: Size): Promise<EncodedVideo> {
@@ -94,8 +98,8 @@ async function encodeRecap(page: BrowserSession['page'], title: string, frames: 
   return video;
 }
 
-async function toPaintedVideo({mp4, posterJpeg, durationSeconds}: EncodedVideo): Promise<PaintedVideo> {
-  return {...(await createSceneFiles(decodeBase64(mp4), decodeBase64(posterJpeg))), durationSeconds};
+async function toPaintedVideo({mp4, posterJpeg, durationSeconds}: EncodedVideo, crops: SceneCrops): Promise<PaintedVideo> {
+  return {...(await createSceneFiles(decodeBase64(mp4), crops, decodeBase64(posterJpeg))), durationSeconds};
 }
 
 function decodeBase64(text: Base64): Buffer {

@@ -1,11 +1,12 @@
 import type {Brief} from '@veduta/domain/brief';
-import type {SceneTextOverlays} from '@veduta/domain/framing';
+import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
 import type {SceneFileName} from '@veduta/domain/scene';
 
 export interface PaintedScene {
   /** `original` is a JPEG for an image and an MP4 for a video; the others are JPEGs. */
   files: Record<SceneFileName, Buffer>;
   inks: SceneTextOverlays;
+  crops: SceneCrops;
 }
 
 export interface PaintedImage extends PaintedScene {

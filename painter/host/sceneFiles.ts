@@ -1,6 +1,6 @@
 import sharp, {type Sharp} from 'sharp';
 
-import {type Region, type Size, THUMBNAIL_REGION} from '@veduta/domain/framing';
+import type {Region, SceneCrops, Size} from '@veduta/domain/framing';
 import {measureTextOverlays, type RgbImage} from '@veduta/painter/host/textOverlays';
 import type {PaintedScene} from '@veduta/painter/host/painter';
 
@@ -13,13 +13,13 @@ const BLANK_TOLERANCE = 4;
 // No image is processed twice, so the cache of libvips would only hold memory.
 sharp.cache(false);
 
-/** Derives the preview, thumbnail and inks from `poster`, which for an image is the original. Rejects a blank picture. */
-export async function createSceneFiles(original: Buffer, poster = original): Promise<PaintedScene> {
+/** Derives the preview, thumbnail and text overlays from `poster`, which for an image is the original. Rejects a blank picture. */
+export async function createSceneFiles(original: Buffer, crops: SceneCrops, poster = original): Promise<PaintedScene> {
   const image = await decodePreview(poster);
   if (isBlank(image)) throw new Error('The painter drew a blank picture.');
   const source = sharp(image.pixels, {raw: {...PREVIEW_SIZE, channels: 3}}).jpeg({quality: JPEG_QUALITY});
-  const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, THUMBNAIL_REGION).resize(THUMBNAIL_WIDTH).toBuffer()]);
-  return {files: {original, preview, thumbnail}, inks: measureTextOverlays(image)};
+  const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, crops.thumbnail).resize(THUMBNAIL_WIDTH).toBuffer()]);
+  return {files: {original, preview, thumbnail}, inks: measureTextOverlays(image, crops), crops};
 }
 
 export async function decodePreview(jpeg: Buffer): Promise<RgbImage> {

@@ -1,4 +1,4 @@
-import {type TextOverlayStyle, TEXT_OVERLAY_COLORS, type Region, type SceneTextOverlays, type Size} from '@veduta/domain/framing';
+import {type Region, type SceneCrops, type SceneTextOverlays, type Size, TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
 
 /** Three bytes per pixel, top row first. */
 export interface RgbImage extends Size {
@@ -12,27 +12,25 @@ const SCRIM_OPACITIES = Array.from({length: 21}, (_, step) => step / 20);
 const MAX_WHITE_TEXT_SCRIM_OPACITY = 0.4;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
-/** The parts of a scene that lie behind text in each placement. The widget's text leaves its centre free. */
-export const TEXT_REGIONS: Record<keyof SceneTextOverlays, Region[]> = {
-  weather: [{left: 0.04, top: 0.02, width: 0.92, height: 0.255}],
-  story: [{left: 0.08, top: 0.09, width: 0.84, height: 0.19}],
-  onThisDay: [{left: 0.06, top: 0.14, width: 0.88, height: 0.18}],
-  smallWidget: [
-    {left: 0.06, top: 0.25, width: 0.38, height: 0.17},
-    {left: 0.56, top: 0.25, width: 0.38, height: 0.17},
-  ],
-};
+/** The parts of a scene that lie behind text in each placement. */
+const WEATHER_TEXT_REGION: Region = {left: 0.04, top: 0.02, width: 0.92, height: 0.255};
+export const STORY_TEXT_REGION: Region = {left: 0.08, top: 0.09, width: 0.84, height: 0.19};
+const ON_THIS_DAY_TEXT_REGION: Region = {left: 0.06, top: 0.14, width: 0.88, height: 0.18};
+/** The widget's text lies in the two upper corners of its crop. */
+const WIDGET_TEXT = {lefts: [0.06, 0.56], topInset: 0.024, width: 0.38, height: 0.17};
 
-export function measureTextOverlays(image: RgbImage): SceneTextOverlays {
+export function measureTextOverlays(image: RgbImage, crops: SceneCrops): SceneTextOverlays {
+  const {lefts, topInset, width, height} = WIDGET_TEXT;
+  const widgetTextRegions = lefts.map(left => ({left, top: crops.smallWidget.top + topInset, width, height}));
   return {
-    weather: measureTextOverlay(image, TEXT_REGIONS.weather),
-    story: measureTextOverlay(image, TEXT_REGIONS.story),
-    onThisDay: measureTextOverlay(image, TEXT_REGIONS.onThisDay),
-    smallWidget: measureTextOverlay(image, TEXT_REGIONS.smallWidget),
+    weather: measureTextOverlay(image, [WEATHER_TEXT_REGION]),
+    story: measureTextOverlay(image, [STORY_TEXT_REGION]),
+    onThisDay: measureTextOverlay(image, [ON_THIS_DAY_TEXT_REGION]),
+    smallWidget: measureTextOverlay(image, widgetTextRegions),
   };
 }
 
-/** Returns white ink if a light scrim makes it readable over `regions`, else navy ink, with the lowest sufficient opacity. */
+/** Returns white text if a light scrim makes it readable over `regions`, else navy text, with the lowest sufficient opacity. */
 export function measureTextOverlay(image: RgbImage, regions: Region[]): TextOverlayStyle {
   const rows = regions.flatMap(region => listRows(image, region));
   const whiteOpacity = SCRIM_OPACITIES.find(opacity => opacity <= MAX_WHITE_TEXT_SCRIM_OPACITY && isReadable(rows, {color: 'white', scrimOpacity: opacity}));

@@ -2,7 +2,8 @@ import type {Brief} from '@veduta/domain/brief';
 import {STYLES} from '@veduta/domain/sceneOptions';
 
 const TOWN_BRIEF: Omit<Brief, 'phrase' | 'quality' | 'style'> = {
-  version: 1,
+  version: 2,
+  view: 'town',
   place: {
     id: '0',
     name: 'Veduta',

@@ -1,6 +1,6 @@
 import {buffer} from 'node:stream/consumers';
 
-import {briefSchema} from '@veduta/domain/brief';
+import {storedBriefSchema} from '@veduta/domain/brief';
 import {sceneFilesSchema} from '@veduta/domain/scene';
 import {recapRequestSchema} from '@veduta/domain/sceneRequest';
 import type {PaintedScene, Painter} from '@veduta/painter/host/painter';
@@ -17,9 +17,9 @@ const recapInputSchema = recapRequestSchema.pick({title: true, frames: true});
 function paintScene(painter: Painter, fileStore: FileStore, scene: SceneRow, signal: AbortSignal): Promise<JobResult> {
   switch (scene.kind) {
     case 'image':
-      return painter.paintImage(briefSchema.parse(scene.brief), signal);
+      return painter.paintImage(storedBriefSchema.parse(scene.brief), signal);
     case 'video':
-      return painter.paintVideo({brief: briefSchema.parse(scene.brief), layout: scene.layout}, signal);
+      return painter.paintVideo({brief: storedBriefSchema.parse(scene.brief), layout: scene.layout}, signal);
     case 'recap': {
       const {title, frames} = recapInputSchema.parse(scene.recap);
       const loadOriginal = async (id: string): Promise<Buffer> => buffer(await fileStore.readFile(getFileKey({id, kind: 'image'}, 'original')));

@@ -54,7 +54,7 @@ async function buildImageDraft(wallet: LockedWallet, request: ImageRequest, atla
     weather: {...weather, temp: Math.round(weather.temp)},
     landmarks: getLandmarkNames(details, useNearbyCity),
     prompt: buildPrompt({...englishNames, style, phrase}),
-    brief: {...subject, version: 1, phrase, localTime, style, quality, seed: await takeNextSeed(wallet)},
+    brief: {...subject, version: 2, view: 'town', phrase, localTime, style, quality, seed: await takeNextSeed(wallet)},
   };
 }
 

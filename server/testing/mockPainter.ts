@@ -1,5 +1,6 @@
 import {vi} from 'vitest';
 
+import {DEFAULT_CROPS} from '@veduta/domain/framing';
 import type {Painter} from '@veduta/painter/host/painter';
 
 const INK = {color: 'white', scrimOpacity: 0} as const;
@@ -9,6 +10,7 @@ export function buildPaintedScene(content: string) {
   return {
     files: {original: Buffer.from(content), preview: Buffer.from('preview'), thumbnail: Buffer.from('thumbnail')},
     inks: {weather: INK, story: INK, onThisDay: INK, smallWidget: INK},
+    crops: DEFAULT_CROPS,
   };
 }
 

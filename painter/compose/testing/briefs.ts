@@ -16,7 +16,7 @@ export interface BriefChanges extends Partial<Omit<Brief, 'place' | 'phrase'>> {
 /** A flat, inland French town on a fair day in June. */
 export function createBrief({place, terrain, phrase, ...fields}: BriefChanges = {}): Brief {
   return {
-    version: 1,
+    version: 2,
     place: {
       ...{id: '1', name: 'Town', country: 'FR', regionCode: '', lat: 48, lon: 2, population: 12_000, elevation: 100, climate: 'Cfb'},
       terrain: {coast: false, river: false, lake: false, relief: 'flat', ...terrain},
@@ -28,6 +28,7 @@ export function createBrief({place, terrain, phrase, ...fields}: BriefChanges = 
     phrase: {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day', ...phrase},
     localTime: '2027-06-14T13:50:00+02:00',
     style: 'miniature',
+    view: 'town',
     quality: 'standard',
     seed: 0,
     ...fields,

@@ -38,6 +38,7 @@ export function addBriefOptions(command: Command): Command {
     .addOption(new Option('--precipitation <kind>').choices(PRECIPITATION_KINDS).default('none'))
     .addOption(new Option('--wind <wind>').choices(WIND_BANDS).default('calm'))
     .addOption(new Option('--warmth <warmth>').choices(WARMTH_BANDS).default('mild'))
+    .option('--has-lying-snow', 'covers the ground with snow that has stopped falling')
     .option('--date <YYYY-MM-DD>', 'sets the season and the moon', createOptionParser(z.iso.date()), '2027-05-14')
     .option('--seed <integer>', 'varies the composition', createOptionParser(z.coerce.number().int().nonnegative()), 1);
 }
@@ -53,5 +54,5 @@ export function createBrief(atlas: Atlas, place: Place, options: BriefOptions): 
   if (!subject) throw new Error(`The atlas has no scene subject for place ${place.id}.`);
   const [year, month, day] = options.date.split('-').map(Number);
   const localTime = formatISO(new TZDate(year, month - 1, day, ...CLOCK_TIMES[options.time], place.timezone));
-  return {...subject, version: 1, phrase: weatherPhraseSchema.parse(options), localTime, style: options.style, quality: options.quality, seed: options.seed};
+  return {...subject, version: 2, view: 'town', phrase: weatherPhraseSchema.parse(options), localTime, style: options.style, quality: options.quality, seed: options.seed};
 }

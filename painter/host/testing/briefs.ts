@@ -3,7 +3,7 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 export function createParisBrief(phrase: Partial<WeatherPhrase> = {}, fields: Partial<Brief> = {}): Brief {
   return {
-    version: 1,
+    version: 2,
     place: {
       id: '2988507',
       name: 'Paris',
@@ -22,6 +22,7 @@ export function createParisBrief(phrase: Partial<WeatherPhrase> = {}, fields: Pa
     phrase: {warmth: 'mild', sky: 'partlyCloudy', precipitation: 'none', wind: 'calm', time: 'day', ...phrase},
     localTime: '2027-05-14T13:50:00+02:00',
     style: 'miniature',
+    view: 'town',
     quality: 'standard',
     seed: 1,
     ...fields,

@@ -5,19 +5,24 @@ import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
 import {DETAIL_LEVELS, type Mesh} from '@veduta/painter/models/kit';
 import {buildMovingMesh, buildScene} from '@veduta/painter/models/scene/buildScene';
-import {layoutSchema} from '@veduta/painter/models/scene/layout';
 import {RELEASE_1_SCENES} from '@veduta/painter/models/scene/testing/release1Scenes';
 import {buildMesh, countTriangles, getLowestY, listMeshDefects} from '@veduta/painter/models/testing/meshChecks';
 
-function sumPositions({positions}: Mesh) {
-  return positions.reduce((sum, coordinate) => sum + Math.abs(coordinate), 0);
+/** Sorted, because in one loop each copy of a mover takes the position of the next. */
+function listCoordinates({positions}: Mesh) {
+  return positions.toSorted();
 }
 
-describe('a stored version 1 layout', () => {
-  const layout = layoutSchema.parse(RELEASE_1_SCENES.miniature.layout);
+function measureLargestShift(first: Mesh, second: Mesh) {
+  const secondCoordinates = listCoordinates(second);
+  return listCoordinates(first).reduce((shift, coordinate, index) => Math.max(shift, Math.abs(coordinate - (secondCoordinates[index] ?? Infinity))), 0);
+}
+
+describe('buildScene', () => {
+  const layout = RELEASE_1_SCENES.miniature.layout;
   const scene = buildScene(layout, DETAIL_LEVELS.medium);
 
-  it('builds a sound mesh', () => {
+  it('builds a mesh without defects', () => {
     expect(listMeshDefects(scene.staticMesh)).toEqual([]);
   });
 
@@ -33,11 +38,11 @@ describe('a stored version 1 layout', () => {
   });
 
   it('moves during the loop', () => {
-    expect(sumPositions(buildMovingMesh(scene, 0.5)) / sumPositions(buildMovingMesh(scene, 0))).not.toBeCloseTo(1, 3);
+    expect(measureLargestShift(buildMovingMesh(scene, 0), buildMovingMesh(scene, 0.5))).toBeGreaterThan(1);
   });
 
   it('ends the loop as it began', () => {
-    expect(sumPositions(buildMovingMesh(scene, 1)) / sumPositions(buildMovingMesh(scene, 0))).toBeCloseTo(1, 5);
+    expect(measureLargestShift(buildMovingMesh(scene, 0), buildMovingMesh(scene, 1))).toBeLessThan(0.001);
   });
 
   it("gives movers object ids after the static mesh's", () => {
@@ -50,7 +55,7 @@ describe('a stored version 1 layout', () => {
 describe('ground models', () => {
   const structures = Object.entries(STRUCTURES).map(([id, build]) => [id, builder => build(builder, {width: 18, height: 4.6, depth: 7, color: 0xc8b08c})]);
 
-  it.each([...Object.entries(FIXTURES), ...structures])('%s is sound and small', (_id, build) => {
+  it.each([...Object.entries(FIXTURES), ...structures])('%s builds a small mesh without defects', (_id, build) => {
     const mesh = buildMesh(build);
 
     expect(listMeshDefects(mesh)).toEqual([]);

@@ -1,7 +1,10 @@
 import {z} from 'zod';
 
+import {sceneCropsSchema} from '@veduta/domain/framing';
+import {viewSchema} from '@veduta/domain/sceneOptions';
 import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
 import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import {cameraSchema} from '@veduta/painter/models/scene/camera';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
 
 /** Every mover returns to its start after this time. */
@@ -97,9 +100,11 @@ export type Sky = z.infer<typeof skySchema>;
 
 /** A composition, stored with its scene so that a video can show the same one. */
 export const layoutSchema = z.object({
-  version: z.literal(1),
+  version: z.literal(2),
+  view: viewSchema,
+  crops: sceneCropsSchema,
   staging: z.enum(STAGINGS),
-  camera: z.object({elevation: z.number(), azimuth: z.number()}),
+  camera: cameraSchema,
   base: z.enum(BASES),
   /** The local time in hours, for clock faces. */
   clockHour: z.number(),

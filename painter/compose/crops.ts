@@ -1,0 +1,45 @@
+import {DEFAULT_CROPS, getStoryBadgeRegion, type Region, SCENE_ASPECT_RATIO, type SceneCrops} from '@veduta/domain/framing';
+import {clamp} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+
+/** A rectangle in view coordinates. */
+export interface ViewBounds {
+  left: number;
+  right: number;
+  bottom: number;
+  top: number;
+}
+
+/** The least sky above the subject, as a fraction of the picture's height. The small widget's text lies there. */
+const MIN_HEADROOM = {thumbnail: 0.02, smallWidget: 0.1};
+
+export function toRegion({left, right, bottom, top}: ViewBounds): Region {
+  const [minX, maxX] = [left, right].map(x => clamp((x - VIEW.left) / VIEW.width, 0, 1));
+  const [minY, maxY] = [top, bottom].map(y => clamp(1 - (y - VIEW.bottom) / VIEW.height, 0, 1));
+  return {left: minX, top: minY, width: maxX - minX, height: maxY - minY};
+}
+
+/** Centers a square on `subject`. A subject that is too tall loses its base, since a landmark is known by its top. */
+function fitSquare(subject: Region, minHeadroom: number): Region {
+  const headroom = Math.max(minHeadroom, (SCENE_ASPECT_RATIO - subject.height) / 2);
+  return {left: 0, top: clamp(subject.top - headroom, 0, 1 - SCENE_ASPECT_RATIO), width: 1, height: SCENE_ASPECT_RATIO};
+}
+
+function fitWallpaper(subject: Region): Region {
+  const {wallpaper} = DEFAULT_CROPS;
+  return {...wallpaper, left: clamp(subject.left + (subject.width - wallpaper.width) / 2, 0, 1 - wallpaper.width)};
+}
+
+/** Returns crops that show `subjectBounds`: the landmarks, and as much of the ground before them as the view is about. */
+export function createCrops(subjectBounds: ViewBounds, name: Region | null): SceneCrops {
+  const subject = toRegion(subjectBounds);
+  const thumbnail = fitSquare(subject, MIN_HEADROOM.thumbnail);
+  return {
+    thumbnail,
+    smallWidget: fitSquare(subject, MIN_HEADROOM.smallWidget),
+    mediumWidget: thumbnail,
+    wallpaper: fitWallpaper(subject),
+    storyBadge: getStoryBadgeRegion(name),
+    name,
+  };
+}

@@ -1,0 +1,28 @@
+import {describe, expect, it} from 'vitest';
+
+import {storedBriefSchema} from '@veduta/domain/brief';
+import {parseStoredLayout} from '@veduta/painter/compose/migration/parseStoredLayout';
+import {RELEASE_1_SCENES} from '@veduta/painter/models/scene/testing/release1Scenes';
+
+describe.each(Object.entries(RELEASE_1_SCENES))('the %s scene of release 1.0', (_name, stored) => {
+  const brief = storedBriefSchema.parse(stored.brief);
+  const layout = parseStoredLayout(stored.layout, brief);
+
+  it('keeps every field of its brief', () => {
+    expect(brief).toEqual({...stored.brief, version: 2, view: 'town'});
+  });
+
+  it('keeps every field of its layout', () => {
+    expect(layout).toMatchObject({...stored.layout, version: 2});
+  });
+
+  it('is unchanged by a second migration', () => {
+    expect(parseStoredLayout(layout, brief)).toEqual(layout);
+  });
+});
+
+it('rejects a layout of an unknown version', () => {
+  const {brief, layout} = RELEASE_1_SCENES.miniature;
+
+  expect(() => parseStoredLayout({...layout, version: 3}, storedBriefSchema.parse(brief))).toThrow('version');
+});
