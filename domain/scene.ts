@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {sceneTextOverlaysSchema} from '@veduta/domain/framing';
+import {sceneCropsSchema, sceneTextOverlaysSchema} from '@veduta/domain/framing';
 import {placeSchema} from '@veduta/domain/place';
 import {qualitySchema, sceneKindSchema, styleSchema} from '@veduta/domain/sceneOptions';
 import {offsetTimeSchema} from '@veduta/domain/time';
@@ -52,6 +52,7 @@ export const sceneSchema = z.object({
   files: sceneFilesSchema.nullable(),
   originalByteCount: z.int().nullable(),
   inks: sceneTextOverlaysSchema.nullable(),
+  crops: sceneCropsSchema.nullable(),
   durationSeconds: z.number().nullable(),
 });
 export type Scene = z.infer<typeof sceneSchema>;

@@ -1,3 +1,4 @@
+import {getTownCrops} from '@veduta/domain/framing';
 import type {Place} from '@veduta/domain/place';
 import type {Scene} from '@veduta/domain/scene';
 
@@ -28,6 +29,7 @@ export function buildScene(overrides: Partial<Scene> = {}): Scene {
     files: {original: `/files/${id}/original`, preview: `/files/${id}/preview`, thumbnail: `/files/${id}/thumbnail`},
     originalByteCount: 700_000,
     inks: {weather: INK, story: INK, onThisDay: INK, smallWidget: INK},
+    crops: getTownCrops('miniature'),
     durationSeconds: null,
     ...overrides,
   };

@@ -54,9 +54,9 @@ async function setFinalState({transaction}: LockedWallet, sceneId: string, state
 }
 
 /** Marks a scene as done and captures its hold. Returns false if the job has already ended. */
-export function completeJob(context: ServerContext, scene: SceneReference, {files, inks, layout, durationSeconds}: JobResult): Promise<boolean> {
+export function completeJob(context: ServerContext, scene: SceneReference, {files, inks, crops, layout, durationSeconds}: JobResult): Promise<boolean> {
   return runWalletTransaction(context, scene.walletId, async wallet => {
-    const isCompleted = await setFinalState(wallet, scene.id, {status: 'done', originalByteCount: files.original.length, inks, layout, durationSeconds});
+    const isCompleted = await setFinalState(wallet, scene.id, {status: 'done', originalByteCount: files.original.length, inks, crops, layout, durationSeconds});
     if (isCompleted) {
       await captureHold(wallet, scene.id);
     }

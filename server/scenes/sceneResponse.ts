@@ -1,7 +1,12 @@
+import {DEFAULT_CROPS, getTownCrops, type SceneCrops} from '@veduta/domain/framing';
 import type {Scene} from '@veduta/domain/scene';
 import type {FileLinks} from '@veduta/server/files/fileLinks';
 import {getFileKey} from '@veduta/server/files/fileStore';
 import type {SceneSummary} from '@veduta/server/scenes/sceneStore';
+
+function getRelease1Crops({kind, style}: SceneSummary): SceneCrops {
+  return kind === 'recap' ? DEFAULT_CROPS : getTownCrops(style);
+}
 
 export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): Scene {
   const isDone = scene.status === 'done';
@@ -24,6 +29,7 @@ export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): S
     files: isDone ? fileLinks.createLinks(scene) : null,
     originalByteCount: scene.originalByteCount,
     inks: scene.inks,
+    crops: isDone ? (scene.crops ?? getRelease1Crops(scene)) : null,
     durationSeconds: scene.durationSeconds,
   };
 }

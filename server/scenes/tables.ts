@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
 import type {Brief} from '@veduta/domain/brief';
-import type {SceneTextOverlays} from '@veduta/domain/framing';
+import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
 import type {Place} from '@veduta/domain/place';
 import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
 import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
@@ -48,7 +48,7 @@ export const scenes = pgTable(
     /** When the worker last reported that it was running the job. */
     heartbeatAt: createTimestampColumn(),
 
-    /** The painter's input for an image or a video. A video has its own copy of its parent's. */
+    /** The painter's input for an image or a video. A video has its own copy of its parent's. Read it through `storedBriefSchema`. */
     brief: jsonb().$type<Brief>(),
     layout: json(),
     /** The painter's input for a recap, removed when the job ends. */
@@ -56,6 +56,8 @@ export const scenes = pgTable(
 
     originalByteCount: integer(),
     inks: jsonb().$type<SceneTextOverlays>(),
+    /** Null for a scene of release 1.0. */
+    crops: jsonb().$type<SceneCrops>(),
     durationSeconds: doublePrecision(),
   },
   table => [
