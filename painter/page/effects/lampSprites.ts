@@ -11,8 +11,8 @@ const VISIBLE_RADIUS_FRACTION = 0.9;
 export function listLampSprites({lighting: {lampLevel, darkness}, toView}: Stage, lights: PointLight[]): Sprite[] {
   if (lampLevel === 0) return [];
   return lights.map(({position, radius, color, intensity}) => {
-    const {x, y} = toView(position);
-    const size = 2 * radius * VISIBLE_RADIUS_FRACTION;
+    const {x, y, scale} = toView(position);
+    const size = 2 * radius * scale * VISIBLE_RADIUS_FRACTION;
     return {x, y, width: size, height: size, color: new Color(color), opacity: intensity * lampLevel * (0.7 + 0.5 * darkness), parameters: [...position, radius]};
   });
 }

@@ -1,4 +1,4 @@
-import type {Color, Matrix3, Texture, Vector3, WebGLRenderTarget} from 'three';
+import type {Color, Matrix3, Matrix4, Texture, Vector3, WebGLRenderTarget} from 'three';
 
 /** A rectangle in view units. `x` and `y` are its centre, and y points up. */
 export interface ViewRect {
@@ -31,7 +31,7 @@ export interface Sprite extends ViewRect {
   parameters?: readonly number[];
 }
 
-export type Uniforms = Record<`u${string}`, number | readonly number[] | Vector3 | Matrix3 | Color | Color[] | Texture | Layer>;
+export type Uniforms = Record<`u${string}`, number | readonly number[] | Vector3 | Matrix3 | Matrix4 | Color | Color[] | Texture | Layer>;
 
 export function toAreaUniform({x, y, width, height}: ViewRect): number[] {
   return [x, y, width, height];

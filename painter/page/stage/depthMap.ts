@@ -1,30 +1,57 @@
 import {Box2, type BufferGeometry, type Matrix3, type Texture, Vector2, type Vector3} from 'three';
 
 import {toDegrees} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
+import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
-import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
-import {getCameraBasis, measureProjectedBounds} from '@veduta/painter/page/stage/projection';
+import {getCameraBasis, getProjectionMatrix, measureProjectedBounds} from '@veduta/painter/page/stage/projection';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
-/** In scene units. An empty border makes samples beyond the map find no caster. */
+/** In scene units. The border keeps a shadow filter's taps inside the map. */
 const BORDER_WIDTH = 2;
-/** Texels along each side of the shadow map, per frame pixel in one scene unit. */
-const SHADOW_MAP_DENSITY = 200;
+/** Texels along each side of the shadow map, per frame pixel in one view unit. */
+const SHADOW_MAP_DENSITY = {orthographic: 200, perspective: 250};
+/** A perspective view has shadows out to this multiple of its focus distance. */
+const SHADOW_DISTANCE_FACTOR = 2.6;
+/** The bounds of a perspective view's receivers are measured on one vertex in this many. */
+const VERTEX_STRIDE = 13;
+
+type DepthMapContext = Pick<SceneContext, 'passes' | 'layout'>;
 
 export interface DepthMap {
   texture: Texture;
   basis: Matrix3;
-  /** The centre and size of what it covers, in its own projection. */
+  /** The center and size of what it covers, in its own projection. */
   area: number[];
+}
+
+/** Returns packed points that span what a depth map must cover: everything, or in perspective the near part of the view. */
+export function selectReceivers({camera}: Pick<Layout, 'camera'>, positions: Float32Array): Float32Array {
+  if (!camera.lens) return positions;
+  const {projectPoint, findPlanePoint} = createViewProjection(camera);
+  const minScale = camera.lens.focalLength / (camera.lens.focusDistance * SHADOW_DISTANCE_FACTOR);
+  // Large ground faces have no vertex in the frame's bottom corners.
+  const receivers = [VIEW.left, -VIEW.left].flatMap(x => findPlanePoint([x, VIEW.bottom], 0) ?? []);
+  for (let offset = 0; offset < positions.length; offset += 3 * VERTEX_STRIDE) {
+    const point = [positions[offset], positions[offset + 1], positions[offset + 2]] as const;
+    const {x, y, scale} = projectPoint(point);
+    if (scale > minScale && Math.abs(x) < VIEW.width / 2 && y > VIEW.bottom) receivers.push(...point);
+  }
+  return Float32Array.from(receivers);
 }
 
 /** Draws the depth of `geometries` as seen from the unit vector `direction`, into a square of `size` texels. */
 export function renderDepthMap(
-  passes: PassRenderer,
+  {passes, layout}: DepthMapContext,
   geometries: BufferGeometry[],
   {direction, size, isDoubleSided}: {direction: Vector3; size: number; isDoubleSided: boolean},
 ): DepthMap {
-  const basis = getCameraBasis({elevation: toDegrees(Math.asin(direction.y)), azimuth: toDegrees(Math.atan2(direction.x, direction.z))});
-  const bounds = geometries.reduce((union, geometry) => union.union(measureProjectedBounds(basis, geometry.attributes.position.array as Float32Array)), new Box2());
+  const camera = {elevation: toDegrees(Math.asin(direction.y)), azimuth: toDegrees(Math.atan2(direction.x, direction.z))};
+  const basis = getCameraBasis(camera);
+  const bounds = geometries
+    .map(geometry => measureProjectedBounds(getProjectionMatrix(camera), selectReceivers(layout, geometry.attributes.position.array as Float32Array)))
+    .reduce((union, part) => union.union(part), new Box2());
   const {x, y} = bounds.getCenter(new Vector2());
   const {width, height} = bounds.expandByScalar(BORDER_WIDTH).getSize(new Vector2());
   const layer = passes.createLayer({area: {x, y, width, height}, resolution: {width: size, height: size}, format: 'r8', hasDepth: true});
@@ -33,9 +60,10 @@ export function renderDepthMap(
 }
 
 /** Draws the shadow map and shares it with all later passes, which read it through include/shadow.glsl. */
-export function drawShadowMap(passes: PassRenderer, geometries: BufferGeometry[], sunDirection: Vector3): void {
-  const size = Math.round(passes.pixelsPerUnit * SHADOW_MAP_DENSITY);
+export function drawShadowMap(context: SceneContext, geometries: BufferGeometry[]): void {
+  const {passes, layout, lighting} = context;
+  const size = Math.round(passes.pixelsPerUnit * SHADOW_MAP_DENSITY[layout.camera.lens ? 'perspective' : 'orthographic']);
   // The builder drops faces that the camera cannot see, so the remaining ones cast from both sides.
-  const {texture, basis, area} = renderDepthMap(passes, geometries, {direction: sunDirection, size, isDoubleSided: true});
+  const {texture, basis, area} = renderDepthMap(context, geometries, {direction: lighting.sunDirection, size, isDoubleSided: true});
   passes.shareUniforms({uShadowMap: texture, uSunToScene: basis, uShadowArea: area, uShadowTexelSize: Math.max(...area.slice(2)) / size});
 }

@@ -1,11 +1,11 @@
-import type {Matrix3} from 'three';
+import type {Matrix4} from 'three';
 
 import type {Mesh} from '@veduta/painter/models/kit';
 import {buildMovingMesh, type SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
 import type {Layer, Region, Uniforms, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
-import {getCameraBasis} from '@veduta/painter/page/stage/projection';
+import {getProjectionMatrix, projectPositions} from '@veduta/painter/page/stage/projection';
 import {TileGrid} from '@veduta/painter/page/stage/tileGrid';
 
 /** The movers, flags and smoke of one frame. */
@@ -21,7 +21,7 @@ export type MoverRenderer = (shader: string, phase: number, uniforms?: Uniforms)
 
 export function createMoverRenderer(passes: PassRenderer, scene: SceneGeometry, area: ViewRect, supersampling: number): MoverRenderer {
   const layer = passes.createLayer({area, resolution: supersampling, hasDepth: true});
-  const basis = getCameraBasis(scene.layout.camera);
+  const projection = getProjectionMatrix(scene.layout.camera);
   return (shader, phase, uniforms) => {
     // The GPU process draws the sky and the town while this thread builds the mesh.
     passes.gpu.flushCommands();
@@ -30,13 +30,12 @@ export function createMoverRenderer(passes: PassRenderer, scene: SceneGeometry, 
     passes.gpu.clearLayer(layer);
     passes.drawMesh(layer, shader, geometry, uniforms);
     geometry.dispose();
-    return {mesh, layer, region: findMeshRegion(mesh, basis, area)};
+    return {mesh, layer, region: findMeshRegion(mesh, projection, area)};
   };
 }
 
-function findMeshRegion({positions, indices}: Mesh, basis: Matrix3, area: ViewRect): Region {
-  const viewX = projectOntoAxis(positions, basis.elements.slice(0, 3));
-  const viewY = projectOntoAxis(positions, basis.elements.slice(3, 6));
+function findMeshRegion({positions, indices}: Mesh, projection: Matrix4, area: ViewRect): Region {
+  const {viewX, viewY} = projectPositions(projection, positions);
   const grid = new TileGrid(area);
   for (let offset = 0; offset < indices.length; offset += 3) {
     const first = indices[offset];
@@ -50,10 +49,4 @@ function findMeshRegion({positions, indices}: Mesh, basis: Matrix3, area: ViewRe
     );
   }
   return grid.toRegion();
-}
-
-function projectOntoAxis(positions: Float32Array, [x, y, z]: number[]): Float32Array {
-  const distances = new Float32Array(positions.length / 3);
-  for (let vertex = 0; vertex < distances.length; vertex++) distances[vertex] = positions[vertex * 3] * x + positions[vertex * 3 + 1] * y + positions[vertex * 3 + 2] * z;
-  return distances;
 }

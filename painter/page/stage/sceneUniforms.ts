@@ -4,15 +4,17 @@ import {Random} from '@veduta/painter/models/kit';
 import {createGridTexture} from '@veduta/painter/page/gpu/gpu';
 import {toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
 import {createNameTexture, NAME_AREA} from '@veduta/painter/page/stage/plinthName';
-import {FRAME_AREA, getCameraBasis} from '@veduta/painter/page/stage/projection';
+import {FRAME_AREA, getCameraUniforms} from '@veduta/painter/page/stage/projection';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** Shares the uniforms of the shader prelude and of include/ground.glsl with every pass. */
 export function shareSceneUniforms({passes, brief, layout, weather, lighting, townArea, seed, windSign}: SceneContext, supersampling: number): void {
   const random = new Random(seed);
+  // A perspective view has no shore grid, and all its water counts as open water.
+  const defaultShoreDistance = layout.camera.lens ? -LAND.size : LAND.size;
   passes.shareUniforms({
     ...toUniforms({...weather, ...lighting}),
-    uViewToScene: getCameraBasis(layout.camera),
+    ...getCameraUniforms(layout.camera),
     uFrameArea: toAreaUniform(FRAME_AREA),
     uTownArea: toAreaUniform(townArea),
     uWindSign: windSign,
@@ -25,7 +27,7 @@ export function shareSceneUniforms({passes, brief, layout, weather, lighting, to
     uPlinthOverhang: PLINTH.overhang,
     uFloorLevel: PLINTH.bottom,
     uWaterLevel: WATER_LEVEL,
-    uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? createLandGrid(() => LAND.size)))),
+    uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? createLandGrid(() => defaultShoreDistance)))),
     uNameArea: toAreaUniform(NAME_AREA),
     uName: passes.trackResource(createNameTexture(brief, passes.pixelsPerUnit * supersampling)),
   });

@@ -1,10 +1,11 @@
-import type {BufferGeometry, Vector3} from 'three';
+import type {BufferGeometry} from 'three';
 
 import type {Brief} from '@veduta/domain/brief';
-import {getCosine, getSine, hashSeed, type Mesh, type Point3} from '@veduta/painter/models/kit';
+import {getCosine, hashSeed, type Mesh} from '@veduta/painter/models/kit';
 import {buildMovingMesh, buildScene, type SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
+import {createViewProjection, type ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
 import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
@@ -14,7 +15,7 @@ import {bendPlants} from '@veduta/painter/page/stage/bendPlants';
 import {drawShadowMap} from '@veduta/painter/page/stage/depthMap';
 import {drawGBuffer, type RegionFinder} from '@veduta/painter/page/stage/gBuffer';
 import {createMoverRenderer, type MoverRenderer} from '@veduta/painter/page/stage/movers';
-import {FRAME_AREA, getCameraBasis, measureProjectedBounds, projectPoint} from '@veduta/painter/page/stage/projection';
+import {FRAME_AREA, getProjectionMatrix, measureProjectedBounds} from '@veduta/painter/page/stage/projection';
 import {shareSceneUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {TILE_COLUMN_COUNT} from '@veduta/painter/page/stage/tileGrid';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -46,7 +47,7 @@ export interface Stage extends SceneContext {
   findRegion: RegionFinder;
   /** Null for a still, whose movers are in the G-buffer at phase 0 and so get every pass of the style. */
   renderMovers: MoverRenderer | null;
-  toView: (point: Point3) => Vector3;
+  toView: ViewProjection['projectPoint'];
 }
 
 export function createStage(passes: PassRenderer, style: StyleDefinition, {brief, layout, isAnimated}: {brief: Brief; layout: Layout; isAnimated: boolean}): Stage {
@@ -56,8 +57,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
   const meshes = isAnimated ? [scene.staticMesh] : [scene.staticMesh, buildMovingMesh(scene, 0)];
   const geometries = meshes.map(mesh => passes.trackResource(createMeshGeometry(mesh)));
 
-  const basis = getCameraBasis(layout.camera);
-  const {min, max} = measureProjectedBounds(basis, scene.staticMesh.positions);
+  const {min, max} = measureProjectedBounds(getProjectionMatrix(layout.camera), scene.staticMesh.positions);
   const weather = getWeather(brief);
   const context: SceneContext = {
     passes,
@@ -66,14 +66,14 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     weather,
     lighting: getLighting(brief.phrase, weather, layout.sky.lightAzimuth),
     seed: hashSeed(brief.place.id, brief.seed),
-    windSign: projectPoint(basis, [getCosine(layout.wind.yaw), 0, -getSine(layout.wind.yaw)]).x < 0 ? -1 : 1,
-    // Rows reach the bottom of the frame, even where only movers cover it.
-    townArea: getTownArea(layout.staging === 'rows' ? VIEW.bottom : min.y, max.y),
+    windSign: getCosine(layout.wind.yaw - layout.camera.azimuth) < 0 ? -1 : 1,
+    // Rows and perspective views reach the bottom of the frame, even where no static vertex does.
+    townArea: getTownArea(layout.staging === 'rows' || layout.camera.lens ? VIEW.bottom : min.y, max.y),
   };
 
   shareSceneUniforms(context, style.supersampling);
   // The shadow map is queued first, because `drawGBuffer` waits for the GPU process.
-  if (style.hasShadowMap) drawShadowMap(passes, geometries, context.lighting.sunDirection);
+  if (style.hasShadowMap) drawShadowMap(context, geometries);
   const findRegion = drawGBuffer(passes, geometries, context.townArea, style.supersampling);
   return {
     ...context,
@@ -83,7 +83,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     geometries,
     findRegion,
     renderMovers: isAnimated ? createMoverRenderer(passes, scene, context.townArea, style.supersampling) : null,
-    toView: point => projectPoint(basis, point),
+    toView: createViewProjection(layout.camera).projectPoint,
   };
 }
 

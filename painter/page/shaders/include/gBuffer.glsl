@@ -22,7 +22,11 @@ int readMaterial(ivec2 texel) {
   return int(texelFetch(uColorBuffer, texel, 0).a * 255.0 + 0.5) & 31;
 }
 
-// View units towards the camera. The sky is at -DEPTH_RANGE.
+int readKind(ivec2 texel) {
+  return int(texelFetch(uColorBuffer, texel, 0).a * 255.0 + 0.5) >> 5;
+}
+
+// View units towards the camera. The sky is at the far plane.
 float readDepth(ivec2 texel) {
   return toViewDepth(texelFetch(uDepthBuffer, texel, 0).r);
 }
@@ -46,7 +50,7 @@ Surface readSurface(ivec2 texel) {
   surface.material = tags & 31;
   surface.kind = tags >> 5;
   surface.objectId = int(floodlightAndObject.a * 255.0 + 0.5);
-  surface.position = toScene(readViewPosition(texel));
+  surface.position = unprojectPoint(readViewPosition(texel));
   surface.normal = readNormal(texel);
   surface.emission = texelFetch(uNormalBuffer, texel, 0).a;
   surface.floodlight = floodlightAndObject.rgb;
@@ -55,7 +59,7 @@ Surface readSurface(ivec2 texel) {
 
 // Whether a static surface is in front of a point in the scene.
 bool isHidden(vec3 position) {
-  vec3 view = toView(position);
+  vec3 view = projectPoint(position);
   return readDepth(toTexel(view.xy)) > view.z + 0.02;
 }
 

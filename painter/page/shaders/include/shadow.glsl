@@ -24,12 +24,14 @@ struct ShadowReceiver {
 ShadowReceiver getShadowReceiver(Surface surface) {
   vec3 normal = surface.normal * uSunToScene;
   vec3 position = surface.position * uSunToScene + normal * (0.03 + uShadowTexelSize);
+  // The far part of a perspective view lies beyond the map, and counts as lit.
+  if (any(greaterThan(abs(position.xy - uShadowArea.xy), uShadowArea.zw * 0.5))) position.z = DEPTH_MAP_LIMITS.x;
   return ShadowReceiver(position, clamp(-normal.xy / max(normal.z, 0.1), -MAX_RECEIVER_SLOPE, MAX_RECEIVER_SLOPE));
 }
 
 // How far towards the sun the caster at `offset` is. Negative where there is none.
 float getCasterDistance(ShadowReceiver receiver, vec2 offset) {
-  float casterDepth = toViewDepth(sampleLayer(uShadowMap, toAreaUv(receiver.position.xy + offset, uShadowArea)).r);
+  float casterDepth = readDepthMap(uShadowMap, toAreaUv(receiver.position.xy + offset, uShadowArea));
   return casterDepth - receiver.position.z - dot(offset, receiver.slope) - SHADOW_BIAS;
 }
 

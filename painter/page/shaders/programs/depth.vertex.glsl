@@ -6,5 +6,5 @@ uniform mat3 uProjectionBasis;
 in vec3 position;
 
 void main() {
-  gl_Position = toClip(position * uProjectionBasis);
+  gl_Position = toClip(vec4(position * uProjectionBasis, 1.0), DEPTH_MAP_LIMITS);
 }

@@ -18,5 +18,5 @@ void main() {
   vColor = color;
   vFloodlight = floodlight.rgb;
   vTags = tags.xyz;
-  gl_Position = toClip(toView(position));
+  gl_Position = toClip(uProjection * vec4(position, 1.0), uDepthLimits);
 }

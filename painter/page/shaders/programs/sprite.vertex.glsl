@@ -21,5 +21,5 @@ void main() {
   vColor = color;
   vDepth = pose.z;
   vParameters = parameters;
-  gl_Position = toClip(vec3(vView, 0.0));
+  gl_Position = vec4(toAreaUv(vView, uTargetArea) * 2.0 - 1.0, 0.0, 1.0);
 }

@@ -6,5 +6,5 @@
 void main() {
   Surface surface = getMeshSurface();
   if (isHidden(surface.position)) discard;
-  fragmentColor = vec4(shadeSurface(surface, toView(surface.position).xy), 1.0);
+  fragmentColor = vec4(shadeSurface(surface, projectPoint(surface.position).xy), 1.0);
 }

@@ -1,4 +1,4 @@
-import {Color, Vector3} from 'three';
+import {Color, Vector3, type Vector3Like} from 'three';
 
 import {getCosine, getSine, GOLDEN_ANGLE_DEGREES, Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
@@ -13,7 +13,7 @@ interface Ball {
 }
 
 /** Returns the sprites of cloudPuff.glsl, back to front: a few large lobes, each covered with small puffs. */
-export function listCloudPuffs({x, y, width, seed}: Cloud, viewSunDirection: Vector3): Sprite[] {
+export function listCloudPuffs({x, y, width, seed}: Cloud, viewSunDirection: Vector3Like): Sprite[] {
   const random = new Random(seed);
   const lobes = createLobes(random);
   return lobes
@@ -24,7 +24,7 @@ export function listCloudPuffs({x, y, width, seed}: Cloud, viewSunDirection: Vec
       const sunlight = getSunlight(
         centre,
         lobes.filter(other => other !== lobe),
-        viewSunDirection,
+        new Vector3().copy(viewSunDirection),
       );
       // The shader's soft edge takes up the outer part of the sprite.
       const size = radius * width * 2.55;

@@ -15,7 +15,7 @@ uniform sampler2D uHeightMap;
 uniform vec4 uHeightMapArea;
 
 float getTownHeight(vec3 position) {
-  return toViewDepth(sampleLayer(uHeightMap, toAreaUv(vec2(position.x, -position.z), uHeightMapArea)).r);
+  return readDepthMap(uHeightMap, toAreaUv(vec2(position.x, -position.z), uHeightMapArea));
 }
 
 // Follows rays over a height map of the town, which also holds what the camera cannot see.
@@ -39,7 +39,7 @@ float getSkyAccess(Surface surface, mat2 rotation, float jitter) {
 }
 
 float getContactShadow(Surface surface, mat2 rotation, float jitter) {
-  vec3 position = toView(surface.position);
+  vec3 position = projectPoint(surface.position);
   vec3 normal = toView(surface.normal);
   float occlusion = 0.0;
   for (int tap = 0; tap < CONTACT_TAP_COUNT; tap++) {

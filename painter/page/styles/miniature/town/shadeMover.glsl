@@ -11,7 +11,7 @@ void main() {
   Surface surface = getMeshSurface();
   if (isHidden(surface.position)) discard;
   surface.color = mix(surface.color, vec3(1.0), getSnowCoverage(surface, 0.5));
-  vec3 view = toView(surface.position);
+  vec3 view = projectPoint(surface.position);
   float proximity = smoothRamp(9.0, 3.0, view.z - readDepth(toTexel(view.xy)));
 
   Illumination light;

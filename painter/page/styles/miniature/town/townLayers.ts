@@ -71,8 +71,9 @@ export function renderTownLayers(stage: Stage): TownLayers {
   };
 }
 
-function renderOcclusion({passes, geometries, townArea: area}: Stage, region: Region, resolution: number): Layer {
-  const heightMap = renderDepthMap(passes, geometries.slice(0, 1), {direction: new Vector3(0, 1, 0), size: HEIGHT_MAP_SIZE, isDoubleSided: false});
+function renderOcclusion(stage: Stage, region: Region, resolution: number): Layer {
+  const {passes, geometries, townArea: area} = stage;
+  const heightMap = renderDepthMap(stage, geometries.slice(0, 1), {direction: new Vector3(0, 1, 0), size: HEIGHT_MAP_SIZE, isDoubleSided: false});
   const samples = passes.renderLayer(occlusionShader, {area, region, resolution, filter: 'nearest', uniforms: {uHeightMap: heightMap.texture, uHeightMapArea: heightMap.area}});
   return passes.renderLayer(denoiseShader, {area, region, resolution, uniforms: {uSource: samples}});
 }

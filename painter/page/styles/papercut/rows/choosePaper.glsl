@@ -87,7 +87,7 @@ void main() {
   Surface surface = getMeshSurface();
   float contourIndex = floor(surface.position.z / CONTOUR_INTERVAL);
   float depth = isLandform(surface) ? mix(surface.position.z, contourIndex * CONTOUR_INTERVAL, 0.98) : surface.position.z;
-  gl_FragDepth = 0.5 - 0.5 * depth / DEPTH_RANGE;
+  gl_FragDepth = toBufferDepth(depth);
 
   vec3 color = isLandform(surface) ? getContourColor(surface, contourIndex) : surface.color * getFoldShade(surface.normal);
   color = applyLight(applyWinter(applyEmphasis(color, surface), surface), surface);

@@ -57,7 +57,7 @@ float chooseRole(Surface surface) {
 }
 
 Swatch chooseSwatch(Surface surface) {
-  vec2 cell = getCell(toView(surface.position).xy);
+  vec2 cell = getCell(projectPoint(surface.position).xy);
   Swatch swatch = findSwatch(surface.color);
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
   float unlitShade = swatch.shade;

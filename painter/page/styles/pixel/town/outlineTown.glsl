@@ -38,7 +38,7 @@ void main() {
     Swatch neighborSwatch = readSwatch(uSwatches, vView + offset);
     float gap = toView(neighbor.position - surface.position).z;
     // An outline would triple the width of a line that is one pixel wide.
-    bool isSolid = readDepth(findChosenTexel(vView + 2.0 * offset)) - toView(surface.position).z > gap * 0.5;
+    bool isSolid = readDepth(findChosenTexel(vView + 2.0 * offset)) - projectPoint(surface.position).z > gap * 0.5;
     bool isSlight = neighbor.kind == KIND_PROP || (neighbor.kind == KIND_PLANT && neighbor.material == MATERIAL_WOOD);
     bool isOutlined = isSolid && !isSlight && neighborSwatch.role != ROLE_WATERFALL && (neighbor.kind != KIND_GROUND || own.role == ROLE_SKY);
     bool isOtherObject = neighbor.objectId != surface.objectId || own.role == ROLE_SKY;
