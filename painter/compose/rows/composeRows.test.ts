@@ -127,7 +127,7 @@ describe('the weather and the neighborhood', () => {
 });
 
 describe('the rows of a listed city', () => {
-  // Together these have every site and some pitched landmarks. stageSights.test.ts covers the other cities, without drawing them.
+  // Together these have every site and some pitched landmarks. stageLandmarks.test.ts covers the other cities, without drawing them.
   const cityIds = ['sanFrancisco', 'rioDeJaneiro', 'capeTown', 'hamburg', 'athens', 'toronto'];
 
   it.each(cityIds.map((id, seed) => [id, seed]))('show every landmark of %s large, unhidden and inside the safe region (seed %i)', (id, seed) => {

@@ -2,8 +2,8 @@ import type {Terrain} from '@veduta/domain/brief';
 import {fillRow} from '@veduta/painter/compose/rows/fillRow';
 import type {LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
-import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {addStagedSight, getClearingCeiling, getSightCeiling, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
+import {addStagedLandmark, getClearingCeiling, getLandmarkCeiling, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {BAY_HEIGHT} from '@veduta/painter/compose/rows/water';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
@@ -22,53 +22,53 @@ const HORIZON_RISES: Record<Terrain['relief'], number> = {flat: 11, hills: 17, m
 /** Lower, so that more of each landmark stands against the sky. */
 const LISTED_HORIZON_RISE = 9;
 
-function addPeaks(draft: RowsDraft, horizon: number, leadX: number): Crest {
-  const {town, random} = draft;
+function addPeaks(builder: RowsBuilder, horizon: number, leadX: number): Crest {
+  const {town, random} = builder;
   const id = SNOWY_BIOMES.includes(town.biome) ? 'snowyPeak' : 'peak';
   const y = Math.min(horizon - 10, MAX_PEAK_BASE);
   const peaks = sampleRange(random.nextInteger(3, 5), fraction => {
     const x = interpolate(-58, 58, fraction) + random.nextBetween(-9, 9);
-    // The range dips behind the leading sight, so that it stands against the sky.
+    // The range dips behind the leading landmark, so that it stands against the sky.
     const height = random.nextBetween(48, 64) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
     return {x, height, width: height * random.nextBetween(1.6, 2)};
   }).sort((first, second) => second.height - first.height);
   peaks.forEach(({x, width, height}, index) => {
-    draft.addObject({type: 'cutout', id, width, height, color: scaleColor(ROCK_COLORS[town.biome] ?? SLATE_BLUE, 1 - index * 0.05)}, {x, y, z: draft.claimDepth()});
+    builder.addObject({type: 'cutout', id, width, height, color: scaleColor(ROCK_COLORS[town.biome] ?? SLATE_BLUE, 1 - index * 0.05)}, {x, y, z: builder.claimDepth()});
   });
   return viewX => y + Math.max(...peaks.map(({x, width, height}) => height * (1 - (2 * Math.abs(viewX - x)) / width)));
 }
 
-function createHills({town, random}: RowsDraft, level: number, amplitude: number): Crest {
+function createHills({town, random}: RowsBuilder, level: number, amplitude: number): Crest {
   const offset = random.nextBetween(0, FULL_TURN_DEGREES);
   const degreesPerUnit = random.nextBetween(3, 5);
   const height = town.terrain.relief === 'flat' ? 0.3 : amplitude;
   return x => level + height * (getSine(x * degreesPerUnit + offset) + 0.3 * getSine(x * degreesPerUnit * 2.3 + offset * 2));
 }
 
-function addFarTrees(draft: RowsDraft, getHeight: Crest): void {
-  const {town, random} = draft;
+function addFarTrees(builder: RowsBuilder, getHeight: Crest): void {
+  const {town, random} = builder;
   const {trees, foliage} = town.vegetation;
-  const z = draft.claimDepth();
+  const z = builder.claimDepth();
   for (let groveIndex = 0; groveIndex < (town.biome === 'desert' ? 2 : 5) * town.propDensity; groveIndex++) {
     const groveX = random.nextBetween(-66, 66);
     const species = random.pickItem(trees);
     for (const offset of [-3, 0, 3.2]) {
       const x = groveX + offset;
-      draft.addObject({type: 'paperTree', species, foliage, radius: random.nextBetween(1.5, 2.4)}, {x, y: getHeight(x) - 1, z: z + random.nextBetween(-3, 1)});
+      builder.addObject({type: 'paperTree', species, foliage, radius: random.nextBetween(1.5, 2.4)}, {x, y: getHeight(x) - 1, z: z + random.nextBetween(-3, 1)});
     }
   }
 }
 
-function addFarSkyline(draft: RowsDraft, getHeight: Crest, sights: readonly StagedSight[]): void {
-  const {houseKits} = draft.town;
-  const standing = sights.filter(needsLot);
-  fillRow(draft, {
+function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readonly StagedLandmark[]): void {
+  const {houseKits} = builder.town;
+  const standing = landmarks.filter(needsLot);
+  fillRow(builder, {
     getHeight,
     extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH],
     scale: FAR_HOUSE_SCALE,
     density: 1,
     kit: houseKits[houseKits.length - 1],
-    getCeiling: extent => Math.min(getSightCeiling(sights, -1, extent), getMaxRoofLevel(sights), getClearingCeiling(standing, getHeight(extent[0]), extent)),
+    getCeiling: extent => Math.min(getLandmarkCeiling(landmarks, -1, extent), getMaxRoofLevel(landmarks), getClearingCeiling(standing, getHeight(extent[0]), extent)),
     canHoldHouse: () => true,
     canHoldTree: () => false,
     isPromenade: false,
@@ -76,24 +76,24 @@ function addFarSkyline(draft: RowsDraft, getHeight: Crest, sights: readonly Stag
 }
 
 /** Adds what lies behind the town: a backdrop or mountains, hills or a plain, and a city's further districts. Returns its outline. */
-export function addDistance(draft: RowsDraft, {rows, promenadeLevel, hasBay}: RowPlan, sights: readonly StagedSight[], getLandPaper: LandPapers): Crest {
-  const {town} = draft;
-  const backdrops = sights.filter(sight => sight.landmark.site === 'backdrop');
+export function addDistance(builder: RowsBuilder, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[], getLandPaper: LandPapers): Crest {
+  const {town} = builder;
+  const backdrops = landmarks.filter(instance => instance.landmark.site === 'backdrop');
   const backHeights = sampleCrest(rows[0].getHeight);
   const level = hasBay ? promenadeLevel + BAY_HEIGHT - 8 : (Math.min(...backHeights) + Math.max(...backHeights)) / 2;
-  const bottom = (hasBay ? level : Math.min(...backHeights, ...sights.filter(sight => sight.rowIndex === 0).map(sight => sight.y))) - 6;
+  const bottom = (hasBay ? level : Math.min(...backHeights, ...landmarks.filter(instance => instance.rowIndex === 0).map(instance => instance.y))) - 6;
 
-  for (const backdrop of backdrops) addStagedSight(draft, backdrop);
-  const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(draft, level + 10, sights[0].x) : () => level;
+  for (const backdrop of backdrops) addStagedLandmark(builder, backdrop);
+  const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(builder, level + 10, landmarks[0].x) : () => level;
   if (hasBay) return x => Math.max(getPeakHeight(x), level + 8);
 
   const horizonRise = town.isListed ? LISTED_HORIZON_RISE : HORIZON_RISES[town.terrain.relief];
-  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(draft, level + horizonRise, 5);
-  const getNearHeight = createHills(draft, level + 6, 3);
-  if (town.terrain.relief === 'flat') addFarTrees(draft, getFarHeight);
-  draft.addSheet({...getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});
-  if (town.size === 'city') addFarSkyline(draft, getNearHeight, sights);
-  else addFarTrees(draft, getNearHeight);
-  draft.addSheet({...getLandPaper(3), pattern: 'plain', getHeight: getNearHeight, bottom});
+  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(builder, level + horizonRise, 5);
+  const getNearHeight = createHills(builder, level + 6, 3);
+  if (town.terrain.relief === 'flat') addFarTrees(builder, getFarHeight);
+  builder.addSheet({...getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});
+  if (town.size === 'city') addFarSkyline(builder, getNearHeight, landmarks);
+  else addFarTrees(builder, getNearHeight);
+  builder.addSheet({...getLandPaper(3), pattern: 'plain', getHeight: getNearHeight, bottom});
   return x => Math.max(getPeakHeight(x), getFarHeight(x));
 }

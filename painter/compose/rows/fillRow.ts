@@ -1,7 +1,7 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {Row} from '@veduta/painter/compose/rows/rowPlans';
-import {type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
+import {type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {clamp, type Range} from '@veduta/painter/models/kit';
@@ -37,7 +37,7 @@ export const FOOTING_DEPTH = 0.3;
 const HOUSE_STAGGER = 2.5;
 const MAX_HOUSE_SLOPE = 0.55;
 
-function fitHouse({town, random}: RowsDraft, site: RowSite, left: number): Filling | undefined {
+function fitHouse({town, random}: RowsBuilder, site: RowSite, left: number): Filling | undefined {
   const kit = getHouseKit(site.kit);
   const width = random.nextBetween(...kit.width);
   const fullScale = site.scale * Math.sqrt(kit.scale);
@@ -56,7 +56,7 @@ function fitHouse({town, random}: RowsDraft, site: RowSite, left: number): Filli
   return {model, x: left + (width * scale) / 2, y, scale, width: (width + Math.min(kit.gap, 1.2)) * scale + 0.3};
 }
 
-function fitTree({town: {vegetation}, random}: RowsDraft, site: RowSite, left: number): Filling | undefined {
+function fitTree({town: {vegetation}, random}: RowsBuilder, site: RowSite, left: number): Filling | undefined {
   const species = site.isPromenade && random.nextBoolean() ? vegetation.streetTree : random.pickItem(vegetation.trees);
   const fullRadius = random.nextBetween(2.6, 3.9) * site.scale;
   const extent: Range = [left, left + fullRadius * 1.6];
@@ -68,22 +68,22 @@ function fitTree({town: {vegetation}, random}: RowsDraft, site: RowSite, left: n
 }
 
 /** Fills a row from left to right with runs of houses and groups of trees. */
-export function fillRow(draft: RowsDraft, site: RowSite): void {
-  const {town, random} = draft;
+export function fillRow(builder: RowsBuilder, site: RowSite): void {
+  const {town, random} = builder;
   const density = site.density * DENSITY_BY_SIZE[town.size] * ((town.character && DENSITY_BY_CHARACTER[town.character]) ?? 1);
   const houses: Filling[] = [];
   const trees: Filling[] = [];
   for (let left = site.extent[0] + random.nextBetween(0, 4); left < site.extent[1];) {
-    const house = random.nextBoolean(density) ? fitHouse(draft, site, left) : undefined;
-    const tree = !house && random.nextBoolean(0.55 * town.propDensity) ? fitTree(draft, site, left) : undefined;
+    const house = random.nextBoolean(density) ? fitHouse(builder, site, left) : undefined;
+    const tree = !house && random.nextBoolean(0.55 * town.propDensity) ? fitTree(builder, site, left) : undefined;
     if (house) houses.push(house);
     if (tree) trees.push(tree);
     left += (house ?? tree)?.width ?? 3;
   }
 
   const kit = getHouseKit(site.kit);
-  const houseZ = draft.claimDepth(kit.depth[0] * kit.scale * site.scale);
-  houses.forEach(({model, ...pose}, index) => draft.addObject(model, {...pose, z: houseZ + (index % 2) * HOUSE_STAGGER}));
-  const treeZ = draft.claimDepth(4);
-  trees.forEach(({model, ...pose}, index) => draft.addSwayingPlant(model, {...pose, z: treeZ - (index % 2) * 3}));
+  const houseZ = builder.claimDepth(kit.depth[0] * kit.scale * site.scale);
+  houses.forEach(({model, ...pose}, index) => builder.addObject(model, {...pose, z: houseZ + (index % 2) * HOUSE_STAGGER}));
+  const treeZ = builder.claimDepth(4);
+  trees.forEach(({model, ...pose}, index) => builder.addSwayingPlant(model, {...pose, z: treeZ - (index % 2) * 3}));
 }

@@ -1,9 +1,8 @@
 import type {SheetPaper} from '@veduta/painter/compose/rows/paperColors';
-import type {Crest, RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
+import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {type Color, interpolate, sampleRange, smoothStep} from '@veduta/painter/models/kit';
-import type {FoliageState} from '@veduta/painter/models/nature/foliage';
+import {type Color, type FoliageState, interpolate, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import type {CutoutId} from '@veduta/painter/models/paper/registry';
 import {VIEW} from '@veduta/painter/models/scene/camera';
@@ -21,7 +20,7 @@ function isTropical({vegetation}: Town): boolean {
   return vegetation.streetTree === 'coconutPalm' || vegetation.streetTree === 'datePalm';
 }
 
-function chooseBough({town, random}: RowsDraft): {id: CutoutId; color: Color} {
+function chooseBough({town, random}: RowsBuilder): {id: CutoutId; color: Color} {
   if (isTropical(town)) return {id: 'palmBough', color: 0x38985c};
   const boughs: Record<FoliageState, {id: CutoutId; color: Color}> = {
     spring: {id: 'blossomBough', color: 0xf7a0ba},
@@ -37,34 +36,34 @@ export function getBoughCenter(side: number): {x: number; y: number} {
 }
 
 /** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1), unless a tower stands there. */
-export function addSeasonalBough(draft: RowsDraft, side: number, getSkyline: Skyline): void {
+export function addSeasonalBough(builder: RowsBuilder, side: number, getSkyline: Skyline): void {
   const {x, y, width, height} = BOUGH;
-  if (draft.town.biome === 'tundra' || getSkyline(getBoughCenter(side).x, width / 2 + 2) > y - height) return;
-  draft.addRockingMover(
-    {type: 'cutout', ...chooseBough(draft), width, height, isMirrored: side > 0},
-    {x: side * x, y, z: draft.claimDepth(6)},
-    {swing: 1.2 + 2 * draft.wind.strength},
+  if (builder.town.biome === 'tundra' || getSkyline(getBoughCenter(side).x, width / 2 + 2) > y - height) return;
+  builder.addRockingMover(
+    {type: 'cutout', ...chooseBough(builder), width, height, isMirrored: side > 0},
+    {x: side * x, y, z: builder.claimDepth(6)},
+    {swing: 1.2 + 2 * builder.wind.strength},
   );
 }
 
 /** Adds pennants across the top, unless a tower reaches them. */
-export function addGarland(draft: RowsDraft, getSkyline: Skyline): void {
+export function addGarland(builder: RowsBuilder, getSkyline: Skyline): void {
   if (getSkyline(0, SHEET_HALF_WIDTH) > GARLAND.bottom) return;
-  draft.addObject({type: 'cutout', id: 'garland', width: SHEET_HALF_WIDTH * 2, height: GARLAND.sag, color: 0xfff6e4}, {x: 0, y: GARLAND.top, z: draft.claimDepth()});
+  builder.addObject({type: 'cutout', id: 'garland', width: SHEET_HALF_WIDTH * 2, height: GARLAND.sag, color: 0xfff6e4}, {x: 0, y: GARLAND.top, z: builder.claimDepth()});
 }
 
 /** Adds large trees at both sides, like the wings of a stage. */
-export function addGrove(draft: RowsDraft, paper: SheetPaper): void {
-  const {trees, streetTree, foliage} = draft.town.vegetation;
+export function addGrove(builder: RowsBuilder, paper: SheetPaper): void {
+  const {trees, streetTree, foliage} = builder.town.vegetation;
   const getHeight: Crest = x => VIEW.bottom - 2 + 30 * smoothStep(30, 76, Math.abs(x));
   for (const side of [-1, 1]) {
-    const species = side < 0 ? streetTree : draft.random.pickItem(trees);
-    draft.addSwayingPlant({type: 'paperTree', species, foliage, radius: GROVE.radius}, {x: side * GROVE.x, y: getHeight(GROVE.x) - 1, z: draft.claimDepth(12)}, 3);
+    const species = side < 0 ? streetTree : builder.random.pickItem(trees);
+    builder.addSwayingPlant({type: 'paperTree', species, foliage, radius: GROVE.radius}, {x: side * GROVE.x, y: getHeight(GROVE.x) - 1, z: builder.claimDepth(12)}, 3);
   }
-  draft.addSheet({...paper, getHeight, bottom: VIEW.bottom - 4});
+  builder.addSheet({...paper, getHeight, bottom: VIEW.bottom - 4});
 }
 
-function chooseBorderPlant({town, random, objects, movers}: RowsDraft): {id: CutoutId; color: Color} {
+function chooseBorderPlant({town, random, objects, movers}: RowsBuilder): {id: CutoutId; color: Color} {
   const endsInWater = [...objects, ...movers].some(({model}) => model.type === 'cutout' && model.id === 'waves');
   if (isTropical(town)) return {id: 'leafFan', color: random.pickItem([0x2c9068, 0x48a860])};
   if (town.vegetation.foliage === 'bare' || town.activity.isSnowing) return {id: 'bulrushes', color: 0xb8a070};
@@ -73,15 +72,15 @@ function chooseBorderPlant({town, random, objects, movers}: RowsDraft): {id: Cut
 }
 
 /** Adds plants that rise from the bottom corners. */
-export function addBorderPlants(draft: RowsDraft): void {
-  const {town, random} = draft;
-  const z = draft.claimDepth(8);
+export function addBorderPlants(builder: RowsBuilder): void {
+  const {town, random} = builder;
+  const z = builder.claimDepth(8);
   const positions = sampleRange(Math.round(3 * town.propDensity), fraction => ({distance: interpolate(64, 38, fraction), height: interpolate(23, 12, fraction)}));
   positions.forEach(({distance, height}, index) => {
     for (const side of [-1, 1]) {
       const size = height * random.nextBetween(0.85, 1.1);
-      const plant: ModelReference = {type: 'cutout', ...chooseBorderPlant(draft), width: size * 0.55, height: size};
-      draft.addSwayingPlant(plant, {x: side * distance + random.nextBetween(-2, 2), y: VIEW.bottom - 1, z: z + (index % 2) * 5});
+      const plant: ModelReference = {type: 'cutout', ...chooseBorderPlant(builder), width: size * 0.55, height: size};
+      builder.addSwayingPlant(plant, {x: side * distance + random.nextBetween(-2, 2), y: VIEW.bottom - 1, z: z + (index % 2) * 5});
     }
   });
 }

@@ -1,4 +1,4 @@
-import type {Crest} from '@veduta/painter/compose/rows/rowsDraft';
+import type {Crest} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {FULL_TURN_DEGREES, getSine, interpolate, type Random, type Range, type Site, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -19,9 +19,9 @@ export interface RowPlan {
   /** From the back. The last is the promenade, which is level. */
   rows: Row[];
   promenadeLevel: number;
-  /** Where the leading sight should stand. */
+  /** Where the leading landmark should stand. */
   lead: {rowIndex: number; x: number};
-  /** A path winds from the leading sight to the foreground. */
+  /** A path winds from the leading landmark to the foreground. */
   hasLane?: boolean;
   /** Open water reaches the horizon beside the town. */
   hasBay?: boolean;
@@ -67,7 +67,7 @@ const createStreet: CreatePlan = input => ({
   lead: {rowIndex: 0, x: input.side * 4},
 });
 
-/** A close view: the sights stand on the promenade, among large houses. */
+/** A close view: the landmarks stand on the promenade, among large houses. */
 const createSquare: CreatePlan = input => ({
   rows: [createLevelRow(input, 17, 1.6, 0.8), createPromenade(2.3, 1.2)],
   promenadeLevel: WATERFRONT_LEVEL,
@@ -88,7 +88,7 @@ const createAvenue: CreatePlan = input => ({
   hasLane: true,
 });
 
-/** The leading sight stands near and to one side, with open parkland beside it. */
+/** The leading landmark stands near and to one side, with open parkland beside it. */
 const createGreen: CreatePlan = input => ({
   rows: [createLevelRow(input, 31, 0.9, 1), createLevelRow(input, 20, 1.2, 0.5), createLevelRow(input, 8, 1.6, 0.1), createPromenade(1.6, 0.4)],
   promenadeLevel: -31,
@@ -131,7 +131,7 @@ const createHeadland: CreatePlan = ({side, isFlat}) => {
 };
 
 export function hasSite({landmarks}: Town, site: Site): boolean {
-  return landmarks.some(sight => sight.landmark.site === site);
+  return landmarks.some(instance => instance.landmark.site === site);
 }
 
 function listSuitablePlans(town: Town): CreatePlan[] {

@@ -2,8 +2,8 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
-import {type Crest, type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
+import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/models/kit';
@@ -17,11 +17,11 @@ const MIN_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], number>> = {partlyC
 /** Where too few clouds fit beside the skyline, they may pass behind whatever rises above this view y. */
 const MAX_SKYLINE = 56;
 const SKY_SEARCH_COUNT = 30;
-/** A slender sight's area over the square of its height. A broader one would hide the sun. */
+/** A slender landmark's area over the square of its height. A broader one would hide the sun. */
 const MAX_SLENDER_AREA_RATIO = 0.2;
 
-export function measureRowsSkyline(sights: readonly StagedSight[], getLandHeight: Crest): Skyline {
-  const getTop: Crest = x => Math.max(getLandHeight(x), ...sights.map(sight => getSightTop(sight, x)));
+export function measureRowsSkyline(landmarks: readonly StagedLandmark[], getLandHeight: Crest): Skyline {
+  const getTop: Crest = x => Math.max(getLandHeight(x), ...landmarks.map(instance => getLandmarkTop(instance, x)));
   return (x, halfWidth) => Math.max(...sampleCrest(getTop, [x - halfWidth, x + halfWidth], Math.ceil(halfWidth) + 1));
 }
 
@@ -39,8 +39,8 @@ function findOpenSky(disc: Sky['disc'], getSkyline: Skyline): Sky['disc'] {
   return {x: nearest.x, y: Math.min(nearest.y, MAX_DISC_LEVEL)};
 }
 
-/** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind a slender leading sight. */
-function chooseDisc({town, phrase, random}: RowsDraft, highDisc: Sky['disc'], lead: StagedSight, getSkyline: Skyline): Sky['disc'] {
+/** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind a slender leading landmark. */
+function chooseDisc({town, phrase, random}: RowsBuilder, highDisc: Sky['disc'], lead: StagedLandmark, getSkyline: Skyline): Sky['disc'] {
   if (phrase.time === 'night') return highDisc;
   const isLeadSlender = lead.silhouette.area < MAX_SLENDER_AREA_RATIO * lead.silhouette.top ** 2;
   if (phrase.time === 'day') return isLeadSlender && !hasSite(town, 'backdrop') && random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
@@ -49,21 +49,21 @@ function chooseDisc({town, phrase, random}: RowsDraft, highDisc: Sky['disc'], le
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
 }
 
-export function composeRowsSky(draft: RowsDraft, [lead]: readonly StagedSight[], getSkyline: Skyline): Sky {
-  const {phrase, random} = draft;
+export function composeRowsSky(builder: RowsBuilder, [lead]: readonly StagedLandmark[], getSkyline: Skyline): Sky {
+  const {phrase, random} = builder;
   // A diorama's sky has its disc on the left. Here it goes to the side with more room.
   const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
   const composeSkyAbove = (maxLevel: number): Sky => composeSky(phrase, (x, halfWidth) => Math.min(maxLevel, getSkyline(x * side, halfWidth)), random);
   const openSky = composeSkyAbove(Infinity);
   const sky = openSky.clouds.length >= (MIN_CLOUD_COUNTS[phrase.sky] ?? 0) ? openSky : composeSkyAbove(MAX_SKYLINE);
-  const disc = chooseDisc(draft, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
+  const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
   const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side}));
   return {disc, clouds: phrase.sky === 'overcast' ? clouds : clouds.map(cloud => clearDisc(cloud, disc))};
 }
 
 /** Adds balloons and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */
-export function addPaperFlyers(draft: RowsDraft, obstacles: readonly Sky['disc'][], getSkyline: Skyline, z: number): void {
-  const {town, random} = draft;
+export function addPaperFlyers(builder: RowsBuilder, obstacles: readonly Sky['disc'][], getSkyline: Skyline, z: number): void {
+  const {town, random} = builder;
   const {activity, propDensity, terrain} = town;
   if (!activity.isFlyingWeather) return;
   const taken = [...obstacles];
@@ -78,13 +78,13 @@ export function addPaperFlyers(draft: RowsDraft, obstacles: readonly Sky['disc']
   const hasSoleBalloon = activity.isBalloonWeather && random.nextBoolean(0.3 * propDensity ** 2);
   for (const scale of activity.event === 'balloons' ? [1.9, 1.3, 0.9] : [1.5].filter(() => hasSoleBalloon)) {
     const position = claimPosition(BALLOON_HEIGHT * scale);
-    if (position) draft.addRockingMover({type: 'prop', id: 'balloon'}, {...position, z, scale}, {swing: 3, drift: [1.5, 1.8]});
+    if (position) builder.addRockingMover({type: 'prop', id: 'balloon'}, {...position, z, scale}, {swing: 3, drift: [1.5, 1.8]});
   }
 
   const flock = terrain.coast || random.nextBoolean(0.6 * propDensity) ? claimPosition(8) : undefined;
   if (!flock) return;
   for (const [x, y, width] of listPoints([-6, 1, 5.6], [1, 5.5, 6.6], [7, 0, 4.6])) {
     const bird: ModelReference = {type: 'cutout', id: 'bird', width, height: width * 0.24, color: 0xffffff};
-    draft.addRockingMover(bird, {x: flock.x + x, y: flock.y + y, z}, {swing: 12, drift: [1.6, 1], cycleCount: 2});
+    builder.addRockingMover(bird, {x: flock.x + x, y: flock.y + y, z}, {swing: 12, drift: [1.6, 1], cycleCount: 2});
   }
 }

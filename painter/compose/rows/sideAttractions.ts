@@ -1,8 +1,8 @@
 import {findFarmBuilding} from '@veduta/painter/compose/plots/farmland';
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import type {Row} from '@veduta/painter/compose/rows/rowPlans';
-import {type RowsDraft, sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {areOverlapping, getSightExtent, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
+import {areOverlapping, getLandmarkExtent, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {WINDMILL_HUB} from '@veduta/painter/models/ground/fixtures/farm';
 import type {FixtureId} from '@veduta/painter/models/ground/fixtures/registry';
@@ -32,17 +32,17 @@ function chooseSideAttraction(town: Town): SideAttraction | undefined {
 }
 
 /** Adds a fair's wheel or a country town's windmill or barn where a row has room, and returns the extents that it takes. */
-export function addSideAttraction(draft: RowsDraft, row: Row, sights: readonly StagedSight[]): Range[] {
-  const attraction = chooseSideAttraction(draft.town);
+export function addSideAttraction(builder: RowsBuilder, row: Row, landmarks: readonly StagedLandmark[]): Range[] {
+  const attraction = chooseSideAttraction(builder.town);
   const getExtent = (x: number): Range => [x - HALF_WIDTH, x + HALF_WIDTH];
-  const isFree = (x: number): boolean => x > row.extent[0] && x < row.extent[1] && sights.every(sight => !areOverlapping(getSightExtent(sight), getExtent(x)));
-  const x = draft.random.shuffleItems([-50, -38, 38, 50]).find(isFree);
+  const isFree = (x: number): boolean => x > row.extent[0] && x < row.extent[1] && landmarks.every(instance => !areOverlapping(getLandmarkExtent(instance), getExtent(x)));
+  const x = builder.random.shuffleItems([-50, -38, 38, 50]).find(isFree);
   if (!attraction || x === undefined) return [];
   const {id, rotor} = attraction;
   const y = Math.min(...sampleCrest(row.getHeight, [x - HALF_WIDTH / 2, x + HALF_WIDTH / 2]), ...(rotor ? [] : sampleCrest(row.getHeight, getExtent(x)))) - FOOTING_DEPTH;
-  const z = draft.claimDepth(10 * SCALE);
-  draft.addObject({type: 'fixture', id}, {x, y, z, scale: SCALE});
+  const z = builder.claimDepth(10 * SCALE);
+  builder.addObject({type: 'fixture', id}, {x, y, z, scale: SCALE});
   // A moving piece carries its shadow with it, so only a whole turn loops.
-  if (rotor) draft.addMover({type: 'fixture', id: rotor.id}, {type: 'spin', position: [x, y + rotor.height * SCALE, z + 4 * SCALE], yaw: 0, angle: FULL_TURN_DEGREES}, SCALE);
+  if (rotor) builder.addMover({type: 'fixture', id: rotor.id}, {type: 'spin', position: [x, y + rotor.height * SCALE, z + 4 * SCALE], yaw: 0, angle: FULL_TURN_DEGREES}, SCALE);
   return [getExtent(x)];
 }

@@ -1,7 +1,7 @@
 import {type FurnishingId, toModelReference} from '@veduta/painter/compose/life/props';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
-import type {Procession, RowsDraft} from '@veduta/painter/compose/rows/rowsDraft';
-import {getSightCeiling, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import type {MoverRow, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {getLandmarkCeiling, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {TownEvent} from '@veduta/painter/compose/town/activity';
 import {interpolate, measureModel, sampleRange} from '@veduta/painter/models/kit';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
@@ -21,7 +21,7 @@ const EVENT_STANDS: Partial<Record<TownEvent, readonly Stand[]>> = {
 const LAMP_SPACING = 27;
 const SLOT_COUNT = 15;
 
-function listStands({town: {activity, character}, phrase}: RowsDraft): Stand[] {
+function listStands({town: {activity, character}, phrase}: RowsBuilder): Stand[] {
   const parasolCount = activity.isPleasant ? {freezing: 0, cold: 0, mild: 0, warm: 2, hot: 4}[phrase.warmth] : 0;
   return [
     ...(EVENT_STANDS[activity.event] ?? []),
@@ -32,52 +32,52 @@ function listStands({town: {activity, character}, phrase}: RowsDraft): Stand[] {
 }
 
 /** Adds lamps, people and the day's event along a level promenade. */
-export function populatePromenade(draft: RowsDraft, {rows, promenadeLevel, hasBay}: RowPlan, sights: readonly StagedSight[]): void {
-  const {town, random} = draft;
+export function populatePromenade(builder: RowsBuilder, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[]): void {
+  const {town, random} = builder;
   const {activity, propDensity, character} = town;
   const {extent, scale: houseScale} = rows[rows.length - 1];
   const scale = 1 + houseScale * 1.15;
   const y = promenadeLevel - 0.1;
-  const standZ = draft.claimDepth(10);
+  const standZ = builder.claimDepth(10);
   const slots = random.shuffleItems(sampleRange(SLOT_COUNT, fraction => interpolate(extent[0] + 12, extent[1] - 12, fraction)));
 
-  for (const stand of listStands(draft)) {
+  for (const stand of listStands(builder)) {
     const model = toModelReference(stand.id);
     const {width, height} = measureModel(resolveModel(model).model);
     const size = scale * stand.scale;
-    const slotIndex = slots.findIndex(x => y + height * size < getSightCeiling(sights, rows.length - 1, [x - (width * size) / 2, x + (width * size) / 2]) + 3);
-    if (slotIndex >= 0) draft.addObject(model, {x: slots.splice(slotIndex, 1)[0], y, z: standZ, scale: size});
+    const slotIndex = slots.findIndex(x => y + height * size < getLandmarkCeiling(landmarks, rows.length - 1, [x - (width * size) / 2, x + (width * size) / 2]) + 3);
+    if (slotIndex >= 0) builder.addObject(model, {x: slots.splice(slotIndex, 1)[0], y, z: standZ, scale: size});
   }
 
-  const z = draft.claimDepth();
+  const z = builder.claimDepth();
   const hasCords = activity.event === 'festival' || character === 'nightlife';
   for (let x = extent[0] + random.nextBetween(8, 20); x < extent[1] - 6; x += LAMP_SPACING) {
-    draft.addObject({type: 'prop', id: 'streetLamp'}, {x, y, z, scale: scale * 0.85});
+    builder.addObject({type: 'prop', id: 'streetLamp'}, {x, y, z, scale: scale * 0.85});
     if (!hasCords || x + LAMP_SPACING > extent[1] - 6) continue;
-    const id = draft.phrase.time === 'night' ? 'stringLights' : 'bunting';
-    draft.addObject({type: 'structure', id, width: LAMP_SPACING / 2.2, height: scale * 1.35, depth: 0, color: 0xffe0a0}, {x: x + LAMP_SPACING / 2, y, z: z - 2, scale: 2.2});
+    const id = builder.phrase.time === 'night' ? 'stringLights' : 'bunting';
+    builder.addObject({type: 'structure', id, width: LAMP_SPACING / 2.2, height: scale * 1.35, depth: 0, color: 0xffe0a0}, {x: x + LAMP_SPACING / 2, y, z: z - 2, scale: 2.2});
   }
 
   const pedestrian: ModelReference = {type: 'prop', id: activity.pedestrian};
   for (const x of slots.slice(0, Math.ceil(5 * activity.crowd * propDensity))) {
-    draft.addRockingMover(pedestrian, {x, y, z: z + 2, yaw: random.pickItem([0, 180]), scale}, {swing: 4, drift: [1.2, 0], cycleCount: 2});
+    builder.addRockingMover(pedestrian, {x, y, z: z + 2, yaw: random.pickItem([0, 180]), scale}, {swing: 4, drift: [1.2, 0], cycleCount: 2});
   }
   if (hasBay || activity.crowd < 0.4) return;
-  draft.addProcession(pedestrian, {getHeight: () => y, z: z + 4, scale, direction: random.pickItem([-1, 1]), copyCount: 4, offset: random.nextFloat(), gait: 'walk'});
+  builder.addMoverRow(pedestrian, {getHeight: () => y, z: z + 4, scale, direction: random.pickItem([-1, 1]), copyCount: 4, offset: random.nextFloat(), gait: 'walk'});
 }
 
 /** Adds one lane of vehicles, the town's typical ones first. */
-export function addTrafficLane(draft: RowsDraft, lane: Pick<Procession, 'getHeight' | 'direction' | 'scale'>): void {
-  const {town, random} = draft;
+export function addTrafficLane(builder: RowsBuilder, lane: Pick<MoverRow, 'getHeight' | 'direction' | 'scale'>): void {
+  const {town, random} = builder;
   const {typicalVehicles, commonVehicles, isCarFree} = town.transport;
-  const z = draft.claimDepth(2);
+  const z = builder.claimDepth(2);
   if (isCarFree) {
-    draft.addProcession({type: 'prop', id: town.activity.pedestrian}, {...lane, z, copyCount: 5, offset: random.nextFloat(), gait: 'walk'});
+    builder.addMoverRow({type: 'prop', id: town.activity.pedestrian}, {...lane, z, copyCount: 5, offset: random.nextFloat(), gait: 'walk'});
     return;
   }
   const count = Math.round((town.size === 'city' ? 1.6 : 1) * town.propDensity);
   const start = random.nextFloat();
   [...random.shuffleItems(typicalVehicles).slice(0, Math.max(1, count - 1)), ...random.shuffleItems(commonVehicles)].slice(0, count).forEach((id, index) => {
-    draft.addProcession({type: 'prop', id}, {...lane, z, copyCount: 2, offset: start + (index + random.nextBetween(0, 0.3)) / count, gait: 'roll'});
+    builder.addMoverRow({type: 'prop', id}, {...lane, z, copyCount: 2, offset: start + (index + random.nextBetween(0, 0.3)) / count, gait: 'roll'});
   });
 }

@@ -3,6 +3,7 @@ import {buildArchBridge, buildTrestleBridge} from '@veduta/painter/models/paper/
 import type {CutoutOptions} from '@veduta/painter/models/paper/pieces';
 import {buildBerryBough, buildBlossomBough, buildBulrushes, buildFlowers, buildGrain, buildLeafFan, buildLeafyBough, buildPalmBough} from '@veduta/painter/models/paper/plants';
 import {buildGarland, buildLane, buildPaperBird, buildPeak, buildPuddle, buildSnowyPeak, buildWaves} from '@veduta/painter/models/paper/scenery';
+import {buildBalustrade, buildBladeSign, buildFlowerHedge, buildFootbridge, buildInnSign, buildLanternCord, buildPennantCord} from '@veduta/painter/models/paper/streetPieces';
 
 /** Flat models for the rows staging. Stored layouts name these ids, so none may be removed. */
 export const CUTOUTS = {
@@ -22,6 +23,13 @@ export const CUTOUTS = {
   berryBough: {kind: 'plant', build: buildBerryBough},
   palmBough: {kind: 'plant', build: buildPalmBough},
   garland: {kind: 'prop', build: buildGarland},
+  pennantCord: {kind: 'prop', build: buildPennantCord},
+  lanternCord: {kind: 'prop', build: buildLanternCord},
+  bladeSign: {kind: 'prop', build: buildBladeSign},
+  innSign: {kind: 'prop', build: buildInnSign},
+  balustrade: {kind: 'ground', build: buildBalustrade},
+  footbridge: {kind: 'ground', build: buildFootbridge},
+  flowerHedge: {kind: 'plant', build: buildFlowerHedge},
   bird: {kind: 'prop', build: buildPaperBird},
 } satisfies Record<string, {kind: ObjectKind; build: (builder: Builder, options: CutoutOptions) => void}>;
 

@@ -5,11 +5,13 @@ import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/r
 import {colorSchema} from '@veduta/painter/models/ground/groundSchema';
 import {type StructureId, STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
 import {TOWN_SIZES} from '@veduta/painter/models/houses/houseKit';
+import {FOLIAGE_STATES} from '@veduta/painter/models/kit';
 import {PROP_IDS} from '@veduta/painter/models/life/registry';
 import {CROPS} from '@veduta/painter/models/nature/planting';
-import {FOLIAGE_STATES, TREE_SPECIES} from '@veduta/painter/models/nature/trees';
+import {TREE_SPECIES} from '@veduta/painter/models/nature/trees';
 import {type CutoutId, CUTOUTS} from '@veduta/painter/models/paper/registry';
 import {sheetSchema} from '@veduta/painter/models/paper/sheets';
+import {stripSchema} from '@veduta/painter/models/paper/strips';
 
 const kitSchema = z.enum(HOUSE_KIT_IDS);
 const lengthSchema = z.number().nonnegative();
@@ -42,6 +44,7 @@ export const modelReferenceSchema = z.discriminatedUnion('type', [
   }),
   z.object({type: z.literal('islet'), radius: lengthSchema, color: colorSchema, species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES)}),
   sheetSchema.extend({type: z.literal('sheet')}),
+  stripSchema.extend({type: z.literal('strip')}),
   z.object({type: z.literal('paperTree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
   z.object({
     type: z.literal('cutout'),

@@ -12,6 +12,7 @@ import {addTree} from '@veduta/painter/models/nature/trees';
 import {addPaperTree} from '@veduta/painter/models/paper/paperTrees';
 import {CUTOUTS} from '@veduta/painter/models/paper/registry';
 import {buildSheet} from '@veduta/painter/models/paper/sheets';
+import {buildStrip} from '@veduta/painter/models/paper/strips';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export interface ResolvedModel {
@@ -54,6 +55,8 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: 'ground', model: {build: builder => buildIslet(builder, reference)}};
     case 'sheet':
       return {kind: 'ground', model: {build: builder => buildSheet(builder, reference)}};
+    case 'strip':
+      return {kind: 'ground', model: {build: builder => buildStrip(builder, reference)}};
     case 'paperTree':
       return {kind: 'plant', model: {build: builder => addPaperTree(builder, reference)}};
     case 'cutout': {

@@ -1,15 +1,15 @@
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
-import {type MeasuredSight, measureSight} from '@veduta/painter/compose/rows/measureSight';
+import {type FrontalLandmark, measureFromFront} from '@veduta/painter/compose/rows/frontalLandmark';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
-import {sampleCrest} from '@veduta/painter/compose/rows/rowsDraft';
-import {areOverlapping, getOverlapFraction, getProtectedLevel, getSightExtent, getSightTop, type StagedSight} from '@veduta/painter/compose/rows/stagedSight';
+import {sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
+import {areOverlapping, getLandmarkExtent, getLandmarkTop, getOverlapFraction, getProtectedLevel, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {DEFAULT_YAWS, getCosine, interpolate, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
 
-/** A sight grows until it reaches one of these limits. Lengths are in view units. */
+/** A landmark grows until it reaches one of these limits. Lengths are in view units. */
 interface SizeLimits {
   width: number;
   height: number;
@@ -25,7 +25,7 @@ const LEADING_CENTREPIECE: SizeLimits = {width: 50, height: 66, area: 1500, scal
 const SAFE_WIDTH = SAFE_VIEW.right - SAFE_VIEW.left;
 const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];
 const POSITION_COUNT = 15;
-/** Indices into the standing sights, so that the best known takes the plan's leading position most often. */
+/** Indices into the standing landmarks, so that the best known takes the plan's leading position most often. */
 const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
 /** At this yaw a building shows a side as well, like a folded card. */
 const OBLIQUE_YAW = 28;
@@ -34,8 +34,8 @@ const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
 const SPANS = {height: 42, maxStretch: 1.2, yaw: -46};
 const COSTS = {shrinking: 6, hiding: 60, overlap: 30, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
 
-function stageBackdrop(sight: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedSight {
-  const measured = measureSight(sight, 0);
+function stageBackdrop(instance: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedLandmark {
+  const measured = measureFromFront(instance, 0);
   const {left, right, top} = measured.silhouette;
   const y = rows[0].getHeight(0) + BACKDROP.rise;
   const maxScaleY = Math.min(BACKDROP.maxHeight, SAFE_VIEW.top - y - 2) / top;
@@ -45,10 +45,10 @@ function stageBackdrop(sight: LandmarkInstance, index: number, count: number, {r
 }
 
 /** Spans cross the water in front of the town, each further one above the last. */
-function stageSpan(sight: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedSight {
-  const spanLength = sight.landmark.site === 'span' ? sight.landmark.length[1] : undefined;
-  const reference = {type: 'landmark', id: sight.reference.id, spanLength, hasRamps: false} as const;
-  const measured = measureSight({...sight, reference}, SPANS.yaw);
+function stageSpan(instance: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedLandmark {
+  const spanLength = instance.landmark.site === 'span' ? instance.landmark.length[1] : undefined;
+  const reference = {type: 'landmark', id: instance.reference.id, spanLength, hasRamps: false} as const;
+  const measured = measureFromFront({...instance, reference}, SPANS.yaw);
   const {left, right, top} = measured.silhouette;
   const maxScaleY = SPANS.height / count / top;
   const scaleX = Math.min(maxScaleY / getCosine(SPANS.yaw), (SAFE_VIEW.right - 0.5) / Math.max(-left, right));
@@ -57,8 +57,8 @@ function stageSpan(sight: LandmarkInstance, index: number, count: number, {rows}
   return {...measured, x: 0, y, scaleX, scaleY, rowIndex: rows.length + count - index};
 }
 
-function listCandidates(sight: MeasuredSight, limits: SizeLimits, {rows}: RowPlan): {sight: StagedSight; shrinkage: number}[] {
-  const {left, right, top, area} = sight.silhouette;
+function listCandidates(instance: FrontalLandmark, limits: SizeLimits, {rows}: RowPlan): {instance: StagedLandmark; shrinkage: number}[] {
+  const {left, right, top, area} = instance.silhouette;
   const idealScale = Math.min(limits.scale, limits.width / (right - left), limits.height / top, Math.sqrt(limits.area / area));
   return rows.flatMap((row, rowIndex) =>
     SHRINK_FACTORS.flatMap(factor => {
@@ -70,28 +70,28 @@ function listCandidates(sight: MeasuredSight, limits: SizeLimits, {rows}: RowPla
         const nearerHeights = rows.slice(rowIndex + 1).flatMap(nearer => sampleCrest(nearer.getHeight, [x + left * maxScale, x + right * maxScale], 3));
         const y = Math.max(row.getHeight(x), ...nearerHeights);
         const scale = Math.min(maxScale, (SAFE_VIEW.top - 1 - y) / top);
-        return {sight: {...sight, x, y, scaleX: scale, scaleY: scale, rowIndex}, shrinkage: idealScale / scale - 1};
-      }).filter(candidate => candidate.sight.y >= SAFE_VIEW.bottom);
+        return {instance: {...instance, x, y, scaleX: scale, scaleY: scale, rowIndex}, shrinkage: idealScale / scale - 1};
+      }).filter(candidate => candidate.instance.y >= SAFE_VIEW.bottom);
     }),
   );
 }
 
 /** Returns the fraction of the protected part of `back` that `front` covers. */
-function getHiddenFraction(back: StagedSight, front: StagedSight): number {
-  const [left, right] = getSightExtent(back);
+function getHiddenFraction(back: StagedLandmark, front: StagedLandmark): number {
+  const [left, right] = getLandmarkExtent(back);
   const protectedLevel = getProtectedLevel(back);
   let [area, hiddenArea] = [0, 0];
   for (let x = left + 1; x < right; x += 2) {
-    const top = getSightTop(back, x);
+    const top = getLandmarkTop(back, x);
     area += Math.max(0, top - protectedLevel);
-    hiddenArea += Math.max(0, Math.min(top, getSightTop(front, x)) - protectedLevel);
+    hiddenArea += Math.max(0, Math.min(top, getLandmarkTop(front, x)) - protectedLevel);
   }
   return hiddenArea / Math.max(area, 1);
 }
 
-function getConflictCost(first: StagedSight, second: StagedSight): number {
+function getConflictCost(first: StagedLandmark, second: StagedLandmark): number {
   const crowding = COSTS.crowding * smoothStep(44, 0, Math.abs(first.x - second.x));
-  if (!areOverlapping(getSightExtent(first), getSightExtent(second))) return crowding;
+  if (!areOverlapping(getLandmarkExtent(first), getLandmarkExtent(second))) return crowding;
   if (first.rowIndex === second.rowIndex) return COSTS.collision;
   const [back, front] = first.rowIndex < second.rowIndex ? [first, second] : [second, first];
   // A tower in front of a mountain is a view, until it hides much of it.
@@ -100,22 +100,25 @@ function getConflictCost(first: StagedSight, second: StagedSight): number {
 }
 
 interface Arrangement {
-  sights: StagedSight[];
+  landmarks: StagedLandmark[];
   cost: number;
 }
 
-/** The cheapest partial arrangements that the search keeps after each sight. */
+/** The cheapest partial arrangements that the search keeps after each landmark. */
 const BEAM_WIDTH = 120;
 
 /** Returns the `BEAM_WIDTH` cheapest ways to add one of `candidates` to one of `arrangements`, the cheapest first. */
-function extendArrangements(arrangements: readonly Arrangement[], candidates: readonly {sight: StagedSight; cost: number}[]): Arrangement[] {
+function extendArrangements(arrangements: readonly Arrangement[], candidates: readonly {instance: StagedLandmark; cost: number}[]): Arrangement[] {
   let beam: Arrangement[] = [];
   for (const arrangement of arrangements) {
     // Conflicts only add cost, so a candidate that is too costly without them need not be compared.
     const maxCost = beam.at(BEAM_WIDTH - 1)?.cost ?? Infinity;
     const extensions = candidates
       .filter(({cost}) => arrangement.cost + cost < maxCost)
-      .map(({sight, cost}) => ({sights: [...arrangement.sights, sight], cost: arrangement.cost + cost + sumBy(arrangement.sights, other => getConflictCost(sight, other))}));
+      .map(({instance, cost}) => ({
+        landmarks: [...arrangement.landmarks, instance],
+        cost: arrangement.cost + cost + sumBy(arrangement.landmarks, other => getConflictCost(instance, other)),
+      }));
     beam = [...beam, ...extensions].sort((first, second) => first.cost - second.cost).slice(0, BEAM_WIDTH);
   }
   return beam;
@@ -129,10 +132,10 @@ function getLimits({isListed}: Town, {rows, lead}: RowPlan, isBestKnown: boolean
   return {width: width * factor, height: height * factor, area: area * factor ** 2, scale: scale * factor};
 }
 
-function getPositionCost({x, rowIndex, landmark}: StagedSight, {rows, lead}: RowPlan, isLead: boolean): number {
+function getPositionCost({x, rowIndex, landmark}: StagedLandmark, {rows, lead}: RowPlan, isLead: boolean): number {
   const offCourse = isLead ? COSTS.offCourse * Math.abs(x - lead.x) : 0;
   if (landmark.site === 'waterfront') return offCourse + 2 * COSTS.wrongRow * (rows.length - 1 - rowIndex);
-  // The further back a sight stands, the more of it shows against the sky.
+  // The further back a landmark stands, the more of it shows against the sky.
   return offCourse + COSTS.wrongRow * (isLead ? Math.abs(rowIndex - lead.rowIndex) : 0.6 * Math.abs(rowIndex - 0.6));
 }
 
@@ -141,28 +144,28 @@ function chooseYaw({landmark, reference}: LandmarkInstance, random: Random): num
   return reference.type === 'centrepiece' ? frontYaw + random.pickItem([0, 0, OBLIQUE_YAW, -OBLIQUE_YAW]) : frontYaw;
 }
 
-/** Sizes and positions every sight, by a beam search over rows, positions and sizes. The best known of those on land comes first. */
-export function stageSights(town: Town, plan: RowPlan, seed: number, random: Random): StagedSight[] {
-  const listBySite = (site: Site): LandmarkInstance[] => town.landmarks.filter(sight => sight.landmark.site === site);
+/** Sizes and positions every landmark, by a beam search over rows, positions and sizes. The best known of those on land comes first. */
+export function stageLandmarks(town: Town, plan: RowPlan, seed: number, random: Random): StagedLandmark[] {
+  const listBySite = (site: Site): LandmarkInstance[] => town.landmarks.filter(instance => instance.landmark.site === site);
   const fixed = [
-    ...listBySite('backdrop').map((sight, index, all) => stageBackdrop(sight, index, all.length, plan)),
-    ...listBySite('span').map((sight, index, all) => stageSpan(sight, index, all.length, plan)),
+    ...listBySite('backdrop').map((instance, index, all) => stageBackdrop(instance, index, all.length, plan)),
+    ...listBySite('span').map((instance, index, all) => stageSpan(instance, index, all.length, plan)),
   ];
   const standing = town.landmarks.filter(needsLot);
   const lead = standing.at(town.isListed ? LEAD_INDICES[seed % LEAD_INDICES.length] % standing.length : 0);
 
-  let arrangements: Arrangement[] = [{sights: [], cost: 0}];
-  for (const sight of standing) {
-    const isLead = sight === lead;
-    const isBestKnown = sight === standing[0];
-    const candidates = listCandidates(measureSight(sight, chooseYaw(sight, random)), getLimits(town, plan, isBestKnown), plan).map(candidate => {
-      const fixedCost = sumBy(fixed, other => getConflictCost(candidate.sight, other));
-      // The cost is convex, so that the sights share any shrinking.
+  let arrangements: Arrangement[] = [{landmarks: [], cost: 0}];
+  for (const instance of standing) {
+    const isLead = instance === lead;
+    const isBestKnown = instance === standing[0];
+    const candidates = listCandidates(measureFromFront(instance, chooseYaw(instance, random)), getLimits(town, plan, isBestKnown), plan).map(candidate => {
+      const fixedCost = sumBy(fixed, other => getConflictCost(candidate.instance, other));
+      // The cost is convex, so that the landmarks share any shrinking.
       const shrinkingCost = (isBestKnown ? 2 : 1) * COSTS.shrinking * candidate.shrinkage * (0.7 + candidate.shrinkage);
       // The random term settles ties, such as which side a flank takes.
-      return {...candidate, cost: shrinkingCost + getPositionCost(candidate.sight, plan, isLead) + fixedCost + random.nextBetween(0, 0.15)};
+      return {...candidate, cost: shrinkingCost + getPositionCost(candidate.instance, plan, isLead) + fixedCost + random.nextBetween(0, 0.15)};
     });
     arrangements = extendArrangements(arrangements, candidates);
   }
-  return [...arrangements[0].sights, ...fixed];
+  return [...arrangements[0].landmarks, ...fixed];
 }

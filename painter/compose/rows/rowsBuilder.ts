@@ -22,7 +22,7 @@ export interface SheetOptions extends Pick<Sheet, 'color' | 'material'>, Partial
   bottom: number;
 }
 
-export interface Procession extends Pick<PathMotion, 'copyCount' | 'offset' | 'gait'> {
+export interface MoverRow extends Pick<PathMotion, 'copyCount' | 'offset' | 'gait'> {
   getHeight: Crest;
   z: number;
   scale: number;
@@ -31,8 +31,8 @@ export interface Procession extends Pick<PathMotion, 'copyCount' | 'offset' | 'g
 }
 
 const CREST_SAMPLE_COUNT = 77;
-/** A procession starts and ends this far from the centre, out of the picture. */
-const PROCESSION_HALF_LENGTH = 82;
+/** A mover row starts and ends this far from the centre, out of the picture. */
+const MOVER_ROW_HALF_LENGTH = 82;
 
 /** Returns the heights of `getHeight` at even steps across an interval. */
 export function sampleCrest(getHeight: Crest, [left, right]: Range = [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH], count = 9): number[] {
@@ -40,7 +40,7 @@ export function sampleCrest(getHeight: Crest, [left, right]: Range = [-SHEET_HAL
 }
 
 /** Collects the rows of a picture from the back to the front. The camera is frontal, so x and y are view coordinates. */
-export class RowsDraft {
+export class RowsBuilder {
   readonly objects: LayoutObject[] = [];
   readonly movers: Mover[] = [];
   private frontDepth: number = ROW_DEPTHS.back;
@@ -90,9 +90,9 @@ export class RowsDraft {
   }
 
   /** Adds copies of a model that cross the whole picture. */
-  addProcession(model: ModelReference, {getHeight, z, scale, direction, ...motion}: Procession): void {
+  addMoverRow(model: ModelReference, {getHeight, z, scale, direction, ...motion}: MoverRow): void {
     const points = sampleRange(11, (fraction): Point3 => {
-      const x = direction * PROCESSION_HALF_LENGTH * (2 * fraction - 1);
+      const x = direction * MOVER_ROW_HALF_LENGTH * (2 * fraction - 1);
       return [x, getHeight(x), z];
     });
     this.addMover(model, {type: 'path', points, isClosed: false, ...motion}, scale);

@@ -2,10 +2,10 @@ import {describe, expect, it} from 'vitest';
 
 import {getListedCity} from '@veduta/atlas/listedCities';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
-import {LANDMARK_PITCHES} from '@veduta/painter/compose/rows/measureSight';
+import {LANDMARK_PITCHES} from '@veduta/painter/compose/rows/frontalLandmark';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
-import {getOverlapFraction, getSightExtent} from '@veduta/painter/compose/rows/stagedSight';
-import {stageSights} from '@veduta/painter/compose/rows/stageSights';
+import {getLandmarkExtent, getOverlapFraction} from '@veduta/painter/compose/rows/stagedLandmark';
+import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
 import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {Random} from '@veduta/painter/models/kit';
@@ -16,16 +16,18 @@ const SAMPLE_CITIES = ['newYork', 'paris', 'tokyo', 'sanFrancisco', 'rioDeJaneir
 function stageCity(city, seed) {
   const town = describeTown(createCityBrief(city, {style: 'papercut', seed}));
   const random = new Random(seed);
-  return stageSights(town, chooseRowPlan(town, seed, random), seed, random);
+  return stageLandmarks(town, chooseRowPlan(town, seed, random), seed, random);
 }
 
-function getBounds(sight) {
-  const [left, right] = getSightExtent(sight);
-  return {id: sight.reference.id, left, right, bottom: sight.y, top: sight.y + sight.silhouette.top * sight.scaleY};
+function getBounds(instance) {
+  const [left, right] = getLandmarkExtent(instance);
+  return {id: instance.reference.id, left, right, bottom: instance.y, top: instance.y + instance.silhouette.top * instance.scaleY};
 }
 
-function listOverlaps(sights) {
-  return sights.flatMap((first, index) => sights.slice(index + 1).map(second => ({ids: [first.reference.id, second.reference.id], fraction: getOverlapFraction(first, second)})));
+function listOverlaps(landmarks) {
+  return landmarks.flatMap((first, index) =>
+    landmarks.slice(index + 1).map(second => ({ids: [first.reference.id, second.reference.id], fraction: getOverlapFraction(first, second)})),
+  );
 }
 
 describe('the landmarks of a listed city', () => {
@@ -33,7 +35,7 @@ describe('the landmarks of a listed city', () => {
   const bounds = stagings.flat().map(getBounds);
 
   it('are all staged', () => {
-    expect(stagings.map(sights => sights.length)).toEqual(SAMPLE_CITIES.map(city => city.landmarks.length));
+    expect(stagings.map(landmarks => landmarks.length)).toEqual(SAMPLE_CITIES.map(city => city.landmarks.length));
   });
 
   it('are inside the safe region', () => {
@@ -45,7 +47,7 @@ describe('the landmarks of a listed city', () => {
   });
 
   it('barely overlap, except in front of a backdrop', () => {
-    const overlaps = stagings.flatMap(sights => listOverlaps(sights.filter(sight => sight.landmark.site !== 'backdrop')));
+    const overlaps = stagings.flatMap(landmarks => listOverlaps(landmarks.filter(instance => instance.landmark.site !== 'backdrop')));
 
     expect(overlaps.filter(({fraction}) => fraction > 0.15)).toEqual([]);
   });
