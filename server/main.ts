@@ -4,14 +4,14 @@ import path from 'node:path';
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {systemClock} from '@veduta/domain/time';
 import type {Painter} from '@veduta/painter/host/painter';
-import type {ApiServices, ServerServices} from '@veduta/server/context';
+import type {ApiServices} from '@veduta/server/http/apiContext';
 import type {QueueName} from '@veduta/server/jobs/queue';
 import {createLogger} from '@veduta/server/logger';
 import {runServerProcess} from '@veduta/server/processLifecycle';
 import {createPurchaseVerifiers} from '@veduta/server/purchases/createPurchaseVerifiers';
 import {getReleaseAssetPaths} from '@veduta/server/releaseAssets';
 import {parseSettings, type Settings} from '@veduta/server/settings';
-import {startServer} from '@veduta/server/startServer';
+import {type ServerServices, startServer} from '@veduta/server/startServer';
 import {createWeatherKitProvider} from '@veduta/server/weather/weatherKit/provider';
 import {parseWeatherKitSettings} from '@veduta/server/weather/weatherKit/settings';
 

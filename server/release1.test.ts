@@ -1,6 +1,6 @@
 import {afterEach, beforeEach, describe, expect, it} from 'vitest';
 
-import {dropDatabase} from '@veduta/server/database/provision';
+import {dropDatabase} from '@veduta/dev/server/provision';
 import {createHttpClient} from '@veduta/server/testing/httpClient';
 import responses from '@veduta/server/testing/release1/responses.json';
 import {restoreRelease1Dump} from '@veduta/server/testing/release1/restoreDump';

@@ -6,8 +6,8 @@ import {createServer} from 'node:net';
 import {sql} from 'drizzle-orm';
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
 
+import {createDatabase, dropDatabase, generateDatabaseUrl, getDatabaseName, runMaintenance} from '@veduta/dev/server/provision';
 import {migrateDatabase} from '@veduta/server/database/migrate';
-import {createDatabase, dropDatabase, generateDatabaseUrl, getDatabaseName, runMaintenance} from '@veduta/server/database/provision';
 import {countLiveRunners} from '@veduta/server/jobs/runnerRegistry';
 import {createLogger} from '@veduta/server/logger';
 import {createFundedDevice, startPausedJob, startServerForTest} from '@veduta/server/testing/sceneFixtures';

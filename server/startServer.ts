@@ -1,21 +1,32 @@
 import type {Logger} from 'pino';
 
-import type {ApiContext, ApiServices, ServerContext, ServerServices} from '@veduta/server/context';
+import type {Clock} from '@veduta/domain/time';
+import type {Painter} from '@veduta/painter/host/painter';
+import type {ServerContext} from '@veduta/server/context';
 import {openDatabase} from '@veduta/server/database/database';
 import {migrateDatabase} from '@veduta/server/database/migrate';
 import {createFileLinks, loadFileLinkSecret} from '@veduta/server/files/fileLinks';
 import {openFileStore} from '@veduta/server/files/openFileStore';
 import type {Api} from '@veduta/server/http/api';
+import type {ApiContext, ApiServices} from '@veduta/server/http/apiContext';
 import {createApi} from '@veduta/server/http/createApi';
 import {registerHealthRoute} from '@veduta/server/http/health';
 import {startListening} from '@veduta/server/http/listen';
 import {registerApiRoutes} from '@veduta/server/http/routes';
 import {startMaintenance} from '@veduta/server/jobs/maintenance';
 import type {Stoppable} from '@veduta/server/jobs/periodicTask';
-import {QUEUE_NAMES} from '@veduta/server/jobs/queue';
+import {QUEUE_NAMES, type QueueName} from '@veduta/server/jobs/queue';
 import {startRunner} from '@veduta/server/jobs/runner';
 import type {Settings} from '@veduta/server/settings';
 import {createWeatherCache} from '@veduta/server/weather/weatherCache';
+
+/** The dependencies that an entry point injects. A process calls only the factories that its `ROLE` needs. */
+export interface ServerServices {
+  clock: Clock;
+  createApiServices: () => Promise<ApiServices>;
+  /** Called once per job runner. */
+  createPainter: (queueName: QueueName) => Promise<Painter>;
+}
 
 export interface ServerOptions {
   settings: Settings;

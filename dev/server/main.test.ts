@@ -7,7 +7,7 @@ import {text} from 'node:stream/consumers';
 
 import {expect, it, onTestFinished} from 'vitest';
 
-import {dropDatabase, generateDatabaseUrl} from '@veduta/server/database/provision';
+import {dropDatabase, generateDatabaseUrl} from '@veduta/dev/server/provision';
 import {createHttpClient} from '@veduta/server/testing/httpClient';
 import {createFundedDevice, startServerForTest} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, createScene, getCredits, waitForSceneStatus} from '@veduta/server/testing/sceneRequests';

@@ -5,9 +5,9 @@ import {z} from 'zod';
 
 import {PAINTER_MODES} from '@veduta/dev/painterMode';
 import {checkMetroPort, startMetro} from '@veduta/dev/server/metro';
+import {createDatabaseIfMissing, getLocalDatabaseUrl} from '@veduta/dev/server/provision';
 import {startDevServer} from '@veduta/dev/server/startDevServer';
 import {startTemporaryServer} from '@veduta/dev/server/temporaryServer';
-import {createDatabaseIfMissing, getLocalDatabaseUrl} from '@veduta/server/database/provision';
 import {runServerProcess} from '@veduta/server/processLifecycle';
 import {parseEnvironment, parseSettings} from '@veduta/server/settings';
 import type {RunningServer} from '@veduta/server/startServer';

@@ -10,13 +10,13 @@ import type {SceneWeather} from '@veduta/domain/scene';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import type {ImageRequest} from '@veduta/domain/sceneRequest';
 import type {LocalDate} from '@veduta/domain/time';
-import type {ApiContext} from '@veduta/server/context';
 import {runWalletTransaction} from '@veduta/server/credits/wallet';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
+import type {ApiContext} from '@veduta/server/http/apiContext';
+import {enqueueScene} from '@veduta/server/jobs/acceptScene';
 import {PlaceNotFoundError} from '@veduta/server/places/placeQuery';
-import {enqueueScene} from '@veduta/server/scenes/acceptScene';
-import {buildSceneDraft} from '@veduta/server/scenes/sceneDrafts';
+import {buildImageDraft} from '@veduta/server/scenes/sceneDrafts';
 
 const SAMPLE_PLACE_IDS = {paris: '2988507', tokyo: '1850147', newYork: '5128581', lisbon: '2267057'};
 const ON_THIS_DAY_COUNT = 3;
@@ -65,9 +65,9 @@ export function registerSampleGalleryRoute(api: Api, context: ApiContext): void 
         const {hour, weather} = SAMPLE_CONDITIONS[index % SAMPLE_CONDITIONS.length];
         const style = STYLES[index % STYLES.length];
         const request: ImageRequest = {id, kind: 'image', style, quality: 'standard', lat: place.lat, lon: place.lon, placeId, weather, language, expectedCost: 0};
-        const backdatedWallet = {...wallet, now: getSampleTime(index, today, hour, place.timezone)};
-        const draft = await buildSceneDraft(backdatedWallet, request, atlas);
-        await enqueueScene(backdatedWallet, {...draft, costCredits: 0, deadline: addHours(wallet.now, 1)});
+        const createdAt = getSampleTime(index, today, hour, place.timezone);
+        const draft = await buildImageDraft(wallet, request, atlas, createdAt);
+        await enqueueScene(wallet, {...draft, costCredits: 0, createdAt, deadline: addHours(wallet.now, 1)});
       }
     });
     return {sceneIds};

@@ -2,8 +2,8 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {createDatabase, dropDatabase, generateDatabaseUrl} from '@veduta/dev/server/provision';
 import {type DevServerOptions, startDevServer} from '@veduta/dev/server/startDevServer';
-import {createDatabase, dropDatabase, generateDatabaseUrl} from '@veduta/server/database/provision';
 import {MAX_LIMIT, settingsSchema} from '@veduta/server/settings';
 import type {RunningServer} from '@veduta/server/startServer';
 

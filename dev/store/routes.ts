@@ -1,16 +1,16 @@
 import {z} from 'zod';
 
-import {BUCKETS} from '@veduta/domain/credits';
-import {APP_STORE} from '@veduta/domain/purchase';
 import {notificationRecordSchema, transactionRecordSchema} from '@veduta/dev/store/storeRecords';
 import type {StoreSigner} from '@veduta/dev/store/storeSigner';
+import {BUCKETS} from '@veduta/domain/credits';
+import {APP_STORE} from '@veduta/domain/purchase';
 import type {ServerContext} from '@veduta/server/context';
 import {applyLapse} from '@veduta/server/credits/expiry';
 import {grantCredits} from '@veduta/server/credits/grants';
-import {summarizeCredits} from '@veduta/server/credits/summary';
 import {runWalletTransaction} from '@veduta/server/credits/wallet';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
+import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 
 const freeCreditsSchema = z.int().min(0).max(1_000_000).default(0);
 

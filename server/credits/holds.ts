@@ -6,7 +6,7 @@ import type {HoldStatus} from '@veduta/domain/ledger';
 import type {FailureReason} from '@veduta/domain/scene';
 import {expireReturnedCredits} from '@veduta/server/credits/expiry';
 import {appendEntries, type NewEntry, recordEvent} from '@veduta/server/credits/ledger';
-import {type LockedWallet, updateWallet} from '@veduta/server/credits/lockedWallet';
+import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {ledgerEntries, ledgerEvents} from '@veduta/server/credits/tables';
 
 /** A hold takes the credits, so its capture moves none and its refund returns them. */
@@ -28,7 +28,7 @@ export async function holdCredits(wallet: LockedWallet, request: PricedJob & {id
   }
   await recordEvent(wallet, {type: getJobType(request), holdStatus: 'open', sceneId: request.id}, buildEntries('hold', splitCost(wallet.balance, cost)));
   if (isProOfferApplied(request, pendingProOffer)) {
-    await updateWallet(wallet, {proOffer: 'used'});
+    await wallet.updateState({proOffer: 'used'});
   }
   return cost;
 }
@@ -67,7 +67,7 @@ export async function refundHold(wallet: LockedWallet, sceneId: string, reason: 
   await appendEntries(wallet, hold.eventId, buildEntries('refund', hold.heldCredits));
   await expireReturnedCredits(wallet, hold.heldCredits.subscription);
   if (!isCancelled && wallet.proOffer === 'never') {
-    await updateWallet(wallet, {proOffer: 'pending'});
+    await wallet.updateState({proOffer: 'pending'});
   }
 }
 

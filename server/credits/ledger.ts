@@ -1,5 +1,5 @@
 import type {LedgerEntry} from '@veduta/domain/ledger';
-import {type LockedWallet, updateWallet} from '@veduta/server/credits/lockedWallet';
+import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {ledgerEntries, ledgerEvents} from '@veduta/server/credits/tables';
 
 export type NewEntry = Pick<LedgerEntry, 'bucket' | 'reason' | 'delta'>;
@@ -12,7 +12,7 @@ export async function appendEntries(wallet: LockedWallet, eventId: number, entri
     balance[bucket] += delta;
   }
   await wallet.transaction.insert(ledgerEntries).values(entries.map(entry => ({...entry, eventId, createdAt: wallet.now})));
-  await updateWallet(wallet, {balance});
+  await wallet.updateState({balance});
 }
 
 export async function recordEvent(wallet: LockedWallet, event: NewEvent, entries: NewEntry[]): Promise<void> {

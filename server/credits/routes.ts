@@ -6,11 +6,11 @@ import {recoveryCodeResponseSchema} from '@veduta/domain/recoveryCode';
 import type {ServerContext} from '@veduta/server/context';
 import {readLedgerPage} from '@veduta/server/credits/ledgerPage';
 import {issueRecoveryCode} from '@veduta/server/credits/recoveryCodes';
-import {summarizeCredits} from '@veduta/server/credits/summary';
 import {runWalletTransaction} from '@veduta/server/credits/wallet';
 import {parseBearerToken} from '@veduta/server/devices/authentication';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
+import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 
 const ledgerQuerySchema = z.object({cursor: z.coerce.number().int().positive().optional(), limit: z.coerce.number().int().min(1).max(200).default(50)});
 

@@ -1,10 +1,10 @@
-import {and, eq, isNull} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import type {ServerContext} from '@veduta/server/context';
 import {applyLapse} from '@veduta/server/credits/expiry';
-import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
+import {LockedWallet} from '@veduta/server/credits/lockedWallet';
+import {wallets} from '@veduta/server/credits/tables';
 import type {Transaction} from '@veduta/server/database/database';
-import {wallets} from '@veduta/server/devices/tables';
 
 export type {LockedWallet};
 
@@ -22,17 +22,10 @@ async function getMergeTargetId(transaction: Transaction, walletId: string): Pro
  * Call it before locking any scene or device of the wallet.
  */
 export async function lockWallet(transaction: Transaction, walletId: string, now: Date): Promise<LockedWallet> {
-  // A merged wallet is skipped, because locking it while holding its target would deadlock with a caller that starts from it.
-  const [row] = await transaction
-    .select()
-    .from(wallets)
-    .where(and(eq(wallets.id, walletId), isNull(wallets.mergedIntoId)))
-    .for('no key update');
-  if (!row) {
+  const wallet = await LockedWallet.lockRow(transaction, walletId, now);
+  if (!wallet) {
     return lockWallet(transaction, await getMergeTargetId(transaction, walletId), now);
   }
-  const balance = {subscription: row.subscriptionCredits, pack: row.packCredits};
-  const wallet = {id: row.id, transaction, now, balance, proOffer: row.proOffer, coverageEnd: row.coverageEnd};
   await applyLapse(wallet);
   return wallet;
 }

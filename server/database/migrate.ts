@@ -6,7 +6,7 @@ import {runMigrations} from 'graphile-worker';
 import type {Logger} from 'pino';
 
 import {connectClient} from '@veduta/server/database/connectClient';
-import {createQueueLogger} from '@veduta/server/jobs/queueLogger';
+import {createQueueLogger} from '@veduta/server/database/queueLogger';
 
 /** The release keeps this relative position: the bundle is in `lib/`, beside `migrations/`. */
 export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations');

@@ -3,8 +3,9 @@ import {hash, randomBytes} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 
 import type {DeviceCredentials, PushRegistration} from '@veduta/domain/device';
+import {wallets} from '@veduta/server/credits/tables';
 import type {Database, Queryable} from '@veduta/server/database/database';
-import {devices, wallets} from '@veduta/server/devices/tables';
+import {devices} from '@veduta/server/devices/tables';
 
 const TOKEN_BYTE_COUNT = 32;
 

@@ -2,9 +2,9 @@ import parseRange from 'range-parser';
 import {z} from 'zod';
 
 import {ApiError} from '@veduta/domain/apiError';
-import type {ApiContext} from '@veduta/server/context';
 import {type ByteRange, type FileKey, getContentType, STORED_FILE_NAMES} from '@veduta/server/files/fileStore';
 import type {Api} from '@veduta/server/http/api';
+import type {ApiContext} from '@veduta/server/http/apiContext';
 
 const UNSATISFIABLE_RESULT = -1;
 
@@ -21,7 +21,7 @@ function parseByteRange(rangeHeader: string | undefined, fileSize: number): Byte
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-export function registerFileRoutes(api: Api, {fileLinks, fileStore, settings}: ApiContext): void {
+export function registerFileRoutes(api: Api, {fileLinks, fileStore}: ApiContext): void {
   api.route({
     // Fastify's automatic HEAD route would read the whole file.
     method: ['GET', 'HEAD'],
@@ -57,7 +57,6 @@ export function registerFileRoutes(api: Api, {fileLinks, fileStore, settings}: A
         .type(getContentType(key))
         .header('content-length', range ? range.end - range.start + 1 : fileSize)
         .header('accept-ranges', 'bytes')
-        .header('cache-control', `private, max-age=${settings.FILE_LINK_TTL_SECONDS}, immutable`)
         .send(content);
     },
   });

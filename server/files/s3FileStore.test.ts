@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {expect, it, onTestFinished} from 'vitest';
 
-import {cleanFileStore} from '@veduta/server/files/fileCleaner';
+import {cleanFileStore} from '@veduta/server/scenes/fileCleaner';
 import {createFundedDevice, startPausedJob, startPeerServer, startServerForTest} from '@veduta/server/testing/sceneFixtures';
 import {buildRecapRequest, createScene, waitForSceneStatus} from '@veduta/server/testing/sceneRequests';
 import {createTestBucket, TEST_S3_URL} from '@veduta/server/testing/testBucket';

@@ -38,6 +38,12 @@ export function createApi(context: ServerContext): Api {
     request.log.info({method, route: routeOptions.url, status: reply.statusCode, errorCode, durationMs: Math.round(reply.elapsedTime)}, 'Request completed');
     done();
   });
+  // A phone's HTTP cache would keep positions and pictures after "Delete all my data".
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
   // A connection that is busy when shutdown starts would otherwise stay open for the whole keep-alive timeout.
   api.addHook('preClose', done => {
     api.server.keepAliveTimeout = 1;

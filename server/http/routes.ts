@@ -1,11 +1,11 @@
-import type {ApiContext} from '@veduta/server/context';
 import {registerCreditRoutes} from '@veduta/server/credits/routes';
 import {registerDeviceRoutes} from '@veduta/server/devices/routes';
 import {registerFileRoutes} from '@veduta/server/files/routes';
 import type {Api} from '@veduta/server/http/api';
+import type {ApiContext} from '@veduta/server/http/apiContext';
+import {registerPlaceRoutes} from '@veduta/server/places/routes';
 import {registerPurchaseRoutes} from '@veduta/server/purchases/routes';
 import {registerSceneRoutes} from '@veduta/server/scenes/routes';
-import {registerPlaceRoutes} from '@veduta/server/places/routes';
 import {registerWeatherRoutes} from '@veduta/server/weather/routes';
 
 export function registerApiRoutes(api: Api, context: ApiContext): void {

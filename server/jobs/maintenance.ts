@@ -1,13 +1,13 @@
 import {and, lte, or} from 'drizzle-orm';
 
 import type {ServerContext} from '@veduta/server/context';
-import {cleanFileStore} from '@veduta/server/files/fileCleaner';
 import {matchExpiredHeartbeat} from '@veduta/server/jobs/heartbeat';
+import {failJob} from '@veduta/server/jobs/jobState';
 import {startPeriodicTask, type Stoppable} from '@veduta/server/jobs/periodicTask';
 import {deleteFailedJobs} from '@veduta/server/jobs/queue';
 import {deleteDeadRunners} from '@veduta/server/jobs/runnerRegistry';
 import {deleteExpiredRateLimits} from '@veduta/server/limits/rateLimit';
-import {failJob} from '@veduta/server/scenes/jobState';
+import {cleanFileStore} from '@veduta/server/scenes/fileCleaner';
 import {HAS_OPEN_JOB, scenes} from '@veduta/server/scenes/tables';
 
 const DEADLINE_SWEEP_INTERVAL_MS = 1000;

@@ -5,7 +5,7 @@ import {z} from 'zod';
 
 import type {SceneKind} from '@veduta/domain/sceneOptions';
 import type {Database, Transaction} from '@veduta/server/database/database';
-import {createQueueLogger} from '@veduta/server/jobs/queueLogger';
+import {createQueueLogger} from '@veduta/server/database/queueLogger';
 
 /**
  * Images have their own queue, so that they never wait for a video. Each queue is a graphile-worker task identifier,

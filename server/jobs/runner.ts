@@ -4,9 +4,9 @@ import {run} from 'graphile-worker';
 
 import type {Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
+import {createQueueLogger} from '@veduta/server/database/queueLogger';
 import {startPeriodicTask, type Stoppable} from '@veduta/server/jobs/periodicTask';
 import {jobPayloadSchema, type QueueName} from '@veduta/server/jobs/queue';
-import {createQueueLogger} from '@veduta/server/jobs/queueLogger';
 import {registerRunner} from '@veduta/server/jobs/runnerRegistry';
 import {runSceneJob} from '@veduta/server/jobs/sceneJob';
 

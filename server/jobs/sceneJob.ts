@@ -5,10 +5,10 @@ import {sceneFilesSchema} from '@veduta/domain/scene';
 import {recapRequestSchema} from '@veduta/domain/sceneRequest';
 import type {PaintedScene, Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
-import {cleanSceneFiles} from '@veduta/server/files/fileCleaner';
 import {type FileStore, getFileKey} from '@veduta/server/files/fileStore';
+import {completeJob, failJob, type JobResult, sendJobHeartbeat, startJob} from '@veduta/server/jobs/jobState';
 import {startPeriodicTask} from '@veduta/server/jobs/periodicTask';
-import {completeJob, failJob, type JobResult, listReferencedSceneIds, sendJobHeartbeat, startJob} from '@veduta/server/scenes/jobState';
+import {cleanSceneFiles, listReferencedSceneIds} from '@veduta/server/scenes/fileCleaner';
 import type {SceneRow} from '@veduta/server/scenes/tables';
 
 const MONITOR_INTERVAL_MS = 1000;

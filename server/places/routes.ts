@@ -1,8 +1,8 @@
 import {z} from 'zod';
 
 import {MAX_SEARCH_QUERY_LENGTH, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
-import type {ApiContext} from '@veduta/server/context';
 import type {Api} from '@veduta/server/http/api';
+import type {ApiContext} from '@veduta/server/http/apiContext';
 import {languageParameterSchema, placeQuerySchema, resolvePlace, singleParameterSchema} from '@veduta/server/places/placeQuery';
 
 const searchQuerySchema = z.object({

@@ -1,8 +1,8 @@
 import {and, desc, eq, inArray, isNotNull, or, sql} from 'drizzle-orm';
 
 import type {BillingPeriod} from '@veduta/domain/subscription';
+import {wallets} from '@veduta/server/credits/tables';
 import type {Queryable, Transaction} from '@veduta/server/database/database';
-import {wallets} from '@veduta/server/devices/tables';
 import type {RenewalReport, VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
 import {type PurchaseRow, purchases} from '@veduta/server/purchases/tables';
 

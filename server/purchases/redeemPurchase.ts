@@ -1,7 +1,7 @@
 import type {PurchaseResponse} from '@veduta/domain/purchase';
-import {summarizeCredits} from '@veduta/server/credits/summary';
 import {lockWallet} from '@veduta/server/credits/wallet';
 import type {Database, Transaction} from '@veduta/server/database/database';
+import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 import {findOwnerWalletId, lockPurchases, savePurchase, updatePurchase} from '@veduta/server/purchases/purchaseStore';
 import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
 import {settlePurchases} from '@veduta/server/purchases/settlement';
@@ -35,10 +35,9 @@ function getOutcome(row: PurchaseRow, reporterWalletId: string): PurchaseRespons
 export function redeemPurchase(database: Database, purchase: VerifiedPurchase, walletId: string, now: Date): Promise<PurchaseResponse> {
   return database.transaction(async transaction => {
     await lockPurchases(transaction);
-    const {id: reporterWalletId} = await lockWallet(transaction, walletId, now);
-    const row = await applyPurchase(transaction, purchase, reporterWalletId, now);
-    const settledWallet = await lockWallet(transaction, reporterWalletId, now);
-    return {outcome: getOutcome(row, reporterWalletId), credits: await summarizeCredits(settledWallet)};
+    const reporter = await lockWallet(transaction, walletId, now);
+    const row = await applyPurchase(transaction, purchase, reporter.id, now);
+    return {outcome: getOutcome(row, reporter.id), credits: await summarizeCredits(reporter)};
   });
 }
 

@@ -1,7 +1,6 @@
 import {afterAll, afterEach, beforeEach, describe, expect, it} from 'vitest';
 
 import {refundHold} from '@veduta/server/credits/holds';
-import {updateWallet} from '@veduta/server/credits/lockedWallet';
 import {issueRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {expectConsistentLedger} from '@veduta/server/credits/testing/ledgerAssertions';
 import {createTestWallet} from '@veduta/server/credits/testing/testWallet';
@@ -87,8 +86,8 @@ describe('a merge', () => {
   });
 
   it('does not renew a used Pro offer', async () => {
-    await oldWallet.runLocked(locked => updateWallet(locked, {proOffer: 'pending'}));
-    await newWallet.runLocked(locked => updateWallet(locked, {proOffer: 'used'}));
+    await oldWallet.runLocked(locked => locked.updateState({proOffer: 'pending'}));
+    await newWallet.runLocked(locked => locked.updateState({proOffer: 'used'}));
     expect((await restoreByCode(newWallet, oldWallet)).credits.pendingProOffer).toBe(false);
   });
 

@@ -2,13 +2,13 @@ import {eq} from 'drizzle-orm';
 
 import {getTotalCredits, mergeProOffers} from '@veduta/domain/credits';
 import type {RestoreResponse} from '@veduta/domain/purchase';
-import {type LockedWallet, updateWallet} from '@veduta/server/credits/lockedWallet';
+import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {findWalletIdByRecoveryCode} from '@veduta/server/credits/recoveryCodes';
-import {summarizeCredits} from '@veduta/server/credits/summary';
-import {ledgerEvents} from '@veduta/server/credits/tables';
+import {ledgerEvents, wallets} from '@veduta/server/credits/tables';
 import {lockWallet} from '@veduta/server/credits/wallet';
 import type {Database} from '@veduta/server/database/database';
-import {devices, wallets} from '@veduta/server/devices/tables';
+import {devices} from '@veduta/server/devices/tables';
+import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 import {listProvenWalletIds, lockPurchases} from '@veduta/server/purchases/purchaseStore';
 import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
 import {applyPurchase} from '@veduta/server/purchases/redeemPurchase';
@@ -26,7 +26,7 @@ async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise
     await transaction.update(table).set({walletId: target.id}).where(eq(table.walletId, source.id));
   }
   await moveScenes(transaction, source.id, target.id);
-  await updateWallet(target, {
+  await target.updateState({
     balance: {subscription: target.balance.subscription + source.balance.subscription, pack: target.balance.pack + source.balance.pack},
     proOffer: mergeProOffers(source.proOffer, target.proOffer),
   });
@@ -51,6 +51,7 @@ export function restoreWallet(database: Database, claim: OwnershipClaim, walletI
   return database.transaction(async transaction => {
     await lockPurchases(transaction);
     const caller = await lockWallet(transaction, walletId, now);
+    const previousCredits = getTotalCredits(caller.balance);
     const [targetId, ...otherProvenIds] = await resolveClaim(caller, claim);
     if (!targetId) {
       return {outcome: 'nothing_found', credits: await summarizeCredits(caller)};
@@ -61,7 +62,7 @@ export function restoreWallet(database: Database, claim: OwnershipClaim, walletI
     for (const sourceId of sourceIds) {
       await mergeWallets(await lockWallet(transaction, sourceId, now), target);
     }
-    const isRestored = sourceIds.length > 0 || getTotalCredits(target.balance) > getTotalCredits(caller.balance);
+    const isRestored = sourceIds.length > 0 || getTotalCredits(target.balance) > previousCredits;
     return {outcome: isRestored ? 'restored' : 'unchanged', credits: await summarizeCredits(target)};
   });
 }

@@ -2,9 +2,9 @@ import {secondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 
 import {purchaseRequestSchema, purchaseResponseSchema, restoreRequestSchema, restoreResponseSchema, type StoreProof, storeProofSchema} from '@veduta/domain/purchase';
-import type {ApiContext} from '@veduta/server/context';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
+import type {ApiContext} from '@veduta/server/http/apiContext';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
 import {createRateLimit} from '@veduta/server/limits/rateLimit';
 import {getVerifier, type PurchaseVerifier, type VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';

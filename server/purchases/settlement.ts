@@ -3,7 +3,7 @@ import {PRODUCT_IDS, type ProductId} from '@veduta/domain/purchase';
 import {type Coverage, findLatestCoverage, isCovered} from '@veduta/domain/subscription';
 import {applyLapse, reverseLapses} from '@veduta/server/credits/expiry';
 import {grantCredits, reinstateCredits, revokeCredits} from '@veduta/server/credits/grants';
-import {type LockedWallet, updateWallet} from '@veduta/server/credits/lockedWallet';
+import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {listBillingPeriods, listPurchases, updatePurchase} from '@veduta/server/purchases/purchaseStore';
 import type {PurchaseRow} from '@veduta/server/purchases/tables';
 
@@ -35,7 +35,7 @@ async function settlePurchase(wallet: LockedWallet, row: PurchaseRow): Promise<v
 /** Applies or reverses lapses to match the wallet's billing periods. Returns the coverage in effect, if any. */
 async function settleCoverage(wallet: LockedWallet): Promise<Coverage | null> {
   const coverage = findLatestCoverage(await listBillingPeriods(wallet.transaction, wallet.id));
-  await updateWallet(wallet, {coverageEnd: coverage?.end ?? null});
+  await wallet.updateState({coverageEnd: coverage?.end ?? null});
   if (!coverage || !isCovered(coverage.end, wallet.now)) {
     await applyLapse(wallet);
     return null;

@@ -1,8 +1,8 @@
 import {boolean, doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import type {ProductId} from '@veduta/domain/purchase';
+import {wallets} from '@veduta/server/credits/tables';
 import {createTimestampColumn} from '@veduta/server/database/columns';
-import {wallets} from '@veduta/server/devices/tables';
 
 /** One pack or one subscription period: what the store last said about it, and what the ledger has done so far. */
 export const purchases = pgTable(

@@ -4,30 +4,12 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import type {ServerContext} from '@veduta/server/context';
 import {refundHold, unlinkScenes} from '@veduta/server/credits/holds';
+import {wallets} from '@veduta/server/credits/tables';
 import {runWalletTransaction} from '@veduta/server/credits/wallet';
 import {clearPushRegistrations, getWalletId} from '@veduta/server/devices/deviceStore';
-import {wallets} from '@veduta/server/devices/tables';
-import {cleanSceneFiles} from '@veduta/server/files/fileCleaner';
-import {failJob, listReferencedSceneIds} from '@veduta/server/scenes/jobState';
+import {cleanSceneFiles, listReferencedSceneIds} from '@veduta/server/scenes/fileCleaner';
 import {isSceneDeleted, lockScene, SceneNotFoundError} from '@veduta/server/scenes/sceneStore';
 import {deletedScenes, HAS_OPEN_JOB, purges, scenes} from '@veduta/server/scenes/tables';
-
-/** Refunds the scene's job if it is open. Returns false if no scene has the id, which is then blocked in case its request is still in transit. */
-export async function cancelScene(context: ServerContext, walletId: string, sceneId: string): Promise<boolean> {
-  const scene = await runWalletTransaction(context, walletId, async wallet => {
-    const knownScene = await lockScene(wallet, sceneId);
-    if (!knownScene) {
-      await wallet.transaction.insert(deletedScenes).values({id: sceneId}).onConflictDoNothing();
-    }
-    return knownScene;
-  });
-  if (!scene) {
-    return false;
-  }
-  await failJob(context, scene, 'cancelled');
-  await cleanSceneFiles(context, listReferencedSceneIds(scene));
-  return true;
-}
 
 /** Removes a scene and its files, and refunds its job if that is open. Deleting it again changes nothing. */
 export async function deleteScene(context: ServerContext, walletId: string, sceneId: string): Promise<void> {

@@ -2,11 +2,12 @@ import {z} from 'zod';
 
 import {type Scene, sceneChangesSchema, sceneIdSchema, scenePageSchema, sceneSchema} from '@veduta/domain/scene';
 import {purgeRequestSchema, sceneRequestSchema} from '@veduta/domain/sceneRequest';
-import type {ApiContext} from '@veduta/server/context';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
-import {acceptScene} from '@veduta/server/scenes/acceptScene';
-import {cancelScene, deleteScene, purgeWallet} from '@veduta/server/scenes/removeScenes';
+import type {ApiContext} from '@veduta/server/http/apiContext';
+import {acceptScene} from '@veduta/server/jobs/acceptScene';
+import {cancelScene} from '@veduta/server/jobs/cancelScene';
+import {deleteScene, purgeWallet} from '@veduta/server/scenes/removeScenes';
 import {changeCursorSchema, listSceneChanges, listScenes, pageCursorSchema} from '@veduta/server/scenes/sceneLists';
 import {buildSceneResponse} from '@veduta/server/scenes/sceneResponse';
 import {getDeviceScene, type SceneSummary} from '@veduta/server/scenes/sceneStore';

@@ -5,8 +5,8 @@ import {ApiError} from '@veduta/domain/apiError';
 import {DEFAULT_LANGUAGE} from '@veduta/domain/language';
 import {type PlaceDetails, roundCoordinates} from '@veduta/domain/place';
 import type {ImageRequest, RecapRequest, SceneRequest, VideoRequest} from '@veduta/domain/sceneRequest';
+import {wallets} from '@veduta/server/credits/tables';
 import type {LockedWallet} from '@veduta/server/credits/wallet';
-import {wallets} from '@veduta/server/devices/tables';
 import {PlaceNotFoundError} from '@veduta/server/places/placeQuery';
 import {buildPrompt} from '@veduta/server/scenes/prompt';
 import {type SceneRow, scenes} from '@veduta/server/scenes/tables';
@@ -32,7 +32,7 @@ function getLandmarkNames({landmarks, nearbyCity}: PlaceDetails, useNearbyCity: 
 }
 
 /** Resolves the request's coordinates to a place and a neighborhood. The coordinates themselves are not kept. */
-async function buildImageDraft(wallet: LockedWallet, request: ImageRequest, atlas: Atlas): Promise<SceneDraft> {
+export async function buildImageDraft(wallet: LockedWallet, request: ImageRequest, atlas: Atlas, createdAt: Date): Promise<SceneDraft> {
   const {id, kind, style, quality, weather, placeId, useNearbyCity, language = DEFAULT_LANGUAGE} = request;
   const query = {...roundCoordinates(request), placeId, useNearbyCity, language};
   const subject = atlas.getSceneSubject(query);
@@ -43,7 +43,7 @@ async function buildImageDraft(wallet: LockedWallet, request: ImageRequest, atla
   }
 
   const {phrase} = weather;
-  const localTime = formatOffsetTime(wallet.now, details.place.timezone);
+  const localTime = formatOffsetTime(createdAt, details.place.timezone);
   const englishNames = {placeName: englishDetails.place.name, neighborhood: subject.neighborhood?.name ?? null, landmarks: getLandmarkNames(englishDetails, useNearbyCity)};
   return {
     id,
@@ -93,7 +93,7 @@ async function buildRecapDraft(wallet: LockedWallet, {id, kind, title, frames}: 
 export function buildSceneDraft(wallet: LockedWallet, request: SceneRequest, atlas: Atlas): Promise<SceneDraft> {
   switch (request.kind) {
     case 'image':
-      return buildImageDraft(wallet, request, atlas);
+      return buildImageDraft(wallet, request, atlas, wallet.now);
     case 'video':
       return buildVideoDraft(wallet, request);
     case 'recap':

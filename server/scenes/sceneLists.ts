@@ -2,8 +2,9 @@ import {and, desc, eq, gt, sql} from 'drizzle-orm';
 import {z} from 'zod';
 
 import type {SceneChanges} from '@veduta/domain/scene';
+import {wallets} from '@veduta/server/credits/tables';
 import type {Database} from '@veduta/server/database/database';
-import {devices, wallets} from '@veduta/server/devices/tables';
+import {devices} from '@veduta/server/devices/tables';
 import {matchDeviceScenes, type SceneSummary, SUMMARY_COLUMNS} from '@veduta/server/scenes/sceneStore';
 import {deletedScenes, scenes} from '@veduta/server/scenes/tables';
 

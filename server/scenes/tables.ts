@@ -7,8 +7,9 @@ import type {Place} from '@veduta/domain/place';
 import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
 import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
 import type {RecapRequest} from '@veduta/domain/sceneRequest';
+import {wallets} from '@veduta/server/credits/tables';
 import {createTimestampColumn} from '@veduta/server/database/columns';
-import {devices, wallets} from '@veduta/server/devices/tables';
+import {devices} from '@veduta/server/devices/tables';
 
 export const sceneRevisions = pgSequence('scene_revisions');
 

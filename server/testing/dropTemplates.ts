@@ -1,4 +1,4 @@
-import {getLocalDatabaseUrl, runMaintenance} from '@veduta/server/database/provision';
+import {getLocalDatabaseUrl, runMaintenance} from '@veduta/dev/server/provision';
 import {StartupError} from '@veduta/server/startupError';
 
 /** Vitest's global teardown: drops the template databases. The lock waits for another test run that is cloning one. */

@@ -2,9 +2,9 @@ import {hash} from 'node:crypto';
 
 import {readMigrationFiles} from 'drizzle-orm/migrator';
 
+import {createDatabase, dropDatabase, generateDatabaseUrl, getDatabaseName, runMaintenance} from '@veduta/dev/server/provision';
 import {openDatabase} from '@veduta/server/database/database';
 import {migrateDatabase, MIGRATIONS_DIRECTORY} from '@veduta/server/database/migrate';
-import {createDatabase, dropDatabase, generateDatabaseUrl, getDatabaseName, runMaintenance} from '@veduta/server/database/provision';
 import {createLogger} from '@veduta/server/logger';
 
 const logger = createLogger('silent');

@@ -3,12 +3,12 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
-import type {ApiServices, ServerServices} from '@veduta/server/context';
-import {dropDatabase} from '@veduta/server/database/provision';
+import {dropDatabase} from '@veduta/dev/server/provision';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
+import type {ApiServices} from '@veduta/server/http/apiContext';
 import {createLogger} from '@veduta/server/logger';
 import {parseSettings, type Settings} from '@veduta/server/settings';
-import {type ServerOptions, startServer} from '@veduta/server/startServer';
+import {type ServerOptions, type ServerServices, startServer} from '@veduta/server/startServer';
 import {createHttpClient} from '@veduta/server/testing/httpClient';
 import {createMockPainter} from '@veduta/server/testing/mockPainter';
 import {createTestClock} from '@veduta/server/testing/testClock';

@@ -6,9 +6,9 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 
+import {createDatabase, dropDatabase, generateDatabaseUrl} from '@veduta/dev/server/provision';
 import {addPackCredits} from '@veduta/server/credits/testing/addPackCredits';
 import {openDatabase} from '@veduta/server/database/database';
-import {createDatabase, dropDatabase, generateDatabaseUrl} from '@veduta/server/database/provision';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {createLogger} from '@veduta/server/logger';
 import {MAX_LIMIT} from '@veduta/server/settings';

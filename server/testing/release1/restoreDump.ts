@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 
+import {createDatabase, generateDatabaseUrl} from '@veduta/dev/server/provision';
 import {connectClient} from '@veduta/server/database/connectClient';
-import {createDatabase, generateDatabaseUrl} from '@veduta/server/database/provision';
 
 /** Creates a database with the schema and rows of release 1.0, and returns its URL. */
 export async function restoreRelease1Dump() {

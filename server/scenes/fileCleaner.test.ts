@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {afterAll, beforeAll, expect, it, vi} from 'vitest';
 
-import {cleanFileStore} from '@veduta/server/files/fileCleaner';
+import {cleanFileStore} from '@veduta/server/scenes/fileCleaner';
 import {createFundedDevice, listStoredSceneIds, startPausedJob} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, createScene, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestServer} from '@veduta/server/testing/testServer';

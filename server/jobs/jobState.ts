@@ -17,11 +17,6 @@ export interface JobResult extends PaintedScene {
   durationSeconds?: number;
 }
 
-/** Lists the scenes whose files the job of `scene` writes or reads. */
-export function listReferencedSceneIds(scene: Pick<SceneRow, 'id' | 'recap'>): string[] {
-  return [scene.id, ...(scene.recap?.frames.map(frame => frame.sceneId) ?? [])];
-}
-
 /** Records that a worker is still running the job. Returns false if the job has ended. */
 export async function sendJobHeartbeat(database: Queryable, sceneId: string): Promise<boolean> {
   const {rowCount} = await database

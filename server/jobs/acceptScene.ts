@@ -1,8 +1,9 @@
 import {addSeconds} from 'date-fns/addSeconds';
 
+import type {Atlas} from '@veduta/atlas/atlas';
 import {ApiError} from '@veduta/domain/apiError';
 import type {SceneRequest} from '@veduta/domain/sceneRequest';
-import type {ApiContext} from '@veduta/server/context';
+import type {ServerContext} from '@veduta/server/context';
 import {holdCredits} from '@veduta/server/credits/holds';
 import {type LockedWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
 import {checkJobCapacity} from '@veduta/server/jobs/capacity';
@@ -12,18 +13,18 @@ import {isSceneDeleted, lockScene, type SceneSummary, SUMMARY_COLUMNS} from '@ve
 import {type SceneRow, scenes} from '@veduta/server/scenes/tables';
 import {formatOffsetTime} from '@veduta/server/time/offsetTime';
 
-/** Inserts a scene, created at `wallet.now`, together with its job. */
-export async function enqueueScene({id: walletId, transaction, now}: LockedWallet, draft: SceneDraft & Pick<SceneRow, 'costCredits' | 'deadline'>): Promise<SceneSummary> {
+/** Inserts a scene together with its job. */
+export async function enqueueScene({id: walletId, transaction}: LockedWallet, draft: SceneDraft & Pick<SceneRow, 'costCredits' | 'createdAt' | 'deadline'>): Promise<SceneSummary> {
   const [scene] = await transaction
     .insert(scenes)
-    .values({...draft, walletId, createdAt: now, localTime: formatOffsetTime(now, draft.place.timezone)})
+    .values({...draft, walletId, localTime: formatOffsetTime(draft.createdAt, draft.place.timezone)})
     .returning(SUMMARY_COLUMNS);
   await enqueueJob(transaction, scene);
   return scene;
 }
 
 /** Writes the scene, its hold and its job in one transaction. A known `request.id` is answered before any other check, and never holds again. */
-export function acceptScene(context: ApiContext, walletId: string, request: SceneRequest): Promise<{scene: SceneSummary; isNew: boolean}> {
+export function acceptScene(context: ServerContext & {atlas: Atlas}, walletId: string, request: SceneRequest): Promise<{scene: SceneSummary; isNew: boolean}> {
   return runWalletTransaction(context, walletId, async wallet => {
     const knownScene = await lockScene(wallet, request.id);
     if (knownScene) {
@@ -37,6 +38,6 @@ export function acceptScene(context: ApiContext, walletId: string, request: Scen
     await checkJobCapacity(wallet, request.kind, context.settings);
     const costCredits = await holdCredits(wallet, request);
     const deadline = addSeconds(wallet.now, context.settings.JOB_TIMEOUT_SECONDS);
-    return {scene: await enqueueScene(wallet, {...draft, costCredits, deadline}), isNew: true};
+    return {scene: await enqueueScene(wallet, {...draft, costCredits, createdAt: wallet.now, deadline}), isNew: true};
   });
 }

@@ -3,7 +3,12 @@ import {sql} from 'drizzle-orm';
 import {sceneIdSchema} from '@veduta/domain/scene';
 import type {ServerContext} from '@veduta/server/context';
 import type {Database} from '@veduta/server/database/database';
-import {deletedScenes, HAS_OPEN_JOB, scenes} from '@veduta/server/scenes/tables';
+import {deletedScenes, HAS_OPEN_JOB, type SceneRow, scenes} from '@veduta/server/scenes/tables';
+
+/** Lists the scenes whose files the job of `scene` writes or reads. */
+export function listReferencedSceneIds(scene: Pick<SceneRow, 'id' | 'recap'>): string[] {
+  return [scene.id, ...(scene.recap?.frames.map(frame => frame.sceneId) ?? [])];
+}
 
 /**
  * Keeps the ids of deleted or failed scenes that no open recap uses. Both states are final, so the result cannot go stale.
