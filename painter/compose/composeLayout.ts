@@ -1,6 +1,6 @@
 import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
-import type {Style} from '@veduta/domain/sceneOptions';
+import type {Style, View} from '@veduta/domain/sceneOptions';
 import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
@@ -29,6 +29,9 @@ const CAMERA_FREEDOMS: Record<Style, Camera> = {
   papercut: {azimuth: 0, elevation: 0},
 };
 
+/** Pixel shows these views from the side, in rows. */
+const PIXEL_SIDE_VIEWS: readonly View[] = ['street', 'skyline', 'closeUp'];
+
 const COMPOSERS = {diorama: composeDiorama, rows: composeRows};
 
 const WIND_STRENGTHS: Record<WeatherPhrase['wind'], number> = {calm: 0.15, breezy: 0.55, gale: 1};
@@ -39,17 +42,19 @@ function roundNumber(_key: string, value: unknown): unknown {
   return typeof value === 'number' ? Math.round(value * 100) / 100 : value;
 }
 
-function getCamera(style: Style, offset: Camera): Camera {
+function getStaging({style, view}: Brief, offset: Camera): Pick<Layout, 'staging' | 'camera' | 'base'> {
+  if (style === 'pixel' && PIXEL_SIDE_VIEWS.includes(view)) return STYLE_STAGINGS.papercut;
   const {azimuth, elevation} = STYLE_STAGINGS[style].camera;
   const freedom = CAMERA_FREEDOMS[style];
-  return {azimuth: azimuth + Math.round(offset.azimuth * freedom.azimuth), elevation: elevation + Math.round(offset.elevation * freedom.elevation)};
+  const camera = {azimuth: azimuth + Math.round(offset.azimuth * freedom.azimuth), elevation: elevation + Math.round(offset.elevation * freedom.elevation)};
+  return {...STYLE_STAGINGS[style], camera};
 }
 
 /** Composes the picture that a brief asks for. The same brief gives the same layout, exactly as it reads back from JSON. */
 export function composeLayout(brief: Brief): Layout {
   const {phrase, place, neighborhood, seed} = brief;
   const town = describeTown(brief);
-  const staging = {...STYLE_STAGINGS[brief.style], camera: getCamera(brief.style, town.viewpoint.cameraOffset)};
+  const staging = getStaging(brief, town.viewpoint.cameraOffset);
   const random = new Random(hashSeed(place.id, neighborhood?.name ?? '', seed));
   // The wind blows across the picture, where flags and smoke show it best.
   const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WIND_STRENGTHS[phrase.wind]};

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
+import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
 
 const versionedSchema = z.looseObject({version: z.literal([1, 2])});
@@ -11,8 +12,16 @@ function getVersion2Fields(brief: Brief): Partial<Layout> {
   return {version: 2, view: 'town', crops: getTownCrops(brief.style)};
 }
 
+/** Version 1 left the depths of its rows to be measured from its objects. */
+function addRowDepths(layout: Layout): Layout {
+  if (layout.staging !== 'rows' || layout.rows) return layout;
+  const frontDepth = Math.max(...layout.objects.map(object => object.z));
+  const houseDepths = layout.objects.filter(({model}) => model.type === 'house').map(house => house.z);
+  return {...layout, rows: {promenadeDepth: Math.max(ROW_DEPTHS.town + 1, ...houseDepths), frontDepth, mirrors: [], maxMirrorDepth: frontDepth, horizonLevel: 0, skyRise: 0}};
+}
+
 /** Parses a layout of any released version into the current one. `brief` is the one that it was composed from. */
 export function parseStoredLayout(storedLayout: unknown, brief: Brief): Layout {
   const layout = versionedSchema.parse(storedLayout);
-  return layoutSchema.parse(layout.version === 1 ? {...layout, ...getVersion2Fields(brief)} : layout);
+  return addRowDepths(layoutSchema.parse(layout.version === 1 ? {...layout, ...getVersion2Fields(brief)} : layout));
 }

@@ -1,48 +1,67 @@
+import type {Brief} from '@veduta/domain/brief';
+import {getTownCrops, type SceneCrops, TOWN_NAME_REGIONS} from '@veduta/domain/framing';
+import type {View} from '@veduta/domain/sceneOptions';
 import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDiorama';
+import {createCrops} from '@veduta/painter/compose/crops';
+import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
-import {addForeground} from '@veduta/painter/compose/rows/foreground';
-import {addBorderPlants, addGarland, addGrove, addSeasonalBough, FRAMINGS, getBoughCenter} from '@veduta/painter/compose/rows/framing';
-import {chooseLandPapers} from '@veduta/painter/compose/rows/paperColors';
-import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
-import {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {addGarland, addSeasonalBough, getBoughCenter} from '@veduta/painter/compose/rows/framing';
+import {RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import {addPaperFlyers, composeRowsSky, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
-import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
-import {populatePromenade} from '@veduta/painter/compose/rows/streetLife';
-import {addTownRows, getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
+import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
+import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
-import {addBay} from '@veduta/painter/compose/rows/water';
+import {planAerialView} from '@veduta/painter/compose/rows/views/aerialView';
+import {planCloseUpView} from '@veduta/painter/compose/rows/views/closeUpView';
+import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
+import {planSkylineView} from '@veduta/painter/compose/rows/views/skylineView';
+import {planStreetView} from '@veduta/painter/compose/rows/views/streetView';
+import {planTownView} from '@veduta/painter/compose/rows/views/townView';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
+import {ROW_GAP} from '@veduta/painter/models/paper/dimensions';
+import type {Rows} from '@veduta/painter/models/paper/rowsSchema';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /** Houses and trees rise about this far above the back row. */
 const ROOF_ALLOWANCE = 13;
 
-/** Composes a town as frontal rows of flat scenery. The landmarks are fixed first; then the rows are added from the back to the front. */
-export function composeRows({brief, town, wind, random}: StagingInput): StagedScene {
-  const builder = new RowsBuilder(town, brief.phrase, wind, random);
-  const plan = chooseRowPlan(town, getVariantIndex(brief), random);
-  const landmarks = stageLandmarks(town, plan, brief.seed, random);
-  const getLandPaper = chooseLandPapers(town, random);
-  const framing = FRAMINGS[getVariantIndex(brief) % FRAMINGS.length];
+const VIEW_PLANNERS: Partial<Record<View, PlanRowsView>> = {town: planTownView, street: planStreetView, skyline: planSkylineView, closeUp: planCloseUpView, aerial: planAerialView};
+
+/** The crops of a view show this much of the ground below its lowest landmark, in view units. */
+const FOREGROUND_HEIGHT = 30;
+
+function getCrops({view, style}: Brief, landmarks: readonly StagedLandmark[]): SceneCrops {
+  if (view === 'town') return getTownCrops(style);
+  const edges = landmarks.flatMap(getLandmarkExtent);
+  const bottom = Math.min(...landmarks.map(({y}) => y)) - FOREGROUND_HEIGHT;
+  const top = Math.max(...landmarks.map(({y, scaleY, silhouette}) => y + silhouette.top * scaleY));
+  return createCrops({left: Math.min(...edges), right: Math.max(...edges), bottom, top}, TOWN_NAME_REGIONS[style]);
+}
+
+/** Composes a view of a town as frontal rows of flat scenery. The landmarks are fixed first; then the rows are added from the back to the front. */
+export function composeRows({brief, town, wind, random}: StagingInput): StagedScene & Pick<Layout, 'crops' | 'rows'> {
+  const planView = VIEW_PLANNERS[brief.view];
+  if (!planView) throw new Error(`Rows cannot show the view "${brief.view}".`);
+  const builder = new RowsBuilder(town, brief.phrase, wind, random, brief.style === 'pixel' ? 'pixels' : 'paper');
+  const {plan, landmarks, skyRise, framing, getFrontOutline = (): number => VIEW.bottom, addRows} = planView(builder, getVariantIndex(brief));
 
   const flyerDepth = builder.claimDepth(10);
-  const getHorizon = addDistance(builder, plan, landmarks, getLandPaper);
+  const getHorizon = addDistance(builder, plan, landmarks);
   const towerLevel = town.houseKits.includes('highRise') ? getMaxRoofLevel(landmarks) : VIEW.bottom;
-  const skyline = measureRowsSkyline(landmarks, x => Math.max(getHorizon(x), towerLevel, plan.rows[0].getHeight(x) + ROOF_ALLOWANCE));
-  const sky = composeRowsSky(builder, landmarks, skyline);
+  const roofAllowance = ROOF_ALLOWANCE * Math.min(1, plan.rows[0].scale);
+  const skyline = measureRowsSkyline(landmarks, x => Math.max(getHorizon(x), getFrontOutline(x), towerLevel, plan.rows[0].getHeight(x) + roofAllowance));
+  const sky = composeRowsSky(builder, landmarks[0], skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
   const boughSide = sky.disc.x > 0 ? -1 : 1;
   addPaperFlyers(builder, framing === 'bough' ? [sky.disc, getBoughCenter(boughSide)] : [sky.disc], skyline, flyerDepth);
   builder.endDistance();
 
   if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline);
   if (framing === 'garland' && !town.activity.isStormy) addGarland(builder, skyline);
-  if (plan.hasBay) addBay(builder, plan);
-  addTownRows(builder, plan, landmarks, getLandPaper);
-  populatePromenade(builder, plan, landmarks);
-  addForeground(builder, plan, landmarks, getLandPaper);
-  if (framing === 'grove') addGrove(builder, getLandPaper(3));
-  addBorderPlants(builder);
+  addRows();
 
+  const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
+  const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel: Math.min(...sampleCrest(getHorizon)), skyRise};
   const ground: Ground = {plinthColor: town.palette.plinth, slabs: [], markings: [], shoreDistances: null, shore: null, relief: null};
-  return {ground, objects: builder.objects, movers: builder.movers, sky};
+  return {ground, objects, movers, sky, rows, crops: getCrops(brief, landmarks)};
 }

@@ -1,12 +1,10 @@
 import type {Terrain} from '@veduta/domain/brief';
 import {fillRow} from '@veduta/painter/compose/rows/fillRow';
-import type {LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addStagedLandmark, getClearingCeiling, getLandmarkCeiling, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
+import {addStagedLandmark, getClearingCeiling, getLandmarkCeiling, type StagedLandmark, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {BAY_HEIGHT} from '@veduta/painter/compose/rows/water';
-import {needsLot} from '@veduta/painter/compose/sites/subjects';
 import type {Biome} from '@veduta/painter/compose/town/climate';
 import {type Color, FULL_TURN_DEGREES, getSine, interpolate, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -22,14 +20,14 @@ const HORIZON_RISES: Record<Terrain['relief'], number> = {flat: 11, hills: 17, m
 /** Lower, so that more of each landmark stands against the sky. */
 const LISTED_HORIZON_RISE = 9;
 
-function addPeaks(builder: RowsBuilder, horizon: number, leadX: number): Crest {
+function addPeaks(builder: RowsBuilder, horizon: number, leadX: number, scale: number): Crest {
   const {town, random} = builder;
   const id = SNOWY_BIOMES.includes(town.biome) ? 'snowyPeak' : 'peak';
-  const y = Math.min(horizon - 10, MAX_PEAK_BASE);
-  const peaks = sampleRange(random.nextInteger(3, 5), fraction => {
+  const y = scale < 1 ? horizon - 10 : Math.min(horizon - 10, MAX_PEAK_BASE);
+  const peaks = sampleRange(Math.round(random.nextInteger(3, 5) / Math.sqrt(scale)), fraction => {
     const x = interpolate(-58, 58, fraction) + random.nextBetween(-9, 9);
     // The range dips behind the leading landmark, so that it stands against the sky.
-    const height = random.nextBetween(48, 64) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
+    const height = scale ** 0.7 * random.nextBetween(48, 64) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
     return {x, height, width: height * random.nextBetween(1.6, 2)};
   }).sort((first, second) => second.height - first.height);
   peaks.forEach(({x, width, height}, index) => {
@@ -45,30 +43,36 @@ function createHills({town, random}: RowsBuilder, level: number, amplitude: numb
   return x => level + height * (getSine(x * degreesPerUnit + offset) + 0.3 * getSine(x * degreesPerUnit * 2.3 + offset * 2));
 }
 
-function addFarTrees(builder: RowsBuilder, getHeight: Crest): void {
+function addFarTrees(builder: RowsBuilder, getHeight: Crest, scale: number): void {
   const {town, random} = builder;
-  const {trees, foliage} = town.vegetation;
+  const {trees} = town.vegetation;
   const z = builder.claimDepth();
   for (let groveIndex = 0; groveIndex < (town.biome === 'desert' ? 2 : 5) * town.propDensity; groveIndex++) {
     const groveX = random.nextBetween(-66, 66);
     const species = random.pickItem(trees);
     for (const offset of [-3, 0, 3.2]) {
       const x = groveX + offset;
-      builder.addObject({type: 'paperTree', species, foliage, radius: random.nextBetween(1.5, 2.4)}, {x, y: getHeight(x) - 1, z: z + random.nextBetween(-3, 1)});
+      builder.addTree(species, Math.sqrt(scale) * random.nextBetween(1.5, 2.4), {x, y: getHeight(x) - 1, z: z + random.nextBetween(-3, 1)});
     }
   }
 }
 
-function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readonly StagedLandmark[]): void {
+function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readonly StagedLandmark[], {rows, hasDenseBackground, distanceScale = 1}: RowPlan): void {
   const {houseKits} = builder.town;
-  const standing = landmarks.filter(needsLot);
+  const standing = hasDenseBackground ? [] : landmarks.filter(standsOnLand);
+  const scale = Math.min(FAR_HOUSE_SCALE * distanceScale, rows[0].scale * 1.5);
   fillRow(builder, {
     getHeight,
     extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH],
-    scale: FAR_HOUSE_SCALE,
+    scale,
     density: 1,
     kit: houseKits[houseKits.length - 1],
-    getCeiling: extent => Math.min(getLandmarkCeiling(landmarks, -1, extent), getMaxRoofLevel(landmarks), getClearingCeiling(standing, getHeight(extent[0]), extent)),
+    getCeiling: extent =>
+      Math.min(
+        getLandmarkCeiling(landmarks, -1, extent),
+        Math.max(getMaxRoofLevel(landmarks), getHeight(extent[0]) + 10 * scale),
+        getClearingCeiling(standing, getHeight(extent[0]), extent),
+      ),
     canHoldHouse: () => true,
     canHoldTree: () => false,
     isPromenade: false,
@@ -76,24 +80,25 @@ function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readon
 }
 
 /** Adds what lies behind the town: a backdrop or mountains, hills or a plain, and a city's further districts. Returns its outline. */
-export function addDistance(builder: RowsBuilder, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[], getLandPaper: LandPapers): Crest {
+export function addDistance(builder: RowsBuilder, plan: RowPlan, landmarks: readonly StagedLandmark[]): Crest {
   const {town} = builder;
+  const {rows, promenadeLevel, hasBay, distanceScale = 1} = plan;
   const backdrops = landmarks.filter(instance => instance.landmark.site === 'backdrop');
   const backHeights = sampleCrest(rows[0].getHeight);
   const level = hasBay ? promenadeLevel + BAY_HEIGHT - 8 : (Math.min(...backHeights) + Math.max(...backHeights)) / 2;
   const bottom = (hasBay ? level : Math.min(...backHeights, ...landmarks.filter(instance => instance.rowIndex === 0).map(instance => instance.y))) - 6;
 
   for (const backdrop of backdrops) addStagedLandmark(builder, backdrop);
-  const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(builder, level + 10, landmarks[0].x) : () => level;
+  const getPeakHeight = town.terrain.relief === 'mountains' && backdrops.length === 0 ? addPeaks(builder, level + 10, landmarks[0].x, distanceScale) : () => level;
   if (hasBay) return x => Math.max(getPeakHeight(x), level + 8);
 
   const horizonRise = town.isListed ? LISTED_HORIZON_RISE : HORIZON_RISES[town.terrain.relief];
-  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(builder, level + horizonRise, 5);
-  const getNearHeight = createHills(builder, level + 6, 3);
-  if (town.terrain.relief === 'flat') addFarTrees(builder, getFarHeight);
-  builder.addSheet({...getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});
-  if (town.size === 'city') addFarSkyline(builder, getNearHeight, landmarks);
-  else addFarTrees(builder, getNearHeight);
-  builder.addSheet({...getLandPaper(3), pattern: 'plain', getHeight: getNearHeight, bottom});
+  const getFarHeight: Crest = backdrops.length > 0 ? x => backdrops[0].y + 2.2 + getSine(x * 5) : createHills(builder, level + horizonRise * distanceScale, 5 * distanceScale);
+  const getNearHeight = createHills(builder, level + 6 * distanceScale, 3 * distanceScale);
+  if (town.terrain.relief === 'flat') addFarTrees(builder, getFarHeight, distanceScale);
+  builder.addSheet({...builder.getLandPaper(2), pattern: 'plain', getHeight: getFarHeight, bottom});
+  if (town.size === 'city') addFarSkyline(builder, getNearHeight, landmarks, plan);
+  else addFarTrees(builder, getNearHeight, distanceScale);
+  builder.addSheet({...builder.getLandPaper(3), pattern: 'plain', getHeight: getNearHeight, bottom});
   return x => Math.max(getPeakHeight(x), getFarHeight(x));
 }

@@ -2,29 +2,42 @@ import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {Row} from '@veduta/painter/compose/rows/rowPlans';
 import {type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import type {TownSize} from '@veduta/painter/models/houses/houseKit';
+import type {Town} from '@veduta/painter/compose/town/town';
+import type {HouseKit, TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {clamp, type Range} from '@veduta/painter/models/kit';
-import {getTreeHeight} from '@veduta/painter/models/nature/trees';
+import {getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 /** A row, with what limits the things that stand on it. */
 export interface RowSite extends Row {
   kit: HouseKitId;
+  /** Replaces `kit` for the house that starts at `x`. */
+  chooseKit?: (x: number) => HouseKitId;
   /** Returns the view y that something within `extent` may reach. */
   getCeiling: (extent: Range) => number;
   canHoldHouse: (extent: Range) => boolean;
   canHoldTree: (extent: Range) => boolean;
   isPromenade: boolean;
+  /** Its houses and trees share one slab of depth, which leaves room for many rows. */
+  isCompact?: boolean;
 }
 
 interface Filling {
-  model: ModelReference;
   x: number;
   y: number;
-  scale: number;
   /** The length of the row that it takes. */
   width: number;
+}
+
+interface HouseFilling extends Filling {
+  model: ModelReference;
+  scale: number;
+}
+
+interface TreeFilling extends Filling {
+  species: TreeSpecies;
+  radius: number;
 }
 
 const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.62, town: 0.8, city: 1};
@@ -34,11 +47,16 @@ const MIN_TREE_RADIUS = 1.7;
 /** Things sink this far behind their sheet, so that no gap shows. */
 export const FOOTING_DEPTH = 0.3;
 /** Neighbouring houses alternate in depth by this much, so that one shades the other. */
-const HOUSE_STAGGER = 2.5;
+export const HOUSE_STAGGER = 2.5;
 const MAX_HOUSE_SLOPE = 0.55;
 
-function fitHouse({town, random}: RowsBuilder, site: RowSite, left: number): Filling | undefined {
-  const kit = getHouseKit(site.kit);
+export function getMaxStoreys({size}: Town, {storeys}: HouseKit): number {
+  return size === 'village' ? Math.min(storeys[0] + 1, storeys[1]) : storeys[1];
+}
+
+function fitHouse({town, random}: RowsBuilder, site: RowSite, left: number): HouseFilling | undefined {
+  const kitId = site.chooseKit?.(left) ?? site.kit;
+  const kit = getHouseKit(kitId);
   const width = random.nextBetween(...kit.width);
   const fullScale = site.scale * Math.sqrt(kit.scale);
   const extent: Range = [left, left + width * fullScale];
@@ -47,43 +65,43 @@ function fitHouse({town, random}: RowsBuilder, site: RowSite, left: number): Fil
   if (!site.canHoldHouse(extent) || extent[1] > site.extent[1] || Math.max(...heights) - y > MAX_HOUSE_SLOPE * width * fullScale) return undefined;
 
   const headroom = site.getCeiling(extent) - y;
-  const maxStoreys = town.size === 'village' ? Math.min(kit.storeys[0] + 1, kit.storeys[1]) : kit.storeys[1];
+  const maxStoreys = getMaxStoreys(town, kit);
   const storeys = clamp(Math.floor((headroom / fullScale - kit.roofHeight) / kit.storeyHeight), Math.min(2, kit.storeys[0]), random.nextInteger(kit.storeys[0], maxStoreys));
   const scale = Math.min(fullScale, headroom / (storeys * kit.storeyHeight + kit.roofHeight));
   if (scale < fullScale * MIN_HOUSE_SCALE_FACTOR) return undefined;
   const hasShop = site.isPromenade && random.nextBoolean(town.size === 'village' ? 0.25 : 0.7);
-  const model: ModelReference = {type: 'house', kit: site.kit, width, depth: kit.depth[0], storeys, townSize: town.size, isCorner: random.nextBoolean(0.15), hasShop};
+  const model: ModelReference = {type: 'house', kit: kitId, width, depth: kit.depth[0], storeys, townSize: town.size, isCorner: random.nextBoolean(0.15), hasShop};
   return {model, x: left + (width * scale) / 2, y, scale, width: (width + Math.min(kit.gap, 1.2)) * scale + 0.3};
 }
 
-function fitTree({town: {vegetation}, random}: RowsBuilder, site: RowSite, left: number): Filling | undefined {
+function fitTree({town: {vegetation}, random}: RowsBuilder, site: RowSite, left: number): TreeFilling | undefined {
   const species = site.isPromenade && random.nextBoolean() ? vegetation.streetTree : random.pickItem(vegetation.trees);
   const fullRadius = random.nextBetween(2.6, 3.9) * site.scale;
   const extent: Range = [left, left + fullRadius * 1.6];
   const x = left + fullRadius * 0.8;
   const y = site.getHeight(x) - FOOTING_DEPTH;
   const radius = Math.min(fullRadius, (site.getCeiling(extent) - y) / getTreeHeight(species, 1));
-  if (radius < MIN_TREE_RADIUS || x > site.extent[1] || !site.canHoldTree(extent)) return undefined;
-  return {model: {type: 'paperTree', species, foliage: vegetation.foliage, radius}, x, y, scale: 1, width: fullRadius * random.nextBetween(1.3, 2)};
+  if (radius < MIN_TREE_RADIUS * Math.min(1, site.scale) || x > site.extent[1] || !site.canHoldTree(extent)) return undefined;
+  return {species, radius, x, y, width: fullRadius * random.nextBetween(1.3, 2)};
 }
 
 /** Fills a row from left to right with runs of houses and groups of trees. */
 export function fillRow(builder: RowsBuilder, site: RowSite): void {
   const {town, random} = builder;
   const density = site.density * DENSITY_BY_SIZE[town.size] * ((town.character && DENSITY_BY_CHARACTER[town.character]) ?? 1);
-  const houses: Filling[] = [];
-  const trees: Filling[] = [];
+  const houses: HouseFilling[] = [];
+  const trees: TreeFilling[] = [];
   for (let left = site.extent[0] + random.nextBetween(0, 4); left < site.extent[1];) {
     const house = random.nextBoolean(density) ? fitHouse(builder, site, left) : undefined;
     const tree = !house && random.nextBoolean(0.55 * town.propDensity) ? fitTree(builder, site, left) : undefined;
     if (house) houses.push(house);
     if (tree) trees.push(tree);
-    left += (house ?? tree)?.width ?? 3;
+    left += (house ?? tree)?.width ?? 3 * Math.min(1, site.scale);
   }
 
   const kit = getHouseKit(site.kit);
   const houseZ = builder.claimDepth(kit.depth[0] * kit.scale * site.scale);
   houses.forEach(({model, ...pose}, index) => builder.addObject(model, {...pose, z: houseZ + (index % 2) * HOUSE_STAGGER}));
-  const treeZ = builder.claimDepth(4);
-  trees.forEach(({model, ...pose}, index) => builder.addSwayingPlant(model, {...pose, z: treeZ - (index % 2) * 3}));
+  const treeZ = site.isCompact ? builder.frontDepth + 4 : builder.claimDepth(4);
+  trees.forEach(({species, radius, x, y}, index) => builder.addTree(species, radius, {x, y, z: treeZ - (index % 2) * 3}));
 }

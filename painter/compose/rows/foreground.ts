@@ -1,12 +1,13 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {toModelReference} from '@veduta/painter/compose/life/props';
 import {chooseLivestock} from '@veduta/painter/compose/plots/farmland';
+import {listSuitable} from '@veduta/painter/compose/rows/options';
 import {getCropPaper, getWallPaper, type LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import {hasSite, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import type {StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
+import {type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
-import {addOpenWater, addWaves, hasWater, listWaveLevels} from '@veduta/painter/compose/rows/water';
+import {addOpenWater, addQuayWall, addWaves, hasWater, listWaveLevels} from '@veduta/painter/compose/rows/water';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {type Color, FULL_TURN_DEGREES, getSine, interpolate, sampleRange, scaleColor} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -17,7 +18,6 @@ interface Foreground {
   /** The view y of the promenade, below which the foreground starts. */
   level: number;
   landmarks: readonly StagedLandmark[];
-  getLandPaper: LandPapers;
 }
 
 type AddForeground = (builder: RowsBuilder, foreground: Foreground) => void;
@@ -33,10 +33,6 @@ const TRESTLE_COLORS: Partial<Record<HouseKitId, Color>> = {
   brownstone: 0x487898,
   victorian: 0x2c7868,
 };
-
-function addQuayWall(builder: RowsBuilder, level: number, getHeight: Crest = () => level): void {
-  builder.addSheet({...getWallPaper(builder.town), getHeight, bottom: level - 12});
-}
 
 /** Adds sheets of land from `top` to the bottom of the picture. `populateSheet` adds what stands behind each crest. */
 function addLandSheets(builder: RowsBuilder, top: number, getPaper: LandPapers, populateSheet: (getHeight: Crest, index: number) => void): void {
@@ -69,10 +65,11 @@ function addShrubs(builder: RowsBuilder, getHeight: Crest): void {
   }
 }
 
-const addRoad: AddForeground = (builder, {level, getLandPaper}) => {
+const addRoad: AddForeground = (builder, {level}) => {
   const {town, phrase, random} = builder;
   const top = level - 1.6;
   addQuayWall(builder, level);
+  builder.addMirror(top);
   const z = builder.addSheet({color: 0x7c8498, material: 'road', pattern: 'road', accent: 0xf5f1e6, getHeight: () => top, bottom: top - ROAD_HEIGHT - 3});
   if (phrase.precipitation !== 'none' && phrase.precipitation !== 'snow') {
     for (const x of [-50, -22, 8, 42]) {
@@ -82,21 +79,21 @@ const addRoad: AddForeground = (builder, {level, getLandPaper}) => {
   const nearDirection = town.transport.drivesOnLeft ? -1 : 1;
   addTrafficLane(builder, {getHeight: () => top - 3, direction: -nearDirection, scale: 3});
   addTrafficLane(builder, {getHeight: () => top - 7.8, direction: nearDirection, scale: 3.6});
-  addLandSheets(builder, top - ROAD_HEIGHT + 1, getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
+  addLandSheets(builder, top - ROAD_HEIGHT + 1, builder.getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
 };
 
-const addFields: AddForeground = (builder, {level, getLandPaper}) => {
+const addFields: AddForeground = (builder, {level}) => {
   const crops = builder.town.biome === 'desert' ? [] : builder.random.shuffleItems(builder.town.vegetation.crops);
-  const getPaper: LandPapers = index => (index % 3 === 0 || crops.length === 0 ? getLandPaper(index + 2) : getCropPaper(crops[index % crops.length]));
+  const getPaper: LandPapers = index => (index % 3 === 0 || crops.length === 0 ? builder.getLandPaper(index + 2) : getCropPaper(crops[index % crops.length]));
   addLandSheets(builder, level + 0.4, getPaper, (getHeight, index) => index % 3 === 1 && addHerd(builder, getHeight, 3 + index * 0.4));
 };
 
-const addHarbor: AddForeground = (builder, {level, landmarks, getLandPaper}) => {
+const addHarbor: AddForeground = (builder, {level, landmarks}) => {
   addQuayWall(builder, level);
-  addOpenWater(builder, level - (level > 0 ? 3 : 5), landmarks, getLandPaper);
+  addOpenWater(builder, level - (level > 0 ? 3 : 5), landmarks);
 };
 
-const addBeach: AddForeground = (builder, {level, landmarks, getLandPaper}) => {
+const addBeach: AddForeground = (builder, {level, landmarks}) => {
   const {town, random} = builder;
   const {sand} = town.palette;
   addQuayWall(builder, level);
@@ -107,10 +104,10 @@ const addBeach: AddForeground = (builder, {level, landmarks, getLandPaper}) => {
     builder.addObject({type: 'fixture', id: 'beachHut'}, {x: side * (62 - index * 6.4), y: level - 6.5, z, scale: 2.4});
     if (town.activity.isBeachWeather) builder.addObject({type: 'prop', id: 'parasol'}, {x: -side * (56 - index * 11), y: level - 7 - (index % 2) * 2, z, scale: 2.9});
   }
-  addOpenWater(builder, level - 12, landmarks, getLandPaper);
+  addOpenWater(builder, level - 12, landmarks);
 };
 
-const addRiverBridge: AddForeground = (builder, {level, landmarks, getLandPaper}) => {
+const addRiverBridge: AddForeground = (builder, {level, landmarks}) => {
   const {town, random} = builder;
   const deckLevel = level - 5;
   const waterLevel = deckLevel - BRIDGE_HEIGHT;
@@ -120,23 +117,23 @@ const addRiverBridge: AddForeground = (builder, {level, landmarks, getLandPaper}
   addTrafficLane(builder, {getHeight: x => deckLevel + 0.5 + getDeckDrop(x), direction: random.pickItem([-1, 1]), scale: 2.5});
   const bridge = {width: SHEET_HALF_WIDTH * 2, height: BRIDGE_HEIGHT, color: trestleColor ?? scaleColor(getWallPaper(town).color, 1.04)};
   builder.addObject({type: 'cutout', id: trestleColor ? 'trestleBridge' : 'archBridge', ...bridge}, {x: 0, y: waterLevel, z: builder.claimDepth(3)});
-  addOpenWater(builder, waterLevel + 1, landmarks, getLandPaper);
+  addOpenWater(builder, waterLevel + 1, landmarks);
 };
 
-const addSkatingPond: AddForeground = (builder, {level, getLandPaper}) => {
-  builder.addSheet({...getLandPaper(2), getHeight: () => level + 0.4, bottom: level - 8});
+const addSkatingPond: AddForeground = (builder, {level}) => {
+  builder.addSheet({...builder.getLandPaper(2), getHeight: () => level + 0.4, bottom: level - 8});
   builder.addSheet({color: 0xb4dcf0, material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight: x => level - 2 - (x / 40) ** 2, bottom: level - 22});
   const z = builder.claimDepth();
   for (const [index, x] of sampleRange(Math.round(4 * builder.town.propDensity), across => interpolate(-44, 44, across)).entries()) {
     const pose = {x, y: level - 7 - (index % 2) * 4.5, z: z + (index % 2) * 4, yaw: (index % 2) * 180, scale: 4.2};
     builder.addRockingMover({type: 'prop', id: 'skater'}, pose, {swing: 5, drift: [9, 0.8]});
   }
-  addLandSheets(builder, level - 15, getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
+  addLandSheets(builder, level - 15, builder.getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
 };
 
 function listForegrounds(town: Town): AddForeground[] {
   const {terrain, size, hasCanals, character, transport} = town;
-  if (hasSite(town, 'span') || hasSite(town, 'waterfront')) return [addHarbor];
+  if (town.landmarks.some(standsInWater) || hasSite(town, 'waterfront')) return [addHarbor];
   if (town.activity.event === 'skating' && !hasWater(town)) return [addSkatingPond];
   const allowsLand = !hasWater(town) || (character !== 'waterfront' && !transport.isCarFree && !terrain.coast);
   const conditions: [AddForeground, boolean][] = [
@@ -146,15 +143,15 @@ function listForegrounds(town: Town): AddForeground[] {
     [addRoad, allowsLand],
     [addFields, allowsLand && size !== 'city'],
   ];
-  return conditions.filter(([, isSuitable]) => isSuitable).map(([addRows]) => addRows);
+  return listSuitable(conditions);
 }
 
 /** Adds everything from the promenade's ground to the bottom of the picture. */
-export function addForeground(builder: RowsBuilder, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[], getLandPaper: LandPapers): void {
+export function addForeground(builder: RowsBuilder, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[]): void {
   if (hasBay) {
     addQuayWall(builder, promenadeLevel, rows[rows.length - 1].getHeight);
-    addOpenWater(builder, promenadeLevel - 5, landmarks, getLandPaper);
+    addOpenWater(builder, promenadeLevel - 5, landmarks);
     return;
   }
-  builder.random.pickItem(listForegrounds(builder.town))(builder, {level: promenadeLevel, landmarks, getLandPaper});
+  builder.random.pickItem(listForegrounds(builder.town))(builder, {level: promenadeLevel, landmarks});
 }

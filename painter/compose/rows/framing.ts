@@ -1,4 +1,3 @@
-import type {SheetPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -10,7 +9,9 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export const FRAMINGS = ['open', 'bough', 'grove', 'garland'] as const;
 
-const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
+export type Framing = (typeof FRAMINGS)[number];
+
+export const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
 /** A grove's crowns stay outside the safe region. */
 const GROVE = {x: 69, radius: 13.5};
 const BOUGH = {x: 72, y: 77, width: 44, height: 22};
@@ -53,18 +54,18 @@ export function addGarland(builder: RowsBuilder, getSkyline: Skyline): void {
 }
 
 /** Adds large trees at both sides, like the wings of a stage. */
-export function addGrove(builder: RowsBuilder, paper: SheetPaper): void {
-  const {trees, streetTree, foliage} = builder.town.vegetation;
+export function addGrove(builder: RowsBuilder): void {
+  const {trees, streetTree} = builder.town.vegetation;
   const getHeight: Crest = x => VIEW.bottom - 2 + 30 * smoothStep(30, 76, Math.abs(x));
   for (const side of [-1, 1]) {
     const species = side < 0 ? streetTree : builder.random.pickItem(trees);
-    builder.addSwayingPlant({type: 'paperTree', species, foliage, radius: GROVE.radius}, {x: side * GROVE.x, y: getHeight(GROVE.x) - 1, z: builder.claimDepth(12)}, 3);
+    builder.addTree(species, GROVE.radius, {x: side * GROVE.x, y: getHeight(GROVE.x) - 1, z: builder.claimDepth(12)});
   }
-  builder.addSheet({...paper, getHeight, bottom: VIEW.bottom - 4});
+  builder.addSheet({...builder.getLandPaper(3), getHeight, bottom: VIEW.bottom - 4});
 }
 
 function chooseBorderPlant({town, random, objects, movers}: RowsBuilder): {id: CutoutId; color: Color} {
-  const endsInWater = [...objects, ...movers].some(({model}) => model.type === 'cutout' && model.id === 'waves');
+  const endsInWater = [...objects, ...movers].some(({model}) => (model.type === 'cutout' && model.id === 'waves') || (model.type === 'sheet' && model.material === 'water'));
   if (isTropical(town)) return {id: 'leafFan', color: random.pickItem([0x2c9068, 0x48a860])};
   if (town.vegetation.foliage === 'bare' || town.activity.isSnowing) return {id: 'bulrushes', color: 0xb8a070};
   if (endsInWater) return {id: 'bulrushes', color: 0x3c8860};

@@ -2,6 +2,7 @@ import type {Town} from '@veduta/painter/compose/town/town';
 import {type Color, mixColors, type Random, scaleColor} from '@veduta/painter/models/kit';
 import type {Crop} from '@veduta/painter/models/nature/planting';
 import type {Sheet} from '@veduta/painter/models/paper/sheets';
+import type {Strip} from '@veduta/painter/models/paper/strips';
 
 /** The sheets of one picture take their colours in turn from one of these sets, mixed with the town's own meadow. */
 const GREEN_SETS = [
@@ -39,6 +40,8 @@ const CROP_COLORS: Record<Crop, readonly [ground: Color, rows: Color]> = {
 };
 
 export type SheetPaper = Pick<Sheet, 'color' | 'material' | 'pattern' | 'accent'>;
+
+export type StripPaper = Pick<Strip, 'color' | 'material' | 'pattern' | 'accent'>;
 
 /** Returns the paper of the sheet of land with an index, counted from the back. */
 export type LandPapers = (index: number) => SheetPaper;

@@ -1,4 +1,6 @@
+import {listSuitable, pickVariant} from '@veduta/painter/compose/rows/options';
 import type {Crest} from '@veduta/painter/compose/rows/rowsBuilder';
+import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {FULL_TURN_DEGREES, getSine, interpolate, type Random, type Range, type Site, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -25,6 +27,12 @@ export interface RowPlan {
   hasLane?: boolean;
   /** Open water reaches the horizon beside the town. */
   hasBay?: boolean;
+  /** Houses also stand behind the landmarks. */
+  hasDenseBackground?: boolean;
+  /** Scales the hills, peaks and trees of the distance. The default is 1. */
+  distanceScale?: number;
+  /** The view heights between which the landmarks stand, and a factor on their size. The default is the safe region. */
+  landmarkFrame?: {bottom: number; top: number; sizeFactor: number};
 }
 
 interface PlanInput {
@@ -48,7 +56,7 @@ const WATERFRONT_LEVEL = -26;
 /** The lowest promenade that leaves room for the sea in the thumbnail. */
 const COAST_LEVEL = -30;
 
-function createRow(getHeight: Crest, scale: number, density: number): Row {
+export function createRow(getHeight: Crest, scale: number, density: number): Row {
   return {getHeight, extent: FULL_EXTENT, scale, density};
 }
 
@@ -144,29 +152,27 @@ function listSuitablePlans(town: Town): CreatePlan[] {
     [createSquare, !isListed],
     [createVista, true],
     [createSlope, hasSlopes],
-    [createGreen, !hasSite(town, 'span') && (town.size !== 'city' || isListed || town.character === 'leafy')],
+    [createGreen, !town.landmarks.some(standsInWater) && (town.size !== 'city' || isListed || town.character === 'leafy')],
     [createHeadland, (terrain.coast || terrain.lake) && !isListed && landmarks.length === 1],
     [createAvenue, true],
     [createValley, hasSlopes],
   ];
-  return conditions.filter(([, isSuitable]) => isSuitable).map(([createRowPlan]) => createRowPlan);
+  return listSuitable(conditions);
 }
 
 /** Consecutive seeds take the town's plans in turn, and mirror them on the next round. */
 export function chooseRowPlan(town: Town, variantIndex: number, random: Random): RowPlan {
-  const plans = listSuitablePlans(town);
   const isFlat = town.terrain.relief === 'flat';
   function createUndulation(): Crest {
     const offset = random.nextBetween(0, FULL_TURN_DEGREES);
     return x => (isFlat ? 0.7 : 2.6) * getSine(x * 3.6 + offset);
   }
-  const planIndex = variantIndex % plans.length;
-  const side = (planIndex + Math.floor(variantIndex / plans.length)) % 2 === 0 ? 1 : -1;
-  const plan = plans[planIndex]({side, createUndulation, isFlat});
+  const {option: createPlan, side} = pickVariant(listSuitablePlans(town), variantIndex);
+  const plan = createPlan({side, createUndulation, isFlat});
 
   const minLevel = town.terrain.coast ? COAST_LEVEL : VIEW.bottom;
   const nearLevel = Math.max(plan.promenadeLevel, hasSite(town, 'waterfront') ? WATERFRONT_LEVEL : minLevel);
-  const {level, heightFactor, scaleFactor} = hasSite(town, 'span') ? FAR_SHORE : {level: nearLevel, heightFactor: 1, scaleFactor: 1};
+  const {level, heightFactor, scaleFactor} = town.landmarks.some(standsInWater) ? FAR_SHORE : {level: nearLevel, heightFactor: 1, scaleFactor: 1};
   const {maxScale, minDensity} = town.isListed ? LISTED_CITY_HOUSES : {maxScale: Infinity, minDensity: 0};
   const rows = plan.rows.map((row): Row => ({
     ...row,

@@ -1,13 +1,20 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {chooseLandPapers, type LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getCosine, interpolate, type Point3, type Random, type Range, sampleRange} from '@veduta/painter/models/kit';
-import {ROW_DEPTHS, ROW_GAP, SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
+import {PIECE_GAP, ROW_DEPTHS, ROW_GAP, SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import type {Mirror} from '@veduta/painter/models/paper/rowsSchema';
 import type {Sheet} from '@veduta/painter/models/paper/sheets';
+import type {Strip} from '@veduta/painter/models/paper/strips';
 import type {Layout, LayoutObject, Mover, PathMotion, RockMotion} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 /** The height of a sheet's upper edge at each x. */
 export type Crest = (x: number) => number;
+
+/** Paper has flat trees and scalloped waves. Pixels have solid trees and level water. */
+export type RowsMedium = 'paper' | 'pixels';
 
 export interface RowPose {
   x: number;
@@ -31,6 +38,8 @@ export interface MoverRow extends Pick<PathMotion, 'copyCount' | 'offset' | 'gai
 }
 
 const CREST_SAMPLE_COUNT = 77;
+/** The sway of a smaller tree would not show. */
+const MIN_SWAYING_RADIUS = 3.6;
 /** A mover row starts and ends this far from the centre, out of the picture. */
 const MOVER_ROW_HALF_LENGTH = 82;
 
@@ -43,14 +52,21 @@ export function sampleCrest(getHeight: Crest, [left, right]: Range = [-SHEET_HAL
 export class RowsBuilder {
   readonly objects: LayoutObject[] = [];
   readonly movers: Mover[] = [];
-  private frontDepth: number = ROW_DEPTHS.back;
+  readonly mirrors: Mirror[] = [];
+  readonly getLandPaper: LandPapers;
+  frontDepth: number = ROW_DEPTHS.back;
+  promenadeDepth: number = ROW_DEPTHS.town;
+  maxMirrorDepth: number | undefined;
 
   constructor(
     readonly town: Town,
     readonly phrase: WeatherPhrase,
     readonly wind: Layout['wind'],
     readonly random: Random,
-  ) {}
+    readonly medium: RowsMedium,
+  ) {
+    this.getLandPaper = chooseLandPapers(town, random);
+  }
 
   /** Reserves a slab of depth in front of all earlier ones, and returns the z of its middle. */
   claimDepth(thickness = 0): number {
@@ -60,6 +76,21 @@ export class RowsBuilder {
 
   endDistance(): void {
     this.frontDepth = Math.max(this.frontDepth, ROW_DEPTHS.town);
+  }
+
+  /** Marks the houses so far as the ones that fade with distance. */
+  endTown(): void {
+    this.promenadeDepth = this.frontDepth;
+  }
+
+  /** Makes water and wet streets mirror the rows since the previous mirror about the view y `level`. */
+  addMirror(level: number): void {
+    this.mirrors.push({level, depth: this.frontDepth + ROW_GAP / 2});
+  }
+
+  /** Keeps reflections off all later rows. */
+  endMirrors(): void {
+    this.maxMirrorDepth = this.frontDepth;
   }
 
   addObject(model: ModelReference, {x, y, z, yaw = 0, scale = 1}: RowPose): void {
@@ -72,6 +103,18 @@ export class RowsBuilder {
     const z = this.claimDepth();
     this.addObject({type: 'sheet', crest, bottom, color, material, pattern, accent}, {x: 0, y: 0, z});
     return z;
+  }
+
+  /** Glues a strip onto the sheet at `sheetZ`. */
+  addStrip(strip: Strip, sheetZ: number): void {
+    this.addObject({type: 'strip', ...strip}, {x: 0, y: 0, z: sheetZ + 1.5 * PIECE_GAP});
+  }
+
+  addTree(species: TreeSpecies, radius: number, pose: RowPose): void {
+    const tree = {species, foliage: this.town.vegetation.foliage, radius};
+    if (this.medium === 'pixels') this.addObject({type: 'tree', ...tree}, pose);
+    else if (radius < MIN_SWAYING_RADIUS) this.addObject({type: 'paperTree', ...tree}, pose);
+    else this.addSwayingPlant({type: 'paperTree', ...tree}, pose, Math.max(1, radius / (1.5 * MIN_SWAYING_RADIUS)));
   }
 
   addMover(model: ModelReference, motion: Mover['motion'], scale: number): void {

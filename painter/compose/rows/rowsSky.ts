@@ -49,16 +49,18 @@ function chooseDisc({town, phrase, random}: RowsBuilder, highDisc: Sky['disc'], 
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
 }
 
-export function composeRowsSky(builder: RowsBuilder, [lead]: readonly StagedLandmark[], getSkyline: Skyline): Sky {
+/** Composes the sky of the `town` view, and raises it by `rise` view units. */
+export function composeRowsSky(builder: RowsBuilder, lead: StagedLandmark, getRaisedSkyline: Skyline, rise: number): Sky {
   const {phrase, random} = builder;
+  const getSkyline: Skyline = (x, halfWidth) => getRaisedSkyline(x, halfWidth) - rise;
   // A diorama's sky has its disc on the left. Here it goes to the side with more room.
   const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
   const composeSkyAbove = (maxLevel: number): Sky => composeSky(phrase, (x, halfWidth) => Math.min(maxLevel, getSkyline(x * side, halfWidth)), random);
   const openSky = composeSkyAbove(Infinity);
   const sky = openSky.clouds.length >= (MIN_CLOUD_COUNTS[phrase.sky] ?? 0) ? openSky : composeSkyAbove(MAX_SKYLINE);
   const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
-  const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side}));
-  return {disc, clouds: phrase.sky === 'overcast' ? clouds : clouds.map(cloud => clearDisc(cloud, disc))};
+  const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side})).map(cloud => (phrase.sky === 'overcast' ? cloud : clearDisc(cloud, disc)));
+  return {disc: {x: disc.x, y: Math.min(disc.y, MAX_DISC_LEVEL) + rise}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
 }
 
 /** Adds balloons and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */

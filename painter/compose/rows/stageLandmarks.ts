@@ -1,13 +1,21 @@
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
+import {chooseYaw, fitLandmark} from '@veduta/painter/compose/rows/fitLandmark';
 import {type FrontalLandmark, measureFromFront} from '@veduta/painter/compose/rows/frontalLandmark';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import {areOverlapping, getLandmarkExtent, getLandmarkTop, getOverlapFraction, getProtectedLevel, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
-import {needsLot} from '@veduta/painter/compose/sites/subjects';
+import {
+  areOverlapping,
+  getLandmarkExtent,
+  getLandmarkTop,
+  getOverlapFraction,
+  getProtectedLevel,
+  type StagedLandmark,
+  standsOnLand,
+} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {DEFAULT_YAWS, getCosine, interpolate, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
+import {interpolate, isBridge, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
 
 /** A landmark grows until it reaches one of these limits. Lengths are in view units. */
 interface SizeLimits {
@@ -27,39 +35,49 @@ const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];
 const POSITION_COUNT = 15;
 /** Indices into the standing landmarks, so that the best known takes the plan's leading position most often. */
 const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
-/** At this yaw a building shows a side as well, like a folded card. */
-const OBLIQUE_YAW = 28;
-const BACKDROP = {maxHeight: 56, maxStretch: 1.4, rise: 14};
-/** All the spans of a picture fit in `height`. At this yaw a bridge faces the lamp and shows the portals of its towers. */
-const SPANS = {height: 42, maxStretch: 1.2, yaw: -46};
-const COSTS = {shrinking: 6, hiding: 60, overlap: 30, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
+const TOWN_FRAME = {bottom: SAFE_VIEW.bottom, top: SAFE_VIEW.top, sizeFactor: 1};
+const BACKDROP = {maxHeight: 56, rise: 14};
+/** All the bridges of a picture fit in this height. */
+const BRIDGES_HEIGHT = 42;
+const ISLAND = {width: 46, height: 92, spacing: 58};
+const COSTS = {shrinking: 6, hiding: 60, overlap: 70, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
 
-function stageBackdrop(instance: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedLandmark {
-  const measured = measureFromFront(instance, 0);
-  const {left, right, top} = measured.silhouette;
-  const y = rows[0].getHeight(0) + BACKDROP.rise;
-  const maxScaleY = Math.min(BACKDROP.maxHeight, SAFE_VIEW.top - y - 2) / top;
-  const scaleX = Math.min(maxScaleY, (SAFE_WIDTH - 1) / count / (right - left));
-  const x = SAFE_VIEW.left + ((index + 0.5) * SAFE_WIDTH) / count - ((left + right) / 2) * scaleX;
-  return {...measured, x, y, scaleX, scaleY: Math.min(maxScaleY, scaleX * BACKDROP.maxStretch), rowIndex: -1};
+function stageBackdrops(backdrops: readonly LandmarkInstance[], {rows, landmarkFrame = TOWN_FRAME}: RowPlan, random: Random): StagedLandmark[] {
+  const y = rows[0].getHeight(0) + BACKDROP.rise * Math.min(1, rows[0].scale);
+  const width = (SAFE_WIDTH - 1) / backdrops.length;
+  const height = Math.min(BACKDROP.maxHeight, landmarkFrame.top - y - 2);
+  return backdrops.map((instance, index) => fitLandmark(instance, {x: (index + 0.5 - backdrops.length / 2) * width, y, width, height}, -1, random));
 }
 
-/** Spans cross the water in front of the town, each further one above the last. */
-function stageSpan(instance: LandmarkInstance, index: number, count: number, {rows}: RowPlan): StagedLandmark {
-  const spanLength = instance.landmark.site === 'span' ? instance.landmark.length[1] : undefined;
-  const reference = {type: 'landmark', id: instance.reference.id, spanLength, hasRamps: false} as const;
-  const measured = measureFromFront({...instance, reference}, SPANS.yaw);
-  const {left, right, top} = measured.silhouette;
-  const maxScaleY = SPANS.height / count / top;
-  const scaleX = Math.min(maxScaleY / getCosine(SPANS.yaw), (SAFE_VIEW.right - 0.5) / Math.max(-left, right));
-  const scaleY = Math.min(maxScaleY, scaleX * getCosine(SPANS.yaw) * SPANS.maxStretch);
-  const y = SAFE_VIEW.bottom - PIER_BOTTOM * scaleY + 0.2 + (index * SPANS.height * 0.75) / count;
-  return {...measured, x: 0, y, scaleX, scaleY, rowIndex: rows.length + count - index};
+/** Bridges cross the water in front of the town, each further one above the last. */
+function stageBridges(bridges: readonly LandmarkInstance[], {rows, landmarkFrame = TOWN_FRAME}: RowPlan, random: Random): StagedLandmark[] {
+  const height = BRIDGES_HEIGHT / bridges.length;
+  return bridges.map((instance, index) => {
+    const bridge = fitLandmark(instance, {x: 0, y: 0, width: SAFE_WIDTH - 1, height}, rows.length + 1 + bridges.length - index, random);
+    return {...bridge, y: landmarkFrame.bottom - PIER_BOTTOM * bridge.scaleY + 0.2 + index * height * 0.75};
+  });
 }
 
-function listCandidates(instance: FrontalLandmark, limits: SizeLimits, {rows}: RowPlan): {instance: StagedLandmark; shrinkage: number}[] {
+/** Islands lie between the town and any bridge, starting on the side away from the plan's lead. */
+function stageIslands(islands: readonly LandmarkInstance[], {rows, lead, landmarkFrame = TOWN_FRAME}: RowPlan, y: number, random: Random): StagedLandmark[] {
+  const width = Math.min(ISLAND.width, SAFE_WIDTH / islands.length - 6);
+  return islands.map((instance, index) => {
+    const x = (lead.x > 0 ? -1 : 1) * ISLAND.spacing * [0.5, -0.5, 0][index];
+    return fitLandmark(instance, {x, y, width, height: Math.min(ISLAND.height * landmarkFrame.sizeFactor, landmarkFrame.top - y - 1)}, rows.length, random);
+  });
+}
+
+/** Stages the landmarks whose site decides their position: mountains, bridges and islands. */
+function stageFixedLandmarks({landmarks}: Town, plan: RowPlan, random: Random): StagedLandmark[] {
+  const listBySite = (...sites: Site[]): LandmarkInstance[] => landmarks.filter(({landmark}) => sites.includes(landmark.site));
+  const bridges = listBySite('span', 'gorge');
+  const islandLevel = plan.promenadeLevel - (bridges.length > 0 ? 9 : 20);
+  return [...stageBackdrops(listBySite('backdrop'), plan, random), ...stageIslands(listBySite('island'), plan, islandLevel, random), ...stageBridges(bridges, plan, random)];
+}
+
+function listCandidates(instance: FrontalLandmark, limits: SizeLimits, {rows, landmarkFrame = TOWN_FRAME}: RowPlan): {instance: StagedLandmark; shrinkage: number}[] {
   const {left, right, top, area} = instance.silhouette;
-  const idealScale = Math.min(limits.scale, limits.width / (right - left), limits.height / top, Math.sqrt(limits.area / area));
+  const idealScale = landmarkFrame.sizeFactor * Math.min(limits.scale, limits.width / (right - left), limits.height / top, Math.sqrt(limits.area / area));
   return rows.flatMap((row, rowIndex) =>
     SHRINK_FACTORS.flatMap(factor => {
       const maxScale = idealScale * factor;
@@ -69,9 +87,9 @@ function listCandidates(instance: FrontalLandmark, limits: SizeLimits, {rows}: R
         const x = interpolate(minX, maxX, fraction);
         const nearerHeights = rows.slice(rowIndex + 1).flatMap(nearer => sampleCrest(nearer.getHeight, [x + left * maxScale, x + right * maxScale], 3));
         const y = Math.max(row.getHeight(x), ...nearerHeights);
-        const scale = Math.min(maxScale, (SAFE_VIEW.top - 1 - y) / top);
+        const scale = Math.min(maxScale, (landmarkFrame.top - 1 - y) / top);
         return {instance: {...instance, x, y, scaleX: scale, scaleY: scale, rowIndex}, shrinkage: idealScale / scale - 1};
-      }).filter(candidate => candidate.instance.y >= SAFE_VIEW.bottom);
+      }).filter(candidate => candidate.instance.y >= landmarkFrame.bottom);
     }),
   );
 }
@@ -96,7 +114,7 @@ function getConflictCost(first: StagedLandmark, second: StagedLandmark): number 
   const [back, front] = first.rowIndex < second.rowIndex ? [first, second] : [second, first];
   // A tower in front of a mountain is a view, until it hides much of it.
   if (back.landmark.site === 'backdrop') return COSTS.hiding * getHiddenFraction(back, front) ** 2;
-  return (front.landmark.site === 'span' ? 0 : crowding) + COSTS.overlap * getOverlapFraction(back, front);
+  return (isBridge(front.landmark) ? 0 : crowding) + COSTS.overlap * getOverlapFraction(back, front);
 }
 
 interface Arrangement {
@@ -139,20 +157,11 @@ function getPositionCost({x, rowIndex, landmark}: StagedLandmark, {rows, lead}: 
   return offCourse + COSTS.wrongRow * (isLead ? Math.abs(rowIndex - lead.rowIndex) : 0.6 * Math.abs(rowIndex - 0.6));
 }
 
-function chooseYaw({landmark, reference}: LandmarkInstance, random: Random): number {
-  const [frontYaw] = landmark.yaws ?? DEFAULT_YAWS;
-  return reference.type === 'centrepiece' ? frontYaw + random.pickItem([0, 0, OBLIQUE_YAW, -OBLIQUE_YAW]) : frontYaw;
-}
-
 /** Sizes and positions every landmark, by a beam search over rows, positions and sizes. The best known of those on land comes first. */
-export function stageLandmarks(town: Town, plan: RowPlan, seed: number, random: Random): StagedLandmark[] {
-  const listBySite = (site: Site): LandmarkInstance[] => town.landmarks.filter(instance => instance.landmark.site === site);
-  const fixed = [
-    ...listBySite('backdrop').map((instance, index, all) => stageBackdrop(instance, index, all.length, plan)),
-    ...listBySite('span').map((instance, index, all) => stageSpan(instance, index, all.length, plan)),
-  ];
-  const standing = town.landmarks.filter(needsLot);
-  const lead = standing.at(town.isListed ? LEAD_INDICES[seed % LEAD_INDICES.length] % standing.length : 0);
+export function stageLandmarks(town: Town, plan: RowPlan, variantIndex: number, random: Random): StagedLandmark[] {
+  const fixed = stageFixedLandmarks(town, plan, random);
+  const standing = town.landmarks.filter(standsOnLand);
+  const lead = standing.at(town.isListed ? LEAD_INDICES[variantIndex % LEAD_INDICES.length] % standing.length : 0);
 
   let arrangements: Arrangement[] = [{landmarks: [], cost: 0}];
   for (const instance of standing) {

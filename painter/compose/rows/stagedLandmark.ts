@@ -1,6 +1,7 @@
 import type {FrontalLandmark} from '@veduta/painter/compose/rows/frontalLandmark';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {getCosine, getSine, type Range, type Site} from '@veduta/painter/models/kit';
+import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
+import {getCosine, getSine, isBridge, type Range, type Site} from '@veduta/painter/models/kit';
 
 /** A landmark at its position in the picture. */
 export interface StagedLandmark extends FrontalLandmark {
@@ -19,6 +20,17 @@ const MAX_HIDDEN_FRACTIONS: Record<Site, number> = {ground: 0.07, waterfront: 0.
 const OVERLAP_STEP = 2;
 /** A landmark that ends less than this far below another's foot reads as part of it. */
 const MIN_VERTICAL_GAP = 4;
+
+/** In every view but `town`, landmarks reach up to this view y, just below the app's text. */
+export const MAX_LANDMARK_TOP = 108;
+
+export function standsInWater({landmark}: LandmarkInstance): boolean {
+  return isBridge(landmark) || landmark.site === 'island';
+}
+
+export function standsOnLand(instance: LandmarkInstance): boolean {
+  return !standsInWater(instance) && instance.landmark.site !== 'backdrop';
+}
 
 export function getLandmarkExtent({x, scaleX, silhouette}: StagedLandmark): Range {
   return [x + silhouette.left * scaleX, x + silhouette.right * scaleX];

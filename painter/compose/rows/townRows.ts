@@ -1,11 +1,18 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {fillRow, FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
-import {getWallPaper, type LandPapers} from '@veduta/painter/compose/rows/paperColors';
+import {getWallPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {Row, RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import {addSideAttraction} from '@veduta/painter/compose/rows/sideAttractions';
-import {addStagedLandmark, areOverlapping, getLandmarkCeiling, getLandmarkExtent, getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
-import {needsLot} from '@veduta/painter/compose/sites/subjects';
+import {
+  addStagedLandmark,
+  areOverlapping,
+  getLandmarkCeiling,
+  getLandmarkExtent,
+  getLandmarkTop,
+  type StagedLandmark,
+  standsOnLand,
+} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {interpolate, type Range, smoothStep} from '@veduta/painter/models/kit';
 
@@ -22,7 +29,7 @@ const MIN_HEADROOM = 15;
 const MAX_SKYLINE_FRACTION = 0.48;
 
 /** Returns a row's crest with a level pad under each of its landmarks. */
-function levelCrest({getHeight}: Row, landmarks: readonly StagedLandmark[]): Crest {
+export function levelCrest({getHeight}: Row, landmarks: readonly StagedLandmark[]): Crest {
   return x =>
     landmarks.reduce((height, instance) => {
       const [left, right] = getLandmarkExtent(instance);
@@ -44,10 +51,10 @@ function chooseKit({houseKits}: Town, rowIndex: number, rowCount: number): House
 }
 
 /** Adds each row's landmarks, houses, trees and ground. The promenade's ground is left to the foreground. */
-export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: readonly StagedLandmark[], getLandPaper: LandPapers): void {
+export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: readonly StagedLandmark[]): void {
   const {town} = builder;
   const {rows, promenadeLevel} = plan;
-  const standing = landmarks.filter(needsLot);
+  const standing = landmarks.filter(standsOnLand);
   const laneStart = plan.hasLane ? standing.at(0) : undefined;
   const crests = rows.map((row, rowIndex) =>
     levelCrest(
@@ -67,13 +74,14 @@ export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: read
     const isFree = (extent: Range): boolean => taken.every(other => !areOverlapping(other, extent));
     // Windows or leaves behind a landmark would blur its outline.
     const isBehindLandmark = ([left, right]: Range): boolean =>
+      !plan.hasDenseBackground &&
       standing.some(
         instance =>
           instance.rowIndex > rowIndex && Math.max(...sampleCrest(x => getLandmarkTop(instance, x), [left - OUTLINE_MARGIN, right + OUTLINE_MARGIN])) > getHeight(left) + 2,
       );
     const landmarkMargin = ownLandmarks.length > 0 && (town.isListed || !isPromenade) ? LANDMARK_MARGIN : 0;
     // A landmark needs plain ground around it, so parkland reaches from it to the promenade.
-    const parks = town.isListed && rowIndex > 0 && !isPromenade ? standing.map(getLandmarkExtent) : [];
+    const parks = town.isListed && !plan.hasDenseBackground && rowIndex > 0 && !isPromenade ? standing.map(getLandmarkExtent) : [];
     const isBuildable = ([left, right]: Range): boolean => [...taken, ...parks].every(other => !areOverlapping(other, [left - landmarkMargin, right + landmarkMargin]));
 
     fillRow(builder, {
@@ -90,7 +98,7 @@ export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: read
 
     const bottom = plan.hasBay ? promenadeLevel - 8 : Math.min(...sampleCrest(crests[rowIndex + 1], undefined, 40), ...sampleCrest(getHeight)) - 3;
     const hasTownWall = town.character === 'oldTown' && !town.isListed && rowIndex === rows.length - 2;
-    const paper = hasTownWall ? getWallPaper(town) : getLandPaper(rowIndex);
+    const paper = hasTownWall ? getWallPaper(town) : builder.getLandPaper(rowIndex);
     const z = builder.addSheet({...paper, getHeight, bottom});
     if (laneX === undefined) return;
     const y = getHeight(laneX) - 0.2;

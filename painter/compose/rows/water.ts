@@ -1,12 +1,12 @@
-import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
-import type {LandPapers, SheetPaper} from '@veduta/painter/compose/rows/paperColors';
+import {getWallPaper, type StripPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addStagedLandmark, getLandmarkCeiling, getLandmarkExtent, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
+import {addShores, ISLET_HEIGHT} from '@veduta/painter/compose/rows/shores';
+import {addStagedLandmark, getLandmarkCeiling, type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {clamp, getSine, interpolate, measureModel, mixColors, type Range, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, type Color, getSine, interpolate, isBridge, measureModel, mixColors, type Range, scaleColor} from '@veduta/painter/models/kit';
 import {getProp, type PropId} from '@veduta/painter/models/life/registry';
-import {ROW_GAP, SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import {ROW_GAP} from '@veduta/painter/models/paper/dimensions';
 import {WAVE_DEPTH} from '@veduta/painter/models/paper/scenery';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
@@ -15,7 +15,8 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 export const BAY_HEIGHT = 30;
 
 /** Boats stay above the ribbon that carries the town's name. */
-const MIN_BOAT_LEVEL = -55;
+export const MIN_BOAT_LEVEL = -55;
+const MAX_BOAT_LENGTH = 27;
 const ICE_COLORS = [0xd4ecf8, 0xb4dcf0];
 const WAVE_SPACINGS: Range = [3.4, 6.2];
 
@@ -38,6 +39,20 @@ function listBoats({terrain, size, transport, activity}: Town): PropId[] {
   return [...transport.typicalBoats, activity.isStormy ? 'fishingBoat' : 'sailboat', size === 'city' ? 'ferry' : 'fishingBoat'];
 }
 
+function getWaterColor({palette}: Town, proximity: number): Color {
+  return mixColors(mixColors(palette.water, 0xd8f8f8, 0.5), mixColors(palette.water, 0x1858a8, 0.6), proximity ** 1.6);
+}
+
+/** Returns the paper of a river, a canal or a bay that is seen along its length. */
+export function getChannelPaper(town: Town): StripPaper {
+  const accent = town.beachProbability > 0 && town.terrain.coast ? town.palette.sand : 0xfff6e4;
+  return isFrozen(town) ? {color: ICE_COLORS[1], material: 'ice', pattern: 'water', accent} : {color: getWaterColor(town, 0.7), material: 'water', pattern: 'water', accent};
+}
+
+export function addQuayWall(builder: RowsBuilder, level: number, getHeight: Crest = () => level): void {
+  builder.addSheet({...getWallPaper(builder.town), getHeight, bottom: level - 12});
+}
+
 /** Returns the levels of the waves from `top` down to `bottom`. They lie further apart as they come nearer. */
 export function listWaveLevels(top: number, bottom: number): number[] {
   const levels: number[] = [];
@@ -54,8 +69,7 @@ export function addWaves(builder: RowsBuilder, y: number, {index, isMoving}: {in
     builder.addSheet({color: ICE_COLORS[index % 2], material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight, bottom: y - WAVE_DEPTH});
     return;
   }
-  const shallow = mixColors(town.palette.water, 0xd8f8f8, 0.5);
-  const color = scaleColor(mixColors(shallow, mixColors(town.palette.water, 0x1858a8, 0.6), nearness ** 1.6), index % 2 === 0 ? 1.04 : 0.96);
+  const color = scaleColor(getWaterColor(town, proximity), index % 2 === 0 ? 1.04 : 0.96);
   const width = interpolate(6, 12, nearness);
   const model: ModelReference = {type: 'cutout', id: 'waves', width, height: width * interpolate(0.13, 0.3, wind.strength), color};
   const pose = {x: 0, y, z: builder.claimDepth()};
@@ -63,16 +77,28 @@ export function addWaves(builder: RowsBuilder, y: number, {index, isMoving}: {in
   else builder.addObject(model, pose);
 }
 
-/** Adds a boat, or a skater on ice, that reaches no higher than `ceiling`. The next sheet of water hides its keel. */
-function addBoat(builder: RowsBuilder, {x, y, index, ceiling}: {x: number; y: number; index: number; ceiling: number}): void {
+interface Berth {
+  x: number;
+  y: number;
+  /** Without it, the boat gets a row of its own. */
+  z?: number;
+  /** Selects one of the town's boats. */
+  index: number;
+  /** The view y that the boat may reach. */
+  ceiling: number;
+  maxLength?: number;
+}
+
+/** Adds a boat, or a skater on ice. The next sheet of water hides its keel. */
+export function addBoat(builder: RowsBuilder, {x, y, z, index, ceiling, maxLength = MAX_BOAT_LENGTH}: Berth): void {
   const {town, random, wind} = builder;
   const boats = listBoats(town);
   const id = isFrozen(town) ? 'skater' : boats[index % boats.length];
   const {width, height, depth} = measureModel(getProp(id));
-  const scale = Math.min(interpolate(1.8, 3.6, getProximity(y)) * (id === 'skater' ? 1.8 : 1), 27 / width, (ceiling - y) / height);
-  if (scale < 1) return;
-  const pose = {x, y: y + 1.3, z: builder.claimDepth(depth * scale - ROW_GAP / 2), yaw: random.pickItem([0, 180]), scale};
-  builder.addRockingMover({type: 'prop', id}, pose, {swing: interpolate(2, 8, wind.strength), drift: [id === 'skater' ? 10 : 4, 0.3]});
+  const scale = Math.min(interpolate(1.8, 3.6, getProximity(y)) * (id === 'skater' ? 1.8 : 1), maxLength / width, (ceiling - y) / height);
+  if (scale < Math.min(1, maxLength / MAX_BOAT_LENGTH)) return;
+  const pose = {x, y: y + 1.3, z: z ?? builder.claimDepth(depth * scale - ROW_GAP / 2), yaw: random.pickItem([0, 180]), scale};
+  builder.addRockingMover({type: 'prop', id}, pose, {swing: interpolate(2, 8, wind.strength), drift: [maxLength * (id === 'skater' ? 0.37 : 0.15), 0.3]});
 }
 
 /** Adds open water that reaches the horizon, with a boat and, on a coast, a lighthouse on a rock. */
@@ -88,45 +114,70 @@ export function addBay(builder: RowsBuilder, {promenadeLevel, lead}: RowPlan): v
   });
 }
 
-/** Adds the shores that a landmark bridge lands on. */
-function addAbutments(builder: RowsBuilder, span: StagedLandmark, paper: SheetPaper): void {
-  if (span.landmark.site !== 'span') return;
-  const {town, random} = builder;
-  const deckHeight = span.landmark.deck.height * span.scaleY;
-  const landing = getLandmarkExtent(span)[1] - 4;
-  const getHeight: Crest = x => span.y - 12 + (deckHeight + 12.5) * smoothStep(landing - 15, landing + 1, Math.abs(x)) + 0.12 * Math.max(0, Math.abs(x) - landing);
-  const z = builder.claimDepth();
-  for (let distance = landing + 7; distance < SHEET_HALF_WIDTH; distance += 6) {
-    for (const x of [-distance, distance]) {
-      const tree: ModelReference = {type: 'paperTree', species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage, radius: random.nextBetween(3, 4.4)};
-      builder.addSwayingPlant(tree, {x, y: getHeight(x) - FOOTING_DEPTH, z: z + random.nextBetween(-3, 1)});
-    }
-  }
-  builder.addSheet({...paper, getHeight, bottom: span.y - 13});
+/** Adds one nearly level sheet of water, which can carry a reflection. */
+function addCalmSheet(builder: RowsBuilder, y: number, index: number): void {
+  const {town, medium} = builder;
+  const proximity = getProximity(y);
+  const color = isFrozen(town) ? ICE_COLORS[index % 2] : getWaterColor(town, medium === 'paper' ? proximity : 0.7);
+  const amplitude = medium === 'paper' ? Math.min(index, 1) * interpolate(0.3, 1.3, proximity) : 0;
+  const getHeight: Crest = x => y + 0.6 + amplitude * getSine(x * interpolate(11, 5, proximity) + index * 140);
+  const paper = {color, material: isFrozen(town) ? 'ice' : 'water', pattern: medium === 'paper' ? 'ripples' : 'plain', accent: mixColors(color, 0xffffff, 0.5)} as const;
+  builder.addSheet({...paper, getHeight, bottom: y - 2 * WAVE_DEPTH});
 }
 
-/** Fills the picture with water from `top` down, with its boats and any landmark bridges. */
-export function addOpenWater(builder: RowsBuilder, top: number, landmarks: readonly StagedLandmark[], getLandPaper: LandPapers): void {
+interface WaterBody {
+  /** The view y of each sheet, from the back. */
+  levels: readonly number[];
+  landmarks: readonly StagedLandmark[];
+  getMaxBoatLength: (y: number) => number;
+  /** `isInFront` tells whether the sheet lies in front of every landmark in the water. */
+  addSheet: (y: number, index: number, isInFront: boolean) => void;
+}
+
+/** Adds sheets of water, with the boats, bridges and islands between them. */
+function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength, addSheet}: WaterBody): void {
   const {town, random} = builder;
-  const spans = landmarks.filter(instance => instance.landmark.site === 'span');
-  const levels = listWaveLevels(top, VIEW.bottom + 1);
-  const getWaterline = (span: StagedLandmark): number => span.y - span.scaleY;
+  const offshore = landmarks.filter(standsInWater);
+  const getWaterline = ({y, scaleY, landmark}: StagedLandmark): number => y - (isBridge(landmark) ? scaleY : ISLET_HEIGHT);
+  const findSheetIndex = (instance: StagedLandmark): number => Math.min(levels.length - 1, levels.filter(level => level > getWaterline(instance) + 2).length);
   const boatInterval = town.propDensity > 1 || town.activity.event === 'regatta' ? 1 : 2;
   let side = random.pickItem([-1, 1]);
   let boatIndex = 0;
+
   levels.forEach((level, index) => {
-    const arrivingSpans = spans.filter(span => levels.findIndex(other => other <= getWaterline(span) + 2) === index);
-    for (const span of arrivingSpans) {
-      addStagedLandmark(builder, span);
-      addAbutments(builder, span, getLandPaper(1));
+    const arriving = offshore.filter(instance => findSheetIndex(instance) === index);
+    for (const instance of arriving) {
+      addStagedLandmark(builder, instance);
+      addShores(builder, instance);
     }
-    const y = arrivingSpans.length > 0 ? getWaterline(arrivingSpans[0]) : level;
-    const isInFrontOfSpans = spans.every(span => y <= getWaterline(span));
-    if (isInFrontOfSpans && arrivingSpans.length === 0 && index > 0 && (index - 1) % boatInterval === 0 && y > MIN_BOAT_LEVEL) {
+    const y = arriving.length > 0 ? getWaterline(arriving[0]) : level;
+    if (arriving.length > 0 && builder.mirrors.length > 0) builder.addMirror(y);
+    const isInFront = offshore.every(instance => findSheetIndex(instance) <= index);
+    if (isInFront && arriving.length === 0 && index > 0 && (index - 1) % boatInterval === 0 && y > MIN_BOAT_LEVEL) {
       const x = side * random.nextBetween(14, 44);
-      addBoat(builder, {x, y, index: boatIndex++, ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [x - 14, x + 14]), y + 17)});
+      addBoat(builder, {x, y, index: boatIndex++, ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [x - 14, x + 14]), y + 17), maxLength: getMaxBoatLength(y)});
       side = -side;
     }
-    addWaves(builder, y, {index, isMoving: isInFrontOfSpans});
+    addSheet(y, index, isInFront);
+  });
+}
+
+/** Fills the picture with waves from `top` down. */
+export function addOpenWater(builder: RowsBuilder, top: number, landmarks: readonly StagedLandmark[]): void {
+  addWaterBody(builder, {
+    levels: listWaveLevels(top, VIEW.bottom + 1),
+    landmarks,
+    getMaxBoatLength: () => MAX_BOAT_LENGTH,
+    addSheet: (y, index, isMoving) => addWaves(builder, y, {index, isMoving}),
+  });
+}
+
+/** Adds broad, still sheets of water between two view heights. */
+export function addCalmWater(builder: RowsBuilder, {top, bottom, landmarks}: {top: number; bottom: number; landmarks: readonly StagedLandmark[]}): void {
+  addWaterBody(builder, {
+    levels: listWaveLevels(top, bottom).filter((_level, index) => index % 2 === 0),
+    landmarks,
+    getMaxBoatLength: y => MAX_BOAT_LENGTH * interpolate(0.3, 1, getProximity(y)),
+    addSheet: (y, index) => addCalmSheet(builder, y, index),
   });
 }

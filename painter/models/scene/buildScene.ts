@@ -3,6 +3,7 @@ import {addGround} from '@veduta/painter/models/ground/ground';
 import {clampToLand} from '@veduta/painter/models/ground/heightSurface';
 import {addSurroundings} from '@veduta/painter/models/ground/surroundings/surroundings';
 import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Random, type Wind} from '@veduta/painter/models/kit';
+import {getRowDetail, getRowMoverDetail} from '@veduta/painter/models/paper/rowDetail';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {mergeMeshes} from '@veduta/painter/models/scene/mergeMeshes';
@@ -41,7 +42,7 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   if (layout.surroundings) addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
   for (const object of layout.objects) {
     const {model, kind} = resolveModel(object.model);
-    builder.addModel(model, {...object, kind});
+    builder.addModel(model, {...object, kind, detail: layout.rows ? getRowDetail(detail, object.scale) : detail});
   }
   const mesh = builder.toMesh();
   if (layout.staging === 'diorama' && !layout.surroundings) trimBackdrops(mesh);
@@ -53,7 +54,7 @@ export function buildScene(layout: Layout, detail: LevelOfDetail): SceneGeometry
   const movers = layout.movers.map(mover => {
     const builder = new Builder({detail});
     const {model, kind} = resolveModel(mover.model);
-    builder.addModel(model, {kind, seed: mover.seed});
+    builder.addModel(model, {kind, seed: mover.seed, detail: layout.rows ? getRowMoverDetail(detail, mover.scale) : detail});
     return {mesh: builder.toMesh(), getPoses: createPoseSampler(mover)};
   });
   return {layout, detail, staticMesh: buildStaticMesh(layout, detail), movers};

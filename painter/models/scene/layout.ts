@@ -4,6 +4,7 @@ import {sceneCropsSchema} from '@veduta/domain/framing';
 import {viewSchema} from '@veduta/domain/sceneOptions';
 import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
 import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import {rowsSchema} from '@veduta/painter/models/paper/rowsSchema';
 import {cameraSchema} from '@veduta/painter/models/scene/camera';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
 
@@ -114,6 +115,8 @@ export const layoutSchema = z.object({
   ground: groundSchema,
   /** Present when `base` is `landscape`. */
   surroundings: surroundingsSchema.optional(),
+  /** Present when `staging` is `rows`. */
+  rows: rowsSchema.optional(),
   objects: z.array(layoutObjectSchema),
   movers: z.array(moverSchema),
   sky: skySchema,

@@ -1,0 +1,118 @@
+import type {LandmarkBox} from '@veduta/painter/compose/rows/fitLandmark';
+import {listSuitable} from '@veduta/painter/compose/rows/options';
+import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
+import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {interpolateTable, listPoints, type Point2, type Point3, type Range, smoothCurve} from '@veduta/painter/models/kit';
+
+/** A river, a sea or a street that runs up the picture. Its edges are `[y, left, right]`, from the bottom. */
+export interface Channel {
+  kind: 'river' | 'sea' | 'street';
+  edges: readonly Point3[];
+}
+
+/** A map of the picture, with the leading landmark on the right. */
+export interface AerialPlan {
+  channels: readonly Channel[];
+  /** For the landmarks on land, the leading one first. */
+  boxes: readonly LandmarkBox[];
+  /** For those in the first channel's water. */
+  waterBoxes?: readonly LandmarkBox[];
+}
+
+const STAGGERED_BOXES: LandmarkBox[] = [
+  {x: 24, y: 0, width: 58, height: 104},
+  {x: -37, y: -38, width: 44, height: 54},
+  {x: -38, y: 40, width: 38, height: 50},
+];
+
+const AERIAL_PLANS = {
+  river: {
+    channels: [{kind: 'river', edges: listPoints([-72, 8, 58], [-42, 4, 44], [-16, -24, 8], [8, -44, -18], [28, -26, -7], [46, -4, 9], [60, -14, -6], [74, -26, -22])}],
+    boxes: STAGGERED_BOXES,
+  },
+  /** Wide enough for a landmark bridge to join its banks. */
+  strait: {
+    channels: [{kind: 'sea', edges: listPoints([-72, -52, 44], [-32, -40, 32], [-8, -46, 4], [16, -54, -14], [40, -40, -16], [58, -18, -4], [74, -16, -8])}],
+    boxes: [
+      {x: 26, y: 16, width: 54, height: 90},
+      {x: -46, y: 54, width: 30, height: 44},
+    ],
+    waterBoxes: [
+      {x: -4, y: -32, width: 92, height: 50},
+      {x: -34, y: 22, width: 50, height: 32},
+      {x: -22, y: 48, width: 32, height: 20},
+    ],
+  },
+  coast: {
+    channels: [{kind: 'sea', edges: listPoints([-72, -80, 14], [-38, -80, -6], [4, -80, -36], [32, -80, -32], [56, -80, -8], [74, -80, 16])}],
+    boxes: [
+      {x: -3, y: 4, width: 54, height: 100},
+      {x: 38, y: -38, width: 42, height: 52},
+      {x: 43, y: 42, width: 34, height: 48},
+    ],
+  },
+  lake: {
+    channels: [{kind: 'sea', edges: listPoints([-72, -50, 80], [-52, -16, 80], [-32, -4, 80], [-16, 12, 80], [-7, 60, 80])}],
+    boxes: STAGGERED_BOXES,
+  },
+  avenue: {
+    channels: [{kind: 'street', edges: listPoints([-72, -15, 15], [-30, -9, 9], [12, -4, 4])}],
+    boxes: [
+      {x: 0, y: 12, width: 56, height: 94},
+      {x: 40, y: -38, width: 40, height: 52},
+      {x: -43, y: -14, width: 34, height: 48},
+    ],
+  },
+  grid: {
+    channels: [-1.4, -0.2, 1.1].map((x): Channel => ({
+      kind: 'street',
+      edges: listPoints([-72, x * 48 - 5, x * 48 + 5], [0, x * 40 - 3, x * 40 + 3], [74, x * 30 - 1, x * 30 + 1]),
+    })),
+    boxes: [
+      {x: 18, y: -8, width: 50, height: 110},
+      {x: -35, y: -38, width: 40, height: 52},
+      {x: -30, y: 40, width: 34, height: 50},
+    ],
+  },
+  windingRoad: {
+    channels: [{kind: 'street', edges: listPoints([-72, 14, 30], [-48, 30, 43], [-22, -8, 2], [4, -30, -23], [26, -10, -5], [50, -16, -13], [74, -4, -3])}],
+    boxes: [{...STAGGERED_BOXES[0], x: 27, y: 14, height: 92}, ...STAGGERED_BOXES.slice(1)],
+  },
+} satisfies Record<string, AerialPlan>;
+
+export function listAerialPlans(town: Town): AerialPlan[] {
+  const {river, strait, coast, lake, avenue, grid, windingRoad} = AERIAL_PLANS;
+  const {terrain} = town;
+  if (town.landmarks.some(standsInWater)) return [strait];
+  const isInland = !terrain.coast && !terrain.lake && !town.hasCanals && !hasSite(town, 'waterfront');
+  return listSuitable<AerialPlan>([
+    [coast, terrain.coast || terrain.lake],
+    [river, town.hasCanals || (terrain.river && !terrain.coast && !terrain.lake)],
+    [lake, !isInland],
+    [avenue, isInland],
+    [windingRoad, isInland],
+    [grid, isInland && terrain.relief === 'flat' && town.size === 'city'],
+  ]);
+}
+
+export function mirrorAerialPlan({channels, boxes, waterBoxes = []}: AerialPlan): AerialPlan {
+  const mirrorBox = (box: LandmarkBox): LandmarkBox => ({...box, x: -box.x});
+  return {
+    channels: channels.map(channel => ({...channel, edges: channel.edges.map(([y, left, right]): Point3 => [y, -right, -left])})),
+    boxes: boxes.map(mirrorBox),
+    waterBoxes: waterBoxes.map(mirrorBox),
+  };
+}
+
+/** Returns a channel's left and right edges at `y`, or undefined beyond its end. */
+export function findChannelExtent({edges}: Channel, y: number): Range | undefined {
+  if (y > edges[edges.length - 1][0]) return undefined;
+  const curve = smoothCurve(edges);
+  const getEdge = (column: number): number =>
+    interpolateTable(
+      curve.map((edge): Point2 => [edge[0], edge[column]]),
+      y,
+    );
+  return [getEdge(1), getEdge(2)];
+}

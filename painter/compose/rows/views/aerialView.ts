@@ -1,0 +1,68 @@
+import type {Terrain} from '@veduta/domain/brief';
+import {fitLandmark, type LandmarkBox} from '@veduta/painter/compose/rows/fitLandmark';
+import {pickVariant} from '@veduta/painter/compose/rows/options';
+import {createRow, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
+import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {ISLET_HEIGHT} from '@veduta/painter/compose/rows/shores';
+import {MAX_LANDMARK_TOP, type StagedLandmark, standsInWater, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
+import {type AerialPlan, findChannelExtent, listAerialPlans, mirrorAerialPlan} from '@veduta/painter/compose/rows/views/aerialPlans';
+import {addTerraces, type Terrace} from '@veduta/painter/compose/rows/views/aerialTerraces';
+import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
+import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
+import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+
+const ROW_COUNT = 17;
+const HORIZON_LEVEL = 68;
+const FRONT_LEVEL = -66;
+/** Of the houses on the furthest and the nearest row. */
+const HOUSE_SCALES: Range = [0.42, 1.3];
+const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 0.7, hills: 4, mountains: 5.5};
+/** The ground is level this close to a channel. */
+const BANK_WIDTH = 22;
+
+/** Returns rows whose spacing shrinks with their scale, as in perspective. */
+function createTerraces({town, random}: RowsBuilder, {channels}: AerialPlan): Terrace[] {
+  const [farScale, nearScale] = HOUSE_SCALES;
+  const offset = random.nextBetween(0, FULL_TURN_DEGREES);
+  return sampleRange(ROW_COUNT, (fraction, index) => {
+    const scale = farScale * (nearScale / farScale) ** fraction;
+    const level = interpolate(HORIZON_LEVEL, FRONT_LEVEL, (scale - farScale) / (nearScale - farScale));
+    const extents = channels.flatMap(channel => [findChannelExtent(channel, level)].filter(extent => extent !== undefined));
+    function getHeight(x: number): number {
+      const bankDistance = Math.min(...extents.map(([left, right]) => Math.max(left - x, x - right)));
+      const hill = HILL_HEIGHTS[town.terrain.relief] * Math.sqrt(scale) * (1 + getSine((x * 3) / Math.sqrt(scale) + offset + index * 38));
+      return level + hill * smoothStep(0, BANK_WIDTH, bankDistance);
+    }
+    return {...createRow(getHeight, scale, 1.6), level};
+  });
+}
+
+function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = []}: AerialPlan, terraces: readonly Terrace[]): StagedLandmark[] {
+  function stageOnTerrace(instance: LandmarkInstance, box: LandmarkBox): StagedLandmark {
+    const rowIndex = terraces.findIndex(({level}) => level <= box.y + 3);
+    const y = standsInWater(instance) ? terraces[rowIndex].level + (isBridge(instance.landmark) ? 1 : ISLET_HEIGHT) : terraces[rowIndex].getHeight(box.x);
+    const size = town.isListed ? 1 : 0.72;
+    return fitLandmark(instance, {x: box.x, y, width: box.width * size, height: Math.min(box.height * size, MAX_LANDMARK_TOP - y)}, rowIndex, random);
+  }
+  const backdrops = town.landmarks.filter(({landmark}) => landmark.site === 'backdrop');
+  const width = VIEW.width / Math.max(1.2, backdrops.length);
+  return [
+    ...town.landmarks.filter(standsOnLand).map((instance, index) => stageOnTerrace(instance, boxes[index])),
+    ...town.landmarks.filter(standsInWater).map((instance, index) => stageOnTerrace(instance, waterBoxes[index])),
+    ...backdrops.map((instance, index) => {
+      const x = backdrops.length > 1 ? VIEW.left + (index + 0.5) * width : -Math.sign(boxes[0].x || 1) * 20;
+      return fitLandmark(instance, {x, y: HORIZON_LEVEL + 2, width, height: MAX_LANDMARK_TOP - HORIZON_LEVEL - 2}, -1, random);
+    }),
+  ];
+}
+
+/** The whole town as many small rows that climb the picture to a high horizon. */
+export const planAerialView: PlanRowsView = (builder, variantIndex) => {
+  const {option, side} = pickVariant(listAerialPlans(builder.town), variantIndex);
+  const aerialPlan = side > 0 ? option : mirrorAerialPlan(option);
+  const terraces = createTerraces(builder, aerialPlan);
+  const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);
+  const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.4};
+  return {plan, landmarks, skyRise: 34, framing: 'open', addRows: () => addTerraces(builder, terraces, aerialPlan.channels, landmarks)};
+};

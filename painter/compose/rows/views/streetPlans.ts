@@ -1,0 +1,81 @@
+import type {NeighborhoodCharacter} from '@veduta/domain/brief';
+import type {FurnishingId} from '@veduta/painter/compose/life/props';
+import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
+import {hasWater} from '@veduta/painter/compose/rows/water';
+import type {Town} from '@veduta/painter/compose/town/town';
+import type {Color} from '@veduta/painter/models/kit';
+import type {CutoutId} from '@veduta/painter/models/paper/registry';
+
+export type StreetFloor = 'road' | 'cobbles' | 'tiles' | 'steps' | 'canal' | 'path';
+
+export interface StreetPlan {
+  floor: StreetFloor;
+  /** The part of the street's width that the floor takes. Pavements or lawns take the rest. */
+  floorFraction: number;
+  /** What stands along the pavements. */
+  stands?: readonly FurnishingId[];
+  /** What stands in the middle. */
+  centerpiece?: FurnishingId;
+  /** Open water replaces the houses of one side. */
+  hasOpenSide?: boolean;
+  /** How far the street's end lies above the usual level, in view units. */
+  climb?: number;
+}
+
+const STREET_PLANS = {
+  avenue: {floor: 'road', floorFraction: 0.62},
+  lane: {floor: 'cobbles', floorFraction: 0.8, stands: ['parasol']},
+  square: {floor: 'tiles', floorFraction: 0.92, stands: ['bench', 'parasol'], centerpiece: 'fountain'},
+  market: {floor: 'cobbles', floorFraction: 0.92, stands: ['marketStall']},
+  stairs: {floor: 'steps', floorFraction: 0.6, climb: 16},
+  canal: {floor: 'canal', floorFraction: 0.78},
+  promenade: {floor: 'canal', floorFraction: 0.25, stands: ['parasol', 'bench'], hasOpenSide: true},
+  park: {floor: 'path', floorFraction: 0.36, stands: ['bench']},
+  garden: {floor: 'path', floorFraction: 0.55, stands: ['bench'], centerpiece: 'fountain'},
+} satisfies Record<string, StreetPlan>;
+
+/** What tells one neighborhood's street from another's. */
+export interface StreetDressing {
+  /** The colour of the pavement. Without one, the street lies between lawns. */
+  pavement?: Color;
+  /** The probability of a tree in front of each house, and its crown's radius in scene units. */
+  trees: {probability: number; radius: number};
+  cord?: CutoutId;
+  sign?: 'bladeSign' | 'innSign';
+  hasTowers?: boolean;
+}
+
+const DRESSINGS: Record<NeighborhoodCharacter | 'none', StreetDressing> = {
+  oldTown: {pavement: 0xe0b484, trees: {probability: 0, radius: 0}, cord: 'pennantCord', sign: 'innSign'},
+  towers: {pavement: 0xb8c0d0, trees: {probability: 0.3, radius: 1.3}, hasTowers: true},
+  waterfront: {pavement: 0xecdcbc, trees: {probability: 0.25, radius: 1.6}},
+  leafy: {trees: {probability: 1, radius: 3.3}},
+  nightlife: {pavement: 0x80589c, trees: {probability: 0, radius: 0}, cord: 'lanternCord', sign: 'bladeSign'},
+  none: {pavement: 0xdcccb4, trees: {probability: 0.45, radius: 1.9}},
+};
+
+export function getStreetDressing({character}: Town, plan: StreetPlan): StreetDressing {
+  return DRESSINGS[plan.floor === 'path' ? 'leafy' : (character ?? 'none')];
+}
+
+export function listStreetPlans(town: Town): StreetPlan[] {
+  const {character, terrain, hasCanals, transport} = town;
+  const {avenue, lane, square, market, stairs, canal, promenade, park, garden} = STREET_PLANS;
+  const hasChannel = terrain.river || hasCanals;
+  const hasSlopes = terrain.relief !== 'flat';
+  const suitability = new Map<StreetPlan, boolean>([
+    [avenue, !transport.isCarFree],
+    [stairs, hasSlopes && !standsInWater(town.landmarks[0])],
+    [canal, hasChannel],
+    [promenade, hasWater(town) || character === 'waterfront'],
+  ]);
+  const plans: Record<NeighborhoodCharacter | 'none', StreetPlan[]> = {
+    oldTown: [lane, square, stairs, market],
+    towers: [avenue, square, stairs, avenue, market],
+    waterfront: [promenade, canal],
+    leafy: [park, avenue, garden, stairs],
+    nightlife: [lane, avenue, market, stairs, square],
+    none: [avenue, canal, square, stairs, park, promenade, market, lane],
+  };
+  return plans[character ?? 'none'].filter(plan => suitability.get(plan) ?? true);
+}

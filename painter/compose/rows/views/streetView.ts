@@ -1,0 +1,59 @@
+import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
+import {pickVariant} from '@veduta/painter/compose/rows/options';
+import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBuilder';
+import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
+import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
+import {addBackgroundAndLandmark, planBackground, stageSoleLandmark} from '@veduta/painter/compose/rows/views/soleLandmark';
+import {addCrossStreet} from '@veduta/painter/compose/rows/views/streetFloor';
+import {getStreetDressing, listStreetPlans, type StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
+import {addStreetWings, getStreetOutline, type Street, type Wing} from '@veduta/painter/compose/rows/views/streetWings';
+import {addQuayWall} from '@veduta/painter/compose/rows/water';
+import {listPoints, type Point3} from '@veduta/painter/models/kit';
+
+/** `[scale, y, halfWidth]` of each wing, from the back. The last is where the street leaves the picture or meets a cross street. */
+const WING_TABLES: Record<RowsMedium, readonly Point3[]> = {
+  paper: listPoints([1.5, -6, 17], [2.2, -12, 24], [3.2, -20, 33], [4.6, -32, 44], [6.6, -48, 57], [9, -69, 74]),
+  pixels: listPoints([1.5, -8, 16], [2.6, -14, 22], [4.6, -25, 30], [5.4, -31, 35]),
+};
+
+/** How far the street's end lies to one side. A side view shifts further, to show whole facades on the other. */
+const END_OFFSETS: Record<RowsMedium, readonly number[]> = {paper: [0, 13, 7], pixels: [20, 0, 14]};
+const LANDMARK_WIDTH = 76;
+const BRIDGE_WIDTH = 104;
+/** The furthest houses stand this far apart, as a fraction of the landmark's width. */
+const MIN_OPENING_FRACTION = 0.86;
+const WATER_HEIGHT = 12;
+
+function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minHalfWidth: number): Wing[] {
+  const table = WING_TABLES[medium];
+  const widening = Math.max(0, minHalfWidth - table[0][2]);
+  return table.map(([scale, y, halfWidth], index) => {
+    const distance = 1 - index / (table.length - 1);
+    const shift = medium === 'paper' ? distance ** 1.5 : 1;
+    return {scale, y: y + (plan.climb ?? 0) * distance, x: endX * shift, halfWidth: halfWidth + widening * (medium === 'paper' ? distance : 0.5 + distance / 2)};
+  });
+}
+
+/** A tunnel book: wings of houses that grow towards the viewer, with the landmark at the end. In pixels it is a side view across a wider street. */
+export const planStreetView: PlanRowsView = (builder, variantIndex) => {
+  const {town, medium} = builder;
+  const {option: streetPlan, side} = pickVariant(listStreetPlans(town), variantIndex);
+  const isInWater = standsInWater(town.landmarks[0]);
+  const endX = isInWater ? 0 : side * builder.random.pickItem(END_OFFSETS[medium]);
+  const endLevel = WING_TABLES[medium][0][1] + (streetPlan.climb ?? 0);
+
+  const y = endLevel + (isInWater ? WATER_HEIGHT : 4);
+  const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
+  const instance = stageSoleLandmark(builder, plan, {x: endX, y, width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTH, height: MAX_LANDMARK_TOP - y});
+  const [left, right] = getLandmarkExtent(instance);
+  const wings = createWings(builder, streetPlan, endX, (Math.min(right - left, LANDMARK_WIDTH) * MIN_OPENING_FRACTION) / 2);
+  const street: Street = {plan: streetPlan, dressing: getStreetDressing(town, streetPlan), wings, instance, openSide: streetPlan.hasOpenSide ? side : 0};
+
+  function addRows(): void {
+    addBackgroundAndLandmark(builder, plan, instance);
+    if (!isInWater) addQuayWall(builder, y + FOOTING_DEPTH);
+    addStreetWings(builder, street);
+    if (medium === 'pixels') addCrossStreet(builder, street);
+  }
+  return {plan, landmarks: [instance], skyRise: 18, getFrontOutline: x => getStreetOutline(street, x), framing: 'open', addRows};
+};

@@ -1,0 +1,114 @@
+import {FOOTING_DEPTH, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
+import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
+import {addStreetStretch} from '@veduta/painter/compose/rows/views/streetFloor';
+import type {StreetDressing, StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+
+/** One cross section of a street. */
+export interface Wing {
+  /** Of the houses that stand on it. */
+  scale: number;
+  /** The street's centre and ground. */
+  x: number;
+  y: number;
+  halfWidth: number;
+}
+
+export interface Street {
+  plan: StreetPlan;
+  dressing: StreetDressing;
+  /** From the back. The last has no houses. */
+  wings: Wing[];
+  instance: StagedLandmark;
+  /** The side that has water in place of houses: -1, 1, or 0 for neither. */
+  openSide: number;
+}
+
+/** In scene units. */
+const USUAL_HOUSE_HEIGHT = 13;
+const TOWER_HEIGHT = 27;
+const CORD_HEIGHT = 8.2;
+const SIGN_COLORS = [0xff4c8c, 0x30d8e8, 0xffc030, 0xa878ff, 0xff6840];
+const INN_COLORS = [0xb83838, 0x2c6858, 0x2c4c8c];
+
+/** Returns roughly how high the street's houses reach at `x`. */
+export function getStreetOutline({wings, dressing, openSide}: Street, x: number): number {
+  const covering = wings.slice(0, -1).filter(wing => Math.abs(x - wing.x) > wing.halfWidth && Math.sign(x - wing.x) !== openSide);
+  return Math.max(VIEW.bottom, ...covering.map(({y, scale}) => y + scale * (dressing.hasTowers ? TOWER_HEIGHT : USUAL_HOUSE_HEIGHT)));
+}
+
+export function listBuiltSides({openSide}: Street): number[] {
+  return [-1, 1].filter(side => side !== openSide);
+}
+
+/** Adds houses from the street's edge outwards, until `end` or the next wing hides them. */
+function addHouses(builder: RowsBuilder, street: Street, index: number): void {
+  const {town, random} = builder;
+  const {x, y, scale, halfWidth} = street.wings[index];
+  const kitId = street.dressing.hasTowers ? 'highRise' : (town.houseKits.find(id => id !== 'highRise') ?? town.houseKits[0]);
+  const kit = getHouseKit(kitId);
+  const z = builder.claimDepth(kit.depth[0] * scale);
+
+  for (const side of listBuiltSides(street)) {
+    for (let distance = halfWidth, count = 0; side * x + distance < VIEW.width / 2; count++) {
+      const width = random.nextBetween(...kit.width);
+      const maxStoreys = Math.floor(((MAX_LANDMARK_TOP - y) / scale - kit.roofHeight) / kit.storeyHeight);
+      const tallest = Math.min(getMaxStoreys(town, kit), maxStoreys);
+      const storeys = random.nextInteger(Math.max(1, Math.ceil(tallest * 0.7)), tallest);
+      const hasShop = street.dressing.pavement !== undefined && random.nextBoolean(town.size === 'village' ? 0.5 : 0.9);
+      const house: ModelReference = {type: 'house', kit: kitId, width, depth: kit.depth[0], storeys, townSize: town.size, isCorner: count === 0, hasShop};
+      builder.addObject(house, {x: x + side * (distance + (width * scale) / 2), y: y - FOOTING_DEPTH, z: z - (count % 2) * HOUSE_STAGGER, scale});
+      distance += (width + kit.gap / 2) * scale;
+    }
+  }
+}
+
+function addSigns(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
+  const {random} = builder;
+  const {sign} = street.dressing;
+  if (!sign) return;
+  for (const side of listBuiltSides(street)) {
+    const isBlade = sign === 'bladeSign';
+    const size = {width: scale * 1.55, height: scale * random.nextBetween(3.6, 6), color: random.pickItem(isBlade ? SIGN_COLORS : INN_COLORS)};
+    const pose = {x: x + side * (halfWidth + (isBlade ? scale * 1.5 : 0)), y: y + scale * (isBlade ? 3 : 4), z};
+    builder.addObject({type: 'cutout', id: sign, ...size, isMirrored: side > 0}, pose);
+  }
+}
+
+/** Each cord hangs below the one behind it would, so that the cords do not pile up across the landmark. */
+function addCord(builder: RowsBuilder, {dressing, openSide}: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
+  if (!dressing.cord || openSide !== 0) return;
+  const cord: ModelReference = {type: 'cutout', id: dressing.cord, width: 2 * (halfWidth + scale), height: scale * 1.5, color: 0x483c54};
+  builder.addRockingMover(cord, {x, y: y + CORD_HEIGHT * scale * 0.74, z}, {swing: 0.3, drift: [0, 0.12 * scale]});
+}
+
+function addTreesOrLamps(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
+  const {random, town} = builder;
+  const {probability, radius} = street.dressing.trees;
+  for (const side of listBuiltSides(street)) {
+    if (random.nextBoolean(probability)) {
+      const species = random.nextBoolean(0.6) ? town.vegetation.streetTree : random.pickItem(town.vegetation.trees);
+      const crownRadius = radius * scale * random.nextBetween(0.9, 1.1);
+      builder.addTree(species, crownRadius, {x: x + side * (halfWidth + crownRadius * 0.3), y: y - FOOTING_DEPTH, z});
+    } else if (!street.dressing.sign) {
+      builder.addObject({type: 'prop', id: 'streetLamp'}, {x: x + side * (halfWidth - scale), y, z, scale});
+    }
+  }
+}
+
+/** Adds each wing's houses and dressing, and the stretch of street in front of it. */
+export function addStreetWings(builder: RowsBuilder, street: Street): void {
+  street.wings.slice(0, -1).forEach((wing, index) => {
+    addHouses(builder, street, index);
+    const z = builder.claimDepth(4 + wing.scale);
+    addSigns(builder, street, wing, z);
+    if (index > 0) addCord(builder, street, wing, z - 4);
+    addTreesOrLamps(builder, street, wing, z);
+    builder.addMirror(wing.y);
+    if (index === 2) builder.endTown();
+    addStreetStretch(builder, street, index);
+  });
+}

@@ -1,0 +1,27 @@
+import {addForeground} from '@veduta/painter/compose/rows/foreground';
+import {addBorderPlants, addGrove, FRAMINGS} from '@veduta/painter/compose/rows/framing';
+import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
+import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
+import {populatePromenade} from '@veduta/painter/compose/rows/streetLife';
+import {addTownRows} from '@veduta/painter/compose/rows/townRows';
+import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
+import {addBay} from '@veduta/painter/compose/rows/water';
+
+/** The whole town on a few rows, behind a foreground of water, road or fields. */
+export const planTownView: PlanRowsView = (builder, variantIndex) => {
+  const {town, random} = builder;
+  const plan = chooseRowPlan(town, variantIndex, random);
+  const landmarks = stageLandmarks(town, plan, variantIndex, random);
+  const framing = FRAMINGS[variantIndex % FRAMINGS.length];
+
+  function addRows(): void {
+    if (plan.hasBay) addBay(builder, plan);
+    addTownRows(builder, plan, landmarks);
+    builder.endTown();
+    populatePromenade(builder, plan, landmarks);
+    addForeground(builder, plan, landmarks);
+    if (framing === 'grove') addGrove(builder);
+    addBorderPlants(builder);
+  }
+  return {plan, landmarks, skyRise: 0, framing, addRows};
+};
