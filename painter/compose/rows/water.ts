@@ -63,17 +63,17 @@ export function listWaveLevels(top: number, bottom: number): number[] {
 /** Adds one sheet of water or ice. Neighbouring sheets that move slide against each other, as in a stage's wave machine. */
 export function addWaves(builder: RowsBuilder, y: number, {index, isMoving}: {index: number; isMoving: boolean}): void {
   const {town, wind} = builder;
-  const nearness = getProximity(y);
+  const proximity = getProximity(y);
   if (isFrozen(town)) {
     const getHeight: Crest = x => y + 0.8 + 0.6 * getSine(x * 4 + index * 130);
     builder.addSheet({color: ICE_COLORS[index % 2], material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight, bottom: y - WAVE_DEPTH});
     return;
   }
   const color = scaleColor(getWaterColor(town, proximity), index % 2 === 0 ? 1.04 : 0.96);
-  const width = interpolate(6, 12, nearness);
+  const width = interpolate(6, 12, proximity);
   const model: ModelReference = {type: 'cutout', id: 'waves', width, height: width * interpolate(0.13, 0.3, wind.strength), color};
   const pose = {x: 0, y, z: builder.claimDepth()};
-  if (isMoving) builder.addRockingMover(model, pose, {drift: [interpolate(1, 2.6, nearness), 0.45], cycleCount: wind.strength > 0.5 ? 2 : 1, offset: index * 0.43});
+  if (isMoving) builder.addRockingMover(model, pose, {drift: [interpolate(1, 2.6, proximity), 0.45], cycleCount: wind.strength > 0.5 ? 2 : 1, offset: index * 0.43});
   else builder.addObject(model, pose);
 }
 
