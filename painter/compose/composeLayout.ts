@@ -68,6 +68,7 @@ export function composeLayout(brief: Brief): Layout {
     crops: getTownCrops(brief.style),
     ...staging,
     clockHour: clock.getUTCHours() + clock.getUTCMinutes() / 60,
+    environment: town.environment,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),

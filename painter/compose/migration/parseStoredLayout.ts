@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
+import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
 
@@ -9,7 +10,7 @@ const versionedSchema = z.looseObject({version: z.literal([1, 2])});
 
 /** Version 1 stored the geometry alone. Its other choices followed from `brief` when it was drawn. */
 function getVersion2Fields(brief: Brief): Partial<Layout> {
-  return {version: 2, view: 'town', crops: getTownCrops(brief.style)};
+  return {version: 2, view: 'town', crops: getTownCrops(brief.style), environment: describeEnvironment(brief, brief.neighborhood?.character ?? null)};
 }
 
 /** Version 1 left the depths of its rows to be measured from its objects. */

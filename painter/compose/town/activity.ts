@@ -1,6 +1,7 @@
 import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import {hashSeed} from '@veduta/painter/models/kit';
+import {chooseOutfit} from '@veduta/painter/compose/town/environment';
+import {hashSeed, type Outfit} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
 export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'balloons' | 'kites' | 'skating';
@@ -27,10 +28,7 @@ export interface Activity {
 const CROWD_BY_TIME: Record<WeatherPhrase['time'], number> = {day: 1, golden: 1, dawn: 0.4, night: 0.45};
 const CROWD_BY_PRECIPITATION: Record<WeatherPhrase['precipitation'], number> = {none: 1, drizzle: 0.85, rain: 0.75, downpour: 0.45, thunderstorm: 0.25, sleet: 0.5, snow: 0.75};
 
-function choosePedestrian({precipitation, warmth}: WeatherPhrase): PropId {
-  if (precipitation !== 'none' && precipitation !== 'snow') return 'personWithUmbrella';
-  return warmth === 'freezing' || warmth === 'cold' || precipitation === 'snow' ? 'personInCoat' : 'person';
-}
+const PEDESTRIANS: Record<Outfit, PropId> = {summer: 'person', mild: 'person', rain: 'personWithUmbrella', winter: 'personInCoat'};
 
 export function getActivity({place, landmarkIds, phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
   const {precipitation, warmth, wind, sky, time} = phrase;
@@ -52,11 +50,11 @@ export function getActivity({place, landmarkIds, phrase, seed}: Brief, character
   const events = (Object.keys(eventConditions) as TownEvent[]).filter(event => eventConditions[event]);
   return {
     crowd: (character === 'nightlife' && time === 'night' ? 1.1 : CROWD_BY_TIME[time]) * CROWD_BY_PRECIPITATION[precipitation] * (wind === 'gale' ? 0.5 : 1),
-    pedestrian: choosePedestrian(phrase),
+    pedestrian: PEDESTRIANS[chooseOutfit(phrase)],
     isStormy,
     isSnowing: precipitation === 'snow',
     isFreezing,
-    isPleasant: isFair && !isFreezing && warmth !== 'cold',
+    isPleasant: isFair && chooseOutfit(phrase) !== 'winter',
     isBeachWeather: isFlyingWeather && (warmth === 'warm' || warmth === 'hot'),
     isFlyingWeather,
     isBalloonWeather,

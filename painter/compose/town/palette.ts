@@ -1,6 +1,6 @@
 import type {Biome} from '@veduta/painter/compose/town/climate';
 import type {GroundPalette} from '@veduta/painter/models/houses/houseKit';
-import {type Color, mixColors, scaleColor} from '@veduta/painter/models/kit';
+import {type Color, mixColors, scaleColor, SEASONAL_TINTS} from '@veduta/painter/models/kit';
 import type {FoliageState} from '@veduta/painter/models/nature/trees';
 
 export interface TownPalette extends GroundPalette {
@@ -26,13 +26,6 @@ const COLORS_BY_BIOME: Record<Biome, Pick<TownPalette, 'lawn' | 'meadow' | 'wate
   temperate: {lawn: 0x7ea456, meadow: 0x7aa058, water: 0x2fb0bd},
   boreal: {lawn: 0x80a85c, meadow: 0x7ca05c, water: 0x2488a8},
   tundra: {lawn: 0x94a468, meadow: 0x9ca070, water: 0x1c7898},
-};
-
-const SEASONAL_TINTS: Record<FoliageState, {color: Color; fraction: number}> = {
-  spring: {color: 0x94c060, fraction: 0.3},
-  summer: {color: 0, fraction: 0},
-  autumn: {color: 0xb4a84c, fraction: 0.4},
-  bare: {color: 0xa4ac80, fraction: 0.45},
 };
 
 /** Towns without landmarks get one of these, so that neighbours with the same houses differ. */

@@ -5,14 +5,15 @@ import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/vie
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
 import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
 import {includesCode} from '@veduta/painter/compose/town/countries';
+import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
-import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
 import {chooseCentrepieces, getLandmarkInstance, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
+import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
-import {type TownSize} from '@veduta/painter/models/houses/houseKit';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {hashSeed, Random} from '@veduta/painter/models/kit';
+import {type Environment, hashSeed, Random} from '@veduta/painter/models/kit';
 
 /** What fills the ground between the houses. */
 export type Setting = 'urban' | 'fields' | 'woods' | 'pasture' | 'orchards';
@@ -38,6 +39,7 @@ export interface Town {
   vegetation: Vegetation;
   transport: Transport;
   activity: Activity;
+  environment: Environment;
   isPro: boolean;
   /** Scales the number of small things: 1 for Standard, more for Pro. */
   propDensity: number;
@@ -125,6 +127,7 @@ export function describeTown(brief: Brief): Town {
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
     transport: chooseTransport(place, city),
     activity: getActivity(brief, character, terrain.coast || terrain.lake),
+    environment: describeEnvironment(brief, character),
     isPro: brief.quality === 'pro',
     propDensity: brief.quality === 'pro' ? PRO_PROP_DENSITY : 1,
   };

@@ -18,10 +18,15 @@ import {
 import {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
 import {createCircle} from '@veduta/painter/models/kit/polygons';
 import {ShapeBuilder} from '@veduta/painter/models/kit/shapeBuilder';
+import {writeSnowCover} from '@veduta/painter/models/kit/snowCover';
 import {applyPose, type Pose, transformPoint} from '@veduta/painter/models/kit/transform';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
 const WARM_LIGHT: Color = 0xffc27a;
+
+const BUILDING_KINDS: readonly ObjectKind[] = ['landmark', 'backdrop', 'house'];
+/** In view units. Thinner snow is left to the shaders, which only recolor. */
+const MIN_SNOW_VIEW_DEPTH = 0.25;
 
 const CLOCK_DIAL: Surface = {color: 0xfff6dc, material: 'neon', emission: 0.5};
 const CLOCK_IRON: Surface = {color: 0x2c3240, material: 'plaster', floodlight: 0};
@@ -84,11 +89,14 @@ export class Builder extends ShapeBuilder {
     const outerState = {object: this.writer.object, detail: this.writer.detail, viewDirection: this.writer.viewDirection};
     const {detail = outerState.detail, viewDirection = outerState.viewDirection} = placement;
     const object: MeshObject = {kind: placement.kind, firstIndex: this.writer.indexCount, indexCount: 0};
+    const environment = BUILDING_KINDS.includes(placement.kind) ? this.environment : undefined;
     this.objects.push(object);
-    this.writer.object = {id: this.objects.length, kindId: OBJECT_KIND_IDS[placement.kind], floodlight: model.floodlight ?? 0};
+    this.writer.object = {id: this.objects.length, kindId: OBJECT_KIND_IDS[placement.kind], floodlight: model.floodlight ?? 0, environment};
     this.writer.detail = detail;
     this.writer.viewDirection = viewDirection;
     this.random.runWithSeed(placement.seed, () => this.addAtPose(placement, () => model.build(this)));
+    const {snowDepth} = this.environment;
+    if (snowDepth * detail.magnification >= MIN_SNOW_VIEW_DEPTH) writeSnowCover(this.writer, object, snowDepth);
     Object.assign(this.writer, outerState);
     object.indexCount = this.writer.indexCount - object.firstIndex;
   }

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 
 import {NEIGHBORHOOD_CHARACTERS} from '@veduta/domain/brief';
+import {type Color, mixColors} from '@veduta/painter/models/kit/color';
+import type {Surface} from '@veduta/painter/models/kit/materials';
 
 export const FOLIAGE_STATES = ['spring', 'summer', 'autumn', 'bare'] as const;
 export type FoliageState = (typeof FOLIAGE_STATES)[number];
@@ -23,3 +25,22 @@ export const environmentSchema = z.object({
 export type Environment = z.infer<typeof environmentSchema>;
 
 export const DEFAULT_ENVIRONMENT: Environment = {foliage: 'summer', isArid: false, snowDepth: 0, outfit: 'mild', character: null};
+
+/** The color that grass fades towards in each season, and how far. */
+export const SEASONAL_TINTS: Record<FoliageState, {color: Color; fraction: number}> = {
+  spring: {color: 0x94c060, fraction: 0.3},
+  summer: {color: 0, fraction: 0},
+  autumn: {color: 0xb4a84c, fraction: 0.4},
+  bare: {color: 0xb0a484, fraction: 0.7},
+};
+
+const DESERT_SAND: Color = 0xe4c494;
+const SAND_FRACTION = 0.92;
+
+/** Gives a building's grass the season's color, or turns it into sand in a desert. A floodlit pitch is tended all year. */
+export function adaptGrass(surface: Surface, {foliage, isArid}: Environment): Surface {
+  if (surface.material !== 'grass' || surface.floodlight) return surface;
+  if (isArid) return {color: mixColors(surface.color, DESERT_SAND, SAND_FRACTION), material: 'sand'};
+  const {color, fraction} = SEASONAL_TINTS[foliage];
+  return {...surface, color: mixColors(surface.color, color, fraction)};
+}

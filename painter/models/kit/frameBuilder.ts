@@ -52,6 +52,10 @@ export class FrameBuilder {
     return this.writer.viewScale;
   }
 
+  get isMirrored(): boolean {
+    return this.writer.transform.isMirrored;
+  }
+
   protected get detail(): LevelOfDetail {
     return this.writer.detail;
   }

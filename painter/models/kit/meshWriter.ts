@@ -1,5 +1,6 @@
 import type {Color} from '@veduta/painter/models/kit/color';
 import type {LevelOfDetail} from '@veduta/painter/models/kit/detail';
+import {adaptGrass, type Environment} from '@veduta/painter/models/kit/environment';
 import {FLOODLIT_MATERIALS, MATERIAL_IDS, type Surface} from '@veduta/painter/models/kit/materials';
 import {clamp} from '@veduta/painter/models/kit/math';
 import type {MeshArrays} from '@veduta/painter/models/kit/mesh';
@@ -15,6 +16,8 @@ export interface ObjectTags {
   id: number;
   kindId: number;
   floodlight: Color;
+  /** Set for a building, whose grass follows the season. The layout colors the ground itself. */
+  environment?: Environment;
 }
 
 /** Packs four bytes so that they lie in this order in little-endian memory. */
@@ -62,18 +65,24 @@ export class MeshWriter {
   }
 
   /** Sets the surface of the vertices that follow. */
-  setSurface({color, material, emission = 0, floodlight}: Surface): void {
-    const {id, kindId} = this.object;
+  setSurface(surface: Surface): void {
+    const {id, kindId, environment} = this.object;
+    const {color, material, emission = 0, floodlight} = environment ? adaptGrass(surface, environment) : surface;
     this.packedColor = packColor(color, Math.round(clamp(emission, 0, 1) * 255));
     this.packedFloodlight = packColor(floodlight ?? (FLOODLIT_MATERIALS.has(material) ? this.object.floodlight : 0), 0);
     this.packedTags = packBytes(MATERIAL_IDS[material], kindId, id, id >> 8);
   }
 
-  /** Tells whether the camera can see a face with this local normal. */
-  isFacingCamera(normal: Point3): boolean {
+  /** Replaces only the color of the current surface. */
+  setColor(color: Color): void {
+    this.packedColor = packColor(color, this.packedColor >>> 24);
+  }
+
+  /** Tells whether the camera can see a face with this local normal. A negative `minCosine` also admits faces that are turned slightly away. */
+  isFacingCamera(normal: Point3, minCosine = EDGE_ON_COSINE): boolean {
     if (!this.viewDirection) return true;
     const sceneNormal = applyBasis(this.transform.normalAxes, normal[0], normal[1], normal[2]);
-    return getDotProduct(sceneNormal, this.viewDirection) > EDGE_ON_COSINE * getLength(sceneNormal);
+    return getDotProduct(sceneNormal, this.viewDirection) > minCosine * getLength(sceneNormal);
   }
 
   isFaceDropped(normal: Point3): boolean {
@@ -105,6 +114,11 @@ export class MeshWriter {
     this.indices[this.indexCount++] = first;
     this.indices[this.indexCount++] = isMirrored ? third : second;
     this.indices[this.indexCount++] = isMirrored ? second : third;
+  }
+
+  /** Returns the scene position of a written vertex. */
+  getPosition(vertex: number): Point3 {
+    return [this.positions[vertex * 3], this.positions[vertex * 3 + 1], this.positions[vertex * 3 + 2]];
   }
 
   /** Returns views of the written data, without copying it. */

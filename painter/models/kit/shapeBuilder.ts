@@ -1,6 +1,7 @@
 import {FrameBuilder} from '@veduta/painter/models/kit/frameBuilder';
 import {writeConvexFace, writeFace, writeTwoSidedFace} from '@veduta/painter/models/kit/geometry/face';
 import {countRoundSides, writeLathe} from '@veduta/painter/models/kit/geometry/lathe';
+import {type LeafMass, writeLeaves} from '@veduta/painter/models/kit/geometry/leaves';
 import {writeBox, writeLoft, writePrism} from '@veduta/painter/models/kit/geometry/loft';
 import {type SkinShape, type SurfacePattern, writeSkin} from '@veduta/painter/models/kit/geometry/skin';
 import {type SphereShape, writeSphere} from '@veduta/painter/models/kit/geometry/sphere';
@@ -9,6 +10,7 @@ import {type TriangleList, writeTriangles} from '@veduta/painter/models/kit/geom
 import type {Surface} from '@veduta/painter/models/kit/materials';
 import {interpolateTable, sampleRange} from '@veduta/painter/models/kit/math';
 import {createCircle, liftOutline, liftPlan, listPoints, orientPlan, type Polygon} from '@veduta/painter/models/kit/polygons';
+import {Random} from '@veduta/painter/models/kit/random';
 import type {Pose} from '@veduta/painter/models/kit/transform';
 import type {Point2, Point3} from '@veduta/painter/models/kit/vector';
 
@@ -97,6 +99,12 @@ export class ShapeBuilder extends FrameBuilder {
     this.writeShape(surface, options, () => writeSphere(this.writer, options));
   }
 
+  /** Loose leaves on a sphere that is centered on its pose. They need a darker core behind them. */
+  addLeaves(surface: Surface, options: Pose & LeafMass): void {
+    const random = new Random(this.random.nextSeed());
+    this.writeShape(surface, options, () => writeLeaves(this.writer, surface.color, options, random));
+  }
+
   /** A straight member of rectangular section. */
   addBeam(surface: Surface, options: Pose & BeamSection & {from: Point3; to: Point3}): void {
     const {from, to, thickness, depth = thickness} = options;
@@ -131,7 +139,7 @@ export class ShapeBuilder extends FrameBuilder {
 
   /** Ready-made triangles, for terrain. */
   addTriangles(surface: Surface, options: Pose & TriangleList): void {
-    this.writeShape(surface, options, () => writeTriangles(this.writer, surface, options));
+    this.writeShape(surface, options, () => writeTriangles(this.writer, options));
   }
 
   private writeShape(surface: Surface, pose: Pose, write: () => void): void {

@@ -1,28 +1,19 @@
-import {type Builder, type Color, createCircle, createRectangle, liftOutline, listPoints, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createCircle, createRectangle, liftOutline, listPoints} from '@veduta/painter/models/kit';
+import {addNearCar, addNearVan} from '@veduta/painter/models/life/near/cars';
 import {CREAM, createFabric, createPaint, TOY_COLORS} from '@veduta/painter/models/life/palette';
 import {addRider} from '@veduta/painter/models/life/people';
-import {addHeadlamp, addRunningGear, addWheel, CAR_GLASS} from '@veduta/painter/models/life/vehicleParts';
+import {addHeadlamp, addRunningGear, addWheel, CAR_GLASS, type CarOptions, TAXI_SIGN} from '@veduta/painter/models/life/vehicleParts';
 import {DARK_IRON, STEEL, TIMBER} from '@veduta/painter/models/parts';
 
 const CAR_WIDTH = 1.35;
 const WAIST_HEIGHT = 0.8;
-const TAXI_SIGN: Surface = {color: 0xffe9a0, material: 'neon', emission: 0.9};
-
-interface CarOptions {
-  color: Color;
-  roofColor?: Color;
-  length?: number;
-  cabinLength?: number;
-  cabinHeight?: number;
-  isTaxi?: boolean;
-}
 
 function addCarBody(builder: Builder, color: Color, length: number): void {
   builder.addLoft(createPaint(color), {plan: createRectangle(length, CAR_WIDTH, 0.2), rings: listPoints([0.2, 0.04], [0.64, 0], [WAIST_HEIGHT, 0.12])});
   addRunningGear(builder, {length, width: CAR_WIDTH});
 }
 
-export function addSaloon(builder: Builder, {color, roofColor = color, length = 2.7, cabinLength = 1.6, cabinHeight = 0.44, isTaxi = false}: CarOptions): void {
+function addSimpleCar(builder: Builder, {color, roofColor, length, cabinLength, cabinHeight, isTaxi}: Required<CarOptions>): void {
   const plan = createRectangle(cabinLength, CAR_WIDTH - 0.18, 0.2);
   addCarBody(builder, color, length);
   builder.addAtPose({x: -0.18, y: WAIST_HEIGHT - 0.02}, () => {
@@ -31,6 +22,11 @@ export function addSaloon(builder: Builder, {color, roofColor = color, length = 
     builder.addTrim(() => builder.addBox(createPaint(roofColor), {width: 0.12, height: cabinHeight, depth: CAR_WIDTH - 0.24}));
     if (isTaxi) builder.addBox(TAXI_SIGN, {width: 0.22, height: 0.2, depth: 0.5, y: cabinHeight + 0.1});
   });
+}
+
+export function addSaloon(builder: Builder, options: CarOptions): void {
+  const car = {roofColor: options.color, length: 2.7, cabinLength: 1.6, cabinHeight: 0.44, isTaxi: false, ...options};
+  builder.addByDetail('fine', {detailed: () => addNearCar(builder, car), simple: () => addSimpleCar(builder, car)});
 }
 
 export function addCar(builder: Builder): void {
@@ -47,11 +43,15 @@ export function addClassicCar(builder: Builder): void {
   builder.addFeature(() => builder.addBox(STEEL, {width: 3.5, height: 0.13, depth: 1.2, y: 0.25}));
 }
 
-export function addVan(builder: Builder): void {
-  const color = builder.random.pickItem(TOY_COLORS);
-  addSaloon(builder, {color, length: 3.2, cabinLength: 2.6, cabinHeight: 0.55});
+function addSimpleVan(builder: Builder, {color, length}: {color: Color; length: number}): void {
+  addSaloon(builder, {color, length, cabinLength: 2.6, cabinHeight: 0.55});
   builder.addBox(createPaint(CREAM), {width: 1.95, height: 1.1, depth: CAR_WIDTH + 0.04, x: -0.62, y: 0.68});
   builder.addTrim(() => builder.addBox(createPaint(color), {width: 1.5, height: 0.26, depth: CAR_WIDTH + 0.08, x: -0.62, y: 1.1}));
+}
+
+export function addVan(builder: Builder): void {
+  const van = {color: builder.random.pickItem(TOY_COLORS), length: 3.2};
+  builder.addByDetail('fine', {detailed: () => addNearVan(builder, van), simple: () => addSimpleVan(builder, van)});
 }
 
 export function addTractor(builder: Builder): void {

@@ -1,11 +1,11 @@
-import {type Builder, type Color, createParabola, getSine, listPoints, type Point2, type Point3, type Pose, sampleRange} from '@veduta/painter/models/kit';
+import {addVectors, type Builder, type Color, createParabola, getSine, listPoints, type Point2, type Point3, type Pose, sampleRange} from '@veduta/painter/models/kit';
+import {addJointedBody} from '@veduta/painter/models/life/near/body';
+import {addSeatedPerson} from '@veduta/painter/models/life/near/people';
+import {ANKLE_HEIGHT, type LimbEnds, STANDING_HIP_HEIGHT} from '@veduta/painter/models/life/near/skeleton';
+import {COAT_COLORS, HAIR_COLORS, pickWardrobe, SKIN_COLORS, TROUSER_COLORS} from '@veduta/painter/models/life/near/wardrobe';
 import {CREAM, createFabric, TOY_COLORS} from '@veduta/painter/models/life/palette';
 import {DARK_IRON, WHITE_PAINT} from '@veduta/painter/models/parts';
 
-const SKIN_COLORS = [0xf3c9a5, 0xe0ac80, 0xc98d62, 0x7a5038];
-const HAIR_COLORS = [0x30262a, 0x30262a, 0x6a4630, 0xd8b060];
-const TROUSER_COLORS = [0x343c4c, 0x3c5880, 0x8a7860];
-const COAT_COLORS = [0xc0392f, 0x2f5c94, 0xc89850, 0x2c7060, 0xe8b030];
 const HIP_HEIGHT = 0.68;
 const SHOULDER_HEIGHT = 1.22;
 const HEAD_HEIGHT = 1.5;
@@ -20,8 +20,7 @@ interface PersonOptions extends Pose {
   feet?: readonly Point3[];
 }
 
-/** A passer-by, 1.7 high, who heads towards +x. */
-export function addPerson(builder: Builder, options: PersonOptions = {}): void {
+function addSimplePerson(builder: Builder, options: PersonOptions): void {
   const {random} = builder;
   const stride = random.nextBetween(0.06, 0.26);
   const {top = random.pickItem([...TOY_COLORS, CREAM]), hasLongHem = random.nextBoolean(0.3), hat = random.pickItem(HAIR_COLORS)} = options;
@@ -39,11 +38,26 @@ export function addPerson(builder: Builder, options: PersonOptions = {}): void {
   });
 }
 
+function addPosedPerson(builder: Builder, options: PersonOptions): void {
+  const {top, hands = listPoints([0, 0.8, -0.27], [0, 0.8, 0.27]), feet = listPoints([0.1, 0, -0.11], [-0.1, 0, 0.11])} = options;
+  const wardrobe = pickWardrobe(builder);
+  const toLimbEnds = ([left, right]: readonly Point3[], rise: number): LimbEnds => [addVectors(left, [0, rise, 0]), addVectors(right, [0, rise, 0])];
+  const posture = {hands: toLimbEnds(hands, -STANDING_HIP_HEIGHT), feet: toLimbEnds(feet, ANKLE_HEIGHT - STANDING_HIP_HEIGHT)};
+  builder.addAtPose(options, () => addJointedBody(builder, {wardrobe: top === undefined ? wardrobe : {...wardrobe, top: createFabric(top)}, posture, y: STANDING_HIP_HEIGHT}));
+}
+
+/** A person, 1.7 high, who faces +x and keeps still. */
+export function addPerson(builder: Builder, options: PersonOptions = {}): void {
+  builder.addByDetail('fine', {detailed: () => addPosedPerson(builder, options), simple: () => addSimplePerson(builder, options)});
+}
+
 /** A seated rider whose hips are at the pose. */
 export function addRider(builder: Builder, pose: Pose): void {
-  builder.addAtPose(pose, () =>
-    addPerson(builder, {hasLongHem: false, hands: listPoints([0.55, 1, -0.25], [0.55, 1, 0.25]), feet: listPoints([0.4, 0.2, -0.22], [0.3, 0.1, 0.22]), y: -HIP_HEIGHT}),
-  );
+  const limbs = {hands: listPoints([0.55, 1, -0.25], [0.55, 1, 0.25]), feet: listPoints([0.4, 0.2, -0.22], [0.3, 0.1, 0.22])};
+  builder.addByDetail('fine', {
+    detailed: () => addSeatedPerson(builder, pose),
+    simple: () => builder.addAtPose(pose, () => addSimplePerson(builder, {...limbs, hasLongHem: false, y: -HIP_HEIGHT})),
+  });
 }
 
 export function addPersonInCoat(builder: Builder, options: PersonOptions = {}): void {

@@ -4,6 +4,8 @@ import {addBird, addCow, addHorse, addSheep} from '@veduta/painter/models/life/a
 import {addBalloon, addCarousel, addLighthouse} from '@veduta/painter/models/life/attractions';
 import {addBicycle, addCar, addClassicCar, addSaloon, addScooter, addTractor, addTukTuk, addVan} from '@veduta/painter/models/life/cars';
 import {addBarge, addFerry, addFishingBoat, addLongtailBoat, addPaddleSteamer, addTourBoat} from '@veduta/painter/models/life/motorBoats';
+import {addNearPedestrian} from '@veduta/painter/models/life/near/people';
+import {addNearBicycle, addNearScooter} from '@veduta/painter/models/life/near/twoWheelers';
 import {CREAM, TOY_COLORS} from '@veduta/painter/models/life/palette';
 import {addKiteFlyer, addPerson, addPersonInCoat, addPersonWithUmbrella, addSkater} from '@veduta/painter/models/life/people';
 import {addDhow, addGondola, addJunk, addRowingBoat, addSailboat} from '@veduta/painter/models/life/sailingBoats';
@@ -21,10 +23,15 @@ export const PROP_IDS = [
 ] as const;
 export type PropId = (typeof PROP_IDS)[number];
 
+/** Returns a model that is `near` where fine detail shows, and `far` elsewhere. */
+function createModelPair(near: Model['build'], far: Model['build']): Model['build'] {
+  return builder => builder.addByDetail('fine', {detailed: () => near(builder), simple: () => far(builder)});
+}
+
 const PROP_BUILDERS: Record<PropId, Model['build']> = {
-  person: addPerson,
-  personInCoat: addPersonInCoat,
-  personWithUmbrella: addPersonWithUmbrella,
+  person: createModelPair(builder => addNearPedestrian(builder, {hasUmbrella: false}), addPerson),
+  personInCoat: createModelPair(builder => addNearPedestrian(builder, {hasUmbrella: false}), addPersonInCoat),
+  personWithUmbrella: createModelPair(builder => addNearPedestrian(builder, {hasUmbrella: true}), addPersonWithUmbrella),
   skater: addSkater,
   kite: addKiteFlyer,
 
@@ -36,8 +43,8 @@ const PROP_BUILDERS: Record<PropId, Model['build']> = {
   redTaxi: builder => addSaloon(builder, {color: 0xd02c28, roofColor: CREAM, isTaxi: true}),
   classicCar: addClassicCar,
   tukTuk: addTukTuk,
-  scooter: addScooter,
-  bicycle: addBicycle,
+  scooter: createModelPair(addNearScooter, addScooter),
+  bicycle: createModelPair(addNearBicycle, addBicycle),
 
   bus: builder => addBus(builder, builder.random.pickItem(TOY_COLORS)),
   minibus: addMinibus,

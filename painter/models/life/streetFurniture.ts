@@ -1,24 +1,29 @@
-import {type Builder, createRectangle, listPoints, PIER_BOTTOM, type Point3, sampleRange, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createRectangle, listPoints, PIER_BOTTOM, type Point3, sampleRange, shadeSurface, SNOW} from '@veduta/painter/models/kit';
+import {addCafeTable, addNearBench, addStallGoods} from '@veduta/painter/models/life/near/streetFurniture';
 import {CREAM, createFabric, createPaint, createStripes, TOY_COLORS} from '@veduta/painter/models/life/palette';
 import {addFlagpole, addStreetLamp, DARK_IRON, GRANITE, TIMBER, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {PRODUCE_COLORS} from '@veduta/painter/models/parts/shopfronts/produce';
 
-const PRODUCE_COLORS = [0xe5483c, 0xf6a030, 0x7cb444, 0xf6d44e, 0x9858a8];
-const SNOW: Surface = {color: 0xf8faff, material: 'snow'};
-
-export function addBench(builder: Builder): void {
+function addSimpleBench(builder: Builder): void {
   builder.addBox(TIMBER, {width: 1.9, height: 0.1, depth: 0.6, y: 0.42});
   builder.addBox(TIMBER, {width: 1.9, height: 0.4, depth: 0.09, y: 0.62, z: -0.3, pitch: -10});
   builder.mirrorX(() => builder.addWire(DARK_IRON, {path: listPoints([0.85, 0, 0.26], [0.85, 0.68, 0.26], [0.85, 0.68, -0.32], [0.85, 0, -0.32]), thickness: 0.09}));
 }
 
-/** A café table with two stools under a striped parasol. */
+export function addBench(builder: Builder): void {
+  builder.addByDetail('fine', {detailed: () => addNearBench(builder), simple: () => addSimpleBench(builder)});
+}
+
+function addSimpleTable(builder: Builder): void {
+  builder.addCylinder(WHITE_PAINT, {radius: 0.52, height: 0.07, y: 0.72});
+  builder.mirrorX(() => builder.addCylinder(TIMBER, {radius: 0.22, height: 0.45, x: 0.9}));
+}
+
+/** A café table under a striped parasol. */
 export function addParasol(builder: Builder): void {
-  builder.addCylinder(DARK_IRON, {radius: 0.05, height: 2.6});
-  builder.addLathe(createStripes(builder.random.pickItem(TOY_COLORS)), {profile: listPoints([1.3, 1.75], [1.3, 1.92], [0, 2.5]), sides: 10});
-  builder.addFeature(() => {
-    builder.addCylinder(WHITE_PAINT, {radius: 0.52, height: 0.07, y: 0.72});
-    builder.mirrorX(() => builder.addCylinder(TIMBER, {radius: 0.22, height: 0.45, x: 0.9}));
-  });
+  builder.addCylinder(DARK_IRON, {radius: 0.03, height: 2.6});
+  builder.addLathe(createStripes(builder.random.pickItem(TOY_COLORS)), {profile: listPoints([1.3, 1.82], [1.3, 1.95], [0, 2.5]), sides: 12});
+  builder.addFeature(() => builder.addByDetail('fine', {detailed: () => addCafeTable(builder), simple: () => addSimpleTable(builder)}));
 }
 
 export function addMarketStall(builder: Builder): void {
@@ -29,9 +34,13 @@ export function addMarketStall(builder: Builder): void {
   builder.addSkin(createStripes(random.pickItem(TOY_COLORS)), {sections: canopy, isOpen: true});
   builder.repeatAt(createRectangle(width - 0.3, 1.9), () => builder.addCylinder(TIMBER, {radius: 0.06, height: 2}));
   builder.addFeature(() =>
-    builder.repeatAlong({length: width - 0.5, count: 4, y: 0.8, z: 0.65}, () =>
-      builder.addSphere(createPaint(random.pickItem(PRODUCE_COLORS)), {radius: 0.3, scale: [1, 0.7, 1.15]}),
-    ),
+    builder.addByDetail('fine', {
+      detailed: () => addStallGoods(builder, width - 0.4),
+      simple: () =>
+        builder.repeatAlong({length: width - 0.5, count: 4, y: 0.8, z: 0.65}, () =>
+          builder.addSphere(createPaint(random.pickItem(PRODUCE_COLORS)), {radius: 0.3, scale: [1, 0.7, 1.15]}),
+        ),
+    }),
   );
   builder.addLight({radius: 4.5, intensity: 1.8, y: 1.6, z: 1.3});
 }

@@ -1,4 +1,5 @@
 import {type Builder, type Color, createRectangle, listPoints, movePolygon} from '@veduta/painter/models/kit';
+import {addNearBus, addNearDoubleDecker, addNearTram} from '@veduta/painter/models/life/near/transit';
 import {CREAM, createPaint} from '@veduta/painter/models/life/palette';
 import {addPerson} from '@veduta/painter/models/life/people';
 import {addGlazedDeck, addRunningGear} from '@veduta/painter/models/life/vehicleParts';
@@ -12,10 +13,14 @@ function addCoachBody(builder: Builder, color: Color, length: number): void {
   addRunningGear(builder, {length, width: WIDTH});
 }
 
-export function addBus(builder: Builder, color: Color, length = 5): void {
+function addSimpleBus(builder: Builder, color: Color, length: number): void {
   addCoachBody(builder, color, length);
   addGlazedDeck(builder, {length, width: WIDTH, color, roofColor: CREAM, y: WAIST_HEIGHT});
   builder.addTrim(() => builder.addBox(CONCRETE, {width: length * 0.25, height: 0.16, depth: 0.8, x: -length * 0.15, y: 1.92}));
+}
+
+export function addBus(builder: Builder, color: Color, length = 5): void {
+  builder.addByDetail('fine', {detailed: () => addNearBus(builder, color, length), simple: () => addSimpleBus(builder, color, length)});
 }
 
 /** A shared taxi with a painted stripe and luggage on the roof. */
@@ -26,8 +31,8 @@ export function addMinibus(builder: Builder): void {
   builder.addFeature(() => builder.addBox(TIMBER, {width: 0.8, height: 0.35, depth: 0.8, x: 0.5, y: 1.92}));
 }
 
-export function addDoubleDeckerBus(builder: Builder): void {
-  const deck = {length: 4.8, width: WIDTH, color: 0xd8281f, height: 0.58};
+function addSimpleDoubleDecker(builder: Builder, color: Color, length: number): void {
+  const deck = {length, width: WIDTH, color, height: 0.58};
   addCoachBody(builder, deck.color, deck.length);
   addGlazedDeck(builder, {...deck, y: WAIST_HEIGHT});
   builder.addPrism(createPaint(deck.color), {plan: createRectangle(deck.length, WIDTH, 0.24), height: 0.5, y: 1.62});
@@ -35,13 +40,22 @@ export function addDoubleDeckerBus(builder: Builder): void {
   addGlazedDeck(builder, {...deck, y: 2.12});
 }
 
-export function addTram(builder: Builder, color: Color): void {
-  const length = 5.4;
+export function addDoubleDeckerBus(builder: Builder): void {
+  const [color, length] = [0xd8281f, 4.8];
+  builder.addByDetail('fine', {detailed: () => addNearDoubleDecker(builder, color, length), simple: () => addSimpleDoubleDecker(builder, color, length)});
+}
+
+function addSimpleTram(builder: Builder, color: Color, length: number): void {
   const pantograph = listPoints([0, 2.1, 0], [0.5, 2.55, 0], [0, 3, 0], [-0.5, 2.55, 0]);
   addCoachBody(builder, color, length);
   addGlazedDeck(builder, {length, width: WIDTH, color: CREAM, height: 0.78, y: WAIST_HEIGHT});
   builder.addBox(createPaint(color), {width: length * 0.68, height: 0.2, depth: 0.8, y: 2});
   builder.addFeature(() => builder.addWire(DARK_IRON, {path: pantograph, thickness: 0.07, isClosed: true}));
+}
+
+export function addTram(builder: Builder, color: Color): void {
+  const length = 5.4;
+  builder.addByDetail('fine', {detailed: () => addNearTram(builder, color, length), simple: () => addSimpleTram(builder, color, length)});
 }
 
 /** A San Francisco cable car: a saloon, an open front, and a passenger on the running board. */

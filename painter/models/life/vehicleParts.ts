@@ -2,11 +2,21 @@ import {type Builder, type Color, createCircle, createRectangle, insetPolygon, l
 import {createPaint} from '@veduta/painter/models/life/palette';
 import {LIT_GLASS, STEEL} from '@veduta/painter/models/parts';
 
-const TYRE: Surface = {color: 0x2a2d36, material: 'plaster'};
-const HEADLAMP: Surface = {color: 0xfff4d6, material: 'lamp', emission: 1};
-const TAIL_LAMP: Surface = {color: 0xff3020, material: 'lamp', emission: 0.7};
+export const TIRE: Surface = {color: 0x2a2d36, material: 'plaster'};
+export const HEADLAMP: Surface = {color: 0xfff4d6, material: 'lamp', emission: 1};
+export const TAIL_LAMP: Surface = {color: 0xff3020, material: 'lamp', emission: 0.7};
 
 export const CAR_GLASS: Surface = {color: 0x3d5873, material: 'window'};
+export const TAXI_SIGN: Surface = {color: 0xffe9a0, material: 'neon', emission: 0.9};
+
+export interface CarOptions {
+  color: Color;
+  roofColor?: Color;
+  length?: number;
+  cabinLength?: number;
+  cabinHeight?: number;
+  isTaxi?: boolean;
+}
 
 export interface VehicleSize {
   length: number;
@@ -15,7 +25,7 @@ export interface VehicleSize {
 
 /** A wheel that stands on the ground at `x` and `z`. */
 export function addWheel(builder: Builder, {x, z = 0, radius = 0.29}: {x: number; z?: number; radius?: number}): void {
-  builder.addCylinder(TYRE, {radius, height: 0.22, x, y: radius, z: z - 0.11, pitch: 90});
+  builder.addCylinder(TIRE, {radius, height: 0.22, x, y: radius, z: z - 0.11, pitch: 90});
   builder.addTrim(() => builder.addShape(STEEL, {outline: createCircle(radius * 0.5, 6), x, y: radius, z: z + 0.1}));
 }
 
@@ -30,6 +40,11 @@ export function addRunningGear(builder: Builder, {length, width}: VehicleSize): 
     addHeadlamp(builder, {x: length / 2 - 0.05, y: 0.45, z: width * 0.29});
     builder.addFeature(() => builder.addBox(TAIL_LAMP, {width: 0.14, height: 0.16, depth: 0.24, x: 0.04 - length / 2, y: 0.5, z: width * 0.29}));
   });
+  addVehicleLights(builder, length);
+}
+
+/** The light that headlamps and tail lamps cast on the road. */
+export function addVehicleLights(builder: Builder, length: number): void {
   builder.addLight({radius: 3.4, color: 0xffeec8, x: length / 2 + 1.5, y: 0.7});
   builder.addLight({radius: 1.8, color: TAIL_LAMP.color, intensity: 1.5, x: -length / 2 - 0.5, y: 0.5});
 }

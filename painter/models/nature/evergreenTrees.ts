@@ -1,5 +1,6 @@
 import {
   type Builder,
+  clamp,
   type Color,
   createStar,
   GOLDEN_ANGLE_DEGREES,
@@ -10,19 +11,18 @@ import {
   listPoints,
   type Point2,
   type Point3,
+  type Range,
   scaleColor,
   scalePolygon,
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addBoughs, addCrown, addTrunk, BARK, createFoliage, createLobes} from '@veduta/painter/models/nature/foliage';
+import {addBoughs, addCrown, addFoliageMass, addTrunk, BARK, createFoliage, createLobes} from '@veduta/painter/models/nature/foliage';
 
 const CONIFER_GREENS = [0x2c6b58, 0x36785a, 0x3f7c50];
 const CONIFER_TIER_COUNT = 5;
 
-export function addConifer(builder: Builder): void {
-  const color = builder.random.pickItem(CONIFER_GREENS);
-  addTrunk(builder, BARK, 0.7);
+function addConiferTiers(builder: Builder, color: Color): void {
   for (let tier = 0; tier < CONIFER_TIER_COUNT; tier++) {
     const radius = 0.86 - tier * 0.145;
     const skirt = createStar(radius, radius * 0.78, 7);
@@ -32,21 +32,65 @@ export function addConifer(builder: Builder): void {
   }
 }
 
+/** A drooping spray along +z: a flat back that holds snow, over a hanging fringe that stays green. */
+const BOUGH = {
+  positions: listPoints(
+    [0, 0.3, 0],
+    [-0.26, -0.06, 0.62],
+    [0, -0.12, 1],
+    [0.26, -0.06, 0.62],
+    [0, 0.1, 0.6],
+    [-0.26, -0.06, 0.62],
+    [0, -0.12, 1],
+    [0.26, -0.06, 0.62],
+    [0, -0.42, 0.62],
+  ),
+  normals: listPoints([0, 0.3, 1], [-0.7, 0.5, 0.7], [0, 0.5, 1], [0.7, 0.5, 0.7], [0, 1, 0.5], [-1, 0, 0.6], [0, 0, 1], [1, 0, 0.6], [0, -0.3, 1]),
+  indices: [4, 0, 1, 4, 1, 2, 4, 2, 3, 4, 3, 0, 5, 8, 6, 6, 8, 7],
+};
+const BOUGH_BRIGHTNESSES = [0.7, 1, 1.3, 1, 1.05, 0.95, 1.15, 0.95, 0.7];
+/** Per view unit of the tree's radius. */
+const BOUGH_DENSITY = 34;
+const BOUGH_COUNTS: Range = [50, 420];
+
+/** Boughs in a spiral around a dark cone. The nearer the tree, the more and smaller they are. */
+function addConiferBoughs(builder: Builder, color: Color): void {
+  const {random} = builder;
+  const count = Math.round(clamp(BOUGH_DENSITY * builder.viewScale, ...BOUGH_COUNTS));
+  const maxLength = 5.6 / Math.sqrt(count);
+  builder.addCylinder(createFoliage(scaleColor(color, 0.62)), {radius: 0.62, topRadius: 0, height: 2.75, sides: 7, y: 0.45});
+  for (let index = 0; index < count; index++) {
+    // The square root spreads the boughs evenly over the cone's surface.
+    const descent = Math.sqrt((index + 0.3) / count);
+    const reach = (0.08 + 0.82 * descent) * random.nextBetween(0.86, 1.1);
+    const length = Math.min(reach, maxLength);
+    const brightness = random.nextBetween(0.92, 1.15);
+    const colors = BOUGH_BRIGHTNESSES.map(factor => scaleColor(color, factor * brightness));
+    builder.addAtPose({y: interpolate(3.1, 0.58, descent), yaw: index * GOLDEN_ANGLE_DEGREES}, () =>
+      builder.addTriangles(createFoliage(color), {...BOUGH, colors, z: reach - length, scale: length}),
+    );
+  }
+}
+
+export function addConifer(builder: Builder): void {
+  const color = builder.random.pickItem(CONIFER_GREENS);
+  addTrunk(builder, BARK, 0.7);
+  builder.addByDetail('trim', {detailed: () => addConiferBoughs(builder, color), simple: () => addConiferTiers(builder, color)});
+}
+
 const CYPRESS_PROFILE = smoothCurve(listPoints([0.16, 0.2], [0.38, 0.9], [0.33, 1.9], [0.17, 2.9], [0, 3.5]), 2);
 
 export function addCypress(builder: Builder): void {
   const {random} = builder;
   const color = random.pickItem([0x386848, 0x427450]);
   const radiusByHeight = CYPRESS_PROFILE.map(([radius, y]): Point2 => [y, radius]);
-  const tuftCount = 30;
+  const tuftCount = 8;
   addTrunk(builder, BARK, 0.4, 0.07);
-  builder.addLathe(createFoliage(color), {profile: CYPRESS_PROFILE});
+  builder.addLathe(createFoliage(scaleColor(color, 0.9)), {profile: CYPRESS_PROFILE});
   builder.addTrim(() => {
     for (let tuft = 0; tuft < tuftCount; tuft++) {
-      const y = interpolate(0.5, 3, tuft / tuftCount);
-      const surface = createFoliage(scaleColor(color, random.nextBetween(0.95, 1.2)));
-      const z = interpolateTable(radiusByHeight, y) * 0.8;
-      builder.addAtPose({yaw: tuft * GOLDEN_ANGLE_DEGREES}, () => builder.addSphere(surface, {radius: 0.13, subdivision: 0, normalBias: [0, 0, 1], y, z, scale: [1, 2.2, 1]}));
+      const y = interpolate(0.6, 3.25, tuft / tuftCount);
+      builder.addLeaves(createFoliage(scaleColor(color, 1.1)), {radius: interpolateTable(radiusByHeight, y) * 1.05, y, scale: [1, 1.7, 1]});
     }
   });
 }
@@ -59,7 +103,6 @@ export function addOlive(builder: Builder): void {
     lobes: createLobes(builder.random, 5, 0.44),
     color: builder.random.pickItem([0x8ca070, 0x7c9668]),
     highlight: 0xd0dcc0,
-    tuftsPerLobe: 15,
     y: 1.25,
     scale: [0.92, 0.72, 0.92],
   });
@@ -69,14 +112,14 @@ export function addStonePine(builder: Builder): void {
   const bark: Surface = {color: 0x94644a, material: 'wood'};
   addTrunk(builder, bark, 1.7, 0.08);
   addBoughs(builder, bark, {count: 4, forkHeight: 1.5, tipHeight: 2.35, reach: 0.7});
-  addCrown(builder, {lobes: createLobes(builder.random, 6, 0.46), color: builder.random.pickItem([0x467c48, 0x54884a]), tuftsPerLobe: 14, y: 2.5, scale: [1.2, 0.5, 1.2]});
+  addCrown(builder, {lobes: createLobes(builder.random, 6, 0.46), color: builder.random.pickItem([0x467c48, 0x54884a]), y: 2.5, scale: [1.2, 0.5, 1.2]});
 }
 
 export function addAcacia(builder: Builder): void {
   const color = builder.random.pickItem([0x8ca048, 0x7c9844]);
   addTrunk(builder, BARK, 0.8, 0.075);
   addBoughs(builder, BARK, {count: 4, forkHeight: 0.7, tipHeight: 1.75, reach: 0.85});
-  addCrown(builder, {lobes: createLobes(builder.random, 6, 0.42), color, tuftsPerLobe: 12, y: 1.85, scale: [1.35, 0.28, 1.35]});
+  addCrown(builder, {lobes: createLobes(builder.random, 6, 0.42), color, y: 1.85, scale: [1.35, 0.28, 1.35]});
 }
 
 const TROPICAL_GREENS = [0x3c8c48, 0x2f7c4c, 0x58a044];
@@ -89,11 +132,11 @@ export function addTropicalTree(builder: Builder): void {
   addTrunk(builder, BARK, 1.5, 0.12);
   builder.addFeature(() => builder.repeatAround({count: 4}, () => builder.addExtrusion(BARK, {outline: listPoints([0, 0], [0.36, 0], [0.16, 0.16], [0, 0.7]), depth: 0.06})));
   addBoughs(builder, BARK, {count: 4, forkHeight: 0.8, tipHeight: 1.7, reach: 0.7});
-  addCrown(builder, {lobes: createLobes(random, 6, 0.48), color, tuftsPerLobe: 16, y: 1.9, scale: [1.18, 0.76, 1.18]});
+  addCrown(builder, {lobes: createLobes(random, 6, 0.48), color, y: 1.9, scale: [1.18, 0.76, 1.18]});
 }
 
 export function addScrub(builder: Builder): void {
-  addCrown(builder, {lobes: createLobes(builder.random, 3), color: builder.random.pickItem([0x8c9c5c, 0x74905a, 0xa4a468]), tuftsPerLobe: 10, y: 0.28, scale: [0.6, 0.45, 0.6]});
+  addCrown(builder, {lobes: createLobes(builder.random, 3), color: builder.random.pickItem([0x8c9c5c, 0x74905a, 0xa4a468]), y: 0.28, scale: [0.6, 0.45, 0.6]});
 }
 
 export function addCactus(builder: Builder): void {
@@ -120,8 +163,8 @@ export function addBamboo(builder: Builder): void {
     builder.addTube(createFoliage(0xa4bc5c), {path: culm, radii: [0.04, 0.02]});
     for (let spray = 0; spray < 4; spray++) {
       const [, y, z] = interpolatePoints(culm[1], culm[2], spray / 3);
-      const leaves = createFoliage(scaleColor(0x74ac4c, random.nextBetween(0.9, 1.2)));
-      builder.addSphere(leaves, {radius: 0.3, subdivision: 0, normalBias: [0, 0.5, 0.5], y, z, yaw: spray * GOLDEN_ANGLE_DEGREES, pitch: 30, scale: [0.6, 0.4, 1.1]});
+      const color = scaleColor(0x74ac4c, random.nextBetween(0.9, 1.2));
+      addFoliageMass(builder, color, {radius: 0.3, normalBias: [0, 0.5, 0.5], y, z, yaw: spray * GOLDEN_ANGLE_DEGREES, pitch: 30, scale: [0.6, 0.4, 1.1]});
     }
   });
 }

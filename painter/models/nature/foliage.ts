@@ -3,14 +3,11 @@ import {
   type Builder,
   type Color,
   createCircle,
-  getCosine,
-  getDotProduct,
-  getSine,
   GOLDEN_ANGLE_DEGREES,
   interpolate,
   interpolatePoints,
+  type LeafMass,
   listPoints,
-  mixColors,
   normalizeVector,
   type Point3,
   type Pose,
@@ -26,6 +23,11 @@ export const BARK: Surface = {color: 0x7a5640, material: 'wood'};
 export const LEAF_GREENS: readonly Color[] = [0x74a24c, 0x90b050, 0x528c58, 0xa4b854, 0x62984e];
 
 const SUNLIT_LEAF: Color = 0xdbe86c;
+/** The core fills the gaps between the leaves with shade. */
+const CORE_RADIUS_FRACTION = 0.78;
+const CORE_BRIGHTNESS = 0.68;
+/** In view units. A smaller lobe needs no more than an icosahedron. */
+const MIN_SUBDIVIDED_RADIUS = 0.8;
 
 export function createFoliage(color: Color): Surface {
   return {color, material: 'foliage'};
@@ -43,36 +45,27 @@ export interface CrownOptions extends Pose {
   color: Color;
   /** Tints the topmost leaves. */
   highlight?: Color;
-  tuftsPerLobe?: number;
 }
 
-function addLeafTufts(builder: Builder, {center, radius}: Lobe, {color, highlight = SUNLIT_LEAF, tuftsPerLobe = 22}: CrownOptions): void {
-  const {random} = builder;
-  const outward = normalizeVector(center);
-  for (let tuft = 0; tuft < tuftsPerLobe; tuft++) {
-    const up = 1 - (1.45 * tuft) / tuftsPerLobe;
-    const ring = Math.sqrt(1 - up * up);
-    const angle = tuft * GOLDEN_ANGLE_DEGREES + random.nextBetween(0, 30);
-    const direction: Point3 = [ring * getSine(angle), up, ring * getCosine(angle)];
-    // A tuft that points into the crown is hidden by the other lobes.
-    if (getDotProduct(direction, outward) < -0.5) continue;
-    const position = addVectors(center, scaleVector(direction, radius * 0.88));
-    const normalBias = scaleVector(normalizeVector(position), 1.2);
-    builder.addIfFacingCamera(addVectors(direction, [0, 0.55, 0]), () => {
-      const tint = mixColors(scaleColor(color, random.nextBetween(0.93, 1.06)), highlight, Math.max(0, normalBias[1]) * 0.26);
-      builder.addSphere(createFoliage(tint), {radius: radius * random.nextBetween(0.25, 0.38), subdivision: 0, normalBias, x: position[0], y: position[1], z: position[2]});
-    });
-  }
+/** Leaf clusters over a dark core, centered on its pose. Without trim it is a plain sphere. */
+export function addFoliageMass(builder: Builder, color: Color, options: Pose & LeafMass): void {
+  const {radius, highlight = SUNLIT_LEAF} = options;
+  builder.addByDetail('trim', {
+    detailed() {
+      builder.addSphere(createFoliage(scaleColor(color, CORE_BRIGHTNESS)), {...options, radius: radius * CORE_RADIUS_FRACTION, subdivision: 0});
+      builder.addLeaves(createFoliage(color), {...options, highlight});
+    },
+    simple: () => builder.addSphere(createFoliage(scaleColor(color, 0.94)), {...options, subdivision: radius * builder.viewScale < MIN_SUBDIVIDED_RADIUS ? 0 : 1}),
+  });
 }
 
-/** Lobes covered in leaf tufts. Their normals lean away from the crown's centre, so that it shades as one soft mass. */
+/** Lobes of foliage. Their normals lean away from the crown's center, so that it shades as one soft mass. */
 export function addCrown(builder: Builder, options: CrownOptions): void {
-  const surface = createFoliage(scaleColor(options.color, 0.94));
+  const {lobes, color, highlight} = options;
   builder.addAtPose(options, () => {
-    for (const lobe of options.lobes) {
-      const [x, y, z] = lobe.center;
-      builder.addSphere(surface, {radius: lobe.radius, subdivision: 1, normalBias: scaleVector(normalizeVector(lobe.center), 0.4), x, y, z});
-      builder.addTrim(() => addLeafTufts(builder, lobe, options));
+    for (const {center, radius} of lobes) {
+      const [x, y, z] = center;
+      addFoliageMass(builder, color, {radius, highlight, normalBias: scaleVector(normalizeVector(center), 0.5), x, y, z});
     }
   });
 }
@@ -104,13 +97,23 @@ export function addBoughs(builder: Builder, bark: Surface, {count, forkHeight, t
   builder.repeatAround({count}, () => builder.addTube(bark, {path, radii: [0.06, 0.03]}));
 }
 
+function addForkedTwig(builder: Builder, bark: Surface, from: Point3, to: Point3, radius: number): void {
+  const {random} = builder;
+  builder.addTube(bark, {path: [from, to], radii: [radius, radius * 0.3]});
+  for (const along of [0.3, 0.5, 0.7]) {
+    const fork = interpolatePoints(from, to, along);
+    const tip = addVectors(fork, [random.nextBetween(-0.2, 0.2), random.nextBetween(0.08, 0.24), random.nextBetween(-0.2, 0.2)]);
+    builder.addTube(bark, {path: [fork, tip], radii: [radius * 0.5, radius * 0.2]});
+  }
+}
+
 function addBareBranch(builder: Builder, bark: Surface, start: Point3, tip: Point3): void {
   const {random} = builder;
   const elbow = addVectors(interpolatePoints(start, tip, 0.5), [0, -0.1, 0.1]);
   builder.addTube(bark, {path: [start, elbow, tip], radii: [0.055, 0.014]});
   function addTwig(from: Point3, side: number, thickness: number): void {
     const to = addVectors(from, [side * random.nextBetween(0.14, 0.32), random.nextBetween(0.22, 0.42), random.nextBetween(-0.12, 0.22)]);
-    builder.addBeam(bark, {from, to, thickness});
+    builder.addByDetail('fine', {detailed: () => addForkedTwig(builder, bark, from, to, thickness * 0.4), simple: () => builder.addBeam(bark, {from, to, thickness})});
   }
   builder.addFeature(() => [-1, 1].forEach(side => addTwig(elbow, side, 0.04)));
   builder.addTrim(() => [0.2, 0.35, 0.5, 0.65, 0.8].forEach((along, index) => addTwig(interpolatePoints(elbow, tip, along), index % 2 === 0 ? 1 : -1, 0.026)));

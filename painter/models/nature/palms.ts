@@ -3,16 +3,35 @@ import {createFoliage} from '@veduta/painter/models/nature/foliage';
 
 const PALM_BARK: Surface = {color: 0xa0805c, material: 'wood'};
 const FROND_POINT_COUNT = 8;
+const LEAFLET_COUNT = 18;
 
-/** A leaf that rises at `angle` towards +z and droops. It folds down along its midrib and has a notched edge. */
-function addFrond(builder: Builder, color: Color, {length, angle, droop}: {length: number; angle: number; droop: number}): void {
-  const sections = sampleRange(FROND_POINT_COUNT, (along, index) => {
-    const y = length * (along * getSine(angle) - droop * along * along);
-    const z = length * along * getCosine(angle * 0.8);
-    const halfWidth = length * 0.17 * getSine(12 + along * 166) ** 0.7 * (index % 2 === 0 ? 1 : 0.68);
-    return listPoints([-halfWidth, y - halfWidth * 0.55, z], [0, y, z], [halfWidth, y - halfWidth * 0.55, z]);
-  });
-  builder.addSkin(createFoliage(scaleColor(color, builder.random.nextBetween(0.9, 1.12))), {sections, isOpen: true, creaseAngle: 45});
+interface Frond {
+  length: number;
+  angle: number;
+  droop: number;
+}
+
+/** Returns the left edge, the midrib and the right edge at a fraction `along` a frond, which folds down along its midrib. */
+function getFrondSection({length, angle, droop}: Frond, along: number, widthFactor: number): Point3[] {
+  const y = length * (along * getSine(angle) - droop * along * along);
+  const z = length * along * getCosine(angle * 0.8);
+  const halfWidth = length * 0.17 * getSine(12 + Math.min(1, along) * 166) ** 0.7 * widthFactor;
+  return listPoints([-halfWidth, y - halfWidth * 0.55, z], [0, y, z], [halfWidth, y - halfWidth * 0.55, z]);
+}
+
+function addLeaflets(builder: Builder, surface: Surface, frond: Frond): void {
+  for (let index = 1; index < LEAFLET_COUNT; index++) {
+    const [start, end] = [index, index + 1.15].map(step => getFrondSection(frond, step / LEAFLET_COUNT, 1)[1]);
+    const [leftTip, , rightTip] = getFrondSection(frond, (index + 1.8) / LEAFLET_COUNT, builder.random.nextBetween(1.1, 1.4));
+    for (const tip of [leftTip, rightTip]) builder.addFace(surface, [start, end, tip]);
+  }
+}
+
+/** A leaf that rises at `angle` towards +z and droops. From afar, a notched edge stands for its leaflets. */
+function addFrond(builder: Builder, color: Color, frond: Frond): void {
+  const surface = createFoliage(scaleColor(color, builder.random.nextBetween(0.9, 1.12)));
+  const sections = sampleRange(FROND_POINT_COUNT, (along, index) => getFrondSection(frond, along, index % 2 === 0 ? 1 : 0.68));
+  builder.addByDetail('fine', {detailed: () => addLeaflets(builder, surface, frond), simple: () => builder.addSkin(surface, {sections, isOpen: true, creaseAngle: 45})});
 }
 
 function addFruit(builder: Builder, color: Color): void {

@@ -1,8 +1,13 @@
-import {type Builder, type Color, createArch, createRectangle, listPoints, mixColors, type Point2, type Pose, scaleColor, type Surface} from '@veduta/painter/models/kit';
-import {createFoliage} from '@veduta/painter/models/nature/foliage';
+import {type Builder, type Color, createArch, createRectangle, listPoints, type Point2, type Pose, scaleColor, type Surface} from '@veduta/painter/models/kit';
+import {addFoliageMass, createFoliage} from '@veduta/painter/models/nature/foliage';
 
 const HEDGE_GREEN: Color = 0x4f8f46;
-const FLOWER_COLORS = [0xe8485a, 0xf7a0ba, 0xfff4e0, 0xf6c23e, 0xa880d8];
+const IVY_GREEN: Color = 0x4a8c44;
+const IVY_RED: Color = 0xc0482c;
+/** Patches of leaves per square unit of wall. */
+const IVY_PATCH_DENSITY = 1.1;
+const CLAY_POT: Surface = {color: 0xc8704c, material: 'plaster'};
+export const FLOWER_COLORS: readonly Color[] = [0xe8485a, 0xf7a0ba, 0xfff4e0, 0xf6c23e, 0xa880d8];
 const SOIL: Surface = {color: 0x8c6844, material: 'soil'};
 
 /** A clipped hedge, centred along x. */
@@ -12,24 +17,55 @@ export function addHedge(builder: Builder, options: Pose & {length: number}): vo
   builder.addAtPose(options, () => {
     builder.addLoft(createFoliage(HEDGE_GREEN), {plan: createRectangle(length, 1, 0.2), rings: listPoints([0, 0.05], [0.8, 0], [1.05, 0.2])});
     builder.addTrim(() =>
-      builder.repeatAlong({length: length - 0.3, spacing: 0.42}, ({index}) => {
-        const leaves = createFoliage(scaleColor(HEDGE_GREEN, random.nextBetween(0.95, 1.2)));
-        builder.addSphere(leaves, {radius: 0.35, subdivision: 0, normalBias: [0, 0.8, 0], y: random.nextBetween(0.7, 0.88), z: index % 2 === 0 ? 0.22 : -0.22});
-      }),
+      builder.repeatAlong({length: length - 0.3, spacing: 0.7}, () =>
+        builder.addLeaves(createFoliage(scaleColor(HEDGE_GREEN, random.nextBetween(1, 1.2))), {radius: 0.56, normalBias: [0, 0.5, 0], y: 0.6}),
+      ),
     );
   });
 }
 
-/** A border of flowering shrubs, centred along x. */
+/** A rounded bush, centered on its pose, perhaps in flower. */
+export function addShrub(builder: Builder, options: Pose & {radius: number; flowerColor?: Color}): void {
+  const {radius, flowerColor} = options;
+  addFoliageMass(builder, scaleColor(HEDGE_GREEN, builder.random.nextBetween(0.92, 1.2)), options);
+  if (flowerColor === undefined || builder.environment.foliage === 'bare') return;
+  builder.addAtPose(options, () =>
+    builder.addByDetail('trim', {
+      detailed: () => builder.addLeaves(createFoliage(flowerColor), {radius, highlight: 0xffffff, density: 0.6, normalBias: [0, 0.6, 0], y: radius * 0.3}),
+      simple: () => builder.addFeature(() => builder.addSphere(createFoliage(flowerColor), {radius: radius * 0.36, subdivision: 0, y: radius * 0.9})),
+    }),
+  );
+}
+
+/** A border of flowering shrubs, centered along x. */
 export function addFlowerBed(builder: Builder, options: Pose & {length: number}): void {
-  const {random} = builder;
-  const color = random.pickItem(FLOWER_COLORS);
-  const addFlower = (radius: number, y: number): void => builder.addSphere(createFoliage(mixColors(color, 0xffffff, random.nextBetween(0, 0.3))), {radius, subdivision: 0, y});
-  builder.repeatAlong({...options, count: Math.ceil(options.length * 1.2)}, ({index}) => {
-    builder.addSphere(createFoliage(scaleColor(HEDGE_GREEN, random.nextBetween(0.88, 1.12))), {radius: 0.66, subdivision: 0, y: 0.15, yaw: index * 50});
-    builder.addFeature(() => addFlower(0.24, 0.74));
-    builder.addTrim(() => builder.repeatAround({count: 4, radius: 0.42, yaw: index * 50}, () => addFlower(0.17, random.nextBetween(0.5, 0.66))));
+  const flowerColor = builder.random.pickItem(FLOWER_COLORS);
+  builder.repeatAlong({...options, count: Math.ceil(options.length * 1.2)}, () => addShrub(builder, {radius: 0.62, flowerColor, y: 0.2}));
+}
+
+/** A shrub in a clay pot that stands on its pose. */
+export function addPottedShrub(builder: Builder, options: Pose & {flowerColor?: Color}): void {
+  builder.addAtPose(options, () => {
+    builder.addLathe(CLAY_POT, {profile: listPoints([0.13, 0], [0.19, 0.28], [0.21, 0.28], [0.21, 0.33])});
+    addShrub(builder, {radius: 0.27, flowerColor: options.flowerColor, y: 0.52});
   });
+}
+
+/** Ivy that climbs a wall from its pose, and spreads to `width` at the top. It turns red in autumn. */
+export function addIvy(builder: Builder, options: Pose & {width: number; height: number}): void {
+  const {random, environment} = builder;
+  const {width, height} = options;
+  const color = environment.foliage === 'autumn' ? IVY_RED : IVY_GREEN;
+  const patchCount = Math.ceil(height * (1 + width) * IVY_PATCH_DENSITY);
+  builder.addTrim(() =>
+    builder.addAtPose(options, () => {
+      for (let patch = 0; patch < patchCount; patch++) {
+        const up = (patch + 0.5) / patchCount;
+        const position = {x: random.nextBetween(-0.5, 0.5) * width * up, y: height * up, z: 0.08};
+        addFoliageMass(builder, color, {...position, radius: random.nextBetween(0.38, 0.58), scale: [1, 1, 0.4]});
+      }
+    }),
+  );
 }
 
 export const CROPS = ['wheat', 'maize', 'vines', 'lavender', 'rice', 'tulips', 'sunflowers', 'rapeseed', 'pumpkins', 'cabbages', 'winterWheat', 'fallow'] as const;

@@ -51,14 +51,14 @@ const TREE_MODELS: Record<TreeSpecies, TreeModel> = {
 
 export interface TreeOptions extends Pose {
   species: TreeSpecies;
-  /** Evergreens ignore it. The default is summer. */
+  /** Evergreens ignore it. The default is the scene's. */
   foliage?: FoliageState;
   /** Of the crown: about 2 to 3.5. */
   radius: number;
 }
 
 export function addTree(builder: Builder, options: TreeOptions): void {
-  const {species, foliage = 'summer', radius} = options;
+  const {species, foliage = builder.environment.foliage, radius} = options;
   const yaw = builder.random.nextBetween(0, FULL_TURN_DEGREES);
   builder.addAtPose(options, () => builder.addAtPose({yaw, scale: radius}, () => TREE_MODELS[species].build(builder, foliage)));
 }

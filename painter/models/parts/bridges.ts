@@ -19,8 +19,8 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {addArcade} from '@veduta/painter/models/parts/classical';
-import {addStreetLamp} from '@veduta/painter/models/parts/fixtures';
 import {addTruss} from '@veduta/painter/models/parts/lattices';
+import {addStreetLamp} from '@veduta/painter/models/parts/streetLamps';
 import {ASPHALT, LAMP_GLASS} from '@veduta/painter/models/parts/surfaces';
 
 const DECK_THICKNESS = 0.6;

@@ -1,7 +1,6 @@
 import {
   type Builder,
   type Color,
-  createParabola,
   type FlagPattern,
   liftOutline,
   liftPlan,
@@ -13,20 +12,13 @@ import {
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {DARK_IRON, GOLD, LAMP_GLASS, LIT_GLASS, POOL_WATER, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
+import {addShrub} from '@veduta/painter/models/nature/planting';
+import {addNearShopfront} from '@veduta/painter/models/parts/shopfronts/nearShopfront';
+import {DARK_IRON, GOLD, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
 
 const CHIMNEY_POT: Surface = {color: 0xd8693e, material: 'plaster'};
 const CANVAS_WHITE: Color = 0xfff8ec;
 const SHOP_LIGHT: Color = 0xffb060;
-
-export function addStreetLamp(builder: Builder, pose: Pose = {}): void {
-  builder.addAtPose(pose, () => {
-    builder.addTube(DARK_IRON, {path: listPoints([0, 0, 0], [0, 0.6, 0], [0, 2.6, 0]), radii: [0.19, 0.08, 0.06]});
-    builder.addSphere(LAMP_GLASS, {radius: 0.29, y: 2.8});
-    builder.addCylinder(DARK_IRON, {radius: 0.24, topRadius: 0, height: 0.3, y: 3});
-    builder.addLight({radius: 7.5, intensity: 2.4, y: 2.7});
-  });
-}
 
 export function addFlagpole(builder: Builder, options: Pose & {height: number; pattern: FlagPattern; flagWidth?: number}): void {
   const {height, pattern, flagWidth = 1.4 + height * 0.2} = options;
@@ -66,16 +58,15 @@ export function addAwning(builder: Builder, options: Pose & {width: number; colo
   );
 }
 
-/** A painted ground-floor front, 2.1 high, with lit display windows. */
+/** A painted ground-floor front, 2.1 high, with lit display windows. Near the camera, the scene's neighborhood styles it instead. */
 export function addShopfront(builder: Builder, options: Pose & {width: number; color: Color; hasAwning?: boolean}): void {
   const {width, color, hasAwning = true} = options;
-  builder.addFeature(() =>
-    builder.addAtPose(options, () => {
-      builder.addBox({color, material: 'plaster'}, {width, height: 2.05, depth: 0.2});
-      builder.repeatAlong({length: width, spacing: 1.6}, bay => builder.addPanel(LIT_GLASS, {width: bay.width - 0.4, height: 1.3, y: 0.35, z: 0.1}));
-      if (hasAwning) addAwning(builder, {width, color, y: 2.15});
-    }),
-  );
+  function addSimpleFront(): void {
+    builder.addBox({color, material: 'plaster'}, {width, height: 2.05, depth: 0.2});
+    builder.repeatAlong({length: width, spacing: 1.6}, bay => builder.addPanel(LIT_GLASS, {width: bay.width - 0.4, height: 1.3, y: 0.35, z: 0.1}));
+    if (hasAwning) addAwning(builder, {width, color, y: 2.15});
+  }
+  builder.addFeature(() => builder.addAtPose(options, () => builder.addByDetail('fine', {detailed: () => addNearShopfront(builder, width), simple: addSimpleFront})));
 }
 
 /** A slab of `surface` with a railing, projecting from a wall at its pose. */
@@ -103,7 +94,15 @@ const WINDOW_BOX_LEAVES: Surface = {color: 0x5fa63e, material: 'foliage'};
 export function addWindowBox(builder: Builder, pose: Pose): void {
   builder.addTrim(() => {
     const flowers: Surface = {color: builder.random.pickItem(WINDOW_BOX_FLOWERS), material: 'foliage'};
-    builder.repeatAlong({...pose, length: 0.84, count: 3}, ({index}) => builder.addSphere(index === 1 ? WINDOW_BOX_LEAVES : flowers, {radius: 0.2, z: 0.18}));
+    builder.addAtPose(pose, () =>
+      builder.addByDetail('fine', {
+        detailed() {
+          builder.addBox(CHIMNEY_POT, {width: 0.84, height: 0.16, depth: 0.2, y: -0.2, z: 0.18});
+          builder.mirrorX(() => addShrub(builder, {radius: 0.19, flowerColor: flowers.color, x: 0.21, z: 0.2, scale: [1.3, 0.9, 1]}));
+        },
+        simple: () => builder.repeatAlong({length: 0.84, count: 3}, ({index}) => builder.addSphere(index === 1 ? WINDOW_BOX_LEAVES : flowers, {radius: 0.2, z: 0.18})),
+      }),
+    );
   });
 }
 
@@ -130,24 +129,4 @@ export function addNeonSign(builder: Builder, options: Pose & {width: number; he
       }),
     );
   });
-}
-
-/** A tiered fountain in a round basin. */
-export function addFountain(builder: Builder, surface: Surface, options: Pose & {radius: number}): void {
-  const spray: Surface = {color: 0xe2fbff, material: 'neon', emission: 0.2};
-  builder.addAtPose(options, () =>
-    builder.addAtPose({scale: options.radius / 2.6}, () => {
-      builder.addLathe(surface, {profile: listPoints([2.6, 0], [2.6, 0.6], [2.25, 0.6], [2.25, 0.3])});
-      builder.addCylinder(POOL_WATER, {radius: 2.3, height: 0.45});
-      builder.addLathe(surface, {profile: listPoints([0.45, 0], [0.2, 1.3], [1.1, 1.7], [0.15, 1.7], [0.12, 2.4], [0.55, 2.6], [0, 2.7])});
-      builder.addCylinder(POOL_WATER, {radius: 0.95, height: 0.04, y: 1.7});
-      builder.addLight({radius: 5, color: 0xa8e8ff, intensity: 1.4, y: 1.2});
-      builder.addFeature(() => {
-        builder.addCylinder(spray, {radius: 0.13, topRadius: 0, height: 0.9, y: 2.6});
-        builder.repeatAround({count: 8}, () =>
-          builder.addWire(spray, {path: createParabola({from: [0, 1.75, 1], to: [0, 0.45, 1.85], rise: 0.4, pointCount: 4}), thickness: 0.09}),
-        );
-      });
-    }),
-  );
 }

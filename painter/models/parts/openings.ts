@@ -13,6 +13,7 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {DARK_OPENING, pickGlass} from '@veduta/painter/models/parts/surfaces';
+import {addWindowJoinery} from '@veduta/painter/models/parts/windowJoinery';
 
 const FRAME_WIDTH = 0.13;
 /** From this height an opening's frame projects from the wall. Smaller frames are flat, to save triangles. */
@@ -38,15 +39,21 @@ export function addWindow(builder: Builder, options: Pose & WindowStyle & {width
   const outline = createArch({width, height, shape});
   builder.addFeature(() =>
     builder.addAtPose(options, () => {
-      builder.addShape(options.glass ?? pickGlass(builder.random), {outline, layer: 2});
+      const glass = options.glass ?? pickGlass(builder.random);
+      builder.addShape(glass, {outline, layer: 2});
       if (shutters) builder.mirrorX(() => builder.addPanel(shutters, {width: width * 0.42, height, x: width * 0.73, layer: 3}));
       if (!frame) return;
       builder.addTrim(() => {
         if (height < MIN_MOULDED_HEIGHT) builder.addShape(frame, {outline: insetPolygon(outline, -FRAME_WIDTH)});
         else builder.addWire(frame, {path: liftOutline(insetPolygon(outline, -0.08), 0.05), thickness: 0.2, isClosed: true});
-        if (!hasBars) return;
-        builder.addPanel(frame, {width: 0.08, height, layer: 3});
-        builder.addPanel(frame, {width, height: 0.07, y: height * 0.64, layer: 3});
+        builder.addByDetail('fine', {
+          detailed: () => addWindowJoinery(builder, {width, height, outline, glass, frame, shutters}),
+          simple() {
+            if (!hasBars) return;
+            builder.addPanel(frame, {width: 0.08, height, layer: 3});
+            builder.addPanel(frame, {width, height: 0.07, y: height * 0.64, layer: 3});
+          },
+        });
       });
     }),
   );

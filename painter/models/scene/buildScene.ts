@@ -6,7 +6,7 @@ import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Ran
 import {getRowDetail, getRowMoverDetail} from '@veduta/painter/models/paper/rowDetail';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
-import {mergeMeshes} from '@veduta/painter/models/scene/mergeMeshes';
+import {mergeMeshes, mergeMovingParts, poseModelMesh} from '@veduta/painter/models/scene/mergeMeshes';
 import {createPoseSampler, type PoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 
@@ -36,7 +36,13 @@ function trimBackdrops({objects, indices, positions}: Mesh): void {
 }
 
 function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
-  const builder = new Builder({detail, viewDirection: getCameraAxes(layout.camera).towardsCamera, clockHour: layout.clockHour});
+  const builder = new Builder({
+    detail,
+    viewDirection: getCameraAxes(layout.camera).towardsCamera,
+    clockHour: layout.clockHour,
+    environment: layout.environment,
+    separatesMovingParts: true,
+  });
   addBase(builder, layout.base, layout.ground);
   addGround(builder, layout.ground);
   if (layout.surroundings) addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
@@ -52,7 +58,7 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
 /** Builds a layout with today's models. */
 export function buildScene(layout: Layout, detail: LevelOfDetail): SceneGeometry {
   const movers = layout.movers.map(mover => {
-    const builder = new Builder({detail});
+    const builder = new Builder({detail, environment: layout.environment, separatesMovingParts: true, isTraveling: mover.motion.type === 'path'});
     const {model, kind} = resolveModel(mover.model);
     builder.addModel(model, {kind, seed: mover.seed, detail: layout.rows ? getRowMoverDetail(detail, mover.scale) : detail});
     return {mesh: builder.toMesh(), getPoses: createPoseSampler(mover)};
@@ -67,7 +73,12 @@ function addFlagsAndSmoke(builder: Builder, {flags, smokeSources}: Pick<Mesh, 'f
 
 /** Returns movers, flags and smoke in scene coordinates, at a `phase` of the loop from 0 to 1. A still is phase 0. */
 export function buildMovingMesh({layout, detail, staticMesh, movers}: SceneGeometry, phase: number): Mesh {
-  const instances = movers.flatMap(({mesh, getPoses}) => getPoses(phase).map(pose => ({mesh, pose}))).filter(({pose}) => pose.scale[0] > MIN_VISIBLE_SCALE);
+  const instances = movers
+    .flatMap(mover => {
+      const mesh = poseModelMesh(mover.mesh, phase);
+      return mover.getPoses(phase).map(pose => ({mesh, pose}));
+    })
+    .filter(({pose}) => pose.scale[0] > MIN_VISIBLE_SCALE);
   const smokeSources = new Random(0).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);
 
   function addWindEffects(builder: Builder): void {
@@ -79,5 +90,5 @@ export function buildMovingMesh({layout, detail, staticMesh, movers}: SceneGeome
 
   const windBuilder = new Builder({detail});
   windBuilder.addModel({build: addWindEffects}, {kind: 'prop', seed: 0});
-  return mergeMeshes([{mesh: windBuilder.toMesh(), pose: {}}, ...instances], staticMesh.objects.length);
+  return mergeMeshes([{mesh: windBuilder.toMesh(), pose: {}}, {mesh: mergeMovingParts(staticMesh, phase), pose: {}}, ...instances], staticMesh.objects.length);
 }

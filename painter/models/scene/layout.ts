@@ -4,6 +4,7 @@ import {sceneCropsSchema} from '@veduta/domain/framing';
 import {viewSchema} from '@veduta/domain/sceneOptions';
 import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
 import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import {environmentSchema} from '@veduta/painter/models/kit';
 import {rowsSchema} from '@veduta/painter/models/paper/rowsSchema';
 import {cameraSchema} from '@veduta/painter/models/scene/camera';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
@@ -109,6 +110,7 @@ export const layoutSchema = z.object({
   base: z.enum(BASES),
   /** The local time in hours, for clock faces. */
   clockHour: z.number(),
+  environment: environmentSchema,
   wind: z.object({yaw: z.number(), strength: z.number()}),
   /** How many chimneys smoke, at most. */
   smokeCount: z.int().nonnegative(),

@@ -1,4 +1,4 @@
-import type {Mesh, Point3, Pose} from '@veduta/painter/models/kit';
+import {createEmptyLists, type Mesh, type Point3, type Pose} from '@veduta/painter/models/kit';
 import {applyPose, IDENTITY_TRANSFORM, type Transform, transformPoint} from '@veduta/painter/models/kit/transform';
 
 export interface MeshInstance {
@@ -6,7 +6,12 @@ export interface MeshInstance {
   pose: Pose;
 }
 
-function allocateMesh(instances: readonly MeshInstance[]): Mesh {
+interface TransformedMesh {
+  mesh: Mesh;
+  transform: Transform;
+}
+
+function allocateMesh(instances: readonly TransformedMesh[]): Mesh {
   const vertexCount = instances.reduce((count, {mesh}) => count + mesh.positions.length / 3, 0);
   const indexCount = instances.reduce((count, {mesh}) => count + mesh.indices.length, 0);
   return {
@@ -16,12 +21,7 @@ function allocateMesh(instances: readonly MeshInstance[]): Mesh {
     floodlights: new Uint8Array(vertexCount * 4),
     tags: new Uint8Array(vertexCount * 4),
     indices: new Uint32Array(indexCount),
-    objects: [],
-    lights: [],
-    flags: [],
-    smokeSources: [],
-    beacons: [],
-    movingParts: [],
+    ...createEmptyLists(),
   };
 }
 
@@ -64,20 +64,46 @@ function copyAnchors(target: Mesh, source: Mesh, transform: Transform): void {
   target.beacons.push(...source.beacons.map(beacon => ({...beacon, position: movePoint(beacon.position)})));
 }
 
-/** Joins posed meshes into one. Its object ids follow `lastObjectId`, so that they differ from those of another mesh in the picture. */
-export function mergeMeshes(instances: readonly MeshInstance[], lastObjectId = 0): Mesh {
+function copyIndices(target: Uint32Array, source: Uint32Array, firstVertex: number, isMirrored: boolean): void {
+  for (let offset = 0; offset < source.length; offset += 3) {
+    target[offset] = firstVertex + source[offset];
+    target[offset + 1] = firstVertex + source[offset + (isMirrored ? 2 : 1)];
+    target[offset + 2] = firstVertex + source[offset + (isMirrored ? 1 : 2)];
+  }
+}
+
+function mergeTransformedMeshes(instances: readonly TransformedMesh[], lastObjectId: number): Mesh {
   const merged = allocateMesh(instances);
   let firstVertex = 0;
   let firstIndex = 0;
-  for (const {mesh, pose} of instances) {
-    const transform = applyPose(IDENTITY_TRANSFORM, pose);
+  for (const {mesh, transform} of instances) {
     copyVertices(merged, firstVertex, mesh, transform);
-    shiftObjectIds(merged.tags.subarray(firstVertex * 4, firstVertex * 4 + mesh.tags.length), lastObjectId + merged.objects.length);
-    for (let index = 0; index < mesh.indices.length; index++) merged.indices[firstIndex + index] = firstVertex + mesh.indices[index];
+    // A moving part lists no object, and keeps the id of its model.
+    if (mesh.objects.length > 0) shiftObjectIds(merged.tags.subarray(firstVertex * 4, firstVertex * 4 + mesh.tags.length), lastObjectId + merged.objects.length);
+    copyIndices(merged.indices.subarray(firstIndex), mesh.indices, firstVertex, transform.isMirrored);
     for (const object of mesh.objects) merged.objects.push({...object, firstIndex: firstIndex + object.firstIndex});
     copyAnchors(merged, mesh, transform);
     firstVertex += mesh.positions.length / 3;
     firstIndex += mesh.indices.length;
   }
   return merged;
+}
+
+/** Joins posed meshes into one. Its object ids follow `lastObjectId`, so that they differ from those of another mesh in the picture. */
+export function mergeMeshes(instances: readonly MeshInstance[], lastObjectId = 0): Mesh {
+  const transformed = instances.map(({mesh, pose}) => ({mesh, transform: applyPose(IDENTITY_TRANSFORM, pose)}));
+  return mergeTransformedMeshes(transformed, lastObjectId);
+}
+
+/** Returns only the moving parts of a mesh, at a `phase` of the loop. */
+export function mergeMovingParts({movingParts}: Mesh, phase: number): Mesh {
+  const copies = movingParts.flatMap(({mesh, getTransforms}) => getTransforms(phase).map(transform => ({mesh, transform})));
+  return mergeTransformedMeshes(copies, 0);
+}
+
+/** Returns the mesh of one model together with its moving parts, at a `phase` of the loop. */
+export function poseModelMesh(mesh: Mesh, phase: number): Mesh {
+  if (mesh.movingParts.length === 0) return mesh;
+  const posed = mergeMeshes([mesh, mergeMovingParts(mesh, phase)].map(part => ({mesh: part, pose: {}})));
+  return {...posed, objects: [{...mesh.objects[0], indexCount: posed.indices.length}]};
 }

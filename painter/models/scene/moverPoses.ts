@@ -36,7 +36,7 @@ function applyGait(pose: MoverPose, gait: PathMotion['gait'], progress: number):
       return pose;
     case 'walk': {
       const stride = getSine(180 * STEPS_PER_LOOP * progress);
-      return {...pose, y: pose.y + 0.09 * Math.abs(stride), pitch: 3 * stride, roll: 0};
+      return {...pose, y: pose.y + 0.025 * Math.abs(stride), pitch: 1.5 * stride, roll: 0};
     }
     case 'sail':
       return {...pose, pitch: 2 * getSine(720 * progress)};

@@ -2,6 +2,7 @@ import {addCladding, addTimberFrame, type Cladding} from '@veduta/painter/models
 import type {Finishes} from '@veduta/painter/models/houses/parts/finishes';
 import {addWing, type House, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts/mass';
 import {addAwningShop} from '@veduta/painter/models/houses/parts/shops';
+import {addDoorFurniture, addStreetWallFittings} from '@veduta/painter/models/houses/parts/streetLevel';
 import type {ArchShape, Bay, Builder, Facade, Pose, Surface} from '@veduta/painter/models/kit';
 import {addWindow, type WindowStyle} from '@veduta/painter/models/parts';
 
@@ -43,6 +44,7 @@ export interface FacadeStyle {
 export function addDoor(builder: Builder, {accent, trim}: Finishes, options: Pose & {shape?: ArchShape}): void {
   builder.addAtPose(options, () => {
     addWindow(builder, {width: 0.95, height: WINDOW_HEAD_HEIGHT, shape: options.shape, glass: accent, frame: trim});
+    builder.addFineDetail(() => addDoorFurniture(builder, accent));
     builder.addLight({radius: 5.5, intensity: 1.9, y: 1.7, z: 1.7});
   });
 }
@@ -90,6 +92,7 @@ export function addWalls(builder: Builder, house: House, style: FacadeStyle = {}
       builder.addAtPose({y: storey * STOREY_HEIGHT}, () => addStoreyOpenings(builder, house, style, facade, storey));
     }
     style.decorateFacade?.(facade);
+    if (style.hasEntrance ?? true) addStreetWallFittings(builder, house, facade);
   });
 }
 

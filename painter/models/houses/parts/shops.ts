@@ -1,17 +1,37 @@
 import {listSurfaces} from '@veduta/painter/models/houses/parts/finishes';
 import {BRIGHT_CLOTHS} from '@veduta/painter/models/houses/parts/swatches';
 import {addPaperLantern} from '@veduta/painter/models/houses/parts/wallFittings';
-import {type Builder, type Color, createRectangle, createStar, type Pose, type Surface} from '@veduta/painter/models/kit';
-import {addNeonSign, addShopfront} from '@veduta/painter/models/parts';
+import {type Builder, type Color, createRectangle, createStar, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {addNeonSign, addShopfront, TIMBER} from '@veduta/painter/models/parts';
+import {getFrontStyle, pickShop} from '@veduta/painter/models/parts/shopfronts/frontStyles';
+import {addShopDisplay} from '@veduta/painter/models/parts/shopfronts/nearShopfront';
+import {addProduceCrate} from '@veduta/painter/models/parts/shopfronts/produce';
+import {TRADES} from '@veduta/painter/models/parts/shopfronts/trades';
 
 const SHOP_COLORS: readonly Color[] = [0xd8443c, 0x2b8a72, 0x3a6cb0, 0xe8a030, 0x9c3050];
 const SIGN_COLORS: readonly Color[] = [0xf04848, 0x28a8e0, 0xf8b820, 0x30b878, 0xf060a0, 0xf88030];
 const SHOP_CURTAINS = listSurfaces('fabric', 0x2c4888, 0xc03838, 0x2c7c68);
 const LETTERING: Surface = {color: 0xfff8e8, material: 'neon', emission: 0.4};
+const OPEN_TRADES = [TRADES.bakery, TRADES.books, TRADES.cafe, TRADES.clothes];
 const SHOP_INTERIOR: Surface = {color: 0x6c5040, material: 'window', emission: 0.95};
 
+function addStockedInterior(builder: Builder, width: number): void {
+  const {character} = builder.environment;
+  const style = getFrontStyle(builder);
+  const display = {trade: builder.random.pickItem(OPEN_TRADES), interior: builder.random.pickItem(style.interiors), height: 1.3, y: 0.4};
+  builder.repeatAlong({length: width, spacing: 1.8}, bay => {
+    builder.addBox(TIMBER, {width: bay.width - 0.2, height: display.y, depth: 0.3, z: 0.15});
+    addShopDisplay(builder, {...display, width: bay.width - 0.2});
+  });
+  // The kit's own signs and lanterns already make an old town.
+  if (character !== null && character !== 'oldTown') style.addProjections(builder, pickShop(builder, width));
+}
+
 function addShopInterior(builder: Builder, width: number): void {
-  builder.repeatAlong({length: width, spacing: 2.2}, bay => builder.addPanel(SHOP_INTERIOR, {width: bay.width - 0.3, height: 1.6, layer: 2, y: 0.1}));
+  builder.addByDetail('fine', {
+    detailed: () => addStockedInterior(builder, width),
+    simple: () => builder.repeatAlong({length: width, spacing: 2.2}, bay => builder.addPanel(SHOP_INTERIOR, {width: bay.width - 0.3, height: 1.6, layer: 2, y: 0.1})),
+  });
   builder.addLight({radius: 5, intensity: 1.8, y: 1.2, z: 1.6});
 }
 
@@ -30,7 +50,15 @@ export function addShelteredShop(builder: Builder, width: number): void {
 export function addProduceCrates(builder: Builder, options: Pose & {length: number}): void {
   const {random} = builder;
   builder.addTrim(() =>
-    builder.repeatAlong({...options, spacing: 0.8}, () => builder.addBox(random.pickItem(BRIGHT_CLOTHS), {width: 0.6, height: random.nextBetween(0.3, 0.65), depth: 0.5})),
+    builder.repeatAlong({...options, spacing: 0.8}, () =>
+      builder.addByDetail('fine', {
+        detailed() {
+          builder.addBox(shadeSurface(TIMBER, 0.7), {width: 0.56, height: 0.35, depth: 0.36});
+          addProduceCrate(builder, {y: 0.35, pitch: 14});
+        },
+        simple: () => builder.addBox(random.pickItem(BRIGHT_CLOTHS), {width: 0.6, height: random.nextBetween(0.3, 0.65), depth: 0.5}),
+      }),
+    ),
   );
 }
 

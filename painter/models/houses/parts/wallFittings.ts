@@ -1,7 +1,8 @@
 import {listSurfaces} from '@veduta/painter/models/houses/parts/finishes';
 import {BRIGHT_CLOTHS} from '@veduta/painter/models/houses/parts/swatches';
 import {type Builder, createArch, createCircle, getSine, liftOutline, listPoints, mirrorPolygon, type Pose, sampleRange, type Surface} from '@veduta/painter/models/kit';
-import {CONCRETE, DARK_IRON, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addFoliageMass} from '@veduta/painter/models/nature/foliage';
+import {CONCRETE, DARK_IRON, GOLD, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const LANTERN_PAPER: Surface = {color: 0xf04430, material: 'neon', emission: 0.9};
 const APPLIANCE_CASING: Surface = {color: 0xe8ecec, material: 'plaster'};
@@ -10,7 +11,18 @@ const BLOSSOMS = listSurfaces('foliage', 0xe83c90, 0xf0609c, 0xd8389c);
 export const GARDEN_LEAVES: Surface = {color: 0x58a044, material: 'foliage'};
 
 export function addPaperLantern(builder: Builder, pose: Pose): void {
-  builder.addFeature(() => builder.addLathe(LANTERN_PAPER, {...pose, profile: listPoints([0.14, -0.32], [0.31, -0.14], [0.31, 0.14], [0.14, 0.32]), sides: 6}));
+  builder.addFeature(() =>
+    builder.addAtPose(pose, () =>
+      builder.addByDetail('fine', {
+        detailed() {
+          builder.addSphere(LANTERN_PAPER, {radius: 0.26, subdivision: 1, scale: [1, 1.1, 1]});
+          builder.addCylinder(GOLD, {radius: 0.1, height: 0.62, sides: 8, y: -0.31});
+          builder.addCylinder(LANTERN_PAPER, {radius: 0.04, topRadius: 0.01, height: 0.22, sides: 4, y: -0.53});
+        },
+        simple: () => builder.addLathe(LANTERN_PAPER, {profile: listPoints([0.14, -0.32], [0.31, -0.14], [0.31, 0.14], [0.14, 0.32]), sides: 6}),
+      }),
+    ),
+  );
 }
 
 export function addAirConditioner(builder: Builder, pose: Pose): void {
@@ -65,7 +77,9 @@ export function addFloweringVine(builder: Builder, options: Pose & {height: numb
   const {random} = builder;
   const clusters = sampleRange(6, fraction => ({radius: 0.3 + 0.2 * getSine(fraction * 140), x: -1.5 * fraction ** 3, y: 0.4 + (options.height - 0.4) * getSine(fraction * 90)}));
   builder.addFeature(() =>
-    builder.addAtPose(options, () => clusters.forEach((cluster, index) => builder.addSphere(index < 2 ? GARDEN_LEAVES : random.pickItem(BLOSSOMS), {...cluster, z: 0.15}))),
+    builder.addAtPose(options, () =>
+      clusters.forEach((cluster, index) => addFoliageMass(builder, (index < 2 ? GARDEN_LEAVES : random.pickItem(BLOSSOMS)).color, {...cluster, highlight: 0xffffff, z: 0.15})),
+    ),
   );
 }
 

@@ -1,5 +1,4 @@
 import type {Color} from '@veduta/painter/models/kit/color';
-import type {Surface} from '@veduta/painter/models/kit/materials';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
@@ -12,10 +11,10 @@ export interface TriangleList {
   indices: readonly number[];
 }
 
-export function writeTriangles(writer: MeshWriter, surface: Surface, {positions, normals, colors, indices}: TriangleList): void {
+export function writeTriangles(writer: MeshWriter, {positions, normals, colors, indices}: TriangleList): void {
   const firstVertex = writer.vertexCount;
   positions.forEach((position, index) => {
-    if (colors) writer.setSurface({...surface, color: colors[index]});
+    if (colors) writer.setColor(colors[index]);
     writer.addVertex(position, normals[index]);
   });
   for (let index = 0; index < indices.length; index += 3) {

@@ -2,9 +2,8 @@ import {type Color, mixColors, scaleColor} from '@veduta/painter/models/kit/colo
 import type {Surface} from '@veduta/painter/models/kit/materials';
 import {smoothStep} from '@veduta/painter/models/kit/math';
 import {sampleFractalNoise, sampleNoise} from '@veduta/painter/models/kit/noise';
+import {SNOW} from '@veduta/painter/models/kit/snowCover';
 import type {Point3} from '@veduta/painter/models/kit/vector';
-
-const SNOW: Surface = {color: 0xf8faff, material: 'snow'};
 
 /** What grows on a slope, and the rock that shows where it is too steep. */
 export interface GroundCover {

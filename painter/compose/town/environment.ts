@@ -1,0 +1,29 @@
+import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
+import type {Environment, Outfit} from '@veduta/painter/models/kit';
+
+const FALLING_SNOW_DEPTH = 0.55;
+/** Snow settles once it has stopped falling. */
+const LYING_SNOW_DEPTH = 0.45;
+
+/** Tells whether snow covers the ground, falling or not. */
+export function hasSnowCover({precipitation, hasLyingSnow = false}: WeatherPhrase): boolean {
+  return precipitation === 'snow' || hasLyingSnow;
+}
+
+function getSnowDepth(phrase: WeatherPhrase): number {
+  if (!hasSnowCover(phrase)) return 0;
+  return phrase.precipitation === 'snow' ? FALLING_SNOW_DEPTH : LYING_SNOW_DEPTH;
+}
+
+export function chooseOutfit(phrase: WeatherPhrase): Outfit {
+  const {precipitation, warmth} = phrase;
+  if (precipitation !== 'none' && precipitation !== 'snow') return 'rain';
+  if (warmth === 'freezing' || warmth === 'cold' || hasSnowCover(phrase)) return 'winter';
+  return warmth === 'mild' ? 'mild' : 'summer';
+}
+
+export function describeEnvironment(brief: Pick<Brief, 'place' | 'localTime' | 'phrase'>, character: NeighborhoodCharacter | null): Environment {
+  return {foliage: getFoliageState(brief), isArid: getBiome(brief.place) === 'desert', snowDepth: getSnowDepth(brief.phrase), outfit: chooseOutfit(brief.phrase), character};
+}

@@ -1,0 +1,42 @@
+import {type Builder, type Color, liftOutline, listPoints, type Polygon, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+
+const CURTAIN_COLORS: readonly Color[] = [0xf0e4cc, 0xf0e4cc, 0xd8b890, 0xc07868];
+const CURTAIN_PROBABILITY = 0.55;
+const SLAT_SPACING = 0.14;
+const REVEAL_DEPTH = 0.11;
+
+interface WindowJoinery {
+  width: number;
+  height: number;
+  outline: Polygon;
+  glass: Surface;
+  frame: Surface;
+  shutters?: Surface;
+}
+
+function addCurtains(builder: Builder, {width, height, glass}: WindowJoinery): void {
+  // As glass, they light up together with their window.
+  const cloth: Surface = {...glass, color: builder.random.pickItem(CURTAIN_COLORS), emission: (glass.emission ?? 0) * 0.7};
+  const outline = scalePolygon(listPoints([0.5, 0], [0.5, 1], [0.06, 1], [0.18, 0.6], [0.37, 0.34], [0.33, 0]), width, height);
+  builder.mirrorX(() => builder.addShape(cloth, {outline, layer: 2.5}));
+}
+
+function addSlats(builder: Builder, shutters: Surface, {width, height}: WindowJoinery): void {
+  const gap = shadeSurface(shutters, 0.7);
+  builder.mirrorX(() => {
+    for (let y = 0.1; y < height - 0.1; y += SLAT_SPACING) builder.addPanel(gap, {width: width * 0.3, height: 0.04, x: width * 0.73, y, layer: 3.5});
+  });
+}
+
+/** What a flat window needs to hold up from the pavement: a projecting surround and sill, a sash, curtains and louvers. */
+export function addWindowJoinery(builder: Builder, joinery: WindowJoinery): void {
+  const {width, height, outline, glass, frame, shutters} = joinery;
+  builder.addWire(frame, {path: liftOutline(outline, REVEAL_DEPTH / 2), thickness: 0.07, depth: REVEAL_DEPTH});
+  builder.addBox(frame, {width: width + 0.3, height: 0.08, depth: 0.2, y: -0.08, z: 0.1});
+  if (shutters) addSlats(builder, shutters, joinery);
+  if (glass.material !== 'window') return;
+  builder.addPanel(frame, {width: 0.04, height, layer: 3.2});
+  builder.addPanel(frame, {width, height: 0.035, y: height * 0.65, layer: 3.2});
+  const isRectangular = outline.length === 4;
+  if (isRectangular && builder.random.nextBoolean(CURTAIN_PROBABILITY)) addCurtains(builder, joinery);
+}
