@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import type {Quality, Style} from '@veduta/domain/sceneOptions';
+import type {Quality, SceneKind, Style} from '@veduta/domain/sceneOptions';
 
 export interface Size {
   width: number;
@@ -72,6 +72,10 @@ export const TOWN_NAME_REGIONS: Record<Style, Region> = {
 export function getTownCrops(style: Style): SceneCrops {
   const name = TOWN_NAME_REGIONS[style];
   return {...DEFAULT_CROPS, storyBadge: getStoryBadgeRegion(name), name};
+}
+
+export function getRelease1Crops({kind, style}: {kind: SceneKind; style: Style}): SceneCrops {
+  return kind === 'recap' ? DEFAULT_CROPS : getTownCrops(style);
 }
 
 /** The text colour and scrim opacity that keep text readable over one part of a scene. */

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 
 import {sceneCropsSchema, sceneTextOverlaysSchema} from '@veduta/domain/framing';
-import {placeSchema} from '@veduta/domain/place';
+import {placeIdSchema, placeSchema} from '@veduta/domain/place';
 import {qualitySchema, sceneKindSchema, styleSchema} from '@veduta/domain/sceneOptions';
-import {offsetTimeSchema} from '@veduta/domain/time';
+import {getLocalDate, offsetTimeSchema} from '@veduta/domain/time';
 import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
 
 /** All that a scene keeps of the weather, because Apple limits storing its data. `temp` is in °C. */
@@ -29,10 +29,22 @@ export const sceneFilesSchema = z.object({
 });
 export type SceneFileName = keyof z.infer<typeof sceneFilesSchema>;
 
+/** What a recap covers. */
+const recapSummarySchema = z.object({
+  title: z.string(),
+  /** The earliest and latest local dates of its scenes. */
+  from: z.iso.date(),
+  to: z.iso.date(),
+  placeIds: z.array(placeIdSchema),
+});
+export type RecapSummary = z.infer<typeof recapSummarySchema>;
+
 export const sceneSchema = z.object({
   id: z.uuid(),
   kind: sceneKindSchema,
   parentSceneId: z.uuid().nullable(),
+  /** The `createdAt` of a video's parent, which is the time of the video's weather. */
+  parentCreatedAt: offsetTimeSchema.nullable(),
   status: z.enum(SCENE_STATUSES),
   failureReason: z.enum(FAILURE_REASONS).nullable(),
   /** A video has its parent's place, style, quality and weather; a recap has those of its last frame. */
@@ -44,8 +56,10 @@ export const sceneSchema = z.object({
   landmarks: z.array(z.string()),
   /** The number of scenes in a recap. */
   frameCount: z.int().nullable(),
+  /** Also null for a recap of release 1.0. */
+  recap: recapSummarySchema.nullable(),
   costCredits: z.int(),
-  /** With the UTC offset of `place`. */
+  /** With the UTC offset of `place`. A recap of several places has the `utcOffset` of its request. */
   createdAt: offsetTimeSchema,
   /** This field and those below are null until the scene is done. */
   remoteKey: z.string().nullable(),
@@ -57,6 +71,11 @@ export const sceneSchema = z.object({
 });
 export type Scene = z.infer<typeof sceneSchema>;
 
+export function summarizeRecap(title: string, images: Pick<Scene, 'place' | 'createdAt'>[]): RecapSummary {
+  const dates = images.map(image => getLocalDate(image.createdAt)).sort();
+  return {title, from: dates[0], to: dates[dates.length - 1], placeIds: [...new Set(images.map(image => image.place.id))]};
+}
+
 /** The response of `GET /scenes`, newest first. */
 export const scenePageSchema = z.object({scenes: z.array(sceneSchema), nextCursor: z.string().nullable()});
 
@@ -64,8 +83,12 @@ export const scenePageSchema = z.object({scenes: z.array(sceneSchema), nextCurso
 export const sceneChangesSchema = z.object({
   scenes: z.array(sceneSchema),
   deletedIds: z.array(z.uuid()),
-  /** The feed restarts from an empty gallery: the request had no cursor, or one from before a purge or a restore. */
+  /** The feed restarts from an empty gallery: the request had no cursor, or one of another wallet, database or purge. It deletes nothing by itself. */
   isReset: z.boolean(),
+  /** With `isReset`: the user purged the scenes made up to this time. The feed lists those that were spared. */
+  purgedBefore: offsetTimeSchema.optional(),
+  /** With `isReset`: when another device signed this one out of its previous wallet. */
+  signedOutAt: offsetTimeSchema.optional(),
   cursor: z.string(),
   hasMore: z.boolean(),
 });

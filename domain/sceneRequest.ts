@@ -7,6 +7,8 @@ import {qualitySchema, styleSchema} from '@veduta/domain/sceneOptions';
 
 export const MIN_RECAP_FRAMES = 2;
 export const MAX_RECAP_FRAMES = 60;
+/** About a century. */
+const MAX_ELAPSED_SECONDS = 3_200_000_000;
 
 const captionSchema = z
   .string()
@@ -34,6 +36,11 @@ export type VideoRequest = z.infer<typeof videoRequestSchema>;
 export const recapRequestSchema = baseRequestSchema.extend({
   kind: z.literal('recap'),
   title: captionSchema,
+  /** The phone's UTC offset, which dates a recap of several places. */
+  utcOffset: z
+    .string()
+    .regex(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'must be a UTC offset such as +02:00')
+    .optional(),
   frames: z
     .array(z.object({sceneId: sceneIdSchema, caption: captionSchema}))
     .min(MIN_RECAP_FRAMES)
@@ -46,4 +53,9 @@ export const sceneRequestSchema = z.discriminatedUnion('kind', [imageRequestSche
 export type SceneRequest = z.infer<typeof sceneRequestSchema>;
 
 /** The body of `POST /purge`. The phone generates `id`, and the server purges once per id. */
-export const purgeRequestSchema = z.object({id: z.uuid()});
+export const purgeRequestSchema = z.object({
+  id: z.uuid(),
+  /** How long ago the user ordered the purge. Scenes made since then are spared. */
+  elapsedSeconds: z.number().min(0).max(MAX_ELAPSED_SECONDS).optional(),
+});
+export type PurgeRequest = z.infer<typeof purgeRequestSchema>;

@@ -48,6 +48,16 @@ describe('a database of release 1.0', () => {
     expect(data).toMatchObject({outcome: 'restored', credits: responses.credits});
   });
 
+  it('shows a device the same recovery code', async () => {
+    expect((await device.client.post('/credits/recovery-code', {})).data.recoveryCode).toBe(responses.recoveryCode);
+  });
+
+  it("gives a stored video its parent's time", async () => {
+    const video = responses.scenes.find(({kind}) => kind === 'video');
+    const parent = responses.scenes.find(({id}) => id === video.parentSceneId);
+    expect((await device.client.get(`/scenes/${video.id}`)).data.parentCreatedAt).toBe(parent.createdAt);
+  });
+
   it('does not repeat a completed purge', async () => {
     const purgedDevice = {client: createHttpClient(server.url, responses.purge.token)};
     const scene = await createScene(purgedDevice);

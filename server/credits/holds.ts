@@ -1,4 +1,4 @@
-import {and, eq, isNotNull} from 'drizzle-orm';
+import {and, eq, isNotNull, notInArray} from 'drizzle-orm';
 
 import {ApiError} from '@veduta/domain/apiError';
 import {type Balance, BUCKETS, getCost, getJobType, getShortfall, getTotalCredits, isProOfferApplied, type PricedJob, splitCost} from '@veduta/domain/credits';
@@ -71,10 +71,10 @@ export async function refundHold(wallet: LockedWallet, sceneId: string, reason: 
   }
 }
 
-/** Removes the ledger's links to scenes. Refund open holds first, because they are found by scene id. */
-export async function unlinkScenes(wallet: LockedWallet): Promise<void> {
+/** Removes the ledger's links to all scenes but `retainedSceneIds`. Refund their open holds first, because those are found by scene id. */
+export async function unlinkScenes(wallet: LockedWallet, retainedSceneIds: string[] = []): Promise<void> {
   await wallet.transaction
     .update(ledgerEvents)
     .set({sceneId: null})
-    .where(and(eq(ledgerEvents.walletId, wallet.id), isNotNull(ledgerEvents.sceneId)));
+    .where(and(eq(ledgerEvents.walletId, wallet.id), isNotNull(ledgerEvents.sceneId), notInArray(ledgerEvents.sceneId, retainedSceneIds)));
 }

@@ -4,7 +4,6 @@ import {afterAll, expect, it} from 'vitest';
 import {JOB_TYPES} from '@veduta/domain/credits';
 import {FAILURE_REASONS} from '@veduta/domain/scene';
 import {captureHold, refundHold, unlinkScenes} from '@veduta/server/credits/holds';
-import {issueRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {expectConsistentLedger} from '@veduta/server/credits/testing/ledgerAssertions';
 import {createTestWallet} from '@veduta/server/credits/testing/testWallet';
 import {WalletModel} from '@veduta/server/credits/testing/walletModel';
@@ -79,7 +78,7 @@ const OPERATIONS = {
     const otherWallet = await createTestWallet(database);
     const pack = buildPack();
     await otherWallet.redeemPurchase(pack);
-    await wallet.restoreWallet({recoveryCode: await issueRecoveryCode(database, otherWallet.id, otherWallet.device.token)});
+    await wallet.restoreWallet({recoveryCode: await otherWallet.issueRecoveryCode()});
     model.reportPurchase(pack.id, 'pack', 0);
   },
 };

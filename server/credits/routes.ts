@@ -2,12 +2,9 @@ import {z} from 'zod';
 
 import {creditsSchema} from '@veduta/domain/credits';
 import {ledgerPageSchema} from '@veduta/domain/ledger';
-import {recoveryCodeResponseSchema} from '@veduta/domain/recoveryCode';
 import type {ServerContext} from '@veduta/server/context';
 import {readLedgerPage} from '@veduta/server/credits/ledgerPage';
-import {issueRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {runWalletTransaction} from '@veduta/server/credits/wallet';
-import {parseBearerToken} from '@veduta/server/devices/authentication';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import type {Api} from '@veduta/server/http/api';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
@@ -28,15 +25,6 @@ export function registerCreditRoutes(api: Api, context: ServerContext): void {
     async request => {
       const walletId = await getWalletId(database, request.deviceId);
       return runWalletTransaction(context, walletId, wallet => readLedgerPage(wallet.transaction, wallet.id, request.query));
-    },
-  );
-
-  api.post(
-    '/credits/recovery-code',
-    {schema: {operationId: 'issueRecoveryCode', summary: "Activate and return the device's recovery code", tags, response: {200: recoveryCodeResponseSchema}}},
-    async request => {
-      const deviceToken = parseBearerToken(request.headers.authorization);
-      return {recoveryCode: await issueRecoveryCode(database, await getWalletId(database, request.deviceId), deviceToken)};
     },
   );
 }

@@ -15,7 +15,17 @@ export const devices = pgTable(
     tokenHash: text().notNull().unique('devices_token_hash_unique'),
     language: text().$type<Language>(),
     pushToken: text(),
+    /** With the token, these derive the device's recovery codes. Replacing a salt retires its code. */
+    codeSalt: text().notNull().default(''),
+    spareCodeSalt: uuid().notNull().defaultRandom(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
+    lastUsedAt: createTimestampColumn(),
+    /** When the user ordered the latest purge of a wallet that the device was in. */
+    purgedBefore: createTimestampColumn(),
+    /** When the device left its previous wallet, or was signed out of it. A restore clears both. */
+    leftAt: createTimestampColumn(),
+    signedOutAt: createTimestampColumn(),
   },
   table => [index('devices_wallet_index').on(table.walletId)],
 );
+export type DeviceRow = typeof devices.$inferSelect;

@@ -8,8 +8,8 @@ import {createBatchedRateLimit} from '@veduta/server/limits/batchedRateLimit';
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
 
 /** Checks the URL length, the rate limits and the bearer token before a request's body is read. */
-export function registerRequestChecks(api: Api, {database, settings}: ServerContext): void {
-  const authenticateDevice = createAuthenticator(database);
+export function registerRequestChecks(api: Api, {clock, database, settings}: ServerContext): void {
+  const authenticateDevice = createAuthenticator(database, clock);
   const addressLimit = createBatchedRateLimit(database, {name: 'requests per address', limit: settings.MAX_REQUESTS_PER_ADDRESS_PER_MINUTE, windowSeconds: secondsInMinute});
   const deviceLimit = createBatchedRateLimit(database, {name: 'requests per device', limit: settings.MAX_REQUESTS_PER_DEVICE_PER_MINUTE, windowSeconds: secondsInMinute});
 

@@ -3,6 +3,7 @@ import {registerDeviceRoutes} from '@veduta/server/devices/routes';
 import {registerFileRoutes} from '@veduta/server/files/routes';
 import type {Api} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
+import {registerMembershipRoutes} from '@veduta/server/membership/routes';
 import {registerPlaceRoutes} from '@veduta/server/places/routes';
 import {registerPurchaseRoutes} from '@veduta/server/purchases/routes';
 import {registerSceneRoutes} from '@veduta/server/scenes/routes';
@@ -12,6 +13,7 @@ export function registerApiRoutes(api: Api, context: ApiContext): void {
   registerDeviceRoutes(api, context);
   registerSceneRoutes(api, context);
   registerCreditRoutes(api, context);
+  registerMembershipRoutes(api, context);
   registerPurchaseRoutes(api, context);
   registerFileRoutes(api, context);
   registerPlaceRoutes(api, context);

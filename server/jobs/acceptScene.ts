@@ -17,7 +17,7 @@ import {formatOffsetTime} from '@veduta/server/time/offsetTime';
 export async function enqueueScene({id: walletId, transaction}: LockedWallet, draft: SceneDraft & Pick<SceneRow, 'costCredits' | 'createdAt' | 'deadline'>): Promise<SceneSummary> {
   const [scene] = await transaction
     .insert(scenes)
-    .values({...draft, walletId, localTime: formatOffsetTime(draft.createdAt, draft.place.timezone)})
+    .values({...draft, walletId, localTime: draft.localTime ?? formatOffsetTime(draft.createdAt, draft.place.timezone)})
     .returning(SUMMARY_COLUMNS);
   await enqueueJob(transaction, scene);
   return scene;

@@ -1,7 +1,6 @@
 import {afterAll, afterEach, beforeEach, describe, expect, it} from 'vitest';
 
 import {refundHold} from '@veduta/server/credits/holds';
-import {issueRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {expectConsistentLedger} from '@veduta/server/credits/testing/ledgerAssertions';
 import {createTestWallet} from '@veduta/server/credits/testing/testWallet';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
@@ -23,7 +22,7 @@ beforeEach(async () => {
 });
 
 async function restoreByCode(caller, owner) {
-  return caller.restoreWallet({recoveryCode: await issueRecoveryCode(database, owner.id, owner.device.token)});
+  return caller.restoreWallet({recoveryCode: await owner.issueRecoveryCode()});
 }
 
 describe('a restore by store proof', () => {
@@ -79,7 +78,7 @@ describe('a merge', () => {
   });
 
   it('keeps the old recovery code as an alias', async () => {
-    const recoveryCode = await issueRecoveryCode(database, newWallet.id, newWallet.device.token);
+    const recoveryCode = await newWallet.issueRecoveryCode();
     await restoreByCode(newWallet, oldWallet);
     const {credits} = await (await createTestWallet(database)).restoreWallet({recoveryCode});
     expect(credits.purchaseUserId).toBe(oldWallet.id);

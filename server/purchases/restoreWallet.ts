@@ -7,7 +7,7 @@ import {findWalletIdByRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {ledgerEvents, wallets} from '@veduta/server/credits/tables';
 import {lockWallet} from '@veduta/server/credits/wallet';
 import type {Database} from '@veduta/server/database/database';
-import {devices} from '@veduta/server/devices/tables';
+import {moveDevices} from '@veduta/server/devices/deviceStore';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 import {listProvenWalletIds, lockPurchases} from '@veduta/server/purchases/purchaseStore';
 import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
@@ -22,10 +22,11 @@ export type OwnershipClaim = {recoveryCode: string} | {purchases: VerifiedPurcha
 /** Moves everything that `source` owns into `target`. The id of `source` and its recovery codes remain as aliases. */
 async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise<void> {
   const {transaction} = target;
-  for (const table of [devices, ledgerEvents, purchases]) {
+  for (const table of [ledgerEvents, purchases]) {
     await transaction.update(table).set({walletId: target.id}).where(eq(table.walletId, source.id));
   }
-  await moveScenes(transaction, source.id, target.id);
+  await moveDevices(transaction, source.id, target.id);
+  await moveScenes(transaction, source.id, target.id, target.now);
   await target.updateState({
     balance: {subscription: target.balance.subscription + source.balance.subscription, pack: target.balance.pack + source.balance.pack},
     proOffer: mergeProOffers(source.proOffer, target.proOffer),

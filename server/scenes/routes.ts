@@ -7,7 +7,8 @@ import {type Api, noContentSchema} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
 import {acceptScene} from '@veduta/server/jobs/acceptScene';
 import {cancelScene} from '@veduta/server/jobs/cancelScene';
-import {deleteScene, purgeWallet} from '@veduta/server/scenes/removeScenes';
+import {deleteScene} from '@veduta/server/scenes/deleteScene';
+import {purgeWallet} from '@veduta/server/scenes/purgeWallet';
 import {changeCursorSchema, listSceneChanges, listScenes, pageCursorSchema} from '@veduta/server/scenes/sceneLists';
 import {buildSceneResponse} from '@veduta/server/scenes/sceneResponse';
 import {getDeviceScene, type SceneSummary} from '@veduta/server/scenes/sceneStore';
@@ -86,7 +87,7 @@ export function registerSceneRoutes(api: Api, context: ApiContext): void {
     '/purge',
     {schema: {operationId: 'purgeWallet', summary: "Delete all of the wallet's data except its credits", tags, body: purgeRequestSchema, response: {204: noContentSchema}}},
     async (request, reply) => {
-      await purgeWallet(context, request.deviceId, request.body.id);
+      await purgeWallet(context, request.deviceId, request.body);
       return reply.code(204).send();
     },
   );

@@ -4,6 +4,7 @@ import type {Atlas} from '@veduta/atlas/atlas';
 import {ApiError} from '@veduta/domain/apiError';
 import {DEFAULT_LANGUAGE} from '@veduta/domain/language';
 import {type PlaceDetails, roundCoordinates} from '@veduta/domain/place';
+import {summarizeRecap} from '@veduta/domain/scene';
 import type {ImageRequest, RecapRequest, SceneRequest, VideoRequest} from '@veduta/domain/sceneRequest';
 import {wallets} from '@veduta/server/credits/tables';
 import type {LockedWallet} from '@veduta/server/credits/wallet';
@@ -14,7 +15,7 @@ import {formatOffsetTime} from '@veduta/server/time/offsetTime';
 
 /** The columns of a new scene that follow from its request. */
 export type SceneDraft = Pick<SceneRow, 'id' | 'kind' | 'place' | 'style' | 'quality' | 'weather' | 'prompt' | 'landmarks'> &
-  Partial<Pick<SceneRow, 'parentSceneId' | 'brief' | 'layout' | 'recap' | 'frameCount'>>;
+  Partial<Pick<SceneRow, 'localTime' | 'parentSceneId' | 'parentLocalTime' | 'brief' | 'layout' | 'recap' | 'recapSummary' | 'frameCount'>>;
 
 const INHERITED_COLUMNS = {place: scenes.place, style: scenes.style, quality: scenes.quality, weather: scenes.weather};
 
@@ -51,7 +52,7 @@ export async function buildImageDraft(wallet: LockedWallet, request: ImageReques
     style,
     quality,
     place: details.place,
-    weather: {...weather, temp: Math.round(weather.temp)},
+    weather,
     landmarks: getLandmarkNames(details, useNearbyCity),
     prompt: buildPrompt({...englishNames, style, phrase}),
     brief: {...subject, version: 2, view: 'town', phrase, localTime, style, quality, seed: await takeNextSeed(wallet)},
@@ -64,7 +65,7 @@ function matchDoneImages(walletId: string, sceneIds: string[]): SQL | undefined 
 
 async function buildVideoDraft(wallet: LockedWallet, {id, kind, parentSceneId}: VideoRequest): Promise<SceneDraft> {
   const [parent] = await wallet.transaction
-    .select({...INHERITED_COLUMNS, prompt: scenes.prompt, landmarks: scenes.landmarks, brief: scenes.brief, layout: scenes.layout})
+    .select({...INHERITED_COLUMNS, parentLocalTime: scenes.localTime, prompt: scenes.prompt, landmarks: scenes.landmarks, brief: scenes.brief, layout: scenes.layout})
     .from(scenes)
     .where(matchDoneImages(wallet.id, [parentSceneId]));
   if (!parent) {
@@ -73,10 +74,10 @@ async function buildVideoDraft(wallet: LockedWallet, {id, kind, parentSceneId}: 
   return {...parent, id, kind, parentSceneId};
 }
 
-async function buildRecapDraft(wallet: LockedWallet, {id, kind, title, frames}: RecapRequest): Promise<SceneDraft> {
+async function buildRecapDraft(wallet: LockedWallet, {id, kind, title, frames, utcOffset}: RecapRequest): Promise<SceneDraft> {
   const frameIds = frames.map(frame => frame.sceneId);
   const images = await wallet.transaction
-    .select({...INHERITED_COLUMNS, id: scenes.id})
+    .select({...INHERITED_COLUMNS, id: scenes.id, createdAt: scenes.localTime})
     .from(scenes)
     .where(matchDoneImages(wallet.id, frameIds));
   const frameImages = frameIds.map((frameId, index) => {
@@ -86,8 +87,20 @@ async function buildRecapDraft(wallet: LockedWallet, {id, kind, title, frames}: 
     }
     return image;
   });
-  const lastImage = frameImages[frameImages.length - 1];
-  return {...lastImage, id, kind, prompt: `A recap of ${frames.length} scenes.`, landmarks: [], recap: {title, frames}, frameCount: frames.length};
+  const {createdAt: _createdAt, ...lastImage} = frameImages[frameImages.length - 1];
+  const recapSummary = summarizeRecap(title, frameImages);
+  const timezone = recapSummary.placeIds.length > 1 && utcOffset ? utcOffset : lastImage.place.timezone;
+  return {
+    ...lastImage,
+    id,
+    kind,
+    prompt: `A recap of ${frames.length} scenes.`,
+    landmarks: [],
+    localTime: formatOffsetTime(wallet.now, timezone),
+    recap: {title, frames},
+    recapSummary,
+    frameCount: frames.length,
+  };
 }
 
 export function buildSceneDraft(wallet: LockedWallet, request: SceneRequest, atlas: Atlas): Promise<SceneDraft> {

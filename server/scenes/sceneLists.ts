@@ -43,8 +43,8 @@ export async function listScenes(database: Database, deviceId: string, {cursor, 
 export function listSceneChanges(database: Database, deviceId: string, {cursor = '', limit}: PageQuery): Promise<Omit<SceneChanges, 'scenes'> & {scenes: SceneSummary[]}> {
   return database.transaction(
     async transaction => {
-      const [{walletId, galleryEpoch}] = await transaction
-        .select({walletId: wallets.id, galleryEpoch: wallets.galleryEpoch})
+      const [{walletId, galleryEpoch, purgedBefore, signedOutAt}] = await transaction
+        .select({walletId: wallets.id, galleryEpoch: wallets.galleryEpoch, purgedBefore: devices.purgedBefore, signedOutAt: devices.signedOutAt})
         .from(devices)
         .innerJoin(wallets, eq(wallets.id, devices.walletId))
         .where(eq(devices.id, deviceId));
@@ -71,6 +71,7 @@ export function listSceneChanges(database: Database, deviceId: string, {cursor =
         scenes: updates.filter(scene => scene.revision <= endRevision),
         deletedIds: deletions.filter(deletion => deletion.revision <= endRevision).map(deletion => deletion.id),
         isReset,
+        ...(isReset && {purgedBefore: purgedBefore?.toISOString(), signedOutAt: signedOutAt?.toISOString()}),
         cursor: `${galleryEpoch}.${endRevision}`,
         hasMore: revisions.length > limit,
       };

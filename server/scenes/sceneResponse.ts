@@ -1,12 +1,8 @@
-import {DEFAULT_CROPS, getTownCrops, type SceneCrops} from '@veduta/domain/framing';
+import {getRelease1Crops} from '@veduta/domain/framing';
 import type {Scene} from '@veduta/domain/scene';
 import type {FileLinks} from '@veduta/server/files/fileLinks';
 import {getFileKey} from '@veduta/server/files/fileStore';
 import type {SceneSummary} from '@veduta/server/scenes/sceneStore';
-
-function getRelease1Crops({kind, style}: SceneSummary): SceneCrops {
-  return kind === 'recap' ? DEFAULT_CROPS : getTownCrops(style);
-}
 
 export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): Scene {
   const isDone = scene.status === 'done';
@@ -14,6 +10,7 @@ export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): S
     id: scene.id,
     kind: scene.kind,
     parentSceneId: scene.parentSceneId,
+    parentCreatedAt: scene.parentLocalTime,
     status: scene.status,
     failureReason: scene.failureReason,
     place: scene.place,
@@ -23,6 +20,7 @@ export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): S
     prompt: scene.prompt,
     landmarks: scene.landmarks,
     frameCount: scene.frameCount,
+    recap: scene.recapSummary,
     costCredits: scene.costCredits,
     createdAt: scene.localTime,
     remoteKey: isDone ? getFileKey(scene, 'original') : null,

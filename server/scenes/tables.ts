@@ -4,7 +4,7 @@ import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTabl
 import type {Brief} from '@veduta/domain/brief';
 import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
 import type {Place} from '@veduta/domain/place';
-import {FAILURE_REASONS, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
+import {FAILURE_REASONS, type RecapSummary, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
 import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
 import type {RecapRequest} from '@veduta/domain/sceneRequest';
 import {wallets} from '@veduta/server/credits/tables';
@@ -32,6 +32,8 @@ export const scenes = pgTable(
     kind: text({enum: SCENE_KINDS}).notNull(),
     /** Has no foreign key, because a video outlives its parent. */
     parentSceneId: uuid(),
+    /** The `localTime` of a video's parent. */
+    parentLocalTime: text(),
     status: text({enum: SCENE_STATUSES}).notNull().default('queued'),
     failureReason: text({enum: FAILURE_REASONS}),
     place: jsonb().$type<Place>().notNull(),
@@ -41,10 +43,14 @@ export const scenes = pgTable(
     prompt: text().notNull(),
     landmarks: jsonb().$type<string[]>().notNull(),
     frameCount: integer(),
+    /** Null for a recap of release 1.0. */
+    recapSummary: jsonb().$type<RecapSummary>(),
     costCredits: integer().notNull(),
     createdAt: createTimestampColumn().notNull(),
     /** `createdAt` with the UTC offset of `place`. */
     localTime: text().notNull(),
+    /** When a restore moved the scene into its wallet. */
+    movedAt: createTimestampColumn(),
     deadline: createTimestampColumn().notNull(),
     /** When the worker last reported that it was running the job. */
     heartbeatAt: createTimestampColumn(),
@@ -69,7 +75,7 @@ export const scenes = pgTable(
 );
 export type SceneRow = typeof scenes.$inferSelect;
 
-/** The bare ids of removed scenes, so that a late or repeated request cannot hold credits again. */
+/** Tombstones of removed scenes, so that a late or repeated request cannot hold credits again. */
 export const deletedScenes = pgTable(
   'deleted_scenes',
   {

@@ -47,3 +47,9 @@ export async function getCredits(device: Device) {
   const {balance, pendingProOffer} = (await device.client.get('/credits')).data;
   return {total: balance.subscription + balance.pack, pendingProOffer};
 }
+
+/** Moves `device` into the wallet of `walletOwner`, by recovery code. */
+export async function joinWallet(device: Device, walletOwner: Device) {
+  const {recoveryCode} = (await walletOwner.client.post('/credits/recovery-code', {})).data;
+  expect((await device.client.post('/purchases/restore', {recoveryCode})).status).toBe(200);
+}

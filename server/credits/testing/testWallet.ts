@@ -7,6 +7,7 @@ import {readLedgerPage} from '@veduta/server/credits/ledgerPage';
 import {type LockedWallet, lockWallet} from '@veduta/server/credits/wallet';
 import type {Database} from '@veduta/server/database/database';
 import {createDevice, getWalletId} from '@veduta/server/devices/deviceStore';
+import {issueRecoveryCode} from '@veduta/server/membership/membership';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
 import {applyNotification, redeemPurchase} from '@veduta/server/purchases/redeemPurchase';
@@ -47,6 +48,7 @@ export async function createTestWallet(database: Database) {
     redeemPurchase: (purchase: VerifiedPurchase) => redeemPurchase(database, purchase, id, now),
     applyNotification: (purchase: VerifiedPurchase) => applyNotification(database, purchase, now),
     deliverPeriod: (index: number, overrides?: Partial<VerifiedPurchase>) => applyNotification(database, buildPeriod(id, index, overrides), now),
+    issueRecoveryCode: () => runLocked(wallet => issueRecoveryCode(wallet, device, 'device')),
     restoreWallet: (claim: OwnershipClaim) => restoreWallet(database, claim, id, now),
   };
 }
