@@ -63,5 +63,6 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
   const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel: Math.min(...sampleCrest(getHorizon)), skyRise};
   const ground: Ground = {plinthColor: town.palette.plinth, slabs: [], markings: [], shoreDistances: null, shore: null, relief: null};
-  return {ground, objects, movers, sky, rows, crops: getCrops(brief, landmarks)};
+  // With the nearest objects first, the depth test spares the shading of what they hide.
+  return {ground, objects: objects.toReversed(), movers, sky, rows, crops: getCrops(brief, landmarks)};
 }

@@ -26,10 +26,29 @@ const STAGGERED_BOXES: LandmarkBox[] = [
   {x: -38, y: 40, width: 38, height: 50},
 ];
 
+const CENTERED_BOXES: LandmarkBox[] = [
+  {x: -3, y: 4, width: 54, height: 100},
+  {x: 38, y: -38, width: 42, height: 52},
+  {x: 43, y: 42, width: 34, height: 48},
+];
+
 const AERIAL_PLANS = {
   river: {
     channels: [{kind: 'river', edges: listPoints([-72, 8, 58], [-42, 4, 44], [-16, -24, 8], [8, -44, -18], [28, -26, -7], [46, -4, 9], [60, -14, -6], [74, -26, -22])}],
     boxes: STAGGERED_BOXES,
+  },
+  riverBend: {
+    channels: [{kind: 'river', edges: listPoints([-72, -44, 10], [-44, -30, 10], [-20, -52, -22], [6, -60, -38], [30, -44, -27], [48, -14, -1], [60, 12, 21], [74, 4, 8])}],
+    boxes: CENTERED_BOXES,
+  },
+  /** The landmark stands at the head of a straight reach. */
+  reach: {
+    channels: [{kind: 'river', edges: listPoints([-72, -34, 24], [-36, -22, 14], [-6, -16, 8], [8, 14, 44], [26, 42, 60], [48, 24, 36], [74, 38, 42])}],
+    boxes: [
+      {x: -12, y: 14, width: 50, height: 92},
+      {x: 40, y: -38, width: 40, height: 46},
+      {x: -46, y: -28, width: 30, height: 42},
+    ],
   },
   /** Wide enough for a landmark bridge to join its banks. */
   strait: {
@@ -46,11 +65,7 @@ const AERIAL_PLANS = {
   },
   coast: {
     channels: [{kind: 'sea', edges: listPoints([-72, -80, 14], [-38, -80, -6], [4, -80, -36], [32, -80, -32], [56, -80, -8], [74, -80, 16])}],
-    boxes: [
-      {x: -3, y: 4, width: 54, height: 100},
-      {x: 38, y: -38, width: 42, height: 52},
-      {x: 43, y: 42, width: 34, height: 48},
-    ],
+    boxes: CENTERED_BOXES,
   },
   lake: {
     channels: [{kind: 'sea', edges: listPoints([-72, -50, 80], [-52, -16, 80], [-32, -4, 80], [-16, 12, 80], [-7, 60, 80])}],
@@ -82,14 +97,18 @@ const AERIAL_PLANS = {
 } satisfies Record<string, AerialPlan>;
 
 export function listAerialPlans(town: Town): AerialPlan[] {
-  const {river, strait, coast, lake, avenue, grid, windingRoad} = AERIAL_PLANS;
+  const {river, riverBend, reach, strait, coast, lake, avenue, grid, windingRoad} = AERIAL_PLANS;
   const {terrain} = town;
   if (town.landmarks.some(standsInWater)) return [strait];
-  const isInland = !terrain.coast && !terrain.lake && !town.hasCanals && !hasSite(town, 'waterfront');
+  const hasShore = terrain.coast || terrain.lake;
+  const isInland = !hasShore && !town.hasCanals && !hasSite(town, 'waterfront');
+  const hasRiver = town.hasCanals || (!hasShore && (terrain.river || !isInland));
   return listSuitable<AerialPlan>([
-    [coast, terrain.coast || terrain.lake],
-    [river, town.hasCanals || (terrain.river && !terrain.coast && !terrain.lake)],
-    [lake, !isInland],
+    [coast, hasShore],
+    [river, hasRiver],
+    [lake, hasShore],
+    [riverBend, hasRiver],
+    [reach, hasRiver],
     [avenue, isInland],
     [windingRoad, isInland],
     [grid, isInland && terrain.relief === 'flat' && town.size === 'city'],

@@ -29,10 +29,12 @@ export interface Terrace extends Row {
 /** How far a town reaches from its leading landmark, in view units. Fields and woods lie beyond. */
 const TOWN_RADII: Record<TownSize, number> = {village: 48, town: 70, city: Infinity};
 /** In scene units. Taller houses would hide the rows behind them. */
-const HEADROOMS = {house: 14, tower: 30};
+const HEADROOMS = {house: 12, tower: 30};
 /** Towers stand within this distance of the leading landmark, behind it. */
 const DOWNTOWN_RADIUS = 46;
-const BRIDGE_ROW_INTERVAL = 4;
+const BRIDGE_ROW_INTERVAL = 3;
+/** Trees replace the houses where a sine along the row exceeds this. */
+const PARK_THRESHOLD = 0.72;
 
 function getDistanceFromLead([lead]: readonly StagedLandmark[], x: number, y: number): number {
   return Math.hypot(x - lead.x * 0.6, y - Math.min(lead.y, 10));
@@ -49,7 +51,7 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
   const taken = [...listChannelExtents(channels, [level, level + 4 * scale]), ...landmarks.filter(instance => instance.rowIndex === rowIndex).map(getLandmarkExtent)];
   const isFree = (extent: Range): boolean => taken.every(other => !areOverlapping(other, extent));
   const parkX = random.nextBetween(-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH);
-  const isBuiltUp = (x: number): boolean => getDistanceFromLead(landmarks, x, level) < TOWN_RADII[town.size] && Math.abs(x - parkX) > 9 * scale;
+  const isBuiltUp = (x: number): boolean => getDistanceFromLead(landmarks, x, level) < TOWN_RADII[town.size] && getSine(((x - parkX) * 5) / scale) < PARK_THRESHOLD;
   const isDowntown = (x: number): boolean => town.houseKits.includes('highRise') && level > -14 && getDistanceFromLead(landmarks, x, level - 14) < DOWNTOWN_RADIUS;
   const lowKits = town.houseKits.filter(kit => kit !== 'highRise');
   const kit = lowKits.at(rowIndex % lowKits.length) ?? 'highRise';

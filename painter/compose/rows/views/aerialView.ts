@@ -12,12 +12,12 @@ import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstan
 import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
-const ROW_COUNT = 17;
+const ROW_COUNT = 13;
 const HORIZON_LEVEL = 68;
 const FRONT_LEVEL = -66;
 /** Of the houses on the furthest and the nearest row. */
-const HOUSE_SCALES: Range = [0.42, 1.3];
-const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 0.7, hills: 4, mountains: 5.5};
+const HOUSE_SCALES: Range = [0.42, 1.55];
+const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 1.6, hills: 5, mountains: 6.5};
 /** The ground is level this close to a channel. */
 const BANK_WIDTH = 22;
 

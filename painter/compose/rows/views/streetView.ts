@@ -1,5 +1,6 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import {pickVariant} from '@veduta/painter/compose/rows/options';
+import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
@@ -7,12 +8,12 @@ import {addBackgroundAndLandmark, planBackground, stageSoleLandmark} from '@vedu
 import {addCrossStreet} from '@veduta/painter/compose/rows/views/streetFloor';
 import {getStreetDressing, listStreetPlans, type StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
 import {addStreetWings, getStreetOutline, type Street, type Wing} from '@veduta/painter/compose/rows/views/streetWings';
-import {addQuayWall} from '@veduta/painter/compose/rows/water';
+import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
 import {listPoints, type Point3} from '@veduta/painter/models/kit';
 
 /** `[scale, y, halfWidth]` of each wing, from the back. The last is where the street leaves the picture or meets a cross street. */
 const WING_TABLES: Record<RowsMedium, readonly Point3[]> = {
-  paper: listPoints([1.5, -6, 17], [2.2, -12, 24], [3.2, -20, 33], [4.6, -32, 44], [6.6, -48, 57], [9, -69, 74]),
+  paper: listPoints([1.7, -12, 14], [2.6, -17, 20], [3.9, -25, 28], [5.8, -37, 38], [8.4, -55, 51], [10.5, -69, 62]),
   pixels: listPoints([1.5, -8, 16], [2.6, -14, 22], [4.6, -25, 30], [5.4, -31, 35]),
 };
 
@@ -42,7 +43,8 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const endX = isInWater ? 0 : side * builder.random.pickItem(END_OFFSETS[medium]);
   const endLevel = WING_TABLES[medium][0][1] + (streetPlan.climb ?? 0);
 
-  const y = endLevel + (isInWater ? WATER_HEIGHT : 4);
+  const isOnQuay = hasSite(town, 'waterfront');
+  const y = endLevel + (isInWater || isOnQuay ? WATER_HEIGHT : 4);
   const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
   const instance = stageSoleLandmark(builder, plan, {x: endX, y, width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTH, height: MAX_LANDMARK_TOP - y});
   const [left, right] = getLandmarkExtent(instance);
@@ -52,6 +54,7 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   function addRows(): void {
     addBackgroundAndLandmark(builder, plan, instance);
     if (!isInWater) addQuayWall(builder, y + FOOTING_DEPTH);
+    if (isOnQuay) addCalmWater(builder, {top: y - 3, bottom: endLevel, landmarks: [instance]});
     addStreetWings(builder, street);
     if (medium === 'pixels') addCrossStreet(builder, street);
   }

@@ -30,7 +30,7 @@ export interface Street {
 /** In scene units. */
 const USUAL_HOUSE_HEIGHT = 13;
 const TOWER_HEIGHT = 27;
-const CORD_HEIGHT = 8.2;
+const CORD_HEIGHT = 8;
 const SIGN_COLORS = [0xff4c8c, 0x30d8e8, 0xffc030, 0xa878ff, 0xff6840];
 const INN_COLORS = [0xb83838, 0x2c6858, 0x2c4c8c];
 
@@ -44,13 +44,14 @@ export function listBuiltSides({openSide}: Street): number[] {
   return [-1, 1].filter(side => side !== openSide);
 }
 
-/** Adds houses from the street's edge outwards, until `end` or the next wing hides them. */
-function addHouses(builder: RowsBuilder, street: Street, index: number): void {
+/** Adds houses from the street's edge outwards. Returns the height of the lower eaves beside the street, in scene units. */
+function addHouses(builder: RowsBuilder, street: Street, index: number): number {
   const {town, random} = builder;
   const {x, y, scale, halfWidth} = street.wings[index];
   const kitId = street.dressing.hasTowers ? 'highRise' : (town.houseKits.find(id => id !== 'highRise') ?? town.houseKits[0]);
   const kit = getHouseKit(kitId);
   const z = builder.claimDepth(kit.depth[0] * scale);
+  let eavesHeight = Infinity;
 
   for (const side of listBuiltSides(street)) {
     for (let distance = halfWidth, count = 0; side * x + distance < VIEW.width / 2; count++) {
@@ -62,8 +63,10 @@ function addHouses(builder: RowsBuilder, street: Street, index: number): void {
       const house: ModelReference = {type: 'house', kit: kitId, width, depth: kit.depth[0], storeys, townSize: town.size, isCorner: count === 0, hasShop};
       builder.addObject(house, {x: x + side * (distance + (width * scale) / 2), y: y - FOOTING_DEPTH, z: z - (count % 2) * HOUSE_STAGGER, scale});
       distance += (width + kit.gap / 2) * scale;
+      if (count === 0) eavesHeight = Math.min(eavesHeight, storeys * kit.storeyHeight);
     }
   }
+  return eavesHeight;
 }
 
 function addSigns(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
@@ -78,11 +81,10 @@ function addSigns(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}
   }
 }
 
-/** Each cord hangs below the one behind it would, so that the cords do not pile up across the landmark. */
-function addCord(builder: RowsBuilder, {dressing, openSide}: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
+function addCord(builder: RowsBuilder, {dressing, openSide}: Street, {x, y, scale, halfWidth}: Wing, eavesHeight: number, z: number): void {
   if (!dressing.cord || openSide !== 0) return;
-  const cord: ModelReference = {type: 'cutout', id: dressing.cord, width: 2 * (halfWidth + scale), height: scale * 1.5, color: 0x483c54};
-  builder.addRockingMover(cord, {x, y: y + CORD_HEIGHT * scale * 0.74, z}, {swing: 0.3, drift: [0, 0.12 * scale]});
+  const cord: ModelReference = {type: 'cutout', id: dressing.cord, width: 2 * (halfWidth + scale), height: scale, color: 0x483c54};
+  builder.addRockingMover(cord, {x, y: y + Math.min(CORD_HEIGHT, eavesHeight) * scale, z}, {swing: 0.3, drift: [0, 0.12 * scale]});
 }
 
 function addTreesOrLamps(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
@@ -102,10 +104,10 @@ function addTreesOrLamps(builder: RowsBuilder, street: Street, {x, y, scale, hal
 /** Adds each wing's houses and dressing, and the stretch of street in front of it. */
 export function addStreetWings(builder: RowsBuilder, street: Street): void {
   street.wings.slice(0, -1).forEach((wing, index) => {
-    addHouses(builder, street, index);
+    const eavesHeight = addHouses(builder, street, index);
     const z = builder.claimDepth(4 + wing.scale);
     addSigns(builder, street, wing, z);
-    if (index > 0) addCord(builder, street, wing, z - 4);
+    if (index > 0 && index % 2 === 0) addCord(builder, street, wing, eavesHeight, z - 4);
     addTreesOrLamps(builder, street, wing, z);
     builder.addMirror(wing.y);
     if (index === 2) builder.endTown();

@@ -81,7 +81,7 @@ export function prepareMovingPieces(stage: Stage): FrameDrawer | null {
   const area = {x: SHEET_WIDTH / 2, y: height / 2, width: SHEET_WIDTH, height};
   const mesh = mergeMeshes(pieces.map(piece => ({mesh: piece.mesh, pose: {x: piece.rect.x - piece.offset[0], y: piece.rect.y - piece.offset[1]}})));
   const sheet = passes.createLayer({area});
-  passes.drawLayer(sheet, renderLayeredPaper(passes, [passes.trackResource(createMeshGeometry(mesh))], area, region).shaded, region);
+  passes.drawLayer(sheet, renderLayeredPaper(passes, [passes.trackResource(createMeshGeometry(mesh))], {area, region}).shaded, region);
 
   return phase => {
     const sprites = pieces.flatMap(piece => listSprites(piece, area, phase)).sort((first, second) => (first.depth ?? 0) - (second.depth ?? 0));

@@ -1,7 +1,11 @@
+import type {Material} from '@veduta/painter/models/kit';
+import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
-import type {Layout} from '@veduta/painter/models/scene/layout';
-import type {Uniforms} from '@veduta/painter/page/gpu/layer';
+import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
+import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
+import {getRows, renderRowReflections} from '@veduta/painter/page/landscape/rows';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import cutReflectionsShader from '@veduta/painter/page/styles/papercut/rows/cutReflections.glsl';
 import findLightsShader from '@veduta/painter/page/styles/papercut/rows/findLights.glsl';
 import finishRowsShader from '@veduta/painter/page/styles/papercut/rows/finishRows.glsl';
 import {renderLayeredPaper} from '@veduta/painter/page/styles/papercut/rows/layerPaper';
@@ -10,26 +14,47 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 /** In view units. */
 const SHADOW_MARGIN = 5;
 const GLOW_RADIUS = 4;
+const REFLECTION_BLUR_RADIUS = 1.5;
 const GLOW_PIXELS_PER_UNIT = 1.5;
 
 /** Returns the z of the nearest row. */
-export function getFrontDepth({objects}: Layout): number {
-  return Math.max(...objects.map(object => object.z));
+export function getFrontDepth(layout: Layout): number {
+  return getRows(layout).frontDepth;
 }
 
-/** Returns the uniforms of choosePaper.glsl. */
+/** Returns the uniforms of paperColor.glsl. */
 export function getDepthUniforms(layout: Layout): Uniforms {
-  const houseDepths = layout.objects.filter(({model}) => model.type === 'house').map(house => house.z);
-  return {uTownDepth: ROW_DEPTHS.town, uPromenadeDepth: Math.max(ROW_DEPTHS.town + 1, ...houseDepths), uFrontDepth: getFrontDepth(layout)};
+  const {promenadeDepth, frontDepth} = getRows(layout);
+  return {uTownDepth: ROW_DEPTHS.town, uPromenadeDepth: promenadeDepth, uFrontDepth: frontDepth};
+}
+
+function isLandform({model}: LayoutObject): boolean {
+  if (model.type !== 'landmark') return false;
+  const landmark = getLandmark(model.id);
+  return landmark.site === 'backdrop' || 'hill' in landmark;
+}
+
+function prepareReflections(stage: Stage, rows: Layer): FrameDrawer | null {
+  const {passes, frame, layout, weather, findRegion} = stage;
+  const materials: Material[] = weather.wetness > 0 ? ['water', 'ice', 'road', 'paving'] : ['water', 'ice'];
+  const region = findRegion({materials});
+  if (getRows(layout).mirrors.length === 0 || region.length === 0) return null;
+  const reflections = passes.blurLayer(renderRowReflections(stage, rows, findRegion({materials, margin: SHADOW_MARGIN}), 'linear'), REFLECTION_BLUR_RADIUS);
+  return () => passes.drawSprites(frame, cutReflectionsShader, region, {uReflections: reflections});
 }
 
 /** The fixed rows of the town. In a still they include the movers. */
-export function prepareRows({passes, frame, geometries, townArea: area, findRegion}: Stage): FrameDrawer {
+export function prepareRows(stage: Stage): FrameDrawer {
+  const {passes, frame, geometries, layout, townArea: area, findRegion} = stage;
   const region = findRegion({margin: SHADOW_MARGIN});
-  const {flat, shaded} = renderLayeredPaper(passes, geometries, area, region);
+  const {flat, shaded} = renderLayeredPaper(passes, geometries, {area, region, hasLandforms: layout.objects.some(isLandform)});
   const lights = passes.renderLayer(findLightsShader, {area, resolution: GLOW_PIXELS_PER_UNIT / passes.pixelsPerUnit, uniforms: {uPaper: flat}});
   const rows = passes.renderLayer(finishRowsShader, {area, region, filter: 'nearest', uniforms: {uRows: shaded, uGlow: passes.blurLayer(lights, GLOW_RADIUS)}});
   passes.disposeLayer(flat);
   passes.disposeLayer(shaded);
-  return () => passes.drawLayer(frame, rows, region);
+  const drawReflections = prepareReflections(stage, rows);
+  return phase => {
+    passes.drawLayer(frame, rows, region);
+    drawReflections?.(phase);
+  };
 }
