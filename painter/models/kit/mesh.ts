@@ -1,4 +1,5 @@
 import type {Color} from '@veduta/painter/models/kit/color';
+import type {Polygon} from '@veduta/painter/models/kit/polygons';
 import type {Transform} from '@veduta/painter/models/kit/transform';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
@@ -22,8 +23,17 @@ export interface PointLight {
   intensity: number;
 }
 
-/** A flag's design, as rows of equal cells from the top, each row from the hoist. */
-export type FlagPattern = readonly (readonly Color[])[];
+/** Rows of equal cells from the top, each row from the hoist. */
+export type FlagField = readonly (readonly Color[])[];
+
+/** A shape on a flag. Its `outline` is in fractions of the flag's width from the hoist, and of its height from the top. */
+export interface FlagCharge {
+  color: Color;
+  outline: Polygon;
+}
+
+/** A flag's design: stripes, and any charges over them. A later charge covers an earlier one. */
+export type FlagPattern = FlagField | {field: FlagField; charges: readonly FlagCharge[]};
 
 export interface FlagAnchor {
   /** The top of the hoist. */

@@ -1,4 +1,4 @@
-import {FULL_TURN_DEGREES, getCosine, getSine, interpolate, sampleRange} from '@veduta/painter/models/kit/math';
+import {FULL_TURN_DEGREES, getCosine, getSine, interpolate, type Range, sampleRange} from '@veduta/painter/models/kit/math';
 import type {Point2, Point3} from '@veduta/painter/models/kit/vector';
 
 /** A closed plan (x, z) or outline (x, y), in either winding. */
@@ -125,4 +125,21 @@ export function insetPolygon(polygon: Polygon, distance: number): Polygon {
     const miter = distance / Math.max(MIN_MITER_DIVISOR, 1 + before[0] * after[0] + before[1] * after[1]);
     return [point[0] - (before[0] + after[0]) * miter, point[1] - (before[1] + after[1]) * miter];
   });
+}
+
+function clipToHalfPlane(polygon: Polygon, getDepth: (point: Point2) => number): Point2[] {
+  return polygon.flatMap((start, index) => {
+    const end = polygon[(index + 1) % polygon.length];
+    const [startDepth, endDepth] = [getDepth(start), getDepth(end)];
+    const points = startDepth >= 0 ? [start] : [];
+    const fraction = startDepth / (startDepth - endDepth);
+    if (startDepth * endDepth < 0) points.push([interpolate(start[0], end[0], fraction), interpolate(start[1], end[1], fraction)]);
+    return points;
+  });
+}
+
+/** Returns the part of `polygon` whose coordinate on `axis` lies in `range` (Sutherland-Hodgman). */
+export function clipPolygon(polygon: Polygon, axis: 0 | 1, [min, max]: Range): Point2[] {
+  const aboveMin = clipToHalfPlane(polygon, point => point[axis] - min);
+  return clipToHalfPlane(aboveMin, point => max - point[axis]);
 }

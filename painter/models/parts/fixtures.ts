@@ -13,6 +13,7 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {addShrub} from '@veduta/painter/models/nature/planting';
+import {FLAG_ASPECT_RATIO} from '@veduta/painter/models/parts/flagCharges';
 import {addNearShopfront} from '@veduta/painter/models/parts/shopfronts/nearShopfront';
 import {DARK_IRON, GOLD, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts/surfaces';
 
@@ -26,7 +27,7 @@ export function addFlagpole(builder: Builder, options: Pose & {height: number; p
     builder.addAtPose(options, () => {
       builder.addCylinder(WHITE_PAINT, {radius: 0.06 + height * 0.005, height});
       builder.addSphere(GOLD, {radius: 0.17, y: height});
-      builder.addFlag({width: flagWidth, height: flagWidth * 0.64, pattern, y: height - 0.2});
+      builder.addFlag({width: flagWidth, height: flagWidth * FLAG_ASPECT_RATIO, pattern, y: height - 0.2});
     }),
   );
 }

@@ -1,11 +1,28 @@
-import {type Builder, createParabola, getSine, interpolatePoints, listPoints, type Point3, type Pose, sampleRange, type Surface} from '@veduta/painter/models/kit';
+import {
+  type Builder,
+  createParabola,
+  FULL_TURN_DEGREES,
+  getCosine,
+  getSine,
+  interpolatePoints,
+  listPoints,
+  type Point3,
+  type Pose,
+  sampleRange,
+  scalePolygon,
+  type Surface,
+} from '@veduta/painter/models/kit';
 import {POOL_WATER} from '@veduta/painter/models/parts/surfaces';
 
 export const SPRAY: Surface = {color: 0xe2fbff, material: 'neon', emission: 0.2};
 
 const DROPS_PER_JET = 4;
-/** In this fraction of the loop, each drop advances to the position of the next. */
+/** In each step, a drop advances to the position of the next. */
 const DROP_STEPS_PER_LOOP = 12;
+const PLUME_PROFILE = listPoints([1, 0], [0.28, 0.08], [0.42, 0.5], [0.7, 0.84], [0, 1]);
+/** The amplitude of a plume's height, as a fraction of it. */
+const PLUME_SURGE = 0.2;
+const SURGES_PER_LOOP = 2;
 
 export interface WaterJet extends Pose {
   from: Point3;
@@ -35,6 +52,13 @@ export function addWaterDrops(builder: Builder, surface: Surface, jet: WaterJet)
 export function addWaterJet(builder: Builder, surface: Surface, jet: WaterJet): void {
   builder.addAtPose(jet, () => builder.addTube(surface, {path: createParabola({...jet, pointCount: 6}), radius: jet.thickness / 2}));
   addWaterDrops(builder, surface, jet);
+}
+
+/** An upright jet that surges and sinks. Jets with different values of `cycleOffset` do so in turn. */
+export function addWaterPlume(builder: Builder, surface: Surface, options: Pose & {height: number; radius: number; cycleOffset: number}): void {
+  const {height, radius, cycleOffset} = options;
+  const getPoses = (phase: number): Pose[] => [{scale: [1, 1 - PLUME_SURGE + PLUME_SURGE * getCosine(FULL_TURN_DEGREES * (phase * SURGES_PER_LOOP + cycleOffset)), 1]}];
+  builder.addAtPose(options, () => builder.addMovingPart(getPoses, () => builder.addLathe(surface, {profile: scalePolygon(PLUME_PROFILE, radius, height)})));
 }
 
 /** A tiered fountain in a round basin. */

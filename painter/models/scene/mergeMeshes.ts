@@ -96,7 +96,7 @@ export function mergeMeshes(instances: readonly MeshInstance[], lastObjectId = 0
 }
 
 /** Returns only the moving parts of a mesh, at a `phase` of the loop. */
-export function mergeMovingParts({movingParts}: Mesh, phase: number): Mesh {
+export function mergeMovingParts({movingParts}: Pick<Mesh, 'movingParts'>, phase: number): Mesh {
   const copies = movingParts.flatMap(({mesh, getTransforms}) => getTransforms(phase).map(transform => ({mesh, transform})));
   return mergeTransformedMeshes(copies, 0);
 }

@@ -16,6 +16,7 @@ import {
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
+import {addWaterPlume, SPRAY} from '@veduta/painter/models/parts';
 
 /** Of pitches, courts and rinks, above the ground that they lie on. */
 export const PLAYING_SURFACE_HEIGHT = 0.16;
@@ -63,8 +64,8 @@ export function buildBasin(builder: Builder, {width, depth, color}: StructureOpt
   const water = insetPolygon(plan, 0.45);
   builder.addPrism(POOL_WATER, {plan: water, height: 0.3});
   builder.addPrism({color, material: 'stone'}, {plan, holes: [water], height: 0.5});
-  builder.repeatAlong({length: width - 2, spacing: 3.6}, () => {
-    builder.addLathe({color: 0xe2fbff, material: 'neon', emission: 0.4}, {profile: listPoints([0.55, 0.3], [0.14, 0.5], [0.1, 1.7], [0.26, 2], [0, 2.3])});
+  builder.repeatAlong({length: width - 2, spacing: 3.6}, ({index}) => {
+    addWaterPlume(builder, SPRAY, {height: 2.2, radius: 0.4, cycleOffset: index / 2, y: 0.3});
     builder.addLight({y: 1, radius: 3.5, color: 0xbfeaff, intensity: 1.2});
   });
 }

@@ -1,7 +1,7 @@
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
 import {addPitchedRoof, addWalls, CIVIC_DOOR, createGardenCentrepiece, createHouse, type Finishes, type Palette} from '@veduta/painter/models/houses/parts';
 import {type Builder, createCircle, createRectangle, getCosine, interpolate, listPoints, type Surface} from '@veduta/painter/models/kit';
-import {addBalustrade, addDome, addUplights, addWindow, TIMBER} from '@veduta/painter/models/parts';
+import {addBalustrade, addDome, addRotor, addUplights, addWindow, TIMBER} from '@veduta/painter/models/parts';
 
 const SAILCLOTH: Surface = {color: 0xfff6e4, material: 'fabric'};
 const BASE_RADIUS = 4.4;
@@ -47,7 +47,9 @@ function buildWindmill(builder: Builder, finishes: Finishes): void {
   if (height > 15) addReefingStage(builder, trim, height * 0.3);
   builder.addAtPose({yaw: 20, y: height + 1}, () => {
     builder.addCylinder(trim, {radius: 0.55, height: 4.6, pitch: 82});
-    for (const roll of [0, 90, 180, 270]) builder.addAtPose({pitch: -8, roll: roll + sailAngle, y: 0.6, z: 4.1}, () => addSail(builder, height * 0.3 + 6.5));
+    addRotor(builder, {degreesPerLoop: 180, pitch: -8, y: 0.6, z: 4.1}, () => {
+      for (const roll of [0, 90, 180, 270]) builder.addAtPose({roll: roll + sailAngle}, () => addSail(builder, height * 0.3 + 6.5));
+    });
   });
   builder.addAtPose({scale: 1.35, x: 7, z: -1}, () => {
     addWalls(builder, millHouse, {windows: {hasBars: true, shutters: accent}});

@@ -2,6 +2,7 @@ import {
   type Builder,
   createCircle,
   createRectangle,
+  FULL_TURN_DEGREES,
   interpolate,
   type Landmark,
   liftOutline,
@@ -12,7 +13,7 @@ import {
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addLattice, addRange, addWindowGrid, GRANITE, GREEN_COPPER, LAMP_GLASS, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addLattice, addRange, addRotor, addRotorCabins, addWindowGrid, GRANITE, GREEN_COPPER, LAMP_GLASS, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const IRONWORK: Surface = {color: 0x66706e, material: 'metal'};
 const LIT_RIM: Surface = {...IRONWORK, floodlight: 0xffe8a0};
@@ -26,6 +27,7 @@ const CABIN = {width: 3.8, height: 2.3, depth: 2.4, count: 15};
 /** The rim was built for twice as many cabins as it now carries. */
 const RIM_SIDES = CABIN.count * 2;
 const OUTER_RIM = createCircle(RADIUS, RIM_SIDES);
+const DEGREES_PER_LOOP = FULL_TURN_DEGREES / CABIN.count;
 
 /** A red wooden wagon that hangs from the origin. */
 function addCabin(builder: Builder): void {
@@ -72,11 +74,11 @@ export const giantWheel: Landmark = {
     addRange(builder, WHITE_PAINT, {width: 9, depth: 3.4, height: 2.8, roof: GREEN_COPPER, roofHeight: 1.3, isHipped: true, windows: {shape: 'round', glass: LIT_GLASS}, z: 4.6});
     builder.addAtPose({y: HUB_HEIGHT}, () => {
       builder.addTube(IRONWORK, {path: listPoints([0, 0, -3.6], [0, 0, 3.6]), radius: 0.95});
-      builder.mirrorZ(() => addRim(builder));
-      OUTER_RIM.forEach(([x, y], index) => {
-        builder.addBeam(IRONWORK, {from: [x, y, -RIM_Z], to: [x, y, RIM_Z], thickness: 0.18});
-        if (index % 2 === 0) builder.addAtPose({x, y}, () => addCabin(builder));
+      addRotor(builder, {degreesPerLoop: DEGREES_PER_LOOP}, () => {
+        builder.mirrorZ(() => addRim(builder));
+        for (const [x, y] of OUTER_RIM) builder.addBeam(IRONWORK, {from: [x, y, -RIM_Z], to: [x, y, RIM_Z], thickness: 0.18});
       });
+      addRotorCabins(builder, {positions: OUTER_RIM.filter((_joint, index) => index % 2 === 0), degreesPerLoop: DEGREES_PER_LOOP}, () => addCabin(builder));
       builder.addLight({radius: RADIUS * 1.5, intensity: 2.6, z: 7});
     });
   },

@@ -6,7 +6,7 @@ import {
   type FlagPattern,
   insetPolygon,
   type Landmark,
-  sampleRange,
+  listPoints,
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -37,7 +37,7 @@ const BROWN_TILE: Surface = {color: 0x9c6048, material: 'tile'};
 const RED_SHINGLE: Surface = {color: 0xb44434, material: 'wood'};
 const ROMANESQUE_WINDOW = {shape: 'round', frame: DRESSING} as const;
 /** White and blue, divided diagonally. */
-const ZURICH_FLAG: FlagPattern = sampleRange(6, row => sampleRange(6, column => (column > row ? 0xffffff : 0x2878d0)));
+const ZURICH_FLAG: FlagPattern = {field: [[0xffffff]], charges: [{color: 0x2878d0, outline: listPoints([0, 0], [1, 1], [0, 1])}]};
 
 const TOWER = {plan: createRectangle(5.6, 5.6), height: 27};
 const NAVE = {length: 21, width: 13.6, height: 11, roofHeight: 8};

@@ -10,6 +10,7 @@ import {
   addRelief,
   addTurret,
   addUplights,
+  addWaterPlume,
   GOLD,
   GRANITE,
   LAWN,
@@ -18,6 +19,7 @@ import {
   PALE_STONE,
   POOL_WATER,
   SPANISH_FLAG,
+  SPRAY,
 } from '@veduta/painter/models/parts';
 
 const WHITE_STONE: Surface = {color: 0xf0e0c4, material: 'stone'};
@@ -71,6 +73,7 @@ function addCibelesFountain(builder: Builder): void {
   builder.mirrorX(() => {
     addAnimal(builder, marble, {species: 'lion', height: 1.5, stance: 'walking', x: 0.75, y: 1.2, z: 1.2});
     builder.addCylinder(marble, {radius: 0.8, height: 0.25, x: 1.2, y: 2, z: -1.4, roll: 90});
+    addWaterPlume(builder, SPRAY, {height: 4, radius: 0.45, cycleOffset: 0, x: 3.1, y: 0.5});
   });
   builder.addLight({radius: 8, color: 0xb8ecff, y: 2, z: 3});
 }

@@ -22,6 +22,7 @@ import {
   addRange,
   addRelief,
   addStatuette,
+  addWaterDrops,
   addWindow,
   MARBLE,
   TERRACOTTA,
@@ -100,6 +101,7 @@ function addCascade(builder: Builder, radius: number, height: number): void {
   const streaks = [FOAM, FALLING_WATER, FOAM, BASIN_WATER, FALLING_WATER];
   builder.addLathe((_row, column) => streaks[column % streaks.length], {profile: listPoints([radius + 0.4, 0], [radius, height - 0.1]), sides: 35});
   builder.addCylinder(BASIN_WATER, {radius: radius - 0.2, height});
+  builder.repeatAround({count: 7, sweep: 150}, () => addWaterDrops(builder, FOAM, {from: [0, height, radius], to: [0, height - 1.4, radius + 0.6], rise: 0.3, thickness: 0.16}));
 }
 
 /** Rough rocks that fall away from the wall, with the cascade in the middle and a sea horse on each side. */

@@ -1,5 +1,5 @@
-import {type Builder, createArc, createCircle, createEllipse, createParabola, type Landmark, liftOutline, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addBasin, addFigure, addPedestal, LAWN, LIMESTONE, PALE_STONE} from '@veduta/painter/models/parts';
+import {type Builder, createArc, createCircle, createEllipse, type Landmark, liftOutline, listPoints, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {addBasin, addFigure, addPedestal, addWaterJet, LAWN, LIMESTONE, PALE_STONE, type WaterJet} from '@veduta/painter/models/parts';
 
 const PATINA: Surface = {color: 0x6c8c8c, material: 'metal'};
 const BLUE_AGAVE: Surface = {color: 0x78b0b0, material: 'foliage'};
@@ -34,12 +34,12 @@ function addAgave(builder: Builder): void {
 
 function addRoundabout(builder: Builder): void {
   const rim = createCircle(BASIN_RADIUS + 0.6, 32);
-  const jet = createParabola({from: [0, 0.7, 8.8], to: [0, 0.7, 5], rise: 3.4, pointCount: 8});
+  const jet: WaterJet = {from: [0, 0.7, 8.8], to: [0, 0.7, 5], rise: 3.4, thickness: 0.28};
   builder.addPrism(LAWN, {plan: createCircle(LAWN_RADIUS, 32), holes: [rim], height: 0.4});
   addBasin(builder, PALE_STONE, {plan: rim, height: 1, rimWidth: 0.6});
   builder.addFeature(() => {
     builder.repeatAround({count: 18, radius: 11.2, y: 0.4}, () => addAgave(builder));
-    builder.repeatAround({count: 18}, () => builder.addTube(SPRAY, {path: jet, radii: [0.1, 0.22]}));
+    builder.repeatAround({count: 18}, () => addWaterJet(builder, SPRAY, jet));
   });
   builder.repeatAround({count: 5, radius: 6.5}, () => builder.addLight({radius: 9, color: 0x80c8ff, y: 2.5}));
 }

@@ -1,5 +1,5 @@
 import {type Builder, createArc, createCircle, insetPolygon, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
-import {addBasin, addGlassTower, PALE_STONE, STEEL} from '@veduta/painter/models/parts';
+import {addBasin, addGlassTower, addWaterPlume, PALE_STONE, STEEL} from '@veduta/painter/models/parts';
 
 const SILVER_GLASS: Surface = {color: 0x94b4d0, material: 'curtainWall'};
 const SETBACK_LIGHT: Surface = {color: 0xe4eef8, material: 'neon', emission: 0.7};
@@ -33,7 +33,9 @@ function addWing(builder: Builder, wingIndex: number): void {
 function addFountainLake(builder: Builder): void {
   addBasin(builder, PALE_STONE, {plan: createCircle(11.6), height: 0.6, rimWidth: 0.6});
   builder.addFeature(() =>
-    builder.repeatAround({count: 9, radius: 9, sweep: 70, yaw: 30}, index => builder.addCylinder(FOUNTAIN_SPRAY, {radius: 0.36, topRadius: 0.08, height: 7 - Math.abs(index - 4)})),
+    builder.repeatAround({count: 9, radius: 9, sweep: 70, yaw: 30}, index =>
+      addWaterPlume(builder, FOUNTAIN_SPRAY, {radius: 0.45, height: 7 - Math.abs(index - 4), cycleOffset: (index - 4) / 9}),
+    ),
   );
   builder.addLight({radius: 14, color: 0xd0e8ff, x: 4, y: 3, z: 8});
 }

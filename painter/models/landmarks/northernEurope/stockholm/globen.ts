@@ -3,12 +3,14 @@ import {
   type Color,
   createArc,
   createCircle,
+  FULL_TURN_DEGREES,
   getCosine,
   getSine,
   type Landmark,
   liftOutline,
   liftPlan,
   type Point3,
+  type Pose,
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -22,6 +24,8 @@ const VIOLET_LIGHT: Color = 0xa060ff;
 
 const RADIUS = 13;
 const CENTER_Y = 8.4;
+const GONDOLA_ORBIT_RADIUS = RADIUS + 1.8;
+const GONDOLA_TRAVEL_DEGREES = 14;
 const MERIDIAN = createArc({radius: RADIUS, startAngle: -30, endAngle: 90, center: [0, CENTER_Y], pointCount: 17});
 const MERIDIAN_PATH = MERIDIAN.map(([distance, y]): Point3 => [0, y, distance]);
 
@@ -45,12 +49,14 @@ function addGlobe(builder: Builder): void {
 /** A glass gondola that climbs the outside on a pair of rails. */
 function addGondolaTrack(builder: Builder, latitude: number): void {
   builder.mirrorX(() => builder.addWire(RAIL, {path: MERIDIAN_PATH, thickness: 0.3, x: 0.5, y: 0.15, z: 0.15}));
-  placeAtLatitude(builder, latitude, () =>
-    builder.addAtPose({z: 1.8, pitch: latitude}, () => {
-      builder.addSphere(GONDOLA_GLASS, {radius: 1.55});
-      builder.addFeature(() => builder.repeatAround({count: 3}, () => builder.addWire(WHITE_PANEL, {path: liftOutline(createCircle(1.58, 12)), thickness: 0.14, isClosed: true})));
-    }),
-  );
+  function getPoses(phase: number): Pose[] {
+    const angle = latitude + GONDOLA_TRAVEL_DEGREES * getSine(FULL_TURN_DEGREES * phase);
+    return [{y: CENTER_Y + GONDOLA_ORBIT_RADIUS * getSine(angle), z: GONDOLA_ORBIT_RADIUS * getCosine(angle)}];
+  }
+  builder.addMovingPart(getPoses, () => {
+    builder.addSphere(GONDOLA_GLASS, {radius: 1.55});
+    builder.addFeature(() => builder.repeatAround({count: 3}, () => builder.addWire(WHITE_PANEL, {path: liftOutline(createCircle(1.58, 12)), thickness: 0.14, isClosed: true})));
+  });
 }
 
 export const globen: Landmark = {

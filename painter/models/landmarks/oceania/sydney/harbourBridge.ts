@@ -11,13 +11,12 @@ import {
   type Span,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addDeck, addFlagpole, addTruss, addUplights, addWindow, DARK_OPENING} from '@veduta/painter/models/parts';
+import {addDeck, addFlagpole, addTruss, addUplights, addWindow, AUSTRALIAN_FLAG, createFlagDisc, DARK_OPENING} from '@veduta/painter/models/parts';
 
 const GREY_STEEL: Surface = {color: 0x74808c, material: 'metal', floodlight: 0x98b8b8};
 const MORUYA_GRANITE: Surface = {color: 0xdcc8a8, material: 'stone'};
-const [BLACK, YELLOW, RED, WHITE, NAVY] = [0x26262c, 0xf8cc30, 0xd0303c, 0xffffff, 0x2c3c7c];
-const ABORIGINAL_FLAG: FlagPattern = [[BLACK], [BLACK, YELLOW, BLACK], [RED, YELLOW, RED], [RED]];
-const AUSTRALIAN_FLAG: FlagPattern = [[WHITE, RED, WHITE, NAVY, NAVY, NAVY], [RED, RED, RED, NAVY, WHITE, NAVY], [NAVY], [NAVY, WHITE, NAVY, NAVY, WHITE, NAVY], [NAVY]];
+const [BLACK, YELLOW, RED] = [0x26262c, 0xf8cc30, 0xd0303c];
+const ABORIGINAL_FLAG: FlagPattern = {field: [[BLACK], [RED]], charges: [createFlagDisc(YELLOW, [0.5, 0.5], 0.25)]};
 
 const PANEL_COUNT = 18;
 const LOWER_CHORD = {end: -0.5, crown: 19.5};

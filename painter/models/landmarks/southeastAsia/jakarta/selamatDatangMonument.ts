@@ -1,5 +1,5 @@
-import {type Builder, type Color, createCircle, createParabola, createRectangle, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
-import {addArcade, addCornice, addFigure, addPodium, GOLD, GRANITE, type Limb, MARBLE, POOL_WATER} from '@veduta/painter/models/parts';
+import {type Builder, type Color, createCircle, createRectangle, type Landmark, type Surface} from '@veduta/painter/models/kit';
+import {addArcade, addCornice, addFigure, addPodium, addWaterJet, addWaterPlume, GOLD, GRANITE, type Limb, MARBLE, POOL_WATER, type WaterJet} from '@veduta/painter/models/parts';
 
 const STATUE_BRONZE: Surface = {color: 0x8c8458, material: 'metal', floodlight: 0xffe8b0};
 const RIM_PAVING: Surface = {color: 0xc8785c, material: 'paving'};
@@ -13,12 +13,12 @@ const WAVING_ARM: Limb = {joint: [2, 4.2, 0.2], end: [2.6, 5.9, 0.4]};
 
 /** The round pond of the Hotel Indonesia roundabout, with arching jets and five tall ones. */
 function addPond(builder: Builder): void {
-  const jet = createParabola({from: [0, 0.6, POND_RADIUS - 1.4], to: [0, 0.6, 5.4], rise: 2.8, pointCount: 8});
+  const jet: WaterJet = {from: [0, 0.6, POND_RADIUS - 1.4], to: [0, 0.6, 5.4], rise: 2.8, thickness: 0.26};
   builder.addPrism(RIM_PAVING, {plan: createCircle(POND_RADIUS + 0.8, 36), holes: [createCircle(POND_RADIUS - 0.6, 36)], height: 0.75});
   builder.addCylinder(POOL_WATER, {radius: POND_RADIUS, height: 0.55});
-  builder.addFeature(() => builder.repeatAround({count: 25}, () => builder.addTube(SPRAY, {path: jet, radii: [0.1, 0.2]})));
+  builder.addFeature(() => builder.repeatAround({count: 25}, () => addWaterJet(builder, SPRAY, jet)));
   builder.repeatAround({count: FOUNTAIN_LIGHTS.length, radius: 4.6}, index => {
-    builder.addLathe(SPRAY, {profile: listPoints([0.9, 0.5], [0.4, 1.6], [0.5, 5], [0, 6.6])});
+    addWaterPlume(builder, SPRAY, {height: 6.4, radius: 0.9, cycleOffset: index / FOUNTAIN_LIGHTS.length, y: 0.5});
     builder.addLight({radius: 10, color: FOUNTAIN_LIGHTS[index], intensity: 3, y: 2.5, z: 2.5});
   });
 }

@@ -11,7 +11,7 @@ import {
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
-import {addBasin, DARK_OPENING, GRANITE, PALE_STONE} from '@veduta/painter/models/parts';
+import {addBasin, addWaterDrops, DARK_OPENING, GRANITE, PALE_STONE, type WaterJet} from '@veduta/painter/models/parts';
 
 const WHITE_CEMENT: Surface = {color: 0xfaf8f0, material: 'stone'};
 const MANE = shadeSurface(WHITE_CEMENT, 0.94);
@@ -79,7 +79,9 @@ function addWaves(builder: Builder): void {
 
 function addJet(builder: Builder): void {
   const landingZ = 18;
-  builder.addTube(WATER_JET, {path: createParabola({from: [0, BASE_HEIGHT + HEAD_HEIGHT - 1.2, 4.6], to: [0, 0.5, landingZ], rise: 5.6}), radii: [0.4, 0.55, 0.8]});
+  const jet: WaterJet = {from: [0, BASE_HEIGHT + HEAD_HEIGHT - 1.2, 4.6], to: [0, 0.5, landingZ], rise: 5.6, thickness: 0.75};
+  builder.addTube(WATER_JET, {path: createParabola(jet), radii: [0.4, 0.55, 0.8]});
+  addWaterDrops(builder, WATER_JET, jet);
   builder.repeatAround({count: 8, radius: 1.3, y: 0.7, z: landingZ}, () => builder.addSphere(WATER_JET, {radius: builder.random.nextBetween(0.5, 1)}));
   builder.addLight({radius: 18, color: 0xd0ecff, x: 4, y: 9, z: 10});
 }

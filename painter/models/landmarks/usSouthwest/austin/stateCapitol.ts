@@ -15,6 +15,8 @@ import {
   addUplights,
   addWindow,
   addWindowGrid,
+  createFlagBar,
+  createFlagStar,
   GOLD,
   LIT_GLASS,
   WHITE_PAINT,
@@ -23,10 +25,7 @@ import {
 const SUNSET_GRANITE: Surface = {color: 0xecb498, material: 'stone'};
 const PALE_GRANITE: Surface = {color: 0xf8d0b4, material: 'stone', floodlight: 0xfff0d8};
 const COPPER_ROOF: Surface = {color: 0x8ca098, material: 'roof'};
-const TEXAS_FLAG: FlagPattern = [
-  [0x2c3c7c, 0xffffff, 0xffffff],
-  [0x2c3c7c, 0xd0303c, 0xd0303c],
-];
+const TEXAS_FLAG: FlagPattern = {field: [[0xffffff], [0xd0303c]], charges: [createFlagBar(0x2c3c7c, [0, 0], [1 / 3, 1]), createFlagStar(0xffffff, [1 / 6, 0.5], 0.2)]};
 
 const WINGS = {width: 24, depth: 8.6, height: 8.8};
 const END_PAVILION = {width: 5.6, depth: 12, height: 9.4, x: 12.6};

@@ -1,5 +1,5 @@
 import {type Builder, createArc, createRectangle, type Landmark, liftPlan, type Point2, type Surface} from '@veduta/painter/models/kit';
-import {addArcade, addGlassTower, addHipRoof, addPediment, GRANITE, POOL_WATER, STEEL} from '@veduta/painter/models/parts';
+import {addArcade, addGlassTower, addHipRoof, addPediment, addWaterDrops, GRANITE, POOL_WATER, SPRAY, STEEL} from '@veduta/painter/models/parts';
 
 const SILVER_GLASS: Surface = {color: 0x7ca4c4, material: 'curtainWall'};
 const DARK_GLASS: Surface = {color: 0x486c90, material: 'curtainWall'};
@@ -35,6 +35,9 @@ function addWaterwall(builder: Builder): void {
   const cascade = [liftPlan(createCurve(radius - 2.2), 0.3), liftPlan(createCurve(radius - 1.2), 2), liftPlan(createCurve(radius - 1.1), height + 0.1)];
   builder.addPrism(GRANITE, {plan: [...createCurve(radius), ...createCurve(radius - 1).reverse()], height});
   builder.addSkin((_row, column) => FALLING_WATER[column % FALLING_WATER.length], {sections: cascade, isOpen: true});
+  builder.repeatAround({count: 11, sweep: 160, yaw: 180}, () =>
+    addWaterDrops(builder, SPRAY, {from: [0, height, radius - 1.2], to: [0, 0.4, radius - 1.8], rise: 0.8, thickness: 0.2}),
+  );
   builder.addPrism(POOL_WATER, {plan: [...createCurve(radius - 1), [radius - 1, 2], [1 - radius, 2]], height: 0.4});
   addArcade(builder, BUFF_BRICK, {length: 13, height: 4.8, depth: 1, count: 3, z: 2.4});
   addPediment(builder, BUFF_BRICK, {width: 13.4, depth: 1, height: 2.8, y: 4.8, z: 2.4});

@@ -1,4 +1,4 @@
-import {type Builder, type Color, createEllipse, createRectangle, getCosine, type Landmark, listPoints, type Pose, scalePolygon, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createEllipse, createRectangle, type Landmark, type Pose, type Surface} from '@veduta/painter/models/kit';
 import {
   addBand,
   addBasin,
@@ -7,6 +7,7 @@ import {
   addDome,
   addDrum,
   addRange,
+  addWaterPlume,
   GREEN_COPPER,
   LIT_GLASS,
   MARBLE,
@@ -55,14 +56,14 @@ function addLakesideVillas(builder: Builder): void {
   });
 }
 
-function addJet(builder: Builder, options: Pose & {height: number}): void {
-  builder.addLathe(SPRAY, {...options, profile: scalePolygon(listPoints([0.8, 0], [0.22, 0.08], [0.34, 0.5], [0.56, 0.84], [0, 1]), 1, options.height)});
+function addJet(builder: Builder, options: Pose & {height: number; cycleOffset?: number}): void {
+  addWaterPlume(builder, SPRAY, {cycleOffset: 0, ...options, radius: 0.8});
 }
 
 /** A long arc of fanning jets, and a ring of tall ones in the middle. */
 function addLake(builder: Builder): void {
   addBasin(builder, PALE_STONE, {plan: createEllipse(LAKE.width, LAKE.depth), height: 0.7, rimWidth: 0.5, water: {...POOL_WATER, color: 0x30a8c4}});
-  builder.repeatAlong({length: 27, count: 18}, ({x}) => addJet(builder, {height: 5.2 - 2 * getCosine(x * 20), y: 0.5, z: 4 - x * x * 0.026, roll: -x * 1.2}));
+  builder.repeatAlong({length: 27, count: 18}, ({x}) => addJet(builder, {height: 7, cycleOffset: 0.5 + Math.abs(x) / 18, y: 0.5, z: 4 - x * x * 0.026, roll: -x * 1.2}));
   builder.repeatAround({count: 8, radius: 2, z: -1}, () => addJet(builder, {height: 10, y: 0.5, pitch: 9}));
   addJet(builder, {height: 15, y: 0.5, z: -1});
   builder.repeatAlong({length: 27, count: 3}, () => builder.addLight({radius: 11, color: 0xd8f0ff, intensity: 1, y: 3}));

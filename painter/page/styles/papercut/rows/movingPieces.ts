@@ -1,16 +1,30 @@
 import {Box3} from 'three';
 
-import {addFlagCloth, Builder, type FlagAnchor, getCosine, getSine, type Mesh, type Point2, toRadians} from '@veduta/painter/models/kit';
+import {
+  addFlagCloth,
+  Builder,
+  type FlagAnchor,
+  getCosine,
+  getLength,
+  getSine,
+  type Mesh,
+  type MovingPart,
+  type Point2,
+  scaleVector,
+  toDegrees,
+  toRadians,
+} from '@veduta/painter/models/kit';
+import type {Transform} from '@veduta/painter/models/kit/transform';
 import type {SceneMover} from '@veduta/painter/models/scene/buildScene';
 import type {RockMotion} from '@veduta/painter/models/scene/layout';
-import {mergeMeshes} from '@veduta/painter/models/scene/mergeMeshes';
-import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
+import {mergeMeshes, mergeMovingParts, poseModelMesh} from '@veduta/painter/models/scene/mergeMeshes';
+import {createPoseSampler, type MoverPose} from '@veduta/painter/models/scene/moverPoses';
 import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import cutoutShader from '@veduta/painter/page/styles/papercut/cutouts/cutout.glsl';
 import {renderLayeredPaper} from '@veduta/painter/page/styles/papercut/rows/layerPaper';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
+import cutoutShader from '@veduta/painter/page/styles/papercut/cutouts/cutout.glsl';
 
 /** A mover's position on the sheet from which a video's moving pieces are drawn. */
 interface Piece {
@@ -33,11 +47,26 @@ function createFlagMover({scene, layout: {wind}}: Stage, flag: FlagAnchor): Scen
   return {mesh: builder.toMesh(), getPoses: createPoseSampler({motion, scale: 1})};
 }
 
+/** A wheel, a cabin or a jet keeps the shape of its largest copy, and follows each copy's position, size and turn in the picture plane. */
+function createPartMover({mesh, getTransforms}: MovingPart): SceneMover {
+  const [reference] = getTransforms(0).sort((first, second) => second.scale - first.scale);
+  const getRoll = ({axes: [axisX]}: Transform): number => toDegrees(Math.atan2(axisX[1], axisX[0]));
+
+  function toPose(transform: Transform): MoverPose {
+    const [x, y, z] = transform.origin;
+    const [scaleX, scaleY] = transform.axes.map((axis, index) => getLength(axis) / getLength(reference.axes[index]));
+    return {x, y, z, yaw: 0, pitch: 0, roll: getRoll(transform) - getRoll(reference), scale: [scaleX, scaleY, scaleX]};
+  }
+
+  const upright = mergeMovingParts({movingParts: [{mesh, getTransforms: () => [{...reference, origin: [0, 0, 0]}]}]}, 0);
+  return {mesh: upright, getPoses: phase => getTransforms(phase).map(toPose)};
+}
+
 /** Lays the movers out in shelves, each upright, at its own size and depth. */
 function packPieces(movers: readonly SceneMover[]): Piece[] {
   const pieces = movers.map((mover): Piece => {
     const [{z, yaw}] = mover.getPoses(0);
-    const mesh = mergeMeshes([{mesh: mover.mesh, pose: {z, yaw, scale: getFullScale(mover)}}]);
+    const mesh = mergeMeshes([{mesh: poseModelMesh(mover.mesh, 0), pose: {z, yaw, scale: getFullScale(mover)}}]);
     const {min, max} = new Box3().setFromArray(mesh.positions);
     const rect = {x: 0, y: 0, width: max.x - min.x + 2 * SHADOW_MARGIN, height: max.y - min.y + 2 * SHADOW_MARGIN};
     return {mover, mesh, rect, offset: [(min.x + max.x) / 2, (min.y + max.y) / 2]};
@@ -57,11 +86,15 @@ function getFullScale({getPoses}: SceneMover): number {
   return Math.max(...getPoses(0).map(pose => pose.scale[0]));
 }
 
-function listSprites({mover, rect, offset: [offsetX, offsetY]}: Piece, sheet: ViewRect, phase: number): Sprite[] {
-  return mover.getPoses(phase).map(({x, y, z, yaw, roll}) => {
+function listSprites({mover, rect, offset}: Piece, sheet: ViewRect, phase: number): Sprite[] {
+  const fullScale = getFullScale(mover);
+  return mover.getPoses(phase).map(({x, y, z, yaw, roll, scale}) => {
+    const [scaleX, scaleY] = scaleVector(scale, 1 / fullScale);
+    const [offsetX, offsetY] = [offset[0] * scaleX, offset[1] * scaleY];
     const tilt = roll * Math.sign(getCosine(yaw));
     return {
-      ...rect,
+      width: rect.width * scaleX,
+      height: rect.height * scaleY,
       x: x + offsetX * getCosine(tilt) - offsetY * getSine(tilt),
       y: y + offsetX * getSine(tilt) + offsetY * getCosine(tilt),
       angle: toRadians(tilt),
@@ -75,7 +108,7 @@ function listSprites({mover, rect, offset: [offsetX, offsetY]}: Piece, sheet: Vi
 export function prepareMovingPieces(stage: Stage): FrameDrawer | null {
   const {passes, frame, scene, renderMovers} = stage;
   if (!renderMovers) return null;
-  const pieces = packPieces([...scene.movers, ...scene.staticMesh.flags.map(flag => createFlagMover(stage, flag))]);
+  const pieces = packPieces([...scene.movers, ...scene.staticMesh.movingParts.map(createPartMover), ...scene.staticMesh.flags.map(flag => createFlagMover(stage, flag))]);
   const region = pieces.map(piece => piece.rect);
   const height = Math.max(...region.map(rect => rect.y + rect.height / 2));
   const area = {x: SHEET_WIDTH / 2, y: height / 2, width: SHEET_WIDTH, height};
