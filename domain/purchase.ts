@@ -24,8 +24,8 @@ export type StoreProof = z.infer<typeof storeProofSchema>;
 /** The body of `POST /purchases`. */
 export const purchaseRequestSchema = z.object({proof: storeProofSchema.extend({kind: z.literal('transaction')})});
 
-/** `credits` are always the caller's. A purchase that belongs to another wallet is granted there, and needs a Restore. */
-export const purchaseResponseSchema = z.object({outcome: z.enum(['granted', 'refunded', 'other_wallet']), credits: creditsSchema});
+/** `credits` are always the caller's. Only `granted` means that they include the purchase. */
+export const purchaseResponseSchema = z.object({outcome: z.enum(['granted', 'refunded', 'other_wallet', 'expired', 'family_shared', 'sandbox_limit']), credits: creditsSchema});
 export type PurchaseResponse = z.infer<typeof purchaseResponseSchema>;
 
 /** The body of `POST /purchases/restore`. */
@@ -38,3 +38,6 @@ export type RestoreRequest = z.infer<typeof restoreRequestSchema>;
 /** `unchanged` means that the caller already had everything that the request proves. */
 export const restoreResponseSchema = z.object({outcome: z.enum(['restored', 'unchanged', 'nothing_found']), credits: creditsSchema});
 export type RestoreResponse = z.infer<typeof restoreResponseSchema>;
+
+/** The response of `GET /purchases/stores`: the stores whose proofs the server can verify. */
+export const supportedStoresSchema = z.object({stores: z.array(z.string())});

@@ -26,7 +26,7 @@ export const settingsSchema = z
       .optional(),
     CHROMIUM_PATH: z.string().optional(),
 
-    FILES_DIR: z.string().default('.data/files'),
+    FILES_DIR: z.string().optional(),
     S3_ENDPOINT: z.url({protocol: /^https?$/}).optional(),
     S3_BUCKET: z.string().optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),

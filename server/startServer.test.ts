@@ -160,6 +160,10 @@ describe('a start-up error states the fix', () => {
     await expect(startTestServer({settings: {DATABASE_URL: generateDatabaseUrl()}})).rejects.toThrow('Run "createdb veduta_temporary_');
   });
 
+  it('for a missing FILES_DIR without S3', async () => {
+    await expect(startTestServer({settings: {FILES_DIR: undefined}})).rejects.toThrow('FILES_DIR is required without the S3 settings.');
+  });
+
   it('for a FILES_DIR that is a file', async () => {
     await expect(startTestServer({settings: {FILES_DIR: import.meta.filename}})).rejects.toThrow('Set FILES_DIR to a writable directory.');
   });

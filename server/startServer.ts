@@ -52,8 +52,8 @@ async function createApiContext(context: ServerContext, apiServices: ApiServices
 /** The composition root: migrates the database, then starts the parts that `settings.ROLE` selects. */
 export async function startServer({settings, services, logger, extendApi}: ServerOptions): Promise<RunningServer> {
   const apiServices = settings.ROLE === 'worker' ? null : await services.createApiServices();
-  await migrateDatabase(settings.DATABASE_URL, logger);
   const fileStore = await openFileStore(settings);
+  await migrateDatabase(settings.DATABASE_URL, logger);
   const database = openDatabase(settings, logger);
   const context: ServerContext = {settings, logger, clock: services.clock, database, fileStore};
 

@@ -15,6 +15,7 @@ import {type RunningServer, startServer} from '@veduta/server/startServer';
 
 /** The browser preview has its own port. No other website may call the dev routes. */
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const DEFAULT_FILES_DIRECTORY = '.data/files';
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
 export interface DevServerOptions {
@@ -35,7 +36,7 @@ async function createRealPainter(chromiumPath: string | undefined, scale: number
 
 /** Starts the server with fake weather, a fake store, a switchable painter and the `/dev` routes. The database must exist. */
 export async function startDevServer({environment, painterMode = 'real', painterScale = 1, clock = systemClock}: DevServerOptions): Promise<RunningServer> {
-  const settings = parseSettings({LOG_LEVEL: 'warn', ...environment});
+  const settings = parseSettings({LOG_LEVEL: 'warn', ...environment, FILES_DIR: environment.FILES_DIR || DEFAULT_FILES_DIRECTORY});
   const painterSwitch = {mode: painterMode};
   const weather = createDevWeather(environment, clock);
   const storeSigner = await createStoreSigner(clock);

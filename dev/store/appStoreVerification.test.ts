@@ -1,9 +1,9 @@
 import {addDays} from 'date-fns';
 import {afterAll, beforeEach, describe, expect, it} from 'vitest';
 
-import {PRODUCT_IDS} from '@veduta/domain/purchase';
 import {SUBSCRIPTION_STATUSES} from '@veduta/dev/store/storeRecords';
 import {createStoreSigner, DEV_STORE_APP} from '@veduta/dev/store/storeSigner';
+import {PRODUCT_IDS} from '@veduta/domain/purchase';
 import {APPLE_ROOT_CERTIFICATE} from '@veduta/server/purchases/appStore/appleRootCertificate';
 import {createPurchaseVerifiers} from '@veduta/server/purchases/createPurchaseVerifiers';
 import {createTestClock} from '@veduta/server/testing/testClock';
@@ -65,6 +65,11 @@ describe('POST /purchases', () => {
     await expectRefusal(await postProof(await signer.signTransaction(buildTransaction(overrides))));
   });
 
+  it('reports a FAMILY_SHARED transaction', async () => {
+    const {data} = await postProof(await signer.signTransaction({...buildSubscription(), inAppOwnershipType: 'FAMILY_SHARED'}));
+    expect(data.outcome).toBe('family_shared');
+  });
+
   it('refuses a chain under another root', async () => {
     await expectRefusal(await postProof(await (await createStoreSigner(clock)).signTransaction(buildTransaction())));
   });
@@ -87,6 +92,10 @@ describe('POST /purchases', () => {
   it('refuses a store that has no verifier', async () => {
     await expectRefusal(await postProof('purchase-token', 'google_play'), 'unsupported_store');
   });
+});
+
+it('lists the stores that have a verifier', async () => {
+  expect((await device.client.get('/purchases/stores')).data).toEqual({stores: ['app_store']});
 });
 
 describe('the App Store verifier', () => {
@@ -137,6 +146,13 @@ describe('server notifications', () => {
   it.each(['TEST', 'CONSUMPTION_REQUEST', 'A_FUTURE_TYPE'])('acknowledge %s and change nothing', async type => {
     expect((await postNotification(type, buildTransaction())).status).toBe(204);
     expect((await getCredits()).balance.pack).toBe(0);
+  });
+
+  it('take a grant back on REVOKE', async () => {
+    const transaction = buildSubscription();
+    await postProof(await signer.signTransaction(transaction));
+    await postNotification('REVOKE', {...transaction, inAppOwnershipType: 'FAMILY_SHARED', revocationDate: transaction.purchaseDate});
+    expect((await getCredits()).balance.subscription).toBe(0);
   });
 
   it('are refused under another root', async () => {

@@ -19,6 +19,8 @@ export interface VerifiedPurchase {
   storeAccountId: string | null;
   /** App Review buys in the sandbox, at no cost. */
   isSandbox: boolean;
+  /** Bought by another member of the user's family group. */
+  isFamilyShared: boolean;
   purchasedAt: Date;
   signedAt: Date;
   /** From 0, not refunded, to 1, refunded in full. */

@@ -9,15 +9,14 @@ import {lockWallet} from '@veduta/server/credits/wallet';
 import type {Database} from '@veduta/server/database/database';
 import {moveDevices} from '@veduta/server/devices/deviceStore';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
-import {listProvenWalletIds, lockPurchases} from '@veduta/server/purchases/purchaseStore';
-import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
-import {applyPurchase} from '@veduta/server/purchases/redeemPurchase';
+import {listProvenWalletIds, lockPurchases, type StoreClaim} from '@veduta/server/purchases/purchaseStore';
+import {applyReportedPurchase} from '@veduta/server/purchases/redeemPurchase';
 import {settlePurchases} from '@veduta/server/purchases/settlement';
 import {purchases} from '@veduta/server/purchases/tables';
+import {transferUnconfirmedPurchases} from '@veduta/server/purchases/transferPurchases';
 import {moveScenes} from '@veduta/server/scenes/moveScenes';
 
-/** A recovery code, or the contents of verified store proofs. */
-export type OwnershipClaim = {recoveryCode: string} | {purchases: VerifiedPurchase[]; storeAccountIds: string[]};
+export type OwnershipClaim = {recoveryCode: string} | StoreClaim;
 
 /** Moves everything that `source` owns into `target`. The id of `source` and its recovery codes remain as aliases. */
 async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise<void> {
@@ -36,15 +35,17 @@ async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise
 }
 
 /** Lists the wallets that `claim` proves. It first applies the claim's purchases, since the server may not have seen them. */
-async function resolveClaim({id, transaction, now}: LockedWallet, claim: OwnershipClaim): Promise<string[]> {
+async function resolveClaim(caller: LockedWallet, claim: OwnershipClaim): Promise<string[]> {
   if ('recoveryCode' in claim) {
-    const walletId = await findWalletIdByRecoveryCode(transaction, claim.recoveryCode);
+    const walletId = await findWalletIdByRecoveryCode(caller.transaction, claim.recoveryCode);
     return walletId ? [walletId] : [];
   }
-  for (const purchase of claim.purchases) {
-    await applyPurchase(transaction, purchase, id, now);
+  const ownClaim = {...claim, purchases: claim.purchases.filter(purchase => !purchase.isFamilyShared)};
+  for (const purchase of ownClaim.purchases) {
+    await applyReportedPurchase(caller, purchase);
   }
-  return listProvenWalletIds(transaction, claim.purchases, claim.storeAccountIds);
+  await transferUnconfirmedPurchases(caller, ownClaim);
+  return listProvenWalletIds(caller.transaction, ownClaim);
 }
 
 /** Merges the caller's wallet, and every other wallet that `claim` proves, into the oldest proven wallet. */

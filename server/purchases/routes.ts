@@ -1,7 +1,15 @@
 import {secondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 
-import {purchaseRequestSchema, purchaseResponseSchema, restoreRequestSchema, restoreResponseSchema, type StoreProof, storeProofSchema} from '@veduta/domain/purchase';
+import {
+  purchaseRequestSchema,
+  purchaseResponseSchema,
+  restoreRequestSchema,
+  restoreResponseSchema,
+  type StoreProof,
+  storeProofSchema,
+  supportedStoresSchema,
+} from '@veduta/domain/purchase';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
@@ -28,6 +36,14 @@ async function verifyProofs(verifiers: readonly PurchaseVerifier[], proofs: Stor
 export function registerPurchaseRoutes(api: Api, {database, clock, settings, purchaseVerifiers}: ApiContext): void {
   const tags = ['purchases'];
   const restoreLimit = createRateLimit(database, {name: 'restores per address', limit: settings.MAX_RESTORES_PER_ADDRESS_PER_HOUR, windowSeconds: secondsInHour});
+
+  api.get(
+    '/purchases/stores',
+    {schema: {operationId: 'listStores', summary: 'List the stores whose proofs this server verifies', tags, response: {200: supportedStoresSchema}}},
+    () => ({
+      stores: purchaseVerifiers.map(({store}) => store),
+    }),
+  );
 
   api.post(
     '/purchases',

@@ -40,7 +40,8 @@ describe('a pack', () => {
     expect((await wallet.redeemPurchase({...pack, quantity: 3})).credits.balance.pack).toBe(150);
   });
 
-  it('goes to its buyer when another wallet reports it', async () => {
+  it('stays with a buyer that has reported it', async () => {
+    await wallet.redeemPurchase(pack);
     const otherWallet = await createTestWallet(database);
     expect(await otherWallet.redeemPurchase(pack)).toMatchObject({outcome: 'other_wallet', credits: {purchaseUserId: otherWallet.id, balance: {pack: 0}}});
     expect((await wallet.getBalance()).pack).toBe(50);

@@ -13,6 +13,8 @@ export const purchases = pgTable(
     walletId: uuid().references(() => wallets.id),
     /** Whether a device of that wallet has reported the purchase. Only then can its proof restore the wallet. */
     isConfirmed: boolean().notNull().default(false),
+    /** The wallet id that the store has attached. It differs from `walletId` after a merge or a transfer. */
+    purchaseUserId: text(),
     productId: text().$type<ProductId>().notNull(),
     quantity: integer().notNull(),
     storeAccountId: text(),

@@ -9,7 +9,7 @@ import {parseRenewalReport, parseStoreAccountId, parseTransaction} from '@veduta
 import type {PurchaseVerifier, VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
 
 /** These may concern an earlier period, so the subscription's current renewal info does not apply to their transaction. */
-const TRANSACTION_NOTIFICATIONS = new Set<string>([NotificationTypeV2.ONE_TIME_CHARGE, NotificationTypeV2.REFUND, NotificationTypeV2.REFUND_REVERSED]);
+const TRANSACTION_NOTIFICATIONS = new Set<string>([NotificationTypeV2.ONE_TIME_CHARGE, NotificationTypeV2.REFUND, NotificationTypeV2.REFUND_REVERSED, NotificationTypeV2.REVOKE]);
 
 const RENEWAL_NOTIFICATIONS = new Set<string>([
   NotificationTypeV2.SUBSCRIBED,

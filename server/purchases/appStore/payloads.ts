@@ -1,4 +1,12 @@
-import {AutoRenewStatus, Environment, type JWSRenewalInfoDecodedPayload, type JWSTransactionDecodedPayload, Status, type AppTransaction} from '@apple/app-store-server-library';
+import {
+  type AppTransaction,
+  AutoRenewStatus,
+  Environment,
+  InAppOwnershipType,
+  type JWSRenewalInfoDecodedPayload,
+  type JWSTransactionDecodedPayload,
+  Status,
+} from '@apple/app-store-server-library';
 import {z} from 'zod';
 
 import {APP_STORE, PRODUCT_IDS} from '@veduta/domain/purchase';
@@ -43,6 +51,7 @@ export function parseTransaction(payload: JWSTransactionDecodedPayload): Verifie
     purchaseUserId: transaction.appAccountToken ?? null,
     storeAccountId: transaction.appTransactionId ? qualifyId(environment, transaction.appTransactionId) : null,
     isSandbox: payload.environment === Environment.SANDBOX,
+    isFamilyShared: payload.inAppOwnershipType === InAppOwnershipType.FAMILY_SHARED,
     purchasedAt: transaction.purchaseDate,
     signedAt: transaction.signedDate,
     refundedFraction: transaction.revocationDate ? transaction.revocationPercentage / FULL_REVOCATION_PERCENTAGE : 0,

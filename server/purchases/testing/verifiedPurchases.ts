@@ -20,6 +20,7 @@ export function buildPack(overrides: Partial<VerifiedPurchase> = {}): VerifiedPu
     purchaseUserId: null,
     storeAccountId: null,
     isSandbox: false,
+    isFamilyShared: false,
     purchasedAt: getDayStart(0),
     signedAt: getDayStart(0),
     refundedFraction: 0,

@@ -1,0 +1,1 @@
+ALTER TABLE "purchases" ADD COLUMN "purchase_user_id" text;
