@@ -4,13 +4,14 @@
 #include "../../../shaders/include/weathering.glsl"
 #include "grid.glsl"
 #include "palette.glsl"
+#include "sideView.glsl"
 #include "textures.glsl"
 
 // How many shades lighter or darker the sun makes a surface. Walls keep a lit and a shaded side under any sky.
 float getLightStep(Surface surface, vec2 cell) {
   vec3 keyDirection = toScene(normalize(vec3(sign(toView(uSunDirection).x) * 0.66, 0.62, 0.42)));
   float facing = dot(surface.normal, keyDirection);
-  bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
+  bool receivesShadow = !uIsSideView && surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && uShadowSoftness < 0.2 && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > 1.2;
   if (surface.material == MATERIAL_FOLIAGE) {
     return clamp(floor(facing * 2.3 - 0.85 + getLeafPattern(cell) - (isInShadow ? 0.5 : 0.0)), -2.0, 1.0);
@@ -19,6 +20,7 @@ float getLightStep(Surface surface, vec2 cell) {
   if (surface.material == MATERIAL_METAL && getLuminance(surface.color) > 0.38) return facing < 0.12 ? -step(0.55, getLuminance(surface.color)) : step(getLuminance(surface.color), 0.55);
   // Two shades down a colourful ramp, a pastel would turn garish.
   bool isPaleStone = getLuminance(surface.color) > 0.72 && surface.color.r - surface.color.b < 0.25 && surface.color.r - surface.color.g < 0.12;
+  if (uIsSideView && surface.normal.z > 0.97) return 0.0;
   if (facing < 0.12) return isPaleStone && surface.kind != KIND_PROP ? -2.0 : -1.0;
   if (isInShadow || facing < 0.42) return -1.0;
   return facing > 0.9 && getLuminance(surface.color) < 0.7 ? 1.0 : 0.0;
@@ -50,14 +52,15 @@ Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
 
 float chooseRole(Surface surface) {
   if (isWater(surface) && surface.normal.y > 0.5) return ROLE_WATER;
-  if (surface.material == MATERIAL_POOL) return ROLE_WATERFALL;
+  if (surface.material == MATERIAL_POOL && !uIsSideView) return ROLE_WATERFALL;
   if (isGlass(surface) || surface.kind == KIND_PROP) return ROLE_DETAIL;
   if (surface.material == MATERIAL_FOLIAGE) return ROLE_FOLIAGE;
   return isStreet(surface) ? ROLE_STREET : ROLE_PLAIN;
 }
 
-Swatch chooseSwatch(Surface surface) {
-  vec2 cell = getCell(projectPoint(surface.position).xy);
+Swatch chooseSwatch(Surface modelSurface) {
+  vec2 cell = getCell(projectPoint(modelSurface.position).xy);
+  Surface surface = levelGround(modelSurface);
   Swatch swatch = findSwatch(surface.color);
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
   float unlitShade = swatch.shade;

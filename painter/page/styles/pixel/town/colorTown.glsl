@@ -1,9 +1,11 @@
 // Colours the town for one frame: water ripples and falls, streets shine in rain, leaves rustle and icicles hang.
 
 #include "../../../shaders/include/ground.glsl"
+#include "../include/distance.glsl"
 #include "../include/grid.glsl"
 #include "../include/palette.glsl"
 #include "chosenTexels.glsl"
+#include "ripples.glsl"
 
 // In scene units below the water.
 const float WATERFALL_LENGTH = 30.0;
@@ -16,14 +18,6 @@ uniform float uFlash;
 // Rows of a reflection slide against each other.
 Swatch readReflection(vec2 cell) {
   return readSwatch(uReflections, vView + vec2(round(1.2 * sin(cell.y * 1.3 + uPhase * TAU * 3.0)) * uPixelSize, 0.0));
-}
-
-// Short level strokes that grow and shrink.
-bool isOnRipple(vec2 cell) {
-  vec2 stroke = vec2((cell.x + getCellNoise(cell.yy) * 40.0) / 13.0, cell.y);
-  float random = getCellNoise(stroke);
-  float halfLength = (2.4 + 1.6 * uWind) * sin(TAU * (uPhase * 2.0 + random * 29.0));
-  return random > 0.74 - 0.14 * uWind && abs(fract(stroke.x) - 0.5) * 13.0 < halfLength;
 }
 
 Swatch animateWater(Swatch swatch, Surface surface, vec2 cell) {
@@ -61,7 +55,7 @@ void main() {
   Swatch swatch = readSwatch(uSwatches, vView);
   if (swatch.role == ROLE_WATER) swatch = animateWater(swatch, surface, cell);
   if (swatch.role == ROLE_WATERFALL) swatch = animateWaterfall(swatch, surface, cell);
-  if (swatch.role == ROLE_STREET && uWetness > 0.0) swatch = wetStreet(swatch, surface, cell);
+  if (swatch.role == ROLE_STREET && uWetness > 0.0 && !uIsSideView) swatch = wetStreet(swatch, surface, cell);
 
   // A gust passes through the crowns as a band in which their leaves shift by a pixel.
   Swatch upwind = readSwatch(uSwatches, vView - vec2(uWindSign * uPixelSize, 0.0));
@@ -73,5 +67,8 @@ void main() {
   if (isIcicle) swatch = Swatch(RAMP_SNOW, 6.0 - mod(cell.x, 3.0), LIGHT_AMBIENT, ROLE_PLAIN);
 
   swatch.shade += swatch.light == LIGHT_AMBIENT && surface.normal.y > 0.3 && surface.normal.y < 0.95 ? step(0.6, uFlash) : 0.0;
-  fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(getSwatchColor(swatch), 1.0);
+  vec3 color = getSwatchColor(swatch);
+  if (swatch.role == ROLE_WATER && swatch.light != LIGHT_OWN) color = mix(color, toDisplay(uSkyRamp[int(clamp(8.0 - swatch.shade, 0.0, 7.0))]), getWaterSkyFraction());
+  color = applyDistanceFade(color, vView, swatch.light == LIGHT_OWN);
+  fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(color, 1.0);
 }

@@ -1,6 +1,7 @@
 // Removes stray pixels, lights the front edges of ledges, and outlines each solid object in a dark shade of its own colour.
 
 #include "../include/palette.glsl"
+#include "../include/sideView.glsl"
 #include "chosenTexels.glsl"
 
 // Below, left, right and above.
@@ -8,6 +9,10 @@ const vec2 NEIGHBORS[4] = vec2[](vec2(0.0, -1.0), vec2(-1.0, 0.0), vec2(1.0, 0.0
 // In view units of depth.
 const float MIN_OUTLINE_GAP = 1.3;
 const float MIN_CREASE_GAP = 2.6;
+const float OVERHANG_PER_PIXEL = 0.45;
+const float MAX_OVERHANG = 30.0;
+// In pixels.
+const int OVERHANG_REACH = 3;
 
 uniform sampler2D uSwatches;
 
@@ -28,10 +33,23 @@ Swatch removeStray(Swatch swatch) {
   return swatch;
 }
 
+// In a side view, eaves, awnings and nearer houses shade the pixels just below and beside them.
+bool isUnderOverhang(Surface surface) {
+  vec2 toLight = vec2(sign(uSunDirection.x), 1.0) * uPixelSize;
+  bool isShaded = false;
+  for (int reach = 1; reach <= OVERHANG_REACH; reach++) {
+    ivec2 texel = findChosenTexel(vView + toLight * float(reach));
+    float gap = readDepth(texel) - surface.position.z;
+    isShaded = isShaded || (gap > OVERHANG_PER_PIXEL * float(reach) && gap < MAX_OVERHANG && readKind(texel) != KIND_PROP);
+  }
+  return uIsSideView && isShaded && surface.normal.z > 0.97 && !isGroundSheet(surface);
+}
+
 void main() {
   Surface surface = readSurface(findChosenTexel(vView));
   Swatch own = removeStray(readSwatch(uSwatches, vView));
   Swatch result = own;
+  if (own.role == ROLE_PLAIN && isUnderOverhang(surface)) result.shade = max(1.0, own.shade - 1.0);
   for (int index = 0; index < 4; index++) {
     vec2 offset = NEIGHBORS[index] * uPixelSize;
     Surface neighbor = readSurface(findChosenTexel(vView + offset));
