@@ -12,7 +12,7 @@ import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import {layoutSchema} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 
-const MAX_DEPTH = 400;
+const MAX_DEPTH = 800;
 
 const anyRowsBrief = anyTownBrief.map(brief => ({...brief, style: 'papercut' as const}));
 

@@ -7,7 +7,7 @@ import type {Uniforms, ViewRect} from '@veduta/painter/page/gpu/layer';
 export const FRAME_AREA: ViewRect = {x: VIEW.left + VIEW.width / 2, y: VIEW.bottom + VIEW.height / 2, width: VIEW.width, height: VIEW.height};
 
 /** In scene units: an orthographic camera draws this far on both sides of the origin. */
-const ORTHOGRAPHIC_DEPTH = 400;
+const ORTHOGRAPHIC_DEPTH = 800;
 /** In scene units along the lens axis. */
 const FAR_DISTANCE = 30_000;
 /** A high camera has nothing near it, and a farther near plane keeps distant windows in front of their walls. */

@@ -21,7 +21,7 @@ export interface PaperShape {
   lift?: number;
 }
 
-const FRONT_DEPTH = 399;
+const FRONT_DEPTH = Number.MAX_SAFE_INTEGER;
 /** Per unit of lift. */
 const SHADOW = {offsetX: 0.4, offsetY: 0.6, blur: 1.3, reach: 2.2, color: '#1a143d66'};
 const CUT_EDGE = {offsetX: -0.07, offsetY: 0.11};
