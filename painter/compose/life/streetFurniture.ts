@@ -1,8 +1,9 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
+import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {traceLines} from '@veduta/painter/compose/geometry/contours';
 import {getDistance, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
 import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type FurnishingId, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {tryPlantTree} from '@veduta/painter/compose/life/trees';
 import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
@@ -39,13 +40,19 @@ function populateKerbs(builder: LayoutBuilder): void {
   }
 }
 
+function chooseGarland({town: {decorations, character, activity}, random}: LayoutBuilder): Garland | null {
+  if (decorations.garland) return decorations.garland;
+  if (character !== 'nightlife' && character !== 'oldTown' && activity.event !== 'festival') return null;
+  return {id: character === 'nightlife' || activity.isDark ? 'stringLights' : 'bunting', color: random.pickItem(LANTERN_COLORS)};
+}
+
 /** Strings bunting or lights across the streets. */
-function addGarlands(builder: LayoutBuilder, id: 'bunting' | 'stringLights'): void {
+function addGarlands(builder: LayoutBuilder, {id, color}: Garland): void {
   for (const {points} of builder.streets.segments) {
     for (let index = GARLAND_SPACING - 2; index < points.length - 4; index += GARLAND_SPACING) {
       const garland = {...GARLAND, x: points[index][0], z: points[index][1], yaw: getHeading(getTangent(points, index)) + 90};
       const poles = [-0.5, 0.5].map(side => toPlanPoint(garland, side * garland.width, 0));
-      if (poles.every(pole => builder.getFreeRadius(...pole) > 0.2)) builder.addStructure(id, garland, {height: GARLAND.height, color: builder.random.pickItem(LANTERN_COLORS)});
+      if (poles.every(pole => builder.getFreeRadius(...pole) > 0.2)) builder.addStructure(id, garland, {height: GARLAND.height, color});
     }
   }
 }
@@ -61,19 +68,16 @@ function addWeatherSigns(builder: LayoutBuilder, windYaw: number): void {
   const {activity} = builder.town;
   const isAnywhere = (): boolean => true;
   scatterInView(builder, 'flagpole', activity.isStormy || builder.town.isPro ? 5 : 2, point => builder.getClearance(...point) < 2.5);
-  if (activity.isSnowing) scatterInView(builder, 'snowman', 5, isAnywhere, 30);
+  if (builder.town.environment.snowDepth > 0) scatterInView(builder, 'snowman', 5, isAnywhere, 30);
   if (activity.isBeachWeather) scatterInView(builder, 'parasol', 5, point => builder.pavements.sample(...point) < 1.5);
   if (activity.event === 'kites') scatterInView(builder, 'kite', 4, isAnywhere, windYaw);
 }
 
 export function populateStreets(builder: LayoutBuilder, windYaw: number): void {
   const {town, streets} = builder;
-  if (town.character === 'nightlife') {
-    addGarlands(builder, 'stringLights');
-    scatterInView(builder, 'neonSign', 10, point => streets.getDistance(...point) < 5, 35);
-  } else if (town.activity.event === 'festival' || town.character === 'oldTown' || town.isPro) {
-    addGarlands(builder, town.activity.isDark ? 'stringLights' : 'bunting');
-  }
+  const garland = chooseGarland(builder);
+  if (garland) addGarlands(builder, garland);
+  if (town.character === 'nightlife') scatterInView(builder, 'neonSign', 10, point => streets.getDistance(...point) < 5, 35);
   if (town.isPro || town.character === 'oldTown') scatterInView(builder, 'marketStall', 4, point => builder.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
   addWeatherSigns(builder, windYaw);
   populateKerbs(builder);

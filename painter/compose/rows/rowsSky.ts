@@ -10,7 +10,7 @@ import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/model
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
-const BALLOON_HEIGHT = 10;
+const DECORATION_SCALES = [1.5, 1.1, 0.8];
 const DISC_CLEARANCE = 10;
 const MAX_DISC_LEVEL = 78;
 const MIN_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], number>> = {partlyCloudy: 3, overcast: 5};
@@ -63,11 +63,10 @@ export function composeRowsSky(builder: RowsBuilder, lead: StagedLandmark, getRa
   return {disc: {x: disc.x, y: Math.min(disc.y, MAX_DISC_LEVEL) + rise}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
 }
 
-/** Adds balloons and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */
+/** Adds the sky's decorations, and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */
 export function addPaperFlyers(builder: RowsBuilder, obstacles: readonly Sky['disc'][], getSkyline: Skyline, z: number): void {
   const {town, random} = builder;
   const {activity, propDensity, terrain} = town;
-  if (!activity.isFlyingWeather) return;
   const taken = [...obstacles];
 
   function claimPosition(height: number): {x: number; y: number} | undefined {
@@ -77,12 +76,13 @@ export function addPaperFlyers(builder: RowsBuilder, obstacles: readonly Sky['di
     return position;
   }
 
-  const hasSoleBalloon = activity.isBalloonWeather && random.nextBoolean(0.3 * propDensity ** 2);
-  for (const scale of activity.event === 'balloons' ? [1.9, 1.3, 0.9] : [1.5].filter(() => hasSoleBalloon)) {
-    const position = claimPosition(BALLOON_HEIGHT * scale);
-    if (position) builder.addRockingMover({type: 'prop', id: 'balloon'}, {...position, z, scale}, {swing: 3, drift: [1.5, 1.8]});
-  }
+  town.decorations.sky.forEach(({model, height}, index) => {
+    const scale = DECORATION_SCALES[index % DECORATION_SCALES.length];
+    const position = claimPosition(height * scale);
+    if (position) builder.addRockingMover(model, {...position, z, scale}, {swing: 3, drift: [1.5, 1.8]});
+  });
 
+  if (!activity.isFlyingWeather) return;
   const flock = terrain.coast || random.nextBoolean(0.6 * propDensity) ? claimPosition(8) : undefined;
   if (!flock) return;
   for (const [x, y, width] of listPoints([-6, 1, 5.6], [1, 5.5, 6.6], [7, 0, 4.6])) {

@@ -1,3 +1,4 @@
+import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {type FurnishingId, toModelReference} from '@veduta/painter/compose/life/props';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {MoverRow, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -21,11 +22,12 @@ const EVENT_STANDS: Partial<Record<TownEvent, readonly Stand[]>> = {
 const LAMP_SPACING = 27;
 const SLOT_COUNT = 15;
 
-function listStands({town: {activity, character}, phrase}: RowsBuilder): Stand[] {
+function listStands({town: {activity, character, decorations, environment}, phrase}: RowsBuilder): Stand[] {
   const parasolCount = activity.isPleasant ? {freezing: 0, cold: 0, mild: 0, warm: 2, hot: 4}[phrase.warmth] : 0;
   return [
+    ...decorations.ground.flatMap(({model}): Stand[] => (model.type === 'fixture' ? [{id: model.id, scale: 0.9}] : [])),
     ...(EVENT_STANDS[activity.event] ?? []),
-    ...sampleRange(activity.isSnowing ? 1 : 0, (): Stand => ({id: 'snowman', scale: 1.1})),
+    ...sampleRange(environment.snowDepth > 0 ? 1 : 0, (): Stand => ({id: 'snowman', scale: 1.1})),
     ...sampleRange(character === 'nightlife' ? 3 : 0, (): Stand => ({id: 'neonSign', scale: 0.75})),
     ...sampleRange(parasolCount, (): Stand => ({id: 'parasol', scale: 1.25})),
   ];
@@ -50,12 +52,12 @@ export function populatePromenade(builder: RowsBuilder, {rows, promenadeLevel, h
   }
 
   const z = builder.claimDepth();
-  const hasCords = activity.event === 'festival' || character === 'nightlife';
+  const hasCords = town.decorations.garland !== null || activity.event === 'festival' || character === 'nightlife';
   for (let x = extent[0] + random.nextBetween(8, 20); x < extent[1] - 6; x += LAMP_SPACING) {
     builder.addObject({type: 'prop', id: 'streetLamp'}, {x, y, z, scale: scale * 0.85});
     if (!hasCords || x + LAMP_SPACING > extent[1] - 6) continue;
-    const id = builder.phrase.time === 'night' ? 'stringLights' : 'bunting';
-    builder.addObject({type: 'structure', id, width: LAMP_SPACING / 2.2, height: scale * 1.35, depth: 0, color: 0xffe0a0}, {x: x + LAMP_SPACING / 2, y, z: z - 2, scale: 2.2});
+    const {id, color}: Garland = town.decorations.garland ?? {id: activity.isDark ? 'stringLights' : 'bunting', color: 0xffe0a0};
+    builder.addObject({type: 'structure', id, width: LAMP_SPACING / 2.2, height: scale * 1.35, depth: 0, color}, {x: x + LAMP_SPACING / 2, y, z: z - 2, scale: 2.2});
   }
 
   const pedestrian: ModelReference = {type: 'prop', id: activity.pedestrian};

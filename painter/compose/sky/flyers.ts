@@ -1,5 +1,5 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {createEllipse, getSine, type Point2, type Point3, sampleRange} from '@veduta/painter/models/kit';
@@ -13,10 +13,11 @@ interface AirSpace {
   height: number;
 }
 
-const BALLOON = {width: 9, height: 11};
-const AIRSHIP = {width: 22, height: 9};
-const LANTERN_STREAM_COUNT = 9;
+/** Of the sky's decorations in turn, so that they seem to be at different distances. */
+const DECORATION_SCALES = [1.3, 0.95, 0.7, 0.6];
 const FLOCK = {width: 26, height: 11};
+const INLAND_FLOCK_PROBABILITY = 0.5;
+const DISC_SIZE = 14;
 const SEARCH_ATTEMPT_COUNT = 40;
 
 function claimAirSpace({random}: LayoutBuilder, {width, height}: Omit<AirSpace, 'x' | 'y'>, getSkyline: Skyline, taken: AirSpace[]): AirSpace | undefined {
@@ -37,13 +38,17 @@ function toScenePoint({projection}: LayoutBuilder, viewX: number, viewY: number)
   return [viewX * projection.getViewX(1, 0), viewY / projection.getViewY(0, 1, 0), viewX * projection.getViewX(0, 1)];
 }
 
-function addBalloon(builder: LayoutBuilder, space: AirSpace, scale: number): void {
-  const {random} = builder;
-  builder.addMover(
-    {type: 'prop', id: 'balloon'},
-    {type: 'sway', position: toScenePoint(builder, space.x, space.y + 1), yaw: 0, drift: [0.7, 0.9, -0.5], tilt: 1.2, offset: random.nextFloat()},
-    scale,
-  );
+function addSkyDecorations(builder: LayoutBuilder, getSkyline: Skyline, taken: AirSpace[]): void {
+  builder.town.decorations.sky.forEach(({model, radius, height}, index) => {
+    const scale = DECORATION_SCALES[index % DECORATION_SCALES.length];
+    const space = claimAirSpace(builder, {width: 2 * radius * scale, height: height * scale}, getSkyline, taken);
+    if (!space) return;
+    builder.addMover(
+      model,
+      {type: 'sway', position: toScenePoint(builder, space.x, space.y + 1), yaw: 0, drift: [0.7, 0.9, -0.5], tilt: 1.2, offset: builder.random.nextFloat()},
+      scale,
+    );
+  });
 }
 
 /** Birds that wheel on two rings, one above the other. */
@@ -59,52 +64,15 @@ function addFlock(builder: LayoutBuilder, space: AirSpace): void {
   }
 }
 
-function addAirship(builder: LayoutBuilder, space: AirSpace): void {
-  const {random} = builder;
-  const yaw = space.x < 0 ? 15 : 235;
-  builder.addMover(
-    {type: 'fixture', id: 'airship'},
-    {type: 'sway', position: toScenePoint(builder, space.x, space.y), yaw, drift: [1, 0.5, -0.4], tilt: 1, offset: random.nextFloat()},
-  );
-}
-
-/** Lanterns that rise from behind the skyline, on both sides of the town. */
-function addSkyLanterns(builder: LayoutBuilder, getSkyline: Skyline): void {
-  const {random} = builder;
-  for (const viewX of sampleRange(LANTERN_STREAM_COUNT, fraction => (2 * fraction - 1) * SAFE_VIEW.right + random.nextBetween(-4, 4))) {
-    const bottom = getSkyline(viewX, 5);
-    const top = Math.min(SAFE_VIEW.top, bottom + random.nextBetween(30, 50));
-    if (top - bottom < 25) continue;
-    const points = [toScenePoint(builder, viewX, bottom), toScenePoint(builder, viewX + 4, top)];
-    builder.addMover(
-      {type: 'fixture', id: 'skyLantern'},
-      {type: 'path', points, isClosed: false, copyCount: 3, offset: random.nextBetween(0.2, 0.8), gait: 'drift'},
-      random.nextBetween(0.6, 1.15),
-    );
-  }
-}
-
-function listBalloonScales({town, random}: LayoutBuilder): number[] {
-  if (!town.activity.isBalloonWeather) return [];
-  if (town.activity.event === 'balloons') return town.isPro ? [2, 1.5, 1.2, 1, 0.8, 0.6, 0.5] : [1.9, 1.3, 0.9, 0.6];
-  if (town.isPro) return [1.15, 0.7];
-  return random.nextBoolean(0.3) ? [1.05] : [];
-}
-
-/** Adds balloons and birds where the clouds and the skyline leave room. Pro also gets an airship by day and lanterns by night. */
+/** Adds the season's balloons, lanterns or fireworks, and birds, where the sky has room. */
 export function addFlyers(builder: LayoutBuilder, {clouds, disc}: Sky, getSkyline: Skyline): void {
   const {town, random} = builder;
-  const {activity, isPro, terrain} = town;
-  if (isPro && activity.isLanternWeather) addSkyLanterns(builder, getSkyline);
-  if (!activity.isFlyingWeather) return;
+  const cloudSpaces = clouds.map(cloud => ({...cloud, height: cloud.width * CLOUD_HEIGHT_PER_WIDTH}));
+  // What flies by night glows, and so shows well before a cloud.
+  const taken: AirSpace[] = [{x: disc.x, y: disc.y - DISC_SIZE / 2, width: DISC_SIZE, height: DISC_SIZE}, ...(town.activity.isDark ? [] : cloudSpaces)];
+  addSkyDecorations(builder, getSkyline, taken);
 
-  const taken: AirSpace[] = [...clouds.map(cloud => ({...cloud, height: cloud.width * CLOUD_HEIGHT_PER_WIDTH})), {x: disc.x, y: disc.y - 7, width: 14, height: 14}];
-  const airshipSpace = isPro && activity.event !== 'balloons' && random.nextBoolean(0.6) ? claimAirSpace(builder, AIRSHIP, getSkyline, taken) : undefined;
-  if (airshipSpace) addAirship(builder, airshipSpace);
-  for (const scale of listBalloonScales(builder)) {
-    const space = claimAirSpace(builder, {width: BALLOON.width * scale, height: BALLOON.height * scale}, getSkyline, taken);
-    if (space) addBalloon(builder, space, scale);
-  }
-  const flockSpace = terrain.coast || isPro || random.nextBoolean() ? claimAirSpace(builder, FLOCK, getSkyline, taken) : undefined;
+  const hasFlock = town.activity.isFlyingWeather && (town.terrain.coast || random.nextBoolean(INLAND_FLOCK_PROBABILITY * town.propDensity));
+  const flockSpace = hasFlock ? claimAirSpace(builder, FLOCK, getSkyline, taken) : undefined;
   if (flockSpace) addFlock(builder, flockSpace);
 }

@@ -10,7 +10,7 @@ import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 
 /** These are built over water or roads, or into slopes and walls. */
-const EMBEDDED_MODELS = /Bridge|pier|tunnel|stairs|bunting|stringLights|railway/;
+const EMBEDDED_MODELS = /Bridge|pier|tunnel|stairs|bunting|Lights|Lanterns|railway/;
 const HEIGHT_TOLERANCE = 0.65;
 
 export function getModelName({model}: Pick<LayoutObject, 'model'>): string {

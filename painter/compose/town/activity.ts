@@ -4,7 +4,7 @@ import {chooseOutfit} from '@veduta/painter/compose/town/environment';
 import {hashSeed, type Outfit} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
-export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'balloons' | 'kites' | 'skating';
+export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'kites' | 'skating';
 
 /** What people do in a scene's weather. */
 export interface Activity {
@@ -19,10 +19,17 @@ export interface Activity {
   isBeachWeather: boolean;
   /** Birds and kites are up. */
   isFlyingWeather: boolean;
-  isBalloonWeather: boolean;
-  isLanternWeather: boolean;
+  /** Dry and without fog: fireworks and lanterns show. */
+  isClearNight: boolean;
+  /** A sacred place is in the picture, so it has no balloons or fairground. */
+  isSolemn: boolean;
   isDark: boolean;
   event: TownEvent;
+}
+
+interface ActivitySetting extends Pick<Activity, 'isSolemn'> {
+  character: NeighborhoodCharacter | null;
+  hasOpenWater: boolean;
 }
 
 const CROWD_BY_TIME: Record<WeatherPhrase['time'], number> = {day: 1, golden: 1, dawn: 0.4, night: 0.45};
@@ -30,17 +37,15 @@ const CROWD_BY_PRECIPITATION: Record<WeatherPhrase['precipitation'], number> = {
 
 const PEDESTRIANS: Record<Outfit, PropId> = {summer: 'person', mild: 'person', rain: 'personWithUmbrella', winter: 'personInCoat'};
 
-export function getActivity({place, landmarkIds, phrase, seed}: Brief, character: NeighborhoodCharacter | null, hasOpenWater: boolean): Activity {
+export function getActivity({place, landmarkIds, phrase, seed}: Brief, {character, hasOpenWater, isSolemn}: ActivitySetting): Activity {
   const {precipitation, warmth, wind, sky, time} = phrase;
   const isStormy = wind === 'gale' || precipitation === 'thunderstorm' || precipitation === 'downpour';
   const isFair = precipitation === 'none' && !isStormy;
   const isFreezing = warmth === 'freezing';
   const isFlyingWeather = isFair && time !== 'night' && sky !== 'fog';
-  const isBalloonWeather = isFlyingWeather && wind === 'calm' && sky !== 'overcast';
   const eventConditions: Record<TownEvent, boolean> = {
     market: true,
-    balloons: isBalloonWeather,
-    fair: !isStormy,
+    fair: !isStormy && !isSolemn,
     skating: isFreezing && !isStormy,
     regatta: isFlyingWeather && hasOpenWater && !isFreezing,
     match: landmarkIds.length === 0 && time !== 'night' && !isStormy && !isFreezing && precipitation !== 'snow',
@@ -57,8 +62,8 @@ export function getActivity({place, landmarkIds, phrase, seed}: Brief, character
     isPleasant: isFair && chooseOutfit(phrase) !== 'winter',
     isBeachWeather: isFlyingWeather && (warmth === 'warm' || warmth === 'hot'),
     isFlyingWeather,
-    isBalloonWeather,
-    isLanternWeather: isFair && time === 'night' && sky !== 'fog',
+    isSolemn,
+    isClearNight: isFair && time === 'night' && sky !== 'fog',
     isDark: time === 'night',
     event: events[(seed + hashSeed(place.id)) % events.length],
   };

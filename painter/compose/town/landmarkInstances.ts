@@ -1,7 +1,7 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {PlaceFacts} from '@veduta/domain/brief';
 import {findByCountry} from '@veduta/painter/compose/town/countries';
-import type {Faith} from '@veduta/painter/models/houses/houseKit';
+import type {Centrepiece, Faith} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {hashSeed, type Landmark, Random} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
@@ -42,12 +42,25 @@ const REGIONAL_FAITHS: Record<string, Faith | null> = {
   'RU.19': 'muslim', // Ingushetia
 };
 
+/** GeoNames ids of cities that are holy as a whole, whatever the picture shows of them. */
+const HOLY_CITY_IDS = {
+  mecca: '104515',
+  medina: '109223',
+  jerusalem: '281184',
+  varanasi: '1253405',
+  amritsar: '1278710',
+  karbala: '94824',
+  najaf: '98860',
+  qom: '119208',
+  lhasa: '1280737',
+};
+
 /** These would misrepresent a large town. */
 const RURAL_CENTREPIECES = ['waterTower', 'windmill', 'assemblyHall'];
 const MAX_RURAL_POPULATION = 15_000;
 const MIN_POPULATION_FOR_TWO_CENTREPIECES = 8_000;
 
-function getFaith({country, regionCode}: PlaceFacts): Faith | null {
+export function getFaith({country, regionCode}: PlaceFacts): Faith | null {
   const regionKey = `${country}.${regionCode}`;
   return regionKey in REGIONAL_FAITHS ? REGIONAL_FAITHS[regionKey] : (findByCountry(COUNTRIES_BY_FAITH, country) ?? null);
 }
@@ -71,4 +84,9 @@ export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): Landmark
 
 export function getLandmarkInstance(id: string): LandmarkInstance {
   return {reference: {type: 'landmark', id}, landmark: getLandmark(id), seed: 0};
+}
+
+/** Tells whether a picture shows a place of worship, a tomb or a holy city. */
+export function isSacredPlace({id}: PlaceFacts, instances: readonly LandmarkInstance[]): boolean {
+  return Object.values(HOLY_CITY_IDS).includes(id) || instances.some(({landmark}) => landmark.isSacred === true || (landmark as Centrepiece).faith !== undefined);
 }

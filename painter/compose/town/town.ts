@@ -1,13 +1,14 @@
 import {getListedCity} from '@veduta/atlas/listedCities';
 import type {HouseKitId, ListedCity} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter, PlaceFacts, Terrain} from '@veduta/domain/brief';
+import {chooseDecorations, type Decorations} from '@veduta/painter/compose/decorations/decorations';
 import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
 import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
 import {includesCode} from '@veduta/painter/compose/town/countries';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
-import {chooseCentrepieces, getLandmarkInstance, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
+import {chooseCentrepieces, getLandmarkInstance, isSacredPlace, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
@@ -39,6 +40,7 @@ export interface Town {
   vegetation: Vegetation;
   transport: Transport;
   activity: Activity;
+  decorations: Decorations;
   environment: Environment;
   isPro: boolean;
   /** Scales the number of small things: 1 for Standard, more for Pro. */
@@ -110,6 +112,7 @@ export function describeTown(brief: Brief): Town {
   const foliage = getFoliageState(brief);
   const {palette} = getHouseKit(houseKits[0]);
   const plinth = isListed ? palette.plinth : new Random(hashSeed(place.id, 'plinth')).pickItem(PLINTH_COLORS);
+  const activity = getActivity(brief, {character, hasOpenWater: terrain.coast || terrain.lake, isSolemn: isSacredPlace(place, landmarks)});
   return {
     country: place.country,
     size,
@@ -126,7 +129,8 @@ export function describeTown(brief: Brief): Town {
     palette: createPalette({...palette, plinth}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
     transport: chooseTransport(place, city),
-    activity: getActivity(brief, character, terrain.coast || terrain.lake),
+    activity,
+    decorations: chooseDecorations(brief, activity),
     environment: describeEnvironment(brief, character),
     isPro: brief.quality === 'pro',
     propDensity: brief.quality === 'pro' ? PRO_PROP_DENSITY : 1,

@@ -9,7 +9,6 @@ import {
   liftPlan,
   listPoints,
   type Point2,
-  type Point3,
   type Polygon,
   sampleNoise,
   sampleRange,
@@ -23,7 +22,6 @@ export const PLAYING_SURFACE_HEIGHT = 0.16;
 
 const WHITE_PAINT: Surface = {color: 0xfaf7ee, material: 'plaster'};
 const POOL_WATER: Surface = {color: 0x4fbccb, material: 'pool'};
-const FESTIVE_COLORS = [0xe5483c, 0xf6c23e, 0x3f86cf, 0xf7f3ea, 0x35a596, 0xf08a4b];
 
 function addLine(builder: Builder, plan: Polygon, x = 0): void {
   builder.addWire(WHITE_PAINT, {path: liftPlan(plan, PLAYING_SURFACE_HEIGHT - 0.04), thickness: 0.15, isClosed: plan.length > 2, x});
@@ -86,25 +84,4 @@ export function buildPond(builder: Builder, {width, depth, color}: StructureOpti
       index => builder.addCylinder({color: 0x62a04e, material: 'foliage'}, {radius: 0.38, height: 0.15 + index * 0.005, sides: 7}),
     ),
   );
-}
-
-/** Adds two poles, `width` apart, and returns points along the cord that sags between them. */
-function addCord(builder: Builder, {width, height}: StructureOptions): Point3[] {
-  const iron: Surface = {color: 0x4a4450, material: 'metal'};
-  const path = sampleRange(Math.round(width / 0.75), (fraction): Point3 => [(fraction - 0.5) * width, height - width * 0.09 * (1 - (2 * fraction - 1) ** 2), 0]);
-  builder.mirrorX(() => builder.addCylinder(iron, {x: width / 2, radius: 0.09, height, sides: 5}));
-  builder.addTrim(() => builder.addWire(iron, {path, thickness: 0.05}));
-  return path.slice(1, -1);
-}
-
-export function buildBunting(builder: Builder, options: StructureOptions): void {
-  addCord(builder, options).forEach(([x, y], index) => {
-    builder.addFace({color: FESTIVE_COLORS[index % FESTIVE_COLORS.length], material: 'fabric'}, listPoints([x - 0.33, y, 0], [x + 0.33, y, 0], [x, y - 0.8, 0]));
-  });
-}
-
-export function buildStringLights(builder: Builder, options: StructureOptions): void {
-  const {width, height, color} = options;
-  for (const [x, y] of addCord(builder, options)) builder.addSphere({color, material: 'neon', emission: 1}, {x, y: y - 0.2, radius: 0.22, subdivision: 0});
-  builder.addLight({y: height - 1, radius: width * 0.8, color, intensity: 2});
 }

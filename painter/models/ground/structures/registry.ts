@@ -1,6 +1,8 @@
 import {buildIronBridge, buildOrnateBridge, buildStoneBridge, buildTimberBridge} from '@veduta/painter/models/ground/structures/bridges';
-import {buildBasin, buildBunting, buildFootballPitch, buildIceRink, buildPond, buildStringLights, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
+import {buildBunting, buildGlassLanterns, buildPaperLanterns, buildStarLights, buildStringLights} from '@veduta/painter/models/ground/structures/garlands';
+import {buildBasin, buildFootballPitch, buildIceRink, buildPond, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
 import {buildCarriage, buildRailway, buildStation} from '@veduta/painter/models/ground/structures/railway';
+import {buildSnowBank} from '@veduta/painter/models/ground/structures/snowBank';
 import type {BuildStructure} from '@veduta/painter/models/ground/structures/structure';
 import {buildFence, buildStairs, buildTownWall, buildTunnel, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
 import {addFlowerBed, addHedge} from '@veduta/painter/models/nature/planting';
@@ -26,6 +28,10 @@ export const STRUCTURES = {
   pond: buildPond,
   bunting: buildBunting,
   stringLights: buildStringLights,
+  starLights: buildStarLights,
+  paperLanterns: buildPaperLanterns,
+  glassLanterns: buildGlassLanterns,
+  snowBank: buildSnowBank,
   hedge: (builder, {width}): void => addHedge(builder, {length: width}),
   flowerBed: (builder, {width}): void => addFlowerBed(builder, {length: width}),
 } satisfies Record<string, BuildStructure>;
