@@ -1,28 +1,27 @@
 import {
+  AlwaysDepth,
   BackSide,
   type BufferGeometry,
   Camera,
   CustomBlending,
-  DataTexture,
   DoubleSide,
-  FloatType,
-  LinearFilter,
+  FrontSide,
+  LessEqualDepth,
   Mesh,
   NoBlending,
   OneFactor,
   OneMinusSrcAlphaFactor,
-  RedFormat,
-  RepeatWrapping,
   WebGLRenderer,
 } from 'three';
 
-import {Random} from '@veduta/painter/models/kit';
 import {type Layer, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
-import {ProgramCache, type ProgramSource, throwShaderError} from '@veduta/painter/page/gpu/programs';
+import {listActiveUniforms, ProgramCache, type ProgramSource, throwShaderError} from '@veduta/painter/page/gpu/programs';
+import {assertUniformsSet} from '@veduta/painter/page/gpu/shaderSource';
 import {TargetPool} from '@veduta/painter/page/gpu/targetPool';
+import {createBillowTexture, createNoiseTexture} from '@veduta/painter/page/gpu/textures';
 
-/** Equal to NOISE_SIZE in noise.glsl. */
-const NOISE_SIZE = 256;
+/** Layers are stored top row first, which reverses the winding of every triangle. */
+const SIDES = {front: BackSide, back: FrontSide, both: DoubleSide};
 
 export interface DrawCall {
   layer: Layer;
@@ -31,14 +30,17 @@ export interface DrawCall {
   uniforms: Uniforms;
   /** Blends premultiplied colour over the layer. */
   isBlended: boolean;
-  isDoubleSided: boolean;
+  /** The side of each triangle that is drawn. */
+  side: keyof typeof SIDES;
+  /** Replaces nearer pixels too. */
+  ignoresDepth?: boolean;
 }
 
 /** The page's WebGL context, and what it keeps from job to job. */
 export class Gpu {
   readonly targets = new TargetPool();
   private readonly programs = new ProgramCache();
-  private readonly noiseTexture = createNoiseTexture();
+  private readonly noiseUniforms = {uNoise: createNoiseTexture(), uBillows: createBillowTexture()};
   private readonly renderer = new WebGLRenderer({canvas: new OffscreenCanvas(1, 1), depth: false});
   /** Three requires a camera, but the shaders project for themselves. */
   private readonly camera = new Camera();
@@ -77,21 +79,30 @@ export class Gpu {
     this.renderer.clear();
   }
 
-  drawGeometry({layer, geometry, program, uniforms, isBlended, isDoubleSided}: DrawCall): void {
-    const material = this.programs.getMaterial(program);
-    const allUniforms: Uniforms = {uNoise: this.noiseTexture, uTargetArea: toAreaUniform(layer.area), uPixelSize: layer.area.width / layer.target.width, ...uniforms};
+  /** Copies a layer of the same size and format, many times faster than a pass would. */
+  copyLayer(layer: Layer, source: Layer): void {
+    this.renderer.initRenderTarget(layer.target);
+    this.renderer.copyTextureToTexture(source.target.texture, layer.target.texture);
+  }
+
+  drawGeometry({layer, geometry, program: source, uniforms, isBlended, side, ignoresDepth = false}: DrawCall): void {
+    const program = this.programs.getProgram(source);
+    const {material} = program;
+    const allUniforms: Uniforms = {...this.noiseUniforms, uTargetArea: toAreaUniform(layer.area), uPixelSize: layer.area.width / layer.target.width, ...uniforms};
     for (const [name, value] of Object.entries(allUniforms)) {
       material.uniforms[name] = {value: typeof value === 'object' && 'target' in value ? value.target.texture : value};
     }
     material.blending = isBlended ? CustomBlending : NoBlending;
     material.blendSrc = OneFactor;
     material.blendDst = OneMinusSrcAlphaFactor;
-    // Layers are stored top row first, which reverses the winding of every triangle.
-    material.side = isDoubleSided ? DoubleSide : BackSide;
+    material.side = SIDES[side];
+    material.depthFunc = ignoresDepth ? AlwaysDepth : LessEqualDepth;
     const mesh = new Mesh(geometry, material);
     mesh.frustumCulled = false;
     this.renderer.setRenderTarget(layer.target);
     this.renderer.render(mesh, this.camera);
+    program.uniformNames ??= listActiveUniforms(this.renderer.getContext());
+    assertUniformsSet(program.uniformNames, allUniforms);
   }
 
   /** Waits for all drawing, then copies an `rgba8` layer into `image`. */
@@ -99,22 +110,4 @@ export class Gpu {
     this.renderer.readRenderTargetPixels(target, 0, 0, target.width, target.height, image.data);
     return image;
   }
-}
-
-/** A smoothly filtered square grid of numbers. */
-export function createGridTexture(values: Float32Array): DataTexture {
-  const size = Math.sqrt(values.length);
-  const texture = new DataTexture(values, size, size, RedFormat, FloatType);
-  texture.minFilter = LinearFilter;
-  texture.magFilter = LinearFilter;
-  texture.needsUpdate = true;
-  return texture;
-}
-
-function createNoiseTexture(): DataTexture {
-  const random = new Random(1);
-  const texture = createGridTexture(Float32Array.from({length: NOISE_SIZE ** 2}, () => random.nextFloat()));
-  texture.wrapS = RepeatWrapping;
-  texture.wrapT = RepeatWrapping;
-  return texture;
 }

@@ -2,10 +2,12 @@ import type {BufferGeometry} from 'three';
 
 import type {Size} from '@veduta/domain/framing';
 import {createSpriteGeometry} from '@veduta/painter/page/gpu/geometry';
-import type {Gpu} from '@veduta/painter/page/gpu/gpu';
+import type {DrawCall, Gpu} from '@veduta/painter/page/gpu/gpu';
 import {type Layer, type Region, type Sprite, toAreaUniform, type Uniforms, type ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {ProgramSource} from '@veduta/painter/page/gpu/programs';
 import type {TargetOptions} from '@veduta/painter/page/gpu/targetPool';
 import blurShader from '@veduta/painter/page/shaders/passes/blur.glsl';
+import clearShader from '@veduta/painter/page/shaders/passes/clear.glsl';
 import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
 import depthFragmentShader from '@veduta/painter/page/shaders/programs/depth.fragment.glsl';
 import depthVertexShader from '@veduta/painter/page/shaders/programs/depth.vertex.glsl';
@@ -26,6 +28,9 @@ export interface PassOptions {
   region?: Region;
 }
 
+/** A fragment shader that reads mesh.inputs.glsl, or a program with a vertex shader of its own. */
+export type MeshShader = string | ProgramSource;
+
 /** Draws the passes of one job, and owns their resources. */
 export class PassRenderer {
   private readonly sharedUniforms: Uniforms = {};
@@ -37,7 +42,9 @@ export class PassRenderer {
     readonly pixelsPerUnit: number,
     /** Keeping the render targets for the next job saves time, and freeing them saves memory. */
     private readonly targetPolicy: 'keep' | 'free',
-  ) {}
+  ) {
+    if (targetPolicy === 'free') gpu.targets.disposeFreeTargets();
+  }
 
   /** Sets uniforms for all later passes. */
   shareUniforms(uniforms: Uniforms): void {
@@ -75,6 +82,11 @@ export class PassRenderer {
     this.drawQuads(layer, shader, region, uniforms, {isBlended: false});
   }
 
+  /** Makes part of `layer` transparent, and resets its depth. */
+  clearRegion(layer: Layer, region: Region): void {
+    this.drawQuads(layer, clearShader, region, {}, {isBlended: false, ignoresDepth: true});
+  }
+
   /** Blends the premultiplied output of `shader` over `layer`, inside each sprite. An alpha of 0 adds light. */
   drawSprites(layer: Layer, shader: string, sprites: readonly Sprite[], uniforms: Uniforms = {}): void {
     this.drawQuads(layer, shader, sprites, uniforms, {isBlended: true});
@@ -94,15 +106,15 @@ export class PassRenderer {
   }
 
   /** Draws a mesh through the scene's camera into a layer that has depth. */
-  drawMesh(layer: Layer, shader: string, geometry: BufferGeometry, uniforms: Uniforms = {}): void {
-    const program = {vertex: meshVertexShader, fragmentInputs: meshInputs, fragment: shader};
-    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended: false, isDoubleSided: false});
+  drawMesh(layer: Layer, shader: MeshShader, geometry: BufferGeometry, uniforms: Uniforms = {}, side: DrawCall['side'] = 'front'): void {
+    const program = typeof shader === 'string' ? {vertex: meshVertexShader, fragmentInputs: meshInputs, fragment: shader} : shader;
+    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended: false, side});
   }
 
   /** Draws only the depth of a mesh, through the camera in `uniforms.uProjectionBasis`. */
   drawMeshDepth(layer: Layer, geometry: BufferGeometry, uniforms: Uniforms, {isDoubleSided}: {isDoubleSided: boolean}): void {
     const program = {vertex: depthVertexShader, fragmentInputs: '', fragment: depthFragmentShader};
-    this.gpu.drawGeometry({layer, geometry, program, uniforms, isBlended: false, isDoubleSided});
+    this.gpu.drawGeometry({layer, geometry, program, uniforms, isBlended: false, side: isDoubleSided ? 'both' : 'front'});
   }
 
   dispose(): void {
@@ -117,11 +129,11 @@ export class PassRenderer {
     return {width: toPixels(width), height: toPixels(height)};
   }
 
-  private drawQuads(layer: Layer, shader: string, sprites: readonly Sprite[], uniforms: Uniforms, {isBlended}: {isBlended: boolean}): void {
+  private drawQuads(layer: Layer, shader: string, sprites: readonly Sprite[], uniforms: Uniforms, options: Pick<DrawCall, 'isBlended' | 'ignoresDepth'>): void {
     if (sprites.length === 0) return;
     const geometry = createSpriteGeometry(sprites);
     const program = {vertex: spriteVertexShader, fragmentInputs: spriteInputs, fragment: shader};
-    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended, isDoubleSided: true});
+    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, side: 'both', ...options});
     geometry.dispose();
   }
 }

@@ -1,44 +1,58 @@
 import {GLSL3, RawShaderMaterial} from 'three';
 
 import {MATERIAL_IDS, OBJECT_KIND_IDS} from '@veduta/painter/models/kit';
+import {declareIds} from '@veduta/painter/page/gpu/shaderSource';
 import mathSource from '@veduta/painter/page/shaders/prelude/math.glsl';
 import noiseSource from '@veduta/painter/page/shaders/prelude/noise.glsl';
 import sceneSource from '@veduta/painter/page/shaders/prelude/scene.glsl';
 import viewSource from '@veduta/painter/page/shaders/prelude/view.glsl';
 
+/** The G-buffer packs a material id and an object kind id into one byte. */
+const MATERIAL_ID_LIMIT = 32;
+const KIND_ID_LIMIT = 8;
+
 export interface ProgramSource {
   vertex: string;
   /** Declares what `vertex` passes on. It precedes `fragment`. */
-  fragmentInputs: string;
+  fragmentInputs?: string;
   fragment: string;
 }
 
-/** Declares `curtainWall` as `MATERIAL_CURTAIN_WALL`, for example. */
-function declareConstants(prefix: string, ids: Record<string, number>): string[] {
-  return Object.entries(ids).map(([name, id]) => `const int ${prefix}_${name.replace(/[A-Z]/g, '_$&').toUpperCase()} = ${id};`);
+export interface Program {
+  material: RawShaderMaterial;
+  /** The uniforms that the compiled program reads. Unknown until its first draw. */
+  uniformNames?: string[];
 }
 
 const PRELUDE = [
   ...['float', 'int', 'sampler2D'].map(type => `precision highp ${type};`),
-  ...declareConstants('MATERIAL', {none: 0, ...MATERIAL_IDS}),
-  ...declareConstants('KIND', OBJECT_KIND_IDS),
+  declareIds('MATERIAL', {none: 0, ...MATERIAL_IDS}, MATERIAL_ID_LIMIT),
+  declareIds('KIND', OBJECT_KIND_IDS, KIND_ID_LIMIT),
   mathSource,
   noiseSource,
   viewSource,
   sceneSource,
 ].join('\n');
 
-/** Compiles each fragment shader once for the life of the page. */
+/** Compiles each pair of shaders once for the life of the page. */
 export class ProgramCache {
-  private readonly materials = new Map<string, RawShaderMaterial>();
+  private readonly programsByVertex = new Map<string, Map<string, Program>>();
 
-  getMaterial({vertex, fragmentInputs, fragment}: ProgramSource): RawShaderMaterial {
-    const material =
-      this.materials.get(fragment) ??
-      new RawShaderMaterial({glslVersion: GLSL3, vertexShader: `${PRELUDE}\n${vertex}`, fragmentShader: `${PRELUDE}\n${fragmentInputs}\n${fragment}`});
-    this.materials.set(fragment, material);
-    return material;
+  getProgram({vertex, fragmentInputs = '', fragment}: ProgramSource): Program {
+    const programs = this.programsByVertex.get(vertex) ?? new Map<string, Program>();
+    const program = programs.get(fragment) ?? {
+      material: new RawShaderMaterial({glslVersion: GLSL3, vertexShader: `${PRELUDE}\n${vertex}`, fragmentShader: `${PRELUDE}\n${fragmentInputs}\n${fragment}`}),
+    };
+    this.programsByVertex.set(vertex, programs.set(fragment, program));
+    return program;
   }
+}
+
+/** Returns the names of the uniforms that the current program reads. */
+export function listActiveUniforms(context: WebGLRenderingContext): string[] {
+  const program = context.getParameter(context.CURRENT_PROGRAM) as WebGLProgram;
+  const length = context.getProgramParameter(program, context.ACTIVE_UNIFORMS) as number;
+  return Array.from({length}, (_, index) => context.getActiveUniform(program, index)!.name.replace('[0]', ''));
 }
 
 /** Three only logs a compile error and then draws nothing, which would give a wrong picture. */

@@ -20,7 +20,7 @@ interface PoolEntry {
   target: WebGLRenderTarget;
 }
 
-/** Reuses the render targets of the previous job, and never holds more than one job's worth. */
+/** Reuses the render targets of the previous job, and between jobs holds only one job's worth. */
 export class TargetPool {
   private usedEntries: PoolEntry[] = [];
   private freeEntries: PoolEntry[] = [];
@@ -33,7 +33,6 @@ export class TargetPool {
       this.usedEntries.push(entry);
       return entry.target;
     }
-    this.disposeFreeTargets();
     const textureFilter = filter === 'linear' ? LinearFilter : NearestFilter;
     const target = new WebGLRenderTarget(width, height, {
       ...TEXTURE_FORMATS[format],
@@ -47,7 +46,9 @@ export class TargetPool {
     return target;
   }
 
+  /** Ends a job: disposes of the targets that it did not reuse, and offers its own to the next. */
   releaseTargets(): void {
+    this.disposeFreeTargets();
     this.freeEntries.push(...this.usedEntries.splice(0));
   }
 

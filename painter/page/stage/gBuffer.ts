@@ -8,7 +8,7 @@ import writeGBufferShader from '@veduta/painter/page/shaders/passes/writeGBuffer
 import {TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
 
 /** Returns the tiles that show any of `materials` (by default, anything but sky), widened by `margin` view units. */
-export type RegionFinder = (query?: {materials?: readonly Material[]; margin?: number}) => Region;
+export type RegionFinder = (query?: {materials?: readonly (Material | 'sky')[]; margin?: number}) => Region;
 
 /** Draws the G-buffer and shares it with all later passes, which read it through include/gBuffer.glsl. */
 export function drawGBuffer(passes: PassRenderer, geometries: BufferGeometry[], area: ViewRect, supersampling: number): RegionFinder {
@@ -21,7 +21,7 @@ export function drawGBuffer(passes: PassRenderer, geometries: BufferGeometry[], 
   const tileMaterialSets = new Uint32Array(passes.gpu.readLayer(tiles).data.buffer);
 
   return ({materials = MATERIALS, margin = 0} = {}) => {
-    const materialSet = materials.reduce((set, material) => set | (1 << MATERIAL_IDS[material]), 0);
+    const materialSet = materials.reduce((set, material) => set | (1 << (material === 'sky' ? 0 : MATERIAL_IDS[material])), 0);
     const grid = new TileGrid(area);
     tileMaterialSets.forEach((tileSet, index) => {
       if (tileSet & materialSet) grid.markTile(index, margin);

@@ -1,7 +1,7 @@
 import {LAND, PLINTH, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {createLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {Random} from '@veduta/painter/models/kit';
-import {createGridTexture} from '@veduta/painter/page/gpu/gpu';
+import {createGridTexture} from '@veduta/painter/page/gpu/textures';
 import {toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
 import {createNameTexture, NAME_AREA} from '@veduta/painter/page/stage/plinthName';
 import {FRAME_AREA, getCameraUniforms} from '@veduta/painter/page/stage/projection';

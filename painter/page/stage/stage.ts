@@ -71,10 +71,11 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     townArea: getTownArea(layout.staging === 'rows' || layout.camera.lens ? VIEW.bottom : min.y, max.y),
   };
 
-  shareSceneUniforms(context, style.supersampling);
+  const supersampling = Math.min(style.supersampling, style.getMaxSupersampling?.(passes.pixelsPerUnit * VIEW.width) ?? Infinity);
+  shareSceneUniforms(context, supersampling);
   // The shadow map is queued first, because `drawGBuffer` waits for the GPU process.
   if (style.hasShadowMap) drawShadowMap(context, geometries);
-  const findRegion = drawGBuffer(passes, geometries, context.townArea, style.supersampling);
+  const findRegion = drawGBuffer(passes, geometries, context.townArea, supersampling);
   return {
     ...context,
     frame: passes.createLayer({area: FRAME_AREA, filter: 'nearest'}),
@@ -82,7 +83,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     meshes,
     geometries,
     findRegion,
-    renderMovers: isAnimated ? createMoverRenderer(passes, scene, context.townArea, style.supersampling) : null,
+    renderMovers: isAnimated ? createMoverRenderer(passes, scene, context.townArea, supersampling) : null,
     toView: createViewProjection(layout.camera).projectPoint,
   };
 }

@@ -11,6 +11,8 @@ export interface StyleDefinition {
   detail: LevelOfDetail;
   /** G-buffer texels per frame pixel, along each axis. */
   supersampling: 1 | 2;
+  /** Lowers `supersampling` in a large picture, whose pixels are finer than a phone shows. */
+  getMaxSupersampling?(frameWidth: number): number;
   /** A fixed pixel grid, which is enlarged to the output size without smoothing. */
   gridSize?: Size;
   /** Whether its shaders include shadow.glsl. */

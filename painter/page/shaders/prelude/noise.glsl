@@ -3,6 +3,7 @@
 const int NOISE_SIZE = 256;
 
 uniform sampler2D uNoise;
+uniform sampler2D uBillows;
 
 // A random value for the unit cell that contains `point`.
 float getCellNoise(vec2 point) {
@@ -21,6 +22,11 @@ float getFractalNoise(vec2 point) {
   vec2 second = OCTAVE * point;
   vec2 third = OCTAVE * second;
   return 0.5 * getNoise(point) + 0.27 * getNoise(second) + 0.15 * getNoise(third) + 0.08 * getNoise(OCTAVE * third);
+}
+
+// Rounded bumps on bumps, like a cumulus, with a mean near 0.55. It repeats after one unit, which holds eight of the largest.
+float getBillows(vec2 point) {
+  return sampleLayer(uBillows, point).r;
 }
 
 // Noise that flows by `travel` as `phase` grows by 1, and then repeats. Two copies take turns to fade in and out.

@@ -1,10 +1,6 @@
 // Projects a mesh through the scene's camera.
 
-in vec3 position;
-in vec4 normal;
-in vec4 color;
-in vec4 floodlight;
-in vec4 tags;
+#include "mesh.attributes.glsl"
 
 out vec3 vPosition;
 out vec3 vNormal;

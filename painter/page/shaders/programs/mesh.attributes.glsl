@@ -1,0 +1,7 @@
+// The vertex attributes of a mesh. `Mesh` describes them.
+
+in vec3 position;
+in vec4 normal;
+in vec4 color;
+in vec4 floodlight;
+in vec4 tags;
