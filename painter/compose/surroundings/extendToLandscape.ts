@@ -5,7 +5,7 @@ import {listOutskirts} from '@veduta/painter/compose/surroundings/outskirts';
 import type {Biome} from '@veduta/painter/compose/town/climate';
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {RidgeType, Surroundings} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
-import type {Layout} from '@veduta/painter/models/scene/layout';
+import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 
 const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra'];
 const MIN_TOWER_STOREYS = 9;
@@ -20,11 +20,24 @@ function listLandforms({terrain, biome, landmarks}: Town): RidgeType[] {
 }
 
 /** A city's own outline replaces its nearest landforms. It has towers only if the town in the picture has. */
-function listRidges(town: Town, {objects}: StagedScene): RidgeType[] {
+function listRidges(town: Town, objects: readonly LayoutObject[]): RidgeType[] {
   const [far, middle, near] = listLandforms(town);
   if (town.size !== 'city') return [far, middle, near];
   const skyline = objects.some(({model}) => model.type === 'house' && model.storeys >= MIN_TOWER_STOREYS) ? 'towers' : 'rooftops';
   return town.terrain.relief === 'flat' ? [far, skyline, 'rooftops'] : [far, middle, skyline];
+}
+
+/** Returns surroundings without shores or roads. A perspective view of a drawn style needs them for its ridges and framing branches. */
+export function describeSurroundings({town, random}: Pick<StagingInput, 'town' | 'random'>, objects: readonly LayoutObject[]): Surroundings {
+  return {
+    surface: {color: town.palette.meadow, material: town.biome === 'desert' ? 'sand' : 'grass'},
+    isIsland: false,
+    meander: 0,
+    isFarmed: town.size !== 'city' && town.vegetation.crops.length > 0,
+    roads: [],
+    ridges: listRidges(town, objects),
+    foreground: {species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage},
+  };
 }
 
 /** Sets a town in open country that reaches the horizon and the edges of the picture. */
@@ -33,13 +46,6 @@ export function extendToLandscape(input: StagingInput, scene: StagedScene): Stag
   // A canal city that no car can reach stands in a lagoon.
   const isIsland = town.hasCanals && town.transport.isCarFree && scene.ground.shoreDistances !== null;
   const shores = {isIsland, meander: random.pickItem([-1, 1]) * random.nextInteger(6, 12)};
-  const surroundings: Surroundings = {
-    surface: {color: town.palette.meadow, material: town.biome === 'desert' ? 'sand' : 'grass'},
-    ...shores,
-    isFarmed: town.size !== 'city' && town.vegetation.crops.length > 0,
-    roads: listOuterRoads(scene.ground, shores, createProjection(camera)),
-    ridges: listRidges(town, scene),
-    foreground: {species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage},
-  };
+  const surroundings = {...describeSurroundings(input, scene.objects), ...shores, roads: listOuterRoads(scene.ground, shores, createProjection(camera))};
   return {...scene, surroundings, objects: [...scene.objects, ...listOutskirts(input, scene, surroundings)]};
 }

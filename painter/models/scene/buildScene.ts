@@ -45,7 +45,7 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   });
   addBase(builder, layout.base, layout.ground);
   addGround(builder, layout.ground);
-  if (layout.surroundings) addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
+  if (layout.surroundings && layout.base === 'landscape') addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
   for (const object of layout.objects) {
     const {model, kind} = resolveModel(object.model);
     builder.addModel(model, {...object, kind, detail: layout.rows ? getRowDetail(detail, object.scale) : detail});

@@ -1,11 +1,13 @@
 import {DataTexture, FloatType, LinearFilter, RGBAFormat} from 'three';
 
+import type {View} from '@veduta/domain/sceneOptions';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
 import {type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {getSine, interpolate, type Point2, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Layout} from '@veduta/painter/models/scene/layout';
+import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import type {ViewRect} from '@veduta/painter/page/gpu/layer';
 import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {RIDGE_PROFILES} from '@veduta/painter/page/landscape/ridgeProfiles';
@@ -22,14 +24,34 @@ const RIDGE_SCALES = [0.92, 0.64, 0.42];
 /** Ridges sink into open water over this distance, in view units. A river is too narrow to lower them much. */
 const HEADLAND_LENGTH = 16;
 const SNOW_LINE_HEIGHT = 16;
+const PERSPECTIVE_LAND_EXTENT = 1000;
+
+interface ViewAtmosphere {
+  /** Multiplies the heights of the ridges. */
+  ridgeScale: number;
+  /** How far the end of the land fades into the air, from 0 to 1. */
+  maxDistanceFade: number;
+}
+
+const ATMOSPHERES: Partial<Record<View, ViewAtmosphere>> = {
+  street: {ridgeScale: 0.8, maxDistanceFade: 0.7},
+  skyline: {ridgeScale: 0.8, maxDistanceFade: 0.9},
+  closeUp: {ridgeScale: 0.45, maxDistanceFade: 0.92},
+  aerial: {ridgeScale: 0.35, maxDistanceFade: 0.95},
+};
+
+function getAtmosphere({view}: Layout): ViewAtmosphere {
+  return ATMOSPHERES[view] ?? {ridgeScale: 1, maxDistanceFade: 1};
+}
 
 export function getSurroundings({surroundings, base}: Layout): Surroundings {
   if (!surroundings) throw new Error(`This style needs layout.surroundings, which a layout with base "${base}" lacks.`);
   return surroundings;
 }
 
-/** Returns the view y of the horizon. */
+/** Returns the view y at which the land ends. */
 export function getHorizonHeight({camera}: Layout): number {
+  if (camera.lens) return createViewProjection(camera).projectPoint([0, 0, -PERSPECTIVE_LAND_EXTENT]).y;
   return -SURROUNDINGS_EXTENT.horizon * getSine(camera.elevation);
 }
 
@@ -48,6 +70,7 @@ export function listWidestClouds({sky: {clouds}}: Layout): Cloud[] {
 function listDryColumns(layout: Layout): number[] {
   const reach = VIEW.width / 2 + HEADLAND_LENGTH;
   const columns = sampleRange(2 * reach + 1, (_fraction, index) => index - reach);
+  if (layout.camera.lens) return columns;
   const horizon = rotatePlan(
     columns.map((x): Point2 => [x, SURROUNDINGS_EXTENT.horizon]),
     layout.camera.azimuth,
@@ -62,7 +85,7 @@ export function sampleRidgeHeights(layout: Layout, seed: number, sampleCount: nu
     const x = interpolate(VIEW.left, VIEW.left + VIEW.width, fraction);
     const dryFraction = dryColumns.reduce((sum, column) => sum + Math.max(0, HEADLAND_LENGTH - Math.abs(column - x)), 0) / HEADLAND_LENGTH ** 2;
     const heights = getSurroundings(layout).ridges.map((type, index) => RIDGE_PROFILES[type](x, (seed % 1000) + 10 * index) * RIDGE_SCALES[index]);
-    return [...heights.map(height => height * smoothStep(0, 0.75, dryFraction)), 0];
+    return [...heights.map(height => height * getAtmosphere(layout).ridgeScale * smoothStep(0, 0.75, dryFraction)), 0];
   });
 }
 
@@ -70,13 +93,17 @@ export function sampleRidgeHeights(layout: Layout, seed: number, sampleCount: nu
 export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
   const heights = new DataTexture(Float32Array.from(sampleRidgeHeights(layout, seed, RIDGE_SAMPLE_COUNT).flat()), RIDGE_SAMPLE_COUNT, 1, RGBAFormat, FloatType);
   const {ridges, isFarmed} = getSurroundings(layout);
+  const {ridgeScale, maxDistanceFade} = getAtmosphere(layout);
   passes.shareUniforms({
+    uFocusDistance: layout.camera.lens?.focusDistance ?? 1,
+    uLandExtent: PERSPECTIVE_LAND_EXTENT,
+    uMaxDistanceFade: maxDistanceFade,
     uAnimatedTop: ANIMATED_TOP,
     uIsFarmed: Number(isFarmed),
     uHorizonHeight: getHorizonHeight(layout),
     uRidgeHeights: passes.trackResource(Object.assign(heights, {minFilter: LinearFilter, magFilter: LinearFilter, needsUpdate: true})),
     uRidgeRelief: ridges.map(type => Number(['snowyPeaks', 'peaks', 'mesas', 'dunes'].includes(type))),
     uRidgeWindows: ridges.map(type => Number(['towers', 'rooftops'].includes(type))),
-    uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT : 2 * MAX_RIDGE_HEIGHT,
+    uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT * ridgeScale : 2 * MAX_RIDGE_HEIGHT,
   });
 }

@@ -9,6 +9,12 @@
 // In scene units.
 const vec2 FIELD_SIZE = vec2(20.0, 14.3);
 
+// The ground depths of the horizon, of a perspective view's subject and of the foreground.
+const vec3 GROUND_DEPTHS = vec3(-66.0, 8.0, 60.0);
+const float PERSPECTIVE_OUTSKIRTS_DISTANCE = 10.0;
+// Marks have their usual size this far below the horizon, in view units.
+const float MARK_REFERENCE_DROP = 40.0;
+const float MIN_MARK_SCALE = 0.35;
 const vec3 FLOODLIGHT_DIRECTION = vec3(-0.6, -0.25, 0.75);
 
 // The view y above which a video does not redraw the frame.
@@ -22,25 +28,54 @@ uniform vec3 uRidgeRelief;
 // 1 for each ridge that is a skyline.
 uniform vec3 uRidgeWindows;
 uniform float uSnowLine;
+// In a perspective view: the distances of its subject and of the end of its land, and how far that end fades.
+uniform float uFocusDistance;
+uniform float uLandExtent;
+uniform float uMaxDistanceFade;
 
 // A wave that travels `cycleCount` periods in each loop, and comes to rest towards the top of the animated strip.
 float getSkyWave(vec2 view, float position, float cycleCount) {
   return mix(getWave(position), getWave(position - uPhase * cycleCount), smoothRamp(uAnimatedTop, uAnimatedTop - 30.0, view.y));
 }
 
-// The level distance from the origin towards the camera.
+// The level distance from the origin towards the camera. A perspective view is mapped onto the same range.
 float getGroundDepth(vec3 position) {
-  return dot(position.xz, normalize(getCameraDirection().xz));
+  if (!isPerspective()) return dot(position.xz, normalize(getCameraDirection().xz));
+  return min(mix(GROUND_DEPTHS.x, GROUND_DEPTHS.y, uFocusDistance / getCameraDistance(position)), GROUND_DEPTHS.z);
 }
 
-// The distance beyond the outline of the town's land. Negative inside it.
+// The distance beyond the outline of the town's land. Negative inside it. A perspective view has no such outline.
 float getOutskirtsDistance(vec3 position) {
-  return getPlinthDistance(position.xz) + uPlinthOverhang;
+  return isPerspective() ? PERSPECTIVE_OUTSKIRTS_DISTANCE : getPlinthDistance(position.xz) + uPlinthOverhang;
+}
+
+// How far distance alone fades a point into the air, from 0 to 1. Without perspective, `fades` are its limits in the town and beyond it.
+float getDistanceFade(vec3 position, vec2 fades) {
+  float perspectiveFade = smoothRamp(1.05 / uFocusDistance, 0.8 / uLandExtent, 1.0 / getCameraDistance(position));
+  if (isPerspective()) return uMaxDistanceFade * perspectiveFade;
+  float outskirtsFraction = saturate(getOutskirtsDistance(position) * 0.3);
+  return smoothRamp(15.0, -61.0, getGroundDepth(position)) * mix(fades.x, fades.y, outskirtsFraction);
+}
+
+// The size of ripples and brush strokes on level ground at `view`, relative to those of a view without perspective.
+float getGroundMarkScale(vec2 view) {
+  return isPerspective() ? sqrt(max(uHorizonHeight - view.y, 0.0) / MARK_REFERENCE_DROP + MIN_MARK_SCALE * MIN_MARK_SCALE) : 1.0;
+}
+
+// A view y that is stretched so that even steps in it have the spacing of `getGroundMarkScale`.
+float getGroundMarkY(vec2 view) {
+  return isPerspective() ? -2.0 * MARK_REFERENCE_DROP * getGroundMarkScale(view) : view.y;
+}
+
+bool isWallOrRoof(Surface surface) {
+  int material = surface.material;
+  bool isWall = material == MATERIAL_PLASTER || material == MATERIAL_STONE || material == MATERIAL_BRICK || material == MATERIAL_CONCRETE;
+  return isWall || material == MATERIAL_WOOD || material == MATERIAL_ROOF || material == MATERIAL_TILE;
 }
 
 bool isCountryside(Surface surface) {
   bool isSoil = surface.material == MATERIAL_GRASS || surface.material == MATERIAL_SAND;
-  return surface.kind == KIND_GROUND && isSoil && abs(surface.position.y) < 0.2 && getOutskirtsDistance(surface.position) > 0.0;
+  return !isPerspective() && surface.kind == KIND_GROUND && isSoil && abs(surface.position.y) < 0.2 && getOutskirtsDistance(surface.position) > 0.0;
 }
 
 // The position on the patchwork of fields, each of which is one unit square.

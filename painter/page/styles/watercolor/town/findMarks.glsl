@@ -1,23 +1,41 @@
 // Finds where the painter treats the town specially: pencil lines (r), unpainted gaps (g), foliage (b) and what must stay crisp (a).
-
 #include "../../../shaders/include/edges.glsl"
 #include "../../../shaders/include/landscape.glsl"
 
 // In view units.
 const float LINE_WIDTH = 0.15;
+const float MIN_DEPTH_STEP = 0.9;
+
+float getSilhouettePressure(Surface occluder) {
+  if (occluder.material == MATERIAL_FOLIAGE) return 0.0;
+  if (occluder.material == MATERIAL_METAL) return 0.5;
+  if (occluder.kind == KIND_LANDMARK) return 1.0;
+  return occluder.kind == KIND_HOUSE || occluder.kind == KIND_BACKDROP ? 0.75 : 0.4;
+}
+
+float getCreasePressure(Surface surface) {
+  if (!isWallOrRoof(surface)) return 0.0;
+  if (surface.kind == KIND_LANDMARK) return 0.6;
+  return surface.kind == KIND_HOUSE ? 0.25 + 0.4 * uPro : 0.0;
+}
+
+float getLineVisibility(Surface occluder) {
+  float depthFraction = smoothRamp(20.0, -70.0, getGroundDepth(occluder.position));
+  float distanceLoss = isPerspective() ? 1.15 : 0.6;
+  return saturate(1.0 - depthFraction * (0.4 * uFog + (occluder.kind == KIND_LANDMARK ? 0.0 : distanceLoss)));
+}
 
 void main() {
   ivec2 texel = toTexel(vView);
   Surface surface = readSurface(texel);
   Occluder edge = findOccluder(texel, LINE_WIDTH);
   Surface occluder = readSurface(edge.texel);
-  float isEdge = step(0.9, edge.depthStep);
-  bool isOutline = occluder.objectId != surface.objectId;
+
   bool isHorizon = occluder.kind == KIND_GROUND && surface.material == MATERIAL_NONE;
-  float pressure = occluder.material == MATERIAL_METAL ? 0.5 : occluder.kind == KIND_LANDMARK ? 1.0 : occluder.kind == KIND_HOUSE || occluder.kind == KIND_BACKDROP ? 0.75 : 0.4;
-  float silhouette = isHorizon || occluder.material == MATERIAL_FOLIAGE ? 0.0 : isEdge * pressure * (isOutline ? 1.0 : 0.6);
-  float creasePressure = surface.material >= MATERIAL_METAL ? 0.0 : surface.kind == KIND_LANDMARK ? 0.6 : surface.kind == KIND_HOUSE ? 0.25 + 0.4 * uPro : 0.0;
-  float line = max(silhouette, findCrease(texel, LINE_WIDTH * 0.6) * creasePressure);
-  float visibility = 1.0 - smoothRamp(20.0, -70.0, getGroundDepth(occluder.position)) * (occluder.kind == KIND_LANDMARK ? 0.4 * uFog : 0.6 + 0.4 * uFog);
-  fragmentColor = vec4(line * visibility, isEdge * float(isOutline && !isHorizon), surface.material == MATERIAL_FOLIAGE, surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind >= KIND_PROP);
+  bool isEdge = edge.depthStep > MIN_DEPTH_STEP && !isHorizon;
+  bool isOutline = isEdge && occluder.objectId != surface.objectId;
+  float silhouette = float(isEdge) * getSilhouettePressure(occluder) * (isOutline ? 1.0 : 0.6);
+  float crease = findCrease(texel, LINE_WIDTH * 0.6) * getCreasePressure(surface);
+  bool isCrisp = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind == KIND_PROP || surface.kind == KIND_SKY;
+  fragmentColor = vec4(max(silhouette, crease) * getLineVisibility(occluder), isOutline, surface.material == MATERIAL_FOLIAGE, isCrisp);
 }
