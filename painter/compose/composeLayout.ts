@@ -8,6 +8,7 @@ import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
 import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
+import {composeView} from '@veduta/painter/compose/views/composeView';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
 import {type Camera, CAMERAS} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
@@ -32,7 +33,7 @@ const CAMERA_FREEDOMS: Record<Style, Camera> = {
 /** Pixel shows these views from the side, in rows. */
 const PIXEL_SIDE_VIEWS: readonly View[] = ['street', 'skyline', 'closeUp'];
 
-const COMPOSERS = {diorama: composeDiorama, rows: composeRows};
+const COMPOSERS = {diorama: composeDiorama, rows: composeRows, world: composeView};
 
 const WIND_STRENGTHS: Record<WeatherPhrase['wind'], number> = {calm: 0.15, breezy: 0.55, gale: 1};
 const SMOKE_COUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 9, cold: 6, mild: 1, warm: 0, hot: 0};
@@ -44,6 +45,8 @@ function roundNumber(_key: string, value: unknown): unknown {
 
 function getStaging({style, view}: Brief, offset: Camera): Pick<Layout, 'staging' | 'camera' | 'base'> {
   if (style === 'pixel' && PIXEL_SIDE_VIEWS.includes(view)) return STYLE_STAGINGS.papercut;
+  // The view's composer replaces the camera with its own, which has the same azimuth.
+  if (view !== 'town' && style !== 'papercut') return {staging: 'world', camera: CAMERAS.frontal, base: 'none'};
   const {azimuth, elevation} = STYLE_STAGINGS[style].camera;
   const freedom = CAMERA_FREEDOMS[style];
   const camera = {azimuth: azimuth + Math.round(offset.azimuth * freedom.azimuth), elevation: elevation + Math.round(offset.elevation * freedom.elevation)};

@@ -11,11 +11,11 @@ const IRON_BRIDGE_KITS: readonly HouseKitId[] = ['northAmerican', 'brownstone', 
 const IRON_COLORS = [0xc4483a, 0x3f7f78, 0x3f6ca8];
 const VERMILION = 0xd8482c;
 
-function chooseBridge({town, site, random}: LayoutBuilder, index: number): {id: StructureId; color: Color} {
+export function chooseBridge({town, random}: Pick<LayoutBuilder, 'town' | 'random'>, hasLandmarkBridge: boolean, index: number): {id: StructureId; color: Color} {
   const [kit] = town.houseKits;
   const stoneColor = mixColors(town.palette.wall, 0xf4e6c8, 0.55);
   // A landmark bridge has no rival.
-  if (site.plan.crossings.length > 0) return {id: 'stoneBridge', color: stoneColor};
+  if (hasLandmarkBridge) return {id: 'stoneBridge', color: stoneColor};
   if (TIMBER_BRIDGE_KITS.includes(kit) && index === 0) return {id: 'timberBridge', color: VERMILION};
   if (IRON_BRIDGE_KITS.includes(kit) && index % 2 === 0) return {id: 'ironBridge', color: random.pickItem(IRON_COLORS)};
   const isOrnate = index === 0 && town.size === 'city' && (kit === 'haussmann' || kit === 'centralEuropean' || kit === 'easternEuropean');
@@ -26,7 +26,7 @@ function chooseBridge({town, site, random}: LayoutBuilder, index: number): {id: 
 export function addStreetWorks(builder: LayoutBuilder): void {
   const {bridges, segments} = builder.streets;
   bridges.forEach((bridge, index) => {
-    const {id, color} = chooseBridge(builder, index);
+    const {id, color} = chooseBridge(builder, builder.site.plan.crossings.length > 0, index);
     builder.addStructure(id, bridge, {color, y: 0});
     builder.obstacles.addShape({...bridge, depth: bridge.depth + 1.6});
   });

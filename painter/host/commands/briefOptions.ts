@@ -7,10 +7,10 @@ import type {Atlas} from '@veduta/atlas/atlas';
 import type {Brief} from '@veduta/domain/brief';
 import {DEFAULT_LANGUAGE} from '@veduta/domain/language';
 import type {Place} from '@veduta/domain/place';
-import {QUALITIES, STYLES} from '@veduta/domain/sceneOptions';
+import {QUALITIES, STYLES, VIEWS} from '@veduta/domain/sceneOptions';
 import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, type WeatherPhrase, weatherPhraseSchema, WIND_BANDS} from '@veduta/domain/weatherPhrase';
 
-export interface BriefOptions extends WeatherPhrase, Pick<Brief, 'style' | 'quality' | 'seed'> {
+export interface BriefOptions extends WeatherPhrase, Pick<Brief, 'style' | 'view' | 'quality' | 'seed'> {
   place: string;
   date: string;
 }
@@ -32,6 +32,7 @@ export function addBriefOptions(command: Command): Command {
   return command
     .option('--place <name>', 'a town, such as "Lyon, FR"', 'Paris, FR')
     .addOption(new Option('--style <style>').choices(STYLES).default('miniature'))
+    .addOption(new Option('--view <view>').choices(VIEWS).default('town'))
     .addOption(new Option('--quality <quality>').choices(QUALITIES).default('standard'))
     .addOption(new Option('--time <time>').choices(TIMES_OF_DAY).default('day'))
     .addOption(new Option('--sky <sky>').choices(SKY_STATES).default('partlyCloudy'))
@@ -54,5 +55,5 @@ export function createBrief(atlas: Atlas, place: Place, options: BriefOptions): 
   if (!subject) throw new Error(`The atlas has no scene subject for place ${place.id}.`);
   const [year, month, day] = options.date.split('-').map(Number);
   const localTime = formatISO(new TZDate(year, month - 1, day, ...CLOCK_TIMES[options.time], place.timezone));
-  return {...subject, version: 2, view: 'town', phrase: weatherPhraseSchema.parse(options), localTime, style: options.style, quality: options.quality, seed: options.seed};
+  return {...subject, version: 2, view: options.view, phrase: weatherPhraseSchema.parse(options), localTime, style: options.style, quality: options.quality, seed: options.seed};
 }

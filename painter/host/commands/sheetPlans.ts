@@ -2,7 +2,7 @@ import type {Atlas} from '@veduta/atlas/atlas';
 import {LISTED_CITIES} from '@veduta/atlas/listedCities';
 import type {Brief} from '@veduta/domain/brief';
 import {DEFAULT_LANGUAGE} from '@veduta/domain/language';
-import {STYLES} from '@veduta/domain/sceneOptions';
+import {STYLES, VIEWS} from '@veduta/domain/sceneOptions';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {type BriefOptions, createBrief, findPlace} from '@veduta/painter/host/commands/briefOptions';
 import {Random} from '@veduta/painter/models/kit';
@@ -63,6 +63,10 @@ function planStyles(atlas: Atlas, options: SheetPlanOptions): PlannedTile[] {
     .flatMap(({brief, label}) => STYLES.map(style => ({brief: {...brief, style}, label: `${style}: ${label}`})));
 }
 
+function planViews(atlas: Atlas, options: SheetPlanOptions): PlannedTile[] {
+  return VIEWS.flatMap(view => planPlaces(atlas, {...options, view}).map(({brief, label}) => ({brief, label: `${view}: ${label}`})));
+}
+
 function planPlaces(atlas: Atlas, options: SheetPlanOptions): PlannedTile[] {
   const seeds = Array.from({length: options.seeds ?? 1}, (_, index) => options.seed + index);
   return options.places.flatMap(query => seeds.map(seed => ({brief: createBrief(atlas, findPlace(atlas, query), {...options, seed}), label: `${query}, seed ${seed}`})));
@@ -88,4 +92,4 @@ function planAtlas(atlas: Atlas, options: SheetPlanOptions): PlannedTile[] {
   });
 }
 
-export const SHEET_PLANS = {styles: planStyles, weathers: planWeathers, towns: planTowns, seeds: planSeeds, places: planPlaces, atlas: planAtlas};
+export const SHEET_PLANS = {styles: planStyles, views: planViews, weathers: planWeathers, towns: planTowns, seeds: planSeeds, places: planPlaces, atlas: planAtlas};

@@ -47,7 +47,7 @@ await runCommand(
     .addArgument(new Argument('[sheet]', 'what varies from tile to tile').choices(Object.keys(SHEET_PLANS)).default('styles'))
     .argument('[places...]', 'towns to use instead of --place')
     .option('--scale <fraction>', 'multiplies the width and height of each tile', parseScale, 0.25)
-    .option('--seeds <count>', 'seeds per town on the places and seeds sheets', parsePositiveInteger)
+    .option('--seeds <count>', 'seeds per town on the places, seeds and views sheets', parsePositiveInteger)
     .option('--min-population <count>', 'the smallest town on the towns sheet', parseNonNegativeInteger, 1000)
     .option('--skip <count>', 'leaves out the first tiles', parseNonNegativeInteger, 0)
     .option('--count <count>', 'limits the number of tiles', parsePositiveInteger)

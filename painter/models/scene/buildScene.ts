@@ -5,10 +5,12 @@ import {addSurroundings} from '@veduta/painter/models/ground/surroundings/surrou
 import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Random, type Wind} from '@veduta/painter/models/kit';
 import {getRowDetail, getRowMoverDetail} from '@veduta/painter/models/paper/rowDetail';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
-import type {Layout} from '@veduta/painter/models/scene/layout';
+import type {Layout, Mover} from '@veduta/painter/models/scene/layout';
 import {mergeMeshes, mergeMovingParts, poseModelMesh} from '@veduta/painter/models/scene/mergeMeshes';
 import {createPoseSampler, type PoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
+import {buildWorldMesh} from '@veduta/painter/models/world/buildWorld';
+import {getWorldMoverDetail} from '@veduta/painter/models/world/objectDetail';
 
 /** A copy below this scale is at the very end of its path and covers no pixel. */
 const MIN_VISIBLE_SCALE = 0.02;
@@ -36,13 +38,9 @@ function trimBackdrops({objects, indices, positions}: Mesh): void {
 }
 
 function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
-  const builder = new Builder({
-    detail,
-    viewDirection: getCameraAxes(layout.camera).towardsCamera,
-    clockHour: layout.clockHour,
-    environment: layout.environment,
-    separatesMovingParts: true,
-  });
+  const options = {detail, clockHour: layout.clockHour, environment: layout.environment, separatesMovingParts: true};
+  if (layout.world) return buildWorldMesh(layout, layout.world, options);
+  const builder = new Builder({...options, viewDirection: getCameraAxes(layout.camera).towardsCamera});
   addBase(builder, layout.base, layout.ground);
   addGround(builder, layout.ground);
   if (layout.surroundings && layout.base === 'landscape') addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
@@ -55,12 +53,17 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   return mesh;
 }
 
+function getMoverDetail({world, rows, camera}: Layout, detail: LevelOfDetail, mover: Mover): LevelOfDetail {
+  if (world) return getWorldMoverDetail(detail, camera, mover);
+  return rows ? getRowMoverDetail(detail, mover.scale) : detail;
+}
+
 /** Builds a layout with today's models. */
 export function buildScene(layout: Layout, detail: LevelOfDetail): SceneGeometry {
   const movers = layout.movers.map(mover => {
     const builder = new Builder({detail, environment: layout.environment, separatesMovingParts: true, isTraveling: mover.motion.type === 'path'});
     const {model, kind} = resolveModel(mover.model);
-    builder.addModel(model, {kind, seed: mover.seed, detail: layout.rows ? getRowMoverDetail(detail, mover.scale) : detail});
+    builder.addModel(model, {kind, seed: mover.seed, detail: getMoverDetail(layout, detail, mover)});
     return {mesh: builder.toMesh(), getPoses: createPoseSampler(mover)};
   });
   return {layout, detail, staticMesh: buildStaticMesh(layout, detail), movers};

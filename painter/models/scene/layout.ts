@@ -8,11 +8,12 @@ import {environmentSchema} from '@veduta/painter/models/kit';
 import {rowsSchema} from '@veduta/painter/models/paper/rowsSchema';
 import {cameraSchema} from '@veduta/painter/models/scene/camera';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
+import {worldSchema} from '@veduta/painter/models/world/worldSchema';
 
 /** Every mover returns to its start after this time. */
 export const LOOP_DURATION_SECONDS = 6;
 
-const STAGINGS = ['diorama', 'rows'] as const;
+const STAGINGS = ['diorama', 'rows', 'world'] as const;
 
 /** What the land stands on. */
 export const BASES = ['plinth', 'island', 'landscape', 'none'] as const;
@@ -119,6 +120,8 @@ export const layoutSchema = z.object({
   surroundings: surroundingsSchema.optional(),
   /** Present when `staging` is `rows`. */
   rows: rowsSchema.optional(),
+  /** Present when `staging` is `world`. */
+  world: worldSchema.optional(),
   objects: z.array(layoutObjectSchema),
   movers: z.array(moverSchema),
   sky: skySchema,

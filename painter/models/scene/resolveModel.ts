@@ -14,6 +14,8 @@ import {CUTOUTS} from '@veduta/painter/models/paper/registry';
 import {buildSheet} from '@veduta/painter/models/paper/sheets';
 import {buildStrip} from '@veduta/painter/models/paper/strips';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+import {buildCityBlock} from '@veduta/painter/models/world/cityBlock';
+import {buildGrove} from '@veduta/painter/models/world/grove';
 
 export interface ResolvedModel {
   model: Model;
@@ -43,6 +45,10 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: 'house', model: {build: builder => getHouseKit(reference.kit).buildHouse(builder, reference)}};
     case 'tree':
       return {kind: 'plant', model: {build: builder => addTree(builder, reference)}};
+    case 'grove':
+      return {kind: 'plant', model: {build: builder => buildGrove(builder, reference)}};
+    case 'cityBlock':
+      return {kind: 'house', model: {build: builder => buildCityBlock(builder, reference)}};
     case 'field':
       return {kind: 'plant', model: {build: builder => addCropField(builder, reference)}};
     case 'prop':

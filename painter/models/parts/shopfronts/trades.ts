@@ -94,7 +94,7 @@ export const TRADES = {
   bakery: {names: ['DELI', 'PATISSERIE', 'PANINI'], emblem: mirrorPolygon(listPoints([0, 0.85], [0.5, 0.55], [0.78, 0], [0.55, -0.05], [0.4, -0.75])), addGoods: addLoaves},
   books: {names: ['KIOSK', 'ATLAS', 'ANTIK'], emblem: mirrorPolygon(listPoints([0, 0.35], [0.4, 0.58], [0.85, 0.5], [0.85, -0.48], [0.4, -0.4], [0, -0.62])), addGoods: addBooks},
   clothes: {
-    names: ['BOUTIQUE', 'MODA', 'ATELIER'],
+    names: ['VINTAGE', 'MODA', 'ATELIER'],
     emblem: mirrorPolygon(listPoints([0, 0.55], [0.28, 0.8], [0.42, 0.62], [0.22, 0.15], [0.68, -0.8])),
     addGoods: addMannequins,
   },

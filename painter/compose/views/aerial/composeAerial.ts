@@ -1,0 +1,152 @@
+import type {Terrain} from '@veduta/domain/brief';
+import type {Size} from '@veduta/domain/framing';
+import {createBoxField, createDisc} from '@veduta/painter/compose/geometry/fields';
+import {createSideField} from '@veduta/painter/compose/geometry/polylines';
+import {includesCode} from '@veduta/painter/compose/town/countries';
+import type {Town} from '@veduta/painter/compose/town/town';
+import type {AerialPlan} from '@veduta/painter/compose/views/aerial/aerialPlan';
+import {boulevard, commons, crossroads, grid, highStreet, hillTown, star} from '@veduta/painter/compose/views/aerial/landPlans';
+import {bay, harbor, inlet, meander, peninsula, riverIsland, riverLoop, riverReach, shoreline, sound, strait} from '@veduta/painter/compose/views/aerial/waterPlans';
+import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
+import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
+import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {addChannelBoats, scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addBridges} from '@veduta/painter/compose/views/scenery/bridges';
+import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
+import {addRoundPark} from '@veduta/painter/compose/views/scenery/parks';
+import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
+import {addAvenues} from '@veduta/painter/compose/views/scenery/roads';
+import {addShores} from '@veduta/painter/compose/views/scenery/shores';
+import {createLevelShot, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {composeOpenSky} from '@veduta/painter/compose/views/sky';
+import {chooseVariation} from '@veduta/painter/compose/views/variation';
+import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
+import {createHill, createTownOutline, type Geography, hasLandmarkBridge, hasOpenWater, hasRiver, hasSlopes, sumHills} from '@veduta/painter/compose/views/world/geography';
+import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
+import {interpolate, isBridge, type Point2, type Point3, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
+import {CAMERAS, getViewHeight} from '@veduta/painter/models/scene/camera';
+import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
+
+/** Neighbors in the list differ the most. */
+export const AERIAL_PLANS = [
+  meander,
+  bay,
+  star,
+  strait,
+  boulevard,
+  riverIsland,
+  shoreline,
+  hillTown,
+  grid,
+  riverLoop,
+  peninsula,
+  crossroads,
+  sound,
+  commons,
+  riverReach,
+  harbor,
+  inlet,
+  highStreet,
+];
+
+/** `horizon` is a fraction of the picture's height, and `light` the sun's angle from the camera's axis. */
+const FRAMINGS = [
+  {horizon: 0.66, light: 80},
+  {horizon: 0.57, light: 62},
+  {horizon: 0.63, light: 48},
+];
+const FOCAL_LENGTH = 250;
+/** The distance of the ground at the foot of the picture. A smaller town is seen from lower down. */
+const FOREGROUND_DISTANCES: Record<TownSize, number> = {city: 183, town: 172, village: 168};
+/** The drawn styles cover this fraction of the picture's height with their title. */
+const TITLE_BAND_HEIGHT = 0.17;
+const TOWN_DISTANCES: Record<Terrain['relief'], number> = {flat: 2100, hills: 1450, mountains: 1150};
+const HILL_HEIGHT_PER_RADIUS: Record<Terrain['relief'], number> = {flat: 0, hills: 0.22, mountains: 0.3};
+const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
+/** Streets in these countries run straight. */
+const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
+
+function createIsometricShot(): Shot {
+  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 140, zoom: 0.8}};
+  return {camera, projection: createViewProjection(camera), area: {nearZ: -50, farZ: -780, nearHalfWidth: 130, farHalfWidth: 140}};
+}
+
+function createAerialShot({brief: {style}, town}: ViewInput, horizon: number): Shot {
+  if (style === 'pixel') return createIsometricShot();
+  // Mountains need room between the horizon and the app's text.
+  const shift = getViewHeight(town.terrain.relief === 'mountains' ? horizon - 0.05 : horizon);
+  const groundHeight = shift - getViewHeight(style === 'miniature' ? 0 : TITLE_BAND_HEIGHT);
+  return createLevelShot(style, {eyeHeight: (groundHeight * FOREGROUND_DISTANCES[town.size]) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance: 290});
+}
+
+function getChannelHalfWidth(town: Town): number {
+  if (isBridge(town.landmarks[0].landmark)) return 33;
+  return hasLandmarkBridge(town) ? 24 : RIVER_HALF_WIDTHS[town.size];
+}
+
+function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (point: Point2) => Point2): Geography {
+  const {channels = [], river, coast, hills, slots} = plan;
+  const halfWidth = getChannelHalfWidth(town);
+  const courses = river && hasRiver(town) ? [...channels, river] : channels;
+  const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * HILL_HEIGHT_PER_RADIUS[town.terrain.relief]));
+  return {
+    channels: courses.map(course => smoothCurve(course.map(([x, distance, factor]): Point3 => [...toScene([x, distance]), halfWidth + RIVER_HALF_WIDTHS.city * (factor - 1)]))),
+    openWater: coast && hasOpenWater(town) ? createSideField(smoothCurve(coast.map(toScene), 5)) : undefined,
+    getElevation: hasSlopes(town) ? sumHills(...slopes) : undefined,
+    townOutline: createTownOutline(brief.place.population, toScene([slots[0][0] / 2, slots[0][1] - 20])),
+  };
+}
+
+function getSlotSize(landmark: SizedLandmark, rank: number): Size {
+  const slenderness = getSlenderness(landmark);
+  return rank === 0 ? {width: 66, height: interpolate(66, 104, slenderness)} : {width: 44, height: interpolate(40, 58, slenderness)};
+}
+
+/** Composes the whole town from the air, out to the horizon. */
+export function composeAerial(input: ViewInput): StagedView {
+  const {town, brief} = input;
+  const {plan, side, framing} = chooseVariation(town, brief.seed, AERIAL_PLANS, FRAMINGS);
+  const toScene = ([x, distance]: Point2): Point2 => [x * side, -distance];
+  const shot = createAerialShot(input, framing.horizon);
+  // The side of a mirrored line on which the water lies is mirrored too.
+  const geography = createGeography(input, {...plan, coast: side > 0 ? plan.coast?.toReversed() : plan.coast}, toScene);
+  const isIsometric = !shot.camera.lens;
+  const backdropDistance = Math.min(1300, -shot.area.farZ * 0.75);
+  const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {
+    projection: shot.projection,
+    geography,
+    candidates: sampleRange(20, row => sampleRange(17, (column): Point2 => [(column - 0.5) * 0.46 * 215 * 3 ** row, -215 * 3 ** row])).flat(),
+    getSlot: (landmark, rank) => ({point: toScene(plan.slots[rank]), size: getSlotSize(landmark, rank)}),
+    bridgePoint: toScene(plan.bridgePoint ?? plan.slots[0]),
+    backdropSlots: [0.1, -0.1, 0.18, -0.18].map(bearing => ({point: toScene([bearing * backdropDistance, backdropDistance]), size: {width: 104, height: 48}})),
+    yaw: (isIsometric ? -45 : -28) * side,
+  });
+
+  const builder = new WorldBuilder(input, shot, geography, placements);
+  const townDistance = TOWN_DISTANCES[town.terrain.relief];
+  const [leadX, leadDistance] = plan.slots[0];
+  const parks = (plan.parks ?? []).map(([x, distance, radius]) => createDisc(...toScene([x, distance]), radius));
+  builder.clearings.push(...parks.map(createBoxField));
+  reserveLandmarkGrounds(builder, 11);
+  addBridges(builder, 85);
+  addShores(builder, {treeProbability: 0.85});
+  addAvenues(
+    builder,
+    (plan.avenues ?? []).map(line => smoothCurve(line.map(toScene))),
+  );
+  addLandmarkGrounds(builder, 11);
+  for (const park of parks) addRoundPark(builder, park);
+  addDistricts(builder, {
+    yaw: (isIsometric ? -45 : plan.gridYaw) * side,
+    bend: isIsometric || includesCode(GRID_COUNTRIES, town.country) ? 0 : 13,
+    distances: [0, townDistance],
+    downtown: {center: toScene([leadX - 10, leadDistance + 125]), radii: [135, 150], storeys: 18},
+    showsStreets: true,
+  });
+  addChannelBoats(builder);
+  if (geography.openWater) scatterBoats(builder, {x: 0, z: -450, width: 320, depth: 520}, 11, 1.3);
+
+  const optics = {blur: 1.3, sharpRange: 0.24, hazeStart: 350, hazeLength: 1600, shadowDistance: 800};
+  return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 1));
+}

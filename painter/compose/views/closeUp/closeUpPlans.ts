@@ -1,0 +1,120 @@
+import {createDisc, type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
+import {addBorder, tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {addFountainCourt, addRoundPark} from '@veduta/painter/compose/views/scenery/parks';
+import {addPathway, addRoad, addTreeLine} from '@veduta/painter/compose/views/scenery/roads';
+import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
+import {SIDES, type ViewPlan} from '@veduta/painter/compose/views/variation';
+import {hasWater} from '@veduta/painter/compose/views/world/geography';
+import {clipPolyline, createRing, listStations} from '@veduta/painter/compose/views/world/lines';
+import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
+import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {type Point2, smoothCurve} from '@veduta/painter/models/kit';
+
+/** The ground before a landmark, beyond any water at its foot. Its frame's +z points from the landmark towards the camera. */
+export type Forecourt = Required<Pick<Footprint, 'x' | 'z' | 'yaw'>>;
+
+export interface CloseUpPlan extends ViewPlan {
+  /** Fractions of the picture's height. */
+  horizon: number;
+  base: number;
+  /** How far the landmark is turned from the camera. */
+  yaw: number;
+  /** The width of the water before any landmark. Without it, only a landmark that stands on water gets some. */
+  waterWidth?: number;
+  /** Without it, houses fill the forecourt. */
+  addForecourt?: (builder: WorldBuilder, forecourt: Forecourt) => void;
+}
+
+const FORECOURT_SIZE = {width: 150, depth: 110};
+
+export function getForecourtArea(forecourt: Forecourt, depth = FORECOURT_SIZE.depth, width = FORECOURT_SIZE.width): Footprint {
+  const [x, z] = toPlanPoint(forecourt, 0, depth / 2);
+  return {x, z, width, depth, yaw: forecourt.yaw};
+}
+
+function createLine(forecourt: Forecourt, ...points: Point2[]): Point2[] {
+  return points.map(point => toPlanPoint(forecourt, ...point));
+}
+
+function addFormalGarden(builder: WorldBuilder, forecourt: Forecourt): void {
+  const {surfaces, town} = builder;
+  builder.coverLand(surfaces.lawn, getForecourtArea(forecourt), LIFTS.lawn);
+  builder.coverLand(surfaces.plaza, getForecourtArea(forecourt, FORECOURT_SIZE.depth, 15), LIFTS.inlay);
+  for (const point of createLine(forecourt, [0, 14], [0, 38])) {
+    if (!builder.isOnLand(point, 9)) continue;
+    builder.addObject({type: 'structure', id: 'basin', width: 17, height: 1, depth: 6.5, color: town.palette.trim}, point, {yaw: forecourt.yaw + 90});
+    for (const along of [-5.5, 0, 5.5]) builder.obstacles.addDisc(toPlanPoint({x: point[0], z: point[1], yaw: forecourt.yaw}, 0, along), 3.6);
+  }
+  for (const side of SIDES) {
+    const getParallel = (offset: number): Point2[] => createLine(forecourt, [side * offset, 36 - side * 34], [side * offset, 36 + side * 34]);
+    addWalkers(builder, getParallel(5), 1);
+    addBorder(builder, 'flowerBed', getParallel(8.6));
+    addBorder(builder, 'hedge', getParallel(10.6));
+    addTreeLine(builder, getParallel(15), 1);
+    addBorder(builder, 'flowerBed', getParallel(20));
+    addTreeLine(builder, getParallel(26), 1);
+  }
+  scatterPeople(builder, getForecourtArea(forecourt, 50, 14), 12);
+}
+
+function addSquare(builder: WorldBuilder, forecourt: Forecourt): void {
+  const {surfaces, town} = builder;
+  const center = toPlanPoint(forecourt, 0, 22);
+  builder.coverLand(surfaces.plaza, getForecourtArea(forecourt), LIFTS.lawn);
+  addFountainCourt(builder, center, 1.4);
+  for (const {point, heading, index} of listStations(createRing(center, 17), 5.5)) {
+    if (index % 3 === 0) tryAddProp(builder, 'streetLamp', point, {scale: 1.2});
+    else tryAddProp(builder, town.activity.isPleasant && index % 2 === 0 ? 'parasol' : 'marketStall', point, {yaw: heading + 180});
+  }
+  for (const side of SIDES) addTreeLine(builder, createLine(forecourt, [side * 25, 0], [side * 25, 70]), 1);
+  scatterPeople(builder, getForecourtArea(forecourt, 60, 60), 34);
+}
+
+function addBoulevard(builder: WorldBuilder, forecourt: Forecourt): void {
+  const line = smoothCurve(createLine(forecourt, [-200, -30], [-60, 4], [0, 8], [60, 4], [200, -30]));
+  const [x, z] = toPlanPoint(forecourt, 0, 16);
+  const park = getForecourtArea({...forecourt, x, z}, 70);
+  addRoad(builder, line, 6.4);
+  for (const side of SIDES) {
+    addWalkers(builder, offsetPolyline(line, side * 4.3), 1);
+    addTreeLine(builder, offsetPolyline(line, side * 6), 0.7);
+  }
+  builder.coverLand(builder.surfaces.lawn, park, LIFTS.lawn);
+  addParkPath(builder, smoothCurve(createLine(forecourt, [-14, 16], [-2, 26], [12, 34], [10, 50], [24, 80])));
+  scatterTrees(builder, park, 46);
+  scatterPeople(builder, park, 24);
+}
+
+function addParkPath(builder: WorldBuilder, line: Polyline): void {
+  for (const path of clipPolyline(line, 2, point => builder.isOnLand(point, 2))) {
+    addWalkers(builder, path, 2);
+    addPathway(builder, path, 3, builder.surfaces.plaza);
+    addBorder(builder, 'flowerBed', offsetPolyline(path, 2.6));
+    for (const {point, heading, index} of listStations(offsetPolyline(path, -2.6), 6)) tryAddProp(builder, index % 2 === 0 ? 'streetLamp' : 'bench', point, {yaw: heading});
+  }
+}
+
+function addPondPark(builder: WorldBuilder, forecourt: Forecourt): void {
+  builder.coverLand(builder.surfaces.lawn, getForecourtArea(forecourt), LIFTS.paving + 0.01);
+  const center = toPlanPoint(forecourt, -Math.sign(forecourt.yaw) * 6, 24);
+  if (builder.water.sample(...center) > 20) addRoundPark(builder, createDisc(...center, Math.min(32, builder.water.sample(...center))));
+  scatterTrees(builder, getForecourtArea(forecourt), 50);
+}
+
+function addAnchorage(builder: WorldBuilder, forecourt: Forecourt): void {
+  const [x, z] = toPlanPoint(forecourt, 0, -90);
+  scatterBoats(builder, getForecourtArea({...forecourt, x, z}, 50, 90), 3);
+}
+
+export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
+  {id: 'quay', isSuitable: hasWater, horizon: 0.42, base: 0.22, yaw: 30, waterWidth: 84, addForecourt: addAnchorage},
+  {id: 'garden', horizon: 0.48, base: 0.27, yaw: 12, addForecourt: addFormalGarden},
+  {id: 'rooftops', horizon: 0.56, base: 0.23, yaw: 34},
+  {id: 'square', horizon: 0.33, base: 0.21, yaw: 18, addForecourt: addSquare},
+  {id: 'boulevard', horizon: 0.44, base: 0.23, yaw: 32, addForecourt: addBoulevard},
+  {id: 'reflection', isSuitable: hasWater, horizon: 0.3, base: 0.275, yaw: 16, waterWidth: 150, addForecourt: addAnchorage},
+  {id: 'pond', horizon: 0.39, base: 0.26, yaw: 22, addForecourt: addPondPark},
+];

@@ -1,0 +1,88 @@
+import {createBoxField, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {CLOSE_UP_PLANS, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
+import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
+import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
+import {addChannelBoats, scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
+import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
+import {addShores} from '@veduta/painter/compose/views/scenery/shores';
+import {createLevelShot, getFramedHeight, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {composeOpenSky} from '@veduta/painter/compose/views/sky';
+import {chooseVariation, SIDES} from '@veduta/painter/compose/views/variation';
+import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
+import {createHill, createTownOutline, hasSlopes, needsWater, sumHills} from '@veduta/painter/compose/views/world/geography';
+import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {interpolate, isBridge} from '@veduta/painter/models/kit';
+
+const FOCAL_LENGTH = 250;
+/** `viewX` is the landmark's position, and `turn` is added to the plan's yaw. */
+const FRAMINGS = [
+  {viewX: 12, turn: 0},
+  {viewX: -10, turn: 6},
+  {viewX: 2, turn: -4},
+];
+/** The sun stands this far off the facade, so that it rakes the ornament. */
+const RAKING_ANGLE = 50;
+const NARROW_WATER_WIDTH = 20;
+/** The quay between an ordinary landmark and the water. */
+const QUAY_SETBACK = 12;
+const BACKDROP_DISTANCE = 620;
+/** In view units. */
+const LANDMARK_WIDTHS = {standing: 122, bridge: 150, backdrop: 185};
+
+function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: number, yaw: number, viewX: number): LandmarkPlacement {
+  const {landmark} = subject;
+  if (landmark.site === 'backdrop') {
+    return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
+  }
+  const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : LANDMARK_WIDTHS.standing;
+  return fitLandmarkAt(subject, {point: [0, -distance], y: 0, yaw}, {width, height: Infinity}, viewX, projection);
+}
+
+/** Composes one landmark, as large as the frame allows, before its town. */
+export function composeCloseUp(input: ViewInput): StagedView {
+  const {town, brief} = input;
+  const {plan, side, framing} = chooseVariation(town, brief.seed, CLOSE_UP_PLANS, FRAMINGS);
+  const subject = measureLandmark(town.landmarks[0]);
+  const {site} = subject.landmark;
+  const slenderness = getSlenderness(subject);
+  const distance = interpolate(138, 165, slenderness);
+  // A low landmark stands higher in the frame, so that it is not lost under the sky.
+  const [shift, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.06 * (1 - slenderness)));
+  const focusDistance = site === 'backdrop' ? BACKDROP_DISTANCE / 2 : distance * 0.92;
+  const shot = createLevelShot(brief.style, {eyeHeight: ((shift - base) * distance) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance});
+  const yaw = -(plan.yaw + framing.turn) * side;
+  const placement = placeSubject(subject, shot, distance, yaw, framing.viewX * side);
+
+  const footprint = site === 'backdrop' ? {x: 0, z: -distance, width: 0, depth: 0, yaw} : placement.footprint;
+  const waterWidth = plan.waterWidth ?? (needsWater(subject.landmark) ? NARROW_WATER_WIDTH : 0);
+  const setback = site === 'waterfront' ? 4 : QUAY_SETBACK;
+  const channels = waterWidth > 0 ? [createSiteChannel({...placement, footprint}, {width: waterWidth, setback, flare: town.terrain.coast ? 2.6 : 1})] : [];
+  const townDistance = plan.horizon - plan.base > 0.15 ? 1100 : 620;
+  const hills = SIDES.map(hillSide => createHill([hillSide * 130, -distance - 270 - 60 * hillSide * side], [200, 190], 34 + 10 * hillSide * side));
+  const geography = {
+    channels,
+    getElevation: hasSlopes(town) && site !== 'backdrop' ? sumHills(...hills) : undefined,
+    townOutline: createTownOutline(brief.place.population, [0, -distance - 20]),
+  };
+
+  const builder = new WorldBuilder(input, shot, geography, [placement]);
+  const [x, z] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 ? setback + waterWidth : 0));
+  const forecourt = {x, z, yaw};
+  const forecourtField = createBoxField(growFootprint(getForecourtArea(forecourt), -2));
+  reserveLandmarkGrounds(builder, 8);
+  addChannelBoats(builder);
+  if (plan.addForecourt && !isBridge(subject.landmark)) {
+    builder.clearings.push(forecourtField);
+    plan.addForecourt(builder, forecourt);
+  }
+  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => !plan.addForecourt || isBridge(subject.landmark) || forecourtField(...point) > 0});
+  addLandmarkGrounds(builder, 9);
+  addDistricts(builder, {yaw, bend: 8, distances: [0, townDistance], downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12}, showsStreets: false});
+  if (isBridge(subject.landmark)) scatterBoats(builder, {x: 0, z: -distance, width: 90, depth: 170}, 4);
+
+  const optics = {blur: site === 'backdrop' ? 0.4 : 1.5, sharpRange: 0.24, hazeStart: focusDistance * 1.2, hazeLength: 1100, shadowDistance: distance * 2.6};
+  const sky = composeOpenSky(builder, yaw - RAKING_ANGLE * side);
+  return finishWorld(builder, {planId: plan.id, optics, sky}, listRanges(builder, townDistance, 2.4));
+}

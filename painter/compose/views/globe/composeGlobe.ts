@@ -1,0 +1,108 @@
+import {createBoxField, createDisc, getMagnitude, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {createRimArc, GLOBE_PLANS, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
+import {createEnclosure, createVesselShot, getCeiling, type Vessel, VESSELS} from '@veduta/painter/compose/views/globe/vessels';
+import {addLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
+import {type LandmarkPlacement, measureLandmark, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
+import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
+import {tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {getLot, getMainKit, hasTowers, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
+import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
+import type {Shot, ViewInput} from '@veduta/painter/compose/views/shot';
+import {chooseVariation, type Side} from '@veduta/painter/compose/views/variation';
+import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
+import {type Geography, needsWater} from '@veduta/painter/compose/views/world/geography';
+import {listStations} from '@veduta/painter/compose/views/world/lines';
+import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
+import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {isBridge, listPoints, type PlanBounds} from '@veduta/painter/models/kit';
+import type {Sky} from '@veduta/painter/models/scene/layout';
+
+/** The landmark keeps this far from the glass. */
+const GLASS_CLEARANCE = 3.5;
+const MAX_LANDMARK_SCALE = 1.7;
+/** The fraction of the land's radius that a landmark's footprint may reach. */
+const FOOTPRINT_REACH = {standing: 0.76, spanning: 1};
+const LIGHT_ANGLE = 58;
+
+function fitUnderGlass(subject: SizedLandmark, vessel: Vessel, {projection}: Shot, side: Side): LandmarkPlacement {
+  const {landmark, size} = subject;
+  const isBackdrop = landmark.site === 'backdrop';
+  const isRound = isBackdrop || landmark.site === 'hilltop';
+  const [centerX, centerZ] = [(size.minX + size.maxX) / 2, (size.minZ + size.maxZ) / 2];
+  const setback = isBridge(landmark) ? 0 : vessel.radius * (isBackdrop ? 0.25 : 0.1);
+
+  function getReach({minX, maxX, minZ, maxZ}: PlanBounds): number {
+    const [reachX, reachZ] = [Math.max(maxX - centerX, centerX - minX), Math.max(maxZ - centerZ, centerZ - minZ)];
+    return isRound ? Math.max(reachX, reachZ) * 1.06 : getMagnitude(reachX, reachZ);
+  }
+
+  const maxReach = vessel.radius * (isBridge(landmark) || isBackdrop ? FOOTPRINT_REACH.spanning : FOOTPRINT_REACH.standing);
+  const touchesGlass = (scale: number): boolean => size.profile.some(slice => slice.top * scale + GLASS_CLEARANCE > getCeiling(vessel, getReach(slice) * scale));
+  let scale = Math.min(MAX_LANDMARK_SCALE, maxReach / getReach(size));
+  while (touchesGlass(scale)) scale *= 0.97;
+  return {...placeLandmark(subject, {point: [0, -setback], y: 0, yaw: isBackdrop ? 0 : -24 * side}, scale, projection), hiddenFractions: [0.22, 0.45]};
+}
+
+function createGeography(plan: GlobePlan, {radius}: Vessel, placement: LandmarkPlacement): Geography {
+  const {landmark} = placement;
+  const boundary = createBoxField(createDisc(0, 0, radius));
+  if (isBridge(landmark)) return {boundary, channels: [createSiteChannel(placement, {width: 0, setback: 0, flare: 1})]};
+  const basin = plan.hasHarbor ? createDisc(0, radius * 1.9, radius * 1.55) : createDisc(...toPlanPoint(placement.footprint, 0, radius), radius * 0.62);
+  return {boundary, channels: [], openWater: plan.hasHarbor || needsWater(landmark) ? createBoxField(basin) : undefined};
+}
+
+function addRimHouses(builder: WorldBuilder, vessel: Vessel, openAngle: number): void {
+  const {town, random} = builder;
+  const enlargement = 0.86;
+  const lot = getLot(getMainKit(town), enlargement);
+  const radius = vessel.radius - Math.max(lot.width, lot.depth) * 0.68;
+  for (const {point, heading} of listStations(createRimArc(radius, openAngle, 360 - openAngle), lot.width)) {
+    const yaw = point[1] > -3 ? -Math.sign(point[0]) * 28 : heading + 180;
+    tryAddHouse(builder, point, yaw, {enlargement, hasShop: true, maxHeight: getCeiling(vessel, radius + lot.depth / 2)});
+  }
+  if (!hasTowers(town)) return;
+  for (const {point} of listStations(createRimArc(radius - lot.depth - 0.5, 110, 250), 8)) {
+    tryAddHouse(builder, point, -28, {kit: 'highRise', enlargement: 0.8, storeys: random.nextInteger(11, 17)});
+  }
+}
+
+/** Cotton clouds hang under the dome, on both sides of the landmark. */
+function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, side: Side): Sky {
+  const {sky, precipitation} = brief.phrase;
+  const dome = shot.projection.projectPoint([0, glass.topY, 0]);
+  const radius = glass.radius * dome.scale;
+  const isCloudy = sky === 'overcast' || precipitation !== 'none';
+  const positions = listPoints([0.48, 0.22, 0.5], [-0.4, 0.42, 0.6]).slice(0, isCloudy ? 2 : Number(sky === 'partlyCloudy'));
+  return {
+    clouds: positions.map(([x, y, width]) => ({x: x * radius * side, y: dome.y + y * radius, width: width * radius, seed: random.nextInteger(0, 9999)})),
+    disc: {x: -0.5 * radius * side, y: dome.y + 0.4 * radius},
+    lightAzimuth: -LIGHT_ANGLE * side,
+  };
+}
+
+/** Composes one landmark and a few houses on a disc, under a snow globe or a bell jar. */
+export function composeGlobe(input: ViewInput): StagedView {
+  const {town, brief} = input;
+  const {plan, side, framing: vessel} = chooseVariation(town, brief.seed, GLOBE_PLANS, VESSELS);
+  const {radius} = vessel;
+  const shot = createVesselShot(vessel);
+  const placement = fitUnderGlass(measureLandmark(town.landmarks[0]), vessel, shot, side);
+  const builder = new WorldBuilder(input, shot, createGeography(plan, vessel, placement), [placement]);
+  const land = createDisc(0, 0, radius);
+
+  builder.coverLand(plan.isPaved ? builder.surfaces.plaza : builder.surfaces.lawn, growFootprint(land, -0.4), LIFTS.paving);
+  plan.addForeground(builder, radius, side);
+  addRimHouses(builder, vessel, isBridge(placement.landmark) ? 20 : plan.openAngle);
+  addWalkers(builder, createRimArc(radius - 1.6, -80, 80), 1);
+  for (const {point} of listStations(createRimArc(radius - 3.2, -60, 60), 9)) tryAddProp(builder, 'streetLamp', point, {scale: 1.2});
+  if (town.activity.isSnowing) tryAddProp(builder, 'snowman', [-12 * side, radius - 13], {scale: 1.2});
+  addLandmarkGrounds(builder, 0);
+  scatterTrees(builder, land, plan.treeCount * 1.5, [2, 3.2]);
+  scatterPeople(builder, {...land, z: radius / 2, depth: radius}, 18);
+  scatterBoats(builder, {...land, z: radius / 2, depth: radius}, 3, 0.9);
+
+  const optics = {blur: 7, sharpRange: 0.1, hazeStart: 1e5, hazeLength: 1e5, shadowDistance: 400};
+  return finishWorld(builder, {planId: plan.id, optics, sky: composeGlobeSky(builder, vessel, side), enclosure: createEnclosure(input, vessel)});
+}

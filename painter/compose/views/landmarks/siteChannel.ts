@@ -1,0 +1,24 @@
+import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import type {LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
+import type {Channel} from '@veduta/painter/compose/views/world/geography';
+import {isBridge, type Point3, smoothCurve, type SpanLandmark} from '@veduta/painter/models/kit';
+
+export function getSpanLength({length}: SpanLandmark): number {
+  return (length[0] + length[1]) / 2;
+}
+
+/**
+ * Returns the waterway that a lone landmark needs: under a bridge, around an island, or else along its front at a distance of `setback`.
+ * `flare` widens a bridge's waterway on both sides of it, which makes a river a strait.
+ */
+export function createSiteChannel({landmark, footprint, object}: LandmarkPlacement, {width, setback, flare}: {width: number; setback: number; flare: number}): Channel {
+  const toChannel = (...points: Point3[]): Channel => smoothCurve(points.map(([x, z, halfWidth]): Point3 => [...toPlanPoint(footprint, x, z), halfWidth]));
+  if (isBridge(landmark)) {
+    const half = (getSpanLength(landmark) * object.scale) / 2;
+    const bend = Math.sign(object.yaw);
+    return toChannel([0, 260, half * flare], [0, 90, half], [0, 0, half], [0, -90, half], [bend * 50, -260, half * flare], [bend * 300, -600, half * flare ** 2]);
+  }
+  const half = landmark.site === 'island' ? footprint.depth / 2 + width * 0.75 : width / 2;
+  const center = landmark.site === 'island' ? width / 4 : footprint.depth / 2 + setback + half;
+  return toChannel([-600, center - 130, half], [-250, center - 20, half], [-80, center, half], [80, center, half], [250, center - 20, half], [600, center - 130, half]);
+}

@@ -1,0 +1,102 @@
+import type {HouseKitId} from '@veduta/atlas/listedCity';
+import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {listStations} from '@veduta/painter/compose/views/world/lines';
+import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {createRectangle, getCosine, getSine, movePolygon, type Point2} from '@veduta/painter/models/kit';
+import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
+
+/** Per kit and number of storeys. */
+const HOUSE_VARIANT_COUNT = 14;
+/** Nearer than this magnification, a repeated house would be noticed. */
+const MIN_UNIQUE_MAGNIFICATION = 2;
+/** Some house types stop at a few storeys, so no more than these certainly hide what lies behind. */
+const OPAQUE_STOREYS = {house: 3, tower: 12};
+/** Houses may reach a little higher than landmarks, at the sides of a street. */
+const MAX_ROOF_TOP = 0.745;
+
+/** The ground that one house of a row takes, in scene units. */
+export interface Lot {
+  width: number;
+  depth: number;
+}
+
+export interface HouseRequest {
+  kit?: HouseKitId;
+  storeys?: number;
+  /** Multiplies the kit's own scale. */
+  enlargement?: number;
+  hasShop?: boolean;
+  /** A further limit on its height. */
+  maxHeight?: number;
+}
+
+export function getLot(kitId: HouseKitId, enlargement = 1): Lot {
+  const {width, depth, gap, scale} = getHouseKit(kitId);
+  return {width: ((width[0] + width[1]) / 2 + gap) * scale * enlargement, depth: depth[0] * scale * enlargement};
+}
+
+/** The kit of the ordinary houses, between any towers. */
+export function getMainKit({houseKits}: Town): HouseKitId {
+  return houseKits.find(kit => kit !== 'highRise') ?? 'highRise';
+}
+
+export function hasTowers({houseKits}: Town): boolean {
+  return houseKits.includes('highRise');
+}
+
+export function chooseStoreys({town, random}: WorldBuilder, kitId: HouseKitId): number {
+  if (kitId === 'highRise') return random.nextInteger(3, 6);
+  const [min, max] = getHouseKit(kitId).storeys;
+  const top = Math.max(min, 2, max - {city: 0, town: 1, village: 2}[town.size]);
+  return random.nextInteger(Math.max(min, top - 1), top);
+}
+
+/** Backs are plain, so a house that would show its back is turned around. */
+function turnToCamera({shot}: WorldBuilder, [x, z]: Point2, yaw: number): number {
+  const [cameraX, , cameraZ] = shot.projection.getCameraDirection([x, 0, z]);
+  return getSine(yaw) * cameraX + getCosine(yaw) * cameraZ < -0.2 ? yaw + 180 : yaw;
+}
+
+function getTextLimit({shot, getHeight}: WorldBuilder, [x, z]: Point2, radius: number): number {
+  const foot = shot.projection.projectPoint([x, getHeight(x, z), z]);
+  const isOutsideFrame = Math.abs(foot.x) - radius * foot.scale * 1.6 > VIEW.width / 2;
+  return isOutsideFrame || !shot.camera.lens ? Infinity : (getViewHeight(MAX_ROOF_TOP) - foot.y) / foot.scale;
+}
+
+/** Adds a house whose front faces `yaw`, with fewer storeys where it would hide a landmark. Returns whether there was room. */
+export function tryAddHouse(builder: WorldBuilder, point: Point2, yaw: number, request: HouseRequest = {}): boolean {
+  const {town, random} = builder;
+  const {kit: kitId = getMainKit(town), enlargement = 1, maxHeight = Infinity} = request;
+  const kit = getHouseKit(kitId);
+  const scale = kit.scale * enlargement;
+  const [width, depth] = [(kit.width[0] + kit.width[1]) / 2, kit.depth[0]];
+  const radius = (width * scale) / 2;
+  const clearance = Math.min(width, depth) * scale * 0.45;
+  const requestedStoreys = request.storeys ?? chooseStoreys(builder, kitId);
+  const getHouseHeight = (storeyCount: number): number => (storeyCount * kit.storeyHeight + kit.roofHeight) * scale;
+  if (!builder.isInFrame(point, radius * 3.5, getHouseHeight(requestedStoreys)) || !builder.isOnLand(point, radius * 1.25) || !builder.isFree(point, clearance)) return false;
+
+  const heightLimit = Math.min(maxHeight, builder.getHeightLimit(point, radius), getTextLimit(builder, point, radius));
+  const storeys = Math.min(requestedStoreys, Math.floor((heightLimit / scale - kit.roofHeight) / kit.storeyHeight));
+  if (storeys < Math.min(2, requestedStoreys)) return false;
+
+  const variant = builder.getMagnification(point) > MIN_UNIQUE_MAGNIFICATION ? random.nextSeed() : random.nextInteger(1, storeys > 6 ? 3 : HOUSE_VARIANT_COUNT);
+  const {hasShop = variant % 2 === 0} = request;
+  const model = {type: 'house', kit: kitId, width, depth, storeys, isCorner: variant % 3 === 0, hasShop, townSize: town.size} as const;
+  const y = Math.min(...movePolygon(createRectangle(radius * 1.6, radius * 1.6), ...point).map(corner => builder.getHeight(...corner)));
+  const opaqueHeight = Math.min(storeys, kitId === 'highRise' ? OPAQUE_STOREYS.tower : OPAQUE_STOREYS.house) * kit.storeyHeight * scale;
+  builder.obstacles.addDisc(point, clearance);
+  builder.addInstance(model, point, {variant, y, yaw: turnToCamera(builder, point, yaw), scale, radius, height: getHouseHeight(storeys), opaqueHeight});
+  return true;
+}
+
+/** Lines the left of `frontage` with houses that face it, leaving a gap for a side street after every few. */
+export function addHouseRow(builder: WorldBuilder, frontage: Polyline, request: HouseRequest = {}, housesPerBlock = 7): void {
+  const lot = getLot(request.kit ?? getMainKit(builder.town), request.enlargement);
+  for (const {point, heading, index} of listStations(offsetPolyline(frontage, -lot.depth / 2), lot.width)) {
+    const isSideStreet = (index + 1) % (housesPerBlock + 1) === 0;
+    if (!isSideStreet && builder.isInTown(point) && !builder.isInClearing(point, lot.depth * 0.4)) tryAddHouse(builder, point, heading, request);
+  }
+}

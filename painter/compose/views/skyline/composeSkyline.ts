@@ -1,0 +1,100 @@
+import type {Terrain} from '@veduta/domain/brief';
+import type {Size} from '@veduta/domain/framing';
+import {createSideField} from '@veduta/painter/compose/geometry/polylines';
+import type {Town} from '@veduta/painter/compose/town/town';
+import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
+import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
+import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {addBoatCourse, listFleet, scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
+import {hasTowers} from '@veduta/painter/compose/views/scenery/houses';
+import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
+import {addShores} from '@veduta/painter/compose/views/scenery/shores';
+import {createLevelShot, getFramedHeight, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {composeOpenSky} from '@veduta/painter/compose/views/sky';
+import {BRIDGE_INLET, SKYLINE_PLANS, type SkylinePlan} from '@veduta/painter/compose/views/skyline/skylinePlans';
+import {chooseVariation, type Side} from '@veduta/painter/compose/views/variation';
+import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
+import {createTownOutline, type Geography, hasLandmarkBridge} from '@veduta/painter/compose/views/world/geography';
+import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {clamp, interpolate, isBridge, type Point2, type Point3, sampleNoise, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+
+const FOCAL_LENGTH = 250;
+/** `lift` raises the horizon by a fraction of the picture's height, and `light` is the sun's angle from the camera's axis. */
+const FRAMINGS = [
+  {lift: 0, light: 66, yaw: 24},
+  {lift: -0.035, light: 44, yaw: 14},
+  {lift: 0.025, light: 76, yaw: 32},
+];
+/** Even a flat town rises a little, so that each row of houses shows above the one before it. */
+const SLOPES: Record<Terrain['relief'], number> = {flat: 0.13, hills: 0.24, mountains: 0.3};
+/** The town rises over this distance from the shore. */
+const SLOPE_LENGTH = 190;
+
+/** A town of towers is seen from further away. */
+function getShoreDistance(town: Town): number {
+  if (hasTowers(town)) return 265;
+  return town.size === 'city' ? 200 : 175;
+}
+
+function createGeography({brief, town}: ViewInput, plan: SkylinePlan, side: Side, toScene: (point: Point2) => Point2): Geography {
+  const {nearBankDistance = -Infinity, slope = SLOPES[town.terrain.relief]} = plan;
+  const shore = smoothCurve(plan.shore.map(toScene));
+  const getShoreOffset = createSideField(side > 0 ? shore.reverse() : shore);
+  const inletLine = hasLandmarkBridge(town) ? BRIDGE_INLET : plan.inlet;
+  const bridgeHalfWidth = isBridge(town.landmarks[0].landmark) ? 0.6 : 0.4;
+  const inletHalfWidth = Math.abs(toScene([hasLandmarkBridge(town) ? bridgeHalfWidth : 0.27, 1])[0]);
+  return {
+    channels: inletLine ? [smoothCurve(inletLine.map((point): Point3 => [...toScene(point), inletHalfWidth]))] : [],
+    openWater: (x, z) => Math.max(getShoreOffset(x, z), z + nearBankDistance),
+    getElevation: (x, z) => slope * clamp(getShoreOffset(x, z) - 22, 0, SLOPE_LENGTH) * (0.6 + 0.7 * sampleNoise(x / 110 + (brief.seed % 100), z / 300)),
+    townOutline: createTownOutline(brief.place.population, toScene([0, 1])),
+  };
+}
+
+function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size {
+  const slenderness = getSlenderness(landmark);
+  if (rank > 0) return {width: 42, height: interpolate(44, 66, slenderness)};
+  return {width: [88, 72, 60][count - 1], height: interpolate(72, 104, slenderness)};
+}
+
+/** Composes the town across its water, under a large sky. */
+export function composeSkyline(input: ViewInput): StagedView {
+  const {town, brief, random} = input;
+  const {plan, side, framing} = chooseVariation(town, brief.seed, SKYLINE_PLANS, FRAMINGS);
+  const distance = getShoreDistance(town);
+  const halfWidth = (distance * VIEW.width) / 2 / FOCAL_LENGTH;
+  const toScene = ([across, along]: Point2): Point2 => [across * halfWidth * side, -along * distance];
+  const shift = getFramedHeight(brief.style, plan.horizon + framing.lift);
+  const shot = createLevelShot(brief.style, {eyeHeight: plan.eyeHeight, focalLength: FOCAL_LENGTH, shift, focusDistance: distance * 1.1});
+  const geography = createGeography(input, plan, side, toScene);
+  const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {
+    projection: shot.projection,
+    geography,
+    candidates: [0.72, 0.85, 1, 1.08, 1.16, 1.26, 1.45, 1.9, 2.3].flatMap(along => sampleRange(17, column => toScene([(column - 0.5) * 1.6 * along, along]))),
+    getSlot: (landmark, rank) => ({point: toScene([plan.slots[rank] * 1.14, 1.14]), size: getSlotSize(landmark, rank, town.landmarks.length)}),
+    bridgePoint: toScene([0.16, 1]),
+    backdropSlots: [-1, 1, -2, 2].map(across => ({point: toScene([across, 3.2]), size: {width: 150, height: 78}})),
+    yaw: -framing.yaw * side,
+  });
+
+  const builder = new WorldBuilder(input, shot, geography, placements);
+  const townDistance = distance + (plan.eyeHeight > 30 ? 900 : 380);
+  reserveLandmarkGrounds(builder, 4);
+  plan.addForeground(builder, side);
+  addShores(builder, {treeProbability: 0.75, isBuiltUp: ([, z]) => z < -50});
+  addLandmarkGrounds(builder, 6);
+  addDistricts(builder, {
+    yaw: -framing.yaw * side,
+    bend: 8,
+    distances: [70, townDistance],
+    downtown: {center: toScene([0.2, 1.55]), radii: [160, 140], storeys: 24},
+    showsStreets: false,
+  });
+  addBoatCourse(builder, [toScene([1.2, 0.64]), toScene([-1.2, 0.5])], random.pickItem(listFleet(builder)), 1.1);
+  scatterBoats(builder, {x: 0, z: -distance * 0.82, width: halfWidth * 1.7, depth: distance * 0.26}, 3);
+
+  const optics = {blur: 0.12, sharpRange: 0.8, hazeStart: distance * 1.15, hazeLength: 900, shadowDistance: distance + 250};
+  return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 4));
+}

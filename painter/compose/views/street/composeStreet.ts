@@ -1,0 +1,107 @@
+import {type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
+import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
+import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
+import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
+import {addShores} from '@veduta/painter/compose/views/scenery/shores';
+import {createLevelShot, getFramedHeight, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {composeOpenSky} from '@veduta/painter/compose/views/sky';
+import {Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
+import {addStreetBed} from '@veduta/painter/compose/views/street/streetBed';
+import {addStreetFronts} from '@veduta/painter/compose/views/street/streetFronts';
+import {addStreetLife} from '@veduta/painter/compose/views/street/streetLife';
+import {STREET_PLANS} from '@veduta/painter/compose/views/street/streetPlans';
+import {chooseVariation} from '@veduta/painter/compose/views/variation';
+import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
+import {createChannelField, type Geography, hasOpenWater, needsWater} from '@veduta/painter/compose/views/world/geography';
+import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {getCosine, getSine, interpolate, isBridge, type Point3, type Range} from '@veduta/painter/models/kit';
+
+/** `horizon` is a fraction of the picture's height, `offset` the camera's position as a fraction of the way to the curb, and `light` the sun's angle from the street. */
+const FRAMINGS = [
+  {focalLength: 185, horizon: 0.27, offset: 0.45, light: 34, yaw: 22},
+  {focalLength: 170, horizon: 0.245, offset: -0.3, light: 24, yaw: 12},
+  {focalLength: 200, horizon: 0.29, offset: 0.1, light: 44, yaw: 30},
+];
+const STREET_LENGTHS: Range = [78, 108];
+/** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
+const HIDDEN_FRACTIONS: Range = [0.2, 0.62];
+const FORECOURT_DEPTH = 10;
+const SITE_WATER_WIDTH = 24;
+const RIVER_WIDTH = 44;
+const BACKDROP_DISTANCE = 720;
+const TOWN_DISTANCE = 400;
+/** In view units. */
+const LANDMARK_WIDTHS = {standing: 104, bridge: 160, backdrop: 210};
+
+function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot, yaw: number): LandmarkPlacement {
+  const {landmark} = subject;
+  const [endX, endZ] = street.getPoint(street.length, 0);
+  const viewX = projection.projectPoint([endX, 0, endZ]).x + (street.plan.openSide ? street.side * 12 : 0);
+  const y = street.getLevel(street.length);
+  if (landmark.site === 'backdrop') {
+    return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
+  }
+  const size = {width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : LANDMARK_WIDTHS.standing, height: Infinity};
+  const gap = FORECOURT_DEPTH + (needsWater(landmark) && !isBridge(landmark) ? SITE_WATER_WIDTH : 0);
+  const fitBehindGap = (reach: number): LandmarkPlacement => fitLandmarkAt(subject, {point: [endX, endZ - gap - reach], y, yaw}, size, viewX, projection);
+  // Its size follows from its distance, and the room that it needs from its size.
+  const {width, depth} = fitBehindGap(30).footprint;
+  return fitBehindGap((depth * getCosine(yaw) + width * Math.abs(getSine(yaw))) / 2);
+}
+
+function createGeography({town}: ViewInput, street: Street, placement: LandmarkPlacement): Geography {
+  const {plan, side, length, quayOffset} = street;
+  const waters: Field[] = [];
+  if (needsWater(placement.landmark)) {
+    const siteWater = createChannelField(createSiteChannel(placement, {width: SITE_WATER_WIDTH, setback: 4, flare: 1}));
+    waters.push((x, z) => Math.max(siteWater(x, z), z + length + 3));
+  }
+  if (plan.openSide === 'water') {
+    const width = hasOpenWater(town) ? Infinity : RIVER_WIDTH;
+    // A bridge needs its banks, so the water beside the street ends before it.
+    const end = isBridge(placement.landmark) ? length + 8 : Infinity;
+    waters.push((x, z) => {
+      const offshore = side * (street.getOffset([x, z]) - quayOffset);
+      return Math.max(-offshore, offshore - width, -z - end);
+    });
+  }
+  return {
+    channels: plan.bed === 'canal' ? [street.getLine(0, -10, length + 2).map(([x, z]): Point3 => [x, z, plan.curb - 0.4])] : [],
+    openWater: waters.length > 0 ? uniteFields(waters) : undefined,
+    getElevation: plan.rise ? (_x, z): number => street.getLevel(-z) : undefined,
+  };
+}
+
+/** Composes the neighborhood at eye level, with a landmark at the street's end. */
+export function composeStreet(input: ViewInput): StagedView {
+  const {town, brief} = input;
+  const {plan: chosenPlan, side, framing} = chooseVariation(town, brief.seed, STREET_PLANS, FRAMINGS);
+  const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
+  const subject = measureLandmark(town.landmarks[0]);
+  // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
+  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 2 + framing.offset : Math.min(plan.curb, 4) * framing.offset);
+  const street = new Street(plan, side, interpolate(...STREET_LENGTHS, getSlenderness(subject)), cameraOffset);
+  const lens = {eyeHeight: plan.eyeHeight, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
+  const shot = createLevelShot(brief.style, lens);
+  const placement = {...placeSubject(subject, street, shot, framing.yaw * side), hiddenFractions: HIDDEN_FRACTIONS};
+
+  const builder = new WorldBuilder(input, shot, createGeography(input, street, placement), [placement]);
+  plan.addFeatures?.(builder, street);
+  addStreetBed(builder, street);
+  addStreetFronts(builder, street);
+  addStreetLife(builder, street);
+
+  const clearWidth = plan.halfWidth + 8;
+  builder.clearings.push((x, z) =>
+    Math.max(Math.abs(street.getOffset([x, z]) - (plan.openSide ? side * 16 : 0)) - clearWidth - (plan.openSide ? 16 : 0), -z - street.length - FORECOURT_DEPTH),
+  );
+  reserveLandmarkGrounds(builder, 5);
+  addShores(builder, {treeProbability: 0.7, isBuiltUp: ([, z]) => -z > street.length + 1});
+  addLandmarkGrounds(builder, 8);
+  addDistricts(builder, {yaw: 12 * side, bend: 0, distances: [40, TOWN_DISTANCE], downtown: {center: [0, -230], radii: [150, 90], storeys: 18}, showsStreets: false});
+
+  const optics = {blur: 0.22, sharpRange: 1.1, hazeStart: 60, hazeLength: subject.landmark.site === 'backdrop' ? 1600 : 800, shadowDistance: 190};
+  return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, framing.light * side)}, listRanges(builder, 700, 4));
+}

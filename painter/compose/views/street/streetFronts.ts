@@ -1,0 +1,72 @@
+import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
+import {chooseStoreys, getLot, getMainKit, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
+import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
+import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
+import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
+import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
+
+const ENLARGEMENTS = {house: 1.1, tower: 1};
+/** Towers rise as far as the picture allows, less a random part of this fraction. */
+const TOWER_HEIGHT_SPREAD = 0.3;
+const GARLAND_SPACING = 9;
+
+/** A house on the street. */
+interface Front {
+  side: Side;
+  distance: number;
+}
+
+function getHouseRequest(builder: WorldBuilder, distance: number): HouseRequest {
+  const {town, random} = builder;
+  const {extraStoreys, shopProbability} = getStreetscape(town);
+  const hasShop = random.nextBoolean(shopProbability);
+  if (town.character === 'towers') {
+    return {kit: 'highRise', enlargement: ENLARGEMENTS.tower, hasShop, storeys: Math.round((2 + distance * 0.3) * (1 - TOWER_HEIGHT_SPREAD * random.nextFloat()))};
+  }
+  const kit = getMainKit(town);
+  return {kit, enlargement: ENLARGEMENTS.house, hasShop, storeys: Math.max(2, chooseStoreys(builder, kit) + (random.nextBoolean() ? extraStoreys : 0))};
+}
+
+function addRow(builder: WorldBuilder, street: Street, side: Side, facadeOffset: number): Front[] {
+  const {kit = 'highRise', enlargement} = getHouseRequest(builder, 0);
+  const lot = getLot(kit, enlargement);
+  const fronts: Front[] = [];
+  for (const distance of street.listDistances(NEAR_END + builder.random.nextBetween(2, 6), lot.width)) {
+    const [before, point, after] = [-2, 0, 2].map(step => street.getPoint(distance + step, side * (facadeOffset + lot.depth / 2)));
+    const yaw = getHeading(getTangent([before, after], 0)) + (side > 0 ? 180 : 0);
+    if (tryAddHouse(builder, point, yaw, getHouseRequest(builder, distance))) fronts.push({side, distance});
+  }
+  return fronts;
+}
+
+function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Front[], facadeOffset: number): void {
+  const {random} = builder;
+  for (const {side, distance} of fronts) {
+    for (const step of [-2, 2]) {
+      const point = street.getPoint(distance + step, side * facadeOffset);
+      const model = {type: 'structure', id: 'bladeSign', width: 1, height: random.nextBetween(1.6, 2.8), depth: 1, color: 0} as const;
+      builder.addObject(model, point, {y: builder.getHeight(...point) + random.nextBetween(3, 4.2), yaw: -side * 90, scale: random.nextBetween(1.2, 1.6)});
+    }
+  }
+}
+
+/** Hangs garlands from facade to facade, or from poles where the street is open. */
+function addGarlands(builder: WorldBuilder, street: Street, id: StructureId, lastDistance: number): void {
+  const {halfWidth, openSide, eyeHeight} = street.plan;
+  const [start, end] = [-street.side * halfWidth, openSide ? street.quayOffset - street.side * 0.9 : street.side * halfWidth];
+  for (const [index, distance] of street.listDistances(24, GARLAND_SPACING).entries()) {
+    if (distance > lastDistance) return;
+    const model = {type: 'structure', id, width: Math.abs(end - start), height: Math.max(6.4, eyeHeight + 2.2), depth: 1, color: 0xffd8a0} as const;
+    builder.addObject(model, street.getPoint(distance, (start + end) / 2), {y: street.getLevel(distance), yaw: SIDES[index % 2] * 9});
+  }
+}
+
+/** Builds the rows of houses along a street, with what hangs from them. */
+export function addStreetFronts(builder: WorldBuilder, street: Street): void {
+  const {gardenDepth, garland, hasNeonSigns} = getStreetscape(builder.town);
+  const facadeOffset = street.plan.halfWidth + gardenDepth;
+  const fronts = street.builtSides.flatMap(side => addRow(builder, street, side, facadeOffset));
+  if (hasNeonSigns) addNeonSigns(builder, street, fronts, facadeOffset);
+  if (garland) addGarlands(builder, street, garland, Math.min(64, Math.max(...fronts.map(({distance}) => distance))));
+}

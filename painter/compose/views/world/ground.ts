@@ -1,0 +1,49 @@
+import {createBoxField, type Field, growFootprint} from '@veduta/painter/compose/geometry/fields';
+import {getSightLimit, type LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
+import type {Shot} from '@veduta/painter/compose/views/shot';
+import {interpolate, isBridge, smoothStep} from '@veduta/painter/models/kit';
+import {GroundGrid} from '@veduta/painter/models/world/groundArea';
+import type {HeightSampler} from '@veduta/painter/models/world/terrain';
+import {type SlopeCover, TERRAIN_GRID_SIZE, type WorldTerrain} from '@veduta/painter/models/world/worldSchema';
+
+/** The land around a landmark's footprint. */
+const APRON_WIDTH = 3.5;
+/** The water around an islet. */
+const MOAT_WIDTH = 13;
+/** A landmark levels the ground out to this distance from its footprint. */
+const TERRACE_WIDTH = 34;
+/** The ground is level on the quay, and rises no faster than `MAX_SHORE_SLOPE` behind it. */
+const QUAY_WIDTH = 12;
+const MAX_SHORE_SLOPE = 0.55;
+export const TERRAIN_DISTANCE = 1500;
+
+/** Gives each standing landmark firm ground, and each island its water. */
+export function fitWaterToLandmarks(water: Field, placements: readonly LandmarkPlacement[]): Field {
+  const aprons = placements
+    .filter(({landmark}) => !isBridge(landmark))
+    .map(({landmark, footprint}) => ({isIsland: landmark.site === 'island', field: createBoxField(growFootprint(footprint, APRON_WIDTH))}));
+  const islets = aprons.filter(({isIsland}) => isIsland);
+  return (x, z) => {
+    const floodedDistance = islets.reduce((distance, {field}) => Math.min(distance, field(x, z) - MOAT_WIDTH), water(x, z));
+    return aprons.reduce((distance, {field}) => Math.max(distance, -field(x, z)), floodedDistance);
+  };
+}
+
+export function limitShoreHeight(height: number, shoreDistance: number): number {
+  return Math.min(height, Math.max(0, shoreDistance - QUAY_WIDTH) * MAX_SHORE_SLOPE);
+}
+
+/** Samples a plan's hills, leveled at shores and around landmarks. */
+export function createTerrain({area, projection}: Shot, getElevation: HeightSampler, water: Field, placements: readonly LandmarkPlacement[], cover: SlopeCover): WorldTerrain {
+  const farZ = Math.max(area.farZ, -TERRAIN_DISTANCE);
+  const terrainArea = {...area, farZ, farHalfWidth: interpolate(area.nearHalfWidth, area.farHalfWidth, (farZ - area.nearZ) / (area.farZ - area.nearZ))};
+  const terraces = placements.filter(({landmark}) => landmark.site !== 'backdrop').map(({footprint, object}) => ({field: createBoxField(footprint), level: object.y}));
+
+  function getHeight(x: number, z: number): number {
+    const naturalHeight = getElevation(x, z) * smoothStep(farZ, farZ * 0.8, z);
+    const height = terraces.reduce((sum, {field, level}) => interpolate(level, sum, smoothStep(APRON_WIDTH, TERRACE_WIDTH, field(x, z))), naturalHeight);
+    return height > 0 ? Math.max(0, Math.min(limitShoreHeight(height, water(x, z)), getSightLimit(projection, placements, [x, z], 0))) : 0;
+  }
+
+  return {area: terrainArea, cover, heights: new GroundGrid(terrainArea, TERRAIN_GRID_SIZE).mapPoints((x, z) => Math.round(getHeight(x, z) * 10) / 10)};
+}

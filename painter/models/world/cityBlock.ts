@@ -1,0 +1,76 @@
+import type {HouseKitId} from '@veduta/atlas/listedCity';
+import {bay} from '@veduta/painter/compose/views/aerial/waterPlans';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {Builder, createRectangle, createTriangle, DETAIL_LEVELS, MATERIALS, type Mesh, type Surface} from '@veduta/painter/models/kit';
+import {measureFaces} from '@veduta/painter/models/scene/backFaces';
+
+const HOUSES_PER_ROW = 4;
+const WINDOW_COLOR = 0x506078;
+const STREET_LIGHT: Surface = {color: 0xffd8a8, material: 'lamp', emission: 0.8};
+/** Bounds on the y of a face's unit normal. */
+const MAX_WALL_NORMAL = 0.15;
+const MIN_FLAT_ROOF_NORMAL = 0.98;
+
+export interface CityBlockOptions {
+  kit: HouseKitId;
+  width: number;
+  depth: number;
+  storeys: number;
+}
+
+interface HouseAppearance {
+  wall: Surface;
+  roof: Surface;
+  isRoofFlat: boolean;
+}
+
+/** Returns the surface and slope of the largest triangle whose normal passes `isCandidate`. Higher triangles count for more, since lower ones are often covered. */
+function findDominantFace(mesh: Mesh, isCandidate: (normalY: number) => boolean): {surface: Surface; normalY: number} {
+  const {normals, areas} = measureFaces(mesh);
+  const scores = areas.map((area, face) => (isCandidate(normals[face * 3 + 1]) ? area * (1 + mesh.positions[mesh.indices[face * 3 + 2] * 3 + 1]) : 0));
+  const face = scores.indexOf(Math.max(...scores));
+  const offset = mesh.indices[face * 3] * 4;
+  const [red, green, blue] = mesh.colors.subarray(offset);
+  return {surface: {color: (red << 16) | (green << 8) | blue, material: MATERIALS[mesh.tags[offset] - 1]}, normalY: normals[face * 3 + 1]};
+}
+
+/** Reads the colors off one of the kit's real houses, so that the far city matches the near one. */
+function sampleAppearance({kit: kitId, storeys}: CityBlockOptions, seed: number): HouseAppearance {
+  const kit = getHouseKit(kitId);
+  const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
+  const plot = {width: kit.width[0], depth: kit.depth[0], storeys, isCorner: false, hasShop: false, townSize: 'city'} as const;
+  builder.addModel({build: () => kit.buildHouse(builder, plot)}, {kind: 'house', seed});
+  const mesh = builder.toMesh();
+  const slope = findDominantFace(mesh, normalY => normalY > MAX_WALL_NORMAL && normalY < MIN_FLAT_ROOF_NORMAL);
+  const isRoofFlat = !['roof', 'tile'].includes(slope.surface.material);
+  const roof = isRoofFlat ? findDominantFace(mesh, normalY => normalY > MAX_WALL_NORMAL) : slope;
+  return {wall: findDominantFace(mesh, normalY => Math.abs(normalY) <= MAX_WALL_NORMAL).surface, roof: roof.surface, isRoofFlat};
+}
+
+function addFarHouse(builder: Builder, {wall, roof, isRoofFlat}: HouseAppearance, {width, depth, height}: {width: number; depth: number; height: number}): void {
+  const {random} = builder;
+  builder.addBox(wall, {width, depth, height: height + 4, y: -4});
+  if (isRoofFlat) builder.addPanel(roof, {width, height: depth, y: height + 0.1, z: depth / 2, pitch: -90});
+  else builder.addExtrusion(roof, {outline: createTriangle(depth, depth * 0.36), depth: width, y: height, yaw: 90});
+  builder.forEachFacade(createRectangle(width, depth), facade => {
+    for (let y = height - 3; y > height * 0.35; y -= 4) {
+      const glass: Surface = {color: WINDOW_COLOR, material: 'window', emission: random.nextFloat()};
+      builder.addPanel(glass, {x: random.nextBetween(-0.25, 0.25) * facade.width, y, z: 0.2, width: facade.width * 0.32, height: 1.6});
+    }
+  });
+}
+
+/** Two rows of plain houses, which stand for a whole block where one house is a few pixels wide. */
+export function buildCityBlock(builder: Builder, options: CityBlockOptions): void {
+  const {random} = builder;
+  const {width, depth, storeys} = options;
+  const kit = getHouseKit(options.kit);
+  builder.mirrorZ(() =>
+    builder.repeatAlong({length: width, count: HOUSES_PER_ROW, z: depth * 0.29}, bay => {
+      const height = storeys * kit.storeyHeight * kit.scale * random.nextBetween(0.7, 1.25);
+      addFarHouse(builder, sampleAppearance(options, random.nextSeed()), {width: bay.width - kit.gap, depth: depth * random.nextBetween(0.34, 0.44), height});
+    }),
+  );
+  builder.addPanel(STREET_LIGHT, {x: random.nextBetween(-0.5, 0.5) * width, y: 6, z: depth * 0.56, width: 0.9, height: 0.9});
+  builder.addLight({x: width / 2, y: 4, z: depth * 0.62, radius: 18, intensity: 3});
+}

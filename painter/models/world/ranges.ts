@@ -1,0 +1,63 @@
+import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {type Builder, getGroundColor, type Point3, sampleFractalNoise, sampleNoise, sampleRange, scaleVector, smoothStep, toDegrees} from '@veduta/painter/models/kit';
+import {createGridSurface} from '@veduta/painter/models/world/gridSurface';
+import type {DistantRange} from '@veduta/painter/models/world/worldSchema';
+
+const FOOT_LEVEL = WATER_LEVEL - 1;
+/** Ground covers are tuned for a mountain of this height. */
+const COVER_HEIGHT = 40;
+const RIDGE_OCTAVE_COUNT = 5;
+
+/** Noise from 0 to about 1 with sharp crests. Each octave is strongest on the crests of the one before, which leaves the valleys smooth. */
+function sampleRidges(x: number, z: number): number {
+  let sum = 0;
+  let weight = 1;
+  for (let octave = 0; octave < RIDGE_OCTAVE_COUNT; octave++) {
+    const frequency = 2.1 ** octave;
+    const crest = (1 - Math.abs(2 * sampleNoise((0.8 * x + 0.6 * z) * frequency + octave * 7, (0.8 * z - 0.6 * x) * frequency) - 1)) ** 1.5;
+    sum += (0.56 * crest * weight) / frequency;
+    weight = Math.min(1, 0.3 + crest);
+  }
+  return sum;
+}
+
+interface RangeForm {
+  columnCount: number;
+  rowCount: number;
+  cliffAngle: number;
+  /** The width of one summit, in heights of the range. */
+  summitWidth: number;
+  /** Returns a fraction of the height. `envelope` falls from 1 at the center to 0 at the foot. */
+  getHeight: (envelope: number, noiseX: number, noiseZ: number) => number;
+}
+
+const RANGE_FORMS: Record<DistantRange['form'], RangeForm> = {
+  hills: {columnCount: 72, rowCount: 20, cliffAngle: 60, summitWidth: 3.5, getHeight: (envelope, x, z) => smoothStep(0, 1, envelope) * (0.35 + 0.75 * sampleFractalNoise(x, z))},
+  peaks: {columnCount: 150, rowCount: 56, cliffAngle: 50, summitWidth: 1.7, getHeight: (envelope, x, z) => envelope * (0.42 + 0.58 * sampleRidges(x, z))},
+  mesas: {
+    columnCount: 120,
+    rowCount: 36,
+    cliffAngle: 28,
+    summitWidth: 2.6,
+    getHeight: (envelope, x, z) => {
+      const mass = Math.sqrt(envelope) * sampleFractalNoise(x, z);
+      return 0.55 * smoothStep(0.05, 0.46, mass) + 0.45 * smoothStep(0.43, 0.48, mass);
+    },
+  },
+};
+
+export function addDistantRange(builder: Builder, {form, x, z, width, depth, height, seed, cover, treeLine = Infinity, snowLine = Infinity}: DistantRange): void {
+  const {columnCount, rowCount, cliffAngle, summitWidth, getHeight} = RANGE_FORMS[form];
+
+  function getPosition(across: number, along: number): Point3 {
+    const [localX, localZ] = [(across * width) / 2, (along * depth) / 2];
+    const envelope = Math.max(0, 1 - across * across - along * along);
+    return [localX, height * getHeight(envelope, localX / (height * summitWidth) + seed, localZ / (height * summitWidth)), localZ];
+  }
+
+  const positions = sampleRange(rowCount, along => sampleRange(columnCount, across => getPosition(2 * across - 1, 1 - 2 * along))).flat();
+  const surface = createGridSurface(positions, columnCount, corners => corners.some(index => positions[index][1] > 0));
+  const groundCover = {...cover, cliffAngle, treeDensity: 0, treeLine: treeLine * COVER_HEIGHT, snowLine: snowLine * COVER_HEIGHT, isStratified: form === 'mesas'};
+  const colors = positions.map((position, index) => getGroundColor(groundCover, scaleVector(position, COVER_HEIGHT / height), toDegrees(Math.acos(surface.normals[index][1]))));
+  builder.addTriangles({color: cover.rock, material: form === 'hills' ? cover.material : 'rock'}, {...surface, colors, x, y: FOOT_LEVEL, z});
+}
