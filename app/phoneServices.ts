@@ -1,7 +1,8 @@
 import {Platform} from 'react-native';
 
 import {createLocalPush} from '@veduta/app/notifications/localPush';
-import {phoneBackground} from '@veduta/app/services/phone/phoneBackground';
+import type {AppServices} from '@veduta/app/runtime/runtime';
+import {phoneBackgroundScheduler} from '@veduta/app/services/phone/phoneBackgroundScheduler';
 import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
 import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneMediaExporter} from '@veduta/app/services/phone/phoneMediaExporter';
@@ -9,15 +10,14 @@ import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
 import {createPhoneNotificationCenter} from '@veduta/app/services/phone/phoneNotificationCenter';
 import {phoneSecretStore} from '@veduta/app/services/phone/phoneSecretStore';
 import {phoneSystem} from '@veduta/app/services/phone/phoneSystem';
-import type {Services} from '@veduta/app/services/services';
 import {androidWidgetHost} from '@veduta/app/widgets/android/androidWidgetHost';
 import {createIosWidgetHost} from '@veduta/app/widgets/ios/iosWidgetHost';
 import {systemClock} from '@veduta/domain/time';
 
-export function createPhoneServices(apiUrl: string): Services {
+export function createPhoneServices(apiUrl: string): AppServices {
   return {
     apiUrl,
-    background: phoneBackground,
+    backgroundScheduler: phoneBackgroundScheduler,
     clock: systemClock,
     createPush: createLocalPush,
     files: phoneFileStore,

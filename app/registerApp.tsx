@@ -4,21 +4,20 @@ import {useFonts} from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import {Fragment, use, type ComponentType, type ReactElement, type ReactNode} from 'react';
 
-import {AppProviders} from '@veduta/app/components/AppProviders';
+import {AppProviders} from '@veduta/app/AppProviders';
 import {AppNavigation} from '@veduta/app/components/navigation/AppNavigation';
-import {loadRuntime} from '@veduta/app/runtime/runtime';
-import type {Services} from '@veduta/app/services/services';
+import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh';
+import {type AppServices, loadRuntime} from '@veduta/app/runtime/runtime';
 import {FONT_ASSETS} from '@veduta/app/theme';
-import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
-import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
 
 /** Builds the app's one runtime from `services` and registers the root component and the background handlers. `Wrapper` is rendered around the screens, inside the providers. */
-export function registerApp(services: Services, Wrapper: ComponentType<{children: ReactNode}> = Fragment): void {
+export function registerApp(services: AppServices, Wrapper: ComponentType<{children: ReactNode}> = Fragment): void {
   void SplashScreen.preventAutoHideAsync();
   const runtimePromise = loadRuntime(services);
-  services.background
-    .registerHandlers({refreshWeather: () => runtimePromise.then(refreshWeatherInBackground), loadWidgetTimeline: () => runtimePromise.then(loadWidgetTimeline)})
+  services.backgroundScheduler
+    .registerRefreshTask(() => runtimePromise.then(refreshWeatherInBackground))
     .catch(error => services.logger.warn('Registering the background task failed', error));
+  services.widgetHost.registerTimelineLoader?.(() => runtimePromise.then(({widgets}) => widgets.loadTimeline()));
 
   function App(): ReactElement | null {
     const [areFontsLoaded, fontError] = useFonts({...FONT_ASSETS, ...Ionicons.font});

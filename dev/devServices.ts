@@ -1,18 +1,16 @@
-import type {Services} from '@veduta/app/services/services';
+import type {AppServices} from '@veduta/app/runtime/runtime';
 import {addPushLog} from '@veduta/dev/notifications/pushLog';
 import {addScheduleMirror} from '@veduta/dev/notifications/scheduleMirror';
 import {addOfflineSwitch} from '@veduta/dev/offlineSwitch';
 import {createDevStore} from '@veduta/dev/store/devStore';
-import {addWidgetMirror} from '@veduta/dev/widgetMirror';
 
 /** Adds the fakes that the browser preview and the development build share. */
-export function addDevServices(services: Services): Services {
+export function addDevServices(services: AppServices): AppServices {
   return {
     ...services,
     ...addOfflineSwitch(services),
     billing: createDevStore(services),
     createPush: context => addPushLog(services.createPush(context)),
     notificationCenter: addScheduleMirror(services.notificationCenter),
-    widgetHost: addWidgetMirror(services.widgetHost),
   };
 }

@@ -10,9 +10,9 @@ function runIfOnline<Result>(sendRequest: () => Promise<Result>): Promise<Result
 /** Makes requests, downloads and the connectivity state obey the panel's Offline switch. */
 export function addOfflineSwitch({network, files}: Services): Pick<Services, 'network' | 'files'> {
   return {
-    files: {...files, downloadFile: (url, path) => runIfOnline(() => files.downloadFile(url, path))},
+    files: {...files, downloadFile: (url, path, signal) => runIfOnline(() => files.downloadFile(url, path, signal))},
     network: {
-      sendRequest: config => runIfOnline(() => network.sendRequest(config)),
+      httpAdapter: config => runIfOnline(() => network.httpAdapter(config)),
       subscribeToConnectivity(listener) {
         let isConnected = true;
         const notifyListener = () => listener(isConnected && !usePreviewSettings.getState().isOffline);

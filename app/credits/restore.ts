@@ -1,17 +1,26 @@
-import {setCredits} from '@veduta/app/credits/queries';
-import type {Runtime} from '@veduta/app/runtime/runtime';
+import type {CreditsCache} from '@veduta/app/credits/creditsCache';
+import type {ApiClient} from '@veduta/app/network/apiClient';
+import type {SceneLibrary} from '@veduta/app/scenes/library';
 import type {Billing} from '@veduta/app/services/billing';
+import type {Logger} from '@veduta/app/services/logger';
 import {type RestoreRequest, type RestoreResponse, restoreResponseSchema} from '@veduta/domain/purchase';
 
 export type RestoreSource = {billing: Billing} | {recoveryCode: string};
 
+interface RestoreDependencies {
+  api: ApiClient;
+  credits: CreditsCache;
+  logger: Logger;
+  scenes: SceneLibrary;
+}
+
 /** Merges this phone's wallet with the one that the store account or the code proves, and fetches its scenes. */
-export async function restoreWallet(runtime: Runtime, source: RestoreSource): Promise<RestoreResponse['outcome']> {
+export async function restoreWallet({api, credits, logger, scenes}: RestoreDependencies, source: RestoreSource): Promise<RestoreResponse['outcome']> {
   // A purge that reached the server after the merge would also delete the restored scenes.
-  await runtime.scenes.completePendingPurge();
+  await scenes.completePendingPurge();
   const body: RestoreRequest = 'billing' in source ? {proofs: await source.billing.restore()} : source;
-  const {outcome, credits} = await runtime.api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema});
-  await setCredits(runtime, credits);
-  runtime.scenes.syncScenes().catch((error: unknown) => runtime.logger.warn('The scene sync after a restore failed', error));
-  return outcome;
+  const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema});
+  await credits.setCredits(response.credits);
+  scenes.syncScenes().catch((error: unknown) => logger.warn('The scene sync after a restore failed', error));
+  return response.outcome;
 }

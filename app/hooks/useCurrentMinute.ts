@@ -2,7 +2,7 @@ import {focusManager} from '@tanstack/react-query';
 import {startOfMinute} from 'date-fns/startOfMinute';
 import {useMemo, useSyncExternalStore} from 'react';
 
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useServices} from '@veduta/app/hooks/useServices';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -18,7 +18,7 @@ function subscribeToTime(listener: () => void): () => void {
 
 /** The start of the current minute. The component renders again when it changes. */
 export function useCurrentMinute(): Date {
-  const {clock} = useRuntime();
+  const {clock} = useServices();
   const minuteStartMs = useSyncExternalStore(subscribeToTime, () => startOfMinute(clock.now()).getTime());
   return useMemo(() => new Date(minuteStartMs), [minuteStartMs]);
 }

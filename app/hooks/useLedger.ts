@@ -1,6 +1,5 @@
 import {type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult} from '@tanstack/react-query';
 
-import {getLedgerQuery} from '@veduta/app/credits/queries';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import type {LedgerEvent, LedgerPage} from '@veduta/domain/ledger';
 
@@ -10,5 +9,5 @@ function selectEvents({pages}: InfiniteData<LedgerPage>): LedgerEvent[] {
 
 /** The events loaded so far, newest first. */
 export function useLedger(): UseInfiniteQueryResult<LedgerEvent[]> {
-  return useInfiniteQuery({...getLedgerQuery(useRuntime()), select: selectEvents});
+  return useInfiniteQuery({...useRuntime().credits.ledgerQuery, select: selectEvents});
 }

@@ -3,7 +3,6 @@ import {useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
-import {requestCurrentCity} from '@veduta/app/cities/currentLocation';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useShowCity} from '@veduta/app/hooks/useShowCity';
 import {formatError} from '@veduta/app/lang/errorMessages';
@@ -18,9 +17,9 @@ interface LocationRequest {
 /** The "Use my location" action. It shows the current city on success. */
 export function useLocationRequest(onDenied: () => void): LocationRequest {
   const intl = useIntl();
-  const runtime = useRuntime();
+  const {currentLocation} = useRuntime();
   const showCity = useShowCity();
-  const {mutate, isPending, data: result, error} = useMutation({mutationFn: () => requestCurrentCity(runtime)});
+  const {mutate, isPending, data: result, error} = useMutation({mutationFn: currentLocation.requestCurrentCity});
 
   const requestLocation = useCallback(() => {
     mutate(undefined, {

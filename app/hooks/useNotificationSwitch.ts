@@ -4,7 +4,6 @@ import {useCallback} from 'react';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
-import {requestNotificationPermission} from '@veduta/app/notifications/permission';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
 
@@ -17,15 +16,15 @@ interface NotificationSwitch {
 }
 
 export function useNotificationSwitch(key: 'isReminderOn' | 'areAlertsOn'): NotificationSwitch {
-  const runtime = useRuntime();
+  const {notifications, queryClient, services} = useRuntime();
   const {showError} = useToast();
   const [isOn, saveIsOn] = usePreference(key);
-  const {data: hasPermission} = useQuery({queryKey: PERMISSION_QUERY_KEY, queryFn: () => runtime.notificationCenter.hasPermission(), networkMode: 'always'});
+  const {data: hasPermission} = useQuery({queryKey: PERMISSION_QUERY_KEY, queryFn: () => services.notificationCenter.hasPermission(), networkMode: 'always'});
 
   const {mutate: requestPermission, data: wasGranted} = useMutation({
-    mutationFn: () => requestNotificationPermission(runtime),
+    mutationFn: notifications.requestPermission,
     onSuccess(isGranted) {
-      runtime.queryClient.setQueryData(PERMISSION_QUERY_KEY, isGranted);
+      queryClient.setQueryData(PERMISSION_QUERY_KEY, isGranted);
       saveIsOn(isGranted);
     },
     onError: showError,

@@ -44,12 +44,12 @@ interface Purchase {
 /** Buys a product and reports the outcome in a toast. */
 export function usePurchase(billing: Billing, productId: ProductId): Purchase {
   const intl = useIntl();
-  const runtime = useRuntime();
+  const {api, credits, preferences, queryClient, services} = useRuntime();
   const {showToast, showError} = useToast();
   const pendingCount = useIsMutating({mutationKey: PURCHASE_KEY});
   const {mutate, isPending} = useMutation({
     mutationKey: PURCHASE_KEY,
-    mutationFn: () => buyProduct(runtime, billing, productId),
+    mutationFn: () => buyProduct({api, credits, logger: services.logger, preferences, queryClient}, billing, productId),
     onSuccess: outcome => showToast({tone: OUTCOME_TONES[outcome], message: intl.formatMessage(OUTCOME_MESSAGES[outcome])}),
     onError: showError,
   });

@@ -13,12 +13,12 @@ const SUCCESS_MESSAGES = defineMessages({
 /** Reports success in a toast. The caller reports `nothing_found` and errors. */
 export function useRestore(): UseMutationResult<RestoreResponse['outcome'], Error, RestoreSource> {
   const intl = useIntl();
-  const runtime = useRuntime();
+  const {api, credits, scenes, services, toasts} = useRuntime();
   return useMutation({
-    mutationFn: source => restoreWallet(runtime, source),
+    mutationFn: source => restoreWallet({api, credits, logger: services.logger, scenes}, source),
     onSuccess(outcome) {
       if (outcome !== 'nothing_found') {
-        runtime.toasts.showToast({tone: 'success', message: intl.formatMessage(SUCCESS_MESSAGES[outcome])});
+        toasts.showToast({tone: 'success', message: intl.formatMessage(SUCCESS_MESSAGES[outcome])});
       }
     },
   });

@@ -1,20 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 
+import {useCityActions} from '@veduta/app/hooks/useCityActions';
 import {usePreference} from '@veduta/app/hooks/usePreference';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useToast} from '@veduta/app/hooks/useToast';
 
 /** Returns a function that selects a city and leaves Onboarding or the city picker. */
 export function useShowCity(): (cityId: string) => void {
-  const {cities} = useRuntime();
+  const {selectCity} = useCityActions();
   const navigation = useNavigation();
-  const {showError} = useToast();
   const [hasOnboarded, setHasOnboarded] = usePreference('hasOnboarded');
 
   return useCallback(
     cityId => {
-      cities.selectCity(cityId).catch(showError);
+      selectCity(cityId);
       if (hasOnboarded) {
         navigation.goBack();
       } else {
@@ -22,6 +20,6 @@ export function useShowCity(): (cityId: string) => void {
         setHasOnboarded(true);
       }
     },
-    [cities, hasOnboarded, navigation, setHasOnboarded, showError],
+    [hasOnboarded, navigation, selectCity, setHasOnboarded],
   );
 }

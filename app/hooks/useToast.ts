@@ -11,15 +11,15 @@ interface ToastActions {
 }
 
 export function useToast(): ToastActions {
-  const runtime = useRuntime();
+  const {locale, services, toasts} = useRuntime();
   return useMemo(
     () => ({
-      showToast: runtime.toasts.showToast,
+      showToast: toasts.showToast,
       showError(error) {
-        runtime.logger.warn('A user action failed', error);
-        runtime.toasts.showToast({tone: 'error', message: formatError(runtime.getIntl(), error)});
+        services.logger.warn('A user action failed', error);
+        toasts.showToast({tone: 'error', message: formatError(locale.getIntl(), error)});
       },
     }),
-    [runtime],
+    [locale, services, toasts],
   );
 }

@@ -1,12 +1,11 @@
-import {useQuery} from '@tanstack/react-query';
-import {useCallback, useMemo} from 'react';
+import {focusManager} from '@tanstack/react-query';
+import {useCallback, useEffect, useMemo} from 'react';
+import {useStore} from 'zustand';
 
 import type {City} from '@veduta/app/cities/city';
 import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
-import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {getWeatherQuery} from '@veduta/app/weather/weatherQuery';
 import {type Forecast, getForecast} from '@veduta/domain/weather/forecast';
 
 export interface CityWeather {
@@ -27,13 +26,19 @@ function getStatus({isOnline, hasError, isFetching}: Record<'isOnline' | 'hasErr
 }
 
 export function useWeather(city: City): CityWeather {
-  const runtime = useRuntime();
-  const [language] = usePreference('language');
+  const {weather} = useRuntime();
   const isOnline = useIsOnline();
   const now = useCurrentMinute();
-  const {data: snapshot, error, isFetching, refetch} = useQuery(getWeatherQuery(runtime, city, language));
+  const snapshot = useStore(weather.snapshots, () => weather.findSnapshot(city));
+  const error = useStore(weather.requests, requests => requests[city.id]?.error ?? null);
+  const isFetching = useStore(weather.requests, requests => Boolean(requests[city.id]?.pending));
+
+  // `now` changes once a minute, which also spaces the attempts while they fail.
+  useEffect(() => {
+    if (focusManager.isFocused()) void weather.refreshCityIfStale(city);
+  }, [city, now, weather]);
 
   const forecast = useMemo(() => (snapshot ? getForecast(snapshot, now) : null), [snapshot, now]);
-  const refresh = useCallback(async () => void (await refetch({cancelRefetch: false})), [refetch]);
+  const refresh = useCallback(() => weather.refreshCity(city), [city, weather]);
   return {forecast, status: getStatus({isOnline, hasError: error !== null, isFetching}), error, isFetching, refresh};
 }

@@ -7,7 +7,7 @@ import {deviceCredentialsSchema, type DeviceCredentials} from '@veduta/domain/de
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export const REGISTRATION_REQUEST: ApiRequest<DeviceCredentials> = {method: 'POST', path: '/devices', body: {}, schema: deviceCredentialsSchema};
+const REGISTRATION_REQUEST: ApiRequest<DeviceCredentials> = {method: 'POST', path: '/devices', body: {}, schema: deviceCredentialsSchema};
 
 export interface ApiRequest<Response> {
   /** Defaults to GET. */
@@ -29,7 +29,7 @@ export interface ApiClient {
 }
 
 export function createApiClient({apiUrl, network, secrets}: Pick<Services, 'apiUrl' | 'network' | 'secrets'>): ApiClient {
-  const http = axios.create({baseURL: apiUrl, adapter: network.sendRequest});
+  const http = axios.create({baseURL: apiUrl, adapter: network.httpAdapter});
   // Concurrent requests share these promises, so that the device registers only once.
   let tokenPromise: Promise<string> | null = null;
   let reregistrationPromise: Promise<unknown> | null = null;

@@ -1,5 +1,5 @@
+import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
-import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
 import {PARIS} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime} from '@veduta/app/weather/testing/setUpWeatherTest';
 import {buildAlert, buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';

@@ -1,7 +1,9 @@
 import type {City} from '@veduta/app/cities/city';
 import type {CityStore} from '@veduta/app/cities/cityStore';
-import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
-import type {SnapshotStore} from '@veduta/app/weather/snapshotStore';
+import type {Locale} from '@veduta/app/lang/locale';
+import type {ApiClient} from '@veduta/app/network/apiClient';
+import type {Services} from '@veduta/app/services/services';
+import type {WeatherStore} from '@veduta/app/weather/weatherStore';
 import type {Language} from '@veduta/domain/language';
 import type {TimeOfDay} from '@veduta/domain/time';
 import type {WeatherAlert} from '@veduta/domain/weather/snapshot';
@@ -16,8 +18,9 @@ export interface Push {
   announceAlert(alert: WeatherAlert, city: City): Promise<void>;
 }
 
-/** The part of the runtime that a `Push` is created with. */
-export interface PushContext extends CoreRuntime {
+export interface PushDependencies extends Pick<Services, 'clock' | 'notificationCenter'> {
+  api: ApiClient;
   cities: CityStore;
-  snapshots: SnapshotStore;
+  locale: Locale;
+  weather: WeatherStore;
 }

@@ -1,11 +1,16 @@
-import {watchPushRegistration} from '@veduta/app/notifications/watchNotifications';
-import {loadRuntime} from '@veduta/app/runtime/runtime';
+import {startForegroundTasks} from '@veduta/app/runtime/foregroundTasks';
 import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
+import {loadWeatherRuntime} from '@veduta/app/weather/testing/setUpWeatherTest';
+
+let stopForegroundTasks = () => {};
+
+afterEach(() => stopForegroundTasks());
 
 async function launchApp(services) {
-  const runtime = await loadRuntime(services);
-  watchPushRegistration(runtime);
+  stopForegroundTasks();
+  const runtime = await loadWeatherRuntime(services);
+  stopForegroundTasks = startForegroundTasks(runtime);
   await waitForBackgroundWork();
   return runtime;
 }

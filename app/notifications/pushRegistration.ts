@@ -1,11 +1,22 @@
-import type {Runtime} from '@veduta/app/runtime/runtime';
+import type {Push} from '@veduta/app/notifications/push';
+import type {SceneLibrary} from '@veduta/app/scenes/library';
+import type {Services} from '@veduta/app/services/services';
+import type {PreferenceStore} from '@veduta/app/storage/preferences';
+import type {Storage} from '@veduta/app/storage/storage';
 import {pushRegistrationSchema} from '@veduta/domain/device';
 
 const STORAGE_KEY = 'pushRegistration';
 const STORAGE_FORMAT = {version: 1, schema: pushRegistrationSchema};
 
+export interface RegistrationDependencies extends Pick<Services, 'logger' | 'notificationCenter'> {
+  preferences: PreferenceStore;
+  push: Push;
+  scenes: Pick<SceneLibrary, 'completePendingPurge'>;
+  storage: Storage;
+}
+
 /** The server gets a token only while the user has a notification turned on. */
-async function findPushToken({logger, notificationCenter, preferences}: Runtime): Promise<string | null> {
+async function findPushToken({logger, notificationCenter, preferences}: RegistrationDependencies): Promise<string | null> {
   const {areAlertsOn, isReminderOn} = preferences.getState();
   try {
     return areAlertsOn || isReminderOn ? await notificationCenter.getPushToken() : null;
@@ -16,9 +27,9 @@ async function findPushToken({logger, notificationCenter, preferences}: Runtime)
 }
 
 /** Sends the language and push token unless the server already has them. Only a success is stored, so the next launch retries a failure. */
-export async function updatePushRegistration(runtime: Runtime): Promise<void> {
-  const {preferences, push, scenes, storage} = runtime;
-  const pushToken = await findPushToken(runtime);
+export async function updatePushRegistration(dependencies: RegistrationDependencies): Promise<void> {
+  const {preferences, push, scenes, storage} = dependencies;
+  const pushToken = await findPushToken(dependencies);
   const registration = await storage.readValue(STORAGE_KEY, STORAGE_FORMAT);
   const {hasOnboarded, language} = preferences.getState();
   if (!hasOnboarded || (registration?.language === language && registration.pushToken === pushToken)) {

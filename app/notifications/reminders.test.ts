@@ -1,9 +1,9 @@
 import {format, subMinutes} from 'date-fns';
 
-import {watchNotifications} from '@veduta/app/notifications/watchNotifications';
+import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
+import {updateSystemSurfaces, watchSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
 import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
-import {refreshWeather} from '@veduta/app/weather/refreshWeather';
 import {PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 
@@ -51,8 +51,11 @@ test('a refresh rebuilds the reminders', async () => {
   const {runtime, server, notificationCenter, advanceMinutes} = await setUpTwoCities({preferences: REMINDER_ON});
   server.setHandler('GET /weather', () => buildSnapshotWithDays(() => ({conditionCode: 'Rain', precipChance: 0.8})));
   advanceMinutes(20);
+  const stopWatching = watchSystemSurfaces(runtime);
 
   await refreshWeather(runtime);
+  await waitForBackgroundWork();
+  stopWatching();
 
   expect(notificationCenter.scheduled[1].body).toBe('Rain, high 19°, low 9°, 80% chance of precipitation');
 });
@@ -60,7 +63,7 @@ test('a refresh rebuilds the reminders', async () => {
 describe('a change of preference rebuilds the reminders', () => {
   async function listRemindersAfter(changes) {
     const {runtime, notificationCenter} = await setUpTwoCities({preferences: REMINDER_ON});
-    const stopWatching = watchNotifications(runtime);
+    const stopWatching = watchSystemSurfaces(runtime);
     await waitForBackgroundWork();
     await runtime.preferences.updateState(changes);
     await waitForBackgroundWork();
@@ -85,18 +88,19 @@ describe('a change of preference rebuilds the reminders', () => {
   });
 });
 
-test('a refresh keeps a reminder that the system is late in delivering', async () => {
+test('an update keeps a reminder that the system is late in delivering', async () => {
   const {runtime, notificationCenter, advanceMinutes} = await setUpTwoCities({preferences: REMINDER_ON});
   const [dueReminder] = notificationCenter.scheduled;
-  advanceMinutes((dueReminder.date.getTime() - runtime.clock.now().getTime()) / 60_000 + 10);
+  advanceMinutes((dueReminder.date.getTime() - runtime.services.clock.now().getTime()) / 60_000 + 10);
 
-  await refreshWeather(runtime);
+  await updateSystemSurfaces(runtime);
 
   expect(notificationCenter.scheduled[0]).toBe(dueReminder);
 });
 
 test('a time that has just passed starts tomorrow', async () => {
   const {runtime, notificationCenter} = await setUpTwoCities();
-  await runtime.push.schedule(format(subMinutes(runtime.clock.now(), 5), 'HH:mm'), null);
+  await runtime.preferences.updateState({isReminderOn: true, reminderTime: format(subMinutes(runtime.services.clock.now(), 5), 'HH:mm')});
+  await updateSystemSurfaces(runtime);
   expect(notificationCenter.scheduled[0].date).toEqual(new Date('2027-04-15T12:00:00Z'));
 });

@@ -1,45 +1,65 @@
+import type {QueryClient} from '@tanstack/react-query';
+
 import {type CityStore, openCityStore} from '@veduta/app/cities/cityStore';
-import type {Push} from '@veduta/app/notifications/push';
-import {updatePushRegistration} from '@veduta/app/notifications/pushRegistration';
-import {updateNotifications} from '@veduta/app/notifications/updateNotifications';
-import {loadCoreRuntime, type CoreRuntime} from '@veduta/app/runtime/coreRuntime';
+import {createCurrentLocation, type CurrentLocation} from '@veduta/app/cities/currentLocation';
+import {type CreditsCache, openCreditsCache} from '@veduta/app/credits/creditsCache';
+import {createLocale, type Locale} from '@veduta/app/lang/locale';
+import {type ApiClient, createApiClient} from '@veduta/app/network/apiClient';
+import {createQueryClient} from '@veduta/app/network/queryClient';
+import {createNotifications, type Notifications} from '@veduta/app/notifications/notifications';
+import type {Push, PushDependencies} from '@veduta/app/notifications/push';
+import {createToasts, type Toasts} from '@veduta/app/runtime/toasts';
 import {openSceneLibrary, type SceneLibrary} from '@veduta/app/scenes/library';
 import type {Services} from '@veduta/app/services/services';
-import {createSerialTask} from '@veduta/app/utils/serialTask';
-import {openSnapshotStore, type SnapshotStore} from '@veduta/app/weather/snapshotStore';
-import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
+import {openPreferences, type PreferenceStore} from '@veduta/app/storage/preferences';
+import {createStorage, type Storage} from '@veduta/app/storage/storage';
+import {openWeatherStore, type WeatherStore} from '@veduta/app/weather/weatherStore';
+import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
+import {createWidgets, type Widgets} from '@veduta/app/widgets/widgets';
 
-/** The app's state and operations outside React. Screens get it by context; background tasks by argument. */
-export interface Runtime extends CoreRuntime {
-  cities: CityStore;
-  push: Push;
-  scenes: SceneLibrary;
-  snapshots: SnapshotStore;
-  /** These three apply the stored state outside the app. They log a failure instead of rejecting. */
-  updateNotifications: () => Promise<void>;
-  updatePushRegistration: () => Promise<void>;
-  updateWidgets: () => Promise<void>;
+/** Everything that an entry point supplies to the runtime. */
+export interface AppServices extends Services {
+  createPush: (dependencies: PushDependencies) => Push;
+  widgetHost: WidgetHost;
 }
 
-/** Reads what the phone has stored. It sends no request and starts no timer. */
-export async function loadRuntime(services: Services): Promise<Runtime> {
-  const core = await loadCoreRuntime(services);
-  const cities = await openCityStore(core.storage);
-  const snapshots = await openSnapshotStore(core, cities);
+/** The composition root. Only hooks and entry points use this type; other code takes the collaborators that it needs. */
+export interface Runtime {
+  services: Services;
+  api: ApiClient;
+  queryClient: QueryClient;
+  storage: Storage;
+  preferences: PreferenceStore;
+  locale: Locale;
+  toasts: Toasts;
 
-  function createUpdateTask(subject: string, runUpdate: () => Promise<void>): () => Promise<void> {
-    return createSerialTask(() => runUpdate().catch(error => core.logger.warn(`Updating ${subject} failed`, error)));
-  }
+  cities: CityStore;
+  currentLocation: CurrentLocation;
+  weather: WeatherStore;
+  scenes: SceneLibrary;
+  credits: CreditsCache;
+  notifications: Notifications;
+  widgets: Widgets;
+}
 
-  const runtime: Runtime = {
-    ...core,
-    cities,
-    push: services.createPush({...core, cities, snapshots}),
-    scenes: await openSceneLibrary(core),
-    snapshots,
-    updateNotifications: createUpdateTask('notifications', () => updateNotifications(runtime)),
-    updatePushRegistration: createUpdateTask('the push registration', () => updatePushRegistration(runtime)),
-    updateWidgets: createUpdateTask('widgets', async () => services.widgetHost.showTimeline(await loadWidgetTimeline(runtime))),
-  };
-  return runtime;
+/** Reads what the phone has stored, and builds each part from the ones before it. It sends no request. */
+export async function loadRuntime(services: AppServices): Promise<Runtime> {
+  const {clock, files, location, logger, notificationCenter} = services;
+  const api = createApiClient(services);
+  const queryClient = createQueryClient(logger);
+  const storage = createStorage(logger);
+  const preferences = await openPreferences(storage);
+  const locale = createLocale(preferences, services);
+
+  const cities = await openCityStore(storage);
+  const currentLocation = createCurrentLocation({api, cities, location, preferences});
+  const weather = await openWeatherStore({api, cities, clock, logger, preferences, storage});
+  const credits = await openCreditsCache({api, logger, queryClient, storage});
+  const scenes = await openSceneLibrary({api, clock, files, logger, storage});
+
+  const push = services.createPush({api, cities, clock, locale, notificationCenter, weather});
+  const notifications = createNotifications({cities, clock, locale, logger, notificationCenter, preferences, push, scenes, storage, weather});
+  const widgets = createWidgets(services.widgetHost, {cities, clock, locale, logger, preferences, scenes, weather});
+
+  return {services, api, queryClient, storage, preferences, locale, toasts: createToasts(), cities, currentLocation, weather, scenes, credits, notifications, widgets};
 }

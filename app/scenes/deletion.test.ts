@@ -12,7 +12,7 @@ describe('deleteScene', () => {
 
     await library.deleteScene(scene.id);
 
-    expect([listSceneIds(library), await files.listFileNames('scenes/original')]).toEqual([[video.id], [`${video.id}.mp4`]]);
+    expect([listSceneIds(library), await files.listFileNames('documents/scenes/original')]).toEqual([[video.id], [`${video.id}.mp4`]]);
   });
 
   test('sends an offline deletion after a restart', async () => {

@@ -3,15 +3,16 @@ import {selectRetainedScenes} from '@veduta/app/scenes/rules/fileRetention';
 import {listLatestScenes} from '@veduta/app/scenes/rules/gallery';
 import type {SceneContext} from '@veduta/app/scenes/sceneContext';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
+import type {FilePath} from '@veduta/app/services/fileStore';
 import type {SceneFileName} from '@veduta/domain/scene';
 
 /** Older scenes download when they are opened, so that a Restore does not fetch a gigabyte unasked. */
 const PREFETCHED_SCENE_COUNT = 20;
 const EVICTABLE_FILE_NAMES = ['original', 'preview'] as const;
 
-async function listStoredPaths({files}: SceneContext, fileName: SceneFileName): Promise<string[]> {
+async function listStoredPaths({files}: SceneContext, fileName: SceneFileName): Promise<FilePath[]> {
   const directory = getFileDirectory(fileName);
-  return (await files.listFileNames(directory)).map(name => `${directory}/${name}`);
+  return (await files.listFileNames(directory)).map((name): FilePath => `${directory}/${name}`);
 }
 
 async function downloadMissingFiles(context: SceneContext, scenes: SavedScene[], fileName: SceneFileName): Promise<void> {

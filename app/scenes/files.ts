@@ -1,7 +1,8 @@
-import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
+import type {ApiClient} from '@veduta/app/network/apiClient';
 import {getFilePath} from '@veduta/app/scenes/paths';
 import type {SceneRecords} from '@veduta/app/scenes/records';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
+import type {Services} from '@veduta/app/services/services';
 import {sceneFilesSchema, sceneSchema, type Scene, type SceneFileName} from '@veduta/domain/scene';
 
 const sceneWithFilesSchema = sceneSchema.extend({files: sceneFilesSchema});
@@ -14,7 +15,7 @@ export interface SceneFiles {
   deleteFiles: (scene: SavedScene) => Promise<void>;
 }
 
-export function createSceneFiles({api, files, logger}: CoreRuntime, records: SceneRecords): SceneFiles {
+export function createSceneFiles({api, files, logger}: Pick<Services, 'files' | 'logger'> & {api: ApiClient}, records: SceneRecords): SceneFiles {
   const linksBySceneId = new Map<string, Scene['files']>();
   const pendingLoads = new Map<string, Promise<string>>();
 
@@ -35,12 +36,12 @@ export function createSceneFiles({api, files, logger}: CoreRuntime, records: Sce
 
   async function findOrDownloadFile(scene: SavedScene, fileName: SceneFileName): Promise<string> {
     const path = getFilePath(scene, fileName);
-    const existingUri = await files.findFileUri(path);
+    const existingUri = files.findFileUri(path);
     if (existingUri) {
       return existingUri;
     }
     await downloadFile(scene, fileName);
-    const uri = await files.findFileUri(path);
+    const uri = files.findFileUri(path);
     if (!uri || !records.getState().scenes.some(({id}) => id === scene.id)) {
       await files.deleteFile(path);
       throw new Error(`Scene ${scene.id} was deleted while its ${fileName} was downloading`);

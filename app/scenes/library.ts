@@ -1,13 +1,12 @@
 import pLimit from 'p-limit';
 
-import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import {removeLocalScenes} from '@veduta/app/scenes/applyChanges';
 import {deleteScene, purgeScenes, sendPendingPurge} from '@veduta/app/scenes/deletion';
 import {evictFiles, prefetchFiles} from '@veduta/app/scenes/fileMaintenance';
 import {createSceneFiles, type SceneFiles} from '@veduta/app/scenes/files';
 import {cancelJob, submitJob, type JobSubmission} from '@veduta/app/scenes/jobs';
 import type {SceneRecords} from '@veduta/app/scenes/records';
-import type {SceneContext} from '@veduta/app/scenes/sceneContext';
+import type {SceneContext, SceneLibraryDependencies} from '@veduta/app/scenes/sceneContext';
 import {openSceneStores} from '@veduta/app/scenes/sceneStores';
 import {isJobOpen, type SceneJob} from '@veduta/app/scenes/schemas';
 import {syncScenes} from '@veduta/app/scenes/sync';
@@ -31,7 +30,7 @@ export interface SceneLibrary extends Pick<SceneFiles, 'loadFileUri'> {
   completePendingPurge(): Promise<void>;
 }
 
-export async function openSceneLibrary(core: CoreRuntime): Promise<SceneLibrary> {
+export async function openSceneLibrary(core: SceneLibraryDependencies): Promise<SceneLibrary> {
   const stores = await openSceneStores(core);
   const context: SceneContext = {...core, stores, sceneFiles: createSceneFiles(core, stores.records)};
   // Server operations run one at a time, so that an older response never overwrites a newer state.

@@ -5,6 +5,7 @@ import {createStore} from 'zustand/vanilla';
 import {RECORDS_DIRECTORY} from '@veduta/app/scenes/paths';
 import {sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
 import {savedSceneSchema, type SavedScene} from '@veduta/app/scenes/schemas';
+import type {FilePath} from '@veduta/app/services/fileStore';
 import type {Services} from '@veduta/app/services/services';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 import {decodeVersionedJson, encodeVersionedJson} from '@veduta/app/storage/versionedJson';
@@ -34,7 +35,7 @@ export async function openSceneRecords({files, logger}: Pick<Services, 'files' |
   const unreadShardNames = (await files.listFileNames(RECORDS_DIRECTORY)).sort();
   const runExclusively = pLimit(1);
 
-  async function readShard(path: string): Promise<SavedScene[]> {
+  async function readShard(path: FilePath): Promise<SavedScene[]> {
     try {
       return decodeVersionedJson(SHARD_FORMAT, await files.readText(path));
     } catch (error) {
@@ -53,7 +54,7 @@ export async function openSceneRecords({files, logger}: Pick<Services, 'files' |
   }
 
   function writeShard(shardName: string, allScenes: SavedScene[]): Promise<void> {
-    const path = `${RECORDS_DIRECTORY}/${shardName}`;
+    const path: FilePath = `${RECORDS_DIRECTORY}/${shardName}`;
     const scenes = allScenes.filter(scene => getShardName(scene) === shardName);
     return scenes.length === 0 ? files.deleteFile(path) : files.writeText(path, encodeVersionedJson(SHARD_FORMAT, scenes));
   }

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 
-import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
 import {openSceneRecords, type SceneRecords} from '@veduta/app/scenes/records';
 import {sceneJobSchema} from '@veduta/app/scenes/schemas';
-import type {PersistedStore} from '@veduta/app/storage/storage';
+import type {Services} from '@veduta/app/services/services';
+import type {PersistedStore, Storage} from '@veduta/app/storage/storage';
 
 const jobsSchema = z.object({
   /** Newest first. */
@@ -30,7 +30,7 @@ export interface SceneStores {
   usage: PersistedStore<z.infer<typeof usageSchema>>;
 }
 
-export async function openSceneStores(core: CoreRuntime): Promise<SceneStores> {
+export async function openSceneStores(core: Pick<Services, 'files' | 'logger'> & {storage: Storage}): Promise<SceneStores> {
   const {storage} = core;
   const [jobs, sync, purge, usage] = await Promise.all([
     storage.openStore({key: 'scenes/jobs', version: 1, schema: jobsSchema, initialState: {jobs: []}}),

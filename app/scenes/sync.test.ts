@@ -44,7 +44,7 @@ test('removes a scene that another device deleted', async () => {
 test('fetches the records of a corrupt file again', async () => {
   const scene = buildScene();
   const {files, restartLibrary} = await loadSceneRuntime([scene]);
-  await files.writeText('scenes/records/2027-04.json', '{"version":1,"data":[{');
+  await files.writeText('documents/scenes/records/2027-04.json', '{"version":1,"data":[{');
 
   const restartedLibrary = await restartLibrary();
   await restartedLibrary.syncScenes();

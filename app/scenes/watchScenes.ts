@@ -1,7 +1,6 @@
-import {QueryObserver} from '@tanstack/react-query';
+import {type QueryClient, QueryObserver} from '@tanstack/react-query';
 
-import {refreshCredits} from '@veduta/app/credits/queries';
-import type {Runtime} from '@veduta/app/runtime/runtime';
+import type {SceneLibrary} from '@veduta/app/scenes/library';
 import {isJobOpen, type SceneJob} from '@veduta/app/scenes/schemas';
 
 /** An image takes a few seconds, so its polling interval is a noticeable part of the wait. */
@@ -17,8 +16,7 @@ function getPollInterval(jobs: SceneJob[]): number | false {
 }
 
 /** Syncs scenes at launch, on returning to the app, on reconnecting, and repeatedly while a job is open. Returns the function that stops it. */
-export function watchScenes(runtime: Runtime): () => void {
-  const {queryClient, scenes} = runtime;
+export function watchScenes({queryClient, scenes, onJobEnded}: {queryClient: QueryClient; scenes: SceneLibrary; onJobEnded: () => void}): () => void {
   const observer = new QueryObserver(queryClient, {
     queryKey: ['sceneSync'],
     queryFn: () => scenes.syncScenes().then(() => null),
@@ -32,7 +30,7 @@ export function watchScenes(runtime: Runtime): () => void {
     if (openJobDelta > 0) {
       void observer.refetch({cancelRefetch: false});
     } else if (openJobDelta < 0) {
-      void refreshCredits(runtime);
+      onJobEnded();
     }
   });
 

@@ -1,5 +1,4 @@
-import type {Push, PushContext} from '@veduta/app/notifications/push';
-import type {Background} from '@veduta/app/services/background';
+import type {BackgroundScheduler} from '@veduta/app/services/backgroundScheduler';
 import type {Billing} from '@veduta/app/services/billing';
 import type {FileStore} from '@veduta/app/services/fileStore';
 import type {LocationService} from '@veduta/app/services/location';
@@ -9,17 +8,15 @@ import type {Network} from '@veduta/app/services/network';
 import type {NotificationCenter} from '@veduta/app/services/notificationCenter';
 import type {SecretStore} from '@veduta/app/services/secretStore';
 import type {System} from '@veduta/app/services/system';
-import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
 import type {Clock} from '@veduta/domain/time';
 
-/** Everything outside the app that an entry point passes to `registerApp`. */
+/** The platform's capabilities. None of them knows a feature of the app. */
 export interface Services {
   apiUrl: string;
-  background: Background;
+  backgroundScheduler: BackgroundScheduler;
   /** Without it, the app says that buying is unavailable. */
   billing?: Billing;
   clock: Clock;
-  createPush: (context: PushContext) => Push;
   files: FileStore;
   location: LocationService;
   logger: Logger;
@@ -28,5 +25,4 @@ export interface Services {
   notificationCenter: NotificationCenter;
   secrets: SecretStore;
   system: System;
-  widgetHost: WidgetHost;
 }

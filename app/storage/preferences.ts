@@ -18,7 +18,7 @@ function isPhoneClock24Hour(): boolean {
 }
 
 /** Each field falls back on its own, so that a new or invalid field leaves the others intact. */
-const preferencesSchema = z.object({
+const storedPreferencesSchema = z.object({
   language: languageSchema.catch(getPhoneLanguage),
   unit: temperatureUnitSchema.catch(() => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C')),
   uses24HourClock: z.boolean().catch(isPhoneClock24Hour),
@@ -39,8 +39,9 @@ const preferencesSchema = z.object({
   /** The ids of the suburbs for which the user chose the nearby city's landmarks. */
   nearbyCityPlaceIds: z.array(z.string()).catch([]),
 });
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = z.infer<typeof storedPreferencesSchema>;
+export type PreferenceStore = PersistedStore<Preferences>;
 
-export function openPreferences(storage: Storage): Promise<PersistedStore<Preferences>> {
-  return storage.openStore({key: 'preferences', version: 1, schema: preferencesSchema, initialState: preferencesSchema.parse({})});
+export function openPreferences(storage: Storage): Promise<PreferenceStore> {
+  return storage.openStore({key: 'preferences', version: 1, schema: storedPreferencesSchema, initialState: storedPreferencesSchema.parse({})});
 }

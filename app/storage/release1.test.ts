@@ -18,7 +18,7 @@ async function startOnStoredData(asyncStorage = phoneStorage.asyncStorage) {
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
   await services.secrets.writeDeviceToken(phoneStorage.deviceToken);
   for (const [path, content] of Object.entries(phoneStorage.files)) {
-    await services.files.writeText(path, content);
+    await services.files.writeText(`documents/${path}`, content);
   }
   return {services, runtime: await loadRuntime(services)};
 }
@@ -43,7 +43,7 @@ describe('the phone storage of release 1.0', () => {
   it("opens with a saved city's snapshot", async () => {
     const {runtime} = await startOnStoredData();
     const city = runtime.cities.getState().cities.at(-1);
-    expect(runtime.snapshots.findSnapshot(city)).toMatchObject(getStoredValue(`weather/${city.id}`).snapshot);
+    expect(runtime.weather.findSnapshot(city)).toMatchObject(getStoredValue(`weather/${city.id}`).snapshot);
   });
 
   it('opens with every scene record', async () => {
@@ -90,7 +90,7 @@ describe('the phone storage of release 1.0', () => {
   it('does not announce a stored alert again', async () => {
     const {runtime, services} = await startOnStoredData();
     services.notificationCenter.isGranted = true;
-    await runtime.updateNotifications();
+    await runtime.notifications.updateNotifications();
     expect(services.notificationCenter.shown).toEqual([]);
   });
 });

@@ -46,7 +46,7 @@ export class FakeServer implements Network {
     return () => void this.listeners.delete(listener);
   };
 
-  sendRequest = async (config: InternalAxiosRequestConfig) => {
+  httpAdapter = async (config: InternalAxiosRequestConfig) => {
     if (!this.isOnline) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     }

@@ -4,7 +4,7 @@ import type {FileStore} from '@veduta/app/services/fileStore';
 export class MemoryFileStore implements FileStore {
   readonly contents = new Map<string, string>();
 
-  async findFileUri(path: string) {
+  findFileUri(path: string) {
     return this.contents.has(path) ? `file:///${path}` : null;
   }
 
@@ -22,6 +22,14 @@ export class MemoryFileStore implements FileStore {
 
   async downloadFile(url: string, path: string) {
     this.contents.set(path, url);
+  }
+
+  async moveFile(source: string, destination: string) {
+    if (!this.contents.has(source)) {
+      throw new Error(`No file at ${source}`);
+    }
+    this.contents.set(destination, this.contents.get(source)!);
+    this.contents.delete(source);
   }
 
   async deleteFile(path: string) {

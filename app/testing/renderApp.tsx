@@ -1,6 +1,6 @@
 import {renderAsync} from '@testing-library/react-native';
 
-import {AppProviders} from '@veduta/app/components/AppProviders';
+import {AppProviders} from '@veduta/app/AppProviders';
 import {AppNavigation} from '@veduta/app/components/navigation/AppNavigation';
 import type {RootParams} from '@veduta/app/routes';
 import type {Runtime} from '@veduta/app/runtime/runtime';

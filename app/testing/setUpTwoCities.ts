@@ -1,6 +1,7 @@
+import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
+import {updateSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
 import {FakeSceneApi} from '@veduta/app/scenes/testing/FakeSceneApi';
 import type {Preferences} from '@veduta/app/storage/preferences';
-import {refreshWeather} from '@veduta/app/weather/refreshWeather';
 import {addTestCity, PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 import type {Scene} from '@veduta/domain/scene';
@@ -28,6 +29,7 @@ export async function setUpTwoCities({preferences = {}, scenes = [], snapshot = 
   await runtime.preferences.updateState(preferences);
   await runtime.scenes.syncScenes();
   await refreshWeather(runtime);
+  await updateSystemSurfaces(runtime);
 
   return {...context, notificationCenter: services.notificationCenter, getTimeline: () => services.widgetHost.showTimeline.mock.lastCall[0]};
 }

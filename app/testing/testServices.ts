@@ -12,7 +12,7 @@ export function createTestServices<Overrides extends Partial<Services>>(override
   let deviceToken: string | null = null;
   const services = {
     apiUrl: 'https://api.test',
-    background: {registerHandlers: jest.fn().mockResolvedValue(undefined)},
+    backgroundScheduler: {registerRefreshTask: jest.fn().mockResolvedValue(undefined)},
     clock: {now: () => TEST_NOW},
     createPush: createLocalPush,
     files: new MemoryFileStore(),

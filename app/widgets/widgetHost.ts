@@ -1,7 +1,9 @@
 import type {WidgetEntry} from '@veduta/app/widgets/widgetTimeline';
 
-/** The Home Screen widgets. */
+/** The platform's Home Screen widgets. */
 export interface WidgetHost {
-  /** The first entry applies now. A platform without timelines draws that one, and asks for a new timeline periodically. */
+  /** The first entry applies now. */
   showTimeline(timeline: WidgetEntry[]): Promise<void>;
+  /** A platform without timelines calls `loadTimeline` whenever it redraws, also while the app is closed. Call it while the bundle loads. */
+  registerTimelineLoader?(loadTimeline: () => Promise<WidgetEntry[]>): void;
 }

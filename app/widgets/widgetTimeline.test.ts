@@ -3,12 +3,10 @@ import {getLocales} from 'expo-localization';
 import fc from 'fast-check';
 
 import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
-import {updateCurrentCity} from '@veduta/app/cities/currentLocation';
+import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
-import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
 import {PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
-import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
 import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
 import {getForecast} from '@veduta/domain/weather/forecast';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
@@ -37,10 +35,10 @@ describe('the city', () => {
   test('a deleted city falls back to the current location', async () => {
     const {runtime, location} = await setUpTwoCities({preferences: {widgetCityId: TOKYO.id}});
     location.permission = 'granted';
-    await updateCurrentCity(runtime);
+    await runtime.currentLocation.updateCurrentCity();
     await runtime.cities.removeCity(TOKYO.id);
 
-    const [{content}] = await loadWidgetTimeline(runtime);
+    const [{content}] = await runtime.widgets.loadTimeline();
     expect(content.url).toBe('veduta://weather?cityId=current');
   });
 
@@ -51,7 +49,7 @@ describe('the city', () => {
 
   test('without any city the widget is a placeholder', async () => {
     const {runtime} = await setUpWeatherTest();
-    const timeline = await loadWidgetTimeline(runtime);
+    const timeline = await runtime.widgets.loadTimeline();
     expect(timeline.map(({content}) => [content.summary, content.weather])).toEqual([['Choose a city', undefined]]);
   });
 });
@@ -72,10 +70,10 @@ describe('the picture', () => {
 
   test('a scene that cannot be downloaded gives way to the town', async () => {
     const {runtime, services} = await setUpTwoCities({scenes: [buildScene()]});
-    await services.files.deleteDirectory('scenes/preview');
+    await services.files.deleteDirectory('documents/scenes/preview');
     jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new Error('Offline'));
 
-    const [{content}] = await loadWidgetTimeline(runtime);
+    const [{content}] = await runtime.widgets.loadTimeline();
     expect(content).toMatchObject({images: {small: {source: TOWN_PICTURES.day}}, weather: {temperature: '18°'}});
   });
 });

@@ -1,7 +1,12 @@
 import type {City} from '@veduta/app/cities/city';
+import type {CityStore} from '@veduta/app/cities/cityStore';
 import {getWidgetCity} from '@veduta/app/cities/widgetCity';
-import type {Runtime} from '@veduta/app/runtime/runtime';
+import type {Locale} from '@veduta/app/lang/locale';
+import type {SceneLibrary} from '@veduta/app/scenes/library';
 import {findLatestScene} from '@veduta/app/scenes/rules/gallery';
+import type {Services} from '@veduta/app/services/services';
+import type {PreferenceStore} from '@veduta/app/storage/preferences';
+import type {WeatherStore} from '@veduta/app/weather/weatherStore';
 import {getWidgetContent, type WidgetContent, type WidgetInputs} from '@veduta/app/widgets/widgetContent';
 import {buildScenePicture, type WidgetPicture} from '@veduta/app/widgets/widgetPicture';
 import {getForecast, listForecastChanges} from '@veduta/domain/weather/forecast';
@@ -12,7 +17,15 @@ export interface WidgetEntry {
   content: WidgetContent;
 }
 
-async function loadScenePicture({logger, scenes}: Runtime, city: City): Promise<WidgetPicture | null> {
+export interface WidgetSources extends Pick<Services, 'clock' | 'logger'> {
+  cities: CityStore;
+  locale: Locale;
+  preferences: PreferenceStore;
+  scenes: SceneLibrary;
+  weather: WeatherStore;
+}
+
+async function loadScenePicture({logger, scenes}: WidgetSources, city: City): Promise<WidgetPicture | null> {
   const scene = findLatestScene(await scenes.records.waitUntilLoaded(), city.place.id);
   try {
     return scene && buildScenePicture(await scenes.loadFileUri(scene, 'preview'), scene.inks.smallWidget);
@@ -23,11 +36,11 @@ async function loadScenePicture({logger, scenes}: Runtime, city: City): Promise<
 }
 
 /** Lists what the widgets show now and at each change of the stored forecast. The last entry asks the user to open the app. */
-export async function loadWidgetTimeline(runtime: Runtime): Promise<WidgetEntry[]> {
-  const {cities, clock, preferences, snapshots} = runtime;
+export async function loadWidgetTimeline(sources: WidgetSources): Promise<WidgetEntry[]> {
+  const {cities, clock, locale, preferences, weather} = sources;
   const city = getWidgetCity(cities.getState(), preferences.getState().widgetCityId);
-  const inputs: WidgetInputs = {city, scenePicture: city && (await loadScenePicture(runtime, city)), intl: runtime.getIntl(), formatter: runtime.getFormatter()};
-  const snapshot = city && snapshots.findSnapshot(city);
+  const inputs: WidgetInputs = {city, scenePicture: city && (await loadScenePicture(sources, city)), intl: locale.getIntl(), formatter: locale.getFormatter()};
+  const snapshot = city && weather.findSnapshot(city);
   const now = clock.now();
   if (!snapshot) {
     return [{date: now, content: getWidgetContent(inputs, null)}];

@@ -1,23 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {createLocalPush} from '@veduta/app/notifications/localPush';
+import type {AppServices} from '@veduta/app/runtime/runtime';
 import {getApiUrl} from '@veduta/app/services/apiUrl';
 import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
-import type {Services} from '@veduta/app/services/services';
-import {browserFileStore} from '@veduta/dev/browser/browserFileStore';
+import {openBrowserFileStore} from '@veduta/dev/browser/browserFileStore';
 import {browserMediaExporter} from '@veduta/dev/browser/browserMediaExporter';
 import {browserNotificationCenter} from '@veduta/dev/browser/browserNotificationCenter';
 import {browserSystem} from '@veduta/dev/browser/browserSystem';
 import {API_URL_KEY, DEVICE_TOKEN_KEY} from '@veduta/dev/browser/storageKeys';
 import {systemClock} from '@veduta/domain/time';
 
-export function createBrowserServices(): Services {
+export async function createBrowserServices(): Promise<AppServices> {
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? getApiUrl(),
     clock: systemClock,
     createPush: createLocalPush,
-    files: browserFileStore,
+    files: await openBrowserFileStore(),
     location: phoneLocation,
     logger: console,
     mediaExporter: browserMediaExporter,
@@ -26,7 +26,7 @@ export function createBrowserServices(): Services {
     secrets: {readDeviceToken: () => AsyncStorage.getItem(DEVICE_TOKEN_KEY), writeDeviceToken: token => AsyncStorage.setItem(DEVICE_TOKEN_KEY, token)},
     system: browserSystem,
     // A browser has no background tasks and no widgets. The dev panel runs the former and previews the latter.
-    background: {registerHandlers: () => Promise.resolve()},
+    backgroundScheduler: {registerRefreshTask: () => Promise.resolve()},
     widgetHost: {showTimeline: () => Promise.resolve()},
   };
 }

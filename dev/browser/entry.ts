@@ -8,8 +8,9 @@ import {addDevServices} from '@veduta/dev/devServices';
 // As on a phone, an inactive tab is hidden instead of covered, which takes its controls out of the keyboard order.
 enableScreens();
 
-const services = addDevServices(createBrowserServices());
 // `?billing=none` previews an entry point that supplies no Billing.
 const hasBilling = new URLSearchParams(location.search).get('billing') !== 'none';
 
-registerApp(hasBilling ? services : {...services, billing: undefined}, BrowserShell);
+void createBrowserServices()
+  .then(addDevServices)
+  .then(services => registerApp(hasBilling ? services : {...services, billing: undefined}, BrowserShell));

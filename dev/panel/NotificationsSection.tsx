@@ -5,8 +5,8 @@ import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {CaptionText, SmallText} from '@veduta/app/components/text';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh';
 import type {LocalNotification} from '@veduta/app/services/notificationCenter';
-import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
 import {useNotificationState} from '@veduta/dev/notifications/notificationState';
 import {AppLink} from '@veduta/dev/panel/AppLink';
 import {PanelActions, PanelButton, PanelSection} from '@veduta/dev/panel/controls';
@@ -29,7 +29,7 @@ export function NotificationsSection(): ReactElement {
   const runtime = useRuntime();
   const {delivered, pushCalls, scheduled} = useNotificationState();
   const nextReminder = scheduled.at(0);
-  const deliverNextReminder = useCallback(() => nextReminder && runtime.notificationCenter.showNotification(nextReminder), [nextReminder, runtime]);
+  const deliverNextReminder = useCallback(() => nextReminder && runtime.services.notificationCenter.showNotification(nextReminder), [nextReminder, runtime]);
   const runBackgroundRefresh = useCallback(() => refreshWeatherInBackground(runtime), [runtime]);
 
   return (

@@ -3,11 +3,10 @@ import {useCallback, type ReactElement} from 'react';
 import {Platform} from 'react-native';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {REGISTRATION_REQUEST} from '@veduta/app/network/apiClient';
 import type {Runtime} from '@veduta/app/runtime/runtime';
-import {SCENES_DIRECTORY} from '@veduta/app/scenes/paths';
 import {PanelActions, PanelButton, PanelChoice, PanelSection, PanelSwitch} from '@veduta/dev/panel/controls';
 import {usePreviewSettings, type PreviewSettings} from '@veduta/dev/previewSettings';
+import {deviceCredentialsSchema} from '@veduta/domain/device';
 
 const COLOR_SCHEME_LABELS = {system: 'System', light: 'Light', dark: 'Dark'};
 const PHONE_MODEL_LABELS = {small: '320 × 568', regular: '390 × 844', large: '430 × 932'};
@@ -19,10 +18,11 @@ const setAreNotificationsDenied = (areNotificationsDenied: boolean) => void useP
 const setIsPhotosAccessDenied = (isPhotosAccessDenied: boolean) => void usePreviewSettings.setState({isPhotosAccessDenied});
 
 /** Starts over with a new wallet. The local store keeps its purchases, as a real store account would. */
-async function resetInstall({api, files, secrets, storage}: Runtime): Promise<void> {
-  const {token} = await api.sendRequest(REGISTRATION_REQUEST);
+async function resetInstall({api, services: {files, secrets}, storage}: Runtime): Promise<void> {
+  const {token} = await api.sendRequest({method: 'POST', path: '/devices', body: {}, schema: deviceCredentialsSchema});
   await secrets.writeDeviceToken(token);
-  await files.deleteDirectory(SCENES_DIRECTORY);
+  await files.deleteDirectory('documents/scenes');
+  await files.deleteDirectory('cache/scenes');
   await storage.removeValues(await storage.listKeys());
   await reloadAppAsync();
 }

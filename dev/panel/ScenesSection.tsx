@@ -11,8 +11,8 @@ import {PanelActions, PanelButton, PanelChoice, PanelSection} from '@veduta/dev/
 const PAINTER_MODE_LABELS: Record<PainterMode, string> = {real: 'Real', quick: 'Quick', fail: 'Fails', hang: 'Never finishes'};
 const PAINTER_REQUEST = {path: '/dev/painter', schema: painterSwitchSchema};
 
-async function fillGallery({api, clock, preferences, scenes}: Runtime): Promise<void> {
-  const body = {today: toDeviceDate(clock.now()), language: preferences.getState().language};
+async function fillGallery({api, preferences, scenes, services}: Runtime): Promise<void> {
+  const body = {today: toDeviceDate(services.clock.now()), language: preferences.getState().language};
   await api.sendRequest({method: 'POST', path: '/dev/gallery', body, schema: z.unknown()});
   await scenes.syncScenes();
 }

@@ -1,7 +1,6 @@
 import {type ReactElement, useMemo} from 'react';
 
 import {CaptionText, SmallText} from '@veduta/app/components/text';
-import {setCredits} from '@veduta/app/credits/queries';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import {PanelActions, PanelButton, PanelChoice, PanelSection} from '@veduta/dev/panel/controls';
@@ -15,7 +14,7 @@ const CHECKOUT_LABELS: Record<CheckoutResult, string> = {paid: 'Paid', refused: 
 const setCheckoutResult = (checkoutResult: CheckoutResult) => void useStoreAccount.setState({checkoutResult});
 
 async function addCredits(runtime: Runtime, body: Partial<Balance>): Promise<void> {
-  await setCredits(runtime, await runtime.api.sendRequest({method: 'POST', path: '/dev/credits', body, schema: creditsSchema}));
+  await runtime.credits.setCredits(await runtime.api.sendRequest({method: 'POST', path: '/dev/credits', body, schema: creditsSchema}));
 }
 
 /** Each group maps button labels to actions. */
@@ -57,7 +56,7 @@ function StoreControls({store}: {store: FakeStore}): ReactElement {
 }
 
 export function StoreSection(): ReactElement {
-  const {billing} = useRuntime();
+  const {billing} = useRuntime().services;
   return (
     <PanelSection title="Store" icon="diamond-outline">
       {billing instanceof FakeStore ? <StoreControls store={billing} /> : <SmallText>This launch has no Billing, like the release app.</SmallText>}

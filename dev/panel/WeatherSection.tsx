@@ -3,7 +3,6 @@ import {type ReactElement, useCallback} from 'react';
 
 import {SmallText} from '@veduta/app/components/text';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {WEATHER_QUERY_ROOT} from '@veduta/app/weather/weatherQuery';
 import {PanelActions, PanelButton, PanelChoice, PanelSection, PanelSwitch} from '@veduta/dev/panel/controls';
 import {DEFAULT_WEATHER_CONTROLS, WEATHER_CONTROLS_PATH, type WeatherControls, weatherControlsResponseSchema} from '@veduta/dev/weather/weatherControls';
 import type {AlertSeverity, DatasetStatus} from '@veduta/domain/weather/snapshot';
@@ -34,13 +33,13 @@ const DATASET_LABELS: Record<DatasetStatus, string> = {available: 'Available', u
 const RAISED_SEVERITIES: AlertSeverity[] = ['moderate', 'severe', 'minor', 'extreme'];
 
 export function WeatherSection(): ReactElement {
-  const {api, queryClient} = useRuntime();
+  const {api, cities, queryClient, weather} = useRuntime();
   const {data} = useQuery({queryKey: QUERY_KEY, queryFn: () => api.sendRequest(REQUEST)});
   const {mutate: updateControls} = useMutation({
     mutationFn: (changes: Partial<WeatherControls>) => api.sendRequest({...REQUEST, method: 'POST', body: changes}),
     onSuccess(response) {
       queryClient.setQueryData(QUERY_KEY, response);
-      return queryClient.invalidateQueries({queryKey: [WEATHER_QUERY_ROOT]});
+      return Promise.all(cities.getState().cities.map(city => weather.refreshCity(city)));
     },
   });
   const controls = data?.controls ?? DEFAULT_WEATHER_CONTROLS;

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback} from 'react';
+import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Button, ErrorText, ListRow} from '@veduta/app/components/content';
@@ -12,8 +12,7 @@ import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 /** Takes the place of the current-location city. After a refusal it links to the system settings instead of asking again. */
 export function LocationPrompt(): ReactElement {
   const intl = useIntl();
-  const {data: permission, refetch} = useLocationPermission();
-  const reloadPermission = useCallback(() => void refetch(), [refetch]);
+  const {permission, reloadPermission} = useLocationPermission();
   const {requestLocation, isLocating, errorMessage} = useLocationRequest(reloadPermission);
   const openSettings = useOpenSettings();
 

@@ -5,17 +5,15 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {CityRow, type CityRowProps} from '@veduta/app/components/cities/CityRow';
 import {Box, Icon, Touchable} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useToast} from '@veduta/app/hooks/useToast';
+import {useCityActions} from '@veduta/app/hooks/useCityActions';
 
 const MIN_ACTION_WIDTH = 80;
 
 /** A `CityRow` that a swipe, or a screen reader action, deletes. */
 export function SavedCityRow({city, onSelect}: CityRowProps): ReactElement {
   const intl = useIntl();
-  const {cities} = useRuntime();
-  const {showError} = useToast();
-  const deleteCity = useCallback(() => void cities.removeCity(city.id).catch(showError), [cities, city.id, showError]);
+  const {removeCity} = useCityActions();
+  const deleteCity = useCallback(() => removeCity(city.id), [city.id, removeCity]);
   const deleteLabel = intl.formatMessage({defaultMessage: 'Delete {city}', description: 'Screen reader label of the button that deletes a saved city'}, {city: city.place.name});
 
   // The release of a swipe, and the tap that closes an open row, must not select the city.

@@ -10,7 +10,7 @@ import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
 import {CREDIT_MESSAGES, formatBalanceLabel} from '@veduta/app/components/credits/messages';
 import {CapitalsText, CaptionText, DisplayText, HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useServices} from '@veduta/app/hooks/useServices';
 import {GUTTER, MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 import {type Credits, getTotalCredits} from '@veduta/domain/credits';
 
@@ -63,7 +63,7 @@ export function BalanceCard({credits: {balance, subscription}}: BalanceCardProps
   const intl = useIntl();
   const formatter = useFormatter();
   const {colors} = useTheme();
-  const now = useRuntime().clock.now();
+  const now = useServices().clock.now();
   const total = getTotalCredits(balance);
   const TotalText = total > MAX_DISPLAY_SIZE_TOTAL ? TitleText : DisplayText;
   const date = subscription.coverageEnd && formatter.formatDate(formatISO(subscription.coverageEnd), 'shortDayMonth');

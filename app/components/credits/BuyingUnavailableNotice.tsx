@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Notice} from '@veduta/app/components/credits/Notice';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useServices} from '@veduta/app/hooks/useServices';
 
 /** Renders only when the entry point has supplied no `Billing`. */
 export function BuyingUnavailableNotice(): ReactElement | null {
   const intl = useIntl();
-  const {billing} = useRuntime();
+  const {billing} = useServices();
   if (billing) {
     return null;
   }

@@ -6,8 +6,8 @@ import {formatEventDetail, formatEventTime, formatEventTitle} from '@veduta/app/
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {BodyText, CaptionText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSavedScene} from '@veduta/app/hooks/useScenes';
+import {useServices} from '@veduta/app/hooks/useServices';
 import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
 import {isRefundedJob, type LedgerEvent, type LedgerEventType, sumDeltas} from '@veduta/domain/ledger';
 
@@ -38,7 +38,7 @@ interface HistoryRowProps {
 export function HistoryRow({event, hasSeparator}: HistoryRowProps): ReactElement {
   const intl = useIntl();
   const formatter = useFormatter();
-  const {clock} = useRuntime();
+  const {clock} = useServices();
   const scene = useSavedScene(event.sceneId);
 
   const delta = sumDeltas(event.entries);

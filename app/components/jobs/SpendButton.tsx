@@ -6,7 +6,6 @@ import {useIntl} from 'react-intl';
 
 import {Button} from '@veduta/app/components/content';
 import type {IconName} from '@veduta/app/components/core';
-import {refreshCredits} from '@veduta/app/credits/queries';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
 import {useJobCost} from '@veduta/app/hooks/useJobCost';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
@@ -44,7 +43,7 @@ export function SpendButton({job, label, offlineLabel, icon, buildSubmission}: S
     mutationFn: (submission: JobSubmission) => runtime.scenes.submitJob(submission),
     onSuccess: (_result, {request}) => navigation.navigate('Progress', {sceneId: request.id}),
     onError: error => (hasErrorCode(error, 'insufficient_credits') ? openCredits() : showError(error)),
-    onSettled: () => void refreshCredits(runtime),
+    onSettled: () => void runtime.credits.refreshCredits(),
   });
 
   const submitJob = useCallback(() => {

@@ -4,7 +4,7 @@ import {useMemo, type ReactElement} from 'react';
 import {ToastHost} from '@veduta/app/components/content/ToastHost';
 import {createLinking} from '@veduta/app/components/navigation/linking';
 import {RootNavigator} from '@veduta/app/components/navigation/RootNavigator';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useServices} from '@veduta/app/hooks/useServices';
 import {FONT_FAMILIES, useTheme} from '@veduta/app/theme';
 
 // Each weight of Lato is a family of its own, so no weight is applied on top of it.
@@ -21,7 +21,7 @@ interface AppNavigationProps {
 }
 
 export function AppNavigation({initialState, onReady}: AppNavigationProps): ReactElement {
-  const {notificationCenter} = useRuntime();
+  const {notificationCenter} = useServices();
   const linking = useMemo(() => createLinking(notificationCenter), [notificationCenter]);
   const {colors, colorScheme} = useTheme();
   const theme = useMemo<Theme>(

@@ -26,7 +26,7 @@ test('saves a video to Photos', async () => {
   await pressControl('Save video');
 
   await screen.findByText('Video saved to Photos');
-  expect(mediaExporter.saveToPhotos).toHaveBeenCalledWith(`file:///scenes/original/${video.id}.mp4`, 'video/mp4');
+  expect(mediaExporter.saveToPhotos).toHaveBeenCalledWith(`file:///documents/scenes/original/${video.id}.mp4`, 'video/mp4');
 });
 
 test('leads to Settings when access to Photos is denied', async () => {

@@ -2,8 +2,8 @@ import {focusManager} from '@tanstack/react-query';
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
+import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
 import {renderApp} from '@veduta/app/testing/renderApp';
-import {refreshWeather} from '@veduta/app/weather/refreshWeather';
 import {addTestCity, PARIS, setWeatherHandlers, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 import {ApiError} from '@veduta/domain/apiError';

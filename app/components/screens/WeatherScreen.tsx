@@ -3,15 +3,13 @@ import {type ReactElement, useCallback, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 
 import type {City} from '@veduta/app/cities/city';
-import {findCity} from '@veduta/app/cities/cityStore';
 import {Button, QueryFallback, Screen, StatusMessage} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {ForecastView} from '@veduta/app/components/weather/ForecastView';
 import {WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useSelectedCity} from '@veduta/app/hooks/useCities';
+import {useCityActions} from '@veduta/app/hooks/useCityActions';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useToast} from '@veduta/app/hooks/useToast';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import type {TabScreenProps} from '@veduta/app/routes';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
@@ -47,8 +45,7 @@ function CityView({city, size}: {city: City; size: Size}): ReactElement {
 }
 
 export function WeatherScreen({navigation, route}: TabScreenProps<'Weather'>): ReactElement {
-  const {cities} = useRuntime();
-  const {showError} = useToast();
+  const {selectCity} = useCityActions();
   const city = useSelectedCity();
   const [size, handleLayout] = useLayoutSize();
 
@@ -56,9 +53,9 @@ export function WeatherScreen({navigation, route}: TabScreenProps<'Weather'>): R
   const linkedCityId = route.params?.cityId;
   useEffect(() => {
     if (linkedCityId === undefined) return;
-    if (findCity(cities.getState(), linkedCityId)) cities.selectCity(linkedCityId).catch(showError);
+    selectCity(linkedCityId);
     navigation.setParams({cityId: undefined});
-  }, [cities, linkedCityId, navigation, showError]);
+  }, [linkedCityId, navigation, selectCity]);
 
   return (
     // The sheet's position depends on the size, so the first, unmeasured frame is not shown.

@@ -5,9 +5,7 @@ import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BodyText, DisplayText, MaxFontScaleContext, SmallText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useWidgetCity} from '@veduta/app/hooks/useWidget';
-import {formatReminder} from '@veduta/app/notifications/reminders';
+import {useReminderText} from '@veduta/app/hooks/useReminderText';
 import {GRADIENTS, GUTTER, MAX_FONT_SCALES, SHADOWS} from '@veduta/app/theme';
 import type {TimeOfDay} from '@veduta/domain/time';
 
@@ -17,10 +15,8 @@ interface ReminderPreviewProps {
 
 /** Today's reminder as a lock screen would show it at `time`. */
 export function ReminderPreview({time}: ReminderPreviewProps): ReactElement {
-  const runtime = useRuntime();
-  const city = useWidgetCity();
   const {formatTimeOfDay} = useFormatter();
-  const {title, body} = formatReminder(runtime, city, runtime.clock.now());
+  const {title, body} = useReminderText();
 
   return (
     <LinearGradient colors={GRADIENTS.wallpaper} style={{gap: 16, paddingHorizontal: GUTTER, paddingVertical: 24}}>

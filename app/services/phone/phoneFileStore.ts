@@ -2,35 +2,68 @@
 import {randomUUID} from 'expo-crypto';
 import {Directory, File, Paths} from 'expo-file-system';
 
-import type {FileStore} from '@veduta/app/services/fileStore';
+import type {FilePath, FileStore} from '@veduta/app/services/fileStore';
 
-/** An interrupted write leaves its partial file in the cache directory, which the system clears. */
-async function writeAtomically(path: string, writeContent: (file: File) => unknown): Promise<void> {
-  const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
-  await writeContent(temporaryFile);
-  const destination = new File(Paths.document, path);
-  destination.parentDirectory.create({intermediates: true, idempotent: true});
-  await temporaryFile.move(destination, {overwrite: true});
+/** The native move deletes its destination first, so a replaced file is kept under this suffix until the move has ended. */
+const BACKUP_SUFFIX = '.replaced';
+
+function resolveUri(path: FilePath): string {
+  const [root, ...segments] = path.split('/');
+  return Paths.join(root === 'cache' ? Paths.cache : Paths.document, ...segments);
 }
 
-export async function deleteEntry(entry: File | Directory): Promise<void> {
+function deleteEntry(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
   }
 }
 
+/** Restores the previous content if the app was killed during a replacement. */
+function openFile(path: FilePath): File {
+  const file = new File(resolveUri(path));
+  if (!file.exists) {
+    const backup = new File(file.uri + BACKUP_SUFFIX);
+    if (backup.exists) backup.moveSync(file);
+  }
+  return file;
+}
+
+/** Synchronous, so that no read falls between the two moves. */
+function replaceFile(path: FilePath, sourceUri: string): void {
+  const {uri, exists, parentDirectory} = openFile(path);
+  parentDirectory.create({intermediates: true, idempotent: true});
+  if (exists) new File(uri).moveSync(new File(uri + BACKUP_SUFFIX), {overwrite: true});
+  new File(sourceUri).moveSync(new File(uri));
+  deleteEntry(new File(uri + BACKUP_SUFFIX));
+}
+
+async function writeViaTemporaryFile(path: FilePath, writeContent: (file: File) => unknown): Promise<void> {
+  const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
+  try {
+    await writeContent(temporaryFile);
+    replaceFile(path, temporaryFile.uri);
+  } finally {
+    deleteEntry(temporaryFile);
+  }
+}
+
 export const phoneFileStore: FileStore = {
-  async findFileUri(path) {
-    const file = new File(Paths.document, path);
+  findFileUri(path) {
+    const file = openFile(path);
     return file.exists ? file.uri : null;
   },
   async listFileNames(path) {
-    const directory = new Directory(Paths.document, path);
-    return directory.exists ? directory.list().map(entry => entry.name) : [];
+    const directory = new Directory(resolveUri(path));
+    const names = directory.exists ? directory.list().map(entry => entry.name.replace(BACKUP_SUFFIX, '')) : [];
+    return [...new Set(names)];
   },
-  readText: path => new File(Paths.document, path).text(),
-  writeText: (path, text) => writeAtomically(path, file => file.write(text)),
-  downloadFile: (url, path) => writeAtomically(path, file => File.downloadFileAsync(url, file)),
-  deleteFile: path => deleteEntry(new File(Paths.document, path)),
-  deleteDirectory: path => deleteEntry(new Directory(Paths.document, path)),
+  readText: async path => openFile(path).text(),
+  writeText: (path, text) => writeViaTemporaryFile(path, file => file.write(text)),
+  downloadFile: (url, path, signal) => writeViaTemporaryFile(path, file => File.downloadFileAsync(url, file, {signal})),
+  moveFile: async (source, destination) => replaceFile(destination, openFile(source).uri),
+  async deleteFile(path) {
+    deleteEntry(new File(resolveUri(path) + BACKUP_SUFFIX));
+    deleteEntry(new File(resolveUri(path)));
+  },
+  deleteDirectory: async path => deleteEntry(new Directory(resolveUri(path))),
 };

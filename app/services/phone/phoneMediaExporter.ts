@@ -1,14 +1,13 @@
-import {Directory, Paths} from 'expo-file-system';
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {shareAsync} from 'expo-sharing';
 import {captureRef} from 'react-native-view-shot';
 
 import type {MediaExporter} from '@veduta/app/services/mediaExporter';
-import {deleteEntry} from '@veduta/app/services/phone/phoneFileStore';
+import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
 
 const IS_WRITE_ONLY = true;
-/** Where expo-image-manipulator saves its results, inside the cache directory. */
-const MANIPULATOR_DIRECTORY = 'ImageManipulator';
+/** Where expo-image-manipulator saves its results. */
+const MANIPULATOR_DIRECTORY = 'cache/ImageManipulator';
 
 export const phoneMediaExporter: MediaExporter = {
   captureView: view => captureRef(view, {format: 'png', result: 'tmpfile'}),
@@ -21,5 +20,5 @@ export const phoneMediaExporter: MediaExporter = {
     return 'saved';
   },
   shareFile: (fileUri, mimeType) => shareAsync(fileUri, {mimeType}),
-  deleteTemporaryFiles: () => deleteEntry(new Directory(Paths.cache, MANIPULATOR_DIRECTORY)),
+  deleteTemporaryFiles: () => phoneFileStore.deleteDirectory(MANIPULATOR_DIRECTORY),
 };

@@ -9,8 +9,8 @@ const KEYCHAIN_KEY = 'deviceToken';
 // Background refresh reads the token while the phone is locked. Without THIS_DEVICE_ONLY, an encrypted backup carries it to a new phone.
 const KEYCHAIN_OPTIONS: SecureStore.SecureStoreOptions = {keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK};
 
-/** app.json passes the same path to the withAndroidBackup plugin. */
-const BACKUP_FILE_PATH = 'device-token';
+/** app.json passes the same file name to the withAndroidBackup plugin. */
+const BACKUP_FILE_PATH = 'documents/device-token';
 
 const keychainStore: SecretStore = {
   readDeviceToken: () => SecureStore.getItemAsync(KEYCHAIN_KEY, KEYCHAIN_OPTIONS),
@@ -19,7 +19,7 @@ const keychainStore: SecretStore = {
 
 /** Uninstalling destroys the Android Keystore key behind SecureStore, so Android uses a private file that Auto Backup restores. */
 const backupFileStore: SecretStore = {
-  readDeviceToken: async () => ((await phoneFileStore.findFileUri(BACKUP_FILE_PATH)) ? phoneFileStore.readText(BACKUP_FILE_PATH) : null),
+  readDeviceToken: async () => (phoneFileStore.findFileUri(BACKUP_FILE_PATH) ? phoneFileStore.readText(BACKUP_FILE_PATH) : null),
   writeDeviceToken: token => phoneFileStore.writeText(BACKUP_FILE_PATH, token),
 };
 

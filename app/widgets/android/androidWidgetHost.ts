@@ -1,6 +1,5 @@
 import {registerWidgetTaskHandler, requestWidgetUpdate} from 'react-native-android-widget';
 
-import type {BackgroundHandlers} from '@veduta/app/services/background';
 import {ANDROID_WIDGET_NAMES, renderAndroidWidget} from '@veduta/app/widgets/android/AndroidWidget';
 import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
 
@@ -10,12 +9,11 @@ export const androidWidgetHost: WidgetHost = {
       await requestWidgetUpdate({widgetName, renderWidget: widgetInfo => renderAndroidWidget(content, widgetInfo)});
     }
   },
+  // Android calls the handler when a widget is added or resized, and after each `updatePeriodMillis` of app.json.
+  registerTimelineLoader(loadTimeline) {
+    registerWidgetTaskHandler(async ({widgetInfo, renderWidget}) => {
+      const [{content}] = await loadTimeline();
+      renderWidget(renderAndroidWidget(content, widgetInfo));
+    });
+  },
 };
-
-/** Android has no timelines. It calls the handler when a widget is added or resized, and after each `updatePeriodMillis` of app.json. */
-export function registerAndroidWidgetHandler(loadWidgetTimeline: BackgroundHandlers['loadWidgetTimeline']): void {
-  registerWidgetTaskHandler(async ({widgetInfo, renderWidget}) => {
-    const [{content}] = await loadWidgetTimeline();
-    renderWidget(renderAndroidWidget(content, widgetInfo));
-  });
-}

@@ -5,8 +5,8 @@ import {Button, Dialog, CircleButton} from '@veduta/app/components/content';
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {useDisclosure, type Disclosure} from '@veduta/app/hooks/useDisclosure';
 import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
+import {useServices} from '@veduta/app/hooks/useServices';
 import {useToast} from '@veduta/app/hooks/useToast';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
 import {createWallpaper} from '@veduta/app/scenes/export';
@@ -54,7 +54,7 @@ interface SaveActionProps {
 
 export function SaveAction({scene, output}: SaveActionProps): ReactElement {
   const intl = useIntl();
-  const {mediaExporter, system} = useRuntime();
+  const {mediaExporter, system} = useServices();
   const {showToast} = useToast();
   const deniedDialog = useDisclosure();
   const label = intl.formatMessage(LABELS[output]);

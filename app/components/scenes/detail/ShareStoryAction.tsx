@@ -4,8 +4,8 @@ import type {View} from 'react-native';
 
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {StoryCard} from '@veduta/app/components/scenes/detail/StoryCard';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
+import {useServices} from '@veduta/app/hooks/useServices';
 import {createStoryCardFile} from '@veduta/app/scenes/export';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 
@@ -22,7 +22,7 @@ interface ShareStoryActionProps {
 /** Mounts a `StoryCard` only for as long as it takes to capture it. */
 export function ShareStoryAction({scene}: ShareStoryActionProps): ReactElement {
   const intl = useIntl();
-  const {mediaExporter} = useRuntime();
+  const {mediaExporter} = useServices();
   const cardRef = useRef<View>(null);
   const [mountedCard, setMountedCard] = useState<MountedCard | null>(null);
 

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
+import {useServices} from '@veduta/app/hooks/useServices';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 interface ShareVideoActionProps {
@@ -12,7 +12,7 @@ interface ShareVideoActionProps {
 
 export function ShareVideoAction({scene}: ShareVideoActionProps): ReactElement {
   const intl = useIntl();
-  const {mediaExporter} = useRuntime();
+  const {mediaExporter} = useServices();
   const {startExport, isExporting} = useSceneExport(scene, (originalUri, mediaType) => mediaExporter.shareFile(originalUri, mediaType));
   const label = intl.formatMessage({defaultMessage: 'Share video', description: 'Action that opens the share sheet for a video'});
   return <SceneAction label={label} icon="share-outline" isBusy={isExporting} onPress={startExport} />;

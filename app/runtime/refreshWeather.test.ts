@@ -1,7 +1,7 @@
 import {addMinutes} from 'date-fns/addMinutes';
 
 import {findCity} from '@veduta/app/cities/cityStore';
-import {refreshWeather} from '@veduta/app/weather/refreshWeather';
+import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
 import {addTestCity, PARIS, setWeatherHandlers, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
@@ -46,7 +46,7 @@ test.each([
 
 test("refreshes on time although the phone's clock is hours behind", async () => {
   const {runtime, server, advanceMinutes} = await setUpWeatherTest();
-  setWeatherHandlers(server, buildSnapshot({fetchedAt: addMinutes(runtime.clock.now(), 180).toISOString()}));
+  setWeatherHandlers(server, buildSnapshot({fetchedAt: addMinutes(runtime.services.clock.now(), 180).toISOString()}));
   await addTestCity(runtime);
   await refreshWeather(runtime);
 
@@ -65,7 +65,7 @@ test('a change of language while offline keeps the stored snapshot', async () =>
   await runtime.preferences.updateState({language: 'it'});
   await refreshWeather(runtime);
 
-  expect(runtime.snapshots.findSnapshot(city)).toEqual(buildSnapshot());
+  expect(runtime.weather.findSnapshot(city)).toEqual(buildSnapshot());
 });
 
 test('a change of language renames the cities', async () => {

@@ -1,11 +1,10 @@
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
-import type {City} from '@veduta/app/cities/city';
 import {type CitiesState, type CityStore, findCity} from '@veduta/app/cities/cityStore';
-import type {CoreRuntime} from '@veduta/app/runtime/coreRuntime';
-import type {ReadonlyStore} from '@veduta/app/storage/storage';
-import {type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+import type {Logger} from '@veduta/app/services/logger';
+import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
+import {weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 
 const snapshotEntrySchema = z.object({
   snapshot: weatherSnapshotSchema,
@@ -16,15 +15,14 @@ const snapshotEntrySchema = z.object({
   /** When a refresh is due, on the phone's clock. The entry stays usable afterwards. */
   staleAtMs: z.number(),
 });
-export type SnapshotEntry = z.infer<typeof snapshotEntrySchema>;
+type SnapshotEntry = z.infer<typeof snapshotEntrySchema>;
 
 const ENTRY_FORMAT = {version: 1, schema: snapshotEntrySchema};
 
-type EntriesByCityId = Partial<Record<string, SnapshotEntry | null>>;
+export type SnapshotsByCityId = Partial<Record<string, SnapshotEntry | null>>;
 
-/** Each city's last snapshot, stored under its own key with no age limit. */
-export interface SnapshotStore extends ReadonlyStore<EntriesByCityId> {
-  findSnapshot(city: City): WeatherSnapshot | undefined;
+/** Each city's last snapshot, under its own key with no age limit. It is removed with its city. */
+interface SnapshotStorage extends ReadonlyStore<SnapshotsByCityId> {
   saveEntry(cityId: string, entry: SnapshotEntry): Promise<void>;
 }
 
@@ -32,9 +30,9 @@ function getStorageKey(cityId: string): string {
   return `weather/${cityId}`;
 }
 
-export async function openSnapshotStore({logger, storage}: CoreRuntime, cities: CityStore): Promise<SnapshotStore> {
+export async function openSnapshotStorage({cities, logger, storage}: {cities: CityStore; logger: Logger; storage: Storage}): Promise<SnapshotStorage> {
   const storedEntries = await Promise.all(cities.getState().cities.map(async ({id}) => [id, await storage.readValue(getStorageKey(id), ENTRY_FORMAT)] as const));
-  const {setState, ...store} = createStore<EntriesByCityId>(() => Object.fromEntries(storedEntries));
+  const {setState, ...store} = createStore<SnapshotsByCityId>(() => Object.fromEntries(storedEntries));
 
   async function removeOrphanedEntries(citiesState: CitiesState): Promise<void> {
     const orphanedIds = Object.keys(store.getState()).filter(cityId => !findCity(citiesState, cityId));
@@ -46,10 +44,6 @@ export async function openSnapshotStore({logger, storage}: CoreRuntime, cities: 
 
   return {
     ...store,
-    findSnapshot(city) {
-      const entry = store.getState()[city.id];
-      return entry?.placeId === city.place.id ? entry.snapshot : undefined;
-    },
     async saveEntry(cityId, entry) {
       setState({[cityId]: entry});
       // A full disk must not hide weather that has already arrived.

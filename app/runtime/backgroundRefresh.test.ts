@@ -1,5 +1,5 @@
+import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
-import {refreshWeatherInBackground} from '@veduta/app/weather/backgroundRefresh';
 import {PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 
 test.each([

@@ -19,7 +19,7 @@ interface AppProvidersProps {
 
 export function AppProviders({runtime, children}: AppProvidersProps): ReactElement | null {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const intl = useStore(runtime.preferences, () => runtime.getIntl());
+  const intl = useStore(runtime.preferences, () => runtime.locale.getIntl());
 
   // iOS also mounts the root component when it launches the app for a background task.
   const hasEnteredForeground = useHasEnteredForeground();

@@ -1,0 +1,94 @@
+import {createStore} from 'zustand/vanilla';
+
+import {type City, getCityParams} from '@veduta/app/cities/city';
+import {type CityStore, findCity} from '@veduta/app/cities/cityStore';
+import type {ApiClient} from '@veduta/app/network/apiClient';
+import type {Services} from '@veduta/app/services/services';
+import type {PreferenceStore} from '@veduta/app/storage/preferences';
+import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
+import {openSnapshotStorage, type SnapshotsByCityId} from '@veduta/app/weather/snapshotStorage';
+import {getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+interface RequestState {
+  /** The request in flight, which later refreshes with the same key join. */
+  pending: {requestKey: string; promise: Promise<void>} | null;
+  /** Why the last request failed. It stays set during a retry. */
+  error: Error | null;
+}
+
+type RequestsByCityId = Partial<Record<string, RequestState>>;
+
+/** The only owner of weather on the phone. Screens, widgets and notifications all read it. */
+export interface WeatherStore {
+  snapshots: ReadonlyStore<SnapshotsByCityId>;
+  requests: ReadonlyStore<RequestsByCityId>;
+  findSnapshot(city: City): WeatherSnapshot | undefined;
+  /** Neither refresh rejects: a failure keeps the stored snapshot and sets the city's `error`. */
+  refreshCity(city: City): Promise<void>;
+  refreshCityIfStale(city: City): Promise<void>;
+}
+
+interface WeatherStoreDependencies extends Pick<Services, 'clock' | 'logger'> {
+  api: ApiClient;
+  cities: CityStore;
+  preferences: PreferenceStore;
+  storage: Storage;
+}
+
+export async function openWeatherStore({api, cities, clock, logger, preferences, storage}: WeatherStoreDependencies): Promise<WeatherStore> {
+  const snapshots = await openSnapshotStorage({cities, logger, storage});
+  const requests = createStore<RequestsByCityId>(() => ({}));
+
+  function getRequestKey({id, place, coordinates}: City): string {
+    return [id, place.id, coordinates.lat, coordinates.lon, preferences.getState().language].join('/');
+  }
+
+  function isStale(city: City): boolean {
+    const entry = snapshots.getState()[city.id];
+    return entry?.requestKey !== getRequestKey(city) || entry.staleAtMs <= clock.now().getTime();
+  }
+
+  async function fetchSnapshot(city: City, requestKey: string): Promise<void> {
+    const query = {...getCityParams(city), language: preferences.getState().language};
+    const snapshot = await api.sendRequest({path: '/weather', query, schema: weatherSnapshotSchema, timeoutMs: REQUEST_TIMEOUT_MS});
+
+    // The city may have been deleted, or may have moved, while the request was in flight.
+    const storedCity = findCity(cities.getState(), city.id);
+    if (storedCity && getRequestKey(storedCity) === requestKey) {
+      // Taking the earlier time keeps a phone whose clock is behind from postponing the refresh.
+      const staleAtMs = Math.min(Date.parse(snapshot.fetchedAt), clock.now().getTime()) + getMaxAgeMs(snapshot);
+      await snapshots.saveEntry(city.id, {snapshot, placeId: city.place.id, requestKey, staleAtMs});
+    }
+  }
+
+  function refreshCity(city: City): Promise<void> {
+    const requestKey = getRequestKey(city);
+    const previous = requests.getState()[city.id];
+    if (previous?.pending?.requestKey === requestKey) return previous.pending.promise;
+
+    function finishRequest(error: Error | null): void {
+      if (error) logger.warn('Fetching weather failed', error);
+      const isLatestRequest = requests.getState()[city.id]?.pending?.requestKey === requestKey;
+      if (isLatestRequest) requests.setState({[city.id]: {pending: null, error}});
+    }
+
+    const promise = fetchSnapshot(city, requestKey).then(() => finishRequest(null), finishRequest);
+    requests.setState({[city.id]: {pending: {requestKey, promise}, error: previous?.error ?? null}});
+    return promise;
+  }
+
+  return {
+    snapshots,
+    requests,
+    findSnapshot(city) {
+      const entry = snapshots.getState()[city.id];
+      return entry?.placeId === city.place.id ? entry.snapshot : undefined;
+    },
+    refreshCity,
+    async refreshCityIfStale(city) {
+      if (isStale(city)) await refreshCity(city);
+    },
+  };
+}
