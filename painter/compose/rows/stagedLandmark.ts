@@ -1,5 +1,5 @@
 import type {FrontalLandmark} from '@veduta/painter/compose/rows/frontalLandmark';
-import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {getCosine, getSine, isBridge, type Range, type Site} from '@veduta/painter/models/kit';
 
@@ -48,6 +48,14 @@ export function areOverlapping(first: Range, second: Range): boolean {
 export function getLandmarkTop({x, y, scaleX, scaleY, silhouette}: StagedLandmark, viewX: number): number {
   const index = Math.floor((viewX - x) / scaleX - silhouette.left);
   return index >= 0 && index < silhouette.columns.length ? y + silhouette.columns[index].top * scaleY : -Infinity;
+}
+
+/** Houses and trees in the rows behind a landmark keep this far from its outline. */
+const OUTLINE_MARGIN = 1.5;
+
+/** Whether something that stands at `level` within `extent` would blur a landmark's outline with its windows or leaves. */
+export function isBehindOutline(instance: StagedLandmark, [left, right]: Range, level: number): boolean {
+  return Math.max(...sampleCrest(x => getLandmarkTop(instance, x), [left - OUTLINE_MARGIN, right + OUTLINE_MARGIN])) > level + 2;
 }
 
 /** Returns the view y above which nothing should cover a landmark. */

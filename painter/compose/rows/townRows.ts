@@ -9,7 +9,7 @@ import {
   areOverlapping,
   getLandmarkCeiling,
   getLandmarkExtent,
-  getLandmarkTop,
+  isBehindOutline,
   type StagedLandmark,
   standsOnLand,
 } from '@veduta/painter/compose/rows/stagedLandmark';
@@ -21,8 +21,6 @@ const PAD_BLEND_WIDTH = 11;
 const LANE_WIDTH = 7;
 /** Trees, and not houses, stand this close to a landmark. */
 const LANDMARK_MARGIN = 4;
-/** Houses and trees in the rows behind a landmark keep this far from its outline. */
-const OUTLINE_MARGIN = 1.5;
 /** Houses and trees may always be this high, except in front of a landmark. */
 const MIN_HEADROOM = 15;
 /** Houses stay below this fraction of the tallest landmark, and below a backdrop. */
@@ -72,13 +70,8 @@ export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: read
     const taken = [...ownLandmarks.map(getLandmarkExtent), ...(rowIndex === 0 ? addSideAttraction(builder, {...row, getHeight}, landmarks) : [])];
     if (laneX !== undefined) taken.push([laneX - laneWidth, laneX + laneWidth]);
     const isFree = (extent: Range): boolean => taken.every(other => !areOverlapping(other, extent));
-    // Windows or leaves behind a landmark would blur its outline.
-    const isBehindLandmark = ([left, right]: Range): boolean =>
-      !plan.hasDenseBackground &&
-      standing.some(
-        instance =>
-          instance.rowIndex > rowIndex && Math.max(...sampleCrest(x => getLandmarkTop(instance, x), [left - OUTLINE_MARGIN, right + OUTLINE_MARGIN])) > getHeight(left) + 2,
-      );
+    const isBehindLandmark = (extent: Range): boolean =>
+      !plan.hasDenseBackground && standing.some(instance => instance.rowIndex > rowIndex && isBehindOutline(instance, extent, getHeight(extent[0])));
     const landmarkMargin = ownLandmarks.length > 0 && (town.isListed || !isPromenade) ? LANDMARK_MARGIN : 0;
     // A landmark needs plain ground around it, so parkland reaches from it to the promenade.
     const parks = town.isListed && !plan.hasDenseBackground && rowIndex > 0 && !isPromenade ? standing.map(getLandmarkExtent) : [];

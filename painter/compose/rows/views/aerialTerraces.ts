@@ -8,6 +8,7 @@ import {
   areOverlapping,
   getLandmarkCeiling,
   getLandmarkExtent,
+  isBehindOutline,
   type StagedLandmark,
   standsInWater,
   standsOnLand,
@@ -32,6 +33,8 @@ const TOWN_RADII: Record<TownSize, number> = {village: 48, town: 70, city: Infin
 const HEADROOMS = {house: 12, tower: 30};
 /** Towers stand within this distance of the leading landmark, behind it. */
 const DOWNTOWN_RADIUS = 46;
+/** Parkland lies behind each landmark on this many rows. */
+const PARK_ROW_COUNT = 3;
 const BRIDGE_ROW_INTERVAL = 3;
 /** Trees replace the houses where a sine along the row exceeds this. */
 const PARK_THRESHOLD = 0.72;
@@ -53,6 +56,7 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
   const parkX = random.nextBetween(-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH);
   const isBuiltUp = (x: number): boolean => getDistanceFromLead(landmarks, x, level) < TOWN_RADII[town.size] && getSine(((x - parkX) * 5) / scale) < PARK_THRESHOLD;
   const isDowntown = (x: number): boolean => town.houseKits.includes('highRise') && level > -14 && getDistanceFromLead(landmarks, x, level - 14) < DOWNTOWN_RADIUS;
+  const nearbyLandmarks = landmarks.filter(instance => standsOnLand(instance) && instance.rowIndex > rowIndex && instance.rowIndex <= rowIndex + PARK_ROW_COUNT);
   const lowKits = town.houseKits.filter(kit => kit !== 'highRise');
   const kit = lowKits.at(rowIndex % lowKits.length) ?? 'highRise';
 
@@ -61,7 +65,7 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
     kit,
     chooseKit: x => (isDowntown(x) && random.nextBoolean(0.7) ? 'highRise' : kit),
     getCeiling: extent => Math.min(getLandmarkCeiling(landmarks, rowIndex, extent), terrace.getHeight(extent[0]) + scale * HEADROOMS[isDowntown(extent[0]) ? 'tower' : 'house']),
-    canHoldHouse: extent => isFree(extent) && isBuiltUp(extent[0]),
+    canHoldHouse: extent => isFree(extent) && isBuiltUp(extent[0]) && !nearbyLandmarks.some(instance => isBehindOutline(instance, extent, level)),
     canHoldTree: extent => isFree(extent) && (town.size === 'city' || isBuiltUp(extent[0]) || getSine(extent[0] * 5 + rowIndex * 70) > 0.3),
     isPromenade: false,
     isCompact: true,

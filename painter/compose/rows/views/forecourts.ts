@@ -70,8 +70,12 @@ export function addPlaza(builder: RowsBuilder, level: number, x: number, stand: 
     z,
   );
 
-  const standZ = builder.claimDepth(10);
-  for (const side of [-1, 1]) builder.addObject(toModelReference(stand), {x: side * 52, y: floorLevel - 5, z: standZ, scale: 4});
+  const standZ = builder.claimDepth(20);
+  const decorations = builder.town.decorations.ground;
+  // The first decoration is the tallest, and stands on the side away from the landmark.
+  (x > 0 ? [-1, 1] : [1, -1]).forEach((side, index) =>
+    builder.addObject(decorations.at(index)?.model ?? toModelReference(stand), {x: side * 52, y: floorLevel - 5, z: standZ, scale: 4}),
+  );
   addWalkers(builder, floorLevel - 7, 3.8);
   const lampZ = builder.claimDepth(4);
   for (const side of [-1, 1]) builder.addObject({type: 'prop', id: 'streetLamp'}, {x: side * 61, y: VIEW.bottom + 5, z: lampZ, scale: 9});
@@ -80,14 +84,14 @@ export function addPlaza(builder: RowsBuilder, level: number, x: number, stand: 
 /** Adds a road from `level` down, with a lane of vehicles each way. `scale` is that of the houses behind it. */
 export function addBoulevard(builder: RowsBuilder, level: number, scale: number): void {
   const top = level - 1.6;
-  const laneHeight = scale * 1.9;
+  const laneHeight = scale * 1.65;
   const road = {color: 0x6c7488, material: 'road', accent: CREAM} as const;
   addQuayWall(builder, level);
   builder.addSheet({...road, getHeight: () => top, bottom: top - laneHeight});
   builder.addSheet({...road, pattern: 'road', getHeight: () => top - laneHeight + 4, bottom: top - 2 * laneHeight - 6});
   const nearDirection = builder.town.transport.drivesOnLeft ? -1 : 1;
-  addTrafficLane(builder, {getHeight: () => top - laneHeight * 0.8, direction: -nearDirection, scale: scale * 1.05});
-  addTrafficLane(builder, {getHeight: () => top - laneHeight * 1.85, direction: nearDirection, scale: scale * 1.2});
+  addTrafficLane(builder, {getHeight: () => top - laneHeight * 0.8, direction: -nearDirection, scale: scale * 1.15});
+  addTrafficLane(builder, {getHeight: () => top - laneHeight * 1.85, direction: nearDirection, scale: scale * 1.35});
   addQuayWall(builder, top - 2 * laneHeight - 1);
   builder.addSheet({...builder.getLandPaper(1), getHeight: () => top - 2 * laneHeight - 4, bottom: VIEW.bottom - 3});
   addBorderPlants(builder);

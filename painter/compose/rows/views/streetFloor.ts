@@ -4,16 +4,17 @@ import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
 import {addBoulevard, addGarden, addWalkers} from '@veduta/painter/compose/rows/views/forecourts';
-import type {StreetFloor} from '@veduta/painter/compose/rows/views/streetPlans';
+import type {StreetFloor, StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
 import {listBuiltSides, type Street, type Wing} from '@veduta/painter/compose/rows/views/streetWings';
 import {addBoat, addCalmWater, addQuayWall, getChannelPaper, hasWater} from '@veduta/painter/compose/rows/water';
 import {type Color, getSine, interpolate, mixColors, type Range, sampleRange, scaleColor} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const ASPHALT: Color = 0x7c8498;
 const MARKING: Color = 0xf5f1e6;
-const PERSON_SCALE = 0.95;
+const PERSON_SCALE = 1.1;
 /** Nothing stands below this view y, where the town's name is. */
 const MIN_FURNISHING_LEVEL = -53;
 
@@ -27,7 +28,7 @@ function getFloorPaper({town}: RowsBuilder, {plan, dressing: {pavement = 0xe4d0a
     road: {color: mixColors(ASPHALT, scaleColor(pavement, 0.5), 0.35), material: 'road', pattern: 'road', accent: MARKING},
     cobbles: {color: scaleColor(pavement, 0.8), material: 'paving', pattern: 'cobbles', accent: MARKING},
     tiles: {color: scaleColor(pavement, 0.88), material: 'paving', pattern: 'tiles', accent: MARKING},
-    steps: {color: scaleColor(pavement, 0.8), material: 'stone', pattern: 'steps', accent: mixColors(pavement, MARKING, 0.6)},
+    steps: {color: scaleColor(pavement, 0.8), material: 'paving', pattern: 'steps', accent: mixColors(pavement, MARKING, 0.6)},
     path: {color: 0xf4e0b4, material: 'paving', pattern: 'plain', accent: MARKING},
     canal: getChannelPaper(town),
   };
@@ -68,17 +69,24 @@ function addPedestrians(builder: RowsBuilder, street: Street, getWing: (fraction
   }
 }
 
-function addStands(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, hasCenterpiece: boolean): void {
-  const {town, random} = builder;
-  const {stands = [], centerpiece} = street.plan;
+/** Returns what stands on both pavements of a stretch. The season's decorations take the nearer stretches. */
+function listStands({town, random}: RowsBuilder, {stands = []}: StreetPlan, index: number): ModelReference[] {
+  const decorations = town.decorations.ground.map(({model}) => model);
+  if (index === 1 && decorations.length > 0) return decorations.slice(0, 2);
+  if (index === 2 && decorations.length > 2) return decorations.slice(2, 4);
   const suitable = stands.map(id => (id === 'parasol' && !town.activity.isPleasant ? 'bench' : id));
-  if (y < MIN_FURNISHING_LEVEL || suitable.length === 0) return;
-  const z = builder.claimDepth(scale);
-  for (const side of listBuiltSides(street)) {
-    const id = town.activity.isSnowing && random.nextBoolean(0.25) ? 'snowman' : random.pickItem(suitable);
-    builder.addObject(toModelReference(id), {x: x + side * (halfWidth - 2 * scale), y, z, scale});
-  }
-  if (centerpiece && hasCenterpiece) builder.addObject(toModelReference(centerpiece), {x, y, z: builder.claimDepth(3 * scale), scale});
+  const ids = suitable.length > 0 ? [random.pickItem(suitable), random.pickItem(suitable)] : [];
+  return (town.environment.snowDepth > 0 && index === 2 ? ['snowman' as const, ...ids] : ids).map(toModelReference);
+}
+
+function addStands(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, index: number): void {
+  if (y < MIN_FURNISHING_LEVEL) return;
+  const {centerpiece} = street.plan;
+  const sides = builder.random.shuffleItems(listBuiltSides(street));
+  const z = builder.claimDepth(3 * scale);
+  const stands = listStands(builder, street.plan, index).slice(0, sides.length);
+  stands.forEach((model, sideIndex) => builder.addObject(model, {x: x + sides[sideIndex] * (halfWidth - 1.6 * scale), y, z, scale}));
+  if (centerpiece && index === 2) builder.addObject(toModelReference(centerpiece), {x, y, z: builder.claimDepth(5 * scale), scale});
 }
 
 /** Adds the ground between wing `index` and the next, and what stands or passes on it. */
@@ -101,7 +109,7 @@ export function addStreetStretch(builder: RowsBuilder, street: Street, index: nu
   if (plan.floor === 'road' && index % 2 === 0 && index < wings.length - 2) {
     addTrafficLane(builder, {getHeight: () => middle.y, direction: index === 0 ? 1 : -1, scale: middle.scale * 1.25});
   }
-  addStands(builder, street, getWing(0.3), index === 2);
+  addStands(builder, street, getWing(0.3), index);
   addPedestrians(builder, street, getWing);
 }
 

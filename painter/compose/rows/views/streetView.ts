@@ -14,7 +14,7 @@ import {listPoints, type Point3} from '@veduta/painter/models/kit';
 /** `[scale, y, halfWidth]` of each wing, from the back. The last is where the street leaves the picture or meets a cross street. */
 const WING_TABLES: Record<RowsMedium, readonly Point3[]> = {
   paper: listPoints([1.7, -12, 14], [2.6, -17, 20], [3.9, -25, 28], [5.8, -37, 38], [8.4, -55, 51], [10.5, -69, 62]),
-  pixels: listPoints([1.5, -8, 16], [2.6, -14, 22], [4.6, -25, 30], [5.4, -31, 35]),
+  pixels: listPoints([1.7, -15, 14], [3, -21, 20], [5.4, -31, 28], [6.2, -37, 33]),
 };
 
 /** How far the street's end lies to one side. A side view shifts further, to show whole facades on the other. */
@@ -23,6 +23,7 @@ const LANDMARK_WIDTH = 76;
 const BRIDGE_WIDTH = 104;
 /** The furthest houses stand this far apart, as a fraction of the landmark's width. */
 const MIN_OPENING_FRACTION = 0.86;
+const MAX_CENTERPIECE_TOP = 78;
 const WATER_HEIGHT = 12;
 
 function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minHalfWidth: number): Wing[] {
@@ -46,7 +47,12 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const isOnQuay = hasSite(town, 'waterfront');
   const y = endLevel + (isInWater || isOnQuay ? WATER_HEIGHT : 4);
   const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
-  const instance = stageSoleLandmark(builder, plan, {x: endX, y, width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTH, height: MAX_LANDMARK_TOP - y});
+  const instance = stageSoleLandmark(builder, plan, {
+    x: endX,
+    y,
+    width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTH,
+    height: (town.isListed ? MAX_LANDMARK_TOP : MAX_CENTERPIECE_TOP) - y,
+  });
   const [left, right] = getLandmarkExtent(instance);
   const wings = createWings(builder, streetPlan, endX, (Math.min(right - left, LANDMARK_WIDTH) * MIN_OPENING_FRACTION) / 2);
   const street: Street = {plan: streetPlan, dressing: getStreetDressing(town, streetPlan), wings, instance, openSide: streetPlan.hasOpenSide ? side : 0};

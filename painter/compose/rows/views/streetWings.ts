@@ -82,9 +82,13 @@ function addSigns(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}
 }
 
 function addCord(builder: RowsBuilder, {dressing, openSide}: Street, {x, y, scale, halfWidth}: Wing, eavesHeight: number, z: number): void {
-  if (!dressing.cord || openSide !== 0) return;
+  const {garland} = builder.town.decorations;
+  const height = Math.min(CORD_HEIGHT, eavesHeight);
+  if (openSide !== 0) return;
+  if (garland) builder.addObject({type: 'structure', ...garland, width: 2 * (halfWidth / scale + 1), height, depth: 0}, {x, y, z, scale});
+  if (garland || !dressing.cord) return;
   const cord: ModelReference = {type: 'cutout', id: dressing.cord, width: 2 * (halfWidth + scale), height: scale, color: 0x483c54};
-  builder.addRockingMover(cord, {x, y: y + Math.min(CORD_HEIGHT, eavesHeight) * scale, z}, {swing: 0.3, drift: [0, 0.12 * scale]});
+  builder.addRockingMover(cord, {x, y: y + height * scale, z}, {swing: 0.3, drift: [0, 0.12 * scale]});
 }
 
 function addTreesOrLamps(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
@@ -95,9 +99,8 @@ function addTreesOrLamps(builder: RowsBuilder, street: Street, {x, y, scale, hal
       const species = random.nextBoolean(0.6) ? town.vegetation.streetTree : random.pickItem(town.vegetation.trees);
       const crownRadius = radius * scale * random.nextBetween(0.9, 1.1);
       builder.addTree(species, crownRadius, {x: x + side * (halfWidth + crownRadius * 0.3), y: y - FOOTING_DEPTH, z});
-    } else if (!street.dressing.sign) {
-      builder.addObject({type: 'prop', id: 'streetLamp'}, {x: x + side * (halfWidth - scale), y, z, scale});
     }
+    if (!street.dressing.sign) builder.addObject({type: 'prop', id: 'streetLamp'}, {x: x + side * (halfWidth - scale), y, z: z + 4, scale});
   }
 }
 

@@ -10,6 +10,7 @@ const vec3 LANDMARK_GLASS_TINT = vec3(0.56, 0.66, 0.8);
 // Keeps the panes of a black tower apart from its frame.
 const vec3 DARKEST_GLASS = vec3(0.2, 0.27, 0.4);
 const vec3 WINDOW_LIGHT = vec3(1.0, 0.85, 0.48);
+const vec3 LAMPLIGHT_TINT = vec3(0.74, 0.62, 0.66);
 // Deeper, so that it shows in a floodlit wall.
 const vec3 HALL_LIGHT = vec3(1.0, 0.66, 0.2);
 // How much of the sky's colour the distance takes, and the furthest houses of the town.
@@ -56,7 +57,8 @@ vec3 applyWinter(vec3 color, Surface surface) {
 vec3 applyLight(vec3 color, Surface surface) {
   vec3 tint = toDisplay(uLitTint);
   vec3 dayTint = mix(tint, vec3(1.0), 0.3);
-  vec3 nightTint = tint * (surface.kind == KIND_PROP ? 1.25 : 0.86);
+  bool isLamplit = surface.kind == KIND_PROP || surface.material == MATERIAL_PAVING || surface.material == MATERIAL_FABRIC;
+  vec3 nightTint = isLamplit && surface.position.z > uTownDepth ? LAMPLIGHT_TINT : tint * 0.9;
   vec3 lit = color * mix(dayTint, nightTint, getBacklighting());
 
   // Dark ironwork needs more light than stone.
