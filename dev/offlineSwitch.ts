@@ -10,7 +10,7 @@ function runIfOnline<Result>(sendRequest: () => Promise<Result>): Promise<Result
 /** Makes requests, downloads and the connectivity state obey the panel's Offline switch. */
 export function addOfflineSwitch({network, files}: Services): Pick<Services, 'network' | 'files'> {
   return {
-    files: {...files, downloadFile: (url, path, signal) => runIfOnline(() => files.downloadFile(url, path, signal))},
+    files: {...files, downloadFile: (url, path, options) => runIfOnline(() => files.downloadFile(url, path, options))},
     network: {
       httpAdapter: config => runIfOnline(() => network.httpAdapter(config)),
       subscribeToConnectivity(listener) {

@@ -52,8 +52,8 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     listFileNames: directory => Promise.resolve(listPaths(directory).map(path => path.slice(directory.length + 1))),
     readText: async path => getBlob(path).text(),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
-    async downloadFile(url, path, signal) {
-      const response = await axios.get<Blob>(url, {responseType: 'blob', signal});
+    async downloadFile(url, path, {signal, onProgress} = {}) {
+      const response = await axios.get<Blob>(url, {responseType: 'blob', signal, onDownloadProgress: onProgress});
       await writeBlob(path, response.data);
     },
     moveFile,

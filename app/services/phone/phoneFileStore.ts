@@ -59,7 +59,7 @@ export const phoneFileStore: FileStore = {
   },
   readText: async path => openFile(path).text(),
   writeText: (path, text) => writeViaTemporaryFile(path, file => file.write(text)),
-  downloadFile: (url, path, signal) => writeViaTemporaryFile(path, file => File.downloadFileAsync(url, file, {signal})),
+  downloadFile: (url, path, options) => writeViaTemporaryFile(path, file => File.downloadFileAsync(url, file, options)),
   moveFile: async (source, destination) => replaceFile(destination, openFile(source).uri),
   async deleteFile(path) {
     deleteEntry(new File(resolveUri(path) + BACKUP_SUFFIX));
