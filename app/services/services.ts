@@ -7,7 +7,7 @@ import type {MediaExporter} from '@veduta/app/services/mediaExporter';
 import type {Network} from '@veduta/app/services/network';
 import type {NotificationCenter} from '@veduta/app/services/notificationCenter';
 import type {SecretStore} from '@veduta/app/services/secretStore';
-import type {System} from '@veduta/app/services/system';
+import type {SystemUi} from '@veduta/app/services/system';
 import type {Clock} from '@veduta/domain/time';
 
 /** The platform's capabilities. None of them knows a feature of the app. */
@@ -24,5 +24,5 @@ export interface Services {
   network: Network;
   notificationCenter: NotificationCenter;
   secrets: SecretStore;
-  system: System;
+  system: SystemUi;
 }

@@ -4,6 +4,7 @@ import {AppProviders} from '@veduta/app/AppProviders';
 import {AppNavigation} from '@veduta/app/components/navigation/AppNavigation';
 import type {RootParams} from '@veduta/app/routes';
 import type {Runtime} from '@veduta/app/runtime/runtime';
+import {FakeDialog} from '@veduta/app/testing/FakeSystemUi';
 
 /** Renders the whole app, with `routes` as its stack of screens. Passing `routes` skips onboarding. */
 export async function renderApp(runtime: Runtime, routes?: {name: keyof RootParams; params?: object}[]) {
@@ -16,6 +17,7 @@ export async function renderApp(runtime: Runtime, routes?: {name: keyof RootPara
   await renderAsync(
     <AppProviders runtime={runtime}>
       <AppNavigation initialState={routes && {routes}} />
+      <FakeDialog system={runtime.services.system} />
     </AppProviders>,
   );
 }

@@ -3,6 +3,7 @@ import type {Services} from '@veduta/app/services/services';
 import {FakeLocation} from '@veduta/app/testing/FakeLocation';
 import {FakeNotificationCenter} from '@veduta/app/testing/FakeNotificationCenter';
 import {FakeServer} from '@veduta/app/testing/FakeServer';
+import {FakeSystemUi} from '@veduta/app/testing/FakeSystemUi';
 import {MemoryFileStore} from '@veduta/app/testing/MemoryFileStore';
 
 export const TEST_NOW = new Date('2027-04-14T12:05:00Z');
@@ -27,7 +28,7 @@ export function createTestServices<Overrides extends Partial<Services>>(override
     network: new FakeServer(),
     notificationCenter: new FakeNotificationCenter(),
     secrets: {readDeviceToken: async () => deviceToken, writeDeviceToken: async (token: string) => void (deviceToken = token)},
-    system: {openSettings: jest.fn().mockResolvedValue(undefined), setStatusBarStyle: jest.fn(), getScreenSize: () => ({width: 390, height: 844})},
+    system: new FakeSystemUi(),
     widgetHost: {showTimeline: jest.fn().mockResolvedValue(undefined)},
   };
   return Object.assign(services, overrides);

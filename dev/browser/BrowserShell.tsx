@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {BrowserDialog} from '@veduta/dev/browser/controls/BrowserDialog';
 import {DesktopFrame} from '@veduta/dev/browser/DesktopFrame';
 import {PHONE_MODELS} from '@veduta/dev/browser/phoneModels';
 import {usePreviewSettings} from '@veduta/dev/previewSettings';
@@ -17,6 +18,7 @@ export function BrowserShell({children}: {children: ReactNode}): ReactElement {
   return (
     <PreviewTheme>
       <SafeAreaInsetsContext value={isFramed ? model.insets : windowInsets}>{children}</SafeAreaInsetsContext>
+      <BrowserDialog />
       {isFramed && <DesktopFrame model={model} />}
     </PreviewTheme>
   );

@@ -1,15 +1,15 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import type {ReactElement} from 'react';
 
 import {SmallText, type StyledTextProps} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 
 interface ErrorTextProps extends Pick<StyledTextProps, 'align'> {
   children: string;
 }
 
-/** An error beside the control that caused it. It announces itself, because on a phone the `alert` role does not. */
+/** An error beside the control that caused it. */
 export function ErrorText({align, children}: ErrorTextProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(children), [children]);
+  useAnnouncement(children);
   return (
     <SmallText role="alert" color="danger" align={align}>
       {children}

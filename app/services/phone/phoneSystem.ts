@@ -1,10 +1,21 @@
 import {StatusBar} from 'expo-status-bar';
-import {Dimensions, Linking} from 'react-native';
+import {AccessibilityInfo, Alert, type AlertButton, Dimensions, Linking} from 'react-native';
 
-import type {System} from '@veduta/app/services/system';
+import type {DialogOptions, SystemUi} from '@veduta/app/services/system';
 
-export const phoneSystem: System = {
+function showDialog({title, message, confirmLabel, cancelLabel, isDestructive = false}: DialogOptions): Promise<boolean> {
+  return new Promise(resolve => {
+    const cancelButtons: AlertButton[] = cancelLabel === null ? [] : [{text: cancelLabel, style: 'cancel', onPress: () => resolve(false)}];
+    const confirmButton: AlertButton = {text: confirmLabel, style: isDestructive ? 'destructive' : 'default', isPreferred: !isDestructive, onPress: () => resolve(true)};
+    // Android makes the last button the positive one.
+    Alert.alert(title, message, [...cancelButtons, confirmButton], {cancelable: true, onDismiss: () => resolve(false)});
+  });
+}
+
+export const phoneSystem: SystemUi = {
   openSettings: () => Linking.openSettings(),
+  showDialog,
+  announceText: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
   setStatusBarStyle: style => StatusBar.setStyle(style, true),
   getScreenSize: () => Dimensions.get('screen'),
 };
