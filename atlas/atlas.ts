@@ -1,11 +1,19 @@
 import type {SceneSubject} from '@veduta/domain/brief';
 import type {Language} from '@veduta/domain/language';
 import type {Coordinates, Place, PlaceDetails} from '@veduta/domain/place';
+import type {SceneChoices} from '@veduta/domain/sceneRotation';
 
-/** A point, and for a chosen city its id, so that the city stays itself whatever lies nearest. */
+/** A point. For a chosen city, `placeId` overrides reverse geocoding. */
 export interface PlaceQuery extends Coordinates {
   placeId?: string;
   language: Language;
+}
+
+export interface SceneQuery extends PlaceQuery {
+  /** Replaces a suburb with the listed city beside it. */
+  useNearbyCity?: boolean;
+  /** Replaces the neighborhood at the point. A name that the town lacks is ignored. */
+  neighborhood?: string;
 }
 
 /** The world's towns, in memory. A lookup returns null for an unknown `placeId` or a point far from every town. */
@@ -14,8 +22,11 @@ export interface Atlas {
   searchPlaces(text: string, language: Language): Place[];
   getPlace(placeId: string, language: Language): Place | null;
   locatePlace(query: PlaceQuery): PlaceDetails | null;
-  /** With `useNearbyCity`, a suburb's subject is the listed city beside it. */
-  getSceneSubject(query: PlaceQuery & {useNearbyCity?: boolean}): SceneSubject | null;
+  /** Has the first three landmarks of `getSceneChoices`. */
+  getSceneSubject(query: SceneQuery): SceneSubject | null;
+  getSceneChoices(query: SceneQuery): SceneChoices | null;
+  /** Omits the ids of retired landmarks. */
+  listLandmarkNames(landmarkIds: readonly string[], language: Language): string[];
   /** Lists the ids of all towns with at least `minPopulation` people, to sample for contact sheets and benchmarks. */
   listPlaceIds(minPopulation: number): string[];
 }

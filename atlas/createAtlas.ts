@@ -1,21 +1,25 @@
-import type {Atlas, PlaceQuery} from '@veduta/atlas/atlas';
-import {describePlace, describeSceneSubject, getPlaceName, listLandmarkNames} from '@veduta/atlas/describePlace';
+import {greatest} from 'd3-array';
+
+import type {Atlas, PlaceQuery, SceneQuery} from '@veduta/atlas/atlas';
+import {describePlace, getPlaceName, translateName} from '@veduta/atlas/describePlace';
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
-import {findNearest} from '@veduta/atlas/geo';
+import {getDistanceKm} from '@veduta/atlas/geo';
 import {findListedCityByPlaceId, LISTED_CITIES} from '@veduta/atlas/listedCities';
 import {locateCity} from '@veduta/atlas/locate/locateCity';
-import {describeDistrict, findNeighborhood} from '@veduta/atlas/locate/neighborhoods';
+import {describeSceneChoices, describeSceneSubject, findSceneSetting, listDefaultLandmarkIds, type SceneSetting, selectNeighborhood} from '@veduta/atlas/sceneSetting';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
 import {searchEntries} from '@veduta/atlas/search/searchEntries';
 import type {SceneSubject} from '@veduta/domain/brief';
 import type {Language} from '@veduta/domain/language';
 import type {Place, PlaceDetails} from '@veduta/domain/place';
+import type {SceneChoices} from '@veduta/domain/sceneRotation';
 
 const MAX_SEARCH_RESULTS = 10;
-const MAX_SUBURB_DISTANCE_KM = 30;
+export const MAX_SUBURB_DISTANCE_KM = 50;
 
 export function createAtlas(gazetteer: Gazetteer): Atlas {
   const listedEntries = LISTED_CITIES.flatMap(city => gazetteer.findEntry(city.placeId) ?? []);
+  const landmarksById = new Map(LISTED_CITIES.flatMap(city => city.landmarks).map(landmark => [landmark.id, landmark]));
 
   function resolveQuery(query: PlaceQuery): Entry | undefined {
     return query.placeId === undefined ? locateCity(gazetteer, query) : gazetteer.findEntry(query.placeId);
@@ -25,10 +29,15 @@ export function createAtlas(gazetteer: Gazetteer): Atlas {
     return findListedCityByPlaceId(gazetteer.getCity(entry).id) !== undefined;
   }
 
-  /** Measures from the town's center, so that the offer is the same everywhere in the town. */
-  function findNearbyCity(entry: Entry): Entry | undefined {
-    const domesticCities = listedEntries.filter(city => city.region.country === entry.region.country);
-    return isInListedCity(entry) ? undefined : findNearest(domesticCities, entry, MAX_SUBURB_DISTANCE_KM);
+  /** A gravity model prefers a metropolis to a small town that is only a little nearer. It measures from the suburb's center, so that the offer is the same all over the suburb. */
+  function findNearbyCity(entry: Entry): SceneSetting | undefined {
+    const candidates = listedEntries.filter(city => city.region.country === entry.region.country && getDistanceKm(entry, city) <= MAX_SUBURB_DISTANCE_KM);
+    const town = greatest(candidates, city => city.population / getDistanceKm(entry, city) ** 2);
+    return town && !isInListedCity(entry) ? {town} : undefined;
+  }
+
+  function listLandmarkNames(landmarkIds: readonly string[], language: Language): string[] {
+    return landmarkIds.flatMap(id => landmarksById.get(id) ?? []).map(({name}) => translateName(name, language));
   }
 
   function searchPlaces(text: string, language: Language): Place[] {
@@ -57,36 +66,35 @@ export function createAtlas(gazetteer: Gazetteer): Atlas {
     if (!entry) {
       return null;
     }
-    const neighborhood = isDistrict(entry) ? null : findNeighborhood(gazetteer, entry, query);
+    const setting = findSceneSetting(gazetteer, entry, query);
     const nearbyCity = findNearbyCity(entry);
     return {
       place: describePlace(gazetteer, entry, language),
-      neighborhood: neighborhood?.name ?? null,
-      landmarks: listLandmarkNames(gazetteer.getCity(entry), language),
-      nearbyCity: nearbyCity ? {name: getPlaceName(nearbyCity, language), landmarks: listLandmarkNames(nearbyCity, language)} : null,
+      neighborhood: isDistrict(entry) ? null : (setting.neighborhood?.name ?? null),
+      landmarks: listLandmarkNames(listDefaultLandmarkIds(setting), language),
+      nearbyCity: nearbyCity ? {name: getPlaceName(nearbyCity.town, language), landmarks: listLandmarkNames(listDefaultLandmarkIds(nearbyCity), language)} : null,
     };
   }
 
-  function getSceneSubject(query: PlaceQuery & {useNearbyCity?: boolean}): SceneSubject | null {
-    const {language} = query;
+  function findSettings(query: SceneQuery): {local: SceneSetting; selected: SceneSetting} | null {
     const entry = resolveQuery(query);
     if (!entry) {
       return null;
     }
     const nearbyCity = query.useNearbyCity ? findNearbyCity(entry) : undefined;
-    if (nearbyCity) {
-      return describeSceneSubject(nearbyCity, null, language);
-    }
-    if (!isDistrict(entry)) {
-      return describeSceneSubject(entry, findNeighborhood(gazetteer, entry, query), language);
-    }
-    const city = gazetteer.getCity(entry);
-    if (isInListedCity(entry)) {
-      return describeSceneSubject(city, describeDistrict(city, {...entry, name: entry.name.en}), language);
-    }
-    // Without a population, a district would be painted as a village.
-    return describeSceneSubject({...entry, population: entry.population || city.population}, null, language);
+    const local = nearbyCity ?? findSceneSetting(gazetteer, entry, query);
+    return {local, selected: query.neighborhood ? selectNeighborhood(local, query.neighborhood) : local};
   }
 
-  return {searchPlaces, getPlace, locatePlace, getSceneSubject, listPlaceIds: minPopulation => gazetteer.listTownIds(minPopulation)};
+  function getSceneSubject(query: SceneQuery): SceneSubject | null {
+    const settings = findSettings(query);
+    return settings && describeSceneSubject(settings.selected, query.language);
+  }
+
+  function getSceneChoices(query: SceneQuery): SceneChoices | null {
+    const settings = findSettings(query);
+    return settings && describeSceneChoices(settings.selected, settings.local.neighborhood, query.language);
+  }
+
+  return {searchPlaces, getPlace, locatePlace, getSceneSubject, getSceneChoices, listLandmarkNames, listPlaceIds: minPopulation => gazetteer.listTownIds(minPopulation)};
 }

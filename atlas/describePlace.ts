@@ -1,9 +1,6 @@
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {findListedCityByPlaceId} from '@veduta/atlas/listedCities';
-import type {ListedLandmark, LocalizedName} from '@veduta/atlas/listedCity';
-import type {Neighborhood} from '@veduta/atlas/locate/neighborhoods';
-import {selectLandmarks} from '@veduta/atlas/selectLandmarks';
-import type {SceneSubject} from '@veduta/domain/brief';
+import type {LocalizedName} from '@veduta/atlas/listedCity';
 import {type Language, LANGUAGES} from '@veduta/domain/language';
 import type {Place} from '@veduta/domain/place';
 
@@ -17,7 +14,7 @@ export function getCountryName(country: string, language: Language): string {
   return names[language].of(country) ?? country;
 }
 
-function translateName(name: LocalizedName, language: Language): string {
+export function translateName(name: LocalizedName, language: Language): string {
   return name[language] ?? name.en;
 }
 
@@ -43,25 +40,4 @@ export function describePlace(gazetteer: Gazetteer, entry: Entry, language: Lang
   const countryName = getCountryName(country, language);
   const regionLabel = getRegionLabel(gazetteer, entry, language);
   return {id, name: getPlaceName(entry, language), region: regionLabel === countryName ? null : regionLabel, country, countryName, lat, lon, timezone};
-}
-
-function listDefaultLandmarks(town: Entry): ListedLandmark[] {
-  const listedCity = findListedCityByPlaceId(town.id);
-  return listedCity ? selectLandmarks(listedCity) : [];
-}
-
-export function listLandmarkNames(city: Entry, language: Language): string[] {
-  return listDefaultLandmarks(city).map(landmark => translateName(landmark.name, language));
-}
-
-export function describeSceneSubject(town: Entry, neighborhood: Neighborhood | null, language: Language): SceneSubject {
-  const {id, lat, lon, region, population, elevation, climate} = town;
-  const listedCity = findListedCityByPlaceId(id);
-  const terrain = listedCity?.terrain ?? town.terrain;
-  return {
-    place: {id, name: getPlaceName(town, language), lat, lon, country: region.country, regionCode: region.code, population, elevation, climate, terrain},
-    listedCityId: listedCity?.id ?? null,
-    landmarkIds: listDefaultLandmarks(town).map(landmark => landmark.id),
-    neighborhood,
-  };
 }

@@ -12,6 +12,11 @@ export function roundCoordinates({lat, lon}: Coordinates): Coordinates {
 /** Stable across gazetteer builds: the GeoNames id wherever the source has one. */
 export const placeIdSchema = z.string().regex(/^[\w-]{1,40}$/, 'must be the id of a place');
 
+/** `<city id>/<landmark>`, such as `paris/eiffelTower`. */
+export const landmarkIdSchema = z.string().regex(/^\w{1,60}\/\w{1,60}$/, 'must be the id of a landmark');
+
+export const neighborhoodNameSchema = z.string().max(100);
+
 export const placeSchema = coordinatesSchema.extend({
   id: placeIdSchema,
   name: z.string(),
@@ -33,9 +38,9 @@ export const placeSearchSchema = z.object({places: z.array(placeSchema)});
 export const placeDetailsSchema = z.object({
   place: placeSchema,
   neighborhood: z.string().nullable(),
-  /** Landmark names. Empty for a town that gets a regional scene. */
+  /** Up to three landmark names. Empty for a town that gets a regional scene. */
   landmarks: z.array(z.string()),
-  /** A listed city within 30 km in the same country, whose landmarks a suburb may choose. */
+  /** A listed city within 50 km in the same country, whose landmarks a suburb may choose. */
   nearbyCity: z.object({name: z.string(), landmarks: z.array(z.string())}).nullable(),
 });
 export type PlaceDetails = z.infer<typeof placeDetailsSchema>;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {sceneCropsSchema, sceneTextOverlaysSchema} from '@veduta/domain/framing';
 import {placeIdSchema, placeSchema} from '@veduta/domain/place';
-import {qualitySchema, sceneKindSchema, styleSchema} from '@veduta/domain/sceneOptions';
+import {qualitySchema, sceneKindSchema, styleSchema, viewSchema} from '@veduta/domain/sceneOptions';
 import {getLocalDate, offsetTimeSchema} from '@veduta/domain/time';
 import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
 
@@ -50,10 +50,13 @@ export const sceneSchema = z.object({
   /** A video has its parent's place, style, quality and weather; a recap has those of its last frame. */
   place: placeSchema,
   style: styleSchema,
+  view: viewSchema,
   quality: qualitySchema,
   weather: sceneWeatherSchema,
   prompt: z.string(),
+  /** The names of `landmarkIds`, in the request's language. */
   landmarks: z.array(z.string()),
+  landmarkIds: z.array(z.string()),
   /** The number of scenes in a recap. */
   frameCount: z.int().nullable(),
   /** Also null for a recap of release 1.0. */

@@ -1,9 +1,10 @@
 import {z} from 'zod';
 
 import {languageTagSchema} from '@veduta/domain/language';
-import {coordinatesSchema, placeIdSchema} from '@veduta/domain/place';
+import {coordinatesSchema, landmarkIdSchema, neighborhoodNameSchema, placeIdSchema} from '@veduta/domain/place';
 import {sceneIdSchema, sceneWeatherSchema} from '@veduta/domain/scene';
-import {qualitySchema, styleSchema} from '@veduta/domain/sceneOptions';
+import {qualitySchema, styleSchema, viewSchema} from '@veduta/domain/sceneOptions';
+import {MAX_LANDMARKS_PER_SCENE} from '@veduta/domain/sceneRotation';
 
 export const MIN_RECAP_FRAMES = 2;
 export const MAX_RECAP_FRAMES = 60;
@@ -26,6 +27,10 @@ const imageRequestSchema = baseRequestSchema.extend({
   placeId: placeIdSchema.optional(),
   /** Draws the landmarks of the place's `nearbyCity`. The scene still belongs to the place itself. */
   useNearbyCity: z.boolean().optional(),
+  /** Without these three, the server takes the next in the wallet's rotation, and the neighborhood at the point. */
+  view: viewSchema.optional(),
+  landmarkIds: z.array(landmarkIdSchema).max(MAX_LANDMARKS_PER_SCENE).optional(),
+  neighborhood: neighborhoodNameSchema.optional(),
   weather: sceneWeatherSchema,
 });
 export type ImageRequest = z.infer<typeof imageRequestSchema>;

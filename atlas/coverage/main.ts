@@ -2,7 +2,8 @@ import {parseArgs} from 'node:util';
 
 import {group, sum} from 'd3-array';
 
-import {COVERAGE_RADIUS_KM, measureCoverage} from '@veduta/atlas/coverage/measureCoverage';
+import {measureCoverage} from '@veduta/atlas/coverage/measureCoverage';
+import {MAX_SUBURB_DISTANCE_KM} from '@veduta/atlas/createAtlas';
 import type {Entry} from '@veduta/atlas/gazetteer/gazetteer';
 import {findListedCityByPlaceId, LISTED_CITIES} from '@veduta/atlas/listedCities';
 import {loadGazetteer} from '@veduta/atlas/loadAtlas';
@@ -33,7 +34,7 @@ if (!Number.isInteger(gapCount) || !countries.every(country => townsByCountry.ha
 
 const lines = [
   `${LISTED_CITIES.length} listed cities, ${sum(LISTED_CITIES, city => city.landmarks.length)} landmarks`,
-  `Country\tListed\tWithin ${COVERAGE_RADIUS_KM} km, and the largest gaps`,
+  `Country\tListed\tWithin ${MAX_SUBURB_DISTANCE_KM} km, and the largest gaps`,
   ...countries.map(country => formatCountry(country, townsByCountry.get(country) ?? [], gapCount)),
 ];
 process.stdout.write(`${lines.join('\n')}\n`);

@@ -1,9 +1,9 @@
 import {greatest, sort, sum} from 'd3-array';
 
+import {MAX_SUBURB_DISTANCE_KM} from '@veduta/atlas/createAtlas';
 import {createNearbySearch} from '@veduta/atlas/geo';
 import type {Coordinates} from '@veduta/domain/place';
 
-export const COVERAGE_RADIUS_KM = 50;
 /** Bounds the search for gaps to a country's largest uncovered towns. */
 const MAX_CANDIDATE_COUNT = 600;
 
@@ -18,7 +18,7 @@ export interface Gap<Town> {
 }
 
 export interface Coverage<Town> {
-  /** The fraction of the population within `COVERAGE_RADIUS_KM` of a listed town. */
+  /** The fraction of the population within `MAX_SUBURB_DISTANCE_KM` of a listed town. */
   coveredFraction: number;
   /** The largest first. */
   gaps: Gap<Town>[];
@@ -27,7 +27,7 @@ export interface Coverage<Town> {
 /** Measures how many of the people in `towns` live near one of `listedTowns`, and chooses greedily which towns to list next. */
 export function measureCoverage<Town extends PopulatedPoint>(towns: readonly Town[], listedTowns: readonly Town[], gapCount: number): Coverage<Town> {
   const searchNearby = createNearbySearch(towns);
-  const listNeighbors = (town: Town): Town[] => searchNearby(town, {maxDistanceKm: COVERAGE_RADIUS_KM});
+  const listNeighbors = (town: Town): Town[] => searchNearby(town, {maxDistanceKm: MAX_SUBURB_DISTANCE_KM});
   const totalPopulation = sum(towns, town => town.population);
   const covered = new Set(listedTowns.flatMap(listNeighbors));
   const listUncovered = (area: readonly Town[]): Town[] => area.filter(town => !covered.has(town));

@@ -13,7 +13,18 @@ const MAX_DISTANCE_KM = 2;
 /** Within this distance a listed neighborhood wins over a nearer gazetteer district, which is usually less well known. */
 const LISTED_PRIORITY_DISTANCE_KM = 1.2;
 
-function listNeighborhoods(city: Entry): ListedNeighborhood[] {
+export interface NeighborhoodMatch {
+  neighborhood: Neighborhood | null;
+  /** Absent for the default neighborhood of a city chosen by name. */
+  center?: Coordinates;
+}
+
+/** Ignores case, accents and punctuation. */
+export function isSameName(first: string, second: string): boolean {
+  return getSearchKey(first) === getSearchKey(second);
+}
+
+export function listNeighborhoods(city: Entry): ListedNeighborhood[] {
   return findListedCityByPlaceId(city.id)?.neighborhoods ?? [];
 }
 
@@ -23,18 +34,17 @@ export function findListedNeighborhood(city: Entry, point: Coordinates, maxDista
 
 /** Gives a district of `city` the character of the listed neighborhood with its name or at its position. */
 export function describeDistrict(city: Entry, district: Coordinates & {name: string}): Neighborhood {
-  const nameKey = getSearchKey(district.name);
-  const listed = listNeighborhoods(city).find(({name}) => getSearchKey(name) === nameKey) ?? findListedNeighborhood(city, district, LISTED_PRIORITY_DISTANCE_KM);
+  const listed = listNeighborhoods(city).find(({name}) => isSameName(name, district.name)) ?? findListedNeighborhood(city, district, LISTED_PRIORITY_DISTANCE_KM);
   return {name: district.name, character: listed?.character ?? null};
 }
 
-function findNeighborhoodAtPoint(gazetteer: Gazetteer, city: Entry, point: Coordinates): Neighborhood | null {
+function findNeighborhoodAtPoint(gazetteer: Gazetteer, city: Entry, point: Coordinates): NeighborhoodMatch {
   const districts = gazetteer
     .listNearby(point, {maxDistanceKm: MAX_DISTANCE_KM})
     .filter(entry => isDistrict(entry) && entry.cityIndex === city.index && !entry.isHidden)
     .map(({name, lat, lon}) => ({name: name.en, lat, lon}));
   const nearest = findListedNeighborhood(city, point, LISTED_PRIORITY_DISTANCE_KM) ?? findNearest([...listNeighborhoods(city), ...districts], point, MAX_DISTANCE_KM);
-  return nearest ? describeDistrict(city, nearest) : null;
+  return {neighborhood: nearest ? describeDistrict(city, nearest) : null, center: nearest};
 }
 
 function isChosenByName(city: Entry, query: PlaceQuery): boolean {
@@ -43,7 +53,7 @@ function isChosenByName(city: Entry, query: PlaceQuery): boolean {
 }
 
 /** A listed city chosen by name gets its best-known neighborhood, because its gazetteer point can lie kilometres from the centre. */
-export function findNeighborhood(gazetteer: Gazetteer, city: Entry, query: PlaceQuery): Neighborhood | null {
+export function findNeighborhood(gazetteer: Gazetteer, city: Entry, query: PlaceQuery): NeighborhoodMatch {
   const bestKnownNeighborhood = listNeighborhoods(city).at(0);
-  return bestKnownNeighborhood && isChosenByName(city, query) ? describeDistrict(city, bestKnownNeighborhood) : findNeighborhoodAtPoint(gazetteer, city, query);
+  return bestKnownNeighborhood && isChosenByName(city, query) ? {neighborhood: describeDistrict(city, bestKnownNeighborhood)} : findNeighborhoodAtPoint(gazetteer, city, query);
 }

@@ -16,7 +16,7 @@ import type {Api} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
 import {enqueueScene} from '@veduta/server/jobs/acceptScene';
 import {PlaceNotFoundError} from '@veduta/server/places/placeQuery';
-import {buildImageDraft} from '@veduta/server/scenes/sceneDrafts';
+import {buildImageDraft} from '@veduta/server/scenes/imageDraft';
 
 const SAMPLE_PLACE_IDS = {paris: '2988507', tokyo: '1850147', newYork: '5128581', lisbon: '2267057'};
 const ON_THIS_DAY_COUNT = 3;

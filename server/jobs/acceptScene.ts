@@ -8,9 +8,9 @@ import {holdCredits} from '@veduta/server/credits/holds';
 import {type LockedWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
 import {checkJobCapacity} from '@veduta/server/jobs/capacity';
 import {enqueueJob} from '@veduta/server/jobs/queue';
-import {buildSceneDraft, type SceneDraft} from '@veduta/server/scenes/sceneDrafts';
+import {buildSceneDraft} from '@veduta/server/scenes/sceneDrafts';
 import {isSceneDeleted, lockScene, type SceneSummary, SUMMARY_COLUMNS} from '@veduta/server/scenes/sceneStore';
-import {type SceneRow, scenes} from '@veduta/server/scenes/tables';
+import {type SceneDraft, type SceneRow, scenes} from '@veduta/server/scenes/tables';
 import {formatOffsetTime} from '@veduta/server/time/offsetTime';
 
 /** Inserts a scene together with its job. */

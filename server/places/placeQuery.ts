@@ -1,9 +1,12 @@
 import {z} from 'zod';
 
-import type {Atlas, PlaceQuery} from '@veduta/atlas/atlas';
+import type {Atlas, PlaceQuery, SceneQuery} from '@veduta/atlas/atlas';
+import {isSameName} from '@veduta/atlas/locate/neighborhoods';
 import {ApiError} from '@veduta/domain/apiError';
 import {DEFAULT_LANGUAGE, languageTagSchema} from '@veduta/domain/language';
 import {coordinatesSchema, type PlaceDetails, placeIdSchema, roundCoordinates} from '@veduta/domain/place';
+import type {View} from '@veduta/domain/sceneOptions';
+import type {SceneChoices} from '@veduta/domain/sceneRotation';
 
 /** A repeated parameter is parsed as an array. */
 export const singleParameterSchema = z.string('must be given exactly once');
@@ -37,4 +40,22 @@ export function resolvePlace(atlas: Atlas, query: PlaceQuery): PlaceDetails {
     throw new PlaceNotFoundError(query);
   }
   return details;
+}
+
+export class UnavailableViewError extends ApiError {
+  constructor(view: View, availableViews: View[]) {
+    super('invalid_request', `view: ${view} is unavailable for this place, style and quality; use one of ${availableViews.join(', ')}.`);
+  }
+}
+
+/** Throws like `resolvePlace`, and `invalid_request` for a `neighborhood` that the place lacks. */
+export function resolveSceneChoices(atlas: Atlas, query: SceneQuery): SceneChoices {
+  const choices = atlas.getSceneChoices({...query, ...roundCoordinates(query)});
+  if (!choices) {
+    throw new PlaceNotFoundError(query);
+  }
+  if (query.neighborhood && !isSameName(query.neighborhood, choices.neighborhood ?? '')) {
+    throw new ApiError('invalid_request', 'neighborhood: must be one of the neighborhoods that GET /places/scene-choices lists for this place.');
+  }
+  return choices;
 }

@@ -1,14 +1,17 @@
 import {z} from 'zod';
 
-import {MAX_SEARCH_QUERY_LENGTH, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
+import {MAX_SEARCH_QUERY_LENGTH, neighborhoodNameSchema, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
+import {sceneChoicesSchema} from '@veduta/domain/sceneRotation';
 import type {Api} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
-import {languageParameterSchema, placeQuerySchema, resolvePlace, singleParameterSchema} from '@veduta/server/places/placeQuery';
+import {languageParameterSchema, placeQuerySchema, resolvePlace, resolveSceneChoices, singleParameterSchema} from '@veduta/server/places/placeQuery';
 
 const searchQuerySchema = z.object({
   q: singleParameterSchema.max(MAX_SEARCH_QUERY_LENGTH, `must have at most ${MAX_SEARCH_QUERY_LENGTH} characters`).default(''),
   language: languageParameterSchema,
 });
+
+const sceneChoicesQuerySchema = placeQuerySchema.extend({useNearbyCity: z.stringbool().optional(), neighborhood: neighborhoodNameSchema.optional()});
 
 export function registerPlaceRoutes(api: Api, {atlas}: ApiContext): void {
   api.get(
@@ -29,5 +32,19 @@ export function registerPlaceRoutes(api: Api, {atlas}: ApiContext): void {
       },
     },
     ({query}) => resolvePlace(atlas, query),
+  );
+
+  api.get(
+    '/places/scene-choices',
+    {
+      schema: {
+        operationId: 'getSceneChoices',
+        summary: 'List the landmarks and neighborhoods that an image of a point can show',
+        tags: ['places'],
+        querystring: sceneChoicesQuerySchema,
+        response: {200: sceneChoicesSchema},
+      },
+    },
+    ({query}) => resolveSceneChoices(atlas, query),
   );
 }

@@ -5,7 +5,7 @@ import type {Brief} from '@veduta/domain/brief';
 import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
 import type {Place} from '@veduta/domain/place';
 import {FAILURE_REASONS, type RecapSummary, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
-import {QUALITIES, SCENE_KINDS, STYLES} from '@veduta/domain/sceneOptions';
+import {QUALITIES, SCENE_KINDS, STYLES, VIEWS} from '@veduta/domain/sceneOptions';
 import type {RecapRequest} from '@veduta/domain/sceneRequest';
 import {wallets} from '@veduta/server/credits/tables';
 import {createTimestampColumn} from '@veduta/server/database/columns';
@@ -18,6 +18,8 @@ export const NEXT_REVISION = sql<number>`nextval('scene_revisions')`;
 
 /** Matches scenes whose job has not ended. The values are literals, so that PostgreSQL uses the partial index. */
 export const HAS_OPEN_JOB = sql`status in ('queued', 'running')`;
+
+export const PLACE_ID = sql<string>`(place ->> 'id')`;
 
 export const scenes = pgTable(
   'scenes',
@@ -38,10 +40,12 @@ export const scenes = pgTable(
     failureReason: text({enum: FAILURE_REASONS}),
     place: jsonb().$type<Place>().notNull(),
     style: text({enum: STYLES}).notNull(),
+    view: text({enum: VIEWS}).notNull().default('town'),
     quality: text({enum: QUALITIES}).notNull(),
     weather: jsonb().$type<SceneWeather>().notNull(),
     prompt: text().notNull(),
     landmarks: jsonb().$type<string[]>().notNull(),
+    landmarkIds: jsonb().$type<string[]>().notNull().default([]),
     frameCount: integer(),
     /** Null for a recap of release 1.0. */
     recapSummary: jsonb().$type<RecapSummary>(),
@@ -69,11 +73,16 @@ export const scenes = pgTable(
   },
   table => [
     index('scenes_page_index').on(table.walletId, table.createdAt, table.sequenceNumber),
+    index('scenes_place_index').on(table.walletId, PLACE_ID, table.sequenceNumber),
     index('scenes_revision_index').on(table.walletId, table.revision),
     index('scenes_open_job_index').on(table.deadline).where(HAS_OPEN_JOB),
   ],
 );
 export type SceneRow = typeof scenes.$inferSelect;
+
+/** The columns of a new scene that follow from its request. */
+export type SceneDraft = Pick<SceneRow, 'id' | 'kind' | 'place' | 'style' | 'view' | 'quality' | 'weather' | 'prompt' | 'landmarks' | 'landmarkIds'> &
+  Partial<Pick<SceneRow, 'localTime' | 'parentSceneId' | 'parentLocalTime' | 'brief' | 'layout' | 'recap' | 'recapSummary' | 'frameCount'>>;
 
 /** Tombstones of removed scenes, so that a late or repeated request cannot hold credits again. */
 export const deletedScenes = pgTable(

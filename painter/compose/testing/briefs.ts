@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import {describeSceneSubject} from '@veduta/atlas/describePlace';
 import type {ListedCity} from '@veduta/atlas/listedCity';
+import {describeSceneSubject} from '@veduta/atlas/sceneSetting';
 import {gazetteer} from '@veduta/atlas/testing/atlasFixture';
 import {type Brief, NEIGHBORHOOD_CHARACTERS, type PlaceFacts, RELIEFS, type Terrain} from '@veduta/domain/brief';
 import {QUALITIES} from '@veduta/domain/sceneOptions';
@@ -37,7 +37,7 @@ export function createBrief({place, terrain, phrase, ...fields}: BriefChanges = 
 
 /** A listed city with its real position and climate, and its best-known landmarks. */
 export function createCityBrief({placeId}: ListedCity, {place, ...changes}: BriefChanges = {}): Brief {
-  const subject = describeSceneSubject(gazetteer.findEntry(placeId), null, 'en');
+  const subject = describeSceneSubject({town: gazetteer.findEntry(placeId)}, 'en');
   return createBrief({...subject, ...changes, place: {...subject.place, ...place}});
 }
 
