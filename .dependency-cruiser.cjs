@@ -33,6 +33,8 @@ module.exports = {
       to: {path: [`^server/(${SERVER_LAYERS.slice(0, index + 1).join('|')})/`, '^server/\\w+/routes\\.ts$']},
     })),
     {name: 'no-type-cycles-in-server', severity: 'error', from: {path: '^server/', pathNot: TEST_CODE}, to: {circular: true}},
+    // The page only draws a layout. Its tests may compose one.
+    {name: 'no-choices-in-page', severity: 'error', from: {path: '^painter/(page|protocol)/', pathNot: TEST_CODE}, to: {path: '^painter/compose/|^domain/brief'}},
     {name: 'no-test-code-in-source', severity: 'error', from: {pathNot: TEST_CODE}, to: {path: TEST_CODE, pathNot: 'node_modules/'}},
     {name: 'no-node-in-portable-code', severity: 'error', from: {path: '^(domain|painter/(compose|models|page))/', pathNot: TEST_CODE}, to: {dependencyTypes: ['core']}},
     {name: 'no-cycles', severity: 'error', from: {}, to: {circular: true, viaOnly: {dependencyTypesNot: ['type-only']}}},

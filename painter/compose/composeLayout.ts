@@ -3,15 +3,20 @@ import {getTownCrops} from '@veduta/domain/framing';
 import type {Style, View} from '@veduta/domain/sceneOptions';
 import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
 import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {composeView} from '@veduta/painter/compose/views/composeView';
+import {WINDS} from '@veduta/painter/compose/weather';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
+import type {Appearance} from '@veduta/painter/models/scene/appearance';
 import {type Camera, CAMERAS} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
+
+type Composition = Omit<Layout, keyof Appearance>;
 
 const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>> = {
   miniature: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
@@ -35,7 +40,6 @@ const PIXEL_SIDE_VIEWS: readonly View[] = ['street', 'skyline', 'closeUp'];
 
 const COMPOSERS = {diorama: composeDiorama, rows: composeRows, world: composeView};
 
-const WIND_STRENGTHS: Record<WeatherPhrase['wind'], number> = {calm: 0.15, breezy: 0.55, gale: 1};
 const SMOKE_COUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 9, cold: 6, mild: 1, warm: 0, hot: 0};
 
 /** Two decimals are a sixth of a pixel in the largest picture. */
@@ -60,12 +64,12 @@ export function composeLayout(brief: Brief): Layout {
   const staging = getStaging(brief, town.viewpoint.cameraOffset);
   const random = new Random(hashSeed(place.id, neighborhood?.name ?? '', seed));
   // The wind blows across the picture, where flags and smoke show it best.
-  const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WIND_STRENGTHS[phrase.wind]};
+  const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WINDS[phrase.wind].strength};
   const clock = toWallClock(brief.localTime);
   const input = {brief, town, camera: staging.camera, wind, random};
   const scene = COMPOSERS[staging.staging](input);
   if (staging.base === 'island') scene.movers.push(...listIslets(input));
-  const layout: Layout = {
+  const composition: Composition = {
     version: 2,
     view: brief.view,
     crops: getTownCrops(brief.style),
@@ -77,5 +81,5 @@ export function composeLayout(brief: Brief): Layout {
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
   // Crops are fractions of the picture, for which two decimals are too few.
-  return {...(JSON.parse(JSON.stringify(layout, roundNumber)) as Layout), crops: layout.crops};
+  return {...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition), crops: composition.crops, ...composeAppearance(brief)};
 }

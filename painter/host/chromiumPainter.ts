@@ -29,7 +29,7 @@ export interface ChromiumPainterOptions {
 
 export interface ChromiumPainter extends Painter {
   /** Returns a JPEG of a video's frame at each phase of the loop, from 0 to 1. */
-  paintLoopFrames(brief: Brief, phases: number[]): Promise<Buffer[]>;
+  paintLoopFrames(brief: Brief, phases: number[], layout?: Layout): Promise<Buffer[]>;
 }
 
 /** Launches Chromium, and resolves once the painter's page is ready. */
@@ -39,29 +39,26 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
   const hasVideoEncoder = await browser.runJob(page => page.evaluate(api => api.canEncodeVideo()));
   if (shouldWarmUp) void browser.runBackgroundJobs(WARM_UP_BRIEFS.map(brief => page => drawWarmUpImage(page, brief)));
 
-  function createRequest(brief: Brief, layout: Layout, size: Size): DrawRequest {
-    return {brief, layoutJson: JSON.stringify(layout), size: scaleSize(size, scale)};
+  function createRequest(layout: Layout, size: Size): DrawRequest {
+    return {layoutJson: JSON.stringify(layout), size: scaleSize(size, scale)};
   }
 
   return {
     paintImage: (brief, signal) =>
       browser.runJob(async page => {
         const layout = composeLayout(brief);
-        const jpeg = await page.evaluate((api, request) => api.drawImage(request), createRequest(brief, layout, IMAGE_SIZES[brief.quality]));
+        const jpeg = await page.evaluate((api, request) => api.drawImage(request), createRequest(layout, IMAGE_SIZES[brief.quality]));
         return {...(await createSceneFiles(decodeBase64(jpeg), layout.crops)), layout};
       }, signal),
     async paintVideo({brief, layout: storedLayout}, signal) {
       const layout = parseStoredLayout(storedLayout, brief);
-      return browser.runJob(
-        async page => toPaintedVideo(await page.evaluate((api, request) => api.drawLoop(request), createRequest(brief, layout, VIDEO_SIZE)), layout.crops),
-        signal,
-      );
+      return browser.runJob(async page => toPaintedVideo(await page.evaluate((api, request) => api.drawLoop(request), createRequest(layout, VIDEO_SIZE)), layout.crops), signal);
     },
     paintRecap: ({title, frames}, signal) =>
       browser.runJob(async page => toPaintedVideo(await encodeRecap(page, title, frames, scaleSize(VIDEO_SIZE, scale)), DEFAULT_CROPS), signal),
-    paintLoopFrames: (brief, phases) =>
+    paintLoopFrames: (brief, phases, layout = composeLayout(brief)) =>
       browser.runJob(async page => {
-        const request = createRequest(brief, composeLayout(brief), VIDEO_SIZE);
+        const request = createRequest(layout, VIDEO_SIZE);
         const jpegs = await page.evaluate((api, input) => api.drawLoopFrames(input.request, input.phases), {request, phases});
         return jpegs.map(decodeBase64);
       }),
@@ -76,7 +73,7 @@ function scaleSize(size: Size, scale: number): Size {
 }
 
 function drawWarmUpImage(page: BrowserSession['page'], brief: Brief): Promise<Base64> {
-  return page.evaluate((api, request) => api.drawImage(request), {brief, layoutJson: JSON.stringify(composeLayout(brief)), size: WARM_UP_SIZE});
+  return page.evaluate((api, request) => api.drawImage(request), {layoutJson: JSON.stringify(composeLayout(brief)), size: WARM_UP_SIZE});
 }
 
 async function loadRecapScene(frame: RecapFrame): Promise<RecapScene> {

@@ -1,7 +1,7 @@
 import {encodeJpeg} from '@veduta/painter/page/canvas';
 import {loadFonts} from '@veduta/painter/page/fonts';
 import {Gpu} from '@veduta/painter/page/gpu/gpu';
-import {createSceneFrames} from '@veduta/painter/page/sceneFrames';
+import {createSceneFrames, isLargeFrame} from '@veduta/painter/page/sceneFrames';
 import {drawLoop} from '@veduta/painter/page/video/loop';
 import {canEncodeVideo} from '@veduta/painter/page/video/mp4Writer';
 import {startRecap} from '@veduta/painter/page/video/recap';
@@ -31,7 +31,7 @@ function drawImage(gpu: Gpu, request: DrawRequest): Base64 {
   // This comes first, because the JPEG encoder needs two more copies of the frame.
   frames.dispose();
   // V8 would keep the large buffers of this job through several more. The timer runs after the reply.
-  if (request.brief.quality === 'pro') setTimeout(() => gc({type: 'major', flavor: 'last-resort'}));
+  if (isLargeFrame(request.size)) setTimeout(() => gc({type: 'major', flavor: 'last-resort'}));
   return encodeJpeg(image);
 }
 

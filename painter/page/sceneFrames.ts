@@ -1,3 +1,4 @@
+import {IMAGE_SIZES, type Size} from '@veduta/domain/framing';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {Gpu} from '@veduta/painter/page/gpu/gpu';
@@ -10,6 +11,7 @@ const OPAQUE_ALPHA = 255;
 
 /** The frames of one scene. After an error the host replaces the browser, so only a successful job calls `dispose`. */
 export interface SceneFrames {
+  layout: Layout;
   /** Starts the drawing of the frame at `phase`, from 0 to 1. */
   drawFrame(phase: number): void;
   /** Waits for the last frame that was drawn. The next call overwrites the result. */
@@ -17,15 +19,22 @@ export interface SceneFrames {
   dispose(): void;
 }
 
-export function createSceneFrames(gpu: Gpu, {brief, layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
-  const style = STYLE_DEFINITIONS[brief.style];
-  const passes = new PassRenderer(gpu, (style.gridSize ?? size).width / VIEW.width, brief.quality === 'pro' ? 'free' : 'keep');
-  const stage = createStage(passes, style, {brief, layout: JSON.parse(layoutJson) as Layout, isAnimated});
+/** The buffers of such a frame are too large to keep for the next job. */
+export function isLargeFrame({width}: Size): boolean {
+  return width > IMAGE_SIZES.standard.width;
+}
+
+export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
+  const layout = JSON.parse(layoutJson) as Layout;
+  const style = STYLE_DEFINITIONS[layout.design.style];
+  const passes = new PassRenderer(gpu, (style.gridSize ?? size).width / VIEW.width, isLargeFrame(size) ? 'free' : 'keep');
+  const stage = createStage(passes, style, {layout, isAnimated});
   const drawStyleFrame = style.prepareFrames(stage);
   const output = style.gridSize ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
   const image = new ImageData(size.width, size.height);
 
   return {
+    layout,
     drawFrame(phase) {
       passes.shareUniforms({uPhase: phase});
       drawStyleFrame(phase);

@@ -1,4 +1,3 @@
-import type {Brief} from '@veduta/domain/brief';
 import type {TextOverlayStyle, Size} from '@veduta/domain/framing';
 
 /** The global variable that holds the exports of the page script. */
@@ -8,7 +7,6 @@ export const PAGE_GLOBAL_NAME = 'vedutaPage';
 export type Base64 = string;
 
 export interface DrawRequest {
-  brief: Brief;
   /** A string, because Playwright serializes large objects much more slowly than JSON does. */
   layoutJson: string;
   size: Size;

@@ -1,13 +1,4 @@
-import {LANDMARK_SAFE_REGION} from '@veduta/domain/framing';
-import {type Camera, getCameraAxes, VIEW} from '@veduta/painter/models/scene/camera';
-
-/** `LANDMARK_SAFE_REGION` in view coordinates. */
-export const SAFE_VIEW = {
-  left: VIEW.left + LANDMARK_SAFE_REGION.left * VIEW.width,
-  right: VIEW.left + (LANDMARK_SAFE_REGION.left + LANDMARK_SAFE_REGION.width) * VIEW.width,
-  top: VIEW.bottom + (1 - LANDMARK_SAFE_REGION.top) * VIEW.height,
-  bottom: VIEW.bottom + (1 - LANDMARK_SAFE_REGION.top - LANDMARK_SAFE_REGION.height) * VIEW.height,
-} as const;
+import {type Camera, getCameraAxes} from '@veduta/painter/models/scene/camera';
 
 /** Maps scene coordinates to view coordinates. */
 export interface Projection {

@@ -67,7 +67,7 @@ function scatterInView(builder: LayoutBuilder, id: FurnishingId, count: number, 
 function addWeatherSigns(builder: LayoutBuilder, windYaw: number): void {
   const {activity} = builder.town;
   const isAnywhere = (): boolean => true;
-  scatterInView(builder, 'flagpole', activity.isStormy || builder.town.isPro ? 5 : 2, point => builder.getClearance(...point) < 2.5);
+  scatterInView(builder, 'flagpole', activity.isStormy || builder.town.profile.hasExtraDecorations ? 5 : 2, point => builder.getClearance(...point) < 2.5);
   if (builder.town.environment.snowDepth > 0) scatterInView(builder, 'snowman', 5, isAnywhere, 30);
   if (activity.isBeachWeather) scatterInView(builder, 'parasol', 5, point => builder.pavements.sample(...point) < 1.5);
   if (activity.event === 'kites') scatterInView(builder, 'kite', 4, isAnywhere, windYaw);
@@ -78,7 +78,8 @@ export function populateStreets(builder: LayoutBuilder, windYaw: number): void {
   const garland = chooseGarland(builder);
   if (garland) addGarlands(builder, garland);
   if (town.character === 'nightlife') scatterInView(builder, 'neonSign', 10, point => streets.getDistance(...point) < 5, 35);
-  if (town.isPro || town.character === 'oldTown') scatterInView(builder, 'marketStall', 4, point => builder.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
+  if (town.profile.hasExtraDecorations || town.character === 'oldTown')
+    scatterInView(builder, 'marketStall', 4, point => builder.plots.sample(...point) > 1 && streets.getDistance(...point) < 8, 0);
   addWeatherSigns(builder, windYaw);
   populateKerbs(builder);
 }

@@ -2,15 +2,26 @@ import {z} from 'zod';
 
 import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
+import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
+import {RELEASE_1_DESIGN_OPTIONS} from '@veduta/painter/compose/design/release1Options';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
+import {hashSeed} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
 
 const versionedSchema = z.looseObject({version: z.literal([1, 2])});
 
+const RELEASE_1_PAPERCUT_MODULUS = 1000;
+
+function getRelease1VariantIndex({place, style, seed}: Brief): number {
+  const placeOffset = hashSeed(place.id);
+  return seed + (style === 'papercut' ? placeOffset % RELEASE_1_PAPERCUT_MODULUS : placeOffset);
+}
+
 /** Version 1 stored the geometry alone. Its other choices followed from `brief` when it was drawn. */
 function getVersion2Fields(brief: Brief): Partial<Layout> {
-  return {version: 2, view: 'town', crops: getTownCrops(brief.style), environment: describeEnvironment(brief, brief.neighborhood?.character ?? null)};
+  const appearance = composeAppearance(brief, {options: RELEASE_1_DESIGN_OPTIONS, variantIndex: getRelease1VariantIndex(brief)});
+  return {version: 2, view: 'town', crops: getTownCrops(brief.style), environment: describeEnvironment(brief, brief.neighborhood?.character ?? null), ...appearance};
 }
 
 /** Version 1 left the depths of its rows to be measured from its objects. */

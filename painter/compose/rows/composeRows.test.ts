@@ -3,12 +3,12 @@ import {describe, expect, it} from 'vitest';
 
 import {getListedCity} from '@veduta/atlas/listedCities';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {anyTownBrief, createBrief, createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {sampleRange} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import {layoutSchema} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 

@@ -3,14 +3,13 @@ import {getTownCrops, type SceneCrops, TOWN_NAME_REGIONS} from '@veduta/domain/f
 import type {View} from '@veduta/domain/sceneOptions';
 import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDiorama';
 import {createCrops} from '@veduta/painter/compose/crops';
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
 import {addGarland, addSeasonalBough, getBoughCenter} from '@veduta/painter/compose/rows/framing';
 import {RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import {addPaperFlyers, composeRowsSky, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
-import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {planAerialView} from '@veduta/painter/compose/rows/views/aerialView';
 import {planCloseUpView} from '@veduta/painter/compose/rows/views/closeUpView';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
@@ -20,7 +19,7 @@ import {planTownView} from '@veduta/painter/compose/rows/views/townView';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {ROW_GAP} from '@veduta/painter/models/paper/dimensions';
 import type {Rows} from '@veduta/painter/models/paper/rowsSchema';
-import {VIEW} from '@veduta/painter/models/scene/camera';
+import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /** Houses and trees rise about this far above the back row. */

@@ -1,5 +1,4 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -7,6 +6,7 @@ import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/models/kit';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 

@@ -1,7 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
 import {getListedCity} from '@veduta/atlas/listedCities';
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {LANDMARK_PITCHES} from '@veduta/painter/compose/rows/frontalLandmark';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {getLandmarkExtent, getOverlapFraction} from '@veduta/painter/compose/rows/stagedLandmark';
@@ -10,6 +9,7 @@ import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {Random} from '@veduta/painter/models/kit';
 import {listLandmarkIds} from '@veduta/painter/models/landmarks/registry';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 
 const SAMPLE_CITIES = ['newYork', 'paris', 'tokyo', 'sanFrancisco', 'rioDeJaneiro', 'dubai'].map(getListedCity);
 

@@ -1,4 +1,3 @@
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {chooseYaw, fitLandmark} from '@veduta/painter/compose/rows/fitLandmark';
 import {type FrontalLandmark, measureFromFront} from '@veduta/painter/compose/rows/frontalLandmark';
@@ -16,6 +15,7 @@ import {
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {interpolate, isBridge, PIER_BOTTOM, type Random, sampleRange, type Site, smoothStep} from '@veduta/painter/models/kit';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 
 /** A landmark grows until it reaches one of these limits. Lengths are in view units. */
 interface SizeLimits {

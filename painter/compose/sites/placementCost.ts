@@ -1,10 +1,11 @@
 import {type Field, type Footprint, getCircumradius, getMagnitude, getRectangleGap} from '@veduta/painter/compose/geometry/fields';
-import {type Projection, SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
+import {type Projection} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
 import {USUAL_LIGHT_AZIMUTH, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import {clamp, getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 
 /** The ground that subjects are placed on. */
 export interface SiteContext {

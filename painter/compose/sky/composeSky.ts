@@ -1,11 +1,10 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {getMagnitude} from '@veduta/painter/compose/geometry/fields';
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {type Random, type Range, sampleRange} from '@veduta/painter/models/kit';
-import {VIEW} from '@veduta/painter/models/scene/camera';
-import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
+import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
+import {type Cloud, CLOUD_HEIGHT_PER_WIDTH, type Sky} from '@veduta/painter/models/scene/layout';
 
 interface CloudCover {
   count: Range;
@@ -22,7 +21,6 @@ const CLOUD_COVERS: Record<WeatherPhrase['sky'], CloudCover> = {
   fog: {count: [0, 0], width: [0, 0], isDense: false},
 };
 
-export const CLOUD_HEIGHT_PER_WIDTH = 0.4;
 const DISC_RADIUS = 10;
 const ATTEMPTS_PER_CLOUD = 60;
 

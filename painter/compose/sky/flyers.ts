@@ -1,9 +1,8 @@
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
-import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {createEllipse, getSine, type Point2, type Point3, sampleRange} from '@veduta/painter/models/kit';
-import type {Sky} from '@veduta/painter/models/scene/layout';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
+import {CLOUD_HEIGHT_PER_WIDTH, type Sky} from '@veduta/painter/models/scene/layout';
 
 /** A box in view coordinates, by the middle of its lower side. */
 interface AirSpace {

@@ -1,4 +1,3 @@
-import type {Quality} from '@veduta/domain/sceneOptions';
 import type {StagingInput} from '@veduta/painter/compose/composeDiorama';
 import {addVectors, listPoints, scaleVector} from '@veduta/painter/models/kit';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
@@ -6,16 +5,15 @@ import type {Mover} from '@veduta/painter/models/scene/layout';
 
 /** `[view x, view y, radius]`, on the right; each seed mirrors them or not. The low ones hang beside the island's underside. */
 const ISLET_SLOTS = listPoints([53, -34, 5.5], [-55, -30, 4.4], [-58, 38, 4.6], [59, 47, 3.4]);
-const ISLET_COUNTS: Record<Quality, number> = {standard: 1, pro: ISLET_SLOTS.length};
 /** Low islets float this far in front of the land's centre, and high ones this far behind, so that none covers the town. */
 const ISLET_DISTANCE = 60;
 
 /** Returns the small rocks that bob in the air around a floating island. */
-export function listIslets({brief, town, camera, random}: StagingInput): Mover[] {
+export function listIslets({town, camera, random}: StagingInput): Mover[] {
   const {right, up, towardsCamera} = getCameraAxes(camera);
   const {trees, foliage} = town.vegetation;
   const side = random.pickItem([-1, 1]);
-  return ISLET_SLOTS.slice(0, ISLET_COUNTS[brief.quality]).map(([viewX, viewY, radius]) => {
+  return ISLET_SLOTS.slice(0, town.profile.isletCount).map(([viewX, viewY, radius]) => {
     const position = [scaleVector(right, viewX * side), scaleVector(up, viewY), scaleVector(towardsCamera, -Math.sign(viewY) * ISLET_DISTANCE)].reduce(addVectors);
     return {
       model: {type: 'islet', radius, color: town.palette.meadow, species: random.pickItem(trees), foliage},

@@ -55,7 +55,7 @@ const anyPlace = fc.record({
   ),
 });
 
-const anyPhrase = fc.record({
+export const anyPhrase = fc.record({
   warmth: fc.constantFrom(...WARMTH_BANDS),
   sky: fc.constantFrom(...SKY_STATES),
   precipitation: fc.oneof(fc.constant('none' as const), fc.constantFrom(...PRECIPITATION_KINDS)),

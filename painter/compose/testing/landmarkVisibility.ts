@@ -1,8 +1,7 @@
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
 import {getModelName} from '@veduta/painter/compose/testing/groundFaults';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {Builder, DETAIL_LEVELS, type Point3} from '@veduta/painter/models/kit';
-import {getCameraAxes} from '@veduta/painter/models/scene/camera';
+import {getCameraAxes, SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';

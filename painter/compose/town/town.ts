@@ -2,6 +2,7 @@ import {getListedCity} from '@veduta/atlas/listedCities';
 import type {HouseKitId, ListedCity} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter, PlaceFacts, Terrain} from '@veduta/domain/brief';
 import {chooseDecorations, type Decorations} from '@veduta/painter/compose/decorations/decorations';
+import {QUALITY_PROFILES, type QualityProfile} from '@veduta/painter/compose/qualityProfile';
 import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
 import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
@@ -42,7 +43,7 @@ export interface Town {
   activity: Activity;
   decorations: Decorations;
   environment: Environment;
-  isPro: boolean;
+  profile: QualityProfile;
   /** Scales the number of small things: 1 for Standard, more for Pro. */
   propDensity: number;
 }
@@ -51,7 +52,6 @@ const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyl
 /** Where a city of 200,000 already has a skyline. */
 const HIGH_RISE_COUNTRIES = 'US CA AU BR AR CL UY CO CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
 const LOW_RISE_KITS: readonly HouseKitId[] = ['sahelian', 'medina', 'himalayan'];
-const PRO_PROP_DENSITY = 1.7;
 
 /** Seeds cycle through these, which changes the colour of a whole picture. */
 const SETTINGS_BY_SIZE: Record<TownSize, readonly Setting[]> = {
@@ -108,6 +108,7 @@ export function describeTown(brief: Brief): Town {
   const character = getCharacter(brief, terrain);
   const houseKits = listHouseKits(place, city, character);
   const landmarks = listLandmarkInstances(brief, houseKits[0]);
+  const profile = QUALITY_PROFILES[brief.quality];
   const biome = getBiome(place);
   const foliage = getFoliageState(brief);
   const {palette} = getHouseKit(houseKits[0]);
@@ -132,7 +133,7 @@ export function describeTown(brief: Brief): Town {
     activity,
     decorations: chooseDecorations(brief, activity),
     environment: describeEnvironment(brief, character),
-    isPro: brief.quality === 'pro',
-    propDensity: brief.quality === 'pro' ? PRO_PROP_DENSITY : 1,
+    profile,
+    propDensity: profile.propDensity,
   };
 }

@@ -1,12 +1,12 @@
 import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
-import {CLOUD_HEIGHT_PER_WIDTH, composeSky} from '@veduta/painter/compose/sky/composeSky';
+import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {Roofline} from '@veduta/painter/compose/views/world/culling';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {createEllipse, getSine, type Point2, type Point3, sampleRange} from '@veduta/painter/models/kit';
 import {getViewHeight, type Lens, VIEW} from '@veduta/painter/models/scene/camera';
-import type {Sky} from '@veduta/painter/models/scene/layout';
+import {CLOUD_HEIGHT_PER_WIDTH, type Sky} from '@veduta/painter/models/scene/layout';
 
 /** A diorama's sky is composed for a skyline near this view y. */
 const DIORAMA_HORIZON = 34;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
+import {LANDMARK_SAFE_REGION, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 import {getCosine, getSine, type Point3} from '@veduta/painter/models/kit';
 
 const lensSchema = z.object({
@@ -47,6 +47,14 @@ const VIEW_WIDTH = 138;
 
 /** The picture in view coordinates, which are the same for every camera. `createViewProjection` maps the scene into them. */
 export const VIEW = {left: -VIEW_WIDTH / 2, bottom: -68, width: VIEW_WIDTH, height: VIEW_WIDTH / SCENE_ASPECT_RATIO} as const;
+
+/** `LANDMARK_SAFE_REGION` in view coordinates. */
+export const SAFE_VIEW = {
+  left: VIEW.left + LANDMARK_SAFE_REGION.left * VIEW.width,
+  right: VIEW.left + (LANDMARK_SAFE_REGION.left + LANDMARK_SAFE_REGION.width) * VIEW.width,
+  top: VIEW.bottom + (1 - LANDMARK_SAFE_REGION.top) * VIEW.height,
+  bottom: VIEW.bottom + (1 - LANDMARK_SAFE_REGION.top - LANDMARK_SAFE_REGION.height) * VIEW.height,
+} as const;
 
 /** Returns the view y at `fraction` of the picture's height, counted from its bottom. */
 export function getViewHeight(fraction: number): number {

@@ -6,6 +6,7 @@ import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
 import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {environmentSchema} from '@veduta/painter/models/kit';
 import {rowsSchema} from '@veduta/painter/models/paper/rowsSchema';
+import {appearanceSchema} from '@veduta/painter/models/scene/appearance';
 import {cameraSchema} from '@veduta/painter/models/scene/camera';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
 import {worldSchema} from '@veduta/painter/models/world/worldSchema';
@@ -88,7 +89,9 @@ const moverSchema = z.object({
 });
 export type Mover = z.infer<typeof moverSchema>;
 
-/** In view coordinates. `x` is the cloud's centre and `y` its flat base. It is about 0.4 times as high as wide. */
+export const CLOUD_HEIGHT_PER_WIDTH = 0.4;
+
+/** In view coordinates. `x` is the cloud's center and `y` its flat base. */
 const cloudSchema = z.object({x: z.number(), y: z.number(), width: z.number().positive(), seed: z.int()});
 export type Cloud = z.infer<typeof cloudSchema>;
 
@@ -101,8 +104,8 @@ const skySchema = z.object({
 });
 export type Sky = z.infer<typeof skySchema>;
 
-/** A composition, stored with its scene so that a video can show the same one. */
-export const layoutSchema = z.object({
+/** All that the page needs to draw a picture. It is stored with its scene, so that a video can show the same one. */
+export const layoutSchema = appearanceSchema.extend({
   version: z.literal(2),
   view: viewSchema,
   crops: sceneCropsSchema,

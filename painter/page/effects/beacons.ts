@@ -3,14 +3,12 @@ import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
-const MIN_BEACON_DARKNESS = 0.6;
 /** In view units. */
 const BEAM = {length: 150, spread: 22};
 const HALO_SIZE = 11;
 
 /** Returns the halos and beams of beacons. Two opposite beams repeat after half a turn, which takes one loop. */
-export function listBeaconSprites({meshes: [staticMesh], lighting, toView}: Stage, phase: number): {halos: Sprite[]; beams: Sprite[]} {
-  const beacons = lighting.darkness < MIN_BEACON_DARKNESS ? [] : staticMesh.beacons;
+export function listBeaconSprites({meshes: [{beacons}], toView}: Stage, phase: number): {halos: Sprite[]; beams: Sprite[]} {
   const halos = beacons.map(({position, color}, index) => {
     const {x, y} = toView(position);
     return {x, y, width: HALO_SIZE, height: HALO_SIZE, color: toDisplayColor(color), opacity: 0.7 + 0.3 * getCosine(3 * 360 * phase + index * 100)};

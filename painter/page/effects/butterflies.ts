@@ -1,4 +1,3 @@
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {type Color, FULL_TURN_DEGREES, getCosine, getSine, hashSeed, interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -16,15 +15,10 @@ export interface Butterfly {
   hasOpenWings: boolean;
 }
 
-/** Butterflies mark a warm day, which has neither the frost nor the heat waves of the extremes. */
-export function hasButterflies({warmth, time, sky, precipitation, wind}: WeatherPhrase): boolean {
-  return warmth === 'warm' && time !== 'night' && sky !== 'fog' && precipitation === 'none' && wind !== 'gale';
-}
-
 /** Each flies a figure of eight near one side of the picture. */
-export function listButterflies({brief, seed}: SceneContext, phase: number): Butterfly[] {
+export function listButterflies({seed}: SceneContext, phase: number): Butterfly[] {
   const random = new Random(hashSeed('butterflies', seed));
-  return sampleRange(hasButterflies(brief.phrase) ? BUTTERFLY_COUNT : 0, (height, index) => {
+  return sampleRange(BUTTERFLY_COUNT, (height, index) => {
     const turn = FULL_TURN_DEGREES * (phase + random.nextFloat());
     const side = index % 2 === 0 ? -1 : 1;
     return {

@@ -1,4 +1,3 @@
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {FULL_TURN_DEGREES, getSine} from '@veduta/painter/models/kit';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
@@ -8,14 +7,9 @@ const FIREFLY_COUNT = 44;
 /** Of a firefly's glow, in view units. */
 const GLOW_DIAMETER = 4.4;
 
-/** At night the light alone cannot show warmth. */
-export function hasFireflies({time, warmth, precipitation}: WeatherPhrase): boolean {
-  return time === 'night' && (warmth === 'warm' || warmth === 'hot') && precipitation === 'none';
-}
-
 /** `opacity` is a firefly's brightness. */
-export function listFireflies({brief, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'fireflies', seed, count: hasFireflies(brief.phrase) ? FIREFLY_COUNT : 0, cyclesPerLoop: 2}, phase, (random, age) => ({
+export function listFireflies({seed}: SceneContext, phase: number): Sprite[] {
+  return listParticles({name: 'fireflies', seed, count: FIREFLY_COUNT, cyclesPerLoop: 2}, phase, (random, age) => ({
     x: random.nextBetween(-64, 64) + 1.5 * getSine(FULL_TURN_DEGREES * (age + random.nextFloat())),
     y: random.nextBetween(-30, 48) + 4 * age,
     width: GLOW_DIAMETER,

@@ -3,17 +3,15 @@ import {listStrokeSegments} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
-const BIRD_COUNTS = {standard: 2, pro: 8};
 /** In view units. */
 const BIRD_SPACING = {x: 6.6, y: 2};
 const WING_BEATS_PER_LOOP = 7;
 
-/** Returns the line segments of the birds that soar over the town in dry daylight. */
-export function listFlockSegments({brief: {quality, phrase}, seed}: SceneContext, phase: number): Sprite[] {
-  if (phrase.time === 'night' || phrase.precipitation !== 'none' || phrase.sky === 'fog' || phrase.wind === 'gale') return [];
+/** Returns the line segments of the birds that soar over the town. */
+export function listFlockSegments({layout, seed}: SceneContext, phase: number): Sprite[] {
   const random = new Random(seed);
   const firstX = random.nextBetween(-24, 12);
-  return sampleRange(BIRD_COUNTS[quality], (_fraction, index) => {
+  return sampleRange(layout.profile.birdCount, (_fraction, index) => {
     const startAngle = random.nextBetween(0, 360);
     const halfSpan = 1.7 + 0.3 * index;
     const x = firstX + BIRD_SPACING.x * index + 3 * getSine(360 * phase + startAngle / 4);

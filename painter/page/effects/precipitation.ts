@@ -8,7 +8,6 @@ const FIELD = {halfWidth: 78, bottom: -76, denseTop: 55, top: 150};
 
 /** Drizzle is many fine specks, and a downpour is long, heavy streaks. `density` scales their number for a coarser style. */
 export function listRainStreaks({weather: {rainfall, wind}, windSign, seed}: SceneContext, phase: number, density = 1): Sprite[] {
-  if (rainfall === 0) return [];
   const strength = smoothStep(0.1, 1.1, rainfall);
   const count = density * (1500 + 2100 * strength + 1000 * smoothStep(0.4, 0.28, rainfall));
   const angle = windSign * interpolate(0.07, 0.72, wind ** 1.3);

@@ -12,7 +12,7 @@ export function listSmokePuffs({meshes: [staticMesh], layout, weather: {wind}, l
   const sources = new Random(seed).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);
   return sources.flatMap(({position, size}, index) => {
     const {x, y, z} = toView(position);
-    return listParticles({name: `smoke${index}`, seed, count: SMOKE_PUFF_COUNT, cyclesPerLoop: 1 + 2 * wind}, phase, (random, age) => {
+    return listParticles({name: `smoke${index}`, seed, count: SMOKE_PUFF_COUNT, cyclesPerLoop: Math.round(interpolate(1, 3, wind))}, phase, (random, age) => {
       const diameter = size * interpolate(1.2, 5, age);
       return {
         x: x + size * (windSign * interpolate(1.8, 12, wind) * age ** 1.4 + random.nextBetween(-0.7, 0.7) * age),

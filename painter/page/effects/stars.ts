@@ -4,6 +4,7 @@ import {listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
+const STAR_COUNT = 800;
 /** In view units. */
 const HORIZON_HEIGHT = 8;
 const MOON_CLEARANCE = 9;
@@ -11,7 +12,7 @@ const MOON_CLEARANCE = 9;
 /** Twinkling stars, clear of the moon. `parameters[0]` is a star's magnitude from 0 to 1; few are bright. */
 export function listStars({weather: {starVisibility}, layout, seed}: SceneContext, phase: number, density = 1): Sprite[] {
   const {disc} = layout.sky;
-  return listParticles({name: 'stars', seed, count: 800 * density * starVisibility, cyclesPerLoop: 1}, phase, (random, age) => {
+  return listParticles({name: 'stars', seed, count: STAR_COUNT * density * layout.profile.starDensity * starVisibility, cyclesPerLoop: 1}, phase, (random, age) => {
     const x = random.nextBetween(VIEW.left, VIEW.left + VIEW.width);
     const y = random.nextBetween(HORIZON_HEIGHT, VIEW.bottom + VIEW.height);
     const magnitude = random.nextFloat() ** 9;

@@ -47,9 +47,8 @@ export function listWindCurls(context: SceneContext, phase: number, thickness: n
 }
 
 /** Returns the segments of wavy lines that rise in threes beside a hot town. */
-export function listHeatWaves({weather: {heat}}: SceneContext, phase: number, thickness: number): Sprite[] {
-  const columns = heat === 1 ? HEAT_WAVE_COLUMNS : [];
-  return columns.flatMap((x, index) => {
+export function listHeatWaves(phase: number, thickness: number): Sprite[] {
+  return HEAT_WAVE_COLUMNS.flatMap((x, index) => {
     const points = sampleRange(HEAT_WAVE.pointCount, (fraction): Point2 => [
       x + getSine(720 * fraction - 1080 * phase),
       HEAT_WAVE.bottom + 2 * (index % 2) + HEAT_WAVE.height * fraction,

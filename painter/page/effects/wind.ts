@@ -5,8 +5,8 @@ import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** Long, level strokes of moving air. `parameters` are a gust's age from 0 to 1 and a random number. */
-export function listGusts({weather: {wind}, windSign, seed}: SceneContext, phase: number): Sprite[] {
-  return listParticles({name: 'gusts', seed, count: 24 * wind ** 1.5, cyclesPerLoop: wind < 1 ? 2 : 4}, phase, (random, age) => ({
+export function listGusts({weather: {wind, gale}, windSign, seed}: SceneContext, phase: number): Sprite[] {
+  return listParticles({name: 'gusts', seed, count: 24 * wind ** 1.5, cyclesPerLoop: gale ? 4 : 2}, phase, (random, age) => ({
     x: random.nextBetween(-58, 58) + (age - 0.5) * 34 * windSign,
     y: random.nextBetween(2, 84),
     width: random.nextBetween(40, 64) * interpolate(0.7, 1.15, wind),

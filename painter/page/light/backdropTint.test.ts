@@ -1,16 +1,16 @@
 import {describe, expect, it} from 'vitest';
 
 import {TIMES_OF_DAY} from '@veduta/domain/weatherPhrase';
+import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
+import {createBrief} from '@veduta/painter/compose/testing/briefs';
 import {getLighting, getLuminance} from '@veduta/painter/page/light/lighting';
-import {getWeather} from '@veduta/painter/page/light/weather';
 import {tintBackdrop} from '@veduta/painter/page/light/backdropTint';
 
-function listFloorColors(phraseChanges) {
-  const phrase = {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day', ...phraseChanges};
+function listFloorColors(phrase) {
   return Array.from({length: 6}, (_value, seed) => {
-    const brief = {place: {id: '1', lat: 48}, localTime: '2027-05-14T13:50:00+02:00', phrase, seed};
-    const weather = getWeather(brief);
-    return tintBackdrop({brief, weather, lighting: getLighting(phrase, weather)}).floorColor;
+    const layout = composeAppearance(createBrief({phrase, seed}));
+    const {light, weather, design} = layout;
+    return tintBackdrop({layout, weather, lighting: getLighting(light, weather)}, design.tint).floorColor;
   });
 }
 

@@ -1,4 +1,4 @@
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import type {Light} from '@veduta/painter/models/scene/appearance';
 
 /** An sRGB colour, with a linear gain where it is a light source. */
 export type KeyColor = number | [color: number, gain: number];
@@ -173,7 +173,7 @@ const OVERCAST_NIGHT: LightKey = {
   skyRamp: [0x9c94d4, 0x7874c0, 0x5c5ca8, 0x464c94, 0x343c7c, 0x283064, 0x1e254e, 0x161c3c],
 };
 
-export const LIGHT_KEYS: Record<WeatherPhrase['time'], {clear: LightKey; overcast: LightKey}> = {
+export const LIGHT_KEYS: Record<Light['time'], {clear: LightKey; overcast: LightKey}> = {
   day: {clear: CLEAR_DAY, overcast: OVERCAST_DAY},
   golden: {clear: CLEAR_GOLDEN_HOUR, overcast: OVERCAST_GOLDEN_HOUR},
   dawn: {clear: CLEAR_DAWN, overcast: OVERCAST_DAWN},

@@ -1,6 +1,5 @@
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import type {Light, Weather} from '@veduta/painter/models/scene/appearance';
 import type {LightColorName} from '@veduta/painter/page/light/lightKeys';
-import type {Weather} from '@veduta/painter/page/light/weather';
 
 /** Moves a colour `amount` of the way to `hue` at equal luminance, then scales it by `gain`. One shift thus suits every time of day. */
 export interface ColorShift {
@@ -21,7 +20,7 @@ export interface LightModifier {
 }
 
 /** Each band has a backdrop of its own: ice white, steel blue, sky blue, turquoise over sand, or orange. */
-export const WARMTH_MODIFIERS: Record<WeatherPhrase['warmth'], LightModifier> = {
+export const WARMTH_MODIFIERS: Record<Light['warmth'], LightModifier> = {
   freezing: {
     shifts: {
       ambientColor: {hue: 0xb0ccff, amount: 0.5, gain: 1},

@@ -1,9 +1,8 @@
 import {Color, MathUtils, Vector3} from 'three';
 
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import type {Light, Weather} from '@veduta/painter/models/scene/appearance';
 import {type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
 import {type ColorShift, LIGHT_MODIFIERS, type LightModifier, WARMTH_MODIFIERS} from '@veduta/painter/page/light/lightModifiers';
-import type {Weather} from '@veduta/painter/page/light/weather';
 
 /** The light of a scene, in linear colours. Every shader has each field as a uniform, such as `uSunColor`. */
 export interface Lighting extends Record<LightColorName, Color> {
@@ -19,22 +18,22 @@ export interface Lighting extends Record<LightColorName, Color> {
 }
 
 /** Weather shifts hues less outside the day, so that the time of day stays recognisable. */
-const HUE_SHIFT_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.5, golden: 0.45, night: 0.35};
+const HUE_SHIFT_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.5, golden: 0.45, night: 0.35};
 /** A stronger shift towards blue or turquoise would turn the sky of dawn and dusk grey. */
-const WARMTH_HUE_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.35, golden: 0.25, night: 0.4};
+const WARMTH_HUE_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35, golden: 0.25, night: 0.4};
 /** Warmth tints a grey day less, so that it stays grey. */
 const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** The daytime sun stands lower in cold weather. */
-const SUN_HEIGHT_FACTORS: Record<WeatherPhrase['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
+const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
 
-export function getLighting(phrase: WeatherPhrase, weather: Weather, lightAzimuth?: number): Lighting {
-  const {clear, overcast} = LIGHT_KEYS[phrase.time];
+export function getLighting(light: Light, weather: Weather, lightAzimuth?: number): Lighting {
+  const {clear, overcast} = LIGHT_KEYS[light.time];
   const lighting = blendKeys(clear, overcast, weather.overcast);
-  if (phrase.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[phrase.warmth];
+  if (light.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[light.warmth];
   lighting.sunDirection.normalize();
   if (lightAzimuth !== undefined) lighting.sunDirection.setFromSphericalCoords(1, Math.acos(lighting.sunDirection.y), MathUtils.degToRad(lightAzimuth));
-  applyModifier(lighting, WARMTH_MODIFIERS[phrase.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[phrase.time]);
-  for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[phrase.time]);
+  applyModifier(lighting, WARMTH_MODIFIERS[light.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[light.time]);
+  for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[light.time]);
   return lighting;
 }
 

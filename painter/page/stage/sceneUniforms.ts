@@ -8,7 +8,7 @@ import {FRAME_AREA, getCameraUniforms} from '@veduta/painter/page/stage/projecti
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** Shares the uniforms of the shader prelude and of include/ground.glsl with every pass. */
-export function shareSceneUniforms({passes, brief, layout, weather, lighting, townArea, seed, windSign}: SceneContext, supersampling: number): void {
+export function shareSceneUniforms({passes, layout, weather, lighting, townArea, seed, windSign}: SceneContext, supersampling: number): void {
   const random = new Random(seed);
   // A perspective view has no shore grid, and all its water counts as open water.
   const defaultShoreDistance = layout.camera.lens ? -LAND.size : LAND.size;
@@ -20,7 +20,10 @@ export function shareSceneUniforms({passes, brief, layout, weather, lighting, to
     uWindSign: windSign,
     uDiscPosition: [layout.sky.disc.x, layout.sky.disc.y],
     uSeedOffset: [random.nextBetween(0, 200), random.nextBetween(0, 200)],
-    uPro: Number(brief.quality === 'pro'),
+    uRainbow: Number(layout.effects.includes('rainbow')),
+    uOrnaments: Number(layout.profile.hasOrnaments),
+    uFineLines: Number(layout.profile.hasFineLines),
+    uDetailedSky: Number(layout.profile.hasDetailedSky),
     uPhase: 0,
     uLandHalfSize: LAND.size / 2,
     uLandCornerRadius: LAND.cornerRadius,
@@ -29,7 +32,7 @@ export function shareSceneUniforms({passes, brief, layout, weather, lighting, to
     uWaterLevel: WATER_LEVEL,
     uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? createLandGrid(() => defaultShoreDistance)))),
     uNameArea: toAreaUniform(NAME_AREA),
-    uName: passes.trackResource(createNameTexture(brief, passes.pixelsPerUnit * supersampling)),
+    uName: passes.trackResource(createNameTexture(layout, passes.pixelsPerUnit * supersampling)),
   });
 }
 

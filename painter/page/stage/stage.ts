@@ -1,7 +1,7 @@
 import type {BufferGeometry} from 'three';
 
-import type {Brief} from '@veduta/domain/brief';
-import {getCosine, hashSeed, type Mesh} from '@veduta/painter/models/kit';
+import {getCosine, type Mesh} from '@veduta/painter/models/kit';
+import type {Weather} from '@veduta/painter/models/scene/appearance';
 import {buildMovingMesh, buildScene, type SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
@@ -10,7 +10,6 @@ import {createMeshGeometry} from '@veduta/painter/page/gpu/geometry';
 import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
 import {getLighting, type Lighting} from '@veduta/painter/page/light/lighting';
-import {getWeather, type Weather} from '@veduta/painter/page/light/weather';
 import {bendPlants} from '@veduta/painter/page/stage/bendPlants';
 import {drawShadowMap} from '@veduta/painter/page/stage/depthMap';
 import {drawGBuffer, type RegionFinder} from '@veduta/painter/page/stage/gBuffer';
@@ -25,7 +24,6 @@ const USUAL_TOWN_BAND = {bottom: -52, top: 96};
 
 export interface SceneContext {
   passes: PassRenderer;
-  brief: Brief;
   layout: Layout;
   weather: Weather;
   lighting: Lighting;
@@ -45,12 +43,13 @@ export interface Stage extends SceneContext {
   meshes: Mesh[];
   geometries: BufferGeometry[];
   findRegion: RegionFinder;
+  isAnimated: boolean;
   /** Null for a still, whose movers are in the G-buffer at phase 0 and so get every pass of the style. */
   renderMovers: MoverRenderer | null;
   toView: ViewProjection['projectPoint'];
 }
 
-export function createStage(passes: PassRenderer, style: StyleDefinition, {brief, layout, isAnimated}: {brief: Brief; layout: Layout; isAnimated: boolean}): Stage {
+export function createStage(passes: PassRenderer, style: StyleDefinition, {layout, isAnimated}: {layout: Layout; isAnimated: boolean}): Stage {
   const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, style.detail);
   bendPlants(scene.staticMesh, layout.wind);
   style.adjustScene?.(scene);
@@ -58,14 +57,13 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
   const geometries = meshes.map(mesh => passes.trackResource(createMeshGeometry(mesh)));
 
   const {min, max} = measureProjectedBounds(getProjectionMatrix(layout.camera), scene.staticMesh.positions);
-  const weather = getWeather(brief);
+  const {weather} = layout;
   const context: SceneContext = {
     passes,
-    brief,
     layout,
     weather,
-    lighting: getLighting(brief.phrase, weather, layout.sky.lightAzimuth),
-    seed: hashSeed(brief.place.id, brief.seed),
+    lighting: getLighting(layout.light, weather, layout.sky.lightAzimuth),
+    seed: layout.seed,
     windSign: getCosine(layout.wind.yaw - layout.camera.azimuth) < 0 ? -1 : 1,
     // Rows and perspective views reach the bottom of the frame, even where no static vertex does.
     townArea: getTownArea(layout.staging === 'rows' || layout.camera.lens ? VIEW.bottom : min.y, max.y),
@@ -83,6 +81,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {brief
     meshes,
     geometries,
     findRegion,
+    isAnimated,
     renderMovers: isAnimated ? createMoverRenderer(passes, scene, context.townArea, supersampling) : null,
     toView: createViewProjection(layout.camera).projectPoint,
   };

@@ -11,7 +11,7 @@ const BITS_PER_PIXEL = {dry: 0.16, wet: 0.28};
 
 export async function drawLoop(gpu: Gpu, request: DrawRequest): Promise<EncodedVideo> {
   const frames = createSceneFrames(gpu, request, {isAnimated: true});
-  const bitsPerPixel = request.brief.phrase.precipitation === 'none' ? BITS_PER_PIXEL.dry : BITS_PER_PIXEL.wet;
+  const bitsPerPixel = frames.layout.weather.rainfall + frames.layout.weather.snowfall === 0 ? BITS_PER_PIXEL.dry : BITS_PER_PIXEL.wet;
   const writer = createMp4Writer(request.size, {bitsPerPixel});
   frames.drawFrame(0);
   for (let index = 1; index <= FRAME_COUNT; index++) {

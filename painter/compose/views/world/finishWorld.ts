@@ -59,7 +59,7 @@ export function finishWorld(builder: WorldBuilder, {planId, optics, sky, enclosu
     plan: planId,
     extent: -shot.area.farZ,
     optics,
-    detailFactor: town.isPro ? 1.3 : 1,
+    detailFactor: town.profile.detailFactor,
     waterType: getWaterType(town, geography),
     terrain,
     ranges,

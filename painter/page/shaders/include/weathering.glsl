@@ -57,7 +57,7 @@ float getFrostCoverage(Surface surface, float patchNoise) {
 // In a frost, ice grows out from the shore.
 float getIceCoverage(Surface surface, float patchNoise) {
   float iceWidth = 0.6 + 2.4 * patchNoise;
-  bool isFrozen = uFrost > 0.9 && isWater(surface) && surface.normal.y > 0.5;
+  bool isFrozen = uIce > 0.0 && isWater(surface) && surface.normal.y > 0.5;
   return isFrozen ? smoothRamp(0.1, -0.1, getOffshoreDistance(surface.position.xz) - iceWidth) : 0.0;
 }
 

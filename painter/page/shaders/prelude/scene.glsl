@@ -26,8 +26,10 @@ uniform float uSnowfall;
 uniform float uWetness;
 uniform float uSnowCover;
 uniform float uFrost;
+uniform float uIce;
 uniform float uHeat;
 uniform float uWind;
+uniform float uGale;
 uniform float uLightning;
 uniform float uRainbow;
 uniform float uSunVisibility;
@@ -41,8 +43,10 @@ uniform float uWindSign;
 uniform vec2 uDiscPosition;
 // A random offset for noise, from the scene's seed.
 uniform vec2 uSeedOffset;
-// 1 for Pro and 0 for Standard.
-uniform float uPro;
+// The flags of `DrawingProfile`, as 0 or 1.
+uniform float uOrnaments;
+uniform float uFineLines;
+uniform float uDetailedSky;
 // The position in the loop, from 0 to 1. A still is 0.
 uniform float uPhase;
 

@@ -1,15 +1,17 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
+import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
-import {drawAir} from '@veduta/painter/page/styles/illustration/air/air';
+import {ILLUSTRATION_EFFECTS} from '@veduta/painter/page/styles/illustration/effects';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
 import {prepareTitleBand, TITLE_BAND_TOP} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
-import {designPoster} from '@veduta/painter/page/styles/illustration/posterDesign';
+import {getDesign} from '@veduta/painter/models/scene/design';
 import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
+import {placeDisc} from '@veduta/painter/page/styles/illustration/sky/disc';
 import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
 import {prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -21,18 +23,20 @@ export const ILLUSTRATION: StyleDefinition = {
   hasShadowMap: true,
   hasSmokeMesh: true,
   prepareFrames(stage) {
-    const design = designPoster(stage);
+    const design = getDesign(stage.layout, 'illustration');
+    const disc = placeDisc(stage.layout);
     const inks = mixPosterInks(stage, design.colorway);
     shareLandscapeUniforms(stage);
-    stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [design.disc.x, design.disc.y, design.disc.radius]});
+    stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [disc.x, disc.y, disc.radius]});
     const drawTown = prepareTown(stage);
+    const drawEffects = prepareEffects({...stage, inks}, ILLUSTRATION_EFFECTS);
     const drawFoliage = prepareFoliage(stage, inks);
     const drawTitleBand = prepareTitleBand(stage, design, inks);
-    const border = stage.brief.quality === 'pro' ? paintSprites(listBorderSegments(), inks.accentInk) : [];
+    const border = stage.layout.profile.hasOrnaments ? paintSprites(listBorderSegments(), inks.accentInk) : [];
     return limitToAnimatedStrip(stage, {layers: [stage.frame], bottom: TITLE_BAND_TOP - 1}, phase => {
-      drawSky(stage, design, inks, phase);
+      drawSky(stage, design, drawEffects, phase);
       drawTown(phase);
-      drawAir(stage, inks, phase);
+      drawEffects('air', phase);
       stage.passes.drawSprites(stage.frame, barShader, border);
       drawFoliage(phase);
       drawTitleBand(phase);

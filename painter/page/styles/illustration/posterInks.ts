@@ -1,10 +1,10 @@
 import type {Color} from 'three';
 
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {interpolate} from '@veduta/painter/models/kit';
+import type {Light} from '@veduta/painter/models/scene/appearance';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
-import type {Colorway} from '@veduta/painter/page/styles/illustration/posterDesign';
+import type {Colorway} from '@veduta/painter/models/scene/design';
 
 /** The inks that follow the hour and the weather, in display space. Every pass has each as a uniform, such as `uKeyInk`. */
 export interface PosterInks {
@@ -29,11 +29,11 @@ export interface PosterInks {
 
 const PAPER = 0xfdf2d8;
 const KEY = 0x151c3c;
-const ACCENT_INKS = {standard: 0xec8458, pro: 0xe4ac3c};
+const ACCENT_INKS = {coral: 0xec8458, gold: 0xe4ac3c};
 /** The turn of hue from each sky ink to the next, which keeps haze from darkening to brown. */
 const HAZE_REDDENING = 0.012;
 
-const SUN_INKS: Record<WeatherPhrase['time'], [face: number, shade: number]> = {
+const SUN_INKS: Record<Light['time'], [face: number, shade: number]> = {
   dawn: [0xfffbe4, 0xffb8b0],
   day: [0xffe6a0, 0xffb070],
   golden: [0xffdc6c, 0xf8683c],
@@ -44,10 +44,10 @@ const HOT_SUN_INKS = [0xffc030, 0xf4582c];
 const PALE_SUN_INKS = [0xfffef4, 0xf8dcd8];
 
 /** Outside the day a colorway is weaker, so that dawn and dusk keep their own hues. */
-const COLORWAY_STRENGTHS: Record<WeatherPhrase['time'], number> = {day: 1, dawn: 0.35, golden: 0.35, night: 0.5};
+const COLORWAY_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35, golden: 0.35, night: 0.5};
 
-function listSkyInks({brief, lighting, weather}: SceneContext, {hueShift, horizonTint}: Colorway): Color[] {
-  const strength = COLORWAY_STRENGTHS[brief.phrase.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
+function listSkyInks({layout, lighting, weather}: SceneContext, {hueShift, horizonTint}: Colorway): Color[] {
+  const strength = COLORWAY_STRENGTHS[layout.light.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
   // Rain turns the sky towards green, so its colorways lean the other way.
   const shift = interpolate(hueShift, 0.02 + hueShift / 2, weather.wetness) * strength;
   const tintFraction = 0.7 * strength * (1 - lighting.darkness) ** 2 * (1 - 0.4 * weather.overcast);
@@ -62,23 +62,23 @@ function listSkyInks({brief, lighting, weather}: SceneContext, {hueShift, horizo
 }
 
 export function mixPosterInks(context: SceneContext, colorway: Colorway): PosterInks {
-  const {brief, lighting, weather} = context;
+  const {layout, lighting, weather} = context;
   const skyInks = listSkyInks(context, colorway);
-  const [sunInk, sunShadeInk] = SUN_INKS[brief.phrase.time].map((ink, index) =>
+  const [sunInk, sunShadeInk] = SUN_INKS[layout.light.time].map((ink, index) =>
     toDisplayColor(ink)
       .lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? weather.heat * 0.9 : 0)
-      .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, brief.phrase.time === 'day' ? weather.frost : 0)),
+      .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, layout.light.time === 'day' ? weather.frost : 0)),
   );
   const cloudInk = toDisplayColor(lighting.cloudLitColor)
     .lerp(toDisplayColor(PAPER), 0.25 * weather.sunVisibility)
-    .lerp(skyInks[0], brief.phrase.time === 'night' ? 0.6 : 0);
+    .lerp(skyInks[0], layout.light.time === 'night' ? 0.6 : 0);
   return {
     skyInks,
     keyInk: toDisplayColor(KEY)
       .lerp(skyInks[7], 0.2)
       .multiplyScalar(1 - 0.3 * lighting.darkness),
     paperInk: toDisplayColor(PAPER),
-    accentInk: toDisplayColor(ACCENT_INKS[brief.quality]),
+    accentInk: toDisplayColor(layout.profile.hasOrnaments ? ACCENT_INKS.gold : ACCENT_INKS.coral),
     bandInk: toDisplayColor(colorway.bandInk).lerp(toDisplayColor(KEY), 0.75 * lighting.darkness),
     sunInk,
     sunShadeInk,

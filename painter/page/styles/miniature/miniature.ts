@@ -1,5 +1,6 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
-import {prepareAir} from '@veduta/painter/page/styles/miniature/air/air';
+import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
+import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
 import {drawSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import {drawTown} from '@veduta/painter/page/styles/miniature/town/town';
@@ -15,11 +16,11 @@ export const MINIATURE: StyleDefinition = {
   prepareFrames(stage) {
     const town = renderTownLayers(stage);
     const sky = renderSkyLayers(stage, town);
-    const drawAir = prepareAir(stage);
+    const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
     return phase => {
-      drawSky(stage, sky, phase);
+      drawSky(stage, sky, drawEffects, phase);
       drawTown(stage, town, phase);
-      drawAir(phase);
+      drawEffects('air', phase);
     };
   },
 };

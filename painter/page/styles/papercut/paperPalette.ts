@@ -1,5 +1,5 @@
-import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
 import {type Color, interpolate, mixColors, scaleColor} from '@veduta/painter/models/kit';
+import {getDesign} from '@veduta/painter/models/scene/design';
 import type {Uniforms} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
@@ -16,22 +16,20 @@ export interface PaperPalette {
   backlight: Color;
 }
 
-/** Each seed takes slightly different papers, in turns of the hue circle. A larger shift would read as another warmth band. */
-const SKY_HUE_SHIFTS = [0, -0.014, 0.007, -0.007, 0.012];
 const HOT_SKY_PAPERS = [0xffc860, 0xffdc88, 0xffecb4, 0xf4f4d8];
-const BACKLIGHTS = [0xffa850, 0xff9068, 0xffc070];
 
 /** By day the ramp starts so pale that white and cream buildings would vanish against it. */
-function chooseSkyPapers({weather, brief}: SceneContext, ramp: Color[]): Color[] {
-  if (brief.phrase.time !== 'day' || weather.haze > 0) return ramp;
+function chooseSkyPapers({weather, layout}: SceneContext, ramp: Color[]): Color[] {
+  if (layout.light.time !== 'day' || weather.haze > 0) return ramp;
   if (weather.overcast >= 0.5) return [scaleColor(ramp[0], 0.94), mixColors(ramp[2], ramp[3], 0.2), mixColors(ramp[2], ramp[3], 0.65), ...ramp.slice(3)];
   const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [0, 0.25, 0.5, 0.75].map(fraction => mixColors(ramp[3], ramp[4], fraction));
   return [...innerPapers, ...ramp.slice(innerPapers.length)];
 }
 
 export function createPaperPalette(scene: SceneContext): PaperPalette {
-  const {lighting, weather, brief} = scene;
-  const hueShift = SKY_HUE_SHIFTS[getVariantIndex(brief) % SKY_HUE_SHIFTS.length] * (brief.phrase.time === 'day' && weather.haze === 0 ? 1 : 0.4);
+  const {lighting, weather, layout} = scene;
+  const {skyHueShift, backlight} = getDesign(layout, 'papercut');
+  const hueShift = skyHueShift * (layout.light.time === 'day' && weather.haze === 0 ? 1 : 0.4);
   // Grey days are cut from tinted paper, and a shift towards violet needs muting.
   const saturationShift = interpolate(-3 * Math.max(0, hueShift), 0.03, weather.overcast);
   const ramp = lighting.skyRamp.map((color, index) =>
@@ -46,7 +44,7 @@ export function createPaperPalette(scene: SceneContext): PaperPalette {
     cloud,
     cloudShade: lighting.cloudShadeColor.getHex(),
     vellum: mixColors(mixColors(cloud, ramp[1], 0.5), 0xffffff, 0.15),
-    backlight: BACKLIGHTS[getVariantIndex(brief) % BACKLIGHTS.length],
+    backlight,
   };
 }
 

@@ -1,16 +1,11 @@
-import {prepareButterflies} from '@veduta/painter/page/styles/papercut/air/butterflies';
-import {prepareFireflies} from '@veduta/painter/page/styles/papercut/air/fireflies';
-import {prepareFrost} from '@veduta/painter/page/styles/papercut/air/frost';
-import {preparePrecipitation} from '@veduta/painter/page/styles/papercut/air/paperPrecipitation';
-import {prepareGusts, prepareHeat} from '@veduta/painter/page/styles/papercut/air/quilling';
-import {prepareSmoke, prepareVellum} from '@veduta/painter/page/styles/papercut/air/vellum';
+import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {createFibreTexture} from '@veduta/painter/page/styles/papercut/cutouts/fibres';
+import {PAPERCUT_EFFECTS} from '@veduta/painter/page/styles/papercut/effects';
 import {prepareNameRibbon} from '@veduta/painter/page/styles/papercut/nameRibbon';
 import {createPaperPalette, toPaletteUniforms} from '@veduta/painter/page/styles/papercut/paperPalette';
 import {prepareMovingPieces} from '@veduta/painter/page/styles/papercut/rows/movingPieces';
 import {getDepthUniforms, prepareRows} from '@veduta/painter/page/styles/papercut/rows/rows';
-import {prepareBolts, prepareClouds, prepareRainbow} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
-import {prepareStars} from '@veduta/painter/page/styles/papercut/sky/paperStars';
+import {prepareClouds} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
 import {prepareSkySheets} from '@veduta/painter/page/styles/papercut/sky/skySheets';
 import {prepareMoon, prepareSun} from '@veduta/painter/page/styles/papercut/sky/sunAndMoon';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -26,27 +21,23 @@ export const PAPERCUT: StyleDefinition = {
     const palette = createPaperPalette(stage);
     stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibres: createFibreTexture(stage), ...getDepthUniforms(stage.layout)});
     const {drawBackground, drawSurround} = prepareSkySheets(stage);
-    const drawers = [
-      drawBackground,
-      prepareStars(stage),
-      prepareSun(stage, palette),
-      prepareMoon(stage, palette),
-      prepareRainbow(stage),
-      prepareClouds(stage, palette),
-      prepareRows(stage),
-      prepareMovingPieces(stage),
-      prepareSmoke(stage, palette),
-      prepareVellum(stage, palette),
-      prepareBolts(stage),
-      prepareGusts(stage, palette),
-      prepareHeat(stage),
-      preparePrecipitation(stage),
-      drawSurround,
-      prepareButterflies(stage),
-      prepareFireflies(stage),
-      prepareFrost(stage),
-      prepareNameRibbon(stage),
-    ];
-    return phase => drawers.forEach(drawPart => drawPart?.(phase));
+    const drawDisc = prepareSun(stage, palette) ?? prepareMoon(stage, palette);
+    const drawClouds = prepareClouds(stage, palette);
+    const drawRows = prepareRows(stage);
+    const drawMovingPieces = prepareMovingPieces(stage);
+    const drawEffects = prepareEffects({...stage, palette}, PAPERCUT_EFFECTS);
+    const drawNameRibbon = prepareNameRibbon(stage);
+    return phase => {
+      drawBackground(phase);
+      drawEffects('backdrop', phase);
+      drawDisc?.(phase);
+      drawEffects('sky', phase);
+      drawClouds(phase);
+      drawRows(phase);
+      drawMovingPieces?.(phase);
+      drawEffects('air', phase);
+      drawSurround?.(phase);
+      drawNameRibbon?.(phase);
+    };
   },
 };

@@ -7,7 +7,7 @@ void main() {
   vec2 pixel = floor((vLocal * vec2(0.5, -0.5) + 0.5) * size);
   vec2 toEdge = min(pixel, size - 1.0 - pixel);
   float inset = min(min(toEdge.x, toEdge.y), toEdge.x + toEdge.y - 3.0);
-  vec3 color = unpackColor(inset == 1.0 ? (uPro > 0.5 ? 0xf8c838 : 0xf6e2bc) : inset < 3.0 ? 0x141834 : 0x222c54);
+  vec3 color = unpackColor(inset == 1.0 ? (uOrnaments > 0.5 ? 0xf8c838 : 0xf6e2bc) : inset < 3.0 ? 0x141834 : 0x222c54);
   if (texelFetch(uLetters, ivec2(pixel), 0).a > 0.42) color = unpackColor(0xfff8e0);
   fragmentColor = inset < 0.0 ? vec4(0.0) : vec4(color, 1.0);
 }

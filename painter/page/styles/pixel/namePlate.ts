@@ -12,8 +12,8 @@ const PLATE_VIEW_Y = -60;
 const FONT = {font: `700 13px ${CAPTION_FONT_FAMILY}`, letterSpacing: '1px'};
 
 /** The town's name on a plate, as a game names a new area. */
-export function prepareNamePlate({passes, frame, brief}: Stage): FrameDrawer | null {
-  const {name} = brief.place;
+export function prepareNamePlate({passes, frame, layout}: Stage): FrameDrawer | null {
+  const {name} = layout.caption;
   if (name === '') return null;
   const textWidth = Math.min(PLATE.maxTextWidth, Object.assign(createCanvasContext({width: 1, height: 1}), FONT).measureText(name).width);
   const columnCount = 2 * (Math.floor(textWidth / 2) + PLATE.padding);

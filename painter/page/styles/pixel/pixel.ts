@@ -1,5 +1,7 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
-import {drawPixelAir} from '@veduta/painter/page/styles/pixel/air/pixelAir';
+import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
+import {drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
+import {listBirdStamps, PIXEL_EFFECTS} from '@veduta/painter/page/styles/pixel/effects';
 import {prepareNamePlate} from '@veduta/painter/page/styles/pixel/namePlate';
 import {GRID_SIZE, snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
@@ -21,7 +23,8 @@ export const PIXEL: StyleDefinition = {
   adjustScene: snapSceneToGrid,
   prepareFrames(stage) {
     stage.passes.shareUniforms(createPaletteUniforms(stage));
-    const {drawSky, drawNearClouds} = preparePixelSky(stage);
+    const drawEffects = prepareEffects(stage, PIXEL_EFFECTS);
+    const {drawSky, drawNearClouds} = preparePixelSky(stage, drawEffects);
     const drawTown = preparePixelTown(stage);
     const drawNamePlate = prepareNamePlate(stage);
     let drawnStep: number | undefined;
@@ -34,7 +37,8 @@ export const PIXEL: StyleDefinition = {
       drawSky(steppedPhase);
       drawTown(steppedPhase);
       drawNearClouds(steppedPhase);
-      drawPixelAir(stage, steppedPhase);
+      drawStamps(stage, listBirdStamps(stage, steppedPhase));
+      drawEffects('air', steppedPhase);
       drawNamePlate?.(steppedPhase);
     };
   },

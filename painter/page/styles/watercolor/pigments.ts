@@ -1,8 +1,8 @@
 import {Color} from 'three';
 
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {interpolate} from '@veduta/painter/models/kit';
-import {pickInRotation} from '@veduta/painter/page/landscape/rotation';
+import type {Light} from '@veduta/painter/models/scene/appearance';
+import {getDesign} from '@veduta/painter/models/scene/design';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -26,24 +26,15 @@ export interface Pigments {
 /** Paper shines through even the darkest wash. */
 const MIN_TRANSMITTANCE = 0.05;
 
-/** Cobalt with rose, cerulean with lemon, ultramarine with coral, turquoise with violet, and cobalt with viridian. */
-const SKY_MIXTURES = [
-  {hueShift: 0.015, accent: 0xf8b4d0, hasWhiteSun: false},
-  {hueShift: 0, accent: 0xfff4c8, hasWhiteSun: true},
-  {hueShift: 0.05, accent: 0xffd0d0, hasWhiteSun: true},
-  {hueShift: -0.022, accent: 0xc8b8f8, hasWhiteSun: false},
-  {hueShift: 0.035, accent: 0xa8e8e4, hasWhiteSun: true},
-];
-
 const HORIZON_GLAZE = 0.8;
 const GLAZED_LEVEL_COUNT = 4;
 
 /** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
 const RAIN_HUE_CORRECTION = 0.025;
 
-const SUN_COLORS: Record<WeatherPhrase['time'], number> = {dawn: 0xffd8a8, day: 0xffe480, golden: 0xff8c40, night: 0xfff8dc};
+const SUN_COLORS: Record<Light['time'], number> = {dawn: 0xffd8a8, day: 0xffe480, golden: 0xff8c40, night: 0xfff8dc};
 /** Water takes the colours of a low sun, because its own blue under that glaze would be olive. */
-const WATER_COLORS: Record<WeatherPhrase['time'], number[]> = {dawn: [0xe8c0e0, 0x78a8f0], day: [0x68d0dc, 0x60a0ec], golden: [0xffc8a0, 0x8c90f8], night: [0x68b0dc, 0x6090ec]};
+const WATER_COLORS: Record<Light['time'], number[]> = {dawn: [0xe8c0e0, 0x78a8f0], day: [0x68d0dc, 0x60a0ec], golden: [0xffc8a0, 0x8c90f8], night: [0x68b0dc, 0x6090ec]};
 const AIR_COLOR = 0xb0b8f0;
 const WHITE_SUN_COLOR = 0xfffcf0;
 const HOT_SUN_COLOR = 0xff9830;
@@ -60,9 +51,9 @@ function removeGrey(density: Color): Color {
   return density.addScalar(-Math.min(...density.toArray()));
 }
 
-export function mixPigments({brief, lighting, weather}: Pick<SceneContext, 'brief' | 'lighting' | 'weather'>): Pigments {
-  const {time} = brief.phrase;
-  const {hueShift, accent, hasWhiteSun} = pickInRotation(brief, SKY_MIXTURES);
+export function mixPigments({layout, lighting, weather}: Pick<SceneContext, 'layout' | 'lighting' | 'weather'>): Pigments {
+  const {time} = layout.light;
+  const {hueShift, accent, hasWhiteSun} = getDesign(layout, 'watercolor').skyMixture;
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
   const shift = (hueShift * (1 - 0.5 * weather.overcast) + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
   const skyPigments = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));

@@ -1,3 +1,4 @@
+import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
@@ -6,7 +7,7 @@ import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 import {GARLAND_BOTTOM, prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
 import {paintMargin} from '@veduta/painter/page/styles/watercolor/margin/margin';
-import {drawAirMarks, drawSkyMarks, PRECIPITATION_BOTTOM} from '@veduta/painter/page/styles/watercolor/marks/weatherMarks';
+import {drawWetPaint, PRECIPITATION_BOTTOM, WATERCOLOR_EFFECTS} from '@veduta/painter/page/styles/watercolor/effects';
 import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
@@ -14,7 +15,7 @@ import {liftTownGlow, prepareTown} from '@veduta/painter/page/styles/watercolor/
 import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
 import dryPaintingShader from '@veduta/painter/page/styles/watercolor/paper/dryPainting.glsl';
 
-const ANIMATED_BOTTOMS = {standard: PRECIPITATION_BOTTOM, pro: GARLAND_BOTTOM - 4};
+const ANIMATED_BOTTOMS = {plain: PRECIPITATION_BOTTOM, garlanded: GARLAND_BOTTOM - 4};
 
 /** A page of a sketchbook: pencil and transparent washes that dissolve into the paper. */
 export const WATERCOLOR: StyleDefinition = {
@@ -24,7 +25,7 @@ export const WATERCOLOR: StyleDefinition = {
   hasShadowMap: true,
   hasSmokeMesh: false,
   prepareFrames(stage) {
-    const {passes, frame, brief} = stage;
+    const {passes, frame, layout} = stage;
     const pigments = mixPigments(stage);
     shareLandscapeUniforms(stage);
     passes.shareUniforms(toUniforms({...pigments}));
@@ -34,17 +35,20 @@ export const WATERCOLOR: StyleDefinition = {
     const background = renderSky(stage);
     paintMargin(stage, background, pigments);
     const drawTown = prepareTown(stage, painting);
-    if (brief.phrase.time === 'night') liftTownGlow(stage, background);
+    if (layout.light.time === 'night') liftTownGlow(stage, background);
     const drawClouds = prepareClouds(stage, painting);
+    const drawEffects = prepareEffects({...stage, painting}, WATERCOLOR_EFFECTS);
     const drawGarland = prepareGarland(stage, painting);
 
-    return limitToAnimatedStrip(stage, {layers: [painting, frame], bottom: ANIMATED_BOTTOMS[brief.quality]}, phase => {
+    return limitToAnimatedStrip(stage, {layers: [painting, frame], bottom: ANIMATED_BOTTOMS[layout.profile.hasOrnaments ? 'garlanded' : 'plain']}, phase => {
       passes.fillLayer(painting, copyShader, {uniforms: {uSource: background, uSourceArea: toAreaUniform(FRAME_AREA)}});
-      drawSkyMarks(stage, painting, phase);
+      drawWetPaint(stage, painting, phase);
+      drawEffects('backdrop', phase);
       drawClouds(phase);
+      drawEffects('sky', phase);
       drawTown(phase);
       drawGarland(phase);
-      drawAirMarks(stage, painting, phase);
+      drawEffects('air', phase);
       passes.fillLayer(frame, dryPaintingShader, {uniforms: {uPainting: painting}});
     });
   },

@@ -1,6 +1,7 @@
+import type {Color} from 'three';
+
 import {interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
-import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import {type Branch, chooseBranchForm, hasAutumnLeaves, listBranchSprites} from '@veduta/painter/page/landscape/branches';
 import {getSurroundings} from '@veduta/painter/page/landscape/landscape';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
@@ -30,19 +31,23 @@ function listTierBranches(random: Random, size: number, largerSide: number): Bra
   );
 }
 
-function chooseLeafInks({layout, weather, brief}: Stage): readonly number[] {
-  if (weather.frost === 1 || weather.snowCover === 1) return LEAF_INKS.frosted;
-  if (brief.phrase.time === 'night') return LEAF_INKS.moonlit;
+function chooseLeafInks({layout, weather}: Stage): readonly number[] {
+  if (weather.ice > 0 || weather.snowCover === 1) return LEAF_INKS.frosted;
+  if (layout.light.time === 'night') return LEAF_INKS.moonlit;
   return hasAutumnLeaves(getSurroundings(layout).foreground) ? LEAF_INKS.autumn : LEAF_INKS.green;
 }
 
-/** Returns what draws the branches that frame the picture, and the leaves that the wind takes from them. */
+export function mixLeafInks(stage: Stage, {keyInk}: PosterInks): Color[] {
+  return chooseLeafInks(stage).map(ink => toDisplayColor(ink).lerp(keyInk, 0.15 * stage.lighting.darkness));
+}
+
+/** Returns what draws the branches that frame the picture. */
 export function prepareFoliage(stage: Stage, inks: PosterInks): FrameDrawer {
-  const {passes, frame, brief, layout} = stage;
+  const {passes, frame, layout} = stage;
   const random = new Random(stage.seed);
   const largerSide = random.pickItem([-1, 1]);
-  const leafInks = chooseLeafInks(stage).map(ink => toDisplayColor(ink).lerp(inks.keyInk, 0.15 * stage.lighting.darkness));
-  const tierSizes = brief.quality === 'pro' ? [0.96, 0.76, 0.54] : [0.9, 0.64];
+  const leafInks = mixLeafInks(stage, inks);
+  const tierSizes = layout.profile.hasOrnaments ? [0.96, 0.76, 0.54] : [0.9, 0.64];
   const tiers = tierSizes.map((size, index) => ({color: leafInks[index], branches: listTierBranches(random, size, largerSide)}));
   const flowerInk = toDisplayColor(FLOWER_INKS[chooseBranchForm(getSurroundings(layout).foreground) === 'blossom' ? 'blossom' : 'berry']).multiply(inks.lightInk);
 
@@ -53,11 +58,5 @@ export function prepareFoliage(stage: Stage, inks: PosterInks): FrameDrawer {
       passes.drawSprites(frame, leafShader, paintSprites(leaves, color));
       passes.drawSprites(frame, flowerShader, paintSprites(flowers, flowerInk));
     }
-    const blownLeaves = listBlownLeaves(stage, phase).slice(0, 40);
-    passes.drawSprites(
-      frame,
-      leafShader,
-      blownLeaves.map((leaf, index) => ({...leaf, width: leaf.width * 2, height: leaf.height * 2, color: leafInks[1 + (index % 2)]})),
-    );
   };
 }

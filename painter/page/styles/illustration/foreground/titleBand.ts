@@ -6,10 +6,8 @@ import {CAPTION_FONT_FAMILY, POSTER_FONT_FAMILY} from '@veduta/painter/page/font
 import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
 import {createStrip} from '@veduta/painter/page/landscape/landscape';
 import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
-import {toCapitalName} from '@veduta/painter/page/stage/plinthName';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {formatCoordinates} from '@veduta/painter/page/styles/illustration/foreground/coordinates';
-import type {PosterDesign} from '@veduta/painter/page/styles/illustration/posterDesign';
+import type {PosterDesign} from '@veduta/painter/models/scene/design';
 import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 import {createViewTexture, fillFittedText, type FittedText} from '@veduta/painter/page/viewCanvas';
@@ -47,19 +45,19 @@ function drawSnowdrift(context: CanvasRenderingContext2D, random: Random): void 
   }
 }
 
-function drawLettering(context: CanvasRenderingContext2D, {brief: {place, quality}}: Stage, nameInk: Color): void {
-  const subtitleWidth = fillFittedText(context, formatCoordinates(place), SUBTITLE);
+function drawLettering(context: CanvasRenderingContext2D, {layout: {caption, profile}}: Stage, nameInk: Color): void {
+  const subtitleWidth = fillFittedText(context, caption.coordinates, SUBTITLE);
   for (const side of [-1, 1]) context.fillRect(side * (subtitleWidth / 2 + 4), SUBTITLE.y - 0.15, side * (NAME.width / 2 - subtitleWidth / 2 - 4), 0.3);
   // Pro letters have a solid block shadow in the accent ink.
-  const shadowOffsets = quality === 'pro' ? sampleRange(8, fraction => fraction * 0.7) : [];
-  for (const offset of shadowOffsets) fillFittedText(context, toCapitalName(place), {...NAME, x: offset, y: NAME.y - offset});
+  const shadowOffsets = profile.hasOrnaments ? sampleRange(8, fraction => fraction * 0.7) : [];
+  for (const offset of shadowOffsets) fillFittedText(context, caption.capitalName, {...NAME, x: offset, y: NAME.y - offset});
   context.fillStyle = toFillStyle(nameInk);
-  fillFittedText(context, toCapitalName(place), NAME);
+  fillFittedText(context, caption.capitalName, NAME);
 }
 
 /** Returns what draws the band at the foot of the poster, with the town's name and coordinates. */
 export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign, {keyInk, paperInk, bandInk, accentInk, skyInks}: PosterInks): FrameDrawer {
-  const {passes, frame, brief, weather, seed} = stage;
+  const {passes, frame, layout, weather, seed} = stage;
   const [backgroundInk, nameInk] = hasDarkTitleBand ? [bandInk, paperInk] : [paperInk, keyInk];
 
   const texture = createViewTexture(passes, AREA, context => {
@@ -72,9 +70,9 @@ export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign,
     [0, 2, 4, 6].forEach((level, index) => fillStripe(skyInks[level], VIEW.bottom + (4 - index) * STRIPE_HEIGHT, AREA.height));
     fillStripe(paperInk, TITLE_BAND_TOP, 0.7);
     fillStripe(accentInk, TITLE_BAND_TOP - 1.1, 0.35);
-    if (brief.place.name !== '') drawLettering(context, stage, nameInk);
+    if (layout.caption.name !== '') drawLettering(context, stage, nameInk);
     context.fillStyle = SNOW_STYLE;
-    if (weather.frost === 1) drawIcicles(context, new Random(seed));
+    if (weather.ice > 0) drawIcicles(context, new Random(seed));
     if (weather.snowCover === 1) drawSnowdrift(context, new Random(seed));
   });
   return () => passes.drawSprites(frame, copyShader, [AREA], {uSource: texture, uSourceArea: toAreaUniform(AREA)});

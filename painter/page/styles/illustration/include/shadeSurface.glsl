@@ -78,7 +78,7 @@ vec3 shadeSurface(Surface surface, vec2 view) {
   vec3 ink = chooseInk(surface, view);
   float lightLevel = getLightLevel(surface, view);
   float warmth = saturate((ink.r - ink.b) * 8.0) * step(ink.g, ink.r);
-  float hatching = uPro * getLineCoverage(view.x * 0.5 + view.y * 0.86, HATCHING_PITCH, 0.3);
+  float hatching = uFineLines * getLineCoverage(view.x * 0.5 + view.y * 0.86, HATCHING_PITCH, 0.3);
   vec3 shadeInk = uShadeInk * mix(COOL_SHADE_TINT, WARM_SHADE_TINT, warmth) * (1.0 - 0.2 * hatching);
   // Amber light would turn water grey.
   vec3 lightInk = isWater(surface) ? vec3(getMaxChannel(uLightInk)) : uLightInk;

@@ -5,7 +5,7 @@ import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {createStrip, getHorizonHeight, listWidestClouds} from '@veduta/painter/page/landscape/landscape';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
-import type {PosterDesign} from '@veduta/painter/page/styles/illustration/posterDesign';
+import type {PosterDesign} from '@veduta/painter/models/scene/design';
 
 const STREAK_PARTS = [
   {offset: -0.12, width: 0.44, height: 0.44},
@@ -70,7 +70,7 @@ export function listCloudPuffs(clouds: readonly Cloud[], {cloudShape}: PosterDes
 }
 
 /** Returns the sprites of cloudBank.glsl, back to front: a whole sky of them when it is overcast, and one on a partly cloudy horizon. */
-export function listCloudBanks({layout, brief, weather, seed}: SceneContext, {motif}: PosterDesign, phase: number): Sprite[] {
+export function listCloudBanks({layout, weather, seed}: SceneContext, {motif, hasHorizonCloudBank}: PosterDesign, phase: number): Sprite[] {
   const random = new Random(seed);
   const horizon = getHorizonHeight(layout);
   const rows = sampleRange(BANK_COUNT, (fraction, index) => ({
@@ -88,5 +88,5 @@ export function listCloudBanks({layout, brief, weather, seed}: SceneContext, {mo
   });
   if (motif === 'billows') return billows.reverse();
   if (motif === 'scallops') return scallops;
-  return brief.phrase.sky === 'partlyCloudy' && ['rays', 'waves'].includes(motif) ? [billows[0]] : [];
+  return hasHorizonCloudBank ? [billows[0]] : [];
 }

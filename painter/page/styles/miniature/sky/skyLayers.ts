@@ -1,3 +1,4 @@
+import {getDesign} from '@veduta/painter/models/scene/design';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
@@ -33,19 +34,19 @@ export function renderSkyLayers(stage: Stage, town: TownLayers): SkyLayers {
 }
 
 function renderBackdrop(stage: Stage, town: TownLayers): Layer {
-  const {passes, weather, brief} = stage;
+  const {passes, weather, layout} = stage;
   const options = {area: FRAME_AREA, resolution: Math.min(0.7, BACKDROP_PIXELS_PER_UNIT / passes.pixelsPerUnit)};
-  const isPro = brief.quality === 'pro';
-  const light = passes.renderLayer(backdropShader, {...options, format: 'rgba16f', uniforms: toUniforms(tintBackdrop(stage))});
+  const {hasDetailedSky, hasOrnaments} = layout.profile;
+  const light = passes.renderLayer(backdropShader, {...options, format: 'rgba16f', uniforms: toUniforms(tintBackdrop(stage, getDesign(layout, 'miniature').tint))});
   if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
-  if (isPro && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA]);
-  if (weather.rainbow > 0) passes.drawSprites(light, rainbowShader, [FRAME_AREA]);
+  if (hasDetailedSky && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA]);
+  if (layout.effects.includes('rainbow')) passes.drawSprites(light, rainbowShader, [FRAME_AREA]);
 
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: light}});
   const hasCloudDeck = weather.overcast > 0 && weather.fog === 0;
   if (hasCloudDeck) drawCloudDeck(stage, backdrop);
-  if (isPro && hasCloudDeck) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
-  const floorGloss = Math.max(0.5 * weather.wetness, isPro ? 0.4 : 0);
+  if (hasDetailedSky && hasCloudDeck) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
+  const floorGloss = Math.max(0.5 * weather.wetness, hasOrnaments ? 0.4 : 0);
   if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town.color});
   if (town.glow) passes.drawLayer(backdrop, town.glow);
   return backdrop;

@@ -10,7 +10,7 @@ uniform sampler2D uTown;
 
 void main() {
   Surface surface = readSurface(toTexel(vParameters.xy));
-  bool isIcy = uFrost > 0.9 && surface.normal.y > 0.5;
+  bool isIcy = uIce > 0.0 && surface.normal.y > 0.5;
   bool isShiny = isIcy || isWater(surface) || surface.material == MATERIAL_GOLD || surface.material == MATERIAL_CURTAIN_WALL;
   bool isFloodlitMetal = surface.material == MATERIAL_METAL && getMaxChannel(surface.floodlight) > 0.0;
   float isBright = step(0.62, getMaxChannel(texelFetch(uTown, toTexel(vParameters.xy) / 2, 0).rgb));

@@ -24,8 +24,6 @@ const STREETS = ['road', 'paving'] as const;
 const HEIGHT_MAP_SIZE = 192;
 /** In view units. */
 const BLUR_RADII = {bounce: 5, focus: 4, nearGlow: 2, farGlow: 11};
-/** Light varies more slowly than the models do, so its layers need no more pixels than this. */
-const MAX_LIGHT_PIXELS_PER_UNIT = {standard: 9, pro: 13};
 const GLOW_PIXELS_PER_UNIT = 3;
 
 export interface TownLayers {
@@ -45,7 +43,7 @@ export interface TownLayers {
 export function renderTownLayers(stage: Stage): TownLayers {
   const {passes, townArea: area, weather, lighting, findRegion} = stage;
   const region = findRegion();
-  const lightResolution = Math.min(2, MAX_LIGHT_PIXELS_PER_UNIT[stage.brief.quality] / passes.pixelsPerUnit);
+  const lightResolution = Math.min(2, stage.layout.profile.lightPixelsPerUnit / passes.pixelsPerUnit);
   const occlusion = renderOcclusion(stage, region, lightResolution);
   const lampLight = renderLampLight(stage, lightResolution);
   const bounce = passes.blurLayer(passes.renderLayer(bounceShader, {area, region, resolution: 0.15, format: 'rgba16f'}), BLUR_RADII.bounce);

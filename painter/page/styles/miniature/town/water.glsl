@@ -12,7 +12,7 @@ uniform sampler2D uReflection;
 void main() {
   vec2 uv = toTownUv(vView);
   vec3 color = sampleLayer(uTown, uv).rgb;
-  float phase = uPhase * (uWind > 0.9 ? 4.0 : 2.0);
+  float phase = uPhase * (uGale > 0.0 ? 4.0 : 2.0);
   float swell = getFlowingNoise(vView * vec2(0.3, 1.5), vec2(0.5 * uWindSign, -1.2), phase) - 0.5;
   float ripple = getFlowingNoise(vView * vec2(0.9, 4.6) + swell, vec2(1.2 * uWindSign, 1.6), phase + 0.25) - 0.5;
   float roughness = 0.7 + uWind * 0.9 + uRainfall * 0.4;

@@ -1,5 +1,5 @@
 import {createCircle, createRoundedRectangle, movePolygon, type Polygon, rotatePlan, scalePolygon} from '@veduta/painter/models/kit';
-import {BUTTERFLY_COLORS, hasButterflies, listButterflies} from '@veduta/painter/page/effects/butterflies';
+import {BUTTERFLY_COLORS, listButterflies} from '@veduta/painter/page/effects/butterflies';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -11,8 +11,7 @@ function mirrorOutlines(outlines: readonly Polygon[]): Polygon[] {
   return outlines.flatMap(outline => [outline, scalePolygon(outline, -1, 1)]);
 }
 
-export function prepareButterflies(stage: Stage): FrameDrawer | null {
-  if (!hasButterflies(stage.brief.phrase)) return null;
+export function prepareButterflies(stage: Stage): FrameDrawer {
   const drawers = BUTTERFLY_COLORS.map(color =>
     createCutout(stage, [
       {outlines: mirrorOutlines(RIGHT_WINGS), color, lift: 0.7},

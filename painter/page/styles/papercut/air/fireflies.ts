@@ -1,5 +1,5 @@
 import {createCircle} from '@veduta/painter/models/kit';
-import {hasFireflies, listFireflies} from '@veduta/painter/page/effects/fireflies';
+import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -7,8 +7,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 const HALO = {scale: 2.8, opacity: 0.25};
 
 /** Each firefly is a punched dot on a larger, translucent one. */
-export function prepareFireflies(stage: Stage): FrameDrawer | null {
-  if (!hasFireflies(stage.brief.phrase)) return null;
+export function prepareFireflies(stage: Stage): FrameDrawer {
   const drawDots = createCutout(stage, [{outlines: [createCircle(0.7 * HALO.scale, 24)], color: 0xecff90, lift: 0}]);
   return phase =>
     drawDots(

@@ -16,8 +16,7 @@ function traceIceFern(): Polygon[] {
 }
 
 /** In a frost, ferns of ice grow in from the sides of the box, as on a window pane. */
-export function prepareFrost(stage: Stage): FrameDrawer | null {
-  if (stage.weather.frost < 1) return null;
+export function prepareFrost(stage: Stage): FrameDrawer {
   const drawFerns = createCutout(stage, [{outlines: traceIceFern(), color: 0xf0f8ff, lift: 0.7}]);
   const poses = [-1, 1].flatMap(side => FERNS.map(([y, angle, scale]) => ({x: (side * VIEW.width) / 2, y, scale, angle: side * toRadians(angle)})));
   return () => drawFerns(poses);

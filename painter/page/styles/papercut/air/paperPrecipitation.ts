@@ -1,4 +1,3 @@
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {
   createArc,
   createCircle,
@@ -15,6 +14,7 @@ import {
 } from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand} from '@veduta/painter/models/paper/pieces';
+import {getDesign, type Shower} from '@veduta/painter/models/scene/design';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, type CutoutPose, foldShape, type PaperShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
@@ -24,13 +24,10 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 const FALL = {halfWidth: 76, bottom: -62, top: 104};
 const HALF_DROP = [...listPoints([0, 3]), ...createArc({radius: 1.2, startAngle: 24, endAngle: -90, pointCount: 9})];
 
-interface Shower {
-  name: string;
+interface FallingPiece {
   shapes: PaperShape[];
-  count: number;
   /** How far a piece falls in one life, in view units. */
   travel: number;
-  cyclesPerLoop: number;
   /** A flake turns and wanders as it falls, and a drop points along its path. */
   isFluttering?: boolean;
 }
@@ -42,55 +39,35 @@ function traceSnowflake(radius: number): Polygon[] {
   return sampleRange(6, (_fraction, index) => arm.map(outline => rotatePlan(outline, index * 60))).flat();
 }
 
-function listShowers({brief: {phrase}}: SceneContext): Shower[] {
-  const blue = phrase.time === 'night' ? 0x8cb0f0 : 0xc4eeff;
-  const drops = {name: 'drops', shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46, cyclesPerLoop: 4};
+function createPieces(isNight: boolean): Record<Shower['shape'], FallingPiece> {
+  const blue = isNight ? 0x8cb0f0 : 0xc4eeff;
   const beads = [0, 2.3, 4.3, 6].map((y, index) => movePolygon(createCircle(0.8 - index * 0.13, 12), 0, y));
-  const strips = {name: 'strips', shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70, cyclesPerLoop: 6};
-  const flakes = {name: 'flakes', shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, cyclesPerLoop: 1, isFluttering: true};
-  const dots = {name: 'dots', shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, cyclesPerLoop: 1, isFluttering: true};
-  const showers: Record<WeatherPhrase['precipitation'], Shower[]> = {
-    none: [],
-    drizzle: [{name: 'beads', shapes: [{outlines: beads, color: phrase.time === 'night' ? blue : 0x2c74cc, lift: 0.3}], count: 190, travel: 26, cyclesPerLoop: 3}],
-    rain: [{...drops, count: 150}],
-    downpour: [
-      {...strips, count: 230},
-      {...drops, count: 90, cyclesPerLoop: 6},
-    ],
-    thunderstorm: [
-      {...strips, count: 110},
-      {...drops, count: 70, cyclesPerLoop: 6},
-    ],
-    sleet: [
-      {...drops, count: 80},
-      {...flakes, count: 30, cyclesPerLoop: 3},
-      {...dots, count: 110, cyclesPerLoop: 4},
-    ],
-    snow: [
-      {...dots, count: 190},
-      {...flakes, count: 60},
-    ],
+  return {
+    beads: {shapes: [{outlines: beads, color: isNight ? blue : 0x2c74cc, lift: 0.3}], travel: 26},
+    drops: {shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46},
+    strips: {shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70},
+    flakes: {shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, isFluttering: true},
+    dots: {shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, isFluttering: true},
   };
-  return showers[phrase.precipitation];
 }
 
-function listFallingPoses({weather, windSign, seed}: SceneContext, shower: Shower, phase: number): CutoutPose[] {
+function listFallingPoses({weather, windSign, seed}: SceneContext, shower: Shower, piece: FallingPiece, phase: number): CutoutPose[] {
   const slant = windSign * interpolate(0.04, 0.7, weather.wind ** 1.3);
-  return listParticles({...shower, seed}, phase, (random, age) => {
-    const distance = (age - 0.5) * shower.travel;
+  return listParticles({...shower, name: shower.shape, seed}, phase, (random, age) => {
+    const distance = (age - 0.5) * piece.travel;
     const turn = age + random.nextFloat();
-    const x = random.nextBetween(-FALL.halfWidth, FALL.halfWidth) + distance * Math.sin(slant) + (shower.isFluttering ? 1.6 * getSine(turn * 540) : 0);
+    const x = random.nextBetween(-FALL.halfWidth, FALL.halfWidth) + distance * Math.sin(slant) + (piece.isFluttering ? 1.6 * getSine(turn * 540) : 0);
     const y = interpolate(FALL.bottom, FALL.top, random.nextFloat() ** 0.8) - distance * Math.cos(slant);
     // Paper cannot fade, so a piece shrinks away instead.
     const scale = random.nextBetween(0.6, 1) * getFadeOpacity(age, 0.1) * smoothStep(FALL.top + 14, FALL.top - 6, y);
     // Some fall behind the rows, which keeps the town readable.
     const depth = random.nextBoolean(0.4) ? ROW_DEPTHS.town : undefined;
-    return {x, y, depth, scale, angle: shower.isFluttering ? turn * 3 : slant};
+    return {x, y, depth, scale, angle: piece.isFluttering ? turn * 3 : slant};
   });
 }
 
-/** Drizzle is strings of beads, rain is folded drops, a downpour is long strips, and snow is crystals and punched dots. */
-export function preparePrecipitation(stage: Stage): FrameDrawer {
-  const showers = listShowers(stage).map(shower => ({shower, drawPieces: createCutout(stage, shower.shapes)}));
-  return phase => showers.forEach(({shower, drawPieces}) => drawPieces(listFallingPoses(stage, shower, phase)));
+export function preparePrecipitation(stage: Stage, effect: 'rain' | 'snow'): FrameDrawer {
+  const pieces = createPieces(stage.layout.light.time === 'night');
+  const showers = getDesign(stage.layout, 'papercut').showers[effect].map(shower => ({shower, drawPieces: createCutout(stage, pieces[shower.shape].shapes)}));
+  return phase => showers.forEach(({shower, drawPieces}) => drawPieces(listFallingPoses(stage, shower, pieces[shower.shape], phase)));
 }

@@ -17,32 +17,35 @@ function traceCurl(length: number, radius: number): Point2[] {
   return createBand([...tail, ...curl.slice(1)], along => 1.45 * Math.sqrt(Math.abs(getSine(180 * along))));
 }
 
-/** Wind is curled strips and tumbling leaves. */
-export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer | null {
+/** Wind is curled strips. */
+export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer {
   const {weather, windSign, seed} = stage;
-  if (weather.wind === 0) return null;
   const outlines = [traceCurl(34, 4.4), movePolygon(scalePolygon(traceCurl(24, 2.8), 1, -1), -7, -10.5)].map(outline => scalePolygon(outline, windSign, 1));
   const drawGusts = createCutout(stage, [{outlines, color: mixColors(cloud, 0xffffff, 0.5), lift: 0.8}]);
-  const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(3.4, 1.8), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
-  const gustCount = weather.wind < 1 ? 3 : 7;
+  const gustCount = weather.gale ? 7 : 3;
 
   return phase => {
     const random = new Random(seed);
     drawGusts(
       sampleRange(gustCount, (height, index) => {
-        const age = (phase * (weather.wind < 1 ? 1 : 2) + 0.25 + ((index * 0.38) % 0.55)) % 1;
+        const age = (phase * (weather.gale ? 2 : 1) + 0.25 + ((index * 0.38) % 0.55)) % 1;
         const x = windSign * (14 + (age - 0.5) * 44) + (index % 2 === 0 ? -1 : 1) * random.nextBetween(18, 40);
         return {x, y: interpolate(40, 80, height), depth: ROW_DEPTHS.town, scale: random.nextBetween(0.7, 1) * getFadeOpacity(age, 0.2)};
       }),
     );
+  };
+}
+
+export function prepareLeaves(stage: Stage): FrameDrawer {
+  const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(3.4, 1.8), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
+  return phase => {
     const leaves = listBlownLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
     leafDrawers.forEach((drawLeaves, paperIndex) => drawLeaves(leaves.filter((_leaf, index) => index % 4 === paperIndex)));
   };
 }
 
 /** Heat is wavy strips that rise behind the town. */
-export function prepareHeat(stage: Stage): FrameDrawer | null {
-  if (stage.weather.heat < 1) return null;
+export function prepareHeat(stage: Stage): FrameDrawer {
   const strip = sampleRange(40, (along): Point2 => [1.1 * getSine(along * 720), (along - 0.5) * 20]);
   const outlines = [-3.6, 0, 3.6].map(x =>
     movePolygon(

@@ -14,8 +14,8 @@ import {
 } from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
+import type {Weather} from '@veduta/painter/models/scene/appearance';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
-import type {Weather} from '@veduta/painter/page/light/weather';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';

@@ -1,5 +1,6 @@
 import {getCosine, getSine, interpolate, movePolygon, type Point2, type Polygon, sampleNoise, sampleRange, scalePolygon, smoothStep} from '@veduta/painter/models/kit';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
+import type {PaperMotif} from '@veduta/painter/models/scene/design';
 import type {Sky} from '@veduta/painter/models/scene/layout';
 
 export interface ApertureInput {
@@ -41,7 +42,7 @@ function getBillow(position: number, index: number): number {
   return Math.sqrt(1 - (2 * (warped - Math.floor(warped)) - 1) ** 2) * (0.75 + 0.5 * sampleNoise(Math.floor(warped) * 3, index * 5));
 }
 
-const MOTIFS = {
+const MOTIFS: Record<PaperMotif, CutAperture> = {
   rings: input => cutRing(input, (radius, angle) => radius + Math.min(1, input.index) * 1.3 * getSine(angle * (8 + input.index * 2) + input.index * 110)),
   petals: input => cutRing(input, (radius, angle) => radius - 2 + (2.6 + radius * 0.035) * getScallop((angle * (12 + input.index * 2)) / 360 + input.index / 2)),
   starburst: input => cutRing(input, (radius, angle) => radius * (0.92 + 0.3 * Math.abs(((angle / 22.5 + input.index / 2) % 1) - 0.5))),
@@ -66,21 +67,9 @@ const MOTIFS = {
     return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), -side * 14 * (1 - fraction), interpolate(20, 34, fraction));
   },
   swags: ({fraction, index}) => cutBelow(x => interpolate(42, 128, fraction) - (x / 24) ** 2 - 9 * getScallop(x / 38 + index / 2)),
-} satisfies Record<string, CutAperture>;
+};
 
-export type MotifName = keyof typeof MOTIFS;
-
-/** Their lengths share no factor with the four framings, so the combinations do not repeat soon. */
-const OPEN_SKY_MOTIFS: readonly MotifName[] = ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'swags', 'cloudTunnel'];
-/** None has a round centre, which would pass for a sun. */
-const COVERED_SKY_MOTIFS: readonly MotifName[] = ['cloudBanks', 'cloudTunnel', 'waves', 'swags', 'cloudBanks', 'contours', 'arches'];
-
-export function chooseMotif(variantIndex: number, hasDisc: boolean): MotifName {
-  const motifs = hasDisc ? OPEN_SKY_MOTIFS : COVERED_SKY_MOTIFS;
-  return motifs[variantIndex % motifs.length];
-}
-
-export function cutAperture(motif: MotifName, input: ApertureInput): Polygon {
+export function cutAperture(motif: PaperMotif, input: ApertureInput): Polygon {
   return MOTIFS[motif](input);
 }
 

@@ -67,8 +67,7 @@ export function prepareClouds(stage: Stage, palette: PaperPalette): FrameDrawer 
   };
 }
 
-export function prepareRainbow(stage: Stage): FrameDrawer | null {
-  if (stage.weather.rainbow === 0) return null;
+export function prepareRainbow(stage: Stage): FrameDrawer {
   const bands = RAINBOW_PAPERS.map((color, index): PaperShape => {
     const arc = createArc({radius: RAINBOW.radius - index * RAINBOW.bandWidth, startAngle: -15, endAngle: 195, pointCount: 90});
     return {outlines: [createBand(arc, () => RAINBOW.bandWidth + 0.3)], color, lift: 0.4};
@@ -78,8 +77,7 @@ export function prepareRainbow(stage: Stage): FrameDrawer | null {
 }
 
 /** Bolts of yellow card hang under two clouds at the sides. They jolt and grow with each flash. */
-export function prepareBolts(stage: Stage): FrameDrawer | null {
-  if (stage.weather.lightning === 0) return null;
+export function prepareBolts(stage: Stage): FrameDrawer {
   const outline = scalePolygon(BOLT_OUTLINE, BOLT_LENGTH);
   const drawBolts = createCutout(stage, [
     {outlines: [outline], color: 0xffc828, lift: 1.2},

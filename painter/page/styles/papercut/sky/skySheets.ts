@@ -1,10 +1,8 @@
 import {CanvasTexture, LinearFilter, NearestFilter, type Texture} from 'three';
 
-import type {Quality} from '@veduta/domain/sceneOptions';
-import {SAFE_VIEW} from '@veduta/painter/compose/geometry/projection';
-import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
-import {createRectangle, insetPolygon, type Polygon, Random, type Range, sampleRange} from '@veduta/painter/models/kit';
-import {VIEW} from '@veduta/painter/models/scene/camera';
+import {createRectangle, insetPolygon, type Polygon, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
+import {getDesign} from '@veduta/painter/models/scene/design';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
@@ -12,14 +10,13 @@ import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
 import {toPath} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import flashSkyShader from '@veduta/painter/page/styles/papercut/sky/flashSky.glsl';
-import {chooseMotif, cutAperture, cutSurround} from '@veduta/painter/page/styles/papercut/sky/motifs';
+import {cutAperture, cutSurround} from '@veduta/painter/page/styles/papercut/sky/motifs';
 import skySheetsShader from '@veduta/painter/page/styles/papercut/sky/skySheets.glsl';
 import surroundShader from '@veduta/painter/page/styles/papercut/sky/surround.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-const SHEET_COUNTS: Record<Quality, number> = {standard: 7, pro: 9};
-/** With every third seed, the outermost sheets stand in front of the town and frame it. */
-const SURROUND = {sheetCount: 2, seedInterval: 3, top: 122};
+/** The outermost sheets, where they stand in front of the town and frame it. */
+const SURROUND = {sheetCount: 2, top: 122};
 /** The blur's standard deviation in view units, by day and at night. */
 const SHADOW_SOFTNESS: Range = [1.7, 3.6];
 const BLUR_PIXELS = 4;
@@ -30,11 +27,10 @@ interface SkySheet {
   isInFront: boolean;
 }
 
-function listSheets({brief, layout, weather, seed}: SceneContext): SkySheet[] {
-  const motif = chooseMotif(getVariantIndex(brief), Math.max(weather.sunVisibility, weather.moonVisibility) > 0.5);
-  const frontCount = getVariantIndex(brief) % SURROUND.seedInterval === 1 ? SURROUND.sheetCount : 0;
-  const side = new Random(seed).pickItem([-1, 1]);
-  const sheetCount = SHEET_COUNTS[brief.quality];
+function listSheets({layout}: SceneContext): SkySheet[] {
+  const {motif, motifSide: side, hasSurround} = getDesign(layout, 'papercut');
+  const frontCount = hasSurround ? SURROUND.sheetCount : 0;
+  const sheetCount = layout.profile.skySheetCount;
   return sampleRange(sheetCount, (fraction, index) => {
     const frontIndex = index - (sheetCount - frontCount);
     return {aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, side}) : cutSurround(frontIndex), isInFront: frontIndex >= 0};
@@ -83,13 +79,13 @@ function getSurroundRegion(): Region {
 
 /** The sky: a stack of sheets, each with a larger opening than the one behind it. */
 export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; drawSurround: FrameDrawer | null} {
-  const {passes, frame, brief} = stage;
+  const {passes, frame, layout} = stage;
   const sheets = listSheets(stage);
-  const softness = SHADOW_SOFTNESS[Number(brief.phrase.time === 'night')];
+  const softness = SHADOW_SOFTNESS[Number(layout.light.time === 'night')];
   const toTexture = (canvas: HTMLCanvasElement, filter: typeof LinearFilter | typeof NearestFilter): Texture =>
     passes.trackResource(Object.assign(new CanvasTexture(canvas), {flipY: false, generateMipmaps: false, minFilter: filter, magFilter: filter}));
   const stack = {
-    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, brief.quality === 'pro'), NearestFilter),
+    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments), NearestFilter),
     uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
   };
   const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {...stack, uSheetCount: sheets.length}});

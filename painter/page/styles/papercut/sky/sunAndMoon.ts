@@ -1,7 +1,7 @@
-import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import {getVariantIndex} from '@veduta/painter/compose/rows/variant';
 import {type Color, createArc, createCircle, FULL_TURN_DEGREES, getCosine, getSine, listPoints, mixColors, movePolygon, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
+import type {Light} from '@veduta/painter/models/scene/appearance';
+import {getDesign, type RayShape} from '@veduta/painter/models/scene/design';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, getSwingAngle} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import {drawThreads} from '@veduta/painter/page/styles/papercut/cutouts/threads';
@@ -25,22 +25,26 @@ const SUN_PAPERS = {
   golden: [0xf05838, 0xff8038, 0xff9c38, 0xffbc50],
 } as const;
 
-/** Each maps the position across one ray, from 0 to 1, to its length: points, petals and flames. */
-const RAY_PROFILES: readonly ((across: number) => number)[] = [across => Math.abs(2 * across - 1), across => 0.3 + 0.55 * getScallop(across), across => 1.15 - getScallop(across)];
+/** Each maps the position across one ray, from 0 to 1, to its length. */
+const RAY_PROFILES: Record<RayShape, (across: number) => number> = {
+  points: across => Math.abs(2 * across - 1),
+  petals: across => 0.3 + 0.55 * getScallop(across),
+  flames: across => 1.15 - getScallop(across),
+};
 
-function chooseSunPapers({time, warmth}: WeatherPhrase): readonly Color[] {
+function chooseSunPapers({time, warmth}: Light): readonly Color[] {
   return SUN_PAPERS[time === 'dawn' || time === 'golden' ? time : warmth];
 }
 
 /** A disc on two wheels of rays, which turn to and fro against each other. Through fog or haze it has no rays. */
 export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | null {
-  const {weather, layout, brief} = stage;
+  const {weather, layout} = stage;
   if (weather.sunVisibility === 0) return null;
   const {disc} = layout.sky;
   const radius = getDiscRadius(disc);
-  const [outerRays, innerRays, rim, center] = (weather.haze > 0 ? SUN_PAPERS.golden : chooseSunPapers(brief.phrase)).map(color => mixColors(color, vellum, weather.fog * 0.8));
-  const rayCount = [12, 16, 20][getVariantIndex(brief) % 3];
-  const getRayProfile = RAY_PROFILES[Math.floor(getVariantIndex(brief) / 2) % RAY_PROFILES.length];
+  const [outerRays, innerRays, rim, center] = (weather.haze > 0 ? SUN_PAPERS.golden : chooseSunPapers(layout.light)).map(color => mixColors(color, vellum, weather.fog * 0.8));
+  const {rayCount, rayShape} = getDesign(layout, 'papercut');
+  const getRayProfile = RAY_PROFILES[rayShape];
   const rayLength = radius * (0.5 + 0.45 * weather.heat - 0.15 * weather.frost);
   const wheels = (weather.sunVisibility < 1 ? [] : [outerRays, innerRays]).map((color, index) =>
     createCutout(stage, [

@@ -22,9 +22,9 @@ float getRampPosition(vec2 fromDisc) {
   position -= discVisibility * (0.5 * step(discDistance, 1.5 + pulse) + 1.2 * smoothRamp(4.5, 1.0, discDistance));
 
   float beam = step(0.55, fract(atan(fromDisc.y, fromDisc.x) / TAU * 14.0 + uPhase));
-  position -= max(uPro, step(0.9, uHeat)) * step(0.9, uSunVisibility) * beam * 0.6 * smoothRamp(9.0, 3.0, discDistance);
+  position -= max(uDetailedSky, step(0.9, uHeat)) * step(0.9, uSunVisibility) * beam * 0.6 * smoothRamp(9.0, 3.0, discDistance);
   float galaxy = getGaussian(vec2((vView.y - 76.0 - vView.x * 0.55) / 17.0, 0.0)) * getFractalNoise(vView * 0.11 + uSeedOffset);
-  return position - uPro * uStarVisibility * galaxy * 4.2 - uFlash;
+  return position - uDetailedSky * uStarVisibility * galaxy * 4.2 - uFlash;
 }
 
 vec3 getBandColor(float position, vec2 cell) {

@@ -1,6 +1,6 @@
-import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/compose/sky/composeSky';
 import {clamp, FULL_TURN_DEGREES, getSine, interpolate, listPoints, Random, sampleRange} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
@@ -59,7 +59,7 @@ function createBankSprite({lighting, weather}: SceneContext, {y, radius, curl, f
 
 /** Returns the sprites of cloudBank.glsl behind the island: an overcast deck, and the sea of cloud that it floats over. */
 export function listFarBanks(scene: SceneContext, phase: number): Sprite[] {
-  const banks = [...(scene.weather.overcast > 0.5 && scene.weather.fog === 0 ? CLOUD_DECK : []), ...(scene.brief.quality === 'pro' ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA];
+  const banks = [...(scene.weather.overcast > 0.5 && scene.weather.fog === 0 ? CLOUD_DECK : []), ...(scene.layout.profile.hasDetailedSky ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA];
   return banks.map(bank => createBankSprite(scene, bank, phase));
 }
 

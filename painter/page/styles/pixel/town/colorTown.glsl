@@ -25,7 +25,7 @@ Swatch animateWater(Swatch swatch, Surface surface, vec2 cell) {
   Swatch mirrored = readReflection(cell);
   bool isDeep = ditherToInteger(offshore / 18.0, 0.12, cell) > 0.0;
   bool isFoam = offshore < 0.75 + 0.45 * sin(uPhase * TAU * 2.0 + surface.position.x * 0.4 + surface.position.z * 0.3);
-  if (isFoam || isOnRipple(cell)) swatch.shade += isFoam || uWind > 0.9 ? 2.0 : 1.0;
+  if (isFoam || isOnRipple(cell)) swatch.shade += isFoam || uGale > 0.0 ? 2.0 : 1.0;
   else if (isDeep || mirrored.role != ROLE_SKY) swatch.shade = max(2.0, swatch.shade - 1.0);
   if (mirrored.light >= LIGHT_LAMP && mod(cell.y, 2.0) == 0.0 && uDarkness > 0.3) return Swatch(RAMP_GOLD, mirrored.shade - 1.0, LIGHT_OWN, ROLE_WATER);
   return swatch;
@@ -63,7 +63,7 @@ void main() {
   if (swatch.role == ROLE_FOLIAGE && upwind.role == ROLE_FOLIAGE && isInGust) swatch = upwind;
 
   float icicleLength = 7.0 * pow(getCellNoise(vec2(cell.x / 3.0, 9.0)), 2.0) * (mod(cell.x, 3.0) == 1.0 ? 1.0 : 0.5);
-  bool isIcicle = uFrost > 0.9 && surface.material == MATERIAL_PLINTH && surface.position.y < -4.0 && surface.position.y > -5.6 - icicleLength;
+  bool isIcicle = uIce > 0.0 && surface.material == MATERIAL_PLINTH && surface.position.y < -4.0 && surface.position.y > -5.6 - icicleLength;
   if (isIcicle) swatch = Swatch(RAMP_SNOW, 6.0 - mod(cell.x, 3.0), LIGHT_AMBIENT, ROLE_PLAIN);
 
   swatch.shade += swatch.light == LIGHT_AMBIENT && surface.normal.y > 0.3 && surface.normal.y < 0.95 ? step(0.6, uFlash) : 0.0;

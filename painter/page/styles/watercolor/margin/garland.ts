@@ -20,7 +20,7 @@ const FLOWER_PIGMENTS = {blossom: createPigment(0xfca8c0), berry: createPigment(
 const STEM_PIGMENT = createPigment(0x786050);
 
 /** Returns sprays in the lower corners, and a bough that hangs into the sky opposite the sun or moon. */
-function listBranches({seed, brief}: Stage): Branch[] {
+function listBranches({seed, layout}: Stage): Branch[] {
   const random = new Random(seed);
   const createFan = (side: number, y: number, [firstAngle, lastAngle]: [number, number]): Branch[] =>
     sampleRange(4, fraction => ({
@@ -31,16 +31,16 @@ function listBranches({seed, brief}: Stage): Branch[] {
       curl: side * random.nextBetween(8, 30),
       seed: random.nextSeed(),
     }));
-  return [...createFan(-1, GARLAND_BOTTOM, [-4, 44]), ...createFan(1, GARLAND_BOTTOM, [-4, 44]), ...createFan(brief.phrase.time === 'dawn' ? -1 : 1, 98, [85, 150])];
+  return [...createFan(-1, GARLAND_BOTTOM, [-4, 44]), ...createFan(1, GARLAND_BOTTOM, [-4, 44]), ...createFan(layout.light.time === 'dawn' ? -1 : 1, 98, [85, 150])];
 }
 
 /** Returns what paints the branches that frame a Pro picture, one stroke to a leaf. */
 export function prepareGarland(stage: Stage, painting: Layer): FrameDrawer {
-  const {passes, brief, layout} = stage;
+  const {passes, layout} = stage;
   const {foreground} = getSurroundings(layout);
-  const branches = brief.quality === 'pro' ? listBranches(stage) : [];
+  const branches = layout.profile.hasOrnaments ? listBranches(stage) : [];
   const season = hasAutumnLeaves(foreground) ? 'autumn' : 'green';
-  const [paleLeaf, deepLeaf] = LEAF_PIGMENTS[brief.phrase.time === 'night' ? 'moonlit' : season];
+  const [paleLeaf, deepLeaf] = LEAF_PIGMENTS[layout.light.time === 'night' ? 'moonlit' : season];
   const flowerPigment = FLOWER_PIGMENTS[chooseBranchForm(foreground) === 'blossom' ? 'blossom' : 'berry'];
 
   return phase => {

@@ -16,7 +16,7 @@ const SWATCH = {y: -55, size: 5.2, spacing: 6.4};
 const TOWN_PIGMENTS = [0x88b858, 0xf8c850, 0xe88060].map(createPigment);
 const GRAPHITE = createPigment(0xc0bcc0);
 const GUIDE_LINE_COUNT = 6;
-const SPATTER_COUNTS = {standard: 4, pro: 8};
+const SPATTER_COUNTS = {plain: 4, ornate: 8};
 
 /** Each flick of the brush leaves a trail of drops of one pigment near the lower edge of the painting. */
 function listSpatter(random: Random, palette: Pigments['skyPigments'], flickCount: number): Sprite[] {
@@ -54,7 +54,8 @@ function listDrips(random: Random, {weather}: Stage, {skyPigments}: Pigments): {
 
 /** Adds what surrounds the painting on its sheet: guide lines, spatter, drips, the town's name and, for Pro, the palette's swatches. */
 export function paintMargin(stage: Stage, sheet: Layer, pigments: Pigments): void {
-  const {passes, brief, seed} = stage;
+  const {passes, layout, seed} = stage;
+  const {hasOrnaments} = layout.profile;
   const random = new Random(seed);
   const palette = [pigments.skyPigments[5], pigments.skyPigments[3], ...TOWN_PIGMENTS, pigments.accentPigment];
   const swatches = palette.map((pigment, index) =>
@@ -62,6 +63,6 @@ export function paintMargin(stage: Stage, sheet: Layer, pigments: Pigments): voi
   );
   const {runs, beads} = listDrips(random, stage, pigments);
   passes.drawSprites(sheet, strokeShader, [...runs, ...listGuideLines(random, stage)]);
-  passes.drawSprites(sheet, dabShader, [...beads, ...listSpatter(random, palette, SPATTER_COUNTS[brief.quality]), ...(brief.quality === 'pro' ? swatches : [])]);
-  passes.drawSprites(sheet, letteringShader, [NAME_AREA], {uLetters: createViewTexture(passes, NAME_AREA, context => fillFittedText(context, brief.place.name, NAME))});
+  passes.drawSprites(sheet, dabShader, [...beads, ...listSpatter(random, palette, SPATTER_COUNTS[hasOrnaments ? 'ornate' : 'plain']), ...(hasOrnaments ? swatches : [])]);
+  passes.drawSprites(sheet, letteringShader, [NAME_AREA], {uLetters: createViewTexture(passes, NAME_AREA, context => fillFittedText(context, layout.caption.name, NAME))});
 }

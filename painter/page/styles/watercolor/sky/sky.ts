@@ -2,6 +2,7 @@ import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {createStrip, getHorizonHeight, listWidestClouds, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
+import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -15,16 +16,15 @@ import ridgesShader from '@veduta/painter/page/styles/watercolor/sky/ridges.glsl
 import skyWashShader from '@veduta/painter/page/styles/watercolor/sky/skyWash.glsl';
 import sunShader from '@veduta/painter/page/styles/watercolor/sky/sun.glsl';
 
-/** In view units. */
-const DISC_RADIUS = 8;
-/** Above the horizon, which keeps the disc clear of most ridges. */
+const DISC_SIZE_FACTOR = 1.2;
+/** In view units above the horizon, which keeps the disc clear of most ridges. */
 const MIN_DISC_HEIGHT = 26;
 const RAINBOW_RADIUS = 60;
 const HALO_SIZE_PER_RADIUS = 7;
 
 function placeDisc({layout, weather}: Stage): Sprite {
   const {x} = layout.sky.disc;
-  const radius = DISC_RADIUS * (1 + 0.5 * weather.heat * weather.sunVisibility);
+  const radius = getBaseDiscRadius(layout) * DISC_SIZE_FACTOR;
   const size = radius * HALO_SIZE_PER_RADIUS;
   const y = Math.max(layout.sky.disc.y, getHorizonHeight(layout) + MIN_DISC_HEIGHT);
   return {x, y, width: size, height: size, opacity: 1 - 0.25 * weather.fog, parameters: [radius]};
@@ -38,7 +38,7 @@ export function renderSky(stage: Stage): Layer {
   const sky = passes.renderLayer(skyWashShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);
-  if (weather.rainbow > 0) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_RADIUS)]);
+  if (layout.effects.includes('rainbow')) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_RADIUS)]);
   passes.drawSprites(sky, ridgesShader, [createStrip(horizon - 3, horizon + MAX_RIDGE_HEIGHT)]);
   return sky;
 }

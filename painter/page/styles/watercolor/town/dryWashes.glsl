@@ -36,6 +36,6 @@ void main() {
   float gap = sampleLayer(uMarks, toTownUv(point)).g * smoothRamp(-0.05, 0.1, waver.x) * (1.0 - wetness) * (0.9 - 0.5 * uDarkness);
   paint = mix(paint, vec4(0.0, 0.0, 0.0, 1.0), gap);
   float pressure = max(smoothRamp(-0.3, 0.2, waver.y), 0.6 * crispness) * smoothRamp(-12.0, -2.0, flow.paintedDepth);
-  float pencil = sampleLayer(uMarks, toTownUv(vView - waver.yx * 0.22)).r * pressure * (0.95 + 1.2 * paper.tooth + 0.45 * uPro);
+  float pencil = sampleLayer(uMarks, toTownUv(vView - waver.yx * 0.22)).r * pressure * (0.95 + 1.2 * paper.tooth + 0.45 * uFineLines);
   fragmentColor = paint + layPigment(GRAPHITE * pencil, 0.0);
 }

@@ -16,7 +16,7 @@ float getSilhouettePressure(Surface occluder) {
 float getCreasePressure(Surface surface) {
   if (!isWallOrRoof(surface)) return 0.0;
   if (surface.kind == KIND_LANDMARK) return 0.6;
-  return surface.kind == KIND_HOUSE ? 0.25 + 0.4 * uPro : 0.0;
+  return surface.kind == KIND_HOUSE ? 0.25 + 0.4 * uFineLines : 0.0;
 }
 
 float getLineVisibility(Surface occluder) {

@@ -6,8 +6,8 @@ import {scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
 const PULSING_HALO_COUNT = 30;
 
 /** Returns the sprites of halo.glsl, which are wider in damp air. */
-export function listLampHalos({scene, brief, weather, toView}: Stage): Sprite[] {
-  const lights = brief.phrase.time === 'night' ? scene.staticMesh.lights : [];
+export function listLampHalos({scene, layout, weather, toView}: Stage): Sprite[] {
+  const lights = layout.light.time === 'night' ? scene.staticMesh.lights : [];
   const size = 6 + 4 * Math.max(weather.fog, weather.mist);
   return lights.map(({position}) => {
     const {x, y, z} = toView(position);

@@ -1,8 +1,12 @@
-import {clamp, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, type Color, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
+import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
 import {listFireflies} from '@veduta/painter/page/effects/fireflies';
+import {listFrostSparkles, MAX_SPARKLE_SIZE} from '@veduta/painter/page/effects/frost';
+import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listStars} from '@veduta/painter/page/effects/stars';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -13,10 +17,30 @@ import {CELL_SIZE, snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid
 /** Columns per row of a raindrop in calm, breezy and gale winds. Only such ratios give even steps. */
 const RAIN_SLOPES = [0.25, 0.5, 1];
 const LEAF_COLORS = [0x84b854, 0xe09c28, 0xc8643c];
+const MIN_BOLT_FLASH = 0.3;
+const MIN_DITHERED_VAPOR = 0.5;
+const HEAT_LINE_COUNT = 10;
+
+function listStarStamps(stage: Stage, phase: number): Sprite[] {
+  return listStars(stage, phase, 0.4)
+    .filter(({opacity = 1}) => opacity > 0.28)
+    .map(({x, y, opacity = 1, parameters = [0]}) => {
+      const bitmap = [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle][Math.min(2, Math.floor(parameters[0] * opacity * 3.2))];
+      return createStamp(bitmap, x, y, opacity > 0.55 ? 0xfff8e0 : 0x8898d8);
+    });
+}
+
+function listBoltStrokes(stage: Stage, phase: number): Sprite[] {
+  if (getFlash(stage, phase) <= MIN_BOLT_FLASH) return [];
+  const segments = listBoltSegments(stage);
+  const createStrokes = (color: Color, extraWidth: number): Sprite[] =>
+    segments.map(segment => createStroke({...segment, width: segment.width + CELL_SIZE, height: Math.max(CELL_SIZE, segment.height * 1.4) + extraWidth}, color));
+  return [...createStrokes(0xf8c838, 2 * CELL_SIZE), ...createStrokes(0xffffff, 0)];
+}
 
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   const {weather, lighting, windSign} = stage;
-  const angle = windSign * Math.atan(RAIN_SLOPES[weather.wind * 2]);
+  const angle = windSign * Math.atan(RAIN_SLOPES[Math.round(weather.wind * (RAIN_SLOPES.length - 1))]);
   const isPaleSky = weather.rainfall < 0.3 && lighting.darkness < 0.5;
   const nearColor = isPaleSky ? 0x4878c0 : mixColors(lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.6);
   const farColor = mixColors(nearColor, lighting.skyRamp[3].getHex(), 0.45);
@@ -69,8 +93,8 @@ function listLeafStamps(stage: Stage, phase: number): Sprite[] {
 }
 
 /** Heat is wavy lines that rise from the land. */
-function listHeatStamps({weather}: Stage, phase: number): Sprite[] {
-  return sampleRange(weather.heat === 1 ? 10 : 0, (across, index) => {
+function listHeatStamps(_stage: Stage, phase: number): Sprite[] {
+  return sampleRange(HEAT_LINE_COUNT, (across, index) => {
     const age = (phase * 2 + 0.3 + (index % 3) * 0.17) % 1;
     const x = interpolate(-62, 62, across);
     return sampleRange(Math.round(24 * getFadeOpacity(age, 0.4)), (_fraction, row) => {
@@ -81,7 +105,7 @@ function listHeatStamps({weather}: Stage, phase: number): Sprite[] {
 }
 
 /** A bird's model would cover two pixels, so a bitmap flies along its path. */
-function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Sprite[] {
+export function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Sprite[] {
   const flocks = scene.movers.filter((_mover, index) => {
     const {motion} = layout.movers[index];
     return motion.type === 'path' && motion.gait === 'fly';
@@ -102,31 +126,36 @@ function listFireflyStamps(stage: Stage, phase: number): Sprite[] {
   return listFireflies(stage, phase).map(({x, y, opacity = 1}) => createStamp(opacity > 0.8 ? BITMAPS.ball : BITMAPS.block, x, y, 0xe8f4a0));
 }
 
-/** Frost glitters by day and night. */
-function listGlints({weather, seed}: Stage, phase: number): Sprite[] {
+function listFrostStamps(stage: Stage, phase: number): Sprite[] {
   const bitmaps = [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle];
-  return listParticles({name: 'glints', seed, count: weather.frost === 1 ? 36 : 0, cyclesPerLoop: 3}, phase, (random, age) => {
-    const bitmap = bitmaps[Math.floor(getFadeOpacity(age, 0.5) * 2.99)];
-    return createStamp(bitmap, random.nextBetween(-62, 62), random.nextBetween(-26, 44) + age * 2, 0xffffff);
-  });
+  return listFrostSparkles(stage, phase).map(({x, y, width}) => createStamp(bitmaps[Math.floor((width / MAX_SPARKLE_SIZE) * bitmaps.length)], x, y, 0xffffff));
 }
 
-/** Draws everything in front of the town: fog, birds, insects, wind, heat, frost and precipitation. */
-export function drawPixelAir(stage: Stage, phase: number): void {
-  const {passes, frame, weather} = stage;
-  if (Math.max(weather.fog, weather.haze, weather.mist) > 0.5) passes.drawSprites(frame, ditherFogShader, [frame.area]);
-  const listers = [
-    listBirdStamps,
-    listButterflyStamps,
-    listFireflyStamps,
-    listGustStamps,
-    listHeatStamps,
-    listGlints,
-    listLeafStamps,
-    listSplashes,
-    listRainStrokes,
-    listFlakeStamps,
-  ];
-  const stamps = listers.flatMap(listStamps => listStamps(stage, phase));
-  drawStamps(stage, stamps);
+function drawVapor({passes, frame, weather}: Stage): void {
+  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [frame.area]);
 }
+
+function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase: number) => Sprite[]): EffectRenderer {
+  return createEffect(layer, (stage, phase) => drawStamps(stage, listStamps(stage, phase)));
+}
+
+export const PIXEL_EFFECTS: EffectRenderers = {
+  stars: createStampEffect('backdrop', listStarStamps),
+  rainbow: 'skyPass',
+  heatWaves: createStampEffect('air', listHeatStamps),
+  lightning: createStampEffect('sky', listBoltStrokes),
+  splashes: createStampEffect('air', listSplashes),
+  vapor: createEffect('air', drawVapor),
+  butterflies: createStampEffect('air', listButterflyStamps),
+  fireflies: createStampEffect('air', listFireflyStamps),
+  gusts: createStampEffect('air', listGustStamps),
+  leaves: createStampEffect('air', listLeafStamps),
+  rain: createStampEffect('air', listRainStrokes),
+  snow: createStampEffect('air', listFlakeStamps),
+  frost: createStampEffect('air', listFrostStamps),
+  // Smoke is a mesh and birds are movers. Soft glows have no place in a fixed palette.
+  smoke: null,
+  birds: null,
+  beacons: null,
+  motes: null,
+};

@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {formatCoordinates} from '@veduta/painter/page/styles/illustration/foreground/coordinates';
+import {formatCoordinates} from '@veduta/painter/compose/caption';
 
 describe('formatCoordinates', () => {
   it.each([

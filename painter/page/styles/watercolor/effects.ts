@@ -1,3 +1,5 @@
+import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
+import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
@@ -28,6 +30,7 @@ const BOLT_PIGMENT = createPigment(0xfffce4);
 const BOLT_GLOW_PIGMENT = createPigment(0xf4dcff);
 const HEAT_PIGMENT = createPigment(0xf8a060);
 const BIRD_PIGMENT = createPigment(0x38406c);
+const FIREFLY_PIGMENT = createPigment(0xf8f8a0);
 const WIND_PIGMENT = createPigment(0x7c94c4);
 const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
 
@@ -37,6 +40,11 @@ const MIST_AREA = createStrip(10, 40);
 /** Lighter mist shows only as a cooler distance. */
 const MIN_VISIBLE_MIST = 0.5;
 const MAX_PALE_SKY_DARKNESS = 0.15;
+
+interface PaintingStage extends Stage {
+  /** The pigment densities that the marks are added to. */
+  painting: Layer;
+}
 
 function listBlooms({seed, lighting}: Stage, phase: number): Sprite[] {
   return listParticles({name: 'blooms', seed, count: 3, cyclesPerLoop: 1}, phase, (random, age) => {
@@ -71,41 +79,77 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   });
 }
 
-function drawLightning(stage: Stage, painting: Layer, flash: number): void {
+function drawLightning(stage: PaintingStage, phase: number): void {
+  const flash = getFlash(stage, phase);
+  if (flash === 0) return;
   const segments = listBoltSegments(stage);
   const glow = segments.map(segment =>
     loadBrush({...segment, width: 22 * segment.height, height: 22 * segment.height, opacity: 0.2 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1}),
   );
   const bolts = segments.map(segment => ({...segment, width: segment.width + 1.5 * segment.height, height: 1.9 * segment.height, color: BOLT_PIGMENT, opacity: flash}));
   const skyFlash = loadBrush({...FLASH_AREA, opacity: 0.3 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1});
-  stage.passes.drawSprites(painting, dabShader, [skyFlash, ...glow]);
-  stage.passes.drawSprites(painting, lineShader, bolts);
+  stage.passes.drawSprites(stage.painting, dabShader, [skyFlash, ...glow]);
+  stage.passes.drawSprites(stage.painting, lineShader, bolts);
 }
 
-/** Draws the blooms, stars, heat and lightning that lie behind the clouds. */
-export function drawSkyMarks(stage: Stage, painting: Layer, phase: number): void {
-  const stars = listStars(stage, phase, 0.7).map(star => loadBrush(scaleSprite(star, 2.1), {pigment: CLEAN_WATER, lift: 1}));
-  stage.passes.drawSprites(painting, bloomShader, listBlooms(stage, phase));
-  stage.passes.drawSprites(painting, dabShader, stars);
-  const heatWaves = listHeatWaves(stage, phase, 0.9).map(segment => ({...segment, color: HEAT_PIGMENT, opacity: 0.4 - 0.2 * stage.lighting.darkness}));
-  stage.passes.drawSprites(painting, lineShader, heatWaves);
-  const flash = getFlash(stage, phase);
-  if (flash > 0) drawLightning(stage, painting, flash);
+function listStarDabs(stage: Stage, phase: number): Sprite[] {
+  return listStars(stage, phase, 0.7).map(star => loadBrush(scaleSprite(star, 2.1), {pigment: CLEAN_WATER, lift: 1}));
 }
 
-/** Draws the smoke, mist, wind and precipitation that lie in front of the town. */
-export function drawAirMarks(stage: Stage, painting: Layer, phase: number): void {
-  const {passes, weather} = stage;
-  const smoke = listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
-  const snow = listSnowflakes(stage, phase, 0.8).map(flake =>
+function listHeatLines({lighting}: Stage, phase: number): Sprite[] {
+  return listHeatWaves(phase, 0.9).map(segment => ({...segment, color: HEAT_PIGMENT, opacity: 0.4 - 0.2 * lighting.darkness}));
+}
+
+function listSmokeDabs(stage: Stage, phase: number): Sprite[] {
+  return listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
+}
+
+function listMistWashes({weather}: Stage): Sprite[] {
+  if (weather.fog + weather.haze > 0) return [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}];
+  return weather.mist > MIN_VISIBLE_MIST ? [{...MIST_AREA, opacity: weather.mist}] : [];
+}
+
+function listFireflyDabs(stage: Stage, phase: number): Sprite[] {
+  return listFireflies(stage, phase).map(firefly => loadBrush(scaleSprite(firefly, 0.45), {pigment: FIREFLY_PIGMENT, lift: 1, texture: 0.4}));
+}
+
+function listLeafStrokes(stage: Stage, phase: number): Sprite[] {
+  return listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
+}
+
+function listSnowDabs(stage: Stage, phase: number): Sprite[] {
+  return listSnowflakes(stage, phase, 0.8).map(flake =>
     loadBrush(fadeAtStripEdges(scaleSprite(flake, 1.5), PRECIPITATION_BOTTOM), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}),
   );
-  const leaves = listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
-  passes.drawSprites(painting, dabShader, [...smoke, ...listLandingDrops(stage, phase)]);
-  if (weather.fog + weather.haze > 0) passes.drawSprites(painting, mistShader, [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}]);
-  else if (weather.mist > MIN_VISIBLE_MIST) passes.drawSprites(painting, mistShader, [{...MIST_AREA, opacity: weather.mist}]);
-  passes.drawSprites(painting, lineShader, paintSprites(listWindCurls(stage, phase, 0.7 + 0.4 * weather.wind), WIND_PIGMENT));
-  passes.drawSprites(painting, lineShader, paintSprites(listFlockSegments(stage, phase), BIRD_PIGMENT));
-  passes.drawSprites(painting, strokeShader, [...leaves, ...listRainStrokes(stage, phase)]);
-  passes.drawSprites(painting, dabShader, snow);
 }
+
+function createMarkEffect(layer: EffectLayer, shader: string, listMarks: (stage: Stage, phase: number) => Sprite[]): EffectRenderer<PaintingStage> {
+  return createEffect(layer, (stage, phase) => stage.passes.drawSprites(stage.painting, shader, listMarks(stage, phase)));
+}
+
+/** Draws the blooms and drops of wet paint, which belong to the medium and so appear in every weather. */
+export function drawWetPaint(stage: Stage, painting: Layer, phase: number): void {
+  stage.passes.drawSprites(painting, bloomShader, listBlooms(stage, phase));
+  stage.passes.drawSprites(painting, dabShader, listLandingDrops(stage, phase));
+}
+
+export const WATERCOLOR_EFFECTS: EffectRenderers<PaintingStage> = {
+  stars: createMarkEffect('backdrop', dabShader, listStarDabs),
+  rainbow: 'skyPass',
+  heatWaves: createMarkEffect('sky', lineShader, listHeatLines),
+  lightning: createEffect('backdrop', drawLightning),
+  smoke: createMarkEffect('air', dabShader, listSmokeDabs),
+  vapor: createMarkEffect('air', mistShader, listMistWashes),
+  birds: createMarkEffect('air', lineShader, (stage, phase) => paintSprites(listFlockSegments(stage, phase), BIRD_PIGMENT)),
+  fireflies: createMarkEffect('air', dabShader, listFireflyDabs),
+  gusts: createMarkEffect('air', lineShader, (stage, phase) => paintSprites(listWindCurls(stage, phase, 0.7 + 0.4 * stage.weather.wind), WIND_PIGMENT)),
+  leaves: createMarkEffect('air', strokeShader, listLeafStrokes),
+  rain: createMarkEffect('air', strokeShader, listRainStrokes),
+  snow: createMarkEffect('air', dabShader, listSnowDabs),
+  // These are too small or too sharp for a wash.
+  splashes: null,
+  beacons: null,
+  butterflies: null,
+  frost: null,
+  motes: null,
+};

@@ -2,30 +2,7 @@ import {getMoonIllumination} from 'suncalc';
 
 import type {Brief} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-
-/** The weather phrase as amounts from 0 to 1. Every shader has each field as a uniform, such as `uSnowCover`. */
-export interface Weather {
-  /** How far a cloud deck hides the sky. */
-  overcast: number;
-  fog: number;
-  haze: number;
-  /** The low mist of dawn and of wet weather. */
-  mist: number;
-  rainfall: number;
-  snowfall: number;
-  wetness: number;
-  snowCover: number;
-  frost: number;
-  heat: number;
-  wind: number;
-  lightning: number;
-  rainbow: number;
-  sunVisibility: number;
-  moonVisibility: number;
-  starVisibility: number;
-  /** As seen from the town: 0 is new, 0.25 is lit on the right, 0.5 is full and 0.75 is lit on the left. */
-  moonPhase: number;
-}
+import type {Weather} from '@veduta/painter/models/scene/appearance';
 
 type PrecipitationAmounts = Pick<Weather, 'overcast' | 'mist' | 'rainfall' | 'snowfall' | 'wetness' | 'snowCover'>;
 
@@ -51,27 +28,37 @@ const SKY_AMOUNTS: Record<WeatherPhrase['sky'], {overcast: number; transparency:
 /** Precipitation from a partly cloudy sky hides more of it than precipitation from a clear one. */
 const SHOWER_OVERCAST = 0.15;
 const DAWN_MIST = 0.8;
-const WIND_AMOUNTS: Record<WeatherPhrase['wind'], number> = {calm: 0, breezy: 0.5, gale: 1};
+/** Rain turns lying snow into slush. */
+const LYING_SNOW_COVERS = {dry: 1, wet: PRECIPITATION_AMOUNTS.sleet.snowCover};
 const HEAT_AMOUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 0, cold: 0, mild: 0, warm: 0.5, hot: 1};
 const FROST_AMOUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 1, cold: 0.55, mild: 0, warm: 0, hot: 0};
+
+/** `amount` drives waves and particles. `strength` bends flags, smoke and plants, which stir a little even in a calm. */
+export const WINDS: Record<WeatherPhrase['wind'], {amount: number; strength: number}> = {
+  calm: {amount: 0, strength: 0.15},
+  breezy: {amount: 0.5, strength: 0.55},
+  gale: {amount: 1, strength: 1},
+};
 
 export function getWeather({phrase, localTime, place}: Pick<Brief, 'phrase' | 'localTime'> & {place: {lat: number}}): Weather {
   const precipitation = PRECIPITATION_AMOUNTS[phrase.precipitation];
   const sky = SKY_AMOUNTS[phrase.sky];
   const isDry = phrase.precipitation === 'none';
   const isNight = phrase.time === 'night';
-  const isSunShower = ['clear', 'partlyCloudy'].includes(phrase.sky) && ['drizzle', 'rain'].includes(phrase.precipitation) && !isNight;
+  const lyingSnowCover = phrase.hasLyingSnow ? LYING_SNOW_COVERS[precipitation.rainfall > 0 ? 'wet' : 'dry'] : 0;
   return {
     ...precipitation,
     overcast: Math.max(sky.overcast, precipitation.overcast + (phrase.sky === 'partlyCloudy' && !isDry ? SHOWER_OVERCAST : 0)),
     fog: Number(phrase.sky === 'fog'),
     haze: Number(phrase.sky === 'haze'),
     mist: Math.max(precipitation.mist, phrase.time === 'dawn' ? DAWN_MIST : 0),
+    snowCover: Math.max(precipitation.snowCover, lyingSnowCover),
     frost: FROST_AMOUNTS[phrase.warmth],
+    ice: phrase.warmth === 'freezing' ? 1 : 0,
     heat: HEAT_AMOUNTS[phrase.warmth],
-    wind: WIND_AMOUNTS[phrase.wind],
+    wind: WINDS[phrase.wind].amount,
+    gale: phrase.wind === 'gale' ? 1 : 0,
     lightning: Number(phrase.precipitation === 'thunderstorm'),
-    rainbow: Number(isSunShower),
     sunVisibility: isDry && !isNight ? sky.transparency : 0,
     moonVisibility: isDry && isNight ? sky.transparency : 0,
     starVisibility: isNight ? sky.stars * (1 - precipitation.overcast) : 0,

@@ -1,0 +1,19 @@
+import fc from 'fast-check';
+import {describe, it} from 'vitest';
+
+import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
+import {anyPhrase, createBrief} from '@veduta/painter/compose/testing/briefs';
+
+function chooseMotif(seed, phrase) {
+  return composeAppearance(createBrief({style: 'papercut', phrase, seed})).design.motif;
+}
+
+describe("Papercut's motif", () => {
+  it('changes from each seed to the next', () => {
+    fc.assert(fc.property(fc.nat(), anyPhrase, (seed, phrase) => chooseMotif(seed, phrase) !== chooseMotif(seed + 1, phrase)));
+  });
+
+  it('has no rings around a sun that is hidden', () => {
+    fc.assert(fc.property(fc.nat(), seed => !['rings', 'petals', 'starburst', 'iris'].includes(chooseMotif(seed, {sky: 'overcast'}))));
+  });
+});

@@ -1,0 +1,37 @@
+import type {Quality} from '@veduta/domain/sceneOptions';
+import type {DrawingProfile} from '@veduta/painter/models/scene/appearance';
+
+/** Everything that a quality changes, apart from the size in pixels and the views on offer. */
+export interface QualityProfile {
+  /** Scales the number of people, vehicles, trees and other small things. */
+  propDensity: number;
+  /** In perspective views, multiplies the size on screen by which an object's level of detail is chosen. */
+  detailFactor: number;
+  /** The rocks that float beside Pixel's island. */
+  isletCount: number;
+  /** Flags and market stalls on any day. */
+  hasExtraDecorations: boolean;
+  /** Glowing specks in low sunlight, and bokeh. */
+  hasMotes: boolean;
+  /** Stored in the layout. */
+  drawing: DrawingProfile;
+}
+
+export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
+  standard: {
+    propDensity: 1,
+    detailFactor: 1,
+    isletCount: 1,
+    hasExtraDecorations: false,
+    hasMotes: false,
+    drawing: {starDensity: 1, birdCount: 2, lightPixelsPerUnit: 9, skySheetCount: 7, hasOrnaments: false, hasFineLines: false, hasDetailedSky: false},
+  },
+  pro: {
+    propDensity: 1.7,
+    detailFactor: 1.3,
+    isletCount: 4,
+    hasExtraDecorations: true,
+    hasMotes: true,
+    drawing: {starDensity: 2, birdCount: 8, lightPixelsPerUnit: 13, skySheetCount: 9, hasOrnaments: true, hasFineLines: true, hasDetailedSky: true},
+  },
+};

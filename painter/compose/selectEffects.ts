@@ -1,0 +1,40 @@
+import type {Brief} from '@veduta/domain/brief';
+import {QUALITY_PROFILES} from '@veduta/painter/compose/qualityProfile';
+import {type Biome, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
+import {EFFECT_IDS, type EffectId, type Weather} from '@veduta/painter/models/scene/appearance';
+
+const LEAFLESS_BIOMES: readonly Biome[] = ['desert', 'tundra'];
+
+/** Decides which effects a picture has, for every style. */
+export function selectEffects(brief: Brief, weather: Weather): EffectId[] {
+  const {warmth, sky, precipitation, wind, time} = brief.phrase;
+  const isDry = precipitation === 'none';
+  const isNight = time === 'night';
+  const isFlyingWeather = isDry && !isNight && sky !== 'fog' && wind !== 'gale';
+  const isSunShower = !isNight && (sky === 'clear' || sky === 'partlyCloudy') && (precipitation === 'drizzle' || precipitation === 'rain');
+  const isWintry = weather.snowCover > 0 || warmth === 'freezing';
+  const hasLeaves = getFoliageState(brief) !== 'bare' && !LEAFLESS_BIOMES.includes(getBiome(brief.place));
+
+  const isSelected: Record<EffectId, boolean> = {
+    stars: weather.starVisibility > 0,
+    rainbow: isSunShower,
+    heatWaves: warmth === 'hot',
+    lightning: weather.lightning > 0,
+    splashes: weather.rainfall > 0,
+    smoke: warmth !== 'warm' && warmth !== 'hot',
+    vapor: weather.fog + weather.haze + weather.mist > 0,
+    beacons: isNight || precipitation === 'thunderstorm',
+    birds: isFlyingWeather,
+    // These two mark a warm day and night, which the light alone cannot show.
+    butterflies: isFlyingWeather && warmth === 'warm',
+    fireflies: isDry && isNight && weather.heat > 0,
+    gusts: wind !== 'calm',
+    leaves: wind !== 'calm' && hasLeaves && !isWintry,
+    rain: weather.rainfall > 0,
+    snow: weather.snowfall > 0,
+    frost: isDry && warmth === 'freezing',
+    // By day, specks would look like snow and bokeh like dirt on the lens.
+    motes: QUALITY_PROFILES[brief.quality].hasMotes && brief.view === 'town' && time !== 'day',
+  };
+  return EFFECT_IDS.filter(id => isSelected[id]);
+}

@@ -1,0 +1,89 @@
+import {z} from 'zod';
+
+import type {Style} from '@veduta/domain/sceneOptions';
+import {colorSchema} from '@veduta/painter/models/ground/groundSchema';
+
+/** Shifts the backdrop towards `hue`, and scales its luminance by that of `hue` relative to `neutralHue`. */
+const tintSchema = z.object({hue: colorSchema, neutralHue: colorSchema, amount: z.number()});
+export type Tint = z.infer<typeof tintSchema>;
+
+const posterMotifSchema = z.enum(['rings', 'rays', 'lines', 'arches', 'waves', 'billows', 'scallops', 'strata']);
+export type PosterMotif = z.infer<typeof posterMotifSchema>;
+
+/** Turns the sky's hues, in fractions of the color wheel, tints its horizon, and has a matching ink for a dark title band. */
+const colorwaySchema = z.object({hueShift: z.number(), horizonTint: colorSchema, bandInk: colorSchema});
+export type Colorway = z.infer<typeof colorwaySchema>;
+
+const posterDesignSchema = z.object({
+  style: z.literal('illustration'),
+  motif: posterMotifSchema,
+  colorway: colorwaySchema,
+  cloudShape: z.enum(['cumulus', 'streamlined']),
+  hasHorizonCloudBank: z.boolean(),
+  /** Of the sun or moon, in view units. */
+  discRadius: z.number().positive(),
+  /** The sun stands behind the town, at the center of its motif. */
+  isDiscCentered: z.boolean(),
+  hasDarkTitleBand: z.boolean(),
+});
+export type PosterDesign = z.infer<typeof posterDesignSchema>;
+
+/** How a watercolor ends on its sheet. */
+const vignetteSchema = z.object({
+  /** Of the brush strokes, in radians. */
+  strokeSlant: z.number(),
+  /** How far strokes overshoot or fall short of the edge, in view units. */
+  raggedness: z.number(),
+  /** 1 closes the sky into a dome, with blank paper above. */
+  isOval: z.literal([0, 1]),
+  /** 1 gives the top and sides the clean border that masking tape leaves. */
+  isTaped: z.literal([0, 1]),
+});
+export type Vignette = z.infer<typeof vignetteSchema>;
+
+/** `accent` is dropped into the sky while it is wet. */
+const skyMixtureSchema = z.object({hueShift: z.number(), accent: colorSchema, hasWhiteSun: z.boolean()});
+export type SkyMixture = z.infer<typeof skyMixtureSchema>;
+
+const paperMotifSchema = z.enum(['rings', 'petals', 'starburst', 'iris', 'arches', 'waves', 'cloudBanks', 'cloudTunnel', 'contours', 'swags']);
+export type PaperMotif = z.infer<typeof paperMotifSchema>;
+
+const rayShapeSchema = z.enum(['points', 'petals', 'flames']);
+export type RayShape = z.infer<typeof rayShapeSchema>;
+
+/** Falling pieces of paper of one shape. */
+const showerSchema = z.object({shape: z.enum(['beads', 'drops', 'strips', 'flakes', 'dots']), count: z.int().positive(), cyclesPerLoop: z.int().positive()});
+export type Shower = z.infer<typeof showerSchema>;
+
+const paperDesignSchema = z.object({
+  style: z.literal('papercut'),
+  motif: paperMotifSchema,
+  /** -1 mirrors the motif. */
+  motifSide: z.literal([-1, 1]),
+  /** The outermost sheets of the sky stand in front of the town and frame it. */
+  hasSurround: z.boolean(),
+  /** In fractions of the color wheel. */
+  skyHueShift: z.number(),
+  /** The light between the sheets after dark. */
+  backlight: colorSchema,
+  rayCount: z.int().positive(),
+  rayShape: rayShapeSchema,
+  showers: z.object({rain: z.array(showerSchema), snow: z.array(showerSchema)}),
+});
+export type PaperDesign = z.infer<typeof paperDesignSchema>;
+
+/** The style, and its graphic choices for one picture. */
+export const designSchema = z.discriminatedUnion('style', [
+  z.object({style: z.literal('miniature'), tint: tintSchema}),
+  posterDesignSchema,
+  z.object({style: z.literal('watercolor'), vignette: vignetteSchema, skyMixture: skyMixtureSchema}),
+  z.object({style: z.literal('pixel'), tint: tintSchema}),
+  paperDesignSchema,
+]);
+export type Design = z.infer<typeof designSchema>;
+
+/** Narrows a layout's design to the style that is drawing it. */
+export function getDesign<Id extends Style>({design}: {design: Design}, style: Id): Extract<Design, {style: Id}> {
+  if (design.style !== style) throw new Error(`Expected a design of style "${style}", but the layout's is "${design.style}".`);
+  return design as Extract<Design, {style: Id}>;
+}

@@ -1,0 +1,138 @@
+import type {Color} from 'three';
+
+import {clamp} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import {createEffect, createSpriteEffect, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
+import {listFireflies} from '@veduta/painter/page/effects/fireflies';
+import {listFlockSegments} from '@veduta/painter/page/effects/flock';
+import {listFrostSparkles} from '@veduta/painter/page/effects/frost';
+import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listStars} from '@veduta/painter/page/effects/stars';
+import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
+import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
+import {getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
+import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
+import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
+import {listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
+import splashShader from '@veduta/painter/page/styles/illustration/air/splash.glsl';
+import {mixLeafInks} from '@veduta/painter/page/styles/illustration/foreground/foliage';
+import leafShader from '@veduta/painter/page/styles/illustration/foreground/leaf.glsl';
+import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
+import crystalShader from '@veduta/painter/page/styles/illustration/shapes/crystal.glsl';
+import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
+import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
+import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
+import {listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
+
+/** A print has few, bold marks. */
+const RAIN = {density: 0.26, widthFactor: 1.55};
+const SNOW = {density: 0.5, sizeFactor: 1.35, maxSize: 2};
+const LEAVES = {maxCount: 40, sizeFactor: 2};
+const FIREFLY_SIZE_FACTOR = 0.6;
+
+const HEAT_INK = toDisplayColor(0xf4844c);
+const FIREFLY_INK = toDisplayColor(0xf4f8a0);
+/** In view units. */
+const MIN_BOLT_LENGTH = 26;
+const BOLT_OFFSET = 42;
+
+interface PosterStage extends Stage {
+  inks: PosterInks;
+}
+
+function listStarSparkles(stage: PosterStage, phase: number): Sprite[] {
+  return listStars(stage, phase, 0.4).map(star => {
+    const [magnitude] = star.parameters ?? [];
+    const size = (1.3 + 4.5 * magnitude * Number(star.y < 105)) * (star.opacity ?? 1);
+    return {...star, width: size, height: size, color: stage.inks.paperInk, opacity: 1};
+  });
+}
+
+/** The highest cloud on each side of the town has a bolt. */
+function listBolts(stage: Stage, phase: number): Sprite[] {
+  if (getFlash(stage, phase) === 0) return [];
+  const clouds = listDriftingClouds(stage, phase);
+  return [-1, 1].flatMap(side => {
+    const cloud = clouds.find(({x}) => x * side > 0);
+    if (!cloud) return [];
+    const height = Math.max(MIN_BOLT_LENGTH, cloud.y - getHorizonHeight(stage.layout) - 4);
+    return [{x: clamp(side * BOLT_OFFSET, cloud.x - cloud.width / 3, cloud.x + cloud.width / 3), y: cloud.y - height / 2, width: height * 0.3, height}];
+  });
+}
+
+/** The ink of wind and rain. */
+function getAirInk({inks, lighting}: PosterStage): Color {
+  return inks.paperInk.clone().lerp(inks.skyInks[0], 0.2 + 0.45 * lighting.darkness);
+}
+
+/** Ink is opaque, so a particle shrinks where it would fade. */
+function shrinkByOpacity({opacity = 1, ...sprite}: Sprite, factor: number): Sprite {
+  return {...sprite, width: sprite.width * factor * opacity, height: sprite.height * factor * opacity};
+}
+
+function listRainDashes(stage: Stage, phase: number): Sprite[] {
+  return listRainStreaks(stage, phase, RAIN.density).map(({opacity = 1, ...streak}) =>
+    fadeAtStripEdges({...streak, width: streak.width * RAIN.widthFactor, opacity: Math.min(0.9, 2.6 * opacity)}, VIEW.bottom),
+  );
+}
+
+function listSnowDots(stage: Stage, phase: number): Sprite[] {
+  return listSnowflakes(stage, phase, SNOW.density).map(flake => shrinkByOpacity(fadeAtStripEdges(flake, VIEW.bottom), Math.min(SNOW.sizeFactor, SNOW.maxSize / flake.width)));
+}
+
+function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Sprite[] {
+  return listParticles({name: 'crystals', seed, count: 16 * weather.snowfall, cyclesPerLoop: 1}, phase, (random, age) => {
+    const size = random.nextBetween(4.5, 8.5) * getFadeOpacity(age, 0.12);
+    const x = random.nextBetween(-64, 64) + (age - 0.5) * windSign * (4 + 50 * weather.wind);
+    return {x, y: random.nextBetween(44, 104) - 24 * age, width: size, height: size, angle: age * random.nextBetween(-3, 3)};
+  });
+}
+
+/** The curls are printed twice, out of register, so that they show on both pale and dark inks. */
+function listPrintedCurls(stage: PosterStage, phase: number): Sprite[] {
+  const curls = paintSprites(listWindCurls(stage, phase, 0.7 + 0.5 * stage.weather.wind), getAirInk(stage));
+  return [...curls.map(segment => ({...segment, y: segment.y - 0.55, color: stage.inks.skyInks[7]})), ...curls];
+}
+
+function listPrintedLeaves(stage: PosterStage, phase: number): Sprite[] {
+  const leafInks = mixLeafInks(stage, stage.inks);
+  const leaves = listBlownLeaves(stage, phase).slice(0, LEAVES.maxCount);
+  return leaves.map((leaf, index) => ({...shrinkByOpacity(leaf, LEAVES.sizeFactor), color: leafInks[1 + (index % 2)]}));
+}
+
+function listFireflySparkles(stage: Stage, phase: number): Sprite[] {
+  return listFireflies(stage, phase).map(firefly => ({...shrinkByOpacity(firefly, FIREFLY_SIZE_FACTOR), color: FIREFLY_INK}));
+}
+
+function drawSnow(stage: Stage, phase: number): void {
+  stage.passes.drawSprites(stage.frame, barShader, listSnowDots(stage, phase));
+  stage.passes.drawSprites(stage.frame, crystalShader, listSnowCrystals(stage, phase));
+}
+
+export const ILLUSTRATION_EFFECTS: EffectRenderers<PosterStage> = {
+  stars: createSpriteEffect('backdrop', sparkleShader, listStarSparkles),
+  rainbow: 'skyPass',
+  heatWaves: createSpriteEffect('sky', barShader, (_stage, phase) => paintSprites(listHeatWaves(phase, 0.9), HEAT_INK)),
+  lightning: createSpriteEffect('sky', boltShader, listBolts),
+  splashes: createSpriteEffect('air', splashShader, (stage, phase) => listRainRipples(stage, phase, {count: 420, diameter: 3.4})),
+  vapor: createSpriteEffect('air', fogRibbonShader, (stage, phase) => listFogRibbons(stage, stage.inks, phase)),
+  beacons: createSpriteEffect('air', beamShader, (stage, phase) => listBeaconSprites(stage, phase).beams),
+  birds: createSpriteEffect('air', barShader, (stage, phase) => paintSprites(listFlockSegments(stage, phase), stage.inks.paperInk)),
+  fireflies: createSpriteEffect('air', sparkleShader, listFireflySparkles),
+  gusts: createSpriteEffect('air', barShader, listPrintedCurls),
+  leaves: createSpriteEffect('air', leafShader, listPrintedLeaves),
+  rain: createSpriteEffect('air', barShader, (stage, phase) => paintSprites(listRainDashes(stage, phase), getAirInk(stage))),
+  snow: createEffect('air', drawSnow),
+  frost: createSpriteEffect('air', sparkleShader, listFrostSparkles),
+  // Smoke is a mesh. The other two are too fine for a screen print.
+  smoke: null,
+  butterflies: null,
+  motes: null,
+};
