@@ -1,23 +1,20 @@
-import {MutationObserver, type QueryClient} from '@tanstack/react-query';
-
 import type {CreditsCache} from '@veduta/app/credits/creditsCache';
 import type {ApiClient} from '@veduta/app/network/apiClient';
-import {isTransientError} from '@veduta/app/network/requestError';
+import {retryRequest} from '@veduta/app/network/retryRequest';
 import type {Billing, StoreTransaction} from '@veduta/app/services/billing';
 import type {Logger} from '@veduta/app/services/logger';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';
 import {creditsSchema} from '@veduta/domain/credits';
-import {type ProductId, type PurchaseResponse, purchaseResponseSchema} from '@veduta/domain/purchase';
+import {type ProductId, type PurchaseResponse, purchaseResponseSchema, supportedStoresSchema} from '@veduta/domain/purchase';
 
 /** `undelivered`: the store took the payment, but the server has not granted it yet. */
-export type PurchaseOutcome = PurchaseResponse['outcome'] | 'pending' | 'cancelled' | 'refused' | 'undelivered';
+export type PurchaseOutcome = PurchaseResponse['outcome'] | 'pending' | 'cancelled' | 'refused' | 'undelivered' | 'unavailable';
 
 interface PurchaseDependencies {
   api: ApiClient;
   credits: CreditsCache;
   logger: Logger;
   preferences: PreferenceStore;
-  queryClient: QueryClient;
 }
 
 /** Finishes the transaction only after the server has stored it, so the store delivers it again if the app stops in between. */
@@ -31,14 +28,9 @@ async function redeemTransaction(dependencies: PurchaseDependencies, transaction
   return outcome;
 }
 
-/** Waits for a connection, and retries with backoff for as long as the failure is transient. */
 function redeemInBackground(dependencies: PurchaseDependencies, transaction: StoreTransaction): void {
-  const redemption = new MutationObserver(dependencies.queryClient, {
-    mutationFn: () => redeemTransaction(dependencies, transaction),
-    networkMode: 'online',
-    retry: (_failureCount, error) => isTransientError(error),
-  });
-  redemption.mutate().catch((error: unknown) => dependencies.logger.error(`A transaction for ${transaction.productId} stays unfinished until the next launch`, error));
+  const redemption = retryRequest(() => redeemTransaction(dependencies, transaction));
+  redemption.catch((error: unknown) => dependencies.logger.error(`A transaction for ${transaction.productId} stays unfinished until the next launch`, error));
 }
 
 /** Redeems renewals, approved purchases and purchases that an earlier launch left unfinished. Returns a function that stops it. */
@@ -47,8 +39,16 @@ export function watchEntitlements(dependencies: PurchaseDependencies, billing: B
   return () => unsubscribe?.();
 }
 
+export async function fetchIsStoreSupported(api: ApiClient, {store}: Billing): Promise<boolean> {
+  const {stores} = await api.sendRequest({path: '/purchases/stores', schema: supportedStoresSchema});
+  return stores.includes(store);
+}
+
 export async function buyProduct(dependencies: PurchaseDependencies, billing: Billing, productId: ProductId): Promise<PurchaseOutcome> {
-  // Bypassing the cache ensures that nobody pays while the server is unreachable, or for an outdated wallet id.
+  // Bypassing the cache ensures that nobody pays while the server cannot verify the payment, or for an outdated wallet id.
+  if (!(await fetchIsStoreSupported(dependencies.api, billing))) {
+    return 'unavailable';
+  }
   const {purchaseUserId} = await dependencies.api.sendRequest({path: '/credits', schema: creditsSchema});
   const result = await billing.purchase(productId, purchaseUserId);
   if (result.status !== 'purchased') {

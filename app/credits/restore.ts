@@ -7,6 +7,9 @@ import {type RestoreRequest, type RestoreResponse, restoreResponseSchema} from '
 
 export type RestoreSource = {billing: Billing} | {recoveryCode: string};
 
+/** `scenes_pending`: the wallet is restored, but its scenes have not loaded. */
+export type RestoreOutcome = RestoreResponse['outcome'] | 'scenes_pending';
+
 interface RestoreDependencies {
   api: ApiClient;
   credits: CreditsCache;
@@ -15,12 +18,20 @@ interface RestoreDependencies {
 }
 
 /** Merges this phone's wallet with the one that the store account or the code proves, and fetches its scenes. */
-export async function restoreWallet({api, credits, logger, scenes}: RestoreDependencies, source: RestoreSource): Promise<RestoreResponse['outcome']> {
+export async function restoreWallet({api, credits, logger, scenes}: RestoreDependencies, source: RestoreSource): Promise<RestoreOutcome> {
   // A purge that reached the server after the merge would also delete the restored scenes.
   await scenes.completePendingPurge();
   const body: RestoreRequest = 'billing' in source ? {proofs: await source.billing.restore()} : source;
   const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema});
   await credits.setCredits(response.credits);
-  scenes.syncScenes().catch((error: unknown) => logger.warn('The scene sync after a restore failed', error));
-  return response.outcome;
+  if (response.outcome === 'nothing_found') {
+    return response.outcome;
+  }
+  try {
+    await scenes.syncScenes();
+    return response.outcome;
+  } catch (error) {
+    logger.warn('The scene sync after a restore failed', error);
+    return 'scenes_pending';
+  }
 }

@@ -21,6 +21,10 @@ const OUTCOME_MESSAGES = defineMessages({
     defaultMessage: 'Your payment went through. We’ll add the credits as soon as we can confirm it.',
     description: 'Toast when the server has not confirmed a purchase',
   },
+  unavailable: {defaultMessage: 'Buying isn’t possible right now. You weren’t charged.', description: 'Toast when the server cannot verify purchases'},
+  expired: {defaultMessage: 'The store sent a subscription that has already ended, so no credits were added. Please subscribe again.', description: 'Toast after a purchase'},
+  family_shared: {defaultMessage: 'Family Sharing doesn’t include credits.', description: 'Toast after a purchase'},
+  sandbox_limit: {defaultMessage: 'This test account has reached its limit of credits.', description: 'Toast after a free test purchase'},
   other_wallet: {defaultMessage: 'You already bought this. Tap Restore purchases to bring it to this phone.', description: 'Toast when a purchase belongs to an earlier install'},
 });
 
@@ -31,6 +35,10 @@ const OUTCOME_TONES: Record<PurchaseOutcome, Toast['tone']> = {
   refused: 'error',
   refunded: 'error',
   undelivered: 'error',
+  unavailable: 'error',
+  expired: 'error',
+  family_shared: 'error',
+  sandbox_limit: 'error',
   other_wallet: 'error',
 };
 
@@ -44,12 +52,12 @@ interface Purchase {
 /** Buys a product and reports the outcome in a toast. */
 export function usePurchase(billing: Billing, productId: ProductId): Purchase {
   const intl = useIntl();
-  const {api, credits, preferences, queryClient, services} = useRuntime();
+  const {api, credits, preferences, services} = useRuntime();
   const {showToast, showError} = useToast();
   const pendingCount = useIsMutating({mutationKey: PURCHASE_KEY});
   const {mutate, isPending} = useMutation({
     mutationKey: PURCHASE_KEY,
-    mutationFn: () => buyProduct({api, credits, logger: services.logger, preferences, queryClient}, billing, productId),
+    mutationFn: () => buyProduct({api, credits, logger: services.logger, preferences}, billing, productId),
     onSuccess: outcome => showToast({tone: OUTCOME_TONES[outcome], message: intl.formatMessage(OUTCOME_MESSAGES[outcome])}),
     onError: showError,
   });

@@ -24,7 +24,7 @@ export function startForegroundTasks(runtime: Runtime): () => void {
   const stopCallbacks = [
     network.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline)),
     watchAppState(),
-    watchEntitlements({api, credits, logger, preferences, queryClient}, billing),
+    watchEntitlements({api, credits, logger, preferences}, billing),
     watchScenes({queryClient, scenes, onJobEnded: () => void credits.refreshCredits()}),
     startWeatherRefresh(runtime),
     watchSystemSurfaces(runtime),

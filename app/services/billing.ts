@@ -19,6 +19,8 @@ export type PurchaseResult = {status: 'purchased'; transaction: StoreTransaction
 
 /** An app store's billing. It supplies proofs; only the server grants credits. */
 export interface Billing {
+  /** The `store` of its proofs. */
+  readonly store: string;
   getProducts(): Promise<Product[]>;
   /** The store attaches `purchaseUserId` to the purchase and its renewals. */
   purchase(productId: ProductId, purchaseUserId: string): Promise<PurchaseResult>;

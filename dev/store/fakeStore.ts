@@ -5,7 +5,7 @@ import type {StoreApi} from 'zustand';
 import type {Billing, Product, PurchaseResult, StoreTransaction} from '@veduta/app/services/billing';
 import {findCurrentPeriod, findLatestPeriod, type StoreAccount} from '@veduta/dev/store/storeAccount';
 import {type NotificationRecord, SUBSCRIPTION_STATUSES, type TransactionRecord} from '@veduta/dev/store/storeRecords';
-import {PRODUCT_IDS, type ProductId, type StoreProof, storeProofSchema} from '@veduta/domain/purchase';
+import {APP_STORE, PRODUCT_IDS, type ProductId, type StoreProof, storeProofSchema} from '@veduta/domain/purchase';
 import type {Clock} from '@veduta/domain/time';
 
 const GRACE_DAYS = 16;
@@ -26,6 +26,7 @@ type Listener = (transaction: StoreTransaction) => void;
 
 /** A local app store: a `Billing`, followed by the events that a real store would cause over time. */
 export class FakeStore implements Billing {
+  readonly store = APP_STORE;
   private readonly options: FakeStoreOptions;
   private readonly listeners = new Set<Listener>();
 

@@ -2,12 +2,11 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Notice} from '@veduta/app/components/credits/Notice';
-import {useServices} from '@veduta/app/hooks/useServices';
+import {useBilling} from '@veduta/app/hooks/useBilling';
 
-/** Renders only when the entry point has supplied no `Billing`. */
 export function BuyingUnavailableNotice(): ReactElement | null {
   const intl = useIntl();
-  const {billing} = useServices();
+  const billing = useBilling();
   if (billing) {
     return null;
   }

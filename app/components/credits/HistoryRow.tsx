@@ -28,6 +28,7 @@ const ICONS: Record<LedgerEventType, IconName> = {
   lapse_reversal: 'refresh-outline',
   revocation: 'card-outline',
   revocation_reversal: 'card-outline',
+  transfer: 'swap-horizontal-outline',
 };
 
 interface HistoryRowProps {

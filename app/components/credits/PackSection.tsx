@@ -7,7 +7,7 @@ import {BuyButton} from '@veduta/app/components/credits/BuyButton';
 import {formatPackName} from '@veduta/app/components/credits/messages';
 import {RestorePurchasesRow} from '@veduta/app/components/credits/RestorePurchasesRow';
 import {HeadingText, SmallText} from '@veduta/app/components/text';
-import {useServices} from '@veduta/app/hooks/useServices';
+import {useBilling} from '@veduta/app/hooks/useBilling';
 import {PACK_CREDITS} from '@veduta/domain/credits';
 
 /** Below this width the button wraps under the text. */
@@ -15,7 +15,7 @@ const MIN_TEXT_WIDTH = 140;
 
 export function PackSection(): ReactElement {
   const intl = useIntl();
-  const {billing} = useServices();
+  const billing = useBilling();
   return (
     <ListSection>
       <Row wrap gap={12} paddingY={14}>

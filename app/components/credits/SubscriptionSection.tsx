@@ -6,8 +6,8 @@ import {ListRow, Section, TextButton} from '@veduta/app/components/content';
 import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
 import {BuyButton} from '@veduta/app/components/credits/BuyButton';
 import {CaptionText, HeadingText, SmallText} from '@veduta/app/components/text';
+import {useBilling} from '@veduta/app/hooks/useBilling';
 import {useOpenUrl} from '@veduta/app/hooks/useOpenUrl';
-import {useServices} from '@veduta/app/hooks/useServices';
 import {ICON_SIZES} from '@veduta/app/theme';
 import {type Credits, MONTHLY_CREDITS, SUBSCRIPTION_CAP} from '@veduta/domain/credits';
 
@@ -38,7 +38,7 @@ const STATUS_STYLES = {active: {icon: 'checkmark-circle-outline', color: 'succes
 function SubscriptionOffer(): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
-  const {billing} = useServices();
+  const billing = useBilling();
   const openTerms = useCallback(() => navigation.navigate('Terms'), [navigation]);
   const openPrivacy = useCallback(() => navigation.navigate('Privacy'), [navigation]);
 

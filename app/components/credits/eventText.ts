@@ -17,6 +17,7 @@ const TITLES = defineMessages<Record<Exclude<LedgerEventType, 'pack'>, {cap: num
   lapse: {defaultMessage: 'Expired with the subscription', description: 'Line of the credit history'},
   lapse_reversal: {defaultMessage: 'Expired credits returned', description: 'Line of the credit history, when a renewal is confirmed late'},
   revocation: {defaultMessage: 'Purchase refunded by the store', description: 'Line of the credit history'},
+  transfer: {defaultMessage: 'Purchase moved between installs', description: 'Line of the credit history'},
   revocation_reversal: {defaultMessage: 'Store refund reversed', description: 'Line of the credit history'},
 });
 

@@ -31,6 +31,7 @@ function rejectWith(code) {
 beforeEach(() => {
   transaction = {productId: PRODUCT_IDS.pack, proof: {store: 'app_store', kind: 'transaction', payload: 'signed'}, finish: jest.fn()};
   billing = {
+    store: 'app_store',
     getProducts: jest.fn().mockResolvedValue([{id: PRODUCT_IDS.pack, displayPrice: '$4.49'}]),
     purchase: jest.fn().mockResolvedValue({status: 'purchased', transaction}),
     restore: jest.fn().mockResolvedValue([]),
@@ -39,6 +40,7 @@ beforeEach(() => {
   services = createTestServices({billing});
   server = services.network;
   setServerBalance(0);
+  server.setHandler('GET /purchases/stores', () => ({stores: ['app_store']}));
   server.setHandler('POST /purchases', () => ({outcome: 'granted', credits: setServerBalance(50)}));
 });
 
@@ -74,7 +76,38 @@ it('loads prices on Retry after the store has failed', async () => {
   expect(await screen.findByRole('button', {name: 'Buy $4.49'})).toBeEnabled();
 });
 
+it('offers nothing to buy when the server cannot verify the store', async () => {
+  server.setHandler('GET /purchases/stores', () => ({stores: []}));
+  await openCredits();
+  await screen.findByText('Buying credits is unavailable in this version');
+  expect(screen.queryByRole('button', {name: /^Buy/})).toBeNull();
+});
+
 describe('a purchase', () => {
+  it('does not start once the server has lost its verifier', async () => {
+    await openCredits();
+    await screen.findByRole('button', {name: 'Buy $4.49'});
+    server.setHandler('GET /purchases/stores', () => ({stores: []}));
+    await pressButton('Buy $4.49');
+    await screen.findByText(/^Buying isn’t possible/);
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it('that the store answers with an expired period claims no credits', async () => {
+    server.setHandler('POST /purchases', () => ({outcome: 'expired', credits: setServerBalance(0)}));
+    await openCredits();
+    await pressButton('Buy $4.49');
+    expect(await screen.findByText(/no credits were added/)).toBeOnTheScreen();
+  });
+
+  it('that meets a rate limit is granted without a restart', async () => {
+    const redeemProof = jest.fn(() => ({outcome: 'granted', credits: setServerBalance(50)}));
+    server.setHandler('POST /purchases', redeemProof.mockImplementationOnce(rejectWith('rate_limited')).mockImplementationOnce(rejectWith('rate_limited')));
+    await openCredits();
+    await pressButton('Buy $4.49');
+    expect(await screen.findByLabelText('Balance: 50 credits', {timeout: 10_000})).toBeOnTheScreen();
+  });
+
   it("gives the store the wallet's id", async () => {
     await openCredits();
     await pressButton('Buy $4.49');
@@ -123,6 +156,15 @@ describe('a purchase', () => {
 });
 
 describe('a restore', () => {
+  it('does not claim scenes that failed to load', async () => {
+    server.setHandler('POST /purchases/restore', () => ({outcome: 'restored', credits: setServerBalance(50)}));
+    server.setHandler('GET /scenes/changes', rejectWith('internal_error'));
+    await openCredits();
+    await pressButton('Restore purchases');
+    await pressButton('Restore');
+    expect(await screen.findByText('Your credits are here, but your scenes couldn’t be loaded yet')).toBeOnTheScreen();
+  });
+
   it('does nothing unless the user confirms it', async () => {
     await openCredits();
     await pressButton('Restore purchases');
