@@ -20,7 +20,7 @@ function listLandforms({terrain, biome, landmarks}: Town): RidgeType[] {
 }
 
 /** A city's own outline replaces its nearest landforms. It has towers only if the town in the picture has. */
-function listRidges(town: Town, objects: readonly LayoutObject[]): RidgeType[] {
+function listRidges(town: Town, objects: readonly Pick<LayoutObject, 'model'>[]): RidgeType[] {
   const [far, middle, near] = listLandforms(town);
   if (town.size !== 'city') return [far, middle, near];
   const skyline = objects.some(({model}) => model.type === 'house' && model.storeys >= MIN_TOWER_STOREYS) ? 'towers' : 'rooftops';
@@ -28,7 +28,7 @@ function listRidges(town: Town, objects: readonly LayoutObject[]): RidgeType[] {
 }
 
 /** Returns surroundings without shores or roads. A perspective view of a drawn style needs them for its ridges and framing branches. */
-export function describeSurroundings({town, random}: Pick<StagingInput, 'town' | 'random'>, objects: readonly LayoutObject[]): Surroundings {
+export function describeSurroundings({town, random}: Pick<StagingInput, 'town' | 'random'>, objects: readonly Pick<LayoutObject, 'model'>[]): Surroundings {
   return {
     surface: {color: town.palette.meadow, material: town.biome === 'desert' ? 'sand' : 'grass'},
     isIsland: false,

@@ -29,9 +29,13 @@ export interface Shot {
   area: GroundArea;
 }
 
+export function hasTitleBand(style: Style): boolean {
+  return style === 'illustration' || style === 'watercolor';
+}
+
 /** Returns the view y at `fraction` of the picture's height. Styles with a title at the bottom raise whatever lies below the landmarks' tops. */
 export function getFramedHeight(style: Style, fraction: number): number {
-  const lift = style === 'illustration' || style === 'watercolor' ? TITLE_BAND_LIFT : 0;
+  const lift = hasTitleBand(style) ? TITLE_BAND_LIFT : 0;
   return getViewHeight(fraction + lift * (1 - fraction / MAX_LANDMARK_TOP));
 }
 

@@ -13,6 +13,8 @@ export interface LevelOfDetail {
   hasSolidLattices: boolean;
   /** View units per scene unit, which is 1 in the `town` view. It sets the size of leaves and the tessellation of curves. */
   magnification: number;
+  /** Keeps the undersides of trim, for a camera that is lower than parts of the model. */
+  hasUndersides?: boolean;
 }
 
 export const DETAIL_LEVELS = {

@@ -86,7 +86,8 @@ export class MeshWriter {
   }
 
   isFaceDropped(normal: Point3): boolean {
-    return this.dropsBackFaces && !this.isFacingCamera(normal);
+    if (!this.dropsBackFaces || this.isFacingCamera(normal)) return false;
+    return !this.detail.hasUndersides || applyBasis(this.transform.normalAxes, ...normal)[1] >= 0;
   }
 
   /** Appends a vertex in local coordinates. `normal` may have any length. This is the hot path, so it allocates nothing. */

@@ -31,7 +31,7 @@ export const modelReferenceSchema = z.discriminatedUnion('type', [
     townSize: z.enum(TOWN_SIZES),
   }),
   z.object({type: z.literal('tree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
-  z.object({type: z.literal('grove'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
+  z.object({type: z.literal('grove'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema, treeCount: z.int().positive()}),
   z.object({type: z.literal('cityBlock'), kit: kitSchema, width: lengthSchema, depth: lengthSchema, storeys: z.int().positive()}),
   z.object({type: z.literal('field'), crop: z.enum(CROPS), width: lengthSchema, depth: lengthSchema}),
   z.object({type: z.literal('prop'), id: z.enum(PROP_IDS), wakeLength: lengthSchema.optional()}),

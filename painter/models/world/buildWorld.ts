@@ -1,10 +1,10 @@
 import {addGround} from '@veduta/painter/models/ground/ground';
-import {Builder, type BuilderOptions, type Mesh, type ObjectKind, toDegrees} from '@veduta/painter/models/kit';
-import {dropBackFaces, type FaceMeasurements, measureFaces} from '@veduta/painter/models/scene/backFaces';
+import {Builder, type BuilderOptions, getCosine, getSine, type Mesh, normalizeVector, type ObjectKind, toDegrees} from '@veduta/painter/models/kit';
+import {type Camera, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {mergeMeshes, type MeshInstance} from '@veduta/painter/models/scene/mergeMeshes';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
-import {createViewProjection, type ViewProjection} from '@veduta/painter/models/scene/viewProjection';
+import {createViewProjection, type ViewPoint, type ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import {getObjectDetail, quantizeMagnification} from '@veduta/painter/models/world/objectDetail';
 import {addPedestal} from '@veduta/painter/models/world/pedestal';
 import {addDistantRange} from '@veduta/painter/models/world/ranges';
@@ -12,37 +12,52 @@ import {addStrips} from '@veduta/painter/models/world/strips';
 import {addWorldTerrain, createHeightSampler} from '@veduta/painter/models/world/terrain';
 import type {Batch, World} from '@veduta/painter/models/world/worldSchema';
 
-/** Copies that the camera sees from within the same sector share a mesh. */
-const SECTOR_ANGLE = 22.5;
+/** No batched model reaches further from its pose, at a scale of 1. */
+const MAX_MODEL_RADIUS = 7;
+/** A blurred background needs less detail. It starts at this multiple of the focus distance. */
+const BACKGROUND = {start: 1.45, minBlur: 1, detailFactor: 0.7};
+/** The y of every view direction. The undersides that a lower camera sees are kept by the level of detail. */
+const VIEW_SLOPE = 0.45;
 
 type SceneOptions = Omit<BuilderOptions, 'viewDirection'>;
 
-interface Prototype {
-  mesh: Mesh;
-  faces: FaceMeasurements;
-  meshesBySector: Map<number, Mesh>;
+/**
+ * Rounds the direction of the camera in a model's own frame, so that copies share a mesh without its back faces.
+ * A house shows the same two walls throughout a quadrant. Other models are small and turned every way, so they keep all sides.
+ */
+function quantizeViewYaw(kind: ObjectKind, yaw: number): number | null {
+  const positiveYaw = ((yaw % 360) + 360) % 360;
+  if (kind === 'house') return Math.floor(positiveYaw / 90) * 90 + 45;
+  return kind === 'plant' ? (Math.round(positiveYaw / 60) * 60) % 360 : null;
 }
 
-/** Builds a batch's model once for each level of detail that its copies need. */
-function instantiateBatch({model: reference, seed, poses}: Batch, detailFactor: number, projection: ViewProjection, options: SceneOptions): MeshInstance[] {
-  const {model, kind} = resolveModel(reference);
-  const prototypes = new Map<number, Prototype>();
+function getCopyMagnification({x, scale: viewScale}: ViewPoint, scale: number, {lens}: Camera, {optics, detailFactor}: World): number {
+  // A copy beside the frame only casts a shadow.
+  if (Math.abs(x) - MAX_MODEL_RADIUS * scale * viewScale > VIEW.width / 2) return 0;
+  const isBlurred = lens && optics.blur > BACKGROUND.minBlur && lens.focalLength / viewScale > lens.focusDistance * BACKGROUND.start;
+  return viewScale * scale * detailFactor * (isBlurred ? BACKGROUND.detailFactor : 1);
+}
 
-  function buildPrototype(magnification: number): Prototype {
-    const builder = new Builder({...options, detail: getObjectDetail(options.detail, magnification, kind)});
+/** Builds a batch's model once for each level of detail and direction that its copies need. */
+function instantiateBatch({model: reference, seed, poses}: Batch, camera: Camera, world: World, options: SceneOptions): MeshInstance[] {
+  const {model, kind} = resolveModel(reference);
+  const projection = createViewProjection(camera);
+  const meshes = new Map<string, Mesh>();
+
+  function buildMesh(magnification: number, viewYaw: number | null): Mesh {
+    const viewDirection = viewYaw === null ? null : normalizeVector([getSine(viewYaw), VIEW_SLOPE, getCosine(viewYaw)]);
+    const builder = new Builder({...options, detail: getObjectDetail(options.detail, magnification, kind), viewDirection});
     builder.addModel(model, {kind, seed});
-    const mesh = builder.toMesh();
-    return {mesh, faces: measureFaces(mesh), meshesBySector: new Map()};
+    return builder.toMesh();
   }
 
   return poses.map(([x, y, z, yaw, scale]) => {
-    const magnification = quantizeMagnification(projection.projectPoint([x, y, z]).scale * scale * detailFactor);
-    const prototype = prototypes.get(magnification) ?? buildPrototype(magnification);
-    prototypes.set(magnification, prototype);
+    const magnification = quantizeMagnification(getCopyMagnification(projection.projectPoint([x, y, z]), scale, camera, world));
     const [cameraX, , cameraZ] = projection.getCameraDirection([x, y, z]);
-    const sector = Math.round((toDegrees(Math.atan2(cameraX, cameraZ)) - yaw) / SECTOR_ANGLE);
-    const mesh = prototype.meshesBySector.get(sector) ?? dropBackFaces(prototype.mesh, prototype.faces, sector * SECTOR_ANGLE);
-    prototype.meshesBySector.set(sector, mesh);
+    const viewYaw = quantizeViewYaw(kind, toDegrees(Math.atan2(cameraX, cameraZ)) - yaw);
+    const key = `${magnification}/${viewYaw}`;
+    const mesh = meshes.get(key) ?? buildMesh(magnification, viewYaw);
+    meshes.set(key, mesh);
     return {mesh, pose: {x, y, z, yaw, scale}};
   });
 }
@@ -72,7 +87,7 @@ function buildGround({ground}: Layout, {terrain, strips, ranges, enclosure}: Wor
 /** Builds the fixed part of a view. Each object gets the detail that its size in the picture needs, and nearer ones come first, so that they hide the others early. */
 export function buildWorldMesh(layout: Layout, world: World, options: SceneOptions): Mesh {
   const projection = createViewProjection(layout.camera);
-  const copies = world.batches.flatMap(batch => instantiateBatch(batch, world.detailFactor, projection, options));
+  const copies = world.batches.flatMap(batch => instantiateBatch(batch, layout.camera, world, options));
   return mergeMeshes([
     {mesh: buildObjects(layout, world, projection, options), pose: {}},
     ...copies.sort((first, second) => (second.pose.z ?? 0) - (first.pose.z ?? 0)),

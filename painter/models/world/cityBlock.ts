@@ -1,8 +1,8 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {bay} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {Builder, createRectangle, createTriangle, DETAIL_LEVELS, MATERIALS, type Mesh, type Surface} from '@veduta/painter/models/kit';
-import {measureFaces} from '@veduta/painter/models/scene/backFaces';
+import {type Builder, createRectangle, createTriangle, type Surface} from '@veduta/painter/models/kit';
+import {buildSilhouette, findDominantFace} from '@veduta/painter/models/world/dominantFace';
 
 const HOUSES_PER_ROW = 4;
 const WINDOW_COLOR = 0x506078;
@@ -24,23 +24,11 @@ interface HouseAppearance {
   isRoofFlat: boolean;
 }
 
-/** Returns the surface and slope of the largest triangle whose normal passes `isCandidate`. Higher triangles count for more, since lower ones are often covered. */
-function findDominantFace(mesh: Mesh, isCandidate: (normalY: number) => boolean): {surface: Surface; normalY: number} {
-  const {normals, areas} = measureFaces(mesh);
-  const scores = areas.map((area, face) => (isCandidate(normals[face * 3 + 1]) ? area * (1 + mesh.positions[mesh.indices[face * 3 + 2] * 3 + 1]) : 0));
-  const face = scores.indexOf(Math.max(...scores));
-  const offset = mesh.indices[face * 3] * 4;
-  const [red, green, blue] = mesh.colors.subarray(offset);
-  return {surface: {color: (red << 16) | (green << 8) | blue, material: MATERIALS[mesh.tags[offset] - 1]}, normalY: normals[face * 3 + 1]};
-}
-
 /** Reads the colors off one of the kit's real houses, so that the far city matches the near one. */
 function sampleAppearance({kit: kitId, storeys}: CityBlockOptions, seed: number): HouseAppearance {
   const kit = getHouseKit(kitId);
-  const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
   const plot = {width: kit.width[0], depth: kit.depth[0], storeys, isCorner: false, hasShop: false, townSize: 'city'} as const;
-  builder.addModel({build: () => kit.buildHouse(builder, plot)}, {kind: 'house', seed});
-  const mesh = builder.toMesh();
+  const mesh = buildSilhouette(builder => kit.buildHouse(builder, plot), seed);
   const slope = findDominantFace(mesh, normalY => normalY > MAX_WALL_NORMAL && normalY < MIN_FLAT_ROOF_NORMAL);
   const isRoofFlat = !['roof', 'tile'].includes(slope.surface.material);
   const roof = isRoofFlat ? findDominantFace(mesh, normalY => normalY > MAX_WALL_NORMAL) : slope;

@@ -4,12 +4,12 @@ import type {Mover} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
-/** The least magnification at which each level is used, from the finest. */
-const LEVEL_THRESHOLDS = [
-  {level: DETAIL_LEVELS.near, minMagnification: 3},
-  {level: DETAIL_LEVELS.full, minMagnification: 1.1},
-  {level: DETAIL_LEVELS.medium, minMagnification: 0.55},
-];
+/** The least magnifications at which the near, the full and the medium level are used. */
+const LEVEL_THRESHOLDS: Partial<Record<ObjectKind, readonly number[]>> = {landmark: [4, 0], backdrop: [4, 0], house: [5, 1.2, 0.6], plant: [3, 0.6, 0.3]};
+const DEFAULT_THRESHOLDS = [3, 1.2, 0.6];
+const LEVELS = [DETAIL_LEVELS.near, DETAIL_LEVELS.full, DETAIL_LEVELS.medium, DETAIL_LEVELS.low];
+/** Leaves and curves are tessellated no finer than for this magnification. A street's houses are seen at a grazing angle. */
+const MAX_TESSELLATIONS: Partial<Record<ObjectKind, number>> = {house: 3.2, plant: 5, ground: 4};
 /** From this magnification, even a coarse style shows every part. */
 const MIN_UNCAPPED_MAGNIFICATION = 2.2;
 const MAGNIFICATION_STEPS: Range = [0.2, 12.8];
@@ -22,15 +22,15 @@ export function quantizeMagnification(magnification: number): number {
 
 /** Returns the level of detail of an object that appears at `magnification`, in a style that draws `styleDetail` at a magnification of 1. */
 export function getObjectDetail(styleDetail: LevelOfDetail, magnification: number, kind: ObjectKind): LevelOfDetail {
-  const coarsestLevel = kind === 'landmark' || kind === 'backdrop' ? DETAIL_LEVELS.full : undefined;
-  const sizeLevel = LEVEL_THRESHOLDS.find(({level, minMagnification}) => magnification >= minMagnification || level === coarsestLevel)?.level ?? DETAIL_LEVELS.low;
+  const sizeLevel = LEVELS[(LEVEL_THRESHOLDS[kind] ?? DEFAULT_THRESHOLDS).filter(threshold => magnification < threshold).length];
   const isCapped = magnification < MIN_UNCAPPED_MAGNIFICATION && PART_CLASSES.indexOf(styleDetail.finestPart) < PART_CLASSES.indexOf(sizeLevel.finestPart);
   return {
     finestPart: isCapped ? styleDetail.finestPart : sizeLevel.finestPart,
     minThickness: Math.max(sizeLevel.minThickness, styleDetail.minThickness / magnification),
     minSpacing: Math.max(sizeLevel.minSpacing, styleDetail.minSpacing / magnification),
     hasSolidLattices: styleDetail.hasSolidLattices || sizeLevel.hasSolidLattices,
-    magnification,
+    hasUndersides: magnification >= MIN_UNCAPPED_MAGNIFICATION,
+    magnification: Math.min(magnification, MAX_TESSELLATIONS[kind] ?? Infinity),
   };
 }
 

@@ -98,9 +98,11 @@ function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (p
   };
 }
 
-function getSlotSize(landmark: SizedLandmark, rank: number): Size {
+function getSlotSize(landmark: SizedLandmark, rank: number, {isListed}: Town): Size {
   const slenderness = getSlenderness(landmark);
-  return rank === 0 ? {width: 66, height: interpolate(66, 104, slenderness)} : {width: 44, height: interpolate(40, 58, slenderness)};
+  // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
+  if (!isListed) return rank === 0 ? {width: 50, height: 56} : {width: 28, height: 28};
+  return rank === 0 ? {width: 66, height: interpolate(66, 104, slenderness)} : {width: 39, height: interpolate(34, 56, slenderness)};
 }
 
 /** Composes the whole town from the air, out to the horizon. */
@@ -117,7 +119,7 @@ export function composeAerial(input: ViewInput): StagedView {
     projection: shot.projection,
     geography,
     candidates: sampleRange(20, row => sampleRange(17, (column): Point2 => [(column - 0.5) * 0.46 * 215 * 3 ** row, -215 * 3 ** row])).flat(),
-    getSlot: (landmark, rank) => ({point: toScene(plan.slots[rank]), size: getSlotSize(landmark, rank)}),
+    getSlot: (landmark, rank) => ({point: toScene(plan.slots[rank]), size: getSlotSize(landmark, rank, town)}),
     bridgePoint: toScene(plan.bridgePoint ?? plan.slots[0]),
     backdropSlots: [0.1, -0.1, 0.18, -0.18].map(bearing => ({point: toScene([bearing * backdropDistance, backdropDistance]), size: {width: 104, height: 48}})),
     yaw: (isIsometric ? -45 : -28) * side,

@@ -17,7 +17,7 @@ import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {createRectangle, type Point2} from '@veduta/painter/models/kit';
 
 /** Below this magnification, a block is one plain model. */
-const MIN_HOUSE_MAGNIFICATION = 0.33;
+const MIN_HOUSE_MAGNIFICATION = 0.39;
 const SIDE_STREET_WIDTH = 4.4;
 const PARK_PROBABILITIES = {usual: 0.07, leafy: 0.18};
 /** The share of a block's lots that hold a tree in place of a house. */

@@ -4,15 +4,15 @@ import type {Town} from '@veduta/painter/compose/town/town';
 import {listStations} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {createRectangle, getCosine, getSine, movePolygon, type Point2} from '@veduta/painter/models/kit';
+import {getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
 import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
 
 /** Per kit and number of storeys. */
-const HOUSE_VARIANT_COUNT = 14;
+const HOUSE_VARIANT_COUNT = 12;
 /** Nearer than this magnification, a repeated house would be noticed. */
-const MIN_UNIQUE_MAGNIFICATION = 2;
+const MIN_UNIQUE_MAGNIFICATION = 3;
 /** Some house types stop at a few storeys, so no more than these certainly hide what lies behind. */
-const OPAQUE_STOREYS = {house: 3, tower: 12};
+const MAX_OPAQUE_STOREYS = 3;
 /** Houses may reach a little higher than landmarks, at the sides of a street. */
 const MAX_ROOF_TOP = 0.745;
 
@@ -85,8 +85,10 @@ export function tryAddHouse(builder: WorldBuilder, point: Point2, yaw: number, r
   const variant = builder.getMagnification(point) > MIN_UNIQUE_MAGNIFICATION ? random.nextSeed() : random.nextInteger(1, storeys > 6 ? 3 : HOUSE_VARIANT_COUNT);
   const {hasShop = variant % 2 === 0} = request;
   const model = {type: 'house', kit: kitId, width, depth, storeys, isCorner: variant % 3 === 0, hasShop, townSize: town.size} as const;
-  const y = Math.min(...movePolygon(createRectangle(radius * 1.6, radius * 1.6), ...point).map(corner => builder.getHeight(...corner)));
-  const opaqueHeight = Math.min(storeys, kitId === 'highRise' ? OPAQUE_STOREYS.tower : OPAQUE_STOREYS.house) * kit.storeyHeight * scale;
+  const y = builder.getLowestHeight(point, radius * 0.8);
+  // Where a house turns out lower than asked for, a low camera sees sky behind it, but a high one would see empty ground.
+  const isSeenFromBelow = y === 0 && (builder.shot.camera.lens?.eye[1] ?? Infinity) < getHouseHeight(1) && !builder.terrain;
+  const opaqueHeight = (isSeenFromBelow || kitId === 'highRise' ? storeys : Math.min(storeys, MAX_OPAQUE_STOREYS)) * kit.storeyHeight * scale;
   builder.obstacles.addDisc(point, clearance);
   builder.addInstance(model, point, {variant, y, yaw: turnToCamera(builder, point, yaw), scale, radius, height: getHouseHeight(storeys), opaqueHeight});
   return true;

@@ -3,13 +3,16 @@ import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {Point2, Range} from '@veduta/painter/models/kit';
 import {getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
-import {GROVE_CROWN_RADIUS} from '@veduta/painter/models/world/grove';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+import {getGroveRadius} from '@veduta/painter/models/world/grove';
 
 /** Every tree is modeled at this crown radius and then scaled, so that trees of all sizes share meshes. */
 const MODEL_RADIUS = 2.5;
 const CROWN_RADII: Range = [2.3, 3.5];
-const TREE_VARIANT_COUNT = 4;
-const GROVE_RADIUS = 14;
+const TREE_VARIANT_COUNT = 5;
+const GROVE_TREE_COUNT = 9;
+/** Below this magnification, a tree is a plain crown. */
+const MIN_TREE_MAGNIFICATION = 0.5;
 /** The fraction of a crown's radius that other objects keep clear of. */
 const CLEARANCE_FRACTION = 0.5;
 
@@ -26,19 +29,20 @@ export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreeP
   const height = getTreeHeight(species, radius);
   if (!builder.isInFrame(point, radius * 2, height) || !builder.isFree(point, clearance) || height > builder.getHeightLimit(point, radius * CLEARANCE_FRACTION)) return false;
   builder.obstacles.addDisc(point, clearance);
-  const model = {type: 'tree', species, foliage: town.vegetation.foliage, radius: MODEL_RADIUS} as const;
-  builder.addInstance(model, point, {variant: random.nextInteger(1, TREE_VARIANT_COUNT), yaw: random.pickItem([0, 120, 240]), scale: radius / MODEL_RADIUS, radius, height});
+  const tree = {species, foliage: town.vegetation.foliage, radius: MODEL_RADIUS};
+  const model: ModelReference = builder.getMagnification(point) < MIN_TREE_MAGNIFICATION ? {type: 'grove', ...tree, treeCount: 1} : {type: 'tree', ...tree};
+  builder.addInstance(model, point, {variant: random.nextInteger(1, TREE_VARIANT_COUNT), scale: radius / MODEL_RADIUS, radius, height});
   return true;
 }
 
 /** Adds a clump of distant trees as one object. */
 export function addGrove(builder: WorldBuilder, point: Point2, radius: number): void {
   const {random, town} = builder;
-  const species = random.pickItem(town.vegetation.trees);
-  const height = getTreeHeight(species, radius * GROVE_CROWN_RADIUS);
-  if (!builder.isFree(point, radius * 0.7) || height > builder.getHeightLimit(point, radius)) return;
-  const model = {type: 'grove', species, foliage: town.vegetation.foliage, radius: GROVE_RADIUS} as const;
-  builder.addInstance(model, point, {variant: random.nextInteger(1, 2), yaw: random.pickItem([0, 120, 240]), scale: radius / GROVE_RADIUS, radius, height});
+  const model = {type: 'grove', species: random.pickItem(town.vegetation.trees), foliage: town.vegetation.foliage, radius: MODEL_RADIUS, treeCount: GROVE_TREE_COUNT} as const;
+  const scale = radius / getGroveRadius(model);
+  const height = getTreeHeight(model.species, MODEL_RADIUS * scale);
+  if (!builder.isFree(point, radius * 0.85) || height > builder.getHeightLimit(point, radius)) return;
+  builder.addInstance(model, point, {variant: random.nextInteger(1, TREE_VARIANT_COUNT), y: builder.getLowestHeight(point, radius / 2), scale, radius, height});
 }
 
 export function scatterTrees(builder: WorldBuilder, area: Footprint, count: number, radii: Range = CROWN_RADII): void {

@@ -6,7 +6,7 @@ import type {ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 const COLUMNS_PER_VIEW_UNIT = 2;
 const COLUMN_COUNT = VIEW.width * COLUMNS_PER_VIEW_UNIT;
 /** A nearer object is kept even if it is hidden, because its shadow may show. */
-const MAX_CULLED_MAGNIFICATION = 2.2;
+const MAX_CULLED_MAGNIFICATION = 5;
 /** The fraction of an instance's radius that is certainly opaque. */
 const OPAQUE_FRACTION = 0.85;
 

@@ -1,6 +1,8 @@
 import type {StagedScene} from '@veduta/painter/compose/composeDiorama';
 import type {Field} from '@veduta/painter/compose/geometry/fields';
+import {describeSurroundings} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {grid} from '@veduta/painter/compose/views/aerial/landPlans';
+import {hasTitleBand} from '@veduta/painter/compose/views/shot';
 import {cullHiddenInstances} from '@veduta/painter/compose/views/world/culling';
 import {getWaterType} from '@veduta/painter/compose/views/world/geography';
 import {SampledField} from '@veduta/painter/compose/views/world/sampledField';
@@ -12,11 +14,13 @@ import type {Ground, Slab} from '@veduta/painter/models/ground/groundSchema';
 import type {Layout, Sky} from '@veduta/painter/models/scene/layout';
 import type {Batch, DistantRange, Enclosure, Optics, World} from '@veduta/painter/models/world/worldSchema';
 
+/** An aerial is always Pro, and its levels of detail are set for that. */
+const PRO_DETAIL_FACTOR = 1.5;
 const LAND_BOTTOM = WATER_LEVEL - 1;
 /** The water reaches this far under the land, so that no gap shows at the quay. */
 const WATER_OVERLAP = 1.5;
 
-export type StagedView = StagedScene & Pick<Layout, 'camera' | 'crops'> & {world: World};
+export type StagedView = StagedScene & Pick<Layout, 'camera' | 'crops' | 'surroundings'> & {world: World};
 
 export interface Finish {
   planId: string;
@@ -54,7 +58,7 @@ function groupInstances(instances: readonly Instance[], firstSeed: number): Batc
 
 /** Turns what a view has collected into the parts of a layout. */
 export function finishWorld(builder: WorldBuilder, {planId, optics, sky, enclosure}: Finish, ranges: DistantRange[] = []): StagedView {
-  const {shot, town, geography, terrain, random, objects, movers} = builder;
+  const {brief, shot, town, geography, terrain, random, objects, movers} = builder;
   const world: World = {
     plan: planId,
     extent: -shot.area.farZ,
@@ -67,5 +71,6 @@ export function finishWorld(builder: WorldBuilder, {planId, optics, sky, enclosu
     batches: groupInstances(cullHiddenInstances(builder.instances, shot.projection), random.nextInteger(0, 99_999)),
     enclosure: enclosure ?? null,
   };
-  return {camera: shot.camera, crops: createViewCrops(builder, enclosure), ground: traceGround(builder), objects, movers, sky, world};
+  const surroundings = hasTitleBand(brief.style) ? describeSurroundings(builder, world.batches) : undefined;
+  return {surroundings, camera: shot.camera, crops: createViewCrops(builder, enclosure), ground: traceGround(builder), objects, movers, sky, world};
 }

@@ -112,6 +112,11 @@ export class WorldBuilder {
     return (this.geography.townOutline?.(...point) ?? -1) < 0;
   }
 
+  /** Returns the level at which something of `radius` stands on a slope without a gap beneath it. */
+  getLowestHeight(point: Point2, radius: number): number {
+    return Math.min(...movePolygon(createRectangle(2 * radius, 2 * radius), ...point).map(corner => this.getHeight(...corner)));
+  }
+
   /** Returns how high an object may rise above the ground without hiding a landmark. */
   getHeightLimit(point: Point2, radius: number): number {
     return getSightLimit(this.shot.projection, this.placements, point, radius) - this.getHeight(...point);
