@@ -28,7 +28,7 @@ export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
   },
   pro: {
     propDensity: 1.7,
-    detailFactor: 1.3,
+    detailFactor: 1.6,
     isletCount: 4,
     hasExtraDecorations: true,
     hasMotes: true,

@@ -25,26 +25,39 @@ function allocateMesh(instances: readonly TransformedMesh[]): Mesh {
   };
 }
 
-/** Runs for every vertex of every video frame, so it allocates nothing. */
-function copyVertices(target: Mesh, firstVertex: number, source: Mesh, {origin, axes, normalAxes}: Transform): void {
+/** This and `copyNormals` run for millions of vertices, so they read the matrix once and allocate nothing. */
+function copyPositions(target: Float32Array, source: Float32Array, {origin: [originX, originY, originZ], axes}: Transform): void {
+  const [[xx, xy, xz], [yx, yy, yz], [zx, zy, zz]] = axes;
+  for (let offset = 0; offset < source.length; offset += 3) {
+    const x = source[offset];
+    const y = source[offset + 1];
+    const z = source[offset + 2];
+    target[offset] = originX + (xx * x + yx * y + zx * z);
+    target[offset + 1] = originY + (xy * x + yy * y + zy * z);
+    target[offset + 2] = originZ + (xz * x + yz * y + zz * z);
+  }
+}
+
+function copyNormals(target: Int8Array, source: Int8Array, {normalAxes}: Transform): void {
+  const [[xx, xy, xz], [yx, yy, yz], [zx, zy, zz]] = normalAxes;
+  for (let offset = 0; offset < source.length; offset += 4) {
+    const x = xx * source[offset] + yx * source[offset + 1] + zx * source[offset + 2];
+    const y = xy * source[offset] + yy * source[offset + 1] + zy * source[offset + 2];
+    const z = xz * source[offset] + yz * source[offset + 1] + zz * source[offset + 2];
+    const byteScale = 127 / Math.sqrt(x * x + y * y + z * z);
+    target[offset] = Math.round(x * byteScale);
+    target[offset + 1] = Math.round(y * byteScale);
+    target[offset + 2] = Math.round(z * byteScale);
+  }
+}
+
+function copyVertices(target: Mesh, firstVertex: number, source: Mesh, transform: Transform): void {
   const {positions, normals, tags} = source;
   target.colors.set(source.colors, firstVertex * 4);
   target.floodlights.set(source.floodlights, firstVertex * 4);
   target.tags.set(tags, firstVertex * 4);
-  for (let vertex = 0; vertex < positions.length / 3; vertex++) {
-    const targetVertex = firstVertex + vertex;
-    for (let axis = 0; axis < 3; axis++) {
-      const offset = axes[0][axis] * positions[vertex * 3] + axes[1][axis] * positions[vertex * 3 + 1] + axes[2][axis] * positions[vertex * 3 + 2];
-      target.positions[targetVertex * 3 + axis] = origin[axis] + offset;
-    }
-    const x = normalAxes[0][0] * normals[vertex * 4] + normalAxes[1][0] * normals[vertex * 4 + 1] + normalAxes[2][0] * normals[vertex * 4 + 2];
-    const y = normalAxes[0][1] * normals[vertex * 4] + normalAxes[1][1] * normals[vertex * 4 + 1] + normalAxes[2][1] * normals[vertex * 4 + 2];
-    const z = normalAxes[0][2] * normals[vertex * 4] + normalAxes[1][2] * normals[vertex * 4 + 1] + normalAxes[2][2] * normals[vertex * 4 + 2];
-    const byteScale = 127 / Math.sqrt(x * x + y * y + z * z);
-    target.normals[targetVertex * 4] = Math.round(x * byteScale);
-    target.normals[targetVertex * 4 + 1] = Math.round(y * byteScale);
-    target.normals[targetVertex * 4 + 2] = Math.round(z * byteScale);
-  }
+  copyPositions(target.positions.subarray(firstVertex * 3), positions, transform);
+  copyNormals(target.normals.subarray(firstVertex * 4), normals, transform);
 }
 
 function shiftObjectIds(tags: Uint8Array, shift: number): void {

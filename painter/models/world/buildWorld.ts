@@ -42,6 +42,7 @@ function getCopyMagnification({x, scale: viewScale}: ViewPoint, scale: number, {
 function instantiateBatch({model: reference, seed, poses}: Batch, camera: Camera, world: World, options: SceneOptions): MeshInstance[] {
   const {model, kind} = resolveModel(reference);
   const projection = createViewProjection(camera);
+  const isStandIn = reference.type === 'cityBlock' || reference.type === 'grove';
   const meshes = new Map<string, Mesh>();
 
   function buildMesh(magnification: number, viewYaw: number | null): Mesh {
@@ -52,7 +53,7 @@ function instantiateBatch({model: reference, seed, poses}: Batch, camera: Camera
   }
 
   return poses.map(([x, y, z, yaw, scale]) => {
-    const magnification = quantizeMagnification(getCopyMagnification(projection.projectPoint([x, y, z]), scale, camera, world));
+    const magnification = quantizeMagnification(isStandIn ? 0 : getCopyMagnification(projection.projectPoint([x, y, z]), scale, camera, world));
     const [cameraX, , cameraZ] = projection.getCameraDirection([x, y, z]);
     const viewYaw = quantizeViewYaw(kind, toDegrees(Math.atan2(cameraX, cameraZ)) - yaw);
     const key = `${magnification}/${viewYaw}`;

@@ -1,10 +1,11 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {bay} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {type Builder, createRectangle, createTriangle, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createRectangle, createTriangle, sampleRange, type Surface} from '@veduta/painter/models/kit';
 import {buildSilhouette, findDominantFace} from '@veduta/painter/models/world/dominantFace';
 
 const HOUSES_PER_ROW = 4;
+const APPEARANCE_COUNT = 3;
 const WINDOW_COLOR = 0x506078;
 const STREET_LIGHT: Surface = {color: 0xffd8a8, material: 'lamp', emission: 0.8};
 /** Bounds on the y of a face's unit normal. */
@@ -53,10 +54,11 @@ export function buildCityBlock(builder: Builder, options: CityBlockOptions): voi
   const {random} = builder;
   const {width, depth, storeys} = options;
   const kit = getHouseKit(options.kit);
+  const appearances = sampleRange(APPEARANCE_COUNT, () => sampleAppearance(options, random.nextSeed()));
   builder.mirrorZ(() =>
     builder.repeatAlong({length: width, count: HOUSES_PER_ROW, z: depth * 0.29}, bay => {
       const height = storeys * kit.storeyHeight * kit.scale * random.nextBetween(0.7, 1.25);
-      addFarHouse(builder, sampleAppearance(options, random.nextSeed()), {width: bay.width - kit.gap, depth: depth * random.nextBetween(0.34, 0.44), height});
+      addFarHouse(builder, random.pickItem(appearances), {width: bay.width - kit.gap, depth: depth * random.nextBetween(0.34, 0.44), height});
     }),
   );
   builder.addPanel(STREET_LIGHT, {x: random.nextBetween(-0.5, 0.5) * width, y: 6, z: depth * 0.56, width: 0.9, height: 0.9});

@@ -1,9 +1,23 @@
-import {type Builder, type Color, type FoliageState, getCosine, getSine, GOLDEN_ANGLE_DEGREES, mixColors, type Point2, type Point3, scaleColor, type Surface} from '@veduta/painter/models/kit';
+import {
+  type Builder,
+  type Color,
+  type FoliageState,
+  getCosine,
+  getSine,
+  GOLDEN_ANGLE_DEGREES,
+  mixColors,
+  type Point2,
+  type Point3,
+  sampleRange,
+  scaleColor,
+  type Surface,
+} from '@veduta/painter/models/kit';
 import {addTree, getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
 import {buildSilhouette, findDominantFace} from '@veduta/painter/models/world/dominantFace';
 
 /** The distance between neighboring trees, in crown radii. */
 const TREE_SPACING = 1.25;
+const MAX_COLOR_COUNT = 3;
 const WINTER_TWIGS: Color = 0x9c8c80;
 /** A crown's radius and height as fractions of the tree's, where it is not round. */
 const CROWN_PROPORTIONS: Partial<Record<TreeSpecies, Point2>> = {
@@ -43,13 +57,14 @@ export function buildGrove(builder: Builder, options: GroveOptions): void {
   const {random} = builder;
   const {species, treeCount} = options;
   const [widthFraction, heightFraction] = CROWN_PROPORTIONS[species] ?? ROUND_CROWN;
+  const surfaces = sampleRange(Math.min(treeCount, MAX_COLOR_COUNT), () => sampleCrownSurface(options, random.nextSeed()));
   for (let index = 0; index < treeCount; index++) {
     const distance = getGroveRadius({...options, treeCount: index});
     const yaw = index * GOLDEN_ANGLE_DEGREES + random.nextBetween(0, 40);
     const pose = {x: distance * getSine(yaw), z: distance * getCosine(yaw), yaw};
     const radius = options.radius * random.nextBetween(0.8, 1.1);
     const height = getTreeHeight(species, radius) * 0.9;
-    const surface = sampleCrownSurface(options, random.nextSeed());
+    const surface = surfaces[index % surfaces.length];
     const scale: Point3 = [radius * widthFraction, (height * heightFraction) / 2, radius * widthFraction];
     if (species === 'conifer') builder.addCylinder(surface, {...pose, radius, topRadius: 0, height, sides: 6});
     else builder.addSphere(surface, {...pose, y: height - scale[1], radius: 1.1, scale, subdivision: 0});

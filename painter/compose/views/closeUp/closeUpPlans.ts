@@ -22,6 +22,8 @@ export interface CloseUpPlan extends ViewPlan {
   base: number;
   /** How far the landmark is turned from the camera. */
   yaw: number;
+  /** Multiplies the camera's distance, which makes everything but the landmark smaller. */
+  distanceFactor?: number;
   /** The width of the water before any landmark. Without it, only a landmark that stands on water gets some. */
   waterWidth?: number;
   /** Without it, houses fill the forecourt. */
@@ -111,9 +113,9 @@ function addAnchorage(builder: WorldBuilder, forecourt: Forecourt): void {
 
 export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   {id: 'quay', isSuitable: hasWater, horizon: 0.42, base: 0.22, yaw: 30, waterWidth: 84, addForecourt: addAnchorage},
-  {id: 'garden', horizon: 0.48, base: 0.27, yaw: 12, addForecourt: addFormalGarden},
-  {id: 'rooftops', horizon: 0.56, base: 0.23, yaw: 34},
-  {id: 'square', horizon: 0.33, base: 0.21, yaw: 18, addForecourt: addSquare},
+  {id: 'garden', horizon: 0.48, base: 0.27, yaw: 16, addForecourt: addFormalGarden},
+  {id: 'rooftops', horizon: 0.56, base: 0.23, yaw: 34, distanceFactor: 1.45},
+  {id: 'square', horizon: 0.33, base: 0.21, yaw: 20, distanceFactor: 0.8, addForecourt: addSquare},
   {id: 'boulevard', horizon: 0.44, base: 0.23, yaw: 32, addForecourt: addBoulevard},
   {id: 'reflection', isSuitable: hasWater, horizon: 0.3, base: 0.275, yaw: 16, waterWidth: 150, addForecourt: addAnchorage},
   {id: 'pond', horizon: 0.39, base: 0.26, yaw: 22, addForecourt: addPondPark},

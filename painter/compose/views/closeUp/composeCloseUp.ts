@@ -4,6 +4,7 @@ import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compos
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addChannelBoats, scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
@@ -24,6 +25,7 @@ const FRAMINGS = [
 ];
 /** The sun stands this far off the facade, so that it rakes the ornament. */
 const RAKING_ANGLE = 50;
+const FORECOURT_TURN = 0.3;
 const NARROW_WATER_WIDTH = 20;
 /** The quay between an ordinary landmark and the water. */
 const QUAY_SETBACK = 12;
@@ -47,7 +49,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
   const slenderness = getSlenderness(subject);
-  const distance = interpolate(138, 165, slenderness);
+  const distance = interpolate(138, 165, slenderness) * (plan.distanceFactor ?? 1);
   // A low landmark stands higher in the frame, so that it is not lost under the sky.
   const [shift, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.06 * (1 - slenderness)));
   const focusDistance = site === 'backdrop' ? BACKDROP_DISTANCE / 2 : distance * 0.92;
@@ -69,7 +71,8 @@ export function composeCloseUp(input: ViewInput): StagedView {
 
   const builder = new WorldBuilder(input, shot, geography, [placement]);
   const [x, z] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 ? setback + waterWidth : 0));
-  const forecourt = {x, z, yaw};
+  // The forecourt is turned less than the landmark, so that its axis stays in the frame.
+  const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN};
   const forecourtField = createBoxField(growFootprint(getForecourtArea(forecourt), -2));
   reserveLandmarkGrounds(builder, 8);
   addChannelBoats(builder);
@@ -78,6 +81,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
     plan.addForecourt(builder, forecourt);
   }
   addShores(builder, {treeProbability: 0.6, isBuiltUp: point => !plan.addForecourt || isBridge(subject.landmark) || forecourtField(...point) > 0});
+  addGroundDecorations(builder, getForecourtArea(forecourt, 30, 60), 1.2);
   addLandmarkGrounds(builder, 9);
   addDistricts(builder, {yaw, bend: 8, distances: [0, townDistance], downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12}, showsStreets: false});
   if (isBridge(subject.landmark)) scatterBoats(builder, {x: 0, z: -distance, width: 90, depth: 170}, 4);

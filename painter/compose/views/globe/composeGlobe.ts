@@ -5,6 +5,7 @@ import {addLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landma
 import {type LandmarkPlacement, measureLandmark, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {getLot, getMainKit, hasTowers, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
@@ -16,6 +17,7 @@ import {type Geography, needsWater} from '@veduta/painter/compose/views/world/ge
 import {listStations} from '@veduta/painter/compose/views/world/lines';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {isBridge, listPoints, type PlanBounds} from '@veduta/painter/models/kit';
 import type {Sky} from '@veduta/painter/models/scene/layout';
 
@@ -24,6 +26,7 @@ const GLASS_CLEARANCE = 3.5;
 const MAX_LANDMARK_SCALE = 1.7;
 /** The fraction of the land's radius that a landmark's footprint may reach. */
 const FOOTPRINT_REACH = {standing: 0.76, spanning: 1};
+const HOUSE_SCALE = 1.2;
 const LIGHT_ANGLE = 58;
 
 function fitUnderGlass(subject: SizedLandmark, vessel: Vessel, {projection}: Shot, side: Side): LandmarkPlacement {
@@ -55,7 +58,7 @@ function createGeography(plan: GlobePlan, {radius}: Vessel, placement: LandmarkP
 
 function addRimHouses(builder: WorldBuilder, vessel: Vessel, openAngle: number): void {
   const {town, random} = builder;
-  const enlargement = 0.86;
+  const enlargement = Math.min(1, HOUSE_SCALE / getHouseKit(getMainKit(town)).scale);
   const lot = getLot(getMainKit(town), enlargement);
   const radius = vessel.radius - Math.max(lot.width, lot.depth) * 0.68;
   for (const {point, heading} of listStations(createRimArc(radius, openAngle, 360 - openAngle), lot.width)) {
@@ -98,6 +101,7 @@ export function composeGlobe(input: ViewInput): StagedView {
   addWalkers(builder, createRimArc(radius - 1.6, -80, 80), 1);
   for (const {point} of listStations(createRimArc(radius - 3.2, -60, 60), 9)) tryAddProp(builder, 'streetLamp', point, {scale: 1.2});
   if (town.activity.isSnowing) tryAddProp(builder, 'snowman', [-12 * side, radius - 13], {scale: 1.2});
+  addGroundDecorations(builder, {...land, z: radius / 2, depth: radius}, 1.2);
   addLandmarkGrounds(builder, 0);
   scatterTrees(builder, land, plan.treeCount * 1.5, [2, 3.2]);
   scatterPeople(builder, {...land, z: radius / 2, depth: radius}, 18);

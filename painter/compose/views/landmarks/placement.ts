@@ -4,7 +4,23 @@ import {type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fiel
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
-import {clamp, createLandmarkModel, DEFAULT_MAX_HIDDEN_FRACTION, interpolate, type Landmark, listPoints, measureModel, type ModelMeasurements, movePolygon, type Point2, type ProfileSlice, type Range, rotatePlan, scalePolygon, smoothStep} from '@veduta/painter/models/kit';
+import {
+  clamp,
+  createLandmarkModel,
+  DEFAULT_MAX_HIDDEN_FRACTION,
+  interpolate,
+  type Landmark,
+  listPoints,
+  measureModel,
+  type ModelMeasurements,
+  movePolygon,
+  type Point2,
+  type ProfileSlice,
+  type Range,
+  rotatePlan,
+  scalePolygon,
+  smoothStep,
+} from '@veduta/painter/models/kit';
 import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
 import type {LayoutObject} from '@veduta/painter/models/scene/layout';
 import type {ViewProjection} from '@veduta/painter/models/scene/viewProjection';

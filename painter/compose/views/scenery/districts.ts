@@ -105,7 +105,7 @@ function addFarBlock(builder: WorldBuilder, {x, z, width, depth, yaw}: GridCell)
   const wallHeight = storeys * getHouseKit(kit).storeyHeight * getHouseKit(kit).scale;
   if (wallHeight > builder.getHeightLimit([x, z], width / 2)) return;
   const extents = {radius: width / 2, height: wallHeight * 1.6, opaqueHeight: wallHeight * 0.7};
-  builder.addInstance({type: 'cityBlock', kit, width, depth, storeys}, [x, z], {...extents, variant: random.nextInteger(1, 4), yaw: yaw + random.pickItem([0, 180])});
+  builder.addInstance({type: 'cityBlock', kit, width, depth, storeys}, [x, z], {...extents, variant: random.nextInteger(1, 5), yaw});
 }
 
 function addTownCell(builder: WorldBuilder, cell: GridCell, {downtown, showsStreets}: Districts): void {

@@ -20,9 +20,9 @@ import {getCosine, getSine, interpolate, isBridge, type Point3, type Range} from
 
 /** `horizon` is a fraction of the picture's height, `offset` the camera's position as a fraction of the way to the curb, and `light` the sun's angle from the street. */
 const FRAMINGS = [
-  {focalLength: 185, horizon: 0.27, offset: 0.45, light: 34, yaw: 22},
-  {focalLength: 170, horizon: 0.245, offset: -0.3, light: 24, yaw: 12},
-  {focalLength: 200, horizon: 0.29, offset: 0.1, light: 44, yaw: 30},
+  {focalLength: 185, horizon: 0.27, offset: 0.45, bearing: 0.07, light: 34, yaw: 22},
+  {focalLength: 170, horizon: 0.245, offset: -0.3, bearing: -0.09, light: 24, yaw: 12},
+  {focalLength: 200, horizon: 0.29, offset: 0.1, bearing: 0, light: 44, yaw: 30},
 ];
 const STREET_LENGTHS: Range = [78, 108];
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
@@ -82,7 +82,8 @@ export function composeStreet(input: ViewInput): StagedView {
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
   const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 2 + framing.offset : Math.min(plan.curb, 4) * framing.offset);
-  const street = new Street(plan, side, interpolate(...STREET_LENGTHS, getSlenderness(subject)), cameraOffset);
+  const bearing = side * (plan.openSide ? -Math.abs(framing.bearing) / 2 : framing.bearing);
+  const street = new Street(plan, side, interpolate(...STREET_LENGTHS, getSlenderness(subject)), cameraOffset, bearing);
   const lens = {eyeHeight: plan.eyeHeight, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
   const shot = createLevelShot(brief.style, lens);
   const placement = {...placeSubject(subject, street, shot, framing.yaw * side), hiddenFractions: HIDDEN_FRACTIONS};

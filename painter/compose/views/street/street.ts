@@ -33,6 +33,8 @@ export class Street {
     readonly length: number,
     /** The camera's offset. */
     private readonly cameraOffset: number,
+    /** How far the street leads to the right, per unit of distance. It moves the landmark off the picture's center. */
+    private readonly bearing: number,
   ) {}
 
   /** The sides that have houses. */
@@ -48,7 +50,7 @@ export class Street {
   getPoint(distance: number, offset: number): Point2 {
     const progress = clamp(distance / this.length, 0, 1);
     const swing = this.side * this.plan.bend * getSine(180 * progress) ** 2;
-    return [offset + swing - this.cameraOffset * (1 - 0.6 * progress), -distance];
+    return [offset + swing + this.bearing * distance - this.cameraOffset * (1 - 0.6 * progress), -distance];
   }
 
   getLine(offset: number, from = NEAR_END, to = this.length): Point2[] {

@@ -80,6 +80,7 @@ export function addStreetBed(builder: WorldBuilder, street: Street): void {
   if (bed === 'paving') addPavingPattern(builder, street);
   if (bed === 'path') builder.addStrip(street.getLine(0, 0), {surface: builder.surfaces.plaza, width: 2 * curb, lift: LIFTS.plaza});
   if (bed === 'canal') for (const side of SIDES) builder.addLowWall(street.getLine(side * (curb - 0.2), 0, street.length - curb), 0.5, 0.2);
+  if (builder.town.environment.snowDepth > 0 && bed !== 'canal') for (const side of SIDES) addBorder(builder, 'snowBank', street.getLine(side * (curb + 0.25), NEAR_END, 70), 0.6);
   if (openSide) addOpenSide(builder, street);
   addFrontGardens(builder, street);
 }

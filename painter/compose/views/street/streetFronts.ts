@@ -1,12 +1,15 @@
+import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
 import {chooseStoreys, getLot, getMainKit, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
 import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {clamp} from '@veduta/painter/models/kit';
 
-const ENLARGEMENTS = {house: 1.1, tower: 1};
+/** Every kit's houses are brought to this scale, at which their doors suit the people. */
+const HOUSE_SCALE = 1.42;
 /** Towers rise as far as the picture allows, less a random part of this fraction. */
 const TOWER_HEIGHT_SPREAD = 0.3;
 const GARLAND_SPACING = 9;
@@ -22,10 +25,15 @@ function getHouseRequest(builder: WorldBuilder, distance: number): HouseRequest 
   const {extraStoreys, shopProbability} = getStreetscape(town);
   const hasShop = random.nextBoolean(shopProbability);
   if (town.character === 'towers') {
-    return {kit: 'highRise', enlargement: ENLARGEMENTS.tower, hasShop, storeys: Math.round((2 + distance * 0.3) * (1 - TOWER_HEIGHT_SPREAD * random.nextFloat()))};
+    return {kit: 'highRise', hasShop, storeys: Math.round((2 + distance * 0.3) * (1 - TOWER_HEIGHT_SPREAD * random.nextFloat()))};
   }
   const kit = getMainKit(town);
-  return {kit, enlargement: ENLARGEMENTS.house, hasShop, storeys: Math.max(2, chooseStoreys(builder, kit) + (random.nextBoolean() ? extraStoreys : 0))};
+  return {
+    kit,
+    enlargement: clamp(HOUSE_SCALE / getHouseKit(kit).scale, 1, 1.25),
+    hasShop,
+    storeys: Math.max(2, chooseStoreys(builder, kit) + (random.nextBoolean() ? extraStoreys : 0)),
+  };
 }
 
 function addRow(builder: WorldBuilder, street: Street, side: Side, facadeOffset: number): Front[] {
@@ -52,19 +60,20 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
 }
 
 /** Hangs garlands from facade to facade, or from poles where the street is open. */
-function addGarlands(builder: WorldBuilder, street: Street, id: StructureId, lastDistance: number): void {
+function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, lastDistance: number): void {
   const {halfWidth, openSide, eyeHeight} = street.plan;
   const [start, end] = [-street.side * halfWidth, openSide ? street.quayOffset - street.side * 0.9 : street.side * halfWidth];
   for (const [index, distance] of street.listDistances(24, GARLAND_SPACING).entries()) {
     if (distance > lastDistance) return;
-    const model = {type: 'structure', id, width: Math.abs(end - start), height: Math.max(6.4, eyeHeight + 2.2), depth: 1, color: 0xffd8a0} as const;
+    const model = {type: 'structure', ...garland, width: Math.abs(end - start), height: Math.max(6.4, eyeHeight + 2.2), depth: 1} as const;
     builder.addObject(model, street.getPoint(distance, (start + end) / 2), {y: street.getLevel(distance), yaw: SIDES[index % 2] * 9});
   }
 }
 
 /** Builds the rows of houses along a street, with what hangs from them. */
 export function addStreetFronts(builder: WorldBuilder, street: Street): void {
-  const {gardenDepth, garland, hasNeonSigns} = getStreetscape(builder.town);
+  const {gardenDepth, garland: usualGarland, hasNeonSigns} = getStreetscape(builder.town);
+  const garland = builder.town.decorations.garland ?? usualGarland;
   const facadeOffset = street.plan.halfWidth + gardenDepth;
   const fronts = street.builtSides.flatMap(side => addRow(builder, street, side, facadeOffset));
   if (hasNeonSigns) addNeonSigns(builder, street, fronts, facadeOffset);

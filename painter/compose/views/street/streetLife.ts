@@ -1,5 +1,6 @@
 import type {Footprint} from '@veduta/painter/compose/geometry/fields';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {addWalkers, getCrowdDensity, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {tryAddFixture, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {scatterTrees, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
@@ -73,6 +74,7 @@ export function addStreetLife(builder: WorldBuilder, street: Street): void {
   const {halfWidth, bed, openSide} = street.plan;
   const {crowd} = getStreetscape(town);
   for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 2));
+  addGroundDecorations(builder, {x: street.getPoint(36, 0)[0], z: -36, width: 2 * halfWidth - 3, depth: 34}, 0.8);
   for (const side of SIDES) addCurbside(builder, street, side);
   for (const side of street.builtSides) addCafes(builder, street, side);
 

@@ -1,4 +1,5 @@
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
+import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {Range} from '@veduta/painter/models/kit';
 
@@ -12,7 +13,7 @@ export interface Streetscape {
   treeSpacing: number;
   treeRadii: Range;
   /** What hangs across the street. */
-  garland?: 'pennantGarland' | 'bulbGarland';
+  garland?: Garland;
   hasNeonSigns?: boolean;
   hasCobbles?: boolean;
   /** The chance of a café table at each position along the facades. */
@@ -24,11 +25,11 @@ export interface Streetscape {
 const PLAIN_STREETSCAPE: Streetscape = {extraStoreys: 0, shopProbability: 0.85, gardenDepth: 0, treeSpacing: 15, treeRadii: [1.7, 2.2], cafeProbability: 0.35, crowd: 1};
 
 const STREETSCAPES: Record<NeighborhoodCharacter, Streetscape> = {
-  oldTown: {...PLAIN_STREETSCAPE, extraStoreys: -1, treeSpacing: 44, garland: 'pennantGarland', hasCobbles: true},
+  oldTown: {...PLAIN_STREETSCAPE, extraStoreys: -1, treeSpacing: 44, garland: {id: 'pennantGarland', color: 0}, hasCobbles: true},
   towers: {...PLAIN_STREETSCAPE, treeSpacing: 19, treeRadii: [1.3, 1.6], cafeProbability: 0.1, crowd: 1.2},
   waterfront: {...PLAIN_STREETSCAPE, treeSpacing: 18, cafeProbability: 0.55},
   leafy: {extraStoreys: -1, shopProbability: 0, gardenDepth: 3.4, treeSpacing: 8.5, treeRadii: [2.9, 3.7], cafeProbability: 0, crowd: 0.55},
-  nightlife: {...PLAIN_STREETSCAPE, shopProbability: 1, treeSpacing: 60, garland: 'bulbGarland', hasNeonSigns: true, cafeProbability: 0.75, crowd: 1.5},
+  nightlife: {...PLAIN_STREETSCAPE, shopProbability: 1, treeSpacing: 60, garland: {id: 'bulbGarland', color: 0xffd8a0}, hasNeonSigns: true, cafeProbability: 0.75, crowd: 1.5},
 };
 
 export function getStreetscape({character}: Town): Streetscape {

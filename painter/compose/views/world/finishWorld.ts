@@ -14,8 +14,6 @@ import type {Ground, Slab} from '@veduta/painter/models/ground/groundSchema';
 import type {Layout, Sky} from '@veduta/painter/models/scene/layout';
 import type {Batch, DistantRange, Enclosure, Optics, World} from '@veduta/painter/models/world/worldSchema';
 
-/** An aerial is always Pro, and its levels of detail are set for that. */
-const PRO_DETAIL_FACTOR = 1.5;
 const LAND_BOTTOM = WATER_LEVEL - 1;
 /** The water reaches this far under the land, so that no gap shows at the quay. */
 const WATER_OVERLAP = 1.5;
@@ -63,7 +61,8 @@ export function finishWorld(builder: WorldBuilder, {planId, optics, sky, enclosu
     plan: planId,
     extent: -shot.area.farZ,
     optics,
-    detailFactor: town.profile.detailFactor,
+    // An aerial is always Pro, and its distances are set for that.
+    detailFactor: brief.view === 'aerial' ? 1 : town.profile.detailFactor,
     waterType: getWaterType(town, geography),
     terrain,
     ranges,
