@@ -7,7 +7,7 @@ import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
-import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
+import {describeSurroundings, extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {composeView} from '@veduta/painter/compose/views/composeView';
 import {WINDS} from '@veduta/painter/compose/weather';
@@ -78,6 +78,7 @@ export function composeLayout(brief: Brief): Layout {
     environment: town.environment,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
+    ...(staging.staging === 'world' && STYLE_STAGINGS[brief.style].base === 'landscape' && {surroundings: describeSurroundings(input, scene.objects)}),
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
   // Crops are fractions of the picture, for which two decimals are too few.

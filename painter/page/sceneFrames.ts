@@ -27,10 +27,10 @@ export function isLargeFrame({width}: Size): boolean {
 export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
   const layout = JSON.parse(layoutJson) as Layout;
   const style = STYLE_DEFINITIONS[layout.design.style];
-  const passes = new PassRenderer(gpu, (style.gridSize ?? size).width / VIEW.width, isLargeFrame(size) ? 'free' : 'keep');
+  const passes = new PassRenderer(gpu, (style.getGridWidth?.(layout) ?? size.width) / VIEW.width, isLargeFrame(size) ? 'free' : 'keep');
   const stage = createStage(passes, style, {layout, isAnimated});
   const drawStyleFrame = style.prepareFrames(stage);
-  const output = style.gridSize ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
+  const output = style.getGridWidth ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
   const image = new ImageData(size.width, size.height);
 
   return {

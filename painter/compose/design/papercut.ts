@@ -25,7 +25,8 @@ export function designPapercut({brief, weather, options, variantIndex, random}: 
     style: 'papercut',
     motif: pickVariant(variantIndex, options.paperMotifs[isSkyOpen ? 'open' : 'covered']),
     motifSide: random.pickItem([-1, 1] as const),
-    hasSurround: pickVariant(variantIndex, options.paperSurrounds),
+    // The other views fill the frame to its edges.
+    hasSurround: ['town', 'skyline'].includes(brief.view) && pickVariant(variantIndex, options.paperSurrounds),
     skyHueShift: pickVariant(variantIndex, options.paperHueShifts),
     backlight: pickVariant(variantIndex, options.backlights),
     rayCount: pickVariant(variantIndex, options.rayCounts),

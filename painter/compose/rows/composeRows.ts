@@ -6,16 +6,16 @@ import {createCrops} from '@veduta/painter/compose/crops';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
 import {addGarland, addSeasonalBough, getBoughCenter} from '@veduta/painter/compose/rows/framing';
 import {RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addPaperFlyers, composeRowsSky, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
+import {addPaperFlyers, composeRowsSky, listToweringClouds, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {planAerialView} from '@veduta/painter/compose/rows/views/aerialView';
 import {planCloseUpView} from '@veduta/painter/compose/rows/views/closeUpView';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {planSkylineView} from '@veduta/painter/compose/rows/views/skylineView';
 import {planStreetView} from '@veduta/painter/compose/rows/views/streetView';
 import {planTownView} from '@veduta/painter/compose/rows/views/townView';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {ROW_GAP} from '@veduta/painter/models/paper/dimensions';
 import type {Rows} from '@veduta/painter/models/paper/rowsSchema';
@@ -51,6 +51,8 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const roofAllowance = ROOF_ALLOWANCE * Math.min(1, plan.rows[0].scale);
   const skyline = measureRowsSkyline(landmarks, x => Math.max(getHorizon(x), getFrontOutline(x), towerLevel, plan.rows[0].getHeight(x) + roofAllowance));
   const sky = composeRowsSky(builder, landmarks[0], skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
+  const horizonLevel = Math.min(...sampleCrest(getHorizon));
+  if (builder.medium === 'pixels') sky.clouds.unshift(...listToweringClouds(builder, sky.disc, horizonLevel));
   const boughSide = sky.disc.x > 0 ? -1 : 1;
   addPaperFlyers(builder, framing === 'bough' ? [sky.disc, getBoughCenter(boughSide)] : [sky.disc], skyline, flyerDepth);
   builder.endDistance();
@@ -60,7 +62,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   addRows();
 
   const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
-  const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel: Math.min(...sampleCrest(getHorizon)), skyRise};
+  const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel, skyRise};
   const ground: Ground = {plinthColor: town.palette.plinth, slabs: [], markings: [], shoreDistances: null, shore: null, relief: null};
   // With the nearest objects first, the depth test spares the shading of what they hide.
   return {ground, objects: objects.toReversed(), movers, sky, rows, crops: getCrops(brief, landmarks)};

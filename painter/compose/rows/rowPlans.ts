@@ -1,4 +1,4 @@
-import {listSuitable, pickVariant} from '@veduta/painter/compose/rows/options';
+import {listSuitable, pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import type {Crest} from '@veduta/painter/compose/rows/rowsBuilder';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -167,7 +167,7 @@ export function chooseRowPlan(town: Town, variantIndex: number, random: Random):
     const offset = random.nextBetween(0, FULL_TURN_DEGREES);
     return x => (isFlat ? 0.7 : 2.6) * getSine(x * 3.6 + offset);
   }
-  const {option: createPlan, side} = pickVariant(listSuitablePlans(town), variantIndex);
+  const {option: createPlan, side} = pickMirroredVariant(listSuitablePlans(town), variantIndex);
   const plan = createPlan({side, createUndulation, isFlat});
 
   const minLevel = town.terrain.coast ? COAST_LEVEL : VIEW.bottom;

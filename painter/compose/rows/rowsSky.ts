@@ -5,7 +5,7 @@ import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose
 import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/models/kit';
+import {clamp, interpolate, listPoints, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
@@ -61,6 +61,19 @@ export function composeRowsSky(builder: RowsBuilder, lead: StagedLandmark, getRa
   const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
   const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side})).map(cloud => (phrase.sky === 'overcast' ? cloud : clearDisc(cloud, disc)));
   return {disc: {x: disc.x, y: Math.min(disc.y, MAX_DISC_LEVEL) + rise}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
+}
+
+const TOWERING_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], Range>> = {clear: [0, 1], partlyCloudy: [1, 2]};
+
+/** Returns large clouds that rise from behind the horizon, starting on the side away from the sun or moon. */
+export function listToweringClouds({phrase, random}: RowsBuilder, disc: Sky['disc'], horizonLevel: number): Cloud[] {
+  const count = random.nextInteger(...(TOWERING_CLOUD_COUNTS[phrase.sky] ?? [0, 0]));
+  const side = disc.x > 0 ? -1 : 1;
+  const clouds = [
+    {x: side * random.nextBetween(30, 50), y: horizonLevel - 8, width: random.nextBetween(85, 115)},
+    {x: -side * random.nextBetween(45, 65), y: horizonLevel - 16, width: random.nextBetween(62, 75)},
+  ];
+  return clouds.slice(0, count).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
 }
 
 /** Adds the sky's decorations, and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */

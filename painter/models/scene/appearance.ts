@@ -69,6 +69,8 @@ const drawingProfileSchema = z.object({
   lightPixelsPerUnit: z.number().positive(),
   /** Of Papercut's sky. */
   skySheetCount: z.int().positive(),
+  /** The width of Pixel's grid. It divides the widths of the picture and of its video. */
+  pixelColumnCount: z.int().positive(),
   /** Gilding, borders, garlands and ornaments beside the name. */
   hasOrnaments: z.boolean(),
   /** Hatching, and pencil lines on the houses. */

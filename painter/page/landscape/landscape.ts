@@ -24,7 +24,6 @@ const RIDGE_SCALES = [0.92, 0.64, 0.42];
 /** Ridges sink into open water over this distance, in view units. A river is too narrow to lower them much. */
 const HEADLAND_LENGTH = 16;
 const SNOW_LINE_HEIGHT = 16;
-const PERSPECTIVE_LAND_EXTENT = 1000;
 
 interface ViewAtmosphere {
   /** Multiplies the heights of the ridges. */
@@ -50,8 +49,8 @@ export function getSurroundings({surroundings, base}: Layout): Surroundings {
 }
 
 /** Returns the view y at which the land ends. */
-export function getHorizonHeight({camera}: Layout): number {
-  if (camera.lens) return createViewProjection(camera).projectPoint([0, 0, -PERSPECTIVE_LAND_EXTENT]).y;
+export function getHorizonHeight({camera, world}: Layout): number {
+  if (world) return createViewProjection(camera).projectPoint([0, 0, -world.extent]).y;
   return -SURROUNDINGS_EXTENT.horizon * getSine(camera.elevation);
 }
 
@@ -96,7 +95,7 @@ export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
   const {ridgeScale, maxDistanceFade} = getAtmosphere(layout);
   passes.shareUniforms({
     uFocusDistance: layout.camera.lens?.focusDistance ?? 1,
-    uLandExtent: PERSPECTIVE_LAND_EXTENT,
+    uLandExtent: layout.world?.extent ?? 1,
     uMaxDistanceFade: maxDistanceFade,
     uAnimatedTop: ANIMATED_TOP,
     uIsFarmed: Number(isFarmed),

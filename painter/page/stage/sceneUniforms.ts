@@ -1,8 +1,8 @@
 import {LAND, PLINTH, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {createLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {Random} from '@veduta/painter/models/kit';
-import {createGridTexture} from '@veduta/painter/page/gpu/textures';
 import {toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
+import {createGridTexture} from '@veduta/painter/page/gpu/textures';
 import {createNameTexture, NAME_AREA} from '@veduta/painter/page/stage/plinthName';
 import {FRAME_AREA, getCameraUniforms} from '@veduta/painter/page/stage/projection';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
@@ -11,7 +11,7 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 export function shareSceneUniforms({passes, layout, weather, lighting, townArea, seed, windSign}: SceneContext, supersampling: number): void {
   const random = new Random(seed);
   // A perspective view has no shore grid, and all its water counts as open water.
-  const defaultShoreDistance = layout.camera.lens ? -LAND.size : LAND.size;
+  const defaultShoreDistance = layout.staging !== 'diorama' ? -LAND.size : LAND.size;
   passes.shareUniforms({
     ...toUniforms({...weather, ...lighting}),
     ...getCameraUniforms(layout.camera),

@@ -1,6 +1,6 @@
-import type {Size} from '@veduta/domain/framing';
 import type {LevelOfDetail} from '@veduta/painter/models/kit';
 import type {SceneGeometry} from '@veduta/painter/models/scene/buildScene';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
 /** Fills `stage.frame` with opaque display colours for a `phase` of the loop, from 0 to 1. Phases 0 and 1 must match. */
@@ -13,8 +13,8 @@ export interface StyleDefinition {
   supersampling: 1 | 2;
   /** Lowers `supersampling` in a large picture, whose pixels are finer than a phone shows. */
   getMaxSupersampling?(frameWidth: number): number;
-  /** A fixed pixel grid, which is enlarged to the output size without smoothing. */
-  gridSize?: Size;
+  /** Returns the width of a pixel grid, which is enlarged to the output size without smoothing. */
+  getGridWidth?(layout: Layout): number;
   /** Whether its shaders include shadow.glsl. */
   hasShadowMap: boolean;
   /** False when the style draws chimney smoke itself. */

@@ -1,6 +1,6 @@
 import type {Terrain} from '@veduta/domain/brief';
 import {fitLandmark, type LandmarkBox} from '@veduta/painter/compose/rows/fitLandmark';
-import {pickVariant} from '@veduta/painter/compose/rows/options';
+import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {createRow, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {ISLET_HEIGHT} from '@veduta/painter/compose/rows/shores';
@@ -59,7 +59,7 @@ function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = 
 
 /** The whole town as many small rows that climb the picture to a high horizon. */
 export const planAerialView: PlanRowsView = (builder, variantIndex) => {
-  const {option, side} = pickVariant(listAerialPlans(builder.town), variantIndex);
+  const {option, side} = pickMirroredVariant(listAerialPlans(builder.town), variantIndex);
   const aerialPlan = side > 0 ? option : mirrorAerialPlan(option);
   const terraces = createTerraces(builder, aerialPlan);
   const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);

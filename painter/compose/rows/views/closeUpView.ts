@@ -1,5 +1,5 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
-import {listSuitable, pickVariant} from '@veduta/painter/compose/rows/options';
+import {listSuitable, pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addBoulevard, addGarden, addPlaza, addRooftops, addWalkers} from '@veduta/painter/compose/rows/views/forecourts';
@@ -77,7 +77,7 @@ function addFlankingTrees(builder: RowsBuilder, level: number, [left, right]: Ra
 /** One large landmark between its town and a forecourt. */
 export const planCloseUpView: PlanRowsView = (builder, variantIndex) => {
   const {town, random} = builder;
-  const {option: forecourt, side} = pickVariant(listForecourts(town), variantIndex);
+  const {option: forecourt, side} = pickMirroredVariant(listForecourts(town), variantIndex);
   const {level} = forecourt;
   const isInWater = standsInWater(town.landmarks[0]);
   const width = isBridge(town.landmarks[0].landmark) ? BRIDGE_WIDTH : LANDMARK_WIDTH;

@@ -1,5 +1,5 @@
 import {addBorderPlants} from '@veduta/painter/compose/rows/framing';
-import {listSuitable, pickVariant} from '@veduta/painter/compose/rows/options';
+import {listSuitable, pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {getWallPaper} from '@veduta/painter/compose/rows/paperColors';
 import {createRow, hasSite, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -8,6 +8,7 @@ import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
 import {addTownRows} from '@veduta/painter/compose/rows/townRows';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addCalmWater, addQuayWall, addWaves, listWaveLevels} from '@veduta/painter/compose/rows/water';
+import {pickVariant} from '@veduta/painter/compose/variant';
 import {interpolate, listPoints, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import {VIEW} from '@veduta/painter/models/scene/camera';
@@ -76,8 +77,8 @@ function listNearShores({town, medium}: RowsBuilder): AddNearShore[] {
 
 function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
   const hasSlopes = town.terrain.relief !== 'flat' && !hasSite(town, 'backdrop');
-  const {option: getRise, side} = pickVariant<ShoreProfile>(hasSlopes ? Object.values(SHORE_PROFILES) : [SHORE_PROFILES.plain], variantIndex);
-  const level = town.landmarks.some(standsInWater) ? FAR_QUAY_LEVEL : QUAY_LEVELS[variantIndex % QUAY_LEVELS.length];
+  const {option: getRise, side} = pickMirroredVariant<ShoreProfile>(hasSlopes ? Object.values(SHORE_PROFILES) : [SHORE_PROFILES.plain], variantIndex);
+  const level = town.landmarks.some(standsInWater) ? FAR_QUAY_LEVEL : pickVariant(variantIndex, QUAY_LEVELS);
   const rows = HOUSE_SCALES.map((scale, index) => createRow(x => level + getRise(x * side) * (1 - index / (HOUSE_SCALES.length - 1)), town.isListed ? scale : scale * 1.3, 1.2));
   return {
     rows,
@@ -92,7 +93,7 @@ function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
 export const planSkylineView: PlanRowsView = (builder, variantIndex) => {
   const plan = planShore(builder, variantIndex);
   const landmarks = stageLandmarks(builder.town, plan, variantIndex, builder.random);
-  const {option: addNearShore, side} = pickVariant(listNearShores(builder), variantIndex);
+  const {option: addNearShore, side} = pickMirroredVariant(listNearShores(builder), variantIndex);
 
   function addRows(): void {
     const waterline = plan.promenadeLevel - QUAY_HEIGHT;

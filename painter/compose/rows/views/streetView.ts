@@ -1,5 +1,5 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
-import {pickVariant} from '@veduta/painter/compose/rows/options';
+import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
@@ -39,7 +39,7 @@ function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minH
 /** A tunnel book: wings of houses that grow towards the viewer, with the landmark at the end. In pixels it is a side view across a wider street. */
 export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const {town, medium} = builder;
-  const {option: streetPlan, side} = pickVariant(listStreetPlans(town), variantIndex);
+  const {option: streetPlan, side} = pickMirroredVariant(listStreetPlans(town), variantIndex);
   const isInWater = standsInWater(town.landmarks[0]);
   const endX = isInWater ? 0 : side * builder.random.pickItem(END_OFFSETS[medium]);
   const endLevel = WING_TABLES[medium][0][1] + (streetPlan.climb ?? 0);

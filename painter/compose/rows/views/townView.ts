@@ -6,13 +6,14 @@ import {populatePromenade} from '@veduta/painter/compose/rows/streetLife';
 import {addTownRows} from '@veduta/painter/compose/rows/townRows';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addBay} from '@veduta/painter/compose/rows/water';
+import {pickVariant} from '@veduta/painter/compose/variant';
 
 /** The whole town on a few rows, behind a foreground of water, road or fields. */
 export const planTownView: PlanRowsView = (builder, variantIndex) => {
   const {town, random} = builder;
   const plan = chooseRowPlan(town, variantIndex, random);
   const landmarks = stageLandmarks(town, plan, variantIndex, random);
-  const framing = FRAMINGS[variantIndex % FRAMINGS.length];
+  const framing = pickVariant(variantIndex, FRAMINGS);
 
   function addRows(): void {
     if (plan.hasBay) addBay(builder, plan);

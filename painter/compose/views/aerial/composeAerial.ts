@@ -68,8 +68,8 @@ const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village
 const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
 
 function createIsometricShot(): Shot {
-  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 140, zoom: 0.8}};
-  return {camera, projection: createViewProjection(camera), area: {nearZ: -50, farZ: -780, nearHalfWidth: 130, farHalfWidth: 140}};
+  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 130, zoom: 1}};
+  return {camera, projection: createViewProjection(camera), area: {nearZ: -70, farZ: -440, nearHalfWidth: 100, farHalfWidth: 110}};
 }
 
 function createAerialShot({brief: {style}, town}: ViewInput, horizon: number): Shot {

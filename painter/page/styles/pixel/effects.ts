@@ -11,8 +11,8 @@ import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import ditherFogShader from '@veduta/painter/page/styles/pixel/air/ditherFog.glsl';
-import {BITMAPS, createStamp, createStroke, drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
-import {CELL_SIZE, snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import {BITMAPS, createStamp, createStroke, drawStamps, drawStrokes, type Stamp} from '@veduta/painter/page/styles/pixel/air/stamps';
+import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 
 /** Columns per row of a raindrop in calm, breezy and gale winds. Only such ratios give even steps. */
 const RAIN_SLOPES = [0.25, 0.5, 1];
@@ -21,7 +21,7 @@ const MIN_BOLT_FLASH = 0.3;
 const MIN_DITHERED_VAPOR = 0.5;
 const HEAT_LINE_COUNT = 10;
 
-function listStarStamps(stage: Stage, phase: number): Sprite[] {
+function listStarStamps(stage: Stage, phase: number): Stamp[] {
   return listStars(stage, phase, 0.4)
     .filter(({opacity = 1}) => opacity > 0.28)
     .map(({x, y, opacity = 1, parameters = [0]}) => {
@@ -32,14 +32,16 @@ function listStarStamps(stage: Stage, phase: number): Sprite[] {
 
 function listBoltStrokes(stage: Stage, phase: number): Sprite[] {
   if (getFlash(stage, phase) <= MIN_BOLT_FLASH) return [];
+  const {cellSize} = createPixelGrid(stage.layout);
   const segments = listBoltSegments(stage);
   const createStrokes = (color: Color, extraWidth: number): Sprite[] =>
-    segments.map(segment => createStroke({...segment, width: segment.width + CELL_SIZE, height: Math.max(CELL_SIZE, segment.height * 1.4) + extraWidth}, color));
-  return [...createStrokes(0xf8c838, 2 * CELL_SIZE), ...createStrokes(0xffffff, 0)];
+    segments.map(segment => createStroke({...segment, width: segment.width + cellSize, height: Math.max(cellSize, segment.height * 1.4) + extraWidth}, color));
+  return [...createStrokes(0xf8c838, 2 * cellSize), ...createStrokes(0xffffff, 0)];
 }
 
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   const {weather, lighting, windSign} = stage;
+  const {cellSize, snapPoint} = createPixelGrid(stage.layout);
   const angle = windSign * Math.atan(RAIN_SLOPES[Math.round(weather.wind * (RAIN_SLOPES.length - 1))]);
   const isPaleSky = weather.rainfall < 0.3 && lighting.darkness < 0.5;
   const nearColor = isPaleSky ? 0x4878c0 : mixColors(lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.6);
@@ -47,20 +49,20 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.26)
     .filter(({opacity = 1}) => opacity > 0.1)
     .map(({x, y, height, opacity = 1}) => {
-      const center = snapToGrid(x, y);
-      const streak = {x: center.x + CELL_SIZE * 0.1, y: center.y, width: CELL_SIZE * Math.cos(angle), height: height * 0.68, angle};
+      const center = snapPoint(x, y);
+      const streak = {x: center.x + cellSize * 0.1, y: center.y, width: cellSize * Math.cos(angle), height: height * 0.68, angle};
       return createStroke(streak, opacity > 0.37 ? nearColor : farColor);
     });
 }
 
-function listSplashes(stage: Stage, phase: number): Sprite[] {
+function listSplashes(stage: Stage, phase: number): Stamp[] {
   return listParticles({name: 'splashes', seed: stage.seed, count: 70 * stage.weather.rainfall, cyclesPerLoop: 10}, phase, (random, age) => {
     const {x, y} = stage.toView([random.nextBetween(-44, 44), 0, random.nextBetween(-44, 44)]);
     return createStamp(age < 0.5 ? BITMAPS.dot : BITMAPS.splash, x, y, mixColors(stage.lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.5));
   });
 }
 
-function listFlakeStamps(stage: Stage, phase: number): Sprite[] {
+function listFlakeStamps(stage: Stage, phase: number): Stamp[] {
   const bitmaps = [BITMAPS.dot, BITMAPS.block, BITMAPS.cross, BITMAPS.ball, BITMAPS.ball, BITMAPS.crystal];
   return listSnowflakes(stage, phase, 0.62)
     .filter(({opacity = 1}) => opacity > 0.2)
@@ -68,7 +70,7 @@ function listFlakeStamps(stage: Stage, phase: number): Sprite[] {
 }
 
 /** Each gust is a line that draws itself downwind and ends in a loop. */
-function listGustStamps(stage: Stage, phase: number): Sprite[] {
+function listGustStamps(stage: Stage, phase: number): Stamp[] {
   const color = mixColors(stage.lighting.cloudLitColor.getHex(), 0xffffff, 0.6);
   return listGusts(stage, phase)
     .slice(0, 14 * stage.weather.wind)
@@ -83,7 +85,7 @@ function listGustStamps(stage: Stage, phase: number): Sprite[] {
     );
 }
 
-function listLeafStamps(stage: Stage, phase: number): Sprite[] {
+function listLeafStamps(stage: Stage, phase: number): Stamp[] {
   return listBlownLeaves(stage, phase)
     .filter(({opacity = 1}) => opacity > 0.5)
     .map(({x, y, angle = 0, parameters: [hue] = [0]}) => {
@@ -93,19 +95,20 @@ function listLeafStamps(stage: Stage, phase: number): Sprite[] {
 }
 
 /** Heat is wavy lines that rise from the land. */
-function listHeatStamps(_stage: Stage, phase: number): Sprite[] {
+function listHeatStamps({layout}: Stage, phase: number): Stamp[] {
+  const {cellSize} = createPixelGrid(layout);
   return sampleRange(HEAT_LINE_COUNT, (across, index) => {
     const age = (phase * 2 + 0.3 + (index % 3) * 0.17) % 1;
     const x = interpolate(-62, 62, across);
     return sampleRange(Math.round(24 * getFadeOpacity(age, 0.4)), (_fraction, row) => {
-      const y = 40 - Math.abs(x) * 0.45 + age * 12 + row * CELL_SIZE;
+      const y = 40 - Math.abs(x) * 0.45 + age * 12 + row * cellSize;
       return createStamp(BITMAPS.block, x + 0.7 * getSine(y * 70), y, 0xffb868);
     });
   }).flat();
 }
 
 /** A bird's model would cover two pixels, so a bitmap flies along its path. */
-export function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Sprite[] {
+export function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Stamp[] {
   const flocks = scene.movers.filter((_mover, index) => {
     const {motion} = layout.movers[index];
     return motion.type === 'path' && motion.gait === 'fly';
@@ -118,15 +121,15 @@ export function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: 
     });
 }
 
-function listButterflyStamps(stage: Stage, phase: number): Sprite[] {
+function listButterflyStamps(stage: Stage, phase: number): Stamp[] {
   return listButterflies(stage, phase).map(({x, y, color, hasOpenWings}) => createStamp(hasOpenWings ? BITMAPS.openButterfly : BITMAPS.foldedButterfly, x, y, color));
 }
 
-function listFireflyStamps(stage: Stage, phase: number): Sprite[] {
+function listFireflyStamps(stage: Stage, phase: number): Stamp[] {
   return listFireflies(stage, phase).map(({x, y, opacity = 1}) => createStamp(opacity > 0.8 ? BITMAPS.ball : BITMAPS.block, x, y, 0xe8f4a0));
 }
 
-function listFrostStamps(stage: Stage, phase: number): Sprite[] {
+function listFrostStamps(stage: Stage, phase: number): Stamp[] {
   const bitmaps = [BITMAPS.dot, BITMAPS.cross, BITMAPS.sparkle];
   return listFrostSparkles(stage, phase).map(({x, y, width}) => createStamp(bitmaps[Math.floor((width / MAX_SPARKLE_SIZE) * bitmaps.length)], x, y, 0xffffff));
 }
@@ -135,7 +138,7 @@ function drawVapor({passes, frame, weather}: Stage): void {
   if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [frame.area]);
 }
 
-function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase: number) => Sprite[]): EffectRenderer {
+function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase: number) => Stamp[]): EffectRenderer {
   return createEffect(layer, (stage, phase) => drawStamps(stage, listStamps(stage, phase)));
 }
 
@@ -143,14 +146,14 @@ export const PIXEL_EFFECTS: EffectRenderers = {
   stars: createStampEffect('backdrop', listStarStamps),
   rainbow: 'skyPass',
   heatWaves: createStampEffect('air', listHeatStamps),
-  lightning: createStampEffect('sky', listBoltStrokes),
+  lightning: createEffect('sky', (stage, phase) => drawStrokes(stage, listBoltStrokes(stage, phase))),
   splashes: createStampEffect('air', listSplashes),
   vapor: createEffect('air', drawVapor),
   butterflies: createStampEffect('air', listButterflyStamps),
   fireflies: createStampEffect('air', listFireflyStamps),
   gusts: createStampEffect('air', listGustStamps),
   leaves: createStampEffect('air', listLeafStamps),
-  rain: createStampEffect('air', listRainStrokes),
+  rain: createEffect('air', (stage, phase) => drawStrokes(stage, listRainStrokes(stage, phase))),
   snow: createStampEffect('air', listFlakeStamps),
   frost: createStampEffect('air', listFrostStamps),
   // Smoke is a mesh and birds are movers. Soft glows have no place in a fixed palette.

@@ -3,7 +3,7 @@ import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
 import {listBirdStamps, PIXEL_EFFECTS} from '@veduta/painter/page/styles/pixel/effects';
 import {prepareNamePlate} from '@veduta/painter/page/styles/pixel/namePlate';
-import {GRID_SIZE, snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import {snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
 import {preparePixelSky} from '@veduta/painter/page/styles/pixel/sky/pixelSky';
 import {preparePixelTown} from '@veduta/painter/page/styles/pixel/town/pixelTown';
@@ -12,17 +12,17 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 /** Pixel art animates at a low rate: 15 distinct frames a second. */
 const STEPS_PER_LOOP = 90;
 
-/** Isometric pixel art of a floating island. Every pixel of the town is one shade of a fixed palette. */
+/** Pixel art of a floating island, a side view or an isometric city. Every pixel of the town is one shade of a fixed palette. */
 export const PIXEL: StyleDefinition = {
   detail: {...DETAIL_LEVELS.low, minThickness: 0.27},
   // Each pixel shows the surface that most of its four texels show, which drops slivers.
   supersampling: 2,
-  gridSize: GRID_SIZE,
+  getGridWidth: layout => layout.profile.pixelColumnCount,
   hasShadowMap: true,
   hasSmokeMesh: true,
   adjustScene: snapSceneToGrid,
   prepareFrames(stage) {
-    stage.passes.shareUniforms(createPaletteUniforms(stage));
+    stage.passes.shareUniforms({...createPaletteUniforms(stage), uGridSize: [stage.frame.target.width, stage.frame.target.height]});
     const drawEffects = prepareEffects(stage, PIXEL_EFFECTS);
     const {drawSky, drawNearClouds} = preparePixelSky(stage, drawEffects);
     const drawTown = preparePixelTown(stage);

@@ -1,14 +1,8 @@
-import type {Size} from '@veduta/domain/framing';
 import {addVectors, getDotProduct, MATERIAL_IDS, type Mesh, type Point3, sampleRange, scaleVector} from '@veduta/painter/models/kit';
 import type {SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {type CameraAxes, getCameraAxes, VIEW} from '@veduta/painter/models/scene/camera';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {MoverPose} from '@veduta/painter/models/scene/moverPoses';
-
-/** It divides the sizes of Standard, Pro and video evenly. */
-export const GRID_SIZE: Size = {width: 360, height: 640};
-
-/** The side of one pixel of the grid, in view units. */
-export const CELL_SIZE = VIEW.width / GRID_SIZE.width;
 
 /** A larger face is a glass wall, and not a window. In pixels. */
 const MAX_WINDOW_SIZE = 12;
@@ -19,9 +13,28 @@ interface Face {
   lastVertex: number;
 }
 
-/** Returns the nearest corner of the grid to a view position. */
-export function snapToGrid(x: number, y: number): {x: number; y: number} {
-  return {x: VIEW.left + Math.round((x - VIEW.left) / CELL_SIZE) * CELL_SIZE, y: VIEW.bottom + Math.round((y - VIEW.bottom) / CELL_SIZE) * CELL_SIZE};
+export interface PixelGrid {
+  /** The side of one pixel, in view units. */
+  cellSize: number;
+  /** Returns the nearest corner of the grid to a view position. */
+  snapPoint: (x: number, y: number) => {x: number; y: number};
+}
+
+export function createPixelGrid({profile}: Pick<Layout, 'profile'>): PixelGrid {
+  const cellSize = VIEW.width / profile.pixelColumnCount;
+  const snap = (value: number, origin: number): number => origin + Math.round((value - origin) / cellSize) * cellSize;
+  return {cellSize, snapPoint: (x, y) => ({x: snap(x, VIEW.left), y: snap(y, VIEW.bottom)})};
+}
+
+/** Returns the grid in the coordinates of the camera's axes, before its viewport pans and zooms them. */
+function createSceneGrid(layout: Layout): PixelGrid {
+  const {cellSize, snapPoint} = createPixelGrid(layout);
+  const {x: panX, y: panY, zoom} = layout.camera.viewport ?? {x: 0, y: 0, zoom: 1};
+  function snapScenePoint(x: number, y: number): {x: number; y: number} {
+    const snapped = snapPoint((x - panX) * zoom, (y - panY) * zoom);
+    return {x: snapped.x / zoom + panX, y: snapped.y / zoom + panY};
+  }
+  return {cellSize: cellSize / zoom, snapPoint: snapScenePoint};
 }
 
 /** Triangles that share a vertex with the one before belong to the same face. */
@@ -42,7 +55,7 @@ function listWindowFaces({indices, tags}: Mesh): Face[] {
 }
 
 /** Resizes and moves an upright window within its wall, so that it covers a whole number of pixels. */
-function snapWindow({positions, normals}: Mesh, {firstVertex, lastVertex}: Face, {right, up, towardsCamera}: CameraAxes): void {
+function snapWindow({positions, normals}: Mesh, {firstVertex, lastVertex}: Face, {right, up, towardsCamera}: CameraAxes, {cellSize, snapPoint}: PixelGrid): void {
   const normal: Point3 = [normals[firstVertex * 4] / 127, normals[firstVertex * 4 + 1] / 127, normals[firstVertex * 4 + 2] / 127];
   const along: Point3 = [normal[2], 0, -normal[0]];
   const foreshortening = getDotProduct(along, right);
@@ -55,15 +68,15 @@ function snapWindow({positions, normals}: Mesh, {firstVertex, lastVertex}: Face,
   const viewXs = points.map(point => getDotProduct(point, right));
   const heights = points.map(point => point[1]);
   const [left, bottom] = [Math.min(...viewXs), Math.min(...heights)];
-  const width = (Math.max(...viewXs) - left) / CELL_SIZE;
-  const height = ((Math.max(...heights) - bottom) * up[1]) / CELL_SIZE;
+  const width = (Math.max(...viewXs) - left) / cellSize;
+  const height = ((Math.max(...heights) - bottom) * up[1]) / cellSize;
   if (Math.max(width, height) > MAX_WINDOW_SIZE) return;
 
   const widthGrowth = Math.max(1, Math.round(width)) / width - 1;
   const heightGrowth = Math.max(1, Math.round(height)) / height - 1;
   const [cornerX, , cornerZ] = points[viewXs.indexOf(left)];
   const cornerViewY = getDotProduct([cornerX, bottom, cornerZ], up);
-  const corner = snapToGrid(left, cornerViewY);
+  const corner = snapPoint(left, cornerViewY);
   points.forEach((point, index) => {
     const slide = scaleVector(along, (corner.x - left + (viewXs[index] - left) * widthGrowth) / foreshortening);
     const rise: Point3 = [0, (corner.y - cornerViewY) / up[1] + (point[1] - bottom) * heightGrowth, 0];
@@ -72,10 +85,10 @@ function snapWindow({positions, normals}: Mesh, {firstVertex, lastVertex}: Face,
   });
 }
 
-function snapPose(pose: MoverPose, {right, up}: CameraAxes): MoverPose {
+function snapPose(pose: MoverPose, {right, up}: CameraAxes, {snapPoint}: PixelGrid): MoverPose {
   const position: Point3 = [pose.x, pose.y, pose.z];
   const [viewX, viewY] = [getDotProduct(position, right), getDotProduct(position, up)];
-  const snapped = snapToGrid(viewX, viewY);
+  const snapped = snapPoint(viewX, viewY);
   const [x, y, z] = [position, scaleVector(right, snapped.x - viewX), scaleVector(up, snapped.y - viewY)].reduce(addVectors);
   return {...pose, x, y, z, pitch: 0};
 }
@@ -83,9 +96,10 @@ function snapPose(pose: MoverPose, {right, up}: CameraAxes): MoverPose {
 /** Aligns windows with the grid, so that equal ones look equal, and moves movers by whole pixels, so that they keep their shape. */
 export function snapSceneToGrid({layout, staticMesh, movers}: SceneGeometry): void {
   const axes = getCameraAxes(layout.camera);
-  for (const face of listWindowFaces(staticMesh)) snapWindow(staticMesh, face, axes);
+  const grid = createSceneGrid(layout);
+  for (const face of listWindowFaces(staticMesh)) snapWindow(staticMesh, face, axes, grid);
   for (const mover of movers) {
     const getExactPoses = mover.getPoses;
-    mover.getPoses = phase => getExactPoses(phase).map(pose => snapPose(pose, axes));
+    mover.getPoses = phase => getExactPoses(phase).map(pose => snapPose(pose, axes, grid));
   }
 }

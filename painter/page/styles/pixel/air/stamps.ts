@@ -3,7 +3,7 @@ import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import stampShader from '@veduta/painter/page/styles/pixel/air/stamp.glsl';
-import {CELL_SIZE, snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 
 export interface Bitmap {
   columnCount: number;
@@ -35,11 +35,16 @@ export const BITMAPS = {
   fallingLeaf: parseBitmap('##.. ###. ..##'),
 };
 
-/** Returns a sprite of `bitmap`, centred as near to a view position as the grid allows. */
-export function createStamp({columnCount, rowCount, rowPairs}: Bitmap, x: number, y: number, color: Color): Sprite {
-  const [width, height] = [columnCount * CELL_SIZE, rowCount * CELL_SIZE];
-  const corner = snapToGrid(x - width / 2, y - height / 2);
-  return {x: corner.x + width / 2, y: corner.y + height / 2, width, height, color: toDisplayColor(color), parameters: rowPairs};
+/** A bitmap at a view position. */
+export interface Stamp {
+  bitmap: Bitmap;
+  x: number;
+  y: number;
+  color: Color;
+}
+
+export function createStamp(bitmap: Bitmap, x: number, y: number, color: Color): Stamp {
+  return {bitmap, x, y, color};
 }
 
 /** Returns a sprite that fills a rectangle, which may be turned. */
@@ -47,6 +52,17 @@ export function createStroke({x, y, width, height, angle}: Sprite, color: Color)
   return {x, y, width, height, angle, color: toDisplayColor(color)};
 }
 
-export function drawStamps({passes, frame}: Stage, sprites: readonly Sprite[]): void {
+export function drawStrokes({passes, frame}: Stage, strokes: readonly Sprite[]): void {
+  passes.drawSprites(frame, stampShader, strokes);
+}
+
+/** Centres each stamp as near to its position as the grid allows. */
+export function drawStamps({passes, frame, layout}: Stage, stamps: readonly Stamp[]): void {
+  const {cellSize, snapPoint} = createPixelGrid(layout);
+  const sprites = stamps.map(({bitmap, x, y, color}): Sprite => {
+    const [width, height] = [bitmap.columnCount * cellSize, bitmap.rowCount * cellSize];
+    const corner = snapPoint(x - width / 2, y - height / 2);
+    return {x: corner.x + width / 2, y: corner.y + height / 2, width, height, color: toDisplayColor(color), parameters: bitmap.rowPairs};
+  });
   passes.drawSprites(frame, stampShader, sprites);
 }

@@ -43,7 +43,7 @@ Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
     swatch.shade += surface.material == MATERIAL_METAL ? 1.0 : 0.0;
   }
   bool isOn = uLampLevel * surface.emission > 0.25;
-  if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, unlitShade + 1.0, LIGHT_OWN, ROLE_DETAIL);
+  if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, max(unlitShade, 4.0), LIGHT_OWN, ROLE_DETAIL);
   if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, LIGHT_OWN, ROLE_DETAIL);
   bool isLit = isLitWindow(surface) && (surface.material == MATERIAL_WINDOW || uDarkness > 0.8);
   if (isLit) return Swatch(RAMP_GOLD, surface.emission > 0.6 ? 5.0 : 4.0, LIGHT_OWN, ROLE_DETAIL);

@@ -28,7 +28,7 @@ float getDistanceFade(vec2 view) {
   float fade = (uIsSideView && fraction < 1.0 ? TOWN_FADE : DISTANCE_FADE) * saturate(fraction);
   int kind = readKind(texel);
   if (kind == KIND_LANDMARK || kind == KIND_BACKDROP) fade *= LANDMARK_FADE_FACTOR;
-  if (kind == KIND_PROP) fade = 0.0;
+  if (kind == KIND_PROP && uIsSideView) fade = 0.0;
   return ditherToInteger(fade * FADE_STEPS, uIsSideView ? 0.0 : 0.3, getCell(view)) / FADE_STEPS;
 }
 

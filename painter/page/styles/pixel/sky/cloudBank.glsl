@@ -2,6 +2,7 @@
 // `vParameters` are the height of its crest, the radius of its lobes, how much its ends rise, and how far it has drifted.
 // `vDepth` is how many lobe radii below its last row it has dissolved.
 
+#include "../../../shaders/include/gBuffer.glsl"
 #include "../include/grid.glsl"
 
 const int ROW_COUNT = 2;
@@ -38,5 +39,6 @@ void main() {
   }
   vec3 color = mix(toDisplay(uCloudShadeColor), toDisplay(uCloudLitColor), ditherToInteger(tone * TONE_STEPS, 0.5, getCell(view)) / TONE_STEPS);
   bool isDissolved = ditherToInteger(smoothRamp(vDepth - 1.2, vDepth, depth), 1.0, getCell(view)) > 0.0;
-  fragmentColor = tone < 0.0 || isDissolved ? vec4(0.0) : vec4(mix(color, vColor.rgb, vColor.a), 1.0);
+  bool isBehindLandmark = readKind(toTexel(vView)) == KIND_LANDMARK || readKind(toTexel(vView)) == KIND_BACKDROP;
+  fragmentColor = tone < 0.0 || isDissolved || isBehindLandmark ? vec4(0.0) : vec4(mix(color, vColor.rgb, vColor.a), 1.0);
 }

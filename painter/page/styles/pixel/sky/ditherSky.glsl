@@ -12,12 +12,14 @@ uniform vec2 uDiscCenter;
 uniform float uDiscRadius;
 uniform vec3 uDiscColor;
 uniform float uFlash;
+// The view y at which the sky is lightest.
+uniform float uSkyBaseLevel;
 
 // From 0 at the lightest colour of the ramp to 7 at the darkest.
 float getRampPosition(vec2 fromDisc) {
   float discVisibility = max(uSunVisibility, uMoonVisibility);
   float discDistance = length(fromDisc) / uDiscRadius;
-  float position = 0.9 + uDarkness * 1.2 + abs(vView.y + 4.0) / 27.0 - 0.7 * uOvercast;
+  float position = 0.9 + uDarkness * 1.2 + abs(vView.y - uSkyBaseLevel) / 27.0 - 0.7 * uOvercast;
   float pulse = 0.12 * sin(uPhase * TAU * 2.0);
   position -= discVisibility * (0.5 * step(discDistance, 1.5 + pulse) + 1.2 * smoothRamp(4.5, 1.0, discDistance));
 
@@ -52,8 +54,8 @@ vec3 addMoon(vec3 sky, vec2 offset) {
 }
 
 vec3 addRainbow(vec3 sky) {
-  int band = int(floor((distance(vView, vec2(0.0, 8.0)) - RAINBOW_RADIUS) / 1.9));
-  return band >= 0 && band < 6 && vView.y > -4.0 ? mix(sky, unpackColor(RAINBOW_COLORS[clamp(band, 0, 5)]), 0.7 * uRainbow) : sky;
+  int band = int(floor((distance(vView, vec2(0.0, uSkyBaseLevel + 12.0)) - RAINBOW_RADIUS) / 1.9));
+  return band >= 0 && band < 6 && vView.y > uSkyBaseLevel ? mix(sky, unpackColor(RAINBOW_COLORS[clamp(band, 0, 5)]), 0.7 * uRainbow) : sky;
 }
 
 void main() {

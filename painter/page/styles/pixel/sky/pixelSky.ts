@@ -7,10 +7,10 @@ import {tintSky} from '@veduta/painter/page/light/backdropTint';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {snapToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import cloudBankShader from '@veduta/painter/page/styles/pixel/sky/cloudBank.glsl';
 import ditherSkyShader from '@veduta/painter/page/styles/pixel/sky/ditherSky.glsl';
-import {listCumulusPuffs, listFarBanks, listNearBanks} from '@veduta/painter/page/styles/pixel/sky/pixelClouds';
+import {getSkyBaseLevel, listCumulusPuffs, listFarBanks, listNearBanks} from '@veduta/painter/page/styles/pixel/sky/pixelClouds';
 import puffShader from '@veduta/painter/page/styles/pixel/sky/puff.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
@@ -26,8 +26,9 @@ function chooseSunColor({weather, layout: {light}}: Stage): Color {
 
 export function preparePixelSky(stage: Stage, drawEffects: EffectsDrawer): {drawSky: FrameDrawer; drawNearClouds: FrameDrawer} {
   const {passes, frame, layout, weather} = stage;
-  const {x, y} = snapToGrid(layout.sky.disc.x, layout.sky.disc.y);
+  const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, layout.sky.disc.y);
   const disc = {
+    uSkyBaseLevel: getSkyBaseLevel(layout),
     uDiscCenter: [x, y],
     uDiscRadius: getBaseDiscRadius(layout) * DISC_SIZE_FACTOR,
     uDiscColor: toDisplayColor(chooseSunColor(stage)),

@@ -19,7 +19,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In a side view, rows within this depth of the promenade keep their colour. */
 const PROMENADE_THICKNESS = 45;
-const AERIAL_FADE_RANGE: Range = [30, 110];
+const AERIAL_FADE_RANGE: Range = [20, 125];
 
 /** Returns the town as a layer of swatches. */
 function renderSwatches(stage: Stage, region: Region): Layer {
