@@ -105,7 +105,7 @@ describe('a purchase', () => {
     server.setHandler('POST /purchases', redeemProof.mockImplementationOnce(rejectWith('rate_limited')).mockImplementationOnce(rejectWith('rate_limited')));
     await openCredits();
     await pressButton('Buy $4.49');
-    expect(await screen.findByLabelText('Balance: 50 credits', {timeout: 10_000})).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Balance: 50 credits', {}, {timeout: 10_000})).toBeOnTheScreen();
   });
 
   it("gives the store the wallet's id", async () => {
