@@ -34,6 +34,7 @@ describe('selectEffects', () => {
     ['butterflies', {phrase: {warmth: 'warm', wind: 'gale'}}],
     ['rainbow', {phrase: {precipitation: 'drizzle', sky: 'overcast'}}],
     ['snow', {phrase: {hasLyingSnow: true}}],
+    ['butterflies', {view: 'aerial', phrase: {warmth: 'warm'}}],
     ['motes', {quality: 'pro'}],
   ])('selects no %s for %j', (effect, changes) => {
     expect(listEffects(changes)).not.toContain(effect);

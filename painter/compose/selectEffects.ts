@@ -14,22 +14,24 @@ export function selectEffects(brief: Brief, weather: Weather): EffectId[] {
   const isSunShower = !isNight && (sky === 'clear' || sky === 'partlyCloudy') && (precipitation === 'drizzle' || precipitation === 'rain');
   const isWintry = weather.snowCover > 0 || warmth === 'freezing';
   const hasLeaves = getFoliageState(brief) !== 'bare' && !LEAFLESS_BIOMES.includes(getBiome(brief.place));
+  // From the air, a leaf or an insect would be as large as a house.
+  const isNearGround = brief.view !== 'aerial';
 
   const isSelected: Record<EffectId, boolean> = {
     stars: weather.starVisibility > 0,
     rainbow: isSunShower,
     heatWaves: warmth === 'hot',
     lightning: weather.lightning > 0,
-    splashes: weather.rainfall > 0,
+    splashes: isNearGround && weather.rainfall > 0,
     smoke: warmth !== 'warm' && warmth !== 'hot',
     vapor: weather.fog + weather.haze + weather.mist > 0,
     beacons: isNight || precipitation === 'thunderstorm',
     birds: isFlyingWeather,
     // These two mark a warm day and night, which the light alone cannot show.
-    butterflies: isFlyingWeather && warmth === 'warm',
-    fireflies: isDry && isNight && weather.heat > 0,
+    butterflies: isNearGround && isFlyingWeather && warmth === 'warm',
+    fireflies: isNearGround && isDry && isNight && weather.heat > 0,
     gusts: wind !== 'calm',
-    leaves: wind !== 'calm' && hasLeaves && !isWintry,
+    leaves: isNearGround && wind !== 'calm' && hasLeaves && !isWintry,
     rain: weather.rainfall > 0,
     snow: weather.snowfall > 0,
     frost: isDry && warmth === 'freezing',

@@ -1,10 +1,14 @@
 import {getSine, interpolate, smoothStep} from '@veduta/painter/models/kit';
+import type {Camera} from '@veduta/painter/models/scene/camera';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** The view rectangle in which particles pass their mid-life. They thin out towards its top, where the app shows text. */
 const FIELD = {halfWidth: 78, bottom: -76, denseTop: 55, top: 150};
+const RIPPLE_TOP = 30;
+/** Rings shrink more slowly than the ground does with distance, so that they stay visible. */
+const PERSPECTIVE_RING = {scale: 0.6, maxScale: 2.4, minAspectRatio: 0.16};
 
 /** Drizzle is many fine specks, and a downpour is long, heavy streaks. `density` scales their number for a coarser style. */
 export function listRainStreaks({weather: {rainfall, wind}, windSign, seed}: SceneContext, phase: number, density = 1): Sprite[] {
@@ -47,16 +51,22 @@ export function listSnowflakes({weather: {snowfall, wind}, windSign, seed}: Scen
   });
 }
 
+/** Returns the size factor and the flattening of a ring on the ground at `viewY`. */
+function getRingShape({elevation, lens}: Camera, viewY: number): {scale: number; aspectRatio: number} {
+  if (!lens) return {scale: 1, aspectRatio: getSine(elevation)};
+  const downwardSlope = Math.max(0, getSine(elevation) + (lens.shift - viewY) / lens.focalLength);
+  const viewScale = (downwardSlope * lens.focalLength) / lens.eye[1];
+  return {scale: Math.min(PERSPECTIVE_RING.maxScale, PERSPECTIVE_RING.scale * Math.sqrt(viewScale)), aspectRatio: Math.max(PERSPECTIVE_RING.minAspectRatio, downwardSlope)};
+}
+
 /** Rings that raindrops make on level surfaces. `parameters[0]` is a ring's age from 0 to 1. */
 export function listRainRipples({weather: {rainfall}, layout, seed}: SceneContext, phase: number, {count, diameter}: {count: number; diameter: number}): Sprite[] {
   return listParticles({name: 'ripples', seed, count: count * rainfall, cyclesPerLoop: 6}, phase, (random, age) => {
-    const width = diameter * random.nextBetween(0.6, 1.2);
-    return {
-      x: random.nextBetween(-FIELD.halfWidth, FIELD.halfWidth),
-      y: random.nextBetween(FIELD.bottom, 30),
-      width,
-      height: width * getSine(layout.camera.elevation),
-      parameters: [age],
-    };
+    const sizeFactor = random.nextBetween(0.6, 1.2);
+    const x = random.nextBetween(-FIELD.halfWidth, FIELD.halfWidth);
+    const y = random.nextBetween(FIELD.bottom, RIPPLE_TOP);
+    const {scale, aspectRatio} = getRingShape(layout.camera, y);
+    const width = diameter * sizeFactor * scale;
+    return {x, y, width, height: width * aspectRatio, parameters: [age]};
   });
 }

@@ -4,6 +4,9 @@ import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/partic
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
+/** As fractions of a cloud's width. */
+const CLOUD_DRIFT = {calm: 0.1, gale: 0.15};
+
 /** Long, level strokes of moving air. `parameters` are a gust's age from 0 to 1 and a random number. */
 export function listGusts({weather: {wind, gale}, windSign, seed}: SceneContext, phase: number): Sprite[] {
   return listParticles({name: 'gusts', seed, count: 24 * wind ** 1.5, cyclesPerLoop: gale ? 4 : 2}, phase, (random, age) => ({
@@ -37,5 +40,5 @@ export function listBlownLeaves({weather: {wind}, windSign, seed}: SceneContext,
 export function getCloudDrift({weather: {wind}, windSign}: SceneContext, cloud: Cloud, phase: number): {x: number; y: number} {
   const startAngle = cloud.seed % 90;
   const swing = (offset: number): number => getSine(360 * phase + startAngle + offset) - getSine(startAngle + offset);
-  return {x: windSign * swing(0) * cloud.width * interpolate(0.05, 0.1, wind), y: swing(90) * 0.35};
+  return {x: windSign * swing(0) * cloud.width * interpolate(CLOUD_DRIFT.calm, CLOUD_DRIFT.gale, wind), y: swing(90) * 0.35};
 }
