@@ -1,11 +1,14 @@
 import {mkdir, writeFile} from 'node:fs/promises';
-import {dirname} from 'node:path';
+import {createRequire} from 'node:module';
+import {join, parse, resolve} from 'node:path';
 
 import {Command, InvalidArgumentError} from 'commander';
 
+import type {Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
+import {loadGazetteer} from '@veduta/atlas/loadAtlas';
 import {drawModelSheet, type ModelTile} from '@veduta/painter/host/modelSheet/modelSheet';
 import {PREVIEW_VIEWS} from '@veduta/painter/host/modelSheet/preview';
-import {listCatalogEntries} from '@veduta/painter/models/catalog/catalog';
+import {anonymizeModels, selectModels} from '@veduta/painter/host/modelSheet/selectModels';
 import {sampleRange} from '@veduta/painter/models/kit';
 
 type ViewName = ModelTile['view'];
@@ -14,10 +17,12 @@ interface ModelSheetOptions {
   views: ViewName[];
   seeds: number;
   hideNames: boolean;
+  blind: boolean;
   out: string;
 }
 
 const MAX_SEED_COUNT = 12;
+const MAX_TILES_PER_SHEET = 20;
 const VIEW_NAMES = Object.keys(PREVIEW_VIEWS);
 
 function parseViews(list: string): ViewName[] {
@@ -32,25 +37,42 @@ function parseSeedCount(text: string): number {
   return count;
 }
 
-async function writeModelSheet(prefixes: string[], {views, seeds, hideNames, out}: ModelSheetOptions, command: Command): Promise<void> {
-  const catalog = listCatalogEntries();
-  const entries = prefixes.flatMap(prefix => {
-    const matches = catalog.filter(({name}) => `${name}/`.startsWith(`${prefix}/`));
-    return matches.length > 0 ? matches : command.error(`No model is named "${prefix}".`);
+/** This command runs from a bundle, where the atlas cannot find its file by a relative path. */
+function loadBundledGazetteer(): Promise<Gazetteer> {
+  return loadGazetteer(createRequire(import.meta.url).resolve('@veduta/atlas/dist/gazetteer.bin'));
+}
+
+async function writeModelSheets(names: string[], {views, seeds, hideNames, blind, out}: ModelSheetOptions, command: Command): Promise<void> {
+  const gazetteer = await loadBundledGazetteer();
+  const entries = names.flatMap(name => {
+    const matches = selectModels(name, gazetteer);
+    return matches.length > 0 ? matches : command.error(`No model, city, region or country is named "${name}".`);
   });
-  const tiles = entries.flatMap(entry => sampleRange(seeds, (_fraction, seed) => views.map(view => ({...entry, view, seed}))).flat());
-  const {png, summaries} = await drawModelSheet(tiles, {groupSize: views.length * seeds, showsNames: !hideNames});
-  await mkdir(dirname(out), {recursive: true});
-  await writeFile(out, png);
-  process.stdout.write(`${summaries.join('\n')}\nWrote ${out}\n`);
+  const labeledEntries = blind ? anonymizeModels(entries, gazetteer) : entries.map(entry => ({...entry, label: hideNames ? '' : entry.name}));
+  const {dir: outputDirectory, name: baseName} = parse(resolve(out));
+  await mkdir(outputDirectory, {recursive: true});
+  if (blind) await writeFile(join(outputDirectory, `${baseName}.key.tsv`), labeledEntries.map(({label, name}) => `${label}\t${name}\n`).join(''));
+
+  const groupSize = views.length * seeds;
+  const modelsPerSheet = Math.max(1, Math.floor(MAX_TILES_PER_SHEET / groupSize));
+  const sheetCount = Math.ceil(entries.length / modelsPerSheet);
+  for (let sheet = 0; sheet < sheetCount; sheet++) {
+    const sheetEntries = labeledEntries.slice(sheet * modelsPerSheet, (sheet + 1) * modelsPerSheet);
+    const tiles = sheetEntries.flatMap(entry => sampleRange(seeds, (_fraction, seed) => views.map(view => ({...entry, view, seed}))).flat());
+    const {png, summaries} = await drawModelSheet(tiles, groupSize);
+    const path = sheetCount === 1 ? out : join(outputDirectory, `${baseName}-${sheet + 1}.png`);
+    await writeFile(path, png);
+    process.stdout.write([...(blind ? [] : summaries), `Wrote ${path}\n`].join('\n'));
+  }
 }
 
 await new Command('models')
   .description('Draws models side by side, without a browser.')
-  .argument('<names...>', 'models or directories of them, such as paris, paris/notreDame, houses/haussmann, parts, nature or life')
+  .argument('<names...>', 'models or groups of them, such as paris/notreDame, paris, FR, iberia, houses/haussmann, parts, nature or life')
   .option('--views <list>', `any of ${VIEW_NAMES.join(',')}`, parseViews, ['day'])
   .option('--seeds <count>', 'variations of each model', parseSeedCount, 1)
   .option('--hide-names', 'leaves the labels out', false)
-  .option('--out <path>', 'the PNG to write', 'out/models.png')
-  .action(writeModelSheet)
+  .option('--blind', 'shuffles the models, labels each with a number and its country, and writes their names to a key file', false)
+  .option('--out <path>', 'the PNG to write; several are numbered', 'out/models.png')
+  .action(writeModelSheets)
   .parseAsync();

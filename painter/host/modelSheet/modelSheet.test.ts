@@ -6,7 +6,7 @@ import {drawModelSheet} from '@veduta/painter/host/modelSheet/modelSheet';
 const RED_BOX = {build: builder => builder.addBox({color: 0xff0000, material: 'plaster'}, {width: 4, height: 6, depth: 2})};
 
 function drawRedBox(view) {
-  return drawModelSheet([{name: 'box', model: RED_BOX, view, seed: 0}], {groupSize: 1, showsNames: true});
+  return drawModelSheet([{name: 'box', label: 'Box & <lid>', model: RED_BOX, view, seed: 0}], 1);
 }
 
 async function readCenterPixel({png}) {
@@ -18,12 +18,12 @@ async function readCenterPixel({png}) {
   return {red, green, blue};
 }
 
-it('draws a model in its colour at the centre of its tile', async () => {
+it('draws a model in its color at the center of its tile', async () => {
   const {red, green, blue} = await readCenterPixel(await drawRedBox('front'));
   expect(red).toBeGreaterThan(200);
   expect([green, blue]).toEqual([0, 0]);
 });
 
-it('reports the size and triangle count of each model', async () => {
+it('summarizes each model', async () => {
   expect((await drawRedBox('day')).summaries).toEqual(['box: 4 wide, 2 deep, 6 high, 12 triangles']);
 });

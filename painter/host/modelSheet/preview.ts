@@ -30,6 +30,7 @@ export const PREVIEW_VIEWS = {
   turned: {camera: CAMERAS.diorama, detail: DETAIL_LEVELS.full, yaw: 90},
   night: {camera: CAMERAS.diorama, detail: DETAIL_LEVELS.full, isNight: true},
   front: {camera: CAMERAS.frontal, detail: DETAIL_LEVELS.medium},
+  near: {camera: {azimuth: 28, elevation: 10}, detail: {...DETAIL_LEVELS.near, magnification: 3}},
   low: {camera: CAMERAS.diorama, detail: DETAIL_LEVELS.low},
 } satisfies Record<string, PreviewView>;
 
@@ -37,32 +38,52 @@ export const PREVIEW_VIEWS = {
 const DAYLIGHT = {sun: [0.95, 0.82, 0.62], sky: [0.5, 0.56, 0.72], background: [176, 212, 232]};
 const MOONLIGHT = {sun: [0.03, 0.04, 0.09], sky: [0.03, 0.05, 0.13], background: [22, 30, 66]};
 const WINDOW_LIGHT: Point3 = [1.5, 0.85, 0.28];
+const SHADOW_BIAS_PIXELS = 3;
 const OCCLUSION_OFFSETS = [...createCircle(0.35, 3), ...createCircle(1, 5)];
 
-function toLinear([red, green, blue]: Point3): Point3 {
-  return [(red / 255) ** 2, (green / 255) ** 2, (blue / 255) ** 2];
-}
-
-function isSunlit(shadow: Raster, [column, row, depth]: Point3): boolean {
-  return depth + 3 / shadow.pixelsPerUnit > shadow.depths[Math.round(row) * shadow.size + Math.round(column)];
+function toLinear(byte: number): number {
+  return (byte / 255) ** 2;
 }
 
 /** Darkens a pixel that lies deeper than the mean of its neighbours on opposite sides. */
 function getOpenness({size, depths, pixelsPerUnit}: Raster, pixel: number): number {
   const radius = Math.min(size / 50, pixelsPerUnit);
   let openness = 1;
-  for (const [x, y] of OCCLUSION_OFFSETS) {
-    const step = Math.round(y * radius) * size + Math.round(x * radius);
+  for (const offset of OCCLUSION_OFFSETS) {
+    const step = Math.round(offset[1] * radius) * size + Math.round(offset[0] * radius);
     const recess = (((depths[pixel + step] + depths[pixel - step]) / 2 - depths[pixel]) * pixelsPerUnit) / radius;
     if (recess > 0 && recess < 3) openness -= Math.min(recess, 0.4) * 0.19;
   }
   return openness;
 }
 
-function getEmittedLight({tags, colors}: Mesh, vertex: number, albedo: Point3): Point3 {
-  const material = MATERIALS[tags[vertex * 4] - 1];
-  const emission = colors[vertex * 4 + 3] / 255;
-  return material === 'window' || material === 'curtainWall' ? scaleVector(WINDOW_LIGHT, emission) : scaleVector(albedo, emission * 2.5);
+/** Per vertex, the linear RGB that it gives off in full sunlight, under an open sky, and by itself. */
+interface VertexLight {
+  direct: Float32Array;
+  ambient: Float32Array;
+  emitted: Float32Array;
+}
+
+function lightVertices({positions, normals, colors, floodlights, tags}: Mesh, isNight: boolean): VertexLight {
+  const {sun, sky} = isNight ? MOONLIGHT : DAYLIGHT;
+  const light = {direct: new Float32Array(positions.length), ambient: new Float32Array(positions.length), emitted: new Float32Array(positions.length)};
+  for (let vertex = 0; vertex < positions.length / 3; vertex++) {
+    const offset = vertex * 4;
+    const normal = normalizeVector([normals[offset], normals[offset + 1], normals[offset + 2]]);
+    const material = MATERIALS[tags[offset] - 1];
+    const isGlass = material === 'window' || material === 'curtainWall';
+    const sunFactor = Math.max(0, getDotProduct(normal, SUN_DIRECTION));
+    const skyFactor = 0.85 + 0.15 * normal[1];
+    const floodlightFactor = isNight ? 0.62 - 0.45 * normal[1] + 0.2 * normal[2] : 0;
+    const emission = isNight ? colors[offset + 3] / 255 : 0;
+    for (let channel = 0; channel < 3; channel++) {
+      const albedo = toLinear(colors[offset + channel]);
+      light.direct[vertex * 3 + channel] = albedo * sun[channel] * sunFactor;
+      light.ambient[vertex * 3 + channel] = albedo * skyFactor * (sky[channel] + toLinear(floodlights[offset + channel]) * floodlightFactor);
+      light.emitted[vertex * 3 + channel] = emission * (isGlass ? WINDOW_LIGHT[channel] : albedo * 2.5);
+    }
+  }
+  return light;
 }
 
 export interface Preview {
@@ -79,25 +100,24 @@ export function drawPreview(model: Model, seed: number, {camera, detail, yaw, is
   const mesh = builder.toMesh();
   const raster = rasterizeMesh(mesh, camera, size);
   const shadow = rasterizeMesh(mesh, SUN_CAMERA, size);
-  const {sun, sky, background} = isNight ? MOONLIGHT : DAYLIGHT;
+  const {direct, ambient, emitted} = lightVertices(mesh, isNight);
+  const {background} = isNight ? MOONLIGHT : DAYLIGHT;
   const pixels = new Uint8ClampedArray(size * size * 3);
-  const sampleValues = (pixel: number, values: ArrayLike<number>, stride: number): Point3 => sampleAttribute(raster, mesh.indices, pixel, values, stride);
+  const sampleValue = (pixel: number, values: Float32Array, component: number): number => sampleAttribute(raster, mesh.indices, pixel, values, component);
 
-  function shadePixel(pixel: number): number[] {
-    const normal = normalizeVector(sampleValues(pixel, mesh.normals, 4));
-    const albedo = toLinear(sampleValues(pixel, mesh.colors, 4));
-    const sunlight = isSunlit(shadow, sampleValues(pixel, shadow.projected, 3)) ? Math.max(0, getDotProduct(normal, SUN_DIRECTION)) : 0;
-    const skylight = getOpenness(raster, pixel) * (0.85 + 0.15 * normal[1]);
-    const reflected = albedo.map((value, channel) => value * (sun[channel] * sunlight + sky[channel] * skylight));
-    if (!isNight) return reflected;
-    const floodlight = scaleVector(toLinear(sampleValues(pixel, mesh.floodlights, 4)), skylight * (0.62 - 0.45 * normal[1] + 0.2 * normal[2]));
-    const emitted = getEmittedLight(mesh, mesh.indices[raster.triangles[pixel]], albedo);
-    return reflected.map((value, channel) => value + albedo[channel] * floodlight[channel] + emitted[channel]);
+  function shadePixel(pixel: number): void {
+    const shadowPixel = Math.round(sampleValue(pixel, shadow.projected, 1)) * size + Math.round(sampleValue(pixel, shadow.projected, 0));
+    const isSunlit = sampleValue(pixel, shadow.projected, 2) + SHADOW_BIAS_PIXELS / shadow.pixelsPerUnit > shadow.depths[shadowPixel];
+    const openness = getOpenness(raster, pixel);
+    for (let channel = 0; channel < 3; channel++) {
+      const sunlight = isSunlit ? sampleValue(pixel, direct, channel) : 0;
+      pixels[pixel * 3 + channel] = 255 * Math.sqrt(sunlight + openness * sampleValue(pixel, ambient, channel) + sampleValue(pixel, emitted, channel));
+    }
   }
 
+  Buffer.from(pixels.buffer).fill(Buffer.from(background));
   for (let pixel = 0; pixel < size * size; pixel++) {
-    const light = raster.triangles[pixel] < 0 ? null : shadePixel(pixel);
-    for (let channel = 0; channel < 3; channel++) pixels[pixel * 3 + channel] = light ? Math.sqrt(light[channel]) * 255 : background[channel];
+    if (raster.triangles[pixel] >= 0) shadePixel(pixel);
   }
   return {pixels, mesh};
 }

@@ -1,4 +1,4 @@
-import {type Mesh, type Point3, scaleVector} from '@veduta/painter/models/kit';
+import {interpolate, type Mesh, scaleVector} from '@veduta/painter/models/kit';
 import {type Camera, getCameraAxes} from '@veduta/painter/models/scene/camera';
 
 /** The share of the image's side that the mesh fills. */
@@ -39,24 +39,35 @@ function projectVertices({positions}: Mesh, camera: Camera, size: number): Pick<
   return {projected, pixelsPerUnit};
 }
 
+/** Returns twice the signed area between a pixel and two projected vertices. */
+function getDoubleArea(projected: Float32Array, start: number, end: number, column: number, row: number): number {
+  return (projected[start] - column) * (projected[end + 1] - row) - (projected[end] - column) * (projected[start + 1] - row);
+}
+
+/** Returns the column at which the line through two projected vertices crosses `row`, or `fallback` unless `upper` is above `lower`. */
+function getCrossing(projected: Float32Array, upper: number, lower: number, row: number, fallback: number): number {
+  const fraction = (row - projected[upper + 1]) / (projected[lower + 1] - projected[upper + 1]);
+  return projected[lower + 1] > projected[upper + 1] ? interpolate(projected[upper], projected[lower], fraction) : fallback;
+}
+
 function fillTriangle({size, projected, depths, triangles, weights}: Raster, indices: Uint32Array, triangle: number): void {
-  const [first, second, third] = [0, 1, 2].map(corner => {
-    const offset = indices[triangle + corner] * 3;
-    return {x: projected[offset], y: projected[offset + 1], z: projected[offset + 2]};
-  });
-  const doubleArea = (second.x - first.x) * (third.y - first.y) - (third.x - first.x) * (second.y - first.y);
-  // Rows run downwards, so a front face has a negative area.
+  const first = indices[triangle] * 3;
+  const second = indices[triangle + 1] * 3;
+  const third = indices[triangle + 2] * 3;
+  const doubleArea = getDoubleArea(projected, second, third, projected[first], projected[first + 1]);
+  // Rows run downwards, so a front face has a negative area, and its left edges descend.
   if (doubleArea >= 0) return;
-  const maxX = Math.max(first.x, second.x, third.x);
-  const maxY = Math.max(first.y, second.y, third.y);
-  for (let y = Math.ceil(Math.min(first.y, second.y, third.y)); y <= maxY; y++) {
-    for (let x = Math.ceil(Math.min(first.x, second.x, third.x)); x <= maxX; x++) {
-      const firstWeight = ((second.x - x) * (third.y - y) - (third.x - x) * (second.y - y)) / doubleArea;
-      const secondWeight = ((third.x - x) * (first.y - y) - (first.x - x) * (third.y - y)) / doubleArea;
+  const lastRow = Math.max(projected[first + 1], projected[second + 1], projected[third + 1]);
+  for (let row = Math.ceil(Math.min(projected[first + 1], projected[second + 1], projected[third + 1])); row <= lastRow; row++) {
+    const left = Math.max(getCrossing(projected, first, second, row, 0), getCrossing(projected, second, third, row, 0), getCrossing(projected, third, first, row, 0));
+    const right = Math.min(getCrossing(projected, second, first, row, size), getCrossing(projected, third, second, row, size), getCrossing(projected, first, third, row, size));
+    for (let column = Math.ceil(left); column <= right; column++) {
+      const firstWeight = getDoubleArea(projected, second, third, column, row) / doubleArea;
+      const secondWeight = getDoubleArea(projected, third, first, column, row) / doubleArea;
       const thirdWeight = 1 - firstWeight - secondWeight;
-      const depth = firstWeight * first.z + secondWeight * second.z + thirdWeight * third.z;
-      const pixel = y * size + x;
-      if (Math.min(firstWeight, secondWeight, thirdWeight) < -1e-6 || depth <= depths[pixel]) continue;
+      const depth = firstWeight * projected[first + 2] + secondWeight * projected[second + 2] + thirdWeight * projected[third + 2];
+      const pixel = row * size + column;
+      if (depth <= depths[pixel]) continue;
       depths[pixel] = depth;
       triangles[pixel] = triangle;
       weights[pixel * 3] = firstWeight;
@@ -75,12 +86,10 @@ export function rasterizeMesh(mesh: Mesh, camera: Camera, size: number): Raster 
   return raster;
 }
 
-/** Interpolates the first three components of a vertex attribute at a covered pixel. */
-export function sampleAttribute({triangles, weights}: Raster, indices: Uint32Array, pixel: number, values: ArrayLike<number>, stride: number): Point3 {
-  const sum: [number, number, number] = [0, 0, 0];
-  for (let corner = 0; corner < 3; corner++) {
-    const offset = indices[triangles[pixel] + corner] * stride;
-    for (let axis = 0; axis < 3; axis++) sum[axis] += values[offset + axis] * weights[pixel * 3 + corner];
-  }
+/** Interpolates one component of a vertex attribute at a covered pixel. */
+export function sampleAttribute({triangles, weights}: Raster, indices: Uint32Array, pixel: number, values: Float32Array, component: number): number {
+  const triangle = triangles[pixel];
+  let sum = 0;
+  for (let corner = 0; corner < 3; corner++) sum += values[indices[triangle + corner] * 3 + component] * weights[pixel * 3 + corner];
   return sum;
 }
