@@ -1,15 +1,16 @@
 import {beforeAll, describe, expect, it} from 'vitest';
 
-import {getListedCity, LISTED_CITIES} from '@veduta/atlas/listedCities';
+import {getListedCity} from '@veduta/atlas/listedCities';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {createCityBrief} from '@veduta/painter/compose/testing/briefs';
-import {findSurface, getModelName, listOverlappingObjects, listUngroundedObjects} from '@veduta/painter/compose/testing/groundFaults';
+import {findSurface, getModelName} from '@veduta/painter/compose/testing/groundFaults';
 import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {hashSeed} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 const SEEDS = [0, 1, 2, 3];
+const CITIES_WITH_TYPICAL_TRAFFIC = 'amsterdam bangkok dubai havana hongKong lisbon london melbourne nairobi newOrleans newYork sanFrancisco venice vienna'.split(' ');
 
 function composeCity(id: string, seed: number) {
   return composeLayout(createCityBrief(getListedCity(id), {seed}));
@@ -19,32 +20,17 @@ function findObject(layout: Layout, id: string) {
   return layout.objects.filter(object => getModelName(object) === id)[0];
 }
 
-describe.each(LISTED_CITIES)('the layout of $id', ({id, landmarks, streetLife}) => {
-  let layout;
-  let views;
+describe('the layout of a listed city', () => {
+  it.each(CITIES_WITH_TYPICAL_TRAFFIC)('shows the typical traffic of %s', id => {
+    const {streetLife} = getListedCity(id);
 
-  beforeAll(() => {
-    layout = composeCity(id, hashSeed(id));
-    views = measureLandmarkVisibility(layout, {propIds: streetLife});
-  });
+    const views = measureLandmarkVisibility(composeCity(id, hashSeed(id)), {propIds: streetLife});
 
-  it('shows all three landmarks on sound ground', () => {
-    const instances = views.filter(view => !streetLife.includes(view.id));
-
-    expect(instances.map(instance => instance.id).sort()).toEqual(landmarks.map(landmark => landmark.id).sort());
-    expect(instances.filter(instance => instance.visibleFraction < 0.6 || !instance.isInSafeRegion)).toEqual([]);
-    expect([...listUngroundedObjects(layout), ...listOverlappingObjects(layout)]).toEqual([]);
-  });
-
-  it("shows each of the city's own vehicles and boats", () => {
     // A bicycle may fall between the pixels.
     const visibleIds = views.filter(view => view.area === 0 || view.visibleFraction >= 0.6).map(view => view.id);
-
     expect(streetLife.filter(propId => !visibleIds.includes(propId))).toEqual([]);
   });
-});
 
-describe('the layout of a listed city', () => {
   it.each(SEEDS)('spans water with the Golden Gate Bridge and joins it to roads, with seed %i', seed => {
     const layout = composeCity('sanFrancisco', seed);
     const bridge = findObject(layout, 'sanFrancisco/goldenGateBridge');

@@ -1,6 +1,6 @@
 import {getModelName} from '@veduta/painter/compose/testing/groundFaults';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
-import {Builder, DETAIL_LEVELS, type Point3} from '@veduta/painter/models/kit';
+import {Builder, DETAIL_LEVELS, getDotProduct, type Point3} from '@veduta/painter/models/kit';
 import {getCameraAxes, SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
@@ -46,8 +46,8 @@ function drawObject(object: LayoutObject, {camera, staging}: Layout): {vertices:
   const waterLevel = staging === 'diorama' ? WATER_LEVEL : -Infinity;
   const vertices: Point3[] = [];
   for (let offset = 0; offset < positions.length; offset += 3) {
-    const project = (axis: Point3): number => positions[offset] * axis[0] + Math.max(waterLevel, positions[offset + 1]) * axis[1] + positions[offset + 2] * axis[2];
-    vertices.push([project(right), project(up), project(towardsCamera)]);
+    const point: Point3 = [positions[offset], Math.max(waterLevel, positions[offset + 1]), positions[offset + 2]];
+    vertices.push([getDotProduct(point, right), getDotProduct(point, up), getDotProduct(point, towardsCamera)]);
   }
   const image: DepthImage = new Map();
   for (let corner = 0; corner < indices.length; corner += 3) drawTriangle(image, vertices[indices[corner]], vertices[indices[corner + 1]], vertices[indices[corner + 2]]);

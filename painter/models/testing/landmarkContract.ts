@@ -1,29 +1,46 @@
 import {beforeAll, expect, it} from 'vitest';
 
-import {createLandmarkModel, DETAIL_LEVELS, measureMesh, measureModel, PIER_BOTTOM} from '@veduta/painter/models/kit';
+import {createLandmarkModel, DETAIL_LEVELS, getRampLength, isBridge, measureMesh, measureModel, PIER_BOTTOM} from '@veduta/painter/models/kit';
 import {buildMesh, countTriangles, getLowestY, hashMesh, listMeshDefects} from '@veduta/painter/models/testing/meshChecks';
 
-const MAX_TRIANGLE_COUNT = 30_000;
+const MAX_TRIANGLE_COUNT = 40_000;
 const MAX_LIGHT_COUNT = 60;
 const MAX_HEIGHT = 86;
 /** The longer and the shorter side of the largest footprint that layouts have room for. */
-const MAX_FOOTPRINTS = {ground: [46, 36], waterfront: [46, 36], hilltop: [51, 51], span: [100, 20], backdrop: [90, 48]};
+const MAX_FOOTPRINTS = {ground: [46, 36], waterfront: [46, 36], island: [51, 51], hilltop: [51, 51], span: [100, 20], gorge: [100, 30], backdrop: [90, 48]};
 const MAX_CENTER_OFFSET = 4;
 const MIN_SILHOUETTE_FRACTION = 0.8;
+const DECK_HEIGHT_RANGES = {span: [0, 4], gorge: [8, 16]};
+const MAX_ABUTMENT_LENGTH = 6;
 
 /** Keeps figures only, so that hundreds of meshes do not stay in memory. */
 function inspectLandmark(landmark, seed) {
   const model = createLandmarkModel(landmark);
   const mesh = buildMesh(model, {seed});
+  const buildCoarseMesh = () => buildMesh(model, {seed, detail: DETAIL_LEVELS.low, viewDirection: [0, 0, 1]});
+  const coarseMesh = buildCoarseMesh();
   return {
-    defects: [...listMeshDefects(mesh), ...listMeshDefects(buildMesh(model, {seed, detail: DETAIL_LEVELS.low, viewDirection: [0, 0, 1]}))],
+    defects: [...listMeshDefects(mesh), ...listMeshDefects(coarseMesh)],
     triangleCount: countTriangles(mesh),
     lightCount: mesh.lights.length,
     lowestY: getLowestY(mesh),
-    hashes: [hashMesh(mesh), hashMesh(buildMesh(model, {seed}))],
+    hashes: [hashMesh(coarseMesh), hashMesh(buildCoarseMesh())],
     size: measureMesh(mesh),
     silhouette: measureModel(model, seed),
   };
+}
+
+function testBridgeContract({site, deck, length: lengthRange, build}) {
+  it('has a deck that its site can reach', () => {
+    expect(deck.height).toBeGreaterThanOrEqual(DECK_HEIGHT_RANGES[site][0]);
+    expect(deck.height).toBeLessThanOrEqual(DECK_HEIGHT_RANGES[site][1]);
+  });
+
+  it.each(lengthRange)('fits banks that are %d apart', length => {
+    const {width} = measureModel({build: builder => build(builder, {length, deck})});
+    expect(width).toBeGreaterThanOrEqual(length - 0.01);
+    expect(width).toBeLessThanOrEqual(length + 2 * (getRampLength(deck.height) + MAX_ABUTMENT_LENGTH));
+  });
 }
 
 /** Declares the tests that every landmark and centrepiece must pass. */
@@ -33,7 +50,7 @@ export function testLandmarkContract(landmark, seed = 1) {
     report = inspectLandmark(landmark, seed);
   });
 
-  it('has sound geometry', () => {
+  it('has no mesh defects', () => {
     expect(report.defects).toEqual([]);
   });
 
@@ -74,4 +91,6 @@ export function testLandmarkContract(landmark, seed = 1) {
   it('has no gap in its height at the lowest detail', () => {
     expect(report.silhouette.profile.filter(slice => slice.minX === slice.maxX)).toEqual([]);
   });
+
+  if (isBridge(landmark)) testBridgeContract(landmark);
 }

@@ -40,14 +40,22 @@ export function getSignedVolume(mesh) {
 }
 
 /** The fraction of a mesh's area whose shading normal is missing or points behind its face. */
-export function getMisshadedFraction(mesh) {
-  const {normals} = mesh;
+export function getMisshadedFraction({positions, normals, indices}) {
+  const getEdge = (offset, corner, axis) => positions[indices[offset + corner] * 3 + (axis % 3)] - positions[indices[offset] * 3 + (axis % 3)];
+  const getCross = (offset, axis) => getEdge(offset, 1, axis + 1) * getEdge(offset, 2, axis + 2) - getEdge(offset, 1, axis + 2) * getEdge(offset, 2, axis + 1);
   let totalArea = 0;
-  const misshadedArea = sumOverTriangles(mesh, (vertex, [x, y, z]) => {
+  let misshadedArea = 0;
+  // This loop runs over every triangle of every model, so it allocates nothing.
+  for (let offset = 0; offset < indices.length; offset += 3) {
+    const x = getCross(offset, 0);
+    const y = getCross(offset, 1);
+    const z = getCross(offset, 2);
+    const normal = indices[offset] * 4;
     const area = Math.sqrt(x * x + y * y + z * z);
+    const isFrontLit = x * normals[normal] + y * normals[normal + 1] + z * normals[normal + 2] > 0;
     totalArea += area;
-    return x * normals[vertex * 4] + y * normals[vertex * 4 + 1] + z * normals[vertex * 4 + 2] > 0 ? 0 : area;
-  });
+    if (!isFrontLit) misshadedArea += area;
+  }
   return misshadedArea / totalArea;
 }
 

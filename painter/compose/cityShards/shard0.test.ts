@@ -1,0 +1,3 @@
+import {testCityShard} from '@veduta/painter/compose/testing/cityShard';
+
+testCityShard(0);
