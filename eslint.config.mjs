@@ -6,6 +6,8 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**/*.{ts,tsx}', 'test/**/*.ts'];
+/** Over a thousand files of data, which tsc checks. Type-aware rules would find nothing in them. */
+const CITY_FILES = ['atlas/cities/**/*.ts', 'painter/models/landmarks/*/**/*.ts'];
 const JAVASCRIPT_FILES = ['**/*.{js,cjs,mjs}'];
 
 const RELATIVE_IMPORT = {regex: '^\\.', message: 'Import by workspace name, such as @veduta/domain/place.'};
@@ -59,5 +61,6 @@ export default defineConfig(
     extends: [typescript.configs.disableTypeChecked],
     rules: {'@typescript-eslint/explicit-module-boundary-types': 'off', '@typescript-eslint/no-require-imports': 'off'},
   },
+  {files: CITY_FILES, extends: [typescript.configs.disableTypeChecked]},
   {files: JAVASCRIPT_FILES, languageOptions: {globals: {...globals.node, ...globals.jest}}},
 );
