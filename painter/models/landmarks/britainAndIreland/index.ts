@@ -1,4 +1,9 @@
+export * as bristol from '@veduta/painter/models/landmarks/britainAndIreland/bristol';
 export * as dublin from '@veduta/painter/models/landmarks/britainAndIreland/dublin';
 export * as edinburgh from '@veduta/painter/models/landmarks/britainAndIreland/edinburgh';
+export * as leeds from '@veduta/painter/models/landmarks/britainAndIreland/leeds';
+export * as liverpool from '@veduta/painter/models/landmarks/britainAndIreland/liverpool';
 export * as london from '@veduta/painter/models/landmarks/britainAndIreland/london';
 export * as manchester from '@veduta/painter/models/landmarks/britainAndIreland/manchester';
+export * as oxford from '@veduta/painter/models/landmarks/britainAndIreland/oxford';
+export * as york from '@veduta/painter/models/landmarks/britainAndIreland/york';
