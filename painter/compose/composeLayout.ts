@@ -6,6 +6,7 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
+import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
 import {describeSurroundings, extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
@@ -81,6 +82,7 @@ export function composeLayout(brief: Brief): Layout {
     ...(staging.staging === 'world' && STYLE_STAGINGS[brief.style].base === 'landscape' && {surroundings: describeSurroundings(input, scene.objects)}),
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
+  const appearance = brief.style === 'miniature' && isBlueHour(brief) ? composeBlueHourAppearance(brief) : composeAppearance(brief);
   // Crops are fractions of the picture, for which two decimals are too few.
-  return {...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition), crops: composition.crops, ...composeAppearance(brief)};
+  return {...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition), crops: composition.crops, ...appearance};
 }

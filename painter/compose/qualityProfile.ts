@@ -24,7 +24,7 @@ export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
     isletCount: 1,
     hasExtraDecorations: false,
     hasMotes: false,
-    drawing: {starDensity: 1, birdCount: 2, lightPixelsPerUnit: 9, skySheetCount: 7, pixelColumnCount: 360, hasOrnaments: false, hasFineLines: false, hasDetailedSky: false},
+    drawing: {starDensity: 1, birdCount: 2, lightPixelsPerUnit: 7, skySheetCount: 7, pixelColumnCount: 360, hasOrnaments: false, hasFineLines: false, hasDetailedSky: false},
   },
   pro: {
     propDensity: 1.7,
@@ -32,6 +32,6 @@ export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
     isletCount: 4,
     hasExtraDecorations: true,
     hasMotes: true,
-    drawing: {starDensity: 2, birdCount: 8, lightPixelsPerUnit: 13, skySheetCount: 9, pixelColumnCount: 540, hasOrnaments: true, hasFineLines: true, hasDetailedSky: true},
+    drawing: {starDensity: 2, birdCount: 8, lightPixelsPerUnit: 10, skySheetCount: 9, pixelColumnCount: 540, hasOrnaments: true, hasFineLines: true, hasDetailedSky: true},
   },
 };

@@ -2,7 +2,7 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {type Random, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {interpolate, type Random, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
 import {type Cloud, CLOUD_HEIGHT_PER_WIDTH, type Sky} from '@veduta/painter/models/scene/layout';
 
@@ -23,6 +23,9 @@ const CLOUD_COVERS: Record<WeatherPhrase['sky'], CloudCover> = {
 
 const DISC_RADIUS = 10;
 const ATTEMPTS_PER_CLOUD = 60;
+const MAX_CLOUD_SEED = 9999;
+/** From a flat streak to a heaped cumulus. */
+const HEIGHTS_PER_WIDTH = [0.2, 0.48] as const;
 
 /** The sun and moon stand on the side that the light comes from, and low at dawn and dusk. */
 function placeDisc({time}: WeatherPhrase, getSkyline: Skyline, random: Random, isLitFromRight: boolean): Sky['disc'] {
@@ -36,6 +39,10 @@ function placeDisc({time}: WeatherPhrase, getSkyline: Skyline, random: Random, i
 
 function areApart(first: Omit<Cloud, 'seed'>, second: Omit<Cloud, 'seed'>, minSeparation: number): boolean {
   return getMagnitude(first.x - second.x, (first.y - second.y) * 2.3) > (first.width + second.width) * minSeparation;
+}
+
+function shapeCloud(cloud: Omit<Cloud, 'seed'>, seed: number): Cloud {
+  return {...cloud, height: cloud.width * interpolate(...HEIGHTS_PER_WIDTH, seed / MAX_CLOUD_SEED), seed};
 }
 
 /** Fits clouds and the sun or moon above a skyline. They stay below the top of the safe region, since the app writes above it. */
@@ -52,7 +59,7 @@ export function composeSky(phrase: WeatherPhrase, getSkyline: Skyline, random: R
     const cloud = {x: random.nextBetween(-reach, reach), y: random.nextBetween(38, SAFE_VIEW.top - width * CLOUD_HEIGHT_PER_WIDTH), width};
     const isClearOfDisc = isDense || phrase.time === 'day' || areApart(cloud, discArea, 0.56);
     const isClear = cloud.y > getSkyline(cloud.x, width * 0.45) + 4 && isClearOfDisc && clouds.every(other => areApart(cloud, other, isDense ? 0.38 : 0.58));
-    if (isClear) clouds.push({...cloud, seed: random.nextInteger(0, 9999)});
+    if (isClear) clouds.push(shapeCloud(cloud, random.nextInteger(0, MAX_CLOUD_SEED)));
   }
   return {clouds: clouds.sort((first, second) => second.y - first.y), disc};
 }

@@ -15,24 +15,24 @@ export interface TownPalette extends GroundPalette {
   water: Color;
 }
 
-const COLORS_BY_BIOME: Record<Biome, Pick<TownPalette, 'lawn' | 'meadow' | 'water'>> = {
-  rainforest: {lawn: 0x6cac4c, meadow: 0x68a64c, water: 0x28c8c0},
-  savanna: {lawn: 0x80ac50, meadow: 0x98a854, water: 0x28c4c0},
-  desert: {lawn: 0x88a448, meadow: 0xecc284, water: 0x28c0c4},
-  steppe: {lawn: 0x8ca854, meadow: 0xa4ac64, water: 0x2fb0bd},
-  mediterranean: {lawn: 0x8cac54, meadow: 0x94a654, water: 0x26b4cc},
-  highland: {lawn: 0x7cac54, meadow: 0x8cac58, water: 0x2fb0bd},
-  subtropical: {lawn: 0x7cac54, meadow: 0x80aa54, water: 0x2cb8c0},
-  temperate: {lawn: 0x7ea456, meadow: 0x7aa058, water: 0x2fb0bd},
-  boreal: {lawn: 0x80a85c, meadow: 0x7ca05c, water: 0x2488a8},
-  tundra: {lawn: 0x94a468, meadow: 0x9ca070, water: 0x1c7898},
+const COLORS_BY_BIOME: Record<Biome, Pick<TownPalette, 'lawn' | 'meadow'>> = {
+  rainforest: {lawn: 0x6cac4c, meadow: 0x68a64c},
+  savanna: {lawn: 0x80ac50, meadow: 0x98a854},
+  desert: {lawn: 0x88a448, meadow: 0xecc284},
+  steppe: {lawn: 0x8ca854, meadow: 0xa4ac64},
+  mediterranean: {lawn: 0x8cac54, meadow: 0x94a654},
+  highland: {lawn: 0x7cac54, meadow: 0x8cac58},
+  subtropical: {lawn: 0x7cac54, meadow: 0x80aa54},
+  temperate: {lawn: 0x7ea456, meadow: 0x7aa058},
+  boreal: {lawn: 0x80a85c, meadow: 0x7ca05c},
+  tundra: {lawn: 0x94a468, meadow: 0x9ca070},
 };
 
 /** Towns without landmarks get one of these, so that neighbours with the same houses differ. */
 export const PLINTH_COLORS: readonly Color[] = [0x27405f, 0x7a2028, 0x174a38, 0x14585c, 0x4a2430, 0x1f4690, 0x2c3240, 0x5a3420];
 
-export function createPalette(ground: GroundPalette, biome: Biome, foliage: FoliageState): TownPalette {
-  const {lawn, meadow, water} = COLORS_BY_BIOME[biome];
+export function createPalette(ground: GroundPalette & Pick<TownPalette, 'water'>, biome: Biome, foliage: FoliageState): TownPalette {
+  const {lawn, meadow} = COLORS_BY_BIOME[biome];
   const tint = SEASONAL_TINTS[biome === 'desert' ? 'summer' : foliage];
   return {
     ...ground,
@@ -41,6 +41,5 @@ export function createPalette(ground: GroundPalette, biome: Biome, foliage: Foli
     lawn: mixColors(lawn, tint.color, tint.fraction * 0.7),
     meadow: mixColors(meadow, tint.color, tint.fraction),
     sand: biome === 'boreal' || biome === 'tundra' ? 0xb8b4a8 : 0xf3dfae,
-    water,
   };
 }

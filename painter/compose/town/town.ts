@@ -13,6 +13,7 @@ import {chooseCentrepieces, getLandmarkInstance, isSacredPlace, type LandmarkIns
 import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
+import {chooseWaterColor} from '@veduta/painter/compose/town/waterColor';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Environment, hashSeed, Random} from '@veduta/painter/models/kit';
@@ -127,7 +128,7 @@ export function describeTown(brief: Brief): Town {
     landmarks,
     viewpoint: chooseViewpoint(brief, landmarks),
     houseKits,
-    palette: createPalette({...palette, plinth}, biome, foliage),
+    palette: createPalette({...palette, plinth, water: chooseWaterColor(place.id, terrain, biome)}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
     transport: chooseTransport(place, city),
     activity,

@@ -1,6 +1,8 @@
 import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
+import {composeCloudscape} from '@veduta/painter/compose/sky/composeCloudscape';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {Roofline} from '@veduta/painter/compose/views/world/culling';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
@@ -84,5 +86,6 @@ export function composeOpenSky(builder: WorldBuilder, lightAzimuth: number): Sky
   const lift = Math.max(MIN_SKY_LIFT, (lens?.shift ?? 0) - 2 * DIORAMA_HORIZON);
   const sky = composeSky(brief.phrase, (viewX, halfWidth) => getSkyline(viewX, halfWidth) - lift, random, lightAzimuth > 0);
   const clouds = sky.clouds.map(cloud => ({...cloud, y: cloud.y + lift})).filter(({y, width}) => y + width * CLOUD_HEIGHT_PER_WIDTH < getViewHeight(MAX_CLOUD_TOP));
-  return {...sky, clouds, disc: {x: sky.disc.x, y: Math.min(sky.disc.y + lift, getViewHeight(MAX_LANDMARK_TOP) - 6)}, lightAzimuth};
+  const cloudscape = lens && brief.style === 'miniature' ? composeCloudscape(brief.phrase, lens.shift, getVariantIndex(brief), random) : undefined;
+  return {...sky, clouds, cloudscape, disc: {x: sky.disc.x, y: Math.min(sky.disc.y + lift, getViewHeight(MAX_LANDMARK_TOP) - 6)}, lightAzimuth};
 }

@@ -92,11 +92,17 @@ export type Mover = z.infer<typeof moverSchema>;
 export const CLOUD_HEIGHT_PER_WIDTH = 0.4;
 
 /** In view coordinates. `x` is the cloud's center and `y` its flat base. */
-const cloudSchema = z.object({x: z.number(), y: z.number(), width: z.number().positive(), seed: z.int()});
+const cloudSchema = z.object({x: z.number(), y: z.number(), width: z.number().positive(), height: z.number().positive().optional(), seed: z.int()});
 export type Cloud = z.infer<typeof cloudSchema>;
+
+/** The clouds of a photographed sky, from far to near, under a sheet of high cloud. */
+const cloudscapeSchema = z.object({clouds: z.array(cloudSchema), highClouds: z.enum(['cirrus', 'altocumulus']).nullable()});
+export type Cloudscape = z.infer<typeof cloudscapeSchema>;
 
 const skySchema = z.object({
   clouds: z.array(cloudSchema),
+  /** Miniature's open sky shows these in place of `clouds`. */
+  cloudscape: cloudscapeSchema.optional(),
   /** A clear position for the sun or the moon, in view coordinates. The style decides whether either shows. */
   disc: z.object({x: z.number(), y: z.number()}),
   /** Turns the light to this azimuth, in degrees like the camera's. Without it, each time of day has its own. */

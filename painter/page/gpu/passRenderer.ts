@@ -65,6 +65,16 @@ export class PassRenderer {
     return layer;
   }
 
+  /** Returns a tiny transparent layer, for a sampler whose effect is absent. Mesa would recompile for a size that is a power of two. */
+  createEmptyLayer(options: TargetOptions = {}): Layer {
+    return this.createLayer({...options, area: {x: 0, y: 0, width: 1, height: 1}, resolution: {width: 3, height: 3}});
+  }
+
+  /** Returns the `resolution` of a layer that has at most `maxPixelsPerUnit`, and no more than the frame. */
+  limitResolution(maxPixelsPerUnit: number): number {
+    return Math.min(1, maxPixelsPerUnit / this.pixelsPerUnit);
+  }
+
   /** Returns a new layer that holds the output of `shader`. */
   renderLayer(shader: string, {uniforms, region, ...layerOptions}: LayerOptions & PassOptions): Layer {
     const layer = this.createLayer(layerOptions);

@@ -11,6 +11,7 @@ export const LIGHT_COLOR_NAMES = [
   'horizonColor',
   'floorColor',
   'glowColor',
+  'sunGlowColor',
   'cloudLitColor',
   'cloudShadeColor',
   'litTint',
@@ -26,6 +27,8 @@ export interface LightKey extends Record<LightColorName, KeyColor> {
   darkness: number;
   /** The eight sky colours of the drawn styles, from the sun outwards. */
   skyRamp: number[];
+  /** The four colors of Miniature's open sky, from the horizon up. `sunGlowColor` is added on the sun's side. */
+  skyGradient: number[];
 }
 
 const CLEAR_DAY: LightKey = {
@@ -45,6 +48,8 @@ const CLEAR_DAY: LightKey = {
   lampLevel: 0,
   darkness: 0,
   skyRamp: [0xffdc84, 0xfff4d8, 0xd4f0ec, 0xa4e0ec, 0x78c8e8, 0x54ace0, 0x3c8ed0, 0x2c70b8],
+  skyGradient: [0xd0e6f8, 0xa6d4f4, 0x5ea8ea, 0x2870c8],
+  sunGlowColor: [0xfff0d0, 0.12],
 };
 
 const OVERCAST_DAY: LightKey = {
@@ -64,6 +69,8 @@ const OVERCAST_DAY: LightKey = {
   lampLevel: 0.4,
   darkness: 0.04,
   skyRamp: [0xfff2d8, 0xeeeae2, 0xd6dce2, 0xbec9d6, 0xa8b6c8, 0x94a4bc, 0x8292ae, 0x7080a0],
+  skyGradient: [0xe8e2de, 0xc4ccdc, 0x94a6c6, 0x58709e],
+  sunGlowColor: [0xffe0b0, 0.15],
 };
 
 const CLEAR_GOLDEN_HOUR: LightKey = {
@@ -83,6 +90,8 @@ const CLEAR_GOLDEN_HOUR: LightKey = {
   lampLevel: 0.32,
   darkness: 0.14,
   skyRamp: [0xfff2c0, 0xffd484, 0xffb070, 0xf88c74, 0xe0708c, 0xb05c9c, 0x7c50a0, 0x504490],
+  skyGradient: [0xffd8a8, 0xfcb490, 0x9c90c0, 0x34549c],
+  sunGlowColor: [0xffa840, 0.8],
 };
 
 const OVERCAST_GOLDEN_HOUR: LightKey = {
@@ -100,6 +109,8 @@ const OVERCAST_GOLDEN_HOUR: LightKey = {
   lampLevel: 0.55,
   darkness: 0.3,
   skyRamp: [0xffdca0, 0xf4bc90, 0xdca090, 0xbc8c94, 0x9c7c98, 0x806c90, 0x665c84, 0x4e4c74],
+  skyGradient: [0xf8c8a8, 0xd0a4b4, 0x8080b8, 0x404c8c],
+  sunGlowColor: [0xffa860, 0.4],
 };
 
 /** Dawn is lit from the right, in rose and aqua, so that it never resembles the golden hour. */
@@ -120,6 +131,8 @@ const CLEAR_DAWN: LightKey = {
   lampLevel: 0.26,
   darkness: 0.1,
   skyRamp: [0xfff8dc, 0xffe4c8, 0xfcccc8, 0xe8bcd4, 0xbcbce0, 0x8cb4d8, 0x60a0c8, 0x4084b0],
+  skyGradient: [0xffdcc0, 0xf6bcc0, 0x9cacdc, 0x3872b0],
+  sunGlowColor: [0xffc890, 0.55],
 };
 
 const OVERCAST_DAWN: LightKey = {
@@ -137,6 +150,8 @@ const OVERCAST_DAWN: LightKey = {
   lampLevel: 0.45,
   darkness: 0.22,
   skyRamp: [0xffe4dc, 0xecd0d8, 0xd0c0d8, 0xb4b0d0, 0x98a0c4, 0x8090b8, 0x6880a8, 0x546c98],
+  skyGradient: [0xf0d4cc, 0xccbcd0, 0x8c9cc4, 0x4c6498],
+  sunGlowColor: [0xffc0a8, 0.25],
 };
 
 const CLEAR_NIGHT: LightKey = {
@@ -156,6 +171,8 @@ const CLEAR_NIGHT: LightKey = {
   lampLevel: 1,
   darkness: 1,
   skyRamp: [0x94a0e0, 0x6c7ccc, 0x5060b4, 0x3c4c9c, 0x2c3a80, 0x202c68, 0x182250, 0x10183c],
+  skyGradient: [0x6c5c94, 0x34448c, 0x18286c, 0x0a1238],
+  sunGlowColor: [0xff9060, 0.04],
 };
 
 const OVERCAST_NIGHT: LightKey = {
@@ -171,7 +188,40 @@ const OVERCAST_NIGHT: LightKey = {
   litTint: 0x6674b8,
   shadowSoftness: 0.2,
   skyRamp: [0x9c94d4, 0x7874c0, 0x5c5ca8, 0x464c94, 0x343c7c, 0x283064, 0x1e254e, 0x161c3c],
+  skyGradient: [0x80608c, 0x444884, 0x222e64, 0x101840],
+  sunGlowColor: [0xff9060, 0.03],
 };
+
+const CLEAR_BLUE_HOUR: LightKey = {
+  ...CLEAR_NIGHT,
+  sunDirection: [-0.7, 0.5, 0.4],
+  sunColor: [0xd0c0f0, 0.42],
+  ambientColor: [0x7c9cf0, 0.52],
+  bounceColor: [0x9c7cb8, 0.2],
+  zenithColor: 0x142870,
+  horizonColor: 0x7078c4,
+  floorColor: 0x2c3c84,
+  glowColor: [0xf0a0a0, 0.2],
+  cloudLitColor: 0xd0b4dc,
+  cloudShadeColor: 0x4c589c,
+  shadowSoftness: 0.2,
+  darkness: 0.85,
+  skyGradient: [0xf0c0b0, 0xa898cc, 0x4c64b4, 0x1c3078],
+  sunGlowColor: [0xff9060, 0.22],
+};
+
+const OVERCAST_BLUE_HOUR: LightKey = {
+  ...CLEAR_BLUE_HOUR,
+  sunColor: [0xa8b8ff, 0.3],
+  ambientColor: [0x7c98e8, 0.62],
+  horizonColor: 0x5c68b0,
+  cloudLitColor: 0xb0acdc,
+  cloudShadeColor: 0x505ca0,
+  skyGradient: [0xc8a8b8, 0x8c88c4, 0x485ca8, 0x1c2c70],
+  sunGlowColor: [0xff9060, 0.08],
+};
+
+export const BLUE_HOUR_KEYS = {clear: CLEAR_BLUE_HOUR, overcast: OVERCAST_BLUE_HOUR};
 
 export const LIGHT_KEYS: Record<Light['time'], {clear: LightKey; overcast: LightKey}> = {
   day: {clear: CLEAR_DAY, overcast: OVERCAST_DAY},

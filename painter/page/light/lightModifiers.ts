@@ -14,6 +14,8 @@ export interface LightModifier {
   shifts: Partial<Record<LightColorName, ColorShift>>;
   /** Takes over from `shifts.horizonColor` along the sky ramp, whose deep blues a warm shift would turn grey. */
   outerRampShift?: ColorShift;
+  /** How strongly the shifts of the horizon and zenith apply to the sky gradient. */
+  openSkyStrength?: number;
   minLampLevel?: number;
   minDarkness?: number;
   minShadowSoftness?: number;
@@ -71,6 +73,7 @@ export const WARMTH_MODIFIERS: Record<Light['warmth'], LightModifier> = {
 export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   {
     cause: 'rainfall',
+    openSkyStrength: 0.9,
     shifts: {
       sunColor: {hue: 0xd8e8ff, amount: 0.6, gain: 0.62},
       ambientColor: {hue: 0xa0c4ec, amount: 0.7, gain: 0.52},
@@ -88,6 +91,7 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   },
   {
     cause: 'lightning',
+    openSkyStrength: 0.9,
     shifts: {
       sunColor: {hue: 0xe0dcff, amount: 0.6, gain: 0.95},
       ambientColor: {hue: 0xa8a8f0, amount: 0.6, gain: 0.72},
@@ -131,6 +135,7 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   },
   {
     cause: 'haze',
+    openSkyStrength: 0.9,
     shifts: {
       sunColor: {hue: 0xffcc90, amount: 0.7, gain: 0.88},
       ambientColor: {hue: 0xecd4c0, amount: 0.5, gain: 0.92},

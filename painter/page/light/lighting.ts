@@ -1,7 +1,7 @@
 import {Color, MathUtils, Vector3} from 'three';
 
 import type {Light, Weather} from '@veduta/painter/models/scene/appearance';
-import {type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
+import {BLUE_HOUR_KEYS, type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
 import {type ColorShift, LIGHT_MODIFIERS, type LightModifier, WARMTH_MODIFIERS} from '@veduta/painter/page/light/lightModifiers';
 
 /** The light of a scene, in linear colours. Every shader has each field as a uniform, such as `uSunColor`. */
@@ -15,6 +15,7 @@ export interface Lighting extends Record<LightColorName, Color> {
   /** From 0 on a clear day to 1 at night. */
   darkness: number;
   skyRamp: Color[];
+  skyGradient: Color[];
 }
 
 /** Weather shifts hues less outside the day, so that the time of day stays recognisable. */
@@ -23,11 +24,13 @@ const HUE_SHIFT_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.5, g
 const WARMTH_HUE_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35, golden: 0.25, night: 0.4};
 /** Warmth tints a grey day less, so that it stays grey. */
 const OVERCAST_WARMTH_STRENGTH = 0.7;
+/** A studio's backdrop may be any color, but an open sky must stay believable. */
+const DEFAULT_OPEN_SKY_STRENGTH = 0.4;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
 
 export function getLighting(light: Light, weather: Weather, lightAzimuth?: number): Lighting {
-  const {clear, overcast} = LIGHT_KEYS[light.time];
+  const {clear, overcast} = light.isBlueHour ? BLUE_HOUR_KEYS : LIGHT_KEYS[light.time];
   const lighting = blendKeys(clear, overcast, weather.overcast);
   if (light.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[light.warmth];
   lighting.sunDirection.normalize();
@@ -47,6 +50,7 @@ function blendKeys(from: LightKey, to: LightKey, fraction: number): Lighting {
     lampLevel: MathUtils.lerp(from.lampLevel, to.lampLevel, fraction),
     darkness: MathUtils.lerp(from.darkness, to.darkness, fraction),
     skyRamp: from.skyRamp.map((color, index) => blendColors(color, to.skyRamp[index])),
+    skyGradient: from.skyGradient.map((color, index) => blendColors(color, to.skyGradient[index])),
   };
 }
 
@@ -55,7 +59,7 @@ function toLinearColor(keyColor: KeyColor): Color {
 }
 
 function applyModifier(lighting: Lighting, modifier: LightModifier, strength: number, hueStrength: number): void {
-  const {shifts, outerRampShift, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
+  const {shifts, outerRampShift, openSkyStrength = DEFAULT_OPEN_SKY_STRENGTH, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
   function applyShift(color: Color, shift: ColorShift | undefined, weight: number): void {
     if (shift) shiftColor(color, {hue: shift.hue, amount: shift.amount * weight * hueStrength, gain: MathUtils.lerp(1, shift.gain, weight * Math.sqrt(hueStrength))});
   }
@@ -64,6 +68,11 @@ function applyModifier(lighting: Lighting, modifier: LightModifier, strength: nu
     const outerFraction = outerRampShift ? MathUtils.smoothstep(index, 1, 6) : 0;
     applyShift(color, shifts.horizonColor, strength * (1 - outerFraction));
     applyShift(color, outerRampShift, strength * outerFraction);
+  });
+  lighting.skyGradient.forEach((color, index) => {
+    const zenithFraction = MathUtils.smoothstep(index, 0, 2);
+    applyShift(color, shifts.horizonColor, strength * openSkyStrength * (1 - zenithFraction));
+    applyShift(color, shifts.zenithColor, strength * openSkyStrength * zenithFraction);
   });
   lighting.lampLevel = Math.max(lighting.lampLevel, minLampLevel * strength);
   lighting.darkness = Math.max(lighting.darkness, minDarkness * strength);

@@ -12,8 +12,6 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 const BORDER_WIDTH = 2;
 /** Texels along each side of the shadow map, per frame pixel in one view unit. */
 const SHADOW_MAP_DENSITY = {orthographic: 200, perspective: 250};
-/** A perspective view has shadows out to this multiple of its focus distance. */
-const SHADOW_DISTANCE_FACTOR = 2.6;
 /** The bounds of a perspective view's receivers are measured on one vertex in this many. */
 const VERTEX_STRIDE = 13;
 
@@ -27,10 +25,10 @@ export interface DepthMap {
 }
 
 /** Returns packed points that span what a depth map must cover: everything, or in perspective the near part of the view. */
-export function selectReceivers({camera}: Pick<Layout, 'camera'>, positions: Float32Array): Float32Array {
+export function selectReceivers({camera, world}: Pick<Layout, 'camera' | 'world'>, positions: Float32Array): Float32Array {
   if (!camera.lens) return positions;
   const {projectPoint, findPlanePoint} = createViewProjection(camera);
-  const minScale = camera.lens.focalLength / (camera.lens.focusDistance * SHADOW_DISTANCE_FACTOR);
+  const minScale = camera.lens.focalLength / (world?.optics.shadowDistance ?? Infinity);
   // Large ground faces have no vertex in the frame's bottom corners.
   const receivers = [VIEW.left, -VIEW.left].flatMap(x => findPlanePoint([x, VIEW.bottom], 0) ?? []);
   for (let offset = 0; offset < positions.length; offset += 3 * VERTEX_STRIDE) {

@@ -16,14 +16,25 @@ const MAX_FILL_FRACTION = 0.9;
 const LAYOUT_FONT_PIXELS = 100;
 const MAX_WIDELY_SPACED_LENGTH = 13;
 
+function setNameFont(context: CanvasRenderingContext2D, text: string): void {
+  context.font = `700 ${LAYOUT_FONT_PIXELS}px ${NAME_FONT_FAMILY}`;
+  context.letterSpacing = text.length <= MAX_WIDELY_SPACED_LENGTH ? '0.3em' : '0.1em';
+}
+
+/** Returns the width of the letters in NAME_AREA, in scene units. */
+export function measureNameWidth({layout: {caption}}: {layout: Layout}): number {
+  const context = createCanvasContext({width: 1, height: 1});
+  setNameFont(context, caption.capitalName);
+  return Math.min((context.measureText(caption.capitalName).width * FONT_SIZE) / LAYOUT_FONT_PIXELS, NAME_AREA.width * MAX_FILL_FRACTION);
+}
+
 /** Returns a texture for NAME_AREA whose alpha is the town's name in capitals, shrunk to fit with its accents. */
 export function createNameTexture({caption, profile}: Layout, pixelsPerUnit: number): Texture {
   const width = Math.ceil(NAME_AREA.width * pixelsPerUnit);
   const height = Math.ceil(NAME_AREA.height * pixelsPerUnit);
   const text = caption.capitalName;
   const context = createCanvasContext({width, height});
-  context.font = `700 ${LAYOUT_FONT_PIXELS}px ${NAME_FONT_FAMILY}`;
-  context.letterSpacing = text.length <= MAX_WIDELY_SPACED_LENGTH ? '0.3em' : '0.1em';
+  setNameFont(context, text);
 
   const {actualBoundingBoxLeft: left, actualBoundingBoxRight: right, actualBoundingBoxAscent: ascent, actualBoundingBoxDescent: descent} = context.measureText(text);
   const scale = Math.min((FONT_SIZE * pixelsPerUnit) / LAYOUT_FONT_PIXELS, (width * MAX_FILL_FRACTION) / (left + right), (height * MAX_FILL_FRACTION) / (ascent + descent));

@@ -43,6 +43,8 @@ export interface Stage extends SceneContext {
   meshes: Mesh[];
   geometries: BufferGeometry[];
   findRegion: RegionFinder;
+  /** G-buffer texels per frame pixel, along each axis. */
+  supersampling: number;
   isAnimated: boolean;
   /** Null for a still, whose movers are in the G-buffer at phase 0 and so get every pass of the style. */
   renderMovers: MoverRenderer | null;
@@ -81,6 +83,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {layou
     meshes,
     geometries,
     findRegion,
+    supersampling,
     isAnimated,
     renderMovers: isAnimated ? createMoverRenderer(passes, scene, context.townArea, supersampling) : null,
     toView: createViewProjection(layout.camera).projectPoint,

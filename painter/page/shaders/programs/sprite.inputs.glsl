@@ -9,4 +9,4 @@ flat in vec4 vColor;
 flat in float vDepth;
 flat in vec4 vParameters;
 
-out vec4 fragmentColor;
+layout(location = 0) out vec4 fragmentColor;

@@ -1,26 +1,47 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
+import type {Layer} from '@veduta/painter/page/gpu/layer';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {shareAtmosphere} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
-import {drawSky} from '@veduta/painter/page/styles/miniature/sky/sky';
+import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/enclosure';
+import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
+import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
-import {drawTown} from '@veduta/painter/page/styles/miniature/town/town';
-import {renderTownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
+import {prepareTown} from '@veduta/painter/page/styles/miniature/town/town';
+import {renderTownLayers, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
-/** A scale model on a plinth, photographed against a seamless backdrop. */
+/** The G-buffer is this many texels wider than a large frame: 1.5 texels a pixel in Standard, and 1.33 in Pro. */
+const MAX_EXTRA_TEXELS = 720;
+
+/** A plinth carries the town's name itself, and needs no overlay. */
+function renderOverlay(stage: Stage, town: TownLayers): Layer | null {
+  const {world, crops, caption} = stage.layout;
+  if (world?.enclosure) return renderEnclosure(stage, world.enclosure, town.color);
+  return world && crops.name && caption.name ? renderNameCaption(stage, crops.name) : null;
+}
+
+/** A photographed scale model: on a plinth, under an open sky, or under glass. */
 export const MINIATURE: StyleDefinition = {
   detail: DETAIL_LEVELS.full,
   supersampling: 2,
+  getMaxSupersampling: frameWidth => 1 + MAX_EXTRA_TEXELS / frameWidth,
   hasShadowMap: true,
   hasSmokeMesh: false,
   prepareFrames(stage) {
+    shareAtmosphere(stage);
     const town = renderTownLayers(stage);
     const sky = renderSkyLayers(stage, town);
     const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
+    const drawSky = prepareSky(stage, sky, drawEffects);
+    const drawTown = prepareTown(stage, town, sky);
+    const overlay = renderOverlay(stage, town);
     return phase => {
-      drawSky(stage, sky, drawEffects, phase);
-      drawTown(stage, town, phase);
+      drawSky(phase);
+      drawTown(phase);
       drawEffects('air', phase);
+      if (overlay) stage.passes.drawLayer(stage.frame, overlay);
     };
   },
 };

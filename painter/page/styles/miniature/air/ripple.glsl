@@ -8,7 +8,7 @@ const float TOWN_RING_SCALE = 0.42;
 
 void main() {
   Surface surface = readSurface(toTexel(vView));
-  bool isFloor = surface.material == MATERIAL_NONE;
+  bool isFloor = surface.material == MATERIAL_NONE && !isPerspective();
   float age = vParameters.x;
   float radius = length(vLocal) / (isFloor ? 1.0 : TOWN_RING_SCALE);
   float lineWidth = isFloor ? 0.07 : 0.14;

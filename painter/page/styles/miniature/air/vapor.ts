@@ -1,4 +1,5 @@
 import {getCosine, getSine, interpolate} from '@veduta/painter/models/kit';
+import type {ViewPoint} from '@veduta/painter/models/scene/viewProjection';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
@@ -26,24 +27,35 @@ const VAPOR_BANKS: VaporBank[] = [
   {name: 'haze', cause: 'haze', count: 12, groundDepth: [-60, 10], height: [6, 62], width: 130, aspectRatio: 11, opacity: 0.36},
 ];
 
+/** In perspective the shading already holds a layer of fog, and wisps only make it drift. */
+const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
+/** In perspective, the banks' depths are scaled as if the subject were this far away, in scene units. */
+const BANK_SUBJECT_DISTANCE = 190;
+
+function placeWisp({layout: {camera}, toView}: Stage, groundDepth: number, height: number): ViewPoint {
+  if (!camera.lens) return toView([groundDepth * getSine(camera.azimuth), height, groundDepth * getCosine(camera.azimuth)]);
+  const {eye, focusDistance} = camera.lens;
+  return toView([eye[0], height, eye[2] - focusDistance * (1 - groundDepth / BANK_SUBJECT_DISTANCE)]);
+}
+
 /** Returns drifting fog, mist and haze as sprites of vapor.glsl, back to front. */
-export function listVaporWisps({weather, lighting, layout, windSign, seed}: Stage, phase: number): Sprite[] {
+export function listVaporWisps(stage: Stage, phase: number): Sprite[] {
+  const {weather, lighting, layout, windSign, seed} = stage;
   const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.8));
-  const [sine, cosine] = [getSine(layout.camera.elevation), getCosine(layout.camera.elevation)];
-  const wisps = VAPOR_BANKS.filter(bank => weather[bank.cause] > 0).flatMap(bank =>
+  const banks = (layout.camera.lens ? PERSPECTIVE_BANKS : VAPOR_BANKS).filter(bank => weather[bank.cause] > 0);
+  const wisps = banks.flatMap(bank =>
     listParticles({...bank, seed, cyclesPerLoop: 1}, phase, (random, age) => {
-      const groundDepth = random.nextBetween(...bank.groundDepth);
-      const height = random.nextBetween(...bank.height);
+      const {y, z} = placeWisp(stage, random.nextBetween(...bank.groundDepth), random.nextBetween(...bank.height));
       const width = bank.width * random.nextBetween(0.7, 1.25);
       return {
         x: random.nextBetween(-68, 68) + (age - 0.5) * windSign * interpolate(10, 50, weather.wind),
-        y: height * cosine - groundDepth * sine,
-        depth: height * sine + groundDepth * cosine,
+        y,
+        depth: z,
         width,
         height: width / bank.aspectRatio,
         color,
         opacity: bank.opacity * weather[bank.cause] * getFadeOpacity(age, 0.4),
-        parameters: [random.nextBetween(0, 200), 16],
+        parameters: [random.nextBetween(0, 200), layout.camera.lens ? 30 : 16],
       };
     }),
   );

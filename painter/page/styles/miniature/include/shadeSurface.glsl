@@ -1,97 +1,111 @@
-// Lights one surface. The town and the movers share this, so that they match.
+// Lights one surface, in linear light. Every view and the movers of a video share this.
 
 #ifndef SHADE_SURFACE
 #define SHADE_SURFACE
 
-#include "../../../shaders/include/weathering.glsl"
-#include "toneMap.glsl"
+#include "atmosphere.glsl"
+#include "emission.glsl"
 
-const vec3 DIM_WINDOW_COLOR = vec3(1.0, 0.33, 0.06);
-const vec3 BRIGHT_WINDOW_COLOR = vec3(1.0, 0.54, 0.18);
-const vec3 LAMP_COLOR = vec3(1.0, 0.8, 0.5);
-// Offsets the blue of the night sky, which would turn a warm floodlight pink.
-const vec3 FLOODLIGHT_FILTER = vec3(0.92, 0.9, 0.62);
-const vec3 RIM_LIGHT_COLOR = vec3(1.0, 0.55, 0.22);
-// The plinth's gold rim lights the wall above this height.
-const float RIM_HEIGHT = -4.8;
+// The share of sunlight that the town bounces into its own shade.
+const vec3 SUN_BOUNCE = vec3(0.085, 0.058, 0.036);
+// Light that scatters inside a material reddens the edge of a shadow.
+const vec3 PENUMBRA_SCATTER = vec3(0.4, 0.12, 0.0);
+const vec3 CREASE_FILTER = vec3(0.14, 0.08, 0.09);
+// The sky opposite the sun is bluer.
+const vec3 SHADE_SIDE_GAIN = vec3(0.04, 0.08, 0.42);
+// Glass and gilding take their color from what they mirror more than from their paint.
+const vec3 CURTAIN_WALL_FILTER = vec3(0.5, 0.42, 0.48);
+const vec3 WINDOW_FILTER = vec3(0.5);
+const vec3 GOLD_FILTER = vec3(0.68, 0.56, 0.52);
 
-// By material id: the strength and the tightness of its highlight, and how far it mirrors the sky.
-uniform vec3 uSheens[32];
+// By material id: the strength and the exponent of its highlight, and how far it mirrors the sky.
+uniform vec3 uSpecularParameters[MATERIAL_LIMIT];
+// Scales the daylight on surfaces. The sky and the lights keep their brightness.
+uniform float uExposure;
 
 // The light that reaches a surface.
 struct Illumination {
-  float sunExposure;
+  // 1 in sunlight and 0 in shadow.
+  float shadowFactor;
   // The unobstructed fraction of its hemisphere.
-  float skyAccess;
+  float skyVisibility;
   // Below 1 in creases and where objects touch.
-  float contact;
-  // From the surfaces that obstruct the rest of the hemisphere.
-  vec3 bounce;
+  float ambientOcclusion;
   vec3 lamps;
 };
 
-vec3 getDiffuseLight(Surface surface, Illumination light, vec3 albedo) {
-  bool isFoliage = surface.material == MATERIAL_FOLIAGE;
-  float sunAngle = dot(surface.normal, uSunDirection);
-  // Leaves let light through. Walls get a little extra, so that facades stand out from the ground.
-  float sunFactor = isFoliage ? saturate(sunAngle * 0.7 + 0.3) : saturate(sunAngle) * (1.2 - 0.3 * abs(surface.normal.y));
-  float exposure = isWater(surface) ? 0.35 + 0.65 * light.sunExposure : light.sunExposure;
-  vec3 sun = uSunColor * sunFactor * exposure * mix(1.0, light.contact, 0.45);
-  // Light that scatters inside the material reddens the edge of a shadow, and makes leaves glow.
-  sun += uSunColor * albedo * (exposure * (1.0 - exposure) * sunFactor * vec3(0.5, 0.15, 0.0) + (isFoliage ? 0.12 * light.contact : 0.0));
-
-  vec3 sky = mix(uBounceColor, uAmbientColor, saturate(0.85 + 0.6 * surface.normal.y)) * (0.98 + 0.14 * sunAngle);
-  vec3 indirect = mix(light.bounce, sky, light.skyAccess) * mix(vec3(0.12, 0.05, 0.06), vec3(1.0), light.contact * (0.5 + 0.5 * light.contact));
-  indirect *= 1.0 + saturate(-sunAngle * 1.6) * vec3(0.2, 0.22, 0.78) * (1.0 - 0.6 * uOvercast);
-  return (sun + indirect) * (surface.material == MATERIAL_SNOW ? 1.22 + 0.6 * uDarkness : 1.0) + light.lamps * light.contact;
+vec3 getAlbedo(Surface surface) {
+  vec3 color = surface.color;
+  // Within 1% of the display's gamma.
+  vec3 albedo = color * color * (0.76 + 0.24 * color);
+  if (surface.material == MATERIAL_CURTAIN_WALL && surface.kind == KIND_HOUSE) albedo *= CURTAIN_WALL_FILTER;
+  if (surface.material == MATERIAL_WINDOW) albedo *= WINDOW_FILTER;
+  if (surface.material == MATERIAL_GOLD) albedo *= GOLD_FILTER;
+  return albedo;
 }
 
-vec3 getSpecularLight(Surface surface, Illumination light, vec3 albedo) {
-  vec3 sheen = uSheens[surface.material];
-  float alignment = saturate(dot(surface.normal, normalize(uSunDirection + getCameraDirection())));
-  vec3 highlight = uSunColor * light.sunExposure * pow(alignment, sheen.y) * sheen.x * (1.0 + uWetness);
-  // Diagonal bands suggest the clouds and buildings that glass would mirror.
-  float bands = sin(dot(surface.position, vec3(0.5, 0.33, -0.5))) * sin(dot(surface.position, vec3(0.21, 0.12, -0.21)));
-  vec3 mirrored = mix(uHorizonColor, uZenithColor, 0.3) * sheen.z * (0.5 + smoothRamp(-0.1, 0.6, bands)) * light.contact;
-  return (highlight + mirrored) * (surface.material == MATERIAL_GOLD ? albedo * 1.6 : vec3(1.0));
+vec3 getSunlight(Surface surface, Illumination light) {
+  float incidence = dot(surface.normal, uSunDirection);
+  float penumbra = light.shadowFactor * (1.0 - light.shadowFactor) * (1.0 - uOvercast);
+  vec3 strength = saturate(incidence) * (1.12 * light.shadowFactor + penumbra * PENUMBRA_SCATTER);
+  // Leaves let light through, and water scatters it below its surface.
+  if (surface.material == MATERIAL_FOLIAGE) strength = vec3(saturate(incidence * 0.7 + 0.35) * (0.14 + 0.86 * light.shadowFactor));
+  if (surface.material == MATERIAL_SNOW) strength *= 0.8;
+  vec3 sunlight = uSunColor * strength;
+  if (isWater(surface)) sunlight = vec3(0.7, 0.8, 0.95) * getLuminance(uSunColor) * saturate(incidence) * (0.3 + 0.7 * light.shadowFactor);
+  return sunlight * mix(1.0, light.ambientOcclusion, 0.4);
 }
 
-vec3 getEmittedLight(Surface surface, Illumination light, vec3 albedo) {
-  float emission = surface.emission;
-  vec3 emitted = vec3(0.0);
-  if (isLitWindow(surface)) emitted = mix(DIM_WINDOW_COLOR, BRIGHT_WINDOW_COLOR, emission) * (0.4 + 1.7 * emission) * mix(vec3(0.8, 0.9, 0.65), vec3(1.0), uDarkness);
-  if (surface.material == MATERIAL_CURTAIN_WALL) emitted *= vec3(0.62, 0.84, 0.95) * (0.25 + 0.75 * emission) * (0.5 + 0.5 * uDarkness);
-  if (surface.material == MATERIAL_LAMP) emitted = albedo * LAMP_COLOR * emission * 9.0 * uLampLevel;
-  if (surface.material == MATERIAL_NEON) emitted = albedo * emission * 2.6 * uLampLevel;
-  // The name and the gold rim stay readable in any light.
-  if (surface.material == MATERIAL_PLINTH) emitted = albedo * (emission * (uSunDirection.z > 0.0 ? 0.22 : 0.6) + uDarkness * (0.1 + 0.45 * smoothRamp(0.25, 0.5, albedo.g)));
-
-  // Floodlights stand on the ground, so they favour walls and undersides, and fronts over sides.
-  float floodFactor = saturate(0.62 - 0.5 * surface.normal.y + 0.22 * (surface.normal.z - surface.normal.x));
-  // Metal mirrors the floodlight, so it shines brightly whatever its paint.
-  vec3 floodAlbedo = surface.material == MATERIAL_METAL ? (albedo + getMaxChannel(albedo)) * 1.45 / (0.25 + getMaxChannel(albedo)) : albedo * sqrt(surface.floodlight);
-  emitted += floodAlbedo * surface.floodlight * FLOODLIGHT_FILTER * (0.04 + floodFactor * floodFactor) * light.contact * light.contact * uDarkness * uLampLevel;
-
-  bool isOuterWall = surface.material == MATERIAL_MASONRY && getPlinthDistance(surface.position.xz) > -uPlinthOverhang - 0.5;
-  float rimLight = isOuterWall ? exp(min(0.0, RIM_HEIGHT - surface.position.y) * 0.65) : 0.0;
-  return emitted + albedo * RIM_LIGHT_COLOR * rimLight * 0.55 * uDarkness * uDarkness;
+vec3 getIndirectLight(Surface surface, Illumination light) {
+  float incidence = dot(surface.normal, uSunDirection);
+  float snow = float(surface.material == MATERIAL_SNOW);
+  vec3 sky = mix(uBounceColor, uAmbientColor, saturate(0.75 + 0.6 * surface.normal.y));
+  sky *= (0.8 + 0.22 * incidence + 0.12 * uOvercast) * (1.0 + saturate(-incidence * 1.6) * SHADE_SIDE_GAIN);
+  vec3 bounce = uBounceColor * 0.3 + uSunColor * SUN_BOUNCE;
+  vec3 crease = mix(CREASE_FILTER, vec3(1.0), light.ambientOcclusion * (0.5 + 0.5 * light.ambientOcclusion));
+  return mix(bounce, sky, mix(light.skyVisibility, 1.0, 0.4 * snow)) * crease * (1.0 + snow * (0.3 + 0.4 * uDarkness));
 }
 
-// Air veils the back of the town. Fog also pools near the ground.
-vec3 applyAerialPerspective(vec3 color, vec3 position) {
-  float farness = smoothRamp(35.0, -65.0, dot(position.xz, normalize(getCameraDirection().xz)));
-  float lowness = smoothRamp(34.0, 0.0, position.y);
-  float veil = farness * farness * (0.02 + 0.06 * uOvercast + 0.1 * uMist + 0.1 * uRainfall);
-  veil += uHaze * (0.02 + 0.4 * farness * sqrt(farness)) + uFog * (0.03 + farness * (0.3 + 0.22 * lowness));
-  return mix(color, uHorizonColor * 1.05 + uGlowColor * 0.2, min(veil, 0.8));
+vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
+  vec3 lamps = light.lamps * 1.5 / (1.0 + 0.35 * getMaxChannel(light.lamps));
+  // Snow and pale floodlit stone would burn out.
+  if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.55, 0.58, 0.4);
+  if (surface.kind == KIND_LANDMARK) lamps *= 1.0 - 0.8 * getLuminance(albedo);
+  return lamps * light.ambientOcclusion;
 }
 
-// Returns the display colour of a surface.
-vec3 shadeSurface(Surface surface, Illumination light) {
-  vec3 albedo = toLinear(surface.color);
-  vec3 reflected = albedo * getDiffuseLight(surface, light, albedo) + getSpecularLight(surface, light, albedo);
-  vec3 color = reflected * (isLitWindow(surface) ? 0.3 : 1.0) + getEmittedLight(surface, light, albedo);
-  return applyToneMap(applyAerialPerspective(color, surface.position));
+vec3 getSpecularLight(Surface surface, SurfaceDetail detail, Illumination light, vec3 albedo) {
+  vec3 parameters = uSpecularParameters[surface.material];
+  vec3 toCamera = getCameraDirection(surface.position);
+  float alignment = saturate(dot(surface.normal, normalize(uSunDirection + toCamera)));
+  // This approximates `pow(alignment, parameters.y)`.
+  float lobe = saturate(1.0 - (1.0 - alignment) * parameters.y / 3.0);
+  vec3 highlightFilter = isGlass(surface) ? vec3(0.42, 0.3, 0.2) : vec3(1.0 + uWetness);
+  vec3 highlight = uSunColor * highlightFilter * light.shadowFactor * lobe * lobe * lobe * parameters.x;
+
+  // Bands of higher and lower sky suggest the clouds and buildings that glass would mirror.
+  vec3 mirrorRay = reflect(-toCamera, surface.normal);
+  vec3 sky = getSkyGradient(0.1 + abs(mirrorRay.y) * 0.6 + detail.streaks * 0.5 - 0.3 * dot(mirrorRay, uSunDirection));
+  float obliqueness = 1.0 - saturate(dot(toCamera, surface.normal));
+  float fresnel = obliqueness * obliqueness * obliqueness * obliqueness;
+  float reflectance = parameters.z * (0.25 + 1.6 * detail.streaks * detail.streaks + 2.0 * fresnel) * (0.45 + getLuminance(surface.color));
+  bool isBuilding = surface.kind == KIND_HOUSE || surface.kind == KIND_LANDMARK;
+  if (isBuilding) reflectance += uWetness * 0.22 * saturate(surface.normal.y);
+  return (highlight + sky * reflectance * light.ambientOcclusion) * (surface.material == MATERIAL_GOLD ? albedo * 1.8 : vec3(1.0));
+}
+
+// Returns the light that reaches the camera from a surface that appears at `view`.
+vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec2 view) {
+  vec3 albedo = getAlbedo(surface);
+  vec3 radiance = albedo * (getSunlight(surface, light) * sqrt(uExposure) + getIndirectLight(surface, light) * uExposure);
+  radiance += getSpecularLight(surface, detail, light, albedo);
+  if (HAS_LAMPS) {
+    radiance += albedo * getLamplight(surface, light, albedo) + getLampEmission(surface, albedo);
+    radiance += getFloodlight(surface, albedo) * light.ambientOcclusion * light.ambientOcclusion;
+    if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.45 + 0.55 * light.ambientOcclusion);
+  }
+  vec4 atmosphere = getAtmosphere(surface.position, view);
+  return radiance * (1.0 - atmosphere.a) + atmosphere.rgb;
 }
 
 #endif

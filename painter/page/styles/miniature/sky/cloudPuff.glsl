@@ -1,31 +1,42 @@
-// One soft ball of a cotton cloud. `vParameters` is the centre and radius of its lobe, then the height of the cloud's base.
-// `vColor.r` is how much sunlight the rest of the cloud lets through.
+// One lobe of a cumulus, with a billowing edge. Lobes are drawn back to front, and each dissolves downwards into the others.
+// `vParameters` is the middle of the cloud's base, then its width and height. `vDepth` offsets the noise.
 
+#include "../include/sky.glsl"
 #include "../include/toneMap.glsl"
 
-const vec3 TOWN_GLOW_COLOR = vec3(0.12, 0.06, 0.05);
+const vec3 TOWN_GLOW_COLOR = vec3(0.07, 0.035, 0.035);
+// The radius of the smooth lobe, as a fraction of the sprite's.
+const float LOBE_RADIUS = 0.68;
+const float EDGE_ROUGHNESS = 0.85;
+const float RELIEF_CONTRAST = 0.6;
 
-// In view units.
-uniform float uCloudWidth;
 // 0 for a cloud with a flat base, and 1 for a bank that dissolves downwards.
 uniform float uSoftness;
 uniform vec3 uLitColor;
 uniform vec3 uShadeColor;
+// The direction of the light in the picture.
+uniform vec2 uLightDirection;
+// How far clouds near the horizon fade into the sky.
+uniform float uCloudHaze;
 
 void main() {
-  vec2 noisePoint = vView * (26.0 / uCloudWidth) + uSeedOffset + vDepth;
-  float fibres = getNoise(noisePoint) * 0.5 + getNoise(noisePoint * 2.7) * 0.3 - 0.4;
-  float altitude = (vView.y - vParameters.w) / uCloudWidth;
-  float edgeOpacity = smoothRamp(0.95, 0.56, length(vLocal) + fibres * 0.5) * smoothRamp(1.0, 0.9, length(vLocal));
-  float baseOpacity = smoothRamp(-0.045, 0.005 + 0.17 * uSoftness, altitude + fibres * 0.04);
+  vec2 cloudSize = vParameters.zw;
+  vec2 cloudPoint = (vView - vParameters.xy) / cloudSize;
+  vec2 noisePoint = vLocal * 0.021 * sqrt(vSize) * mix(1.0, 0.7, uSoftness) + vDepth;
+  float billow = getBillows(noisePoint);
+  float relief = billow - 0.5 * (getBillows(noisePoint + uLightDirection * 0.012) + getBillows(noisePoint + uLightDirection * 0.034));
 
-  // The lobe's shape dominates the ball's own, so the cloud reads as a few large forms.
-  vec2 slope = vLocal * 0.34 + (vView - vParameters.xy) / vParameters.z * 0.42 + fibres * 0.25;
-  vec3 normal = normalize(vec3(slope, sqrt(max(1.0 - dot(slope, slope), 0.1))));
-  vec3 toSun = normalize(vec3(toView(uSunDirection).xy + vec2(0.0, 0.3), 0.5));
-  float sunlight = smoothRamp(-0.55, 1.05, dot(normal, toSun)) * vColor.r * (0.25 + 0.75 * smoothRamp(-0.04, 0.13 + 0.12 * uSoftness, altitude));
+  float radius = length(vLocal) / LOBE_RADIUS - (billow - 0.55) * EDGE_ROUGHNESS;
+  float edgeWidth = mix(0.75, 0.26 + 0.4 * uSoftness, smoothRamp(-0.35, 0.45, vLocal.y + 0.4 * vLocal.x * uLightDirection.x));
+  float edgeOpacity = smoothRamp(1.05, 1.05 - edgeWidth, radius) * smoothRamp(1.0, 0.9, length(vLocal));
+  float baseRipple = (getBillows(cloudPoint * vec2(0.45, 0.7) + vParameters.xy) - 0.55) * 0.3;
+  float baseOpacity = smoothRamp(-0.08, 0.06 + 0.45 * uSoftness, cloudPoint.y + baseRipple);
 
-  vec3 color = mix(uShadeColor, uLitColor, sunlight);
-  color += TOWN_GLOW_COLOR * pow(uDarkness, 3.0) * (1.0 - uSoftness) * smoothRamp(0.14, -0.03, altitude) * exp(-abs(vView.x) / 45.0);
-  fragmentColor = vec4(applyToneMap(color), 1.0) * edgeOpacity * baseOpacity * baseOpacity;
+  float facing = dot(vLocal * 0.42 + vec2(cloudPoint.x * 0.8, cloudPoint.y * 0.4), uLightDirection) + relief * RELIEF_CONTRAST;
+  float baseShade = smoothRamp(-0.06, 0.42 + 0.3 * uSoftness, cloudPoint.y + baseRipple + relief);
+  vec3 color = mix(uShadeColor, uLitColor, smoothRamp(-0.42, 0.62, facing) * (0.12 + 0.88 * baseShade));
+  color += TOWN_GLOW_COLOR * uDarkness * uDarkness * (1.0 - uSoftness) * (1.0 - baseShade);
+  float haze = uCloudHaze * exp(-5.0 * max(getAltitude(vec2(0.0, mix(vParameters.y, vView.y, 0.4))), 0.0));
+  color = mix(color, getSkyColor(vView), haze);
+  fragmentColor = vec4(applyToneMap(color * getVignette(vView)), 1.0) * edgeOpacity * baseOpacity * baseOpacity;
 }

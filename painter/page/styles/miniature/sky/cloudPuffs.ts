@@ -1,74 +1,46 @@
-import {Color, Vector3, type Vector3Like} from 'three';
-
-import {getCosine, getSine, GOLDEN_ANGLE_DEGREES, Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 
-const PUFFS_PER_LOBE = 15;
+const DEFAULT_HEIGHT_PER_WIDTH = 0.36;
+/** The sprite is larger than its lobe, to hold the billows of its edge. */
+const SPRITE_SIZE_PER_RADIUS = 2 / 0.68;
+/** As fractions of the cloud's width. */
+const LOBE_RADII = [0.035, 0.15] as const;
+const ROW_SPACING = 0.12;
+/** A cloud flatter than this has lobes that are wider than high. */
+const ROUND_LOBE_ASPECT = 0.36;
 
-/** In fractions of the cloud's width, from the middle of its base. */
-interface Ball {
-  centre: Vector3;
-  radius: number;
+/** Returns the cloud's outline: its relative height at an x from -0.5 to 0.5. One summit is the highest. */
+function createProfile(random: Random): (x: number) => number {
+  const summitX = random.nextBetween(-0.18, 0.18);
+  const summits = [
+    {x: summitX, height: 1, halfWidth: random.nextBetween(0.3, 0.46)},
+    {x: random.nextBetween(-0.32, -0.15), height: random.nextBetween(0.3, 0.7), halfWidth: 0.3},
+    {x: random.nextBetween(0.15, 0.32), height: random.nextBetween(0.3, 0.7), halfWidth: 0.3},
+  ];
+  return x => Math.max(...summits.map(summit => summit.height * smoothStep(summit.halfWidth, 0, Math.abs(x - summit.x))));
 }
 
-/** Returns the sprites of cloudPuff.glsl, back to front: a few large lobes, each covered with small puffs. */
-export function listCloudPuffs({x, y, width, seed}: Cloud, viewSunDirection: Vector3Like): Sprite[] {
+/** Returns the sprites of cloudPuff.glsl: rows of lobes, from the summits at the back to the base in front. */
+export function listCloudPuffs({x, y, width, height = width * DEFAULT_HEIGHT_PER_WIDTH, seed}: Cloud): Sprite[] {
   const random = new Random(seed);
-  const lobes = createLobes(random);
-  return lobes
-    .flatMap(lobe => [lobe, ...createPuffs(random, lobe)].map(puff => ({lobe, puff})))
-    .filter(({puff}) => puff.centre.y > -puff.radius / 2)
-    .sort((first, second) => first.puff.centre.z - second.puff.centre.z)
-    .map(({lobe, puff: {centre, radius}}) => {
-      const sunlight = getSunlight(
-        centre,
-        lobes.filter(other => other !== lobe),
-        new Vector3().copy(viewSunDirection),
-      );
-      // The shader's soft edge takes up the outer part of the sprite.
-      const size = radius * width * 2.55;
-      return {
-        x: x + centre.x * width,
-        y: y + centre.y * width,
-        width: size,
-        height: size,
-        depth: centre.z * width,
-        color: new Color(sunlight, 0, 0),
-        parameters: [x + lobe.centre.x * width, y + lobe.centre.y * width, lobe.radius * width, y],
-      };
-    });
-}
+  const getProfile = createProfile(random);
+  const aspect = height / width;
+  const stretch = Math.max(1.1, (ROUND_LOBE_ASPECT / aspect) ** 0.7);
+  const rowCount = Math.ceil(aspect / ROW_SPACING) + 1;
 
-/** A back row that peaks off centre, and a lower row in front of it. */
-function createLobes(random: Random): Ball[] {
-  const peakX = random.nextBetween(-0.14, 0.14);
-  const backRow = sampleRange(7, fraction => {
-    const x = getSine((fraction - 0.5) * 120) * 0.46 + random.nextBetween(-0.012, 0.012);
-    const prominence = smoothStep(0.55, 0, Math.abs(x - peakX));
-    const radius = (0.062 + 0.088 * Math.sqrt(prominence)) * random.nextBetween(0.74, 1.14);
-    return {centre: new Vector3(x, radius * 0.45 + 0.11 * prominence * random.nextBetween(0.15, 1.15), 0), radius};
-  });
-  const frontRow = sampleRange(4, fraction => {
-    const radius = random.nextBetween(0.07, 0.105);
-    return {centre: new Vector3((fraction - 0.5) * 0.52 + random.nextBetween(-0.04, 0.04), radius * 0.4, 0.12), radius};
-  });
-  return [...backRow, ...frontRow];
-}
-
-/** Spreads puffs over the half of `lobe` that faces the camera. */
-function createPuffs(random: Random, lobe: Ball): Ball[] {
-  const startAngle = random.nextBetween(0, 360);
-  return sampleRange(PUFFS_PER_LOBE, (fraction, index) => {
-    const z = fraction * 0.9;
-    const angle = startAngle + index * GOLDEN_ANGLE_DEGREES;
-    const direction = new Vector3(getCosine(angle), getSine(angle), 0).multiplyScalar(Math.sqrt(1 - z * z)).setZ(z);
-    return {centre: lobe.centre.clone().addScaledVector(direction, lobe.radius * 0.74), radius: lobe.radius * random.nextBetween(0.3, 0.5)};
-  });
-}
-
-/** Returns the fraction of sunlight that passes `lobes` to reach `point`. */
-function getSunlight(point: Vector3, lobes: Ball[], sunDirection: Vector3): number {
-  const probe = point.clone().addScaledVector(sunDirection, 0.1);
-  return lobes.reduce((sunlight, {centre, radius}) => sunlight * (1 - 0.22 * smoothStep(1.3, 0.4, probe.distanceTo(centre) / radius)), 1);
+  return sampleRange(rowCount, (_fraction, rowIndex) => {
+    const row: Sprite[] = [];
+    let lobeX = random.nextBetween(-0.47, -0.4);
+    while (lobeX < 0.47) {
+      const top = getProfile(lobeX) * aspect;
+      const radius = clamp(top * 0.4, ...LOBE_RADII) * random.nextBetween(0.7, 1.15);
+      const lobeY = Math.max(radius * 0.15, top * (1 - (rowIndex + random.nextBetween(0, 0.5)) / rowCount) - radius * 0.8);
+      const size = radius * width * SPRITE_SIZE_PER_RADIUS;
+      row.push({x: x + lobeX * width, y: y + lobeY * width, width: size * stretch, height: size, depth: random.nextFloat(), parameters: [x, y, width, height]});
+      lobeX += radius * stretch * random.nextBetween(0.9, 1.4);
+    }
+    return row.sort((first, second) => second.y - first.y);
+  }).flat();
 }

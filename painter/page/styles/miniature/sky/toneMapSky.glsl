@@ -1,11 +1,13 @@
-// Converts the backdrop to display colours, with grain that hides banding.
+// Adds the town's bloom to the backdrop and converts it to display colors, with grain that hides banding.
 
 #include "../include/toneMap.glsl"
 
 const float GRAIN = 2.2 / 255.0;
 
 uniform sampler2D uSource;
+uniform sampler2D uGlow;
 
 void main() {
-  fragmentColor = vec4(applyToneMap(sampleLayer(uSource, toFrameUv(vView)).rgb) + (getCellNoise(gl_FragCoord.xy) - 0.5) * GRAIN, 1.0);
+  vec3 light = texelFetch(uSource, ivec2(gl_FragCoord.xy), 0).rgb + sampleLayer(uGlow, toTownUv(vView)).rgb;
+  fragmentColor = vec4(applyToneMap(light * getVignette(vView)) + (getCellNoise(gl_FragCoord.xy) - 0.5) * GRAIN, 1.0);
 }

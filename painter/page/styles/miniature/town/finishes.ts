@@ -1,5 +1,6 @@
 import {type Material, MATERIALS} from '@veduta/painter/models/kit';
 import type {Uniforms} from '@veduta/painter/page/gpu/layer';
+import type {Setting} from '@veduta/painter/page/styles/miniature/setting';
 
 interface Finish {
   /** Staggered blocks, with their size in scene units. */
@@ -36,11 +37,21 @@ const FINISHES: Partial<Record<Material, Partial<Finish>>> = {
   plinth: {highlight: {strength: 0.2, exponent: 24}},
 };
 
-/** Indexed by material id, which starts at 1. */
-const FINISHES_BY_ID = [MATTE, ...MATERIALS.map(material => ({...MATTE, ...FINISHES[material]}))];
+/** Near the camera a road shows its setts. */
+const OUTDOOR_FINISHES: typeof FINISHES = {...FINISHES, road: {courses: {width: 0.6, height: 0.486, contrast: 0.7}, mottling: 0.3}};
+/** Outdoor views come closer to the walls, so their blocks are smaller. */
+const OUTDOOR_COURSE_SCALE = 0.7;
+const OUTDOOR_WATER_BRIGHTNESS = 0.82;
 
-/** The tables of include/finish.glsl and include/shadeSurface.glsl. */
-export const FINISH_UNIFORMS: Uniforms = {
-  uPatterns: FINISHES_BY_ID.flatMap(({courses, mottling}) => [courses.width, courses.height, courses.contrast, mottling]),
-  uSheens: FINISHES_BY_ID.flatMap(({highlight, skyReflection}) => [highlight.strength, highlight.exponent, skyReflection]),
-};
+/** Returns the tables of include/finish.glsl and include/shadeSurface.glsl. */
+export function getFinishUniforms(setting: Setting): Uniforms {
+  const isOutdoors = setting === 'outdoors';
+  // Material ids start at 1.
+  const finishes = [MATTE, ...MATERIALS.map(material => ({...MATTE, ...(isOutdoors ? OUTDOOR_FINISHES : FINISHES)[material]}))];
+  const scale = isOutdoors ? OUTDOOR_COURSE_SCALE : 1;
+  return {
+    uPatterns: finishes.flatMap(({courses, mottling}) => [courses.width * scale, courses.height * scale, courses.contrast, mottling]),
+    uSpecularParameters: finishes.flatMap(({highlight, skyReflection}) => [highlight.strength, highlight.exponent, skyReflection]),
+    uWaterBrightness: isOutdoors ? OUTDOOR_WATER_BRIGHTNESS : 1,
+  };
+}

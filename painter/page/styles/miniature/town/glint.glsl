@@ -13,7 +13,7 @@ void main() {
   bool isIcy = uIce > 0.0 && surface.normal.y > 0.5;
   bool isShiny = isIcy || isWater(surface) || surface.material == MATERIAL_GOLD || surface.material == MATERIAL_CURTAIN_WALL;
   bool isFloodlitMetal = surface.material == MATERIAL_METAL && getMaxChannel(surface.floodlight) > 0.0;
-  float isBright = step(0.62, getMaxChannel(texelFetch(uTown, toTexel(vParameters.xy) / 2, 0).rgb));
+  float isBright = step(0.62, getMaxChannel(sampleLayer(uTown, toTownUv(vParameters.xy)).rgb));
   float strength = float(isShiny) * step(1.0, uSunVisibility) + float(isFloodlitMetal) * step(1.0, uDarkness);
   fragmentColor = vec4(GLINT_COLOR, 0.6) * min(getGlare(vLocal), 1.0) * strength * isBright * vColor.a;
 }

@@ -1,50 +1,47 @@
-// Lights the G-buffer, with rounded edges and shadows that soften with distance from their caster.
+// Lights the G-buffer, with recessed windows and shadows that soften with distance from their caster. Writes encoded radiance.
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../../../shaders/include/shadow.glsl"
 #include "../include/finish.glsl"
+#include "../include/hdr.glsl"
 #include "../include/shadeSurface.glsl"
 
+const int SHARP_SHADOW_TAP_COUNT = 3;
 // In scene units.
-const float BEVEL_WIDTH = 0.1;
-const float MIN_PENUMBRA = 0.07;
-// The penumbra of the most distant caster, per unit of `uShadowSoftness`.
-const float PENUMBRA_SCALE = 22.0;
+const float REVEAL_DEPTH = 0.15;
+const float MAX_SHARP_PENUMBRA = 0.5;
+const float REVEAL_OCCLUSION = 0.42;
 
 uniform sampler2D uOcclusion;
-uniform sampler2D uBounce;
 uniform sampler2D uLampLight;
 
-// Bends the normal near a convex edge and lightens the edge, like worn paint on a model.
-Surface applyBevel(Surface surface, ivec2 texel) {
-  const ivec2 DIRECTIONS[4] = ivec2[](ivec2(1, 0), ivec2(-1, 0), ivec2(0, 1), ivec2(0, -1));
-  int reach = int(BEVEL_WIDTH / uPixelSize + 0.5);
-  float depth = readDepth(texel);
-  vec3 bend = vec3(0.0);
-  for (int tap = 0; tap < 4; tap++) {
-    ivec2 neighbor = clampTexel(texel + DIRECTIONS[tap] * reach);
-    vec3 offset = vec3(vec2(DIRECTIONS[tap] * reach) * vec2(uPixelSize, -uPixelSize), readDepth(neighbor) - depth);
-    vec3 turn = readNormal(neighbor) - surface.normal;
-    bool isConvex = abs(offset.z) < 3.0 * BEVEL_WIDTH && dot(turn, toScene(offset)) > 0.0;
-    bend += isConvex ? turn : vec3(0.0);
-  }
-  surface.color *= 1.0 + min(-dot(bend, surface.normal), 1.5) * 0.055;
-  surface.normal = normalize(surface.normal + bend * 0.2);
-  return surface;
+// Windows are flat in the mesh. Glass just below or beside its frame, on the sun's side, is shaded as if it were recessed.
+bool isInReveal(Surface surface) {
+  vec2 toFrame = vec2(0.55 * sign(toView(uSunDirection).x), 1.0) * REVEAL_DEPTH * getViewScale(surface.position);
+  return surface.material == MATERIAL_WINDOW && readMaterial(toTexel(vView + toFrame)) != MATERIAL_WINDOW;
 }
 
 void main() {
-  ivec2 texel = ivec2(gl_FragCoord.xy);
   vec2 uv = toTownUv(vView);
-  Surface surface = readSurface(texel);
-  vec3 occlusion = sampleLayer(uOcclusion, uv).rgb;
-  vec4 bounce = sampleLayer(uBounce, toTownUv(vView + toView(surface.normal).xy * 2.5));
+  Surface surface = readSurface(toTexel(vView));
+  vec4 occlusion = sampleLayer(uOcclusion, uv);
+  float softShadowFactor = 1.0 - occlusion.a;
+  float penumbraFraction = saturate(occlusion.b / max(occlusion.a, 0.01));
+  float jitter = getBayerThreshold(gl_FragCoord.xy);
+  float sharpRadius = uShadowTexelSize * 1.1 + penumbraFraction * MAX_SHARP_PENUMBRA;
+  float sharpShadowFactor = filterShadow(surface, getRotation(jitter * TAU) * sharpRadius, SHARP_SHADOW_TAP_COUNT);
 
   Illumination light;
-  light.sunExposure = getSunExposure(surface, max(MIN_PENUMBRA, uShadowTexelSize) + occlusion.b * uShadowSoftness * PENUMBRA_SCALE);
-  light.skyAccess = occlusion.r;
-  light.contact = occlusion.g;
-  light.bounce = bounce.rgb / max(bounce.a, 0.02);
-  light.lamps = sampleLayer(uLampLight, uv).rgb;
-  fragmentColor = surface.material == MATERIAL_NONE ? vec4(0.0) : vec4(shadeSurface(applyFinish(applyBevel(surface, texel)), light), 1.0);
+  light.shadowFactor = mix(sharpShadowFactor, softShadowFactor, sqrt(penumbraFraction));
+  light.skyVisibility = occlusion.r;
+  light.ambientOcclusion = occlusion.g;
+  light.lamps = HAS_LAMPS ? sampleLayer(uLampLight, uv).rgb : vec3(0.0);
+  if (isInReveal(surface)) {
+    light.shadowFactor = 0.0;
+    light.ambientOcclusion *= REVEAL_OCCLUSION;
+  }
+
+  SurfaceDetail detail = getSurfaceDetail(surface);
+  vec3 radiance = shadeSurface(applyFinish(surface, detail), detail, light, vView);
+  fragmentColor = surface.material == MATERIAL_NONE ? vec4(0.0) : vec4(encodeRadiance(radiance) + (jitter - 0.5) / 255.0, 1.0);
 }

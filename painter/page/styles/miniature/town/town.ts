@@ -1,28 +1,42 @@
+import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
+import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
 import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
-import cloudShadowShader from '@veduta/painter/page/styles/miniature/town/cloudShadow.glsl';
-import {FINISH_UNIFORMS} from '@veduta/painter/page/styles/miniature/town/finishes';
+import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
+import type {SkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
+import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
+import describeMotionShader from '@veduta/painter/page/styles/miniature/town/describeMotion.glsl';
 import glintShader from '@veduta/painter/page/styles/miniature/town/glint.glsl';
-import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
-import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
+import {listGlints} from '@veduta/painter/page/styles/miniature/town/glints';
+import moverShader from '@veduta/painter/page/styles/miniature/town/mover.glsl';
 import moverShadowShader from '@veduta/painter/page/styles/miniature/town/moverShadow.glsl';
 import {listMoverShadows} from '@veduta/painter/page/styles/miniature/town/moverShadows';
-import shadeMoverShader from '@veduta/painter/page/styles/miniature/town/shadeMover.glsl';
-import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
-import {listCloudShadows, listGlints} from '@veduta/painter/page/styles/miniature/town/townSprites';
-import waterShader from '@veduta/painter/page/styles/miniature/town/water.glsl';
+import shadeMoverShader from '@veduta/painter/page/styles/miniature/town/shadeMover.vertex.glsl';
+import {getShadingFlags, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** Draws the town, its water and its movers over the sky of a frame. */
-export function drawTown(stage: Stage, town: TownLayers, phase: number): void {
-  const {passes, frame, renderMovers} = stage;
-  const uniforms = {uTown: town.color, uSurfaceMask: town.surfaceMask};
-  passes.drawSprites(frame, animateTownShader, town.region, {...uniforms, uFlash: getFlash(stage, phase)});
-  passes.drawSprites(frame, waterShader, town.waterRegion, {...uniforms, uReflection: town.reflection});
-  passes.drawSprites(frame, glintShader, listGlints(stage, phase), uniforms);
-  if (renderMovers) drawMovers(stage, renderMovers(shadeMoverShader, phase, {...FINISH_UNIFORMS, uOcclusion: town.occlusion, uLampLight: town.lampLight}));
-  passes.drawSprites(frame, cloudShadowShader, listCloudShadows(stage, phase), uniforms);
+/** The distance that a cloud's shadow travels in one loop: in scene units on a plinth, and otherwise per unit of focus distance. */
+const CLOUD_SHADOW_TRAVEL = {studio: 190, perspective: 1.5};
+
+/** Only the aerial view is wide enough for a still to show cloud shadows beside a sunlit landmark. */
+function getCloudShadowStrength({layout, weather}: Stage, phase: number): number {
+  return weather.sunVisibility ** 2 * (layout.view === 'aerial' ? 0.9 : getFadeOpacity(phase, 0.2));
+}
+
+function prepareStaticTown(stage: Stage, {color, region}: TownLayers): FrameDrawer {
+  const {passes, frame, layout, townArea: area} = stage;
+  if (!stage.isAnimated && getCloudShadowStrength(stage, 0) + getFlash(stage, 0) === 0) return () => passes.drawLayer(frame, color, region);
+
+  const {lens} = layout.camera;
+  const uCloudShadowField = lens ? [lens.eye[0], lens.eye[2] - lens.focusDistance, lens.focusDistance * CLOUD_SHADOW_TRAVEL.perspective] : [0, 0, CLOUD_SHADOW_TRAVEL.studio];
+  const motion = passes.renderLayer(describeMotionShader, {area, region, filter: 'nearest', uniforms: {uCloudShadowField}});
+  return phase => {
+    const uniforms = {uTown: color, uMotion: motion, uFlash: getFlash(stage, phase), uCloudShadowStrength: getCloudShadowStrength(stage, phase)};
+    passes.drawSprites(frame, animateTownShader, region, uniforms);
+  };
 }
 
 function drawMovers(stage: Stage, movers: MoverLayer): void {
@@ -30,4 +44,20 @@ function drawMovers(stage: Stage, movers: MoverLayer): void {
   passes.drawSprites(frame, moverShadowShader, listMoverShadows(stage, movers.mesh));
   passes.drawSprites(frame, lampLightShader, listLampSprites(stage, movers.mesh.lights), {uAlbedoWeight: 1});
   passes.drawLayer(frame, movers.layer, movers.region);
+}
+
+/** Returns what draws the town, its reflections and its movers over the sky of a frame. */
+export function prepareTown(stage: Stage, town: TownLayers, sky: SkyLayers): FrameDrawer {
+  const {passes, frame, renderMovers} = stage;
+  const vertex = defineFlags(shadeMoverShader, {HAS_LAMPS: getShadingFlags(stage).HAS_LAMPS});
+  const drawStaticTown = prepareStaticTown(stage, town);
+  const drawMirrors = prepareMirrors(stage, town, sky, vertex);
+  passes.disposeLayer(town.radiance);
+  return phase => {
+    drawStaticTown(phase);
+    const movers = renderMovers?.({vertex, fragment: moverShader}, phase, {uGlow: town.glow, uHeightTransform: [1, 0]});
+    drawMirrors(phase, movers);
+    passes.drawSprites(frame, glintShader, listGlints(stage, phase), {uTown: town.color});
+    if (movers) drawMovers(stage, movers);
+  };
 }

@@ -1,101 +1,73 @@
 import {Vector3} from 'three';
 
-import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
+import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
+import type {Layer} from '@veduta/painter/page/gpu/layer';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
+import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
 import {renderDepthMap} from '@veduta/painter/page/stage/depthMap';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import addGlowShader from '@veduta/painter/page/styles/miniature/town/addGlow.glsl';
-import bounceShader from '@veduta/painter/page/styles/miniature/town/bounce.glsl';
+import {shadePedestal} from '@veduta/painter/page/styles/miniature/enclosure/enclosure';
+import {chooseExposure, measureBrightness} from '@veduta/painter/page/styles/miniature/lens/exposure';
+import {applyLens, type LensImage} from '@veduta/painter/page/styles/miniature/lens/lens';
+import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import denoiseShader from '@veduta/painter/page/styles/miniature/town/denoise.glsl';
-import {FINISH_UNIFORMS} from '@veduta/painter/page/styles/miniature/town/finishes';
-import focusShader from '@veduta/painter/page/styles/miniature/town/focus.glsl';
-import glowShader from '@veduta/painter/page/styles/miniature/town/glow.glsl';
-import highlightsShader from '@veduta/painter/page/styles/miniature/town/highlights.glsl';
-import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
-import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
-import lensShader from '@veduta/painter/page/styles/miniature/town/lens.glsl';
+import {getFinishUniforms} from '@veduta/painter/page/styles/miniature/town/finishes';
 import occlusionShader from '@veduta/painter/page/styles/miniature/town/occlusion.glsl';
-import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
+import plinthLightShader from '@veduta/painter/page/styles/miniature/town/plinthLight.glsl';
 import shadeTownShader from '@veduta/painter/page/styles/miniature/town/shadeTown.glsl';
-import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
-import wetStreetsShader from '@veduta/painter/page/styles/miniature/town/wetStreets.glsl';
 
-const WATER = ['water', 'pool'] as const;
-const STREETS = ['road', 'paving'] as const;
-const HEIGHT_MAP_SIZE = 192;
-/** In view units. */
-const BLUR_RADII = {bounce: 5, focus: 4, nearGlow: 2, farGlow: 11};
-const GLOW_PIXELS_PER_UNIT = 3;
+const HEIGHT_MAP_SIZES = {studio: 192, enclosure: 192, outdoors: 640};
+/** Lamplight varies more slowly than shadows do. */
+const LAMP_RESOLUTION_FACTOR = 0.75;
+const METERING_SIZE = {width: 60, height: 75};
 
-export interface TownLayers {
-  /** Premultiplied display colours. */
-  color: Layer;
-  region: Region;
-  /** The glow of the town's lights. `color` includes it, and the sky adds it around the town. */
-  glow: Layer | null;
-  waterRegion: Region;
-  surfaceMask: Layer;
-  reflection: Layer;
-  occlusion: Layer;
-  lampLight: Layer;
+export interface TownLayers extends LensImage {
+  /** Supersampled light, encoded by include/hdr.glsl. */
+  radiance: Layer;
 }
 
-/** Draws everything of the town that is the same in every frame. */
+/** Returns the flags of include/shadeSurface.glsl and include/finish.glsl. */
+export function getShadingFlags({lighting, weather}: Stage): Record<string, boolean> {
+  return {HAS_LAMPS: lighting.lampLevel > 0, IS_COLD: weather.frost + weather.snowCover > 0};
+}
+
+/** Draws everything of the town that is the same in every frame, and shares its light with the movers' passes. */
 export function renderTownLayers(stage: Stage): TownLayers {
-  const {passes, townArea: area, weather, lighting, findRegion} = stage;
-  const region = findRegion();
-  const lightResolution = Math.min(2, stage.layout.profile.lightPixelsPerUnit / passes.pixelsPerUnit);
-  const occlusion = renderOcclusion(stage, region, lightResolution);
-  const lampLight = renderLampLight(stage, lightResolution);
-  const bounce = passes.blurLayer(passes.renderLayer(bounceShader, {area, region, resolution: 0.15, format: 'rgba16f'}), BLUR_RADII.bounce);
-  const shaded = passes.renderLayer(shadeTownShader, {area, region, resolution: 2, uniforms: {...FINISH_UNIFORMS, uOcclusion: occlusion, uBounce: bounce, uLampLight: lampLight}});
-  const focus = passes.blurLayer(passes.renderLayer(focusShader, {area, region, resolution: 0.15}), BLUR_RADII.focus);
-  const color = passes.renderLayer(lensShader, {area, region, uniforms: {uSource: shaded, uFocus: focus}});
-  passes.disposeLayer(shaded);
+  const {passes, layout, townArea: area, findRegion} = stage;
+  const shader = defineFlags(shadeTownShader, getShadingFlags(stage));
+  passes.shareUniforms({...getFinishUniforms(getSetting(layout)), uOcclusion: renderOcclusion(stage), uLampLight: renderLampLight(stage)});
+  passes.shareUniforms({uExposure: measureExposure(stage, shader)});
 
-  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? [...WATER, ...STREETS] : WATER});
-  const reflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: lightResolution * 0.6, uniforms: {uTown: color}});
-  if (weather.wetness > 0) passes.drawSprites(color, wetStreetsShader, findRegion({materials: STREETS}), {uReflection: reflection});
-  const glow = lighting.lampLevel > 0 ? renderGlow(stage, color) : null;
-
-  return {
-    color: glow ? passes.renderLayer(addGlowShader, {area, region, uniforms: {uTown: color, uGlow: glow}}) : color,
-    region,
-    glow,
-    waterRegion: findRegion({materials: WATER}),
-    surfaceMask: passes.renderLayer(surfaceMaskShader, {area, region: findRegion({materials: stage.renderMovers ? undefined : WATER}), filter: 'nearest'}),
-    reflection,
-    occlusion,
-    lampLight,
-  };
+  const radiance = passes.renderLayer(shader, {area, region: findRegion(), resolution: stage.supersampling});
+  if (layout.base === 'plinth') passes.drawSprites(radiance, plinthLightShader, findRegion({materials: ['plinth'], margin: 3}));
+  if (layout.world?.enclosure) shadePedestal(stage, layout.world.enclosure, radiance);
+  return {radiance, ...applyLens(stage, radiance)};
 }
 
-function renderOcclusion(stage: Stage, region: Region, resolution: number): Layer {
-  const {passes, geometries, townArea: area} = stage;
-  const heightMap = renderDepthMap(stage, geometries.slice(0, 1), {direction: new Vector3(0, 1, 0), size: HEIGHT_MAP_SIZE, isDoubleSided: false});
-  const samples = passes.renderLayer(occlusionShader, {area, region, resolution, filter: 'nearest', uniforms: {uHeightMap: heightMap.texture, uHeightMapArea: heightMap.area}});
-  return passes.renderLayer(denoiseShader, {area, region, resolution, uniforms: {uSource: samples}});
+function measureExposure({passes, townArea: area, lighting, weather}: Stage, shader: string): number {
+  const sample = passes.renderLayer(shader, {area, resolution: METERING_SIZE, uniforms: {uExposure: 1}});
+  return chooseExposure(measureBrightness(passes.gpu.readLayer(sample).data), {...lighting, ...weather});
 }
 
-function renderLampLight(stage: Stage, resolution: number): Layer {
-  const lamps = listLampSprites(
-    stage,
-    stage.meshes.flatMap(mesh => mesh.lights),
-  );
-  const layer = stage.passes.createLayer({area: stage.townArea, resolution: lamps.length > 0 ? resolution * 0.8 : {width: 3, height: 3}, format: 'rgba16f'});
-  stage.passes.drawSprites(layer, lampLightShader, lamps, {uAlbedoWeight: 0});
+function getLightResolution({passes, layout}: Stage): number {
+  return Math.min(2, layout.profile.lightPixelsPerUnit / passes.pixelsPerUnit);
+}
+
+function renderOcclusion(stage: Stage): Layer {
+  const {passes, layout, geometries, townArea: area} = stage;
+  const heightMap = renderDepthMap(stage, geometries.slice(0, 1), {direction: new Vector3(0, 1, 0), size: HEIGHT_MAP_SIZES[getSetting(layout)], isDoubleSided: false});
+  const options = {area, region: stage.findRegion(), resolution: getLightResolution(stage)};
+  const samples = passes.renderLayer(occlusionShader, {...options, filter: 'nearest', uniforms: {uHeightMap: heightMap.texture, uHeightMapArea: heightMap.area}});
+  const rowMeans = passes.renderLayer(denoiseShader, {...options, filter: 'nearest', uniforms: {uSource: samples, uDirection: [1, 0]}});
+  return passes.renderLayer(denoiseShader, {...options, uniforms: {uSource: rowMeans, uDirection: [0, 1]}});
+}
+
+function renderLampLight(stage: Stage): Layer {
+  const {passes, meshes, townArea: area} = stage;
+  const lights = meshes.flatMap(mesh => mesh.lights);
+  const lamps = listLampSprites(stage, lights);
+  if (lamps.length === 0) return passes.createEmptyLayer({format: 'rgba16f'});
+  const layer = passes.createLayer({area, resolution: getLightResolution(stage) * LAMP_RESOLUTION_FACTOR, format: 'rgba16f'});
+  passes.drawSprites(layer, lampLightShader, lamps, {uAlbedoWeight: 0});
   return layer;
-}
-
-function renderGlow({passes, townArea: area, findRegion}: Stage, town: Layer): Layer {
-  const resolution = Math.min(1, GLOW_PIXELS_PER_UNIT / passes.pixelsPerUnit);
-  const highlights = passes.renderLayer(highlightsShader, {
-    area,
-    region: findRegion(),
-    resolution,
-    format: 'rgba16f',
-    uniforms: {uTown: town},
-  });
-  const nearGlow = passes.blurLayer(highlights, BLUR_RADII.nearGlow);
-  const farGlow = passes.blurLayer(nearGlow, BLUR_RADII.farGlow);
-  return passes.renderLayer(glowShader, {area, resolution, uniforms: {uNearGlow: nearGlow, uFarGlow: farGlow}});
 }

@@ -1,0 +1,96 @@
+import type {Color} from 'three';
+
+import {getCosine, getDotProduct, getSine} from '@veduta/painter/models/kit';
+import {getCameraAxes, getViewHeight} from '@veduta/painter/models/scene/camera';
+import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
+import {getGlassOutline} from '@veduta/painter/page/styles/miniature/enclosure/glassOutline';
+import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
+import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl';
+
+const VIGNETTES: Record<Setting, number> = {studio: 0, outdoors: 0.26, enclosure: 0.3};
+/** In view units. The sun stands beside the frame, where its light comes from. */
+const SUN_GLOW_X = 76;
+/** The share of its frame's sky that each view's gradient spans. A steeper one has more color near the town. */
+const SKY_SPAN_FRACTIONS = {town: 1, globe: 1, street: 1, closeUp: 0.95, skyline: 0.87, aerial: 0.85};
+/** An orthographic camera has no distance, so its air and lens are those of a camera this far away, in scene units. */
+const STUDIO_DISTANCE = 1000;
+/** The studio's focus lies this far in front of the town's center, in scene units. */
+const STUDIO_FOCUS_OFFSET = 8;
+const STUDIO_HAZE_START = 0.973;
+const FOG_PIXELS_PER_UNIT = 3;
+/** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the sky above the horizon. */
+const FOG_HEIGHT_FRACTIONS = {above: 0.25, within: 0.52};
+/** The values of `uFogProfile`. */
+const FOG_PROFILES = {above: [100, 0.4, 2.6], within: [1, -0.7, 3.1], none: [1, 0, 0]};
+
+/** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
+export function getLightSide({layout, lighting}: SceneContext): number {
+  return getDotProduct(lighting.sunDirection.toArray(), getCameraAxes(layout.camera).right) < 0 ? -1 : 1;
+}
+
+/** Returns the view y of the horizon, and the height of the sky's gradient above it. */
+export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: number; height: number} {
+  const enclosure = layout.world?.enclosure;
+  if (enclosure) {
+    const {groundY, topCenterY, radius} = getGlassOutline(layout.camera, enclosure);
+    return {horizon: groundY, height: topCenterY + radius - groundY};
+  }
+  const horizon = layout.camera.lens?.shift ?? 0;
+  return {horizon, height: (getViewHeight(1) - horizon) * SKY_SPAN_FRACTIONS[layout.view]};
+}
+
+function getSkyGradient({layout, lighting: {skyGradient, horizonColor, zenithColor}}: SceneContext): Color[] {
+  return getSetting(layout) === 'studio' ? [0, 0.05, 0.4, 1].map(fraction => horizonColor.clone().lerp(zenithColor, fraction)) : skyGradient;
+}
+
+function getDistancePlane({layout: {camera}}: SceneContext): number[] {
+  if (!camera.lens) return [-getSine(camera.azimuth), 0, -getCosine(camera.azimuth), STUDIO_DISTANCE + STUDIO_FOCUS_OFFSET].map(value => value / STUDIO_DISTANCE);
+  const {eye, focusDistance} = camera.lens;
+  const {towardsCamera} = getCameraAxes(camera);
+  return [...towardsCamera, -getDotProduct(eye, towardsCamera)].map(value => -value / focusDistance);
+}
+
+function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
+  if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 6 * overcast + 10 * (mist + rainfall) + 28 * haze];
+  if (world.enclosure) return [0.93, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
+  const {focusDistance} = camera.lens;
+  const thickness = 1 + 0.7 * snowfall + 0.7 * rainfall + 0.2 * (fog + mist) + 0.9 * haze;
+  const density = (focusDistance / world.optics.hazeLength) * thickness;
+  return [(world.optics.hazeStart / focusDistance) * (1 - 0.45 * haze), 0.55 * density, 0.45 * density ** 2];
+}
+
+function getFogUniforms({passes, layout, weather}: SceneContext): {uFogTop: Layer; uFogProfile: number[]} {
+  const {lens} = layout.camera;
+  if (!lens || getSetting(layout) !== 'outdoors' || weather.fog === 0) {
+    return {uFogTop: passes.createEmptyLayer({format: 'rgba16f', filter: 'nearest'}), uFogProfile: FOG_PROFILES.none};
+  }
+  const isAbove = layout.view === 'aerial';
+  const skyHeight = ((getViewHeight(1) - lens.shift) * lens.focusDistance) / lens.focalLength;
+  const uniforms = {uFogHeight: isAbove ? lens.eye[1] * FOG_HEIGHT_FRACTIONS.above : lens.eye[1] + skyHeight * FOG_HEIGHT_FRACTIONS.within, uIsAboveFog: Number(isAbove)};
+  return {
+    uFogTop: passes.renderLayer(fogTopShader, {area: FRAME_AREA, resolution: passes.limitResolution(FOG_PIXELS_PER_UNIT), format: 'rgba16f', filter: 'nearest', uniforms}),
+    uFogProfile: isAbove ? FOG_PROFILES.above : FOG_PROFILES.within,
+  };
+}
+
+/** Shares the uniforms of sky.glsl, atmosphere.glsl and toneMap.glsl with all later passes. */
+export function shareAtmosphere(context: SceneContext): void {
+  const {passes, layout, lighting} = context;
+  const setting = getSetting(layout);
+  const {horizon, height} = getSkySpan(context);
+  const isAerial = layout.view === 'aerial';
+  const skyUniforms: Uniforms = {
+    uSkyRoots: getSkyGradient(context).flatMap(color => color.toArray().map(Math.sqrt)),
+    uSkySpan: [horizon, height],
+    uSkyCompression: Number(isAerial),
+    uSunGlow: setting === 'studio' ? lighting.glowColor.clone().multiplyScalar(0.2) : lighting.sunGlowColor,
+    uSunGlowCenter: [getLightSide(context) * SUN_GLOW_X, isAerial ? 0.04 : 0.13],
+    uDistancePlane: getDistancePlane(context),
+    uHazeProfile: getHazeProfile(context),
+    uVignette: VIGNETTES[setting],
+  };
+  passes.shareUniforms(skyUniforms);
+  passes.shareUniforms(getFogUniforms(context));
+}

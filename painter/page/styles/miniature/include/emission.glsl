@@ -1,0 +1,70 @@
+// What shines after dark: rooms, shops, lamps, signs and floodlit walls.
+
+#ifndef EMISSION
+#define EMISSION
+
+#include "../../../shaders/include/weathering.glsl"
+#include "surfaceDetail.glsl"
+
+const vec3 AMBER_ROOM_COLOR = vec3(1.0, 0.36, 0.08);
+const vec3 PALE_ROOM_COLOR = vec3(1.0, 0.62, 0.26);
+const vec3 OFFICE_FILTER = vec3(0.58, 0.7, 0.88);
+const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
+const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
+const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
+// Offsets the blue of the night sky, which would turn a warm floodlight pink.
+const vec3 FLOODLIGHT_FILTER = vec3(1.5, 1.33, 0.7);
+const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.78, 0.72, 0.84);
+const float LAMP_RADIANCE = 11.0;
+const float NEON_RADIANCE = 2.2;
+// Goods per scene unit, across and up a shop window.
+const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
+const float SHOP_HEIGHT = 2.7;
+const float LIT_WINDOW_FRACTION = 0.78;
+
+bool isLitRoom(Surface surface) {
+  return isGlass(surface) && surface.emission > 1.0 - LIT_WINDOW_FRACTION * uLampLevel;
+}
+
+vec3 getShopInterior(vec2 point) {
+  vec2 cell = point * GOODS_FREQUENCY;
+  vec2 inset = fract(cell);
+  float item = getCellHash(cell);
+  bool isItem = inset.y < 0.25 + 0.5 * item && inset.x > 0.2 && fract(item * 7.0) > 0.3;
+  vec3 itemColor = 0.03 + 0.68 * abs(fract(item * 6.4 + vec3(0.0, 0.33, 0.67)) - 0.5);
+  vec3 interior = isItem ? itemColor : vec3(0.6 + 0.5 * inset.y);
+  return inset.y < 0.1 ? SHELF_COLOR : interior;
+}
+
+// Rooms differ in warmth and brightness. Near the camera they are uneven inside, and shops have shelves.
+vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
+  float emission = surface.emission;
+  vec3 room = mix(AMBER_ROOM_COLOR, PALE_ROOM_COLOR, fract(emission * 13.7)) * (0.35 + 1.6 * emission * emission);
+  room *= mix(1.0, 0.35 + 1.2 * detail.grain, smoothRamp(0.1, 0.03, detail.pixelSize));
+  bool isShop = surface.kind == KIND_HOUSE && surface.position.y < SHOP_HEIGHT;
+  if (isShop) room *= mix(vec3(1.0), getShopInterior(detail.point), smoothRamp(0.07, 0.04, detail.pixelSize));
+  if (surface.kind == KIND_PROP) room *= 0.45;
+  if (surface.material == MATERIAL_CURTAIN_WALL) room *= OFFICE_FILTER;
+  return room * (0.65 + 0.35 * uDarkness);
+}
+
+vec3 getFloodlight(Surface surface, vec3 albedo) {
+  // Floodlights stand on the ground, so they favor walls and undersides, and one side over the other.
+  vec3 normal = surface.normal;
+  float facing = saturate(0.62 - 0.5 * normal.y + 0.16 * normal.z - 0.36 * normal.x);
+  // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
+  vec3 reflectance = albedo * surface.floodlight / (0.7 + 1.1 * getLuminance(albedo));
+  if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
+  // A mountain's floodlight represents moonlight.
+  vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.8) : FLOODLIGHT_FILTER * 1.45;
+  return reflectance * surface.floodlight * lightFilter * (0.04 + facing * facing) * uDarkness * uLampLevel;
+}
+
+vec3 getLampEmission(Surface surface, vec3 albedo) {
+  vec3 radiance = vec3(0.0);
+  if (surface.material == MATERIAL_LAMP) radiance = LAMP_COLOR * LAMP_RADIANCE;
+  if (surface.material == MATERIAL_NEON) radiance = NEON_FILTER * NEON_RADIANCE;
+  return albedo * radiance * surface.emission * uLampLevel;
+}
+
+#endif

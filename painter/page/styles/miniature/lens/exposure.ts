@@ -1,0 +1,26 @@
+import {clamp, interpolate} from '@veduta/painter/models/kit';
+
+/** The mean encoded brightness of a well-exposed town. */
+const TARGET_BRIGHTNESS = {day: 0.43, night: 0.27};
+/** Snow should stay brighter than an average town. */
+const SNOW_GAIN = 0.25;
+/** Below 2, a dark town stays somewhat darker than a pale one. */
+const ADAPTATION_EXPONENT = 1.6;
+const EXPOSURE_RANGE = [0.85, 1.7] as const;
+
+/** Returns the mean brightness of the opaque pixels of RGBA `pixels`, from 0 to 1. */
+export function measureBrightness(pixels: Uint8ClampedArray): number {
+  let sum = 0;
+  let coverage = 0;
+  for (let offset = 0; offset < pixels.length; offset += 4) {
+    sum += 0.3 * pixels[offset] + 0.55 * pixels[offset + 1] + 0.15 * pixels[offset + 2];
+    coverage += pixels[offset + 3];
+  }
+  return sum / Math.max(coverage, 1);
+}
+
+/** Returns the factor for daylight that moves a town of `brightness` towards the usual brightness of its hour. */
+export function chooseExposure(brightness: number, {darkness, snowCover}: {darkness: number; snowCover: number}): number {
+  const target = interpolate(TARGET_BRIGHTNESS.day, TARGET_BRIGHTNESS.night, darkness) * (1 + SNOW_GAIN * snowCover);
+  return clamp((target / brightness) ** ADAPTATION_EXPONENT, ...EXPOSURE_RANGE);
+}

@@ -1,0 +1,91 @@
+import {Color} from 'three';
+
+import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {FULL_TURN_DEGREES, getCosine, getSine} from '@veduta/painter/models/kit';
+import {type Layer, type Region, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
+import type {MoverLayer} from '@veduta/painter/page/stage/movers';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {getLightSide} from '@veduta/painter/page/styles/miniature/atmosphere';
+import describeWavesShader from '@veduta/painter/page/styles/miniature/mirror/describeWaves.glsl';
+import drawMirrorShader from '@veduta/painter/page/styles/miniature/mirror/drawMirror.glsl';
+import fillMirrorShader from '@veduta/painter/page/styles/miniature/mirror/fillMirror.glsl';
+import mirroredMoverShader from '@veduta/painter/page/styles/miniature/mirror/mirroredMover.glsl';
+import streakMirrorShader from '@veduta/painter/page/styles/miniature/mirror/streakMirror.glsl';
+import traceMirrorShader from '@veduta/painter/page/styles/miniature/mirror/traceMirror.glsl';
+import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
+import type {SkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
+import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
+
+const WATER = ['water', 'pool'] as const;
+const STREETS = ['road', 'paving'] as const;
+const REFLECTION_PIXELS_PER_UNIT = 5.2;
+const MIN_REFLECTION_RESOLUTION = 0.5;
+/** In view units. */
+const FILL_RADIUS = 6;
+/** Per loop, in calm air. */
+const WAVE_CYCLES = {swell: 2, ripple: 4};
+const STREET_LEVEL = 0.1;
+/** In scene units. Birds and balloons are too high to have a reflection near them. */
+const MAX_MIRRORED_HEIGHT = 16;
+const DAY_GLITTER = 0.22;
+
+/** Draws the reflections of one frame. `movers` is absent from a still, whose movers are part of the town. */
+export type MirrorDrawer = (phase: number, movers?: MoverLayer) => void;
+
+function measureArea(region: Region): number {
+  return region.reduce((sum, {width, height}) => sum + width * height, 0);
+}
+
+/** Returns the value of `uGlitter`. */
+function getGlitter(stage: Stage): number[] {
+  const {layout, weather, lighting} = stage;
+  const moonlight = weather.moonVisibility * getSine(180 * weather.moonPhase);
+  const lowSunlight = lighting.darkness > 0 ? weather.sunVisibility : 0;
+  const isSunInFrame = getSetting(layout) === 'studio';
+  const pathX = moonlight > 0 || isSunInFrame ? layout.sky.disc.x : getLightSide(stage) * 66;
+  return [DAY_GLITTER * weather.sunVisibility, 0.75 * Math.max(moonlight, lowSunlight), pathX];
+}
+
+function renderMirrorLayers(stage: Stage, town: TownLayers, sky: SkyLayers, region: Region): Uniforms {
+  const {passes, layout, townArea: area} = stage;
+  const options = {area, region, resolution: Math.max(MIN_REFLECTION_RESOLUTION, passes.limitResolution(REFLECTION_PIXELS_PER_UNIT))};
+  const isHighCamera = getSetting(layout) !== 'outdoors' || layout.view === 'aerial';
+  const skyUniforms = {uBackdrop: sky.backdrop, uClouds: sky.cloudscape, uCloudArea: toAreaUniform(sky.cloudscape.area), uIsHighCamera: Number(isHighCamera)};
+  const trace = passes.renderLayer(traceMirrorShader, {...options, filter: 'nearest', uniforms: {uRadiance: town.radiance, ...skyUniforms}});
+  const streaks = passes.renderLayer(streakMirrorShader, {...options, uniforms: {uSource: trace}});
+  const uReflection = passes.renderLayer(fillMirrorShader, {...options, region: undefined, uniforms: {uSource: streaks, uBlurred: passes.blurLayer(streaks, FILL_RADIUS)}});
+  const [uWaves, uMirrorProperties] = passes.renderLayer(describeWavesShader, {area, region, attachmentCount: 2, filter: 'nearest', uniforms: {uTrace: trace}}).target.textures;
+  return {uReflection, uWaves, uMirrorProperties};
+}
+
+/** Returns what draws water and wet streets. `moverShader` is the vertex shader that lights the movers of a video. */
+export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers, moverShader: string): MirrorDrawer {
+  const {passes, frame, weather, lighting, findRegion, townArea: area} = stage;
+  const region = findRegion({materials: weather.wetness > 0 ? [...WATER, ...STREETS] : WATER});
+  if (region.length === 0) return () => undefined;
+
+  const foamLight = lighting.sunColor.clone().multiplyScalar(0.4).add(lighting.ambientColor);
+  const uniforms = {
+    ...renderMirrorLayers(stage, town, sky, region),
+    uTown: town.color,
+    uFoamColor: new Color().fromArray(foamLight.toArray().map(value => Math.min(1, Math.sqrt(value)))),
+    uGlitter: getGlitter(stage),
+  };
+  const mirroredMovers = stage.isAnimated ? passes.createLayer({area, resolution: MIN_REFLECTION_RESOLUTION, hasDepth: true, filter: 'nearest'}) : null;
+  const shader = defineFlags(drawMirrorShader, {HAS_MOVERS: mirroredMovers !== null});
+  // Movers are mirrored in one plane: that of the larger mirror.
+  const level = measureArea(findRegion({materials: WATER})) > measureArea(region) / 2 ? WATER_LEVEL : STREET_LEVEL;
+  const speed = 1 + weather.gale;
+
+  return (phase, movers) => {
+    if (mirroredMovers && movers) {
+      const moverUniforms = {uGlow: town.glow, uHeightTransform: [-1, 2 * level], uMirrorSpan: [level, level + MAX_MIRRORED_HEIGHT]};
+      passes.gpu.clearLayer(mirroredMovers);
+      passes.drawMesh(mirroredMovers, {vertex: moverShader, fragment: mirroredMoverShader}, movers.geometry, moverUniforms, 'back');
+    }
+    const angles = [WAVE_CYCLES.swell, WAVE_CYCLES.ripple].map(cycleCount => FULL_TURN_DEGREES * cycleCount * speed * phase);
+    const uWavePhases = angles.flatMap(angle => [getCosine(angle), getSine(angle)]);
+    passes.drawSprites(frame, shader, region, {...uniforms, uWavePhases, ...(mirroredMovers && {uMirroredMovers: mirroredMovers})});
+  };
+}

@@ -1,0 +1,84 @@
+import {smoothStep} from '@veduta/painter/models/kit';
+import type {Cloud, Cloudscape} from '@veduta/painter/models/scene/layout';
+import {getCloudDrift} from '@veduta/painter/page/effects/wind';
+import {type Layer, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {Stage} from '@veduta/painter/page/stage/stage';
+import {getLightSide, getSkySpan} from '@veduta/painter/page/styles/miniature/atmosphere';
+import animateCloudShader from '@veduta/painter/page/styles/miniature/sky/animateCloud.glsl';
+import cloudPuffShader from '@veduta/painter/page/styles/miniature/sky/cloudPuff.glsl';
+import {listCloudPuffs} from '@veduta/painter/page/styles/miniature/sky/cloudPuffs';
+import driftCloudsShader from '@veduta/painter/page/styles/miniature/sky/driftClouds.glsl';
+import highCloudsShader from '@veduta/painter/page/styles/miniature/sky/highClouds.glsl';
+
+const CLOUD_PIXELS_PER_UNIT = 5.2;
+/** In view units. High clouds end there, and so does the part of the sky that a video redraws. */
+const HIGH_CLOUD_TOP = 146;
+/** In view units per loop, in calm air and in a gale. */
+const DRIFT_DISTANCES = {calm: 7, gale: 15};
+/** The phases between which the drifting clouds dissolve into their copy, which returns to the start. */
+const DISSOLVE_PHASES = [0.25, 0.75] as const;
+const DRIFT_SHADERS = [false, true].map(isDissolving => defineFlags(driftCloudsShader, {IS_DISSOLVING: isDissolving}));
+
+/** A cloud that hangs over the plinth or under the glass. */
+export interface CloudLayer {
+  cloud: Cloud;
+  layer: Layer;
+}
+
+/** Returns the uniforms of cloudPuff.glsl for a sunlit cloud. A low sun lights its side, and a high one its top. */
+export function getCloudUniforms(stage: Stage): Uniforms {
+  const {lighting, weather} = stage;
+  const height = Math.max(smoothStep(0.2, 0.75, lighting.sunDirection.y), weather.overcast) * 0.85;
+  return {
+    uLitColor: lighting.cloudLitColor.clone().multiplyScalar(1.3 - 0.35 * weather.overcast - 0.45 * lighting.darkness ** 2),
+    uShadeColor: lighting.cloudShadeColor,
+    uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
+    uSoftness: 0,
+    uCloudHaze: 0,
+  };
+}
+
+export function renderCloud(stage: Stage, cloud: Cloud): CloudLayer {
+  const {passes} = stage;
+  const area = {x: cloud.x, y: cloud.y + cloud.width * 0.28, width: cloud.width * 1.24, height: cloud.width * 0.74};
+  const layer = passes.createLayer({area, resolution: Math.max(0.5, passes.limitResolution(CLOUD_PIXELS_PER_UNIT))});
+  passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud), getCloudUniforms(stage));
+  return {cloud, layer};
+}
+
+export function drawCloud(stage: Stage, {cloud, layer}: CloudLayer, phase: number, flash: number): void {
+  const {passes, frame, weather} = stage;
+  const drift = getCloudDrift(stage, cloud, phase);
+  const {x, y, width, height} = layer.area;
+  const stretch = 1 + 0.2 * weather.wind ** 2;
+  const sprite = {x: x + drift.x, y: y + drift.y, width: width * stretch, height: height / stretch, opacity: 1 - 0.5 * Math.max(weather.fog, weather.haze)};
+  passes.drawSprites(frame, animateCloudShader, [sprite], {uSource: layer, uFlash: flash});
+}
+
+/** Returns all the clouds of an open sky as one premultiplied layer, which is wider than the frame so that it can drift. */
+export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape): Layer {
+  const {passes, weather} = stage;
+  const bottom = getSkySpan(stage).horizon;
+  const puffs = clouds.flatMap(listCloudPuffs);
+  const top = Math.max(highClouds ? HIGH_CLOUD_TOP : bottom + 1, ...puffs.map(({y, height}) => y + height / 2));
+  const area = {x: 0, y: (bottom + top) / 2, width: FRAME_AREA.width + 2 * DRIFT_DISTANCES.gale, height: top - bottom};
+  const layer = passes.createLayer({area, resolution: passes.limitResolution(CLOUD_PIXELS_PER_UNIT)});
+  const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.8, uCloudHaze: 0.9};
+  if (highClouds) passes.fillLayer(layer, highCloudsShader, {uniforms: {...uniforms, uIsCellular: Number(highClouds === 'altocumulus')}});
+  passes.drawSprites(layer, cloudPuffShader, puffs, uniforms);
+  return layer;
+}
+
+export function drawCloudscape({passes, frame, weather, windSign}: Stage, layer: Layer, phase: number, flash: number): void {
+  const distance = windSign * (DRIFT_DISTANCES.calm + (DRIFT_DISTANCES.gale - DRIFT_DISTANCES.calm) * weather.wind);
+  const weight = smoothStep(...DISSOLVE_PHASES, phase);
+  const returnOffset = (phase - 1) * distance;
+  passes.drawSprites(frame, DRIFT_SHADERS[Number(weight > 0 && weight < 1)], [layer.area], {
+    uClouds: layer,
+    uCloudArea: toAreaUniform(layer.area),
+    uDrift: [weight < 1 ? phase * distance : returnOffset, returnOffset, weight],
+    uFlash: flash,
+  });
+}
