@@ -27,7 +27,7 @@ import {createTopography} from '@veduta/painter/compose/terrain/topography';
 import {traceGround} from '@veduta/painter/compose/terrain/traceGround';
 import {addTerraceStairs, addTownWall} from '@veduta/painter/compose/terrain/walls';
 import type {Town} from '@veduta/painter/compose/town/town';
-import type {Random} from '@veduta/painter/models/kit';
+import {hashSeed, type Random} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /** What every staging starts from. */
@@ -42,7 +42,9 @@ export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'>;
 /** Fixes the landmarks first, then the land around them, then the streets between them. */
 function createLayoutBuilder({brief, town, camera, random}: StagingInput): LayoutBuilder {
   const projection = createProjection(camera);
-  const chosenSite = chooseSite({town, subjects: createSubjects(town, brief.seed, camera), random}, brief.seed, projection);
+  // Each town starts its cycle of plans elsewhere, so that towns do not share a plan at one seed.
+  const planSeed = brief.seed + hashSeed(brief.place.id, 'plan');
+  const chosenSite = chooseSite({town, subjects: createSubjects(town, brief.seed, camera), random}, planSeed, projection);
   const site = town.hasCanals && chosenSite.plan.crossings.length > 0 ? cutSideCanals(chosenSite, projection) : chosenSite;
   const topography = createTopography(site, town);
   return new LayoutBuilder(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);

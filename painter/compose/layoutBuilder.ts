@@ -1,6 +1,7 @@
 import {createDisc, type Field, type Footprint, intersectRounded} from '@veduta/painter/compose/geometry/fields';
 import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
+import {getPropScale} from '@veduta/painter/compose/houses/townScale';
 import type {Site} from '@veduta/painter/compose/sites/chooseSite';
 import {getHeightLimit} from '@veduta/painter/compose/sites/sightLines';
 import {HALF_ROAD_WIDTH} from '@veduta/painter/compose/streets/clipStreet';
@@ -48,6 +49,8 @@ export class LayoutBuilder {
   readonly getClearance: Field;
   /** The ground between buildings is grass or sand, and not paving. */
   readonly isRural: boolean;
+  /** Of people, trees and street furniture, which shrink with the houses. */
+  readonly propScale: number;
 
   constructor(
     readonly town: Town,
@@ -59,6 +62,7 @@ export class LayoutBuilder {
   ) {
     const {water, slopes, terraces} = topography;
     this.isRural = town.setting !== 'urban' || site.plan.wall.length > 0;
+    this.propScale = getPropScale(town);
     this.getClearance = cacheField((x, z) => {
       let clearance = Math.min(getEdgeDistance(x, z) - 0.2, water(x, z) - PARAPET_WIDTH, streets.getDistance(x, z) - HALF_ROAD_WIDTH, slopes(x, z));
       for (const terrace of terraces) clearance = Math.min(clearance, Math.abs(terrace(x, z) + PARAPET_WIDTH / 2) - PARAPET_WIDTH);

@@ -1,9 +1,9 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type Footprint, getMagnitude, getRectangleGap, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import {createSideField, getHeading, getTangent, mixPoints} from '@veduta/painter/compose/geometry/polylines';
 import {type Frontage, FRONTAGE_STEP, listFrontages} from '@veduta/painter/compose/houses/frontages';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {clamp, getCosine, getSine, interpolate, type Point2, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
 
@@ -21,32 +21,42 @@ export interface House extends Footprint {
 const SNAP_ANGLE = 9;
 const MIN_STREET_DISTANCE = 3.2;
 const MIN_WATER_DISTANCE = 2.4;
-const MIN_LANDMARK_DISTANCE = 5;
+const MIN_LANDMARK_DISTANCE = 3;
+/** Of the tallest real landmark, which ordinary towers stay well below. */
+const MAX_TOWER_FRACTION = 0.62;
+/** Beside low landmarks, towers may still reach this height. */
+const MIN_TOWER_LIMIT = 30;
+/** Towers keep most of their height as their plots shrink, by this power of the town's scale. */
+const TOWER_SLENDERNESS_EXPONENT = -0.7;
 
 /** From 0 at the front of the land to 1 at the back. */
-export function getRemoteness({projection}: LayoutBuilder, x: number, z: number): number {
+export function getDepthFraction({projection}: LayoutBuilder, x: number, z: number): number {
   return smoothStep(42, -42, projection.getGroundDepth(x, z));
 }
 
 function chooseKit(builder: LayoutBuilder, [x, z]: Point2): HouseKitId {
   const {houseKits, character} = builder.town;
   const patch = sampleNoise(x / 22 + builder.site.cost, z / 22);
-  const remoteness = getRemoteness(builder, x, z) + (patch - 0.5) * 0.3;
-  if (character === 'towers' && remoteness > 0.2) return 'highRise';
-  return houseKits.length > 1 && remoteness > 0.5 ? houseKits[1 + Math.floor(patch * (houseKits.length - 1))] : houseKits[0];
+  const depthFraction = getDepthFraction(builder, x, z) + (patch - 0.5) * 0.3;
+  if (character === 'towers' && depthFraction > 0.2) return 'highRise';
+  return houseKits.length > 1 && depthFraction > 0.5 ? houseKits[1 + Math.floor(patch * (houseKits.length - 1))] : houseKits[0];
 }
 
-function chooseStoreys(builder: LayoutBuilder, kitId: HouseKitId, {x, z}: Footprint): number {
+function chooseStoreys(builder: LayoutBuilder, kitId: HouseKitId, {x, z}: Footprint, townScale: number): number {
   const {town, random} = builder;
   const [fewest, most] = getHouseKit(kitId).storeys;
-  const remoteness = getRemoteness(builder, x, z);
-  if (kitId === 'highRise')
-    return Math.round(
-      interpolate(fewest, most, remoteness * random.nextBetween(0.45, 1) * (town.character === 'towers' || town.houseKits[0] === 'highRise' || !town.isListed ? 1.45 : 1)),
-    );
+  const depthFraction = getDepthFraction(builder, x, z);
+  if (kitId === 'highRise') {
+    const tallest = town.maxTowerStoreys * townScale ** TOWER_SLENDERNESS_EXPONENT;
+    return Math.round(interpolate(fewest, tallest, depthFraction * random.nextBetween(0.4, 1)));
+  }
   if (town.size === 'village') return Math.min(2, fewest + random.nextInteger(0, 2));
   const [low, high] = town.size === 'town' ? [Math.min(fewest, 2), Math.min(most, 3)] : [fewest, most];
-  return clamp(Math.round(interpolate(low, high, remoteness) + random.nextBetween(-0.6, 0.9)), low, high);
+  return clamp(Math.round(interpolate(low, high, depthFraction) + random.nextBetween(-0.6, 0.9)), low, high);
+}
+
+function getTowerLimit({town, site}: LayoutBuilder): number {
+  return town.isListed ? Math.max(MIN_TOWER_LIMIT, ...site.placements.map(({silhouette, scale}) => silhouette.height * scale * MAX_TOWER_FRACTION)) : Infinity;
 }
 
 function isGroundFree(builder: LayoutBuilder, footprint: Footprint, points: readonly Point2[]): boolean {
@@ -107,9 +117,9 @@ function tryCreateHouse(builder: LayoutBuilder, frontage: Frontage, startIndex: 
   if (!isGroundFree(builder, plot, points) || isCrowdingLandmark(builder, points) || isOutOfTown(builder, plot)) return undefined;
 
   // A roof narrows towards its ridge, so only part of its height hides anything.
-  const storeyLimit = Math.floor((builder.getHeightLimit(points) / scale - kit.roofHeight * 0.5) / kit.storeyHeight);
+  const storeyLimit = Math.floor((Math.min(builder.getHeightLimit(points), getTowerLimit(builder)) / scale - kit.roofHeight * 0.5) / kit.storeyHeight);
   if (storeyLimit < Math.min(2, kit.storeys[0])) return undefined;
-  const storeys = Math.min(storeyLimit, chooseStoreys(builder, kitId, plot));
+  const storeys = Math.min(storeyLimit, chooseStoreys(builder, kitId, plot, townScale));
   return {...plot, kitId, scale, storeys, height: (storeys * kit.storeyHeight + kit.roofHeight) * scale, frontage};
 }
 

@@ -1,16 +1,16 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type Footprint, getGradient, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading} from '@veduta/painter/compose/geometry/polylines';
-import {getBulk, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
+import {getBulk, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import {createEllipse, liftPlan, type Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
 
 const STROLL = {width: 3.4, depth: 0.8};
-const STROLLER_COUNT = 34;
-const GROUP_COUNT = 15;
+const STROLLER_COUNT = 32;
+const GROUP_COUNT = 8;
 
 /** Sends `copyCount` equal figures around the ellipse that fills `area`, `lift` above the ground. */
 export function addCircuit(
@@ -22,7 +22,7 @@ export function addCircuit(
   const {random, topography} = builder;
   const ellipse = createEllipse(area.width, area.depth, area.depth > 2 ? 16 : 8).map(point => toPlanPoint(area, ...point));
   const points = liftPlan(random.nextBoolean() ? ellipse : ellipse.reverse(), topography.getLevel(area.x, area.z) + lift);
-  builder.addMover({type: 'prop', id}, {type: 'path', points, isClosed: true, copyCount, offset: random.nextFloat(), gait});
+  builder.addMover({type: 'prop', id}, {type: 'path', points, isClosed: true, copyCount, offset: random.nextFloat(), gait}, builder.propScale);
 }
 
 /** A person who walks up and down, along the nearest street or shore. */
@@ -53,7 +53,7 @@ export function addCrowd(builder: LayoutBuilder, area: Footprint, count: number)
 /** Puts people on the pavements that the camera can see. */
 export function addPedestrians(builder: LayoutBuilder): void {
   const {random, town, site, projection, topography} = builder;
-  const amount = town.activity.crowd * town.propDensity * (town.size === 'village' ? 0.5 : 1);
+  const amount = town.activity.crowd * town.propDensity * (town.size === 'village' ? 0.7 : 1);
   function isPavement([x, z]: Point2): boolean {
     const isPaved = builder.isRural
       ? Math.min(builder.pavements.sample(x, z), builder.streets.getDistance(x, z) - 4, topography.water(x, z) - 4) < 0

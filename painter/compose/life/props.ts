@@ -6,6 +6,9 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export type FurnishingId = PropId | FixtureId;
 
+/** Larger things, such as mills and carousels, keep their size in any town. */
+const MAX_SCALED_RADIUS = 2;
+const MAX_SCALED_HEIGHT = 6;
 const PERSON: BoundingCylinder = {radius: 0.45, height: 0};
 
 /** A `height` of 0 marks something too slight to hide a landmark. */
@@ -53,5 +56,7 @@ export function toModelReference(id: FurnishingId): ModelReference {
 
 /** Adds a prop or a fixture if there is room, facing any way unless `yaw` is given. Returns whether it did. */
 export function tryAddFurnishing(builder: LayoutBuilder, id: FurnishingId, [x, z]: Point2, yaw = builder.random.nextInteger(0, 359)): boolean {
-  return builder.tryAddObject(toModelReference(id), {x, z, yaw}, getBulk(id));
+  const {radius, height} = getBulk(id);
+  const scale = radius <= MAX_SCALED_RADIUS && height <= MAX_SCALED_HEIGHT ? builder.propScale : 1;
+  return builder.tryAddObject(toModelReference(id), {x, z, yaw, scale}, {radius, height: height * scale});
 }

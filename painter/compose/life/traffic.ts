@@ -1,18 +1,19 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
+import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {countCopies, isFadingInStill, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addParkedVehicles} from '@veduta/painter/compose/life/parking';
 import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
 import {listVehicles, type Vehicle} from '@veduta/painter/compose/life/vehicles';
 import {isWhollyVisible, reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
-import {type StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
+import type {StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
-import {type TownSize} from '@veduta/painter/models/houses/houseKit';
-import type {Point2, Point3} from '@veduta/painter/models/kit';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
+import {isBridge, liftPlan, type Point2, type Point3} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
-import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
+import {createPoseSampler, PATH_FADE_DISTANCE} from '@veduta/painter/models/scene/moverPoses';
 
 type Lane = Pick<PathMotion, 'points' | 'isClosed'>;
 
@@ -41,7 +42,7 @@ function createLanePoints({streets}: LayoutBuilder, route: Route, kerbSide: numb
 
 /** A landmark footbridge is closed to traffic. */
 function listOpenSegments({site, streets}: LayoutBuilder): StreetSegment[] {
-  const footbridges = site.placements.filter(({subject: {landmark}}) => landmark.site === 'span' && landmark.isFootbridge);
+  const footbridges = site.placements.filter(({subject: {landmark}}) => isBridge(landmark) && landmark.isFootbridge);
   return streets.segments.filter(({points}) => footbridges.every(({getDistance}) => points.every(point => getDistance(...point) > 0)));
 }
 
@@ -62,11 +63,24 @@ function tryAddVehicle({builder, schedule, isVisible}: TrafficContext, {id, hull
   return undefined;
 }
 
+/** The road of a gorge bridge runs from tunnel to tunnel, high above the town's streets. */
+function listGorgeLanes({site}: LayoutBuilder, kerbSide: number): Lane[] {
+  return site.placements.flatMap(({subject: {landmark, spanLength = 0}, silhouette: {yaw}, x, z, scale}) => {
+    if (landmark.site !== 'gorge' || landmark.isFootbridge) return [];
+    const reach = (spanLength * scale) / 2 + PATH_FADE_DISTANCE;
+    return [0, 180].map(turn => {
+      const ends = [-reach, reach].map(along => toPlanPoint({x, z, yaw: yaw + turn}, along, kerbSide * LANE_OFFSET));
+      return {points: liftPlan(ends, landmark.deck.height * scale), isClosed: false};
+    });
+  });
+}
+
 function listLanes(builder: LayoutBuilder): Lane[] {
   const kerbSide = builder.town.transport.drivesOnLeft ? -1 : 1;
-  return findRoutes(listOpenSegments(builder), kerbSide, builder.random)
+  const streetLanes = findRoutes(listOpenSegments(builder), kerbSide, builder.random)
     .filter(route => route.points.length > MIN_ROUTE_LENGTH)
     .map(route => ({points: createLanePoints(builder, route, kerbSide), isClosed: route.isClosed}));
+  return [...streetLanes, ...listGorgeLanes(builder, kerbSide)];
 }
 
 /** Fills the streets. Each of the town's typical vehicles comes first, in plain view: driving if it can, and otherwise parked. */

@@ -1,7 +1,7 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {createDisc} from '@veduta/painter/compose/geometry/fields';
 import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
-import {getRemoteness} from '@veduta/painter/compose/houses/packHouses';
+import {getDepthFraction} from '@veduta/painter/compose/houses/packHouses';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {measureHiddenGround} from '@veduta/painter/compose/sites/hiddenGround';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import {listPoints, type Point2, sampleNoise} from '@veduta/painter/models/kit';
@@ -17,7 +17,8 @@ const HILL_TREE_COUNT = 34;
 /** Plants a tree if there is room, smaller where it would hide a landmark. Trees grow towards the back. Returns whether it did. */
 export function tryPlantTree(builder: LayoutBuilder, [x, z]: Point2, options: {species?: TreeSpecies; radius?: number} = {}): boolean {
   const {random, town} = builder;
-  const {species = random.pickItem(town.vegetation.trees), radius: fullRadius = random.nextBetween(2.2, 3) + 0.8 * getRemoteness(builder, x, z)} = options;
+  const {species = random.pickItem(town.vegetation.trees), radius: nominalRadius = random.nextBetween(2.2, 3) + 0.8 * getDepthFraction(builder, x, z)} = options;
+  const fullRadius = nominalRadius * builder.propScale;
   const isSlender = SLENDER_SPECIES.includes(species);
   const claimedFraction = CLAIMED_FRACTION * (isSlender ? 0.6 : 1);
   if (builder.getClearance(x, z) < 0.45 || builder.obstacles.sample(x, z) < fullRadius * claimedFraction || builder.plazas.sample(x, z) < 0.5) return false;
@@ -26,7 +27,7 @@ export function tryPlantTree(builder: LayoutBuilder, [x, z]: Point2, options: {s
   const reach = fullRadius * claimedFraction;
   const heightLimit = builder.getHeightLimit(listPoints([x, z], [x - reach, z + reach], [x + reach, z - reach]));
   const radius = Math.min(fullRadius, heightLimit / getTreeHeight(species, 1));
-  if (radius < Math.min(MIN_RADIUS, fullRadius)) return false;
+  if (radius < Math.min(MIN_RADIUS * builder.propScale, fullRadius)) return false;
   if (!isSlender && measureHiddenGround(builder, x, z, getTreeHeight(species, radius), 0).water > MAX_HIDDEN_WATER) return false;
 
   builder.addObject({type: 'tree', species, foliage: town.vegetation.foliage, radius}, {x, z});

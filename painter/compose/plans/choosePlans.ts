@@ -2,6 +2,7 @@ import {drawCanalBranch, drawCanalCrossing, drawCanalRings} from '@veduta/painte
 import {drawBay, drawCove, drawEstuary, drawHarbour, drawHeadland, drawLake, drawPeninsula, drawSeafront} from '@veduta/painter/compose/plans/coastPlans';
 import {
   drawAvenue,
+  drawCrescent,
   drawCrossroads,
   drawGreen,
   drawHillTown,
@@ -14,24 +15,36 @@ import {
   drawWindingRoad,
 } from '@veduta/painter/compose/plans/inlandPlans';
 import type {DrawPlan} from '@veduta/painter/compose/plans/plan';
-import {drawBend, drawEmbankment, drawFrontBend, drawIsland, drawMeander, drawRiverRoundabout, drawRiverside} from '@veduta/painter/compose/plans/riverPlans';
+import {
+  drawBend,
+  drawBroadRiver,
+  drawConfluence,
+  drawDiagonalRiver,
+  drawEmbankment,
+  drawIsland,
+  drawMeander,
+  drawRiverRoundabout,
+  drawRiverside,
+} from '@veduta/painter/compose/plans/riverPlans';
 import {drawBackSpan, drawBaySpan, drawCornerSpans, drawFrontSpan, drawGatewaySpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
+import {needsWater} from '@veduta/painter/compose/sites/subjects';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {hasRailways} from '@veduta/painter/compose/town/transport';
+import {isBridge} from '@veduta/painter/models/kit';
 
 /** By the number of landmark bridges, from one. */
 const SPAN_PLANS = [[drawFrontSpan, drawGatewaySpan, drawCornerSpans, drawBaySpan, drawBackSpan], [drawCornerSpans, drawSpanRow], [drawSpanRow]];
-const RIVER_PLANS = [drawRiverside, drawIsland, drawBend, drawEmbankment, drawRiverRoundabout, drawMeander, drawFrontBend];
-const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawFrontBend, drawCanalBranch, drawIsland];
+const RIVER_PLANS = [drawRiverside, drawIsland, drawBend, drawEmbankment, drawDiagonalRiver, drawRiverRoundabout, drawMeander, drawBroadRiver, drawConfluence];
+const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawConfluence, drawCanalBranch, drawIsland];
 const COAST_PLANS = [drawBay, drawSeafront, drawHarbour, drawPeninsula, drawCove, drawHeadland];
-const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout, drawMainStreet, drawGreen, drawCrossroads, drawAvenue];
+const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout, drawMainStreet, drawGreen, drawCrossroads, drawAvenue, drawCrescent];
 
 const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'haussmann', 'centralEuropean', 'latinColonial', 'southAsian', 'chinese'];
 
 /** Adds the plans that only some regions build. */
 function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, houseKits, isListed}: Town): DrawPlan[] {
-  // Mountains and a park would leave no land for houses.
-  const plans = commonPlans.filter(plan => plan !== drawPark || terrain.relief !== 'mountains');
+  // Beside mountains these would leave no land for houses, or cut the range in two.
+  const plans = commonPlans.filter(plan => ![drawPark, drawIsland, drawConfluence, drawDiagonalRiver].includes(plan) || terrain.relief !== 'mountains');
   if (houseKits[0] === 'medina' && !isListed) plans.splice(4, 0, drawWalledTown);
   if (terrain.relief !== 'flat' && HILL_TOWN_KITS.includes(houseKits[0]) && !isListed) plans.unshift(drawHillTown);
   if (terrain.relief === 'flat' && !terrain.river && hasRailways(country) && !isListed) plans.splice(6, 0, drawRailway);
@@ -41,12 +54,11 @@ function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, h
 /** Lists the plans that suit a town's facts and the sites of its landmarks, in the order in which seeds cycle through them. */
 export function listPlans(town: Town): readonly DrawPlan[] {
   const {coast, lake, river} = town.terrain;
-  const sites = town.landmarks.map(instance => instance.landmark.site);
-  const spanCount = sites.filter(site => site === 'span').length;
+  const spanCount = town.landmarks.filter(({landmark}) => isBridge(landmark)).length;
   if (spanCount > 0) return SPAN_PLANS[spanCount - 1];
   if (town.hasCanals) return [...CANAL_PLANS, coast ? drawEstuary : drawBend];
   if (coast) return river ? [...COAST_PLANS, drawEstuary] : COAST_PLANS;
   if (lake) return [...COAST_PLANS, river ? drawEstuary : drawLake];
   if (river) return addRegionalPlans(RIVER_PLANS, town);
-  return town.isListed && sites.includes('waterfront') ? [drawLake, drawPark] : addRegionalPlans(INLAND_PLANS, town);
+  return town.landmarks.some(needsWater) ? [drawLake, drawPark] : addRegionalPlans(INLAND_PLANS, town);
 }

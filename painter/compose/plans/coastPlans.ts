@@ -1,6 +1,7 @@
 import {createSideField, offsetPolyline, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
-import {createLineAlongX, createPlan, createWave, OFF_LAND, type Plan, type PlanContext, SHORE_ROAD_DISTANCE, type ShoreType} from '@veduta/painter/compose/plans/plan';
+import {createLineAlongX, createPlan, createWave, isCrowded, OFF_LAND, type Plan, type PlanContext, SHORE_ROAD_DISTANCE, type ShoreType} from '@veduta/painter/compose/plans/plan';
 import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
+import {needsWater} from '@veduta/painter/compose/sites/subjects';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
 function chooseShore({town, random}: PlanContext): ShoreType {
@@ -19,7 +20,7 @@ function getCoastParts(context: PlanContext, coastline: Polyline, shore = choose
 
 /** How far the water gives way: three landmarks need more land than one centrepiece. */
 function getLandGain({town, random}: PlanContext): number {
-  const hasThreeOnLand = town.isListed && town.landmarks.every(({landmark}) => landmark.site !== 'waterfront');
+  const hasThreeOnLand = isCrowded(town) && !town.landmarks.some(needsWater);
   return (hasThreeOnLand ? 6 : 0) - (town.character === 'waterfront' ? 5 : 0) + random.nextBetween(-3, 3);
 }
 

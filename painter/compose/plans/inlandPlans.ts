@@ -135,3 +135,12 @@ export function drawHillTown({random}: PlanContext): Plan {
     isLeadCentered: true,
   });
 }
+
+/** A crescent that sweeps around the leading landmark, with streets that radiate from it. */
+export function drawCrescent({random}: PlanContext): Plan {
+  const [x, z] = [random.nextBetween(10, 17), random.nextBetween(10, 17)];
+  return createPlan({
+    streets: [roundCorners(listPoints([-OFF_LAND, z], [x, z], [x, -OFF_LAND]), 32), createLineAlongZ(-24, z), createLineAlongX(-24, x)],
+    lots: listPoints([-18, -18], [34, -2], [-4, 34]),
+  });
+}

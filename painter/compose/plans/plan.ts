@@ -31,6 +31,8 @@ export interface Plan {
   channels: Polyline[];
   /** Landmarks avoid these where they can, and cut them where they cannot. */
   streets: Polyline[];
+  /** Lines from a river island to the bank. One of them gets a footbridge. */
+  footbridgeLines: Polyline[];
   /** Where landmarks should stand, the leading one's first. */
   lots: Point2[];
   /** The streets are drawn around the first lot, so its landmark must stay centred on it. */
@@ -67,6 +69,7 @@ export function createPlan(parts: Partial<Plan> & Pick<Plan, 'lots'>): Plan {
     shore: 'quay',
     channels: [],
     streets: [],
+    footbridgeLines: [],
     isLeadCentered: false,
     leadYaw: 0,
     isMirrorable: true,
@@ -111,6 +114,7 @@ function mapPlan(plan: Plan, mapPoint: (point: Point2) => Point2, mapField: (fie
     water: mapField(plan.water),
     channels: plan.channels.map(line => line.map(mapPoint)),
     streets: plan.streets.map(line => line.map(mapPoint)),
+    footbridgeLines: plan.footbridgeLines.map(line => line.map(mapPoint)),
     lots: plan.lots.map(mapPoint),
     crossings: plan.crossings.map(crossing => ({...crossing, center: mapPoint(crossing.center)})),
     terraces: plan.terraces.map(mapField),
@@ -143,4 +147,9 @@ export function movePlan(plan: Plan, offsetX: number, offsetZ: number): Plan {
     ([x, z]) => [x + offsetX, z + offsetZ],
     field => (x, z) => field(x - offsetX, z - offsetZ),
   );
+}
+
+/** Three landmarks need all the land that there is. */
+export function isCrowded({landmarks}: Town): boolean {
+  return landmarks.length > 2;
 }

@@ -1,8 +1,18 @@
-import {createBoxField, type Field} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field, intersectRounded} from '@veduta/painter/compose/geometry/fields';
 import {createSideField, offsetPolyline, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
 import {createRoundabout} from '@veduta/painter/compose/plans/inlandPlans';
-import {createLineAlongZ, createPlan, createWave, OFF_LAND, type Plan, type PlanContext, SHORE_ROAD_DISTANCE} from '@veduta/painter/compose/plans/plan';
-import {listPoints, type Point2, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {
+  createLineAlongX,
+  createLineAlongZ,
+  createPlan,
+  createWave,
+  isCrowded,
+  OFF_LAND,
+  type Plan,
+  type PlanContext,
+  SHORE_ROAD_DISTANCE,
+} from '@veduta/painter/compose/plans/plan';
+import {interpolate, listPoints, type Point2, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 
 export function createChannelField(centerLine: Polyline, halfWidth: number): Field {
   const getSide = createSideField(centerLine);
@@ -57,22 +67,6 @@ export function drawBend(context: PlanContext): Plan {
   });
 }
 
-function createFrontBend(x: number, z: number): Polyline {
-  return roundCorners(listPoints([OFF_LAND, z], [x, z], [x, OFF_LAND]), 22);
-}
-
-/** A river that cuts off the front corner, with the town behind it. */
-export function drawFrontBend(context: PlanContext): Plan {
-  const {random} = context;
-  const halfWidth = getHalfWidth(context);
-  const river = createFrontBend(random.nextBetween(10, 20), random.nextBetween(16, 22));
-  return createPlan({
-    ...getRiverParts(context, river, halfWidth),
-    streets: [offsetPolyline(river, halfWidth + SHORE_ROAD_DISTANCE)],
-    lots: listPoints([-18, -22], [29, -20], [-27, 27]),
-  });
-}
-
 /** A river that parts around an island, on which a landmark stands. */
 export function drawIsland(context: PlanContext): Plan {
   const {random, subjects} = context;
@@ -89,6 +83,7 @@ export function drawIsland(context: PlanContext): Plan {
     ...getRiverParts(context, offsetPolyline(frontBank, -4.9), 0),
     water: (x, z) => Math.max((Math.abs(z - getCenterZ(x)) - getHalfWidthAt(x)) * 0.9, -getIslandDistance(x, z)),
     streets: [offsetPolyline(frontBank, SHORE_ROAD_DISTANCE)],
+    footbridgeLines: sampleRange(15, along => createLineAlongZ(islandX + interpolate(-20, 20, along), islandZ)),
     lots: subjects.length > 2 ? [mainlandLot, islandLot, [-27, 40]] : [islandLot, mainlandLot],
   });
 }
@@ -106,13 +101,54 @@ export function drawMeander(context: PlanContext): Plan {
   });
 }
 
-/** The leading landmark in a roundabout, with the river across the front corner. */
-export function drawRiverRoundabout(context: PlanContext): Plan {
-  const center: Point2 = [-8, -10];
+/** A river so broad that only its near bank is in the picture. */
+export function drawBroadRiver(context: PlanContext): Plan {
+  const {random, town} = context;
+  const halfWidth = 16;
+  const river = createWave(isCrowded(town) ? 46 : 40, random.nextBetween(3, 5), random.nextBetween(0, 6));
   return createPlan({
-    ...getRiverParts(context, createFrontBend(25, 27), getHalfWidth(context)),
+    ...getRiverParts(context, river, halfWidth),
+    channels: [offsetPolyline(river, -halfWidth / 2)],
+    streets: [offsetPolyline(river, -halfWidth - SHORE_ROAD_DISTANCE), createLineAlongZ(random.nextBetween(6, 14))],
+    lots: listPoints([-16, -18], [32, -20], [-36, 8]),
+  });
+}
+
+/** A river that flows towards the camera, between the landmarks. */
+export function drawDiagonalRiver(context: PlanContext): Plan {
+  const {random} = context;
+  const [backX, frontX] = [random.nextBetween(-4, 4), random.nextBetween(16, 24)];
+  const river = roundCorners(listPoints([backX, -OFF_LAND], [backX, -14], [frontX, 10], [frontX, OFF_LAND]), 16);
+  return createPlan({
+    ...getRiverParts(context, river, getHalfWidth(context)),
+    streets: [createLineAlongX(random.nextBetween(26, 32))],
+    lots: listPoints([-28, -16], [31, -26], [-14, 10]),
+  });
+}
+
+/** Two rivers that meet before the leading landmark. */
+export function drawConfluence(context: PlanContext): Plan {
+  const {random} = context;
+  const halfWidth = getHalfWidth(context);
+  const [x, z] = [random.nextBetween(8, 13), random.nextBetween(17, 23)];
+  const river = createWave(z, 2, random.nextBetween(0, 6));
+  const [getRiverDistance, getBranchDistance] = [createChannelField(river, halfWidth), createChannelField(createLineAlongZ(x, -OFF_LAND, z), halfWidth * 0.7)];
+  return createPlan({
+    ...getRiverParts(context, river, halfWidth),
+    water: (pointX, pointZ) => -intersectRounded(-getRiverDistance(pointX, pointZ), -getBranchDistance(pointX, pointZ), 8),
+    streets: [offsetPolyline(river, halfWidth + SHORE_ROAD_DISTANCE)],
+    lots: listPoints([-20, -18], [34, -20], [-30, 40]),
+  });
+}
+
+/** The leading landmark in a roundabout, with the river along the front. */
+export function drawRiverRoundabout(context: PlanContext): Plan {
+  const center: Point2 = [-6, -16];
+  const river = createWave(context.random.nextBetween(28, 31), 2, context.random.nextBetween(0, 6));
+  return createPlan({
+    ...getRiverParts(context, river, getHalfWidth(context)),
     streets: createRoundabout(context, center),
-    lots: [center, [32, -30], [-31, 28]],
+    lots: [center, [34, -30], [-36, 8]],
     isLeadCentered: true,
   });
 }

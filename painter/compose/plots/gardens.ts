@@ -1,6 +1,6 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {createDisc, type Footprint, growFootprint, sampleFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {divideArea, scatterIn} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {addCrowd} from '@veduta/painter/compose/life/people';
 import {type FurnishingId, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {tryPlantTree} from '@veduta/painter/compose/life/trees';
@@ -23,7 +23,7 @@ function addLawnStructure(builder: LayoutBuilder, id: StructureId, footprint: Fo
 function tryAddBorder(builder: LayoutBuilder, {x, z, width, yaw}: Omit<Footprint, 'depth'>): void {
   const border = {x, z, width, depth: BORDER_WIDTH, yaw};
   const isOnFreeLawn = sampleFootprint({...border, depth: 0}, 1.2).every(point => builder.getLawnDistance(...point) < -0.5 && builder.obstacles.sample(...point) > 0.5);
-  const isInFlower = builder.town.vegetation.foliage !== 'bare' && !builder.town.activity.isSnowing;
+  const isInFlower = builder.town.vegetation.foliage !== 'bare' && builder.town.environment.snowDepth === 0;
   if (isOnFreeLawn && width > 2) addLawnStructure(builder, isInFlower ? 'flowerBed' : 'hedge', border);
 }
 
@@ -68,7 +68,8 @@ export function populateFormalGarden(builder: LayoutBuilder, plot: Plot): void {
   builder.lawns.addShape(plot.extent);
   addCrossPaths(builder, reach);
   builder.plazas.addShape(createDisc(plot.x, plot.z, 4));
-  const ornament = random.pickItem<FurnishingId>(['fountain', 'bandstand', 'monument']);
+  // Beside real landmarks, an invented monument would be taken for another.
+  const ornament = random.pickItem<FurnishingId>(builder.town.isListed ? ['fountain', 'bandstand'] : ['fountain', 'bandstand', 'monument']);
   if (!tryAddFurnishing(builder, ornament, [plot.x, plot.z], 0)) tryAddFurnishing(builder, 'fountain', [plot.x, plot.z]);
   addFrontBorders(builder, plot);
   for (const corner of createRectangle(plot.width - 4, plot.depth - 4)) tryPlantTree(builder, toPlanPoint(plot, ...corner));

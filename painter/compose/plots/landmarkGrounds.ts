@@ -1,15 +1,18 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {createDisc, type Footprint, getCircumradius, growFootprint, sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {addCrowd} from '@veduta/painter/compose/life/people';
 import {tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {tryPlantTree} from '@veduta/painter/compose/life/trees';
 import {createPlot} from '@veduta/painter/compose/plots/findPlot';
-import {addCrossPaths, addFrontBorders, populateFormalGarden, populateWaterGarden, LAWN_HEIGHT} from '@veduta/painter/compose/plots/gardens';
+import {addCrossPaths, addFrontBorders, LAWN_HEIGHT, populateFormalGarden, populateWaterGarden} from '@veduta/painter/compose/plots/gardens';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
-import {scaleVector} from '@veduta/painter/models/kit';
+import {isBridge, scaleVector} from '@veduta/painter/models/kit';
 
-const GARDEN_MARGIN = 4;
+/** On each side that the camera sees. */
+const VISITOR_GROUP_COUNTS = {landmark: 6, centrepiece: 3};
+const FORECOURT_DEPTH = 7;
+const GARDEN_MARGIN = 3.2;
 const PLAZA_MARGIN = 2.4;
 const MAX_ROUND_APRON_RADIUS = 20;
 /** Lifts a landmark clear of the paving, so that its own floors show. */
@@ -26,7 +29,7 @@ function addGarden(builder: LayoutBuilder, footprint: Footprint): Footprint {
 
 /** Lays the ground around a landmark, and returns its outline. */
 function addApron(builder: LayoutBuilder, {footprint, subject: {landmark}}: Placement): Footprint {
-  if (landmark.site === 'span') return footprint;
+  if (isBridge(landmark)) return footprint;
   if (landmark.site === 'hilltop' || landmark.site === 'backdrop') {
     const foot = growFootprint(footprint, 0.6);
     builder.lawns.addShape(foot);
@@ -44,7 +47,7 @@ export function addLandmarks(builder: LayoutBuilder): void {
     const {subject, silhouette, x, y, z, scale, footprint} = placement;
     const {reference, landmark, spanLength, stretch, seed} = subject;
     const lift = landmark.apron === 'garden' ? LAWN_HEIGHT : PAVING_LIFT;
-    const pose = {x, y: landmark.site === 'span' ? 0 : y + lift, z, yaw: silhouette.yaw, seed};
+    const pose = {x, y: isBridge(landmark) ? 0 : y + lift, z, yaw: silhouette.yaw, seed};
     builder.addObject(reference.type === 'landmark' ? {...reference, spanLength} : reference, {...pose, scale: scaleVector(stretch, scale)});
     builder.obstacles.addShape(footprint);
   }
@@ -77,13 +80,20 @@ export function addParks(builder: LayoutBuilder): void {
   }
 }
 
+/** Gathers a crowd along the two sides of a landmark that the camera sees. */
+function addVisitors(builder: LayoutBuilder, {x, z, width, depth}: Footprint): void {
+  const count = VISITOR_GROUP_COUNTS[builder.town.isListed ? 'landmark' : 'centrepiece'];
+  addCrowd(builder, {x, z: z + depth / 2 + 1, width: width * 0.8, depth: FORECOURT_DEPTH}, count);
+  addCrowd(builder, {x: x + width / 2 + 1, z, width: FORECOURT_DEPTH, depth: depth * 0.8}, count);
+}
+
 /** Frames each landmark with trees and visitors. */
 export function populateLandmarkGrounds(builder: LayoutBuilder): void {
   for (const {footprint, subject} of builder.site.placements) {
-    if (subject.landmark.site === 'span') continue;
+    if (isBridge(subject.landmark)) continue;
     const surroundings = growFootprint(footprint, GARDEN_MARGIN);
     const treeCount = ((footprint.width + footprint.depth) / 6) * Math.sqrt(builder.town.propDensity);
     scatterIn(builder.random, surroundings, treeCount, point => builder.getLawnDistance(...point) < -0.6 && tryPlantTree(builder, point));
-    addCrowd(builder, {...surroundings, x: footprint.x + 2, z: footprint.z + 2}, 5);
+    if (subject.landmark.site !== 'backdrop') addVisitors(builder, footprint);
   }
 }

@@ -1,13 +1,13 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {findFarmBuilding, populateFarm, populateFields, populateOrchard, populatePasture, populateWaterTower} from '@veduta/painter/compose/plots/farmland';
 import type {Plot, PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {populateFormalGarden, populateGrove, populateLawn, populatePond, populateWaterGarden} from '@veduta/painter/compose/plots/gardens';
 import {populateCafe, populateFair, populateFountainSquare, populateMarket, populatePitch, populateRink, populateTennisCourt} from '@veduta/painter/compose/plots/squares';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import type {TownEvent} from '@veduta/painter/compose/town/activity';
-import {type Setting} from '@veduta/painter/compose/town/town';
+import type {Setting} from '@veduta/painter/compose/town/town';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
 
 interface PlotUse {
@@ -57,7 +57,7 @@ function listUrbanUses({town, site, random}: LayoutBuilder): PlotUse[] {
 function listRuralUses({town, random}: LayoutBuilder): PlotUse[] {
   const hasCrops = town.vegetation.crops.length > 0;
   const fields = hasCrops ? FIELDS : PASTURE;
-  const farm = hasCrops && findFarmBuilding(town) ? FARM : fields;
+  const farm = hasCrops && !town.isListed && findFarmBuilding(town) ? FARM : fields;
   const pond = town.biome === 'desert' ? ORCHARD : POND;
   const usesBySetting: Record<Setting, PlotUse[]> = {
     fields: [farm, fields, fields, PASTURE, fields, fields, fields],
@@ -66,7 +66,7 @@ function listRuralUses({town, random}: LayoutBuilder): PlotUse[] {
     woods: [pond, FORMAL_GARDEN],
     urban: [ORCHARD, PASTURE, fields, ORCHARD],
   };
-  const hasWaterTower = town.houseKits[0] === 'northAmerican' && town.landmarks.every(({reference}) => reference.id !== 'waterTower') && random.nextBoolean(0.7);
+  const hasWaterTower = !town.isListed && town.houseKits[0] === 'northAmerican' && town.landmarks.every(({reference}) => reference.id !== 'waterTower') && random.nextBoolean(0.7);
   return hasWaterTower ? [WATER_TOWER, ...usesBySetting[town.setting]] : usesBySetting[town.setting];
 }
 

@@ -11,7 +11,6 @@ import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 
 const ROCK_COLORS: Partial<Record<Biome, Color>> = {desert: 0xc87858, steppe: 0xa08078, rainforest: 0x2c8868, savanna: 0x5c8c60, subtropical: 0x3c8070, mediterranean: 0x80849c};
 const SLATE_BLUE: Color = 0x586c9c;
-const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra', 'steppe'];
 const FAR_HOUSE_SCALE = 1.1;
 /** Higher peaks would leave no room for the sun and clouds. */
 const MAX_PEAK_BASE = 6;
@@ -22,7 +21,7 @@ const LISTED_HORIZON_RISE = 9;
 
 function addPeaks(builder: RowsBuilder, horizon: number, leadX: number, scale: number): Crest {
   const {town, random} = builder;
-  const id = SNOWY_BIOMES.includes(town.biome) ? 'snowyPeak' : 'peak';
+  const id = town.mountainSnowLine === null ? 'peak' : 'snowyPeak';
   const y = scale < 1 ? horizon - 10 : Math.min(horizon - 10, MAX_PEAK_BASE);
   const peaks = sampleRange(Math.round(random.nextInteger(3, 5) / Math.sqrt(scale)), fraction => {
     const x = interpolate(-58, 58, fraction) + random.nextBetween(-9, 9);

@@ -4,9 +4,10 @@ import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {listPlans} from '@veduta/painter/compose/plans/choosePlans';
 import {mirrorPlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
-import {getOcclusion, getWaterfrontDistance, isSunlit} from '@veduta/painter/compose/sites/placementCost';
+import {getOcclusion, isSunlit} from '@veduta/painter/compose/sites/placementCost';
 import {type Arrangement, placeSubjects} from '@veduta/painter/compose/sites/placeSubjects';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
+import {floodAroundIslands} from '@veduta/painter/compose/terrain/islands';
 import {addUplands, type Landform} from '@veduta/painter/compose/terrain/uplands';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
@@ -26,24 +27,22 @@ interface PlanChoice {
 /** A subject that has to shrink below this fraction of its ideal scale is too small. */
 const MIN_GOOD_SCALE_FRACTION = 0.77;
 const MAX_GOOD_OCCLUSION = 0.1;
-/** Allows for a road along the shore. */
-const MAX_GOOD_WATERFRONT_DISTANCE = 14;
 const USUAL_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 12;
+/** A span or a backdrop suits the viewpoint only one way round, so the seed's own plan is drawn twice before another. */
+const FIXED_SIDE_VARIANT_OFFSETS = [0, 0, 3];
 const OWN_PLAN_BONUS = 35;
 
 function isGoodSite({plan, placements, isValid}: Site, {viewpoint}: Town): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
-  const isAtWater = placements.every(placement => placement.subject.landmark.site !== 'waterfront' || getWaterfrontDistance(placement, plan) <= MAX_GOOD_WATERFRONT_DISTANCE);
   const isLit = placements.every(placement => placement.subject.landmark.site !== 'backdrop' || isSunlit(placement, viewpoint));
-  return isValid && isLarge && isLit && isAtWater && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
+  return isValid && isLarge && isLit && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
 }
 
 /** Consecutive seeds go through every plan, each way round, before any repeats. Later attempts take the plans of distant seeds, so that pictures in a row still differ. */
 function choosePlan(town: Town, seed: number, attempt: number): PlanChoice {
   const planCount = listPlans(town).length;
-  // A span or a backdrop suits the viewpoint only one way round, so the seed's own plan is drawn twice.
-  if (!town.landmarks.every(needsLot) && attempt < USUAL_ATTEMPT_COUNT) return {variant: seed + [0, 0, 3][attempt], isMirrored: town.viewpoint.isMirrored};
+  if (!town.landmarks.every(needsLot) && attempt < USUAL_ATTEMPT_COUNT) return {variant: seed + FIXED_SIDE_VARIANT_OFFSETS[attempt], isMirrored: town.viewpoint.isMirrored};
   const variant = seed + ([0, planCount, planCount + 2].at(attempt) ?? attempt);
   return {variant, isMirrored: ((variant % planCount) + Math.floor(variant / planCount)) % 2 === 1};
 }
@@ -61,7 +60,8 @@ function createCandidateSite(context: PlanContext, choice: PlanChoice, projectio
   const {plan, landform} = addUplands(drawPlan(context, choice), context);
   const streetPoints = plan.streets.flatMap(street => resamplePolyline(street, 3)).filter(([x, z]) => getEdgeDistance(x, z) > 0);
   const getReliefHeight: Field = landform?.getHeight ?? (() => 0);
-  return {plan, landform, ...placeSubjects(context.subjects, {plan, projection, streetPoints, getReliefHeight, viewpoint: context.town.viewpoint}, context.random)};
+  const arrangement = placeSubjects(context.subjects, {plan, projection, streetPoints, getReliefHeight, viewpoint: context.town.viewpoint}, context.random);
+  return {...arrangement, landform, plan: floodAroundIslands(plan, arrangement.placements)};
 }
 
 /** Uses the plan that `seed` selects if the subjects fit it well, and otherwise the best of a few. */

@@ -1,9 +1,9 @@
 import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createPlacement, type Placement, type SubjectPose} from '@veduta/painter/compose/sites/placement';
 import {getPairCost, getPairViolation, getPlacementCost, getViolation, isSunlit, type SiteContext} from '@veduta/painter/compose/sites/placementCost';
-import {needsLot, type MeasuredLandmark} from '@veduta/painter/compose/sites/subjects';
+import {type MeasuredLandmark, needsLot, needsWater} from '@veduta/painter/compose/sites/subjects';
 import {getTerraceLevel} from '@veduta/painter/compose/terrain/terraces';
-import {clamp, interpolate, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
+import {clamp, interpolate, isBridge, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
 
 export interface Arrangement {
   placements: Placement[];
@@ -15,16 +15,19 @@ export interface Arrangement {
 const RESTART_COUNT = 4;
 const STEPS_PER_SUBJECT = 170;
 const MIN_SCALE_FRACTION = 0.4;
+const VIOLATION_COST = {fixed: 120, perUnit: 12};
+/** Added at random, so that arrangements of nearly equal cost all occur. */
+const MAX_COST_NOISE = 12;
 const BACKDROP_SETBACK = 32;
 
 /** Any violation costs more than any flaw, and a smaller one costs less, which leads the search out of it. */
 function getViolationCost(violation: number): number {
-  return violation > 0 ? 120 + 12 * violation : 0;
+  return violation > 0 ? VIOLATION_COST.fixed + VIOLATION_COST.perUnit * violation : 0;
 }
 
 function placeOnGround(subject: MeasuredLandmark, pose: Omit<SubjectPose, 'y'>, {plan, projection}: SiteContext): Placement {
   const {silhouette, x, z, scale} = pose;
-  const y = subject.landmark.site === 'waterfront' ? 0 : getTerraceLevel(plan.terraces, x, z);
+  const y = needsWater(subject) ? 0 : getTerraceLevel(plan.terraces, x, z);
   return createPlacement(subject, {silhouette, x, y, z, scale}, projection);
 }
 
@@ -34,7 +37,7 @@ function getBackdropPosition({projection: {getViewX, getGroundDepth}}: SiteConte
 }
 
 function createInitialPlacements(subjects: readonly MeasuredLandmark[], lots: readonly (Point2 | undefined)[], context: SiteContext, random: Random): Placement[] {
-  const spans = subjects.filter(subject => subject.landmark.site === 'span');
+  const spans = subjects.filter(subject => isBridge(subject.landmark));
   return subjects.map((subject, index) => {
     const crossing = spans.includes(subject) ? context.plan.crossings[spans.indexOf(subject)] : undefined;
     const silhouettes = subject.silhouettes.filter(silhouette => subject.landmark.site !== 'backdrop' || isSunlit({silhouette}, context.viewpoint));
@@ -67,7 +70,7 @@ function searchArrangement(subjects: readonly MeasuredLandmark[], lots: readonly
 
   for (let step = 0; step < STEPS_PER_SUBJECT; step++) {
     placements.forEach((current, index) => {
-      if (current.subject.landmark.site === 'span') return;
+      if (isBridge(current.subject.landmark)) return;
       const candidate = perturbPlacement(current, 1 - step / STEPS_PER_SUBJECT, context, random);
       const ownCost = getOwnCost(candidate, index);
       const currentCost = ownCosts[index] + getSharedCost(current);
@@ -99,6 +102,5 @@ export function placeSubjects(subjects: readonly MeasuredLandmark[], context: Si
     const subjectLots = subjects.map(subject => (needsLot(subject) ? lots[standing.indexOf(subject)] : undefined));
     return searchArrangement(subjects, subjectLots, context, random);
   });
-  // The noise lets arrangements of nearly equal cost take turns.
-  return findMinBy(arrangements, ({cost}) => cost + random.nextBetween(0, 5)) ?? arrangements[0];
+  return findMinBy(arrangements, ({cost}) => cost + random.nextBetween(0, MAX_COST_NOISE)) ?? arrangements[0];
 }

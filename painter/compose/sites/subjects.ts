@@ -1,8 +1,8 @@
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {type TownSize} from '@veduta/painter/models/houses/houseKit';
-import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
+import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, isBridge, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
 /** A landmark, measured and sized for its role in one picture. */
@@ -34,11 +34,11 @@ const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 50, scale:
 const MODEST_LEADING_LANDMARK: SizeLimits = {height: 78, area: 1150, length: 42, scale: 1.45};
 const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 76, area: 1050, length: 43, scale: 1.35};
 const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
-const FLANKING_CENTREPIECE: SizeLimits = {height: 50, area: 560, length: 26, scale: 1.1};
+const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 440, length: 25, scale: 1};
 const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
-  village: {height: 48, area: 900, length: 32, scale: 1.5},
-  town: {height: 54, area: 1100, length: 35, scale: 1.65},
-  city: {height: 72, area: 1250, length: 37, scale: 1.7},
+  village: {height: 38, area: 700, length: 29, scale: 1.3},
+  town: {height: 42, area: 820, length: 32, scale: 1.4},
+  city: {height: 46, area: 880, length: 35, scale: 1.4},
 };
 
 /** A hill is mostly scenery, so the limits allow for it. */
@@ -52,6 +52,8 @@ const BACKDROP_YAWS = [0, 20, 45, 70, 90];
 /** The width of the water under each span, by the number of spans in the picture. */
 const SPAN_WATER_WIDTHS = [45, 36, 30];
 const LEADING_SPAN_WATER_WIDTH = 56;
+/** The cliffs at both ends of a gorge bridge take the rest of the land's width. */
+const MAX_GORGE_WIDTH = 44;
 /** Nearly broadside to the camera, but not so nearly that a bridge's towers are seen edge-on. */
 export const OBLIQUE_SPAN_YAW = 16;
 const SPAN_YAWS = [0, OBLIQUE_SPAN_YAW, 90 - OBLIQUE_SPAN_YAW, 90];
@@ -69,7 +71,7 @@ function getIdealScale({height, area, footprint}: Silhouette, limits: SizeLimits
 
 function measureSubject(instance: LandmarkInstance, limits: SizeLimits, waterWidth: number, camera: Camera): Omit<MeasuredLandmark, 'importance'> {
   const {landmark, seed} = instance;
-  const span = landmark.site === 'span' ? fitSpan(landmark, waterWidth) : undefined;
+  const span = isBridge(landmark) ? fitSpan(landmark, landmark.site === 'gorge' ? Math.min(waterWidth, MAX_GORGE_WIDTH) : waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
   const stretch = isBackdrop ? BACKDROP_STRETCH : NO_STRETCH;
   const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
@@ -92,7 +94,7 @@ function keepOrderOfHeights(subjects: readonly MeasuredLandmark[]): MeasuredLand
 
 /** Spans and backdrops have sites of their own. Every other landmark stands on a lot. */
 export function needsLot({landmark}: LandmarkInstance): boolean {
-  return landmark.site !== 'span' && landmark.site !== 'backdrop';
+  return !isBridge(landmark) && landmark.site !== 'backdrop';
 }
 
 /** Measures a town's landmarks. The one that leads the picture with this `seed` comes first. */
@@ -102,10 +104,11 @@ export function createSubjects(
   camera: Camera,
 ): MeasuredLandmark[] {
   const candidates = landmarks.filter(needsLot);
-  const lead = candidates.at(LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length);
-  const spanCount = landmarks.filter(instance => instance.landmark.site === 'span').length;
+  // Among centrepieces the civic one always leads, so that no place of worship is enlarged.
+  const lead = candidates.at(isListed ? LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length : 0);
+  const spanCount = landmarks.filter(instance => isBridge(instance.landmark)).length;
   const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
-  const waterWidth = spanCount === 1 && landmarks[0].landmark.site === 'span' ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
+  const waterWidth = spanCount === 1 && isBridge(landmarks[0].landmark) ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
   // A backdrop takes the back of the land, where the leading landmark would have had room to grow.
   const hasBackdrop = landmarks.some(instance => instance.landmark.site === 'backdrop');
   function getLimits(instance: LandmarkInstance): SizeLimits {
@@ -120,4 +123,8 @@ export function createSubjects(
     return {...subject, idealScale: Math.max(minScale, viewpoint.backdropScale), targetViewX: viewpoint.backdropViewX};
   }
   return keepOrderOfHeights(landmarks.toSorted((first, second) => Number(second === lead) - Number(first === lead)).map(createSubject));
+}
+
+export function needsWater({landmark}: LandmarkInstance): boolean {
+  return landmark.site === 'waterfront' || landmark.site === 'island';
 }

@@ -1,6 +1,6 @@
 import type {Brief} from '@veduta/domain/brief';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
-import {clamp, DEFAULT_YAWS} from '@veduta/painter/models/kit';
+import {clamp, DEFAULT_YAWS, isBridge} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
 /** The choices that tell two pictures of one town apart at thumbnail size. */
@@ -45,7 +45,7 @@ const MAX_FRONTAL_OFFSET = -10;
 const MAX_FIXED_FRONT_OFFSET = 10;
 
 function hasFixedFront({landmark}: LandmarkInstance): boolean {
-  return landmark.site !== 'span' && landmark.site !== 'backdrop' && !(landmark.yaws ?? DEFAULT_YAWS).includes(90);
+  return !isBridge(landmark) && landmark.site !== 'backdrop' && !(landmark.yaws ?? DEFAULT_YAWS).includes(90);
 }
 
 function chooseLight({isMirrored, cameraOffset}: Framing, landmarks: readonly LandmarkInstance[], {time}: Brief['phrase']): Pick<Viewpoint, 'sunlitYaw' | 'lightAzimuth'> {
@@ -59,7 +59,7 @@ function chooseLight({isMirrored, cameraOffset}: Framing, landmarks: readonly La
 
 /** Keeps the camera from seeing the best-known front, or one of two bridges that are square to each other, nearly edge-on. */
 function limitAzimuthOffset(offset: number, landmarks: readonly LandmarkInstance[]): number {
-  const spanCount = landmarks.filter(({landmark}) => landmark.site === 'span').length;
+  const spanCount = landmarks.filter(({landmark}) => isBridge(landmark)).length;
   return clamp(offset, spanCount > 1 ? 0 : -Infinity, hasFixedFront(landmarks[0]) ? MAX_FIXED_FRONT_OFFSET : Infinity);
 }
 

@@ -1,13 +1,14 @@
-import {createBoxField, EMPTY_FIELD, type Field, type Footprint, getDistance, growFootprint, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, EMPTY_FIELD, type Field, getDistance, growFootprint, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
-import {createSideField, findRuns, getHeading, getTangent, mixPoints, type Polyline} from '@veduta/painter/compose/geometry/polylines';
-import {type Projection} from '@veduta/painter/compose/geometry/projection';
+import {createSideField, findRuns, getTangent, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {createRing} from '@veduta/painter/compose/plans/plan';
 import type {Site} from '@veduta/painter/compose/sites/chooseSite';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
 import {getRoundaboutRadius, hasRoomForRoundabout} from '@veduta/painter/compose/sites/placementCost';
 import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
+import {type Bridge, createBridge, findFootbridge} from '@veduta/painter/compose/streets/bridges';
 import {findBypass} from '@veduta/painter/compose/streets/bypass';
 import {clipStreet, type StreetConstraints} from '@veduta/painter/compose/streets/clipStreet';
 import {addCenterLine, findCrossStreets} from '@veduta/painter/compose/streets/crossStreets';
@@ -16,13 +17,12 @@ import type {Topography} from '@veduta/painter/compose/terrain/topography';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import {getBridgeDeckHeight} from '@veduta/painter/models/ground/structures/bridges';
-import {type TownSize} from '@veduta/painter/models/houses/houseKit';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {clamp, getRampLength, type Point2, type Random} from '@veduta/painter/models/kit';
 
 export interface StreetNetwork {
   segments: StreetSegment[];
-  /** Ordinary bridges, each as long as its `width`. */
-  bridges: Required<Omit<Footprint, 'cornerRadius'>>[];
+  bridges: Bridge[];
   /** The distance from the middle of the nearest street. */
   getDistance: Field;
   /** The height of the road, which rises on bridges. */
@@ -49,10 +49,7 @@ function createConstraints({plan, placements}: Site, topography: Topography): St
 }
 
 function findBridges({points}: StreetSegment, {topography, decks}: StreetConstraints): StreetNetwork['bridges'] {
-  return findRuns(points, point => topography.water(...point) < 2.2 && decks(...point) > 0).map(({first, last}) => {
-    const [x, z] = mixPoints(points[first], points[last], 0.5);
-    return {x, z, width: getDistance(points[first], points[last]), depth: BRIDGE_WIDTH, yaw: getHeading(getTangent([points[first], points[last]], 0))};
-  });
+  return findRuns(points, point => topography.water(...point) < 2.2 && decks(...point) > 0).map(({first, last}) => createBridge(points[first], points[last], BRIDGE_WIDTH));
 }
 
 function getSpanDeckHeight({subject: {landmark, spanLength = 0}, scale, x: centerX, z: centerZ}: Placement, x: number, z: number): number {
@@ -117,6 +114,8 @@ export function createStreetNetwork(site: Site, topography: Topography, town: To
   const grid = new DistanceGrid();
   const exits = [...segments, ...segments.map(reverseSegment)].filter(({end}) => end.type !== 'open');
   for (const line of [...segments.map(({points}) => points), ...exits.map(createOverrun)]) addCenterLine(grid, line);
-  const bridges = segments.flatMap(segment => findBridges(segment, constraints));
-  return {segments, bridges, getDistance: grid.sample, getHeight: createHeightField(bridges, placements)};
+  const roadBridges = segments.flatMap(segment => findBridges(segment, constraints));
+  const footbridge = findFootbridge(plan.footbridgeLines, constraints, roadBridges);
+  const bridges = footbridge ? [...roadBridges, footbridge] : roadBridges;
+  return {segments, bridges, getDistance: grid.sample, getHeight: createHeightField(roadBridges, placements)};
 }

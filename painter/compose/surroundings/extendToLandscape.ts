@@ -2,20 +2,18 @@ import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDio
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {listOuterRoads} from '@veduta/painter/compose/surroundings/outerRoads';
 import {listOutskirts} from '@veduta/painter/compose/surroundings/outskirts';
-import type {Biome} from '@veduta/painter/compose/town/climate';
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {RidgeType, Surroundings} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 
-const SNOWY_BIOMES: readonly Biome[] = ['temperate', 'boreal', 'tundra'];
 const MIN_TOWER_STOREYS = 9;
 
-function listLandforms({terrain, biome, landmarks}: Town): RidgeType[] {
+function listLandforms({terrain, biome, landmarks, mountainSnowLine}: Town): RidgeType[] {
   // Nameless peaks would compete with a famous mountain.
   const relief = landmarks.some(({landmark}) => landmark.site === 'backdrop') ? 'hills' : terrain.relief;
   if (biome === 'desert') return [({flat: 'dunes', hills: 'mesas', mountains: 'peaks'} as const)[relief], 'dunes', 'plain'];
   const cover = biome === 'tundra' ? 'plain' : 'forest';
-  if (relief === 'mountains') return [SNOWY_BIOMES.includes(biome) ? 'snowyPeaks' : 'peaks', 'peaks', 'hills'];
+  if (relief === 'mountains') return [mountainSnowLine === null ? 'peaks' : 'snowyPeaks', 'peaks', 'hills'];
   return relief === 'hills' ? ['hills', 'hills', cover] : ['plain', cover, cover];
 }
 

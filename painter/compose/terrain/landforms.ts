@@ -15,7 +15,7 @@ interface LandformShape {
 }
 
 const SHAPES: Record<LandformType, LandformShape> = {
-  alps: {height: 44, radius: 27, profile: listPoints([0, 1], [0.3, 0.66], [0.65, 0.27], [1, 0], [2, -0.5]), angularity: 0.85, erosion: 0.42},
+  alps: {height: 56, radius: 31, profile: listPoints([0, 1], [0.3, 0.66], [0.65, 0.27], [1, 0], [2, -0.5]), angularity: 0.85, erosion: 0.42},
   greenPeaks: {height: 38, radius: 25, profile: listPoints([0, 1], [0.14, 0.95], [0.32, 0.76], [0.6, 0.33], [1, 0], [2, -0.5]), angularity: 0.4, erosion: 0.36},
   mesas: {height: 27, radius: 26, profile: listPoints([0, 1], [0.38, 0.97], [0.46, 0.66], [0.55, 0.6], [0.62, 0.36], [1, 0], [2, -0.5]), angularity: 0.7, erosion: 0.3},
   hills: {height: 16, radius: 28, profile: listPoints([0, 1], [0.15, 0.97], [0.3, 0.87], [0.5, 0.63], [0.8, 0.2], [1, 0], [2, -0.8]), angularity: 0, erosion: 0.06},
@@ -57,7 +57,7 @@ export function createLandformField(type: LandformType, scale: number, random: R
   const shape = SHAPES[type];
   const summits = random
     .pickItem(SKYLINES)
-    .map(([x, size]) => createSummitField(random, [x + random.nextBetween(-3, 3), random.nextBetween(-44, -39)], scale * size * random.nextBetween(0.9, 1.05), shape));
+    .map(([x, size]) => createSummitField(random, [x + random.nextBetween(-3, 3), random.nextBetween(-47, -43)], scale * size * random.nextBetween(0.9, 1.05), shape));
   summits.push(createSummitField(random, [-45, random.nextBetween(-26, -16)], scale * random.nextBetween(0.4, 0.58), {...shape, radius: shape.radius * 0.8}));
   return (x, z) => {
     let height = -Infinity;

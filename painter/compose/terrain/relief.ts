@@ -8,15 +8,16 @@ import {createLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {type Color, mixColors, sampleNoise, scaleColor} from '@veduta/painter/models/kit';
 import type {FoliageState} from '@veduta/painter/models/nature/trees';
 
-const SNOW_LINES: Record<FoliageState, number> = {bare: 17, spring: 24, summer: 29, autumn: 27};
+/** The fraction of the highest summit up to which alpine forest grows. */
+const TREE_LINE = 0.36;
 const VINEYARD = {x: 17, z: -27, radius: 15};
 const VINE_COLORS: Record<FoliageState, Color> = {bare: 0x8c7458, spring: 0x6ca444, summer: 0x4c8840, autumn: 0xd0902c};
 /** The steepest rise per unit of a slope that gives way to the town. */
-const MAX_SLOPES: Record<LandformType, number> = {alps: 3, greenPeaks: 3.4, mesas: 3.4, hills: 1.2};
+const MAX_SLOPES: Record<LandformType, number> = {alps: 3.2, greenPeaks: 2.8, mesas: 3.4, hills: 1.2};
 /** Relief below this height is buried, so all of it is stored as this value. */
 const BURIED_HEIGHT = -1;
 
-function chooseCover(type: LandformType, {size, biome, palette, vegetation: {foliage}}: Town): Omit<Relief, 'heights'> {
+function chooseCover(type: LandformType, {size, biome, palette, vegetation: {foliage}, mountainSnowLine}: Town, summitHeight: number): Omit<Relief, 'heights'> {
   const isDry = biome === 'desert' || biome === 'steppe';
   const treeDensity = {desert: 0, tundra: 0, steppe: 2, mediterranean: 7}[biome as string] ?? 16;
   const vegetation = [palette.meadow, foliage === 'autumn' && !isDry ? mixColors(palette.meadow, 0xe08830, 0.6) : scaleColor(palette.meadow, 0.86)] as const;
@@ -34,17 +35,17 @@ function chooseCover(type: LandformType, {size, biome, palette, vegetation: {fol
     case 'mesas':
       return {vegetation, rock: 0xcf8454, cliffAngle: 36, treeDensity: 0, treeShape: 'round', isStratified: true, roughness: 0.8};
     case 'greenPeaks':
-      return {vegetation: [0x3c8450, 0x6cac48], rock: 0x8c9484, cliffAngle: 73, treeDensity: 60, treeShape: 'round', roughness: 1};
+      return {vegetation: foliage === 'summer' ? [0x3c8450, 0x6cac48] : vegetation, rock: 0x9c9c8c, cliffAngle: 72, treeDensity: 90, treeShape: 'round', roughness: 1.3};
     case 'alps': {
       const isWarm = biome === 'mediterranean' || biome === 'highland' || isDry;
-      const snowLine = SNOW_LINES[foliage] + (isWarm ? 14 : 0);
+      const snowLine = mountainSnowLine === null ? undefined : mountainSnowLine * summitHeight;
       return {
         vegetation,
         rock: isWarm ? 0xb09c88 : 0x868ca4,
         cliffAngle: 64,
-        treeDensity: treeDensity * 1.4,
+        treeDensity: treeDensity * 4,
         treeShape: 'conical',
-        treeLine: isWarm ? 22 : 16,
+        treeLine: summitHeight * TREE_LINE,
         snowLine,
         roughness: 2,
       };
@@ -65,5 +66,5 @@ export function fitRelief({type, getHeight}: Landform, getClearance: Field, getL
     // A terrace buries the slope below its own level, along with the forest on it.
     return fitted < getLevel(x, z) + BURIED_HEIGHT ? BURIED_HEIGHT : fitted;
   });
-  return {heights, ...chooseCover(type, town)};
+  return {heights, ...chooseCover(type, town, Math.max(...heights))};
 }

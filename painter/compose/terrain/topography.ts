@@ -2,7 +2,8 @@ import {EMPTY_FIELD, type Field, intersectRounded, sampleFootprint, uniteFields}
 import {cacheField, DistanceGrid} from '@veduta/painter/compose/geometry/grid';
 import type {ShoreType} from '@veduta/painter/compose/plans/plan';
 import type {Site} from '@veduta/painter/compose/sites/chooseSite';
-import {type Placement} from '@veduta/painter/compose/sites/placement';
+import type {Placement} from '@veduta/painter/compose/sites/placement';
+import {needsWater} from '@veduta/painter/compose/sites/subjects';
 import {createOpenStreetField} from '@veduta/painter/compose/terrain/openStreets';
 import {fitRelief} from '@veduta/painter/compose/terrain/relief';
 import {fitTerraces, getTerraceLevel} from '@veduta/painter/compose/terrain/terraces';
@@ -32,9 +33,9 @@ const SHORE_WIDTHS: Record<ShoreType, number> = {quay: 0, bank: 2, beach: 8};
 
 const PLATFORM_MARGIN = 2.4;
 
-/** Adds a platform under each waterfront landmark that stands out in the water. */
+/** Adds a platform under each waterfront or island landmark that stands out in the water. */
 function reclaimLand(water: Field, placements: readonly Placement[]): Field {
-  const platforms = placements.filter(({subject, footprint}) => subject.landmark.site === 'waterfront' && sampleFootprint(footprint, 4).some(point => water(...point) < 0.7));
+  const platforms = placements.filter(({subject, footprint}) => needsWater(subject) && sampleFootprint(footprint, 4).some(point => water(...point) < 0.7));
   const getPlatformDistance = uniteFields(platforms.map(({getDistance}) => getDistance));
   return platforms.length === 0 ? water : cacheField((x, z) => intersectRounded(water(x, z), PLATFORM_MARGIN - getPlatformDistance(x, z), 3));
 }

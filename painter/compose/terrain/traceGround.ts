@@ -1,6 +1,6 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {tracePolygons} from '@veduta/painter/compose/geometry/contours';
 import type {Field} from '@veduta/painter/compose/geometry/fields';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {LAWN_HEIGHT} from '@veduta/painter/compose/plots/gardens';
 import {HALF_ROAD_WIDTH} from '@veduta/painter/compose/streets/clipStreet';
 import {listMarkings} from '@veduta/painter/compose/streets/markings';
@@ -88,7 +88,7 @@ function traceSurfaces(builder: LayoutBuilder): Slab[] {
     ...traceLayer(builder, {color: palette.plaza, material: 'paving'}, PLAZA_HEIGHT, plaza),
     {surface: roadSurface, bottom: 0, top: ROAD.top, polygons: tracePolygons(road, 0.03)},
     ...(builder.isRural ? [] : traceLayer(builder, {color: palette.trim, material: 'stone'}, LAWN_HEIGHT - 0.05, (x, z) => getLawnDistance(x, z) - KERB_WIDTH)),
-    ...traceLayer(builder, {color: palette.lawn, material: 'grass'}, LAWN_HEIGHT, getLawnDistance),
+    ...traceLayer(builder, {color: palette.lawn, material: town.environment.isArid ? 'sand' : 'grass'}, LAWN_HEIGHT, getLawnDistance),
   ];
 }
 

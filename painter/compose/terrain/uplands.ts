@@ -1,9 +1,10 @@
 import {type Field, intersectRounded} from '@veduta/painter/compose/geometry/fields';
 import {cacheField} from '@veduta/painter/compose/geometry/grid';
-import {movePlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
+import {isCrowded, movePlan, type Plan, type PlanContext} from '@veduta/painter/compose/plans/plan';
 import {createLandformField, type LandformType} from '@veduta/painter/compose/terrain/landforms';
 import {createOpenStreetField} from '@veduta/painter/compose/terrain/openStreets';
 import type {Biome} from '@veduta/painter/compose/town/climate';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {listPoints, type Point2, type Random, sampleRange} from '@veduta/painter/models/kit';
 
 export interface Landform {
@@ -34,7 +35,12 @@ function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
   if (plan.wall.length > 0) return false;
   if (town.terrain.relief === 'mountains') return !town.isListed && random.nextBoolean(0.5);
   // Houses can stand on terraces but not on hills, and three landmarks leave little other land.
-  return town.isListed || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
+  return isCrowded(town) || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
+}
+
+/** Temperate mountains that hold no snow are wooded to the top. */
+function chooseMountains({biome, mountainSnowLine}: Town): LandformType {
+  return MOUNTAINS_BY_BIOME[biome] ?? (biome === 'temperate' && mountainSnowLine === null ? 'greenPeaks' : 'alps');
 }
 
 /** Adds the town's relief to a plan: terraces, a landform behind the town, or both. */
@@ -48,14 +54,14 @@ export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; l
   const hasTerraces = isTerraced(flatPlan, context);
   const hasLandform = relief === 'mountains' || !hasTerraces;
   // A town moves forward to make room for a landform. Three landmarks need all the land that there is.
-  const movedPlan = hasLandform && !town.isListed ? movePlan(flatPlan, 1, flatPlan.waterType === 'none' ? 10 : 4) : flatPlan;
+  const movedPlan = hasLandform && !isCrowded(town) ? movePlan(flatPlan, 1, flatPlan.waterType === 'none' ? 10 : 4) : flatPlan;
   const plan = {...movedPlan, water: cacheField(movedPlan.water)};
   const terraceCorner = random.pickItem(hasLandform ? MOUNTAIN_TERRACE_CORNERS : HILL_TERRACE_CORNERS);
-  const type = relief === 'hills' ? 'hills' : (MOUNTAINS_BY_BIOME[town.biome] ?? 'alps');
+  const type = relief === 'hills' ? 'hills' : chooseMountains(town);
   return {
     plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform || town.isListed ? 2 : 3, random) : []},
     landform: hasLandform
-      ? {type, getHeight: createLandformField(type, town.isListed || (town.landmarks.length > 1 && plan.waterType === 'open') ? CRAMPED_LANDFORM_SCALE : 1, random)}
+      ? {type, getHeight: createLandformField(type, isCrowded(town) || (town.landmarks.length > 1 && plan.waterType === 'open') ? CRAMPED_LANDFORM_SCALE : 1, random)}
       : null,
   };
 }

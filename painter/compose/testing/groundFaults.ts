@@ -3,7 +3,7 @@ import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {getShoreHeight} from '@veduta/painter/models/ground/shore';
-import {type Material, measureModel, type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
+import {isBridge, type Material, measureModel, type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import type {Layout, LayoutObject, Mover} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
@@ -18,7 +18,7 @@ export function getModelName({model}: Pick<LayoutObject, 'model'>): string {
 }
 
 function isSpan({model}: LayoutObject): boolean {
-  return model.type === 'landmark' && getLandmark(model.id).site === 'span';
+  return model.type === 'landmark' && isBridge(getLandmark(model.id));
 }
 
 function isInsideRing(ring: Polygon, [x, z]: Point2): boolean {

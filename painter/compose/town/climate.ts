@@ -1,6 +1,6 @@
 import type {Brief, PlaceFacts} from '@veduta/domain/brief';
 import {toWallClock} from '@veduta/domain/time';
-import {type TownSize} from '@veduta/painter/models/houses/houseKit';
+import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import type {FoliageState} from '@veduta/painter/models/nature/trees';
 
 export type Biome = 'rainforest' | 'savanna' | 'desert' | 'steppe' | 'mediterranean' | 'highland' | 'subtropical' | 'temperate' | 'boreal' | 'tundra';
@@ -65,4 +65,19 @@ export function getFoliageState({place, localTime, phrase}: Pick<Brief, 'place' 
   const foliage = (/^[DE]/.test(place.climate) ? COLD_FOLIAGE : TEMPERATE_FOLIAGE)[monthIndex];
   if (getWinterLatitude(place.lat) < MIN_DECIDUOUS_LATITUDE) return foliage === 'spring' ? 'spring' : 'summer';
   return foliage === 'spring' && phrase.warmth === 'freezing' ? 'bare' : foliage;
+}
+
+/** A town this many meters higher is as cold as one a degree nearer the pole. */
+const METERS_PER_DEGREE = 150;
+/** From the coldest. A latitude here includes the allowance for the town's elevation. */
+const SNOW_LINE_BANDS: readonly {minLatitude: number; snowLines: Partial<Record<FoliageState, number>>}[] = [
+  {minLatitude: 46, snowLines: {bare: 0.36, spring: 0.52, summer: 0.64, autumn: 0.58}},
+  {minLatitude: 40.5, snowLines: {bare: 0.45, spring: 0.66}},
+  {minLatitude: 36.5, snowLines: {bare: 0.66}},
+];
+
+/** Returns the fraction of a town's mountains above which snow lies, or null if none does. */
+export function getMountainSnowLine(brief: Pick<Brief, 'place' | 'localTime' | 'phrase'>): number | null {
+  const latitude = Math.abs(brief.place.lat) + brief.place.elevation / METERS_PER_DEGREE;
+  return SNOW_LINE_BANDS.find(({minLatitude}) => latitude >= minLatitude)?.snowLines[getFoliageState(brief)] ?? null;
 }

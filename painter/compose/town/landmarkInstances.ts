@@ -1,9 +1,11 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {PlaceFacts} from '@veduta/domain/brief';
 import {findByCountry} from '@veduta/painter/compose/town/countries';
+import {hasSkyline} from '@veduta/painter/compose/town/towers';
+import {hasRailways} from '@veduta/painter/compose/town/transport';
 import type {Centrepiece, Faith} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {hashSeed, type Landmark, Random} from '@veduta/painter/models/kit';
+import {hashSeed, type Landmark, Random, type Range} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
@@ -55,31 +57,47 @@ const HOLY_CITY_IDS = {
   lhasa: '1280737',
 };
 
-/** These would misrepresent a large town. */
-const RURAL_CENTREPIECES = ['waterTower', 'windmill', 'assemblyHall'];
-const MAX_RURAL_POPULATION = 15_000;
-const MIN_POPULATION_FOR_TWO_CENTREPIECES = 8_000;
+/** The populations that a centrepiece suits, where it does not suit all. */
+const POPULATION_RANGES: Partial<Record<string, Range>> = {
+  waterTower: [0, 15_000],
+  windmill: [0, 15_000],
+  assemblyHall: [0, 15_000],
+  museum: [15_000, Infinity],
+  railwayStation: [20_000, Infinity],
+  playhouse: [30_000, Infinity],
+  // Anyone who lives in a large city knows that it has no such castle or tower.
+  ...Object.fromEntries(['castle', 'castleKeep', 'chateau', 'citadel', 'fort', 'kasbah', 'palace', 'decoTower', 'cinema'].map(id => [id, [0, 150_000]])),
+};
+/** Of the high-rise kit. Its towers are retired, since they were taken for real landmarks, but stored layouts still name them. */
+const METROPOLITAN_CENTREPIECES = ['arena', 'concertHall'];
+const MIN_POPULATION_FOR_TWO_CIVIC_BUILDINGS = 8_000;
+const WORSHIP_PROBABILITIES = {town: 0.7, metropolis: 0.3};
 
 export function getFaith({country, regionCode}: PlaceFacts): Faith | null {
   const regionKey = `${country}.${regionCode}`;
   return regionKey in REGIONAL_FAITHS ? REGIONAL_FAITHS[regionKey] : (findByCountry(COUNTRIES_BY_FAITH, country) ?? null);
 }
 
-/** The place id alone decides, so that a town stays itself from picture to picture. */
+function getCentrepiece(place: PlaceFacts, kit: HouseKitId, id: string): LandmarkInstance & {landmark: Centrepiece} {
+  return {reference: {type: 'centrepiece', kit, id}, landmark: getHouseKit(kit).centrepieces[id], seed: hashSeed(place.id, id)};
+}
+
+function suitsPlace(id: string, {population, country}: PlaceFacts): boolean {
+  const [min, max] = POPULATION_RANGES[id] ?? [0, Infinity];
+  return population >= min && population <= max && (id !== 'railwayStation' || hasRailways(country));
+}
+
+/** A civic building leads, and a place of worship only ever stands beside it. The place id alone decides, so that every picture of a town agrees. */
 export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): LandmarkInstance[] {
-  const faith = getFaith(place);
-  const suitable = Object.entries(getHouseKit(kit).centrepieces)
-    .filter(([, centrepiece]) => !centrepiece.faith || centrepiece.faith === faith)
-    .filter(([id]) => place.population <= MAX_RURAL_POPULATION || !RURAL_CENTREPIECES.includes(id));
   const random = new Random(hashSeed(place.id, 'centrepieces'));
-  const shuffled = random.shuffleItems(suitable);
-  // Most towns are built around their place of worship.
-  const prefersWorship = random.nextBoolean(0.55);
-  const first = shuffled.find(([, centrepiece]) => prefersWorship && centrepiece.faith) ?? shuffled[0];
-  const others = shuffled.filter(entry => entry !== first);
-  const second = others.find(([, centrepiece]) => centrepiece.faith !== first[1].faith) ?? others.at(0);
-  const chosen = second && place.population >= MIN_POPULATION_FOR_TWO_CENTREPIECES ? [first, second] : [first];
-  return chosen.map(([id, landmark]) => ({reference: {type: 'centrepiece', kit, id}, landmark, seed: hashSeed(place.id, id)}));
+  const ids = Object.keys(getHouseKit(kit).centrepieces).filter(id => suitsPlace(id, place));
+  const candidates = random.shuffleItems(ids).map(id => getCentrepiece(place, kit, id));
+  const [lead, ...otherCivic] = candidates.filter(({landmark}) => !landmark.faith);
+  const worship = candidates.find(({landmark}) => landmark.faith === getFaith(place));
+
+  if (worship && random.nextBoolean(WORSHIP_PROBABILITIES[hasSkyline(place) ? 'metropolis' : 'town'])) return [lead, worship];
+  if (hasSkyline(place)) return [lead, getCentrepiece(place, 'highRise', random.pickItem(METROPOLITAN_CENTREPIECES))];
+  return place.population >= MIN_POPULATION_FOR_TWO_CIVIC_BUILDINGS ? [lead, ...otherCivic.slice(0, 1)] : [lead];
 }
 
 export function getLandmarkInstance(id: string): LandmarkInstance {

@@ -18,7 +18,8 @@ export interface TownPalette extends GroundPalette {
 const COLORS_BY_BIOME: Record<Biome, Pick<TownPalette, 'lawn' | 'meadow'>> = {
   rainforest: {lawn: 0x6cac4c, meadow: 0x68a64c},
   savanna: {lawn: 0x80ac50, meadow: 0x98a854},
-  desert: {lawn: 0x88a448, meadow: 0xecc284},
+  // A desert's gardens are raked gravel.
+  desert: {lawn: 0xd4a474, meadow: 0xecc284},
   steppe: {lawn: 0x8ca854, meadow: 0xa4ac64},
   mediterranean: {lawn: 0x8cac54, meadow: 0x94a654},
   highland: {lawn: 0x7cac54, meadow: 0x8cac58},

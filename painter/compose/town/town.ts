@@ -5,12 +5,12 @@ import {chooseDecorations, type Decorations} from '@veduta/painter/compose/decor
 import {QUALITY_PROFILES, type QualityProfile} from '@veduta/painter/compose/qualityProfile';
 import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
-import {type Biome, getBeachProbability, getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
-import {includesCode} from '@veduta/painter/compose/town/countries';
+import {type Biome, getBeachProbability, getBiome, getFoliageState, getMountainSnowLine} from '@veduta/painter/compose/town/climate';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
 import {chooseCentrepieces, getLandmarkInstance, isSacredPlace, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {createPalette, PLINTH_COLORS, type TownPalette} from '@veduta/painter/compose/town/palette';
+import {findTowerStyle, getMaxTowerStoreys, hasSkyline, MIN_SKYLINE_POPULATIONS} from '@veduta/painter/compose/town/towers';
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
 import {chooseWaterColor} from '@veduta/painter/compose/town/waterColor';
@@ -38,6 +38,10 @@ export interface Town {
   viewpoint: Viewpoint;
   /** The main kit, then any that are mixed in towards the back. */
   houseKits: readonly HouseKitId[];
+  /** Of its tallest ordinary high-rise. */
+  maxTowerStoreys: number;
+  /** The fraction of its mountains' height above which snow lies. Null where they have none in this season. */
+  mountainSnowLine: number | null;
   palette: TownPalette;
   vegetation: Vegetation;
   transport: Transport;
@@ -49,10 +53,7 @@ export interface Town {
   propDensity: number;
 }
 
-const MIN_POPULATIONS = {town: 4_000, city: 50_000, towerDistrict: 200_000, skyline: 1_000_000, signatureTower: 5_000_000};
-/** Where a city of 200,000 already has a skyline. */
-const HIGH_RISE_COUNTRIES = 'US CA AU BR AR CL UY CO CN HK MO TW KR JP SG MY AE QA KW BH IL PA';
-const LOW_RISE_KITS: readonly HouseKitId[] = ['sahelian', 'medina', 'himalayan'];
+const MIN_POPULATIONS = {town: 4_000, city: 50_000};
 
 /** Seeds cycle through these, which changes the colour of a whole picture. */
 const SETTINGS_BY_SIZE: Record<TownSize, readonly Setting[]> = {
@@ -61,9 +62,10 @@ const SETTINGS_BY_SIZE: Record<TownSize, readonly Setting[]> = {
   city: ['urban'],
 };
 
-function getSize(population: number): TownSize {
+/** A place with landmarks has visitors, and so at least the shops and streets of a town. */
+function getSize(population: number, isListed: boolean): TownSize {
   if (population >= MIN_POPULATIONS.city) return 'city';
-  return population >= MIN_POPULATIONS.town ? 'town' : 'village';
+  return isListed || population >= MIN_POPULATIONS.town ? 'town' : 'village';
 }
 
 function getSetting(size: TownSize, character: NeighborhoodCharacter | null, seed: number): Setting {
@@ -77,20 +79,8 @@ function getCharacter({neighborhood, place}: Brief, {coast, river, lake}: Terrai
   const characters: NeighborhoodCharacter[] = ['oldTown', 'leafy'];
   if (coast || river || lake) characters.push('waterfront');
   if (place.population >= MIN_POPULATIONS.city) characters.push('nightlife');
-  if (place.population >= MIN_POPULATIONS.skyline) characters.push('towers');
+  if (place.population >= MIN_SKYLINE_POPULATIONS.elsewhere) characters.push('towers');
   return neighborhood.character ?? new Random(hashSeed(neighborhood.name)).pickItem(characters);
-}
-
-function hasSkyline(place: PlaceFacts): boolean {
-  const {population, country} = place;
-  if (LOW_RISE_KITS.includes(chooseHouseKit(place))) return false;
-  return population >= (includesCode(HIGH_RISE_COUNTRIES, country) ? MIN_POPULATIONS.towerDistrict : MIN_POPULATIONS.skyline);
-}
-
-function listLandmarkInstances({place, landmarkIds}: Brief, kit: HouseKitId): LandmarkInstance[] {
-  if (landmarkIds.length > 0) return landmarkIds.map(getLandmarkInstance);
-  const hasSignatureTower = hasSkyline(place) && (includesCode(HIGH_RISE_COUNTRIES, place.country) || place.population >= MIN_POPULATIONS.signatureTower);
-  return hasSignatureTower ? [chooseCentrepieces(place, 'highRise')[0], chooseCentrepieces(place, kit)[0]] : chooseCentrepieces(place, kit);
 }
 
 function listHouseKits(place: PlaceFacts, city: ListedCity | null, character: NeighborhoodCharacter | null): HouseKitId[] {
@@ -104,11 +94,11 @@ export function describeTown(brief: Brief): Town {
   const {place} = brief;
   const city = brief.listedCityId === null ? null : getListedCity(brief.listedCityId);
   const isListed = brief.landmarkIds.length > 0;
-  const size = isListed ? 'city' : getSize(place.population);
+  const size = getSize(place.population, isListed);
   const terrain = city?.terrain ?? place.terrain;
   const character = getCharacter(brief, terrain);
   const houseKits = listHouseKits(place, city, character);
-  const landmarks = listLandmarkInstances(brief, houseKits[0]);
+  const landmarks = isListed ? brief.landmarkIds.map(getLandmarkInstance) : chooseCentrepieces(place, houseKits[0]);
   const profile = QUALITY_PROFILES[brief.quality];
   const biome = getBiome(place);
   const foliage = getFoliageState(brief);
@@ -128,12 +118,14 @@ export function describeTown(brief: Brief): Town {
     landmarks,
     viewpoint: chooseViewpoint(brief, landmarks),
     houseKits,
+    maxTowerStoreys: getMaxTowerStoreys(place, isListed),
+    mountainSnowLine: getMountainSnowLine(brief),
     palette: createPalette({...palette, plinth, water: chooseWaterColor(place.id, terrain, biome)}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
     transport: chooseTransport(place, city),
     activity,
     decorations: chooseDecorations(brief, activity),
-    environment: describeEnvironment(brief, character),
+    environment: {...describeEnvironment(brief, character), towerStyle: findTowerStyle(place), paletteSeed: isListed ? undefined : hashSeed(place.id, 'palette')},
     profile,
     propDensity: profile.propDensity,
   };

@@ -1,25 +1,8 @@
 import {getEdgeDistance, LAND} from '@veduta/painter/models/ground/dimensions';
-import {
-  addVectors,
-  type Builder,
-  clamp,
-  type Color,
-  getAreaNormal,
-  getCentroid,
-  listPoints,
-  normalizeVector,
-  type Point2,
-  type Point3,
-  sampleNoise,
-  sampleRange,
-  type Surface,
-} from '@veduta/painter/models/kit';
-import {type TriangleList} from '@veduta/painter/models/kit/geometry/triangles';
+import {addVectors, type Builder, clamp, type Color, getAreaNormal, listPoints, normalizeVector, type Point2, type Point3, type Surface} from '@veduta/painter/models/kit';
 
 /** Keeps the cut face just behind the land's own wall, so that the two never share a plane. */
 const EDGE_INSET = 0.08;
-/** In cells. It keeps facets from lining up with the grid. */
-const FACET_JITTER = 0.6;
 
 export interface HeightSurface {
   surface: Surface;
@@ -28,8 +11,6 @@ export interface HeightSurface {
   /** Of that face. */
   bottom: number;
   cellSize: number;
-  /** Gives each triangle one normal and one colour, like broken rock. */
-  isFaceted?: boolean;
   /** Is asked at the centre of each cell. */
   isCovered: (x: number, z: number) => boolean;
   getHeight: (x: number, z: number) => number;
@@ -50,19 +31,19 @@ function isOnOutline([x, , z]: Point3): boolean {
   return getEdgeDistance(x, z) < EDGE_INSET * 1.01;
 }
 
-function splitIntoFacets(positions: readonly Point3[], indices: readonly number[], getColor: HeightSurface['getColor']): TriangleList {
-  const corners = indices.map(index => positions[index]);
-  const facets = sampleRange(indices.length / 3, (_fraction, facetIndex) => {
-    const triangle = corners.slice(facetIndex * 3, facetIndex * 3 + 3);
-    const normal = normalizeVector(addVectors(getAreaNormal(triangle), [0, Number.EPSILON, 0]));
-    return {normal, color: getColor(getCentroid(triangle), normal)};
-  });
-  const cornerFacets = corners.map((_corner, index) => facets[Math.floor(index / 3)]);
-  return {positions: corners, normals: cornerFacets.map(({normal}) => normal), colors: cornerFacets.map(({color}) => color), indices: [...corners.keys()]};
+/** Averages the normals of the triangles around each vertex, by their areas. */
+function getVertexNormals(positions: readonly Point3[], indices: readonly number[]): Point3[] {
+  const sums = positions.map((): Point3 => [0, Number.EPSILON, 0]);
+  for (let offset = 0; offset < indices.length; offset += 3) {
+    const corners = indices.slice(offset, offset + 3);
+    const normal = getAreaNormal(corners.map(corner => positions[corner]));
+    for (const corner of corners) sums[corner] = addVectors(sums[corner], normal);
+  }
+  return sums.map(normalizeVector);
 }
 
 /** Meshes a height field over part of the land, and cuts it off at the land's outline. */
-export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom, cellSize, isFaceted = false, isCovered, getHeight, getColor}: HeightSurface): void {
+export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom, cellSize, isCovered, getHeight, getColor}: HeightSurface): void {
   const cellCount = Math.ceil(LAND.size / cellSize) + 2;
   const getCoordinate = (index: number): number => (index - 1) * cellSize - LAND.size / 2;
   const vertexIndices = new Int32Array((cellCount + 1) ** 2).fill(-1);
@@ -72,8 +53,7 @@ export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom,
   function getVertexIndex(column: number, row: number): number {
     const key = row * (cellCount + 1) + column;
     if (vertexIndices[key] < 0) {
-      const jitter = isFaceted ? FACET_JITTER : 0;
-      const [x, z] = clampToLand(getCoordinate(column + jitter * (sampleNoise(column, row) - 0.5)), getCoordinate(row + jitter * (sampleNoise(row, -column) - 0.5)));
+      const [x, z] = clampToLand(getCoordinate(column), getCoordinate(row));
       vertexIndices[key] = positions.push([x, getHeight(x, z), z]) - 1;
     }
     return vertexIndices[key];
@@ -97,11 +77,6 @@ export function addHeightSurface(builder: Builder, {surface, cutSurface, bottom,
     }
   }
 
-  if (isFaceted) {
-    builder.addTriangles(surface, splitIntoFacets(positions, indices, getColor));
-    return;
-  }
-  const step = cellSize * 0.6;
-  const normals = positions.map(([x, , z]) => normalizeVector([getHeight(x - step, z) - getHeight(x + step, z), 2 * step, getHeight(x, z - step) - getHeight(x, z + step)]));
+  const normals = getVertexNormals(positions, indices);
   builder.addTriangles(surface, {positions, normals, indices, colors: positions.map((position, index) => getColor(position, normals[index]))});
 }

@@ -2,18 +2,49 @@ import {getEdgeDistance, LAND} from '@veduta/painter/models/ground/dimensions';
 import type {Relief} from '@veduta/painter/models/ground/groundSchema';
 import {addHeightSurface} from '@veduta/painter/models/ground/heightSurface';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
-import {type Builder, getGroundColor, getRockFraction, mixColors, type Point3, sampleNoise, scaleColor, smoothStep, type Surface, toDegrees} from '@veduta/painter/models/kit';
+import {
+  addDistantTree,
+  type Builder,
+  type Color,
+  getGroundColor,
+  getRockFraction,
+  mixColors,
+  type Point3,
+  sampleNoise,
+  sampleRidgeNoise,
+  scaleColor,
+  smoothStep,
+  type Surface,
+  toDegrees,
+} from '@veduta/painter/models/kit';
 
-const CELL_SIZE = 1.1;
+const CELL_SIZES = {rough: 0.65, smooth: 1.1};
+/** Ridges per scene unit. */
+const RIDGE_FREQUENCY = 0.15;
+/** The height of ridges over gullies, per unit of `roughness`. */
+const RIDGE_HEIGHT = 5.5;
+const GULLY_SNOW_REACH = 12;
+const GULLY_SHADE = 0.25;
 /** Vines follow the contours at this difference in height. */
 const VINE_ROW_RISE = 1.3;
 const VINEYARD_SOIL = 0xbc9c68;
-const TREE_COLORS = {round: 0x3f8048, conical: 0x2a6650};
+
+/** From -0.5 in a gully to 0.5 on a ridge. Ridges run down the slope that faces the town. */
+function getRidgeOffset(x: number, z: number): number {
+  return sampleRidgeNoise(x * RIDGE_FREQUENCY, z * RIDGE_FREQUENCY * 0.75) - 0.5;
+}
+
+/** Snow reaches further down the gullies, whose rock is darker. */
+function getSlopeColor(relief: Relief, [x, y, z]: Point3, normal: Point3): Color {
+  const offset = relief.roughness * getRidgeOffset(x, z);
+  const color = getGroundColor(relief, [x, y - GULLY_SNOW_REACH * offset * smoothStep(3, 22, y), z], toDegrees(Math.acos(normal[1])));
+  return scaleColor(color, Math.min(1.04, 1 + GULLY_SHADE * offset));
+}
 
 function getReliefHeight({heights, roughness}: Relief, x: number, z: number): number {
   const height = sampleLandGrid(heights, x, z);
-  const crag = 0.5 - Math.abs(2 * sampleNoise(x * 0.3 + z * 0.14, z * 0.3 - x * 0.14) - 1);
-  return height + crag * roughness * smoothStep(3, 14, height);
+  const crag = RIDGE_HEIGHT * getRidgeOffset(x, z);
+  return height + crag * roughness * smoothStep(3, 22, height);
 }
 
 function getSlopeAngle(relief: Relief, x: number, z: number): number {
@@ -31,14 +62,7 @@ function addForest(builder: Builder, relief: Relief): void {
     if (getEdgeDistance(x, z) < 1.2 || sampleLandGrid(relief.heights, x, z) < 0.8 || sampleNoise(x * 0.11 + 31, z * 0.11) < 0.28) continue;
     const y = getReliefHeight(relief, x, z);
     if (getRockFraction(relief, [x, y, z], getSlopeAngle(relief, x, z)) > 0.4) continue;
-    const radius = random.nextBetween(0.85, 1.45);
-    const color = scaleColor(
-      mixColors(random.pickItem(relief.vegetation), TREE_COLORS[relief.treeShape], relief.treeShape === 'round' ? 0.25 : 0.85),
-      random.nextBetween(0.86, 1.2),
-    );
-    const foliage: Surface = {color, material: 'foliage'};
-    if (relief.treeShape === 'round') builder.addSphere(foliage, {radius, subdivision: 0, normalBias: [0, 0.4, 0], x, y: y + radius * 0.35, z, yaw: attempt * 50});
-    else builder.addCylinder(foliage, {radius: radius * 0.85, topRadius: 0, height: radius * 3, sides: 6, x, y: y - 0.3, z, yaw: attempt * 50});
+    addDistantTree(builder, {radius: random.nextBetween(0.55, 0.95), vegetation: random.pickItem(relief.vegetation), isConifer: relief.treeShape === 'conical', x, y, z});
   }
 }
 
@@ -66,11 +90,10 @@ export function addRelief(builder: Builder, relief: Relief): void {
     surface: {color: relief.rock, material: 'rock'},
     cutSurface: {color: scaleColor(relief.rock, 0.9), material: 'rock'},
     bottom: -1,
-    cellSize: CELL_SIZE,
-    isFaceted: relief.roughness > 0,
+    cellSize: CELL_SIZES[relief.roughness > 0 ? 'rough' : 'smooth'],
     isCovered: (x, z) => sampleLandGrid(relief.heights, x, z) > -0.7,
     getHeight: (x, z) => getReliefHeight(relief, x, z),
-    getColor: (position, normal) => mixColors(getGroundColor(relief, position, toDegrees(Math.acos(normal[1]))), VINEYARD_SOIL, getVineyardFraction(relief, position)),
+    getColor: (position, normal) => mixColors(getSlopeColor(relief, position, normal), VINEYARD_SOIL, getVineyardFraction(relief, position)),
   });
   builder.addFeature(() => {
     addForest(builder, relief);

@@ -10,6 +10,9 @@ export type FoliageState = (typeof FOLIAGE_STATES)[number];
 export const OUTFITS = ['summer', 'mild', 'rain', 'winter'] as const;
 export type Outfit = (typeof OUTFITS)[number];
 
+export const TOWER_STYLES = ['american', 'estate', 'chinese', 'tropical', 'panel', 'desert'] as const;
+export type TowerStyle = (typeof TOWER_STYLES)[number];
+
 /** What all models of one scene adapt to. Compose chooses it, and the layout stores it. */
 export const environmentSchema = z.object({
   /** Of the trees, lawns and hills that belong to landmarks and houses. */
@@ -21,6 +24,10 @@ export const environmentSchema = z.object({
   outfit: z.enum(OUTFITS),
   /** Selects the shop fronts and street lamps near the camera. */
   character: z.enum(NEIGHBORHOOD_CHARACTERS).nullable(),
+  /** The region's high-rises. Without it they are an international mix. */
+  towerStyle: z.enum(TOWER_STYLES).optional(),
+  /** Selects the wall and roof that most of a town's houses share. Without it each house picks its own. */
+  paletteSeed: z.int().optional(),
 });
 export type Environment = z.infer<typeof environmentSchema>;
 

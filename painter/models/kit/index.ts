@@ -20,6 +20,7 @@ export * from '@veduta/painter/models/kit/terrain/cover';
 export * from '@veduta/painter/models/kit/terrain/hill';
 export * from '@veduta/painter/models/kit/terrain/mountain';
 export * from '@veduta/painter/models/kit/terrain/terrain';
+export * from '@veduta/painter/models/kit/terrain/woods';
 export type {Pose} from '@veduta/painter/models/kit/transform';
 export * from '@veduta/painter/models/kit/vector';
 export * from '@veduta/painter/models/kit/wind';

@@ -2,6 +2,7 @@ import {type Builder, type Point2, type Pose, sampleRange, type Surface, toDegre
 
 /** Polylines, separated by spaces, on a grid 4 wide and 6 high. Each point is two digits: x, then y from the baseline. */
 const GLYPH_STROKES: Record<string, string> = {
+  ' ': '',
   A: '002640 1232',
   B: '00063645443303 3342413000',
   C: '4536160501103041',
@@ -18,12 +19,15 @@ const GLYPH_STROKES: Record<string, string> = {
   N: '00064046',
   O: '100105163645413010',
   P: '00063645443303',
+  Q: '100105163645413010 2240',
   R: '00063645443303 2340',
   S: '453616050413334241301001',
   T: '0646 2620',
   U: '060110304146',
   V: '062046',
+  W: '0610243046',
   X: '0046 0640',
+  Y: '062346 2320',
   Z: '06460040',
   '0': '100105163645413010',
   '1': '152620',

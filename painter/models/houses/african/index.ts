@@ -1,6 +1,11 @@
 import {assemblyHall} from '@veduta/painter/models/houses/african/assemblyHall';
 import {paintedShop} from '@veduta/painter/models/houses/african/paintedShop';
-import {createClockTower, createDomedMosque, createMarketHall, createOrthodoxChurch, createParishChurch} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createOrthodoxChurch} from '@veduta/painter/models/houses/centrepieces/orthodoxChurch';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {roundhouse} from '@veduta/painter/models/houses/common/roundhouse';
@@ -58,6 +63,7 @@ export const african: HouseKit = {
   maxHouseCount: 19,
   palette: {paving: 0xdcb088, wall: 0xb87850, plinth: 0x1c5c3c},
   centrepieces: {
+    ...createCityBuildings(TROPICAL_CIVIC),
     marketHall: createMarketHall(TROPICAL_CIVIC),
     clockTower: createClockTower(TROPICAL_CIVIC),
     assemblyHall,

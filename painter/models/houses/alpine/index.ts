@@ -1,6 +1,10 @@
 import {chalet} from '@veduta/painter/models/houses/alpine/chalet';
 import {orielHouse} from '@veduta/painter/models/houses/alpine/orielHouse';
-import {createCastle, createClockTower, createGrandHotel, createParishChurch} from '@veduta/painter/models/houses/centrepieces';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createGrandHotel} from '@veduta/painter/models/houses/centrepieces/grandHotel';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
@@ -34,6 +38,7 @@ export const alpine: HouseKit = {
   maxHouseCount: 17,
   palette: {paving: 0xc8c0b4, wall: 0x98989c, plinth: 0x8c2428},
   centrepieces: {
+    ...createCityBuildings(ALPINE_CIVIC),
     parishChurch: createParishChurch(ALPINE_CIVIC),
     clockTower: createClockTower(ALPINE_CIVIC),
     grandHotel: createGrandHotel({...ALPINE_CIVIC, crowns: ['pyramid', 'onion']}),

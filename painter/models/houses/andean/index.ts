@@ -1,5 +1,8 @@
 import {brickFrameHouse} from '@veduta/painter/models/houses/andean/brickFrameHouse';
-import {createBaroqueChurch, createMarketHall, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createBaroqueChurch} from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {
@@ -47,5 +50,10 @@ export const andean: HouseKit = {
   scale: 1.4,
   maxHouseCount: 22,
   palette: {paving: 0xc8b8a4, wall: 0x988878, plinth: 0x7c2c38},
-  centrepieces: {baroqueChurch: createBaroqueChurch(HIGHLAND_BAROQUE), cabildo: createTownHall(HIGHLAND_BAROQUE), marketHall: createMarketHall(HIGHLAND_BAROQUE)},
+  centrepieces: {
+    ...createCityBuildings(HIGHLAND_BAROQUE),
+    baroqueChurch: createBaroqueChurch(HIGHLAND_BAROQUE),
+    cabildo: createTownHall(HIGHLAND_BAROQUE),
+    marketHall: createMarketHall(HIGHLAND_BAROQUE),
+  },
 };

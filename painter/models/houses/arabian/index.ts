@@ -1,5 +1,9 @@
 import {villa} from '@veduta/painter/models/houses/arabian/villa';
-import {createBazaar, createCastle, createClockTower, createDomedMosque} from '@veduta/painter/models/houses/centrepieces';
+import {createBazaar} from '@veduta/painter/models/houses/centrepieces/bazaar';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {windCatcherHouse} from '@veduta/painter/models/houses/common/windCatcherHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -34,6 +38,7 @@ export const arabian: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xc8a884, wall: 0xc8a070, plinth: 0x145c4c},
   centrepieces: {
+    ...createCityBuildings(DESERT_STONE),
     mosque: createDomedMosque(DESERT_STONE, 'bulb'),
     fort: createCastle({...DESERT_STONE, crowns: ['windCatcher', 'battlements']}),
     souk: createBazaar(DESERT_STONE),

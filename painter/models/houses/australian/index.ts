@@ -1,6 +1,11 @@
 import {laceTerrace} from '@veduta/painter/models/houses/australian/laceTerrace';
 import {weatherboardCottage} from '@veduta/painter/models/houses/australian/weatherboardCottage';
-import {cinema, createClockTower, createGrandHotel, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {cinema} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createGrandHotel} from '@veduta/painter/models/houses/centrepieces/grandHotel';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -48,6 +53,7 @@ export const australian: HouseKit = {
   maxHouseCount: 17,
   palette: {paving: 0xd8c8ac, wall: 0xc0a070, plinth: 0x1c4c54},
   centrepieces: {
+    ...createCityBuildings(FEDERATION_CIVIC),
     townHall: createTownHall(FEDERATION_CIVIC),
     postOffice: createClockTower(FEDERATION_CIVIC),
     cinema,

@@ -1,7 +1,12 @@
 import {georgianHouse} from '@veduta/painter/models/houses/british/georgianHouse';
 import {terracedHouse} from '@veduta/painter/models/houses/british/terracedHouse';
 import {thatchedCottage} from '@veduta/painter/models/houses/british/thatchedCottage';
-import {createCastle, createClockTower, createMarketHall, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimberedHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {
@@ -56,6 +61,7 @@ export const british: HouseKit = {
   maxHouseCount: 19,
   palette: {paving: 0xc4bcb0, wall: 0xa89888, plinth: 0x24483c},
   centrepieces: {
+    ...createCityBuildings(VICTORIAN_CIVIC),
     townHall: createTownHall(VICTORIAN_CIVIC),
     parishChurch: createParishChurch(MEDIEVAL_STONE),
     marketHall: createMarketHall(VICTORIAN_CIVIC),

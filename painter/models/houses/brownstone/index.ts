@@ -1,7 +1,11 @@
 import {decoTower} from '@veduta/painter/models/houses/brownstone/decoTower';
 import {rowHouse} from '@veduta/painter/models/houses/brownstone/rowHouse';
 import {walkUp} from '@veduta/painter/models/houses/brownstone/walkUp';
-import {createCourthouse, createMarketHall, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createCourthouse} from '@veduta/painter/models/houses/centrepieces/courthouse';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {createHouseBuilder, FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
@@ -24,6 +28,7 @@ export const brownstone: HouseKit = {
   maxHouseCount: 19,
   palette: {paving: 0xc4bcb4, wall: 0x98887c, plinth: 0x242c3c},
   centrepieces: {
+    ...createCityBuildings(FEDERAL_CIVIC),
     cityHall: createTownHall(FEDERAL_CIVIC),
     library: createCourthouse(FEDERAL_CIVIC),
     marketHall: createMarketHall(FEDERAL_CIVIC),

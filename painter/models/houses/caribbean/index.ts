@@ -1,5 +1,9 @@
 import {gingerbreadCottage} from '@veduta/painter/models/houses/caribbean/gingerbreadCottage';
-import {createClockTower, createGrandHotel, createMarketHall, createParishChurch} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createGrandHotel} from '@veduta/painter/models/houses/centrepieces/grandHotel';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -30,6 +34,7 @@ export const caribbean: HouseKit = {
   maxHouseCount: 19,
   palette: {paving: 0xd8c8ac, wall: 0x9c9478, plinth: 0x14585c},
   centrepieces: {
+    ...createCityBuildings(ISLAND_CIVIC),
     church: createParishChurch(ISLAND_CIVIC),
     clockTower: createClockTower(ISLAND_CIVIC),
     marketHall: createMarketHall(ISLAND_CIVIC),

@@ -1,5 +1,9 @@
 import {burgherHouse} from '@veduta/painter/models/houses/centralEuropean/burgherHouse';
-import {createCastle, createClockTower, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimberedHouse';
 import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
 import {tenement} from '@veduta/painter/models/houses/common/tenement';
@@ -53,6 +57,7 @@ export const centralEuropean: HouseKit = {
   maxHouseCount: 19,
   palette: {paving: 0xd0c0ac, wall: 0xb09c84, plinth: 0x2c5444},
   centrepieces: {
+    ...createCityBuildings(BAROQUE_CIVIC),
     townHall: createTownHall(BAROQUE_CIVIC),
     baroqueChurch: createParishChurch(BAROQUE_CIVIC),
     gothicChurch: createParishChurch(GOTHIC_STONE),

@@ -1,4 +1,7 @@
-import {createGardenPavilion, createGateTower, createPagodaTemple} from '@veduta/painter/models/houses/centrepieces';
+import {createGardenPavilion} from '@veduta/painter/models/houses/centrepieces/gardenPavilion';
+import {createGateTower} from '@veduta/painter/models/houses/centrepieces/gateTower';
+import {createRoofedMuseum} from '@veduta/painter/models/houses/centrepieces/museum';
+import {createPagodaTemple} from '@veduta/painter/models/houses/centrepieces/pagodaTemple';
 import {huizhouHouse} from '@veduta/painter/models/houses/chinese/huizhouHouse';
 import {teaHouse} from '@veduta/painter/models/houses/chinese/teaHouse';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
@@ -44,6 +47,7 @@ export const chinese: HouseKit = {
   maxHouseCount: 18,
   palette: {paving: 0xc8c0b4, wall: 0x989ca0, plinth: 0x8c2020},
   centrepieces: {
+    museum: createRoofedMuseum(IMPERIAL_PALETTE),
     pagodaTemple: createPagodaTemple(IMPERIAL_PALETTE, 8),
     drumTower: createGateTower(IMPERIAL_PALETTE),
     gardenPavilion: createGardenPavilion(IMPERIAL_PALETTE),

@@ -1,4 +1,9 @@
-import {createClockTower, createCourthouse, createDomedMosque, createOrthodoxChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createCourthouse} from '@veduta/painter/models/houses/centrepieces/courthouse';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
+import {createOrthodoxChurch} from '@veduta/painter/models/houses/centrepieces/orthodoxChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {classicalHouse} from '@veduta/painter/models/houses/easternEuropean/classicalHouse';
 import {izba} from '@veduta/painter/models/houses/easternEuropean/izba';
 import {panelBlock} from '@veduta/painter/models/houses/easternEuropean/panelBlock';
@@ -45,6 +50,7 @@ export const easternEuropean: HouseKit = {
   maxHouseCount: 17,
   palette: {paving: 0xc8c0b4, wall: 0xa89888, plinth: 0x1c4470},
   centrepieces: {
+    ...createCityBuildings(NEOCLASSICAL),
     orthodoxChurch: createOrthodoxChurch(ONION_DOMED),
     mosque: createDomedMosque({...ONION_DOMED, dome: 'pointed'}, 'cone'),
     townHall: createTownHall(NEOCLASSICAL),

@@ -1,3 +1,4 @@
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
 import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimberedHouse';
 import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
 import {apartmentHouse} from '@veduta/painter/models/houses/haussmann/apartmentHouse';
@@ -5,10 +6,19 @@ import {chateau} from '@veduta/painter/models/houses/haussmann/chateau';
 import {gothicChurch} from '@veduta/painter/models/houses/haussmann/gothicChurch';
 import {townHall} from '@veduta/painter/models/houses/haussmann/townHall';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {createHouseBuilder, type HouseType, listSurfaces, recolorHouseType, SLATES, WARM_STONES} from '@veduta/painter/models/houses/parts';
-import {SLATE} from '@veduta/painter/models/parts';
+import {type CivicStyle, COPPER_ROOFS, createHouseBuilder, type HouseType, listSurfaces, recolorHouseType, SLATES, WARM_STONES} from '@veduta/painter/models/houses/parts';
+import {LIMESTONE, PALE_STONE, SLATE} from '@veduta/painter/models/parts';
 
 const PROVINCIAL_ROOFS = [SLATE, ...SLATES, ...listSurfaces('tile', 0xb0684c, 0xc07850)];
+
+const BEAUX_ARTS: CivicStyle = {
+  palette: {wall: [LIMESTONE, ...WARM_STONES], roof: [SLATE, ...SLATES], trim: [PALE_STONE], accent: COPPER_ROOFS},
+  arch: 'round',
+  roofPitch: 0.85,
+  crowns: ['domed', 'lantern'],
+  porches: ['portico', 'arcade'],
+  dome: 'pointed',
+};
 
 const villageHouse = recolorHouseType(shutteredHouse, {
   wall: [...WARM_STONES, ...apartmentHouse.palette.wall.slice(0, 3)],
@@ -34,5 +44,10 @@ export const haussmann: HouseKit = {
   scale: 1,
   maxHouseCount: 16,
   palette: {paving: 0xcfbfae, wall: 0xc8b08c, plinth: 0x27405f},
-  centrepieces: {townHall, gothicChurch, chateau},
+  centrepieces: {
+    ...createCityBuildings(BEAUX_ARTS),
+    townHall,
+    gothicChurch,
+    chateau,
+  },
 };

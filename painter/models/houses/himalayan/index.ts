@@ -1,4 +1,8 @@
-import {createClockTower, createMarketHall, createStupa, createTieredTemple} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createStupa} from '@veduta/painter/models/houses/centrepieces/stupa';
+import {createTieredTemple} from '@veduta/painter/models/houses/centrepieces/tieredTemple';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {dzong} from '@veduta/painter/models/houses/himalayan/dzong';
 import {newarHouse} from '@veduta/painter/models/houses/himalayan/newarHouse';
@@ -35,6 +39,7 @@ export const himalayan: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xd0b498, wall: 0xa88c74, plinth: 0x7c2428},
   centrepieces: {
+    ...createCityBuildings(HILL_CIVIC),
     stupa: createStupa({wall: LIMEWASHES, roof: LIMEWASHES, trim: tibetanHouse.palette.accent, accent: [GOLD]}, 'round'),
     tieredTemple: createTieredTemple({...newarHouse.palette, accent: [GOLD]}, [2, 3, 3, 5]),
     dzong: {...dzong, faith: 'buddhist'},

@@ -1,4 +1,6 @@
-import {createClockTower, createPagodaTemple} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createPagodaTemple} from '@veduta/painter/models/houses/centrepieces/pagodaTemple';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {signboardBlock} from '@veduta/painter/models/houses/common/signboardBlock';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -17,9 +19,10 @@ import {
   LIMEWASHES,
   listSurfaces,
   recolorHouseType,
+  RED_BRICKS,
   STOREY_HEIGHT,
 } from '@veduta/painter/models/houses/parts';
-import {TIMBER} from '@veduta/painter/models/parts';
+import {LIMESTONE, TIMBER} from '@veduta/painter/models/parts';
 
 const MEIJI_CIVIC: CivicStyle = {
   palette: {wall: [...DARK_WOODS.slice(1, 2), TIMBER, ...listSurfaces('wood', 0xb8d4cc)], roof: GREY_TILES, trim: LIMEWASHES, accent: COPPER_ROOFS},
@@ -29,6 +32,8 @@ const MEIJI_CIVIC: CivicStyle = {
   porches: ['frontispiece'],
   cladding: 'clapboards',
 };
+
+const MEIJI_BRICK: CivicStyle = {...MEIJI_CIVIC, palette: {...MEIJI_CIVIC.palette, wall: [...RED_BRICKS, LIMESTONE]}, arch: 'segmental', cladding: 'masonry'};
 
 const mansionBlock = recolorHouseType(apartmentBlock, {wall: signboardBlock.palette.wall, roof: FELT_DECKS, accent: LIMEWASHES});
 
@@ -51,6 +56,7 @@ export const japanese: HouseKit = {
   maxHouseCount: 19,
   palette: {paving: 0xc4c0b8, wall: 0x94989c, plinth: 0x28304c},
   centrepieces: {
+    ...createCityBuildings(MEIJI_BRICK),
     castleKeep,
     pagodaTemple: createPagodaTemple(SHRINE_PALETTE),
     // Shrines stand beside temples all over Japan, so they share a faith here.

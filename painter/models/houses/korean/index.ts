@@ -1,4 +1,7 @@
-import {createGardenPavilion, createGateTower, createPagodaTemple} from '@veduta/painter/models/houses/centrepieces';
+import {createGardenPavilion} from '@veduta/painter/models/houses/centrepieces/gardenPavilion';
+import {createGateTower} from '@veduta/painter/models/houses/centrepieces/gateTower';
+import {createRoofedMuseum} from '@veduta/painter/models/houses/centrepieces/museum';
+import {createPagodaTemple} from '@veduta/painter/models/houses/centrepieces/pagodaTemple';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {signboardBlock} from '@veduta/painter/models/houses/common/signboardBlock';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -35,6 +38,7 @@ export const korean: HouseKit = {
   maxHouseCount: 18,
   palette: {paving: 0xc8c4b8, wall: 0xa0a0a0, plinth: 0x1c4c5c},
   centrepieces: {
+    museum: createRoofedMuseum(DANCHEONG_PALETTE),
     townGate: createGateTower(DANCHEONG_PALETTE),
     gardenPavilion: createGardenPavilion(DANCHEONG_PALETTE),
     pagodaTemple: createPagodaTemple(DANCHEONG_PALETTE),

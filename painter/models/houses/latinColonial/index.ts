@@ -1,4 +1,8 @@
-import {createBaroqueChurch, createMarketHall, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createBaroqueChurch} from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
@@ -40,6 +44,7 @@ export const latinColonial: HouseKit = {
   maxHouseCount: 21,
   palette: {paving: 0xd8c4a4, wall: 0xb89470, plinth: 0x8c3424},
   centrepieces: {
+    ...createCityBuildings(COLONIAL_BAROQUE),
     baroqueChurch: createBaroqueChurch(COLONIAL_BAROQUE),
     parishChurch: createParishChurch({...COLONIAL_BAROQUE, crowns: ['domed', 'needle', 'pyramid']}),
     cabildo: createTownHall(COLONIAL_BAROQUE),

@@ -1,4 +1,8 @@
-import {createClockTower, createParishChurch, createTownHall, createWindmill} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
+import {createWindmill} from '@veduta/painter/models/houses/centrepieces/windmill';
 import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
 import {timberHouse} from '@veduta/painter/models/houses/common/timberHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -57,6 +61,7 @@ export const lowCountries: HouseKit = {
   maxHouseCount: 25,
   palette: {paving: 0xccb4a0, wall: 0xa06c58, plinth: 0x8c3c20},
   centrepieces: {
+    ...createCityBuildings(BRICK_RENAISSANCE),
     townHall: createTownHall(BRICK_RENAISSANCE),
     parishChurch: createParishChurch(BRICK_RENAISSANCE),
     belfry: createClockTower(BRICK_RENAISSANCE),

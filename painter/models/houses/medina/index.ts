@@ -1,4 +1,7 @@
-import {createBazaar, createCastle, createCourtyardMosque} from '@veduta/painter/models/houses/centrepieces';
+import {createBazaar} from '@veduta/painter/models/houses/centrepieces/bazaar';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createCourtyardMosque} from '@veduta/painter/models/houses/centrepieces/courtyardMosque';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {riad} from '@veduta/painter/models/houses/medina/riad';
 import {towerHouse} from '@veduta/painter/models/houses/medina/towerHouse';
@@ -33,5 +36,10 @@ export const medina: HouseKit = {
   scale: 1.4,
   maxHouseCount: 25,
   palette: {paving: 0xe6c898, wall: 0xc07c50, plinth: 0x1c4c8c},
-  centrepieces: {mosque: createCourtyardMosque(RAMMED_EARTH), kasbah: createCastle(RAMMED_EARTH), souk: createBazaar(RAMMED_EARTH)},
+  centrepieces: {
+    ...createCityBuildings(RAMMED_EARTH),
+    mosque: createCourtyardMosque(RAMMED_EARTH),
+    kasbah: createCastle(RAMMED_EARTH),
+    souk: createBazaar(RAMMED_EARTH),
+  },
 };

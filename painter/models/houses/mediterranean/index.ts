@@ -1,4 +1,9 @@
-import {createBaroqueChurch, createCastle, createClockTower, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createBaroqueChurch} from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {ochreHouse} from '@veduta/painter/models/houses/mediterranean/ochreHouse';
 import {roofTerraceHouse} from '@veduta/painter/models/houses/mediterranean/roofTerraceHouse';
@@ -54,6 +59,7 @@ export const mediterranean: HouseKit = {
   maxHouseCount: 24,
   palette: {paving: 0xd8c2a0, wall: 0xc4a47c, plinth: 0x5c2c28},
   centrepieces: {
+    ...createCityBuildings(SOUTHERN_BAROQUE),
     baroqueChurch: createBaroqueChurch(SOUTHERN_BAROQUE),
     romanesqueChurch: createParishChurch({...MEDIEVAL_COMMUNE, crowns: ['pyramid', 'domed']}),
     townHall: createTownHall(MEDIEVAL_COMMUNE),

@@ -1,4 +1,7 @@
-import {createGrandHotel, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createGrandHotel} from '@veduta/painter/models/houses/centrepieces/grandHotel';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {tenement} from '@veduta/painter/models/houses/common/tenement';
 import {timberHouse} from '@veduta/painter/models/houses/common/timberHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -56,6 +59,7 @@ export const nordic: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xbcb8b0, wall: 0x84889c, plinth: 0x7c2428},
   centrepieces: {
+    ...createCityBuildings(NATIONAL_ROMANTIC),
     timberChurch: createParishChurch(PAINTED_TIMBER),
     townHall: createTownHall(NATIONAL_ROMANTIC),
     timberHall: createTownHall(PAINTED_TIMBER),

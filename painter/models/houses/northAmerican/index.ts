@@ -1,4 +1,8 @@
-import {cinema, createCourthouse, createParishChurch, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {cinema, waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createCourthouse} from '@veduta/painter/models/houses/centrepieces/courthouse';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
 import {timberHouse} from '@veduta/painter/models/houses/common/timberHouse';
@@ -27,6 +31,7 @@ export const northAmerican: HouseKit = {
   maxHouseCount: 17,
   palette: {paving: 0xcfc6b8, wall: 0xa8785c, plinth: 0x24483c},
   centrepieces: {
+    ...createCityBuildings(FEDERAL_CIVIC),
     courthouse: createCourthouse(FEDERAL_CIVIC),
     townHall: createTownHall(FEDERAL_CIVIC),
     timberChurch: createParishChurch(CARPENTER_GOTHIC),

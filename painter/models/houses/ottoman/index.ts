@@ -1,4 +1,9 @@
-import {createCastle, createClockTower, createDomedMosque, createOrthodoxChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
+import {createOrthodoxChurch} from '@veduta/painter/models/houses/centrepieces/orthodoxChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -50,6 +55,7 @@ export const ottoman: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xd4c0a4, wall: 0xb8a080, plinth: 0x14585c},
   centrepieces: {
+    ...createCityBuildings(OTTOMAN_STONE),
     mosque: createDomedMosque(OTTOMAN_STONE, 'cone'),
     orthodoxChurch: createOrthodoxChurch({...OTTOMAN_STONE, dome: undefined, crowns: ['pyramid']}),
     clockTower: createClockTower(OTTOMAN_STONE),

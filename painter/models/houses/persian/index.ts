@@ -1,4 +1,8 @@
-import {createBazaar, createCastle, createDomedMosque, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createBazaar} from '@veduta/painter/models/houses/centrepieces/bazaar';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
 import {windCatcherHouse} from '@veduta/painter/models/houses/common/windCatcherHouse';
@@ -46,6 +50,7 @@ export const persian: HouseKit = {
   maxHouseCount: 21,
   palette: {paving: 0xd8bc98, wall: 0xc09868, plinth: 0x184888},
   centrepieces: {
+    ...createCityBuildings(TILED_BRICK),
     mosque: createDomedMosque(TILED_BRICK, 'bulb'),
     bazaar: createBazaar(TILED_BRICK),
     citadel: createCastle(TILED_BRICK),

@@ -1,4 +1,5 @@
-import {createMarketHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {roundhouse} from '@veduta/painter/models/houses/common/roundhouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
@@ -28,5 +29,10 @@ export const sahelian: HouseKit = {
   scale: 1.45,
   maxHouseCount: 20,
   palette: {paving: 0xdcbc90, wall: 0xc08454, plinth: 0x24487c},
-  centrepieces: {earthMosque, marketHall: createMarketHall(SUDANESE_CIVIC), earthPalace},
+  centrepieces: {
+    ...createCityBuildings(SUDANESE_CIVIC),
+    earthMosque,
+    marketHall: createMarketHall(SUDANESE_CIVIC),
+    earthPalace,
+  },
 };

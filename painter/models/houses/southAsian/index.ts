@@ -1,4 +1,7 @@
-import {createClockTower, createDomedMosque, createPalace} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
+import {createPalace} from '@veduta/painter/models/houses/centrepieces/palace';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {tiledVerandaHouse} from '@veduta/painter/models/houses/common/tiledVerandaHouse';
@@ -35,6 +38,7 @@ export const southAsian: HouseKit = {
   maxHouseCount: 23,
   palette: {paving: 0xdcc098, wall: 0xc08c64, plinth: 0x8c2c3c},
   centrepieces: {
+    ...createCityBuildings(INDO_SARACENIC),
     shikharaTemple,
     mosque: createDomedMosque(INDO_SARACENIC, 'bulb'),
     clockTower: createClockTower(INDO_SARACENIC),

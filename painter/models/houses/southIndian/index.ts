@@ -1,4 +1,7 @@
-import {createClockTower, createMarketHall, createStupa} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createStupa} from '@veduta/painter/models/houses/centrepieces/stupa';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {tiledVerandaHouse} from '@veduta/painter/models/houses/common/tiledVerandaHouse';
@@ -33,6 +36,7 @@ export const southIndian: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xdcbc94, wall: 0xb87858, plinth: 0x1c5848},
   centrepieces: {
+    ...createCityBuildings(MONSOON_CIVIC),
     gopuramTemple,
     dagoba: createStupa({wall: WARM_STONES, roof: LIMEWASHES, trim: LIMEWASHES, accent: [GOLD, WHITE_PAINT]}, 'round'),
     clockTower: createClockTower(MONSOON_CIVIC),

@@ -1,4 +1,9 @@
-import {createBaroqueChurch, createClockTower, createDomedMosque, createMarketHall, createTieredTemple} from '@veduta/painter/models/houses/centrepieces';
+import {createBaroqueChurch} from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/domedMosque';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createTieredTemple} from '@veduta/painter/models/houses/centrepieces/tieredTemple';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {tiledVerandaHouse} from '@veduta/painter/models/houses/common/tiledVerandaHouse';
@@ -57,6 +62,7 @@ export const southeastAsian: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xd4c0a0, wall: 0xa89478, plinth: 0x14585c},
   centrepieces: {
+    ...createCityBuildings(STRAITS_CIVIC),
     wat,
     mosque: createDomedMosque({...STRAITS_CIVIC, arch: 'ogee'}, 'bulb'),
     baroqueChurch: createBaroqueChurch(CORAL_STONE),

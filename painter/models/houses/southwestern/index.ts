@@ -1,4 +1,8 @@
-import {createBaroqueChurch, createCourthouse, createTownHall, waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {waterTower} from '@veduta/painter/models/houses/centrepieces';
+import {createBaroqueChurch} from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createCourthouse} from '@veduta/painter/models/houses/centrepieces/courthouse';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse';
 import {ranchHouse} from '@veduta/painter/models/houses/common/ranchHouse';
@@ -54,5 +58,11 @@ export const southwestern: HouseKit = {
   scale: 1.5,
   maxHouseCount: 16,
   palette: {paving: 0xdcc8a8, wall: 0xc08860, plinth: 0x186468},
-  centrepieces: {mission: createBaroqueChurch(MISSION_REVIVAL), cityHall: createTownHall(MISSION_REVIVAL), courthouse: createCourthouse(MISSION_REVIVAL), waterTower},
+  centrepieces: {
+    ...createCityBuildings(MISSION_REVIVAL),
+    mission: createBaroqueChurch(MISSION_REVIVAL),
+    cityHall: createTownHall(MISSION_REVIVAL),
+    courthouse: createCourthouse(MISSION_REVIVAL),
+    waterTower,
+  },
 };

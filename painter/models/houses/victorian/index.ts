@@ -1,4 +1,8 @@
-import {createCourthouse, createGrandHotel, createParishChurch, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createCourthouse} from '@veduta/painter/models/houses/centrepieces/courthouse';
+import {createGrandHotel} from '@veduta/painter/models/houses/centrepieces/grandHotel';
+import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
@@ -24,6 +28,7 @@ export const victorian: HouseKit = {
   maxHouseCount: 20,
   palette: {paving: 0xd0c8bc, wall: 0xa89c90, plinth: 0x2c4468},
   centrepieces: {
+    ...createCityBuildings(FEDERAL_CIVIC),
     grandHotel: createGrandHotel({...CARPENTER_GOTHIC, crowns: ['pyramid', 'domed']}),
     cityHall: createTownHall(FEDERAL_CIVIC),
     courthouse: createCourthouse(FEDERAL_CIVIC),

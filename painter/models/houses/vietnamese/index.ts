@@ -1,4 +1,8 @@
-import {createGateTower, createMarketHall, createPagodaTemple, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createGateTower} from '@veduta/painter/models/houses/centrepieces/gateTower';
+import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {createPagodaTemple} from '@veduta/painter/models/houses/centrepieces/pagodaTemple';
+import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {type CivicStyle, CLAY_TILES, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, type Palette, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {merchantHouse} from '@veduta/painter/models/houses/vietnamese/merchantHouse';
@@ -30,6 +34,7 @@ export const vietnamese: HouseKit = {
   maxHouseCount: 25,
   palette: {paving: 0xccbca4, wall: 0xa89478, plinth: 0x8c2424},
   centrepieces: {
+    ...createCityBuildings(INDOCHINESE_CIVIC),
     pagodaTemple: createPagodaTemple(TEMPLE_PALETTE, 8),
     marketHall: createMarketHall(INDOCHINESE_CIVIC),
     gateTower: createGateTower(TEMPLE_PALETTE),

@@ -1,4 +1,10 @@
-import {createBaroqueChurch, createCastle, createClockTower, createCourtyardMosque, createOrthodoxChurch, createWindmill} from '@veduta/painter/models/houses/centrepieces';
+import {createBaroqueChurch} from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
+import {createCastle} from '@veduta/painter/models/houses/centrepieces/castle';
+import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clockTower';
+import {createCourtyardMosque} from '@veduta/painter/models/houses/centrepieces/courtyardMosque';
+import {createOrthodoxChurch} from '@veduta/painter/models/houses/centrepieces/orthodoxChurch';
+import {createWindmill} from '@veduta/painter/models/houses/centrepieces/windmill';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {
   BLUE_PAINTS,
@@ -50,6 +56,7 @@ export const whitewashed: HouseKit = {
   maxHouseCount: 25,
   palette: {paving: 0xd0c4b4, wall: 0xc8b498, plinth: 0x1c5498},
   centrepieces: {
+    ...createCityBuildings(LIMEWASHED),
     orthodoxChurch: createOrthodoxChurch({...LIMEWASHED, palette: {...LIMEWASHED.palette, roof: [...LIMEWASHES, TERRACOTTA]}, gables: ['bell']}),
     baroqueChurch: createBaroqueChurch(LIMEWASHED),
     mosque: createCourtyardMosque({...LIMEWASHED, arch: 'ogee'}),

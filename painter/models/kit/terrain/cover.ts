@@ -5,6 +5,9 @@ import {sampleFractalNoise, sampleNoise} from '@veduta/painter/models/kit/noise'
 import {SNOW} from '@veduta/painter/models/kit/snowCover';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
+/** Mountains are modelled steeper than real ones, so snow holds up to this many degrees. */
+const MAX_SNOW_ANGLE = 73;
+
 /** What grows on a slope, and the rock that shows where it is too steep. */
 export interface GroundCover {
   /** Two colours that blend in patches. */
@@ -25,7 +28,7 @@ export interface GroundCover {
 }
 
 export const GROUND_COVERS = {
-  forest: {vegetation: [0x3d7a48, 0x62994a], rock: 0xa89c94, cliffAngle: 68, treeDensity: 32},
+  forest: {vegetation: [0x3d7a48, 0x62994a], rock: 0xa89c94, cliffAngle: 68, treeDensity: 44},
   grass: {vegetation: [0x7aa552, 0x9bb85c], rock: 0xa39a8e, cliffAngle: 58, treeDensity: 2.5},
   rock: {vegetation: [0x6f9a50, 0x93ab5c], rock: 0x8f8880, cliffAngle: 46, treeDensity: 4},
   dry: {vegetation: [0x9aa05c, 0xc4b57c], rock: 0xcbb392, cliffAngle: 48, treeDensity: 5, isStratified: true},
@@ -42,10 +45,10 @@ export function getRockFraction({cliffAngle, treeLine = Infinity}: GroundCover, 
   return Math.max(smoothStep(-4, 4, slopeAngle + patch * 26 - cliffAngle), smoothStep(-2, 2, point[1] + patch * 9 - treeLine));
 }
 
-/** Snow reaches down the gullies, which radiate from the origin. */
-function getSnowFraction({snowLine = Infinity}: GroundCover, [x, y, z]: Point3): number {
+/** Snow reaches down the gullies, which radiate from the origin, and slides off the steepest faces. */
+function getSnowFraction({snowLine = Infinity}: GroundCover, [x, y, z]: Point3, slopeAngle: number): number {
   const gully = sampleNoise(Math.atan2(x, z) * 6, y * 0.05) - 0.5;
-  return smoothStep(-0.4, 0.4, y * (1 + gully * 0.36) - snowLine);
+  return smoothStep(-0.4, 0.4, y * (1 + gully * 0.36) - snowLine) * smoothStep(MAX_SNOW_ANGLE + 3, MAX_SNOW_ANGLE - 3, slopeAngle);
 }
 
 function getTurfColor({vegetation}: GroundCover, point: Point3): Color {
@@ -60,13 +63,13 @@ function getRockColor({rock, isStratified = false}: GroundCover, [x, y, z]: Poin
 /** Blends turf, rock and snow, for a vertex of a smooth mesh. */
 export function getGroundColor(cover: GroundCover, point: Point3, slopeAngle: number): Color {
   const groundColor = mixColors(getTurfColor(cover, point), getRockColor(cover, point), getRockFraction(cover, point, slopeAngle));
-  return mixColors(groundColor, SNOW.color, getSnowFraction(cover, point));
+  return mixColors(groundColor, SNOW.color, getSnowFraction(cover, point, slopeAngle));
 }
 
 /** Chooses turf, rock or snow, for a whole facet. */
 export function getGroundSurface(cover: GroundCover, point: Point3, slopeAngle: number): Surface {
   const {floodlight} = cover;
-  if (getSnowFraction(cover, point) > 0.5) return {...SNOW, floodlight};
+  if (getSnowFraction(cover, point, slopeAngle) > 0.5) return {...SNOW, floodlight};
   if (getRockFraction(cover, point, slopeAngle) > 0.5) return {color: getRockColor(cover, point), material: 'rock', floodlight};
   return {color: getTurfColor(cover, point), material: 'grass'};
 }

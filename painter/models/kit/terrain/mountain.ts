@@ -1,7 +1,7 @@
 import type {Builder} from '@veduta/painter/models/kit/builder';
 import {smoothCurve} from '@veduta/painter/models/kit/curves';
 import {interpolateTable, smoothStep} from '@veduta/painter/models/kit/math';
-import {sampleFractalNoise} from '@veduta/painter/models/kit/noise';
+import {sampleRidgeNoise} from '@veduta/painter/models/kit/noise';
 import {listPoints} from '@veduta/painter/models/kit/polygons';
 import type {GroundCover} from '@veduta/painter/models/kit/terrain/cover';
 import {addTerrain} from '@veduta/painter/models/kit/terrain/terrain';
@@ -14,6 +14,7 @@ const CROSS_SECTIONS = {
   rounded: smoothCurve(listPoints([0, 1], [0.25, 0.9], [0.6, 0.42], [0.85, 0.1], [1, 0])),
   mesa: listPoints([0, 1], [0.34, 1], [0.44, 0.54], [0.7, 0.24], [1, 0]),
 };
+const MEAN_RIDGE_NOISE = 0.46;
 
 interface Landform extends Pose {
   cover: GroundCover;
@@ -35,7 +36,7 @@ export function addMountain(builder: Builder, options: MountainOptions): void {
   function getHeight(x: number, z: number): number {
     const halfDepth = (depth / 2) * Math.sqrt(Math.max(0.001, 1 - ((2 * x) / width) ** 2));
     const descent = Math.min(1, Math.abs(z) / halfDepth);
-    const gully = (sampleFractalNoise(x * 0.24 + 40, z * 0.06 + 7) - 0.5) * roughness;
+    const gully = (MEAN_RIDGE_NOISE - sampleRidgeNoise(x * 0.12 + 40, z * 0.05 + 7)) * roughness;
     // The lower slopes follow a blurred skyline, so that a notch in the crest does not run down to the foot.
     const blur = descent * width * 0.07;
     const crest = (interpolateTable(skyline, x - blur) + interpolateTable(skyline, x) + interpolateTable(skyline, x + blur)) / 3;
@@ -62,7 +63,7 @@ export function addPeak(builder: Builder, options: PeakOptions): void {
     const roundZ = (z * footRadius * 2) / depth;
     const leanedX = x - lean * smoothStep(footRadius, footRadius * 0.3, Math.hypot(x, roundZ));
     const radius = Math.hypot(leanedX, roundZ) || 0.001;
-    const gully = (sampleFractalNoise((leanedX / radius) * 4.5 + 20, (roundZ / radius) * 4.5 + radius * 0.03) - 0.5) * roughness;
+    const gully = (MEAN_RIDGE_NOISE - sampleRidgeNoise((leanedX / radius) * 2.2 + 20, (roundZ / radius) * 2.2 + radius * 0.035)) * roughness;
     return interpolateTable(profile, radius * (1 + gully * 0.35 * (1 - radius / footRadius)));
   }
   addTerrain(builder, {...options, width: footRadius * 2, depth, getHeight});

@@ -73,7 +73,7 @@ function addCantilevers(builder: Builder): void {
 }
 
 export const burjAlArab: Landmark = {
-  site: 'waterfront',
+  site: 'island',
   floodlight: 0xc8d4ff,
   yaws: [0],
   build(builder) {

@@ -83,7 +83,7 @@ function addStatue(builder: Builder): void {
 }
 
 export const statueOfLiberty: Landmark = {
-  site: 'waterfront',
+  site: 'island',
   yaws: [0],
   build(builder) {
     addFort(builder);
