@@ -8,7 +8,7 @@ import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
-import {describeSurroundings, extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
+import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {composeView} from '@veduta/painter/compose/views/composeView';
 import {WINDS} from '@veduta/painter/compose/weather';
@@ -79,7 +79,6 @@ export function composeLayout(brief: Brief): Layout {
     environment: town.environment,
     wind,
     smokeCount: SMOKE_COUNTS[phrase.warmth],
-    ...(staging.staging === 'world' && STYLE_STAGINGS[brief.style].base === 'landscape' && {surroundings: describeSurroundings(input, scene.objects)}),
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
   const appearance = brief.style === 'miniature' && isBlueHour(brief) ? composeBlueHourAppearance(brief) : composeAppearance(brief);

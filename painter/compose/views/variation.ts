@@ -21,10 +21,10 @@ export interface Variation<Plan, Framing> {
  * Takes the town's plans in turn by seed. Each cycle starts one plan later, so that the plans also rotate when a view gets only every nth seed.
  * A plan that returns has the other side and the next framing.
  */
-export function chooseVariation<Plan extends ViewPlan, Framing>(town: Town, seed: number, plans: readonly Plan[], framings: readonly Framing[]): Variation<Plan, Framing> {
+export function chooseVariation<Plan extends ViewPlan, Framing>(town: Town, variantIndex: number, plans: readonly Plan[], framings: readonly Framing[]): Variation<Plan, Framing> {
   const suitablePlans = plans.filter(plan => plan.isSuitable?.(town) ?? true);
-  const cycleIndex = Math.floor(seed / suitablePlans.length);
-  const planIndex = (seed + cycleIndex) % suitablePlans.length;
-  const variantIndex = planIndex + cycleIndex;
-  return {plan: suitablePlans[planIndex], side: SIDES[variantIndex % SIDES.length], framing: framings[variantIndex % framings.length]};
+  const cycleIndex = Math.floor(variantIndex / suitablePlans.length);
+  const planIndex = (variantIndex + cycleIndex) % suitablePlans.length;
+  const visitIndex = planIndex + cycleIndex;
+  return {plan: suitablePlans[planIndex], side: SIDES[visitIndex % SIDES.length], framing: framings[visitIndex % framings.length]};
 }

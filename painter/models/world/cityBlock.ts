@@ -1,12 +1,14 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {bay} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {type Builder, createRectangle, createTriangle, sampleRange, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createRectangle, createTriangle, mixColors, sampleRange, type Surface} from '@veduta/painter/models/kit';
 import {buildSilhouette, findDominantFace} from '@veduta/painter/models/world/dominantFace';
 
 const HOUSES_PER_ROW = 4;
 const APPEARANCE_COUNT = 3;
 const WINDOW_COLOR = 0x506078;
+/** The windows that are left out still tint the wall. */
+const GLAZED_FRACTION = 0.2;
 const STREET_LIGHT: Surface = {color: 0xffd8a8, material: 'lamp', emission: 0.8};
 /** Bounds on the y of a face's unit normal. */
 const MAX_WALL_NORMAL = 0.15;
@@ -38,7 +40,7 @@ function sampleAppearance({kit: kitId, storeys}: CityBlockOptions, seed: number)
 
 function addFarHouse(builder: Builder, {wall, roof, isRoofFlat}: HouseAppearance, {width, depth, height}: {width: number; depth: number; height: number}): void {
   const {random} = builder;
-  builder.addBox(wall, {width, depth, height: height + 4, y: -4});
+  builder.addBox({...wall, color: mixColors(wall.color, WINDOW_COLOR, GLAZED_FRACTION)}, {width, depth, height: height + 4, y: -4});
   if (isRoofFlat) builder.addPanel(roof, {width, height: depth, y: height + 0.1, z: depth / 2, pitch: -90});
   else builder.addExtrusion(roof, {outline: createTriangle(depth, depth * 0.36), depth: width, y: height, yaw: 90});
   builder.forEachFacade(createRectangle(width, depth), facade => {

@@ -8,6 +8,8 @@ export interface AerialPlan extends ViewPlan {
   slots: readonly Point2[];
   /** Each point has a third value that multiplies the waterway's usual half width. */
   channels?: readonly (readonly Point3[])[];
+  /** Its channels are arms of the sea, which only a landmark bridge crosses. */
+  isSeaway?: boolean;
   /** Like `channels`, but only in a town that has a river. */
   river?: readonly Point3[];
   /** The shore of the town's lake or sea, if it has one. The water lies to the right of the line. */

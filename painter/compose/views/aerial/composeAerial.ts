@@ -4,9 +4,10 @@ import {createBoxField, createDisc} from '@veduta/painter/compose/geometry/field
 import {createSideField} from '@veduta/painter/compose/geometry/polylines';
 import {includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import type {AerialPlan} from '@veduta/painter/compose/views/aerial/aerialPlan';
 import {boulevard, commons, crossroads, grid, highStreet, hillTown, star} from '@veduta/painter/compose/views/aerial/landPlans';
-import {bay, harbor, inlet, meander, peninsula, riverIsland, riverLoop, riverReach, shoreline, sound, strait} from '@veduta/painter/compose/views/aerial/waterPlans';
+import {bay, canals, harbor, inlet, meander, peninsula, riverIsland, riverLoop, riverReach, shoreline, sound, strait} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -35,6 +36,7 @@ export const AERIAL_PLANS = [
   star,
   strait,
   boulevard,
+  canals,
   riverIsland,
   shoreline,
   hillTown,
@@ -64,6 +66,7 @@ const TITLE_BAND_HEIGHT = 0.17;
 const TOWN_DISTANCES: Record<Terrain['relief'], number> = {flat: 2100, hills: 1450, mountains: 1150};
 const HILL_HEIGHT_PER_RADIUS: Record<Terrain['relief'], number> = {flat: 0, hills: 0.22, mountains: 0.3};
 const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
+const MIN_MAIN_STREAM_FACTOR = 0.65;
 /** Streets in these countries run straight. */
 const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
 
@@ -88,40 +91,55 @@ function getChannelHalfWidth(town: Town): number {
 function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (point: Point2) => Point2): Geography {
   const {channels = [], river, coast, hills, slots} = plan;
   const halfWidth = getChannelHalfWidth(town);
+  // Only the main stream is widened for a landmark bridge.
+  const getHalfWidth = (factor: number): number => (factor < MIN_MAIN_STREAM_FACTOR ? RIVER_HALF_WIDTHS.city * factor : halfWidth + RIVER_HALF_WIDTHS.city * (factor - 1));
   const courses = river && hasRiver(town) ? [...channels, river] : channels;
+  const isLagoonCity = town.hasCanals && town.transport.isCarFree;
   const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * HILL_HEIGHT_PER_RADIUS[town.terrain.relief]));
   return {
-    channels: courses.map(course => smoothCurve(course.map(([x, distance, factor]): Point3 => [...toScene([x, distance]), halfWidth + RIVER_HALF_WIDTHS.city * (factor - 1)]))),
+    channels: courses.map(course => smoothCurve(course.map(([x, distance, factor]): Point3 => [...toScene([x, distance]), getHalfWidth(factor)]))),
     openWater: coast && hasOpenWater(town) ? createSideField(smoothCurve(coast.map(toScene), 5)) : undefined,
     getElevation: hasSlopes(town) ? sumHills(...slopes) : undefined,
-    townOutline: createTownOutline(brief.place.population, toScene([slots[0][0] / 2, slots[0][1] - 20])),
+    townOutline: isLagoonCity ? undefined : createTownOutline(brief.place.population, toScene([slots[0][0] / 2, slots[0][1] - 20])),
   };
 }
 
-function getSlotSize(landmark: SizedLandmark, rank: number, {isListed}: Town): Size {
+function getSlotSize(landmark: SizedLandmark, rank: number): Size {
   const slenderness = getSlenderness(landmark);
   // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
-  if (!isListed) return rank === 0 ? {width: 50, height: 56} : {width: 28, height: 28};
-  return rank === 0 ? {width: 66, height: interpolate(66, 104, slenderness)} : {width: 39, height: interpolate(34, 56, slenderness)};
+  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 52, height: 62} : {width: 30, height: 32};
+  return rank === 0 ? {width: 68, height: interpolate(70, 104, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
+}
+
+/** Returns the ground that the isometric camera shows about where a perspective one would show a plan's point. */
+function toIsometricPoint([x, distance]: Point2): Point2 {
+  const foreshortening = FOCAL_LENGTH / Math.max(distance, FOREGROUND_DISTANCES.city);
+  return [x * Math.max(0.3, foreshortening), 462 - 246 * foreshortening + Math.min(0, distance - FOREGROUND_DISTANCES.city)];
 }
 
 /** Composes the whole town from the air, out to the horizon. */
 export function composeAerial(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing} = chooseVariation(town, brief.seed, AERIAL_PLANS, FRAMINGS);
-  const toScene = ([x, distance]: Point2): Point2 => [x * side, -distance];
+  const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), AERIAL_PLANS, FRAMINGS);
   const shot = createAerialShot(input, framing.horizon);
+  const isIsometric = !shot.camera.lens;
+
+  function toScene(point: Point2): Point2 {
+    const [x, distance] = isIsometric ? toIsometricPoint(point) : point;
+    return [x * side, -distance];
+  }
+
   // The side of a mirrored line on which the water lies is mirrored too.
   const geography = createGeography(input, {...plan, coast: side > 0 ? plan.coast?.toReversed() : plan.coast}, toScene);
-  const isIsometric = !shot.camera.lens;
-  const backdropDistance = Math.min(1300, -shot.area.farZ * 0.75);
+  const backdropDistance = brief.style === 'miniature' ? 1300 : 760;
+  const candidateDistances = sampleRange(20, row => 215 * (isIsometric ? 2.3 : 3) ** row);
   const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {
     projection: shot.projection,
     geography,
-    candidates: sampleRange(20, row => sampleRange(17, (column): Point2 => [(column - 0.5) * 0.46 * 215 * 3 ** row, -215 * 3 ** row])).flat(),
-    getSlot: (landmark, rank) => ({point: toScene(plan.slots[rank]), size: getSlotSize(landmark, rank, town)}),
+    candidates: candidateDistances.flatMap(distance => sampleRange(17, column => toScene([(column - 0.5) * 0.46 * distance, distance]))),
+    getSlot: (landmark, rank) => ({point: toScene(plan.slots[rank]), size: getSlotSize(landmark, rank)}),
     bridgePoint: toScene(plan.bridgePoint ?? plan.slots[0]),
-    backdropSlots: [0.1, -0.1, 0.18, -0.18].map(bearing => ({point: toScene([bearing * backdropDistance, backdropDistance]), size: {width: 104, height: 48}})),
+    backdropSlots: [0.13, -0.13, 0.18, -0.18].map(bearing => ({point: toScene([bearing * backdropDistance, backdropDistance]), size: {width: 104, height: 48}})),
     yaw: (isIsometric ? -45 : -28) * side,
   });
 
@@ -131,7 +149,7 @@ export function composeAerial(input: ViewInput): StagedView {
   const parks = (plan.parks ?? []).map(([x, distance, radius]) => createDisc(...toScene([x, distance]), radius));
   builder.clearings.push(...parks.map(createBoxField));
   reserveLandmarkGrounds(builder, 11);
-  addBridges(builder, 85);
+  if (hasRiver(town) && !plan.isSeaway) addBridges(builder, town.hasCanals ? 60 : 85);
   addShores(builder, {treeProbability: 0.85});
   addAvenues(
     builder,
@@ -143,7 +161,7 @@ export function composeAerial(input: ViewInput): StagedView {
     yaw: (isIsometric ? -45 : plan.gridYaw) * side,
     bend: isIsometric || includesCode(GRID_COUNTRIES, town.country) ? 0 : 13,
     distances: [0, townDistance],
-    downtown: {center: toScene([leadX - 10, leadDistance + 125]), radii: [135, 150], storeys: 18},
+    downtown: {center: toScene([leadX - 10, leadDistance + 125]), radii: [135, 150], storeys: town.maxTowerStoreys},
     showsStreets: true,
   });
   addChannelBoats(builder);

@@ -66,6 +66,22 @@ export const riverReach: AerialPlan = {
   gridYaw: -14,
 };
 
+export const canals: AerialPlan = {
+  id: 'canals',
+  isSuitable: town => town.hasCanals,
+  slots: listPoints([-30, 335], [72, 430], [-80, 520]),
+  channels: [
+    listPoints([-20, 90, 0.9], [8, 220, 0.9], [30, 330, 0.9], [10, 480, 1], [60, 700, 1.5], [0, 1200, 2.5], [300, 3000, 4]),
+    listPoints([-200, 380, 0.45], [-70, 280, 0.45], [14, 255, 0.45], [90, 285, 0.45], [220, 400, 0.45]),
+    listPoints([-30, 120, 0.4], [-38, 200, 0.4], [-70, 280, 0.4]),
+    listPoints([-260, 560, 0.5], [-100, 430, 0.5], [20, 400, 0.5]),
+  ],
+  coast: DISTANT_COAST,
+  hills: [],
+  bridgePoint: [6, 215],
+  gridYaw: -16,
+};
+
 export const bay: AerialPlan = {
   id: 'bay',
   isSuitable: isOnOpenWater,
@@ -107,6 +123,7 @@ export const harbor: AerialPlan = {
 
 export const strait: AerialPlan = {
   id: 'strait',
+  isSeaway: true,
   isSuitable: isOnStrait,
   slots: listPoints([-58, 390], [92, 470], [-44, 235]),
   channels: [listPoints([40, 90, 3], [30, 190, 1.7], [10, 270, 1.1], [14, 340, 1.1], [26, 460, 1.7], [30, 640, 3.4], [0, 900, 7])],
@@ -118,6 +135,7 @@ export const strait: AerialPlan = {
 
 export const sound: AerialPlan = {
   id: 'sound',
+  isSeaway: true,
   isSuitable: isOnStrait,
   slots: listPoints([-52, 370], [84, 430], [-30, 560]),
   channels: [listPoints([-60, 100, 4], [-30, 205, 2.2], [2, 280, 1.1], [22, 350, 1.1], [66, 480, 1.5], [190, 660, 3], [330, 900, 5])],
@@ -129,6 +147,7 @@ export const sound: AerialPlan = {
 
 export const inlet: AerialPlan = {
   id: 'inlet',
+  isSeaway: true,
   isSuitable: town => isOnStrait(town) && hasLandmarkBridge(town),
   slots: listPoints([-50, 400], [70, 500], [-10, 600]),
   channels: [listPoints([0, 100, 5], [0, 170, 1.8], [4, 250, 1], [10, 310, 1], [44, 400, 1.3], [150, 440, 1.5], [400, 460, 2.5])],

@@ -1,9 +1,9 @@
-import {createDisc, type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {addBorder, tryAddProp} from '@veduta/painter/compose/views/life/props';
-import {addFountainCourt, addRoundPark} from '@veduta/painter/compose/views/scenery/parks';
+import {addFountainCourt, tryAddPond} from '@veduta/painter/compose/views/scenery/parks';
 import {addPathway, addRoad, addTreeLine} from '@veduta/painter/compose/views/scenery/roads';
 import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
 import {SIDES, type ViewPlan} from '@veduta/painter/compose/views/variation';
@@ -44,35 +44,35 @@ function createLine(forecourt: Forecourt, ...points: Point2[]): Point2[] {
 function addFormalGarden(builder: WorldBuilder, forecourt: Forecourt): void {
   const {surfaces, town} = builder;
   builder.coverLand(surfaces.lawn, getForecourtArea(forecourt), LIFTS.lawn);
-  builder.coverLand(surfaces.plaza, getForecourtArea(forecourt, FORECOURT_SIZE.depth, 15), LIFTS.inlay);
-  for (const point of createLine(forecourt, [0, 14], [0, 38])) {
+  builder.coverLand(surfaces.plaza, getForecourtArea(forecourt, FORECOURT_SIZE.depth, 12), LIFTS.inlay);
+  for (const point of createLine(forecourt, [0, 13], [0, 35], [0, 57])) {
     if (!builder.isOnLand(point, 9)) continue;
     builder.addObject({type: 'structure', id: 'basin', width: 17, height: 1, depth: 6.5, color: town.palette.trim}, point, {yaw: forecourt.yaw + 90});
     for (const along of [-5.5, 0, 5.5]) builder.obstacles.addDisc(toPlanPoint({x: point[0], z: point[1], yaw: forecourt.yaw}, 0, along), 3.6);
   }
   for (const side of SIDES) {
     const getParallel = (offset: number): Point2[] => createLine(forecourt, [side * offset, 36 - side * 34], [side * offset, 36 + side * 34]);
-    addWalkers(builder, getParallel(5), 1);
-    addBorder(builder, 'flowerBed', getParallel(8.6));
-    addBorder(builder, 'hedge', getParallel(10.6));
-    addTreeLine(builder, getParallel(15), 1);
-    addBorder(builder, 'flowerBed', getParallel(20));
-    addTreeLine(builder, getParallel(26), 1);
+    addWalkers(builder, getParallel(4.6), 1);
+    addBorder(builder, 'flowerBed', getParallel(7.4), 1.3);
+    addBorder(builder, 'flowerBed', getParallel(10.4), 1.3);
+    addBorder(builder, 'hedge', getParallel(13), 1.3);
+    addTreeLine(builder, getParallel(17), 1);
+    addTreeLine(builder, getParallel(24), 0.8);
   }
   scatterPeople(builder, getForecourtArea(forecourt, 50, 14), 12);
 }
 
 function addSquare(builder: WorldBuilder, forecourt: Forecourt): void {
   const {surfaces, town} = builder;
-  const center = toPlanPoint(forecourt, 0, 22);
+  const center = toPlanPoint(forecourt, Math.sign(forecourt.yaw) * 5, 34);
   builder.coverLand(surfaces.plaza, getForecourtArea(forecourt), LIFTS.lawn);
-  addFountainCourt(builder, center, 1.4);
-  for (const {point, heading, index} of listStations(createRing(center, 17), 5.5)) {
+  addFountainCourt(builder, center, 1.5);
+  for (const {point, heading, index} of listStations(createRing(center, 14), 5.5)) {
     if (index % 3 === 0) tryAddProp(builder, 'streetLamp', point, {scale: 1.2});
     else tryAddProp(builder, town.activity.isPleasant && index % 2 === 0 ? 'parasol' : 'marketStall', point, {yaw: heading + 180});
   }
   for (const side of SIDES) addTreeLine(builder, createLine(forecourt, [side * 25, 0], [side * 25, 70]), 1);
-  scatterPeople(builder, getForecourtArea(forecourt, 60, 60), 34);
+  scatterPeople(builder, getForecourtArea(forecourt, 62, 40), 40);
 }
 
 function addBoulevard(builder: WorldBuilder, forecourt: Forecourt): void {
@@ -100,10 +100,14 @@ function addParkPath(builder: WorldBuilder, line: Polyline): void {
 }
 
 function addPondPark(builder: WorldBuilder, forecourt: Forecourt): void {
-  builder.coverLand(builder.surfaces.lawn, getForecourtArea(forecourt), LIFTS.paving + 0.01);
-  const center = toPlanPoint(forecourt, -Math.sign(forecourt.yaw) * 6, 24);
-  if (builder.water.sample(...center) > 20) addRoundPark(builder, createDisc(...center, Math.min(32, builder.water.sample(...center))));
-  scatterTrees(builder, getForecourtArea(forecourt), 50);
+  builder.coverLand(builder.surfaces.lawn, getForecourtArea(forecourt), LIFTS.lawn);
+  const center = toPlanPoint(forecourt, 0, 28);
+  if (tryAddPond(builder, center, 19)) addParkPath(builder, createRing(center, 21));
+  for (const side of SIDES) {
+    const [x, z] = toPlanPoint(forecourt, side * 30, 20);
+    scatterTrees(builder, {x, z, width: 26, depth: 70}, 22);
+  }
+  scatterPeople(builder, getForecourtArea(forecourt, 60, 50), 14);
 }
 
 function addAnchorage(builder: WorldBuilder, forecourt: Forecourt): void {

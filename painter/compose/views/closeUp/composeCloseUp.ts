@@ -1,4 +1,5 @@
-import {createBoxField, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {CLOSE_UP_PLANS, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -8,7 +9,7 @@ import {addGroundDecorations} from '@veduta/painter/compose/views/life/decoratio
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
-import {createLevelShot, getFramedHeight, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {createLevelShot, getFramedHeight, hasTitleBand, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
 import {chooseVariation, SIDES} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
@@ -26,6 +27,8 @@ const FRAMINGS = [
 /** The sun stands this far off the facade, so that it rakes the ornament. */
 const RAKING_ANGLE = 50;
 const FORECOURT_TURN = 0.3;
+/** The horizon crosses the landmark below this fraction of its height. */
+const MAX_HORIZON_FRACTION = 0.66;
 const NARROW_WATER_WIDTH = 20;
 /** The quay between an ordinary landmark and the water. */
 const QUAY_SETBACK = 12;
@@ -45,13 +48,15 @@ function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: numb
 /** Composes one landmark, as large as the frame allows, before its town. */
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing} = chooseVariation(town, brief.seed, CLOSE_UP_PLANS, FRAMINGS);
+  const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), CLOSE_UP_PLANS, FRAMINGS);
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
   const slenderness = getSlenderness(subject);
   const distance = interpolate(138, 165, slenderness) * (plan.distanceFactor ?? 1);
   // A low landmark stands higher in the frame, so that it is not lost under the sky.
-  const [shift, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.06 * (1 - slenderness)));
+  const [planHorizon, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.05 * (1 - slenderness) - (hasTitleBand(brief.style) ? 0.07 : 0)));
+  // Its top always shows against the sky.
+  const shift = Math.min(planHorizon, base + (MAX_HORIZON_FRACTION * LANDMARK_WIDTHS.standing * subject.size.height) / (subject.size.width + subject.size.depth / 3));
   const focusDistance = site === 'backdrop' ? BACKDROP_DISTANCE / 2 : distance * 0.92;
   const shot = createLevelShot(brief.style, {eyeHeight: ((shift - base) * distance) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance});
   const yaw = -(plan.yaw + framing.turn) * side;
@@ -73,17 +78,18 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const [x, z] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 ? setback + waterWidth : 0));
   // The forecourt is turned less than the landmark, so that its axis stays in the frame.
   const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN};
-  const forecourtField = createBoxField(growFootprint(getForecourtArea(forecourt), -2));
+  const forecourtField = createBoxField(getForecourtArea(forecourt, distance));
   reserveLandmarkGrounds(builder, 8);
   addChannelBoats(builder);
-  if (plan.addForecourt && !isBridge(subject.landmark)) {
+  const hasForecourt = plan.addForecourt && !isBridge(subject.landmark);
+  if (hasForecourt) {
     builder.clearings.push(forecourtField);
-    plan.addForecourt(builder, forecourt);
+    plan.addForecourt?.(builder, forecourt);
   }
-  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => !plan.addForecourt || isBridge(subject.landmark) || forecourtField(...point) > 0});
+  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * 0.6 && (!hasForecourt || forecourtField(...point) > 0)});
   addGroundDecorations(builder, getForecourtArea(forecourt, 30, 60), 1.2);
   addLandmarkGrounds(builder, 9);
-  addDistricts(builder, {yaw, bend: 8, distances: [0, townDistance], downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12}, showsStreets: false});
+  addDistricts(builder, {yaw, bend: 8, distances: [distance * 0.6, townDistance], downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12}, showsStreets: false});
   if (isBridge(subject.landmark)) scatterBoats(builder, {x: 0, z: -distance, width: 90, depth: 170}, 4);
 
   const optics = {blur: site === 'backdrop' ? 0.4 : 1.5, sharpRange: 0.24, hazeStart: focusDistance * 1.2, hazeLength: 1100, shadowDistance: distance * 2.6};

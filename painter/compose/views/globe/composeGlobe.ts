@@ -1,4 +1,5 @@
 import {createBoxField, createDisc, getMagnitude, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {createRimArc, GLOBE_PLANS, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
 import {createEnclosure, createVesselShot, getCeiling, type Vessel, VESSELS} from '@veduta/painter/compose/views/globe/vessels';
 import {addLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
@@ -88,7 +89,7 @@ function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, s
 /** Composes one landmark and a few houses on a disc, under a snow globe or a bell jar. */
 export function composeGlobe(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing: vessel} = chooseVariation(town, brief.seed, GLOBE_PLANS, VESSELS);
+  const {plan, side, framing: vessel} = chooseVariation(town, getVariantIndex(brief), GLOBE_PLANS, VESSELS);
   const {radius} = vessel;
   const shot = createVesselShot(vessel);
   const placement = fitUnderGlass(measureLandmark(town.landmarks[0]), vessel, shot, side);

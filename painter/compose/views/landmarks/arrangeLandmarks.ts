@@ -53,6 +53,8 @@ const COST_WEIGHTS = {
 
 const FRAME_REACH = VIEW.width / 2 - 8;
 const MIN_FOOTPRINT_GAP = 5;
+/** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
+const FULL_SIZE_MAGNIFICATION = 0.75;
 const SIZE_FACTORS = [1, 0.75];
 const BRIDGE_YAWS = [-45, -30, -15, 0, 15, 30, 45];
 /** Only this many candidates, the best by position, are projected into the picture. */
@@ -106,8 +108,9 @@ function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Fi
   return shortlist.flatMap(({point, cost}) => {
     const y = needsWater(landmark) ? 0 : limitShoreHeight(geography.getElevation?.(...point) ?? 0, water(...point) - radius * 1.6);
     const pose = {point, y, yaw: getFacingYaw(landmark, water, point, yaw)};
+    const recession = Math.min(1, projection.projectPoint([point[0], y, point[1]]).scale / FULL_SIZE_MAGNIFICATION) ** 0.6;
     return SIZE_FACTORS.map(factor => ({
-      placement: fitLandmark(sized, pose, {width: slot.size.width * factor, height: slot.size.height * factor}, projection),
+      placement: fitLandmark(sized, pose, {width: slot.size.width * factor * recession, height: slot.size.height * factor * recession}, projection),
       cost: cost + (1 - factor) * COST_WEIGHTS.shrinkage,
     }));
   });

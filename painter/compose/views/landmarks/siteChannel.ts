@@ -1,7 +1,7 @@
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import type {LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
 import type {Channel} from '@veduta/painter/compose/views/world/geography';
-import {isBridge, type Point3, smoothCurve, type SpanLandmark} from '@veduta/painter/models/kit';
+import {isBridge, listPoints, type Point3, smoothCurve, type SpanLandmark} from '@veduta/painter/models/kit';
 
 export function getSpanLength({length}: SpanLandmark): number {
   return (length[0] + length[1]) / 2;
@@ -16,7 +16,9 @@ export function createSiteChannel({landmark, footprint, object}: LandmarkPlaceme
   if (isBridge(landmark)) {
     const half = (getSpanLength(landmark) * object.scale) / 2;
     const bend = Math.sign(object.yaw);
-    return toChannel([0, 260, half * flare], [0, 90, half], [0, 0, half], [0, -90, half], [bend * 50, -260, half * flare], [bend * 300, -600, half * flare ** 2]);
+    // Before the bridge, the water turns towards the camera.
+    const approach = listPoints([-bend * 130, 190, half * 1.2], [-bend * 36, 80, half * 1.2], [-bend * 3, 26, half]);
+    return toChannel(...approach, [0, 0, half], [0, -30, half], [0, -90, half * Math.sqrt(flare)], [bend * 50, -260, half * flare], [bend * 300, -600, half * flare ** 2]);
   }
   const half = landmark.site === 'island' ? footprint.depth / 2 + width * 0.75 : width / 2;
   const center = landmark.site === 'island' ? width / 4 : footprint.depth / 2 + setback + half;

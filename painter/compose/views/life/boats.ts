@@ -3,12 +3,14 @@ import {measurePolyline, type Polyline, simplifyPolyline} from '@veduta/painter/
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
+import {blocksForeground} from '@veduta/painter/compose/views/life/foreground';
 import {getWaterType} from '@veduta/painter/compose/views/world/geography';
 import {clipPolyline} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {liftPlan, type Point2, smoothCurve} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
+import type {PathMotion} from '@veduta/painter/models/scene/layout';
 
 /** How far a boat gets in one loop. */
 const SAILING_DISTANCE = 46;
@@ -56,11 +58,8 @@ export function addBoatCourse(builder: WorldBuilder, line: Polyline, id: PropId,
   for (const point of course) builder.obstacles.addDisc(point, radius);
   const copyCount = Math.ceil(measurePolyline(course) / (SAILING_DISTANCE * scale));
   const points = liftPlan(simplifyPolyline(course, 0.1), WATER_LEVEL);
-  builder.addMover(
-    {type: 'prop', id, wakeLength: WAKE_LENGTH},
-    {type: 'path', points, isClosed: false, copyCount, offset: builder.random.nextBetween(0.3, 0.7), gait: 'sail'},
-    scale,
-  );
+  const motions = [0.55, 0.3, 0.8, 0.05].map((offset): PathMotion => ({type: 'path', points, isClosed: false, copyCount, offset, gait: 'sail'}));
+  builder.addMover({type: 'prop', id, wakeLength: WAKE_LENGTH}, motions.find(motion => !blocksForeground(builder, motion)) ?? motions[0], scale);
 }
 
 export function pickLowBoat(builder: WorldBuilder): PropId {

@@ -1,6 +1,7 @@
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {listVehicles} from '@veduta/painter/compose/life/vehicles';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {blocksForeground} from '@veduta/painter/compose/views/life/foreground';
 import {addWalkerPath, liftToGround} from '@veduta/painter/compose/views/life/people';
 import {addProp} from '@veduta/painter/compose/views/life/props';
 import {MIN_FURNISHED_MAGNIFICATION} from '@veduta/painter/compose/views/scenery/roads';
@@ -8,18 +9,16 @@ import type {Side} from '@veduta/painter/compose/views/variation';
 import {clipPolyline, listStations} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
-import {type Point3, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {type Point3, sampleRange} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
-import {createPoseSampler, measurePathDistances, type MoverPose} from '@veduta/painter/models/scene/moverPoses';
+import {measurePathDistances} from '@veduta/painter/models/scene/moverPoses';
 
 /** How far a vehicle gets in one loop. */
 const DRIVING_DISTANCE = 42;
 /** A lane has this many positions for vehicles in each `DRIVING_DISTANCE`. */
 const POSITIONS_PER_LOOP = 6;
 const VEHICLES_PER_LANE: Record<TownSize, number> = {village: 1, town: 1.6, city: 2.2};
-/** A vehicle that is magnified by more than the first value fills the foreground. Beyond the second it has passed under the frame. */
-const INTRUSIVE_MAGNIFICATIONS: Range = [8.5, 60];
 
 export function getDrivingSide({transport}: Town): Side {
   return transport.drivesOnLeft ? -1 : 1;
@@ -50,12 +49,7 @@ export function addTrafficLane(builder: WorldBuilder, points: Point3[], count: n
     gait: 'roll',
   }));
 
-  function isIntrusive({x, z}: MoverPose): boolean {
-    const magnification = builder.getMagnification([x, z]);
-    return magnification > INTRUSIVE_MAGNIFICATIONS[0] && magnification < INTRUSIVE_MAGNIFICATIONS[1];
-  }
-
-  const discreetMotions = motions.filter(motion => !createPoseSampler({motion, scale: 1})(0).some(isIntrusive));
+  const discreetMotions = motions.filter(motion => !blocksForeground(builder, motion));
   for (const motion of builder.random.shuffleItems(discreetMotions).slice(0, count)) {
     const {id, scale} = pickVehicle(builder);
     builder.addMover({type: 'prop', id}, motion, scale);

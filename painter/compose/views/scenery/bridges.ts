@@ -27,7 +27,7 @@ export function tryAddBridge(builder: WorldBuilder, point: Point2, yaw: number, 
   const frame = {x: crossing.point[0], z: crossing.point[1], yaw};
   const stations = sampleRange(13, fraction => (fraction - 0.5) * length);
   const axis = stations.map(along => toPlanPoint(frame, along, 0));
-  if (axis.some(axisPoint => builder.getLandmarkDistance(...axisPoint) < MIN_LANDMARK_DISTANCE) || builder.roadways.overlapsDisc(crossing.point, DECK_WIDTH / 2)) return false;
+  if (axis.some(axisPoint => builder.getLandmarkDistance(...axisPoint) < MIN_LANDMARK_DISTANCE) || builder.roadways.overlapsDisc(crossing.point, length * 0.8)) return false;
 
   const scale = clamp(length / MODEL_LENGTH, 1, MAX_ENLARGEMENT);
   const design = chooseBridge(builder, hasLandmarkBridge(builder.town), index);

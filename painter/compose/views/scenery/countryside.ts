@@ -16,7 +16,8 @@ import type {Crop} from '@veduta/painter/models/nature/planting';
 /** Below these magnifications, woods are groves, and then mere patches of color. */
 const MIN_MAGNIFICATIONS = {tree: 0.55, hedgerow: 0.3, grove: 0.12};
 /** The share of the country that is wooded. */
-const WOODED_FRACTIONS: Record<Setting, number> = {urban: 0.36, fields: 0.3, pasture: 0.34, orchards: 0.38, woods: 0.54};
+const WOODED_FRACTIONS: Record<Setting, number> = {urban: 0.44, fields: 0.38, pasture: 0.42, orchards: 0.46, woods: 0.6};
+const WOODED_FRACTION_PER_HEIGHT = 0.005;
 /** In a desert, only the land this near to water or to the town is irrigated. */
 const OASIS_WIDTH = 35;
 
@@ -89,7 +90,7 @@ export function addCountryCell(builder: WorldBuilder, cell: GridCell): void {
   const magnification = builder.getMagnification([x, z]);
   if (isArid(town) && Math.min(water.sample(x, z), geography.townOutline?.(x, z) ?? 0) > OASIS_WIDTH) {
     if (magnification > MIN_MAGNIFICATIONS.hedgerow) scatterIn(builder.random, cell, 3, point => tryAddTree(builder, point, {species: 'scrub'}), 2);
-  } else if (sampleFractalNoise(x / 130 + (brief.seed % 100), z / 170) < WOODED_FRACTIONS[town.setting] + 0.08) {
+  } else if (sampleFractalNoise(x / 130 + (brief.seed % 100), z / 170) < WOODED_FRACTIONS[town.setting] + builder.getHeight(x, z) * WOODED_FRACTION_PER_HEIGHT) {
     addWood(builder, cell, magnification);
   } else {
     addFarmland(builder, cell, magnification);

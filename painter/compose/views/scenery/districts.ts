@@ -1,6 +1,5 @@
 import {getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline} from '@veduta/painter/compose/geometry/polylines';
-import {uniteViewBounds} from '@veduta/painter/compose/views/landmarks/placement';
 import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addParkedVehicles} from '@veduta/painter/compose/views/life/traffic';
 import {addCountryCell, coverCell} from '@veduta/painter/compose/views/scenery/countryside';
@@ -14,7 +13,7 @@ import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {createRectangle, type Point2} from '@veduta/painter/models/kit';
+import {createRectangle, interpolate, type Point2} from '@veduta/painter/models/kit';
 
 /** Below this magnification, a block is one plain model. */
 const MIN_HOUSE_MAGNIFICATION = 0.39;
@@ -23,6 +22,8 @@ const PARK_PROBABILITIES = {usual: 0.07, leafy: 0.18};
 /** The share of a block's lots that hold a tree in place of a house. */
 const GARDEN_PROBABILITIES: Record<TownSize, number> = {city: 0.03, town: 0.16, village: 0.3};
 const MIN_TOWER_STOREYS = 6;
+const MIN_TOWER_VIEW_HEIGHT = 36;
+const MAX_RIVAL_FRACTION = 0.66;
 /** Towers come in steps of this many storeys, so that they share meshes. */
 const TOWER_STOREY_STEP = 2;
 
@@ -63,11 +64,11 @@ function addTowers(builder: WorldBuilder, cell: GridCell, {center, radii, storey
   }
 }
 
-/** Keeps a tower's roof below the top of the highest landmark in the picture. */
+/** Keeps a tower's roof well below the top of the highest landmark in the picture, unless that would leave no tower at all. */
 function getRivalLimit({shot, placements, getHeight, random}: WorldBuilder, [x, z]: Point2): number {
   const foot = shot.projection.projectPoint([x, getHeight(x, z), z]);
-  const {top} = uniteViewBounds(placements.map(({bounds}) => bounds));
-  return (Math.max(42, (top - foot.y) * 0.8) * random.nextBetween(0.8, 1)) / foot.scale;
+  const limit = Math.max(...placements.map(({bounds}) => interpolate(bounds.bottom, bounds.top, MAX_RIVAL_FRACTION)));
+  return (Math.max(MIN_TOWER_VIEW_HEIGHT, limit - foot.y) * random.nextBetween(0.75, 1)) / foot.scale;
 }
 
 function addParkBlock(builder: WorldBuilder, cell: GridCell): void {

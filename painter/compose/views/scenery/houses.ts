@@ -60,8 +60,8 @@ function turnToCamera({shot}: WorldBuilder, [x, z]: Point2, yaw: number): number
 }
 
 function getTextLimit({shot, getHeight}: WorldBuilder, [x, z]: Point2, radius: number): number {
-  const foot = shot.projection.projectPoint([x, getHeight(x, z), z]);
-  const isOutsideFrame = Math.abs(foot.x) - radius * foot.scale * 1.6 > VIEW.width / 2;
+  const foot = shot.projection.projectPoint([x, getHeight(x, z), z + radius / 2]);
+  const isOutsideFrame = Math.abs(foot.x) - radius * foot.scale * 2 > VIEW.width / 2;
   return isOutsideFrame || !shot.camera.lens ? Infinity : (getViewHeight(MAX_ROOF_TOP) - foot.y) / foot.scale;
 }
 

@@ -8,17 +8,23 @@ import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {Point2} from '@veduta/painter/models/kit';
 
+/** Adds a pond, or a skating rink in a frost, if it fits on the land. Returns whether it did. */
+export function tryAddPond(builder: WorldBuilder, center: Point2, radius: number): boolean {
+  const {activity, palette} = builder.town;
+  if (!builder.isOnLand(center, radius)) return false;
+  const model = {type: 'structure', id: activity.isFreezing ? 'iceRink' : 'pond', width: 2 * radius, height: 1, depth: 2 * radius, color: palette.sand} as const;
+  builder.addObject(model, center, {y: builder.getHeight(...center) + LIFTS.lawn});
+  builder.obstacles.addDisc(center, radius);
+  return true;
+}
+
 /** Lays out a round park with a pond, a ring path and a belt of trees. */
 export function addRoundPark(builder: WorldBuilder, park: Footprint): void {
-  const {surfaces, town} = builder;
+  const {surfaces} = builder;
   const center: Point2 = [park.x, park.z];
   const radius = park.width / 2;
   builder.addPatch(surfaces.lawn, park, LIFTS.lawn);
-  if (builder.isOnLand(center, radius / 2)) {
-    const id = town.activity.isFreezing ? 'iceRink' : 'pond';
-    builder.addObject({type: 'structure', id, width: radius, height: 1, depth: radius * 0.8, color: town.palette.sand}, center, {y: builder.getHeight(...center) + LIFTS.lawn});
-    builder.obstacles.addDisc(center, radius / 2);
-  }
+  tryAddPond(builder, center, radius / 2);
   for (const path of clipPolyline(createRing(center, radius * 0.6), 2, point => builder.isOnLand(point, 1))) {
     addWalkers(builder, path, 1);
     addPathway(builder, path, 2.4, surfaces.plaza);

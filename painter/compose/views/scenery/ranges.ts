@@ -1,5 +1,4 @@
 import type {Terrain} from '@veduta/domain/brief';
-import type {Biome} from '@veduta/painter/compose/town/climate';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {TERRAIN_DISTANCE} from '@veduta/painter/compose/views/world/ground';
@@ -9,21 +8,14 @@ import {getViewHeight} from '@veduta/painter/models/scene/camera';
 import type {DistantRange} from '@veduta/painter/models/world/worldSchema';
 
 /** How far each row of a relief rises above the horizon, in view units, from the nearest row back. */
-const ROW_RISES: Record<Terrain['relief'], readonly number[]> = {flat: [], hills: [3, 8], mountains: [7, 19]};
-const SNOWLESS_BIOMES: readonly Biome[] = ['rainforest', 'savanna', 'desert', 'subtropical', 'highland'];
+const ROW_RISES: Record<Terrain['relief'], readonly number[]> = {flat: [], hills: [3, 8], mountains: [8, 30]};
 /** Each row lies this many times as far away as the one before it. */
 const ROW_DISTANCE_RATIO = 1.45;
-
-function getSnowLine({biome, vegetation}: Town): number | undefined {
-  if (SNOWLESS_BIOMES.includes(biome)) return undefined;
-  if (vegetation.foliage === 'bare') return biome === 'mediterranean' ? 0.7 : 0.42;
-  return biome === 'mediterranean' ? undefined : 0.66;
-}
 
 function getForm(town: Town, isLastRow: boolean): Pick<DistantRange, 'form' | 'treeLine' | 'snowLine'> {
   if (town.terrain.relief !== 'mountains') return {form: isArid(town) ? 'mesas' : 'hills'};
   if (isArid(town)) return {form: 'peaks', treeLine: 0.15};
-  const snowLine = getSnowLine(town);
+  const snowLine = town.mountainSnowLine;
   return isLastRow && snowLine ? {form: 'peaks', treeLine: 0.42, snowLine} : {form: 'peaks'};
 }
 
@@ -43,7 +35,7 @@ export function listRanges({town, shot, water, random, placements}: WorldBuilder
     return random.shuffleItems([1, 0.8, 0.62]).flatMap((factor, index) => {
       const x = ((index - 1) * 52 + random.nextBetween(-12, 12)) * unitsPerViewUnit;
       if (town.terrain.coast && water.sample(x, -rowDistance) < 0) return [];
-      const height = (lens.eye[1] + Math.min(maxRise, rise * exaggeration) * unitsPerViewUnit) * factor * 1.1;
+      const height = (lens.eye[1] + Math.min(maxRise, rise * exaggeration) * unitsPerViewUnit) * factor * 1.12;
       const size = {width: random.nextBetween(110, 140) * unitsPerViewUnit + height, depth: rowDistance * 0.4, height};
       return {
         ...getForm(town, rowIndex === rises.length - 1 && backdrops.length === 0),

@@ -59,11 +59,11 @@ export function addTreeLine(builder: WorldBuilder, line: Polyline, treeProbabili
 
 /** Adds wide roads between rows of trees and houses. All roadways are laid first, so that nothing stands in a junction. */
 export function addAvenues(builder: WorldBuilder, lines: readonly Polyline[]): void {
-  const sidewalks = lines.flatMap(line => addRoad(builder, line, 7)).flatMap(part => [part, part.toReversed()]);
-  for (const line of sidewalks) addTreeLine(builder, offsetPolyline(line, -6), 0.92);
+  const sidewalks = lines.flatMap(line => addRoad(builder, line, 8)).flatMap(part => [part, part.toReversed()]);
+  for (const line of sidewalks) addTreeLine(builder, offsetPolyline(line, -7.5), 0.92);
   for (const line of sidewalks) {
-    for (const point of line) builder.roadways.addDisc(point, 8.5);
-    const frontages = clipPolyline(offsetPolyline(line, -10), 4, point => builder.getMagnification(point) > MIN_FURNISHED_MAGNIFICATION * 0.7);
+    for (const point of line) builder.roadways.addDisc(point, 10.5);
+    const frontages = clipPolyline(offsetPolyline(line, -12), 4, point => builder.getMagnification(point) > MIN_FURNISHED_MAGNIFICATION * 0.7);
     for (const frontage of frontages) addHouseRow(builder, frontage);
   }
 }

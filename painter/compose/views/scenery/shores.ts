@@ -9,7 +9,7 @@ import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilde
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {hashSeed, type Point2, Random} from '@veduta/painter/models/kit';
 
-const BEACH_WIDTH = 15;
+const BEACH_WIDTH = 11;
 /** Distances from the waterline. */
 const SETBACKS = {parapet: 0.3, walkers: 1.3, trees: 2.6, road: 6.4, houses: 10.4};
 const ROAD_WIDTH = 4.6;

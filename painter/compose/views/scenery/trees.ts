@@ -21,13 +21,20 @@ export interface TreePlanting {
   species?: TreeSpecies;
   /** Replaces the usual clearance, for a crown that overhangs a road or a roof. */
   clearance?: number;
+  /** The part of its radius that must not hide a landmark. */
+  sightRadius?: number;
 }
 
 export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreePlanting = {}): boolean {
   const {random, town} = builder;
   const {radius = random.nextBetween(...CROWN_RADII), species = random.pickItem(town.vegetation.trees), clearance = radius * CLEARANCE_FRACTION} = planting;
   const height = getTreeHeight(species, radius);
-  if (!builder.isInFrame(point, radius * 2, height) || !builder.isFree(point, clearance) || height > builder.getHeightLimit(point, radius * CLEARANCE_FRACTION)) return false;
+  if (
+    !builder.isInFrame(point, radius * 2, height) ||
+    !builder.isFree(point, clearance) ||
+    height > builder.getHeightLimit(point, planting.sightRadius ?? radius * CLEARANCE_FRACTION)
+  )
+    return false;
   builder.obstacles.addDisc(point, clearance);
   const tree = {species, foliage: town.vegetation.foliage, radius: MODEL_RADIUS};
   const model: ModelReference = builder.getMagnification(point) < MIN_TREE_MAGNIFICATION ? {type: 'grove', ...tree, treeCount: 1} : {type: 'tree', ...tree};

@@ -2,6 +2,7 @@ import type {Terrain} from '@veduta/domain/brief';
 import type {Size} from '@veduta/domain/framing';
 import {createSideField} from '@veduta/painter/compose/geometry/polylines';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -28,14 +29,16 @@ const FRAMINGS = [
   {lift: 0.025, light: 76, yaw: 32},
 ];
 /** Even a flat town rises a little, so that each row of houses shows above the one before it. */
-const SLOPES: Record<Terrain['relief'], number> = {flat: 0.13, hills: 0.24, mountains: 0.3};
+const SLOPES: Record<Terrain['relief'], number> = {flat: 0.18, hills: 0.26, mountains: 0.2};
 /** The town rises over this distance from the shore. */
 const SLOPE_LENGTH = 190;
+
+const SLOTS_BESIDE_BRIDGE = [-0.36, -0.74];
 
 /** A town of towers is seen from further away. */
 function getShoreDistance(town: Town): number {
   if (hasTowers(town)) return 265;
-  return town.size === 'city' ? 200 : 175;
+  return town.size === 'city' ? 175 : 150;
 }
 
 function createGeography({brief, town}: ViewInput, plan: SkylinePlan, side: Side, toScene: (point: Point2) => Point2): Geography {
@@ -43,18 +46,20 @@ function createGeography({brief, town}: ViewInput, plan: SkylinePlan, side: Side
   const shore = smoothCurve(plan.shore.map(toScene));
   const getShoreOffset = createSideField(side > 0 ? shore.reverse() : shore);
   const inletLine = hasLandmarkBridge(town) ? BRIDGE_INLET : plan.inlet;
-  const bridgeHalfWidth = isBridge(town.landmarks[0].landmark) ? 0.6 : 0.4;
+  const bridgeHalfWidth = isBridge(town.landmarks[0].landmark) ? 0.54 : 0.44;
   const inletHalfWidth = Math.abs(toScene([hasLandmarkBridge(town) ? bridgeHalfWidth : 0.27, 1])[0]);
   return {
-    channels: inletLine ? [smoothCurve(inletLine.map((point): Point3 => [...toScene(point), inletHalfWidth]))] : [],
+    channels: inletLine ? [smoothCurve(inletLine.map((point): Point3 => [...toScene(point), inletHalfWidth * (hasLandmarkBridge(town) ? Math.max(1, point[1] * 0.75) : 1)]))] : [],
     openWater: (x, z) => Math.max(getShoreOffset(x, z), z + nearBankDistance),
-    getElevation: (x, z) => slope * clamp(getShoreOffset(x, z) - 22, 0, SLOPE_LENGTH) * (0.6 + 0.7 * sampleNoise(x / 110 + (brief.seed % 100), z / 300)),
-    townOutline: createTownOutline(brief.place.population, toScene([0, 1])),
+    getElevation: (x, z) =>
+      (hasTowers(town) ? slope / 2 : slope) * clamp(getShoreOffset(x, z) - 22, 0, SLOPE_LENGTH) * (0.6 + 0.7 * sampleNoise(x / 110 + (brief.seed % 100), z / 300)),
+    townOutline: createTownOutline(brief.place.population, toScene([0, 1.25])),
   };
 }
 
 function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size {
   const slenderness = getSlenderness(landmark);
+  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 58, height: 72} : {width: 34, height: 44};
   if (rank > 0) return {width: 42, height: interpolate(44, 66, slenderness)};
   return {width: [88, 72, 60][count - 1], height: interpolate(72, 104, slenderness)};
 }
@@ -62,19 +67,20 @@ function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size
 /** Composes the town across its water, under a large sky. */
 export function composeSkyline(input: ViewInput): StagedView {
   const {town, brief, random} = input;
-  const {plan, side, framing} = chooseVariation(town, brief.seed, SKYLINE_PLANS, FRAMINGS);
+  const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), SKYLINE_PLANS, FRAMINGS);
   const distance = getShoreDistance(town);
   const halfWidth = (distance * VIEW.width) / 2 / FOCAL_LENGTH;
   const toScene = ([across, along]: Point2): Point2 => [across * halfWidth * side, -along * distance];
   const shift = getFramedHeight(brief.style, plan.horizon + framing.lift);
   const shot = createLevelShot(brief.style, {eyeHeight: plan.eyeHeight, focalLength: FOCAL_LENGTH, shift, focusDistance: distance * 1.1});
   const geography = createGeography(input, plan, side, toScene);
+  const slots = hasLandmarkBridge(town) ? SLOTS_BESIDE_BRIDGE : plan.slots;
   const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {
     projection: shot.projection,
     geography,
     candidates: [0.72, 0.85, 1, 1.08, 1.16, 1.26, 1.45, 1.9, 2.3].flatMap(along => sampleRange(17, column => toScene([(column - 0.5) * 1.6 * along, along]))),
-    getSlot: (landmark, rank) => ({point: toScene([plan.slots[rank] * 1.14, 1.14]), size: getSlotSize(landmark, rank, town.landmarks.length)}),
-    bridgePoint: toScene([0.16, 1]),
+    getSlot: (landmark, rank) => ({point: toScene([slots[rank] * 1.16, 1.16]), size: getSlotSize(landmark, rank, town.landmarks.length)}),
+    bridgePoint: toScene(BRIDGE_INLET[1]),
     backdropSlots: [-1, 1, -2, 2].map(across => ({point: toScene([across, 3.2]), size: {width: 150, height: 78}})),
     yaw: -framing.yaw * side,
   });
@@ -89,12 +95,12 @@ export function composeSkyline(input: ViewInput): StagedView {
     yaw: -framing.yaw * side,
     bend: 8,
     distances: [70, townDistance],
-    downtown: {center: toScene([0.2, 1.55]), radii: [160, 140], storeys: 24},
+    downtown: {center: toScene([0.2, 1.55]), radii: [160, 140], storeys: town.maxTowerStoreys * 1.3},
     showsStreets: false,
   });
   addBoatCourse(builder, [toScene([1.2, 0.64]), toScene([-1.2, 0.5])], random.pickItem(listFleet(builder)), 1.1);
   scatterBoats(builder, {x: 0, z: -distance * 0.82, width: halfWidth * 1.7, depth: distance * 0.26}, 3);
 
   const optics = {blur: 0.12, sharpRange: 0.8, hazeStart: distance * 1.15, hazeLength: 900, shadowDistance: distance + 250};
-  return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 4));
+  return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 5));
 }

@@ -1,12 +1,14 @@
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
 import {listFleet, scatterBoats, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
-import {addWalkers, tryAddPeople} from '@veduta/painter/compose/views/life/people';
 import {addBorder, addProp, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addBridges} from '@veduta/painter/compose/views/scenery/bridges';
-import {scatterTrees, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
+import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
+import {getFramedHeight} from '@veduta/painter/compose/views/shot';
+import {addPlanter} from '@veduta/painter/compose/views/street/streetLife';
 import type {Side, ViewPlan} from '@veduta/painter/compose/views/variation';
 import {hasLandmarkBridge, hasOpenWater, hasRiver, hasSlopes} from '@veduta/painter/compose/views/world/geography';
+import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
@@ -29,12 +31,14 @@ export interface SkylinePlan extends ViewPlan {
   addForeground: (builder: WorldBuilder, side: Side) => void;
 }
 
-export const BRIDGE_INLET = listPoints([0.12, 0.6], [0.16, 1], [0.24, 1.35], [1.1, 1.85], [3.5, 2.3], [8, 2.6]);
+/** It leads straight away from the camera, so that the bridge stands against the sky. */
+export const BRIDGE_INLET = listPoints([0.2, 0.6], [0.34, 1], [0.48, 1.4], [0.75, 2.2], [1.3, 3.6], [5, 7]);
 const STRAIGHT_SHORE = listPoints([-6, 0.9], [-1, 0.98], [1, 1.02], [6, 1.1]);
 
 function addSailingForeground(builder: WorldBuilder, side: Side): void {
   const smallBoats = listFleet(builder).filter(id => measureProp(id).length < 9);
-  tryMoorBoat(builder, [-7.5 * side, -50], 90 + 110 * side, builder.random.pickItem(smallBoats), 0.85);
+  const [x, , z] = builder.shot.projection.findPlanePoint([-36 * side, getFramedHeight(builder.brief.style, 0.15)], WATER_LEVEL) ?? [0, 0, 0];
+  tryMoorBoat(builder, [x, z], 90 + 110 * side, builder.random.pickItem(smallBoats), 0.85);
 }
 
 function addMarina(builder: WorldBuilder, side: Side): void {
@@ -48,17 +52,17 @@ function addMarina(builder: WorldBuilder, side: Side): void {
   }
 }
 
-const TERRACE_DISTANCE = 31;
+const TERRACE_DISTANCE = 23;
 
 function addTerrace(builder: WorldBuilder, side: Side): void {
-  const getLine = (setback: number): Point2[] => listPoints([-16, setback - TERRACE_DISTANCE], [16, setback - TERRACE_DISTANCE]);
-  addBorder(builder, 'balustrade', getLine(0.4));
-  tryAddProp(builder, 'streetLamp', [-5.6 * side, 1.4 - TERRACE_DISTANCE], {scale: 1.25});
-  tryAddTree(builder, [9.4 * side, 2.4 - TERRACE_DISTANCE], {radius: 2.6, species: builder.town.vegetation.streetTree, clearance: 0.5});
-  tryAddProp(builder, builder.town.activity.isPleasant ? 'parasol' : 'bench', [3.8 * side, 4 - TERRACE_DISTANCE], {yaw: 180, scale: 0.9});
-  for (const x of [-3.2, 0.6]) tryAddPeople(builder, [x * side, 1.6 - TERRACE_DISTANCE], 90);
-  addWalkers(builder, getLine(6.2), 1);
-  addBorder(builder, 'flowerBed', getLine(9.4), 0.6);
+  const {surfaces, town} = builder;
+  const getLine = (setback: number): Point2[] => listPoints([-12, setback - TERRACE_DISTANCE], [12, setback - TERRACE_DISTANCE]);
+  builder.addStrip(getLine(5.4), {surface: surfaces.setts, width: 9, lift: LIFTS.paving});
+  addBorder(builder, 'balustrade', getLine(0.4), 0.9);
+  addProp(builder, 'streetLamp', [-4.9 * side, 1.1 - TERRACE_DISTANCE], {scale: 1.2});
+  addPlanter(builder, [5.4 * side, 1.5 - TERRACE_DISTANCE]);
+  tryAddProp(builder, town.activity.isPleasant ? 'parasol' : 'bench', [3.2 * side, 2.3 - TERRACE_DISTANCE], {yaw: 180, scale: 0.9});
+  for (const [x, scale] of listPoints([-3.1, 0.92], [-2.3, 0.86])) addProp(builder, town.activity.pedestrian, [x * side, 1.2 - TERRACE_DISTANCE], {yaw: 90, scale});
 }
 
 function addNearBridge(builder: WorldBuilder, side: Side): void {
@@ -68,12 +72,12 @@ function addNearBridge(builder: WorldBuilder, side: Side): void {
 
 export const SKYLINE_PLANS: readonly SkylinePlan[] = [
   {id: 'quay', eyeHeight: 7, horizon: 0.35, shore: STRAIGHT_SHORE, slots: [0.14, -0.56, 0.68], addForeground: addSailingForeground},
-  {id: 'terrace', eyeHeight: 7.5, horizon: 0.38, shore: STRAIGHT_SHORE, nearBankDistance: TERRACE_DISTANCE, slots: [-0.2, 0.46, -0.7], addForeground: addTerrace},
+  {id: 'terrace', eyeHeight: 5.8, horizon: 0.35, shore: STRAIGHT_SHORE, nearBankDistance: TERRACE_DISTANCE, slots: [-0.2, 0.46, -0.7], addForeground: addTerrace},
   {
     id: 'bay',
     eyeHeight: 20,
     horizon: 0.42,
-    shore: listPoints([-0.3, 0], [-0.34, 0.36], [-0.44, 0.62], [-0.3, 0.88], [0.3, 1.02], [1.2, 1.06], [6, 1.1]),
+    shore: listPoints([-0.5, 0], [-0.5, 0.36], [-0.52, 0.62], [-0.34, 0.88], [0.3, 1.02], [1.2, 1.06], [6, 1.1]),
     slots: [0.22, -0.3, 0.72],
     addForeground: (builder, side) => scatterBoats(builder, {x: 6 * side, z: -90, width: 30, depth: 50}, 3),
   },
@@ -88,7 +92,7 @@ export const SKYLINE_PLANS: readonly SkylinePlan[] = [
     slots: [-0.42, 0.74, 0.1],
     addForeground: addNearBridge,
   },
-  {id: 'hillside', isSuitable: hasSlopes, eyeHeight: 6, horizon: 0.27, shore: STRAIGHT_SHORE, slope: 0.5, slots: [-0.12, 0.56, -0.66], addForeground: addSailingForeground},
+  {id: 'hillside', isSuitable: hasSlopes, eyeHeight: 6, horizon: 0.27, shore: STRAIGHT_SHORE, slope: 0.42, slots: [-0.12, 0.56, -0.66], addForeground: addSailingForeground},
   {
     id: 'lookout',
     eyeHeight: 44,

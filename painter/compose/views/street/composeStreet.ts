@@ -1,4 +1,5 @@
 import {type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
+import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
@@ -26,14 +27,17 @@ const FRAMINGS = [
 ];
 const STREET_LENGTHS: Range = [78, 108];
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
-const HIDDEN_FRACTIONS: Range = [0.2, 0.62];
+const HIDDEN_FRACTIONS: Range = [0.24, 0.85];
 const FORECOURT_DEPTH = 10;
 const SITE_WATER_WIDTH = 24;
 const RIVER_WIDTH = 44;
 const BACKDROP_DISTANCE = 720;
 const TOWN_DISTANCE = 400;
 /** In view units. */
-const LANDMARK_WIDTHS = {standing: 104, bridge: 160, backdrop: 210};
+const LANDMARK_WIDTHS = {enclosed: 84, open: 106, bridge: 165, backdrop: 210};
+const CENTERPIECE_HEIGHT = 96;
+/** A bridge is turned further, so that it recedes and its towers grow. */
+const BRIDGE_TURN = 20;
 
 function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot, yaw: number): LandmarkPlacement {
   const {landmark} = subject;
@@ -43,7 +47,8 @@ function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
-  const size = {width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : LANDMARK_WIDTHS.standing, height: Infinity};
+  const standingWidth = street.plan.openSide || street.plan.halfWidth > 12 ? LANDMARK_WIDTHS.open : LANDMARK_WIDTHS.enclosed;
+  const size = {width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : standingWidth, height: subject.reference.type === 'landmark' ? Infinity : CENTERPIECE_HEIGHT};
   const gap = FORECOURT_DEPTH + (needsWater(landmark) && !isBridge(landmark) ? SITE_WATER_WIDTH : 0);
   const fitBehindGap = (reach: number): LandmarkPlacement => fitLandmarkAt(subject, {point: [endX, endZ - gap - reach], y, yaw}, size, viewX, projection);
   // Its size follows from its distance, and the room that it needs from its size.
@@ -77,7 +82,7 @@ function createGeography({town}: ViewInput, street: Street, placement: LandmarkP
 /** Composes the neighborhood at eye level, with a landmark at the street's end. */
 export function composeStreet(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan: chosenPlan, side, framing} = chooseVariation(town, brief.seed, STREET_PLANS, FRAMINGS);
+  const {plan: chosenPlan, side, framing} = chooseVariation(town, getVariantIndex(brief), STREET_PLANS, FRAMINGS);
   const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
@@ -86,7 +91,8 @@ export function composeStreet(input: ViewInput): StagedView {
   const street = new Street(plan, side, interpolate(...STREET_LENGTHS, getSlenderness(subject)), cameraOffset, bearing);
   const lens = {eyeHeight: plan.eyeHeight, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
   const shot = createLevelShot(brief.style, lens);
-  const placement = {...placeSubject(subject, street, shot, framing.yaw * side), hiddenFractions: HIDDEN_FRACTIONS};
+  const yaw = side * (framing.yaw + (isBridge(subject.landmark) ? BRIDGE_TURN : 0));
+  const placement = {...placeSubject(subject, street, shot, yaw), hiddenFractions: HIDDEN_FRACTIONS};
 
   const builder = new WorldBuilder(input, shot, createGeography(input, street, placement), [placement]);
   plan.addFeatures?.(builder, street);

@@ -12,7 +12,8 @@ import {clamp} from '@veduta/painter/models/kit';
 const HOUSE_SCALE = 1.42;
 /** Towers rise as far as the picture allows, less a random part of this fraction. */
 const TOWER_HEIGHT_SPREAD = 0.3;
-const GARLAND_SPACING = 9;
+const GARLAND_SPACING = 8;
+const LAST_GARLAND_DISTANCE = 62;
 
 /** A house on the street. */
 interface Front {
@@ -25,7 +26,7 @@ function getHouseRequest(builder: WorldBuilder, distance: number): HouseRequest 
   const {extraStoreys, shopProbability} = getStreetscape(town);
   const hasShop = random.nextBoolean(shopProbability);
   if (town.character === 'towers') {
-    return {kit: 'highRise', hasShop, storeys: Math.round((2 + distance * 0.3) * (1 - TOWER_HEIGHT_SPREAD * random.nextFloat()))};
+    return {kit: 'highRise', hasShop, storeys: Math.round((1 + distance * 0.235) * (1 - TOWER_HEIGHT_SPREAD * random.nextFloat()))};
   }
   const kit = getMainKit(town);
   return {
@@ -63,9 +64,9 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
 function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, lastDistance: number): void {
   const {halfWidth, openSide, eyeHeight} = street.plan;
   const [start, end] = [-street.side * halfWidth, openSide ? street.quayOffset - street.side * 0.9 : street.side * halfWidth];
-  for (const [index, distance] of street.listDistances(24, GARLAND_SPACING).entries()) {
+  for (const [index, distance] of street.listDistances(21, GARLAND_SPACING).entries()) {
     if (distance > lastDistance) return;
-    const model = {type: 'structure', ...garland, width: Math.abs(end - start), height: Math.max(6.4, eyeHeight + 2.2), depth: 1} as const;
+    const model = {type: 'structure', ...garland, width: Math.abs(end - start), height: eyeHeight + 2.4 + Math.abs(end - start) * 0.06, depth: 1} as const;
     builder.addObject(model, street.getPoint(distance, (start + end) / 2), {y: street.getLevel(distance), yaw: SIDES[index % 2] * 9});
   }
 }
@@ -75,7 +76,7 @@ export function addStreetFronts(builder: WorldBuilder, street: Street): void {
   const {gardenDepth, garland: usualGarland, hasNeonSigns} = getStreetscape(builder.town);
   const garland = builder.town.decorations.garland ?? usualGarland;
   const facadeOffset = street.plan.halfWidth + gardenDepth;
-  const fronts = street.builtSides.flatMap(side => addRow(builder, street, side, facadeOffset));
-  if (hasNeonSigns) addNeonSigns(builder, street, fronts, facadeOffset);
-  if (garland) addGarlands(builder, street, garland, Math.min(64, Math.max(...fronts.map(({distance}) => distance))));
+  const rows = street.builtSides.map(side => addRow(builder, street, side, facadeOffset));
+  if (hasNeonSigns) addNeonSigns(builder, street, rows.flat(), facadeOffset);
+  if (garland) addGarlands(builder, street, garland, Math.min(LAST_GARLAND_DISTANCE, ...rows.map(row => row.at(-1)?.distance ?? 0)));
 }

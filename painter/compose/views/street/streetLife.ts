@@ -12,11 +12,11 @@ import {clamp, type Point2, type Range, smoothStep} from '@veduta/painter/models
 import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 const LAMP_SPACING = 13;
-const FIRST_TREE_DISTANCE = 25;
+const FIRST_TREE_DISTANCE = 17;
 /** People per unit of the street's length. */
 const STANDING_DENSITY = 0.26;
-/** Walkers in the middle of a street swerve out of the frame between these distances, so that they never pass close to the camera. */
-const SWERVE_RANGE: Range = [9, 21];
+/** Walkers in the middle of a street swerve out of the frame between these multiples of the eye height, so that they never pass close to the camera. */
+const SWERVE_RANGE: Range = [2.6, 5.6];
 
 export function addPlanter(builder: WorldBuilder, point: Point2): void {
   tryAddFixture(builder, 'planter', point, {radius: 0.55, height: 1.1});
@@ -28,10 +28,10 @@ function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
   const offset = side * (street.plan.curb + 0.9);
   const species = town.character === 'leafy' ? getShadeTree(town) : town.vegetation.streetTree;
   for (const distance of street.listDistances(19 + 3 * side * street.side, LAMP_SPACING)) tryAddProp(builder, 'streetLamp', street.getPoint(distance, offset), {scale: 1.2});
-  for (const distance of street.listDistances(FIRST_TREE_DISTANCE + random.nextBetween(0, treeSpacing / 2), treeSpacing)) {
+  for (const distance of street.listDistances(FIRST_TREE_DISTANCE + random.nextBetween(0.3, 0.8) * treeSpacing, treeSpacing)) {
     const radius = random.nextBetween(...treeRadii);
     // Towards the landmark, only a smaller tree leaves it in view.
-    [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.4}));
+    [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3, sightRadius: 0}));
   }
   for (const distance of street.listDistances(14.5 - side * street.side, LAMP_SPACING / 2)) if (random.nextBoolean(0.6)) addPlanter(builder, street.getPoint(distance, offset));
 }
@@ -55,7 +55,7 @@ function addCafes(builder: WorldBuilder, street: Street, side: Side): void {
 }
 
 function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, count: number): void {
-  const {bed, curb, halfWidth, openSide} = street.plan;
+  const {bed, curb, halfWidth, openSide, eyeHeight} = street.plan;
   const isOpen = openSide && side === street.side;
   if (bed !== 'path') {
     const sidewalk = street.getLine(side * (isOpen || builder.town.character === 'leafy' ? curb + 2 : halfWidth - 1.7));
@@ -63,7 +63,7 @@ function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, cou
   }
   if (bed !== 'paving' && bed !== 'path') return;
   const getOffset = (distance: number): number =>
-    side * (Math.min(curb * 0.3, 1.3) + 0.5 * Math.sin(distance / 5 + side) + 4 * smoothStep(SWERVE_RANGE[1], SWERVE_RANGE[0], distance));
+    side * (Math.min(curb * 0.3, 1.3) + 0.5 * Math.sin(distance / 5 + side) + 1.3 * eyeHeight * smoothStep(SWERVE_RANGE[1], SWERVE_RANGE[0], distance / eyeHeight));
   const line = street.listDistances(6, 2).map(distance => street.getPoint(distance, getOffset(distance)));
   addWalkers(builder, side > 0 ? line.reverse() : line, 1);
 }

@@ -5,6 +5,7 @@ import {tryAddBridge} from '@veduta/painter/compose/views/scenery/bridges';
 import {addFountainCourt} from '@veduta/painter/compose/views/scenery/parks';
 import {NEAR_END, STAIRS_RANGE, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {addPlanter} from '@veduta/painter/compose/views/street/streetLife';
+import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {SIDES} from '@veduta/painter/compose/views/variation';
 import {hasRiver, hasSlopes, hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
 import {isArid, LIFTS, ROAD_PAINT} from '@veduta/painter/compose/views/world/surfaces';
@@ -15,7 +16,8 @@ const STEP_DEPTH = 1.2;
 
 function addCrosswalk(builder: WorldBuilder, street: Street): void {
   const {curb} = street.plan;
-  const distance = builder.random.nextBetween(15, 18);
+  if (getStreetscape(builder.town).hasCobbles) return;
+  const distance = street.plan.eyeHeight * builder.random.nextBetween(3.3, 5.2);
   for (const offset of sampleRange(Math.round(curb * 2.2), fraction => (2 * fraction - 1) * (curb - 0.55))) {
     builder.addStrip(street.getLine(offset, distance, distance + 2.4), {surface: ROAD_PAINT, width: 0.45, lift: LIFTS.paint + 0.01});
   }

@@ -28,7 +28,7 @@ const STREETSCAPES: Record<NeighborhoodCharacter, Streetscape> = {
   oldTown: {...PLAIN_STREETSCAPE, extraStoreys: -1, treeSpacing: 44, garland: {id: 'pennantGarland', color: 0}, hasCobbles: true},
   towers: {...PLAIN_STREETSCAPE, treeSpacing: 19, treeRadii: [1.3, 1.6], cafeProbability: 0.1, crowd: 1.2},
   waterfront: {...PLAIN_STREETSCAPE, treeSpacing: 18, cafeProbability: 0.55},
-  leafy: {extraStoreys: -1, shopProbability: 0, gardenDepth: 3.4, treeSpacing: 8.5, treeRadii: [2.9, 3.7], cafeProbability: 0, crowd: 0.55},
+  leafy: {extraStoreys: -1, shopProbability: 0, gardenDepth: 3.4, treeSpacing: 7, treeRadii: [3, 3.8], cafeProbability: 0, crowd: 0.55},
   nightlife: {...PLAIN_STREETSCAPE, shopProbability: 1, treeSpacing: 60, garland: {id: 'bulbGarland', color: 0xffd8a0}, hasNeonSigns: true, cafeProbability: 0.75, crowd: 1.5},
 };
 
