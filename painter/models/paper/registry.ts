@@ -2,7 +2,7 @@ import type {Builder, ObjectKind} from '@veduta/painter/models/kit';
 import {buildArchBridge, buildTrestleBridge} from '@veduta/painter/models/paper/paperBridges';
 import type {CutoutOptions} from '@veduta/painter/models/paper/pieces';
 import {buildBerryBough, buildBlossomBough, buildBulrushes, buildFlowers, buildGrain, buildLeafFan, buildLeafyBough, buildPalmBough} from '@veduta/painter/models/paper/plants';
-import {buildGarland, buildLane, buildPaperBird, buildPeak, buildPuddle, buildSnowyPeak, buildWaves} from '@veduta/painter/models/paper/scenery';
+import {buildGarland, buildLane, buildPaperBird, buildPaperCloud, buildPeak, buildPuddle, buildSnowyPeak, buildWaves} from '@veduta/painter/models/paper/scenery';
 import {buildBalustrade, buildBladeSign, buildFlowerHedge, buildFootbridge, buildInnSign, buildLanternCord, buildPennantCord} from '@veduta/painter/models/paper/streetPieces';
 
 /** Flat models for the rows staging. Stored layouts name these ids, so none may be removed. */
@@ -30,6 +30,7 @@ export const CUTOUTS = {
   balustrade: {kind: 'ground', build: buildBalustrade},
   footbridge: {kind: 'ground', build: buildFootbridge},
   flowerHedge: {kind: 'plant', build: buildFlowerHedge},
+  cloud: {kind: 'sky', build: buildPaperCloud},
   bird: {kind: 'prop', build: buildPaperBird},
 } satisfies Record<string, {kind: ObjectKind; build: (builder: Builder, options: CutoutOptions) => void}>;
 

@@ -1,5 +1,6 @@
 import {
   type Builder,
+  createArc,
   createCircle,
   createEllipse,
   FULL_TURN_DEGREES,
@@ -98,5 +99,16 @@ export function buildGarland(builder: Builder, {width, height, color}: CutoutOpt
       if (index % 2 === 0) addFoldedPiece(builder, TOY_COLORS[index % TOY_COLORS.length], listPoints([0, 0], [1.9, 0], [0, -4.8]), {x, y, roll});
       else addPiece(builder, {color: 0xfff0c0, material: 'lamp', emission: 1}, createCircle(0.55, 10), {x, y: y - 0.6});
     });
+  });
+}
+
+/** Two sheets of lobes on a flat base. */
+export function buildPaperCloud(builder: Builder, {width, height, color}: CutoutOptions): void {
+  [scaleColor(color, 0.92), color].forEach((paper, level) => {
+    for (const [x, size] of listPoints([-0.33, 0.5], [-0.08, 1], [0.18, 0.7], [0.37, 0.42])) {
+      const radius = height * size * builder.random.nextBetween(0.85, 1.1) * (1 - 0.3 * level);
+      const lobe = createArc({radius, startAngle: 0, endAngle: 180, pointCount: 19});
+      addPiece(builder, {color: paper, material: 'cloud'}, lobe, {x: width * (x * (1 - 1.75 * level) + 0.12 * level), y: -level * height * 0.15, level: level * 3});
+    }
   });
 }

@@ -3,8 +3,8 @@ import {DataTexture, FloatType, LinearFilter, RGBAFormat} from 'three';
 import type {View} from '@veduta/domain/sceneOptions';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
-import {type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
-import {getSine, interpolate, type Point2, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {type RidgeType, type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import {getSine, interpolate, type Point2, type Range, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
@@ -15,7 +15,7 @@ import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
 /** In view units. */
-export const MAX_RIDGE_HEIGHT = 36;
+const MAX_RIDGE_HEIGHT = 36;
 
 const MAX_CLOUD_COUNT = 4;
 const RIDGE_SAMPLE_COUNT = 2048;
@@ -25,22 +25,36 @@ const RIDGE_SCALES = [0.92, 0.64, 0.42];
 const HEADLAND_LENGTH = 16;
 const SNOW_LINE_HEIGHT = 16;
 
+/** From 0 for a plain, which is the default, to 1 for mountains. */
+const RIDGE_RELIEFS: Partial<Record<RidgeType, number>> = {snowyPeaks: 1, peaks: 1, hills: 0.6, mesas: 0.6};
+
 interface ViewAtmosphere {
-  /** Multiplies the heights of the ridges. */
-  ridgeScale: number;
+  /** Multiply the heights of the ridges, on a plain and among mountains. */
+  ridgeScales: Range;
   /** How far the end of the land fades into the air, from 0 to 1. */
   maxDistanceFade: number;
 }
 
 const ATMOSPHERES: Partial<Record<View, ViewAtmosphere>> = {
-  street: {ridgeScale: 0.8, maxDistanceFade: 0.7},
-  skyline: {ridgeScale: 0.8, maxDistanceFade: 0.9},
-  closeUp: {ridgeScale: 0.45, maxDistanceFade: 0.92},
-  aerial: {ridgeScale: 0.35, maxDistanceFade: 0.95},
+  street: {ridgeScales: [0.8, 1.9], maxDistanceFade: 0.7},
+  skyline: {ridgeScales: [0.8, 1.7], maxDistanceFade: 0.9},
+  closeUp: {ridgeScales: [0.45, 1.3], maxDistanceFade: 0.92},
+  aerial: {ridgeScales: [0.3, 1], maxDistanceFade: 0.95},
 };
 
 function getAtmosphere({view}: Layout): ViewAtmosphere {
-  return ATMOSPHERES[view] ?? {ridgeScale: 1, maxDistanceFade: 1};
+  return ATMOSPHERES[view] ?? {ridgeScales: [1, 1], maxDistanceFade: 1};
+}
+
+function getRidgeScale(layout: Layout): number {
+  const [farRidge] = getSurroundings(layout).ridges;
+  return interpolate(...getAtmosphere(layout).ridgeScales, RIDGE_RELIEFS[farRidge] ?? 0);
+}
+
+/** Returns the part of the frame that the ridges can cover. */
+export function getRidgeArea(layout: Layout): ViewRect {
+  const horizon = getHorizonHeight(layout);
+  return createStrip(horizon - 3, horizon + MAX_RIDGE_HEIGHT * getRidgeScale(layout));
 }
 
 export function getSurroundings({surroundings, base}: Layout): Surroundings {
@@ -79,12 +93,13 @@ function listDryColumns(layout: Layout): number[] {
 
 /** Returns the heights of the three ridges and one number of padding, for each of `sampleCount` columns of the frame. */
 export function sampleRidgeHeights(layout: Layout, seed: number, sampleCount: number): number[][] {
+  const scale = getRidgeScale(layout);
   const dryColumns = listDryColumns(layout);
   return sampleRange(sampleCount, fraction => {
     const x = interpolate(VIEW.left, VIEW.left + VIEW.width, fraction);
     const dryFraction = dryColumns.reduce((sum, column) => sum + Math.max(0, HEADLAND_LENGTH - Math.abs(column - x)), 0) / HEADLAND_LENGTH ** 2;
-    const heights = getSurroundings(layout).ridges.map((type, index) => RIDGE_PROFILES[type](x, (seed % 1000) + 10 * index) * RIDGE_SCALES[index]);
-    return [...heights.map(height => height * getAtmosphere(layout).ridgeScale * smoothStep(0, 0.75, dryFraction)), 0];
+    const heights = getSurroundings(layout).ridges.map((type, index) => RIDGE_PROFILES[type](x / scale, (seed % 1000) + 10 * index) * RIDGE_SCALES[index]);
+    return [...heights.map(height => height * scale * smoothStep(0, 0.75, dryFraction)), 0];
   });
 }
 
@@ -92,17 +107,16 @@ export function sampleRidgeHeights(layout: Layout, seed: number, sampleCount: nu
 export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
   const heights = new DataTexture(Float32Array.from(sampleRidgeHeights(layout, seed, RIDGE_SAMPLE_COUNT).flat()), RIDGE_SAMPLE_COUNT, 1, RGBAFormat, FloatType);
   const {ridges, isFarmed} = getSurroundings(layout);
-  const {ridgeScale, maxDistanceFade} = getAtmosphere(layout);
   passes.shareUniforms({
     uFocusDistance: layout.camera.lens?.focusDistance ?? 1,
     uLandExtent: layout.world?.extent ?? 1,
-    uMaxDistanceFade: maxDistanceFade,
+    uMaxDistanceFade: getAtmosphere(layout).maxDistanceFade,
     uAnimatedTop: ANIMATED_TOP,
     uIsFarmed: Number(isFarmed),
     uHorizonHeight: getHorizonHeight(layout),
     uRidgeHeights: passes.trackResource(Object.assign(heights, {minFilter: LinearFilter, magFilter: LinearFilter, needsUpdate: true})),
     uRidgeRelief: ridges.map(type => Number(['snowyPeaks', 'peaks', 'mesas', 'dunes'].includes(type))),
     uRidgeWindows: ridges.map(type => Number(['towers', 'rooftops'].includes(type))),
-    uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT * ridgeScale : 2 * MAX_RIDGE_HEIGHT,
+    uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT * getRidgeScale(layout) : VIEW.height,
   });
 }

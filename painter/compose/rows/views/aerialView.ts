@@ -4,13 +4,14 @@ import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {createRow, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {ISLET_HEIGHT} from '@veduta/painter/compose/rows/shores';
-import {MAX_LANDMARK_TOP, type StagedLandmark, standsInWater, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
+import {isBehindOutline, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
 import {type AerialPlan, findChannelExtent, listAerialPlans, mirrorAerialPlan} from '@veduta/painter/compose/rows/views/aerialPlans';
 import {addTerraces, type Terrace} from '@veduta/painter/compose/rows/views/aerialTerraces';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const ROW_COUNT = 13;
 const HORIZON_LEVEL = 68;
@@ -20,6 +21,7 @@ const HOUSE_SCALES: Range = [0.42, 1.55];
 const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 1.6, hills: 5, mountains: 6.5};
 /** The ground is level this close to a channel. */
 const BANK_WIDTH = 22;
+const LOW_CLOUD = {innerX: 34, height: 9, levels: [-52, -26, 0, 26, 50]};
 
 /** Returns rows whose spacing shrinks with their scale, as in perspective. */
 function createTerraces({town, random}: RowsBuilder, {channels}: AerialPlan): Terrace[] {
@@ -57,6 +59,20 @@ function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = 
   ];
 }
 
+/** Adds clouds that drift over the town at both sides, clear of the landmarks. */
+function addLowClouds(builder: RowsBuilder, landmarks: readonly StagedLandmark[]): void {
+  const {random} = builder;
+  const z = builder.claimDepth(10);
+  for (const side of [-1, 1]) {
+    const extent: Range = side < 0 ? [VIEW.left, -LOW_CLOUD.innerX] : [LOW_CLOUD.innerX, -VIEW.left];
+    const isClear = (y: number): boolean => landmarks.every(instance => y + LOW_CLOUD.height < instance.y || !isBehindOutline(instance, extent, y - 2));
+    for (const y of random.shuffleItems(LOW_CLOUD.levels).filter(isClear).slice(0, 2)) {
+      const cloud: ModelReference = {type: 'cutout', id: 'cloud', width: 34, height: LOW_CLOUD.height, color: 0xffffff, isMirrored: random.nextBoolean()};
+      builder.addRockingMover(cloud, {x: side * 57, y, z, scale: interpolate(1.15, 0.75, (y - FRONT_LEVEL) / (HORIZON_LEVEL - FRONT_LEVEL))}, {drift: [6, 0.6]});
+    }
+  }
+}
+
 /** The whole town as many small rows that climb the picture to a high horizon. */
 export const planAerialView: PlanRowsView = (builder, variantIndex) => {
   const {option, side} = pickMirroredVariant(listAerialPlans(builder.town), variantIndex);
@@ -64,5 +80,10 @@ export const planAerialView: PlanRowsView = (builder, variantIndex) => {
   const terraces = createTerraces(builder, aerialPlan);
   const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);
   const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.4};
-  return {plan, landmarks, skyRise: 34, framing: 'open', addRows: () => addTerraces(builder, terraces, aerialPlan.channels, landmarks)};
+
+  function addRows(): void {
+    addTerraces(builder, terraces, aerialPlan.channels, landmarks);
+    addLowClouds(builder, landmarks);
+  }
+  return {plan, landmarks, skyRise: 34, framing: 'open', addRows};
 };

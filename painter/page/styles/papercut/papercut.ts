@@ -1,5 +1,5 @@
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
-import {createFibreTexture} from '@veduta/painter/page/styles/papercut/cutouts/fibres';
+import {createFiberTexture} from '@veduta/painter/page/styles/papercut/cutouts/fibers';
 import {PAPERCUT_EFFECTS} from '@veduta/painter/page/styles/papercut/effects';
 import {prepareNameRibbon} from '@veduta/painter/page/styles/papercut/nameRibbon';
 import {createPaperPalette, toPaletteUniforms} from '@veduta/painter/page/styles/papercut/paperPalette';
@@ -19,7 +19,7 @@ export const PAPERCUT: StyleDefinition = {
   hasSmokeMesh: false,
   prepareFrames(stage) {
     const palette = createPaperPalette(stage);
-    stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibres: createFibreTexture(stage), ...getDepthUniforms(stage.layout)});
+    stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibers: createFiberTexture(stage), ...getDepthUniforms(stage.layout)});
     const {drawBackground, drawSurround} = prepareSkySheets(stage);
     const drawDisc = prepareSun(stage, palette) ?? prepareMoon(stage, palette);
     const drawClouds = prepareClouds(stage, palette);

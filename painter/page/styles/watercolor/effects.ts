@@ -4,6 +4,7 @@ import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
@@ -11,9 +12,8 @@ import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import bloomShader from '@veduta/painter/page/styles/watercolor/marks/bloom.glsl';
-import {CLEAN_WATER, loadBrush, scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
+import {scaleSprite, setSpritePigment, ZERO_DENSITY} from '@veduta/painter/page/styles/watercolor/marks/brush';
 import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
 import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
 import mistShader from '@veduta/painter/page/styles/watercolor/marks/mist.glsl';
@@ -65,7 +65,7 @@ function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
   return listParticles({name: 'drops', seed, count: 10, cyclesPerLoop: 2}, phase, (random, age) => {
     const size = random.nextBetween(1.2, 4.6) * age ** 0.25;
     const drop = {x: random.pickItem([-1, 1]) * random.nextBetween(42, 64), y: random.nextBetween(-36, -22), width: size, height: size, opacity: 0.9 * (1 - age ** 2)};
-    return loadBrush(drop, {pigment: random.pickItem([WIND_PIGMENT, ...LEAF_PIGMENTS])});
+    return setSpritePigment(drop, {pigment: random.pickItem([WIND_PIGMENT, ...LEAF_PIGMENTS])});
   });
 }
 
@@ -74,8 +74,8 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.34).map((streak, index) => {
     const stroke = {...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1))};
     const isDark = index % 3 < (stage.lighting.darkness < MAX_PALE_SKY_DARKNESS ? 2 : 1);
-    const load = isDark ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: CLEAN_WATER, lift: 1 - 0.3 * stage.lighting.darkness};
-    return loadBrush(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35});
+    const load = isDark ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: ZERO_DENSITY, lift: 1 - 0.3 * stage.lighting.darkness};
+    return setSpritePigment(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35});
   });
 }
 
@@ -84,16 +84,16 @@ function drawLightning(stage: PaintingStage, phase: number): void {
   if (flash === 0) return;
   const segments = listBoltSegments(stage);
   const glow = segments.map(segment =>
-    loadBrush({...segment, width: 22 * segment.height, height: 22 * segment.height, opacity: 0.2 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1}),
+    setSpritePigment({...segment, width: 22 * segment.height, height: 22 * segment.height, opacity: 0.2 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1}),
   );
   const bolts = segments.map(segment => ({...segment, width: segment.width + 1.5 * segment.height, height: 1.9 * segment.height, color: BOLT_PIGMENT, opacity: flash}));
-  const skyFlash = loadBrush({...FLASH_AREA, opacity: 0.3 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1});
+  const skyFlash = setSpritePigment({...FLASH_AREA, opacity: 0.3 * flash}, {pigment: BOLT_GLOW_PIGMENT, lift: 1, texture: 1});
   stage.passes.drawSprites(stage.painting, dabShader, [skyFlash, ...glow]);
   stage.passes.drawSprites(stage.painting, lineShader, bolts);
 }
 
 function listStarDabs(stage: Stage, phase: number): Sprite[] {
-  return listStars(stage, phase, 0.7).map(star => loadBrush(scaleSprite(star, 2.1), {pigment: CLEAN_WATER, lift: 1}));
+  return listStars(stage, phase, 0.7).map(star => setSpritePigment(scaleSprite(star, 2.1), {pigment: ZERO_DENSITY, lift: 1}));
 }
 
 function listHeatLines({lighting}: Stage, phase: number): Sprite[] {
@@ -101,7 +101,7 @@ function listHeatLines({lighting}: Stage, phase: number): Sprite[] {
 }
 
 function listSmokeDabs(stage: Stage, phase: number): Sprite[] {
-  return listSmokePuffs(stage, phase).map(puff => loadBrush(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
+  return listSmokePuffs(stage, phase).map(puff => setSpritePigment(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
 }
 
 function listMistWashes({weather}: Stage): Sprite[] {
@@ -110,16 +110,16 @@ function listMistWashes({weather}: Stage): Sprite[] {
 }
 
 function listFireflyDabs(stage: Stage, phase: number): Sprite[] {
-  return listFireflies(stage, phase).map(firefly => loadBrush(scaleSprite(firefly, 0.45), {pigment: FIREFLY_PIGMENT, lift: 1, texture: 0.4}));
+  return listFireflies(stage, phase).map(firefly => setSpritePigment(scaleSprite(firefly, 0.45), {pigment: FIREFLY_PIGMENT, lift: 1, texture: 0.4}));
 }
 
 function listLeafStrokes(stage: Stage, phase: number): Sprite[] {
-  return listBlownLeaves(stage, phase).map((leaf, index) => loadBrush(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
+  return listBlownLeaves(stage, phase).map((leaf, index) => setSpritePigment(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
 }
 
 function listSnowDabs(stage: Stage, phase: number): Sprite[] {
   return listSnowflakes(stage, phase, 0.8).map(flake =>
-    loadBrush(fadeAtStripEdges(scaleSprite(flake, 1.5), PRECIPITATION_BOTTOM), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}),
+    setSpritePigment(fadeAtStripEdges(scaleSprite(flake, 1.5), PRECIPITATION_BOTTOM), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}),
   );
 }
 

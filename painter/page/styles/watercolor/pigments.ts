@@ -47,7 +47,7 @@ export function createPigment(color: number): Color {
   return toDensity(toDisplayColor(color));
 }
 
-function removeGrey(density: Color): Color {
+function removeGray(density: Color): Color {
   return density.addScalar(-Math.min(...density.toArray()));
 }
 
@@ -69,7 +69,7 @@ export function mixPigments({layout, lighting, weather}: Pick<SceneContext, 'lay
     waterPigments: WATER_COLORS[time].map(color => createPigment(color).lerp(skyPigments[4], 0.15 + 0.25 * weather.overcast)),
     cloudPigment: toDensity(toDisplayColor(lighting.cloudLitColor)).lerp(skyPigments[1], skyShare),
     cloudShadePigment: toDensity(toDisplayColor(lighting.cloudShadeColor)).lerp(skyPigments[4], skyShare),
-    lightPigment: removeGrey(toDensity(toDisplayColor(lighting.litTint))),
+    lightPigment: removeGray(toDensity(toDisplayColor(lighting.litTint))),
     sunPigment: createPigment(time === 'day' && (hasWhiteSun || weather.fog + weather.frost >= 1) ? WHITE_SUN_COLOR : SUN_COLORS[time]).lerp(
       createPigment(HOT_SUN_COLOR),
       time === 'night' ? 0 : weather.heat,

@@ -1,19 +1,17 @@
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
-import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+import {drawWetPaint, PRECIPITATION_BOTTOM, WATERCOLOR_EFFECTS} from '@veduta/painter/page/styles/watercolor/effects';
 import {GARLAND_BOTTOM, prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
 import {paintMargin} from '@veduta/painter/page/styles/watercolor/margin/margin';
-import {drawWetPaint, PRECIPITATION_BOTTOM, WATERCOLOR_EFFECTS} from '@veduta/painter/page/styles/watercolor/effects';
 import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
+import resolvePigmentShader from '@veduta/painter/page/styles/watercolor/paper/resolvePigment.glsl';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
-import {liftTownGlow, prepareTown} from '@veduta/painter/page/styles/watercolor/town/town';
-import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
-import dryPaintingShader from '@veduta/painter/page/styles/watercolor/paper/dryPainting.glsl';
+import {prepareTown, subtractTownGlow} from '@veduta/painter/page/styles/watercolor/town/town';
 
 const ANIMATED_BOTTOMS = {plain: PRECIPITATION_BOTTOM, garlanded: GARLAND_BOTTOM - 4};
 
@@ -35,13 +33,13 @@ export const WATERCOLOR: StyleDefinition = {
     const background = renderSky(stage);
     paintMargin(stage, background, pigments);
     const drawTown = prepareTown(stage, painting);
-    if (layout.light.time === 'night') liftTownGlow(stage, background);
+    if (layout.light.time === 'night') subtractTownGlow(stage, background);
     const drawClouds = prepareClouds(stage, painting);
     const drawEffects = prepareEffects({...stage, painting}, WATERCOLOR_EFFECTS);
     const drawGarland = prepareGarland(stage, painting);
 
     return limitToAnimatedStrip(stage, {layers: [painting, frame], bottom: ANIMATED_BOTTOMS[layout.profile.hasOrnaments ? 'garlanded' : 'plain']}, phase => {
-      passes.fillLayer(painting, copyShader, {uniforms: {uSource: background, uSourceArea: toAreaUniform(FRAME_AREA)}});
+      passes.gpu.copyLayer(painting, background);
       drawWetPaint(stage, painting, phase);
       drawEffects('backdrop', phase);
       drawClouds(phase);
@@ -49,7 +47,7 @@ export const WATERCOLOR: StyleDefinition = {
       drawTown(phase);
       drawGarland(phase);
       drawEffects('air', phase);
-      passes.fillLayer(frame, dryPaintingShader, {uniforms: {uPainting: painting}});
+      passes.fillLayer(frame, resolvePigmentShader, {uniforms: {uPainting: painting}});
     });
   },
 };

@@ -10,8 +10,8 @@ void main() {
   for (int neighbor = -1; neighbor <= 1; neighbor++) {
     float cell = floor(point.x / billowWidth) + float(neighbor);
     float radius = billowWidth * (0.5 + 0.3 * fract(cell * 0.618));
-    vec2 centre = vec2((cell + 0.5) * billowWidth, -radius - 0.3 - billowWidth * 0.36 * fract(cell * 0.414));
-    edgeDistance = min(edgeDistance, distance(point, centre) - radius);
+    vec2 center = vec2((cell + 0.5) * billowWidth, -radius - 0.3 - billowWidth * 0.36 * fract(cell * 0.414));
+    edgeDistance = min(edgeDistance, distance(point, center) - radius);
   }
   float body = getDotCoverage(point, COARSE_PITCH, (-edgeDistance - 2.0) / 10.0);
   float rim = getCoverage(-edgeDistance - 0.5) * smoothRamp(125.0, 90.0, vView.y);

@@ -1,27 +1,28 @@
-import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
-import {createStrip, getHorizonHeight, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
+import {getRidgeArea} from '@veduta/painter/page/landscape/landscape';
+import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
+import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {TITLE_BAND_TOP} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
 import printMoverShader from '@veduta/painter/page/styles/illustration/town/printMover.glsl';
+import printPassingShadowShader from '@veduta/painter/page/styles/illustration/town/printPassingShadow.glsl';
 import printTownShader from '@veduta/painter/page/styles/illustration/town/printTown.glsl';
 import ridgesShader from '@veduta/painter/page/styles/illustration/town/ridges.glsl';
 import {createInkLookup} from '@veduta/painter/page/styles/illustration/town/townInks';
 import waterShader from '@veduta/painter/page/styles/illustration/town/water.glsl';
 import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
-import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
-import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** Prints the town and its horizon once. Returns what draws them, their water and their movers over the sky of a frame. */
 export function prepareTown(stage: Stage): FrameDrawer {
   const {passes, frame, townArea: area, findRegion, renderMovers, weather} = stage;
   passes.shareUniforms({uInkLookup: passes.trackResource(createInkLookup()), uLampLight: renderLampLight(stage)});
-  const horizon = getHorizonHeight(stage.layout);
-  const ridgeRegion = [createStrip(horizon - 3, horizon + MAX_RIDGE_HEIGHT)];
-  const ridges = passes.renderLayer(ridgesShader, {area, region: ridgeRegion, filter: 'nearest'});
+  const ridgeRegion = [getRidgeArea(stage.layout)];
+  const ridges = passes.renderLayer(ridgesShader, {area: frame.area, region: ridgeRegion, filter: 'nearest'});
 
-  const region = findRegion({margin: 0.5});
+  const region = findRegion({margin: 0.5}).filter(tiles => tiles.y + tiles.height > TITLE_BAND_TOP);
   const town = passes.createLayer({area});
   const supersampledTown = passes.renderLayer(printTownShader, {area, region, resolution: 2});
   passes.drawLayer(town, supersampledTown, region);
@@ -33,10 +34,12 @@ export function prepareTown(stage: Stage): FrameDrawer {
   passes.drawSprites(town, wetStreetsShader, wetRegion, {uReflection});
   const uSurfaceMask = passes.renderLayer(surfaceMaskShader, {area, region: renderMovers ? region : waterRegion, filter: 'nearest'});
 
+  const hasPassingShadows = stage.isAnimated && weather.sunVisibility === 1;
   return phase => {
     passes.drawLayer(frame, ridges, ridgeRegion);
     passes.drawSprites(frame, animateTownShader, region, {uTown: town, uSurfaceMask, uFlash: getFlash(stage, phase)});
     passes.drawSprites(frame, waterShader, waterRegion, {uSurfaceMask, uReflection});
+    if (hasPassingShadows) passes.drawSprites(frame, printPassingShadowShader, region, {uTown: town});
     const movers = renderMovers?.(printMoverShader, phase);
     if (movers) passes.drawLayer(frame, movers.layer, movers.region);
   };

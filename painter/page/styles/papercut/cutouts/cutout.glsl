@@ -8,5 +8,5 @@ uniform sampler2D uCutouts;
 void main() {
   vec4 color = sampleLayer(uCutouts, vParameters.xy + vLocal * vec2(0.5, -0.5) * vParameters.zw);
   bool isBehindRow = readDepth(toTexel(vView)) > vDepth;
-  fragmentColor = isBehindRow ? vec4(0.0) : applyFibres(color, vLocal * vSize * 0.5) * vColor.a;
+  fragmentColor = isBehindRow ? vec4(0.0) : applyFibers(color, vLocal * vSize * 0.5) * vColor.a;
 }

@@ -3,15 +3,15 @@
 #ifndef PAPER
 #define PAPER
 
-// Equal to FIBRE_TILE_SIZE in fibres.ts.
-const float FIBRE_TILE_SIZE = 46.0;
+// Equal to FIBER_TILE_SIZE in fibers.ts.
+const float FIBER_TILE_SIZE = 46.0;
 // Points towards the lamp that lights the paper, in view space.
 const vec2 TO_LAMP = vec2(-0.55, 0.8);
 // The white core of the paper, which shows along a cut.
 const vec3 CUT_EDGE_COLOR = vec3(1.0, 0.98, 0.94);
 const vec3 SHADOW_COLOR = vec3(0.1, 0.08, 0.24);
 
-uniform sampler2D uFibres;
+uniform sampler2D uFibers;
 uniform vec3 uSkyPapers[8];
 uniform vec3 uVellum;
 uniform vec3 uBacklight;
@@ -21,10 +21,10 @@ float getBacklighting() {
   return smoothRamp(0.5, 1.0, uDarkness);
 }
 
-// Textures a premultiplied colour with the fibres at a point of the sheet.
-vec4 applyFibres(vec4 color, vec2 sheetPoint) {
-  float fibre = sampleLayer(uFibres, sheetPoint / FIBRE_TILE_SIZE).r - 0.5;
-  return vec4(color.rgb + fibre * (color.rgb * 0.3 + color.a * 0.12), color.a);
+// Textures a premultiplied colour with the fibers at a point of the sheet.
+vec4 applyFibers(vec4 color, vec2 sheetPoint) {
+  float fiber = sampleLayer(uFibers, sheetPoint / FIBER_TILE_SIZE).r - 0.5;
+  return vec4(color.rgb + fiber * (color.rgb * 0.3 + color.a * 0.12), color.a);
 }
 
 #endif

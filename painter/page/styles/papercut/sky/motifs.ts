@@ -10,6 +10,8 @@ export interface ApertureInput {
   disc: Sky['disc'];
   /** -1 or 1, which mirrors the motif. */
   side: number;
+  /** How far the innermost sheet stands above its position in the `town` view. */
+  rise: number;
 }
 
 /** Returns the opening in one sheet of the sky, through which the sheets behind it show. */
@@ -24,10 +26,10 @@ export function getDiscRadius({y}: Sky['disc']): number {
 }
 
 /** Returns a ring that starts around the sun or moon, and is centred in the picture by the time it is largest. */
-function cutRing({fraction, disc}: ApertureInput, getRadius: (radius: number, angle: number) => number): Polygon {
-  const radius = interpolate(getDiscRadius(disc) * 1.75, 88, fraction ** 1.15);
+function cutRing({fraction, disc, rise}: ApertureInput, getRadius: (radius: number, angle: number) => number): Polygon {
+  const radius = interpolate(getDiscRadius(disc) * 1.75, 88 - rise * 0.7, fraction ** 1.15);
   const outline = createRadialOutline(720, angle => getRadius(radius, angle));
-  return movePolygon(outline, interpolate(disc.x, 0, fraction * 0.75), interpolate(disc.y, 40, fraction));
+  return movePolygon(outline, interpolate(disc.x, 0, fraction * 0.75), interpolate(disc.y, 40 + rise * 0.7, fraction));
 }
 
 /** Returns everything below an edge that runs across the picture. */
@@ -70,7 +72,8 @@ const MOTIFS: Record<PaperMotif, CutAperture> = {
 };
 
 export function cutAperture(motif: PaperMotif, input: ApertureInput): Polygon {
-  return MOTIFS[motif](input);
+  const lift = input.rise * (1 - input.fraction);
+  return movePolygon(MOTIFS[motif]({...input, disc: {x: input.disc.x, y: input.disc.y - input.rise}}), 0, lift);
 }
 
 /** Returns the opening in a sheet that stands in front of the town. It contains the safe region, so no landmark is covered. */

@@ -31,5 +31,5 @@ void main() {
   // The lamp behind the box is warm at the centre, and cools as it passes more sheets.
   vec3 glow = mix(uBacklight, uSkyPapers[1], smoothRamp(0.0, 0.75, stack.r));
   color = mix(color, mix(color * mix(0.72, 1.0, stack.b), glow, saturate(overhang * (1.1 + 1.8 * overhang) * (1.0 - 0.5 * stack.r))), backlighting);
-  fragmentColor = applyFibres(vec4(color, 1.0), vView + floor(stack.r * uSheetCount + 0.5) * 7.0);
+  fragmentColor = applyFibers(vec4(color, 1.0), vView + floor(stack.r * uSheetCount + 0.5) * 7.0);
 }

@@ -6,19 +6,23 @@ import {getDesign} from '@veduta/painter/models/scene/design';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {createStrip} from '@veduta/painter/page/landscape/landscape';
+import {getRows} from '@veduta/painter/page/landscape/rows';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
 import {toPath} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
-import flashSkyShader from '@veduta/painter/page/styles/papercut/sky/flashSky.glsl';
 import {cutAperture, cutSurround} from '@veduta/painter/page/styles/papercut/sky/motifs';
 import skySheetsShader from '@veduta/painter/page/styles/papercut/sky/skySheets.glsl';
 import surroundShader from '@veduta/painter/page/styles/papercut/sky/surround.glsl';
+import swaySkyShader from '@veduta/painter/page/styles/papercut/sky/swaySky.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** The outermost sheets, where they stand in front of the town and frame it. */
 const SURROUND = {sheetCount: 2, top: 122};
 /** The blur's standard deviation in view units, by day and at night. */
 const SHADOW_SOFTNESS: Range = [1.7, 3.6];
+/** `uRestLimits` of swaySky.glsl. */
+const REST_LIMITS = {open: [VIEW.width, 132], surrounded: [54, 98]};
 const BLUR_PIXELS = 4;
 const FOIL = {edgeWidth: 0.85, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
 
@@ -33,7 +37,10 @@ function listSheets({layout}: SceneContext): SkySheet[] {
   const sheetCount = layout.profile.skySheetCount;
   return sampleRange(sheetCount, (fraction, index) => {
     const frontIndex = index - (sheetCount - frontCount);
-    return {aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, side}) : cutSurround(frontIndex), isInFront: frontIndex >= 0};
+    return {
+      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, rise: getRows(layout).skyRise, side}) : cutSurround(frontIndex),
+      isInFront: frontIndex >= 0,
+    };
   });
 }
 
@@ -89,8 +96,16 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
     uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
   };
   const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {...stack, uSheetCount: sheets.length}});
-  const drawBackground: FrameDrawer = phase => passes.fillLayer(frame, flashSkyShader, {uniforms: {uSky: sky, uFlash: getFlash(stage, phase)}});
-  if (!sheets.some(sheet => sheet.isInFront)) return {drawBackground, drawSurround: null};
+  const hasSurround = sheets.some(sheet => sheet.isInFront);
+  const restLimits = hasSurround ? REST_LIMITS.surrounded : REST_LIMITS.open;
+  function drawBackground(phase: number): void {
+    passes.gpu.copyLayer(frame, sky);
+    passes.fillLayer(frame, swaySkyShader, {
+      region: [createStrip(SAFE_VIEW.bottom, restLimits[1])],
+      uniforms: {uSky: sky, uFlash: getFlash(stage, phase), uRestLimits: restLimits},
+    });
+  }
+  if (!hasSurround) return {drawBackground, drawSurround: null};
 
   const region = getSurroundRegion();
   const surround = passes.renderLayer(surroundShader, {area: FRAME_AREA, region, filter: 'nearest', uniforms: {...stack, uSky: sky}});

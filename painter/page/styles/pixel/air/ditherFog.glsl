@@ -7,13 +7,13 @@ const float DENSITY_STEPS = 4.0;
 
 void main() {
   vec2 cell = getCell(vView);
-  float remoteness = smoothRamp(70.0, -60.0, readDepth(toTexel(vView)));
+  float depthFraction = smoothRamp(70.0, -60.0, readDepth(toTexel(vView)));
   // Rows of equal noise give the bands the stepped, level edges of drawn fog.
   vec2 point = vec2(vView.x * 0.026, floor(cell.y / 4.0) * 0.26) + uSeedOffset;
   float bands = smoothRamp(0.5, 0.72, getFlowingNoise(point, vec2(0.6 * uWindSign, 0.0), uPhase));
-  float fog = uFog * (0.27 * remoteness + 0.6 * bands) * smoothRamp(125.0, 60.0, vView.y);
-  float haze = uHaze * (0.22 * remoteness + 0.22 * bands) * smoothRamp(110.0, 40.0, vView.y);
-  float mist = smoothRamp(0.5, 0.8, uMist) * bands * remoteness * 0.55 * smoothRamp(44.0, 14.0, vView.y);
+  float fog = uFog * (0.27 * depthFraction + 0.6 * bands) * smoothRamp(125.0, 60.0, vView.y);
+  float haze = uHaze * (0.22 * depthFraction + 0.22 * bands) * smoothRamp(110.0, 40.0, vView.y);
+  float mist = smoothRamp(0.5, 0.8, uMist) * bands * depthFraction * 0.55 * smoothRamp(44.0, 14.0, vView.y);
   float density = min(0.75, ditherToInteger(max(max(fog, haze), mist) * DENSITY_STEPS, 0.5, cell) / DENSITY_STEPS);
   fragmentColor = vec4(mix(toDisplay(uCloudLitColor), toDisplay(uSkyRamp[1]), 0.5), 1.0) * density;
 }

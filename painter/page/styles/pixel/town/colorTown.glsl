@@ -1,6 +1,7 @@
 // Colours the town for one frame: water ripples and falls, streets shine in rain, leaves rustle and icicles hang.
 
 #include "../../../shaders/include/ground.glsl"
+#include "../../../shaders/include/passingShadow.glsl"
 #include "../include/distance.glsl"
 #include "../include/grid.glsl"
 #include "../include/palette.glsl"
@@ -9,6 +10,7 @@
 
 // In scene units below the water.
 const float WATERFALL_LENGTH = 30.0;
+const vec3 PASSING_SHADOW_TINT = vec3(0.8, 0.83, 0.92);
 
 uniform sampler2D uSwatches;
 // The swatches that level surfaces mirror.
@@ -69,6 +71,7 @@ void main() {
   swatch.shade += swatch.light == LIGHT_AMBIENT && surface.normal.y > 0.3 && surface.normal.y < 0.95 ? step(0.6, uFlash) : 0.0;
   vec3 color = getSwatchColor(swatch);
   if (swatch.role == ROLE_WATER && swatch.light != LIGHT_OWN) color = mix(color, toDisplay(uSkyRamp[int(clamp(8.0 - swatch.shade, 0.0, 7.0))]), getWaterSkyFraction());
+  color *= mix(vec3(1.0), PASSING_SHADOW_TINT, saturate(ditherToInteger(getPassingShadowDepth(vView) * 14.0, 1.0, cell)));
   color = applyDistanceFade(color, vView, swatch.light == LIGHT_OWN);
   fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(color, 1.0);
 }

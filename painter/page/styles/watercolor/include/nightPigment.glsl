@@ -8,7 +8,7 @@ const vec3 NIGHT_WALL_SHIFT = vec3(0.95, 1.0, 1.2);
 uniform sampler2D uLampLight;
 
 vec3 mixEmittedPigment(Surface surface) {
-  if (surface.material == MATERIAL_NEON) return removeGrey(toDensity(surface.color), 1.0);
+  if (surface.material == MATERIAL_NEON) return removeGray(toDensity(surface.color), 1.0);
   return mix(GAMBOGE * 0.55, GAMBOGE + ROSE * 0.3, fract(surface.emission * 23.0));
 }
 
@@ -27,7 +27,7 @@ vec3 mixMoonlight(Surface surface, vec3 local, float shade, float variation) {
 
 vec3 mixLamplight(Surface surface, vec3 local, float variation) {
   float floodlightLevel = getFloodlightLevel(surface);
-  vec3 floodTint = min(removeGrey(toDensity(surface.floodlight + 0.1), 1.0), 0.5) * vec3(1.0, 0.5, 0.9);
+  vec3 floodTint = min(removeGray(toDensity(surface.floodlight + 0.1), 1.0), 0.5) * vec3(1.0, 0.5, 0.9);
   vec3 lit = local * vec3(0.6, 0.5, 0.5) + GAMBOGE * mix(0.34, 0.1, floodlightLevel);
   lit += floodTint * (0.5 + 0.7 * variation);
 

@@ -26,7 +26,7 @@ vec3 mixGlassPigment(Surface surface, vec3 density) {
 
 // `variation` is a noise from 0 to 1, with which a second pigment runs into the first.
 vec3 mixLocalPigment(Surface surface, float variation) {
-  vec3 density = removeGrey(toDensity(surface.color), isSubject(surface) ? 0.22 : 0.3);
+  vec3 density = removeGray(toDensity(surface.color), isSubject(surface) ? 0.22 : 0.3);
   // A transparent wash cannot get as dark as the model's paint.
   density /= 1.0 + 0.1 * getMaxChannel(density);
 
@@ -34,7 +34,7 @@ vec3 mixLocalPigment(Surface surface, float variation) {
   vec3 grassPigment = mix(GAMBOGE * 0.9, VIRIDIAN * 0.7 + GAMBOGE * 0.4, variation);
   if (surface.material == MATERIAL_FOLIAGE && surface.color.g > surface.color.r) return mix(density, leafPigment, 0.5);
   if (surface.material == MATERIAL_GRASS) return mix(density, grassPigment, 0.45) * 0.85;
-  if (isWater(surface)) return mix(mix(uWaterPigments[0], uWaterPigments[1], variation) * 1.2, density, 0.35 * (1.0 - saturate(uDarkness * 8.0)));
+  if (isWater(surface)) return mix(mix(uWaterPigments[0], uWaterPigments[1], variation) * 1.2, density, 0.22 * (1.0 - saturate(uDarkness * 8.0)));
   if (isStreet(surface)) return mixStreetPigment(surface, density);
   if (isGlass(surface)) return mixGlassPigment(surface, density);
   bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK;
@@ -51,12 +51,13 @@ float getShade(Surface surface, Paper paper) {
 }
 
 vec3 paintDaylight(Surface surface, vec3 local, float shade, float variation) {
-  vec3 glaze = mix(VIOLET, COBALT, variation * 0.8) * (surface.kind == KIND_LANDMARK ? 1.2 : 0.9);
+  vec3 glaze = mix(VIOLET, COBALT, variation * 0.8) * (surface.kind == KIND_LANDMARK ? 1.12 : 1.0);
   if (surface.material == MATERIAL_FOLIAGE) glaze = INDIGO * 0.5;
   // Blue over yellow would be grey, so the glaze replaces some of the yellow.
   glaze.r *= 1.0 - 0.45 * saturate(local.b - local.r);
   vec3 shaded = local * vec3(0.9, 0.9, 0.8) + glaze + ROSE * uLightPigment.b * 0.55;
-  vec3 lit = local * (isSubject(surface) ? 0.95 : 0.72) + uLightPigment * 0.75;
+  float backgroundStrength = isPerspective() ? 0.92 : 0.72;
+  vec3 lit = local * (isSubject(surface) ? 0.92 : backgroundStrength) + uLightPigment * 0.75;
   return mix(lit, shaded, shade);
 }
 

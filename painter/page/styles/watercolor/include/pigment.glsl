@@ -61,12 +61,12 @@ vec3 toDensity(vec3 color) {
 }
 
 // Removes `fraction` of the neutral part of a density, which is what makes a mixture muddy.
-vec3 removeGrey(vec3 density, float fraction) {
+vec3 removeGray(vec3 density, float fraction) {
   return density - min(density.r, min(density.g, density.b)) * fraction;
 }
 
 // Encodes a pass's output: `density` is added after `lift` of the existing pigment is removed.
-vec4 layPigment(vec3 density, float lift) {
+vec4 blendPigment(vec3 density, float lift) {
   return vec4(density / DENSITY_RANGE, lift);
 }
 
@@ -82,6 +82,11 @@ float getPaintedDepth(Flow flow, Paper paper) {
 
 float getPaintedCoverage(vec2 view) {
   return smoothRamp(0.0, 0.22, getPaintedDepth(readFlow(view), readPaper(view)));
+}
+
+// The ground ends a little inside the wash that it stands in.
+float getGroundCoverage(vec2 view) {
+  return smoothRamp(1.5, 1.8, getPaintedDepth(readFlow(view), readPaper(view)));
 }
 
 // The factor by which a backrun, which pushes pigment into a frilled rim, changes a wash. `depth` is positive inside it.

@@ -5,7 +5,7 @@ import {type Branch, chooseBranchForm, hasAutumnLeaves, listBranchSprites} from 
 import {getSurroundings} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
-import {loadBrush} from '@veduta/painter/page/styles/watercolor/marks/brush';
+import {setSpritePigment} from '@veduta/painter/page/styles/watercolor/marks/brush';
 import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
 import lineShader from '@veduta/painter/page/styles/watercolor/marks/line.glsl';
 import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
@@ -46,7 +46,7 @@ export function prepareGarland(stage: Stage, painting: Layer): FrameDrawer {
   return phase => {
     const {stems, leaves, flowers} = listBranchSprites(stage, branches, phase);
     const leafStrokes = leaves.map(leaf =>
-      loadBrush(leaf, {
+      setSpritePigment(leaf, {
         pigment: paleLeaf
           .clone()
           .lerp(deepLeaf, leaf.parameters?.[0] ?? 0)
@@ -59,7 +59,7 @@ export function prepareGarland(stage: Stage, painting: Layer): FrameDrawer {
     passes.drawSprites(
       painting,
       dabShader,
-      flowers.map(flower => loadBrush(flower, {pigment: flowerPigment, lift: 0.85})),
+      flowers.map(flower => setSpritePigment(flower, {pigment: flowerPigment, lift: 0.85})),
     );
   };
 }

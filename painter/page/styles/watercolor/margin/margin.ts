@@ -2,10 +2,10 @@ import {Random, sampleRange} from '@veduta/painter/models/kit';
 import {NAME_FONT_FAMILY, SCRIPT_FONT_FAMILY} from '@veduta/painter/page/fonts';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {loadBrush} from '@veduta/painter/page/styles/watercolor/marks/brush';
+import letteringShader from '@veduta/painter/page/styles/watercolor/margin/lettering.glsl';
+import {setSpritePigment} from '@veduta/painter/page/styles/watercolor/marks/brush';
 import dabShader from '@veduta/painter/page/styles/watercolor/marks/dab.glsl';
 import strokeShader from '@veduta/painter/page/styles/watercolor/marks/stroke.glsl';
-import letteringShader from '@veduta/painter/page/styles/watercolor/margin/lettering.glsl';
 import {createPigment, type Pigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {createViewTexture, fillFittedText, type FittedText} from '@veduta/painter/page/viewCanvas';
 
@@ -21,13 +21,13 @@ const SPATTER_COUNTS = {plain: 4, ornate: 8};
 /** Each flick of the brush leaves a trail of drops of one pigment near the lower edge of the painting. */
 function listSpatter(random: Random, palette: Pigments['skyPigments'], flickCount: number): Sprite[] {
   return sampleRange(flickCount, (_fraction, index) => {
-    const centreX = (-1) ** index * random.nextBetween(36, 62);
-    const centreY = random.nextBetween(-42, -14);
+    const centerX = (-1) ** index * random.nextBetween(36, 62);
+    const centerY = random.nextBetween(-42, -14);
     return sampleRange(13, () => {
       const size = 0.5 + 2.6 * random.nextFloat() ** 5;
       const along = random.nextBetween(-11, 11);
-      const drop = {x: centreX + along, y: centreY + (along * centreX) / 80 + random.nextBetween(-5, 5), width: size, height: size, opacity: 0.75};
-      return loadBrush(drop, {pigment: palette[index % palette.length]});
+      const drop = {x: centerX + along, y: centerY + (along * centerX) / 80 + random.nextBetween(-5, 5), width: size, height: size, opacity: 0.75};
+      return setSpritePigment(drop, {pigment: palette[index % palette.length]});
     });
   }).flat();
 }
@@ -38,7 +38,7 @@ function listGuideLines(random: Random, {toView}: Stage): Sprite[] {
   return sampleRange(GUIDE_LINE_COUNT, (_fraction, index) => {
     const axis = random.pickItem(axes);
     const line = {x: (-1) ** index * random.nextBetween(44, 58), y: random.nextBetween(-25, -12), width: random.nextBetween(26, 46), height: 0.3};
-    return loadBrush({...line, angle: Math.atan2(axis.y, axis.x) + random.nextBetween(-0.04, 0.04)}, {pigment: GRAPHITE, texture: 0.5});
+    return setSpritePigment({...line, angle: Math.atan2(axis.y, axis.x) + random.nextBetween(-0.04, 0.04)}, {pigment: GRAPHITE, texture: 0.5});
   });
 }
 
@@ -47,7 +47,7 @@ function listDrips(random: Random, {weather}: Stage, {skyPigments}: Pigments): {
   const runs = sampleRange(Math.round(14 * weather.rainfall), () => {
     const x = random.pickItem([-1, 1]) * random.nextBetween(26, 57);
     const height = random.nextBetween(14, 30);
-    return loadBrush({x, y: -28 + 16 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.35}, {pigment: skyPigments[5]});
+    return setSpritePigment({x, y: -28 + 16 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.35}, {pigment: skyPigments[5]});
   });
   return {runs, beads: runs.map(run => ({...run, y: run.y - run.height * 0.45, width: 1.5, height: 2.2, opacity: 0.5}))};
 }
@@ -59,7 +59,7 @@ export function paintMargin(stage: Stage, sheet: Layer, pigments: Pigments): voi
   const random = new Random(seed);
   const palette = [pigments.skyPigments[5], pigments.skyPigments[3], ...TOWN_PIGMENTS, pigments.accentPigment];
   const swatches = palette.map((pigment, index) =>
-    loadBrush({x: (index - (palette.length - 1) / 2) * SWATCH.spacing, y: SWATCH.y, width: SWATCH.size, height: SWATCH.size * 0.8}, {pigment}),
+    setSpritePigment({x: (index - (palette.length - 1) / 2) * SWATCH.spacing, y: SWATCH.y, width: SWATCH.size, height: SWATCH.size * 0.8}, {pigment}),
   );
   const {runs, beads} = listDrips(random, stage, pigments);
   passes.drawSprites(sheet, strokeShader, [...runs, ...listGuideLines(random, stage)]);

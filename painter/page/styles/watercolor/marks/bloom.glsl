@@ -6,5 +6,5 @@ void main() {
   Paper paper = readPaper(vView);
   float depth = (0.72 * sqrt(vParameters.x) - length(vLocal) + paper.mottle * 0.75 + paper.roughness * 0.3) * vSize.y * 0.5;
   float change = (getBloomFactor(depth) - 1.0) * smoothRamp(1.0, 0.85, length(vLocal));
-  fragmentColor = layPigment(uSkyPigments[4] * max(change, 0.0), max(-change, 0.0)) * vColor.a * getPaintedCoverage(vView);
+  fragmentColor = blendPigment(uSkyPigments[4] * max(change, 0.0), max(-change, 0.0)) * vColor.a * getPaintedCoverage(vView);
 }

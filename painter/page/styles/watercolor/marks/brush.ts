@@ -4,7 +4,7 @@ import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
 
 /** What a brush carries for dab.glsl and stroke.glsl. */
-export interface BrushLoad {
+export interface SpritePigment {
   pigment: Color;
   /** The fraction of the existing pigment that it removes. At 0 it is a transparent glaze. */
   lift?: number;
@@ -12,9 +12,9 @@ export interface BrushLoad {
   texture?: number;
 }
 
-export const CLEAN_WATER = createPigment(0xffffff);
+export const ZERO_DENSITY = createPigment(0xffffff);
 
-export function loadBrush(sprite: Sprite, {pigment, lift = 0, texture = 0}: BrushLoad): Sprite {
+export function setSpritePigment(sprite: Sprite, {pigment, lift = 0, texture = 0}: SpritePigment): Sprite {
   return {...sprite, color: pigment, parameters: [lift, texture]};
 }
 

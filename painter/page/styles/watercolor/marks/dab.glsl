@@ -7,5 +7,5 @@ void main() {
   float radius = min(vSize.x, vSize.y) * 0.5;
   float depth = (0.85 - length(vLocal) + paper.roughness * 0.4) * radius + paper.tooth * min(0.3 * radius, 0.4);
   float strength = getWashStrength(depth, max(vParameters.y * radius, uPixelSize));
-  fragmentColor = layPigment(vColor.rgb * strength * (1.0 + paper.mottle), vParameters.x * min(strength, 1.0)) * vColor.a;
+  fragmentColor = blendPigment(vColor.rgb * strength * (1.0 + paper.mottle), vParameters.x * min(strength, 1.0)) * vColor.a;
 }

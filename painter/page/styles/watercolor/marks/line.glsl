@@ -4,5 +4,5 @@
 
 void main() {
   float coverage = getCoverage(getCapsuleDistance(vLocal * vSize * 0.5, vSize) + (0.2 + 0.6 * readPaper(vView).tooth) * vSize.y * 0.5);
-  fragmentColor = layPigment(vColor.rgb, 1.0) * coverage * vColor.a;
+  fragmentColor = blendPigment(vColor.rgb, 1.0) * coverage * vColor.a;
 }

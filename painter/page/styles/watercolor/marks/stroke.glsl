@@ -8,5 +8,5 @@ void main() {
   float halfWidth = min(vSize.x, vSize.y) * 0.5;
   float depth = ((1.0 - point.x * point.x) * (0.9 + paper.roughness * 0.4) - abs(point.y)) * halfWidth;
   float strength = getWashStrength(depth, uPixelSize) * smoothRamp(-0.1, 0.1, paper.tooth + 0.6 - vParameters.y);
-  fragmentColor = layPigment(vColor.rgb * strength * (1.0 - 0.35 * point.x + paper.mottle), vParameters.x * min(strength, 1.0)) * vColor.a;
+  fragmentColor = blendPigment(vColor.rgb * strength * (1.0 - 0.35 * point.x + paper.mottle), vParameters.x * min(strength, 1.0)) * vColor.a;
 }

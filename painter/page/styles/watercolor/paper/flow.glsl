@@ -2,9 +2,10 @@
 
 // In view units.
 const float HALF_WIDTH = 66.0;
-const float GROUND_CENTRE = 8.0;
+const float PERSPECTIVE_HALF_WIDTH = 72.0;
+const float GROUND_CENTER = 8.0;
 const float GROUND_RADIUS = 37.5;
-const float DOME_CENTRE = 44.0;
+const float DOME_CENTER = 44.0;
 const float DOME_RADIUS = 58.0;
 const float TAPE_WIDTH = 4.2;
 // The sheet stays blank below this, for the town's name.
@@ -19,11 +20,13 @@ uniform float uIsOval;
 uniform float uIsTaped;
 
 float getVignetteDepth(vec2 point) {
-  float halfWidth = HALF_WIDTH + 26.0 * max(smoothRamp(55.0, 118.0, vView.y) * (1.0 - uIsOval), uIsTaped);
-  float height = max((GROUND_CENTRE - vView.y) / GROUND_RADIUS, uIsOval * (vView.y - DOME_CENTRE) / DOME_RADIUS);
-  vec2 powers = pow(vec2(abs(vView.x) / halfWidth, max(height, 0.0)), vec2(2.6));
+  // A perspective view has houses up to its edges, so its painting is wider and squarer.
+  float squareness = isPerspective() ? 4.0 : 2.6;
+  float halfWidth = (isPerspective() ? PERSPECTIVE_HALF_WIDTH : HALF_WIDTH) + 26.0 * max(smoothRamp(55.0, 118.0, vView.y) * (1.0 - uIsOval), uIsTaped);
+  float height = max((GROUND_CENTER - vView.y) / GROUND_RADIUS, uIsOval * (vView.y - DOME_CENTER) / DOME_RADIUS);
+  vec2 powers = pow(vec2(abs(vView.x) / halfWidth, max(height, 0.0)), vec2(squareness));
   float brushStrokes = getFractalNoise(getRotation(uStrokeSlant) * point * vec2(0.022, 0.17)) - 0.5;
-  float depth = (1.0 - pow(powers.x + powers.y, 1.0 / 2.6)) * 42.0 + brushStrokes * uRaggedness;
+  float depth = (1.0 - pow(powers.x + powers.y, 1.0 / squareness)) * 42.0 + brushStrokes * uRaggedness;
   float marginHeight = vView.y + 0.0016 * vView.x * vView.x + 7.0 * (getNoise(point * 0.08) - 0.6);
   return depth - 16.0 * smoothRamp(MARGIN_TOP + 6.0, MARGIN_TOP - 4.0, marginHeight);
 }

@@ -6,7 +6,7 @@ void main() {
   vec2 point = vView + uSeedOffset;
   vec2 grainPoint = GRAIN_ROTATION * point * 1.9;
   float grain = getNoise(grainPoint);
-  float fibre = getNoise(point * 4.3);
-  float relief = 0.5 + 0.6 * (getNoise(grainPoint + vec2(0.45, -0.1)) - grain) + 0.2 * (fibre - 0.5);
-  fragmentColor = vec4(0.58 * grain + 0.42 * fibre, relief, getFractalNoise(point * 0.36), getFractalNoise(GRAIN_ROTATION * point * 0.12));
+  float fiber = getNoise(point * 4.3);
+  float relief = 0.5 + 0.6 * (getNoise(grainPoint + vec2(0.45, -0.1)) - grain) + 0.2 * (fiber - 0.5);
+  fragmentColor = vec4(0.58 * grain + 0.42 * fiber, relief, getFractalNoise(point * 0.36), getFractalNoise(GRAIN_ROTATION * point * 0.12));
 }

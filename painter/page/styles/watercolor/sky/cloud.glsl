@@ -34,5 +34,5 @@ void main() {
   vec3 density = mix(uCloudPigment * 0.6, shadePigment, shade) + GAMBOGE * 0.07 * saturate(depth * 0.2) * (1.0 - shade);
   // The sky's pigment gathers against the dry edge.
   vec3 rim = uSkyPigments[4] * 0.2 * smoothRamp(-1.2, 0.0, depth) * (1.0 - lowness) * (1.0 - reserve);
-  fragmentColor = layPigment(density * reserve + rim, reserve * (1.0 - 0.3 * uDarkness));
+  fragmentColor = blendPigment(density * reserve + rim, reserve * (1.0 - 0.3 * uDarkness));
 }

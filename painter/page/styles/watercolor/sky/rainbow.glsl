@@ -9,5 +9,5 @@ void main() {
   float across = (length(vec2(vLocal.x * vSize.x, (vLocal.y + 1.0) * vSize.y) * 0.5) - vSize.y) / HALF_WIDTH + 1.3 + paper.roughness * 0.35;
   vec3 shares = saturate(1.0 - abs(across - vec3(0.6, 0.05, -0.55)) * 1.7);
   float strength = smoothRamp(1.1, 0.7, abs(across)) * smoothRamp(-1.0, -0.6, vLocal.y) * (0.75 + paper.mottle);
-  fragmentColor = layPigment(mat3(ROSE * 1.2, GAMBOGE * 0.8, COBALT) * shares, 1.0) * strength;
+  fragmentColor = blendPigment(mat3(ROSE * 1.2, GAMBOGE * 0.8, COBALT) * shares, 1.0) * strength;
 }

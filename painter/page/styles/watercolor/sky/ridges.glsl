@@ -20,6 +20,6 @@ void main() {
     vec3 density = (farPigment + COBALT * 0.15 * float(ridge)) * (0.55 + 0.5 / (1.0 + 0.2 * abs(depths[ridge])) + 0.7 * paper.mottle + 0.3 * uDarkness);
     density = mix(density, uCloudPigment * 0.7, snow) + VIOLET * 0.5 * shades[ridge];
     density = mix(density, GAMBOGE * 0.7, 0.85 * lights[ridge]);
-    fragmentColor = mix(fragmentColor, layPigment(density * max(strength, 1.0), 1.0), min(strength, 1.0) * footFade);
+    fragmentColor = mix(fragmentColor, blendPigment(density * max(strength, 1.0), 1.0), min(strength, 1.0) * footFade);
   }
 }

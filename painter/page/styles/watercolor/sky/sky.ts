@@ -1,7 +1,7 @@
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
-import {createStrip, getHorizonHeight, listWidestClouds, MAX_RIDGE_HEIGHT} from '@veduta/painter/page/landscape/landscape';
+import {createStrip, getHorizonHeight, getRidgeArea, listWidestClouds} from '@veduta/painter/page/landscape/landscape';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -39,7 +39,7 @@ export function renderSky(stage: Stage): Layer {
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);
   if (layout.effects.includes('rainbow')) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_RADIUS)]);
-  passes.drawSprites(sky, ridgesShader, [createStrip(horizon - 3, horizon + MAX_RIDGE_HEIGHT)]);
+  passes.drawSprites(sky, ridgesShader, [getRidgeArea(layout)]);
   return sky;
 }
 

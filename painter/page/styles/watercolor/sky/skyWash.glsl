@@ -44,13 +44,13 @@ void main() {
   sky *= 1.0 - max(skippedPaper * (0.85 - 0.7 * uDarkness), getSaltCoverage(paper) * activity * (0.92 - 0.2 * uDarkness));
 
   vec3 ground = mix(uSkyPigments[4] * 0.6, uAccentPigment * 0.6 + uSkyPigments[3] * 0.45, smoothRamp(-0.1, 0.15, flow.mixture)) * (0.9 + flow.dilution);
-  ground = removeGrey(ground, 0.4) + VIOLET * 0.4 * uDarkness;
+  ground = removeGray(ground, 0.4) + VIOLET * 0.4 * uDarkness;
   float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
-  density = removeGrey(density, 0.16 * uOvercast + 0.3 * uHaze * uDarkness) + VIOLET * 0.55 * uHaze * uDarkness;
+  density = removeGray(density, 0.16 * uOvercast + 0.3 * uHaze * uDarkness) + VIOLET * 0.55 * uHaze * uDarkness;
   float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22);
   // A first, very thin wash tints the paper above an oval painting.
   float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);
-  fragmentColor = layPigment(density * max(strength, underwash), 1.0);
+  fragmentColor = blendPigment(density * max(strength, underwash), 1.0);
 }

@@ -9,5 +9,5 @@ void main() {
   float halo = smoothRamp(0.92, 0.15, length(vLocal) + paper.mottle * 0.28) * smoothRamp(1.0, 0.9, length(vLocal));
   float disc = getWashStrength(depth, 0.25 + 4.0 * uFog + 2.5 * smoothRamp(0.0, -vParameters.x, point.y));
   vec3 density = uSunPigment * disc * (0.7 + 0.9 * paper.mottle) + mix(GAMBOGE, uSunPigment, 0.5) * halo * halo * (0.36 + 0.2 * uHeat) * saturate(1.0 - disc);
-  fragmentColor = layPigment(density, halo) * vColor.a * getPaintedCoverage(vView);
+  fragmentColor = blendPigment(density, halo) * vColor.a * getPaintedCoverage(vView);
 }

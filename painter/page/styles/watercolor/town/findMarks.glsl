@@ -5,6 +5,8 @@
 // In view units.
 const float LINE_WIDTH = 0.15;
 const float MIN_DEPTH_STEP = 0.9;
+// In scene units. Near the camera, outlining every sill and frame would bury the washes in pencil.
+const float MIN_RELIEF = 0.5;
 
 float getSilhouettePressure(Surface occluder) {
   if (occluder.material == MATERIAL_FOLIAGE) return 0.0;
@@ -32,10 +34,11 @@ void main() {
   Surface occluder = readSurface(edge.texel);
 
   bool isHorizon = occluder.kind == KIND_GROUND && surface.material == MATERIAL_NONE;
-  bool isEdge = edge.depthStep > MIN_DEPTH_STEP && !isHorizon;
+  float minDepthStep = max(MIN_DEPTH_STEP, MIN_RELIEF * getDepthScale(readDepth(edge.texel)));
+  bool isEdge = edge.depthStep > minDepthStep && !isHorizon;
   bool isOutline = isEdge && occluder.objectId != surface.objectId;
   float silhouette = float(isEdge) * getSilhouettePressure(occluder) * (isOutline ? 1.0 : 0.6);
   float crease = findCrease(texel, LINE_WIDTH * 0.6) * getCreasePressure(surface);
   bool isCrisp = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind == KIND_PROP || surface.kind == KIND_SKY;
-  fragmentColor = vec4(max(silhouette, crease) * getLineVisibility(occluder), isOutline, surface.material == MATERIAL_FOLIAGE, isCrisp);
+  fragmentColor = vec4(max(silhouette, crease) * getLineVisibility(occluder), isOutline && occluder.kind != KIND_PROP, surface.material == MATERIAL_FOLIAGE, isCrisp);
 }

@@ -4,8 +4,8 @@
 #include "../include/pigment.glsl"
 
 void main() {
-  vec2 centre = vView - vLocal * vSize * 0.5;
-  float isVisible = step(readDepth(toTexel(centre)), vDepth + 1.5);
+  vec2 center = vView - vLocal * vSize * 0.5;
+  float isVisible = step(readDepth(toTexel(center)), vDepth + 1.5);
   float glow = smoothRamp(0.85, 0.0, length(vLocal) + readPaper(vView).roughness * 0.4);
-  fragmentColor = layPigment(mix(ROSE * 0.5, GAMBOGE * 0.6, glow), 1.0) * glow * glow * 0.6 * isVisible * getPaintedCoverage(vView);
+  fragmentColor = blendPigment(mix(ROSE * 0.5, GAMBOGE * 0.6, glow), 1.0) * glow * glow * 0.6 * isVisible * getPaintedCoverage(vView);
 }

@@ -11,5 +11,5 @@ void main() {
   // A mover's id changes during the loop, and would change its pigments with it.
   surface.objectId = 0;
   if (isHidden(surface.position)) discard;
-  fragmentColor = layPigment(paintSurface(surface, projectPoint(surface.position).xy) * DENSITY_GAIN, 1.0);
+  fragmentColor = blendPigment(paintSurface(surface, projectPoint(surface.position).xy) * DENSITY_GAIN, 1.0);
 }

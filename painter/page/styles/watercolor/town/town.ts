@@ -3,17 +3,17 @@ import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
-import dryWashesShader from '@veduta/painter/page/styles/watercolor/town/dryWashes.glsl';
+import blendMoversShader from '@veduta/painter/page/styles/watercolor/town/blendMovers.glsl';
+import blendTownShader from '@veduta/painter/page/styles/watercolor/town/blendTown.glsl';
 import findLightsShader from '@veduta/painter/page/styles/watercolor/town/findLights.glsl';
 import findMarksShader from '@veduta/painter/page/styles/watercolor/town/findMarks.glsl';
 import findMotionShader from '@veduta/painter/page/styles/watercolor/town/findMotion.glsl';
 import haloShader from '@veduta/painter/page/styles/watercolor/town/halo.glsl';
 import {listLampHalos, listPulsingHalos} from '@veduta/painter/page/styles/watercolor/town/lampHalos';
-import layMoversShader from '@veduta/painter/page/styles/watercolor/town/layMovers.glsl';
-import layTownShader from '@veduta/painter/page/styles/watercolor/town/layTown.glsl';
-import layWashesShader from '@veduta/painter/page/styles/watercolor/town/layWashes.glsl';
-import liftGlowShader from '@veduta/painter/page/styles/watercolor/town/liftGlow.glsl';
 import paintMoverShader from '@veduta/painter/page/styles/watercolor/town/paintMover.glsl';
+import resolveWashesShader from '@veduta/painter/page/styles/watercolor/town/resolveWashes.glsl';
+import shadeWashesShader from '@veduta/painter/page/styles/watercolor/town/shadeWashes.glsl';
+import subtractGlowShader from '@veduta/painter/page/styles/watercolor/town/subtractGlow.glsl';
 import waterShader from '@veduta/painter/page/styles/watercolor/town/water.glsl';
 
 /** In view units. */
@@ -21,7 +21,7 @@ const BLUR_RADII = {edge: 1.3, marks: 1.8, bleed: 4.5, glow: 16};
 const BLEED_MARGIN = 5;
 
 function renderWashes({passes, townArea: area, findRegion}: Stage, region: Region): Layer {
-  const washes = passes.renderLayer(layWashesShader, {area, region: findRegion()});
+  const washes = passes.renderLayer(shadeWashesShader, {area, region: findRegion()});
   const marks = passes.renderLayer(findMarksShader, {area, region: findRegion({margin: 0.5})});
   const nearBlur = passes.blurLayer(washes, BLUR_RADII.edge);
   const uniforms = {
@@ -31,13 +31,13 @@ function renderWashes({passes, townArea: area, findRegion}: Stage, region: Regio
     uFarBlur: passes.blurLayer(nearBlur, BLUR_RADII.bleed),
     uBlurredMarks: passes.blurLayer(marks, BLUR_RADII.marks),
   };
-  return passes.renderLayer(dryWashesShader, {area, region, uniforms});
+  return passes.renderLayer(resolveWashesShader, {area, region, uniforms});
 }
 
 /** Lightens `sky` around floodlit landmarks and lit windows. */
-export function liftTownGlow({passes, townArea: area}: Stage, sky: Layer): void {
+export function subtractTownGlow({passes, townArea: area}: Stage, sky: Layer): void {
   const uGlow = passes.blurLayer(passes.blurLayer(passes.renderLayer(findLightsShader, {area, resolution: 0.25}), BLUR_RADII.bleed), BLUR_RADII.glow);
-  passes.drawSprites(sky, liftGlowShader, [area], {uGlow});
+  passes.drawSprites(sky, subtractGlowShader, [area], {uGlow});
 }
 
 /** Paints the town once. Returns what lays it, its water and its movers on `painting`. */
@@ -53,10 +53,10 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   const uReflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: 0.4, uniforms: {uTown: town}});
 
   return phase => {
-    passes.drawSprites(painting, layTownShader, region, {uTown: town, uSurfaceMask});
+    passes.drawSprites(painting, blendTownShader, region, {uTown: town, uSurfaceMask});
     passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
     passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
     const movers = renderMovers?.(paintMoverShader, phase);
-    if (movers) passes.drawSprites(painting, layMoversShader, movers.region, {uMovers: movers.layer});
+    if (movers) passes.drawSprites(painting, blendMoversShader, movers.region, {uMovers: movers.layer});
   };
 }

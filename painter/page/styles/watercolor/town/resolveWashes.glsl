@@ -29,7 +29,7 @@ void main() {
   float wetness = smoothRamp(0.52, 0.85, getNoise(vView * 0.075 + uSeedOffset) + 0.14 * max(uRainfall, uFog) + paper.mottle * 0.3) * (1.0 - crispness);
   vec4 paint = mix(wash, nearBlur, wetness * 0.4);
   paint.rgb += max(wash.rgb - nearBlur.rgb, 0.0) * 0.7 * (1.0 - wetness);
-  paint.rgb = mix(paint.rgb, max(paint.rgb, removeGrey(farBlur.rgb, 0.55) * 1.25), wetness * 0.7 * (1.0 - 0.8 * uDarkness));
+  paint.rgb = mix(paint.rgb, max(paint.rgb, removeGray(farBlur.rgb, 0.55) * 1.25), wetness * 0.7 * (1.0 - 0.8 * uDarkness));
   paint.rgb *= 1.0 + paper.mottle * mix(1.3, 0.8, uDarkness);
   paint.rgb *= mix(getBloomFactor((paper.mottle - 0.13) * 22.0 + paper.roughness * 3.0), 1.0, 0.25 + 0.4 * crispness);
 
@@ -37,5 +37,5 @@ void main() {
   paint = mix(paint, vec4(0.0, 0.0, 0.0, 1.0), gap);
   float pressure = max(smoothRamp(-0.3, 0.2, waver.y), 0.6 * crispness) * smoothRamp(-12.0, -2.0, flow.paintedDepth);
   float pencil = sampleLayer(uMarks, toTownUv(vView - waver.yx * 0.22)).r * pressure * (0.95 + 1.2 * paper.tooth + 0.45 * uFineLines);
-  fragmentColor = paint + layPigment(GRAPHITE * pencil, 0.0);
+  fragmentColor = paint + blendPigment(GRAPHITE * pencil, 0.0);
 }

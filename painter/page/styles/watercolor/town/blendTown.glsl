@@ -1,5 +1,6 @@
-// Lays the dried town on the painting. Foliage sways during the loop.
+// Lays the dried town on the painting. During the loop, foliage sways and glazes of shadow pass over it.
 
+#include "../../../shaders/include/passingShadow.glsl"
 #include "../include/pigment.glsl"
 
 uniform sampler2D uTown;
@@ -10,4 +11,6 @@ void main() {
   // Subtracting the wave at phase 0 leaves a still untouched, and therefore sharp.
   float sway = (getWave(start + uPhase * (2.0 + 4.0 * uWind)) - getWave(start)) * sampleLayer(uSurfaceMask, toTownUv(vView)).b * (0.09 + 0.1 * uWind);
   fragmentColor = sampleLayer(uTown, toTownUv(vView + vec2(sway, 0.0)));
+  float shadow = smoothRamp(0.0, 0.12, getPassingShadowDepth(vView) + readPaper(vView).roughness * 0.12);
+  fragmentColor += blendPigment(VIOLET * 0.45 * shadow * fragmentColor.a, 0.0);
 }
