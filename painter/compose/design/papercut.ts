@@ -20,7 +20,8 @@ const SHOWERS: Record<WeatherPhrase['precipitation'], PaperDesign['showers']> = 
 };
 
 export function designPapercut({brief, weather, options, variantIndex, random}: DesignInput): PaperDesign {
-  const isSkyOpen = Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
+  // The aerial view's sky is too low for rings around the sun.
+  const isSkyOpen = brief.view !== 'aerial' && Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
   return {
     style: 'papercut',
     motif: pickVariant(variantIndex, options.paperMotifs[isSkyOpen ? 'open' : 'covered']),

@@ -120,3 +120,8 @@ export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
     uSnowLine: ridges[0] === 'snowyPeaks' ? SNOW_LINE_HEIGHT * getRidgeScale(layout) : VIEW.height,
   });
 }
+
+/** Returns `stage` with regions that leave out the tiles below the view y `bottom`, which the style covers or leaves blank. */
+export function cropRegions(stage: Stage, bottom: number): Stage {
+  return {...stage, findRegion: query => stage.findRegion(query).filter(({y, height}) => y + height / 2 > bottom)};
+}

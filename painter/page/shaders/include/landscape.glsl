@@ -102,6 +102,12 @@ float getSnowCapDepth(vec2 view) {
   return view.y - uHorizonHeight - uSnowLine + 7.0 * (abs(fract(view.x * 0.19 + getNoise(view * 0.15)) - 0.5) - 0.25);
 }
 
+// How far a surface faces the light. A mountain is always lit from the side, because it would be flat from the front.
+float getLightFacing(Surface surface) {
+  float sideFacing = toView(surface.normal).x * sign(toView(uSunDirection).x);
+  return surface.kind == KIND_BACKDROP ? 0.35 + 1.4 * sideFacing : dot(surface.normal, uSunDirection);
+}
+
 // 0 by day, however grey, and 1 at night.
 float getNightLevel() {
   return smoothRamp(0.55, 1.0, uDarkness);

@@ -1,25 +1,26 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
+import {getDesign} from '@veduta/painter/models/scene/design';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
-import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
+import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {ILLUSTRATION_EFFECTS} from '@veduta/painter/page/styles/illustration/effects';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
 import {prepareTitleBand, TITLE_BAND_TOP} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
-import {getDesign} from '@veduta/painter/models/scene/design';
 import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import {placeDisc} from '@veduta/painter/page/styles/illustration/sky/disc';
 import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
-import {prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
+import {getPosterSupersampling, prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
 /** A screen-printed travel poster: the town in its landscape under a graphic sky, above a band with its name. */
 export const ILLUSTRATION: StyleDefinition = {
   detail: DETAIL_LEVELS.medium,
   supersampling: 2,
+  getMaxSupersampling: getPosterSupersampling,
   hasShadowMap: true,
   hasSmokeMesh: true,
   prepareFrames(stage) {
@@ -28,7 +29,7 @@ export const ILLUSTRATION: StyleDefinition = {
     const inks = mixPosterInks(stage, design.colorway);
     shareLandscapeUniforms(stage);
     stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [disc.x, disc.y, disc.radius]});
-    const drawTown = prepareTown(stage);
+    const drawTown = prepareTown(cropRegions(stage, TITLE_BAND_TOP - 1));
     const drawEffects = prepareEffects({...stage, inks}, ILLUSTRATION_EFFECTS);
     const drawFoliage = prepareFoliage(stage, inks);
     const drawTitleBand = prepareTitleBand(stage, design, inks);

@@ -1,6 +1,6 @@
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
-import {shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
+import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -32,7 +32,7 @@ export const WATERCOLOR: StyleDefinition = {
     const painting = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
     const background = renderSky(stage);
     paintMargin(stage, background, pigments);
-    const drawTown = prepareTown(stage, painting);
+    const drawTown = prepareTown(cropRegions(stage, PRECIPITATION_BOTTOM), painting);
     if (layout.light.time === 'night') subtractTownGlow(stage, background);
     const drawClouds = prepareClouds(stage, painting);
     const drawEffects = prepareEffects({...stage, painting}, WATERCOLOR_EFFECTS);

@@ -1,4 +1,4 @@
-// Prints a surface with one of the town's inks, at one of two light levels.
+// Prints a surface with one of the town's inks, at one of two light levels. `HAS_LAMPS` is a flag of the shader's variant.
 #include "../../../shaders/include/landscape.glsl"
 #include "../../../shaders/include/shadow.glsl"
 #include "chooseInk.glsl"
@@ -26,7 +26,7 @@ bool isInHardShadow(Surface surface) {
 
 // 1 in the light and 0 in the shade. Curved surfaces pass from one to the other through dots.
 float getLightLevel(Surface surface, vec2 view) {
-  float facing = dot(surface.normal, uSunDirection);
+  float facing = getLightFacing(surface);
   bool isNatural = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_ROCK;
   float tone = isNatural ? (facing - 0.2) * 2.6 : (facing - 0.08) * 7.0;
   // A lattice's shadows on itself would be noise.
@@ -84,7 +84,7 @@ vec3 shadeSurface(Surface surface, vec2 view) {
   vec3 lightInk = isWater(surface) ? vec3(getMaxChannel(uLightInk)) : uLightInk;
   vec3 color = ink * mix(shadeInk, lightInk, lightLevel);
 
-  color = applyNight(color, ink, lightLevel, surface, view);
+  if (HAS_LAMPS) color = applyNight(color, ink, lightLevel, surface, view);
   if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);
   // After dark, lights shine through distance and fog.
   return mix(applyAtmosphere(color, surface, view), color, 0.8 * getNightLevel() * getGlowLevel(surface));

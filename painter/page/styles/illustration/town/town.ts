@@ -1,11 +1,11 @@
+import {clamp, type Range} from '@veduta/painter/models/kit';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
-import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
+import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import {getRidgeArea} from '@veduta/painter/page/landscape/landscape';
 import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {TITLE_BAND_TOP} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
 import printMoverShader from '@veduta/painter/page/styles/illustration/town/printMover.glsl';
 import printPassingShadowShader from '@veduta/painter/page/styles/illustration/town/printPassingShadow.glsl';
 import printTownShader from '@veduta/painter/page/styles/illustration/town/printTown.glsl';
@@ -15,6 +15,14 @@ import waterShader from '@veduta/painter/page/styles/illustration/town/water.gls
 import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
+/** More samples than this across the frame no longer smooth an edge visibly. */
+const MAX_SAMPLE_COLUMN_COUNT = 2160;
+const SUPERSAMPLINGS: Range = [1.25, 2];
+
+export function getPosterSupersampling(frameWidth: number): number {
+  return clamp(MAX_SAMPLE_COLUMN_COUNT / frameWidth, ...SUPERSAMPLINGS);
+}
+
 /** Prints the town and its horizon once. Returns what draws them, their water and their movers over the sky of a frame. */
 export function prepareTown(stage: Stage): FrameDrawer {
   const {passes, frame, townArea: area, findRegion, renderMovers, weather} = stage;
@@ -22,9 +30,9 @@ export function prepareTown(stage: Stage): FrameDrawer {
   const ridgeRegion = [getRidgeArea(stage.layout)];
   const ridges = passes.renderLayer(ridgesShader, {area: frame.area, region: ridgeRegion, filter: 'nearest'});
 
-  const region = findRegion({margin: 0.5}).filter(tiles => tiles.y + tiles.height > TITLE_BAND_TOP);
+  const region = findRegion({margin: 0.5});
   const town = passes.createLayer({area});
-  const supersampledTown = passes.renderLayer(printTownShader, {area, region, resolution: 2});
+  const supersampledTown = passes.renderLayer(defineLampFlag(printTownShader, stage), {area, region, resolution: getPosterSupersampling(frame.target.width)});
   passes.drawLayer(town, supersampledTown, region);
   passes.disposeLayer(supersampledTown);
 
@@ -40,7 +48,7 @@ export function prepareTown(stage: Stage): FrameDrawer {
     passes.drawSprites(frame, animateTownShader, region, {uTown: town, uSurfaceMask, uFlash: getFlash(stage, phase)});
     passes.drawSprites(frame, waterShader, waterRegion, {uSurfaceMask, uReflection});
     if (hasPassingShadows) passes.drawSprites(frame, printPassingShadowShader, region, {uTown: town});
-    const movers = renderMovers?.(printMoverShader, phase);
+    const movers = renderMovers?.(defineLampFlag(printMoverShader, stage), phase);
     if (movers) passes.drawLayer(frame, movers.layer, movers.region);
   };
 }

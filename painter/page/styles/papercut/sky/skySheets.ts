@@ -95,7 +95,7 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
     uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments), NearestFilter),
     uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
   };
-  const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {...stack, uSheetCount: sheets.length}});
+  const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, uniforms: {...stack, uSheetCount: sheets.length}});
   const hasSurround = sheets.some(sheet => sheet.isInFront);
   const restLimits = hasSurround ? REST_LIMITS.surrounded : REST_LIMITS.open;
   function drawBackground(phase: number): void {

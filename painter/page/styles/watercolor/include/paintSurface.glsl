@@ -43,7 +43,7 @@ vec3 mixLocalPigment(Surface surface, float variation) {
 
 // 1 in shade. The edge is wet on foliage and under cloud, and dry in sunshine.
 float getShade(Surface surface, Paper paper) {
-  float facing = dot(surface.normal, uSunDirection);
+  float facing = getLightFacing(surface);
   float formShade = smoothRamp(0.24, 0.12, facing);
   if (surface.material == MATERIAL_FOLIAGE) formShade = smoothRamp(0.62, 0.2, facing + paper.roughness * 0.9);
   float castShade = surface.material == MATERIAL_METAL ? 0.0 : 1.0 - getSunExposure(surface, 0.15 + 2.0 * uShadowSoftness);
@@ -88,6 +88,6 @@ vec3 paintSurface(Surface surface, vec2 view) {
   vec3 local = applyWinter(mixLocalPigment(surface, variation), surface);
   float shade = getShade(surface, paper);
   vec3 day = paintDaylight(surface, local, shade, variation);
-  vec3 night = paintNight(surface, view, local, shade, variation);
+  vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, variation) : day;
   return applyAtmosphere(mix(day, night, getNightLevel()), surface);
 }

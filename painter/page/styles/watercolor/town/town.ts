@@ -1,5 +1,5 @@
 import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
-import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
+import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -20,8 +20,9 @@ import waterShader from '@veduta/painter/page/styles/watercolor/town/water.glsl'
 const BLUR_RADII = {edge: 1.3, marks: 1.8, bleed: 4.5, glow: 16};
 const BLEED_MARGIN = 5;
 
-function renderWashes({passes, townArea: area, findRegion}: Stage, region: Region): Layer {
-  const washes = passes.renderLayer(shadeWashesShader, {area, region: findRegion()});
+function renderWashes(stage: Stage, region: Region): Layer {
+  const {passes, townArea: area, findRegion} = stage;
+  const washes = passes.renderLayer(defineLampFlag(shadeWashesShader, stage), {area, region: findRegion()});
   const marks = passes.renderLayer(findMarksShader, {area, region: findRegion({margin: 0.5})});
   const nearBlur = passes.blurLayer(washes, BLUR_RADII.edge);
   const uniforms = {
@@ -56,7 +57,7 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
     passes.drawSprites(painting, blendTownShader, region, {uTown: town, uSurfaceMask});
     passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
     passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
-    const movers = renderMovers?.(paintMoverShader, phase);
+    const movers = renderMovers?.(defineLampFlag(paintMoverShader, stage), phase);
     if (movers) passes.drawSprites(painting, blendMoversShader, movers.region, {uMovers: movers.layer});
   };
 }
