@@ -57,18 +57,18 @@ const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
 const MAX_CLOUD_TOP = 0.76;
 /** In view units. */
 const MIN_BAND_HEIGHT = 34;
-/** A band of this height has each row's `count`. A narrower one has more, smaller clouds. */
+/** A band of this height has each row's `count`. A narrower one has more, flatter clouds. */
 const REFERENCE_BAND_HEIGHT = 95;
 
 function listRowClouds(row: CloudRow, horizon: number, bandHeight: number, random: Random): Cloud[] {
   const narrowness = Math.sqrt(REFERENCE_BAND_HEIGHT / bandHeight);
-  const count = Math.round(row.count * narrowness);
+  const count = Math.round(row.count * Math.sqrt(narrowness));
   return sampleRange(count, (_fraction, index) => {
     const height = random.nextBetween(...row.height);
     return {
       x: VIEW.left + ((index + random.nextBetween(0.1, 0.9)) / count) * VIEW.width,
       y: horizon + Math.min(random.nextBetween(...row.base), 1 - height) * bandHeight,
-      width: height * bandHeight * random.nextBetween(...row.widthPerHeight) * Math.sqrt(narrowness),
+      width: height * bandHeight * random.nextBetween(...row.widthPerHeight) * narrowness,
       height: height * bandHeight,
       seed: random.nextInteger(0, 9999),
     };

@@ -26,12 +26,15 @@ const WARMTH_HUE_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35,
 const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** A studio's backdrop may be any color, but an open sky must stay believable. */
 const DEFAULT_OPEN_SKY_STRENGTH = 0.4;
+const FOG_SKY_CLEARING = 0.55;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
 
 export function getLighting(light: Light, weather: Weather, lightAzimuth?: number): Lighting {
   const {clear, overcast} = light.isBlueHour ? BLUE_HOUR_KEYS : LIGHT_KEYS[light.time];
   const lighting = blendKeys(clear, overcast, weather.overcast);
+  // Fog lies low, under a clearer sky than its dim light suggests.
+  lighting.skyGradient = blendKeys(clear, overcast, weather.overcast * (1 - FOG_SKY_CLEARING * weather.fog)).skyGradient;
   if (light.time === 'day') lighting.sunDirection.y *= SUN_HEIGHT_FACTORS[light.warmth];
   lighting.sunDirection.normalize();
   if (lightAzimuth !== undefined) lighting.sunDirection.setFromSphericalCoords(1, Math.acos(lighting.sunDirection.y), MathUtils.degToRad(lightAzimuth));

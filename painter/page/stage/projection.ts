@@ -70,11 +70,12 @@ export function projectPositions({elements}: Matrix4, positions: Float32Array): 
   return {viewX, viewY};
 }
 
-/** Returns the bounds of those packed x, y, z `positions` that are in front of the camera. */
-export function measureProjectedBounds(projection: Matrix4, positions: Float32Array): Box2 {
+/** Returns the bounds of those packed x, y, z `positions` that are in front of the camera, and within `halfWidth` of its axis in view x. */
+export function measureProjectedBounds(projection: Matrix4, positions: Float32Array, halfWidth = Infinity): Box2 {
   const {viewX, viewY} = projectPositions(projection, positions);
   const {min, max} = new Box2();
   for (let vertex = 0; vertex < viewX.length; vertex++) {
+    if (Math.abs(viewX[vertex]) > halfWidth) continue;
     if (viewX[vertex] < min.x) min.x = viewX[vertex];
     if (viewX[vertex] > max.x) max.x = viewX[vertex];
     if (viewY[vertex] < min.y) min.y = viewY[vertex];

@@ -58,7 +58,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {layou
   const meshes = isAnimated ? [scene.staticMesh] : [scene.staticMesh, buildMovingMesh(scene, 0)];
   const geometries = meshes.map(mesh => passes.trackResource(createMeshGeometry(mesh)));
 
-  const {min, max} = measureProjectedBounds(getProjectionMatrix(layout.camera), scene.staticMesh.positions);
+  const {min, max} = measureProjectedBounds(getProjectionMatrix(layout.camera), scene.staticMesh.positions, VIEW.width);
   const {weather} = layout;
   const context: SceneContext = {
     passes,

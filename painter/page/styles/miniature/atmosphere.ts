@@ -1,10 +1,10 @@
 import type {Color} from 'three';
 
-import {getCosine, getDotProduct, getSine} from '@veduta/painter/models/kit';
+import {getCosine, getDotProduct, getSine, type Mesh} from '@veduta/painter/models/kit';
 import {getCameraAxes, getViewHeight} from '@veduta/painter/models/scene/camera';
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
-import type {SceneContext} from '@veduta/painter/page/stage/stage';
+import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
 import {getGlassOutline} from '@veduta/painter/page/styles/miniature/enclosure/glassOutline';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl';
@@ -20,10 +20,12 @@ const STUDIO_DISTANCE = 1000;
 const STUDIO_FOCUS_OFFSET = 8;
 const STUDIO_HAZE_START = 0.973;
 const FOG_PIXELS_PER_UNIT = 3;
-/** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the sky above the horizon. */
-const FOG_HEIGHT_FRACTIONS = {above: 0.25, within: 0.52};
+/** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the leading landmark's. */
+const FOG_HEIGHT_FRACTIONS = {above: 0.25, within: 0.85};
+/** In scene units. Fog stays above the roofs, however low the landmark is. */
+const MIN_LANDMARK_TOP = 40;
 /** The values of `uFogProfile`. */
-const FOG_PROFILES = {above: [100, 0.4, 2.6], within: [1, -0.7, 3.1], none: [1, 0, 0]};
+const FOG_PROFILES = {above: [100, 0.4, 2.6], within: [1, -0.6, 2.4], none: [1, 0, 0]};
 
 /** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
 export function getLightSide({layout, lighting}: SceneContext): number {
@@ -61,14 +63,20 @@ function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rain
   return [(world.optics.hazeStart / focusDistance) * (1 - 0.45 * haze), 0.55 * density, 0.45 * density ** 2];
 }
 
-function getFogUniforms({passes, layout, weather}: SceneContext): {uFogTop: Layer; uFogProfile: number[]} {
+/** Returns the height of the first landmark's top, in scene units. */
+function measureLandmarkTop({objects, indices, positions}: Mesh): number {
+  const {firstIndex, indexCount} = objects.find(({kind}) => kind === 'landmark') ?? {firstIndex: 0, indexCount: 0};
+  return indices.subarray(firstIndex, firstIndex + indexCount).reduce((top, vertex) => Math.max(top, positions[vertex * 3 + 1]), MIN_LANDMARK_TOP);
+}
+
+function getFogUniforms({passes, layout, weather, scene}: Stage): {uFogTop: Layer; uFogProfile: number[]} {
   const {lens} = layout.camera;
   if (!lens || getSetting(layout) !== 'outdoors' || weather.fog === 0) {
     return {uFogTop: passes.createEmptyLayer({format: 'rgba16f', filter: 'nearest'}), uFogProfile: FOG_PROFILES.none};
   }
   const isAbove = layout.view === 'aerial';
-  const skyHeight = ((getViewHeight(1) - lens.shift) * lens.focusDistance) / lens.focalLength;
-  const uniforms = {uFogHeight: isAbove ? lens.eye[1] * FOG_HEIGHT_FRACTIONS.above : lens.eye[1] + skyHeight * FOG_HEIGHT_FRACTIONS.within, uIsAboveFog: Number(isAbove)};
+  const uFogHeight = isAbove ? lens.eye[1] * FOG_HEIGHT_FRACTIONS.above : measureLandmarkTop(scene.staticMesh) * FOG_HEIGHT_FRACTIONS.within;
+  const uniforms = {uFogHeight, uIsAboveFog: Number(isAbove)};
   return {
     uFogTop: passes.renderLayer(fogTopShader, {area: FRAME_AREA, resolution: passes.limitResolution(FOG_PIXELS_PER_UNIT), format: 'rgba16f', filter: 'nearest', uniforms}),
     uFogProfile: isAbove ? FOG_PROFILES.above : FOG_PROFILES.within,
@@ -76,7 +84,7 @@ function getFogUniforms({passes, layout, weather}: SceneContext): {uFogTop: Laye
 }
 
 /** Shares the uniforms of sky.glsl, atmosphere.glsl and toneMap.glsl with all later passes. */
-export function shareAtmosphere(context: SceneContext): void {
+export function shareAtmosphere(context: Stage): void {
   const {passes, layout, lighting} = context;
   const setting = getSetting(layout);
   const {horizon, height} = getSkySpan(context);

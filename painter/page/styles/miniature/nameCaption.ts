@@ -6,7 +6,7 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import nameCaptionShader from '@veduta/painter/page/styles/miniature/nameCaption.glsl';
 
 /** Relative to the name on a plinth. */
-const MAX_ENLARGEMENT = 0.95;
+const MAX_ENLARGEMENT = 0.85;
 /** In view units. */
 const SCRIM = {margin: 64, height: 30};
 

@@ -20,10 +20,11 @@ const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
 const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 const float SHOP_HEIGHT = 2.7;
-const float LIT_WINDOW_FRACTION = 0.78;
+// By day and at night.
+const vec2 LIT_WINDOW_FRACTIONS = vec2(0.62, 0.8);
 
 bool isLitRoom(Surface surface) {
-  return isGlass(surface) && surface.emission > 1.0 - LIT_WINDOW_FRACTION * uLampLevel;
+  return isGlass(surface) && surface.emission > 1.0 - mix(LIT_WINDOW_FRACTIONS.x, LIT_WINDOW_FRACTIONS.y, uDarkness) * uLampLevel;
 }
 
 vec3 getShopInterior(vec2 point) {
@@ -50,8 +51,7 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
 
 vec3 getFloodlight(Surface surface, vec3 albedo) {
   // Floodlights stand on the ground, so they favor walls and undersides, and one side over the other.
-  vec3 normal = surface.normal;
-  float facing = saturate(0.62 - 0.5 * normal.y + 0.16 * normal.z - 0.36 * normal.x);
+  float facing = saturate(0.74 - 0.55 * surface.normal.y + 0.3 * toView(surface.normal).x * sign(toView(uSunDirection).x));
   // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
   vec3 reflectance = albedo * surface.floodlight / (0.7 + 1.1 * getLuminance(albedo));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));

@@ -17,6 +17,13 @@ const vec3 SHADE_SIDE_GAIN = vec3(0.04, 0.08, 0.42);
 const vec3 CURTAIN_WALL_FILTER = vec3(0.5, 0.42, 0.48);
 const vec3 WINDOW_FILTER = vec3(0.5);
 const vec3 GOLD_FILTER = vec3(0.68, 0.56, 0.52);
+// The light of many windows and lamps, which fills the streets after dark up to about this height.
+const vec3 STREET_GLOW = vec3(0.4, 0.19, 0.055);
+const float STREET_GLOW_HEIGHT = 9.0;
+// The share of haze and fog that covers a landmark, which must stay recognizable.
+const float LANDMARK_VEIL = 0.72;
+const vec3 DISTANCE_TINT = vec3(0.72, 0.8, 1.15);
+const float DISTANCE_DESATURATION = 0.9;
 
 // By material id: the strength and the exponent of its highlight, and how far it mirrors the sky.
 uniform vec3 uSpecularParameters[MATERIAL_LIMIT];
@@ -68,6 +75,9 @@ vec3 getIndirectLight(Surface surface, Illumination light) {
 
 vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
   vec3 lamps = light.lamps * 1.5 / (1.0 + 0.35 * getMaxChannel(light.lamps));
+  bool isPaved = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_PAVING;
+  bool isInStreet = isPaved || surface.kind == KIND_HOUSE || surface.kind == KIND_PROP;
+  if (isInStreet) lamps += STREET_GLOW * (1.0 - 0.55 * light.skyVisibility) * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) * uDarkness * uDarkness;
   // Snow and pale floodlit stone would burn out.
   if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.55, 0.58, 0.4);
   if (surface.kind == KIND_LANDMARK) lamps *= 1.0 - 0.8 * getLuminance(albedo);
@@ -105,6 +115,9 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
     if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.45 + 0.55 * light.ambientOcclusion);
   }
   vec4 atmosphere = getAtmosphere(surface.position, view);
+  if (surface.kind == KIND_LANDMARK) atmosphere *= LANDMARK_VEIL;
+  // Air also takes the color out of what is behind it, or far woods would be mint green.
+  radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, atmosphere.a * DISTANCE_DESATURATION * (1.0 - uDarkness));
   return radiance * (1.0 - atmosphere.a) + atmosphere.rgb;
 }
 

@@ -3,9 +3,10 @@
 #include "../include/hdr.glsl"
 #include "mirrorSurface.glsl"
 
-const vec3 GLITTER_COLOR = vec3(1.0, 0.95, 0.82);
+const vec3 GLITTER_COLOR = vec3(1.0, 0.93, 0.76);
 // In view units.
 const float LIGHT_PATH_WIDTH = 34.0;
+const vec2 GLITTER_FADE = vec2(-60.0, -5.0);
 
 uniform sampler2D uTown;
 uniform sampler2D uWaves;
@@ -49,6 +50,8 @@ void main() {
   float foam = smoothRamp(0.72, 0.95, shoreProximity + slope.x * 0.35 + uWind * 0.25) * 0.35 * sign(shoreProximity);
   color = mix(color, uFoamColor, max(whitecap, foam) * openness);
   float glitter = uGlitter.x + uGlitter.y * smoothRamp(LIGHT_PATH_WIDTH, 0.0, abs(vView.x - uGlitter.z));
+  // Near the camera a glint would be as large as a boat.
+  glitter *= smoothRamp(GLITTER_FADE.x, GLITTER_FADE.y, vView.y);
   color = mix(color, GLITTER_COLOR, smoothRamp(0.0, 0.2, ripple.y + swell.y * 0.5 - 0.6 + glitter * 0.36) * sqrt(glitter) * 0.6 * openness);
   fragmentColor = vec4(color, 1.0) * sign(properties.r);
 }

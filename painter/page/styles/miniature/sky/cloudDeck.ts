@@ -2,7 +2,7 @@ import {interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {Layer} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {getCloudUniforms} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
+import {EDGE_WIDTHS, getCloudUniforms} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
 import cloudPuffShader from '@veduta/painter/page/styles/miniature/sky/cloudPuff.glsl';
 import {listCloudPuffs} from '@veduta/painter/page/styles/miniature/sky/cloudPuffs';
 
@@ -31,6 +31,7 @@ export function drawCloudDeck(stage: Stage, backdrop: Layer): void {
     passes.drawSprites(backdrop, cloudPuffShader, clouds.sort((first, second) => second.y - first.y).flatMap(listCloudPuffs), {
       ...getCloudUniforms(stage),
       uSoftness: 1,
+      uEdgeWidth: EDGE_WIDTHS.soft,
       uLitColor: skyColor.clone().lerp(lighting.cloudLitColor, contrast),
       uShadeColor: skyColor.clone().lerp(lighting.cloudShadeColor, contrast).multiplyScalar(0.86),
     });

@@ -1,4 +1,6 @@
-import {smoothStep} from '@veduta/painter/models/kit';
+import {Color} from 'three';
+
+import {interpolate, smoothStep} from '@veduta/painter/models/kit';
 import type {Cloud, Cloudscape} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import {type Layer, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
@@ -12,9 +14,12 @@ import {listCloudPuffs} from '@veduta/painter/page/styles/miniature/sky/cloudPuf
 import driftCloudsShader from '@veduta/painter/page/styles/miniature/sky/driftClouds.glsl';
 import highCloudsShader from '@veduta/painter/page/styles/miniature/sky/highClouds.glsl';
 
-const CLOUD_PIXELS_PER_UNIT = 5.2;
+const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
+export const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
+/** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
+const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
 /** In view units. High clouds end there, and so does the part of the sky that a video redraws. */
-const HIGH_CLOUD_TOP = 146;
+const HIGH_CLOUD_TOP = 136;
 /** In view units per loop, in calm air and in a gale. */
 const DRIFT_DISTANCES = {calm: 7, gale: 15};
 /** The phases between which the drifting clouds dissolve into their copy, which returns to the start. */
@@ -32,10 +37,14 @@ export function getCloudUniforms(stage: Stage): Uniforms {
   const {lighting, weather} = stage;
   const height = Math.max(smoothStep(0.2, 0.75, lighting.sunDirection.y), weather.overcast) * 0.85;
   return {
-    uLitColor: lighting.cloudLitColor.clone().multiplyScalar(1.3 - 0.35 * weather.overcast - 0.45 * lighting.darkness ** 2),
+    uLitColor: lighting.cloudLitColor
+      .clone()
+      .multiply(LOW_SUN_FILTER.clone().lerp(new Color(1, 1, 1), smoothStep(0.2, 0.5, height)))
+      .multiplyScalar(1.3 - 0.35 * weather.overcast - 0.45 * lighting.darkness ** 2),
     uShadeColor: lighting.cloudShadeColor,
     uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
     uSoftness: 0,
+    uEdgeWidth: EDGE_WIDTHS.crisp,
     uCloudHaze: 0,
   };
 }
@@ -43,7 +52,7 @@ export function getCloudUniforms(stage: Stage): Uniforms {
 export function renderCloud(stage: Stage, cloud: Cloud): CloudLayer {
   const {passes} = stage;
   const area = {x: cloud.x, y: cloud.y + cloud.width * 0.28, width: cloud.width * 1.24, height: cloud.width * 0.74};
-  const layer = passes.createLayer({area, resolution: Math.max(0.5, passes.limitResolution(CLOUD_PIXELS_PER_UNIT))});
+  const layer = passes.createLayer({area, resolution: passes.limitResolution(CLOUD_PIXELS_PER_UNIT.crisp)});
   passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud), getCloudUniforms(stage));
   return {cloud, layer};
 }
@@ -59,20 +68,22 @@ export function drawCloud(stage: Stage, {cloud, layer}: CloudLayer, phase: numbe
 
 /** Returns all the clouds of an open sky as one premultiplied layer, which is wider than the frame so that it can drift. */
 export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape): Layer {
-  const {passes, weather} = stage;
+  const {passes, layout, weather} = stage;
   const bottom = getSkySpan(stage).horizon;
   const puffs = clouds.flatMap(listCloudPuffs);
   const top = Math.max(highClouds ? HIGH_CLOUD_TOP : bottom + 1, ...puffs.map(({y, height}) => y + height / 2));
   const area = {x: 0, y: (bottom + top) / 2, width: FRAME_AREA.width + 2 * DRIFT_DISTANCES.gale, height: top - bottom};
-  const layer = passes.createLayer({area, resolution: passes.limitResolution(CLOUD_PIXELS_PER_UNIT)});
-  const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.8, uCloudHaze: 0.9};
-  if (highClouds) passes.fillLayer(layer, highCloudsShader, {uniforms: {...uniforms, uIsCellular: Number(highClouds === 'altocumulus')}});
+  // A lens that blurs the far town also softens the clouds behind it.
+  const softness = Math.max(weather.overcast, Math.min(0.4 * (layout.world?.optics.blur ?? 0), 1));
+  const layer = passes.createLayer({area, resolution: passes.limitResolution(interpolate(CLOUD_PIXELS_PER_UNIT.crisp, CLOUD_PIXELS_PER_UNIT.soft, softness))});
+  const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.8, uEdgeWidth: interpolate(EDGE_WIDTHS.crisp, EDGE_WIDTHS.soft, softness), uCloudHaze: 0.9};
+  if (highClouds) passes.fillLayer(layer, defineFlags(highCloudsShader, {IS_CELLULAR: highClouds === 'altocumulus'}), {uniforms});
   passes.drawSprites(layer, cloudPuffShader, puffs, uniforms);
   return layer;
 }
 
 export function drawCloudscape({passes, frame, weather, windSign}: Stage, layer: Layer, phase: number, flash: number): void {
-  const distance = windSign * (DRIFT_DISTANCES.calm + (DRIFT_DISTANCES.gale - DRIFT_DISTANCES.calm) * weather.wind);
+  const distance = windSign * interpolate(DRIFT_DISTANCES.calm, DRIFT_DISTANCES.gale, weather.wind);
   const weight = smoothStep(...DISSOLVE_PHASES, phase);
   const returnOffset = (phase - 1) * distance;
   passes.drawSprites(frame, DRIFT_SHADERS[Number(weight > 0 && weight < 1)], [layer.area], {

@@ -8,10 +8,12 @@ const vec3 TOWN_GLOW_COLOR = vec3(0.07, 0.035, 0.035);
 // The radius of the smooth lobe, as a fraction of the sprite's.
 const float LOBE_RADIUS = 0.68;
 const float EDGE_ROUGHNESS = 0.85;
-const float RELIEF_CONTRAST = 0.6;
+const float RELIEF_CONTRAST = 0.42;
 
 // 0 for a cloud with a flat base, and 1 for a bank that dissolves downwards.
 uniform float uSoftness;
+// The width of a lobe's sunlit edge, as a fraction of its radius.
+uniform float uEdgeWidth;
 uniform vec3 uLitColor;
 uniform vec3 uShadeColor;
 // The direction of the light in the picture.
@@ -24,16 +26,16 @@ void main() {
   vec2 cloudPoint = (vView - vParameters.xy) / cloudSize;
   vec2 noisePoint = vLocal * 0.021 * sqrt(vSize) * mix(1.0, 0.7, uSoftness) + vDepth;
   float billow = getBillows(noisePoint);
-  float relief = billow - 0.5 * (getBillows(noisePoint + uLightDirection * 0.012) + getBillows(noisePoint + uLightDirection * 0.034));
+  float relief = billow - getBillows(noisePoint + uLightDirection * 0.024);
 
   float radius = length(vLocal) / LOBE_RADIUS - (billow - 0.55) * EDGE_ROUGHNESS;
-  float edgeWidth = mix(0.75, 0.26 + 0.4 * uSoftness, smoothRamp(-0.35, 0.45, vLocal.y + 0.4 * vLocal.x * uLightDirection.x));
+  float edgeWidth = mix(0.75, uEdgeWidth, smoothRamp(-0.35, 0.45, vLocal.y + 0.4 * vLocal.x * uLightDirection.x));
   float edgeOpacity = smoothRamp(1.05, 1.05 - edgeWidth, radius) * smoothRamp(1.0, 0.9, length(vLocal));
-  float baseRipple = (getBillows(cloudPoint * vec2(0.45, 0.7) + vParameters.xy) - 0.55) * 0.3;
+  float baseRipple = (billow - 0.55) * 0.1 + (fract(vDepth * 7.0) - 0.5) * 0.08;
   float baseOpacity = smoothRamp(-0.08, 0.06 + 0.45 * uSoftness, cloudPoint.y + baseRipple);
 
   float facing = dot(vLocal * 0.42 + vec2(cloudPoint.x * 0.8, cloudPoint.y * 0.4), uLightDirection) + relief * RELIEF_CONTRAST;
-  float baseShade = smoothRamp(-0.06, 0.42 + 0.3 * uSoftness, cloudPoint.y + baseRipple + relief);
+  float baseShade = smoothRamp(-0.06, 0.42 + 0.3 * uSoftness, cloudPoint.y + baseRipple + relief * 0.35);
   vec3 color = mix(uShadeColor, uLitColor, smoothRamp(-0.42, 0.62, facing) * (0.12 + 0.88 * baseShade));
   color += TOWN_GLOW_COLOR * uDarkness * uDarkness * (1.0 - uSoftness) * (1.0 - baseShade);
   float haze = uCloudHaze * exp(-5.0 * max(getAltitude(vec2(0.0, mix(vParameters.y, vView.y, 0.4))), 0.0));

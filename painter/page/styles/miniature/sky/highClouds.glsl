@@ -3,8 +3,6 @@
 #include "../include/sky.glsl"
 #include "../include/toneMap.glsl"
 
-// 0 for cirrus and 1 for altocumulus.
-uniform float uIsCellular;
 uniform vec3 uLitColor;
 uniform vec3 uShadeColor;
 uniform vec2 uLightDirection;
@@ -16,14 +14,14 @@ void main() {
 
   vec2 bentPoint = point + vec2(0.0, 0.45 * getNoise(point * 1.5 + uSeedOffset.yx));
   float fibers = getFractalNoise(bentPoint * vec2(1.6, 15.0) + uSeedOffset);
-  float cirrus = smoothRamp(0.5, 0.82, patches * 0.6 + fibers * 0.48) * 0.75;
+  float cirrus = smoothRamp(0.52, 0.86, patches * 0.62 + fibers * 0.46) * 0.7;
 
   vec2 cellPoint = bentPoint * vec2(1.3, 1.7) + uSeedOffset;
   float cells = getBillows(cellPoint);
   float altocumulus = smoothRamp(0.0, 0.34, cells + (patches - 0.5) * 1.3 - 0.54) * 0.85;
-  float sunlight = saturate(0.72 + (cells - getBillows(cellPoint + uLightDirection * vec2(0.03, -0.03))) * 2.0 * uIsCellular);
+  float sunlight = IS_CELLULAR ? saturate(0.72 + (cells - getBillows(cellPoint + uLightDirection * vec2(0.03, -0.03))) * 1.2) : 0.8;
 
   // The sheet thins out towards the top of its layer, where the app shows text.
-  float opacity = mix(cirrus, altocumulus, uIsCellular) * smoothRamp(0.02, 0.22, altitude) * smoothRamp(1.0, 0.25, vLocal.y);
+  float opacity = (IS_CELLULAR ? altocumulus : cirrus) * smoothRamp(0.02, 0.22, altitude) * smoothRamp(1.0, 0.25, vLocal.y);
   fragmentColor = vec4(applyToneMap(mix(uShadeColor, uLitColor, sunlight) * getVignette(vView)), 1.0) * opacity * (1.0 - 0.5 * uDarkness);
 }

@@ -1,7 +1,7 @@
 import type {Light} from '@veduta/painter/models/scene/appearance';
 import type {EffectsDrawer} from '@veduta/painter/page/effects/effectRenderers';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
-import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import type {Region, Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
@@ -39,9 +39,17 @@ function createDiscSprite({layout, weather}: Stage, visibility: number): Sprite 
   };
 }
 
-/** A video enlarges its backdrop once, and then only copies it. */
-function prepareBackdrop({passes, frame, isAnimated}: Stage, {backdrop}: SkyLayers): () => void {
-  if (!isAnimated) return () => passes.drawLayer(frame, backdrop);
+/** Returns the parts of the frame below and above the full-width `area`. */
+function listBandsOutside(area: ViewRect): Region {
+  return [-1, 1].map(side => {
+    const [innerEdge, outerEdge] = [area, FRAME_AREA].map(({y, height}) => y + (side * height) / 2);
+    return {...FRAME_AREA, y: (innerEdge + outerEdge) / 2, height: Math.abs(outerEdge - innerEdge)};
+  });
+}
+
+/** A still draws its backdrop only where it shows. A video enlarges it once, and then copies it. */
+function prepareBackdrop({passes, frame, isAnimated, townArea, findRegion}: Stage, {backdrop}: SkyLayers): () => void {
+  if (!isAnimated) return () => passes.drawLayer(frame, backdrop, [...listBandsOutside(townArea), ...findRegion({materials: ['sky'], margin: 1})]);
   const enlarged = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
   passes.drawLayer(enlarged, backdrop);
   return () => passes.gpu.copyLayer(frame, enlarged);

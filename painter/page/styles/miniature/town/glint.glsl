@@ -11,7 +11,7 @@ uniform sampler2D uTown;
 void main() {
   Surface surface = readSurface(toTexel(vParameters.xy));
   bool isIcy = uIce > 0.0 && surface.normal.y > 0.5;
-  bool isShiny = isIcy || isWater(surface) || surface.material == MATERIAL_GOLD || surface.material == MATERIAL_CURTAIN_WALL;
+  bool isShiny = isIcy || isWater(surface) || surface.material == MATERIAL_GOLD || (surface.material == MATERIAL_CURTAIN_WALL && !isPerspective());
   bool isFloodlitMetal = surface.material == MATERIAL_METAL && getMaxChannel(surface.floodlight) > 0.0;
   float isBright = step(0.62, getMaxChannel(sampleLayer(uTown, toTownUv(vParameters.xy)).rgb));
   float strength = float(isShiny) * step(1.0, uSunVisibility) + float(isFloodlitMetal) * step(1.0, uDarkness);

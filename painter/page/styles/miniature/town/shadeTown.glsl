@@ -14,6 +14,8 @@ const float REVEAL_OCCLUSION = 0.42;
 
 uniform sampler2D uOcclusion;
 uniform sampler2D uLampLight;
+// Metering leaves out the dark plinth.
+uniform float uSkippedMaterial;
 
 // Windows are flat in the mesh. Glass just below or beside its frame, on the sun's side, is shaded as if it were recessed.
 bool isInReveal(Surface surface) {
@@ -43,5 +45,6 @@ void main() {
 
   SurfaceDetail detail = getSurfaceDetail(surface);
   vec3 radiance = shadeSurface(applyFinish(surface, detail), detail, light, vView);
-  fragmentColor = surface.material == MATERIAL_NONE ? vec4(0.0) : vec4(encodeRadiance(radiance) + (jitter - 0.5) / 255.0, 1.0);
+  bool isSkipped = surface.material == MATERIAL_NONE || surface.material == int(uSkippedMaterial);
+  fragmentColor = isSkipped ? vec4(0.0) : vec4(encodeRadiance(radiance) + (jitter - 0.5) / 255.0, 1.0);
 }

@@ -1,5 +1,6 @@
 import {Vector3} from 'three';
 
+import {MATERIAL_IDS} from '@veduta/painter/models/kit';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import type {Layer} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
@@ -38,14 +39,14 @@ export function renderTownLayers(stage: Stage): TownLayers {
   passes.shareUniforms({...getFinishUniforms(getSetting(layout)), uOcclusion: renderOcclusion(stage), uLampLight: renderLampLight(stage)});
   passes.shareUniforms({uExposure: measureExposure(stage, shader)});
 
-  const radiance = passes.renderLayer(shader, {area, region: findRegion(), resolution: stage.supersampling});
+  const radiance = passes.renderLayer(shader, {area, region: findRegion(), resolution: stage.supersampling, uniforms: {uSkippedMaterial: 0}});
   if (layout.base === 'plinth') passes.drawSprites(radiance, plinthLightShader, findRegion({materials: ['plinth'], margin: 3}));
   if (layout.world?.enclosure) shadePedestal(stage, layout.world.enclosure, radiance);
   return {radiance, ...applyLens(stage, radiance)};
 }
 
 function measureExposure({passes, townArea: area, lighting, weather}: Stage, shader: string): number {
-  const sample = passes.renderLayer(shader, {area, resolution: METERING_SIZE, uniforms: {uExposure: 1}});
+  const sample = passes.renderLayer(shader, {area, resolution: METERING_SIZE, uniforms: {uExposure: 1, uSkippedMaterial: MATERIAL_IDS.plinth}});
   return chooseExposure(measureBrightness(passes.gpu.readLayer(sample).data), {...lighting, ...weather});
 }
 
