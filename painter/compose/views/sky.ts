@@ -1,4 +1,5 @@
 import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
+import {composeCloudscape} from '@veduta/painter/compose/sky/composeCloudscape';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {getVariantIndex} from '@veduta/painter/compose/variant';
