@@ -2,6 +2,8 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {RecapForm} from '@veduta/app/scenes/rules/recap';
+
 export type TabParams = {
   Weather: {cityId?: string} | undefined;
   Create: undefined;
@@ -20,8 +22,8 @@ export type RootParams = {
   Progress: {sceneId: string};
   Scene: {sceneId: string};
   SceneViewer: {sceneId: string};
-  /** `placeId` is the Gallery's city filter. */
-  Recap: {placeId?: string};
+  /** `placeId` is the Gallery's city filter. `selection` is that of a failed recap. */
+  Recap: Partial<RecapForm>;
 
   /** `cost` is the cost of the job that the balance did not cover. */
   Credits: {cost?: number} | undefined;
@@ -32,6 +34,8 @@ export type RootParams = {
   ReminderTime: undefined;
   WidgetCity: undefined;
   WidgetGuide: undefined;
+  DeleteData: undefined;
+  RemovePhone: undefined;
   Terms: undefined;
   Privacy: undefined;
   Licenses: undefined;

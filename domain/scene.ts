@@ -74,9 +74,9 @@ export const sceneSchema = z.object({
 });
 export type Scene = z.infer<typeof sceneSchema>;
 
-export function summarizeRecap(title: string, images: Pick<Scene, 'place' | 'createdAt'>[]): RecapSummary {
+export function summarizeRecap(images: Pick<Scene, 'place' | 'createdAt'>[]): Omit<RecapSummary, 'title'> {
   const dates = images.map(image => getLocalDate(image.createdAt)).sort();
-  return {title, from: dates[0], to: dates[dates.length - 1], placeIds: [...new Set(images.map(image => image.place.id))]};
+  return {from: dates[0], to: dates[dates.length - 1], placeIds: [...new Set(images.map(image => image.place.id))]};
 }
 
 /** The response of `GET /scenes`, newest first. */

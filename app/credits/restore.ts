@@ -20,7 +20,7 @@ interface RestoreDependencies {
 /** Merges this phone's wallet with the one that the store account or the code proves, and fetches its scenes. */
 export async function restoreWallet({api, credits, logger, scenes}: RestoreDependencies, source: RestoreSource): Promise<RestoreOutcome> {
   // A purge that reached the server after the merge would also delete the restored scenes.
-  await scenes.completePendingPurge();
+  await scenes.completePendingDeletion();
   const body: RestoreRequest = 'billing' in source ? {proofs: await source.billing.restore()} : source;
   const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema});
   await credits.setCredits(response.credits);

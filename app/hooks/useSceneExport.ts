@@ -12,7 +12,7 @@ interface SceneExport {
 }
 
 /** Calls `exportFile` with the scene's full-size file, after downloading it if needed. A failure shows a toast. */
-export function useSceneExport(scene: SavedScene, exportFile: (originalUri: string, mediaType: MediaType) => Promise<void>): SceneExport {
+export function useSceneExport(scene: SavedScene, exportFile: (originalUri: string, mediaType: MediaType) => Promise<void> | void): SceneExport {
   const {scenes} = useRuntime();
   const {showError} = useToast();
   const {mutate, isPending} = useMutation({

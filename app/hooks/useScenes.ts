@@ -1,6 +1,7 @@
 import {useStore} from 'zustand';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import type {SceneLibrary} from '@veduta/app/scenes/library';
 import {findLatestScene} from '@veduta/app/scenes/rules/gallery';
 import type {SavedScene, SceneJob} from '@veduta/app/scenes/schemas';
 
@@ -20,4 +21,8 @@ export function useLatestScene(placeId: string): SavedScene | null {
 /** Open jobs, and failed jobs that the user has not seen. Newest first. */
 export function useSceneJobs(): SceneJob[] {
   return useStore(useRuntime().scenes.jobs, state => state.jobs);
+}
+
+export function useSceneActions(): Pick<SceneLibrary, 'deleteScene' | 'dismissFailedJob' | 'markSceneOpened'> {
+  return useRuntime().scenes;
 }

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {formatError} from '@veduta/app/lang/errorMessages';
@@ -22,4 +23,9 @@ export function useToast(): ToastActions {
     }),
     [locale, services, toasts],
   );
+}
+
+export function useVisibleToast(): {toast: Toast | null; hideToast: () => void} {
+  const {toasts} = useRuntime();
+  return {toast: useStore(toasts, state => state.toast), hideToast: toasts.hideToast};
 }

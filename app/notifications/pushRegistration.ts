@@ -11,7 +11,7 @@ const STORAGE_FORMAT = {version: 1, schema: pushRegistrationSchema};
 export interface RegistrationDependencies extends Pick<Services, 'logger' | 'notificationCenter'> {
   preferences: PreferenceStore;
   push: Push;
-  scenes: Pick<SceneLibrary, 'completePendingPurge'>;
+  scenes: Pick<SceneLibrary, 'completePendingDeletion'>;
   storage: Storage;
 }
 
@@ -37,7 +37,7 @@ export async function updatePushRegistration(dependencies: RegistrationDependenc
   }
 
   // A purge that arrived later would clear the registration.
-  await scenes.completePendingPurge();
+  await scenes.completePendingDeletion();
   await push.register(pushToken, language);
   await storage.writeValue(STORAGE_KEY, STORAGE_FORMAT, {language, pushToken});
 }

@@ -1,12 +1,13 @@
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import {updateSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
+import type {DeletionScope} from '@veduta/app/scenes/deletion';
 
 /**
- * "Delete all my data": removes scenes, cities, preferences, widget content and notifications from the phone, and has the server purge the wallet's scenes.
- * Offline, the purge is sent on reconnecting. The device token stays, so the credits do too.
+ * "Delete all my data": removes scenes, cities, preferences, widget content and notifications from the phone.
+ * It does not wait for the server, which a sync tells to apply `scope`. The device token stays.
  */
-export async function deleteAllData({notifications, queryClient, scenes, services, storage, widgets}: Runtime): Promise<void> {
-  await scenes.purgeScenes();
+export async function deleteAllData({notifications, queryClient, scenes, services, storage, widgets}: Runtime, scope: DeletionScope): Promise<void> {
+  await scenes.deleteAllScenes(scope);
   await queryClient.cancelQueries();
   await storage.clearUserData();
   void queryClient.resetQueries();

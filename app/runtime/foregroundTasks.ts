@@ -5,7 +5,6 @@ import {watchEntitlements} from '@veduta/app/credits/purchases';
 import {startWeatherRefresh} from '@veduta/app/runtime/refreshWeather';
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import {watchSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
-import {watchScenes} from '@veduta/app/scenes/watchScenes';
 
 function watchAppState(): () => void {
   // When Android recreates the activity, `active` is emitted before the root component mounts again.
@@ -16,7 +15,7 @@ function watchAppState(): () => void {
 
 /** Starts the work that runs while the app's screens are mounted. Returns the function that stops it. */
 export function startForegroundTasks(runtime: Runtime): () => void {
-  const {api, credits, notifications, preferences, queryClient, scenes} = runtime;
+  const {api, credits, notifications, preferences, scenes} = runtime;
   const {billing, logger, network} = runtime.services;
   preferences.updateState(({launchCount}) => ({launchCount: launchCount + 1})).catch(error => logger.warn('Storing launchCount failed', error));
   void notifications.updatePushRegistration();
@@ -25,7 +24,7 @@ export function startForegroundTasks(runtime: Runtime): () => void {
     network.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline)),
     watchAppState(),
     watchEntitlements({api, credits, logger, preferences}, billing),
-    watchScenes({queryClient, scenes, onJobEnded: () => void credits.refreshCredits()}),
+    scenes.watchScenes(),
     startWeatherRefresh(runtime),
     watchSystemSurfaces(runtime),
     preferences.subscribe(() => void notifications.updatePushRegistration()),

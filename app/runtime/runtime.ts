@@ -55,7 +55,7 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   const currentLocation = createCurrentLocation({api, cities, location, preferences});
   const weather = await openWeatherStore({api, cities, clock, logger, preferences, storage});
   const credits = await openCreditsCache({api, logger, queryClient, storage});
-  const scenes = await openSceneLibrary({api, clock, files, logger, storage});
+  const scenes = await openSceneLibrary({api, clock, files, logger, storage, onCreditsChanged: () => void credits.refreshCredits()});
 
   const push = services.createPush({api, cities, clock, locale, notificationCenter, weather});
   const notifications = createNotifications({cities, clock, locale, logger, notificationCenter, preferences, push, scenes, storage, weather});

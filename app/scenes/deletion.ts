@@ -1,19 +1,35 @@
 import {randomUUID} from 'expo-crypto';
 import {z} from 'zod';
 
+import type {ApiClient} from '@veduta/app/network/apiClient';
 import {hasErrorCode} from '@veduta/app/network/requestError';
-import {removeLocalScenes} from '@veduta/app/scenes/applyChanges';
-import {SCENES_DIRECTORY} from '@veduta/app/scenes/paths';
-import type {SceneContext} from '@veduta/app/scenes/sceneContext';
+import type {PendingDeletion, SceneNotice, SceneState} from '@veduta/app/scenes/state';
+import type {PurgeRequest} from '@veduta/domain/sceneRequest';
+import type {Clock} from '@veduta/domain/time';
 
-/** Deletes a scene on the phone. `sendPendingDeletes` deletes it on the server. */
-export async function deleteScene(context: SceneContext, sceneId: string): Promise<void> {
-  await context.stores.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: [...pendingDeleteIds, sceneId]}));
-  await removeLocalScenes(context, [sceneId]);
+export interface DeletionDependencies {
+  api: ApiClient;
+  clock: Clock;
+  state: SceneState;
 }
 
-export async function sendPendingDeletes({api, stores}: SceneContext): Promise<void> {
-  for (const sceneId of stores.sync.getState().pendingDeleteIds) {
+/** `everywhere` purges the wallet's scenes. `thisPhone` leaves them, and takes the phone out of the wallet. */
+export type DeletionScope = 'everywhere' | 'thisPhone';
+
+export function isDeletionPending({pendingPurgeId, isRemovalPending}: PendingDeletion): boolean {
+  return pendingPurgeId !== null || isRemovalPending;
+}
+
+/** Deletes a scene on the phone. `sendPendingDeletes` deletes it on the server. */
+export function deleteScene({state}: DeletionDependencies, sceneId: string): Promise<void> {
+  return state.commitCommand(async () => {
+    await state.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: [...pendingDeleteIds, sceneId]}));
+    await state.removeScenes([sceneId]);
+  });
+}
+
+export async function sendPendingDeletes({api, state}: DeletionDependencies): Promise<void> {
+  for (const sceneId of state.sync.getState().pendingDeleteIds) {
     try {
       await api.sendRequest({method: 'DELETE', path: `/scenes/${sceneId}`, schema: z.unknown()});
     } catch (error) {
@@ -21,23 +37,63 @@ export async function sendPendingDeletes({api, stores}: SceneContext): Promise<v
         throw error;
       }
     }
-    await stores.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: pendingDeleteIds.filter(id => id !== sceneId)}));
+    await state.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: pendingDeleteIds.filter(id => id !== sceneId)}));
   }
 }
 
-/** Deletes every scene on the phone. `sendPendingPurge` deletes them on the server. */
-export async function purgeScenes({files, stores}: SceneContext): Promise<void> {
-  await stores.purge.updateState({pendingPurgeId: randomUUID()});
-  await stores.jobs.updateState({jobs: []});
-  const scenes = await stores.records.waitUntilLoaded();
-  await stores.records.updateRecords({removedIds: scenes.map(scene => scene.id)});
-  await files.deleteDirectory(SCENES_DIRECTORY);
+async function clearLocalScenes(state: SceneState): Promise<void> {
+  await state.sync.updateState({cursor: null});
+  await state.jobs.updateState({jobs: []});
+  await state.records.deleteAllRecords();
+  await state.sceneFiles.deleteAllFiles();
 }
 
-export async function sendPendingPurge({api, stores}: SceneContext): Promise<void> {
-  const {pendingPurgeId} = stores.purge.getState();
-  if (pendingPurgeId !== null) {
-    await api.sendRequest({method: 'POST', path: '/purge', body: {id: pendingPurgeId}, schema: z.unknown()});
-    await stores.purge.updateState({pendingPurgeId: null});
+/** Deletes every scene on the phone, without waiting for the network. `sendPendingDeletion` tells the server. */
+export function deleteAllScenes({clock, state}: DeletionDependencies, scope: DeletionScope): Promise<void> {
+  return state.commitCommand(async () => {
+    // A phone that is leaving its wallet may have a new owner, who must not purge that wallet.
+    const isLeavingWallet = scope === 'thisPhone' || state.deletion.getState().isRemovalPending;
+    await state.deletion.updateState(isLeavingWallet ? {isRemovalPending: true} : {pendingPurgeId: randomUUID(), purgeOrderedAtMs: clock.now().getTime()});
+    await clearLocalScenes(state);
+  });
+}
+
+async function sendPendingPurge({api, clock, state}: DeletionDependencies): Promise<void> {
+  const {pendingPurgeId: id, purgeOrderedAtMs = clock.now().getTime()} = state.deletion.getState();
+  if (id === null) {
+    return;
+  }
+  const body: PurgeRequest = {id, elapsedSeconds: Math.max(0, clock.now().getTime() - purgeOrderedAtMs) / 1000};
+  await api.sendRequest({method: 'POST', path: '/purge', body, schema: z.unknown()});
+  // The user may have ordered another purge during the request.
+  if (state.deletion.getState().pendingPurgeId === id) {
+    await state.deletion.updateState({pendingPurgeId: null, purgeOrderedAtMs: undefined});
+    await state.addNotice('purgeConfirmed');
+  }
+}
+
+async function requestRemoval(api: ApiClient): Promise<SceneNotice> {
+  try {
+    await api.sendRequest({method: 'DELETE', path: '/devices/me', schema: z.unknown()});
+    return 'removalConfirmed';
+  } catch (error) {
+    if (hasErrorCode(error, 'last_device')) {
+      return 'removalRefused';
+    }
+    throw error;
+  }
+}
+
+export async function sendPendingDeletion(dependencies: DeletionDependencies): Promise<void> {
+  const {api, state} = dependencies;
+  while (isDeletionPending(state.deletion.getState())) {
+    // The app may have stopped before `deleteAllScenes` finished.
+    await clearLocalScenes(state);
+    await sendPendingPurge(dependencies);
+    if (state.deletion.getState().isRemovalPending) {
+      const notice = await requestRemoval(api);
+      await state.deletion.updateState({isRemovalPending: false});
+      await state.addNotice(notice);
+    }
   }
 }

@@ -1,7 +1,7 @@
 import {ImageManipulator, SaveFormat, type ImageManipulatorContext} from 'expo-image-manipulator';
 
 import {getWallpaperCrop} from '@veduta/app/scenes/rules/wallpaper';
-import {VIDEO_SIZE, type Size} from '@veduta/domain/framing';
+import {VIDEO_SIZE, type Region, type Size} from '@veduta/domain/framing';
 
 export const STORY_CARD_SIZE = VIDEO_SIZE;
 
@@ -13,10 +13,10 @@ export async function saveJpeg(context: ImageManipulatorContext): Promise<string
   return uri;
 }
 
-/** Resolves to the URI of a temporary JPEG with the proportions of `screenSize`. */
-export async function createWallpaper(originalUri: string, screenSize: Size): Promise<string> {
+/** Resolves to the URI of a temporary JPEG with the proportions of `screenSize`, centered on `column`. */
+export async function createWallpaper(originalUri: string, screenSize: Size, column: Region): Promise<string> {
   const original = await ImageManipulator.manipulate(originalUri).renderAsync();
-  return saveJpeg(ImageManipulator.manipulate(original).crop(getWallpaperCrop(original, screenSize)));
+  return saveJpeg(ImageManipulator.manipulate(original).crop(getWallpaperCrop(original, screenSize, column)));
 }
 
 /** A capture's size is rounded to the screen's pixel grid, so it is resized to be exact. */

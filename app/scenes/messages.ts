@@ -1,5 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 
+import type {CancelOutcome} from '@veduta/app/scenes/jobs';
 import type {Scene} from '@veduta/domain/scene';
 
 export const STYLE_NAMES = defineMessages({
@@ -35,6 +36,20 @@ export function formatJobTitle(intl: IntlShape, {kind, place}: Pick<Scene, 'kind
   );
 }
 
+export function formatTimeMade(intl: IntlShape, time: string): string {
+  return intl.formatMessage({defaultMessage: 'Made {time}', description: 'When a scene was made. The time may include a date'}, {time});
+}
+
+export function formatProOfferTerms(intl: IntlShape, regularCost: number): string {
+  return intl.formatMessage(
+    {
+      defaultMessage: 'Usually {regularCost}. Starting a Pro scene uses the offer, even if you cancel it or it fails.',
+      description: 'Terms of the Pro offer; regularCost is in credits',
+    },
+    {regularCost},
+  );
+}
+
 export const SCENE_MESSAGES = defineMessages({
   connectToGenerate: {defaultMessage: 'Connect to generate', description: 'The disabled Generate button while offline'},
   onThisDay: {defaultMessage: 'On this day', description: 'Scenes made on today’s date in earlier years'},
@@ -43,4 +58,14 @@ export const SCENE_MESSAGES = defineMessages({
   makeRecap: {defaultMessage: 'Make recap', description: 'Button that makes a video of several past scenes; keep it short'},
   oneTimeOffer: {defaultMessage: 'One-time offer', description: 'Label of the offer of Pro quality at the Standard cost'},
   tryAgain: {defaultMessage: 'Try again', description: 'Button that makes a scene again after a failure'},
+});
+
+export const CANCEL_MESSAGES = defineMessages<Record<Exclude<CancelOutcome, 'failed'>, {count?: number}>>({
+  refunded: {defaultMessage: 'Cancelled. {count, plural, one {# credit refunded} other {# credits refunded}}.', description: 'Toast after cancelling a scene'},
+  notCharged: {defaultMessage: 'Cancelled. You weren’t charged.', description: 'Toast after cancelling a scene whose request had no response'},
+  tooLate: {defaultMessage: 'Too late to cancel. Your scene was finished, so there’s no refund.', description: 'Toast when a scene was done before the cancellation arrived'},
+  pending: {
+    defaultMessage: 'We’ll cancel as soon as Veduta answers, unless the scene is finished by then.',
+    description: 'Toast when the server did not answer a cancellation',
+  },
 });

@@ -2,15 +2,23 @@ import pLimit from 'p-limit';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
-import {RECORDS_DIRECTORY} from '@veduta/app/scenes/paths';
 import {sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
 import {savedSceneSchema, type SavedScene} from '@veduta/app/scenes/schemas';
-import type {FilePath} from '@veduta/app/services/fileStore';
-import type {Services} from '@veduta/app/services/services';
+import type {FileStore} from '@veduta/app/services/fileStore';
+import type {Logger} from '@veduta/app/services/logger';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 import {decodeVersionedJson, encodeVersionedJson} from '@veduta/app/storage/versionedJson';
+import {getRelease1Crops} from '@veduta/domain/framing';
 
-const SHARD_FORMAT = {version: 1, schema: z.array(savedSceneSchema)};
+const RECORDS_DIRECTORY = 'documents/scenes/records';
+
+const version1ShardSchema = z.array(savedSceneSchema.omit({crops: true}));
+
+const SHARD_FORMAT = {
+  version: 2,
+  schema: z.array(savedSceneSchema),
+  migrateData: (data: unknown) => version1ShardSchema.parse(data).map(scene => ({...scene, crops: getRelease1Crops(scene)})),
+};
 
 /** The app opens once this many of the newest records are read. The rest load in the background. */
 const INITIAL_RECORD_COUNT = 200;
@@ -22,54 +30,75 @@ export interface SceneRecordsState {
 
 /** The records of done scenes, in one file per month. Thousands of them would not fit in Android's AsyncStorage. */
 export interface SceneRecords extends ReadonlyStore<SceneRecordsState> {
+  /** Rejects if reading a file fails. The next call reads it again. */
   waitUntilLoaded(): Promise<SavedScene[]>;
+  /** A record in `added` replaces any record with its id. */
   updateRecords(changes: {added?: SavedScene[]; removedIds?: string[]}): Promise<void>;
+  /** Also deletes the files that have not been read. */
+  deleteAllRecords(): Promise<void>;
+}
+
+interface SceneRecordsDependencies {
+  files: FileStore;
+  logger: Logger;
+  /** Called when a file is corrupt, so that the caller can fetch its records again. */
+  onRecordsLost: () => Promise<void>;
 }
 
 function getShardName(scene: SavedScene): string {
   return `${scene.createdAt.slice(0, 'YYYY-MM'.length)}.json`;
 }
 
-/** `onRecordsLost` is called when a file is unreadable, so that the caller can fetch its records again. */
-export async function openSceneRecords({files, logger}: Pick<Services, 'files' | 'logger'>, onRecordsLost: () => Promise<void>): Promise<SceneRecords> {
-  const unreadShardNames = (await files.listFileNames(RECORDS_DIRECTORY)).sort();
+export async function openSceneRecords({files, logger, onRecordsLost}: SceneRecordsDependencies): Promise<SceneRecords> {
+  let unreadShardNames = (await files.listFileNames(RECORDS_DIRECTORY)).sort().reverse();
   const runExclusively = pLimit(1);
+  const {setState, ...store} = createStore<SceneRecordsState>(() => ({scenes: []}));
 
-  async function readShard(path: FilePath): Promise<SavedScene[]> {
+  async function readShard(shardName: string): Promise<SavedScene[]> {
+    const text = await files.readText(`${RECORDS_DIRECTORY}/${shardName}`);
     try {
-      return decodeVersionedJson(SHARD_FORMAT, await files.readText(path));
+      return decodeVersionedJson(SHARD_FORMAT, text);
     } catch (error) {
-      logger.error(`The scene records in ${path} are unreadable`, error);
+      logger.error(`The scene records in ${shardName} are corrupt`, error);
       await onRecordsLost();
       return [];
     }
   }
 
-  async function readNewestShards(minRecordCount: number): Promise<SavedScene[]> {
+  async function loadNewestShards(minRecordCount: number): Promise<void> {
+    const shardNames = [...unreadShardNames];
     const scenes: SavedScene[] = [];
-    while (unreadShardNames.length > 0 && scenes.length < minRecordCount) {
-      scenes.push(...(await readShard(`${RECORDS_DIRECTORY}/${unreadShardNames.pop()}`)));
+    while (shardNames.length > 0 && scenes.length < minRecordCount) {
+      scenes.push(...(await readShard(shardNames[0])));
+      shardNames.shift();
     }
-    return scenes;
+    unreadShardNames = shardNames;
+    if (scenes.length > 0) {
+      setState(state => ({scenes: sortNewestFirst([...state.scenes, ...scenes])}));
+    }
+  }
+
+  async function loadAllRecords(): Promise<SavedScene[]> {
+    await loadNewestShards(Infinity);
+    return store.getState().scenes;
   }
 
   function writeShard(shardName: string, allScenes: SavedScene[]): Promise<void> {
-    const path: FilePath = `${RECORDS_DIRECTORY}/${shardName}`;
+    const path = `${RECORDS_DIRECTORY}/${shardName}` as const;
     const scenes = allScenes.filter(scene => getShardName(scene) === shardName);
     return scenes.length === 0 ? files.deleteFile(path) : files.writeText(path, encodeVersionedJson(SHARD_FORMAT, scenes));
   }
 
-  const newestScenes = sortNewestFirst(await readNewestShards(INITIAL_RECORD_COUNT));
-  const {setState, ...store} = createStore<SceneRecordsState>(() => ({scenes: newestScenes}));
-  const loadPromise = runExclusively(async () => setState({scenes: sortNewestFirst([...newestScenes, ...(await readNewestShards(Infinity))])}));
+  await loadNewestShards(INITIAL_RECORD_COUNT);
+  runExclusively(loadAllRecords).catch((error: unknown) => logger.warn('Loading the older scene records failed', error));
 
   return {
     ...store,
-    waitUntilLoaded: () => loadPromise.then(() => store.getState().scenes),
+    waitUntilLoaded: () => runExclusively(loadAllRecords),
     updateRecords: ({added = [], removedIds = []}) =>
       runExclusively(async () => {
         const outdatedIds = new Set([...removedIds, ...added.map(scene => scene.id)]);
-        const previousScenes = store.getState().scenes;
+        const previousScenes = await loadAllRecords();
         const changedScenes = [...added, ...previousScenes.filter(scene => outdatedIds.has(scene.id))];
         if (changedScenes.length === 0) {
           return;
@@ -79,6 +108,12 @@ export async function openSceneRecords({files, logger}: Pick<Services, 'files' |
           await writeShard(shardName, scenes);
         }
         setState({scenes});
+      }),
+    deleteAllRecords: () =>
+      runExclusively(async () => {
+        await files.deleteDirectory(RECORDS_DIRECTORY);
+        unreadShardNames = [];
+        setState({scenes: []});
       }),
   };
 }

@@ -1,61 +1,127 @@
-import {applyScenes, removeLocalScenes} from '@veduta/app/scenes/applyChanges';
-import {sendPendingDeletes, sendPendingPurge} from '@veduta/app/scenes/deletion';
-import {cancelJob} from '@veduta/app/scenes/jobs';
-import type {SceneContext} from '@veduta/app/scenes/sceneContext';
+import {z} from 'zod';
+
+import type {ApiClient} from '@veduta/app/network/apiClient';
+import {isDeletionPending} from '@veduta/app/scenes/deletion';
+import {blockUnconfirmedJobs, type JobDependencies} from '@veduta/app/scenes/jobs';
+import {isJobHeld, tolerantSceneSchema} from '@veduta/app/scenes/schemas';
+import type {SceneState} from '@veduta/app/scenes/state';
+import {createSerialTask} from '@veduta/app/utils/serialTask';
 import {sceneChangesSchema, type Scene, type SceneChanges} from '@veduta/domain/scene';
 
 const PAGE_SIZE = 500;
 
-/** Reads the change feed to its end, and merges its pages into one. */
-async function fetchChanges({api, stores}: SceneContext): Promise<SceneChanges> {
-  const scenesById = new Map<string, Scene>();
+/** Each scene is parsed by itself, so that one from a newer server does not fail the page. */
+const pageSchema = sceneChangesSchema.extend({scenes: z.array(z.looseObject({id: z.string()}))});
+
+interface FeedChanges extends SceneChanges {
+  /** The listed scenes that this version of the app cannot parse. */
+  unreadableIds: string[];
+}
+
+interface SyncDependencies extends JobDependencies {
+  /** Sends the cancellations and deletions that the server has not confirmed. */
+  sendPendingCommands: () => Promise<void>;
+}
+
+/** Reads the change feed from `startCursor` to its end, and merges its pages into one. */
+async function fetchChanges(api: ApiClient, startCursor: string | undefined, signal: AbortSignal): Promise<FeedChanges> {
+  const sceneById = new Map<string, Scene | undefined>();
   const deletedIds: string[] = [];
-  let isReset = false;
-  let page: SceneChanges | undefined;
+  let resetPage: z.infer<typeof pageSchema> | undefined;
+  let page: z.infer<typeof pageSchema> | undefined;
   do {
-    const cursor: string | undefined = page?.cursor ?? stores.sync.getState().cursor ?? undefined;
-    page = await api.sendRequest({path: '/scenes/changes', query: {cursor, limit: PAGE_SIZE}, schema: sceneChangesSchema});
+    const cursor: string | undefined = page?.cursor ?? startCursor;
+    page = await api.sendRequest({path: '/scenes/changes', query: {cursor, limit: PAGE_SIZE}, schema: pageSchema, signal});
     if (page.isReset) {
-      isReset = true;
-      scenesById.clear();
+      resetPage = page;
+      sceneById.clear();
     }
-    page.scenes.forEach(scene => scenesById.set(scene.id, scene));
-    page.deletedIds.forEach(id => scenesById.delete(id));
+    page.scenes.forEach(scene => sceneById.set(scene.id, tolerantSceneSchema.safeParse(scene).data));
+    page.deletedIds.forEach(id => sceneById.delete(id));
     deletedIds.push(...page.deletedIds);
   } while (page.hasMore);
-  return {...page, scenes: [...scenesById.values()], deletedIds, isReset};
+
+  const scenes = [...sceneById.values()].filter(scene => scene !== undefined);
+  const unreadableIds = [...sceneById.keys()].filter(id => !sceneById.get(id));
+  return {...(resetPage ?? page), cursor: page.cursor, scenes, deletedIds, unreadableIds};
 }
 
-/** Lists the phone's scenes and confirmed jobs that are absent from `serverScenes`, the wallet's whole gallery. */
-async function listStaleIds({stores}: SceneContext, serverScenes: Scene[]): Promise<string[]> {
-  const serverIds = new Set(serverScenes.map(scene => scene.id));
-  const confirmedJobs = stores.jobs.getState().jobs.filter(job => job.status === 'queued' || job.status === 'running');
-  return [...(await stores.records.waitUntilLoaded()), ...confirmedJobs].map(({id}) => id).filter(id => !serverIds.has(id));
+/** Reconciles the phone with `changes`, the wallet's whole gallery. Of the scenes that it lacks, only those that a new purge covers are deleted. */
+async function applyReset(state: SceneState, {scenes, unreadableIds, purgedBefore, signedOutAt}: FeedChanges): Promise<void> {
+  const appliedMarks = state.sync.getState();
+  const listedIds = new Set([...scenes.map(scene => scene.id), ...unreadableIds]);
+  const unlistedScenes = (await state.records.waitUntilLoaded()).filter(scene => !listedIds.has(scene.id));
+  const unlistedJobs = state.jobs.getState().jobs.filter(job => isJobHeld(job) && !listedIds.has(job.id));
+  const unlistedJobIds = unlistedJobs.map(job => job.id);
+
+  if (purgedBefore && purgedBefore !== appliedMarks.purgedBefore) {
+    const purgedScenes = unlistedScenes.filter(scene => Date.parse(scene.createdAt) <= Date.parse(purgedBefore));
+    await state.removeScenes([...purgedScenes.map(scene => scene.id), ...unlistedJobIds]);
+  }
+  const newLocalOnlyScenes = state.records.getState().scenes.filter(scene => !listedIds.has(scene.id) && !scene.isLocalOnly);
+  await state.records.updateRecords({added: newLocalOnlyScenes.map(scene => ({...scene, isLocalOnly: true}))});
+  await state.setJobStatus(unlistedJobIds, 'unconfirmed');
+
+  if (signedOutAt && signedOutAt !== appliedMarks.signedOutAt) {
+    await state.addNotice('signedOut');
+  }
+  await state.sync.updateState({purgedBefore: purgedBefore ?? appliedMarks.purgedBefore, signedOutAt: signedOutAt ?? appliedMarks.signedOutAt});
 }
 
-async function applyChanges(context: SceneContext, {scenes, deletedIds, isReset, cursor}: SceneChanges): Promise<void> {
-  const {sync} = context.stores;
-  await removeLocalScenes(context, isReset ? await listStaleIds(context, scenes) : deletedIds);
-  const {pendingDeleteIds} = sync.getState();
-  const remainingScenes = scenes.filter(scene => !pendingDeleteIds.includes(scene.id));
-  await applyScenes(context, remainingScenes);
-  await sync.updateState({cursor});
+async function applyChanges(state: SceneState, changes: FeedChanges): Promise<void> {
+  const {scenes, deletedIds, unreadableIds, isReset, cursor} = changes;
+  const {pendingDeleteIds, pendingCancelIds, isComplete} = state.sync.getState();
+  await state.removeScenes(deletedIds);
+  await state.removeJobs(unreadableIds);
+  if (isReset) {
+    await applyReset(state, changes);
+  }
+  const isWithdrawn = ({id, status}: Scene) => pendingDeleteIds.includes(id) || (pendingCancelIds.includes(id) && status !== 'done');
+  await state.storeScenes(scenes.filter(scene => !isWithdrawn(scene)));
+  await state.sync.updateState({cursor, isComplete: (isComplete || isReset) && unreadableIds.length === 0});
 }
 
-/** Sends the deletions that the server has not confirmed, then brings the phone up to date with the server. */
-export async function syncScenes(context: SceneContext): Promise<void> {
-  const {jobs, records, sync} = context.stores;
-  await records.waitUntilLoaded();
-  await sendPendingPurge(context);
-  await sendPendingDeletes(context);
+/** Returns the task that sends the pending commands, then brings the phone up to date with the server. */
+export function createSceneSync(dependencies: SyncDependencies): () => Promise<void> {
+  const {api, logger, state, sendPendingCommands} = dependencies;
+  let shouldReadFromStart = !state.sync.getState().isComplete;
 
-  const changes = await fetchChanges(context);
-  if (changes.cursor !== sync.getState().cursor) {
-    await applyChanges(context, changes);
+  function handleCommandFailure(error: unknown): void {
+    // Until the server has confirmed a deletion of all data, its feed still lists the deleted scenes.
+    if (isDeletionPending(state.deletion.getState())) {
+      throw error;
+    }
+    logger.warn('Sending the pending scene commands failed', error);
   }
 
-  // The server does not have these jobs. Cancelling blocks their ids, so that a delayed request cannot hold credits.
-  for (const job of jobs.getState().jobs.filter(({status}) => status === 'unconfirmed')) {
-    await cancelJob(context, job.id);
+  async function readFeed(signal: AbortSignal): Promise<void> {
+    const {cursor} = state.sync.getState();
+    const changes = await fetchChanges(api, shouldReadFromStart ? undefined : (cursor ?? undefined), signal);
+    await state.commitFeed(signal, async () => {
+      if (changes.isReset || changes.cursor !== cursor) {
+        await applyChanges(state, changes);
+        shouldReadFromStart = false;
+      }
+    });
   }
+
+  async function syncScenes(): Promise<void> {
+    const signal = state.getFeedSignal();
+    await state.records.waitUntilLoaded();
+    await sendPendingCommands().catch(handleCommandFailure);
+    try {
+      await readFeed(signal);
+    } catch (error) {
+      if (!signal.aborted) {
+        throw error;
+      }
+    }
+    if (signal.aborted) {
+      return syncScenes();
+    }
+    const unconfirmedJobs = state.jobs.getState().jobs.filter(job => job.status === 'unconfirmed');
+    await blockUnconfirmedJobs(dependencies, unconfirmedJobs);
+  }
+
+  return createSerialTask(syncScenes);
 }

@@ -31,6 +31,10 @@ export class FakeServer implements Network {
     this.handlers.set(route, handler);
   }
 
+  getHandler(route: string) {
+    return this.handlers.get(route)!;
+  }
+
   getRequests(route: string) {
     return this.requests.filter(request => request.route === route);
   }

@@ -70,7 +70,7 @@ describe('the picture', () => {
 
   test('a scene that cannot be downloaded gives way to the town', async () => {
     const {runtime, services} = await setUpTwoCities({scenes: [buildScene()]});
-    await services.files.deleteDirectory('documents/scenes/preview');
+    await services.files.deleteDirectory('cache/scenes/preview');
     jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new Error('Offline'));
 
     const [{content}] = await runtime.widgets.loadTimeline();

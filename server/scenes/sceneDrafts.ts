@@ -48,7 +48,7 @@ async function buildRecapDraft(wallet: LockedWallet, {id, kind, title, frames, u
     return image;
   });
   const {createdAt: _createdAt, ...lastImage} = frameImages[frameImages.length - 1];
-  const recapSummary = summarizeRecap(title, frameImages);
+  const recapSummary = {title, ...summarizeRecap(frameImages)};
   const timezone = recapSummary.placeIds.length > 1 && utcOffset ? utcOffset : lastImage.place.timezone;
   return {
     ...lastImage,

@@ -34,6 +34,7 @@ test('every screen passes axe, has full-size targets and fits German on the smal
   await tour.visitCreditScreens();
   await tour.visitSceneScreens();
   await tour.visitSettingsScreens();
+  await tour.visitDeletionScreens();
 
   expect(inspectedNames).toEqual(expect.arrayContaining(await listScreenNames()));
 });

@@ -6,9 +6,13 @@ import {expect, test} from '@veduta/test/harness/fixtures';
 
 const SCENE_COUNT = 5000;
 const SCENES_PER_DAY = 4;
+const MIN_VISIBLE_TILE_COUNT = 6;
 const MAX_MOUNTED_TILE_COUNT = 100;
 
-test('mounts only nearby tiles of 5,000 scenes, also while another screen covers the Gallery', async ({app, page}) => {
+/** Also matches hidden tiles. */
+const getTiles = app => app.screen.locator('button[aria-label^="Miniature scene"]');
+
+test.beforeEach(async ({app, page}) => {
   const today = toDeviceDate(new Date());
   const scenes = Array.from({length: SCENE_COUNT}, (_, index) => buildSceneOn(addToDate(today, {days: -Math.floor(index / SCENES_PER_DAY)})));
   const jpeg = await sharp({create: {width: 9, height: 16, channels: 3, background: 'navy'}})
@@ -19,10 +23,18 @@ test('mounts only nearby tiles of 5,000 scenes, also while another screen covers
   await app.completeOnboarding();
   await app.openTab('Gallery');
   await expect(app.screen.getByText('5,000 scenes')).toBeVisible();
-  const tiles = app.screen.locator('button[aria-label^="Miniature scene"]');
+});
 
-  await tiles.first().click();
+test('mounts only nearby tiles of 5,000 scenes', async ({app}) => {
+  await expect.poll(() => getTiles(app).count()).toBeGreaterThanOrEqual(MIN_VISIBLE_TILE_COUNT);
+  expect(await getTiles(app).count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
+});
+
+test('mounts no more tiles while another screen covers the Gallery', async ({app}) => {
+  await getTiles(app).first().click();
   await app.waitForScene();
 
-  expect(await tiles.count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
+  const tileCount = await getTiles(app).count();
+  expect(tileCount).toBeGreaterThan(0);
+  expect(tileCount).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
 });

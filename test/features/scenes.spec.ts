@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import sharp from 'sharp';
 
 import type {AppDriver} from '@veduta/test/harness/AppDriver';
+import {exportImage} from '@veduta/test/harness/exports';
 import {expect, test} from '@veduta/test/harness/fixtures';
 
 test.use({painterMode: 'quick'});
@@ -17,26 +17,21 @@ async function restartOffline(app: AppDriver, page: Page) {
   await page.reload();
 }
 
-/** In the browser preview, Photos and the share sheet are downloads. */
-async function exportImage(app: AppDriver, page: Page, buttonName: string) {
-  const downloadPromise = page.waitForEvent('download');
-  await app.getButton(buttonName).click();
-  const download = await downloadPromise;
-  return sharp(await download.path()).metadata();
-}
-
 test('saves a wallpaper with the proportions of the screen while offline', async ({app, page}) => {
   await restartOffline(app, page);
 
-  const {width, height} = await exportImage(app, page, 'Save as wallpaper');
+  const wallpaper = await exportImage(app, 'Save as wallpaper');
 
+  const {width, height} = await wallpaper.metadata();
   expect(width / height).toBeCloseTo(390 / 844, 2);
 });
 
 test('shares a 1080 × 1920 Story card while offline', async ({app, page}) => {
   await restartOffline(app, page);
 
-  expect(await exportImage(app, page, 'Share Story card')).toMatchObject({format: 'jpeg', width: 1080, height: 1920});
+  const card = await exportImage(app, 'Share Story card');
+
+  expect(await card.metadata()).toMatchObject({format: 'jpeg', width: 1080, height: 1920});
 });
 
 test('deletes on the server, after reconnecting, a scene that was deleted offline', async ({app, page}) => {

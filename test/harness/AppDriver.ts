@@ -13,7 +13,7 @@ export class AppDriver {
   readonly panel;
 
   constructor(
-    private readonly page: Page,
+    readonly page: Page,
     private readonly apiUrl: string,
   ) {
     this.screen = page.locator('#root');
@@ -56,6 +56,13 @@ export class AppDriver {
   async addPackCredits(count: number) {
     await this.sendRequest('POST', '/dev/credits', {pack: count});
     await this.page.reload();
+  }
+
+  /** Adds a device without an app to the app's wallet. */
+  async addOtherDevice() {
+    const data = await this.sendRequest('POST', '/credits/recovery-code', {});
+    const {token} = await (await this.page.request.post(`${this.apiUrl}/devices`)).json();
+    await this.page.request.post(`${this.apiUrl}/purchases/restore`, {data, headers: {Authorization: `Bearer ${token}`}, failOnStatusCode: true});
   }
 
   async setPainterMode(mode: PainterMode) {

@@ -112,8 +112,19 @@ export class ScreenTour {
     }
 
     await this.pressButtons('Alle meine Daten löschen');
-    await this.inspectDialog('Delete data dialog', 'Alles löschen');
-    await this.app.getButton('Meinen Standort verwenden').waitFor();
+    await this.inspectDialog('Delete data dialog', 'Abbrechen');
+  }
+
+  async visitDeletionScreens() {
+    await this.app.addOtherDevice();
+    await this.pressButtons('Alle meine Daten löschen');
+    await this.inspectWhenShown('DeleteData', 'Überall löschen');
+    await this.pressButtons('Von diesem Handy entfernen');
+    await this.inspectWhenShown('RemovePhone', 'Code kopieren');
+    await this.app.panel.getByRole('switch', {name: 'Offline', exact: true}).click();
+    await this.pressButtons('Von diesem Handy entfernen');
+    await this.inspectDialog('Remove phone dialog', 'Entfernen');
+    await this.inspectWhenShown('Onboarding with a pending removal', /^Dieses Handy hat noch Zugriff/);
   }
 
   private async pressButtons(...names: (string | RegExp)[]) {

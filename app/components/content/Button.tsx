@@ -32,13 +32,15 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
+  /** Ignores presses, and looks as usual. */
+  isInert?: boolean;
 }
 
-export function Button({label, onPress, variant = 'primary', icon, detail, isDisabled = false, isBusy = false}: ButtonProps): ReactElement {
+export function Button({label, onPress, variant = 'primary', icon, detail, isDisabled = false, isBusy = false, isInert = false}: ButtonProps): ReactElement {
   const {colors} = useTheme();
   const {background, border, content} = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
-    <Touchable label={detail ? `${label}, ${detail}` : label} onPress={onPress} disabled={isDisabled || isBusy} aria-busy={isBusy}>
+    <Touchable label={detail ? `${label}, ${detail}` : label} onPress={onPress} disabled={isDisabled || isBusy || isInert} aria-busy={isBusy}>
       <Row
         gap={8}
         justify="center"

@@ -1,16 +1,19 @@
 import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
-import Animated, {FadeIn, FadeInDown, ReduceMotion, useReducedMotion} from 'react-native-reanimated';
+import {Platform} from 'react-native';
+import Animated, {FadeIn, FadeInUp, ReduceMotion, useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
-import {useStore} from 'zustand';
 
-import {Box, Icon, Row} from '@veduta/app/components/core';
+import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {GUTTER, HEIGHTS, SHADOWS, useTheme} from '@veduta/app/theme';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
+import {useVisibleToast} from '@veduta/app/hooks/useToast';
+import {GUTTER, HEIGHTS, SECTION_GAP, SHADOWS, useTheme} from '@veduta/app/theme';
+import {playHaptic} from '@veduta/app/utils/haptics';
 
 const ENTER_DURATION_MS = 250;
-const BOTTOM_OFFSET = 88;
+/** Keeps a long message visible for as long as it takes to read. */
+const READING_MS_PER_CHARACTER = 70;
 
 const TONES = {
   success: {icon: 'checkmark-circle-outline', color: 'success', durationMs: 2000},
@@ -23,38 +26,44 @@ function ToastLayer({children}: {children: ReactElement}): ReactElement {
   return Platform.OS === 'ios' ? <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay> : children;
 }
 
+/** A tap closes the toast. It lies under the header, so that a tap that comes too late cannot reach a footer's button and spend credits. */
 export function ToastHost(): ReactElement | null {
-  const {toasts} = useRuntime();
-  const toast = useStore(toasts, state => state.toast);
+  const {toast, hideToast} = useVisibleToast();
+  const insets = useSafeAreaInsets();
   const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
+  useAnnouncement(toast?.message ?? null);
 
   useEffect(() => {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(toasts.hideToast, ENTER_DURATION_MS + TONES[toast.tone].durationMs);
+    if (toast.tone !== 'info') {
+      playHaptic(toast.tone);
+    }
+    const timer = setTimeout(hideToast, ENTER_DURATION_MS + Math.max(TONES[toast.tone].durationMs, toast.message.length * READING_MS_PER_CHARACTER));
     return () => clearTimeout(timer);
-  }, [toast, toasts]);
+  }, [toast, hideToast]);
 
   if (!toast) {
     return null;
   }
   const {icon, color} = TONES[toast.tone];
-  const animation = isMotionReduced ? FadeIn.reduceMotion(ReduceMotion.Never) : FadeInDown.duration(ENTER_DURATION_MS);
+  const animation = isMotionReduced ? FadeIn.reduceMotion(ReduceMotion.Never) : FadeInUp.duration(ENTER_DURATION_MS);
   return (
     <ToastLayer>
-      <Animated.View key={toast.message} entering={animation} style={{position: 'absolute', left: GUTTER, right: GUTTER, bottom: BOTTOM_OFFSET, pointerEvents: 'none'}}>
-        <Row role="alert" background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.toast}}>
-          <Box width={8} background={color} />
-          <Row flex={1} gap={8} padding={12} minHeight={HEIGHTS.button}>
-            <Icon name={icon} color={color} />
-            <BodyText weight="bold" flex={1}>
-              {toast.message}
-            </BodyText>
+      <Animated.View key={toast.message} entering={animation} style={{position: 'absolute', left: GUTTER, right: GUTTER, top: insets.top + HEIGHTS.header + SECTION_GAP}}>
+        <Touchable label={toast.message} onPress={hideToast}>
+          <Row background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.toast}}>
+            <Box width={8} background={color} />
+            <Row flex={1} gap={8} padding={12} minHeight={HEIGHTS.button}>
+              <Icon name={icon} color={color} />
+              <BodyText weight="bold" flex={1}>
+                {toast.message}
+              </BodyText>
+            </Row>
           </Row>
-        </Row>
+        </Touchable>
       </Animated.View>
     </ToastLayer>
   );

@@ -10,9 +10,12 @@ import {QualityOption} from '@veduta/app/components/create/QualityOption';
 import {StyleSection} from '@veduta/app/components/create/StyleSection';
 import {SubjectSection} from '@veduta/app/components/create/SubjectSection';
 import {BuyingUnavailableNotice} from '@veduta/app/components/credits/BuyingUnavailableNotice';
+import {CaptionText} from '@veduta/app/components/text';
+import {useJobCost} from '@veduta/app/hooks/useJobCost';
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useWeather} from '@veduta/app/hooks/useWeather';
+import {formatProOfferTerms} from '@veduta/app/scenes/messages';
 import {QUALITIES, type Quality} from '@veduta/domain/sceneOptions';
 
 interface CreateFormProps {
@@ -23,6 +26,7 @@ export function CreateForm({city}: CreateFormProps): ReactElement {
   const intl = useIntl();
   const [style, setStyle] = usePreference('style');
   const [selectedQuality, setSelectedQuality] = useState<Quality>('standard');
+  const {cost, regularCost} = useJobCost({kind: 'image', quality: selectedQuality});
   const sampleSet = useLandmarkChoice(city).landmarks?.length === 0 ? 'regional' : 'landmark';
   const sampleTime = useWeather(city).forecast?.phrase.time === 'night' ? 'night' : 'day';
   return (
@@ -41,6 +45,7 @@ export function CreateForm({city}: CreateFormProps): ReactElement {
             <QualityOption key={quality} quality={quality} isSelected={quality === selectedQuality} onSelect={setSelectedQuality} />
           ))}
         </Row>
+        {cost < regularCost && <CaptionText color="textSecondary">{formatProOfferTerms(intl, regularCost)}</CaptionText>}
         <GenerateButton
           city={city}
           sceneStyle={style}

@@ -4,11 +4,11 @@ import {useIntl} from 'react-intl';
 import {getCityParams, type City} from '@veduta/app/cities/city';
 import {Button} from '@veduta/app/components/content';
 import type {IconName} from '@veduta/app/components/core';
-import {SpendButton, type CommonRequestFields} from '@veduta/app/components/jobs/SpendButton';
+import {SpendButton} from '@veduta/app/components/jobs/SpendButton';
 import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
 import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
+import type {JobOrder} from '@veduta/app/hooks/useSubmitJob';
 import {useWeather} from '@veduta/app/hooks/useWeather';
-import type {JobSubmission} from '@veduta/app/scenes/jobs';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import type {SceneWeather} from '@veduta/domain/scene';
 import type {Quality, Style} from '@veduta/domain/sceneOptions';
@@ -20,21 +20,18 @@ interface GenerateButtonProps {
   quality: Quality;
   label: string;
   icon: IconName;
+  retriedJobId?: string;
 }
 
-function ReadyGenerateButton({city, sceneStyle: style, quality, label, icon, weather}: GenerateButtonProps & {weather: SceneWeather}): ReactElement {
+function ReadyGenerateButton({city, sceneStyle: style, quality, label, icon, retriedJobId, weather}: GenerateButtonProps & {weather: SceneWeather}): ReactElement {
   const intl = useIntl();
   const {usesNearbyCity} = useLandmarkChoice(city);
-  const buildSubmission = useCallback(
-    (commonFields: CommonRequestFields): JobSubmission => ({
-      request: {...commonFields, ...getCityParams(city), kind: 'image', style, quality, weather, useNearbyCity: usesNearbyCity},
-      subject: {place: city.place, style, quality, weather},
-    }),
-    [city, style, quality, weather, usesNearbyCity],
-  );
-  return (
-    <SpendButton job={{kind: 'image', quality}} label={label} offlineLabel={intl.formatMessage(SCENE_MESSAGES.connectToGenerate)} icon={icon} buildSubmission={buildSubmission} />
-  );
+  const order: JobOrder = {
+    request: {...getCityParams(city), kind: 'image', style, quality, weather, useNearbyCity: usesNearbyCity},
+    summary: {place: city.place, style, quality, weather},
+    retriedJobId,
+  };
+  return <SpendButton order={order} label={label} offlineLabel={intl.formatMessage(SCENE_MESSAGES.connectToGenerate)} icon={icon} />;
 }
 
 /** It spends credits only once the weather is under an hour old and the city's landmarks are known. */

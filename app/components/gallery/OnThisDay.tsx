@@ -33,7 +33,7 @@ function OnThisDayCard({scene}: {scene: SavedScene}): ReactElement {
   const {text: color, placeholder} = INK_STYLES[ink.color];
   return (
     <Touchable label={`${title}. ${useSceneLabel(scene)}`} onPress={openScene}>
-      <CardCrop width={CARD_WIDTH}>
+      <CardCrop width={CARD_WIDTH} nameRegion={scene.crops.name}>
         <Box flex={1} background={placeholder} />
         <ThumbnailFallback scene={scene} />
         <SceneImage scene={scene} fileName="preview" />

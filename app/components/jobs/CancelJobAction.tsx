@@ -1,16 +1,45 @@
-import {useMutation} from '@tanstack/react-query';
-import {useCallback, type ReactElement} from 'react';
-import {FormattedMessage, useIntl} from 'react-intl';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
 
 import {Button} from '@veduta/app/components/content';
 import {SmallText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
+import {useCancelJob} from '@veduta/app/hooks/useCancelJob';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useToast} from '@veduta/app/hooks/useToast';
+import {useIsPressGuarded} from '@veduta/app/hooks/useIsPressGuarded';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import type {SceneJob} from '@veduta/app/scenes/schemas';
+import {isJobHeld, usesProOffer, type SceneJob} from '@veduta/app/scenes/schemas';
 
-const MAX_TEXT_WIDTH = 250;
+const MAX_TEXT_WIDTH = 290;
+
+type NoteName = 'held' | 'heldWithOffer' | 'unconfirmed' | 'offline';
+
+const NOTES = defineMessages<Record<NoteName, {count: number}>>({
+  held: {
+    defaultMessage:
+      '{count, plural, one {# credit is on hold. Cancel to get it back} other {# credits are on hold. Cancel to get them back}}, or leave and find the scene in Gallery.',
+    description: 'Shown while a scene is being drawn',
+  },
+  heldWithOffer: {
+    defaultMessage: '{count, plural, one {# credit is on hold. Cancel returns it} other {# credits are on hold. Cancel returns them}}, but not your one-time Pro offer.',
+    description: 'Shown while a scene is being drawn at the cost of the Pro offer',
+  },
+  unconfirmed: {
+    defaultMessage: 'Veduta isn’t answering, so we can’t tell yet whether your request arrived. If it didn’t, you pay nothing.',
+    description: 'Shown while a request for a scene has had no response',
+  },
+  offline: {defaultMessage: 'You’re offline. We’ll check on your scene as soon as you’re connected.', description: 'Shown while a scene is being drawn and the phone is offline'},
+});
+
+function getNoteName(job: SceneJob, isOnline: boolean): NoteName {
+  if (!isOnline) {
+    return 'offline';
+  }
+  if (!isJobHeld(job)) {
+    return 'unconfirmed';
+  }
+  return usesProOffer(job) ? 'heldWithOffer' : 'held';
+}
 
 interface CancelJobActionProps {
   job: SceneJob;
@@ -18,46 +47,18 @@ interface CancelJobActionProps {
 
 export function CancelJobAction({job}: CancelJobActionProps): ReactElement {
   const intl = useIntl();
-  const {scenes} = useRuntime();
-  const {showToast, showError} = useToast();
   const isOnline = useIsOnline();
-  const values = {count: job.costCredits};
+  const isPressGuarded = useIsPressGuarded();
+  const {cancelJob, isCancelling} = useCancelJob(job);
+  const note = intl.formatMessage(NOTES[getNoteName(job, isOnline)], {count: job.costCredits});
+  useAnnouncement(isOnline && isJobHeld(job) ? null : note);
 
-  const {mutate, isPending} = useMutation({
-    mutationFn: () => scenes.cancelJob(job.id),
-    onError: showError,
-    onSuccess(wasCancelled) {
-      if (wasCancelled) {
-        const message = intl.formatMessage(
-          {defaultMessage: 'Cancelled. {count, plural, one {# credit refunded} other {# credits refunded}}.', description: 'Toast after cancelling a scene'},
-          values,
-        );
-        showToast({tone: 'info', message});
-      }
-    },
-  });
-  const cancelJob = useCallback(() => mutate(), [mutate]);
-
-  if (!isOnline) {
-    return (
-      <SmallText role="status" color="onNavy" align="center">
-        <FormattedMessage
-          defaultMessage="You’re offline. We’ll check on your scene as soon as you’re connected."
-          description="Shown while a scene is being drawn and the phone is offline"
-        />
-      </SmallText>
-    );
-  }
   return (
     <>
       <SmallText color="onNavy" align="center" style={{maxWidth: MAX_TEXT_WIDTH, alignSelf: 'center'}}>
-        <FormattedMessage
-          defaultMessage="{count, plural, one {# credit is on hold. Cancel to get it back} other {# credits are on hold. Cancel to get them back}}, or leave and find the scene in Gallery."
-          description="Shown while a scene is being drawn"
-          values={values}
-        />
+        {note}
       </SmallText>
-      <Button label={intl.formatMessage(COMMON_MESSAGES.cancel)} variant="onNavy" isBusy={isPending} onPress={cancelJob} />
+      {isOnline && <Button label={intl.formatMessage(COMMON_MESSAGES.cancel)} variant="onNavy" isBusy={isCancelling} isInert={isPressGuarded} onPress={cancelJob} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
-import {defineMessages, FormattedMessage, useIntl} from 'react-intl';
+import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView} from 'react-native';
 
 import {Button, Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
@@ -10,9 +10,10 @@ import {ProOfferCard} from '@veduta/app/components/jobs/ProOfferCard';
 import {RetryJobButton} from '@veduta/app/components/jobs/RetryJobButton';
 import {UnpaintedTown} from '@veduta/app/components/jobs/UnpaintedTown';
 import {BodyText, LargeTitleText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useCredits} from '@veduta/app/hooks/useCredits';
 import {usePreference} from '@veduta/app/hooks/usePreference';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useSceneActions} from '@veduta/app/hooks/useScenes';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
 import type {SceneJob} from '@veduta/app/scenes/schemas';
 import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
@@ -20,6 +21,7 @@ import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
 const MAX_TITLE_WIDTH = 280;
 
 const MESSAGES = defineMessages({
+  title: {defaultMessage: 'That one didn’t come out', description: 'Title shown when a scene failed'},
   serverFailure: {defaultMessage: 'Something went wrong on our side.', description: 'Why a scene failed'},
   undelivered: {defaultMessage: 'Your request didn’t reach us.', description: 'Why a scene failed: the connection was lost'},
   notCharged: {defaultMessage: 'You weren’t charged', description: 'Shown when a scene’s request never arrived'},
@@ -46,26 +48,30 @@ interface FailureViewProps {
 export function FailureView({job}: FailureViewProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
-  const {scenes} = useRuntime();
+  const sceneActions = useSceneActions();
   const isProOfferShown = useIsProOfferShown();
   const leaveScreen = useCallback(() => navigation.goBack(), [navigation]);
-  useEffect(() => () => scenes.dismissFailedJob(job.id), [scenes, job.id]);
+  useEffect(() => navigation.addListener('beforeRemove', () => sceneActions.dismissFailedJob(job.id)), [navigation, sceneActions, job.id]);
 
   const wasDelivered = job.status !== 'undelivered';
   const refundText = intl.formatMessage(
     {defaultMessage: '{count, plural, one {# credit refunded} other {# credits refunded}}', description: 'Shown after a scene failed'},
     {count: job.costCredits},
   );
+  const title = intl.formatMessage(MESSAGES.title);
+  const creditsText = wasDelivered ? refundText : intl.formatMessage(MESSAGES.notCharged);
+  useAnnouncement(`${title}. ${creditsText}`);
+
   return (
     <Screen background="surface">
       <ScreenHeader exit="close">
         <BalanceChip />
       </ScreenHeader>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: GUTTER, paddingVertical: 8}}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: GUTTER, paddingVertical: 8}}>
         <UnpaintedTown />
         <Box align="center" gap={8}>
           <LargeTitleText role="heading" align="center" style={{maxWidth: MAX_TITLE_WIDTH}}>
-            <FormattedMessage defaultMessage="That one didn’t come out" description="Title shown when a scene failed" />
+            {title}
           </LargeTitleText>
           <BodyText color="textSecondary" align="center">
             {intl.formatMessage(wasDelivered ? MESSAGES.serverFailure : MESSAGES.undelivered)}
@@ -73,7 +79,7 @@ export function FailureView({job}: FailureViewProps): ReactElement {
           <Row gap={4}>
             <Icon name="checkmark-circle-outline" color="success" size={ICON_SIZES.button} />
             <BodyText color="success" weight="bold" style={{flexShrink: 1}}>
-              {wasDelivered ? refundText : intl.formatMessage(MESSAGES.notCharged)}
+              {creditsText}
             </BodyText>
           </Row>
         </Box>

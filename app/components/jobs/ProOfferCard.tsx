@@ -6,7 +6,7 @@ import {STYLE_SAMPLES} from '@veduta/app/assets/samples';
 import {Box, Row} from '@veduta/app/components/core';
 import {CapitalsText, HeadingText, SmallText} from '@veduta/app/components/text';
 import {useJobCost} from '@veduta/app/hooks/useJobCost';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {formatProOfferTerms, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {RADII} from '@veduta/app/theme';
 import type {Style} from '@veduta/domain/sceneOptions';
 
@@ -29,13 +29,7 @@ export function ProOfferCard({sceneStyle}: ProOfferCardProps): ReactElement {
             values={{cost}}
           />
         </HeadingText>
-        <SmallText color="onNavy">
-          <FormattedMessage
-            defaultMessage="Usually {regularCost}. It stays yours until your next Pro scene."
-            description="Terms of the Pro offer; regularCost is in credits"
-            values={{regularCost}}
-          />
-        </SmallText>
+        <SmallText color="onNavy">{formatProOfferTerms(intl, regularCost)}</SmallText>
       </Box>
     </Row>
   );

@@ -4,17 +4,17 @@ import Animated, {interpolate, useAnimatedStyle, useReducedMotion} from 'react-n
 
 import {Box, Row} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
 import {MAX_FONT_SCALES} from '@veduta/app/theme';
 
-const STEPS = ['queued', 'drawing', 'ready'] as const;
-export type ProgressStep = (typeof STEPS)[number];
-
 const STEP_NAMES = defineMessages({
+  sending: {defaultMessage: 'Sending', description: 'Progress step: the server has not confirmed the request'},
   queued: {defaultMessage: 'Queued', description: 'Progress step: the scene is waiting to be drawn'},
   drawing: {defaultMessage: 'Drawing', description: 'Progress step: the scene is being drawn'},
   ready: {defaultMessage: 'Ready', description: 'Progress step: the scene is finished'},
 });
+export type ProgressStep = keyof typeof STEP_NAMES;
 
 const TRACK_HEIGHT = 6;
 const SWEEP_MS = 1300;
@@ -37,10 +37,13 @@ interface ProgressStepsProps {
 
 export function ProgressSteps({activeStep}: ProgressStepsProps): ReactElement {
   const intl = useIntl();
-  const activeIndex = STEPS.indexOf(activeStep);
+  const steps: ProgressStep[] = [activeStep === 'sending' ? 'sending' : 'queued', 'drawing', 'ready'];
+  const activeIndex = steps.indexOf(activeStep);
+  const activeStepName = intl.formatMessage(STEP_NAMES[activeStep]);
+  useAnnouncement(activeStepName);
   return (
-    <Row accessible role="progressbar" aria-label={intl.formatMessage(STEP_NAMES[activeStep])} aria-live="polite" gap={4} align="flex-start">
-      {STEPS.map((step, index) => (
+    <Row accessible role="progressbar" aria-label={activeStepName} gap={4} align="flex-start">
+      {steps.map((step, index) => (
         <Box key={step} flex={1} gap={8}>
           <Box height={TRACK_HEIGHT} radius="full" overflow="hidden" background={index < activeIndex ? 'onNavy' : 'onNavyRule'}>
             {index === activeIndex && <SweepingBar />}

@@ -35,7 +35,7 @@ export function ProgressView({subject, activeStep, children}: ProgressViewProps)
       <ScreenHeader exit="minimize" ink="white">
         <BalanceChip ink="white" />
       </ScreenHeader>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8}}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8}}>
         <RisingTown />
         <Box gap={6}>
           <LargeTitleText role="heading" color="onNavy" align="center">

@@ -22,17 +22,26 @@ export function RetryJobButton({job, usesProOffer}: RetryJobButtonProps): ReactE
   const navigation = useNavigation<RootNavigation>();
   const city = useCities().find(({place}) => place.id === job.place.id) ?? null;
   const parentScene = useSavedScene(job.parentSceneId);
-  const returnToRecap = useCallback(() => navigation.popTo('Recap', {}, {merge: true}), [navigation]);
+  const returnToRecap = useCallback(() => navigation.popTo('Recap', job.recapForm ?? {}), [navigation, job.recapForm]);
   const label = intl.formatMessage(SCENE_MESSAGES.tryAgain);
   const proLabel = intl.formatMessage({defaultMessage: 'Try again in Pro', description: 'Button that makes a failed scene again, in Pro quality'});
 
   switch (job.kind) {
     case 'image':
       return (
-        city && <GenerateButton city={city} sceneStyle={job.style} quality={usesProOffer ? 'pro' : job.quality} label={usesProOffer ? proLabel : label} icon="refresh-outline" />
+        city && (
+          <GenerateButton
+            city={city}
+            sceneStyle={job.style}
+            quality={usesProOffer ? 'pro' : job.quality}
+            label={usesProOffer ? proLabel : label}
+            icon="refresh-outline"
+            retriedJobId={job.id}
+          />
+        )
       );
     case 'video':
-      return parentScene && <AnimateButton scene={parentScene} label={label} icon="refresh-outline" />;
+      return parentScene && <AnimateButton scene={parentScene} label={label} icon="refresh-outline" retriedJobId={job.id} />;
     case 'recap':
       return <Button label={label} icon="refresh-outline" onPress={returnToRecap} />;
   }

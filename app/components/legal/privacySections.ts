@@ -56,6 +56,15 @@ export const PRIVACY_SECTIONS: LegalSection[] = [
     }),
   },
   {
+    icon: 'phone-portrait-outline',
+    heading: defineMessage({defaultMessage: 'Several phones', description: 'Heading in the privacy policy'}),
+    body: defineMessage({
+      defaultMessage:
+        'We keep when each phone was set up and last used, and show that to the phones that share its credits. “Remove from this phone” erases one phone and leaves your scenes on our server. Replacing your recovery code signs out the others.',
+      description: 'Paragraph of the privacy policy',
+    }),
+  },
+  {
     icon: 'trash-outline',
     heading: defineMessage({defaultMessage: 'Deleting your data', description: 'Heading in the privacy policy'}),
     body: defineMessage({

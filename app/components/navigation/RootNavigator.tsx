@@ -7,6 +7,7 @@ import {AlertScreen} from '@veduta/app/components/screens/AlertScreen';
 import {AlertsScreen} from '@veduta/app/components/screens/AlertsScreen';
 import {CitiesScreen} from '@veduta/app/components/screens/CitiesScreen';
 import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
+import {DeleteDataScreen} from '@veduta/app/components/screens/DeleteDataScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
 import {LanguageScreen} from '@veduta/app/components/screens/LanguageScreen';
 import {LicensesScreen} from '@veduta/app/components/screens/LicensesScreen';
@@ -16,17 +17,20 @@ import {ProgressScreen} from '@veduta/app/components/screens/ProgressScreen';
 import {RecapScreen} from '@veduta/app/components/screens/RecapScreen';
 import {RecoveryCodeScreen} from '@veduta/app/components/screens/RecoveryCodeScreen';
 import {ReminderTimeScreen} from '@veduta/app/components/screens/ReminderTimeScreen';
+import {RemovePhoneScreen} from '@veduta/app/components/screens/RemovePhoneScreen';
 import {SceneScreen} from '@veduta/app/components/screens/SceneScreen';
 import {SceneViewerScreen} from '@veduta/app/components/screens/SceneViewerScreen';
 import {TermsScreen} from '@veduta/app/components/screens/TermsScreen';
 import {WidgetCityScreen} from '@veduta/app/components/screens/WidgetCityScreen';
 import {WidgetGuideScreen} from '@veduta/app/components/screens/WidgetGuideScreen';
 import {usePreference} from '@veduta/app/hooks/usePreference';
+import {useSceneNotices} from '@veduta/app/hooks/useSceneNotices';
 import type {RootParams} from '@veduta/app/routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigator(): ReactElement {
+  useSceneNotices();
   const [hasOnboarded] = usePreference('hasOnboarded');
   const isMotionReduced = useReducedMotion();
   const modalOptions = {animation: isMotionReduced ? 'fade' : 'slide_from_bottom'} as const;
@@ -46,6 +50,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ReminderTime" component={ReminderTimeScreen} />
           <Stack.Screen name="WidgetCity" component={WidgetCityScreen} />
           <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
+          <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+          <Stack.Screen name="RemovePhone" component={RemovePhoneScreen} />
           <Stack.Screen name="Terms" component={TermsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -7,6 +7,7 @@ import {CircleButton} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {CalendarDay} from '@veduta/app/components/recap/CalendarDay';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {addToDate, getMonthStart, listMonthWeeks, type DateRange} from '@veduta/app/utils/calendar';
 import type {LocalDate} from '@veduta/domain/time';
@@ -35,6 +36,8 @@ export function RangeCalendar({visibleDate, range, bounds, sceneDates, onSelect,
   const intl = useIntl();
   const {formatDate} = useFormatter();
   const monthStart = getMonthStart(visibleDate);
+  const monthName = formatDate(monthStart, 'monthYear');
+  useAnnouncement(monthName);
   const showPreviousMonth = useCallback(() => onVisibleDateChange(addToDate(monthStart, {months: -1})), [onVisibleDateChange, monthStart]);
   const showNextMonth = useCallback(() => onVisibleDateChange(addToDate(monthStart, {months: 1})), [onVisibleDateChange, monthStart]);
   const weeks = listMonthWeeks(monthStart, getWeekStart());
@@ -48,8 +51,8 @@ export function RangeCalendar({visibleDate, range, bounds, sceneDates, onSelect,
     <Box width="100%" paddingX={6} style={{maxWidth: MAX_WIDTH, alignSelf: 'center'}}>
       <Row paddingX={4}>
         <CircleButton label={previousLabel} icon="chevron-back" isDisabled={monthStart <= bounds.from} onPress={showPreviousMonth} />
-        <BodyText role="heading" aria-live="polite" weight="black" align="center" flex={1}>
-          {formatDate(monthStart, 'monthYear')}
+        <BodyText role="heading" weight="black" align="center" flex={1}>
+          {monthName}
         </BodyText>
         <CircleButton label={nextLabel} icon="chevron-forward" isDisabled={isInMonth(bounds.to)} onPress={showNextMonth} />
       </Row>

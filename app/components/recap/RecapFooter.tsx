@@ -4,13 +4,11 @@ import {FormattedMessage, useIntl, type IntlShape} from 'react-intl';
 import {Button, ScreenFooter} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
-import {SpendButton, type CommonRequestFields} from '@veduta/app/components/jobs/SpendButton';
-import {formatRecapCaption, formatRecapTitle} from '@veduta/app/components/recap/recapText';
+import {MakeRecapButton} from '@veduta/app/components/recap/MakeRecapButton';
 import {HeadingText, SmallText} from '@veduta/app/components/text';
-import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import type {JobSubmission} from '@veduta/app/scenes/jobs';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
-import {limitRecapScenes, type RecapPreset} from '@veduta/app/scenes/rules/recap';
+import type {RecapForm} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {MAX_RECAP_FRAMES, MIN_RECAP_FRAMES} from '@veduta/domain/sceneRequest';
 
@@ -31,42 +29,44 @@ function formatLimitNote(intl: IntlShape, sceneCount: number): string {
 interface RecapFooterProps {
   /** Every scene in the range, oldest first. */
   scenes: SavedScene[];
-  preset: RecapPreset | null;
+  /** The number of scenes in the range that a recap cannot use. */
+  localOnlyCount: number;
+  recapForm: RecapForm;
 }
 
-export function RecapFooter({scenes, preset}: RecapFooterProps): ReactElement {
+export function RecapFooter({scenes, localOnlyCount, recapForm}: RecapFooterProps): ReactElement {
   const intl = useIntl();
-  const formatter = useFormatter();
-  const label = intl.formatMessage(SCENE_MESSAGES.makeRecap);
-  const offlineLabel = intl.formatMessage({defaultMessage: 'Connect to make a recap', description: 'The disabled recap button while offline'});
-
-  const buildSubmission = useCallback(
-    (commonFields: CommonRequestFields): JobSubmission => {
-      const frames = limitRecapScenes(scenes).map(scene => ({sceneId: scene.id, caption: formatRecapCaption(formatter, scene)}));
-      return {request: {...commonFields, kind: 'recap', title: formatRecapTitle(intl, formatter, scenes, preset), frames}, subject: scenes[scenes.length - 1]};
+  const heading = intl.formatMessage(
+    {
+      defaultMessage: '{count, plural, =0 {No scenes in this range} one {# scene in this range} other {# scenes in this range}}',
+      description: 'How many scenes the chosen dates cover',
     },
-    [intl, formatter, scenes, preset],
+    {count: scenes.length},
   );
+  useAnnouncement(heading);
 
   return (
     <ScreenFooter>
       <Row gap={8}>
-        <Box flex={1} aria-live="polite">
-          <HeadingText>
-            <FormattedMessage
-              defaultMessage="{count, plural, =0 {No scenes in this range} one {# scene in this range} other {# scenes in this range}}"
-              description="How many scenes the chosen dates cover"
-              values={{count: scenes.length}}
-            />
-          </HeadingText>
+        <Box flex={1}>
+          <HeadingText>{heading}</HeadingText>
           <SmallText color="textSecondary">{formatLimitNote(intl, scenes.length)}</SmallText>
+          {localOnlyCount > 0 && (
+            <SmallText color="textSecondary">
+              <FormattedMessage
+                defaultMessage="{count, plural, one {# more is left out, because our server can’t find it.} other {# more are left out, because our server can’t find them.}}"
+                description="Shown when the chosen dates cover scenes that only the phone has"
+                values={{count: localOnlyCount}}
+              />
+            </SmallText>
+          )}
         </Box>
         <BalanceChip />
       </Row>
       {scenes.length < MIN_RECAP_FRAMES ? (
-        <Button label={label} icon="film-outline" isDisabled />
+        <Button label={intl.formatMessage(SCENE_MESSAGES.makeRecap)} icon="film-outline" isDisabled />
       ) : (
-        <SpendButton job={{kind: 'recap'}} label={label} offlineLabel={offlineLabel} icon="film-outline" buildSubmission={buildSubmission} />
+        <MakeRecapButton scenes={scenes} recapForm={recapForm} />
       )}
     </ScreenFooter>
   );

@@ -5,12 +5,15 @@ import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {listScenePlaces} from '@veduta/app/scenes/rules/gallery';
 import type {RecapPreset} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
+import type {DateRange} from '@veduta/app/utils/calendar';
+import {summarizeRecap} from '@veduta/domain/scene';
 
 const NO_BREAK_SPACE = '\u00A0';
+const PART_SEPARATOR = ', ';
 
 /** The painter wraps long text at a space, so the only ordinary space is the one between the two parts. */
 function joinParts(subject: string, dates: string): string {
-  return [subject, dates].map(part => part.replaceAll(' ', NO_BREAK_SPACE)).join(', ');
+  return [subject, dates].map(part => part.replaceAll(' ', NO_BREAK_SPACE)).join(PART_SEPARATOR);
 }
 
 /** "Paris 16°, 14 April 2027". */
@@ -18,14 +21,23 @@ export function formatRecapCaption({formatDate, formatTemperature}: Formatter, s
   return joinParts(`${scene.place.name} ${formatTemperature(scene.weather.temp)}`, formatDate(scene.createdAt, 'full'));
 }
 
-/** "Paris, 5 Apr 2027 – 14 Apr 2027". It gives dates, because "Last 7 days" would not stay true. `scenes` is oldest first. */
-export function formatRecapTitle(intl: IntlShape, {formatDate}: Formatter, scenes: SavedScene[], preset: RecapPreset | null): string {
-  const [firstTime, lastTime] = [scenes[0].createdAt, scenes[scenes.length - 1].createdAt];
+/** "5 Apr 2027 – 14 Apr 2027", or one date if both are the same. */
+export function formatDateRange({formatDate}: Formatter, {from, to}: DateRange): string {
+  return [...new Set([from, to])].map(date => formatDate(date, 'shortFull')).join(' – ');
+}
+
+/** "Paris, 5 Apr 2027 – 14 Apr 2027". It gives dates, because "Last 7 days" would not stay true. */
+export function formatRecapTitle(intl: IntlShape, formatter: Formatter, scenes: SavedScene[], preset: RecapPreset | null): string {
+  const range = summarizeRecap(scenes);
   if (preset === 'onThisDay') {
-    return joinParts(intl.formatMessage(SCENE_MESSAGES.onThisDay), formatDate(lastTime, 'dayMonth'));
+    return joinParts(intl.formatMessage(SCENE_MESSAGES.onThisDay), formatter.formatDate(range.to, 'dayMonth'));
   }
   const places = listScenePlaces(scenes);
   const subject = places.length === 1 ? places[0].name : intl.formatMessage({defaultMessage: 'My weather', description: 'Title inside a recap video that covers several cities'});
-  const dates = new Set([formatDate(firstTime, 'shortFull'), formatDate(lastTime, 'shortFull')]);
-  return joinParts(subject, [...dates].join(' – '));
+  return joinParts(subject, formatDateRange(formatter, range));
+}
+
+/** Returns the part of a recap's title that precedes its dates. */
+export function getRecapSubject(title: string): string {
+  return title.split(PART_SEPARATOR)[0].replaceAll(NO_BREAK_SPACE, ' ');
 }

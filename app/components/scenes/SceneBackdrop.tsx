@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 
 import {Box} from '@veduta/app/components/core';
+import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {ScenePicture} from '@veduta/app/components/scenes/ScenePicture';
 import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
 import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {INK_STYLES} from '@veduta/app/theme';
+import {INK_STYLES, RADII} from '@veduta/app/theme';
 
 const SCRIM_EXTENT = {holdEnd: 0.275, fadeEnd: 0.52};
 
@@ -18,10 +19,14 @@ interface SceneBackdropProps {
 export function SceneBackdrop({scene}: SceneBackdropProps): ReactElement {
   const ink = scene.inks.weather;
   return (
-    <Box background={INK_STYLES[ink.color].placeholder}>
-      <ThumbnailFallback scene={scene} />
-      {scene.kind === 'image' ? <ScenePicture scene={scene} /> : <ScenePlayer scene={scene} />}
-      <Scrim ink={ink} {...SCRIM_EXTENT} />
+    <Box paddingBottom={RADII.sheet} background={INK_STYLES[ink.color].placeholder}>
+      {/* Fills the padding, which lies behind the rounded corners of a sheet that covers none of the scene. */}
+      <SceneImage scene={scene} fileName="preview" />
+      <Box background={INK_STYLES[ink.color].placeholder}>
+        <ThumbnailFallback scene={scene} />
+        {scene.kind === 'image' ? <ScenePicture scene={scene} /> : <ScenePlayer scene={scene} />}
+        <Scrim ink={ink} {...SCRIM_EXTENT} />
+      </Box>
     </Box>
   );
 }

@@ -14,7 +14,7 @@ interface SceneImageProps {
 
 /** A small picture of a scene that fills its parent. It is decorative: the parent carries the label. */
 export function SceneImage({scene, fileName}: SceneImageProps): ReactElement {
-  const {data: uri} = useSceneFile(scene, fileName);
+  const {uri} = useSceneFile(scene, fileName);
   // expo-image's disk cache would keep a copy of a deleted scene.
   return <Image source={uri} recyclingKey={scene.id} cachePolicy="memory" transition={FADE_MS} accessibilityLabel="" style={StyleSheet.absoluteFill} />;
 }

@@ -15,8 +15,8 @@ interface ScenePictureProps {
 
 /** A whole image scene at full width. Its preview shows while the full-size file is missing. */
 export function ScenePicture({scene, isZoomable = false}: ScenePictureProps): ReactElement {
-  const {data: originalUri} = useSceneFile(scene, 'original');
-  const {data: previewUri} = useSceneFile(scene, 'preview');
+  const {uri: originalUri} = useSceneFile(scene, 'original');
+  const {uri: previewUri} = useSceneFile(scene, 'preview');
   return (
     <Image
       source={originalUri ?? previewUri}

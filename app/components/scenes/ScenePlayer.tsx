@@ -45,14 +45,7 @@ function LoopingVideo({uri, label}: {uri: string; label: string}): ReactElement 
   return (
     <>
       {/* Android's default SurfaceView ignores its parents' clipping. */}
-      <VideoView
-        player={player}
-        nativeControls={false}
-        surfaceType="textureView"
-        allowsVideoFrameAnalysis={false}
-        playsInline
-        style={{width: '100%', height: '100%', position: 'absolute'}}
-      />
+      <VideoView player={player} nativeControls={false} surfaceType="textureView" allowsVideoFrameAnalysis={false} style={{width: '100%', height: '100%', position: 'absolute'}} />
       <Touchable
         label={`${intl.formatMessage(MESSAGES[isPaused ? 'play' : 'pause'])}. ${label}`}
         onPress={togglePlayback}
@@ -73,12 +66,12 @@ interface ScenePlayerProps {
 
 /** A video or recap at full width. It loops muted, and a tap pauses it. With Reduce Motion it starts paused. */
 export function ScenePlayer({scene}: ScenePlayerProps): ReactElement {
-  const {data: uri} = useSceneFile(scene, 'original');
+  const {uri} = useSceneFile(scene, 'original');
   const label = useSceneLabel(scene);
   return (
     <Box width="100%" style={{aspectRatio: SCENE_ASPECT_RATIO}}>
       <SceneImage scene={scene} fileName="preview" />
-      {uri !== undefined && <LoopingVideo uri={uri} label={label} />}
+      {uri !== null && <LoopingVideo uri={uri} label={label} />}
     </Box>
   );
 }

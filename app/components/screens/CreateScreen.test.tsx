@@ -20,7 +20,7 @@ test('posts the chosen style and quality with rounded coordinates', async () => 
 
 test('posts one job for a double tap', async () => {
   const {listPostedJobs} = await renderSceneApp({tab});
-  const button = await screen.findByRole('button', {name: 'Generate, 1 credit'});
+  const button = await screen.findByRole('button', {name: 'Generate, 1 credit', disabled: false});
 
   fireEvent.press(button);
   fireEvent.press(button);

@@ -1,7 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
-import {buildScene, TOKYO} from '@veduta/domain/testing/buildScene';
+import {buildScene, PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 
 const scenes = [buildScene(), buildScene({place: TOKYO}), buildScene({place: TOKYO})];
 
@@ -28,4 +28,26 @@ test('opens the progress of a job from its tile', async () => {
   await pressControl('Drawing Paris');
 
   expect(await screen.findByRole('progressbar', {name: 'Drawing'})).toBeVisible();
+});
+
+test('lists a recap of several cities under the first of them too', async () => {
+  const recap = {title: 'My weather, 14 Apr 2027', from: '2027-04-14', to: '2027-04-14', placeIds: [PARIS.id, TOKYO.id]};
+  await renderSceneApp({scenes: [...scenes, buildScene({kind: 'recap', place: TOKYO, frameCount: 3, recap})]});
+
+  await pressControl('Paris', 'radio');
+
+  expect(await screen.findByRole('button', {name: /^Recap of 3 scenes/})).toBeVisible();
+});
+
+test('downloads a failed thumbnail again by itself', async () => {
+  const {files, library, sceneApi} = await renderSceneApp();
+  const downloadFile = jest.spyOn(files, 'downloadFile').mockRejectedValue(new Error('Status 500'));
+  const scene = sceneApi.putScene(buildScene());
+  await act(() => library.syncScenes());
+  await screen.findByRole('button', {name: /^Miniature scene of/});
+  expect(library.findFileUri(scene, 'thumbnail')).toBeNull();
+
+  downloadFile.mockRestore();
+
+  await waitFor(() => expect(library.findFileUri(scene, 'thumbnail')).not.toBeNull());
 });

@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ONBOARDING_SAMPLE} from '@veduta/app/assets/samples';
 import {AppIcon, Button, ErrorText, Screen} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
+import {PendingDeletionNotice} from '@veduta/app/components/devices/PendingDeletionNotice';
 import {HeadingText, LargeTitleText, SmallText} from '@veduta/app/components/text';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
@@ -75,6 +76,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
           paddingTop={16}
           paddingBottom={Math.max(insets.bottom, 4)}
           style={{borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet}}>
+          <PendingDeletionNotice radius="control" style={{marginBottom: GUTTER}} />
           <Box gap={4} paddingBottom={12}>
             <HeadingText role="heading" align="center">
               {intl.formatMessage({defaultMessage: 'Where shall we start?', description: 'Heading above the choice between location and search'})}

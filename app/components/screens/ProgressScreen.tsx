@@ -1,30 +1,40 @@
-import {CommonActions, useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, type ReactElement} from 'react';
 
 import {Screen} from '@veduta/app/components/content';
 import {CancelJobAction} from '@veduta/app/components/jobs/CancelJobAction';
 import {FailureView} from '@veduta/app/components/jobs/FailureView';
+import type {ProgressStep} from '@veduta/app/components/jobs/ProgressSteps';
 import {ProgressView} from '@veduta/app/components/jobs/ProgressView';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
+import {useSceneNavigation} from '@veduta/app/hooks/useSceneNavigation';
 import {useSavedScene, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import type {RootScreenProps} from '@veduta/app/routes';
-import {isJobOpen, type SavedScene} from '@veduta/app/scenes/schemas';
+import {isJobHeld, isJobOpen, type SavedScene, type SceneJob} from '@veduta/app/scenes/schemas';
+import {playHaptic} from '@veduta/app/utils/haptics';
 
-/** Once the file's download has ended, replaces the screens that made `scene` with the scene itself. */
+/** A slower download goes on behind the scene's preview. */
+const MAX_DOWNLOAD_WAIT_MS = 3000;
+
+/** Opens `scene` once its download has ended or taken too long. */
 function SceneRedirect({scene}: {scene: SavedScene}): null {
-  const navigation = useNavigation();
-  const {isFetching} = useSceneFile(scene, 'original');
+  const {showFinishedScene} = useSceneNavigation();
+  const isDownloading = useSceneFile(scene, 'original').status === 'downloading';
+  useEffect(() => playHaptic('success'), []);
   useFocusEffect(
     useCallback(() => {
-      if (!isFetching) {
-        navigation.dispatch(state => {
-          const earlierRoutes = state.routes.filter(route => route.name !== 'Progress' && route.name !== 'Recap');
-          return CommonActions.reset({...state, index: earlierRoutes.length, routes: [...earlierRoutes, {key: scene.id, name: 'Scene', params: {sceneId: scene.id}}]});
-        });
-      }
-    }, [navigation, isFetching, scene.id]),
+      const timer = setTimeout(() => showFinishedScene(scene.id), isDownloading ? MAX_DOWNLOAD_WAIT_MS : 0);
+      return () => clearTimeout(timer);
+    }, [showFinishedScene, isDownloading, scene.id]),
   );
   return null;
+}
+
+function getActiveStep(job: SceneJob): ProgressStep {
+  if (!isJobHeld(job)) {
+    return 'sending';
+  }
+  return job.status === 'running' ? 'drawing' : 'queued';
 }
 
 function CancelledView(): ReactElement {
@@ -53,7 +63,7 @@ export function ProgressScreen({route}: RootScreenProps<'Progress'>): ReactEleme
     return <FailureView key={job.id} job={job} />;
   }
   return (
-    <ProgressView subject={job} activeStep={job.status === 'running' ? 'drawing' : 'queued'}>
+    <ProgressView subject={job} activeStep={getActiveStep(job)}>
       <CancelJobAction job={job} />
     </ProgressView>
   );

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
-import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
+import {buildScene, buildSceneOn, PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 
 const openRecap = scenes => renderSceneApp({scenes, route: {name: 'Recap', params: {}}});
 
@@ -42,4 +42,51 @@ test('offers 60 scenes of a larger range', async () => {
   await submitRecap();
 
   expect(listPostedJobs()[0].frames).toHaveLength(60);
+});
+
+test('links to a running recap instead of selling it again', async () => {
+  await openRecap([buildScene(), buildScene()]);
+  await submitRecap();
+
+  await pressControl('Close');
+
+  expect(await screen.findByRole('button', {name: 'Making your recap'})).toBeVisible();
+  expect(screen.queryByRole('button', {name: /^Make recap/})).toBeNull();
+});
+
+test('links to a recap that finished while the form was open', async () => {
+  const {sceneApi, listPostedJobs} = await openRecap([buildScene(), buildScene()]);
+  await submitRecap();
+  await pressControl('Close');
+
+  sceneApi.updateScene(listPostedJobs()[0].id, {status: 'done'});
+
+  expect(await screen.findByRole('button', {name: 'Watch this recap'})).toBeVisible();
+});
+
+test('tries a failed recap again on the same scenes', async () => {
+  const scenes = [buildScene({place: TOKYO}), ...['2027-04-13', '2027-04-12', '2027-02-01'].map(date => buildSceneOn(date))];
+  const {sceneApi, listPostedJobs} = await renderSceneApp({scenes, route: {name: 'Recap', params: {placeId: PARIS.id}}});
+  await pressControl('This year', 'radio');
+  await submitRecap();
+  await pressControl('Close');
+  await pressControl('Back');
+  sceneApi.updateScene(listPostedJobs()[0].id, {status: 'failed', failureReason: 'timeout'});
+
+  await pressControl('Didn’t come out');
+  await pressControl('Try again');
+  await submitRecap();
+
+  const [failedJob, retriedJob] = listPostedJobs();
+  expect(retriedJob.frames).toEqual(failedJob.frames);
+});
+
+test('says how many scenes are left out because the server lacks them', async () => {
+  const scenes = [buildScene(), buildScene(), buildScene()];
+  const {library, sceneApi} = await openRecap(scenes);
+
+  sceneApi.replaceScenes(scenes.slice(1));
+  await act(() => library.syncScenes());
+
+  expect(screen.getByText('1 more is left out, because our server can’t find it.')).toBeVisible();
 });

@@ -49,9 +49,11 @@ export function RecapScreen({route}: RootScreenProps<'Recap'>): ReactElement {
   const today = useToday();
   const allScenes = useSavedScenes();
   const {placeId} = route.params;
-  const images = useMemo(() => filterByPlace(allScenes, placeId).filter(scene => scene.kind === 'image'), [allScenes, placeId]);
-  const [selection, setSelection] = useState(() => getDefaultSelection(images, today));
+  const placeScenes = useMemo(() => filterByPlace(allScenes, placeId), [allScenes, placeId]);
+  const images = useMemo(() => placeScenes.filter(scene => scene.kind === 'image' && !scene.isLocalOnly), [placeScenes]);
+  const [selection, setSelection] = useState(() => route.params.selection ?? getDefaultSelection(images, today));
   const selectedScenes = useMemo(() => listRecapScenes(images, selection), [images, selection]);
+  const localOnlyCount = useMemo(() => listRecapScenes(placeScenes, selection).filter(scene => scene.isLocalOnly).length, [placeScenes, selection]);
   const selectPreset = useCallback((preset: RecapPreset) => setSelection(getPresetSelection(preset, images, today)), [images, today]);
   const selectRange = useCallback((range: DateRange) => setSelection({...range, preset: null}), []);
 
@@ -69,7 +71,7 @@ export function RecapScreen({route}: RootScreenProps<'Recap'>): ReactElement {
         {selection.preset === 'onThisDay' ? <RecapSceneList scenes={selectedScenes} /> : <RangePicker scenes={images} range={selection} onChange={selectRange} />}
       </ScrollView>
       <Separator />
-      <RecapFooter scenes={selectedScenes} preset={selection.preset} />
+      <RecapFooter scenes={selectedScenes} localOnlyCount={localOnlyCount} recapForm={{placeId, selection}} />
     </Screen>
   );
 }

@@ -13,8 +13,7 @@ import {ShareStoryAction} from '@veduta/app/components/scenes/detail/ShareStoryA
 import {ShareVideoAction} from '@veduta/app/components/scenes/detail/ShareVideoAction';
 import {VideoLinkButton} from '@veduta/app/components/scenes/detail/VideoLinkButton';
 import {MissingSceneView} from '@veduta/app/components/scenes/MissingSceneView';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useSavedScene} from '@veduta/app/hooks/useScenes';
+import {useSavedScene, useSceneActions} from '@veduta/app/hooks/useScenes';
 import type {RootScreenProps} from '@veduta/app/routes';
 import {RADII} from '@veduta/app/theme';
 
@@ -22,11 +21,11 @@ const SHEET_STYLE = {marginTop: -RADII.sheet, borderTopLeftRadius: RADII.sheet, 
 
 export function SceneScreen({route, navigation}: RootScreenProps<'Scene'>): ReactElement {
   const intl = useIntl();
-  const {scenes} = useRuntime();
+  const sceneActions = useSceneActions();
   const {sceneId} = route.params;
   const scene = useSavedScene(sceneId);
   const openViewer = useCallback(() => navigation.navigate('SceneViewer', {sceneId}), [navigation, sceneId]);
-  useEffect(() => scenes.markSceneOpened(sceneId), [scenes, sceneId]);
+  useEffect(() => sceneActions.markSceneOpened(sceneId), [sceneActions, sceneId]);
 
   if (!scene) {
     return <MissingSceneView />;

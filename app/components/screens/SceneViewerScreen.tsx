@@ -3,9 +3,11 @@ import {fitContainer, ResumableZoom} from 'react-native-zoom-toolkit';
 
 import {Screen, ScreenHeader} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
+import {DownloadStatusChip} from '@veduta/app/components/scenes/DownloadStatusChip';
 import {MissingSceneView} from '@veduta/app/components/scenes/MissingSceneView';
 import {ScenePicture} from '@veduta/app/components/scenes/ScenePicture';
 import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
+import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useSavedScene} from '@veduta/app/hooks/useScenes';
 import type {RootScreenProps} from '@veduta/app/routes';
@@ -29,16 +31,19 @@ export function SceneViewerScreen({route}: RootScreenProps<'SceneViewer'>): Reac
       {scene.kind === 'image' ? (
         <ResumableZoom maxScale={MAX_ZOOM_SCALES[scene.quality]} extendGestures>
           <Box {...sceneSize}>
+            <ThumbnailFallback scene={scene} />
             <ScenePicture scene={scene} isZoomable />
           </Box>
         </ResumableZoom>
       ) : (
         <Box flex={1} align="center" justify="center">
           <Box {...sceneSize}>
+            <ThumbnailFallback scene={scene} />
             <ScenePlayer scene={scene} />
           </Box>
         </Box>
       )}
+      <DownloadStatusChip scene={scene} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {ListRow, ListSection, Screen, ScreenHeader, ScrollContent} from '@veduta/app/components/content';
+import {PendingDeletionNotice} from '@veduta/app/components/devices/PendingDeletionNotice';
 import {CreditsRow} from '@veduta/app/components/settings/CreditsRow';
 import {DeleteDataRow} from '@veduta/app/components/settings/DeleteDataRow';
 import {GeneralSection} from '@veduta/app/components/settings/GeneralSection';
@@ -19,6 +20,7 @@ export function SettingsScreen({navigation}: TabScreenProps<'Settings'>): ReactE
     <Screen>
       <ScreenHeader title={intl.formatMessage(TAB_TITLES.Settings)} />
       <ScrollContent>
+        <PendingDeletionNotice />
         <CreditsRow />
         <GeneralSection />
         <NotificationsSection />

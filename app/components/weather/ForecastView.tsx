@@ -14,7 +14,7 @@ import {ForecastSheet} from '@veduta/app/components/weather/ForecastSheet';
 import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
 import {ScenePrompt} from '@veduta/app/components/weather/ScenePrompt';
 import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
-import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
+import {getSheetTop, getTimeChipOffset, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useLatestScene} from '@veduta/app/hooks/useScenes';
@@ -45,7 +45,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   const ink = scene?.inks.weather.color ?? skyTheme.topInk;
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
-  const sheetTop = getSheetTop(size, scene !== null);
+  const sheetTop = getSheetTop(size, scene?.crops);
   const visibleSheetHeight = size.height - sheetTop;
   const expandedOffset = sheetTop - headerHeight;
 
@@ -86,7 +86,9 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
           <CurrentConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
           <Box flex={1} onLayout={handleTownLayout} />
           {scene ? (
-            <SceneTimeChip scene={scene} />
+            <Box paddingBottom={getTimeChipOffset(size, sheetTop, scene.crops.name)}>
+              <SceneTimeChip scene={scene} />
+            </Box>
           ) : (
             <ScenePrompt cityName={city.place.name} ink={skyTheme.bottomInk} isCompact={size.height < MIN_FULL_PROMPT_SCREEN_HEIGHT} scrollOffset={scrollOffset} />
           )}

@@ -5,6 +5,7 @@ import {useIntl} from 'react-intl';
 import {Chip} from '@veduta/app/components/content';
 import {Row} from '@veduta/app/components/core';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {formatTimeMade} from '@veduta/app/scenes/messages';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 
 /** Says when the scene behind the weather was made, and opens it. */
@@ -13,7 +14,7 @@ export function SceneTimeChip({scene}: {scene: SavedScene}): ReactElement {
   const navigation = useNavigation();
   const {formatRecentTime} = useFormatter();
   const openScene = useCallback(() => navigation.navigate('Scene', {sceneId: scene.id}), [navigation, scene.id]);
-  const label = intl.formatMessage({defaultMessage: 'Made {time}', description: 'When a scene was made. The time may include a date'}, {time: formatRecentTime(scene.createdAt)});
+  const label = formatTimeMade(intl, formatRecentTime(scene.createdAt));
 
   return (
     <Row justify="flex-end" paddingX={12} paddingY={10}>

@@ -16,9 +16,9 @@ export function sortNewestFirst<Item extends GalleryScene>(scenes: Item[]): Item
     .map(({scene}) => scene);
 }
 
-/** Without `placeId`, it keeps every item. */
-export function filterByPlace<Item extends Pick<Scene, 'place'>>(items: Item[], placeId: string | undefined): Item[] {
-  return placeId === undefined ? items : items.filter(item => item.place.id === placeId);
+/** Without `placeId`, it keeps every item. A recap belongs to every place that it shows. */
+export function filterByPlace<Item extends Pick<Scene, 'place' | 'recap'>>(items: Item[], placeId: string | undefined): Item[] {
+  return placeId === undefined ? items : items.filter(item => item.place.id === placeId || item.recap?.placeIds.includes(placeId));
 }
 
 /** A city's latest scene is its newest image. */

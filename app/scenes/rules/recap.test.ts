@@ -22,6 +22,11 @@ describe('listRecapScenes', () => {
     expect(selectedScenes.map(scene => getLocalDate(scene.createdAt))).toEqual(expected);
   });
 
+  test.each(['lastSevenDays', 'thisMonth', 'thisYear'])('lists in %s a scene of a city where it is already tomorrow', preset => {
+    const easternScenes = buildScenes(['2027-04-15']);
+    expect(listRecapScenes(easternScenes, getPresetSelection(preset, easternScenes, TODAY))).toEqual(easternScenes);
+  });
+
   test('omits videos and recaps', () => {
     const videos = [buildSceneOn(TODAY, {kind: 'video'}), buildSceneOn(TODAY, {kind: 'recap'})];
     expect(listRecapScenes(videos, {preset: null, from: TODAY, to: TODAY})).toEqual([]);

@@ -1,15 +1,21 @@
+import {z} from 'zod';
+
 import {listOnThisDay, type GalleryScene} from '@veduta/app/scenes/rules/gallery';
 import {addToDate, getMonthStart, getYearStart, isInRange, type DateRange} from '@veduta/app/utils/calendar';
+import type {Scene} from '@veduta/domain/scene';
 import {MAX_RECAP_FRAMES, MIN_RECAP_FRAMES} from '@veduta/domain/sceneRequest';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';
 
 export const RECAP_PRESETS = ['lastSevenDays', 'thisMonth', 'thisYear', 'onThisDay'] as const;
 export type RecapPreset = (typeof RECAP_PRESETS)[number];
 
-/** `preset` is null for a range picked in the calendar. */
-export interface RecapSelection extends DateRange {
-  preset: RecapPreset | null;
-}
+/** `preset` is null for a range picked in the calendar. Both dates are included. */
+const recapSelectionSchema = z.object({preset: z.enum(RECAP_PRESETS).nullable(), from: z.string(), to: z.string()});
+export type RecapSelection = z.infer<typeof recapSelectionSchema>;
+
+/** What the user chose on the Recap screen. */
+export const recapFormSchema = z.object({placeId: z.string().optional(), selection: recapSelectionSchema});
+export type RecapForm = z.infer<typeof recapFormSchema>;
 
 /** Returns the range that covers `today` and every scene. A scene of a city further east can be dated tomorrow. */
 export function getSelectableRange(scenes: GalleryScene[], today: LocalDate): DateRange {
@@ -18,13 +24,14 @@ export function getSelectableRange(scenes: GalleryScene[], today: LocalDate): Da
 }
 
 export function getPresetSelection(preset: RecapPreset, scenes: GalleryScene[], today: LocalDate): RecapSelection {
+  const {to} = getSelectableRange(scenes, today);
   switch (preset) {
     case 'lastSevenDays':
-      return {preset, from: addToDate(today, {days: -6}), to: today};
+      return {preset, from: addToDate(today, {days: -6}), to};
     case 'thisMonth':
-      return {preset, from: getMonthStart(today), to: today};
+      return {preset, from: getMonthStart(today), to};
     case 'thisYear':
-      return {preset, from: getYearStart(today), to: today};
+      return {preset, from: getYearStart(today), to};
     case 'onThisDay':
       return {preset, ...getSelectableRange(listOnThisDay(scenes, today), today)};
   }
@@ -47,4 +54,12 @@ export function limitRecapScenes<Item>(scenes: Item[]): Item[] {
   const step = (scenes.length - 1) / (MAX_RECAP_FRAMES - 1);
   const selectedIndexes = new Set(Array.from({length: MAX_RECAP_FRAMES}, (_, frameIndex) => Math.round(frameIndex * step)));
   return scenes.filter((_scene, index) => selectedIndexes.has(index));
+}
+
+type RecapContent = Pick<Scene, 'recap' | 'frameCount'>;
+
+/** True if both are recaps with the same title, of the same number of scenes of the same places and dates. */
+export function isSameRecap(first: RecapContent, second: RecapContent): boolean {
+  const getKey = ({recap, frameCount}: RecapContent) => recap && [recap.title, recap.from, recap.to, frameCount, ...recap.placeIds].join('\n');
+  return first.recap !== null && getKey(first) === getKey(second);
 }

@@ -1,12 +1,15 @@
 import type {FakeServer} from '@veduta/app/testing/FakeServer';
-import type {Scene} from '@veduta/domain/scene';
+import {summarizeRecap, type Scene, type SceneChanges} from '@veduta/domain/scene';
 import {buildScene} from '@veduta/domain/testing/buildScene';
+
+type FeedMarks = Pick<SceneChanges, 'purgedBefore' | 'signedOutAt'>;
 
 /** The scene routes and their change feed, in memory. A job stays queued until a test updates it. */
 export class FakeSceneApi {
   readonly scenes = new Map<string, Scene>();
   private changedIds: string[] = [];
   private epoch = 0;
+  private marks: FeedMarks = {};
 
   constructor(server: FakeServer) {
     server.setHandler('POST /scenes', ({body}) => this.acceptJob(body));
@@ -14,6 +17,8 @@ export class FakeSceneApi {
     server.setHandler('POST /scenes/:id/cancel', ({id}) => this.cancelJob(id));
     server.setHandler('DELETE /scenes/:id', ({id}) => this.deleteScene(id));
     server.setHandler('POST /purge', () => this.replaceScenes([]));
+    server.setHandler('GET /devices/others', () => ({devices: []}));
+    server.setHandler('DELETE /devices/me', () => this.replaceScenes([]));
     server.setHandler('GET /scenes/changes', ({query}) => this.listChanges(query));
   }
 
@@ -27,8 +32,9 @@ export class FakeSceneApi {
     return this.putScene({...this.scenes.get(id)!, ...changes});
   }
 
-  acceptJob({id, kind, expectedCost, parentSceneId = null, frames}) {
-    return this.putScene(buildScene({id, kind, parentSceneId, status: 'queued', costCredits: expectedCost, frameCount: frames?.length ?? null}));
+  acceptJob({id, kind, expectedCost, quality = 'standard', parentSceneId = null, title, frames}) {
+    const recapFields = frames && {frameCount: frames.length, recap: {title, ...summarizeRecap(frames.map(frame => this.scenes.get(frame.sceneId)))}};
+    return this.putScene(buildScene({id, kind, quality, parentSceneId, status: 'queued', costCredits: expectedCost, ...recapFields}));
   }
 
   deleteScene(id: string) {
@@ -36,8 +42,9 @@ export class FakeSceneApi {
     this.changedIds.push(id);
   }
 
-  /** Restarts the feed, as a purge or a Restore does. */
-  replaceScenes(scenes: Scene[]) {
+  /** Restarts the feed, as a purge or a change of wallet or database does. */
+  replaceScenes(scenes: Scene[], marks: FeedMarks = {}) {
+    this.marks = marks;
     this.epoch += 1;
     this.changedIds = [];
     this.scenes.clear();
@@ -59,6 +66,7 @@ export class FakeSceneApi {
       scenes: ids.flatMap(id => this.scenes.get(id) ?? []),
       deletedIds: ids.filter(id => !this.scenes.has(id)),
       isReset,
+      ...(isReset && this.marks),
       cursor: `${this.epoch}.${end}`,
       hasMore: end < this.changedIds.length,
     };

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, within} from '@testing-library/react-native';
 
 import {loadSceneRuntime} from '@veduta/app/scenes/testing/sceneRuntime';
 import {renderApp} from '@veduta/app/testing/renderApp';
@@ -21,5 +21,9 @@ export async function renderSceneApp({tab = 'Gallery', route = null, scenes = []
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, {name}));
+  await fireEventAsync.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+export async function pressAlertButton(name: string) {
+  await fireEventAsync.press(within(await screen.findByTestId('dialog')).getByRole('button', {name}));
 }

@@ -1,5 +1,6 @@
 import {loadRuntime} from '@veduta/app/runtime/runtime';
 import {FakeSceneApi} from '@veduta/app/scenes/testing/FakeSceneApi';
+import type {FakeServer} from '@veduta/app/testing/FakeServer';
 import {createTestServices} from '@veduta/app/testing/testServices';
 import type {Scene} from '@veduta/domain/scene';
 import {buildScene} from '@veduta/domain/testing/buildScene';
@@ -27,10 +28,23 @@ export async function loadSceneRuntime(scenes: Scene[] = []) {
 }
 
 export function buildSubmission() {
-  const subject = buildScene();
-  const {id, style, quality, weather} = subject;
-  return {subject, request: {id, kind: 'image', expectedCost: 1, lat: 48.85, lon: 2.35, style, quality, weather}} as const;
+  const summary = buildScene();
+  const {id, style, quality, weather} = summary;
+  return {summary, request: {id, kind: 'image', expectedCost: 1, lat: 48.85, lon: 2.35, style, quality, weather}} as const;
 }
 
+/** Delays the next response of `route` until the returned function is called. The server handles the request at once. */
+export function stallNextRequest(server: FakeServer, route: string) {
+  const handleRequest = server.getHandler(route);
+  let sendResponse = () => {};
+  server.setHandler(route, request => {
+    server.setHandler(route, handleRequest);
+    const response = handleRequest(request);
+    return new Promise(resolve => (sendResponse = () => resolve(response)));
+  });
+  return () => sendResponse();
+}
+
+export const listNotices = library => library.notices.getState().notices;
 export const listSceneIds = library => library.records.getState().scenes.map(scene => scene.id);
 export const listJobStatuses = library => library.jobs.getState().jobs.map(job => job.status);

@@ -1,11 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {Button, Dialog} from '@veduta/app/components/content';
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
-import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
-import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {useConfirm} from '@veduta/app/hooks/useConfirm';
+import {useSceneNavigation} from '@veduta/app/hooks/useSceneNavigation';
+import {useSceneActions} from '@veduta/app/hooks/useScenes';
 import {useToast} from '@veduta/app/hooks/useToast';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 
@@ -15,16 +14,10 @@ interface DeleteActionProps {
 
 export function DeleteAction({scene: {id, kind}}: DeleteActionProps): ReactElement {
   const intl = useIntl();
-  const navigation = useNavigation();
-  const {scenes} = useRuntime();
+  const confirm = useConfirm();
+  const sceneActions = useSceneActions();
+  const {closeScene} = useSceneNavigation();
   const {showError} = useToast();
-  const {isOpen, open, close} = useDisclosure();
-
-  const deleteScene = useCallback(() => {
-    close();
-    navigation.goBack();
-    scenes.deleteScene(id).catch(showError);
-  }, [close, navigation, scenes, id, showError]);
 
   const title = intl.formatMessage(
     {defaultMessage: '{kind, select, video {Delete this video?} recap {Delete this recap?} other {Delete this scene?}}', description: 'Title of the delete confirmation'},
@@ -42,13 +35,18 @@ export function DeleteAction({scene: {id, kind}}: DeleteActionProps): ReactEleme
     {defaultMessage: '{kind, select, video {Delete video} recap {Delete recap} other {Delete scene}}', description: 'Button that confirms a deletion'},
     {kind},
   );
+  const cancelLabel = intl.formatMessage({defaultMessage: 'Keep it', description: 'Button that declines to delete a scene or video'});
+
+  const deleteScene = useCallback(() => {
+    void confirm({title, message, confirmLabel, cancelLabel, isDestructive: true}).then(isConfirmed => {
+      if (isConfirmed) {
+        closeScene(id);
+        sceneActions.deleteScene(id).catch(showError);
+      }
+    });
+  }, [confirm, title, message, confirmLabel, cancelLabel, closeScene, sceneActions, id, showError]);
+
   return (
-    <>
-      <SceneAction label={intl.formatMessage({defaultMessage: 'Delete', description: 'Action that deletes a scene'})} icon="trash-outline" color="danger" onPress={open} />
-      <Dialog isOpen={isOpen} title={title} message={message} onDismiss={close}>
-        <Button label={confirmLabel} variant="danger" onPress={deleteScene} />
-        <Button label={intl.formatMessage({defaultMessage: 'Keep it', description: 'Button that declines to delete a scene or video'})} variant="outline" onPress={close} />
-      </Dialog>
-    </>
+    <SceneAction label={intl.formatMessage({defaultMessage: 'Delete', description: 'Action that deletes a scene'})} icon="trash-outline" color="danger" onPress={deleteScene} />
   );
 }

@@ -1,9 +1,9 @@
 import {useCallback, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {Button, Dialog, CircleButton} from '@veduta/app/components/content';
+import {CircleButton} from '@veduta/app/components/content';
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
-import {useDisclosure, type Disclosure} from '@veduta/app/hooks/useDisclosure';
+import {useConfirm} from '@veduta/app/hooks/useConfirm';
 import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
 import {useServices} from '@veduta/app/hooks/useServices';
@@ -24,27 +24,13 @@ const CONFIRMATIONS = defineMessages({
   video: {defaultMessage: 'Video saved to Photos', description: 'Toast after saving a video'},
 });
 
-function PhotosDeniedDialog({isOpen, close}: Disclosure): ReactElement {
-  const intl = useIntl();
-  const openSystemSettings = useOpenSettings();
-  const openSettings = useCallback(() => {
-    close();
-    openSystemSettings();
-  }, [close, openSystemSettings]);
-  return (
-    <Dialog
-      isOpen={isOpen}
-      onDismiss={close}
-      title={intl.formatMessage({defaultMessage: 'Allow adding to Photos', description: 'Title of the dialog shown when access to Photos is denied'})}
-      message={intl.formatMessage({
-        defaultMessage: 'In Settings, let Veduta add to Photos, then save again. Veduta never reads your photos.',
-        description: 'Message of the dialog shown when access to Photos is denied',
-      })}>
-      <Button label={intl.formatMessage(COMMON_MESSAGES.openSettings)} onPress={openSettings} />
-      <Button label={intl.formatMessage(COMMON_MESSAGES.notNow)} variant="outline" onPress={close} />
-    </Dialog>
-  );
-}
+const DENIAL_MESSAGES = defineMessages({
+  title: {defaultMessage: 'Allow adding to Photos', description: 'Title of the dialog shown when access to Photos is denied'},
+  message: {
+    defaultMessage: 'In Settings, let Veduta add to Photos, then save again. Veduta never reads your photos.',
+    description: 'Message of the dialog shown when access to Photos is denied',
+  },
+});
 
 interface SaveActionProps {
   scene: SavedScene;
@@ -56,26 +42,33 @@ export function SaveAction({scene, output}: SaveActionProps): ReactElement {
   const intl = useIntl();
   const {mediaExporter, system} = useServices();
   const {showToast} = useToast();
-  const deniedDialog = useDisclosure();
+  const confirm = useConfirm();
+  const openSettings = useOpenSettings();
   const label = intl.formatMessage(LABELS[output]);
 
+  async function offerSettings(): Promise<void> {
+    const isAccepted = await confirm({
+      title: intl.formatMessage(DENIAL_MESSAGES.title),
+      message: intl.formatMessage(DENIAL_MESSAGES.message),
+      confirmLabel: intl.formatMessage(COMMON_MESSAGES.openSettings),
+      cancelLabel: intl.formatMessage(COMMON_MESSAGES.notNow),
+    });
+    if (isAccepted) {
+      openSettings();
+    }
+  }
+
   const {startExport, isExporting} = useSceneExport(scene, async (originalUri, mediaType) => {
-    const fileUri = output === 'wallpaper' ? await createWallpaper(originalUri, system.getScreenSize()) : originalUri;
+    const fileUri = output === 'wallpaper' ? await createWallpaper(originalUri, system.getScreenSize(), scene.crops.wallpaper) : originalUri;
     if ((await mediaExporter.saveToPhotos(fileUri, mediaType)) === 'saved') {
       showToast({tone: 'success', message: intl.formatMessage(CONFIRMATIONS[output])});
     } else {
-      deniedDialog.open();
+      await offerSettings();
     }
   });
 
-  return (
-    <>
-      {output === 'original' ? (
-        <CircleButton label={label} icon="download-outline" ink={scene.inks.weather.color} isDisabled={isExporting} onPress={startExport} />
-      ) : (
-        <SceneAction label={label} icon={output === 'wallpaper' ? 'phone-portrait-outline' : 'download-outline'} isBusy={isExporting} onPress={startExport} />
-      )}
-      <PhotosDeniedDialog {...deniedDialog} />
-    </>
-  );
+  if (output === 'original') {
+    return <CircleButton label={label} icon="download-outline" ink={scene.inks.weather.color} isDisabled={isExporting} onPress={startExport} />;
+  }
+  return <SceneAction label={label} icon={output === 'wallpaper' ? 'phone-portrait-outline' : 'download-outline'} isBusy={isExporting} onPress={startExport} />;
 }

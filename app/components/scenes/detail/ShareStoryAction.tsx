@@ -1,4 +1,5 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useMutation} from '@tanstack/react-query';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import type {View} from 'react-native';
 
@@ -6,45 +7,44 @@ import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {StoryCard} from '@veduta/app/components/scenes/detail/StoryCard';
 import {useSceneExport} from '@veduta/app/hooks/useSceneExport';
 import {useServices} from '@veduta/app/hooks/useServices';
+import {useToast} from '@veduta/app/hooks/useToast';
 import {createStoryCardFile} from '@veduta/app/scenes/export';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-
-interface MountedCard {
-  imageUri: string;
-  onDisplay: () => void;
-  onError: (error: unknown) => void;
-}
 
 interface ShareStoryActionProps {
   scene: SavedScene;
 }
 
-/** Mounts a `StoryCard` only for as long as it takes to capture it. */
+/** A press mounts a `StoryCard`. Once that has loaded, it is captured, shared and unmounted. */
 export function ShareStoryAction({scene}: ShareStoryActionProps): ReactElement {
   const intl = useIntl();
   const {mediaExporter} = useServices();
+  const {showError} = useToast();
   const cardRef = useRef<View>(null);
-  const [mountedCard, setMountedCard] = useState<MountedCard | null>(null);
+  const [cardImageUri, setCardImageUri] = useState<string | null>(null);
+  const {startExport: mountCard, isExporting: isLoadingImage} = useSceneExport(scene, originalUri => setCardImageUri(originalUri));
 
-  async function captureCard(imageUri: string): Promise<string> {
-    try {
-      await new Promise<void>((resolve, reject) => setMountedCard({imageUri, onDisplay: resolve, onError: reject}));
-      return await mediaExporter.captureView(cardRef);
-    } finally {
-      setMountedCard(null);
-    }
-  }
-
-  const {startExport, isExporting} = useSceneExport(scene, async (originalUri, mediaType) => {
-    const cardUri = await createStoryCardFile(await captureCard(originalUri));
-    await mediaExporter.shareFile(cardUri, mediaType);
+  const abortSharing = useCallback(
+    (error: unknown) => {
+      setCardImageUri(null);
+      showError(error);
+    },
+    [showError],
+  );
+  const {mutate: shareCard} = useMutation({
+    async mutationFn() {
+      const cardUri = await createStoryCardFile(await mediaExporter.captureView(cardRef));
+      await mediaExporter.shareFile(cardUri, 'image/jpeg');
+    },
+    onSuccess: () => setCardImageUri(null),
+    onError: abortSharing,
   });
 
   const label = intl.formatMessage({defaultMessage: 'Share Story card', description: 'Action that shares a scene with its caption, sized for social media stories'});
   return (
     <>
-      <SceneAction label={label} icon="share-outline" isBusy={isExporting} onPress={startExport} />
-      {mountedCard && <StoryCard ref={cardRef} scene={scene} {...mountedCard} />}
+      <SceneAction label={label} icon="share-outline" isBusy={isLoadingImage || cardImageUri !== null} onPress={mountCard} />
+      {cardImageUri !== null && <StoryCard ref={cardRef} scene={scene} imageUri={cardImageUri} onLoad={shareCard} onError={abortSharing} />}
     </>
   );
 }

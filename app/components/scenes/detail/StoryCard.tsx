@@ -1,7 +1,6 @@
-import {Image} from 'expo-image';
 import {useCallback, useEffect, useState, type ReactElement, type Ref} from 'react';
 import {useIntl} from 'react-intl';
-import {PixelRatio, StyleSheet, Text, type TextStyle, type View} from 'react-native';
+import {Image, PixelRatio, Text, type TextStyle, type View} from 'react-native';
 
 import {AppIcon} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
@@ -18,57 +17,72 @@ const DESIGN_WIDTH = 390;
 const MAX_TITLE_FONT_SIZE = 56;
 /** Longer titles shrink, so that they stay on one line. */
 const FULL_SIZE_TITLE_LENGTH = 10;
+const LOAD_TIMEOUT_MS = 10_000;
 
 interface StoryCardProps {
   ref: Ref<View>;
   scene: SavedScene;
   imageUri: string;
-  /** Called once the scene and the app icon are both drawn. */
-  onDisplay: () => void;
+  /** Called once the scene and the app icon have both loaded. */
+  onLoad: () => void;
   onError: (error: unknown) => void;
 }
 
 /** A scene with its caption, laid out off screen at the size of the exported file. It names the city, never the neighborhood. */
-export function StoryCard({ref, scene, imageUri, onDisplay, onError}: StoryCardProps): ReactElement {
+export function StoryCard({ref, scene, imageUri, onLoad, onError}: StoryCardProps): ReactElement {
   const intl = useIntl();
   const {formatDate, formatTemperature, formatTime} = useFormatter();
   const {formatPhrase} = useWeatherFormat();
   const width = STORY_CARD_SIZE.width / PixelRatio.get();
+  const height = width / SCENE_ASPECT_RATIO;
   const scale = width / DESIGN_WIDTH;
   const ink = scene.inks.story;
   const title = `${scene.place.name} ${formatTemperature(scene.weather.temp)}`;
   const titleFontSize = MAX_TITLE_FONT_SIZE * Math.min(1, FULL_SIZE_TITLE_LENGTH / title.length);
+  const badge = scene.crops.storyBadge;
 
-  const [isSceneDrawn, setIsSceneDrawn] = useState(false);
-  const [isIconDrawn, setIsIconDrawn] = useState(false);
-  const handleSceneDisplay = useCallback(() => setIsSceneDrawn(true), []);
-  const handleIconDisplay = useCallback(() => setIsIconDrawn(true), []);
+  const [isSceneLoaded, setIsSceneLoaded] = useState(false);
+  const [isIconLoaded, setIsIconLoaded] = useState(false);
+  const handleSceneLoad = useCallback(() => setIsSceneLoaded(true), []);
+  const handleIconLoad = useCallback(() => setIsIconLoaded(true), []);
+  const isLoaded = isSceneLoaded && isIconLoaded;
   useEffect(() => {
-    if (isSceneDrawn && isIconDrawn) onDisplay();
-  }, [isSceneDrawn, isIconDrawn, onDisplay]);
+    if (isLoaded) {
+      onLoad();
+      return;
+    }
+    const timer = setTimeout(() => onError(new Error(`The Story card did not load in ${LOAD_TIMEOUT_MS} ms`)), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isLoaded, onLoad, onError]);
 
   function getTextStyle(weight: FontWeight, fontSize: number, inkColor: InkColor): TextStyle {
     return {fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * scale, color: TEXT_OVERLAY_COLORS[inkColor].text, textAlign: 'center'};
   }
 
   return (
-    <Box ref={ref} collapsable={false} aria-hidden width={width} height={width / SCENE_ASPECT_RATIO} style={{position: 'absolute', left: -2 * width, bottom: 0}}>
-      <Image source={imageUri} cachePolicy="none" onDisplay={handleSceneDisplay} onError={onError} style={StyleSheet.absoluteFill} />
+    <Box ref={ref} collapsable={false} aria-hidden width={width} height={height} style={{position: 'absolute', left: -2 * width, bottom: 0}}>
+      {/* Unlike expo-image, this component never defers loading until it is on screen. */}
+      <Image source={{uri: imageUri}} fadeDuration={0} onLoad={handleSceneLoad} onError={onError} style={{position: 'absolute', width, height}} />
       <Scrim ink={ink} holdEnd={0.28} fadeEnd={0.52} />
-      <Box flex={1} align="center" justify="space-between" paddingX={24 * scale} paddingTop={72 * scale} paddingBottom={26 * scale}>
-        <Box gap={2 * scale}>
-          <Text allowFontScaling={false} style={[getTextStyle('bold', 13, ink.color), {letterSpacing: 1.4 * scale}]}>
-            {`${formatDate(scene.createdAt, 'full')} · ${formatTime(scene.createdAt)}`.toUpperCase()}
-          </Text>
-          <Text allowFontScaling={false} style={getTextStyle('black', titleFontSize, ink.color)}>
-            {title}
-          </Text>
-          <Text allowFontScaling={false} style={getTextStyle('bold', 16, ink.color)}>
-            {formatPhrase(scene.weather.phrase)}
-          </Text>
-        </Box>
+      <Box gap={2 * scale} paddingX={24 * scale} paddingTop={72 * scale}>
+        <Text allowFontScaling={false} style={[getTextStyle('bold', 13, ink.color), {letterSpacing: 1.4 * scale}]}>
+          {`${formatDate(scene.createdAt, 'full')} · ${formatTime(scene.createdAt)}`.toUpperCase()}
+        </Text>
+        <Text allowFontScaling={false} style={getTextStyle('black', titleFontSize, ink.color)}>
+          {title}
+        </Text>
+        <Text allowFontScaling={false} style={getTextStyle('bold', 16, ink.color)}>
+          {formatPhrase(scene.weather.phrase)}
+        </Text>
+      </Box>
+      <Box
+        width={width}
+        height={badge.height * height}
+        align="center"
+        justify="center"
+        style={{position: 'absolute', top: badge.top * height, left: (badge.left + badge.width / 2 - 0.5) * width}}>
         <Row gap={6 * scale} paddingX={12 * scale} paddingY={6 * scale} radius="full" background="whiteInkChip">
-          <AppIcon size={22 * scale} onDisplay={handleIconDisplay} onError={onError} />
+          <AppIcon size={22 * scale} onLoad={handleIconLoad} onError={onError} />
           <Text allowFontScaling={false} style={getTextStyle('black', 14, 'white')}>
             Veduta
           </Text>

@@ -1,26 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {Button} from '@veduta/app/components/content';
-import type {IconName} from '@veduta/app/components/core';
 import {AnimateButton} from '@veduta/app/components/jobs/AnimateButton';
+import {JobLinkButton} from '@veduta/app/components/jobs/JobLinkButton';
+import {SceneLinkButton} from '@veduta/app/components/scenes/SceneLinkButton';
 import {useSavedScene, useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
-import {formatJobTitle} from '@veduta/app/scenes/messages';
 import {isJobOpen, type SavedScene} from '@veduta/app/scenes/schemas';
-
-interface LinkButtonProps {
-  label: string;
-  icon: IconName;
-  screen: 'Scene' | 'Progress';
-  sceneId: string;
-}
-
-function LinkButton({label, icon, screen, sceneId}: LinkButtonProps): ReactElement {
-  const navigation = useNavigation();
-  const openScene = useCallback(() => navigation.navigate(screen, {sceneId}), [navigation, screen, sceneId]);
-  return <Button label={label} icon={icon} variant="outline" onPress={openScene} />;
-}
 
 interface VideoLinkButtonProps {
   scene: SavedScene;
@@ -35,14 +20,14 @@ export function VideoLinkButton({scene}: VideoLinkButtonProps): ReactElement | n
 
   if (scene.kind !== 'image') {
     const label = intl.formatMessage({defaultMessage: 'View the still scene', description: 'Button on a video that opens the picture it was made from'});
-    return parentScene && <LinkButton label={label} icon="image-outline" screen="Scene" sceneId={parentScene.id} />;
+    return parentScene && <SceneLinkButton label={label} icon="image-outline" sceneId={parentScene.id} />;
   }
   if (video) {
     const label = intl.formatMessage({defaultMessage: 'Watch the video', description: 'Button on a picture that opens the video made from it'});
-    return <LinkButton label={label} icon="play-outline" screen="Scene" sceneId={video.id} />;
+    return <SceneLinkButton label={label} icon="play-outline" sceneId={video.id} />;
   }
   if (videoJob) {
-    return <LinkButton label={formatJobTitle(intl, videoJob)} icon="hourglass-outline" screen="Progress" sceneId={videoJob.id} />;
+    return <JobLinkButton job={videoJob} />;
   }
   return (
     <AnimateButton
