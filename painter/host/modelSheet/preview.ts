@@ -11,7 +11,6 @@ import {
   type Model,
   normalizeVector,
   type Point3,
-  scaleVector,
 } from '@veduta/painter/models/kit';
 import {type Camera, CAMERAS, getCameraAxes} from '@veduta/painter/models/scene/camera';
 

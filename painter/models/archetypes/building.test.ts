@@ -46,6 +46,12 @@ describe('a volume', () => {
     expect(measureVolumes(volumes)).toEqual(expected);
   });
 
+  it.each(['court', undefined])('has windows only outside a thin wall on the plan %s', plan => {
+    const mesh = buildMesh(createBuilding({palette, volumes: {wall: [{...CUBE, plan, thickness: 1, facade: 'windows'}]}}), {viewDirection: [1, 0, 0]});
+    const glassPositions = listPositions(mesh).filter((_position, vertex) => mesh.tags[vertex * 4] === MATERIAL_IDS.window);
+    expect([...new Set(glassPositions.map(([x]) => Math.round(x)))]).toEqual([5]);
+  });
+
   it('refuses a reference to a later volume', () => {
     expect(() => measureVolumes({tower: [{...CUBE, on: 'hall'}], hall: [CUBE]})).toThrow('"tower" must come after "hall"');
   });

@@ -15,6 +15,7 @@ import {
   type PeakOptions,
   type Point3,
   type Pose,
+  sampleFractalNoise,
 } from '@veduta/painter/models/kit';
 import {addCableway, WHITE_PAINT} from '@veduta/painter/models/parts';
 
@@ -40,11 +41,14 @@ export interface MountainSpec<Name extends string> extends Pick<Landmark, 'isSac
 const MOONLIGHT: Color = 0x7080b0;
 const DEFAULT_DEPTH = 36;
 const MAX_DEPTH = 44;
+/** As a fraction of a face's distance from the crest. */
+const GULLY_DEPTH = 0.6;
 
-function addHorn(builder: Builder, {skyline, depth = DEFAULT_DEPTH, x, z}: SkylineMass, cover: GroundCover): void {
+function addHorn(builder: Builder, {skyline, depth = DEFAULT_DEPTH, roughness = 1, x, z}: SkylineMass, cover: GroundCover): void {
   const width = skyline[skyline.length - 1][0] - skyline[0][0];
   function getHeight(pointX: number, pointZ: number): number {
-    const setback = (Math.abs(pointZ) * width) / depth;
+    const gully = (sampleFractalNoise(pointX * 0.3, pointZ * 0.12) - 0.5) * roughness;
+    const setback = ((Math.abs(pointZ) * width) / depth) * (1 + gully * GULLY_DEPTH);
     return Math.min(interpolateTable(skyline, pointX - setback), interpolateTable(skyline, pointX + setback));
   }
   addTerrain(builder, {width, depth, getHeight, cover, x, z});

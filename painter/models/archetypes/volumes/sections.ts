@@ -12,6 +12,7 @@ import {
   interpolatePoints,
   listPoints,
   movePolygon,
+  orientPlan,
   type Point2,
   type Point3,
   type Polygon,
@@ -64,7 +65,7 @@ export interface PlanSpec {
 export interface Section {
   width: number;
   depth: number;
-  /** A hollow plan runs along its outer wall and back along its inner wall. */
+  /** A hollow plan is oriented: it runs along its outer wall and back along its inner wall. */
   plan: Polygon;
   form: 'rectangular' | 'radial' | 'hollow' | 'irregular';
   spec: PlanSpec;
@@ -103,7 +104,8 @@ export function createSection(size: Size, spec: PlanSpec = {}): Section {
   const {thickness = isOpen ? width * DEFAULT_WING_FRACTION : 0} = spec;
   const [innerWidth, innerDepth] = [width - 2 * thickness, depth - (isOpen ? 1 : 2) * thickness];
   if (thickness === 0 || Math.min(innerWidth, innerDepth) <= 0) return {width, depth, spec, ...outer};
-  const outerWall = isOpen ? outer.plan : [outer.plan[outer.plan.length - 1], ...outer.plan];
+  const corners = orientPlan(outer.plan);
+  const outerWall = isOpen ? corners : [corners[corners.length - 1], ...corners];
   const innerWall = movePolygon(scalePolygon(outerWall, innerWidth / width, innerDepth / depth), 0, isOpen ? thickness / 2 : 0);
   return {width, depth, spec: {...spec, thickness}, form: 'hollow', plan: [...outerWall, ...innerWall.reverse()]};
 }

@@ -26,6 +26,8 @@ const MIN_VIEW_SCALE_FOR_REVEALS = 1.8;
 const MIN_SPAN_FOR_REVEALS = 4 * REVEAL_DEPTH;
 /** A narrower wall has no openings. */
 const MIN_WALL_WIDTH = 0.55;
+/** A thinner hollow plan is a wall without rooms, which has no openings towards its courtyard. */
+const MIN_WING_THICKNESS = 2;
 const MIN_ROW_HEIGHT_FOR_STRING_COURSE = 3;
 const CURVED_SECTION_COUNT = 13;
 
@@ -41,7 +43,8 @@ function isUpright({taper, bulge, twist, shift}: WallStage): boolean {
 
 /** Returns how many bays the wall `edge` has: by the stage's `bays`, or else by `spacing`. */
 export function countWallBays(builder: Builder, {stage: {bays}, base}: Walls, {index, width}: Facade, spacing: number): number {
-  if (width < MIN_WALL_WIDTH) return 0;
+  const isInnerFace = base.form === 'hollow' && index >= base.plan.length / 2;
+  if (width < MIN_WALL_WIDTH || (isInnerFace && getMinSpan(base) < MIN_WING_THICKNESS)) return 0;
   if (bays === undefined) return builder.countBays(width, spacing);
   if (base.form !== 'radial') return Math.max(1, Math.round((width * bays) / base.width));
   const sideCount = base.plan.length;

@@ -2,11 +2,14 @@ import {createMountain, listPoints} from '@veduta/painter/models/archetypes';
 
 export const matterhorn = createMountain({
   cover: 'forest',
-  rock: 0x8c8c9c,
+  rock: 0x84849c,
   treeLine: 7,
-  snowLine: 17,
+  snowLine: 27,
   masses: [
-    {shape: 'horn', skyline: listPoints([-38, 0], [-24, 12], [-14, 26], [-7.5, 39], [-6.8, 45], [-5, 49], [1, 44], [6.5, 35.5], [13, 32], [18, 21], [27, 11], [38, 0]), depth: 42},
-    {shape: 'rounded', skyline: listPoints([-42, 0], [-30, 8], [0, 10], [30, 8], [42, 0]), depth: 44},
+    {
+      shape: 'horn',
+      skyline: listPoints([-42, 0], [-29, 7], [-20, 14], [-12, 27], [-7.2, 38], [-7, 45], [-5.6, 49], [1, 45], [6, 35], [12, 32], [17, 19], [29, 8], [42, 0]),
+      depth: 44,
+    },
   ],
 });

@@ -2,7 +2,7 @@ import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const cathedral = createBuilding({
   isSacred: true,
-  floodlight: 0xb8b0a0,
+  floodlight: 0xe8dcc8,
   palette: {wall: 0xf6f4ee, roof: 0x5ca894, accent: 0xb8a8a0},
   volumes: {
     terrace: [{size: 29, height: 3.4, color: 'accent'}],

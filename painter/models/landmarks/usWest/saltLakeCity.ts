@@ -3,7 +3,7 @@ import {createBuilding} from '@veduta/painter/models/archetypes';
 export const temple = createBuilding({
   isSacred: true,
   apron: 'garden',
-  floodlight: 0xa8a090,
+  floodlight: 0xe0d8c8,
   palette: {wall: 0xdcdcd8, roof: 0x8ca4a0},
   volumes: {
     hall: [
