@@ -1,7 +1,8 @@
 // Writes the coverage of what changes in every frame: open water (r), wet streets (g) and foliage (b).
 
 #include "../../../shaders/include/gBuffer.glsl"
-#include "../include/paintSurface.glsl"
+#include "../../../shaders/include/landscape.glsl"
+#include "../include/pigment.glsl"
 #include "../include/paintCoverage.glsl"
 
 void main() {
