@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-/** Every error code of the API, with its HTTP status. The app words an error from its code. */
+/** Every error code of the API, with its HTTP status. The app localizes an error from its code. */
 export const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
@@ -31,12 +31,15 @@ export const errorResponseSchema = z.object({code: z.string(), message: z.string
 /** An error that the server sends as `{code, message}`. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
+  /** Sent as the `Retry-After` header. */
+  readonly retryAfterSeconds: number | undefined;
 
   constructor(
     readonly code: ErrorCode,
     message: string,
-    options?: ErrorOptions,
+    options?: ErrorOptions & {retryAfterSeconds?: number},
   ) {
     super(message, options);
+    this.retryAfterSeconds = options?.retryAfterSeconds;
   }
 }

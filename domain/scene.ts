@@ -62,6 +62,8 @@ export const sceneSchema = z.object({
   /** Also null for a recap of release 1.0. */
   recap: recapSummarySchema.nullable(),
   costCredits: z.int(),
+  /** The estimated time from `createdAt` until the job starts. */
+  expectedWaitSeconds: z.int(),
   /** With the UTC offset of `place`. A recap of several places has the `utcOffset` of its request. */
   createdAt: offsetTimeSchema,
   /** This field and those below are null until the scene is done. */

@@ -7,6 +7,7 @@ export const MAX_LIMIT = 1_000_000_000;
 const REQUIRED_S3_SETTINGS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 const limitSchema = z.coerce.number().int().min(1).max(MAX_LIMIT);
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const secondsSchema = z.coerce.number().int().min(1).max(secondsInWeek);
 const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be a comma-separated list of IP addresses or CIDR ranges');
 
@@ -15,9 +16,12 @@ export const settingsSchema = z
   .object({
     DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(4).max(1000).default(10),
+    DATABASE_TIMEOUT_SECONDS: secondsSchema.default(30),
     ROLE: z.enum(['all', 'api', 'worker']).default('all'),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     TRUSTED_PROXIES: z
       .string()
@@ -39,12 +43,15 @@ export const settingsSchema = z
     APP_STORE_BUNDLE_ID: z.string().default('app.veduta.weather'),
 
     JOB_TIMEOUT_SECONDS: secondsSchema.default(180),
+    IMAGE_TIMEOUT_SECONDS: secondsSchema.default(40),
+    VIDEO_TIMEOUT_SECONDS: secondsSchema.default(90),
+    DOWNLOAD_TIMEOUT_SECONDS: secondsSchema.default(20),
     SHUTDOWN_TIMEOUT_SECONDS: secondsSchema.default(60),
     MAX_BODY_BYTES: limitSchema.default(256 * 1024),
     MAX_URL_LENGTH: limitSchema.default(2048),
     MAX_OPEN_JOBS_PER_WALLET: limitSchema.default(5),
-    MAX_IMAGE_JOBS_PER_WORKER: limitSchema.default(20),
-    MAX_VIDEO_JOBS_PER_WORKER: limitSchema.default(4),
+    MAX_IMAGE_JOBS_PER_WORKER: limitSchema.default(500),
+    MAX_VIDEO_JOBS_PER_WORKER: limitSchema.default(100),
     MAX_NEW_DEVICES_PER_ADDRESS_PER_HOUR: limitSchema.default(120),
     MAX_RESTORES_PER_ADDRESS_PER_HOUR: limitSchema.default(20),
     MAX_REQUESTS_PER_ADDRESS_PER_MINUTE: limitSchema.default(12_000),

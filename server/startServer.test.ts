@@ -7,6 +7,7 @@ import {sql} from 'drizzle-orm';
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
 
 import {createDatabase, dropDatabase, generateDatabaseUrl, getDatabaseName, runMaintenance} from '@veduta/dev/server/provision';
+import {runTransaction} from '@veduta/server/database/database';
 import {migrateDatabase} from '@veduta/server/database/migrate';
 import {countLiveRunners} from '@veduta/server/jobs/runnerRegistry';
 import {createLogger} from '@veduta/server/logger';
@@ -126,8 +127,9 @@ describe('a database outage', () => {
   it('leaks no pooled connection that is lost just before a transaction', async () => {
     const {database, drop} = await createTestDatabase();
     onTestFinished(drop);
+    await database.execute(sql`select 1`);
     database.$client.once('acquire', client => client.connection.stream.destroy());
-    await expect(database.transaction(transaction => transaction.execute(sql`select 1`))).rejects.toThrow('begin');
+    await expect(runTransaction(database, transaction => transaction.execute(sql`select 1`))).rejects.toThrow('begin');
     expect(database.$client.totalCount).toBe(0);
   });
 });

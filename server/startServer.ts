@@ -4,20 +4,23 @@ import type {Clock} from '@veduta/domain/time';
 import type {Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import {openDatabase} from '@veduta/server/database/database';
+import {createDatabaseBreaker} from '@veduta/server/database/databaseBreaker';
 import {migrateDatabase} from '@veduta/server/database/migrate';
 import {createFileLinks, loadFileLinkSecret} from '@veduta/server/files/fileLinks';
 import {openFileStore} from '@veduta/server/files/openFileStore';
 import type {Api} from '@veduta/server/http/api';
 import type {ApiContext, ApiServices} from '@veduta/server/http/apiContext';
 import {createApi} from '@veduta/server/http/createApi';
-import {registerHealthRoute} from '@veduta/server/http/health';
+import {registerHealthRoutes} from '@veduta/server/http/health';
 import {startListening} from '@veduta/server/http/listen';
+import {startMetricsServer} from '@veduta/server/http/metricsServer';
 import {registerApiRoutes} from '@veduta/server/http/routes';
 import {startMaintenance} from '@veduta/server/jobs/maintenance';
-import type {Stoppable} from '@veduta/server/jobs/periodicTask';
 import {QUEUE_NAMES, type QueueName} from '@veduta/server/jobs/queue';
 import {startRunner} from '@veduta/server/jobs/runner';
+import {createMetrics} from '@veduta/server/metrics';
 import type {Settings} from '@veduta/server/settings';
+import {stopAll, type Stoppable} from '@veduta/server/time/periodicTask';
 import {createWeatherCache} from '@veduta/server/weather/weatherCache';
 
 /** The dependencies that an entry point injects. A process calls only the factories that its `ROLE` needs. */
@@ -55,11 +58,11 @@ export async function startServer({settings, services, logger, extendApi}: Serve
   const fileStore = await openFileStore(settings);
   await migrateDatabase(settings.DATABASE_URL, logger);
   const database = openDatabase(settings, logger);
-  const context: ServerContext = {settings, logger, clock: services.clock, database, fileStore};
+  const context: ServerContext = {settings, logger, clock: services.clock, database, databaseBreaker: createDatabaseBreaker(logger), fileStore, metrics: createMetrics()};
 
   const components: Stoppable[] = [];
   async function stopServer(): Promise<void> {
-    await Promise.all(components.map(component => component.stop()));
+    await stopAll(components);
     await database.$client.end();
   }
 
@@ -78,9 +81,12 @@ export async function startServer({settings, services, logger, extendApi}: Serve
       registerApiRoutes(api, apiContext);
       components.push(...startMaintenance(context));
     }
-    registerHealthRoute(api, context);
+    registerHealthRoutes(api, context);
 
-    const url = await startListening(api, settings);
+    if (settings.METRICS_PORT !== undefined) {
+      components.push(await startMetricsServer(context));
+    }
+    const url = await startListening(api, settings, 'HOST', 'PORT');
     logger.info({role: settings.ROLE, url}, 'Server ready');
     return {url, context, stop: stopServer};
   } catch (error) {

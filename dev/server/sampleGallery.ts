@@ -67,7 +67,7 @@ export function registerSampleGalleryRoute(api: Api, context: ApiContext): void 
         const request: ImageRequest = {id, kind: 'image', style, quality: 'standard', lat: place.lat, lon: place.lon, placeId, weather, language, expectedCost: 0};
         const createdAt = getSampleTime(index, today, hour, place.timezone);
         const draft = await buildImageDraft(wallet, request, atlas, createdAt);
-        await enqueueScene(wallet, {...draft, costCredits: 0, createdAt, deadline: addHours(wallet.now, 1)});
+        await enqueueScene(wallet, {...draft, costCredits: 0, createdAt, deadline: addHours(wallet.now, 1)}, {expectedWaitSeconds: 0, walletJobCount: index});
       }
     });
     return {sceneIds};

@@ -28,6 +28,7 @@ export function buildScene(overrides: Partial<Scene> = {}): Scene {
     frameCount: null,
     recap: null,
     costCredits: 1,
+    expectedWaitSeconds: 0,
     createdAt: '2027-04-14T14:00:00+02:00',
     remoteKey: id,
     files: {original: `/files/${id}/original`, preview: `/files/${id}/preview`, thumbnail: `/files/${id}/thumbnail`},

@@ -6,6 +6,7 @@ import {afterAll, afterEach, expect, it} from 'vitest';
 
 import {expectConsistentLedger} from '@veduta/server/credits/testing/ledgerAssertions';
 import {lockWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
+import {runTransaction} from '@veduta/server/database/database';
 import {failOverdueJobs} from '@veduta/server/jobs/maintenance';
 import {createFundedDevice, startPausedJob, waitForEmptyQueue} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, getCredits, waitUntil} from '@veduta/server/testing/sceneRequests';
@@ -65,7 +66,7 @@ it("does not deadlock when a job and a purchase both lock a wallet through a mer
 
   let jobLock;
   const purchaseLock = runWalletTransaction(server.context, oldDevice.walletId, async ({transaction}) => {
-    jobLock = server.database.transaction(lockMergedWallet);
+    jobLock = runTransaction(server.database, lockMergedWallet);
     await waitUntil(async () => expect(await countWaitingQueries()).toBe(1));
     return lockMergedWallet(transaction);
   });

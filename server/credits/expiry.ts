@@ -45,3 +45,10 @@ export async function reverseLapses(wallet: LockedWallet, coverageStart: Date): 
     await expireReturnedCredits(wallet, credits);
   }
 }
+
+/** Returns the credits of a lapse that was written while the clock was ahead. */
+export async function reversePrematureLapse(wallet: LockedWallet): Promise<void> {
+  if (wallet.balance.subscription === 0 && wallet.coverageEnd && isCovered(wallet.coverageEnd, wallet.now)) {
+    await reverseLapses(wallet, wallet.coverageEnd);
+  }
+}

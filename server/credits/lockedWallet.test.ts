@@ -27,3 +27,16 @@ it('forgets the state of a transaction that rolled back', async () => {
   await expect(failedGrant).rejects.toThrow('Rollback');
   expect((await wallet.getBalance()).pack).toBe(0);
 });
+
+it('returns credits that lapsed while the clock was ahead', async () => {
+  const wallet = await createTestWallet(database);
+  await wallet.deliverPeriod(0);
+  wallet.setDay(40);
+  await wallet.getBalance();
+  wallet.setDay(1);
+  expect(await wallet.listHistory()).toEqual([
+    ['renewal', 150],
+    ['lapse', -150],
+    ['lapse_reversal', 150],
+  ]);
+});

@@ -1,10 +1,10 @@
 import {eq} from 'drizzle-orm';
 
 import type {ServerContext} from '@veduta/server/context';
-import {applyLapse} from '@veduta/server/credits/expiry';
+import {applyLapse, reversePrematureLapse} from '@veduta/server/credits/expiry';
 import {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {wallets} from '@veduta/server/credits/tables';
-import type {Transaction} from '@veduta/server/database/database';
+import {runTransaction, type Transaction} from '@veduta/server/database/database';
 
 export type {LockedWallet};
 
@@ -27,10 +27,11 @@ export async function lockWallet(transaction: Transaction, walletId: string, now
     return lockWallet(transaction, await getMergeTargetId(transaction, walletId), now);
   }
   await applyLapse(wallet);
+  await reversePrematureLapse(wallet);
   return wallet;
 }
 
 /** Runs `runQueries` in a transaction that holds the wallet's lock. Every change to credits or to a scene's status happens inside one. */
 export function runWalletTransaction<Result>({database, clock}: ServerContext, walletId: string, runQueries: (wallet: LockedWallet) => Promise<Result>): Promise<Result> {
-  return database.transaction(async transaction => runQueries(await lockWallet(transaction, walletId, clock.now())));
+  return runTransaction(database, async transaction => runQueries(await lockWallet(transaction, walletId, clock.now())));
 }

@@ -1,16 +1,19 @@
 import {LRUCache} from 'lru-cache';
 
 import {ApiError} from '@veduta/domain/apiError';
-import type {Clock} from '@veduta/domain/time';
-import type {Database} from '@veduta/server/database/database';
+import type {ServerContext} from '@veduta/server/context';
 import {hashToken, recordDeviceUse} from '@veduta/server/devices/deviceStore';
 
 const MAX_CACHED_TOKENS = 50_000;
 /** Also the precision of a device's `lastUsedAt`, which is written on a cache miss. */
 const TOKEN_CACHE_TTL_MS = 10 * 60_000;
 
-/** Resolves an `Authorization` header to a device id, or throws `unauthorized`. */
-export type Authenticator = (authorizationHeader: string | undefined) => Promise<string>;
+/** Each function resolves an `Authorization` header to a device id, or throws `unauthorized`. */
+export interface Authenticator {
+  getDeviceId: (authorizationHeader: string | undefined) => Promise<string>;
+  /** Resolves to null if the token is not cached and the database is unreachable. */
+  getDeviceIdIfReachable: (authorizationHeader: string | undefined) => Promise<string | null>;
+}
 
 export function parseBearerToken(authorizationHeader: string | undefined): string {
   const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -20,15 +23,21 @@ export function parseBearerToken(authorizationHeader: string | undefined): strin
   return token;
 }
 
-export function createAuthenticator(database: Database, clock: Clock): Authenticator {
+function rejectUnknownToken(): never {
+  throw new ApiError('unauthorized', 'No device has this bearer token. POST /devices issues one.');
+}
+
+export function createAuthenticator({clock, database, databaseBreaker}: ServerContext): Authenticator {
   // A token never changes its device, so the cache needs no invalidation across API processes.
   const deviceIds = new LRUCache<string, string>({max: MAX_CACHED_TOKENS, ttl: TOKEN_CACHE_TTL_MS, fetchMethod: tokenHash => recordDeviceUse(database, tokenHash, clock.now())});
-
-  return async authorizationHeader => {
-    const deviceId = await deviceIds.fetch(hashToken(parseBearerToken(authorizationHeader)));
-    if (!deviceId) {
-      throw new ApiError('unauthorized', 'No device has this bearer token. POST /devices issues one.');
-    }
-    return deviceId;
+  return {
+    async getDeviceId(authorizationHeader) {
+      return (await deviceIds.fetch(hashToken(parseBearerToken(authorizationHeader)))) ?? rejectUnknownToken();
+    },
+    async getDeviceIdIfReachable(authorizationHeader) {
+      const tokenHash = hashToken(parseBearerToken(authorizationHeader));
+      const deviceId = deviceIds.get(tokenHash) ?? (await databaseBreaker.execute(() => deviceIds.fetch(tokenHash)).catch(() => null));
+      return deviceId === undefined ? rejectUnknownToken() : deviceId;
+    },
   };
 }

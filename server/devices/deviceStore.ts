@@ -4,7 +4,7 @@ import {and, desc, eq, inArray, ne, sql} from 'drizzle-orm';
 
 import type {DeviceCredentials, PushRegistration} from '@veduta/domain/device';
 import {wallets} from '@veduta/server/credits/tables';
-import type {Database, Queryable} from '@veduta/server/database/database';
+import {type Database, isDatabaseError, type Queryable, runTransaction} from '@veduta/server/database/database';
 import {type DeviceRow, devices} from '@veduta/server/devices/tables';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -25,7 +25,7 @@ async function createWallet(database: Queryable): Promise<string> {
 
 /** Creates a device with an empty wallet of its own. Only the hash of the returned token is stored. */
 export async function createDevice(database: Database, token = generateToken()): Promise<DeviceCredentials> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     const [device] = await transaction
       .insert(devices)
       .values({walletId: await createWallet(transaction), tokenHash: hashToken(token)})
@@ -41,7 +41,15 @@ async function findDeviceId(database: Queryable, tokenHash: string): Promise<str
 
 export async function findOrCreateDevice(database: Database, token: string): Promise<DeviceCredentials> {
   const id = await findDeviceId(database, hashToken(token));
-  return id === undefined ? createDevice(database, token) : {id, token};
+  try {
+    return id === undefined ? await createDevice(database, token) : {id, token};
+  } catch (error) {
+    // A concurrent request has registered the token.
+    if (isDatabaseError(error, 'uniqueViolation')) {
+      return findOrCreateDevice(database, token);
+    }
+    throw error;
+  }
 }
 
 /** Returns the id of the device that has `tokenHash`, if there is one. */

@@ -81,3 +81,9 @@ describe('PUT /devices/me/push', () => {
     expect(await device.client.put('/devices/me/push', body)).toMatchObject({status: 400, data: {code: 'invalid_request'}});
   });
 });
+
+it('registers a token once when it arrives in simultaneous requests', async () => {
+  const token = randomBytes(32).toString('base64url');
+  const responses = await Promise.all([1, 2, 3].map(() => server.client.post('/devices', {token})));
+  expect(responses.map(({data}) => data)).toEqual(Array(3).fill({id: responses[0].data.id, token}));
+});

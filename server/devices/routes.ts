@@ -23,7 +23,7 @@ export function registerDeviceRoutes(api: Api, {database, settings}: ServerConte
       },
     },
     async (request, reply) => {
-      await newDeviceLimit.consume(getClientAddress(request));
+      await newDeviceLimit.consumePoints(getClientAddress(request));
       const token = request.body?.token;
       return reply.code(201).send(token ? await findOrCreateDevice(database, token) : await createDevice(database));
     },

@@ -5,6 +5,8 @@ import type {FileStore} from '@veduta/server/files/fileStore';
 import {StartupError} from '@veduta/server/startupError';
 
 const LIST_BATCH_SIZE = 1000;
+/** Room for the files of a full queue. */
+const MIN_FREE_BYTES = 256 * 1024 * 1024;
 
 export async function openDiskFileStore(directory: string): Promise<FileStore> {
   try {
@@ -15,6 +17,11 @@ export async function openDiskFileStore(directory: string): Promise<FileStore> {
   }
 
   return {
+    async canWrite() {
+      const usage = await fs.statfs(directory).catch(() => null);
+      return usage !== null && usage.bavail * usage.bsize >= MIN_FREE_BYTES;
+    },
+
     async writeFile(key, content) {
       const filePath = path.join(directory, key);
       await fs.mkdir(path.dirname(filePath), {recursive: true});

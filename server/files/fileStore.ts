@@ -15,6 +15,8 @@ export interface ByteRange {
 }
 
 export interface FileStore {
+  /** Resolves to false while the store is full or unreachable. */
+  canWrite(): Promise<boolean>;
   /** Resolves once the content is durable. */
   writeFile(key: FileKey, content: Buffer): Promise<void>;
   /** Returns the size in bytes, or null for a missing file. */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
+import {afterAll, beforeAll, describe, expect, it, onTestFinished, vi} from 'vitest';
 
 import {buildPaintedScene} from '@veduta/server/testing/mockPainter';
-import {createFundedDevice} from '@veduta/server/testing/sceneFixtures';
-import {buildVideoRequest, createScene} from '@veduta/server/testing/sceneRequests';
+import {createFundedDevice, startServerForTest} from '@veduta/server/testing/sceneFixtures';
+import {buildVideoRequest, createScene, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestServer} from '@veduta/server/testing/testServer';
 
 const CONTENT = 'abcdefghijklmnopqrstuvwxyz';
@@ -76,4 +76,14 @@ describe('a link', () => {
     onTestFinished(() => server.clock.advanceSeconds(-86_400));
     expect(await server.client.get(video.files.preview)).toMatchObject({status: 403, data: {code: 'invalid_link'}});
   });
+});
+
+it('closes the file of a stalled download', async () => {
+  const api = await startServerForTest({settings: {DOWNLOAD_TIMEOUT_SECONDS: 1}});
+  const {id, files} = await createScene(await createFundedDevice(api));
+  await api.context.fileStore.writeFile(`${id}/original.jpg`, Buffer.alloc(32 * 1024 * 1024));
+  const readFile = vi.spyOn(api.context.fileStore, 'readFile');
+  const {data: unreadBody} = await api.client.get(files.original, {responseType: 'stream'});
+  onTestFinished(() => void unreadBody.destroy());
+  await waitUntil(() => expect(readFile.mock.settledResults[0].value.destroyed).toBe(true));
 });

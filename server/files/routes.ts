@@ -21,7 +21,7 @@ function parseByteRange(rangeHeader: string | undefined, fileSize: number): Byte
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-export function registerFileRoutes(api: Api, {fileLinks, fileStore}: ApiContext): void {
+export function registerFileRoutes(api: Api, {fileLinks, fileStore, settings}: ApiContext): void {
   api.route({
     // Fastify's automatic HEAD route would read the whole file.
     method: ['GET', 'HEAD'],
@@ -50,6 +50,8 @@ export function registerFileRoutes(api: Api, {fileLinks, fileStore}: ApiContext)
       }
 
       const content = request.method === 'HEAD' ? undefined : await fileStore.readFile(key, range);
+      // A stalled download would otherwise hold its file open and delay a shutdown.
+      reply.raw.setTimeout(settings.DOWNLOAD_TIMEOUT_SECONDS * 1000);
       if (range) {
         reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${fileSize}`);
       }

@@ -9,8 +9,6 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 60_000;
 /** Each download in progress holds one socket. */
 const MAX_SOCKETS = 1000;
-const MAX_KEYS_PER_DELETE = 1000;
-const SCENES_PER_DELETE = Math.floor(MAX_KEYS_PER_DELETE / STORED_FILE_NAMES.length);
 
 export interface S3Options {
   endpoint: string;
@@ -43,6 +41,11 @@ export async function openS3FileStore(options: S3Options): Promise<FileStore> {
   }
 
   return {
+    async canWrite() {
+      const response = await client.headBucket({Bucket: bucket}, {abortSignal: AbortSignal.timeout(CONNECTION_TIMEOUT_MS)}).catch(() => null);
+      return response !== null;
+    },
+
     async writeFile(key, content) {
       await client.putObject({Bucket: bucket, Key: key, Body: content, ContentType: getContentType(key)});
     },
@@ -71,12 +74,9 @@ export async function openS3FileStore(options: S3Options): Promise<FileStore> {
     },
 
     async deleteSceneFiles(sceneIds) {
-      for (let index = 0; index < sceneIds.length; index += SCENES_PER_DELETE) {
-        const objects = sceneIds.slice(index, index + SCENES_PER_DELETE).flatMap(sceneId => STORED_FILE_NAMES.map(name => ({Key: `${sceneId}/${name}`})));
-        const {Errors: errors = []} = await client.deleteObjects({Bucket: bucket, Delete: {Objects: objects, Quiet: true}});
-        if (errors.length > 0) {
-          throw new Error(`DeleteObjects failed for ${errors.length} keys, the first with code ${errors[0].Code}.`);
-        }
+      // DeleteObjects would need fewer requests, but the SDK signs it with a CRC32 checksum that some stores refuse.
+      for (const sceneId of sceneIds) {
+        await Promise.all(STORED_FILE_NAMES.map(name => client.deleteObject({Bucket: bucket, Key: `${sceneId}/${name}`})));
       }
     },
   };

@@ -13,6 +13,10 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Routes require a bearer token unless this is true. */
     isPublic?: boolean;
+    /** A public route that no rate limit can refuse or delay. */
+    isUnlimited?: boolean;
+    /** While the database is unreachable, the route accepts any bearer token, and `deviceId` is empty. */
+    worksWithoutDatabase?: boolean;
   }
 }
 

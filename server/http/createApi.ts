@@ -35,6 +35,9 @@ export function createApi(context: ServerContext): Api {
   api.decorateRequest('errorCode', undefined);
   api.addHook('onResponse', (request, reply, done) => {
     const {method, routeOptions, errorCode} = request;
+    if (errorCode) {
+      context.metrics.errorResponses.inc({code: errorCode});
+    }
     request.log.info({method, route: routeOptions.url, status: reply.statusCode, errorCode, durationMs: Math.round(reply.elapsedTime)}, 'Request completed');
     done();
   });

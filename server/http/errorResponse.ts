@@ -5,7 +5,6 @@ import {type ConnectionError, errorCodes, type FastifyReply, type FastifyRequest
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
 
 import {ApiError, ERROR_STATUSES} from '@veduta/domain/apiError';
-import {RateLimitError} from '@veduta/server/limits/rateLimit';
 
 const MAX_REPORTED_ISSUES = 5;
 /** Keyed by the error codes of Node's HTTP server. */
@@ -35,14 +34,14 @@ function toApiError(error: unknown): ApiError {
 
 /** Sends any error as `{code, message}`. The details of an unexpected error go to the log only. */
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const {code, message} = toApiError(error);
+  const {code, message, retryAfterSeconds} = toApiError(error);
   const status = ERROR_STATUSES[code];
   request.errorCode = code;
   if (status >= 500) {
     request.log[code === 'internal_error' ? 'error' : 'warn']({err: error, route: request.routeOptions.url}, 'Request failed');
   }
-  if (error instanceof RateLimitError) {
-    reply.header('retry-after', error.retryAfterSeconds);
+  if (retryAfterSeconds !== undefined) {
+    reply.header('retry-after', retryAfterSeconds);
   }
   reply.code(status).type('application/json').send({code, message});
 }

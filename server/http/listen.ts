@@ -1,18 +1,25 @@
-import type {Api} from '@veduta/server/http/api';
+import type {FastifyInstance} from 'fastify';
+
 import type {Settings} from '@veduta/server/settings';
 import {StartupError} from '@veduta/server/startupError';
 
-/** Opens the port and returns the server's URL, or throws a `StartupError` with the fix. */
-export async function startListening(api: Api, {HOST, PORT}: Settings): Promise<string> {
-  await api.ready();
+/** Opens the port that two settings name and returns the server's URL, or throws a `StartupError` with the fix. */
+export async function startListening(
+  server: Pick<FastifyInstance, 'ready' | 'listen'>,
+  settings: Settings,
+  hostSetting: 'HOST' | 'METRICS_HOST',
+  portSetting: 'PORT' | 'METRICS_PORT',
+): Promise<string> {
+  const {[hostSetting]: host, [portSetting]: port} = settings;
+  await server.ready();
   try {
-    return await api.listen({host: HOST, port: PORT});
+    return await server.listen({host, port});
   } catch (error) {
     const {code} = error as NodeJS.ErrnoException;
     const message =
       code === 'EADDRINUSE'
-        ? `Port ${PORT} is in use. Stop the program that uses it, or set PORT to a free port.`
-        : `Cannot listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`;
+        ? `Port ${port} is in use. Stop the program that uses it, or set ${portSetting} to a free port.`
+        : `Cannot listen on ${host}:${port} (${code}). Check ${hostSetting} and ${portSetting}.`;
     throw new StartupError(message, {cause: error});
   }
 }

@@ -34,6 +34,7 @@ it('refuses a request without a bearer token on every route except the public on
   expect(acceptingRoutes.sort()).toEqual([
     'GET /files/{sceneId}/{fileName}',
     'GET /health',
+    'GET /health/live',
     'HEAD /files/{sceneId}/{fileName}',
     'POST /devices',
     'POST /purchases/notifications/{store}',

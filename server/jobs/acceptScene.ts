@@ -6,7 +6,7 @@ import type {SceneRequest} from '@veduta/domain/sceneRequest';
 import type {ServerContext} from '@veduta/server/context';
 import {holdCredits} from '@veduta/server/credits/holds';
 import {type LockedWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
-import {checkJobCapacity} from '@veduta/server/jobs/capacity';
+import {type Admission, admitJob} from '@veduta/server/jobs/capacity';
 import {enqueueJob} from '@veduta/server/jobs/queue';
 import {buildSceneDraft} from '@veduta/server/scenes/sceneDrafts';
 import {isSceneDeleted, lockScene, type SceneSummary, SUMMARY_COLUMNS} from '@veduta/server/scenes/sceneStore';
@@ -14,12 +14,16 @@ import {type SceneDraft, type SceneRow, scenes} from '@veduta/server/scenes/tabl
 import {formatOffsetTime} from '@veduta/server/time/offsetTime';
 
 /** Inserts a scene together with its job. */
-export async function enqueueScene({id: walletId, transaction}: LockedWallet, draft: SceneDraft & Pick<SceneRow, 'costCredits' | 'createdAt' | 'deadline'>): Promise<SceneSummary> {
+export async function enqueueScene(
+  {id: walletId, transaction}: LockedWallet,
+  draft: SceneDraft & Pick<SceneRow, 'costCredits' | 'createdAt' | 'deadline'>,
+  {expectedWaitSeconds, walletJobCount}: Admission,
+): Promise<SceneSummary> {
   const [scene] = await transaction
     .insert(scenes)
-    .values({...draft, walletId, localTime: draft.localTime ?? formatOffsetTime(draft.createdAt, draft.place.timezone)})
+    .values({...draft, walletId, expectedWaitSeconds, localTime: draft.localTime ?? formatOffsetTime(draft.createdAt, draft.place.timezone)})
     .returning(SUMMARY_COLUMNS);
-  await enqueueJob(transaction, scene);
+  await enqueueJob(transaction, scene, walletJobCount);
   return scene;
 }
 
@@ -35,9 +39,9 @@ export function acceptScene(context: ServerContext & {atlas: Atlas}, walletId: s
     }
 
     const draft = await buildSceneDraft(wallet, request, context.atlas);
-    await checkJobCapacity(wallet, request.kind, context.settings);
+    const admission = await admitJob(wallet, request, context.settings);
     const costCredits = await holdCredits(wallet, request);
     const deadline = addSeconds(wallet.now, context.settings.JOB_TIMEOUT_SECONDS);
-    return {scene: await enqueueScene(wallet, {...draft, costCredits, createdAt: wallet.now, deadline}), isNew: true};
+    return {scene: await enqueueScene(wallet, {...draft, costCredits, createdAt: wallet.now, deadline}, admission), isNew: true};
   });
 }

@@ -1,5 +1,6 @@
 import {and, eq} from 'drizzle-orm';
 
+import {getJobType} from '@veduta/domain/credits';
 import type {FailureReason} from '@veduta/domain/scene';
 import type {PaintedScene} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
@@ -7,6 +8,7 @@ import {captureHold, refundHold} from '@veduta/server/credits/holds';
 import {type LockedWallet, runWalletTransaction} from '@veduta/server/credits/wallet';
 import type {Queryable} from '@veduta/server/database/database';
 import {DATABASE_TIME} from '@veduta/server/jobs/heartbeat';
+import {recordJobDuration} from '@veduta/server/jobs/jobDurations';
 import {HAS_OPEN_JOB, NEXT_REVISION, type SceneRow, scenes} from '@veduta/server/scenes/tables';
 
 /** `walletId` may be outdated by a restore, because locking a wallet follows merges. */
@@ -49,11 +51,12 @@ async function setFinalState({transaction}: LockedWallet, sceneId: string, state
 }
 
 /** Marks a scene as done and captures its hold. Returns false if the job has already ended. */
-export function completeJob(context: ServerContext, scene: SceneReference, {files, inks, crops, layout, durationSeconds}: JobResult): Promise<boolean> {
+export function completeJob(context: ServerContext, scene: SceneRow, {files, inks, crops, layout, durationSeconds}: JobResult, elapsedSeconds: number): Promise<boolean> {
   return runWalletTransaction(context, scene.walletId, async wallet => {
     const isCompleted = await setFinalState(wallet, scene.id, {status: 'done', originalByteCount: files.original.length, inks, crops, layout, durationSeconds});
     if (isCompleted) {
       await captureHold(wallet, scene.id);
+      await recordJobDuration(wallet.transaction, getJobType(scene), elapsedSeconds);
     }
     return isCompleted;
   });
@@ -61,10 +64,15 @@ export function completeJob(context: ServerContext, scene: SceneReference, {file
 
 /** Marks a scene as failed and refunds its hold, unless the job has already ended. */
 export async function failJob(context: ServerContext, scene: SceneReference, failureReason: FailureReason): Promise<void> {
-  await runWalletTransaction(context, scene.walletId, async wallet => {
-    if (await setFinalState(wallet, scene.id, {status: 'failed', failureReason})) {
+  const isRefunded = await runWalletTransaction(context, scene.walletId, async wallet => {
+    const wasOpen = await setFinalState(wallet, scene.id, {status: 'failed', failureReason});
+    if (wasOpen) {
       await refundHold(wallet, scene.id, failureReason);
-      context.logger.info({sceneId: scene.id, failureReason}, 'Job refunded');
     }
+    return wasOpen;
   });
+  if (isRefunded) {
+    context.metrics.jobFailures.inc({reason: failureReason});
+    context.logger.info({sceneId: scene.id, failureReason}, 'Job refunded');
+  }
 }

@@ -1,21 +1,29 @@
 import {randomUUID} from 'node:crypto';
 
 import {and, eq, not} from 'drizzle-orm';
-import type {Logger} from 'pino';
 
+import type {ServerContext} from '@veduta/server/context';
 import type {Database, Queryable} from '@veduta/server/database/database';
 import {DATABASE_TIME, matchExpiredHeartbeat} from '@veduta/server/jobs/heartbeat';
-import {startPeriodicTask, type Stoppable} from '@veduta/server/jobs/periodicTask';
 import type {QueueName} from '@veduta/server/jobs/queue';
 import {runners} from '@veduta/server/jobs/tables';
+import {startPeriodicTask, type Stoppable} from '@veduta/server/time/periodicTask';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
 const IS_DEAD = matchExpiredHeartbeat(runners.heartbeatAt);
 
-/** Counts a runner toward its queue's capacity until the result is stopped or the process dies. */
-export async function registerRunner(database: Database, queueName: QueueName, logger: Logger): Promise<Stoppable> {
+/** Counts a runner toward its queue's capacity until the result is stopped or the process dies, except while it cannot store files. */
+export async function registerRunner({database, fileStore, logger}: ServerContext, queueName: QueueName): Promise<Stoppable> {
   const id = randomUUID();
+  async function unregisterRunner(): Promise<void> {
+    await database.delete(runners).where(eq(runners.id, id));
+  }
+
   async function sendHeartbeat(): Promise<void> {
+    if (!(await fileStore.canWrite())) {
+      logger.error({queueName}, 'The file store is full or unreachable, so no jobs are accepted for this runner.');
+      return unregisterRunner();
+    }
     await database
       .insert(runners)
       .values({id, queueName})
@@ -27,7 +35,7 @@ export async function registerRunner(database: Database, queueName: QueueName, l
   return {
     async stop() {
       await heartbeat.stop();
-      await database.delete(runners).where(eq(runners.id, id));
+      await unregisterRunner();
     },
   };
 }

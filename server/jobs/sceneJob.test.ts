@@ -77,3 +77,9 @@ describe('the deadline', () => {
     expect((await createScene(device)).status).toBe('done');
   });
 });
+
+it('times out a frozen painter before the deadline', async () => {
+  const server = await startServerForTest({settings: {IMAGE_TIMEOUT_SECONDS: 1}});
+  server.painter.paintImage.mockImplementationOnce(waitForAbort);
+  expect((await createScene(await createFundedDevice(server), buildImageRequest(), 'failed')).failureReason).toBe('timeout');
+});

@@ -1,15 +1,18 @@
 import {buffer} from 'node:stream/consumers';
 
+import {differenceInSeconds} from 'date-fns';
+
 import {storedBriefSchema} from '@veduta/domain/brief';
+import {getJobType} from '@veduta/domain/credits';
 import {sceneFilesSchema} from '@veduta/domain/scene';
 import {recapRequestSchema} from '@veduta/domain/sceneRequest';
 import type {PaintedScene, Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import {type FileStore, getFileKey} from '@veduta/server/files/fileStore';
 import {completeJob, failJob, type JobResult, sendJobHeartbeat, startJob} from '@veduta/server/jobs/jobState';
-import {startPeriodicTask} from '@veduta/server/jobs/periodicTask';
 import {cleanSceneFiles, listReferencedSceneIds} from '@veduta/server/scenes/fileCleaner';
 import type {SceneRow} from '@veduta/server/scenes/tables';
+import {startPeriodicTask} from '@veduta/server/time/periodicTask';
 
 const MONITOR_INTERVAL_MS = 1000;
 const recapInputSchema = recapRequestSchema.pick({title: true, frames: true});
@@ -36,8 +39,9 @@ async function storeFiles(fileStore: FileStore, scene: SceneRow, files: PaintedS
 }
 
 /** Sends the job's heartbeat, and aborts the job if an API has ended it. The worker also enforces the deadline, in case no API is running. */
-async function monitorJob(context: ServerContext, scene: SceneRow, controller: AbortController): Promise<void> {
-  if (context.clock.now() >= scene.deadline) {
+async function monitorJob(context: ServerContext, scene: SceneRow, controller: AbortController, elapsedSeconds: number): Promise<void> {
+  const timeoutSeconds = scene.kind === 'image' ? context.settings.IMAGE_TIMEOUT_SECONDS : context.settings.VIDEO_TIMEOUT_SECONDS;
+  if (elapsedSeconds >= timeoutSeconds || context.clock.now() >= scene.deadline) {
     await failJob(context, scene, 'timeout');
   }
   const isOpen = await sendJobHeartbeat(context.database, scene.id);
@@ -53,14 +57,18 @@ export async function runSceneJob(context: ServerContext, painter: Painter, scen
     return;
   }
   const startTimeMs = performance.now();
+  const getElapsedSeconds = () => (performance.now() - startTimeMs) / 1000;
+  const type = getJobType(scene);
+  context.metrics.jobWaitSeconds.observe({type}, differenceInSeconds(context.clock.now(), scene.createdAt));
   const logger = context.logger.child({sceneId, kind: scene.kind, style: scene.style, quality: scene.quality});
   const controller = new AbortController();
-  const monitor = startPeriodicTask({name: 'job monitor', intervalMs: MONITOR_INTERVAL_MS, runTask: () => monitorJob(context, scene, controller)}, logger);
+  const monitor = startPeriodicTask({name: 'job monitor', intervalMs: MONITOR_INTERVAL_MS, runTask: () => monitorJob(context, scene, controller, getElapsedSeconds())}, logger);
   try {
     const result = await paintScene(painter, context.fileStore, scene, controller.signal);
     await storeFiles(context.fileStore, scene, result.files);
-    const isCompleted = await completeJob(context, scene, result);
-    logger.info({durationMs: Math.round(performance.now() - startTimeMs)}, isCompleted ? 'Job done' : 'Job result discarded');
+    const isCompleted = await completeJob(context, scene, result, getElapsedSeconds());
+    context.metrics.jobDurationSeconds.observe({type}, getElapsedSeconds());
+    logger.info({durationMs: Math.round(getElapsedSeconds() * 1000)}, isCompleted ? 'Job done' : 'Job result discarded');
   } catch (error) {
     if (controller.signal.aborted) {
       logger.info('Job aborted');

@@ -2,8 +2,12 @@ import {isIPv6} from 'node:net';
 
 import ipaddr from 'ipaddr.js';
 
+/** A proxy may forward any text as the address. */
+const MAX_ADDRESS_LENGTH = 64;
+
 /** Returns the key that per-address limits count by. A subscriber controls a whole IPv6 /64, so that counts as one address. */
-export function getClientAddress({ip}: {ip: string}): string {
+export function getClientAddress(request: {ip: string}): string {
+  const [ip] = request.ip.slice(0, MAX_ADDRESS_LENGTH).split('%');
   if (!isIPv6(ip)) {
     return ip;
   }

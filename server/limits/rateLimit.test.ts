@@ -1,8 +1,13 @@
-import {describe, expect, it} from 'vitest';
+import {addDays} from 'date-fns';
+import {secondsInDay} from 'date-fns/constants';
+import {describe, expect, it, onTestFinished} from 'vitest';
 
 import {getClientAddress} from '@veduta/server/limits/clientAddress';
+import {createRateLimit} from '@veduta/server/limits/rateLimit';
+import {rateLimits} from '@veduta/server/limits/tables';
 import {createHttpClient} from '@veduta/server/testing/httpClient';
 import {startPeerServer, startServerForTest} from '@veduta/server/testing/sceneFixtures';
+import {createTestDatabase} from '@veduta/server/testing/testDatabase';
 
 const postDevice = (server, forwardedFor?) => server.client.post('/devices', {}, {headers: {'x-forwarded-for': forwardedFor}});
 
@@ -67,7 +72,24 @@ it.each([
   ['203.0.113.7', '203.0.113.7'],
   ['::ffff:203.0.113.7', '203.0.113.7'],
   ['2001:db8:1:2:aaaa:bbbb:cccc:dddd', '2001:db8:1:2::'],
-  ['fe80::1%eth0', 'fe80::'],
+  ['fe80::1%eth0.1', 'fe80::'],
+  ['x'.repeat(300), 'x'.repeat(64)],
 ])('counts the address %s as %s', (ip, expectedAddress) => {
   expect(getClientAddress({ip})).toBe(expectedAddress);
+});
+
+it.each([
+  [undefined, 1],
+  [['127.0.0.1'], 0],
+])('with TRUSTED_PROXIES %o, logs %i warning about forwarded requests', async (TRUSTED_PROXIES, expectedCount) => {
+  const server = await startServerForTest({settings: {ROLE: 'api', TRUSTED_PROXIES}});
+  await countAcceptedRequests(2, index => postDevice(server, `203.0.113.${index}`));
+  expect(server.logLines.filter(line => line.includes('TRUSTED_PROXIES'))).toHaveLength(expectedCount);
+});
+
+it('restarts a window that was opened while the clock was ahead', async () => {
+  const {database, drop} = await createTestDatabase();
+  onTestFinished(drop);
+  await database.insert(rateLimits).values({key: 'calls:total', points: 10, expire: addDays(new Date(), 41).getTime()});
+  expect(await createRateLimit(database, {name: 'calls', limit: 10, windowSeconds: secondsInDay}).consumePoints('total')).toBe(1);
 });

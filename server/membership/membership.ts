@@ -3,6 +3,7 @@ import type {DeviceCredentials} from '@veduta/domain/device';
 import type {ServerContext} from '@veduta/server/context';
 import {activateRecoveryCode, deriveRecoveryCode, revokeRecoveryCode, revokeWalletCodes} from '@veduta/server/credits/recoveryCodes';
 import {type LockedWallet, lockWallet} from '@veduta/server/credits/wallet';
+import {runTransaction} from '@veduta/server/database/database';
 import {detachDevice, getDevice, getWalletId, listOtherDevices, rotateCodeSalts} from '@veduta/server/devices/deviceStore';
 import {lockPurchases} from '@veduta/server/purchases/purchaseStore';
 
@@ -16,9 +17,9 @@ export async function issueRecoveryCode({id: walletId, transaction}: LockedWalle
   return code;
 }
 
-/** Takes the lock that a restore takes, so that no device joins or leaves the wallet until the transaction ends. */
+/** These transactions are serialized, so that a device cannot act on a wallet from which it has just been signed out. */
 function runMembershipTransaction<Result>({database, clock}: ServerContext, deviceId: string, runQueries: (wallet: LockedWallet) => Promise<Result>): Promise<Result> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     await lockPurchases(transaction);
     return runQueries(await lockWallet(transaction, await getWalletId(transaction, deviceId), clock.now()));
   });

@@ -13,16 +13,19 @@ const searchQuerySchema = z.object({
 
 const sceneChoicesQuerySchema = placeQuerySchema.extend({useNearbyCity: z.stringbool().optional(), neighborhood: neighborhoodNameSchema.optional()});
 
+const config = {worksWithoutDatabase: true};
+
 export function registerPlaceRoutes(api: Api, {atlas}: ApiContext): void {
   api.get(
     '/places',
-    {schema: {operationId: 'searchPlaces', summary: 'Search towns by name', tags: ['places'], querystring: searchQuerySchema, response: {200: placeSearchSchema}}},
+    {config, schema: {operationId: 'searchPlaces', summary: 'Search towns by name', tags: ['places'], querystring: searchQuerySchema, response: {200: placeSearchSchema}}},
     ({query}) => ({places: atlas.searchPlaces(query.q, query.language)}),
   );
 
   api.get(
     '/places/at',
     {
+      config,
       schema: {
         operationId: 'locatePlace',
         summary: 'Get the town, neighborhood and landmarks at a point',
@@ -37,6 +40,7 @@ export function registerPlaceRoutes(api: Api, {atlas}: ApiContext): void {
   api.get(
     '/places/scene-choices',
     {
+      config,
       schema: {
         operationId: 'getSceneChoices',
         summary: 'List the landmarks and neighborhoods that an image of a point can show',

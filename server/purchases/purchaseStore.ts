@@ -6,10 +6,7 @@ import type {Queryable, Transaction} from '@veduta/server/database/database';
 import type {RenewalReport, VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
 import {type PurchaseRow, purchases} from '@veduta/server/purchases/tables';
 
-/**
- * Serializes purchases and restores until `transaction` ends. Take it before any wallet lock.
- * They are the only transactions that lock more than one wallet, so they cannot deadlock.
- */
+/** Serializes changes to purchases until `transaction` ends. Take it before any wallet lock. */
 export async function lockPurchases(transaction: Transaction): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('purchases'))`);
 }
@@ -65,10 +62,14 @@ export interface StoreClaim {
   storeAccountIds: string[];
 }
 
+export function listOwnPurchases(claim: StoreClaim): VerifiedPurchase[] {
+  return claim.purchases.filter(purchase => !purchase.isFamilyShared);
+}
+
 /** Matches the claim's purchases, every period of their subscriptions, and every purchase of its store accounts. */
 export function matchClaimedPurchases(claim: StoreClaim): SQL | undefined {
-  const purchaseIds = claim.purchases.map(({id}) => id);
-  const subscriptionIds = claim.purchases.flatMap(({subscriptionId}) => subscriptionId ?? []);
+  const purchaseIds = listOwnPurchases(claim).map(({id}) => id);
+  const subscriptionIds = listOwnPurchases(claim).flatMap(({subscriptionId}) => subscriptionId ?? []);
   return or(inArray(purchases.id, purchaseIds), inArray(purchases.subscriptionId, subscriptionIds), inArray(purchases.storeAccountId, claim.storeAccountIds));
 }
 

@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import type {PurchaseResponse} from '@veduta/domain/purchase';
 import {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {lockWallet} from '@veduta/server/credits/wallet';
-import type {Database} from '@veduta/server/database/database';
+import {type Database, runTransaction} from '@veduta/server/database/database';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
 import {findOwnerWalletId, isPurchaseStored, lockPurchases, savePurchase, updatePurchase} from '@veduta/server/purchases/purchaseStore';
 import type {VerifiedPurchase} from '@veduta/server/purchases/purchaseVerifier';
@@ -43,7 +43,7 @@ async function getOutcome(reporter: LockedWallet, purchaseId: string): Promise<P
 
 /** Applies a purchase that a device of `walletId` has reported. */
 export function redeemPurchase(database: Database, purchase: VerifiedPurchase, walletId: string, now: Date): Promise<PurchaseResponse> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     await lockPurchases(transaction);
     const reporter = await lockWallet(transaction, walletId, now);
     if (purchase.isFamilyShared) {
@@ -56,7 +56,7 @@ export function redeemPurchase(database: Database, purchase: VerifiedPurchase, w
 
 /** Applies a purchase that the store has reported in a server notification. */
 export async function applyNotification(database: Database, purchase: VerifiedPurchase, now: Date): Promise<void> {
-  await database.transaction(async transaction => {
+  await runTransaction(database, async transaction => {
     await lockPurchases(transaction);
     // A family-shared purchase is never stored, but one that release 1.0 stored can still be revoked.
     if (purchase.isFamilyShared && !(await isPurchaseStored(transaction, purchase))) {

@@ -6,10 +6,10 @@ import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {findWalletIdByRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {ledgerEvents, wallets} from '@veduta/server/credits/tables';
 import {lockWallet} from '@veduta/server/credits/wallet';
-import type {Database} from '@veduta/server/database/database';
+import {type Database, runTransaction, type Transaction} from '@veduta/server/database/database';
 import {moveDevices} from '@veduta/server/devices/deviceStore';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
-import {listProvenWalletIds, lockPurchases, type StoreClaim} from '@veduta/server/purchases/purchaseStore';
+import {listOwnPurchases, listProvenWalletIds, lockPurchases, type StoreClaim} from '@veduta/server/purchases/purchaseStore';
 import {applyReportedPurchase} from '@veduta/server/purchases/redeemPurchase';
 import {settlePurchases} from '@veduta/server/purchases/settlement';
 import {purchases} from '@veduta/server/purchases/tables';
@@ -34,27 +34,40 @@ async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise
   await settlePurchases(target);
 }
 
-/** Lists the wallets that `claim` proves. It first applies the claim's purchases, since the server may not have seen them. */
-async function resolveClaim(caller: LockedWallet, claim: OwnershipClaim): Promise<string[]> {
+/** Applies the purchases of `claim`, which the server may not have seen. Returns whether the wallet gained credits. */
+function applyStoreClaim(database: Database, claim: StoreClaim, walletId: string, now: Date): Promise<boolean> {
+  return runTransaction(database, async transaction => {
+    await lockPurchases(transaction);
+    const wallet = await lockWallet(transaction, walletId, now);
+    const previousCredits = getTotalCredits(wallet.balance);
+    for (const purchase of listOwnPurchases(claim)) {
+      await applyReportedPurchase(wallet, purchase);
+    }
+    await transferUnconfirmedPurchases(wallet, claim);
+    return getTotalCredits(wallet.balance) > previousCredits;
+  });
+}
+
+async function listClaimedWalletIds(transaction: Transaction, claim: OwnershipClaim): Promise<string[]> {
   if ('recoveryCode' in claim) {
-    const walletId = await findWalletIdByRecoveryCode(caller.transaction, claim.recoveryCode);
+    const walletId = await findWalletIdByRecoveryCode(transaction, claim.recoveryCode);
     return walletId ? [walletId] : [];
   }
-  const ownClaim = {...claim, purchases: claim.purchases.filter(purchase => !purchase.isFamilyShared)};
-  for (const purchase of ownClaim.purchases) {
-    await applyReportedPurchase(caller, purchase);
-  }
-  await transferUnconfirmedPurchases(caller, ownClaim);
-  return listProvenWalletIds(caller.transaction, ownClaim);
+  return listProvenWalletIds(transaction, claim);
 }
 
 /** Merges the caller's wallet, and every other wallet that `claim` proves, into the oldest proven wallet. */
-export function restoreWallet(database: Database, claim: OwnershipClaim, walletId: string, now: Date): Promise<RestoreResponse> {
-  return database.transaction(async transaction => {
-    await lockPurchases(transaction);
+export async function restoreWallet(database: Database, claim: OwnershipClaim, walletId: string, now: Date): Promise<RestoreResponse> {
+  const hasGainedCredits = 'purchases' in claim && (await applyStoreClaim(database, claim, walletId, now));
+
+  // A large merge takes seconds, so it holds only its wallets' locks, and not `lockPurchases`.
+  return runTransaction(database, async transaction => {
+    for (const id of [walletId, ...(await listClaimedWalletIds(transaction, claim))].sort()) {
+      await lockWallet(transaction, id, now);
+    }
+    // The code may have been revoked while this transaction waited for a lock.
+    const [targetId, ...otherProvenIds] = await listClaimedWalletIds(transaction, claim);
     const caller = await lockWallet(transaction, walletId, now);
-    const previousCredits = getTotalCredits(caller.balance);
-    const [targetId, ...otherProvenIds] = await resolveClaim(caller, claim);
     if (!targetId) {
       return {outcome: 'nothing_found', credits: await summarizeCredits(caller)};
     }
@@ -64,7 +77,6 @@ export function restoreWallet(database: Database, claim: OwnershipClaim, walletI
     for (const sourceId of sourceIds) {
       await mergeWallets(await lockWallet(transaction, sourceId, now), target);
     }
-    const isRestored = sourceIds.length > 0 || getTotalCredits(target.balance) > previousCredits;
-    return {outcome: isRestored ? 'restored' : 'unchanged', credits: await summarizeCredits(target)};
+    return {outcome: sourceIds.length > 0 || hasGainedCredits ? 'restored' : 'unchanged', credits: await summarizeCredits(target)};
   });
 }

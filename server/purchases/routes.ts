@@ -67,7 +67,7 @@ export function registerPurchaseRoutes(api: Api, {database, clock, settings, pur
       },
     },
     async request => {
-      await restoreLimit.consume(getClientAddress(request));
+      await restoreLimit.consumePoints(getClientAddress(request));
       const claim = 'proofs' in request.body ? await verifyProofs(purchaseVerifiers, request.body.proofs) : request.body;
       return restoreWallet(database, claim, await getWalletId(database, request.deviceId), clock.now());
     },

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, expect, it, vi} from 'vitest';
 
 import {cleanFileStore} from '@veduta/server/scenes/fileCleaner';
-import {createFundedDevice, listStoredSceneIds, startPausedJob} from '@veduta/server/testing/sceneFixtures';
+import {createFundedDevice, listStoredSceneIds, startPausedJob, startPeerServer, startServerForTest} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, createScene, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestServer} from '@veduta/server/testing/testServer';
 
@@ -43,4 +43,11 @@ it.each([
   await writePreview(prefix);
   await cleanFileStore(server.context);
   expect(await listStoredSceneIds(server)).toContain(prefix);
+});
+
+it('queues one storage cleanup for two APIs', async () => {
+  const api = await startServerForTest({settings: {ROLE: 'api'}});
+  await startPeerServer(api);
+  const {rows} = await api.database.$client.query('select task_identifier from graphile_worker.jobs');
+  expect(rows).toEqual([{task_identifier: 'cleanStorage'}]);
 });

@@ -1,9 +1,16 @@
 import {sql} from 'drizzle-orm';
+import {z} from 'zod';
 
 import {sceneIdSchema} from '@veduta/domain/scene';
 import type {ServerContext} from '@veduta/server/context';
-import type {Database} from '@veduta/server/database/database';
+import type {Database, Transaction} from '@veduta/server/database/database';
+import {enqueueTask} from '@veduta/server/database/taskQueue';
 import {deletedScenes, HAS_OPEN_JOB, type SceneRow, scenes} from '@veduta/server/scenes/tables';
+
+const SCENES_PER_TASK = 500;
+
+export const FILE_CLEANUP_TASK = 'cleanSceneFiles';
+export const fileCleanupSchema = z.object({sceneIds: z.array(sceneIdSchema)});
 
 /** Lists the scenes whose files the job of `scene` writes or reads. */
 export function listReferencedSceneIds(scene: Pick<SceneRow, 'id' | 'recap'>): string[] {
@@ -32,6 +39,13 @@ export async function cleanSceneFiles({database, fileStore, logger}: ServerConte
     await fileStore.deleteSceneFiles(await filterUnreferencedIds(database, sceneIds));
   } catch (error) {
     logger.error({err: error}, 'File cleanup failed');
+  }
+}
+
+/** Queues `cleanSceneFiles` for more scenes than a request has time to delete. */
+export async function enqueueFileCleanup(transaction: Transaction, sceneIds: string[]): Promise<void> {
+  for (let index = 0; index < sceneIds.length; index += SCENES_PER_TASK) {
+    await enqueueTask(transaction, FILE_CLEANUP_TASK, {sceneIds: sceneIds.slice(index, index + SCENES_PER_TASK)});
   }
 }
 

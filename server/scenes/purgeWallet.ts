@@ -9,7 +9,7 @@ import {refundHold, unlinkScenes} from '@veduta/server/credits/holds';
 import {wallets} from '@veduta/server/credits/tables';
 import {markDevicesPurged} from '@veduta/server/devices/deviceStore';
 import {runDeviceTransaction} from '@veduta/server/devices/deviceWallet';
-import {cleanSceneFiles} from '@veduta/server/scenes/fileCleaner';
+import {enqueueFileCleanup} from '@veduta/server/scenes/fileCleaner';
 import {deletedScenes, HAS_OPEN_JOB, purges, scenes} from '@veduta/server/scenes/tables';
 
 /** Matches the scenes that the wallet had at `time`. */
@@ -19,11 +19,11 @@ function matchScenesOwnedAt(walletId: string, time: Date): SQL | undefined {
 
 /** Removes all that the device's wallet had when the user ordered the purge, except its credits. It runs once per `id`. */
 export async function purgeWallet(context: ServerContext, deviceId: string, {id, elapsedSeconds = 0}: PurgeRequest): Promise<void> {
-  const tombstones = await runDeviceTransaction(context, deviceId, async wallet => {
+  await runDeviceTransaction(context, deviceId, async wallet => {
     const {transaction} = wallet;
     const {rowCount} = await transaction.insert(purges).values({deviceId, id}).onConflictDoNothing();
     if (rowCount === 0) {
-      return [];
+      return;
     }
 
     const orderedAt = subSeconds(wallet.now, elapsedSeconds);
@@ -40,8 +40,8 @@ export async function purgeWallet(context: ServerContext, deviceId: string, {id,
     await transaction.update(wallets).set({galleryEpoch: randomUUID()}).where(eq(wallets.id, wallet.id));
 
     // This includes scenes deleted earlier, whose files an open recap may have kept until now.
-    return transaction.update(deletedScenes).set({walletId: null}).where(eq(deletedScenes.walletId, wallet.id)).returning({id: deletedScenes.id});
+    const tombstones = await transaction.update(deletedScenes).set({walletId: null}).where(eq(deletedScenes.walletId, wallet.id)).returning({id: deletedScenes.id});
+    const releasedSceneIds = tombstones.map(tombstone => tombstone.id);
+    await enqueueFileCleanup(transaction, releasedSceneIds);
   });
-  const releasedSceneIds = tombstones.map(tombstone => tombstone.id);
-  await cleanSceneFiles(context, releasedSceneIds);
 }

@@ -3,7 +3,7 @@ import {z} from 'zod';
 
 import type {SceneChanges} from '@veduta/domain/scene';
 import {wallets} from '@veduta/server/credits/tables';
-import type {Database} from '@veduta/server/database/database';
+import {type Database, runTransaction} from '@veduta/server/database/database';
 import {devices} from '@veduta/server/devices/tables';
 import {matchDeviceScenes, type SceneSummary, SUMMARY_COLUMNS} from '@veduta/server/scenes/sceneStore';
 import {deletedScenes, scenes} from '@veduta/server/scenes/tables';
@@ -41,7 +41,8 @@ export async function listScenes(database: Database, deviceId: string, {cursor, 
 
 /** Lists what changed after `cursor`, oldest change first. All queries read one snapshot, so that no revision is skipped. */
 export function listSceneChanges(database: Database, deviceId: string, {cursor = '', limit}: PageQuery): Promise<Omit<SceneChanges, 'scenes'> & {scenes: SceneSummary[]}> {
-  return database.transaction(
+  return runTransaction(
+    database,
     async transaction => {
       const [{walletId, galleryEpoch, purgedBefore, signedOutAt}] = await transaction
         .select({walletId: wallets.id, galleryEpoch: wallets.galleryEpoch, purgedBefore: devices.purgedBefore, signedOutAt: devices.signedOutAt})

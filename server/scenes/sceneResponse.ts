@@ -24,6 +24,7 @@ export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): S
     frameCount: scene.frameCount,
     recap: scene.recapSummary,
     costCredits: scene.costCredits,
+    expectedWaitSeconds: scene.expectedWaitSeconds,
     createdAt: scene.localTime,
     remoteKey: isDone ? getFileKey(scene, 'original') : null,
     files: isDone ? fileLinks.createLinks(scene) : null,

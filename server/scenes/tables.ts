@@ -55,6 +55,7 @@ export const scenes = pgTable(
     localTime: text().notNull(),
     /** When a restore moved the scene into its wallet. */
     movedAt: createTimestampColumn(),
+    expectedWaitSeconds: integer().notNull().default(0),
     deadline: createTimestampColumn().notNull(),
     /** When the worker last reported that it was running the job. */
     heartbeatAt: createTimestampColumn(),

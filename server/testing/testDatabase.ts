@@ -36,7 +36,7 @@ export async function cloneTemplateDatabase() {
 /** For tests that need a database but no HTTP server. */
 export async function createTestDatabase() {
   const url = await cloneTemplateDatabase();
-  const database = openDatabase({DATABASE_URL: url, DATABASE_POOL_SIZE: 8}, logger);
+  const database = openDatabase({DATABASE_URL: url, DATABASE_POOL_SIZE: 8, DATABASE_TIMEOUT_SECONDS: 60}, logger);
   return {
     url,
     database,

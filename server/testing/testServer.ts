@@ -40,7 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   }
 
   const server = await startServer({
-    settings: {...parseSettings({DATABASE_URL: databaseUrl, FILES_DIR: filesDirectory, PORT: '0', DATABASE_POOL_SIZE: '8'}), ...options.settings},
+    settings: {...parseSettings({DATABASE_URL: databaseUrl, FILES_DIR: filesDirectory, PORT: '0', DATABASE_POOL_SIZE: '9', IMAGE_TIMEOUT_SECONDS: '120'}), ...options.settings},
     services: {
       clock,
       createApiServices: async () => ({atlas, purchaseVerifiers: [], ...options.apiServices}),

@@ -59,7 +59,7 @@ function waitForReadiness(child: ChildProcessWithoutNullStreams) {
 export async function createDeployment(releaseDirectory = BUILD_DIRECTORY) {
   const databaseUrl = generateDatabaseUrl();
   await createDatabase(databaseUrl);
-  const database = openDatabase({DATABASE_URL: databaseUrl, DATABASE_POOL_SIZE: 4}, createLogger('silent'));
+  const database = openDatabase({DATABASE_TIMEOUT_SECONDS: 600, DATABASE_URL: databaseUrl, DATABASE_POOL_SIZE: 4}, createLogger('silent'));
   const directory = await mkdtemp(path.join(tmpdir(), 'veduta-'));
   const filesDirectory = path.join(directory, 'files');
   const children: ChildProcess[] = [];

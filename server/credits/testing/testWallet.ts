@@ -5,7 +5,7 @@ import {sumDeltas} from '@veduta/domain/ledger';
 import {holdCredits} from '@veduta/server/credits/holds';
 import {readLedgerPage} from '@veduta/server/credits/ledgerPage';
 import {type LockedWallet, lockWallet} from '@veduta/server/credits/wallet';
-import type {Database} from '@veduta/server/database/database';
+import {type Database, runTransaction} from '@veduta/server/database/database';
 import {createDevice, getWalletId} from '@veduta/server/devices/deviceStore';
 import {issueRecoveryCode} from '@veduta/server/membership/membership';
 import {summarizeCredits} from '@veduta/server/purchases/creditSummary';
@@ -21,7 +21,7 @@ export async function createTestWallet(database: Database) {
   let now = getDayStart(0);
 
   function runLocked<Result>(runQueries: (wallet: LockedWallet) => Promise<Result>) {
-    return database.transaction(async transaction => runQueries(await lockWallet(transaction, id, now)));
+    return runTransaction(database, async transaction => runQueries(await lockWallet(transaction, id, now)));
   }
 
   return {

@@ -37,3 +37,7 @@ export function startPeriodicTask({name, intervalMs, runTask}: PeriodicTask, log
     },
   };
 }
+
+export async function stopAll(components: Stoppable[]): Promise<void> {
+  await Promise.all(components.map(component => component.stop()));
+}
