@@ -7,6 +7,8 @@ export interface QualityProfile {
   propDensity: number;
   /** In perspective views, multiplies the size on screen by which an object's level of detail is chosen. */
   detailFactor: number;
+  /** Moves the camera of a skyline or a close-up back while its landmarks keep their size, so that more of the town shows. */
+  viewDistanceFactor: number;
   /** The rocks that float beside Pixel's island. */
   isletCount: number;
   /** Flags and market stalls on any day. */
@@ -21,6 +23,7 @@ export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
   standard: {
     propDensity: 1,
     detailFactor: 1,
+    viewDistanceFactor: 1,
     isletCount: 1,
     hasExtraDecorations: false,
     hasMotes: false,
@@ -29,6 +32,7 @@ export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
   pro: {
     propDensity: 1.7,
     detailFactor: 1.6,
+    viewDistanceFactor: 1.28,
     isletCount: 4,
     hasExtraDecorations: true,
     hasMotes: true,

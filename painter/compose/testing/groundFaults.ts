@@ -31,11 +31,13 @@ function isInsideRing(ring: Polygon, [x, z]: Point2): boolean {
   return isInside;
 }
 
+export function listSlabsAt(slabs: Ground['slabs'], point: Point2): Ground['slabs'] {
+  return slabs.filter(({polygons}) => polygons.some(rings => rings.filter(ring => isInsideRing(ring, point)).length % 2 === 1));
+}
+
 /** Finds the uppermost surface at a point from a stored layout alone, without any of the composer's fields. */
 export function findSurface({slabs, shore, shoreDistances, relief}: Ground, point: Point2): {y: number; material: Material | 'nothing'} {
-  const surfaces = slabs
-    .filter(({polygons}) => polygons.some(rings => rings.filter(ring => isInsideRing(ring, point)).length % 2 === 1))
-    .map(({top, surface}) => ({y: top, material: surface.material}));
+  const surfaces = listSlabsAt(slabs, point).map(({top, surface}) => ({y: top, material: surface.material}));
   if (shore && shoreDistances) surfaces.push({y: getShoreHeight(shore.width, sampleLandGrid(shoreDistances, ...point)), material: 'sand'});
   if (relief && sampleLandGrid(relief.heights, ...point) > 0) surfaces.push({y: sampleLandGrid(relief.heights, ...point), material: 'rock'});
   if (surfaces.length === 0 || getEdgeDistance(...point) < 0) return {y: -Infinity, material: 'nothing'};

@@ -15,15 +15,15 @@ export interface LandmarkVisibility {
 }
 
 /** The nearest depth in each pixel that an object covers, at one pixel per view unit. */
-type DepthImage = Map<number, number>;
+export type DepthImage = Map<number, number>;
 
-const PIXELS_PER_ROW = 1000;
+export const PIXELS_PER_ROW = 1000;
 
 function getSignedArea(first: Point3, second: Point3, x: number, y: number): number {
   return (first[0] - x) * (second[1] - y) - (first[1] - y) * (second[0] - x);
 }
 
-function drawTriangle(image: DepthImage, first: Point3, second: Point3, third: Point3): void {
+export function drawTriangle(image: DepthImage, first: Point3, second: Point3, third: Point3): void {
   const area = getSignedArea(first, second, third[0], third[1]);
   if (area <= 0) return;
   for (let y = Math.ceil(Math.min(first[1], second[1], third[1])); y <= Math.max(first[1], second[1], third[1]); y++) {

@@ -1,11 +1,11 @@
 import {addGround} from '@veduta/painter/models/ground/ground';
-import {Builder, type BuilderOptions, getCosine, getSine, type Mesh, normalizeVector, type ObjectKind, toDegrees} from '@veduta/painter/models/kit';
+import {Builder, type BuilderOptions, clamp, getCosine, getSine, type Mesh, normalizeVector, type ObjectKind, toDegrees} from '@veduta/painter/models/kit';
 import {type Camera, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {mergeMeshes, type MeshInstance} from '@veduta/painter/models/scene/mergeMeshes';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 import {createViewProjection, type ViewPoint, type ViewProjection} from '@veduta/painter/models/scene/viewProjection';
-import {getObjectDetail, quantizeMagnification} from '@veduta/painter/models/world/objectDetail';
+import {getObjectDetail, MAGNIFICATION_RANGE, quantizeMagnification} from '@veduta/painter/models/world/objectDetail';
 import {addPedestal} from '@veduta/painter/models/world/pedestal';
 import {addDistantRange} from '@veduta/painter/models/world/ranges';
 import {addStrips} from '@veduta/painter/models/world/strips';
@@ -67,7 +67,7 @@ function buildObjects({objects}: Layout, {detailFactor}: World, projection: View
   const builder = new Builder(options);
   for (const object of objects) {
     const {model, kind} = resolveModel(object.model);
-    const magnification = projection.projectPoint([object.x, object.y, object.z]).scale * detailFactor;
+    const magnification = clamp(projection.projectPoint([object.x, object.y, object.z]).scale * detailFactor, ...MAGNIFICATION_RANGE);
     builder.addModel(model, {...object, kind, detail: getObjectDetail(options.detail, magnification, kind)});
   }
   return builder.toMesh();

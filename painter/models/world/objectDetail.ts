@@ -12,11 +12,11 @@ const LEVELS = [DETAIL_LEVELS.near, DETAIL_LEVELS.full, DETAIL_LEVELS.medium, DE
 const MAX_TESSELLATIONS: Partial<Record<ObjectKind, number>> = {house: 3.2, plant: 5, ground: 4};
 /** From this magnification, even a coarse style shows every part. */
 const MIN_UNCAPPED_MAGNIFICATION = 2.2;
-const MAGNIFICATION_STEPS: Range = [0.2, 12.8];
+export const MAGNIFICATION_RANGE: Range = [0.2, 12.8];
 
 /** Rounds a magnification to a power of two times the smallest step, so that objects at similar distances share a mesh. */
 export function quantizeMagnification(magnification: number): number {
-  const [min, max] = MAGNIFICATION_STEPS;
+  const [min, max] = MAGNIFICATION_RANGE;
   return min * 2 ** Math.round(Math.log2(clamp(magnification, min, max) / min));
 }
 

@@ -1,25 +1,11 @@
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
-import {type Builder, getGroundColor, type Point3, sampleFractalNoise, sampleNoise, sampleRange, scaleVector, smoothStep, toDegrees} from '@veduta/painter/models/kit';
+import {type Builder, getGroundColor, type Point3, sampleFractalNoise, sampleRange, sampleRidgeNoise, scaleVector, smoothStep, toDegrees} from '@veduta/painter/models/kit';
 import {createGridSurface} from '@veduta/painter/models/world/gridSurface';
 import type {DistantRange} from '@veduta/painter/models/world/worldSchema';
 
 const FOOT_LEVEL = WATER_LEVEL - 1;
 /** Ground covers are tuned for a mountain of this height. */
 const COVER_HEIGHT = 40;
-const RIDGE_OCTAVE_COUNT = 5;
-
-/** Noise from 0 to about 1 with sharp crests. Each octave is strongest on the crests of the one before, which leaves the valleys smooth. */
-function sampleRidges(x: number, z: number): number {
-  let sum = 0;
-  let weight = 1;
-  for (let octave = 0; octave < RIDGE_OCTAVE_COUNT; octave++) {
-    const frequency = 2.1 ** octave;
-    const crest = (1 - Math.abs(2 * sampleNoise((0.8 * x + 0.6 * z) * frequency + octave * 7, (0.8 * z - 0.6 * x) * frequency) - 1)) ** 1.5;
-    sum += (0.56 * crest * weight) / frequency;
-    weight = Math.min(1, 0.3 + crest);
-  }
-  return sum;
-}
 
 interface RangeForm {
   columnCount: number;
@@ -33,7 +19,13 @@ interface RangeForm {
 
 const RANGE_FORMS: Record<DistantRange['form'], RangeForm> = {
   hills: {columnCount: 72, rowCount: 20, cliffAngle: 60, summitWidth: 3.5, getHeight: (envelope, x, z) => smoothStep(0, 1, envelope) * (0.35 + 0.75 * sampleFractalNoise(x, z))},
-  peaks: {columnCount: 150, rowCount: 56, cliffAngle: 50, summitWidth: 1.7, getHeight: (envelope, x, z) => envelope * (0.42 + 0.58 * sampleRidges(x, z))},
+  peaks: {
+    columnCount: 150,
+    rowCount: 56,
+    cliffAngle: 58,
+    summitWidth: 1.1,
+    getHeight: (envelope, x, z) => Math.min(1, 1.5 * (1 - Math.sqrt(1 - envelope))) * (0.42 + 0.62 * sampleRidgeNoise(x, z)),
+  },
   mesas: {
     columnCount: 120,
     rowCount: 36,

@@ -1,11 +1,12 @@
 import type {StructureOptions} from '@veduta/painter/models/ground/structures/structure';
-import {addBladeSign} from '@veduta/painter/models/houses/parts/shops';
-import {type Builder, createParabola, listPoints, type Point3, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createParabola, createStar, listPoints, type Point3, type Surface} from '@veduta/painter/models/kit';
 import {addFlowerBed} from '@veduta/painter/models/nature/planting';
+import {addNeonBlade} from '@veduta/painter/models/parts/shopfronts/signs';
 
 const IRON: Surface = {color: 0x30343c, material: 'metal'};
 const TERRACOTTA: Surface = {color: 0xb8683f, material: 'plaster'};
 const PENNANT_COLORS = [0xe5483c, 0xf6c23e, 0x3f86cf, 0xf7f3ea, 0x35a596];
+const VENUE_NAMES = ['BAR', 'JAZZ', 'CLUB', 'HOTEL', 'DISCO', 'LIVE'];
 const GARLAND_SAG_PER_WIDTH = 0.075;
 
 /** One piece of a stone railing along x, with a pier at its start. */
@@ -47,6 +48,6 @@ export function buildBulbGarland(builder: Builder, options: StructureOptions): v
 }
 
 /** An upright neon sign that projects from a wall at z = 0. */
-export function buildBladeSign(builder: Builder, {height}: StructureOptions): void {
-  addBladeSign(builder, {height});
+export function buildBladeSign(builder: Builder): void {
+  addNeonBlade(builder, {text: builder.random.pickItem(VENUE_NAMES), emblem: createStar(1, 0.45, 5)});
 }

@@ -91,8 +91,11 @@ function getChannelHalfWidth(town: Town): number {
 function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (point: Point2) => Point2): Geography {
   const {channels = [], river, coast, hills, slots} = plan;
   const halfWidth = getChannelHalfWidth(town);
+  // Rivers widen with distance to make up for perspective, which Pixel's camera lacks.
+  const maxFactor = brief.style === 'pixel' && !plan.isSeaway ? 1 : Infinity;
   // Only the main stream is widened for a landmark bridge.
-  const getHalfWidth = (factor: number): number => (factor < MIN_MAIN_STREAM_FACTOR ? RIVER_HALF_WIDTHS.city * factor : halfWidth + RIVER_HALF_WIDTHS.city * (factor - 1));
+  const getHalfWidth = (factor: number): number =>
+    factor < MIN_MAIN_STREAM_FACTOR ? RIVER_HALF_WIDTHS.city * factor : halfWidth + RIVER_HALF_WIDTHS.city * (Math.min(factor, maxFactor) - 1);
   const courses = river && hasRiver(town) ? [...channels, river] : channels;
   const isLagoonCity = town.hasCanals && town.transport.isCarFree;
   const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * HILL_HEIGHT_PER_RADIUS[town.terrain.relief]));

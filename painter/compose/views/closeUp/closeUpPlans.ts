@@ -1,4 +1,4 @@
-import {type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {createDisc, type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
@@ -9,12 +9,12 @@ import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
 import {SIDES, type ViewPlan} from '@veduta/painter/compose/views/variation';
 import {hasWater} from '@veduta/painter/compose/views/world/geography';
 import {clipPolyline, createRing, listStations} from '@veduta/painter/compose/views/world/lines';
-import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
+import {isArid, LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {type Point2, smoothCurve} from '@veduta/painter/models/kit';
+import {clamp, type Point2, smoothCurve} from '@veduta/painter/models/kit';
 
-/** The ground before a landmark, beyond any water at its foot. Its frame's +z points from the landmark towards the camera. */
-export type Forecourt = Required<Pick<Footprint, 'x' | 'z' | 'yaw'>>;
+/** The ground before a landmark, beyond any water at its foot. Its frame's +z points to the camera, and it leaves the picture at `depth`. */
+export type Forecourt = Required<Pick<Footprint, 'x' | 'z' | 'yaw' | 'depth'>>;
 
 export interface CloseUpPlan extends ViewPlan {
   /** Fractions of the picture's height. */
@@ -37,8 +37,26 @@ export function getForecourtArea(forecourt: Forecourt, depth = FORECOURT_SIZE.de
   return {x, z, width, depth, yaw: forecourt.yaw};
 }
 
+function getForecourtCenter({x, z, depth}: Forecourt): Point2 {
+  return [x / 3, z + Math.max(14, depth * 0.52)];
+}
+
 function createLine(forecourt: Forecourt, ...points: Point2[]): Point2[] {
   return points.map(point => toPlanPoint(forecourt, ...point));
+}
+
+function addParterres(builder: WorldBuilder, line: Polyline): void {
+  const {town} = builder;
+  if (isArid(town) || town.vegetation.foliage === 'bare') {
+    addTreeLine(builder, line, 1);
+    return;
+  }
+  const crop = town.biome === 'mediterranean' ? 'lavender' : 'tulips';
+  for (const {point, heading} of listStations(line, 10)) {
+    if (!builder.isFree(point, 3) || !builder.isOnLand(point, 6)) continue;
+    builder.obstacles.addDisc(point, 3.5);
+    builder.addInstance({type: 'field', crop, width: 13, depth: 8}, point, {yaw: heading, scale: 0.68, radius: 5, height: 1});
+  }
 }
 
 function addFormalGarden(builder: WorldBuilder, forecourt: Forecourt): void {
@@ -53,8 +71,7 @@ function addFormalGarden(builder: WorldBuilder, forecourt: Forecourt): void {
   for (const side of SIDES) {
     const getParallel = (offset: number): Point2[] => createLine(forecourt, [side * offset, 36 - side * 34], [side * offset, 36 + side * 34]);
     addWalkers(builder, getParallel(4.6), 1);
-    addBorder(builder, 'flowerBed', getParallel(7.4), 1.3);
-    addBorder(builder, 'flowerBed', getParallel(10.4), 1.3);
+    addParterres(builder, getParallel(9.3));
     addBorder(builder, 'hedge', getParallel(13), 1.3);
     addTreeLine(builder, getParallel(17), 1);
     addTreeLine(builder, getParallel(24), 0.8);
@@ -64,7 +81,7 @@ function addFormalGarden(builder: WorldBuilder, forecourt: Forecourt): void {
 
 function addSquare(builder: WorldBuilder, forecourt: Forecourt): void {
   const {surfaces, town} = builder;
-  const center = toPlanPoint(forecourt, Math.sign(forecourt.yaw) * 5, 34);
+  const center = getForecourtCenter(forecourt);
   builder.coverLand(surfaces.plaza, getForecourtArea(forecourt), LIFTS.lawn);
   addFountainCourt(builder, center, 1.5);
   for (const {point, heading, index} of listStations(createRing(center, 14), 5.5)) {
@@ -72,7 +89,7 @@ function addSquare(builder: WorldBuilder, forecourt: Forecourt): void {
     else tryAddProp(builder, town.activity.isPleasant && index % 2 === 0 ? 'parasol' : 'marketStall', point, {yaw: heading + 180});
   }
   for (const side of SIDES) addTreeLine(builder, createLine(forecourt, [side * 25, 0], [side * 25, 70]), 1);
-  scatterPeople(builder, getForecourtArea(forecourt, 62, 40), 40);
+  scatterPeople(builder, createDisc(...center, Math.max(20, forecourt.depth * 0.4)), 40);
 }
 
 function addBoulevard(builder: WorldBuilder, forecourt: Forecourt): void {
@@ -101,8 +118,9 @@ function addParkPath(builder: WorldBuilder, line: Polyline): void {
 
 function addPondPark(builder: WorldBuilder, forecourt: Forecourt): void {
   builder.coverLand(builder.surfaces.lawn, getForecourtArea(forecourt), LIFTS.lawn);
-  const center = toPlanPoint(forecourt, 0, 28);
-  if (tryAddPond(builder, center, 19)) addParkPath(builder, createRing(center, 21));
+  const center = getForecourtCenter(forecourt);
+  const radius = clamp(forecourt.depth * 0.46, 8, 36);
+  if (tryAddPond(builder, center, radius)) addParkPath(builder, createRing(center, radius + 2));
   for (const side of SIDES) {
     const [x, z] = toPlanPoint(forecourt, side * 30, 20);
     scatterTrees(builder, {x, z, width: 26, depth: 70}, 22);

@@ -52,7 +52,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
   const slenderness = getSlenderness(subject);
-  const distance = interpolate(138, 165, slenderness) * (plan.distanceFactor ?? 1);
+  const distance = interpolate(138, 165, slenderness) * (plan.distanceFactor ?? 1) * town.profile.viewDistanceFactor;
   // A low landmark stands higher in the frame, so that it is not lost under the sky.
   const [planHorizon, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.05 * (1 - slenderness) - (hasTitleBand(brief.style) ? 0.07 : 0)));
   // Its top always shows against the sky.
@@ -76,8 +76,9 @@ export function composeCloseUp(input: ViewInput): StagedView {
 
   const builder = new WorldBuilder(input, shot, geography, [placement]);
   const [x, z] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 ? setback + waterWidth : 0));
+  const footerDistance = (distance * (shift - base)) / (shift - getFramedHeight(brief.style, 0));
   // The forecourt is turned less than the landmark, so that its axis stays in the frame.
-  const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN};
+  const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN, depth: -z - footerDistance};
   const forecourtField = createBoxField(getForecourtArea(forecourt, distance));
   reserveLandmarkGrounds(builder, 8);
   addChannelBoats(builder);
@@ -92,7 +93,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   addDistricts(builder, {yaw, bend: 8, distances: [distance * 0.6, townDistance], downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12}, showsStreets: false});
   if (isBridge(subject.landmark)) scatterBoats(builder, {x: 0, z: -distance, width: 90, depth: 170}, 4);
 
-  const optics = {blur: site === 'backdrop' ? 0.4 : 1.5, sharpRange: 0.24, hazeStart: focusDistance * 1.2, hazeLength: 1100, shadowDistance: distance * 2.6};
+  const optics = {blur: site === 'backdrop' ? 0.4 : 1.5, sharpRange: 0.42, hazeStart: focusDistance * 1.2, hazeLength: 1100, shadowDistance: distance * 2.6};
   const sky = composeOpenSky(builder, yaw - RAKING_ANGLE * side);
   return finishWorld(builder, {planId: plan.id, optics, sky}, listRanges(builder, townDistance, 2.4));
 }

@@ -36,7 +36,7 @@ export function listRanges({town, shot, water, random, placements}: WorldBuilder
       const x = ((index - 1) * 52 + random.nextBetween(-12, 12)) * unitsPerViewUnit;
       if (town.terrain.coast && water.sample(x, -rowDistance) < 0) return [];
       const height = (lens.eye[1] + Math.min(maxRise, rise * exaggeration) * unitsPerViewUnit) * factor * 1.12;
-      const size = {width: random.nextBetween(110, 140) * unitsPerViewUnit + height, depth: rowDistance * 0.4, height};
+      const size = {width: random.nextBetween(110, 140) * unitsPerViewUnit + height, depth: rowDistance * 0.55, height};
       return {
         ...getForm(town, rowIndex === rises.length - 1 && backdrops.length === 0),
         ...size,

@@ -68,7 +68,7 @@ function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size
 export function composeSkyline(input: ViewInput): StagedView {
   const {town, brief, random} = input;
   const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), SKYLINE_PLANS, FRAMINGS);
-  const distance = getShoreDistance(town);
+  const distance = getShoreDistance(town) * town.profile.viewDistanceFactor;
   const halfWidth = (distance * VIEW.width) / 2 / FOCAL_LENGTH;
   const toScene = ([across, along]: Point2): Point2 => [across * halfWidth * side, -along * distance];
   const shift = getFramedHeight(brief.style, plan.horizon + framing.lift);

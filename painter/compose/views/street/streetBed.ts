@@ -6,6 +6,7 @@ import {addCenterDashes, addPathway} from '@veduta/painter/compose/views/scenery
 import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
+import {listStations} from '@veduta/painter/compose/views/world/lines';
 import {ASPHALT, LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {Range} from '@veduta/painter/models/kit';
@@ -26,6 +27,14 @@ function addRoadway(builder: WorldBuilder, street: Street): void {
   if (!hasCobbles) addCenterDashes(builder, street.getLine(0, 22));
   for (const side of SIDES) builder.addLowWall(street.getLine(side * (curb + 0.1), 0), 0.28, 0.22);
   addTraffic(builder, line, curb / 2);
+  if (builder.town.environment.snowDepth > 0) addSnowBanks(builder, street);
+}
+
+function addSnowBanks(builder: WorldBuilder, street: Street): void {
+  const model = {type: 'structure', id: 'snowBank', width: 9, height: 0.45, depth: 1.3, color: 0} as const;
+  for (const side of SIDES) {
+    for (const {point, heading} of listStations(street.getLine(side * (street.plan.curb + 0.2), NEAR_END, 70), model.width * 0.7)) builder.addObject(model, point, {yaw: heading});
+  }
 }
 
 /** Bands of darker stone give a pedestrian street the lines that lead to its landmark. */
@@ -80,7 +89,7 @@ export function addStreetBed(builder: WorldBuilder, street: Street): void {
   if (bed === 'paving') addPavingPattern(builder, street);
   if (bed === 'path') builder.addStrip(street.getLine(0, 0), {surface: builder.surfaces.plaza, width: 2 * curb, lift: LIFTS.plaza});
   if (bed === 'canal') for (const side of SIDES) builder.addLowWall(street.getLine(side * (curb - 0.2), 0, street.length - curb), 0.5, 0.2);
-  if (builder.town.environment.snowDepth > 0 && bed !== 'canal') for (const side of SIDES) addBorder(builder, 'snowBank', street.getLine(side * (curb + 0.25), NEAR_END, 70), 0.6);
+
   if (openSide) addOpenSide(builder, street);
   addFrontGardens(builder, street);
 }

@@ -2,7 +2,7 @@ import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
 import {chooseStoreys, getLot, getMainKit, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
 import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
-import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
+import {BULB_GARLAND, getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
@@ -52,11 +52,12 @@ function addRow(builder: WorldBuilder, street: Street, side: Side, facadeOffset:
 function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Front[], facadeOffset: number): void {
   const {random} = builder;
   for (const {side, distance} of fronts) {
-    for (const step of [-2, 2]) {
-      const point = street.getPoint(distance + step, side * facadeOffset);
-      const model = {type: 'structure', id: 'bladeSign', width: 1, height: random.nextBetween(1.6, 2.8), depth: 1, color: 0} as const;
-      builder.addObject(model, point, {y: builder.getHeight(...point) + random.nextBetween(3, 4.2), yaw: -side * 90, scale: random.nextBetween(1.2, 1.6)});
-    }
+    const point = street.getPoint(distance, side * facadeOffset);
+    builder.addObject({type: 'fixture', id: 'bladeSign'}, point, {
+      y: builder.getHeight(...point) + random.nextBetween(3.6, 5),
+      yaw: -side * 90,
+      scale: random.nextBetween(1.9, 2.4),
+    });
   }
 }
 
@@ -74,7 +75,7 @@ function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, la
 /** Builds the rows of houses along a street, with what hangs from them. */
 export function addStreetFronts(builder: WorldBuilder, street: Street): void {
   const {gardenDepth, garland: usualGarland, hasNeonSigns} = getStreetscape(builder.town);
-  const garland = builder.town.decorations.garland ?? usualGarland;
+  const garland = builder.town.decorations.garland ?? usualGarland ?? (builder.town.profile.hasExtraDecorations ? BULB_GARLAND : undefined);
   const facadeOffset = street.plan.halfWidth + gardenDepth;
   const rows = street.builtSides.map(side => addRow(builder, street, side, facadeOffset));
   if (hasNeonSigns) addNeonSigns(builder, street, rows.flat(), facadeOffset);

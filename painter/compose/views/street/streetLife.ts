@@ -12,6 +12,7 @@ import {clamp, type Point2, type Range, smoothStep} from '@veduta/painter/models
 import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 const LAMP_SPACING = 13;
+const PLANTER_SPACING = 6.5;
 const FIRST_TREE_DISTANCE = 17;
 /** People per unit of the street's length. */
 const STANDING_DENSITY = 0.26;
@@ -33,7 +34,8 @@ function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
     // Towards the landmark, only a smaller tree leaves it in view.
     [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3, sightRadius: 0}));
   }
-  for (const distance of street.listDistances(14.5 - side * street.side, LAMP_SPACING / 2)) if (random.nextBoolean(0.6)) addPlanter(builder, street.getPoint(distance, offset));
+  for (const distance of street.listDistances(14.5 - side * street.side, PLANTER_SPACING / town.propDensity ** 2))
+    if (random.nextBoolean(0.6)) addPlanter(builder, street.getPoint(distance, offset));
 }
 
 /** A species with a wide crown, where the climate has one. */
@@ -47,7 +49,7 @@ function addCafes(builder: WorldBuilder, street: Street, side: Side): void {
   const {halfWidth, curb, bed} = street.plan;
   if (bed === 'path') return;
   for (const distance of street.listDistances(19, 3.6)) {
-    if (!random.nextBoolean(getStreetscape(town).cafeProbability)) continue;
+    if (!random.nextBoolean(getStreetscape(town).cafeProbability * town.propDensity)) continue;
     const point = street.getPoint(distance, side * Math.max(curb + 1.2, halfWidth - 3.6));
     if (town.activity.isPleasant) tryAddProp(builder, 'parasol', point, {scale: 0.82, yaw: random.nextBetween(0, 180)});
     else if (random.nextBoolean(0.3)) tryAddProp(builder, town.activity.isSnowing ? 'snowman' : 'bench', point, {scale: 0.7, yaw: -side * 60});

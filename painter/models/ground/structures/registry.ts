@@ -6,7 +6,7 @@ import {buildSnowBank} from '@veduta/painter/models/ground/structures/snowBank';
 import type {BuildStructure} from '@veduta/painter/models/ground/structures/structure';
 import {buildFence, buildStairs, buildTownWall, buildTunnel, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
 import {addFlowerBed, addHedge} from '@veduta/painter/models/nature/planting';
-import {buildBalustrade, buildBladeSign, buildBulbGarland, buildPennantGarland} from '@veduta/painter/models/world/streetFixtures';
+import {buildBalustrade, buildBulbGarland, buildPennantGarland} from '@veduta/painter/models/world/streetFixtures';
 
 /** Models that a layout sizes to fit their site. Stored layouts name these ids, so none may be removed. */
 export const STRUCTURES = {
@@ -36,7 +36,6 @@ export const STRUCTURES = {
   balustrade: buildBalustrade,
   pennantGarland: buildPennantGarland,
   bulbGarland: buildBulbGarland,
-  bladeSign: buildBladeSign,
   hedge: (builder, {width}): void => addHedge(builder, {length: width}),
   flowerBed: (builder, {width}): void => addFlowerBed(builder, {length: width}),
 } satisfies Record<string, BuildStructure>;
