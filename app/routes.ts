@@ -30,7 +30,7 @@ export type RootParams = {
   RecoveryCode: undefined;
   EnterRecoveryCode: undefined;
 
-  Language: undefined;
+  NotificationOffer: undefined;
   ReminderTime: undefined;
   WidgetCity: undefined;
   WidgetGuide: undefined;
@@ -40,6 +40,11 @@ export type RootParams = {
   Privacy: undefined;
   Licenses: undefined;
 };
+
+/** A `page` sheet covers most of the screen. A `fitted` sheet is as tall as its content. */
+export type SheetKind = 'page' | 'fitted';
+
+export const SHEET_KINDS: Partial<Record<keyof RootParams, SheetKind>> = {Cities: 'page', Credits: 'page', NotificationOffer: 'fitted'};
 
 export type RootNavigation = NativeStackNavigationProp<RootParams>;
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

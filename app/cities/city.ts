@@ -11,9 +11,14 @@ export const citySchema = z.object({
   place: placeSchema,
   /** The language of the names in `place`. */
   language: languageSchema,
-  /** Rounded: the user's position for the current location, and otherwise the town's centre. */
+  /** Rounded: the user's position for the current location, and otherwise the town's center. */
   coordinates: coordinatesSchema,
   isCurrentLocation: z.boolean(),
+  /**
+   * Why the current location's neighborhood is unknown.
+   * `coarse`: the fix is approximate. `expired`: a one-time permission has ended, and `coordinates` is the town's center.
+   */
+  fixLimitation: z.enum(['coarse', 'expired']).optional(),
 });
 export type City = z.infer<typeof citySchema>;
 
@@ -21,9 +26,13 @@ export function createSavedCity(place: Place, language: Language): City {
   return {id: place.id, place, language, coordinates: roundCoordinates(place), isCurrentLocation: false};
 }
 
+export function hasUserPosition(city: City): boolean {
+  return city.isCurrentLocation && city.fixLimitation !== 'expired';
+}
+
 export type CityParams = Coordinates & {placeId?: string};
 
-/** How a request identifies `city`. A saved city adds `placeId`, so that it stays itself whatever lies nearest. */
-export function getCityParams({coordinates, isCurrentLocation, place}: City): CityParams {
-  return isCurrentLocation ? coordinates : {...coordinates, placeId: place.id};
+/** How a request identifies `city`. Unless the coordinates are the user's position, `placeId` overrides reverse geocoding. */
+export function getCityParams(city: City): CityParams {
+  return hasUserPosition(city) ? city.coordinates : {...city.coordinates, placeId: city.place.id};
 }

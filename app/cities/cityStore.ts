@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {type City, citySchema, createSavedCity, CURRENT_CITY_ID} from '@veduta/app/cities/city';
 import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
+import {roundCoordinates} from '@veduta/domain/place';
 
 /** Each city's snapshot takes about 20 kB of storage, and one weather call per refresh. */
 export const MAX_SAVED_CITIES = 20;
@@ -19,6 +20,8 @@ export interface CityStore extends ReadonlyStore<CitiesState> {
   saveCity(city: City): Promise<void>;
   selectCity(cityId: string): Promise<void>;
   removeCity(cityId: string): Promise<void>;
+  /** Drops the user's position from the current location, which keeps its town and its id. */
+  expireCurrentCity(): Promise<void>;
   /** Turns the current location into a saved city, which no longer holds the user's position. */
   detachCurrentCity(): Promise<void>;
 }
@@ -50,12 +53,19 @@ export async function openCityStore(storage: Storage): Promise<CityStore> {
     saveCity: city => store.updateState(({cities}) => ({cities: upsertCity(cities, city)})),
     selectCity: cityId => store.updateState({selectedCityId: cityId}),
     removeCity: cityId => store.updateState(({cities}) => ({cities: cities.filter(city => city.id !== cityId)})),
+    async expireCurrentCity() {
+      const currentCity = findCity(store.getState(), CURRENT_CITY_ID);
+      if (!currentCity || currentCity.fixLimitation === 'expired') return;
+      const expiredCity: City = {...currentCity, coordinates: roundCoordinates(currentCity.place), fixLimitation: 'expired'};
+      await store.updateState(({cities}) => ({cities: upsertCity(cities, expiredCity)}));
+    },
     async detachCurrentCity() {
       const currentCity = findCity(store.getState(), CURRENT_CITY_ID);
       if (!currentCity) return;
       const savedCity = createSavedCity(currentCity.place, currentCity.language);
       await store.updateState(({cities, selectedCityId}) => ({
-        cities: upsertCity(cities, savedCity).filter(city => !city.isCurrentLocation),
+        // It stays first, which is the city that the widgets and the reminder fall back to.
+        cities: [savedCity, ...cities.filter(city => !city.isCurrentLocation && city.id !== savedCity.id)],
         selectedCityId: selectedCityId === CURRENT_CITY_ID ? savedCity.id : selectedCityId,
       }));
     },

@@ -2,11 +2,13 @@ import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
 import {type CityStore, findCity} from '@veduta/app/cities/cityStore';
 import {fetchPlaceDetails} from '@veduta/app/cities/placeRequests';
 import type {ApiClient} from '@veduta/app/network/apiClient';
-import type {LocationService} from '@veduta/app/services/location';
+import type {LocationFix, LocationService} from '@veduta/app/services/location';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';
-import {type Coordinates, roundCoordinates} from '@veduta/domain/place';
+import {roundCoordinates} from '@veduta/domain/place';
 
 const FIX_TIMEOUT_MS = 10_000;
+/** A less accurate fix may lie in another neighborhood. Android's approximate location reports 2,000 m. */
+const MAX_PRECISE_ACCURACY_METERS = 1200;
 
 export type LocationResult = 'located' | 'denied' | 'noFix';
 
@@ -14,7 +16,7 @@ export type LocationResult = 'located' | 'denied' | 'noFix';
 export interface CurrentLocation {
   /** Never prompts. */
   updateCurrentCity: () => Promise<LocationResult>;
-  /** First asks for the permission, unless the user has already answered. */
+  /** First asks for the permission, if the system would still prompt, and for location services, if they are off. */
   requestCurrentCity: () => Promise<LocationResult>;
 }
 
@@ -26,12 +28,12 @@ interface CurrentLocationDependencies {
 }
 
 /** Resolves to null when location services are off or there is no fix within the timeout. */
-function readRoundedCoordinates(location: LocationService): Promise<Coordinates | null> {
+function readFix(location: LocationService): Promise<LocationFix | null> {
   return new Promise(resolve => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     location
-      .getCoordinates()
-      .then(coordinates => resolve(roundCoordinates(coordinates)))
+      .getFix()
+      .then(resolve)
       .catch(() => resolve(null))
       .finally(() => clearTimeout(timer));
   });
@@ -40,21 +42,25 @@ function readRoundedCoordinates(location: LocationService): Promise<Coordinates 
 export function createCurrentLocation({api, cities, location, preferences}: CurrentLocationDependencies): CurrentLocation {
   async function updateCurrentCity(): Promise<LocationResult> {
     const {hasOnboarded} = preferences.getState();
-    if ((await location.getPermission()) !== 'granted') {
-      await cities.detachCurrentCity();
+    const permission = await location.getPermission();
+    if (permission !== 'granted') {
+      await (permission === 'denied' ? cities.detachCurrentCity() : cities.expireCurrentCity());
       return 'denied';
     }
 
-    const coordinates = await readRoundedCoordinates(location);
-    if (!coordinates) return 'noFix';
+    const fix = await readFix(location);
+    if (!fix) return 'noFix';
+    const coordinates = roundCoordinates(fix.coordinates);
+    const fixLimitation = fix.accuracyMeters > MAX_PRECISE_ACCURACY_METERS ? 'coarse' : undefined;
 
-    const previousCoordinates = findCity(cities.getState(), CURRENT_CITY_ID)?.coordinates;
-    if (previousCoordinates?.lat !== coordinates.lat || previousCoordinates.lon !== coordinates.lon) {
+    const previousCity = findCity(cities.getState(), CURRENT_CITY_ID);
+    const isUnchanged = previousCity?.coordinates.lat === coordinates.lat && previousCity.coordinates.lon === coordinates.lon && previousCity.fixLimitation === fixLimitation;
+    if (!isUnchanged) {
       const {language} = preferences.getState();
       const {place} = await fetchPlaceDetails(api, coordinates, language);
       // "Delete all my data" may have reset the app while the fix was pending.
       if (hasOnboarded && !preferences.getState().hasOnboarded) return 'noFix';
-      await cities.saveCity({id: CURRENT_CITY_ID, place, language, coordinates, isCurrentLocation: true});
+      await cities.saveCity({id: CURRENT_CITY_ID, place, language, coordinates, isCurrentLocation: true, fixLimitation});
     }
     return 'located';
   }
@@ -62,6 +68,9 @@ export function createCurrentLocation({api, cities, location, preferences}: Curr
   async function requestCurrentCity(): Promise<LocationResult> {
     if ((await location.getPermission()) === 'undetermined') {
       await location.requestPermission();
+    }
+    if ((await location.getPermission()) === 'granted') {
+      await location.requestLocationServices();
     }
     return updateCurrentCity();
   }

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
@@ -10,6 +10,8 @@ import {formatError} from '@veduta/app/lang/errorMessages';
 interface LocationRequest {
   requestLocation: () => void;
   isLocating: boolean;
+  /** True once a request has ended without a city. */
+  hasFailed: boolean;
   /** Why the last request found no city although the permission was granted. */
   errorMessage: string | null;
 }
@@ -19,11 +21,13 @@ export function useLocationRequest(onDenied: () => void): LocationRequest {
   const intl = useIntl();
   const {currentLocation} = useRuntime();
   const showCity = useShowCity();
+  const [hasFailed, setHasFailed] = useState(false);
   const {mutate, isPending, data: result, error} = useMutation({mutationFn: currentLocation.requestCurrentCity});
 
   const requestLocation = useCallback(() => {
     mutate(undefined, {
-      onSuccess(newResult) {
+      onSettled(newResult) {
+        setHasFailed(newResult !== 'located');
         if (newResult === 'located') showCity(CURRENT_CITY_ID);
         if (newResult === 'denied') onDenied();
       },
@@ -34,5 +38,5 @@ export function useLocationRequest(onDenied: () => void): LocationRequest {
     defaultMessage: 'We couldn’t find where you are. Try again, or search for your city.',
     description: 'Error: the phone gave no position',
   });
-  return {requestLocation, isLocating: isPending, errorMessage: result === 'noFix' ? noFixMessage : error && formatError(intl, error)};
+  return {requestLocation, isLocating: isPending, hasFailed, errorMessage: result === 'noFix' ? noFixMessage : error && formatError(intl, error)};
 }

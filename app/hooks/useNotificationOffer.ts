@@ -8,17 +8,17 @@ import {useRuntime} from '@veduta/app/hooks/useRuntime';
 const OFFER_LAUNCH_NUMBER = 2;
 
 /** Opens once, from the second launch on, unless the user has already turned a notification on. */
-export function useNotificationOffer(): {isOpen: boolean; close: () => void} {
+export function useNotificationOffer(canShowOffer: boolean): {isOpen: boolean; close: () => void} {
   const {isOpen, open, close} = useDisclosure();
   const [hasSeenOffer, setHasSeenOffer] = usePreference('hasSeenNotificationOffer');
   const isDue = useStore(useRuntime().preferences, state => state.launchCount >= OFFER_LAUNCH_NUMBER && !state.isReminderOn && !state.areAlertsOn);
 
   useEffect(() => {
-    if (isDue && !hasSeenOffer) {
+    if (canShowOffer && isDue && !hasSeenOffer) {
       open();
       setHasSeenOffer(true);
     }
-  }, [hasSeenOffer, isDue, open, setHasSeenOffer]);
+  }, [canShowOffer, hasSeenOffer, isDue, open, setHasSeenOffer]);
 
   return {isOpen, close};
 }

@@ -21,7 +21,11 @@ export function useNotificationSwitch(key: 'isReminderOn' | 'areAlertsOn'): Noti
   const [isOn, saveIsOn] = usePreference(key);
   const {data: hasPermission} = useQuery({queryKey: PERMISSION_QUERY_KEY, queryFn: () => services.notificationCenter.hasPermission(), networkMode: 'always'});
 
-  const {mutate: requestPermission, data: wasGranted} = useMutation({
+  const {
+    mutate: requestPermission,
+    data: wasGranted,
+    isPending,
+  } = useMutation({
     mutationFn: notifications.requestPermission,
     onSuccess(isGranted) {
       queryClient.setQueryData(PERMISSION_QUERY_KEY, isGranted);
@@ -31,5 +35,6 @@ export function useNotificationSwitch(key: 'isReminderOn' | 'areAlertsOn'): Noti
   });
 
   const setIsOn = useCallback((shouldBeOn: boolean) => (shouldBeOn ? requestPermission() : saveIsOn(false)), [requestPermission, saveIsOn]);
-  return {isOn, setIsOn, isBlocked: hasPermission === false && (isOn || wasGranted === false)};
+  // A native switch has already moved, and would jump back while the permission is being requested.
+  return {isOn: isOn || isPending, setIsOn, isBlocked: hasPermission === false && (isOn || wasGranted === false)};
 }

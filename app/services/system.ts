@@ -1,8 +1,5 @@
 import type {Size} from '@veduta/domain/framing';
 
-/** `light` means light text, for a dark background. */
-export type StatusBarStyle = 'light' | 'dark';
-
 export interface DialogOptions {
   title: string;
   message: string;
@@ -20,7 +17,6 @@ export interface SystemUi {
   showDialog(options: DialogOptions): Promise<boolean>;
   /** Has the screen reader say `text` after its current speech. */
   announceText(text: string): void;
-  setStatusBarStyle(style: StatusBarStyle): void;
   /** The whole screen, in points. */
   getScreenSize(): Size;
 }

@@ -6,6 +6,8 @@ export class FakeLocation implements LocationService {
   promptAnswer: LocationPermission = 'granted';
   promptCount = 0;
   coordinates = {lat: 48.858844, lon: 2.294351};
+  accuracyMeters = 100;
+  areServicesOn = true;
 
   async getPermission() {
     return this.permission;
@@ -14,10 +16,16 @@ export class FakeLocation implements LocationService {
   async requestPermission() {
     this.promptCount += 1;
     this.permission = this.promptAnswer;
-    return this.permission;
   }
 
-  async getCoordinates() {
-    return this.coordinates;
+  async requestLocationServices() {
+    this.areServicesOn = true;
+  }
+
+  async getFix() {
+    if (!this.areServicesOn) {
+      throw new Error('Location services are off');
+    }
+    return {coordinates: this.coordinates, accuracyMeters: this.accuracyMeters};
   }
 }

@@ -9,7 +9,6 @@ export class FakeSystemUi implements SystemUi {
   readonly dialogStore = createStore<{dialog: OpenDialog | null}>(() => ({dialog: null}));
   openSettings = jest.fn().mockResolvedValue(undefined);
   announceText = jest.fn();
-  setStatusBarStyle = jest.fn();
   getScreenSize = () => ({width: 390, height: 844});
 
   showDialog(options: DialogOptions) {

@@ -26,6 +26,7 @@ const LIGHT_COLORS = {
   /** For marks and icons only: it does not reach text contrast. */
   mutedMark: '#7F8CA5',
   accent: '#1A5FD6',
+  accentMuted: '#B4CEF8',
   onAccent: '#FFFFFF',
   tint: '#EAF2FF',
   navy: '#142952',
@@ -51,6 +52,7 @@ const DARK_COLORS: Colors = {
   rule: '#29354F',
   mutedMark: '#6B7A99',
   accent: '#80B2FF',
+  accentMuted: '#33528C',
   onAccent: '#0C1B38',
   tint: '#1B2F57',
   navy: '#1D3568',

@@ -2,6 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {PlatformControlsContext} from '@veduta/app/components/platform/platformControls';
+import {BROWSER_CONTROLS} from '@veduta/dev/browser/controls/browserControls';
 import {BrowserDialog} from '@veduta/dev/browser/controls/BrowserDialog';
 import {DesktopFrame} from '@veduta/dev/browser/DesktopFrame';
 import {PHONE_MODELS} from '@veduta/dev/browser/phoneModels';
@@ -17,7 +19,9 @@ export function BrowserShell({children}: {children: ReactNode}): ReactElement {
   const model = usePreviewSettings(settings => PHONE_MODELS[settings.phoneModel]);
   return (
     <PreviewTheme>
-      <SafeAreaInsetsContext value={isFramed ? model.insets : windowInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={isFramed ? model.insets : windowInsets}>
+        <PlatformControlsContext value={BROWSER_CONTROLS}>{children}</PlatformControlsContext>
+      </SafeAreaInsetsContext>
       <BrowserDialog />
       {isFramed && <DesktopFrame model={model} />}
     </PreviewTheme>

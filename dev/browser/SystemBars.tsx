@@ -4,7 +4,7 @@ import type {EdgeInsets} from 'react-native-safe-area-context';
 import {Box, Icon, Row} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
-import {useStatusBarState} from '@veduta/dev/browser/browserSystem';
+import {useStatusBarState} from '@veduta/dev/browser/controls/BrowserScreenFrame';
 
 /** The status bar and home bar that a phone draws over the app. */
 export function SystemBars({insets}: {insets: EdgeInsets}): ReactElement {

@@ -3,9 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createLocalPush} from '@veduta/app/notifications/localPush';
 import type {AppServices} from '@veduta/app/runtime/runtime';
 import {getApiUrl} from '@veduta/app/services/apiUrl';
-import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
 import {openBrowserFileStore} from '@veduta/dev/browser/browserFileStore';
+import {browserLocation} from '@veduta/dev/browser/browserLocation';
 import {browserMediaExporter} from '@veduta/dev/browser/browserMediaExporter';
 import {browserNotificationCenter} from '@veduta/dev/browser/browserNotificationCenter';
 import {browserSystem} from '@veduta/dev/browser/browserSystem';
@@ -18,7 +18,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     clock: systemClock,
     createPush: createLocalPush,
     files: await openBrowserFileStore(),
-    location: phoneLocation,
+    location: browserLocation,
     logger: console,
     mediaExporter: browserMediaExporter,
     network: phoneNetwork,

@@ -1,6 +1,4 @@
-import {create} from 'zustand';
-
-import type {StatusBarStyle, SystemUi} from '@veduta/app/services/system';
+import type {SystemUi} from '@veduta/app/services/system';
 import {showBrowserDialog} from '@veduta/dev/browser/controls/BrowserDialog';
 import {PHONE_MODELS} from '@veduta/dev/browser/phoneModels';
 import {usePreviewSettings} from '@veduta/dev/previewSettings';
@@ -12,14 +10,11 @@ declare global {
   }
 }
 
-export const useStatusBarState = create<{style: StatusBarStyle}>(() => ({style: 'dark'}));
-
 export const browserSystem: SystemUi = {
   async openSettings() {
     await showBrowserDialog({title: 'Settings', message: 'On a phone, this opens Veduta’s page in the system settings.', confirmLabel: 'OK', cancelLabel: null});
   },
   showDialog: showBrowserDialog,
   announceText: text => document.ariaNotify?.(text),
-  setStatusBarStyle: style => useStatusBarState.setState({style}),
   getScreenSize: () => PHONE_MODELS[usePreviewSettings.getState().phoneModel],
 };

@@ -13,7 +13,7 @@ test('2. With location denied, a searched city’s forecast loads and no prompt 
       window.refuseLocationPrompt().then(() => onError({code: GeolocationPositionError.PERMISSION_DENIED, PERMISSION_DENIED: 1}));
   });
   await page.goto('/');
-  await app.getButton('Use my location').click();
+  await app.getButton('Continue').click();
 
   await app.screen.getByRole('searchbox').fill('lisbon');
   await app.getButton('Lisbon, Portugal').click();

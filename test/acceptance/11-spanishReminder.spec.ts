@@ -1,12 +1,12 @@
 import {pressPanelButton} from '@veduta/test/harness/credits';
 import {expect, test} from '@veduta/test/harness/fixtures';
 
-test('11. With the language set to Spanish, the 07:30 reminder is in Spanish', async ({app}) => {
+test('11. With the language set to Spanish, the 07:30 reminder is in Spanish', async ({app, page}) => {
   await app.completeOnboarding();
   await app.openTab('Settings');
   await app.screen.getByRole('switch', {name: 'Morning reminder'}).click();
   await app.getButton('Language, English').click();
-  await app.screen.getByRole('radio', {name: 'Español'}).click();
+  await page.getByRole('radio', {name: 'Español'}).click();
   // The widgets and the reminders get the city's Spanish name from the same refresh.
   await expect(app.panel.getByRole('img', {name: /^París, /})).toHaveCount(2);
 

@@ -1,5 +1,5 @@
 import {DEFAULT_WEATHER_CONTROLS, WEATHER_CONTROLS_PATH} from '@veduta/dev/weather/weatherControls';
-import {pressDialogButton, pressPanelButton} from '@veduta/test/harness/credits';
+import {pressPanelButton} from '@veduta/test/harness/credits';
 import {expect, test} from '@veduta/test/harness/fixtures';
 
 const OFFER_LABEL = 'Get a morning forecast and alerts';
@@ -22,8 +22,8 @@ test('the offer turns the reminder on', async ({app, page}) => {
   await app.completeOnboarding();
   await page.reload();
   await app.getButton(OFFER_LABEL).click();
-  await page.getByRole('dialog').getByRole('switch', {name: 'Morning reminder'}).click();
-  await pressDialogButton(page, 'Done');
+  await app.screen.getByRole('switch', {name: 'Morning reminder'}).click();
+  await app.getButton('Done').click();
   await expect(app.panel.getByText(/^Next reminder: .*07:30/)).toBeVisible();
 });
 

@@ -27,7 +27,7 @@ export class AppDriver {
   /** Opens a fresh install and allows location, which is in Paris unless the test sets `geolocation`. */
   async completeOnboarding() {
     await this.page.goto('/');
-    await this.getButton('Use my location').click();
+    await this.getButton('Continue').click();
     await expect(this.screen.getByRole('tablist')).toBeVisible();
   }
 

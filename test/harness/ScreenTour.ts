@@ -14,14 +14,15 @@ export class ScreenTour {
   ) {}
 
   async visitWeatherScreens() {
-    await this.inspectWhenShown('Onboarding', 'Wo fangen wir an?');
-    await this.pressButtons('Meinen Standort verwenden');
+    await this.inspectWhenShown('Onboarding', 'Starte da, wo du bist');
+    await this.pressButtons('Weiter');
     await this.inspectWhenShown('Weather', /^Gefühlt/);
 
     await this.page.reload();
     await this.inspectWhenShown('Weather with the offer', 'Vorhersage und Warnungen erhalten');
     await this.pressButtons('Vorhersage und Warnungen erhalten');
-    await this.inspectDialog('Notifications dialog', 'Fertig');
+    await this.inspectWhenShown('NotificationOffer', 'Fertig');
+    await this.pressButtons('Fertig');
 
     await pressPanelButton(this.app, 'Raise an alert');
     await this.app.getButton(/^Thunderstorm warning/).waitFor();
@@ -96,8 +97,11 @@ export class ScreenTour {
     await this.app.screen.getByRole('switch', {name: 'Amtliche Warnungen'}).click();
     await this.inspectWhenShown('Settings after a refusal', 'Einstellungen öffnen');
 
+    await this.pressButtons('Sprache, Deutsch');
+    await this.inspectScreen('Language menu');
+    await this.page.getByRole('radio', {name: 'Deutsch'}).click();
+
     for (const [screenName, role, name] of [
-      ['Language', 'button', 'Sprache'],
       ['ReminderTime', 'button', 'Erinnerungszeit'],
       ['WidgetCity', 'button', 'Stadt im Widget'],
       ['WidgetGuide', 'button', 'So fügst du ein Widget hinzu'],

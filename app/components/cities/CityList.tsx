@@ -1,6 +1,7 @@
 import {Fragment, memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
+import {hasUserPosition} from '@veduta/app/cities/city';
 import {CityRow} from '@veduta/app/components/cities/CityRow';
 import {LocationPrompt} from '@veduta/app/components/cities/LocationPrompt';
 import {SavedCityRow} from '@veduta/app/components/cities/SavedCityRow';
@@ -22,13 +23,12 @@ export const CityList = memo(function CityList({onSelect}: {onSelect: (cityId: s
   return (
     <>
       <Section title={intl.formatMessage({defaultMessage: 'Current location', description: 'Heading in the city picker'})} gap={0} paddingTop={16} paddingBottom={8}>
-        {currentCity ? (
+        {currentCity && (
           <Box style={FULL_WIDTH_STYLE}>
             <CityRow city={currentCity} onSelect={onSelect} />
           </Box>
-        ) : (
-          <LocationPrompt />
         )}
+        {!cities.some(hasUserPosition) && <LocationPrompt />}
       </Section>
       {savedCities.length > 0 && (
         <>

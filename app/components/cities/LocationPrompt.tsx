@@ -9,7 +9,7 @@ import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 
-/** Takes the place of the current-location city. After a refusal it links to the system settings instead of asking again. */
+/** Shown while the app has no position. After a refusal it links to the system settings instead of asking again. */
 export function LocationPrompt(): ReactElement {
   const intl = useIntl();
   const {permission, reloadPermission} = useLocationPermission();

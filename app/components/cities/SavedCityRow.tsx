@@ -6,6 +6,7 @@ import {CityRow, type CityRowProps} from '@veduta/app/components/cities/CityRow'
 import {Box, Icon, Touchable} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {useCityActions} from '@veduta/app/hooks/useCityActions';
+import {playHaptic} from '@veduta/app/utils/haptics';
 
 const MIN_ACTION_WIDTH = 80;
 
@@ -13,7 +14,10 @@ const MIN_ACTION_WIDTH = 80;
 export function SavedCityRow({city, onSelect}: CityRowProps): ReactElement {
   const intl = useIntl();
   const {removeCity} = useCityActions();
-  const deleteCity = useCallback(() => removeCity(city.id), [city.id, removeCity]);
+  const deleteCity = useCallback(() => {
+    playHaptic('impact');
+    removeCity(city.id);
+  }, [city.id, removeCity]);
   const deleteLabel = intl.formatMessage({defaultMessage: 'Delete {city}', description: 'Screen reader label of the button that deletes a saved city'}, {city: city.place.name});
 
   // The release of a swipe, and the tap that closes an open row, must not select the city.

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {ListSection, QueryFallback, Section} from '@veduta/app/components/content';
 import {Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText, SmallText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useCity} from '@veduta/app/hooks/useCities';
 import {usePlaceSearch} from '@veduta/app/hooks/usePlaceSearch';
 import {HEIGHTS} from '@veduta/app/theme';
@@ -36,8 +37,20 @@ function PlaceRow({place, searchText, onSelect}: SearchResultsProps & {place: Pl
   );
 }
 
+function NoMatches({searchText}: {searchText: string}): ReactElement {
+  const message = useIntl().formatMessage(
+    {defaultMessage: 'No town matches “{text}”. Check the spelling, or try a larger town nearby.', description: 'The city search found nothing'},
+    {text: searchText},
+  );
+  useAnnouncement(message);
+  return (
+    <Section>
+      <BodyText color="textSecondary">{message}</BodyText>
+    </Section>
+  );
+}
+
 export function SearchResults({searchText, onSelect}: SearchResultsProps): ReactElement {
-  const intl = useIntl();
   const query = usePlaceSearch(searchText);
 
   // While the query is paused offline, its data is that of an earlier search.
@@ -49,16 +62,7 @@ export function SearchResults({searchText, onSelect}: SearchResultsProps): React
     );
   }
   if (query.data.length === 0) {
-    return (
-      <Section>
-        <BodyText role="status" color="textSecondary">
-          {intl.formatMessage(
-            {defaultMessage: 'No town matches “{text}”. Check the spelling, or try a larger town nearby.', description: 'The city search found nothing'},
-            {text: searchText},
-          )}
-        </BodyText>
-      </Section>
-    );
+    return <NoMatches searchText={searchText} />;
   }
   return (
     <ListSection>

@@ -1,9 +1,10 @@
 import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
+import {ActivityIndicator} from 'react-native';
 
-import {Button, Dialog, ListRow} from '@veduta/app/components/content';
+import {ListRow} from '@veduta/app/components/content';
 import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
-import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
+import {useConfirm} from '@veduta/app/hooks/useConfirm';
 import {useRestore} from '@veduta/app/hooks/useRestore';
 import {useToast} from '@veduta/app/hooks/useToast';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -16,7 +17,7 @@ interface RestorePurchasesRowProps {
 /** Asks for confirmation first, because a restore merges wallets and cannot be undone. */
 export function RestorePurchasesRow({billing}: RestorePurchasesRowProps): ReactElement {
   const intl = useIntl();
-  const dialog = useDisclosure();
+  const confirm = useConfirm();
   const {showToast, showError} = useToast();
   const {mutate, isPending} = useRestore();
 
@@ -30,25 +31,28 @@ export function RestorePurchasesRow({billing}: RestorePurchasesRowProps): ReactE
           }
         },
         onError: showError,
-        onSettled: dialog.close,
       },
     );
-  }, [billing, dialog.close, intl, mutate, showError, showToast]);
+  }, [billing, intl, mutate, showError, showToast]);
+
+  const confirmRestore = useCallback(() => {
+    void confirm({
+      title: intl.formatMessage({defaultMessage: 'Restore purchases?', description: 'Title of the dialog that confirms a restore'}),
+      message: intl.formatMessage({
+        defaultMessage: 'The credits and scenes that belong to your store account will be combined with the ones on this phone.',
+        description: 'Message of the dialog that confirms a restore',
+      }),
+      confirmLabel: intl.formatMessage(CREDIT_MESSAGES.restore),
+    }).then(isConfirmed => isConfirmed && restorePurchases());
+  }, [confirm, intl, restorePurchases]);
 
   return (
-    <>
-      <ListRow title={intl.formatMessage({defaultMessage: 'Restore purchases', description: 'Row on Credits'})} icon="refresh-outline" tone="accent" onPress={dialog.open} />
-      <Dialog
-        isOpen={dialog.isOpen}
-        title={intl.formatMessage({defaultMessage: 'Restore purchases?', description: 'Title of the dialog that confirms a restore'})}
-        message={intl.formatMessage({
-          defaultMessage: 'The credits and scenes that belong to your store account will be combined with the ones on this phone.',
-          description: 'Message of the dialog that confirms a restore',
-        })}
-        onDismiss={dialog.close}>
-        <Button label={intl.formatMessage(CREDIT_MESSAGES.restore)} isBusy={isPending} onPress={restorePurchases} />
-        <Button label={intl.formatMessage(COMMON_MESSAGES.cancel)} variant="outline" isDisabled={isPending} onPress={dialog.close} />
-      </Dialog>
-    </>
+    <ListRow
+      title={intl.formatMessage({defaultMessage: 'Restore purchases', description: 'Row on Credits'})}
+      icon="refresh-outline"
+      tone="accent"
+      trailing={isPending && <ActivityIndicator />}
+      onPress={isPending ? undefined : confirmRestore}
+    />
   );
 }

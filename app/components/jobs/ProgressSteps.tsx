@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import Animated, {interpolate, useAnimatedStyle, useReducedMotion} from 'react-native-reanimated';
+import {Animated} from 'react-native';
 
 import {Box, Row} from '@veduta/app/components/core';
 import {SmallText} from '@veduta/app/components/text';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
+import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useLoopProgress} from '@veduta/app/hooks/useLoopProgress';
 import {MAX_FONT_SCALES} from '@veduta/app/theme';
 
@@ -18,15 +19,17 @@ export type ProgressStep = keyof typeof STEP_NAMES;
 
 const TRACK_HEIGHT = 6;
 const SWEEP_MS = 1300;
+const BAR_FRACTION = 0.6;
 
 /** It sweeps instead of filling, because the server reports no percentage. */
 function SweepingBar(): ReactElement {
-  const loopProgress = useLoopProgress(SWEEP_MS);
-  const startPercent = useReducedMotion() ? 0 : -60;
-  const sweepStyle = useAnimatedStyle(() => ({transform: [{translateX: `${interpolate(loopProgress.get(), [0, 1], [startPercent, 100])}%`}]}));
+  const [{width}, handleLayout] = useLayoutSize();
+  // With Reduce Motion the bar stays at the start of its track.
+  const loopProgress = useLoopProgress(SWEEP_MS, BAR_FRACTION / (1 + BAR_FRACTION));
+  const translateX = loopProgress.interpolate({inputRange: [0, 1], outputRange: [-BAR_FRACTION * width, width]});
   return (
-    <Animated.View style={sweepStyle}>
-      <Box width="60%" height={TRACK_HEIGHT} radius="full" background="onNavy" />
+    <Animated.View onLayout={handleLayout} style={{transform: [{translateX}]}}>
+      <Box width={BAR_FRACTION * width} height={TRACK_HEIGHT} radius="full" background="onNavy" />
     </Animated.View>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import Animated, {interpolate, useAnimatedStyle, useDerivedValue, useReducedMotion, type SharedValue} from 'react-native-reanimated';
+import {Animated} from 'react-native';
 import {Path} from 'react-native-svg';
 
 import {Box} from '@veduta/app/components/core';
@@ -31,6 +31,9 @@ const FADE_OUT_MS = 350;
 /** The point of the loop at which every building stands. */
 const COMPLETE_AT_MS = LOOP_MS - FADE_OUT_MS;
 const RISE_DISTANCE = 16;
+/** Samples of a cubic ease-out, because the native driver interpolates only linearly. */
+const RISE_FRACTIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
+const RISE_OFFSETS = RISE_FRACTIONS.map(fraction => RISE_DISTANCE * (1 - fraction) ** 3);
 
 const BLUE_ROOF_BUILDING_IDS = ['school', 'cottage'];
 
@@ -44,18 +47,16 @@ interface RisingBuildingProps {
   /** Points per unit of the town's coordinates. */
   scale: number;
   startMs: number;
-  elapsedMs: SharedValue<number>;
+  elapsedMs: Animated.AnimatedMultiplication<number>;
 }
 
 /** A dashed outline, which the building rises into. */
 function RisingBuilding({building, scale, startMs, elapsedMs}: RisingBuildingProps): ReactElement {
   const {colors} = useTheme();
-  const opacity = useDerivedValue(() => interpolate(elapsedMs.get(), [startMs, startMs + RISE_MS / 2, COMPLETE_AT_MS, LOOP_MS], [0, 1, 1, 0], 'clamp'));
-  const outlineStyle = useAnimatedStyle(() => ({opacity: 1 - opacity.get()}));
-  const buildingStyle = useAnimatedStyle(() => {
-    const remainingFraction = interpolate(elapsedMs.get(), [startMs, startMs + RISE_MS], [1, 0], 'clamp');
-    return {opacity: opacity.get(), transform: [{translateY: RISE_DISTANCE * remainingFraction ** 3}]};
-  });
+  const fadeTimesMs = [startMs, startMs + RISE_MS / 2, COMPLETE_AT_MS, LOOP_MS];
+  const outlineStyle = {opacity: elapsedMs.interpolate({inputRange: fadeTimesMs, outputRange: [1, 0, 0, 1], extrapolate: 'clamp'})};
+  const translateY = elapsedMs.interpolate({inputRange: RISE_FRACTIONS.map(fraction => startMs + fraction * RISE_MS), outputRange: RISE_OFFSETS, extrapolate: 'clamp'});
+  const buildingStyle = {opacity: elapsedMs.interpolate({inputRange: fadeTimesMs, outputRange: [0, 1, 1, 0], extrapolate: 'clamp'}), transform: [{translateY}]};
 
   // Android keeps a bitmap of each SVG view, so a layer is only as large as its building.
   const bounds = getBuildingBounds(building);
@@ -84,9 +85,7 @@ function RisingBuilding({building, scale, startMs, elapsedMs}: RisingBuildingPro
 
 /** Takes the height that its siblings leave. */
 export function RisingTown(): ReactElement {
-  const loopProgress = useLoopProgress(LOOP_MS);
-  const isMotionReduced = useReducedMotion();
-  const elapsedMs = useDerivedValue(() => (isMotionReduced ? COMPLETE_AT_MS : loopProgress.get() * LOOP_MS));
+  const elapsedMs = Animated.multiply<number>(useLoopProgress(LOOP_MS, COMPLETE_AT_MS / LOOP_MS), LOOP_MS);
   const [size, handleLayout] = useLayoutSize();
   const scale = Math.min(size.width / TOWN_BOUNDS.width, size.height / TOWN_BOUNDS.height);
   return (

@@ -24,7 +24,7 @@ export function LegalDocument({title, sections, values}: LegalDocumentProps): Re
     <Screen>
       <ScreenHeader title={title} exit="back" />
       {/* The text holds no control, so a keyboard needs to focus the scroll view itself. */}
-      <ScrollContent tabIndex={0}>
+      <ScrollContent>
         {sections.map(({icon, heading, body}) => (
           <Section key={icon} paddingY={16}>
             <Row gap={12}>

@@ -33,7 +33,7 @@ export function AppNavigation({initialState, onReady}: AppNavigationProps): Reac
     [colors, colorScheme],
   );
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{enabled: false}} initialState={initialState} onReady={onReady}>
+    <NavigationContainer theme={theme} linking={linking} initialState={initialState} onReady={onReady}>
       <RootNavigator />
       <ToastHost />
     </NavigationContainer>

@@ -3,14 +3,15 @@ import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {TabNavigator} from '@veduta/app/components/navigation/TabNavigator';
+import {useStackPresentation} from '@veduta/app/components/navigation/useStackPresentation';
 import {AlertScreen} from '@veduta/app/components/screens/AlertScreen';
 import {AlertsScreen} from '@veduta/app/components/screens/AlertsScreen';
 import {CitiesScreen} from '@veduta/app/components/screens/CitiesScreen';
 import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
 import {DeleteDataScreen} from '@veduta/app/components/screens/DeleteDataScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
-import {LanguageScreen} from '@veduta/app/components/screens/LanguageScreen';
 import {LicensesScreen} from '@veduta/app/components/screens/LicensesScreen';
+import {NotificationOfferScreen} from '@veduta/app/components/screens/NotificationOfferScreen';
 import {OnboardingScreen} from '@veduta/app/components/screens/OnboardingScreen';
 import {PrivacyScreen} from '@veduta/app/components/screens/PrivacyScreen';
 import {ProgressScreen} from '@veduta/app/components/screens/ProgressScreen';
@@ -33,9 +34,10 @@ export function RootNavigator(): ReactElement {
   useSceneNotices();
   const [hasOnboarded] = usePreference('hasOnboarded');
   const isMotionReduced = useReducedMotion();
-  const modalOptions = {animation: isMotionReduced ? 'fade' : 'slide_from_bottom'} as const;
+  const presentation = useStackPresentation();
+  const progressOptions = {animation: isMotionReduced ? 'fade' : 'slide_from_bottom', gestureDirection: 'vertical'} as const;
   return (
-    <Stack.Navigator screenOptions={{headerShown: false, animation: isMotionReduced ? 'fade' : 'default'}}>
+    <Stack.Navigator {...presentation}>
       {hasOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -46,7 +48,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="Scene" component={SceneScreen} options={{animation: 'fade'}} />
           <Stack.Screen name="SceneViewer" component={SceneViewerScreen} options={{animation: 'fade', gestureEnabled: false}} />
-          <Stack.Screen name="Language" component={LanguageScreen} />
+          <Stack.Screen name="NotificationOffer" component={NotificationOfferScreen} />
           <Stack.Screen name="ReminderTime" component={ReminderTimeScreen} />
           <Stack.Screen name="WidgetCity" component={WidgetCityScreen} />
           <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
@@ -55,16 +57,14 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Terms" component={TermsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
-          <Stack.Group screenOptions={modalOptions}>
-            <Stack.Screen name="Progress" component={ProgressScreen} />
-            <Stack.Screen name="Credits" component={CreditsScreen} />
-          </Stack.Group>
+          <Stack.Screen name="Progress" component={ProgressScreen} options={progressOptions} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
       {/* The change of key closes the picker when a city chosen in it completes onboarding. */}
-      <Stack.Screen name="Cities" component={CitiesScreen} options={modalOptions} navigationKey={hasOnboarded ? 'tabs' : 'onboarding'} />
+      <Stack.Screen name="Cities" component={CitiesScreen} navigationKey={hasOnboarded ? 'tabs' : 'onboarding'} />
     </Stack.Navigator>
   );
 }

@@ -21,7 +21,7 @@ test('a widget’s link opens onboarding on a fresh install', async () => {
   const {runtime} = await setUpWeatherTest();
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(buildWeatherLink());
   await renderApp(runtime);
-  expect(await screen.findByText('Where shall we start?')).toBeOnTheScreen();
+  expect(await screen.findByText('Start where you are')).toBeOnTheScreen();
 });
 
 test('an alert notification opens the alert from a cold start, over Weather', async () => {

@@ -64,7 +64,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
   const intl = useIntl();
   const insets = useSafeAreaInsets();
   const openSearch = useCallback(() => navigation.navigate('Cities'), [navigation]);
-  const {requestLocation, isLocating, errorMessage} = useLocationRequest(openSearch);
+  const {requestLocation, isLocating, hasFailed, errorMessage} = useLocationRequest(openSearch);
 
   return (
     <Screen ink="white" background="navy">
@@ -79,7 +79,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
           <PendingDeletionNotice radius="control" style={{marginBottom: GUTTER}} />
           <Box gap={4} paddingBottom={12}>
             <HeadingText role="heading" align="center">
-              {intl.formatMessage({defaultMessage: 'Where shall we start?', description: 'Heading above the choice between location and search'})}
+              {intl.formatMessage({defaultMessage: 'Start where you are', description: 'Heading above the explanation of the location permission'})}
             </HeadingText>
             {errorMessage === null ? (
               <SmallText color="textSecondary" align="center">
@@ -92,8 +92,19 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
               <ErrorText align="center">{errorMessage}</ErrorText>
             )}
           </Box>
-          <Button label={intl.formatMessage(WEATHER_MESSAGES.useMyLocation)} icon="navigate-outline" isBusy={isLocating} onPress={requestLocation} />
-          <Button label={intl.formatMessage(WEATHER_MESSAGES.searchForCity)} variant="plain" onPress={openSearch} />
+          {/* App Review rejects any way around the system's prompt, so the search is offered only after it. */}
+          {hasFailed ? (
+            <>
+              <Button label={intl.formatMessage(WEATHER_MESSAGES.useMyLocation)} icon="navigate-outline" isBusy={isLocating} onPress={requestLocation} />
+              <Button label={intl.formatMessage(WEATHER_MESSAGES.searchForCity)} variant="plain" onPress={openSearch} />
+            </>
+          ) : (
+            <Button
+              label={intl.formatMessage({defaultMessage: 'Continue', description: 'Button that leads to the system’s location prompt'})}
+              isBusy={isLocating}
+              onPress={requestLocation}
+            />
+          )}
         </Box>
       </ScrollView>
     </Screen>

@@ -1,6 +1,7 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
+import {emitNativeEvent, getNativeView} from '@veduta/app/testing/nativeControls';
 import {renderApp} from '@veduta/app/testing/renderApp';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
 import {buildScene} from '@veduta/domain/testing/buildScene';
@@ -20,20 +21,49 @@ async function openSettings(options?) {
 
 test('a new unit reaches the widgets', async () => {
   const {getTimeline} = await openSettings();
-  await pressControl('radio', '°F');
+  await emitNativeEvent(
+    getNativeView(props => props.onSelectionChange, screen.getByLabelText('Temperature')),
+    'onSelectionChange',
+    {selection: 1},
+  );
   await waitFor(() => expect(getTimeline()[0].content.weather.temperature).toBe('64°'));
 });
 
-test('the reminder time is chosen and shown in the user’s clock format', async () => {
+test('a picked reminder time is shown in the user’s clock format', async () => {
   await openSettings({preferences: {uses24HourClock: false}});
   await pressControl('button', /^Reminder time, 7:30\sam/);
-  await pressControl('radio', /^6\spm/);
-  await pressControl('radio', ':45');
+  await emitNativeEvent(
+    getNativeView(props => props.onDateChange),
+    'onDateChange',
+    {date: new Date(2026, 0, 14, 18, 45).getTime()},
+  );
   await pressControl('button', 'Back');
   expect(await screen.findByRole('button', {name: /^Reminder time, 6:45\spm/})).toBeOnTheScreen();
 });
 
+test('the time picker starts at the reminder time', async () => {
+  await openSettings({preferences: {reminderTime: '06:10'}});
+  await pressControl('button', 'Reminder time, 06:10');
+  expect(new Date(getNativeView(props => props.onDateChange).props.selection).toTimeString()).toMatch(/^06:10/);
+});
+
+test('the language menu changes the language', async () => {
+  await openSettings();
+  await emitNativeEvent(
+    getNativeView(({label}) => label === 'Español'),
+    'onIsOnChange',
+    {isOn: true},
+  );
+  expect(await screen.findByRole('button', {name: 'Idioma, Español'})).toBeOnTheScreen();
+});
+
 describe('notifications', () => {
+  test('the native switch turns the reminder off', async () => {
+    const {runtime} = await openSettings({preferences: {isReminderOn: true}});
+    await emitNativeEvent(screen.getByRole('switch', {name: 'Morning reminder'}).findByType('RCTSwitch'), 'onChange', {value: false});
+    expect(runtime.preferences.getState().isReminderOn).toBe(false);
+  });
+
   test('the permission is asked only when a switch is turned on', async () => {
     const {notificationCenter} = await openSettings();
     expect(notificationCenter.promptCount).toBe(0);
@@ -69,7 +99,7 @@ describe('location', () => {
 
   test('a permission that was never asked shows the prompt', async () => {
     await openSettings();
-    await pressControl('button', 'Location, Not set');
+    await pressControl('button', 'Location, Ask first');
     expect(await screen.findByRole('link', {name: 'Location, While using'})).toBeOnTheScreen();
   });
 });
@@ -80,7 +110,7 @@ describe('Delete all my data', () => {
   async function deleteAllData() {
     await pressControl('button', 'Delete all my data');
     await pressControl('button', 'Delete everything');
-    await screen.findByText('Where shall we start?');
+    await screen.findByText('Start where you are');
   }
 
   test('it clears the widgets and notifications', async () => {

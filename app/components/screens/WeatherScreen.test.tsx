@@ -49,11 +49,16 @@ test('invents no sun times in polar night', async () => {
   expect(screen.getByText('The sun doesn’t rise today')).toBeOnTheScreen();
 });
 
-test('a region without minutes or alerts says so, and gets a sentence from the hourly forecast', async () => {
-  await renderWeather(buildSnapshot({minutes: [], minutesStatus: 'unsupported', alertsStatus: 'unsupported'}));
+describe('a region without minutes or alerts', () => {
+  beforeEach(() => renderWeather(buildSnapshot({minutes: [], minutesStatus: 'unsupported', alertsStatus: 'unsupported'})));
 
-  expect(screen.getAllByText('Not available here')).toHaveLength(2);
-  expect(screen.getByLabelText(/^No rain expected for 12 hours/)).toBeOnTheScreen();
+  test('says so for each', () => {
+    expect(screen.getAllByText('Not available here')).toHaveLength(2);
+  });
+
+  test('gets a sentence from the hourly forecast', () => {
+    expect(screen.getByLabelText(/^No rain expected for 12 hours/)).toBeOnTheScreen();
+  });
 });
 
 test('pulling refreshes a snapshot that is still fresh', async () => {
@@ -119,17 +124,37 @@ describe('a stored snapshot', () => {
     expect(screen.getByText('Feels like 17°')).toBeOnTheScreen();
   });
 
-  test("that is two days old shows its date and the third day's range, and no all-clear", async () => {
+  test('is announced as outdated when the phone goes offline', async () => {
+    const {server, services} = await renderWeather();
+    await act(async () => server.setOnline(false));
+    expect(services.system.announceText.mock.calls).toEqual([['Offline. Updated 14:05']]);
+  });
+});
+
+describe('offline, a snapshot that is two days old', () => {
+  beforeEach(async () => {
     const snapshot = buildSnapshot();
     snapshot.daily[2] = {...snapshot.daily[2], high: 10.3, low: -5.6};
     await renderAfterRestart(({server, advanceMinutes}) => {
       advanceMinutes(48 * 60);
       server.setOnline(false);
     }, snapshot);
+    await screen.findByText('Offline');
+  });
 
-    expect(await screen.findByText('Offline · Updated 14 Apr, 14:05')).toBeOnTheScreen();
+  test('shows its date', () => {
+    expect(screen.getByText('Offline · Updated 14 Apr, 14:05')).toBeOnTheScreen();
+  });
+
+  test('shows the third day’s range', () => {
     expect(screen.getByText('H 10° · L −6°')).toBeOnTheScreen();
+  });
+
+  test('gives no all-clear', () => {
     expect(screen.queryByText(/None right now|No rain/)).toBeNull();
+  });
+
+  test('has no minute chart', () => {
     expect(screen.queryByLabelText(/^Chart of precipitation/)).toBeNull();
   });
 });

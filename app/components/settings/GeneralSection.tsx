@@ -1,15 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useCallback} from 'react';
+import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {ListRow, ListSection, SegmentedChoice} from '@veduta/app/components/content';
+import {ListSection, MenuRow, SegmentedChoice} from '@veduta/app/components/content';
 import type {ChoiceOption, ChoiceProps} from '@veduta/app/components/content/choice';
 import {Icon, type IconName, Row} from '@veduta/app/components/core';
 import {LocationRow} from '@veduta/app/components/settings/LocationRow';
-import {SETTINGS_TITLES} from '@veduta/app/components/settings/messages';
 import {BodyText} from '@veduta/app/components/text';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {LANGUAGE_NAMES} from '@veduta/app/lang/languageNames';
+import {LANGUAGES} from '@veduta/domain/language';
 import type {TemperatureUnit} from '@veduta/domain/weather/units';
 
 const UNIT_OPTIONS: ChoiceOption<TemperatureUnit>[] = [
@@ -20,6 +19,7 @@ const CLOCK_OPTIONS: ChoiceOption<boolean>[] = [
   {value: true, label: '24 h'},
   {value: false, label: '12 h'},
 ];
+const LANGUAGE_OPTIONS = LANGUAGES.map(language => ({value: language, label: LANGUAGE_NAMES[language]}));
 
 function ChoiceRow<Value>({icon, ...choiceProps}: ChoiceProps<Value> & {icon: IconName}): ReactElement {
   return (
@@ -35,11 +35,9 @@ function ChoiceRow<Value>({icon, ...choiceProps}: ChoiceProps<Value> & {icon: Ic
 
 export function GeneralSection(): ReactElement {
   const intl = useIntl();
-  const navigation = useNavigation();
-  const [language] = usePreference('language');
+  const [language, setLanguage] = usePreference('language');
   const [unit, setUnit] = usePreference('unit');
   const [uses24HourClock, setUses24HourClock] = usePreference('uses24HourClock');
-  const openLanguages = useCallback(() => navigation.navigate('Language'), [navigation]);
 
   return (
     <ListSection title={intl.formatMessage({defaultMessage: 'General', description: 'Heading in Settings'})}>
@@ -57,7 +55,14 @@ export function GeneralSection(): ReactElement {
         selectedValue={uses24HourClock}
         onSelect={setUses24HourClock}
       />
-      <ListRow icon="language-outline" title={intl.formatMessage(SETTINGS_TITLES.Language)} value={LANGUAGE_NAMES[language]} onPress={openLanguages} />
+      <MenuRow
+        icon="language-outline"
+        label={intl.formatMessage({defaultMessage: 'Language', description: 'Setting: the app’s language'})}
+        note={intl.formatMessage({defaultMessage: 'Widgets and notifications use this language too.', description: 'Under the list of languages'})}
+        options={LANGUAGE_OPTIONS}
+        selectedValue={language}
+        onSelect={setLanguage}
+      />
       <LocationRow />
     </ListSection>
   );

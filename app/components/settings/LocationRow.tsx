@@ -8,7 +8,7 @@ import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 const PERMISSION_MESSAGES = defineMessages({
   granted: {defaultMessage: 'While using', description: 'Status of the location permission'},
   denied: {defaultMessage: 'Off', description: 'Status of the location permission'},
-  undetermined: {defaultMessage: 'Not set', description: 'Status of the location permission before the user has been asked'},
+  undetermined: {defaultMessage: 'Ask first', description: 'Status of the location permission while the system would still ask'},
 });
 
 export function LocationRow(): ReactElement {

@@ -2,7 +2,6 @@ import {defineMessages} from 'react-intl';
 
 /** Each is both a row in Settings and the title of the screen that it opens. */
 export const SETTINGS_TITLES = defineMessages({
-  Language: {defaultMessage: 'Language', description: 'Setting: the app’s language'},
   ReminderTime: {defaultMessage: 'Reminder time', description: 'Setting: when the morning reminder arrives'},
   WidgetCity: {defaultMessage: 'Widget city', description: 'Setting: the city that widgets show'},
   Terms: {defaultMessage: 'Terms of use', description: 'Title of a legal page'},

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {Animated} from 'react-native';
 import {Path, Svg} from 'react-native-svg';
 
 import {scatterPoints} from '@veduta/app/components/town/scatterPoints';
@@ -46,7 +46,7 @@ function getLayerPath({countPerTile, length}: Particles, {width, height}: Size):
 
 function ParticleLayer({particles, size}: {particles: Particles; size: Size}): ReactElement {
   const progress = useLoopProgress(particles.tileDurationMs);
-  const fallStyle = useAnimatedStyle(() => ({transform: [{translateX: progress.get() * TILE_HEIGHT * SLANT}, {translateY: progress.get() * TILE_HEIGHT}]}));
+  const fallStyle = {transform: [{translateX: Animated.multiply(progress, TILE_HEIGHT * SLANT)}, {translateY: Animated.multiply(progress, TILE_HEIGHT)}]};
   const layerSize = {width: size.width - SLANT * TILE_HEIGHT, height: size.height + TILE_HEIGHT};
 
   return (

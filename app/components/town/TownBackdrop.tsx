@@ -1,8 +1,7 @@
 import {scaleLinear} from 'd3-scale';
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {Animated, StyleSheet, View} from 'react-native';
 
 import {Precipitation} from '@veduta/app/components/town/Precipitation';
 import {Clouds, Mist, MoonAndStars, Sun} from '@veduta/app/components/town/SkyShapes';
@@ -17,11 +16,14 @@ const TOWN_SIDE_MARGIN = 28;
 const MASK_FADE_HEIGHT = 24;
 const MASK_OPACITY = 0.8;
 const DRIFT_DISTANCE = 8;
+const DRIFT_STEP_COUNT = 24;
+const DRIFT_PHASES = Array.from({length: DRIFT_STEP_COUNT + 1}, (_, index) => index / DRIFT_STEP_COUNT);
+const DRIFT_CURVE = {inputRange: DRIFT_PHASES, outputRange: DRIFT_PHASES.map(phase => DRIFT_DISTANCE * Math.sin(2 * Math.PI * phase))};
 const DRIFT_PERIODS_MS: Record<WeatherPhrase['wind'], number> = {calm: 24_000, breezy: 14_000, gale: 7000};
 
 function DriftingLayer({wind, children}: {wind: WeatherPhrase['wind']; children: ReactNode}): ReactElement {
   const progress = useLoopProgress(DRIFT_PERIODS_MS[wind]);
-  const driftStyle = useAnimatedStyle(() => ({transform: [{translateX: DRIFT_DISTANCE * Math.sin(2 * Math.PI * progress.get())}]}));
+  const driftStyle = {transform: [{translateX: progress.interpolate(DRIFT_CURVE)}]};
   return (
     <Animated.View style={[StyleSheet.absoluteFill, driftStyle]}>
       <TownLayer>{children}</TownLayer>

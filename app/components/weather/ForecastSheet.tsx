@@ -12,10 +12,14 @@ import {NextHourSection} from '@veduta/app/components/weather/NextHourSection';
 import {NotificationOffer} from '@veduta/app/components/weather/NotificationOffer';
 import {hasStatusBanner, StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {UpcomingHours} from '@veduta/app/components/weather/UpcomingHours';
+import {useNotificationOffer} from '@veduta/app/hooks/useNotificationOffer';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII, SECTION_GAP} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {Forecast} from '@veduta/domain/weather/forecast';
+
+/** iOS builds a new mask layer whenever unequal radii change. So all four corners are rounded, and the lower two lie in empty padding. */
+const CAP_STYLE = {overflow: 'hidden', paddingBottom: RADII.sheet, marginBottom: -RADII.sheet} as const;
 
 function formatAlertsStatus(intl: IntlShape, {alertsStatus}: Forecast, {status}: CityWeather): string {
   if (alertsStatus === 'unsupported') return intl.formatMessage(WEATHER_MESSAGES.notAvailable);
@@ -37,20 +41,20 @@ interface ForecastSheetProps {
 
 export function ForecastSheet({city, forecast, weather, scrollOffset, expandedOffset, minHeight, onExpand}: ForecastSheetProps): ReactElement {
   const intl = useIntl();
-  const cornerStyle = useAnimatedStyle(() => {
-    const radius = clamp(expandedOffset - scrollOffset.get(), 0, RADII.sheet);
-    return {borderTopLeftRadius: radius, borderTopRightRadius: radius};
-  });
+  const notificationOffer = useNotificationOffer(!hasStatusBanner(forecast, weather));
+  const cornerStyle = useAnimatedStyle(() => ({borderRadius: clamp(expandedOffset - scrollOffset.get(), 0, RADII.sheet)}));
 
   return (
-    <Animated.View style={[{overflow: 'hidden'}, cornerStyle]}>
-      <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
-      <Box background="page" gap={SECTION_GAP} minHeight={minHeight}>
+    <Box minHeight={minHeight}>
+      <Animated.View style={[CAP_STYLE, cornerStyle]}>
+        <StatusBanners cityId={city.id} forecast={forecast} weather={weather} />
         <Box background="surface">
-          {!hasStatusBanner(forecast, weather) && <NotificationOffer />}
+          {!hasStatusBanner(forecast, weather) && notificationOffer.isOpen && <NotificationOffer onClose={notificationOffer.close} />}
           {!hasStatusBanner(forecast, weather) && forecast.hourly.length > 1 && <UpcomingHours hourly={forecast.hourly} />}
           <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
         </Box>
+      </Animated.View>
+      <Box background="page" gap={SECTION_GAP} paddingTop={SECTION_GAP} style={{flexGrow: 1}}>
         <ForecastSections forecast={forecast} />
         {forecast.alerts.length === 0 && (
           <ListSection>
@@ -63,6 +67,6 @@ export function ForecastSheet({city, forecast, weather, scrollOffset, expandedOf
         )}
         <ForecastFooter cityName={city.place.name} forecast={forecast} weather={weather} />
       </Box>
-    </Animated.View>
+    </Box>
   );
 }

@@ -15,6 +15,7 @@ import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
 import {ScenePrompt} from '@veduta/app/components/weather/ScenePrompt';
 import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
 import {getSheetTop, getTimeChipOffset, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
+import {useStaleWeatherAnnouncement} from '@veduta/app/components/weather/StaleWeatherBanner';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useLatestScene} from '@veduta/app/hooks/useScenes';
@@ -22,6 +23,7 @@ import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {RADII} from '@veduta/app/theme';
 import {getSkyTheme} from '@veduta/app/theme/skyThemes';
+import {playHaptic} from '@veduta/app/utils/haptics';
 import {TEXT_OVERLAY_COLORS, type Size} from '@veduta/domain/framing';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
@@ -43,6 +45,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   const scene = useLatestScene(city.place.id);
   const skyTheme = getSkyTheme(forecast.phrase);
   const ink = scene?.inks.weather.color ?? skyTheme.topInk;
+  useStaleWeatherAnnouncement(weather, forecast.fetchedAt);
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
   const sheetTop = getSheetTop(size, scene?.crops);
@@ -65,6 +68,7 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   const {refresh} = weather;
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const handlePull = useCallback(() => {
+    playHaptic('impact');
     setIsPullRefreshing(true);
     void refresh().then(() => setIsPullRefreshing(false));
   }, [refresh]);

@@ -53,7 +53,7 @@ export function HourlySection({forecast}: {forecast: Forecast}): ReactElement {
 
   return (
     <Section title={title} paddingTop={16}>
-      <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} style={{marginHorizontal: -GUTTER}}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{marginHorizontal: -GUTTER}}>
         <Row role="list" aria-label={title} align="flex-start" paddingX={8}>
           {/* "Now" repeats the current conditions, so that it never disagrees with the large temperature. */}
           <HourColumn hour={{...currentHour, temp, conditionCode, isDaylight}} isCurrent />

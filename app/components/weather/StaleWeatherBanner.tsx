@@ -1,10 +1,11 @@
 import {type ReactElement, useCallback} from 'react';
-import {useIntl} from 'react-intl';
+import {type IntlShape, useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
 
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
 import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -14,6 +15,19 @@ import type {OffsetTime} from '@veduta/domain/time';
 
 export function isRefreshFailing({status}: CityWeather): boolean {
   return status === 'offline' || status === 'failed';
+}
+
+function formatFailureCause(intl: IntlShape, status: CityWeather['status']): string {
+  return status === 'offline'
+    ? intl.formatMessage({defaultMessage: 'Offline', description: 'The phone has no connection; precedes “Updated 14:05”'})
+    : intl.formatMessage({defaultMessage: 'Can’t refresh', description: 'The weather failed to load; precedes “Updated 14:05”'});
+}
+
+/** Announces the banner's text. The screen calls it, because a short screen mounts the banner twice. */
+export function useStaleWeatherAnnouncement(weather: CityWeather, fetchedAt: OffsetTime): void {
+  const intl = useIntl();
+  const updateText = intl.formatMessage(WEATHER_MESSAGES.updated, {time: useFormatter().formatRecentTime(fetchedAt)});
+  useAnnouncement(isRefreshFailing(weather) ? `${formatFailureCause(intl, weather.status)}. ${updateText}` : null);
 }
 
 interface StaleWeatherBannerProps {
@@ -27,17 +41,13 @@ export function StaleWeatherBanner({weather: {status, isFetching, refresh}, fetc
   const {formatRecentTime} = useFormatter();
   const retryRefresh = useCallback(() => void refresh(), [refresh]);
   const retryLabel = intl.formatMessage(COMMON_MESSAGES.retry);
-  const cause =
-    status === 'offline'
-      ? intl.formatMessage({defaultMessage: 'Offline', description: 'The phone has no connection; precedes “Updated 14:05”'})
-      : intl.formatMessage({defaultMessage: 'Can’t refresh', description: 'The weather failed to load; precedes “Updated 14:05”'});
 
   return (
-    <Row role="status" background="navy" gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER}>
+    <Row background="navy" gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER}>
       <Icon name="cloud-offline-outline" color="onNavy" />
       <BodyText color="onNavy" flex={1}>
         <BodyText color="onNavy" weight="bold">
-          {cause}
+          {formatFailureCause(intl, status)}
         </BodyText>
         {` · ${intl.formatMessage(WEATHER_MESSAGES.updated, {time: formatRecentTime(fetchedAt)})}`}
       </BodyText>

@@ -3,7 +3,7 @@ import {type ReactElement, type ReactNode, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import type {City} from '@veduta/app/cities/city';
+import {type City, hasUserPosition} from '@veduta/app/cities/city';
 import {Chip} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
@@ -36,7 +36,7 @@ export function WeatherHeader({city, ink, children}: WeatherHeaderProps): ReactE
             {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
             {city: city.place.name},
           )}
-          icon={city.isCurrentLocation ? 'navigate-outline' : undefined}
+          icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
           trailingIcon="chevron-down"
           ink={ink}
           onPress={openCities}

@@ -1,4 +1,3 @@
-import {StatusBar} from 'expo-status-bar';
 import {AccessibilityInfo, Alert, type AlertButton, Dimensions, Linking} from 'react-native';
 
 import type {DialogOptions, SystemUi} from '@veduta/app/services/system';
@@ -16,6 +15,5 @@ export const phoneSystem: SystemUi = {
   openSettings: () => Linking.openSettings(),
   showDialog,
   announceText: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
-  setStatusBarStyle: style => StatusBar.setStyle(style, true),
   getScreenSize: () => Dimensions.get('screen'),
 };

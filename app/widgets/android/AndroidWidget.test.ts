@@ -2,16 +2,24 @@ import {AppRegistry, NativeModules} from 'react-native';
 
 import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
-import {androidWidgetHost, registerAndroidWidgetHandler} from '@veduta/app/widgets/android/androidWidgetHost';
-import {loadWidgetTimeline} from '@veduta/app/widgets/widgetTimeline';
+import {androidWidgetHost} from '@veduta/app/widgets/android/androidWidgetHost';
 import {buildScene, TOKYO} from '@veduta/domain/testing/buildScene';
 
 // The real library runs down to its native module, which receives the view trees.
 jest.mock('react-native-android-widget', () => {
   const reactNative = require('react-native');
-  reactNative.NativeModules.AndroidWidget = {drawWidgetById: jest.fn(), getWidgetInfo: async widgetName => [{widgetName, widgetId: 1, width: 170, height: 170}]};
+  reactNative.NativeModules.AndroidWidget = {
+    drawWidgetById: jest.fn(),
+    getWidgetInfo: async widgetName => [{widgetName, widgetId: 1, width: 170, height: 170, screenInfo: mockScreenInfo}],
+  };
   reactNative.Platform.OS = 'android';
   return jest.requireActual('react-native-android-widget');
+});
+
+let mockScreenInfo;
+
+beforeEach(() => {
+  mockScreenInfo = {screenWidthDp: 411, screenHeightDp: 914};
 });
 
 const TOKYO_SCENE = buildScene({place: TOKYO});
@@ -22,11 +30,11 @@ const listProps = (views, name: string) => views.flatMap(view => view.props[name
 async function setUpWidget(widgetName: string) {
   const context = await setUpTwoCities({preferences: {widgetCityId: TOKYO.id}, scenes: [TOKYO_SCENE, buildScene()]});
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
-  registerAndroidWidgetHandler(() => loadWidgetTimeline(context.runtime));
+  androidWidgetHost.registerTimelineLoader(context.runtime.widgets.loadTimeline);
   const runHeadlessTask = registerTask.mock.lastCall[1]();
 
   async function drawWidget(widgetAction: string, size = {width: 170, height: 170}) {
-    await runHeadlessTask({widgetAction, widgetName, widgetId: 1, ...size});
+    await runHeadlessTask({widgetAction, widgetName, widgetId: 1, screenInfo: mockScreenInfo, ...size});
     return listViews(NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0].light);
   }
   return {...context, drawWidget};
@@ -43,14 +51,16 @@ describe.each([
     expect(listProps(views, 'image')).toEqual([{uri: expect.stringContaining(TOKYO_SCENE.id)}]);
   });
 
-  test('its root links to the city and has a screen reader label', async () => {
+  test('its root links to the city', async () => {
     const {drawWidget} = await setUpWidget(widgetName);
     const [root] = await drawWidget('WIDGET_ADDED');
-    expect(root.props).toMatchObject({
-      clickAction: 'OPEN_URI',
-      clickActionData: {uri: `veduta://weather?cityId=${TOKYO.id}`},
-      accessibilityLabel: 'Tokyo, 20°, Mostly sunny, high 19°, low 9°',
-    });
+    expect(root.props).toMatchObject({clickAction: 'OPEN_URI', clickActionData: {uri: `veduta://weather?cityId=${TOKYO.id}`}});
+  });
+
+  test('its root has a screen reader label', async () => {
+    const {drawWidget} = await setUpWidget(widgetName);
+    const [root] = await drawWidget('WIDGET_ADDED');
+    expect(root.props.accessibilityLabel).toBe('Tokyo, 20°, Mostly sunny, high 19°, low 9°');
   });
 
   test('a periodic update after the forecast has run out only asks the user to open the app', async () => {
@@ -80,4 +90,29 @@ test('a new timeline redraws the widgets of both sizes', async () => {
   await androidWidgetHost.showTimeline(getTimeline());
   await waitForBackgroundWork();
   expect(drawWidgetById.mock.calls.map(([, widgetName]) => widgetName)).toEqual(['SmallWeather', 'MediumWeather']);
+});
+
+describe.each([
+  ['phone', {screenWidthDp: 914, screenHeightDp: 411}, false],
+  ['tablet', {screenWidthDp: 1280, screenHeightDp: 800}, true],
+])('on a %s in landscape', (_device, screenInfo, isRedrawExpected) => {
+  async function setUpLandscape() {
+    const context = await setUpWidget('SmallWeather');
+    mockScreenInfo = screenInfo;
+    return {...context, drawWidgetById: NativeModules.AndroidWidget.drawWidgetById.mockClear()};
+  }
+
+  test(`a new timeline redraws: ${isRedrawExpected}`, async () => {
+    const {drawWidgetById, getTimeline} = await setUpLandscape();
+    await androidWidgetHost.showTimeline(getTimeline());
+    await waitForBackgroundWork();
+    expect(drawWidgetById.mock.calls.length > 0).toBe(isRedrawExpected);
+  });
+
+  test(`a periodic update redraws: ${isRedrawExpected}`, async () => {
+    const {drawWidget, drawWidgetById} = await setUpLandscape();
+    await drawWidget('WIDGET_ADDED');
+    await drawWidget('WIDGET_UPDATE');
+    expect(drawWidgetById.mock.calls.length > 1).toBe(isRedrawExpected);
+  });
 });

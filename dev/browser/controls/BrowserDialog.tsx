@@ -5,7 +5,7 @@ import {create} from 'zustand';
 import {Box, Touchable} from '@veduta/app/components/core';
 import {BodyText, SmallText} from '@veduta/app/components/text';
 import type {DialogOptions} from '@veduta/app/services/system';
-import {type ColorName, SHADOWS} from '@veduta/app/theme';
+import {type ColorName, SHADOWS, useTheme} from '@veduta/app/theme';
 
 const DIALOG_WIDTH = 290;
 const DIALOG_RADIUS = 30;
@@ -51,12 +51,18 @@ function DialogButton({label, variant, onPress}: {label: string; variant: keyof 
 
 /** Stands in for the platform's alert. */
 export function BrowserDialog(): ReactElement | null {
+  const {colors} = useTheme();
   const dialog = useDialogQueue(({dialogs}) => dialogs.at(0));
   if (!dialog) return null;
   return (
     <Modal transparent onRequestClose={cancelDialog} aria-label={dialog.title}>
       <Box flex={1} align="center" justify="center" background="backdrop">
-        <Box width={DIALOG_WIDTH} gap={8} padding={14} background="surface" style={{borderRadius: DIALOG_RADIUS, boxShadow: SHADOWS.card}}>
+        <Box
+          width={DIALOG_WIDTH}
+          gap={8}
+          padding={14}
+          background="surface"
+          style={{borderRadius: DIALOG_RADIUS, borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.card}}>
           <Box gap={6} padding={8} paddingBottom={10}>
             <BodyText role="heading" weight="black">
               {dialog.title}
