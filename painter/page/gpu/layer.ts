@@ -36,3 +36,14 @@ export type Uniforms = Record<`u${string}`, number | readonly number[] | Vector3
 export function toAreaUniform({x, y, width, height}: ViewRect): number[] {
   return [x, y, width, height];
 }
+
+/** Returns the part of `region` that lies in `area`. */
+export function clipRegion(region: Region, area: ViewRect): Region {
+  return region.flatMap(rect => {
+    const left = Math.max(rect.x - rect.width / 2, area.x - area.width / 2);
+    const right = Math.min(rect.x + rect.width / 2, area.x + area.width / 2);
+    const bottom = Math.max(rect.y - rect.height / 2, area.y - area.height / 2);
+    const top = Math.min(rect.y + rect.height / 2, area.y + area.height / 2);
+    return right > left && top > bottom ? [{x: (left + right) / 2, y: (bottom + top) / 2, width: right - left, height: top - bottom}] : [];
+  });
+}

@@ -69,8 +69,8 @@ const OVERCAST_DAY: LightKey = {
   lampLevel: 0.4,
   darkness: 0.04,
   skyRamp: [0xfff2d8, 0xeeeae2, 0xd6dce2, 0xbec9d6, 0xa8b6c8, 0x94a4bc, 0x8292ae, 0x7080a0],
-  skyGradient: [0xe8e2de, 0xc4ccdc, 0x94a6c6, 0x58709e],
-  sunGlowColor: [0xffe0b0, 0.15],
+  skyGradient: [0xf4e2cc, 0xc8c8d8, 0x909ec8, 0x566aa2],
+  sunGlowColor: [0xffcc88, 0.3],
 };
 
 const CLEAR_GOLDEN_HOUR: LightKey = {

@@ -14,8 +14,8 @@ export interface LightModifier {
   shifts: Partial<Record<LightColorName, ColorShift>>;
   /** Takes over from `shifts.horizonColor` along the sky ramp, whose deep blues a warm shift would turn grey. */
   outerRampShift?: ColorShift;
-  /** How strongly the shifts of the horizon and zenith apply to the sky gradient. */
-  openSkyStrength?: number;
+  /** How strongly the shifts of the horizon and the zenith apply to the sky gradient. */
+  openSkyStrengths?: {horizon: number; zenith: number};
   minLampLevel?: number;
   minDarkness?: number;
   minShadowSoftness?: number;
@@ -73,7 +73,7 @@ export const WARMTH_MODIFIERS: Record<Light['warmth'], LightModifier> = {
 export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   {
     cause: 'rainfall',
-    openSkyStrength: 0.9,
+    openSkyStrengths: {horizon: 0.25, zenith: 0.9},
     shifts: {
       sunColor: {hue: 0xd8e8ff, amount: 0.6, gain: 0.62},
       ambientColor: {hue: 0xa0c4ec, amount: 0.7, gain: 0.52},
@@ -91,7 +91,7 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   },
   {
     cause: 'lightning',
-    openSkyStrength: 0.9,
+    openSkyStrengths: {horizon: 0.5, zenith: 1},
     shifts: {
       sunColor: {hue: 0xe0dcff, amount: 0.6, gain: 0.95},
       ambientColor: {hue: 0xa8a8f0, amount: 0.6, gain: 0.72},
@@ -135,7 +135,7 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   },
   {
     cause: 'haze',
-    openSkyStrength: 0.9,
+    openSkyStrengths: {horizon: 1, zenith: 0.85},
     shifts: {
       sunColor: {hue: 0xffcc90, amount: 0.7, gain: 0.88},
       ambientColor: {hue: 0xecd4c0, amount: 0.5, gain: 0.92},
@@ -143,6 +143,7 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
       horizonColor: {hue: 0xecc490, amount: 1, gain: 0.9},
       floorColor: {hue: 0xb89484, amount: 1, gain: 0.52},
       glowColor: {hue: 0xffc070, amount: 0.9, gain: 0.9},
+      sunGlowColor: {hue: 0xffa848, amount: 1, gain: 1.8},
       cloudLitColor: {hue: 0xffe0b8, amount: 0.9, gain: 0.8},
       cloudShadeColor: {hue: 0xc8a890, amount: 0.9, gain: 0.9},
       litTint: {hue: 0xffe0b4, amount: 0.7, gain: 0.92},

@@ -25,7 +25,7 @@ const WARMTH_HUE_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35,
 /** Warmth tints a grey day less, so that it stays grey. */
 const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** A studio's backdrop may be any color, but an open sky must stay believable. */
-const DEFAULT_OPEN_SKY_STRENGTH = 0.4;
+const DEFAULT_OPEN_SKY_STRENGTHS = {horizon: 0.4, zenith: 0.4};
 const FOG_SKY_CLEARING = 0.55;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
@@ -62,7 +62,7 @@ function toLinearColor(keyColor: KeyColor): Color {
 }
 
 function applyModifier(lighting: Lighting, modifier: LightModifier, strength: number, hueStrength: number): void {
-  const {shifts, outerRampShift, openSkyStrength = DEFAULT_OPEN_SKY_STRENGTH, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
+  const {shifts, outerRampShift, openSkyStrengths = DEFAULT_OPEN_SKY_STRENGTHS, minLampLevel = 0, minDarkness = 0, minShadowSoftness = 0} = modifier;
   function applyShift(color: Color, shift: ColorShift | undefined, weight: number): void {
     if (shift) shiftColor(color, {hue: shift.hue, amount: shift.amount * weight * hueStrength, gain: MathUtils.lerp(1, shift.gain, weight * Math.sqrt(hueStrength))});
   }
@@ -74,8 +74,8 @@ function applyModifier(lighting: Lighting, modifier: LightModifier, strength: nu
   });
   lighting.skyGradient.forEach((color, index) => {
     const zenithFraction = MathUtils.smoothstep(index, 0, 2);
-    applyShift(color, shifts.horizonColor, strength * openSkyStrength * (1 - zenithFraction));
-    applyShift(color, shifts.zenithColor, strength * openSkyStrength * zenithFraction);
+    applyShift(color, shifts.horizonColor, strength * openSkyStrengths.horizon * (1 - zenithFraction));
+    applyShift(color, shifts.zenithColor, strength * openSkyStrengths.zenith * zenithFraction);
   });
   lighting.lampLevel = Math.max(lighting.lampLevel, minLampLevel * strength);
   lighting.darkness = Math.max(lighting.darkness, minDarkness * strength);

@@ -58,7 +58,10 @@ float getFrostCoverage(Surface surface, float patchNoise) {
 float getIceCoverage(Surface surface, float patchNoise) {
   float iceWidth = 0.6 + 2.4 * patchNoise;
   bool isFrozen = uIce > 0.0 && isWater(surface) && surface.normal.y > 0.5;
-  return isFrozen ? smoothRamp(0.1, -0.1, getOffshoreDistance(surface.position.xz) - iceWidth) : 0.0;
+  // A perspective view has no shore grid, and shows floes.
+  vec2 floeWaves = abs(fract(surface.position.xz * vec2(0.037, 0.023) + abs(fract(surface.position.zx * 0.017) - 0.5) * 1.7) - 0.5);
+  float iceDistance = isPerspective() ? length(floeWaves) * 8.0 : getOffshoreDistance(surface.position.xz);
+  return isFrozen ? smoothRamp(0.1, -0.1, iceDistance - iceWidth) : 0.0;
 }
 
 #endif

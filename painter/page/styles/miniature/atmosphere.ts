@@ -23,9 +23,9 @@ const FOG_PIXELS_PER_UNIT = 3;
 /** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the leading landmark's. */
 const FOG_HEIGHT_FRACTIONS = {above: 0.25, within: 0.85};
 /** In scene units. Fog stays above the roofs, however low the landmark is. */
-const MIN_LANDMARK_TOP = 40;
+const MIN_LANDMARK_TOP = 58;
 /** The values of `uFogProfile`. */
-const FOG_PROFILES = {above: [100, 0.4, 2.6], within: [1, -0.6, 2.4], none: [1, 0, 0]};
+const FOG_PROFILES = {above: [100, 0.4, 2.6], within: [1, -0.6, 2.7], none: [1, 0, 0]};
 
 /** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
 export function getLightSide({layout, lighting}: SceneContext): number {
@@ -58,9 +58,9 @@ function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rain
   if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 6 * overcast + 10 * (mist + rainfall) + 28 * haze];
   if (world.enclosure) return [0.93, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
   const {focusDistance} = camera.lens;
-  const thickness = 1 + 0.7 * snowfall + 0.7 * rainfall + 0.2 * (fog + mist) + 0.9 * haze;
+  const thickness = 1 + 0.7 * snowfall + 0.5 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
   const density = (focusDistance / world.optics.hazeLength) * thickness;
-  return [(world.optics.hazeStart / focusDistance) * (1 - 0.45 * haze), 0.55 * density, 0.45 * density ** 2];
+  return [(world.optics.hazeStart / focusDistance) * (1 - 0.55 * haze), 0.55 * density, 0.45 * density ** 2];
 }
 
 /** Returns the height of the first landmark's top, in scene units. */

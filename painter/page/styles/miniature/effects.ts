@@ -1,12 +1,11 @@
 import {createEffect, createSpriteEffect, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
 import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
-import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
+import {listRainRipples} from '@veduta/painter/page/effects/precipitation';
 import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
-import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
-import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 import beamShader from '@veduta/painter/page/styles/miniature/air/beam.glsl';
@@ -15,23 +14,23 @@ import haloShader from '@veduta/painter/page/styles/miniature/air/halo.glsl';
 import leafShader from '@veduta/painter/page/styles/miniature/air/leaf.glsl';
 import moteShader from '@veduta/painter/page/styles/miniature/air/mote.glsl';
 import {listMotes} from '@veduta/painter/page/styles/miniature/air/motes';
+import {listRainSprites, listSnowSprites} from '@veduta/painter/page/styles/miniature/air/precipitation';
 import rainStreakShader from '@veduta/painter/page/styles/miniature/air/rainStreak.glsl';
 import rippleShader from '@veduta/painter/page/styles/miniature/air/ripple.glsl';
 import snowflakeShader from '@veduta/painter/page/styles/miniature/air/snowflake.glsl';
-import {listVaporWisps} from '@veduta/painter/page/styles/miniature/air/vapor';
+import {listVaporWisps, measureVaporArea} from '@veduta/painter/page/styles/miniature/air/vapor';
 import vaporShader from '@veduta/painter/page/styles/miniature/air/vapor.glsl';
 import boltShader from '@veduta/painter/page/styles/miniature/sky/bolt.glsl';
 import starShader from '@veduta/painter/page/styles/miniature/sky/star.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** Each holds all the wisps of its weather. */
-const FOG_AREA: ViewRect = {...FRAME_AREA, y: 6, height: 148};
-const MIST_AREA: ViewRect = {...FRAME_AREA, y: 24, height: 60};
 /** Wisps overlap many times, so they are drawn at a low resolution. */
 const VAPOR_PIXELS_PER_UNIT = {still: 5, video: 2.2};
 /** Sprites are larger than what they depict, to hold its glow. */
 const STAR_SPRITE_SCALE = 4;
 const BOLT_GLOW_SIZE = 22;
+/** A whole city has many beacons. */
+const DISTANT_HALO_SCALE = 0.5;
 
 function listStarSprites(stage: Stage, phase: number): Sprite[] {
   return listStars(stage, phase).map(star => ({...star, width: star.width * STAR_SPRITE_SCALE, height: star.height * STAR_SPRITE_SCALE}));
@@ -50,10 +49,10 @@ function listBoltSprites(stage: Stage, phase: number): Sprite[] {
 }
 
 function prepareVapor(stage: Stage): FrameDrawer {
-  const {passes, frame, weather} = stage;
+  const {passes, frame} = stage;
   const vapor = passes.createLayer({
-    area: weather.fog + weather.haze > 0 ? FOG_AREA : MIST_AREA,
-    resolution: Math.min(1, VAPOR_PIXELS_PER_UNIT[stage.isAnimated ? 'video' : 'still'] / passes.pixelsPerUnit),
+    area: measureVaporArea(stage),
+    resolution: passes.limitResolution(VAPOR_PIXELS_PER_UNIT[stage.isAnimated ? 'video' : 'still']),
   });
   return phase => {
     passes.gpu.clearLayer(vapor);
@@ -64,8 +63,13 @@ function prepareVapor(stage: Stage): FrameDrawer {
 
 function drawBeacons(stage: Stage, phase: number): void {
   const {halos, beams} = listBeaconSprites(stage, phase);
+  const scale = stage.layout.world ? DISTANT_HALO_SCALE : 1;
   stage.passes.drawSprites(stage.frame, beamShader, beams);
-  stage.passes.drawSprites(stage.frame, haloShader, halos);
+  stage.passes.drawSprites(
+    stage.frame,
+    haloShader,
+    halos.map(halo => ({...halo, width: halo.width * scale, height: halo.height * scale})),
+  );
 }
 
 export const MINIATURE_EFFECTS: EffectRenderers = {
@@ -79,8 +83,8 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   fireflies: createSpriteEffect('air', moteShader, listFireflies),
   gusts: createSpriteEffect('air', gustShader, listGusts),
   leaves: createSpriteEffect('air', leafShader, listBlownLeaves),
-  rain: createSpriteEffect('air', rainStreakShader, listRainStreaks),
-  snow: createSpriteEffect('air', snowflakeShader, listSnowflakes),
+  rain: createSpriteEffect('air', rainStreakShader, listRainSprites),
+  snow: createSpriteEffect('air', snowflakeShader, listSnowSprites),
   motes: createSpriteEffect('air', moteShader, listMotes),
   // A photographed model has no drawn symbols. Its birds are models, and its frost glints on surfaces.
   heatWaves: null,

@@ -8,7 +8,8 @@ import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/e
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
-import {prepareTown} from '@veduta/painter/page/styles/miniature/town/town';
+import {cacheSlowLayers} from '@veduta/painter/page/styles/miniature/slowLayers';
+import {prepareMovingTown, prepareStaticTown} from '@veduta/painter/page/styles/miniature/town/town';
 import {renderTownLayers, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
@@ -35,11 +36,16 @@ export const MINIATURE: StyleDefinition = {
     const sky = renderSkyLayers(stage, town);
     const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
     const drawSky = prepareSky(stage, sky, drawEffects);
-    const drawTown = prepareTown(stage, town, sky);
+    const drawStaticTown = prepareStaticTown(stage, town);
+    const drawScenery = cacheSlowLayers(stage, phase => {
+      drawSky(phase);
+      drawStaticTown(phase);
+    });
+    const drawMovingTown = prepareMovingTown(stage, town, sky);
     const overlay = renderOverlay(stage, town);
     return phase => {
-      drawSky(phase);
-      drawTown(phase);
+      drawScenery(phase);
+      drawMovingTown(phase);
       drawEffects('air', phase);
       if (overlay) stage.passes.drawLayer(stage.frame, overlay);
     };

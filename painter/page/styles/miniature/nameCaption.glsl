@@ -5,6 +5,7 @@
 const int SHADOW_TAP_COUNT = 12;
 const vec3 LETTER_COLOR = vec3(1.0, 0.97, 0.9);
 const vec3 SHADOW_COLOR = vec3(0.04, 0.05, 0.12);
+const float SCRIM_OPACITY = 0.24;
 // In view units.
 const float SHADOW_RADIUS = 0.8;
 
@@ -22,6 +23,6 @@ void main() {
   for (int tap = 0; tap < SHADOW_TAP_COUNT; tap++) {
     shadow += readLetters(vView + rotation * getDiscPoint(tap, SHADOW_TAP_COUNT) * SHADOW_RADIUS) / float(SHADOW_TAP_COUNT);
   }
-  float scrim = 0.34 * smoothRamp(1.0, 0.0, abs(vLocal.y)) * smoothRamp(1.0, 0.15, abs(vLocal.x));
+  float scrim = SCRIM_OPACITY * smoothRamp(1.0, 0.0, abs(vLocal.y)) * smoothRamp(1.0, 0.15, abs(vLocal.x));
   fragmentColor = mix(vec4(SHADOW_COLOR, 1.0) * (scrim + shadow * 0.6), vec4(LETTER_COLOR, 1.0), readLetters(vView));
 }

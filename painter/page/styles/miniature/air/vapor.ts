@@ -1,8 +1,9 @@
 import {getCosine, getSine, interpolate} from '@veduta/painter/models/kit';
 import type {ViewPoint} from '@veduta/painter/models/scene/viewProjection';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
-import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
+import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
 /** Wisps in a box. `groundDepth` is the level distance towards the camera; it and `height` are in scene units. */
@@ -28,7 +29,7 @@ const VAPOR_BANKS: VaporBank[] = [
 ];
 
 /** In perspective the shading already holds a layer of fog, and wisps only make it drift. */
-const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
+const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist', 'haze'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
 /** In perspective, the banks' depths are scaled as if the subject were this far away, in scene units. */
 const BANK_SUBJECT_DISTANCE = 190;
 
@@ -60,4 +61,11 @@ export function listVaporWisps(stage: Stage, phase: number): Sprite[] {
     }),
   );
   return wisps.sort((first, second) => second.y - first.y);
+}
+
+/** Returns the band of the frame that holds every wisp. Wisps only move sideways. */
+export function measureVaporArea(stage: Stage): ViewRect {
+  const edges = listVaporWisps(stage, 0).flatMap(({y, height}) => [y - height / 2, y + height / 2]);
+  const [bottom, top] = [Math.min(...edges), Math.max(...edges)];
+  return {...FRAME_AREA, y: (bottom + top) / 2, height: top - bottom};
 }

@@ -46,7 +46,7 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
   if (isShop) room *= mix(vec3(1.0), getShopInterior(detail.point), smoothRamp(0.07, 0.04, detail.pixelSize));
   if (surface.kind == KIND_PROP) room *= 0.45;
   if (surface.material == MATERIAL_CURTAIN_WALL) room *= OFFICE_FILTER;
-  return room * (0.65 + 0.35 * uDarkness);
+  return room * (0.65 + 0.35 * max(uDarkness, uWetness));
 }
 
 vec3 getFloodlight(Surface surface, vec3 albedo) {

@@ -3,7 +3,7 @@ import {expect, it} from 'vitest';
 
 import {chooseExposure, measureBrightness} from '@veduta/painter/page/styles/miniature/lens/exposure';
 
-const DAY = {darkness: 0, snowCover: 0, lightning: 0};
+const DAY = {darkness: 0, snowCover: 0, rainfall: 0};
 
 it('leaves the transparent sky out of the brightness', () => {
   expect(measureBrightness(Uint8ClampedArray.of(51, 51, 51, 255, 0, 0, 0, 0))).toBeCloseTo(0.2);

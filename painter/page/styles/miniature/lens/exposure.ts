@@ -2,9 +2,9 @@ import {clamp, interpolate} from '@veduta/painter/models/kit';
 
 /** The mean encoded brightness of a well-exposed town. */
 const TARGET_BRIGHTNESS = {day: 0.43, night: 0.29};
-/** Snow should stay brighter than an average town, and a storm by day darker. */
+/** Snow should stay brighter than an average town, and rain by day darker, so that its lamps show. */
 const SNOW_GAIN = 0.33;
-const STORM_LOSS = 0.55;
+const RAIN_LOSS = 0.42;
 /** Below 2, a dark town stays somewhat darker than a pale one. */
 const ADAPTATION_EXPONENT = 1.6;
 const EXPOSURE_RANGE = [0.85, 1.5] as const;
@@ -21,7 +21,7 @@ export function measureBrightness(pixels: Uint8ClampedArray): number {
 }
 
 /** Returns the factor for daylight that moves a town of `brightness` towards the usual brightness of its hour. */
-export function chooseExposure(brightness: number, {darkness, snowCover, lightning}: Record<'darkness' | 'snowCover' | 'lightning', number>): number {
-  const target = interpolate(TARGET_BRIGHTNESS.day, TARGET_BRIGHTNESS.night, darkness) * (1 + SNOW_GAIN * snowCover - STORM_LOSS * lightning * (1 - darkness));
+export function chooseExposure(brightness: number, {darkness, snowCover, rainfall}: Record<'darkness' | 'snowCover' | 'rainfall', number>): number {
+  const target = interpolate(TARGET_BRIGHTNESS.day, TARGET_BRIGHTNESS.night, darkness) * (1 + SNOW_GAIN * snowCover - RAIN_LOSS * rainfall * (1 - darkness));
   return clamp((target / brightness) ** ADAPTATION_EXPONENT, ...EXPOSURE_RANGE);
 }

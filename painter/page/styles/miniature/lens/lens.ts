@@ -7,9 +7,12 @@ import downsampleShader from '@veduta/painter/page/styles/miniature/lens/downsam
 import glowShader from '@veduta/painter/page/styles/miniature/lens/glow.glsl';
 import highlightsShader from '@veduta/painter/page/styles/miniature/lens/highlights.glsl';
 import resolveTownShader from '@veduta/painter/page/styles/miniature/lens/resolveTown.glsl';
+import sharpenShader from '@veduta/painter/page/styles/miniature/lens/sharpen.glsl';
 
 const DEFOCUS_PIXELS_PER_UNIT = 5.2;
 const GLOW_PIXELS_PER_UNIT = DEFOCUS_PIXELS_PER_UNIT / 2;
+/** The steps by which the town is reduced to the blur that sharpening subtracts. */
+const SHARPENING_PIXELS_PER_UNIT = [7.8, 3.9, 1.95];
 /** In view units. */
 const GLOW_RADII = {near: 2.4, middle: 6, far: 14};
 /** A macro lens softens the front and back of the plinth's town. */
@@ -24,8 +27,6 @@ export interface LensImage {
   color: Layer;
   /** The tiles that `color` covers. */
   region: Region;
-  /** The town's bloom in linear light. `color` includes it, and the sky adds it around the town. */
-  glow: Layer;
 }
 
 function renderGlow({passes, townArea: area}: Stage, light: Layer): Layer {
@@ -42,7 +43,16 @@ function renderDefocus({passes, layout, townArea: area}: Stage, light: Layer, re
   return {uBlurRadius, uDefocused: passes.renderLayer(defocusShader, {...options, uniforms: {uSource: light, uBlurRadius}})};
 }
 
-/** Applies depth of field, bloom and tone mapping to the town's supersampled, encoded `radiance`. */
+function sharpenTown({passes, townArea: area}: Stage, color: Layer, region: Region): Layer {
+  const blurred = SHARPENING_PIXELS_PER_UNIT.reduce((source, pixelsPerUnit) => {
+    const reduced = passes.createLayer({area, resolution: passes.limitResolution(pixelsPerUnit)});
+    passes.drawLayer(reduced, source, region);
+    return reduced;
+  }, color);
+  return passes.renderLayer(sharpenShader, {area, region, uniforms: {uTown: color, uBlurred: blurred}});
+}
+
+/** Applies depth of field, bloom and tone mapping to the town's supersampled, encoded `radiance`. Later passes get the bloom as `uGlow`. */
 export function applyLens(stage: Stage, radiance: Layer): LensImage {
   const {passes, layout, lighting, townArea: area} = stage;
   const {blur, sharpRange} = layout.world?.optics ?? STUDIO_OPTICS;
@@ -56,7 +66,8 @@ export function applyLens(stage: Stage, radiance: Layer): LensImage {
     format: 'rgba16f',
     uniforms: {uRadiance: radiance},
   });
-  const glow = hasGlow ? renderGlow(stage, light) : passes.createEmptyLayer({format: 'rgba16f'});
-  const uniforms = {uRadiance: radiance, uGlow: glow, ...(hasDefocus && renderDefocus(stage, light, region))};
-  return {color: passes.renderLayer(defineFlags(resolveTownShader, {HAS_DEFOCUS: hasDefocus}), {area, region, uniforms}), region, glow};
+  passes.shareUniforms({uGlow: hasGlow ? renderGlow(stage, light) : passes.createEmptyLayer({format: 'rgba16f'})});
+  const uniforms = {uRadiance: radiance, ...(hasDefocus && renderDefocus(stage, light, region))};
+  const color = passes.renderLayer(defineFlags(resolveTownShader, {HAS_DEFOCUS: hasDefocus}), {area, region, uniforms});
+  return {color: layout.profile.hasFineLines ? sharpenTown(stage, color, region) : color, region};
 }

@@ -14,6 +14,8 @@ const float WAVE_NUMBER = 2.0;
 // In scene units.
 const vec2 SETT_SIZE = vec2(0.42, 0.34);
 const vec2 SLAB_SIZE = vec2(0.875);
+// drawMirror.glsl draws only where the reflectance is above 0, and must draw all water.
+const float MIN_REFLECTANCE = 1.0 / 255.0;
 
 uniform sampler2D uTrace;
 
@@ -49,10 +51,11 @@ void main() {
   properties = vec4(0.0);
   if (isOpenWater(surface)) {
     float openness = (1.0 - getIceCoverage(surface, patchNoise)) * transmittance;
+    float reflectance = (0.27 + 0.57 * fresnel * fresnel) * openness;
     float offshoreDistance = getOffshoreDistance(surface.position.xz);
     // Ponds and fountains lie inland, and have no foam.
     float shoreProximity = saturate(1.0 - offshoreDistance / 2.0) * smoothRamp(-1.5, -0.8, offshoreDistance);
-    properties = vec4((0.27 + 0.57 * fresnel * fresnel) * openness, amplitude * (0.14 + 0.42 * patches) * (1.0 + uWind), shoreProximity, openness);
+    properties = vec4(max(reflectance, MIN_REFLECTANCE), amplitude * (0.14 + 0.42 * patches) * (1.0 + uWind), shoreProximity, openness);
   } else if (isMirror(surface)) {
     // Setts break the mirror outside the puddles, or the street would resemble a canal.
     float puddle = getPuddleCoverage(patches);

@@ -28,6 +28,8 @@ const WAVE_CYCLES = {swell: 2, ripple: 4};
 const STREET_LEVEL = 0.1;
 /** In scene units. Birds and balloons are too high to have a reflection near them. */
 const MAX_MIRRORED_HEIGHT = 16;
+/** In square view units: about 3% of the frame. */
+const MIN_MOVER_MIRROR_AREA = 1000;
 const DAY_GLITTER = 0.22;
 
 /** Draws the reflections of one frame. `movers` is absent from a still, whose movers are part of the town. */
@@ -35,6 +37,10 @@ export type MirrorDrawer = (phase: number, movers?: MoverLayer) => void;
 
 function measureArea(region: Region): number {
   return region.reduce((sum, {width, height}) => sum + width * height, 0);
+}
+
+function isHighCamera({layout}: Stage): boolean {
+  return getSetting(layout) !== 'outdoors' || layout.view === 'aerial';
 }
 
 /** Returns the value of `uGlitter`. */
@@ -48,10 +54,9 @@ function getGlitter(stage: Stage): number[] {
 }
 
 function renderMirrorLayers(stage: Stage, town: TownLayers, sky: SkyLayers, region: Region): Uniforms {
-  const {passes, layout, townArea: area} = stage;
+  const {passes, townArea: area} = stage;
   const options = {area, region, resolution: Math.max(MIN_REFLECTION_RESOLUTION, passes.limitResolution(REFLECTION_PIXELS_PER_UNIT))};
-  const isHighCamera = getSetting(layout) !== 'outdoors' || layout.view === 'aerial';
-  const skyUniforms = {uBackdrop: sky.backdrop, uClouds: sky.cloudscape, uCloudArea: toAreaUniform(sky.cloudscape.area), uIsHighCamera: Number(isHighCamera)};
+  const skyUniforms = {uBackdrop: sky.backdrop, uClouds: sky.cloudscape, uCloudArea: toAreaUniform(sky.cloudscape.area), uIsHighCamera: Number(isHighCamera(stage))};
   const trace = passes.renderLayer(traceMirrorShader, {...options, filter: 'nearest', uniforms: {uRadiance: town.radiance, ...skyUniforms}});
   const streaks = passes.renderLayer(streakMirrorShader, {...options, uniforms: {uSource: trace}});
   const uReflection = passes.renderLayer(fillMirrorShader, {...options, region: undefined, uniforms: {uSource: streaks, uBlurred: passes.blurLayer(streaks, FILL_RADIUS)}});
@@ -72,7 +77,9 @@ export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers, m
     uFoamColor: new Color().fromArray(foamLight.toArray().map(value => Math.min(1, Math.sqrt(value)))),
     uGlitter: getGlitter(stage),
   };
-  const mirroredMovers = stage.isAnimated ? passes.createLayer({area, resolution: MIN_REFLECTION_RESOLUTION, hasDepth: true, filter: 'nearest'}) : null;
+  // From above, a mover hides most of its own reflection.
+  const hasMirroredMovers = stage.isAnimated && !isHighCamera(stage) && measureArea(region) > MIN_MOVER_MIRROR_AREA;
+  const mirroredMovers = hasMirroredMovers ? passes.createLayer({area, resolution: MIN_REFLECTION_RESOLUTION, hasDepth: true, filter: 'nearest'}) : null;
   const shader = defineFlags(drawMirrorShader, {HAS_MOVERS: mirroredMovers !== null});
   // Movers are mirrored in one plane: that of the larger mirror.
   const level = measureArea(findRegion({materials: WATER})) > measureArea(region) / 2 ? WATER_LEVEL : STREET_LEVEL;
@@ -80,7 +87,7 @@ export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers, m
 
   return (phase, movers) => {
     if (mirroredMovers && movers) {
-      const moverUniforms = {uGlow: town.glow, uHeightTransform: [-1, 2 * level], uMirrorSpan: [level, level + MAX_MIRRORED_HEIGHT]};
+      const moverUniforms = {uHeightTransform: [-1, 2 * level], uMirrorSpan: [level, level + MAX_MIRRORED_HEIGHT]};
       passes.gpu.clearLayer(mirroredMovers);
       passes.drawMesh(mirroredMovers, {vertex: moverShader, fragment: mirroredMoverShader}, movers.geometry, moverUniforms, 'back');
     }

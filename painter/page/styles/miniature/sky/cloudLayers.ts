@@ -3,7 +3,7 @@ import {Color} from 'three';
 import {interpolate, smoothStep} from '@veduta/painter/models/kit';
 import type {Cloud, Cloudscape} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
-import {type Layer, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
+import {type Layer, type Region, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -82,11 +82,11 @@ export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape)
   return layer;
 }
 
-export function drawCloudscape({passes, frame, weather, windSign}: Stage, layer: Layer, phase: number, flash: number): void {
+export function drawCloudscape({passes, frame, weather, windSign}: Stage, layer: Layer, region: Region, phase: number, flash: number): void {
   const distance = windSign * interpolate(DRIFT_DISTANCES.calm, DRIFT_DISTANCES.gale, weather.wind);
   const weight = smoothStep(...DISSOLVE_PHASES, phase);
   const returnOffset = (phase - 1) * distance;
-  passes.drawSprites(frame, DRIFT_SHADERS[Number(weight > 0 && weight < 1)], [layer.area], {
+  passes.drawSprites(frame, DRIFT_SHADERS[Number(weight > 0 && weight < 1)], region, {
     uClouds: layer,
     uCloudArea: toAreaUniform(layer.area),
     uDrift: [weight < 1 ? phase * distance : returnOffset, returnOffset, weight],

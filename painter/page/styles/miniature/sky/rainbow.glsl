@@ -11,6 +11,6 @@ uniform vec3 uCircle;
 void main() {
   float across = (distance(vView, uCircle.xy) - uCircle.z) / HALF_WIDTH;
   vec3 spectrum = saturate(1.0 - abs(across - vec3(0.5, 0.0, -0.55)) * 1.6) + vec3(0.4, 0.0, 0.0) * saturate(1.0 - abs(across + 0.85) * 3.0);
-  float opacity = smoothRamp(1.2, 0.5, abs(across)) * smoothRamp(0.02, 0.23, getAltitude(vView)) * 0.42;
+  float opacity = smoothRamp(1.2, 0.5, abs(across)) * smoothRamp(0.02, 0.23, getAltitude(vView)) * (isPerspective() ? 0.28 : 0.42);
   fragmentColor = vec4(spectrum * 1.15 + 0.06, 1.0) * opacity;
 }

@@ -1,7 +1,7 @@
 import type {Light} from '@veduta/painter/models/scene/appearance';
 import type {EffectsDrawer} from '@veduta/painter/page/effects/effectRenderers';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
-import type {Region, Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {clipRegion, type Region, type Sprite} from '@veduta/painter/page/gpu/layer';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
@@ -39,17 +39,18 @@ function createDiscSprite({layout, weather}: Stage, visibility: number): Sprite 
   };
 }
 
-/** Returns the parts of the frame below and above the full-width `area`. */
-function listBandsOutside(area: ViewRect): Region {
-  return [-1, 1].map(side => {
-    const [innerEdge, outerEdge] = [area, FRAME_AREA].map(({y, height}) => y + (side * height) / 2);
+/** Returns the part of the frame where the sky shows. */
+function findSkyRegion({townArea, findRegion}: Stage): Region {
+  const outerBands = [-1, 1].map(side => {
+    const [innerEdge, outerEdge] = [townArea, FRAME_AREA].map(({y, height}) => y + (side * height) / 2);
     return {...FRAME_AREA, y: (innerEdge + outerEdge) / 2, height: Math.abs(outerEdge - innerEdge)};
   });
+  return [...outerBands, ...findRegion({materials: ['sky'], margin: 1})];
 }
 
 /** A still draws its backdrop only where it shows. A video enlarges it once, and then copies it. */
-function prepareBackdrop({passes, frame, isAnimated, townArea, findRegion}: Stage, {backdrop}: SkyLayers): () => void {
-  if (!isAnimated) return () => passes.drawLayer(frame, backdrop, [...listBandsOutside(townArea), ...findRegion({materials: ['sky'], margin: 1})]);
+function prepareBackdrop({passes, frame, isAnimated}: Stage, {backdrop}: SkyLayers, skyRegion: Region): () => void {
+  if (!isAnimated) return () => passes.drawLayer(frame, backdrop, skyRegion);
   const enlarged = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
   passes.drawLayer(enlarged, backdrop);
   return () => passes.gpu.copyLayer(frame, enlarged);
@@ -58,9 +59,11 @@ function prepareBackdrop({passes, frame, isAnimated, townArea, findRegion}: Stag
 /** Returns what fills a frame with its sky, back to front. */
 export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDrawer): FrameDrawer {
   const {passes, frame, layout, weather} = stage;
-  const drawBackdrop = prepareBackdrop(stage, sky);
-  // Outdoors the sun stands beside the frame, where the shadows say that it is.
-  const hasSunDisc = weather.sunVisibility > 0 && getSetting(layout) !== 'outdoors';
+  const skyRegion = findSkyRegion(stage);
+  const cloudRegion = clipRegion(skyRegion, sky.cloudscape.area);
+  const drawBackdrop = prepareBackdrop(stage, sky, skyRegion);
+  // Outdoors the sun stands beside the frame, where the shadows say that it is. In haze they are too soft to tell.
+  const hasSunDisc = weather.sunVisibility > 0 && (getSetting(layout) !== 'outdoors' || weather.haze > 0);
 
   return phase => {
     const flash = getFlash(stage, phase);
@@ -69,7 +72,7 @@ export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDra
     drawEffects('backdrop', phase);
     if (hasSunDisc) passes.drawSprites(frame, sunShader, [createDiscSprite(stage, weather.sunVisibility)]);
     if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, [createDiscSprite(stage, weather.moonVisibility)]);
-    if (layout.sky.cloudscape) drawCloudscape(stage, sky.cloudscape, phase, flash);
+    if (layout.sky.cloudscape) drawCloudscape(stage, sky.cloudscape, cloudRegion, phase, flash);
     drawEffects('sky', phase);
     for (const cloud of sky.clouds) drawCloud(stage, cloud, phase, flash);
   };

@@ -63,12 +63,13 @@ function renderSkyLight(stage: Stage, options: LayerOptions): Layer {
   return light;
 }
 
+function hasCloudDeck({weather}: Stage): boolean {
+  return weather.overcast > 0 && weather.fog === 0;
+}
+
 function drawStudioDetails(stage: Stage, backdrop: Layer, town: TownLayers): void {
   const {passes, weather, layout} = stage;
-  if (weather.overcast > 0 && weather.fog === 0) {
-    drawCloudDeck(stage, backdrop);
-    if (layout.profile.hasDetailedSky) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
-  }
+  if (hasCloudDeck(stage)) drawCloudDeck(stage, backdrop);
   const floorGloss = Math.max(WET_FLOOR_GLOSS * weather.wetness, layout.profile.hasOrnaments ? POLISHED_FLOOR_GLOSS : 0);
   if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town.color});
 }
@@ -76,7 +77,8 @@ function drawStudioDetails(stage: Stage, backdrop: Layer, town: TownLayers): voi
 function renderBackdrop(stage: Stage, town: TownLayers): Layer {
   const {passes, layout} = stage;
   const options = {area: FRAME_AREA, resolution: passes.limitResolution(BACKDROP_PIXELS_PER_UNIT)};
-  const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: renderSkyLight(stage, options), uGlow: town.glow}});
+  const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: renderSkyLight(stage, options)}});
   if (getSetting(layout) === 'studio') drawStudioDetails(stage, backdrop, town);
+  if (layout.profile.hasDetailedSky && hasCloudDeck(stage)) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
   return backdrop;
 }

@@ -1,3 +1,4 @@
+import {MATERIALS} from '@veduta/painter/models/kit';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
@@ -26,16 +27,19 @@ function getCloudShadowStrength({layout, weather}: Stage, phase: number): number
   return weather.sunVisibility ** 2 * (layout.view === 'aerial' ? 0.9 : getFadeOpacity(phase, 0.2));
 }
 
-function prepareStaticTown(stage: Stage, {color, region}: TownLayers): FrameDrawer {
+/** Returns what draws the town over the sky of a frame. */
+export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): FrameDrawer {
   const {passes, frame, layout, townArea: area} = stage;
   if (!stage.isAnimated && getCloudShadowStrength(stage, 0) + getFlash(stage, 0) === 0) return () => passes.drawLayer(frame, color, region);
 
   const {lens} = layout.camera;
   const uCloudShadowField = lens ? [lens.eye[0], lens.eye[2] - lens.focusDistance, lens.focusDistance * CLOUD_SHADOW_TRAVEL.perspective] : [0, 0, CLOUD_SHADOW_TRAVEL.studio];
   const motion = passes.renderLayer(describeMotionShader, {area, region, filter: 'nearest', uniforms: {uCloudShadowField}});
+  // Open water is drawn over whatever lies under it, but a plinth also shows its water's cut side.
+  const visibleRegion = lens ? stage.findRegion({materials: MATERIALS.filter(material => material !== 'water'), margin: 1}) : region;
   return phase => {
     const uniforms = {uTown: color, uMotion: motion, uFlash: getFlash(stage, phase), uCloudShadowStrength: getCloudShadowStrength(stage, phase)};
-    passes.drawSprites(frame, animateTownShader, region, uniforms);
+    passes.drawSprites(frame, animateTownShader, visibleRegion, uniforms);
   };
 }
 
@@ -46,16 +50,14 @@ function drawMovers(stage: Stage, movers: MoverLayer): void {
   passes.drawLayer(frame, movers.layer, movers.region);
 }
 
-/** Returns what draws the town, its reflections and its movers over the sky of a frame. */
-export function prepareTown(stage: Stage, town: TownLayers, sky: SkyLayers): FrameDrawer {
+/** Returns what draws the reflections and the movers over the static town. */
+export function prepareMovingTown(stage: Stage, town: TownLayers, sky: SkyLayers): FrameDrawer {
   const {passes, frame, renderMovers} = stage;
   const vertex = defineFlags(shadeMoverShader, {HAS_LAMPS: getShadingFlags(stage).HAS_LAMPS});
-  const drawStaticTown = prepareStaticTown(stage, town);
   const drawMirrors = prepareMirrors(stage, town, sky, vertex);
   passes.disposeLayer(town.radiance);
   return phase => {
-    drawStaticTown(phase);
-    const movers = renderMovers?.({vertex, fragment: moverShader}, phase, {uGlow: town.glow, uHeightTransform: [1, 0]});
+    const movers = renderMovers?.({vertex, fragment: moverShader}, phase, {uHeightTransform: [1, 0]});
     drawMirrors(phase, movers);
     passes.drawSprites(frame, glintShader, listGlints(stage, phase), {uTown: town.color});
     if (movers) drawMovers(stage, movers);
