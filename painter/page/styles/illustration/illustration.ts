@@ -4,6 +4,7 @@ import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
+import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {ILLUSTRATION_EFFECTS} from '@veduta/painter/page/styles/illustration/effects';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
@@ -13,14 +14,14 @@ import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import {placeDisc} from '@veduta/painter/page/styles/illustration/sky/disc';
 import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
-import {getPosterSupersampling, prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
+import {prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
 /** A screen-printed travel poster: the town in its landscape under a graphic sky, above a band with its name. */
 export const ILLUSTRATION: StyleDefinition = {
   detail: DETAIL_LEVELS.medium,
   supersampling: 2,
-  getMaxSupersampling: getPosterSupersampling,
+  getMaxSupersampling: getFlatSupersampling,
   hasShadowMap: true,
   hasSmokeMesh: true,
   prepareFrames(stage) {

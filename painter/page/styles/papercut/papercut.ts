@@ -13,7 +13,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 /** A paper theatre: rows of cut card in a shadow box, which is lit from behind after dark. */
 export const PAPERCUT: StyleDefinition = {
   detail: {finestPart: 'trim', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false, magnification: 1},
-  // The G-buffer only hides sprites. The rows are drawn into a lighter buffer of their own at twice the resolution.
+  // The G-buffer only hides sprites. The rows are drawn into a lighter, supersampled buffer of their own.
   supersampling: 1,
   hasShadowMap: false,
   hasSmokeMesh: false,

@@ -1,7 +1,7 @@
-import {clamp, type Range} from '@veduta/painter/models/kit';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import {getRidgeArea} from '@veduta/painter/page/landscape/landscape';
+import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
@@ -15,14 +15,6 @@ import waterShader from '@veduta/painter/page/styles/illustration/town/water.gls
 import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** More samples than this across the frame no longer smooth an edge visibly. */
-const MAX_SAMPLE_COLUMN_COUNT = 2160;
-const SUPERSAMPLINGS: Range = [1.25, 2];
-
-export function getPosterSupersampling(frameWidth: number): number {
-  return clamp(MAX_SAMPLE_COLUMN_COUNT / frameWidth, ...SUPERSAMPLINGS);
-}
-
 /** Prints the town and its horizon once. Returns what draws them, their water and their movers over the sky of a frame. */
 export function prepareTown(stage: Stage): FrameDrawer {
   const {passes, frame, townArea: area, findRegion, renderMovers, weather} = stage;
@@ -32,7 +24,7 @@ export function prepareTown(stage: Stage): FrameDrawer {
 
   const region = findRegion({margin: 0.5});
   const town = passes.createLayer({area});
-  const supersampledTown = passes.renderLayer(defineLampFlag(printTownShader, stage), {area, region, resolution: getPosterSupersampling(frame.target.width)});
+  const supersampledTown = passes.renderLayer(defineLampFlag(printTownShader, stage), {area, region, resolution: getFlatSupersampling(frame.target.width)});
   passes.drawLayer(town, supersampledTown, region);
   passes.disposeLayer(supersampledTown);
 

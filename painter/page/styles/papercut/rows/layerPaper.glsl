@@ -1,45 +1,20 @@
-// Reads depth as the height of stacked sheets, and adds their shadows, cut edges, snow caps and backlight.
+// Adds the sheets' shadows, cut edges, snow caps and backlight.
 // Where there is no paper it writes what the sheets cast on whatever lies behind.
 
 #include "../include/paper.glsl"
+#include "paperHeight.glsl"
 #include "paperTags.glsl"
 
-const int TAP_COUNT = 4;
 // In view units.
-const float SHADOW_REACH = 3.4;
-const float CONTACT_REACH = 3.4;
-const float BACKLIGHT_REACH = 6.0;
 const float CUT_EDGE_WIDTH = 0.15;
 
 uniform sampler2D uPaper;
-uniform sampler2D uPaperDepth;
+uniform sampler2D uOcclusion;
 
-vec2 toPaperUv(vec2 offset) {
-  return toAreaUv(vView + offset, uTargetArea);
-}
-
-float readHeight(vec2 offset) {
-  return toViewDepth(sampleLayer(uPaperDepth, toPaperUv(offset)).r);
-}
-
-// How much of the lamp nearer sheets block (x), and how closely they surround this point (y).
-vec2 measureOcclusion(float height, float backlighting) {
-  // The four texels of a frame pixel share out its taps evenly.
-  ivec2 quadrant = ivec2(gl_FragCoord.xy) & 1;
-  float jitter = (float(quadrant.x + 2 * quadrant.y) + getBayerThreshold(gl_FragCoord.xy * 0.5)) * 0.25;
-  mat2 rotation = getRotation(jitter * TAU);
-  vec2 occlusion = vec2(0.0);
-  for (int tap = 0; tap < TAP_COUNT; tap++) {
-    float fraction = (float(tap) + jitter) / float(TAP_COUNT);
-    vec2 direction = rotation * normalize(getDiscPoint(tap, TAP_COUNT));
-    float shadowDistance = 0.08 + SHADOW_REACH * fraction * fraction;
-    float contactDistance = 0.08 + mix(CONTACT_REACH, BACKLIGHT_REACH, backlighting) * fraction * sqrt(fraction);
-    // Each row rises from below, so most taps look downwards.
-    vec2 contactOffset = (direction * 0.75 - vec2(0.0, 0.4)) * contactDistance;
-    occlusion.x += saturate((readHeight((TO_LAMP + direction * 0.35) * shadowDistance) - height) / shadowDistance - 1.7);
-    occlusion.y += saturate((readHeight(contactOffset) - height - 0.8 - contactDistance) * 0.3);
-  }
-  return occlusion / float(TAP_COUNT);
+// A sample at the corner between four texels averages them.
+vec2 readOcclusion() {
+  vec2 size = vec2(textureSize(uOcclusion, 0));
+  return sampleLayer(uOcclusion, round(toPaperUv(vec2(0.0)) * size) / size).rg;
 }
 
 vec3 addSnowCap(vec4 paper, float height) {
@@ -60,7 +35,7 @@ void main() {
   vec4 paper = sampleLayer(uPaper, toPaperUv(vec2(0.0)));
   float height = readHeight(vec2(0.0));
   float backlighting = getBacklighting();
-  vec2 occlusion = hasTag(paper, TAG_GLOWING) ? vec2(0.0) : measureOcclusion(height, backlighting);
+  vec2 occlusion = hasTag(paper, TAG_GLOWING) ? vec2(0.0) : readOcclusion();
   // A deeper shadow on the sky outlines pale buildings.
   float contactStrength = paper.a > 0.0 ? 0.48 : 0.7;
   float shadow = 1.0 - (1.0 - occlusion.x * mix(0.46, 0.25, backlighting)) * (1.0 - occlusion.y * contactStrength * (1.0 - backlighting));

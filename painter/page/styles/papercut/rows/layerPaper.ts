@@ -1,14 +1,15 @@
 import type {BufferGeometry} from 'three';
 
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layer, Region, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import choosePaperShader from '@veduta/painter/page/styles/papercut/rows/choosePaper.glsl';
 import cutContoursShader from '@veduta/painter/page/styles/papercut/rows/cutContours.glsl';
 import layerPaperShader from '@veduta/painter/page/styles/papercut/rows/layerPaper.glsl';
+import paperOcclusionShader from '@veduta/painter/page/styles/papercut/rows/paperOcclusion.glsl';
 
-const SUPERSAMPLING = 2;
-
-/** At twice the frame's resolution. */
+/** Supersampled. */
 export interface LayeredPaper {
   /** The output of choosePaper.glsl. */
   flat: Layer;
@@ -25,8 +26,11 @@ interface PaperOptions {
 
 /** Draws meshes as stacked sheets of paper. */
 export function renderLayeredPaper(passes: PassRenderer, geometries: readonly BufferGeometry[], {area, region, hasLandforms = false}: PaperOptions): LayeredPaper {
-  const flat = passes.createLayer({area, resolution: SUPERSAMPLING, hasDepth: true, filter: 'nearest'});
+  const resolution = getFlatSupersampling(passes.pixelsPerUnit * VIEW.width);
+  const flat = passes.createLayer({area, resolution, hasDepth: true, filter: 'nearest'});
   for (const geometry of geometries) passes.drawMesh(flat, hasLandforms ? cutContoursShader : choosePaperShader, geometry);
-  const shaded = passes.renderLayer(layerPaperShader, {area, region, resolution: SUPERSAMPLING, uniforms: {uPaper: flat, uPaperDepth: flat.target.depthTexture!}});
+  const uPaperDepth = flat.target.depthTexture!;
+  const uOcclusion = passes.renderLayer(paperOcclusionShader, {area, region, uniforms: {uPaperDepth}});
+  const shaded = passes.renderLayer(layerPaperShader, {area, region, resolution, uniforms: {uPaper: flat, uPaperDepth, uOcclusion}});
   return {flat, shaded};
 }

@@ -100,6 +100,7 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
   const restLimits = hasSurround ? REST_LIMITS.surrounded : REST_LIMITS.open;
   function drawBackground(phase: number): void {
     passes.gpu.copyLayer(frame, sky);
+    if (phase === 0 && stage.weather.lightning === 0) return;
     passes.fillLayer(frame, swaySkyShader, {
       region: [createStrip(SAFE_VIEW.bottom, restLimits[1])],
       uniforms: {uSky: sky, uFlash: getFlash(stage, phase), uRestLimits: restLimits},

@@ -24,6 +24,14 @@ vec3 mixGlassPigment(Surface surface, vec3 density) {
   return mix(density, INDIGO * 0.7, 0.4) * (surface.kind == KIND_LANDMARK ? 1.4 : paneStrength);
 }
 
+// By day water shows some of its own colour. Seen at a low angle, it pales to that of the sky.
+vec3 mixWaterPigment(Surface surface, vec3 density, float variation) {
+  vec3 wash = mix(uWaterPigments[0], uWaterPigments[1], isPerspective() ? 0.4 + 0.45 * variation : variation) * 1.2;
+  wash = mix(wash, density, 0.3 * (1.0 - saturate(uDarkness * 8.0)));
+  float grazing = isPerspective() ? smoothRamp(60.0, 0.0, uHorizonHeight - projectPoint(surface.position).y) : 0.0;
+  return mix(wash, uSkyPigments[3] * 0.8, 0.7 * grazing);
+}
+
 // `variation` is a noise from 0 to 1, with which a second pigment runs into the first.
 vec3 mixLocalPigment(Surface surface, float variation) {
   vec3 density = removeGray(toDensity(surface.color), isSubject(surface) ? 0.22 : 0.3);
@@ -34,7 +42,7 @@ vec3 mixLocalPigment(Surface surface, float variation) {
   vec3 grassPigment = mix(GAMBOGE * 0.9, VIRIDIAN * 0.7 + GAMBOGE * 0.4, variation);
   if (surface.material == MATERIAL_FOLIAGE && surface.color.g > surface.color.r) return mix(density, leafPigment, 0.5);
   if (surface.material == MATERIAL_GRASS) return mix(density, grassPigment, 0.45) * 0.85;
-  if (isWater(surface)) return mix(mix(uWaterPigments[0], uWaterPigments[1], variation) * 1.2, density, 0.22 * (1.0 - saturate(uDarkness * 8.0)));
+  if (isWater(surface)) return mixWaterPigment(surface, density, variation);
   if (isStreet(surface)) return mixStreetPigment(surface, density);
   if (isGlass(surface)) return mixGlassPigment(surface, density);
   bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK;

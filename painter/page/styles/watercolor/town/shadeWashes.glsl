@@ -9,7 +9,7 @@ void main() {
   Paper paper = readPaper(vView);
   vec3 density = paintSurface(surface, vView);
   float daylight = 1.0 - getNightLevel();
-  if (surface.kind == KIND_GROUND && surface.normal.y > 0.9) {
+  if (surface.kind == KIND_GROUND && surface.normal.y > 0.9 && !(isWater(surface) && isPerspective())) {
     // Level brush strokes overlap here and skip the paper there.
     float stroke = getNoise(vView * vec2(0.07, 0.62) + uSeedOffset) + paper.roughness * 0.4 + paper.tooth * 0.14;
     density *= 1.0 + 0.4 * getWashStrength((stroke - 0.62) * 12.0, 0.3) - (0.3 + 0.55 * daylight) * smoothRamp(0.2, 0.17, stroke);
