@@ -14,8 +14,19 @@ export function formatCoordinates({lat, lon}: Coordinates): string {
 
 /** Their languages have a dotted capital İ. */
 const DOTTED_I_COUNTRIES = ['TR', 'AZ'];
+/** A longer name would shrink below a legible size on the narrowest plate. */
+const MAX_NAME_LENGTH = 36;
+
+/** Drops a long name's qualifiers, and then its last words. */
+function shortenName(name: string): string {
+  if (name.length <= MAX_NAME_LENGTH) return name;
+  const [mainPart] = name.split(/ [(/-]|[,/]/);
+  if (mainPart.length <= MAX_NAME_LENGTH) return mainPart;
+  return `${mainPart.slice(0, MAX_NAME_LENGTH).replace(/[ -][^ -]*$/, '')}…`;
+}
 
 export function createCaption(place: PlaceFacts): Appearance['caption'] {
-  const capitalName = place.name.toLocaleUpperCase(DOTTED_I_COUNTRIES.includes(place.country) ? 'tr' : 'en');
-  return {name: place.name, capitalName, coordinates: formatCoordinates(place)};
+  const name = shortenName(place.name);
+  const capitalName = name.toLocaleUpperCase(DOTTED_I_COUNTRIES.includes(place.country) ? 'tr' : 'en');
+  return {name, capitalName, coordinates: formatCoordinates(place)};
 }

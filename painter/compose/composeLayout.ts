@@ -5,6 +5,7 @@ import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
+import {chooseLoopZoom} from '@veduta/painter/compose/loopZoom';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
@@ -17,7 +18,7 @@ import type {Appearance} from '@veduta/painter/models/scene/appearance';
 import {type Camera, CAMERAS} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
-type Composition = Omit<Layout, keyof Appearance>;
+type Composition = Omit<Layout, keyof Appearance | 'loopZoom'>;
 
 const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>> = {
   miniature: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
@@ -83,5 +84,10 @@ export function composeLayout(brief: Brief): Layout {
   };
   const appearance = brief.style === 'miniature' && isBlueHour(brief) ? composeBlueHourAppearance(brief) : composeAppearance(brief);
   // Crops are fractions of the picture, for which two decimals are too few.
-  return {...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition), crops: composition.crops, ...appearance};
+  return {
+    ...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition),
+    crops: composition.crops,
+    loopZoom: chooseLoopZoom(brief, composition.crops),
+    ...appearance,
+  };
 }

@@ -1,5 +1,6 @@
 import {type Browser, chromium, type JSHandle} from 'playwright-core';
 
+import {createProfileDirectory, removeProfileDirectory} from '@veduta/painter/host/profileDirectory';
 import {PAGE_GLOBAL_NAME, type PageApi} from '@veduta/painter/protocol/pageApi';
 
 /** WebCodecs needs a secure origin. The host answers this address itself, so no request leaves the browser. */
@@ -42,9 +43,12 @@ export interface BrowserSession {
   kill(): Promise<void>;
 }
 
-export async function launchBrowserSession(executablePath: string, pageScript: string): Promise<BrowserSession> {
+async function launchBrowser(executablePath: string, directory: string): Promise<Browser> {
   // Chromium exits when its pipe to this process closes, so a killed worker leaves no browser behind.
-  const browser = await chromium.launch({
+  const context = await chromium.launchPersistentContext(directory, {
+    artifactsDir: directory,
+    offline: true,
+    viewport: {width: 1, height: 1},
     executablePath,
     args: CHROMIUM_ARGUMENTS,
     // Chromium refuses to start its sandbox as root.
@@ -54,14 +58,31 @@ export async function launchBrowserSession(executablePath: string, pageScript: s
     handleSIGTERM: false,
     handleSIGHUP: false,
   });
+  return context.browser()!;
+}
+
+export async function launchBrowserSession(executablePath: string, pageScript: string): Promise<BrowserSession> {
+  const directory = await createProfileDirectory();
+  let browser: Browser | undefined;
   try {
-    const processId = await getBrowserProcessId(browser);
-    const page = await loadPage(browser, pageScript);
-    return {page, kill: () => killBrowser(browser, processId)};
+    browser = await launchBrowser(executablePath, directory);
+    return await openSession(browser, pageScript, directory);
   } catch (error) {
-    await browser.close();
+    await browser?.close();
+    await removeProfileDirectory(directory);
     throw error;
   }
+}
+
+async function openSession(browser: Browser, pageScript: string, directory: string): Promise<BrowserSession> {
+  const processId = await getBrowserProcessId(browser);
+  return {
+    page: await loadPage(browser, pageScript),
+    async kill() {
+      await killBrowser(browser, processId);
+      await removeProfileDirectory(directory);
+    },
+  };
 }
 
 async function getBrowserProcessId(browser: Browser): Promise<number> {
@@ -73,7 +94,7 @@ async function getBrowserProcessId(browser: Browser): Promise<number> {
 }
 
 async function loadPage(browser: Browser, pageScript: string): Promise<JSHandle<PageApi>> {
-  const page = await browser.newPage({offline: true, viewport: {width: 1, height: 1}});
+  const [page] = browser.contexts()[0].pages();
   await page.route(PAGE_URL, route => route.fulfill({contentType: 'text/html', body: '<!doctype html>'}));
   await page.goto(PAGE_URL);
   return page.evaluateHandle<PageApi>(`${pageScript};${PAGE_GLOBAL_NAME}.createPageApi()`);

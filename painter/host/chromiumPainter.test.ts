@@ -7,7 +7,7 @@ import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, WIND_BANDS}
 import {createParisBrief} from '@veduta/painter/host/testing/briefs';
 import {measureDifference} from '@veduta/painter/host/testing/images';
 import {createSmallPainter, NEVER_ABORTED} from '@veduta/painter/host/testing/painters';
-import {WARM_UP_BRIEFS} from '@veduta/painter/host/warmUpBriefs';
+import {WARM_UP_BRIEFS} from '@veduta/painter/host/warmUp';
 import {layoutSchema} from '@veduta/painter/models/scene/layout';
 
 let painter;

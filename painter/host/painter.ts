@@ -1,5 +1,5 @@
 import type {Brief} from '@veduta/domain/brief';
-import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
+import type {Region, SceneCrops, SceneTextOverlays, TextOverlayStyle} from '@veduta/domain/framing';
 import type {SceneFileName} from '@veduta/domain/scene';
 
 export interface PaintedScene {
@@ -20,11 +20,14 @@ export interface PaintedVideo extends PaintedScene {
 
 export interface RecapFrame {
   caption: string;
+  /** The scene's `inks.story`, if it is known. */
+  textOverlay?: TextOverlayStyle;
+  thumbnailCrop?: Region;
   /** Called when the frame is needed, so that memory stays flat in the number of frames. */
   loadImage(): Promise<Buffer>;
 }
 
-/** One warm renderer that runs one job at a time. Aborting `signal` stops the job and rejects its promise. */
+/** One warm renderer that runs one job at a time. Aborting `signal` rejects its promise at once, and stops the job. */
 export interface Painter {
   paintImage(brief: Brief, signal: AbortSignal): Promise<PaintedImage>;
   paintVideo(source: {brief: Brief; layout: unknown}, signal: AbortSignal): Promise<PaintedVideo>;

@@ -3,10 +3,12 @@ import sharp, {type Sharp} from 'sharp';
 import type {Region, SceneCrops, Size} from '@veduta/domain/framing';
 import {measureTextOverlays, type RgbImage} from '@veduta/painter/host/textOverlays';
 import type {PaintedScene} from '@veduta/painter/host/painter';
+import type {EncodedImage} from '@veduta/painter/protocol/pageApi';
 
 const PREVIEW_SIZE: Size = {width: 540, height: 960};
 const THUMBNAIL_WIDTH = 384;
 const JPEG_QUALITY = 84;
+const PIXEL_ART_JPEG_QUALITY = 92;
 /** An image whose channels all stay within this many levels of its first pixel is blank. */
 const BLANK_TOLERANCE = 4;
 
@@ -22,7 +24,13 @@ export async function createSceneFiles(original: Buffer, crops: SceneCrops, post
   return {files: {original, preview, thumbnail}, inks: measureTextOverlays(image, crops), crops};
 }
 
-export async function decodePreview(jpeg: Buffer): Promise<RgbImage> {
+/** Returns the JPEG that is stored as a picture's original. Pixel art keeps the full resolution of its color. */
+export async function toOriginalJpeg({format, data}: EncodedImage): Promise<Buffer> {
+  const bytes = Buffer.from(data, 'base64');
+  return format === 'jpeg' ? bytes : sharp(bytes, {ignoreIcc: true}).jpeg({quality: PIXEL_ART_JPEG_QUALITY, chromaSubsampling: '4:4:4'}).toBuffer();
+}
+
+async function decodePreview(jpeg: Buffer): Promise<RgbImage> {
   // Chromium embeds an sRGB profile, and converting from it would take longer than decoding.
   return {...PREVIEW_SIZE, pixels: await sharp(jpeg, {ignoreIcc: true}).resize(PREVIEW_SIZE).removeAlpha().raw().toBuffer()};
 }

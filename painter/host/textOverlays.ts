@@ -14,7 +14,7 @@ const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
 /** The parts of a scene that lie behind text in each placement. */
 const WEATHER_TEXT_REGION: Region = {left: 0.04, top: 0.02, width: 0.92, height: 0.255};
-export const STORY_TEXT_REGION: Region = {left: 0.08, top: 0.09, width: 0.84, height: 0.19};
+const STORY_TEXT_REGION: Region = {left: 0.08, top: 0.09, width: 0.84, height: 0.19};
 const ON_THIS_DAY_TEXT_REGION: Region = {left: 0.06, top: 0.14, width: 0.88, height: 0.18};
 /** The widget's text lies in the two upper corners of its crop. */
 const WIDGET_TEXT = {lefts: [0.06, 0.56], topInset: 0.024, width: 0.38, height: 0.17};

@@ -1,5 +1,5 @@
 import type {Size} from '@veduta/domain/framing';
-import type {Base64} from '@veduta/painter/protocol/pageApi';
+import type {Base64, EncodedImage} from '@veduta/painter/protocol/pageApi';
 
 const JPEG_QUALITY = 0.94;
 
@@ -11,11 +11,11 @@ export function createCanvasContext({width, height}: Size, {isOpaque = false} = 
   return context;
 }
 
-export function encodeJpeg(image: ImageData): Base64 {
+export function encodeImage(image: ImageData, format: EncodedImage['format'] = 'jpeg'): Base64 {
   const context = createCanvasContext(image);
   context.putImageData(image, 0, 0);
   // `toBlob` waits for idle time, which can take a second on a busy machine.
-  const [, base64] = context.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+  const [, base64] = context.canvas.toDataURL(`image/${format}`, JPEG_QUALITY).split(',');
   // Frees the pixels now. The garbage collector would keep them through several more jobs.
   context.canvas.width = 0;
   return base64;

@@ -1,4 +1,4 @@
-import type {TextOverlayStyle, Size} from '@veduta/domain/framing';
+import type {Region, Size, TextOverlayStyle} from '@veduta/domain/framing';
 
 /** The global variable that holds the exports of the page script. */
 export const PAGE_GLOBAL_NAME = 'vedutaPage';
@@ -21,7 +21,14 @@ export interface RecapOutline {
 export interface RecapScene {
   jpeg: Base64;
   caption: string;
-  ink: TextOverlayStyle;
+  textOverlay: TextOverlayStyle;
+  thumbnailCrop: Region;
+}
+
+/** Pixel art is a PNG, because the browser's JPEG encoder halves the resolution of color. */
+export interface EncodedImage {
+  format: 'jpeg' | 'png';
+  data: Base64;
 }
 
 export interface EncodedVideo {
@@ -35,15 +42,25 @@ export interface PageApi {
   /** False once the WebGL context is lost, as after a crash of the GPU process. */
   canDraw(): boolean;
   canEncodeVideo(): Promise<boolean>;
-  /** Returns a JPEG. */
-  drawImage(request: DrawRequest): Base64;
+  drawImage(request: DrawRequest): EncodedImage;
   /** Returns a JPEG of the loop's frame at each phase, from 0 to 1. */
   drawLoopFrames(request: DrawRequest, phases: number[]): Base64[];
-  drawLoop(request: DrawRequest): Promise<EncodedVideo>;
+  startLoop(request: DrawRequest): LoopWriter;
   startRecap(outline: RecapOutline): RecapWriter;
 }
 
-export interface RecapWriter {
+/** A video in progress. The host adds to it in short steps, so that it can cancel between two of them. */
+export interface VideoWriter {
+  finishVideo(): Promise<EncodedVideo>;
+  /** Frees the encoders and render targets, whether or not the video is finished. */
+  dispose(): void;
+}
+
+export interface LoopWriter extends VideoWriter {
+  /** Encodes the next few frames, and returns whether more remain. */
+  addFrames(): Promise<boolean>;
+}
+
+export interface RecapWriter extends VideoWriter {
   addScene(scene: RecapScene): Promise<void>;
-  finishRecap(): Promise<EncodedVideo>;
 }

@@ -4,6 +4,7 @@ import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {RELEASE_1_DESIGN_OPTIONS} from '@veduta/painter/compose/design/release1Options';
+import {chooseLoopZoom} from '@veduta/painter/compose/loopZoom';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {hashSeed} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
@@ -20,8 +21,9 @@ function getRelease1VariantIndex({place, style, seed}: Brief): number {
 
 /** Version 1 stored the geometry alone. Its other choices followed from `brief` when it was drawn. */
 function getVersion2Fields(brief: Brief): Partial<Layout> {
+  const crops = getTownCrops(brief.style);
   const appearance = composeAppearance(brief, {options: RELEASE_1_DESIGN_OPTIONS, variantIndex: getRelease1VariantIndex(brief)});
-  return {version: 2, view: 'town', crops: getTownCrops(brief.style), environment: describeEnvironment(brief, brief.neighborhood?.character ?? null), ...appearance};
+  return {version: 2, view: 'town', crops, loopZoom: chooseLoopZoom(brief, crops), environment: describeEnvironment(brief, brief.neighborhood?.character ?? null), ...appearance};
 }
 
 /** Version 1 left the depths of its rows to be measured from its objects. */

@@ -110,6 +110,10 @@ const skySchema = z.object({
 });
 export type Sky = z.infer<typeof skySchema>;
 
+/** In a video, the drawn frame grows to `maxScale` about a fixed point and shrinks back. `x` and `y` are in view coordinates. */
+const loopZoomSchema = z.object({x: z.number(), y: z.number(), maxScale: z.number().min(1)});
+export type LoopZoom = z.infer<typeof loopZoomSchema>;
+
 /** All that the page needs to draw a picture. It is stored with its scene, so that a video can show the same one. */
 export const layoutSchema = appearanceSchema.extend({
   version: z.literal(2),
@@ -117,6 +121,7 @@ export const layoutSchema = appearanceSchema.extend({
   crops: sceneCropsSchema,
   staging: z.enum(STAGINGS),
   camera: cameraSchema,
+  loopZoom: loopZoomSchema.nullable(),
   base: z.enum(BASES),
   /** The local time in hours, for clock faces. */
   clockHour: z.number(),

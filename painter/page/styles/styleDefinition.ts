@@ -15,6 +15,8 @@ export interface StyleDefinition {
   getMaxSupersampling?(frameWidth: number): number;
   /** Returns the width of a pixel grid, which is enlarged to the output size without smoothing. */
   getGridWidth?(layout: Layout): number;
+  /** How many frames of a video show each drawn frame. The default is 1. */
+  frameRepeatCount?: number;
   /** Whether its shaders include shadow.glsl. */
   hasShadowMap: boolean;
   /** False when the style draws chimney smoke itself. */

@@ -1,21 +1,22 @@
 import {type TextOverlayStyle, TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
 import {sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {CAPTION_FONT_FAMILY} from '@veduta/painter/page/fonts';
+import {isolateRightToLeftRuns} from '@veduta/painter/page/video/textDirection';
 
-/** `centre` is a fraction of the frame's height, and `fontSize` a fraction of its width. */
+/** `center` is a fraction of the frame's height, and `fontSize` a fraction of its width. */
 export interface TextStyle {
-  centre: number;
+  center: number;
   fontSize: number;
   weight: 700 | 900;
 }
 
 const MAX_TEXT_WIDTH = 0.84;
 const LINE_HEIGHT = 1.15;
-/** As fractions of the frame's height. The scrim has its full opacity where the Story ink was measured. */
+/** As fractions of the frame's height. The scrim has its full opacity where the Story text overlay was measured. */
 const SCRIM = {fadeStart: 0.28, fadeEnd: 0.52};
 
-/** Draws centred text, on two lines if it is too wide for one, and shrinks it until it fits. */
-export function drawText(context: CanvasRenderingContext2D, text: string, color: string, {centre, fontSize, weight}: TextStyle): void {
+/** Draws centered text, on two lines if it is too wide for one, and shrinks it until it fits. */
+export function drawText(context: CanvasRenderingContext2D, text: string, color: string, {center, fontSize, weight}: TextStyle): void {
   const {width, height} = context.canvas;
   const maxWidth = width * MAX_TEXT_WIDTH;
   const measureLines = (lines: string[]): number => Math.max(...lines.map(line => context.measureText(line).width));
@@ -30,10 +31,10 @@ export function drawText(context: CanvasRenderingContext2D, text: string, color:
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   context.fillStyle = color;
-  lines.forEach((line, index) => context.fillText(line, width / 2, centre * height + (index - (lines.length - 1) / 2) * fontPixels * LINE_HEIGHT));
+  lines.forEach((line, index) => context.fillText(isolateRightToLeftRuns(line), width / 2, center * height + (index - (lines.length - 1) / 2) * fontPixels * LINE_HEIGHT));
 }
 
-/** Tints the top of a scene, so that text in the colour of `ink` is readable. */
+/** Tints the top of a scene, so that text in `color` is readable. */
 export function drawScrim(context: CanvasRenderingContext2D, {color, scrimOpacity}: TextOverlayStyle): void {
   const {width, height} = context.canvas;
   const gradient = context.createLinearGradient(0, SCRIM.fadeStart * height, 0, SCRIM.fadeEnd * height);
