@@ -1,33 +1,27 @@
-import {buffer} from 'node:stream/consumers';
-
 import {differenceInSeconds} from 'date-fns';
 
 import {storedBriefSchema} from '@veduta/domain/brief';
 import {getJobType} from '@veduta/domain/credits';
 import {sceneFilesSchema} from '@veduta/domain/scene';
-import {recapRequestSchema} from '@veduta/domain/sceneRequest';
 import type {PaintedScene, Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import {type FileStore, getFileKey} from '@veduta/server/files/fileStore';
 import {completeJob, failJob, type JobResult, sendJobHeartbeat, startJob} from '@veduta/server/jobs/jobState';
+import {loadRecapInput} from '@veduta/server/jobs/recapInput';
 import {cleanSceneFiles, listReferencedSceneIds} from '@veduta/server/scenes/fileCleaner';
 import type {SceneRow} from '@veduta/server/scenes/tables';
 import {startPeriodicTask} from '@veduta/server/time/periodicTask';
 
 const MONITOR_INTERVAL_MS = 1000;
-const recapInputSchema = recapRequestSchema.pick({title: true, frames: true});
 
-function paintScene(painter: Painter, fileStore: FileStore, scene: SceneRow, signal: AbortSignal): Promise<JobResult> {
+async function paintScene(context: ServerContext, painter: Painter, scene: SceneRow, signal: AbortSignal): Promise<JobResult> {
   switch (scene.kind) {
     case 'image':
       return painter.paintImage(storedBriefSchema.parse(scene.brief), signal);
     case 'video':
       return painter.paintVideo({brief: storedBriefSchema.parse(scene.brief), layout: scene.layout}, signal);
-    case 'recap': {
-      const {title, frames} = recapInputSchema.parse(scene.recap);
-      const loadOriginal = async (id: string): Promise<Buffer> => buffer(await fileStore.readFile(getFileKey({id, kind: 'image'}, 'original')));
-      return painter.paintRecap({title, frames: frames.map(({sceneId, caption}) => ({caption, loadImage: () => loadOriginal(sceneId)}))}, signal);
-    }
+    case 'recap':
+      return painter.paintRecap(await loadRecapInput(context, scene), signal);
   }
 }
 
@@ -64,7 +58,7 @@ export async function runSceneJob(context: ServerContext, painter: Painter, scen
   const controller = new AbortController();
   const monitor = startPeriodicTask({name: 'job monitor', intervalMs: MONITOR_INTERVAL_MS, runTask: () => monitorJob(context, scene, controller, getElapsedSeconds())}, logger);
   try {
-    const result = await paintScene(painter, context.fileStore, scene, controller.signal);
+    const result = await paintScene(context, painter, scene, controller.signal);
     await storeFiles(context.fileStore, scene, result.files);
     const isCompleted = await completeJob(context, scene, result, getElapsedSeconds());
     context.metrics.jobDurationSeconds.observe({type}, getElapsedSeconds());
