@@ -100,12 +100,19 @@ export function sampleFootprint(footprint: Footprint, spacing: number): Point2[]
   return points;
 }
 
-function getReach({width, depth, yaw = 0}: Footprint, axisYaw: number): number {
-  return (Math.abs(width * getCosine(yaw - axisYaw)) + Math.abs(depth * getSine(yaw - axisYaw))) / 2;
+/** The wider of the gaps between two rectangles along the two axes of `frame`. */
+function getGapAlongAxes(frame: Footprint, other: Footprint): number {
+  const {yaw = 0} = frame;
+  const [offsetX, offsetZ] = toPlanPoint({x: 0, z: 0, yaw: -yaw}, other.x - frame.x, other.z - frame.z);
+  const cosine = Math.abs(getCosine((other.yaw ?? 0) - yaw));
+  const sine = Math.sqrt(1 - cosine * cosine);
+  return Math.max(
+    Math.abs(offsetX) - (frame.width + other.width * cosine + other.depth * sine) / 2,
+    Math.abs(offsetZ) - (frame.depth + other.width * sine + other.depth * cosine) / 2,
+  );
 }
 
 /** The gap between two rectangles along the axis that best separates them. It is negative where they overlap. */
 export function getRectangleGap(first: Footprint, second: Footprint): number {
-  const axisYaws = [first.yaw ?? 0, second.yaw ?? 0].flatMap(yaw => [yaw, yaw + 90]);
-  return Math.max(...axisYaws.map(yaw => Math.abs((second.x - first.x) * getCosine(yaw) - (second.z - first.z) * getSine(yaw)) - getReach(first, yaw) - getReach(second, yaw)));
+  return Math.max(getGapAlongAxes(first, second), getGapAlongAxes(second, first));
 }

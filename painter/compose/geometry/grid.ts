@@ -1,6 +1,7 @@
-import {createBoxField, FAR, type Field, type Footprint, getMagnitude} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, FAR, type Field, type Footprint} from '@veduta/painter/compose/geometry/fields';
 import {LAND} from '@veduta/painter/models/ground/dimensions';
 import {sampleBilinear} from '@veduta/painter/models/ground/landGrid';
+import {getCosine, getSine} from '@veduta/painter/models/kit';
 
 /** A grid reaches this far from the origin, a little beyond the land, so that contours close outside it. */
 export const GRID_REACH = LAND.size / 2 + 2;
@@ -8,6 +9,9 @@ export const GRID_SIZE = 2 * GRID_REACH + 1;
 
 /** The distances of a shape that is added to a grid are exact up to this value. */
 const STAMP_MARGIN = 7;
+const COARSE_STEP = 2;
+const COARSE_SIZE = (2 * GRID_REACH) / COARSE_STEP + 1;
+const EXACT_DISTANCE = 2.5;
 
 /** A field that is stored at every whole unit, so that sampling it costs the same however many shapes it holds. */
 export class DistanceGrid {
@@ -40,9 +44,10 @@ export class DistanceGrid {
 
   /** Unites the grid with `footprint`, or with a `field` whose shape lies within that footprint. */
   addShape(footprint: Footprint, field: Field = createBoxField(footprint)): void {
-    const diagonal = getMagnitude(footprint.width, footprint.depth);
-    const reachX = (footprint.yaw ? diagonal : footprint.width) / 2 + STAMP_MARGIN;
-    const reachZ = (footprint.yaw ? diagonal : footprint.depth) / 2 + STAMP_MARGIN;
+    const {width, depth, yaw = 0} = footprint;
+    const [cosine, sine] = [Math.abs(getCosine(yaw)), Math.abs(getSine(yaw))];
+    const reachX = (width * cosine + depth * sine) / 2 + STAMP_MARGIN;
+    const reachZ = (width * sine + depth * cosine) / 2 + STAMP_MARGIN;
     const lastX = Math.min(GRID_REACH, footprint.x + reachX);
     const lastZ = Math.min(GRID_REACH, footprint.z + reachZ);
     for (let z = Math.max(-GRID_REACH, Math.ceil(footprint.z - reachZ)); z <= lastZ; z++) {
@@ -54,7 +59,13 @@ export class DistanceGrid {
   }
 }
 
-/** Returns an equivalent of `field` that is cheap to sample. */
+/** Returns an equivalent of `field` that is cheap to sample. Away from its outline, where it is smooth, it is interpolated from a coarser grid. */
 export function cacheField(field: Field): Field {
-  return DistanceGrid.fromField(field).sample;
+  const coarse = new Float32Array(COARSE_SIZE ** 2).map((_value, index) =>
+    field((index % COARSE_SIZE) * COARSE_STEP - GRID_REACH, Math.floor(index / COARSE_SIZE) * COARSE_STEP - GRID_REACH),
+  );
+  return DistanceGrid.fromField((x, z) => {
+    const estimate = sampleBilinear(coarse, COARSE_SIZE, (x + GRID_REACH) / COARSE_STEP, (z + GRID_REACH) / COARSE_STEP);
+    return Math.abs(estimate) > EXACT_DISTANCE ? estimate : field(x, z);
+  }).sample;
 }

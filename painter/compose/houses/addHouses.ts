@@ -10,7 +10,7 @@ import {isBehindSight} from '@veduta/painter/compose/sites/sightLines';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 
-const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.75, town: 1, city: 1.3};
+const DENSITY_BY_SIZE: Record<TownSize, number> = {village: 0.75, town: 1, city: 1.1};
 /** Where water and mountains leave little land, houses shrink by these factors until they make a town. */
 const CRAMPED_SCALES = [0.82, 0.68];
 /** A town is cramped if it has room for less than this fraction of its houses. */

@@ -67,16 +67,22 @@ function searchArrangement(subjects: readonly MeasuredLandmark[], lots: readonly
   const getSharedCost = (placement: Placement): number =>
     sumBy(placements, other => (other.subject === placement.subject ? 0 : getViolationCost(getPairViolation(placement, other)) + getPairCost(placement, other)));
   const ownCosts = placements.map(getOwnCost);
+  let sharedCosts = placements.map(getSharedCost);
 
   for (let step = 0; step < STEPS_PER_SUBJECT; step++) {
     placements.forEach((current, index) => {
       if (isBridge(current.subject.landmark)) return;
       const candidate = perturbPlacement(current, 1 - step / STEPS_PER_SUBJECT, context, random);
-      const ownCost = getOwnCost(candidate, index);
-      const currentCost = ownCosts[index] + getSharedCost(current);
+      const currentCost = ownCosts[index] + sharedCosts[index];
+      // Most candidates break a rule, which rules them out before their other costs are known.
+      const maxViolation = Math.max(0, (currentCost - VIOLATION_COST.fixed) / VIOLATION_COST.perUnit);
+      const violation = getViolation(candidate, context.plan, maxViolation);
+      if (violation > maxViolation) return;
+      const ownCost = getViolationCost(violation) + getPlacementCost(candidate, lots[index], context);
       if (ownCost >= currentCost || ownCost + getSharedCost(candidate) >= currentCost) return;
       placements[index] = candidate;
       ownCosts[index] = ownCost;
+      sharedCosts = placements.map(getSharedCost);
     });
   }
 

@@ -72,8 +72,8 @@ function getWaterMargin({site}: Landmark, reclaimableWidth: number): number {
   return site === 'waterfront' ? WATER_MARGIN - reclaimableWidth : WATER_MARGIN;
 }
 
-/** Returns by how much a placement breaks a rule: it is off the land, in the water, away from the water that it needs, or outside the safe region. */
-export function getViolation({subject, silhouette, footprint, x, z, scale, viewX, viewY}: Placement, {water, railway, reclaimableWidth}: Plan): number {
+/** Returns by how much a placement breaks a rule: it is off the land, in the water, away from the water that it needs, or outside the safe region. It stops counting above `limit`. */
+export function getViolation({subject, silhouette, footprint, x, z, scale, viewX, viewY}: Placement, {water, railway, reclaimableWidth}: Plan, limit = Infinity): number {
   let violation =
     Math.max(0, SAFE_VIEW.left + SAFE_MARGIN - viewX - silhouette.left * scale) +
     Math.max(0, viewX + silhouette.right * scale + SAFE_MARGIN - SAFE_VIEW.right) +
@@ -85,6 +85,7 @@ export function getViolation({subject, silhouette, footprint, x, z, scale, viewX
   const edgeMargin = subject.landmark.site === 'island' ? ISLAND_EDGE_MARGIN : EDGE_MARGIN;
   let waterGap = Infinity;
   for (const point of silhouette.footprintPoints) {
+    if (violation > limit) return violation;
     const pointX = x + point[0] * scale;
     const pointZ = z + point[1] * scale;
     const mayOverhang = subject.landmark.site === 'backdrop' && Math.max(pointX, pointZ) < BACK_EDGE_END;

@@ -71,10 +71,10 @@ function measureColumns({positions, indices}: Mesh, camera: Camera): {left: numb
     column.groundDepth = Math.max(column.groundDepth, groundDepth);
   }
 
+  for (let offset = 0; offset < view.length; offset += 3) addPoint(Math.floor(view[offset]), view[offset + 1], view[offset + 2]);
   for (let corner = 0; corner < indices.length; corner++) {
     const start = indices[corner] * 3;
     const end = indices[corner % 3 === 2 ? corner - 2 : corner + 1] * 3;
-    addPoint(Math.floor(view[start]), view[start + 1], view[start + 2]);
     // A long edge has no vertex in the columns that it crosses.
     for (let columnX = Math.floor(Math.min(view[start], view[end])) + 1; columnX < Math.max(view[start], view[end]); columnX++) {
       const fraction = (columnX - view[start]) / (view[end] - view[start]);

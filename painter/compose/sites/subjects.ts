@@ -2,7 +2,7 @@ import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
-import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, isBridge, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
+import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, isBridge, type LevelOfDetail, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
 /** A landmark, measured and sized for its role in one picture. */
@@ -41,6 +41,8 @@ const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
   city: {height: 46, area: 880, length: 35, scale: 1.4},
 };
 
+/** A silhouette has columns one unit wide, for which coarse curves and terrain are enough. */
+const MEASURING_DETAIL: LevelOfDetail = {...DETAIL_LEVELS.silhouette, minSpacing: 3, magnification: 0.3};
 /** A hill is mostly scenery, so the limits allow for it. */
 const HILL_ALLOWANCE = 1.2;
 const BEST_KNOWN_IMPORTANCE = 1.7;
@@ -74,7 +76,7 @@ function measureSubject(instance: LandmarkInstance, limits: SizeLimits, waterWid
   const span = isBridge(landmark) ? fitSpan(landmark, landmark.site === 'gorge' ? Math.min(waterWidth, MAX_GORGE_WIDTH) : waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
   const stretch = isBackdrop ? BACKDROP_STRETCH : NO_STRETCH;
-  const builder = new Builder({detail: DETAIL_LEVELS.silhouette});
+  const builder = new Builder({detail: MEASURING_DETAIL});
   builder.addModel(createLandmarkModel(landmark, span), {kind: 'landmark', seed, scale: stretch});
   const mesh = builder.toMesh();
   const standingYaws = isBackdrop ? BACKDROP_YAWS : (landmark.yaws ?? DEFAULT_YAWS);

@@ -5,7 +5,7 @@ export type Color = number;
 
 /** Returns the red, green and blue channels, each from 0 to 1. */
 export function splitColor(color: Color): [red: number, green: number, blue: number] {
-  return [(color >> 16) / 255, ((color >> 8) & 255) / 255, (color & 255) / 255];
+  return [getChannel(color, 16), getChannel(color, 8), getChannel(color, 0)];
 }
 
 function toByte(channel: number): number {
@@ -16,14 +16,16 @@ function joinChannels(red: number, green: number, blue: number): Color {
   return (toByte(red) << 16) | (toByte(green) << 8) | toByte(blue);
 }
 
+function getChannel(color: Color, shift: number): number {
+  return ((color >> shift) & 255) / 255;
+}
+
 export function mixColors(start: Color, end: Color, fraction: number): Color {
-  const from = splitColor(start);
-  const to = splitColor(end);
-  return joinChannels(interpolate(from[0], to[0], fraction), interpolate(from[1], to[1], fraction), interpolate(from[2], to[2], fraction));
+  const mixChannel = (shift: number): number => interpolate(getChannel(start, shift), getChannel(end, shift), fraction);
+  return joinChannels(mixChannel(16), mixChannel(8), mixChannel(0));
 }
 
 /** Darkens `color` with a `factor` below 1 and lightens it with one above. */
 export function scaleColor(color: Color, factor: number): Color {
-  const channels = splitColor(color);
-  return joinChannels(channels[0] * factor, channels[1] * factor, channels[2] * factor);
+  return joinChannels(getChannel(color, 16) * factor, getChannel(color, 8) * factor, getChannel(color, 0) * factor);
 }

@@ -19,7 +19,7 @@ export interface LevelOfDetail {
 
 export const DETAIL_LEVELS = {
   near: {finestPart: 'fine', minThickness: 0.02, minSpacing: 0, hasSolidLattices: false, magnification: 6},
-  full: {finestPart: 'trim', minThickness: 0.06, minSpacing: 0, hasSolidLattices: false, magnification: 1},
+  full: {finestPart: 'trim', minThickness: 0.06, minSpacing: 0.26, hasSolidLattices: false, magnification: 1},
   medium: {finestPart: 'feature', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false, magnification: 1},
   low: {finestPart: 'feature', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true, magnification: 1},
   silhouette: {finestPart: 'silhouette', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true, magnification: 1},

@@ -6,6 +6,9 @@ import {Random} from '@veduta/painter/models/kit/random';
 import {applyPose, type Pose} from '@veduta/painter/models/kit/transform';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
+/** Allows for a taper, and for a perspective camera that sees one model from slightly different sides. */
+const TURNED_AWAY_COSINE = -0.2;
+
 export interface RingLayout extends Pose {
   count: number;
   /** Each frame stands this far from the axis. */
@@ -130,6 +133,11 @@ export class FrameBuilder {
   /** Like `forEachEdge`, but skips the walls that face away from the camera. */
   forEachFacade(plan: Polygon, build: (facade: Facade) => void): void {
     this.forEachEdge(plan, facade => this.addIfFacingCamera([0, 0, 1], () => build(facade)));
+  }
+
+  /** Tells whether a surface that faces along `normal` is turned well away from the camera. */
+  isTurnedAway(normal: Point3): boolean {
+    return !this.writer.isFacingCamera(normal, TURNED_AWAY_COSINE);
   }
 
   /** Runs `build` only if the camera sees a surface that faces along `normal`. */

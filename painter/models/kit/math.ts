@@ -47,10 +47,11 @@ export function sampleRange<Sample>(count: number, getSample: (fraction: number,
 
 /** Interpolates linearly in `[input, output]` rows sorted by input. Beyond the table, the nearest row holds. */
 export function interpolateTable(table: readonly (readonly [number, number])[], input: number): number {
-  const nextIndex = table.findIndex(row => row[0] > input);
+  let nextIndex = 0;
+  while (nextIndex < table.length && table[nextIndex][0] <= input) nextIndex++;
   if (nextIndex === 0) return table[0][1];
-  if (nextIndex === -1) return table[table.length - 1][1];
-  const [startInput, startOutput] = table[nextIndex - 1];
-  const [endInput, endOutput] = table[nextIndex];
-  return interpolate(startOutput, endOutput, (input - startInput) / (endInput - startInput));
+  if (nextIndex === table.length) return table[table.length - 1][1];
+  const start = table[nextIndex - 1];
+  const end = table[nextIndex];
+  return interpolate(start[1], end[1], (input - start[0]) / (end[0] - start[0]));
 }

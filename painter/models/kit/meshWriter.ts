@@ -20,6 +20,12 @@ export interface ObjectTags {
   environment?: Environment;
 }
 
+/** A transform in column-major typed arrays, which are several times faster to read than its nested tuples. */
+interface Matrices {
+  position: Float64Array;
+  normal: Float64Array;
+}
+
 /** Packs four bytes so that they lie in this order in little-endian memory. */
 function packBytes(first: number, second: number, third: number, fourth: number): number {
   return (first & 255) | ((second & 255) << 8) | ((third & 255) << 16) | (fourth << 24);
@@ -49,9 +55,12 @@ export class MeshWriter {
   private floodlights = new Int32Array(INITIAL_VERTEX_CAPACITY);
   private tags = new Int32Array(INITIAL_VERTEX_CAPACITY);
   private indices = new Uint32Array(INITIAL_VERTEX_CAPACITY * 3);
+  private packedNormal = 0;
   private packedColor = 0;
   private packedFloodlight = 0;
   private packedTags = 0;
+  private readonly matrices: Matrices = {position: new Float64Array(12), normal: new Float64Array(9)};
+  private matrixSource: Transform | null = null;
 
   /** `viewDirection` points towards the camera. It is null for a mesh that is seen from every side. */
   constructor(
@@ -90,22 +99,33 @@ export class MeshWriter {
     return !this.detail.hasUndersides || applyBasis(this.transform.normalAxes, ...normal)[1] >= 0;
   }
 
-  /** Appends a vertex in local coordinates. `normal` may have any length. This is the hot path, so it allocates nothing. */
-  addVertex(point: Point3, normal: Point3): void {
-    if (this.vertexCount === this.tags.length) this.growVertexArrays();
-    const {origin, axes, normalAxes} = this.transform;
-    const index = this.vertexCount++;
-    for (let axis = 0; axis < 3; axis++) {
-      this.positions[index * 3 + axis] = origin[axis] + axes[0][axis] * point[0] + axes[1][axis] * point[1] + axes[2][axis] * point[2];
-    }
-    const x = normalAxes[0][0] * normal[0] + normalAxes[1][0] * normal[1] + normalAxes[2][0] * normal[2];
-    const y = normalAxes[0][1] * normal[0] + normalAxes[1][1] * normal[1] + normalAxes[2][1] * normal[2];
-    const z = normalAxes[0][2] * normal[0] + normalAxes[1][2] * normal[1] + normalAxes[2][2] * normal[2];
+  /** Sets the local normal, of any length, of the points that follow. */
+  setNormal(localX: number, localY: number, localZ: number): void {
+    const matrix = this.getMatrices().normal;
+    const x = matrix[0] * localX + matrix[3] * localY + matrix[6] * localZ;
+    const y = matrix[1] * localX + matrix[4] * localY + matrix[7] * localZ;
+    const z = matrix[2] * localX + matrix[5] * localY + matrix[8] * localZ;
     const byteScale = 127 / Math.sqrt(x * x + y * y + z * z);
-    this.normals[index] = packBytes(Math.round(x * byteScale), Math.round(y * byteScale), Math.round(z * byteScale), 0);
+    this.packedNormal = packBytes(Math.round(x * byteScale), Math.round(y * byteScale), Math.round(z * byteScale), 0);
+  }
+
+  /** Appends a vertex in local coordinates, with the current normal. This is the hot path, so it allocates nothing. */
+  addPoint(x: number, y: number, z: number): void {
+    if (this.vertexCount === this.tags.length) this.growVertexArrays();
+    const matrix = this.getMatrices().position;
+    const index = this.vertexCount++;
+    this.positions[index * 3] = matrix[0] * x + matrix[3] * y + matrix[6] * z + matrix[9];
+    this.positions[index * 3 + 1] = matrix[1] * x + matrix[4] * y + matrix[7] * z + matrix[10];
+    this.positions[index * 3 + 2] = matrix[2] * x + matrix[5] * y + matrix[8] * z + matrix[11];
+    this.normals[index] = this.packedNormal;
     this.colors[index] = this.packedColor;
     this.floodlights[index] = this.packedFloodlight;
     this.tags[index] = this.packedTags;
+  }
+
+  addVertex(point: Point3, normal: Point3): void {
+    this.setNormal(normal[0], normal[1], normal[2]);
+    this.addPoint(point[0], point[1], point[2]);
   }
 
   /** Appends a triangle whose vertices are counter-clockwise in local coordinates. */
@@ -115,6 +135,13 @@ export class MeshWriter {
     this.indices[this.indexCount++] = first;
     this.indices[this.indexCount++] = isMirrored ? third : second;
     this.indices[this.indexCount++] = isMirrored ? second : third;
+  }
+
+  /** Joins the last four vertices, which are counter-clockwise. */
+  closeQuad(): void {
+    const first = this.vertexCount - 4;
+    this.addTriangle(first, first + 1, first + 2);
+    this.addTriangle(first, first + 2, first + 3);
   }
 
   /** Returns the scene position of a written vertex. */
@@ -133,6 +160,26 @@ export class MeshWriter {
       tags: new Uint8Array(this.tags.buffer, 0, byteCount),
       indices: this.indices.subarray(0, this.indexCount),
     };
+  }
+
+  private getMatrices(): Matrices {
+    if (this.matrixSource !== this.transform) this.loadMatrices();
+    return this.matrices;
+  }
+
+  private loadMatrices(): void {
+    const {origin, axes, normalAxes} = this.transform;
+    const {position, normal} = this.matrices;
+    // Most frames only move, and share the axes of their parent.
+    const columnCount = axes === this.matrixSource?.axes ? 0 : 3;
+    for (let row = 0; row < 3; row++) {
+      position[9 + row] = origin[row];
+      for (let column = 0; column < columnCount; column++) {
+        position[column * 3 + row] = axes[column][row];
+        normal[column * 3 + row] = normalAxes[column][row];
+      }
+    }
+    this.matrixSource = this.transform;
   }
 
   private growVertexArrays(): void {

@@ -1,8 +1,8 @@
 import {FrameBuilder} from '@veduta/painter/models/kit/frameBuilder';
-import {writeConvexFace, writeFace, writeTwoSidedFace} from '@veduta/painter/models/kit/geometry/face';
+import {writeFace, writeTwoSidedFace} from '@veduta/painter/models/kit/geometry/face';
 import {countRoundSides, writeLathe} from '@veduta/painter/models/kit/geometry/lathe';
 import {type LeafMass, writeLeaves} from '@veduta/painter/models/kit/geometry/leaves';
-import {writeBox, writeLoft, writePrism} from '@veduta/painter/models/kit/geometry/loft';
+import {writeBox, writeLoft, writePanel, writePrism} from '@veduta/painter/models/kit/geometry/loft';
 import {type SkinShape, type SurfacePattern, writeSkin} from '@veduta/painter/models/kit/geometry/skin';
 import {type SphereShape, writeSphere} from '@veduta/painter/models/kit/geometry/sphere';
 import {writeBeam, writeTube} from '@veduta/painter/models/kit/geometry/sweep';
@@ -59,9 +59,7 @@ export class ShapeBuilder extends FrameBuilder {
   /** A flat rectangle on a wall. It stands on its pose, centred in x, and faces +z. */
   addPanel(surface: Surface, options: Pose & Layered & {width: number; height: number}): void {
     const {width, height, layer = 1} = options;
-    const x = width / 2;
-    const z = layer * LAYER_DEPTH;
-    this.writeShape(surface, options, () => writeConvexFace(this.writer, listPoints([-x, 0, z], [x, 0, z], [x, height, z], [-x, height, z])));
+    this.writeShape(surface, options, () => writePanel(this.writer, width, height, layer * LAYER_DEPTH));
   }
 
   /** A flat outline on a wall, facing +z. */

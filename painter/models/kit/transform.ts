@@ -51,8 +51,8 @@ export function applyBasis(basis: Basis, x: number, y: number, z: number): Point
   return [axisX[0] * x + axisY[0] * y + axisZ[0] * z, axisX[1] * x + axisY[1] * y + axisZ[1] * z, axisX[2] * x + axisY[2] * y + axisZ[2] * z];
 }
 
-export function transformPoint(transform: Transform, x: number, y: number, z: number): Point3 {
-  return addVectors(transform.origin, applyBasis(transform.axes, x, y, z));
+export function transformPoint({origin, axes}: Transform, x: number, y: number, z: number): Point3 {
+  return x === 0 && y === 0 && z === 0 ? origin : addVectors(origin, applyBasis(axes, x, y, z));
 }
 
 export function applyPose(parent: Transform, {x = 0, y = 0, z = 0, yaw = 0, pitch = 0, roll = 0, scale = 1}: Pose): Transform {

@@ -1,5 +1,6 @@
 import {
   type Builder,
+  getAreaNormal,
   getLength,
   interpolatePoints,
   interpolateTable,
@@ -12,12 +13,17 @@ import {
   rotatePlan,
   sampleRange,
   scalePolygon,
+  scaleVector,
+  shadeSurface,
   simplifyPath,
   subtractVectors,
   type Surface,
   type SurfacePattern,
 } from '@veduta/painter/models/kit';
 import {pickGlass} from '@veduta/painter/models/parts/surfaces';
+
+/** From this view scale, glass without mullions looks like paint unless its panes have joints. */
+const MIN_GLAZING_BAR_SCALE = 2.2;
 
 export interface GlassTowerOptions extends Pose {
   /** One plan, or the plan at each fraction of the height. Every plan must have the same number of points. */
@@ -49,13 +55,25 @@ export function getTowerSection({plan, height, taper, twist = 0, roofSlope = 0}:
 }
 
 function divideEdges(corners: readonly Point3[], paneCounts: readonly number[]): Point3[] {
-  return corners.flatMap((corner, edge) =>
-    sampleRange(paneCounts[edge], (_fraction, pane) => interpolatePoints(corner, corners[(edge + 1) % corners.length], pane / paneCounts[edge])),
-  );
+  const points: Point3[] = [];
+  corners.forEach((corner, edge) => {
+    for (let pane = 0; pane < paneCounts[edge]; pane++) points.push(interpolatePoints(corner, corners[(edge + 1) % corners.length], pane / paneCounts[edge]));
+  });
+  return points;
 }
 
 function getEdgeLength(corners: readonly Point3[], edge: number): number {
   return getLength(subtractVectors(corners[(edge + 1) % corners.length], corners[edge]));
+}
+
+/** A wall that the camera cannot see at any height only casts a shadow, and needs no panes. */
+function isWallHidden(builder: Builder, frames: readonly Point3[][], edge: number): boolean {
+  const outwardSign = Math.sign(getAreaNormal(frames[1])[1]);
+  return frames.slice(1).every((upper, index) => {
+    const lower = frames[index];
+    const next = (edge + 1) % upper.length;
+    return builder.isTurnedAway(scaleVector(getAreaNormal([lower[edge], lower[next], upper[next], upper[edge]]), outwardSign));
+  });
 }
 
 /** A curtain-walled tower of `glass`, straight, tapered or twisted, whose panes light up one by one. */
@@ -70,7 +88,9 @@ export function addGlassTower(builder: Builder, glass: Surface, options: GlassTo
     const storeyCount = builder.countBays(height, storeyHeight);
     const fractions = [0, ...sampleRange(storeyCount, (_fraction, storey) => [(storey + 1 - spandrelFraction) / storeyCount, (storey + 1) / storeyCount]).flat()];
     const frames = fractions.map(fraction => getTowerSection(options, fraction));
-    const paneCounts = frames[0].map((_corner, edge) => builder.countBays(Math.max(...frames.map(frame => getEdgeLength(frame, edge))), spacing));
+    const paneCounts = frames[0].map((_corner, edge) =>
+      isWallHidden(builder, frames, edge) ? 1 : builder.countBays(Math.max(...frames.map(frame => getEdgeLength(frame, edge))), spacing),
+    );
     const sections = frames.map(frame => divideEdges(frame, paneCounts));
     const addUprights = (surface: Surface, loops: Point3[][], thickness: number): void => {
       const floors = loops.filter((_loop, row) => row % 2 === 0);
@@ -79,6 +99,7 @@ export function addGlassTower(builder: Builder, glass: Surface, options: GlassTo
 
     builder.addSkin(getCell, {sections, creaseAngle: 24});
     if (mullions) builder.addTrim(() => addUprights(mullions, sections, 0.16));
+    else if (builder.viewScale > MIN_GLAZING_BAR_SCALE) addUprights(shadeSurface({...glass, material: 'plaster'}, 0.7), sections, 0.07);
     if (cornerPosts) builder.addFeature(() => addUprights(cornerPosts, frames, 0.5));
   });
 }

@@ -37,14 +37,21 @@ export interface WindowStyle {
 export function addWindow(builder: Builder, options: Pose & WindowStyle & {width: number; height: number}): void {
   const {width, height, shape = 'flat', frame, hasBars = false, shutters} = options;
   const outline = createArch({width, height, shape});
+
+  /** Most windows of a town are rectangles, which cost far less as panels. */
+  function addOpening(surface: Surface, margin: number, layer: number): void {
+    if (shape === 'flat') builder.addPanel(surface, {width: width + 2 * margin, height: height + 2 * margin, layer, y: -margin});
+    else builder.addShape(surface, {outline: insetPolygon(outline, -margin), layer});
+  }
+
   builder.addFeature(() =>
     builder.addAtPose(options, () => {
       const glass = options.glass ?? pickGlass(builder.random);
-      builder.addShape(glass, {outline, layer: 2});
+      addOpening(glass, 0, 2);
       if (shutters) builder.mirrorX(() => builder.addPanel(shutters, {width: width * 0.42, height, x: width * 0.73, layer: 3}));
       if (!frame) return;
       builder.addTrim(() => {
-        if (height < MIN_MOULDED_HEIGHT) builder.addShape(frame, {outline: insetPolygon(outline, -FRAME_WIDTH)});
+        if (height < MIN_MOULDED_HEIGHT) addOpening(frame, FRAME_WIDTH, 1);
         else builder.addWire(frame, {path: liftOutline(insetPolygon(outline, -0.08), 0.05), thickness: 0.2, isClosed: true});
         builder.addByDetail('fine', {
           detailed: () => addWindowJoinery(builder, {width, height, outline, glass, frame, shutters}),

@@ -1,7 +1,7 @@
 import {Earcut} from 'three/src/extras/Earcut.js';
 
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
-import {getAreaNormal, getDotProduct, type Point3} from '@veduta/painter/models/kit/vector';
+import {getAreaNormal, getCrossProduct, getDotProduct, type Point3, subtractVectors} from '@veduta/painter/models/kit/vector';
 
 const MIN_SQUARED_AREA = 1e-16;
 
@@ -11,13 +11,30 @@ export function isDegenerate(areaNormal: Point3): boolean {
   return getDotProduct(areaNormal, areaNormal) < MIN_SQUARED_AREA;
 }
 
+function writeFlatVertices(writer: MeshWriter, points: Contour, normal: Point3): void {
+  writer.setNormal(normal[0], normal[1], normal[2]);
+  for (const point of points) writer.addPoint(point[0], point[1], point[2]);
+}
+
+/** Returns a positive number if the corner at `second` turns counter-clockwise about `normal`. */
+function getTurn(first: Point3, second: Point3, third: Point3, normal: Point3): number {
+  return getDotProduct(getCrossProduct(subtractVectors(second, first), subtractVectors(third, second)), normal);
+}
+
+function isConvex(points: Contour, normal: Point3): boolean {
+  return points.every((point, index) => getTurn(point, points[(index + 1) % points.length], points[(index + 2) % points.length], normal) > 0);
+}
+
+function writeFan(writer: MeshWriter, points: Contour, normal: Point3): void {
+  const firstVertex = writer.vertexCount;
+  writeFlatVertices(writer, points, normal);
+  for (let index = 2; index < points.length; index++) writer.addTriangle(firstVertex, firstVertex + index - 1, firstVertex + index);
+}
+
 /** Writes a flat-shaded, convex, counter-clockwise face. */
 export function writeConvexFace(writer: MeshWriter, points: Contour): void {
   const normal = getAreaNormal(points);
-  if (isDegenerate(normal) || writer.isFaceDropped(normal)) return;
-  const firstVertex = writer.vertexCount;
-  for (const point of points) writer.addVertex(point, normal);
-  for (let index = 2; index < points.length; index++) writer.addTriangle(firstVertex, firstVertex + index - 1, firstVertex + index);
+  if (!isDegenerate(normal) && !writer.isFaceDropped(normal)) writeFan(writer, points, normal);
 }
 
 /** Triangulates in the coordinate plane that is most nearly parallel to the face. */
@@ -37,15 +54,20 @@ function triangulateContours(contours: readonly Contour[], normal: Point3): numb
 export function writeFace(writer: MeshWriter, boundary: Contour, holes: readonly Contour[] = []): void {
   const normal = getAreaNormal(boundary);
   if (isDegenerate(normal) || writer.isFaceDropped(normal)) return;
+  if (holes.length === 0 && isConvex(boundary, normal)) {
+    writeFan(writer, boundary, normal);
+    return;
+  }
+
   const points = boundary.concat(...holes);
   const firstVertex = writer.vertexCount;
-  for (const point of points) writer.addVertex(point, normal);
+  writeFlatVertices(writer, points, normal);
   const corners = triangulateContours([boundary, ...holes], normal);
   for (let index = 0; index < corners.length; index += 3) {
     const first = corners[index];
     const second = corners[index + 1];
     const third = corners[index + 2];
-    const isReversed = getDotProduct(getAreaNormal([points[first], points[second], points[third]]), normal) < 0;
+    const isReversed = getTurn(points[first], points[second], points[third], normal) < 0;
     writer.addTriangle(firstVertex + first, firstVertex + (isReversed ? third : second), firstVertex + (isReversed ? second : third));
   }
 }

@@ -1,11 +1,14 @@
 import {DEFAULT_CREASE_DEGREES} from '@veduta/painter/models/kit/geometry/skin';
-import {clamp, getCosine} from '@veduta/painter/models/kit/math';
+import {clamp, getCosine, sampleRange} from '@veduta/painter/models/kit/math';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
-import {createCircle, getEdgeNormal, orientPlan} from '@veduta/painter/models/kit/polygons';
+import {createCircle, getEdgeNormal, orientPlan, type Polygon} from '@veduta/painter/models/kit/polygons';
 import type {Point2} from '@veduta/painter/models/kit/vector';
 
 const CREASE_COSINE = getCosine(DEFAULT_CREASE_DEGREES);
 const MAX_ROUND_SIDES = 96;
+
+/** By their number of sides. */
+export const UNIT_CIRCLES: readonly Polygon[] = sampleRange(MAX_ROUND_SIDES + 1, (_fraction, sides) => createCircle(1, sides));
 
 /** Returns how many sides make a circle of this local radius look round in the picture. */
 export function countRoundSides(writer: MeshWriter, radius: number): number {
@@ -18,7 +21,8 @@ function blendNormals(normal: Point2, neighbor: Point2): Point2 {
 
 function writeRing(writer: MeshWriter, circle: readonly Point2[], [radius, y]: Point2, normal: Point2): void {
   for (const direction of circle) {
-    writer.addVertex([direction[0] * radius, y, direction[1] * radius], [direction[0] * normal[0], normal[1], direction[1] * normal[0]]);
+    writer.setNormal(direction[0] * normal[0], normal[1], direction[1] * normal[0]);
+    writer.addPoint(direction[0] * radius, y, direction[1] * radius);
   }
 }
 
@@ -26,7 +30,7 @@ function writeRing(writer: MeshWriter, circle: readonly Point2[], [radius, y]: P
 export function writeLathe(writer: MeshWriter, profile: readonly Point2[]): void {
   const points = orientPlan([[0, profile[0][1]], ...profile, [0, profile[profile.length - 1][1]]]);
   const sides = countRoundSides(writer, Math.max(...profile.map(point => point[0])));
-  const circle = createCircle(1, sides);
+  const circle = UNIT_CIRCLES[sides];
   const normals = points.slice(1).map((point, index) => getEdgeNormal(points[index], point));
 
   normals.forEach((normal, index) => {

@@ -2,11 +2,11 @@ import {type Color, mixColors, scaleColor} from '@veduta/painter/models/kit/colo
 import {clamp, getCosine, getSine, GOLDEN_ANGLE_DEGREES, type Range} from '@veduta/painter/models/kit/math';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
 import type {Random} from '@veduta/painter/models/kit/random';
-import {addVectors, getCrossProduct, normalizeVector, type Point3, scaleVector, subtractVectors} from '@veduta/painter/models/kit/vector';
+import {addVectors, getCrossProduct, normalizeVector, type Point3, scaleVector} from '@veduta/painter/models/kit/vector';
 
 /** The leaf count of a mass whose radius is one view unit, and the exponent by which it grows with that radius. */
-const UNIT_LEAF_COUNT = 52;
-const LEAF_COUNT_EXPONENT = 1.45;
+const UNIT_LEAF_COUNT = 40;
+const LEAF_COUNT_EXPONENT = 1.58;
 const MIN_LEAF_COUNT = 8;
 const MAX_LEAF_COUNT = 1500;
 const MAX_CLUSTER_COUNT = 24;
@@ -41,13 +41,12 @@ function pickOffset(random: Random): Point3 {
 function writeLeaf(writer: MeshWriter, center: Point3, facing: Point3, shadingNormal: Point3, halfLength: number, random: Random): void {
   const along = scaleVector(normalizeVector(getCrossProduct(facing, pickOffset(random))), halfLength);
   const across = scaleVector(getCrossProduct(facing, along), writer.isFacingCamera(facing) ? LEAF_ASPECT_RATIO : -LEAF_ASPECT_RATIO);
-  const firstVertex = writer.vertexCount;
-  writer.addVertex(addVectors(center, along), shadingNormal);
-  writer.addVertex(addVectors(center, across), shadingNormal);
-  writer.addVertex(subtractVectors(center, along), shadingNormal);
-  writer.addVertex(subtractVectors(center, across), shadingNormal);
-  writer.addTriangle(firstVertex, firstVertex + 1, firstVertex + 2);
-  writer.addTriangle(firstVertex, firstVertex + 2, firstVertex + 3);
+  writer.setNormal(shadingNormal[0], shadingNormal[1], shadingNormal[2]);
+  for (const sign of [1, -1]) {
+    writer.addPoint(center[0] + sign * along[0], center[1] + sign * along[1], center[2] + sign * along[2]);
+    writer.addPoint(center[0] + sign * across[0], center[1] + sign * across[1], center[2] + sign * across[2]);
+  }
+  writer.closeQuad();
 }
 
 /** Writes clusters of leaves on a sphere around the origin. The larger it is in the picture, the more and finer they are. */

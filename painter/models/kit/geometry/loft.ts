@@ -2,7 +2,7 @@ import {type Contour, writeConvexFace, writeFace} from '@veduta/painter/models/k
 import {writeSkin} from '@veduta/painter/models/kit/geometry/skin';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
 import {createRectangle, insetPolygon, liftPlan, orientPlan, type Polygon} from '@veduta/painter/models/kit/polygons';
-import type {Point2} from '@veduta/painter/models/kit/vector';
+import {getAreaNormal, type Point2, type Point3} from '@veduta/painter/models/kit/vector';
 
 /** A plan with more points than this may hold curves, which need smooth shading. */
 const MAX_FACETED_POINT_COUNT = 12;
@@ -15,13 +15,30 @@ export function writeBand(writer: MeshWriter, lower: Contour, upper: Contour): v
   }
 }
 
+function createUnitBoxFaces(): {corners: Contour; normal: Point3}[] {
+  const [bottom, top] = [0, 1].map(y => liftPlan(createRectangle(1, 1), y));
+  const sides = bottom.map((corner, index) => [corner, bottom[(index + 1) % 4], top[(index + 1) % 4], top[index]]);
+  return [...sides, top, bottom.toReversed()].map(corners => ({corners, normal: getAreaNormal(corners)}));
+}
+
+const UNIT_BOX_FACES = createUnitBoxFaces();
+
 export function writeBox(writer: MeshWriter, width: number, height: number, depth: number): void {
-  const plan = createRectangle(width, depth);
-  const bottom = liftPlan(plan, 0);
-  const top = liftPlan(plan, height);
-  writeBand(writer, bottom, top);
-  writeConvexFace(writer, top);
-  writeConvexFace(writer, bottom.reverse());
+  for (const {corners, normal} of UNIT_BOX_FACES) {
+    if (writer.isFaceDropped(normal)) continue;
+    writer.setNormal(normal[0], normal[1], normal[2]);
+    for (const corner of corners) writer.addPoint(corner[0] * width, corner[1] * height, corner[2] * depth);
+    writer.closeQuad();
+  }
+}
+
+/** Writes an upright rectangle at `z` that stands on y = 0 and faces +z. */
+export function writePanel(writer: MeshWriter, width: number, height: number, z: number): void {
+  const [{corners, normal}] = UNIT_BOX_FACES;
+  if (writer.isFaceDropped(normal)) return;
+  writer.setNormal(0, 0, 1);
+  for (const corner of corners) writer.addPoint(corner[0] * width, corner[1] * height, z);
+  writer.closeQuad();
 }
 
 /** Sweeps `plan` through `[y, inset]` rings and caps both ends. A single ring gives a flat, upward face. */

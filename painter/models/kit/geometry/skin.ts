@@ -2,7 +2,7 @@ import {type Contour, isDegenerate, writeFace} from '@veduta/painter/models/kit/
 import type {Surface} from '@veduta/painter/models/kit/materials';
 import {getCosine} from '@veduta/painter/models/kit/math';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
-import {addVectors, getAreaNormal, getDotProduct, normalizeVector, type Point3, scaleVector} from '@veduta/painter/models/kit/vector';
+import {getAreaNormal, getDotProduct, normalizeVector, type Point3, scaleVector} from '@veduta/painter/models/kit/vector';
 
 /** Faces that meet at less than this angle are shaded as one curved surface. */
 export const DEFAULT_CREASE_DEGREES = 32;
@@ -19,6 +19,16 @@ export interface SkinShape {
   creaseAngle?: number;
 }
 
+interface CellGrid {
+  cells: Contour[][];
+  normals: Point3[][];
+  isOpen: boolean;
+  creaseCosine: number;
+}
+
+/** Leaves a corner with its cell's normal when every neighbor is creased. */
+const OWN_NORMAL_WEIGHT = 0.001;
+
 /** The row and column offsets of a cell's corners, counter-clockwise. */
 const CORNER_ROWS = [0, 0, 1, 1];
 const CORNER_COLUMNS = [0, 1, 1, 0];
@@ -28,34 +38,42 @@ function getCellCorners(sections: readonly Contour[], row: number, column: numbe
   return [sections[row][column], sections[row][nextColumn], sections[row + 1][nextColumn], sections[row + 1][column]];
 }
 
-/** A closed surface encloses a negative volume when its faces point inwards. */
-function isInsideOut(faces: readonly Contour[]): boolean {
-  return faces.reduce((volume, face) => volume + getDotProduct(face[0], getAreaNormal(face)), 0) < 0;
+/** Returns six times the volume that `faces` add to a closed surface. The sum is negative when they point inwards. */
+function sumVolumes(faces: readonly Contour[], areaNormals: readonly Point3[]): number {
+  return faces.reduce((volume, face, index) => volume + getDotProduct(face[0], areaNormals[index]), 0);
 }
 
-/** Sums the normals of those cells around a grid point that meet `cellNormal` without a crease. */
-function getCornerNormal(normals: Point3[][], cellNormal: Point3, row: number, column: number, isOpen: boolean, creaseCosine: number): Point3 {
+/** Sets the sum of the normals of those cells around a grid point that meet `cellNormal` without a crease. */
+function setCornerNormal(writer: MeshWriter, {normals, isOpen, creaseCosine}: CellGrid, cellNormal: Point3, row: number, column: number, side: number): void {
   const columnCount = normals[0].length;
-  let sum = scaleVector(cellNormal, 0.001);
+  let x = cellNormal[0] * OWN_NORMAL_WEIGHT;
+  let y = cellNormal[1] * OWN_NORMAL_WEIGHT;
+  let z = cellNormal[2] * OWN_NORMAL_WEIGHT;
   for (let corner = 0; corner < 4; corner++) {
     const neighborColumn = column - CORNER_COLUMNS[corner];
     const neighborRow = row - CORNER_ROWS[corner];
     const isOutside = neighborRow < 0 || neighborRow === normals.length || (isOpen && (neighborColumn < 0 || neighborColumn === columnCount));
     if (isOutside) continue;
     const normal = normals[neighborRow][(neighborColumn + columnCount) % columnCount];
-    if (getDotProduct(normal, cellNormal) > creaseCosine) sum = addVectors(sum, normal);
+    if (getDotProduct(normal, cellNormal) <= creaseCosine) continue;
+    x += normal[0];
+    y += normal[1];
+    z += normal[2];
   }
-  return sum;
+  writer.setNormal(x * side, y * side, z * side);
 }
 
-function writeCell(writer: MeshWriter, corners: Contour, normals: Contour, side: number): void {
-  const firstVertex = writer.vertexCount;
+/** `side` is 1 for the cell's front, and -1 for its back. */
+function writeCell(writer: MeshWriter, grid: CellGrid, row: number, column: number, side: number): void {
+  const normal = grid.normals[row][column];
+  if ((grid.isOpen || writer.dropsBackFaces) && !writer.isFacingCamera(scaleVector(normal, side))) return;
   for (let step = 0; step < 4; step++) {
     const corner = (4 + side * step) % 4;
-    writer.addVertex(corners[corner], scaleVector(normals[corner], side));
+    const point = grid.cells[row][column][corner];
+    setCornerNormal(writer, grid, normal, row + CORNER_ROWS[corner], column + CORNER_COLUMNS[corner], side);
+    writer.addPoint(point[0], point[1], point[2]);
   }
-  writer.addTriangle(firstVertex, firstVertex + 1, firstVertex + 2);
-  writer.addTriangle(firstVertex, firstVertex + 2, firstVertex + 3);
+  writer.closeQuad();
 }
 
 /** Writes the surface through `sections`. It faces outwards whichever way they are wound. */
@@ -64,20 +82,16 @@ export function writeSkin(writer: MeshWriter, {sections, isOpen = false, creaseA
   const areaNormals = cells.map(rowCells => rowCells.map(getAreaNormal));
   const normals = areaNormals.map(rowNormals => rowNormals.map(normal => (isDegenerate(normal) ? normal : normalizeVector(normal))));
   const caps = isOpen ? [] : [sections[0].toReversed(), sections[sections.length - 1]];
-  const outerSide = !isOpen && isInsideOut(caps.concat(...cells)) ? -1 : 1;
+  const volume = cells.reduce((sum, rowCells, row) => sum + sumVolumes(rowCells, areaNormals[row]), sumVolumes(caps, caps.map(getAreaNormal)));
+  const outerSide = !isOpen && volume < 0 ? -1 : 1;
   const sides = isOpen ? [1, -1] : [outerSide];
-  const creaseCosine = getCosine(creaseAngle);
+  const grid = {cells, normals, isOpen, creaseCosine: getCosine(creaseAngle)};
 
   cells.forEach((rowCells, row) =>
     rowCells.forEach((corners, column) => {
       if (pattern) writer.setSurface(pattern(row, column));
-      const normal = normals[row][column];
-      if (isDegenerate(normal)) return;
-      for (const side of sides) {
-        if ((isOpen || writer.dropsBackFaces) && !writer.isFacingCamera(scaleVector(normal, side))) continue;
-        const cornerNormals = corners.map((_point, corner) => getCornerNormal(normals, normal, row + CORNER_ROWS[corner], column + CORNER_COLUMNS[corner], isOpen, creaseCosine));
-        writeCell(writer, corners, cornerNormals, side);
-      }
+      if (isDegenerate(normals[row][column])) return;
+      for (const side of sides) writeCell(writer, grid, row, column, side);
     }),
   );
   for (const cap of caps) writeFace(writer, outerSide > 0 ? cap : cap.toReversed());

@@ -1,6 +1,6 @@
 import {getCosine, getSine, sampleRange} from '@veduta/painter/models/kit/math';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
-import {addVectors, getAreaNormal, normalizeVector, type Point3, scaleVector} from '@veduta/painter/models/kit/vector';
+import {addVectors, getAreaNormal, normalizeVector, type Point3} from '@veduta/painter/models/kit/vector';
 
 type Corners = readonly [number, number, number];
 
@@ -65,11 +65,14 @@ export interface SphereShape {
   normalBias?: Point3;
 }
 
-export function writeSphere(writer: MeshWriter, {radius, subdivision, normalBias}: SphereShape): void {
+export function writeSphere(writer: MeshWriter, {radius, subdivision, normalBias = [0, 0, 0]}: SphereShape): void {
   const viewRadius = radius * writer.viewScale;
   const {points, faces} = ICOSPHERES[subdivision ?? MAX_RADIUS_BY_SUBDIVISION.findIndex(maxRadius => viewRadius <= maxRadius)];
   const firstVertex = writer.vertexCount;
-  for (const point of points) writer.addVertex(scaleVector(point, radius), normalBias ? addVectors(point, normalBias) : point);
+  for (const point of points) {
+    writer.setNormal(point[0] + normalBias[0], point[1] + normalBias[1], point[2] + normalBias[2]);
+    writer.addPoint(point[0] * radius, point[1] * radius, point[2] * radius);
+  }
   for (const {corners, normal} of faces) {
     if (!writer.isFaceDropped(normal)) writer.addTriangle(firstVertex + corners[0], firstVertex + corners[1], firstVertex + corners[2]);
   }

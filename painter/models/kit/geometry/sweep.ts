@@ -1,8 +1,8 @@
 import {writeConvexFace} from '@veduta/painter/models/kit/geometry/face';
-import {countRoundSides} from '@veduta/painter/models/kit/geometry/lathe';
+import {countRoundSides, UNIT_CIRCLES} from '@veduta/painter/models/kit/geometry/lathe';
 import {writeBand} from '@veduta/painter/models/kit/geometry/loft';
 import type {MeshWriter} from '@veduta/painter/models/kit/meshWriter';
-import {createCircle, createRectangle} from '@veduta/painter/models/kit/polygons';
+import {createRectangle} from '@veduta/painter/models/kit/polygons';
 import {applyBasis, type Basis} from '@veduta/painter/models/kit/transform';
 import {addVectors, getCrossProduct, normalizeVector, type Point3, scaleVector, subtractVectors} from '@veduta/painter/models/kit/vector';
 
@@ -39,7 +39,7 @@ export function writeBeam(writer: MeshWriter, from: Point3, to: Point3, thicknes
 /** Writes a smooth, round member with one radius per point of `path`. */
 export function writeTube(writer: MeshWriter, path: readonly Point3[], radii: readonly number[]): void {
   const lastIndex = path.length - 1;
-  const circle = createCircle(1, countRoundSides(writer, Math.max(...radii)));
+  const circle = UNIT_CIRCLES[countRoundSides(writer, Math.max(...radii))];
   const directions = path.map((_point, index) => normalizeVector(subtractVectors(path[Math.min(lastIndex, index + 1)], path[Math.max(0, index - 1)])));
   const firstVertex = writer.vertexCount;
 
