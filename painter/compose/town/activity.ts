@@ -35,7 +35,7 @@ interface ActivitySetting extends Pick<Activity, 'isSolemn'> {
 const CROWD_BY_TIME: Record<WeatherPhrase['time'], number> = {day: 1, golden: 1, dawn: 0.4, night: 0.45};
 const CROWD_BY_PRECIPITATION: Record<WeatherPhrase['precipitation'], number> = {none: 1, drizzle: 0.85, rain: 0.75, downpour: 0.45, thunderstorm: 0.25, sleet: 0.5, snow: 0.75};
 
-const PEDESTRIANS: Record<Outfit, PropId> = {summer: 'person', mild: 'person', rain: 'personWithUmbrella', winter: 'personInCoat'};
+const PEDESTRIANS: Record<Outfit, PropId> = {summer: 'person', mild: 'person', robes: 'person', rain: 'personWithUmbrella', winter: 'personInCoat'};
 
 export function getActivity({place, landmarkIds, phrase, seed}: Brief, {character, hasOpenWater, isSolemn}: ActivitySetting): Activity {
   const {precipitation, warmth, wind, sky, time} = phrase;

@@ -1,11 +1,15 @@
+import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
+import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
 import type {Environment, Outfit} from '@veduta/painter/models/kit';
 
 const FALLING_SNOW_DEPTH = 0.55;
 /** Snow settles once it has stopped falling. */
 const LYING_SNOW_DEPTH = 0.45;
+/** The regions where long, loose clothes are usual in the heat. */
+const ROBE_KITS: readonly HouseKitId[] = ['arabian', 'persian', 'medina', 'sahelian', 'southAsian', 'southIndian'];
 
 /** Tells whether snow covers the ground, falling or not. */
 export function hasSnowCover({precipitation, hasLyingSnow = false}: WeatherPhrase): boolean {
@@ -24,6 +28,11 @@ export function chooseOutfit(phrase: WeatherPhrase): Outfit {
   return warmth === 'mild' ? 'mild' : 'summer';
 }
 
+function chooseRegionalOutfit({place, phrase}: Pick<Brief, 'place' | 'phrase'>): Outfit {
+  const outfit = chooseOutfit(phrase);
+  return (outfit === 'summer' || outfit === 'mild') && ROBE_KITS.includes(chooseHouseKit(place)) ? 'robes' : outfit;
+}
+
 export function describeEnvironment(brief: Pick<Brief, 'place' | 'localTime' | 'phrase'>, character: NeighborhoodCharacter | null): Environment {
-  return {foliage: getFoliageState(brief), isArid: getBiome(brief.place) === 'desert', snowDepth: getSnowDepth(brief.phrase), outfit: chooseOutfit(brief.phrase), character};
+  return {foliage: getFoliageState(brief), isArid: getBiome(brief.place) === 'desert', snowDepth: getSnowDepth(brief.phrase), outfit: chooseRegionalOutfit(brief), character};
 }

@@ -7,7 +7,7 @@ import type {Surface} from '@veduta/painter/models/kit/materials';
 export const FOLIAGE_STATES = ['spring', 'summer', 'autumn', 'bare'] as const;
 export type FoliageState = (typeof FOLIAGE_STATES)[number];
 
-export const OUTFITS = ['summer', 'mild', 'rain', 'winter'] as const;
+export const OUTFITS = ['summer', 'mild', 'robes', 'rain', 'winter'] as const;
 export type Outfit = (typeof OUTFITS)[number];
 
 export const TOWER_STYLES = ['american', 'estate', 'chinese', 'tropical', 'panel', 'desert'] as const;

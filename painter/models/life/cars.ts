@@ -1,6 +1,6 @@
 import {type Builder, type Color, createCircle, createRectangle, liftOutline, listPoints} from '@veduta/painter/models/kit';
 import {addNearCar, addNearVan} from '@veduta/painter/models/life/near/cars';
-import {CREAM, createFabric, createPaint, TOY_COLORS} from '@veduta/painter/models/life/palette';
+import {CREAM, createFabric, createPaint, TOY_COLORS, TUK_TUK_COLORS, TUK_TUK_HOOD} from '@veduta/painter/models/life/palette';
 import {addRider} from '@veduta/painter/models/life/people';
 import {addHeadlamp, addRunningGear, addWheel, CAR_GLASS, type CarOptions, TAXI_SIGN} from '@veduta/painter/models/life/vehicleParts';
 import {DARK_IRON, STEEL, TIMBER} from '@veduta/painter/models/parts';
@@ -68,8 +68,8 @@ export function addTractor(builder: Builder): void {
 }
 
 export function addTukTuk(builder: Builder): void {
-  const paint = createPaint(builder.random.pickItem([0x2c9458, 0x2c9458, 0x3070c0]));
-  const hood = createFabric(0xf6c830);
+  const paint = createPaint(builder.random.pickItem(TUK_TUK_COLORS));
+  const hood = createFabric(TUK_TUK_HOOD);
   builder.addPrism(paint, {plan: listPoints([-0.95, 0.58], [0.4, 0.58], [1, 0.28], [1, -0.28], [0.4, -0.58], [-0.95, -0.58]), height: 0.58, y: 0.22});
   builder.addBox(hood, {width: 0.4, height: 0.7, depth: 1.14, x: -0.75, y: 0.8});
   builder.addBox(CAR_GLASS, {width: 0.08, height: 0.72, depth: 0.75, x: 0.8, y: 0.8, roll: 10});

@@ -3,7 +3,9 @@ import {addBoatLantern, addFunnel, addHull, addMast} from '@veduta/painter/model
 import {CREAM, createFabric, createPaint, TOY_COLORS} from '@veduta/painter/models/life/palette';
 import {addPerson} from '@veduta/painter/models/life/people';
 import {addGlazedDeck} from '@veduta/painter/models/life/vehicleParts';
-import {addBand, addBarrelRoof, DARK_IRON, TIMBER, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addBalustrade, addBand, addBarrelRoof, DARK_IRON, TIMBER, WHITE_PAINT} from '@veduta/painter/models/parts';
+import {addLifebuoy} from '@veduta/painter/models/parts/shopfronts/frontStyles';
+import {addProduceCrate} from '@veduta/painter/models/parts/shopfronts/produce';
 
 const HULL_COLORS = [0x27508a, 0xd8423a, 0x23705f];
 const SIGNAL_RED = createPaint(0xe5483c);
@@ -17,6 +19,7 @@ export function addTourBoat(builder: Builder): void {
       if (index % 2 === 0) addPerson(builder, {x: 0.45, z: builder.random.nextBetween(-0.6, 0.6), scale: 0.75});
     }),
   );
+  builder.addFineDetail(() => addBalustrade(builder, WHITE_PAINT, {plan: createRectangle(6.7, 2, 0.3), height: 0.5, thickness: 0.035, x: -0.9, y: 1.78}));
   addBoatLantern(builder, 2.5, 2);
 }
 
@@ -27,6 +30,7 @@ export function addFerry(builder: Builder): void {
   addGlazedDeck(builder, {length: 5.6, width: 2.3, color: CREAM, x: -0.7, y: 1.95});
   addGlazedDeck(builder, {length: 1.4, width: 1.5, color: CREAM, roofColor: color, height: 0.5, x: 1.1, y: 2.88});
   addFunnel(builder, 0xf0c050, {radius: 0.45, height: 1.2, x: -1.2, y: 2.85});
+  builder.addFineDetail(() => builder.mirrorZ(() => builder.repeatAlong({length: 6, count: 3, x: -0.6, y: 1.9, z: 1.4}, () => addLifebuoy(builder, {scale: 0.6}))));
   addBoatLantern(builder, 1.1, 3.8);
 }
 
@@ -41,8 +45,15 @@ export function addFishingBoat(builder: Builder): void {
     builder.addSphere(createFabric(0x4c8c78), {radius: 0.5, subdivision: 0, x: 0.2, y: 0.7, scale: [1, 0.6, 1]});
   });
   builder.addTrim(() =>
-    builder.mirrorZ(() => builder.repeatAlong({length: 3, count: 3, x: -0.4}, () => builder.addSphere(createPaint(0xf08a30), {radius: 0.2, y: 0.42, z: 1.14}))),
+    builder.mirrorZ(() =>
+      builder.repeatAlong({length: 3, count: 3, x: -0.4}, () => builder.addSphere(createPaint(0xf08a30), {radius: 0.13, y: 0.38, z: 1.14, scale: [1, 1.7, 1]})),
+    ),
   );
+  builder.addFineDetail(() => {
+    addLifebuoy(builder, {x: -1.85, y: 1, yaw: 90, scale: 0.7});
+    addFunnel(builder, CREAM, {radius: 0.08, height: 0.35, x: -1.4, y: 2});
+    for (const z of [-0.3, 0.3]) addProduceCrate(builder, {x: 1.5, y: 0.75, z, scale: 0.8});
+  });
   addBoatLantern(builder, 0.9, 3.9);
 }
 

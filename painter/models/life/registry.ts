@@ -5,6 +5,7 @@ import {addBalloon, addCarousel, addLighthouse} from '@veduta/painter/models/lif
 import {addBicycle, addCar, addClassicCar, addSaloon, addScooter, addTractor, addTukTuk, addVan} from '@veduta/painter/models/life/cars';
 import {addBarge, addFerry, addFishingBoat, addLongtailBoat, addPaddleSteamer, addTourBoat} from '@veduta/painter/models/life/motorBoats';
 import {addNearPedestrian} from '@veduta/painter/models/life/near/people';
+import {addNearTukTuk} from '@veduta/painter/models/life/near/tukTuk';
 import {addNearBicycle, addNearScooter} from '@veduta/painter/models/life/near/twoWheelers';
 import {CREAM, TOY_COLORS} from '@veduta/painter/models/life/palette';
 import {addKiteFlyer, addPerson, addPersonInCoat, addPersonWithUmbrella, addSkater} from '@veduta/painter/models/life/people';
@@ -42,7 +43,7 @@ const PROP_BUILDERS: Record<PropId, Model['build']> = {
   blackTaxi: builder => addSaloon(builder, {color: 0x262a34, cabinLength: 1.9, cabinHeight: 0.58, isTaxi: true}),
   redTaxi: builder => addSaloon(builder, {color: 0xd02c28, roofColor: CREAM, isTaxi: true}),
   classicCar: addClassicCar,
-  tukTuk: addTukTuk,
+  tukTuk: createModelPair(addNearTukTuk, addTukTuk),
   scooter: createModelPair(addNearScooter, addScooter),
   bicycle: createModelPair(addNearBicycle, addBicycle),
 

@@ -1,5 +1,5 @@
 import {type Builder, type Color, createRectangle, listPoints, movePolygon} from '@veduta/painter/models/kit';
-import {addNearBus, addNearDoubleDecker, addNearTram} from '@veduta/painter/models/life/near/transit';
+import {addChassis, addNearBus, addNearDoubleDecker, addNearTram} from '@veduta/painter/models/life/near/transit';
 import {CREAM, createPaint} from '@veduta/painter/models/life/palette';
 import {addPerson} from '@veduta/painter/models/life/people';
 import {addGlazedDeck, addRunningGear} from '@veduta/painter/models/life/vehicleParts';
@@ -62,7 +62,7 @@ export function addTram(builder: Builder, color: Color): void {
 export function addCableCar(builder: Builder): void {
   const length = 4.4;
   const maroon = 0x9c2c30;
-  addCoachBody(builder, maroon, length);
+  builder.addByDetail('fine', {detailed: () => addChassis(builder, createPaint(maroon), length, 0.17), simple: () => addCoachBody(builder, maroon, length)});
   addGlazedDeck(builder, {length: 2.4, width: WIDTH, color: 0xf0d8a0, height: 0.85, x: -0.7, y: WAIST_HEIGHT});
   builder.addLoft(createPaint(CREAM), {plan: createRectangle(length + 0.3, WIDTH + 0.2, 0.3), rings: listPoints([1.9, 0], [2.13, 0.15])});
   builder.addBox(createPaint(maroon), {width: 3.2, height: 0.18, depth: 0.75, y: 2.12});

@@ -1,4 +1,4 @@
-import {type Builder, type Color, createCircle, createRectangle, insetPolygon, listPoints, type Pose, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, type Color, createCircle, createRectangle, insetPolygon, listPoints, type Polygon, type Pose, type Surface} from '@veduta/painter/models/kit';
 import {createPaint} from '@veduta/painter/models/life/palette';
 import {LIT_GLASS, STEEL} from '@veduta/painter/models/parts';
 
@@ -49,6 +49,13 @@ export function addVehicleLights(builder: Builder, length: number): void {
   builder.addLight({radius: 1.8, color: TAIL_LAMP.color, intensity: 1.5, x: -length / 2 - 0.5, y: 0.5});
 }
 
+function addWindowFrames(builder: Builder, paint: Surface, plan: Polygon, height: number): void {
+  builder.addPrism(paint, {plan, height: height * 0.22});
+  builder.forEachEdge(plan, ({width}) =>
+    builder.repeatAlong({length: width, spacing: 0.5, includesEnds: true}, () => builder.addBox(paint, {width: 0.05, height, depth: 0.08, z: -0.04})),
+  );
+}
+
 /** A deck of a bus, tram or boat: a lit band of glass between pillars, under a roof. */
 export function addGlazedDeck(builder: Builder, options: Pose & VehicleSize & {color: Color; roofColor?: Color; height?: number}): void {
   const {length, width, color, roofColor = color, height = 0.68} = options;
@@ -59,5 +66,6 @@ export function addGlazedDeck(builder: Builder, options: Pose & VehicleSize & {c
     builder.addFeature(() =>
       builder.repeatAlong({length: length - width * 0.4, spacing: 0.85, includesEnds: true}, () => builder.addBox(createPaint(color), {width: 0.16, height, depth: width})),
     );
+    builder.addFineDetail(() => addWindowFrames(builder, createPaint(color), plan, height));
   });
 }

@@ -79,8 +79,13 @@ export function createLobes(random: Random, count: number, lobeRadius = 0.55): L
   return [{center: [0, 0.25, 0], radius: lobeRadius * 1.3}, ...ring];
 }
 
+/** Trunks are stout, so that they show in the whole town. Near the camera they are slimmer, and flare at the roots. */
 export function addTrunk(builder: Builder, bark: Surface, height: number, radius = 0.09): void {
-  builder.addTube(bark, {path: listPoints([0, 0, 0], [0.01, height * 0.25, 0], [0, height, 0]), radii: [radius * 1.55, radius, radius * 0.8]});
+  const nearPath = listPoints([0, 0, 0], [0, height * 0.06, 0], [0.02, height * 0.25, 0.01], [0, height * 0.5, 0], [0, height, 0]);
+  builder.addByDetail('fine', {
+    detailed: () => builder.addTube(bark, {path: nearPath, radii: [1.2, 0.8, 0.7, 0.68, 0.55].map(factor => radius * factor)}),
+    simple: () => builder.addTube(bark, {path: listPoints([0, 0, 0], [0.01, height * 0.25, 0], [0, height, 0]), radii: [radius * 1.55, radius, radius * 0.8]}),
+  });
 }
 
 export interface BoughOptions {
@@ -94,7 +99,7 @@ export interface BoughOptions {
 /** Boughs that fork from the trunk and curve upwards. */
 export function addBoughs(builder: Builder, bark: Surface, {count, forkHeight, tipHeight, reach}: BoughOptions): void {
   const path = listPoints([0, forkHeight, 0], [0, interpolate(forkHeight, tipHeight, 0.42), reach * 0.6], [0, tipHeight, reach]);
-  builder.repeatAround({count}, () => builder.addTube(bark, {path, radii: [0.06, 0.03]}));
+  builder.repeatAround({count}, () => builder.addTube(bark, {path, radii: [0.05, 0.025]}));
 }
 
 function addForkedTwig(builder: Builder, bark: Surface, from: Point3, to: Point3, radius: number): void {
@@ -110,7 +115,7 @@ function addForkedTwig(builder: Builder, bark: Surface, from: Point3, to: Point3
 function addBareBranch(builder: Builder, bark: Surface, start: Point3, tip: Point3): void {
   const {random} = builder;
   const elbow = addVectors(interpolatePoints(start, tip, 0.5), [0, -0.1, 0.1]);
-  builder.addTube(bark, {path: [start, elbow, tip], radii: [0.055, 0.014]});
+  builder.addTube(bark, {path: [start, elbow, tip], radii: [0.04, 0.012]});
   function addTwig(from: Point3, side: number, thickness: number): void {
     const to = addVectors(from, [side * random.nextBetween(0.14, 0.32), random.nextBetween(0.22, 0.42), random.nextBetween(-0.12, 0.22)]);
     builder.addByDetail('fine', {detailed: () => addForkedTwig(builder, bark, from, to, thickness * 0.4), simple: () => builder.addBeam(bark, {from, to, thickness})});
@@ -122,7 +127,7 @@ function addBareBranch(builder: Builder, bark: Surface, start: Point3, tip: Poin
 /** A winter tree: a leader with branches in a spiral, whose tips fill the summer crown's outline. */
 export function addBareTree(builder: Builder, bark: Surface, {height, reach}: {height: number; reach: number}): void {
   const branchCount = 10;
-  builder.addTube(bark, {path: listPoints([0, 0, 0], [0.02, height * 0.35, 0], [-0.03, height * 0.65, 0.02], [0, height, 0]), radii: [0.14, 0.09, 0.055, 0.015]});
+  builder.addTube(bark, {path: listPoints([0, 0, 0], [0.02, height * 0.35, 0], [-0.03, height * 0.65, 0.02], [0, height, 0]), radii: [0.11, 0.075, 0.045, 0.012]});
   for (let index = 0; index < branchCount; index++) {
     const up = index / branchCount;
     const tip: Point3 = [0, height * interpolate(0.5, 0.95, up), reach * Math.sqrt(1 - up * up)];

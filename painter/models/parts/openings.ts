@@ -13,7 +13,7 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {DARK_OPENING, pickGlass} from '@veduta/painter/models/parts/surfaces';
-import {addWindowJoinery} from '@veduta/painter/models/parts/windowJoinery';
+import {addGlazingBars, addWindowJoinery} from '@veduta/painter/models/parts/windowJoinery';
 
 const FRAME_WIDTH = 0.13;
 /** From this height an opening's frame projects from the wall. Smaller frames are flat, to save triangles. */
@@ -57,6 +57,10 @@ export function addWindow(builder: Builder, options: Pose & WindowStyle & {width
           detailed: () => addWindowJoinery(builder, {width, height, outline, glass, frame, shutters}),
           simple() {
             if (!hasBars) return;
+            if (height >= MIN_MOULDED_HEIGHT) {
+              addGlazingBars(builder, frame, {width, height, outline, thickness: 0.08});
+              return;
+            }
             builder.addPanel(frame, {width: 0.08, height, layer: 3});
             builder.addPanel(frame, {width, height: 0.07, y: height * 0.64, layer: 3});
           },

@@ -1,8 +1,9 @@
-import {type Builder, type Color, liftOutline, listPoints, type Polygon, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, clipPolygon, type Color, liftOutline, listPoints, type Polygon, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 
 const CURTAIN_COLORS: readonly Color[] = [0xf0e4cc, 0xf0e4cc, 0xd8b890, 0xc07868];
 const CURTAIN_PROBABILITY = 0.55;
 const SLAT_SPACING = 0.14;
+const PANE_SIZE = 0.7;
 const REVEAL_DEPTH = 0.11;
 
 interface WindowJoinery {
@@ -28,6 +29,23 @@ function addSlats(builder: Builder, shutters: Surface, {width, height}: WindowJo
   });
 }
 
+/** Divides the glass within a convex `outline` into panes. */
+export function addGlazingBars(
+  builder: Builder,
+  frame: Surface,
+  {width, height, outline, thickness}: Pick<WindowJoinery, 'width' | 'height' | 'outline'> & {thickness: number},
+): void {
+  function addBars(axis: 0 | 1, start: number, length: number): void {
+    const paneCount = Math.max(2, builder.countBays(length, PANE_SIZE));
+    for (let bar = 1; bar < paneCount; bar++) {
+      const position = start + (length * bar) / paneCount;
+      builder.addShape(frame, {outline: clipPolygon(outline, axis, [position - thickness / 2, position + thickness / 2]), layer: 3.2});
+    }
+  }
+  addBars(0, -width / 2, width);
+  addBars(1, 0, height);
+}
+
 /** What a flat window needs to hold up from the pavement: a projecting surround and sill, a sash, curtains and louvers. */
 export function addWindowJoinery(builder: Builder, joinery: WindowJoinery): void {
   const {width, height, outline, glass, frame, shutters} = joinery;
@@ -35,8 +53,7 @@ export function addWindowJoinery(builder: Builder, joinery: WindowJoinery): void
   builder.addBox(frame, {width: width + 0.3, height: 0.08, depth: 0.2, y: -0.08, z: 0.1});
   if (shutters) addSlats(builder, shutters, joinery);
   if (glass.material !== 'window') return;
-  builder.addPanel(frame, {width: 0.04, height, layer: 3.2});
-  builder.addPanel(frame, {width, height: 0.035, y: height * 0.65, layer: 3.2});
+  addGlazingBars(builder, frame, {width, height, outline, thickness: 0.04});
   const isRectangular = outline.length === 4;
   if (isRectangular && builder.random.nextBoolean(CURTAIN_PROBABILITY)) addCurtains(builder, joinery);
 }

@@ -72,6 +72,8 @@ const drawingProfileSchema = z.object({
   birdCount: z.int().nonnegative(),
   /** The most pixels per view unit in the layers of shadow and ambient light. */
   lightPixelsPerUnit: z.number().positive(),
+  /** The `magnification` of the `town` view's level of detail: finer leaves, curves and terrain. */
+  townMagnification: z.number().positive(),
   /** Of Papercut's sky. */
   skySheetCount: z.int().positive(),
   /** The width of Pixel's grid. It divides the widths of the picture and of its video. */

@@ -52,7 +52,7 @@ export interface Stage extends SceneContext {
 }
 
 export function createStage(passes: PassRenderer, style: StyleDefinition, {layout, isAnimated}: {layout: Layout; isAnimated: boolean}): Stage {
-  const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, style.detail);
+  const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, {...style.detail, magnification: layout.profile.townMagnification});
   bendPlants(scene.staticMesh, layout.wind);
   style.adjustScene?.(scene);
   const meshes = isAnimated ? [scene.staticMesh] : [scene.staticMesh, buildMovingMesh(scene, 0)];

@@ -16,6 +16,7 @@ const SKIRT_PROFILES: Record<Garment, readonly Point2[]> = {
   jacket: listPoints([0.205, -0.06], [0.185, 0.18]),
   dress: listPoints([0.32, -0.36], [0.22, -0.04], [0.145, 0.18]),
   coat: listPoints([0.29, -0.34], [0.225, -0.04], [0.18, 0.18]),
+  robe: listPoints([0.33, -0.72], [0.22, -0.04], [0.18, 0.18]),
 };
 
 const HATS: Record<Hat, (builder: Builder, wardrobe: Wardrobe) => void> = {
@@ -29,6 +30,9 @@ const HATS: Record<Hat, (builder: Builder, wardrobe: Wardrobe) => void> = {
   sunHat(builder, {accessory}) {
     builder.addLathe(STRAW, {profile: listPoints([0.25, 0.05], [0.135, 0.085], [0.115, 0.18], [0, 0.19]), roll: 10});
     builder.addCylinder(accessory, {radius: 0.138, height: 0.035, y: 0.085, x: -0.015, roll: 10});
+  },
+  headscarf(builder, {accessory}) {
+    builder.addSphere(accessory, {radius: 0.15, x: -0.05, y: -0.02, scale: [1, 1.45, 1]});
   },
   cap(builder, {accessory}) {
     builder.addLathe(accessory, {profile: listPoints([0.138, 0.05], [0.115, 0.14], [0, 0.18]), x: -0.01});
@@ -97,7 +101,7 @@ export function addJointedBody(builder: Builder, options: BodyOptions): void {
   const addToLegs = (getPose: (leg: LimbPoses) => Pose, build: () => void): void => addPair(current => solveLegs(current).map(getPose), build);
   const addToArms = (getPose: (arm: LimbPoses) => Pose, build: () => void): void => addPair(current => solveArms(current, lean).map(getPose), build);
 
-  const addThigh = (): void => addBone(builder, garment === 'dress' ? top : trousers, LEG_BONE_LENGTH, [0.092, 0.07]);
+  const addThigh = (): void => addBone(builder, garment === 'dress' || garment === 'robe' ? top : trousers, LEG_BONE_LENGTH, [0.092, 0.07]);
   const addShin = (): void => (hasBareLegs ? addBone(builder, skin, LEG_BONE_LENGTH, [0.058, 0.038]) : addBone(builder, trousers, LEG_BONE_LENGTH, [0.07, 0.052]));
   const addShoe = (): void => builder.addSphere(shoes, {radius: 0.058, x: 0.045, y: -0.028, scale: [2.1, 0.85, 1]});
   const addUpperArm = (): void => addBone(builder, top, ARM_BONE_LENGTH, [0.062, 0.05]);

@@ -12,7 +12,7 @@ const CANE = createFabric(0xd8b070);
 const PORCELAIN = createPaint(0xffffff);
 
 function isOutdoorWeather({environment: {outfit}}: Builder): boolean {
-  return outfit === 'summer' || outfit === 'mild';
+  return outfit !== 'rain' && outfit !== 'winter';
 }
 
 /** A bentwood chair that faces +x. */

@@ -64,7 +64,7 @@ function addRouteDisplay(builder: Builder, length: number, y: number): void {
   });
 }
 
-function addChassis(builder: Builder, paint: Surface, length: number, wheelRadius: number): void {
+export function addChassis(builder: Builder, paint: Surface, length: number, wheelRadius: number): void {
   addBodyShell(builder, {paint, length, width: WIDTH, topLine: listPoints([0, WAIST_HEIGHT], [1, WAIST_HEIGHT]), axleOffset: length * 0.29, wheelRadius, shoulderRadius: 0.02});
   addVehicleEnds(builder, {length, width: WIDTH, lampHeight: 0.52, bumper: BLACK_TRIM});
   builder.addLoft(createPaint(CREAM), {plan: createBodyPlan(length), rings: listPoints([-0.14, -0.015], [-0.07, -0.015]), y: WAIST_HEIGHT});

@@ -9,8 +9,8 @@ const SHIRT_COLORS: readonly Color[] = [...TOY_COLORS, CREAM, CREAM, 0xf2a8b4, 0
 const JACKET_COLORS: readonly Color[] = [...COAT_COLORS, 0x5c80ac, 0x38405c, 0x9c5438, 0xe4d4b4];
 const SHOE_COLORS: readonly Color[] = [0x2c282c, 0x5c3c28, CREAM];
 
-export type Garment = 'shirt' | 'jacket' | 'dress' | 'coat';
-export type Hat = 'none' | 'beanie' | 'sunHat' | 'cap';
+export type Garment = 'shirt' | 'jacket' | 'dress' | 'coat' | 'robe';
+export type Hat = 'none' | 'beanie' | 'sunHat' | 'cap' | 'headscarf';
 export type HairStyle = 'short' | 'long' | 'bun';
 export type Bag = 'none' | 'backpack' | 'shoulderBag';
 
@@ -35,6 +35,7 @@ export interface Wardrobe {
 const CLOTHES_BY_OUTFIT: Record<Outfit, {garments: readonly Garment[]; hats: readonly Hat[]}> = {
   summer: {garments: ['shirt', 'shirt', 'dress'], hats: ['none', 'none', 'none', 'sunHat', 'cap']},
   mild: {garments: ['shirt', 'jacket', 'jacket', 'dress', 'coat'], hats: ['none', 'none', 'none', 'none', 'cap']},
+  robes: {garments: ['robe', 'robe', 'shirt'], hats: ['none', 'headscarf']},
   rain: {garments: ['coat', 'coat', 'jacket'], hats: ['none']},
   winter: {garments: ['coat', 'coat', 'jacket'], hats: ['beanie', 'beanie', 'none']},
 };
