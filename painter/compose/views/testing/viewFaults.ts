@@ -1,4 +1,6 @@
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {getModelName, listSlabsAt} from '@veduta/painter/compose/testing/groundFaults';
+import {type DepthImage, drawTriangle, PIXELS_PER_ROW} from '@veduta/painter/compose/testing/landmarkVisibility';
 import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {SIDES} from '@veduta/painter/compose/views/variation';
 import {createCircle, createLandmarkModel, DETAIL_LEVELS, isBridge, measureModel, type MeshObject, type Point2, type Point3} from '@veduta/painter/models/kit';
