@@ -4,10 +4,10 @@ import {z} from 'zod';
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {addBriefOptions, type BriefOptions, createBrief, createOptionParser, findPlace, parseScale} from '@veduta/painter/host/commands/briefOptions';
-import {runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
+import {getGazetteerPath, runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
 
 async function paintScene(options: BriefOptions & {scale: number; out: string}): Promise<void> {
-  const atlas = await loadAtlas();
+  const atlas = await loadAtlas(getGazetteerPath());
   const place = findPlace(atlas, options.place);
   process.stdout.write(`Painting ${[place.name, place.region, place.countryName].filter(Boolean).join(', ')}\n`);
   const brief = createBrief(atlas, place, options);

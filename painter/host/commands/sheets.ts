@@ -6,7 +6,7 @@ import {STYLES} from '@veduta/domain/sceneOptions';
 import type {ChromiumPainter} from '@veduta/painter/host/chromiumPainter';
 import {addBriefOptions, createOptionParser, parseScale} from '@veduta/painter/host/commands/briefOptions';
 import {joinTiles, type SheetTile} from '@veduta/painter/host/commands/contactSheet';
-import {runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
+import {getGazetteerPath, runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
 import {type PlannedTile, SHEET_PLANS, type SheetPlanOptions} from '@veduta/painter/host/commands/sheetPlans';
 
 interface SheetOptions extends Omit<SheetPlanOptions, 'places'> {
@@ -30,7 +30,7 @@ async function paintTiles(painter: ChromiumPainter, {brief, label}: PlannedTile,
 }
 
 async function paintSheet(sheet: keyof typeof SHEET_PLANS, places: string[], options: SheetOptions): Promise<void> {
-  const allTiles = SHEET_PLANS[sheet](await loadAtlas(), {...options, places: places.length > 0 ? places : [options.place]});
+  const allTiles = SHEET_PLANS[sheet](await loadAtlas(getGazetteerPath()), {...options, places: places.length > 0 ? places : [options.place]});
   const plannedTiles = allTiles.slice(options.skip).slice(0, options.count);
   if (plannedTiles.length === 0) throw new InvalidArgumentError(`--skip is ${options.skip}, but the sheet has only ${allTiles.length} tiles.`);
 
