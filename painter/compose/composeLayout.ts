@@ -5,6 +5,7 @@ import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
+import {addHouseDesigns} from '@veduta/painter/compose/design/houses';
 import {chooseLoopZoom} from '@veduta/painter/compose/loopZoom';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
@@ -84,10 +85,10 @@ export function composeLayout(brief: Brief): Layout {
   };
   const appearance = brief.style === 'miniature' && isBlueHour(brief) ? composeBlueHourAppearance(brief) : composeAppearance(brief);
   // Crops are fractions of the picture, for which two decimals are too few.
-  return {
+  return addHouseDesigns({
     ...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition),
     crops: composition.crops,
     loopZoom: chooseLoopZoom(brief, composition.crops),
     ...appearance,
-  };
+  });
 }

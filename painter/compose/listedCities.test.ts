@@ -26,8 +26,7 @@ describe('the layout of a listed city', () => {
 
     const views = measureLandmarkVisibility(composeCity(id, hashSeed(id)), {propIds: streetLife});
 
-    // A bicycle may fall between the pixels.
-    const visibleIds = views.filter(view => view.area === 0 || view.visibleFraction >= 0.6).map(view => view.id);
+    const visibleIds = views.filter(view => view.visibleFraction >= 0.6).map(view => view.id);
     expect(streetLife.filter(propId => !visibleIds.includes(propId))).toEqual([]);
   });
 

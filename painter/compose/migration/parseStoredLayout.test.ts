@@ -2,6 +2,7 @@ import {describe, expect, it} from 'vitest';
 
 import {storedBriefSchema} from '@veduta/domain/brief';
 import {parseStoredLayout} from '@veduta/painter/compose/migration/parseStoredLayout';
+import {hashSeed} from '@veduta/painter/models/kit';
 import {RELEASE_1_SCENES} from '@veduta/painter/models/scene/testing/release1Scenes';
 
 describe.each(Object.entries(RELEASE_1_SCENES))('the %s scene of release 1.0', (_name, stored) => {
@@ -16,6 +17,15 @@ describe.each(Object.entries(RELEASE_1_SCENES))('the %s scene of release 1.0', (
     expect(layout).toMatchObject({...stored.layout, version: 2});
   });
 
+  // A changed snapshot means that a picture which a user owns would animate differently.
+  it('keeps its design', () => {
+    expect(layout.design).toMatchSnapshot();
+  });
+
+  it("keeps its houses' designs", () => {
+    expect(hashSeed(JSON.stringify(layout.objects.flatMap(({model}) => model.design ?? [])))).toMatchSnapshot();
+  });
+
   it('is unchanged by a second migration', () => {
     expect(parseStoredLayout(layout, brief)).toEqual(layout);
   });
@@ -25,4 +35,11 @@ it('rejects a layout of an unknown version', () => {
   const {brief, layout} = RELEASE_1_SCENES.miniature;
 
   expect(() => parseStoredLayout({...layout, version: 3}, storedBriefSchema.parse(brief))).toThrow('version');
+});
+
+it('names an unknown prop id in its error', () => {
+  const {brief, layout} = RELEASE_1_SCENES.miniature;
+  const objects = [{...layout.objects[0], model: {type: 'prop', id: 'hovercraft'}}];
+
+  expect(() => parseStoredLayout({...layout, objects}, storedBriefSchema.parse(brief))).toThrow('hovercraft');
 });

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
+import {addHouseDesigns} from '@veduta/painter/compose/design/houses';
 import {RELEASE_1_DESIGN_OPTIONS} from '@veduta/painter/compose/design/release1Options';
 import {chooseLoopZoom} from '@veduta/painter/compose/loopZoom';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
@@ -11,6 +12,9 @@ import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
 
 const versionedSchema = z.looseObject({version: z.literal([1, 2])});
+
+/** The error for an unknown model id then names it. */
+const PARSE_OPTIONS = {reportInput: true};
 
 const RELEASE_1_PAPERCUT_MODULUS = 1000;
 
@@ -37,5 +41,6 @@ function addRowDepths(layout: Layout): Layout {
 /** Parses a layout of any released version into the current one. `brief` is the one that it was composed from. */
 export function parseStoredLayout(storedLayout: unknown, brief: Brief): Layout {
   const layout = versionedSchema.parse(storedLayout);
-  return addRowDepths(layoutSchema.parse(layout.version === 1 ? {...layout, ...getVersion2Fields(brief)} : layout));
+  if (layout.version === 2) return layoutSchema.parse(layout, PARSE_OPTIONS);
+  return addHouseDesigns(addRowDepths(layoutSchema.parse({...layout, ...getVersion2Fields(brief)}, PARSE_OPTIONS)));
 }

@@ -1,5 +1,6 @@
 import {HOUSE_KIT_IDS, type HouseKitId} from '@veduta/atlas/listedCity';
 import {PART_SAMPLES} from '@veduta/painter/models/catalog/partSamples';
+import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {TOWN_SIZES} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, interpolate, type Model} from '@veduta/painter/models/kit';
@@ -26,7 +27,7 @@ function addSampleStreet(builder: Builder, kitId: HouseKitId): void {
     const layout = {length: HOUSES_PER_STREET * (kit.width[1] + kit.gap), count: HOUSES_PER_STREET, z: (1 - row) * (kit.depth[1] + STREET_WIDTH)};
     builder.repeatAlong(layout, ({index, count}) => {
       const storeys = Math.round(interpolate(...kit.storeys, (row + (index % 2) * 0.6) / 2.6));
-      kit.buildHouse(builder, {width: kit.width[1], depth: kit.depth[1], storeys, isCorner: index === count - 1, hasShop: index < count / 2, townSize});
+      buildHouse(builder, kit, {width: kit.width[1], depth: kit.depth[1], storeys, isCorner: index === count - 1, hasShop: index < count / 2, townSize});
     });
   });
 }

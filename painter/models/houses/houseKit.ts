@@ -1,4 +1,5 @@
-import type {Builder, Color, Landmark, Range} from '@veduta/painter/models/kit';
+import type {HouseType} from '@veduta/painter/models/houses/parts/houseType';
+import type {Color, Environment, Landmark, Range} from '@veduta/painter/models/kit';
 
 export const TOWN_SIZES = ['village', 'town', 'city'] as const;
 export type TownSize = (typeof TOWN_SIZES)[number];
@@ -31,8 +32,8 @@ export type Centrepiece = Landmark & {faith?: Faith};
 
 /** A region's architecture. */
 export interface HouseKit {
-  /** Varies colours and details with `builder.random`. */
-  buildHouse: (builder: Builder, plot: HousePlot) => void;
+  /** The types that suit a plot. A repeated type is picked more often. */
+  listHouseTypes: (plot: HousePlot, environment: Environment) => readonly HouseType[];
   width: Range;
   depth: Range;
   storeys: Range;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {beforeAll, describe, expect, it} from 'vitest';
 
 import {HOUSE_KIT_IDS} from '@veduta/atlas/listedCity';
+import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {TOWN_SIZES} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {DETAIL_LEVELS, MATERIAL_IDS, measureMesh} from '@veduta/painter/models/kit';
@@ -34,7 +35,7 @@ function hasLitWindow({tags, colors}) {
 }
 
 function inspectHouse(kit, plot, seed) {
-  const buildAt = detail => buildMesh(builder => kit.buildHouse(builder, plot), {seed, detail, viewDirection: VIEW_DIRECTION});
+  const buildAt = detail => buildMesh(builder => buildHouse(builder, kit, plot), {seed, detail, viewDirection: VIEW_DIRECTION});
   const mesh = buildAt(DETAIL_LEVELS.full);
   const coarseMesh = buildAt(DETAIL_LEVELS.low);
   const {minX, maxX, minZ, maxZ, height} = measureMesh(mesh);
@@ -97,7 +98,7 @@ describe.each(HOUSE_KIT_IDS)('a house of the %s kit', kitId => {
 
   it('differs from its neighbours on equal plots', () => {
     const seeds = [1, 2, 3, 4];
-    const hashes = seeds.map(seed => hashMesh(buildMesh(builder => kit.buildHouse(builder, houses[0].plot), {seed, detail: DETAIL_LEVELS.silhouette})));
+    const hashes = seeds.map(seed => hashMesh(buildMesh(builder => buildHouse(builder, kit, houses[0].plot), {seed, detail: DETAIL_LEVELS.silhouette})));
     expect(new Set(hashes).size).toBe(seeds.length);
   });
 });

@@ -4,6 +4,7 @@ import {HOUSE_KIT_IDS} from '@veduta/atlas/listedCity';
 import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {colorSchema} from '@veduta/painter/models/ground/groundSchema';
 import {type StructureId, STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {houseDesignSchema} from '@veduta/painter/models/houses/houseDesign';
 import {TOWN_SIZES} from '@veduta/painter/models/houses/houseKit';
 import {FOLIAGE_STATES} from '@veduta/painter/models/kit';
 import {PROP_IDS} from '@veduta/painter/models/life/registry';
@@ -29,6 +30,8 @@ export const modelReferenceSchema = z.discriminatedUnion('type', [
     isCorner: z.boolean(),
     hasShop: z.boolean(),
     townSize: z.enum(TOWN_SIZES),
+    /** A composer leaves this to `addHouseDesigns`. */
+    design: houseDesignSchema.optional(),
   }),
   z.object({type: z.literal('tree'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema}),
   z.object({type: z.literal('grove'), species: z.enum(TREE_SPECIES), foliage: z.enum(FOLIAGE_STATES), radius: lengthSchema, treeCount: z.int().positive()}),

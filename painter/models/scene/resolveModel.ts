@@ -2,6 +2,7 @@ import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {buildIslet} from '@veduta/painter/models/ground/island';
 import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, type Landmark, type Model, type ObjectKind} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
@@ -42,7 +43,7 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
     case 'centrepiece':
       return {kind: 'landmark', model: createLandmarkModel(getCenterpiece(reference.kit, reference.id))};
     case 'house':
-      return {kind: 'house', model: {build: builder => getHouseKit(reference.kit).buildHouse(builder, reference)}};
+      return {kind: 'house', model: {build: builder => buildHouse(builder, getHouseKit(reference.kit), reference)}};
     case 'tree':
       return {kind: 'plant', model: {build: builder => addTree(builder, reference)}};
     case 'grove':

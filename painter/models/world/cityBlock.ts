@@ -1,5 +1,6 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {bay} from '@veduta/painter/compose/views/aerial/waterPlans';
+import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createRectangle, createTriangle, mixColors, sampleRange, type Surface} from '@veduta/painter/models/kit';
 import {buildSilhouette, findDominantFace} from '@veduta/painter/models/world/dominantFace';
@@ -31,7 +32,7 @@ interface HouseAppearance {
 function sampleAppearance({kit: kitId, storeys}: CityBlockOptions, seed: number): HouseAppearance {
   const kit = getHouseKit(kitId);
   const plot = {width: kit.width[0], depth: kit.depth[0], storeys, isCorner: false, hasShop: false, townSize: 'city'} as const;
-  const mesh = buildSilhouette(builder => kit.buildHouse(builder, plot), seed);
+  const mesh = buildSilhouette(builder => buildHouse(builder, kit, plot), seed);
   const slope = findDominantFace(mesh, normalY => normalY > MAX_WALL_NORMAL && normalY < MIN_FLAT_ROOF_NORMAL);
   const isRoofFlat = !['roof', 'tile'].includes(slope.surface.material);
   const roof = isRoofFlat ? findDominantFace(mesh, normalY => normalY > MAX_WALL_NORMAL) : slope;

@@ -14,7 +14,6 @@ import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {
   type CivicStyle,
   CLAY_TILES,
-  createHouseBuilder,
   DOOR_PAINTS,
   type HouseType,
   LIMEWASHES,
@@ -52,7 +51,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** Africa south of the Sahel: verandas, coloured iron roofs and painted shops. */
 export const african: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.4, 6.6],
   depth: [5.4, 6.2],
   storeys: [1, 3],

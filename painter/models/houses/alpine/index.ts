@@ -6,7 +6,7 @@ import {createClockTower} from '@veduta/painter/models/houses/centrepieces/clock
 import {createGrandHotel} from '@veduta/painter/models/houses/centrepieces/grandHotel';
 import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/parishChurch';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 const ALPINE_CIVIC: CivicStyle = {
   palette: {
@@ -27,7 +27,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** The Alps: chalets, flowered balconies and onion spires. */
 export const alpine: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.8, 6.8],
   depth: [5.6, 6.4],
   storeys: [2, 3],

@@ -9,7 +9,6 @@ import {
   BLUE_PAINTS,
   type CivicStyle,
   CLAY_TILES,
-  createHouseBuilder,
   type HouseType,
   LIMEWASHES,
   listSurfaces,
@@ -40,7 +39,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** The high Andes: white adobe with blue balconies, and orange brick. */
 export const andean: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.8],
   depth: [5.2, 6],
   storeys: [1, 3],

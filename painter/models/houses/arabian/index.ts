@@ -7,7 +7,7 @@ import {createDomedMosque} from '@veduta/painter/models/houses/centrepieces/dome
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {windCatcherHouse} from '@veduta/painter/models/houses/common/windCatcherHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, createHouseBuilder, DESERT_RENDERS, type HouseType, LIMEWASHES, listSurfaces, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, DESERT_RENDERS, type HouseType, LIMEWASHES, listSurfaces, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {GOLD} from '@veduta/painter/models/parts';
 
 const DESERT_STONE: CivicStyle = {
@@ -27,7 +27,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Arabia, the Levant and the Nile: sand-coloured villas and flats. */
 export const arabian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.8],
   depth: [5.6, 6.4],
   storeys: [2, 4],

@@ -13,7 +13,6 @@ import {
   type CivicStyle,
   CLAY_TILES,
   COPPER_ROOFS,
-  createHouseBuilder,
   GREY_TILES,
   type HouseType,
   LIMEWASHES,
@@ -42,7 +41,7 @@ function listHouseTypes({hasShop, townSize}: HousePlot): HouseType[] {
 
 /** Australia and New Zealand: iron roofs and verandas. */
 export const australian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [6, 7],
   depth: [5.6, 6.4],
   storeys: [1, 3],

@@ -12,7 +12,6 @@ import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {
   type CivicStyle,
   COPPER_ROOFS,
-  createHouseBuilder,
   type HouseType,
   LIMEWASHES,
   listSurfaces,
@@ -50,7 +49,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** Britain and Ireland: brick terraces, slate roofs and chimney pots. */
 export const british: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.6],
   depth: [5.6, 6.4],
   storeys: [2, 4],

@@ -8,7 +8,7 @@ import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/par
 import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {brickStore} from '@veduta/painter/models/houses/common/brickStore';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {createHouseBuilder, FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
   if (storeys > 3) return [walkUp, walkUp, rowHouse];
@@ -17,7 +17,7 @@ function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
 
 /** The old cities of eastern North America: row houses, fire escapes and water tanks. */
 export const brownstone: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.6],
   depth: [6, 6.8],
   storeys: [3, 5],

@@ -7,7 +7,7 @@ import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/par
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
 
 const ISLAND_CIVIC: CivicStyle = {
   palette: {wall: listSurfaces('plaster', 0xf8d468, 0xf4a8a8, 0xfaf3e2, 0x90d4cc), roof: TIN_ROOFS.slice(0, 3), trim: LIMEWASHES, accent: TIN_ROOFS.slice(0, 2)},
@@ -23,7 +23,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Tropical islands: bright boards, white verandas and iron roofs. */
 export const caribbean: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.4],
   depth: [5.6, 6.4],
   storeys: [1, 3],

@@ -8,18 +8,7 @@ import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimber
 import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
 import {tenement} from '@veduta/painter/models/houses/common/tenement';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {
-  type CivicStyle,
-  CLAY_TILES,
-  COPPER_ROOFS,
-  createHouseBuilder,
-  type HouseType,
-  LIMEWASHES,
-  listSurfaces,
-  RED_BRICKS,
-  STOREY_HEIGHT,
-  WARM_STONES,
-} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, CLAY_TILES, COPPER_ROOFS, type HouseType, LIMEWASHES, listSurfaces, RED_BRICKS, STOREY_HEIGHT, WARM_STONES} from '@veduta/painter/models/houses/parts';
 import {PALE_STONE} from '@veduta/painter/models/parts';
 
 const BAROQUE_CIVIC: CivicStyle = {
@@ -46,7 +35,7 @@ function listHouseTypes({storeys, townSize}: HousePlot): HouseType[] {
 
 /** Central Europe: pastel gables, timber frames and steep red roofs. */
 export const centralEuropean: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.4],
   depth: [5.8, 6.6],
   storeys: [2, 4],

@@ -7,17 +7,7 @@ import {teaHouse} from '@veduta/painter/models/houses/chinese/teaHouse';
 import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBlock';
 import {signboardBlock} from '@veduta/painter/models/houses/common/signboardBlock';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {
-  CLAY_TILES,
-  createHouseBuilder,
-  FELT_DECKS,
-  GREY_TILES,
-  type HouseType,
-  listSurfaces,
-  type Palette,
-  recolorHouseType,
-  STOREY_HEIGHT,
-} from '@veduta/painter/models/houses/parts';
+import {CLAY_TILES, FELT_DECKS, GREY_TILES, type HouseType, listSurfaces, type Palette, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 const IMPERIAL_PALETTE: Palette = {
   wall: listSurfaces('plaster', 0xf8ecd4, 0xf0c868),
@@ -36,7 +26,7 @@ function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
 
 /** China: grey tiles, white walls and red lanterns before blocks of flats. */
 export const chinese: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.8, 7],
   depth: [5.2, 6],
   storeys: [2, 5],

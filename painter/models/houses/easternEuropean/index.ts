@@ -8,7 +8,7 @@ import {classicalHouse} from '@veduta/painter/models/houses/easternEuropean/clas
 import {izba} from '@veduta/painter/models/houses/easternEuropean/izba';
 import {panelBlock} from '@veduta/painter/models/houses/easternEuropean/panelBlock';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, COPPER_ROOFS, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, RED_BRICKS, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, COPPER_ROOFS, type HouseType, LIMEWASHES, listSurfaces, RED_BRICKS, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {GOLD} from '@veduta/painter/models/parts';
 
 const NEOCLASSICAL: CivicStyle = {
@@ -39,7 +39,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** Eastern Europe and northern Asia: timber cottages, Neoclassical streets and panel blocks. */
 export const easternEuropean: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.8, 7],
   depth: [5.4, 6.2],
   storeys: [1, 5],

@@ -1,12 +1,11 @@
 import {centralEuropean} from '@veduta/painter/models/houses/centralEuropean';
 import {stuccoBlock} from '@veduta/painter/models/houses/common/stuccoBlock';
 import type {HouseKit} from '@veduta/painter/models/houses/houseKit';
-import {createHouseBuilder} from '@veduta/painter/models/houses/parts';
 
 /** The capitals of Central Europe: continuous streets of tall stucco blocks. */
 export const gruenderzeit: HouseKit = {
   ...centralEuropean,
-  buildHouse: createHouseBuilder(() => [stuccoBlock]),
+  listHouseTypes: () => [stuccoBlock],
   width: [7, 8.6],
   depth: [6.6, 7.4],
   storeys: [4, 5],

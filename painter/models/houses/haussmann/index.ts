@@ -6,7 +6,7 @@ import {chateau} from '@veduta/painter/models/houses/haussmann/chateau';
 import {gothicChurch} from '@veduta/painter/models/houses/haussmann/gothicChurch';
 import {townHall} from '@veduta/painter/models/houses/haussmann/townHall';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, COPPER_ROOFS, createHouseBuilder, type HouseType, listSurfaces, recolorHouseType, SLATES, WARM_STONES} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, COPPER_ROOFS, type HouseType, listSurfaces, recolorHouseType, SLATES, WARM_STONES} from '@veduta/painter/models/houses/parts';
 import {LIMESTONE, PALE_STONE, SLATE} from '@veduta/painter/models/parts';
 
 const PROVINCIAL_ROOFS = [SLATE, ...SLATES, ...listSurfaces('tile', 0xb0684c, 0xc07850)];
@@ -34,7 +34,7 @@ function listHouseTypes({storeys, townSize}: HousePlot): HouseType[] {
 
 /** France: cream stone terraces under blue zinc roofs, and shuttered houses in the provinces. */
 export const haussmann: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [7, 8.5],
   depth: [7, 8],
   storeys: [3, 5],

@@ -7,7 +7,7 @@ import {setbackTower} from '@veduta/painter/models/houses/highRise/setbackTower'
 import {signatureTower} from '@veduta/painter/models/houses/highRise/signatureTower';
 import {arena, concertHall} from '@veduta/painter/models/houses/highRise/venues';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {createHouseBuilder, type HouseType, listSurfaces, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type HouseType, listSurfaces, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import type {Environment, TowerStyle} from '@veduta/painter/models/kit';
 
 const bronzeTower = recolorHouseType(officeTower, {wall: listSurfaces('curtainWall', 0x786450, 0x3c4c60, 0x587c84), trim: listSurfaces('concrete', 0xd8c8b0, 0xb88c78)});
@@ -29,7 +29,7 @@ function listHouseTypes({storeys}: HousePlot, {towerStyle}: Environment): HouseT
 
 /** The business district of any large city. */
 export const highRise: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [7.5, 9.5],
   depth: [7.5, 9],
   storeys: [4, 14],

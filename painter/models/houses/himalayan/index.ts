@@ -8,7 +8,7 @@ import {dzong} from '@veduta/painter/models/houses/himalayan/dzong';
 import {newarHouse} from '@veduta/painter/models/houses/himalayan/newarHouse';
 import {tibetanHouse} from '@veduta/painter/models/houses/himalayan/tibetanHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, createHouseBuilder, type HouseType, LIMEWASHES, recolorHouseType, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, type HouseType, LIMEWASHES, recolorHouseType, STOREY_HEIGHT, TIN_ROOFS} from '@veduta/painter/models/houses/parts';
 import {GOLD} from '@veduta/painter/models/parts';
 
 const HILL_CIVIC: CivicStyle = {
@@ -28,7 +28,7 @@ function listHouseTypes({townSize}: HousePlot): HouseType[] {
 
 /** Nepal, Bhutan and Tibet: brick and white stone, carved timber and prayer flags. */
 export const himalayan: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.4, 6.6],
   depth: [5.2, 6],
   storeys: [2, 4],

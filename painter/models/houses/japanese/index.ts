@@ -11,7 +11,6 @@ import {suburbanHouse} from '@veduta/painter/models/houses/japanese/suburbanHous
 import {
   type CivicStyle,
   COPPER_ROOFS,
-  createHouseBuilder,
   DARK_WOODS,
   FELT_DECKS,
   GREY_TILES,
@@ -45,7 +44,7 @@ function listHouseTypes({storeys, hasShop}: HousePlot): HouseType[] {
 
 /** Japan: timber town houses, tiled suburbs and narrow blocks with neon signs. */
 export const japanese: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.4, 6.6],
   depth: [5.2, 6],
   storeys: [1, 4],

@@ -7,7 +7,7 @@ import {signboardBlock} from '@veduta/painter/models/houses/common/signboardBloc
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {brickVilla} from '@veduta/painter/models/houses/korean/brickVilla';
 import {hanok} from '@veduta/painter/models/houses/korean/hanok';
-import {createHouseBuilder, GREY_TILES, type HouseType, LIMEWASHES, listSurfaces, type Palette, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {GREY_TILES, type HouseType, LIMEWASHES, listSurfaces, type Palette, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 const DANCHEONG_PALETTE: Palette = {
   wall: listSurfaces('plaster', 0x58a890, 0xf8ecd4),
@@ -27,7 +27,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** Korea: hanok, brick villas with green roofs, and blocks covered in signs. */
 export const korean: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.8, 6.8],
   depth: [5.2, 6],
   storeys: [1, 5],

@@ -8,7 +8,7 @@ import {colonialHouse} from '@veduta/painter/models/houses/common/colonialHouse'
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {parapetHouse} from '@veduta/painter/models/houses/latinColonial/parapetHouse';
-import {type CivicStyle, CLAY_TILES, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, CLAY_TILES, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {TERRACOTTA} from '@veduta/painter/models/parts';
 
 const COLONIAL_BAROQUE: CivicStyle = {
@@ -33,7 +33,7 @@ function listHouseTypes({storeys, townSize}: HousePlot): HouseType[] {
 
 /** Latin America: rows of strong colour under red tiles, around a plaza. */
 export const latinColonial: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.8],
   depth: [5.2, 6.2],
   storeys: [1, 4],

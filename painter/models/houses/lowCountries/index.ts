@@ -11,7 +11,6 @@ import {
   type CivicStyle,
   CLAY_TILES,
   COPPER_ROOFS,
-  createHouseBuilder,
   GREY_TILES,
   type HouseType,
   LIMEWASHES,
@@ -50,7 +49,7 @@ function listHouseTypes({storeys, townSize}: HousePlot): HouseType[] {
 
 /** The Netherlands, Belgium and the Hanseatic coast: narrow brick houses with ornamental gables. */
 export const lowCountries: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [4.3, 5.3],
   depth: [6, 7],
   storeys: [2, 4],

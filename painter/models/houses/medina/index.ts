@@ -5,7 +5,7 @@ import {createCourtyardMosque} from '@veduta/painter/models/houses/centrepieces/
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {riad} from '@veduta/painter/models/houses/medina/riad';
 import {towerHouse} from '@veduta/painter/models/houses/medina/towerHouse';
-import {type CivicStyle, createHouseBuilder, type HouseType, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, type HouseType, listSurfaces, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 const RAMMED_EARTH: CivicStyle = {
   palette: {
@@ -26,7 +26,7 @@ function listHouseTypes({townSize}: HousePlot): HouseType[] {
 
 /** North Africa: close-packed earth and white houses with roof terraces. */
 export const medina: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.4],
   depth: [5.2, 6.2],
   storeys: [2, 3],

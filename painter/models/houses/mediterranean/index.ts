@@ -7,17 +7,7 @@ import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHal
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {ochreHouse} from '@veduta/painter/models/houses/mediterranean/ochreHouse';
 import {roofTerraceHouse} from '@veduta/painter/models/houses/mediterranean/roofTerraceHouse';
-import {
-  type CivicStyle,
-  CLAY_TILES,
-  createHouseBuilder,
-  type HouseType,
-  listSurfaces,
-  OCHRE_RENDERS,
-  recolorHouseType,
-  STOREY_HEIGHT,
-  WARM_STONES,
-} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, CLAY_TILES, type HouseType, listSurfaces, OCHRE_RENDERS, recolorHouseType, STOREY_HEIGHT, WARM_STONES} from '@veduta/painter/models/houses/parts';
 import {GREEN_COPPER, PALE_STONE, TERRACOTTA} from '@veduta/painter/models/parts';
 
 const SOUTHERN_BAROQUE: CivicStyle = {
@@ -48,7 +38,7 @@ function listHouseTypes({townSize}: HousePlot): HouseType[] {
 
 /** Southern Europe: ochre walls, green shutters and terracotta roofs. */
 export const mediterranean: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.6],
   depth: [5.2, 6.2],
   storeys: [2, 4],

@@ -10,7 +10,6 @@ import {
   type CivicStyle,
   CLAY_TILES,
   COPPER_ROOFS,
-  createHouseBuilder,
   type HouseType,
   LIMEWASHES,
   listSurfaces,
@@ -48,7 +47,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** The far north and south: red, ochre and white timber houses. */
 export const nordic: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5, 6.2],
   depth: [5.4, 6.4],
   storeys: [1, 4],

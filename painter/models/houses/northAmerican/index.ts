@@ -9,7 +9,7 @@ import {timberHouse} from '@veduta/painter/models/houses/common/timberHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {diner} from '@veduta/painter/models/houses/northAmerican/diner';
 import {porchHouse} from '@veduta/painter/models/houses/northAmerican/porchHouse';
-import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {CARPENTER_GOTHIC, FEDERAL_CIVIC, GOTHIC_REVIVAL, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 
 const generalStore = recolorHouseType(timberHouse, porchHouse.palette);
 
@@ -20,7 +20,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** The United States and Canada: a brick main street among clapboard houses. */
 export const northAmerican: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [6, 7],
   depth: [5.6, 6.4],
   storeys: [1, 3],

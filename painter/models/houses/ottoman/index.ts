@@ -12,7 +12,6 @@ import {
   BLUE_PAINTS,
   type CivicStyle,
   CLAY_TILES,
-  createHouseBuilder,
   type HouseType,
   LIMEWASHES,
   listSurfaces,
@@ -44,7 +43,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Turkey, the Balkans and the Caucasus: jettied houses under wide, tiled eaves. */
 export const ottoman: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.6],
   depth: [5.6, 6.4],
   storeys: [2, 4],

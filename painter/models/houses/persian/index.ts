@@ -7,17 +7,7 @@ import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBloc
 import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
 import {windCatcherHouse} from '@veduta/painter/models/houses/common/windCatcherHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {
-  BLUE_PAINTS,
-  type CivicStyle,
-  createHouseBuilder,
-  DARK_WOODS,
-  DESERT_RENDERS,
-  type HouseType,
-  listSurfaces,
-  recolorHouseType,
-  STOREY_HEIGHT,
-} from '@veduta/painter/models/houses/parts';
+import {BLUE_PAINTS, type CivicStyle, DARK_WOODS, DESERT_RENDERS, type HouseType, listSurfaces, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {domedHouse} from '@veduta/painter/models/houses/persian/domedHouse';
 
 const TILED_BRICK: CivicStyle = {
@@ -39,7 +29,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Iran and Central Asia: buff brick and turquoise tile. */
 export const persian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.6, 6.8],
   depth: [5.6, 6.4],
   storeys: [1, 4],

@@ -3,7 +3,7 @@ import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marke
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {roundhouse} from '@veduta/painter/models/houses/common/roundhouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, createHouseBuilder, type HouseType, listSurfaces, OCHRE_RENDERS, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, type HouseType, listSurfaces, OCHRE_RENDERS, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {earthHouse} from '@veduta/painter/models/houses/sahelian/earthHouse';
 import {earthMosque} from '@veduta/painter/models/houses/sahelian/earthMosque';
 import {earthPalace} from '@veduta/painter/models/houses/sahelian/earthPalace';
@@ -19,7 +19,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** The Sahel: sculpted mud walls beside painted concrete. */
 export const sahelian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.4, 6.6],
   depth: [5.2, 6],
   storeys: [1, 3],

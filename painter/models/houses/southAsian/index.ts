@@ -6,7 +6,7 @@ import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBloc
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {tiledVerandaHouse} from '@veduta/painter/models/houses/common/tiledVerandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, createHouseBuilder, type HouseType, listSurfaces, STOREY_HEIGHT, TERRACE_DECKS} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, type HouseType, listSurfaces, STOREY_HEIGHT, TERRACE_DECKS} from '@veduta/painter/models/houses/parts';
 import {haveli} from '@veduta/painter/models/houses/southAsian/haveli';
 import {shikharaTemple} from '@veduta/painter/models/houses/southAsian/shikharaTemple';
 import {MARBLE} from '@veduta/painter/models/parts';
@@ -27,7 +27,7 @@ function listHouseTypes({storeys, townSize}: HousePlot): HouseType[] {
 
 /** Northern India, Pakistan and Bangladesh: brightly painted terraces, roof tanks and kiosks. */
 export const southAsian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.4],
   depth: [5.2, 6.2],
   storeys: [2, 4],

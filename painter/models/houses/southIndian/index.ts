@@ -6,7 +6,7 @@ import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBloc
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {tiledVerandaHouse} from '@veduta/painter/models/houses/common/tiledVerandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, CLAY_TILES, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT, WARM_STONES} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, CLAY_TILES, type HouseType, LIMEWASHES, listSurfaces, STOREY_HEIGHT, WARM_STONES} from '@veduta/painter/models/houses/parts';
 import {gopuramTemple} from '@veduta/painter/models/houses/southIndian/gopuramTemple';
 import {keralaHouse} from '@veduta/painter/models/houses/southIndian/keralaHouse';
 import {GOLD, GREEN_COPPER, TERRACOTTA, WHITE_PAINT} from '@veduta/painter/models/parts';
@@ -25,7 +25,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Southern India and Sri Lanka: tiled verandas among painted terraces. */
 export const southIndian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.4, 6.6],
   depth: [5.4, 6.2],
   storeys: [1, 4],

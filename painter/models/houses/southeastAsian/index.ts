@@ -8,18 +8,7 @@ import {apartmentBlock} from '@veduta/painter/models/houses/common/apartmentBloc
 import {concreteHouse} from '@veduta/painter/models/houses/common/concreteHouse';
 import {tiledVerandaHouse} from '@veduta/painter/models/houses/common/tiledVerandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {
-  type CivicStyle,
-  CLAY_TILES,
-  createHouseBuilder,
-  type HouseType,
-  LIMEWASHES,
-  listSurfaces,
-  type Palette,
-  STOREY_HEIGHT,
-  TIN_ROOFS,
-  WARM_STONES,
-} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, CLAY_TILES, type HouseType, LIMEWASHES, listSurfaces, type Palette, STOREY_HEIGHT, TIN_ROOFS, WARM_STONES} from '@veduta/painter/models/houses/parts';
 import {shophouse} from '@veduta/painter/models/houses/southeastAsian/shophouse';
 import {stiltHouse} from '@veduta/painter/models/houses/southeastAsian/stiltHouse';
 import {wat} from '@veduta/painter/models/houses/southeastAsian/wat';
@@ -51,7 +40,7 @@ function listHouseTypes({storeys, hasShop, townSize}: HousePlot): HouseType[] {
 
 /** South-East Asia: shophouses in town, and stilt houses around it. */
 export const southeastAsian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.2],
   depth: [5.6, 6.4],
   storeys: [2, 4],

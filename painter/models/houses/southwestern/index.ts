@@ -10,7 +10,6 @@ import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
 import {
   type CivicStyle,
   CLAY_TILES,
-  createHouseBuilder,
   DESERT_RENDERS,
   type HouseType,
   LIMEWASHES,
@@ -48,7 +47,7 @@ function listHouseTypes({hasShop}: HousePlot): HouseType[] {
 
 /** The American South-West and southern California: adobe, stucco and red tile. */
 export const southwestern: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [6, 7],
   depth: [5.6, 6.4],
   storeys: [1, 3],

@@ -5,7 +5,7 @@ import {createParishChurch} from '@veduta/painter/models/houses/centrepieces/par
 import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import {verandaHouse} from '@veduta/painter/models/houses/common/verandaHouse';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {CARPENTER_GOTHIC, createHouseBuilder, FEDERAL_CIVIC, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {CARPENTER_GOTHIC, FEDERAL_CIVIC, type HouseType, recolorHouseType, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {italianateHouse} from '@veduta/painter/models/houses/victorian/italianateHouse';
 import {queenAnneHouse} from '@veduta/painter/models/houses/victorian/queenAnneHouse';
 
@@ -17,7 +17,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Port towns of the nineteenth century: painted timber houses with bays and turrets. */
 export const victorian: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6],
   depth: [6, 6.8],
   storeys: [2, 3],

@@ -4,7 +4,7 @@ import {createMarketHall} from '@veduta/painter/models/houses/centrepieces/marke
 import {createPagodaTemple} from '@veduta/painter/models/houses/centrepieces/pagodaTemple';
 import {createTownHall} from '@veduta/painter/models/houses/centrepieces/townHall';
 import type {HouseKit, HousePlot} from '@veduta/painter/models/houses/houseKit';
-import {type CivicStyle, CLAY_TILES, createHouseBuilder, type HouseType, LIMEWASHES, listSurfaces, type Palette, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
+import {type CivicStyle, CLAY_TILES, type HouseType, LIMEWASHES, listSurfaces, type Palette, STOREY_HEIGHT} from '@veduta/painter/models/houses/parts';
 import {merchantHouse} from '@veduta/painter/models/houses/vietnamese/merchantHouse';
 import {tubeHouse} from '@veduta/painter/models/houses/vietnamese/tubeHouse';
 
@@ -23,7 +23,7 @@ function listHouseTypes({storeys}: HousePlot): HouseType[] {
 
 /** Vietnam: narrow tube houses and ochre shops. */
 export const vietnamese: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [4, 5],
   depth: [6, 7],
   storeys: [2, 4],

@@ -10,7 +10,6 @@ import {
   BLUE_PAINTS,
   type CivicStyle,
   CLAY_TILES,
-  createHouseBuilder,
   type HouseType,
   LIMEWASHES,
   listSurfaces,
@@ -45,7 +44,7 @@ function listHouseTypes({townSize}: HousePlot): HouseType[] {
 
 /** The Aegean, Andalusia and the North African coast: white cubes with blue joinery. */
 export const whitewashed: HouseKit = {
-  buildHouse: createHouseBuilder(listHouseTypes),
+  listHouseTypes,
   width: [5.2, 6.4],
   depth: [5, 6],
   storeys: [1, 3],
