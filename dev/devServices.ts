@@ -1,6 +1,6 @@
 import type {AppServices} from '@veduta/app/runtime/runtime';
 import {addPushLog} from '@veduta/dev/notifications/pushLog';
-import {addScheduleMirror} from '@veduta/dev/notifications/scheduleMirror';
+import {addScheduleLog} from '@veduta/dev/notifications/scheduleLog';
 import {addOfflineSwitch} from '@veduta/dev/offlineSwitch';
 import {createDevStore} from '@veduta/dev/store/devStore';
 
@@ -11,6 +11,6 @@ export function addDevServices(services: AppServices): AppServices {
     ...addOfflineSwitch(services),
     billing: createDevStore(services),
     createPush: context => addPushLog(services.createPush(context)),
-    notificationCenter: addScheduleMirror(services.notificationCenter),
+    notificationCenter: addScheduleLog(services.notificationCenter),
   };
 }

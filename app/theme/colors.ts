@@ -1,17 +1,17 @@
 import {TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
 
-/** Colours that are drawn over art or navy, and so do not change with the colour scheme. */
+/** Colors that are drawn over art or over `brand`, and so do not change with the color scheme. */
 const FIXED_COLORS = {
   transparent: 'transparent',
-  onNavy: '#FFFFFF',
-  onNavySecondary: '#C9D6F0',
-  onNavyGold: '#FFCB6B',
-  onNavyRule: '#FFFFFF38',
-  onNavyOutline: '#FFFFFF99',
-  whiteInk: TEXT_OVERLAY_COLORS.white.text,
-  whiteInkChip: '#0C1B38B8',
-  navyInk: TEXT_OVERLAY_COLORS.navy.text,
-  navyInkChip: '#FFFFFFD6',
+  onBrand: '#FFFFFF',
+  onBrandSecondary: '#C9D6F0',
+  onBrandAccent: '#FFCB6B',
+  onBrandDivider: '#FFFFFF38',
+  onBrandOutline: '#FFFFFF99',
+  onDarkArt: TEXT_OVERLAY_COLORS.white.text,
+  darkArtChip: '#0C1B38B8',
+  onLightArt: TEXT_OVERLAY_COLORS.navy.text,
+  lightArtChip: '#FFFFFFD6',
   backdrop: '#080E1C99',
   viewerBackground: '#000000',
 };
@@ -22,14 +22,14 @@ const LIGHT_COLORS = {
   surface: '#FFFFFF',
   text: '#0C1B38',
   textSecondary: '#55637D',
-  rule: '#DCE3EE',
+  divider: '#DCE3EE',
   /** For marks and icons only: it does not reach text contrast. */
   mutedMark: '#7F8CA5',
   accent: '#1A5FD6',
   accentMuted: '#B4CEF8',
   onAccent: '#FFFFFF',
   tint: '#EAF2FF',
-  navy: '#142952',
+  brand: '#142952',
   success: '#17753F',
   warning: '#8A5200',
   warningBackground: '#FFF3D6',
@@ -49,13 +49,13 @@ const DARK_COLORS: Colors = {
   surface: '#141D33',
   text: '#F1F5FC',
   textSecondary: '#A3B0C9',
-  rule: '#29354F',
+  divider: '#29354F',
   mutedMark: '#6B7A99',
   accent: '#80B2FF',
   accentMuted: '#33528C',
   onAccent: '#0C1B38',
   tint: '#1B2F57',
-  navy: '#1D3568',
+  brand: '#1D3568',
   success: '#62D394',
   warning: '#FFCB6B',
   warningBackground: '#382B10',
@@ -64,7 +64,7 @@ const DARK_COLORS: Colors = {
   sun: '#FFCB6B',
 };
 
-export const COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: DARK_COLORS};
+export const SCHEME_COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: DARK_COLORS};
 
 export const GRADIENTS = {
   /** Coldest to warmest. */

@@ -1,5 +1,5 @@
 export * from '@veduta/app/theme/colors';
-export * from '@veduta/app/theme/ink';
+export * from '@veduta/app/theme/overlay';
 export * from '@veduta/app/theme/metrics';
 export * from '@veduta/app/theme/typography';
 export * from '@veduta/app/theme/useTheme';

@@ -1,4 +1,4 @@
-import type {InkColor} from '@veduta/app/theme';
+import type {OverlayColor} from '@veduta/app/theme';
 import type {TownPalette} from '@veduta/app/theme/townPalettes';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
@@ -6,17 +6,17 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 export interface SkyTheme {
   /** Evenly spaced, from the top of the screen down. */
   gradient: [string, string, string, string];
-  /** The ink of text at the top and at the bottom of the gradient. */
-  topInk: InkColor;
-  bottomInk: InkColor;
+  /** The overlay of text at the top and at the bottom of the gradient. */
+  topOverlay: OverlayColor;
+  bottomOverlay: OverlayColor;
   sun: string;
   clouds: {near: string; far: string};
   town: TownPalette;
 }
 
 const LAMP_LIGHT = '#FFD37A';
-const LIGHT_SKY = {topInk: 'navy', bottomInk: 'navy', sun: '#FFE9A8'} as const;
-const DARK_SKY = {topInk: 'white', bottomInk: 'white', sun: '#FFF4D2'} as const;
+const LIGHT_SKY = {topOverlay: 'navy', bottomOverlay: 'navy', sun: '#FFE9A8'} as const;
+const DARK_SKY = {topOverlay: 'white', bottomOverlay: 'white', sun: '#FFF4D2'} as const;
 
 const DAY_TOWN: TownPalette = {
   plinth: '#142952',
@@ -87,8 +87,8 @@ export const SKY_THEMES = {
   haze: {...LIGHT_SKY, gradient: ['#A9B8CE', '#D6C7BC', '#EED8B8', '#F8ECD8'], sun: '#FFF3D0', clouds: {near: '#FCF0DC', far: '#EEDCC4'}, town: DAWN_TOWN},
   snow: {...LIGHT_SKY, gradient: ['#7F9BD4', '#92AADC', '#AEC0E7', '#D6E0F5'], clouds: {near: '#EEF3FD', far: '#BFCEED'}, town: RAIN_TOWN},
   dawn: {...LIGHT_SKY, gradient: ['#8CA3E6', '#C5B3E2', '#F9C4C2', '#FFE8CE'], sun: '#FFF1CF', clouds: {near: '#FFEDEA', far: '#EDCBE0'}, town: DAWN_TOWN},
-  golden: {...LIGHT_SKY, topInk: 'white', gradient: ['#333C94', '#8B58A0', '#F39A82', '#FFDCA8'], sun: '#FFDF9E', clouds: {near: '#FBC2B0', far: '#C987AB'}, town: GOLDEN_TOWN},
-  rain: {...LIGHT_SKY, topInk: 'white', gradient: ['#374C74', '#536B96', '#7F95B9', '#B4C3DB'], clouds: {near: '#B1C0DB', far: '#7F93B8'}, town: RAIN_TOWN},
+  golden: {...LIGHT_SKY, topOverlay: 'white', gradient: ['#333C94', '#8B58A0', '#F39A82', '#FFDCA8'], sun: '#FFDF9E', clouds: {near: '#FBC2B0', far: '#C987AB'}, town: GOLDEN_TOWN},
+  rain: {...LIGHT_SKY, topOverlay: 'white', gradient: ['#374C74', '#536B96', '#7F95B9', '#B4C3DB'], clouds: {near: '#B1C0DB', far: '#7F93B8'}, town: RAIN_TOWN},
   storm: {...DARK_SKY, gradient: ['#1A2144', '#2E3762', '#444E7E', '#566292'], clouds: {near: '#727DAB', far: '#4A5483'}, town: RAIN_TOWN},
   night: {...DARK_SKY, gradient: ['#080F30', '#121D52', '#202B70', '#333C88'], clouds: {near: '#4B589F', far: '#2B3679'}, town: NIGHT_TOWN},
   cloudyNight: {...DARK_SKY, gradient: ['#0A1129', '#141E42', '#202C5A', '#2E3A6E'], clouds: {near: '#45528C', far: '#2A3566'}, town: NIGHT_TOWN},

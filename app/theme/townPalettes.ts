@@ -1,7 +1,5 @@
-import type {Side} from '@veduta/app/components/town/townGeometry';
-
 /** The left side is lit and the right side is in shade. */
-type SideColors = Record<Side, string>;
+type SideColors = Record<'left' | 'right', string>;
 
 export interface TownPalette {
   plinth: string;

@@ -1,6 +1,6 @@
 import {TOWN_PICTURES} from '@veduta/app/assets/widgets';
 import {SKY_THEMES, type SkyThemeName} from '@veduta/app/theme/skyThemes';
-import {type TextOverlayStyle, TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO, type Size, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
+import {type TextOverlayStyle, TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO, type SceneCrops, type Size, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
 
 export const WIDGET_SIZES = ['small', 'medium'] as const;
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
@@ -19,7 +19,7 @@ export interface WidgetImage {
 export interface WidgetPicture {
   images: Record<WidgetSize, WidgetImage>;
   /** The colours of the text over the small widget's image, and of the two ends of the scrim behind it. */
-  ink: {text: string; scrimTop: string; scrimBottom: string};
+  overlay: {text: string; scrimTop: string; scrimBottom: string};
 }
 
 function buildPicture(source: WidgetImage['source'], cropTops: Record<WidgetSize, number>, {color, scrimOpacity}: TextOverlayStyle): WidgetPicture {
@@ -27,19 +27,19 @@ function buildPicture(source: WidgetImage['source'], cropTops: Record<WidgetSize
   const scrimAlpha = Math.round(scrimOpacity * 255);
   return {
     images: {small: {source, cropTop: cropTops.small}, medium: {source, cropTop: cropTops.medium}},
-    ink: {text, scrimTop: scrim + scrimAlpha.toString(16).padStart(2, '0'), scrimBottom: `${scrim}00`},
+    overlay: {text, scrimTop: scrim + scrimAlpha.toString(16).padStart(2, '0'), scrimBottom: `${scrim}00`},
   };
 }
 
-export function buildScenePicture(previewUri: string, ink: TextOverlayStyle): WidgetPicture {
-  return buildPicture(previewUri, {small: SMALL_WIDGET_REGION.top, medium: THUMBNAIL_REGION.top}, ink);
+export function buildScenePicture(previewUri: string, crops: SceneCrops, overlay: TextOverlayStyle): WidgetPicture {
+  return buildPicture(previewUri, {small: crops.smallWidget.top, medium: crops.mediumWidget.top}, overlay);
 }
 
 export function buildTownPicture(themeName: SkyThemeName): WidgetPicture {
-  return buildPicture(TOWN_PICTURES[themeName], TOWN_CROP_TOPS, {color: SKY_THEMES[themeName].topInk, scrimOpacity: 0});
+  return buildPicture(TOWN_PICTURES[themeName], TOWN_CROP_TOPS, {color: SKY_THEMES[themeName].topOverlay, scrimOpacity: 0});
 }
 
-export const PLACEHOLDER_PICTURE = buildPicture(TOWN_PICTURES.day, {...TOWN_CROP_TOPS, small: TOWN_CROP_TOPS.placeholder}, {color: SKY_THEMES.day.bottomInk, scrimOpacity: 0});
+export const PLACEHOLDER_PICTURE = buildPicture(TOWN_PICTURES.day, {...TOWN_CROP_TOPS, small: TOWN_CROP_TOPS.placeholder}, {color: SKY_THEMES.day.bottomOverlay, scrimOpacity: 0});
 
 /** Positions the whole picture in a clipping box of `boxSize`, so that the box shows the crop. A box that is taller than wide shows more of the picture. */
 export function getImageFrame({cropTop}: WidgetImage, boxSize: Size): Size & {left: number; top: number} {

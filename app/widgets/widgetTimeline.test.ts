@@ -7,6 +7,7 @@ import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh'
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
 import {PARIS, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
+import {DEFAULT_CROPS} from '@veduta/domain/framing';
 import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
 import {getForecast} from '@veduta/domain/weather/forecast';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
@@ -61,6 +62,12 @@ describe('the picture', () => {
       scenes: [buildSceneOn('2027-04-09'), latestImage, buildSceneOn('2027-04-11', {kind: 'video'}), buildSceneOn('2027-04-12', {place: TOKYO})],
     });
     expect(getTimeline()[0].content.images.small.source).toContain(latestImage.id);
+  });
+
+  test('it is cropped where its scene says', async () => {
+    const crops = {...DEFAULT_CROPS, smallWidget: {...DEFAULT_CROPS.smallWidget, top: 0.1}, mediumWidget: {...DEFAULT_CROPS.mediumWidget, top: 0.2}};
+    const {getTimeline} = await setUpTwoCities({scenes: [buildScene({crops})]});
+    expect(getTimeline()[0].content.images).toMatchObject({small: {cropTop: 0.1}, medium: {cropTop: 0.2}});
   });
 
   test('a city without a scene gets the town under its current sky', async () => {

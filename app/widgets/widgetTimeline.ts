@@ -28,7 +28,7 @@ export interface WidgetSources extends Pick<Services, 'clock' | 'logger'> {
 async function loadScenePicture({logger, scenes}: WidgetSources, city: City): Promise<WidgetPicture | null> {
   const scene = findLatestScene(await scenes.records.waitUntilLoaded(), city.place.id);
   try {
-    return scene && buildScenePicture(await scenes.loadFileUri(scene, 'preview'), scene.inks.smallWidget);
+    return scene && buildScenePicture(await scenes.loadFileUri(scene, 'preview'), scene.crops, scene.inks.smallWidget);
   } catch (error) {
     logger.warn('Loading the scene of the widgets failed', error);
     return null;

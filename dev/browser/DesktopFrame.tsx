@@ -15,7 +15,7 @@ const VERTICAL_MARGIN_PX = 24;
 export function DesktopFrame({model}: {model: PhoneModel}): ReactElement {
   const {colors, colorScheme} = useTheme();
   const scale = Math.min(1, (useWindowDimensions().height - 2 * VERTICAL_MARGIN_PX) / model.height);
-  const pageColor = colorScheme === 'dark' ? colors.page : colors.rule;
+  const pageColor = colorScheme === 'dark' ? colors.page : colors.divider;
 
   useLayoutEffect(() => {
     const {classList, style} = document.body;

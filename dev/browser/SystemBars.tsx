@@ -8,7 +8,7 @@ import {useStatusBarState} from '@veduta/dev/browser/controls/BrowserScreenFrame
 
 /** The status bar and home bar that a phone draws over the app. */
 export function SystemBars({insets}: {insets: EdgeInsets}): ReactElement {
-  const color = useStatusBarState(state => (state.style === 'light' ? 'whiteInk' : 'navyInk'));
+  const color = useStatusBarState(state => (state.style === 'light' ? 'onDarkArt' : 'onLightArt'));
   const isOnline = useIsOnline();
   const hasHomeBar = insets.bottom > 0;
   return (

@@ -23,8 +23,8 @@ export function PanelSwitch({label, value, onChange}: {label: string; value: boo
     <Touchable label={label} role="switch" aria-checked={value} hitSlop={6} onPress={toggleValue}>
       <Row gap={8}>
         <SmallText flex={1}>{label}</SmallText>
-        <Box width={40} padding={2} radius="full" background={value ? 'accent' : 'rule'} align={value ? 'flex-end' : 'flex-start'}>
-          <Box width={20} height={20} radius="full" background="onNavy" />
+        <Box width={40} padding={2} radius="full" background={value ? 'accent' : 'divider'} align={value ? 'flex-end' : 'flex-start'}>
+          <Box width={20} height={20} radius="full" background="onBrand" />
         </Box>
       </Row>
     </Touchable>
@@ -90,7 +90,7 @@ export function PanelButton({label, onPress}: {label: string; onPress: () => unk
   return (
     <Box gap={4} align="flex-start" style={{maxWidth: '100%'}}>
       <Touchable label={label} disabled={isPending} onPress={runAction}>
-        <Box paddingX={12} paddingY={6} radius="full" background={isPending ? 'rule' : 'tint'}>
+        <Box paddingX={12} paddingY={6} radius="full" background={isPending ? 'divider' : 'tint'}>
           <SmallText weight="bold" color={isPending ? 'textSecondary' : 'accent'}>
             {label}
           </SmallText>

@@ -17,7 +17,7 @@ export function PhoneShell({children}: {children: ReactNode}): ReactElement {
     <PreviewTheme>
       {children}
       <Box style={{position: 'absolute', right: 0, top: '30%'}}>
-        <CircleButton label="Open the dev panel" icon="construct-outline" ink="white" onPress={panel.open} />
+        <CircleButton label="Open the dev panel" icon="construct-outline" overlay="white" onPress={panel.open} />
       </Box>
       <Modal visible={panel.isOpen} animationType="slide" onRequestClose={panel.close}>
         <Box flex={1} gap={8} background="page" paddingX={GUTTER} paddingTop={insets.top + 8} paddingBottom={insets.bottom + 8}>

@@ -7,7 +7,7 @@ import path from 'node:path';
 import {build} from 'esbuild';
 import sharp, {type OverlayOptions} from 'sharp';
 
-import {COLORS} from '@veduta/app/theme/colors';
+import {SCHEME_COLORS} from '@veduta/app/theme/colors';
 import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
 import type * as WidgetTown from '@veduta/dev/scripts/WidgetTown';
 import {type Region, SCENE_ASPECT_RATIO, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
@@ -17,8 +17,8 @@ const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'widgets');
 const PREVIEW_HEIGHT = 340;
 const PREVIEW_CORNER_RADIUS = 44;
 const PREVIEWS = [
-  {fileName: 'picker-small.png', width: 340, region: SMALL_WIDGET_REGION, text: {left: 28, top: 30, size: 60, color: COLORS.light.whiteInk}},
-  {fileName: 'picker-medium.png', width: 720, region: THUMBNAIL_REGION, text: {left: 84, top: 124, size: 128, color: COLORS.light.text}},
+  {fileName: 'picker-small.png', width: 340, region: SMALL_WIDGET_REGION, text: {left: 28, top: 30, size: 60, color: SCHEME_COLORS.light.onDarkArt}},
+  {fileName: 'picker-medium.png', width: 720, region: THUMBNAIL_REGION, text: {left: 84, top: 124, size: 128, color: SCHEME_COLORS.light.text}},
 ];
 
 /** Node cannot load React Native, so the components are bundled against react-native-web. */
@@ -67,7 +67,7 @@ async function writePickerPreviews(): Promise<void> {
       {input: {text: temperature}, left: text.left, top: text.top},
       {input: Buffer.from(`<svg width="${width}" height="${PREVIEW_HEIGHT}"><rect width="100%" height="100%" rx="${PREVIEW_CORNER_RADIUS}"/></svg>`), blend: 'dest-in'},
     ];
-    await sharp({create: {width, height: PREVIEW_HEIGHT, channels: 4, background: COLORS.light.surface}})
+    await sharp({create: {width, height: PREVIEW_HEIGHT, channels: 4, background: SCHEME_COLORS.light.surface}})
       .composite(layers)
       .png({palette: true})
       .toFile(path.join(OUTPUT_DIRECTORY, fileName));

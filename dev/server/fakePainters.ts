@@ -14,7 +14,7 @@ const SAMPLE_VIDEO_SECONDS = 6;
 const PREVIEW_SIZE = {width: 540, height: 960};
 const THUMBNAIL_SIZE = {width: 360, height: 360};
 const HUE_STEP_DEGREES = 47;
-const INK = {color: 'navy', scrimOpacity: 0} as const;
+const TEXT_OVERLAY = {color: 'navy', scrimOpacity: 0} as const;
 
 export type PaintMethods = Pick<Painter, 'paintImage' | 'paintVideo' | 'paintRecap'>;
 
@@ -27,7 +27,7 @@ async function paintSolidColor(seed: number, originalSize: Size, signal: AbortSi
       .toBuffer();
   return {
     files: {original: await createJpeg(originalSize), preview: await createJpeg(PREVIEW_SIZE), thumbnail: await createJpeg(THUMBNAIL_SIZE)},
-    inks: {weather: INK, story: INK, onThisDay: INK, smallWidget: INK},
+    inks: {weather: TEXT_OVERLAY, story: TEXT_OVERLAY, onThisDay: TEXT_OVERLAY, smallWidget: TEXT_OVERLAY},
     crops: DEFAULT_CROPS,
   };
 }

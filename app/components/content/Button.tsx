@@ -16,10 +16,10 @@ const VARIANT_COLORS = {
   outline: {background: 'transparent', border: 'accent', content: 'accent'},
   plain: {background: 'transparent', border: 'transparent', content: 'accent'},
   danger: {background: 'danger', border: 'danger', content: 'onAccent'},
-  onNavy: {background: 'transparent', border: 'onNavyOutline', content: 'onNavy'},
+  onBrand: {background: 'transparent', border: 'onBrandOutline', content: 'onBrand'},
 } satisfies Record<string, ButtonColors>;
 
-const DISABLED_COLORS: ButtonColors = {background: 'rule', border: 'rule', content: 'textSecondary'};
+const DISABLED_COLORS: ButtonColors = {background: 'divider', border: 'divider', content: 'textSecondary'};
 
 export interface ButtonProps {
   label: string;

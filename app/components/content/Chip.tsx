@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Icon, Row, Touchable, type IconName} from '@veduta/app/components/core';
 import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
-import {HEIGHTS, ICON_SIZES, INK_STYLES, MIN_TARGET_SIZE, useTheme, type ColorName, type InkColor} from '@veduta/app/theme';
+import {HEIGHTS, ICON_SIZES, OVERLAY_STYLES, MIN_TARGET_SIZE, useTheme, type ColorName, type OverlayColor} from '@veduta/app/theme';
 
 const SIZES = {
   large: {height: HEIGHTS.chip, paddingX: 11, gap: 6, iconSize: ICON_SIZES.chip, Label: BodyText},
@@ -19,25 +19,25 @@ export interface ChipProps {
   trailingIcon?: IconName;
   size?: keyof typeof SIZES;
   /** Set it when the chip lies over art. */
-  ink?: InkColor;
+  overlay?: OverlayColor;
   /** Set it, to true or false, when the chip is one option of a choice. */
   isSelected?: boolean;
 }
 
-function getChipColors({ink, isSelected}: Pick<ChipProps, 'ink' | 'isSelected'>): {chip: ColorName; text: ColorName} {
-  if (ink) {
-    return INK_STYLES[ink];
+function getChipColors({overlay, isSelected}: Pick<ChipProps, 'overlay' | 'isSelected'>): {chip: ColorName; text: ColorName} {
+  if (overlay) {
+    return OVERLAY_STYLES[overlay];
   }
   return isSelected ? {chip: 'accent', text: 'onAccent'} : {chip: 'tint', text: 'accent'};
 }
 
-export function Chip({label, accessibilityLabel = label, onPress, icon, trailingIcon, size = 'large', ink, isSelected}: ChipProps): ReactElement {
+export function Chip({label, accessibilityLabel = label, onPress, icon, trailingIcon, size = 'large', overlay, isSelected}: ChipProps): ReactElement {
   const {colors} = useTheme();
   const {height, paddingX, gap, iconSize, Label} = SIZES[size];
-  const {chip, text} = getChipColors({ink, isSelected});
+  const {chip, text} = getChipColors({overlay, isSelected});
   // The target is taller than the chip, without taking more room.
   const targetOutset = (MIN_TARGET_SIZE - height) / 2;
-  const borderStyle = {borderWidth: 1, borderColor: ink === 'white' ? colors.onNavyRule : colors.transparent};
+  const borderStyle = {borderWidth: 1, borderColor: overlay === 'white' ? colors.onBrandDivider : colors.transparent};
   return (
     <Touchable
       label={accessibilityLabel}

@@ -20,7 +20,7 @@ export function OptionCard({label, isSelected, onPress, children}: OptionCardPro
         paddingY={8}
         radius="control"
         background={isSelected ? 'tint' : 'surface'}
-        style={{flexGrow: 1, borderWidth: 2, borderColor: isSelected ? colors.accent : colors.rule}}>
+        style={{flexGrow: 1, borderWidth: 2, borderColor: isSelected ? colors.accent : colors.divider}}>
         {children}
       </Box>
     </Touchable>

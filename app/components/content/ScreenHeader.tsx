@@ -7,7 +7,7 @@ import {CircleButton} from '@veduta/app/components/content/CircleButton';
 import {Box, Row, Separator} from '@veduta/app/components/core';
 import {HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import {GUTTER, HEIGHTS, type InkColor, MAX_FONT_SCALES} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, type OverlayColor, MAX_FONT_SCALES} from '@veduta/app/theme';
 
 const EXIT_BUTTONS = {
   back: {icon: 'chevron-back', message: COMMON_MESSAGES.back},
@@ -20,25 +20,25 @@ interface ScreenHeaderProps {
   /** The leading button, which leaves the screen. A tab has none. */
   exit?: keyof typeof EXIT_BUTTONS;
   /** Set it when the header lies over art: it is then transparent. */
-  ink?: InkColor;
+  overlay?: OverlayColor;
   /** Controls at the trailing edge. */
   children?: ReactNode;
 }
 
 /** Includes the space under the status bar. */
-export function ScreenHeader({title, exit, ink, children}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({title, exit, overlay, children}: ScreenHeaderProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const leaveScreen = useCallback(() => navigation.goBack(), [navigation]);
   const exitButton = exit && EXIT_BUTTONS[exit];
   return (
-    <Box background={ink ? 'transparent' : 'surface'} paddingTop={insets.top}>
+    <Box background={overlay ? 'transparent' : 'surface'} paddingTop={insets.top}>
       <MaxFontScaleContext value={MAX_FONT_SCALES.bar}>
         <Row minHeight={HEIGHTS.header}>
           <Box flex={1} align="flex-start">
-            <Box paddingX={ink ? 12 : 6}>
-              {exitButton && <CircleButton label={intl.formatMessage(exitButton.message)} icon={exitButton.icon} ink={ink} onPress={leaveScreen} />}
+            <Box paddingX={overlay ? 12 : 6}>
+              {exitButton && <CircleButton label={intl.formatMessage(exitButton.message)} icon={exitButton.icon} overlay={overlay} onPress={leaveScreen} />}
             </Box>
           </Box>
           {title !== undefined && (

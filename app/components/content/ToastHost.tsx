@@ -54,7 +54,7 @@ export function ToastHost(): ReactElement | null {
     <ToastLayer>
       <Animated.View key={toast.message} entering={animation} style={{position: 'absolute', left: GUTTER, right: GUTTER, top: insets.top + HEIGHTS.header + SECTION_GAP}}>
         <Touchable label={toast.message} onPress={hideToast}>
-          <Row background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.toast}}>
+          <Row background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{borderWidth: 1, borderColor: colors.divider, boxShadow: SHADOWS.toast}}>
             <Box width={8} background={color} />
             <Row flex={1} gap={8} padding={12} minHeight={HEIGHTS.button}>
               <Icon name={icon} color={color} />

@@ -3,7 +3,6 @@ export * from '@veduta/app/components/content/Button';
 export * from '@veduta/app/components/content/Chip';
 export * from '@veduta/app/components/content/ChipChoice';
 export * from '@veduta/app/components/content/CircleButton';
-export * from '@veduta/app/components/content/Dialog';
 export * from '@veduta/app/components/content/ErrorText';
 export * from '@veduta/app/components/content/FittedSheet';
 export * from '@veduta/app/components/content/Footnote';

@@ -7,6 +7,6 @@ interface SeparatorProps {
   color?: ColorName;
 }
 
-export function Separator({color = 'rule'}: SeparatorProps): ReactElement {
+export function Separator({color = 'divider'}: SeparatorProps): ReactElement {
   return <Box height={1} background={color} />;
 }

@@ -45,12 +45,12 @@ function BucketRow({title, caption, count}: {title: string; caption: string; cou
   return (
     <Row accessible role="group" aria-label={`${title}: ${formattedCount}, ${caption}`} gap={6} paddingY={6}>
       <Box flex={1}>
-        <SmallText color="onNavy" weight="bold">
+        <SmallText color="onBrand" weight="bold">
           {title}
         </SmallText>
-        <CaptionText color="onNavySecondary">{caption}</CaptionText>
+        <CaptionText color="onBrandSecondary">{caption}</CaptionText>
       </Box>
-      <HeadingText color="onNavy">{formattedCount}</HeadingText>
+      <HeadingText color="onBrand">{formattedCount}</HeadingText>
     </Row>
   );
 }
@@ -70,22 +70,22 @@ export function BalanceCard({credits: {balance, subscription}}: BalanceCardProps
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
-      <Row background="navy" radius="card" overflow="hidden" align="stretch">
+      <Row background="brand" radius="card" overflow="hidden" align="stretch">
         <Box paddingTop={14} paddingBottom={6} style={styles.figures}>
           <Box accessible role="group" aria-label={formatBalanceLabel(intl, total)} paddingBottom={8}>
-            <CapitalsText color="onNavySecondary">{intl.formatMessage({defaultMessage: 'Balance', description: 'Label above the number of credits'})}</CapitalsText>
+            <CapitalsText color="onBrandSecondary">{intl.formatMessage({defaultMessage: 'Balance', description: 'Label above the number of credits'})}</CapitalsText>
             <Row wrap gap={8} minHeight={60}>
-              <TotalText color="onNavy">{intl.formatNumber(total)}</TotalText>
-              <Icon name="diamond-outline" color="onNavyGold" />
+              <TotalText color="onBrand">{intl.formatNumber(total)}</TotalText>
+              <Icon name="diamond-outline" color="onBrandAccent" />
             </Row>
           </Box>
-          <Separator color="onNavyRule" />
+          <Separator color="onBrandDivider" />
           <BucketRow
             title={intl.formatMessage(CREDIT_MESSAGES.subscription)}
             caption={intl.formatMessage(STATUS_MESSAGES[getStatusName(subscription, now)], {date})}
             count={balance.subscription}
           />
-          <Separator color="onNavyRule" />
+          <Separator color="onBrandDivider" />
           <BucketRow
             title={intl.formatMessage(CREDIT_MESSAGES.pack)}
             caption={intl.formatMessage({defaultMessage: 'Never expires', description: 'Caption of pack credits on the balance card'})}
@@ -94,7 +94,7 @@ export function BalanceCard({credits: {balance, subscription}}: BalanceCardProps
         </Box>
         <Box flex={1} aria-hidden>
           <Image source={CREDITS_SAMPLE} alt="" contentPosition={ART_POSITION} style={StyleSheet.absoluteFill} />
-          <LinearGradient colors={[colors.navy, `${colors.navy}00`]} start={{x: 0, y: 0}} end={{x: 1, y: 0}} style={styles.fade} />
+          <LinearGradient colors={[colors.brand, `${colors.brand}00`]} start={{x: 0, y: 0}} end={{x: 1, y: 0}} style={styles.fade} />
         </Box>
       </Row>
     </MaxFontScaleContext>

@@ -5,22 +5,22 @@ import {useIntl} from 'react-intl';
 import {Chip} from '@veduta/app/components/content';
 import {CREDIT_MESSAGES, formatBalanceLabel} from '@veduta/app/components/credits/messages';
 import {useCredits} from '@veduta/app/hooks/useCredits';
-import type {InkColor} from '@veduta/app/theme';
+import type {OverlayColor} from '@veduta/app/theme';
 import {getTotalCredits} from '@veduta/domain/credits';
 
 interface BalanceChipProps {
   /** Set it when the chip lies over art. */
-  ink?: InkColor;
+  overlay?: OverlayColor;
   /** Replaces opening Credits. */
   onPress?: () => void;
 }
 
-export function BalanceChip({ink, onPress}: BalanceChipProps): ReactElement {
+export function BalanceChip({overlay, onPress}: BalanceChipProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const {data: credits} = useCredits();
   const openCredits = useCallback(() => navigation.navigate('Credits'), [navigation]);
-  const chipProps = {icon: 'diamond-outline', ink, onPress: onPress ?? openCredits} as const;
+  const chipProps = {icon: 'diamond-outline', overlay, onPress: onPress ?? openCredits} as const;
 
   if (!credits) {
     return <Chip {...chipProps} label="–" accessibilityLabel={intl.formatMessage(CREDIT_MESSAGES.credits)} />;

@@ -81,7 +81,7 @@ function CurrentSubscription({status, count}: {status: keyof typeof STATUS_STYLE
           </SmallText>
         </Row>
       </Row>
-      <Box height={6} radius="full" background="rule" aria-hidden>
+      <Box height={6} radius="full" background="divider" aria-hidden>
         <Box flex={1} radius="full" background="accent" width={`${Math.min(100, (100 * count) / SUBSCRIPTION_CAP)}%`} />
       </Box>
       <SmallText color="textSecondary">

@@ -29,9 +29,9 @@ export function RecoveryCodeCard({code}: RecoveryCodeCardProps): ReactElement {
 
   return (
     <>
-      <Box background="navy" radius="card" align="center" gap={8} paddingX={4} paddingY={24}>
-        <CapitalsText color="onNavyGold">{intl.formatMessage(MESSAGES.yourCode)}</CapitalsText>
-        <TitleText selectable color="onNavy" align="center" style={{maxWidth: MAX_CODE_WIDTH}}>
+      <Box background="brand" radius="card" align="center" gap={8} paddingX={4} paddingY={24}>
+        <CapitalsText color="onBrandAccent">{intl.formatMessage(MESSAGES.yourCode)}</CapitalsText>
+        <TitleText selectable color="onBrand" align="center" style={{maxWidth: MAX_CODE_WIDTH}}>
           {code}
         </TitleText>
       </Box>

@@ -35,9 +35,9 @@ function TileFrame({label, screen, sceneId, children}: TileFrameProps): ReactEle
 
 function TileBadge({icon, text}: {icon: IconName; text: string}): ReactElement {
   return (
-    <Row gap={4} paddingX={8} paddingY={3} radius="full" background="whiteInkChip" style={{position: 'absolute', top: 6, left: 6}}>
-      <Icon name={icon} color="whiteInk" size={12} />
-      <CaptionText color="whiteInk" weight="bold">
+    <Row gap={4} paddingX={8} paddingY={3} radius="full" background="darkArtChip" style={{position: 'absolute', top: 6, left: 6}}>
+      <Icon name={icon} color="onDarkArt" size={12} />
+      <CaptionText color="onDarkArt" weight="bold">
         {text}
       </CaptionText>
     </Row>

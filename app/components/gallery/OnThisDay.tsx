@@ -15,11 +15,11 @@ import {useToday} from '@veduta/app/hooks/useToday';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {getYearsAgo, listOnThisDay} from '@veduta/app/scenes/rules/gallery';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {GUTTER, INK_STYLES, SECTION_GAP} from '@veduta/app/theme';
+import {GUTTER, OVERLAY_STYLES, SECTION_GAP} from '@veduta/app/theme';
 
 const CARD_WIDTH = 156;
 const VISIBLE_CARD_COUNT = 3;
-/** Larger text would leave the part of the scene for which its ink was measured. */
+/** Larger text would leave the part of the scene for which its overlay was measured. */
 const MAX_FONT_SIZE_MULTIPLIER = 1.2;
 
 function OnThisDayCard({scene}: {scene: SavedScene}): ReactElement {
@@ -29,15 +29,15 @@ function OnThisDayCard({scene}: {scene: SavedScene}): ReactElement {
   const {formatTemperature} = useFormatter();
   const openScene = useCallback(() => navigation.navigate('Scene', {sceneId: scene.id}), [navigation, scene.id]);
   const title = intl.formatMessage({defaultMessage: '{yearsAgo, plural, one {# year ago} other {# years ago}}', description: 'The age of a scene in "On this day"'}, {yearsAgo});
-  const ink = scene.inks.onThisDay;
-  const {text: color, placeholder} = INK_STYLES[ink.color];
+  const overlay = scene.inks.onThisDay;
+  const {text: color, placeholder} = OVERLAY_STYLES[overlay.color];
   return (
     <Touchable label={`${title}. ${useSceneLabel(scene)}`} onPress={openScene}>
       <CardCrop width={CARD_WIDTH} nameRegion={scene.crops.name}>
         <Box flex={1} background={placeholder} />
         <ThumbnailFallback scene={scene} />
         <SceneImage scene={scene} fileName="preview" />
-        <Scrim ink={ink} holdEnd={0.32} fadeEnd={0.56} />
+        <Scrim overlay={overlay} holdEnd={0.32} fadeEnd={0.56} />
       </CardCrop>
       <Box width="100%" paddingX={12} paddingTop={8} style={{position: 'absolute'}}>
         <BodyText color={color} weight="black" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>

@@ -55,10 +55,10 @@ export function CancelJobAction({job}: CancelJobActionProps): ReactElement {
 
   return (
     <>
-      <SmallText color="onNavy" align="center" style={{maxWidth: MAX_TEXT_WIDTH, alignSelf: 'center'}}>
+      <SmallText color="onBrand" align="center" style={{maxWidth: MAX_TEXT_WIDTH, alignSelf: 'center'}}>
         {note}
       </SmallText>
-      {isOnline && <Button label={intl.formatMessage(COMMON_MESSAGES.cancel)} variant="onNavy" isBusy={isCancelling} isInert={isPressGuarded} onPress={cancelJob} />}
+      {isOnline && <Button label={intl.formatMessage(COMMON_MESSAGES.cancel)} variant="onBrand" isBusy={isCancelling} isInert={isPressGuarded} onPress={cancelJob} />}
     </>
   );
 }

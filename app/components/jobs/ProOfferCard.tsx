@@ -18,18 +18,18 @@ export function ProOfferCard({sceneStyle}: ProOfferCardProps): ReactElement {
   const intl = useIntl();
   const {cost, regularCost} = useJobCost({kind: 'image', quality: 'pro'});
   return (
-    <Row background="navy" radius="card" padding={12} gap={16}>
+    <Row background="brand" radius="card" padding={12} gap={16}>
       <Image source={STYLE_SAMPLES.landmark.day[sceneStyle]} accessibilityLabel="" style={{width: '31%', aspectRatio: 1, borderRadius: RADII.thumbnail}} />
       <Box flex={1} gap={4}>
-        <CapitalsText color="onNavyGold">{intl.formatMessage(SCENE_MESSAGES.oneTimeOffer)}</CapitalsText>
-        <HeadingText color="onNavy">
+        <CapitalsText color="onBrandAccent">{intl.formatMessage(SCENE_MESSAGES.oneTimeOffer)}</CapitalsText>
+        <HeadingText color="onBrand">
           <FormattedMessage
             defaultMessage="Pro for {cost, plural, one {# credit} other {# credits}}"
             description="Title of the offer of Pro quality at a lower cost"
             values={{cost}}
           />
         </HeadingText>
-        <SmallText color="onNavy">{formatProOfferTerms(intl, regularCost)}</SmallText>
+        <SmallText color="onBrand">{formatProOfferTerms(intl, regularCost)}</SmallText>
       </Box>
     </Row>
   );

@@ -29,7 +29,7 @@ function SweepingBar(): ReactElement {
   const translateX = loopProgress.interpolate({inputRange: [0, 1], outputRange: [-BAR_FRACTION * width, width]});
   return (
     <Animated.View onLayout={handleLayout} style={{transform: [{translateX}]}}>
-      <Box width={BAR_FRACTION * width} height={TRACK_HEIGHT} radius="full" background="onNavy" />
+      <Box width={BAR_FRACTION * width} height={TRACK_HEIGHT} radius="full" background="onBrand" />
     </Animated.View>
   );
 }
@@ -48,10 +48,10 @@ export function ProgressSteps({activeStep}: ProgressStepsProps): ReactElement {
     <Row accessible role="progressbar" aria-label={activeStepName} gap={4} align="flex-start">
       {steps.map((step, index) => (
         <Box key={step} flex={1} gap={8}>
-          <Box height={TRACK_HEIGHT} radius="full" overflow="hidden" background={index < activeIndex ? 'onNavy' : 'onNavyRule'}>
+          <Box height={TRACK_HEIGHT} radius="full" overflow="hidden" background={index < activeIndex ? 'onBrand' : 'onBrandDivider'}>
             {index === activeIndex && <SweepingBar />}
           </Box>
-          <SmallText maxFontSizeMultiplier={MAX_FONT_SCALES.compact} color="onNavy" weight={index === activeIndex ? 'black' : 'regular'} align="center">
+          <SmallText maxFontSizeMultiplier={MAX_FONT_SCALES.compact} color="onBrand" weight={index === activeIndex ? 'black' : 'regular'} align="center">
             {intl.formatMessage(STEP_NAMES[step])}
           </SmallText>
         </Box>

@@ -30,18 +30,18 @@ export function ProgressView({subject, activeStep, children}: ProgressViewProps)
   const {formatPhrase} = useWeatherFormat();
   const detailLines = subject.frameCount === null ? [formatStyleAndQuality(intl, subject), formatPhrase(subject.weather.phrase)] : [formatSceneCount(intl, subject.frameCount)];
   return (
-    <Screen ink="white" background="navy">
+    <Screen overlay="white" background="brand">
       <LinearGradient colors={GRADIENTS.progressSky} locations={SKY_LOCATIONS} style={StyleSheet.absoluteFill} />
-      <ScreenHeader exit="minimize" ink="white">
-        <BalanceChip ink="white" />
+      <ScreenHeader exit="minimize" overlay="white">
+        <BalanceChip overlay="white" />
       </ScreenHeader>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8}}>
         <RisingTown />
         <Box gap={6}>
-          <LargeTitleText role="heading" color="onNavy" align="center">
+          <LargeTitleText role="heading" color="onBrand" align="center">
             {formatJobTitle(intl, subject)}
           </LargeTitleText>
-          <BodyText color="onNavy" align="center">
+          <BodyText color="onBrand" align="center">
             {detailLines.join('\n')}
           </BodyText>
         </Box>

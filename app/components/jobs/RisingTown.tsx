@@ -71,7 +71,7 @@ function RisingBuilding({building, scale, startMs, elapsedMs}: RisingBuildingPro
     <>
       <Animated.View style={[frameStyle, outlineStyle]}>
         <TownLayer viewBox={formatViewBox(bounds)}>
-          <Path d={getOutlinePath(building)} fill={colors.onNavyRule} stroke={colors.onNavy} strokeDasharray="3 3" strokeLinejoin="round" />
+          <Path d={getOutlinePath(building)} fill={colors.onBrandDivider} stroke={colors.onBrand} strokeDasharray="3 3" strokeLinejoin="round" />
         </TownLayer>
       </Animated.View>
       <Animated.View style={[frameStyle, buildingStyle]}>

@@ -27,7 +27,7 @@ export function AppNavigation({initialState, onReady}: AppNavigationProps): Reac
   const theme = useMemo<Theme>(
     () => ({
       dark: colorScheme === 'dark',
-      colors: {...DefaultTheme.colors, primary: colors.accent, background: colors.page, card: colors.surface, text: colors.text, border: colors.rule},
+      colors: {...DefaultTheme.colors, primary: colors.accent, background: colors.page, card: colors.surface, text: colors.text, border: colors.divider},
       fonts: FONTS,
     }),
     [colors, colorScheme],

@@ -13,7 +13,7 @@ export function PhoneSwitch({isOn, onChange}: SwitchProps): ReactElement {
   // Android's thumb would take the system theme's teal. On iOS a thumb color removes its shadow.
   const androidThumbColor = isOn ? colors.accent : colors.mutedMark;
   return Platform.OS === 'android' ? (
-    <Switch value={isOn} onValueChange={onChange} thumbColor={androidThumbColor} trackColor={{true: colors.accentMuted, false: colors.rule}} />
+    <Switch value={isOn} onValueChange={onChange} thumbColor={androidThumbColor} trackColor={{true: colors.accentMuted, false: colors.divider}} />
   ) : (
     <Switch value={isOn} onValueChange={onChange} trackColor={{true: colors.accent}} />
   );

@@ -37,7 +37,7 @@ export function CardFan({pictures, cardWidthFraction, spacingFraction}: CardFanP
             key={picture.key}
             padding={4}
             radius="card"
-            background="onNavy"
+            background="onBrand"
             style={{position: 'absolute', zIndex: pictures.length - 2 * distance, transform, boxShadow: SHADOWS.card}}>
             <CardCrop width={width * cardWidthFraction}>{picture}</CardCrop>
           </Box>

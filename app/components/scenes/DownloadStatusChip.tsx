@@ -32,9 +32,9 @@ export function DownloadStatusChip({scene}: DownloadStatusChipProps): ReactEleme
   const label = intl.formatMessage(LABELS[status]);
   const chip = (
     <Box minHeight={MIN_TARGET_SIZE} justify="center">
-      <Row gap={6} paddingX={12} paddingY={6} radius="card" background="whiteInkChip">
-        <Icon name={ICONS[status]} color="whiteInk" size={ICON_SIZES.chip} />
-        <CaptionText color="whiteInk" weight="bold" style={{flexShrink: 1}}>
+      <Row gap={6} paddingX={12} paddingY={6} radius="card" background="darkArtChip">
+        <Icon name={ICONS[status]} color="onDarkArt" size={ICON_SIZES.chip} />
+        <CaptionText color="onDarkArt" weight="bold" style={{flexShrink: 1}}>
           {label}
         </CaptionText>
       </Row>

@@ -7,7 +7,7 @@ import {ScenePlayer} from '@veduta/app/components/scenes/ScenePlayer';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
 import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {INK_STYLES, RADII} from '@veduta/app/theme';
+import {OVERLAY_STYLES, RADII} from '@veduta/app/theme';
 
 const SCRIM_EXTENT = {holdEnd: 0.275, fadeEnd: 0.52};
 
@@ -17,15 +17,15 @@ interface SceneBackdropProps {
 
 /** A scene at the top of a screen, with the scrim that keeps text in `scene.inks.weather` readable. */
 export function SceneBackdrop({scene}: SceneBackdropProps): ReactElement {
-  const ink = scene.inks.weather;
+  const overlay = scene.inks.weather;
   return (
-    <Box paddingBottom={RADII.sheet} background={INK_STYLES[ink.color].placeholder}>
+    <Box paddingBottom={RADII.sheet} background={OVERLAY_STYLES[overlay.color].placeholder}>
       {/* Fills the padding, which lies behind the rounded corners of a sheet that covers none of the scene. */}
       <SceneImage scene={scene} fileName="preview" />
-      <Box background={INK_STYLES[ink.color].placeholder}>
+      <Box background={OVERLAY_STYLES[overlay.color].placeholder}>
         <ThumbnailFallback scene={scene} />
         {scene.kind === 'image' ? <ScenePicture scene={scene} /> : <ScenePlayer scene={scene} />}
-        <Scrim ink={ink} {...SCRIM_EXTENT} />
+        <Scrim overlay={overlay} {...SCRIM_EXTENT} />
       </Box>
     </Box>
   );

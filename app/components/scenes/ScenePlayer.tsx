@@ -51,8 +51,8 @@ function LoopingVideo({uri, label}: {uri: string; label: string}): ReactElement 
         onPress={togglePlayback}
         style={[StyleSheet.absoluteFill, {alignItems: 'center', justifyContent: 'center'}]}>
         {isPaused && (
-          <Box padding={18} radius="full" background="whiteInkChip">
-            <Icon name="play" color="whiteInk" size={32} />
+          <Box padding={18} radius="full" background="darkArtChip">
+            <Icon name="play" color="onDarkArt" size={32} />
           </Box>
         )}
       </Touchable>

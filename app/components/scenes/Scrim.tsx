@@ -5,17 +5,17 @@ import {StyleSheet} from 'react-native';
 import {TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
 
 interface ScrimProps {
-  ink: TextOverlayStyle;
+  overlay: TextOverlayStyle;
   /** Fractions of the parent's height. The scrim is at full strength down to `holdEnd` and gone at `fadeEnd`. */
   holdEnd: number;
   fadeEnd: number;
 }
 
 /** Keeps text readable over the top of a scene. */
-export function Scrim({ink, holdEnd, fadeEnd}: ScrimProps): ReactElement {
+export function Scrim({overlay, holdEnd, fadeEnd}: ScrimProps): ReactElement {
   const getColor = (strength: number) => {
-    const alpha = Math.round(ink.scrimOpacity * strength * 255);
-    return TEXT_OVERLAY_COLORS[ink.color].scrim + alpha.toString(16).padStart(2, '0');
+    const alpha = Math.round(overlay.scrimOpacity * strength * 255);
+    return TEXT_OVERLAY_COLORS[overlay.color].scrim + alpha.toString(16).padStart(2, '0');
   };
   const getLocation = (fadeProgress: number) => holdEnd + (fadeEnd - holdEnd) * fadeProgress;
   // The stops sample a smoothstep curve, because a linear fade shows a band at each end.

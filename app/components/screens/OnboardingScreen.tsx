@@ -47,9 +47,9 @@ function OnboardingArt(): ReactElement {
         style={{gap: isCompact ? 4 : 16, paddingHorizontal: GUTTER, paddingTop: insets.top + (isCompact ? 6 : 14), paddingBottom: isCompact ? 64 : 96}}>
         <Row gap={8} justify="center">
           <AppIcon size={28} />
-          <HeadingText color="whiteInk">Veduta</HeadingText>
+          <HeadingText color="onDarkArt">Veduta</HeadingText>
         </Row>
-        <Headline maxFontSizeMultiplier={MAX_FONT_SCALES.compact} role="heading" color="whiteInk" align="center">
+        <Headline maxFontSizeMultiplier={MAX_FONT_SCALES.compact} role="heading" color="onDarkArt" align="center">
           {intl.formatMessage(
             {defaultMessage: 'Your city’s weather,{lineBreak}as a small work of art', description: 'Headline of the first screen; about 22 characters fit on each line'},
             {lineBreak: '\n'},
@@ -67,7 +67,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
   const {requestLocation, isLocating, hasFailed, errorMessage} = useLocationRequest(openSearch);
 
   return (
-    <Screen ink="white" background="navy">
+    <Screen overlay="white" background="brand">
       <ScrollView bounces={false} contentContainerStyle={{flexGrow: 1, overflow: 'hidden'}}>
         <OnboardingArt />
         <Box

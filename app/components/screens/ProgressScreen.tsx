@@ -40,7 +40,7 @@ function getActiveStep(job: SceneJob): ProgressStep {
 function CancelledView(): ReactElement {
   const navigation = useNavigation();
   useFocusEffect(useCallback(() => navigation.goBack(), [navigation]));
-  return <Screen ink="white" background="navy" />;
+  return <Screen overlay="white" background="brand" />;
 }
 
 /** Follows a job of any kind to its end. Leaving the screen does not stop the job. */

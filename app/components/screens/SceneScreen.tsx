@@ -31,21 +31,21 @@ export function SceneScreen({route, navigation}: RootScreenProps<'Scene'>): Reac
     return <MissingSceneView />;
   }
   const isImage = scene.kind === 'image';
-  const ink = scene.kind === 'recap' ? 'white' : scene.inks.weather.color;
+  const overlay = scene.kind === 'recap' ? 'white' : scene.inks.weather.color;
   return (
-    <Screen key={scene.id} ink={ink} background="surface">
+    <Screen key={scene.id} overlay={overlay} background="surface">
       <Box width="100%" style={{position: 'absolute', zIndex: 1}}>
-        <ScreenHeader exit="back" ink={ink}>
+        <ScreenHeader exit="back" overlay={overlay}>
           <Row style={!isImage && {marginRight: -4}}>
             {isImage && <SaveAction scene={scene} output="original" />}
             <CircleButton
               label={intl.formatMessage({defaultMessage: 'Full screen', description: 'Button that shows a scene on the whole screen'})}
               icon="expand-outline"
-              ink={ink}
+              overlay={overlay}
               onPress={openViewer}
             />
           </Row>
-          {isImage && <BalanceChip ink={ink} />}
+          {isImage && <BalanceChip overlay={overlay} />}
         </ScreenHeader>
       </Box>
       <ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerStyle={{flexGrow: 1}}>

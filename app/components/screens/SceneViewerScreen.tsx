@@ -24,9 +24,9 @@ export function SceneViewerScreen({route}: RootScreenProps<'SceneViewer'>): Reac
   }
   const sceneSize = fitContainer(SCENE_ASPECT_RATIO, screenSize);
   return (
-    <Screen ink="white" background="viewerBackground" overflow="hidden" onLayout={handleLayout}>
+    <Screen overlay="white" background="viewerBackground" overflow="hidden" onLayout={handleLayout}>
       <Box width="100%" style={{position: 'absolute', zIndex: 1}}>
-        <ScreenHeader exit="close" ink="white" />
+        <ScreenHeader exit="close" overlay="white" />
       </Box>
       {scene.kind === 'image' ? (
         <ResumableZoom maxScale={MAX_ZOOM_SCALES[scene.quality]} extendGestures>

@@ -29,8 +29,8 @@ export function CreditsRow(): ReactElement {
     <Box background="surface">
       <Touchable label={`${title}, ${subtitle}`} onPress={openCredits}>
         <Row gap={12} paddingX={GUTTER} paddingY={12}>
-          <Box background="navy" radius="control" padding={10}>
-            <Icon name="diamond-outline" color="onNavyGold" />
+          <Box background="brand" radius="control" padding={10}>
+            <Icon name="diamond-outline" color="onBrandAccent" />
           </Box>
           <Box flex={1}>
             <HeadingText>{title}</HeadingText>

@@ -20,7 +20,7 @@ export function ReminderPreview({time}: ReminderPreviewProps): ReactElement {
 
   return (
     <LinearGradient colors={GRADIENTS.wallpaper} style={{gap: 16, paddingHorizontal: GUTTER, paddingVertical: 24}}>
-      <DisplayText color="navyInk" align="center" allowFontScaling={false}>
+      <DisplayText color="onLightArt" align="center" allowFontScaling={false}>
         {formatTimeOfDay(time)}
       </DisplayText>
       <Row gap={12} padding={12} radius="sheet" background="surface" style={{boxShadow: SHADOWS.toast}}>

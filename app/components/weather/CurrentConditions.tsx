@@ -7,7 +7,7 @@ import {BodyText, HeadingText, HeroText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import {INK_STYLES, type InkColor, TEXT_STYLES} from '@veduta/app/theme';
+import {OVERLAY_STYLES, type OverlayColor, TEXT_STYLES} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
@@ -17,17 +17,17 @@ const MIN_DETAILS_WIDTH = 104;
 
 interface CurrentConditionsProps {
   forecast: Forecast;
-  ink: InkColor;
+  overlay: OverlayColor;
   scrollOffset: SharedValue<number>;
 }
 
 /** The large temperature over the art. Scrolling fades it out, and `CollapsedConditions` in. */
-export function CurrentConditions({forecast, ink, scrollOffset}: CurrentConditionsProps): ReactElement {
+export function CurrentConditions({forecast, overlay, scrollOffset}: CurrentConditionsProps): ReactElement {
   const intl = useIntl();
   const {formatTemperature} = useFormatter();
   const {formatCondition} = useWeatherFormat();
   const fadeStyle = useScrollFade(scrollOffset, EXPANDED_FADE);
-  const color = INK_STYLES[ink].text;
+  const color = OVERLAY_STYLES[overlay].text;
   const range = forecast.today && {high: formatTemperature(forecast.today.high), low: formatTemperature(forecast.today.low)};
 
   return (
@@ -53,11 +53,11 @@ export function CurrentConditions({forecast, ink, scrollOffset}: CurrentConditio
   );
 }
 
-export function CollapsedConditions({forecast, ink, scrollOffset}: CurrentConditionsProps): ReactElement {
+export function CollapsedConditions({forecast, overlay, scrollOffset}: CurrentConditionsProps): ReactElement {
   const {formatTemperature} = useFormatter();
   const {formatCondition} = useWeatherFormat();
   const fadeStyle = useScrollFade(scrollOffset, COLLAPSED_FADE);
-  const textProps = {color: INK_STYLES[ink].text, allowFontScaling: false};
+  const textProps = {color: OVERLAY_STYLES[overlay].text, allowFontScaling: false};
 
   return (
     <Animated.View style={fadeStyle} aria-hidden>

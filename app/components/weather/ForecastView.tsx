@@ -44,7 +44,7 @@ interface ForecastViewProps {
 export function ForecastView({city, forecast, weather, size}: ForecastViewProps): ReactElement {
   const scene = useLatestScene(city.place.id);
   const skyTheme = getSkyTheme(forecast.phrase);
-  const ink = scene?.inks.weather.color ?? skyTheme.topInk;
+  const overlay = scene?.inks.weather.color ?? skyTheme.topOverlay;
   useStaleWeatherAnnouncement(weather, forecast.fetchedAt);
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
@@ -74,27 +74,27 @@ export function ForecastView({city, forecast, weather, size}: ForecastViewProps)
   }, [refresh]);
 
   return (
-    <Screen ink={ink} overflow="hidden">
+    <Screen overlay={overlay} overflow="hidden">
       <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
         {scene ? <SceneBackdrop scene={scene} /> : <TownBackdrop phrase={forecast.phrase} size={{width: size.width, height: sheetTop + RADII.sheet}} townFrame={townFrame} />}
       </Animated.View>
-      <WeatherHeader city={city} ink={ink}>
-        <CollapsedConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
+      <WeatherHeader city={city} overlay={overlay}>
+        <CollapsedConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset} />
       </WeatherHeader>
       <Animated.ScrollView
         ref={scrollRef}
         onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
-        refreshControl={<RefreshControl refreshing={isPullRefreshing} onRefresh={handlePull} tintColor={TEXT_OVERLAY_COLORS[ink].text} />}>
+        refreshControl={<RefreshControl refreshing={isPullRefreshing} onRefresh={handlePull} tintColor={TEXT_OVERLAY_COLORS[overlay].text} />}>
         <Box minHeight={expandedOffset} gap={8}>
-          <CurrentConditions forecast={forecast} ink={ink} scrollOffset={scrollOffset} />
+          <CurrentConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset} />
           <Box flex={1} onLayout={handleTownLayout} />
           {scene ? (
             <Box paddingBottom={getTimeChipOffset(size, sheetTop, scene.crops.name)}>
               <SceneTimeChip scene={scene} />
             </Box>
           ) : (
-            <ScenePrompt cityName={city.place.name} ink={skyTheme.bottomInk} isCompact={size.height < MIN_FULL_PROMPT_SCREEN_HEIGHT} scrollOffset={scrollOffset} />
+            <ScenePrompt cityName={city.place.name} overlay={skyTheme.bottomOverlay} isCompact={size.height < MIN_FULL_PROMPT_SCREEN_HEIGHT} scrollOffset={scrollOffset} />
           )}
         </Box>
         <ForecastSheet

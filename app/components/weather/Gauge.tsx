@@ -20,7 +20,7 @@ export function ArcDial({fraction, color}: {fraction: number; color: ColorName})
   const {colors} = useTheme();
   return (
     <G fill="none" strokeWidth={6} strokeLinecap="round" transform={`rotate(${ARC_START_DEGREES})`}>
-      <Circle r={RADIUS} stroke={colors.rule} strokeDasharray={[ARC_LENGTH, CIRCUMFERENCE]} />
+      <Circle r={RADIUS} stroke={colors.divider} strokeDasharray={[ARC_LENGTH, CIRCUMFERENCE]} />
       <Circle r={RADIUS} stroke={colors[color]} strokeDasharray={[ARC_LENGTH * Math.min(fraction, 1), 2 * CIRCUMFERENCE]} />
     </G>
   );
@@ -31,7 +31,7 @@ export function CompassDial({bearing}: {bearing: number | null}): ReactElement {
   const {colors} = useTheme();
   return (
     <G>
-      <Circle r={RADIUS} fill="none" stroke={colors.rule} strokeWidth={6} strokeDasharray={[2, CIRCUMFERENCE / COMPASS_TICK_COUNT - 2]} strokeDashoffset={1} />
+      <Circle r={RADIUS} fill="none" stroke={colors.divider} strokeWidth={6} strokeDasharray={[2, CIRCUMFERENCE / COMPASS_TICK_COUNT - 2]} strokeDashoffset={1} />
       <Circle r={RADIUS} fill="none" stroke={colors.mutedMark} strokeWidth={6} strokeDasharray={[2, CIRCUMFERENCE / 4 - 2]} strokeDashoffset={1} />
       {bearing !== null && <Path d={COMPASS_POINTER_PATH} transform={`rotate(${bearing})`} fill={colors.accent} stroke={colors.surface} strokeLinejoin="round" />}
     </G>

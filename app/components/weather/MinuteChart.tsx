@@ -59,7 +59,7 @@ export function MinuteChart({minutes}: {minutes: MinutePoint[]}): ReactElement {
       <Box flex={1} gap={4} paddingTop={LABEL_HEIGHT / 2}>
         <Box height={CHART_HEIGHT} gap={BAND_HEIGHT - 1}>
           {gridLabels.map(label => (
-            <Box key={label} height={1} background="rule" />
+            <Box key={label} height={1} background="divider" />
           ))}
           {minutes.map((minute, index) => (
             <MinuteBar key={minute.time} minute={minute} index={index} />

@@ -7,26 +7,26 @@ import {Button} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {HeadingText, SmallText} from '@veduta/app/components/text';
 import {useIsScrolledPast, useScrollFade} from '@veduta/app/hooks/useScrollEffects';
-import {ColorSchemeContext, GUTTER, INK_STYLES, type InkColor} from '@veduta/app/theme';
+import {ColorSchemeContext, GUTTER, OVERLAY_STYLES, type OverlayColor} from '@veduta/app/theme';
 
 const FADE = {visibleAt: 0, hiddenAt: 60};
 
 interface ScenePromptProps {
   cityName: string;
-  ink: InkColor;
+  overlay: OverlayColor;
   /** Shows only the button, which leaves more of a short screen to the town. */
   isCompact: boolean;
   scrollOffset: SharedValue<number>;
 }
 
 /** The invitation under the town of a city that has no scene. */
-export function ScenePrompt({cityName, ink, isCompact, scrollOffset}: ScenePromptProps): ReactElement {
+export function ScenePrompt({cityName, overlay, isCompact, scrollOffset}: ScenePromptProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const fadeStyle = useScrollFade(scrollOffset, FADE);
   const isHidden = useIsScrolledPast(scrollOffset, FADE.hiddenAt);
   const openCreate = useCallback(() => navigation.navigate('Tabs', {screen: 'Create'}), [navigation]);
-  const color = INK_STYLES[ink].text;
+  const color = OVERLAY_STYLES[overlay].text;
 
   return (
     <Animated.View style={[fadeStyle, {pointerEvents: isHidden ? 'none' : 'auto'}]}>
@@ -42,7 +42,7 @@ export function ScenePrompt({cityName, ink, isCompact, scrollOffset}: ScenePromp
           </Box>
         )}
         {/* The button contrasts with the sky, which does not follow the app's colour scheme. */}
-        <ColorSchemeContext value={ink === 'white' ? 'dark' : 'light'}>
+        <ColorSchemeContext value={overlay === 'white' ? 'dark' : 'light'}>
           <Button label={intl.formatMessage({defaultMessage: 'Create a scene', description: 'Button that opens the Create tab'})} icon="color-wand-outline" onPress={openCreate} />
         </ColorSchemeContext>
       </Box>

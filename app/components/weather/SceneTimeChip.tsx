@@ -18,7 +18,7 @@ export function SceneTimeChip({scene}: {scene: SavedScene}): ReactElement {
 
   return (
     <Row justify="flex-end" paddingX={12} paddingY={10}>
-      <Chip label={label} size="small" ink="white" trailingIcon="chevron-forward" onPress={openScene} />
+      <Chip label={label} size="small" overlay="white" trailingIcon="chevron-forward" onPress={openScene} />
     </Row>
   );
 }

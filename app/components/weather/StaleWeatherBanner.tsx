@@ -43,10 +43,10 @@ export function StaleWeatherBanner({weather: {status, isFetching, refresh}, fetc
   const retryLabel = intl.formatMessage(COMMON_MESSAGES.retry);
 
   return (
-    <Row background="navy" gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER}>
-      <Icon name="cloud-offline-outline" color="onNavy" />
-      <BodyText color="onNavy" flex={1}>
-        <BodyText color="onNavy" weight="bold">
+    <Row background="brand" gap={12} minHeight={SHEET_ROW_HEIGHT} paddingX={GUTTER}>
+      <Icon name="cloud-offline-outline" color="onBrand" />
+      <BodyText color="onBrand" flex={1}>
+        <BodyText color="onBrand" weight="bold">
           {formatFailureCause(intl, status)}
         </BodyText>
         {` · ${intl.formatMessage(WEATHER_MESSAGES.updated, {time: formatRecentTime(fetchedAt)})}`}
@@ -54,9 +54,9 @@ export function StaleWeatherBanner({weather: {status, isFetching, refresh}, fetc
       <Touchable label={retryLabel} aria-busy={isFetching} onPress={retryRefresh}>
         <Box minHeight={MIN_TARGET_SIZE} align="flex-end" justify="center" style={{minWidth: MIN_TARGET_SIZE}}>
           {isFetching ? (
-            <ActivityIndicator color={colors.onNavy} aria-hidden />
+            <ActivityIndicator color={colors.onBrand} aria-hidden />
           ) : (
-            <BodyText color="onNavy" weight="black">
+            <BodyText color="onBrand" weight="black">
               {retryLabel}
             </BodyText>
           )}

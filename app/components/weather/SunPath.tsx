@@ -46,9 +46,9 @@ export function SunPath(props: SunPathProps): ReactElement {
 
   return (
     <Svg width="100%" height={SIZE.height} viewBox={`0 0 ${SIZE.width} ${SIZE.height}`} aria-hidden>
-      <Line x1={MARGIN} x2={SIZE.width - MARGIN} y1={horizonY} y2={horizonY} stroke={colors.rule} />
+      <Line x1={MARGIN} x2={SIZE.width - MARGIN} y1={horizonY} y2={horizonY} stroke={colors.divider} />
       <Path d={NIGHT_PATH} fill="none" stroke={colors.mutedMark} strokeWidth={2} strokeDasharray="1 5" strokeLinecap="round" />
-      <Path d={DAY_PATH} fill={colors.onNavyGold} fillOpacity={0.25} stroke={colors.sun} strokeWidth={2} strokeLinecap="round" />
+      <Path d={DAY_PATH} fill={colors.onBrandAccent} fillOpacity={0.25} stroke={colors.sun} strokeWidth={2} strokeLinecap="round" />
       <Circle cx={getX(position)} cy={getY(position)} r={5.5} fill={isSunUp ? colors.sun : colors.text} stroke={colors.surface} strokeWidth={2} />
     </Svg>
   );

@@ -31,7 +31,7 @@ export function TemperatureRangeBar({range, overallRange, currentTemp}: Temperat
   const endPercent = getPercent(range.high);
 
   return (
-    <Box flex={1} height={BAR_HEIGHT} justify="center" radius="full" background="rule">
+    <Box flex={1} height={BAR_HEIGHT} justify="center" radius="full" background="divider">
       <LinearGradient
         colors={[getTemperatureColor(range.low), getTemperatureColor((range.low + range.high) / 2), getTemperatureColor(range.high)]}
         start={{x: 0, y: 0}}

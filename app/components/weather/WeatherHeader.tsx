@@ -8,7 +8,7 @@ import {Chip} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {MaxFontScaleContext} from '@veduta/app/components/text';
-import {GUTTER, type InkColor, MAX_FONT_SCALES} from '@veduta/app/theme';
+import {GUTTER, type OverlayColor, MAX_FONT_SCALES} from '@veduta/app/theme';
 
 /** Excludes the top inset. */
 export const WEATHER_HEADER_HEIGHT = 52;
@@ -16,12 +16,12 @@ const MIN_TITLE_WIDTH = 48;
 
 interface WeatherHeaderProps {
   city: City;
-  ink?: InkColor;
+  overlay?: OverlayColor;
   /** Shown between the two chips. */
   children?: ReactNode;
 }
 
-export function WeatherHeader({city, ink, children}: WeatherHeaderProps): ReactElement {
+export function WeatherHeader({city, overlay, children}: WeatherHeaderProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -38,14 +38,14 @@ export function WeatherHeader({city, ink, children}: WeatherHeaderProps): ReactE
           )}
           icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
           trailingIcon="chevron-down"
-          ink={ink}
+          overlay={overlay}
           onPress={openCities}
         />
         <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
           {children}
         </Box>
         <Box>
-          <BalanceChip ink={ink} />
+          <BalanceChip overlay={overlay} />
         </Box>
       </Row>
     </MaxFontScaleContext>

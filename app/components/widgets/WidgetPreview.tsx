@@ -30,27 +30,27 @@ function CroppedImage({image}: {image: WidgetImage}): ReactElement {
   );
 }
 
-function SmallLayout({images, ink, summary, weather}: WidgetContent): ReactElement {
+function SmallLayout({images, overlay, summary, weather}: WidgetContent): ReactElement {
   return (
     <>
       <CroppedImage image={images.small} />
-      <LinearGradient colors={[ink.scrimTop, ink.scrimBottom]} locations={[SCRIM_STOPS.holdEnd, SCRIM_STOPS.fadeEnd]} style={StyleSheet.absoluteFill}>
+      <LinearGradient colors={[overlay.scrimTop, overlay.scrimBottom]} locations={[SCRIM_STOPS.holdEnd, SCRIM_STOPS.fadeEnd]} style={StyleSheet.absoluteFill}>
         {weather ? (
           <Box paddingX={13} paddingTop={11}>
             <Row gap={4}>
               <Box flex={1}>
-                <Label text={weather.cityName} size={14} weight="black" color={ink.text} />
+                <Label text={weather.cityName} size={14} weight="black" color={overlay.text} />
               </Box>
-              <Label text={weather.highLow} size={11} weight="bold" color={ink.text} />
+              <Label text={weather.highLow} size={11} weight="bold" color={overlay.text} />
             </Row>
             <Row justify="space-between">
-              <Label text={weather.temperature} size={28} weight="black" color={ink.text} />
-              <ConditionOutline name={weather.iconName} size={22} color={ink.text} />
+              <Label text={weather.temperature} size={28} weight="black" color={overlay.text} />
+              <ConditionOutline name={weather.iconName} size={22} color={overlay.text} />
             </Row>
           </Box>
         ) : (
           <Box flex={1} align="center" justify="flex-end" paddingX={8} paddingBottom={16}>
-            <Label text={summary} size={14} weight="bold" color={ink.text} />
+            <Label text={summary} size={14} weight="bold" color={overlay.text} />
           </Box>
         )}
       </LinearGradient>

@@ -7,7 +7,7 @@ import {STYLE_SAMPLES} from '@veduta/app/assets/samples';
 import {AppIcon} from '@veduta/app/components/content';
 import {Box, Icon, type IconName, Row} from '@veduta/app/components/core';
 import {CaptionText, type StyledTextProps} from '@veduta/app/components/text';
-import {COLORS, ColorSchemeContext, GRADIENTS, ICON_SIZES, RADII, SHADOWS} from '@veduta/app/theme';
+import {SCHEME_COLORS, ColorSchemeContext, GRADIENTS, ICON_SIZES, RADII, SHADOWS} from '@veduta/app/theme';
 
 const FRAME_SIZE = {width: 148, height: 132};
 const ICON_TILTS_DEGREES = [-5, 4, -3, 5];
@@ -40,7 +40,7 @@ function AppIconRow({isTilted = false}: {isTilted?: boolean}): ReactElement {
   return (
     <Row justify="space-between" paddingX={2}>
       {ICON_TILTS_DEGREES.map(degrees => (
-        <Box key={degrees} width={24} height={24} radius="thumbnail" background="onNavy" style={{opacity: 0.42, transform: [{rotate: `${isTilted ? degrees : 0}deg`}]}} />
+        <Box key={degrees} width={24} height={24} radius="thumbnail" background="onBrand" style={{opacity: 0.42, transform: [{rotate: `${isTilted ? degrees : 0}deg`}]}} />
       ))}
     </Row>
   );
@@ -56,7 +56,7 @@ function SystemButton({label, alignSelf}: {label: string; alignSelf: 'flex-start
 
 function MenuItem({icon, label, isDimmed = false}: {icon: IconName; label: string; isDimmed?: boolean}): ReactElement {
   return (
-    <Row gap={5} minHeight={32} paddingX={8} paddingY={2} radius="thumbnail" background={isDimmed ? 'onNavyOutline' : 'surface'}>
+    <Row gap={5} minHeight={32} paddingX={8} paddingY={2} radius="thumbnail" background={isDimmed ? 'onBrandOutline' : 'surface'}>
       <Icon name={icon} color={isDimmed ? 'textSecondary' : 'accent'} size={ICON_SIZES.chip} />
       <FixedText weight={isDimmed ? 'regular' : 'bold'}>{label}</FixedText>
     </Row>
@@ -64,7 +64,7 @@ function MenuItem({icon, label, isDimmed = false}: {icon: IconName; label: strin
 }
 
 export function LongPressIllustration(): ReactElement {
-  const rippleColor = `${COLORS.light.accent}2E`;
+  const rippleColor = `${SCHEME_COLORS.light.accent}2E`;
   return (
     <IllustrationFrame>
       <AppIconRow />

@@ -2,7 +2,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {type ColorProp, FlexWidget, OverlapWidget, type WidgetInfo, type WidgetRepresentation} from 'react-native-android-widget';
 
-import {COLORS, type Colors} from '@veduta/app/theme';
+import {SCHEME_COLORS, type Colors} from '@veduta/app/theme';
 import {CONDITION_ICON_COLORS} from '@veduta/app/weather/conditionIcons';
 import {ConditionSymbol, CroppedImage, Label} from '@veduta/app/widgets/android/parts';
 import type {WidgetContent, WidgetWeather} from '@veduta/app/widgets/widgetContent';
@@ -31,9 +31,9 @@ function WidgetRoot({content, size, children}: LayoutProps & {children: ReactNod
   );
 }
 
-function Scrim({content: {ink}, size: {width, height}}: LayoutProps): ReactElement {
-  const from = ink.scrimTop as ColorProp;
-  const to = ink.scrimBottom as ColorProp;
+function Scrim({content: {overlay}, size: {width, height}}: LayoutProps): ReactElement {
+  const from = overlay.scrimTop as ColorProp;
+  const to = overlay.scrimBottom as ColorProp;
   return (
     <FlexWidget>
       <FlexWidget style={{width, height: height * SCRIM_STOPS.holdEnd, backgroundColor: from}} />
@@ -65,10 +65,10 @@ function SmallWidget({content, size}: LayoutProps): ReactElement {
       <CroppedImage image={content.images.small} size={size} />
       <Scrim content={content} size={size} />
       {content.weather ? (
-        <SmallWeather weather={content.weather} color={content.ink.text} />
+        <SmallWeather weather={content.weather} color={content.overlay.text} />
       ) : (
         <FlexWidget style={{...size, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: 8, paddingBottom: 16}}>
-          <Label text={content.summary} size={14} weight="bold" color={content.ink.text} />
+          <Label text={content.summary} size={14} weight="bold" color={content.overlay.text} />
         </FlexWidget>
       )}
     </WidgetRoot>
@@ -114,5 +114,5 @@ export function renderAndroidWidget(content: WidgetContent, {widgetName, width, 
   if (widgetName === ANDROID_WIDGET_NAMES.small) {
     return <SmallWidget {...props} />;
   }
-  return {light: <MediumWidget {...props} colors={COLORS.light} />, dark: <MediumWidget {...props} colors={COLORS.dark} />};
+  return {light: <MediumWidget {...props} colors={SCHEME_COLORS.light} />, dark: <MediumWidget {...props} colors={SCHEME_COLORS.dark} />};
 }

@@ -42,7 +42,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     return <Spacer modifiers={[containerBackground('clear', 'widget')]} />;
   }
 
-  const {imageUris, ink, summary, symbolName} = props;
+  const {imageUris, overlay, summary, symbolName} = props;
   const palette = props.palettes[environment.colorScheme ?? 'light'];
   const fillParent = frame({minWidth: 0, maxWidth: Infinity, minHeight: 0, maxHeight: Infinity, alignment: 'leading'});
   const rootModifiers = [containerBackground(palette.surface, 'widget'), widgetURL(props.url), accessibilityElement('ignore'), accessibilityLabel(summary)];
@@ -59,14 +59,14 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     return (
       <VStack spacing={0} modifiers={[padding({top: 11, horizontal: 13})]}>
         <HStack spacing={0}>
-          {renderText(weather.cityName, 13, 'bold', ink.text)}
+          {renderText(weather.cityName, 13, 'bold', overlay.text)}
           <Spacer minLength={4} />
-          <ZStack modifiers={[layoutPriority(1)]}>{renderText(weather.highLow, 11, 'bold', ink.text)}</ZStack>
+          <ZStack modifiers={[layoutPriority(1)]}>{renderText(weather.highLow, 11, 'bold', overlay.text)}</ZStack>
         </HStack>
         <HStack spacing={0}>
-          {renderText(weather.temperature, 26, 'heavy', ink.text)}
+          {renderText(weather.temperature, 26, 'heavy', overlay.text)}
           <Spacer />
-          <Image systemName={symbolName} size={18} color={ink.text} />
+          <Image systemName={symbolName} size={18} color={overlay.text} />
         </HStack>
       </VStack>
     );
@@ -75,12 +75,12 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   function renderSmall(): ReactElement {
     // A tinted Home Screen recolours the text, which would then lose its contrast with the picture.
     const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
-    const scrim = foregroundStyle({type: 'linearGradient', colors: [ink.scrimTop, ink.scrimBottom], startPoint: {x: 0, y: 0.36}, endPoint: {x: 0, y: 0.62}});
+    const scrim = foregroundStyle({type: 'linearGradient', colors: [overlay.scrimTop, overlay.scrimBottom], startPoint: {x: 0, y: 0.36}, endPoint: {x: 0, y: 0.62}});
     return (
       <ZStack alignment={props.weather ? 'top' : 'bottom'} modifiers={rootModifiers}>
         {isFullColor && renderImage(imageUris.small)}
         <Rectangle modifiers={[isFullColor ? scrim : foregroundStyle('clear')]} />
-        {props.weather ? renderSmallWeather(props.weather) : <ZStack modifiers={[padding({all: 16})]}>{renderText(summary, 14, 'bold', ink.text)}</ZStack>}
+        {props.weather ? renderSmallWeather(props.weather) : <ZStack modifiers={[padding({all: 16})]}>{renderText(summary, 14, 'bold', overlay.text)}</ZStack>}
       </ZStack>
     );
   }

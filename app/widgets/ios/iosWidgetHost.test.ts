@@ -1,5 +1,6 @@
 import {createIosWidgetHost} from '@veduta/app/widgets/ios/iosWidgetHost';
 import {buildScenePicture} from '@veduta/app/widgets/widgetPicture';
+import {DEFAULT_CROPS} from '@veduta/domain/framing';
 
 const mockSharedUris = new Set<string>();
 const mockUpdateTimeline = jest.fn();
@@ -20,7 +21,7 @@ jest.mock('expo-file-system', () => {
 });
 
 function buildTimeline(sceneId: string) {
-  const content = {...buildScenePicture(`file:///scenes/${sceneId}.jpg`, {color: 'white', scrimOpacity: 0}), url: 'veduta://weather', summary: 'Paris'};
+  const content = {...buildScenePicture(`file:///scenes/${sceneId}.jpg`, DEFAULT_CROPS, {color: 'white', scrimOpacity: 0}), url: 'veduta://weather', summary: 'Paris'};
   return [new Date(0), new Date(1)].map(date => ({date, content}));
 }
 

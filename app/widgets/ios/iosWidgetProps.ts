@@ -1,4 +1,4 @@
-import {COLORS, type Colors} from '@veduta/app/theme';
+import {SCHEME_COLORS, type Colors} from '@veduta/app/theme';
 import {CONDITION_ICON_COLORS, type ConditionIconName} from '@veduta/app/weather/conditionIcons';
 import type {IosWidgetProps} from '@veduta/app/widgets/ios/IosWidget';
 import type {WidgetContent} from '@veduta/app/widgets/widgetContent';
@@ -22,5 +22,5 @@ const SYMBOL_NAMES: Record<ConditionIconName, IosWidgetProps['symbolName']> = {
 export function buildIosWidgetProps({images: _images, ...content}: WidgetContent, imageUris: IosWidgetProps['imageUris']): IosWidgetProps {
   const iconName = content.weather?.iconName ?? 'cloudy';
   const pickPalette = (colors: Colors) => ({surface: colors.surface, text: colors.text, textSecondary: colors.textSecondary, symbol: colors[CONDITION_ICON_COLORS[iconName]]});
-  return {...content, imageUris, symbolName: SYMBOL_NAMES[iconName], palettes: {light: pickPalette(COLORS.light), dark: pickPalette(COLORS.dark)}};
+  return {...content, imageUris, symbolName: SYMBOL_NAMES[iconName], palettes: {light: pickPalette(SCHEME_COLORS.light), dark: pickPalette(SCHEME_COLORS.dark)}};
 }

@@ -14,7 +14,7 @@ const BUTTON_HEIGHT = 46;
 const BUTTON_COLORS = {
   preferred: {background: 'accent', text: 'onAccent'},
   destructive: {background: 'dangerBackground', text: 'danger'},
-  cancel: {background: 'rule', text: 'text'},
+  cancel: {background: 'divider', text: 'text'},
 } satisfies Record<string, Record<string, ColorName>>;
 
 interface QueuedDialog extends DialogOptions {
@@ -62,7 +62,7 @@ export function BrowserDialog(): ReactElement | null {
           gap={8}
           padding={14}
           background="surface"
-          style={{borderRadius: DIALOG_RADIUS, borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.card}}>
+          style={{borderRadius: DIALOG_RADIUS, borderWidth: 1, borderColor: colors.divider, boxShadow: SHADOWS.card}}>
           <Box gap={6} padding={8} paddingBottom={10}>
             <BodyText role="heading" weight="black">
               {dialog.title}

@@ -69,7 +69,7 @@ export function BrowserMenu({label, note, items, children}: MenuProps): ReactEle
             radius="sheet"
             background="surface"
             onLayout={handleLayout}
-            style={[getMenuPosition(anchor, menuSize.height), {borderWidth: 1, borderColor: colors.rule, boxShadow: SHADOWS.card}]}>
+            style={[getMenuPosition(anchor, menuSize.height), {borderWidth: 1, borderColor: colors.divider, boxShadow: SHADOWS.card}]}>
             {note !== undefined && (
               <Box paddingX={GUTTER} paddingY={6}>
                 <CaptionText color="textSecondary">{note}</CaptionText>

@@ -50,7 +50,7 @@ function Sheet({kind, children}: {kind: SheetKind; children: ReactNode}): ReactE
       <GestureDetector gesture={dragGesture} touchAction="pan-y" userSelect="auto">
         <Animated.View style={[cardStyle, kind === 'page' && {flex: 1}, offsetStyle]}>
           <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
-          <Box radius="full" background="rule" style={GRABBER_STYLE} />
+          <Box radius="full" background="divider" style={GRABBER_STYLE} />
         </Animated.View>
       </GestureDetector>
     </Box>

@@ -32,7 +32,7 @@ function Segment({labels, selectedIndex, onSelect, index}: SegmentedControlProps
 export function BrowserSegmentedControl(props: SegmentedControlProps): ReactElement {
   return (
     <Row>
-      <Box background="rule" radius="full" style={{position: 'absolute', top: TRACK_INSET, bottom: TRACK_INSET, left: 0, right: 0}} />
+      <Box background="divider" radius="full" style={{position: 'absolute', top: TRACK_INSET, bottom: TRACK_INSET, left: 0, right: 0}} />
       {props.labels.map((label, index) => (
         <Segment key={label} index={index} {...props} />
       ))}

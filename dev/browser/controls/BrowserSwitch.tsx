@@ -15,7 +15,7 @@ const SLIDE_DURATION_MS = 160;
 /** Only draws the switch. Its row handles the press. */
 export function BrowserSwitch({isOn}: SwitchProps): ReactElement {
   return (
-    <Box width={TRACK_WIDTH} padding={TRACK_PADDING} radius="full" background={isOn ? 'accent' : 'rule'}>
+    <Box width={TRACK_WIDTH} padding={TRACK_PADDING} radius="full" background={isOn ? 'accent' : 'divider'}>
       <Animated.View style={{...THUMB_STYLE, transform: [{translateX: isOn ? THUMB_TRAVEL : 0}], transitionProperty: 'transform', transitionDuration: SLIDE_DURATION_MS}} />
     </Box>
   );

@@ -68,7 +68,7 @@ export function SaveAction({scene, output}: SaveActionProps): ReactElement {
   });
 
   if (output === 'original') {
-    return <CircleButton label={label} icon="download-outline" ink={scene.inks.weather.color} isDisabled={isExporting} onPress={startExport} />;
+    return <CircleButton label={label} icon="download-outline" overlay={scene.inks.weather.color} isDisabled={isExporting} onPress={startExport} />;
   }
   return <SceneAction label={label} icon={output === 'wallpaper' ? 'phone-portrait-outline' : 'download-outline'} isBusy={isExporting} onPress={startExport} />;
 }

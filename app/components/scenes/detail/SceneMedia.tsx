@@ -29,7 +29,7 @@ export function SceneMedia({scene}: SceneMediaProps): ReactElement {
       minHeight={sceneHeight * MIN_VISIBLE_FRACTION}
       align="center"
       overflow="hidden"
-      background="navyInk"
+      background="onLightArt"
       onLayout={handleLayout}
       style={{flexGrow: 1, maxHeight: sceneHeight || undefined}}>
       {scene.kind === 'recap' ? (

@@ -9,7 +9,7 @@ import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {STORY_CARD_SIZE} from '@veduta/app/scenes/export';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {FONT_FAMILIES, type FontWeight, type InkColor} from '@veduta/app/theme';
+import {FONT_FAMILIES, type FontWeight, type OverlayColor} from '@veduta/app/theme';
 import {TEXT_OVERLAY_COLORS, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 /** The card's lengths are given for this width, and scaled to the width at which it is captured. */
@@ -36,7 +36,7 @@ export function StoryCard({ref, scene, imageUri, onLoad, onError}: StoryCardProp
   const width = STORY_CARD_SIZE.width / PixelRatio.get();
   const height = width / SCENE_ASPECT_RATIO;
   const scale = width / DESIGN_WIDTH;
-  const ink = scene.inks.story;
+  const overlay = scene.inks.story;
   const title = `${scene.place.name} ${formatTemperature(scene.weather.temp)}`;
   const titleFontSize = MAX_TITLE_FONT_SIZE * Math.min(1, FULL_SIZE_TITLE_LENGTH / title.length);
   const badge = scene.crops.storyBadge;
@@ -55,23 +55,23 @@ export function StoryCard({ref, scene, imageUri, onLoad, onError}: StoryCardProp
     return () => clearTimeout(timer);
   }, [isLoaded, onLoad, onError]);
 
-  function getTextStyle(weight: FontWeight, fontSize: number, inkColor: InkColor): TextStyle {
-    return {fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * scale, color: TEXT_OVERLAY_COLORS[inkColor].text, textAlign: 'center'};
+  function getTextStyle(weight: FontWeight, fontSize: number, overlayTextColor: OverlayColor): TextStyle {
+    return {fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * scale, color: TEXT_OVERLAY_COLORS[overlayTextColor].text, textAlign: 'center'};
   }
 
   return (
     <Box ref={ref} collapsable={false} aria-hidden width={width} height={height} style={{position: 'absolute', left: -2 * width, bottom: 0}}>
       {/* Unlike expo-image, this component never defers loading until it is on screen. */}
       <Image source={{uri: imageUri}} fadeDuration={0} onLoad={handleSceneLoad} onError={onError} style={{position: 'absolute', width, height}} />
-      <Scrim ink={ink} holdEnd={0.28} fadeEnd={0.52} />
+      <Scrim overlay={overlay} holdEnd={0.28} fadeEnd={0.52} />
       <Box gap={2 * scale} paddingX={24 * scale} paddingTop={72 * scale}>
-        <Text allowFontScaling={false} style={[getTextStyle('bold', 13, ink.color), {letterSpacing: 1.4 * scale}]}>
+        <Text allowFontScaling={false} style={[getTextStyle('bold', 13, overlay.color), {letterSpacing: 1.4 * scale}]}>
           {`${formatDate(scene.createdAt, 'full')} · ${formatTime(scene.createdAt)}`.toUpperCase()}
         </Text>
-        <Text allowFontScaling={false} style={getTextStyle('black', titleFontSize, ink.color)}>
+        <Text allowFontScaling={false} style={getTextStyle('black', titleFontSize, overlay.color)}>
           {title}
         </Text>
-        <Text allowFontScaling={false} style={getTextStyle('bold', 16, ink.color)}>
+        <Text allowFontScaling={false} style={getTextStyle('bold', 16, overlay.color)}>
           {formatPhrase(scene.weather.phrase)}
         </Text>
       </Box>
@@ -81,7 +81,7 @@ export function StoryCard({ref, scene, imageUri, onLoad, onError}: StoryCardProp
         align="center"
         justify="center"
         style={{position: 'absolute', top: badge.top * height, left: (badge.left + badge.width / 2 - 0.5) * width}}>
-        <Row gap={6 * scale} paddingX={12 * scale} paddingY={6 * scale} radius="full" background="whiteInkChip">
+        <Row gap={6 * scale} paddingX={12 * scale} paddingY={6 * scale} radius="full" background="darkArtChip">
           <AppIcon size={22 * scale} onLoad={handleIconLoad} onError={onError} />
           <Text allowFontScaling={false} style={getTextStyle('black', 14, 'white')}>
             Veduta

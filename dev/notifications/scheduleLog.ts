@@ -8,7 +8,7 @@ function listScheduledExcept(id: string): ScheduledNotification[] {
 }
 
 /** Copies the scheduled notifications to the dev panel, which can then deliver one early. */
-export function addScheduleMirror(notificationCenter: NotificationCenter): NotificationCenter {
+export function addScheduleLog(notificationCenter: NotificationCenter): NotificationCenter {
   return {
     ...notificationCenter,
     scheduleNotification(notification) {

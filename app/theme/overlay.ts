@@ -1,0 +1,10 @@
+import type {ColorName} from '@veduta/app/theme/colors';
+import type {TextOverlayStyle} from '@veduta/domain/framing';
+
+export type OverlayColor = TextOverlayStyle['color'];
+
+/** How text, chips and the status bar are drawn over art. `placeholder` keeps the text readable until the art has loaded. */
+export const OVERLAY_STYLES: Record<OverlayColor, {text: ColorName; chip: ColorName; placeholder: ColorName; statusBar: 'light' | 'dark'}> = {
+  white: {text: 'onDarkArt', chip: 'darkArtChip', placeholder: 'onLightArt', statusBar: 'light'},
+  navy: {text: 'onLightArt', chip: 'lightArtChip', placeholder: 'onBrandSecondary', statusBar: 'dark'},
+};
