@@ -1,5 +1,6 @@
 import {expect, it, onTestFinished} from 'vitest';
 
+import {createDatabase, dropDatabase, generateDatabaseUrl} from '@veduta/dev/server/provision';
 import {createFundedDevice, startServerForTest} from '@veduta/server/testing/sceneFixtures';
 import {createScene} from '@veduta/server/testing/sceneRequests';
 

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, it, onTestFinished} from 'vitest';
 
 import {cleanFileStore} from '@veduta/server/scenes/fileCleaner';
-import {createFundedDevice, startPausedJob, startPeerServer, startServerForTest} from '@veduta/server/testing/sceneFixtures';
+import {createFundedDevice, startPausedJob, startPeerServer, startServerForTest, waitForEmptyQueue} from '@veduta/server/testing/sceneFixtures';
 import {buildRecapRequest, createScene, waitForSceneStatus} from '@veduta/server/testing/sceneRequests';
 import {createTestBucket, TEST_S3_URL} from '@veduta/server/testing/testBucket';
 
@@ -28,6 +28,7 @@ it('lets two APIs and two workers share one S3 bucket', async ({skip}) => {
   expect(await secondApi.client.get(recap.files.original, {headers: {range: 'bytes=1-4'}})).toMatchObject({status: 206, data: 'pril'});
 
   await device.client.post('/purge', {id: randomUUID()});
+  await waitForEmptyQueue(firstApi);
   expect((await secondApi.client.get(recap.files.original)).status).toBe(404);
   await firstApi.context.fileStore.writeFile(`${image.id}/preview.jpg`, Buffer.from('late write'));
   await cleanFileStore(secondApi.context);

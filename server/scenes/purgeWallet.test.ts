@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {createFundedDevice, dumpDatabase, listStoredSceneIds, startPausedJob} from '@veduta/server/testing/sceneFixtures';
-import {buildRecapRequest, buildVideoRequest, createScene, getCredits, joinWallet} from '@veduta/server/testing/sceneRequests';
+import {buildRecapRequest, buildVideoRequest, createScene, getCredits, joinWallet, waitUntil} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestServer} from '@veduta/server/testing/testServer';
 
 let server: TestServer;
@@ -53,7 +53,7 @@ describe('a purged wallet', () => {
 
   it('leaves no files', async () => {
     await purgeBusyWallet();
-    expect(await listStoredSceneIds(server)).toEqual([]);
+    await waitUntil(async () => expect(await listStoredSceneIds(server)).toEqual([]));
   });
 });
 
