@@ -24,6 +24,7 @@ const DEFAULT_OPTIONS: BriefOptions = {
   place: 'Paris, FR',
   date: '2027-04-14',
   style: 'miniature',
+  view: 'town',
   quality: 'standard',
   seed: 1,
   time: 'day',

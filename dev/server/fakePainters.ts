@@ -6,17 +6,17 @@ import {setTimeout} from 'node:timers/promises';
 import sharp from 'sharp';
 
 import {DEFAULT_CROPS, IMAGE_SIZES, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import {PREVIEW_SIZE, type PreviewSubject} from '@veduta/domain/preview';
 import type {PaintedScene, PaintedVideo, Painter} from '@veduta/painter/host/painter';
 
 const QUICK_DELAY_MS = 600;
 const SAMPLE_VIDEO_PATH = path.join(import.meta.dirname, 'sampleVideo.mp4');
 const SAMPLE_VIDEO_SECONDS = 6;
-const PREVIEW_SIZE = {width: 540, height: 960};
 const THUMBNAIL_SIZE = {width: 360, height: 360};
 const HUE_STEP_DEGREES = 47;
 const TEXT_OVERLAY = {color: 'navy', scrimOpacity: 0} as const;
 
-export type PaintMethods = Pick<Painter, 'paintImage' | 'paintVideo' | 'paintRecap'>;
+export type PaintMethods = Pick<Painter, 'paintImage' | 'paintVideo' | 'paintRecap' | 'paintPreview'>;
 
 async function paintSolidColor(seed: number, originalSize: Size, signal: AbortSignal): Promise<PaintedScene> {
   await setTimeout(QUICK_DELAY_MS, undefined, {signal});
@@ -37,6 +37,12 @@ async function loadSampleVideo(_input: unknown, signal: AbortSignal): Promise<Pa
   return {files: {...files, original: await readFile(SAMPLE_VIDEO_PATH)}, inks, crops, durationSeconds: SAMPLE_VIDEO_SECONDS};
 }
 
+function paintPlainPreview({type}: PreviewSubject): Promise<Buffer> {
+  return sharp({create: {...PREVIEW_SIZE, channels: 4, background: type === 'scene' ? 'lightblue' : 'transparent'}})
+    .webp()
+    .toBuffer();
+}
+
 function rejectJob(): Promise<never> {
   return Promise.reject(new Error('The painter mode is "fail".'));
 }
@@ -51,8 +57,9 @@ export const quickPainter: PaintMethods = {
   paintImage: async (brief, signal) => ({...(await paintSolidColor(brief.seed, IMAGE_SIZES[brief.quality], signal)), layout: null}),
   paintVideo: loadSampleVideo,
   paintRecap: loadSampleVideo,
+  paintPreview: paintPlainPreview,
 };
 
-export const failingPainter: PaintMethods = {paintImage: rejectJob, paintVideo: rejectJob, paintRecap: rejectJob};
+export const failingPainter: PaintMethods = {paintImage: rejectJob, paintVideo: rejectJob, paintRecap: rejectJob, paintPreview: rejectJob};
 
-export const hangingPainter: PaintMethods = {paintImage: waitForAbort, paintVideo: waitForAbort, paintRecap: waitForAbort};
+export const hangingPainter: PaintMethods = {paintImage: waitForAbort, paintVideo: waitForAbort, paintRecap: waitForAbort, paintPreview: rejectJob};

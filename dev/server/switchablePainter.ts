@@ -18,6 +18,9 @@ export async function createSwitchablePainter(painterSwitch: PainterSwitch, crea
   }
 
   return {
+    get version() {
+      return realPainter && painterSwitch.mode !== 'quick' ? realPainter.version : 'fake';
+    },
     paintImage: async (brief, signal) => (await selectPainter()).paintImage(brief, signal),
     async paintVideo(source, signal) {
       // An image from the quick painter has no layout for the real painter to animate.
@@ -25,6 +28,7 @@ export async function createSwitchablePainter(painterSwitch: PainterSwitch, crea
       return painter.paintVideo(source, signal);
     },
     paintRecap: async (recap, signal) => (await selectPainter()).paintRecap(recap, signal),
+    paintPreview: async (subject, signal) => (await selectPainter()).paintPreview(subject, signal),
     canEncodeVideo: async () => (await realPainter?.canEncodeVideo()) ?? true,
     close: async () => realPainter?.close(),
   };

@@ -1,5 +1,11 @@
+import {hash} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+
+import sharp from 'sharp';
+
 import type {Brief} from '@veduta/domain/brief';
 import {DEFAULT_CROPS, IMAGE_SIZES, SCENE_ASPECT_RATIO, type SceneCrops, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import {PREVIEW_SIZE} from '@veduta/domain/preview';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {parseStoredLayout} from '@veduta/painter/compose/migration/parseStoredLayout';
 import {launchBrowserSession} from '@veduta/painter/host/browserSession';
@@ -44,6 +50,18 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
   }
 
   return {
+    // In a release, this module's bundle also holds the composer.
+    version: hash('sha256', pageScript + (await readFile(import.meta.filename, 'utf8'))),
+
+    async paintPreview(subject, signal) {
+      if (subject.type !== 'scene') {
+        throw new Error(`The painter cannot draw a preview of type ${subject.type}.`);
+      }
+      const request = createRequest(composeLayout(subject.brief), PREVIEW_SIZE);
+      const {data} = await browser.runJob(page => page.evaluate((api, input) => api.drawImage(input), request), signal);
+      return sharp(decodeBase64(data)).webp({effort: 2}).toBuffer();
+    },
+
     async paintImage(brief, signal) {
       // Layouts are made outside the job, because an error inside one replaces the browser.
       const layout = composeLayout(brief);

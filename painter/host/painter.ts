@@ -1,5 +1,6 @@
 import type {Brief} from '@veduta/domain/brief';
 import type {Region, SceneCrops, SceneTextOverlays, TextOverlayStyle} from '@veduta/domain/framing';
+import type {PreviewSubject} from '@veduta/domain/preview';
 import type {SceneFileName} from '@veduta/domain/scene';
 
 export interface PaintedScene {
@@ -29,9 +30,13 @@ export interface RecapFrame {
 
 /** One warm renderer that runs one job at a time. Aborting `signal` rejects its promise at once, and stops the job. */
 export interface Painter {
+  /** Changes whenever the same input may give another picture. */
+  readonly version: string;
   paintImage(brief: Brief, signal: AbortSignal): Promise<PaintedImage>;
   paintVideo(source: {brief: Brief; layout: unknown}, signal: AbortSignal): Promise<PaintedVideo>;
   paintRecap(recap: {title: string; frames: RecapFrame[]}, signal: AbortSignal): Promise<PaintedVideo>;
+  /** Returns a WebP at most 540 pixels wide. A clay model or a landmark has a transparent background. */
+  paintPreview(subject: PreviewSubject, signal: AbortSignal): Promise<Buffer>;
   /** False when the Chromium build has no H.264 encoder. */
   canEncodeVideo(): Promise<boolean>;
   close(): Promise<void>;

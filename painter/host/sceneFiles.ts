@@ -1,11 +1,11 @@
 import sharp, {type Sharp} from 'sharp';
 
 import type {Region, SceneCrops, Size} from '@veduta/domain/framing';
-import {measureTextOverlays, type RgbImage} from '@veduta/painter/host/textOverlays';
+import {PREVIEW_SIZE} from '@veduta/domain/preview';
 import type {PaintedScene} from '@veduta/painter/host/painter';
+import {measureTextOverlays, type RgbImage} from '@veduta/painter/host/textOverlays';
 import type {EncodedImage} from '@veduta/painter/protocol/pageApi';
 
-const PREVIEW_SIZE: Size = {width: 540, height: 960};
 const THUMBNAIL_WIDTH = 384;
 const JPEG_QUALITY = 84;
 const PIXEL_ART_JPEG_QUALITY = 92;

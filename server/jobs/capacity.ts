@@ -24,7 +24,7 @@ export interface Admission {
   walletJobCount: number;
 }
 
-class QueueFullError extends ApiError {
+export class QueueFullError extends ApiError {
   constructor(message: string, retryAfterSeconds = 0) {
     super('queue_full', message, {retryAfterSeconds: Math.max(MIN_RETRY_SECONDS, Math.ceil(retryAfterSeconds))});
   }

@@ -1,10 +1,16 @@
 import type {Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
-import {startTaskConsumer} from '@veduta/server/database/taskQueue';
+import {startTaskConsumer, type TaskHandlers} from '@veduta/server/database/taskQueue';
 import {jobPayloadSchema, type QueueName} from '@veduta/server/jobs/queue';
 import {registerRunner} from '@veduta/server/jobs/runnerRegistry';
 import {runSceneJob} from '@veduta/server/jobs/sceneJob';
+import {PREVIEW_TASK, runPreviewTask} from '@veduta/server/previews/previewCache';
 import type {Stoppable} from '@veduta/server/time/periodicTask';
+
+function createHandlers(context: ServerContext, queueName: QueueName, painter: Painter): TaskHandlers {
+  const handlers: TaskHandlers = {[queueName]: (payload: unknown) => runSceneJob(context, painter, jobPayloadSchema.parse(payload).sceneId)};
+  return queueName === 'image' ? {...handlers, [PREVIEW_TASK]: payload => runPreviewTask(context, painter, payload)} : handlers;
+}
 
 /** Runs one queue's jobs, one at a time, on `painter`, which it closes when it stops. */
 export async function startRunner(context: ServerContext, queueName: QueueName, painter: Painter): Promise<Stoppable> {
@@ -16,8 +22,8 @@ export async function startRunner(context: ServerContext, queueName: QueueName, 
       return {stop: () => Promise.resolve()};
     }
 
-    const registration = await registerRunner(context, queueName);
-    const runner = startTaskConsumer(database, {[queueName]: (payload: unknown) => runSceneJob(context, painter, jobPayloadSchema.parse(payload).sceneId)}, logger);
+    const registration = await registerRunner(context, queueName, painter);
+    const runner = startTaskConsumer(database, createHandlers(context, queueName, painter), logger);
     return {
       async stop() {
         await Promise.allSettled([registration.stop(), runner.stop()]);

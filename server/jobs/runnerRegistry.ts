@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {and, eq, not} from 'drizzle-orm';
 
+import type {Painter} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import type {Database, Queryable} from '@veduta/server/database/database';
 import {DATABASE_TIME, matchExpiredHeartbeat} from '@veduta/server/jobs/heartbeat';
@@ -13,7 +14,7 @@ const HEARTBEAT_INTERVAL_MS = 5000;
 const IS_DEAD = matchExpiredHeartbeat(runners.heartbeatAt);
 
 /** Counts a runner toward its queue's capacity until the result is stopped or the process dies, except while it cannot store files. */
-export async function registerRunner({database, fileStore, logger}: ServerContext, queueName: QueueName): Promise<Stoppable> {
+export async function registerRunner({database, fileStore, logger}: ServerContext, queueName: QueueName, painter: Pick<Painter, 'version'>): Promise<Stoppable> {
   const id = randomUUID();
   async function unregisterRunner(): Promise<void> {
     await database.delete(runners).where(eq(runners.id, id));
@@ -26,8 +27,8 @@ export async function registerRunner({database, fileStore, logger}: ServerContex
     }
     await database
       .insert(runners)
-      .values({id, queueName})
-      .onConflictDoUpdate({target: runners.id, set: {heartbeatAt: DATABASE_TIME}});
+      .values({id, queueName, painterVersion: painter.version})
+      .onConflictDoUpdate({target: runners.id, set: {painterVersion: painter.version, heartbeatAt: DATABASE_TIME}});
   }
 
   await sendHeartbeat();
@@ -42,6 +43,14 @@ export async function registerRunner({database, fileStore, logger}: ServerContex
 
 export async function countLiveRunners(database: Queryable, queueName: QueueName): Promise<number> {
   return database.$count(runners, and(eq(runners.queueName, queueName), not(IS_DEAD)));
+}
+
+export async function listLivePainterVersions(database: Queryable): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({version: runners.painterVersion})
+    .from(runners)
+    .where(and(eq(runners.queueName, 'image'), not(IS_DEAD)));
+  return rows.map(({version}) => version);
 }
 
 export async function deleteDeadRunners(database: Database): Promise<void> {

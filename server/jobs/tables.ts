@@ -8,6 +8,7 @@ import type {QueueName} from '@veduta/server/jobs/queue';
 export const runners = pgTable('runners', {
   id: uuid().primaryKey(),
   queueName: text().$type<QueueName>().notNull(),
+  painterVersion: text().notNull().default(''),
   heartbeatAt: createTimestampColumn().notNull().defaultNow(),
 });
 

@@ -31,6 +31,8 @@ export function createMockPainter() {
       const lines = await Promise.all(frames.map(async frame => `${frame.caption}: ${await frame.loadImage()}`));
       return {...buildPaintedScene([title, ...lines].join('\n')), durationSeconds: frames.length};
     }),
+    version: '1',
+    paintPreview: vi.fn<Painter['paintPreview']>(async subject => Buffer.from(JSON.stringify(subject))),
     canEncodeVideo: vi.fn(async () => true),
     close: vi.fn(async () => {}),
   };
