@@ -1,5 +1,6 @@
 import {expect, it} from 'vitest';
 
+import {previews} from '@veduta/server/previews/tables';
 import {createFundedDevice, startPausedJob, startServerForTest, waitForEmptyQueue} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, createScene, waitUntil} from '@veduta/server/testing/sceneRequests';
 
