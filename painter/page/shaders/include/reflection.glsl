@@ -44,7 +44,7 @@ Reflection traceReflection(vec3 position) {
     float depth = readDepth(texel);
     // Negative once the ray is behind the visible surface.
     float remainingRise = (point.z - depth) / closingRate;
-    bool isBuilding = readKind(texel) < KIND_PLANT;
+    bool isBuilding = readKind(texel) < KIND_PLANT && readMaterial(texel) != MATERIAL_FABRIC;
     float thickness = (isBuilding ? BUILDING_THICKNESS : PROP_THICKNESS) * getDepthScale(depth);
     bool isHit = remainingRise <= 0.0 && depth - point.z < thickness + MIN_STEP_RISE * closingRate;
     if (hitRise == 0.0 && isHit) hitRise = rise + max(remainingRise, -MIN_STEP_RISE);

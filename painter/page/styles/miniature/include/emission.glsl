@@ -15,6 +15,8 @@ const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
 // Offsets the blue of the night sky, which would turn a warm floodlight pink.
 const vec3 FLOODLIGHT_FILTER = vec3(1.5, 1.33, 0.7);
 const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.78, 0.72, 0.84);
+// Floodlights stand this far apart up a tall building, in scene units.
+const float FLOODLIGHT_TIER_HEIGHT = 34.0;
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
@@ -51,7 +53,9 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
 
 vec3 getFloodlight(Surface surface, vec3 albedo) {
   // Floodlights stand on the ground, so they favor walls and undersides, and one side over the other.
-  float facing = saturate(0.74 - 0.55 * surface.normal.y + 0.3 * toView(surface.normal).x * sign(toView(uSunDirection).x));
+  float facing = saturate(0.66 - 0.5 * surface.normal.y + 0.3 * toView(surface.normal).x * sign(toView(uSunDirection).x));
+  float tier = abs(fract(surface.position.y / FLOODLIGHT_TIER_HEIGHT) - 0.5) * 2.0;
+  facing *= 0.8 + 0.24 * smoothRamp(0.0, 1.0, tier);
   // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
   vec3 reflectance = albedo * surface.floodlight / (0.7 + 1.1 * getLuminance(albedo));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));

@@ -17,7 +17,6 @@ const vec3 MOTTLING_TINT = vec3(0.22, 0.14, 0.07);
 const vec3 STAIN_FILTER = vec3(0.84, 0.8, 0.78);
 // As a fraction of a block's height.
 const float JOINT_WIDTH = 0.13;
-const float DUSK_WATER_BRIGHTNESS = 0.74;
 const float WET_STREET_DARKENING = 0.42;
 const float WET_ROOF_DARKENING = 0.18;
 
@@ -52,7 +51,7 @@ vec3 getWaterColor(Surface surface) {
   if (surface.material == MATERIAL_POOL) depth = 0.2;
   vec3 color = max(mix(surface.color + SHALLOW_WATER_LIFT, surface.color * DEEP_WATER_FILTER, min(depth, 1.6)), 0.0);
   float grayness = max(uFrost * 0.4, (uOvercast + uFog) * 0.25);
-  return mix(color, COLD_WATER_COLOR, grayness) * uWaterBrightness * (uDarkness > 0.05 ? DUSK_WATER_BRIGHTNESS : 1.0);
+  return mix(color, COLD_WATER_COLOR, grayness) * uWaterBrightness;
 }
 
 // Deep snow and ice also replace the material.

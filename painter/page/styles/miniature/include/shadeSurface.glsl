@@ -112,7 +112,7 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
   if (HAS_LAMPS) {
     radiance += albedo * getLamplight(surface, light, albedo) + getLampEmission(surface, albedo);
     radiance += getFloodlight(surface, albedo) * light.ambientOcclusion * light.ambientOcclusion;
-    if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.45 + 0.55 * light.ambientOcclusion);
+    if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.62 + 0.48 * light.ambientOcclusion);
   }
   vec4 atmosphere = getAtmosphere(surface.position, view);
   if (surface.kind == KIND_LANDMARK) atmosphere *= LANDMARK_VEIL;

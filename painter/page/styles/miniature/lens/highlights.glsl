@@ -1,7 +1,7 @@
 // Keeps the light that is bright enough to bloom. The eye adapts after dark, so the threshold falls.
 
 const vec2 DAY_THRESHOLDS = vec2(1.0, 2.2);
-const vec2 NIGHT_THRESHOLDS = vec2(0.3, 1.2);
+const vec2 NIGHT_THRESHOLDS = vec2(0.45, 1.5);
 
 uniform sampler2D uSource;
 

@@ -1,6 +1,6 @@
 import {Color} from 'three';
 
-import {interpolate, smoothStep} from '@veduta/painter/models/kit';
+import {FULL_TURN_DEGREES, getSine, interpolate, smoothStep} from '@veduta/painter/models/kit';
 import type {Cloud, Cloudscape} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import {type Layer, type Region, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
@@ -20,11 +20,8 @@ export const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
 const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
 /** In view units. High clouds end there, and so does the part of the sky that a video redraws. */
 const HIGH_CLOUD_TOP = 136;
-/** In view units per loop, in calm air and in a gale. */
-const DRIFT_DISTANCES = {calm: 7, gale: 15};
-/** The phases between which the drifting clouds dissolve into their copy, which returns to the start. */
-const DISSOLVE_PHASES = [0.25, 0.75] as const;
-const DRIFT_SHADERS = [false, true].map(isDissolving => defineFlags(driftCloudsShader, {IS_DISSOLVING: isDissolving}));
+/** How far clouds drift each way in a loop, in view units. */
+const DRIFT_DISTANCES = {calm: 2.6, gale: 5.5};
 
 /** A cloud that hangs over the plinth or under the glass. */
 export interface CloudLayer {
@@ -72,7 +69,7 @@ export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape)
   const bottom = getSkySpan(stage).horizon;
   const puffs = clouds.flatMap(listCloudPuffs);
   const top = Math.max(highClouds ? HIGH_CLOUD_TOP : bottom + 1, ...puffs.map(({y, height}) => y + height / 2));
-  const area = {x: 0, y: (bottom + top) / 2, width: FRAME_AREA.width + 2 * DRIFT_DISTANCES.gale, height: top - bottom};
+  const area = {x: 0, y: (bottom + top) / 2, width: FRAME_AREA.width + 4 * DRIFT_DISTANCES.gale, height: top - bottom};
   // A lens that blurs the far town also softens the clouds behind it.
   const softness = Math.max(weather.overcast, Math.min(0.4 * (layout.world?.optics.blur ?? 0), 1));
   const layer = passes.createLayer({area, resolution: passes.limitResolution(interpolate(CLOUD_PIXELS_PER_UNIT.crisp, CLOUD_PIXELS_PER_UNIT.soft, softness))});
@@ -83,13 +80,6 @@ export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape)
 }
 
 export function drawCloudscape({passes, frame, weather, windSign}: Stage, layer: Layer, region: Region, phase: number, flash: number): void {
-  const distance = windSign * interpolate(DRIFT_DISTANCES.calm, DRIFT_DISTANCES.gale, weather.wind);
-  const weight = smoothStep(...DISSOLVE_PHASES, phase);
-  const returnOffset = (phase - 1) * distance;
-  passes.drawSprites(frame, DRIFT_SHADERS[Number(weight > 0 && weight < 1)], region, {
-    uClouds: layer,
-    uCloudArea: toAreaUniform(layer.area),
-    uDrift: [weight < 1 ? phase * distance : returnOffset, returnOffset, weight],
-    uFlash: flash,
-  });
+  const uDrift = windSign * interpolate(DRIFT_DISTANCES.calm, DRIFT_DISTANCES.gale, weather.wind) * getSine(FULL_TURN_DEGREES * phase);
+  passes.drawSprites(frame, driftCloudsShader, region, {uClouds: layer, uCloudArea: toAreaUniform(layer.area), uDrift, uFlash: flash});
 }

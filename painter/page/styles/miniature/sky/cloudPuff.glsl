@@ -4,7 +4,7 @@
 #include "../include/sky.glsl"
 #include "../include/toneMap.glsl"
 
-const vec3 TOWN_GLOW_COLOR = vec3(0.07, 0.035, 0.035);
+const vec3 TOWN_GLOW_COLOR = vec3(0.035, 0.02, 0.03);
 // The radius of the smooth lobe, as a fraction of the sprite's.
 const float LOBE_RADIUS = 0.68;
 const float EDGE_ROUGHNESS = 0.85;

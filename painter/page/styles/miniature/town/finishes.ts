@@ -1,6 +1,7 @@
 import {type Material, MATERIALS} from '@veduta/painter/models/kit';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {Uniforms} from '@veduta/painter/page/gpu/layer';
-import type {Setting} from '@veduta/painter/page/styles/miniature/setting';
+import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 
 interface Finish {
   /** Staggered blocks, with their size in scene units. */
@@ -41,17 +42,17 @@ const FINISHES: Partial<Record<Material, Partial<Finish>>> = {
 const OUTDOOR_FINISHES: typeof FINISHES = {...FINISHES, road: {courses: {width: 0.6, height: 0.486, contrast: 0.7}, mottling: 0.3}};
 /** Outdoor views come closer to the walls, so their blocks are smaller. */
 const OUTDOOR_COURSE_SCALE = 0.7;
-const OUTDOOR_WATER_BRIGHTNESS = 0.82;
+const OUTDOOR_WATER_BRIGHTNESS = {highSun: 0.82, lowSun: 0.62};
 
 /** Returns the tables of include/finish.glsl and include/shadeSurface.glsl. */
-export function getFinishUniforms(setting: Setting): Uniforms {
-  const isOutdoors = setting === 'outdoors';
+export function getFinishUniforms(layout: Layout): Uniforms {
+  const isOutdoors = getSetting(layout) === 'outdoors';
   // Material ids start at 1.
   const finishes = [MATTE, ...MATERIALS.map(material => ({...MATTE, ...(isOutdoors ? OUTDOOR_FINISHES : FINISHES)[material]}))];
   const scale = isOutdoors ? OUTDOOR_COURSE_SCALE : 1;
   return {
     uPatterns: finishes.flatMap(({courses, mottling}) => [courses.width * scale, courses.height * scale, courses.contrast, mottling]),
     uSpecularParameters: finishes.flatMap(({highlight, skyReflection}) => [highlight.strength, highlight.exponent, skyReflection]),
-    uWaterBrightness: isOutdoors ? OUTDOOR_WATER_BRIGHTNESS : 1,
+    uWaterBrightness: isOutdoors ? OUTDOOR_WATER_BRIGHTNESS[layout.light.time === 'day' ? 'highSun' : 'lowSun'] : 1,
   };
 }

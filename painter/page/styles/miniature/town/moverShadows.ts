@@ -1,6 +1,6 @@
 import {Color, Vector3} from 'three';
 
-import type {Mesh, MeshObject} from '@veduta/painter/models/kit';
+import type {Mesh, MeshObject, Point2} from '@veduta/painter/models/kit';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -10,6 +10,9 @@ const HALF_LENGTH_PER_DEVIATION = 1.45;
 /** Anything wider is a set of flags, not one mover. */
 const MAX_RADIUS = 3.5;
 const MAX_HALF_LENGTH = 10;
+const MAX_UPRIGHT_HALF_LENGTH = 0.6;
+/** The height that casts the middle of a shadow, as a fraction of the vertices' mean height. */
+const CAST_FRACTION = 0.7;
 /** A sprite is this much higher than level ground needs, as a fraction of its width. */
 const SLOPE_MARGIN = 0.2;
 
@@ -22,30 +25,30 @@ interface Footprint {
   radius: number;
 }
 
+/** Returns the plan vector from the middle of a shadow to one end, and that middle. An upright figure's shadow points away from the sun. */
+function getShadowAxis({center, bottom, heading, halfLength, radius}: Footprint, {lighting: {sunDirection}, weather}: Stage): {middle: Point2; halfAxis: Point2} {
+  const isUpright = halfLength < MAX_UPRIGHT_HALF_LENGTH;
+  const height = isUpright ? (center.y - bottom) * weather.sunVisibility : Math.min(center.y - bottom, radius);
+  const [castX, castZ] = [sunDirection.x, sunDirection.z].map(value => (-value * height * CAST_FRACTION) / sunDirection.y);
+  const halfAxis: Point2 = isUpright ? [castX, castZ] : [Math.cos(heading) * (halfLength - radius), Math.sin(heading) * (halfLength - radius)];
+  return {middle: [center.x + castX, center.z + castZ], halfAxis};
+}
+
 /** Returns the sprites of moverShadow.glsl. */
-export function listMoverShadows({layout, lighting: {sunDirection, darkness}}: Stage, mesh: Mesh): Sprite[] {
-  const projection = createViewProjection(layout.camera);
+export function listMoverShadows(stage: Stage, mesh: Mesh): Sprite[] {
+  const {projectPoint, getCameraDirection} = createViewProjection(stage.layout.camera);
   return mesh.objects
     .filter(({indexCount}) => indexCount > 0)
     .map(object => measureFootprint(mesh, object))
     .filter(({radius, halfLength}) => radius < MAX_RADIUS && halfLength < MAX_HALF_LENGTH)
-    .map(({center, bottom, heading, halfLength, radius}) => {
-      const shadowLength = (Math.min(center.y - bottom, radius) * 0.8) / sunDirection.y;
-      const [x, z] = [center.x - sunDirection.x * shadowLength, center.z - sunDirection.z * shadowLength];
-      const [axisX, axisZ] = [Math.cos(heading) * (halfLength - radius), Math.sin(heading) * (halfLength - radius)];
-      const view = projection.projectPoint([x, bottom, z]);
-      const size = (2 * halfLength + radius) * view.scale;
-      const foreshortening = Math.min(1, projection.getCameraDirection([x, bottom, z])[1] + SLOPE_MARGIN);
-      return {
-        x: view.x,
-        y: view.y,
-        width: size,
-        height: size * foreshortening,
-        depth: bottom,
-        color: new Color(radius, 0, 0),
-        opacity: 0.36 - 0.1 * darkness,
-        parameters: [x - axisX, z - axisZ, x + axisX, z + axisZ],
-      };
+    .map(footprint => {
+      const {bottom, radius} = footprint;
+      const {middle, halfAxis} = getShadowAxis(footprint, stage);
+      const position = [middle[0], bottom, middle[1]] as const;
+      const {x, y, scale} = projectPoint(position);
+      const width = (2 * Math.hypot(...halfAxis) + 3 * radius) * scale;
+      const height = width * Math.min(1, getCameraDirection(position)[1] + SLOPE_MARGIN);
+      return {x, y, width, height, depth: bottom, color: new Color(radius, 0, 0), opacity: 0.42 - 0.14 * stage.lighting.darkness, parameters: [...middle, ...halfAxis]};
     });
 }
 

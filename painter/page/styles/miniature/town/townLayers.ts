@@ -36,7 +36,7 @@ export function getShadingFlags({lighting, weather}: Stage): Record<string, bool
 export function renderTownLayers(stage: Stage): TownLayers {
   const {passes, layout, townArea: area, findRegion} = stage;
   const shader = defineFlags(shadeTownShader, getShadingFlags(stage));
-  passes.shareUniforms({...getFinishUniforms(getSetting(layout)), uOcclusion: renderOcclusion(stage), uLampLight: renderLampLight(stage)});
+  passes.shareUniforms({...getFinishUniforms(layout), uOcclusion: renderOcclusion(stage), uLampLight: renderLampLight(stage)});
   passes.shareUniforms({uExposure: measureExposure(stage, shader)});
 
   const radiance = passes.renderLayer(shader, {area, region: findRegion(), resolution: stage.supersampling, uniforms: {uSkippedMaterial: 0}});
