@@ -24,6 +24,11 @@ float getRelativeDistance(vec3 position) {
   return dot(uDistancePlane, vec4(position, 1.0));
 }
 
+// 0 at the subject and 1 at infinity.
+float getDefocus(vec3 position) {
+  return abs(1.0 - 1.0 / getRelativeDistance(position));
+}
+
 // The premultiplied fog in front of `position`.
 vec4 getFog(vec3 position, vec2 view) {
   vec4 top = sampleLayer(uFogTop, toFrameUv(view));
@@ -39,7 +44,7 @@ vec4 getAtmosphere(vec3 position, vec2 view) {
   float depth = max(getRelativeDistance(position) - uHazeProfile.x, 0.0);
   float thinning = 0.3 + 0.85 * HAZE_SCALE_HEIGHT / (HAZE_SCALE_HEIGHT + max(position.y, 0.0));
   float transmittance = exp(-depth * (uHazeProfile.y + uHazeProfile.z * depth) * thinning);
-  float blueness = saturate(transmittance * 0.6 + max(getAltitude(view), 0.0) / THIN_HAZE_ALTITUDE);
+  float blueness = saturate(transmittance * 0.6 + max(getAltitude(view), 0.0) * (1.0 + 1.2 * uSkyCompression) / THIN_HAZE_ALTITUDE);
   vec3 root = mix(mix(uSkyRoots[0], uSkyRoots[1], 0.12), mix(uSkyRoots[1], uSkyRoots[2], 0.3), blueness);
   vec4 haze = vec4(root * root + getSunGlow(view.x, 0.0), 1.0);
   vec4 fog = getFog(position, view);

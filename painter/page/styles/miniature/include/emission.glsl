@@ -13,8 +13,8 @@ const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
 // Offsets the blue of the night sky, which would turn a warm floodlight pink.
-const vec3 FLOODLIGHT_FILTER = vec3(1.5, 1.33, 0.7);
-const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.78, 0.72, 0.84);
+const vec3 FLOODLIGHT_FILTER = vec3(2.5, 2.2, 1.15);
+const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.7, 0.65, 0.76);
 // Floodlights stand this far apart up a tall building, in scene units.
 const float FLOODLIGHT_TIER_HEIGHT = 34.0;
 const float LAMP_RADIANCE = 11.0;
@@ -60,8 +60,8 @@ vec3 getFloodlight(Surface surface, vec3 albedo) {
   vec3 reflectance = albedo * surface.floodlight / (0.7 + 1.1 * getLuminance(albedo));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
   // A mountain's floodlight represents moonlight.
-  vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.8) : FLOODLIGHT_FILTER * 1.45;
-  return reflectance * surface.floodlight * lightFilter * (0.04 + facing * facing) * uDarkness * uLampLevel;
+  vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.8) : FLOODLIGHT_FILTER;
+  return reflectance * surface.floodlight * lightFilter * (0.04 + facing * facing) * max(uDarkness, 0.5 * uWetness) * uLampLevel;
 }
 
 vec3 getLampEmission(Surface surface, vec3 albedo) {

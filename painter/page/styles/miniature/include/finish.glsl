@@ -63,7 +63,7 @@ Surface applyWinter(Surface surface, SurfaceDetail detail) {
   }
   float ice = getIceCoverage(surface, detail.patches);
   surface.color = mix(surface.color, FROST_COLOR, getFrostCoverage(surface, detail.patches) * (0.8 + detail.grain * 0.4));
-  surface.color = mix(surface.color, ICE_COLOR + (detail.patches - 0.5) * 0.14, ice * 0.9);
+  surface.color = mix(surface.color, mix(ICE_COLOR, SNOW_COLOR, 0.6 * uSnowCover) + (detail.patches - 0.5) * 0.14, ice * 0.9);
   surface.color = mix(surface.color, SNOW_COLOR, snow);
   // Tilting the normal gives level snow its drifts.
   surface.normal = normalize(surface.normal + vec3(detail.patches - 0.5, 0.0, (detail.grain - 0.5) * 0.6) * 0.42 * snow);

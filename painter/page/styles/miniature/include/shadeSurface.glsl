@@ -13,6 +13,8 @@ const vec3 PENUMBRA_SCATTER = vec3(0.4, 0.12, 0.0);
 const vec3 CREASE_FILTER = vec3(0.14, 0.08, 0.09);
 // The sky opposite the sun is bluer.
 const vec3 SHADE_SIDE_GAIN = vec3(0.04, 0.08, 0.42);
+// Snow scatters skylight into its own shade, and turns it blue.
+const vec3 SNOW_SKY_GAIN = vec3(0.02, 0.1, 0.3);
 // Glass and gilding take their color from what they mirror more than from their paint.
 const vec3 CURTAIN_WALL_FILTER = vec3(0.5, 0.42, 0.48);
 const vec3 WINDOW_FILTER = vec3(0.5);
@@ -54,10 +56,10 @@ vec3 getAlbedo(Surface surface) {
 vec3 getSunlight(Surface surface, Illumination light) {
   float incidence = dot(surface.normal, uSunDirection);
   float penumbra = light.shadowFactor * (1.0 - light.shadowFactor) * (1.0 - uOvercast);
-  vec3 strength = saturate(incidence) * (1.12 * light.shadowFactor + penumbra * PENUMBRA_SCATTER);
+  vec3 strength = saturate(incidence) * ((1.25 - 0.3 * incidence) * light.shadowFactor + penumbra * PENUMBRA_SCATTER);
   // Leaves let light through, and water scatters it below its surface.
   if (surface.material == MATERIAL_FOLIAGE) strength = vec3(saturate(incidence * 0.7 + 0.35) * (0.14 + 0.86 * light.shadowFactor));
-  if (surface.material == MATERIAL_SNOW) strength *= 0.8;
+  if (surface.material == MATERIAL_SNOW) strength *= mix(0.8, 1.3, uOvercast);
   vec3 sunlight = uSunColor * strength;
   if (isWater(surface)) sunlight = vec3(0.7, 0.8, 0.95) * getLuminance(uSunColor) * saturate(incidence) * (0.3 + 0.7 * light.shadowFactor);
   return sunlight * mix(1.0, light.ambientOcclusion, 0.4);
@@ -70,7 +72,7 @@ vec3 getIndirectLight(Surface surface, Illumination light) {
   sky *= (0.8 + 0.22 * incidence + 0.12 * uOvercast) * (1.0 + saturate(-incidence * 1.6) * SHADE_SIDE_GAIN);
   vec3 bounce = uBounceColor * 0.3 + uSunColor * SUN_BOUNCE;
   vec3 crease = mix(CREASE_FILTER, vec3(1.0), light.ambientOcclusion * (0.5 + 0.5 * light.ambientOcclusion));
-  return mix(bounce, sky, mix(light.skyVisibility, 1.0, 0.4 * snow)) * crease * (1.0 + snow * (0.3 + 0.4 * uDarkness));
+  return mix(bounce, sky, mix(light.skyVisibility, 1.0, 0.4 * snow)) * crease * (1.0 + snow * (SNOW_SKY_GAIN + 0.5 * uDarkness));
 }
 
 vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
@@ -107,7 +109,9 @@ vec3 getSpecularLight(Surface surface, SurfaceDetail detail, Illumination light,
 // Returns the light that reaches the camera from a surface that appears at `view`.
 vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec2 view) {
   vec3 albedo = getAlbedo(surface);
-  vec3 radiance = albedo * (getSunlight(surface, light) * sqrt(uExposure) + getIndirectLight(surface, light) * uExposure);
+  // A shaded street is brightened without burning out what stands in full sun.
+  float sunGain = mix(min(uExposure, 1.0), uExposure, uOvercast);
+  vec3 radiance = albedo * (getSunlight(surface, light) * sunGain + getIndirectLight(surface, light) * uExposure);
   radiance += getSpecularLight(surface, detail, light, albedo);
   if (HAS_LAMPS) {
     radiance += albedo * getLamplight(surface, light, albedo) + getLampEmission(surface, albedo);

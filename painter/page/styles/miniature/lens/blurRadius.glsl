@@ -12,10 +12,9 @@ uniform float uLandmarkBlur;
 
 float getBlurRadius(vec2 view) {
   Surface surface = readSurface(toTexel(view));
-  float defocus = abs(1.0 - 1.0 / getRelativeDistance(surface.position));
-  float radius = max(defocus - uAperture.y, 0.0) * uAperture.x;
+  float radius = max(getDefocus(surface.position) - uAperture.y, 0.0) * uAperture.x;
   if (surface.material == MATERIAL_PLINTH) return 0.0;
-  return surface.kind == KIND_LANDMARK ? radius * uLandmarkBlur : radius;
+  return surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP ? radius * uLandmarkBlur : radius;
 }
 
 void main() {

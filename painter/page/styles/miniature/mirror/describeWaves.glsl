@@ -14,6 +14,8 @@ const float WAVE_NUMBER = 2.0;
 // In scene units.
 const vec2 SETT_SIZE = vec2(0.42, 0.34);
 const vec2 SLAB_SIZE = vec2(0.875);
+// From straight above, and at a grazing angle. Real water mirrors less, and would look dark.
+const vec2 WATER_REFLECTANCES = vec2(0.28, 0.82);
 // drawMirror.glsl draws only where the reflectance is above 0, and must draw all water.
 const float MIN_REFLECTANCE = 1.0 / 255.0;
 
@@ -51,7 +53,7 @@ void main() {
   properties = vec4(0.0);
   if (isOpenWater(surface)) {
     float openness = (1.0 - getIceCoverage(surface, patchNoise)) * transmittance;
-    float reflectance = (0.27 + 0.57 * fresnel * fresnel) * openness;
+    float reflectance = mix(WATER_REFLECTANCES.x, WATER_REFLECTANCES.y, fresnel * obliqueness) * openness;
     float offshoreDistance = getOffshoreDistance(surface.position.xz);
     // Ponds and fountains lie inland, and have no foam.
     float shoreProximity = saturate(1.0 - offshoreDistance / 2.0) * smoothRamp(-1.5, -0.8, offshoreDistance);

@@ -42,7 +42,8 @@ void main() {
     mirrored = mirrored * (1.0 - mover.a) + mover.rgb * mover.rgb;
   }
   float reflectance = properties.r * (1.0 + slope.y * 0.45 * openness);
-  vec3 body = texelFetch(uTown, ivec2(uv * vec2(textureSize(uTown, 0))), 0).rgb;
+  vec4 town = texelFetch(uTown, ivec2(uv * vec2(textureSize(uTown, 0))), 0);
+  vec3 body = town.rgb * (1.0 / max(town.a, 1e-3));
   vec3 light = body * body * (1.0 - reflectance) + mirrored * reflectance;
   vec3 color = sqrt(mix(min(light, 1.0), light / max(getMaxChannel(light), 1.0), 0.7));
 
@@ -53,5 +54,5 @@ void main() {
   // Near the camera a glint would be as large as a boat.
   glitter *= smoothRamp(GLITTER_FADE.x, GLITTER_FADE.y, vView.y);
   color = mix(color, GLITTER_COLOR, smoothRamp(0.0, 0.2, ripple.y + swell.y * 0.5 - 0.6 + glitter * 0.36) * sqrt(glitter) * 0.6 * openness);
-  fragmentColor = vec4(color, 1.0) * sign(properties.r);
+  fragmentColor = vec4(color, 1.0) * town.a * sign(properties.r);
 }

@@ -3,10 +3,14 @@
 
 #include "../../../shaders/include/reflection.glsl"
 #include "../include/hdr.glsl"
-#include "../include/sky.glsl"
+#include "../include/atmosphere.glsl"
 #include "mirrorSurface.glsl"
 
 const float MIN_MIRROR_ALPHA = 0.02;
+// Relative to the subject's distance.
+const vec2 RIBBON_DISTANCES = vec2(1.1, 1.9);
+const vec3 FAR_SKY_GAIN = vec3(1.5);
+const vec3 NEAR_SKY_GAIN = vec3(1.1, 1.8, 1.75);
 
 uniform sampler2D uRadiance;
 uniform sampler2D uBackdrop;
@@ -21,14 +25,19 @@ vec3 getMirroredSky(Surface surface) {
   vec3 sky = sampleLayer(uBackdrop, toFrameUv(view)).rgb * (1.0 - clouds.a) + clouds.rgb;
   // From above, water would mirror only the dark zenith. It borrows the low sky, so that a river glows at sunset.
   float steepness = isPerspective() ? getCameraDirection(surface.position).y : 0.38 - vView.y * 0.003;
-  vec3 lowSky = getSkyGradient(steepness * 2.0 + getMirrorPatches(surface) * 0.3 - 0.42) * 1.2;
+  vec3 lowSky = getSkyGradient(steepness * 2.0 + getMirrorPatches(surface) * 0.3 - 0.42);
+  lowSky *= isPerspective() ? mix(FAR_SKY_GAIN, NEAR_SKY_GAIN, smoothRamp(0.3, 0.52, steepness)) : vec3(1.2 + uDarkness);
+  // A bright day sky would turn the water white.
+  lowSky /= 1.0 + 0.6 * min(lowSky.g, lowSky.b);
   return mix(sky * sky, lowSky, uIsHighCamera);
 }
 
 void main() {
   Surface surface = readSurface(toTexel(vView));
   Reflection reflection = traceReflection(surface.position);
-  vec4 town = sampleLayer(uRadiance, toTownUv(reflection.view)) * reflection.coverage;
+  // From above, distant water shows as a bright ribbon.
+  float ribbon = smoothRamp(RIBBON_DISTANCES.x, RIBBON_DISTANCES.y, getRelativeDistance(surface.position)) * uIsHighCamera;
+  vec4 town = sampleLayer(uRadiance, toTownUv(reflection.view)) * reflection.coverage * (1.0 - ribbon);
   vec3 encoded = town.rgb + encodeRadiance(getMirroredSky(surface)) * (1.0 - town.a);
   fragmentColor = isMirror(surface) ? vec4(encoded, max(reflection.rayFraction, MIN_MIRROR_ALPHA)) : vec4(0.0);
 }

@@ -9,6 +9,9 @@ const vec3 TOWN_GLOW_COLOR = vec3(0.035, 0.02, 0.03);
 const float LOBE_RADIUS = 0.68;
 const float EDGE_ROUGHNESS = 0.85;
 const float RELIEF_CONTRAST = 0.42;
+// Light passes through a cloud that is lower than this, in view units.
+const float OPAQUE_CLOUD_HEIGHT = 16.0;
+const float MAX_TRANSLUCENCY = 0.36;
 
 // 0 for a cloud with a flat base, and 1 for a bank that dissolves downwards.
 uniform float uSoftness;
@@ -36,7 +39,9 @@ void main() {
 
   float facing = dot(vLocal * 0.42 + vec2(cloudPoint.x * 0.8, cloudPoint.y * 0.4), uLightDirection) + relief * RELIEF_CONTRAST;
   float baseShade = smoothRamp(-0.06, 0.42 + 0.3 * uSoftness, cloudPoint.y + baseRipple + relief * 0.35);
-  vec3 color = mix(uShadeColor, uLitColor, smoothRamp(-0.42, 0.62, facing) * (0.12 + 0.88 * baseShade));
+  float sunlight = smoothRamp(-0.42, 0.62, facing) * (0.12 + 0.88 * baseShade);
+  float translucency = MAX_TRANSLUCENCY * smoothRamp(OPAQUE_CLOUD_HEIGHT, 0.0, cloudSize.y);
+  vec3 color = mix(uShadeColor, uLitColor, mix(sunlight, 1.0, translucency));
   color += TOWN_GLOW_COLOR * uDarkness * uDarkness * (1.0 - uSoftness) * (1.0 - baseShade);
   float haze = uCloudHaze * exp(-5.0 * max(getAltitude(vec2(0.0, mix(vParameters.y, vView.y, 0.4))), 0.0));
   color = mix(color, getSkyColor(vView), haze);

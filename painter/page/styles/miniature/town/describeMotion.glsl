@@ -5,7 +5,12 @@
 #include "../include/atmosphere.glsl"
 #include "../include/emission.glsl"
 
+const float MEAN_SUNLIGHT = 0.65;
+const float LANDMARK_SHADOW_STRENGTH = 0.5;
+
 uniform sampler2D uOcclusion;
+// From 0 for a picture that is sharp throughout to 1 for a shallow depth of field.
+uniform float uBackgroundBlur;
 // The plan position that is sunlit at phase 0 (xy), and the distance between two shadows (z), in scene units.
 uniform vec3 uCloudShadowField;
 
@@ -17,7 +22,12 @@ void main() {
   float duration = getNoise(offset * 3.3 + uSeedOffset.yx);
 
   float shadowFactor = 1.0 - sampleLayer(uOcclusion, toTownUv(vView)).a;
-  float sunlight = smoothRamp(-0.05, 0.45, dot(surface.normal, uSunDirection)) * shadowFactor * (1.0 - getAtmosphere(surface.position, vView).a);
+  float sunlight = smoothRamp(-0.05, 0.45, dot(surface.normal, uSunDirection)) * shadowFactor;
+  // Out of focus, a sharp mask would bring back the edges that the lens has blurred.
+  float defocus = smoothRamp(0.2, 0.4, getDefocus(surface.position)) * uBackgroundBlur;
+  float transmittance = 1.0 - getAtmosphere(surface.position, vView).a;
+  sunlight = mix(sunlight, MEAN_SUNLIGHT, defocus) * transmittance * transmittance;
+  if (surface.kind == KIND_LANDMARK) sunlight *= LANDMARK_SHADOW_STRENGTH;
   float motion = 0.5;
   if (surface.material == MATERIAL_FOLIAGE && surface.kind == KIND_PLANT) motion += 0.25 * min(sqrt(getViewScale(surface.position)), 2.0);
   if (isLitRoom(surface)) motion = 0.0;

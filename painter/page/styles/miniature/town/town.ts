@@ -21,10 +21,13 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** The distance that a cloud's shadow travels in one loop: in scene units on a plinth, and otherwise per unit of focus distance. */
 const CLOUD_SHADOW_TRAVEL = {studio: 190, perspective: 1.5};
+const LOW_SUN_SHADOW_STRENGTH = 0.6;
 
 /** Only the aerial view is wide enough for a still to show cloud shadows beside a sunlit landmark. */
 function getCloudShadowStrength({layout, weather}: Stage, phase: number): number {
-  return weather.sunVisibility ** 2 * (layout.view === 'aerial' ? 0.9 : getFadeOpacity(phase, 0.2));
+  const isDay = layout.light.time === 'day';
+  const envelope = layout.view === 'aerial' && isDay ? 1 : getFadeOpacity(phase, 0.2);
+  return weather.sunVisibility ** 2 * envelope * (isDay ? 1 : LOW_SUN_SHADOW_STRENGTH);
 }
 
 /** Returns what draws the town over the sky of a frame. */
@@ -34,7 +37,12 @@ export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): Fr
 
   const {lens} = layout.camera;
   const uCloudShadowField = lens ? [lens.eye[0], lens.eye[2] - lens.focusDistance, lens.focusDistance * CLOUD_SHADOW_TRAVEL.perspective] : [0, 0, CLOUD_SHADOW_TRAVEL.studio];
-  const motion = passes.renderLayer(describeMotionShader, {area, region, filter: 'nearest', uniforms: {uCloudShadowField}});
+  const motion = passes.renderLayer(describeMotionShader, {
+    area,
+    region,
+    filter: 'nearest',
+    uniforms: {uCloudShadowField, uBackgroundBlur: Math.min(1, layout.world?.optics.blur ?? 0)},
+  });
   // Open water is drawn over whatever lies under it, but a plinth also shows its water's cut side.
   const visibleRegion = lens ? stage.findRegion({materials: MATERIALS.filter(material => material !== 'water'), margin: 1}) : region;
   return phase => {
