@@ -20,7 +20,7 @@ const MAX_EXTRA_TEXELS = 720;
 function renderOverlay(stage: Stage, town: TownLayers): Layer | null {
   const {world, crops, caption} = stage.layout;
   if (world?.enclosure) return renderEnclosure(stage, world.enclosure, town.color);
-  return world && crops.name && caption.name ? renderNameCaption(stage, crops.name) : null;
+  return world && crops.name && caption.name ? renderNameCaption(stage, crops.name, town.color) : null;
 }
 
 /** A photographed scale model: on a plinth, under an open sky, or under glass. */

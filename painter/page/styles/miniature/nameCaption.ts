@@ -11,12 +11,12 @@ const MAX_ENLARGEMENT = 0.85;
 const SCRIM = {margin: 64, height: 30};
 
 /** Returns the town's name, centered in `region`, as a premultiplied layer. */
-export function renderNameCaption(stage: Stage, region: Region): Layer {
+export function renderNameCaption(stage: Stage, region: Region, town: Layer): Layer {
   const nameWidth = measureNameWidth(stage);
   const enlargement = Math.min(MAX_ENLARGEMENT, (region.width * VIEW.width) / nameWidth);
   const center = {x: VIEW.left + (region.left + region.width / 2) * VIEW.width, y: getViewHeight(1 - region.top - region.height / 2)};
   return stage.passes.renderLayer(nameCaptionShader, {
     area: {...center, width: nameWidth * enlargement + SCRIM.margin, height: SCRIM.height},
-    uniforms: {uCaptionArea: toAreaUniform({...center, width: NAME_AREA.width * enlargement, height: NAME_AREA.height * enlargement})},
+    uniforms: {uTown: town, uCaptionArea: toAreaUniform({...center, width: NAME_AREA.width * enlargement, height: NAME_AREA.height * enlargement})},
   });
 }
