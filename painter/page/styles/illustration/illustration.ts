@@ -6,6 +6,7 @@ import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip
 import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
+import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import {ILLUSTRATION_EFFECTS} from '@veduta/painter/page/styles/illustration/effects';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
@@ -14,7 +15,7 @@ import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import {placeDisc} from '@veduta/painter/page/styles/illustration/sky/disc';
 import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
-import {prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
+import {drawMovers, prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
 /** A screen-printed travel poster: the town in its landscape under a graphic sky, above a band with its name. */
@@ -35,9 +36,14 @@ export const ILLUSTRATION: StyleDefinition = {
     const drawFoliage = prepareFoliage(stage, inks);
     const drawTitleBand = prepareTitleBand(stage, design, inks);
     const border = stage.layout.profile.hasOrnaments ? paintSprites(listBorderSegments(), inks.accentInk) : [];
-    return limitToAnimatedStrip(stage, {layers: [stage.frame], bottom: TITLE_BAND_TOP - 1}, phase => {
+    const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(stage, design, drawEffects, phase);
       drawTown(phase);
+    });
+
+    return limitToAnimatedStrip(stage, {layers: [stage.frame], bottom: TITLE_BAND_TOP - 1}, phase => {
+      drawScenery(phase);
+      drawMovers(stage, phase);
       drawEffects('air', phase);
       stage.passes.drawSprites(stage.frame, barShader, border);
       drawFoliage(phase);

@@ -1,6 +1,7 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import type {Layer} from '@veduta/painter/page/gpu/layer';
+import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {shareAtmosphere} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
@@ -8,7 +9,6 @@ import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/e
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
-import {cacheSlowLayers} from '@veduta/painter/page/styles/miniature/slowLayers';
 import {prepareMovingTown, prepareStaticTown} from '@veduta/painter/page/styles/miniature/town/town';
 import {renderTownLayers, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';

@@ -1,4 +1,5 @@
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
+import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import {createFiberTexture} from '@veduta/painter/page/styles/papercut/cutouts/fibers';
 import {PAPERCUT_EFFECTS} from '@veduta/painter/page/styles/papercut/effects';
 import {prepareNameRibbon} from '@veduta/painter/page/styles/papercut/nameRibbon';
@@ -27,13 +28,17 @@ export const PAPERCUT: StyleDefinition = {
     const drawMovingPieces = prepareMovingPieces(stage);
     const drawEffects = prepareEffects({...stage, palette}, PAPERCUT_EFFECTS);
     const drawNameRibbon = prepareNameRibbon(stage);
-    return phase => {
+    const drawScenery = cacheSlowLayers(stage, phase => {
       drawBackground(phase);
       drawEffects('backdrop', phase);
       drawDisc?.(phase);
       drawEffects('sky', phase);
       drawClouds(phase);
       drawRows(phase);
+    });
+
+    return phase => {
+      drawScenery(phase);
       drawMovingPieces?.(phase);
       drawEffects('air', phase);
       drawSurround?.(phase);

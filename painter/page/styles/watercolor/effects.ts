@@ -10,7 +10,7 @@ import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/e
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
-import {createStrip} from '@veduta/painter/page/landscape/landscape';
+import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import bloomShader from '@veduta/painter/page/styles/watercolor/marks/bloom.glsl';
 import {scaleSprite, setSpritePigment, ZERO_DENSITY} from '@veduta/painter/page/styles/watercolor/marks/brush';
@@ -36,7 +36,8 @@ const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
 
 const FLASH_AREA = createStrip(0, 110);
 const FOG_AREA = createStrip(-36, 100);
-const MIST_AREA = createStrip(10, 40);
+/** Mist reaches this far above and below the horizon, in view units. */
+const MIST_REACH = 15;
 /** Lighter mist shows only as a cooler distance. */
 const MIN_VISIBLE_MIST = 0.5;
 const MAX_PALE_SKY_DARKNESS = 0.15;
@@ -104,9 +105,10 @@ function listSmokeDabs(stage: Stage, phase: number): Sprite[] {
   return listSmokePuffs(stage, phase).map(puff => setSpritePigment(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
 }
 
-function listMistWashes({weather}: Stage): Sprite[] {
+function listMistWashes({weather, layout}: Stage): Sprite[] {
+  const horizon = getHorizonHeight(layout);
   if (weather.fog + weather.haze > 0) return [{...FOG_AREA, opacity: 0.92 - 0.45 * weather.haze}];
-  return weather.mist > MIN_VISIBLE_MIST ? [{...MIST_AREA, opacity: weather.mist}] : [];
+  return weather.mist > MIN_VISIBLE_MIST ? [{...createStrip(horizon - MIST_REACH, horizon + MIST_REACH), opacity: weather.mist}] : [];
 }
 
 function listFireflyDabs(stage: Stage, phase: number): Sprite[] {

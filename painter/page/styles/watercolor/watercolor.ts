@@ -3,6 +3,7 @@ import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip
 import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
+import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 import {drawWetPaint, PRECIPITATION_BOTTOM, WATERCOLOR_EFFECTS} from '@veduta/painter/page/styles/watercolor/effects';
 import {GARLAND_BOTTOM, prepareGarland} from '@veduta/painter/page/styles/watercolor/margin/garland';
@@ -11,7 +12,7 @@ import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import resolvePigmentShader from '@veduta/painter/page/styles/watercolor/paper/resolvePigment.glsl';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
-import {prepareTown, subtractTownGlow} from '@veduta/painter/page/styles/watercolor/town/town';
+import {drawMovers, prepareTown, subtractTownGlow} from '@veduta/painter/page/styles/watercolor/town/town';
 
 const ANIMATED_BOTTOMS = {plain: PRECIPITATION_BOTTOM, garlanded: GARLAND_BOTTOM - 4};
 
@@ -38,13 +39,18 @@ export const WATERCOLOR: StyleDefinition = {
     const drawEffects = prepareEffects({...stage, painting}, WATERCOLOR_EFFECTS);
     const drawGarland = prepareGarland(stage, painting);
 
-    return limitToAnimatedStrip(stage, {layers: [painting, frame], bottom: ANIMATED_BOTTOMS[layout.profile.hasOrnaments ? 'garlanded' : 'plain']}, phase => {
+    const drawScenery = cacheSlowLayers({...stage, frame: painting}, phase => {
       passes.gpu.copyLayer(painting, background);
       drawWetPaint(stage, painting, phase);
       drawEffects('backdrop', phase);
       drawClouds(phase);
       drawEffects('sky', phase);
       drawTown(phase);
+    });
+
+    return limitToAnimatedStrip(stage, {layers: [painting, frame], bottom: ANIMATED_BOTTOMS[layout.profile.hasOrnaments ? 'garlanded' : 'plain']}, phase => {
+      drawScenery(phase);
+      drawMovers(stage, painting, phase);
       drawGarland(phase);
       drawEffects('air', phase);
       passes.fillLayer(frame, resolvePigmentShader, {uniforms: {uPainting: painting}});

@@ -1,6 +1,6 @@
 // Prints a surface with one of the town's inks, at one of two light levels. `HAS_LAMPS` is a flag of the shader's variant.
 #include "../../../shaders/include/landscape.glsl"
-#include "../../../shaders/include/shadow.glsl"
+#include "../../../shaders/include/shadowMap.glsl"
 #include "chooseInk.glsl"
 #include "print.glsl"
 

@@ -1,12 +1,14 @@
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import {getRidgeArea} from '@veduta/painter/page/landscape/landscape';
 import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import animateTownShader from '@veduta/painter/page/shaders/passes/animateTown.glsl';
+import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import printMoverShader from '@veduta/painter/page/styles/illustration/town/printMover.glsl';
+import printMoverShader from '@veduta/painter/page/styles/illustration/town/printMover.vertex.glsl';
 import printPassingShadowShader from '@veduta/painter/page/styles/illustration/town/printPassingShadow.glsl';
 import printTownShader from '@veduta/painter/page/styles/illustration/town/printTown.glsl';
 import ridgesShader from '@veduta/painter/page/styles/illustration/town/ridges.glsl';
@@ -15,7 +17,7 @@ import waterShader from '@veduta/painter/page/styles/illustration/town/water.gls
 import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** Prints the town and its horizon once. Returns what draws them, their water and their movers over the sky of a frame. */
+/** Prints the town and its horizon once. Returns what draws them and their water over the sky of a frame. */
 export function prepareTown(stage: Stage): FrameDrawer {
   const {passes, frame, townArea: area, findRegion, renderMovers, weather} = stage;
   passes.shareUniforms({uInkLookup: passes.trackResource(createInkLookup()), uLampLight: renderLampLight(stage)});
@@ -40,7 +42,12 @@ export function prepareTown(stage: Stage): FrameDrawer {
     passes.drawSprites(frame, animateTownShader, region, {uTown: town, uSurfaceMask, uFlash: getFlash(stage, phase)});
     passes.drawSprites(frame, waterShader, waterRegion, {uSurfaceMask, uReflection});
     if (hasPassingShadows) passes.drawSprites(frame, printPassingShadowShader, region, {uTown: town});
-    const movers = renderMovers?.(defineLampFlag(printMoverShader, stage), phase);
-    if (movers) passes.drawLayer(frame, movers.layer, movers.region);
   };
+}
+
+export function drawMovers(stage: Stage, phase: number): void {
+  const shader = {vertex: defineLampFlag(printMoverShader, stage), fragment: moverShader};
+  // A pixel this wide turns every dot screen into an even tone, which does not flicker as a vertex crosses it.
+  const movers = stage.renderMovers?.(shader, phase, {uPixelSize: VIEW.width});
+  if (movers) stage.passes.drawLayer(stage.frame, movers.layer, movers.region);
 }

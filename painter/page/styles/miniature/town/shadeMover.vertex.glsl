@@ -20,7 +20,7 @@ out vec3 vColor;
 out vec3 vPosition;
 
 void main() {
-  Surface surface = Surface(color.rgb, int(tags.x), int(tags.y), int(tags.z), position, normalize(normal.xyz), color.a, floodlight.rgb);
+  Surface surface = getVertexSurface();
   surface.color = mix(surface.color, vec3(1.0), getSnowCoverage(surface, 0.5));
   vec3 view = projectPoint(position);
   vec2 uv = toTownUv(view.xy);

@@ -4,6 +4,7 @@ import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
+import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
@@ -12,7 +13,6 @@ import animateTownShader from '@veduta/painter/page/styles/miniature/town/animat
 import describeMotionShader from '@veduta/painter/page/styles/miniature/town/describeMotion.glsl';
 import glintShader from '@veduta/painter/page/styles/miniature/town/glint.glsl';
 import {listGlints} from '@veduta/painter/page/styles/miniature/town/glints';
-import moverShader from '@veduta/painter/page/styles/miniature/town/mover.glsl';
 import moverShadowShader from '@veduta/painter/page/styles/miniature/town/moverShadow.glsl';
 import {listMoverShadows} from '@veduta/painter/page/styles/miniature/town/moverShadows';
 import shadeMoverShader from '@veduta/painter/page/styles/miniature/town/shadeMover.vertex.glsl';

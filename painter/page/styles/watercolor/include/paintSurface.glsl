@@ -1,10 +1,13 @@
 // Mixes the pigment of a surface: its local colour, a glaze of shade, and after dark either blue or lamplight, never both.
 #include "../../../shaders/include/landscape.glsl"
-#include "../../../shaders/include/shadow.glsl"
+#include "../../../shaders/include/shadowMap.glsl"
 #include "../../../shaders/include/weathering.glsl"
 #include "nightPigment.glsl"
 #include "pigment.glsl"
 
+const int SHADOW_TAP_COUNT = 4;
+// Radians by which the paper's tooth turns the shadow's taps, which granulates its edge.
+const float SHADOW_GRAIN = 25.0;
 // The two ends of the temperature shift across a wall or a roof.
 const vec3 WARM_SHIFT = vec3(0.6, 0.8, 1.15);
 const vec3 COOL_SHIFT = vec3(1.15, 1.15, 0.72);
@@ -54,7 +57,8 @@ float getShade(Surface surface, Paper paper) {
   float facing = getLightFacing(surface);
   float formShade = smoothRamp(0.24, 0.12, facing);
   if (surface.material == MATERIAL_FOLIAGE) formShade = smoothRamp(0.62, 0.2, facing + paper.roughness * 0.9);
-  float castShade = surface.material == MATERIAL_METAL ? 0.0 : 1.0 - getSunExposure(surface, 0.15 + 2.0 * uShadowSoftness);
+  mat2 kernel = getRotation(paper.tooth * SHADOW_GRAIN) * (0.15 + 2.0 * uShadowSoftness);
+  float castShade = surface.material == MATERIAL_METAL ? 0.0 : 1.0 - filterShadow(surface, kernel, SHADOW_TAP_COUNT);
   return max(formShade, castShade * (1.0 - 0.5 * uOvercast));
 }
 

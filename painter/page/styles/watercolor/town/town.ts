@@ -1,5 +1,6 @@
 import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
 import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
+import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -10,7 +11,7 @@ import findMarksShader from '@veduta/painter/page/styles/watercolor/town/findMar
 import findMotionShader from '@veduta/painter/page/styles/watercolor/town/findMotion.glsl';
 import haloShader from '@veduta/painter/page/styles/watercolor/town/halo.glsl';
 import {listLampHalos, listPulsingHalos} from '@veduta/painter/page/styles/watercolor/town/lampHalos';
-import paintMoverShader from '@veduta/painter/page/styles/watercolor/town/paintMover.glsl';
+import paintMoverShader from '@veduta/painter/page/styles/watercolor/town/paintMover.vertex.glsl';
 import resolveWashesShader from '@veduta/painter/page/styles/watercolor/town/resolveWashes.glsl';
 import shadeWashesShader from '@veduta/painter/page/styles/watercolor/town/shadeWashes.glsl';
 import subtractGlowShader from '@veduta/painter/page/styles/watercolor/town/subtractGlow.glsl';
@@ -41,7 +42,7 @@ export function subtractTownGlow({passes, townArea: area}: Stage, sky: Layer): v
   passes.drawSprites(sky, subtractGlowShader, [area], {uGlow});
 }
 
-/** Paints the town once. Returns what lays it, its water and its movers on `painting`. */
+/** Paints the town once. Returns what lays it and its water on `painting`. */
 export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   const {passes, townArea: area, findRegion, renderMovers, weather} = stage;
   passes.shareUniforms({uLampLight: renderLampLight(stage)});
@@ -57,7 +58,10 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
     passes.drawSprites(painting, blendTownShader, region, {uTown: town, uSurfaceMask});
     passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
     passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
-    const movers = renderMovers?.(defineLampFlag(paintMoverShader, stage), phase);
-    if (movers) passes.drawSprites(painting, blendMoversShader, movers.region, {uMovers: movers.layer});
   };
+}
+
+export function drawMovers(stage: Stage, painting: Layer, phase: number): void {
+  const movers = stage.renderMovers?.({vertex: defineLampFlag(paintMoverShader, stage), fragment: moverShader}, phase);
+  if (movers) stage.passes.drawSprites(painting, blendMoversShader, movers.region, {uMovers: movers.layer});
 }

@@ -1,6 +1,6 @@
 // Draws the parts of a lit mover that the static town does not hide.
 
-#include "../../../shaders/include/gBuffer.glsl"
+#include "../include/gBuffer.glsl"
 
 in vec3 vColor;
 in vec3 vPosition;
