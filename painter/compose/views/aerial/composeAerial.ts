@@ -78,7 +78,7 @@ function createIsometricShot(): Shot {
 function createAerialShot({brief: {style}, town}: ViewInput, horizon: number): Shot {
   if (style === 'pixel') return createIsometricShot();
   // Mountains need room between the horizon and the app's text.
-  const shift = getViewHeight(town.terrain.relief === 'mountains' ? horizon - 0.05 : horizon);
+  const shift = getViewHeight(town.terrain.relief === 'mountains' || town.landmarks[0].landmark.site === 'backdrop' ? horizon - 0.07 : horizon);
   const groundHeight = shift - getViewHeight(style === 'miniature' ? 0 : TITLE_BAND_HEIGHT);
   return createLevelShot(style, {eyeHeight: (groundHeight * FOREGROUND_DISTANCES[town.size]) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance: 290});
 }
@@ -111,7 +111,7 @@ function getSlotSize(landmark: SizedLandmark, rank: number): Size {
   const slenderness = getSlenderness(landmark);
   // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
   if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 52, height: 62} : {width: 30, height: 32};
-  return rank === 0 ? {width: 68, height: interpolate(70, 104, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
+  return rank === 0 ? {width: landmark.landmark.site === 'island' ? 52 : 68, height: interpolate(70, 104, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
 }
 
 /** Returns the ground that the isometric camera shows about where a perspective one would show a plan's point. */
@@ -134,7 +134,9 @@ export function composeAerial(input: ViewInput): StagedView {
 
   // The side of a mirrored line on which the water lies is mirrored too.
   const geography = createGeography(input, {...plan, coast: side > 0 ? plan.coast?.toReversed() : plan.coast}, toScene);
-  const backdropDistance = brief.style === 'miniature' ? 1300 : 760;
+  const isBackdropLeading = town.landmarks[0].landmark.site === 'backdrop';
+  const backdropDistance = brief.style === 'miniature' && !isBackdropLeading ? 1300 : 720;
+  const backdropSize = isBackdropLeading ? {width: 150, height: 90} : {width: 104, height: 48};
   const candidateDistances = sampleRange(20, row => 215 * (isIsometric ? 2.3 : 3) ** row);
   const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {
     projection: shot.projection,
@@ -142,7 +144,10 @@ export function composeAerial(input: ViewInput): StagedView {
     candidates: candidateDistances.flatMap(distance => sampleRange(17, column => toScene([(column - 0.5) * 0.46 * distance, distance]))),
     getSlot: (landmark, rank) => ({point: toScene(plan.slots[rank]), size: getSlotSize(landmark, rank)}),
     bridgePoint: toScene(plan.bridgePoint ?? plan.slots[0]),
-    backdropSlots: [0.13, -0.13, 0.18, -0.18].map(bearing => ({point: toScene([bearing * backdropDistance, backdropDistance]), size: {width: 104, height: 48}})),
+    backdropSlots: (isBackdropLeading ? [0.04, -0.08] : [0.13, -0.13, 0.18, -0.18]).map(bearing => ({
+      point: toScene([bearing * backdropDistance, backdropDistance]),
+      size: backdropSize,
+    })),
     yaw: (isIsometric ? -45 : -28) * side,
   });
 

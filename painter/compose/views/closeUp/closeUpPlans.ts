@@ -1,6 +1,5 @@
 import {createDisc, type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
-import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {addBorder, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addFountainCourt, tryAddPond} from '@veduta/painter/compose/views/scenery/parks';
@@ -24,8 +23,8 @@ export interface CloseUpPlan extends ViewPlan {
   yaw: number;
   /** Multiplies the camera's distance, which makes everything but the landmark smaller. */
   distanceFactor?: number;
-  /** The width of the water before any landmark. Without it, only a landmark that stands on water gets some. */
-  waterWidth?: number;
+  /** Water fills the foreground. It does so in every plan for a bridge or an island. */
+  isOffshore?: true;
   /** Without it, houses fill the forecourt. */
   addForecourt?: (builder: WorldBuilder, forecourt: Forecourt) => void;
 }
@@ -128,17 +127,12 @@ function addPondPark(builder: WorldBuilder, forecourt: Forecourt): void {
   scatterPeople(builder, getForecourtArea(forecourt, 60, 50), 14);
 }
 
-function addAnchorage(builder: WorldBuilder, forecourt: Forecourt): void {
-  const [x, z] = toPlanPoint(forecourt, 0, -90);
-  scatterBoats(builder, getForecourtArea({...forecourt, x, z}, 50, 90), 3);
-}
-
 export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
-  {id: 'quay', isSuitable: hasWater, horizon: 0.42, base: 0.22, yaw: 30, waterWidth: 84, addForecourt: addAnchorage},
+  {id: 'quay', isSuitable: hasWater, horizon: 0.42, base: 0.22, yaw: 30, isOffshore: true},
   {id: 'garden', horizon: 0.48, base: 0.27, yaw: 16, addForecourt: addFormalGarden},
   {id: 'rooftops', horizon: 0.56, base: 0.23, yaw: 34, distanceFactor: 1.45},
   {id: 'square', horizon: 0.33, base: 0.21, yaw: 20, distanceFactor: 0.8, addForecourt: addSquare},
   {id: 'boulevard', horizon: 0.44, base: 0.23, yaw: 32, addForecourt: addBoulevard},
-  {id: 'reflection', isSuitable: hasWater, horizon: 0.3, base: 0.275, yaw: 16, waterWidth: 150, addForecourt: addAnchorage},
+  {id: 'reflection', isSuitable: hasWater, horizon: 0.3, base: 0.275, yaw: 16, isOffshore: true},
   {id: 'pond', horizon: 0.39, base: 0.26, yaw: 22, addForecourt: addPondPark},
 ];

@@ -4,18 +4,18 @@ import {CLOSE_UP_PLANS, getForecourtArea} from '@veduta/painter/compose/views/cl
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
-import {addChannelBoats, scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addBoatCourse, addChannelBoats, pickLowBoat, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
 import {createLevelShot, getFramedHeight, hasTitleBand, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
-import {chooseVariation, SIDES} from '@veduta/painter/compose/views/variation';
+import {chooseVariation, type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
-import {createHill, createTownOutline, hasSlopes, needsWater, sumHills} from '@veduta/painter/compose/views/world/geography';
+import {createHill, createTownOutline, hasSlopes, sumHills} from '@veduta/painter/compose/views/world/geography';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {interpolate, isBridge} from '@veduta/painter/models/kit';
+import {interpolate, isBridge, listPoints} from '@veduta/painter/models/kit';
 
 const FOCAL_LENGTH = 250;
 /** `viewX` is the landmark's position, and `turn` is added to the plan's yaw. */
@@ -29,7 +29,9 @@ const RAKING_ANGLE = 50;
 const FORECOURT_TURN = 0.3;
 /** The horizon crosses the landmark below this fraction of its height. */
 const MAX_HORIZON_FRACTION = 0.66;
-const NARROW_WATER_WIDTH = 20;
+const WATER_WIDTHS = {narrow: 20, open: 170};
+/** Boats and houses keep this fraction of the landmark's distance from the camera, or they would dwarf it. */
+const FOREGROUND_FRACTION = 0.58;
 /** The quay between an ordinary landmark and the water. */
 const QUAY_SETBACK = 12;
 const BACKDROP_DISTANCE = 620;
@@ -45,6 +47,11 @@ function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: numb
   return fitLandmarkAt(subject, {point: [0, -distance], y: 0, yaw}, {width, height: Infinity}, viewX, projection);
 }
 
+function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): void {
+  addBoatCourse(builder, listPoints([-60 * side, -distance * 0.84], [60 * side, -distance * 0.54]), pickLowBoat(builder));
+  scatterBoats(builder, {x: 0, z: -distance, width: distance * 0.5, depth: 2 * distance * (1 - FOREGROUND_FRACTION)}, 3);
+}
+
 /** Composes one landmark, as large as the frame allows, before its town. */
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
@@ -57,13 +64,15 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const [planHorizon, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.05 * (1 - slenderness) - (hasTitleBand(brief.style) ? 0.07 : 0)));
   // Its top always shows against the sky.
   const shift = Math.min(planHorizon, base + (MAX_HORIZON_FRACTION * LANDMARK_WIDTHS.standing * subject.size.height) / (subject.size.width + subject.size.depth / 3));
-  const focusDistance = site === 'backdrop' ? BACKDROP_DISTANCE / 2 : distance * 0.92;
+  const focusDistance = site === 'backdrop' ? distance * 1.5 : distance * 0.92;
   const shot = createLevelShot(brief.style, {eyeHeight: ((shift - base) * distance) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance});
   const yaw = -(plan.yaw + framing.turn) * side;
   const placement = placeSubject(subject, shot, distance, yaw, framing.viewX * side);
 
   const footprint = site === 'backdrop' ? {x: 0, z: -distance, width: 0, depth: 0, yaw} : placement.footprint;
-  const waterWidth = plan.waterWidth ?? (needsWater(subject.landmark) ? NARROW_WATER_WIDTH : 0);
+  const isOffshore = plan.isOffshore ?? (site === 'island' || isBridge(subject.landmark));
+  const narrowWidth = site === 'waterfront' ? WATER_WIDTHS.narrow : 0;
+  const waterWidth = isOffshore ? WATER_WIDTHS.open : narrowWidth;
   const setback = site === 'waterfront' ? 4 : QUAY_SETBACK;
   const channels = waterWidth > 0 ? [createSiteChannel({...placement, footprint}, {width: waterWidth, setback, flare: town.terrain.coast ? 2.6 : 1})] : [];
   const townDistance = plan.horizon - plan.base > 0.15 ? 1100 : 620;
@@ -81,19 +90,31 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN, depth: -z - footerDistance};
   const forecourtField = createBoxField(getForecourtArea(forecourt, distance));
   reserveLandmarkGrounds(builder, 8);
-  addChannelBoats(builder);
-  const hasForecourt = plan.addForecourt && !isBridge(subject.landmark);
+  const hasForecourt = plan.addForecourt && !isOffshore;
   if (hasForecourt) {
     builder.clearings.push(forecourtField);
     plan.addForecourt?.(builder, forecourt);
   }
-  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * 0.6 && (!hasForecourt || forecourtField(...point) > 0)});
+  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION && (!hasForecourt || forecourtField(...point) > 0)});
   addGroundDecorations(builder, getForecourtArea(forecourt, 30, 60), 1.2);
   addLandmarkGrounds(builder, 9);
-  addDistricts(builder, {yaw, bend: 8, distances: [distance * 0.6, townDistance], downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12}, showsStreets: false});
-  if (isBridge(subject.landmark)) scatterBoats(builder, {x: 0, z: -distance, width: 90, depth: 170}, 4);
+  addDistricts(builder, {
+    yaw,
+    bend: 8,
+    distances: [distance * FOREGROUND_FRACTION, townDistance],
+    downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12},
+    showsStreets: false,
+  });
+  if (isOffshore) addOffshoreBoats(builder, distance, side);
+  else addChannelBoats(builder);
 
-  const optics = {blur: site === 'backdrop' ? 0.4 : 1.5, sharpRange: 0.42, hazeStart: focusDistance * 1.2, hazeLength: 1100, shadowDistance: distance * 2.6};
+  const optics = {
+    blur: site === 'backdrop' ? 0.3 : 1.15,
+    sharpRange: 0.42,
+    hazeStart: Math.max(distance * 1.1, -placement.footprint.z * 0.7),
+    hazeLength: 1100,
+    shadowDistance: distance * 2.6,
+  };
   const sky = composeOpenSky(builder, yaw - RAKING_ANGLE * side);
   return finishWorld(builder, {planId: plan.id, optics, sky}, listRanges(builder, townDistance, 2.4));
 }

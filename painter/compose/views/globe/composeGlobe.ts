@@ -3,7 +3,7 @@ import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {createRimArc, GLOBE_PLANS, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
 import {createEnclosure, createVesselShot, getCeiling, type Vessel, VESSELS} from '@veduta/painter/compose/views/globe/vessels';
 import {addLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
-import {type LandmarkPlacement, measureLandmark, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {hasRoundFoot, type LandmarkPlacement, measureLandmark, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
@@ -19,30 +19,29 @@ import {listStations} from '@veduta/painter/compose/views/world/lines';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {isBridge, listPoints, type PlanBounds} from '@veduta/painter/models/kit';
+import {isBridge, type Landmark, listPoints, type PlanBounds} from '@veduta/painter/models/kit';
 import type {Sky} from '@veduta/painter/models/scene/layout';
 
 /** The landmark keeps this far from the glass. */
 const GLASS_CLEARANCE = 3.5;
 const MAX_LANDMARK_SCALE = 1.7;
 /** The fraction of the land's radius that a landmark's footprint may reach. */
-const FOOTPRINT_REACH = {standing: 0.76, spanning: 1};
+const FOOTPRINT_REACHES: Record<Landmark['site'], number> = {ground: 0.76, waterfront: 0.76, hilltop: 0.68, island: 0.56, span: 1, gorge: 1, backdrop: 1};
 const HOUSE_SCALE = 1.2;
 const LIGHT_ANGLE = 58;
 
 function fitUnderGlass(subject: SizedLandmark, vessel: Vessel, {projection}: Shot, side: Side): LandmarkPlacement {
   const {landmark, size} = subject;
   const isBackdrop = landmark.site === 'backdrop';
-  const isRound = isBackdrop || landmark.site === 'hilltop';
   const [centerX, centerZ] = [(size.minX + size.maxX) / 2, (size.minZ + size.maxZ) / 2];
   const setback = isBridge(landmark) ? 0 : vessel.radius * (isBackdrop ? 0.25 : 0.1);
 
   function getReach({minX, maxX, minZ, maxZ}: PlanBounds): number {
     const [reachX, reachZ] = [Math.max(maxX - centerX, centerX - minX), Math.max(maxZ - centerZ, centerZ - minZ)];
-    return isRound ? Math.max(reachX, reachZ) * 1.06 : getMagnitude(reachX, reachZ);
+    return hasRoundFoot(landmark) ? Math.max(reachX, reachZ) * 1.06 : getMagnitude(reachX, reachZ);
   }
 
-  const maxReach = vessel.radius * (isBridge(landmark) || isBackdrop ? FOOTPRINT_REACH.spanning : FOOTPRINT_REACH.standing);
+  const maxReach = vessel.radius * FOOTPRINT_REACHES[landmark.site];
   const touchesGlass = (scale: number): boolean => size.profile.some(slice => slice.top * scale + GLASS_CLEARANCE > getCeiling(vessel, getReach(slice) * scale));
   let scale = Math.min(MAX_LANDMARK_SCALE, maxReach / getReach(size));
   while (touchesGlass(scale)) scale *= 0.97;
@@ -53,6 +52,7 @@ function createGeography(plan: GlobePlan, {radius}: Vessel, placement: LandmarkP
   const {landmark} = placement;
   const boundary = createBoxField(createDisc(0, 0, radius));
   if (isBridge(landmark)) return {boundary, channels: [createSiteChannel(placement, {width: 0, setback: 0, flare: 1})]};
+  if (landmark.site === 'island') return {boundary, channels: [], openWater: createBoxField(createDisc(0, 0, 2 * radius))};
   const basin = plan.hasHarbor ? createDisc(0, radius * 1.9, radius * 1.55) : createDisc(...toPlanPoint(placement.footprint, 0, radius), radius * 0.62);
   return {boundary, channels: [], openWater: plan.hasHarbor || needsWater(landmark) ? createBoxField(basin) : undefined};
 }

@@ -85,7 +85,7 @@ function getPictureCost(placement: LandmarkPlacement, others: readonly LandmarkP
 
 function getSiteCost({site}: Landmark, water: Field, point: Point2, radius: number): number {
   const shoreDistance = water(...point);
-  if (site === 'island') return Math.max(0, shoreDistance + radius * 1.8) * COST_WEIGHTS.shore;
+  if (site === 'island') return Math.max(0, shoreDistance + radius * 2.2) * 2 * COST_WEIGHTS.shore;
   if (site !== 'waterfront') return Math.max(0, radius * 1.3 - shoreDistance) * COST_WEIGHTS.shore;
   return Math.abs(shoreDistance - radius) * COST_WEIGHTS.shore + Math.max(0, getGradient(water, ...point)[1]) * COST_WEIGHTS.hiddenWater;
 }

@@ -56,6 +56,10 @@ export function measureLandmark(instance: LandmarkInstance): SizedLandmark {
   return {...instance, size: measureModel(createLandmarkModel(instance.landmark), instance.seed)};
 }
 
+export function hasRoundFoot(landmark: Landmark): boolean {
+  return landmark.site === 'backdrop' || ('hill' in landmark && landmark.hill !== undefined);
+}
+
 /** Rises from 0 for a landmark that is no higher than wide to 1 for a tower. */
 export function getSlenderness({size}: SizedLandmark): number {
   return smoothStep(0.9, 2.2, size.height / Math.max(size.width, size.depth));
@@ -72,8 +76,7 @@ export function uniteViewBounds(boxes: readonly ViewBounds[]): ViewBounds {
 
 export function placeLandmark({landmark, reference, seed, size}: SizedLandmark, {point, y, yaw}: LandmarkPose, scale: number, projection: ViewProjection): LandmarkPlacement {
   const [width, depth] = [size.width * scale, size.depth * scale];
-  const isRound = landmark.site === 'hilltop' || landmark.site === 'backdrop';
-  const footprint = {x: point[0], z: point[1], width, depth, yaw, cornerRadius: isRound ? Math.min(width, depth) / 2 : 0};
+  const footprint = {x: point[0], z: point[1], width, depth, yaw, cornerRadius: hasRoundFoot(landmark) ? Math.min(width, depth) / 2 : 0};
   const [x, z] = toPlanPoint(footprint, (-(size.minX + size.maxX) / 2) * scale, (-(size.minZ + size.maxZ) / 2) * scale);
 
   function projectSlice(slice: ProfileSlice): ViewBounds {

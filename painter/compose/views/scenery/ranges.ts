@@ -26,7 +26,8 @@ export function listRanges({town, shot, water, random, placements}: WorldBuilder
   if (!lens || -shot.area.farZ < 2 * TERRAIN_DISTANCE) return [];
   const backdrops = placements.filter(({landmark}) => landmark.site === 'backdrop');
   const firstDistance = Math.max(distance, ...backdrops.map(({footprint}) => footprint.depth / 2 - footprint.z)) * 1.15;
-  const rises = ROW_RISES[backdrops.length > 0 ? 'hills' : town.terrain.relief];
+  // Nameless peaks stay well below a famous one.
+  const rises = ROW_RISES[town.terrain.relief].map(rise => (backdrops.length > 0 ? Math.min(rise, 11) : rise));
 
   return rises.flatMap((rise, rowIndex) => {
     const rowDistance = firstDistance * ROW_DISTANCE_RATIO ** rowIndex;
@@ -38,7 +39,7 @@ export function listRanges({town, shot, water, random, placements}: WorldBuilder
       const height = (lens.eye[1] + Math.min(maxRise, rise * exaggeration) * unitsPerViewUnit) * factor * 1.12;
       const size = {width: random.nextBetween(110, 140) * unitsPerViewUnit + height, depth: rowDistance * 0.55, height};
       return {
-        ...getForm(town, rowIndex === rises.length - 1 && backdrops.length === 0),
+        ...getForm(town, rowIndex === rises.length - 1),
         ...size,
         x,
         z: -rowDistance,

@@ -28,6 +28,8 @@ const FRAMINGS = [
 const STREET_LENGTHS: Range = [78, 108];
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
 const HIDDEN_FRACTIONS: Range = [0.24, 0.85];
+/** In view units. Houses may hide the ends of a landmark that is wider than this opening. */
+const MAX_OPENING_HALF_WIDTH = 42;
 const FORECOURT_DEPTH = 10;
 const SITE_WATER_WIDTH = 24;
 const RIVER_WIDTH = 44;
@@ -66,7 +68,7 @@ function createGeography({town}: ViewInput, street: Street, placement: LandmarkP
   if (plan.openSide === 'water') {
     const width = hasOpenWater(town) ? Infinity : RIVER_WIDTH;
     // A bridge needs its banks, so the water beside the street ends before it.
-    const end = isBridge(placement.landmark) ? length + 8 : Infinity;
+    const end = isBridge(placement.landmark) ? length - 6 : Infinity;
     waters.push((x, z) => {
       const offshore = side * (street.getOffset([x, z]) - quayOffset);
       return Math.max(-offshore, offshore - width, -z - end);
@@ -92,7 +94,8 @@ export function composeStreet(input: ViewInput): StagedView {
   const lens = {eyeHeight: plan.eyeHeight, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
   const shot = createLevelShot(brief.style, lens);
   const yaw = side * (framing.yaw + (isBridge(subject.landmark) ? BRIDGE_TURN : 0));
-  const placement = {...placeSubject(subject, street, shot, yaw), hiddenFractions: HIDDEN_FRACTIONS};
+  const fitted = placeSubject(subject, street, shot, yaw);
+  const placement = {...fitted, hiddenFractions: HIDDEN_FRACTIONS, halfWidth: Math.min(fitted.halfWidth, MAX_OPENING_HALF_WIDTH)};
 
   const builder = new WorldBuilder(input, shot, createGeography(input, street, placement), [placement]);
   plan.addFeatures?.(builder, street);

@@ -61,14 +61,18 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
   }
 }
 
-/** Hangs garlands from facade to facade, or from poles where the street is open. */
+/** Hangs garlands from facade to facade. A street with an open side has them along that side. */
 function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, lastDistance: number): void {
   const {halfWidth, openSide, eyeHeight} = street.plan;
-  const [start, end] = [-street.side * halfWidth, openSide ? street.quayOffset - street.side * 0.9 : street.side * halfWidth];
+  const size = openSide ? {width: GARLAND_SPACING, height: 4.4} : {width: 2 * halfWidth, height: eyeHeight + 2.4 + halfWidth * 0.12};
+  const offset = openSide ? street.quayOffset - street.side * 0.9 : 0;
   for (const [index, distance] of street.listDistances(21, GARLAND_SPACING).entries()) {
     if (distance > lastDistance) return;
-    const model = {type: 'structure', ...garland, width: Math.abs(end - start), height: eyeHeight + 2.4 + Math.abs(end - start) * 0.06, depth: 1} as const;
-    builder.addObject(model, street.getPoint(distance, (start + end) / 2), {y: street.getLevel(distance), yaw: SIDES[index % 2] * 9});
+    const heading = getHeading(getTangent(street.getLine(offset, distance - 1, distance + 1), 0));
+    builder.addObject({type: 'structure', ...garland, ...size, depth: 1}, street.getPoint(distance, offset), {
+      y: street.getLevel(distance),
+      yaw: openSide ? heading : SIDES[index % 2] * 9,
+    });
   }
 }
 

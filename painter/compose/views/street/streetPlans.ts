@@ -88,7 +88,7 @@ export const STREET_PLANS: readonly StreetPlan[] = [
     rise: 10,
     addFeatures: addSteps,
   },
-  {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 7, eyeHeight: 6.4, bend: -6, openSide: 'garden', addFeatures: addCrosswalk},
+  {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 7, eyeHeight: 5.2, bend: 5, openSide: 'garden', addFeatures: addCrosswalk},
   {id: 'lane', bed: 'paving', curb: 2.8, halfWidth: 6, eyeHeight: 3.6, bend: 2.2},
   {
     id: 'park',

@@ -1,3 +1,4 @@
+import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getModelName, listSlabsAt} from '@veduta/painter/compose/testing/groundFaults';
 import {type DepthImage, drawTriangle, PIXELS_PER_ROW} from '@veduta/painter/compose/testing/landmarkVisibility';
@@ -15,6 +16,8 @@ import type {World} from '@veduta/painter/models/world/worldSchema';
 const MAX_FLAT_GROUND_HEIGHT = 0.3;
 /** These stand in the water or on a beach below the quay. */
 const MAX_OFFSHORE_LEVEL = -0.5;
+/** At the coarsest detail, their cords would be as thick as beams. */
+const GARLAND_IDS = /Garland|Lights|Lanterns|bunting/;
 const SHORE_SEARCH_DISTANCES = [6, 12, 18, 26];
 
 export interface VisibleLandmark {
@@ -34,7 +37,8 @@ function getWorld({world}: Layout): World {
 
 /** Draws the whole scene at one pixel per view unit, to see each landmark as the camera does. */
 export function measureViewLandmarks(layout: Layout): VisibleLandmark[] {
-  const {positions, indices, objects} = buildWorldMesh(layout, {...getWorld(layout), detailFactor: 0.01}, {detail: DETAIL_LEVELS.silhouette});
+  const solids = layout.objects.filter(object => object.model.type !== 'structure' || !GARLAND_IDS.test(object.model.id));
+  const {positions, indices, objects} = buildWorldMesh({...layout, objects: solids}, {...getWorld(layout), detailFactor: 0.01}, {detail: DETAIL_LEVELS.silhouette});
   const projection = createViewProjection(layout.camera);
 
   function drawObjects(drawnObjects: readonly MeshObject[]): DepthImage {
@@ -51,7 +55,7 @@ export function measureViewLandmarks(layout: Layout): VisibleLandmark[] {
   }
 
   const scene = drawObjects(objects);
-  return layout.objects.flatMap(({model}, index) => {
+  return solids.flatMap(({model}, index) => {
     if (model.type !== 'landmark' && model.type !== 'centrepiece') return [];
     const pixels = [...drawObjects([objects[index]])].map(([pixel, depth]) => {
       const y = Math.round(pixel / PIXELS_PER_ROW);
