@@ -32,17 +32,25 @@ const TOWN_BRIEF: Omit<Brief, 'phrase' | 'quality' | 'style' | 'view'> = {
 const FAIR_DAY: WeatherPhrase = {warmth: 'mild', sky: 'partlyCloudy', precipitation: 'none', wind: 'calm', time: 'day'};
 const WINTRY_NIGHT: WeatherPhrase = {warmth: 'cold', sky: 'overcast', precipitation: 'sleet', wind: 'gale', time: 'night'};
 
+type Variant = Pick<Brief, 'phrase' | 'quality' | 'view'>;
+
 /** The most common first. The outdoor views share their shaders, so two of them stand for all. */
-const VARIANTS: Pick<Brief, 'phrase' | 'quality' | 'view'>[] = [
+const VARIANTS: Variant[] = [
   {view: 'town', quality: 'pro', phrase: FAIR_DAY},
   {view: 'town', quality: 'standard', phrase: WINTRY_NIGHT},
   {view: 'skyline', quality: 'standard', phrase: FAIR_DAY},
   {view: 'street', quality: 'standard', phrase: WINTRY_NIGHT},
 ];
 
+/** Miniature compiles its shading with and without lamps, and with and without cold weather. */
+const MINIATURE_VARIANTS: Variant[] = [
+  {view: 'globe', quality: 'standard', phrase: {...FAIR_DAY, time: 'night'}},
+  {view: 'town', quality: 'standard', phrase: {...FAIR_DAY, warmth: 'freezing'}},
+];
+
 export const WARM_UP_BRIEFS: Brief[] = [
   ...VARIANTS.flatMap(variant => STYLES.map(style => ({...TOWN_BRIEF, ...variant, style}))),
-  {...TOWN_BRIEF, style: 'miniature', view: 'globe', quality: 'standard', phrase: WINTRY_NIGHT},
+  ...MINIATURE_VARIANTS.map((variant): Brief => ({...TOWN_BRIEF, ...variant, style: 'miniature'})),
 ];
 
 /** Together these use the large shaders of every style and view, which compile on first use. */

@@ -1,11 +1,10 @@
 import {mkdir, writeFile} from 'node:fs/promises';
-import {createRequire} from 'node:module';
 import {join, parse, resolve} from 'node:path';
 
 import {Command, InvalidArgumentError} from 'commander';
 
-import type {Gazetteer} from '@veduta/atlas/gazetteer/gazetteer';
 import {loadGazetteer} from '@veduta/atlas/loadAtlas';
+import {getGazetteerPath} from '@veduta/painter/host/commands/gazetteerPath';
 import {drawModelSheet, type ModelTile} from '@veduta/painter/host/modelSheet/modelSheet';
 import {PREVIEW_VIEWS} from '@veduta/painter/host/modelSheet/preview';
 import {anonymizeModels, selectModels} from '@veduta/painter/host/modelSheet/selectModels';
@@ -37,13 +36,8 @@ function parseSeedCount(text: string): number {
   return count;
 }
 
-/** This command runs from a bundle, where the atlas cannot find its file by a relative path. */
-function loadBundledGazetteer(): Promise<Gazetteer> {
-  return loadGazetteer(createRequire(import.meta.url).resolve('@veduta/atlas/dist/gazetteer.bin'));
-}
-
 async function writeModelSheets(names: string[], {views, seeds, hideNames, blind, out}: ModelSheetOptions, command: Command): Promise<void> {
-  const gazetteer = await loadBundledGazetteer();
+  const gazetteer = await loadGazetteer(getGazetteerPath());
   const entries = names.flatMap(name => {
     const matches = selectModels(name, gazetteer);
     return matches.length > 0 ? matches : command.error(`No model, city, region or country is named "${name}".`);

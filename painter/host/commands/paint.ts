@@ -4,7 +4,8 @@ import {z} from 'zod';
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {addBriefOptions, type BriefOptions, createBrief, createOptionParser, findPlace, parseScale} from '@veduta/painter/host/commands/briefOptions';
-import {getGazetteerPath, runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
+import {getGazetteerPath} from '@veduta/painter/host/commands/gazetteerPath';
+import {runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
 
 async function paintScene(options: BriefOptions & {scale: number; out: string}): Promise<void> {
   const atlas = await loadAtlas(getGazetteerPath());

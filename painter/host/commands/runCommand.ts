@@ -2,7 +2,6 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
 
 import {type Command, InvalidArgumentError} from 'commander';
-import {fileURLToPath} from 'node:url';
 
 import {buildPageScript} from '@veduta/painter/host/buildPageScript';
 import {type ChromiumPainter, createChromiumPainter} from '@veduta/painter/host/chromiumPainter';
@@ -31,9 +30,4 @@ export async function writeOutput(path: string, contents: Uint8Array): Promise<v
   await mkdir(dirname(path), {recursive: true});
   await writeFile(path, contents);
   process.stdout.write(`Wrote ${path}\n`);
-}
-
-/** Commands run as bundles, where the atlas cannot find its data file relative to its own source. */
-export function getGazetteerPath(): string {
-  return fileURLToPath(import.meta.resolve('@veduta/atlas/dist/gazetteer.bin'));
 }

@@ -6,7 +6,8 @@ import {STYLES} from '@veduta/domain/sceneOptions';
 import type {ChromiumPainter} from '@veduta/painter/host/chromiumPainter';
 import {addBriefOptions, createOptionParser, parseScale} from '@veduta/painter/host/commands/briefOptions';
 import {joinTiles, type SheetTile} from '@veduta/painter/host/commands/contactSheet';
-import {getGazetteerPath, runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
+import {getGazetteerPath} from '@veduta/painter/host/commands/gazetteerPath';
+import {runCommand, runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
 import {type PlannedTile, SHEET_PLANS, type SheetPlanOptions} from '@veduta/painter/host/commands/sheetPlans';
 
 interface SheetOptions extends Omit<SheetPlanOptions, 'places'> {

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 /** Returns the mean absolute difference of two images of equal size, in levels from 0 to 255. */
 export async function measureDifference(first: Uint8Array, second: Uint8Array) {
-  const [firstPixels, secondPixels] = await Promise.all([first, second].map(image => sharp(image).raw().toBuffer()));
+  const [firstPixels, secondPixels] = await Promise.all([readPixels(first), readPixels(second)]);
   return firstPixels.reduce((sum, value, offset) => sum + Math.abs(value - secondPixels[offset]), 0) / firstPixels.length;
 }
 
@@ -15,13 +15,13 @@ export function createPlainJpeg(background: string) {
 /** A change of this many levels in one channel shows on a phone. */
 const VISIBLE_LEVEL_CHANGE = 12;
 
-function readPixels(image: Uint8Array, width?: number) {
-  return sharp(image).resize(width).removeAlpha().raw().toBuffer();
+function readPixels(image: Uint8Array) {
+  return sharp(image).removeAlpha().raw().toBuffer();
 }
 
-/** Returns the fraction of pixels that differ visibly. With `width`, both images are resized to it first. */
-export async function measureChangedFraction(first: Uint8Array, second: Uint8Array, width?: number) {
-  const [firstPixels, secondPixels] = await Promise.all([readPixels(first, width), readPixels(second, width)]);
+/** Returns the fraction of pixels that differ visibly. */
+export async function measureChangedFraction(first: Uint8Array, second: Uint8Array) {
+  const [firstPixels, secondPixels] = await Promise.all([readPixels(first), readPixels(second)]);
   const isChanged = (offset: number) => Math.abs(firstPixels[offset] - secondPixels[offset]) > VISIBLE_LEVEL_CHANGE;
   let changedCount = 0;
   for (let offset = 0; offset < firstPixels.length; offset += 3) {

@@ -5,7 +5,7 @@ export const NEVER_ABORTED = new AbortController().signal;
 
 const pageScript = await buildPageScript();
 
-/** Launches a painter at a tenth of the size. `scriptPrefix` runs in the page first, to inject a fault. */
-export async function createSmallPainter({scriptPrefix = ''} = {}) {
-  return createChromiumPainter({pageScript: `${scriptPrefix};${pageScript}`, chromiumPath: process.env.CHROMIUM_PATH, scale: 0.1});
+/** Launches a painter, by default at a tenth of the size. `scriptPrefix` runs in the page first, to inject a fault. */
+export async function createSmallPainter({scriptPrefix = '', scale = 0.1} = {}) {
+  return createChromiumPainter({pageScript: `${scriptPrefix};${pageScript}`, chromiumPath: process.env.CHROMIUM_PATH, scale});
 }
