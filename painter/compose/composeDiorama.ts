@@ -13,7 +13,7 @@ import {addLighthouse, populateWaterside} from '@veduta/painter/compose/life/wat
 import {addWindFarm} from '@veduta/painter/compose/plots/farmland';
 import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {addLandmarks, addParks, populateLandmarkGrounds} from '@veduta/painter/compose/plots/landmarkGrounds';
-import {addEventSquare, fillPlots} from '@veduta/painter/compose/plots/plotUses';
+import {addEventSquare, addPocketParks, fillPlots} from '@veduta/painter/compose/plots/plotUses';
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
@@ -65,6 +65,7 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addWindFarm(builder);
   addGroundDecorations(builder);
   addEventSquare(builder, plotFinder);
+  addPocketParks(builder, plotFinder);
   const houses = addHouses(builder);
   const isVisible = createVisibilityTest(builder, houses);
   addTraffic(builder, isVisible);

@@ -7,13 +7,14 @@ import {addTrain} from '@veduta/painter/compose/life/railway';
 import {findRoutes, type Route} from '@veduta/painter/compose/life/routes';
 import {listVehicles, type Vehicle} from '@veduta/painter/compose/life/vehicles';
 import {isWhollyVisible, reserveSightLine, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
+import {listGorgeRoads} from '@veduta/painter/compose/streets/gorgeRoad';
 import type {StreetSegment} from '@veduta/painter/compose/streets/streetGraph';
 import {ROAD} from '@veduta/painter/models/ground/dimensions';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {isBridge, liftPlan, type Point2, type Point3} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
-import {createPoseSampler, PATH_FADE_DISTANCE} from '@veduta/painter/models/scene/moverPoses';
+import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 
 type Lane = Pick<PathMotion, 'points' | 'isClosed'>;
 
@@ -63,16 +64,14 @@ function tryAddVehicle({builder, schedule, isVisible}: TrafficContext, {id, hull
   return undefined;
 }
 
-/** The road of a gorge bridge runs from tunnel to tunnel, high above the town's streets. */
-function listGorgeLanes({site}: LayoutBuilder, kerbSide: number): Lane[] {
-  return site.placements.flatMap(({subject: {landmark, spanLength = 0}, silhouette: {yaw}, x, z, scale}) => {
-    if (landmark.site !== 'gorge' || landmark.isFootbridge) return [];
-    const reach = (spanLength * scale) / 2 + PATH_FADE_DISTANCE;
-    return [0, 180].map(turn => {
-      const ends = [-reach, reach].map(along => toPlanPoint({x, z, yaw: yaw + turn}, along, kerbSide * LANE_OFFSET));
-      return {points: liftPlan(ends, landmark.deck.height * scale), isClosed: false};
-    });
-  });
+function listGorgeLanes(builder: LayoutBuilder, kerbSide: number): Lane[] {
+  const roads = listGorgeRoads(builder).filter(road => !road.isFootpath);
+  return roads.flatMap(road =>
+    [1, -1].map(direction => {
+      const ends = [-0.5, 0.5].map(along => toPlanPoint(road, direction * along * road.width, direction * kerbSide * LANE_OFFSET));
+      return {points: liftPlan(ends, road.y + ROAD.top), isClosed: false};
+    }),
+  );
 }
 
 function listLanes(builder: LayoutBuilder): Lane[] {

@@ -1,5 +1,6 @@
 import {drawCanalBranch, drawCanalCrossing, drawCanalRings} from '@veduta/painter/compose/plans/canalPlans';
 import {drawBay, drawCove, drawEstuary, drawHarbour, drawHeadland, drawLake, drawPeninsula, drawSeafront} from '@veduta/painter/compose/plans/coastPlans';
+import {drawGorge} from '@veduta/painter/compose/plans/gorgePlan';
 import {
   drawAvenue,
   drawCrescent,
@@ -14,7 +15,7 @@ import {
   drawWalledTown,
   drawWindingRoad,
 } from '@veduta/painter/compose/plans/inlandPlans';
-import type {DrawPlan} from '@veduta/painter/compose/plans/plan';
+import {type DrawPlan, hasIsland} from '@veduta/painter/compose/plans/plan';
 import {
   drawBend,
   drawBroadRiver,
@@ -27,7 +28,7 @@ import {
   drawRiverside,
 } from '@veduta/painter/compose/plans/riverPlans';
 import {drawBackSpan, drawBaySpan, drawCornerSpans, drawFrontSpan, drawGatewaySpan, drawSpanRow} from '@veduta/painter/compose/plans/spanPlans';
-import {needsWater} from '@veduta/painter/compose/sites/subjects';
+import {hasRaisedBanks, needsWater} from '@veduta/painter/compose/sites/subjects';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {hasRailways} from '@veduta/painter/compose/town/transport';
 import {isBridge} from '@veduta/painter/models/kit';
@@ -39,12 +40,15 @@ const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawConflue
 const COAST_PLANS = [drawBay, drawSeafront, drawHarbour, drawPeninsula, drawCove, drawHeadland];
 const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout, drawMainStreet, drawGreen, drawCrossroads, drawAvenue, drawCrescent];
 
+const ISLAND_PLANS = [drawBay, drawSeafront, drawCove];
+/** Beside mountains these would leave no land for houses, or cut the range in two. */
+const LOWLAND_PLANS = [drawPark, drawIsland, drawConfluence, drawDiagonalRiver];
 const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'haussmann', 'centralEuropean', 'latinColonial', 'southAsian', 'chinese'];
 
 /** Adds the plans that only some regions build. */
-function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, houseKits, isListed}: Town): DrawPlan[] {
-  // Beside mountains these would leave no land for houses, or cut the range in two.
-  const plans = commonPlans.filter(plan => ![drawPark, drawIsland, drawConfluence, drawDiagonalRiver].includes(plan) || terrain.relief !== 'mountains');
+function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, houseKits, isListed, size}: Town): DrawPlan[] {
+  const unsuitable = [...(terrain.relief === 'mountains' ? LOWLAND_PLANS : []), ...(size === 'city' ? [] : [drawBroadRiver])];
+  const plans = commonPlans.filter(plan => !unsuitable.includes(plan));
   if (houseKits[0] === 'medina' && !isListed) plans.splice(4, 0, drawWalledTown);
   if (terrain.relief !== 'flat' && HILL_TOWN_KITS.includes(houseKits[0]) && !isListed) plans.unshift(drawHillTown);
   if (terrain.relief === 'flat' && !terrain.river && hasRailways(country) && !isListed) plans.splice(6, 0, drawRailway);
@@ -55,7 +59,9 @@ function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, h
 export function listPlans(town: Town): readonly DrawPlan[] {
   const {coast, lake, river} = town.terrain;
   const spanCount = town.landmarks.filter(({landmark}) => isBridge(landmark)).length;
+  if (hasRaisedBanks(town.landmarks)) return [drawGorge];
   if (spanCount > 0) return SPAN_PLANS[spanCount - 1];
+  if (hasIsland(town)) return ISLAND_PLANS;
   if (town.hasCanals) return [...CANAL_PLANS, coast ? drawEstuary : drawBend];
   if (coast) return river ? [...COAST_PLANS, drawEstuary] : COAST_PLANS;
   if (lake) return [...COAST_PLANS, river ? drawEstuary : drawLake];

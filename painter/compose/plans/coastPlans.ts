@@ -1,5 +1,16 @@
 import {createSideField, offsetPolyline, type Polyline, roundCorners} from '@veduta/painter/compose/geometry/polylines';
-import {createLineAlongX, createPlan, createWave, isCrowded, OFF_LAND, type Plan, type PlanContext, SHORE_ROAD_DISTANCE, type ShoreType} from '@veduta/painter/compose/plans/plan';
+import {
+  createLineAlongX,
+  createPlan,
+  createWave,
+  hasIsland,
+  isCrowded,
+  OFF_LAND,
+  type Plan,
+  type PlanContext,
+  SHORE_ROAD_DISTANCE,
+  type ShoreType,
+} from '@veduta/painter/compose/plans/plan';
 import {createChannelField} from '@veduta/painter/compose/plans/riverPlans';
 import {needsWater} from '@veduta/painter/compose/sites/subjects';
 import {listPoints, type Point2} from '@veduta/painter/models/kit';
@@ -18,8 +29,9 @@ function getCoastParts(context: PlanContext, coastline: Polyline, shore = choose
   return {water: (x, z) => -getSide(x, z) - setback, waterType: 'open', shore, streets, reclaimableWidth: 26};
 }
 
-/** How far the water gives way: three landmarks need more land than one centrepiece. */
+/** How far the water gives way: three landmarks need more land than one centrepiece, and an island more water. */
 function getLandGain({town, random}: PlanContext): number {
+  if (hasIsland(town)) return (isCrowded(town) ? -4 : -14) + random.nextBetween(-3, 3);
   const hasThreeOnLand = isCrowded(town) && !town.landmarks.some(needsWater);
   return (hasThreeOnLand ? 6 : 0) - (town.character === 'waterfront' ? 5 : 0) + random.nextBetween(-3, 3);
 }

@@ -153,3 +153,7 @@ export function movePlan(plan: Plan, offsetX: number, offsetZ: number): Plan {
 export function isCrowded({landmarks}: Town): boolean {
   return landmarks.length > 2;
 }
+
+export function hasIsland({landmarks}: Town): boolean {
+  return landmarks.some(({landmark}) => landmark.site === 'island');
+}

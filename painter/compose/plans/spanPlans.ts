@@ -51,7 +51,7 @@ function createBank(sections: readonly ChannelSection[], side: number): Polyline
   });
 }
 
-function createStrait(bridges: readonly ChannelSection[], narrows: readonly ChannelSection[], lots: Point2[]): Plan {
+export function createStrait(bridges: readonly ChannelSection[], narrows: readonly ChannelSection[], lots: Point2[]): Plan {
   const sections = [...bridges, ...narrows].sort((first, second) => first.z - second.z);
   const [getLeftDistance, getRightDistance] = [-1, 1].map(side => createSideField(createBank(sections, side)));
   return createPlan({

@@ -7,6 +7,8 @@ import {tryPlantTree} from '@veduta/painter/compose/life/trees';
 import {createPlot} from '@veduta/painter/compose/plots/findPlot';
 import {addCrossPaths, addFrontBorders, LAWN_HEIGHT, populateFormalGarden, populateWaterGarden} from '@veduta/painter/compose/plots/gardens';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
+import {hasRaisedBanks} from '@veduta/painter/compose/sites/subjects';
+import {listGorgeRoads} from '@veduta/painter/compose/streets/gorgeRoad';
 import {isBridge, scaleVector} from '@veduta/painter/models/kit';
 
 /** On each side that the camera sees. */
@@ -46,11 +48,13 @@ export function addLandmarks(builder: LayoutBuilder): void {
   for (const placement of builder.site.placements) {
     const {subject, silhouette, x, y, z, scale, footprint} = placement;
     const {reference, landmark, spanLength, stretch, seed} = subject;
+    const hasRamps = isBridge(landmark) ? !hasRaisedBanks(builder.town.landmarks) : undefined;
     const lift = landmark.apron === 'garden' ? LAWN_HEIGHT : PAVING_LIFT;
     const pose = {x, y: isBridge(landmark) ? 0 : y + lift, z, yaw: silhouette.yaw, seed};
-    builder.addObject(reference.type === 'landmark' ? {...reference, spanLength} : reference, {...pose, scale: scaleVector(stretch, scale)});
+    builder.addObject(reference.type === 'landmark' ? {...reference, spanLength, hasRamps} : reference, {...pose, scale: scaleVector(stretch, scale)});
     builder.obstacles.addShape(footprint);
   }
+  for (const road of listGorgeRoads(builder)) builder.obstacles.addShape(growFootprint(road, 0.5));
   for (const placement of builder.site.placements) builder.plots.addShape(growFootprint(addApron(builder, placement), 0.5));
 }
 

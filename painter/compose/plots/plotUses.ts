@@ -1,6 +1,7 @@
 import {sampleFootprint} from '@veduta/painter/compose/geometry/fields';
 import {WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
 import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
+import {isCrowded} from '@veduta/painter/compose/plans/plan';
 import {findFarmBuilding, populateFarm, populateFields, populateOrchard, populatePasture, populateWaterTower} from '@veduta/painter/compose/plots/farmland';
 import type {Plot, PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {populateFormalGarden, populateGrove, populateLawn, populatePond, populateWaterGarden} from '@veduta/painter/compose/plots/gardens';
@@ -37,6 +38,7 @@ const USES_BY_EVENT: Partial<Record<TownEvent, PlotUse>> = {
 const FAIRGROUND_TARGETS = listPoints([-22, 36], [38, -8]);
 /** With less land than this, houses need all of it. */
 const MIN_FREE_AREA_FOR_SQUARE = 700;
+const POCKET_PARK_TARGETS = listPoints([-36, 30], [34, -30], [36, 30], [0, 38]);
 const MAX_PLOT_COUNT = 18;
 /** Plots behind this groundDepth show little of their ground, so they get trees. */
 const BACKGROUND_GROUND_DEPTH = -26;
@@ -84,6 +86,17 @@ export function addEventSquare(builder: LayoutBuilder, finder: PlotFinder): void
   use.populate(builder, {...plot, extent: {...plot, cornerRadius: 1.6}});
   // The claim includes the crowd around the square.
   builder.plots.addShape({...plot, width: plot.width + 4.4, depth: plot.depth + 4.4});
+}
+
+/** Keeps a few clumps of trees in a city, whose houses would otherwise take all of the ground. */
+export function addPocketParks(builder: LayoutBuilder, finder: PlotFinder): void {
+  if (builder.isRural) return;
+  for (const target of builder.random.shuffleItems(POCKET_PARK_TARGETS).slice(0, isCrowded(builder.town) ? 1 : 3)) {
+    const plot = finder.findPlot({minSide: 4, maxLength: 11, maxBreadth: 7, target, attraction: 3});
+    if (!plot) return;
+    populateLawn(builder, {...plot, extent: {...plot, cornerRadius: 1.6}});
+    builder.plots.addShape(plot);
+  }
 }
 
 /** Gives all remaining ground a use, from the largest plot down. Each special use appears once. */

@@ -2,7 +2,7 @@ import {FAR, type Field, type Footprint, getCircumradius, getMagnitude, getRecta
 import type {Projection} from '@veduta/painter/compose/geometry/projection';
 import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
-import {needsWater} from '@veduta/painter/compose/sites/subjects';
+import {needsLot, needsWater} from '@veduta/painter/compose/sites/subjects';
 import {USUAL_LIGHT_AZIMUTH, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
 import {clamp, getCosine, getSine, isBridge, type Landmark, type Point2} from '@veduta/painter/models/kit';
@@ -38,6 +38,9 @@ const MIN_BACKDROP_SETBACK = 14;
 const MAX_WATER_GAP = 3.5;
 const SIDE_WATER_PENALTY = 9;
 const MIN_GAP = 2;
+const TALL_HEIGHT = 58;
+/** A landmark that is modelled this many times as high as another must also stand higher. */
+const CLEARLY_TALLER_RATIO = 1.25;
 const STREET_MARGIN = ROAD.width / 2 + 1.1;
 /** Sights that are nearer than this in the picture, from centre to centre, read as one. */
 const MIN_VIEW_SEPARATION = 28;
@@ -56,6 +59,9 @@ const WEIGHTS = {
   backdropYawPerDegree: 0.25,
   backdropIntrusion: 4,
   crowding: 0.8,
+  /** A tall landmark in the foreground looks lower than those behind it. */
+  tallInFront: 0.7,
+  heightInversion: 2,
 };
 /** Costs of a flaw that is there or not, or of the whole of a fraction. */
 const PENALTIES = {cutStreet: 14, noRoundabout: 12, shadedFront: 3, shadedBackdrop: 90, backdropShrinkage: 60, occlusion: 260};
@@ -173,6 +179,7 @@ export function getPlacementCost(placement: Placement, lot: Point2 | undefined, 
   if (lot) cost += getMagnitude(footprint.x - lot[0], footprint.z - lot[1]) * (plan.isLeadCentered && lot === plan.lots[0] ? WEIGHTS.centeredLotOffset : WEIGHTS.lotOffset);
   if (subject.landmark.site === 'waterfront') cost += subject.importance * getWaterfrontCost(placement, plan);
   if (subject.landmark.site === 'island') cost += WEIGHTS.islandOnLand * Math.max(0, plan.water(footprint.x, footprint.z) + footprint.width / 2 + ISLAND_WATER_WIDTH);
+  if (silhouette.height * subject.idealScale > TALL_HEIGHT) cost += WEIGHTS.tallInFront * Math.max(0, placement.groundDepth);
   if (subject.landmark.apron === 'round' && !hasRoomForRoundabout(footprint, plan)) cost += PENALTIES.noRoundabout;
   if (subject.targetViewX !== undefined) cost += WEIGHTS.targetOffset * Math.abs(viewX - subject.targetViewX);
   if (subject.landmark.site === 'backdrop') return cost + PENALTIES.backdropShrinkage * shrinkage + getBackdropCost(placement, viewpoint);
@@ -190,6 +197,12 @@ function getBackdropIntrusion(placement: Placement, other: Placement): number {
   return placement.subject.landmark.site === 'backdrop' ? Math.max(0, placement.groundDepth + MIN_BACKDROP_SETBACK - other.groundDepth) : 0;
 }
 
+/** Returns by how much `other` overtops `placement`, if `placement` is a building that is clearly the taller. */
+function getHeightInversion(placement: Placement, other: Placement): number {
+  const isClearlyTaller = needsLot(placement.subject) && needsLot(other.subject) && placement.silhouette.height > other.silhouette.height * CLEARLY_TALLER_RATIO;
+  return isClearlyTaller ? Math.max(0, other.silhouette.height * other.scale - placement.silhouette.height * placement.scale) : 0;
+}
+
 /** Rates how two placements sit together. */
 export function getPairCost(first: Placement, second: Placement): number {
   const hasSpan = isBridge(first.subject.landmark) || isBridge(second.subject.landmark);
@@ -197,6 +210,7 @@ export function getPairCost(first: Placement, second: Placement): number {
   return (
     PENALTIES.occlusion * (getOcclusion(first, second) + getOcclusion(second, first)) +
     WEIGHTS.crowding * crowding +
+    WEIGHTS.heightInversion * (getHeightInversion(first, second) + getHeightInversion(second, first)) +
     WEIGHTS.backdropIntrusion * (getBackdropIntrusion(first, second) + getBackdropIntrusion(second, first))
   );
 }

@@ -1,8 +1,20 @@
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
+import {countTerraces, TERRACE_HEIGHT} from '@veduta/painter/compose/terrain/terraces';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
-import {Builder, clamp, createLandmarkModel, DEFAULT_YAWS, DETAIL_LEVELS, isBridge, type LevelOfDetail, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
+import {
+  Builder,
+  clamp,
+  createLandmarkModel,
+  DEFAULT_YAWS,
+  DETAIL_LEVELS,
+  isBridge,
+  type Landmark,
+  type LevelOfDetail,
+  type Point3,
+  type SpanLandmark,
+} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
 /** A landmark, measured and sized for its role in one picture. */
@@ -43,8 +55,8 @@ const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
 
 /** A silhouette has columns one unit wide, for which coarse curves and terrain are enough. */
 const MEASURING_DETAIL: LevelOfDetail = {...DETAIL_LEVELS.silhouette, minSpacing: 3, magnification: 0.3};
-/** A hill is mostly scenery, so the limits allow for it. */
-const HILL_ALLOWANCE = 1.2;
+/** A hill is mostly scenery, so the limits allow for it. An island needs room for the water around it. */
+const SIZE_ALLOWANCES: Partial<Record<Landmark['site'], number>> = {hilltop: 1.2, island: 0.85};
 const BEST_KNOWN_IMPORTANCE = 1.7;
 const MIN_BEST_KNOWN_BACKDROP_SCALE = 0.9;
 /** A backdrop towers over the town, and takes little of its ground. */
@@ -71,17 +83,30 @@ function getIdealScale({height, area, footprint}: Silhouette, limits: SizeLimits
   return Math.min(limits.scale, limits.height / height, allowance * Math.sqrt(limits.area / area), (allowance * limits.length) / Math.max(footprint.width, footprint.depth));
 }
 
-function measureSubject(instance: LandmarkInstance, limits: SizeLimits, waterWidth: number, camera: Camera): Omit<MeasuredLandmark, 'importance'> {
+interface BridgeSite {
+  waterWidth: number;
+  hasRamps: boolean;
+}
+
+/** `raisedSpanScale` is the scale of a bridge between raised banks, whose deck must be level with a terrace. */
+function getStretch(landmark: Landmark, raisedSpanScale: number | undefined): Point3 {
+  if (landmark.site === 'backdrop') return BACKDROP_STRETCH;
+  if (!isBridge(landmark) || raisedSpanScale === undefined) return NO_STRETCH;
+  const deckHeight = landmark.deck.height * raisedSpanScale;
+  return [1, (countTerraces(deckHeight) * TERRACE_HEIGHT) / deckHeight, 1];
+}
+
+function measureSubject(instance: LandmarkInstance, limits: SizeLimits, {waterWidth, hasRamps}: BridgeSite, camera: Camera): Omit<MeasuredLandmark, 'importance'> {
   const {landmark, seed} = instance;
-  const span = isBridge(landmark) ? fitSpan(landmark, landmark.site === 'gorge' ? Math.min(waterWidth, MAX_GORGE_WIDTH) : waterWidth) : undefined;
+  const span = isBridge(landmark) ? fitSpan(landmark, landmark.site === 'gorge' && hasRamps ? Math.min(waterWidth, MAX_GORGE_WIDTH) : waterWidth) : undefined;
   const isBackdrop = landmark.site === 'backdrop';
-  const stretch = isBackdrop ? BACKDROP_STRETCH : NO_STRETCH;
+  const stretch = getStretch(landmark, hasRamps ? undefined : span?.scale);
   const builder = new Builder({detail: MEASURING_DETAIL});
-  builder.addModel(createLandmarkModel(landmark, span), {kind: 'landmark', seed, scale: stretch});
+  builder.addModel(createLandmarkModel(landmark, {...span, hasRamps}), {kind: 'landmark', seed, scale: stretch});
   const mesh = builder.toMesh();
   const standingYaws = isBackdrop ? BACKDROP_YAWS : (landmark.yaws ?? DEFAULT_YAWS);
   const silhouettes = (span ? SPAN_YAWS : standingYaws).map(yaw => measureSilhouette(mesh, yaw, camera));
-  const standingScale = isBackdrop ? 1 : getIdealScale(silhouettes[0], limits, landmark.site === 'hilltop' ? HILL_ALLOWANCE : 1);
+  const standingScale = isBackdrop ? 1 : getIdealScale(silhouettes[0], limits, SIZE_ALLOWANCES[landmark.site] ?? 1);
   return {...instance, silhouettes, idealScale: span?.scale ?? standingScale, stretch, spanLength: span?.spanLength};
 }
 
@@ -119,7 +144,10 @@ export function createSubjects(
     return isListed && instance === landmarks[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;
   }
   function createSubject(instance: LandmarkInstance): MeasuredLandmark {
-    const subject = {...measureSubject(instance, getLimits(instance), waterWidth, camera), importance: instance === landmarks[0] ? BEST_KNOWN_IMPORTANCE : 1};
+    const subject = {
+      ...measureSubject(instance, getLimits(instance), {waterWidth, hasRamps: !hasRaisedBanks(landmarks)}, camera),
+      importance: instance === landmarks[0] ? BEST_KNOWN_IMPORTANCE : 1,
+    };
     if (instance.landmark.site !== 'backdrop') return hasBackdrop && instance === lead ? {...subject, targetViewX: viewpoint.leadViewX} : subject;
     const minScale = instance === landmarks[0] ? MIN_BEST_KNOWN_BACKDROP_SCALE : 0;
     return {...subject, idealScale: Math.max(minScale, viewpoint.backdropScale), targetViewX: viewpoint.backdropViewX};
@@ -129,4 +157,10 @@ export function createSubjects(
 
 export function needsWater({landmark}: LandmarkInstance): boolean {
   return landmark.site === 'waterfront' || landmark.site === 'island';
+}
+
+/** A town's only bridge, if it spans a gorge, gets banks as high as its deck. Among other bridges it brings its own cliffs. */
+export function hasRaisedBanks(landmarks: readonly LandmarkInstance[]): boolean {
+  const bridges = landmarks.filter(({landmark}) => isBridge(landmark));
+  return bridges.length === 1 && bridges[0].landmark.site === 'gorge';
 }

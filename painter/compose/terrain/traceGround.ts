@@ -1,8 +1,10 @@
 import {tracePolygons} from '@veduta/painter/compose/geometry/contours';
-import type {Field} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {LAWN_HEIGHT} from '@veduta/painter/compose/plots/gardens';
+import {hasRaisedBanks} from '@veduta/painter/compose/sites/subjects';
 import {HALF_ROAD_WIDTH} from '@veduta/painter/compose/streets/clipStreet';
+import {listGorgeRoads} from '@veduta/painter/compose/streets/gorgeRoad';
 import {listMarkings} from '@veduta/painter/compose/streets/markings';
 import {TERRACE_HEIGHT} from '@veduta/painter/compose/terrain/terraces';
 import {LAND, ROAD, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
@@ -70,6 +72,13 @@ function traceLayer({topography}: LayoutBuilder, surface: Surface, height: numbe
   return [...new Set(levels)].map(level => ({surface, bottom: level, top: level + height, polygons: polygons.filter((_polygon, index) => levels[index] === level)}));
 }
 
+/** The road that leads to a gorge bridge over the highest terrace. */
+function traceRimRoad(builder: LayoutBuilder): Slab[] {
+  const {terraces} = builder.topography;
+  const getRoadDistance = uniteFields(listGorgeRoads(builder).map(createBoxField));
+  return traceLayer(builder, ASPHALT, ROAD.top, (x, z) => Math.max(getRoadDistance(x, z), terraces[terraces.length - 1](x, z)));
+}
+
 function traceSurfaces(builder: LayoutBuilder): Slab[] {
   const {topography, streets, town, site, getLawnDistance} = builder;
   const {palette} = town;
@@ -87,6 +96,7 @@ function traceSurfaces(builder: LayoutBuilder): Slab[] {
     ...(builder.isRural ? traceLayer(builder, {color: palette.paving, material: 'paving'}, PAVEMENT_HEIGHT, pavement) : []),
     ...traceLayer(builder, {color: palette.plaza, material: 'paving'}, PLAZA_HEIGHT, plaza),
     {surface: roadSurface, bottom: 0, top: ROAD.top, polygons: tracePolygons(road, 0.03)},
+    ...(hasRaisedBanks(town.landmarks) ? traceRimRoad(builder) : []),
     ...(builder.isRural ? [] : traceLayer(builder, {color: palette.trim, material: 'stone'}, LAWN_HEIGHT - 0.05, (x, z) => getLawnDistance(x, z) - KERB_WIDTH)),
     ...traceLayer(builder, {color: palette.lawn, material: town.environment.isArid ? 'sand' : 'grass'}, LAWN_HEIGHT, getLawnDistance),
   ];

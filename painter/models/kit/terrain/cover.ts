@@ -6,7 +6,9 @@ import {SNOW} from '@veduta/painter/models/kit/snowCover';
 import type {Point3} from '@veduta/painter/models/kit/vector';
 
 /** Mountains are modelled steeper than real ones, so snow holds up to this many degrees. */
-const MAX_SNOW_ANGLE = 73;
+const MAX_SNOW_ANGLE = 71;
+/** How much less steep a ledge is than the face around it. */
+const LEDGE_ANGLE = 16;
 
 /** What grows on a slope, and the rock that shows where it is too steep. */
 export interface GroundCover {
@@ -47,8 +49,9 @@ export function getRockFraction({cliffAngle, treeLine = Infinity}: GroundCover, 
 
 /** Snow reaches down the gullies, which radiate from the origin, and slides off the steepest faces. */
 function getSnowFraction({snowLine = Infinity}: GroundCover, [x, y, z]: Point3, slopeAngle: number): number {
+  const ledge = smoothStep(0.4, 0.6, sampleFractalNoise((x + z) * 0.2, y * 0.3 + x * 0.15));
   const gully = sampleNoise(Math.atan2(x, z) * 6, y * 0.05) - 0.5;
-  return smoothStep(-0.4, 0.4, y * (1 + gully * 0.36) - snowLine) * smoothStep(MAX_SNOW_ANGLE + 3, MAX_SNOW_ANGLE - 3, slopeAngle);
+  return smoothStep(-0.4, 0.4, y * (1 + gully * 0.36) - snowLine) * smoothStep(MAX_SNOW_ANGLE + 3, MAX_SNOW_ANGLE - 3, slopeAngle - ledge * LEDGE_ANGLE);
 }
 
 function getTurfColor({vegetation}: GroundCover, point: Point3): Color {
