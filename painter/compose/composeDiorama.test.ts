@@ -59,7 +59,21 @@ describe('place facts', () => {
     expect(Math.max(...(relief?.heights ?? []))).toBeGreaterThan(25);
   });
 
-  it('give towers to a metropolis and not to a village', () => {
+  it('give a desert city no lawns', () => {
+    const {slabs} = composeTown({place: {...CITY, country: 'US', climate: 'BWh', lat: 36}}).ground;
+    expect(slabs.map(({surface}) => surface.material)).not.toContain('grass');
+  });
+
+  it('give a city at least 30 houses', () => {
+    expect(countModels(composeTown({place: CITY}), /^house$/)).toBeGreaterThanOrEqual(30);
+  });
+
+  it('give a city with one landmark no invented monument', () => {
+    const layouts = composeSeeds({place: CITY, landmarkIds: ['paris/eiffelTower']}, 4);
+    expect(layouts.flatMap(({objects}) => objects).filter(({model}) => model.type === 'centrepiece' || model.id === 'monument')).toEqual([]);
+  });
+
+  it('give towers only to a metropolis', () => {
     expect([900, 3_000_000].map(population => countTowers(composeTown({place: {population}})) > 0)).toEqual([false, true]);
   });
 });
@@ -71,7 +85,7 @@ describe('the weather', () => {
     ['personInCoat', {warmth: 'cold'}],
     ['parasol', {warmth: 'hot'}],
     ['flagpole', {wind: 'gale'}],
-  ] as const)('brings out a %s in %o', (id, phrase) => {
+  ] as const)('places a %s in %o', (id, phrase) => {
     expect(countModels(composeTown({phrase}), new RegExp(id))).toBeGreaterThan(0);
   });
 
@@ -81,7 +95,7 @@ describe('the weather', () => {
     expect([countModels(layout, /skater/) > 0, countModels(layout, /boat/i) > 0]).toEqual([true, false]);
   });
 
-  it.each([{time: 'night'}, {precipitation: 'thunderstorm'}] as const)('keeps people indoors in %o', phrase => {
+  it.each([{time: 'night'}, {precipitation: 'thunderstorm'}] as const)('places fewer people in %o', phrase => {
     expect(countModels(composeTown({phrase}), /person/)).toBeLessThan(countModels(composeTown({}), /person/) * 0.7);
   });
 });
@@ -121,11 +135,15 @@ describe('variety', () => {
     expect(Math.max(...overlaps)).toBeLessThan(0.65);
   });
 
+  it('gives a city far more houses in Pro', () => {
+    expect(countModels(composeTown({place: CITY, quality: 'pro'}), /^house$/)).toBeGreaterThan(countModels(composeTown({place: CITY}), /^house$/) * 1.5);
+  });
+
   it('is richer in Pro', () => {
     expect(countModels(composeTown({quality: 'pro'}), /./)).toBeGreaterThan(countModels(composeTown({}), /./) * 1.2);
   });
 
-  it('gives a calm, clear day in a village plenty to animate', () => {
+  it('gives a village at least 12 movers on a calm day', () => {
     expect(composeTown({place: {population: 900}}).movers.length).toBeGreaterThanOrEqual(12);
   });
 });

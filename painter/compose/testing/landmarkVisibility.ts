@@ -60,7 +60,14 @@ function isSafe([x, y]: Point3): boolean {
 
 /** Lists a layout's objects, and each copy of its movers where a still shows it. */
 function listPosedObjects({objects, movers}: Layout): LayoutObject[] {
-  return [...objects, ...movers.flatMap(mover => createPoseSampler(mover)(0).map(pose => ({...pose, model: mover.model, seed: mover.seed})))];
+  return [
+    ...objects,
+    ...movers.flatMap(mover =>
+      createPoseSampler(mover)(0)
+        .filter(pose => pose.scale[0] > 0)
+        .map(pose => ({...pose, model: mover.model, seed: mover.seed})),
+    ),
+  ];
 }
 
 /** Draws a layout's buildings and trees, to see as the camera does each landmark or centrepiece, and each prop in `propIds`. */

@@ -1,9 +1,12 @@
 import {describe, expect, it} from 'vitest';
 
+import {HOUSE_KIT_IDS} from '@veduta/atlas/listedCity';
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {type BriefChanges, createBrief} from '@veduta/painter/compose/testing/briefs';
 import {findCountryKit} from '@veduta/painter/compose/town/houseKits';
+import {chooseCentrepieces} from '@veduta/painter/compose/town/landmarkInstances';
 import {describeTown} from '@veduta/painter/compose/town/town';
+import {measureModel, sampleRange} from '@veduta/painter/models/kit';
 
 function createTown(changes: BriefChanges) {
   return describeTown(createBrief(changes));
@@ -40,8 +43,18 @@ describe('centrepieces', () => {
     ['TH', 'buddhist'],
     ['GR', 'orthodox'],
     ['IL', undefined],
-  ])('in %s are civic or %s', (country, faith) => {
+  ])('in %s include places of worship only of the faith %s', (country, faith) => {
     expect(new Set(listCentrepieces(country).map(({landmark}) => landmark.faith))).toEqual(new Set([undefined, faith]));
+  });
+
+  it.each(HOUSE_KIT_IDS.filter(kit => kit !== 'highRise'))('of the %s kit are led by a civic building at any population', kit => {
+    const leads = [0, 10_000, 100_000, 5_000_000].map(population => chooseCentrepieces(createBrief({place: {population, country: 'IS'}}).place, kit)[0]);
+    expect(leads.filter(({landmark}) => landmark.faith !== undefined)).toEqual([]);
+  });
+
+  it.each(['US', 'JP', 'CN', 'KR'])('of a metropolis in %s include no supertall', country => {
+    const instances = sampleRange(6, (_fraction, id) => createTown({place: {country, id: String(id), population: 6_000_000}}).landmarks).flat();
+    expect(Math.max(...instances.map(({landmark, seed}) => measureModel(landmark, seed).height))).toBeLessThan(42);
   });
 
   it('differ between neighbouring towns', () => {
@@ -79,5 +92,40 @@ describe('vegetation', () => {
 
   it('has no olive trees in a dry-summer climate as far north as Seattle', () => {
     expect(createTown({place: {climate: 'Csb', lat: 47.6}}).vegetation.trees).not.toContain('olive');
+  });
+});
+
+describe('towers', () => {
+  it('differ by region', () => {
+    const styles = ['US', 'KR', 'CN', 'BR', 'RU', 'SA'].map(country => createTown({place: {country}}).environment.towerStyle);
+    expect(new Set(styles).size).toBe(6);
+  });
+
+  it('grow with the population', () => {
+    expect([200_000, 1_000_000, 8_000_000].map(population => createTown({place: {country: 'US', population}}).maxTowerStoreys)).toEqual([8, 13, 18]);
+  });
+});
+
+describe('mountains', () => {
+  const PLACES = {Busan: {lat: 35.1, elevation: 15}, Sapporo: {lat: 43.1, elevation: 30}, Innsbruck: {lat: 47.3, elevation: 574}};
+
+  it.each([
+    ['Busan', '01', false],
+    ['Busan', '05', false],
+    ['Sapporo', '01', true],
+    ['Sapporo', '07', false],
+    ['Innsbruck', '07', true],
+  ])('at %s in month %s have snow: %s', (name, month, expected) => {
+    expect(createTown({place: PLACES[name], localTime: `2027-${month}-15T12:00:00+00:00`}).mountainSnowLine !== null).toBe(expected);
+  });
+});
+
+describe('snow', () => {
+  it('keeps its thickness after it has stopped falling', () => {
+    expect(createTown({phrase: {warmth: 'freezing', hasLyingSnow: true}}).environment.snowDepth).toBeGreaterThan(0.3);
+  });
+
+  it('is absent in a dry frost', () => {
+    expect(createTown({phrase: {warmth: 'freezing'}}).environment.snowDepth).toBe(0);
   });
 });

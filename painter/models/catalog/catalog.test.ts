@@ -8,10 +8,10 @@ function listEntries(...directories) {
   return listCatalogEntries().filter(({name}) => directories.includes(name.split('/')[0]));
 }
 
-it.each(listEntries('parts', 'nature', 'life'))('$name has sound geometry at every level of detail', ({model}) => {
+it.each(listEntries('parts', 'nature', 'life'))('$name has valid geometry at every level of detail', ({model}) => {
   expect(Object.values(DETAIL_LEVELS).flatMap(detail => listMeshDefects(buildMesh(model, {detail})))).toEqual([]);
 });
 
-it.each(listEntries('nature', 'life'))('$name is cheap enough to place many times', ({model}) => {
+it.each(listEntries('nature', 'life'))('$name keeps to the triangle budget', ({model}) => {
   expect(countTriangles(buildMesh(model))).toBeLessThanOrEqual(3500);
 });

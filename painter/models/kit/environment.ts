@@ -37,7 +37,7 @@ export const DEFAULT_ENVIRONMENT: Environment = {foliage: 'summer', isArid: fals
 export const SEASONAL_TINTS: Record<FoliageState, {color: Color; fraction: number}> = {
   spring: {color: 0x94c060, fraction: 0.3},
   summer: {color: 0, fraction: 0},
-  autumn: {color: 0xb4a84c, fraction: 0.4},
+  autumn: {color: 0xbca04c, fraction: 0.55},
   bare: {color: 0xb0a484, fraction: 0.7},
 };
 

@@ -86,7 +86,8 @@ export function addCypress(builder: Builder): void {
   const radiusByHeight = CYPRESS_PROFILE.map(([radius, y]): Point2 => [y, radius]);
   const tuftCount = 8;
   addTrunk(builder, BARK, 0.4, 0.07);
-  builder.addLathe(createFoliage(scaleColor(color, 0.9)), {profile: CYPRESS_PROFILE});
+  const addCore = (girth: number): void => builder.addLathe(createFoliage(scaleColor(color, girth)), {profile: CYPRESS_PROFILE, scale: [girth, 1, girth]});
+  builder.addByDetail('trim', {detailed: () => addCore(0.74), simple: () => addCore(1)});
   builder.addTrim(() => {
     for (let tuft = 0; tuft < tuftCount; tuft++) {
       const y = interpolate(0.6, 3.25, tuft / tuftCount);

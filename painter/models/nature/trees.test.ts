@@ -1,8 +1,8 @@
 import {expect, it} from 'vitest';
 
-import {measureMesh} from '@veduta/painter/models/kit';
+import {DETAIL_LEVELS, measureMesh} from '@veduta/painter/models/kit';
 import {addTree, FOLIAGE_STATES, getTreeHeight, TREE_SPECIES} from '@veduta/painter/models/nature/trees';
-import {buildMesh, hashMesh} from '@veduta/painter/models/testing/meshChecks';
+import {buildMesh, countTriangles, hashMesh} from '@veduta/painter/models/testing/meshChecks';
 
 function buildTree(species, foliage) {
   return buildMesh(builder => addTree(builder, {species, foliage, radius: 3}));
@@ -23,4 +23,9 @@ it('changes a deciduous tree with every season', () => {
 
 it('keeps an evergreen the same all year', () => {
   expect(countSeasonalLooks('conifer')).toBe(1);
+});
+
+it('gives a nearer tree more leaves', () => {
+  const [far, near] = [1, 4].map(magnification => buildMesh(builder => addTree(builder, {species: 'broadleaf', radius: 3}), {detail: {...DETAIL_LEVELS.full, magnification}}));
+  expect(countTriangles(near)).toBeGreaterThan(4 * countTriangles(far));
 });

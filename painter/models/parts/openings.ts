@@ -13,7 +13,7 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {DARK_OPENING, pickGlass} from '@veduta/painter/models/parts/surfaces';
-import {addGlazingBars, addWindowJoinery} from '@veduta/painter/models/parts/windowJoinery';
+import {addGlazingBars, addMetalSash, addWindowJoinery} from '@veduta/painter/models/parts/windowJoinery';
 
 const FRAME_WIDTH = 0.13;
 /** From this height an opening's frame projects from the wall. Smaller frames are flat, to save triangles. */
@@ -49,7 +49,10 @@ export function addWindow(builder: Builder, options: Pose & WindowStyle & {width
       const glass = options.glass ?? pickGlass(builder.random);
       addOpening(glass, 0, 2);
       if (shutters) builder.mirrorX(() => builder.addPanel(shutters, {width: width * 0.42, height, x: width * 0.73, layer: 3}));
-      if (!frame) return;
+      if (!frame) {
+        if (shape === 'flat' && glass.material === 'window') builder.addFineDetail(() => addMetalSash(builder, width, height));
+        return;
+      }
       builder.addTrim(() => {
         if (height < MIN_MOULDED_HEIGHT) addOpening(frame, FRAME_WIDTH, 1);
         else builder.addWire(frame, {path: liftOutline(insetPolygon(outline, -0.08), 0.05), thickness: 0.2, isClosed: true});

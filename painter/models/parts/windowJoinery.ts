@@ -1,4 +1,5 @@
 import {type Builder, clipPolygon, type Color, liftOutline, listPoints, type Polygon, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {CONCRETE} from '@veduta/painter/models/parts/surfaces';
 
 const CURTAIN_COLORS: readonly Color[] = [0xf0e4cc, 0xf0e4cc, 0xd8b890, 0xc07868];
 const CURTAIN_PROBABILITY = 0.55;
@@ -56,4 +57,12 @@ export function addWindowJoinery(builder: Builder, joinery: WindowJoinery): void
   addGlazingBars(builder, frame, {width, height, outline, thickness: 0.04});
   const isRectangular = outline.length === 4;
   if (isRectangular && builder.random.nextBoolean(CURTAIN_PROBABILITY)) addCurtains(builder, joinery);
+}
+
+/** The sill and meeting rail of a modern window, which has no surround. */
+export function addMetalSash(builder: Builder, width: number, height: number): void {
+  builder.addTrim(() => {
+    builder.addBox(CONCRETE, {width: width + 0.12, height: 0.07, depth: 0.16, y: -0.07, z: 0.08});
+    builder.addPanel(CONCRETE, {width, height: 0.04, y: height * 0.6, layer: 3});
+  });
 }

@@ -1,8 +1,8 @@
 import {listSurfaces} from '@veduta/painter/models/houses/parts/finishes';
 import {BRIGHT_CLOTHS} from '@veduta/painter/models/houses/parts/swatches';
 import {addPaperLantern} from '@veduta/painter/models/houses/parts/wallFittings';
-import {type Builder, type Color, createRectangle, createStar, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addNeonSign, addShopfront, TIMBER} from '@veduta/painter/models/parts';
+import {type Builder, type Color, createRectangle, createStar, type Pose, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {addLettering, addNeonSign, addShopfront, TIMBER} from '@veduta/painter/models/parts';
 import {getFrontStyle, pickShop} from '@veduta/painter/models/parts/shopfronts/frontStyles';
 import {addShopDisplay} from '@veduta/painter/models/parts/shopfronts/nearShopfront';
 import {addProduceCrate} from '@veduta/painter/models/parts/shopfronts/produce';
@@ -13,6 +13,7 @@ const SIGN_COLORS: readonly Color[] = [0xf04848, 0x28a8e0, 0xf8b820, 0x30b878, 0
 const SHOP_CURTAINS = listSurfaces('fabric', 0x2c4888, 0xc03838, 0x2c7c68);
 const LETTERING: Surface = {color: 0xfff8e8, material: 'neon', emission: 0.4};
 const OPEN_TRADES = [TRADES.bakery, TRADES.books, TRADES.cafe, TRADES.clothes];
+const OPEN_SHOP_NAMES = ['BAZAR', 'MARKET', 'CAFE', 'MOBILE', 'PHOTO', 'MINI MART'];
 const SHOP_INTERIOR: Surface = {color: 0x6c5040, material: 'window', emission: 0.95};
 
 function addStockedInterior(builder: Builder, width: number): void {
@@ -62,6 +63,13 @@ export function addProduceCrates(builder: Builder, options: Pose & {length: numb
   );
 }
 
+function addPaintedName(builder: Builder, width: number): void {
+  const {random} = builder;
+  const {emblem} = random.pickItem(OPEN_TRADES);
+  addLettering(builder, LETTERING, {text: random.pickItem(OPEN_SHOP_NAMES), height: 0.32, maxWidth: width * 0.55, y: 2.05, z: 0.3});
+  builder.mirrorX(() => builder.addShape(LETTERING, {outline: scalePolygon(emblem, 0.24), x: width * 0.39, y: 2.21, z: 0.3}));
+}
+
 /** An unglazed front under a signboard and a canopy, with goods on the pavement. */
 export function addOpenShop(builder: Builder, width: number): void {
   const {random} = builder;
@@ -72,7 +80,13 @@ export function addOpenShop(builder: Builder, width: number): void {
     addProduceCrates(builder, {length: width * 0.55, x: -width * 0.18, z: 0.7});
   });
   builder.addTrim(() =>
-    builder.repeatAlong({length: width * 0.7, spacing: 0.8, y: 2.1, z: 0.3}, bay => builder.addPanel(LETTERING, {width: bay.width * random.nextBetween(0.5, 0.85), height: 0.22})),
+    builder.addByDetail('fine', {
+      detailed: () => addPaintedName(builder, width),
+      simple: () =>
+        builder.repeatAlong({length: width * 0.7, spacing: 0.8, y: 2.1, z: 0.3}, bay =>
+          builder.addPanel(LETTERING, {width: bay.width * random.nextBetween(0.5, 0.85), height: 0.22}),
+        ),
+    }),
   );
 }
 

@@ -12,6 +12,7 @@ import {
   sampleRange,
   shadeSurface,
   type Surface,
+  toDegrees,
 } from '@veduta/painter/models/kit';
 import {addLattice, addRange, addRotor, addRotorCabins, addWindowGrid, GRANITE, GREEN_COPPER, LAMP_GLASS, LIT_GLASS, WHITE_PAINT} from '@veduta/painter/models/parts';
 
@@ -49,7 +50,7 @@ function addRim(builder: Builder): void {
   innerChord.forEach((joint, index) => {
     builder.addBeam(LIT_RIM, {from: joint, to: outerChord[index], thickness: 0.17});
     builder.addTrim(() => builder.addBeam(LIT_RIM, {from: joint, to: outerChord[(index + 1) % RIM_SIDES], thickness: 0.11}));
-    builder.addTrim(() => builder.addSphere(LAMP_GLASS, {radius: 0.2, x: joint[0], y: joint[1], z: RIM_Z + 0.2}));
+    builder.addTrim(() => builder.addSphere(LAMP_GLASS, {radius: 0.2, x: joint[0], y: joint[1], z: RIM_Z + 0.2, roll: toDegrees(Math.atan2(joint[1], joint[0]))}));
     if (index % 2 === 0) builder.addBeam(IRONWORK, {from: [0, 0, RIM_Z + 0.6], to: joint, thickness: 0.11});
   });
 }
@@ -76,7 +77,7 @@ export const giantWheel: Landmark = {
       builder.addTube(IRONWORK, {path: listPoints([0, 0, -3.6], [0, 0, 3.6]), radius: 0.95});
       addRotor(builder, {degreesPerLoop: DEGREES_PER_LOOP}, () => {
         builder.mirrorZ(() => addRim(builder));
-        for (const [x, y] of OUTER_RIM) builder.addBeam(IRONWORK, {from: [x, y, -RIM_Z], to: [x, y, RIM_Z], thickness: 0.18});
+        for (const [x, y] of OUTER_RIM) builder.addBeam(IRONWORK, {from: [RADIUS, 0, -RIM_Z], to: [RADIUS, 0, RIM_Z], thickness: 0.18, roll: toDegrees(Math.atan2(y, x))});
       });
       addRotorCabins(builder, {positions: OUTER_RIM.filter((_joint, index) => index % 2 === 0), degreesPerLoop: DEGREES_PER_LOOP}, () => addCabin(builder));
       builder.addLight({radius: RADIUS * 1.5, intensity: 2.6, z: 7});
