@@ -1,6 +1,6 @@
 import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
 import {type CityStore, findCity} from '@veduta/app/cities/cityStore';
-import {fetchPlaceDetails} from '@veduta/app/cities/placeRequests';
+import {fetchPlaceDetails} from '@veduta/app/cities/placeDetails';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import type {LocationFix, LocationService} from '@veduta/app/services/location';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';

@@ -1,6 +1,6 @@
 import {type City, getCityParams} from '@veduta/app/cities/city';
 import {type CityStore, findCity} from '@veduta/app/cities/cityStore';
-import {fetchPlaceDetails} from '@veduta/app/cities/placeRequests';
+import {fetchPlaceDetails} from '@veduta/app/cities/placeDetails';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import type {Language} from '@veduta/domain/language';
 

@@ -1,73 +1,62 @@
-import type {InfiniteData, QueryClient, UseInfiniteQueryOptions, UseQueryOptions} from '@tanstack/react-query';
+import type {InfiniteData, UseInfiniteQueryOptions, UseQueryOptions} from '@tanstack/react-query';
 import {z} from 'zod';
 
+import {type HistoryPage, historyPageSchema, tolerantCreditsSchema} from '@veduta/app/credits/schemas';
 import type {ApiClient} from '@veduta/app/network/apiClient';
-import type {Logger} from '@veduta/app/services/logger';
-import type {Storage} from '@veduta/app/storage/storage';
-import {type Credits, creditsSchema} from '@veduta/domain/credits';
-import {type LedgerPage, ledgerPageSchema} from '@veduta/domain/ledger';
+import {type PersistenceDependencies, persistQueries} from '@veduta/app/network/queryPersistence';
+import type {Credits} from '@veduta/domain/credits';
 
 const CREDITS_KEY = ['credits'];
 const LEDGER_KEY = ['ledger'];
 const CREDITS_STALE_MS = 30_000;
 const LEDGER_PAGE_SIZE = 100;
 
-const storedResponsesSchema = z.object({credits: creditsSchema.nullable(), latestLedgerPage: ledgerPageSchema.nullable()});
+const RELEASE_1_STORAGE_KEY = 'credits';
+const RELEASE_1_FORMAT = {version: 1, schema: z.object({credits: tolerantCreditsSchema.nullable(), latestLedgerPage: historyPageSchema.nullable()})};
+
+/** The page parameter is the cursor, which is null for the newest page. */
+type Ledger = InfiniteData<HistoryPage, string | null>;
+const ledgerSchema = z.object({pages: z.array(historyPageSchema), pageParams: z.array(z.string().nullable())});
 
 /** Cached responses about the wallet, readable offline. Nothing is ever spent from them. */
 export interface CreditsCache {
   creditsQuery: UseQueryOptions<Credits>;
-  ledgerQuery: UseInfiniteQueryOptions<LedgerPage, Error, InfiniteData<LedgerPage>, string[], string | undefined>;
+  ledgerQuery: UseInfiniteQueryOptions<HistoryPage, Error, Ledger, string[], string | null>;
   /** Call it after anything that may have moved credits on the server. */
   refreshCredits: () => Promise<void>;
   /** Shows the `credits` of a purchase or restore response. A request that started earlier cannot overwrite them. */
   setCredits: (credits: Credits) => Promise<void>;
+  /** Makes the ledger's next refresh cost one request. */
+  dropOlderLedgerPages: () => void;
 }
 
-interface CreditsCacheDependencies {
-  api: ApiClient;
-  logger: Logger;
-  queryClient: QueryClient;
-  storage: Storage;
+function selectNewestPage({pages, pageParams}: Ledger): Ledger {
+  return {pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1)};
 }
 
-export async function openCreditsCache({api, logger, queryClient, storage}: CreditsCacheDependencies): Promise<CreditsCache> {
-  const store = await storage.openStore({key: 'credits', version: 1, schema: storedResponsesSchema, initialState: {credits: null, latestLedgerPage: null}});
+/** Release 1.0 stored both responses under one key of its own. */
+async function migrateRelease1Responses({queryClient, storage}: PersistenceDependencies): Promise<void> {
+  const responses = await storage.readCachedValue(RELEASE_1_STORAGE_KEY, RELEASE_1_FORMAT);
+  if (!responses) return;
+  const {credits, latestLedgerPage} = responses;
+  if (credits) queryClient.setQueryData(CREDITS_KEY, credits);
+  if (latestLedgerPage) queryClient.setQueryData<Ledger>(LEDGER_KEY, {pages: [latestLedgerPage], pageParams: [null]});
+  await queryClient.invalidateQueries({queryKey: CREDITS_KEY, refetchType: 'none'});
+  await storage.removeValues([RELEASE_1_STORAGE_KEY]);
+}
 
-  function storeResponse(changes: {credits: Credits} | {latestLedgerPage: LedgerPage}): Promise<void> {
-    return store.updateState(changes).catch((error: unknown) => logger.warn('Storing credits failed', error));
-  }
-
-  const creditsQuery: CreditsCache['creditsQuery'] = {
-    queryKey: CREDITS_KEY,
-    async queryFn({signal}) {
-      const credits = await api.sendRequest({path: '/credits', schema: creditsSchema, signal});
-      await storeResponse({credits});
-      return credits;
-    },
-    initialData: () => store.getState().credits ?? undefined,
-    initialDataUpdatedAt: 0,
-    staleTime: CREDITS_STALE_MS,
-  };
+export async function openCreditsCache(dependencies: PersistenceDependencies & {api: ApiClient}): Promise<CreditsCache> {
+  const {api, queryClient} = dependencies;
+  await persistQueries(dependencies, {name: CREDITS_KEY[0], schema: tolerantCreditsSchema});
+  await persistQueries(dependencies, {name: LEDGER_KEY[0], schema: ledgerSchema, selectStoredData: selectNewestPage});
+  await migrateRelease1Responses(dependencies);
 
   const ledgerQuery: CreditsCache['ledgerQuery'] = {
     queryKey: LEDGER_KEY,
-    async queryFn({pageParam: cursor, signal}) {
-      const page = await api.sendRequest({path: '/credits/ledger', query: {cursor, limit: LEDGER_PAGE_SIZE}, schema: ledgerPageSchema, signal});
-      if (cursor === undefined) {
-        await storeResponse({latestLedgerPage: page});
-      }
-      return page;
-    },
-    initialPageParam: undefined,
+    queryFn: ({pageParam, signal}) =>
+      api.sendRequest({path: '/credits/ledger', query: {cursor: pageParam ?? undefined, limit: LEDGER_PAGE_SIZE}, schema: historyPageSchema, signal}),
+    initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    initialData() {
-      const {latestLedgerPage} = store.getState();
-      return latestLedgerPage ? {pages: [latestLedgerPage], pageParams: [undefined]} : undefined;
-    },
-    initialDataUpdatedAt: 0,
-    // Older pages are dropped with the screen, so that opening it always costs one request.
-    gcTime: 0,
   };
 
   /** Updates the stored ledger even while no screen shows it. It does not wait for the request, which pauses offline. */
@@ -77,15 +66,16 @@ export async function openCreditsCache({api, logger, queryClient, storage}: Cred
   }
 
   return {
-    creditsQuery,
+    creditsQuery: {queryKey: CREDITS_KEY, queryFn: ({signal}) => api.sendRequest({path: '/credits', schema: tolerantCreditsSchema, signal}), staleTime: CREDITS_STALE_MS},
     ledgerQuery,
     async refreshCredits() {
-      await Promise.all([queryClient.invalidateQueries({queryKey: CREDITS_KEY, refetchType: 'all'}), refreshLedger()]);
+      await Promise.all([queryClient.invalidateQueries({queryKey: CREDITS_KEY}), refreshLedger()]);
     },
     async setCredits(credits) {
       await queryClient.cancelQueries({queryKey: CREDITS_KEY});
       queryClient.setQueryData(CREDITS_KEY, credits);
-      await Promise.all([storeResponse({credits}), refreshLedger()]);
+      await refreshLedger();
     },
+    dropOlderLedgerPages: () => void queryClient.setQueryData<Ledger>(LEDGER_KEY, ledger => ledger && selectNewestPage(ledger)),
   };
 }

@@ -1,10 +1,10 @@
 import type {CreditsCache} from '@veduta/app/credits/creditsCache';
+import {tolerantCreditsSchema} from '@veduta/app/credits/schemas';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import {retryRequest} from '@veduta/app/network/retryRequest';
 import type {Billing, StoreTransaction} from '@veduta/app/services/billing';
 import type {Logger} from '@veduta/app/services/logger';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';
-import {creditsSchema} from '@veduta/domain/credits';
 import {type ProductId, type PurchaseResponse, purchaseResponseSchema, supportedStoresSchema} from '@veduta/domain/purchase';
 
 /** `undelivered`: the store took the payment, but the server has not granted it yet. */
@@ -19,7 +19,12 @@ interface PurchaseDependencies {
 
 /** Finishes the transaction only after the server has stored it, so the store delivers it again if the app stops in between. */
 async function redeemTransaction(dependencies: PurchaseDependencies, transaction: StoreTransaction): Promise<PurchaseResponse['outcome']> {
-  const {outcome, credits} = await dependencies.api.sendRequest({method: 'POST', path: '/purchases', body: {proof: transaction.proof}, schema: purchaseResponseSchema});
+  const {outcome, credits} = await dependencies.api.sendRequest({
+    method: 'POST',
+    path: '/purchases',
+    body: {proof: transaction.proof},
+    schema: purchaseResponseSchema.extend({credits: tolerantCreditsSchema}),
+  });
   await dependencies.credits.setCredits(credits);
   if (outcome === 'granted' && dependencies.preferences.getState().recoveryCodeOffer === 'never') {
     await dependencies.preferences.updateState({recoveryCodeOffer: 'pending'});
@@ -49,7 +54,7 @@ export async function buyProduct(dependencies: PurchaseDependencies, billing: Bi
   if (!(await fetchIsStoreSupported(dependencies.api, billing))) {
     return 'unavailable';
   }
-  const {purchaseUserId} = await dependencies.api.sendRequest({path: '/credits', schema: creditsSchema});
+  const {purchaseUserId} = await dependencies.api.sendRequest({path: '/credits', schema: tolerantCreditsSchema});
   const result = await billing.purchase(productId, purchaseUserId);
   if (result.status !== 'purchased') {
     return result.status;

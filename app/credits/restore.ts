@@ -1,4 +1,5 @@
 import type {CreditsCache} from '@veduta/app/credits/creditsCache';
+import {tolerantCreditsSchema} from '@veduta/app/credits/schemas';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import type {SceneLibrary} from '@veduta/app/scenes/library';
 import type {Billing} from '@veduta/app/services/billing';
@@ -22,7 +23,7 @@ export async function restoreWallet({api, credits, logger, scenes}: RestoreDepen
   // A purge that reached the server after the merge would also delete the restored scenes.
   await scenes.completePendingDeletion();
   const body: RestoreRequest = 'billing' in source ? {proofs: await source.billing.restore()} : source;
-  const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema});
+  const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema.extend({credits: tolerantCreditsSchema})});
   await credits.setCredits(response.credits);
   if (response.outcome === 'nothing_found') {
     return response.outcome;

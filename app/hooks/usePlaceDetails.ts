@@ -1,8 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {millisecondsInDay} from 'date-fns/constants';
 
-import {type City, getCityParams} from '@veduta/app/cities/city';
-import {fetchPlaceDetails} from '@veduta/app/cities/placeRequests';
+import type {City} from '@veduta/app/cities/city';
+import {getPlaceDetailsQuery} from '@veduta/app/cities/placeDetails';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import type {PlaceDetails} from '@veduta/domain/place';
@@ -10,6 +9,5 @@ import type {PlaceDetails} from '@veduta/domain/place';
 export function usePlaceDetails(city: City): UseQueryResult<PlaceDetails> {
   const {api} = useRuntime();
   const [language] = usePreference('language');
-  const params = getCityParams(city);
-  return useQuery({queryKey: ['placeDetails', params, language], queryFn: () => fetchPlaceDetails(api, params, language), staleTime: millisecondsInDay});
+  return useQuery(getPlaceDetailsQuery(api, city, language));
 }

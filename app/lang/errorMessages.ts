@@ -19,7 +19,7 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, TypedMessageDescriptor>> 
 
 const FALLBACK_MESSAGE = defineMessage({defaultMessage: 'Something went wrong. Please try again.', description: 'Error with no more specific message'});
 
-/** Words any error for the user. The server's own message is never shown, because it is not translated. */
+/** Formats an error for the user. The server's own message is never shown, because it is not translated. */
 export function formatError(intl: IntlShape, error: unknown): string {
   const message = error instanceof RequestError ? ERROR_MESSAGES[error.code] : undefined;
   return intl.formatMessage(message ?? FALLBACK_MESSAGE);

@@ -65,7 +65,7 @@ export function createApiClient({apiUrl, network, secrets}: Pick<Services, 'apiU
     return tokenPromise;
   }
 
-  /** The token is the wallet's only key, so it is never replaced: the wallet returns if the server's database does. */
+  /** The token is the wallet's only credential, so it is never replaced. It is valid again once the server's database is restored. */
   function registerExistingToken(token: string): Promise<unknown> {
     reregistrationPromise ??= sendWithToken({...REGISTRATION_REQUEST, body: {token}}, null).finally(() => {
       reregistrationPromise = null;

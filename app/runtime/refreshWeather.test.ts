@@ -4,7 +4,7 @@ import {findCity} from '@veduta/app/cities/cityStore';
 import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
 import {addTestCity, PARIS, setWeatherHandlers, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
-import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
+import {buildAlert, buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 
 test('fetches each saved city with its rounded coordinates and its place id', async () => {
   const {runtime, server} = await setUpWeatherTest();
@@ -101,4 +101,31 @@ test("a response that arrives after the user's data was deleted is not stored", 
   await refreshWeather(runtime);
 
   expect(await runtime.storage.listKeys()).toEqual([]);
+});
+
+test.each([
+  [{alertsStatus: 'delayed'}, {alertsStatus: 'failed'}],
+  [{minutesStatus: 'delayed'}, {minutesStatus: 'failed'}],
+  [{alerts: [buildAlert({severity: 'catastrophic'})]}, {alerts: [{severity: 'moderate'}]}],
+])('an unknown enum value falls back (case %#)', async (changes, expected) => {
+  const {runtime} = await setUpWeatherTest({...buildSnapshot(), ...changes});
+  const city = await addTestCity(runtime);
+  await refreshWeather(runtime);
+  expect(runtime.weather.findSnapshot(city)).toMatchObject(expected);
+});
+
+test('a slow response in the previous language does not replace a newer one', async () => {
+  const {runtime, server} = await setUpWeatherTest();
+  const city = await addTestCity(runtime);
+  let sendEnglishResponse;
+  const englishResponse = new Promise(resolve => (sendEnglishResponse = resolve));
+  server.setHandler('GET /weather', ({query}) => (query.language === 'en' ? englishResponse : buildSnapshot({temp: 2})));
+  const englishRefresh = runtime.weather.refreshCity(city);
+  await runtime.preferences.updateState({language: 'it'});
+  await runtime.weather.refreshCity(city);
+
+  sendEnglishResponse(buildSnapshot({temp: 1}));
+  await englishRefresh;
+
+  expect(runtime.weather.findSnapshot(city).temp).toBe(2);
 });

@@ -2,6 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 
 import {type CityStore, openCityStore} from '@veduta/app/cities/cityStore';
 import {createCurrentLocation, type CurrentLocation} from '@veduta/app/cities/currentLocation';
+import {persistPlaceDetails} from '@veduta/app/cities/placeDetails';
 import {type CreditsCache, openCreditsCache} from '@veduta/app/credits/creditsCache';
 import {createLocale, type Locale} from '@veduta/app/lang/locale';
 import {type ApiClient, createApiClient} from '@veduta/app/network/apiClient';
@@ -52,6 +53,7 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   const locale = createLocale(preferences, services);
 
   const cities = await openCityStore(storage);
+  await persistPlaceDetails({logger, queryClient, storage}, cities);
   const currentLocation = createCurrentLocation({api, cities, location, preferences});
   const weather = await openWeatherStore({api, cities, clock, logger, preferences, storage});
   const credits = await openCreditsCache({api, logger, queryClient, storage});
@@ -62,4 +64,19 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   const widgets = createWidgets(services.widgetHost, {cities, clock, locale, logger, preferences, scenes, weather});
 
   return {services, api, queryClient, storage, preferences, locale, toasts: createToasts(), cities, currentLocation, weather, scenes, credits, notifications, widgets};
+}
+
+/** Returns a function that shares one runtime between the screens and the background tasks. After a failure, the next call loads again. */
+export function createRuntimeLoader(services: AppServices): () => Promise<Runtime> {
+  let runtimePromise: Promise<Runtime> | null = null;
+  return () => {
+    if (!runtimePromise) {
+      runtimePromise = loadRuntime(services);
+      runtimePromise.catch((error: unknown) => {
+        services.logger.error('Loading the runtime failed', error);
+        runtimePromise = null;
+      });
+    }
+    return runtimePromise;
+  };
 }

@@ -7,7 +7,7 @@ import {styleSchema} from '@veduta/domain/sceneOptions';
 import {timeOfDaySchema} from '@veduta/domain/time';
 import {temperatureUnitSchema} from '@veduta/domain/weather/units';
 
-function getPhoneLanguage(): Language {
+export function getPhoneLanguage(): Language {
   const languages = getLocales().map(locale => languageSchema.safeParse(locale.languageCode).data);
   return languages.find(language => language !== undefined) ?? DEFAULT_LANGUAGE;
 }

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {randomUUID} from 'expo-crypto';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Logger} from '@veduta/app/services/logger';
 import {decodeVersionedJson, encodeVersionedJson, type StorageFormat} from '@veduta/app/storage/versionedJson';
 
 const KEY_PREFIX = 'veduta/';
+const BACKUP_KEY_PREFIX = `${KEY_PREFIX}invalid/`;
 
 /** State that components read with zustand's `useStore`. */
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -23,8 +25,10 @@ export interface StoreDefinition<State> extends StorageFormat<State> {
 
 /** Versioned, validated values in AsyncStorage. Android allows about 2 MB a value and 6 MB in all. */
 export interface Storage {
-  /** Resolves to null when the value is missing or invalid. */
+  /** Rejects when the read fails. Resolves to null when the value is missing, or is invalid and has been moved to a backup key. */
   readValue<Value>(key: string, format: StorageFormat<Value>): Promise<Value | null>;
+  /** For data that the server can send again. Resolves to null on any failure, and keeps no backup. */
+  readCachedValue<Value>(key: string, format: StorageFormat<Value>): Promise<Value | null>;
   writeValue<Value>(key: string, format: StorageFormat<Value>, value: Value): Promise<void>;
   removeValues(keys: string[]): Promise<void>;
   listKeys(): Promise<string[]>;
@@ -40,10 +44,24 @@ export function createStorage(logger: Logger): Storage {
   const storage: Storage = {
     async readValue(key, format) {
       const text = await AsyncStorage.getItem(KEY_PREFIX + key);
+      if (text === null) return null;
       try {
-        return text === null ? null : decodeVersionedJson(format, text);
+        return decodeVersionedJson(format, text);
       } catch (error) {
         logger.error(`The stored value ${key} is invalid`, error);
+        // The next write would destroy text that a later release may be able to read.
+        await AsyncStorage.setItem(`${BACKUP_KEY_PREFIX}${key}/${randomUUID()}`, text);
+        await storage.removeValues([key]);
+        return null;
+      }
+    },
+    async readCachedValue(key, format) {
+      try {
+        const text = await AsyncStorage.getItem(KEY_PREFIX + key);
+        return text === null ? null : decodeVersionedJson(format, text);
+      } catch (error) {
+        // `key` is not logged, because it may hold coordinates.
+        logger.warn('Reading a cached value failed', error);
         return null;
       }
     },

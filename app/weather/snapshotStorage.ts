@@ -31,7 +31,7 @@ function getStorageKey(cityId: string): string {
 }
 
 export async function openSnapshotStorage({cities, logger, storage}: {cities: CityStore; logger: Logger; storage: Storage}): Promise<SnapshotStorage> {
-  const storedEntries = await Promise.all(cities.getState().cities.map(async ({id}) => [id, await storage.readValue(getStorageKey(id), ENTRY_FORMAT)] as const));
+  const storedEntries = await Promise.all(cities.getState().cities.map(async ({id}) => [id, await storage.readCachedValue(getStorageKey(id), ENTRY_FORMAT)] as const));
   const {setState, ...store} = createStore<SnapshotsByCityId>(() => Object.fromEntries(storedEntries));
 
   async function removeOrphanedEntries(citiesState: CitiesState): Promise<void> {

@@ -7,9 +7,18 @@ import type {Services} from '@veduta/app/services/services';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';
 import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
 import {openSnapshotStorage, type SnapshotsByCityId} from '@veduta/app/weather/snapshotStorage';
-import {getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+import {datasetStatusSchema, getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+
+const alertSchema = weatherSnapshotSchema.shape.alerts.element;
+
+/** These enums fall back when a newer server sends an unknown value. No fallback reads as an all-clear. */
+const tolerantSnapshotSchema = weatherSnapshotSchema.extend({
+  alerts: alertSchema.extend({severity: alertSchema.shape.severity.catch('moderate')}).array(),
+  alertsStatus: datasetStatusSchema.catch('failed'),
+  minutesStatus: datasetStatusSchema.catch('failed'),
+});
 
 interface RequestState {
   /** The request in flight, which later refreshes with the same key join. */
@@ -52,7 +61,7 @@ export async function openWeatherStore({api, cities, clock, logger, preferences,
 
   async function fetchSnapshot(city: City, requestKey: string): Promise<void> {
     const query = {...getCityParams(city), language: preferences.getState().language};
-    const snapshot = await api.sendRequest({path: '/weather', query, schema: weatherSnapshotSchema, timeoutMs: REQUEST_TIMEOUT_MS});
+    const snapshot = await api.sendRequest({path: '/weather', query, schema: tolerantSnapshotSchema, timeoutMs: REQUEST_TIMEOUT_MS});
 
     // The city may have been deleted, or may have moved, while the request was in flight.
     const storedCity = findCity(cities.getState(), city.id);

@@ -1,22 +1,20 @@
 import type {ReactElement} from 'react';
-import {useIntl} from 'react-intl';
+import {type IntlShape, useIntl} from 'react-intl';
 
 import {Box, Icon, type IconName, Row, Separator} from '@veduta/app/components/core';
 import {formatEventDetail, formatEventTime, formatEventTitle} from '@veduta/app/components/credits/eventText';
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {BodyText, CaptionText, MaxFontScaleContext} from '@veduta/app/components/text';
+import type {HistoryEvent} from '@veduta/app/credits/schemas';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSavedScene} from '@veduta/app/hooks/useScenes';
 import {useServices} from '@veduta/app/hooks/useServices';
 import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
-import {isRefundedJob, type LedgerEvent, type LedgerEventType, sumDeltas} from '@veduta/domain/ledger';
+import {isRefundedJob, sumDeltas} from '@veduta/domain/ledger';
 
 const THUMBNAIL_SIZE = 40;
 
-/** Keyed by `Math.sign`. Hermes on iOS does not implement `signDisplay`. */
-const SIGNS: Record<number, string> = {[-1]: '−', 0: '', 1: '+'};
-
-const ICONS: Record<LedgerEventType, IconName> = {
+const ICONS: Record<HistoryEvent['type'], IconName> = {
   standard: 'image-outline',
   pro: 'image-outline',
   video: 'play-outline',
@@ -28,11 +26,19 @@ const ICONS: Record<LedgerEventType, IconName> = {
   lapse_reversal: 'refresh-outline',
   revocation: 'card-outline',
   revocation_reversal: 'card-outline',
+  unknown: 'diamond-outline',
   transfer: 'swap-horizontal-outline',
 };
 
+/** Hermes on iOS does not implement `signDisplay`. */
+function formatSignedNumber(intl: IntlShape, value: number): string {
+  const digits = intl.formatNumber(Math.abs(value));
+  if (value === 0) return digits;
+  return value > 0 ? `+${digits}` : `−${digits}`;
+}
+
 interface HistoryRowProps {
-  event: LedgerEvent;
+  event: HistoryEvent;
   hasSeparator: boolean;
 }
 
@@ -43,7 +49,7 @@ export function HistoryRow({event, hasSeparator}: HistoryRowProps): ReactElement
   const scene = useSavedScene(event.sceneId);
 
   const delta = sumDeltas(event.entries);
-  const amount = SIGNS[Math.sign(delta)] + intl.formatNumber(Math.abs(delta));
+  const amount = formatSignedNumber(intl, delta);
   const title = formatEventTitle(intl, event, scene);
   const caption = `${formatEventTime(intl, formatter, event, clock.now())} · ${formatEventDetail(intl, event)}`;
 

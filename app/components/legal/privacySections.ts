@@ -2,7 +2,7 @@ import {defineMessage} from 'react-intl';
 
 import type {LegalSection} from '@veduta/app/components/legal/LegalDocument';
 
-/** Keep this in step with docs/privacy.md, which lists what is stored and where. */
+/** Keep this consistent with docs/privacy.md, which lists what is stored and where. */
 export const PRIVACY_SECTIONS: LegalSection[] = [
   {
     icon: 'shield-checkmark-outline',
@@ -17,7 +17,7 @@ export const PRIVACY_SECTIONS: LegalSection[] = [
     heading: defineMessage({defaultMessage: 'Your location', description: 'Heading in the privacy policy'}),
     body: defineMessage({
       defaultMessage:
-        'Your phone rounds your position to about 1 km before sending it. Our server uses it to find your town and to ask Apple Weather for the forecast, and doesn’t store it. Your list of cities stays on your phone.',
+        'Your phone rounds your position to about 1 km before sending it. Our server uses it to find your town and to ask Apple Weather for the forecast, and doesn’t store it. Each of your cities is sent in the same way to get its weather; we don’t store the list.',
       description: 'Paragraph of the privacy policy',
     }),
   },
@@ -43,6 +43,15 @@ export const PRIVACY_SECTIONS: LegalSection[] = [
     heading: defineMessage({defaultMessage: 'Notifications', description: 'Heading in the privacy policy'}),
     body: defineMessage({
       defaultMessage: 'Reminders and alerts are made on your phone. Our server keeps your app language and, on an iPhone with notifications on, Apple’s notification token.',
+      description: 'Paragraph of the privacy policy',
+    }),
+  },
+  {
+    icon: 'grid-outline',
+    heading: defineMessage({defaultMessage: 'Backups and widgets', description: 'Heading in the privacy policy'}),
+    body: defineMessage({
+      defaultMessage:
+        'An iPhone backup includes your cities, last rounded position, settings and gallery list, and any picture that our server no longer has. An Android backup includes only the random ID. On Android, other apps can read your widget’s image, with its town and weather.',
       description: 'Paragraph of the privacy policy',
     }),
   },

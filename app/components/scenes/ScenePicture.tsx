@@ -23,6 +23,7 @@ export function ScenePicture({scene, isZoomable = false}: ScenePictureProps): Re
       accessible
       accessibilityLabel={useSceneLabel(scene)}
       allowDownscaling={!isZoomable}
+      enforceEarlyResizing={!isZoomable}
       cachePolicy="memory"
       transition={SCENE_FADE_MS}
       style={{width: '100%', aspectRatio: SCENE_ASPECT_RATIO}}

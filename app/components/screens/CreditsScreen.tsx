@@ -16,18 +16,18 @@ import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
 import {PackSection} from '@veduta/app/components/credits/PackSection';
 import {RecoverySection} from '@veduta/app/components/credits/RecoverySection';
 import {SubscriptionSection} from '@veduta/app/components/credits/SubscriptionSection';
+import type {HistoryEvent} from '@veduta/app/credits/schemas';
 import {useCredits} from '@veduta/app/hooks/useCredits';
 import {useLedger} from '@veduta/app/hooks/useLedger';
 import type {RootScreenProps} from '@veduta/app/routes';
 import {GUTTER, SECTION_GAP} from '@veduta/app/theme';
 import {type Credits, getShortfall} from '@veduta/domain/credits';
-import type {LedgerEvent} from '@veduta/domain/ledger';
 
 /** Past this scroll offset, in points, the card's total is out of view and the header shows it instead. */
 const HEADER_BALANCE_OFFSET = 120;
 
-const getEventKey = (event: LedgerEvent) => String(event.id);
-const renderEvent: ListRenderItem<LedgerEvent> = ({item, index}) => <HistoryRow event={item} hasSeparator={index > 0} />;
+const getEventKey = (event: HistoryEvent) => String(event.id);
+const renderEvent: ListRenderItem<HistoryEvent> = ({item, index}) => <HistoryRow event={item} hasSeparator={index > 0} />;
 
 function CreditsOverview({credits, cost, hasHistory}: {credits: Credits; cost: number; hasHistory: boolean}): ReactElement {
   const intl = useIntl();
@@ -55,7 +55,7 @@ export function CreditsScreen({route}: RootScreenProps<'Credits'>): ReactElement
   const ledgerQuery = useLedger();
   const {data: credits, refetch: refetchCredits} = creditsQuery;
   const {data: events = [], hasNextPage, fetchNextPage} = ledgerQuery;
-  const listRef = useRef<FlashListRef<LedgerEvent>>(null);
+  const listRef = useRef<FlashListRef<HistoryEvent>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
 
   // The history is read on every visit, so a cached balance could disagree with it.

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {SwitchRow, TextButton} from '@veduta/app/components/content';
 import {Box, type IconName} from '@veduta/app/components/core';
 import {CaptionText, SmallText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useNotificationSwitch} from '@veduta/app/hooks/useNotificationSwitch';
 import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -15,10 +16,15 @@ const PREFERENCE_KEYS = {reminders: 'isReminderOn', alerts: 'areAlertsOn'} as co
 function BlockedNotice(): ReactElement {
   const intl = useIntl();
   const openSettings = useOpenSettings();
+  const message = intl.formatMessage({
+    defaultMessage: 'Notifications are off for Veduta. Allow them in your phone’s settings.',
+    description: 'The notification permission is denied',
+  });
+  useAnnouncement(message);
   return (
-    <Box role="alert" align="flex-start" background="warningBackground" radius="control" paddingX={12} paddingTop={12} style={{marginBottom: 12}}>
+    <Box align="flex-start" background="warningBackground" radius="control" paddingX={12} paddingTop={12} style={{marginBottom: 12}}>
       <SmallText color="warning" weight="bold">
-        {intl.formatMessage({defaultMessage: 'Notifications are off for Veduta. Allow them in your phone’s settings.', description: 'The notification permission is denied'})}
+        {message}
       </SmallText>
       <TextButton role="link" size="medium" label={intl.formatMessage(COMMON_MESSAGES.openSettings)} onPress={openSettings} />
     </Box>
