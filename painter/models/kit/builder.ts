@@ -32,7 +32,7 @@ const CLOCK_DIAL: Surface = {color: 0xfff6dc, material: 'neon', emission: 0.5};
 const CLOCK_IRON: Surface = {color: 0x2c3240, material: 'plaster', floodlight: 0};
 const WARNING_LIGHT: Color = 0xff4030;
 
-/** Anything that can be built. It stands on y = 0, centred, with its front towards +z, and never reads style, weather or camera. */
+/** Anything that can be built. It stands on y = 0, centred, with its front towards +z, and never reads the style or the camera. */
 export interface Model {
   build: (builder: Builder) => void;
   /** The colour that it is lit in after dark. A darker colour is a dimmer light. */

@@ -2,6 +2,7 @@ import {type Finishes, listSurfaces} from '@veduta/painter/models/houses/parts/f
 import {BRIGHT_CLOTHS} from '@veduta/painter/models/houses/parts/swatches';
 import {addBeamEnds, addClothLine, GARDEN_LEAVES} from '@veduta/painter/models/houses/parts/wallFittings';
 import {type Builder, createRectangle, createStar, listPoints, type Polygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {addFoliageMass} from '@veduta/painter/models/nature/foliage';
 import {addCornice, addDome, addWindow, CONCRETE, DARK_IRON, DARK_OPENING, LIT_GLASS, STEEL, TERRACOTTA, TIMBER, WHITE_PAINT} from '@veduta/painter/models/parts';
 
 const TANK_PLASTICS = listSurfaces('gloss', 0x343844, 0x2c78c8, 0xf0ece0, 0x2c78c8);
@@ -68,7 +69,7 @@ export function addRoofLaundry(builder: Builder): void {
 export function addPottedPlants(builder: Builder): void {
   builder.repeatAt(listPoints([-0.5, 0.4], [0.45, -0.3]), index => {
     builder.addCylinder(TERRACOTTA, {radius: 0.22, topRadius: 0.32, height: 0.45, sides: 6});
-    builder.addSphere(GARDEN_LEAVES, {radius: 0.38 + index * 0.12, y: 0.8});
+    addFoliageMass(builder, GARDEN_LEAVES.color, {radius: 0.38 + index * 0.12, y: 0.8});
   });
 }
 
@@ -76,7 +77,7 @@ export function addPottedPlants(builder: Builder): void {
 export function addPergola(builder: Builder): void {
   addCanopyFrame(builder);
   builder.repeatAlong({length: 1.7, count: 4, includesEnds: true, y: CANOPY_HEIGHT}, () => builder.addBox(TIMBER, {width: 0.14, height: 0.1, depth: 2.1}));
-  builder.repeatAt(listPoints([-0.35, -0.4], [0.45, 0.2]), () => builder.addSphere(GARDEN_LEAVES, {radius: 0.45, scale: [1.3, 0.5, 1.3], y: CANOPY_HEIGHT + 0.15}));
+  builder.repeatAt(listPoints([-0.35, -0.4], [0.45, 0.2]), () => addFoliageMass(builder, GARDEN_LEAVES.color, {radius: 0.45, scale: [1.3, 0.5, 1.3], y: CANOPY_HEIGHT + 0.15}));
 }
 
 export function addShadeCanopy(builder: Builder): void {
