@@ -30,8 +30,8 @@ const APP_LAYERS = [
   'network',
   'storage',
   'services',
-  'assets',
   'theme',
+  'assets',
   'utils',
 ];
 

@@ -10,7 +10,6 @@ import overcast from '@veduta/app/assets/widgets/overcast.jpg';
 import rain from '@veduta/app/assets/widgets/rain.jpg';
 import snow from '@veduta/app/assets/widgets/snow.jpg';
 import storm from '@veduta/app/assets/widgets/storm.jpg';
-import type {SkyThemeName} from '@veduta/app/theme/skyThemes';
 
 /** The vector town under each sky, as 9:16 pictures. */
-export const TOWN_PICTURES: Record<SkyThemeName, number> = {cloudyNight, dawn, day, fog, golden, haze, night, overcast, rain, snow, storm};
+export const TOWN_PICTURES = {cloudyNight, dawn, day, fog, golden, haze, night, overcast, rain, snow, storm};
