@@ -22,7 +22,7 @@ const RANGE_FORMS: Record<DistantRange['form'], RangeForm> = {
   peaks: {
     columnCount: 150,
     rowCount: 56,
-    cliffAngle: 58,
+    cliffAngle: 69,
     summitWidth: 1.1,
     getHeight: (envelope, x, z) => Math.min(1, 1.5 * (1 - Math.sqrt(1 - envelope))) * (0.42 + 0.62 * sampleRidgeNoise(x, z)),
   },

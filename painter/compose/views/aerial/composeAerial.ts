@@ -65,6 +65,7 @@ const FOREGROUND_DISTANCES: Record<TownSize, number> = {city: 183, town: 172, vi
 const TITLE_BAND_HEIGHT = 0.17;
 const TOWN_DISTANCES: Record<Terrain['relief'], number> = {flat: 2100, hills: 1450, mountains: 1150};
 const HILL_HEIGHT_PER_RADIUS: Record<Terrain['relief'], number> = {flat: 0, hills: 0.22, mountains: 0.3};
+const PARK_WIDTHS: Record<TownSize, number> = {city: 15, town: 10, village: 7};
 const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
 const MIN_MAIN_STREAM_FACTOR = 0.65;
 /** Streets in these countries run straight. */
@@ -156,14 +157,14 @@ export function composeAerial(input: ViewInput): StagedView {
   const [leadX, leadDistance] = plan.slots[0];
   const parks = (plan.parks ?? []).map(([x, distance, radius]) => createDisc(...toScene([x, distance]), radius));
   builder.clearings.push(...parks.map(createBoxField));
-  reserveLandmarkGrounds(builder, 11);
+  reserveLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
   if (hasRiver(town) && !plan.isSeaway) addBridges(builder, town.hasCanals ? 60 : 85);
   addShores(builder, {treeProbability: 0.85});
   addAvenues(
     builder,
     (plan.avenues ?? []).map(line => smoothCurve(line.map(toScene))),
   );
-  addLandmarkGrounds(builder, 11);
+  addLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
   for (const park of parks) addRoundPark(builder, park);
   addDistricts(builder, {
     yaw: (isIsometric ? -45 : plan.gridYaw) * side,

@@ -52,7 +52,7 @@ export const star: AerialPlan = {
 export const commons: AerialPlan = {
   ...DISTANT_WATER,
   id: 'park',
-  isSuitable: canLeadOnLand,
+  isSuitable: town => canLeadOnLand(town) && town.size === 'city',
   slots: listPoints([18, 335], [-66, 410], [96, 540]),
   parks: listPoints([-6, 245, 50]),
   avenues: [createRing([-6, 245], 54), listPoints([-44, 284], [-40, 380], [10, 520], [-60, 900])],

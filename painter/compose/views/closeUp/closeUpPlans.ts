@@ -21,8 +21,8 @@ export interface CloseUpPlan extends ViewPlan {
   base: number;
   /** How far the landmark is turned from the camera. */
   yaw: number;
-  /** Multiplies the camera's distance, which makes everything but the landmark smaller. */
-  distanceFactor?: number;
+  /** The camera stands further back, and may be higher than the landmark. */
+  isOverRoofs?: boolean;
   /** Water fills the foreground. It does so in every plan for a bridge or an island. */
   isOffshore?: true;
   /** Without it, houses fill the forecourt. */
@@ -130,8 +130,8 @@ function addPondPark(builder: WorldBuilder, forecourt: Forecourt): void {
 export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   {id: 'quay', isSuitable: hasWater, horizon: 0.42, base: 0.22, yaw: 30, isOffshore: true},
   {id: 'garden', horizon: 0.48, base: 0.27, yaw: 16, addForecourt: addFormalGarden},
-  {id: 'rooftops', horizon: 0.56, base: 0.23, yaw: 34, distanceFactor: 1.45},
-  {id: 'square', horizon: 0.33, base: 0.21, yaw: 20, distanceFactor: 0.8, addForecourt: addSquare},
+  {id: 'rooftops', horizon: 0.56, base: 0.23, yaw: 34, isOverRoofs: true},
+  {id: 'square', horizon: 0.33, base: 0.21, yaw: 20, addForecourt: addSquare},
   {id: 'boulevard', horizon: 0.44, base: 0.23, yaw: 32, addForecourt: addBoulevard},
   {id: 'reflection', isSuitable: hasWater, horizon: 0.3, base: 0.275, yaw: 16, isOffshore: true},
   {id: 'pond', horizon: 0.39, base: 0.26, yaw: 22, addForecourt: addPondPark},

@@ -1,6 +1,6 @@
 import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getVariantIndex} from '@veduta/painter/compose/variant';
-import {CLOSE_UP_PLANS, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
+import {CLOSE_UP_PLANS, type CloseUpPlan, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
@@ -9,13 +9,14 @@ import {addGroundDecorations} from '@veduta/painter/compose/views/life/decoratio
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
-import {createLevelShot, getFramedHeight, hasTitleBand, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {createLevelShot, getFramedHeight, hasTitleBand, MAX_LANDMARK_TOP, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
 import {chooseVariation, type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
 import {createHill, createTownOutline, hasSlopes, sumHills} from '@veduta/painter/compose/views/world/geography';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {interpolate, isBridge, listPoints} from '@veduta/painter/models/kit';
+import {clamp, isBridge, listPoints, type Range} from '@veduta/painter/models/kit';
+import {getViewHeight} from '@veduta/painter/models/scene/camera';
 
 const FOCAL_LENGTH = 250;
 /** `viewX` is the landmark's position, and `turn` is added to the plan's yaw. */
@@ -26,6 +27,10 @@ const FRAMINGS = [
 ];
 /** The sun stands this far off the facade, so that it rakes the ornament. */
 const RAKING_ANGLE = 50;
+/** The camera stands where the landmark fills the frame at this scale, within these distances. */
+const LANDMARK_SCALE = 1.6;
+const DISTANCES: Range = [104, 165];
+const ROOFTOP_DISTANCE_FACTOR = 1.4;
 const FORECOURT_TURN = 0.3;
 /** The horizon crosses the landmark below this fraction of its height. */
 const MAX_HORIZON_FRACTION = 0.66;
@@ -37,6 +42,30 @@ const QUAY_SETBACK = 12;
 const BACKDROP_DISTANCE = 620;
 /** In view units. */
 const LANDMARK_WIDTHS = {standing: 122, bridge: 150, backdrop: 185};
+
+interface SubjectFraming {
+  shot: Shot;
+  /** Of the landmark, and of the ground at the foot of the picture. */
+  distance: number;
+  footerDistance: number;
+}
+
+function frameSubject({brief: {style}, town}: ViewInput, plan: CloseUpPlan, subject: SizedLandmark): SubjectFraming {
+  const {size, landmark} = subject;
+  const slenderness = getSlenderness(subject);
+  // A low landmark stands higher in the frame, so that it is not lost under the sky.
+  const lift = 0.05 * (1 - slenderness) - (hasTitleBand(style) ? 0.07 : 0);
+  const [planHorizon, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(style, fraction + lift));
+  const viewScale = Math.min(LANDMARK_WIDTHS.standing / (size.width + size.depth / 3), (getViewHeight(MAX_LANDMARK_TOP) - base) / size.height);
+  const distance = clamp((FOCAL_LENGTH * LANDMARK_SCALE) / viewScale, ...DISTANCES) * (plan.isOverRoofs ? ROOFTOP_DISTANCE_FACTOR : 1) * town.profile.viewDistanceFactor;
+  const shift = plan.isOverRoofs ? planHorizon : Math.min(planHorizon, base + MAX_HORIZON_FRACTION * viewScale * size.height);
+  const focusDistance = distance * (landmark.site === 'backdrop' ? 1.5 : 0.92);
+  return {
+    shot: createLevelShot(style, {eyeHeight: ((shift - base) * distance) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance}),
+    distance,
+    footerDistance: (distance * (shift - base)) / (shift - getFramedHeight(style, 0)),
+  };
+}
 
 function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: number, yaw: number, viewX: number): LandmarkPlacement {
   const {landmark} = subject;
@@ -58,14 +87,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), CLOSE_UP_PLANS, FRAMINGS);
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
-  const slenderness = getSlenderness(subject);
-  const distance = interpolate(138, 165, slenderness) * (plan.distanceFactor ?? 1) * town.profile.viewDistanceFactor;
-  // A low landmark stands higher in the frame, so that it is not lost under the sky.
-  const [planHorizon, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(brief.style, fraction + 0.05 * (1 - slenderness) - (hasTitleBand(brief.style) ? 0.07 : 0)));
-  // Its top always shows against the sky.
-  const shift = Math.min(planHorizon, base + (MAX_HORIZON_FRACTION * LANDMARK_WIDTHS.standing * subject.size.height) / (subject.size.width + subject.size.depth / 3));
-  const focusDistance = site === 'backdrop' ? distance * 1.5 : distance * 0.92;
-  const shot = createLevelShot(brief.style, {eyeHeight: ((shift - base) * distance) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance});
+  const {shot, distance, footerDistance} = frameSubject(input, plan, subject);
   const yaw = -(plan.yaw + framing.turn) * side;
   const placement = placeSubject(subject, shot, distance, yaw, framing.viewX * side);
 
@@ -85,7 +107,6 @@ export function composeCloseUp(input: ViewInput): StagedView {
 
   const builder = new WorldBuilder(input, shot, geography, [placement]);
   const [x, z] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 ? setback + waterWidth : 0));
-  const footerDistance = (distance * (shift - base)) / (shift - getFramedHeight(brief.style, 0));
   // The forecourt is turned less than the landmark, so that its axis stays in the frame.
   const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN, depth: -z - footerDistance};
   const forecourtField = createBoxField(getForecourtArea(forecourt, distance));
@@ -101,7 +122,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   addDistricts(builder, {
     yaw,
     bend: 8,
-    distances: [distance * FOREGROUND_FRACTION, townDistance],
+    distances: [isOffshore ? distance * FOREGROUND_FRACTION : 0, townDistance],
     downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12},
     showsStreets: false,
   });

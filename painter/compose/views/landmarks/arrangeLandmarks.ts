@@ -55,6 +55,8 @@ const FRAME_REACH = VIEW.width / 2 - 8;
 const MIN_FOOTPRINT_GAP = 5;
 /** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
 const FULL_SIZE_MAGNIFICATION = 0.75;
+/** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. */
+const USUAL_MAX_SCALE = 1.9;
 const SIZE_FACTORS = [1, 0.75];
 const BRIDGE_YAWS = [-45, -30, -15, 0, 15, 30, 45];
 /** Only this many candidates, the best by position, are projected into the picture. */
@@ -99,7 +101,7 @@ function getFacingYaw({site}: Landmark, water: Field, point: Point2, defaultYaw:
 
 function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Field, {projection, geography, candidates, yaw}: Arrangement): Option[] {
   const {landmark} = sized;
-  const {footprint} = fitLandmark(sized, {point: slot.point, y: 0, yaw}, slot.size, projection);
+  const {footprint, object} = fitLandmark(sized, {point: slot.point, y: 0, yaw}, slot.size, projection);
   const radius = (footprint.width + footprint.depth) / 4;
   const shortlist = [slot.point, ...candidates]
     .map(point => ({point, cost: getDistance(point, slot.point) * COST_WEIGHTS.displacement + getSiteCost(landmark, water, point, radius)}))
@@ -108,7 +110,8 @@ function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Fi
   return shortlist.flatMap(({point, cost}) => {
     const y = needsWater(landmark) ? 0 : limitShoreHeight(geography.getElevation?.(...point) ?? 0, water(...point) - radius * 1.6);
     const pose = {point, y, yaw: getFacingYaw(landmark, water, point, yaw)};
-    const recession = Math.min(1, projection.projectPoint([point[0], y, point[1]]).scale / FULL_SIZE_MAGNIFICATION) ** 0.6;
+    const distanceFactor = (projection.projectPoint([point[0], y, point[1]]).scale / FULL_SIZE_MAGNIFICATION) ** 0.6;
+    const recession = Math.min(1, distanceFactor, Math.sqrt(USUAL_MAX_SCALE / object.scale));
     return SIZE_FACTORS.map(factor => ({
       placement: fitLandmark(sized, pose, {width: slot.size.width * factor * recession, height: slot.size.height * factor * recession}, projection),
       cost: cost + (1 - factor) * COST_WEIGHTS.shrinkage,

@@ -9,6 +9,7 @@ import type {DistantRange} from '@veduta/painter/models/world/worldSchema';
 
 /** How far each row of a relief rises above the horizon, in view units, from the nearest row back. */
 const ROW_RISES: Record<Terrain['relief'], readonly number[]> = {flat: [], hills: [3, 8], mountains: [8, 30]};
+const MAX_RISE = 88;
 /** Each row lies this many times as far away as the one before it. */
 const ROW_DISTANCE_RATIO = 1.45;
 
@@ -32,7 +33,7 @@ export function listRanges({town, shot, water, random, placements}: WorldBuilder
   return rises.flatMap((rise, rowIndex) => {
     const rowDistance = firstDistance * ROW_DISTANCE_RATIO ** rowIndex;
     const unitsPerViewUnit = rowDistance / lens.focalLength;
-    const maxRise = getViewHeight(MAX_LANDMARK_TOP) - lens.shift;
+    const maxRise = Math.min(MAX_RISE, getViewHeight(MAX_LANDMARK_TOP) - lens.shift);
     return random.shuffleItems([1, 0.8, 0.62]).flatMap((factor, index) => {
       const x = ((index - 1) * 52 + random.nextBetween(-12, 12)) * unitsPerViewUnit;
       if (town.terrain.coast && water.sample(x, -rowDistance) < 0) return [];

@@ -36,8 +36,8 @@ const RIVER_WIDTH = 44;
 const BACKDROP_DISTANCE = 720;
 const TOWN_DISTANCE = 400;
 /** In view units. */
-const LANDMARK_WIDTHS = {enclosed: 84, open: 106, bridge: 165, backdrop: 210};
-const CENTERPIECE_HEIGHT = 96;
+const LANDMARK_WIDTHS = {enclosed: 84, open: 112, bridge: 165, backdrop: 210};
+const CENTERPIECE_HEIGHT = 88;
 /** A bridge is turned further, so that it recedes and its towers grow. */
 const BRIDGE_TURN = 20;
 
@@ -49,7 +49,8 @@ function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
-  const standingWidth = street.plan.openSide || street.plan.halfWidth > 12 ? LANDMARK_WIDTHS.open : LANDMARK_WIDTHS.enclosed;
+  const isLow = subject.size.height < 0.75 * subject.size.width;
+  const standingWidth = street.plan.openSide || street.plan.halfWidth > 12 || isLow ? LANDMARK_WIDTHS.open : LANDMARK_WIDTHS.enclosed;
   const size = {width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : standingWidth, height: subject.reference.type === 'landmark' ? Infinity : CENTERPIECE_HEIGHT};
   const gap = FORECOURT_DEPTH + (needsWater(landmark) && !isBridge(landmark) ? SITE_WATER_WIDTH : 0);
   const fitBehindGap = (reach: number): LandmarkPlacement => fitLandmarkAt(subject, {point: [endX, endZ - gap - reach], y, yaw}, size, viewX, projection);

@@ -56,16 +56,16 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
     builder.addObject({type: 'fixture', id: 'bladeSign'}, point, {
       y: builder.getHeight(...point) + random.nextBetween(3.6, 5),
       yaw: -side * 90,
-      scale: random.nextBetween(1.9, 2.4),
+      scale: random.nextBetween(1.5, 2),
     });
   }
 }
 
-/** Hangs garlands from facade to facade. A street with an open side has them along that side. */
+/** Hangs garlands from facade to facade. A street with an open side has them along the other side's curb. */
 function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, lastDistance: number): void {
   const {halfWidth, openSide, eyeHeight} = street.plan;
   const size = openSide ? {width: GARLAND_SPACING, height: 4.4} : {width: 2 * halfWidth, height: eyeHeight + 2.4 + halfWidth * 0.12};
-  const offset = openSide ? street.quayOffset - street.side * 0.9 : 0;
+  const offset = openSide ? -street.side * (street.plan.curb + 0.5) : 0;
   for (const [index, distance] of street.listDistances(21, GARLAND_SPACING).entries()) {
     if (distance > lastDistance) return;
     const heading = getHeading(getTangent(street.getLine(offset, distance - 1, distance + 1), 0));
