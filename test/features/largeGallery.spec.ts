@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 
-import {addToDate, toDeviceDate} from '@veduta/app/utils/calendar';
-import {buildSceneOn} from '@veduta/domain/testing/buildScene';
+import {buildScene} from '@veduta/domain/testing/buildScene';
 import {expect, test} from '@veduta/test/harness/fixtures';
 
 const SCENE_COUNT = 5000;
-const SCENES_PER_DAY = 4;
+const SCENE_INTERVAL_MS = 6 * 3600 * 1000;
 const MIN_VISIBLE_TILE_COUNT = 6;
 const MAX_MOUNTED_TILE_COUNT = 100;
 
@@ -13,8 +12,7 @@ const MAX_MOUNTED_TILE_COUNT = 100;
 const getTiles = app => app.screen.locator('button[aria-label^="Miniature scene"]');
 
 test.beforeEach(async ({app, page}) => {
-  const today = toDeviceDate(new Date());
-  const scenes = Array.from({length: SCENE_COUNT}, (_, index) => buildSceneOn(addToDate(today, {days: -Math.floor(index / SCENES_PER_DAY)})));
+  const scenes = Array.from({length: SCENE_COUNT}, (_, index) => buildScene({createdAt: new Date(Date.now() - index * SCENE_INTERVAL_MS).toISOString()}));
   const jpeg = await sharp({create: {width: 9, height: 16, channels: 3, background: 'navy'}})
     .jpeg()
     .toBuffer();
