@@ -1,12 +1,10 @@
 import {deleteAllScenes, deleteScene, isDeletionPending, sendPendingDeletes, sendPendingDeletion, type DeletionScope} from '@veduta/app/scenes/deletion';
-import {createFileMaintenance} from '@veduta/app/scenes/fileMaintenance';
-import type {SceneFiles} from '@veduta/app/scenes/files';
+import {createFileMaintenance, type SceneFiles} from '@veduta/app/scenes/files';
 import {cancelJob, sendPendingCancels, submitJob, type CancelOutcome, type JobSubmission} from '@veduta/app/scenes/jobs';
-import {startPolling} from '@veduta/app/scenes/polling';
 import type {SceneRecords} from '@veduta/app/scenes/records';
 import {isJobOpen, type SceneJob} from '@veduta/app/scenes/schemas';
 import {openSceneState, type PendingDeletion, type SceneNotice, type SceneState, type SceneStateDependencies} from '@veduta/app/scenes/state';
-import {createSceneSync} from '@veduta/app/scenes/sync';
+import {createSceneSync, startPolling} from '@veduta/app/scenes/sync';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 import {createSerialTask} from '@veduta/app/utils/serialTask';
 import type {Clock} from '@veduta/domain/time';
@@ -60,8 +58,9 @@ function watchCreditChanges({jobs, notices}: SceneState, onCreditsChanged: () =>
 
 export async function openSceneLibrary({api, clock, files, logger, storage, onCreditsChanged}: SceneLibraryDependencies): Promise<SceneLibrary> {
   const state = await openSceneState({api, files, logger, storage});
+  const {records, sceneFiles, usage} = state;
   const dependencies = {api, clock, logger, state};
-  const maintainFiles = createFileMaintenance({files, logger, state});
+  const maintainFiles = createFileMaintenance({files, logger, records, sceneFiles, usage});
   const sendPendingCommands = createSerialTask(async () => {
     await sendPendingCancels(dependencies);
     await sendPendingDeletes(dependencies);
@@ -89,13 +88,13 @@ export async function openSceneLibrary({api, clock, files, logger, storage, onCr
   }
 
   return {
-    records: state.records,
+    records,
     jobs: state.jobs,
     deletion: state.deletion,
     notices: state.notices,
-    findFileUri: state.sceneFiles.findFileUri,
-    loadFileUri: state.sceneFiles.loadFileUri,
-    subscribeToFiles: state.sceneFiles.subscribeToFiles,
+    findFileUri: sceneFiles.findFileUri,
+    loadFileUri: sceneFiles.loadFileUri,
+    subscribeToFiles: sceneFiles.subscribeToFiles,
     syncScenes,
     watchScenes() {
       const stopCallbacks = [watchCreditChanges(state, onCreditsChanged), startPolling({logger, state, syncScenes})];
@@ -116,7 +115,7 @@ export async function openSceneLibrary({api, clock, files, logger, storage, onCr
       runInBackground('Dismissing a notice', update);
     },
     markSceneOpened(sceneId) {
-      const update = state.usage.updateState(({openedAtMs}) => ({openedAtMs: {...openedAtMs, [sceneId]: clock.now().getTime()}}));
+      const update = usage.updateState(({openedAtMs}) => ({openedAtMs: {...openedAtMs, [sceneId]: clock.now().getTime()}}));
       runInBackground('Recording scene usage', update);
     },
     async deleteScene(sceneId) {
