@@ -10,12 +10,15 @@ test.use({locale: 'de-DE', painterMode: 'quick'});
 
 test.afterEach(({app}) => app.sendRequest('POST', WEATHER_CONTROLS_PATH, DEFAULT_WEATHER_CONTROLS));
 
+/** One tour serves every check, so a failure must not hide the later ones. */
+const softExpect = expect.configure({soft: true, timeout: 5000});
+
 async function listScreenNames() {
   const fileNames = await readdir(new URL('../../app/components/screens', import.meta.url));
   return fileNames.flatMap(fileName => /^(\w+)Screen\.tsx$/.exec(fileName)?.[1] ?? []);
 }
 
-test('every screen passes axe, has full-size targets and fits German on the smallest phone', async ({app, page}) => {
+test('every screen is accessible in German on the smallest phone', async ({app, page}) => {
   test.slow();
   await page.goto('/');
   await app.panel.getByRole('radio', {name: '320 × 568'}).click();
@@ -25,8 +28,8 @@ test('every screen passes axe, has full-size targets and fits German on the smal
   const tour = new ScreenTour(app, page, screenName =>
     test.step(screenName, async () => {
       await expectNoSeriousViolations(page);
-      await expect.poll(() => listSmallTargets(page)).toEqual([]);
-      await expect.poll(() => listUnfitTexts(page)).toEqual([]);
+      await softExpect.poll(() => listSmallTargets(page)).toEqual([]);
+      await softExpect.poll(() => listUnfitTexts(page)).toEqual([]);
       inspectedNames.push(screenName);
     }),
   );
