@@ -75,7 +75,8 @@ export function chooseView(views: readonly View[], phrase: WeatherPhrase, histor
   }
   const suitedViews = listSuitedViews(phrase);
   const candidates = views.filter(view => view !== 'aerial');
-  return sortByDescendingScore(candidates, view => getAge(history, image => image.view === view) * (suitedViews.includes(view) ? SUITED_WEATHER_WEIGHT : 1))[0];
+  const [nextView = 'town'] = sortByDescendingScore(candidates, view => getAge(history, image => image.view === view) * (suitedViews.includes(view) ? SUITED_WEATHER_WEIGHT : 1));
+  return nextView;
 }
 
 /** Chooses the landmarks of an image whose request names none, the leading one first. `rankedIds` has the order of `SceneChoices.landmarks`. */

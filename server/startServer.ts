@@ -49,7 +49,7 @@ export interface RunningServer {
 async function createApiContext(context: ServerContext, apiServices: ApiServices): Promise<ApiContext> {
   const {settings, clock, database} = context;
   const fileLinks = createFileLinks(await loadFileLinkSecret(database), settings.FILE_LINK_TTL_SECONDS, clock);
-  return {...context, ...apiServices, fileLinks, weatherCache: createWeatherCache(clock)};
+  return {...context, ...apiServices, fileLinks, weatherCache: createWeatherCache()};
 }
 
 /** The composition root: migrates the database, then starts the parts that `settings.ROLE` selects. */

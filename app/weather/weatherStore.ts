@@ -8,6 +8,7 @@ import type {PreferenceStore} from '@veduta/app/storage/preferences';
 import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
 import {openSnapshotStorage, type SnapshotsByCityId} from '@veduta/app/weather/snapshotStorage';
 import {datasetStatusSchema, getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+import {mergeSnapshots} from '@veduta/domain/weather/mergeSnapshots';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -54,6 +55,11 @@ export async function openWeatherStore({api, cities, clock, logger, preferences,
     return [id, place.id, coordinates.lat, coordinates.lon, preferences.getState().language].join('/');
   }
 
+  function findSnapshot(city: City): WeatherSnapshot | undefined {
+    const entry = snapshots.getState()[city.id];
+    return entry?.placeId === city.place.id ? entry.snapshot : undefined;
+  }
+
   function isStale(city: City): boolean {
     const entry = snapshots.getState()[city.id];
     return entry?.requestKey !== getRequestKey(city) || entry.staleAtMs <= clock.now().getTime();
@@ -68,7 +74,7 @@ export async function openWeatherStore({api, cities, clock, logger, preferences,
     if (storedCity && getRequestKey(storedCity) === requestKey) {
       // Taking the earlier time keeps a phone whose clock is behind from postponing the refresh.
       const staleAtMs = Math.min(Date.parse(snapshot.fetchedAt), clock.now().getTime()) + getMaxAgeMs(snapshot);
-      await snapshots.saveEntry(city.id, {snapshot, placeId: city.place.id, requestKey, staleAtMs});
+      await snapshots.saveEntry(city.id, {snapshot: mergeSnapshots(findSnapshot(city), snapshot), placeId: city.place.id, requestKey, staleAtMs});
     }
   }
 
@@ -91,10 +97,7 @@ export async function openWeatherStore({api, cities, clock, logger, preferences,
   return {
     snapshots,
     requests,
-    findSnapshot(city) {
-      const entry = snapshots.getState()[city.id];
-      return entry?.placeId === city.place.id ? entry.snapshot : undefined;
-    },
+    findSnapshot,
     refreshCity,
     async refreshCityIfStale(city) {
       if (isStale(city)) await refreshCity(city);

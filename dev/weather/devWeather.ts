@@ -21,11 +21,12 @@ function createFakeWeather(clock: Clock): DevWeather {
 
   return {
     provider: {
-      async fetchSnapshot({place}, consumeQuota) {
-        await consumeQuota();
-        if (controls.isOffline) throw new ApiError('weather_unavailable', 'The fake weather provider is switched offline.');
-        return buildSampleSnapshot(place, controls, clock.now());
-      },
+      fetchSnapshot: ({place}, meterCall) =>
+        meterCall('weather', () =>
+          controls.isOffline
+            ? Promise.reject(new ApiError('weather_unavailable', 'The fake weather provider is switched offline.'))
+            : Promise.resolve(buildSampleSnapshot(place, controls, clock.now())),
+        ),
     },
     registerRoutes(api, {weatherCache}) {
       api.get(WEATHER_CONTROLS_PATH, PUBLIC_ROUTE, () => ({controls}));

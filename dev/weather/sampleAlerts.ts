@@ -27,6 +27,8 @@ export function buildSampleAlert(severity: AlertSeverity, index: number, timezon
     severity,
     source: 'Sample Weather Service',
     effective: formatOffsetTime(effective, timezone),
+    onset: null,
+    hasDescriptionFailed: false,
     expires: formatOffsetTime(addHours(effective, ALERT_DURATION_HOURS), timezone),
     detailsUrl: 'https://example.com/sample-alert',
   };

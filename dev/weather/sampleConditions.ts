@@ -3,11 +3,14 @@ import {getPosition} from 'suncalc';
 
 import type {SampleSite} from '@veduta/dev/weather/sampleSite';
 import type {ConditionPreset} from '@veduta/dev/weather/weatherControls';
-import type {ConditionCode} from '@veduta/domain/weather/conditionCodes';
-import type {Conditions} from '@veduta/domain/weather/snapshot';
+import {type ConditionCode, getConditionTraits} from '@veduta/domain/weather/conditionCodes';
+import {type Conditions, type ObservationDetails, PRESSURE_TRENDS} from '@veduta/domain/weather/snapshot';
 
 const NORTHERN_MIDSUMMER_MS = Date.parse('2026-07-20');
 const WARMEST_SOLAR_HOUR = 15;
+const GUST_FACTOR = 1.7;
+const CLEAR_VISIBILITY_METERS = 28_000;
+const OBSCURED_VISIBILITY_METERS = {fog: 300, haze: 4000};
 /** Moisture runs from about 0 to 1. It is the cloud cover, and precipitation falls above this value. */
 const MIN_PRECIPITATION_MOISTURE = 0.8;
 
@@ -79,7 +82,26 @@ export function sampleConditions(site: SampleSite, instant: Date, preset: Preset
     feelsLike: roundToHundredths(temp + (temp - 20) / 10 - sky.windSpeed / 20),
     isDaylight: sunAltitudeDegrees > 0,
     windDirection: Math.round(225 + 90 * sampleWave(instant.getTime() / millisecondsInHour, 71, site.seed)),
+    windGust: Math.round(sky.windSpeed * GUST_FACTOR),
     humidity: roundToHundredths(0.42 + 0.5 * sky.cloudCover),
     uvIndex: Math.round((Math.max(sunAltitudeDegrees, 0) / 8) * (1 - 0.7 * sky.cloudCover)),
+  };
+}
+
+function samplePressure({cloudCover}: Conditions): number {
+  return roundToHundredths(1026 - 24 * cloudCover);
+}
+
+/** `laterConditions` are those of a few hours ahead, from which the pressure trend follows. */
+export function sampleObservationDetails(conditions: Conditions, laterConditions: Conditions): ObservationDetails {
+  const {conditionCode, humidity, precipIntensity, temp} = conditions;
+  const {sky} = getConditionTraits(conditionCode);
+  const pressure = samplePressure(conditions);
+  const trendSign = Math.sign(Math.round(samplePressure(laterConditions) - pressure));
+  return {
+    dewPoint: humidity === null ? null : roundToHundredths(temp - 20 * (1 - humidity)),
+    pressure,
+    pressureTrend: PRESSURE_TRENDS[trendSign + 1],
+    visibility: sky ? OBSCURED_VISIBILITY_METERS[sky] : Math.round(CLEAR_VISIBILITY_METERS / (1 + precipIntensity)),
   };
 }

@@ -1,9 +1,12 @@
+import type {PrecipitationForm} from '@veduta/domain/weather/snapshot';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 /** What a code says about the sky and the kind of precipitation. Most codes name only one of them, or neither. */
 export interface ConditionTraits {
   sky?: 'fog' | 'haze';
   precipitation?: Exclude<WeatherPhrase['precipitation'], 'none'>;
+  /** Omitted for liquid rain, and where `precipitation` names the form. */
+  form?: PrecipitationForm;
 }
 
 /** WeatherKit's 34 condition codes. */
@@ -38,10 +41,10 @@ const CONDITION_TRAITS = {
   BlowingSnow: {precipitation: 'snow'},
   Blizzard: {precipitation: 'snow'},
   Sleet: {precipitation: 'sleet'},
-  WintryMix: {precipitation: 'sleet'},
-  FreezingDrizzle: {precipitation: 'sleet'},
-  FreezingRain: {precipitation: 'sleet'},
-  Hail: {precipitation: 'sleet'},
+  WintryMix: {precipitation: 'sleet', form: 'mix'},
+  FreezingDrizzle: {precipitation: 'sleet', form: 'freezingRain'},
+  FreezingRain: {precipitation: 'sleet', form: 'freezingRain'},
+  Hail: {precipitation: 'sleet', form: 'hail'},
 } satisfies Record<string, ConditionTraits>;
 
 export type ConditionCode = keyof typeof CONDITION_TRAITS;
@@ -73,4 +76,11 @@ export function parseConditionCode(code: string): ConditionCode | null {
 export function getConditionTraits(code: string): ConditionTraits {
   const knownCode = parseConditionCode(code);
   return knownCode ? CONDITION_TRAITS[knownCode] : {};
+}
+
+/** Returns null for a code that names no precipitation. */
+export function getConditionForm(code: string): PrecipitationForm | null {
+  const {form, precipitation} = getConditionTraits(code);
+  if (!precipitation) return null;
+  return form ?? (precipitation === 'snow' || precipitation === 'sleet' ? precipitation : 'rain');
 }

@@ -17,9 +17,9 @@ test('drops the minutes and hours that have passed', () => {
 
 test('takes today from the third day of a snapshot that is two days old', () => {
   const snapshot = buildSnapshot({fetchedAt: '2022-11-18T09:34:00-07:00'});
-  snapshot.daily[2] = {...snapshot.daily[2], high: 10, low: -6};
+  snapshot.daily[2] = {...snapshot.daily[2], high: 20, low: -6};
   const forecast = getForecast(snapshot, new Date('2022-11-20T16:00:00Z'));
-  expect(forecast).toMatchObject({today: {high: 10, low: -6}, sunrise: '2022-11-20T07:00:00-07:00', minutes: [], minutesStatus: 'failed'});
+  expect(forecast).toMatchObject({today: {high: 20, low: -6}, sunrise: '2022-11-20T07:00:00-07:00', minutes: [], minutesStatus: 'failed'});
 });
 
 test('has no today once every day has passed', () => {
@@ -52,7 +52,42 @@ test('localTime is the same instant as now, at any age', () => {
   );
 });
 
+test('calls a two-day-old snapshot outdated although it has hours left', () => {
+  const snapshot = buildSnapshot({hourly: [buildHour('2027-04-16T14:00:00+02:00')]});
+  expect(ageByMinutes(snapshot, 48 * 60).conditionsSource).toBe('outdated');
+});
+
+describe('today', () => {
+  const rainyDay = buildDay('2027-04-14T00:00:00+02:00', {conditionCode: 'Rain', precipChance: 0.9, precipAmount: 8});
+
+  test('is dry once every remaining hour is', () => {
+    const {today} = ageByMinutes(buildSnapshot({fetchedAt: '2027-04-14T19:30:00+02:00', daily: [rainyDay]}), 0);
+    expect(today).toMatchObject({conditionCode: 'MostlyClear', precipChance: 0, precipAmount: 0});
+  });
+
+  test('has a range that includes the current temperature at any age', () => {
+    const property = fc.property(fc.integer({min: -30, max: 45}), fc.nat(47 * 60), (observedTemp, minuteCount) => {
+      const {temp, today} = ageByMinutes(buildSnapshot({temp: observedTemp}), minuteCount);
+      return today.low <= temp && temp <= today.high;
+    });
+    fc.assert(property);
+  });
+});
+
+test.each([
+  [-3, true],
+  [6, undefined],
+])('after snowfall and five hours at %d °C, hasLyingSnow is %s', (temp, expected) => {
+  const hourly = buildSnapshot().hourly.map((hour, index) => (index < 2 ? {...hour, temp: -1, snowfallAmount: 15} : {...hour, temp}));
+  expect(ageByMinutes(buildSnapshot({hourly}), 7 * 60).phrase.hasLyingSnow).toBe(expected);
+});
+
 describe('alerts', () => {
+  test('that are in force precede a more severe one that starts later', () => {
+    const alerts = [buildAlert({id: 'later', severity: 'extreme', onset: '2027-04-15T20:00:00+02:00'}), buildAlert({id: 'inForce'})];
+    expect(ageByMinutes(buildSnapshot({alerts}), 0).alerts.map(alert => alert.id)).toEqual(['inForce', 'later']);
+  });
+
   test('expire', () => {
     const snapshot = buildSnapshot({alerts: [buildAlert({expires: '2027-04-14T14:10:00+02:00'})]});
     expect(ageByMinutes(snapshot, 4).alerts).toHaveLength(1);

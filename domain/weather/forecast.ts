@@ -1,57 +1,72 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
 import type {SceneWeather} from '@veduta/domain/scene';
-import {type OffsetTime, toOffsetOf} from '@veduta/domain/time';
+import {getLocalDate, type OffsetTime, toOffsetOf} from '@veduta/domain/time';
+import {listActiveAlerts} from '@veduta/domain/weather/alerts';
 import {derivePhrase} from '@veduta/domain/weather/derivePhrase';
+import {hasLyingSnow} from '@veduta/domain/weather/lyingSnow';
+import {describeRestOfDay, widenTempRange} from '@veduta/domain/weather/reconcileDay';
 import {
-  ALERT_SEVERITIES,
   type Conditions,
+  conditionsSchema,
   type DayPoint,
   getSnapshotAgeMs,
-  type HourPoint,
+  type ObservationDetails,
   SNAPSHOT_MAX_AGE_MS,
-  type WeatherAlert,
   type WeatherSnapshot,
 } from '@veduta/domain/weather/snapshot';
-import {dropPastDays, dropPastHours, dropPastMinutes} from '@veduta/domain/weather/timeSeries';
+import {dropPastDays, dropPastHours, dropPastMinutes, findDayAt, findHourAt, getSunTimes, listDayPoints, splitHours} from '@veduta/domain/weather/timeSeries';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 const OBSERVATION_MAX_AGE_MS = millisecondsInHour;
+/** An older hourly forecast is too uncertain to stand for the current conditions. */
+const HOURLY_CONDITIONS_MAX_AGE_MS = 48 * millisecondsInHour;
 
-/** A snapshot as it applies at one moment. Past points and expired alerts are gone, and the most severe alert is first. */
+const NO_OBSERVATION_DETAILS: ObservationDetails = {dewPoint: null, pressure: null, pressureTrend: null, visibility: null};
+
+/** A snapshot as it applies at one moment. Past points and expired alerts are gone, and today's precipitation is that of its remaining hours. */
 export interface Forecast extends WeatherSnapshot {
   /** That moment, with the city's UTC offset. */
   localTime: OffsetTime;
   /**
    * Where the top-level conditions come from: the `observation` during the snapshot's first hour, then its `hourly` forecast.
-   * Once the hours run out they are the `outdated` observation, which must not be presented as current.
+   * After two days, or without the hour, they are the `outdated` observation, which must not be presented as current.
    */
   conditionsSource: 'observation' | 'hourly' | 'outdated';
-  /** Null when every day of the snapshot has passed. */
+  /** Null when the snapshot lacks the current day. */
   today: DayPoint | null;
   phrase: WeatherPhrase;
 }
 
-function listActiveAlerts(alerts: WeatherAlert[], now: Date): WeatherAlert[] {
-  return alerts
-    .filter(alert => Date.parse(alert.expires) > now.getTime())
-    .sort((first, second) => ALERT_SEVERITIES.indexOf(second.severity) - ALERT_SEVERITIES.indexOf(first.severity));
+function selectConditions(snapshot: WeatherSnapshot, now: Date): Conditions & ObservationDetails & Pick<Forecast, 'conditionsSource'> {
+  const ageMs = getSnapshotAgeMs(snapshot, now);
+  if (ageMs < OBSERVATION_MAX_AGE_MS) return {...snapshot, conditionsSource: 'observation'};
+  const currentHour = findHourAt(snapshot.hourly, now);
+  if (!currentHour || ageMs >= HOURLY_CONDITIONS_MAX_AGE_MS) return {...snapshot, conditionsSource: 'outdated'};
+  return {...conditionsSchema.parse(currentHour), ...NO_OBSERVATION_DETAILS, conditionsSource: 'hourly'};
 }
 
-function selectConditions(snapshot: WeatherSnapshot, currentHour: HourPoint | undefined, now: Date): Conditions & Pick<Forecast, 'conditionsSource'> {
-  if (getSnapshotAgeMs(snapshot, now) < OBSERVATION_MAX_AGE_MS) return {...snapshot, conditionsSource: 'observation'};
-  if (!currentHour) return {...snapshot, conditionsSource: 'outdated'};
-  const {time: _time, precipChance: _precipChance, ...conditions} = currentHour;
-  return {...conditions, conditionsSource: 'hourly'};
+/** Makes each remaining day agree with its hours and with the observation. */
+function listReconciledDays(snapshot: WeatherSnapshot, now: Date): DayPoint[] {
+  const temperatures = [...snapshot.pastHours, ...snapshot.hourly, {time: snapshot.fetchedAt, temp: snapshot.temp}];
+  const hourly = dropPastHours(snapshot.hourly, now);
+  return dropPastDays(snapshot.daily, now).map(providedDay => {
+    const temps = listDayPoints(temperatures, providedDay).map(({temp}) => temp);
+    const day = widenTempRange(providedDay, temps);
+    if (Date.parse(day.time) > now.getTime()) return day;
+    const remainingHours = hourly.filter(hour => getLocalDate(hour.time) <= getLocalDate(day.time));
+    return describeRestOfDay(day, remainingHours);
+  });
 }
 
 /** Ages `snapshot` to `now`, which may be in the future for a widget timeline or a reminder. */
 export function getForecast(snapshot: WeatherSnapshot, now: Date): Forecast {
   const minutes = dropPastMinutes(snapshot.minutes, now);
-  const hourly = dropPastHours(snapshot.hourly, now);
-  const daily = dropPastDays(snapshot.daily, now);
-  const today = daily[0] ?? null;
-  const conditions = selectConditions(snapshot, hourly[0], now);
+  const {pastHours, hourly} = splitHours([...snapshot.pastHours, ...snapshot.hourly], now);
+  const daily = listReconciledDays(snapshot, now);
+  const today = findDayAt(daily, now);
+  const conditions = selectConditions(snapshot, now);
+  const phrase = derivePhrase(conditions, snapshot.daily, now);
   // An alert may have been issued since, so an old empty list is not an all-clear.
   const areAlertsStale = snapshot.alertsStatus === 'available' && getSnapshotAgeMs(snapshot, now) > SNAPSHOT_MAX_AGE_MS;
 
@@ -59,10 +74,10 @@ export function getForecast(snapshot: WeatherSnapshot, now: Date): Forecast {
     ...snapshot,
     ...conditions,
     localTime: toOffsetOf(now, hourly[0]?.time ?? today?.endTime ?? snapshot.fetchedAt),
-    phrase: derivePhrase(conditions, snapshot.daily, now),
+    phrase: hasLyingSnow(pastHours) ? {...phrase, hasLyingSnow: true} : phrase,
     today,
-    sunrise: today?.sunrise ?? null,
-    sunset: today?.sunset ?? null,
+    ...getSunTimes(daily, now),
+    pastHours,
     hourly,
     daily,
     minutes,
@@ -74,10 +89,13 @@ export function getForecast(snapshot: WeatherSnapshot, now: Date): Forecast {
 
 /** Lists the moments after `now` at which the conditions or the day of `getForecast` change. From the last one on, the conditions are outdated. */
 export function listForecastChanges(snapshot: WeatherSnapshot, now: Date): Date[] {
-  const conditionEndsMs = [Date.parse(snapshot.fetchedAt) + OBSERVATION_MAX_AGE_MS, ...snapshot.hourly.map(hour => Date.parse(hour.time) + millisecondsInHour)];
+  const fetchedAtMs = Date.parse(snapshot.fetchedAt);
+  const hourEndsMs = snapshot.hourly.map(hour => Date.parse(hour.time) + millisecondsInHour);
+  const conditionEndsMs = [fetchedAtMs + OBSERVATION_MAX_AGE_MS, ...hourEndsMs];
+  const lastChangeMs = Math.min(Math.max(...conditionEndsMs), fetchedAtMs + HOURLY_CONDITIONS_MAX_AGE_MS);
   // In a zone such as India's, a day ends between two forecast hours.
-  const dayEndsMs = snapshot.daily.map(day => Date.parse(day.endTime)).filter(endMs => endMs < Math.max(...conditionEndsMs));
-  const changesMs = [...new Set([...conditionEndsMs, ...dayEndsMs])].filter(changeMs => changeMs > now.getTime());
+  const dayEndsMs = snapshot.daily.map(day => Date.parse(day.endTime));
+  const changesMs = [...new Set([...conditionEndsMs, ...dayEndsMs, lastChangeMs])].filter(changeMs => changeMs > now.getTime() && changeMs <= lastChangeMs);
   return changesMs.sort((first, second) => first - second).map(changeMs => new Date(changeMs));
 }
 

@@ -24,6 +24,7 @@ describe('with minute data', () => {
     ['the start, to five minutes', index => index >= 23, {kind: 'starting', minuteCount: 25}],
     ['an imminent start, to the minute', index => index >= 2, {kind: 'starting', minuteCount: 2}],
     ['the end', index => index < 41, {kind: 'stopping', minuteCount: 40}],
+    ['no end for one last dry minute', index => index < 59, {kind: 'continuing'}],
     ['no end for a two-minute pause', index => index < 10 || index > 11, {kind: 'continuing'}],
   ])('reports %s', (_name, isWet, expected) => {
     expect(getOutlookAfter(0, {minutes: addRain(minutes, isWet)})).toEqual({form: 'rain', ...expected});
@@ -37,8 +38,12 @@ describe('with minute data', () => {
     expect(getOutlookAfter(0, {minutes: addRain(minutes, () => true, {precipChance: 0.15, precipIntensity: 0.3})}).kind).toBe('dry');
   });
 
-  test('calls it snow below freezing', () => {
-    expect(getOutlookAfter(0, {temp: -4, minutes: addRain(minutes, index => index > 10)}).form).toBe('snow');
+  test('is not dry above an hour that shows rain', () => {
+    expect(getOutlookAfter(0, {hourly: addRain(hourly, () => true, {conditionCode: 'Rain', precipChance: 0.38})}).kind).toBe('possible');
+  });
+
+  test('calls an unnamed form snow below freezing', () => {
+    expect(getOutlookAfter(0, {hourly: hourly.map(hour => ({...hour, temp: -4})), minutes: addRain(minutes, index => index > 10)}).form).toBe('snow');
   });
 
   test('does not promise a dry hour from half an hour of data', () => {
@@ -50,23 +55,6 @@ describe('with minute data', () => {
   });
 });
 
-describe('in a region without minute data', () => {
-  const region = {minutes: [], minutesStatus: 'unsupported'};
-
-  test.each([
-    ['twelve dry hours', index => index > 12, {kind: 'dryForHours'}],
-    ['twelve wet hours', () => true, {kind: 'continuingForHours'}],
-    ['the first wet hour', index => index >= 3, {kind: 'startingAtHour', time: '2027-04-14T17:00:00+02:00'}],
-    ['the first dry hour', index => index < 2, {kind: 'stoppingAtHour', time: '2027-04-14T16:00:00+02:00'}],
-  ])('reports %s', (_name, isWet, expected) => {
-    expect(getOutlookAfter(0, {...region, hourly: addRain(hourly, isWet)})).toEqual({form: 'rain', ...expected});
-  });
-
-  test('is not dry while rain is observed', () => {
-    expect(getOutlookAfter(0, {...region, conditionCode: 'Rain', precipIntensity: 1}).kind).toBe('stoppingAtHour');
-  });
-
-  test('is unknown for a snapshot that is an hour old', () => {
-    expect(getOutlookAfter(60, region)).toEqual({kind: 'unknown'});
-  });
+test('says nothing about a region without minute data', () => {
+  expect(getOutlookAfter(0, {minutes: [], minutesStatus: 'unsupported'})).toEqual({kind: 'unsupported'});
 });

@@ -1,70 +1,52 @@
-import type {OffsetTime} from '@veduta/domain/time';
-import {getConditionTraits} from '@veduta/domain/weather/conditionCodes';
-import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
 import type {Forecast} from '@veduta/domain/weather/forecast';
-import type {Conditions, MinutePoint} from '@veduta/domain/weather/snapshot';
+import {getPrecipitationForm, isWetHour, isWetMinute} from '@veduta/domain/weather/precipitation';
+import type {MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
+import {findHourAt} from '@veduta/domain/weather/timeSeries';
 
-/** WeatherKit reports an intensity even for points that it expects to stay dry. */
-const MIN_EXPECTED_CHANCE = 0.4;
 /** A statement about the whole hour needs most of it; a cached snapshot may have fewer minutes left. */
 const MIN_MINUTE_COUNT = 45;
 /** A shorter dry interval does not count as the end of the precipitation. */
 const MIN_DRY_MINUTE_COUNT = 5;
 const MINUTE_ROUNDING_STEP = 5;
-export const OUTLOOK_HOUR_COUNT = 12;
 
-type PrecipitationForm = 'rain' | 'snow' | 'sleet';
-
-/** What the next-hour sentence says. The kinds that end in `Hour` or `Hours` come from the hourly forecast. */
+/** What the next-hour sentence says. `possible` means that the minutes are dry, but the current conditions or the hours are not. */
 export type Outlook =
-  | {kind: 'unknown'}
-  | {kind: 'dry' | 'continuing' | 'dryForHours' | 'continuingForHours'; form: PrecipitationForm}
-  | {kind: 'starting' | 'stopping'; form: PrecipitationForm; minuteCount: number}
-  | {kind: 'startingAtHour' | 'stoppingAtHour'; form: PrecipitationForm; time: OffsetTime};
-
-export function isPrecipitationExpected({precipChance, precipIntensity}: MinutePoint): boolean {
-  return precipIntensity > MIN_INTENSITY.measurable && precipChance >= MIN_EXPECTED_CHANCE;
-}
-
-function getPrecipitationForm({conditionCode, temp}: Conditions): PrecipitationForm {
-  const {precipitation} = getConditionTraits(conditionCode);
-  if (precipitation === 'snow' || precipitation === 'sleet') return precipitation;
-  return precipitation === undefined && temp <= 0 ? 'snow' : 'rain';
-}
+  | {kind: 'unsupported' | 'unknown'}
+  | {kind: 'dry' | 'possible' | 'continuing'; form: PrecipitationForm}
+  | {kind: 'starting' | 'stopping'; form: PrecipitationForm; minuteCount: number};
 
 function roundMinuteCount(minuteCount: number): number {
   return minuteCount < MINUTE_ROUNDING_STEP ? minuteCount : Math.round(minuteCount / MINUTE_ROUNDING_STEP) * MINUTE_ROUNDING_STEP;
 }
 
-function getMinuteOutlook(forecast: Forecast): Outlook {
-  const {minutes} = forecast;
-  const form = getPrecipitationForm(forecast);
-
-  const startIndex = minutes.findIndex(isPrecipitationExpected);
-  if (startIndex > 0) return {kind: 'starting', form, minuteCount: roundMinuteCount(startIndex)};
-
-  const stopIndex = minutes.findIndex((_minute, index) => !minutes.slice(index, index + MIN_DRY_MINUTE_COUNT).some(isPrecipitationExpected));
-  if (stopIndex > 0) return {kind: 'stopping', form, minuteCount: roundMinuteCount(stopIndex)};
-
-  if (minutes.length < MIN_MINUTE_COUNT) return {kind: 'unknown'};
-  return {kind: startIndex === 0 ? 'continuing' : 'dry', form};
+function findStopIndex(minutes: MinutePoint[]): number {
+  const lastIndex = minutes.length - MIN_DRY_MINUTE_COUNT;
+  return minutes.findIndex((_minute, index) => index <= lastIndex && !minutes.slice(index, index + MIN_DRY_MINUTE_COUNT).some(isWetMinute));
 }
 
-function getHourlyOutlook(forecast: Forecast): Outlook {
-  const [currentHour, ...laterHours] = forecast.hourly.slice(0, OUTLOOK_HOUR_COUNT + 1);
-  if (!currentHour || laterHours.length < OUTLOOK_HOUR_COUNT || forecast.conditionsSource !== 'observation') return {kind: 'unknown'};
-
-  const form = getPrecipitationForm(forecast);
-  if (forecast.phrase.precipitation !== 'none' || isPrecipitationExpected(currentHour)) {
-    const dryHour = laterHours.find(hour => !isPrecipitationExpected(hour));
-    return dryHour ? {kind: 'stoppingAtHour', form, time: dryHour.time} : {kind: 'continuingForHours', form};
-  }
-
-  const wetHour = laterHours.find(isPrecipitationExpected);
-  return wetHour ? {kind: 'startingAtHour', form: getPrecipitationForm(wetHour), time: wetHour.time} : {kind: 'dryForHours', form};
+export function getMinuteForm(forecast: Forecast, minute: MinutePoint): PrecipitationForm {
+  return minute.precipForm ?? getPrecipitationForm(findHourAt(forecast.hourly, new Date(minute.time)) ?? forecast);
 }
 
-/** Says when precipitation starts or stops: by the minute where the region has minute data, else by the hour. */
+function getDryOutlook(forecast: Forecast): Outlook {
+  const {hourly, minutes, minutesStatus, phrase} = forecast;
+  if (minutesStatus === 'failed' || minutes.length < MIN_MINUTE_COUNT) return {kind: 'unknown'};
+  const endMs = Math.max(...minutes.map(minute => Date.parse(minute.time)));
+  const wetHour = hourly.find(hour => Date.parse(hour.time) <= endMs && isWetHour(hour));
+  return {kind: wetHour || phrase.precipitation !== 'none' ? 'possible' : 'dry', form: getPrecipitationForm(wetHour ?? forecast)};
+}
+
+/** Says when precipitation starts or stops in the next hour. */
 export function getOutlook(forecast: Forecast): Outlook {
-  return forecast.minutesStatus === 'unsupported' ? getHourlyOutlook(forecast) : getMinuteOutlook(forecast);
+  const {minutes, minutesStatus} = forecast;
+  if (minutesStatus === 'unsupported') return {kind: 'unsupported'};
+  const startIndex = minutes.findIndex(isWetMinute);
+  const firstWetMinute = minutes[startIndex];
+  if (!firstWetMinute) return getDryOutlook(forecast);
+
+  const form = getMinuteForm(forecast, firstWetMinute);
+  if (startIndex > 0) return {kind: 'starting', form, minuteCount: roundMinuteCount(startIndex)};
+  const stopIndex = findStopIndex(minutes);
+  if (stopIndex > 0) return {kind: 'stopping', form, minuteCount: roundMinuteCount(stopIndex)};
+  return minutes.length < MIN_MINUTE_COUNT ? {kind: 'unknown'} : {kind: 'continuing', form};
 }

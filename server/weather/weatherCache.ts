@@ -1,23 +1,30 @@
-import type {Clock} from '@veduta/domain/time';
-import {getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
-import {createLoadingCache, type LoadingCache} from '@veduta/server/weather/loadingCache';
+import {gunzipSync, gzipSync} from 'node:zlib';
 
-/** An entry takes about 18 kB. */
-const MAX_ENTRY_COUNT = 2000;
+import {LRUCache} from 'lru-cache';
 
-/** Snapshots are cached as JSON text, so that a hit needs no serialization. */
+import {getMaxAgeMs, SNAPSHOT_RETENTION_MS, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
+
+/** An entry takes about 10 kB. */
+const MAX_ENTRY_COUNT = 4000;
+
+/** A snapshot is cached as its response body, so that a hit needs no serialization or compression. */
 export interface WeatherCacheEntry {
-  json: string;
-  expiresAtMs: number;
+  gzippedJson: Buffer;
+  fetchedAtMs: number;
+  maxAgeMs: number;
 }
 
 /** Shared by all devices. It is kept in memory because its keys are coordinates, which the server never stores. */
-export type WeatherCache = LoadingCache<WeatherCacheEntry>;
+export type WeatherCache = LRUCache<string, WeatherCacheEntry>;
 
-export function createWeatherCache(clock: Clock): WeatherCache {
-  return createLoadingCache({clock, maxEntryCount: MAX_ENTRY_COUNT, getTtlMs: entry => entry.expiresAtMs - clock.now().getTime()});
+export function createWeatherCache(): WeatherCache {
+  return new LRUCache({max: MAX_ENTRY_COUNT, ttl: SNAPSHOT_RETENTION_MS});
 }
 
 export function createCacheEntry(snapshot: WeatherSnapshot): WeatherCacheEntry {
-  return {json: JSON.stringify(weatherSnapshotSchema.parse(snapshot)), expiresAtMs: Date.parse(snapshot.fetchedAt) + getMaxAgeMs(snapshot)};
+  return {gzippedJson: gzipSync(JSON.stringify(weatherSnapshotSchema.parse(snapshot))), fetchedAtMs: Date.parse(snapshot.fetchedAt), maxAgeMs: getMaxAgeMs(snapshot)};
+}
+
+export function readCacheEntry({gzippedJson}: WeatherCacheEntry): WeatherSnapshot {
+  return JSON.parse(gunzipSync(gzippedJson).toString()) as WeatherSnapshot;
 }

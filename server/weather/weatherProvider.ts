@@ -11,10 +11,10 @@ export interface WeatherQuery {
   language: Language;
 }
 
+/** Charges one call to the day's budget and then sends it. It rejects without sending when the budget is spent. */
+export type CallMeter = <Result>(endpoint: string, sendCall: () => Promise<Result>) => Promise<Result>;
+
 export interface WeatherProvider {
-  /**
-   * Rejects with the `weather_unavailable` error when the service is slow, unreachable or refuses the request.
-   * It awaits `consumeQuota` before each metered call, and omits the call if that rejects.
-   */
-  fetchSnapshot(query: WeatherQuery, consumeQuota: () => Promise<void>): Promise<WeatherSnapshot>;
+  /** Rejects with the `weather_unavailable` error when the service is slow, unreachable or refuses the request. */
+  fetchSnapshot(query: WeatherQuery, meterCall: CallMeter): Promise<WeatherSnapshot>;
 }

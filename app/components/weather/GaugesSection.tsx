@@ -55,24 +55,28 @@ export function GaugesSection({conditions: {windSpeed, windDirection, humidity, 
       <MaxFontScaleContext value={MAX_FONT_SCALES.title}>
         <Row align="flex-start" gap={4}>
           <WindGauge windSpeed={windSpeed} windDirection={windDirection} />
-          <Gauge
-            title={intl.formatMessage({defaultMessage: 'Humidity', description: 'Title of a gauge; about 12 characters fit'})}
-            value={intl.formatNumber(humidity, {style: 'percent'})}
-            caption={intl.formatMessage(
-              {defaultMessage: '{level, select, low {Low} high {High} other {Moderate}}', description: 'Level of humidity'},
-              {level: getHumidityLevel(humidity)},
-            )}>
-            <ArcDial fraction={humidity} color="accent" />
-          </Gauge>
-          <Gauge
-            title={intl.formatMessage({defaultMessage: 'UV index', description: 'Title of a gauge'})}
-            value={intl.formatNumber(uvIndex)}
-            caption={intl.formatMessage(
-              {defaultMessage: '{level, select, low {Low} moderate {Moderate} high {High} veryHigh {Very high} other {Extreme}}', description: 'Level of the UV index'},
-              {level: getUvLevel(uvIndex)},
-            )}>
-            <ArcDial fraction={uvIndex / EXTREME_UV_INDEX} color="sun" />
-          </Gauge>
+          {humidity !== null && (
+            <Gauge
+              title={intl.formatMessage({defaultMessage: 'Humidity', description: 'Title of a gauge; about 12 characters fit'})}
+              value={intl.formatNumber(humidity, {style: 'percent'})}
+              caption={intl.formatMessage(
+                {defaultMessage: '{level, select, low {Low} high {High} other {Moderate}}', description: 'Level of humidity'},
+                {level: getHumidityLevel(humidity)},
+              )}>
+              <ArcDial fraction={humidity} color="accent" />
+            </Gauge>
+          )}
+          {uvIndex !== null && (
+            <Gauge
+              title={intl.formatMessage({defaultMessage: 'UV index', description: 'Title of a gauge'})}
+              value={intl.formatNumber(uvIndex)}
+              caption={intl.formatMessage(
+                {defaultMessage: '{level, select, low {Low} moderate {Moderate} high {High} veryHigh {Very high} other {Extreme}}', description: 'Level of the UV index'},
+                {level: getUvLevel(uvIndex)},
+              )}>
+              <ArcDial fraction={uvIndex / EXTREME_UV_INDEX} color="sun" />
+            </Gauge>
+          )}
         </Row>
       </MaxFontScaleContext>
     </Section>

@@ -7,7 +7,7 @@ import {CaptionText} from '@veduta/app/components/text';
 import {TEXT_STYLES} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
-import {isPrecipitationExpected} from '@veduta/domain/weather/outlook';
+import {isWetMinute} from '@veduta/domain/weather/precipitation';
 import {type MinutePoint, SNAPSHOT_MINUTE_COUNT} from '@veduta/domain/weather/snapshot';
 
 const BAND_HEIGHT = 22;
@@ -28,7 +28,7 @@ function getChartPosition(minuteCount: number): `${number}%` {
 }
 
 function MinuteBar({minute, index}: {minute: MinutePoint; index: number}): ReactElement {
-  const isWet = isPrecipitationExpected(minute);
+  const isWet = isWetMinute(minute);
   return (
     <Box
       width={getChartPosition(0.66)}

@@ -4,10 +4,8 @@ import Animated, {type SharedValue} from 'react-native-reanimated';
 
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText, CapitalsText, HeadingText} from '@veduta/app/components/text';
-import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow';
-import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {MinuteChart} from '@veduta/app/components/weather/MinuteChart';
-import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useIsScrolledPast, useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
 import {formatOutlook} from '@veduta/app/weather/formatOutlook';
@@ -28,17 +26,16 @@ interface NextHourSectionProps {
 /** While the sheet is collapsed it shows a one-line summary, which scrolling cross-fades into the heading of the chart. */
 export function NextHourSection({forecast, isRefreshing, scrollOffset, onExpand}: NextHourSectionProps): ReactElement {
   const intl = useIntl();
-  const formatter = useFormatter();
   const summaryStyle = useScrollFade(scrollOffset, SUMMARY_FADE);
   const headingStyle = useScrollFade(scrollOffset, HEADING_FADE);
   const isExpanded = useIsScrolledPast(scrollOffset, SUMMARY_FADE.hiddenAt);
 
   const outlook = getOutlook(forecast);
   const isUnknown = outlook.kind === 'unknown';
-  const sentence = isUnknown && isRefreshing ? intl.formatMessage(WEATHER_MESSAGES.checking) : formatOutlook(intl, formatter, outlook);
+  const sentence = isUnknown && isRefreshing ? intl.formatMessage(WEATHER_MESSAGES.checking) : formatOutlook(intl, outlook);
 
   return (
-    <Box background="surface" gap={6} padding={GUTTER} paddingBottom={forecast.minutesStatus === 'unsupported' ? 4 : GUTTER}>
+    <Box background="surface" gap={6} padding={GUTTER}>
       <Animated.View style={headingStyle}>
         <CapitalsText role="heading" color="textSecondary">
           {intl.formatMessage({defaultMessage: 'Next hour', description: 'Heading of the minute-by-minute precipitation'})}
@@ -46,13 +43,6 @@ export function NextHourSection({forecast, isRefreshing, scrollOffset, onExpand}
         <HeadingText>{sentence}</HeadingText>
       </Animated.View>
       {forecast.minutesStatus === 'available' && <MinuteChart minutes={forecast.minutes} />}
-      {forecast.minutesStatus === 'unsupported' && (
-        <DatasetStatusRow
-          icon="umbrella-outline"
-          title={intl.formatMessage({defaultMessage: 'By the minute', description: 'Name of the minute-by-minute precipitation chart'})}
-          status={intl.formatMessage(WEATHER_MESSAGES.notAvailable)}
-        />
-      )}
       {!isExpanded && (
         <Animated.View style={[{position: 'absolute', top: 0, left: 0, right: 0}, summaryStyle]}>
           <Touchable

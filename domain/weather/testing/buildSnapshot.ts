@@ -13,12 +13,15 @@ const CONDITIONS: Conditions = {
   isDaylight: true,
   windSpeed: 12,
   windDirection: 225,
+  windGust: 21,
   humidity: 0.55,
   uvIndex: 4,
 };
 
+const NO_PRECIPITATION = {precipChance: 0, precipForm: null, precipAmount: 0, snowfallAmount: 0};
+
 export function buildHour(time: string, overrides: Partial<HourPoint> = {}): HourPoint {
-  return {...CONDITIONS, time, precipChance: 0, ...overrides};
+  return {...CONDITIONS, ...NO_PRECIPITATION, time, ...overrides};
 }
 
 /** A 24-hour day from the local midnight `time`, with sunrise at 07:00 and sunset at 20:00. */
@@ -32,7 +35,8 @@ export function buildDay(time: string, overrides: Partial<DayPoint> = {}): DayPo
     high: 19,
     low: 9,
     conditionCode: 'MostlyClear',
-    precipChance: 0,
+    ...NO_PRECIPITATION,
+    firstLight: getTimeAfter(6.5),
     precipIntensity: 0,
     ...overrides,
   };
@@ -45,6 +49,8 @@ export function buildAlert(overrides: Partial<WeatherAlert> = {}): WeatherAlert 
     severity: 'moderate',
     source: 'Météo-France',
     effective: '2027-04-14T13:00:00+02:00',
+    onset: null,
+    hasDescriptionFailed: false,
     expires: '2027-04-15T02:00:00+02:00',
     detailsUrl: 'https://example.com/alerts/1',
     description: 'Gusts of up to 90 km/h are possible.',
@@ -65,12 +71,18 @@ export function buildSnapshot(overrides: Partial<WeatherSnapshot> = {}): Weather
     fetchedAt,
     sunrise,
     sunset,
-    minutes: Array.from({length: 60}, (_, index) => ({time: toOffsetOf(addMinutes(fetchedAt, index), fetchedAt), precipChance: 0, precipIntensity: 0})),
+    minutes: Array.from({length: 60}, (_, index) => ({time: toOffsetOf(addMinutes(fetchedAt, index), fetchedAt), precipChance: 0, precipIntensity: 0, precipForm: null})),
+    dewPoint: 9,
+    pressure: 1014,
+    pressureTrend: 'steady',
+    visibility: 24_000,
+    pastHours: [],
     hourly: Array.from({length: 48}, (_, index) => buildHour(toOffsetOf(addHours(hourStart, index), fetchedAt))),
     daily: Array.from({length: 10}, (_, index) => buildDay(toOffsetOf(addHours(midnight, 24 * index), fetchedAt))),
     minutesStatus: 'available',
     alerts: [],
     alertsStatus: 'available',
+    areAlertsOmitted: false,
     attribution: {legalUrl: 'https://example.com/legal', logoUrls: null},
     ...overrides,
   };

@@ -1,79 +1,115 @@
+// These schemas require only the fields that a point cannot do without. A malformed optional field reads as null.
 import {z} from 'zod';
 
-import {ALERT_SEVERITIES, httpsUrlSchema} from '@veduta/domain/weather/snapshot';
+import {ALERT_SEVERITIES, httpsUrlSchema, PRESSURE_TRENDS} from '@veduta/domain/weather/snapshot';
 
-// These schemas require only the fields that a snapshot cannot do without.
+/** A later instant would fall in the year 10000 east of Greenwich. */
+const MAX_INSTANT_MS = Date.parse('9999-12-30T00:00:00Z');
 
-const instantSchema = z.iso.datetime({offset: true}).transform(text => new Date(text));
+const instantSchema = z.iso.datetime({offset: true}).transform(text => new Date(Math.min(Math.max(Date.parse(text), 0), MAX_INSTANT_MS)));
 const fractionSchema = z.number().transform(value => Math.min(Math.max(value, 0), 1));
-const optionalLinkSchema = httpsUrlSchema.nullable().catch(null);
+const temperatureSchema = z.number().min(-120).max(90);
+const magnitudeSchema = z.number().min(0).max(1_000_000);
 
-const metadataSchema = z.object({attributionURL: optionalLinkSchema, temporarilyUnavailable: z.boolean().nullish()}).nullish();
+function makeOptional<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {
+  return schema.nullable().default(null).catch(null);
+}
+
+function createLenientList<Output>(entrySchema: z.ZodType<Output>): z.ZodType<Output[]> {
+  return z
+    .array(makeOptional(entrySchema))
+    .transform(entries => entries.filter(entry => entry !== null))
+    .default([]);
+}
+
+const optionalInstantSchema = makeOptional(instantSchema);
+const optionalMagnitudeSchema = makeOptional(magnitudeSchema);
+const optionalTextSchema = makeOptional(z.string());
+
+const metadataSchema = makeOptional(z.object({attributionURL: makeOptional(httpsUrlSchema), providerName: optionalTextSchema, temporarilyUnavailable: makeOptional(z.boolean())}));
+
+const totalsSchema = z.object({precipitationType: optionalTextSchema, precipitationAmount: optionalMagnitudeSchema, snowfallAmount: optionalMagnitudeSchema});
 
 const conditionsSchema = z.object({
   conditionCode: z.string(),
-  temperature: z.number(),
-  temperatureApparent: z.number(),
-  humidity: fractionSchema,
-  uvIndex: z.number(),
-  windSpeed: z.number(),
-  windDirection: z.number().nullish(),
-  daylight: z.boolean().nullish(),
+  temperature: temperatureSchema,
+  temperatureApparent: temperatureSchema,
+  windSpeed: magnitudeSchema,
+  windDirection: optionalMagnitudeSchema,
+  windGust: optionalMagnitudeSchema,
+  humidity: makeOptional(fractionSchema),
+  uvIndex: optionalMagnitudeSchema,
+  daylight: makeOptional(z.boolean()),
 });
 export type WeatherKitConditions = z.infer<typeof conditionsSchema>;
 
+const currentWeatherSchema = conditionsSchema.extend({
+  metadata: metadataSchema,
+  cloudCover: makeOptional(fractionSchema),
+  precipitationIntensity: magnitudeSchema,
+  temperatureDewPoint: makeOptional(temperatureSchema),
+  pressure: optionalMagnitudeSchema,
+  pressureTrend: makeOptional(z.enum(PRESSURE_TRENDS)),
+  visibility: optionalMagnitudeSchema,
+});
+
 const hourSchema = conditionsSchema.extend({
+  ...totalsSchema.shape,
   forecastStart: instantSchema,
   cloudCover: fractionSchema,
   precipitationChance: fractionSchema,
-  precipitationIntensity: z.number().nullish(),
-  precipitationAmount: z.number().nullish(),
+  precipitationIntensity: optionalMagnitudeSchema,
+  snowfallIntensity: optionalMagnitudeSchema,
 });
 export type WeatherKitHour = z.infer<typeof hourSchema>;
 
-const daySchema = z.object({
+const daySchema = totalsSchema.extend({
   forecastStart: instantSchema,
   forecastEnd: instantSchema,
   conditionCode: z.string(),
-  temperatureMax: z.number(),
-  temperatureMin: z.number(),
+  temperatureMax: temperatureSchema,
+  temperatureMin: temperatureSchema,
   precipitationChance: fractionSchema,
-  precipitationAmount: z.number().nullish(),
-  sunrise: instantSchema.nullish(),
-  sunset: instantSchema.nullish(),
+  sunrise: optionalInstantSchema,
+  sunriseCivil: optionalInstantSchema,
+  sunset: optionalInstantSchema,
 });
 export type WeatherKitDay = z.infer<typeof daySchema>;
 
-const minuteSchema = z.object({startTime: instantSchema, precipitationChance: fractionSchema, precipitationIntensity: z.number()});
-export type WeatherKitMinute = z.infer<typeof minuteSchema>;
+const nextHourSchema = z.object({
+  metadata: metadataSchema,
+  minutes: createLenientList(z.object({startTime: instantSchema, precipitationChance: fractionSchema, precipitationIntensity: magnitudeSchema})),
+  /** `condition` is a precipitation type. */
+  summary: createLenientList(z.object({startTime: instantSchema, endTime: optionalInstantSchema, condition: z.string()})),
+});
+export type WeatherKitNextHour = z.infer<typeof nextHourSchema>;
 
 const alertSchema = z.object({
   id: z.string(),
   /** The title. Only the alert endpoint serves the long text. */
   description: z.string(),
   // An `unknown` severity may be a serious one, so it is not ranked lowest.
-  severity: z.enum(ALERT_SEVERITIES).catch('moderate'),
-  source: z.string(),
+  severity: z.enum(ALERT_SEVERITIES).default('moderate').catch('moderate'),
+  source: optionalTextSchema,
   effectiveTime: instantSchema,
   expireTime: instantSchema,
-  eventEndTime: instantSchema.nullish(),
-  detailsUrl: optionalLinkSchema,
+  eventOnsetTime: optionalInstantSchema,
+  eventEndTime: optionalInstantSchema,
+  detailsUrl: makeOptional(httpsUrlSchema),
 });
 export type WeatherKitAlert = z.infer<typeof alertSchema>;
 
 /** A malformed regional dataset is read as an outage of that dataset, so that the forecast survives. */
-const OUTAGE_METADATA = {attributionURL: null, temporarilyUnavailable: true};
+const OUTAGE_METADATA = {attributionURL: null, providerName: null, temporarilyUnavailable: true};
 
 export const weatherResponseSchema = z.object({
-  currentWeather: conditionsSchema.extend({metadata: metadataSchema, cloudCover: fractionSchema.nullish(), precipitationIntensity: z.number()}),
-  forecastHourly: z.object({hours: z.array(hourSchema).default([])}).nullish(),
-  forecastDaily: z.object({days: z.array(daySchema).default([])}).nullish(),
-  forecastNextHour: z
-    .object({metadata: metadataSchema, minutes: z.array(minuteSchema).default([])})
-    .nullish()
-    .catch({metadata: OUTAGE_METADATA, minutes: []}),
+  currentWeather: currentWeatherSchema,
+  forecastHourly: makeOptional(z.object({hours: createLenientList(hourSchema)})),
+  forecastDaily: makeOptional(z.object({days: createLenientList(daySchema)})),
+  forecastNextHour: nextHourSchema.nullish().catch({metadata: OUTAGE_METADATA, minutes: [], summary: []}),
+  /** A malformed alert is null, because it makes the list incomplete. */
   weatherAlerts: z
-    .object({metadata: metadataSchema, alerts: z.array(alertSchema)})
+    .object({metadata: metadataSchema, alerts: z.array(makeOptional(alertSchema))})
     .nullish()
     .catch({metadata: OUTAGE_METADATA, alerts: []}),
 });

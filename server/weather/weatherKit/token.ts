@@ -24,7 +24,7 @@ export function createTokenSource(settings: WeatherKitSettings, clock: Clock): (
 
   return function getToken() {
     const nowSeconds = getUnixTime(clock.now());
-    if (!current || nowSeconds - current.issuedAt >= TOKEN_REUSE_SECONDS) current = {token: signToken(settings, nowSeconds), issuedAt: nowSeconds};
+    if (!current || Math.abs(nowSeconds - current.issuedAt) >= TOKEN_REUSE_SECONDS) current = {token: signToken(settings, nowSeconds), issuedAt: nowSeconds};
     return current.token;
   };
 }

@@ -1,0 +1,21 @@
+import type {OffsetTime} from '@veduta/domain/time';
+import {ALERT_SEVERITIES, type WeatherAlert} from '@veduta/domain/weather/snapshot';
+
+export function getSeverityRank({severity}: Pick<WeatherAlert, 'severity'>): number {
+  return ALERT_SEVERITIES.indexOf(severity);
+}
+
+export function getAlertStart({effective, onset}: WeatherAlert): OffsetTime {
+  return onset ?? effective;
+}
+
+export function hasAlertStarted(alert: WeatherAlert, now: Date): boolean {
+  return Date.parse(getAlertStart(alert)) <= now.getTime();
+}
+
+/** Lists the unexpired alerts. Those in force come first, and then the most severe. */
+export function listActiveAlerts(alerts: WeatherAlert[], now: Date): WeatherAlert[] {
+  return alerts
+    .filter(alert => Date.parse(alert.expires) > now.getTime())
+    .sort((first, second) => Number(hasAlertStarted(second, now)) - Number(hasAlertStarted(first, now)) || getSeverityRank(second) - getSeverityRank(first));
+}

@@ -1,0 +1,60 @@
+import {addHours} from 'date-fns';
+
+import {type OffsetTime, toOffsetOf} from '@veduta/domain/time';
+import {getConditionForm} from '@veduta/domain/weather/conditionCodes';
+import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
+import type {Conditions, HourPoint, MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
+
+/** WeatherKit reports an intensity even for points that it expects to stay dry. */
+const MIN_LIKELY_CHANCE = 0.4;
+/** The app shows a chance from this value, so no sentence may call such an hour dry. */
+export const MIN_POSSIBLE_CHANCE = 0.25;
+
+/** Consecutive wet hours. */
+export interface WetPeriod {
+  start: OffsetTime;
+  /** Exclusive. */
+  end: OffsetTime;
+  /** False if precipitation is only possible in each of its hours. */
+  isLikely: boolean;
+  /** The hour with the most expected precipitation. */
+  peakHour: HourPoint;
+  form: PrecipitationForm;
+}
+
+export function isWetMinute({precipChance, precipIntensity, precipForm}: MinutePoint): boolean {
+  return precipForm !== null || (precipIntensity > MIN_INTENSITY.measurable && precipChance >= MIN_LIKELY_CHANCE);
+}
+
+/** True if the hour's icon or chance shows precipitation. */
+export function isWetHour({conditionCode, precipChance}: HourPoint): boolean {
+  return precipChance >= MIN_POSSIBLE_CHANCE || getConditionForm(conditionCode) !== null;
+}
+
+/** The temperature decides only if the provider names no form. */
+export function getPrecipitationForm({precipForm, conditionCode, temp}: Conditions & {precipForm?: PrecipitationForm | null}): PrecipitationForm {
+  return precipForm ?? getConditionForm(conditionCode) ?? (temp <= 0 ? 'snow' : 'rain');
+}
+
+/** `hours` must not be empty. */
+export function getWettestHour(hours: HourPoint[]): HourPoint {
+  const getExpectedIntensity = (hour: HourPoint) => hour.precipChance * hour.precipIntensity;
+  return hours.reduce((wettest, hour) => (getExpectedIntensity(hour) > getExpectedIntensity(wettest) ? hour : wettest));
+}
+
+export function listWetPeriods(hours: HourPoint[]): WetPeriod[] {
+  const periods: WetPeriod[] = [];
+  for (const hour of hours.filter(isWetHour)) {
+    const isContinuation = Date.parse(periods.at(-1)?.end ?? '') === Date.parse(hour.time);
+    const period = isContinuation ? periods.pop() : undefined;
+    const peakHour = period ? getWettestHour([period.peakHour, hour]) : hour;
+    periods.push({
+      start: period?.start ?? hour.time,
+      end: toOffsetOf(addHours(hour.time, 1), hour.time),
+      isLikely: period?.isLikely || hour.precipChance >= MIN_LIKELY_CHANCE,
+      peakHour,
+      form: getPrecipitationForm(peakHour),
+    });
+  }
+  return periods;
+}
