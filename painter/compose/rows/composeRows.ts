@@ -57,9 +57,9 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   addPaperFlyers(builder, framing === 'bough' ? [sky.disc, getBoughCenter(boughSide)] : [sky.disc], skyline, flyerDepth);
   builder.endDistance();
 
-  if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline);
   if (framing === 'garland' && !town.activity.isStormy) addGarland(builder, skyline);
   addRows();
+  if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline);
 
   const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
   const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel, skyRise};

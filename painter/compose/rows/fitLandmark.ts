@@ -9,6 +9,8 @@ export interface LandmarkBox {
   y: number;
   width: number;
   height: number;
+  /** Turns the landmark to show its right side, unless it is tipped towards the camera. */
+  isOblique?: boolean;
 }
 
 /** At this yaw a building shows a side as well, like a folded card. */
@@ -40,7 +42,9 @@ export function fitLandmark(instance: LandmarkInstance, box: LandmarkBox, rowInd
   const {landmark} = instance;
   if (isBridge(landmark)) return fitBridge(instance, landmark.length, box, rowIndex);
   const isBackdrop = landmark.site === 'backdrop';
-  const measured = measureFromFront(instance, isBackdrop ? 0 : chooseYaw(instance, random));
+  const frontal = measureFromFront(instance, isBackdrop ? 0 : chooseYaw(instance, random));
+  const canTurn = !isBackdrop && frontal.pitch === 0 && frontal.silhouette.yaw === 0;
+  const measured = box.isOblique && canTurn ? measureFromFront(instance, -OBLIQUE_YAW) : frontal;
   const {left, right, top} = measured.silhouette;
   const scaleX = Math.min(box.height / top, box.width / (right - left));
   const scaleY = Math.min(box.height / top, scaleX * (isBackdrop ? MAX_STRETCHES.backdrop : 1));

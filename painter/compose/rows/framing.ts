@@ -11,7 +11,8 @@ export const FRAMINGS = ['open', 'bough', 'grove', 'garland'] as const;
 
 export type Framing = (typeof FRAMINGS)[number];
 
-export const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
+const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
+const BERRY_COLOR: Color = 0xd83838;
 /** A grove's crowns stay outside the safe region. */
 const GROVE = {x: 69, radius: 13.5};
 const BOUGH = {x: 72, y: 77, width: 44, height: 22};
@@ -21,13 +22,18 @@ function isTropical({vegetation}: Town): boolean {
   return vegetation.streetTree === 'coconutPalm' || vegetation.streetTree === 'datePalm';
 }
 
+/** Returns the colour of a hedge's flowers, or in winter of its berries. */
+export function chooseHedgeColor({town, random}: RowsBuilder): Color {
+  return town.vegetation.foliage === 'bare' ? BERRY_COLOR : random.pickItem(FLOWER_COLORS);
+}
+
 function chooseBough({town, random}: RowsBuilder): {id: CutoutId; color: Color} {
   if (isTropical(town)) return {id: 'palmBough', color: 0x38985c};
   const boughs: Record<FoliageState, {id: CutoutId; color: Color}> = {
     spring: {id: 'blossomBough', color: 0xf7a0ba},
     summer: {id: 'leafyBough', color: 0x58a458},
     autumn: {id: 'leafyBough', color: random.pickItem([0xe08030, 0xd0502c])},
-    bare: {id: 'berryBough', color: 0xd83838},
+    bare: {id: 'berryBough', color: BERRY_COLOR},
   };
   return boughs[town.vegetation.foliage];
 }

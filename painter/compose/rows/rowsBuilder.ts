@@ -38,6 +38,8 @@ export interface MoverRow extends Pick<PathMotion, 'copyCount' | 'offset' | 'gai
 }
 
 const CREST_SAMPLE_COUNT = 77;
+/** A solid tree is scaled from this radius, so that a large one gets finer leaves. */
+const SOLID_TREE_RADIUS = 3.4;
 /** The sway of a smaller tree would not show. */
 const MIN_SWAYING_RADIUS = 3.6;
 /** A mover row starts and ends this far from the centre, out of the picture. */
@@ -112,7 +114,7 @@ export class RowsBuilder {
 
   addTree(species: TreeSpecies, radius: number, pose: RowPose): void {
     const tree = {species, foliage: this.town.vegetation.foliage, radius};
-    if (this.medium === 'pixels') this.addObject({type: 'tree', ...tree}, pose);
+    if (this.medium === 'pixels') this.addObject({type: 'tree', ...tree, radius: SOLID_TREE_RADIUS}, {...pose, scale: radius / SOLID_TREE_RADIUS});
     else if (radius < MIN_SWAYING_RADIUS) this.addObject({type: 'paperTree', ...tree}, pose);
     else this.addSwayingPlant({type: 'paperTree', ...tree}, pose, Math.max(1, radius / (1.5 * MIN_SWAYING_RADIUS)));
   }

@@ -40,6 +40,8 @@ const BACKDROP = {maxHeight: 56, rise: 14};
 /** All the bridges of a picture fit in this height. */
 const BRIDGES_HEIGHT = 42;
 const ISLAND = {width: 46, height: 92, spacing: 58};
+/** A bridge or an island that is the only landmark is this much larger. */
+const SOLE_LANDMARK_FACTOR = 1.6;
 const COSTS = {shrinking: 6, hiding: 60, overlap: 70, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
 
 function stageBackdrops(backdrops: readonly LandmarkInstance[], {rows, landmarkFrame = TOWN_FRAME}: RowPlan, random: Random): StagedLandmark[] {
@@ -50,8 +52,8 @@ function stageBackdrops(backdrops: readonly LandmarkInstance[], {rows, landmarkF
 }
 
 /** Bridges cross the water in front of the town, each further one above the last. */
-function stageBridges(bridges: readonly LandmarkInstance[], {rows, landmarkFrame = TOWN_FRAME}: RowPlan, random: Random): StagedLandmark[] {
-  const height = BRIDGES_HEIGHT / bridges.length;
+function stageBridges(bridges: readonly LandmarkInstance[], {rows, landmarkFrame = TOWN_FRAME}: RowPlan, totalHeight: number, random: Random): StagedLandmark[] {
+  const height = totalHeight / bridges.length;
   return bridges.map((instance, index) => {
     const bridge = fitLandmark(instance, {x: 0, y: 0, width: SAFE_WIDTH - 1, height}, rows.length + 1 + bridges.length - index, random);
     return {...bridge, y: landmarkFrame.bottom - PIER_BOTTOM * bridge.scaleY + 0.2 + index * height * 0.75};
@@ -59,10 +61,16 @@ function stageBridges(bridges: readonly LandmarkInstance[], {rows, landmarkFrame
 }
 
 /** Islands lie between the town and any bridge, starting on the side away from the plan's lead. */
-function stageIslands(islands: readonly LandmarkInstance[], {rows, lead, landmarkFrame = TOWN_FRAME}: RowPlan, y: number, random: Random): StagedLandmark[] {
-  const width = Math.min(ISLAND.width, SAFE_WIDTH / islands.length - 6);
+function stageIslands(
+  islands: readonly LandmarkInstance[],
+  {rows, lead, landmarkFrame = TOWN_FRAME}: RowPlan,
+  y: number,
+  positions: readonly number[],
+  random: Random,
+): StagedLandmark[] {
+  const width = Math.min(ISLAND.width, SAFE_WIDTH / (islands.length + 1));
   return islands.map((instance, index) => {
-    const x = (lead.x > 0 ? -1 : 1) * ISLAND.spacing * [0.5, -0.5, 0][index];
+    const x = (lead.x > 0 ? -1 : 1) * ISLAND.spacing * positions[index];
     return fitLandmark(instance, {x, y, width, height: Math.min(ISLAND.height * landmarkFrame.sizeFactor, landmarkFrame.top - y - 1)}, rows.length, random);
   });
 }
@@ -72,7 +80,16 @@ function stageFixedLandmarks({landmarks}: Town, plan: RowPlan, random: Random): 
   const listBySite = (...sites: Site[]): LandmarkInstance[] => landmarks.filter(({landmark}) => sites.includes(landmark.site));
   const bridges = listBySite('span', 'gorge');
   const islandLevel = plan.promenadeLevel - (bridges.length > 0 ? 9 : 20);
-  return [...stageBackdrops(listBySite('backdrop'), plan, random), ...stageIslands(listBySite('island'), plan, islandLevel, random), ...stageBridges(bridges, plan, random)];
+  // Behind a bridge, the first island shows between its towers.
+  const islandPositions = bridges.length > 0 ? [0, 0.6] : [0.5, -0.5, 0];
+  if (landmarks.length === 1 && landmarks[0].landmark.site === 'island') {
+    return [fitLandmark(landmarks[0], {x: plan.lead.x / 2, y: islandLevel, width: ISLAND.width * SOLE_LANDMARK_FACTOR, height: ISLAND.height}, plan.rows.length, random)];
+  }
+  return [
+    ...stageBackdrops(listBySite('backdrop'), plan, random),
+    ...stageIslands(listBySite('island'), plan, islandLevel, islandPositions, random),
+    ...stageBridges(bridges, plan, BRIDGES_HEIGHT * (landmarks.length === 1 ? SOLE_LANDMARK_FACTOR : 1), random),
+  ];
 }
 
 function listCandidates(instance: FrontalLandmark, limits: SizeLimits, {rows, landmarkFrame = TOWN_FRAME}: RowPlan): {instance: StagedLandmark; shrinkage: number}[] {

@@ -15,7 +15,7 @@ import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 
 /** In view units. */
-const MAX_RIDGE_HEIGHT = 36;
+export const MAX_RIDGE_HEIGHT = 36;
 
 const MAX_CLOUD_COUNT = 4;
 const RIDGE_SAMPLE_COUNT = 2048;

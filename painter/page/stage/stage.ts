@@ -1,6 +1,6 @@
 import type {BufferGeometry} from 'three';
 
-import {getCosine, type Mesh} from '@veduta/painter/models/kit';
+import {getCosine, type LevelOfDetail, type Mesh} from '@veduta/painter/models/kit';
 import type {Weather} from '@veduta/painter/models/scene/appearance';
 import {buildMovingMesh, buildScene, type SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {VIEW} from '@veduta/painter/models/scene/camera';
@@ -52,7 +52,7 @@ export interface Stage extends SceneContext {
 }
 
 export function createStage(passes: PassRenderer, style: StyleDefinition, {layout, isAnimated}: {layout: Layout; isAnimated: boolean}): Stage {
-  const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, {...style.detail, magnification: layout.profile.townMagnification});
+  const scene = buildScene(style.hasSmokeMesh ? layout : {...layout, smokeCount: 0}, {...getStyleDetail(style, layout), magnification: layout.profile.townMagnification});
   bendPlants(scene.staticMesh, layout.wind);
   style.adjustScene?.(scene);
   const meshes = isAnimated ? [scene.staticMesh] : [scene.staticMesh, buildMovingMesh(scene, 0)];
@@ -96,4 +96,8 @@ function getTownArea(bottom: number, top: number): ViewRect {
   const firstRow = Math.max(0, Math.floor((Math.min(bottom, USUAL_TOWN_BAND.bottom) - VIEW.bottom) / tileSize));
   const endRow = Math.min(Math.round(VIEW.height / tileSize), Math.ceil((Math.max(top, USUAL_TOWN_BAND.top) - VIEW.bottom) / tileSize));
   return {...FRAME_AREA, y: VIEW.bottom + ((firstRow + endRow) / 2) * tileSize, height: (endRow - firstRow) * tileSize};
+}
+
+function getStyleDetail({detail, fineDetail = detail}: StyleDefinition, {profile}: Layout): LevelOfDetail {
+  return profile.hasFineLines ? fineDetail : detail;
 }

@@ -9,6 +9,8 @@ export type FrameDrawer = (phase: number) => void;
 /** A style's level of detail and passes. Its staging, camera and base are part of the layout. */
 export interface StyleDefinition {
   detail: LevelOfDetail;
+  /** Replaces `detail` where the layout's profile has fine lines. */
+  fineDetail?: LevelOfDetail;
   /** G-buffer texels per frame pixel, along each axis. */
   supersampling: 1 | 2;
   /** Lowers `supersampling` in a large picture, whose pixels are finer than a phone shows. */

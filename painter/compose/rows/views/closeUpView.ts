@@ -1,6 +1,6 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import {listSuitable, pickMirroredVariant} from '@veduta/painter/compose/rows/options';
-import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addBoulevard, addGarden, addPlaza, addRooftops, addWalkers} from '@veduta/painter/compose/rows/views/forecourts';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
@@ -18,7 +18,13 @@ interface Forecourt {
 }
 
 const FORECOURTS = {
-  garden: {level: -32, addRows: (builder, level, {x}) => addGarden(builder, level, x)},
+  garden: {
+    level: -32,
+    addRows(builder, level, {x}) {
+      addWalkers(builder, level, 3.4);
+      addGarden(builder, level, x);
+    },
+  },
   square: {level: -29, addRows: (builder, level, {x}) => addPlaza(builder, level, x, builder.town.activity.isPleasant ? 'parasol' : 'bench')},
   market: {level: -27, addRows: (builder, level, {x}) => addPlaza(builder, level, x, 'marketStall')},
   rooftops: {level: -26, addRows: addRooftops},
@@ -46,6 +52,8 @@ const LANDMARK_WIDTH = 112;
 const BRIDGE_WIDTH = 134;
 /** A slender landmark stands up to this far off centre. */
 const MAX_OFFSET = 22;
+/** Pixels have no cast shadows, so a landmark needs a shaded side more often. */
+const OBLIQUE_PROBABILITIES: Record<RowsMedium, number> = {paper: 0.3, pixels: 0.75};
 const FLANKING_TREE_RADIUS: Range = [6.5, 9.5];
 
 function listForecourts(town: Town): Forecourt[] {
@@ -83,7 +91,13 @@ export const planCloseUpView: PlanRowsView = (builder, variantIndex) => {
   const width = isBridge(town.landmarks[0].landmark) ? BRIDGE_WIDTH : LANDMARK_WIDTH;
   const plan = planBackground(town, level + (isInWater ? 22 : 9), side);
 
-  const centered = stageSoleLandmark(builder, plan, {x: 0, y: level - FOOTING_DEPTH, width, height: MAX_LANDMARK_TOP - level});
+  const centered = stageSoleLandmark(builder, plan, {
+    x: 0,
+    y: level - FOOTING_DEPTH,
+    width,
+    height: MAX_LANDMARK_TOP - level,
+    isOblique: random.nextBoolean(OBLIQUE_PROBABILITIES[builder.medium]),
+  });
   const [left, right] = getLandmarkExtent(centered);
   const instance = {...centered, x: centered.x + side * random.pickItem([0, 1, 1]) * clamp((width - (right - left)) / 2, 0, MAX_OFFSET)};
 

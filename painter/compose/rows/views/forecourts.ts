@@ -1,6 +1,6 @@
 import {type FurnishingId, toModelReference} from '@veduta/painter/compose/life/props';
 import {fillRow} from '@veduta/painter/compose/rows/fillRow';
-import {addBorderPlants, FLOWER_COLORS} from '@veduta/painter/compose/rows/framing';
+import {addBorderPlants, chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import {getWallPaper} from '@veduta/painter/compose/rows/paperColors';
 import {createRow} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -36,7 +36,6 @@ function traceWay(x: number, level: number, halfWidth: number, [top, bottom]: Ra
 
 /** Adds lawns from `level` down, with flowering hedges on both sides of a path to `x`. */
 export function addGarden(builder: RowsBuilder, level: number, x = 0): void {
-  const {town, random} = builder;
   const levels = [0, 0.2, 0.48, 0.8, 1.05].map(fraction => interpolate(level, VIEW.bottom, fraction));
   levels.slice(0, -1).forEach((y, index) => {
     const sections = traceWay(x, level, 6, [y, levels[index + 1] - 1]);
@@ -44,12 +43,11 @@ export function addGarden(builder: RowsBuilder, level: number, x = 0): void {
     builder.addStrip({color: 0xf4e0b4, material: 'paving', pattern: 'plain', accent: CREAM, sections, patternScale: 1}, z);
 
     const [, left, right] = sections[1];
-    const hedge = {width: 34 + index * 8, height: 4 + index * 2, color: town.vegetation.foliage === 'bare' ? 0xd83838 : random.pickItem(FLOWER_COLORS)};
+    const hedge = {width: 34 + index * 8, height: 4 + index * 2, color: chooseHedgeColor(builder)};
     const hedgeZ = builder.claimDepth();
     for (const hedgeX of [left - hedge.width / 2 - 1, right + hedge.width / 2 + 1]) {
       builder.addObject({type: 'cutout', id: 'flowerHedge', ...hedge}, {x: hedgeX, y: levels[index + 1] - 0.4, z: hedgeZ});
     }
-    if (index === 0) addWalkers(builder, levels[1], 3.4);
   });
 }
 

@@ -19,7 +19,7 @@ const WING_TABLES: Record<RowsMedium, readonly Point3[]> = {
 
 /** How far the street's end lies to one side. A side view shifts further, to show whole facades on the other. */
 const END_OFFSETS: Record<RowsMedium, readonly number[]> = {paper: [0, 13, 7], pixels: [20, 0, 14]};
-const LANDMARK_WIDTH = 76;
+const LANDMARK_WIDTHS: Record<RowsMedium, number> = {paper: 76, pixels: 62};
 const BRIDGE_WIDTH = 104;
 /** The furthest houses stand this far apart, as a fraction of the landmark's width. */
 const MIN_OPENING_FRACTION = 0.86;
@@ -32,7 +32,7 @@ function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minH
   return table.map(([scale, y, halfWidth], index) => {
     const distance = 1 - index / (table.length - 1);
     const shift = medium === 'paper' ? distance ** 1.5 : 1;
-    return {scale, y: y + (plan.climb ?? 0) * distance, x: endX * shift, halfWidth: halfWidth + widening * (medium === 'paper' ? distance : 0.5 + distance / 2)};
+    return {scale, y: y + (plan.climb ?? 0) * distance, x: endX * shift, halfWidth: halfWidth + widening * (medium === 'paper' ? distance : 0.8 + 0.2 * distance)};
   });
 }
 
@@ -50,11 +50,11 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const instance = stageSoleLandmark(builder, plan, {
     x: endX,
     y,
-    width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTH,
+    width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTHS[medium],
     height: (town.isListed ? MAX_LANDMARK_TOP : MAX_CENTERPIECE_TOP) - y,
   });
   const [left, right] = getLandmarkExtent(instance);
-  const wings = createWings(builder, streetPlan, endX, (Math.min(right - left, LANDMARK_WIDTH) * MIN_OPENING_FRACTION) / 2);
+  const wings = createWings(builder, streetPlan, endX, (Math.min(right - left, LANDMARK_WIDTHS[medium]) * MIN_OPENING_FRACTION) / 2);
   const street: Street = {plan: streetPlan, dressing: getStreetDressing(town, streetPlan), wings, instance, openSide: streetPlan.hasOpenSide ? side : 0};
 
   function addRows(): void {

@@ -1,4 +1,5 @@
 import {FOOTING_DEPTH, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
+import {chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addStreetStretch} from '@veduta/painter/compose/rows/views/streetFloor';
@@ -104,6 +105,13 @@ function addTreesOrLamps(builder: RowsBuilder, street: Street, {x, y, scale, hal
   }
 }
 
+function addFlowerBeds(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
+  for (const side of listBuiltSides(street)) {
+    const bed: ModelReference = {type: 'cutout', id: 'flowerHedge', width: 2.6 * scale, height: 0.9 * scale, color: chooseHedgeColor(builder)};
+    builder.addObject(bed, {x: x + side * (halfWidth + 0.8 * scale), y: y - FOOTING_DEPTH, z});
+  }
+}
+
 /** Adds each wing's houses and dressing, and the stretch of street in front of it. */
 export function addStreetWings(builder: RowsBuilder, street: Street): void {
   street.wings.slice(0, -1).forEach((wing, index) => {
@@ -112,6 +120,7 @@ export function addStreetWings(builder: RowsBuilder, street: Street): void {
     addSigns(builder, street, wing, z);
     if (index > 0 && index % 2 === 0) addCord(builder, street, wing, eavesHeight, z - 4);
     addTreesOrLamps(builder, street, wing, z);
+    if (builder.town.profile.hasExtraDecorations) addFlowerBeds(builder, street, wing, builder.claimDepth());
     builder.addMirror(wing.y);
     if (index === 2) builder.endTown();
     addStreetStretch(builder, street, index);

@@ -21,6 +21,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 /** A screen-printed travel poster: the town in its landscape under a graphic sky, above a band with its name. */
 export const ILLUSTRATION: StyleDefinition = {
   detail: DETAIL_LEVELS.medium,
+  fineDetail: {...DETAIL_LEVELS.full, minThickness: 0.12, minSpacing: 0.5},
   supersampling: 2,
   getMaxSupersampling: getFlatSupersampling,
   hasShadowMap: true,

@@ -1,3 +1,4 @@
+import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import {createFiberTexture} from '@veduta/painter/page/styles/papercut/cutouts/fibers';
@@ -14,6 +15,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 /** A paper theatre: rows of cut card in a shadow box, which is lit from behind after dark. */
 export const PAPERCUT: StyleDefinition = {
   detail: {finestPart: 'trim', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false, magnification: 1},
+  fineDetail: {...DETAIL_LEVELS.full, minThickness: 0.14, minSpacing: 0.6},
   // The G-buffer only hides sprites. The rows are drawn into a lighter, supersampled buffer of their own.
   supersampling: 1,
   hasShadowMap: false,

@@ -12,6 +12,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 /** Pixel art of a floating island, a side view or an isometric city. Every pixel of the town is one shade of a fixed palette. */
 export const PIXEL: StyleDefinition = {
   detail: {...DETAIL_LEVELS.low, minThickness: 0.27},
+  fineDetail: {...DETAIL_LEVELS.low, minThickness: 0.18, minSpacing: 1.3},
   // Each pixel shows the surface that most of its four texels show, which drops slivers.
   supersampling: 2,
   getGridWidth: layout => layout.profile.pixelColumnCount,

@@ -1,3 +1,4 @@
+import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {limitToAnimatedStrip} from '@veduta/painter/page/landscape/animatedStrip';
 import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
@@ -19,6 +20,7 @@ const ANIMATED_BOTTOMS = {plain: PRECIPITATION_BOTTOM, garlanded: GARLAND_BOTTOM
 /** A page of a sketchbook: pencil and transparent washes that dissolve into the paper. */
 export const WATERCOLOR: StyleDefinition = {
   detail: {finestPart: 'feature', minThickness: 0.28, minSpacing: 1.7, hasSolidLattices: false, magnification: 1},
+  fineDetail: DETAIL_LEVELS.medium,
   // Every edge is displaced and resampled, which also antialiases it.
   supersampling: 1,
   hasShadowMap: true,

@@ -20,8 +20,9 @@ float getLightStep(Surface surface, vec2 cell) {
   if (surface.material == MATERIAL_METAL && getLuminance(surface.color) > 0.38) return facing < 0.12 ? -step(0.55, getLuminance(surface.color)) : step(getLuminance(surface.color), 0.55);
   // Two shades down a colourful ramp, a pastel would turn garish.
   bool isPaleStone = getLuminance(surface.color) > 0.72 && surface.color.r - surface.color.b < 0.25 && surface.color.r - surface.color.g < 0.12;
-  if (uIsSideView && surface.normal.z > 0.97) return 0.0;
-  if (facing < 0.12) return isPaleStone && surface.kind != KIND_PROP ? -2.0 : -1.0;
+  // In a side view, fronts are lit and flanks are shaded.
+  if (uIsSideView && surface.normal.z > MIN_FRONT_FACING) return 0.0;
+  if (facing < 0.12 || (uIsSideView && surface.normal.x > MIN_FRONT_FACING)) return isPaleStone && surface.kind != KIND_PROP ? -2.0 : -1.0;
   if (isInShadow || facing < 0.42) return -1.0;
   return facing > 0.9 && getLuminance(surface.color) < 0.7 ? 1.0 : 0.0;
 }
@@ -42,6 +43,7 @@ Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
     swatch.light = getMaxChannel(surface.floodlight) < 0.75 ? 1.0 : isWarm ? LIGHT_LAMP : LIGHT_OWN;
     swatch.shade += surface.material == MATERIAL_METAL ? 1.0 : 0.0;
   }
+  if (uIsSideView && uDarkness > 0.8 && surface.kind == KIND_PROP) swatch.light = 1.0;
   bool isOn = uLampLevel * surface.emission > 0.25;
   if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, max(unlitShade, 4.0), LIGHT_OWN, ROLE_DETAIL);
   if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, LIGHT_OWN, ROLE_DETAIL);

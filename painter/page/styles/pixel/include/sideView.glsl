@@ -5,6 +5,9 @@
 // Noise on a sheet is this much wider than high, as if the sheet lay flat.
 const float SHEET_FORESHORTENING = 3.0;
 
+// A wall whose normal has at least this z is a front.
+const float MIN_FRONT_FACING = 0.8;
+
 uniform bool uIsSideView;
 
 bool isLevelMaterial(int material) {

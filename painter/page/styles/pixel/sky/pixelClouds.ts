@@ -24,6 +24,7 @@ const CLOUD_LOBES = listPoints([0.06, 0.22, 0.19], [-0.14, 0.17, 0.15], [0.24, 0
 /** A wider cloud is a towering cumulus. In view units. */
 const MIN_TOWER_WIDTH = 60;
 const TOWER_TIER_COUNT = 8;
+const TOWER_LOBE_CONTRAST = 0.42;
 
 const FAR_CLOUD_SEA: readonly Bank[] = [
   {y: -33, radius: 4.5, curl: 12, fade: 0.58},
@@ -109,11 +110,11 @@ export function listCumulusPuffs(scene: SceneContext, phase: number): Sprite[] {
   return scene.layout.sky.clouds.flatMap(cloud => {
     const {x, y, width} = cloud;
     const drift = snapPoint(getCloudDrift(scene, cloud, phase).x, 0).x;
-    const top = y + width * CLOUD_HEIGHT_PER_WIDTH * (width > MIN_TOWER_WIDTH ? 2 : 1);
+    const parameters = width > MIN_TOWER_WIDTH ? [y, y + width, TOWER_LOBE_CONTRAST] : [y, y + width * CLOUD_HEIGHT_PER_WIDTH, 0];
     return listLobes(cloud, new Random(cloud.seed)).map(([lobeX, lobeY, radius]): Sprite => {
       const center = snapPoint(x + lobeX * width, y + lobeY * width);
       const size = 2 * Math.round((radius * width) / cellSize) * cellSize;
-      return {x: center.x + drift, y: center.y, width: size, height: size, parameters: [y, top]};
+      return {x: center.x + drift, y: center.y, width: size, height: size, parameters};
     });
   });
 }

@@ -10,6 +10,7 @@ const float WATER_HEIGHT = 70.0;
 // In pixels, at the waterline and at the bottom of the picture.
 const vec2 SLIDES = vec2(0.8, 4.0);
 const float DEPTH_STEPS = 5.0;
+const float WET_DAY_BRIGHTNESS = 0.6;
 
 uniform sampler2D uSwatches;
 uniform sampler2D uReflections;
@@ -26,12 +27,23 @@ vec3 shadeWater(Swatch swatch, vec4 town, vec3 sky, vec2 cell, float proximity) 
   float depth = ditherToInteger(proximity * DEPTH_STEPS, 0.6, cell) / DEPTH_STEPS;
   swatch.shade = 2.0;
   vec3 deepWater = mix(getSwatchColor(swatch), toDisplay(uSkyRamp[7]), getWaterSkyFraction());
-  vec3 color = mix(mix(sky, town.rgb, town.a), deepWater, mix(0.3, 0.6, depth));
+  vec3 tint = mix(vec3(1.0), deepWater / getMaxChannel(deepWater), 0.4 * (1.0 - uDarkness));
+  vec3 color = mix(mix(sky, town.rgb, town.a) * tint, deepWater, mix(0.25, 0.55, depth));
 
   bool isRipple = mod(cell.y, 2.0) == 0.0 && isOnRipple(vec2(cell.x / mix(1.0, 2.6, proximity), cell.y));
   if (isRipple) color = mix(color, toDisplay(uSkyRamp[1]), 0.32 + 0.3 * uWind);
   if (town.a == 0.0 && isOnGlitter(cell, proximity)) color = mix(toDisplay(uSkyRamp[0]), vec3(1.0, 0.97, 0.84), 0.6);
   return color;
+}
+
+// After dark only lights show in a wet street, since a reflection of everything would hide what stands on it.
+vec4 shadeWetStreet(vec4 town, vec3 sky) {
+  bool isPuddle = getNoise(vView * vec2(0.05, 0.3) + uSeedOffset) > 0.55;
+  vec3 mirrored = mix(sky * 0.8, town.rgb, town.a);
+  bool isLight = mirrored.r > mirrored.b || mirrored.g > mirrored.r + 0.3;
+  vec3 night = isLight ? mirrored : toDisplay(uSkyRamp[6]);
+  vec3 color = uDarkness > 0.8 ? night : mirrored * WET_DAY_BRIGHTNESS;
+  return vec4(color, 1.0) * uWetness * (isPuddle ? 0.75 : 0.5);
 }
 
 void main() {
@@ -43,8 +55,6 @@ void main() {
   vec4 town = sampleLayer(uReflections, toTownUv(vec2(x, vView.y)));
   vec3 sky = sampleLayer(uSky, toFrameUv(vec2(x, uWaterline + (uWaterline - vView.y) / SKY_FORESHORTENING))).rgb;
 
-  bool isPuddle = getNoise(vView * vec2(0.05, 0.3) + uSeedOffset) > 0.55;
-  vec4 wetStreet = vec4(mix(sky * 0.8, town.rgb, town.a), 1.0) * uWetness * (isPuddle ? 0.6 : 0.3);
   if (swatch.role == ROLE_WATER) fragmentColor = vec4(shadeWater(swatch, town, sky, cell, proximity), 1.0);
-  else fragmentColor = swatch.role == ROLE_STREET ? wetStreet : vec4(0.0);
+  else fragmentColor = swatch.role == ROLE_STREET ? shadeWetStreet(town, sky) : vec4(0.0);
 }

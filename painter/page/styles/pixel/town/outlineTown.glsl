@@ -39,10 +39,11 @@ bool isUnderOverhang(Surface surface) {
   bool isShaded = false;
   for (int reach = 1; reach <= OVERHANG_REACH; reach++) {
     ivec2 texel = findChosenTexel(vView + toLight * float(reach));
-    float gap = readDepth(texel) - surface.position.z;
+    float wallDepth = surface.position.z - toLight.x * float(reach) * surface.normal.x / max(surface.normal.z, MIN_FRONT_FACING);
+    float gap = readDepth(texel) - wallDepth;
     isShaded = isShaded || (gap > OVERHANG_PER_PIXEL * float(reach) && gap < MAX_OVERHANG && readKind(texel) != KIND_PROP);
   }
-  return uIsSideView && isShaded && surface.normal.z > 0.97 && !isGroundSheet(surface);
+  return uIsSideView && isShaded && surface.normal.z > MIN_FRONT_FACING && !isGroundSheet(surface);
 }
 
 void main() {
