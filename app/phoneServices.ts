@@ -8,8 +8,8 @@ import {phoneLocation} from '@veduta/app/services/phone/phoneLocation';
 import {phoneMediaExporter} from '@veduta/app/services/phone/phoneMediaExporter';
 import {phoneNetwork} from '@veduta/app/services/phone/phoneNetwork';
 import {createPhoneNotificationCenter} from '@veduta/app/services/phone/phoneNotificationCenter';
-import {phoneSecretStore} from '@veduta/app/services/phone/phoneSecretStore';
-import {phoneSystem} from '@veduta/app/services/phone/phoneSystem';
+import {getPhoneSecretStore} from '@veduta/app/services/phone/phoneSecretStore';
+import {createPhoneSystem} from '@veduta/app/services/phone/phoneSystem';
 import {androidWidgetHost} from '@veduta/app/widgets/android/androidWidgetHost';
 import {createIosWidgetHost} from '@veduta/app/widgets/ios/iosWidgetHost';
 import {systemClock} from '@veduta/domain/time';
@@ -26,8 +26,8 @@ export function createPhoneServices(apiUrl: string): AppServices {
     mediaExporter: phoneMediaExporter,
     network: phoneNetwork,
     notificationCenter: createPhoneNotificationCenter(),
-    secrets: phoneSecretStore,
-    system: phoneSystem,
+    secrets: getPhoneSecretStore(),
+    system: createPhoneSystem(),
     widgetHost: Platform.OS === 'ios' ? createIosWidgetHost() : androidWidgetHost,
   };
 }

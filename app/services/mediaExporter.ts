@@ -5,8 +5,8 @@ export type MediaType = 'image/jpeg' | 'video/mp4';
 
 /** Sends pictures and videos out of the app. */
 export interface MediaExporter {
-  /** Resolves to the URI of a temporary PNG of the view, at the screen's pixel density. */
-  captureView(view: RefObject<View | null>): Promise<string>;
+  /** Calls `readCapture` with a PNG of the view at the screen's pixel density, and deletes that file afterwards. */
+  captureView<Result>(view: RefObject<View | null>, readCapture: (captureUri: string) => Promise<Result>): Promise<Result>;
   /** Asks for add-only access to Photos if needed. */
   saveToPhotos(fileUri: string, mediaType: MediaType): Promise<'saved' | 'denied'>;
   /** Opens the share sheet. Sharing and cancelling resolve alike. */

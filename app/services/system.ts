@@ -17,6 +17,8 @@ export interface SystemUi {
   showDialog(options: DialogOptions): Promise<boolean>;
   /** Has the screen reader say `text` after its current speech. */
   announceText(text: string): void;
+  /** Returns, once, the last link that the running app received. After a background launch, one arrives before navigation mounts. */
+  consumeReceivedUrl(): string | null;
   /** The whole screen, in points. */
   getScreenSize(): Size;
 }

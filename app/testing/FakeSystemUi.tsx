@@ -9,6 +9,7 @@ export class FakeSystemUi implements SystemUi {
   readonly dialogStore = createStore<{dialog: OpenDialog | null}>(() => ({dialog: null}));
   openSettings = jest.fn().mockResolvedValue(undefined);
   announceText = jest.fn();
+  consumeReceivedUrl = jest.fn(() => null);
   getScreenSize = () => ({width: 390, height: 844});
 
   showDialog(options: DialogOptions) {

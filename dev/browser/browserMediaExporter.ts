@@ -14,10 +14,10 @@ function startDownload(fileUri: string, baseName: string, mediaType: MediaType):
 
 /** Photos and the share sheet both become a browser download. */
 export const browserMediaExporter: MediaExporter = {
-  async captureView(view) {
+  async captureView(view, readCapture) {
     // html2canvas draws a copy of the document. The copy must not have the frame's scale transform.
     const canvas = await html2canvas(view.current as unknown as HTMLElement, {logging: false, onclone: copy => copy.body.classList.remove('framed')});
-    return canvas.toDataURL();
+    return readCapture(canvas.toDataURL());
   },
   saveToPhotos(fileUri, mediaType) {
     if (usePreviewSettings.getState().isPhotosAccessDenied) {

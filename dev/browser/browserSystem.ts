@@ -16,5 +16,6 @@ export const browserSystem: SystemUi = {
   },
   showDialog: showBrowserDialog,
   announceText: text => document.ariaNotify?.(text),
+  consumeReceivedUrl: () => null,
   getScreenSize: () => PHONE_MODELS[usePreviewSettings.getState().phoneModel],
 };

@@ -1,7 +1,8 @@
 import {pressPanelButton} from '@veduta/test/harness/credits';
 import {expect, test} from '@veduta/test/harness/fixtures';
 
-test('11. With the language set to Spanish, the 07:30 reminder is in Spanish', async ({app, page}) => {
+// phoneNotificationCenter.test.ts in app/services/phone runs this check on what the system's scheduler receives.
+test('11. With the language set to Spanish, the preview delivers the 07:30 reminder in Spanish', async ({app, page}) => {
   await app.completeOnboarding();
   await app.openTab('Settings');
   await app.screen.getByRole('switch', {name: 'Morning reminder'}).click();

@@ -3,7 +3,7 @@ import {expect, test} from '@veduta/test/harness/fixtures';
 test.use({painterMode: 'quick'});
 
 // IosWidget.test.ts and AndroidWidget.test.ts in app/widgets run this check on the native layouts.
-test('12. With a second saved city as the widget city, the widget shows its temperature and latest scene', async ({app, page, apiUrl}) => {
+test('12. With a second saved city as the widget city, the widget preview shows its temperature and latest scene', async ({app, page, apiUrl}) => {
   await app.completeOnboarding();
   await app.addPackCredits(1);
   await app.addCity('Lisbon');

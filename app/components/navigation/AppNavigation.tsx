@@ -21,8 +21,8 @@ interface AppNavigationProps {
 }
 
 export function AppNavigation({initialState, onReady}: AppNavigationProps): ReactElement {
-  const {notificationCenter} = useServices();
-  const linking = useMemo(() => createLinking(notificationCenter), [notificationCenter]);
+  const services = useServices();
+  const linking = useMemo(() => createLinking(services), [services]);
   const {colors, colorScheme} = useTheme();
   const theme = useMemo<Theme>(
     () => ({

@@ -17,6 +17,21 @@ test('a widget’s link opens its city from a cold start', async () => {
   expect(await findCityChip('Tokyo')).toBeOnTheScreen();
 });
 
+test('a widget’s link opens its city after a background launch', async () => {
+  const {runtime, services} = await setUpTwoCities();
+  services.system.consumeReceivedUrl.mockReturnValueOnce(buildWeatherLink(TOKYO.id));
+  await renderApp(runtime);
+  expect(await findCityChip('Tokyo')).toBeOnTheScreen();
+});
+
+test('an alert link without parameters can be left', async () => {
+  const {runtime} = await setUpTwoCities();
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('veduta://alert');
+  await renderApp(runtime);
+  await userEvent.press(await screen.findByRole('button', {name: 'Back'}));
+  expect(await findCityChip('Paris')).toBeOnTheScreen();
+});
+
 test('a widget’s link opens onboarding on a fresh install', async () => {
   const {runtime} = await setUpWeatherTest();
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(buildWeatherLink());

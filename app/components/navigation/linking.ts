@@ -3,10 +3,10 @@ import {Linking} from 'react-native';
 
 import {LINK_PREFIX} from '@veduta/app/links';
 import type {RootParams} from '@veduta/app/routes';
-import type {NotificationCenter} from '@veduta/app/services/notificationCenter';
+import type {Services} from '@veduta/app/services/services';
 
 /** Opens the links of widgets, which arrive as URLs, and of notifications. */
-export function createLinking(notificationCenter: NotificationCenter): LinkingOptions<RootParams> {
+export function createLinking({notificationCenter, system}: Pick<Services, 'notificationCenter' | 'system'>): LinkingOptions<RootParams> {
   return {
     prefixes: [LINK_PREFIX],
     config: {
@@ -18,9 +18,13 @@ export function createLinking(notificationCenter: NotificationCenter): LinkingOp
         Scene: 'scenes/:sceneId',
       },
     },
-    getInitialURL: () => notificationCenter.consumeLaunchUrl() ?? Linking.getInitialURL(),
+    getInitialURL: () => notificationCenter.consumeLaunchUrl() ?? system.consumeReceivedUrl() ?? Linking.getInitialURL(),
     subscribe(listener) {
-      const urlSubscription = Linking.addEventListener('url', ({url}) => listener(url));
+      const urlSubscription = Linking.addEventListener('url', ({url}) => {
+        // Otherwise the link would open again when the root component remounts.
+        system.consumeReceivedUrl();
+        listener(url);
+      });
       const unsubscribeFromTaps = notificationCenter.subscribeToTaps(listener);
       return () => {
         urlSubscription.remove();

@@ -1,6 +1,7 @@
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {shareAsync} from 'expo-sharing';
-import {captureRef} from 'react-native-view-shot';
+import {Platform} from 'react-native';
+import {captureRef, releaseCapture} from 'react-native-view-shot';
 
 import type {MediaExporter} from '@veduta/app/services/mediaExporter';
 import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
@@ -8,12 +9,21 @@ import {phoneFileStore} from '@veduta/app/services/phone/phoneFileStore';
 const IS_WRITE_ONLY = true;
 /** Where expo-image-manipulator saves its results. */
 const MANIPULATOR_DIRECTORY = 'cache/ImageManipulator';
+const ANDROID_11_API_LEVEL = 30;
+
+async function requestPhotosAccess(): Promise<boolean> {
+  // Android 11 and later save without a permission, although the library would prompt on 11 and 12.
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL) return true;
+  return (await requestPermissionsAsync(IS_WRITE_ONLY, [])).granted;
+}
 
 export const phoneMediaExporter: MediaExporter = {
-  captureView: view => captureRef(view, {format: 'png', result: 'tmpfile'}),
+  async captureView(view, readCapture) {
+    const captureUri = await captureRef(view, {format: 'png', result: 'tmpfile'});
+    return readCapture(captureUri).finally(() => releaseCapture(captureUri));
+  },
   async saveToPhotos(fileUri) {
-    const permission = await requestPermissionsAsync(IS_WRITE_ONLY, []);
-    if (!permission.granted) {
+    if (!(await requestPhotosAccess())) {
       return 'denied';
     }
     await Asset.create(fileUri);

@@ -23,4 +23,6 @@ const backupFileStore: SecretStore = {
   writeDeviceToken: token => phoneFileStore.writeText(BACKUP_FILE_PATH, token),
 };
 
-export const phoneSecretStore: SecretStore = Platform.OS === 'android' ? backupFileStore : keychainStore;
+export function getPhoneSecretStore(): SecretStore {
+  return Platform.OS === 'android' ? backupFileStore : keychainStore;
+}

@@ -11,9 +11,21 @@ function showDialog({title, message, confirmLabel, cancelLabel, isDestructive = 
   });
 }
 
-export const phoneSystem: SystemUi = {
-  openSettings: () => Linking.openSettings(),
-  showDialog,
-  announceText: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
-  getScreenSize: () => Dimensions.get('screen'),
-};
+export function createPhoneSystem(): SystemUi {
+  let receivedUrl: string | null = null;
+  Linking.addEventListener('url', ({url}) => {
+    receivedUrl = url;
+  });
+
+  return {
+    openSettings: () => Linking.openSettings(),
+    showDialog,
+    announceText: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
+    getScreenSize: () => Dimensions.get('screen'),
+    consumeReceivedUrl() {
+      const url = receivedUrl;
+      receivedUrl = null;
+      return url;
+    },
+  };
+}

@@ -33,7 +33,7 @@ export function ShareStoryAction({scene}: ShareStoryActionProps): ReactElement {
   );
   const {mutate: shareCard} = useMutation({
     async mutationFn() {
-      const cardUri = await createStoryCardFile(await mediaExporter.captureView(cardRef));
+      const cardUri = await mediaExporter.captureView(cardRef, createStoryCardFile);
       await mediaExporter.shareFile(cardUri, 'image/jpeg');
     },
     onSuccess: () => setCardImageUri(null),
