@@ -21,6 +21,8 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 
 /** The view heights that hold nearly every town with its birds and balloons. Equal areas let jobs share render targets. */
 const USUAL_TOWN_BAND = {bottom: -52, top: 96};
+/** The other views reach higher, and their highest part may be a mover or a turning wheel. */
+const USUAL_WORLD_TOP = 122;
 
 export interface SceneContext {
   passes: PassRenderer;
@@ -68,7 +70,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {layou
     seed: layout.seed,
     windSign: getCosine(layout.wind.yaw - layout.camera.azimuth) < 0 ? -1 : 1,
     // Rows and perspective views reach the bottom of the frame, even where no static vertex does.
-    townArea: getTownArea(layout.staging === 'rows' || layout.camera.lens ? VIEW.bottom : min.y, max.y),
+    townArea: getTownArea(layout.staging === 'rows' || layout.camera.lens ? VIEW.bottom : min.y, layout.world ? Math.max(max.y, USUAL_WORLD_TOP) : max.y),
   };
 
   const supersampling = Math.min(style.supersampling, style.getMaxSupersampling?.(passes.pixelsPerUnit * VIEW.width) ?? Infinity);
