@@ -5,7 +5,6 @@ import {
   Camera,
   CustomBlending,
   DoubleSide,
-  FrontSide,
   LessEqualDepth,
   Mesh,
   NoBlending,
@@ -21,7 +20,7 @@ import {TargetPool} from '@veduta/painter/page/gpu/targetPool';
 import {createBillowTexture, createNoiseTexture} from '@veduta/painter/page/gpu/textures';
 
 /** Layers are stored top row first, which reverses the winding of every triangle. */
-const SIDES = {front: BackSide, back: FrontSide, both: DoubleSide};
+const SIDES = {front: BackSide, both: DoubleSide};
 
 export interface DrawCall {
   layer: Layer;

@@ -116,9 +116,9 @@ export class PassRenderer {
   }
 
   /** Draws a mesh through the scene's camera into a layer that has depth. */
-  drawMesh(layer: Layer, shader: MeshShader, geometry: BufferGeometry, uniforms: Uniforms = {}, side: DrawCall['side'] = 'front'): void {
+  drawMesh(layer: Layer, shader: MeshShader, geometry: BufferGeometry, uniforms: Uniforms = {}): void {
     const program = typeof shader === 'string' ? {vertex: meshVertexShader, fragmentInputs: meshInputs, fragment: shader} : shader;
-    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended: false, side});
+    this.gpu.drawGeometry({layer, geometry, program, uniforms: {...this.sharedUniforms, ...uniforms}, isBlended: false, side: 'front'});
   }
 
   /** Draws only the depth of a mesh, through the camera in `uniforms.uProjectionBasis`. */

@@ -40,18 +40,7 @@ export function createMoverRenderer(passes: PassRenderer, scene: SceneGeometry, 
 }
 
 function findMeshRegion({positions, indices}: Mesh, projection: Matrix4, area: ViewRect): Region {
-  const {viewX, viewY} = projectPositions(projection, positions);
   const grid = new TileGrid(area);
-  for (let offset = 0; offset < indices.length; offset += 3) {
-    const first = indices[offset];
-    const second = indices[offset + 1];
-    const third = indices[offset + 2];
-    grid.markBounds(
-      Math.min(viewX[first], viewX[second], viewX[third]),
-      Math.max(viewX[first], viewX[second], viewX[third]),
-      Math.min(viewY[first], viewY[second], viewY[third]),
-      Math.max(viewY[first], viewY[second], viewY[third]),
-    );
-  }
+  grid.markTriangles(indices, projectPositions(projection, positions));
   return grid.toRegion();
 }

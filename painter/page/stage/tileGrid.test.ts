@@ -20,10 +20,10 @@ it('covers each marked tile exactly once', () => {
   );
 });
 
-it('joins the tiles that a box touches into one rectangle per row', () => {
+it('joins the tiles that a triangle touches into one rectangle per row', () => {
   const grid = new TileGrid(AREA);
 
-  grid.markBounds(-0.5, 1.5, 0.2, 0.8);
+  grid.markTriangles(Uint32Array.of(0, 1, 2), {viewX: Float32Array.of(-0.5, 1.5, 0), viewY: Float32Array.of(0.2, 0.2, 0.8)});
 
   expect(grid.toRegion()).toEqual([{x: 0.5, y: 0.5, width: 3, height: 1}]);
 });

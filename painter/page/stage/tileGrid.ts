@@ -30,9 +30,25 @@ export class TileGrid {
     this.markBlock(column - reach, column + reach, row - reach, row + reach);
   }
 
-  /** Marks the tiles that a box in view units touches. */
-  markBounds(left: number, right: number, bottom: number, top: number): void {
-    this.markBlock(this.toTileIndex(left - this.left), this.toTileIndex(right - this.left), this.toTileIndex(this.top - top), this.toTileIndex(this.top - bottom));
+  /** Marks the tiles that the bounding boxes of indexed triangles touch. */
+  markTriangles(indices: Uint32Array, {viewX, viewY}: {viewX: Float32Array; viewY: Float32Array}): void {
+    const columns = new Int32Array(viewX.length);
+    const rows = new Int32Array(viewX.length);
+    for (let vertex = 0; vertex < columns.length; vertex++) {
+      columns[vertex] = this.toTileIndex(viewX[vertex] - this.left);
+      rows[vertex] = this.toTileIndex(this.top - viewY[vertex]);
+    }
+    for (let offset = 0; offset < indices.length; offset += 3) {
+      const first = indices[offset];
+      const second = indices[offset + 1];
+      const third = indices[offset + 2];
+      this.markBlock(
+        Math.min(columns[first], columns[second], columns[third]),
+        Math.max(columns[first], columns[second], columns[third]),
+        Math.min(rows[first], rows[second], rows[third]),
+        Math.max(rows[first], rows[second], rows[third]),
+      );
+    }
   }
 
   /** Returns each run of marked tiles in a row as one rectangle. */

@@ -3,11 +3,11 @@
 #include "../include/gBuffer.glsl"
 
 in vec3 vColor;
-in vec3 vPosition;
 
 out vec4 fragmentColor;
 
 void main() {
-  if (isHidden(vPosition)) discard;
+  // The movers' layer has the G-buffer's size and projection.
+  if (gl_FragCoord.z > texelFetch(uDepthBuffer, ivec2(gl_FragCoord.xy), 0).r) discard;
   fragmentColor = vec4(vColor, 1.0);
 }

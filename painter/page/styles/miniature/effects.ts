@@ -6,6 +6,7 @@ import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 import beamShader from '@veduta/painter/page/styles/miniature/air/beam.glsl';
@@ -48,8 +49,14 @@ function listBoltSprites(stage: Stage, phase: number): Sprite[] {
   }));
 }
 
-function prepareVapor(stage: Stage): FrameDrawer {
+function prepareRain(stage: Stage): FrameDrawer {
+  const shader = defineFlags(rainStreakShader, {IS_LAMPLIT: stage.layout.profile.hasFineLines});
+  return phase => stage.passes.drawSprites(stage.frame, shader, listRainSprites(stage, phase));
+}
+
+function prepareVapor(stage: Stage): FrameDrawer | null {
   const {passes, frame} = stage;
+  if (listVaporWisps(stage, 0).length === 0) return null;
   const vapor = passes.createLayer({
     area: measureVaporArea(stage),
     resolution: passes.limitResolution(VAPOR_PIXELS_PER_UNIT[stage.isAnimated ? 'video' : 'still']),
@@ -83,7 +90,7 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   fireflies: createSpriteEffect('air', moteShader, listFireflies),
   gusts: createSpriteEffect('air', gustShader, listGusts),
   leaves: createSpriteEffect('air', leafShader, listBlownLeaves),
-  rain: createSpriteEffect('air', rainStreakShader, listRainSprites),
+  rain: {layer: 'air', prepareDrawer: prepareRain},
   snow: createSpriteEffect('air', snowflakeShader, listSnowSprites),
   motes: createSpriteEffect('air', moteShader, listMotes),
   // A photographed model has no drawn symbols. Its birds are models, and its frost glints on surfaces.

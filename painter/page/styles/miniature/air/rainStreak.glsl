@@ -8,7 +8,7 @@ const float GLOW_SENSITIVITY = 22.0;
 uniform sampler2D uGlow;
 
 void main() {
-  float lamplight = saturate(sampleLayer(uGlow, toTownUv(vView)).r * GLOW_SENSITIVITY) * uFineLines;
+  float lamplight = IS_LAMPLIT ? saturate(sampleLayer(uGlow, toTownUv(vView)).r * GLOW_SENSITIVITY) : 0.0;
   vec3 color = mix(mix(DAY_COLOR, NIGHT_COLOR, uDarkness), LAMPLIT_COLOR, lamplight);
   float coverage = (1.0 - vLocal.x * vLocal.x) * smoothRamp(1.0, -0.5, vLocal.y) * smoothRamp(-1.0, -0.85, vLocal.y);
   fragmentColor = vec4(color, 1.0) * coverage * vColor.a;

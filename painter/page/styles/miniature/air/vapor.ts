@@ -29,7 +29,9 @@ const VAPOR_BANKS: VaporBank[] = [
 ];
 
 /** In perspective the shading already holds a layer of fog, and wisps only make it drift. */
-const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist', 'haze'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
+const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
+/** Thinner wisps would not show against the haze. */
+const MIN_PERSPECTIVE_AMOUNT = 0.75;
 /** In perspective, the banks' depths are scaled as if the subject were this far away, in scene units. */
 const BANK_SUBJECT_DISTANCE = 190;
 
@@ -43,7 +45,7 @@ function placeWisp({layout: {camera}, toView}: Stage, groundDepth: number, heigh
 export function listVaporWisps(stage: Stage, phase: number): Sprite[] {
   const {weather, lighting, layout, windSign, seed} = stage;
   const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.8));
-  const banks = (layout.camera.lens ? PERSPECTIVE_BANKS : VAPOR_BANKS).filter(bank => weather[bank.cause] > 0);
+  const banks = layout.camera.lens ? PERSPECTIVE_BANKS.filter(({cause}) => weather[cause] >= MIN_PERSPECTIVE_AMOUNT) : VAPOR_BANKS.filter(({cause}) => weather[cause] > 0);
   const wisps = banks.flatMap(bank =>
     listParticles({...bank, seed, cyclesPerLoop: 1}, phase, (random, age) => {
       const {y, z} = placeWisp(stage, random.nextBetween(...bank.groundDepth), random.nextBetween(...bank.height));

@@ -1,14 +1,8 @@
-// Draws the mirror image of the parts of a lit mover that are above the mirror.
+// A mover's reflection: its own picture, flipped about the line on which it stands.
 
-// The height of the mirror, and the greatest height above it that is drawn.
-uniform vec2 uMirrorSpan;
-
-in vec3 vColor;
-in vec3 vPosition;
-
-out vec4 fragmentColor;
+uniform sampler2D uMovers;
 
 void main() {
-  if (vPosition.y < uMirrorSpan.x || vPosition.y > uMirrorSpan.y) discard;
-  fragmentColor = vec4(vColor, 1.0);
+  float baseline = vParameters.x;
+  fragmentColor = sampleLayer(uMovers, toTownUv(vec2(vView.x, 2.0 * baseline - vView.y)));
 }

@@ -1,20 +1,20 @@
 import {Color} from 'three';
 
-import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {FULL_TURN_DEGREES, getCosine, getSine} from '@veduta/painter/models/kit';
 import {type Layer, type Region, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
-import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {getLightSide} from '@veduta/painter/page/styles/miniature/atmosphere';
 import describeWavesShader from '@veduta/painter/page/styles/miniature/mirror/describeWaves.glsl';
 import drawMirrorShader from '@veduta/painter/page/styles/miniature/mirror/drawMirror.glsl';
 import fillMirrorShader from '@veduta/painter/page/styles/miniature/mirror/fillMirror.glsl';
 import mirroredMoverShader from '@veduta/painter/page/styles/miniature/mirror/mirroredMover.glsl';
+import {listMoverReflections} from '@veduta/painter/page/styles/miniature/mirror/moverReflections';
 import streakMirrorShader from '@veduta/painter/page/styles/miniature/mirror/streakMirror.glsl';
 import traceMirrorShader from '@veduta/painter/page/styles/miniature/mirror/traceMirror.glsl';
 import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import type {SkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
+import type {MoverFootprint} from '@veduta/painter/page/styles/miniature/town/moverFootprints';
 import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 
 const WATER = ['water', 'pool'] as const;
@@ -25,19 +25,10 @@ const MIN_REFLECTION_RESOLUTION = 0.5;
 const FILL_RADIUS = 6;
 /** Per loop, in calm air. */
 const WAVE_CYCLES = {swell: 2, ripple: 4};
-const STREET_LEVEL = 0.1;
-/** In scene units. Birds and balloons are too high to have a reflection near them. */
-const MAX_MIRRORED_HEIGHT = 16;
-/** In square view units: about 3% of the frame. */
-const MIN_MOVER_MIRROR_AREA = 1000;
 const DAY_GLITTER = 0.22;
 
 /** Draws the reflections of one frame. `movers` is absent from a still, whose movers are part of the town. */
-export type MirrorDrawer = (phase: number, movers?: MoverLayer) => void;
-
-function measureArea(region: Region): number {
-  return region.reduce((sum, {width, height}) => sum + width * height, 0);
-}
+export type MirrorDrawer = (phase: number, movers?: {layer: Layer; footprints: MoverFootprint[]}) => void;
 
 function isHighCamera({layout}: Stage): boolean {
   return getSetting(layout) !== 'outdoors' || layout.view === 'aerial';
@@ -64,8 +55,8 @@ function renderMirrorLayers(stage: Stage, town: TownLayers, sky: SkyLayers, regi
   return {uReflection, uWaves, uMirrorProperties};
 }
 
-/** Returns what draws water and wet streets. `moverShader` is the vertex shader that lights the movers of a video. */
-export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers, moverShader: string): MirrorDrawer {
+/** Returns what draws water and wet streets. */
+export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers): MirrorDrawer {
   const {passes, frame, weather, lighting, findRegion, townArea: area} = stage;
   const region = findRegion({materials: weather.wetness > 0 ? [...WATER, ...STREETS] : WATER});
   if (region.length === 0) return () => undefined;
@@ -78,18 +69,15 @@ export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers, m
     uGlitter: getGlitter(stage),
   };
   // From above, a mover hides most of its own reflection.
-  const hasMirroredMovers = stage.isAnimated && !isHighCamera(stage) && measureArea(region) > MIN_MOVER_MIRROR_AREA;
-  const mirroredMovers = hasMirroredMovers ? passes.createLayer({area, resolution: MIN_REFLECTION_RESOLUTION, hasDepth: true, filter: 'nearest'}) : null;
+  const hasMirroredMovers = stage.isAnimated && !isHighCamera(stage);
+  const mirroredMovers = hasMirroredMovers ? passes.createLayer({area, resolution: MIN_REFLECTION_RESOLUTION, filter: 'nearest'}) : null;
   const shader = defineFlags(drawMirrorShader, {HAS_MOVERS: mirroredMovers !== null});
-  // Movers are mirrored in one plane: that of the larger mirror.
-  const level = measureArea(findRegion({materials: WATER})) > measureArea(region) / 2 ? WATER_LEVEL : STREET_LEVEL;
   const speed = 1 + weather.gale;
 
   return (phase, movers) => {
     if (mirroredMovers && movers) {
-      const moverUniforms = {uHeightTransform: [-1, 2 * level], uMirrorSpan: [level, level + MAX_MIRRORED_HEIGHT]};
       passes.gpu.clearLayer(mirroredMovers);
-      passes.drawMesh(mirroredMovers, {vertex: moverShader, fragment: mirroredMoverShader}, movers.geometry, moverUniforms, 'back');
+      passes.drawSprites(mirroredMovers, mirroredMoverShader, listMoverReflections(stage.layout.camera, movers.footprints), {uMovers: movers.layer});
     }
     const angles = [WAVE_CYCLES.swell, WAVE_CYCLES.ripple].map(cycleCount => FULL_TURN_DEGREES * cycleCount * speed * phase);
     const uWavePhases = angles.flatMap(angle => [getCosine(angle), getSine(angle)]);

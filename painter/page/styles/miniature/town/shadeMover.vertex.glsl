@@ -13,11 +13,8 @@ const float PENUMBRA_RADIUS = 0.4;
 uniform sampler2D uOcclusion;
 uniform sampler2D uLampLight;
 uniform sampler2D uGlow;
-// A vertex is drawn at this multiple of its height, plus this offset. With -1, the result is a mirror image.
-uniform vec2 uHeightTransform;
 
 out vec3 vColor;
-out vec3 vPosition;
 
 void main() {
   Surface surface = getVertexSurface();
@@ -35,6 +32,5 @@ void main() {
   if (HAS_LAMPS) radiance += sampleLayer(uGlow, uv).rgb;
 
   vColor = applyToneMap(radiance * getVignette(view.xy));
-  vPosition = position;
-  gl_Position = toClip(uProjection * vec4(position.x, position.y * uHeightTransform.x + uHeightTransform.y, position.z, 1.0), uDepthLimits);
+  gl_Position = toClip(uProjection * vec4(position, 1.0), uDepthLimits);
 }

@@ -13,6 +13,7 @@ import animateTownShader from '@veduta/painter/page/styles/miniature/town/animat
 import describeMotionShader from '@veduta/painter/page/styles/miniature/town/describeMotion.glsl';
 import glintShader from '@veduta/painter/page/styles/miniature/town/glint.glsl';
 import {listGlints} from '@veduta/painter/page/styles/miniature/town/glints';
+import {listMoverFootprints, type MoverFootprint} from '@veduta/painter/page/styles/miniature/town/moverFootprints';
 import moverShadowShader from '@veduta/painter/page/styles/miniature/town/moverShadow.glsl';
 import {listMoverShadows} from '@veduta/painter/page/styles/miniature/town/moverShadows';
 import shadeMoverShader from '@veduta/painter/page/styles/miniature/town/shadeMover.vertex.glsl';
@@ -51,9 +52,9 @@ export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): Fr
   };
 }
 
-function drawMovers(stage: Stage, movers: MoverLayer): void {
+function drawMovers(stage: Stage, movers: MoverLayer, footprints: MoverFootprint[]): void {
   const {passes, frame} = stage;
-  passes.drawSprites(frame, moverShadowShader, listMoverShadows(stage, movers.mesh));
+  passes.drawSprites(frame, moverShadowShader, listMoverShadows(stage, footprints));
   passes.drawSprites(frame, lampLightShader, listLampSprites(stage, movers.mesh.lights), {uAlbedoWeight: 1});
   passes.drawLayer(frame, movers.layer, movers.region);
 }
@@ -62,12 +63,13 @@ function drawMovers(stage: Stage, movers: MoverLayer): void {
 export function prepareMovingTown(stage: Stage, town: TownLayers, sky: SkyLayers): FrameDrawer {
   const {passes, frame, renderMovers} = stage;
   const vertex = defineFlags(shadeMoverShader, {HAS_LAMPS: getShadingFlags(stage).HAS_LAMPS});
-  const drawMirrors = prepareMirrors(stage, town, sky, vertex);
+  const drawMirrors = prepareMirrors(stage, town, sky);
   passes.disposeLayer(town.radiance);
   return phase => {
-    const movers = renderMovers?.({vertex, fragment: moverShader}, phase, {uHeightTransform: [1, 0]});
-    drawMirrors(phase, movers);
+    const movers = renderMovers?.({vertex, fragment: moverShader}, phase);
+    const footprints = movers ? listMoverFootprints(movers.mesh) : [];
+    drawMirrors(phase, movers && {layer: movers.layer, footprints});
     passes.drawSprites(frame, glintShader, listGlints(stage, phase), {uTown: town.color});
-    if (movers) drawMovers(stage, movers);
+    if (movers) drawMovers(stage, movers, footprints);
   };
 }

@@ -6,13 +6,11 @@
 const float DENSITY_GAIN = 1.3;
 
 out vec3 vColor;
-out vec3 vPosition;
 
 void main() {
   Surface surface = getVertexSurface();
   // A mover's id changes during the loop, and would change its pigments with it.
   surface.objectId = 0;
   vColor = blendPigment(paintSurface(surface, projectPoint(position).xy) * DENSITY_GAIN, 1.0).rgb;
-  vPosition = position;
   gl_Position = toClip(uProjection * vec4(position, 1.0), uDepthLimits);
 }
