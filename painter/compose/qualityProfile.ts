@@ -42,7 +42,7 @@ export const QUALITY_PROFILES: Record<Quality, QualityProfile> = {
   pro: {
     propDensity: 1.7,
     detailFactor: 1.6,
-    viewDistanceFactor: 1.28,
+    viewDistanceFactor: 1.4,
     isletCount: 4,
     hasExtraDecorations: true,
     hasMotes: true,

@@ -40,7 +40,9 @@ function getCopyMagnification({x, scale: viewScale}: ViewPoint, scale: number, {
 
 /** Builds a batch's model once for each level of detail and direction that its copies need. */
 function instantiateBatch({model: reference, seed, poses}: Batch, camera: Camera, world: World, options: SceneOptions): MeshInstance[] {
-  const {model, kind} = resolveModel(reference);
+  const {model, kind: ownKind} = resolveModel(reference);
+  // A centerpiece in a batch is one more building of the town, and no subject.
+  const kind = ownKind === 'landmark' ? 'house' : ownKind;
   const projection = createViewProjection(camera);
   const isStandIn = reference.type === 'cityBlock' || reference.type === 'grove';
   const meshes = new Map<string, Mesh>();

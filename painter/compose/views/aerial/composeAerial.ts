@@ -174,7 +174,7 @@ export function composeAerial(input: ViewInput): StagedView {
     showsStreets: true,
   });
   addChannelBoats(builder);
-  if (geography.openWater) scatterBoats(builder, {x: 0, z: -450, width: 320, depth: 520}, 11, 1.3);
+  if (geography.openWater) scatterBoats(builder, {x: 0, z: -450, width: 320, depth: 520}, 6, 1.3);
 
   const optics = {blur: 1.3, sharpRange: 0.24, hazeStart: 350, hazeLength: 1600, shadowDistance: 800};
   return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 1));

@@ -21,9 +21,9 @@ import {getViewHeight} from '@veduta/painter/models/scene/camera';
 const FOCAL_LENGTH = 250;
 /** `viewX` is the landmark's position, and `turn` is added to the plan's yaw. */
 const FRAMINGS = [
-  {viewX: 12, turn: 0},
-  {viewX: -10, turn: 6},
-  {viewX: 2, turn: -4},
+  {viewX: 20, turn: 0},
+  {viewX: 2, turn: 8},
+  {viewX: -18, turn: -4},
 ];
 /** The sun stands this far off the facade, so that it rakes the ornament. */
 const RAKING_ANGLE = 50;

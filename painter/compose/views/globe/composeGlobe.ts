@@ -59,16 +59,16 @@ function createGeography(plan: GlobePlan, {radius}: Vessel, placement: LandmarkP
 
 function addRimHouses(builder: WorldBuilder, vessel: Vessel, openAngle: number): void {
   const {town, random} = builder;
-  const enlargement = Math.min(1, HOUSE_SCALE / getHouseKit(getMainKit(town)).scale);
+  const enlargement = Math.min(1, HOUSE_SCALE / getHouseKit(getMainKit(town)).scale) / Math.sqrt(town.profile.viewDistanceFactor);
   const lot = getLot(getMainKit(town), enlargement);
   const radius = vessel.radius - Math.max(lot.width, lot.depth) * 0.68;
   for (const {point, heading} of listStations(createRimArc(radius, openAngle, 360 - openAngle), lot.width)) {
     const yaw = point[1] > -3 ? -Math.sign(point[0]) * 28 : heading + 180;
     tryAddHouse(builder, point, yaw, {enlargement, hasShop: true, maxHeight: getCeiling(vessel, radius + lot.depth / 2)});
   }
-  if (!hasTowers(town)) return;
-  for (const {point} of listStations(createRimArc(radius - lot.depth - 0.5, 110, 250), 8)) {
-    tryAddHouse(builder, point, -28, {kit: 'highRise', enlargement: 0.8, storeys: random.nextInteger(11, 17)});
+  for (const {point} of listStations(createRimArc(radius - lot.depth - 1, openAngle + 10, 350 - openAngle), lot.width)) {
+    if (hasTowers(town) && point[1] < -6) tryAddHouse(builder, point, -28, {kit: 'highRise', enlargement: 0.8, storeys: random.nextInteger(11, 17)});
+    else if (town.profile.hasExtraDecorations) tryAddHouse(builder, point, -Math.sign(point[0]) * 20, {enlargement, hasShop: true});
   }
 }
 
@@ -104,7 +104,7 @@ export function composeGlobe(input: ViewInput): StagedView {
   if (town.activity.isSnowing) tryAddProp(builder, 'snowman', [-12 * side, radius - 13], {scale: 1.2});
   addGroundDecorations(builder, {...land, z: radius / 2, depth: radius}, 1.2);
   addLandmarkGrounds(builder, 0);
-  scatterTrees(builder, land, plan.treeCount * 1.5, [2, 3.2]);
+  scatterTrees(builder, land, plan.treeCount * 1.5 * town.propDensity, [2, 3.2]);
   scatterPeople(builder, {...land, z: radius / 2, depth: radius}, 18);
   scatterBoats(builder, {...land, z: radius / 2, depth: radius}, 3, 0.9);
 

@@ -52,6 +52,8 @@ const COST_WEIGHTS = {
 } as const;
 
 const FRAME_REACH = VIEW.width / 2 - 8;
+/** The town's name is lettered below this view y. */
+const MIN_BASE = getViewHeight(0.1);
 const MIN_FOOTPRINT_GAP = 5;
 /** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
 const FULL_SIZE_MAGNIFICATION = 0.75;
@@ -79,7 +81,7 @@ function getSharedArea(first: LandmarkPlacement, second: LandmarkPlacement): num
 
 function getPictureCost(placement: LandmarkPlacement, others: readonly LandmarkPlacement[]): number {
   const {bounds, footprint, landmark} = placement;
-  const cropping = landmark.site === 'backdrop' ? 0 : Math.max(0, bounds.right - FRAME_REACH, -FRAME_REACH - bounds.left);
+  const cropping = landmark.site === 'backdrop' ? 0 : Math.max(0, bounds.right - FRAME_REACH, -FRAME_REACH - bounds.left, MIN_BASE - bounds.bottom);
   const overlap = sumBy(others, other => getSharedArea(placement, other) / Math.min(getSharedArea(placement, placement), getSharedArea(other, other)));
   const collision = sumBy(others, other => Math.max(0, MIN_FOOTPRINT_GAP - getRectangleGap(footprint, other.footprint)));
   return cropping * COST_WEIGHTS.cropping + overlap * COST_WEIGHTS.overlap + collision * COST_WEIGHTS.collision;

@@ -6,11 +6,12 @@ import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstan
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {
   clamp,
+  createEllipse,
   createLandmarkModel,
+  createRectangle,
   DEFAULT_MAX_HIDDEN_FRACTION,
   interpolate,
   type Landmark,
-  listPoints,
   measureModel,
   type ModelMeasurements,
   movePolygon,
@@ -78,9 +79,12 @@ export function placeLandmark({landmark, reference, seed, size}: SizedLandmark, 
   const [width, depth] = [size.width * scale, size.depth * scale];
   const footprint = {x: point[0], z: point[1], width, depth, yaw, cornerRadius: hasRoundFoot(landmark) ? Math.min(width, depth) / 2 : 0};
   const [x, z] = toPlanPoint(footprint, (-(size.minX + size.maxX) / 2) * scale, (-(size.minZ + size.maxZ) / 2) * scale);
+  const hillHeight = 'hill' in landmark ? (landmark.hill?.height ?? 0) : 0;
 
   function projectSlice(slice: ProfileSlice): ViewBounds {
-    const corners = listPoints([slice.minX, slice.minZ], [slice.maxX, slice.minZ], [slice.maxX, slice.maxZ], [slice.minX, slice.maxZ]);
+    const {minX, maxX, minZ, maxZ} = slice;
+    const plan = slice.bottom < hillHeight ? createEllipse(maxX - minX, maxZ - minZ, 12) : createRectangle(maxX - minX, maxZ - minZ);
+    const corners = movePolygon(plan, (minX + maxX) / 2, (minZ + maxZ) / 2);
     const edges = movePolygon(rotatePlan(scalePolygon(corners, scale), yaw), x, z).map(([cornerX, cornerZ]) => {
       const [foot, head] = [slice.bottom, slice.top].map(height => projection.projectPoint([cornerX, y + height * scale, cornerZ]));
       return {left: foot.x, right: foot.x, bottom: foot.y, top: head.y};

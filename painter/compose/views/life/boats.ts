@@ -79,5 +79,5 @@ export function addChannelBoats(builder: WorldBuilder): void {
 export function scatterBoats(builder: WorldBuilder, area: Footprint, count: number, scale = 1): void {
   const {random, town} = builder;
   const tryMoor = (point: Point2): boolean => tryMoorBoat(builder, point, random.pickItem([0, 180]) + random.nextBetween(-35, 35), undefined, scale);
-  scatterIn(random, area, count * town.propDensity * (town.activity.isStormy ? 0.4 : 1), tryMoor, 10);
+  scatterIn(random, area, count * town.propDensity ** 2 * (town.activity.isStormy ? 0.4 : 1), tryMoor, 10);
 }

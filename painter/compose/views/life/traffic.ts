@@ -63,7 +63,7 @@ export function addTraffic(builder: WorldBuilder, line: Polyline, laneOffset: nu
   for (const part of clipPolyline(line, 5, point => builder.getMagnification(point) > minMagnification)) {
     for (const direction of [part, part.toReversed()]) {
       const lane = liftToGround(builder, offsetPolyline(direction, laneOffset * getDrivingSide(town)));
-      addTrafficLane(builder, lane, Math.round(VEHICLES_PER_LANE[town.size] * Math.sqrt(town.propDensity)));
+      addTrafficLane(builder, lane, Math.round(VEHICLES_PER_LANE[town.size] * town.propDensity));
     }
   }
 }

@@ -1,5 +1,6 @@
 import {getMagnitude} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline} from '@veduta/painter/compose/geometry/polylines';
+import {chooseCentrepieces} from '@veduta/painter/compose/town/landmarkInstances';
 import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addParkedVehicles} from '@veduta/painter/compose/views/life/traffic';
 import {addCountryCell, coverCell} from '@veduta/painter/compose/views/scenery/countryside';
@@ -21,6 +22,9 @@ const SIDE_STREET_WIDTH = 4.4;
 const PARK_PROBABILITIES = {usual: 0.07, leafy: 0.18};
 /** The share of a block's lots that hold a tree in place of a house. */
 const GARDEN_PROBABILITIES: Record<TownSize, number> = {city: 0.03, town: 0.16, village: 0.3};
+/** Of a park having one. */
+const CIVIC_BUILDING_PROBABILITY = 0.6;
+const CIVIC_BUILDING = {radius: 11, height: 36, minSetback: 50, minMagnification: 0.26};
 const MIN_TOWER_STOREYS = 6;
 const MIN_TOWER_VIEW_HEIGHT = 36;
 const MAX_RIVAL_FRACTION = 0.66;
@@ -76,6 +80,18 @@ function addParkBlock(builder: WorldBuilder, cell: GridCell): void {
   scatterTrees(builder, cell, 16, [3, 4.4]);
 }
 
+/** Pro gives a listed city regional spires and domes, well behind its landmarks. */
+function addCivicBuilding(builder: WorldBuilder, {x, z, yaw}: GridCell): void {
+  const {town, brief, random, placements} = builder;
+  const {radius, height} = CIVIC_BUILDING;
+  const isBehindLead = z < placements[0].footprint.z - CIVIC_BUILDING.minSetback || placements[0].landmark.site === 'backdrop';
+  if (builder.getMagnification([x, z]) < CIVIC_BUILDING.minMagnification) return;
+  const hasRoom = builder.isFree([x, z], radius) && !builder.isInClearing([x, z], radius) && builder.getHeightLimit([x, z], radius) > height;
+  if (!town.isListed || !town.profile.hasExtraDecorations || getMainKit(town) === 'highRise' || !isBehindLead || !hasRoom) return;
+  builder.obstacles.addDisc([x, z], radius);
+  builder.addInstance(random.pickItem(chooseCentrepieces(brief.place, getMainKit(town))).reference, [x, z], {variant: random.nextInteger(1, 2), yaw, scale: 0.9, radius, height});
+}
+
 function addHouseBlock(builder: WorldBuilder, cell: GridCell): void {
   const {town, random} = builder;
   const lot = getLot(getMainKit(town));
@@ -113,6 +129,7 @@ function addTownCell(builder: WorldBuilder, cell: GridCell, {downtown, showsStre
   const {town, random} = builder;
   const center: Point2 = [cell.x, cell.z];
   const isPark = random.nextBoolean(town.character === 'leafy' ? PARK_PROBABILITIES.leafy : PARK_PROBABILITIES.usual);
+  if (isPark && random.nextBoolean(CIVIC_BUILDING_PROBABILITY)) addCivicBuilding(builder, cell);
   if (builder.getMagnification(center) < MIN_HOUSE_MAGNIFICATION * (showsStreets ? 1 : 1.5)) {
     if (isPark) addGrove(builder, center, cell.width / 2);
     else addFarBlock(builder, cell);

@@ -13,6 +13,7 @@ const BEACH_WIDTH = 11;
 /** Distances from the waterline. */
 const SETBACKS = {parapet: 0.3, walkers: 1.3, trees: 2.6, road: 6.4, houses: 10.4};
 const ROAD_WIDTH = 4.6;
+const MIN_LIT_QUAY_MAGNIFICATION = 0.65;
 const MIN_SHORE_MAGNIFICATION = 0.2;
 
 export interface ShoreOptions {
@@ -39,6 +40,16 @@ function addBeach(builder: WorldBuilder, waterline: Polyline): void {
   }
 }
 
+/** Strings lights along a quay, with a banner on every second pole. */
+function addQuayLights(builder: WorldBuilder, line: Polyline): void {
+  const model = {type: 'structure', id: 'stringLights', width: 10, height: 4, depth: 1, color: 0xffd8a0} as const;
+  for (const {point, heading, index} of listStations(line, model.width).slice(1, -1)) {
+    if (builder.getMagnification(point) < MIN_LIT_QUAY_MAGNIFICATION) continue;
+    builder.addInstance(model, point, {yaw: heading, radius: model.width / 2, height: model.height});
+    if (index % 2 === 0) addProp(builder, 'flagpole', point, {scale: 1.5});
+  }
+}
+
 /** Finishes every visible shore: with a beach or a grassy bank, or with a quay, its road and a row of houses. */
 export function addShores(builder: WorldBuilder, {treeProbability, isBuiltUp = (): boolean => true}: ShoreOptions): void {
   const {water, geography, surfaces} = builder;
@@ -52,6 +63,7 @@ export function addShores(builder: WorldBuilder, {treeProbability, isBuiltUp = (
   for (const line of traceShore(-2, point => !builder.isInTown(point) && !isSandy))
     builder.addStrip(line, {surface: surfaces.country, width: 5, lift: 0.3, drop: 0.5 - WATER_LEVEL});
   for (const line of traceShore(SETBACKS.parapet, point => isQuay(point) && !isBeach(point) && !builder.roadways.overlapsDisc(point, 0))) builder.addLowWall(line, 0.5, 0.55);
+  if (builder.town.profile.hasExtraDecorations) for (const line of traceShore(SETBACKS.parapet, isQuay)) addQuayLights(builder, line);
   for (const line of traceShore(SETBACKS.road, isBuiltUp)) addRoad(builder, line, ROAD_WIDTH);
   for (const line of traceShore(SETBACKS.trees, isBuiltUp)) addTreeLine(builder, line, treeProbability);
   for (const line of traceShore(SETBACKS.walkers, point => isQuay(point) && builder.getMagnification(point) > 1)) addWalkers(builder, line, 1);

@@ -24,9 +24,9 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 const FOCAL_LENGTH = 250;
 /** `lift` raises the horizon by a fraction of the picture's height, and `light` is the sun's angle from the camera's axis. */
 const FRAMINGS = [
-  {lift: 0, light: 66, yaw: 24},
-  {lift: -0.035, light: 44, yaw: 14},
-  {lift: 0.025, light: 76, yaw: 32},
+  {lift: 0, eyeFactor: 1, light: 66, yaw: 24},
+  {lift: -0.06, eyeFactor: 0.82, light: 44, yaw: 14},
+  {lift: 0.04, eyeFactor: 1.15, light: 76, yaw: 32},
 ];
 /** Even a flat town rises a little, so that each row of houses shows above the one before it. */
 const SLOPES: Record<Terrain['relief'], number> = {flat: 0.18, hills: 0.26, mountains: 0.2};
@@ -72,7 +72,7 @@ export function composeSkyline(input: ViewInput): StagedView {
   const halfWidth = (distance * VIEW.width) / 2 / FOCAL_LENGTH;
   const toScene = ([across, along]: Point2): Point2 => [across * halfWidth * side, -along * distance];
   const shift = getFramedHeight(brief.style, plan.horizon + framing.lift);
-  const shot = createLevelShot(brief.style, {eyeHeight: plan.eyeHeight, focalLength: FOCAL_LENGTH, shift, focusDistance: distance * 1.1});
+  const shot = createLevelShot(brief.style, {eyeHeight: plan.eyeHeight * framing.eyeFactor, focalLength: FOCAL_LENGTH, shift, focusDistance: distance * 1.1});
   const geography = createGeography(input, plan, side, toScene);
   const slots = hasLandmarkBridge(town) ? SLOTS_BESIDE_BRIDGE : plan.slots;
   const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {

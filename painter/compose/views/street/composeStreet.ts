@@ -10,6 +10,7 @@ import {createLevelShot, getFramedHeight, type Shot, type ViewInput} from '@vedu
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
 import {Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {addStreetBed} from '@veduta/painter/compose/views/street/streetBed';
+import {STREET_FRAMINGS} from '@veduta/painter/compose/views/street/streetFramings';
 import {addStreetFronts} from '@veduta/painter/compose/views/street/streetFronts';
 import {addStreetLife} from '@veduta/painter/compose/views/street/streetLife';
 import {STREET_PLANS} from '@veduta/painter/compose/views/street/streetPlans';
@@ -19,17 +20,13 @@ import {createChannelField, type Geography, hasOpenWater, needsWater} from '@ved
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getCosine, getSine, interpolate, isBridge, type Point3, type Range} from '@veduta/painter/models/kit';
 
-/** `horizon` is a fraction of the picture's height, `offset` the camera's position as a fraction of the way to the curb, and `light` the sun's angle from the street. */
-const FRAMINGS = [
-  {focalLength: 185, horizon: 0.27, offset: 0.45, bearing: 0.07, light: 34, yaw: 22},
-  {focalLength: 170, horizon: 0.245, offset: -0.3, bearing: -0.09, light: 24, yaw: 12},
-  {focalLength: 200, horizon: 0.29, offset: 0.1, bearing: 0, light: 44, yaw: 30},
-];
 const STREET_LENGTHS: Range = [78, 108];
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
 const HIDDEN_FRACTIONS: Range = [0.24, 0.85];
 /** In view units. Houses may hide the ends of a landmark that is wider than this opening. */
 const MAX_OPENING_HALF_WIDTH = 42;
+/** Moves the landmark away from the houses, in view units. */
+const OPEN_SIDE_SHIFTS = {none: 0, water: 12, garden: 28};
 const FORECOURT_DEPTH = 10;
 const SITE_WATER_WIDTH = 24;
 const RIVER_WIDTH = 44;
@@ -44,7 +41,7 @@ const BRIDGE_TURN = 20;
 function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot, yaw: number): LandmarkPlacement {
   const {landmark} = subject;
   const [endX, endZ] = street.getPoint(street.length, 0);
-  const viewX = projection.projectPoint([endX, 0, endZ]).x + (street.plan.openSide ? street.side * 12 : 0);
+  const viewX = projection.projectPoint([endX, 0, endZ]).x + street.side * OPEN_SIDE_SHIFTS[street.plan.openSide ?? 'none'];
   const y = street.getLevel(street.length);
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
@@ -85,14 +82,14 @@ function createGeography({town}: ViewInput, street: Street, placement: LandmarkP
 /** Composes the neighborhood at eye level, with a landmark at the street's end. */
 export function composeStreet(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan: chosenPlan, side, framing} = chooseVariation(town, getVariantIndex(brief), STREET_PLANS, FRAMINGS);
+  const {plan: chosenPlan, side, framing} = chooseVariation(town, getVariantIndex(brief), STREET_PLANS, STREET_FRAMINGS);
   const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
-  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 2 + framing.offset : Math.min(plan.curb, 4) * framing.offset);
+  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 2 + framing.offset : Math.min(plan.curb, 4) * (plan.openSide ? 0.6 : framing.offset));
   const bearing = side * (plan.openSide ? -Math.abs(framing.bearing) / 2 : framing.bearing);
   const street = new Street(plan, side, interpolate(...STREET_LENGTHS, getSlenderness(subject)), cameraOffset, bearing);
-  const lens = {eyeHeight: plan.eyeHeight, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
+  const lens = {eyeHeight: plan.eyeHeight + framing.eyeLift, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
   const shot = createLevelShot(brief.style, lens);
   const yaw = side * (framing.yaw + (isBridge(subject.landmark) ? BRIDGE_TURN : 0));
   const fitted = placeSubject(subject, street, shot, yaw);

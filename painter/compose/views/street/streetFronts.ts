@@ -69,10 +69,7 @@ function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, la
   for (const [index, distance] of street.listDistances(21, GARLAND_SPACING).entries()) {
     if (distance > lastDistance) return;
     const heading = getHeading(getTangent(street.getLine(offset, distance - 1, distance + 1), 0));
-    builder.addObject({type: 'structure', ...garland, ...size, depth: 1}, street.getPoint(distance, offset), {
-      y: street.getLevel(distance),
-      yaw: openSide ? heading : SIDES[index % 2] * 9,
-    });
+    builder.addObject({type: 'structure', ...garland, ...size, depth: 1}, street.getPoint(distance, offset), {yaw: openSide ? heading : SIDES[index % 2] * 9});
   }
 }
 

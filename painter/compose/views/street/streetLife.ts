@@ -57,7 +57,8 @@ function addCafes(builder: WorldBuilder, street: Street, side: Side): void {
 }
 
 function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, count: number): void {
-  const {bed, curb, halfWidth, openSide, eyeHeight} = street.plan;
+  const {bed, curb, halfWidth, openSide} = street.plan;
+  const eyeHeight = builder.shot.camera.lens?.eye[1] ?? street.plan.eyeHeight;
   const isOpen = openSide && side === street.side;
   if (bed !== 'path') {
     const sidewalk = street.getLine(side * (isOpen || builder.town.character === 'leafy' ? curb + 2 : halfWidth - 1.7));
@@ -75,7 +76,7 @@ export function addStreetLife(builder: WorldBuilder, street: Street): void {
   const {town} = builder;
   const {halfWidth, bed, openSide} = street.plan;
   const {crowd} = getStreetscape(town);
-  for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 2));
+  for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 3));
   addGroundDecorations(builder, {x: street.getPoint(36, 0)[0], z: -36, width: 2 * halfWidth - 3, depth: 34}, 0.8);
   for (const side of SIDES) addCurbside(builder, street, side);
   for (const side of street.builtSides) addCafes(builder, street, side);
@@ -83,5 +84,5 @@ export function addStreetLife(builder: WorldBuilder, street: Street): void {
   const getArea = (offset: number, width: number): Footprint => ({x: street.getPoint(street.length / 2, offset)[0], z: -street.length / 2 - 12, width, depth: street.length - 14});
   if (openSide === 'garden') scatterTrees(builder, getArea(street.side * 24, 26), 22, [2.4, 3.6]);
   if (bed === 'path') for (const side of SIDES) scatterTrees(builder, getArea(side * 13, 11), 12, [2.4, 3.6]);
-  scatterPeople(builder, getArea(0, 2 * halfWidth - 2), street.length * STANDING_DENSITY * crowd);
+  scatterPeople(builder, getArea(0, 2 * halfWidth - 2), street.length * STANDING_DENSITY * crowd * Math.sqrt(town.propDensity));
 }

@@ -39,8 +39,10 @@ function addSquare(builder: WorldBuilder, street: Street): void {
 function addSteps(builder: WorldBuilder, street: Street): void {
   const {halfWidth, curb} = street.plan;
   const {trim, setts} = builder.surfaces;
-  for (let distance = STAIRS_RANGE[0] - STEP_DEPTH; distance < STAIRS_RANGE[1]; distance += STEP_DEPTH) {
-    const top = street.getLevel(distance + STEP_DEPTH) + 0.1;
+  for (let distance = STAIRS_RANGE[0] - 5 * STEP_DEPTH; distance < STAIRS_RANGE[1]; distance += STEP_DEPTH) {
+    const level = builder.getHeight(...street.getPoint(distance + STEP_DEPTH, 0));
+    if (level === 0) continue;
+    const top = level + 0.1;
     const getOutline = (overhang: number): Point2[] => movePolygon(createRectangle(2 * halfWidth + 6, STEP_DEPTH + overhang), ...street.getPoint(distance + STEP_DEPTH / 2, 0));
     builder.slabs.push({surface: trim, bottom: top - 0.07, top, polygons: [[getOutline(0.16)]]}, {surface: setts, bottom: top - 1, top: top - 0.07, polygons: [[getOutline(0)]]});
   }
@@ -88,7 +90,7 @@ export const STREET_PLANS: readonly StreetPlan[] = [
     rise: 10,
     addFeatures: addSteps,
   },
-  {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 7, eyeHeight: 5.2, bend: 5, openSide: 'garden', addFeatures: addCrosswalk},
+  {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 7, eyeHeight: 5.2, bend: 3.5, openSide: 'garden', addFeatures: addCrosswalk},
   {id: 'lane', bed: 'paving', curb: 2.8, halfWidth: 6, eyeHeight: 3.6, bend: 2.2},
   {
     id: 'park',

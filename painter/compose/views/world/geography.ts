@@ -37,9 +37,9 @@ export function needsWater(landmark: Landmark): boolean {
   return isBridge(landmark) || landmark.site === 'waterfront' || landmark.site === 'island';
 }
 
-/** A landmark or a neighborhood on the water implies a river, even where the terrain lists no water. */
+/** A landmark on the water implies a river, even where the terrain lists no water. */
 export function hasRiver(town: Town): boolean {
-  const isWaterImplied = town.character === 'waterfront' || town.landmarks.some(({landmark}) => needsWater(landmark));
+  const isWaterImplied = town.landmarks.some(({landmark}) => needsWater(landmark));
   return town.terrain.river || town.hasCanals || (isWaterImplied && !hasOpenWater(town));
 }
 
