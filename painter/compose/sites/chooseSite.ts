@@ -7,6 +7,7 @@ import {mirrorPlan, type Plan, type PlanContext} from '@veduta/painter/compose/p
 import {getOcclusion, isSunlit} from '@veduta/painter/compose/sites/placementCost';
 import {type Arrangement, placeSubjects} from '@veduta/painter/compose/sites/placeSubjects';
 import {needsLot} from '@veduta/painter/compose/sites/subjects';
+import {hasFixedFront} from '@veduta/painter/compose/sites/viewpoint';
 import {floodAroundIslands} from '@veduta/painter/compose/terrain/islands';
 import {addUplands, type Landform} from '@veduta/painter/compose/terrain/uplands';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -44,7 +45,9 @@ function choosePlan(town: Town, seed: number, attempt: number): PlanChoice {
   const planCount = listPlans(town).length;
   if (!town.landmarks.every(needsLot) && attempt < USUAL_ATTEMPT_COUNT) return {variant: seed + FIXED_SIDE_VARIANT_OFFSETS[attempt], isMirrored: town.viewpoint.isMirrored};
   const variant = seed + ([0, planCount, planCount + 2].at(attempt) ?? attempt);
-  return {variant, isMirrored: ((variant % planCount) + Math.floor(variant / planCount)) % 2 === 1};
+  // Mirroring moves the water from the front to the side, which a landmark that cannot turn would meet only with its end.
+  const canMirror = !town.landmarks.some(instance => instance.landmark.site === 'waterfront' && hasFixedFront(instance));
+  return {variant, isMirrored: canMirror && ((variant % planCount) + Math.floor(variant / planCount)) % 2 === 1};
 }
 
 function drawPlan(context: PlanContext, {variant, isMirrored}: PlanChoice): Plan {

@@ -44,7 +44,7 @@ const FRONT_RIGHT_LIGHT = {sunlitYaw: 0, lightAzimuth: 62} as const;
 const MAX_FRONTAL_OFFSET = -10;
 const MAX_FIXED_FRONT_OFFSET = 10;
 
-function hasFixedFront({landmark}: LandmarkInstance): boolean {
+export function hasFixedFront({landmark}: LandmarkInstance): boolean {
   return !isBridge(landmark) && landmark.site !== 'backdrop' && !(landmark.yaws ?? DEFAULT_YAWS).includes(90);
 }
 

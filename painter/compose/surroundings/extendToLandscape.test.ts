@@ -55,7 +55,7 @@ describe('the landscape of any town', () => {
 describe('the horizon', () => {
   it.each([
     ['a village on a plain', {place: {population: 900}, terrain: {relief: 'flat'}}, ['plain', 'forest', 'forest']],
-    ['an alpine village', {place: {population: 900}, terrain: {relief: 'mountains'}}, ['snowyPeaks', 'peaks', 'hills']],
+    ['an alpine village', {place: {population: 900, elevation: 900}, terrain: {relief: 'mountains'}}, ['snowyPeaks', 'peaks', 'hills']],
     ['a tropical mountain village', {place: {population: 900, climate: 'Af', lat: 5}, terrain: {relief: 'mountains'}}, ['peaks', 'peaks', 'hills']],
     ['a desert village', {place: {population: 900, climate: 'BWh'}, terrain: {relief: 'flat'}}, ['dunes', 'dunes', 'plain']],
   ])('suits %s', (_name, changes, expected) => {

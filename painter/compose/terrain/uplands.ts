@@ -38,9 +38,9 @@ function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
   return isCrowded(town) || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
 }
 
-/** Temperate mountains that hold no snow are wooded to the top. */
-function chooseMountains({biome, mountainSnowLine}: Town): LandformType {
-  return MOUNTAINS_BY_BIOME[biome] ?? (biome === 'temperate' && mountainSnowLine === null ? 'greenPeaks' : 'alps');
+/** Temperate mountains that are not alpine are wooded to the top. */
+function chooseMountains({biome, isAlpine}: Town): LandformType {
+  return MOUNTAINS_BY_BIOME[biome] ?? (biome === 'temperate' && !isAlpine ? 'greenPeaks' : 'alps');
 }
 
 /** Adds the town's relief to a plan: terraces, a landform behind the town, or both. */

@@ -69,15 +69,26 @@ export function getFoliageState({place, localTime, phrase}: Pick<Brief, 'place' 
 
 /** A town this many meters higher is as cold as one a degree nearer the pole. */
 const METERS_PER_DEGREE = 150;
-/** From the coldest. A latitude here includes the allowance for the town's elevation. */
+/** Peaks with snow all year rise above high valleys, and above any town far enough north or south. */
+const ALPINE_LIMITS = {minLatitude: 46, minElevation: 400, minLowlandLatitude: 58};
+const ALPINE_SNOW_LINES: Record<FoliageState, number> = {bare: 0.36, spring: 0.52, summer: 0.64, autumn: 0.58};
+/** Of other mountains, from the coldest. A latitude here includes the allowance for the town's elevation. */
 const SNOW_LINE_BANDS: readonly {minLatitude: number; snowLines: Partial<Record<FoliageState, number>>}[] = [
-  {minLatitude: 46, snowLines: {bare: 0.36, spring: 0.52, summer: 0.64, autumn: 0.58}},
   {minLatitude: 40.5, snowLines: {bare: 0.45, spring: 0.66}},
   {minLatitude: 36.5, snowLines: {bare: 0.66}},
 ];
 
+function getEffectiveLatitude({lat, elevation}: PlaceFacts): number {
+  return Math.abs(lat) + elevation / METERS_PER_DEGREE;
+}
+
+export function isAlpine(place: PlaceFacts): boolean {
+  const {minLatitude, minElevation, minLowlandLatitude} = ALPINE_LIMITS;
+  return getEffectiveLatitude(place) >= (place.elevation >= minElevation ? minLatitude : minLowlandLatitude);
+}
+
 /** Returns the fraction of a town's mountains above which snow lies, or null if none does. */
 export function getMountainSnowLine(brief: Pick<Brief, 'place' | 'localTime' | 'phrase'>): number | null {
-  const latitude = Math.abs(brief.place.lat) + brief.place.elevation / METERS_PER_DEGREE;
-  return SNOW_LINE_BANDS.find(({minLatitude}) => latitude >= minLatitude)?.snowLines[getFoliageState(brief)] ?? null;
+  const snowLines = isAlpine(brief.place) ? ALPINE_SNOW_LINES : SNOW_LINE_BANDS.find(({minLatitude}) => getEffectiveLatitude(brief.place) >= minLatitude)?.snowLines;
+  return snowLines?.[getFoliageState(brief)] ?? null;
 }

@@ -107,13 +107,14 @@ describe('towers', () => {
 });
 
 describe('mountains', () => {
-  const PLACES = {Busan: {lat: 35.1, elevation: 15}, Sapporo: {lat: 43.1, elevation: 30}, Innsbruck: {lat: 47.3, elevation: 574}};
+  const PLACES = {Busan: {lat: 35.1, elevation: 15}, Sapporo: {lat: 43.1, elevation: 30}, Heidelberg: {lat: 49.4, elevation: 114}, Innsbruck: {lat: 47.3, elevation: 574}};
 
   it.each([
     ['Busan', '01', false],
     ['Busan', '05', false],
     ['Sapporo', '01', true],
     ['Sapporo', '07', false],
+    ['Heidelberg', '07', false],
     ['Innsbruck', '07', true],
   ])('at %s in month %s have snow: %s', (name, month, expected) => {
     expect(createTown({place: PLACES[name], localTime: `2027-${month}-15T12:00:00+00:00`}).mountainSnowLine !== null).toBe(expected);

@@ -5,7 +5,7 @@ import {chooseDecorations, type Decorations} from '@veduta/painter/compose/decor
 import {QUALITY_PROFILES, type QualityProfile} from '@veduta/painter/compose/qualityProfile';
 import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
-import {type Biome, getBeachProbability, getBiome, getFoliageState, getMountainSnowLine} from '@veduta/painter/compose/town/climate';
+import {type Biome, getBeachProbability, getBiome, getFoliageState, getMountainSnowLine, isAlpine} from '@veduta/painter/compose/town/climate';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
 import {chooseCentrepieces, getLandmarkInstance, isSacredPlace, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
@@ -42,6 +42,8 @@ export interface Town {
   maxTowerStoreys: number;
   /** The fraction of its mountains' height above which snow lies. Null where they have none in this season. */
   mountainSnowLine: number | null;
+  /** Its mountains, if it has any, rise above the trees and keep snow all year. */
+  isAlpine: boolean;
   palette: TownPalette;
   vegetation: Vegetation;
   transport: Transport;
@@ -119,6 +121,7 @@ export function describeTown(brief: Brief): Town {
     viewpoint: chooseViewpoint(brief, landmarks),
     houseKits,
     maxTowerStoreys: getMaxTowerStoreys(place, isListed),
+    isAlpine: isAlpine(place),
     mountainSnowLine: getMountainSnowLine(brief),
     palette: createPalette({...palette, plinth, water: chooseWaterColor(place.id, terrain, biome)}, biome, foliage),
     vegetation: chooseVegetation({...place, terrain}, biome, foliage),
