@@ -34,7 +34,7 @@ const MAX_ATTEMPT_COUNT = 12;
 const FIXED_SIDE_VARIANT_OFFSETS = [0, 0, 3];
 const OWN_PLAN_BONUS = 35;
 
-function isGoodSite({plan, placements, isValid}: Site, {viewpoint}: Town): boolean {
+function isGoodSite({placements, isValid}: Site, {viewpoint}: Town): boolean {
   const isLarge = placements.every(({scale, subject}) => scale >= subject.idealScale * MIN_GOOD_SCALE_FRACTION);
   const isLit = placements.every(placement => placement.subject.landmark.site !== 'backdrop' || isSunlit(placement, viewpoint));
   return isValid && isLarge && isLit && placements.every(target => placements.every(other => other === target || getOcclusion(target, other) <= MAX_GOOD_OCCLUSION));
