@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {coordinatesSchema, placeIdSchema} from '@veduta/domain/place';
+import {coordinatesSchema, placeIdSchema, placeKindSchema} from '@veduta/domain/place';
 import {qualitySchema, styleSchema, viewSchema} from '@veduta/domain/sceneOptions';
 import {offsetTimeSchema} from '@veduta/domain/time';
 import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
@@ -25,6 +25,7 @@ export const placeFactsSchema = coordinatesSchema.extend({
   /** The Köppen-Geiger class, such as `Cfb`. */
   climate: z.string(),
   terrain: terrainSchema,
+  kind: placeKindSchema,
 });
 export type PlaceFacts = z.infer<typeof placeFactsSchema>;
 

@@ -17,6 +17,13 @@ export const landmarkIdSchema = z.string().regex(/^\w{1,60}\/\w{1,60}$/, 'must b
 
 export const neighborhoodNameSchema = z.string().max(100);
 
+/** A `park` is any natural area, such as a national park, a mountain or a lake. */
+export const DESTINATION_KINDS = ['island', 'region', 'park', 'resort', 'airport'] as const;
+export type DestinationKind = (typeof DESTINATION_KINDS)[number];
+
+/** Absent for a town or a district. An unknown kind reads as absent. */
+export const placeKindSchema = z.enum(DESTINATION_KINDS).optional().catch(undefined);
+
 export const placeSchema = coordinatesSchema.extend({
   id: placeIdSchema,
   name: z.string(),
@@ -26,6 +33,9 @@ export const placeSchema = coordinatesSchema.extend({
   /** Sent by the server because Hermes has no `Intl.DisplayNames`. */
   countryName: z.string(),
   timezone: z.string(),
+  kind: placeKindSchema,
+  /** The located point is far from this place, and `timezone` is that of the point. */
+  isNear: z.boolean().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 
