@@ -115,14 +115,14 @@ export function addStreetStretch(builder: RowsBuilder, street: Street, index: nu
 
 /** Adds what runs across the front of a side view: water, a lawn or a road. */
 export function addCrossStreet(builder: RowsBuilder, {wings, plan, instance}: Street): void {
-  const {y: level, scale} = wings[wings.length - 1];
+  const {x, y: level, scale} = wings[wings.length - 1];
   addWalkers(builder, level + 0.6, scale * PERSON_SCALE);
   builder.addMirror(level - 2);
   if (plan.floor === 'canal' || (builder.town.transport.isCarFree && hasWater(builder.town))) {
     addQuayWall(builder, level);
     addCalmWater(builder, {top: level - 4, bottom: VIEW.bottom, landmarks: standsInWater(instance) ? [] : [instance]});
   } else if (plan.floor === 'path') {
-    addGarden(builder, level);
+    addGarden(builder, level, x);
   } else {
     addBoulevard(builder, level, scale);
   }

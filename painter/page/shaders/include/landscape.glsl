@@ -51,7 +51,7 @@ float getOutskirtsDistance(vec3 position) {
 
 // How far distance alone fades a point into the air, from 0 to 1. Without perspective, `fades` are its limits in the town and beyond it.
 float getDistanceFade(vec3 position, vec2 fades) {
-  float perspectiveFade = smoothRamp(1.05 / uFocusDistance, 0.8 / uLandExtent, 1.0 / getCameraDistance(position));
+  float perspectiveFade = smoothRamp(1.3 / uFocusDistance, 0.8 / uLandExtent, 1.0 / getCameraDistance(position));
   if (isPerspective()) return uMaxDistanceFade * perspectiveFade;
   float outskirtsFraction = saturate(getOutskirtsDistance(position) * 0.3);
   return smoothRamp(15.0, -61.0, getGroundDepth(position)) * mix(fades.x, fades.y, outskirtsFraction);
@@ -126,6 +126,8 @@ float getFloodlightLevel(Surface surface) {
 }
 
 bool isEmitting(Surface surface) {
+  // Before dark, lit openings would vanish in a landmark's sunlit walls.
+  if (surface.kind == KIND_LANDMARK && isGlass(surface) && getNightLevel() == 0.0) return false;
   return isLitWindow(surface) || ((surface.material == MATERIAL_LAMP || surface.material == MATERIAL_NEON) && uLampLevel > 0.0);
 }
 

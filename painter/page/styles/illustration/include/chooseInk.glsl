@@ -11,6 +11,7 @@ const vec3 ROAD_INK = vec3(0.7, 0.68, 0.8);
 const vec3 WHEAT_INK = vec3(0.97, 0.8, 0.38);
 const vec3 PASTURE_INK = vec3(0.24, 0.58, 0.39);
 const vec3 FURROW_SHADE = vec3(0.14, 0.13, 0.08);
+const float LAWN_PATCH_FREQUENCY = 0.11;
 const float FURROWS_PER_FIELD = 8.0;
 
 uniform sampler2D uInkLookup;
@@ -36,6 +37,13 @@ vec3 printField(Surface surface, vec3 ink) {
   return ink * (1.0 - float(isPloughed) * getLineCoverage(across * FURROWS_PER_FIELD, 1.0, 0.3) * FURROW_SHADE);
 }
 
+// A lawn that fills the foreground is printed in three inks, whose patches end in dots.
+vec3 printLawn(Surface surface, vec3 ink, vec2 view) {
+  float patchTone = getNoise(surface.position.xz * LAWN_PATCH_FREQUENCY + uSeedOffset) - 0.5;
+  vec3 patchInk = patchTone > 0.0 ? mix(ink, WHEAT_INK, 0.35) : mix(ink, PASTURE_INK, 0.7);
+  return mix(ink, patchInk, getDotCoverage(view, COARSE_PITCH, abs(patchTone) * 9.0 - 0.8));
+}
+
 // Water keeps the colour of its place, under more of the sky the duller or lower the light is.
 vec3 mixWaterInk(vec3 color) {
   float lowLight = saturate(uDarkness * 8.0) * (1.0 - 0.5 * uOvercast);
@@ -51,6 +59,7 @@ vec3 chooseInk(Surface surface, vec2 view) {
   if (surface.material == MATERIAL_ROAD) ink = mix(surface.color, ROAD_INK, 0.4);
   if (surface.material == MATERIAL_ICE) ink = mix(ICE_INK, uSkyInks[4], 0.3);
   if (isCountryside(surface)) ink = printField(surface, ink);
+  if (isPerspective() && surface.material == MATERIAL_GRASS && surface.kind == KIND_GROUND) ink = printLawn(surface, ink, view);
   if (isStreet(surface)) ink = mix(ink, uSkyInks[4], 0.6 * uWetness);
   if (isWater(surface)) ink = mixWaterInk(surface.color);
 

@@ -33,6 +33,9 @@ const BOLT_OUTLINE = listPoints(
 );
 const BOLT_LENGTH = 38;
 
+/** A heaped cloud, a usual one and a long, flat one. */
+const CLOUD_HEIGHT_SCALES = [1.15, 1, 0.5];
+
 function traceCloud(random: Random, width: number): Polygon[] {
   const side = random.pickItem([-1, 1]);
   return random.pickItem(LOBE_SETS).map(([x, radius]) => createArc({center: [x * side * width, 0], radius: radius * width, startAngle: 0, endAngle: 180, pointCount: 25}));
@@ -43,8 +46,11 @@ export function prepareClouds(stage: Stage, palette: PaperPalette): FrameDrawer 
   const clouds = stage.layout.sky.clouds.map(cloud => {
     const random = new Random(cloud.seed);
     const side = random.pickItem([-1, 1]);
+    const heightScale = CLOUD_HEIGHT_SCALES[cloud.seed % CLOUD_HEIGHT_SCALES.length];
     const createSheet = (color: Color, size: number, x: number, y: number): PaperShape => ({
-      outlines: traceCloud(random, cloud.width * size).map(lobe => movePolygon(lobe, x * side * cloud.width, y * cloud.width)),
+      outlines: traceCloud(random, cloud.width * size).map(lobe =>
+        movePolygon(scalePolygon(lobe, 1 / Math.sqrt(heightScale), heightScale), x * side * cloud.width, y * cloud.width),
+      ),
       color,
     });
     const sheets = [

@@ -19,7 +19,7 @@ bool isSubject(Surface surface) {
 
 vec3 mixStreetPigment(Surface surface, vec3 density) {
   vec3 wetGlaze = uSkyPigments[4] * 0.35 + VIOLET * 0.2;
-  return density * (surface.material == MATERIAL_ROAD ? 0.42 : 0.22) + wetGlaze * uWetness;
+  return density * (surface.material == MATERIAL_ROAD ? 0.42 : 0.22) + wetGlaze * uWetness * (isPerspective() ? 0.5 : 1.0);
 }
 
 vec3 mixGlassPigment(Surface surface, vec3 density) {
@@ -93,7 +93,9 @@ vec3 applyWinter(vec3 local, Surface surface) {
 }
 
 vec3 paintSurface(Surface surface, vec2 view) {
-  if (isEmitting(surface)) return mixEmittedPigment(surface);
+  // Far windows go dark one by one, so that they do not outshine the landmarks.
+  bool isDimmed = isPerspective() && !isSubject(surface) && fract(surface.emission * 31.0) < 0.9 * sqrt(getDistanceFade(surface.position, vec2(0.0)));
+  if (isEmitting(surface) && !isDimmed) return mixEmittedPigment(surface);
   Paper paper = readPaper(view);
   float objectOffset = surface.kind == KIND_GROUND ? 0.0 : float(surface.objectId) * 7.3;
   float variation = smoothRamp(0.2, 0.8, getNoise(view * vec2(0.1, 0.17) + objectOffset) + paper.roughness * 0.35);

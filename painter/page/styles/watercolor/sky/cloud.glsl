@@ -3,6 +3,8 @@
 #include "../include/pigment.glsl"
 
 const int LOBE_COUNT = 6;
+// A heaped cloud, a usual one and a long, flat one.
+const float FLATTENINGS[3] = float[](0.82, 1.0, 2.1);
 
 // The middle of its base (xy), its width (z) and a random number (w).
 uniform vec4 uCloud;
@@ -21,6 +23,7 @@ float getLobeDepth(vec2 point) {
 void main() {
   Paper paper = readPaper(vView);
   vec2 point = (vView - uCloud.xy) / uCloud.z;
+  point.y *= FLATTENINGS[int(uCloud.w) % 3];
   point.x -= point.y * uWind * uWindSign * 0.5;
   float roughness = paper.roughness * 3.6 + paper.mottle * 4.0 + paper.tooth * 0.7;
   float depth = getLobeDepth(point) * uCloud.z + roughness + 1.0;

@@ -21,7 +21,7 @@ void main() {
   vec4 reflection = sampleLayer(uReflection, toTownUv(vView + vec2(sway, 0.0)));
 
   // By day a reflection is an even glaze. After dark it replaces the water in separate strokes, because gold over blue is muddy.
-  float dayStrength = 0.5 * water + 0.75 * wetStreet;
+  float dayStrength = 0.5 * water + (isPerspective() ? 0.5 : 0.75) * wetStreet;
   float nightStrength = smoothRamp(-0.16, -0.08, ripple) * (water + wetStreet);
   vec4 paint = vec4(reflection.rgb, reflection.a * mix(0.7, 1.0, uDarkness)) * mix(dayStrength, nightStrength, uDarkness * uDarkness);
 
