@@ -81,3 +81,14 @@ export function composeCloudscape({sky, precipitation}: Pick<WeatherPhrase, 'sky
   const bandHeight = Math.max(MIN_BAND_HEIGHT, getViewHeight(MAX_CLOUD_TOP) - horizon);
   return {clouds: rows.flatMap(row => listRowClouds(row, horizon, bandHeight, random)), highClouds};
 }
+
+/** Chooses the clouds behind the town under a glass, between two view heights. */
+export function composeDistantClouds(
+  {sky, precipitation}: Pick<WeatherPhrase, 'sky' | 'precipitation'>,
+  {horizon, top}: {horizon: number; top: number},
+  random: Random,
+): Cloudscape {
+  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW], overcast: [LOW_BANK_ROW], haze: [], fog: []}[sky];
+  const isFair = precipitation === 'none' && sky !== 'overcast' && sky !== 'fog';
+  return {clouds: rows.flatMap(row => listRowClouds(row, horizon, top - horizon, random)), highClouds: isFair ? 'cirrus' : null};
+}

@@ -101,7 +101,7 @@ export type Cloudscape = z.infer<typeof cloudscapeSchema>;
 
 const skySchema = z.object({
   clouds: z.array(cloudSchema),
-  /** Miniature's open sky shows these in place of `clouds`. */
+  /** Miniature shows these in place of `clouds` outdoors, and behind them under glass. */
   cloudscape: cloudscapeSchema.optional(),
   /** A clear position for the sun or the moon, in view coordinates. The style decides whether either shows. */
   disc: z.object({x: z.number(), y: z.number()}),

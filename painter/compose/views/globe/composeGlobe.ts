@@ -1,4 +1,5 @@
 import {createBoxField, createDisc, getMagnitude, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {composeDistantClouds} from '@veduta/painter/compose/sky/composeCloudscape';
 import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {createRimArc, GLOBE_PLANS, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
 import {createEnclosure, createVesselShot, getCeiling, type Vessel, VESSELS} from '@veduta/painter/compose/views/globe/vessels';
@@ -81,6 +82,7 @@ function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, s
   const positions = listPoints([0.48, 0.22, 0.5], [-0.4, 0.42, 0.6]).slice(0, isCloudy ? 2 : Number(sky === 'partlyCloudy'));
   return {
     clouds: positions.map(([x, y, width]) => ({x: x * radius * side, y: dome.y + y * radius, width: width * radius, seed: random.nextInteger(0, 9999)})),
+    cloudscape: composeDistantClouds(brief.phrase, {horizon: shot.projection.projectPoint([0, 0, 0]).y, top: dome.y + 0.3 * radius}, random),
     disc: {x: -0.5 * radius * side, y: dome.y + 0.4 * radius},
     lightAzimuth: -LIGHT_ANGLE * side,
   };

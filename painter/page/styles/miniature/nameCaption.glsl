@@ -9,7 +9,7 @@ const float SCRIM_OPACITY = 0.28;
 // In view units.
 const float SHADOW_RADIUS = 0.8;
 const int GROUND_TAP_COUNT = 16;
-const float PALE_GROUND_LUMINANCE = 0.62;
+const float PALE_GROUND_LUMINANCE = 0.7;
 
 uniform sampler2D uTown;
 // The area of the name's texture.
@@ -37,6 +37,6 @@ void main() {
   }
   float scrim = SCRIM_OPACITY * smoothRamp(1.0, 0.0, abs(vLocal.y)) * smoothRamp(1.0, 0.15, abs(vLocal.x));
   bool isSwapped = isOnPaleGround();
-  float backingOpacity = min((scrim + shadow * 0.6) * (isSwapped ? 2.2 : 1.0), 0.85);
+  float backingOpacity = min((scrim + shadow * 0.6) * (isSwapped ? 1.8 : 1.0), 0.85);
   fragmentColor = mix(vec4(isSwapped ? LIGHT_COLOR : DARK_COLOR, 1.0) * backingOpacity, vec4(isSwapped ? DARK_COLOR : LIGHT_COLOR, 1.0), readLetters(vView));
 }

@@ -30,7 +30,7 @@ const STUDIO_RAINBOW = [0, 8, 62];
 export interface SkyLayers {
   /** Display colors. */
   backdrop: Layer;
-  /** The clouds of an open sky. Empty in other settings, which have `clouds`. */
+  /** The distant clouds. Empty in the studio. */
   cloudscape: Layer;
   clouds: CloudLayer[];
 }
@@ -38,9 +38,11 @@ export interface SkyLayers {
 /** Draws everything behind the town that is the same in every frame. */
 export function renderSkyLayers(stage: Stage, town: TownLayers): SkyLayers {
   const {clouds, cloudscape} = stage.layout.sky;
-  const backdrop = renderBackdrop(stage, town);
-  if (cloudscape) return {backdrop, cloudscape: renderCloudscape(stage, cloudscape), clouds: []};
-  return {backdrop, cloudscape: stage.passes.createEmptyLayer(), clouds: clouds.map(cloud => renderCloud(stage, cloud))};
+  return {
+    backdrop: renderBackdrop(stage, town),
+    cloudscape: cloudscape ? renderCloudscape(stage, cloudscape) : stage.passes.createEmptyLayer(),
+    clouds: getSetting(stage.layout) === 'outdoors' ? [] : clouds.map(cloud => renderCloud(stage, cloud)),
+  };
 }
 
 /** A rainbow stands opposite the sun, and ends below the app's text. */

@@ -8,6 +8,7 @@ import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
+import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import type {SkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
 import describeMotionShader from '@veduta/painter/page/styles/miniature/town/describeMotion.glsl';
@@ -20,8 +21,8 @@ import shadeMoverShader from '@veduta/painter/page/styles/miniature/town/shadeMo
 import {getShadingFlags, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** The distance that a cloud's shadow travels in one loop: in scene units on a plinth, and otherwise per unit of focus distance. */
-const CLOUD_SHADOW_TRAVEL = {studio: 190, perspective: 1.5};
+/** The distance that a cloud's shadow travels in one loop: in scene units indoors, and outdoors per unit of focus distance. */
+const CLOUD_SHADOW_TRAVEL = {indoors: 190, outdoors: 1.5};
 const LOW_SUN_SHADOW_STRENGTH = 0.6;
 
 /** Only the aerial view is wide enough for a still to show cloud shadows beside a sunlit landmark. */
@@ -37,7 +38,8 @@ export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): Fr
   if (!stage.isAnimated && getCloudShadowStrength(stage, 0) + getFlash(stage, 0) === 0) return () => passes.drawLayer(frame, color, region);
 
   const {lens} = layout.camera;
-  const uCloudShadowField = lens ? [lens.eye[0], lens.eye[2] - lens.focusDistance, lens.focusDistance * CLOUD_SHADOW_TRAVEL.perspective] : [0, 0, CLOUD_SHADOW_TRAVEL.studio];
+  const travel = lens && getSetting(layout) === 'outdoors' ? lens.focusDistance * CLOUD_SHADOW_TRAVEL.outdoors : CLOUD_SHADOW_TRAVEL.indoors;
+  const uCloudShadowField = [0, lens ? lens.eye[2] - lens.focusDistance : 0, travel];
   const motion = passes.renderLayer(describeMotionShader, {
     area,
     region,
