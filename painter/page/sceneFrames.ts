@@ -1,14 +1,12 @@
 import {IMAGE_SIZES, type Size} from '@veduta/domain/framing';
-import {getSine, interpolate} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
-import type {Layout, LoopZoom} from '@veduta/painter/models/scene/layout';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {Gpu} from '@veduta/painter/page/gpu/gpu';
-import {toAreaUniform, type ViewRect} from '@veduta/painter/page/gpu/layer';
 import {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
-import copyShader from '@veduta/painter/page/shaders/passes/copy.glsl';
 import {createStage} from '@veduta/painter/page/stage/stage';
 import {STYLE_DEFINITIONS} from '@veduta/painter/page/styles/registry';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
+import {zoomFrame} from '@veduta/painter/page/video/frameZoom';
 import type {DrawRequest} from '@veduta/painter/protocol/pageApi';
 
 const OPAQUE_ALPHA = 255;
@@ -21,6 +19,8 @@ export interface SceneFrames {
   drawFrame(phase: number): void;
   /** Waits for the last frame that was drawn. The next call overwrites the result. */
   readFrame(): ImageData;
+  /** Applies the layout's zoom to the frame that was last read. The next call overwrites the result. */
+  applyZoom(phase: number): ImageData;
   dispose(): void;
 }
 
@@ -29,21 +29,15 @@ export function isLargeFrame({width}: Size): boolean {
   return width > IMAGE_SIZES.standard.width;
 }
 
-/** Returns where `area` appears at `phase`. The zoom is at rest at phase 0, so the loop has no seam. */
-function getZoomedArea(area: ViewRect, {x, y, maxScale}: LoopZoom, phase: number): ViewRect {
-  const scale = interpolate(1, maxScale, getSine(180 * phase) ** 2);
-  return {x: interpolate(x, area.x, scale), y: interpolate(y, area.y, scale), width: area.width * scale, height: area.height * scale};
-}
-
 export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
   const layout = JSON.parse(layoutJson) as Layout;
   const style = STYLE_DEFINITIONS[layout.design.style];
   const passes = new PassRenderer(gpu, (style.getGridWidth?.(layout) ?? size.width) / VIEW.width, isLargeFrame(size) ? 'free' : 'keep');
   const stage = createStage(passes, style, {layout, isAnimated});
   const drawStyleFrame = style.prepareFrames(stage);
-  const zoom = isAnimated ? layout.loopZoom : null;
-  const output = style.getGridWidth || zoom ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
+  const output = style.getGridWidth ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
   const image = new ImageData(size.width, size.height);
+  let zoomedImage: ImageData | undefined;
 
   return {
     layout,
@@ -51,8 +45,7 @@ export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {is
     drawFrame(phase) {
       passes.shareUniforms({uPhase: phase});
       drawStyleFrame(phase);
-      const frameArea = zoom ? getZoomedArea(stage.frame.area, zoom, phase) : stage.frame.area;
-      if (output !== stage.frame) passes.fillLayer(output, copyShader, {uniforms: {uSource: stage.frame, uSourceArea: toAreaUniform(frameArea)}});
+      if (output !== stage.frame) passes.drawLayer(output, stage.frame);
       gpu.flushCommands();
     },
     readFrame() {
@@ -63,6 +56,12 @@ export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {is
       gpu.assertNoError();
       if (image.data[lastAlphaIndex] !== OPAQUE_ALPHA) throw new Error('The frame is blank: its last pixel is not opaque.');
       return image;
+    },
+    applyZoom(phase) {
+      if (!layout.loopZoom) return image;
+      zoomedImage ??= new ImageData(size.width, size.height);
+      zoomFrame(new Int32Array(zoomedImage.data.buffer), new Int32Array(image.data.buffer), size, layout.loopZoom, phase);
+      return zoomedImage;
     },
     dispose: () => passes.dispose(),
   };

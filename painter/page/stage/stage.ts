@@ -80,7 +80,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {layou
   const findRegion = drawGBuffer(passes, geometries, context.townArea, supersampling);
   return {
     ...context,
-    frame: passes.createLayer({area: FRAME_AREA, filter: isAnimated && layout.loopZoom ? 'linear' : 'nearest'}),
+    frame: passes.createLayer({area: FRAME_AREA, filter: 'nearest'}),
     scene,
     meshes,
     geometries,

@@ -25,6 +25,8 @@ export interface FrameOptions {
 export interface Mp4Writer {
   /** Copies `image` at once, and resolves when the encoder can take another. */
   addFrame(image: ImageData, options?: FrameOptions): Promise<void>;
+  /** Changes the bitrate from the next frame on. */
+  setBitsPerPixel(bitsPerPixel: number): void;
   finishVideo(): Promise<Omit<EncodedVideo, 'posterJpeg'>>;
   dispose(): void;
 }
@@ -52,6 +54,10 @@ export function createMp4Writer({width, height}: Size, {bitsPerPixel, encoderCou
     frame.close();
   }
 
+  function getConfig(frameBitsPerPixel: number): VideoEncoderConfig {
+    return {codec: CODEC, width, height, framerate: FRAMES_PER_SECOND, bitrate: Math.round(width * height * FRAMES_PER_SECOND * frameBitsPerPixel)};
+  }
+
   function createEncoder(firstFrame: VideoFrame): VideoEncoder {
     let run: EncodedPacket[] = [];
     const encoder = new VideoEncoder({
@@ -66,7 +72,7 @@ export function createMp4Writer({width, height}: Size, {bitsPerPixel, encoderCou
       },
       error: error => (encoderError = error),
     });
-    encoder.configure({codec: CODEC, width, height, framerate: FRAMES_PER_SECOND, bitrate: Math.round(width * height * FRAMES_PER_SECOND * bitsPerPixel)});
+    encoder.configure(getConfig(bitsPerPixel));
     // An encoder's first key frame is coarse at any bitrate, which would show each time a loop restarts. This one is discarded.
     encodeFrame(encoder, firstFrame, -1, 1, true);
     return encoder;
@@ -87,6 +93,7 @@ export function createMp4Writer({width, height}: Size, {bitsPerPixel, encoderCou
       await scheduler.postTask(() => undefined);
       while (encoder.encodeQueueSize > maxQueueSize) await new Promise(resolve => encoder.addEventListener('dequeue', resolve, {once: true}));
     },
+    setBitsPerPixel: value => encoders.forEach(encoder => encoder.configure(getConfig(value))),
     async finishVideo() {
       await Promise.all(encoders.map(encoder => encoder.flush()));
       const packets = packetRuns.sort(([first], [second]) => first.timestamp - second.timestamp).flat();
