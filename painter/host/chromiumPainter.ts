@@ -1,17 +1,17 @@
 import {hash} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 
-import sharp from 'sharp';
-
 import type {Brief} from '@veduta/domain/brief';
 import {DEFAULT_CROPS, IMAGE_SIZES, SCENE_ASPECT_RATIO, type SceneCrops, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
 import {PREVIEW_SIZE} from '@veduta/domain/preview';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {parseStoredLayout} from '@veduta/painter/compose/migration/parseStoredLayout';
+import {composeClayLayout, composePreviewLayout} from '@veduta/painter/compose/previewLayouts';
 import {launchBrowserSession} from '@veduta/painter/host/browserSession';
 import {findChromium} from '@veduta/painter/host/findChromium';
+import {paintLandmarkPreview} from '@veduta/painter/host/landmarkPreview';
 import type {PaintedVideo, Painter} from '@veduta/painter/host/painter';
-import {createSceneFiles, toOriginalJpeg} from '@veduta/painter/host/sceneFiles';
+import {createSceneFiles, toOriginalJpeg, toPreviewWebp} from '@veduta/painter/host/sceneFiles';
 import {encodeLoop, encodeRecap} from '@veduta/painter/host/videoJobs';
 import {WarmBrowser} from '@veduta/painter/host/warmBrowser';
 import {WARM_UP_JOBS} from '@veduta/painter/host/warmUp';
@@ -54,12 +54,13 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
     version: hash('sha256', pageScript + (await readFile(import.meta.filename, 'utf8'))),
 
     async paintPreview(subject, signal) {
-      if (subject.type !== 'scene') {
-        throw new Error(`The painter cannot draw a preview of type ${subject.type}.`);
-      }
-      const request = createRequest(composeLayout(subject.brief), PREVIEW_SIZE);
-      const {data} = await browser.runJob(page => page.evaluate((api, input) => api.drawImage(input), request), signal);
-      return sharp(decodeBase64(data)).webp({effort: 2}).toBuffer();
+      if (subject.type === 'landmark') return paintLandmarkPreview(subject.landmarkId);
+      const isClay = subject.type === 'clay';
+      const request = createRequest(isClay ? composeClayLayout(subject.brief) : composePreviewLayout(subject.brief), PREVIEW_SIZE);
+      return browser.runJob(async page => {
+        const data = await page.evaluate((api, input) => (input.isClay ? api.drawClayModel(input.request) : api.drawImage(input.request).data), {isClay, request});
+        return toPreviewWebp(decodeBase64(data));
+      }, signal);
     },
 
     async paintImage(brief, signal) {

@@ -18,7 +18,7 @@ sharp.cache(false);
 /** Derives the preview, thumbnail and text overlays from `poster`, which for an image is the original. Rejects a blank picture. */
 export async function createSceneFiles(original: Buffer, crops: SceneCrops, poster = original): Promise<PaintedScene> {
   const image = await decodePreview(poster);
-  if (isBlank(image)) throw new Error('The painter drew a blank picture.');
+  assertNotBlank(image.pixels, 3);
   const source = sharp(image.pixels, {raw: {...PREVIEW_SIZE, channels: 3}}).jpeg({quality: JPEG_QUALITY});
   const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, crops.thumbnail).resize(THUMBNAIL_WIDTH).toBuffer()]);
   return {files: {original, preview, thumbnail}, inks: measureTextOverlays(image, crops), crops};
@@ -28,6 +28,13 @@ export async function createSceneFiles(original: Buffer, crops: SceneCrops, post
 export async function toOriginalJpeg({format, data}: EncodedImage): Promise<Buffer> {
   const bytes = Buffer.from(data, 'base64');
   return format === 'jpeg' ? bytes : sharp(bytes, {ignoreIcc: true}).jpeg({quality: PIXEL_ART_JPEG_QUALITY, chromaSubsampling: '4:4:4'}).toBuffer();
+}
+
+/** Encodes a free preview of a town. Rejects a blank picture, which would stay in the cache. */
+export async function toPreviewWebp(image: Buffer): Promise<Buffer> {
+  const {data, info} = await sharp(image, {ignoreIcc: true}).raw().toBuffer({resolveWithObject: true});
+  assertNotBlank(data, info.channels);
+  return sharp(data, {raw: info}).webp({effort: 2}).toBuffer();
 }
 
 async function decodePreview(jpeg: Buffer): Promise<RgbImage> {
@@ -44,6 +51,7 @@ export function cropImage(image: Sharp, {width, height}: Size, region: Region): 
   });
 }
 
-function isBlank({pixels}: RgbImage): boolean {
-  return pixels.every((value, offset) => Math.abs(value - pixels[offset % 3]) <= BLANK_TOLERANCE);
+function assertNotBlank(pixels: Uint8Array, channelCount: number): void {
+  const isBlank = pixels.every((value, offset) => Math.abs(value - pixels[offset % channelCount]) <= BLANK_TOLERANCE);
+  if (isBlank) throw new Error('The painter drew a blank picture.');
 }

@@ -1,4 +1,5 @@
 import {encodeImage} from '@veduta/painter/page/canvas';
+import {drawClayModel} from '@veduta/painter/page/clay/clayModel';
 import {loadFonts} from '@veduta/painter/page/fonts';
 import {Gpu} from '@veduta/painter/page/gpu/gpu';
 import {createSceneFrames, isLargeFrame} from '@veduta/painter/page/sceneFrames';
@@ -18,6 +19,7 @@ export async function createPageApi(): Promise<PageApi> {
     canDraw: () => gpu.canDraw(),
     canEncodeVideo,
     drawImage: request => drawImage(gpu, request),
+    drawClayModel: request => drawClayModel(gpu, request),
     drawLoopFrames: (request, phases) => drawLoopFrames(gpu, request, phases),
     startLoop: request => startLoop(gpu, request),
     startRecap,
@@ -40,7 +42,8 @@ function drawLoopFrames(gpu: Gpu, request: DrawRequest, phases: number[]): Base6
   const frames = createSceneFrames(gpu, request, {isAnimated: true});
   const jpegs = phases.map(phase => {
     frames.drawFrame(phase);
-    return encodeImage(frames.readFrame());
+    frames.readFrame();
+    return encodeImage(frames.applyZoom(phase));
   });
   frames.dispose();
   return jpegs;

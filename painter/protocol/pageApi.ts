@@ -43,6 +43,8 @@ export interface PageApi {
   canDraw(): boolean;
   canEncodeVideo(): Promise<boolean>;
   drawImage(request: DrawRequest): EncodedImage;
+  /** Returns a PNG with a transparent background. */
+  drawClayModel(request: DrawRequest): Base64;
   /** Returns a JPEG of the loop's frame at each phase, from 0 to 1. */
   drawLoopFrames(request: DrawRequest, phases: number[]): Base64[];
   startLoop(request: DrawRequest): LoopWriter;

@@ -88,6 +88,8 @@ function lightVertices({positions, normals, colors, floodlights, tags}: Mesh, is
 export interface Preview {
   /** RGB bytes. */
   pixels: Uint8ClampedArray;
+  /** Per pixel: 255 on the model, and 0 on the background. */
+  alpha: Uint8Array;
   mesh: Mesh;
 }
 
@@ -102,6 +104,7 @@ export function drawPreview(model: Model, seed: number, {camera, detail, yaw, is
   const {direct, ambient, emitted} = lightVertices(mesh, isNight);
   const {background} = isNight ? MOONLIGHT : DAYLIGHT;
   const pixels = new Uint8ClampedArray(size * size * 3);
+  const alpha = new Uint8Array(size * size);
   const sampleValue = (pixel: number, values: Float32Array, component: number): number => sampleAttribute(raster, mesh.indices, pixel, values, component);
 
   function shadePixel(pixel: number): void {
@@ -116,7 +119,9 @@ export function drawPreview(model: Model, seed: number, {camera, detail, yaw, is
 
   Buffer.from(pixels.buffer).fill(Buffer.from(background));
   for (let pixel = 0; pixel < size * size; pixel++) {
-    if (raster.triangles[pixel] >= 0) shadePixel(pixel);
+    if (raster.triangles[pixel] < 0) continue;
+    shadePixel(pixel);
+    alpha[pixel] = 255;
   }
-  return {pixels, mesh};
+  return {pixels, alpha, mesh};
 }
