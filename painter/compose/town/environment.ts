@@ -2,12 +2,14 @@ import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {getBiome, getFoliageState} from '@veduta/painter/compose/town/climate';
+import {findByCountry} from '@veduta/painter/compose/town/countries';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
-import type {Environment, Outfit} from '@veduta/painter/models/kit';
+import type {Environment, Outfit, SignScript} from '@veduta/painter/models/kit';
 
 const FALLING_SNOW_DEPTH = 0.55;
 /** Snow settles once it has stopped falling. */
 const LYING_SNOW_DEPTH = 0.45;
+const COUNTRIES_BY_SIGN_SCRIPT: Record<SignScript, string> = {kana: 'JP', hangul: 'KR KP', hanzi: 'CN TW HK MO'};
 /** The regions where long, loose clothes are usual in the heat. */
 const ROBE_KITS: readonly HouseKitId[] = ['arabian', 'persian', 'medina', 'sahelian', 'southAsian', 'southIndian'];
 
@@ -34,5 +36,12 @@ function chooseRegionalOutfit({place, phrase}: Pick<Brief, 'place' | 'phrase'>):
 }
 
 export function describeEnvironment(brief: Pick<Brief, 'place' | 'localTime' | 'phrase'>, character: NeighborhoodCharacter | null): Environment {
-  return {foliage: getFoliageState(brief), isArid: getBiome(brief.place) === 'desert', snowDepth: getSnowDepth(brief.phrase), outfit: chooseRegionalOutfit(brief), character};
+  return {
+    foliage: getFoliageState(brief),
+    isArid: getBiome(brief.place) === 'desert',
+    snowDepth: getSnowDepth(brief.phrase),
+    outfit: chooseRegionalOutfit(brief),
+    signScript: findByCountry(COUNTRIES_BY_SIGN_SCRIPT, brief.place.country),
+    character,
+  };
 }

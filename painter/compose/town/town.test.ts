@@ -130,3 +130,13 @@ describe('snow', () => {
     expect(createTown({phrase: {warmth: 'freezing'}}).environment.snowDepth).toBe(0);
   });
 });
+
+describe('neon signs', () => {
+  it.each([
+    ['JP', 'kana'],
+    ['KR', 'hangul'],
+    ['FR', undefined],
+  ])('in %s resemble the script %s', (country, expected) => {
+    expect(createTown({place: {country}}).environment.signScript).toBe(expected);
+  });
+});

@@ -13,6 +13,9 @@ export type Outfit = (typeof OUTFITS)[number];
 export const TOWER_STYLES = ['american', 'estate', 'chinese', 'tropical', 'panel', 'desert'] as const;
 export type TowerStyle = (typeof TOWER_STYLES)[number];
 
+export const SIGN_SCRIPTS = ['kana', 'hangul', 'hanzi'] as const;
+export type SignScript = (typeof SIGN_SCRIPTS)[number];
+
 /** What all models of one scene adapt to. Compose chooses it, and the layout stores it. */
 export const environmentSchema = z.object({
   /** Of the trees, lawns and hills that belong to landmarks and houses. */
@@ -24,6 +27,8 @@ export const environmentSchema = z.object({
   outfit: z.enum(OUTFITS),
   /** Selects the shop fronts and street lamps near the camera. */
   character: z.enum(NEIGHBORHOOD_CHARACTERS).nullable(),
+  /** What the strokes of neon signs resemble. Without it they are Latin capitals. */
+  signScript: z.enum(SIGN_SCRIPTS).optional(),
   /** The region's high-rises. Without it they are an international mix. */
   towerStyle: z.enum(TOWER_STYLES).optional(),
   /** Selects the wall and roof that most of a town's houses share. Without it each house picks its own. */

@@ -1,17 +1,4 @@
-import {
-  type Builder,
-  type Color,
-  type FlagPattern,
-  liftOutline,
-  liftPlan,
-  listPoints,
-  type Point3,
-  type Pose,
-  sampleRange,
-  scalePolygon,
-  shadeSurface,
-  type Surface,
-} from '@veduta/painter/models/kit';
+import {type Builder, type Color, type FlagPattern, liftPlan, listPoints, type Point3, type Pose, sampleRange, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addShrub} from '@veduta/painter/models/nature/planting';
 import {FLAG_ASPECT_RATIO} from '@veduta/painter/models/parts/flagCharges';
 import {addNearShopfront} from '@veduta/painter/models/parts/shopfronts/nearShopfront';
@@ -102,31 +89,6 @@ export function addWindowBox(builder: Builder, pose: Pose): void {
           builder.mirrorX(() => addShrub(builder, {radius: 0.19, flowerColor: flowers.color, x: 0.21, z: 0.2, scale: [1.3, 0.9, 1]}));
         },
         simple: () => builder.repeatAlong({length: 0.84, count: 3}, ({index}) => builder.addSphere(index === 1 ? WINDOW_BOX_LEAVES : flowers, {radius: 0.2, z: 0.18})),
-      }),
-    );
-  });
-}
-
-/** Abstract strokes in a unit square, which suggest lettering without spelling anything. */
-const SIGN_STROKES = [
-  listPoints([-1, 1], [1, 1], [-0.4, -1]),
-  listPoints([-0.9, 0.8], [0.9, 0.8], [0.9, -0.8], [-0.9, -0.8]),
-  listPoints([-0.6, 1], [-0.6, -1], [0.9, -0.2]),
-  listPoints([-1, -0.8], [-0.2, 0.9], [1, -0.8]),
-];
-
-/** A glowing signboard, upright or level, that stands on its pose. */
-export function addNeonSign(builder: Builder, options: Pose & {width: number; height: number; color: Color}): void {
-  const {width, height, color} = options;
-  const glyphSize = Math.min(width, height);
-  const length = Math.max(width, height);
-  const roll = height > width ? 90 : 0;
-  builder.addAtPose(options, () => {
-    builder.addFeature(() => builder.addBox({color, material: 'neon', emission: 0.55}, {width, height, depth: 0.3, z: 0.15}));
-    builder.addTrim(() =>
-      builder.repeatAlong({length, count: Math.round(length / glyphSize), y: height / 2, z: 0.3, roll}, () => {
-        const path = liftOutline(scalePolygon(builder.random.pickItem(SIGN_STROKES), glyphSize * 0.28));
-        builder.addWire({color: 0xffffff, material: 'neon', emission: 0.5}, {path, thickness: glyphSize * 0.11, roll: -roll});
       }),
     );
   });

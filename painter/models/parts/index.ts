@@ -24,6 +24,7 @@ export * from '@veduta/painter/models/parts/lattices';
 export * from '@veduta/painter/models/parts/lanterns';
 export * from '@veduta/painter/models/parts/lettering';
 export * from '@veduta/painter/models/parts/merlons';
+export * from '@veduta/painter/models/parts/neonSigns';
 export * from '@veduta/painter/models/parts/openings';
 export * from '@veduta/painter/models/parts/ottomanDomes';
 export * from '@veduta/painter/models/parts/palaces';

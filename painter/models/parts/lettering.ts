@@ -50,9 +50,13 @@ function parseStroke(stroke: string): Point2[] {
   return sampleRange(stroke.length / 2, (_fraction, index) => [Number(stroke[index * 2]), Number(stroke[index * 2 + 1])]);
 }
 
-function addGlyph(builder: Builder, surface: Surface, character: string): void {
+export function getGlyph(character: string): string {
   if (!(character in GLYPH_STROKES)) throw new RangeError(`text contains "${character}", which has no glyph.`);
-  for (const points of GLYPH_STROKES[character].split(' ').map(parseStroke)) {
+  return GLYPH_STROKES[character];
+}
+
+function addGlyph(builder: Builder, surface: Surface, glyph: string): void {
+  for (const points of glyph.split(' ').map(parseStroke)) {
     points.slice(1).forEach(([endX, endY], index) => {
       const [x, y] = points[index];
       const pose = {x, y, roll: toDegrees(Math.atan2(x - endX, endY - y))};
@@ -69,7 +73,16 @@ export function addLettering(builder: Builder, surface: Surface, options: Pose &
   builder.addAtPose(options, () => {
     const scaleX = Math.min(scaleY * 1.1, maxWidth / gridWidth) * (builder.isMirrored ? -1 : 1);
     text.split('').forEach((character, index) => {
-      builder.addAtPose({x: (index * GLYPH_ADVANCE - gridWidth / 2) * scaleX, scale: [scaleX, scaleY, 1]}, () => addGlyph(builder, surface, character));
+      builder.addAtPose({x: (index * GLYPH_ADVANCE - gridWidth / 2) * scaleX, scale: [scaleX, scaleY, 1]}, () => addGlyph(builder, surface, getGlyph(character)));
     });
+  });
+}
+
+/** One `glyph`, in the notation of `GLYPH_STROKES`, that fills a square centered on its pose. */
+export function addSquareGlyph(builder: Builder, surface: Surface, options: Pose & {glyph: string; size: number}): void {
+  const {glyph, size} = options;
+  builder.addAtPose(options, () => {
+    const width = builder.isMirrored ? -size : size;
+    builder.addAtPose({x: -width / 2, y: -size / 2, scale: [width / GLYPH_WIDTH, size / GRID_HEIGHT, 1]}, () => addGlyph(builder, surface, glyph));
   });
 }

@@ -12,7 +12,7 @@ import {
   pickFinishes,
 } from '@veduta/painter/models/houses/parts';
 import {type Builder, createRectangle, insetPolygon, listPoints, mirrorPolygon, sampleRange, shadeSurface, type Surface} from '@veduta/painter/models/kit';
-import {addBarrelRoof, addBlock, addFinial, addSetbacks, addShopfront, addUplights, GOLD} from '@veduta/painter/models/parts';
+import {addBarrelRoof, addBlock, addFinial, addLettering, addSetbacks, addShopfront, addUplights, DARK_IRON, GOLD} from '@veduta/painter/models/parts';
 
 const CINEMA_PALETTE: Palette = {
   wall: listSurfaces('plaster', 0xf8e8c4, 0xf4c0a8, 0xb0dcd0, 0xf6d488),
@@ -28,6 +28,7 @@ function addMarquee(builder: Builder, {accent, width}: Mass): void {
   const plan = mirrorPolygon(listPoints([width * 0.24, 2.8], [width * 0.38, 0]));
   addShopfront(builder, {width: width * 0.5, color: accent.color, hasAwning: false, scale: 1.4, z: 0.5});
   builder.addPrism(LETTER_BOARD, {plan, height: 1.3, y: 3.7});
+  builder.addTrim(() => addLettering(builder, DARK_IRON, {text: 'CINEMA', height: 0.7, maxWidth: width * 0.4, y: 4, z: 2.8}));
   for (const y of [3.4, 5]) builder.addPrism(accent, {plan: insetPolygon(plan, -0.2), height: 0.3, y});
   builder.addLight({radius: 12, intensity: 3, y: 2.6, z: 3.4});
 }

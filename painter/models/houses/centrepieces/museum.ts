@@ -53,7 +53,8 @@ export function createRoofedMuseum(palette: Palette): Centrepiece {
     }
 
     addPavilion({width, depth: 10, height});
-    addPortal(builder, MARBLE, {width: 3.6, height: 4.6, door: LIT_GLASS, z: 5.1});
+    builder.addBox(stone, {width: 5.2, height: 5.2, depth: 1.6, z: 5});
+    addPortal(builder, MARBLE, {width: 3.6, height: 4.6, door: LIT_GLASS, z: 5.8});
     builder.mirrorX(() => builder.addAtPose({x: width / 2 + 3.4}, () => addPavilion({width: 7, depth: 7.4, height: height * 0.55})));
     addUplights(builder, {plan: createRectangle(width + 14, 10)});
   });

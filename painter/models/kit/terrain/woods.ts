@@ -14,6 +14,8 @@ const TREE_RADII: Range = [0.65, 1.15];
 /** Above this view scale, trees get smaller and more numerous, so that the hill keeps its size beside them. */
 const MAX_TREE_VIEW_SCALE = 1.6;
 const MIN_TREE_SCALE = 0.5;
+/** In view units. A larger crown would show as a ball without leaves. */
+const MIN_LEAFY_VIEW_RADIUS = 1.4;
 const TREE_GREEN: Color = 0x4a8c48;
 const PINE_GREEN: Color = 0x34644c;
 const PINE_SKIRT = liftPlan(createCircle(0.85, 5), -0.3);
@@ -38,6 +40,11 @@ interface DistantTree extends Pose {
   isConifer?: boolean;
 }
 
+/** A leafless crown, as a fan of slender spikes. */
+function addTwigs(builder: Builder, color: Color, radius: number): void {
+  builder.repeatAround({count: 6}, index => builder.addTriangles({color, material: 'wood'}, {...PINE, pitch: index * 8, scale: [radius * 0.2, radius * 0.75, radius * 0.2]}));
+}
+
 /** One tree of a wood on a slope, in the scene's season. */
 export function addDistantTree(builder: Builder, options: DistantTree): void {
   const {random, environment} = builder;
@@ -50,7 +57,14 @@ export function addDistantTree(builder: Builder, options: DistantTree): void {
       return;
     }
     const color = scaleColor(mixColors(vegetation, random.pickItem(colors), colorFraction), brightness);
-    builder.addSphere({color, material: 'foliage'}, {radius, subdivision: 0, normalBias: [0, 0.4, 0], y: radius * 0.45, scale: [1, random.nextBetween(0.85, 1.3), 1]});
+    const crown = {radius, normalBias: [0, 0.4, 0], y: radius * 0.45, scale: [1, random.nextBetween(0.85, 1.3), 1]} as const;
+    const addBall = (): void => builder.addSphere({color, material: 'foliage'}, {...crown, subdivision: 0});
+    if (environment.foliage === 'bare') {
+      builder.addByDetail('trim', {detailed: () => addTwigs(builder, color, radius), simple: addBall});
+      return;
+    }
+    addBall();
+    builder.addTrim(() => radius * builder.viewScale > MIN_LEAFY_VIEW_RADIUS && builder.addLeaves({color, material: 'foliage'}, {...crown, density: 0.5}));
   });
 }
 
