@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {FormattedMessage, useIntl, type IntlShape} from 'react-intl';
 
 import {Button, ScreenFooter} from '@veduta/app/components/content';

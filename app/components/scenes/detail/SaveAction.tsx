@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {CircleButton} from '@veduta/app/components/content';
