@@ -40,13 +40,13 @@ export type SceneCrops = z.infer<typeof sceneCropsSchema>;
 
 const STORY_BADGE_SIZE = {left: 0.14, width: 0.72, height: 0.05};
 const FOOTER_BADGE_REGION: Region = {...STORY_BADGE_SIZE, top: 0.915};
-const BELOW_CAPTION_BADGE_REGION: Region = {...STORY_BADGE_SIZE, top: 0.275};
+const ABOVE_CAPTION_BADGE_REGION: Region = {...STORY_BADGE_SIZE, top: 0.04};
 
-/** Returns the badge's region at the foot of a Story card, or below the card's caption where it would cover `name`. */
+/** Returns the badge's region at the foot of a Story card, or above the card's caption where it would cover `name`. */
 export function getStoryBadgeRegion(name: Region | null): Region {
   const {top, height} = FOOTER_BADGE_REGION;
   const coversName = name !== null && name.top < top + height && name.top + name.height > top;
-  return coversName ? BELOW_CAPTION_BADGE_REGION : FOOTER_BADGE_REGION;
+  return coversName ? ABOVE_CAPTION_BADGE_REGION : FOOTER_BADGE_REGION;
 }
 
 /** For a scene whose subject lies in LANDMARK_SAFE_REGION and that letters no name, such as a recap. */
