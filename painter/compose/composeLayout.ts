@@ -83,7 +83,7 @@ export function composeLayout(brief: Brief): Layout {
     smokeCount: SMOKE_COUNTS[phrase.warmth],
     ...(staging.base === 'landscape' ? extendToLandscape(input, scene) : scene),
   };
-  const appearance = brief.style === 'miniature' && isBlueHour(brief) ? composeBlueHourAppearance(brief) : composeAppearance(brief);
+  const appearance = isBlueHour(brief) ? composeBlueHourAppearance(brief) : composeAppearance(brief);
   // Crops are fractions of the picture, for which two decimals are too few.
   return addHouseDesigns({
     ...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition),

@@ -17,10 +17,11 @@ export interface DesignOptions {
   paperSurrounds: readonly boolean[];
   /** A shift beyond 0.015 would read as another warmth band. */
   paperHueShifts: readonly number[];
+  horizonPapers?: readonly (Color | undefined)[];
   backlights: readonly Color[];
   rayCounts: readonly number[];
   rayShapes: readonly RayShape[];
 }
 
 /** The options of new pictures. To change a list, override it here. */
-export const DESIGN_OPTIONS: DesignOptions = {...RELEASE_1_DESIGN_OPTIONS};
+export const DESIGN_OPTIONS: DesignOptions = {...RELEASE_1_DESIGN_OPTIONS, horizonPapers: [0xffb0b8, 0x70e0c0, undefined, 0xc0a0f0, 0xffbc84, 0x48c8d8, 0xffd468]};

@@ -22,6 +22,7 @@ const SHOWERS: Record<WeatherPhrase['precipitation'], PaperDesign['showers']> = 
 export function designPapercut({brief, weather, options, variantIndex, random}: DesignInput): PaperDesign {
   // The aerial view's sky is too low for rings around the sun.
   const isSkyOpen = brief.view !== 'aerial' && Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
+  const horizonPaper = options.horizonPapers && pickVariant(variantIndex, options.horizonPapers);
   return {
     style: 'papercut',
     motif: pickVariant(variantIndex, options.paperMotifs[isSkyOpen ? 'open' : 'covered']),
@@ -29,6 +30,7 @@ export function designPapercut({brief, weather, options, variantIndex, random}: 
     // The other views fill the frame to its edges.
     hasSurround: ['town', 'skyline'].includes(brief.view) && pickVariant(variantIndex, options.paperSurrounds),
     skyHueShift: pickVariant(variantIndex, options.paperHueShifts),
+    ...(horizonPaper !== undefined && {horizonPaper}),
     backlight: pickVariant(variantIndex, options.backlights),
     rayCount: pickVariant(variantIndex, options.rayCounts),
     rayShape: pickVariant(variantIndex, options.rayShapes),

@@ -28,7 +28,7 @@ const ROOF_ALLOWANCE = 13;
 const VIEW_PLANNERS: Partial<Record<View, PlanRowsView>> = {town: planTownView, street: planStreetView, skyline: planSkylineView, closeUp: planCloseUpView, aerial: planAerialView};
 
 /** The crops of a view show this much of the ground below its lowest landmark, in view units. */
-const FOREGROUND_HEIGHT = 30;
+const FOREGROUND_HEIGHT = 45;
 
 function getCrops({view, style}: Brief, landmarks: readonly StagedLandmark[]): SceneCrops {
   if (view === 'town') return getTownCrops(style);

@@ -105,3 +105,7 @@ export function fillRow(builder: RowsBuilder, site: RowSite): void {
   const treeZ = site.isCompact ? builder.frontDepth + 4 : builder.claimDepth(4);
   trees.forEach(({species, radius, x, y}, index) => builder.addTree(species, radius, {x, y, z: treeZ - (index % 2) * 3}));
 }
+
+export function getLowRiseKit({houseKits}: Town): HouseKitId {
+  return houseKits.find(id => id !== 'highRise') ?? houseKits[0];
+}

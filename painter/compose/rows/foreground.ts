@@ -107,16 +107,20 @@ const addBeach: AddForeground = (builder, {level, landmarks}) => {
   addOpenWater(builder, level - 12, landmarks);
 };
 
-const addRiverBridge: AddForeground = (builder, {level, landmarks}) => {
+/** Adds a bridge with traffic across the whole picture, standing on `waterLevel`. */
+export function addTownBridge(builder: RowsBuilder, waterLevel: number): void {
   const {town, random} = builder;
-  const deckLevel = level - 5;
-  const waterLevel = deckLevel - BRIDGE_HEIGHT;
   const trestleColor = TRESTLE_COLORS[town.houseKits[0]];
-  addQuayWall(builder, level);
-  listWaveLevels(level - 4, waterLevel).forEach((y, index) => addWaves(builder, y, {index, isMoving: false}));
-  addTrafficLane(builder, {getHeight: x => deckLevel + 0.5 + getDeckDrop(x), direction: random.pickItem([-1, 1]), scale: 2.5});
+  addTrafficLane(builder, {getHeight: x => waterLevel + BRIDGE_HEIGHT + 0.5 + getDeckDrop(x), direction: random.pickItem([-1, 1]), scale: 2.5});
   const bridge = {width: SHEET_HALF_WIDTH * 2, height: BRIDGE_HEIGHT, color: trestleColor ?? scaleColor(getWallPaper(town).color, 1.04)};
   builder.addObject({type: 'cutout', id: trestleColor ? 'trestleBridge' : 'archBridge', ...bridge}, {x: 0, y: waterLevel, z: builder.claimDepth(3)});
+}
+
+const addRiverBridge: AddForeground = (builder, {level, landmarks}) => {
+  const waterLevel = level - 5 - BRIDGE_HEIGHT;
+  addQuayWall(builder, level);
+  listWaveLevels(level - 4, waterLevel).forEach((y, index) => addWaves(builder, y, {index, isMoving: false}));
+  addTownBridge(builder, waterLevel);
   addOpenWater(builder, waterLevel + 1, landmarks);
 };
 

@@ -64,6 +64,8 @@ const paperDesignSchema = z.object({
   hasSurround: z.boolean(),
   /** In fractions of the color wheel. */
   skyHueShift: z.number(),
+  /** Of the innermost sheets on a fair day. Without it they are blue. */
+  horizonPaper: colorSchema.optional(),
   /** The light between the sheets after dark. */
   backlight: colorSchema,
   rayCount: z.int().positive(),

@@ -3,12 +3,14 @@ import {listSuitable} from '@veduta/painter/compose/rows/options';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {interpolateTable, listPoints, type Point2, type Point3, type Range, smoothCurve} from '@veduta/painter/models/kit';
+import {interpolate, interpolateTable, listPoints, type Point2, type Point3, type Range, smoothCurve, smoothStep} from '@veduta/painter/models/kit';
 
 /** A river, a sea or a street that runs up the picture. Its edges are `[y, left, right]`, from the bottom. */
 export interface Channel {
   kind: 'river' | 'sea' | 'street';
   edges: readonly Point3[];
+  /** Where it widens to reach a landmark, in the same form. */
+  coves?: readonly Point3[];
 }
 
 /** A map of the picture, with the leading landmark on the right. */
@@ -19,6 +21,9 @@ export interface AerialPlan {
   /** For those in the first channel's water. */
   waterBoxes?: readonly LandmarkBox[];
 }
+
+/** Half of a cove's height, in view units. */
+export const COVE_RADIUS = 12;
 
 const STAGGERED_BOXES: LandmarkBox[] = [
   {x: 24, y: 0, width: 58, height: 104},
@@ -106,7 +111,7 @@ export function listAerialPlans(town: Town): AerialPlan[] {
   return listSuitable<AerialPlan>([
     [coast, hasShore],
     [river, hasRiver],
-    [lake, hasShore],
+    [lake, hasShore && !hasSite(town, 'waterfront')],
     [riverBend, hasRiver],
     [reach, hasRiver],
     [avenue, isInland],
@@ -125,7 +130,7 @@ export function mirrorAerialPlan({channels, boxes, waterBoxes = []}: AerialPlan)
 }
 
 /** Returns a channel's left and right edges at `y`, or undefined beyond its end. */
-export function findChannelExtent({edges}: Channel, y: number): Range | undefined {
+export function findChannelExtent({edges, coves = []}: Channel, y: number): Range | undefined {
   if (y > edges[edges.length - 1][0]) return undefined;
   const curve = smoothCurve(edges);
   const getEdge = (column: number): number =>
@@ -133,5 +138,11 @@ export function findChannelExtent({edges}: Channel, y: number): Range | undefine
       curve.map((edge): Point2 => [edge[0], edge[column]]),
       y,
     );
-  return [getEdge(1), getEdge(2)];
+  let [left, right] = [getEdge(1), getEdge(2)];
+  for (const [coveY, coveLeft, coveRight] of coves) {
+    const weight = smoothStep(COVE_RADIUS, COVE_RADIUS / 3, Math.abs(y - coveY));
+    left = interpolate(left, Math.min(left, coveLeft), weight);
+    right = interpolate(right, Math.max(right, coveRight), weight);
+  }
+  return [left, right];
 }

@@ -82,7 +82,7 @@ function getTerracePaper(builder: RowsBuilder, level: number, rowIndex: number, 
 function addChannelStretch(builder: RowsBuilder, channel: Channel, {level, scale}: Terrace, bottom: number, z: number): void {
   const top = Math.min(level, channel.edges[channel.edges.length - 1][0]);
   if (top <= bottom) return;
-  const sections = sampleRange(7, fraction => interpolate(top, bottom, fraction)).map(y => [y, ...findChannelExtent(channel, y)!] as const);
+  const sections = sampleRange(15, fraction => interpolate(top, bottom, fraction)).map(y => [y, ...findChannelExtent(channel, y)!] as const);
   const paper: StripPaper = channel.kind === 'street' ? {color: 0x9098a8, material: 'road', pattern: 'road', accent: 0xf5f1e6} : getChannelPaper(builder.town);
   builder.addStrip({...paper, sections, patternScale: scale * 1.8}, z);
 }

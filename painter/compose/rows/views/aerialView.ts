@@ -4,12 +4,12 @@ import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {createRow, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {ISLET_HEIGHT} from '@veduta/painter/compose/rows/shores';
-import {isBehindOutline, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
-import {type AerialPlan, findChannelExtent, listAerialPlans, mirrorAerialPlan} from '@veduta/painter/compose/rows/views/aerialPlans';
+import {getLandmarkExtent, isBehindOutline, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
+import {type AerialPlan, type Channel, COVE_RADIUS, findChannelExtent, listAerialPlans, mirrorAerialPlan} from '@veduta/painter/compose/rows/views/aerialPlans';
 import {addTerraces, type Terrace} from '@veduta/painter/compose/rows/views/aerialTerraces';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
-import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Point3, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
@@ -24,7 +24,7 @@ const BANK_WIDTH = 22;
 const LOW_CLOUD = {innerX: 34, height: 9, levels: [-52, -26, 0, 26, 50]};
 
 /** Returns rows whose spacing shrinks with their scale, as in perspective. */
-function createTerraces({town, random}: RowsBuilder, {channels}: AerialPlan): Terrace[] {
+function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[]): Terrace[] {
   const [farScale, nearScale] = HOUSE_SCALES;
   const offset = random.nextBetween(0, FULL_TURN_DEGREES);
   return sampleRange(ROW_COUNT, (fraction, index) => {
@@ -77,12 +77,18 @@ function addLowClouds(builder: RowsBuilder, landmarks: readonly StagedLandmark[]
 export const planAerialView: PlanRowsView = (builder, variantIndex) => {
   const {option, side} = pickMirroredVariant(listAerialPlans(builder.town), variantIndex);
   const aerialPlan = side > 0 ? option : mirrorAerialPlan(option);
-  const terraces = createTerraces(builder, aerialPlan);
+  const terraces = createTerraces(builder, aerialPlan.channels);
   const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);
+  const coves = landmarks.filter(({landmark}) => landmark.site === 'waterfront').map((instance): Point3 => [instance.y - COVE_RADIUS, ...getLandmarkExtent(instance)]);
   const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.4};
 
   function addRows(): void {
-    addTerraces(builder, terraces, aerialPlan.channels, landmarks);
+    addTerraces(
+      builder,
+      terraces,
+      aerialPlan.channels.map(channel => ({...channel, coves})),
+      landmarks,
+    );
     addLowClouds(builder, landmarks);
   }
   return {plan, landmarks, skyRise: 34, framing: 'open', addRows};

@@ -1,5 +1,5 @@
 import {type FurnishingId, toModelReference} from '@veduta/painter/compose/life/props';
-import {fillRow} from '@veduta/painter/compose/rows/fillRow';
+import {fillRow, getLowRiseKit} from '@veduta/painter/compose/rows/fillRow';
 import {addBorderPlants, chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import {getWallPaper} from '@veduta/painter/compose/rows/paperColors';
 import {createRow} from '@veduta/painter/compose/rows/rowPlans';
@@ -13,6 +13,7 @@ import type {Strip} from '@veduta/painter/models/paper/strips';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
 const STONE: Color = 0xe4ccac;
+const NEAR_PLAZA_LEVEL = -53;
 const CREAM: Color = 0xfff6e4;
 
 /** Adds people who walk across the picture in both directions. */
@@ -75,6 +76,9 @@ export function addPlaza(builder: RowsBuilder, level: number, x: number, stand: 
     builder.addObject(decorations.at(index)?.model ?? toModelReference(stand), {x: side * 52, y: floorLevel - 5, z: standZ, scale: 4}),
   );
   addWalkers(builder, floorLevel - 7, 3.8);
+  const nearZ = builder.claimDepth(20);
+  for (const side of [-1, 1]) builder.addObject(toModelReference(stand), {x: side * 42, y: NEAR_PLAZA_LEVEL, z: nearZ, scale: 6.5});
+  addWalkers(builder, NEAR_PLAZA_LEVEL - 1, 6.2);
   const lampZ = builder.claimDepth(4);
   for (const side of [-1, 1]) builder.addObject({type: 'prop', id: 'streetLamp'}, {x: side * 61, y: VIEW.bottom + 5, z: lampZ, scale: 9});
 }
@@ -97,14 +101,13 @@ export function addBoulevard(builder: RowsBuilder, level: number, scale: number)
 
 /** Adds rows of large houses from `level` down, whose roofs stay below the landmark. */
 export function addRooftops(builder: RowsBuilder, level: number, instance: StagedLandmark): void {
-  const {houseKits} = builder.town;
   builder.addSheet({...builder.getLandPaper(1), getHeight: () => level, bottom: VIEW.bottom - 3});
   for (const [fraction, scale] of listPoints([0.5, 2], [0.95, 2.8], [1.45, 3.6])) {
     const y = interpolate(level, VIEW.bottom, fraction);
     fillRow(builder, {
       ...createRow(() => y, scale, 1.5),
       extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH + 8 * scale],
-      kit: houseKits.find(id => id !== 'highRise') ?? houseKits[0],
+      kit: getLowRiseKit(builder.town),
       getCeiling: extent => Math.min(getLandmarkCeiling([instance], Infinity, extent), y + 12 * scale),
       canHoldHouse: () => true,
       canHoldTree: () => true,

@@ -14,19 +14,24 @@ const BACKGROUND_ROWS = [
   {rise: 7, scale: 1},
   {rise: 0, scale: 1.2},
 ];
+const ELEVATED_ROWS = [
+  {rise: 44, scale: 0.5},
+  {rise: 36, scale: 0.58},
+  {rise: 26, scale: 0.68},
+];
 const SLOPE_RISES: Record<Terrain['relief'], number> = {flat: 0, hills: 14, mountains: 20};
 /** A mountain starts behind the roofs of the background rows. */
 const BACKDROP_RISE = 12;
 const BACKDROP_WIDTH = 150;
 
-/** Returns low rows of small houses, which climb to one `side` where the town has relief. */
-export function planBackground(town: Town, level: number, side: number): RowPlan {
+/** Returns low rows of small houses, which climb to one `side` where the town has relief. An elevated viewer sees more rows. */
+export function planBackground(town: Town, level: number, side: number, isElevated = false): RowPlan {
   const hasBackdrop = hasSite(town, 'backdrop');
-  const slopeRise = hasBackdrop ? 0 : SLOPE_RISES[town.terrain.relief];
-  const rows = BACKGROUND_ROWS.slice(hasBackdrop ? 1 : 0).map(({rise, scale}) =>
+  const slopeRise = hasBackdrop || isElevated ? 0 : SLOPE_RISES[town.terrain.relief];
+  const rows = (hasBackdrop ? BACKGROUND_ROWS.slice(1) : [...(isElevated ? ELEVATED_ROWS : []), ...BACKGROUND_ROWS]).map(({rise, scale}) =>
     createRow(x => level + rise * (1 + (slopeRise / BACKGROUND_ROWS[0].rise) * smoothStep(-20, 70, x * side)), scale, town.size === 'village' ? 0.8 : 1.1),
   );
-  return {rows, promenadeLevel: level, lead: {rowIndex: rows.length, x: 0}};
+  return {rows, promenadeLevel: level, lead: {rowIndex: rows.length, x: 0}, distanceScale: isElevated ? 0.5 : 1};
 }
 
 /** Stages the town's leading landmark in front of `plan`, or behind it if it is a mountain. */

@@ -20,18 +20,20 @@ export interface StreetPlan {
   hasOpenSide?: boolean;
   /** How far the street's end lies above the usual level, in view units. */
   climb?: number;
+  /** Scales the houses, as if the viewer stood further back. The default is 1. */
+  zoom?: number;
 }
 
 const STREET_PLANS = {
   avenue: {floor: 'road', floorFraction: 0.62},
   lane: {floor: 'cobbles', floorFraction: 0.8, stands: ['parasol']},
-  square: {floor: 'tiles', floorFraction: 0.92, stands: ['bench', 'parasol'], centerpiece: 'fountain'},
-  market: {floor: 'cobbles', floorFraction: 0.92, stands: ['marketStall']},
-  stairs: {floor: 'steps', floorFraction: 0.6, climb: 16},
-  canal: {floor: 'canal', floorFraction: 0.78},
+  square: {floor: 'tiles', floorFraction: 0.92, stands: ['bench', 'parasol'], centerpiece: 'fountain', climb: 10, zoom: 0.6},
+  market: {floor: 'cobbles', floorFraction: 0.92, stands: ['marketStall'], climb: 18, zoom: 0.8},
+  stairs: {floor: 'steps', floorFraction: 0.6, climb: 28},
+  canal: {floor: 'canal', floorFraction: 0.78, climb: 12},
   promenade: {floor: 'canal', floorFraction: 0.25, stands: ['parasol', 'bench'], hasOpenSide: true},
   park: {floor: 'path', floorFraction: 0.36, stands: ['bench']},
-  garden: {floor: 'path', floorFraction: 0.55, stands: ['bench'], centerpiece: 'fountain'},
+  garden: {floor: 'path', floorFraction: 0.55, stands: ['bench'], centerpiece: 'fountain', climb: 14, zoom: 0.7},
 } satisfies Record<string, StreetPlan>;
 
 /** What tells one neighborhood's street from another's. */
@@ -71,7 +73,7 @@ export function listStreetPlans(town: Town): StreetPlan[] {
   ]);
   const plans: Record<NeighborhoodCharacter | 'none', StreetPlan[]> = {
     oldTown: [lane, square, stairs, market],
-    towers: [avenue, square, stairs, avenue, market],
+    towers: [avenue, square, stairs, lane, market],
     waterfront: [promenade, canal],
     leafy: [park, avenue, garden, stairs],
     nightlife: [lane, avenue, market, stairs, square],

@@ -9,7 +9,7 @@ import {addCrossStreet} from '@veduta/painter/compose/rows/views/streetFloor';
 import {getStreetDressing, listStreetPlans, type StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
 import {addStreetWings, getStreetOutline, type Street, type Wing} from '@veduta/painter/compose/rows/views/streetWings';
 import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
-import {listPoints, type Point3} from '@veduta/painter/models/kit';
+import {listPoints, type Point3, type Range} from '@veduta/painter/models/kit';
 
 /** `[scale, y, halfWidth]` of each wing, from the back. The last is where the street leaves the picture or meets a cross street. */
 const WING_TABLES: Record<RowsMedium, readonly Point3[]> = {
@@ -23,7 +23,8 @@ const LANDMARK_WIDTHS: Record<RowsMedium, number> = {paper: 76, pixels: 62};
 const BRIDGE_WIDTH = 104;
 /** The furthest houses stand this far apart, as a fraction of the landmark's width. */
 const MIN_OPENING_FRACTION = 0.86;
-const MAX_CENTERPIECE_TOP = 78;
+/** A lower landmark leaves more of the street in the thumbnail. */
+const LANDMARK_HEIGHTS: Record<'listed' | 'centerpiece', Range> = {listed: [78, 116], centerpiece: [62, 86]};
 const WATER_HEIGHT = 12;
 
 function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minHalfWidth: number): Wing[] {
@@ -32,7 +33,12 @@ function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minH
   return table.map(([scale, y, halfWidth], index) => {
     const distance = 1 - index / (table.length - 1);
     const shift = medium === 'paper' ? distance ** 1.5 : 1;
-    return {scale, y: y + (plan.climb ?? 0) * distance, x: endX * shift, halfWidth: halfWidth + widening * (medium === 'paper' ? distance : 0.8 + 0.2 * distance)};
+    return {
+      scale: scale * (plan.zoom ?? 1),
+      y: y + (plan.climb ?? 0) * distance,
+      x: endX * shift,
+      halfWidth: halfWidth + widening * (medium === 'paper' ? distance : 0.8 + 0.2 * distance),
+    };
   });
 }
 
@@ -47,11 +53,12 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const isOnQuay = hasSite(town, 'waterfront');
   const y = endLevel + (isInWater || isOnQuay ? WATER_HEIGHT : 4);
   const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
+  const maxHeight = builder.random.nextBetween(...LANDMARK_HEIGHTS[town.isListed ? 'listed' : 'centerpiece']);
   const instance = stageSoleLandmark(builder, plan, {
     x: endX,
     y,
     width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTHS[medium],
-    height: (town.isListed ? MAX_LANDMARK_TOP : MAX_CENTERPIECE_TOP) - y,
+    height: Math.min(MAX_LANDMARK_TOP - y, maxHeight),
   });
   const [left, right] = getLandmarkExtent(instance);
   const wings = createWings(builder, streetPlan, endX, (Math.min(right - left, LANDMARK_WIDTHS[medium]) * MIN_OPENING_FRACTION) / 2);

@@ -1,4 +1,4 @@
-import {FOOTING_DEPTH, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
+import {FOOTING_DEPTH, getLowRiseKit, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
 import {chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
@@ -49,7 +49,7 @@ export function listBuiltSides({openSide}: Street): number[] {
 function addHouses(builder: RowsBuilder, street: Street, index: number): number {
   const {town, random} = builder;
   const {x, y, scale, halfWidth} = street.wings[index];
-  const kitId = street.dressing.hasTowers ? 'highRise' : (town.houseKits.find(id => id !== 'highRise') ?? town.houseKits[0]);
+  const kitId = street.dressing.hasTowers ? 'highRise' : getLowRiseKit(town);
   const kit = getHouseKit(kitId);
   const z = builder.claimDepth(kit.depth[0] * scale);
   let eavesHeight = Infinity;

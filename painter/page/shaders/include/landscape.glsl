@@ -108,9 +108,9 @@ float getLightFacing(Surface surface) {
   return surface.kind == KIND_BACKDROP ? 0.35 + 1.4 * sideFacing : dot(surface.normal, uSunDirection);
 }
 
-// 0 by day, however grey, and 1 at night.
+// 0 by day, however grey, and 1 from the blue hour on.
 float getNightLevel() {
-  return smoothRamp(0.55, 1.0, uDarkness);
+  return smoothRamp(0.55, 0.8, uDarkness);
 }
 
 // 1 in the lit windows of each ridge. `depths` is `getRidgeDepths(view)`.

@@ -22,7 +22,11 @@ const HOT_SKY_PAPERS = [0xffc860, 0xffdc88, 0xffecb4, 0xf4f4d8];
 function chooseSkyPapers({weather, layout}: SceneContext, ramp: Color[]): Color[] {
   if (layout.light.time !== 'day' || weather.haze > 0) return ramp;
   if (weather.overcast >= 0.5) return [scaleColor(ramp[0], 0.94), mixColors(ramp[2], ramp[3], 0.2), mixColors(ramp[2], ramp[3], 0.65), ...ramp.slice(3)];
-  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : [0, 0.25, 0.5, 0.75].map(fraction => mixColors(ramp[3], ramp[4], fraction));
+  const {horizonPaper} = getDesign(layout, 'papercut');
+  const bluePapers = [0, 0.25, 0.5, 0.75].map(fraction => mixColors(ramp[3], ramp[4], fraction));
+  // A warm paper pales before it meets the blue, because the two would mix to grey.
+  const fairPapers = horizonPaper === undefined ? bluePapers : [...[0, 0.1, 0.4].map(fraction => mixColors(horizonPaper, 0xffffff, fraction)), mixColors(ramp[3], 0xffffff, 0.25)];
+  const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : fairPapers;
   return [...innerPapers, ...ramp.slice(innerPapers.length)];
 }
 

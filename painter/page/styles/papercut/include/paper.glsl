@@ -16,9 +16,9 @@ uniform vec3 uSkyPapers[8];
 uniform vec3 uVellum;
 uniform vec3 uBacklight;
 
-// How far the box is lit from behind: 0 by day and 1 at night.
+// How far the box is lit from behind: 0 by day and 1 from the blue hour on.
 float getBacklighting() {
-  return smoothRamp(0.5, 1.0, uDarkness);
+  return smoothRamp(0.5, 0.8, uDarkness);
 }
 
 // Textures a premultiplied colour with the fibers at a point of the sheet.
