@@ -206,6 +206,7 @@ const CLEAR_BLUE_HOUR: LightKey = {
   cloudShadeColor: 0x4c589c,
   shadowSoftness: 0.2,
   darkness: 0.85,
+  skyRamp: [0xffd0b4, 0xf4b0b8, 0xc49cd8, 0x7c84e0, 0x5068d4, 0x3850b8, 0x283c98, 0x1c2c78],
   skyGradient: [0xf0c0b0, 0xa898cc, 0x4c64b4, 0x1c3078],
   sunGlowColor: [0xff9060, 0.22],
 };
@@ -219,6 +220,7 @@ const OVERCAST_BLUE_HOUR: LightKey = {
   cloudShadeColor: 0x505ca0,
   skyGradient: [0xc8a8b8, 0x8c88c4, 0x485ca8, 0x1c2c70],
   sunGlowColor: [0xff9060, 0.08],
+  skyRamp: [0xc4b8e4, 0x9ca0dc, 0x7c8cd4, 0x6074c4, 0x4c60b0, 0x3c4c98, 0x2e3c80, 0x243068],
 };
 
 export const BLUE_HOUR_KEYS = {clear: CLEAR_BLUE_HOUR, overcast: OVERCAST_BLUE_HOUR};

@@ -15,12 +15,17 @@ float getSilhouetteOpacity(Surface surface, Surface occluder) {
   return 1.0;
 }
 
+bool hasCreases(Surface surface) {
+  bool isBuilding = surface.kind == KIND_LANDMARK || surface.kind == KIND_HOUSE;
+  bool isCladding = isGlass(surface) || surface.material == MATERIAL_GOLD || surface.material == MATERIAL_GLOSS || surface.material == MATERIAL_FABRIC;
+  return isBuilding && (isWallOrRoof(surface) || isCladding);
+}
+
 void main() {
   ivec2 texel = toTexel(vView);
   Surface surface = readSurface(texel);
   vec3 color = shadeSurface(surface, vView);
-  bool isBuilt = (surface.kind == KIND_LANDMARK || surface.kind == KIND_HOUSE) && surface.material < MATERIAL_FOLIAGE && surface.material != MATERIAL_METAL;
-  color = mix(color, mix(color * color, uKeyInk, 0.45), isBuilt ? 0.6 * findCrease(texel, CREASE_WIDTH) : 0.0);
+  color = mix(color, mix(color * color, uKeyInk, 0.45), hasCreases(surface) ? 0.6 * findCrease(texel, CREASE_WIDTH) : 0.0);
 
   Occluder edge = findOccluder(texel, SILHOUETTE_WIDTH);
   Surface occluder = readSurface(edge.texel);

@@ -40,7 +40,8 @@ Swatch applyWinter(Swatch swatch, Surface surface, float lightStep) {
 Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
   if (uDarkness > 0.8 && getMaxChannel(surface.floodlight) > 0.1 && surface.normal.y < 0.8) {
     bool isWarm = surface.floodlight.r > surface.floodlight.b + 0.1;
-    swatch.light = getMaxChannel(surface.floodlight) < 0.75 ? 1.0 : isWarm ? LIGHT_LAMP : LIGHT_OWN;
+    float fullLight = isWarm ? LIGHT_LAMP : LIGHT_OWN;
+    swatch.light = getMaxChannel(surface.floodlight) < 0.75 ? 1.0 : fullLight;
     swatch.shade += surface.material == MATERIAL_METAL ? 1.0 : 0.0;
   }
   if (uIsSideView && uDarkness > 0.8 && surface.kind == KIND_PROP) swatch.light = 1.0;
