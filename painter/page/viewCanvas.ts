@@ -7,16 +7,16 @@ import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
 /** Text is laid out at this size and then scaled, because small font sizes round their metrics. */
 const LAYOUT_FONT_PIXELS = 100;
 
-/** Text that is centred in a box, in view units. It shrinks from `fontSize` until it fits with its accents. */
+/** Text that is centered in a box, in view units. It shrinks from `fontSize` until it fits with its accents. */
 export interface FittedText extends ViewRect {
   fontFamily: string;
   fontSize: number;
   letterSpacing?: string;
 }
 
-/** Returns a premultiplied texture of `area`, which `drawContent` fills in view units. */
-export function createViewTexture(passes: PassRenderer, area: ViewRect, drawContent: (context: CanvasRenderingContext2D) => void): Texture {
-  const scale = passes.pixelsPerUnit;
+/** Returns a premultiplied texture of `area`, which `drawContent` fills in view units. `resolution` is a multiple of the frame's. */
+export function createViewTexture(passes: PassRenderer, area: ViewRect, drawContent: (context: CanvasRenderingContext2D) => void, resolution = 1): Texture {
+  const scale = passes.pixelsPerUnit * resolution;
   const context = createCanvasContext({width: Math.round(area.width * scale), height: Math.round(area.height * scale)});
   context.setTransform(scale, 0, 0, -scale, (area.width / 2 - area.x) * scale, (area.height / 2 + area.y) * scale);
   drawContent(context);
@@ -33,4 +33,8 @@ export function fillFittedText(context: CanvasRenderingContext2D, text: string, 
   context.fillText(text, (left - right) / 2, (ascent - descent) / 2);
   context.restore();
   return (left + right) * scale;
+}
+
+export function measureFittedText(text: string, box: FittedText): number {
+  return fillFittedText(createCanvasContext({width: 1, height: 1}), text, box);
 }

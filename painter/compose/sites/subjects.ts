@@ -2,6 +2,7 @@ import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/
 import {countTerraces, TERRACE_HEIGHT} from '@veduta/painter/compose/terrain/terraces';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {pickVariant} from '@veduta/painter/compose/variant';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {
   Builder,
@@ -132,7 +133,7 @@ export function createSubjects(
 ): MeasuredLandmark[] {
   const candidates = landmarks.filter(needsLot);
   // Among centrepieces the civic one always leads, so that no place of worship is enlarged.
-  const lead = candidates.at(isListed ? LEAD_ROTATION[seed % LEAD_ROTATION.length] % candidates.length : 0);
+  const lead = candidates.at(isListed ? pickVariant(seed, LEAD_ROTATION) % candidates.length : 0);
   const spanCount = landmarks.filter(instance => isBridge(instance.landmark)).length;
   const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
   const waterWidth = spanCount === 1 && isBridge(landmarks[0].landmark) ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];

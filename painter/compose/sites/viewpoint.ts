@@ -1,5 +1,6 @@
 import type {Brief} from '@veduta/domain/brief';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
+import {pickVariant} from '@veduta/painter/compose/variant';
 import {clamp, DEFAULT_YAWS, isBridge} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 
@@ -65,7 +66,7 @@ function limitAzimuthOffset(offset: number, landmarks: readonly LandmarkInstance
 
 /** Consecutive seeds take the viewpoints in turn. `landmarks` starts with the best known. */
 export function chooseViewpoint({seed, phrase}: Pick<Brief, 'seed' | 'phrase'>, landmarks: readonly LandmarkInstance[]): Viewpoint {
-  const framing = FRAMINGS[seed % FRAMINGS.length];
+  const framing = pickVariant(seed, FRAMINGS);
   const cameraOffset = {...framing.cameraOffset, azimuth: limitAzimuthOffset(framing.cameraOffset.azimuth, landmarks)};
   return {...framing, cameraOffset, ...chooseLight(framing, landmarks, phrase)};
 }

@@ -1,6 +1,7 @@
 import type {Brief, NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {chooseOutfit} from '@veduta/painter/compose/town/environment';
+import {pickVariant} from '@veduta/painter/compose/variant';
 import {hashSeed, type Outfit} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
@@ -65,6 +66,6 @@ export function getActivity({place, landmarkIds, phrase, seed}: Brief, {characte
     isSolemn,
     isClearNight: isFair && time === 'night' && sky !== 'fog',
     isDark: time === 'night',
-    event: events[(seed + hashSeed(place.id)) % events.length],
+    event: pickVariant(seed + hashSeed(place.id), events),
   };
 }

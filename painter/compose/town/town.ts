@@ -14,6 +14,7 @@ import {findTowerStyle, getMaxTowerStoreys, hasSkyline, MIN_SKYLINE_POPULATIONS}
 import {chooseTransport, type Transport} from '@veduta/painter/compose/town/transport';
 import {chooseVegetation, type Vegetation} from '@veduta/painter/compose/town/vegetation';
 import {chooseWaterColor} from '@veduta/painter/compose/town/waterColor';
+import {pickVariant} from '@veduta/painter/compose/variant';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Environment, hashSeed, Random} from '@veduta/painter/models/kit';
@@ -71,7 +72,7 @@ function getSize(population: number, isListed: boolean): TownSize {
 }
 
 function getSetting(size: TownSize, character: NeighborhoodCharacter | null, seed: number): Setting {
-  const setting = SETTINGS_BY_SIZE[size][seed % SETTINGS_BY_SIZE[size].length];
+  const setting = pickVariant(seed, SETTINGS_BY_SIZE[size]);
   return character === 'leafy' && setting === 'urban' ? 'woods' : setting;
 }
 

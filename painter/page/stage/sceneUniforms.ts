@@ -32,7 +32,7 @@ export function shareSceneUniforms({passes, layout, weather, lighting, townArea,
     uWaterLevel: WATER_LEVEL,
     uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? createLandGrid(() => defaultShoreDistance)))),
     uNameArea: toAreaUniform(NAME_AREA),
-    uName: passes.trackResource(createNameTexture(layout, passes.pixelsPerUnit * supersampling)),
+    uName: createNameTexture(passes, layout, supersampling),
   });
 }
 

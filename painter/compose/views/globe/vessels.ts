@@ -1,3 +1,4 @@
+import {pickVariant} from '@veduta/painter/compose/variant';
 import type {Shot, ViewInput} from '@veduta/painter/compose/views/shot';
 import {getCosine, getSine, type Point3} from '@veduta/painter/models/kit';
 import {getViewHeight} from '@veduta/painter/models/scene/camera';
@@ -48,13 +49,13 @@ export function createVesselShot({radius, magnification, base, glass}: Vessel): 
 
 /** The lists have coprime lengths, so consecutive seeds run through all their combinations. */
 export function createEnclosure({brief, town}: ViewInput, {glass, floorY, radius}: Vessel): Enclosure {
-  const {color, metal, roomColors} = FINISHES[brief.seed % FINISHES.length];
+  const {color, metal, roomColors} = pickVariant(brief.seed, FINISHES);
   const nameRadius = radius + 2.4;
   return {
     glass,
     floorY,
     baseRadius: nameRadius + 4.5,
-    pedestal: {form: PEDESTAL_FORMS[brief.seed % PEDESTAL_FORMS.length], radius, color, metal},
+    pedestal: {form: pickVariant(brief.seed, PEDESTAL_FORMS), radius, color, metal},
     name: {y: floorY * 0.5, radius: nameRadius, height: -floorY * 0.48},
     roomColors,
     hasBokeh: town.activity.isDark || town.activity.isSnowing || brief.seed % 2 === 0,

@@ -19,13 +19,6 @@ float getFlowerDistance(vec2 point, float radius) {
   return length(point) - radius * (0.56 + 0.4 * sqrt(abs(cos(2.5 * atan(point.y, point.x)))));
 }
 
-// The sunlit part of the moon in its present phase.
-float getMoonlitDistance(vec2 point, float radius) {
-  float halfChord = sqrt(max(radius * radius - point.y * point.y, 0.0));
-  float litSide = uMoonPhase < 0.5 ? 1.0 : -1.0;
-  return max(length(point) - radius, halfChord * cos(uMoonPhase * TAU) - point.x * litSide);
-}
-
 // A smooth wave from -1 to 1 with a period of 1, which is cheaper than a sine.
 float getWave(float time) {
   return 2.0 * smoothRamp(0.0, 0.5, abs(fract(time) - 0.5)) - 1.0;

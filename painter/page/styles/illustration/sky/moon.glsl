@@ -1,5 +1,6 @@
 // The moon in its phase. Its dark side is a flat ink inside a keyline, so that even a new moon shows.
 
+#include "../../../shaders/include/moonPhase.glsl"
 #include "../include/print.glsl"
 
 void main() {

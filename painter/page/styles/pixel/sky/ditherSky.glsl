@@ -1,5 +1,6 @@
 // The sky as dithered bands, with the sun, the moon, a rainbow and, in Pro, sunbeams or the Milky Way.
 
+#include "../../../shaders/include/moonPhase.glsl"
 #include "../include/grid.glsl"
 
 const float BANDS_PER_COLOR = 1.5;
@@ -45,7 +46,7 @@ vec3 addSun(vec3 sky, vec2 offset) {
 
 vec3 addMoon(vec3 sky, vec2 offset) {
   vec3 normal = vec3(offset, sqrt(max(1.0 - dot(offset, offset), 0.0)));
-  bool isLit = dot(normal, vec3(sin(uMoonPhase * TAU), 0.0, -cos(uMoonPhase * TAU))) > 0.0;
+  bool isLit = dot(normal, getLunarSunDirection()) > 0.0;
   vec3 color = vec3(1.0, 0.97, 0.84);
   for (int index = 0; index < 4; index++) {
     if (distance(offset, LUNAR_SEAS[index].xy) < LUNAR_SEAS[index].z) color = vec3(0.84, 0.82, 0.8);

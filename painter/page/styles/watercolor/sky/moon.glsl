@@ -1,5 +1,6 @@
 // Reserves the moon in its phase, inside a lifted halo. `vParameters.x` is its radius.
 
+#include "../../../shaders/include/moonPhase.glsl"
 #include "../include/pigment.glsl"
 
 void main() {
