@@ -1,6 +1,6 @@
 import type {SceneSubject} from '@veduta/domain/brief';
 import type {Language} from '@veduta/domain/language';
-import type {Coordinates, Place, PlaceDetails} from '@veduta/domain/place';
+import type {Coordinates, Place, PlaceDetails, PlaceResult} from '@veduta/domain/place';
 import type {SceneChoices} from '@veduta/domain/sceneRotation';
 
 /** A point. For a chosen city, `placeId` overrides reverse geocoding. */
@@ -18,8 +18,10 @@ export interface SceneQuery extends PlaceQuery {
 
 /** The world's towns, in memory. A lookup returns null for an unknown `placeId` or a point far from every town. */
 export interface Atlas {
-  /** Finds towns by name as people type it, best match first. */
-  searchPlaces(text: string, language: Language): Place[];
+  /** Finds places by name, code or postcode as people type them, best match first. `userCountry` breaks ties between namesakes. */
+  searchPlaces(text: string, language: Language, userCountry?: string): PlaceResult[];
+  /** Lists well-known listed cities, those of `userCountry` first. */
+  suggestPlaces(language: Language, userCountry?: string): PlaceResult[];
   getPlace(placeId: string, language: Language): Place | null;
   locatePlace(query: PlaceQuery): PlaceDetails | null;
   /** Has the first three landmarks of `getSceneChoices`. */

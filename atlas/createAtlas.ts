@@ -1,28 +1,34 @@
-import {greatest} from 'd3-array';
+import {greatest, sort} from 'd3-array';
 
 import type {Atlas, PlaceQuery, SceneQuery} from '@veduta/atlas/atlas';
 import {describePlace, getPlaceName, translateName} from '@veduta/atlas/describePlace';
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {getDistanceKm} from '@veduta/atlas/geo';
 import {findListedCityByPlaceId, LISTED_CITIES} from '@veduta/atlas/listedCities';
-import {locateCity} from '@veduta/atlas/locate/locateCity';
+import {type LocatedEntry, locatePoint} from '@veduta/atlas/locate/locatePoint';
 import {describeSceneChoices, describeSceneSubject, findSceneSetting, listDefaultLandmarkIds, type SceneSetting, selectNeighborhood} from '@veduta/atlas/sceneSetting';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
 import {searchEntries} from '@veduta/atlas/search/searchEntries';
 import type {SceneSubject} from '@veduta/domain/brief';
 import type {Language} from '@veduta/domain/language';
-import type {Place, PlaceDetails} from '@veduta/domain/place';
+import type {Place, PlaceDetails, PlaceResult} from '@veduta/domain/place';
 import type {SceneChoices} from '@veduta/domain/sceneRotation';
 
 const MAX_SEARCH_RESULTS = 10;
+const MAX_SUGGESTIONS = 8;
 export const MAX_SUBURB_DISTANCE_KM = 50;
 
 export function createAtlas(gazetteer: Gazetteer): Atlas {
   const listedEntries = LISTED_CITIES.flatMap(city => gazetteer.findEntry(city.placeId) ?? []);
+  const entriesByFame = sort(
+    listedEntries,
+    city => -(findListedCityByPlaceId(city.id)?.landmarks.length ?? 0),
+    city => -gazetteer.nameIndex.prominence[city.index],
+  );
   const landmarksById = new Map(LISTED_CITIES.flatMap(city => city.landmarks).map(landmark => [landmark.id, landmark]));
 
-  function resolveQuery(query: PlaceQuery): Entry | undefined {
-    return query.placeId === undefined ? locateCity(gazetteer, query) : gazetteer.findEntry(query.placeId);
+  function resolveQuery(query: PlaceQuery): LocatedEntry | undefined {
+    return query.placeId === undefined ? locatePoint(gazetteer, query) : gazetteer.findEntry(query.placeId);
   }
 
   function isInListedCity(entry: Entry): boolean {
@@ -40,10 +46,19 @@ export function createAtlas(gazetteer: Gazetteer): Atlas {
     return landmarkIds.flatMap(id => landmarksById.get(id) ?? []).map(({name}) => translateName(name, language));
   }
 
-  function searchPlaces(text: string, language: Language): Place[] {
-    const placesByLabel = new Map<string, Place>();
-    for (const entryIndex of searchEntries(gazetteer, text)) {
-      const place = describePlace(gazetteer, gazetteer.getEntry(entryIndex), language);
+  function describeResult(entry: Entry, language: Language): PlaceResult {
+    return {...describePlace(gazetteer, entry, language), hasLandmarks: isInListedCity(entry)};
+  }
+
+  function suggestPlaces(language: Language, userCountry?: string): PlaceResult[] {
+    const domesticCities = entriesByFame.filter(city => city.region.country === userCountry).slice(0, MAX_SUGGESTIONS / 2);
+    return [...new Set([...domesticCities, ...entriesByFame])].slice(0, MAX_SUGGESTIONS).map(city => describeResult(city, language));
+  }
+
+  function searchPlaces(text: string, language: Language, userCountry?: string): PlaceResult[] {
+    const placesByLabel = new Map<string, PlaceResult>();
+    for (const entryIndex of searchEntries(gazetteer, text, userCountry)) {
+      const place = describeResult(gazetteer.getEntry(entryIndex), language);
       const label = [place.name, place.region ?? '', place.country].map(getSearchKey).join();
       if (!placesByLabel.has(label)) {
         placesByLabel.set(label, place);
@@ -96,5 +111,14 @@ export function createAtlas(gazetteer: Gazetteer): Atlas {
     return settings && describeSceneChoices(settings.selected, settings.local.neighborhood, query.language);
   }
 
-  return {searchPlaces, getPlace, locatePlace, getSceneSubject, getSceneChoices, listLandmarkNames, listPlaceIds: minPopulation => gazetteer.listTownIds(minPopulation)};
+  return {
+    searchPlaces,
+    suggestPlaces,
+    getPlace,
+    locatePlace,
+    getSceneSubject,
+    getSceneChoices,
+    listLandmarkNames,
+    listPlaceIds: minPopulation => gazetteer.listTownIds(minPopulation),
+  };
 }

@@ -1,6 +1,7 @@
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
 import {findListedCityByPlaceId} from '@veduta/atlas/listedCities';
 import type {LocalizedName} from '@veduta/atlas/listedCity';
+import type {LocatedEntry} from '@veduta/atlas/locate/locatePoint';
 import {type Language, LANGUAGES} from '@veduta/domain/language';
 import type {Place} from '@veduta/domain/place';
 
@@ -34,10 +35,12 @@ function getRegionLabel(gazetteer: Gazetteer, entry: Entry, language: Language):
   return entry.hasLargerNamesake && entry.county !== '' ? `${entry.county}, ${regionName}` : regionName;
 }
 
-export function describePlace(gazetteer: Gazetteer, entry: Entry, language: Language): Place {
-  const {id, lat, lon, timezone} = entry;
+export function describePlace(gazetteer: Gazetteer, entry: LocatedEntry, language: Language): Place {
+  const {id, kind, isNear, lat, lon, timezone} = entry;
   const {country} = entry.region;
   const countryName = getCountryName(country, language);
   const regionLabel = getRegionLabel(gazetteer, entry, language);
-  return {id, name: getPlaceName(entry, language), region: regionLabel === countryName ? null : regionLabel, country, countryName, lat, lon, timezone};
+  const name = getPlaceName(entry, language);
+  const isRegionRedundant = regionLabel === countryName || (kind !== undefined && regionLabel === name);
+  return {id, name, region: isRegionRedundant ? null : regionLabel, country, countryName, lat, lon, timezone, ...(kind && {kind}), ...(isNear && {isNear})};
 }

@@ -50,11 +50,11 @@ export function selectNeighborhood(setting: SceneSetting, name: string): SceneSe
 
 export function describeSceneSubject(setting: SceneSetting, language: Language): SceneSubject {
   const {town, neighborhood = null} = setting;
-  const {id, lat, lon, region, population, elevation, climate} = town;
+  const {id, kind, lat, lon, region, population, elevation, climate} = town;
   const listedCity = findListedCityByPlaceId(id);
   const terrain = listedCity?.terrain ?? town.terrain;
   return {
-    place: {id, name: getPlaceName(town, language), lat, lon, country: region.country, regionCode: region.code, population, elevation, climate, terrain},
+    place: {id, name: getPlaceName(town, language), lat, lon, country: region.country, regionCode: region.code, population, elevation, climate, terrain, kind},
     listedCityId: listedCity?.id ?? null,
     landmarkIds: listDefaultLandmarkIds(setting),
     neighborhood,

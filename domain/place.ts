@@ -18,11 +18,11 @@ export const landmarkIdSchema = z.string().regex(/^\w{1,60}\/\w{1,60}$/, 'must b
 export const neighborhoodNameSchema = z.string().max(100);
 
 /** A `park` is any natural area, such as a national park, a mountain or a lake. */
-export const DESTINATION_KINDS = ['island', 'region', 'park', 'resort', 'airport'] as const;
-export type DestinationKind = (typeof DESTINATION_KINDS)[number];
+export const destinationKindSchema = z.enum(['island', 'region', 'park', 'resort', 'airport']);
+export type DestinationKind = z.infer<typeof destinationKindSchema>;
 
 /** Absent for a town or a district. An unknown kind reads as absent. */
-export const placeKindSchema = z.enum(DESTINATION_KINDS).optional().catch(undefined);
+export const placeKindSchema = destinationKindSchema.optional().catch(undefined);
 
 export const placeSchema = coordinatesSchema.extend({
   id: placeIdSchema,
@@ -41,8 +41,15 @@ export type Place = z.infer<typeof placeSchema>;
 
 export const MAX_SEARCH_QUERY_LENGTH = 100;
 
-/** The response of `GET /places`. */
-export const placeSearchSchema = z.object({places: z.array(placeSchema)});
+const placeResultSchema = placeSchema.extend({hasLandmarks: z.boolean().default(false)});
+export type PlaceResult = z.infer<typeof placeResultSchema>;
+
+/** The response of `GET /places` and `GET /places/suggestions`. */
+export const placeSearchSchema = z.object({
+  places: z.array(placeResultSchema),
+  /** The text is a postcode that the server lacks, so the user should type the town's name. */
+  isUnknownPostcode: z.boolean().optional(),
+});
 
 /** The response of `GET /places/at`. */
 export const placeDetailsSchema = z.object({

@@ -1,10 +1,16 @@
 import {applyCityLimits} from '@veduta/atlas/build/cityLimits';
 import {inferDistricts} from '@veduta/atlas/build/inferDistricts';
 import {createNamesakeSearch, MAX_DISTRICT_OFFSET_KM} from '@veduta/atlas/build/namesakes';
+import {readPostcodes} from '@veduta/atlas/build/postcodes';
+import {estimateTownRadius} from '@veduta/atlas/build/radius';
 import {createNamedPoint, createPlaceLookup, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
 import {readTable} from '@veduta/atlas/build/tables';
+import {createNearbySearch, getDistanceKm} from '@veduta/atlas/geo';
 import {LISTED_CITIES} from '@veduta/atlas/listedCities';
 import type {Coordinates} from '@veduta/domain/place';
+
+const MIN_POPULATION_FOR_POSTCODE_DISTRICTS = 100_000;
+const MIN_DISTANCE_FROM_SUBURB_KM = 3.5;
 
 type CitiesByDistrict = Map<SourcePlace, SourcePlace>;
 
@@ -37,6 +43,27 @@ function createListedNeighborhoods(places: SourcePlace[]): CitiesByDistrict {
   return new Map(missing.map(({city, created}) => [created, city]));
 }
 
+/** Creates a hidden district at the center of each postcode of a city. They trace the city's shape where a circle cannot, as along a lake. */
+function createPostcodeDistricts(places: SourcePlace[], citiesByDistrict: CitiesByDistrict): CitiesByDistrict {
+  const placesById = new Map(places.map(place => [place.id, place]));
+  const listNearby = createNearbySearch(places);
+  const districts: CitiesByDistrict = new Map();
+  for (const {code, placeId, center} of readPostcodes()) {
+    const city = placesById.get(placeId);
+    if (!center || !city || citiesByDistrict.has(city) || city.population < MIN_POPULATION_FOR_POSTCODE_DISTRICTS) {
+      continue;
+    }
+    // The post also gives a city's name to its suburbs.
+    const hasOtherTownNearby = listNearby(center, {maxDistanceKm: MIN_DISTANCE_FROM_SUBURB_KM}).some(place => (citiesByDistrict.get(place) ?? place) !== city);
+    const district = createNamedPoint({...center, name: code, country: city.country, adminCodes: city.adminCodes}, city);
+    if (!hasOtherTownNearby && getDistanceKm(center, city) <= estimateTownRadius(city) && !placesById.has(district.id)) {
+      placesById.set(district.id, district);
+      districts.set(district, city);
+    }
+  }
+  return districts;
+}
+
 /** Decides which places are districts of a city. The returned `places` include the districts that the sources lack. */
 export function assignDistricts(sourcePlaces: SourcePlace[]): {places: SourcePlace[]; citiesByDistrict: CitiesByDistrict} {
   const withinLimits = applyCityLimits(sourcePlaces);
@@ -44,5 +71,8 @@ export function assignDistricts(sourcePlaces: SourcePlace[]): {places: SourcePla
   const undeclaredPlaces = sourcePlaces.filter(place => !declared.has(place));
   const inferred = inferDistricts(undeclaredPlaces, new Set(withinLimits.values()));
   const listed = createListedNeighborhoods([...undeclaredPlaces, ...declared.keys()]);
-  return {places: [...undeclaredPlaces, ...declared.keys(), ...listed.keys()], citiesByDistrict: new Map([...inferred, ...declared, ...listed])};
+  const places = [...undeclaredPlaces, ...declared.keys(), ...listed.keys()];
+  const named = new Map([...inferred, ...declared, ...listed]);
+  const postal = createPostcodeDistricts(places, named);
+  return {places: [...places, ...postal.keys()], citiesByDistrict: new Map([...named, ...postal])};
 }

@@ -6,6 +6,7 @@ import {createRegionLookup, readDivisionNames} from '@veduta/atlas/build/divisio
 import {estimateDistrictRadius, estimateTownRadius} from '@veduta/atlas/build/radius';
 import {getDivisionCode, type SourcePlace} from '@veduta/atlas/build/sourcePlace';
 import {getClimate, parseTerrain, readTerrain} from '@veduta/atlas/build/terrain';
+import {createTimezoneCorrection} from '@veduta/atlas/build/timezones';
 import {readTranslations} from '@veduta/atlas/build/translations';
 import type {Entry} from '@veduta/atlas/gazetteer/gazetteer';
 
@@ -34,9 +35,10 @@ export function buildEntries(sourcePlaces: SourcePlace[]): SourcedEntry[] {
   const terrainById = readTerrain();
   const countyNames = readDivisionNames(2);
   const getRegion = createRegionLookup();
+  const correctTimezone = createTimezoneCorrection(sourcePlaces);
 
   const entries = sortedPlaces.map((place, index): SourcedEntry => {
-    const {id, lat, lon, timezone, population, elevation} = place;
+    const {id, lat, lon, population, elevation} = place;
     const city = citiesByDistrict.get(place);
     const displayName = city ? cleanDistrictName(place, city) : cleanTownName(place);
     return {
@@ -47,7 +49,7 @@ export function buildEntries(sourcePlaces: SourcePlace[]): SourcedEntry[] {
       lon,
       region: getRegion(place),
       county: simplifyRomanization(countyNames.get(getDivisionCode(place, 2)) ?? '', place.country),
-      timezone,
+      timezone: correctTimezone(place),
       climate: getClimate(place),
       terrain: terrainById.get(id) ?? (city && terrainById.get(city.id)) ?? DEFAULT_TERRAIN,
       population,

@@ -1,7 +1,11 @@
+import {addDestinations} from '@veduta/atlas/build/addDestinations';
 import {buildEntries} from '@veduta/atlas/build/buildEntries';
 import {buildNameIndex} from '@veduta/atlas/build/buildNameIndex';
+import {makeTownsSearchable} from '@veduta/atlas/build/makeTownsSearchable';
+import {buildPostcodeIndex} from '@veduta/atlas/build/postcodes';
 import {readSourcePlaces} from '@veduta/atlas/build/readSourcePlaces';
-import {formatTerrain, readLandMask} from '@veduta/atlas/build/terrain';
+import {formatTerrain, readCoastSegments, readLandMask} from '@veduta/atlas/build/terrain';
+import {buildCoastlineData} from '@veduta/atlas/gazetteer/coastline';
 import {buildDictionaryColumn, buildStringColumn} from '@veduta/atlas/gazetteer/columns';
 import type {EntryColumns, GazetteerData} from '@veduta/atlas/gazetteer/format';
 import type {Entry} from '@veduta/atlas/gazetteer/gazetteer';
@@ -12,6 +16,7 @@ function buildEntryColumns(entries: Entry[]): EntryColumns {
   return {
     id: buildStringColumn(getColumn('id')),
     name: buildStringColumn(getColumn('name').map(name => name.en)),
+    kind: buildDictionaryColumn(getColumn('kind')),
     lat: new Float64Array(getColumn('lat')),
     lon: new Float64Array(getColumn('lon')),
     region: buildDictionaryColumn(getColumn('region'), region => `${region.country}.${region.code}`),
@@ -29,13 +34,16 @@ function buildEntryColumns(entries: Entry[]): EntryColumns {
 }
 
 export function buildGazetteer(): GazetteerData {
-  const entries = buildEntries(readSourcePlaces());
+  const entries = addDestinations(makeTownsSearchable(buildEntries(readSourcePlaces())));
+  const coastSegments = readCoastSegments();
   const translatedEntries = entries.filter(entry => Object.keys(entry.name).length > 1);
   return {
     entries: buildEntryColumns(entries),
     translations: new Map(translatedEntries.map(entry => [entry.index, entry.name])),
     spatialIndex: buildSpatialIndex(entries).data,
     nameIndex: buildNameIndex(entries),
-    landMask: readLandMask(),
+    postcodeIndex: buildPostcodeIndex(entries),
+    landMask: readLandMask(coastSegments.flat()),
+    coastline: buildCoastlineData(coastSegments),
   };
 }

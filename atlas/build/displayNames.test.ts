@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {cleanDistrictName, cleanTownName} from '@veduta/atlas/build/displayNames';
+import {cleanDistrictName, cleanTownName, repairName} from '@veduta/atlas/build/displayNames';
 
 describe('cleanTownName', () => {
   it.each([
@@ -31,4 +31,16 @@ describe('cleanDistrictName', () => {
   ])('rejects %s as a district of %s', (name, cityName) => {
     expect(cleanDistrictName({name}, {name: cityName})).toBeNull();
   });
+});
+
+it.each([
+  ['Mar?S?', 'Mar S'],
+  ['Lebur Bit ? I', 'Lebur Bit I'],
+  ['Kalimpong, Крукети', 'Kalimpong'],
+  ['shokhaibٍ', 'Shokhaib'],
+  ['Sidi Senoussi سيدي سنوسي', 'Sidi Senoussi'],
+  ['Петровец', 'Petrovets'],
+  ['’s-Hertogenbosch', '’s-Hertogenbosch'],
+])('repairs the name %s', (name, expected) => {
+  expect(repairName(name)).toBe(expected);
 });

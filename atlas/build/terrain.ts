@@ -1,9 +1,11 @@
 import {createRequire} from 'node:module';
 
+import {pairs} from 'd3-array';
 import {KoppenLookup} from 'koppen-climate-lookup';
 import {mesh} from 'topojson-client';
 
 import {readTable} from '@veduta/atlas/build/tables';
+import type {Segment} from '@veduta/atlas/gazetteer/coastline';
 import {buildLandMask} from '@veduta/atlas/gazetteer/landMask';
 import {getDistanceKm} from '@veduta/atlas/geo';
 import {RELIEFS, type Terrain} from '@veduta/domain/brief';
@@ -47,12 +49,13 @@ export function getClimate({lat, lon}: Coordinates): string {
   return gridPoint.koppenClass;
 }
 
-export function readLandMask(): Uint8Array {
-  const lookup = KoppenLookup.getInstance();
+export function readCoastSegments(): Segment[] {
   const coastlines = mesh(require('world-atlas/land-10m.json') as Parameters<typeof mesh>[0]).coordinates;
-  const coastPoints = coastlines
-    .flat()
-    .map(([lon, lat]) => ({lat, lon}))
-    .filter(point => getDistanceKm(point, NULL_ISLAND) > NULL_ISLAND_RADIUS_KM);
+  const segments = coastlines.flatMap(line => pairs(line.map(([lon, lat]) => ({lat, lon}))));
+  return segments.filter(([start]) => getDistanceKm(start, NULL_ISLAND) > NULL_ISLAND_RADIUS_KM);
+}
+
+export function readLandMask(coastPoints: Coordinates[]): Uint8Array {
+  const lookup = KoppenLookup.getInstance();
   return buildLandMask(({lat, lon}) => lookup.findNearest(lat, lon, GRID_POINT_TOLERANCE_KM) !== null, coastPoints);
 }

@@ -3,19 +3,13 @@ import {read} from 'shapefile';
 import {readDivisionNames} from '@veduta/atlas/build/divisions';
 import {writeTable} from '@veduta/atlas/build/tables';
 import {readArguments} from '@veduta/atlas/derive/commandLine';
+import {type Attributes, getAttribute} from '@veduta/atlas/derive/shapes';
 import {isPlainName, removeAdministrativePrefix, TRANSLATED_LANGUAGES} from '@veduta/atlas/derive/translatedNames';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
-
-type Attributes = Partial<Record<string, string | null>>;
 
 const [shapefilePath] = readArguments(['states and provinces shapefile']);
 const {features} = await read(shapefilePath, undefined, {encoding: 'utf-8'});
 const englishNames = readDivisionNames(1);
-
-function getAttribute(attributes: Attributes, name: string): string {
-  // The file pads its text fields with NUL characters.
-  return (attributes[name] ?? '').replaceAll('\0', '');
-}
 
 /** GeoNames reuses codes when regions are reorganized, so the English names must agree too. */
 function isCurrentRegion(attributes: Attributes): boolean {

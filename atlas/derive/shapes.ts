@@ -1,18 +1,19 @@
 import {group, pairs, range} from 'd3-array';
 import {read} from 'shapefile';
 
+import type {Segment} from '@veduta/atlas/gazetteer/coastline';
 import {getDistanceKm} from '@veduta/atlas/geo';
 import type {Coordinates} from '@veduta/domain/place';
 
-export type Segment = [Coordinates, Coordinates];
-
-type Feature = Awaited<ReturnType<typeof read>>['features'][number];
+export type Feature = Awaited<ReturnType<typeof read>>['features'][number];
 
 const SAMPLE_SPACING_KM = 0.7;
 const BANDS_PER_DEGREE = 50;
 
-function listLines(geometry: Feature['geometry'] | null): number[][][] {
+export function listLines(geometry: Feature['geometry'] | null): number[][][] {
   switch (geometry?.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
     case 'LineString':
       return [geometry.coordinates];
     case 'MultiLineString':
@@ -56,4 +57,11 @@ export function createContainmentTest(outline: Segment[]): (point: Coordinates) 
     );
     return crossings.length % 2 === 1;
   };
+}
+
+export type Attributes = Partial<Record<string, string | number | null>>;
+
+export function getAttribute(attributes: Attributes, name: string): string {
+  // The files pad their text fields with NUL characters.
+  return String(attributes[name] ?? attributes[name.toUpperCase()] ?? '').replaceAll('\0', '');
 }

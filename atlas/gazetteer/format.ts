@@ -1,9 +1,12 @@
 import {join} from 'node:path';
 
+import type {CoastlineData} from '@veduta/atlas/gazetteer/coastline';
 import type {DictionaryColumn, StringColumn} from '@veduta/atlas/gazetteer/columns';
 import type {LocalizedName} from '@veduta/atlas/listedCity';
 import type {NameIndex} from '@veduta/atlas/search/nameIndex';
+import type {PostcodeIndex} from '@veduta/atlas/search/postcodes';
 import type {Terrain} from '@veduta/domain/brief';
+import type {DestinationKind} from '@veduta/domain/place';
 
 /** Where `npm ci` writes the gazetteer file in a checkout. */
 export const GAZETTEER_PATH = join(import.meta.dirname, '../dist/gazetteer.bin');
@@ -22,6 +25,7 @@ export interface Region {
 export interface EntryColumns {
   id: StringColumn;
   name: StringColumn;
+  kind: DictionaryColumn<DestinationKind | undefined>;
   lat: Float64Array;
   lon: Float64Array;
   region: DictionaryColumn<Region>;
@@ -45,5 +49,7 @@ export interface GazetteerData {
   /** The buffer of a KDBush index of the entries. */
   spatialIndex: ArrayBufferLike;
   nameIndex: NameIndex;
+  postcodeIndex: PostcodeIndex;
   landMask: Uint8Array;
+  coastline: CoastlineData;
 }

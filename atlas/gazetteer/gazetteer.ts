@@ -1,6 +1,7 @@
 import {around} from 'geokdbush';
 import KDBush from 'kdbush';
 
+import {Coastline} from '@veduta/atlas/gazetteer/coastline';
 import {findLowerBound, readString, readValue} from '@veduta/atlas/gazetteer/columns';
 import type {GazetteerData, Region} from '@veduta/atlas/gazetteer/format';
 import {isNearLand} from '@veduta/atlas/gazetteer/landMask';
@@ -8,16 +9,19 @@ import {parsePositionId} from '@veduta/atlas/gazetteer/positionId';
 import type {NearbyOptions} from '@veduta/atlas/geo';
 import type {LocalizedName} from '@veduta/atlas/listedCity';
 import type {NameIndex} from '@veduta/atlas/search/nameIndex';
+import type {PostcodeIndex} from '@veduta/atlas/search/postcodes';
 import type {Terrain} from '@veduta/domain/brief';
-import type {Coordinates} from '@veduta/domain/place';
+import type {Coordinates, DestinationKind} from '@veduta/domain/place';
 
 /** How far a data update may move an entry before its position id stops resolving. */
 const POSITION_ID_TOLERANCE_KM = 3;
 
-/** A town, or a district of one. */
+/** A town, a district of one, or a destination. */
 export interface Entry extends Coordinates {
   index: number;
   id: string;
+  /** Set only for a destination. */
+  kind?: DestinationKind;
   name: LocalizedName;
   region: Region;
   /** The name of the second-level division. Empty when unknown. */
@@ -44,10 +48,14 @@ export function isDistrict(entry: Entry): boolean {
 /** Reads entries from the columns of a gazetteer file on demand. */
 export class Gazetteer {
   readonly nameIndex: NameIndex;
+  readonly postcodeIndex: PostcodeIndex;
+  readonly coastline: Coastline;
   private readonly spatialIndex: KDBush;
 
   constructor(private readonly data: GazetteerData) {
     this.nameIndex = data.nameIndex;
+    this.postcodeIndex = data.postcodeIndex;
+    this.coastline = new Coastline(data.coastline);
     this.spatialIndex = KDBush.from(data.spatialIndex);
   }
 
@@ -56,6 +64,7 @@ export class Gazetteer {
     return {
       index,
       id: readString(entries.id, index),
+      kind: readValue(entries.kind, index),
       name: {en: readString(entries.name, index), ...translations.get(index)},
       lat: entries.lat[index],
       lon: entries.lon[index],
@@ -73,6 +82,10 @@ export class Gazetteer {
     };
   }
 
+  getCountry(index: number): string {
+    return readValue(this.data.entries.region, index).country;
+  }
+
   /** Returns a district's city, or the town itself. */
   getCity(entry: Entry): Entry {
     return isDistrict(entry) ? this.getEntry(entry.cityIndex) : entry;
@@ -88,15 +101,23 @@ export class Gazetteer {
     return position && this.listNearby(position, {maxDistanceKm: POSITION_ID_TOLERANCE_KM}).find(entry => !entry.isHidden);
   }
 
-  /** Lists the entries around a point, nearest first. */
+  /** Lists the towns and districts around a point, nearest first. */
   listNearby({lat, lon}: Coordinates, {maxCount, maxDistanceKm, minRadiusKm = 0}: NearbyOptions & {minRadiusKm?: number}): Entry[] {
-    const {radiusKm} = this.data.entries;
-    return around(this.spatialIndex, lon, lat, maxCount, maxDistanceKm, index => radiusKm[index] >= minRadiusKm).map(index => this.getEntry(index));
+    const {kind, radiusKm} = this.data.entries;
+    const isMatch = (index: number) => radiusKm[index] >= minRadiusKm && !readValue(kind, index);
+    return around(this.spatialIndex, lon, lat, maxCount, maxDistanceKm, isMatch).map(index => this.getEntry(index));
+  }
+
+  /** Finds the nearest island, park or resort. */
+  findNearestDestination({lat, lon}: Coordinates, maxDistanceKm: number): Entry | undefined {
+    const isMatch = (index: number) => ![undefined, 'region', 'airport'].includes(readValue(this.data.entries.kind, index));
+    const [index] = around(this.spatialIndex, lon, lat, 1, maxDistanceKm, isMatch);
+    return index === undefined ? undefined : this.getEntry(index);
   }
 
   listTownIds(minPopulation: number): string[] {
-    const {id, population, cityIndex} = this.data.entries;
-    return [...population.keys()].filter(index => population[index] >= minPopulation && cityIndex[index] === index).map(index => readString(id, index));
+    const {id, kind, population, cityIndex} = this.data.entries;
+    return [...population.keys()].filter(index => population[index] >= minPopulation && cityIndex[index] === index && !readValue(kind, index)).map(index => readString(id, index));
   }
 
   isNearLand(point: Coordinates): boolean {

@@ -20,6 +20,10 @@ const MIN_DOMESTIC_SEARCH_DISTANCE_KM = 10;
 /** Rounding coordinates to two decimals moves a point by at most this distance. */
 const ROUNDING_ERROR_KM = 0.8;
 
+const SEA_CROSSING_RADIUS_KM = 10;
+/** A town on the point's own shore wins over one across the sea if its edge is within this distance. */
+const SEA_CROSSING_PENALTY_KM = 3;
+
 /** Returns the most specific of the point's country codes (HK before CN) that the nearby entries use. */
 function findCountry(point: Coordinates, nearbyEntries: Entry[]): string {
   // The border data and the gazetteer disagree on disputed areas, where the gazetteer's nearest town must win.
@@ -52,6 +56,8 @@ export function locateCity(gazetteer: Gazetteer, point: Coordinates): Entry | un
 
   const countySamples = domesticEntries.slice(0, COUNTY_SAMPLE_COUNT);
   const candidates = domesticEntries.filter(entry => countySamples.some(sample => canShareCounty(entry, sample)));
-  const settlement = selectSettlement(candidates, point);
+  const isAcrossSea = gazetteer.coastline.createCrossingTest(point, SEA_CROSSING_RADIUS_KM);
+  const sameShoreCandidates = candidates.filter(entry => getEdgeDistance(entry, point) <= SEA_CROSSING_PENALTY_KM && !isAcrossSea(entry));
+  const settlement = selectSettlement(sameShoreCandidates, point) ?? selectSettlement(candidates, point);
   return settlement && gazetteer.getCity(settlement);
 }

@@ -1,7 +1,7 @@
 import {findLowerBound, type StringColumn} from '@veduta/atlas/gazetteer/columns';
 
-/** An `area` key is the name of a country or region, which leads to its main city. */
-export const KEY_KINDS = ['name', 'shortName', 'alternateName', 'area'] as const;
+/** A `code` is an airport's. An `area` key is the name of a country or region, which leads to its main city. */
+export const KEY_KINDS = ['name', 'code', 'shortName', 'alternateName', 'area'] as const;
 export type KeyKind = (typeof KEY_KINDS)[number];
 
 export interface TypoCandidates {
@@ -28,10 +28,12 @@ export interface Match {
   score: number;
   /** The text is not in the name that the result shows: it matched with a typo, or by another name. */
   isIndirect: boolean;
+  /** The kind of the key that equals the text. Absent for a prefix or a typo. */
+  exactKind?: KeyKind;
 }
 
-const EXACT_BONUS: Record<KeyKind, number> = {name: 3, shortName: 2.5, alternateName: 1.9, area: 1};
-const PREFIX_BONUS: Record<KeyKind, number> = {name: 1.3, shortName: 0, alternateName: -1, area: -2.5};
+const EXACT_BONUS: Record<KeyKind, number> = {name: 3, code: 3.4, shortName: 2.5, alternateName: 1.9, area: 1};
+const PREFIX_BONUS: Record<KeyKind, number> = {name: 1.3, code: -2.5, shortName: 0, alternateName: -1, area: -2.5};
 /** An entry can match by dozens of its names, so this is well above the number of results shown. */
 const MAX_RANKED_MATCHES = 200;
 /** Sort below and above every character of a key. */
@@ -57,7 +59,7 @@ function listMatchesInRange(nameIndex: NameIndex, firstKey: string, endKey: stri
       continue;
     }
     const kind = KEY_KINDS[keyKinds[keyIndex]];
-    matches.push({entryIndex, score, isIndirect: kind === 'alternateName' || kind === 'area'});
+    matches.push({entryIndex, score, isIndirect: kind === 'alternateName' || kind === 'area', exactKind: bonuses === EXACT_BONUS ? kind : undefined});
     if (matches.length === 2 * minCount) {
       matches = selectBestMatches(matches, minCount);
       minScore = matches[minCount - 1].score;

@@ -1,4 +1,5 @@
 import {type Entry, type Gazetteer, isDistrict} from '@veduta/atlas/gazetteer/gazetteer';
+import {getDistanceKm} from '@veduta/atlas/geo';
 import {getSearchKey} from '@veduta/atlas/search/foldText';
 import type {Match} from '@veduta/atlas/search/nameIndex';
 
@@ -6,6 +7,9 @@ import type {Match} from '@veduta/atlas/search/nameIndex';
 const COMPLETE_QUALIFIER_PENALTY = 0.5;
 /** Ranks "portland, me" in Maine above a Portland in Mexico. */
 const PARTIAL_QUALIFIER_PENALTY = 3;
+
+/** Covers a large city's suburbs, or an island. */
+const MAX_QUALIFIER_DISTANCE_KM = 70;
 
 function listAreaKeys(gazetteer: Gazetteer, entry: Entry): string[] {
   const cityNames = isDistrict(entry) ? Object.values(gazetteer.getCity(entry).name) : [];
@@ -34,4 +38,10 @@ export function applyQualifier(gazetteer: Gazetteer, matches: Match[], words: st
     const isComplete = isAreaSequence(words, areaKeys, (areaKey, text) => areaKey === text);
     return [{...match, score: match.score - (isComplete ? COMPLETE_QUALIFIER_PENALTY : PARTIAL_QUALIFIER_PENALTY)}];
   });
+}
+
+/** Keeps the matches that lie near the place of `qualifier`. */
+export function keepNearbyMatches(gazetteer: Gazetteer, matches: Match[], qualifier: Match): Match[] {
+  const center = gazetteer.getEntry(qualifier.entryIndex);
+  return matches.filter(match => getDistanceKm(center, gazetteer.getEntry(match.entryIndex)) <= MAX_QUALIFIER_DISTANCE_KM);
 }

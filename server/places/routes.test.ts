@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {afterAll, describe, expect, test} from 'vitest';
+import {afterAll, describe, expect, it, test} from 'vitest';
 
 import {startTestServer} from '@veduta/server/testing/testServer';
 
@@ -77,4 +77,9 @@ describe('GET /places/at', () => {
   test.each([undefined, '', ' ', '0x10', '1e999', 'NaN', '48,86', '90.01'])('refuses the latitude %j and names the parameter', async lat => {
     expect(await locatePlace({lat, lon: 2.29})).toMatchObject({status: 400, data: {message: expect.stringContaining('lat')}});
   });
+});
+
+it('says that a postcode is unknown', async () => {
+  const {client} = await server.createDevice();
+  expect((await client.get('/places?q=SW1A+1AA')).data).toEqual({places: [], isUnknownPostcode: true});
 });

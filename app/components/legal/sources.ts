@@ -18,6 +18,9 @@ export const SOURCE_GROUPS: {title: TypedMessageDescriptor; sources: Source[]}[]
     title: defineMessage({defaultMessage: 'Places', description: 'Heading in the list of data sources'}),
     sources: [
       {name: 'GeoNames', credit: 'CC BY 4.0', url: 'https://www.geonames.org'},
+      {name: 'OpenStreetMap', credit: '© OpenStreetMap contributors, ODbL', url: 'https://www.openstreetmap.org/copyright'},
+      {name: 'OurAirports', credit: 'ourairports.com', url: 'https://ourairports.com/data/'},
+      {name: 'INSEE, DGFiP', credit: 'Licence Ouverte', url: 'https://www.data.gouv.fr'},
       {name: 'SimpleMaps World Cities', credit: 'CC BY 4.0', url: 'https://simplemaps.com/data/world-cities'},
       {name: 'country-coder', credit: 'ISC', url: 'https://github.com/rapideditor/country-coder'},
       {name: 'Creative Commons BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/'},
