@@ -21,6 +21,9 @@ export const toronto: CityDefinition = {
       },
     },
     casaLoma: {lat: 43.678, lon: -79.409, name: {en: 'Casa Loma'}},
+    rogersCentre: {lat: 43.641, lon: -79.389, name: {en: 'Rogers Centre'}},
+    gooderhamBuilding: {lat: 43.648, lon: -79.374, name: {en: 'Gooderham Building'}},
+    royalOntarioMuseum: {lat: 43.668, lon: -79.395, name: {en: 'Royal Ontario Museum', fr: 'Musée royal de l’Ontario', es: 'Museo Real de Ontario'}},
   },
   neighborhoods: [
     {name: 'Financial District', lat: 43.648, lon: -79.381, character: 'towers'},

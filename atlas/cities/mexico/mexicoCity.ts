@@ -36,6 +36,19 @@ export const mexicoCity: CityDefinition = {
         pt: 'Catedral Metropolitana',
       },
     },
+    revolutionMonument: {
+      lat: 19.436,
+      lon: -99.155,
+      name: {en: 'Monument to the Revolution', es: 'Monumento a la Revolución', fr: 'Monument à la Révolution', pt: 'Monumento à Revolução'},
+    },
+    soumayaMuseum: {lat: 19.441, lon: -99.205, name: {en: 'Soumaya Museum', es: 'Museo Soumaya', it: 'Museo Soumaya', fr: 'Musée Soumaya', pt: 'Museu Soumaya'}},
+    guadalupeBasilica: {lat: 19.485, lon: -99.118, name: {en: 'Basilica of Guadalupe', es: 'Basílica de Guadalupe', pt: 'Basílica de Guadalupe', fr: 'Basilique de Guadalupe'}},
+    chapultepecCastle: {
+      lat: 19.42,
+      lon: -99.182,
+      name: {en: 'Chapultepec Castle', es: 'Castillo de Chapultepec', fr: 'Château de Chapultepec', de: 'Schloss Chapultepec', pt: 'Castelo de Chapultepec'},
+    },
+    casaAzul: {lat: 19.355, lon: -99.163, name: {en: 'Frida Kahlo’s Blue House', es: 'Casa Azul', pt: 'Casa Azul', it: 'Casa Azul', de: 'Casa Azul', fr: 'Maison bleue'}},
   },
   neighborhoods: [
     {name: 'Centro Histórico', lat: 19.433, lon: -99.133, character: 'oldTown'},

@@ -10,6 +10,10 @@ export const chicago: CityDefinition = {
     willisTower: {lat: 41.879, lon: -87.636, name: {en: 'Willis Tower', es: 'Torre Willis'}},
     cloudGate: {lat: 41.883, lon: -87.623, name: {en: 'Cloud Gate'}},
     marinaCity: {lat: 41.888, lon: -87.629, name: {en: 'Marina City'}},
+    hancockCenter: {lat: 41.899, lon: -87.623, name: {en: 'John Hancock Center'}},
+    wrigleyBuilding: {lat: 41.89, lon: -87.625, name: {en: 'Wrigley Building'}},
+    waterTower: {lat: 41.897, lon: -87.624, name: {en: 'Chicago Water Tower'}},
+    wrigleyField: {lat: 41.948, lon: -87.656, name: {en: 'Wrigley Field'}},
   },
   neighborhoods: [
     {name: 'The Loop', lat: 41.882, lon: -87.629, character: 'towers'},

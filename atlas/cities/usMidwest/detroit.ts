@@ -6,6 +6,7 @@ export const detroit: CityDefinition = {
   houseKits: ['northAmerican', 'highRise'],
   landmarks: {
     renaissanceCenter: {lat: 42.329, lon: -83.04, name: {en: 'Renaissance Center'}},
+    michiganCentralStation: {lat: 42.329, lon: -83.078, name: {en: 'Michigan Central Station'}},
   },
   neighborhoods: [
     {name: 'Downtown', lat: 42.332, lon: -83.047, character: 'towers'},

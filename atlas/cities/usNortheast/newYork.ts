@@ -14,6 +14,13 @@ export const newYork: CityDefinition = {
     },
     empireStateBuilding: {lat: 40.748, lon: -73.986, name: {en: 'Empire State Building', es: 'Edificio Empire State'}},
     brooklynBridge: {lat: 40.706, lon: -73.996, name: {en: 'Brooklyn Bridge', es: 'Puente de Brooklyn', fr: 'Pont de Brooklyn', it: 'Ponte di Brooklyn', pt: 'Ponte do Brooklyn'}},
+    chryslerBuilding: {lat: 40.752, lon: -73.975, name: {en: 'Chrysler Building', es: 'Edificio Chrysler', pt: 'Edifício Chrysler'}},
+    oneWorldTradeCenter: {lat: 40.713, lon: -74.013, name: {en: 'One World Trade Center'}},
+    flatironBuilding: {lat: 40.741, lon: -73.99, name: {en: 'Flatiron Building', es: 'Edificio Flatiron'}},
+    guggenheimMuseum: {lat: 40.783, lon: -73.959, name: {en: 'Guggenheim Museum', es: 'Museo Guggenheim', it: 'Museo Guggenheim', fr: 'Musée Guggenheim', pt: 'Museu Guggenheim'}},
+    washingtonSquareArch: {lat: 40.731, lon: -73.997, name: {en: 'Washington Square Arch'}},
+    wonderWheel: {lat: 40.574, lon: -73.979, name: {en: 'Coney Island Wonder Wheel'}},
+    unisphere: {lat: 40.746, lon: -73.845, name: {en: 'Unisphere'}},
   },
   neighborhoods: [
     {name: 'Midtown', lat: 40.755, lon: -73.984, character: 'towers'},

@@ -7,6 +7,8 @@ export const pittsburgh: CityDefinition = {
   houseKits: ['brownstone', 'highRise'],
   landmarks: {
     ppgPlace: {lat: 40.44, lon: -80.003, name: {en: 'PPG Place'}},
+    cathedralOfLearning: {lat: 40.444, lon: -79.953, name: {en: 'Cathedral of Learning'}},
+    clementeBridge: {lat: 40.446, lon: -80.003, name: {en: 'Roberto Clemente Bridge'}},
   },
   neighborhoods: [
     {name: 'Downtown', lat: 40.441, lon: -79.998, character: 'towers'},

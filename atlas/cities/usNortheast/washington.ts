@@ -21,6 +21,10 @@ export const washington: CityDefinition = {
     },
     washingtonMonument: {lat: 38.889, lon: -77.035, name: {en: 'Washington Monument', es: 'Monumento a Washington', it: 'Monumento a Washington', pt: 'Monumento a Washington'}},
     whiteHouse: {lat: 38.898, lon: -77.037, name: {en: 'White House', es: 'Casa Blanca', fr: 'Maison-Blanche', de: 'Weißes Haus', it: 'Casa Bianca', pt: 'Casa Branca'}},
+    lincolnMemorial: {lat: 38.889, lon: -77.05, name: {en: 'Lincoln Memorial', es: 'Monumento a Lincoln'}},
+    jeffersonMemorial: {lat: 38.881, lon: -77.037, name: {en: 'Jefferson Memorial', es: 'Monumento a Jefferson'}},
+    smithsonianCastle: {lat: 38.889, lon: -77.026, name: {en: 'Smithsonian Castle'}},
+    nationalCathedral: {lat: 38.931, lon: -77.071, name: {en: 'Washington National Cathedral', es: 'Catedral Nacional de Washington', fr: 'Cathédrale nationale de Washington'}},
   },
   neighborhoods: [
     {name: 'Georgetown', lat: 38.909, lon: -77.064, character: 'oldTown'},

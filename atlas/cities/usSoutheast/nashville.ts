@@ -6,6 +6,7 @@ export const nashville: CityDefinition = {
   houseKits: ['northAmerican', 'highRise'],
   landmarks: {
     commerceTower: {lat: 36.162, lon: -86.777, name: {en: 'Batman Building'}},
+    parthenon: {lat: 36.15, lon: -86.813, name: {en: 'The Parthenon', es: 'Partenón', fr: 'Parthénon', it: 'Partenone', pt: 'Partenon'}},
   },
   neighborhoods: [
     {name: 'Downtown', lat: 36.163, lon: -86.78, character: 'nightlife'},

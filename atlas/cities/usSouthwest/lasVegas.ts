@@ -18,6 +18,14 @@ export const lasVegas: CityDefinition = {
       name: {en: 'Luxor Pyramid', es: 'Pirámide del Luxor', fr: 'Pyramide du Luxor', de: 'Luxor-Pyramide', it: 'Piramide del Luxor', pt: 'Pirâmide do Luxor'},
     },
     stratosphereTower: {lat: 36.147, lon: -115.156, name: {en: 'Stratosphere Tower', es: 'Torre Stratosphere', fr: 'Tour Stratosphere', pt: 'Torre Stratosphere'}},
+    welcomeSign: {
+      lat: 36.082,
+      lon: -115.173,
+      name: {en: 'Welcome to Las Vegas Sign', es: 'Letrero de Las Vegas', fr: 'Panneau de Las Vegas', de: 'Las-Vegas-Schild', it: 'Insegna di Las Vegas', pt: 'Placa de Las Vegas'},
+    },
+    sphere: {lat: 36.121, lon: -115.162, name: {en: 'Sphere'}},
+    parisLasVegas: {lat: 36.112, lon: -115.172, name: {en: 'Paris Las Vegas'}},
+    highRoller: {lat: 36.118, lon: -115.168, name: {en: 'High Roller'}},
   },
   neighborhoods: [
     {name: 'The Strip', lat: 36.115, lon: -115.173, character: 'nightlife'},

@@ -7,6 +7,7 @@ export const sanAntonio: CityDefinition = {
   streetLife: ['tourBoat'],
   landmarks: {
     alamo: {lat: 29.426, lon: -98.486, name: {en: 'The Alamo', es: 'El Álamo', fr: 'Fort Alamo', de: 'Alamo', it: 'Alamo', pt: 'Álamo'}},
+    towerOfTheAmericas: {lat: 29.419, lon: -98.484, name: {en: 'Tower of the Americas', es: 'Torre de las Américas'}},
   },
   neighborhoods: [
     {name: 'Downtown', lat: 29.425, lon: -98.491, character: 'waterfront'},

@@ -37,6 +37,10 @@ export const losAngeles: CityDefinition = {
         pt: 'Prefeitura de Los Angeles',
       },
     },
+    santaMonicaPier: {lat: 34.009, lon: -118.498, name: {en: 'Santa Monica Pier', es: 'Muelle de Santa Mónica', fr: 'Jetée de Santa Monica', pt: 'Píer de Santa Mônica'}},
+    capitolRecordsBuilding: {lat: 34.103, lon: -118.326, name: {en: 'Capitol Records Building'}},
+    disneyConcertHall: {lat: 34.055, lon: -118.25, name: {en: 'Walt Disney Concert Hall'}},
+    themeBuilding: {lat: 33.944, lon: -118.402, name: {en: 'LAX Theme Building'}},
   },
   neighborhoods: [
     {name: 'Hollywood', lat: 34.101, lon: -118.329, character: 'nightlife'},

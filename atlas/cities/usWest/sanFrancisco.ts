@@ -10,6 +10,10 @@ export const sanFrancisco: CityDefinition = {
     goldenGateBridge: {lat: 37.82, lon: -122.479, name: {en: 'Golden Gate Bridge', es: 'Puente Golden Gate', fr: 'Pont du Golden Gate', pt: 'Ponte Golden Gate'}},
     transamericaPyramid: {lat: 37.795, lon: -122.403, name: {en: 'Transamerica Pyramid', es: 'Pirámide Transamérica'}},
     coitTower: {lat: 37.802, lon: -122.406, name: {en: 'Coit Tower', es: 'Torre Coit'}},
+    paintedLadies: {lat: 37.776, lon: -122.433, name: {en: 'Painted Ladies'}},
+    ferryBuilding: {lat: 37.796, lon: -122.394, name: {en: 'Ferry Building'}},
+    palaceOfFineArts: {lat: 37.803, lon: -122.448, name: {en: 'Palace of Fine Arts', es: 'Palacio de Bellas Artes'}},
+    alcatraz: {lat: 37.827, lon: -122.423, name: {en: 'Alcatraz'}},
   },
   neighborhoods: [
     {name: 'Financial District', lat: 37.794, lon: -122.4, character: 'towers'},

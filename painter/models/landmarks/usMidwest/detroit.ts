@@ -20,3 +20,24 @@ export const renaissanceCenter = createBuilding({
     winterGarden: [{z: 11.5, size: [8, 9], height: 4.5, facade: 'curtainWall', roof: {type: 'barrel', height: 3, color: 'glass'}}],
   },
 });
+
+export const michiganCentralStation = createBuilding({
+  palette: {wall: 0xdcc8a8, roof: 0x78a894},
+  volumes: {
+    offices: [
+      {z: -4, size: [26, 8], height: 25, facade: 'windows'},
+      {height: 4.4, facade: 'pilasters'},
+    ],
+    endBays: [
+      {x: 11.6, z: -4, repeat: 'x', size: [5, 9.4], height: 25.1, facade: 'windows'},
+      {height: 4.6, facade: 'pilasters'},
+    ],
+    waitingRoom: [{z: 5, size: [30, 10], height: 9, parapet: 'balustrade'}],
+    entrance: [{z: 6, size: [9, 10], height: 10, roof: {type: 'pediment', height: 2.6, ridge: 'z'}}],
+  },
+  features: [
+    {type: 'tracery', on: 'entrance', size: [5.4, 8], y: 0.6},
+    {type: 'tracery', on: 'waitingRoom', size: [4.6, 7], x: [-9.4, 9.4], y: 0.6},
+    {type: 'column', on: 'waitingRoom', size: [1, 8], x: [-13, -5.8, 5.8, 13]},
+  ],
+});

@@ -19,3 +19,15 @@ export const commerceTower = createBuilding({
     ],
   },
 });
+
+export const parthenon = createBuilding({
+  apron: 'garden',
+  palette: {wall: 0xd8b888, trim: 0xe0c498, roof: 0xc8b8a0, accent: 0xb05c48},
+  volumes: {
+    stylobate: [{size: [22, 34], height: 1.6, taper: 0.92, facade: 'steps', rows: 3}],
+    temple: [
+      {y: 1.6, size: [19, 30], height: 9, facade: 'colonnade', bays: 8},
+      {height: 1.6, pattern: 'panels', roof: {type: 'pediment', height: 3.4, ridge: 'z'}},
+    ],
+  },
+});

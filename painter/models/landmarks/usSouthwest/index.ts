@@ -1,5 +1,16 @@
+export * as albuquerque from '@veduta/painter/models/landmarks/usSouthwest/albuquerque';
 export * as austin from '@veduta/painter/models/landmarks/usSouthwest/austin';
 export * as dallas from '@veduta/painter/models/landmarks/usSouthwest/dallas';
+export * as elPaso from '@veduta/painter/models/landmarks/usSouthwest/elPaso';
+export * as fortWorth from '@veduta/painter/models/landmarks/usSouthwest/fortWorth';
 export * as houston from '@veduta/painter/models/landmarks/usSouthwest/houston';
 export * as lasVegas from '@veduta/painter/models/landmarks/usSouthwest/lasVegas';
+export * as oklahomaCity from '@veduta/painter/models/landmarks/usSouthwest/oklahomaCity';
+export * as phoenix from '@veduta/painter/models/landmarks/usSouthwest/phoenix';
+export * as reno from '@veduta/painter/models/landmarks/usSouthwest/reno';
 export * as sanAntonio from '@veduta/painter/models/landmarks/usSouthwest/sanAntonio';
+export * as santaFeNewMexico from '@veduta/painter/models/landmarks/usSouthwest/santaFeNewMexico';
+export * as sedona from '@veduta/painter/models/landmarks/usSouthwest/sedona';
+export * as tucson from '@veduta/painter/models/landmarks/usSouthwest/tucson';
+export * as tulsa from '@veduta/painter/models/landmarks/usSouthwest/tulsa';
+export * as waco from '@veduta/painter/models/landmarks/usSouthwest/waco';

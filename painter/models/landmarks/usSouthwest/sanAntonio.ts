@@ -20,3 +20,21 @@ export const alamo = createBuilding({
     {type: 'window', on: 'front', size: [1.5, 1.7], x: [-9, 9], y: [3, 7.2]},
   ],
 });
+
+export const towerOfTheAmericas = createBuilding({
+  apron: 'round',
+  palette: {wall: 0xdcd0b8, accent: 0xb8ac94, glass: 0x48586c, material: 'concrete'},
+  volumes: {
+    pavilion: [{size: 14, plan: 'round', height: 2.6, facade: 'ribbons'}],
+    tower: [
+      {size: 4.4, sides: 12, height: 50, pattern: 'flutes'},
+      {size: 6, plan: 'round', height: 1.6, taper: 2.1},
+      {size: 13, height: 2.2, taper: 1.08, facade: 'curtainWall'},
+      {size: 14.8, height: 0.7},
+      {size: 13, height: 2, facade: 'curtainWall'},
+      {size: 13.8, height: 0.8, taper: 0.8},
+      {size: 6, height: 1.6},
+      {size: 0.7, height: 8, taper: 0.4, finial: 'beacon'},
+    ],
+  },
+});

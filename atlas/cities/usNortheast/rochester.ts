@@ -1,0 +1,11 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const rochester: CityDefinition = {
+  placeId: '5134086',
+  terrain: ['river'],
+  houseKits: ['northAmerican', 'highRise'],
+  landmarks: {
+    timesSquareBuilding: {lat: 43.155, lon: -77.613, name: {en: 'Times Square Building'}},
+    kodakTower: {lat: 43.161, lon: -77.62, name: {en: 'Kodak Tower'}},
+  },
+};

@@ -1,0 +1,12 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const savannah: CityDefinition = {
+  placeId: '4221552',
+  terrain: ['river'],
+  houseKits: ['victorian'],
+  streetLife: ['paddleSteamer'],
+  landmarks: {
+    forsythFountain: {lat: 32.069, lon: -81.096, name: {en: 'Forsyth Park Fountain'}},
+    cathedral: {lat: 32.073, lon: -81.091, name: {en: 'Cathedral of St. John the Baptist'}},
+  },
+};

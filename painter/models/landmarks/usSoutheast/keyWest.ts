@@ -1,0 +1,34 @@
+import {createBuilding} from '@veduta/painter/models/archetypes';
+
+export const southernmostPoint = createBuilding({
+  site: 'waterfront',
+  palette: {wall: 0xd83830, material: 'concrete'},
+  volumes: {
+    pavement: [{size: [22, 16], height: 0.6, color: 'granite'}],
+    buoy: [
+      {y: 0.6, size: 11, plan: 'round', height: 4},
+      {height: 0.5, color: 'white'},
+      {height: 5.6, color: 0x34343c},
+      {height: 1.4, taper: 0.96, color: 0xf8cc30},
+      {height: 0.5, taper: 0.97, color: 'white'},
+      {height: 4.4, taper: 0.56, bulge: 0.08},
+      {height: 1.2, taper: 0.8, color: 0xf8cc30},
+    ],
+    palm: [{x: -9, z: -4, part: 'palm', height: 15, size: 9}],
+  },
+});
+
+export const hemingwayHouse = createBuilding({
+  apron: 'garden',
+  palette: {wall: 0xf4ecd4, accent: 0xc0c838, trim: 0x404844, roof: 0xb8bcb8, material: 'wood'},
+  volumes: {
+    house: [{size: [18, 14], height: 10, facade: 'shuttered', rows: 2, bays: 4, roof: {type: 'hip', height: 1.2}}],
+    veranda: [
+      {size: [23, 19], height: 4.8, facade: 'stilts', color: 'trim'},
+      {height: 0.3, color: 'roof', parapet: 'balustrade'},
+      {height: 4.4, facade: 'stilts', color: 'trim'},
+      {height: 0.3, color: 'roof'},
+    ],
+    palms: [{x: 14, z: 7, repeat: 'x', part: 'palm', height: 14, size: 8}],
+  },
+});
