@@ -1,4 +1,16 @@
+export * as banff from '@veduta/painter/models/landmarks/canada/banff';
+export * as calgary from '@veduta/painter/models/landmarks/canada/calgary';
+export * as edmonton from '@veduta/painter/models/landmarks/canada/edmonton';
+export * as halifax from '@veduta/painter/models/landmarks/canada/halifax';
+export * as hamiltonOntario from '@veduta/painter/models/landmarks/canada/hamiltonOntario';
+export * as mississauga from '@veduta/painter/models/landmarks/canada/mississauga';
 export * as montreal from '@veduta/painter/models/landmarks/canada/montreal';
+export * as niagaraFalls from '@veduta/painter/models/landmarks/canada/niagaraFalls';
+export * as ottawa from '@veduta/painter/models/landmarks/canada/ottawa';
 export * as quebecCity from '@veduta/painter/models/landmarks/canada/quebecCity';
+export * as saskatoon from '@veduta/painter/models/landmarks/canada/saskatoon';
+export * as stJohns from '@veduta/painter/models/landmarks/canada/stJohns';
 export * as toronto from '@veduta/painter/models/landmarks/canada/toronto';
 export * as vancouver from '@veduta/painter/models/landmarks/canada/vancouver';
+export * as victoria from '@veduta/painter/models/landmarks/canada/victoria';
+export * as winnipeg from '@veduta/painter/models/landmarks/canada/winnipeg';

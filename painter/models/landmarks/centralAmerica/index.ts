@@ -1,1 +1,11 @@
+export * as antiguaGuatemala from '@veduta/painter/models/landmarks/centralAmerica/antiguaGuatemala';
+export * as guatemalaCity from '@veduta/painter/models/landmarks/centralAmerica/guatemalaCity';
 export * as havana from '@veduta/painter/models/landmarks/centralAmerica/havana';
+export * as managua from '@veduta/painter/models/landmarks/centralAmerica/managua';
+export * as nassau from '@veduta/painter/models/landmarks/centralAmerica/nassau';
+export * as panamaCity from '@veduta/painter/models/landmarks/centralAmerica/panamaCity';
+export * as sanJoseCostaRica from '@veduta/painter/models/landmarks/centralAmerica/sanJoseCostaRica';
+export * as sanJuanPuertoRico from '@veduta/painter/models/landmarks/centralAmerica/sanJuanPuertoRico';
+export * as sanSalvador from '@veduta/painter/models/landmarks/centralAmerica/sanSalvador';
+export * as santoDomingo from '@veduta/painter/models/landmarks/centralAmerica/santoDomingo';
+export * as willemstad from '@veduta/painter/models/landmarks/centralAmerica/willemstad';

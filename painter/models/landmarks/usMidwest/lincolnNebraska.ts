@@ -7,7 +7,7 @@ export const stateCapitol = createBuilding({
     base: [{size: [34, 28], thickness: 5, height: 5.4, facade: 'windows'}],
     crossWings: [{size: [30, 26], plan: 'cross', height: 6.6}],
     tower: [
-      {size: 9.4, height: 40, facade: 'fins', bays: 5, corners: 'urns'},
+      {size: 9.4, height: 40, facade: 'piers', corners: 'urns'},
       {size: 7.2, sides: 8, height: 5, facade: 'fins'},
       {height: 1.4, pattern: 'mosaic', roof: {type: 'dome', height: 4.4, color: 'gold', sides: 16}},
       {statue: 'figure', height: 4, stance: 'striding'},

@@ -13,7 +13,7 @@ export const alohaTower = createBuilding({
   volumes: {
     terminal: [{size: [28, 9], height: 5, facade: 'loggia', roof: {type: 'hip', height: 2.4}}],
     tower: [
-      {z: 3, size: 6.4, height: 23, facade: 'fins', bays: 3},
+      {z: 3, size: 6.4, height: 23, facade: 'piers'},
       {size: 6.8, height: 5.6, facade: 'clocks', parapet: 'gallery'},
       {size: 5.8, height: 3.6, facade: 'loggia', bays: 3, parapet: 'gables', roof: {type: 'pointedDome', height: 4.4}, finial: 'mast'},
     ],

@@ -1,0 +1,11 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const aracaju: CityDefinition = {
+  placeId: '3471872',
+  terrain: ['coast', 'river'],
+  hasBeach: true,
+  houseKits: ['latinColonial', 'highRise'],
+  landmarks: {
+    atalaiaArches: {lat: -10.988, lon: -37.048, name: {en: 'Atalaia Arches', pt: 'Arcos da Orla de Atalaia'}},
+  },
+};

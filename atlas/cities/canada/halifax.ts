@@ -1,0 +1,12 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const halifax: CityDefinition = {
+  placeId: '6324729',
+  terrain: ['coast', 'hills'],
+  houseKits: ['northAmerican', 'highRise'],
+  streetLife: ['ferry', 'sailboat'],
+  landmarks: {
+    townClock: {lat: 44.647, lon: -63.578, name: {en: 'Halifax Town Clock', fr: 'Tour de l’horloge d’Halifax'}},
+    peggysCoveLighthouse: {lat: 44.492, lon: -63.919, name: {en: 'Peggy’s Cove Lighthouse', fr: 'Phare de Peggy’s Cove'}},
+  },
+};

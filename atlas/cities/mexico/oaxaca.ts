@@ -1,0 +1,11 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const oaxaca: CityDefinition = {
+  placeId: '3522507',
+  terrain: ['mountains'],
+  houseKits: ['latinColonial'],
+  landmarks: {
+    santoDomingo: {lat: 17.066, lon: -96.723, name: {en: 'Santo Domingo de Guzmán'}},
+    monteAlban: {lat: 17.044, lon: -96.768, name: {en: 'Monte Albán'}},
+  },
+};

@@ -1,0 +1,34 @@
+import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+
+export const malakoffTower = createBuilding({
+  palette: {wall: 0xf8ecc8, trim: 0xfcfaf4, roof: 0xc8ccd0, material: 'plaster', arch: 'pointed'},
+  volumes: {
+    wings: [{size: [24, 9], height: 8, facade: 'arches', rows: 2, parapet: 'battlements'}],
+    tower: [
+      {z: 1, size: [8, 9], height: 16, facade: 'arches', rows: 4, bays: 3},
+      {size: 7.4, height: 5, facade: 'clocks', parapet: 'battlements', corners: 'pinnacles'},
+      {size: 4.4, sides: 8, height: 2.6, facade: 'arches', roof: {type: 'dome', height: 2.6}},
+    ],
+  },
+  features: [{type: 'portal', on: 'tower', size: [3.6, 5.4], z: 0.2}],
+});
+
+export const marcoZero = createBuilding({
+  site: 'waterfront',
+  palette: {wall: 0xf0dcb0, roof: 0x8c989c, accent: 0xd07050},
+  volumes: {
+    square: [
+      {z: 4, size: 20, plan: 'round', height: 0.3, color: 0xe0d0b8},
+      {size: 16, plan: 'star', sides: 8, height: 0.1, color: 'accent', hasCornice: false},
+      {size: 5, plan: 'round', height: 0.1, color: 0x4880c0, hasCornice: false},
+    ],
+    palaces: [
+      {x: -11, z: -10, row: {count: 2, step: [14, 0, 0]}, size: [12, 8], chamfer: 1.6, height: 10, facade: 'pedimented', parapet: 'urns'},
+      {z: 2, size: 4.4, sides: 8, height: 1.4, roof: {type: 'bellDome', height: 3.4}},
+    ],
+    crystalColumn: [
+      {x: 15, z: 9, size: 4.4, height: 2.4, color: 'accent'},
+      {profile: listPoints([1.6, 0], [1.2, 12], [2, 13], [1, 14], [2.2, 17], [1.4, 20], [0.5, 22], [1, 23.4], [0, 26]), color: 0x78a088},
+    ],
+  },
+});

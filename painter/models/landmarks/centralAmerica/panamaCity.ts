@@ -1,0 +1,46 @@
+import {createBuilding} from '@veduta/painter/models/archetypes';
+
+export const miraflores = createBuilding({
+  site: 'waterfront',
+  palette: {wall: 0xd0c8b8, roof: 0xc05840, accent: 0x3878b8, trim: 0xf0b838, material: 'concrete'},
+  volumes: {
+    chamber: [{size: [42, 11], height: 2, color: 'water'}],
+    lockWalls: [{z: 8, repeat: 'z', size: [42, 5], height: 3}],
+    gates: [{x: 20, repeat: 'x', size: [1, 11], height: 3.2, color: 'dark'}],
+    ship: [
+      {y: 2, size: [34, 8.6], plan: 'rounded', height: 3, taper: 1.05, color: 0x384860},
+      {x: 2, size: [23, 7], sides: 4, height: 4.4, pattern: 'mosaic', color: 0xd85040},
+    ],
+    bridge: [
+      {x: -12.6, y: 5, size: [4, 8], height: 7, color: 'white'},
+      {size: [4.4, 9], height: 1.2, color: 'glass'},
+      {size: 1.8, height: 2, color: 'white', finial: 'mast'},
+    ],
+    controlHouse: [{x: 4, y: 3, z: -9, size: [14, 4.6], height: 9, facade: 'windows', color: 'white', roof: {type: 'hip', height: 2.4}}],
+  },
+});
+
+export const ffTower = createBuilding({
+  palette: {wall: 0xdce4e4, glass: 0x48a8a0, material: 'metal'},
+  volumes: {
+    tower: [
+      {size: 15, height: 11, facade: 'curtainWall'},
+      {size: 10.6, height: 42, twist: 270, facade: 'ribbons'},
+      {size: 6, height: 4, taper: 0.4, facade: 'curtainWall', roof: {type: 'spire', height: 9, color: 'white'}},
+    ],
+  },
+});
+
+export const biomuseo = createBuilding({
+  site: 'waterfront',
+  palette: {wall: 0xdcd8cc, material: 'concrete'},
+  volumes: {
+    galleries: [{size: [34, 11], height: 4.6, facade: 'curtainWall'}],
+    atriumRoof: [{y: 8, roll: 10, size: [13, 12], height: 0.3, roof: {type: 'gable', height: 5, color: 0xe03c30, ridge: 'z'}}],
+    atriumPosts: [{size: 10, height: 9, facade: 'stilts'}],
+    yellowRoof: [{x: -10, y: 6, z: 2, yaw: 20, roll: -14, size: [12, 11], height: 0.3, roof: {type: 'gable', height: 3.6, color: 0xf8c828}}],
+    blueRoof: [{x: 11, y: 6, yaw: -18, roll: 12, size: [13, 12], height: 0.3, roof: {type: 'hip', height: 4, color: 0x3070c8}}],
+    greenRoof: [{x: -16, y: 4.6, z: -2, roll: 12, size: [8, 11], height: 0.3, roof: {type: 'gable', height: 3, color: 0x48a858}}],
+    orangeRoof: [{x: 3, y: 4.6, z: 7, yaw: 30, pitch: 14, size: [10, 7], height: 0.3, roof: {type: 'gable', height: 2.6, color: 0xf08830}}],
+  },
+});
