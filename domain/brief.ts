@@ -53,6 +53,8 @@ export const briefSchema = sceneSubjectSchema.extend({
   view: viewSchema,
   quality: qualitySchema,
   seed: z.int().nonnegative(),
+  /** Counts up with a wallet's pictures of this place in this view, so that they take the view's plans in turn. The default is `seed`. */
+  viewIndex: z.int().nonnegative().optional(),
 });
 export type Brief = z.infer<typeof briefSchema>;
 

@@ -29,6 +29,14 @@ describe('the view', () => {
     expect(views).toEqual(['town', 'closeUp', 'street']);
   });
 
+  it('counts its own pictures while other views come between', async () => {
+    await createImage({view: 'street'});
+    const {viewIndex} = getLatestBrief();
+    await createImage({view: 'globe'});
+    await createImage({view: 'street'});
+    expect(getLatestBrief().viewIndex).toBe(viewIndex + 1);
+  });
+
   it('starts with town in each place', async () => {
     await createImage();
     expect((await createImage({lat: 35.69, lon: 139.69})).view).toBe('town');

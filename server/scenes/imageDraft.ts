@@ -23,9 +23,9 @@ async function takeNextSeed({id, transaction}: LockedWallet): Promise<number> {
   return lastSeed;
 }
 
-function readRotationHistory({id: walletId, transaction}: LockedWallet, placeId: string): Promise<RotationHistory> {
+function readRotationHistory({id: walletId, transaction}: LockedWallet, placeId: string): Promise<(RotationHistory[number] & {viewIndex: number | null})[]> {
   return transaction
-    .select({view: scenes.view, quality: scenes.quality, landmarkIds: scenes.landmarkIds})
+    .select({view: scenes.view, quality: scenes.quality, landmarkIds: scenes.landmarkIds, viewIndex: sql<number | null>`(${scenes.brief} ->> 'viewIndex')::integer`})
     .from(scenes)
     .where(and(eq(scenes.walletId, walletId), eq(PLACE_ID, placeId), eq(scenes.kind, 'image'), ne(scenes.status, 'failed')))
     .orderBy(desc(scenes.sequenceNumber))
@@ -64,6 +64,8 @@ export async function buildImageDraft(wallet: LockedWallet, request: ImageReques
   const view = resolveView(request, choices, history);
   const landmarkIds = resolveLandmarkIds(request, choices, view, history);
 
+  const seed = await takeNextSeed(wallet);
+  const viewIndex = (history.find(image => image.view === view)?.viewIndex ?? seed) + 1;
   const {phrase} = weather;
   const localTime = formatOffsetTime(createdAt, place.timezone);
   const placeName = resolvePlace(atlas, {...query, language: 'en'}).place.name;
@@ -78,6 +80,6 @@ export async function buildImageDraft(wallet: LockedWallet, request: ImageReques
     landmarkIds,
     landmarks: atlas.listLandmarkNames(landmarkIds, language),
     prompt: buildPrompt({placeName, neighborhood: choices.neighborhood, landmarks: atlas.listLandmarkNames(landmarkIds, 'en'), style, phrase}),
-    brief: {...subject, version: 2, view, landmarkIds, phrase, localTime, style, quality, seed: await takeNextSeed(wallet)},
+    brief: {...subject, version: 2, view, landmarkIds, phrase, localTime, style, quality, seed, viewIndex},
   };
 }

@@ -1,4 +1,6 @@
 import type {Town} from '@veduta/painter/compose/town/town';
+import {getVariantIndex, pickVariant} from '@veduta/painter/compose/variant';
+import type {ViewInput} from '@veduta/painter/compose/views/shot';
 
 /** 1 is the right of the picture and -1 the left. */
 export type Side = 1 | -1;
@@ -17,14 +19,14 @@ export interface Variation<Plan, Framing> {
   framing: Framing;
 }
 
-/**
- * Takes the town's plans in turn by seed. Each cycle starts one plan later, so that the plans also rotate when a view gets only every nth seed.
- * A plan that returns has the other side and the next framing.
- */
-export function chooseVariation<Plan extends ViewPlan, Framing>(town: Town, variantIndex: number, plans: readonly Plan[], framings: readonly Framing[]): Variation<Plan, Framing> {
+/** Takes the plans that suit the town in turn. A plan that returns has the other side and the next framing. */
+export function chooseVariation<Plan extends ViewPlan, Framing>(
+  {brief, town}: Pick<ViewInput, 'brief' | 'town'>,
+  plans: readonly Plan[],
+  framings: readonly Framing[],
+): Variation<Plan, Framing> {
   const suitablePlans = plans.filter(plan => plan.isSuitable?.(town) ?? true);
-  const cycleIndex = Math.floor(variantIndex / suitablePlans.length);
-  const planIndex = (variantIndex + cycleIndex) % suitablePlans.length;
-  const visitIndex = planIndex + cycleIndex;
-  return {plan: suitablePlans[planIndex], side: SIDES[visitIndex % SIDES.length], framing: framings[visitIndex % framings.length]};
+  const variantIndex = getVariantIndex({place: brief.place, seed: brief.viewIndex ?? brief.seed});
+  const visitIndex = (variantIndex % suitablePlans.length) + Math.floor(variantIndex / suitablePlans.length);
+  return {plan: pickVariant(variantIndex, suitablePlans), side: pickVariant(visitIndex, SIDES), framing: pickVariant(visitIndex, framings)};
 }

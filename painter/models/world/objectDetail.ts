@@ -10,6 +10,8 @@ const DEFAULT_THRESHOLDS = [3, 1.2, 0.6];
 const LEVELS = [DETAIL_LEVELS.near, DETAIL_LEVELS.full, DETAIL_LEVELS.medium, DETAIL_LEVELS.low];
 /** Leaves and curves are tessellated no finer than for this magnification. A street's houses are seen at a grazing angle. */
 const MAX_TESSELLATIONS: Partial<Record<ObjectKind, number>> = {house: 3.2, plant: 5, ground: 4};
+/** Every copy of a mover shares one mesh, and a video draws them all in every frame. */
+const MAX_MOVER_MAGNIFICATION = 3.2;
 /** From this magnification, even a coarse style shows every part. */
 const MIN_UNCAPPED_MAGNIFICATION = 2.2;
 export const MAGNIFICATION_RANGE: Range = [0.2, 12.8];
@@ -39,5 +41,5 @@ export function getWorldMoverDetail(styleDetail: LevelOfDetail, camera: Camera, 
   const projection = createViewProjection(camera);
   const views = [0, 0.25, 0.5, 0.75].flatMap(createPoseSampler(mover)).map(({x, y, z}) => projection.projectPoint([x, y, z]));
   const magnifications = views.filter(({x, y}) => Math.abs(x) < VIEW.width / 2 && y > VIEW.bottom).map(({scale}) => scale);
-  return getObjectDetail(styleDetail, quantizeMagnification(Math.max(0, ...magnifications)), 'prop');
+  return getObjectDetail(styleDetail, quantizeMagnification(Math.min(MAX_MOVER_MAGNIFICATION, Math.max(0, ...magnifications))), 'prop');
 }

@@ -4,7 +4,6 @@ import {createBoxField, createDisc} from '@veduta/painter/compose/geometry/field
 import {createSideField} from '@veduta/painter/compose/geometry/polylines';
 import {includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
 import type {AerialPlan} from '@veduta/painter/compose/views/aerial/aerialPlan';
 import {boulevard, commons, crossroads, grid, highStreet, hillTown, star} from '@veduta/painter/compose/views/aerial/landPlans';
 import {bay, canals, harbor, inlet, meander, peninsula, riverIsland, riverLoop, riverReach, shoreline, sound, strait} from '@veduta/painter/compose/views/aerial/waterPlans';
@@ -124,7 +123,7 @@ function toIsometricPoint([x, distance]: Point2): Point2 {
 /** Composes the whole town from the air, out to the horizon. */
 export function composeAerial(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), AERIAL_PLANS, FRAMINGS);
+  const {plan, side, framing} = chooseVariation(input, AERIAL_PLANS, FRAMINGS);
   const shot = createAerialShot(input, framing.horizon);
   const isIsometric = !shot.camera.lens;
 

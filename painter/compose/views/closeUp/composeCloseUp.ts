@@ -1,5 +1,4 @@
 import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {CLOSE_UP_PLANS, type CloseUpPlan, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -84,7 +83,7 @@ function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): 
 /** Composes one landmark, as large as the frame allows, before its town. */
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), CLOSE_UP_PLANS, FRAMINGS);
+  const {plan, side, framing} = chooseVariation(input, CLOSE_UP_PLANS, FRAMINGS);
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
   const {shot, distance, footerDistance} = frameSubject(input, plan, subject);
@@ -97,7 +96,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const waterWidth = isOffshore ? WATER_WIDTHS.open : narrowWidth;
   const setback = site === 'waterfront' ? 4 : QUAY_SETBACK;
   const channels = waterWidth > 0 ? [createSiteChannel({...placement, footprint}, {width: waterWidth, setback, flare: town.terrain.coast ? 2.6 : 1})] : [];
-  const townDistance = plan.horizon - plan.base > 0.15 ? 1100 : 620;
+  const townDistance = (plan.horizon - plan.base > 0.15 ? 1100 : 620) * town.profile.viewDistanceFactor;
   const hills = SIDES.map(hillSide => createHill([hillSide * 130, -distance - 270 - 60 * hillSide * side], [200, 190], 34 + 10 * hillSide * side));
   const geography = {
     channels,

@@ -1,6 +1,5 @@
 import {createBoxField, createDisc, getMagnitude, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {composeDistantClouds} from '@veduta/painter/compose/sky/composeCloudscape';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {createRimArc, GLOBE_PLANS, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
 import {createEnclosure, createVesselShot, getCeiling, type Vessel, VESSELS} from '@veduta/painter/compose/views/globe/vessels';
 import {addLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
@@ -90,8 +89,8 @@ function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, s
 
 /** Composes one landmark and a few houses on a disc, under a snow globe or a bell jar. */
 export function composeGlobe(input: ViewInput): StagedView {
-  const {town, brief} = input;
-  const {plan, side, framing: vessel} = chooseVariation(town, getVariantIndex(brief), GLOBE_PLANS, VESSELS);
+  const {town} = input;
+  const {plan, side, framing: vessel} = chooseVariation(input, GLOBE_PLANS, VESSELS);
   const {radius} = vessel;
   const shot = createVesselShot(vessel);
   const placement = fitUnderGlass(measureLandmark(town.landmarks[0]), vessel, shot, side);

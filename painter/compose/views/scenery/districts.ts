@@ -18,6 +18,8 @@ import {createRectangle, interpolate, type Point2} from '@veduta/painter/models/
 
 /** Below this magnification, a block is one plain model. */
 const MIN_HOUSE_MAGNIFICATION = 0.39;
+/** A low camera sees little more than the roofs of distant blocks, so plain ones start nearer. */
+const LOW_CAMERA_FACTOR = 1.6;
 const SIDE_STREET_WIDTH = 4.4;
 const PARK_PROBABILITIES = {usual: 0.07, leafy: 0.18};
 /** The share of a block's lots that hold a tree in place of a house. */
@@ -130,7 +132,7 @@ function addTownCell(builder: WorldBuilder, cell: GridCell, {downtown, showsStre
   const center: Point2 = [cell.x, cell.z];
   const isPark = random.nextBoolean(town.character === 'leafy' ? PARK_PROBABILITIES.leafy : PARK_PROBABILITIES.usual);
   if (isPark && random.nextBoolean(CIVIC_BUILDING_PROBABILITY)) addCivicBuilding(builder, cell);
-  if (builder.getMagnification(center) < MIN_HOUSE_MAGNIFICATION * (showsStreets ? 1 : 1.5)) {
+  if (builder.getMagnification(center) < MIN_HOUSE_MAGNIFICATION * (showsStreets ? 1 : LOW_CAMERA_FACTOR / town.profile.viewDistanceFactor)) {
     if (isPark) addGrove(builder, center, cell.width / 2);
     else addFarBlock(builder, cell);
     return;

@@ -11,8 +11,8 @@ const MODEL_RADIUS = 2.5;
 const CROWN_RADII: Range = [2.3, 3.5];
 const TREE_VARIANT_COUNT = 5;
 const GROVE_TREE_COUNT = 9;
-/** Below this magnification, a tree is a plain crown. */
-const MIN_TREE_MAGNIFICATION = 0.5;
+/** Beyond this multiple of the focus distance, a tree is a plain crown, unless it still appears larger than the magnification. */
+const PLAIN_CROWNS = {start: 1.55, maxMagnification: 1};
 /** The fraction of a crown's radius that other objects keep clear of. */
 const CLEARANCE_FRACTION = 0.5;
 
@@ -36,8 +36,10 @@ export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreeP
   )
     return false;
   builder.obstacles.addDisc(point, clearance);
+  const isDistant = -point[1] > (builder.shot.camera.lens?.focusDistance ?? Infinity) * PLAIN_CROWNS.start;
+  const isPlain = isDistant && builder.getMagnification(point) < PLAIN_CROWNS.maxMagnification;
   const tree = {species, foliage: town.vegetation.foliage, radius: MODEL_RADIUS};
-  const model: ModelReference = builder.getMagnification(point) < MIN_TREE_MAGNIFICATION ? {type: 'grove', ...tree, treeCount: 1} : {type: 'tree', ...tree};
+  const model: ModelReference = isPlain ? {type: 'grove', ...tree, treeCount: 1} : {type: 'tree', ...tree};
   builder.addInstance(model, point, {variant: random.nextInteger(1, TREE_VARIANT_COUNT), scale: radius / MODEL_RADIUS, radius, height});
   return true;
 }

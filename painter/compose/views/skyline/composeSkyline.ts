@@ -2,7 +2,6 @@ import type {Terrain} from '@veduta/domain/brief';
 import type {Size} from '@veduta/domain/framing';
 import {createSideField} from '@veduta/painter/compose/geometry/polylines';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -67,8 +66,8 @@ function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size
 /** Composes the town across its water, under a large sky. */
 export function composeSkyline(input: ViewInput): StagedView {
   const {town, brief, random} = input;
-  const {plan, side, framing} = chooseVariation(town, getVariantIndex(brief), SKYLINE_PLANS, FRAMINGS);
-  const distance = getShoreDistance(town) * town.profile.viewDistanceFactor;
+  const {plan, side, framing} = chooseVariation(input, SKYLINE_PLANS, FRAMINGS);
+  const distance = Math.max(getShoreDistance(town), plan.minShoreDistance ?? 0) * town.profile.viewDistanceFactor;
   const halfWidth = (distance * VIEW.width) / 2 / FOCAL_LENGTH;
   const toScene = ([across, along]: Point2): Point2 => [across * halfWidth * side, -along * distance];
   const shift = getFramedHeight(brief.style, plan.horizon + framing.lift);
@@ -86,7 +85,7 @@ export function composeSkyline(input: ViewInput): StagedView {
   });
 
   const builder = new WorldBuilder(input, shot, geography, placements);
-  const townDistance = distance + (plan.eyeHeight > 30 ? 900 : 380);
+  const townDistance = distance + (plan.eyeHeight > 30 ? 900 : 380) * town.profile.viewDistanceFactor;
   reserveLandmarkGrounds(builder, 4);
   plan.addForeground(builder, side);
   addShores(builder, {treeProbability: 0.75, isBuiltUp: ([, z]) => z < -50});

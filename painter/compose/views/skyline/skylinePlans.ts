@@ -24,6 +24,8 @@ export interface SkylinePlan extends ViewPlan {
   inlet?: Polyline;
   /** The distance in scene units at which the land under the camera ends. */
   nearBankDistance?: number;
+  /** Leaves room for water behind a near bank. */
+  minShoreDistance?: number;
   /** The rise of the town behind the shore, per unit of distance. */
   slope?: number;
   /** Where the landmarks stand across the frame, the leading one first. */
@@ -98,10 +100,11 @@ export const SKYLINE_PLANS: readonly SkylinePlan[] = [
     eyeHeight: 44,
     horizon: 0.5,
     shore: listPoints([-6, 0.7], [-1, 0.92], [1, 1.1], [6, 1.5]),
-    nearBankDistance: 112,
+    nearBankDistance: 104,
+    minShoreDistance: 255,
     slope: 0.06,
     slots: [0.2, -0.5, 0.72],
-    addForeground: builder => scatterTrees(builder, {x: 0, z: -95, width: 70, depth: 16}, 8),
+    addForeground: builder => scatterTrees(builder, {x: 0, z: -90, width: 70, depth: 16}, 8),
   },
   {
     id: 'headland',

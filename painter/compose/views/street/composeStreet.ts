@@ -1,5 +1,4 @@
 import {type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
@@ -82,7 +81,7 @@ function createGeography({town}: ViewInput, street: Street, placement: LandmarkP
 /** Composes the neighborhood at eye level, with a landmark at the street's end. */
 export function composeStreet(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan: chosenPlan, side, framing} = chooseVariation(town, getVariantIndex(brief), STREET_PLANS, STREET_FRAMINGS);
+  const {plan: chosenPlan, side, framing} = chooseVariation(input, STREET_PLANS, STREET_FRAMINGS);
   const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.

@@ -1,8 +1,8 @@
 import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
 import {chooseStoreys, getLot, getMainKit, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
-import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
-import {BULB_GARLAND, getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
+import {NEAR_END, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
+import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
@@ -13,7 +13,8 @@ const HOUSE_SCALE = 1.42;
 /** Towers rise as far as the picture allows, less a random part of this fraction. */
 const TOWER_HEIGHT_SPREAD = 0.3;
 const GARLAND_SPACING = 8;
-const LAST_GARLAND_DISTANCE = 62;
+const LAST_GARLAND_DISTANCE = 50;
+const MAX_PENNANT_HALF_WIDTH = 10;
 
 /** A house on the street. */
 interface Front {
@@ -73,10 +74,18 @@ function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, la
   }
 }
 
+/** Pennants would cut across the landmark in every picture of an old town, so only its narrow pedestrian streets have them. */
+function chooseGarland({town}: WorldBuilder, {bed, halfWidth}: StreetPlan): Garland | undefined {
+  const {hasPennants, hasNeonSigns} = getStreetscape(town);
+  if (town.decorations.garland) return town.decorations.garland;
+  if (hasPennants && bed === 'paving' && halfWidth < MAX_PENNANT_HALF_WIDTH) return {id: 'pennantGarland', color: 0};
+  return hasNeonSigns || town.profile.hasExtraDecorations ? {id: 'bulbGarland', color: 0xffd8a0} : undefined;
+}
+
 /** Builds the rows of houses along a street, with what hangs from them. */
 export function addStreetFronts(builder: WorldBuilder, street: Street): void {
-  const {gardenDepth, garland: usualGarland, hasNeonSigns} = getStreetscape(builder.town);
-  const garland = builder.town.decorations.garland ?? usualGarland ?? (builder.town.profile.hasExtraDecorations ? BULB_GARLAND : undefined);
+  const {gardenDepth, hasNeonSigns} = getStreetscape(builder.town);
+  const garland = chooseGarland(builder, street.plan);
   const facadeOffset = street.plan.halfWidth + gardenDepth;
   const rows = street.builtSides.map(side => addRow(builder, street, side, facadeOffset));
   if (hasNeonSigns) addNeonSigns(builder, street, rows.flat(), facadeOffset);

@@ -4,7 +4,7 @@ import {addGroundDecorations} from '@veduta/painter/compose/views/life/decoratio
 import {addWalkers, getCrowdDensity, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {tryAddFixture, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {scatterTrees, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
-import type {Street} from '@veduta/painter/compose/views/street/street';
+import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
@@ -13,6 +13,8 @@ import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 const LAMP_SPACING = 13;
 const PLANTER_SPACING = 6.5;
+/** Beyond it people stand, which keeps a video's frames cheap. */
+const MAX_WALKER_DISTANCE = 66;
 const FIRST_TREE_DISTANCE = 17;
 /** People per unit of the street's length. */
 const STANDING_DENSITY = 0.26;
@@ -61,13 +63,16 @@ function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, cou
   const eyeHeight = builder.shot.camera.lens?.eye[1] ?? street.plan.eyeHeight;
   const isOpen = openSide && side === street.side;
   if (bed !== 'path') {
-    const sidewalk = street.getLine(side * (isOpen || builder.town.character === 'leafy' ? curb + 2 : halfWidth - 1.7));
+    const sidewalk = street.getLine(side * (isOpen || builder.town.character === 'leafy' ? curb + 2 : halfWidth - 1.7), NEAR_END, MAX_WALKER_DISTANCE);
     addWalkers(builder, side > 0 ? sidewalk : sidewalk.reverse(), count);
   }
   if (bed !== 'paving' && bed !== 'path') return;
   const getOffset = (distance: number): number =>
     side * (Math.min(curb * 0.3, 1.3) + 0.5 * Math.sin(distance / 5 + side) + 1.3 * eyeHeight * smoothStep(SWERVE_RANGE[1], SWERVE_RANGE[0], distance / eyeHeight));
-  const line = street.listDistances(6, 2).map(distance => street.getPoint(distance, getOffset(distance)));
+  const line = street
+    .listDistances(6, 2)
+    .filter(distance => distance < MAX_WALKER_DISTANCE)
+    .map(distance => street.getPoint(distance, getOffset(distance)));
   addWalkers(builder, side > 0 ? line.reverse() : line, 1);
 }
 
@@ -76,7 +81,7 @@ export function addStreetLife(builder: WorldBuilder, street: Street): void {
   const {town} = builder;
   const {halfWidth, bed, openSide} = street.plan;
   const {crowd} = getStreetscape(town);
-  for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 3));
+  for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 2));
   addGroundDecorations(builder, {x: street.getPoint(36, 0)[0], z: -36, width: 2 * halfWidth - 3, depth: 34}, 0.8);
   for (const side of SIDES) addCurbside(builder, street, side);
   for (const side of street.builtSides) addCafes(builder, street, side);

@@ -1,6 +1,8 @@
-import {createBoxField, type Field, growFootprint} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Field, type Footprint, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getSightLimit, type LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
+import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import type {Shot} from '@veduta/painter/compose/views/shot';
+import {SIDES} from '@veduta/painter/compose/views/variation';
 import {interpolate, isBridge, smoothStep} from '@veduta/painter/models/kit';
 import {GroundGrid} from '@veduta/painter/models/world/groundArea';
 import type {HeightSampler} from '@veduta/painter/models/world/terrain';
@@ -8,6 +10,8 @@ import {type SlopeCover, TERRAIN_GRID_SIZE, type WorldTerrain} from '@veduta/pai
 
 /** The land around a landmark's footprint. */
 const APRON_WIDTH = 3.5;
+/** The land at each end of a landmark bridge. */
+const ABUTMENT_LENGTH = 20;
 /** The water around an islet. */
 const MOAT_WIDTH = 13;
 /** A landmark levels the ground out to this distance from its footprint. */
@@ -17,15 +21,25 @@ const QUAY_WIDTH = 12;
 const MAX_SHORE_SLOPE = 0.55;
 export const TERRAIN_DISTANCE = 1500;
 
-/** Gives each standing landmark firm ground, and each island its water. */
+function listAbutments({landmark, object, footprint}: LandmarkPlacement): Footprint[] {
+  if (!isBridge(landmark)) return [];
+  return SIDES.map(side => {
+    const [x, z] = toPlanPoint(object, (side * (getSpanLength(landmark) * object.scale + ABUTMENT_LENGTH)) / 2, 0);
+    return {x, z, width: ABUTMENT_LENGTH, depth: footprint.depth, yaw: object.yaw};
+  });
+}
+
+/** Gives each landmark firm ground, and each island its water. */
 export function fitWaterToLandmarks(water: Field, placements: readonly LandmarkPlacement[]): Field {
   const aprons = placements
     .filter(({landmark}) => !isBridge(landmark))
     .map(({landmark, footprint}) => ({isIsland: landmark.site === 'island', field: createBoxField(growFootprint(footprint, APRON_WIDTH))}));
+  const abutments = placements.flatMap(listAbutments).map(createBoxField);
+  const lands = [...aprons.map(({field}) => field), ...abutments];
   const islets = aprons.filter(({isIsland}) => isIsland);
   return (x, z) => {
     const floodedDistance = islets.reduce((distance, {field}) => Math.min(distance, field(x, z) - MOAT_WIDTH), water(x, z));
-    return aprons.reduce((distance, {field}) => Math.max(distance, -field(x, z)), floodedDistance);
+    return lands.reduce((distance, field) => Math.max(distance, -field(x, z)), floodedDistance);
   };
 }
 

@@ -18,7 +18,7 @@ import {GroundGrid} from '@veduta/painter/models/world/groundArea';
 import {createHeightSampler, type HeightSampler} from '@veduta/painter/models/world/terrain';
 import type {StripSet, WorldTerrain} from '@veduta/painter/models/world/worldSchema';
 
-const FIELD_GRID_SIZE = 200;
+const FIELD_GRID_SIZE = 170;
 /** Ground covers end this far from the water. */
 const SHORE_MARGIN = 1.5;
 
