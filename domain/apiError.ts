@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   not_found: 404,
   place_not_found: 404,
   cost_changed: 409,
+  daily_scene_not_due: 409,
   last_device: 409,
   scene_deleted: 410,
   payload_too_large: 413,

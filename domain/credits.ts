@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {dailySceneSchema} from '@veduta/domain/dailyScene';
 import type {Quality} from '@veduta/domain/sceneOptions';
 import {subscriptionSchema} from '@veduta/domain/subscription';
 
@@ -23,7 +24,13 @@ const balanceSchema = z.object({subscription: z.int().min(0), pack: z.int().min(
 export type Balance = z.infer<typeof balanceSchema>;
 
 /** The response of `GET /credits`. `purchaseUserId` is the wallet's id, which is not a credential. */
-export const creditsSchema = z.object({purchaseUserId: z.uuid(), balance: balanceSchema, subscription: subscriptionSchema, pendingProOffer: z.boolean()});
+export const creditsSchema = z.object({
+  purchaseUserId: z.uuid(),
+  balance: balanceSchema,
+  subscription: subscriptionSchema,
+  pendingProOffer: z.boolean(),
+  dailyScene: dailySceneSchema.default({dueAt: null, style: null}),
+});
 export type Credits = z.infer<typeof creditsSchema>;
 
 /** The fields of a scene, or of a scene request, that decide its cost. */

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {languageTagSchema} from '@veduta/domain/language';
+
 export const coordinatesSchema = z.object({lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180)});
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
@@ -61,3 +63,15 @@ export const placeDetailsSchema = z.object({
   nearbyCity: z.object({name: z.string(), landmarks: z.array(z.string())}).nullable(),
 });
 export type PlaceDetails = z.infer<typeof placeDetailsSchema>;
+
+export const MAX_IDS_PER_NAME_REQUEST = 500;
+
+/** The body of `POST /places/names`. */
+export const nameRequestSchema = z.object({
+  language: languageTagSchema,
+  placeIds: z.array(placeIdSchema).max(MAX_IDS_PER_NAME_REQUEST),
+  landmarkIds: z.array(landmarkIdSchema).max(MAX_IDS_PER_NAME_REQUEST),
+});
+
+/** The response of `POST /places/names`. It omits unknown ids. */
+export const nameResponseSchema = z.object({places: z.array(placeSchema), landmarks: z.array(z.object({id: landmarkIdSchema, name: z.string()}))});

@@ -61,6 +61,7 @@ export const sceneSchema = z.object({
   frameCount: z.int().nullable(),
   /** Also null for a recap of release 1.0. */
   recap: recapSummarySchema.nullable(),
+  isFavorite: z.boolean(),
   costCredits: z.int(),
   /** The estimated time from `createdAt` until the job starts. */
   expectedWaitSeconds: z.int(),

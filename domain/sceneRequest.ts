@@ -32,6 +32,8 @@ const imageRequestSchema = baseRequestSchema.extend({
   landmarkIds: z.array(landmarkIdSchema).max(MAX_LANDMARKS_PER_SCENE).optional(),
   neighborhood: neighborhoodNameSchema.optional(),
   weather: sceneWeatherSchema,
+  /** Marks the wallet's Daily scene, which must be Standard. */
+  isDaily: z.boolean().optional(),
 });
 export type ImageRequest = z.infer<typeof imageRequestSchema>;
 
@@ -64,3 +66,6 @@ export const purgeRequestSchema = z.object({
   elapsedSeconds: z.number().min(0).max(MAX_ELAPSED_SECONDS).optional(),
 });
 export type PurgeRequest = z.infer<typeof purgeRequestSchema>;
+
+/** The body of `PUT /scenes/:id/favorite`. */
+export const favoriteRequestSchema = z.object({isFavorite: z.boolean()});

@@ -27,6 +27,7 @@ export function buildScene(overrides: Partial<Scene> = {}): Scene {
     landmarkIds: ['paris/eiffelTower'],
     frameCount: null,
     recap: null,
+    isFavorite: false,
     costCredits: 1,
     expectedWaitSeconds: 0,
     createdAt: '2027-04-14T14:00:00+02:00',

@@ -4,6 +4,7 @@ import {ApiError} from '@veduta/domain/apiError';
 import {type Balance, BUCKETS, getCost, getJobType, getShortfall, getTotalCredits, isProOfferApplied, type PricedJob, splitCost} from '@veduta/domain/credits';
 import type {HoldStatus} from '@veduta/domain/ledger';
 import type {FailureReason} from '@veduta/domain/scene';
+import {claimDailyScene} from '@veduta/server/credits/dailyScene';
 import {expireReturnedCredits} from '@veduta/server/credits/expiry';
 import {appendEntries, type NewEntry, recordEvent} from '@veduta/server/credits/ledger';
 import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
@@ -17,7 +18,10 @@ function buildEntries(reason: keyof typeof DELTA_SIGNS, heldCredits: Balance): N
 }
 
 /** Takes the cost of the scene `request.id` from the balance, and returns that cost. */
-export async function holdCredits(wallet: LockedWallet, request: PricedJob & {id: string; expectedCost: number}): Promise<number> {
+export async function holdCredits(wallet: LockedWallet, request: PricedJob & {id: string; expectedCost: number; isDaily?: boolean}): Promise<number> {
+  if (request.isDaily) {
+    await claimDailyScene(wallet, request);
+  }
   const pendingProOffer = wallet.proOffer === 'pending';
   const cost = getCost(request, pendingProOffer);
   if (cost > request.expectedCost) {
@@ -26,7 +30,11 @@ export async function holdCredits(wallet: LockedWallet, request: PricedJob & {id
   if (getShortfall(wallet.balance, cost) > 0) {
     throw new ApiError('insufficient_credits', `The cost is ${cost}, but the balance is ${getTotalCredits(wallet.balance)}.`);
   }
-  await recordEvent(wallet, {type: getJobType(request), holdStatus: 'open', sceneId: request.id}, buildEntries('hold', splitCost(wallet.balance, cost)));
+  await recordEvent(
+    wallet,
+    {type: request.isDaily ? 'daily' : getJobType(request), holdStatus: 'open', sceneId: request.id},
+    buildEntries('hold', splitCost(wallet.balance, cost)),
+  );
   if (isProOfferApplied(request, pendingProOffer)) {
     await wallet.updateState({proOffer: 'used'});
   }

@@ -3,6 +3,7 @@ import {type AnyPgColumn, bigint, check, index, integer, pgTable, text, uuid} fr
 
 import {BUCKETS, PRO_OFFER_STATES} from '@veduta/domain/credits';
 import {HOLD_STATUSES, LEDGER_EVENT_TYPES, LEDGER_REASONS} from '@veduta/domain/ledger';
+import {STYLES} from '@veduta/domain/sceneOptions';
 import {createTimestampColumn} from '@veduta/server/database/columns';
 
 /** The owner of credits and scenes. Every change to either first locks the wallet's row. */
@@ -22,6 +23,12 @@ export const wallets = pgTable(
     packCredits: integer().notNull().default(0),
     /** When the subscription bucket expires. */
     coverageEnd: createTimestampColumn(),
+    /** The zone in which the Daily scene counts days. */
+    dailyTimezone: text().notNull().default('UTC'),
+    dailyStyle: text({enum: STYLES}),
+    /** Null while the Daily scene is off. */
+    dailySwitchedOnAt: createTimestampColumn(),
+    dailyChargedAt: createTimestampColumn(),
     proOffer: text({enum: PRO_OFFER_STATES}).notNull().default('never'),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },

@@ -83,3 +83,9 @@ it('says that a postcode is unknown', async () => {
   const {client} = await server.createDevice();
   expect((await client.get('/places?q=SW1A+1AA')).data).toEqual({places: [], isUnknownPostcode: true});
 });
+
+it('names known places and landmarks in another language', async () => {
+  const {client} = await server.createDevice();
+  const {data} = await client.post('/places/names', {language: 'it', placeIds: ['2988507', 'unknown'], landmarkIds: ['paris/eiffelTower', 'paris/unknown']});
+  expect(data).toMatchObject({places: [{name: 'Parigi'}], landmarks: [{id: 'paris/eiffelTower', name: 'Torre Eiffel'}]});
+});

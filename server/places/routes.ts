@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {hasPostcode} from '@veduta/atlas/search/postcodes';
-import {MAX_SEARCH_QUERY_LENGTH, neighborhoodNameSchema, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
+import {MAX_SEARCH_QUERY_LENGTH, nameRequestSchema, nameResponseSchema, neighborhoodNameSchema, placeDetailsSchema, placeSearchSchema} from '@veduta/domain/place';
 import {sceneChoicesSchema} from '@veduta/domain/sceneRotation';
 import type {Api} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
@@ -53,6 +53,18 @@ export function registerPlaceRoutes(api: Api, {atlas}: ApiContext): void {
       },
     },
     ({query}) => ({places: atlas.suggestPlaces(query.language, query.region)}),
+  );
+
+  api.post(
+    '/places/names',
+    {
+      config,
+      schema: {operationId: 'translateNames', summary: 'Name places and landmarks in a language', tags: ['places'], body: nameRequestSchema, response: {200: nameResponseSchema}},
+    },
+    ({body: {landmarkIds, language, placeIds}}) => ({
+      places: placeIds.flatMap(id => atlas.getPlace(id, language) ?? []),
+      landmarks: landmarkIds.flatMap(id => atlas.listLandmarkNames([id], language).map(name => ({id, name}))),
+    }),
   );
 
   api.get(

@@ -2,6 +2,7 @@ import {eq} from 'drizzle-orm';
 
 import {getTotalCredits, mergeProOffers} from '@veduta/domain/credits';
 import type {RestoreResponse} from '@veduta/domain/purchase';
+import {switchOffDailyScene} from '@veduta/server/credits/dailyScene';
 import type {LockedWallet} from '@veduta/server/credits/lockedWallet';
 import {findWalletIdByRecoveryCode} from '@veduta/server/credits/recoveryCodes';
 import {ledgerEvents, wallets} from '@veduta/server/credits/tables';
@@ -31,6 +32,7 @@ async function mergeWallets(source: LockedWallet, target: LockedWallet): Promise
     proOffer: mergeProOffers(source.proOffer, target.proOffer),
   });
   await transaction.update(wallets).set({mergedIntoId: target.id, subscriptionCredits: 0, packCredits: 0}).where(eq(wallets.id, source.id));
+  await switchOffDailyScene(target);
   await settlePurchases(target);
 }
 

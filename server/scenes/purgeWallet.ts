@@ -5,6 +5,7 @@ import {and, eq, type SQL, sql} from 'drizzle-orm';
 
 import type {PurgeRequest} from '@veduta/domain/sceneRequest';
 import type {ServerContext} from '@veduta/server/context';
+import {switchOffDailyScene} from '@veduta/server/credits/dailyScene';
 import {refundHold, unlinkScenes} from '@veduta/server/credits/holds';
 import {wallets} from '@veduta/server/credits/tables';
 import {markDevicesPurged} from '@veduta/server/devices/deviceStore';
@@ -36,6 +37,7 @@ export async function purgeWallet(context: ServerContext, deviceId: string, {id,
     const sparedScenes = await transaction.select({id: scenes.id}).from(scenes).where(eq(scenes.walletId, wallet.id));
     const sparedSceneIds = sparedScenes.map(scene => scene.id);
     await unlinkScenes(wallet, sparedSceneIds);
+    await switchOffDailyScene(wallet);
     await markDevicesPurged(transaction, wallet.id, orderedAt);
     await transaction.update(wallets).set({galleryEpoch: randomUUID()}).where(eq(wallets.id, wallet.id));
 

@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
 import {type Scene, sceneChangesSchema, sceneIdSchema, scenePageSchema, sceneSchema} from '@veduta/domain/scene';
-import {purgeRequestSchema, sceneRequestSchema} from '@veduta/domain/sceneRequest';
+import {favoriteRequestSchema, purgeRequestSchema, sceneRequestSchema} from '@veduta/domain/sceneRequest';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
+import {runDeviceTransaction} from '@veduta/server/devices/deviceWallet';
 import {type Api, noContentSchema} from '@veduta/server/http/api';
 import type {ApiContext} from '@veduta/server/http/apiContext';
 import {acceptScene} from '@veduta/server/jobs/acceptScene';
@@ -11,7 +12,7 @@ import {deleteScene} from '@veduta/server/scenes/deleteScene';
 import {purgeWallet} from '@veduta/server/scenes/purgeWallet';
 import {changeCursorSchema, listSceneChanges, listScenes, pageCursorSchema} from '@veduta/server/scenes/sceneLists';
 import {buildSceneResponse} from '@veduta/server/scenes/sceneResponse';
-import {getDeviceScene, type SceneSummary} from '@veduta/server/scenes/sceneStore';
+import {getDeviceScene, type SceneSummary, setFavorite} from '@veduta/server/scenes/sceneStore';
 
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 500;
@@ -71,6 +72,15 @@ export function registerSceneRoutes(api: Api, context: ApiContext): void {
     async (request, reply) => {
       const isKnownScene = await cancelScene(context, await getWalletId(database, request.deviceId), request.params.id);
       return isKnownScene ? buildResponse(await getDeviceScene(database, request.deviceId, request.params.id)) : reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/scenes/:id/favorite',
+    {schema: {operationId: 'setFavorite', summary: 'Mark or unmark a scene as a favorite', tags, params, body: favoriteRequestSchema, response: {204: noContentSchema}}},
+    async (request, reply) => {
+      await runDeviceTransaction(context, request.deviceId, wallet => setFavorite(wallet, request.params.id, request.body.isFavorite));
+      return reply.code(204).send();
     },
   );
 

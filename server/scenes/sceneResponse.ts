@@ -23,6 +23,7 @@ export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): S
     landmarkIds: scene.landmarkIds,
     frameCount: scene.frameCount,
     recap: scene.recapSummary,
+    isFavorite: scene.isFavorite,
     costCredits: scene.costCredits,
     expectedWaitSeconds: scene.expectedWaitSeconds,
     createdAt: scene.localTime,

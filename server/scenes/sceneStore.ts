@@ -4,7 +4,7 @@ import {ApiError} from '@veduta/domain/apiError';
 import type {LockedWallet} from '@veduta/server/credits/wallet';
 import type {Queryable} from '@veduta/server/database/database';
 import {devices} from '@veduta/server/devices/tables';
-import {deletedScenes, type SceneRow, scenes} from '@veduta/server/scenes/tables';
+import {deletedScenes, NEXT_REVISION, type SceneRow, scenes} from '@veduta/server/scenes/tables';
 
 const {brief: _brief, layout: _layout, ...summaryColumns} = getTableColumns(scenes);
 
@@ -47,4 +47,14 @@ export async function lockScene(wallet: LockedWallet, sceneId: string): Promise<
 
 export async function isSceneDeleted(database: Queryable, sceneId: string): Promise<boolean> {
   return (await database.$count(deletedScenes, eq(deletedScenes.id, sceneId))) > 0;
+}
+
+export async function setFavorite({id: walletId, transaction}: LockedWallet, sceneId: string, isFavorite: boolean): Promise<void> {
+  const {rowCount} = await transaction
+    .update(scenes)
+    .set({isFavorite, revision: NEXT_REVISION})
+    .where(and(eq(scenes.id, sceneId), eq(scenes.walletId, walletId)));
+  if (rowCount === 0) {
+    throw new SceneNotFoundError(sceneId);
+  }
 }

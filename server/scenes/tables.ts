@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {bigint, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {bigint, boolean, doublePrecision, index, integer, json, jsonb, pgSequence, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
 import type {Brief} from '@veduta/domain/brief';
 import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
@@ -49,6 +49,7 @@ export const scenes = pgTable(
     frameCount: integer(),
     /** Null for a recap of release 1.0. */
     recapSummary: jsonb().$type<RecapSummary>(),
+    isFavorite: boolean().notNull().default(false),
     costCredits: integer().notNull(),
     createdAt: createTimestampColumn().notNull(),
     /** `createdAt` with the UTC offset of `place`. */

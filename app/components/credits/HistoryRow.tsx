@@ -27,6 +27,7 @@ const ICONS: Record<HistoryEvent['type'], IconName> = {
   revocation: 'card-outline',
   revocation_reversal: 'card-outline',
   unknown: 'diamond-outline',
+  daily: 'sunny-outline',
   transfer: 'swap-horizontal-outline',
 };
 

@@ -19,6 +19,7 @@ const TITLES = defineMessages<Record<Exclude<HistoryEvent['type'], 'pack'>, {cap
   lapse_reversal: {defaultMessage: 'Expired credits returned', description: 'Line of the credit history, when a renewal is confirmed late'},
   revocation: {defaultMessage: 'Purchase refunded by the store', description: 'Line of the credit history'},
   unknown: {defaultMessage: 'Balance changed', description: 'Line of the credit history, of a kind that this version of the app does not know'},
+  daily: {defaultMessage: 'Daily scene', description: 'Line of the credit history'},
   transfer: {defaultMessage: 'Purchase moved between installs', description: 'Line of the credit history'},
   revocation_reversal: {defaultMessage: 'Store refund reversed', description: 'Line of the credit history'},
 });
