@@ -78,8 +78,10 @@ export const sceneSchema = z.object({
 export type Scene = z.infer<typeof sceneSchema>;
 
 export function summarizeRecap(images: Pick<Scene, 'place' | 'createdAt'>[]): Omit<RecapSummary, 'title'> {
-  const dates = images.map(image => getLocalDate(image.createdAt)).sort();
-  return {from: dates[0], to: dates[dates.length - 1], placeIds: [...new Set(images.map(image => image.place.id))]};
+  const dates = images.map(image => getLocalDate(image.createdAt));
+  const from = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
+  const to = dates.reduce((latest, date) => (date > latest ? date : latest));
+  return {from, to, placeIds: [...new Set(images.map(image => image.place.id))]};
 }
 
 /** The response of `GET /scenes`, newest first. */
