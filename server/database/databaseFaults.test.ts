@@ -1,5 +1,6 @@
 import {describe, expect, it, onTestFinished} from 'vitest';
 
+import {dropDatabase} from '@veduta/dev/server/provision';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 import {openDatabase, runTransaction} from '@veduta/server/database/database';
 import {createLogger} from '@veduta/server/logger';
@@ -7,19 +8,24 @@ import {startDatabaseProxy} from '@veduta/server/testing/databaseProxy';
 import {createHttpClient} from '@veduta/server/testing/httpClient';
 import {createFundedDevice} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, waitUntil} from '@veduta/server/testing/sceneRequests';
-import {createTestDatabase} from '@veduta/server/testing/testDatabase';
+import {cloneTemplateDatabase, createTestDatabase} from '@veduta/server/testing/testDatabase';
 import {startTestServer} from '@veduta/server/testing/testServer';
 
 const WEATHER_PATH = '/weather?lat=48.86&lon=2.35';
 
+async function startProxy() {
+  const databaseUrl = await cloneTemplateDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return startDatabaseProxy(databaseUrl);
+}
+
 async function startProxiedServer(settings = {}) {
-  const proxy = await startDatabaseProxy();
+  const proxy = await startProxy();
   const weatherProvider = {fetchSnapshot: async () => buildSnapshot()};
   const server = await startTestServer({settings: {DATABASE_URL: proxy.url, ...settings}, apiServices: {weatherProvider}});
   onTestFinished(async () => {
     proxy.stopProxy();
     await server.stop();
-    await proxy.dropDatabase();
   });
   return {proxy, server, device: await createFundedDevice(server)};
 }
@@ -64,9 +70,8 @@ describe('after its connections have gone silent', () => {
   });
 
   it('a transaction does not return its connection to the pool', async () => {
-    const proxy = await startDatabaseProxy();
+    const proxy = await startProxy();
     const database = openDatabase({DATABASE_URL: proxy.url, DATABASE_POOL_SIZE: 1, ...settings}, createLogger('silent'));
-    onTestFinished(proxy.dropDatabase);
     onTestFinished(proxy.stopProxy);
     await database.execute('select');
     proxy.silenceConnections();

@@ -1,11 +1,9 @@
 import {once} from 'node:events';
 import {connect, createServer} from 'node:net';
 
-import {cloneTemplateDatabase} from '@veduta/server/testing/testDatabase';
-
-/** Starts a loopback TCP proxy to a new test database, for faults of the network between the server and PostgreSQL. */
-export async function startDatabaseProxy() {
-  const databaseUrl = new URL(await cloneTemplateDatabase());
+/** Starts a loopback TCP proxy to `upstreamUrl`, for faults of the network between the server and PostgreSQL. */
+export async function startDatabaseProxy(upstreamUrl: string) {
+  const databaseUrl = new URL(upstreamUrl);
   const sockets = [];
   let isFrozen = false;
 
@@ -14,7 +12,10 @@ export async function startDatabaseProxy() {
     for (const socket of [client, upstream]) {
       sockets.push(socket.on('error', () => socket.destroy()));
     }
-    if (!isFrozen) {
+    client.on('close', () => upstream.destroy());
+    if (isFrozen) {
+      client.resume();
+    } else {
       client.pipe(upstream).pipe(client);
     }
   }).listen(0, '127.0.0.1');
@@ -22,7 +23,7 @@ export async function startDatabaseProxy() {
 
   /** Open connections stop answering, as in a failover. New ones work. */
   function silenceConnections() {
-    sockets.forEach(socket => socket.unpipe());
+    sockets.forEach(socket => socket.unpipe().resume());
   }
 
   function stopProxy() {
@@ -40,6 +41,9 @@ export async function startDatabaseProxy() {
       isFrozen = true;
       silenceConnections();
     },
-    dropDatabase: () => dropDatabase(databaseUrl.href),
+    /** New connections work again. */
+    resumeProxy() {
+      isFrozen = false;
+    },
   };
 }

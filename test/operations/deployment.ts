@@ -16,7 +16,7 @@ import {createHttpClient} from '@veduta/server/testing/httpClient';
 
 export const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../server/dist');
 
-/** The release server requires these settings. No check requests weather, so the address is never contacted. */
+/** The release server requires these settings. A check that requests weather replaces them, so the address is never contacted. */
 const WEATHERKIT_SETTINGS = {
   WEATHERKIT_URL: 'https://weatherkit.invalid',
   WEATHERKIT_TEAM_ID: 'TEAM',
@@ -76,12 +76,14 @@ export async function createDeployment(releaseDirectory = BUILD_DIRECTORY) {
     DATABASE_URL: databaseUrl,
     FILES_DIR: filesDirectory,
     PORT: '0',
+    MAX_WEATHER_FETCHES_PER_ADDRESS_PER_DAY: String(MAX_LIMIT),
     MAX_REQUESTS_PER_DEVICE_PER_MINUTE: String(MAX_LIMIT),
     MAX_REQUESTS_PER_ADDRESS_PER_MINUTE: String(MAX_LIMIT),
   };
 
   return {
     database,
+    databaseUrl,
     directory,
     filesDirectory,
 

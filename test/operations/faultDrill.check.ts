@@ -6,6 +6,7 @@ import {afterAll, beforeAll, expect, it, vi} from 'vitest';
 import {COSTS} from '@veduta/domain/credits';
 import type {Scene} from '@veduta/domain/scene';
 import {STYLES} from '@veduta/domain/sceneOptions';
+import {listViews} from '@veduta/domain/sceneRotation';
 import {expectConsistentLedger} from '@veduta/server/credits/testing/ledgerAssertions';
 import {HAS_OPEN_JOB, scenes} from '@veduta/server/scenes/tables';
 import {buildImageRequest, buildRecapRequest, buildVideoRequest, getCredits, waitUntil} from '@veduta/server/testing/sceneRequests';
@@ -16,7 +17,8 @@ import {listProcesses} from '@veduta/test/operations/processTable';
 const JOB_COUNT = Number(process.env.DRILL_JOB_COUNT ?? 200);
 const INITIAL_CREDITS = JOB_COUNT * COSTS.recap;
 const JOB_INTERVAL_MS = 3000;
-const FAULT_INTERVAL_MS = 8000;
+const FAULT_INTERVAL_MS = 12_000;
+const PROBE_INTERVAL_MS = 1000;
 /** Longer than a job's deadline, which is when a job that was lost with its worker ends. */
 const RETRY_OPTIONS = {timeout: 240_000, interval: 500};
 const JOB_MIX = ['standard', 'standard', 'pro', 'standard', 'cancelled', 'standard', 'video', 'standard', 'standard', 'recap', 'standard', 'standard'];
@@ -38,10 +40,28 @@ async function buildRequest(device, index) {
   if (jobType === 'recap' && imageIds.length > 1) {
     return buildRecapRequest(imageIds.slice(0, 4));
   }
-  return buildImageRequest({style: STYLES[index % STYLES.length], quality: jobType === 'pro' ? 'pro' : 'standard', expectedCost: COSTS.pro});
+  const options = {style: STYLES[Math.floor(index / DEVICE_COUNT) % STYLES.length], quality: jobType === 'pro' ? 'pro' : 'standard'};
+  const views = listViews({...options, hasWater: true});
+  return buildImageRequest({...options, view: jobType === 'pro' ? 'aerial' : views[index % views.length], expectedCost: COSTS.pro});
 }
 
-/** Repeats each request until it is accepted, as the phone does after a lost response. */
+/** Returns the statuses of each kind of free request while the faults run. */
+async function probeFreeRoutes({client}, signal) {
+  const statuses = {weather: [], newWeather: [], search: [], preview: []};
+  for (let index = 0; !signal.aborted; index++) {
+    const paths = {
+      weather: '/weather?lat=48.86&lon=2.35',
+      newWeather: `/weather?lat=${45 + (index % 300) / 100}&lon=${2 + Math.floor(index / 300)}`,
+      search: '/places?q=Lyon',
+      preview: `/previews?placeId=2988507&style=${STYLES[index % STYLES.length]}`,
+    };
+    await Promise.all(Object.entries(paths).map(async ([kind, path]) => statuses[kind].push((await client.get(path)).status)));
+    await setTimeout(PROBE_INTERVAL_MS);
+  }
+  return statuses;
+}
+
+/** Repeats each request until it is accepted, which its id makes safe. */
 async function submitJobs(devices) {
   for (let index = 0; index < JOB_COUNT; index++) {
     const device = devices[index % DEVICE_COUNT];
@@ -73,27 +93,49 @@ function printCounts(title, labels) {
 }
 
 let cluster;
+let probeStatuses;
 let wallets: {device; scenes: Scene[]}[];
 
 beforeAll(async () => {
   cluster = await startFaultyCluster(deployment);
   const devices = await Promise.all(Array.from({length: DEVICE_COUNT}, () => deployment.createFundedDevice(cluster.apiUrl, INITIAL_CREDITS)));
   const submission = new AbortController();
-  const [faultNames] = await Promise.all([injectFaults(cluster.faults, submission.signal), submitJobs(devices).finally(() => submission.abort())]);
+  const probeDevice = await deployment.createFundedDevice(cluster.healthyApiUrl, 1);
+  const [statuses, faultNames] = await Promise.all([
+    probeFreeRoutes(probeDevice, submission.signal),
+    injectFaults(cluster.faults, submission.signal),
+    submitJobs(devices).finally(() => submission.abort()),
+  ]);
   await vi.waitFor(async () => expect(await deployment.database.$count(scenes, HAS_OPEN_JOB)).toBe(0), RETRY_OPTIONS);
 
   wallets = await Promise.all(devices.map(async device => ({device, scenes: await listScenes(device)})));
   const outcomes = wallets.flatMap(wallet => wallet.scenes.map(scene => `${scene.kind} ${scene.failureReason ?? scene.status}`));
+  probeStatuses = statuses;
+  Object.entries(statuses).forEach(([kind, kindStatuses]) => printCounts(kind, kindStatuses));
   printCounts('Faults', faultNames);
   printCounts('Jobs', outcomes);
 });
 
 const filterDoneScenes = (walletScenes: Scene[]) => walletScenes.filter(scene => scene.status === 'done');
 
-it('has exactly one scene per job, and paints between faults', () => {
-  const allScenes = wallets.flatMap(wallet => wallet.scenes);
-  expect(allScenes).toHaveLength(JOB_COUNT);
-  expect(filterDoneScenes(allScenes).length).toBeGreaterThan(JOB_COUNT / 3);
+it('has exactly one scene per job', () => {
+  expect(wallets.flatMap(wallet => wallet.scenes)).toHaveLength(JOB_COUNT);
+});
+
+it('paints between faults', () => {
+  expect(wallets.flatMap(wallet => filterDoneScenes(wallet.scenes)).length).toBeGreaterThan(JOB_COUNT / 3);
+});
+
+it.each(['weather', 'search'])('answers every %s request', kind => {
+  expect(new Set(probeStatuses[kind])).toEqual(new Set([200]));
+});
+
+it('fails uncached weather only as weather_unavailable', () => {
+  expect(probeStatuses.newWeather.filter(status => status !== 200 && status !== 502)).toEqual([]);
+});
+
+it('draws previews between paid jobs', () => {
+  expect(probeStatuses.preview).toContain(200);
 });
 
 it('charges for done scenes only', async () => {
@@ -115,8 +157,6 @@ it('serves the complete files of every done scene', async () => {
 });
 
 it('has no other files after the cleaner has run', async () => {
-  // An API runs the cleaner when it starts.
-  await cluster.faults.killApi();
   const doneSceneIds = wallets.flatMap(wallet => filterDoneScenes(wallet.scenes)).map(scene => scene.id);
   await waitUntil(async () => expect((await readdir(deployment.filesDirectory)).sort()).toEqual(doneSceneIds.sort()));
 });
@@ -124,6 +164,6 @@ it('has no other files after the cleaner has run', async () => {
 it('leaves no process after SIGTERM', async () => {
   const listChromiumProcesses = async () => (await listProcesses()).filter(entry => entry.command.includes(deployment.directory));
   expect(await listChromiumProcesses()).not.toEqual([]);
-  expect(await cluster.stopServers()).toEqual([0, 0, 0]);
+  expect(await cluster.stopServers()).toEqual([0, 0, 0, 0]);
   await waitUntil(async () => expect(await listChromiumProcesses()).toEqual([]));
 });
