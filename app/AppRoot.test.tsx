@@ -30,7 +30,8 @@ async function setUpInstall(Wrapper = Fragment) {
   server.requests.length = 0;
   const loadRuntime = createRuntimeLoader(services);
   const getRuntime = () => loadRuntime().then(disableQueryTimers);
-  return {server, getRuntime, mountRoot: () => renderAsync(<AppRoot getRuntime={getRuntime} logger={services.logger} Wrapper={Wrapper} />)};
+  const rootProps = {getRuntime, logger: services.logger, Wrapper};
+  return {server, getRuntime, mountRoot: () => renderAsync(<AppRoot {...rootProps} />)};
 }
 
 const appStateListeners = new Set();
@@ -103,8 +104,11 @@ test('an open job is polled after Android recreates the activity', async () => {
 
 describe('a failure', () => {
   // React reports each caught error to the console.
-  beforeEach(() => void jest.spyOn(console, 'error').mockImplementation());
-  afterEach(() => jest.mocked(console.error).mockRestore());
+  let consoleSpy;
+  beforeEach(() => {
+    consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleSpy.mockRestore());
 
   async function launchWithFailingRead(key = 'cities') {
     const {mountRoot} = await setUpInstall();

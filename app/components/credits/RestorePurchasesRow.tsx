@@ -7,7 +7,6 @@ import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
 import {useConfirm} from '@veduta/app/hooks/useConfirm';
 import {useRestore} from '@veduta/app/hooks/useRestore';
 import {useToast} from '@veduta/app/hooks/useToast';
-import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
 import type {Billing} from '@veduta/app/services/billing';
 
 interface RestorePurchasesRowProps {

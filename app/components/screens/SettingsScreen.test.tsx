@@ -1,6 +1,7 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
+import {pressControl} from '~/scenes/testing/renderSceneApp';
 import {emitNativeEvent, getNativeView} from '@veduta/app/testing/nativeControls';
 import {renderApp} from '@veduta/app/testing/renderApp';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
@@ -8,10 +9,6 @@ import {buildScene} from '@veduta/domain/testing/buildScene';
 import {buildAlert, buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 
 const SETTINGS_ROUTES = [{name: 'Tabs', params: {screen: 'Settings'}}] as const;
-
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, {name}));
-}
 
 async function openSettings(options?) {
   const context = await setUpTwoCities(options);
@@ -31,19 +28,19 @@ test('a new unit reaches the widgets', async () => {
 
 test('a picked reminder time is shown in the user’s clock format', async () => {
   await openSettings({preferences: {uses24HourClock: false}});
-  await pressControl('button', /^Reminder time, 7:30\sam/);
+  await pressControl(/^Reminder time, 7:30\sam/);
   await emitNativeEvent(
     getNativeView(props => props.onDateChange),
     'onDateChange',
     {date: new Date(2026, 0, 14, 18, 45).getTime()},
   );
-  await pressControl('button', 'Back');
+  await pressControl('Back');
   expect(await screen.findByRole('button', {name: /^Reminder time, 6:45\spm/})).toBeOnTheScreen();
 });
 
 test('the time picker starts at the reminder time', async () => {
   await openSettings({preferences: {reminderTime: '06:10'}});
-  await pressControl('button', 'Reminder time, 06:10');
+  await pressControl('Reminder time, 06:10');
   expect(new Date(getNativeView(props => props.onDateChange).props.selection).toTimeString()).toMatch(/^06:10/);
 });
 
@@ -67,17 +64,26 @@ describe('notifications', () => {
   test('the permission is asked only when a switch is turned on', async () => {
     const {notificationCenter} = await openSettings();
     expect(notificationCenter.promptCount).toBe(0);
-    await pressControl('switch', 'Morning reminder');
+    await pressControl('Morning reminder', 'switch');
     expect(await screen.findByRole('switch', {name: 'Morning reminder', checked: true})).toBeOnTheScreen();
     expect(notificationCenter.promptCount).toBe(1);
   });
 
-  test('a refusal is shown and leaves the switch off', async () => {
-    const {notificationCenter} = await openSettings();
-    notificationCenter.promptAnswer = false;
-    await pressControl('switch', 'Weather alerts');
-    expect(await screen.findByText(/^Notifications are off for Veduta/)).toBeOnTheScreen();
-    expect(screen.getByRole('switch', {name: 'Weather alerts'})).not.toBeChecked();
+  describe('a refusal', () => {
+    beforeEach(async () => {
+      const {notificationCenter} = await openSettings();
+      notificationCenter.promptAnswer = false;
+      await pressControl('Weather alerts', 'switch');
+      await screen.findByText(/^Notifications are off for Veduta/);
+    });
+
+    test('links to the system settings', () => {
+      expect(screen.getByRole('link', {name: 'Open Settings'})).toBeOnTheScreen();
+    });
+
+    test('leaves the switch off', () => {
+      expect(screen.getByRole('switch', {name: 'Weather alerts'})).not.toBeChecked();
+    });
   });
 
   test('a permission that was withdrawn later is shown', async () => {
@@ -93,13 +99,13 @@ describe('location', () => {
     const {runtime, services, location} = await setUpTwoCities();
     location.permission = 'denied';
     await renderApp(runtime, SETTINGS_ROUTES);
-    await pressControl('link', 'Location, Off');
+    await pressControl('Location, Off', 'link');
     expect(services.system.openSettings).toHaveBeenCalled();
   });
 
   test('a permission that was never asked shows the prompt', async () => {
     await openSettings();
-    await pressControl('button', 'Location, Ask first');
+    await pressControl('Location, Ask first');
     expect(await screen.findByRole('link', {name: 'Location, While using'})).toBeOnTheScreen();
   });
 });
@@ -108,30 +114,40 @@ describe('Delete all my data', () => {
   const INSTALL = {preferences: {isReminderOn: true, areAlertsOn: true}, scenes: [buildScene()], snapshot: buildSnapshot({alerts: [buildAlert()]})};
 
   async function deleteAllData() {
-    await pressControl('button', 'Delete all my data');
-    await pressControl('button', 'Delete everything');
+    await pressControl('Delete all my data');
+    await pressControl('Delete everything');
     await screen.findByText('Start where you are');
   }
 
-  test('it clears the widgets and notifications', async () => {
-    const {notificationCenter, getTimeline} = await openSettings(INSTALL);
+  test.each(['shown', 'scheduled'])('it clears the %s notifications', async listName => {
+    const {notificationCenter} = await openSettings(INSTALL);
     await deleteAllData();
-    await waitFor(() => expect(notificationCenter.shown).toEqual([]));
-    expect(notificationCenter.scheduled).toEqual([]);
-    expect(getTimeline().map(({content}) => content.summary)).toEqual(['Choose a city']);
+    await waitFor(() => expect(notificationCenter[listName]).toEqual([]));
   });
 
-  test('it purges the scenes and keeps the wallet’s token', async () => {
-    const {server, services} = await openSettings(INSTALL);
+  test('it clears the widgets', async () => {
+    const {getTimeline} = await openSettings(INSTALL);
+    await deleteAllData();
+    await waitFor(() => expect(getTimeline().map(({content}) => content.summary)).toEqual(['Choose a city']));
+  });
+
+  test('it deletes the scene files', async () => {
+    const {services} = await openSettings(INSTALL);
     await deleteAllData();
     expect(services.files.contents.size).toBe(0);
-    expect(server.getRequests('POST /purge').map(request => request.token)).toEqual([await services.secrets.readDeviceToken()]);
+  });
+
+  test('it sends a purge with the wallet’s token', async () => {
+    const {server, services} = await openSettings(INSTALL);
+    const token = await services.secrets.readDeviceToken();
+    await deleteAllData();
+    await waitFor(() => expect(server.getRequests('POST /purge')).toMatchObject([{token}]));
   });
 
   test('cancelling deletes nothing', async () => {
     const {runtime} = await openSettings(INSTALL);
-    await pressControl('button', 'Delete all my data');
-    await pressControl('button', 'Cancel');
+    await pressControl('Delete all my data');
+    await pressControl('Cancel');
     expect(runtime.scenes.records.getState().scenes).toHaveLength(1);
   });
 });
@@ -142,13 +158,13 @@ test.each([
 ])('the widget guide has the steps of %s', async (platform, expectedStep) => {
   const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
   await openSettings();
-  await pressControl('button', 'How to add a widget');
+  await pressControl('How to add a widget');
   expect(await screen.findByText(expectedStep)).toBeOnTheScreen();
   replacedPlatform.restore();
 });
 
 test('the terms hold the notice that WeatherKit requires', async () => {
   await openSettings();
-  await pressControl('link', 'Terms of use');
+  await pressControl('Terms of use', 'link');
   expect(await screen.findByText(/IS AT YOUR SOLE RISK\. WEATHER DATA MAY NOT BE ACCURATE\./)).toBeOnTheScreen();
 });

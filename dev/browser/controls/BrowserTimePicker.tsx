@@ -52,6 +52,7 @@ function Wheel({label, rowLabels, selectedIndex, onSelect}: WheelProps): ReactEl
       aria-label={label}
       aria-valuenow={selectedIndex}
       aria-valuetext={rowLabels[selectedIndex]}
+      // eslint-disable-next-line react/no-unknown-property -- React 19 supports it.
       onScrollEnd={handleScrollEnd}
       onKeyDown={handleKeyDown}
       style={{fontFamily: FONT_FAMILIES.regular}}>
