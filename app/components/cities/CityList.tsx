@@ -19,10 +19,14 @@ export const CityList = memo(function CityList({onSelect}: {onSelect: (cityId: s
   const cities = useCities();
   const currentCity = cities.find(city => city.isCurrentLocation);
   const savedCities = cities.filter(city => !city.isCurrentLocation);
+  const locationTitle =
+    currentCity?.fixLimitation === 'expired'
+      ? intl.formatMessage({defaultMessage: 'Last known location', description: 'Heading in the city picker after a one-time location permission has ended'})
+      : intl.formatMessage({defaultMessage: 'Current location', description: 'Heading in the city picker'});
 
   return (
     <>
-      <Section title={intl.formatMessage({defaultMessage: 'Current location', description: 'Heading in the city picker'})} gap={0} paddingTop={16} paddingBottom={8}>
+      <Section title={locationTitle} gap={0} paddingTop={16} paddingBottom={8}>
         {currentCity && (
           <Box style={FULL_WIDTH_STYLE}>
             <CityRow city={currentCity} onSelect={onSelect} />

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-import {pressControl} from '~/scenes/testing/renderSceneApp';
+import {pressControl} from '@veduta/app/scenes/testing/renderSceneApp';
 import {emitNativeEvent, getNativeView} from '@veduta/app/testing/nativeControls';
 import {renderApp} from '@veduta/app/testing/renderApp';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
