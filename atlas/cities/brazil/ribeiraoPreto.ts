@@ -5,6 +5,6 @@ export const ribeiraoPreto: CityDefinition = {
   terrain: [],
   houseKits: ['latinColonial', 'highRise'],
   landmarks: {
-    pedroSegundoTheatre: {lat: -21.174, lon: -47.81, name: {en: 'Theatro Pedro II'}},
+    pedroSegundoTheater: {lat: -21.174, lon: -47.81, name: {en: 'Theatro Pedro II'}},
   },
 };

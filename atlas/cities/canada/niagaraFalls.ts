@@ -3,7 +3,7 @@ import type {CityDefinition} from '@veduta/atlas/listedCity';
 export const niagaraFalls: CityDefinition = {
   placeId: '6087892',
   terrain: ['river'],
-  houseKits: ['northAmerican', 'highRise'],
+  houseKits: ['northAmerican'],
   streetLife: ['tourBoat'],
   landmarks: {
     horseshoeFalls: {

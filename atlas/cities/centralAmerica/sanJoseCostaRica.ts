@@ -5,6 +5,6 @@ export const sanJoseCostaRica: CityDefinition = {
   terrain: ['mountains'],
   houseKits: ['latinColonial'],
   landmarks: {
-    nationalTheatre: {lat: 9.933, lon: -84.077, name: {en: 'National Theatre', es: 'Teatro Nacional', pt: 'Teatro Nacional'}},
+    nationalTheater: {lat: 9.933, lon: -84.077, name: {en: 'National Theatre', es: 'Teatro Nacional', pt: 'Teatro Nacional'}},
   },
 };

@@ -12,7 +12,7 @@ export const nationalCongress = createBuilding({
     link: [{y: 15, z: -11, size: [2, 3], height: 4}],
     senate: [{x: -12, y: 3.6, size: 10, plan: 'round', height: 0, roof: {type: 'dome', height: 4, color: 'wall'}}],
     chamber: [{x: 12, y: 3.6, profile: listPoints([2.6, 0], [6, 1.6], [8.4, 4.4], [8, 4.4], [0, 3.8])}],
-    ramp: [{x: -2, z: 8, yaw: -90, outline: listPoints([-0.01, 3], [9, 0], [10, 0], [0, 3.6]), depth: 3}],
+    ramp: [{x: -2, z: 8, yaw: -90, outline: listPoints([-0.1, 3], [9, 0], [10, 0], [0, 3.6]), depth: 3}],
   },
 });
 

@@ -10,7 +10,7 @@ export const caboBrancoLighthouse = createBuilding({
       {height: 2.6, color: 'dark'},
       {height: 3, finial: 'beacon'},
     ],
-    sisalLeaves: [{repeat: 3, outline: listPoints([-0.01, 4], [3, 0], [4, 0], [3.4, 4.6], [12, 10], [0, 9]), depth: 0.9}],
+    sisalLeaves: [{repeat: 3, outline: listPoints([-0.1, 4], [3, 0], [4, 0], [3.4, 4.6], [12, 10], [0, 9]), depth: 0.9}],
   },
 });
 

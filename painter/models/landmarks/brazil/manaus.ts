@@ -1,6 +1,6 @@
 import {createBridge, createBuilding} from '@veduta/painter/models/archetypes';
 
-export const amazonTheatre = createBuilding({
+export const amazonTheater = createBuilding({
   palette: {wall: 0xe89c90, trim: 0xfcf8f0, roof: 0xb85c44, accent: 0x40a068, material: 'plaster'},
   volumes: {
     theater: [

@@ -23,6 +23,6 @@ export const morroDoCareca = createMountain({
   palette: {wall: 0xf4e0b0, material: 'concrete'},
   masses: [{shape: 'rounded', skyline: listPoints([-42, 0], [-28, 14], [-12, 24], [0, 26], [14, 24], [30, 13], [42, 0]), depth: 34, roughness: 0.3}],
   volumes: {
-    dune: [{yaw: -90, outline: listPoints([-0.01, 0], [22, 0], [15, 13], [9, 22.6], [3, 27.4], [0, 27.6]), depth: 8}],
+    dune: [{yaw: -90, outline: listPoints([-0.1, 0], [22, 0], [15, 13], [9, 22.6], [3, 27.4], [0, 27.6]), depth: 8}],
   },
 });

@@ -1,6 +1,6 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
-export const pedroSegundoTheatre = createBuilding({
+export const pedroSegundoTheater = createBuilding({
   palette: {wall: 0xecdcb8, roof: 0x88847c},
   volumes: {
     theater: [

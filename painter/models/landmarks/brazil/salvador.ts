@@ -4,10 +4,7 @@ export const lacerdaElevator = createBuilding({
   yaws: [0],
   palette: {wall: 0xf4e8c8, roof: 0xc06844, material: 'concrete'},
   volumes: {
-    cliff: [
-      {x: -12, size: [17, 18], height: 20, taper: 0.8, facade: 'rampart', color: 0x88a068},
-      {height: 0.4, color: 'granite'},
-    ],
+    cliff: [{x: -12, part: 'rock', size: 20, height: 20.4, color: 0xa09870}],
     upperStation: [{x: -11, y: 20.4, size: [10, 8], height: 5.6, facade: 'piers'}],
     tower: [
       {x: 10, size: 5.4, height: 29, facade: 'piers'},

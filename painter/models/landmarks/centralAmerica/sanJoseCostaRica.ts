@@ -1,6 +1,6 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
-export const nationalTheatre = createBuilding({
+export const nationalTheater = createBuilding({
   apron: 'garden',
   palette: {wall: 0xdcccac, roof: 0xc04838},
   volumes: {

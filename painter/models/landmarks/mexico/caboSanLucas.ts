@@ -1,10 +1,9 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const elArco = createBuilding({
-  site: 'waterfront',
+  site: 'island',
   palette: {wall: 0xdcbc90, material: 'concrete'},
   volumes: {
-    shallows: [{size: [40, 20], plan: 'rounded', height: 0.4, color: 'water'}],
     headland: [
       {x: -9, size: [18, 13], sides: 7, height: 13, taper: 0.8, facade: 'rampart'},
       {height: 9, taper: 0.3, shift: [-1, 0], facade: 'rampart'},

@@ -28,6 +28,6 @@ export const nationalPantheon = createBuilding({
       {x: 8, z: 8, repeat: 'x', size: 4.4, height: 10, facade: 'arches', bays: 1},
       {size: 3.6, height: 4, facade: 'belfry', bays: 1, roof: {type: 'bellDome', height: 2.8}},
     ],
-    mausoleum: [{z: -8, yaw: 90, outline: listPoints([-0.01, 0], [12, 0], [12, 28], [10.6, 28], [8, 17], [4, 11], [0, 9]), depth: 19, color: 'white'}],
+    mausoleum: [{z: -8, yaw: 90, outline: listPoints([-0.1, 0], [12, 0], [12, 28], [10.6, 28], [8, 17], [4, 11], [0, 9]), depth: 19, color: 'white'}],
   },
 });

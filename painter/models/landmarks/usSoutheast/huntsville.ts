@@ -19,6 +19,6 @@ export const saturnRocket = createBuilding({
       {height: 2, taper: 0.2},
       {size: 0.45, height: 4.4},
     ],
-    fins: [{y: 2.4, repeat: 4, outline: listPoints([-0.01, 0], [5.2, 0], [5.2, 1.2], [2.8, 4.4]), depth: 0.4}],
+    fins: [{y: 2.4, repeat: 4, outline: listPoints([-0.1, 0], [5.2, 0], [5.2, 1.2], [2.8, 4.4]), depth: 0.4}],
   },
 });

@@ -1,10 +1,9 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const ussAlabama = createBuilding({
-  site: 'waterfront',
+  site: 'island',
   palette: {wall: 0xa8b0bc, accent: 0x68748c, material: 'metal'},
   volumes: {
-    berth: [{size: [44, 15], plan: 'rounded', height: 0.4, facade: 'basin'}],
     hull: [
       {size: [40, 8], plan: 'lens', height: 3.2, taper: 1.06},
       {height: 0.2, color: 0xd0b080},

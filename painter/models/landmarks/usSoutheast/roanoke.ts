@@ -1,5 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
+const STAR_OUTLINE = listPoints([0, 3.8], [6.2, 0], [4.4, 7], [10, 11.6], [2.8, 12.2], [0, 19], [-2.8, 12.2], [-10, 11.6], [-4.4, 7], [-6.2, 0]);
+
 export const millMountainStar = createBuilding({
   hill: {height: 14, cover: 'forest', summitRadius: 11},
   yaws: [0],
@@ -10,7 +12,7 @@ export const millMountainStar = createBuilding({
       {
         y: 2,
         z: 1.9,
-        outline: listPoints([-0.01, 3.8], [6.2, 0], [4.4, 7], [10, 11.6], [2.8, 12.2], [0, 19], [-2.8, 12.2], [-10, 11.6], [-4.4, 7], [-6.2, 0]),
+        outline: STAR_OUTLINE,
         depth: 0.6,
         color: 'neon',
       },
@@ -20,7 +22,7 @@ export const millMountainStar = createBuilding({
         y: 4.5,
         z: 2.2,
         scale: 0.72,
-        outline: listPoints([-0.01, 3.8], [6.2, 0], [4.4, 7], [10, 11.6], [2.8, 12.2], [0, 19], [-2.8, 12.2], [-10, 11.6], [-4.4, 7], [-6.2, 0]),
+        outline: STAR_OUTLINE,
         depth: 0.7,
         color: 0x88a8d8,
       },

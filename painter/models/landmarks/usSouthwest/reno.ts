@@ -20,7 +20,7 @@ export const arch = createBuilding({
     ],
     marquee: [{x: -5.4, y: 15, row: {count: 4, step: [3.6, 0, 0]}, size: [3.1, 1.4], chamfer: 0.4, height: 4.2, color: 'neon'}],
     starburst: [
-      {y: 22.4, outline: listPoints([0.01, -3.4], [0.5, -1.2], [1.8, -1.8], [1.2, -0.5], [3.4, 0], [1.2, 0.5], [1.8, 1.8], [0.5, 1.2], [0, 3.6]), depth: 0.6, color: 'white'},
+      {y: 22.4, outline: listPoints([0.1, -3.4], [0.5, -1.2], [1.8, -1.8], [1.2, -0.5], [3.4, 0], [1.2, 0.5], [1.8, 1.8], [0.5, 1.2], [0, 3.6]), depth: 0.6, color: 'white'},
     ],
   },
 });

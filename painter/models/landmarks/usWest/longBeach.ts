@@ -1,10 +1,9 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const queenMary = createBuilding({
-  site: 'waterfront',
+  site: 'island',
   palette: {wall: 0xfaf8f0, accent: 0xe05430, material: 'metal'},
   volumes: {
-    berth: [{size: [44, 12], plan: 'rounded', height: 0.4, facade: 'basin'}],
     hull: [{size: [40, 7.4], plan: 'lens', height: 1.2, color: 0xb83830}, {height: 4, taper: 1.06, color: 0x383c48}, {height: 0.7}],
     decks: [
       {y: 5.9, size: [28, 5.4], plan: 'rounded', height: 1.8, facade: 'windows'},
