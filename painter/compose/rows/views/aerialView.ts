@@ -79,7 +79,7 @@ export const planAerialView: PlanRowsView = (builder, variantIndex) => {
   const aerialPlan = side > 0 ? option : mirrorAerialPlan(option);
   const terraces = createTerraces(builder, aerialPlan.channels);
   const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);
-  const coves = landmarks.filter(({landmark}) => landmark.site === 'waterfront').map((instance): Point3 => [instance.y - COVE_RADIUS, ...getLandmarkExtent(instance)]);
+  const coves = landmarks.filter(({landmark}) => landmark.site === 'waterfront').map((instance): Point3 => [instance.y - COVE_RADIUS * 0.7, ...getLandmarkExtent(instance)]);
   const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.4};
 
   function addRows(): void {

@@ -20,10 +20,12 @@ const HOT_SKY_PAPERS = [0xffc860, 0xffdc88, 0xffecb4, 0xf4f4d8];
 
 /** By day the ramp starts so pale that white and cream buildings would vanish against it. */
 function chooseSkyPapers({weather, layout}: SceneContext, ramp: Color[]): Color[] {
+  const bluePapers = [0, 0.25, 0.5, 0.75].map(fraction => mixColors(ramp[3], ramp[4], fraction));
+  // The backlight is the afterglow. Rose sheets under it would hide floodlit walls.
+  if (layout.light.isBlueHour) return [...bluePapers, ...ramp.slice(bluePapers.length)];
   if (layout.light.time !== 'day' || weather.haze > 0) return ramp;
   if (weather.overcast >= 0.5) return [scaleColor(ramp[0], 0.94), mixColors(ramp[2], ramp[3], 0.2), mixColors(ramp[2], ramp[3], 0.65), ...ramp.slice(3)];
   const {horizonPaper} = getDesign(layout, 'papercut');
-  const bluePapers = [0, 0.25, 0.5, 0.75].map(fraction => mixColors(ramp[3], ramp[4], fraction));
   // A warm paper pales before it meets the blue, because the two would mix to grey.
   const fairPapers = horizonPaper === undefined ? bluePapers : [...[0, 0.1, 0.4].map(fraction => mixColors(horizonPaper, 0xffffff, fraction)), mixColors(ramp[3], 0xffffff, 0.25)];
   const innerPapers = weather.heat === 1 ? HOT_SKY_PAPERS : fairPapers;

@@ -19,6 +19,8 @@ const float DISTANCE_FADE_PER_UNIT = 0.001;
 const float HOUSE_FADE = 0.62;
 // Houses within this depth of the promenade keep their colour.
 const float PROMENADE_THICKNESS = 50.0;
+// Fog starts at most this far in front of the promenade.
+const float MAX_VEILED_FOREGROUND = 130.0;
 
 // The z of the town's back, of its nearest houses and of the nearest row.
 uniform float uTownDepth;
@@ -96,7 +98,8 @@ vec3 applyAir(vec3 color, Surface surface) {
   vec3 warmDistance = mix(color, mix(uSkyPapers[7], uSkyPapers[3], getLuminance(color)), saturate(fade * 1.6));
   vec3 coolDistance = mix(color, mix(uSkyPapers[4], uSkyPapers[5], 0.5), fade);
 
-  float depthFraction = (uFrontDepth - surface.position.z) / (uFrontDepth - uTownDepth);
+  float veilStart = min(uFrontDepth, uPromenadeDepth + MAX_VEILED_FOREGROUND);
+  float depthFraction = (veilStart - surface.position.z) / (veilStart - uTownDepth);
   float veil = (uFog * 0.58 + uHaze * 0.42) * saturate(depthFraction * 1.3 - 0.3);
   if (surface.kind == KIND_LANDMARK) veil *= 0.45;
   return mix(isSkyWarm() ? warmDistance : coolDistance, uVellum, veil);
