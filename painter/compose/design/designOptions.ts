@@ -24,4 +24,4 @@ export interface DesignOptions {
 }
 
 /** The options of new pictures. To change a list, override it here. */
-export const DESIGN_OPTIONS: DesignOptions = {...RELEASE_1_DESIGN_OPTIONS, horizonPapers: [0xffb0b8, 0x70e0c0, undefined, 0xc0a0f0, 0xffbc84, 0x48c8d8, 0xffd468]};
+export const DESIGN_OPTIONS: DesignOptions = {...RELEASE_1_DESIGN_OPTIONS, horizonPapers: [0xffb0b8, 0x88a0f8, undefined, 0xc0a0f0, 0xffbc84, 0x48c8d8, 0xffd468]};

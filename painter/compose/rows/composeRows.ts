@@ -43,7 +43,14 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const planView = VIEW_PLANNERS[brief.view];
   if (!planView) throw new Error(`Rows cannot show the view "${brief.view}".`);
   const builder = new RowsBuilder(town, brief.phrase, wind, random, brief.style === 'pixel' ? 'pixels' : 'paper');
-  const {plan, landmarks, skyRise, framing, getFrontOutline = (): number => VIEW.bottom, addRows} = planView(builder, getVariantIndex(brief));
+  const {
+    plan,
+    landmarks,
+    skyRise,
+    framing,
+    getFrontOutline = (): number => VIEW.bottom,
+    addRows,
+  } = planView(builder, getVariantIndex({place: brief.place, seed: brief.viewIndex ?? brief.seed}));
 
   const flyerDepth = builder.claimDepth(10);
   const getHorizon = addDistance(builder, plan, landmarks);

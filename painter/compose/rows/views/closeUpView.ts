@@ -60,6 +60,8 @@ const BRIDGE_WIDTH = 134;
 const MAX_OFFSET = 22;
 /** Pixels have no cast shadows, so a landmark needs a shaded side more often. */
 const OBLIQUE_PROBABILITIES: Record<RowsMedium, number> = {paper: 0.3, pixels: 0.75};
+/** A lower landmark would not rise above the town that an elevated viewer sees. */
+const MIN_ELEVATED_HEIGHT = 100;
 const FLANKING_HOUSE_SCALE = 3.2;
 const FLANKING_TREE_RADIUS: Range = [6.5, 9.5];
 
@@ -108,9 +110,9 @@ export const planCloseUpView: PlanRowsView = (builder, variantIndex) => {
   const {level} = forecourt;
   const isInWater = standsInWater(town.landmarks[0]);
   const width = isBridge(town.landmarks[0].landmark) ? BRIDGE_WIDTH : LANDMARK_WIDTH;
-  const plan = planBackground(town, level + (isInWater ? 22 : 9), side, forecourt.isElevated);
+  const backgroundLevel = level + (isInWater ? 22 : 9);
 
-  const centered = stageSoleLandmark(builder, plan, {
+  const centered = stageSoleLandmark(builder, planBackground(town, backgroundLevel, side), {
     x: 0,
     y: level - FOOTING_DEPTH,
     width,
@@ -119,6 +121,8 @@ export const planCloseUpView: PlanRowsView = (builder, variantIndex) => {
   });
   const [left, right] = getLandmarkExtent(centered);
   const instance = {...centered, x: centered.x + side * random.pickItem([0, 1, 1]) * clamp((width - (right - left)) / 2, 0, MAX_OFFSET)};
+  const isTall = centered.silhouette.top * centered.scaleY > MIN_ELEVATED_HEIGHT;
+  const plan = planBackground(town, backgroundLevel, side, forecourt.isElevated && isTall);
 
   function addRows(): void {
     addBackgroundAndLandmark(builder, plan, instance);

@@ -18,5 +18,5 @@ export interface RowsView {
   addRows: () => void;
 }
 
-/** `variantIndex` counts up with the seed. */
+/** `variantIndex` counts up with each picture of this view. */
 export type PlanRowsView = (builder: RowsBuilder, variantIndex: number) => RowsView;

@@ -37,16 +37,21 @@ export const ILLUSTRATION: StyleDefinition = {
     const drawFoliage = prepareFoliage(stage, inks);
     const drawTitleBand = prepareTitleBand(stage, design, inks);
     const border = stage.layout.profile.hasOrnaments ? paintSprites(listBorderSegments(), inks.accentInk) : [];
+    const drawBorder = (): void => stage.passes.drawSprites(stage.frame, barShader, border);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(stage, design, drawEffects, phase);
       drawTown(phase);
+      // The cached copy replaces the whole frame, including what lies outside the animated strip.
+      if (!stage.isAnimated) return;
+      drawBorder();
+      drawTitleBand(phase);
     });
 
     return limitToAnimatedStrip(stage, {layers: [stage.frame], bottom: TITLE_BAND_TOP - 1}, phase => {
       drawScenery(phase);
       drawMovers(stage, phase);
       drawEffects('air', phase);
-      stage.passes.drawSprites(stage.frame, barShader, border);
+      drawBorder();
       drawFoliage(phase);
       drawTitleBand(phase);
     });

@@ -134,8 +134,9 @@ function listFrostStamps(stage: Stage, phase: number): Stamp[] {
   return listFrostSparkles(stage, phase).map(({x, y, width}) => createStamp(bitmaps[Math.floor((width / MAX_SPARKLE_SIZE) * bitmaps.length)], x, y, 0xffffff));
 }
 
-function drawVapor({passes, frame, weather}: Stage): void {
-  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [frame.area]);
+function drawVapor({passes, frame, weather, layout}: Stage): void {
+  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR)
+    passes.drawSprites(frame, ditherFogShader, [frame.area], {uIsIsland: Number(layout.base === 'island')});
 }
 
 function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase: number) => Stamp[]): EffectRenderer {

@@ -1,12 +1,12 @@
 import {interpolate} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {PosterDesign, PosterMotif} from '@veduta/painter/models/scene/design';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {EffectsDrawer} from '@veduta/painter/page/effects/effectRenderers';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import type {PosterDesign, PosterMotif} from '@veduta/painter/models/scene/design';
 import cloudBankShader from '@veduta/painter/page/styles/illustration/sky/cloudBank.glsl';
 import cloudPuffShader from '@veduta/painter/page/styles/illustration/sky/cloudPuff.glsl';
 import {listCloudBanks, listCloudPuffs, listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
@@ -70,7 +70,7 @@ function drawDisc({passes, frame, weather, layout}: Stage): void {
 
 /** Fills the frame above the horizon. */
 export function drawSky(stage: Stage, design: PosterDesign, drawEffects: EffectsDrawer, phase: number): void {
-  const {passes, frame, weather, layout} = stage;
+  const {passes, frame, layout} = stage;
   const horizon = getHorizonHeight(layout);
   passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region: [getBackgroundArea(design.motif, horizon)]});
   drawEffects('backdrop', phase);

@@ -1,13 +1,20 @@
 // Fog, haze and mist as drifting bands in a few dithered densities. The further a surface is, the more they hide it.
 
-#include "../../../shaders/include/gBuffer.glsl"
+#include "../include/distance.glsl"
 #include "../include/grid.glsl"
 
 const float DENSITY_STEPS = 4.0;
 
+uniform bool uIsIsland;
+
+float getDepthFraction() {
+  ivec2 texel = toTexel(vView);
+  return uIsIsland ? smoothRamp(70.0, -60.0, readDepth(texel)) : saturate(0.3 + getFadeFraction(texel, vView));
+}
+
 void main() {
   vec2 cell = getCell(vView);
-  float depthFraction = smoothRamp(70.0, -60.0, readDepth(toTexel(vView)));
+  float depthFraction = getDepthFraction();
   // Rows of equal noise give the bands the stepped, level edges of drawn fog.
   vec2 point = vec2(vView.x * 0.026, floor(cell.y / 4.0) * 0.26) + uSeedOffset;
   float bands = smoothRamp(0.5, 0.72, getFlowingNoise(point, vec2(0.6 * uWindSign, 0.0), uPhase));

@@ -11,6 +11,8 @@ const float LANDMARK_FADE_FACTOR = 0.25;
 
 // Where the fade starts and where it is complete: depths in a side view, and otherwise view heights.
 uniform vec2 uFadeRange;
+// Above this view y, clouds hide all but the landmarks.
+uniform float uCloudLevel;
 
 // An outline belongs to the object in front of it.
 ivec2 findNearestTexel(vec2 view) {
@@ -22,9 +24,19 @@ ivec2 findNearestTexel(vec2 view) {
   return nearest;
 }
 
+bool isUnderCloud(vec2 view) {
+  int kind = readKind(findNearestTexel(view));
+  return view.y > uCloudLevel && kind != KIND_LANDMARK && kind != KIND_BACKDROP;
+}
+
+// 0 where the fade starts and 1 where it is complete.
+float getFadeFraction(ivec2 texel, vec2 view) {
+  return ((uIsSideView ? readDepth(texel) : view.y) - uFadeRange.x) / (uFadeRange.y - uFadeRange.x);
+}
+
 float getDistanceFade(vec2 view) {
   ivec2 texel = findNearestTexel(view);
-  float fraction = ((uIsSideView ? readDepth(texel) : view.y) - uFadeRange.x) / (uFadeRange.y - uFadeRange.x);
+  float fraction = getFadeFraction(texel, view);
   float fade = (uIsSideView && fraction < 1.0 ? TOWN_FADE : DISTANCE_FADE) * saturate(fraction);
   int kind = readKind(texel);
   if (kind == KIND_LANDMARK || kind == KIND_BACKDROP) fade *= LANDMARK_FADE_FACTOR;

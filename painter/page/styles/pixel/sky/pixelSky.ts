@@ -25,7 +25,7 @@ function chooseSunColor({weather, layout: {light}}: Stage): Color {
 }
 
 export function preparePixelSky(stage: Stage, drawEffects: EffectsDrawer): {drawSky: FrameDrawer; drawNearClouds: FrameDrawer} {
-  const {passes, frame, layout, weather} = stage;
+  const {passes, frame, layout} = stage;
   const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, layout.sky.disc.y);
   const disc = {
     uSkyBaseLevel: getSkyBaseLevel(layout),

@@ -19,6 +19,8 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In a side view, rows within this depth of the promenade keep their colour. */
 const PROMENADE_THICKNESS = 45;
+/** Inside the near bank of cloud. */
+const AERIAL_CLOUD_LEVEL = 88;
 const AERIAL_FADE_RANGE: Range = [20, 125];
 
 /** Returns the town as a layer of swatches. */
@@ -40,7 +42,11 @@ function getFadeRange({rows, view}: Layout): Range {
 
 export function preparePixelTown(stage: Stage): FrameDrawer {
   const {passes, frame, layout, townArea: area, findRegion, renderMovers} = stage;
-  passes.shareUniforms({uIsSideView: Number(layout.rows !== undefined), uFadeRange: getFadeRange(layout)});
+  passes.shareUniforms({
+    uIsSideView: Number(layout.rows !== undefined),
+    uFadeRange: getFadeRange(layout),
+    uCloudLevel: layout.view === 'aerial' ? AERIAL_CLOUD_LEVEL : VIEW.height,
+  });
   const region = findRegion({margin: 1});
   const swatches = renderSwatches(stage, region);
   const mirrors = layout.rows ? [] : findRegion({materials: ['water', 'pool', 'road', 'paving']});
