@@ -1,5 +1,4 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
-import {bay} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createRectangle, createTriangle, mixColors, sampleRange, type Surface} from '@veduta/painter/models/kit';

@@ -22,8 +22,8 @@ const RANGE_FORMS: Record<DistantRange['form'], RangeForm> = {
   peaks: {
     columnCount: 150,
     rowCount: 56,
-    cliffAngle: 69,
-    summitWidth: 1.1,
+    cliffAngle: 61,
+    summitWidth: 1.45,
     getHeight: (envelope, x, z) => Math.min(1, 1.5 * (1 - Math.sqrt(1 - envelope))) * (0.42 + 0.62 * sampleRidgeNoise(x, z)),
   },
   mesas: {

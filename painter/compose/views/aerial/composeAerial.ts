@@ -53,9 +53,9 @@ export const AERIAL_PLANS = [
 
 /** `horizon` is a fraction of the picture's height, and `light` the sun's angle from the camera's axis. */
 const FRAMINGS = [
-  {horizon: 0.66, light: 80},
-  {horizon: 0.57, light: 62},
-  {horizon: 0.63, light: 48},
+  {horizon: 0.625, light: 74},
+  {horizon: 0.55, light: 62},
+  {horizon: 0.595, light: 48},
 ];
 const FOCAL_LENGTH = 250;
 /** The distance of the ground at the foot of the picture. A smaller town is seen from lower down. */

@@ -7,6 +7,7 @@ import {addBoatCourse, addChannelBoats, pickLowBoat, scatterBoats} from '@veduta
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
+import {addAvenues} from '@veduta/painter/compose/views/scenery/roads';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
 import {createLevelShot, getFramedHeight, hasTitleBand, MAX_LANDMARK_TOP, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
@@ -14,7 +15,7 @@ import {chooseVariation, type Side, SIDES} from '@veduta/painter/compose/views/v
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
 import {createHill, createTownOutline, hasSlopes, sumHills} from '@veduta/painter/compose/views/world/geography';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {clamp, isBridge, listPoints, type Range} from '@veduta/painter/models/kit';
+import {clamp, isBridge, listPoints, type Range, smoothCurve} from '@veduta/painter/models/kit';
 import {getViewHeight} from '@veduta/painter/models/scene/camera';
 
 const FOCAL_LENGTH = 250;
@@ -40,7 +41,7 @@ const FOREGROUND_FRACTION = 0.58;
 const QUAY_SETBACK = 12;
 const BACKDROP_DISTANCE = 620;
 /** In view units. */
-const LANDMARK_WIDTHS = {standing: 122, bridge: 150, backdrop: 185};
+const LANDMARK_WIDTHS = {standing: 122, centerpiece: 108, bridge: 150, backdrop: 185};
 
 interface SubjectFraming {
   shot: Shot;
@@ -72,7 +73,13 @@ function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: numb
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
   const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : LANDMARK_WIDTHS.standing;
-  return fitLandmarkAt(subject, {point: [0, -distance], y: 0, yaw}, {width, height: Infinity}, viewX, projection);
+  return fitLandmarkAt(
+    subject,
+    {point: [0, -distance], y: 0, yaw},
+    {width: subject.reference.type === 'centrepiece' ? LANDMARK_WIDTHS.centerpiece : width, height: Infinity},
+    viewX,
+    projection,
+  );
 }
 
 function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): void {
@@ -116,6 +123,8 @@ export function composeCloseUp(input: ViewInput): StagedView {
     plan.addForecourt?.(builder, forecourt);
   }
   addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION && (!hasForecourt || forecourtField(...point) > 0)});
+  if (plan.isOverRoofs && waterWidth === 0)
+    addAvenues(builder, [smoothCurve(listPoints([-22 * side, 20 - footerDistance], [8 * side, z + 26], [70 * side, z - 10], [150 * side, z - 150]))]);
   addGroundDecorations(builder, getForecourtArea(forecourt, 30, 60), 1.2);
   addLandmarkGrounds(builder, 9);
   addDistricts(builder, {

@@ -62,7 +62,7 @@ const USUAL_MAX_SCALE = 1.9;
 const SIZE_FACTORS = [1, 0.75];
 const BRIDGE_YAWS = [-45, -30, -15, 0, 15, 30, 45];
 /** Only this many candidates, the best by position, are projected into the picture. */
-const SHORTLIST_LENGTH = 60;
+const SHORTLIST_LENGTH = 48;
 
 interface Option {
   placement: LandmarkPlacement;

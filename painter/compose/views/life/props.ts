@@ -8,6 +8,8 @@ import type {StructureId} from '@veduta/painter/models/ground/structures/registr
 import type {Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
+/** Below this magnification, markings, lamps and people are too small to show. */
+export const MIN_FURNISHED_MAGNIFICATION = 0.4;
 const PROP_VARIANT_COUNT = 10;
 /** Nearer than this magnification, a repeated prop would be noticed. */
 const MIN_UNIQUE_MAGNIFICATION = 4;

@@ -1,8 +1,8 @@
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {chooseBridge} from '@veduta/painter/compose/streets/streetWorks';
 import {addWalkerPath} from '@veduta/painter/compose/views/life/people';
+import {MIN_FURNISHED_MAGNIFICATION} from '@veduta/painter/compose/views/life/props';
 import {addTrafficLane, getDrivingSide} from '@veduta/painter/compose/views/life/traffic';
-import {MIN_FURNISHED_MAGNIFICATION} from '@veduta/painter/compose/views/scenery/roads';
 import {findCrossing} from '@veduta/painter/compose/views/world/crossings';
 import {getCenterLine, hasLandmarkBridge} from '@veduta/painter/compose/views/world/geography';
 import {listStations} from '@veduta/painter/compose/views/world/lines';

@@ -1,6 +1,5 @@
 import type {Terrain} from '@veduta/domain/brief';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {TERRAIN_DISTANCE} from '@veduta/painter/compose/views/world/ground';
 import {createSlopeCover, isArid} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
@@ -9,7 +8,9 @@ import type {DistantRange} from '@veduta/painter/models/world/worldSchema';
 
 /** How far each row of a relief rises above the horizon, in view units, from the nearest row back. */
 const ROW_RISES: Record<Terrain['relief'], readonly number[]> = {flat: [], hills: [3, 8], mountains: [8, 30]};
-const MAX_RISE = 88;
+/** The weather text begins just above this view y. */
+const MAX_SUMMIT_Y = getViewHeight(0.7);
+const MAX_RISE = 78;
 /** Each row lies this many times as far away as the one before it. */
 const ROW_DISTANCE_RATIO = 1.45;
 
@@ -33,11 +34,11 @@ export function listRanges({town, shot, water, random, placements}: WorldBuilder
   return rises.flatMap((rise, rowIndex) => {
     const rowDistance = firstDistance * ROW_DISTANCE_RATIO ** rowIndex;
     const unitsPerViewUnit = rowDistance / lens.focalLength;
-    const maxRise = Math.min(MAX_RISE, getViewHeight(MAX_LANDMARK_TOP) - lens.shift);
+    const maxRise = Math.min(MAX_RISE, MAX_SUMMIT_Y - lens.shift);
     return random.shuffleItems([1, 0.8, 0.62]).flatMap((factor, index) => {
       const x = ((index - 1) * 52 + random.nextBetween(-12, 12)) * unitsPerViewUnit;
       if (town.terrain.coast && water.sample(x, -rowDistance) < 0) return [];
-      const height = (lens.eye[1] + Math.min(maxRise, rise * exaggeration) * unitsPerViewUnit) * factor * 1.12;
+      const height = (lens.eye[1] + Math.min(maxRise, rise * exaggeration) * unitsPerViewUnit) * factor * 0.96;
       const size = {width: random.nextBetween(110, 140) * unitsPerViewUnit + height, depth: rowDistance * 0.55, height};
       return {
         ...getForm(town, rowIndex === rises.length - 1),

@@ -1,7 +1,7 @@
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, type Polyline, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import {getCrowdDensity, tryAddPeople} from '@veduta/painter/compose/views/life/people';
-import {tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {MIN_FURNISHED_MAGNIFICATION, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addTraffic} from '@veduta/painter/compose/views/life/traffic';
 import {addHouseRow} from '@veduta/painter/compose/views/scenery/houses';
 import {tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
@@ -10,8 +10,6 @@ import {ASPHALT, LIFTS, ROAD_PAINT} from '@veduta/painter/compose/views/world/su
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {Surface} from '@veduta/painter/models/kit';
 
-/** Below this magnification, markings, lamps and people are too small to show. */
-export const MIN_FURNISHED_MAGNIFICATION = 0.4;
 const DASH = {length: 1.4, spacing: 3.4, width: 0.16};
 
 export function getRoadSurface({town, surfaces}: WorldBuilder): Surface {

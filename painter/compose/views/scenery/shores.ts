@@ -1,8 +1,8 @@
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {addWalkers} from '@veduta/painter/compose/views/life/people';
-import {addProp} from '@veduta/painter/compose/views/life/props';
+import {addProp, MIN_FURNISHED_MAGNIFICATION} from '@veduta/painter/compose/views/life/props';
 import {addHouseRow} from '@veduta/painter/compose/views/scenery/houses';
-import {addRoad, addTreeLine, MIN_FURNISHED_MAGNIFICATION} from '@veduta/painter/compose/views/scenery/roads';
+import {addRoad, addTreeLine} from '@veduta/painter/compose/views/scenery/roads';
 import type {ViewInput} from '@veduta/painter/compose/views/shot';
 import {listStations} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';

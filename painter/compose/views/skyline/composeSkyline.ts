@@ -12,10 +12,10 @@ import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
 import {createLevelShot, getFramedHeight, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
-import {BRIDGE_INLET, SKYLINE_PLANS, type SkylinePlan} from '@veduta/painter/compose/views/skyline/skylinePlans';
+import {BRIDGE_INLET, RIVER_BEND, SKYLINE_PLANS, type SkylinePlan, STRAIT_END} from '@veduta/painter/compose/views/skyline/skylinePlans';
 import {chooseVariation, type Side} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
-import {createTownOutline, type Geography, hasLandmarkBridge} from '@veduta/painter/compose/views/world/geography';
+import {createTownOutline, type Geography, hasLandmarkBridge, hasOpenWater} from '@veduta/painter/compose/views/world/geography';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {clamp, interpolate, isBridge, type Point2, type Point3, sampleNoise, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
@@ -44,11 +44,12 @@ function createGeography({brief, town}: ViewInput, plan: SkylinePlan, side: Side
   const {nearBankDistance = -Infinity, slope = SLOPES[town.terrain.relief]} = plan;
   const shore = smoothCurve(plan.shore.map(toScene));
   const getShoreOffset = createSideField(side > 0 ? shore.reverse() : shore);
-  const inletLine = hasLandmarkBridge(town) ? BRIDGE_INLET : plan.inlet;
+  const isStrait = hasLandmarkBridge(town) && hasOpenWater(town);
+  const inletLine = hasLandmarkBridge(town) ? [...BRIDGE_INLET, ...(isStrait ? STRAIT_END : RIVER_BEND)] : plan.inlet;
   const bridgeHalfWidth = isBridge(town.landmarks[0].landmark) ? 0.54 : 0.44;
   const inletHalfWidth = Math.abs(toScene([hasLandmarkBridge(town) ? bridgeHalfWidth : 0.27, 1])[0]);
   return {
-    channels: inletLine ? [smoothCurve(inletLine.map((point): Point3 => [...toScene(point), inletHalfWidth * (hasLandmarkBridge(town) ? Math.max(1, point[1] * 0.75) : 1)]))] : [],
+    channels: inletLine ? [smoothCurve(inletLine.map((point): Point3 => [...toScene(point), inletHalfWidth * (isStrait ? Math.max(1, point[1] * 0.75) : 1)]))] : [],
     openWater: (x, z) => Math.max(getShoreOffset(x, z), z + nearBankDistance),
     getElevation: (x, z) =>
       (hasTowers(town) ? slope / 2 : slope) * clamp(getShoreOffset(x, z) - 22, 0, SLOPE_LENGTH) * (0.6 + 0.7 * sampleNoise(x / 110 + (brief.seed % 100), z / 300)),
@@ -58,7 +59,7 @@ function createGeography({brief, town}: ViewInput, plan: SkylinePlan, side: Side
 
 function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size {
   const slenderness = getSlenderness(landmark);
-  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 58, height: 72} : {width: 34, height: 44};
+  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 76, height: 74} : {width: 34, height: 44};
   if (rank > 0) return {width: 42, height: interpolate(44, 66, slenderness)};
   return {width: [88, 72, 60][count - 1], height: interpolate(72, 104, slenderness)};
 }

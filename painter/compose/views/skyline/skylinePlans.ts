@@ -34,7 +34,9 @@ export interface SkylinePlan extends ViewPlan {
 }
 
 /** It leads straight away from the camera, so that the bridge stands against the sky. */
-export const BRIDGE_INLET = listPoints([0.2, 0.6], [0.34, 1], [0.48, 1.4], [0.75, 2.2], [1.3, 3.6], [5, 7]);
+export const BRIDGE_INLET = listPoints([0.2, 0.6], [0.34, 1], [0.48, 1.4]);
+export const STRAIT_END = listPoints([0.75, 2.2], [1.3, 3.6], [5, 7]);
+export const RIVER_BEND = listPoints([0.85, 2], [2.4, 2.5], [7, 2.8]);
 const STRAIGHT_SHORE = listPoints([-6, 0.9], [-1, 0.98], [1, 1.02], [6, 1.1]);
 
 function addSailingForeground(builder: WorldBuilder, side: Side): void {

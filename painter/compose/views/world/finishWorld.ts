@@ -1,7 +1,6 @@
 import type {StagedScene} from '@veduta/painter/compose/composeDiorama';
 import type {Field} from '@veduta/painter/compose/geometry/fields';
 import {describeSurroundings} from '@veduta/painter/compose/surroundings/extendToLandscape';
-import {grid} from '@veduta/painter/compose/views/aerial/landPlans';
 import {hasTitleBand} from '@veduta/painter/compose/views/shot';
 import {cullHiddenInstances} from '@veduta/painter/compose/views/world/culling';
 import {getWaterType} from '@veduta/painter/compose/views/world/geography';
