@@ -17,7 +17,7 @@ function measureCover({clouds}) {
 it('keeps clouds between the horizon and the text', () => {
   fc.assert(
     fc.property(fc.constantFrom(...SKY_STATES), fc.nat(1000), fc.integer({min: 0, max: 60}), (sky, seed, horizon) =>
-      compose(sky, {seed, horizon}).clouds.every(({y, height}) => y > horizon && y + height < getViewHeight(0.761)),
+      compose(sky, {seed, horizon}).clouds.every(({y, height}) => y > horizon && y + height < getViewHeight(0.75)),
     ),
   );
 });

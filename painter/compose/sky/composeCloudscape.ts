@@ -54,9 +54,9 @@ const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
 };
 
 /** Clouds end below this fraction of the picture's height, unless the horizon is too close to it. */
-const MAX_CLOUD_TOP = 0.76;
+const MAX_CLOUD_TOP = 0.72;
 /** In view units. */
-const MIN_BAND_HEIGHT = 34;
+const MIN_BAND_HEIGHT = 28;
 /** A band of this height has each row's `count`. A narrower one has more, flatter clouds. */
 const REFERENCE_BAND_HEIGHT = 95;
 

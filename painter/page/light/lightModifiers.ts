@@ -111,9 +111,14 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
       sunColor: {hue: 0xffe0c0, amount: 0.4, gain: 0.92},
       ambientColor: {hue: 0xb0ccff, amount: 0.7, gain: 0.92},
       bounceColor: {hue: 0xe0e4ff, amount: 0.9, gain: 1.15},
+      floorColor: {hue: 0xa8c4f0, amount: 0.8, gain: 0.96},
+    },
+  },
+  {
+    cause: 'snowfall',
+    shifts: {
       zenithColor: {hue: 0x5580c4, amount: 0.7, gain: 1.05},
       horizonColor: {hue: 0x8cb0e8, amount: 0.85, gain: 0.72},
-      floorColor: {hue: 0xa8c4f0, amount: 0.8, gain: 0.96},
       glowColor: {hue: 0xffdcd8, amount: 0.8, gain: 0.45},
       cloudShadeColor: {hue: 0xaab4de, amount: 0.7, gain: 1.1},
     },

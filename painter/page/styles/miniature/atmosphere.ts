@@ -1,7 +1,7 @@
 import type {Color} from 'three';
 
 import {getCosine, getDotProduct, getSine, type Mesh} from '@veduta/painter/models/kit';
-import {getCameraAxes, getViewHeight} from '@veduta/painter/models/scene/camera';
+import {getCameraAxes, getViewHeight, type Lens} from '@veduta/painter/models/scene/camera';
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
@@ -12,8 +12,10 @@ import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl'
 const VIGNETTES: Record<Setting, number> = {studio: 0, outdoors: 0.26, enclosure: 0.3};
 /** In view units. The sun stands beside the frame, where its light comes from. */
 const SUN_GLOW_X = 76;
-/** The share of its frame's sky that each view's gradient spans. A steeper one has more color near the town. */
-const SKY_SPAN_FRACTIONS = {town: 1, globe: 1, street: 1, closeUp: 0.95, skyline: 0.87, aerial: 0.85};
+/** The sky has this altitude, and so is dark enough for white text, where the picture's top quarter starts. */
+const TEXT_ALTITUDES = {level: 0.76, aerial: 0.33};
+/** In view units. */
+const MIN_SKY_HEIGHT = 58;
 /** An orthographic camera has no distance, so its air and lens are those of a camera this far away, in scene units. */
 const STUDIO_DISTANCE = 1000;
 /** The studio's focus lies this far in front of the town's center, in scene units. */
@@ -25,7 +27,9 @@ const FOG_HEIGHT_FRACTIONS = {above: 0.25, within: 0.85};
 /** In scene units. Fog stays above the roofs, however low the landmark is. */
 const MIN_LANDMARK_TOP = 58;
 /** The values of `uFogProfile`. */
-const FOG_PROFILES = {above: [100, 0.4, 2.6], within: [1, -0.6, 2.7], none: [1, 0, 0]};
+const FOG_PROFILES = {above: [100, 0.4, 2.6], none: [1, 0, 0]};
+/** For a camera within the fog: its greatest density at the subject, and the least relative distance at which it starts. */
+const SURROUNDING_FOG = {density: 2.1, minStart: 0.22};
 
 /** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
 export function getLightSide({layout, lighting}: SceneContext): number {
@@ -40,7 +44,7 @@ export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: nu
     return {horizon: groundY, height: topCenterY + radius - groundY};
   }
   const horizon = layout.camera.lens?.shift ?? 0;
-  return {horizon, height: (getViewHeight(1) - horizon) * SKY_SPAN_FRACTIONS[layout.view]};
+  return {horizon, height: Math.max(MIN_SKY_HEIGHT, (getViewHeight(0.75) - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
 }
 
 function getSkyGradient({layout, lighting: {skyGradient, horizonColor, zenithColor}}: SceneContext): Color[] {
@@ -69,6 +73,13 @@ function measureLandmarkTop({objects, indices, positions}: Mesh): number {
   return indices.subarray(firstIndex, firstIndex + indexCount).reduce((top, vertex) => Math.max(top, positions[vertex * 3 + 1]), MIN_LANDMARK_TOP);
 }
 
+/** The fog starts behind the nearest ground, so that the foreground keeps its color. */
+function getSurroundingFogProfile({eye, focalLength, shift, focusDistance}: Lens): number[] {
+  const nearestGround = (eye[1] * focalLength) / (shift - getViewHeight(0)) / focusDistance;
+  const slope = SURROUNDING_FOG.density / (1 - SURROUNDING_FOG.minStart);
+  return [1, -slope * Math.max(SURROUNDING_FOG.minStart, nearestGround), slope];
+}
+
 function getFogUniforms({passes, layout, weather, scene}: Stage): {uFogTop: Layer; uFogProfile: number[]} {
   const {lens} = layout.camera;
   if (!lens || getSetting(layout) !== 'outdoors' || weather.fog === 0) {
@@ -79,7 +90,7 @@ function getFogUniforms({passes, layout, weather, scene}: Stage): {uFogTop: Laye
   const uniforms = {uFogHeight, uIsAboveFog: Number(isAbove)};
   return {
     uFogTop: passes.renderLayer(fogTopShader, {area: FRAME_AREA, resolution: passes.limitResolution(FOG_PIXELS_PER_UNIT), format: 'rgba16f', filter: 'nearest', uniforms}),
-    uFogProfile: isAbove ? FOG_PROFILES.above : FOG_PROFILES.within,
+    uFogProfile: isAbove ? FOG_PROFILES.above : getSurroundingFogProfile(lens),
   };
 }
 

@@ -3,8 +3,12 @@
 #ifndef SKY
 #define SKY
 
-// In view units.
-const float GLOW_WIDTH = 83.0;
+// The altitudes between which each of the upper three colors takes over.
+const vec3 BLEND_STARTS = vec3(-0.08, 0.1, 0.36);
+const vec3 BLEND_ENDS = vec3(0.32, 0.68, 0.94);
+const float ZENITH_DARKENING = 0.3;
+// In view units across, and in altitude.
+const vec2 GLOW_RADII = vec2(83.0, 0.26);
 
 // The square roots of four colors, from the horizon up. Mixing roots keeps the blend of two hues from turning gray.
 uniform vec3 uSkyRoots[4];
@@ -22,21 +26,20 @@ float getAltitude(vec2 view) {
 }
 
 vec3 getSkyGradient(float altitude) {
-  vec3 root = mix(uSkyRoots[0], uSkyRoots[1], smoothRamp(-0.08, 0.3, altitude));
-  root = mix(root, uSkyRoots[2], smoothRamp(0.1, 0.68, altitude));
-  root = mix(root, uSkyRoots[3], smoothRamp(0.42, 1.12, altitude));
-  return root * root;
+  vec3 root = uSkyRoots[0];
+  for (int index = 0; index < 3; index++) root = mix(root, uSkyRoots[index + 1], smoothRamp(BLEND_STARTS[index], BLEND_ENDS[index], altitude));
+  return root * root * (1.0 - ZENITH_DARKENING * smoothRamp(0.8, 1.6, altitude));
 }
 
 vec3 getSunGlow(float viewX, float altitude) {
-  vec2 offset = (vec2(viewX, altitude) - uSunGlowCenter) * vec2(1.0 / GLOW_WIDTH, 3.9);
+  vec2 offset = (vec2(viewX, altitude) - uSunGlowCenter) / GLOW_RADII;
   float falloff = 1.0 / (1.0 + 0.55 * dot(offset, offset));
   return uSunGlow * falloff * falloff * falloff;
 }
 
 vec3 getSkyColor(vec2 view) {
   float altitude = max(getAltitude(view), 0.0);
-  float compressedAltitude = 1.2 * (1.0 - exp(-2.2 * altitude));
+  float compressedAltitude = 1.2 * (1.0 - exp(-2.6 * altitude));
   return getSkyGradient(mix(altitude, compressedAltitude, uSkyCompression)) + getSunGlow(view.x, altitude);
 }
 

@@ -27,7 +27,7 @@ export function drawCloudDeck(stage: Stage, backdrop: Layer): void {
     })).filter(() => random.nextBoolean(weather.overcast));
 
     const skyColor = lighting.horizonColor.clone().lerp(lighting.zenithColor, interpolate(0.3, 1, altitude ** 0.7));
-    const contrast = interpolate(0.42, 0.1, Math.sqrt(altitude)) + 0.4 * (1 - weather.overcast);
+    const contrast = interpolate(0.4, 0.04, Math.sqrt(altitude)) + 0.4 * (1 - weather.overcast);
     passes.drawSprites(backdrop, cloudPuffShader, clouds.sort((first, second) => second.y - first.y).flatMap(listCloudPuffs), {
       ...getCloudUniforms(stage),
       uSoftness: 1,

@@ -18,8 +18,8 @@ const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
 export const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
 /** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
 const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
-/** In view units. High clouds end there, and so does the part of the sky that a video redraws. */
-const HIGH_CLOUD_TOP = 136;
+/** In view units. High clouds fade out there, below the app's text. */
+const HIGH_CLOUD_TOP = 126;
 /** How far clouds drift each way in a loop, in view units. */
 const DRIFT_DISTANCES = {calm: 2.6, gale: 5.5};
 

@@ -3,6 +3,9 @@
 #include "../include/sky.glsl"
 #include "../include/toneMap.glsl"
 
+// In view units.
+const float FADE_HEIGHT = 46.0;
+
 uniform vec3 uLitColor;
 uniform vec3 uShadeColor;
 uniform vec2 uLightDirection;
@@ -22,6 +25,6 @@ void main() {
   float sunlight = IS_CELLULAR ? saturate(0.72 + (cells - getBillows(cellPoint + uLightDirection * vec2(0.03, -0.03))) * 1.2) : 0.8;
 
   // The sheet thins out towards the top of its layer, where the app shows text.
-  float opacity = (IS_CELLULAR ? altocumulus : cirrus) * smoothRamp(0.02, 0.22, altitude) * smoothRamp(1.0, 0.25, vLocal.y);
+  float opacity = (IS_CELLULAR ? altocumulus : cirrus) * smoothRamp(0.02, 0.22, altitude) * smoothRamp(0.0, FADE_HEIGHT, (1.0 - vLocal.y) * vSize.y * 0.5);
   fragmentColor = vec4(applyToneMap(mix(uShadeColor, uLitColor, sunlight) * getVignette(vView)), 1.0) * opacity * (1.0 - 0.5 * uDarkness);
 }

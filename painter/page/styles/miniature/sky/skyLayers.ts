@@ -50,7 +50,7 @@ function getRainbowCircle(stage: Stage): number[] {
   const setting = getSetting(stage.layout);
   if (setting === 'studio') return STUDIO_RAINBOW;
   const {horizon, height} = getSkySpan(stage);
-  const [radius, altitude] = setting === 'outdoors' ? [105, 0.56] : [50, 0.72];
+  const [radius, altitude] = setting === 'outdoors' ? [105, 0.66] : [50, 0.72];
   return [-0.3 * radius * Math.sign(stage.layout.sky.disc.x), horizon + height * altitude - radius, radius];
 }
 
