@@ -12,10 +12,11 @@ import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl'
 const VIGNETTES: Record<Setting, number> = {studio: 0, outdoors: 0.26, enclosure: 0.3};
 /** In view units. The sun stands beside the frame, where its light comes from. */
 const SUN_GLOW_X = 76;
-/** The sky has this altitude, and so is dark enough for white text, where the picture's top quarter starts. */
-const TEXT_ALTITUDES = {level: 0.76, aerial: 0.33};
+/** The sky has this altitude, and so is dark enough for white text, at TEXT_BOTTOM. */
+const TEXT_ALTITUDES = {level: 0.71, aerial: 0.37};
+const TEXT_BOTTOM = getViewHeight(0.725);
 /** In view units. */
-const MIN_SKY_HEIGHT = 58;
+const MIN_SKY_HEIGHT = 46;
 /** An orthographic camera has no distance, so its air and lens are those of a camera this far away, in scene units. */
 const STUDIO_DISTANCE = 1000;
 /** The studio's focus lies this far in front of the town's center, in scene units. */
@@ -44,7 +45,7 @@ export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: nu
     return {horizon: groundY, height: topCenterY + radius - groundY};
   }
   const horizon = layout.camera.lens?.shift ?? 0;
-  return {horizon, height: Math.max(MIN_SKY_HEIGHT, (getViewHeight(0.75) - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
+  return {horizon, height: Math.max(MIN_SKY_HEIGHT, (TEXT_BOTTOM - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
 }
 
 function getSkyGradient({layout, lighting: {skyGradient, horizonColor, zenithColor}}: SceneContext): Color[] {

@@ -9,6 +9,8 @@ import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/e
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
+import lampFlareShader from '@veduta/painter/page/styles/miniature/town/lampFlare.glsl';
+import {listLampFlares} from '@veduta/painter/page/styles/miniature/town/lampFlares';
 import {prepareMovingTown, prepareStaticTown} from '@veduta/painter/page/styles/miniature/town/town';
 import {renderTownLayers, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -37,6 +39,7 @@ export const MINIATURE: StyleDefinition = {
     const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
     const drawSky = prepareSky(stage, sky, drawEffects);
     const drawStaticTown = prepareStaticTown(stage, town);
+    const lampFlares = listLampFlares(stage);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(phase);
       drawStaticTown(phase);
@@ -46,6 +49,7 @@ export const MINIATURE: StyleDefinition = {
     return phase => {
       drawScenery(phase);
       drawMovingTown(phase);
+      stage.passes.drawSprites(stage.frame, lampFlareShader, lampFlares);
       drawEffects('air', phase);
       if (overlay) stage.passes.drawLayer(stage.frame, overlay);
     };

@@ -80,6 +80,8 @@ vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
   bool isPaved = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_PAVING;
   bool isInStreet = isPaved || surface.kind == KIND_HOUSE || surface.kind == KIND_PROP;
   if (isInStreet) lamps += STREET_GLOW * (1.0 - 0.55 * light.skyVisibility) * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) * uDarkness;
+  // A wet street mirrors lamplight instead of scattering it.
+  if (isPaved) lamps *= 1.0 - 0.4 * uWetness;
   // Snow and pale floodlit stone would burn out.
   if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.55, 0.58, 0.4);
   if (surface.kind == KIND_LANDMARK) lamps *= 1.0 - 0.8 * getLuminance(albedo);

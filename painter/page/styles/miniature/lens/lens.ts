@@ -12,7 +12,7 @@ import sharpenShader from '@veduta/painter/page/styles/miniature/lens/sharpen.gl
 const DEFOCUS_PIXELS_PER_UNIT = 5.2;
 const GLOW_PIXELS_PER_UNIT = DEFOCUS_PIXELS_PER_UNIT / 2;
 /** The steps by which the town is reduced to the blur that sharpening subtracts. */
-const SHARPENING_PIXELS_PER_UNIT = [7.8, 3.9, 1.95];
+const SHARPENING_PIXELS_PER_UNIT = [7.8, 3.9, 1.95, 1.1];
 /** In view units. */
 const GLOW_RADII = {near: 2.4, middle: 6, far: 14};
 /** A macro lens softens the front and back of the plinth's town. */

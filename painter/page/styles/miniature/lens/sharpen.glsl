@@ -2,7 +2,7 @@
 
 const float STRENGTH = 0.5;
 // In display space. A larger change would draw halos around lights.
-const float MAX_CHANGE = 0.07;
+const float MAX_CHANGE = 0.08;
 
 uniform sampler2D uTown;
 uniform sampler2D uBlurred;

@@ -53,7 +53,7 @@ void main() {
   properties = vec4(0.0);
   if (isOpenWater(surface)) {
     float openness = (1.0 - getIceCoverage(surface, patchNoise)) * transmittance;
-    float reflectance = mix(WATER_REFLECTANCES.x, WATER_REFLECTANCES.y, fresnel * obliqueness) * openness;
+    float reflectance = mix(WATER_REFLECTANCES.x, WATER_REFLECTANCES.y, max(fresnel * obliqueness, sqrt(getRibbonFraction(surface)) * uCamera.w)) * openness;
     float offshoreDistance = getOffshoreDistance(surface.position.xz);
     // Ponds and fountains lie inland, and have no foam.
     float shoreProximity = saturate(1.0 - offshoreDistance / 2.0) * smoothRamp(-1.5, -0.8, offshoreDistance);
@@ -65,7 +65,7 @@ void main() {
     block.x += floor(block.y) * 0.5;
     float roughness = (1.0 - puddle) * smoothRamp(2.5, 9.0, scale);
     float joint = step(min(fract(block.x) * 1.8, fract(block.y)), 0.13);
-    float reflectance = mix(0.5, 0.85, puddle) * (0.42 + 0.58 * fresnel) * (1.0 - roughness * (0.5 * joint + 0.25 * getCellHash(block + 5.0)));
+    float reflectance = mix(0.62, 0.95, puddle) * (0.45 + 0.55 * fresnel) * (1.0 - roughness * (0.5 * joint + 0.25 * getCellHash(block + 5.0)));
     // On a street the first pair is a fixed tilt of each sett.
     waves = vec4((vec2(getCellHash(block), getCellHash(block + 11.0)) - 0.5) * roughness, waves.zw * amplitude);
     properties = vec4(reflectance * sqrt(uWetness) * (1.0 - getSnowCoverage(surface, patchNoise)) * transmittance, 0.36, 0.0, 0.0);

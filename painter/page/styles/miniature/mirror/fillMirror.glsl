@@ -4,7 +4,8 @@ uniform sampler2D uSource;
 uniform sampler2D uBlurred;
 
 void main() {
-  vec4 sharp = texelFetch(uSource, ivec2(gl_FragCoord.xy), 0);
+  // Sampling between two rows averages the dither of streakMirror.glsl.
+  vec4 sharp = sampleLayer(uSource, toTownUv(vView + vec2(0.0, 0.5 * uPixelSize)));
   vec4 blurred = sampleLayer(uBlurred, toTownUv(vView));
   fragmentColor = vec4(sharp.rgb + blurred.rgb / max(blurred.a, 1e-4) * (1.0 - sharp.a), 1.0);
 }

@@ -47,11 +47,13 @@ function getGlitter(stage: Stage): number[] {
 function renderMirrorLayers(stage: Stage, town: TownLayers, sky: SkyLayers, region: Region): Uniforms {
   const {passes, townArea: area} = stage;
   const options = {area, region, resolution: Math.max(MIN_REFLECTION_RESOLUTION, passes.limitResolution(REFLECTION_PIXELS_PER_UNIT))};
-  const skyUniforms = {uBackdrop: sky.backdrop, uClouds: sky.cloudscape, uCloudArea: toAreaUniform(sky.cloudscape.area), uIsHighCamera: Number(isHighCamera(stage))};
+  const uIsHighCamera = Number(isHighCamera(stage));
+  const skyUniforms = {uBackdrop: sky.backdrop, uClouds: sky.cloudscape, uCloudArea: toAreaUniform(sky.cloudscape.area), uIsHighCamera};
   const trace = passes.renderLayer(traceMirrorShader, {...options, filter: 'nearest', uniforms: {uRadiance: town.radiance, ...skyUniforms}});
   const streaks = passes.renderLayer(streakMirrorShader, {...options, uniforms: {uSource: trace}});
   const uReflection = passes.renderLayer(fillMirrorShader, {...options, region: undefined, uniforms: {uSource: streaks, uBlurred: passes.blurLayer(streaks, FILL_RADIUS)}});
-  const [uWaves, uMirrorProperties] = passes.renderLayer(describeWavesShader, {area, region, attachmentCount: 2, filter: 'nearest', uniforms: {uTrace: trace}}).target.textures;
+  const waves = passes.renderLayer(describeWavesShader, {area, region, attachmentCount: 2, filter: 'nearest', uniforms: {uTrace: trace, uIsHighCamera}});
+  const [uWaves, uMirrorProperties] = waves.target.textures;
   return {uReflection, uWaves, uMirrorProperties};
 }
 

@@ -1,6 +1,7 @@
 // Draws reflections out into vertical streaks, as a rough surface does. Writes encoded radiance, premultiplied by whether any was found.
 
 #include "../../../shaders/include/gBuffer.glsl"
+#include "../include/hdr.glsl"
 #include "mirrorSurface.glsl"
 
 const int TAP_COUNT = 8;
@@ -23,7 +24,7 @@ void main() {
   for (int tap = 0; tap < TAP_COUNT; tap++) {
     float offset = (float(tap) + jitter) * (2.0 / float(TAP_COUNT)) - 1.0;
     vec4 texel = sampleLayer(uSource, toTownUv(vView + vec2(0.0, offset * (0.4 + 0.6 * abs(offset)) * streak)));
-    sum += vec4(texel.rgb * texel.rgb, sign(texel.a));
+    sum += vec4(decodeRadiance(texel.rgb), sign(texel.a));
   }
-  fragmentColor = vec4(sqrt(sum.rgb / max(sum.a, 1.0)), sign(sum.a));
+  fragmentColor = vec4(encodeRadiance(sum.rgb / max(sum.a, 1.0)), sign(sum.a));
 }

@@ -7,8 +7,6 @@
 #include "mirrorSurface.glsl"
 
 const float MIN_MIRROR_ALPHA = 0.02;
-// Relative to the subject's distance.
-const vec2 RIBBON_DISTANCES = vec2(1.1, 1.9);
 const vec3 FAR_SKY_GAIN = vec3(1.5);
 const vec3 NEAR_SKY_GAIN = vec3(1.1, 1.8, 1.75);
 
@@ -16,8 +14,6 @@ uniform sampler2D uRadiance;
 uniform sampler2D uBackdrop;
 uniform sampler2D uClouds;
 uniform vec4 uCloudArea;
-// 1 for a camera that looks down on the water.
-uniform float uIsHighCamera;
 
 vec3 getMirroredSky(Surface surface) {
   vec2 view = vec2(vView.x, 2.0 * uSkySpan.x - vView.y);
@@ -35,9 +31,7 @@ vec3 getMirroredSky(Surface surface) {
 void main() {
   Surface surface = readSurface(toTexel(vView));
   Reflection reflection = traceReflection(surface.position);
-  // From above, distant water shows as a bright ribbon.
-  float ribbon = smoothRamp(RIBBON_DISTANCES.x, RIBBON_DISTANCES.y, getRelativeDistance(surface.position)) * uIsHighCamera;
-  vec4 town = sampleLayer(uRadiance, toTownUv(reflection.view)) * reflection.coverage * (1.0 - ribbon);
+  vec4 town = sampleLayer(uRadiance, toTownUv(reflection.view)) * reflection.coverage * (1.0 - getRibbonFraction(surface));
   vec3 encoded = town.rgb + encodeRadiance(getMirroredSky(surface)) * (1.0 - town.a);
   fragmentColor = isMirror(surface) ? vec4(encoded, max(reflection.rayFraction, MIN_MIRROR_ALPHA)) : vec4(0.0);
 }

@@ -13,8 +13,10 @@ const float RELIEF_CONTRAST = 0.42;
 const float OPAQUE_CLOUD_HEIGHT = 16.0;
 const float MAX_TRANSLUCENCY = 0.36;
 // Above a high horizon, clouds reach the app's text between these view heights, and fade there.
-const vec2 TEXT_EDGE = vec2(101.0, 112.0);
-const float TEXT_FADE = 0.68;
+const vec2 TEXT_EDGE = vec2(99.0, 111.0);
+const float TEXT_FADE = 0.8;
+// Soft clouds take this much of the sky's color.
+const float SOFT_CLOUD_FADE = 0.45;
 
 // 0 for a cloud with a flat base, and 1 for a bank that dissolves downwards.
 uniform float uSoftness;
@@ -48,6 +50,6 @@ void main() {
   color += TOWN_GLOW_COLOR * uDarkness * uDarkness * (1.0 - uSoftness) * (1.0 - baseShade);
   float haze = uCloudHaze * exp(-5.0 * max(getAltitude(vec2(0.0, mix(vParameters.y, vView.y, 0.4))), 0.0));
   float textFade = uCloudHaze * TEXT_FADE * smoothRamp(TEXT_EDGE.x, TEXT_EDGE.y, vView.y);
-  color = mix(color, getSkyColor(vView), max(haze, textFade));
+  color = mix(color, getSkyColor(vView), max(max(haze, textFade), SOFT_CLOUD_FADE * uSoftness * uCloudHaze));
   fragmentColor = vec4(applyToneMap(color * getVignette(vView)), 1.0) * edgeOpacity * baseOpacity * baseOpacity;
 }

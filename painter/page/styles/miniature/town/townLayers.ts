@@ -45,9 +45,11 @@ export function renderTownLayers(stage: Stage): TownLayers {
   return {radiance, ...applyLens(stage, radiance)};
 }
 
-function measureExposure({passes, townArea: area, lighting, weather}: Stage, shader: string): number {
+function measureExposure({passes, layout, townArea: area, lighting, weather}: Stage, shader: string): number {
   const sample = passes.renderLayer(shader, {area, resolution: METERING_SIZE, uniforms: {uExposure: 1, uSkippedMaterial: MATERIAL_IDS.plinth}});
-  return chooseExposure(measureBrightness(passes.gpu.readLayer(sample).data), {...lighting, ...weather});
+  // In the studio the backdrop shows the rain, and the town must stand out from it.
+  const rainfall = getSetting(layout) === 'studio' ? 0 : weather.rainfall;
+  return chooseExposure(measureBrightness(passes.gpu.readLayer(sample).data), {darkness: lighting.darkness, snowCover: weather.snowCover, rainfall});
 }
 
 function getLightResolution({passes, layout}: Stage): number {
