@@ -1,32 +1,12 @@
 import {FOOTING_DEPTH, getLowRiseKit, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
 import {chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
+import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/rows/stagedLandmark';
+import {listBuiltSides, type Street, type Wing} from '@veduta/painter/compose/rows/views/street';
 import {addStreetStretch} from '@veduta/painter/compose/rows/views/streetFloor';
-import type {StreetDressing, StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
-
-/** One cross section of a street. */
-export interface Wing {
-  /** Of the houses that stand on it. */
-  scale: number;
-  /** The street's centre and ground. */
-  x: number;
-  y: number;
-  halfWidth: number;
-}
-
-export interface Street {
-  plan: StreetPlan;
-  dressing: StreetDressing;
-  /** From the back. The last has no houses. */
-  wings: Wing[];
-  instance: StagedLandmark;
-  /** The side that has water in place of houses: -1, 1, or 0 for neither. */
-  openSide: number;
-}
 
 /** In scene units. */
 const USUAL_HOUSE_HEIGHT = 13;
@@ -39,10 +19,6 @@ const INN_COLORS = [0xb83838, 0x2c6858, 0x2c4c8c];
 export function getStreetOutline({wings, dressing, openSide}: Street, x: number): number {
   const covering = wings.slice(0, -1).filter(wing => Math.abs(x - wing.x) > wing.halfWidth && Math.sign(x - wing.x) !== openSide);
   return Math.max(VIEW.bottom, ...covering.map(({y, scale}) => y + scale * (dressing.hasTowers ? TOWER_HEIGHT : USUAL_HOUSE_HEIGHT)));
-}
-
-export function listBuiltSides({openSide}: Street): number[] {
-  return [-1, 1].filter(side => side !== openSide);
 }
 
 /** Adds houses from the street's edge outwards. Returns the height of the lower eaves beside the street, in scene units. */
