@@ -5,9 +5,10 @@ import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBui
 import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addBackgroundAndLandmark, planBackground, stageSoleLandmark} from '@veduta/painter/compose/rows/views/soleLandmark';
+import type {Street, Wing} from '@veduta/painter/compose/rows/views/street';
 import {addCrossStreet} from '@veduta/painter/compose/rows/views/streetFloor';
 import {getStreetDressing, listStreetPlans, type StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
-import {addStreetWings, getStreetOutline, type Street, type Wing} from '@veduta/painter/compose/rows/views/streetWings';
+import {addStreetWings, getStreetOutline} from '@veduta/painter/compose/rows/views/streetWings';
 import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
 import {listPoints, type Point3, type Range} from '@veduta/painter/models/kit';
 
