@@ -35,6 +35,13 @@ export function toOffsetOf(instant: Date, reference: OffsetTime): OffsetTime {
   return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length) + offset;
 }
 
+/** True if the device's own clock reads the same as `time` at that instant. */
+export function hasDeviceOffset(time: OffsetTime): boolean {
+  const wallClockText = time.replace(/(Z|[+-]\d\d:\d\d)$/, '');
+  // A date-time without an offset is parsed in the device's zone.
+  return Date.parse(wallClockText) === Date.parse(time);
+}
+
 /** The source of the current time, injected so that tests can set it. */
 export interface Clock {
   now(): Date;

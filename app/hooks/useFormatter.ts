@@ -1,14 +1,18 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
-import {usePreference} from '@veduta/app/hooks/usePreference';
+import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useServices} from '@veduta/app/hooks/useServices';
 import {createFormatter, type Formatter} from '@veduta/app/lang/formatter';
 
 export function useFormatter(): Formatter {
   const intl = useIntl();
   const {clock} = useServices();
-  const [unit] = usePreference('unit');
-  const [uses24HourClock] = usePreference('uses24HourClock');
-  return useMemo(() => createFormatter(intl, {unit, uses24HourClock}, clock), [intl, unit, uses24HourClock, clock]);
+  const preferences = useStore(
+    useRuntime().preferences,
+    useShallow(({unit, windUnit, precipitationUnit, uses24HourClock}) => ({unit, windUnit, precipitationUnit, uses24HourClock})),
+  );
+  return useMemo(() => createFormatter(intl, preferences, clock), [intl, preferences, clock]);
 }

@@ -1,12 +1,13 @@
 import {focusManager} from '@tanstack/react-query';
-import {useCallback, useEffect, useMemo} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useStore} from 'zustand';
 
 import type {City} from '@veduta/app/cities/city';
 import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {type Forecast, getForecast} from '@veduta/domain/weather/forecast';
+import {getCachedForecast} from '@veduta/app/weather/forecastCache';
+import type {Forecast} from '@veduta/domain/weather/forecast';
 
 export interface CityWeather {
   /** The last snapshot, aged to the current minute. It stays available when `status` is `offline` or `failed`. */
@@ -25,7 +26,8 @@ function getStatus({isOnline, hasError, isFetching}: Record<'isOnline' | 'hasErr
   return isFetching ? 'refreshing' : 'current';
 }
 
-export function useWeather(city: City): CityWeather {
+/** Reads the weather of `city` without starting a refresh. */
+export function useStoredWeather(city: City): CityWeather {
   const {weather} = useRuntime();
   const isOnline = useIsOnline();
   const now = useCurrentMinute();
@@ -33,12 +35,20 @@ export function useWeather(city: City): CityWeather {
   const error = useStore(weather.requests, requests => requests[city.id]?.error ?? null);
   const isFetching = useStore(weather.requests, requests => Boolean(requests[city.id]?.pending));
 
-  // `now` changes once a minute, which also spaces the attempts while they fail.
-  useEffect(() => {
-    if (focusManager.isFocused()) void weather.refreshCityIfStale(city);
-  }, [city, now, weather]);
-
-  const forecast = useMemo(() => (snapshot ? getForecast(snapshot, now) : null), [snapshot, now]);
+  const forecast = snapshot ? getCachedForecast(snapshot, now) : null;
   const refresh = useCallback(() => weather.refreshCity(city), [city, weather]);
   return {forecast, status: getStatus({isOnline, hasError: error !== null, isFetching}), error, isFetching, refresh};
+}
+
+/** Also refreshes the weather whenever it is stale, unless `isRefreshEnabled` is false. */
+export function useWeather(city: City, {isRefreshEnabled = true} = {}): CityWeather {
+  const {weather} = useRuntime();
+  const now = useCurrentMinute();
+
+  // `now` changes once a minute, which also spaces the attempts while they fail.
+  useEffect(() => {
+    if (isRefreshEnabled && focusManager.isFocused()) void weather.refreshCityIfStale(city);
+  }, [city, isRefreshEnabled, now, weather]);
+
+  return useStoredWeather(city);
 }

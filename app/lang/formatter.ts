@@ -1,5 +1,6 @@
 import type {IntlShape} from 'react-intl';
 
+import {createUnitFormatter, type UnitFormatter} from '@veduta/app/lang/unitFormatter';
 import type {Preferences} from '@veduta/app/storage/preferences';
 import {getLocalDate, type TimeOfDay, toEpochDayTime, toOffsetOf, toWallClock, type Clock, type LocalDate, type OffsetTime} from '@veduta/domain/time';
 import {convertTemperature} from '@veduta/domain/weather/units';
@@ -15,6 +16,8 @@ const DATE_FORMATS = {
   shortFull: {day: 'numeric', month: 'short', year: 'numeric'},
   /** Wed 14 April */
   weekdayDayMonth: {weekday: 'short', day: 'numeric', month: 'long'},
+  /** Wednesday 14 April */
+  longWeekdayDayMonth: {weekday: 'long', day: 'numeric', month: 'long'},
   /** April 2027 */
   monthYear: {month: 'long', year: 'numeric'},
   /** Wed */
@@ -26,8 +29,8 @@ export type DateFormat = keyof typeof DATE_FORMATS;
 
 const MINUS_SIGN = '−';
 
-/** Formats values in the user's language, unit and clock format. A time is shown in its own UTC offset. */
-export interface Formatter {
+/** Formats values in the user's language, units and clock format. A time is shown in its own UTC offset. */
+export interface Formatter extends UnitFormatter {
   /** "16°" or "−2°". */
   formatTemperature: (celsius: number) => string;
   /** "20:08" or "8:08 PM". */
@@ -35,6 +38,8 @@ export interface Formatter {
   formatTimeOfDay: (time: TimeOfDay) => string;
   /** "20:00" or "8 PM". */
   formatHour: (time: OffsetTime) => string;
+  /** "2" and "7 PM": `start` omits the day period that it shares with `end`. */
+  formatHourRange: (start: OffsetTime, end: OffsetTime) => {start: string; end: string};
   /** Also accepts an `OffsetTime`. */
   formatDate: (date: LocalDate, format: DateFormat) => string;
   /** "14 April 2027, 20:08". */
@@ -43,7 +48,10 @@ export interface Formatter {
   formatRecentTime: (time: OffsetTime) => string;
 }
 
-export function createFormatter(intl: IntlShape, {unit, uses24HourClock}: Pick<Preferences, 'unit' | 'uses24HourClock'>, clock: Clock): Formatter {
+type FormatPreferences = Pick<Preferences, 'unit' | 'windUnit' | 'precipitationUnit' | 'uses24HourClock'>;
+
+export function createFormatter(intl: IntlShape, preferences: FormatPreferences, clock: Clock): Formatter {
+  const {unit, uses24HourClock} = preferences;
   const hourOptions = uses24HourClock ? ({timeZone: 'UTC', hour: '2-digit', hourCycle: 'h23'} as const) : ({timeZone: 'UTC', hour: 'numeric', hourCycle: 'h12'} as const);
 
   function formatTemperature(celsius: number): string {
@@ -59,6 +67,12 @@ export function createFormatter(intl: IntlShape, {unit, uses24HourClock}: Pick<P
     const wallClock = toWallClock(time);
     // Forecast hours start at half past in zones such as India's.
     return uses24HourClock || wallClock.getUTCMinutes() !== 0 ? formatTime(time) : intl.formatDate(wallClock, hourOptions);
+  }
+
+  function formatHourRange(startTime: OffsetTime, endTime: OffsetTime): {start: string; end: string} {
+    const [start, end] = [formatHour(startTime), formatHour(endTime)];
+    const dayPeriod = /\D*$/.exec(end)?.[0] ?? '';
+    return {start: getLocalDate(startTime) === getLocalDate(endTime) ? start.replace(dayPeriod, '') : start, end};
   }
 
   function formatDate(date: LocalDate, format: DateFormat): string {
@@ -78,5 +92,15 @@ export function createFormatter(intl: IntlShape, {unit, uses24HourClock}: Pick<P
     return formatDateTime(time, isThisYear ? 'shortDayMonth' : 'shortFull');
   }
 
-  return {formatTemperature, formatTime, formatTimeOfDay: time => formatTime(toEpochDayTime(time)), formatHour, formatDate, formatDateTime, formatRecentTime};
+  return {
+    ...createUnitFormatter(intl, preferences),
+    formatTemperature,
+    formatTime,
+    formatTimeOfDay: time => formatTime(toEpochDayTime(time)),
+    formatHour,
+    formatHourRange,
+    formatDate,
+    formatDateTime,
+    formatRecentTime,
+  };
 }

@@ -28,3 +28,12 @@ test('keeps the other preferences when one is invalid', async () => {
   await AsyncStorage.setItem('veduta/preferences', JSON.stringify({version: 1, data: {language: 'de', unit: 'kelvin', hasOnboarded: true}}));
   expect(await loadPreferences()).toMatchObject({language: 'de', unit: 'F', hasOnboarded: true});
 });
+
+test.each([
+  ['US', 'milesPerHour', 'inches'],
+  ['GB', 'milesPerHour', 'millimeters'],
+  ['NO', 'metersPerSecond', 'millimeters'],
+])('starts from the units of region %s', async (regionCode, windUnit, precipitationUnit) => {
+  jest.mocked(getLocales).mockReturnValue([{regionCode}]);
+  expect(await loadPreferences()).toMatchObject({windUnit, precipitationUnit});
+});

@@ -5,7 +5,7 @@ import type {PersistedStore, Storage} from '@veduta/app/storage/storage';
 import {DEFAULT_LANGUAGE, languageSchema, type Language} from '@veduta/domain/language';
 import {styleSchema} from '@veduta/domain/sceneOptions';
 import {timeOfDaySchema} from '@veduta/domain/time';
-import {temperatureUnitSchema} from '@veduta/domain/weather/units';
+import {getPrecipitationUnit, getWindUnit, precipitationUnitSchema, temperatureUnitSchema, windUnitSchema} from '@veduta/domain/weather/units';
 
 export function getPhoneLanguage(): Language {
   const languages = getLocales().map(locale => languageSchema.safeParse(locale.languageCode).data);
@@ -21,6 +21,8 @@ function isPhoneClock24Hour(): boolean {
 const storedPreferencesSchema = z.object({
   language: languageSchema.catch(getPhoneLanguage),
   unit: temperatureUnitSchema.catch(() => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C')),
+  windUnit: windUnitSchema.catch(() => getWindUnit(getLocales()[0].regionCode)),
+  precipitationUnit: precipitationUnitSchema.catch(() => getPrecipitationUnit(getLocales()[0].regionCode)),
   uses24HourClock: z.boolean().catch(isPhoneClock24Hour),
   isReminderOn: z.boolean().catch(false),
   reminderTime: timeOfDaySchema.catch('07:30'),

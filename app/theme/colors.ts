@@ -12,6 +12,7 @@ const FIXED_COLORS = {
   darkArtChip: '#0C1B38B8',
   onLightArt: TEXT_OVERLAY_COLORS.navy.text,
   lightArtChip: '#FFFFFFD6',
+  sunFill: '#FFCB6B',
   backdrop: '#080E1C99',
   viewerBackground: '#000000',
 };
@@ -37,6 +38,7 @@ const LIGHT_COLORS = {
   dangerBackground: '#FDECEA',
   /** For icons only. */
   sun: '#C77700',
+  cloudFill: '#EAF2FF',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -62,6 +64,7 @@ const DARK_COLORS: Colors = {
   danger: '#FF9088',
   dangerBackground: '#3D1B1F',
   sun: '#FFCB6B',
+  cloudFill: '#8795B3',
 };
 
 export const SCHEME_COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: DARK_COLORS};

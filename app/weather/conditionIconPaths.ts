@@ -1,7 +1,7 @@
 import type {ConditionIconName} from '@veduta/app/weather/conditionIcons';
 
-const HIGH_CLOUD = 'M6.2 13.5a3.6 3.6 0 0 1 .5-7.1 5.4 5.4 0 0 1 10.4 .6 3.3 3.3 0 0 1 .8 6.5Z';
-const LOW_CLOUD = 'M4.9 20.5a3.3 3.3 0 0 1 .4-6.6 4.9 4.9 0 0 1 9.4 .5 3.05 3.05 0 0 1 .7 6.1Z';
+export const HIGH_CLOUD = 'M6.2 13.5a3.6 3.6 0 0 1 .5-7.1 5.4 5.4 0 0 1 10.4 .6 3.3 3.3 0 0 1 .8 6.5Z';
+export const LOW_CLOUD = 'M4.9 20.5a3.3 3.3 0 0 1 .4-6.6 4.9 4.9 0 0 1 9.4 .5 3.05 3.05 0 0 1 .7 6.1Z';
 
 /** Outlines on a 24-unit grid, to be stroked 1.5 units wide like Ionicons. */
 export const CONDITION_ICON_PATHS: Record<ConditionIconName, string> = {

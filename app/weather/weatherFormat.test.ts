@@ -32,5 +32,5 @@ test.each([
 });
 
 test("words a scene's condition and time of day", () => {
-  expect(formatSceneWeather({temp: 21, conditionCode: 'MostlyClear', phrase: {...PHRASE, time: 'golden'}})).toBe('Mostly clear, golden hour');
+  expect(formatSceneWeather({temp: 21, conditionCode: 'MostlyClear', phrase: {...PHRASE, time: 'golden'}})).toBe('Mostly sunny, golden hour');
 });

@@ -4,6 +4,7 @@ import {CONDITION_MESSAGES, DAYLIGHT_CONDITION_MESSAGES, UNKNOWN_CONDITION_MESSA
 import {CONDITION_AND_TIME_MESSAGE, PHRASE_MESSAGES} from '@veduta/app/weather/phraseMessages';
 import type {SceneWeather} from '@veduta/domain/scene';
 import {parseConditionCode} from '@veduta/domain/weather/conditionCodes';
+import {hasDaylight} from '@veduta/domain/weather/derivePhrase';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 export interface WeatherFormat {
@@ -11,7 +12,7 @@ export interface WeatherFormat {
   formatCondition: (conditionCode: string, isDaylight: boolean) => string;
   /** "A mild, sunny day". */
   formatPhrase: (phrase: WeatherPhrase) => string;
-  /** "Mostly clear, golden hour". */
+  /** "Mostly sunny, golden hour". */
   formatSceneWeather: (weather: SceneWeather) => string;
 }
 
@@ -32,6 +33,6 @@ export function createWeatherFormat(intl: IntlShape): WeatherFormat {
   return {
     formatCondition,
     formatPhrase: phrase => intl.formatMessage(PHRASE_MESSAGES[phrase.time], {warmth: phrase.warmth, weather: getDominantWeather(phrase)}),
-    formatSceneWeather: ({conditionCode, phrase: {time}}) => intl.formatMessage(CONDITION_AND_TIME_MESSAGE, {condition: formatCondition(conditionCode, time === 'day'), time}),
+    formatSceneWeather: ({conditionCode, phrase: {time}}) => intl.formatMessage(CONDITION_AND_TIME_MESSAGE, {condition: formatCondition(conditionCode, hasDaylight({time})), time}),
   };
 }

@@ -11,6 +11,7 @@ export const WEATHER_MESSAGES = {
   }),
   updated: defineMessage<{time: string}>({defaultMessage: 'Updated {time}', description: 'When the weather was fetched. The time may include a date'}),
   cityTime: defineMessage<{city: string}>({defaultMessage: '{city} time', description: 'Says that the times on the screen are in the time zone of the city'}),
+  untilFurtherNotice: defineMessage({defaultMessage: 'Until further notice', description: 'Replaces the end time of a weather alert that has none'}),
   notAvailable: defineMessage({defaultMessage: 'Not available here', description: 'The weather service has no such data for the region'}),
   couldNotCheck: defineMessage({defaultMessage: 'Couldn’t check', description: 'Some weather data failed to load or is too old'}),
   checking: defineMessage({defaultMessage: 'Checking…', description: 'Some weather data is loading'}),

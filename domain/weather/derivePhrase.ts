@@ -12,14 +12,14 @@ const MIN_CLOUD_COVER = {partlyCloudy: 0.3, overcast: 0.7};
 const MIN_WIND_SPEED_KMH = {breezy: 20, gale: 50};
 const SUN_EVENT_WINDOW_MS = 45 * millisecondsInMinute;
 
-function deriveWarmth({temp}: Conditions): WeatherPhrase['warmth'] {
+export function deriveWarmth({temp}: Conditions): WeatherPhrase['warmth'] {
   if (temp >= MIN_TEMP_CELSIUS.hot) return 'hot';
   if (temp >= MIN_TEMP_CELSIUS.warm) return 'warm';
   if (temp >= MIN_TEMP_CELSIUS.mild) return 'mild';
   return temp >= MIN_TEMP_CELSIUS.cold ? 'cold' : 'freezing';
 }
 
-function deriveSky({conditionCode, cloudCover}: Conditions): WeatherPhrase['sky'] {
+export function deriveSky({conditionCode, cloudCover}: Conditions): WeatherPhrase['sky'] {
   const {sky} = getConditionTraits(conditionCode);
   if (sky) return sky;
   if (cloudCover >= MIN_CLOUD_COVER.overcast) return 'overcast';
@@ -42,23 +42,35 @@ function deriveWind({windSpeed}: Conditions): WeatherPhrase['wind'] {
   return windSpeed >= MIN_WIND_SPEED_KMH.breezy ? 'breezy' : 'calm';
 }
 
-function deriveTimeOfDay({isDaylight}: Conditions, days: DayPoint[], now: Date): WeatherPhrase['time'] {
+function findNearestSunEvent(days: DayPoint[], now: Date): {isSunrise: boolean; elapsedMs: number} | undefined {
   // At high latitudes the nearest event can belong to an adjacent day.
-  const [nearestEvent] = days
+  return days
     .flatMap(({sunrise, sunset}) => [
       {isSunrise: true, time: sunrise},
       {isSunrise: false, time: sunset},
     ])
     .flatMap(({isSunrise, time}) => (time === null ? [] : [{isSunrise, elapsedMs: now.getTime() - Date.parse(time)}]))
-    .sort((first, second) => Math.abs(first.elapsedMs) - Math.abs(second.elapsedMs));
+    .sort((first, second) => Math.abs(first.elapsedMs) - Math.abs(second.elapsedMs))
+    .at(0);
+}
 
-  if (nearestEvent && Math.abs(nearestEvent.elapsedMs) <= SUN_EVENT_WINDOW_MS) return nearestEvent.isSunrise ? 'dawn' : 'golden';
-
+/** The sun times of `days` decide, since `conditions` can be an hour old. Without them, `conditions.isDaylight` does. */
+export function isSunUp(conditions: Conditions, days: DayPoint[], now: Date): boolean {
+  const nearestEvent = findNearestSunEvent(days, now);
   const today = findDayAt(days, now);
-  if (!nearestEvent || !today?.sunrise || !today.sunset) return isDaylight ? 'day' : 'night';
+  if (!nearestEvent || !today?.sunrise || !today.sunset) return conditions.isDaylight;
+  return nearestEvent.isSunrise ? nearestEvent.elapsedMs > 0 : nearestEvent.elapsedMs < 0;
+}
 
-  const isSunUp = nearestEvent.isSunrise ? nearestEvent.elapsedMs > 0 : nearestEvent.elapsedMs < 0;
-  return isSunUp ? 'day' : 'night';
+/** The `isDaylight` of a scene, which stores only its phrase. A dawn or golden-hour scene shows the sun. */
+export function hasDaylight({time}: Pick<WeatherPhrase, 'time'>): boolean {
+  return time !== 'night';
+}
+
+function deriveTimeOfDay(conditions: Conditions, days: DayPoint[], now: Date): WeatherPhrase['time'] {
+  const nearestEvent = findNearestSunEvent(days, now);
+  if (nearestEvent && Math.abs(nearestEvent.elapsedMs) <= SUN_EVENT_WINDOW_MS) return nearestEvent.isSunrise ? 'dawn' : 'golden';
+  return isSunUp(conditions, days, now) ? 'day' : 'night';
 }
 
 /** Reduces `conditions` to the phrase that a scene shows. `days` supplies the sun times around `now`. */

@@ -3,7 +3,7 @@ import {millisecondsInHour} from 'date-fns/constants';
 import type {SceneWeather} from '@veduta/domain/scene';
 import {getLocalDate, type OffsetTime, toOffsetOf} from '@veduta/domain/time';
 import {listActiveAlerts} from '@veduta/domain/weather/alerts';
-import {derivePhrase} from '@veduta/domain/weather/derivePhrase';
+import {derivePhrase, isSunUp} from '@veduta/domain/weather/derivePhrase';
 import {hasLyingSnow} from '@veduta/domain/weather/lyingSnow';
 import {describeRestOfDay, widenTempRange} from '@veduta/domain/weather/reconcileDay';
 import {
@@ -73,6 +73,7 @@ export function getForecast(snapshot: WeatherSnapshot, now: Date): Forecast {
   return {
     ...snapshot,
     ...conditions,
+    isDaylight: isSunUp(conditions, snapshot.daily, now),
     localTime: toOffsetOf(now, hourly[0]?.time ?? today?.endTime ?? snapshot.fetchedAt),
     phrase: hasLyingSnow(pastHours) ? {...phrase, hasLyingSnow: true} : phrase,
     today,

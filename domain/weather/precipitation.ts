@@ -6,7 +6,7 @@ import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
 import type {Conditions, HourPoint, MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
 
 /** WeatherKit reports an intensity even for points that it expects to stay dry. */
-const MIN_LIKELY_CHANCE = 0.4;
+export const MIN_LIKELY_CHANCE = 0.4;
 /** The app shows a chance from this value, so no sentence may call such an hour dry. */
 export const MIN_POSSIBLE_CHANCE = 0.25;
 

@@ -31,7 +31,7 @@ export function CityRow({city, onSelect, ...accessibilityProps}: CityRowProps): 
   // The row has no room for an update time, so it omits conditions that no longer apply.
   const weather = useWeather(city);
   const forecast = weather.forecast?.conditionsSource === 'outdated' ? null : weather.forecast;
-  const subtitle = forecast ? `${formatTime(forecast.localTime)} · ${formatCondition(forecast.conditionCode, forecast.phrase.time === 'day')}` : city.place.countryName;
+  const subtitle = forecast ? `${formatTime(forecast.localTime)} · ${formatCondition(forecast.conditionCode, forecast.isDaylight)}` : city.place.countryName;
   const temperature = forecast && formatTemperature(forecast.temp);
 
   return (

@@ -1,9 +1,20 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
+import {Path, Svg} from 'react-native-svg';
 
-import {Icon} from '@veduta/app/components/core';
-import {ConditionOutline} from '@veduta/app/components/weather/ConditionOutline';
 import {ICON_SIZES, useTheme} from '@veduta/app/theme';
-import {CONDITION_ICON_COLORS, getConditionIconName} from '@veduta/app/weather/conditionIcons';
+import {ICON_STROKE_WIDTH, WEATHER_ICON_LAYERS, type WeatherIconName} from '@veduta/app/weather/conditionIconLayers';
+import {getConditionIconName} from '@veduta/app/weather/conditionIcons';
+
+export const WeatherIcon = memo(function WeatherIcon({name, size = ICON_SIZES.regular}: {name: WeatherIconName; size?: number}): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={{flexShrink: 0}} aria-hidden>
+      {WEATHER_ICON_LAYERS[name].map(({path, fill, stroke}) => (
+        <Path key={path} d={path} fill={colors[fill]} stroke={colors[stroke]} strokeWidth={ICON_STROKE_WIDTH} strokeLinecap="round" strokeLinejoin="round" />
+      ))}
+    </Svg>
+  );
+});
 
 interface ConditionIconProps {
   conditionCode: string;
@@ -11,14 +22,6 @@ interface ConditionIconProps {
   size?: number;
 }
 
-export function ConditionIcon({conditionCode, isDaylight, size = ICON_SIZES.regular}: ConditionIconProps): ReactElement {
-  const {colors} = useTheme();
-  const name = getConditionIconName(conditionCode, isDaylight);
-  const color = CONDITION_ICON_COLORS[name];
-
-  // Ionicons lacks these three.
-  if (name === 'fog' || name === 'haze' || name === 'wind') {
-    return <ConditionOutline name={name} size={size} color={colors[color]} />;
-  }
-  return <Icon name={`${name}-outline`} color={color} size={size} />;
+export function ConditionIcon({conditionCode, isDaylight, size}: ConditionIconProps): ReactElement {
+  return <WeatherIcon name={getConditionIconName(conditionCode, isDaylight)} size={size} />;
 }

@@ -35,7 +35,7 @@ export function CurrentConditions({forecast, overlay, scrollOffset}: CurrentCond
       <Row accessible wrap paddingX={20} paddingTop={2} style={{columnGap: 10}}>
         <HeroText color={color}>{formatTemperature(forecast.temp)}</HeroText>
         <Box flex={1} style={{minWidth: MIN_DETAILS_WIDTH}}>
-          <HeadingText color={color}>{formatCondition(forecast.conditionCode, forecast.phrase.time === 'day')}</HeadingText>
+          <HeadingText color={color}>{formatCondition(forecast.conditionCode, forecast.isDaylight)}</HeadingText>
           <BodyText color={color} weight="bold">
             {intl.formatMessage(
               {defaultMessage: 'Feels like {temperature}', description: 'The apparent temperature; about 16 characters fit'},
@@ -64,7 +64,7 @@ export function CollapsedConditions({forecast, overlay, scrollOffset}: CurrentCo
       {/* A condition that does not fit wraps onto a second line, which is clipped. */}
       <Row wrap justify="center" height={TEXT_STYLES.heading.lineHeight} overflow="hidden" style={{columnGap: 5}}>
         <HeadingText {...textProps}>{formatTemperature(forecast.temp)}</HeadingText>
-        <HeadingText {...textProps}>{formatCondition(forecast.conditionCode, forecast.phrase.time === 'day')}</HeadingText>
+        <HeadingText {...textProps}>{formatCondition(forecast.conditionCode, forecast.isDaylight)}</HeadingText>
       </Row>
     </Animated.View>
   );

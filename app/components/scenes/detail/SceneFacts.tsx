@@ -10,6 +10,7 @@ import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {formatSceneCount, formatStyleAndQuality, formatTimeMade, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {getWeatherTime, type SavedScene} from '@veduta/app/scenes/schemas';
+import {hasDaylight} from '@veduta/domain/weather/derivePhrase';
 
 interface SceneFactsProps {
   scene: SavedScene;
@@ -49,7 +50,7 @@ export function SceneFacts({scene}: SceneFactsProps): ReactElement {
         <TitleText role="heading" flex={1}>
           {scene.place.name}
         </TitleText>
-        <ConditionIcon conditionCode={weather.conditionCode} isDaylight={weather.phrase.time !== 'night'} size={28} />
+        <ConditionIcon conditionCode={weather.conditionCode} isDaylight={hasDaylight(weather.phrase)} size={28} />
         <TitleText>{formatTemperature(weather.temp)}</TitleText>
       </Row>
       <Row wrap justify="space-between" style={{columnGap: 8}}>
