@@ -22,6 +22,8 @@ const APP_LAYERS = [
   'runtime',
   'widgets',
   'notifications',
+  'creation',
+  'previews',
   'credits',
   'scenes',
   'weather',

@@ -3,7 +3,7 @@ import {z} from 'zod';
 
 import {hasErrorCode, RequestError, toRequestError} from '@veduta/app/network/requestError';
 import type {Services} from '@veduta/app/services/services';
-import {deviceCredentialsSchema, type DeviceCredentials} from '@veduta/domain/device';
+import {type DeviceCredentials, deviceCredentialsSchema} from '@veduta/domain/device';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -15,6 +15,8 @@ export interface ApiRequest<Response> {
   path: string;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
+  /** Defaults to JSON. */
+  responseType?: 'arraybuffer';
   /** Parses the response body. Pass `z.unknown()` to ignore it. */
   schema: z.ZodType<Response>;
   signal?: AbortSignal;
@@ -35,9 +37,9 @@ export function createApiClient({apiUrl, network, secrets}: Pick<Services, 'apiU
   let reregistrationPromise: Promise<unknown> | null = null;
 
   async function sendWithToken<Response>(request: ApiRequest<Response>, token: string | null): Promise<Response> {
-    const {method = 'GET', path, query, body, schema, signal, timeoutMs = DEFAULT_TIMEOUT_MS} = request;
+    const {method = 'GET', path, query, body, responseType, schema, signal, timeoutMs = DEFAULT_TIMEOUT_MS} = request;
     const headers = token === null ? {} : {Authorization: `Bearer ${token}`};
-    const response = await http.request<unknown>({method, url: path, params: query, data: body, headers, signal, timeout: timeoutMs}).catch((error: unknown) => {
+    const response = await http.request<unknown>({method, url: path, params: query, data: body, headers, responseType, signal, timeout: timeoutMs}).catch((error: unknown) => {
       throw toRequestError(error);
     });
     const parsed = schema.safeParse(response.data);

@@ -3,13 +3,14 @@ import {updateSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
 import type {DeletionScope} from '@veduta/app/scenes/deletion';
 
 /**
- * "Delete all my data": removes scenes, cities, preferences, widget content and notifications from the phone.
+ * "Delete all my data": removes scenes, previews, cities, preferences, widget content and notifications from the phone.
  * It does not wait for the server, which a sync tells to apply `scope`. The device token stays.
  */
-export async function deleteAllData({notifications, queryClient, scenes, services, storage, widgets}: Runtime, scope: DeletionScope): Promise<void> {
+export async function deleteAllData({notifications, previews, queryClient, scenes, services, storage, widgets}: Runtime, scope: DeletionScope): Promise<void> {
   await scenes.deleteAllScenes(scope);
   await queryClient.cancelQueries();
   await storage.clearUserData();
+  await previews.deleteAllPreviews();
   void queryClient.resetQueries();
   await updateSystemSurfaces({notifications, widgets});
   await Promise.all([services.notificationCenter.dismissShownNotifications(), services.mediaExporter.deleteTemporaryFiles()]);

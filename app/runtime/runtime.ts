@@ -9,6 +9,7 @@ import {type ApiClient, createApiClient} from '@veduta/app/network/apiClient';
 import {createQueryClient} from '@veduta/app/network/queryClient';
 import {createNotifications, type Notifications} from '@veduta/app/notifications/notifications';
 import type {Push, PushDependencies} from '@veduta/app/notifications/push';
+import {openPreviewStore, type PreviewStore} from '@veduta/app/previews/previewStore';
 import {createToasts, type Toasts} from '@veduta/app/runtime/toasts';
 import {openSceneLibrary, type SceneLibrary} from '@veduta/app/scenes/library';
 import type {Services} from '@veduta/app/services/services';
@@ -39,6 +40,7 @@ export interface Runtime {
   weather: WeatherStore;
   scenes: SceneLibrary;
   credits: CreditsCache;
+  previews: PreviewStore;
   notifications: Notifications;
   widgets: Widgets;
 }
@@ -58,12 +60,13 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   const weather = await openWeatherStore({api, cities, clock, logger, preferences, storage});
   const credits = await openCreditsCache({api, logger, queryClient, storage});
   const scenes = await openSceneLibrary({api, clock, files, logger, storage, onCreditsChanged: () => void credits.refreshCredits()});
+  const previews = await openPreviewStore({api, cities, clock, files, logger});
 
   const push = services.createPush({api, cities, clock, locale, notificationCenter, weather});
   const notifications = createNotifications({cities, clock, locale, logger, notificationCenter, preferences, push, scenes, storage, weather});
-  const widgets = createWidgets(services.widgetHost, {cities, clock, locale, logger, preferences, scenes, weather});
+  const widgets = createWidgets(services.widgetHost, {cities, clock, locale, logger, preferences, previews, scenes, weather});
 
-  return {services, api, queryClient, storage, preferences, locale, toasts: createToasts(), cities, currentLocation, weather, scenes, credits, notifications, widgets};
+  return {services, api, queryClient, storage, preferences, locale, toasts: createToasts(), cities, currentLocation, weather, scenes, credits, previews, notifications, widgets};
 }
 
 /** Returns a function that shares one runtime between the screens and the background tasks. After a failure, the next call loads again. */

@@ -15,12 +15,13 @@ export function watchSystemSurfaces({
   cities,
   notifications,
   preferences,
+  previews,
   scenes,
   weather,
   widgets,
-}: SystemSurfaces & Pick<Runtime, 'cities' | 'preferences' | 'scenes' | 'weather'>): () => void {
+}: SystemSurfaces & Pick<Runtime, 'cities' | 'preferences' | 'previews' | 'scenes' | 'weather'>): () => void {
   const startUpdate = () => void updateSystemSurfaces({notifications, widgets});
-  const unsubscribeCallbacks = [cities, preferences, scenes.records, weather.snapshots].map(store => store.subscribe(startUpdate));
+  const unsubscribeCallbacks = [cities, preferences, previews, scenes.records, weather.snapshots].map(store => store.subscribe(startUpdate));
   unsubscribeCallbacks.push(focusManager.subscribe(isFocused => isFocused && startUpdate()));
   startUpdate();
   return () => unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());

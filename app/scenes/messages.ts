@@ -69,3 +69,12 @@ export const CANCEL_MESSAGES = defineMessages<Record<Exclude<CancelOutcome, 'fai
     description: 'Toast when the server did not answer a cancellation',
   },
 });
+
+export const VIEW_NAMES = defineMessages({
+  town: {defaultMessage: 'Town', description: 'View of a scene: the whole town'},
+  street: {defaultMessage: 'Street', description: 'View of a scene: a street at eye level'},
+  skyline: {defaultMessage: 'Skyline', description: 'View of a scene: the town across its water'},
+  closeUp: {defaultMessage: 'Close-up', description: 'View of a scene: one landmark; about 11 characters fit'},
+  globe: {defaultMessage: 'Globe', description: 'View of a scene: the town in a glass globe; about 11 characters fit'},
+  aerial: {defaultMessage: 'Aerial', description: 'View of a scene: the city from the air; about 11 characters fit'},
+});

@@ -50,6 +50,7 @@ export const sceneJobSchema = sceneSummarySchema.extend({
    */
   status: z.enum(['sending', 'unconfirmed', 'queued', 'running', 'failed', 'undelivered']),
   costCredits: shape.costCredits,
+  expectedWaitSeconds: shape.expectedWaitSeconds.optional(),
   /** What the user chose for a recap, so that Try again can restore it. */
   recapForm: recapFormSchema.optional(),
 });

@@ -19,6 +19,8 @@ export interface FileStore {
   readText(path: FilePath): Promise<string>;
   /** Atomic: `path` holds either its previous content or all of `text`, even if the app is killed. */
   writeText(path: FilePath, text: string): Promise<void>;
+  /** Atomic, like `writeText`. */
+  writeBytes(path: FilePath, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Atomic, like `writeText`. Rejects on an HTTP error status, and when `signal` aborts. */
   downloadFile(url: string, path: FilePath, options?: DownloadOptions): Promise<void>;
   /** Replaces a file at `destination`. Rejects when `source` is missing. */

@@ -20,6 +20,10 @@ export class MemoryFileStore implements FileStore {
     this.contents.set(path, text);
   }
 
+  async writeBytes(path: string, bytes: Uint8Array) {
+    this.contents.set(path, bytes.join());
+  }
+
   async downloadFile(url: string, path: string) {
     this.contents.set(path, url);
   }

@@ -2,6 +2,7 @@ import type {City} from '@veduta/app/cities/city';
 import type {CityStore} from '@veduta/app/cities/cityStore';
 import {getWidgetCity} from '@veduta/app/cities/widgetCity';
 import type {Locale} from '@veduta/app/lang/locale';
+import type {PreviewStore} from '@veduta/app/previews/previewStore';
 import type {SceneLibrary} from '@veduta/app/scenes/library';
 import {findLatestScene} from '@veduta/app/scenes/rules/gallery';
 import type {Services} from '@veduta/app/services/services';
@@ -21,6 +22,7 @@ export interface WidgetSources extends Pick<Services, 'clock' | 'logger'> {
   cities: CityStore;
   locale: Locale;
   preferences: PreferenceStore;
+  previews: PreviewStore;
   scenes: SceneLibrary;
   weather: WeatherStore;
 }

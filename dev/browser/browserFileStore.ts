@@ -52,6 +52,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     listFileNames: directory => Promise.resolve(listPaths(directory).map(path => path.slice(directory.length + 1))),
     readText: async path => getBlob(path).text(),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
+    writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
     async downloadFile(url, path, {signal, onProgress} = {}) {
       const response = await axios.get<Blob>(url, {responseType: 'blob', signal, onDownloadProgress: onProgress});
       await writeBlob(path, response.data);

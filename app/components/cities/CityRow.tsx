@@ -2,17 +2,14 @@ import {type ReactElement, useCallback} from 'react';
 
 import type {City} from '@veduta/app/cities/city';
 import {Box, Icon, Row, Touchable, type TouchableProps} from '@veduta/app/components/core';
-import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
-import {TownThumbnail} from '@veduta/app/components/town/TownThumbnail';
+import {CityThumbnail} from '@veduta/app/components/town/CityThumbnail';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {useLatestScene} from '@veduta/app/hooks/useScenes';
 import {useWeather} from '@veduta/app/hooks/useWeather';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
-import {FALLBACK_PHRASE} from '@veduta/app/theme/skyThemes';
 
 const THUMBNAIL_SIZE = 64;
 
@@ -24,7 +21,6 @@ export interface CityRowProps extends Pick<TouchableProps, 'accessibilityActions
 export function CityRow({city, onSelect, ...accessibilityProps}: CityRowProps): ReactElement {
   const {formatTemperature, formatTime} = useFormatter();
   const {formatCondition} = useWeatherFormat();
-  const scene = useLatestScene(city.place.id);
   const isSelected = useSelectedCity()?.id === city.id;
   const selectCity = useCallback(() => onSelect(city.id), [city.id, onSelect]);
 
@@ -42,7 +38,7 @@ export function CityRow({city, onSelect, ...accessibilityProps}: CityRowProps): 
         onPress={selectCity}
         {...accessibilityProps}>
         <Row gap={12} paddingX={GUTTER} paddingY={8}>
-          {scene ? <SceneThumbnail scene={scene} size={THUMBNAIL_SIZE} /> : <TownThumbnail phrase={forecast?.phrase ?? FALLBACK_PHRASE} size={THUMBNAIL_SIZE} />}
+          <CityThumbnail city={city} size={THUMBNAIL_SIZE} />
           <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
             <Box flex={1}>
               <Row gap={4}>

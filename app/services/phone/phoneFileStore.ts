@@ -1,8 +1,9 @@
-/* eslint-disable @typescript-eslint/require-await -- `async` turns the errors of expo-file-system's synchronous calls into rejections. */
 import {randomUUID} from 'expo-crypto';
 import {Directory, File, Paths} from 'expo-file-system';
 
 import type {FilePath, FileStore} from '@veduta/app/services/fileStore';
+
+/* eslint-disable @typescript-eslint/require-await -- `async` turns the errors of expo-file-system's synchronous calls into rejections. */
 
 /** The native move deletes its destination first, so a replaced file is kept under this suffix until the move has ended. */
 const BACKUP_SUFFIX = '.replaced';
@@ -59,6 +60,7 @@ export const phoneFileStore: FileStore = {
   },
   readText: async path => openFile(path).text(),
   writeText: (path, text) => writeViaTemporaryFile(path, file => file.write(text)),
+  writeBytes: (path, bytes) => writeViaTemporaryFile(path, file => file.write(bytes)),
   downloadFile: (url, path, options) => writeViaTemporaryFile(path, file => File.downloadFileAsync(url, file, options)),
   moveFile: async (source, destination) => replaceFile(destination, openFile(source).uri),
   async deleteFile(path) {
