@@ -12,7 +12,7 @@ export interface ViewPlan {
   isSuitable?: (town: Town) => boolean;
 }
 
-export interface Variation<Plan, Framing> {
+interface Variation<Plan, Framing> {
   plan: Plan;
   /** Mirrors the plan and its light. */
   side: Side;

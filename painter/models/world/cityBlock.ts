@@ -14,7 +14,7 @@ const STREET_LIGHT: Surface = {color: 0xffd8a8, material: 'lamp', emission: 0.8}
 const MAX_WALL_NORMAL = 0.15;
 const MIN_FLAT_ROOF_NORMAL = 0.98;
 
-export interface CityBlockOptions {
+interface CityBlockOptions {
   kit: HouseKitId;
   width: number;
   depth: number;

@@ -1,6 +1,6 @@
 import {Builder, DETAIL_LEVELS, getAreaNormal, getCentroid, getLength, MATERIALS, type Mesh, type Model, type Point3, type Surface} from '@veduta/painter/models/kit';
 
-export interface DominantFace {
+interface DominantFace {
   surface: Surface;
   /** Of its unit normal. */
   normalY: number;

@@ -32,7 +32,7 @@ const CROWN_PROPORTIONS: Partial<Record<TreeSpecies, Point2>> = {
 };
 const ROUND_CROWN: Point2 = [1.08, 0.76];
 
-export interface GroveOptions {
+interface GroveOptions {
   species: TreeSpecies;
   foliage: FoliageState;
   /** Of one crown. */

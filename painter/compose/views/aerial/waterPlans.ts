@@ -46,7 +46,8 @@ export const riverIsland: AerialPlan = {
 
 export const riverLoop: AerialPlan = {
   id: 'riverLoop',
-  isSuitable: hasRiver,
+  // A landmark bridge finds room only at the frame's edge, so a town with better plans skips this one.
+  isSuitable: town => hasRiver(town) && !(hasLandmarkBridge(town) && hasOpenWater(town)),
   slots: listPoints([-8, 325], [80, 470], [-84, 500]),
   channels: [listPoints([-400, 380, 1], [-130, 300, 1], [-50, 238, 1], [14, 228, 1], [60, 285, 1], [62, 380, 1], [26, 480, 1], [70, 640, 1.3], [300, 860, 1.8], [900, 1200, 2])],
   coast: DISTANT_COAST,

@@ -13,7 +13,7 @@ import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilde
 import {clamp, type Point2, smoothCurve} from '@veduta/painter/models/kit';
 
 /** The ground before a landmark, beyond any water at its foot. Its frame's +z points to the camera, and it leaves the picture at `depth`. */
-export type Forecourt = Required<Pick<Footprint, 'x' | 'z' | 'yaw' | 'depth'>>;
+type Forecourt = Required<Pick<Footprint, 'x' | 'z' | 'yaw' | 'depth'>>;
 
 export interface CloseUpPlan extends ViewPlan {
   /** Fractions of the picture's height. */

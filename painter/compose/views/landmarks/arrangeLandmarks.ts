@@ -14,12 +14,12 @@ import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
 import type {ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
 /** Where a plan would like a landmark, and its largest size in view units. */
-export interface LandmarkSlot {
+interface LandmarkSlot {
   point: Point2;
   size: Size;
 }
 
-export interface Arrangement {
+interface Arrangement {
   projection: ViewProjection;
   geography: Geography;
   /** The points at which a landmark may stand. */

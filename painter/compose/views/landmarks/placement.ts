@@ -33,7 +33,7 @@ export interface SizedLandmark extends LandmarkInstance {
 }
 
 /** `point` is the center of the footprint. */
-export interface LandmarkPose {
+interface LandmarkPose {
   point: Point2;
   y: number;
   yaw: number;

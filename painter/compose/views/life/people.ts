@@ -14,7 +14,7 @@ import {DRAPE_LIFT} from '@veduta/painter/models/world/strips';
 /** Below this magnification a person is a speck. */
 const MIN_PERSON_MAGNIFICATION = 0.65;
 /** Above this magnification a person or a vehicle would dominate the picture. */
-export const MAX_FIGURE_MAGNIFICATION = 11;
+const MAX_FIGURE_MAGNIFICATION = 11;
 /** From the distance, people are enlarged so that they still show. Each row is a magnification and a scale. */
 const PERSON_SCALES = listPoints([1.5, 1], [3, 0.82]);
 /** How far a walker of scale 1 gets in one loop. */

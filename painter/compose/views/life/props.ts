@@ -16,7 +16,7 @@ const MIN_UNIQUE_MAGNIFICATION = 4;
 /** Their seeds change nothing. */
 const UNIFORM_PROPS: readonly PropId[] = ['streetLamp', 'bench'];
 
-export type PropPose = Partial<Pick<Instance, 'y' | 'yaw' | 'scale'>>;
+type PropPose = Partial<Pick<Instance, 'y' | 'yaw' | 'scale'>>;
 
 export function addProp(builder: WorldBuilder, id: PropId, point: Point2, {y = builder.getHeight(...point) + LIFTS.plaza, yaw, scale = 1}: PropPose = {}): void {
   const {length, height} = measureProp(id);

@@ -34,13 +34,13 @@ const MAX_RIVAL_FRACTION = 0.66;
 const TOWER_STOREY_STEP = 2;
 
 /** The business district of a town that has towers. Their height and number fall off from its center. */
-export interface Downtown {
+interface Downtown {
   center: Point2;
   radii: Point2;
   storeys: number;
 }
 
-export interface Districts extends StreetGrid {
+interface Districts extends StreetGrid {
   downtown: Downtown;
   /** The camera is high enough to look into side streets. */
   showsStreets: boolean;

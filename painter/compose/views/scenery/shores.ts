@@ -16,14 +16,14 @@ const ROAD_WIDTH = 4.6;
 const MIN_LIT_QUAY_MAGNIFICATION = 0.65;
 const MIN_SHORE_MAGNIFICATION = 0.2;
 
-export interface ShoreOptions {
+interface ShoreOptions {
   treeProbability: number;
   /** Only the shore that passes it gets a road and houses. */
   isBuiltUp?: (point: Point2) => boolean;
 }
 
 /** The place alone decides, so that a town keeps its beach from picture to picture. */
-export function hasBeach({brief, town}: Pick<ViewInput, 'brief' | 'town'>): boolean {
+function hasBeach({brief, town}: Pick<ViewInput, 'brief' | 'town'>): boolean {
   return town.terrain.coast && new Random(hashSeed(brief.place.id, 'beach')).nextBoolean(town.beachProbability);
 }
 

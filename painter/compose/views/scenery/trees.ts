@@ -16,7 +16,7 @@ const PLAIN_CROWNS = {start: 1.55, maxMagnification: 1};
 /** The fraction of a crown's radius that other objects keep clear of. */
 const CLEARANCE_FRACTION = 0.5;
 
-export interface TreePlanting {
+interface TreePlanting {
   radius?: number;
   species?: TreeSpecies;
   /** Replaces the usual clearance, for a crown that overhangs a road or a roof. */

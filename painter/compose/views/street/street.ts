@@ -3,7 +3,7 @@ import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilde
 import {clamp, getSine, interpolate, type Point2, type Range, sampleRange} from '@veduta/painter/models/kit';
 
 /** What lies between the two curbs. */
-export type StreetBed = 'road' | 'paving' | 'canal' | 'path';
+type StreetBed = 'road' | 'paving' | 'canal' | 'path';
 
 export interface StreetPlan extends ViewPlan {
   bed: StreetBed;

@@ -3,7 +3,7 @@ import type {Town} from '@veduta/painter/compose/town/town';
 import type {Range} from '@veduta/painter/models/kit';
 
 /** How a neighborhood's character dresses any street plan. */
-export interface Streetscape {
+interface Streetscape {
   /** Added to the usual number of storeys. */
   extraStoreys: number;
   shopProbability: number;

@@ -1,4 +1,3 @@
-import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getModelName, listSlabsAt} from '@veduta/painter/compose/testing/groundFaults';
 import {type DepthImage, drawTriangle, PIXELS_PER_ROW} from '@veduta/painter/compose/testing/landmarkVisibility';
@@ -66,7 +65,7 @@ export function measureViewLandmarks(layout: Layout): VisibleLandmark[] {
   });
 }
 
-export function isInWater({ground}: Layout, point: Point2): boolean {
+function isInWater({ground}: Layout, point: Point2): boolean {
   const slabs = listSlabsAt(ground.slabs, point);
   return slabs.length > 0 && slabs.every(({surface}) => surface.material === 'water');
 }

@@ -6,7 +6,7 @@ const MIN_STEP = 0.5;
 /** A bank has dry land at least this far behind the waterline. */
 const MIN_BANK_DEPTH = 10;
 
-export interface Crossing {
+interface Crossing {
   /** Midway between the banks. */
   point: Point2;
   yaw: number;

@@ -19,7 +19,7 @@ const WATER_OVERLAP = 1.5;
 
 export type StagedView = StagedScene & Pick<Layout, 'camera' | 'crops' | 'surroundings'> & {world: World};
 
-export interface Finish {
+interface Finish {
   planId: string;
   optics: Optics;
   sky: Sky;

@@ -1,7 +1,7 @@
 import {findRuns, getHeading, getTangent, type Polyline, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import {createCircle, movePolygon, type Point2} from '@veduta/painter/models/kit';
 
-export interface LineStation {
+interface LineStation {
   point: Point2;
   /** The yaw that turns a model's +x along the line, and its front to the line's right. */
   heading: number;
