@@ -1,6 +1,7 @@
 import type {Brief} from '@veduta/domain/brief';
 import {createProjection} from '@veduta/painter/compose/geometry/projection';
 import {addHouses} from '@veduta/painter/compose/houses/addHouses';
+import type {House} from '@veduta/painter/compose/houses/packHouses';
 import {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {addBoats} from '@veduta/painter/compose/life/boats';
 import {addPedestrians} from '@veduta/painter/compose/life/people';
@@ -13,6 +14,7 @@ import {addLighthouse, populateWaterside} from '@veduta/painter/compose/life/wat
 import {addWindFarm} from '@veduta/painter/compose/plots/farmland';
 import {PlotFinder} from '@veduta/painter/compose/plots/findPlot';
 import {addLandmarks, addParks, populateLandmarkGrounds} from '@veduta/painter/compose/plots/landmarkGrounds';
+import {addRunway, populateOpenLand} from '@veduta/painter/compose/plots/openLand';
 import {addEventSquare, addPocketParks, fillPlots} from '@veduta/painter/compose/plots/plotUses';
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
@@ -50,6 +52,15 @@ function createLayoutBuilder({brief, town, camera, random}: StagingInput): Layou
   return new LayoutBuilder(town, site, topography, createStreetNetwork(site, topography, town, projection, random), projection, random);
 }
 
+/** Adds the squares and houses of a town, and returns the houses. */
+function addSettlement(builder: LayoutBuilder, plotFinder: PlotFinder): House[] {
+  addWindFarm(builder);
+  addGroundDecorations(builder);
+  addEventSquare(builder, plotFinder);
+  addPocketParks(builder, plotFinder);
+  return addHouses(builder);
+}
+
 /** Composes a town on a square of land. Each step takes ground from what the earlier ones left, so the order is one of importance. */
 export function composeDiorama(input: StagingInput): StagedScene {
   const builder = createLayoutBuilder(input);
@@ -62,14 +73,12 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addTownWall(builder);
   addLighthouse(builder);
   addParks(builder);
-  addWindFarm(builder);
-  addGroundDecorations(builder);
-  addEventSquare(builder, plotFinder);
-  addPocketParks(builder, plotFinder);
-  const houses = addHouses(builder);
+  addRunway(builder);
+  const houses = input.town.isSettled ? addSettlement(builder, plotFinder) : [];
   const isVisible = createVisibilityTest(builder, houses);
   addTraffic(builder, isVisible);
-  fillPlots(builder, plotFinder);
+  if (input.town.isSettled) fillPlots(builder, plotFinder);
+  else populateOpenLand(builder);
 
   populateLandmarkGrounds(builder);
   populateWaterside(builder);

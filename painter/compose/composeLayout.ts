@@ -11,6 +11,7 @@ import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
 import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
+import {applyPlaceKind} from '@veduta/painter/compose/town/destinations';
 import {describeTown} from '@veduta/painter/compose/town/town';
 import {composeView} from '@veduta/painter/compose/views/composeView';
 import {WINDS} from '@veduta/painter/compose/weather';
@@ -61,7 +62,8 @@ function getStaging({style, view}: Brief, offset: Camera): Pick<Layout, 'staging
 }
 
 /** Composes the picture that a brief asks for. The same brief gives the same layout, exactly as it reads back from JSON. */
-export function composeLayout(brief: Brief): Layout {
+export function composeLayout(requestedBrief: Brief): Layout {
+  const brief = applyPlaceKind(requestedBrief);
   const {phrase, place, neighborhood, seed} = brief;
   const town = describeTown(brief);
   const staging = getStaging(brief, town.viewpoint.cameraOffset);

@@ -7,6 +7,7 @@ import {getHeightLimit} from '@veduta/painter/compose/sites/sightLines';
 import {HALF_ROAD_WIDTH} from '@veduta/painter/compose/streets/clipStreet';
 import type {StreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
 import type {Topography} from '@veduta/painter/compose/terrain/topography';
+import {allowsModel} from '@veduta/painter/compose/town/destinations';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
@@ -92,7 +93,7 @@ export class LayoutBuilder {
 
   /** Adds an object without checking or claiming its ground. */
   addObject(model: ModelReference, {x, z, y = this.topography.getLevel(x, z), yaw = 0, scale = 1, seed = this.nextObjectSeed()}: ObjectPose): void {
-    this.objects.push({model, seed, x, y, z, yaw, scale});
+    if (allowsModel(this.town, model)) this.objects.push({model, seed, x, y, z, yaw, scale});
   }
 
   addStructure(id: StructureId, footprint: Footprint, {height = 0, color = this.town.palette.trim, y}: {height?: number; color?: Color; y?: number} = {}): void {

@@ -1,9 +1,9 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {traceLines} from '@veduta/painter/compose/geometry/contours';
 import {createDisc, getGradient, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {findRuns, getHeading, type Polyline, resamplePolyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {countCopies, MoverSchedule} from '@veduta/painter/compose/life/moverSchedule';
 import {addCircuit} from '@veduta/painter/compose/life/people';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
@@ -27,7 +27,7 @@ const OFFSHORE_DISTANCES = [17, 11, 6];
 function listFleet({town, site}: LayoutBuilder): PropId[] {
   const {typicalBoats} = town.transport;
   const isCity = town.size === 'city';
-  if (site.plan.waterType === 'pond') return ['rowingBoat'];
+  if (site.plan.waterType === 'pond' || town.kind === 'park') return ['rowingBoat'];
   if (site.plan.waterType !== 'open' && !(town.terrain.coast && site.plan.crossings.length > 0)) {
     return town.size !== 'village' ? [...typicalBoats, 'tourBoat', 'fishingBoat', 'barge'] : [...typicalBoats, 'rowingBoat', 'fishingBoat'];
   }

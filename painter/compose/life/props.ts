@@ -2,6 +2,7 @@ import type {BoundingCylinder, LayoutBuilder} from '@veduta/painter/compose/layo
 import {type FixtureId, FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import type {Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
+import {AIRLINER_SIZE} from '@veduta/painter/models/parts';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export type FurnishingId = PropId | FixtureId;
@@ -40,6 +41,15 @@ const BULKS: Partial<Record<FurnishingId, BoundingCylinder>> = {
   neonSign: {radius: 0.6, height: 5},
   blanket: {radius: 1.2, height: 0},
   boulders: {radius: 1.5, height: 0},
+  cabin: {radius: 3.8, height: 4.6},
+  campsite: {radius: 2.6, height: 1.8},
+  deer: {radius: 1.1, height: 0},
+  bear: {radius: 1.4, height: 0},
+  elephant: {radius: 2.6, height: 3},
+  giraffe: {radius: 2.1, height: 5},
+  airliner: AIRLINER_SIZE,
+  hangar: {radius: 7.2, height: 5.8},
+  windsock: {radius: 1, height: 4},
 };
 
 export function getBulk(id: FurnishingId): BoundingCylinder {

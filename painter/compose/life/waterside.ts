@@ -1,7 +1,7 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {traceLines} from '@veduta/painter/compose/geometry/contours';
 import {createDisc, getGradient, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {getHeading} from '@veduta/painter/compose/geometry/polylines';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type FurnishingId, toModelReference, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import {getShoreHeight} from '@veduta/painter/models/ground/shore';
@@ -17,7 +17,7 @@ function getSeawardHeading({topography}: LayoutBuilder, point: Point2): number {
 /** Gives a seaside town a lighthouse, as far to one side of the picture as it fits. A listed city shows only its real landmarks. */
 export function addLighthouse(builder: LayoutBuilder): void {
   const {town, site, topography, projection, random} = builder;
-  if (!town.terrain.coast || town.isListed || site.plan.waterType !== 'open' || !random.nextBoolean(0.7)) return;
+  if (!town.terrain.coast || town.isListed || town.kind === 'island' || site.plan.waterType !== 'open' || !random.nextBoolean(0.7)) return;
   const getCost = (point: Point2): number => Math.abs(Math.abs(projection.getViewX(...point)) - 44) - 0.3 * projection.getGroundDepth(...point);
   const candidates = traceLines(topography.water, 4.4, 2).flat();
   candidates.sort((first, second) => getCost(first) - getCost(second)).some(point => tryAddFurnishing(builder, 'lighthouse', point, 0));
@@ -67,7 +67,7 @@ function populateBeach(builder: LayoutBuilder): void {
 /** Adds piers, and whatever belongs on a beach or a bank. */
 export function populateWaterside(builder: LayoutBuilder): void {
   const {waterType, shore} = builder.site.plan;
-  if (waterType === 'open') addPiers(builder);
+  if (waterType === 'open' && builder.town.isSettled) addPiers(builder);
   if (shore === 'beach') populateBeach(builder);
   if (shore === 'bank') lineShore(builder, ['reeds', 'reeds', 'boulders'], {setback: 0.4, spacing: 3.5, probability: 0.3});
 }

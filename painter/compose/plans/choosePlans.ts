@@ -1,5 +1,6 @@
 import {drawCanalBranch, drawCanalCrossing, drawCanalRings} from '@veduta/painter/compose/plans/canalPlans';
 import {drawBay, drawCove, drawEstuary, drawHarbour, drawHeadland, drawLake, drawPeninsula, drawSeafront} from '@veduta/painter/compose/plans/coastPlans';
+import {drawAirfield, drawSeaIsland} from '@veduta/painter/compose/plans/destinationPlans';
 import {drawGorge} from '@veduta/painter/compose/plans/gorgePlan';
 import {
   drawAvenue,
@@ -40,7 +41,7 @@ const CANAL_PLANS = [drawCanalCrossing, drawMeander, drawCanalRings, drawConflue
 const COAST_PLANS = [drawBay, drawSeafront, drawHarbour, drawPeninsula, drawCove, drawHeadland];
 const INLAND_PLANS = [drawTownSquare, drawWindingRoad, drawPark, drawRoundabout, drawMainStreet, drawGreen, drawCrossroads, drawAvenue, drawCrescent];
 
-const ISLAND_PLANS = [drawBay, drawSeafront, drawCove];
+const NATURAL_SHORE_PLANS = [drawBay, drawSeafront, drawCove];
 /** Beside mountains these would leave no land for houses, or cut the range in two. */
 const LOWLAND_PLANS = [drawPark, drawIsland, drawConfluence, drawDiagonalRiver];
 const HILL_TOWN_KITS = ['mediterranean', 'whitewashed', 'medina', 'ottoman', 'haussmann', 'centralEuropean', 'latinColonial', 'southAsian', 'chinese'];
@@ -55,13 +56,23 @@ function addRegionalPlans(commonPlans: readonly DrawPlan[], {country, terrain, h
   return plans;
 }
 
+function listWildernessPlans({terrain, biome}: Town): readonly DrawPlan[] {
+  if (terrain.coast || terrain.lake) return NATURAL_SHORE_PLANS;
+  if (terrain.river) return [drawMeander, drawBend, drawRiverside];
+  return biome === 'desert' ? [drawWindingRoad, drawCrossroads] : [drawWindingRoad, drawLake, drawCrossroads];
+}
+
 /** Lists the plans that suit a town's facts and the sites of its landmarks, in the order in which seeds cycle through them. */
 export function listPlans(town: Town): readonly DrawPlan[] {
   const {coast, lake, river} = town.terrain;
   const spanCount = town.landmarks.filter(({landmark}) => isBridge(landmark)).length;
+  if (town.kind === 'island') return [drawSeaIsland];
+  if (town.kind === 'airport') return [drawAirfield];
+  if (town.kind === 'park') return listWildernessPlans(town);
+  if (town.kind === 'resort' && coast) return NATURAL_SHORE_PLANS;
   if (hasRaisedBanks(town.landmarks)) return [drawGorge];
   if (spanCount > 0) return SPAN_PLANS[spanCount - 1];
-  if (hasIsland(town)) return ISLAND_PLANS;
+  if (hasIsland(town)) return NATURAL_SHORE_PLANS;
   if (town.hasCanals) return [...CANAL_PLANS, coast ? drawEstuary : drawBend];
   if (coast) return river ? [...COAST_PLANS, drawEstuary] : COAST_PLANS;
   if (lake) return [...COAST_PLANS, river ? drawEstuary : drawLake];

@@ -4,7 +4,7 @@ import {createLineAlongX, createLineAlongZ, createPlan, createRing, createWave, 
 import {LAND} from '@veduta/painter/models/ground/dimensions';
 import {clamp, listPoints, type Point2, type Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 
-function createBlobField(random: Random, [centerX, centerZ]: Point2, radius: number, irregularity: number): Field {
+export function createBlobField(random: Random, [centerX, centerZ]: Point2, radius: number, irregularity: number): Field {
   const [firstPhase, secondPhase] = [random.nextBetween(0, 6), random.nextBetween(0, 6)];
   return (x, z) => {
     const angle = Math.atan2(z - centerZ, x - centerX);

@@ -50,6 +50,7 @@ export interface Plan {
   wall: Polyline;
   /** A straight track across the land. */
   railway: Footprint | null;
+  runway: Footprint | null;
   /** How far a waterfront landmark may stand out in the water, on land that is added for it. */
   reclaimableWidth: number;
 }
@@ -78,6 +79,7 @@ export function createPlan(parts: Partial<Plan> & Pick<Plan, 'lots'>): Plan {
     parks: [],
     wall: [],
     railway: null,
+    runway: null,
     reclaimableWidth: 0,
     ...parts,
   };
@@ -120,6 +122,7 @@ function mapPlan(plan: Plan, mapPoint: (point: Point2) => Point2, mapField: (fie
     terraces: plan.terraces.map(mapField),
     parks: plan.parks.map(mapCenter),
     railway: plan.railway && mapCenter(plan.railway),
+    runway: plan.runway && mapCenter(plan.runway),
     wall: plan.wall.map(mapPoint),
   };
 }
@@ -137,6 +140,7 @@ export function mirrorPlan(plan: Plan): Plan {
     leadYaw: 90 - plan.leadYaw,
     crossings: mirrored.crossings.map(crossing => ({...crossing, yaw: 90 - crossing.yaw})),
     railway: mirrored.railway && {...mirrored.railway, yaw: 90 - (mirrored.railway.yaw ?? 0)},
+    runway: mirrored.runway && {...mirrored.runway, yaw: 90 - (mirrored.runway.yaw ?? 0)},
     parks: mirrored.parks.map(park => ({...park, width: park.depth, depth: park.width})),
   };
 }

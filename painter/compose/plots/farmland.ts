@@ -1,6 +1,6 @@
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type Footprint, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {divideArea, scatterIn, WHOLE_LAND} from '@veduta/painter/compose/geometry/scatter';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {type FurnishingId, tryAddFurnishing} from '@veduta/painter/compose/life/props';
 import {tryAddRotor} from '@veduta/painter/compose/life/rotors';
 import {tryPlantTree} from '@veduta/painter/compose/life/trees';
@@ -9,7 +9,7 @@ import type {Biome} from '@veduta/painter/compose/town/climate';
 import {findByCountry, includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
-import {type Point2} from '@veduta/painter/models/kit';
+import type {Point2} from '@veduta/painter/models/kit';
 import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 type FarmBuilding = 'barn' | 'windmill';
@@ -64,6 +64,7 @@ export function populateFarm(builder: LayoutBuilder, plot: Plot): void {
 }
 
 export function chooseLivestock({town, random}: Pick<LayoutBuilder, 'town' | 'random'>): FurnishingId {
+  if (town.wildlife.length > 0) return random.pickItem(town.wildlife);
   if (town.biome === 'desert') return town.houseKits[0] === 'medina' ? 'camel' : 'horse';
   return town.biome === 'tundra' ? 'sheep' : random.pickItem<FurnishingId>(['cow', 'cow', 'sheep', 'sheep', 'horse']);
 }

@@ -31,7 +31,7 @@ function addGarden(builder: LayoutBuilder, footprint: Footprint): Footprint {
 
 /** Lays the ground around a landmark, and returns its outline. */
 function addApron(builder: LayoutBuilder, {footprint, subject: {landmark}}: Placement): Footprint {
-  if (isBridge(landmark)) return footprint;
+  if (isBridge(landmark) || builder.town.kind === 'park') return footprint;
   if (landmark.site === 'hilltop' || landmark.site === 'backdrop') {
     const foot = growFootprint(footprint, 0.6);
     builder.lawns.addShape(foot);

@@ -1,5 +1,6 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
+import {getBulk, toModelReference} from '@veduta/painter/compose/life/props';
 import type {Row} from '@veduta/painter/compose/rows/rowPlans';
 import {type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -48,6 +49,8 @@ const MIN_TREE_RADIUS = 1.7;
 export const FOOTING_DEPTH = 0.3;
 /** Neighbouring houses alternate in depth by this much, so that one shades the other. */
 export const HOUSE_STAGGER = 2.5;
+const OUTDOOR_PROP_SCALE = 1.4;
+const OUTDOOR_PROP_PROBABILITY = 0.35;
 const MAX_HOUSE_SLOPE = 0.55;
 
 export function getMaxStoreys({size}: Town, {storeys}: HouseKit): number {
@@ -74,6 +77,17 @@ function fitHouse({town, random}: RowsBuilder, site: RowSite, left: number): Hou
   return {model, x: left + (width * scale) / 2, y, scale, width: (width + Math.min(kit.gap, 1.2)) * scale + 0.3};
 }
 
+/** A park or an airport has its props where a town has houses. */
+function fitOutdoorProp({town, random}: RowsBuilder, site: RowSite, left: number): HouseFilling | undefined {
+  const id = random.pickItem(town.outdoorProps);
+  const scale = site.scale * OUTDOOR_PROP_SCALE;
+  const width = 2 * getBulk(id).radius * scale;
+  const extent: Range = [left, left + width];
+  const y = Math.min(...sampleCrest(site.getHeight, extent, 3)) - FOOTING_DEPTH;
+  const hasRoom = site.canHoldHouse(extent) && extent[1] <= site.extent[1] && y + getBulk(id).height * scale < site.getCeiling(extent);
+  return hasRoom && random.nextBoolean(OUTDOOR_PROP_PROBABILITY) ? {model: toModelReference(id), x: left + width / 2, y, scale, width} : undefined;
+}
+
 function fitTree({town: {vegetation}, random}: RowsBuilder, site: RowSite, left: number): TreeFilling | undefined {
   const species = site.isPromenade && random.nextBoolean() ? vegetation.streetTree : random.pickItem(vegetation.trees);
   const fullRadius = random.nextBetween(2.6, 3.9) * site.scale;
@@ -89,10 +103,11 @@ function fitTree({town: {vegetation}, random}: RowsBuilder, site: RowSite, left:
 export function fillRow(builder: RowsBuilder, site: RowSite): void {
   const {town, random} = builder;
   const density = site.density * DENSITY_BY_SIZE[town.size] * ((town.character && DENSITY_BY_CHARACTER[town.character]) ?? 1);
+  const fitBuilding = town.isSettled ? fitHouse : fitOutdoorProp;
   const houses: HouseFilling[] = [];
   const trees: TreeFilling[] = [];
   for (let left = site.extent[0] + random.nextBetween(0, 4); left < site.extent[1];) {
-    const house = random.nextBoolean(density) ? fitHouse(builder, site, left) : undefined;
+    const house = random.nextBoolean(density) ? fitBuilding(builder, site, left) : undefined;
     const tree = !house && random.nextBoolean(0.55 * town.propDensity) ? fitTree(builder, site, left) : undefined;
     if (house) houses.push(house);
     if (tree) trees.push(tree);

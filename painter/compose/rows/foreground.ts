@@ -5,6 +5,7 @@ import {listSuitable} from '@veduta/painter/compose/rows/options';
 import {getCropPaper, getWallPaper, type LandPapers} from '@veduta/painter/compose/rows/paperColors';
 import {hasSite, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
 import {type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
 import {addOpenWater, addQuayWall, addWaves, hasWater, listWaveLevels} from '@veduta/painter/compose/rows/water';
@@ -93,6 +94,12 @@ const addHarbor: AddForeground = (builder, {level, landmarks}) => {
   addOpenWater(builder, level - (level > 0 ? 3 : 5), landmarks);
 };
 
+const addWildShore: AddForeground = (builder, {level, landmarks}) => {
+  builder.addSheet({...builder.getLandPaper(2), getHeight: () => level + 0.4, bottom: level - 14});
+  addHerd(builder, () => level - 5, 3);
+  addOpenWater(builder, level - 9, landmarks);
+};
+
 const addBeach: AddForeground = (builder, {level, landmarks}) => {
   const {town, random} = builder;
   const {sand} = town.palette;
@@ -137,6 +144,9 @@ const addSkatingPond: AddForeground = (builder, {level}) => {
 
 function listForegrounds(town: Town): AddForeground[] {
   const {terrain, size, hasCanals, character, transport} = town;
+  if (town.kind === 'airport') return [(builder, {level}): void => addRunwayRows(builder, level)];
+  if (town.kind === 'park') return hasWater(town) ? [addFields, addWildShore] : [addFields];
+  if (town.kind === 'island' || (town.kind === 'resort' && terrain.coast)) return [addBeach];
   if (town.landmarks.some(standsInWater) || hasSite(town, 'waterfront')) return [addHarbor];
   if (town.activity.event === 'skating' && !hasWater(town)) return [addSkatingPond];
   const allowsLand = !hasWater(town) || (character !== 'waterfront' && !transport.isCarFree && !terrain.coast);

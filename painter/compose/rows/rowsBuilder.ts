@@ -1,5 +1,6 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {chooseLandPapers, type LandPapers} from '@veduta/painter/compose/rows/paperColors';
+import {allowsModel} from '@veduta/painter/compose/town/destinations';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getCosine, interpolate, type Point3, type Random, type Range, sampleRange} from '@veduta/painter/models/kit';
 import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
@@ -96,7 +97,7 @@ export class RowsBuilder {
   }
 
   addObject(model: ModelReference, {x, y, z, yaw = 0, scale = 1}: RowPose): void {
-    this.objects.push({model, seed: this.random.nextSeed(), x, y, z, yaw, scale});
+    if (allowsModel(this.town, model)) this.objects.push({model, seed: this.random.nextSeed(), x, y, z, yaw, scale});
   }
 
   /** Adds a sheet in a row of its own, and returns its z. */

@@ -27,7 +27,7 @@ const HALF_WIDTH = 7 * SCALE;
 function chooseSideAttraction(town: Town): SideAttraction | undefined {
   // In a listed city, a Ferris wheel would be taken for a landmark.
   if (town.activity.event === 'fair' && !town.isListed) return SIDE_ATTRACTIONS.ferrisWheel;
-  const farmBuilding = town.size === 'city' ? undefined : findFarmBuilding(town);
+  const farmBuilding = town.size === 'city' || !town.isSettled ? undefined : findFarmBuilding(town);
   return farmBuilding && SIDE_ATTRACTIONS[farmBuilding];
 }
 

@@ -33,7 +33,8 @@ function isFrozen({terrain, activity, vegetation}: Town): boolean {
   return !terrain.coast && activity.isFreezing && vegetation.foliage === 'bare';
 }
 
-function listBoats({terrain, size, transport, activity}: Town): PropId[] {
+function listBoats({kind, terrain, size, transport, activity}: Town): PropId[] {
+  if (kind === 'park') return ['rowingBoat'];
   if (activity.event === 'regatta') return ['sailboat'];
   if (!terrain.coast && !terrain.lake) return [...transport.typicalBoats, size === 'village' ? 'rowingBoat' : 'tourBoat', 'fishingBoat'];
   return [...transport.typicalBoats, activity.isStormy ? 'fishingBoat' : 'sailboat', size === 'city' ? 'ferry' : 'fishingBoat'];

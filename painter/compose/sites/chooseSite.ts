@@ -55,7 +55,9 @@ function drawPlan(context: PlanContext, {variant, isMirrored}: PlanChoice): Plan
   const drawn = plans[variant % plans.length](context);
   // Where one landmark always leads, its position varies instead.
   const isOffCenter = context.subjects.length === 1 && !drawn.isLeadCentered && variant % 3 === 2;
-  const plan = isOffCenter ? {...drawn, lots: [mixPoints(drawn.lots[0], drawn.lots[1], 0.75)]} : drawn;
+  const lots = isOffCenter ? [mixPoints(drawn.lots[0], drawn.lots[1], 0.75)] : drawn.lots;
+  const hasWildShore = !context.town.isSettled && drawn.waterType !== 'none' && drawn.shore === 'quay';
+  const plan: Plan = {...drawn, lots, shore: hasWildShore ? 'bank' : drawn.shore};
   return isMirrored ? mirrorPlan(plan) : plan;
 }
 

@@ -1,3 +1,4 @@
+import type {DestinationKind} from '@veduta/domain/place';
 import {measureSilhouette, type Silhouette} from '@veduta/painter/compose/sites/silhouette';
 import {countTerraces, TERRACE_HEIGHT} from '@veduta/painter/compose/terrain/terraces';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
@@ -48,10 +49,15 @@ const MODEST_LEADING_LANDMARK: SizeLimits = {height: 78, area: 1150, length: 42,
 const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 76, area: 1050, length: 43, scale: 1.35};
 const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 440, length: 25, scale: 1};
-const LEADING_CENTREPIECES: Record<TownSize, SizeLimits> = {
+const LEADING_CENTREPIECES: Record<TownSize | DestinationKind, SizeLimits> = {
   village: {height: 38, area: 700, length: 29, scale: 1.3},
   town: {height: 42, area: 820, length: 32, scale: 1.4},
   city: {height: 46, area: 880, length: 35, scale: 1.4},
+  region: {height: 34, area: 560, length: 26, scale: 1.2},
+  island: {height: 34, area: 300, length: 20, scale: 1.15},
+  park: {height: 38, area: 700, length: 29, scale: 1.3},
+  resort: {height: 46, area: 1200, length: 42, scale: 1.4},
+  airport: {height: 46, area: 1900, length: 54, scale: 1.45},
 };
 
 /** A silhouette has columns one unit wide, for which coarse curves and terrain are enough. */
@@ -127,7 +133,7 @@ export function needsLot({landmark}: LandmarkInstance): boolean {
 
 /** Measures a town's landmarks. The one that leads the picture with this `seed` comes first. */
 export function createSubjects(
-  {landmarks, isListed, size, viewpoint}: Pick<Town, 'landmarks' | 'isListed' | 'size' | 'viewpoint'>,
+  {landmarks, isListed, kind, size, viewpoint}: Pick<Town, 'landmarks' | 'isListed' | 'kind' | 'size' | 'viewpoint'>,
   seed: number,
   camera: Camera,
 ): MeasuredLandmark[] {
@@ -135,7 +141,7 @@ export function createSubjects(
   // Among centrepieces the civic one always leads, so that no place of worship is enlarged.
   const lead = candidates.at(isListed ? pickVariant(seed, LEAD_ROTATION) % candidates.length : 0);
   const spanCount = landmarks.filter(instance => isBridge(instance.landmark)).length;
-  const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[size], FLANKING_CENTREPIECE];
+  const [leading, flanking] = isListed ? [LEADING_LANDMARK, FLANKING_LANDMARK] : [LEADING_CENTREPIECES[kind ?? size], FLANKING_CENTREPIECE];
   const waterWidth = spanCount === 1 && isBridge(landmarks[0].landmark) ? LEADING_SPAN_WATER_WIDTH : SPAN_WATER_WIDTHS[spanCount - 1];
   // A backdrop takes the back of the land, where the leading landmark would have had room to grow.
   const hasBackdrop = landmarks.some(instance => instance.landmark.site === 'backdrop');

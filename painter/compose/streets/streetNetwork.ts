@@ -98,14 +98,15 @@ export function createStreetNetwork(site: Site, topography: Topography, town: To
     constraints.decks,
     (x, z) => Math.abs(getWallSide(x, z)) - 5,
   ]);
-  const options = {constraints, reserved, targetLength: TARGET_LENGTHS[town.size] * (town.character === 'towers' ? 1.25 : 1), random};
+  const targetLength = town.isSettled ? TARGET_LENGTHS[town.size] * (town.character === 'towers' ? 1.25 : 1) : 0;
+  const options = {constraints, reserved, targetLength, random};
 
   const planned = [...plan.streets, ...listRoundabouts(site)].flatMap(street => clipStreet(street, constraints));
   const completeNetwork = (streets: Polyline[]): StreetSegment[] => connectStreets([...streets, ...findCrossStreets(streets, options)], topography, carriesSpan);
   const isInView = ([x, z]: Point2): boolean => !isBehindSight(placements, projection, x, 0, z);
   const measureVisibleLength = (network: StreetSegment[]): number => sumBy(network, ({points}) => points.filter(isInView).length);
   let segments = completeNetwork(planned);
-  if (measureVisibleLength(segments) < MIN_VISIBLE_LENGTH && plan.crossings.length === 0) {
+  if (measureVisibleLength(segments) < MIN_VISIBLE_LENGTH && plan.crossings.length === 0 && !plan.runway) {
     const bypass = findBypass(constraints, isInView);
     const bypassed = completeNetwork(bypass ? [bypass] : []);
     if (measureVisibleLength(bypassed) > measureVisibleLength(segments)) segments = bypassed;

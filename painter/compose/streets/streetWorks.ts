@@ -1,10 +1,11 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
-import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
+import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
 import {TUNNEL} from '@veduta/painter/compose/streets/clipStreet';
 import {reverseSegment} from '@veduta/painter/compose/streets/streetGraph';
 import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
 import {type Color, mixColors} from '@veduta/painter/models/kit';
+import {TIMBER} from '@veduta/painter/models/parts';
 
 const TIMBER_BRIDGE_KITS: readonly HouseKitId[] = ['japanese', 'chinese', 'southeastAsian'];
 const IRON_BRIDGE_KITS: readonly HouseKitId[] = ['northAmerican', 'brownstone', 'victorian', 'highRise', 'african', 'caribbean', 'nordic'];
@@ -16,6 +17,7 @@ export function chooseBridge({town, random}: Pick<LayoutBuilder, 'town' | 'rando
   const stoneColor = mixColors(town.palette.wall, 0xf4e6c8, 0.55);
   // A landmark bridge has no rival.
   if (hasLandmarkBridge) return {id: 'stoneBridge', color: stoneColor};
+  if (town.kind === 'park') return {id: 'timberBridge', color: TIMBER.color};
   if (TIMBER_BRIDGE_KITS.includes(kit) && index === 0) return {id: 'timberBridge', color: VERMILION};
   if (IRON_BRIDGE_KITS.includes(kit) && index % 2 === 0) return {id: 'ironBridge', color: random.pickItem(IRON_COLORS)};
   const isOrnate = index === 0 && town.size === 'city' && (kit === 'haussmann' || kit === 'centralEuropean' || kit === 'easternEuropean');

@@ -42,8 +42,8 @@ export function describeSurroundings({town, random}: Pick<StagingInput, 'town' |
 export function extendToLandscape(input: StagingInput, scene: StagedScene): StagedScene & Pick<Layout, 'surroundings'> {
   const {town, camera, random} = input;
   // A canal city that no car can reach stands in a lagoon.
-  const isIsland = town.hasCanals && town.transport.isCarFree && scene.ground.shoreDistances !== null;
-  const shores = {isIsland, meander: random.pickItem([-1, 1]) * random.nextInteger(6, 12)};
+  const isInLagoon = town.hasCanals && town.transport.isCarFree && scene.ground.shoreDistances !== null;
+  const shores = {isIsland: isInLagoon || town.kind === 'island', meander: random.pickItem([-1, 1]) * random.nextInteger(6, 12)};
   const surroundings = {...describeSurroundings(input, scene.objects), ...shores, roads: listOuterRoads(scene.ground, shores, createProjection(camera))};
   return {...scene, surroundings, objects: [...scene.objects, ...listOutskirts(input, scene, surroundings)]};
 }

@@ -10,7 +10,7 @@ import {TERRACE_HEIGHT} from '@veduta/painter/compose/terrain/terraces';
 import {LAND, ROAD, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import type {Ground, Slab} from '@veduta/painter/models/ground/groundSchema';
 import {createLandGrid} from '@veduta/painter/models/ground/landGrid';
-import {clamp, mixColors, scaleColor, type Surface} from '@veduta/painter/models/kit';
+import {clamp, interpolate, mixColors, type Range, sampleNoise, scaleColor, type Surface} from '@veduta/painter/models/kit';
 
 const ASPHALT: Surface = {color: 0x7c8190, material: 'road'};
 const ICE: Surface = {color: 0xb4dcf0, material: 'ice'};
@@ -18,6 +18,7 @@ const SOIL: Surface = {color: 0x8c7058, material: 'soil'};
 
 const PAVEMENT_HEIGHT = 0.03;
 const PLAZA_HEIGHT = 0.06;
+const TRAIL_HALF_WIDTHS: Range = [1.2, 2];
 const KERB_WIDTH = 0.28;
 /** A narrower strip would fall between the samples of a grid. */
 const PARAPET_HALF_WIDTH = 0.55;
@@ -79,6 +80,11 @@ function traceRimRoad(builder: LayoutBuilder): Slab[] {
   return traceLayer(builder, ASPHALT, ROAD.top, (x, z) => Math.max(getRoadDistance(x, z), terraces[terraces.length - 1](x, z)));
 }
 
+function traceTrails({streets, topography, town}: LayoutBuilder): Slab[] {
+  const trail: Field = (x, z) => Math.max(streets.getDistance(x, z) - interpolate(...TRAIL_HALF_WIDTHS, sampleNoise(x / 5, z / 5)), -topography.water(x, z));
+  return [{surface: {color: town.palette.plaza, material: 'sand'}, bottom: 0, top: ROAD.top, polygons: tracePolygons(trail, 0.03)}];
+}
+
 function traceSurfaces(builder: LayoutBuilder): Slab[] {
   const {topography, streets, town, site, getLawnDistance} = builder;
   const {palette} = town;
@@ -111,7 +117,9 @@ export function traceGround(builder: LayoutBuilder): Ground {
   const getShoreDistance: Field = (x, z) => clamp(waterline(x, z), -MAX_SHORE_DISTANCE, MAX_SHORE_DISTANCE);
   return {
     plinthColor: town.palette.plinth,
-    slabs: [...traceLandAndWater(builder), ...traceTerraces(builder), ...traceSurfaces(builder)].filter(slab => slab.polygons.length > 0),
+    slabs: [...traceLandAndWater(builder), ...traceTerraces(builder), ...(town.kind === 'park' ? traceTrails(builder) : traceSurfaces(builder))].filter(
+      slab => slab.polygons.length > 0,
+    ),
     markings: isCobbled(builder) ? [] : listMarkings(builder.streets),
     shoreDistances: site.plan.waterType === 'none' ? null : createLandGrid(getShoreDistance),
     shore: shoreWidth > 0 ? {surface: shoreSurface, width: shoreWidth} : null,

@@ -32,7 +32,7 @@ function createBackTerraces(plan: Plan, [frontX, frontZ]: Point2, count: number,
 }
 
 function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
-  if (plan.wall.length > 0) return false;
+  if (plan.wall.length > 0 || !town.isSettled || town.kind === 'island') return false;
   if (town.terrain.relief === 'mountains') return !town.isListed && random.nextBoolean(0.5);
   // Houses can stand on terraces but not on hills, and three landmarks leave little other land.
   return isCrowded(town) || random.nextBoolean(town.size === 'city' ? 0.8 : 0.6);
@@ -41,6 +41,13 @@ function isTerraced(plan: Plan, {town, random}: PlanContext): boolean {
 /** Temperate mountains that are not alpine are wooded to the top. */
 function chooseMountains({biome, isAlpine}: Town): LandformType {
   return MOUNTAINS_BY_BIOME[biome] ?? (biome === 'temperate' && !isAlpine ? 'greenPeaks' : 'alps');
+}
+
+function createUplandField(type: LandformType, plan: Plan, {town, random}: PlanContext): Field {
+  const isCramped = isCrowded(town) || (town.landmarks.length > 1 && plan.waterType === 'open');
+  const getHeight = createLandformField(type, isCramped ? CRAMPED_LANDFORM_SCALE : 1, random);
+  // An island ends short of the land's back edge, so its heights are drawn towards the center.
+  return town.kind === 'island' ? (x, z): number => ISLAND_LANDFORM_SCALE * getHeight(x / ISLAND_LANDFORM_SCALE, z / ISLAND_LANDFORM_SCALE) : getHeight;
 }
 
 /** Adds the town's relief to a plan: terraces, a landform behind the town, or both. */
@@ -54,14 +61,13 @@ export function addUplands(flatPlan: Plan, context: PlanContext): {plan: Plan; l
   const hasTerraces = isTerraced(flatPlan, context);
   const hasLandform = relief === 'mountains' || !hasTerraces;
   // A town moves forward to make room for a landform. Three landmarks need all the land that there is.
-  const movedPlan = hasLandform && !isCrowded(town) ? movePlan(flatPlan, 1, flatPlan.waterType === 'none' ? 10 : 4) : flatPlan;
+  const movedPlan = hasLandform && !isCrowded(town) && town.kind !== 'island' ? movePlan(flatPlan, 1, flatPlan.waterType === 'none' ? 10 : 4) : flatPlan;
   const plan = {...movedPlan, water: cacheField(movedPlan.water)};
   const terraceCorner = random.pickItem(hasLandform ? MOUNTAIN_TERRACE_CORNERS : HILL_TERRACE_CORNERS);
   const type = relief === 'hills' ? 'hills' : chooseMountains(town);
   return {
     plan: {...plan, terraces: hasTerraces ? createBackTerraces(plan, terraceCorner, hasLandform || town.isListed ? 2 : 3, random) : []},
-    landform: hasLandform
-      ? {type, getHeight: createLandformField(type, isCrowded(town) || (town.landmarks.length > 1 && plan.waterType === 'open') ? CRAMPED_LANDFORM_SCALE : 1, random)}
-      : null,
+    landform: hasLandform ? {type, getHeight: createUplandField(type, plan, context)} : null,
   };
 }
+const ISLAND_LANDFORM_SCALE = 0.6;

@@ -5,7 +5,7 @@ import {pickVariant} from '@veduta/painter/compose/variant';
 import {hashSeed, type Outfit} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 
-export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'kites' | 'skating';
+export type TownEvent = 'market' | 'fair' | 'festival' | 'match' | 'regatta' | 'kites' | 'skating' | 'none';
 
 /** What people do in a scene's weather. */
 export interface Activity {
@@ -52,6 +52,7 @@ export function getActivity({place, landmarkIds, phrase, seed}: Brief, {characte
     match: landmarkIds.length === 0 && time !== 'night' && !isStormy && !isFreezing && precipitation !== 'snow',
     kites: isFlyingWeather && wind === 'breezy',
     festival: true,
+    none: false,
   };
   const events = (Object.keys(eventConditions) as TownEvent[]).filter(event => eventConditions[event]);
   return {

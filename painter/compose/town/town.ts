@@ -1,11 +1,14 @@
 import {getListedCity} from '@veduta/atlas/listedCities';
 import type {HouseKitId, ListedCity} from '@veduta/atlas/listedCity';
 import type {Brief, NeighborhoodCharacter, PlaceFacts, Terrain} from '@veduta/domain/brief';
+import type {DestinationKind} from '@veduta/domain/place';
 import {chooseDecorations, type Decorations} from '@veduta/painter/compose/decorations/decorations';
+import type {FurnishingId} from '@veduta/painter/compose/life/props';
 import {QUALITY_PROFILES, type QualityProfile} from '@veduta/painter/compose/qualityProfile';
 import {chooseViewpoint, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
 import {type Activity, getActivity} from '@veduta/painter/compose/town/activity';
 import {type Biome, getBeachProbability, getBiome, getFoliageState, getMountainSnowLine, isAlpine} from '@veduta/painter/compose/town/climate';
+import {describeDestination} from '@veduta/painter/compose/town/destinations';
 import {describeEnvironment} from '@veduta/painter/compose/town/environment';
 import {chooseHouseKit} from '@veduta/painter/compose/town/houseKits';
 import {chooseCentrepieces, getLandmarkInstance, isSacredPlace, type LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
@@ -28,6 +31,14 @@ export interface Town {
   size: TownSize;
   setting: Setting;
   isListed: boolean;
+  /** Null for an ordinary town. */
+  kind: DestinationKind | null;
+  /** False for a park or an airport, which have no houses, farms or street furniture. */
+  isSettled: boolean;
+  /** What stands about in place of houses where it is not settled. */
+  outdoorProps: readonly FurnishingId[];
+  /** Grazes in place of livestock. */
+  wildlife: readonly FurnishingId[];
   terrain: Terrain;
   hasCanals: boolean;
   /** How often its sea, if it has one, meets a beach and not a quay. */
@@ -108,11 +119,15 @@ export function describeTown(brief: Brief): Town {
   const {palette} = getHouseKit(houseKits[0]);
   const plinth = isListed ? palette.plinth : new Random(hashSeed(place.id, 'plinth')).pickItem(PLINTH_COLORS);
   const activity = getActivity(brief, {character, hasOpenWater: terrain.coast || terrain.lake, isSolemn: isSacredPlace(place, landmarks)});
-  return {
+  const town: Town = {
     country: place.country,
     size,
     setting: getSetting(size, character, brief.seed),
     isListed,
+    kind: null,
+    isSettled: true,
+    outdoorProps: [],
+    wildlife: [],
     terrain,
     hasCanals: city ? (city.hasCanals ?? false) : place.country === 'NL' && !terrain.coast,
     beachProbability: city ? Number(city.hasBeach ?? false) : getBeachProbability(biome, size),
@@ -133,4 +148,5 @@ export function describeTown(brief: Brief): Town {
     profile,
     propDensity: profile.propDensity,
   };
+  return describeDestination(town, place);
 }

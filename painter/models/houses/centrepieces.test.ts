@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 
 import {HOUSE_KIT_IDS} from '@veduta/atlas/listedCity';
+import {DESTINATION_CENTREPIECES} from '@veduta/painter/models/houses/destinations';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {createLandmarkModel, hashSeed, measureModel, sampleRange} from '@veduta/painter/models/kit';
 import {testLandmarkContract} from '@veduta/painter/models/testing/landmarkContract';
@@ -34,4 +35,8 @@ describe.each(HOUSE_KIT_IDS)('the %s kit', kitId => {
       expect(centrepiece.faith !== undefined).toBe(/church|mosque|temple|shrine|mission|stupa|dagoba|dzong|^wat$/i.test(id));
     });
   });
+});
+
+describe.each(Object.entries(DESTINATION_CENTREPIECES))('the destination centrepiece %s', (id, centrepiece) => {
+  testLandmarkContract(centrepiece, hashSeed(id));
 });

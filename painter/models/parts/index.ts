@@ -44,3 +44,5 @@ export * from '@veduta/painter/models/parts/towerPods';
 export * from '@veduta/painter/models/parts/turrets';
 export * from '@veduta/painter/models/parts/walls';
 export * from '@veduta/painter/models/parts/wheels';
+export * from '@veduta/painter/models/parts/aircraft';
+export * from '@veduta/painter/models/parts/logWalls';

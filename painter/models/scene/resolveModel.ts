@@ -2,6 +2,7 @@ import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {buildIslet} from '@veduta/painter/models/ground/island';
 import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
+import {DESTINATION_CENTREPIECES} from '@veduta/painter/models/houses/destinations';
 import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, type Landmark, type Model, type ObjectKind} from '@veduta/painter/models/kit';
@@ -29,7 +30,7 @@ function buildProp(builder: Builder, {id, wakeLength}: {id: PropId; wakeLength?:
 }
 
 function getCenterpiece(kitId: HouseKitId, id: string): Landmark {
-  const {centrepieces} = getHouseKit(kitId);
+  const centrepieces: Record<string, Landmark> = {...DESTINATION_CENTREPIECES, ...getHouseKit(kitId).centrepieces};
   if (!Object.hasOwn(centrepieces, id)) throw new Error(`No centrepiece model has the id "${kitId}/${id}".`);
   return centrepieces[id];
 }

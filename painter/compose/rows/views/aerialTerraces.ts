@@ -2,6 +2,7 @@ import {fillRow} from '@veduta/painter/compose/rows/fillRow';
 import {getCropPaper, getWallPaper, type SheetPaper, type StripPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {Row} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {RUNWAY_PAPER} from '@veduta/painter/compose/rows/runway';
 import {addIslet} from '@veduta/painter/compose/rows/shores';
 import {
   addStagedLandmark,
@@ -35,6 +36,8 @@ const HEADROOMS = {house: 12, tower: 30};
 const DOWNTOWN_RADIUS = 46;
 /** Parkland lies behind each landmark on this many rows. */
 const PARK_ROW_COUNT = 3;
+/** An airport's apron and runways lie this many rows before its terminal. */
+const RUNWAY_ROW_OFFSETS = [0, 1, 3];
 const BRIDGE_ROW_INTERVAL = 3;
 /** Trees replace the houses where a sine along the row exceeds this. */
 const PARK_THRESHOLD = 0.72;
@@ -57,6 +60,7 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
   const isBuiltUp = (x: number): boolean => getDistanceFromLead(landmarks, x, level) < TOWN_RADII[town.size] && getSine(((x - parkX) * 5) / scale) < PARK_THRESHOLD;
   const isDowntown = (x: number): boolean => town.houseKits.includes('highRise') && level > -14 && getDistanceFromLead(landmarks, x, level - 14) < DOWNTOWN_RADIUS;
   const nearbyLandmarks = landmarks.filter(instance => standsOnLand(instance) && instance.rowIndex > rowIndex && instance.rowIndex <= rowIndex + PARK_ROW_COUNT);
+  const isAirfield = town.kind === 'airport' && rowIndex >= landmarks[0].rowIndex;
   const lowKits = town.houseKits.filter(kit => kit !== 'highRise');
   const kit = lowKits.at(rowIndex % lowKits.length) ?? 'highRise';
 
@@ -66,14 +70,15 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
     chooseKit: x => (isDowntown(x) && random.nextBoolean(0.7) ? 'highRise' : kit),
     getCeiling: extent => Math.min(getLandmarkCeiling(landmarks, rowIndex, extent), terrace.getHeight(extent[0]) + scale * HEADROOMS[isDowntown(extent[0]) ? 'tower' : 'house']),
     canHoldHouse: extent => isFree(extent) && isBuiltUp(extent[0]) && !nearbyLandmarks.some(instance => isBehindOutline(instance, extent, level)),
-    canHoldTree: extent => isFree(extent) && (town.size === 'city' || isBuiltUp(extent[0]) || getSine(extent[0] * 5 + rowIndex * 70) > 0.3),
+    canHoldTree: extent => isFree(extent) && !isAirfield && (town.size === 'city' || isBuiltUp(extent[0]) || getSine(extent[0] * 5 + rowIndex * 70) > 0.3),
     isPromenade: false,
     isCompact: true,
   });
 }
 
 function getTerracePaper(builder: RowsBuilder, level: number, rowIndex: number, landmarks: readonly StagedLandmark[]): SheetPaper {
-  const {size, biome, vegetation} = builder.town;
+  const {kind, size, biome, vegetation} = builder.town;
+  if (kind === 'airport' && RUNWAY_ROW_OFFSETS.includes(rowIndex - landmarks[0].rowIndex)) return RUNWAY_PAPER;
   const isFarmland = biome !== 'desert' && vegetation.crops.length > 0 && getDistanceFromLead(landmarks, landmarks[0].x, level) > TOWN_RADII[size] * 0.6;
   return isFarmland && rowIndex % 2 === 0 ? getCropPaper(builder.random.pickItem(vegetation.crops)) : {...builder.getLandPaper(rowIndex), pattern: 'plain'};
 }

@@ -2,6 +2,7 @@ import {fillRow, FOOTING_DEPTH, getLowRiseKit} from '@veduta/painter/compose/row
 import {listSuitable, pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {createRow} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBuilder';
+import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
 import {areOverlapping, getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addBoulevard, addGarden, addPlaza, addRooftops, addWalkers} from '@veduta/painter/compose/rows/views/forecourts';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
@@ -51,6 +52,7 @@ const FORECOURTS = {
       addCalmWater(builder, {top: level - 4, bottom: VIEW.bottom, landmarks: [instance]});
     },
   },
+  runway: {level: -26, addRows: addRunwayRows},
   openWater: {level: -22, addRows: (builder, level) => addCalmWater(builder, {top: level - 9, bottom: VIEW.bottom, landmarks: []})},
 } satisfies Record<string, Forecourt>;
 
@@ -68,6 +70,8 @@ const FLANKING_TREE_RADIUS: Range = [6.5, 9.5];
 function listForecourts(town: Town): Forecourt[] {
   const {garden, square, market, rooftops, boulevard, quay, openWater} = FORECOURTS;
   const [instance] = town.landmarks;
+  if (town.kind === 'airport') return [FORECOURTS.runway];
+  if (town.kind === 'park') return [garden];
   if (standsInWater(instance)) return [openWater];
   if (instance.landmark.site === 'waterfront') return [quay];
   return listSuitable<Forecourt>([

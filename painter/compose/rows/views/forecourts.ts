@@ -37,6 +37,7 @@ function traceWay(x: number, level: number, halfWidth: number, [top, bottom]: Ra
 
 /** Adds lawns from `level` down, with flowering hedges on both sides of a path to `x`. */
 export function addGarden(builder: RowsBuilder, level: number, x = 0): void {
+  const {wildlife} = builder.town;
   const levels = [0, 0.2, 0.48, 0.8, 1.05].map(fraction => interpolate(level, VIEW.bottom, fraction));
   levels.slice(0, -1).forEach((y, index) => {
     const sections = traceWay(x, level, 6, [y, levels[index + 1] - 1]);
@@ -47,7 +48,9 @@ export function addGarden(builder: RowsBuilder, level: number, x = 0): void {
     const hedge = {width: 34 + index * 8, height: 4 + index * 2, color: chooseHedgeColor(builder)};
     const hedgeZ = builder.claimDepth();
     for (const hedgeX of [left - hedge.width / 2 - 1, right + hedge.width / 2 + 1]) {
-      builder.addObject({type: 'cutout', id: 'flowerHedge', ...hedge}, {x: hedgeX, y: levels[index + 1] - 0.4, z: hedgeZ});
+      const pose = {x: hedgeX, y: levels[index + 1] - 0.4, z: hedgeZ};
+      if (wildlife.length === 0) builder.addObject({type: 'cutout', id: 'flowerHedge', ...hedge}, pose);
+      else if (builder.random.nextBoolean()) builder.addObject(toModelReference(builder.random.pickItem(wildlife)), {...pose, yaw: hedgeX > x ? 180 : 0, scale: 3 + index});
     }
   });
 }

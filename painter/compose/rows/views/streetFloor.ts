@@ -1,6 +1,7 @@
 import {toModelReference} from '@veduta/painter/compose/life/props';
 import {getWallPaper, type SheetPaper, type StripPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
 import {addBoulevard, addGarden, addWalkers} from '@veduta/painter/compose/rows/views/forecourts';
@@ -106,7 +107,7 @@ export function addStreetStretch(builder: RowsBuilder, street: Street, index: nu
     const x = interpolate(...getFloorExtent(street, middle), index % 2 === 0 ? 0.36 : 0.62);
     addBoat(builder, {x, y: front.y - 1.5, index, ceiling: front.y + 6 * middle.scale});
   }
-  if (plan.floor === 'road' && index % 2 === 0 && index < wings.length - 2) {
+  if (plan.floor === 'road' && builder.town.isSettled && index % 2 === 0 && index < wings.length - 2) {
     addTrafficLane(builder, {getHeight: () => middle.y, direction: index === 0 ? 1 : -1, scale: middle.scale * 1.25});
   }
   addStands(builder, street, getWing(0.3), index);
@@ -121,6 +122,8 @@ export function addCrossStreet(builder: RowsBuilder, {wings, plan, instance}: St
   if (plan.floor === 'canal' || (builder.town.transport.isCarFree && hasWater(builder.town))) {
     addQuayWall(builder, level);
     addCalmWater(builder, {top: level - 4, bottom: VIEW.bottom, landmarks: standsInWater(instance) ? [] : [instance]});
+  } else if (builder.town.kind === 'airport') {
+    addRunwayRows(builder, level);
   } else if (plan.floor === 'path') {
     addGarden(builder, level, x);
   } else {

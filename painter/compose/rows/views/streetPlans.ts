@@ -26,6 +26,7 @@ export interface StreetPlan {
 
 const STREET_PLANS = {
   avenue: {floor: 'road', floorFraction: 0.62},
+  runway: {floor: 'road', floorFraction: 0.9, zoom: 0.6},
   lane: {floor: 'cobbles', floorFraction: 0.8, stands: ['parasol']},
   square: {floor: 'tiles', floorFraction: 0.92, stands: ['bench', 'parasol'], centerpiece: 'fountain', climb: 10, zoom: 0.6},
   market: {floor: 'cobbles', floorFraction: 0.92, stands: ['marketStall'], climb: 18, zoom: 0.8},
@@ -56,13 +57,17 @@ const DRESSINGS: Record<NeighborhoodCharacter | 'none', StreetDressing> = {
   none: {pavement: 0xdcccb4, trees: {probability: 0.45, radius: 1.9}},
 };
 
-export function getStreetDressing({character}: Town, plan: StreetPlan): StreetDressing {
+export function getStreetDressing({character, kind}: Town, plan: StreetPlan): StreetDressing {
+  if (kind === 'airport') return {trees: {probability: 0, radius: 0}};
   return DRESSINGS[plan.floor === 'path' ? 'leafy' : (character ?? 'none')];
 }
 
 export function listStreetPlans(town: Town): StreetPlan[] {
   const {character, terrain, hasCanals, transport} = town;
   const {avenue, lane, square, market, stairs, canal, promenade, park, garden} = STREET_PLANS;
+  if (town.kind === 'park') return [{...park, stands: town.wildlife}];
+  if (town.kind === 'airport') return [STREET_PLANS.runway];
+  if (town.kind === 'island') return [promenade];
   const hasChannel = terrain.river || hasCanals;
   const hasSlopes = terrain.relief !== 'flat';
   const suitability = new Map<StreetPlan, boolean>([

@@ -1,3 +1,4 @@
+import {getBulk, toModelReference} from '@veduta/painter/compose/life/props';
 import {FOOTING_DEPTH, getLowRiseKit, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
 import {chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -46,6 +47,17 @@ function addHouses(builder: RowsBuilder, street: Street, index: number): number 
   return eavesHeight;
 }
 
+/** Stands one of a park's or an airport's props on each side. Returns 0, since nothing hangs from them. */
+function addOutdoorProps(builder: RowsBuilder, street: Street, index: number): number {
+  const {x, y, scale, halfWidth} = street.wings[index];
+  for (const side of listBuiltSides(street)) {
+    const id = builder.random.pickItem(builder.town.outdoorProps);
+    const radius = getBulk(id).radius * scale;
+    builder.addObject(toModelReference(id), {x: x + side * (halfWidth + radius), y: y - FOOTING_DEPTH, z: builder.claimDepth(radius), scale});
+  }
+  return 0;
+}
+
 function addSigns(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, z: number): void {
   const {random} = builder;
   const {sign} = street.dressing;
@@ -91,7 +103,7 @@ function addFlowerBeds(builder: RowsBuilder, street: Street, {x, y, scale, halfW
 /** Adds each wing's houses and dressing, and the stretch of street in front of it. */
 export function addStreetWings(builder: RowsBuilder, street: Street): void {
   street.wings.slice(0, -1).forEach((wing, index) => {
-    const eavesHeight = addHouses(builder, street, index);
+    const eavesHeight = builder.town.isSettled ? addHouses(builder, street, index) : addOutdoorProps(builder, street, index);
     const z = builder.claimDepth(4 + wing.scale);
     addSigns(builder, street, wing, z);
     if (index > 0 && index % 2 === 0) addCord(builder, street, wing, eavesHeight, z - 4);

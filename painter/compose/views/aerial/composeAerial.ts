@@ -1,6 +1,6 @@
 import type {Terrain} from '@veduta/domain/brief';
 import type {Size} from '@veduta/domain/framing';
-import {createBoxField, createDisc} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, createDisc, type Field, getMagnitude, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {createSideField} from '@veduta/painter/compose/geometry/polylines';
 import {includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -13,18 +13,19 @@ import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/paint
 import {addChannelBoats, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addBridges} from '@veduta/painter/compose/views/scenery/bridges';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
+import {addRunwayStrip} from '@veduta/painter/compose/views/scenery/openLand';
 import {addRoundPark} from '@veduta/painter/compose/views/scenery/parks';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addAvenues} from '@veduta/painter/compose/views/scenery/roads';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
 import {createLevelShot, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
-import {chooseVariation} from '@veduta/painter/compose/views/variation';
+import {chooseVariation, SIDES} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
 import {createHill, createTownOutline, type Geography, hasLandmarkBridge, hasOpenWater, hasRiver, hasSlopes, sumHills} from '@veduta/painter/compose/views/world/geography';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
-import {interpolate, isBridge, type Point2, type Point3, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
+import {interpolate, isBridge, type Point2, type Point3, sampleNoise, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
 import {CAMERAS, getViewHeight} from '@veduta/painter/models/scene/camera';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
@@ -66,6 +67,7 @@ const TOWN_DISTANCES: Record<Terrain['relief'], number> = {flat: 2100, hills: 14
 const HILL_HEIGHT_PER_RADIUS: Record<Terrain['relief'], number> = {flat: 0, hills: 0.22, mountains: 0.3};
 const PARK_WIDTHS: Record<TownSize, number> = {city: 15, town: 10, village: 7};
 const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
+const ISLAND_RADIUS = 112;
 const MIN_MAIN_STREAM_FACTOR = 0.65;
 /** Streets in these countries run straight. */
 const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
@@ -99,6 +101,10 @@ function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (p
   const courses = river && hasRiver(town) ? [...channels, river] : channels;
   const isLagoonCity = town.hasCanals && town.transport.isCarFree;
   const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * HILL_HEIGHT_PER_RADIUS[town.terrain.relief]));
+  if (town.kind === 'island') {
+    const center = toScene([slots[0][0] / 3, slots[0][1] + 25]);
+    return {channels: [], openWater: createSurroundingSea(center), townOutline: createTownOutline(0, toScene([slots[0][0] / 2, slots[0][1] - 20]))};
+  }
   return {
     channels: courses.map(course => smoothCurve(course.map(([x, distance, factor]): Point3 => [...toScene([x, distance]), getHalfWidth(factor)]))),
     openWater: coast && hasOpenWater(town) ? createSideField(smoothCurve(coast.map(toScene), 5)) : undefined,
@@ -118,6 +124,18 @@ function getSlotSize(landmark: SizedLandmark, rank: number): Size {
 function toIsometricPoint([x, distance]: Point2): Point2 {
   const foreshortening = FOCAL_LENGTH / Math.max(distance, FOREGROUND_DISTANCES.city);
   return [x * Math.max(0.3, foreshortening), 462 - 246 * foreshortening + Math.min(0, distance - FOREGROUND_DISTANCES.city)];
+}
+
+/** One runway before the terminal and one behind it. */
+function addRunways(builder: WorldBuilder): void {
+  const {footprint, object} = builder.placements[0];
+  for (const side of SIDES)
+    addRunwayStrip(builder, toPlanPoint(footprint, 0, side * footprint.depth * 1.15), {length: footprint.width * 4.5, yaw: object.yaw, scale: object.scale});
+}
+
+/** The distance to the sea around an island, negative in it. */
+function createSurroundingSea([centerX, centerZ]: Point2): Field {
+  return (x, z) => ISLAND_RADIUS * (0.8 + 0.4 * sampleNoise(x / 50, z / 50)) - getMagnitude((x - centerX) * 1.4, z - centerZ);
 }
 
 /** Composes the whole town from the air, out to the horizon. */
@@ -159,10 +177,9 @@ export function composeAerial(input: ViewInput): StagedView {
   reserveLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
   if (hasRiver(town) && !plan.isSeaway) addBridges(builder, town.hasCanals ? 60 : 85);
   addShores(builder, {treeProbability: 0.85});
-  addAvenues(
-    builder,
-    (plan.avenues ?? []).map(line => smoothCurve(line.map(toScene))),
-  );
+  const avenues = (plan.avenues ?? []).map(line => smoothCurve(line.map(toScene)));
+  if (town.kind === 'airport') addRunways(builder);
+  else addAvenues(builder, avenues);
   addLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
   for (const park of parks) addRoundPark(builder, park);
   addDistricts(builder, {

@@ -1,7 +1,10 @@
 import {createDisc, type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {addBorder, tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addFountainCourt, tryAddPond} from '@veduta/painter/compose/views/scenery/parks';
 import {addPathway, addRoad, addTreeLine} from '@veduta/painter/compose/views/scenery/roads';
 import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
@@ -136,3 +139,21 @@ export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   {id: 'reflection', isSuitable: hasWater, horizon: 0.3, base: 0.275, yaw: 16, isOffshore: true},
   {id: 'pond', horizon: 0.39, base: 0.26, yaw: 22, addForecourt: addPondPark},
 ];
+
+function addMeadow(builder: WorldBuilder, forecourt: Forecourt): void {
+  addParkPath(builder, smoothCurve(createLine(forecourt, [0, 0], [-4, 14], [6, 30], [-2, 50], [10, 80])));
+  scatterIn(builder.random, getForecourtArea(forecourt, 50, 60), 9, point => tryAddOutdoorProp(builder, point));
+  scatterTrees(builder, getForecourtArea(forecourt, 60, 90), 24);
+}
+
+function addAirfield(builder: WorldBuilder, forecourt: Forecourt): void {
+  addRunwayStrip(builder, getForecourtCenter(forecourt), {length: 130, yaw: forecourt.yaw, scale: 1.2});
+}
+
+const PARK_PLANS: readonly CloseUpPlan[] = [{id: 'meadow', horizon: 0.42, base: 0.27, yaw: 22, addForecourt: addMeadow}, ...CLOSE_UP_PLANS.filter(({id}) => id === 'reflection')];
+const AIRPORT_PLANS: readonly CloseUpPlan[] = [{id: 'airfield', horizon: 0.48, base: 0.29, yaw: 18, addForecourt: addAirfield}];
+
+export function listCloseUpPlans({kind}: Town): readonly CloseUpPlan[] {
+  if (kind === 'airport') return AIRPORT_PLANS;
+  return kind === 'park' ? PARK_PLANS : CLOSE_UP_PLANS;
+}

@@ -1,5 +1,5 @@
 import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
-import {CLOSE_UP_PLANS, type CloseUpPlan, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
+import {listCloseUpPlans, type CloseUpPlan, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
@@ -90,7 +90,7 @@ function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): 
 /** Composes one landmark, as large as the frame allows, before its town. */
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing} = chooseVariation(input, CLOSE_UP_PLANS, FRAMINGS);
+  const {plan, side, framing} = chooseVariation(input, listCloseUpPlans(town), FRAMINGS);
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
   const {shot, distance, footerDistance} = frameSubject(input, plan, subject);

@@ -1,6 +1,6 @@
 import {createBoxField, createDisc, getMagnitude, growFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {composeDistantClouds} from '@veduta/painter/compose/sky/composeCloudscape';
-import {createRimArc, GLOBE_PLANS, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
+import {createRimArc, listGlobePlans, type GlobePlan} from '@veduta/painter/compose/views/globe/globePlans';
 import {createEnclosure, createVesselShot, getCeiling, type Vessel, VESSELS} from '@veduta/painter/compose/views/globe/vessels';
 import {addLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {hasRoundFoot, type LandmarkPlacement, measureLandmark, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -90,7 +90,7 @@ function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, s
 /** Composes one landmark and a few houses on a disc, under a snow globe or a bell jar. */
 export function composeGlobe(input: ViewInput): StagedView {
   const {town} = input;
-  const {plan, side, framing: vessel} = chooseVariation(input, GLOBE_PLANS, VESSELS);
+  const {plan, side, framing: vessel} = chooseVariation(input, listGlobePlans(town), VESSELS);
   const {radius} = vessel;
   const shot = createVesselShot(vessel);
   const placement = fitUnderGlass(measureLandmark(town.landmarks[0]), vessel, shot, side);
@@ -100,11 +100,11 @@ export function composeGlobe(input: ViewInput): StagedView {
   builder.coverLand(plan.isPaved ? builder.surfaces.plaza : builder.surfaces.lawn, growFootprint(land, -0.4), LIFTS.paving);
   plan.addForeground(builder, radius, side);
   addRimHouses(builder, vessel, isBridge(placement.landmark) ? 20 : plan.openAngle);
-  addWalkers(builder, createRimArc(radius - 1.6, -80, 80), 1);
+  if (town.kind !== 'airport') addWalkers(builder, createRimArc(radius - 1.6, -80, 80), 1);
   for (const {point} of listStations(createRimArc(radius - 3.2, -60, 60), 9)) tryAddProp(builder, 'streetLamp', point, {scale: 1.2});
   if (town.activity.isSnowing) tryAddProp(builder, 'snowman', [-12 * side, radius - 13], {scale: 1.2});
   addGroundDecorations(builder, {...land, z: radius / 2, depth: radius}, 1.2);
-  addLandmarkGrounds(builder, 0);
+  if (town.isSettled) addLandmarkGrounds(builder, 0);
   scatterTrees(builder, land, plan.treeCount * 1.5 * town.propDensity, [2, 3.2]);
   scatterPeople(builder, {...land, z: radius / 2, depth: radius}, 18);
   scatterBoats(builder, {...land, z: radius / 2, depth: radius}, 3, 0.9);

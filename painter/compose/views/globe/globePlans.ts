@@ -1,4 +1,7 @@
+import type {DestinationKind} from '@veduta/domain/place';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addFountainCourt} from '@veduta/painter/compose/views/scenery/parks';
 import {addRoad} from '@veduta/painter/compose/views/scenery/roads';
 import type {Side, ViewPlan} from '@veduta/painter/compose/views/variation';
@@ -55,3 +58,21 @@ export const GLOBE_PLANS: readonly GlobePlan[] = [
   {id: 'fair', openAngle: 62, treeCount: 8, isPaved: true, addForeground: addFair},
   {id: 'green', openAngle: 92, treeCount: 26, isPaved: false, addForeground: addCourt},
 ];
+
+function addWildlife(builder: WorldBuilder, radius: number): void {
+  for (const {point} of listStations(createRimArc(radius - 7, -60, 60), 6)) tryAddOutdoorProp(builder, point);
+}
+
+function addAirfield(builder: WorldBuilder, radius: number): void {
+  addRunwayStrip(builder, [0, radius * 0.66], {length: radius * 1.15, yaw: 0, scale: 0.7});
+}
+
+const PLANS_BY_KIND: Partial<Record<DestinationKind, readonly GlobePlan[]>> = {
+  park: [{id: 'wilderness', openAngle: 70, treeCount: 44, isPaved: false, addForeground: addWildlife}],
+  airport: [{id: 'airfield', openAngle: 90, treeCount: 0, isPaved: false, addForeground: addAirfield}],
+  island: GLOBE_PLANS.filter(({hasHarbor}) => hasHarbor),
+};
+
+export function listGlobePlans({kind}: Town): readonly GlobePlan[] {
+  return (kind && PLANS_BY_KIND[kind]) ?? GLOBE_PLANS;
+}

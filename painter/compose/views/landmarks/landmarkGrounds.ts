@@ -4,6 +4,7 @@ import type {LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/pl
 import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addWalkerPath, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {addTrafficLane, getDrivingSide} from '@veduta/painter/compose/views/life/traffic';
+import {addAirportApron} from '@veduta/painter/compose/views/scenery/openLand';
 import {tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
 import {SIDES} from '@veduta/painter/compose/views/variation';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
@@ -54,6 +55,7 @@ export function addLandmarkGrounds(builder: WorldBuilder, parkWidth: number): vo
   for (const placement of builder.placements) {
     const {landmark, footprint} = placement;
     if (isBridge(landmark)) addDeckTraffic(builder, placement, landmark);
+    else if (builder.town.kind === 'airport') addAirportApron(builder);
     else if (landmark.site !== 'backdrop') addPark(builder, footprint, getPark(builder, placement, parkWidth));
   }
 }

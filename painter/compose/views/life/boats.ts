@@ -22,6 +22,7 @@ const MIN_BOAT_MAGNIFICATION = 0.28;
 /** Lists the boats of a town's water. A repeated boat is more common. */
 export function listFleet({town, geography}: WorldBuilder): PropId[] {
   const {transport, activity, size} = town;
+  if (town.kind === 'park') return ['rowingBoat'];
   const typicalBoats = [...transport.typicalBoats, ...transport.typicalBoats];
   const waterType = getWaterType(town, geography);
   const riverBoats: PropId[] = size === 'city' ? ['tourBoat', 'barge', 'fishingBoat'] : ['rowingBoat', 'fishingBoat'];

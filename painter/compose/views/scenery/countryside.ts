@@ -3,6 +3,7 @@ import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import type {Setting} from '@veduta/painter/compose/town/town';
 import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {getMainKit, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
+import {tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import type {GridCell} from '@veduta/painter/compose/views/scenery/streetGrid';
 import {addGrove, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
 import {SIDES} from '@veduta/painter/compose/views/variation';
@@ -83,16 +84,27 @@ function addFarmland(builder: WorldBuilder, cell: GridCell, magnification: numbe
   }
 }
 
+/** Adds a few lone trees and, in a park, its cabins and animals. */
+function addOpenCell(builder: WorldBuilder, cell: GridCell, magnification: number): void {
+  if (magnification < MIN_MAGNIFICATIONS.hedgerow) return;
+  if (builder.town.kind === 'park' && magnification > MIN_MAGNIFICATIONS.tree) scatterIn(builder.random, cell, 2, point => tryAddOutdoorProp(builder, point), 1);
+  scatterIn(builder.random, cell, 3, point => !builder.isInClearing(point, 4) && tryAddTree(builder, point), 1);
+}
+
 /** Fills a cell outside the town with a wood, a field or open desert. */
 export function addCountryCell(builder: WorldBuilder, cell: GridCell): void {
   const {town, water, geography, brief} = builder;
   const {x, z} = cell;
   const magnification = builder.getMagnification([x, z]);
-  if (isArid(town) && Math.min(water.sample(x, z), geography.townOutline?.(x, z) ?? 0) > OASIS_WIDTH) {
+  if (!town.isSettled && (isArid(town) || town.biome === 'savanna')) {
+    addOpenCell(builder, cell, magnification);
+  } else if (isArid(town) && Math.min(water.sample(x, z), geography.townOutline?.(x, z) ?? 0) > OASIS_WIDTH) {
     if (magnification > MIN_MAGNIFICATIONS.hedgerow) scatterIn(builder.random, cell, 3, point => tryAddTree(builder, point, {species: 'scrub'}), 2);
   } else if (sampleFractalNoise(x / 130 + (brief.seed % 100), z / 170) < WOODED_FRACTIONS[town.setting] + builder.getHeight(x, z) * WOODED_FRACTION_PER_HEIGHT) {
     addWood(builder, cell, magnification);
-  } else {
+  } else if (town.isSettled) {
     addFarmland(builder, cell, magnification);
+  } else {
+    addOpenCell(builder, cell, magnification);
   }
 }

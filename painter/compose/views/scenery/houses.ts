@@ -1,6 +1,7 @@
 import type {HouseKitId} from '@veduta/atlas/listedCity';
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import type {Town} from '@veduta/painter/compose/town/town';
+import {tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {listStations} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
@@ -68,6 +69,7 @@ function getTextLimit({shot, getHeight}: WorldBuilder, [x, z]: Point2, radius: n
 /** Adds a house whose front faces `yaw`, with fewer storeys where it would hide a landmark. Returns whether there was room. */
 export function tryAddHouse(builder: WorldBuilder, point: Point2, yaw: number, request: HouseRequest = {}): boolean {
   const {town, random} = builder;
+  if (!town.isSettled) return tryAddOutdoorProp(builder, point, 1);
   const {kit: kitId = getMainKit(town), enlargement = 1, maxHeight = Infinity} = request;
   const kit = getHouseKit(kitId);
   const scale = kit.scale * enlargement;

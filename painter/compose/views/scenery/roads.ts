@@ -10,6 +10,7 @@ import {ASPHALT, LIFTS, ROAD_PAINT} from '@veduta/painter/compose/views/world/su
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {Surface} from '@veduta/painter/models/kit';
 
+const TRAIL_WIDTH = 3;
 const DASH = {length: 1.4, spacing: 3.4, width: 0.16};
 
 export function getRoadSurface({town, surfaces}: WorldBuilder): Surface {
@@ -57,6 +58,10 @@ export function addTreeLine(builder: WorldBuilder, line: Polyline, treeProbabili
 
 /** Adds wide roads between rows of trees and houses. All roadways are laid first, so that nothing stands in a junction. */
 export function addAvenues(builder: WorldBuilder, lines: readonly Polyline[]): void {
+  if (!builder.town.isSettled) {
+    for (const line of lines) addRoad(builder, line, TRAIL_WIDTH);
+    return;
+  }
   const sidewalks = lines.flatMap(line => addRoad(builder, line, 8)).flatMap(part => [part, part.toReversed()]);
   for (const line of sidewalks) addTreeLine(builder, offsetPolyline(line, -7.5), 0.92);
   for (const line of sidewalks) {

@@ -12,7 +12,7 @@ import {addStreetBed} from '@veduta/painter/compose/views/street/streetBed';
 import {STREET_FRAMINGS} from '@veduta/painter/compose/views/street/streetFramings';
 import {addStreetFronts} from '@veduta/painter/compose/views/street/streetFronts';
 import {addStreetLife} from '@veduta/painter/compose/views/street/streetLife';
-import {STREET_PLANS} from '@veduta/painter/compose/views/street/streetPlans';
+import {listStreetViewPlans} from '@veduta/painter/compose/views/street/streetPlans';
 import {chooseVariation} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
 import {createChannelField, type Geography, hasOpenWater, needsWater} from '@veduta/painter/compose/views/world/geography';
@@ -81,7 +81,7 @@ function createGeography({town}: ViewInput, street: Street, placement: LandmarkP
 /** Composes the neighborhood at eye level, with a landmark at the street's end. */
 export function composeStreet(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan: chosenPlan, side, framing} = chooseVariation(input, STREET_PLANS, STREET_FRAMINGS);
+  const {plan: chosenPlan, side, framing} = chooseVariation(input, listStreetViewPlans(town), STREET_FRAMINGS);
   const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
@@ -96,9 +96,11 @@ export function composeStreet(input: ViewInput): StagedView {
 
   const builder = new WorldBuilder(input, shot, createGeography(input, street, placement), [placement]);
   plan.addFeatures?.(builder, street);
-  addStreetBed(builder, street);
-  addStreetFronts(builder, street);
-  addStreetLife(builder, street);
+  if (town.kind !== 'airport') {
+    addStreetBed(builder, street);
+    addStreetFronts(builder, street);
+    addStreetLife(builder, street);
+  }
 
   const clearWidth = plan.halfWidth + 8;
   builder.clearings.push((x, z) =>

@@ -1,7 +1,9 @@
+import type {DestinationKind} from '@veduta/domain/place';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {addBoatCourse, pickLowBoat, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
 import {addBorder, tryAddFixture, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {tryAddBridge} from '@veduta/painter/compose/views/scenery/bridges';
+import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addFountainCourt} from '@veduta/painter/compose/views/scenery/parks';
 import {NEAR_END, STAIRS_RANGE, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {addPlanter} from '@veduta/painter/compose/views/street/streetLife';
@@ -103,3 +105,23 @@ export const STREET_PLANS: readonly StreetPlan[] = [
     addFeatures: addParkFeatures,
   },
 ];
+
+function addTrailside(builder: WorldBuilder, street: Street): void {
+  for (const [index, distance] of street.listDistances(22, 6).entries()) {
+    tryAddOutdoorProp(builder, street.getPoint(distance, SIDES[index % 2] * (street.plan.curb + builder.random.nextBetween(2.5, 6))), 1);
+  }
+}
+
+function addAirfield(builder: WorldBuilder, street: Street): void {
+  addRunwayStrip(builder, street.getPoint(street.length * 0.5, 0), {length: 100, yaw: street.side * 35, scale: 1});
+}
+
+const PLANS_BY_KIND: Partial<Record<DestinationKind, readonly StreetPlan[]>> = {
+  park: [{id: 'trail', bed: 'path', curb: 1.4, halfWidth: 17, eyeHeight: 4.4, bend: 4, addFeatures: addTrailside}],
+  airport: [{id: 'airfield', bed: 'path', curb: 2, halfWidth: 30, eyeHeight: 7, bend: 0, addFeatures: addAirfield}],
+  island: STREET_PLANS.filter(({openSide}) => openSide === 'water'),
+};
+
+export function listStreetViewPlans({kind}: Town): readonly StreetPlan[] {
+  return (kind && PLANS_BY_KIND[kind]) ?? STREET_PLANS;
+}

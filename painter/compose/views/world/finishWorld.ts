@@ -1,5 +1,5 @@
 import type {StagedScene} from '@veduta/painter/compose/composeDiorama';
-import type {Field} from '@veduta/painter/compose/geometry/fields';
+import {EMPTY_FIELD, type Field} from '@veduta/painter/compose/geometry/fields';
 import {describeSurroundings} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {hasTitleBand} from '@veduta/painter/compose/views/shot';
 import {cullHiddenInstances} from '@veduta/painter/compose/views/world/culling';
@@ -27,7 +27,8 @@ interface Finish {
 }
 
 function traceGround({grid, water, geography, surfaces, slabs, town}: WorldBuilder): Ground {
-  const {townOutline, boundary = (): number => -Infinity} = geography;
+  const {boundary = (): number => -Infinity} = geography;
+  const townOutline = town.isSettled ? geography.townOutline : EMPTY_FIELD;
   const traceRegion = (field: Field): Slab['polygons'] => new SampledField(grid, (x, z) => Math.max(field(x, z), boundary(x, z))).tracePolygons();
   const groundSlabs: Slab[] = [
     {surface: surfaces.paving, bottom: 0, top: LIFTS.paving, polygons: townOutline ? traceRegion((x, z) => Math.max(townOutline(x, z), -water.sample(x, z))) : []},

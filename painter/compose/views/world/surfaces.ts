@@ -18,7 +18,7 @@ export function createGroundSurfaces(town: Town): GroundSurfaces {
   const {paving, plaza, trim, wall, lawn, meadow, sand, water} = town.palette;
   return {
     paving: {color: paving, material: 'paving'},
-    plaza: {color: plaza, material: 'paving'},
+    plaza: {color: plaza, material: town.isSettled ? 'paving' : 'sand'},
     setts: {color: mixColors(paving, 0x6c6068, 0.5), material: 'paving'},
     trim: {color: trim, material: 'stone'},
     wall: {color: wall, material: 'masonry'},

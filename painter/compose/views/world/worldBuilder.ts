@@ -1,6 +1,7 @@
 import type {Brief} from '@veduta/domain/brief';
 import {createBoxField, type Field, type Footprint, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {allowsModel} from '@veduta/painter/compose/town/destinations';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {getSightLimit, type LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
 import type {Shot, ViewInput} from '@veduta/painter/compose/views/shot';
@@ -109,7 +110,7 @@ export class WorldBuilder {
   }
 
   isInTown(point: Point2): boolean {
-    return (this.geography.townOutline?.(...point) ?? -1) < 0;
+    return this.town.isSettled && (this.geography.townOutline?.(...point) ?? -1) < 0;
   }
 
   /** Returns the level at which something of `radius` stands on a slope without a gap beneath it. */
@@ -123,11 +124,11 @@ export class WorldBuilder {
   }
 
   addInstance(model: ModelReference, point: Point2, {variant = 0, y = this.getHeight(...point), yaw = 0, scale = 1, radius, height, opaqueHeight = 0}: InstanceOptions): void {
-    this.instances.push({model, variant, point, y, yaw, scale, radius, height, opaqueHeight});
+    if (allowsModel(this.town, model)) this.instances.push({model, variant, point, y, yaw, scale, radius, height, opaqueHeight});
   }
 
   addObject(model: ModelReference, [x, z]: Point2, pose: Partial<LayoutObject> = {}): void {
-    this.objects.push({model, seed: this.random.nextSeed(), x, y: this.getHeight(x, z), z, yaw: 0, scale: 1, ...pose});
+    if (allowsModel(this.town, model)) this.objects.push({model, seed: this.random.nextSeed(), x, y: this.getHeight(x, z), z, yaw: 0, scale: 1, ...pose});
   }
 
   addMover(model: ModelReference, motion: Mover['motion'], scale = 1): void {

@@ -2,6 +2,7 @@ import {buildIronBridge, buildOrnateBridge, buildStoneBridge, buildTimberBridge}
 import {buildBunting, buildGlassLanterns, buildPaperLanterns, buildStarLights, buildStringLights} from '@veduta/painter/models/ground/structures/garlands';
 import {buildBasin, buildFootballPitch, buildIceRink, buildPond, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
 import {buildCarriage, buildRailway, buildStation} from '@veduta/painter/models/ground/structures/railway';
+import {buildRunway} from '@veduta/painter/models/ground/structures/runway';
 import {buildSnowBank} from '@veduta/painter/models/ground/structures/snowBank';
 import type {BuildStructure} from '@veduta/painter/models/ground/structures/structure';
 import {buildFence, buildStairs, buildTownWall, buildTunnel, buildWallTower} from '@veduta/painter/models/ground/structures/walls';
@@ -15,6 +16,7 @@ export const STRUCTURES = {
   ironBridge: buildIronBridge,
   timberBridge: buildTimberBridge,
   railway: buildRailway,
+  runway: buildRunway,
   station: buildStation,
   carriage: buildCarriage,
   stairs: buildStairs,
