@@ -49,7 +49,8 @@ function instantiateBatch({model: reference, seed, poses}: Batch, camera: Camera
 
   function buildMesh(magnification: number, viewYaw: number | null): Mesh {
     const viewDirection = viewYaw === null ? null : normalizeVector([getSine(viewYaw), VIEW_SLOPE, getCosine(viewYaw)]);
-    const builder = new Builder({...options, detail: getObjectDetail(options.detail, magnification, kind), viewDirection});
+    // Copies are merged into the fixed mesh, so their moving parts stand still.
+    const builder = new Builder({...options, detail: getObjectDetail(options.detail, magnification, kind), viewDirection, separatesMovingParts: false});
     builder.addModel(model, {kind, seed});
     return builder.toMesh();
   }
@@ -91,9 +92,12 @@ function buildGround({ground}: Layout, {terrain, strips, ranges, enclosure}: Wor
 export function buildWorldMesh(layout: Layout, world: World, options: SceneOptions): Mesh {
   const projection = createViewProjection(layout.camera);
   const copies = world.batches.flatMap(batch => instantiateBatch(batch, layout.camera, world, options));
-  return mergeMeshes([
-    {mesh: buildObjects(layout, world, projection, options), pose: {}},
+  const objects = buildObjects(layout, world, projection, options);
+  // `objects` comes first, so that its moving parts keep their object ids.
+  const merged = mergeMeshes([
+    {mesh: objects, pose: {}},
     ...copies.sort((first, second) => (second.pose.z ?? 0) - (first.pose.z ?? 0)),
     {mesh: buildGround(layout, world, options), pose: {}},
   ]);
+  return {...merged, movingParts: objects.movingParts};
 }
