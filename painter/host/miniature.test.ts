@@ -4,7 +4,7 @@ import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 import {VIEWS} from '@veduta/domain/sceneOptions';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {createParisBrief} from '@veduta/painter/host/testing/briefs';
-import {measureChangedFraction} from '@veduta/painter/host/testing/images';
+import {measureChangedFraction, measurePaletteDifference, measureShapeCorrelation} from '@veduta/painter/host/testing/images';
 import {createSmallPainter, NEVER_ABORTED} from '@veduta/painter/host/testing/painters';
 
 const TOP_BAND = {left: 0, top: 0, width: 1, height: 0.2};
@@ -50,13 +50,18 @@ describe.each(VIEWS)('the %s view', view => {
     [firstFrame] = await painter.paintLoopFrames(brief, [0], still.layout);
   });
 
-  it('starts its video with the still', async () => {
-    const thumbnails = await Promise.all([still.files.original, firstFrame].map(image => sharp(image).resize(90).png().toBuffer()));
-
-    expect(await measureChangedFraction(...thumbnails)).toBeLessThan(0.03);
+  it("starts its video on the still's shapes", async () => {
+    expect(await measureShapeCorrelation(still.files.original, firstFrame)).toBeGreaterThan(0.93);
   });
 
-  it('needs little scrim behind the weather text', () => {
+  it("starts its video on the still's colors", async () => {
+    // sharp shrinks a JPEG while decoding it, which shifts one whose width is not a multiple of 8.
+    const decoded = await Promise.all([still.files.original, firstFrame].map(image => sharp(image).png().toBuffer()));
+
+    expect(await measurePaletteDifference(...decoded)).toBeLessThan(2.5);
+  });
+
+  it('needs at most a 30% scrim behind the weather text', () => {
     expect(still.inks.weather.scrimOpacity).toBeLessThanOrEqual(0.3);
   });
 
