@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 
-import {atlas, choosePlace, findPlace} from '@veduta/atlas/testing/atlasFixture';
+import {getDistanceKm} from '@veduta/atlas/geo';
+import {atlas, choosePlace, findPlace, MIN_ACCURACY, readCases} from '@veduta/atlas/testing/atlasFixture';
 
 describe('search beyond town names', () => {
   it.each([
@@ -15,6 +16,7 @@ describe('search beyond town names', () => {
     ['barbados', {name: 'Barbados', kind: 'island'}],
     ['yellowstone', {name: 'Yellowstone', kind: 'park'}],
     ['Yosemite National Park', {name: 'Yosemite'}],
+    ['algonquin provincial park', {name: 'Algonquin', kind: 'park'}],
     ['cabo', {name: 'Cabo San Lucas'}],
     ['JFK', {id: 'a-JFK', timezone: 'America/New_York'}],
     ['SAN', {id: 'a-SAN'}],
@@ -32,12 +34,22 @@ describe('search beyond town names', () => {
     ['서귀포시', {name: 'Seogwipo'}],
     ['제주특별자치도 서귀포시', {name: 'Seogwipo'}],
     ['广东省深圳市', {name: 'Shenzhen'}],
+    ['จังหวัดเชียงใหม่', {name: 'Chiang Mai'}],
     ['г. Сочи', {name: 'Sochi'}],
     ['Nosuchstreet, Leeds', {name: 'Leeds', country: 'GB'}],
     ['Headingley, Leeds', {country: 'GB'}],
     ['Fira Santorini', {country: 'GR'}],
   ])('finds %s', (text, expected) => {
     expect(findPlace(text)).toMatchObject(expected);
+  });
+
+  it('is accurate on searches in six languages', () => {
+    const cases = readCases('userSearchCases.tsv');
+    const passingCases = cases.filter(({query, language, region, country, latitude, longitude, radiusKm}) => {
+      const [place] = atlas.searchPlaces(query, language, region);
+      return place?.country === country && getDistanceKm(place, {lat: Number(latitude), lon: Number(longitude)}) <= Number(radiusKm);
+    });
+    expect(passingCases.length / cases.length).toBeGreaterThanOrEqual(MIN_ACCURACY);
   });
 
   it.each(['SW1A 1AA', '1012 AB', '28013,es', '10115, india'])('finds no town for the unknown postcode %s', text => {

@@ -14,9 +14,12 @@ const TRAILING_PHRASE = new RegExp(`(?: (?:\\d+ days?|${WEATHER_WORD}|${TIME_WOR
 export const AIRPORT_KEY_SUFFIX = 'airport';
 export const AIRPORT_WORDS = /\b(?:(?:international|intl|regional) )?(?:airport|aeropuerto|aeroporto?|flughafen)(?: interna[ctz]ionale?)?(?: de| di| do)?\b/;
 
+const PARK_WORDS = '(?:(?:national|provincial|state|nature?) ?)?park|par(?:que|co?)(?: na[ctz]ionale?| natur[ae]le?)?(?: de la| della| d[aeiou][ls]?)?';
+const ISLAND_WORDS = 'isl(?:ands?|e|as?)(?: of| de)?|insel|isola(?: di)?|il(?:e|ha)(?: d[aeo])?';
+/** Russian for "town", and Thai for "province" and "district", which no space follows. */
+const ADMINISTRATIVE_PREFIXES = ['г ', 'город ', ...foldWords('จังหวัด อำเภอ')].join('|');
 /** Words that say what kind of place a name is, and that its indexed name may lack. */
-const KIND_WORDS =
-  /\b(?:national ?park|par(?:que|co?) na[ctz]ionale?(?: d[aeiou][ls]?)?|(?:ski )?resort|isl(?:ands?|e|as?)(?: of| de)?|insel|isola(?: di)?|il(?:e|ha)(?: d[aeo])?|mount|mt|(?:lake|city|state)$|^state of)\b|^(?:г|город) /g;
+const KIND_WORDS = new RegExp(`\\b(?:${PARK_WORDS}|${ISLAND_WORDS}|(?:ski )?resort|mount|mt|(?:lake|city|state)$|^state of)\\b|^(?:${ADMINISTRATIVE_PREFIXES})`, 'g');
 
 const EAST_ASIAN_TEXT = /^[\p{Script=Han}\p{Script=Hangul}\p{Script=Hiragana}\p{Script=Katakana}\s]+$/u;
 const ADMINISTRATIVE_SUFFIX = /(?<=..)(?:특별자치시|특별시|광역시|[시군구읍市区區町村县縣都府県])$/u;
