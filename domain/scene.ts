@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {sceneCropsSchema, sceneTextOverlaysSchema} from '@veduta/domain/framing';
 import {placeIdSchema, placeSchema} from '@veduta/domain/place';
-import {qualitySchema, sceneKindSchema, styleSchema, viewSchema} from '@veduta/domain/sceneOptions';
+import {qualitySchema, sceneEventSchema, sceneKindSchema, styleSchema, viewSchema} from '@veduta/domain/sceneOptions';
 import {getLocalDate, offsetTimeSchema} from '@veduta/domain/time';
 import {weatherPhraseSchema} from '@veduta/domain/weatherPhrase';
 
@@ -36,6 +36,8 @@ const recapSummarySchema = z.object({
   from: z.iso.date(),
   to: z.iso.date(),
   placeIds: z.array(placeIdSchema),
+  /** Of its scenes' ids. It tells apart two recaps of the same dates and places. */
+  checksum: z.int().optional(),
 });
 export type RecapSummary = z.infer<typeof recapSummarySchema>;
 
@@ -53,6 +55,8 @@ export const sceneSchema = z.object({
   view: viewSchema,
   quality: qualitySchema,
   weather: sceneWeatherSchema,
+  /** The event that the picture shows, if it has one. An image has it once it is done. */
+  event: sceneEventSchema.nullable(),
   prompt: z.string(),
   /** The names of `landmarkIds`, in the request's language. */
   landmarks: z.array(z.string()),
@@ -77,12 +81,19 @@ export const sceneSchema = z.object({
 });
 export type Scene = z.infer<typeof sceneSchema>;
 
-export function summarizeRecap(images: Pick<Scene, 'place' | 'createdAt'>[]): Omit<RecapSummary, 'title'> {
+export function summarizeRecap(images: Pick<Scene, 'id' | 'place' | 'createdAt'>[]): Omit<RecapSummary, 'title'> {
   const dates = images.map(image => getLocalDate(image.createdAt));
   const from = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
   const to = dates.reduce((latest, date) => (date > latest ? date : latest));
-  return {from, to, placeIds: [...new Set(images.map(image => image.place.id))]};
+  const checksum = images.reduce((sum, image) => sum + parseInt(image.id.split('-')[0], 16), 0);
+  return {from, to, placeIds: [...new Set(images.map(image => image.place.id))], checksum};
 }
+
+export const MAX_IDS_PER_FILE_CHECK = 100;
+
+/** The body and the response of `POST /scenes/file-check`. */
+export const fileCheckRequestSchema = z.object({sceneIds: z.array(sceneIdSchema).max(MAX_IDS_PER_FILE_CHECK)});
+export const fileCheckResponseSchema = z.object({intactIds: z.array(z.uuid())});
 
 /** The response of `GET /scenes`, newest first. */
 export const scenePageSchema = z.object({scenes: z.array(sceneSchema), nextCursor: z.string().nullable()});

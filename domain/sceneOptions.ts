@@ -15,3 +15,8 @@ export type SceneKind = z.infer<typeof sceneKindSchema>;
 export const VIEWS = ['town', 'street', 'skyline', 'closeUp', 'globe', 'aerial'] as const;
 export const viewSchema = z.enum(VIEWS);
 export type View = z.infer<typeof viewSchema>;
+
+/** What a picture can show besides its weather. The rarest come first. */
+export const SCENE_EVENTS = ['fireworks', 'skyLanterns', 'rainbow', 'balloons', 'christmas', 'skating', 'kites', 'regatta', 'fair', 'market'] as const;
+export const sceneEventSchema = z.enum(SCENE_EVENTS);
+export type SceneEvent = z.infer<typeof sceneEventSchema>;

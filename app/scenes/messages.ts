@@ -55,6 +55,7 @@ export const SCENE_MESSAGES = defineMessages({
   onThisDay: {defaultMessage: 'On this day', description: 'Scenes made on today’s date in earlier years'},
   regionalScene: {defaultMessage: 'A regional scene', description: 'Shown in place of landmark names for a town that has none in the app'},
   recap: {defaultMessage: 'Recap', description: 'A video made of several past scenes; a screen title and a badge'},
+  myWeather: {defaultMessage: 'My weather', description: 'Title inside a recap video that covers several cities'},
   makeRecap: {defaultMessage: 'Make recap', description: 'Button that makes a video of several past scenes; keep it short'},
   oneTimeOffer: {defaultMessage: 'One-time offer', description: 'Label of the offer of Pro quality at the Standard cost'},
   tryAgain: {defaultMessage: 'Try again', description: 'Button that makes a scene again after a failure'},

@@ -14,6 +14,8 @@ export const tolerantSceneSchema = sceneSchema.extend({
   landmarkIds: shape.landmarkIds.catch([]),
   parentCreatedAt: shape.parentCreatedAt.catch(null),
   recap: shape.recap.catch(null),
+  event: shape.event.catch(null),
+  isFavorite: shape.isFavorite.catch(false),
 });
 
 const sceneSummarySchema = tolerantSceneSchema.pick({
@@ -32,7 +34,7 @@ const sceneSummarySchema = tolerantSceneSchema.pick({
 
 /** A done scene as the phone stores it. File links are left out because they expire. */
 export const savedSceneSchema = sceneSummarySchema.extend({
-  ...tolerantSceneSchema.pick({landmarks: true, createdAt: true, parentCreatedAt: true, durationSeconds: true}).shape,
+  ...tolerantSceneSchema.pick({event: true, isFavorite: true, landmarks: true, createdAt: true, parentCreatedAt: true, durationSeconds: true}).shape,
   inks: sceneTextOverlaysSchema,
   crops: sceneCropsSchema,
   originalByteCount: z.int(),

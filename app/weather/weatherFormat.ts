@@ -16,8 +16,10 @@ export interface WeatherFormat {
   formatSceneWeather: (weather: SceneWeather) => string;
 }
 
+export type DominantWeather = Exclude<WeatherPhrase['precipitation'], 'none'> | WeatherPhrase['sky'] | 'gale';
+
 /** The wording has room for one of the phrase's precipitation, wind and sky. */
-function getDominantWeather({precipitation, wind, sky}: WeatherPhrase): string {
+export function getDominantWeather({precipitation, wind, sky}: WeatherPhrase): DominantWeather {
   if (precipitation !== 'none') return precipitation;
   return wind === 'gale' ? wind : sky;
 }

@@ -22,6 +22,7 @@ export function buildScene(overrides: Partial<Scene> = {}): Scene {
     view: 'town',
     quality: 'standard',
     weather: {temp: 16, conditionCode: 'Clear', phrase: {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day'}},
+    event: null,
     prompt: 'A miniature of Paris',
     landmarks: ['Eiffel Tower'],
     landmarkIds: ['paris/eiffelTower'],

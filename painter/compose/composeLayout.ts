@@ -7,6 +7,7 @@ import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
 import {addHouseDesigns} from '@veduta/painter/compose/design/houses';
 import {chooseLoopZoom} from '@veduta/painter/compose/loopZoom';
+import {findPaintedEvent} from '@veduta/painter/compose/paintedEvent';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
@@ -90,6 +91,7 @@ export function composeLayout(requestedBrief: Brief): Layout {
   return addHouseDesigns({
     ...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition),
     crops: composition.crops,
+    event: findPaintedEvent({...composition, effects: appearance.effects}, town.activity.event),
     loopZoom: chooseLoopZoom(brief, composition.crops),
     ...appearance,
   });

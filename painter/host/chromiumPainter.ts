@@ -69,7 +69,7 @@ export async function createChromiumPainter({pageScript, chromiumPath, scale = 1
       const request = createRequest(layout, IMAGE_SIZES[brief.quality]);
       return browser.runJob(async page => {
         const image = await page.evaluate((api, input) => api.drawImage(input), request);
-        return {...(await createSceneFiles(await toOriginalJpeg(image), layout.crops)), layout};
+        return {...(await createSceneFiles(await toOriginalJpeg(image), layout.crops)), layout, event: layout.event};
       }, signal);
     },
     async paintVideo({brief, layout: storedLayout}, signal) {

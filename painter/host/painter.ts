@@ -2,6 +2,7 @@ import type {Brief} from '@veduta/domain/brief';
 import type {Region, SceneCrops, SceneTextOverlays, TextOverlayStyle} from '@veduta/domain/framing';
 import type {PreviewSubject} from '@veduta/domain/preview';
 import type {SceneFileName} from '@veduta/domain/scene';
+import type {SceneEvent} from '@veduta/domain/sceneOptions';
 
 export interface PaintedScene {
   /** `original` is a JPEG for an image and an MP4 for a video; the others are JPEGs. */
@@ -13,6 +14,7 @@ export interface PaintedScene {
 export interface PaintedImage extends PaintedScene {
   /** Versioned JSON. Store it, and pass it to `paintVideo` to animate the same composition. */
   layout: unknown;
+  event?: SceneEvent | null;
 }
 
 export interface PaintedVideo extends PaintedScene {

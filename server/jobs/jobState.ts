@@ -2,6 +2,7 @@ import {and, eq} from 'drizzle-orm';
 
 import {getJobType} from '@veduta/domain/credits';
 import type {FailureReason} from '@veduta/domain/scene';
+import type {SceneEvent} from '@veduta/domain/sceneOptions';
 import type {PaintedScene} from '@veduta/painter/host/painter';
 import type {ServerContext} from '@veduta/server/context';
 import {captureHold, refundHold} from '@veduta/server/credits/holds';
@@ -16,6 +17,7 @@ type SceneReference = Pick<SceneRow, 'id' | 'walletId'>;
 
 export interface JobResult extends PaintedScene {
   layout?: unknown;
+  event?: SceneEvent | null;
   durationSeconds?: number;
 }
 
@@ -51,9 +53,9 @@ async function setFinalState({transaction}: LockedWallet, sceneId: string, state
 }
 
 /** Marks a scene as done and captures its hold. Returns false if the job has already ended. */
-export function completeJob(context: ServerContext, scene: SceneRow, {files, inks, crops, layout, durationSeconds}: JobResult, elapsedSeconds: number): Promise<boolean> {
+export function completeJob(context: ServerContext, scene: SceneRow, {files, inks, crops, layout, event, durationSeconds}: JobResult, elapsedSeconds: number): Promise<boolean> {
   return runWalletTransaction(context, scene.walletId, async wallet => {
-    const isCompleted = await setFinalState(wallet, scene.id, {status: 'done', originalByteCount: files.original.length, inks, crops, layout, durationSeconds});
+    const isCompleted = await setFinalState(wallet, scene.id, {status: 'done', originalByteCount: files.original.length, inks, crops, layout, event, durationSeconds});
     if (isCompleted) {
       await captureHold(wallet, scene.id);
       await recordJobDuration(wallet.transaction, getJobType(scene), elapsedSeconds);

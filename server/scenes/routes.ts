@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {type Scene, sceneChangesSchema, sceneIdSchema, scenePageSchema, sceneSchema} from '@veduta/domain/scene';
+import {fileCheckRequestSchema, fileCheckResponseSchema, type Scene, sceneChangesSchema, sceneIdSchema, scenePageSchema, sceneSchema} from '@veduta/domain/scene';
 import {favoriteRequestSchema, purgeRequestSchema, sceneRequestSchema} from '@veduta/domain/sceneRequest';
 import {getWalletId} from '@veduta/server/devices/deviceStore';
 import {runDeviceTransaction} from '@veduta/server/devices/deviceWallet';
@@ -9,6 +9,7 @@ import type {ApiContext} from '@veduta/server/http/apiContext';
 import {acceptScene} from '@veduta/server/jobs/acceptScene';
 import {cancelScene} from '@veduta/server/jobs/cancelScene';
 import {deleteScene} from '@veduta/server/scenes/deleteScene';
+import {listIntactSceneIds} from '@veduta/server/scenes/fileCheck';
 import {purgeWallet} from '@veduta/server/scenes/purgeWallet';
 import {changeCursorSchema, listSceneChanges, listScenes, pageCursorSchema} from '@veduta/server/scenes/sceneLists';
 import {buildSceneResponse} from '@veduta/server/scenes/sceneResponse';
@@ -60,6 +61,12 @@ export function registerSceneRoutes(api: Api, context: ApiContext): void {
       const changes = await listSceneChanges(database, request.deviceId, request.query);
       return {...changes, scenes: changes.scenes.map(buildResponse)};
     },
+  );
+
+  api.post(
+    '/scenes/file-check',
+    {schema: {operationId: 'checkSceneFiles', summary: 'Confirm which originals can be downloaded', tags, body: fileCheckRequestSchema, response: {200: fileCheckResponseSchema}}},
+    async request => ({intactIds: await listIntactSceneIds(context, request.deviceId, request.body.sceneIds)}),
   );
 
   api.get('/scenes/:id', {schema: {operationId: 'getScene', summary: 'Get a scene, with new file links', tags, params, response: {200: sceneSchema}}}, async request =>

@@ -20,6 +20,7 @@ async function buildVideoDraft(wallet: LockedWallet, {id, kind, parentSceneId}: 
     .select({
       ...INHERITED_COLUMNS,
       parentLocalTime: scenes.localTime,
+      event: scenes.event,
       prompt: scenes.prompt,
       landmarks: scenes.landmarks,
       landmarkIds: scenes.landmarkIds,

@@ -2,6 +2,7 @@ import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 import {convertTemperature} from '@veduta/domain/weather/units';
+import {buildPaintedScene} from '@veduta/server/testing/mockPainter';
 import {createFundedDevice} from '@veduta/server/testing/sceneFixtures';
 import {buildImageRequest, buildRecapRequest, buildVideoRequest, createScene} from '@veduta/server/testing/sceneRequests';
 import {startTestServer, type TestDevice, type TestServer} from '@veduta/server/testing/testServer';
@@ -33,6 +34,12 @@ it("gives a video the time of its parent's weather", async () => {
   expect(await createScene(device, buildVideoRequest(parent.id))).toMatchObject({parentCreatedAt: '2027-04-14T12:00:00+02:00'});
 });
 
+it("gives a video the event that its parent's painter reported", async () => {
+  server.painter.paintImage.mockResolvedValueOnce({...buildPaintedScene('image'), layout: {}, event: 'regatta'});
+  const parent = await createScene(device);
+  expect((await createScene(device, buildVideoRequest(parent.id))).event).toBe('regatta');
+});
+
 describe('a recap', () => {
   /** Makes a recap, on a phone in Los Angeles, of a scene of Paris and a later one of the given place. */
   async function createRecap({id: placeId, lat, lon}) {
@@ -43,7 +50,7 @@ describe('a recap', () => {
   }
 
   it('says what it covers', async () => {
-    expect((await createRecap(TOKYO)).recap).toEqual({title: 'April', from: '2027-04-14', to: '2027-04-21', placeIds: [PARIS.id, TOKYO.id]});
+    expect((await createRecap(TOKYO)).recap).toEqual({title: 'April', from: '2027-04-14', to: '2027-04-21', placeIds: [PARIS.id, TOKYO.id], checksum: expect.any(Number)});
   });
 
   it("of several cities is dated in the phone's zone", async () => {

@@ -18,6 +18,7 @@ export function buildSceneResponse(scene: SceneSummary, fileLinks: FileLinks): S
     view: scene.view,
     quality: scene.quality,
     weather: scene.weather,
+    event: scene.event,
     prompt: scene.prompt,
     landmarks: scene.landmarks,
     landmarkIds: scene.landmarkIds,

@@ -5,7 +5,7 @@ import type {Brief} from '@veduta/domain/brief';
 import type {SceneCrops, SceneTextOverlays} from '@veduta/domain/framing';
 import type {Place} from '@veduta/domain/place';
 import {FAILURE_REASONS, type RecapSummary, SCENE_STATUSES, type SceneWeather} from '@veduta/domain/scene';
-import {QUALITIES, SCENE_KINDS, STYLES, VIEWS} from '@veduta/domain/sceneOptions';
+import {QUALITIES, SCENE_EVENTS, SCENE_KINDS, STYLES, VIEWS} from '@veduta/domain/sceneOptions';
 import type {RecapRequest} from '@veduta/domain/sceneRequest';
 import {wallets} from '@veduta/server/credits/tables';
 import {createTimestampColumn} from '@veduta/server/database/columns';
@@ -43,6 +43,7 @@ export const scenes = pgTable(
     view: text({enum: VIEWS}).notNull().default('town'),
     quality: text({enum: QUALITIES}).notNull(),
     weather: jsonb().$type<SceneWeather>().notNull(),
+    event: text({enum: SCENE_EVENTS}),
     prompt: text().notNull(),
     landmarks: jsonb().$type<string[]>().notNull(),
     landmarkIds: jsonb().$type<string[]>().notNull().default([]),

@@ -33,7 +33,7 @@ export function formatRecapTitle(intl: IntlShape, formatter: Formatter, scenes: 
     return joinParts(intl.formatMessage(SCENE_MESSAGES.onThisDay), formatter.formatDate(range.to, 'dayMonth'));
   }
   const places = listScenePlaces(scenes);
-  const subject = places.length === 1 ? places[0].name : intl.formatMessage({defaultMessage: 'My weather', description: 'Title inside a recap video that covers several cities'});
+  const subject = places.length === 1 ? places[0].name : intl.formatMessage(SCENE_MESSAGES.myWeather);
   return joinParts(subject, formatDateRange(formatter, range));
 }
 

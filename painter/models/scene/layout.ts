@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {sceneCropsSchema} from '@veduta/domain/framing';
-import {viewSchema} from '@veduta/domain/sceneOptions';
+import {sceneEventSchema, viewSchema} from '@veduta/domain/sceneOptions';
 import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
 import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {environmentSchema} from '@veduta/painter/models/kit';
@@ -119,6 +119,8 @@ export const layoutSchema = appearanceSchema.extend({
   version: z.literal(2),
   view: viewSchema,
   crops: sceneCropsSchema,
+  /** Gives the scene its title. The page does not read it. */
+  event: sceneEventSchema.nullish(),
   staging: z.enum(STAGINGS),
   camera: cameraSchema,
   loopZoom: loopZoomSchema.nullable(),
