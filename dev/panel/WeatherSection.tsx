@@ -50,8 +50,10 @@ export function WeatherSection(): ReactElement {
   const setMinutesStatus = useCallback((minutesStatus: DatasetStatus) => updateControls({minutesStatus}), [updateControls]);
   const setAlertsStatus = useCallback((alertsStatus: DatasetStatus) => updateControls({alertsStatus}), [updateControls]);
   const setIsOffline = useCallback((isOffline: boolean) => updateControls({isOffline}), [updateControls]);
+  const setHasFutureAlert = useCallback((hasFutureAlert: boolean) => updateControls({hasFutureAlert}), [updateControls]);
+  const setHasAlertTextFailed = useCallback((hasAlertTextFailed: boolean) => updateControls({hasAlertTextFailed}), [updateControls]);
   const raiseAlert = useCallback(() => updateControls({alertsStatus: 'available', alertSeverities: RAISED_SEVERITIES.slice(0, alertCount + 1)}), [alertCount, updateControls]);
-  const clearAlerts = useCallback(() => updateControls({alertSeverities: []}), [updateControls]);
+  const clearAlerts = useCallback(() => updateControls({alertSeverities: [], hasFutureAlert: false}), [updateControls]);
 
   if (data?.controls === null) {
     return (
@@ -66,6 +68,8 @@ export function WeatherSection(): ReactElement {
       <PanelChoice label="Time of day" options={TIME_LABELS} value={controls.timeOfDay} onChange={setTimeOfDay} />
       <PanelChoice label="Minute data" options={DATASET_LABELS} value={controls.minutesStatus} onChange={setMinutesStatus} />
       <PanelChoice label="Alert data" options={DATASET_LABELS} value={controls.alertsStatus} onChange={setAlertsStatus} />
+      <PanelSwitch label="An alert starts in 30 hours" value={controls.hasFutureAlert} onChange={setHasFutureAlert} />
+      <PanelSwitch label="Alert texts fail to load" value={controls.hasAlertTextFailed} onChange={setHasAlertTextFailed} />
       <PanelSwitch label="Weather service is down" value={controls.isOffline} onChange={setIsOffline} />
       <PanelActions>
         <PanelButton label="Raise an alert" onPress={raiseAlert} />

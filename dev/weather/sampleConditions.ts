@@ -1,9 +1,10 @@
 import {daysInYear, millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
 import {getPosition} from 'suncalc';
 
+import {getPresetIntensity, getPresetWeight, type Preset, type Sky} from '@veduta/dev/weather/presets';
 import type {SampleSite} from '@veduta/dev/weather/sampleSite';
-import type {ConditionPreset} from '@veduta/dev/weather/weatherControls';
 import {type ConditionCode, getConditionTraits} from '@veduta/domain/weather/conditionCodes';
+import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
 import {type Conditions, type ObservationDetails, PRESSURE_TRENDS} from '@veduta/domain/weather/snapshot';
 
 const NORTHERN_MIDSUMMER_MS = Date.parse('2026-07-20');
@@ -13,34 +14,13 @@ const CLEAR_VISIBILITY_METERS = 28_000;
 const OBSCURED_VISIBILITY_METERS = {fog: 300, haze: 4000};
 /** Moisture runs from about 0 to 1. It is the cloud cover, and precipitation falls above this value. */
 const MIN_PRECIPITATION_MOISTURE = 0.8;
-
-interface Preset {
-  conditions: {conditionCode: ConditionCode; cloudCover: number; precipIntensity: number; windSpeed?: number};
-  /** The temperatures at which the conditions are plausible, in °C. */
-  tempRange?: [min: number, max: number];
-}
-
-export const PRESETS: Record<ConditionPreset, Preset> = {
-  clear: {conditions: {conditionCode: 'Clear', cloudCover: 0.05, precipIntensity: 0}},
-  partlyCloudy: {conditions: {conditionCode: 'PartlyCloudy', cloudCover: 0.45, precipIntensity: 0}},
-  overcast: {conditions: {conditionCode: 'Cloudy', cloudCover: 0.95, precipIntensity: 0}},
-  fog: {conditions: {conditionCode: 'Foggy', cloudCover: 1, precipIntensity: 0, windSpeed: 3}},
-  haze: {conditions: {conditionCode: 'Haze', cloudCover: 0.2, precipIntensity: 0, windSpeed: 5}},
-  wind: {conditions: {conditionCode: 'Windy', cloudCover: 0.5, precipIntensity: 0, windSpeed: 58}},
-  rainSoon: {conditions: {conditionCode: 'MostlyCloudy', cloudCover: 0.8, precipIntensity: 0}, tempRange: [6, 30]},
-  drizzle: {conditions: {conditionCode: 'Drizzle', cloudCover: 0.9, precipIntensity: 0.3}, tempRange: [6, 30]},
-  rain: {conditions: {conditionCode: 'Rain', cloudCover: 1, precipIntensity: 2}, tempRange: [6, 30]},
-  downpour: {conditions: {conditionCode: 'HeavyRain', cloudCover: 1, precipIntensity: 9}, tempRange: [6, 30]},
-  thunderstorm: {conditions: {conditionCode: 'Thunderstorms', cloudCover: 1, precipIntensity: 5, windSpeed: 38}, tempRange: [12, 32]},
-  sleet: {conditions: {conditionCode: 'Sleet', cloudCover: 1, precipIntensity: 1}, tempRange: [0, 2]},
-  snow: {conditions: {conditionCode: 'Snow', cloudCover: 0.9, precipIntensity: 1.2}, tempRange: [-20, -2]},
-};
+const MIN_STORM = {precipIntensity: 2, temp: 20};
 
 function sampleWave(position: number, period: number, phase = 0): number {
   return Math.cos((2 * Math.PI * position) / period + phase);
 }
 
-function roundToHundredths(value: number): number {
+export function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
@@ -55,36 +35,63 @@ export function sampleTemperature({lat, lon, seed}: SampleSite, instant: Date): 
 
 function selectConditionCode(cloudCover: number, precipIntensity: number, temp: number): ConditionCode {
   if (precipIntensity > 0 && temp <= 0) return 'Snow';
-  if (precipIntensity > 0) return precipIntensity < 0.5 ? 'Drizzle' : 'Rain';
+  if (precipIntensity >= MIN_STORM.precipIntensity && temp >= MIN_STORM.temp) return 'Thunderstorms';
+  if (precipIntensity > 0) return precipIntensity < MIN_INTENSITY.rain ? 'Drizzle' : 'Rain';
   if (cloudCover >= 0.7) return 'Cloudy';
   if (cloudCover >= 0.3) return 'PartlyCloudy';
   return cloudCover >= 0.12 ? 'MostlyClear' : 'Clear';
 }
 
-function sampleSky({seed}: SampleSite, instant: Date, temp: number): Required<Preset['conditions']> {
+type Weather = Sky & Pick<Conditions, 'temp' | 'windSpeed'>;
+
+/** The site's own weather. `tempOffset` is added to the temperature. */
+export function sampleWeather(site: SampleSite, instant: Date, tempOffset: number): Weather {
+  const {lon, seed} = site;
   const hours = instant.getTime() / millisecondsInHour;
-  const moisture = 0.42 + 0.4 * sampleWave(hours, 107, seed * 2) + 0.2 * sampleWave(hours, 29, seed * 3);
+  const moisture = 0.44 + 0.36 * sampleWave(hours, 107, seed * 2) + 0.2 * sampleWave(hours, 29, seed * 3) + 0.08 * sampleWave(hours, 9, seed);
   const cloudCover = roundToHundredths(Math.min(Math.max(moisture, 0), 1));
-  const precipIntensity = moisture > MIN_PRECIPITATION_MOISTURE ? roundToHundredths(0.2 + 14 * (moisture - MIN_PRECIPITATION_MOISTURE)) : 0;
-  const windSpeed = Math.round(13 + 9 * sampleWave(hours, 53, seed * 5));
-  return {conditionCode: selectConditionCode(cloudCover, precipIntensity, temp), cloudCover, precipIntensity, windSpeed};
+  const precipIntensity = moisture > MIN_PRECIPITATION_MOISTURE ? roundToHundredths(0.2 + 11 * (moisture - MIN_PRECIPITATION_MOISTURE)) : 0;
+  const afternoonBreeze = 4 * sampleWave(hours + lon / 15 - WARMEST_SOLAR_HOUR, 24);
+  const windSpeed = 13 + 7 * sampleWave(hours, 53, seed * 5) + afternoonBreeze + 4 * precipIntensity;
+  const temp = sampleTemperature(site, instant) + tempOffset;
+  return {conditionCode: selectConditionCode(cloudCover, precipIntensity, temp), cloudCover, precipIntensity, temp, windSpeed};
 }
 
-/** Deterministic conditions for `site` at `instant`. `preset` replaces the sky, and `tempOffset` is added to the temperature. */
-export function sampleConditions(site: SampleSite, instant: Date, preset: Preset | null, tempOffset: number): Conditions {
-  const temp = roundToHundredths(sampleTemperature(site, instant) + tempOffset);
-  const sky = {...sampleSky(site, instant, temp), ...preset?.conditions};
+export function clampPresetTemp({tempRange: [min, max] = [-Infinity, Infinity]}: Preset, temp: number): number {
+  return Math.min(Math.max(temp, min), max);
+}
+
+/** Replaces `weather` with `preset` while that holds, and blends the two in the dry hours around it. `minute` counts from now. */
+export function applyPreset(weather: Weather, preset: Preset, minute: number): Weather {
+  const weight = getPresetWeight(preset, minute);
+  if (weight === 0) return weather;
+  const blendValues = (ownValue: number, presetValue = ownValue) => roundToHundredths(ownValue + (presetValue - ownValue) * weight);
+  const temp = blendValues(weather.temp, clampPresetTemp(preset, weather.temp));
+  const cloudCover = blendValues(weather.cloudCover, preset.cloudCover);
+  return {
+    conditionCode: weight === 1 ? preset.conditionCode : selectConditionCode(cloudCover, 0, temp),
+    precipIntensity: weight === 1 ? roundToHundredths(getPresetIntensity(preset, minute)) : 0,
+    windSpeed: blendValues(weather.windSpeed, preset.windSpeed),
+    cloudCover,
+    temp,
+  };
+}
+
+/** Adds the values that follow from `weather` and from the sun. */
+export function deriveConditions(site: SampleSite, instant: Date, weather: Weather): Conditions {
+  const {cloudCover, temp, windSpeed} = weather;
   const {altitude: sunAltitudeDegrees} = getPosition(instant, site.lat, site.lon);
 
   return {
-    ...sky,
-    temp,
-    feelsLike: roundToHundredths(temp + (temp - 20) / 10 - sky.windSpeed / 20),
+    ...weather,
+    temp: roundToHundredths(temp),
+    windSpeed: roundToHundredths(windSpeed),
+    feelsLike: roundToHundredths(temp + (temp - 20) / 10 - windSpeed / 20),
     isDaylight: sunAltitudeDegrees > 0,
     windDirection: Math.round(225 + 90 * sampleWave(instant.getTime() / millisecondsInHour, 71, site.seed)),
-    windGust: Math.round(sky.windSpeed * GUST_FACTOR),
-    humidity: roundToHundredths(0.42 + 0.5 * sky.cloudCover),
-    uvIndex: Math.round((Math.max(sunAltitudeDegrees, 0) / 8) * (1 - 0.7 * sky.cloudCover)),
+    windGust: roundToHundredths(windSpeed * GUST_FACTOR),
+    humidity: roundToHundredths(0.42 + 0.5 * cloudCover),
+    uvIndex: Math.round((Math.max(sunAltitudeDegrees, 0) / 8) * (1 - 0.7 * cloudCover)),
   };
 }
 

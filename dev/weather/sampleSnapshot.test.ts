@@ -5,8 +5,10 @@ import {buildSampleSnapshot} from '@veduta/dev/weather/sampleSnapshot';
 import {CONDITION_PRESETS, DEFAULT_WEATHER_CONTROLS} from '@veduta/dev/weather/weatherControls';
 import {getForecast} from '@veduta/domain/weather/forecast';
 import {getOutlook} from '@veduta/domain/weather/outlook';
+import {isWetHour, isWetMinute} from '@veduta/domain/weather/precipitation';
 import {weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
-import {listDayPoints} from '@veduta/domain/weather/timeSeries';
+import {summarizeNextHours} from '@veduta/domain/weather/summary';
+import {findHourAt, listDayPoints} from '@veduta/domain/weather/timeSeries';
 import {TIMES_OF_DAY} from '@veduta/domain/weatherPhrase';
 
 const PARIS = {id: '1', lat: 48.85, lon: 2.35, timezone: 'Europe/Paris'};
@@ -65,4 +67,23 @@ test("a day's amount is the sum of its hours", () => {
   const {daily, hourly} = getSampleForecast(PARIS, {condition: 'rain'});
   const sums = daily.map(day => listDayPoints(hourly, day).reduce((sum, hour) => sum + hour.precipAmount, 0));
   expect(daily.map(day => day.precipAmount)).toEqual(sums);
+});
+
+test('a wet minute lies in a wet hour', () => {
+  fc.assert(
+    fc.property(anyPlace, anyDate, fc.constantFrom('auto', ...CONDITION_PRESETS), (place, now, condition) => {
+      const {minutes, hourly} = getSampleForecast(place, {condition}, now);
+      expect(minutes.filter(minute => isWetMinute(minute) && !isWetHour(findHourAt(hourly, new Date(minute.time))))).toEqual([]);
+    }),
+    {numRuns: 40},
+  );
+});
+
+test('the hours of the rain preset stop with its minutes', () => {
+  expect(summarizeNextHours(getSampleForecast(PARIS, {condition: 'rain'})).precipitation.end).toBe('2027-01-09T14:00:00+01:00');
+});
+
+test('the future alert follows a less severe one that is in force', () => {
+  const {alerts} = getSampleForecast(PARIS, {alertSeverities: ['minor'], hasFutureAlert: true});
+  expect(alerts.map(alert => alert.title)).toEqual(['Wind advisory', 'Storm warning']);
 });

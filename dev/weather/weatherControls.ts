@@ -16,6 +16,9 @@ export const weatherControlsSchema = z.strictObject({
   alertsStatus: datasetStatusSchema,
   /** One active alert per entry. */
   alertSeverities: z.array(z.enum(ALERT_SEVERITIES)),
+  /** Adds a severe alert that starts in 30 hours. */
+  hasFutureAlert: z.boolean(),
+  hasAlertTextFailed: z.boolean(),
   isOffline: z.boolean(),
 });
 export type WeatherControls = z.infer<typeof weatherControlsSchema>;
@@ -29,5 +32,7 @@ export const DEFAULT_WEATHER_CONTROLS: WeatherControls = {
   minutesStatus: 'available',
   alertsStatus: 'available',
   alertSeverities: [],
+  hasFutureAlert: false,
+  hasAlertTextFailed: false,
   isOffline: false,
 };
