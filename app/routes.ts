@@ -3,6 +3,8 @@ import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigatio
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {RecapForm} from '@veduta/app/scenes/rules/recap';
+import type {DayMetric} from '@veduta/app/weather/metrics';
+import type {LocalDate, OffsetTime} from '@veduta/domain/time';
 
 export type TabParams = {
   Weather: {cityId?: string} | undefined;
@@ -16,6 +18,8 @@ export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   Cities: undefined;
+  /** `time` and `metric` select the hour and the chart that the sheet opens with. */
+  Day: {cityId: string; date: LocalDate; time?: OffsetTime; metric?: DayMetric};
   Alerts: {cityId: string};
   Alert: {cityId: string; alertId: string};
 
@@ -44,7 +48,7 @@ export type RootParams = {
 /** A `page` sheet covers most of the screen. A `fitted` sheet is as tall as its content. */
 export type SheetKind = 'page' | 'fitted';
 
-export const SHEET_KINDS: Partial<Record<keyof RootParams, SheetKind>> = {Cities: 'page', Credits: 'page', NotificationOffer: 'fitted'};
+export const SHEET_KINDS: Partial<Record<keyof RootParams, SheetKind>> = {Cities: 'page', Credits: 'page', Day: 'page', NotificationOffer: 'fitted'};
 
 export type RootNavigation = NativeStackNavigationProp<RootParams>;
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

@@ -28,6 +28,11 @@ export function toWallClock(time: OffsetTime): Date {
   return new Date(`${time.slice(0, 'YYYY-MM-DDTHH:mm'.length)}Z`);
 }
 
+/** The hour of `time` on its own wall clock, from 0 to 23. */
+export function getLocalHour(time: OffsetTime): number {
+  return toWallClock(time).getUTCHours();
+}
+
 /** Expresses `instant`, to the second, with the UTC offset of `reference`. */
 export function toOffsetOf(instant: Date, reference: OffsetTime): OffsetTime {
   const offset = reference.endsWith('Z') ? 'Z' : reference.slice(-'+HH:mm'.length);

@@ -2,7 +2,7 @@ import type {IntlShape} from 'react-intl';
 
 import {createUnitFormatter, type UnitFormatter} from '@veduta/app/lang/unitFormatter';
 import type {Preferences} from '@veduta/app/storage/preferences';
-import {getLocalDate, type TimeOfDay, toEpochDayTime, toOffsetOf, toWallClock, type Clock, type LocalDate, type OffsetTime} from '@veduta/domain/time';
+import {type Clock, getLocalDate, type LocalDate, type OffsetTime, type TimeOfDay, toEpochDayTime, toOffsetOf, toWallClock} from '@veduta/domain/time';
 import {convertTemperature} from '@veduta/domain/weather/units';
 
 const DATE_FORMATS = {
@@ -48,15 +48,19 @@ export interface Formatter extends UnitFormatter {
   formatRecentTime: (time: OffsetTime) => string;
 }
 
-type FormatPreferences = Pick<Preferences, 'unit' | 'windUnit' | 'precipitationUnit' | 'uses24HourClock'>;
+/** `degrees` is a whole number in the user's unit. */
+export function formatDegrees(degrees: number): string {
+  return `${degrees < 0 ? MINUS_SIGN : ''}${Math.abs(degrees)}°`;
+}
+
+export type FormatPreferences = Pick<Preferences, 'unit' | 'windUnit' | 'precipitationUnit' | 'uses24HourClock'>;
 
 export function createFormatter(intl: IntlShape, preferences: FormatPreferences, clock: Clock): Formatter {
   const {unit, uses24HourClock} = preferences;
   const hourOptions = uses24HourClock ? ({timeZone: 'UTC', hour: '2-digit', hourCycle: 'h23'} as const) : ({timeZone: 'UTC', hour: 'numeric', hourCycle: 'h12'} as const);
 
   function formatTemperature(celsius: number): string {
-    const degrees = convertTemperature(celsius, unit);
-    return `${degrees < 0 ? MINUS_SIGN : ''}${Math.abs(degrees)}°`;
+    return formatDegrees(convertTemperature(celsius, unit));
   }
 
   function formatTime(time: OffsetTime): string {

@@ -29,6 +29,8 @@ export interface Storage {
   readValue<Value>(key: string, format: StorageFormat<Value>): Promise<Value | null>;
   /** For data that the server can send again. Resolves to null on any failure, and keeps no backup. */
   readCachedValue<Value>(key: string, format: StorageFormat<Value>): Promise<Value | null>;
+  /** Like `readCachedValue`, but resolves to a getter that decodes the value on its first call. */
+  readLazyCachedValue<Value>(key: string, format: StorageFormat<Value>): Promise<() => Value | null>;
   writeValue<Value>(key: string, format: StorageFormat<Value>, value: Value): Promise<void>;
   removeValues(keys: string[]): Promise<void>;
   listKeys(): Promise<string[]>;
@@ -40,6 +42,20 @@ export interface Storage {
 export function createStorage(logger: Logger): Storage {
   const retainedKeys = new Set<string>();
   const resetCallbacks: (() => void)[] = [];
+
+  /** The key is not logged, because it may hold coordinates. */
+  function logCacheFailure(error: unknown): null {
+    logger.warn('Reading a cached value failed', error);
+    return null;
+  }
+
+  function decodeCachedText<Value>(format: StorageFormat<Value>, text: string | null): Value | null {
+    try {
+      return text === null ? null : decodeVersionedJson(format, text);
+    } catch (error) {
+      return logCacheFailure(error);
+    }
+  }
 
   const storage: Storage = {
     async readValue(key, format) {
@@ -56,14 +72,13 @@ export function createStorage(logger: Logger): Storage {
       }
     },
     async readCachedValue(key, format) {
-      try {
-        const text = await AsyncStorage.getItem(KEY_PREFIX + key);
-        return text === null ? null : decodeVersionedJson(format, text);
-      } catch (error) {
-        // `key` is not logged, because it may hold coordinates.
-        logger.warn('Reading a cached value failed', error);
-        return null;
-      }
+      const getValue = await storage.readLazyCachedValue(key, format);
+      return getValue();
+    },
+    async readLazyCachedValue<Value>(key: string, format: StorageFormat<Value>) {
+      const text = await AsyncStorage.getItem(KEY_PREFIX + key).catch(logCacheFailure);
+      let result: {value: Value | null} | undefined;
+      return () => (result ??= {value: decodeCachedText(format, text)}).value;
     },
     writeValue: (key, format, value) => AsyncStorage.setItem(KEY_PREFIX + key, encodeVersionedJson(format, value)),
     removeValues: keys => AsyncStorage.multiRemove(keys.map(key => KEY_PREFIX + key)),

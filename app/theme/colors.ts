@@ -30,6 +30,7 @@ const LIGHT_COLORS = {
   accentMuted: '#B4CEF8',
   onAccent: '#FFFFFF',
   tint: '#EAF2FF',
+  tile: '#F0F4FA',
   brand: '#142952',
   success: '#17753F',
   warning: '#8A5200',
@@ -57,6 +58,7 @@ const DARK_COLORS: Colors = {
   accentMuted: '#33528C',
   onAccent: '#0C1B38',
   tint: '#1B2F57',
+  tile: '#1B2F57',
   brand: '#1D3568',
   success: '#62D394',
   warning: '#FFCB6B',
@@ -72,6 +74,8 @@ export const SCHEME_COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, 
 export const GRADIENTS = {
   /** Coldest to warmest. */
   temperatureRange: ['#4FA8EE', '#62CDB8', '#F6C453', '#F28B4B'],
+  /** The five levels of the UV index, from low to extreme. */
+  uvLevels: ['#62CDB8', '#F6C453', '#F28B4B', '#E2554F', '#A565DB'],
   /** Behind pictures of the Home Screen and the lock screen. */
   wallpaper: ['#7FA9EE', '#CDB4E8'],
   progressSky: ['#1F66CC', '#5FA9EA', '#2458B0', '#142952'],

@@ -19,10 +19,12 @@ type SnapshotEntry = z.infer<typeof snapshotEntrySchema>;
 
 const ENTRY_FORMAT = {version: 1, schema: snapshotEntrySchema};
 
-export type SnapshotsByCityId = Partial<Record<string, SnapshotEntry | null>>;
+/** A stored entry is about 100 kB, so it is decoded on first use and not at launch. */
+export type SnapshotsByCityId = Partial<Record<string, () => SnapshotEntry | null>>;
 
 /** Each city's last snapshot, under its own key with no age limit. It is removed with its city. */
 interface SnapshotStorage extends ReadonlyStore<SnapshotsByCityId> {
+  findEntry(cityId: string): SnapshotEntry | null;
   saveEntry(cityId: string, entry: SnapshotEntry): Promise<void>;
 }
 
@@ -31,7 +33,7 @@ function getStorageKey(cityId: string): string {
 }
 
 export async function openSnapshotStorage({cities, logger, storage}: {cities: CityStore; logger: Logger; storage: Storage}): Promise<SnapshotStorage> {
-  const storedEntries = await Promise.all(cities.getState().cities.map(async ({id}) => [id, await storage.readCachedValue(getStorageKey(id), ENTRY_FORMAT)] as const));
+  const storedEntries = await Promise.all(cities.getState().cities.map(async ({id}) => [id, await storage.readLazyCachedValue(getStorageKey(id), ENTRY_FORMAT)] as const));
   const {setState, ...store} = createStore<SnapshotsByCityId>(() => Object.fromEntries(storedEntries));
 
   async function removeOrphanedEntries(citiesState: CitiesState): Promise<void> {
@@ -44,8 +46,9 @@ export async function openSnapshotStorage({cities, logger, storage}: {cities: Ci
 
   return {
     ...store,
+    findEntry: cityId => store.getState()[cityId]?.() ?? null,
     async saveEntry(cityId, entry) {
-      setState({[cityId]: entry});
+      setState({[cityId]: () => entry});
       // A full disk must not hide weather that has already arrived.
       await storage.writeValue(getStorageKey(cityId), ENTRY_FORMAT, entry).catch(error => logger.warn('Storing a snapshot failed', error));
     },

@@ -7,8 +7,8 @@ import type {Services} from '@veduta/app/services/services';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';
 import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
 import {openSnapshotStorage, type SnapshotsByCityId} from '@veduta/app/weather/snapshotStorage';
-import {datasetStatusSchema, getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 import {mergeSnapshots} from '@veduta/domain/weather/mergeSnapshots';
+import {datasetStatusSchema, getMaxAgeMs, type WeatherSnapshot, weatherSnapshotSchema} from '@veduta/domain/weather/snapshot';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -56,12 +56,12 @@ export async function openWeatherStore({api, cities, clock, logger, preferences,
   }
 
   function findSnapshot(city: City): WeatherSnapshot | undefined {
-    const entry = snapshots.getState()[city.id];
+    const entry = snapshots.findEntry(city.id);
     return entry?.placeId === city.place.id ? entry.snapshot : undefined;
   }
 
   function isStale(city: City): boolean {
-    const entry = snapshots.getState()[city.id];
+    const entry = snapshots.findEntry(city.id);
     return entry?.requestKey !== getRequestKey(city) || entry.staleAtMs <= clock.now().getTime();
   }
 

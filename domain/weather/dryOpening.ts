@@ -1,4 +1,4 @@
-import {type OffsetTime, toWallClock} from '@veduta/domain/time';
+import {getLocalHour, type OffsetTime} from '@veduta/domain/time';
 import {deriveSky, deriveWarmth} from '@veduta/domain/weather/derivePhrase';
 import type {HourPoint} from '@veduta/domain/weather/snapshot';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
@@ -18,7 +18,7 @@ export interface DryOpening extends Pick<WeatherPhrase, 'warmth'> {
 }
 
 function getDayPart(time: OffsetTime): DayPart {
-  const hour = toWallClock(time).getUTCHours();
+  const hour = getLocalHour(time);
   if (hour >= START_HOURS.night || hour < START_HOURS.morning) return 'night';
   if (hour >= START_HOURS.evening) return 'evening';
   return hour >= START_HOURS.afternoon ? 'afternoon' : 'morning';

@@ -3,8 +3,9 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {getConditionForm} from '@veduta/domain/weather/conditionCodes';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {isWetMinute, MIN_LIKELY_CHANCE} from '@veduta/domain/weather/precipitation';
+import {describeRestOfDay} from '@veduta/domain/weather/reconcileDay';
 import {conditionsSchema, type DayPoint, type HourPoint, type MinutePoint} from '@veduta/domain/weather/snapshot';
-import {findHourAt, listDayPoints} from '@veduta/domain/weather/timeSeries';
+import {dropPastHours, findHourAt, listDayPoints} from '@veduta/domain/weather/timeSeries';
 
 export const NEXT_HOUR_COUNT = 24;
 
@@ -42,7 +43,13 @@ export function listDayHours(forecast: Forecast, day: DayPoint): HourPoint[] {
   return listDayPoints([...forecast.pastHours, ...nextHours, ...forecast.hourly.slice(nextHours.length)], day);
 }
 
-export type HourMetric = 'temp' | 'windSpeed' | 'windGust' | 'uvIndex';
+/** Lists the forecast's days. The precipitation of the current one is that of its remaining `listDayHours`. */
+export function listDays(forecast: Forecast): DayPoint[] {
+  const now = new Date(forecast.localTime);
+  return forecast.daily.map(day => (day === forecast.today ? describeRestOfDay(day, dropPastHours(listDayHours(forecast, day), now)) : day));
+}
+
+type HourMetric = 'temp' | 'windSpeed' | 'windGust' | 'uvIndex';
 
 /** Returns the first of `hours` with the highest `metric`, or null if none has a value. */
 export function findPeak(hours: HourPoint[], metric: HourMetric): {hour: HourPoint; value: number} | null {

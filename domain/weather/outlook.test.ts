@@ -30,6 +30,11 @@ describe('with minute data', () => {
     expect(getOutlookAfter(0, {minutes: addRain(minutes, isWet)})).toEqual({form: 'rain', ...expected});
   });
 
+  test('reports when heavy rain eases', () => {
+    const wetMinutes = minutes.map((minute, index) => ({...minute, ...RAIN, precipIntensity: index < 41 ? 9 : 2}));
+    expect(getOutlookAfter(0, {minutes: wetMinutes})).toMatchObject({kind: 'easing', minuteCount: 40});
+  });
+
   test('counts from now, not from the fetch', () => {
     expect(getOutlookAfter(20, {minutes: addRain(minutes, index => index >= 30)})).toMatchObject({kind: 'starting', minuteCount: 10});
   });

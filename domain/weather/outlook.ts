@@ -1,3 +1,4 @@
+import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {getPrecipitationForm, isWetHour, isWetMinute} from '@veduta/domain/weather/precipitation';
 import type {MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
@@ -13,15 +14,20 @@ const MINUTE_ROUNDING_STEP = 5;
 export type Outlook =
   | {kind: 'unsupported' | 'unknown'}
   | {kind: 'dry' | 'possible' | 'continuing'; form: PrecipitationForm}
-  | {kind: 'starting' | 'stopping'; form: PrecipitationForm; minuteCount: number};
+  | {kind: 'starting' | 'stopping' | 'easing'; form: PrecipitationForm; minuteCount: number};
 
 function roundMinuteCount(minuteCount: number): number {
   return minuteCount < MINUTE_ROUNDING_STEP ? minuteCount : Math.round(minuteCount / MINUTE_ROUNDING_STEP) * MINUTE_ROUNDING_STEP;
 }
 
-function findStopIndex(minutes: MinutePoint[]): number {
+function isHeavyMinute({precipIntensity}: MinutePoint): boolean {
+  return precipIntensity >= MIN_INTENSITY.downpour;
+}
+
+/** Finds the start of the first interval in which no minute satisfies `predicate`. */
+function findEndIndex(minutes: MinutePoint[], predicate: (minute: MinutePoint) => boolean): number {
   const lastIndex = minutes.length - MIN_DRY_MINUTE_COUNT;
-  return minutes.findIndex((_minute, index) => index <= lastIndex && !minutes.slice(index, index + MIN_DRY_MINUTE_COUNT).some(isWetMinute));
+  return minutes.findIndex((_minute, index) => index <= lastIndex && !minutes.slice(index, index + MIN_DRY_MINUTE_COUNT).some(predicate));
 }
 
 export function getMinuteForm(forecast: Forecast, minute: MinutePoint): PrecipitationForm {
@@ -46,7 +52,9 @@ export function getOutlook(forecast: Forecast): Outlook {
 
   const form = getMinuteForm(forecast, firstWetMinute);
   if (startIndex > 0) return {kind: 'starting', form, minuteCount: roundMinuteCount(startIndex)};
-  const stopIndex = findStopIndex(minutes);
+  const stopIndex = findEndIndex(minutes, isWetMinute);
   if (stopIndex > 0) return {kind: 'stopping', form, minuteCount: roundMinuteCount(stopIndex)};
+  const easeIndex = form === 'rain' ? findEndIndex(minutes, isHeavyMinute) : -1;
+  if (easeIndex > 0) return {kind: 'easing', form, minuteCount: roundMinuteCount(easeIndex)};
   return minutes.length < MIN_MINUTE_COUNT ? {kind: 'unknown'} : {kind: 'continuing', form};
 }

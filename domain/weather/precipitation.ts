@@ -3,7 +3,7 @@ import {addHours} from 'date-fns';
 import {type OffsetTime, toOffsetOf} from '@veduta/domain/time';
 import {getConditionForm} from '@veduta/domain/weather/conditionCodes';
 import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
-import type {Conditions, HourPoint, MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
+import type {Conditions, DayPoint, HourPoint, MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
 
 /** WeatherKit reports an intensity even for points that it expects to stay dry. */
 export const MIN_LIKELY_CHANCE = 0.4;
@@ -27,13 +27,23 @@ export function isWetMinute({precipChance, precipIntensity, precipForm}: MinuteP
 }
 
 /** True if the hour's icon or chance shows precipitation. */
-export function isWetHour({conditionCode, precipChance}: HourPoint): boolean {
+export function isWetHour({conditionCode, precipChance}: Pick<HourPoint, 'conditionCode' | 'precipChance'>): boolean {
   return precipChance >= MIN_POSSIBLE_CHANCE || getConditionForm(conditionCode) !== null;
 }
 
 /** The temperature decides only if the provider names no form. */
-export function getPrecipitationForm({precipForm, conditionCode, temp}: Conditions & {precipForm?: PrecipitationForm | null}): PrecipitationForm {
+export function getPrecipitationForm({precipForm, conditionCode, temp}: Pick<Conditions, 'conditionCode' | 'temp'> & {precipForm?: PrecipitationForm | null}): PrecipitationForm {
   return precipForm ?? getConditionForm(conditionCode) ?? (temp <= 0 ? 'snow' : 'rain');
+}
+
+/** In mm. An hour's mean intensity equals its amount, so it replaces a missing one. */
+export function getHourAmount({precipAmount, precipIntensity}: HourPoint): number {
+  return precipAmount ?? precipIntensity;
+}
+
+/** Returns the depth of new snow in mm, or null unless snow is the main form. */
+export function getSnowfall({conditionCode, precipForm, snowfallAmount}: HourPoint | DayPoint): number | null {
+  return snowfallAmount && (precipForm ?? getConditionForm(conditionCode)) === 'snow' ? snowfallAmount : null;
 }
 
 /** `hours` must not be empty. */

@@ -81,3 +81,8 @@ test.each([
   const forecast = buildForecast({});
   expect(summarizeDay(forecast, forecast.daily[dayIndex]).isComplete).toBe(expected);
 });
+
+test('a day with a chance that none of its hours shows is incomplete', () => {
+  const forecast = buildForecast({});
+  expect(summarizeDay(forecast, {...forecast.daily[1], precipChance: 0.4}).isComplete).toBe(false);
+});

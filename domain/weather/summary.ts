@@ -5,7 +5,7 @@ import {getConditionTraits} from '@veduta/domain/weather/conditionCodes';
 import {describeDayOpening, describeNextOpening, type DryOpening} from '@veduta/domain/weather/dryOpening';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {findPeak, listDayHours, listNextHours, NEXT_HOUR_COUNT} from '@veduta/domain/weather/hours';
-import {getPrecipitationForm, getWettestHour, listWetPeriods, type WetPeriod} from '@veduta/domain/weather/precipitation';
+import {getPrecipitationForm, getWettestHour, isWetHour, listWetPeriods, type WetPeriod} from '@veduta/domain/weather/precipitation';
 import type {DayPoint, HourPoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
 import {dropPastHours} from '@veduta/domain/weather/timeSeries';
 
@@ -31,7 +31,7 @@ export interface ForecastSummary {
   scope: 'nextHours' | 'restOfDay' | 'day';
   /** The date that the range starts on. */
   date: LocalDate;
-  /** False if an hour of the range is missing. Nothing may then be called dry. */
+  /** False if an hour of the range is missing, or if its day expects precipitation that none of its hours shows. Nothing may then be called dry. */
   isComplete: boolean;
   opening: DryOpening | null;
   precipitation: PrecipitationSpan | null;
@@ -91,5 +91,6 @@ export function summarizeDay(forecast: Forecast, day: DayPoint): ForecastSummary
   const hours = dropPastHours(listDayHours(forecast, day), now);
   const hasStarted = Date.parse(day.time) <= now.getTime();
   const remainingMs = Date.parse(day.endTime) - Math.max(Date.parse(day.time), now.getTime());
-  return summarizeHours(hours, {scope: hasStarted ? 'restOfDay' : 'day', date: getLocalDate(day.time), isComplete: hours.length * millisecondsInHour >= remainingMs});
+  const isComplete = hours.length * millisecondsInHour >= remainingMs && (hours.some(isWetHour) || !isWetHour(day));
+  return summarizeHours(hours, {scope: hasStarted ? 'restOfDay' : 'day', date: getLocalDate(day.time), isComplete});
 }

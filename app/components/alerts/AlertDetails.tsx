@@ -1,5 +1,5 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {type IntlShape, useIntl} from 'react-intl';
 
 import {SEVERITY_STYLES} from '@veduta/app/components/alerts/severityStyles';
@@ -10,22 +10,37 @@ import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useOpenUrl} from '@veduta/app/hooks/useOpenUrl';
 import {HEIGHTS} from '@veduta/app/theme';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
+import type {OffsetTime} from '@veduta/domain/time';
+import {getAlertStart, hasAlertStarted, isAlertOpenEnded} from '@veduta/domain/weather/alerts';
 import type {WeatherAlert} from '@veduta/domain/weather/snapshot';
 
 const MAX_HOURS_SHOWN = 48;
 
-function formatTimeRemaining(intl: IntlShape, minuteCount: number): string {
+function formatDuration(intl: IntlShape, minuteCount: number): string {
   const hours = Math.floor(minuteCount / 60);
   if (hours >= MAX_HOURS_SHOWN) {
     return intl.formatMessage(
-      {defaultMessage: 'ends in {days, plural, one {# day} other {# days}}', description: 'Time until a weather alert ends'},
+      {defaultMessage: 'in {days, plural, one {# day} other {# days}}', description: 'Time until a weather alert starts or ends'},
       {days: Math.round(hours / 24)},
     );
   }
   return intl.formatMessage(
-    {defaultMessage: 'ends in {hours, plural, =0 {{minutes} min} other {# h {minutes} min}}', description: 'Time until a weather alert ends'},
+    {defaultMessage: 'in {hours, plural, =0 {{minutes} min} other {# h {minutes} min}}', description: 'Time until a weather alert starts or ends'},
     {hours, minutes: minuteCount % 60},
   );
+}
+
+function formatCountdown(intl: IntlShape, alert: WeatherAlert, now: Date): string {
+  const formatTimeUntil = (time: OffsetTime) => formatDuration(intl, differenceInMinutes(time, now));
+  if (!hasAlertStarted(alert, now)) {
+    return intl.formatMessage(
+      {defaultMessage: 'starts {duration}', description: 'About a weather alert. The duration is “in 2 days”'},
+      {duration: formatTimeUntil(getAlertStart(alert))},
+    );
+  }
+  if (isAlertOpenEnded(alert)) return intl.formatMessage(WEATHER_MESSAGES.untilFurtherNotice);
+  return intl.formatMessage({defaultMessage: 'ends {duration}', description: 'About a weather alert. The duration is “in 2 days”'}, {duration: formatTimeUntil(alert.expires)});
 }
 
 function AlertField({icon, name, value}: {icon: IconName; name: string; value: string}): ReactElement {
@@ -58,9 +73,11 @@ function AlertLink({url}: {url: string}): ReactElement {
 interface AlertDetailsProps {
   alert: WeatherAlert;
   cityName: string;
+  /** Notices of what failed to load. */
+  children: ReactNode;
 }
 
-export function AlertDetails({alert, cityName}: AlertDetailsProps): ReactElement {
+export function AlertDetails({alert, cityName, children}: AlertDetailsProps): ReactElement {
   const intl = useIntl();
   const now = useCurrentMinute();
   const {formatDateTime} = useFormatter();
@@ -78,25 +95,30 @@ export function AlertDetails({alert, cityName}: AlertDetailsProps): ReactElement
         <TitleText role="heading" color={text}>
           {alert.title}
         </TitleText>
-        <BodyText color={text}>{`${cityName} · ${formatTimeRemaining(intl, differenceInMinutes(alert.expires, now))}`}</BodyText>
+        <BodyText color={text}>{`${cityName} · ${formatCountdown(intl, alert, now)}`}</BodyText>
       </Section>
       <ListSection>
         <AlertField
           icon="time-outline"
           name={intl.formatMessage({defaultMessage: 'Effective', description: 'Label of the time at which a weather alert starts'})}
-          value={formatDateTime(alert.effective, 'weekdayDayMonth')}
+          value={formatDateTime(getAlertStart(alert), 'weekdayDayMonth')}
         />
-        <AlertField
-          icon="hourglass-outline"
-          name={intl.formatMessage({defaultMessage: 'Expires', description: 'Label of the time at which a weather alert ends'})}
-          value={formatDateTime(alert.expires, 'weekdayDayMonth')}
-        />
-        <AlertField
-          icon="business-outline"
-          name={intl.formatMessage({defaultMessage: 'Source', description: 'Label of the agency that issued a weather alert'})}
-          value={alert.source}
-        />
+        {!isAlertOpenEnded(alert) && (
+          <AlertField
+            icon="hourglass-outline"
+            name={intl.formatMessage({defaultMessage: 'Expires', description: 'Label of the time at which a weather alert ends'})}
+            value={formatDateTime(alert.expires, 'weekdayDayMonth')}
+          />
+        )}
+        {alert.source !== '' && (
+          <AlertField
+            icon="business-outline"
+            name={intl.formatMessage({defaultMessage: 'Source', description: 'Label of the agency that issued a weather alert'})}
+            value={alert.source}
+          />
+        )}
       </ListSection>
+      {children}
       {alert.description !== null && (
         <Section title={intl.formatMessage({defaultMessage: 'From the issuing agency', description: 'Heading above the text of a weather alert'})} paddingY={16}>
           <BodyText selectable>{alert.description}</BodyText>

@@ -8,6 +8,7 @@ import {AlertScreen} from '@veduta/app/components/screens/AlertScreen';
 import {AlertsScreen} from '@veduta/app/components/screens/AlertsScreen';
 import {CitiesScreen} from '@veduta/app/components/screens/CitiesScreen';
 import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
+import {DayScreen} from '@veduta/app/components/screens/DayScreen';
 import {DeleteDataScreen} from '@veduta/app/components/screens/DeleteDataScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
 import {LicensesScreen} from '@veduta/app/components/screens/LicensesScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
       {hasOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="Alerts" component={AlertsScreen} />
           <Stack.Screen name="Alert" component={AlertScreen} />
           <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />

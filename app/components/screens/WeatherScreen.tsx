@@ -5,12 +5,18 @@ import {useIntl} from 'react-intl';
 import type {City} from '@veduta/app/cities/city';
 import {Button, QueryFallback, Screen, StatusMessage} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
-import {ForecastView} from '@veduta/app/components/weather/ForecastView';
+import {CityDots} from '@veduta/app/components/weather/CityDots';
+import {CityPager, PageSwipeArea, StationaryView} from '@veduta/app/components/weather/CityPager';
+import {ForecastView, type ForecastViewProps} from '@veduta/app/components/weather/ForecastView';
+import {NotificationOffer} from '@veduta/app/components/weather/NotificationOffer';
+import {PageScreen} from '@veduta/app/components/weather/PageScreen';
+import {hasStatusBanner} from '@veduta/app/components/weather/StatusBanners';
 import {WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
-import {useSelectedCity} from '@veduta/app/hooks/useCities';
+import {useCities, useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useCityActions} from '@veduta/app/hooks/useCityActions';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
-import {useWeather} from '@veduta/app/hooks/useWeather';
+import {useNotificationOffer} from '@veduta/app/hooks/useNotificationOffer';
+import {useStoredWeather, useWeather} from '@veduta/app/hooks/useWeather';
 import type {TabScreenProps} from '@veduta/app/routes';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {Size} from '@veduta/domain/framing';
@@ -31,17 +37,39 @@ function NoCityView(): ReactElement {
   );
 }
 
-function CityView({city, size}: {city: City; size: Size}): ReactElement {
-  const weather = useWeather(city);
+function CityPage(props: Omit<ForecastViewProps, 'forecast' | 'weather'>): ReactElement {
+  const {city, isActive} = props;
+  const weather = useWeather(city, {isRefreshEnabled: isActive});
   const {forecast, error, isFetching, refresh} = weather;
-  if (forecast) return <ForecastView city={city} forecast={forecast} weather={weather} size={size} />;
+  if (forecast) return <ForecastView {...props} forecast={forecast} weather={weather} />;
 
   return (
-    <Screen background="surface">
-      <WeatherHeader city={city} />
-      <QueryFallback query={{error, isFetching, refetch: refresh}} />
-    </Screen>
+    <PageScreen isActive={isActive} background="surface">
+      <PageSwipeArea>
+        <Box height={props.size.height}>
+          <StationaryView>
+            <WeatherHeader city={city}>
+              <CityDots cityId={city.id} />
+            </WeatherHeader>
+          </StationaryView>
+          {isActive && <QueryFallback query={{error, isFetching, refetch: refresh}} />}
+        </Box>
+      </PageSwipeArea>
+    </PageScreen>
   );
+}
+
+function CityPages({selectedCity, size}: {selectedCity: City; size: Size}): ReactElement {
+  const cities = useCities();
+  const {selectCity} = useCityActions();
+  // The offer is made only once, so it belongs to no page: it outlives a change of city and a later banner.
+  const weather = useStoredWeather(selectedCity);
+  const {isOpen: isOfferOpen, close: closeOffer} = useNotificationOffer(weather.forecast !== null && !hasStatusBanner(weather.forecast, weather));
+  const renderPage = useCallback(
+    (city: City, isActive: boolean) => <CityPage city={city} size={size} isActive={isActive} offer={isOfferOpen && <NotificationOffer onClose={closeOffer} />} />,
+    [closeOffer, isOfferOpen, size],
+  );
+  return <CityPager cities={cities} selectedIndex={cities.indexOf(selectedCity)} width={size.width} onSelectCity={selectCity} renderPage={renderPage} />;
 }
 
 export function WeatherScreen({navigation, route}: TabScreenProps<'Weather'>): ReactElement {
@@ -59,8 +87,8 @@ export function WeatherScreen({navigation, route}: TabScreenProps<'Weather'>): R
 
   return (
     // The sheet's position depends on the size, so the first, unmeasured frame is not shown.
-    <Box flex={1} onLayout={handleLayout} style={{opacity: size.width > 0 ? 1 : 0}}>
-      {city ? <CityView key={city.id} city={city} size={size} /> : <NoCityView />}
+    <Box testID="weatherScreen" flex={1} onLayout={handleLayout} style={{opacity: size.width > 0 ? 1 : 0}}>
+      {city ? <CityPages selectedCity={city} size={size} /> : <NoCityView />}
     </Box>
   );
 }

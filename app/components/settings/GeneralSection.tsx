@@ -8,13 +8,17 @@ import {LocationRow} from '@veduta/app/components/settings/LocationRow';
 import {BodyText} from '@veduta/app/components/text';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {LANGUAGE_NAMES} from '@veduta/app/lang/languageNames';
+import {UNIT_SYMBOLS} from '@veduta/app/lang/unitFormatter';
+import {METRIC_NAMES} from '@veduta/app/weather/metrics';
 import {LANGUAGES} from '@veduta/domain/language';
-import type {TemperatureUnit} from '@veduta/domain/weather/units';
+import {precipitationUnitSchema, type TemperatureUnit, windUnitSchema} from '@veduta/domain/weather/units';
 
 const UNIT_OPTIONS: ChoiceOption<TemperatureUnit>[] = [
   {value: 'C', label: '°C'},
   {value: 'F', label: '°F'},
 ];
+const WIND_OPTIONS = windUnitSchema.options.map(value => ({value, label: UNIT_SYMBOLS[value]}));
+const PRECIPITATION_OPTIONS = precipitationUnitSchema.options.map(value => ({value, label: UNIT_SYMBOLS[value]}));
 const CLOCK_OPTIONS: ChoiceOption<boolean>[] = [
   {value: true, label: '24 h'},
   {value: false, label: '12 h'},
@@ -37,6 +41,8 @@ export function GeneralSection(): ReactElement {
   const intl = useIntl();
   const [language, setLanguage] = usePreference('language');
   const [unit, setUnit] = usePreference('unit');
+  const [windUnit, setWindUnit] = usePreference('windUnit');
+  const [precipitationUnit, setPrecipitationUnit] = usePreference('precipitationUnit');
   const [uses24HourClock, setUses24HourClock] = usePreference('uses24HourClock');
 
   return (
@@ -48,6 +54,14 @@ export function GeneralSection(): ReactElement {
         selectedValue={unit}
         onSelect={setUnit}
       />
+      <ChoiceRow
+        icon="water-outline"
+        label={intl.formatMessage(METRIC_NAMES.precipitation)}
+        options={PRECIPITATION_OPTIONS}
+        selectedValue={precipitationUnit}
+        onSelect={setPrecipitationUnit}
+      />
+      <MenuRow icon="speedometer-outline" label={intl.formatMessage(METRIC_NAMES.wind)} options={WIND_OPTIONS} selectedValue={windUnit} onSelect={setWindUnit} />
       <ChoiceRow
         icon="time-outline"
         label={intl.formatMessage({defaultMessage: 'Clock', description: 'Setting: the 24-hour or 12-hour clock'})}

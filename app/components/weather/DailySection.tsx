@@ -2,70 +2,87 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Section} from '@veduta/app/components/content';
-import {Box, Row, Separator} from '@veduta/app/components/core';
-import {BodyText, CaptionText} from '@veduta/app/components/text';
+import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
+import {DayLink} from '@veduta/app/components/day/DayLink';
+import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {type TemperatureRange, TemperatureRangeBar} from '@veduta/app/components/weather/TemperatureRangeBar';
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {getBodyFontScale, HEIGHTS} from '@veduta/app/theme';
+import {getBodyFontScale, HEIGHTS, ICON_SIZES} from '@veduta/app/theme';
+import {getLocalDate} from '@veduta/domain/time';
 import type {Forecast} from '@veduta/domain/weather/forecast';
+import {listDays} from '@veduta/domain/weather/hours';
 import type {DayPoint} from '@veduta/domain/weather/snapshot';
 
 /** At the default text size. The columns grow with the text, and the range wraps onto its own line when it no longer fits. */
-const COLUMN_WIDTHS = {weekday: 54, chance: 42, temperature: 38, range: 150};
+const COLUMN_WIDTHS = {date: 60, precipitation: 66, temperature: 36, range: 134};
+const ICON_SIZE = 26;
 
 interface DayRowProps {
+  cityId: string;
   day: DayPoint;
   overallRange: TemperatureRange;
   forecast: Forecast;
 }
 
-function DayRow({day, overallRange, forecast}: DayRowProps): ReactElement {
+function DayRow({cityId, day, overallRange, forecast}: DayRowProps): ReactElement {
   const intl = useIntl();
   const {formatDate, formatTemperature} = useFormatter();
-  const {formatChance, describeDay} = useForecastLabels();
+  const {formatAmount, formatChance, describeDay} = useForecastLabels();
   const fontScale = getBodyFontScale();
-  const isToday = day === forecast.today;
+  const isToday = day.time === forecast.today?.time;
   const title = isToday ? intl.formatMessage({defaultMessage: 'Today', description: 'First row of the daily forecast; about 6 characters fit'}) : formatDate(day.time, 'weekday');
+  const dateText = formatDate(day.time, 'shortDayMonth');
+  const chance = formatChance(day.precipChance);
+  const amount = chance && formatAmount(day);
   const temperatureStyle = {minWidth: COLUMN_WIDTHS.temperature * fontScale};
 
   return (
-    <Box role="listitem" accessible aria-label={describeDay(title, day)}>
-      {!isToday && <Separator />}
+    <DayLink label={[describeDay(`${title}, ${dateText}`, day), amount].filter(Boolean).join(', ')} cityId={cityId} date={getLocalDate(day.time)}>
       <Row wrap minHeight={HEIGHTS.forecastRow - 1} paddingY={4} style={{alignContent: 'center'}}>
-        <BodyText weight="bold" style={{minWidth: COLUMN_WIDTHS.weekday * fontScale}}>
-          {title}
-        </BodyText>
-        <ConditionIcon conditionCode={day.conditionCode} isDaylight />
-        <CaptionText color="accent" weight="bold" style={{width: COLUMN_WIDTHS.chance * fontScale, flexGrow: 1, paddingLeft: 6}}>
-          {formatChance(day.precipChance)}
-        </CaptionText>
-        <Row style={{flexBasis: COLUMN_WIDTHS.range * fontScale, flexGrow: 4, flexShrink: 1}}>
-          <BodyText color="textSecondary" align="right" style={[temperatureStyle, {marginRight: 8}]}>
+        <Box style={{minWidth: COLUMN_WIDTHS.date * fontScale}}>
+          <BodyText weight="bold">{title}</BodyText>
+          <CaptionText color="textSecondary">{dateText}</CaptionText>
+        </Box>
+        <ConditionIcon conditionCode={day.conditionCode} isDaylight size={ICON_SIZE} />
+        <Box width={COLUMN_WIDTHS.precipitation * fontScale} style={{flexGrow: 1, paddingLeft: 8}}>
+          {amount && (
+            <SmallText color="accent" weight="bold">
+              {amount}
+            </SmallText>
+          )}
+          {chance && <CaptionText color="textSecondary">{chance}</CaptionText>}
+        </Box>
+        <Row gap={4} style={{flexBasis: COLUMN_WIDTHS.range * fontScale, flexGrow: 2, flexShrink: 1}}>
+          <BodyText color="textSecondary" align="right" style={[temperatureStyle, {paddingRight: 4}]}>
             {formatTemperature(day.low)}
           </BodyText>
           <TemperatureRangeBar range={day} overallRange={overallRange} currentTemp={isToday && forecast.conditionsSource !== 'outdated' ? forecast.temp : undefined} />
-          <BodyText weight="black" align="right" style={temperatureStyle}>
+          <BodyText weight="black" align="center" style={temperatureStyle}>
             {formatTemperature(day.high)}
           </BodyText>
+          <Icon name="chevron-forward" color="accent" size={ICON_SIZES.chip} />
         </Row>
       </Row>
-    </Box>
+    </DayLink>
   );
 }
 
-export function DailySection({forecast}: {forecast: Forecast}): ReactElement {
+export function DailySection({cityId, forecast}: {cityId: string; forecast: Forecast}): ReactElement {
   const intl = useIntl();
-  const {daily} = forecast;
-  const title = intl.formatMessage({defaultMessage: '{count, plural, one {# day} other {# days}}', description: 'Heading of the daily forecast'}, {count: daily.length});
-  const overallRange = {low: Math.min(...daily.map(day => day.low)), high: Math.max(...daily.map(day => day.high))};
+  const days = listDays(forecast);
+  const title = intl.formatMessage({defaultMessage: '{count, plural, one {# day} other {# days}}', description: 'Heading of the daily forecast'}, {count: days.length});
+  const overallRange = {low: Math.min(...days.map(day => day.low)), high: Math.max(...days.map(day => day.high))};
 
   return (
-    <Section title={title} gap={0} paddingTop={16} paddingBottom={4}>
+    <Section title={title} paddingBottom={2}>
       <Box role="list" aria-label={title}>
-        {daily.map(day => (
-          <DayRow key={day.time} day={day} overallRange={overallRange} forecast={forecast} />
+        {days.map(day => (
+          <Box key={day.time} role="listitem">
+            <Separator />
+            <DayRow cityId={cityId} day={day} overallRange={overallRange} forecast={forecast} />
+          </Box>
         ))}
       </Box>
     </Section>

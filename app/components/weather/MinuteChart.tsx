@@ -1,10 +1,11 @@
 import {scaleLinear} from 'd3-scale';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {Path, Svg} from 'react-native-svg';
 
 import {Box, Row} from '@veduta/app/components/core';
 import {CaptionText} from '@veduta/app/components/text';
-import {TEXT_STYLES} from '@veduta/app/theme';
+import {TEXT_STYLES, useTheme} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {MIN_INTENSITY} from '@veduta/domain/weather/derivePhrase';
 import {isWetMinute} from '@veduta/domain/weather/precipitation';
@@ -13,6 +14,7 @@ import {type MinutePoint, SNAPSHOT_MINUTE_COUNT} from '@veduta/domain/weather/sn
 const BAND_HEIGHT = 22;
 const CHART_HEIGHT = 3 * BAND_HEIGHT;
 const DRY_BAR_HEIGHT = 3;
+const SMALL_CHART_SIZE = {width: 60, height: 22};
 const LABEL_HEIGHT = TEXT_STYLES.caption.lineHeight;
 const TICK_MINUTES = [15, 30, 45];
 const AXIS_LABEL_PROPS = {color: 'textSecondary', maxFontSizeMultiplier: 1.2} as const;
@@ -27,14 +29,30 @@ function getChartPosition(minuteCount: number): `${number}%` {
   return `${(100 * minuteCount) / SNAPSHOT_MINUTE_COUNT}%`;
 }
 
+function getMinuteBarHeight(minute: MinutePoint): number {
+  return isWetMinute(minute) ? getBarHeight(minute.precipIntensity) : DRY_BAR_HEIGHT;
+}
+
+/** The large chart's bars, scaled down to fit beside a line of text. */
+export function SmallMinuteChart({minutes}: {minutes: MinutePoint[]}): ReactElement {
+  const {colors} = useTheme();
+  const getBarsPath = (isWet: boolean) =>
+    minutes.map((minute, index) => (isWetMinute(minute) === isWet ? `M${index} ${CHART_HEIGHT}h1v${-Math.max(getMinuteBarHeight(minute), 2 * DRY_BAR_HEIGHT)}h-1Z` : '')).join('');
+  return (
+    <Svg {...SMALL_CHART_SIZE} viewBox={`0 0 ${SNAPSHOT_MINUTE_COUNT} ${CHART_HEIGHT}`} preserveAspectRatio="none" aria-hidden>
+      <Path d={getBarsPath(false)} fill={colors.divider} />
+      <Path d={getBarsPath(true)} fill={colors.accent} />
+    </Svg>
+  );
+}
+
 function MinuteBar({minute, index}: {minute: MinutePoint; index: number}): ReactElement {
-  const isWet = isWetMinute(minute);
   return (
     <Box
       width={getChartPosition(0.66)}
-      height={isWet ? getBarHeight(minute.precipIntensity) : DRY_BAR_HEIGHT}
+      height={getMinuteBarHeight(minute)}
       radius="full"
-      background={isWet ? 'accent' : 'mutedMark'}
+      background={isWetMinute(minute) ? 'accent' : 'mutedMark'}
       style={{position: 'absolute', bottom: 0, left: getChartPosition(index)}}
     />
   );

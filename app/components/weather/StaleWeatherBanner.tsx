@@ -24,10 +24,10 @@ function formatFailureCause(intl: IntlShape, status: CityWeather['status']): str
 }
 
 /** Announces the banner's text. The screen calls it, because a short screen mounts the banner twice. */
-export function useStaleWeatherAnnouncement(weather: CityWeather, fetchedAt: OffsetTime): void {
+export function useStaleWeatherAnnouncement(weather: CityWeather, fetchedAt: OffsetTime, isEnabled: boolean): void {
   const intl = useIntl();
   const updateText = intl.formatMessage(WEATHER_MESSAGES.updated, {time: useFormatter().formatRecentTime(fetchedAt)});
-  useAnnouncement(isRefreshFailing(weather) ? `${formatFailureCause(intl, weather.status)}. ${updateText}` : null);
+  useAnnouncement(isEnabled && isRefreshFailing(weather) ? `${formatFailureCause(intl, weather.status)}. ${updateText}` : null);
 }
 
 interface StaleWeatherBannerProps {

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 
+import type {City} from '@veduta/app/cities/city';
 import {AlertBanner} from '@veduta/app/components/alerts/AlertBanner';
 import {isRefreshFailing, StaleWeatherBanner} from '@veduta/app/components/weather/StaleWeatherBanner';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
 interface StatusBannersProps {
-  cityId: string;
+  city: City;
   forecast: Forecast;
   weather: CityWeather;
 }
@@ -15,11 +16,17 @@ export function hasStatusBanner(forecast: Forecast, weather: CityWeather): boole
   return forecast.alerts.length > 0 || isRefreshFailing(weather);
 }
 
-/** The most severe alert, then the update time of weather that cannot be refreshed. */
-export function StatusBanners({cityId, forecast: {alerts, fetchedAt}, weather}: StatusBannersProps): ReactElement {
+/** True if the stored alerts may be out of date, and no refresh is about to replace them. */
+export function hasAlertCheckFailed({alertsStatus}: Forecast, weather: CityWeather): boolean {
+  return isRefreshFailing(weather) || (alertsStatus === 'failed' && weather.status !== 'refreshing');
+}
+
+/** The most urgent alert, then the update time of weather that cannot be refreshed. */
+export function StatusBanners({city, forecast, weather}: StatusBannersProps): ReactElement {
+  const {alerts, fetchedAt} = forecast;
   return (
     <>
-      {alerts.length > 0 && <AlertBanner cityId={cityId} alert={alerts[0]} otherAlertCount={alerts.length - 1} />}
+      {alerts.length > 0 && <AlertBanner city={city} alert={alerts[0]} otherAlertCount={alerts.length - 1} hasCheckFailed={hasAlertCheckFailed(forecast, weather)} />}
       {isRefreshFailing(weather) && <StaleWeatherBanner weather={weather} fetchedAt={fetchedAt} />}
     </>
   );

@@ -3,11 +3,12 @@ import {useIntl} from 'react-intl';
 
 import {Section} from '@veduta/app/components/content';
 import {Box, Icon, Row} from '@veduta/app/components/core';
-import {BodyText, CapitalsText, HeadingText, MaxFontScaleContext, TitleText} from '@veduta/app/components/text';
+import {BodyText, CapitalsText, HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
+import {QuantityText} from '@veduta/app/components/weather/QuantityText';
 import {SunPath} from '@veduta/app/components/weather/SunPath';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {usePreference} from '@veduta/app/hooks/usePreference';
 import {MAX_FONT_SCALES} from '@veduta/app/theme';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import type {OffsetTime} from '@veduta/domain/time';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
@@ -20,16 +21,17 @@ interface SunEventProps {
 function SunEvent({title, time, align}: SunEventProps): ReactElement {
   const intl = useIntl();
   const {formatTime} = useFormatter();
-  const [uses24HourClock] = usePreference('uses24HourClock');
   // "AM" and "PM" at title size would leave no width for the diagram.
-  const TimeText = uses24HourClock ? TitleText : HeadingText;
+  const [digits, ...dayPeriodWords] = time === null ? [] : formatTime(time).split(/\s/);
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
       <Box accessible align={align}>
         <CapitalsText color="textSecondary">{title}</CapitalsText>
-        <TimeText>
-          {time === null ? intl.formatMessage({defaultMessage: 'Not today', description: 'Replaces the time of a sunrise or sunset that does not occur'}) : formatTime(time)}
-        </TimeText>
+        {time === null ? (
+          <HeadingText>{intl.formatMessage({defaultMessage: 'Not today', description: 'Replaces the time of a sunrise or sunset that does not occur'})}</HeadingText>
+        ) : (
+          <QuantityText value={digits} unit={dayPeriodWords.join(' ')} />
+        )}
       </Box>
     </MaxFontScaleContext>
   );
@@ -55,9 +57,9 @@ export function SunSection({forecast: {sunrise, sunset, localTime, isDaylight}}:
   return (
     <Section>
       <Row gap={12}>
-        <SunEvent title={intl.formatMessage({defaultMessage: 'Sunrise', description: 'Label of the time of sunrise; about 10 characters fit'})} time={sunrise} align="flex-start" />
+        <SunEvent title={intl.formatMessage(WEATHER_MESSAGES.sunrise)} time={sunrise} align="flex-start" />
         <Box flex={1}>{sunrise !== null && sunset !== null && <SunPath sunrise={sunrise} sunset={sunset} localTime={localTime} />}</Box>
-        <SunEvent title={intl.formatMessage({defaultMessage: 'Sunset', description: 'Label of the time of sunset; about 10 characters fit'})} time={sunset} align="flex-end" />
+        <SunEvent title={intl.formatMessage(WEATHER_MESSAGES.sunset)} time={sunset} align="flex-end" />
       </Row>
     </Section>
   );

@@ -3,13 +3,11 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
 
 import {Box} from '@veduta/app/components/core';
-import {GRADIENTS, RADII, useTheme} from '@veduta/app/theme';
+import {RADII, useTheme} from '@veduta/app/theme';
+import {getTemperatureColor} from '@veduta/app/theme/temperatureColors';
 
 const BAR_HEIGHT = 6;
 const MARKER_SIZE = 12;
-/** A colour always means the same temperature, so that a freezing week never looks warm. */
-const COLOR_STOPS_CELSIUS = [0, 10, 19, 27];
-const getTemperatureColor = scaleLinear(COLOR_STOPS_CELSIUS, GRADIENTS.temperatureRange).clamp(true);
 
 export interface TemperatureRange {
   low: number;

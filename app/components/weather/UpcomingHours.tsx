@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {Box, Row, Separator} from '@veduta/app/components/core';
+import {Box, Row} from '@veduta/app/components/core';
 import {BodyText, CaptionText} from '@veduta/app/components/text';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
 import {SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
@@ -11,17 +11,21 @@ import type {HourPoint} from '@veduta/domain/weather/snapshot';
 
 const UPCOMING_HOUR_COUNT = 4;
 
-/** The sheet's first row: the four hours after the current one. */
-export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
+export function getUpcomingHoursHeight(): number {
+  return SHEET_ROW_HEIGHT * Math.max(getBodyFontScale(), 1);
+}
+
+/** The sheet's first row: the first four of `hours`. */
+export function UpcomingHours({hours}: {hours: HourPoint[]}): ReactElement {
   const {formatHour, formatTemperature} = useFormatter();
   const {describeHour} = useForecastLabels();
-  const height = SHEET_ROW_HEIGHT * Math.max(getBodyFontScale(), 1);
+  const height = getUpcomingHoursHeight();
 
   return (
-    <Box background="surface" paddingX={GUTTER}>
+    <Box paddingX={GUTTER}>
       {/* Hours that do not fit wrap onto a second line, which is clipped. */}
       <Row role="list" wrap justify="space-between" height={height} overflow="hidden" style={{columnGap: 6}}>
-        {hourly.slice(1, 1 + UPCOMING_HOUR_COUNT).map(hour => (
+        {hours.slice(0, UPCOMING_HOUR_COUNT).map(hour => (
           <Row key={hour.time} role="listitem" accessible aria-label={describeHour(formatHour(hour.time), hour)} gap={7} height={height} paddingTop={5}>
             <ConditionIcon conditionCode={hour.conditionCode} isDaylight={hour.isDaylight} />
             <Box>
@@ -33,7 +37,6 @@ export function UpcomingHours({hourly}: {hourly: HourPoint[]}): ReactElement {
           </Row>
         ))}
       </Row>
-      <Separator />
     </Box>
   );
 }

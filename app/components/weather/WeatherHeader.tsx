@@ -4,11 +4,12 @@ import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {type City, hasUserPosition} from '@veduta/app/cities/city';
+import {formatPlaceName} from '@veduta/app/cities/placeNames';
 import {Chip} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {MaxFontScaleContext} from '@veduta/app/components/text';
-import {GUTTER, type OverlayColor, MAX_FONT_SCALES} from '@veduta/app/theme';
+import {GUTTER, MAX_FONT_SCALES, type OverlayColor} from '@veduta/app/theme';
 
 /** Excludes the top inset. */
 export const WEATHER_HEADER_HEIGHT = 52;
@@ -26,15 +27,16 @@ export function WeatherHeader({city, overlay, children}: WeatherHeaderProps): Re
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const openCities = useCallback(() => navigation.navigate('Cities'), [navigation]);
+  const cityName = formatPlaceName(intl, city.place);
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
       <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
         <Chip
-          label={city.place.name}
+          label={cityName}
           accessibilityLabel={intl.formatMessage(
             {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
-            {city: city.place.name},
+            {city: cityName},
           )}
           icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
           trailingIcon="chevron-down"

@@ -20,3 +20,9 @@
 .time-wheel > div {
   scroll-snap-align: center;
 }
+
+/* Gesture Handler disables touch scrolling over a gesture's view. On a phone, a vertical drag over these still scrolls. */
+[data-testid='citySwipeArea'],
+[role='slider'] {
+  touch-action: pan-y !important;
+}

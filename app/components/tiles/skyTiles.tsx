@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+
+import {Tile, type TileSubject} from '@veduta/app/components/tiles/Tile';
+import {MoonGraphic, UvGraphic} from '@veduta/app/components/tiles/tileGraphics';
+import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {formatUvLevel} from '@veduta/app/weather/metrics';
+import {getMoonState} from '@veduta/app/weather/moon';
+import {getLocalHour, type OffsetTime, toOffsetOf} from '@veduta/domain/time';
+import {findPeak, listDayHours} from '@veduta/domain/weather/hours';
+
+const UV_BARS = {count: 7, startHour: 6, hoursPerBar: 2};
+
+function getUvBarIndex(time: OffsetTime): number {
+  return Math.floor((getLocalHour(time) - UV_BARS.startHour) / UV_BARS.hoursPerBar);
+}
+
+export function UvTile(subject: TileSubject): ReactElement | null {
+  const intl = useIntl();
+  const {formatHour} = useFormatter();
+  const {localTime, today, uvIndex} = subject.forecast;
+  if (uvIndex === null) return null;
+
+  const hours = today ? listDayHours(subject.forecast, today) : [];
+  const hoursByBar = Array.from({length: UV_BARS.count}, (_, index) => hours.filter(hour => getUvBarIndex(hour.time) === index));
+  const peak = findPeak(hours, 'uvIndex');
+  const caption = peak?.value
+    ? intl.formatMessage(
+        {defaultMessage: '{tense, select, past {Peaked} other {Peaks}} at {value} at {time}', description: 'Today’s highest UV index'},
+        {tense: Date.parse(peak.hour.time) < Date.parse(localTime) ? 'past' : 'future', value: intl.formatNumber(peak.value), time: formatHour(peak.hour.time)},
+      )
+    : '';
+
+  return (
+    <Tile
+      {...subject}
+      metric="uv"
+      title={intl.formatMessage({defaultMessage: 'UV index', description: 'Title of a tile'})}
+      value={intl.formatNumber(uvIndex)}
+      unit={formatUvLevel(intl, uvIndex)}
+      caption={caption}>
+      <UvGraphic uvIndexes={hoursByBar.map(barHours => findPeak(barHours, 'uvIndex')?.value ?? 0)} currentIndex={getUvBarIndex(localTime)} />
+    </Tile>
+  );
+}
+
+export function MoonTile(subject: TileSubject): ReactElement {
+  const intl = useIntl();
+  const {formatDate} = useFormatter();
+  const {localTime} = subject.forecast;
+  const {litFraction, isWaxing, phaseEnd} = getMoonState(new Date(localTime));
+  const isNorthernHemisphere = subject.city.place.lat >= 0;
+  return (
+    <Tile
+      {...subject}
+      title={intl.formatMessage({defaultMessage: 'Moon', description: 'Title of a tile'})}
+      value={intl.formatNumber(litFraction, {style: 'percent'})}
+      caption={intl.formatMessage(
+        {defaultMessage: '{phase, select, waxing {Waxing, full on {date}} other {Waning, new on {date}}}', description: 'The moon’s phase and the next full or new moon'},
+        {phase: isWaxing ? 'waxing' : 'waning', date: formatDate(toOffsetOf(phaseEnd, localTime), 'shortDayMonth')},
+      )}>
+      <MoonGraphic litFraction={litFraction} isLitOnRight={isWaxing === isNorthernHemisphere} />
+    </Tile>
+  );
+}
