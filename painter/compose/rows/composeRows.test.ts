@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 
 import {getListedCity} from '@veduta/atlas/listedCities';
+import {MAX_LANDMARKS_PER_SCENE} from '@veduta/domain/sceneRotation';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {anyTownBrief, createBrief, createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {measureLandmarkVisibility} from '@veduta/painter/compose/testing/landmarkVisibility';
@@ -130,13 +131,13 @@ describe('the rows of a listed city', () => {
   // Together these have every site and some pitched landmarks. stageLandmarks.test.ts covers the other cities, without drawing them.
   const cityIds = ['sanFrancisco', 'rioDeJaneiro', 'capeTown', 'hamburg', 'athens', 'toronto'];
 
-  it.each(cityIds.map((id, seed) => [id, seed]))('show every landmark of %s large, unhidden and inside the safe region (seed %i)', (id, seed) => {
+  it.each(cityIds.map((id, seed) => [id, seed]))('show every staged landmark of %s large, unhidden and inside the safe region (seed %i)', (id, seed) => {
     const views = measureLandmarkVisibility(composeCity(id, seed));
     // The town stands in front of a backdrop's foothills.
     const getMinVisibleFraction = view => (getLandmark(view.id).site === 'backdrop' ? 0.5 : 0.6);
     const isWellShown = view => view.area > 120 && view.visibleFraction > getMinVisibleFraction(view) && view.isInSafeRegion;
 
-    expect(views).toHaveLength(getListedCity(id).landmarks.length);
+    expect(views).toHaveLength(Math.min(getListedCity(id).landmarks.length, MAX_LANDMARKS_PER_SCENE));
     expect(views.filter(view => !isWellShown(view))).toEqual([]);
   });
 

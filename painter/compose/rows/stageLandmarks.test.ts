@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 
 import {getListedCity} from '@veduta/atlas/listedCities';
+import {MAX_LANDMARKS_PER_SCENE} from '@veduta/domain/sceneRotation';
 import {LANDMARK_PITCHES} from '@veduta/painter/compose/rows/frontalLandmark';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {getLandmarkExtent, getOverlapFraction} from '@veduta/painter/compose/rows/stagedLandmark';
@@ -34,8 +35,8 @@ describe('the landmarks of a listed city', () => {
   const stagings = SAMPLE_CITIES.map(stageCity);
   const bounds = stagings.flat().map(getBounds);
 
-  it('are all staged', () => {
-    expect(stagings.map(landmarks => landmarks.length)).toEqual(SAMPLE_CITIES.map(city => city.landmarks.length));
+  it('are staged up to the limit of a scene', () => {
+    expect(stagings.map(landmarks => landmarks.length)).toEqual(SAMPLE_CITIES.map(city => Math.min(city.landmarks.length, MAX_LANDMARKS_PER_SCENE)));
   });
 
   it('are inside the safe region', () => {
