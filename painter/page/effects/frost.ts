@@ -3,7 +3,7 @@ import {listParticles} from '@veduta/painter/page/effects/particles';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
-const SPARKLE_COUNT = 46;
+const SPARKLE_COUNT = 26;
 /** In view units. Without a sun the sparkles stay low, where they cannot be taken for stars. */
 const FIELD = {halfWidth: 66, bottom: -20, sunlitTop: 88, sunlessTop: 26};
 export const MAX_SPARKLE_SIZE = 5.5;

@@ -2,16 +2,15 @@ import type {Color} from 'three';
 
 import {clamp} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import {listSideFireflies, listSideLeaves, listWindRibbons} from '@veduta/painter/page/effects/drawnAir';
 import {createEffect, createSpriteEffect, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
-import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {listFrostSparkles} from '@veduta/painter/page/effects/frost';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
-import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
+import {listHeatWaves, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
@@ -20,6 +19,7 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
 import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
 import {listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
+import rainDashShader from '@veduta/painter/page/styles/illustration/air/rainDash.glsl';
 import splashShader from '@veduta/painter/page/styles/illustration/air/splash.glsl';
 import {mixLeafInks} from '@veduta/painter/page/styles/illustration/foreground/foliage';
 import leafShader from '@veduta/painter/page/styles/illustration/foreground/leaf.glsl';
@@ -32,9 +32,10 @@ import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
 import {listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
 
 /** A print has few, bold marks. */
-const RAIN = {density: 0.26, widthFactor: 1.55};
+const RAIN = {density: 0.26, widthFactor: 1.1};
 const SNOW = {density: 0.5, sizeFactor: 1.35, maxSize: 2};
-const LEAVES = {maxCount: 40, sizeFactor: 2};
+const LEAF_SIZE_FACTOR = 2;
+const WIND_RIBBON_THICKNESS = 1;
 const FIREFLY_SIZE_FACTOR = 0.6;
 
 const HEAT_INK = toDisplayColor(0xf4844c);
@@ -67,7 +68,7 @@ function listBolts(stage: Stage, phase: number): Sprite[] {
   });
 }
 
-/** The ink of wind and rain. */
+/** The ink of rain. */
 function getAirInk({inks, lighting}: PosterStage): Color {
   return inks.paperInk.clone().lerp(inks.skyInks[0], 0.2 + 0.45 * lighting.darkness);
 }
@@ -79,7 +80,7 @@ function shrinkByOpacity({opacity = 1, ...sprite}: Sprite, factor: number): Spri
 
 function listRainDashes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, RAIN.density).map(({opacity = 1, ...streak}) =>
-    fadeAtStripEdges({...streak, width: streak.width * RAIN.widthFactor, opacity: Math.min(0.9, 2.6 * opacity)}, VIEW.bottom),
+    fadeAtStripEdges({...streak, width: streak.width * RAIN.widthFactor, opacity: Math.min(0.8, 2.2 * opacity)}, VIEW.bottom),
   );
 }
 
@@ -95,20 +96,18 @@ function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Spri
   });
 }
 
-/** The curls are printed twice, out of register, so that they show on both pale and dark inks. */
-function listPrintedCurls(stage: PosterStage, phase: number): Sprite[] {
-  const curls = paintSprites(listWindCurls(stage, phase, 0.7 + 0.5 * stage.weather.wind), getAirInk(stage));
-  return [...curls.map(segment => ({...segment, y: segment.y - 0.55, color: stage.inks.skyInks[7]})), ...curls];
+function listPrintedRibbons(stage: PosterStage, phase: number): Sprite[] {
+  return paintSprites(listWindRibbons(stage, phase, WIND_RIBBON_THICKNESS), stage.inks.skyInks[stage.weather.gale ? 2 : 3]);
 }
 
 function listPrintedLeaves(stage: PosterStage, phase: number): Sprite[] {
   const leafInks = mixLeafInks(stage, stage.inks);
-  const leaves = listBlownLeaves(stage, phase).slice(0, LEAVES.maxCount);
-  return leaves.map((leaf, index) => ({...shrinkByOpacity(leaf, LEAVES.sizeFactor), color: leafInks[1 + (index % 2)]}));
+  const leaves = listSideLeaves(stage, phase);
+  return leaves.map((leaf, index) => ({...shrinkByOpacity(leaf, LEAF_SIZE_FACTOR), color: leafInks[1 + (index % 2)]}));
 }
 
 function listFireflySparkles(stage: Stage, phase: number): Sprite[] {
-  return listFireflies(stage, phase).map(firefly => ({...shrinkByOpacity(firefly, FIREFLY_SIZE_FACTOR), color: FIREFLY_INK}));
+  return listSideFireflies(stage, phase).map(firefly => ({...shrinkByOpacity(firefly, FIREFLY_SIZE_FACTOR), color: FIREFLY_INK}));
 }
 
 function drawSnow(stage: Stage, phase: number): void {
@@ -126,11 +125,11 @@ export const ILLUSTRATION_EFFECTS: EffectRenderers<PosterStage> = {
   beacons: createSpriteEffect('air', beamShader, (stage, phase) => listBeaconSprites(stage, phase).beams),
   birds: createSpriteEffect('air', barShader, (stage, phase) => paintSprites(listFlockSegments(stage, phase), stage.inks.paperInk)),
   fireflies: createSpriteEffect('air', sparkleShader, listFireflySparkles),
-  gusts: createSpriteEffect('air', barShader, listPrintedCurls),
+  gusts: createSpriteEffect('backdrop', barShader, listPrintedRibbons),
   leaves: createSpriteEffect('air', leafShader, listPrintedLeaves),
-  rain: createSpriteEffect('air', barShader, (stage, phase) => paintSprites(listRainDashes(stage, phase), getAirInk(stage))),
+  rain: createSpriteEffect('air', rainDashShader, (stage, phase) => paintSprites(listRainDashes(stage, phase), getAirInk(stage))),
   snow: createEffect('air', drawSnow),
-  frost: createSpriteEffect('air', sparkleShader, listFrostSparkles),
+  frost: createSpriteEffect('backdrop', sparkleShader, listFrostSparkles),
   // Smoke is a mesh. The other two are too fine for a screen print.
   smoke: null,
   butterflies: null,

@@ -33,6 +33,8 @@ const ACCENT_INKS = {coral: 0xec8458, gold: 0xe4ac3c};
 /** The turn of hue from each sky ink to the next, which keeps haze from darkening to brown. */
 const HAZE_REDDENING = 0.012;
 
+/** Under a deck, clouds take this much of its ink, because white ones would read as fair weather. */
+const DECK_SHARE = 0.6;
 const SUN_INKS: Record<Light['time'], [face: number, shade: number]> = {
   dawn: [0xfffbe4, 0xffb8b0],
   day: [0xffe6a0, 0xffb070],
@@ -71,7 +73,8 @@ export function mixPosterInks(context: SceneContext, colorway: Colorway): Poster
   );
   const cloudInk = toDisplayColor(lighting.cloudLitColor)
     .lerp(toDisplayColor(PAPER), 0.25 * weather.sunVisibility)
-    .lerp(skyInks[0], layout.light.time === 'night' ? 0.6 : 0);
+    .lerp(skyInks[0], layout.light.time === 'night' ? 0.6 : 0)
+    .lerp(skyInks[2], DECK_SHARE * weather.overcast);
   return {
     skyInks,
     keyInk: toDisplayColor(KEY)
@@ -84,7 +87,7 @@ export function mixPosterInks(context: SceneContext, colorway: Colorway): Poster
     sunShadeInk,
     cloudInk,
     cloudShadeInk: toDisplayColor(lighting.cloudShadeColor).lerp(skyInks[3], 0.25 + 0.4 * lighting.darkness),
-    distanceInk: skyInks[3].clone().lerp(cloudInk, 0.55 * weather.fog),
+    distanceInk: skyInks[3].clone().lerp(cloudInk, 0.3 * weather.fog),
     lightInk: toDisplayColor(lighting.litTint),
     shadeInk: toDisplayColor(lighting.shadeTint),
   };

@@ -23,7 +23,7 @@ export const PAPERCUT_EFFECTS: EffectRenderers<PaperStage> = {
   vapor: {layer: 'air', prepareDrawer: stage => prepareVellum(stage, stage.palette)},
   butterflies: {layer: 'air', prepareDrawer: prepareButterflies},
   fireflies: {layer: 'air', prepareDrawer: prepareFireflies},
-  gusts: {layer: 'air', prepareDrawer: stage => prepareGusts(stage, stage.palette)},
+  gusts: {layer: 'backdrop', prepareDrawer: stage => prepareGusts(stage, stage.palette)},
   leaves: {layer: 'air', prepareDrawer: prepareLeaves},
   rain: {layer: 'air', prepareDrawer: stage => preparePrecipitation(stage, 'rain')},
   snow: {layer: 'air', prepareDrawer: stage => preparePrecipitation(stage, 'snow')},

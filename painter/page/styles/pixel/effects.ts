@@ -1,13 +1,12 @@
-import {clamp, type Color, FULL_TURN_DEGREES, getCosine, getSine, interpolate, mixColors, sampleRange, scaleColor, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, type Color, getSine, interpolate, mixColors, sampleRange, scaleColor} from '@veduta/painter/models/kit';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
+import {listSideFireflies, listSideLeaves, listWindPaths} from '@veduta/painter/page/effects/drawnAir';
 import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
-import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {listFrostSparkles, MAX_SPARKLE_SIZE} from '@veduta/painter/page/effects/frost';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listBlownLeaves, listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import ditherFogShader from '@veduta/painter/page/styles/pixel/air/ditherFog.glsl';
@@ -20,6 +19,8 @@ const LEAF_COLORS = [0x84b854, 0xe09c28, 0xc8643c];
 const MIN_BOLT_FLASH = 0.3;
 const MIN_DITHERED_VAPOR = 0.5;
 const HEAT_LINE_COUNT = 10;
+/** Enough for an unbroken line on the finer grid. */
+const GUST_POINT_COUNT = 260;
 
 function listStarStamps(stage: Stage, phase: number): Stamp[] {
   return listStars(stage, phase, 0.4)
@@ -69,24 +70,16 @@ function listFlakeStamps(stage: Stage, phase: number): Stamp[] {
     .map(({x, y, width, opacity = 1}) => createStamp(bitmaps[clamp(Math.floor((width * opacity - 0.3) * 3), 0, bitmaps.length - 1)], x, y, 0xffffff));
 }
 
-/** Each gust is a line that draws itself downwind and ends in a loop. */
 function listGustStamps(stage: Stage, phase: number): Stamp[] {
-  const color = mixColors(stage.lighting.cloudLitColor.getHex(), 0xffffff, 0.6);
-  return listGusts(stage, phase)
-    .slice(0, 14 * stage.weather.wind)
-    .flatMap(({x, y, width, parameters: [age] = [0]}) =>
-      sampleRange(150, along => along)
-        .filter(along => along < age * 2.4 && along > age * 2.4 - 1.4)
-        .map(along => {
-          const turn = FULL_TURN_DEGREES * smoothStep(0.5, 0.95, along);
-          const run = (along - 0.5 - (0.36 * turn) / FULL_TURN_DEGREES) * width * 0.8 + 2.8 * getSine(turn);
-          return createStamp(along > 0.25 && along < 0.85 ? BITMAPS.block : BITMAPS.dot, x + stage.windSign * run, y + 2.8 * (1 - getCosine(turn)), color);
-        }),
-    );
+  const {cloudLitColor, skyRamp} = stage.lighting;
+  const color = mixColors(skyRamp[3].getHex(), cloudLitColor.getHex(), stage.weather.wind);
+  return listWindPaths(stage, phase, GUST_POINT_COUNT).flatMap(points =>
+    points.map(([x, y], index) => createStamp(Math.abs(index / points.length - 0.5) < 0.2 ? BITMAPS.block : BITMAPS.dot, x, y, color)),
+  );
 }
 
 function listLeafStamps(stage: Stage, phase: number): Stamp[] {
-  return listBlownLeaves(stage, phase)
+  return listSideLeaves(stage, phase)
     .filter(({opacity = 1}) => opacity > 0.5)
     .map(({x, y, angle = 0, parameters: [hue] = [0]}) => {
       const color = scaleColor(LEAF_COLORS[Math.floor(hue * LEAF_COLORS.length)], 1 - stage.lighting.darkness * 0.4);
@@ -126,7 +119,9 @@ function listButterflyStamps(stage: Stage, phase: number): Stamp[] {
 }
 
 function listFireflyStamps(stage: Stage, phase: number): Stamp[] {
-  return listFireflies(stage, phase).map(({x, y, opacity = 1}) => createStamp(opacity > 0.8 ? BITMAPS.ball : BITMAPS.block, x, y, 0xe8f4a0));
+  return listSideFireflies(stage, phase)
+    .filter(({opacity = 1}) => opacity > 0.3)
+    .map(({x, y, opacity = 1}) => createStamp(opacity > 0.8 ? BITMAPS.cross : BITMAPS.dot, x, y, 0xe8f4a0));
 }
 
 function listFrostStamps(stage: Stage, phase: number): Stamp[] {
@@ -146,17 +141,17 @@ function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase:
 export const PIXEL_EFFECTS: EffectRenderers = {
   stars: createStampEffect('backdrop', listStarStamps),
   rainbow: 'skyPass',
-  heatWaves: createStampEffect('air', listHeatStamps),
+  heatWaves: createStampEffect('sky', listHeatStamps),
   lightning: createEffect('sky', (stage, phase) => drawStrokes(stage, listBoltStrokes(stage, phase))),
   splashes: createStampEffect('air', listSplashes),
   vapor: createEffect('air', drawVapor),
   butterflies: createStampEffect('air', listButterflyStamps),
   fireflies: createStampEffect('air', listFireflyStamps),
-  gusts: createStampEffect('air', listGustStamps),
+  gusts: createStampEffect('sky', listGustStamps),
   leaves: createStampEffect('air', listLeafStamps),
   rain: createEffect('air', (stage, phase) => drawStrokes(stage, listRainStrokes(stage, phase))),
   snow: createStampEffect('air', listFlakeStamps),
-  frost: createStampEffect('air', listFrostStamps),
+  frost: createStampEffect('sky', listFrostStamps),
   // Smoke is a mesh and birds are movers. Soft glows have no place in a fixed palette.
   smoke: null,
   birds: null,

@@ -1,13 +1,12 @@
+import {listSideFireflies, listSideLeaves, listWindRibbons} from '@veduta/painter/page/effects/drawnAir';
 import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
-import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listHeatWaves, listWindCurls, paintSprites} from '@veduta/painter/page/effects/strokes';
-import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
+import {listHeatWaves, paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
@@ -31,9 +30,10 @@ const BOLT_GLOW_PIGMENT = createPigment(0xf4dcff);
 const HEAT_PIGMENT = createPigment(0xf8a060);
 const BIRD_PIGMENT = createPigment(0x38406c);
 const FIREFLY_PIGMENT = createPigment(0xf8f8a0);
-const WIND_PIGMENT = createPigment(0x7c94c4);
+const DROP_PIGMENT = createPigment(0x7c94c4);
 const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
 
+const WIND_RIBBON = {thickness: 1.3, lift: 0.5};
 const FLASH_AREA = createStrip(0, 110);
 const FOG_AREA = createStrip(-36, 100);
 /** Mist reaches this far above and below the horizon, in view units. */
@@ -66,17 +66,17 @@ function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
   return listParticles({name: 'drops', seed, count: 10, cyclesPerLoop: 2}, phase, (random, age) => {
     const size = random.nextBetween(1.2, 4.6) * age ** 0.25;
     const drop = {x: random.pickItem([-1, 1]) * random.nextBetween(42, 64), y: random.nextBetween(-36, -22), width: size, height: size, opacity: 0.9 * (1 - age ** 2)};
-    return setSpritePigment(drop, {pigment: random.pickItem([WIND_PIGMENT, ...LEAF_PIGMENTS])});
+    return setSpritePigment(drop, {pigment: random.pickItem([DROP_PIGMENT, ...LEAF_PIGMENTS])});
   });
 }
 
 /** Some strokes are lifted and some are dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.34).map((streak, index) => {
-    const stroke = {...scaleSprite(streak, 2.3, 1.35), opacity: Math.min(1, 2.1 * (streak.opacity ?? 1))};
+    const stroke = {...scaleSprite(streak, 1.7, 1.35), opacity: Math.min(1, 1.8 * (streak.opacity ?? 1))};
     const isDark = index % 3 < (stage.lighting.darkness < MAX_PALE_SKY_DARKNESS ? 2 : 1);
     const load = isDark ? {pigment: RAIN_PIGMENT, lift: 0.7} : {pigment: ZERO_DENSITY, lift: 1 - 0.3 * stage.lighting.darkness};
-    return setSpritePigment(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35});
+    return setSpritePigment(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35, isRain: true});
   });
 }
 
@@ -101,6 +101,11 @@ function listHeatLines({lighting}: Stage, phase: number): Sprite[] {
   return listHeatWaves(phase, 0.9).map(segment => ({...segment, color: HEAT_PIGMENT, opacity: 0.4 - 0.2 * lighting.darkness}));
 }
 
+/** Wind is lifted out of the sky's wash with a damp brush. */
+function listLiftedRibbons(stage: Stage, phase: number): Sprite[] {
+  return listWindRibbons(stage, phase, WIND_RIBBON.thickness).map(segment => ({...segment, color: ZERO_DENSITY, opacity: WIND_RIBBON.lift * stage.weather.wind}));
+}
+
 function listSmokeDabs(stage: Stage, phase: number): Sprite[] {
   return listSmokePuffs(stage, phase).map(puff => setSpritePigment(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
 }
@@ -112,11 +117,11 @@ function listMistWashes({weather, layout}: Stage): Sprite[] {
 }
 
 function listFireflyDabs(stage: Stage, phase: number): Sprite[] {
-  return listFireflies(stage, phase).map(firefly => setSpritePigment(scaleSprite(firefly, 0.45), {pigment: FIREFLY_PIGMENT, lift: 1, texture: 0.4}));
+  return listSideFireflies(stage, phase).map(firefly => setSpritePigment(scaleSprite(firefly, 0.45), {pigment: FIREFLY_PIGMENT, lift: 1, texture: 0.4}));
 }
 
 function listLeafStrokes(stage: Stage, phase: number): Sprite[] {
-  return listBlownLeaves(stage, phase).map((leaf, index) => setSpritePigment(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
+  return listSideLeaves(stage, phase).map((leaf, index) => setSpritePigment(scaleSprite(leaf, 1.7), {pigment: LEAF_PIGMENTS[index % LEAF_PIGMENTS.length], lift: 0.8}));
 }
 
 function listSnowDabs(stage: Stage, phase: number): Sprite[] {
@@ -144,7 +149,7 @@ export const WATERCOLOR_EFFECTS: EffectRenderers<PaintingStage> = {
   vapor: createMarkEffect('air', mistShader, listMistWashes),
   birds: createMarkEffect('air', lineShader, (stage, phase) => paintSprites(listFlockSegments(stage, phase), BIRD_PIGMENT)),
   fireflies: createMarkEffect('air', dabShader, listFireflyDabs),
-  gusts: createMarkEffect('air', lineShader, (stage, phase) => paintSprites(listWindCurls(stage, phase, 0.7 + 0.4 * stage.weather.wind), WIND_PIGMENT)),
+  gusts: createMarkEffect('backdrop', lineShader, listLiftedRibbons),
   leaves: createMarkEffect('air', strokeShader, listLeafStrokes),
   rain: createMarkEffect('air', strokeShader, listRainStrokes),
   snow: createMarkEffect('air', dabShader, listSnowDabs),

@@ -1,17 +1,15 @@
-// A tapering ribbon of fog, solid along its crest and dotted below, which passes behind whatever is nearer.
+// An airbrushed bank of fog, which passes behind whatever is nearer and never crosses a landmark.
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../include/print.glsl"
 
-// Only dots pass in front of a landmark.
-const float LANDMARK_FOG_TONE = 0.5;
+// In view units. The bank thins out over this depth in front of a surface.
+const float SOFT_DEPTH = 24.0;
 
 void main() {
-  vec2 point = vLocal * vSize * 0.5;
-  float halfThickness = vSize.y * 0.36 * (1.0 - vLocal.x * vLocal.x);
-  float crestDepth = halfThickness - point.y + vSize.y * 0.13 * getWave(point.x * 0.022 + vParameters.x - uPhase * uWindSign);
-  float clearance = saturate((vDepth - readDepth(toTexel(vView))) / 7.0);
-  if (readKind(toTexel(vView)) == KIND_LANDMARK) clearance *= LANDMARK_FOG_TONE;
-  float tone = min((2.0 * halfThickness - crestDepth) / (vSize.y * 0.4), clearance);
-  fragmentColor = vec4(vColor.rgb, 1.0) * vColor.a * getCoverage(-crestDepth) * getDotCoverage(vView, FINE_PITCH * 1.3, tone);
+  ivec2 texel = toTexel(vView);
+  float swell = 0.18 * getWave(vLocal.x * vSize.x * 0.008 + vParameters.x - uPhase * uWindSign);
+  float density = smoothRamp(0.8, 0.0, abs(vLocal.y + swell)) * smoothRamp(1.0, 0.2, abs(vLocal.x));
+  float clearance = readKind(texel) == KIND_LANDMARK ? 0.0 : saturate((vDepth - readDepth(texel)) / SOFT_DEPTH);
+  fragmentColor = printInk(vView, vColor.rgb, vColor.a * density * clearance);
 }

@@ -14,10 +14,9 @@ interface RibbonGroup {
 }
 
 const RIBBON_GROUPS: RibbonGroup[] = [
-  {cause: 'haze', count: 7, viewY: [78, 26], depth: [-40, -10], height: 6, opacity: 0.6},
-  {cause: 'mist', count: 4, viewY: [33, 17], depth: [-62, -20], height: 8, opacity: 0.9},
-  {cause: 'fog', count: 4, viewY: [76, 42], depth: [30, 10], height: 14, opacity: 0.86},
-  {cause: 'fog', count: 7, viewY: [33, -22], depth: [-50, 84], height: 14, opacity: 0.86},
+  {cause: 'haze', count: 3, viewY: [56, 26], depth: [-40, -10], height: 24, opacity: 0.4},
+  {cause: 'mist', count: 3, viewY: [33, 17], depth: [-52, -20], height: 16, opacity: 0.55},
+  {cause: 'fog', count: 6, viewY: [62, -8], depth: [-30, 50], height: 26, opacity: 0.6},
 ];
 
 /** Lighter mist shows only as a paler distance. */

@@ -70,6 +70,7 @@ export function prepareTitleBand(stage: Stage, {hasDarkTitleBand}: PosterDesign,
     [0, 2, 4, 6].forEach((level, index) => fillStripe(skyInks[level], VIEW.bottom + (4 - index) * STRIPE_HEIGHT, AREA.height));
     fillStripe(paperInk, TITLE_BAND_TOP, 0.7);
     fillStripe(accentInk, TITLE_BAND_TOP - 1.1, 0.35);
+    context.fillStyle = toFillStyle(hasDarkTitleBand ? accentInk : accentInk.clone().multiply(accentInk).multiplyScalar(0.85));
     if (layout.caption.name !== '') drawLettering(context, stage, nameInk);
     context.fillStyle = SNOW_STYLE;
     if (weather.ice > 0) drawIcicles(context, new Random(seed));

@@ -60,7 +60,8 @@ vec3 chooseInk(Surface surface, vec2 view) {
   if (surface.material == MATERIAL_ICE) ink = mix(ICE_INK, uSkyInks[4], 0.3);
   if (isCountryside(surface)) ink = printField(surface, ink);
   if (isPerspective() && surface.material == MATERIAL_GRASS && surface.kind == KIND_GROUND) ink = printLawn(surface, ink, view);
-  if (isStreet(surface)) ink = mix(ink, uSkyInks[4], 0.6 * uWetness);
+  bool isPaved = isStreet(surface) || (surface.kind == KIND_GROUND && surface.material == MATERIAL_STONE);
+  if (isPaved) ink = mix(ink, uSkyInks[5], 0.66 * uWetness);
   if (isWater(surface)) ink = mixWaterInk(surface.color);
 
   float patchNoise = getPatchNoise(surface);

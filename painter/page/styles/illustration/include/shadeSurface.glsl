@@ -6,10 +6,12 @@
 
 const vec3 MOONLIGHT_INK = vec3(0.46, 0.66, 1.1);
 const vec3 LAMPLIGHT_TINT = vec3(1.0, 0.8, 0.5);
-const vec3 FLOODLIGHT_SHADE_TINT = vec3(0.72, 0.54, 0.68);
+const vec3 FLOODLIGHT_SHADE_TINT = vec3(0.56, 0.42, 0.64);
+const vec3 FLOODLIGHT_MIDDLE_TINT = vec3(0.9, 0.76, 0.72);
 // A blue overprint would turn warm inks grey, so their shade leans to red.
 const vec3 COOL_SHADE_TINT = vec3(0.76, 0.89, 0.96);
 const vec3 WARM_SHADE_TINT = vec3(1.06, 0.84, 0.88);
+const float GLANCING_LIGHT = 0.62;
 const float FADE_STEPS = 6.0;
 const float MAX_FADE = 0.9;
 const float HATCHING_PITCH = 0.62;
@@ -32,7 +34,9 @@ float getLightLevel(Surface surface, vec2 view) {
   // A lattice's shadows on itself would be noise.
   bool receivesShadow = surface.material != MATERIAL_METAL && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && isInHardShadow(surface);
-  return getDotCoverage(view, FINE_PITCH, tone) * (isInShadow ? 0.5 * uOvercast : 1.0);
+  // A landmark's glancing faces take a third tone, which models even a white one.
+  float strength = surface.kind == KIND_LANDMARK ? mix(GLANCING_LIGHT, 1.0, getDotCoverage(view, FINE_PITCH, (facing - 0.36) * 9.0)) : 1.0;
+  return strength * getDotCoverage(view, FINE_PITCH, tone) * (isInShadow ? 0.5 * uOvercast : 1.0);
 }
 
 float getVaporFade(vec3 position) {
@@ -47,7 +51,7 @@ vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
   if (surface.kind == KIND_BACKDROP || isWater(surface)) distanceFade *= 0.35;
   float vapor = getVaporFade(surface.position);
   bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
-  float fade = isLandmark ? vapor * 0.8 : distanceFade + vapor - distanceFade * vapor;
+  float fade = isLandmark ? vapor * smoothRamp(0.0, 0.55, vapor) : distanceFade + vapor - distanceFade * vapor;
   // The far town keeps a darker ink than the sky behind it, unless fog hides both.
   vec3 airInk = mix(uDistanceInk, uSkyInks[5], isPerspective() ? 0.6 * (1.0 - max(uFog, uHaze)) : 0.0);
   return mix(color, airInk, min(screenTone(view, FINE_PITCH, fade * FADE_STEPS, 0.4) / FADE_STEPS, MAX_FADE));
@@ -61,10 +65,15 @@ vec3 applyLamplight(vec3 color, vec3 ink, vec2 view) {
 }
 
 vec3 applyFloodlight(vec3 color, vec3 ink, Surface surface, vec2 view) {
-  float frontLight = getDotCoverage(view, FINE_PITCH, dot(surface.normal, FLOODLIGHT_DIRECTION) * 4.0 + 0.4);
+  // The lamps stand on the ground, so their light falls off with height.
+  float tone = dot(surface.normal, FLOODLIGHT_DIRECTION) * 1.6 + 0.85 - 0.7 * smoothRamp(-10.0, 100.0, view.y);
+  float level = screenTone(view, FINE_PITCH, clamp(tone, 0.0, 2.0), 0.5);
   vec3 floodlitInk = mix(ink, vec3(1.0), 0.3) * surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01);
   vec3 lit = mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.8), 0.42) * 1.1;
-  vec3 floodlit = mix(floodlitInk * FLOODLIGHT_SHADE_TINT, lit, frontLight);
+  vec3 dimmed = mix(floodlitInk * FLOODLIGHT_SHADE_TINT, lit * FLOODLIGHT_MIDDLE_TINT, saturate(level));
+  vec3 floodlit = mix(dimmed, lit, saturate(level - 1.0));
+  bool isRoof = surface.material == MATERIAL_ROOF || surface.material == MATERIAL_TILE;
+  if (isRoof) floodlit = mix(color, ink, 0.3 + 0.2 * level);
   return mix(color, floodlit, getNightLevel() * getFloodlightLevel(surface));
 }
 
@@ -86,6 +95,7 @@ vec3 shadeSurface(Surface surface, vec2 view) {
 
   if (HAS_LAMPS) color = applyNight(color, ink, lightLevel, surface, view);
   if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);
-  // After dark, lights shine through distance and fog.
-  return mix(applyAtmosphere(color, surface, view), color, 0.8 * getNightLevel() * getGlowLevel(surface));
+  // After dark, lights shine through distance, and partly through fog.
+  float glow = getNightLevel() * getGlowLevel(surface) * (isEmitting(surface) ? 0.8 : smoothRamp(0.55, 0.1, getVaporFade(surface.position)) * 0.8);
+  return mix(applyAtmosphere(color, surface, view), color, glow);
 }

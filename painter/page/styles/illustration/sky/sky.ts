@@ -22,6 +22,7 @@ import wavesShader from '@veduta/painter/page/styles/illustration/sky/motifs/wav
 import rainbowShader from '@veduta/painter/page/styles/illustration/sky/rainbow.glsl';
 import rainCurtainShader from '@veduta/painter/page/styles/illustration/sky/rainCurtain.glsl';
 import sunShader from '@veduta/painter/page/styles/illustration/sky/sun.glsl';
+import veiledDiscShader from '@veduta/painter/page/styles/illustration/sky/veiledDisc.glsl';
 
 /** Billows and scallops are cloud banks, which leave only a strip of their background to be seen. */
 const MOTIF_SHADERS: Record<PosterMotif, string> = {
@@ -38,6 +39,7 @@ const MOTIF_SHADERS: Record<PosterMotif, string> = {
 /** In view units. */
 const KEYLINE_REACH = 2.4;
 const CORONA_REACH = 10;
+const VEILED_RADII = {core: 6.5, glow: 36};
 const RAINBOW_RADIUS = 60;
 const CURTAIN_HEIGHT = 34;
 const SCALLOP_CLEARANCE = 32;
@@ -61,8 +63,13 @@ function getBackgroundArea(motif: PosterMotif, horizon: number): ViewRect {
 
 function drawDisc({passes, frame, weather, layout}: Stage): void {
   const {x, y, radius} = placeDisc(layout);
+  if (weather.fog > 0) {
+    const glow = {x, y, width: 2 * VEILED_RADII.glow, height: 2 * VEILED_RADII.glow, parameters: [VEILED_RADII.core]};
+    if (weather.sunVisibility + weather.moonVisibility > 0) passes.drawSprites(frame, veiledDiscShader, [glow]);
+    return;
+  }
   const size = 2 * (radius + interpolate(KEYLINE_REACH, CORONA_REACH, weather.heat));
-  const sprites = [{x, y, width: size, height: size, opacity: 1 - 0.55 * weather.fog}];
+  const sprites = [{x, y, width: size, height: size}];
   if (weather.sunVisibility > 0) passes.drawSprites(frame, sunShader, sprites, {uBarTone: Math.max(weather.haze, layout.light.time === 'golden' ? 0.7 : 0)});
   if (weather.sunVisibility > 0 && weather.heat > 0) passes.drawSprites(frame, coronaShader, sprites);
   if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, sprites);
@@ -73,10 +80,13 @@ export function drawSky(stage: Stage, design: PosterDesign, drawEffects: Effects
   const {passes, frame, layout} = stage;
   const horizon = getHorizonHeight(layout);
   passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region: [getBackgroundArea(design.motif, horizon)]});
+  const banks = listCloudBanks(stage, design, phase);
+  // A deck is the sky itself, while a bank on the horizon passes in front of the sun.
+  if (!design.hasHorizonCloudBank) passes.drawSprites(frame, cloudBankShader, banks);
   drawEffects('backdrop', phase);
   drawDisc(stage);
   if (layout.effects.includes('rainbow')) passes.drawSprites(frame, rainbowShader, [createStrip(horizon - HORIZON_OVERLAP, horizon + RAINBOW_RADIUS)]);
-  passes.drawSprites(frame, cloudBankShader, listCloudBanks(stage, design, phase));
+  if (design.hasHorizonCloudBank) passes.drawSprites(frame, cloudBankShader, banks);
   const clouds = listDriftingClouds(stage, phase);
   passes.drawSprites(frame, rainCurtainShader, listRainCurtains(stage, clouds));
   passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(clouds, design));

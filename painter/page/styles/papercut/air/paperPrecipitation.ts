@@ -22,6 +22,8 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** Pieces fall through this band of the view. They thin out towards its top, where the app shows text. */
 const FALL = {halfWidth: 76, bottom: -62, top: 104};
+const BEHIND_PROBABILITIES = {rain: 0.68, snow: 0.55};
+const FRONT_SCALE = 0.7;
 const HALF_DROP = [...listPoints([0, 3]), ...createArc({radius: 1.2, startAngle: 24, endAngle: -90, pointCount: 9})];
 
 interface FallingPiece {
@@ -45,7 +47,7 @@ function createPieces(isNight: boolean): Record<Shower['shape'], FallingPiece> {
   return {
     beads: {shapes: [{outlines: beads, color: isNight ? blue : 0x2c74cc, lift: 0.3}], travel: 26},
     drops: {shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46},
-    strips: {shapes: [{outlines: [createRoundedRectangle(0.62, 15, 0.3)], color: blue, lift: 0.5}], travel: 70},
+    strips: {shapes: [{outlines: [createRoundedRectangle(0.42, 13, 0.2)], color: blue, lift: 0.3}], travel: 70},
     flakes: {shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, isFluttering: true},
     dots: {shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, isFluttering: true},
   };
@@ -60,9 +62,9 @@ function listFallingPoses({weather, windSign, seed}: SceneContext, shower: Showe
     const y = interpolate(FALL.bottom, FALL.top, random.nextFloat() ** 0.8) - distance * Math.cos(slant);
     // Paper cannot fade, so a piece shrinks away instead.
     const scale = random.nextBetween(0.6, 1) * getFadeOpacity(age, 0.1) * smoothStep(FALL.top + 14, FALL.top - 6, y);
-    // Some fall behind the rows, which keeps the town readable.
-    const depth = random.nextBoolean(0.4) ? ROW_DEPTHS.town : undefined;
-    return {x, y, depth, scale, angle: piece.isFluttering ? turn * 3 : slant};
+    // Most fall behind the rows and the rest are small, which keeps the town readable.
+    const isBehindRows = random.nextBoolean(piece.isFluttering ? BEHIND_PROBABILITIES.snow : BEHIND_PROBABILITIES.rain);
+    return {x, y, depth: isBehindRows ? ROW_DEPTHS.town : undefined, scale: isBehindRows ? scale : scale * FRONT_SCALE, angle: piece.isFluttering ? turn * 3 : slant};
   });
 }
 

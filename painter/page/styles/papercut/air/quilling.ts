@@ -1,46 +1,32 @@
-import {getCosine, getSine, interpolate, mixColors, movePolygon, type Point2, Random, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
+import {getSine, interpolate, mixColors, movePolygon, type Point2, sampleRange, scaleColor} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand, createHalfLeaf} from '@veduta/painter/models/paper/pieces';
+import {listSideLeaves, listWindPaths} from '@veduta/painter/page/effects/drawnAir';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
-import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, foldShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
+/** In view units. */
+const GUST = {width: 1.3, slide: 6};
 const LEAF_PAPERS = [0xe89038, 0x78b850];
 
-/** A strip that runs downwind and ends in a curl. */
-function traceCurl(length: number, radius: number): Point2[] {
-  const tail = sampleRange(24, (along): Point2 => [(along - 1) * length, -radius - 1.6 * getSine((1 - along) * 250) * (1 - along)]);
-  const curl = sampleRange(40, (along): Point2 => [radius * (1 - along * 0.72) * getSine(along * 470), -radius * (1 - along * 0.72) * getCosine(along * 470)]);
-  return createBand([...tail, ...curl.slice(1)], along => 1.45 * Math.sqrt(Math.abs(getSine(180 * along))));
-}
-
-/** Wind is curled strips. */
-export function prepareGusts(stage: Stage, {cloud}: PaperPalette): FrameDrawer {
-  const {weather, windSign, seed} = stage;
-  const outlines = [traceCurl(34, 4.4), movePolygon(scalePolygon(traceCurl(24, 2.8), 1, -1), -7, -10.5)].map(outline => scalePolygon(outline, windSign, 1));
-  const drawGusts = createCutout(stage, [{outlines, color: mixColors(cloud, 0xffffff, 0.5), lift: 0.8}]);
-  const gustCount = weather.gale ? 7 : 3;
-
-  return phase => {
-    const random = new Random(seed);
-    drawGusts(
-      sampleRange(gustCount, (height, index) => {
-        const age = (phase * (weather.gale ? 2 : 1) + 0.25 + ((index * 0.38) % 0.55)) % 1;
-        const x = windSign * (14 + (age - 0.5) * 44) + (index % 2 === 0 ? -1 : 1) * random.nextBetween(18, 40);
-        return {x, y: interpolate(40, 80, height), depth: ROW_DEPTHS.town, scale: random.nextBetween(0.7, 1) * getFadeOpacity(age, 0.2)};
-      }),
-    );
-  };
+/** Wind is thin strips of the sky's own paper, which slide to and fro. */
+export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDrawer {
+  const {weather, windSign} = stage;
+  const color = mixColors(sky[3], cloud, weather.wind);
+  const drawers = listWindPaths(stage, 0).map(points =>
+    createCutout(stage, [{outlines: [createBand(points, along => GUST.width * Math.abs(getSine(180 * along)))], color, lift: 0.3}]),
+  );
+  return phase => drawers.forEach((drawStrip, index) => drawStrip([{x: windSign * GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y: 0}]));
 }
 
 export function prepareLeaves(stage: Stage): FrameDrawer {
   const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(3.4, 1.8), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
   return phase => {
-    const leaves = listBlownLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
-    leafDrawers.forEach((drawLeaves, paperIndex) => drawLeaves(leaves.filter((_leaf, index) => index % 4 === paperIndex)));
+    const leaves = listSideLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
+    leafDrawers.forEach((drawLeaves, paperIndex) => drawLeaves(leaves.filter((_leaf, index) => index % LEAF_PAPERS.length === paperIndex)));
   };
 }
 

@@ -1,69 +1,45 @@
-import {
-  createRoundedRectangle,
-  FULL_TURN_DEGREES,
-  getSine,
-  GOLDEN_ANGLE_DEGREES,
-  interpolate,
-  listPoints,
-  mixColors,
-  movePolygon,
-  type Polygon,
-  Random,
-  type Range,
-  sampleRange,
-} from '@veduta/painter/models/kit';
+import {FULL_TURN_DEGREES, getSine, GOLDEN_ANGLE_DEGREES, interpolate, mixColors, type Point2, type Polygon, Random, sampleRange} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
-import type {Weather} from '@veduta/painter/models/scene/appearance';
+import {VIEW} from '@veduta/painter/models/scene/camera';
+import {getRows} from '@veduta/painter/page/landscape/rows';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
+import {createCutout, type CutoutPose} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
-import {getFrontDepth} from '@veduta/painter/page/styles/papercut/rows/rows';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-interface Veil {
-  count: number;
-  /** The view heights of the furthest and the nearest strip. */
-  levels: Range;
-  opacity: number;
-}
-
-const STRIP_HEIGHT = 4.6;
+/** In view units. A sheet is tall enough for nearer rows to hide its lower edge. */
+const SHEET = {halfWidth: 90, height: 56, swell: 3.2, slide: 6};
 const PUFF_COUNT = 4;
+/** Lighter mist shows only as a paler distance. */
+const MIN_MIST = 0.65;
 
-function chooseVeil({fog, haze, mist}: Weather): Veil | null {
-  if (fog > 0) return {count: 13, levels: [72, -48], opacity: 0.8};
-  if (haze > 0) return {count: 6, levels: [76, 8], opacity: 0.42};
-  return mist > 0.65 ? {count: 3, levels: [16, -10], opacity: 0.6} : null;
+/** Returns a sheet whose upper edge rolls about y = 0. */
+function traceVeil(): Polygon {
+  const crest = sampleRange(120, (across): Point2 => {
+    const x = SHEET.halfWidth * (2 * across - 1);
+    return [x, SHEET.swell * (getSine(x * 4.2) + 0.4 * getSine(x * 9.5 + 70))];
+  });
+  return [[-SHEET.halfWidth, -SHEET.height], ...crest, [SHEET.halfWidth, -SHEET.height]];
 }
 
-/** Three staggered strips with round ends, joined into one bank. */
-function traceBank(): Polygon[] {
-  const strips = listPoints([-9, 1, 44], [6, 0, 62], [-14, -1, 34]);
-  return strips.map(([x, row, width]) => movePolygon(createRoundedRectangle(width, STRIP_HEIGHT, STRIP_HEIGHT / 2 - 0.01, 9), x, row * (STRIP_HEIGHT - 0.3)));
-}
-
-/** Fog, haze and mist are strips of translucent paper that slide between the rows. */
+/** Fog, haze and mist are sheets of translucent paper that stand behind the town. Fog adds one at the foot of the picture. */
 export function prepareVellum(stage: Stage, {vellum}: PaperPalette): FrameDrawer | null {
-  const veil = chooseVeil(stage.weather);
-  if (!veil) return null;
-  const random = new Random(stage.seed);
-  const drawBanks = createCutout(stage, [{outlines: traceBank(), color: mixColors(vellum, 0xffffff, 0.25), lift: 0.7}]);
-  const banks = sampleRange(veil.count, (proximity, index) => ({
-    x: (index % 2 === 0 ? -1 : 1) * random.nextBetween(20, 56),
-    y: interpolate(...veil.levels, proximity),
-    depth: interpolate(ROW_DEPTHS.town, getFrontDepth(stage.layout), stage.weather.fog > 0 ? proximity ** 1.5 * 1.3 : proximity * 0.2),
-    scale: random.nextBetween(0.75, 1.1),
-    opacity: veil.opacity,
-  }));
-  return phase => drawBanks(banks.map((bank, index) => ({...bank, x: bank.x + 3.5 * getSine(FULL_TURN_DEGREES * phase + index * GOLDEN_ANGLE_DEGREES)})));
+  const {fog, haze, mist} = stage.weather;
+  if (fog + haze === 0 && mist <= MIN_MIST) return null;
+  const {horizonLevel} = getRows(stage.layout);
+  const drawSheets = createCutout(stage, [{outlines: [traceVeil()], color: mixColors(vellum, 0xffffff, 0.15), lift: 0.4}]);
+  const sheets: Omit<CutoutPose, 'x'>[] = [{y: horizonLevel + 2, depth: ROW_DEPTHS.town, opacity: 0.4}];
+  if (fog + haze > 0) sheets.unshift({y: horizonLevel + 16, depth: ROW_DEPTHS.town, opacity: 0.3});
+  if (fog > 0) sheets.push({y: VIEW.bottom + 13, opacity: 0.3});
+  return phase => drawSheets(sheets.map((sheet, index) => ({...sheet, x: 12 * (index - 1) + SHEET.slide * getSine(FULL_TURN_DEGREES * phase + index * GOLDEN_ANGLE_DEGREES)})));
 }
 
 /** Scalloped puffs that rise from some chimneys. */
 export function prepareSmoke(stage: Stage, {vellum}: PaperPalette): FrameDrawer {
   const {scene, layout, weather, windSign} = stage;
-  const outline = createRadialOutline(48, angle => 1.5 + 0.4 * getScallop(angle / 60));
+  const outline = createRadialOutline(48, angle => 1.3 + 0.5 * getScallop(angle / 120));
   const drawPuffs = createCutout(stage, [{outlines: [outline], color: mixColors(vellum, 0xffffff, 0.3), lift: 0.4}]);
   const chimneys = new Random(stage.seed).shuffleItems(scene.staticMesh.smokeSources.filter(({position}) => position[2] > ROW_DEPTHS.town)).slice(0, layout.smokeCount);
   return phase =>
@@ -72,7 +48,7 @@ export function prepareSmoke(stage: Stage, {vellum}: PaperPalette): FrameDrawer 
         sampleRange(PUFF_COUNT, (_fraction, index) => {
           const age = (index / PUFF_COUNT + phase + chimneyIndex * 0.37) % 1;
           const drift = windSign * interpolate(2, 13, weather.wind) * age ** 1.5;
-          return {x: x + drift, y: y + 0.6 + age * interpolate(10, 4, weather.wind), depth, scale: interpolate(0.3, 1.1, age) * getFadeOpacity(age, 0.15)};
+          return {x: x + drift, y: y + 0.6 + age * interpolate(10, 4, weather.wind), depth, opacity: 1 - 0.7 * age, scale: interpolate(0.3, 1.1, age) * getFadeOpacity(age, 0.15)};
         }),
       ),
     );

@@ -61,6 +61,9 @@ vec3 applyLight(vec3 color, Surface surface) {
   vec3 dayTint = mix(tint, vec3(1.0), 0.3);
   bool isLamplit = surface.kind == KIND_PROP || surface.material == MATERIAL_PAVING || surface.material == MATERIAL_FABRIC;
   vec3 nightTint = isLamplit && surface.position.z > uTownDepth ? LAMPLIGHT_TINT : tint * 0.9;
+  // Under a deck the land takes the sky's muted paper, which leaves the landmark the warmest thing.
+  bool isLand = surface.kind == KIND_GROUND || surface.kind == KIND_PLANT;
+  if (isLand) color = mix(color, uSkyPapers[4] * (0.5 + getLuminance(color)), (0.2 * uOvercast + 0.16 * uWetness) * (1.0 - getBacklighting()));
   vec3 lit = color * mix(dayTint, nightTint, getBacklighting());
 
   // Dark ironwork needs more light than stone.

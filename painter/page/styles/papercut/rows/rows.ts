@@ -17,11 +17,6 @@ const GLOW_RADIUS = 4;
 const REFLECTION_BLUR_RADIUS = 1.5;
 const GLOW_PIXELS_PER_UNIT = 1.5;
 
-/** Returns the z of the nearest row. */
-export function getFrontDepth(layout: Layout): number {
-  return getRows(layout).frontDepth;
-}
-
 /** Returns the uniforms of paperColor.glsl. */
 export function getDepthUniforms(layout: Layout): Uniforms {
   const {promenadeDepth, frontDepth} = getRows(layout);

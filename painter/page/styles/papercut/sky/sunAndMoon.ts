@@ -79,7 +79,7 @@ export function prepareMoon(stage: Stage, {sky}: PaperPalette): FrameDrawer | nu
   const halfCircle = createArc({radius: MOON_RADIUS, startAngle: -90, endAngle: 90, pointCount: 37});
   const isLit = (x: number, y: number): boolean => limb * (x / Math.sqrt(1 - y * y) - terminator) > 0.25;
   const craters = CRATERS.filter(([x, y]) => isLit(x, y)).map(([x, y, radius]) => scalePolygon(movePolygon(createCircle(radius), x, y), MOON_RADIUS));
-  const paper = mixColors(sky[0], MOON_PAPER, Math.sqrt(moonVisibility));
+  const paper = mixColors(0xffffff, MOON_PAPER, moonVisibility);
   const drawMoon = createCutout(stage, [
     {outlines: [createCircle(MOON_RADIUS, 72)], color: sky[4]},
     {outlines: [[...scalePolygon(halfCircle, limb, 1), ...scalePolygon(halfCircle, terminator, 1).reverse()]], color: paper, lift: 0.5},

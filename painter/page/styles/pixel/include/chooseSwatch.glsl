@@ -21,7 +21,7 @@ float getLightStep(Surface surface, vec2 cell) {
   // Two shades down a colourful ramp, a pastel would turn garish.
   bool isPaleStone = getLuminance(surface.color) > 0.72 && surface.color.r - surface.color.b < 0.25 && surface.color.r - surface.color.g < 0.12;
   // In a side view, fronts are lit and flanks are shaded.
-  if (uIsSideView && surface.normal.z > MIN_FRONT_FACING) return 0.0;
+  if (uIsSideView && surface.normal.z > MIN_FRONT_FACING) return surface.kind == KIND_LANDMARK && facing < 0.2 ? -1.0 : 0.0;
   if (facing < 0.12 || (uIsSideView && surface.normal.x > MIN_FRONT_FACING)) return isPaleStone && surface.kind != KIND_PROP ? -2.0 : -1.0;
   if (isInShadow || facing < 0.42) return -1.0;
   return facing > 0.9 && getLuminance(surface.color) < 0.7 ? 1.0 : 0.0;
@@ -68,6 +68,9 @@ Swatch chooseSwatch(Surface modelSurface) {
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
   float unlitShade = swatch.shade;
   float lightStep = getLightStep(surface, cell);
+  // A white landmark keeps the lightest shade for its upward faces, which leaves it three tones.
+  bool isWhiteWall = surface.kind == KIND_LANDMARK && swatch.shade == LIGHTEST_SHADE && surface.normal.y < 0.3;
+  if (isWhiteWall && lightStep > -2.0) swatch.shade -= 1.0;
   // Every pane has its own tint, which at this size would read as noise.
   if (surface.material == MATERIAL_WINDOW) swatch = Swatch(RAMP_SLATE, 3.0 + max(lightStep, -1.0), LIGHT_AMBIENT, ROLE_DETAIL);
   else swatch.shade = max(1.0, swatch.shade + lightStep + getTextureStep(surface, cell));

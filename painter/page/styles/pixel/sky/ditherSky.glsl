@@ -18,7 +18,8 @@ uniform float uSkyBaseLevel;
 
 // From 0 at the lightest colour of the ramp to 7 at the darkest.
 float getRampPosition(vec2 fromDisc) {
-  float discVisibility = max(uSunVisibility, uMoonVisibility);
+  // Fog spreads the light of the sun or moon into a stronger glow.
+  float discVisibility = max(uSunVisibility, uMoonVisibility) * (1.0 + 4.5 * uFog);
   float discDistance = length(fromDisc) / uDiscRadius;
   float position = 0.9 + uDarkness * 1.2 + abs(vView.y - uSkyBaseLevel) / 27.0 - 0.7 * uOvercast;
   float pulse = 0.12 * sin(uPhase * TAU * 2.0);
@@ -41,7 +42,7 @@ vec3 addSun(vec3 sky, vec2 offset) {
   float rayEnd = 1.5 + 0.3 * uHeat + 0.16 * mod(round(sector) + floor(uPhase * 6.0), 2.0);
   bool isOnRay = uHeat > 0.0 && uDarkness == 0.0 && uSunVisibility > 0.9 && radius > 1.22 && radius < rayEnd && abs(fract(sector + 0.5) - 0.5) * radius < 0.075;
   vec3 color = radius < 0.86 ? mix(uDiscColor, vec3(1.0, 1.0, 0.9), 0.6 * (1.0 - uHaze)) : uDiscColor;
-  return radius < 1.0 || isOnRay ? mix(sky, color, sqrt(uSunVisibility)) : sky;
+  return radius < 1.0 || isOnRay ? mix(sky, color, sign(uSunVisibility)) : sky;
 }
 
 vec3 addMoon(vec3 sky, vec2 offset) {
@@ -51,7 +52,7 @@ vec3 addMoon(vec3 sky, vec2 offset) {
   for (int index = 0; index < 4; index++) {
     if (distance(offset, LUNAR_SEAS[index].xy) < LUNAR_SEAS[index].z) color = vec3(0.84, 0.82, 0.8);
   }
-  return normal.z > 0.0 ? mix(sky, isLit ? color : toDisplay(uSkyRamp[4]), sqrt(uMoonVisibility)) : sky;
+  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(toDisplay(uSkyRamp[4]), sky, uFog), sign(uMoonVisibility)) : sky;
 }
 
 vec3 addRainbow(vec3 sky) {

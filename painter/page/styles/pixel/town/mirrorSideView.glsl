@@ -43,7 +43,7 @@ vec4 shadeWetStreet(vec4 town, vec3 sky) {
   bool isLight = mirrored.r > mirrored.b || mirrored.g > mirrored.r + 0.3;
   vec3 night = isLight ? mirrored : toDisplay(uSkyRamp[6]);
   vec3 color = uDarkness > 0.8 ? night : mirrored * WET_DAY_BRIGHTNESS;
-  return vec4(color, 1.0) * uWetness * (isPuddle ? 0.75 : 0.5);
+  return vec4(color, 1.0) * uWetness * (isPuddle ? 0.5 : 0.22);
 }
 
 void main() {
