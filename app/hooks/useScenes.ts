@@ -23,6 +23,6 @@ export function useSceneJobs(): SceneJob[] {
   return useStore(useRuntime().scenes.jobs, state => state.jobs);
 }
 
-export function useSceneActions(): Pick<SceneLibrary, 'deleteScene' | 'dismissFailedJob' | 'markSceneOpened'> {
+export function useSceneActions(): Pick<SceneLibrary, 'deleteScenes' | 'dismissFailedJob' | 'markSceneOpened' | 'setFavorites'> {
   return useRuntime().scenes;
 }

@@ -1,6 +1,6 @@
 import {isAxiosError} from 'axios';
 
-import {ERROR_STATUSES, errorResponseSchema, type ErrorCode} from '@veduta/domain/apiError';
+import {ERROR_STATUSES, type ErrorCode, errorResponseSchema} from '@veduta/domain/apiError';
 
 /** `unreachable`: no response arrived, so the server may or may not have received the request. */
 export type RequestErrorCode = ErrorCode | 'unreachable' | 'invalid_response';
@@ -34,6 +34,13 @@ export function toRequestError(error: unknown): RequestError {
 
 export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): boolean {
   return error instanceof RequestError && codes.includes(error.code);
+}
+
+/** A rejection handler that rethrows every error except `not_found`. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
 }
 
 /** True when the same request may succeed later. */

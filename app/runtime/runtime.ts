@@ -59,7 +59,7 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   const currentLocation = createCurrentLocation({api, cities, location, preferences});
   const weather = await openWeatherStore({api, cities, clock, logger, preferences, storage});
   const credits = await openCreditsCache({api, logger, queryClient, storage});
-  const scenes = await openSceneLibrary({api, clock, files, logger, storage, onCreditsChanged: () => void credits.refreshCredits()});
+  const scenes = await openSceneLibrary({api, clock, files, logger, preferences, storage, onCreditsChanged: () => void credits.refreshCredits()});
   const previews = await openPreviewStore({api, cities, clock, files, logger});
 
   const push = services.createPush({api, cities, clock, locale, notificationCenter, weather});

@@ -13,7 +13,7 @@ describe('deleteScene', () => {
     const video = buildScene({kind: 'video', parentSceneId: scene.id});
     const {library, files} = await loadSceneRuntime([scene, video]);
 
-    await library.deleteScene(scene.id);
+    await library.deleteScenes([scene.id]);
     await waitForBackgroundWork();
 
     expect(await files.listFileNames('cache/scenes/original')).toEqual([`${video.id}.mp4`]);
@@ -22,7 +22,7 @@ describe('deleteScene', () => {
   test('sends an offline deletion after a restart', async () => {
     const {library, network, sceneApi, restartLibrary} = await loadSceneRuntime([scene]);
     network.setOnline(false);
-    await library.deleteScene(scene.id);
+    await library.deleteScenes([scene.id]);
     const restartedLibrary = await restartLibrary();
 
     network.setOnline(true);

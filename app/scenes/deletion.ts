@@ -2,7 +2,7 @@ import {randomUUID} from 'expo-crypto';
 import {z} from 'zod';
 
 import type {ApiClient} from '@veduta/app/network/apiClient';
-import {hasErrorCode} from '@veduta/app/network/requestError';
+import {hasErrorCode, ignoreNotFound} from '@veduta/app/network/requestError';
 import type {PendingDeletion, SceneNotice, SceneState} from '@veduta/app/scenes/state';
 import type {PurgeRequest} from '@veduta/domain/sceneRequest';
 import type {Clock} from '@veduta/domain/time';
@@ -20,29 +20,23 @@ export function isDeletionPending({pendingPurgeId, isRemovalPending}: PendingDel
   return pendingPurgeId !== null || isRemovalPending;
 }
 
-/** Deletes a scene on the phone. `sendPendingDeletes` deletes it on the server. */
-export function deleteScene({state}: DeletionDependencies, sceneId: string): Promise<void> {
+/** Deletes scenes on the phone. `sendPendingDeletes` deletes them on the server. */
+export function deleteScenes({state}: DeletionDependencies, sceneIds: string[]): Promise<void> {
   return state.commitCommand(async () => {
-    await state.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: [...pendingDeleteIds, sceneId]}));
-    await state.removeScenes([sceneId]);
+    await state.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: [...pendingDeleteIds, ...sceneIds]}));
+    await state.removeScenes(sceneIds);
   });
 }
 
 export async function sendPendingDeletes({api, state}: DeletionDependencies): Promise<void> {
   for (const sceneId of state.sync.getState().pendingDeleteIds) {
-    try {
-      await api.sendRequest({method: 'DELETE', path: `/scenes/${sceneId}`, schema: z.unknown()});
-    } catch (error) {
-      if (!hasErrorCode(error, 'not_found')) {
-        throw error;
-      }
-    }
+    await api.sendRequest({method: 'DELETE', path: `/scenes/${sceneId}`, schema: z.unknown()}).catch(ignoreNotFound);
     await state.sync.updateState(({pendingDeleteIds}) => ({pendingDeleteIds: pendingDeleteIds.filter(id => id !== sceneId)}));
   }
 }
 
 async function clearLocalScenes(state: SceneState): Promise<void> {
-  await state.sync.updateState({cursor: null});
+  await state.sync.updateState({cursor: null, pendingFavorites: {}});
   await state.jobs.updateState({jobs: []});
   await state.records.deleteAllRecords();
   await state.sceneFiles.deleteAllFiles();

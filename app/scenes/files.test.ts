@@ -1,6 +1,6 @@
 import {DOWNLOAD_STALL_TIMEOUT_MS, getFilePath} from '@veduta/app/scenes/files';
 import {MAX_RETAINED_BYTE_COUNT} from '@veduta/app/scenes/rules/fileRetention';
-import {loadSceneRuntime, waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
+import {loadSceneRuntime, syncCompletely, waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
 import {buildScene, buildSceneOn} from '@veduta/domain/testing/buildScene';
 
 const scene = buildScene({originalByteCount: MAX_RETAINED_BYTE_COUNT});
@@ -44,7 +44,7 @@ test('requests a new link when the cached one has expired', async () => {
 test('leaves no file when the scene is deleted during its download', async () => {
   const {library, files} = await loadWithoutOriginal();
   jest.spyOn(files, 'downloadFile').mockImplementationOnce(async (url, path) => {
-    await library.deleteScene(scene.id);
+    await library.deleteScenes([scene.id]);
     files.contents.set(path, url);
   });
 
@@ -91,16 +91,11 @@ describe('a slow download', () => {
 });
 
 describe('after a sync', () => {
-  async function syncWithFiles(library) {
-    await library.syncScenes();
-    await waitForBackgroundWork();
-  }
-
   test('a scene that the server lost keeps its original in the backup, past the storage limit', async () => {
     const {library, files, sceneApi} = await loadSceneRuntime([scene]);
     sceneApi.replaceScenes([buildSceneOn('2027-04-15', {originalByteCount: MAX_RETAINED_BYTE_COUNT})]);
 
-    await syncWithFiles(library);
+    await syncCompletely(library);
 
     expect(await files.listFileNames('documents/scenes/original')).toEqual([`${scene.id}.jpg`]);
   });
@@ -109,7 +104,7 @@ describe('after a sync', () => {
     const {library, files} = await loadWithoutOriginal();
     await files.writeText(getFilePath(scene, 'original', 'documents'), 'stored by release 1.0');
 
-    await syncWithFiles(library);
+    await syncCompletely(library);
 
     expect([...files.contents].filter(([path]) => path.includes('original'))).toEqual([[originalPath, 'stored by release 1.0']]);
   });
@@ -119,7 +114,7 @@ describe('after a sync', () => {
     const [brokenScene, intactScene] = ['2027-04-02', '2027-04-01'].map(date => sceneApi.putScene(buildSceneOn(date)));
     jest.spyOn(files, 'downloadFile').mockImplementation((url, path) => (url.includes(brokenScene.id) ? Promise.reject(new Error('Status 404')) : files.writeText(path, url)));
 
-    await syncWithFiles(library);
+    await syncCompletely(library);
 
     expect([...files.contents.keys()].filter(path => path.includes(intactScene.id))).toHaveLength(3);
   });
@@ -127,10 +122,10 @@ describe('after a sync', () => {
   test('a download that failed before has been tried again', async () => {
     const {library, files} = await loadWithoutOriginal();
     const downloadFile = jest.spyOn(files, 'downloadFile').mockRejectedValue(new Error('Status 500'));
-    await syncWithFiles(library);
+    await syncCompletely(library);
     downloadFile.mockRestore();
 
-    await syncWithFiles(library);
+    await syncCompletely(library);
 
     expect(files.contents.has(originalPath)).toBe(true);
   });
@@ -139,7 +134,7 @@ describe('after a sync', () => {
     const {library, files, sceneApi} = await loadSceneRuntime([buildScene({kind: 'video', status: 'running'})]);
     sceneApi.putScene(scene);
 
-    await syncWithFiles(library);
+    await syncCompletely(library);
 
     expect(files.contents.has(originalPath)).toBe(true);
   });

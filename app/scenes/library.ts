@@ -1,17 +1,21 @@
-import {deleteAllScenes, deleteScene, isDeletionPending, sendPendingDeletes, sendPendingDeletion, type DeletionScope} from '@veduta/app/scenes/deletion';
-import {createFileMaintenance, type SceneFiles} from '@veduta/app/scenes/files';
-import {cancelJob, sendPendingCancels, submitJob, type CancelOutcome, type JobSubmission} from '@veduta/app/scenes/jobs';
+import {deleteAllScenes, deleteScenes, type DeletionScope, isDeletionPending, sendPendingDeletes, sendPendingDeletion} from '@veduta/app/scenes/deletion';
+import {sendPendingFavorites, setFavorites} from '@veduta/app/scenes/favorites';
+import {createFileMaintenance} from '@veduta/app/scenes/fileMaintenance';
+import type {SceneFiles} from '@veduta/app/scenes/files';
+import {cancelJob, type CancelOutcome, type JobSubmission, sendPendingCancels, submitJob} from '@veduta/app/scenes/jobs';
 import type {SceneRecords} from '@veduta/app/scenes/records';
 import {isJobOpen, type SceneJob} from '@veduta/app/scenes/schemas';
 import {openSceneState, type PendingDeletion, type SceneNotice, type SceneState, type SceneStateDependencies} from '@veduta/app/scenes/state';
 import {createSceneSync, startPolling} from '@veduta/app/scenes/sync';
+import {translateScenes} from '@veduta/app/scenes/translation';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
 import {createSerialTask} from '@veduta/app/utils/serialTask';
+import type {Language} from '@veduta/domain/language';
 import type {Clock} from '@veduta/domain/time';
 
 /** The user's scenes on this phone, synchronized with the server. */
 export interface SceneLibrary extends Pick<SceneFiles, 'findFileUri' | 'loadFileUri' | 'subscribeToFiles'> {
-  records: Omit<SceneRecords, 'updateRecords' | 'deleteAllRecords'>;
+  records: Omit<SceneRecords, 'updateRecords' | 'transformRecords' | 'deleteAllRecords'>;
   jobs: ReadonlyStore<{jobs: SceneJob[]}>;
   deletion: ReadonlyStore<PendingDeletion>;
   /** Oldest first. */
@@ -25,8 +29,9 @@ export interface SceneLibrary extends Pick<SceneFiles, 'findFileUri' | 'loadFile
   dismissNotice(notice: SceneNotice): void;
   /** Records the use that eviction orders files by. */
   markSceneOpened(sceneId: string): void;
-  /** This and `deleteAllScenes` work offline: they resolve once the phone's copy is gone, and a sync tells the server. */
-  deleteScene(sceneId: string): Promise<void>;
+  /** This and the two deletions work offline: they resolve once the phone has stored the change, and a sync tells the server. */
+  setFavorites(sceneIds: string[], isFavorite: boolean): Promise<void>;
+  deleteScenes(sceneIds: string[]): Promise<void>;
   deleteAllScenes(scope: DeletionScope): Promise<void>;
   /** Rejects while the server has not confirmed `deleteAllScenes`. */
   completePendingDeletion(): Promise<void>;
@@ -34,6 +39,7 @@ export interface SceneLibrary extends Pick<SceneFiles, 'findFileUri' | 'loadFile
 
 export interface SceneLibraryDependencies extends SceneStateDependencies {
   clock: Clock;
+  preferences: ReadonlyStore<{language: Language}>;
   /** Called when a job or a change of wallet may have moved credits. */
   onCreditsChanged: () => void;
 }
@@ -56,17 +62,26 @@ function watchCreditChanges({jobs, notices}: SceneState, onCreditsChanged: () =>
   };
 }
 
-export async function openSceneLibrary({api, clock, files, logger, storage, onCreditsChanged}: SceneLibraryDependencies): Promise<SceneLibrary> {
+export async function openSceneLibrary({api, clock, files, logger, preferences, storage, onCreditsChanged}: SceneLibraryDependencies): Promise<SceneLibrary> {
   const state = await openSceneState({api, files, logger, storage});
   const {records, sceneFiles, usage} = state;
   const dependencies = {api, clock, logger, state};
-  const maintainFiles = createFileMaintenance({files, logger, records, sceneFiles, usage});
+  const maintainFiles = createFileMaintenance({api, files, logger, records, sceneFiles, usage});
   const sendPendingCommands = createSerialTask(async () => {
     await sendPendingCancels(dependencies);
     await sendPendingDeletes(dependencies);
     await sendPendingDeletion(dependencies);
+    await sendPendingFavorites(dependencies);
   });
   const syncRecords = createSceneSync({...dependencies, sendPendingCommands});
+  const translateRecords = createSerialTask(async () => {
+    const previousNames = state.names.getState();
+    await translateScenes(dependencies, preferences.getState().language);
+    // A change of the records stops the prefetch.
+    if (state.names.getState() !== previousNames) {
+      runInBackground('Scene file maintenance', maintainFiles());
+    }
+  });
 
   function runInBackground(operationName: string, operation: Promise<void>): void {
     operation.catch((error: unknown) => logger.warn(`${operationName} failed`, error));
@@ -77,8 +92,17 @@ export async function openSceneLibrary({api, clock, files, logger, storage, onCr
     await syncRecords();
     // A poll that finds no change is not worth listing every file.
     if (state.sync.getState().cursor !== previousCursor || !state.jobs.getState().jobs.some(isJobOpen)) {
+      runInBackground('Translating scene names', translateRecords());
       runInBackground('Scene file maintenance', maintainFiles());
     }
+  }
+
+  function watchLanguage(): () => void {
+    return preferences.subscribe(({language}, previousPreferences) => {
+      if (language !== previousPreferences.language) {
+        runInBackground('Translating scene names', translateRecords());
+      }
+    });
   }
 
   async function completePendingDeletion(): Promise<void> {
@@ -97,7 +121,7 @@ export async function openSceneLibrary({api, clock, files, logger, storage, onCr
     subscribeToFiles: sceneFiles.subscribeToFiles,
     syncScenes,
     watchScenes() {
-      const stopCallbacks = [watchCreditChanges(state, onCreditsChanged), startPolling({logger, state, syncScenes})];
+      const stopCallbacks = [watchCreditChanges(state, onCreditsChanged), watchLanguage(), startPolling({logger, state, syncScenes})];
       return () => stopCallbacks.forEach(stopWatching => stopWatching());
     },
     async submitJob(submission) {
@@ -118,8 +142,12 @@ export async function openSceneLibrary({api, clock, files, logger, storage, onCr
       const update = usage.updateState(({openedAtMs}) => ({openedAtMs: {...openedAtMs, [sceneId]: clock.now().getTime()}}));
       runInBackground('Recording scene usage', update);
     },
-    async deleteScene(sceneId) {
-      await deleteScene(dependencies, sceneId);
+    async setFavorites(sceneIds, isFavorite) {
+      await setFavorites(dependencies, sceneIds, isFavorite);
+      runInBackground('Sending favorites', syncScenes());
+    },
+    async deleteScenes(sceneIds) {
+      await deleteScenes(dependencies, sceneIds);
       runInBackground('Sending a deletion', syncScenes());
     },
     async deleteAllScenes(scope) {

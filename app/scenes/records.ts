@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
 import {sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
-import {savedSceneSchema, type SavedScene} from '@veduta/app/scenes/schemas';
+import {type SavedScene, savedSceneSchema} from '@veduta/app/scenes/schemas';
 import type {FileStore} from '@veduta/app/services/fileStore';
 import type {Logger} from '@veduta/app/services/logger';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
@@ -34,6 +34,8 @@ export interface SceneRecords extends ReadonlyStore<SceneRecordsState> {
   waitUntilLoaded(): Promise<SavedScene[]>;
   /** A record in `added` replaces any record with its id. */
   updateRecords(changes: {added?: SavedScene[]; removedIds?: string[]}): Promise<void>;
+  /** Replaces each record that `transformRecord` does not return unchanged. No other change can come between the read and the write. */
+  transformRecords(transformRecord: (scene: SavedScene) => SavedScene): Promise<void>;
   /** Also deletes the files that have not been read. */
   deleteAllRecords(): Promise<void>;
 }
@@ -89,6 +91,16 @@ export async function openSceneRecords({files, logger, onRecordsLost}: SceneReco
     return scenes.length === 0 ? files.deleteFile(path) : files.writeText(path, encodeVersionedJson(SHARD_FORMAT, scenes));
   }
 
+  async function storeRecords(scenes: SavedScene[], changedScenes: SavedScene[]): Promise<void> {
+    if (changedScenes.length === 0) {
+      return;
+    }
+    for (const shardName of new Set(changedScenes.map(getShardName))) {
+      await writeShard(shardName, scenes);
+    }
+    setState({scenes});
+  }
+
   await loadNewestShards(INITIAL_RECORD_COUNT);
   runExclusively(loadAllRecords).catch((error: unknown) => logger.warn('Loading the older scene records failed', error));
 
@@ -97,17 +109,21 @@ export async function openSceneRecords({files, logger, onRecordsLost}: SceneReco
     waitUntilLoaded: () => runExclusively(loadAllRecords),
     updateRecords: ({added = [], removedIds = []}) =>
       runExclusively(async () => {
-        const outdatedIds = new Set([...removedIds, ...added.map(scene => scene.id)]);
         const previousScenes = await loadAllRecords();
-        const changedScenes = [...added, ...previousScenes.filter(scene => outdatedIds.has(scene.id))];
-        if (changedScenes.length === 0) {
-          return;
-        }
-        const scenes = sortNewestFirst([...added, ...previousScenes.filter(scene => !outdatedIds.has(scene.id))]);
-        for (const shardName of new Set(changedScenes.map(getShardName))) {
-          await writeShard(shardName, scenes);
-        }
-        setState({scenes});
+        const previousIds = new Set(previousScenes.map(scene => scene.id));
+        const newScenes = added.filter(scene => !previousIds.has(scene.id));
+        // A Map keeps the first position and the last value of a key, so a replaced record keeps its order among those of the same second.
+        const sceneById = new Map([...newScenes, ...previousScenes, ...added].map(scene => [scene.id, scene]));
+        removedIds.forEach(id => sceneById.delete(id));
+        const removedScenes = previousScenes.filter(scene => !sceneById.has(scene.id));
+        await storeRecords(sortNewestFirst([...sceneById.values()]), [...added, ...removedScenes]);
+      }),
+    transformRecords: transformRecord =>
+      runExclusively(async () => {
+        const previousScenes = await loadAllRecords();
+        const scenes = previousScenes.map(transformRecord);
+        const changedScenes = scenes.filter((scene, index) => scene !== previousScenes[index]);
+        await storeRecords(scenes, changedScenes);
       }),
     deleteAllRecords: () =>
       runExclusively(async () => {

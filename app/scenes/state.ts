@@ -4,7 +4,8 @@ import {z} from 'zod';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import {createSceneFiles, type SceneFiles} from '@veduta/app/scenes/files';
 import {openSceneRecords, type SceneRecords} from '@veduta/app/scenes/records';
-import {savedSceneSchema, sceneJobSchema, type SceneJob} from '@veduta/app/scenes/schemas';
+import {applySceneNames, type SceneNames, sceneNamesSchema} from '@veduta/app/scenes/rules/sceneNames';
+import {type SavedScene, savedSceneSchema, type SceneJob, sceneJobSchema} from '@veduta/app/scenes/schemas';
 import type {FileStore} from '@veduta/app/services/fileStore';
 import type {Logger} from '@veduta/app/services/logger';
 import type {PersistedStore, Storage} from '@veduta/app/storage/storage';
@@ -29,6 +30,8 @@ const syncSchema = z.object({
   /** Deletions and cancellations that the server has not confirmed. */
   pendingDeleteIds: z.array(z.string()).default([]),
   pendingCancelIds: z.array(z.string()).default([]),
+  /** The values of `isFavorite` that the server has not confirmed, by scene id. */
+  pendingFavorites: z.record(z.string(), z.boolean().optional()).default({}),
 });
 
 const deletionSchema = z.object({
@@ -55,7 +58,8 @@ export interface SceneState {
   deletion: PersistedStore<PendingDeletion>;
   notices: PersistedStore<z.infer<typeof noticesSchema>>;
   usage: PersistedStore<z.infer<typeof usageSchema>>;
-  /** Stores the server's state of `scenes`, which is oldest first. */
+  names: PersistedStore<SceneNames>;
+  /** Stores the server's state of `scenes`, which is oldest first. The phone's names and pending favorites override it. */
   storeScenes(scenes: Scene[]): Promise<void>;
   /** Removes the records, files and jobs of `sceneIds` from the phone. */
   removeScenes(sceneIds: string[]): Promise<void>;
@@ -90,12 +94,13 @@ function applySceneToJobs(jobs: SceneJob[], scene: Scene): SceneJob[] {
 
 export async function openSceneState({api, files, logger, storage}: SceneStateDependencies): Promise<SceneState> {
   // Version 2 of each store only adds fields that have defaults.
-  const [jobs, sync, deletion, notices, usage] = await Promise.all([
+  const [jobs, sync, deletion, notices, usage, names] = await Promise.all([
     storage.openStore({key: 'scenes/jobs', version: 2, schema: jobsSchema, initialState: jobsSchema.parse({})}),
     storage.openStore({key: 'scenes/sync', version: 2, schema: syncSchema, initialState: syncSchema.parse({}), survivesDataDeletion: true}),
     storage.openStore({key: 'scenes/purge', version: 2, schema: deletionSchema, initialState: deletionSchema.parse({}), survivesDataDeletion: true}),
     storage.openStore({key: 'scenes/notices', version: 2, schema: noticesSchema, initialState: noticesSchema.parse({}), survivesDataDeletion: true}),
     storage.openStore({key: 'scenes/usage', version: 1, schema: usageSchema, initialState: usageSchema.parse({})}),
+    storage.openStore({key: 'scenes/names', version: 2, schema: sceneNamesSchema, initialState: sceneNamesSchema.parse({})}),
   ]);
   const records = await openSceneRecords({files, logger, onRecordsLost: () => sync.updateState({cursor: null})});
   const sceneFiles = createSceneFiles({api, files, logger, records});
@@ -111,6 +116,11 @@ export async function openSceneState({api, files, logger, storage}: SceneStateDe
     return jobs.updateState(state => ({jobs: state.jobs.filter(job => !jobIds.includes(job.id))}));
   }
 
+  function toRecord(scene: Scene): SavedScene {
+    const isFavorite = sync.getState().pendingFavorites[scene.id] ?? scene.isFavorite;
+    return applySceneNames(savedSceneSchema.parse({...scene, isFavorite}), names.getState());
+  }
+
   return {
     records,
     sceneFiles,
@@ -119,11 +129,12 @@ export async function openSceneState({api, files, logger, storage}: SceneStateDe
     deletion,
     notices,
     usage,
+    names,
     async storeScenes(scenes) {
       const doneScenes = scenes.filter(scene => scene.status === 'done');
       doneScenes.forEach(sceneFiles.cacheLinks);
       // A done scene gains its record before it loses its job, so that it is never absent from both. Reversing orders scenes of the same second.
-      await records.updateRecords({added: doneScenes.map(scene => savedSceneSchema.parse(scene)).reverse()});
+      await records.updateRecords({added: doneScenes.map(toRecord).reverse()});
       await jobs.updateState(state => ({jobs: scenes.reduce(applySceneToJobs, state.jobs)}));
     },
     async removeScenes(sceneIds) {

@@ -146,7 +146,7 @@ test('removes a scene that another device deleted', async () => {
 test('reads the feed although a pending deletion fails', async () => {
   const {library, network, sceneApi} = await loadSceneRuntime([olderScene]);
   network.setHandler('DELETE /scenes/:id', () => Promise.reject(new ApiError('internal_error', 'Failed')));
-  await library.deleteScene(olderScene.id);
+  await library.deleteScenes([olderScene.id]);
   sceneApi.putScene(newerScene);
 
   await library.syncScenes();

@@ -3,13 +3,14 @@ import {z} from 'zod';
 
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import {isDeletionPending} from '@veduta/app/scenes/deletion';
+import {requeueFavorites} from '@veduta/app/scenes/favorites';
 import {blockUnconfirmedJobs, type JobDependencies} from '@veduta/app/scenes/jobs';
 import {isJobHeld, isJobOpen, tolerantSceneSchema} from '@veduta/app/scenes/schemas';
 import type {SceneState} from '@veduta/app/scenes/state';
 import type {Logger} from '@veduta/app/services/logger';
 import {getBackoffMs} from '@veduta/app/utils/backoff';
 import {createSerialTask} from '@veduta/app/utils/serialTask';
-import {sceneChangesSchema, type Scene, type SceneChanges} from '@veduta/domain/scene';
+import {type Scene, type SceneChanges, sceneChangesSchema} from '@veduta/domain/scene';
 
 const PAGE_SIZE = 500;
 
@@ -28,7 +29,7 @@ interface FeedChanges extends SceneChanges {
 }
 
 interface SyncDependencies extends JobDependencies {
-  /** Sends the cancellations and deletions that the server has not confirmed. */
+  /** Sends the cancellations, deletions and favorites that the server has not confirmed. */
   sendPendingCommands: () => Promise<void>;
 }
 
@@ -85,6 +86,7 @@ async function applyChanges(state: SceneState, changes: FeedChanges): Promise<vo
   if (isReset) {
     await applyReset(state, changes);
   }
+  await requeueFavorites(state, scenes);
   const isWithdrawn = ({id, status}: Scene) => pendingDeleteIds.includes(id) || (pendingCancelIds.includes(id) && status !== 'done');
   await state.storeScenes(scenes.filter(scene => !isWithdrawn(scene)));
   await state.sync.updateState({cursor, isComplete: (isComplete || isReset) && unreadableIds.length === 0});
@@ -144,11 +146,12 @@ interface PollingDependencies {
 /** Returns null when nothing calls for another sync. */
 function getSyncDelayMs({deletion, jobs, sync}: PollingDependencies['state'], failureCount: number): number | null {
   const openJobs = jobs.getState().jobs.filter(isJobOpen);
-  const {pendingCancelIds, pendingDeleteIds} = sync.getState();
+  const {pendingCancelIds, pendingDeleteIds, pendingFavorites} = sync.getState();
+  const pendingCommandCount = pendingCancelIds.length + pendingDeleteIds.length + Object.keys(pendingFavorites).length;
   if (openJobs.length > 0 && failureCount === 0) {
     return openJobs.some(job => job.kind === 'image') ? IMAGE_POLL_INTERVAL_MS : VIDEO_POLL_INTERVAL_MS;
   }
-  if (openJobs.length + pendingCancelIds.length + pendingDeleteIds.length > 0 || isDeletionPending(deletion.getState())) {
+  if (openJobs.length + pendingCommandCount > 0 || isDeletionPending(deletion.getState())) {
     return RETRY_INTERVAL_MS;
   }
   return failureCount > 0 ? getBackoffMs(failureCount) : null;

@@ -3,9 +3,11 @@ import {screen} from '@testing-library/react-native';
 
 import {loadRuntime} from '@veduta/app/runtime/runtime';
 import {FakeSceneApi} from '@veduta/app/scenes/testing/FakeSceneApi';
+import {syncCompletely} from '@veduta/app/scenes/testing/sceneRuntime';
 import phoneStorage from '@veduta/app/testing/release1/phoneStorage.json';
 import {renderApp} from '@veduta/app/testing/renderApp';
 import {createTestServices} from '@veduta/app/testing/testServices';
+import {buildScene} from '@veduta/domain/testing/buildScene';
 
 const getStoredValue = key => JSON.parse(phoneStorage.asyncStorage[`veduta/${key}`]).data;
 
@@ -78,6 +80,16 @@ describe('the phone storage of release 1.0', () => {
     await syncOnline(app);
     const [id] = getStoredValue('scenes/sync').pendingDeleteIds;
     expect(app.services.network.getRequests('DELETE /scenes/:id')).toMatchObject([{id, token: phoneStorage.deviceToken}]);
+  });
+
+  it('translates the landmarks of its scene records', async () => {
+    const {runtime, services} = await startOnStoredData();
+    const storedScene = STORED_SCENES.find(scene => scene.landmarks.length > 0);
+    new FakeSceneApi(services.network).putScene(buildScene(storedScene));
+    services.network.setHandler('POST /places/names', () => ({places: [], landmarks: [{id: 'paris/eiffelTower', name: 'Torre Eiffel'}]}));
+    services.network.setOnline(true);
+    await syncCompletely(runtime.scenes);
+    expect(runtime.scenes.records.getState().scenes.find(({id}) => id === storedScene.id).landmarks).toContain('Torre Eiffel');
   });
 
   it('sends its pending purge', async () => {

@@ -1,3 +1,4 @@
+import type {Day, Duration} from 'date-fns';
 import {add} from 'date-fns/add';
 import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
 import {endOfMonth} from 'date-fns/endOfMonth';
@@ -5,8 +6,8 @@ import {endOfWeek} from 'date-fns/endOfWeek';
 import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfWeek} from 'date-fns/startOfWeek';
-import type {Day, Duration} from 'date-fns';
 
+import {splitIntoChunks} from '@veduta/app/utils/splitIntoChunks';
 import type {LocalDate} from '@veduta/domain/time';
 
 const DAYS_PER_WEEK = 7;
@@ -48,5 +49,5 @@ export function setRangeEnd(range: DateRange, end: keyof DateRange, date: LocalD
 export function listMonthWeeks(date: LocalDate, weekStartsOn: Day): LocalDate[][] {
   const monthStart = parseISO(getMonthStart(date));
   const dates = eachDayOfInterval({start: startOfWeek(monthStart, {weekStartsOn}), end: endOfWeek(endOfMonth(monthStart), {weekStartsOn})}).map(toDeviceDate);
-  return Array.from({length: dates.length / DAYS_PER_WEEK}, (_, weekIndex) => dates.slice(weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK));
+  return splitIntoChunks(dates, DAYS_PER_WEEK);
 }

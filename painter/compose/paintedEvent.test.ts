@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {findPaintedEvent} from '@veduta/painter/compose/paintedEvent';
-import {createBrief} from '@veduta/painter/host/commands/briefOptions';
+import {createBrief} from '@veduta/painter/compose/testing/briefs';
 
 const NEW_YEAR_NIGHT = {localTime: '2027-12-31T23:30:00+01:00', phrase: {time: 'night'}} as const;
 const SUN_SHOWER = {phrase: {sky: 'partlyCloudy', precipitation: 'rain'}} as const;
@@ -11,7 +11,7 @@ const MARKET_STALLS = Array.from({length: 4}, () => ({model: {type: 'prop', id: 
 
 const buildComposition = fields => ({staging: 'diorama', view: 'town', objects: [], movers: [], effects: [], ...fields});
 
-test.each(STYLES)('a %s town has fireworks on a clear New Year’s Eve', style => {
+test.each(STYLES)('the %s town has fireworks on a clear New Year’s Eve', style => {
   expect(composeLayout(createBrief({...NEW_YEAR_NIGHT, style})).event).toBe('fireworks');
 });
 

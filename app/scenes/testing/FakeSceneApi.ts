@@ -1,5 +1,7 @@
+import {cancelJob} from '@veduta/app/scenes/jobs';
 import type {FakeServer} from '@veduta/app/testing/FakeServer';
-import {summarizeRecap, type Scene, type SceneChanges} from '@veduta/domain/scene';
+import {ApiError} from '@veduta/domain/apiError';
+import {type Scene, type SceneChanges, summarizeRecap} from '@veduta/domain/scene';
 import {buildScene} from '@veduta/domain/testing/buildScene';
 
 type FeedMarks = Pick<SceneChanges, 'purgedBefore' | 'signedOutAt'>;
@@ -7,6 +9,8 @@ type FeedMarks = Pick<SceneChanges, 'purgedBefore' | 'signedOutAt'>;
 /** The scene routes and their change feed, in memory. A job stays queued until a test updates it. */
 export class FakeSceneApi {
   readonly scenes = new Map<string, Scene>();
+  /** The scenes that have a record but no original. */
+  readonly lostFileIds = new Set<string>();
   private changedIds: string[] = [];
   private epoch = 0;
   private marks: FeedMarks = {};
@@ -16,6 +20,9 @@ export class FakeSceneApi {
     server.setHandler('GET /scenes/:id', ({id}) => this.scenes.get(id));
     server.setHandler('POST /scenes/:id/cancel', ({id}) => this.cancelJob(id));
     server.setHandler('DELETE /scenes/:id', ({id}) => this.deleteScene(id));
+    server.setHandler('PUT /scenes/:id/favorite', ({id, body}) => (this.scenes.has(id) ? this.updateScene(id, body) : Promise.reject(new ApiError('not_found', 'No such scene'))));
+    server.setHandler('POST /scenes/file-check', ({body}) => ({intactIds: body.sceneIds.filter(id => this.scenes.has(id) && !this.lostFileIds.has(id))}));
+    server.setHandler('POST /places/names', () => ({places: [], landmarks: []}));
     server.setHandler('POST /purge', () => this.replaceScenes([]));
     server.setHandler('GET /devices/others', () => ({devices: []}));
     server.setHandler('DELETE /devices/me', () => this.replaceScenes([]));

@@ -48,3 +48,8 @@ export function stallNextRequest(server: FakeServer, route: string) {
 export const listNotices = library => library.notices.getState().notices;
 export const listSceneIds = library => library.records.getState().scenes.map(scene => scene.id);
 export const listJobStatuses = library => library.jobs.getState().jobs.map(job => job.status);
+
+export async function syncCompletely(library) {
+  await library.syncScenes();
+  await waitForBackgroundWork();
+}

@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
@@ -41,7 +41,7 @@ export function DeleteAction({scene: {id, kind}}: DeleteActionProps): ReactEleme
     void confirm({title, message, confirmLabel, cancelLabel, isDestructive: true}).then(isConfirmed => {
       if (isConfirmed) {
         closeScene(id);
-        sceneActions.deleteScene(id).catch(showError);
+        sceneActions.deleteScenes([id]).catch(showError);
       }
     });
   }, [confirm, title, message, confirmLabel, cancelLabel, closeScene, sceneActions, id, showError]);
