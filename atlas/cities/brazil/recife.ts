@@ -6,7 +6,6 @@ export const recife: CityDefinition = {
   hasBeach: true,
   houseKits: ['latinColonial', 'highRise'],
   landmarks: {
-    malakoffTower: {lat: -8.061, lon: -34.871, name: {en: 'Malakoff Tower', pt: 'Torre Malakoff', es: 'Torre Malakoff'}},
     marcoZero: {lat: -8.063, lon: -34.871, name: {en: 'Marco Zero'}},
   },
   neighborhoods: [

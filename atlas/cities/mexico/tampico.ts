@@ -6,6 +6,5 @@ export const tampico: CityDefinition = {
   houseKits: ['latinColonial'],
   landmarks: {
     tampicoBridge: {lat: 22.226, lon: -97.837, name: {en: 'Tampico Bridge', es: 'Puente Tampico'}},
-    libertyKiosk: {lat: 22.216, lon: -97.858, name: {en: 'Plaza de Armas Kiosk', es: 'Quiosco de la Plaza de Armas'}},
   },
 };

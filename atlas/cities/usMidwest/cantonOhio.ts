@@ -5,7 +5,6 @@ export const cantonOhio: CityDefinition = {
   terrain: [],
   houseKits: ['northAmerican'],
   landmarks: {
-    footballHallOfFame: {lat: 40.821, lon: -81.398, name: {en: 'Pro Football Hall of Fame'}},
     mcKinleyMemorial: {lat: 40.807, lon: -81.393, name: {en: 'McKinley National Memorial'}},
   },
 };

@@ -6,6 +6,5 @@ export const rochester: CityDefinition = {
   houseKits: ['northAmerican', 'highRise'],
   landmarks: {
     timesSquareBuilding: {lat: 43.155, lon: -77.613, name: {en: 'Times Square Building'}},
-    kodakTower: {lat: 43.161, lon: -77.62, name: {en: 'Kodak Tower'}},
   },
 };

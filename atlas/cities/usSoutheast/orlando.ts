@@ -6,7 +6,6 @@ export const orlando: CityDefinition = {
   houseKits: ['northAmerican', 'highRise'],
   landmarks: {
     spaceshipEarth: {lat: 28.375, lon: -81.549, name: {en: 'Spaceship Earth'}},
-    lakeEolaFountain: {lat: 28.544, lon: -81.373, name: {en: 'Lake Eola Fountain'}},
   },
   neighborhoods: [
     {name: 'Downtown', lat: 28.541, lon: -81.379, character: 'towers'},

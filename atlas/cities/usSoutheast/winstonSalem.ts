@@ -5,7 +5,6 @@ export const winstonSalem: CityDefinition = {
   terrain: ['hills'],
   houseKits: ['northAmerican'],
   landmarks: {
-    northMainTower: {lat: 36.096, lon: -80.244, name: {en: '100 North Main Street'}},
     shellStation: {lat: 36.068, lon: -80.215, name: {en: 'Shell-Shaped Service Station'}},
   },
 };

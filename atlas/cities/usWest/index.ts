@@ -1,4 +1,3 @@
-export {bakersfield} from '@veduta/atlas/cities/usWest/bakersfield';
 export {boise} from '@veduta/atlas/cities/usWest/boise';
 export {boulder} from '@veduta/atlas/cities/usWest/boulder';
 export {coloradoSprings} from '@veduta/atlas/cities/usWest/coloradoSprings';

@@ -8,6 +8,5 @@ export const tacoma: CityDefinition = {
   landmarks: {
     tacomaDome: {lat: 47.237, lon: -122.427, name: {en: 'Tacoma Dome'}},
     museumOfGlass: {lat: 47.246, lon: -122.434, name: {en: 'Museum of Glass'}},
-    narrowsBridge: {lat: 47.268, lon: -122.551, name: {en: 'Tacoma Narrows Bridge'}},
   },
 };

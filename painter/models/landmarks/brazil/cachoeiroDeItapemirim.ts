@@ -4,9 +4,8 @@ export const itabiraPeak = createMountain({
   cover: 'forest',
   rock: 0x948c84,
   treeLine: 15,
-  palette: {wall: 0x948c84, material: 'concrete'},
-  masses: [{shape: 'rounded', skyline: listPoints([-40, 0], [-26, 11], [-16, 18], [-8, 14], [2, 17], [12, 12], [26, 9], [40, 0]), depth: 32}],
-  volumes: {
-    needle: [{x: 2, y: 9, profile: listPoints([7.4, 0], [5.4, 10], [4.4, 22], [3, 31], [0, 36]), isSmooth: true, sides: 7}],
-  },
+  masses: [
+    {shape: 'rounded', skyline: listPoints([-40, 0], [-26, 11], [-16, 20], [-8, 14], [2, 15], [12, 12], [26, 9], [40, 0]), depth: 32},
+    {x: 2, profile: listPoints([0, 44], [2.6, 42], [4.4, 34], [5.8, 22], [9, 13], [15, 0])},
+  ],
 });

@@ -1,18 +1,5 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
-export const malakoffTower = createBuilding({
-  palette: {wall: 0xf8ecc8, trim: 0xfcfaf4, roof: 0xc8ccd0, material: 'plaster', arch: 'pointed'},
-  volumes: {
-    wings: [{size: [24, 9], height: 8, facade: 'arches', rows: 2, parapet: 'battlements'}],
-    tower: [
-      {z: 1, size: [8, 9], height: 16, facade: 'arches', rows: 4, bays: 3},
-      {size: 7.4, height: 5, facade: 'clocks', parapet: 'battlements', corners: 'pinnacles'},
-      {size: 4.4, sides: 8, height: 2.6, facade: 'arches', roof: {type: 'dome', height: 2.6}},
-    ],
-  },
-  features: [{type: 'portal', on: 'tower', size: [3.6, 5.4], z: 0.2}],
-});
-
 export const marcoZero = createBuilding({
   site: 'waterfront',
   palette: {wall: 0xf0dcb0, roof: 0x8c989c, accent: 0xd07050},

@@ -13,17 +13,3 @@ export const timesSquareBuilding = createBuilding({
   },
   features: [{type: 'portal', on: 'tower', size: [3.6, 5.4]}],
 });
-
-export const kodakTower = createBuilding({
-  palette: {wall: 0xe8dcc4, roof: 0x6c9488, accent: 0xe83830},
-  volumes: {
-    tower: [
-      {size: 13, height: 5, facade: 'arches'},
-      {height: 24, facade: 'piers'},
-      {height: 4, facade: 'arches', corners: 'pinnacles'},
-      {size: 10.6, height: 3.4, facade: 'windows', roof: {type: 'pavilion', height: 6.4, dormers: 1}},
-      {size: 3, sides: 8, height: 3.4, facade: 'belfry', roof: {type: 'spire', height: 5}},
-    ],
-  },
-  features: [{type: 'panel', on: 'tower', color: 'neon', size: [8, 1.8], y: 34, faces: 'all'}],
-});

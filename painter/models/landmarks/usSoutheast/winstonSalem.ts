@@ -1,16 +1,5 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
-export const northMainTower = createBuilding({
-  palette: {wall: 0xf0eee8, roof: 0xe8e8e4, material: 'concrete'},
-  volumes: {
-    tower: [
-      {size: 14, height: 5, facade: 'loggia'},
-      {size: 13, plan: 'redented', height: 34, facade: 'grid'},
-      {size: 11, chamfer: 2.4, height: 4, facade: 'arches', roof: {type: 'dome', height: 7, ribs: 'trim'}},
-    ],
-  },
-});
-
 export const shellStation = createBuilding({
   palette: {wall: 0xf8c828, accent: 0xf0b420, trim: 0xd83830, material: 'concrete'},
   volumes: {

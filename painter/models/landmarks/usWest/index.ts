@@ -1,4 +1,3 @@
-export * as bakersfield from '@veduta/painter/models/landmarks/usWest/bakersfield';
 export * as boise from '@veduta/painter/models/landmarks/usWest/boise';
 export * as boulder from '@veduta/painter/models/landmarks/usWest/boulder';
 export * as coloradoSprings from '@veduta/painter/models/landmarks/usWest/coloradoSprings';

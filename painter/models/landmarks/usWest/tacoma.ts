@@ -1,4 +1,4 @@
-import {createBridge, createBuilding} from '@veduta/painter/models/archetypes';
+import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const tacomaDome = createBuilding({
   palette: {wall: 0xd0ccc4, roof: 0xeef2f4, accent: 0x78a8d4, material: 'concrete'},
@@ -15,9 +15,4 @@ export const museumOfGlass = createBuilding({
     hotShop: [{x: 7, y: 3.6, size: 16, plan: 'round', height: 20, taper: 0.24, shift: [-5.6, 0], facade: 'diagrid', rows: 7, color: 0xc0c8d4}],
     pool: [{x: -9, y: 3.6, size: [12, 13], height: 0.4, facade: 'basin'}],
   },
-});
-
-export const narrowsBridge = createBridge({
-  palette: {wall: 0xc0c0b8, accent: 0x80ac98},
-  structure: {type: 'suspension', height: 21, pylon: 'braced'},
 });
