@@ -14,6 +14,24 @@ export const hongKong: CityDefinition = {
       name: {en: 'Bank of China Tower', es: 'Torre del Banco de China', fr: 'Tour de la Banque de Chine', pt: 'Torre do Banco da China'},
     },
     tianTanBuddha: {lat: 22.254, lon: 113.905, name: {en: 'Big Buddha', es: 'Gran Buda', fr: 'Grand Bouddha', de: 'Großer Buddha', it: 'Grande Buddha', pt: 'Grande Buda'}},
+    clockTower: {
+      lat: 22.294,
+      lon: 114.169,
+      name: {en: 'Tsim Sha Tsui Clock Tower', es: 'Torre del Reloj', fr: 'Tour de l’Horloge', de: 'Uhrturm', it: 'Torre dell’Orologio', pt: 'Torre do Relógio'},
+    },
+    internationalFinanceCenter: {lat: 22.285, lon: 114.159, name: {en: 'Two IFC'}},
+    conventionCenter: {
+      lat: 22.283,
+      lon: 114.173,
+      name: {
+        en: 'Convention and Exhibition Centre',
+        es: 'Centro de Convenciones',
+        fr: 'Palais des congrès',
+        de: 'Kongresszentrum',
+        it: 'Centro congressi',
+        pt: 'Centro de Convenções',
+      },
+    },
   },
   neighborhoods: [
     {name: 'Central', lat: 22.282, lon: 114.158, character: 'towers'},

@@ -21,6 +21,17 @@ export const seoul: CityDefinition = {
       },
     },
     lotteWorldTower: {lat: 37.513, lon: 127.103, name: {en: 'Lotte World Tower'}},
+    sungnyemun: {
+      lat: 37.56,
+      lon: 126.975,
+      name: {en: 'Namdaemun Gate', es: 'Puerta Namdaemun', fr: 'Porte Namdaemun', de: 'Namdaemun', it: 'Porta Namdaemun', pt: 'Porta Namdaemun'},
+    },
+    nationalAssembly: {
+      lat: 37.532,
+      lon: 126.914,
+      name: {en: 'National Assembly', es: 'Asamblea Nacional', fr: 'Assemblée nationale', de: 'Nationalversammlung', it: 'Assemblea nazionale', pt: 'Assembleia Nacional'},
+    },
+    building63: {lat: 37.52, lon: 126.94, name: {en: '63 Building'}},
   },
   neighborhoods: [
     {name: 'Gangnam', lat: 37.498, lon: 127.028, character: 'towers'},

@@ -10,6 +10,25 @@ export const tokyo: CityDefinition = {
     tokyoTower: {lat: 35.659, lon: 139.746, name: {en: 'Tokyo Tower', es: 'Torre de Tokio', fr: 'Tour de Tokyo', it: 'Torre di Tokyo', pt: 'Torre de Tóquio'}},
     sensoJi: {lat: 35.715, lon: 139.797, name: {en: 'Sensō-ji'}},
     mountFuji: {lat: 35.361, lon: 138.727, name: {en: 'Mount Fuji', es: 'Monte Fuji', fr: 'Mont Fuji', de: 'Fuji', it: 'Monte Fuji', pt: 'Monte Fuji'}},
+    skytree: {lat: 35.71, lon: 139.811, name: {en: 'Tokyo Skytree'}},
+    metropolitanGovernment: {
+      lat: 35.69,
+      lon: 139.692,
+      name: {
+        en: 'Metropolitan Government Building',
+        es: 'Gobierno Metropolitano de Tokio',
+        fr: 'Mairie de Tokyo',
+        de: 'Rathaus Tokio',
+        it: 'Palazzo del governo metropolitano',
+        pt: 'Governo Metropolitano de Tóquio',
+      },
+    },
+    tokyoStation: {
+      lat: 35.681,
+      lon: 139.766,
+      name: {en: 'Tokyo Station', es: 'Estación de Tokio', fr: 'Gare de Tokyo', de: 'Bahnhof Tokio', it: 'Stazione di Tokyo', pt: 'Estação de Tóquio'},
+    },
+    rainbowBridge: {lat: 35.637, lon: 139.763, name: {en: 'Rainbow Bridge'}},
   },
   neighborhoods: [
     {name: 'Shinjuku', lat: 35.69, lon: 139.696, character: 'towers'},

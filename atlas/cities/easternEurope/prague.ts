@@ -25,6 +25,17 @@ export const prague: CityDefinition = {
         pt: 'Praça da Cidade Velha',
       },
     },
+    dancingHouse: {
+      lat: 50.075,
+      lon: 14.414,
+      name: {en: 'Dancing House', es: 'Casa Danzante', fr: 'Maison dansante', de: 'Tanzendes Haus', it: 'Casa Danzante', pt: 'Casa Dançante'},
+    },
+    zizkovTower: {lat: 50.081, lon: 14.451, name: {en: 'Žižkov Tower', es: 'Torre Žižkov', it: 'Torre Žižkov', pt: 'Torre Žižkov', fr: 'Tour de Žižkov', de: 'Fernsehturm Žižkov'}},
+    powderTower: {
+      lat: 50.087,
+      lon: 14.428,
+      name: {en: 'Powder Tower', es: 'Torre de la Pólvora', fr: 'Tour poudrière', de: 'Pulverturm', it: 'Torre delle Polveri', pt: 'Torre da Pólvora'},
+    },
   },
   neighborhoods: [
     {name: 'Staré Město', lat: 50.087, lon: 14.421, character: 'oldTown'},

@@ -15,6 +15,10 @@ export const dubai: CityDefinition = {
       lon: 55.282,
       name: {en: 'Museum of the Future', es: 'Museo del Futuro', fr: 'Musée du Futur', de: 'Museum der Zukunft', it: 'Museo del Futuro', pt: 'Museu do Futuro'},
     },
+    dubaiFrame: {lat: 25.235, lon: 55.3, name: {en: 'Dubai Frame'}},
+    atlantis: {lat: 25.131, lon: 55.117, name: {en: 'Atlantis, The Palm'}},
+    cayanTower: {lat: 25.087, lon: 55.145, name: {en: 'Cayan Tower', es: 'Torre Cayan', it: 'Torre Cayan', pt: 'Torre Cayan', fr: 'Tour Cayan'}},
+    emiratesTowers: {lat: 25.217, lon: 55.283, name: {en: 'Emirates Towers'}},
   },
   neighborhoods: [
     {name: 'Downtown Dubai', lat: 25.195, lon: 55.276, character: 'towers'},

@@ -15,6 +15,14 @@ export const amsterdam: CityDefinition = {
     },
     rijksmuseum: {lat: 52.36, lon: 4.885, name: {en: 'Rijksmuseum'}},
     westerkerk: {lat: 52.375, lon: 4.884, name: {en: 'Westerkerk'}},
+    centralStation: {lat: 52.379, lon: 4.9, name: {en: 'Amsterdam Centraal'}},
+    royalPalace: {lat: 52.373, lon: 4.891, name: {en: 'Royal Palace', es: 'Palacio Real', fr: 'Palais royal', de: 'Königlicher Palast', it: 'Palazzo Reale', pt: 'Palácio Real'}},
+    deGooyerWindmill: {
+      lat: 52.367,
+      lon: 4.926,
+      name: {en: 'De Gooyer Windmill', es: 'Molino De Gooyer', fr: 'Moulin De Gooyer', de: 'Windmühle De Gooyer', it: 'Mulino De Gooyer', pt: 'Moinho De Gooyer'},
+    },
+    nemo: {lat: 52.374, lon: 4.912, name: {en: 'NEMO Science Museum'}},
   },
   neighborhoods: [
     {name: 'Jordaan', lat: 52.377, lon: 4.881, character: 'oldTown'},

@@ -18,6 +18,20 @@ export const bangkok: CityDefinition = {
       lon: 100.501,
       name: {en: 'Giant Swing', es: 'Columpio Gigante', fr: 'Balançoire géante', de: 'Große Schaukel', it: 'Altalena gigante', pt: 'Balanço Gigante'},
     },
+    goldenMount: {lat: 13.754, lon: 100.507, name: {en: 'Golden Mount', es: 'Monte Dorado', fr: 'Montagne d’Or', de: 'Goldener Berg', it: 'Monte d’Oro', pt: 'Monte Dourado'}},
+    mahanakhon: {lat: 13.723, lon: 100.528, name: {en: 'Mahanakhon Tower', es: 'Torre Mahanakhon', it: 'Torre Mahanakhon', pt: 'Torre Mahanakhon', fr: 'Tour Mahanakhon'}},
+    democracyMonument: {
+      lat: 13.757,
+      lon: 100.502,
+      name: {
+        en: 'Democracy Monument',
+        es: 'Monumento a la Democracia',
+        fr: 'Monument de la Démocratie',
+        de: 'Demokratiedenkmal',
+        it: 'Monumento alla Democrazia',
+        pt: 'Monumento à Democracia',
+      },
+    },
   },
   neighborhoods: [
     {name: 'Rattanakosin', lat: 13.752, lon: 100.493, character: 'oldTown'},

@@ -10,6 +10,24 @@ export const singapore: CityDefinition = {
     marinaBaySands: {lat: 1.283, lon: 103.86, name: {en: 'Marina Bay Sands'}},
     merlion: {lat: 1.287, lon: 103.854, name: {en: 'Merlion'}},
     supertreeGrove: {lat: 1.282, lon: 103.864, name: {en: 'Gardens by the Bay', es: 'Jardines de la Bahía', pt: 'Jardins da Baía'}},
+    sultanMosque: {
+      lat: 1.302,
+      lon: 103.859,
+      name: {en: 'Sultan Mosque', es: 'Mezquita del Sultán', fr: 'Mosquée du Sultan', de: 'Sultan-Moschee', it: 'Moschea del Sultano', pt: 'Mesquita do Sultão'},
+    },
+    toothRelicTemple: {
+      lat: 1.281,
+      lon: 103.844,
+      name: {
+        en: 'Buddha Tooth Relic Temple',
+        es: 'Templo del Diente de Buda',
+        fr: 'Temple de la Dent de Bouddha',
+        de: 'Zahnreliquientempel',
+        it: 'Tempio del Dente di Buddha',
+        pt: 'Templo do Dente de Buda',
+      },
+    },
+    flyer: {lat: 1.289, lon: 103.863, name: {en: 'Singapore Flyer'}},
   },
   neighborhoods: [
     {name: 'Marina Bay', lat: 1.283, lon: 103.859, character: 'waterfront'},

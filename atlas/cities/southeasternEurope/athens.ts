@@ -14,6 +14,21 @@ export const athens: CityDefinition = {
       lon: 23.741,
       name: {en: 'Panathenaic Stadium', es: 'Estadio Panatenaico', fr: 'Stade panathénaïque', de: 'Panathenäisches Stadion', it: 'Stadio Panatenaico', pt: 'Estádio Panatenaico'},
     },
+    templeOfZeus: {
+      lat: 37.969,
+      lon: 23.733,
+      name: {en: 'Temple of Olympian Zeus', es: 'Templo de Zeus Olímpico', pt: 'Templo de Zeus Olímpico', fr: 'Olympiéion', de: 'Olympieion', it: 'Tempio di Zeus Olimpio'},
+    },
+    parliament: {
+      lat: 37.975,
+      lon: 23.737,
+      name: {en: 'Hellenic Parliament', es: 'Parlamento Helénico', fr: 'Parlement grec', de: 'Griechisches Parlament', it: 'Parlamento ellenico', pt: 'Parlamento Helênico'},
+    },
+    academy: {
+      lat: 37.98,
+      lon: 23.734,
+      name: {en: 'Academy of Athens', es: 'Academia de Atenas', pt: 'Academia de Atenas', fr: 'Académie d’Athènes', de: 'Akademie von Athen', it: 'Accademia di Atene'},
+    },
   },
   neighborhoods: [
     {name: 'Syntagma', lat: 37.976, lon: 23.735, character: 'oldTown'},

@@ -14,6 +14,26 @@ export const istanbul: CityDefinition = {
       lon: 28.974,
       name: {en: 'Galata Tower', es: 'Torre de Gálata', fr: 'Tour de Galata', de: 'Galataturm', it: 'Torre di Galata', pt: 'Torre de Gálata'},
     },
+    maidensTower: {
+      lat: 41.021,
+      lon: 29.004,
+      name: {en: 'Maiden’s Tower', es: 'Torre de la Doncella', fr: 'Tour de Léandre', de: 'Leanderturm', it: 'Torre di Leandro', pt: 'Torre de Leandro'},
+    },
+    ortakoyMosque: {
+      lat: 41.047,
+      lon: 29.027,
+      name: {en: 'Ortaköy Mosque', es: 'Mezquita de Ortaköy', fr: 'Mosquée d’Ortaköy', de: 'Ortaköy-Moschee', it: 'Moschea di Ortaköy', pt: 'Mesquita de Ortaköy'},
+    },
+    bosphorusBridge: {
+      lat: 41.045,
+      lon: 29.034,
+      name: {en: 'Bosphorus Bridge', es: 'Puente del Bósforo', fr: 'Pont du Bosphore', de: 'Bosporus-Brücke', it: 'Ponte sul Bosforo', pt: 'Ponte do Bósforo'},
+    },
+    haydarpasaStation: {
+      lat: 40.997,
+      lon: 29.019,
+      name: {en: 'Haydarpaşa Station', es: 'Estación de Haydarpaşa', fr: 'Gare de Haydarpaşa', de: 'Bahnhof Haydarpaşa', it: 'Stazione di Haydarpaşa', pt: 'Estação de Haydarpaşa'},
+    },
   },
   neighborhoods: [
     {name: 'Sultanahmet', lat: 41.006, lon: 28.977, character: 'oldTown'},
