@@ -1,4 +1,15 @@
+export * as brasov from '@veduta/painter/models/landmarks/easternEurope/brasov';
+export * as bratislava from '@veduta/painter/models/landmarks/easternEurope/bratislava';
+export * as bucharest from '@veduta/painter/models/landmarks/easternEurope/bucharest';
 export * as budapest from '@veduta/painter/models/landmarks/easternEurope/budapest';
+export * as gdansk from '@veduta/painter/models/landmarks/easternEurope/gdansk';
+export * as kazan from '@veduta/painter/models/landmarks/easternEurope/kazan';
+export * as krakow from '@veduta/painter/models/landmarks/easternEurope/krakow';
+export * as kyiv from '@veduta/painter/models/landmarks/easternEurope/kyiv';
+export * as minsk from '@veduta/painter/models/landmarks/easternEurope/minsk';
+export * as moscow from '@veduta/painter/models/landmarks/easternEurope/moscow';
 export * as prague from '@veduta/painter/models/landmarks/easternEurope/prague';
+export * as saintPetersburg from '@veduta/painter/models/landmarks/easternEurope/saintPetersburg';
 export * as volgograd from '@veduta/painter/models/landmarks/easternEurope/volgograd';
 export * as warsaw from '@veduta/painter/models/landmarks/easternEurope/warsaw';
+export * as wroclaw from '@veduta/painter/models/landmarks/easternEurope/wroclaw';

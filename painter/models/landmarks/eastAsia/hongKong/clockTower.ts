@@ -10,7 +10,7 @@ export const clockTower = createBuilding({
       {size: 4.8, sides: 8, height: 4, facade: 'belfry', color: 'trim'},
       {size: 3.6, height: 2.4, facade: 'arches', roof: {type: 'dome', height: 2.2}, finial: 'mast'},
     ],
-    pool: [{z: 10, size: [6, 11], height: 0.7, facade: 'basin', color: 'trim'}],
-    palms: [{x: 6, z: 4, repeat: 'x', row: {count: 3, step: [0, 0, 5]}, part: 'palm', height: 9}],
+    pool: [{z: 9, size: [6, 9], height: 0.7, facade: 'basin', color: 'trim'}],
+    palms: [{x: 6, z: 4, repeat: 'x', row: {count: 3, step: [0, 0, 4]}, part: 'palm', height: 9}],
   },
 });

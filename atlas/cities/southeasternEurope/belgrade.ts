@@ -1,0 +1,16 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const belgrade: CityDefinition = {
+  placeId: '792680',
+  terrain: ['river', 'hills'],
+  houseKits: ['easternEuropean', 'gruenderzeit'],
+  streetLife: ['redTram'],
+  landmarks: {
+    stSavaChurch: {
+      lat: 44.798,
+      lon: 20.469,
+      name: {en: 'Church of Saint Sava', es: 'Templo de San Sava', fr: 'Église Saint-Sava', de: 'Dom des Heiligen Sava', it: 'Tempio di San Sava', pt: 'Templo de São Sava'},
+    },
+    genexTower: {lat: 44.82, lon: 20.405, name: {en: 'Genex Tower', es: 'Torre Genex', it: 'Torre Genex', pt: 'Torre Genex', fr: 'Tour Genex', de: 'Genex-Turm'}},
+  },
+};
