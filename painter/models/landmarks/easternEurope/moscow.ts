@@ -1,6 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import type {Volume} from '@veduta/painter/models/archetypes/volumes/stageSpec';
 
-function createChapel(x: number, z: number, height: number, color: number, pattern: 'spiral' | 'checker' | 'flutes'): Volume {
+function createChapel(x: number, z: number, height: number, color: number, pattern: 'spiral' | 'checker' | 'flutes'): Volume<never> {
   return [
     {x, z, size: 5.6, sides: 8, height, facade: 'blindArches', rows: 2, parapet: 'gables'},
     {size: 3.6, height: 3.6, facade: 'arches'},

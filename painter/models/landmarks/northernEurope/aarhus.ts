@@ -1,6 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import type {Volume} from '@veduta/painter/models/archetypes/volumes/stageSpec';
 
-function createArc(yaw: number, color: number): Volume {
+function createArc(yaw: number, color: number): Volume<never> {
   return [{y: 18, yaw, plan: listPoints([11, 0], [10.3, 3.8], [8.4, 7.1], [5.5, 9.5], [4.5, 7.8], [6.9, 5.8], [8.5, 3.1], [9, 0]), height: 3, color}];
 }
 

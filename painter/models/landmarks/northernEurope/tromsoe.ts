@@ -1,6 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import type {Volume} from '@veduta/painter/models/archetypes/volumes/stageSpec';
 
-function createFrame(z: number, height: number): Volume {
+function createFrame(z: number, height: number): Volume<never> {
   return [{z, outline: listPoints([height * 0.2 + 5, 0], [0, height]), depth: 2.6}];
 }
 

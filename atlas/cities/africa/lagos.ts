@@ -1,0 +1,21 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const lagos: CityDefinition = {
+  placeId: '2332459',
+  terrain: ['coast'],
+  hasBeach: true,
+  houseKits: ['african', 'highRise'],
+  streetLife: ['minibus', 'ferry'],
+  landmarks: {
+    nationalTheater: {
+      lat: 6.476,
+      lon: 3.369,
+      name: {en: 'National Theatre', es: 'Teatro Nacional', pt: 'Teatro Nacional', fr: 'Théâtre national', de: 'Nationaltheater', it: 'Teatro nazionale'},
+    },
+    lekkiIkoyiBridge: {
+      lat: 6.449,
+      lon: 3.453,
+      name: {en: 'Lekki–Ikoyi Bridge', es: 'Puente Lekki–Ikoyi', fr: 'Pont Lekki–Ikoyi', de: 'Lekki-Ikoyi-Brücke', it: 'Ponte Lekki–Ikoyi', pt: 'Ponte Lekki–Ikoyi'},
+    },
+  },
+};

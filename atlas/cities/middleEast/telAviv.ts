@@ -1,0 +1,24 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const telAviv: CityDefinition = {
+  placeId: '293397',
+  terrain: ['coast'],
+  hasBeach: true,
+  houseKits: ['athenian', 'highRise'],
+  streetLife: ['bicycle', 'sailboat'],
+  landmarks: {
+    azrieliCenter: {lat: 32.074, lon: 34.792, name: {en: 'Azrieli Center'}},
+    jaffaClockTower: {
+      lat: 32.055,
+      lon: 34.756,
+      name: {
+        en: 'Jaffa Clock Tower',
+        es: 'Torre del Reloj de Jaffa',
+        fr: 'Tour de l’Horloge de Jaffa',
+        de: 'Uhrturm von Jaffa',
+        it: 'Torre dell’Orologio di Giaffa',
+        pt: 'Torre do Relógio de Jafa',
+      },
+    },
+  },
+};
