@@ -20,8 +20,7 @@ const SHOWERS: Record<WeatherPhrase['precipitation'], PaperDesign['showers']> = 
 };
 
 export function designPapercut({brief, weather, options, variantIndex, random}: DesignInput): PaperDesign {
-  // The aerial view's sky is too low for rings around the sun.
-  const isSkyOpen = brief.view !== 'aerial' && Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
+  const isSkyOpen = Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
   const horizonPaper = options.horizonPapers && pickVariant(variantIndex, options.horizonPapers);
   return {
     style: 'papercut',

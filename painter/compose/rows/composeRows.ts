@@ -57,7 +57,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const towerLevel = town.houseKits.includes('highRise') ? getMaxRoofLevel(landmarks) : VIEW.bottom;
   const roofAllowance = ROOF_ALLOWANCE * Math.min(1, plan.rows[0].scale);
   const skyline = measureRowsSkyline(landmarks, x => Math.max(getHorizon(x), getFrontOutline(x), towerLevel, plan.rows[0].getHeight(x) + roofAllowance));
-  const sky = composeRowsSky(builder, landmarks[0], skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
+  const sky = composeRowsSky(builder, skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
   const horizonLevel = Math.min(...sampleCrest(getHorizon));
   if (builder.medium === 'pixels') sky.clouds.unshift(...listToweringClouds(builder, sky.disc, horizonLevel));
   const boughSide = sky.disc.x > 0 ? -1 : 1;
@@ -66,7 +66,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
 
   if (framing === 'garland' && !town.activity.isStormy) addGarland(builder, skyline);
   addRows();
-  if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline);
+  if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline, sky.clouds);
 
   const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
   const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel, skyRise};

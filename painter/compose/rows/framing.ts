@@ -5,6 +5,7 @@ import {type Color, type FoliageState, interpolate, sampleRange, smoothStep} fro
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import type {CutoutId} from '@veduta/painter/models/paper/registry';
 import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 export const FRAMINGS = ['open', 'bough', 'grove', 'garland'] as const;
@@ -42,9 +43,10 @@ export function getBoughCenter(side: number): {x: number; y: number} {
   return {x: side * (BOUGH.x - BOUGH.width / 2), y: BOUGH.y};
 }
 
-/** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1), unless a tower stands there. */
-export function addSeasonalBough(builder: RowsBuilder, side: number, getSkyline: Skyline): void {
+/** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1), unless a tower or a cloud is there. */
+export function addSeasonalBough(builder: RowsBuilder, side: number, getSkyline: Skyline, clouds: readonly Cloud[]): void {
   const {x, y, width, height} = BOUGH;
+  if (clouds.some(cloud => side * cloud.x + cloud.width / 2 > x - width && Math.abs(cloud.y - y) < height)) return;
   if (builder.town.biome === 'tundra' || getSkyline(getBoughCenter(side).x, width / 2 + 2) > y - height) return;
   builder.addRockingMover(
     {type: 'cutout', ...chooseBough(builder), width, height, isMirrored: side > 0},
@@ -78,13 +80,13 @@ function chooseBorderPlant({town, random, objects, movers}: RowsBuilder): {id: C
   return town.vegetation.foliage === 'autumn' ? {id: 'grain', color: 0xf4cc68} : {id: 'flowers', color: random.pickItem(FLOWER_COLORS)};
 }
 
-/** Adds plants that rise from the bottom corners. */
-export function addBorderPlants(builder: RowsBuilder): void {
+/** Adds plants that rise from the bottom corners on `sides`. */
+export function addBorderPlants(builder: RowsBuilder, sides: readonly number[] = [-1, 1]): void {
   const {town, random} = builder;
   const z = builder.claimDepth(8);
   const positions = sampleRange(Math.round(3 * town.propDensity), fraction => ({distance: interpolate(64, 38, fraction), height: interpolate(23, 12, fraction)}));
   positions.forEach(({distance, height}, index) => {
-    for (const side of [-1, 1]) {
+    for (const side of sides) {
       const size = height * random.nextBetween(0.85, 1.1);
       const plant: ModelReference = {type: 'cutout', ...chooseBorderPlant(builder), width: size * 0.55, height: size};
       builder.addSwayingPlant(plant, {x: side * distance + random.nextBetween(-2, 2), y: VIEW.bottom - 1, z: z + (index % 2) * 5});

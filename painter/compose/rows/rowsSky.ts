@@ -1,24 +1,21 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
-import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {clamp, interpolate, listPoints, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {interpolate, listPoints, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const DECORATION_SCALES = [1.5, 1.1, 0.8];
-const DISC_CLEARANCE = 10;
+const DISC_CLEARANCE = 17;
 const MAX_DISC_LEVEL = 78;
 const MIN_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], number>> = {partlyCloudy: 3, overcast: 5};
 /** Where too few clouds fit beside the skyline, they may pass behind whatever rises above this view y. */
 const MAX_SKYLINE = 56;
 const SKY_SEARCH_COUNT = 30;
-/** A slender landmark's area over the square of its height. A broader one would hide the sun. */
-const MAX_SLENDER_AREA_RATIO = 0.2;
 
 export function measureRowsSkyline(landmarks: readonly StagedLandmark[], getLandHeight: Crest): Skyline {
   const getTop: Crest = x => Math.max(getLandHeight(x), ...landmarks.map(instance => getLandmarkTop(instance, x)));
@@ -39,18 +36,16 @@ function findOpenSky(disc: Sky['disc'], getSkyline: Skyline): Sky['disc'] {
   return {x: nearest.x, y: Math.min(nearest.y, MAX_DISC_LEVEL)};
 }
 
-/** The moon stands clear, to show its phase. The sun rises or sets in a gap of the skyline, and by day may stand behind a slender leading landmark. */
-function chooseDisc({town, phrase, random}: RowsBuilder, highDisc: Sky['disc'], lead: StagedLandmark, getSkyline: Skyline): Sky['disc'] {
-  if (phrase.time === 'night') return highDisc;
-  const isLeadSlender = lead.silhouette.area < MAX_SLENDER_AREA_RATIO * lead.silhouette.top ** 2;
-  if (phrase.time === 'day') return isLeadSlender && !hasSite(town, 'backdrop') && random.nextBoolean(0.25) ? {x: lead.x, y: clamp(getSkyline(lead.x, 16) - 14, 40, 62)} : highDisc;
+/** The moon and the daytime sun stand clear. The sun rises or sets in a gap of the skyline. */
+function chooseDisc({phrase, random}: RowsBuilder, highDisc: Sky['disc'], getSkyline: Skyline): Sky['disc'] {
+  if (phrase.time === 'night' || phrase.time === 'day') return highDisc;
   const gaps = sampleRange(12, () => random.nextBetween(-42, 42));
   const x = findMinBy(gaps, gap => getSkyline(gap, 10)) ?? 0;
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
 }
 
 /** Composes the sky of the `town` view, and raises it by `rise` view units. */
-export function composeRowsSky(builder: RowsBuilder, lead: StagedLandmark, getRaisedSkyline: Skyline, rise: number): Sky {
+export function composeRowsSky(builder: RowsBuilder, getRaisedSkyline: Skyline, rise: number): Sky {
   const {phrase, random} = builder;
   const getSkyline: Skyline = (x, halfWidth) => getRaisedSkyline(x, halfWidth) - rise;
   // A diorama's sky has its disc on the left. Here it goes to the side with more room.
@@ -58,7 +53,7 @@ export function composeRowsSky(builder: RowsBuilder, lead: StagedLandmark, getRa
   const composeSkyAbove = (maxLevel: number): Sky => composeSky(phrase, (x, halfWidth) => Math.min(maxLevel, getSkyline(x * side, halfWidth)), random);
   const openSky = composeSkyAbove(Infinity);
   const sky = openSky.clouds.length >= (MIN_CLOUD_COUNTS[phrase.sky] ?? 0) ? openSky : composeSkyAbove(MAX_SKYLINE);
-  const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), lead, getSkyline);
+  const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), getSkyline);
   const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side})).map(cloud => (phrase.sky === 'overcast' ? cloud : clearDisc(cloud, disc)));
   return {disc: {x: disc.x, y: Math.min(disc.y, MAX_DISC_LEVEL) + rise}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
 }
@@ -84,7 +79,7 @@ export function addPaperFlyers(builder: RowsBuilder, obstacles: readonly Sky['di
 
   function claimPosition(height: number): {x: number; y: number} | undefined {
     const candidates = sampleRange(SKY_SEARCH_COUNT, () => ({x: random.nextBetween(-50, 50), y: random.nextBetween(34, SAFE_VIEW.top - height)}));
-    const position = candidates.find(({x, y}) => y > getSkyline(x, 9) + 3 && taken.every(other => Math.hypot(other.x - x, other.y - y - height / 2) > 24));
+    const position = candidates.find(({x, y}) => y > getSkyline(x, 9) + 3 && taken.every(other => Math.hypot(other.x - x, other.y - y - height / 2) > 30));
     if (position) taken.push(position);
     return position;
   }

@@ -68,7 +68,7 @@ export function populatePromenade(builder: RowsBuilder, {rows, promenadeLevel, h
   builder.addMoverRow(pedestrian, {getHeight: () => y, z: z + 4, scale, direction: random.pickItem([-1, 1]), copyCount: 4, offset: random.nextFloat(), gait: 'walk'});
 }
 
-/** Adds one lane of vehicles, the town's typical ones first. */
+/** Adds one lane of vehicles. The town's typical ones head left, so that two lanes differ. */
 export function addTrafficLane(builder: RowsBuilder, lane: Pick<MoverRow, 'getHeight' | 'direction' | 'scale'>): void {
   const {town, random} = builder;
   const {typicalVehicles, commonVehicles, isCarFree} = town.transport;
@@ -79,7 +79,9 @@ export function addTrafficLane(builder: RowsBuilder, lane: Pick<MoverRow, 'getHe
   }
   const count = Math.round((town.size === 'city' ? 1.6 : 1) * town.propDensity);
   const start = random.nextFloat();
-  [...random.shuffleItems(typicalVehicles).slice(0, Math.max(1, count - 1)), ...random.shuffleItems(commonVehicles)].slice(0, count).forEach((id, index) => {
-    builder.addMoverRow({type: 'prop', id}, {...lane, z, copyCount: 2, offset: start + (index + random.nextBetween(0, 0.3)) / count, gait: 'roll'});
-  });
+  [...random.shuffleItems(typicalVehicles).slice(0, lane.direction < 0 ? Math.max(1, count - 1) : count - 1), ...random.shuffleItems(commonVehicles)]
+    .slice(0, count)
+    .forEach((id, index) => {
+      builder.addMoverRow({type: 'prop', id}, {...lane, z, copyCount: 2, offset: start + (index + random.nextBetween(0, 0.3)) / count, gait: 'roll'});
+    });
 }

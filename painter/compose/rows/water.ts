@@ -17,6 +17,8 @@ export const BAY_HEIGHT = 30;
 /** Boats stay above the ribbon that carries the town's name. */
 export const MIN_BOAT_LEVEL = -55;
 const MAX_BOAT_LENGTH = 27;
+/** Distances from the centre line, which boats take in turn so that they form no columns. */
+const BOAT_LANES = [44, 20, 14, 48, 38];
 const ICE_COLORS = [0xd4ecf8, 0xb4dcf0];
 const WAVE_SPACINGS: Range = [3.4, 6.2];
 
@@ -45,9 +47,9 @@ function getWaterColor({palette}: Town, proximity: number): Color {
 }
 
 /** Returns the paper of a river, a canal or a bay that is seen along its length. */
-export function getChannelPaper(town: Town): StripPaper {
+export function getChannelPaper(town: Town, proximity = 0.7): StripPaper {
   const accent = town.beachProbability > 0 && town.terrain.coast ? town.palette.sand : 0xfff6e4;
-  return isFrozen(town) ? {color: ICE_COLORS[1], material: 'ice', pattern: 'water', accent} : {color: getWaterColor(town, 0.7), material: 'water', pattern: 'water', accent};
+  return isFrozen(town) ? {color: ICE_COLORS[1], material: 'ice', pattern: 'water', accent} : {color: getWaterColor(town, proximity), material: 'water', pattern: 'water', accent};
 }
 
 export function addQuayWall(builder: RowsBuilder, level: number, getHeight: Crest = () => level): void {
@@ -155,7 +157,7 @@ function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength
     if (arriving.length > 0 && builder.mirrors.length > 0) builder.addMirror(y);
     const isInFront = offshore.every(instance => findSheetIndex(instance) <= index);
     if (isInFront && arriving.length === 0 && index > 0 && (index - 1) % boatInterval === 0 && y > MIN_BOAT_LEVEL) {
-      const x = side * random.nextBetween(14, 44);
+      const x = side * (BOAT_LANES[boatIndex % BOAT_LANES.length] + random.nextBetween(-4, 4));
       addBoat(builder, {x, y, index: boatIndex++, ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [x - 14, x + 14]), y + 17), maxLength: getMaxBoatLength(y)});
       side = -side;
     }

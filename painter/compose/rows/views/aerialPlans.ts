@@ -3,7 +3,7 @@ import {listSuitable} from '@veduta/painter/compose/rows/options';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {interpolate, interpolateTable, listPoints, type Point2, type Point3, type Range, smoothCurve, smoothStep} from '@veduta/painter/models/kit';
+import {getSine, interpolate, interpolateTable, listPoints, type Point2, type Point3, type Range, smoothCurve, smoothStep} from '@veduta/painter/models/kit';
 
 /** A river, a sea or a street that runs up the picture. Its edges are `[y, left, right]`, from the bottom. */
 export interface Channel {
@@ -23,18 +23,20 @@ export interface AerialPlan {
 }
 
 /** Half of a cove's height, in view units. */
-export const COVE_RADIUS = 12;
+export const COVE_RADIUS = 16;
+const PLAN_LEVELS = {front: -66, horizon: 68};
+const SHORE_BAYS = {depth: 2.6, degreesPerUnit: 21};
 
 const STAGGERED_BOXES: LandmarkBox[] = [
-  {x: 24, y: 0, width: 58, height: 104},
+  {x: 22, y: 18, width: 58, height: 104},
   {x: -37, y: -38, width: 44, height: 54},
-  {x: -38, y: 40, width: 38, height: 50},
+  {x: -42, y: 44, width: 38, height: 50},
 ];
 
 const CENTERED_BOXES: LandmarkBox[] = [
-  {x: -3, y: 4, width: 54, height: 100},
+  {x: 2, y: 18, width: 54, height: 100},
   {x: 38, y: -38, width: 42, height: 52},
-  {x: 43, y: 42, width: 34, height: 48},
+  {x: 52, y: 56, width: 28, height: 48},
 ];
 
 const AERIAL_PLANS = {
@@ -50,7 +52,7 @@ const AERIAL_PLANS = {
   reach: {
     channels: [{kind: 'river', edges: listPoints([-72, -34, 24], [-36, -22, 14], [-6, -16, 8], [8, 14, 44], [26, 42, 60], [48, 24, 36], [74, 38, 42])}],
     boxes: [
-      {x: -12, y: 14, width: 50, height: 92},
+      {x: -12, y: 18, width: 56, height: 92},
       {x: 40, y: -38, width: 40, height: 46},
       {x: -46, y: -28, width: 30, height: 42},
     ],
@@ -59,7 +61,7 @@ const AERIAL_PLANS = {
   strait: {
     channels: [{kind: 'sea', edges: listPoints([-72, -52, 44], [-32, -40, 32], [-8, -46, 4], [16, -54, -14], [40, -40, -16], [58, -18, -4], [74, -16, -8])}],
     boxes: [
-      {x: 26, y: 16, width: 54, height: 90},
+      {x: 26, y: 18, width: 54, height: 90},
       {x: -46, y: 54, width: 30, height: 44},
     ],
     waterBoxes: [
@@ -76,33 +78,23 @@ const AERIAL_PLANS = {
     channels: [{kind: 'sea', edges: listPoints([-72, -50, 80], [-52, -16, 80], [-32, -4, 80], [-16, 12, 80], [-7, 60, 80])}],
     boxes: STAGGERED_BOXES,
   },
-  avenue: {
-    channels: [{kind: 'street', edges: listPoints([-72, -15, 15], [-30, -9, 9], [12, -4, 4])}],
+  /** A road winds up to the landmark's door. */
+  approach: {
+    channels: [{kind: 'street', edges: listPoints([-72, -46, -18], [-48, -24, -2], [-26, 4, 21], [-4, -16, -4], [12, -8, 1], [24, -4, 4])}],
     boxes: [
-      {x: 0, y: 12, width: 56, height: 94},
-      {x: 40, y: -38, width: 40, height: 52},
-      {x: -43, y: -14, width: 34, height: 48},
-    ],
-  },
-  grid: {
-    channels: [-1.4, -0.2, 1.1].map((x): Channel => ({
-      kind: 'street',
-      edges: listPoints([-72, x * 48 - 5, x * 48 + 5], [0, x * 40 - 3, x * 40 + 3], [74, x * 30 - 1, x * 30 + 1]),
-    })),
-    boxes: [
-      {x: 18, y: -8, width: 50, height: 110},
-      {x: -35, y: -38, width: 40, height: 52},
-      {x: -30, y: 40, width: 34, height: 50},
+      {x: 0, y: 18, width: 62, height: 94},
+      {x: 45, y: -38, width: 38, height: 52},
+      {x: -46, y: -14, width: 34, height: 48},
     ],
   },
   windingRoad: {
     channels: [{kind: 'street', edges: listPoints([-72, 14, 30], [-48, 30, 43], [-22, -8, 2], [4, -30, -23], [26, -10, -5], [50, -16, -13], [74, -4, -3])}],
-    boxes: [{...STAGGERED_BOXES[0], x: 27, y: 14, height: 92}, ...STAGGERED_BOXES.slice(1)],
+    boxes: [{...STAGGERED_BOXES[0], x: 27, height: 92}, ...STAGGERED_BOXES.slice(1)],
   },
 } satisfies Record<string, AerialPlan>;
 
 export function listAerialPlans(town: Town): AerialPlan[] {
-  const {river, riverBend, reach, strait, coast, lake, avenue, grid, windingRoad} = AERIAL_PLANS;
+  const {river, riverBend, reach, strait, coast, lake, approach, windingRoad} = AERIAL_PLANS;
   const {terrain} = town;
   if (town.landmarks.some(standsInWater)) return [strait];
   const hasShore = terrain.coast || terrain.lake;
@@ -114,23 +106,21 @@ export function listAerialPlans(town: Town): AerialPlan[] {
     [lake, hasShore && !hasSite(town, 'waterfront')],
     [riverBend, hasRiver],
     [reach, hasRiver],
-    [avenue, isInland],
+    [approach, isInland],
     [windingRoad, isInland],
-    [grid, isInland && terrain.relief === 'flat' && town.size === 'city'],
   ]);
 }
 
-export function mirrorAerialPlan({channels, boxes, waterBoxes = []}: AerialPlan): AerialPlan {
-  const mirrorBox = (box: LandmarkBox): LandmarkBox => ({...box, x: -box.x});
-  return {
-    channels: channels.map(channel => ({...channel, edges: channel.edges.map(([y, left, right]): Point3 => [y, -right, -left])})),
-    boxes: boxes.map(mirrorBox),
-    waterBoxes: waterBoxes.map(mirrorBox),
-  };
+/** Mirrors a plan if `side` is -1, and fits its land between two view heights. */
+export function placeAerialPlan({channels, boxes, waterBoxes = []}: AerialPlan, side: number, levels: Range): AerialPlan {
+  const toViewY = (y: number): number => interpolate(...levels, (y - PLAN_LEVELS.front) / (PLAN_LEVELS.horizon - PLAN_LEVELS.front));
+  const placeBox = (box: LandmarkBox): LandmarkBox => ({...box, x: side * box.x, y: toViewY(box.y)});
+  const placeEdges = ([y, left, right]: Point3): Point3 => (side > 0 ? [toViewY(y), left, right] : [toViewY(y), -right, -left]);
+  return {channels: channels.map(channel => ({...channel, edges: channel.edges.map(placeEdges)})), boxes: boxes.map(placeBox), waterBoxes: waterBoxes.map(placeBox)};
 }
 
 /** Returns a channel's left and right edges at `y`, or undefined beyond its end. */
-export function findChannelExtent({edges, coves = []}: Channel, y: number): Range | undefined {
+export function findChannelExtent({kind, edges, coves = []}: Channel, y: number): Range | undefined {
   if (y > edges[edges.length - 1][0]) return undefined;
   const curve = smoothCurve(edges);
   const getEdge = (column: number): number =>
@@ -140,9 +130,10 @@ export function findChannelExtent({edges, coves = []}: Channel, y: number): Rang
     );
   let [left, right] = [getEdge(1), getEdge(2)];
   for (const [coveY, coveLeft, coveRight] of coves) {
-    const weight = smoothStep(COVE_RADIUS, COVE_RADIUS / 3, Math.abs(y - coveY));
+    const weight = smoothStep(COVE_RADIUS, 0, Math.abs(y - coveY));
     left = interpolate(left, Math.min(left, coveLeft), weight);
     right = interpolate(right, Math.max(right, coveRight), weight);
   }
-  return [left, right];
+  const bayDepth = kind === 'sea' ? SHORE_BAYS.depth * getSine(y * SHORE_BAYS.degreesPerUnit) : 0;
+  return [left + bayDepth, right + bayDepth];
 }

@@ -18,7 +18,7 @@ import {levelCrest} from '@veduta/painter/compose/rows/townRows';
 import {type Channel, findChannelExtent} from '@veduta/painter/compose/rows/views/aerialPlans';
 import {addBoat, getChannelPaper, MIN_BOAT_LEVEL} from '@veduta/painter/compose/rows/water';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
-import {clamp, getSine, interpolate, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {clamp, getSine, interpolate, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
@@ -29,16 +29,19 @@ export interface Terrace extends Row {
 }
 
 /** How far a town reaches from its leading landmark, in view units. Fields and woods lie beyond. */
-const TOWN_RADII: Record<TownSize, number> = {village: 48, town: 70, city: Infinity};
+const TOWN_RADII: Record<TownSize, number> = {village: 60, town: 90, city: Infinity};
 /** In scene units. Taller houses would hide the rows behind them. */
 const HEADROOMS = {house: 12, tower: 30};
 /** Towers stand within this distance of the leading landmark, behind it. */
 const DOWNTOWN_RADIUS = 46;
 /** Parkland lies behind each landmark on this many rows. */
-const PARK_ROW_COUNT = 3;
+const PARK_ROW_COUNT = 2;
 /** An airport's apron and runways lie this many rows before its terminal. */
 const RUNWAY_ROW_OFFSETS = [0, 1, 3];
 const BRIDGE_ROW_INTERVAL = 3;
+const ROAD_PAPER: StripPaper = {color: 0xf8e6c0, material: 'paving', pattern: 'plain', accent: 0xf8e6c0};
+/** Water is cut from paler paper between these view heights. */
+const WATER_FADE = {near: -100, far: 70};
 /** Trees replace the houses where a sine along the row exceeds this. */
 const PARK_THRESHOLD = 0.72;
 
@@ -87,8 +90,8 @@ function getTerracePaper(builder: RowsBuilder, level: number, rowIndex: number, 
 function addChannelStretch(builder: RowsBuilder, channel: Channel, {level, scale}: Terrace, bottom: number, z: number): void {
   const top = Math.min(level, channel.edges[channel.edges.length - 1][0]);
   if (top <= bottom) return;
-  const sections = sampleRange(15, fraction => interpolate(top, bottom, fraction)).map(y => [y, ...findChannelExtent(channel, y)!] as const);
-  const paper: StripPaper = channel.kind === 'street' ? {color: 0x9098a8, material: 'road', pattern: 'road', accent: 0xf5f1e6} : getChannelPaper(builder.town);
+  const sections = sampleRange(24, fraction => interpolate(top, bottom, fraction)).map(y => [y, ...findChannelExtent(channel, y)!] as const);
+  const paper: StripPaper = channel.kind === 'street' ? ROAD_PAPER : getChannelPaper(builder.town, smoothStep(WATER_FADE.far, WATER_FADE.near, level));
   builder.addStrip({...paper, sections, patternScale: scale * 1.8}, z);
 }
 
@@ -101,7 +104,7 @@ function addChannelLife(builder: RowsBuilder, channel: Channel, {level, scale}: 
   const x = interpolate(left, right, random.nextBetween(0.3, 0.7));
   if (channel.kind === 'street') {
     const id = town.transport.isCarFree ? town.activity.pedestrian : random.pickItem([...town.transport.typicalVehicles, ...town.transport.commonVehicles]);
-    builder.addRockingMover({type: 'prop', id}, {x, y: level + 2 * scale, z: builder.frontDepth + 4, yaw: -90, scale: scale * 1.7}, {drift: [0, 2 * scale]});
+    builder.addRockingMover({type: 'prop', id}, {x, y: level, z: builder.frontDepth + 4, yaw: random.pickItem([0, 180]), scale: scale * 1.7}, {drift: [scale, 0]});
   } else if (channel.kind === 'river' && rowIndex % BRIDGE_ROW_INTERVAL === 2) {
     const bridge = {width: right - left, height: 6 * scale, color: getWallPaper(town).color};
     builder.addObject({type: 'cutout', id: 'footbridge', ...bridge}, {x: (left + right) / 2, y: level, z: builder.frontDepth + 5});
@@ -125,6 +128,6 @@ export function addTerraces(builder: RowsBuilder, terraces: readonly Terrace[], 
     const bottom = (terraces.at(rowIndex + 1)?.level ?? VIEW.bottom) - 2;
     const z = builder.addSheet({...getTerracePaper(builder, terrace.level, rowIndex, landmarks), getHeight: terrace.getHeight, bottom});
     for (const channel of channels) addChannelStretch(builder, channel, terrace, bottom, z);
-    if (terrace.level > 0) builder.endTown();
+    if (terrace.level > -20) builder.endTown();
   });
 }

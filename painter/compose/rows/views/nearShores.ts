@@ -62,7 +62,7 @@ export function listNearShores({town, medium}: RowsBuilder): AddNearShore[] {
     [addBridge, (town.terrain.river || town.hasCanals) && !town.landmarks.some(standsInWater)],
     [addBalustrade, true],
     [addBreakwater, town.terrain.coast],
-    [addBorderPlants, !town.terrain.coast],
+    [builder => addBorderPlants(builder), !town.terrain.coast],
     [() => undefined, true],
   ]);
 }

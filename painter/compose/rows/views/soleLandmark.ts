@@ -4,6 +4,7 @@ import {createRow, hasSite, type RowPlan} from '@veduta/painter/compose/rows/row
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {addStagedLandmark, type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTownRows} from '@veduta/painter/compose/rows/townRows';
+import {addHillside} from '@veduta/painter/compose/rows/views/hillside';
 import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {smoothStep} from '@veduta/painter/models/kit';
@@ -55,4 +56,5 @@ export function addBackgroundAndLandmark(builder: RowsBuilder, plan: RowPlan, in
   }
   builder.addSheet({...builder.getLandPaper(2), getHeight: () => promenadeLevel, bottom: Math.min(promenadeLevel, instance.y) - 30});
   if (!isBackdrop) addStagedLandmark(builder, instance);
+  addHillside(builder, instance);
 }

@@ -14,10 +14,13 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const ASPHALT: Color = 0x7c8498;
+const TERRACOTTA: Color = 0xd8885c;
 const MARKING: Color = 0xf5f1e6;
-const PERSON_SCALE = 1.1;
+const FLOOR_FADE = 0.32;
+const STAND_SCALE = 1.25;
+const PERSON_SCALE = 1.45;
 /** Nothing stands below this view y, where the town's name is. */
-const MIN_FURNISHING_LEVEL = -53;
+const MIN_FURNISHING_LEVEL = -56;
 
 function interpolateWings(back: Wing, front: Wing, fraction: number): Wing {
   const mix = (key: keyof Wing): number => interpolate(back[key], front[key], fraction);
@@ -27,8 +30,8 @@ function interpolateWings(back: Wing, front: Wing, fraction: number): Wing {
 function getFloorPaper({town}: RowsBuilder, {plan, dressing: {pavement = 0xe4d0ac}}: Street): StripPaper {
   const papers: Record<StreetFloor, StripPaper> = {
     road: {color: mixColors(ASPHALT, scaleColor(pavement, 0.5), 0.35), material: 'road', pattern: 'road', accent: MARKING},
-    cobbles: {color: scaleColor(pavement, 0.8), material: 'paving', pattern: 'cobbles', accent: MARKING},
-    tiles: {color: scaleColor(pavement, 0.88), material: 'paving', pattern: 'tiles', accent: MARKING},
+    cobbles: {color: mixColors(scaleColor(pavement, 0.86), TERRACOTTA, 0.35), material: 'paving', pattern: 'cobbles', accent: MARKING},
+    tiles: {color: mixColors(pavement, TERRACOTTA, 0.35), material: 'paving', pattern: 'tiles', accent: MARKING},
     steps: {color: scaleColor(pavement, 0.8), material: 'paving', pattern: 'steps', accent: mixColors(pavement, MARKING, 0.6)},
     path: {color: 0xf4e0b4, material: 'paving', pattern: 'plain', accent: MARKING},
     canal: getChannelPaper(town),
@@ -86,7 +89,7 @@ function addStands(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth
   const sides = builder.random.shuffleItems(listBuiltSides(street));
   const z = builder.claimDepth(3 * scale);
   const stands = listStands(builder, street.plan, index).slice(0, sides.length);
-  stands.forEach((model, sideIndex) => builder.addObject(model, {x: x + sides[sideIndex] * (halfWidth - 1.6 * scale), y, z, scale}));
+  stands.forEach((model, sideIndex) => builder.addObject(model, {x: x + sides[sideIndex] * (halfWidth - (1.2 + 1.6 * sideIndex) * scale), y, z, scale: scale * STAND_SCALE}));
   if (centerpiece && index === 2) builder.addObject(toModelReference(centerpiece), {x, y, z: builder.claimDepth(5 * scale), scale});
 }
 
@@ -97,7 +100,10 @@ export function addStreetStretch(builder: RowsBuilder, street: Street, index: nu
   const getWing = (fraction: number): Wing => interpolateWings(back, front, fraction);
   const z = builder.addSheet({...getGroundPaper(builder, street, index), getHeight: () => back.y, bottom: front.y - 3});
   const sections = sampleRange(7, fraction => getWing(fraction * 1.05)).map(wing => [wing.y, ...getFloorExtent(street, wing)] as const);
-  builder.addStrip({...getFloorPaper(builder, street), sections, patternScale: getWing(0.5).scale * 0.8}, z);
+  const paper = getFloorPaper(builder, street);
+  // Each further stretch is a paler sheet, which makes the floor recede.
+  const color = mixColors(paper.color, MARKING, FLOOR_FADE * (1 - index / (wings.length - 2)));
+  builder.addStrip({...paper, color, sections, patternScale: getWing(0.5).scale * 0.8}, z);
 
   const middle = getWing(0.55);
   if (plan.floor === 'canal' && openSide === 0 && index === 1) {
@@ -108,7 +114,7 @@ export function addStreetStretch(builder: RowsBuilder, street: Street, index: nu
     addBoat(builder, {x, y: front.y - 1.5, index, ceiling: front.y + 6 * middle.scale});
   }
   if (plan.floor === 'road' && builder.town.isSettled && index % 2 === 0 && index < wings.length - 2) {
-    addTrafficLane(builder, {getHeight: () => middle.y, direction: index === 0 ? 1 : -1, scale: middle.scale * 1.25});
+    addTrafficLane(builder, {getHeight: () => middle.y, direction: index === 0 ? 1 : -1, scale: middle.scale * 1.4});
   }
   addStands(builder, street, getWing(0.3), index);
   addPedestrians(builder, street, getWing);

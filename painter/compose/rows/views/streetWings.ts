@@ -2,7 +2,6 @@ import {getBulk, toModelReference} from '@veduta/painter/compose/life/props';
 import {FOOTING_DEPTH, getLowRiseKit, getMaxStoreys, HOUSE_STAGGER} from '@veduta/painter/compose/rows/fillRow';
 import {chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/rows/stagedLandmark';
 import {listBuiltSides, type Street, type Wing} from '@veduta/painter/compose/rows/views/street';
 import {addStreetStretch} from '@veduta/painter/compose/rows/views/streetFloor';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
@@ -10,16 +9,25 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 /** In scene units. */
-const USUAL_HOUSE_HEIGHT = 13;
+const USUAL_HOUSE_HEIGHT = 17;
 const TOWER_HEIGHT = 27;
 const CORD_HEIGHT = 8;
 const SIGN_COLORS = [0xff4c8c, 0x30d8e8, 0xffc030, 0xa878ff, 0xff6840];
 const INN_COLORS = [0xb83838, 0x2c6858, 0x2c4c8c];
 
+/** In view units. Houses are lower on the side that the landmark stands nearer to. */
+const ROOF_LIMITS = {near: 44, far: 76};
+
+function getRoofLimit({instance}: Street, side: number): number {
+  return side * instance.x > 0 ? ROOF_LIMITS.near : ROOF_LIMITS.far;
+}
+
 /** Returns roughly how high the street's houses reach at `x`. */
-export function getStreetOutline({wings, dressing, openSide}: Street, x: number): number {
+export function getStreetOutline(street: Street, x: number): number {
+  const {wings, dressing, openSide} = street;
   const covering = wings.slice(0, -1).filter(wing => Math.abs(x - wing.x) > wing.halfWidth && Math.sign(x - wing.x) !== openSide);
-  return Math.max(VIEW.bottom, ...covering.map(({y, scale}) => y + scale * (dressing.hasTowers ? TOWER_HEIGHT : USUAL_HOUSE_HEIGHT)));
+  const top = Math.max(VIEW.bottom, ...covering.map(({y, scale}) => y + scale * (dressing.hasTowers ? TOWER_HEIGHT : USUAL_HOUSE_HEIGHT)));
+  return Math.min(top, getRoofLimit(street, Math.sign(x)));
 }
 
 /** Adds houses from the street's edge outwards. Returns the height of the lower eaves beside the street, in scene units. */
@@ -34,8 +42,8 @@ function addHouses(builder: RowsBuilder, street: Street, index: number): number 
   for (const side of listBuiltSides(street)) {
     for (let distance = halfWidth, count = 0; side * x + distance < VIEW.width / 2; count++) {
       const width = random.nextBetween(...kit.width);
-      const maxStoreys = Math.floor(((MAX_LANDMARK_TOP - y) / scale - kit.roofHeight) / kit.storeyHeight);
-      const tallest = Math.min(getMaxStoreys(town, kit), maxStoreys);
+      const maxStoreys = Math.floor(((getRoofLimit(street, side) - y) / scale - kit.roofHeight) / kit.storeyHeight);
+      const tallest = Math.max(1, Math.min(getMaxStoreys(town, kit), maxStoreys));
       const storeys = random.nextInteger(Math.max(1, Math.ceil(tallest * 0.7)), tallest);
       const hasShop = street.dressing.pavement !== undefined && random.nextBoolean(town.size === 'village' ? 0.5 : 0.9);
       const house: ModelReference = {type: 'house', kit: kitId, width, depth: kit.depth[0], storeys, townSize: town.size, isCorner: count === 0, hasShop};

@@ -92,7 +92,7 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
   const toTexture = (canvas: HTMLCanvasElement, filter: typeof LinearFilter | typeof NearestFilter): Texture =>
     passes.trackResource(Object.assign(new CanvasTexture(canvas), {flipY: false, generateMipmaps: false, minFilter: filter, magFilter: filter}));
   const stack = {
-    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments), NearestFilter),
+    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments && layout.view === 'town'), NearestFilter),
     uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
   };
   const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, uniforms: {...stack, uSheetCount: sheets.length}});
