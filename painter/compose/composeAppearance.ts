@@ -13,10 +13,11 @@ import type {Appearance} from '@veduta/painter/models/scene/appearance';
 export function composeAppearance(brief: Brief, {options = DESIGN_OPTIONS, variantIndex = getVariantIndex(brief)} = {}): Appearance {
   const seed = hashSeed(brief.place.id, brief.seed);
   const weather = getWeather(brief);
+  const hasPearlDeck = options.hasPearlDecks && brief.style !== 'miniature' && brief.phrase.sky === 'overcast';
   return {
     seed,
     caption: createCaption(brief.place),
-    light: {time: brief.phrase.time, warmth: brief.phrase.warmth},
+    light: {time: brief.phrase.time, warmth: brief.phrase.warmth, ...(hasPearlDeck && {hasPearlDeck})},
     weather,
     effects: selectEffects(brief, weather),
     design: chooseDesign({brief, weather, options, variantIndex, random: new Random(seed)}),

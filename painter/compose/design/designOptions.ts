@@ -21,7 +21,13 @@ export interface DesignOptions {
   backlights: readonly Color[];
   rayCounts: readonly number[];
   rayShapes: readonly RayShape[];
+  hasPearlDecks?: boolean;
 }
 
 /** The options of new pictures. To change a list, override it here. */
-export const DESIGN_OPTIONS: DesignOptions = {...RELEASE_1_DESIGN_OPTIONS, horizonPapers: [0xffb0b8, 0x88a0f8, undefined, 0xc0a0f0, 0xffbc84, 0x48c8d8, 0xffd468]};
+export const DESIGN_OPTIONS: DesignOptions = {
+  ...RELEASE_1_DESIGN_OPTIONS,
+  paperMotifs: {open: ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'waves'], covered: ['cloudBanks', 'waves', 'cloudBanks', 'swags']},
+  horizonPapers: [0xffc8cc, 0x88a0f8, undefined, 0xc0a0f0, 0xffdcbc, 0x48c8d8, 0xfff0b8],
+  hasPearlDecks: true,
+};

@@ -40,6 +40,8 @@ const lightSchema = z.object({
   warmth: z.enum(WARMTH_BANDS),
   /** A night whose sky is still bright. */
   isBlueHour: z.boolean().optional(),
+  /** The cloud deck of a drawn sky is pearl grey, above a horizon in the color of the hour. */
+  hasPearlDeck: z.boolean().optional(),
 });
 export type Light = z.infer<typeof lightSchema>;
 

@@ -3,6 +3,7 @@ import {Color, MathUtils, Vector3} from 'three';
 import type {Light, Weather} from '@veduta/painter/models/scene/appearance';
 import {BLUE_HOUR_KEYS, type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
 import {type ColorShift, LIGHT_MODIFIERS, type LightModifier, WARMTH_MODIFIERS} from '@veduta/painter/page/light/lightModifiers';
+import {applyPearlDeck} from '@veduta/painter/page/light/pearlDeck';
 
 /** The light of a scene, in linear colours. Every shader has each field as a uniform, such as `uSunColor`. */
 export interface Lighting extends Record<LightColorName, Color> {
@@ -40,6 +41,7 @@ export function getLighting(light: Light, weather: Weather, lightAzimuth?: numbe
   if (lightAzimuth !== undefined) lighting.sunDirection.setFromSphericalCoords(1, Math.acos(lighting.sunDirection.y), MathUtils.degToRad(lightAzimuth));
   applyModifier(lighting, WARMTH_MODIFIERS[light.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[light.time]);
   for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[light.time]);
+  if (light.hasPearlDeck) applyPearlDeck(lighting.skyRamp, light, weather);
   return lighting;
 }
 

@@ -44,7 +44,7 @@ export function createPaperPalette(scene: SceneContext): PaperPalette {
       .offsetHSL(hueShift * Math.min(1, index / 3), saturationShift, 0)
       .getHex(),
   );
-  const cloud = lighting.cloudLitColor.getHex();
+  const cloud = mixColors(lighting.cloudLitColor.getHex(), ramp[3], layout.light.hasPearlDeck ? 0.45 : 0);
   return {
     sky: chooseSkyPapers(scene, ramp),
     cloud,

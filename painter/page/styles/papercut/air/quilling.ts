@@ -35,12 +35,12 @@ export function prepareHeat(stage: Stage): FrameDrawer {
   const strip = sampleRange(40, (along): Point2 => [1.1 * getSine(along * 720), (along - 0.5) * 20]);
   const outlines = [-3.6, 0, 3.6].map(x =>
     movePolygon(
-      createBand(strip, along => 1.1 * getSine(180 * along)),
+      createBand(strip, along => 0.7 * getSine(180 * along)),
       x,
       -Math.abs(x) * 0.6,
     ),
   );
-  const drawStrips = createCutout(stage, [{outlines, color: 0xff9848, lift: 0.6}]);
+  const drawStrips = createCutout(stage, [{outlines, color: 0xffe8c0, lift: 0.3}]);
   return phase =>
     drawStrips(
       sampleRange(5, (across, index) => {

@@ -68,8 +68,8 @@ Swatch chooseSwatch(Surface modelSurface) {
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
   float unlitShade = swatch.shade;
   float lightStep = getLightStep(surface, cell);
-  // A white landmark keeps the lightest shade for its upward faces, which leaves it three tones.
-  bool isWhiteWall = surface.kind == KIND_LANDMARK && swatch.shade == LIGHTEST_SHADE && surface.normal.y < 0.3;
+  // A white landmark keeps the lightest shade for the faces that turn to the light, which leaves it three tones.
+  bool isWhiteWall = surface.kind == KIND_LANDMARK && swatch.shade == LIGHTEST_SHADE && surface.normal.y < 0.3 && toView(surface.normal).x * toView(uSunDirection).x < 0.05;
   if (isWhiteWall && lightStep > -2.0) swatch.shade -= 1.0;
   // Every pane has its own tint, which at this size would read as noise.
   if (surface.material == MATERIAL_WINDOW) swatch = Swatch(RAMP_SLATE, 3.0 + max(lightStep, -1.0), LIGHT_AMBIENT, ROLE_DETAIL);
