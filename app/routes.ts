@@ -23,6 +23,7 @@ export type RootParams = {
   Alerts: {cityId: string};
   Alert: {cityId: string; alertId: string};
 
+  Landmarks: undefined;
   Progress: {sceneId: string};
   Scene: {sceneId: string};
   SceneViewer: {sceneId: string};
@@ -48,7 +49,7 @@ export type RootParams = {
 /** A `page` sheet covers most of the screen. A `fitted` sheet is as tall as its content. */
 export type SheetKind = 'page' | 'fitted';
 
-export const SHEET_KINDS: Partial<Record<keyof RootParams, SheetKind>> = {Cities: 'page', Credits: 'page', Day: 'page', NotificationOffer: 'fitted'};
+export const SHEET_KINDS: Partial<Record<keyof RootParams, SheetKind>> = {Cities: 'page', Credits: 'page', Day: 'page', Landmarks: 'fitted', NotificationOffer: 'fitted'};
 
 export type RootNavigation = NativeStackNavigationProp<RootParams>;
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

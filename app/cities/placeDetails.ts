@@ -1,10 +1,10 @@
-import {hashKey, type UseQueryOptions} from '@tanstack/react-query';
+import type {UseQueryOptions} from '@tanstack/react-query';
 import {millisecondsInDay} from 'date-fns/constants';
 
 import {type City, type CityParams, getCityParams} from '@veduta/app/cities/city';
 import type {CityStore} from '@veduta/app/cities/cityStore';
 import type {ApiClient} from '@veduta/app/network/apiClient';
-import {type PersistenceDependencies, persistQueries} from '@veduta/app/network/queryPersistence';
+import {type PersistenceDependencies, persistQueries, retainQueries} from '@veduta/app/network/queryPersistence';
 import type {Language} from '@veduta/domain/language';
 import {type PlaceDetails, placeDetailsSchema} from '@veduta/domain/place';
 
@@ -27,8 +27,5 @@ export function getPlaceDetailsQuery(api: ApiClient, city: City, language: Langu
 /** Keeps the details of the user's cities only, so that the phone stores no history of positions. */
 export async function persistPlaceDetails(dependencies: PersistenceDependencies, cities: CityStore): Promise<void> {
   await persistQueries(dependencies, {name: QUERY_NAME, schema: placeDetailsSchema});
-  cities.subscribe(state => {
-    const retainedHashes = state.cities.map(city => hashKey([getCityParams(city)]));
-    dependencies.queryClient.removeQueries({queryKey: [QUERY_NAME], predicate: ({queryKey: [, params]}) => !retainedHashes.includes(hashKey([params]))});
-  });
+  cities.subscribe(state => retainQueries(dependencies.queryClient, QUERY_NAME, state.cities.map(getCityParams)));
 }

@@ -22,6 +22,9 @@ const ledgerSchema = z.object({pages: z.array(historyPageSchema), pageParams: z.
 export interface CreditsCache {
   creditsQuery: UseQueryOptions<Credits>;
   ledgerQuery: UseInfiniteQueryOptions<HistoryPage, Error, Ledger, string[], string | null>;
+  findCachedCredits: () => Credits | undefined;
+  /** Reads and caches the wallet. Unlike a query, it rejects offline instead of pausing. */
+  fetchCredits: () => Promise<Credits>;
   /** Call it after anything that may have moved credits on the server. */
   refreshCredits: () => Promise<void>;
   /** Shows the `credits` of a purchase or restore response. A request that started earlier cannot overwrite them. */
@@ -51,6 +54,8 @@ export async function openCreditsCache(dependencies: PersistenceDependencies & {
   await persistQueries(dependencies, {name: LEDGER_KEY[0], schema: ledgerSchema, selectStoredData: selectNewestPage});
   await migrateRelease1Responses(dependencies);
 
+  const requestCredits = (signal?: AbortSignal) => api.sendRequest({path: '/credits', schema: tolerantCreditsSchema, signal});
+
   const ledgerQuery: CreditsCache['ledgerQuery'] = {
     queryKey: LEDGER_KEY,
     queryFn: ({pageParam, signal}) =>
@@ -66,8 +71,14 @@ export async function openCreditsCache(dependencies: PersistenceDependencies & {
   }
 
   return {
-    creditsQuery: {queryKey: CREDITS_KEY, queryFn: ({signal}) => api.sendRequest({path: '/credits', schema: tolerantCreditsSchema, signal}), staleTime: CREDITS_STALE_MS},
+    creditsQuery: {queryKey: CREDITS_KEY, queryFn: ({signal}) => requestCredits(signal), staleTime: CREDITS_STALE_MS},
     ledgerQuery,
+    findCachedCredits: () => queryClient.getQueryData<Credits>(CREDITS_KEY),
+    async fetchCredits() {
+      const credits = await requestCredits();
+      queryClient.setQueryData(CREDITS_KEY, credits);
+      return credits;
+    },
     async refreshCredits() {
       await Promise.all([queryClient.invalidateQueries({queryKey: CREDITS_KEY}), refreshLedger()]);
     },

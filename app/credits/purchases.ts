@@ -1,14 +1,18 @@
+import type {z} from 'zod';
+
 import type {CreditsCache} from '@veduta/app/credits/creditsCache';
-import {tolerantCreditsSchema} from '@veduta/app/credits/schemas';
+import {tolerantPurchaseSchema} from '@veduta/app/credits/schemas';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import {retryRequest} from '@veduta/app/network/retryRequest';
 import type {Billing, StoreTransaction} from '@veduta/app/services/billing';
 import type {Logger} from '@veduta/app/services/logger';
 import type {PreferenceStore} from '@veduta/app/storage/preferences';
-import {type ProductId, type PurchaseResponse, purchaseResponseSchema, supportedStoresSchema} from '@veduta/domain/purchase';
+import {type ProductId, supportedStoresSchema} from '@veduta/domain/purchase';
+
+type RedemptionOutcome = z.infer<typeof tolerantPurchaseSchema>['outcome'];
 
 /** `undelivered`: the store took the payment, but the server has not granted it yet. */
-export type PurchaseOutcome = PurchaseResponse['outcome'] | 'pending' | 'cancelled' | 'refused' | 'undelivered' | 'unavailable';
+export type PurchaseOutcome = RedemptionOutcome | 'pending' | 'cancelled' | 'refused' | 'undelivered' | 'unavailable';
 
 interface PurchaseDependencies {
   api: ApiClient;
@@ -18,12 +22,12 @@ interface PurchaseDependencies {
 }
 
 /** Finishes the transaction only after the server has stored it, so the store delivers it again if the app stops in between. */
-async function redeemTransaction(dependencies: PurchaseDependencies, transaction: StoreTransaction): Promise<PurchaseResponse['outcome']> {
+async function redeemTransaction(dependencies: PurchaseDependencies, transaction: StoreTransaction): Promise<RedemptionOutcome> {
   const {outcome, credits} = await dependencies.api.sendRequest({
     method: 'POST',
     path: '/purchases',
     body: {proof: transaction.proof},
-    schema: purchaseResponseSchema.extend({credits: tolerantCreditsSchema}),
+    schema: tolerantPurchaseSchema,
   });
   await dependencies.credits.setCredits(credits);
   if (outcome === 'granted' && dependencies.preferences.getState().recoveryCodeOffer === 'never') {
@@ -54,7 +58,7 @@ export async function buyProduct(dependencies: PurchaseDependencies, billing: Bi
   if (!(await fetchIsStoreSupported(dependencies.api, billing))) {
     return 'unavailable';
   }
-  const {purchaseUserId} = await dependencies.api.sendRequest({path: '/credits', schema: tolerantCreditsSchema});
+  const {purchaseUserId} = await dependencies.credits.fetchCredits();
   const result = await billing.purchase(productId, purchaseUserId);
   if (result.status !== 'purchased') {
     return result.status;

@@ -1,15 +1,17 @@
+import type {z} from 'zod';
+
 import type {CreditsCache} from '@veduta/app/credits/creditsCache';
-import {tolerantCreditsSchema} from '@veduta/app/credits/schemas';
+import {tolerantRestoreSchema} from '@veduta/app/credits/schemas';
 import type {ApiClient} from '@veduta/app/network/apiClient';
 import type {SceneLibrary} from '@veduta/app/scenes/library';
 import type {Billing} from '@veduta/app/services/billing';
 import type {Logger} from '@veduta/app/services/logger';
-import {type RestoreRequest, type RestoreResponse, restoreResponseSchema} from '@veduta/domain/purchase';
+import type {RestoreRequest} from '@veduta/domain/purchase';
 
 export type RestoreSource = {billing: Billing} | {recoveryCode: string};
 
 /** `scenes_pending`: the wallet is restored, but its scenes have not loaded. */
-export type RestoreOutcome = RestoreResponse['outcome'] | 'scenes_pending';
+export type RestoreOutcome = z.infer<typeof tolerantRestoreSchema>['outcome'] | 'scenes_pending';
 
 interface RestoreDependencies {
   api: ApiClient;
@@ -23,7 +25,7 @@ export async function restoreWallet({api, credits, logger, scenes}: RestoreDepen
   // A purge that reached the server after the merge would also delete the restored scenes.
   await scenes.completePendingDeletion();
   const body: RestoreRequest = 'billing' in source ? {proofs: await source.billing.restore()} : source;
-  const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: restoreResponseSchema.extend({credits: tolerantCreditsSchema})});
+  const response = await api.sendRequest({method: 'POST', path: '/purchases/restore', body, schema: tolerantRestoreSchema});
   await credits.setCredits(response.credits);
   if (response.outcome === 'nothing_found') {
     return response.outcome;

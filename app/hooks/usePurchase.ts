@@ -26,6 +26,7 @@ const OUTCOME_MESSAGES = defineMessages({
   family_shared: {defaultMessage: 'Family Sharing doesn’t include credits.', description: 'Toast after a purchase'},
   sandbox_limit: {defaultMessage: 'This test account has reached its limit of credits.', description: 'Toast after a free test purchase'},
   other_wallet: {defaultMessage: 'You already bought this. Tap Restore purchases to bring it to this phone.', description: 'Toast when a purchase belongs to an earlier install'},
+  unknown: {defaultMessage: 'We’ve checked this purchase. Your balance is up to date.', description: 'Toast after a purchase whose outcome this version of the app does not know'},
 });
 
 const OUTCOME_TONES: Record<PurchaseOutcome, Toast['tone']> = {
@@ -40,6 +41,7 @@ const OUTCOME_TONES: Record<PurchaseOutcome, Toast['tone']> = {
   family_shared: 'error',
   sandbox_limit: 'error',
   other_wallet: 'error',
+  unknown: 'info',
 };
 
 interface Purchase {

@@ -8,6 +8,7 @@ const OUTCOME_MESSAGES = defineMessages({
   restored: {defaultMessage: 'Your credits and scenes are back', description: 'Toast after a restore'},
   scenes_pending: {defaultMessage: 'Your credits are here, but your scenes couldn’t be loaded yet', description: 'Toast after a restore'},
   unchanged: {defaultMessage: 'Everything is already on this phone', description: 'Toast after a restore that changed nothing'},
+  unknown: {defaultMessage: 'Your credits and scenes are up to date', description: 'Toast after a restore whose outcome this version of the app does not know'},
 });
 
 /** Reports success in a toast. The caller reports `nothing_found` and errors. */

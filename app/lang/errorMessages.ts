@@ -13,7 +13,7 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, TypedMessageDescriptor>> 
   too_many_jobs: {defaultMessage: 'Wait for a scene to finish before starting another.', description: 'Error: too many of the user’s scenes are being drawn'},
   rate_limited: {defaultMessage: 'Too many tries. Wait a little and try again.', description: 'Error: too many requests'},
   weather_unavailable: {defaultMessage: 'The weather service isn’t answering. Try again soon.', description: 'Error: the weather provider failed'},
-  queue_full: {defaultMessage: 'We’re very busy. Try again in a minute. You weren’t charged.', description: 'Error: too many scenes are waiting to be drawn'},
+  queue_full: {defaultMessage: 'We’re very busy right now. You weren’t charged.', description: 'Error: too many scenes are waiting to be drawn'},
   video_unavailable: {defaultMessage: 'Videos aren’t available right now. You weren’t charged.', description: 'Error: the server cannot make videos'},
 });
 

@@ -1,5 +1,5 @@
 import {experimental_createQueryPersister, type PersistedQuery} from '@tanstack/query-persist-client-core';
-import type {Query, QueryClient} from '@tanstack/react-query';
+import {hashKey, type Query, type QueryClient} from '@tanstack/react-query';
 import {z} from 'zod';
 
 import type {Logger} from '@veduta/app/services/logger';
@@ -63,4 +63,10 @@ export async function persistQueries<Data>(
       persister.removeQueries({queryKey: query.queryKey, exact: true}).catch(logFailure);
     }
   });
+}
+
+/** Removes each query of the resource `name` whose key's second element is not one of `retainedParams`. */
+export function retainQueries(queryClient: QueryClient, name: string, retainedParams: unknown[]): void {
+  const retainedHashes = retainedParams.map(params => hashKey([params]));
+  queryClient.removeQueries({queryKey: [name], predicate: ({queryKey: [, params]}) => !retainedHashes.includes(hashKey([params]))});
 }

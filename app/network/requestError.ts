@@ -8,10 +8,13 @@ export type RequestErrorCode = ErrorCode | 'unreachable' | 'invalid_response';
 export class RequestError extends Error {
   override readonly name = 'RequestError';
   readonly code: RequestErrorCode;
+  /** The response's `Retry-After`, or 0 without one. */
+  readonly retryAfterSeconds: number;
 
-  constructor(code: RequestErrorCode, message: string) {
+  constructor(code: RequestErrorCode, message: string, retryAfterSeconds = 0) {
     super(message);
     this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 
@@ -26,7 +29,7 @@ export function toRequestError(error: unknown): RequestError {
   }
   const body = errorResponseSchema.safeParse(error.response.data);
   if (body.success && isErrorCode(body.data.code)) {
-    return new RequestError(body.data.code, body.data.message);
+    return new RequestError(body.data.code, body.data.message, Number(error.response.headers['retry-after']) || 0);
   }
   const {status} = error.response;
   return new RequestError(status < 500 ? 'invalid_request' : 'internal_error', `The server responded with status ${status}`);

@@ -9,6 +9,7 @@ import {formatFileName, getPreviewKeys, isFileFresh, parseFileName, type Preview
 import {getCityModelRequest} from '@veduta/app/previews/townModel';
 import type {Services} from '@veduta/app/services/services';
 import type {ReadonlyStore} from '@veduta/app/storage/storage';
+import {waitForTimeout} from '@veduta/app/utils/timeout';
 
 const DIRECTORY = 'cache/previews';
 export const POLL_INTERVAL_MS = 500;
@@ -37,7 +38,7 @@ async function pollImageBytes(api: ApiClient, request: PreviewRequest, signal: A
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
     const bytes = await api.sendRequest({path: '/previews', query: request, responseType: 'arraybuffer', schema: imageBytesSchema, signal});
     if (bytes.length > 0) return bytes;
-    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForTimeout(POLL_INTERVAL_MS);
   }
   throw new Error(`The preview was not ready after ${MAX_POLL_COUNT} requests`);
 }

@@ -25,4 +25,7 @@ function listDueCities({cities, preferences, services, weather}: Pick<Runtime, '
 export async function refreshWeatherInBackground(runtime: Runtime): Promise<void> {
   await refreshWeather(runtime, listDueCities(runtime));
   await updateSystemSurfaces(runtime);
+  // It comes last, so that a slow painter delays no warning.
+  await runtime.dailyScene.paintIfDue();
+  await runtime.widgets.updateWidgets();
 }

@@ -15,7 +15,7 @@ function watchAppState(): () => void {
 
 /** Starts the work that runs while the app's screens are mounted. Returns the function that stops it. */
 export function startForegroundTasks(runtime: Runtime): () => void {
-  const {api, credits, notifications, preferences, scenes} = runtime;
+  const {api, credits, dailyScene, notifications, preferences, scenes} = runtime;
   const {billing, logger, network} = runtime.services;
   preferences.updateState(({launchCount}) => ({launchCount: launchCount + 1})).catch(error => logger.warn('Storing launchCount failed', error));
   void notifications.updatePushRegistration();
@@ -26,6 +26,7 @@ export function startForegroundTasks(runtime: Runtime): () => void {
     watchEntitlements({api, credits, logger, preferences}, billing),
     scenes.watchScenes(),
     startWeatherRefresh(runtime),
+    dailyScene.watchDueTime(),
     watchSystemSurfaces(runtime),
     preferences.subscribe(() => void notifications.updatePushRegistration()),
   ];

@@ -3,6 +3,9 @@ import type {QueryClient} from '@tanstack/react-query';
 import {type CityStore, openCityStore} from '@veduta/app/cities/cityStore';
 import {createCurrentLocation, type CurrentLocation} from '@veduta/app/cities/currentLocation';
 import {persistPlaceDetails} from '@veduta/app/cities/placeDetails';
+import {type DailyScenePainter, openDailyScenePainter} from '@veduta/app/creation/dailyScene';
+import {createDraftStore, type DraftStore} from '@veduta/app/creation/draft';
+import {persistSceneChoices} from '@veduta/app/creation/sceneChoices';
 import {type CreditsCache, openCreditsCache} from '@veduta/app/credits/creditsCache';
 import {createLocale, type Locale} from '@veduta/app/lang/locale';
 import {type ApiClient, createApiClient} from '@veduta/app/network/apiClient';
@@ -41,6 +44,8 @@ export interface Runtime {
   scenes: SceneLibrary;
   credits: CreditsCache;
   previews: PreviewStore;
+  draft: DraftStore;
+  dailyScene: DailyScenePainter;
   notifications: Notifications;
   widgets: Widgets;
 }
@@ -61,12 +66,33 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   const credits = await openCreditsCache({api, logger, queryClient, storage});
   const scenes = await openSceneLibrary({api, clock, files, logger, preferences, storage, onCreditsChanged: () => void credits.refreshCredits()});
   const previews = await openPreviewStore({api, cities, clock, files, logger});
+  await persistSceneChoices({logger, queryClient, storage}, cities);
+  const draft = createDraftStore();
+  const dailyScene = await openDailyScenePainter({api, cities, clock, credits, currentLocation, logger, preferences, scenes, weather}, storage);
 
   const push = services.createPush({api, cities, clock, locale, notificationCenter, weather});
   const notifications = createNotifications({cities, clock, locale, logger, notificationCenter, preferences, push, scenes, storage, weather});
   const widgets = createWidgets(services.widgetHost, {cities, clock, locale, logger, preferences, previews, scenes, weather});
 
-  return {services, api, queryClient, storage, preferences, locale, toasts: createToasts(), cities, currentLocation, weather, scenes, credits, previews, notifications, widgets};
+  return {
+    services,
+    api,
+    queryClient,
+    storage,
+    preferences,
+    locale,
+    toasts: createToasts(),
+    cities,
+    currentLocation,
+    weather,
+    scenes,
+    credits,
+    previews,
+    draft,
+    dailyScene,
+    notifications,
+    widgets,
+  };
 }
 
 /** Returns a function that shares one runtime between the screens and the background tasks. After a failure, the next call loads again. */

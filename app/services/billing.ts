@@ -4,6 +4,8 @@ export interface Product {
   id: ProductId;
   /** Formatted by the store in the user's currency, such as "€3.99". */
   displayPrice: string;
+  /** With it, Credits also shows the price of one scene. `currencyCode` is ISO 4217. */
+  price?: {amount: number; currencyCode: string};
 }
 
 /** A paid purchase or renewal. The store delivers it again at every launch until it is finished. */

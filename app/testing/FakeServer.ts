@@ -71,7 +71,8 @@ export class FakeServer implements Network {
         throw error;
       }
       const data = {code: error.code, message: error.message};
-      throw new AxiosError(error.message, AxiosError.ERR_BAD_RESPONSE, config, null, {...response, status: ERROR_STATUSES[error.code], data});
+      const headers = {'retry-after': error.retryAfterSeconds?.toString()};
+      throw new AxiosError(error.message, AxiosError.ERR_BAD_RESPONSE, config, null, {...response, status: ERROR_STATUSES[error.code], headers, data});
     }
   };
 }

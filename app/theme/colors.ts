@@ -78,5 +78,5 @@ export const GRADIENTS = {
   uvLevels: ['#62CDB8', '#F6C453', '#F28B4B', '#E2554F', '#A565DB'],
   /** Behind pictures of the Home Screen and the lock screen. */
   wallpaper: ['#7FA9EE', '#CDB4E8'],
-  progressSky: ['#1F66CC', '#5FA9EA', '#2458B0', '#142952'],
+  selectedLandmark: ['#A9D5F7', '#DCECFB'],
 } as const;

@@ -1,8 +1,7 @@
 import type {OverlayColor} from '@veduta/app/theme';
-import type {TownPalette} from '@veduta/app/theme/townPalettes';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
-/** The colours of the vector town and its sky, for a city that has no scene. */
+/** The colors of the live sky, which shows where no scene does. */
 export interface SkyTheme {
   /** Evenly spaced, from the top of the screen down. */
   gradient: [string, string, string, string];
@@ -10,98 +9,32 @@ export interface SkyTheme {
   topOverlay: OverlayColor;
   bottomOverlay: OverlayColor;
   sun: string;
-  clouds: {near: string; far: string};
-  town: TownPalette;
+  clouds: {lit: string; shaded: string};
 }
 
-const LAMP_LIGHT = '#FFD37A';
-const LIGHT_SKY = {topOverlay: 'navy', bottomOverlay: 'navy', sun: '#FFE9A8'} as const;
+const LIGHT_SKY = {topOverlay: 'navy', bottomOverlay: 'navy', sun: '#FFF9DC'} as const;
 const DARK_SKY = {topOverlay: 'white', bottomOverlay: 'white', sun: '#FFF4D2'} as const;
 
-const DAY_TOWN: TownPalette = {
-  plinth: '#142952',
-  ground: '#E9EFFA',
-  road: '#FFFFFF',
-  water: '#A9CBF7',
-  flatRoof: '#FFFFFF',
-  wall: {left: '#F4F7FD', right: '#C5D3EC'},
-  window: {left: '#C5D3EC', right: '#9DB1D8'},
-  roof: {left: '#DCE6F8', right: '#A5B9DF'},
-  foliage: {left: '#E3EBFA', right: '#B5C7E8'},
-};
-
-const DAWN_TOWN: TownPalette = {
-  plinth: '#2B2A5E',
-  ground: '#F4E6F0',
-  road: '#FFF8F4',
-  water: '#BBC0F2',
-  flatRoof: '#FFF8F4',
-  wall: {left: '#FFF0E8', right: '#C9BCE2'},
-  window: {left: '#DDBFD3', right: '#A497CF'},
-  roof: {left: '#FBCDC8', right: '#A99DD6'},
-  foliage: {left: '#FDDDE2', right: '#DDB0D3'},
-};
-
-const GOLDEN_TOWN: TownPalette = {
-  plinth: '#2C2152',
-  ground: '#EFC9BD',
-  road: '#FFE9D2',
-  water: '#B48FCB',
-  flatRoof: '#FFEBD6',
-  wall: {left: '#FFE0B8', right: '#B78CB4'},
-  window: {left: '#DE9F8C', right: '#86629F'},
-  roof: {left: '#F9AE8C', right: '#8A67A6'},
-  foliage: {left: '#FFD0A6', right: '#CB8FA6'},
-};
-
-const RAIN_TOWN: TownPalette = {
-  plinth: '#142548',
-  ground: '#A9BAD8',
-  road: '#CAD7EC',
-  water: '#6F9BD8',
-  flatRoof: '#DCE5F4',
-  wall: {left: '#C2CFE7', right: '#8A9EC6'},
-  window: {left: '#8A9EC6', right: '#667CAA'},
-  roof: {left: '#8FA5D0', right: '#5C73A6'},
-  foliage: {left: '#B9C9E4', right: '#7F97C3'},
-  lampLight: '#FFE19A',
-};
-
-const NIGHT_TOWN: TownPalette = {
-  plinth: '#070D28',
-  ground: '#46539A',
-  road: '#6673B8',
-  water: '#27357F',
-  flatRoof: '#8E9AD6',
-  wall: {left: '#6C7ABF', right: '#3A468C'},
-  window: {left: '#46539A', right: '#28326F'},
-  roof: {left: '#8491D2', right: '#414D98'},
-  foliage: {left: '#7D8BCD', right: '#5663AB'},
-  lampLight: LAMP_LIGHT,
-};
-
 export const SKY_THEMES = {
-  day: {...LIGHT_SKY, gradient: ['#6DB4F0', '#95CAF5', '#BADDF8', '#DCECFB'], clouds: {near: '#FFFFFF', far: '#E4F1FD'}, town: DAY_TOWN},
-  overcast: {...LIGHT_SKY, gradient: ['#8CA6C9', '#A5BAD6', '#C2D0E4', '#DFE7F2'], clouds: {near: '#F3F6FC', far: '#CFDAEB'}, town: DAY_TOWN},
-  fog: {...LIGHT_SKY, gradient: ['#9DAEC6', '#B3C0D4', '#CBD4E2', '#E6EAF1'], sun: '#F8F4E6', clouds: {near: '#F6F8FC', far: '#D5DDEA'}, town: {...RAIN_TOWN, plinth: '#4A5C82'}},
-  haze: {...LIGHT_SKY, gradient: ['#A9B8CE', '#D6C7BC', '#EED8B8', '#F8ECD8'], sun: '#FFF3D0', clouds: {near: '#FCF0DC', far: '#EEDCC4'}, town: DAWN_TOWN},
-  snow: {...LIGHT_SKY, gradient: ['#7F9BD4', '#92AADC', '#AEC0E7', '#D6E0F5'], clouds: {near: '#EEF3FD', far: '#BFCEED'}, town: RAIN_TOWN},
-  dawn: {...LIGHT_SKY, gradient: ['#8CA3E6', '#C5B3E2', '#F9C4C2', '#FFE8CE'], sun: '#FFF1CF', clouds: {near: '#FFEDEA', far: '#EDCBE0'}, town: DAWN_TOWN},
-  golden: {...LIGHT_SKY, topOverlay: 'white', gradient: ['#333C94', '#8B58A0', '#F39A82', '#FFDCA8'], sun: '#FFDF9E', clouds: {near: '#FBC2B0', far: '#C987AB'}, town: GOLDEN_TOWN},
-  rain: {...LIGHT_SKY, topOverlay: 'white', gradient: ['#374C74', '#536B96', '#7F95B9', '#B4C3DB'], clouds: {near: '#B1C0DB', far: '#7F93B8'}, town: RAIN_TOWN},
-  storm: {...DARK_SKY, gradient: ['#1A2144', '#2E3762', '#444E7E', '#566292'], clouds: {near: '#727DAB', far: '#4A5483'}, town: RAIN_TOWN},
-  night: {...DARK_SKY, gradient: ['#080F30', '#121D52', '#202B70', '#333C88'], clouds: {near: '#4B589F', far: '#2B3679'}, town: NIGHT_TOWN},
-  cloudyNight: {...DARK_SKY, gradient: ['#0A1129', '#141E42', '#202C5A', '#2E3A6E'], clouds: {near: '#45528C', far: '#2A3566'}, town: NIGHT_TOWN},
+  day: {...LIGHT_SKY, gradient: ['#529FEA', '#88C0F2', '#BDD4F4', '#CBBEF0'], clouds: {lit: '#FFFFFF', shaded: '#D2D8F2'}},
+  overcast: {...LIGHT_SKY, gradient: ['#8CA6C9', '#9FB4D3', '#B4C2DC', '#CBD0E8'], clouds: {lit: '#F3F6FC', shaded: '#B1BDD8'}},
+  fog: {...LIGHT_SKY, gradient: ['#9DAEC6', '#AEBBD0', '#BFC8DA', '#D5D9E6'], sun: '#F8F4E6', clouds: {lit: '#F6F8FC', shaded: '#D5DDEA'}},
+  haze: {...LIGHT_SKY, gradient: ['#A9B8CE', '#D6C7BC', '#EED8B8', '#F8ECD8'], sun: '#FFF3D0', clouds: {lit: '#FCF0DC', shaded: '#EEDCC4'}},
+  snow: {...LIGHT_SKY, gradient: ['#7F9BD4', '#92AADC', '#A6B8E4', '#C0CAEE'], clouds: {lit: '#EEF3FD', shaded: '#AEBDE6'}},
+  dawn: {...LIGHT_SKY, gradient: ['#8CA3E6', '#C5B3E2', '#F9C4C2', '#FFE8CE'], sun: '#FFF1CF', clouds: {lit: '#FFF1EC', shaded: '#E2B8DA'}},
+  golden: {...LIGHT_SKY, topOverlay: 'white', gradient: ['#333C94', '#8B58A0', '#F39A82', '#FFDCA8'], sun: '#FFDF9E', clouds: {lit: '#FDCDB6', shaded: '#C987AB'}},
+  rain: {...LIGHT_SKY, topOverlay: 'white', gradient: ['#374C74', '#536B96', '#7F95B9', '#B4C3DB'], clouds: {lit: '#B1C0DB', shaded: '#6F83AB'}},
+  storm: {...DARK_SKY, gradient: ['#22244E', '#393B6C', '#575693', '#3C3C76'], clouds: {lit: '#8584B8', shaded: '#45467A'}},
+  night: {...DARK_SKY, gradient: ['#080F30', '#121D52', '#202B70', '#333C88'], clouds: {lit: '#56639F', shaded: '#283274'}},
+  cloudyNight: {...DARK_SKY, gradient: ['#0A1129', '#141E42', '#202C5A', '#2E3A6E'], clouds: {lit: '#4C598F', shaded: '#242E5E'}},
 } satisfies Record<string, SkyTheme>;
-export type SkyThemeName = keyof typeof SKY_THEMES;
 
-const SNOW_COVER: Record<'day' | 'night', Partial<TownPalette>> = {
-  day: {ground: '#FFFFFF', road: '#DFE8F8', water: '#BFDCF8', flatRoof: '#FFFFFF', roof: {left: '#FFFFFF', right: '#DCE6F8'}, foliage: {left: '#FFFFFF', right: '#B5C7E8'}},
-  night: {ground: '#B5C0EC', road: '#97A4DC', water: '#7388D2', flatRoof: '#DDE4FC', roof: {left: '#DDE4FC', right: '#9CA9E0'}, foliage: {left: '#E6EBFD', right: '#8E9AD6'}},
-};
+export type SkyThemeName = keyof typeof SKY_THEMES;
 
 /** The sky shown while a city has no weather. */
 export const FALLBACK_PHRASE: WeatherPhrase = {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day'};
+/** The sky of the free previews. */
+export const PREVIEW_PHRASE: WeatherPhrase = {...FALLBACK_PHRASE, sky: 'partlyCloudy'};
 
 export function isSkyCovered({sky, precipitation}: WeatherPhrase): boolean {
   return sky === 'overcast' || precipitation !== 'none';
@@ -118,7 +51,5 @@ export function getSkyThemeName(phrase: WeatherPhrase): SkyThemeName {
 }
 
 export function getSkyTheme(phrase: WeatherPhrase): SkyTheme {
-  const theme = SKY_THEMES[getSkyThemeName(phrase)];
-  if (phrase.precipitation !== 'snow') return theme;
-  return {...theme, town: {...theme.town, ...SNOW_COVER[phrase.time === 'night' ? 'night' : 'day']}};
+  return SKY_THEMES[getSkyThemeName(phrase)];
 }

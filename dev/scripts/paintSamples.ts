@@ -4,9 +4,9 @@ import sharp from 'sharp';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
-import {IMAGE_SIZES, THUMBNAIL_REGION, type Region} from '@veduta/domain/framing';
+import {IMAGE_SIZES, type Region, THUMBNAIL_REGION} from '@veduta/domain/framing';
 import {STYLES} from '@veduta/domain/sceneOptions';
-import {createBrief, findPlace, type BriefOptions} from '@veduta/painter/host/commands/briefOptions';
+import {type BriefOptions, createBrief, findPlace} from '@veduta/painter/host/commands/briefOptions';
 import {runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
 import {cropImage} from '@veduta/painter/host/sceneFiles';
 
@@ -34,19 +34,13 @@ const DEFAULT_OPTIONS: BriefOptions = {
   warmth: 'mild',
 };
 
-const STYLE_SAMPLE_SUBJECTS = {landmark: {place: 'Paris, FR', seed: 1}, regional: {place: 'Annecy, FR', seed: 2}};
 const GOLDEN_TOKYO: Partial<BriefOptions> = {place: 'Tokyo, JP', date: '2027-04-05', time: 'golden', seed: 3};
 
-const STYLE_SAMPLES = Object.entries(STYLE_SAMPLE_SUBJECTS).flatMap(([setName, subject]) =>
-  (['day', 'night'] as const).flatMap(time =>
-    STYLES.map((style): Sample => ({name: `${setName}-${time}-${style}`, options: {...subject, time, style}, region: THUMBNAIL_REGION, widthPx: 540})),
-  ),
-);
+const STYLE_SAMPLES = STYLES.map((style): Sample => ({name: `style-${style}`, options: {style}, region: THUMBNAIL_REGION, widthPx: 360}));
 
 const SAMPLES: Sample[] = [
   ...STYLE_SAMPLES,
   {name: 'onboarding', options: GOLDEN_TOKYO, region: WHOLE_SCENE, widthPx: 1170},
-  {name: 'credits', options: {time: 'night', sky: 'overcast', precipitation: 'rain'}, region: WHOLE_SCENE, widthPx: 540},
   {name: 'gallery-left', options: {style: 'papercut'}, region: WHOLE_SCENE, widthPx: 486},
   {name: 'gallery-center', options: GOLDEN_TOKYO, region: WHOLE_SCENE, widthPx: 540},
   {name: 'gallery-right', options: {style: 'pixel', time: 'night'}, region: WHOLE_SCENE, widthPx: 486},

@@ -1,15 +1,10 @@
-// A widget cannot draw the app's SVG components, so this rasterises the vector town. It also draws the previews of Android's widget picker.
-import {mkdtemp, rm} from 'node:fs/promises';
-import {createRequire} from 'node:module';
-import {tmpdir} from 'node:os';
+// Draws the previews of Android's widget picker.
 import path from 'node:path';
 
-import {build} from 'esbuild';
 import sharp, {type OverlayOptions} from 'sharp';
 
 import {SCHEME_COLORS} from '@veduta/app/theme/colors';
 import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
-import type * as WidgetTown from '@veduta/dev/scripts/WidgetTown';
 import {type Region, SCENE_ASPECT_RATIO, SMALL_WIDGET_REGION, THUMBNAIL_REGION} from '@veduta/domain/framing';
 
 const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'widgets');
@@ -20,33 +15,6 @@ const PREVIEWS = [
   {fileName: 'picker-small.png', width: 340, region: SMALL_WIDGET_REGION, text: {left: 28, top: 30, size: 60, color: SCHEME_COLORS.light.onDarkArt}},
   {fileName: 'picker-medium.png', width: 720, region: THUMBNAIL_REGION, text: {left: 84, top: 124, size: 128, color: SCHEME_COLORS.light.text}},
 ];
-
-/** Node cannot load React Native, so the components are bundled against react-native-web. */
-async function loadWidgetTown(): Promise<typeof WidgetTown> {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'veduta-'));
-  const outfile = path.join(temporaryDirectory, 'widgetTown.cjs');
-  try {
-    await build({
-      entryPoints: [path.join(import.meta.dirname, 'WidgetTown.tsx')],
-      outfile,
-      bundle: true,
-      platform: 'node',
-      alias: {'react-native': 'react-native-web'},
-      resolveExtensions: ['.web.js', '.tsx', '.ts', '.js'],
-    });
-    return createRequire(import.meta.url)(outfile) as typeof WidgetTown;
-  } finally {
-    await rm(temporaryDirectory, {recursive: true});
-  }
-}
-
-async function writeTownPictures(): Promise<void> {
-  for (const {themeName, svg} of (await loadWidgetTown()).renderTownSvgs()) {
-    await sharp(Buffer.from(svg))
-      .jpeg({quality: 90, chromaSubsampling: '4:4:4', mozjpeg: true})
-      .toFile(path.join(OUTPUT_DIRECTORY, `${themeName}.jpg`));
-  }
-}
 
 function cropSample({top}: Region): Promise<Buffer> {
   const crop = {left: 0, top: Math.round((top * PREVIEW_HEIGHT) / SCENE_ASPECT_RATIO), width: PREVIEW_HEIGHT, height: PREVIEW_HEIGHT};
@@ -74,5 +42,4 @@ async function writePickerPreviews(): Promise<void> {
   }
 }
 
-await writeTownPictures();
 await writePickerPreviews();

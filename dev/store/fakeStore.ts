@@ -10,8 +10,8 @@ import type {Clock} from '@veduta/domain/time';
 
 const GRACE_DAYS = 16;
 const PRODUCTS: Product[] = [
-  {id: PRODUCT_IDS.pack, displayPrice: '€3.99'},
-  {id: PRODUCT_IDS.subscription, displayPrice: '€5.99'},
+  {id: PRODUCT_IDS.pack, displayPrice: '€3.99', price: {amount: 3.99, currencyCode: 'EUR'}},
+  {id: PRODUCT_IDS.subscription, displayPrice: '€5.99', price: {amount: 5.99, currencyCode: 'EUR'}},
 ];
 
 interface FakeStoreOptions {

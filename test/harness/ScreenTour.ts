@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {startJob} from '@veduta/server/jobs/jobState';
 import type {AppDriver} from '@veduta/test/harness/AppDriver';
 import {pressDialogButton, pressPanelButton} from '@veduta/test/harness/credits';
 
@@ -45,8 +46,8 @@ export class ScreenTour {
 
   async visitCreditScreens() {
     await this.pressButtons(/^Guthaben: /);
-    await this.inspectWhenShown('Credits', /im Monat abonnieren/);
-    await this.pressButtons(/im Monat abonnieren/);
+    await this.inspectWhenShown('Credits', /€5.99 im Monat/);
+    await this.pressButtons(/^Abonnieren, /);
     await this.inspectDialog('Recovery code dialog', 'Sicherungscode anzeigen');
     await this.inspectWhenShown('RecoveryCode', 'Code kopieren');
     await this.pressButtons('Zurück');
@@ -63,6 +64,9 @@ export class ScreenTour {
     await this.inspectWhenShown('Empty Gallery', 'Noch keine Szenen');
     await this.app.openTab('Erstellen');
     await this.inspectWhenShown('Create', 'Aquarell');
+    await this.pressButtons(/Wahrzeichen: /);
+    await this.inspectWhenShown('Landmarks', 'Fertig');
+    await this.pressButtons('Fertig');
 
     await this.startJob('hang');
     await this.inspectWhenShown('Progress', /Credit ist reserviert/);

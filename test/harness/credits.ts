@@ -3,7 +3,7 @@ import {expect, type Page} from '@playwright/test';
 import type {Balance} from '@veduta/domain/credits';
 import type {AppDriver} from '@veduta/test/harness/AppDriver';
 
-export const BUY_LABELS = {pack: 'Buy €3.99', subscription: 'Subscribe for €5.99 a month'};
+export const BUY_LABELS = {pack: 'Buy, €3.99', subscription: 'Subscribe, €5.99 a month'};
 
 /** Opens Credits through the balance chip of the current screen. */
 export async function openCredits(app: AppDriver) {

@@ -1,9 +1,9 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {Icon, Row, Touchable, type IconName} from '@veduta/app/components/core';
-import {BodyText} from '@veduta/app/components/text';
-import {GUTTER, HEIGHTS, ICON_SIZES, MAX_FONT_SCALES, useTheme, type ColorName} from '@veduta/app/theme';
+import {Box, Icon, type IconName, Row, Touchable} from '@veduta/app/components/core';
+import {BodyText, MaxFontScaleContext, SmallText} from '@veduta/app/components/text';
+import {type ColorName, GUTTER, HEIGHTS, ICON_SIZES, MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 
 interface ButtonColors {
   background: ColorName;
@@ -29,6 +29,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** Shown at the trailing edge, such as a cost. */
   detail?: string;
+  /** For a button that shares its row: it has less padding, and `detail` goes under the label. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
@@ -36,35 +38,41 @@ export interface ButtonProps {
   isInert?: boolean;
 }
 
-export function Button({label, onPress, variant = 'primary', icon, detail, isDisabled = false, isBusy = false, isInert = false}: ButtonProps): ReactElement {
+export function Button({label, onPress, variant = 'primary', icon, detail, isCompact = false, isDisabled = false, isBusy = false, isInert = false}: ButtonProps): ReactElement {
   const {colors} = useTheme();
   const {background, border, content} = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const maxFontScale = Math.min(MAX_FONT_SCALES.heading, useContext(MaxFontScaleContext));
+  const hasTrailingDetail = detail !== undefined && !isCompact;
   return (
     <Touchable label={detail ? `${label}, ${detail}` : label} onPress={onPress} disabled={isDisabled || isBusy || isInert} aria-busy={isBusy}>
       <Row
         gap={8}
         justify="center"
         minHeight={HEIGHTS.button}
-        paddingX={GUTTER}
+        paddingX={isCompact ? 8 : GUTTER}
         paddingY={4}
         radius="control"
         background={background}
         style={{borderWidth: 2, borderColor: colors[border]}}>
         {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
         {icon && !isBusy && <Icon name={icon} color={content} size={ICON_SIZES.button} />}
-        <BodyText
-          maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
-          color={content}
-          weight={variant === 'plain' ? 'bold' : 'black'}
-          align={detail ? 'left' : 'center'}
-          style={{flexShrink: 1, flexGrow: detail ? 1 : 0}}>
-          {label}
-        </BodyText>
-        {detail !== undefined && (
-          <BodyText maxFontSizeMultiplier={MAX_FONT_SCALES.heading} color={content} weight="bold">
-            {detail}
-          </BodyText>
-        )}
+        <MaxFontScaleContext value={maxFontScale}>
+          <Box style={{flexShrink: 1, flexGrow: hasTrailingDetail ? 1 : 0}}>
+            <BodyText color={content} weight={variant === 'plain' ? 'bold' : 'black'} align={hasTrailingDetail ? 'left' : 'center'}>
+              {label}
+            </BodyText>
+            {detail !== undefined && isCompact && (
+              <SmallText color={content} weight="bold" align="center" style={{marginTop: -4}}>
+                {detail}
+              </SmallText>
+            )}
+          </Box>
+          {hasTrailingDetail && (
+            <BodyText color={content} weight="bold">
+              {detail}
+            </BodyText>
+          )}
+        </MaxFontScaleContext>
       </Row>
     </Touchable>
   );

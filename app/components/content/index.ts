@@ -12,6 +12,7 @@ export * from '@veduta/app/components/content/ListRow';
 export * from '@veduta/app/components/content/ListSection';
 export * from '@veduta/app/components/content/MenuRow';
 export * from '@veduta/app/components/content/OptionCard';
+export * from '@veduta/app/components/content/panels';
 export * from '@veduta/app/components/content/QueryFallback';
 export * from '@veduta/app/components/content/Screen';
 export * from '@veduta/app/components/content/ScreenFooter';

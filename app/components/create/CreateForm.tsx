@@ -1,22 +1,24 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {STYLE_SAMPLES} from '@veduta/app/assets/samples';
 import type {City} from '@veduta/app/cities/city';
-import {ScreenFooter, ScrollContent} from '@veduta/app/components/content';
+import {Screen, ScreenFooter} from '@veduta/app/components/content';
+import {ArtPanel, ContentPanel} from '@veduta/app/components/content/panels';
 import {Box, Row, Separator} from '@veduta/app/components/core';
-import {GenerateButton} from '@veduta/app/components/create/GenerateButton';
-import {QualityOption} from '@veduta/app/components/create/QualityOption';
-import {StyleSection} from '@veduta/app/components/create/StyleSection';
+import {CreatePreview} from '@veduta/app/components/create/CreatePreview';
+import {GenerateBlockedNote, GenerateButton} from '@veduta/app/components/create/GenerateButton';
+import {ProNote, QualityChoice} from '@veduta/app/components/create/QualityChoice';
+import {StyleChoice} from '@veduta/app/components/create/StyleChoice';
 import {SubjectSection} from '@veduta/app/components/create/SubjectSection';
+import {ViewChoice} from '@veduta/app/components/create/ViewChoice';
 import {BuyingUnavailableNotice} from '@veduta/app/components/credits/BuyingUnavailableNotice';
-import {CaptionText} from '@veduta/app/components/text';
-import {useJobCost} from '@veduta/app/hooks/useJobCost';
-import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
-import {usePreference} from '@veduta/app/hooks/usePreference';
+import {WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
+import {useDraft} from '@veduta/app/hooks/useDraft';
+import {useImageOrder} from '@veduta/app/hooks/useImageOrder';
 import {useWeather} from '@veduta/app/hooks/useWeather';
-import {formatProOfferTerms} from '@veduta/app/scenes/messages';
-import {QUALITIES, type Quality} from '@veduta/domain/sceneOptions';
+import {FALLBACK_PHRASE, getSkyTheme} from '@veduta/app/theme/skyThemes';
+import {listViews} from '@veduta/domain/sceneRotation';
+import {getSceneWeather} from '@veduta/domain/weather/forecast';
 
 interface CreateFormProps {
   city: City;
@@ -24,36 +26,45 @@ interface CreateFormProps {
 
 export function CreateForm({city}: CreateFormProps): ReactElement {
   const intl = useIntl();
-  const [style, setStyle] = usePreference('style');
-  const [selectedQuality, setSelectedQuality] = useState<Quality>('standard');
-  const {cost, regularCost} = useJobCost({kind: 'image', quality: selectedQuality});
-  const sampleSet = useLandmarkChoice(city).landmarks?.length === 0 ? 'regional' : 'landmark';
-  const sampleTime = useWeather(city).forecast?.phrase.time === 'night' ? 'night' : 'day';
+  const {forecast} = useWeather(city);
+  const {options, setStyle, setQuality, setView} = useDraft(city);
+  const orderState = useImageOrder(city, options);
+  const {choices, plan} = orderState;
+
+  const time = forecast?.phrase.time ?? 'day';
+  const town = choices ? {placeId: choices.placeId, time} : null;
+  const overlay = getSkyTheme({...FALLBACK_PHRASE, time}).topOverlay;
+  const offeredViews = listViews({style: options.style, quality: 'pro', hasWater: choices?.hasWater ?? false});
+  const isViewAvailable = plan === null || plan.view === options.view;
+
   return (
-    <>
-      <ScrollContent>
-        <Box>
-          <BuyingUnavailableNotice />
-          <SubjectSection city={city} />
-        </Box>
-        <StyleSection samples={STYLE_SAMPLES[sampleSet][sampleTime]} selectedStyle={style} onSelect={setStyle} />
-      </ScrollContent>
+    <Screen overlay={overlay} background="surface">
+      <ArtPanel>
+        <CreatePreview placeId={choices?.placeId ?? city.place.id} time={time} plan={plan} overlay={overlay} />
+        <WeatherHeader city={city} overlay={overlay} />
+      </ArtPanel>
+      <ContentPanel background="surface">
+        <SubjectSection city={city} weather={forecast && getSceneWeather(forecast)} choices={choices} plan={plan} neighborhood={options.neighborhood} />
+        <StyleChoice town={town} selectedStyle={options.style} onSelect={setStyle} />
+        <ViewChoice town={town} views={offeredViews} selectedView={isViewAvailable ? options.view : undefined} onSelect={setView} />
+        <BuyingUnavailableNotice />
+      </ContentPanel>
       <Separator />
-      <ScreenFooter background="surface">
-        <Row gap={8} role="radiogroup" aria-label={intl.formatMessage({defaultMessage: 'Quality', description: 'Screen reader label of the choice between Standard and Pro'})}>
-          {QUALITIES.map(quality => (
-            <QualityOption key={quality} quality={quality} isSelected={quality === selectedQuality} onSelect={setSelectedQuality} />
-          ))}
+      <ScreenFooter gap={8} paddingTop={8} paddingBottom={8}>
+        {options.quality === 'pro' && <ProNote />}
+        <GenerateBlockedNote orderState={orderState} />
+        <Row gap={8}>
+          <QualityChoice selectedQuality={options.quality} onSelect={setQuality} />
+          <Box flex={1}>
+            <GenerateButton
+              orderState={orderState}
+              icon="color-wand-outline"
+              label={intl.formatMessage({defaultMessage: 'Generate', description: 'Button that spends credits to make a scene'})}
+              isCompact
+            />
+          </Box>
         </Row>
-        {cost < regularCost && <CaptionText color="textSecondary">{formatProOfferTerms(intl, regularCost)}</CaptionText>}
-        <GenerateButton
-          city={city}
-          sceneStyle={style}
-          quality={selectedQuality}
-          icon="color-wand-outline"
-          label={intl.formatMessage({defaultMessage: 'Generate', description: 'Button that spends credits to make a scene'})}
-        />
       </ScreenFooter>
-    </>
+    </Screen>
   );
 }

@@ -1,56 +1,53 @@
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {getCityParams, type City} from '@veduta/app/cities/city';
 import {Button} from '@veduta/app/components/content';
-import type {IconName} from '@veduta/app/components/core';
+import type {ButtonProps} from '@veduta/app/components/content/Button';
 import {SpendButton} from '@veduta/app/components/jobs/SpendButton';
-import {useLandmarkChoice} from '@veduta/app/hooks/useLandmarkChoice';
-import {usePlaceDetails} from '@veduta/app/hooks/usePlaceDetails';
-import type {JobOrder} from '@veduta/app/hooks/useSubmitJob';
-import {useWeather} from '@veduta/app/hooks/useWeather';
+import {CaptionText} from '@veduta/app/components/text';
+import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
+import type {ImageOrderState} from '@veduta/app/hooks/useImageOrder';
+import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
+import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
+import {formatError} from '@veduta/app/lang/errorMessages';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
-import type {SceneWeather} from '@veduta/domain/scene';
-import type {Quality, Style} from '@veduta/domain/sceneOptions';
-import {getSceneWeather} from '@veduta/domain/weather/forecast';
 
-interface GenerateButtonProps {
-  city: City;
-  sceneStyle: Style;
-  quality: Quality;
-  label: string;
-  icon: IconName;
+interface GenerateButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'isCompact'> {
+  orderState: ImageOrderState;
   retriedJobId?: string;
 }
 
-function ReadyGenerateButton({city, sceneStyle: style, quality, label, icon, retriedJobId, weather}: GenerateButtonProps & {weather: SceneWeather}): ReactElement {
+/** It spends credits only once the weather is under an hour old and the city's landmarks are known. */
+export function GenerateButton({orderState: {order, isFetching, refreshInputs}, retriedJobId, ...buttonProps}: GenerateButtonProps): ReactElement {
   const intl = useIntl();
-  const {usesNearbyCity} = useLandmarkChoice(city);
-  const order: JobOrder = {
-    request: {...getCityParams(city), kind: 'image', style, quality, weather, useNearbyCity: usesNearbyCity},
-    summary: {place: city.place, style, quality, weather},
-    retriedJobId,
-  };
-  return <SpendButton order={order} label={label} offlineLabel={intl.formatMessage(SCENE_MESSAGES.connectToGenerate)} icon={icon} />;
+  const isOnline = useIsOnline();
+  const offlineLabel = intl.formatMessage(SCENE_MESSAGES.connectToGenerate);
+
+  if (order) {
+    return <SpendButton {...buttonProps} order={{...order, retriedJobId}} offlineLabel={offlineLabel} />;
+  }
+  if (!isOnline) {
+    return <Button {...buttonProps} label={offlineLabel} icon="cloud-offline-outline" isDisabled />;
+  }
+  if (isFetching) {
+    const label = intl.formatMessage({defaultMessage: 'Checking the weather', description: 'The disabled Generate button while the weather loads'});
+    return <Button {...buttonProps} label={label} isDisabled isBusy />;
+  }
+  return <Button {...buttonProps} label={intl.formatMessage(COMMON_MESSAGES.retry)} variant="outline" icon="refresh-outline" onPress={refreshInputs} />;
 }
 
-/** It spends credits only once the weather is under an hour old and the city's landmarks are known. */
-export function GenerateButton(props: GenerateButtonProps): ReactElement {
+/** Says why `GenerateButton` offers Retry. */
+export function GenerateBlockedNote({orderState: {order, isFetching, error}}: Pick<GenerateButtonProps, 'orderState'>): ReactElement | null {
   const intl = useIntl();
-  const {forecast, status, isFetching: isFetchingWeather, refresh: refreshWeather} = useWeather(props.city);
-  const {data: details, isFetching: isFetchingDetails, refetch: refreshDetails} = usePlaceDetails(props.city);
-  const refreshInputs = useCallback(() => void Promise.all([refreshWeather(), refreshDetails()]), [refreshWeather, refreshDetails]);
-  const weather = forecast && getSceneWeather(forecast);
+  const isBlocked = useIsOnline() && !order && (error !== null || !isFetching);
+  const reason = error
+    ? formatError(intl, error)
+    : intl.formatMessage({defaultMessage: 'A scene needs current weather, and the latest report is over an hour old.', description: 'Why a scene cannot be made'});
+  useAnnouncement(isBlocked ? reason : null);
 
-  if (weather && details) {
-    return <ReadyGenerateButton {...props} weather={weather} />;
-  }
-  if (status === 'offline') {
-    return <Button label={intl.formatMessage(SCENE_MESSAGES.connectToGenerate)} icon="cloud-offline-outline" isDisabled />;
-  }
-  if (isFetchingWeather || isFetchingDetails) {
-    return <Button label={intl.formatMessage({defaultMessage: 'Checking the weather', description: 'The disabled Generate button while the weather loads'})} isDisabled isBusy />;
-  }
-  const label = intl.formatMessage({defaultMessage: 'Update the weather to generate', description: 'Replaces the Generate button when the weather is missing or over an hour old'});
-  return <Button label={label} variant="outline" icon="refresh-outline" onPress={refreshInputs} />;
+  return isBlocked ? (
+    <CaptionText color="warning" weight="bold">
+      {reason}
+    </CaptionText>
+  ) : null;
 }

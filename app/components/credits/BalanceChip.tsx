@@ -11,16 +11,14 @@ import {getTotalCredits} from '@veduta/domain/credits';
 interface BalanceChipProps {
   /** Set it when the chip lies over art. */
   overlay?: OverlayColor;
-  /** Replaces opening Credits. */
-  onPress?: () => void;
 }
 
-export function BalanceChip({overlay, onPress}: BalanceChipProps): ReactElement {
+export function BalanceChip({overlay}: BalanceChipProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const {data: credits} = useCredits();
   const openCredits = useCallback(() => navigation.navigate('Credits'), [navigation]);
-  const chipProps = {icon: 'diamond-outline', overlay, onPress: onPress ?? openCredits} as const;
+  const chipProps = {icon: 'diamond-outline', overlay, onPress: openCredits} as const;
 
   if (!credits) {
     return <Chip {...chipProps} label="–" accessibilityLabel={intl.formatMessage(CREDIT_MESSAGES.credits)} />;

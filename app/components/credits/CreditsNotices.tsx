@@ -3,7 +3,9 @@ import {useIntl} from 'react-intl';
 
 import {TextButton} from '@veduta/app/components/content';
 import {BuyingUnavailableNotice} from '@veduta/app/components/credits/BuyingUnavailableNotice';
+import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
 import {Notice} from '@veduta/app/components/credits/Notice';
+import {useCredits} from '@veduta/app/hooks/useCredits';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
 import {useProducts} from '@veduta/app/hooks/useProducts';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -13,12 +15,14 @@ interface CreditsNoticesProps {
   shortfall: number;
 }
 
-/** Says why Credits opened, and why buying is not possible, when either applies. */
+/** Says why Credits opened, why buying is not possible and that the balance may be outdated, when each applies. */
 export function CreditsNotices({shortfall}: CreditsNoticesProps): ReactElement {
   const intl = useIntl();
   const isOnline = useIsOnline();
   const {isLoadingError, refetch} = useProducts();
   const reloadProducts = useCallback(() => void refetch(), [refetch]);
+  const {isError: isBalanceStale, refetch: refetchCredits} = useCredits();
+  const reloadCredits = useCallback(() => void refetchCredits(), [refetchCredits]);
 
   return (
     <>
@@ -33,6 +37,11 @@ export function CreditsNotices({shortfall}: CreditsNoticesProps): ReactElement {
       <BuyingUnavailableNotice />
       {!isOnline && (
         <Notice icon="cloud-offline-outline" message={intl.formatMessage({defaultMessage: 'Offline. This is your last known balance.', description: 'Notice on Credits'})} />
+      )}
+      {isOnline && isBalanceStale && (
+        <Notice icon="alert-circle-outline" message={intl.formatMessage(CREDIT_MESSAGES.staleBalance)}>
+          <TextButton label={intl.formatMessage(COMMON_MESSAGES.retry)} onPress={reloadCredits} />
+        </Notice>
       )}
       {isOnline && isLoadingError && (
         <Notice icon="alert-circle-outline" message={intl.formatMessage({defaultMessage: 'Couldn’t get prices from the store', description: 'Notice on Credits'})}>

@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import {Icon, type IconName, Row} from '@veduta/app/components/core';
-import {BodyText} from '@veduta/app/components/text';
+import {SmallText} from '@veduta/app/components/text';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
-import {GUTTER, HEIGHTS} from '@veduta/app/theme';
+import {GUTTER, MIN_TARGET_SIZE} from '@veduta/app/theme';
 
 interface NoticeProps {
   message: string;
@@ -16,11 +16,11 @@ interface NoticeProps {
 export function Notice({message, icon = 'information-circle-outline', children}: NoticeProps): ReactElement {
   useAnnouncement(message);
   return (
-    <Row background="tint" gap={12} minHeight={HEIGHTS.button} paddingX={GUTTER} paddingY={8}>
+    <Row background="tint" gap={12} minHeight={MIN_TARGET_SIZE} paddingX={GUTTER} paddingY={4}>
       <Icon name={icon} color="accent" />
-      <BodyText weight="bold" flex={1}>
+      <SmallText weight="bold" flex={1}>
         {message}
-      </BodyText>
+      </SmallText>
       {children}
     </Row>
   );

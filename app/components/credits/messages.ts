@@ -9,6 +9,8 @@ export const CREDIT_MESSAGES = defineMessages({
   enterRecoveryCode: {defaultMessage: 'Enter a recovery code', description: 'Row that opens the form for a recovery code'},
   showRecoveryCode: {defaultMessage: 'Show my recovery code', description: 'Button that opens the screen with the recovery code'},
   restore: {defaultMessage: 'Restore', description: 'Button that confirms bringing back credits and scenes'},
+  dailyScenePaused: {defaultMessage: 'Daily scene is paused until you have credits', description: 'Shown while the Daily scene is on and the balance is 0'},
+  staleBalance: {defaultMessage: 'Couldn’t refresh. This is your last known balance.', description: 'Shown when the balance failed to load'},
 });
 
 export function formatBalanceLabel(intl: IntlShape, count: number): string {

@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useEffect, useState} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView} from 'react-native';
 
 import {Button, Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
 import {Box, Icon, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
+import {FAILURE_TITLE} from '@veduta/app/components/jobs/messages';
 import {ProOfferCard} from '@veduta/app/components/jobs/ProOfferCard';
 import {RetryJobButton} from '@veduta/app/components/jobs/RetryJobButton';
-import {UnpaintedTown} from '@veduta/app/components/jobs/UnpaintedTown';
 import {BodyText, LargeTitleText} from '@veduta/app/components/text';
+import {UnpaintedTown} from '@veduta/app/components/town/UnpaintedTown';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useCredits} from '@veduta/app/hooks/useCredits';
 import {usePreference} from '@veduta/app/hooks/usePreference';
@@ -19,9 +20,9 @@ import type {SceneJob} from '@veduta/app/scenes/schemas';
 import {GUTTER, ICON_SIZES} from '@veduta/app/theme';
 
 const MAX_TITLE_WIDTH = 280;
+const ART_HEIGHTS = {min: 80, max: 300};
 
 const MESSAGES = defineMessages({
-  title: {defaultMessage: 'That one didn’t come out', description: 'Title shown when a scene failed'},
   serverFailure: {defaultMessage: 'Something went wrong on our side.', description: 'Why a scene failed'},
   undelivered: {defaultMessage: 'Your request didn’t reach us.', description: 'Why a scene failed: the connection was lost'},
   notCharged: {defaultMessage: 'You weren’t charged', description: 'Shown when a scene’s request never arrived'},
@@ -58,7 +59,7 @@ export function FailureView({job}: FailureViewProps): ReactElement {
     {defaultMessage: '{count, plural, one {# credit refunded} other {# credits refunded}}', description: 'Shown after a scene failed'},
     {count: job.costCredits},
   );
-  const title = intl.formatMessage(MESSAGES.title);
+  const title = intl.formatMessage(FAILURE_TITLE);
   const creditsText = wasDelivered ? refundText : intl.formatMessage(MESSAGES.notCharged);
   useAnnouncement(`${title}. ${creditsText}`);
 
@@ -68,7 +69,9 @@ export function FailureView({job}: FailureViewProps): ReactElement {
         <BalanceChip />
       </ScreenHeader>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: GUTTER, paddingVertical: 8}}>
-        <UnpaintedTown />
+        <Box minHeight={ART_HEIGHTS.min} radius="card" overflow="hidden" style={{flexGrow: 1, maxHeight: ART_HEIGHTS.max}}>
+          <UnpaintedTown placeId={job.place.id} phrase={job.weather.phrase} />
+        </Box>
         <Box align="center" gap={8}>
           <LargeTitleText role="heading" align="center" style={{maxWidth: MAX_TITLE_WIDTH}}>
             {title}
@@ -83,7 +86,7 @@ export function FailureView({job}: FailureViewProps): ReactElement {
             </BodyText>
           </Row>
         </Box>
-        {isProOfferShown && <ProOfferCard sceneStyle={job.style} />}
+        {isProOfferShown && <ProOfferCard job={job} />}
       </ScrollView>
       <ScreenFooter gap={4}>
         <RetryJobButton job={job} usesProOffer={isProOfferShown} />

@@ -1,43 +1,52 @@
-import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Screen, ScreenFooter, ScreenHeader} from '@veduta/app/components/content';
+import {ArtPanel, ContentPanel} from '@veduta/app/components/content/panels';
 import {Box} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
-import {ProgressSteps, type ProgressStep} from '@veduta/app/components/jobs/ProgressSteps';
-import {RisingTown} from '@veduta/app/components/jobs/RisingTown';
-import {BodyText, LargeTitleText} from '@veduta/app/components/text';
+import {formatExpectedWait} from '@veduta/app/components/jobs/messages';
+import {type ProgressStep, ProgressSteps} from '@veduta/app/components/jobs/ProgressSteps';
+import {BodyText, LargeTitleText, SmallText} from '@veduta/app/components/text';
+import {UnpaintedTown} from '@veduta/app/components/town/UnpaintedTown';
 import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
 import {formatJobTitle, formatSceneCount, formatStyleAndQuality} from '@veduta/app/scenes/messages';
 import type {SavedScene, SceneJob} from '@veduta/app/scenes/schemas';
-import {GRADIENTS, GUTTER} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, RADII} from '@veduta/app/theme';
+import {getSkyTheme} from '@veduta/app/theme/skyThemes';
 
-const SKY_LOCATIONS = [0, 0.26, 0.5, 1] as const;
 /** Reserved, so that nothing moves when the footer's content goes. */
 const FOOTER_HEIGHT = 104;
 
 interface ProgressViewProps {
   subject: SceneJob | SavedScene;
   activeStep: ProgressStep;
+  /** The estimated time in the queue. */
+  waitSeconds?: number;
   /** The footer's content. */
   children: ReactNode;
 }
 
-export function ProgressView({subject, activeStep, children}: ProgressViewProps): ReactElement {
+export function ProgressView({subject, activeStep, waitSeconds = 0, children}: ProgressViewProps): ReactElement {
   const intl = useIntl();
   const {formatPhrase} = useWeatherFormat();
-  const detailLines = subject.frameCount === null ? [formatStyleAndQuality(intl, subject), formatPhrase(subject.weather.phrase)] : [formatSceneCount(intl, subject.frameCount)];
+  const topInset = useSafeAreaInsets().top;
+  const {phrase} = subject.weather;
+  const overlay = getSkyTheme(phrase).topOverlay;
+  const detailLines = subject.frameCount === null ? [formatStyleAndQuality(intl, subject), formatPhrase(phrase)] : [formatSceneCount(intl, subject.frameCount)];
+  const waitText = activeStep === 'queued' ? formatExpectedWait(intl, waitSeconds) : null;
+
   return (
-    <Screen overlay="white" background="brand">
-      <LinearGradient colors={GRADIENTS.progressSky} locations={SKY_LOCATIONS} style={StyleSheet.absoluteFill} />
-      <ScreenHeader exit="minimize" overlay="white">
-        <BalanceChip overlay="white" />
-      </ScreenHeader>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8}}>
-        <RisingTown />
-        <Box gap={6}>
+    <Screen overlay={overlay} background="brand">
+      <ArtPanel>
+        <UnpaintedTown placeId={subject.place.id} phrase={phrase} topInset={topInset + HEIGHTS.header} bottomInset={RADII.sheet + GUTTER} />
+        <ScreenHeader exit="minimize" overlay={overlay}>
+          <BalanceChip overlay={overlay} />
+        </ScreenHeader>
+      </ArtPanel>
+      <ContentPanel background="brand">
+        <Box gap={6} paddingX={GUTTER} paddingTop={20}>
           <LargeTitleText role="heading" color="onBrand" align="center">
             {formatJobTitle(intl, subject)}
           </LargeTitleText>
@@ -45,10 +54,15 @@ export function ProgressView({subject, activeStep, children}: ProgressViewProps)
             {detailLines.join('\n')}
           </BodyText>
         </Box>
-        <Box paddingX={GUTTER} paddingTop={8} style={{flexGrow: 1}}>
+        <Box gap={8} paddingX={2 * GUTTER} paddingTop={20}>
           <ProgressSteps activeStep={activeStep} />
+          {waitText !== null && (
+            <SmallText color="onBrandAccent" weight="bold" align="center">
+              {waitText}
+            </SmallText>
+          )}
         </Box>
-      </ScrollView>
+      </ContentPanel>
       <ScreenFooter>
         <Box minHeight={FOOTER_HEIGHT} justify="flex-end" gap={12}>
           {children}

@@ -1,39 +1,34 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Button} from '@veduta/app/components/content';
-import type {IconName} from '@veduta/app/components/core';
+import type {ButtonProps} from '@veduta/app/components/content/Button';
+import {formatRetryWait} from '@veduta/app/components/jobs/messages';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
-import {useIsPressGuarded} from '@veduta/app/hooks/useIsPressGuarded';
-import {useJobCost} from '@veduta/app/hooks/useJobCost';
-import {useSubmitJob, type JobOrder} from '@veduta/app/hooks/useSubmitJob';
+import {useSpend} from '@veduta/app/hooks/useSpend';
+import type {JobOrder} from '@veduta/app/hooks/useSubmitJob';
 import {formatCreditCount} from '@veduta/app/lang/commonMessages';
 
-interface SpendButtonProps {
+interface SpendButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'isCompact'> {
   order: JobOrder;
-  label: string;
   offlineLabel: string;
-  icon: IconName;
 }
 
-/** The only control that spends credits. Below the cost it opens Credits instead, and offline it is disabled. */
-export function SpendButton({order, label, offlineLabel, icon}: SpendButtonProps): ReactElement {
+/** Spends credits and opens the job's progress. Below the cost it opens Credits instead, and offline it is disabled. */
+export function SpendButton({order, offlineLabel, ...buttonProps}: SpendButtonProps): ReactElement {
   const intl = useIntl();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isPressGuarded = useIsPressGuarded();
-  const {cost, shortfall} = useJobCost(order.request);
-  const {submitJob, isSubmitting} = useSubmitJob();
-  const openCredits = useCallback(() => navigation.navigate('Credits', {cost}), [navigation, cost]);
-  const submitOrder = useCallback(() => submitJob(order, cost), [submitJob, order, cost]);
+  const {cost, shortfall, spendCredits, isSubmitting, isPressGuarded, retryWaitSeconds} = useSpend(order);
 
   if (!isOnline) {
-    return <Button label={offlineLabel} icon="cloud-offline-outline" isDisabled />;
+    return <Button {...buttonProps} label={offlineLabel} icon="cloud-offline-outline" isDisabled />;
+  }
+  if (retryWaitSeconds > 0) {
+    return <Button {...buttonProps} label={formatRetryWait(intl, retryWaitSeconds)} icon="hourglass-outline" isDisabled />;
   }
   if (shortfall > 0 && !isSubmitting) {
     const detail = intl.formatMessage({defaultMessage: 'Need {shortfall} more', description: 'On a button: how many more credits the user needs'}, {shortfall});
-    return <Button label={label} icon={icon} detail={detail} onPress={openCredits} />;
+    return <Button {...buttonProps} detail={detail} onPress={spendCredits} />;
   }
-  return <Button label={label} icon={icon} detail={formatCreditCount(intl, cost)} isBusy={isSubmitting} isInert={isPressGuarded} onPress={submitOrder} />;
+  return <Button {...buttonProps} detail={formatCreditCount(intl, cost)} isBusy={isSubmitting} isInert={isPressGuarded} onPress={spendCredits} />;
 }

@@ -11,6 +11,7 @@ import {CreditsScreen} from '@veduta/app/components/screens/CreditsScreen';
 import {DayScreen} from '@veduta/app/components/screens/DayScreen';
 import {DeleteDataScreen} from '@veduta/app/components/screens/DeleteDataScreen';
 import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecoveryCodeScreen';
+import {LandmarksScreen} from '@veduta/app/components/screens/LandmarksScreen';
 import {LicensesScreen} from '@veduta/app/components/screens/LicensesScreen';
 import {NotificationOfferScreen} from '@veduta/app/components/screens/NotificationOfferScreen';
 import {OnboardingScreen} from '@veduta/app/components/screens/OnboardingScreen';
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Terms" component={TermsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
+          <Stack.Screen name="Landmarks" component={LandmarksScreen} />
           <Stack.Screen name="Progress" component={ProgressScreen} options={progressOptions} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
         </>

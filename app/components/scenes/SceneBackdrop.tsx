@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
 import {Box} from '@veduta/app/components/core';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
@@ -13,10 +13,12 @@ const SCRIM_EXTENT = {holdEnd: 0.275, fadeEnd: 0.52};
 
 interface SceneBackdropProps {
   scene: SavedScene;
+  /** A layer between the scene and the scrim. */
+  children?: ReactNode;
 }
 
 /** A scene at the top of a screen, with the scrim that keeps text in `scene.inks.weather` readable. */
-export function SceneBackdrop({scene}: SceneBackdropProps): ReactElement {
+export function SceneBackdrop({scene, children}: SceneBackdropProps): ReactElement {
   const overlay = scene.inks.weather;
   return (
     <Box paddingBottom={RADII.sheet} background={OVERLAY_STYLES[overlay.color].placeholder}>
@@ -25,6 +27,7 @@ export function SceneBackdrop({scene}: SceneBackdropProps): ReactElement {
       <Box background={OVERLAY_STYLES[overlay.color].placeholder}>
         <ThumbnailFallback scene={scene} />
         {scene.kind === 'image' ? <ScenePicture scene={scene} /> : <ScenePlayer scene={scene} />}
+        {children}
         <Scrim overlay={overlay} {...SCRIM_EXTENT} />
       </Box>
     </Box>

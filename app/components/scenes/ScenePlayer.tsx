@@ -1,11 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useVideoPlayer, VideoView, type VideoPlayer} from 'expo-video';
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useState} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {AppState, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {Box, Icon, Touchable} from '@veduta/app/components/core';
+import {LoopingVideo} from '@veduta/app/components/scenes/LoopingVideo';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
@@ -17,35 +16,14 @@ const MESSAGES = defineMessages({
   pause: {defaultMessage: 'Pause', description: 'Screen reader label of a playing video'},
 });
 
-function configurePlayer(player: VideoPlayer): void {
-  player.loop = true;
-  player.muted = true;
-  player.audioMixingMode = 'mixWithOthers';
-  player.keepScreenOnWhilePlaying = false;
-}
-
-function LoopingVideo({uri, label}: {uri: string; label: string}): ReactElement {
+function PausableVideo({uri, label}: {uri: string; label: string}): ReactElement {
   const intl = useIntl();
-  const player = useVideoPlayer(uri, configurePlayer);
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   const togglePlayback = useCallback(() => setIsPaused(wasPaused => !wasPaused), []);
-  const shouldPlay = useIsFocused() && !isPaused;
-
-  useEffect(() => {
-    if (!shouldPlay) {
-      player.pause();
-      return;
-    }
-    player.play();
-    // The system pauses the player while the app is in the background.
-    const subscription = AppState.addEventListener('change', state => state === 'active' && player.play());
-    return () => subscription.remove();
-  }, [player, shouldPlay]);
 
   return (
     <>
-      {/* Android's default SurfaceView ignores its parents' clipping. */}
-      <VideoView player={player} nativeControls={false} surfaceType="textureView" allowsVideoFrameAnalysis={false} style={{width: '100%', height: '100%', position: 'absolute'}} />
+      <LoopingVideo uri={uri} isPaused={isPaused} />
       <Touchable
         label={`${intl.formatMessage(MESSAGES[isPaused ? 'play' : 'pause'])}. ${label}`}
         onPress={togglePlayback}
@@ -71,7 +49,7 @@ export function ScenePlayer({scene}: ScenePlayerProps): ReactElement {
   return (
     <Box width="100%" style={{aspectRatio: SCENE_ASPECT_RATIO}}>
       <SceneImage scene={scene} fileName="preview" />
-      {uri !== null && <LoopingVideo uri={uri} label={label} />}
+      {uri !== null && <PausableVideo uri={uri} label={label} />}
     </Box>
   );
 }

@@ -17,8 +17,8 @@ let transaction;
 let services;
 let server;
 
-function setServerBalance(pack) {
-  const credits = {purchaseUserId: WALLET_ID, balance: {subscription: 0, pack}, subscription: NO_SUBSCRIPTION, pendingProOffer: false};
+function setServerBalance(pack, overrides = {}) {
+  const credits = {purchaseUserId: WALLET_ID, balance: {subscription: 0, pack}, subscription: NO_SUBSCRIPTION, pendingProOffer: false, ...overrides};
   server.setHandler('GET /credits', () => credits);
   server.setHandler('GET /credits/ledger', () => ({events: pack > 0 ? [PACK_EVENT] : [], nextCursor: null}));
   return credits;
@@ -73,7 +73,7 @@ it('loads prices on Retry after the store has failed', async () => {
   billing.getProducts.mockRejectedValueOnce(new Error('Store unavailable'));
   await openCredits();
   await pressButton('Retry');
-  expect(await screen.findByRole('button', {name: 'Buy $4.49'})).toBeEnabled();
+  expect(await screen.findByRole('button', {name: 'Buy, $4.49'})).toBeEnabled();
 });
 
 it('offers nothing to buy when the server cannot verify the store', async () => {
@@ -83,12 +83,59 @@ it('offers nothing to buy when the server cannot verify the store', async () => 
   expect(screen.queryByRole('button', {name: /^Buy/})).toBeNull();
 });
 
+it('says when the balance could not be refreshed', async () => {
+  await openCredits();
+  await screen.findByLabelText('Balance: 0 credits');
+  await screen.unmountAsync();
+  server.setHandler('GET /credits', rejectWith('internal_error'));
+  await openCredits();
+
+  expect(await screen.findByText('Couldn’t refresh. This is your last known balance.')).toBeOnTheScreen();
+});
+
+it('shows grace in Settings', async () => {
+  setServerBalance(0, {subscription: {...NO_SUBSCRIPTION, status: 'grace'}});
+  await renderApp(await loadRuntime(services), [{name: 'Tabs', params: {screen: 'Settings'}}]);
+
+  expect(await screen.findByText(/^Payment due/)).toBeOnTheScreen();
+});
+
+describe('the Daily scene switch', () => {
+  const pressSwitch = async () => userEvent.press(await screen.findByRole('switch', {name: /^Daily scene/}));
+
+  it('says that it pauses at zero credits', async () => {
+    server.setHandler('PUT /credits/daily-scene', () => setServerBalance(0, {dailyScene: {dueAt: '2027-04-15T06:00:00.000Z', style: null}}));
+    await openCredits();
+    await pressSwitch();
+
+    expect(await screen.findByText('Daily scene is paused until you have credits')).toBeOnTheScreen();
+  });
+
+  it('stays off when the server does not store it', async () => {
+    server.setHandler('PUT /credits/daily-scene', rejectWith('internal_error'));
+    await openCredits();
+    await pressSwitch();
+    await screen.findByText('Something went wrong. Please try again.');
+
+    expect(await screen.findByRole('switch', {name: /^Daily scene/, checked: false})).toBeOnTheScreen();
+  });
+});
+
 describe('a purchase', () => {
+  it('with an unknown outcome is finished', async () => {
+    server.setHandler('POST /purchases', () => ({outcome: 'gifted', credits: setServerBalance(50)}));
+    await openCredits();
+    await pressButton('Buy, $4.49');
+    await screen.findByText(/Your balance is up to date/);
+
+    expect(transaction.finish).toHaveBeenCalledTimes(1);
+  });
+
   it('does not start once the server has lost its verifier', async () => {
     await openCredits();
-    await screen.findByRole('button', {name: 'Buy $4.49'});
+    await screen.findByRole('button', {name: 'Buy, $4.49'});
     server.setHandler('GET /purchases/stores', () => ({stores: []}));
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await screen.findByText(/^Buying isn’t possible/);
     expect(billing.purchase).not.toHaveBeenCalled();
   });
@@ -96,7 +143,7 @@ describe('a purchase', () => {
   it('that the store answers with an expired period claims no credits', async () => {
     server.setHandler('POST /purchases', () => ({outcome: 'expired', credits: setServerBalance(0)}));
     await openCredits();
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     expect(await screen.findByText(/no credits were added/)).toBeOnTheScreen();
   });
 
@@ -104,22 +151,22 @@ describe('a purchase', () => {
     const redeemProof = jest.fn(() => ({outcome: 'granted', credits: setServerBalance(50)}));
     server.setHandler('POST /purchases', redeemProof.mockImplementationOnce(rejectWith('rate_limited')).mockImplementationOnce(rejectWith('rate_limited')));
     await openCredits();
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     expect(await screen.findByLabelText('Balance: 50 credits', {}, {timeout: 10_000})).toBeOnTheScreen();
   });
 
   it("gives the store the wallet's id", async () => {
     await openCredits();
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await screen.findByText('Keep your credits safe');
     expect(billing.purchase).toHaveBeenCalledWith(PRODUCT_IDS.pack, WALLET_ID);
   });
 
   it('does not start while the server is failing', async () => {
     await openCredits();
-    await screen.findByRole('button', {name: 'Buy $4.49'});
+    await screen.findByRole('button', {name: 'Buy, $4.49'});
     server.setHandler('GET /credits', rejectWith('internal_error'));
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await screen.findByText('Something went wrong. Please try again.');
     expect(billing.purchase).not.toHaveBeenCalled();
   });
@@ -127,7 +174,7 @@ describe('a purchase', () => {
   it('stays unfinished when the server refuses its proof', async () => {
     server.setHandler('POST /purchases', rejectWith('invalid_proof'));
     await openCredits();
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await screen.findByText(/^Your payment went through/);
     expect(transaction.finish).not.toHaveBeenCalled();
   });
@@ -138,7 +185,7 @@ describe('a purchase', () => {
       return {status: 'purchased', transaction};
     });
     await openCredits();
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await screen.findByText(/^Your payment went through/);
     await act(async () => server.setOnline(true));
     await screen.findByLabelText('Balance: 50 credits');
@@ -147,15 +194,24 @@ describe('a purchase', () => {
 
   it('offers to save the recovery code only the first time', async () => {
     await openCredits();
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await pressButton('Not now');
-    await pressButton('Buy $4.49');
+    await pressButton('Buy, $4.49');
     await waitFor(() => expect(transaction.finish).toHaveBeenCalledTimes(2));
     expect(screen.queryByText('Keep your credits safe')).toBeNull();
   });
 });
 
 describe('a restore', () => {
+  it('with an unknown outcome shows its balance', async () => {
+    server.setHandler('POST /purchases/restore', () => ({outcome: 'linked', credits: setServerBalance(50)}));
+    await openCredits();
+    await pressButton('Restore purchases');
+    await pressButton('Restore');
+
+    expect(await screen.findByLabelText('Balance: 50 credits')).toBeOnTheScreen();
+  });
+
   it('does not claim scenes that failed to load', async () => {
     server.setHandler('POST /purchases/restore', () => ({outcome: 'restored', credits: setServerBalance(50)}));
     server.setHandler('GET /scenes/changes', rejectWith('internal_error'));

@@ -1,50 +1,48 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {type ReactElement, useCallback, useEffect, useRef, useState} from 'react';
+import {FlashList, type ListRenderItem} from '@shopify/flash-list';
+import {type ReactElement, useCallback, useEffect, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {QueryFallback, Screen, ScreenHeader, Section} from '@veduta/app/components/content';
+import {QueryFallback, Screen, Section} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
-import {BalanceCard} from '@veduta/app/components/credits/BalanceCard';
-import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
-import {CostSection} from '@veduta/app/components/credits/CostSection';
+import {CREDITS_HEADER_HEIGHT, CreditsHeader} from '@veduta/app/components/credits/CreditsHeader';
 import {CreditsNotices} from '@veduta/app/components/credits/CreditsNotices';
+import {CreditsShop} from '@veduta/app/components/credits/CreditsShop';
+import {HalfPaintedTown} from '@veduta/app/components/credits/HalfPaintedTown';
 import {HistoryFooter} from '@veduta/app/components/credits/HistoryFooter';
 import {HistoryRow} from '@veduta/app/components/credits/HistoryRow';
-import {CREDIT_MESSAGES} from '@veduta/app/components/credits/messages';
-import {PackSection} from '@veduta/app/components/credits/PackSection';
-import {RecoverySection} from '@veduta/app/components/credits/RecoverySection';
-import {SubscriptionSection} from '@veduta/app/components/credits/SubscriptionSection';
+import {SceneWeek} from '@veduta/app/components/credits/SceneWeek';
+import {SmallText, TitleText} from '@veduta/app/components/text';
 import type {HistoryEvent} from '@veduta/app/credits/schemas';
+import {useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useCredits} from '@veduta/app/hooks/useCredits';
+import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useLedger} from '@veduta/app/hooks/useLedger';
+import {useSavedScenes} from '@veduta/app/hooks/useScenes';
 import type {RootScreenProps} from '@veduta/app/routes';
-import {GUTTER, SECTION_GAP} from '@veduta/app/theme';
-import {type Credits, getShortfall} from '@veduta/domain/credits';
+import {listWeekScenes} from '@veduta/app/scenes/rules/sceneWeek';
+import {GUTTER} from '@veduta/app/theme';
+import {getShortfall} from '@veduta/domain/credits';
 
-/** Past this scroll offset, in points, the card's total is out of view and the header shows it instead. */
-const HEADER_BALANCE_OFFSET = 120;
+/** Past this scroll offset, in points, the header no longer lies over sky alone. */
+const OPAQUE_HEADER_OFFSET = 24;
 
 const getEventKey = (event: HistoryEvent) => String(event.id);
 const renderEvent: ListRenderItem<HistoryEvent> = ({item, index}) => <HistoryRow event={item} hasSeparator={index > 0} />;
 
-function CreditsOverview({credits, cost, hasHistory}: {credits: Credits; cost: number; hasHistory: boolean}): ReactElement {
+function TownInvitation({cityName}: {cityName: string}): ReactElement {
   const intl = useIntl();
   return (
-    <>
-      <CreditsNotices shortfall={getShortfall(credits.balance, cost)} />
-      <Box background="page" gap={SECTION_GAP}>
-        <Section paddingY={GUTTER}>
-          <BalanceCard credits={credits} />
-        </Section>
-        <SubscriptionSection credits={credits} />
-        <PackSection />
-        {!hasHistory && <CostSection />}
-        <RecoverySection />
-        {hasHistory && <Section title={intl.formatMessage({defaultMessage: 'History', description: 'Heading of the credit history'})} paddingTop={16} paddingBottom={0} />}
-      </Box>
-    </>
+    <Box paddingX={GUTTER} paddingTop={12}>
+      <TitleText role="heading">
+        {intl.formatMessage({defaultMessage: 'See {city} in color', description: 'Heading of Credits, under a half-painted town'}, {city: cityName})}
+      </TitleText>
+      <SmallText color="textSecondary">
+        {intl.formatMessage({defaultMessage: 'A Standard scene is 1 credit. Weather is always free.', description: 'Under the heading of Credits'})}
+      </SmallText>
+    </Box>
   );
 }
 
@@ -55,28 +53,41 @@ export function CreditsScreen({route}: RootScreenProps<'Credits'>): ReactElement
   const ledgerQuery = useLedger();
   const {data: credits, refetch: refetchCredits} = creditsQuery;
   const {data: events = [], hasNextPage, fetchNextPage} = ledgerQuery;
-  const listRef = useRef<FlashListRef<HistoryEvent>>(null);
+
+  const city = useSelectedCity();
+  const scenes = useSavedScenes();
+  const now = useCurrentMinute();
+  const weekScenes = useMemo(() => (city ? listWeekScenes(scenes, city.place.id, now) : []), [city, now, scenes]);
+  const showsTown = credits !== undefined && city !== null && weekScenes.length === 0;
+  const headerHeight = useSafeAreaInsets().top + CREDITS_HEADER_HEIGHT;
   const [isScrolled, setIsScrolled] = useState(false);
+  const isHeaderOverArt = showsTown && !isScrolled;
 
   // The history is read on every visit, so a cached balance could disagree with it.
   useEffect(() => void refetchCredits({cancelRefetch: false}), [refetchCredits]);
 
-  const trackScroll = useCallback((event: NativeSyntheticEvent<NativeScrollEvent>) => setIsScrolled(event.nativeEvent.contentOffset.y > HEADER_BALANCE_OFFSET), []);
-  const scrollToTop = useCallback(() => listRef.current?.scrollToOffset({offset: 0}), []);
+  const trackScroll = useCallback((event: NativeSyntheticEvent<NativeScrollEvent>) => setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET), []);
   const loadOlderEvents = useCallback(() => void fetchNextPage({cancelRefetch: false}), [fetchNextPage]);
 
+  const overview = credits && (
+    <>
+      {showsTown ? <HalfPaintedTown placeId={city.place.id} /> : <Box height={headerHeight} />}
+      <CreditsNotices shortfall={getShortfall(credits.balance, route.params?.cost ?? 0)} />
+      {city && (showsTown ? <TownInvitation cityName={city.place.name} /> : <SceneWeek cityName={city.place.name} scenes={weekScenes} />)}
+      <CreditsShop credits={credits} />
+      {events.length > 0 && <Section title={intl.formatMessage({defaultMessage: 'History', description: 'Heading of the credit history'})} paddingTop={16} paddingBottom={0} />}
+    </>
+  );
+
   return (
-    <Screen background="surface">
-      <ScreenHeader title={intl.formatMessage(CREDIT_MESSAGES.credits)} exit="close">
-        {isScrolled && <BalanceChip onPress={scrollToTop} />}
-      </ScreenHeader>
-      {credits ? (
+    <Screen background="surface" overlay={isHeaderOverArt ? 'navy' : undefined}>
+      <CreditsHeader credits={credits} isOverArt={isHeaderOverArt} />
+      {overview ? (
         <FlashList
-          ref={listRef}
           data={events}
           keyExtractor={getEventKey}
           renderItem={renderEvent}
-          ListHeaderComponent={<CreditsOverview credits={credits} cost={route.params?.cost ?? 0} hasHistory={events.length > 0} />}
+          ListHeaderComponent={overview}
           ListFooterComponent={<HistoryFooter query={ledgerQuery} />}
           maintainVisibleContentPosition={{disabled: true}}
           onEndReached={isFocused && hasNextPage ? loadOlderEvents : undefined}

@@ -1,5 +1,5 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useEffect} from 'react';
 
 import {Screen} from '@veduta/app/components/content';
 import {CancelJobAction} from '@veduta/app/components/jobs/CancelJobAction';
@@ -63,7 +63,7 @@ export function ProgressScreen({route}: RootScreenProps<'Progress'>): ReactEleme
     return <FailureView key={job.id} job={job} />;
   }
   return (
-    <ProgressView subject={job} activeStep={getActiveStep(job)}>
+    <ProgressView subject={job} activeStep={getActiveStep(job)} waitSeconds={job.expectedWaitSeconds}>
       <CancelJobAction job={job} />
     </ProgressView>
   );

@@ -1,44 +1,58 @@
 import {type ReactElement, useId} from 'react';
-import {Circle, Defs, Ellipse, G, Path, RadialGradient, Stop} from 'react-native-svg';
+import {Circle, Defs, Ellipse, G, LinearGradient, Path, RadialGradient, Stop} from 'react-native-svg';
 
+import {scatterPoints} from '@veduta/app/components/town/scatterPoints';
 import {isSkyCovered, type SkyTheme} from '@veduta/app/theme/skyThemes';
+import {PREVIEW_SIZE} from '@veduta/domain/preview';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
-// All coordinates are in the town's view box.
+/** All coordinates are pixels of a town's model. */
+export const SKY_VIEW_BOX = `0 0 ${PREVIEW_SIZE.width} ${PREVIEW_SIZE.height}`;
 
-const CLOUD_PATH = 'M-28 14a13 13 0 0 1 0-26h3a21 21 0 0 1 40-5 15 15 0 0 1 16 9 11.2 11.2 0 0 1-1 22Z';
-const MOON_PATH = 'M2-24A24 24 0 1 0 23 7 19 19 0 0 1 2-24Z';
+const MOON_PATH = 'M3-34A34 34 0 1 0 33 10 27 27 0 0 1 3-34Z';
 const STAR_PATH = 'M0-4Q.6-.6 4 0 .6 .6 0 4-.6 .6-4 0-.6-.6 0-4Z';
-const LIGHTNING_PATH = 'M112-128l-13 27h10l-7 24 23-32h-11l9-19Z';
+const LIGHTNING_PATH = 'M474 420l-16 44 12 8-22 52 10 8-14 58M458 464l-26 30M62 470l12 40-10 10 16 46-6 34M64 520l-20 28';
+const LIGHTNING_STROKES = [
+  {stroke: '#A9A4FF', strokeWidth: 16, opacity: 0.14},
+  {stroke: '#C4C0FF', strokeWidth: 8, opacity: 0.3},
+  {stroke: '#FFFFFF', strokeWidth: 2.5, opacity: 1},
+];
 
-const SUN_TRANSFORMS = {day: 'translate(-62 -128)', dawn: 'translate(-72 -116)', golden: 'translate(-74 -112) scale(1.15)', night: 'translate(-84 -152)'};
+const SUN_TRANSFORMS = {day: 'translate(140 410)', dawn: 'translate(124 470)', golden: 'translate(140 470) scale(1.15)', night: 'translate(124 390)'};
+const STAR_FIELD = {top: 290, points: scatterPoints(26, {width: PREVIEW_SIZE.width, height: 300})};
+const STAR_SCALES = [0.5, 0.8, 0.5, 1.3, 0.6];
 
-const STAR_TRANSFORMS = [
-  'translate(-150 -176) scale(0.7)',
-  'translate(-156 -62) scale(0.5)',
-  'translate(-34 -192) scale(0.6)',
-  'translate(44 -184) scale(1.2)',
-  'translate(56 -148) scale(0.5)',
-  'translate(104 -196) scale(0.6)',
-  'translate(150 -168) scale(0.9)',
-  'translate(146 -88) scale(0.7)',
+/** The spheres of one cloud, from back to front. */
+const CLOUD_PUFFS = [
+  {cx: -8, cy: -17, r: 22},
+  {cx: 19, cy: -11, r: 18},
+  {cx: -31, cy: -5, r: 16},
+  {cx: 39, cy: -1, r: 13},
+  {cx: -49, cy: 5, r: 10},
+  {cx: 53, cy: 6, r: 8},
+  {cx: -30, cy: 6, r: 12},
+  {cx: 28, cy: 6, r: 12},
+  {cx: -11, cy: 4, r: 15},
+  {cx: 9, cy: 5, r: 14},
 ];
 
 const CLOUD_TRANSFORMS = {
-  clear: {far: [], near: ['translate(-118 -100) scale(0.9)', 'translate(100 -136) scale(0.8)']},
-  partlyCloudy: {far: ['translate(58 -166) scale(0.75)', 'translate(130 -96) scale(0.65)'], near: ['translate(-108 -104) scale(1.2)', 'translate(102 -136) scale(1.1)']},
+  clear: {far: [], near: ['translate(432 404) scale(0.7)']},
+  partlyCloudy: {
+    far: ['translate(330 362) scale(-0.7 0.7)', 'translate(462 392) scale(0.8)'],
+    near: ['translate(168 386) scale(0.9)', 'translate(70 468) scale(-0.85 0.85)', 'translate(428 486) scale(1.15)'],
+  },
   covered: {
-    far: ['translate(-66 -156) scale(1.45)', 'translate(62 -164) scale(-1.25 1.25)', 'translate(-128 -88) scale(0.8)'],
-    near: ['translate(-104 -126) scale(1.35)', 'translate(106 -136) scale(1.3)'],
+    far: ['translate(140 356) scale(1.7)', 'translate(400 346) scale(-1.8 1.6)', 'translate(270 384) scale(1.5)'],
+    near: ['translate(96 456) scale(-1.4 1.4)', 'translate(440 414) scale(1.45)', 'translate(380 500) scale(-1 1)'],
   },
 };
 
 const MIST_BANKS = [
-  {cx: -40, cy: -128, rx: 120, ry: 26},
-  {cx: 50, cy: -72, rx: 118, ry: 28},
-  {cx: -56, cy: -14, rx: 112, ry: 32},
-  {cx: 44, cy: 42, rx: 124, ry: 34},
-  {cx: -24, cy: 98, rx: 140, ry: 36},
+  {cx: 210, cy: 440, rx: 200, ry: 44},
+  {cx: 340, cy: 530, rx: 190, ry: 48},
+  {cx: 190, cy: 620, rx: 180, ry: 52},
+  {cx: 330, cy: 700, rx: 200, ry: 54},
 ];
 
 interface SkyShapeProps {
@@ -51,7 +65,7 @@ function RadialFade({id, color, opacity}: {id: string; color: string; opacity: n
     <Defs>
       <RadialGradient id={id}>
         <Stop offset={0} stopColor={color} stopOpacity={opacity} />
-        <Stop offset={0.6} stopColor={color} stopOpacity={opacity * 0.35} />
+        <Stop offset={0.6} stopColor={color} stopOpacity={opacity * 0.25} />
         <Stop offset={1} stopColor={color} stopOpacity={0} />
       </RadialGradient>
     </Defs>
@@ -59,11 +73,12 @@ function RadialFade({id, color, opacity}: {id: string; color: string; opacity: n
 }
 
 export function Sun({phrase, theme}: SkyShapeProps): ReactElement {
+  const glowId = useId();
   return (
-    <G transform={SUN_TRANSFORMS[phrase.time]} fill={theme.sun}>
-      <Circle r={62} opacity={0.18} />
-      <Circle r={47} opacity={0.3} />
-      <Circle r={34} />
+    <G transform={SUN_TRANSFORMS[phrase.time]}>
+      <RadialFade id={glowId} color={theme.sun} opacity={0.85} />
+      <Circle r={110} fill={`url(#${glowId})`} />
+      <Circle r={30} fill={theme.sun} />
     </G>
   );
 }
@@ -72,13 +87,13 @@ export function MoonAndStars({theme}: Pick<SkyShapeProps, 'theme'>): ReactElemen
   const glowId = useId();
   return (
     <G fill={theme.sun}>
-      <RadialFade id={glowId} color="#AEBBFF" opacity={0.36} />
+      <RadialFade id={glowId} color="#AEBBFF" opacity={0.4} />
       <G transform={SUN_TRANSFORMS.night}>
-        <Circle r={56} fill={`url(#${glowId})`} />
+        <Circle r={96} fill={`url(#${glowId})`} />
         <Path d={MOON_PATH} />
       </G>
-      {STAR_TRANSFORMS.map(transform => (
-        <Path key={transform} d={STAR_PATH} transform={transform} />
+      {STAR_FIELD.points.map(({x, y}, index) => (
+        <Path key={index} d={STAR_PATH} transform={`translate(${x} ${STAR_FIELD.top + y}) scale(${STAR_SCALES[index % STAR_SCALES.length]})`} />
       ))}
     </G>
   );
@@ -89,17 +104,39 @@ function getCloudTransforms(phrase: WeatherPhrase): Record<'far' | 'near', strin
   return phrase.sky === 'partlyCloudy' ? CLOUD_TRANSFORMS.partlyCloudy : CLOUD_TRANSFORMS.clear;
 }
 
+/** One gradient shades the whole cloud, and a highlight rounds each of its puffs. */
+function CloudGroup({transforms, colors, opacity}: {transforms: string[]; colors: SkyTheme['clouds']; opacity: number}): ReactElement {
+  const shadeId = useId();
+  const highlightId = useId();
+  return (
+    <G opacity={opacity}>
+      <Defs>
+        <LinearGradient id={shadeId} gradientUnits="userSpaceOnUse" x1={0} y1={-36} x2={0} y2={16}>
+          <Stop offset={0} stopColor={colors.lit} />
+          <Stop offset={1} stopColor={colors.shaded} />
+        </LinearGradient>
+        <RadialGradient id={highlightId} cx="40%" cy="25%" fx="40%" fy="25%" r="62%">
+          <Stop offset={0.25} stopColor={colors.lit} stopOpacity={0.85} />
+          <Stop offset={1} stopColor={colors.lit} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      {transforms.map(transform => (
+        <G key={transform} transform={transform}>
+          {[shadeId, highlightId].flatMap(fillId => CLOUD_PUFFS.map(puff => <Circle key={`${fillId}${puff.cx}`} {...puff} fill={`url(#${fillId})`} />))}
+        </G>
+      ))}
+    </G>
+  );
+}
+
 export function Clouds({phrase, theme}: SkyShapeProps): ReactElement {
   const {far, near} = getCloudTransforms(phrase);
   return (
     <G>
-      {far.map(transform => (
-        <Path key={transform} d={CLOUD_PATH} transform={transform} fill={theme.clouds.far} />
-      ))}
-      {phrase.precipitation === 'thunderstorm' && <Path d={LIGHTNING_PATH} fill={theme.town.lampLight} />}
-      {near.map(transform => (
-        <Path key={transform} d={CLOUD_PATH} transform={transform} fill={theme.clouds.near} />
-      ))}
+      <CloudGroup transforms={far} colors={theme.clouds} opacity={0.7} />
+      {phrase.precipitation === 'thunderstorm' &&
+        LIGHTNING_STROKES.map(stroke => <Path key={stroke.stroke} d={LIGHTNING_PATH} {...stroke} fill="none" strokeLinecap="round" strokeLinejoin="round" />)}
+      <CloudGroup transforms={near} colors={theme.clouds} opacity={1} />
     </G>
   );
 }
@@ -108,7 +145,7 @@ export function Mist({phrase, theme}: SkyShapeProps): ReactElement {
   const fadeId = useId();
   return (
     <G>
-      <RadialFade id={fadeId} color={phrase.time === 'night' ? theme.town.flatRoof : theme.clouds.near} opacity={phrase.sky === 'fog' ? 0.9 : 0.55} />
+      <RadialFade id={fadeId} color={theme.clouds.lit} opacity={phrase.sky === 'fog' ? 0.9 : 0.55} />
       {MIST_BANKS.map(bank => (
         <Ellipse key={bank.cy} {...bank} fill={`url(#${fadeId})`} />
       ))}

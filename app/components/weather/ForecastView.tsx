@@ -1,31 +1,27 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback, useRef, useState} from 'react';
-import {type LayoutChangeEvent, RefreshControl, StyleSheet} from 'react-native';
+import {RefreshControl, StyleSheet} from 'react-native';
 import Animated, {clamp, useAnimatedScrollHandler, useAnimatedStyle, useReducedMotion, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {City} from '@veduta/app/cities/city';
 import {Box} from '@veduta/app/components/core';
-import {SceneBackdrop} from '@veduta/app/components/scenes/SceneBackdrop';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
-import {TownBackdrop, type TownFrame} from '@veduta/app/components/town/TownBackdrop';
+import {WeatherBackdrop} from '@veduta/app/components/town/WeatherBackdrop';
 import {CityDots} from '@veduta/app/components/weather/CityDots';
 import {PageSwipeArea, StationaryView} from '@veduta/app/components/weather/CityPager';
 import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/weather/CurrentConditions';
 import {ForecastSheet, ROUNDED_TOP_STYLE} from '@veduta/app/components/weather/ForecastSheet';
 import {PageScreen} from '@veduta/app/components/weather/PageScreen';
 import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
-import {ScenePrompt} from '@veduta/app/components/weather/ScenePrompt';
-import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
-import {getSheetTop, getTimeChipOffset, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
+import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useStaleWeatherAnnouncement} from '@veduta/app/components/weather/StaleWeatherBanner';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
+import {WeatherArtControls} from '@veduta/app/components/weather/WeatherArtControls';
 import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
-import {useLatestScene} from '@veduta/app/hooks/useScenes';
 import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
-import {RADII} from '@veduta/app/theme';
-import {getSkyTheme} from '@veduta/app/theme/skyThemes';
+import {useWeatherArt} from '@veduta/app/hooks/useWeatherArt';
 import {playHaptic} from '@veduta/app/utils/haptics';
 import {type Size, TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
 import type {Forecast} from '@veduta/domain/weather/forecast';
@@ -34,7 +30,6 @@ const PARALLAX_RATE = 0.5;
 const MAX_PARALLAX_OFFSET = 172;
 /** The lifted art takes its own scrim away from under the header. */
 const HEADER_SCRIM = {opacity: 0.3, fade: {hiddenAt: 100, visibleAt: MAX_PARALLAX_OFFSET / PARALLAX_RATE}};
-const MIN_FULL_PROMPT_SCREEN_HEIGHT = 600;
 
 export interface ForecastViewProps {
   city: City;
@@ -50,18 +45,14 @@ export interface ForecastViewProps {
 
 /** The art, with the current conditions over it and the forecast on a sheet that scrolls up to the header. */
 export function ForecastView({city, forecast, weather, size, isActive, offer}: ForecastViewProps): ReactElement {
-  const scene = useLatestScene(city.place.id);
-  const skyTheme = getSkyTheme(forecast.phrase);
-  const overlay = scene?.inks.weather.color ?? skyTheme.topOverlay;
+  const art = useWeatherArt(city, forecast);
+  const {overlay} = art;
   useStaleWeatherAnnouncement(weather, forecast.fetchedAt, isActive);
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
-  const sheetTop = getSheetTop(size, scene?.crops);
+  const sheetTop = getSheetTop(size, art.crops);
   const visibleSheetHeight = size.height - sheetTop;
   const expandedOffset = sheetTop - headerHeight;
-
-  const [townFrame, setTownFrame] = useState<TownFrame>({top: 0, height: 0});
-  const handleTownLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => setTownFrame({top: headerHeight + layout.y, height: layout.height}), [headerHeight]);
 
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<Animated.ScrollView>(null);
@@ -84,7 +75,7 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
   return (
     <PageScreen isActive={isActive} overlay={overlay}>
       <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
-        {scene ? <SceneBackdrop scene={scene} /> : <TownBackdrop phrase={forecast.phrase} size={{width: size.width, height: sheetTop + RADII.sheet}} townFrame={townFrame} />}
+        <WeatherBackdrop art={art} sheetTop={sheetTop} isActive={isActive} />
       </Animated.View>
       <Animated.View style={[{position: 'absolute', width: '100%', height: 2 * headerHeight}, headerScrimStyle]}>
         <Scrim overlay={{color: overlay, scrimOpacity: HEADER_SCRIM.opacity}} holdEnd={0.45} fadeEnd={1} />
@@ -105,14 +96,7 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
           <PageSwipeArea>
             <Box minHeight={expandedOffset} gap={8}>
               <CurrentConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset} />
-              <Box flex={1} onLayout={handleTownLayout} />
-              {scene ? (
-                <Box paddingBottom={getTimeChipOffset(size, sheetTop, scene.crops.name)}>
-                  <SceneTimeChip scene={scene} />
-                </Box>
-              ) : (
-                <ScenePrompt cityName={city.place.name} overlay={skyTheme.bottomOverlay} isCompact={size.height < MIN_FULL_PROMPT_SCREEN_HEIGHT} scrollOffset={scrollOffset} />
-              )}
+              <WeatherArtControls art={art} size={size} scrollOffset={scrollOffset} />
             </Box>
           </PageSwipeArea>
           <ForecastSheet

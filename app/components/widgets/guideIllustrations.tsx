@@ -7,7 +7,7 @@ import {STYLE_SAMPLES} from '@veduta/app/assets/samples';
 import {AppIcon} from '@veduta/app/components/content';
 import {Box, Icon, type IconName, Row} from '@veduta/app/components/core';
 import {CaptionText, type StyledTextProps} from '@veduta/app/components/text';
-import {SCHEME_COLORS, ColorSchemeContext, GRADIENTS, ICON_SIZES, RADII, SHADOWS} from '@veduta/app/theme';
+import {ColorSchemeContext, GRADIENTS, ICON_SIZES, RADII, SCHEME_COLORS, SHADOWS} from '@veduta/app/theme';
 
 const FRAME_SIZE = {width: 148, height: 132};
 const ICON_TILTS_DEGREES = [-5, 4, -3, 5];
@@ -118,7 +118,7 @@ export function SearchIllustration(): ReactElement {
 function SampleWidget(): ReactElement {
   return (
     <Box radius="card" style={{alignSelf: 'center', boxShadow: SHADOWS.card}}>
-      <Image source={STYLE_SAMPLES.landmark.day.miniature} alt="" style={{width: 76, height: 76, borderRadius: RADII.card}} />
+      <Image source={STYLE_SAMPLES.miniature} alt="" style={{width: 76, height: 76, borderRadius: RADII.card}} />
     </Box>
   );
 }

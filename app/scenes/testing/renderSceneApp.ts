@@ -1,19 +1,21 @@
 import {fireEventAsync, screen, within} from '@testing-library/react-native';
 
+import {PARIS_CHOICES} from '@veduta/app/creation/testing/sceneChoices';
 import {loadSceneRuntime} from '@veduta/app/scenes/testing/sceneRuntime';
 import {renderApp} from '@veduta/app/testing/renderApp';
 import {TEST_NOW} from '@veduta/app/testing/testServices';
 import {addTestCity, setWeatherHandlers} from '@veduta/app/weather/testing/cities';
+import {NO_SUBSCRIPTION} from '@veduta/domain/subscription';
 import {PARIS} from '@veduta/domain/testing/buildScene';
 import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
-import {NO_SUBSCRIPTION} from '@veduta/domain/subscription';
 
 /** Renders the app for a user in Paris, on `tab` or on the `route` above it. */
-export async function renderSceneApp({tab = 'Gallery', route = null, scenes = [], packCredits = 20, weatherFetchedAt = TEST_NOW, placeDetails = {}} = {}) {
+export async function renderSceneApp({tab = 'Gallery', route = null, scenes = [], packCredits = 20, weatherFetchedAt = TEST_NOW, placeDetails = {}, ownChoices = {}} = {}) {
   const fixture = await loadSceneRuntime(scenes);
   const credits = {purchaseUserId: crypto.randomUUID(), balance: {subscription: 0, pack: packCredits}, subscription: NO_SUBSCRIPTION, pendingProOffer: false};
   setWeatherHandlers(fixture.network, buildSnapshot({fetchedAt: weatherFetchedAt.toISOString()}));
   fixture.network.setHandler('GET /places/at', () => ({place: PARIS, neighborhood: null, landmarks: ['Eiffel Tower'], nearbyCity: null, ...placeDetails}));
+  fixture.network.setHandler('GET /places/scene-choices', ({query}) => (query.useNearbyCity ? PARIS_CHOICES : {...PARIS_CHOICES, ...ownChoices}));
   fixture.network.setHandler('GET /credits', () => credits);
   await addTestCity(fixture.runtime);
   await renderApp(fixture.runtime, [{name: 'Tabs', params: {screen: tab}}, ...(route ? [route] : [])]);

@@ -1,0 +1,3 @@
+export function waitForTimeout(timeoutMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, timeoutMs));
+}
