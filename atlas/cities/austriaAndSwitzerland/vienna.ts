@@ -36,6 +36,14 @@ export const vienna: CityDefinition = {
       lon: 16.396,
       name: {en: 'Giant Ferris Wheel', es: 'Noria de Viena', fr: 'Grande roue de Vienne', de: 'Wiener Riesenrad', it: 'Ruota panoramica di Vienna', pt: 'Roda-gigante de Viena'},
     },
+    karlskirche: {lat: 48.198, lon: 16.372, name: {en: 'Karlskirche', es: 'Iglesia de San Carlos Borromeo', fr: 'Église Saint-Charles', it: 'Chiesa di San Carlo'}},
+    cityHall: {
+      lat: 48.211,
+      lon: 16.357,
+      name: {en: 'Vienna City Hall', de: 'Wiener Rathaus', es: 'Ayuntamiento de Viena', fr: 'Hôtel de ville de Vienne', it: 'Municipio di Vienna', pt: 'Prefeitura de Viena'},
+    },
+    hofburg: {lat: 48.208, lon: 16.366, name: {en: 'Hofburg'}},
+    danubeTower: {lat: 48.24, lon: 16.41, name: {en: 'Danube Tower', de: 'Donauturm', it: 'Donauturm', es: 'Torre del Danubio', fr: 'Tour du Danube', pt: 'Torre do Danúbio'}},
   },
   neighborhoods: [
     {name: 'Innere Stadt', lat: 48.209, lon: 16.37, character: 'oldTown'},

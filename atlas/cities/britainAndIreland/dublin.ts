@@ -10,6 +10,10 @@ export const dublin: CityDefinition = {
     hapennyBridge: {lat: 53.346, lon: -6.263, name: {en: 'Ha’penny Bridge', es: 'Puente del Medio Penique'}},
     spire: {lat: 53.35, lon: -6.26, name: {en: 'The Spire'}},
     customHouse: {lat: 53.349, lon: -6.253, name: {en: 'Custom House'}},
+    trinityCollege: {lat: 53.344, lon: -6.257, name: {en: 'Trinity College'}},
+    christChurchCathedral: {lat: 53.343, lon: -6.271, name: {en: 'Christ Church Cathedral'}},
+    poolbegChimneys: {lat: 53.34, lon: -6.19, name: {en: 'Poolbeg Chimneys'}},
+    conventionCenter: {lat: 53.348, lon: -6.24, name: {en: 'Convention Centre Dublin'}},
   },
   neighborhoods: [
     {name: 'Temple Bar', lat: 53.345, lon: -6.264, character: 'nightlife'},

@@ -10,6 +10,12 @@ export const paris: CityDefinition = {
     eiffelTower: {lat: 48.858, lon: 2.294, name: {en: 'Eiffel Tower', es: 'Torre Eiffel', fr: 'Tour Eiffel', de: 'Eiffelturm', it: 'Torre Eiffel', pt: 'Torre Eiffel'}},
     notreDame: {lat: 48.853, lon: 2.35, name: {en: 'Notre-Dame'}},
     arcDeTriomphe: {lat: 48.874, lon: 2.295, name: {en: 'Arc de Triomphe', es: 'Arco de Triunfo', de: 'Triumphbogen', it: 'Arco di Trionfo', pt: 'Arco do Triunfo'}},
+    sacreCoeur: {lat: 48.887, lon: 2.343, name: {en: 'Sacré-Cœur', es: 'Basílica del Sagrado Corazón', it: 'Basilica del Sacro Cuore'}},
+    louvre: {lat: 48.861, lon: 2.336, name: {en: 'Louvre'}},
+    invalides: {lat: 48.855, lon: 2.313, name: {en: 'Les Invalides', es: 'Los Inválidos', de: 'Invalidendom'}},
+    moulinRouge: {lat: 48.884, lon: 2.332, name: {en: 'Moulin Rouge'}},
+    pantheon: {lat: 48.846, lon: 2.346, name: {en: 'Panthéon', es: 'Panteón', it: 'Pantheon', pt: 'Panteão'}},
+    palaisGarnier: {lat: 48.872, lon: 2.332, name: {en: 'Palais Garnier', es: 'Ópera Garnier', pt: 'Ópera Garnier', de: 'Opéra Garnier', it: 'Opéra Garnier'}},
   },
   neighborhoods: [
     {name: 'Le Marais', lat: 48.859, lon: 2.36, character: 'oldTown'},

@@ -18,6 +18,34 @@ export const berlin: CityDefinition = {
       name: {en: 'TV Tower', es: 'Torre de la Televisión', fr: 'Tour de la Télévision', de: 'Fernsehturm', it: 'Torre della televisione', pt: 'Torre de TV'},
     },
     reichstag: {lat: 52.519, lon: 13.376, name: {en: 'Reichstag'}},
+    cathedral: {
+      lat: 52.519,
+      lon: 13.401,
+      name: {en: 'Berlin Cathedral', de: 'Berliner Dom', es: 'Catedral de Berlín', fr: 'Cathédrale de Berlin', it: 'Duomo di Berlino', pt: 'Catedral de Berlim'},
+    },
+    victoryColumn: {
+      lat: 52.515,
+      lon: 13.35,
+      name: {en: 'Victory Column', de: 'Siegessäule', es: 'Columna de la Victoria', fr: 'Colonne de la Victoire', it: 'Colonna della Vittoria', pt: 'Coluna da Vitória'},
+    },
+    oberbaumBridge: {lat: 52.502, lon: 13.446, name: {en: 'Oberbaum Bridge', de: 'Oberbaumbrücke', es: 'Puente de Oberbaum', pt: 'Ponte Oberbaum'}},
+    memorialChurch: {
+      lat: 52.505,
+      lon: 13.335,
+      name: {en: 'Kaiser Wilhelm Memorial Church', de: 'Gedächtniskirche', es: 'Iglesia Memorial Kaiser Wilhelm', fr: 'Église du Souvenir'},
+    },
+    charlottenburgPalace: {
+      lat: 52.521,
+      lon: 13.296,
+      name: {
+        en: 'Charlottenburg Palace',
+        de: 'Schloss Charlottenburg',
+        es: 'Palacio de Charlottenburg',
+        fr: 'Château de Charlottenbourg',
+        it: 'Castello di Charlottenburg',
+        pt: 'Palácio de Charlottenburg',
+      },
+    },
   },
   neighborhoods: [
     {name: 'Mitte', lat: 52.52, lon: 13.405, character: 'oldTown'},

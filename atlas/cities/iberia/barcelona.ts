@@ -11,6 +11,15 @@ export const barcelona: CityDefinition = {
     sagradaFamilia: {lat: 41.404, lon: 2.174, name: {en: 'Sagrada Família', es: 'Sagrada Familia'}},
     parkGuell: {lat: 41.414, lon: 2.153, name: {en: 'Park Güell', es: 'Parque Güell', fr: 'Parc Güell', it: 'Parco Güell', pt: 'Parque Güell'}},
     casaBatllo: {lat: 41.392, lon: 2.165, name: {en: 'Casa Batlló'}},
+    casaMila: {lat: 41.395, lon: 2.162, name: {en: 'Casa Milà'}},
+    torreGlories: {lat: 41.403, lon: 2.189, name: {en: 'Torre Glòries'}},
+    palauNacional: {lat: 41.368, lon: 2.153, name: {en: 'Palau Nacional', es: 'Palacio Nacional', fr: 'Palais national'}},
+    arcDeTriomf: {lat: 41.391, lon: 2.181, name: {en: 'Arc de Triomf', es: 'Arco de Triunfo'}},
+    columbusMonument: {
+      lat: 41.376,
+      lon: 2.178,
+      name: {en: 'Columbus Monument', es: 'Monumento a Colón', fr: 'Colonne Christophe-Colomb', de: 'Kolumbus-Denkmal', it: 'Monumento a Colombo', pt: 'Monumento a Colombo'},
+    },
   },
   neighborhoods: [
     {name: 'Barri Gòtic', lat: 41.382, lon: 2.177, character: 'oldTown'},

@@ -18,6 +18,18 @@ export const madrid: CityDefinition = {
       lon: -3.697,
       name: {en: 'Metropolis Building', es: 'Edificio Metrópolis', fr: 'Immeuble Metrópolis', de: 'Metrópolis-Haus', it: 'Edificio Metrópolis', pt: 'Edifício Metrópolis'},
     },
+    royalPalace: {
+      lat: 40.418,
+      lon: -3.714,
+      name: {en: 'Royal Palace of Madrid', es: 'Palacio Real', fr: 'Palais royal', de: 'Königspalast', it: 'Palazzo Reale', pt: 'Palácio Real'},
+    },
+    plazaMayor: {lat: 40.415, lon: -3.707, name: {en: 'Plaza Mayor'}},
+    gateOfEurope: {
+      lat: 40.467,
+      lon: -3.689,
+      name: {en: 'Gate of Europe', es: 'Puerta de Europa', de: 'Puerta de Europa', it: 'Puerta de Europa', fr: 'Porte de l’Europe', pt: 'Porta da Europa'},
+    },
+    lasVentas: {lat: 40.432, lon: -3.663, name: {en: 'Las Ventas'}},
   },
   neighborhoods: [
     {name: 'Sol', lat: 40.417, lon: -3.703, character: 'oldTown'},

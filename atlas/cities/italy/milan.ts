@@ -22,6 +22,10 @@ export const milan: CityDefinition = {
       lon: 9.179,
       name: {en: 'Sforza Castle', es: 'Castillo Sforzesco', fr: 'Château des Sforza', de: 'Castello Sforzesco', it: 'Castello Sforzesco', pt: 'Castelo Sforzesco'},
     },
+    boscoVerticale: {lat: 45.486, lon: 9.19, name: {en: 'Bosco Verticale'}},
+    arcoDellaPace: {lat: 45.476, lon: 9.172, name: {en: 'Arco della Pace'}},
+    sanSiro: {lat: 45.478, lon: 9.124, name: {en: 'San Siro'}},
+    unicreditTower: {lat: 45.484, lon: 9.19, name: {en: 'UniCredit Tower', it: 'Torre UniCredit', es: 'Torre UniCredit', pt: 'Torre UniCredit', fr: 'Tour UniCredit'}},
   },
   neighborhoods: [
     {name: 'Duomo', lat: 45.464, lon: 9.19, character: 'oldTown'},

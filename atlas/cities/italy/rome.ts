@@ -18,6 +18,37 @@ export const rome: CityDefinition = {
       lon: 12.483,
       name: {en: 'Trevi Fountain', es: 'Fontana de Trevi', fr: 'Fontaine de Trevi', de: 'Trevi-Brunnen', it: 'Fontana di Trevi', pt: 'Fontana di Trevi'},
     },
+    pantheon: {lat: 41.899, lon: 12.477, name: {en: 'Pantheon', es: 'Panteón', fr: 'Panthéon', pt: 'Panteão'}},
+    castelSantAngelo: {
+      lat: 41.903,
+      lon: 12.466,
+      name: {en: 'Castel Sant’Angelo', es: 'Castillo de Sant’Angelo', fr: 'Château Saint-Ange', de: 'Engelsburg', pt: 'Castelo de Santo Ângelo'},
+    },
+    vittoriano: {
+      lat: 41.895,
+      lon: 12.483,
+      name: {
+        en: 'Victor Emmanuel II Monument',
+        it: 'Altare della Patria',
+        es: 'Monumento a Víctor Manuel II',
+        fr: 'Monument à Victor-Emmanuel II',
+        de: 'Vittoriano',
+        pt: 'Monumento a Vítor Emanuel II',
+      },
+    },
+    spanishSteps: {
+      lat: 41.906,
+      lon: 12.483,
+      name: {
+        en: 'Spanish Steps',
+        it: 'Scalinata di Trinità dei Monti',
+        es: 'Escalinata de la Plaza de España',
+        fr: 'Escalier de la Trinité-des-Monts',
+        de: 'Spanische Treppe',
+        pt: 'Escadaria da Praça da Espanha',
+      },
+    },
+    palazzoDellaCivilta: {lat: 41.837, lon: 12.465, name: {en: 'Palazzo della Civiltà Italiana'}},
   },
   neighborhoods: [
     {name: 'Centro Storico', lat: 41.899, lon: 12.477, character: 'oldTown'},

@@ -31,6 +31,13 @@ export const venice: CityDefinition = {
         pt: 'Campanário e Palácio Ducal',
       },
     },
+    santaMariaDellaSalute: {lat: 45.431, lon: 12.335, name: {en: 'Santa Maria della Salute'}},
+    sanGiorgioMaggiore: {lat: 45.429, lon: 12.343, name: {en: 'San Giorgio Maggiore'}},
+    bridgeOfSighs: {
+      lat: 45.434,
+      lon: 12.341,
+      name: {en: 'Bridge of Sighs', it: 'Ponte dei Sospiri', es: 'Puente de los Suspiros', fr: 'Pont des Soupirs', de: 'Seufzerbrücke', pt: 'Ponte dos Suspiros'},
+    },
   },
   neighborhoods: [
     {name: 'San Marco', lat: 45.434, lon: 12.337, character: 'oldTown'},

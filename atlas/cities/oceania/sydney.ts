@@ -14,6 +14,18 @@ export const sydney: CityDefinition = {
     },
     harbourBridge: {lat: -33.852, lon: 151.211, name: {en: 'Sydney Harbour Bridge', es: 'Puente de la bahía de Sídney', pt: 'Ponte da Baía de Sydney'}},
     sydneyTower: {lat: -33.871, lon: 151.209, name: {en: 'Sydney Tower', es: 'Torre de Sídney', fr: 'Tour de Sydney', pt: 'Torre de Sydney'}},
+    queenVictoriaBuilding: {lat: -33.872, lon: 151.207, name: {en: 'Queen Victoria Building'}},
+    lunaPark: {lat: -33.848, lon: 151.21, name: {en: 'Luna Park'}},
+    stMarysCathedral: {
+      lat: -33.871,
+      lon: 151.213,
+      name: {en: 'St Mary’s Cathedral', es: 'Catedral de Santa María', fr: 'Cathédrale Sainte-Marie', it: 'Cattedrale di Santa Maria', pt: 'Catedral de Santa Maria'},
+    },
+    townHall: {
+      lat: -33.873,
+      lon: 151.206,
+      name: {en: 'Sydney Town Hall', es: 'Ayuntamiento de Sídney', fr: 'Hôtel de ville de Sydney', de: 'Rathaus von Sydney', it: 'Municipio di Sydney', pt: 'Prefeitura de Sydney'},
+    },
   },
   neighborhoods: [
     {name: 'Sydney CBD', lat: -33.869, lon: 151.209, character: 'towers'},
