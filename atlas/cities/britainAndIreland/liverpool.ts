@@ -7,6 +7,17 @@ export const liverpool: CityDefinition = {
   streetLife: ['doubleDeckerBus', 'ferry'],
   landmarks: {
     royalLiverBuilding: {lat: 53.406, lon: -2.996, name: {en: 'Royal Liver Building'}},
+    metropolitanCathedral: {
+      lat: 53.405,
+      lon: -2.969,
+      name: {
+        en: 'Liverpool Metropolitan Cathedral',
+        es: 'Catedral Metropolitana de Liverpool',
+        pt: 'Catedral Metropolitana de Liverpool',
+        fr: 'Cathédrale métropolitaine de Liverpool',
+        it: 'Cattedrale metropolitana di Liverpool',
+      },
+    },
   },
   neighborhoods: [
     {name: 'Pier Head', lat: 53.405, lon: -2.996, character: 'waterfront'},

@@ -8,6 +8,7 @@ export const oxford: CityDefinition = {
   streetLife: ['bicycle', 'doubleDeckerBus'],
   landmarks: {
     radcliffeCamera: {lat: 51.753, lon: -1.254, name: {en: 'Radcliffe Camera', es: 'Cámara Radcliffe'}},
+    tomTower: {lat: 51.75, lon: -1.257, name: {en: 'Tom Tower'}},
   },
   neighborhoods: [
     {name: 'City Centre', lat: 51.753, lon: -1.256, character: 'oldTown'},
