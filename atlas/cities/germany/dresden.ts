@@ -7,6 +7,8 @@ export const dresden: CityDefinition = {
   streetLife: ['yellowTram', 'paddleSteamer'],
   landmarks: {
     frauenkirche: {lat: 51.052, lon: 13.742, name: {en: 'Frauenkirche'}},
+    zwinger: {lat: 51.053, lon: 13.734, name: {en: 'Zwinger'}},
+    semperoper: {lat: 51.054, lon: 13.735, name: {en: 'Semperoper', es: 'Ópera Semper', pt: 'Ópera Semper'}},
   },
   neighborhoods: [
     {name: 'Altstadt', lat: 51.051, lon: 13.738, character: 'oldTown'},

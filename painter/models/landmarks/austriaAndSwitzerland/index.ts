@@ -1,3 +1,15 @@
+export * as basel from '@veduta/painter/models/landmarks/austriaAndSwitzerland/basel';
+export * as bern from '@veduta/painter/models/landmarks/austriaAndSwitzerland/bern';
+export * as geneva from '@veduta/painter/models/landmarks/austriaAndSwitzerland/geneva';
+export * as graz from '@veduta/painter/models/landmarks/austriaAndSwitzerland/graz';
+export * as hallstatt from '@veduta/painter/models/landmarks/austriaAndSwitzerland/hallstatt';
+export * as innsbruck from '@veduta/painter/models/landmarks/austriaAndSwitzerland/innsbruck';
+export * as lausanne from '@veduta/painter/models/landmarks/austriaAndSwitzerland/lausanne';
+export * as linz from '@veduta/painter/models/landmarks/austriaAndSwitzerland/linz';
+export * as lucerne from '@veduta/painter/models/landmarks/austriaAndSwitzerland/lucerne';
+export * as melk from '@veduta/painter/models/landmarks/austriaAndSwitzerland/melk';
+export * as montreux from '@veduta/painter/models/landmarks/austriaAndSwitzerland/montreux';
+export * as salzburg from '@veduta/painter/models/landmarks/austriaAndSwitzerland/salzburg';
 export * as vienna from '@veduta/painter/models/landmarks/austriaAndSwitzerland/vienna';
 export * as zermatt from '@veduta/painter/models/landmarks/austriaAndSwitzerland/zermatt';
 export * as zurich from '@veduta/painter/models/landmarks/austriaAndSwitzerland/zurich';

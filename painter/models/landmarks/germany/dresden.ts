@@ -1,4 +1,4 @@
-import {createBuilding} from '@veduta/painter/models/archetypes';
+import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const frauenkirche = createBuilding({
   isSacred: true,
@@ -16,4 +16,46 @@ export const frauenkirche = createBuilding({
       {size: 3.4, height: 4.6, facade: 'belfry', bays: 1, corners: 'urns', roof: {type: 'bellDome', height: 4.6}, finial: 'spike'},
     ],
   },
+});
+
+export const zwinger = createBuilding({
+  apron: 'garden',
+  palette: {wall: 0xd8c498, roof: 0x70b49c},
+  volumes: {
+    gallery: [
+      {z: 8, size: [38, 4], height: 2, pattern: 'rusticated'},
+      {height: 4.6, facade: 'arches', parapet: 'urns', roof: {type: 'hip', height: 1}},
+    ],
+    crownGate: [
+      {z: 8, size: 7.4, height: 7.4, facade: 'pairedColumns', bays: 1},
+      {size: 6.6, height: 6, facade: 'arcade', bays: 1, corners: 'statues'},
+      {size: 5, sides: 8, height: 1, roof: {type: 'onionDome', height: 6.6, size: 6, color: 0x485868, ribs: 'gold'}},
+      {profile: listPoints([0.8, 0], [1.5, 1.4], [0.3, 2.4]), color: 'gold', finial: 'cross'},
+    ],
+    pavilions: [{x: 15, z: -3, repeat: 'x', size: [8, 14], height: 9, facade: 'arches', rows: 2, parapet: 'statues', roof: {type: 'mansard', height: 3.6}}],
+    moat: [{z: 14, size: [38, 4], height: 0.4, facade: 'basin'}],
+  },
+  features: [{type: 'portal', on: 'crownGate', size: [3.4, 6], z: 0.3}],
+});
+
+export const semperoper = createBuilding({
+  palette: {wall: 0xd0bc98, roof: 0x7ca498},
+  volumes: {
+    foyer: [
+      {z: 2, size: [30, 20], plan: 'round', height: 5, facade: 'loggia', pattern: 'rusticated'},
+      {height: 5.6, facade: 'pilasters'},
+      {size: [23, 14], height: 4, facade: 'niches', rows: 1, roof: {type: 'pyramid', height: 2}},
+    ],
+    wings: [{z: -4, size: [34, 10], height: 10.8, facade: 'pedimented', parapet: 'balustrade'}],
+    flyTower: [{z: -8, size: [17, 12], height: 19, facade: 'blindArches', rows: 3, roof: {type: 'pediment', height: 3.6, ridge: 'z'}}],
+    exedra: [
+      {z: 11.6, size: [8, 4], height: 13, corners: 'statues'},
+      {size: [5, 3.4], height: 1.6},
+      {statue: 'quadriga', height: 4.6},
+    ],
+  },
+  features: [
+    {type: 'portal', on: 'exedra', size: [4.4, 6], y: [0, 6.4]},
+    {type: 'column', on: 'exedra', size: [0.7, 6], x: [-3.2, 3.2], y: [0, 6.4]},
+  ],
 });
