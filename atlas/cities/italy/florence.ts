@@ -12,6 +12,7 @@ export const florence: CityDefinition = {
       name: {en: 'Florence Cathedral', es: 'Catedral de Florencia', fr: 'Cathédrale de Florence', de: 'Dom von Florenz', it: 'Duomo di Firenze', pt: 'Catedral de Florença'},
     },
     ponteVecchio: {lat: 43.768, lon: 11.253, name: {en: 'Ponte Vecchio'}},
+    palazzoVecchio: {lat: 43.769, lon: 11.256, name: {en: 'Palazzo Vecchio'}},
   },
   neighborhoods: [
     {name: 'Centro Storico', lat: 43.772, lon: 11.255, character: 'oldTown'},

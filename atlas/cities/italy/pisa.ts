@@ -16,6 +16,11 @@ export const pisa: CityDefinition = {
       lon: 10.396,
       name: {en: 'Pisa Cathedral', es: 'Catedral de Pisa', pt: 'Catedral de Pisa', fr: 'Cathédrale de Pise', de: 'Dom zu Pisa', it: 'Duomo di Pisa'},
     },
+    baptistery: {
+      lat: 43.723,
+      lon: 10.394,
+      name: {en: 'Pisa Baptistery', it: 'Battistero di Pisa', es: 'Baptisterio de Pisa', fr: 'Baptistère de Pise', de: 'Baptisterium von Pisa', pt: 'Batistério de Pisa'},
+    },
   },
   neighborhoods: [
     {name: 'Santa Maria', lat: 43.72, lon: 10.397, character: 'oldTown'},

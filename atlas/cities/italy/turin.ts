@@ -7,6 +7,11 @@ export const turin: CityDefinition = {
   streetLife: ['yellowTram', 'scooter'],
   landmarks: {
     moleAntonelliana: {lat: 45.069, lon: 7.693, name: {en: 'Mole Antonelliana'}},
+    superga: {
+      lat: 45.081,
+      lon: 7.768,
+      name: {en: 'Basilica of Superga', it: 'Basilica di Superga', es: 'Basílica de Superga', pt: 'Basílica de Superga', fr: 'Basilique de Superga', de: 'Basilika Superga'},
+    },
   },
   neighborhoods: [
     {name: 'Centro', lat: 45.07, lon: 7.685, character: 'oldTown'},

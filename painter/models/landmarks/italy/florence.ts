@@ -38,3 +38,30 @@ export const ponteVecchio = createBridge({
     {at: [-0.3, 0.18, 0.42], volume: [{y: 0.4, z: 4.8, repeat: 'z', size: [3.6, 2], height: 3, color: 0xf2d890, facade: 'shuttered', roof: {type: 'hip', height: 0.9}}]},
   ],
 });
+
+export const palazzoVecchio = createBuilding({
+  palette: {wall: 0xc09c70, roof: 0x789888},
+  volumes: {
+    palace: [
+      {size: [19, 16], height: 5, pattern: 'ashlar'},
+      {height: 10, pattern: 'ashlar', facade: 'pairedArches', rows: 2},
+      {height: 1.8, taper: 1.1, facade: 'blindArches', bays: 12},
+      {height: 3, facade: 'belfry', bays: 10, parapet: 'battlements'},
+    ],
+    tower: [
+      {x: 2.6, y: 19, z: 6.4, size: 4.2, height: 13, pattern: 'ashlar'},
+      {height: 2, taper: 1.4, facade: 'blindArches'},
+      {height: 2.6, facade: 'belfry', bays: 3, parapet: 'battlements'},
+      {size: 3.4, height: 5, facade: 'arcade', bays: 1},
+      {size: 4, height: 1, parapet: 'battlements', roof: {type: 'pyramid', height: 3, size: 3}, finial: 'spike'},
+    ],
+    david: [
+      {x: -1, z: 10.4, size: 1.6, height: 2, color: 'white'},
+      {statue: 'figure', height: 4, isRobed: false, leftArm: 'bent', color: 'white'},
+    ],
+  },
+  features: [
+    {type: 'clock', on: 'tower', size: 3.2, y: 3.6},
+    {type: 'portal', on: 'palace', size: [2.6, 4.4], x: 2.6},
+  ],
+});

@@ -34,3 +34,19 @@ export const cathedral = createBuilding({
   },
   features: [{type: 'portal', on: 'westFront', size: [2, 4], x: [-4.2, 0, 4.2]}],
 });
+
+export const baptistery = createBuilding({
+  isSacred: true,
+  apron: 'garden',
+  palette: {wall: 0xeee6d4, roof: 0xc8744c},
+  volumes: {
+    rotunda: [
+      {size: 19, sides: 20, height: 7.4, facade: 'blindArches'},
+      {height: 3.6, facade: 'loggia', bays: 40, parapet: 'gables'},
+      {size: 17.6, height: 5.4, facade: 'arches', parapet: 'gables', roof: {type: 'dome', height: 7.4, ribs: 'trim'}},
+      {size: 5, sides: 12, height: 3, taper: 0.55, color: 'roof', roof: {type: 'dome', height: 1.4, color: 'wall'}},
+      {statue: 'figure', height: 2.6},
+    ],
+  },
+  features: [{type: 'portal', on: 'rotunda', size: [2.4, 5]}],
+});

@@ -1,0 +1,33 @@
+import {createBuilding} from '@veduta/painter/models/archetypes';
+
+export const papalPalace = createBuilding({
+  isSacred: true,
+  palette: {wall: 0xe0cca4, roof: 0xc08460, arch: 'pointed'},
+  volumes: {
+    newPalace: [{x: 7, size: [22, 18], thickness: 5, height: 12, facade: 'blindArches', bays: 6, pattern: 'ashlar', parapet: 'battlements'}],
+    oldPalace: [{x: -8, z: -3, size: [10, 12], height: 11, facade: 'blindArches', bays: 3, parapet: 'battlements'}],
+    towers: [{x: -12, z: 1, row: {count: 2, step: [24, 0, -8]}, size: 6, height: 20, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'}],
+    turrets: [{x: 3.4, y: 6, z: 9.4, row: {count: 2, step: [5, 0, 0]}, size: 1.9, sides: 8, height: 8, roof: {type: 'spire', height: 5.6, color: 'wall'}}],
+    cathedral: [
+      {x: -19, z: 2, size: 5.4, height: 18, facade: 'belfry', rows: 3, bays: 2},
+      {size: 3, sides: 8, height: 2.6},
+      {statue: 'figure', height: 6, color: 'gold'},
+    ],
+  },
+  features: [{type: 'portal', on: 'newPalace', size: [3, 5], x: -1.1}],
+});
+
+export const saintBenezetBridge = createBuilding({
+  site: 'waterfront',
+  palette: {wall: 0xdccca8, roof: 0xc0a888, arch: 'segmental'},
+  volumes: {
+    river: [{x: 3, size: [38, 13], plan: 'rounded', height: 0.3, color: 'water', hasCornice: false}],
+    arches: [{size: [34, 3.8], height: 6.4, facade: 'viaduct', bays: 4, opening: [0.78, 0.8], parapet: 'balustrade'}],
+    cutwaters: [{x: -8.5, row: {count: 4, step: [8.4, 0, 0]}, size: [2, 8], sides: 6, height: 3}],
+    chapel: [
+      {z: 3.4, size: 4.2, height: 9.6, facade: 'slits', pattern: 'ashlar', roof: {type: 'gable', height: 1.6}},
+      {y: -0.6, size: [2, 0.6], height: 2.6, facade: 'viaduct', bays: 1, roof: {type: 'gable', height: 0.8, ridge: 'z'}},
+    ],
+    gatehouse: [{x: -19, size: [5.6, 7], height: 14, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'}],
+  },
+});

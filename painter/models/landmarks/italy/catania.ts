@@ -1,0 +1,33 @@
+import {createBuilding, createMountain, listPoints} from '@veduta/painter/models/archetypes';
+
+export const cathedral = createBuilding({
+  isSacred: true,
+  palette: {wall: 0xa0a4a8, trim: 0xf4f0e4, roof: 0x989c9c},
+  volumes: {
+    nave: [{size: [17, 22], height: 8, facade: 'pilasters', parapet: 'balustrade', roof: {type: 'hip', height: 4, color: 0xb88060}}],
+    front: [
+      {against: 'nave', size: [18, 2.4], height: 8.4, facade: 'pairedColumns', bays: 3, corners: 'statues'},
+      {size: [10, 2.4], height: 6, facade: 'pairedColumns', bays: 3, corners: 'statues'},
+      {size: [6, 2.2], height: 3.6, facade: 'niches', roof: {type: 'pediment', height: 2, ridge: 'z'}, finial: 'cross'},
+    ],
+    dome: [{y: 9, z: -6, size: 9, sides: 8, height: 9, facade: 'pairedColumns', roof: {type: 'dome', height: 6, ribs: 'trim'}, finial: 'lantern'}],
+    elephant: [
+      {x: -7, z: 22, scale: 1.35, size: 6.6, sides: 8, height: 0.8, facade: 'basin'},
+      {size: [3.6, 2.4], sides: 4, height: 2.6, color: 'trim'},
+      {size: [2.8, 1.6], height: 1.4, color: 'dark', facade: 'viaduct', bays: 1, hasCornice: false},
+      {y: -0.4, path: listPoints([-1.7, 0.9, 0], [-0.8, 1, 0], [1, 1, 0], [2, 1.3, 0], [2.8, 0.8, 0], [3, -0.8, 0]), thickness: [1, 2.3, 2.3, 1.8, 0.7, 0.4], color: 'dark'},
+      {y: 0.6, part: 'obelisk', height: 5.4, color: 'trim'},
+    ],
+  },
+  features: [{type: 'portal', on: 'front', size: [3, 5.6], z: 0.3}],
+});
+
+export const etna = createMountain({
+  cover: 'forest',
+  treeLine: 10,
+  snowLine: 22,
+  rock: 0x706468,
+  palette: {wall: 0x706468, material: 'concrete'},
+  masses: [{profile: listPoints([0, 30], [4, 33], [11, 26], [24, 13], [43, 0])}, {x: 22, z: 5, profile: listPoints([0, 14], [2, 16], [12, 0])}],
+  volumes: {vent: [{y: 29, size: 4, sides: 8, height: 3, taper: 0.6, finial: 'smoke'}]},
+});
