@@ -19,12 +19,12 @@ import {addEventSquare, addPocketParks, fillPlots} from '@veduta/painter/compose
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
-import {composeSky} from '@veduta/painter/compose/sky/composeSky';
-import {addFlyers} from '@veduta/painter/compose/sky/flyers';
 import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
+import {composeTownSky} from '@veduta/painter/compose/sky/townSky';
 import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
 import {addStreetWorks} from '@veduta/painter/compose/streets/streetWorks';
 import {cutSideCanals} from '@veduta/painter/compose/terrain/sideCanals';
+import {zoomToLandmarks} from '@veduta/painter/compose/surroundings/zoomToLandmarks';
 import {createTopography} from '@veduta/painter/compose/terrain/topography';
 import {traceGround} from '@veduta/painter/compose/terrain/traceGround';
 import {addTerraceStairs, addTownWall} from '@veduta/painter/compose/terrain/walls';
@@ -33,13 +33,13 @@ import {hashSeed, type Random} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /** What every staging starts from. */
-export interface StagingInput extends Pick<Layout, 'camera' | 'wind'> {
+export interface StagingInput extends Pick<Layout, 'base' | 'camera' | 'wind'> {
   brief: Brief;
   town: Town;
   random: Random;
 }
 
-export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'>;
+export type StagedScene = Pick<Layout, 'ground' | 'objects' | 'movers' | 'sky'> & Partial<Pick<Layout, 'camera' | 'crops'>>;
 
 /** Fixes the landmarks first, then the land around them, then the streets between them. */
 function createLayoutBuilder({brief, town, camera, random}: StagingInput): LayoutBuilder {
@@ -88,10 +88,8 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addPedestrians(builder);
   addBoats(builder, isVisible);
 
-  const skyline = measureSkyline(builder, houses);
-  const {phrase} = input.brief;
-  const {lightAzimuth} = input.town.viewpoint;
-  const sky = {...composeSky(phrase, skyline, input.random, phrase.time === 'dawn' || (lightAzimuth ?? 0) > 0), lightAzimuth};
-  addFlyers(builder, sky, skyline);
-  return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky};
+  const {style, phrase} = input.brief;
+  const framing = input.base === 'landscape' ? zoomToLandmarks(input.camera, builder.site.placements, style) : undefined;
+  const sky = composeTownSky(builder, phrase, measureSkyline(builder, houses), framing?.camera.viewport);
+  return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky, ...framing};
 }

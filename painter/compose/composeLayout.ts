@@ -72,7 +72,7 @@ export function composeLayout(requestedBrief: Brief): Layout {
   // The wind blows across the picture, where flags and smoke show it best.
   const wind = {yaw: staging.camera.azimuth + random.pickItem([0, 180]), strength: WINDS[phrase.wind].strength};
   const clock = toWallClock(brief.localTime);
-  const input = {brief, town, camera: staging.camera, wind, random};
+  const input = {brief, town, base: staging.base, camera: staging.camera, wind, random};
   const scene = COMPOSERS[staging.staging](input);
   if (staging.base === 'island') scene.movers.push(...listIslets(input));
   const composition: Composition = {

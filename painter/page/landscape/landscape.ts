@@ -5,7 +5,7 @@ import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {getOuterHeight} from '@veduta/painter/models/ground/surroundings/outerTerrain';
 import {type RidgeType, type Surroundings, SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {getSine, interpolate, type Point2, type Range, rotatePlan, sampleRange, smoothStep} from '@veduta/painter/models/kit';
-import {VIEW} from '@veduta/painter/models/scene/camera';
+import {DEFAULT_VIEWPORT, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import type {ViewRect} from '@veduta/painter/page/gpu/layer';
@@ -65,7 +65,8 @@ export function getSurroundings({surroundings, base}: Layout): Surroundings {
 /** Returns the view y at which the land ends. */
 export function getHorizonHeight({camera, world}: Layout): number {
   if (world) return createViewProjection(camera).projectPoint([0, 0, -world.extent]).y;
-  return -SURROUNDINGS_EXTENT.horizon * getSine(camera.elevation);
+  const {y, zoom} = camera.viewport ?? DEFAULT_VIEWPORT;
+  return (-SURROUNDINGS_EXTENT.horizon * getSine(camera.elevation) - y) * zoom;
 }
 
 /** Returns the full width of the frame between two view heights. */
@@ -84,8 +85,9 @@ function listDryColumns(layout: Layout): number[] {
   const reach = VIEW.width / 2 + HEADLAND_LENGTH;
   const columns = sampleRange(2 * reach + 1, (_fraction, index) => index - reach);
   if (layout.camera.lens) return columns;
+  const viewport = layout.camera.viewport ?? DEFAULT_VIEWPORT;
   const horizon = rotatePlan(
-    columns.map((x): Point2 => [x, SURROUNDINGS_EXTENT.horizon]),
+    columns.map((x): Point2 => [x / viewport.zoom + viewport.x, SURROUNDINGS_EXTENT.horizon]),
     layout.camera.azimuth,
   );
   return columns.filter((_x, index) => getOuterHeight(layout.ground, getSurroundings(layout), horizon[index]) > WATER_LEVEL);

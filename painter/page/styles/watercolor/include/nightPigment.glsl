@@ -40,8 +40,8 @@ vec3 mixLamplight(Surface surface, vec3 local, float variation) {
 vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float variation) {
   vec3 moonlit = mixMoonlight(surface, local, shade, variation);
   float lampShare = getLampShare(surface, view);
-  // A lit mountain is too large to be gold, so its light only thins the blue.
-  if (surface.kind == KIND_BACKDROP) return moonlit * (0.92 - 0.36 * lampShare);
+  // A mountain is too large to be gold, so light only thins its blue, until it stands out from the sky.
+  if (surface.kind == KIND_BACKDROP) return moonlit * mix(0.42, 0.85, shade) * (1.0 - 0.3 * lampShare);
 
   // The blue thins out before the yellow begins, and rose bridges the two.
   vec3 blue = moonlit * smoothRamp(0.8, 0.0, lampShare);
