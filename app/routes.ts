@@ -17,9 +17,10 @@ export type RootParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  Cities: undefined;
   /** `time` and `metric` select the hour and the chart that the sheet opens with. */
   Day: {cityId: string; date: LocalDate; time?: OffsetTime; metric?: DayMetric};
+  /** The chosen city becomes the widget city, or without a `purpose` the selected one. */
+  Cities: {purpose: 'widgetCity'} | undefined;
   Alerts: {cityId: string};
   Alert: {cityId: string; alertId: string};
 
@@ -36,7 +37,8 @@ export type RootParams = {
   EnterRecoveryCode: undefined;
 
   NotificationOffer: undefined;
-  ReminderTime: undefined;
+  Notifications: undefined;
+  QuietHours: undefined;
   WidgetCity: undefined;
   WidgetGuide: undefined;
   DeleteData: undefined;

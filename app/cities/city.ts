@@ -17,13 +17,19 @@ export const citySchema = z.object({
   /**
    * Why the current location's neighborhood is unknown.
    * `coarse`: the fix is approximate. `expired`: a one-time permission has ended, and `coordinates` is the town's center.
+   * `lost`: the latest attempt to locate the user failed, so they may be elsewhere.
    */
-  fixLimitation: z.enum(['coarse', 'expired']).optional(),
+  fixLimitation: z.enum(['coarse', 'expired', 'lost']).optional(),
 });
 export type City = z.infer<typeof citySchema>;
 
 export function createSavedCity(place: Place, language: Language): City {
   return {id: place.id, place, language, coordinates: roundCoordinates(place), isCurrentLocation: false};
+}
+
+/** True for a current location that the app can no longer confirm. */
+export function isLastKnownLocation({fixLimitation}: City): boolean {
+  return fixLimitation === 'expired' || fixLimitation === 'lost';
 }
 
 export function hasUserPosition(city: City): boolean {

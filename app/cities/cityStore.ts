@@ -8,7 +8,7 @@ import {roundCoordinates} from '@veduta/domain/place';
 export const MAX_SAVED_CITIES = 20;
 
 const citiesStateSchema = z.object({
-  /** The current location first, then the saved cities in the order they were added. */
+  /** The current location first, then the saved cities in the user's order. */
   cities: z.array(citySchema),
   selectedCityId: z.string().nullable(),
 });
@@ -20,6 +20,8 @@ export interface CityStore extends ReadonlyStore<CitiesState> {
   saveCity(city: City): Promise<void>;
   selectCity(cityId: string): Promise<void>;
   removeCity(cityId: string): Promise<void>;
+  /** `newIndex` counts the saved cities only. */
+  moveSavedCity(cityId: string, newIndex: number): Promise<void>;
   /** Drops the user's position from the current location, which keeps its town and its id. */
   expireCurrentCity(): Promise<void>;
   /** Turns the current location into a saved city, which no longer holds the user's position. */
@@ -45,6 +47,13 @@ function upsertCity(cities: City[], newCity: City): City[] {
   return newCity.isCurrentLocation ? [newCity, ...cities] : [...cities, newCity];
 }
 
+function moveSavedCity(cities: City[], cityId: string, newIndex: number): City[] {
+  const currentCities = cities.filter(city => city.isCurrentLocation);
+  const movedCities = cities.filter(city => !city.isCurrentLocation && city.id === cityId);
+  const otherCities = cities.filter(city => !city.isCurrentLocation && city.id !== cityId);
+  return [...currentCities, ...otherCities.slice(0, newIndex), ...movedCities, ...otherCities.slice(newIndex)];
+}
+
 export async function openCityStore(storage: Storage): Promise<CityStore> {
   const store = await storage.openStore<CitiesState>({key: 'cities', version: 1, schema: citiesStateSchema, initialState: {cities: [], selectedCityId: null}});
 
@@ -53,6 +62,7 @@ export async function openCityStore(storage: Storage): Promise<CityStore> {
     saveCity: city => store.updateState(({cities}) => ({cities: upsertCity(cities, city)})),
     selectCity: cityId => store.updateState({selectedCityId: cityId}),
     removeCity: cityId => store.updateState(({cities}) => ({cities: cities.filter(city => city.id !== cityId)})),
+    moveSavedCity: (cityId, newIndex) => store.updateState(({cities}) => ({cities: moveSavedCity(cities, cityId, newIndex)})),
     async expireCurrentCity() {
       const currentCity = findCity(store.getState(), CURRENT_CITY_ID);
       if (!currentCity || currentCity.fixLimitation === 'expired') return;
@@ -62,7 +72,7 @@ export async function openCityStore(storage: Storage): Promise<CityStore> {
     async detachCurrentCity() {
       const currentCity = findCity(store.getState(), CURRENT_CITY_ID);
       if (!currentCity) return;
-      const savedCity = createSavedCity(currentCity.place, currentCity.language);
+      const savedCity = createSavedCity({...currentCity.place, isNear: undefined}, currentCity.language);
       await store.updateState(({cities, selectedCityId}) => ({
         // It stays first, which is the city that the widgets and the reminder fall back to.
         cities: [savedCity, ...cities.filter(city => !city.isCurrentLocation && city.id !== savedCity.id)],

@@ -1,4 +1,4 @@
-import {getCityParams} from '@veduta/app/cities/city';
+import {getCityParams, isLastKnownLocation} from '@veduta/app/cities/city';
 import {getSelectedCity} from '@veduta/app/cities/cityStore';
 import {getWidgetCity} from '@veduta/app/cities/widgetCity';
 import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
@@ -143,4 +143,35 @@ test("a fix that arrives after the user's data was deleted is not stored", async
   await runtime.currentLocation.requestCurrentCity();
 
   expect(runtime.cities.getState().cities).toEqual([]);
+});
+
+describe('the current city counts as last known', () => {
+  async function setUpLocatedUser() {
+    const context = await setUpWeatherTest();
+    await context.runtime.currentLocation.requestCurrentCity();
+    return {...context, isLastKnown: () => isLastKnownLocation(getSelectedCity(context.runtime.cities.getState()))};
+  }
+
+  test('after a failed fix', async () => {
+    const {runtime, location, isLastKnown} = await setUpLocatedUser();
+    location.areServicesOn = false;
+    await runtime.currentLocation.updateCurrentCity();
+    expect(isLastKnown()).toBe(true);
+  });
+
+  test('after a move that cannot be looked up', async () => {
+    const {runtime, location, server, isLastKnown} = await setUpLocatedUser();
+    location.coordinates = {lat: TOKYO.lat, lon: TOKYO.lon};
+    server.setOnline(false);
+    await expect(runtime.currentLocation.updateCurrentCity()).rejects.toThrow();
+    expect(isLastKnown()).toBe(true);
+  });
+
+  test('only until the next fix', async () => {
+    const {runtime, location, isLastKnown} = await setUpLocatedUser();
+    location.areServicesOn = false;
+    await runtime.currentLocation.updateCurrentCity();
+    await runtime.currentLocation.requestCurrentCity();
+    expect(isLastKnown()).toBe(false);
+  });
 });

@@ -1,4 +1,4 @@
-import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
+import {type City, CURRENT_CITY_ID, isLastKnownLocation} from '@veduta/app/cities/city';
 import {type CityStore, findCity} from '@veduta/app/cities/cityStore';
 import {fetchPlaceDetails} from '@veduta/app/cities/placeDetails';
 import type {ApiClient} from '@veduta/app/network/apiClient';
@@ -40,6 +40,24 @@ function readFix(location: LocationService): Promise<LocationFix | null> {
 }
 
 export function createCurrentLocation({api, cities, location, preferences}: CurrentLocationDependencies): CurrentLocation {
+  async function markPositionLost(): Promise<void> {
+    const city = findCity(cities.getState(), CURRENT_CITY_ID);
+    if (city && !isLastKnownLocation(city)) await cities.saveCity({...city, fixLimitation: 'lost'});
+  }
+
+  /** Looks the place up only if the position has changed. */
+  async function locateCity(fix: LocationFix): Promise<City> {
+    const coordinates = roundCoordinates(fix.coordinates);
+    const fixLimitation = fix.accuracyMeters > MAX_PRECISE_ACCURACY_METERS ? 'coarse' : undefined;
+    const previousCity = findCity(cities.getState(), CURRENT_CITY_ID);
+    if (previousCity?.coordinates.lat === coordinates.lat && previousCity.coordinates.lon === coordinates.lon) {
+      return previousCity.fixLimitation === fixLimitation ? previousCity : {...previousCity, fixLimitation};
+    }
+    const {language} = preferences.getState();
+    const {place} = await fetchPlaceDetails(api, coordinates, language);
+    return {id: CURRENT_CITY_ID, place, language, coordinates, isCurrentLocation: true, fixLimitation};
+  }
+
   async function updateCurrentCity(): Promise<LocationResult> {
     const {hasOnboarded} = preferences.getState();
     const permission = await location.getPermission();
@@ -49,19 +67,17 @@ export function createCurrentLocation({api, cities, location, preferences}: Curr
     }
 
     const fix = await readFix(location);
-    if (!fix) return 'noFix';
-    const coordinates = roundCoordinates(fix.coordinates);
-    const fixLimitation = fix.accuracyMeters > MAX_PRECISE_ACCURACY_METERS ? 'coarse' : undefined;
-
-    const previousCity = findCity(cities.getState(), CURRENT_CITY_ID);
-    const isUnchanged = previousCity?.coordinates.lat === coordinates.lat && previousCity.coordinates.lon === coordinates.lon && previousCity.fixLimitation === fixLimitation;
-    if (!isUnchanged) {
-      const {language} = preferences.getState();
-      const {place} = await fetchPlaceDetails(api, coordinates, language);
-      // "Delete all my data" may have reset the app while the fix was pending.
-      if (hasOnboarded && !preferences.getState().hasOnboarded) return 'noFix';
-      await cities.saveCity({id: CURRENT_CITY_ID, place, language, coordinates, isCurrentLocation: true, fixLimitation});
+    if (!fix) {
+      await markPositionLost();
+      return 'noFix';
     }
+    const city = await locateCity(fix).catch(async (error: unknown) => {
+      await markPositionLost();
+      throw error;
+    });
+    // "Delete all my data" may have reset the app while the fix was pending.
+    if (hasOnboarded && !preferences.getState().hasOnboarded) return 'noFix';
+    if (city !== findCity(cities.getState(), CURRENT_CITY_ID)) await cities.saveCity(city);
     return 'located';
   }
 

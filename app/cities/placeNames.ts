@@ -7,6 +7,13 @@ export function formatPlaceName(intl: IntlShape, {name, isNear}: Pick<Place, 'na
   return isNear ? intl.formatMessage({defaultMessage: 'Near {town}', description: 'Name of a position that is far from any town'}, {town: name}) : name;
 }
 
+/** "in Paris" or "near Eucla", for use inside a sentence. */
+export function formatPlaceLocative(intl: IntlShape, {name, isNear}: Pick<Place, 'name' | 'isNear'>): string {
+  return isNear
+    ? intl.formatMessage({defaultMessage: 'near {town}', description: 'Ends a phrase such as “Today near Eucla”'}, {town: name})
+    : intl.formatMessage({defaultMessage: 'in {town}', description: 'Ends a phrase such as “Today in Paris”'}, {town: name});
+}
+
 /** "Illinois, United States". A region that only repeats the place's name is omitted. */
 export function formatPlaceArea({name, region, countryName}: Place): string {
   return region === null || region === name ? countryName : `${region}, ${countryName}`;

@@ -13,6 +13,7 @@ interface CityActions {
   /** Ignores the id of a deleted city, which an old link may hold. */
   selectCity: (cityId: string) => void;
   removeCity: (cityId: string) => void;
+  moveCity: (cityId: string, newIndex: number) => void;
 }
 
 /** Each action reports a refusal or a failed save in a toast. */
@@ -38,7 +39,11 @@ export function useCityActions(): CityActions {
       selectCity(cityId) {
         if (findCity(cities.getState(), cityId)) cities.selectCity(cityId).catch(showError);
       },
-      removeCity: cityId => void cities.removeCity(cityId).catch(showError),
+      removeCity(cityId) {
+        const mutedAlertCityIds = preferences.getState().mutedAlertCityIds.filter(id => id !== cityId);
+        Promise.all([cities.removeCity(cityId), preferences.updateState({mutedAlertCityIds})]).catch(showError);
+      },
+      moveCity: (cityId, newIndex) => void cities.moveSavedCity(cityId, newIndex).catch(showError),
     }),
     [cities, intl, preferences, showError, showToast],
   );

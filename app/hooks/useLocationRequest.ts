@@ -4,7 +4,6 @@ import {useIntl} from 'react-intl';
 
 import {CURRENT_CITY_ID} from '@veduta/app/cities/city';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
-import {useShowCity} from '@veduta/app/hooks/useShowCity';
 import {formatError} from '@veduta/app/lang/errorMessages';
 
 interface LocationRequest {
@@ -16,11 +15,10 @@ interface LocationRequest {
   errorMessage: string | null;
 }
 
-/** The "Use my location" action. It shows the current city on success. */
-export function useLocationRequest(onDenied: () => void): LocationRequest {
+/** The "Use my location" action. Neither callback runs once the component has unmounted, so call it from one that outlives the button. */
+export function useLocationRequest(onLocated: (cityId: string) => void, onDenied: () => void): LocationRequest {
   const intl = useIntl();
   const {currentLocation} = useRuntime();
-  const showCity = useShowCity();
   const [hasFailed, setHasFailed] = useState(false);
   const {mutate, isPending, data: result, error} = useMutation({mutationFn: currentLocation.requestCurrentCity});
 
@@ -28,11 +26,11 @@ export function useLocationRequest(onDenied: () => void): LocationRequest {
     mutate(undefined, {
       onSettled(newResult) {
         setHasFailed(newResult !== 'located');
-        if (newResult === 'located') showCity(CURRENT_CITY_ID);
+        if (newResult === 'located') onLocated(CURRENT_CITY_ID);
         if (newResult === 'denied') onDenied();
       },
     });
-  }, [mutate, onDenied, showCity]);
+  }, [mutate, onDenied, onLocated]);
 
   const noFixMessage = intl.formatMessage({
     defaultMessage: 'We couldn’t find where you are. Try again, or search for your city.',

@@ -15,7 +15,7 @@ interface NotificationSwitch {
   isBlocked: boolean;
 }
 
-export function useNotificationSwitch(key: 'isReminderOn' | 'areAlertsOn'): NotificationSwitch {
+export function useNotificationSwitch(key: 'isReminderOn' | 'isRainWarningOn' | 'areAlertsOn'): NotificationSwitch {
   const {notifications, queryClient, services} = useRuntime();
   const {showError} = useToast();
   const [isOn, saveIsOn] = usePreference(key);

@@ -1,9 +1,14 @@
+import {useStore} from 'zustand';
+
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useWidgetCity} from '@veduta/app/hooks/useWidget';
-import {formatReminder, type ReminderText} from '@veduta/app/notifications/reminders';
+import {formatNextReminder} from '@veduta/app/notifications/reminders';
+import type {ReminderText} from '@veduta/app/notifications/reminderText';
+import type {TimeOfDay} from '@veduta/domain/time';
 
-/** The text of today's morning reminder. */
-export function useReminderText(): ReminderText {
+/** The text of the next morning reminder at `time`. */
+export function useReminderText(time: TimeOfDay): ReminderText {
   const {locale, services, weather} = useRuntime();
-  return formatReminder({locale, weather}, useWidgetCity(), services.clock.now());
+  useStore(weather.snapshots);
+  return formatNextReminder({clock: services.clock, locale, weather}, time, useWidgetCity());
 }

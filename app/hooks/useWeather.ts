@@ -6,6 +6,7 @@ import type {City} from '@veduta/app/cities/city';
 import {useCurrentMinute} from '@veduta/app/hooks/useCurrentMinute';
 import {useIsOnline} from '@veduta/app/hooks/useIsOnline';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
+import {refreshCityOnDemand} from '@veduta/app/runtime/refreshWeather';
 import {getCachedForecast} from '@veduta/app/weather/forecastCache';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 
@@ -16,7 +17,7 @@ export interface CityWeather {
   error: Error | null;
   /** Also true during a retry, while `status` is still `offline` or `failed`. */
   isFetching: boolean;
-  /** Fetches whatever the snapshot's age. It never rejects. */
+  /** Fetches whatever the snapshot's age, and rereads the current location's position. It never rejects. */
   refresh: () => Promise<void>;
 }
 
@@ -28,7 +29,8 @@ function getStatus({isOnline, hasError, isFetching}: Record<'isOnline' | 'hasErr
 
 /** Reads the weather of `city` without starting a refresh. */
 export function useStoredWeather(city: City): CityWeather {
-  const {weather} = useRuntime();
+  const runtime = useRuntime();
+  const {weather} = runtime;
   const isOnline = useIsOnline();
   const now = useCurrentMinute();
   const snapshot = useStore(weather.snapshots, () => weather.findSnapshot(city));
@@ -36,19 +38,19 @@ export function useStoredWeather(city: City): CityWeather {
   const isFetching = useStore(weather.requests, requests => Boolean(requests[city.id]?.pending));
 
   const forecast = snapshot ? getCachedForecast(snapshot, now) : null;
-  const refresh = useCallback(() => weather.refreshCity(city), [city, weather]);
+  const refresh = useCallback(() => refreshCityOnDemand(runtime, city), [city, runtime]);
   return {forecast, status: getStatus({isOnline, hasError: error !== null, isFetching}), error, isFetching, refresh};
 }
 
-/** Also refreshes the weather whenever it is stale, unless `isRefreshEnabled` is false. */
-export function useWeather(city: City, {isRefreshEnabled = true} = {}): CityWeather {
+/** Also refreshes the weather whenever it is stale and at least `minAgeMs` old, unless `isRefreshEnabled` is false. */
+export function useWeather(city: City, {isRefreshEnabled = true, minAgeMs = 0} = {}): CityWeather {
   const {weather} = useRuntime();
   const now = useCurrentMinute();
 
   // `now` changes once a minute, which also spaces the attempts while they fail.
   useEffect(() => {
-    if (isRefreshEnabled && focusManager.isFocused()) void weather.refreshCityIfStale(city);
-  }, [city, isRefreshEnabled, now, weather]);
+    if (isRefreshEnabled && focusManager.isFocused()) void weather.refreshCityIfStale(city, {minAgeMs});
+  }, [city, isRefreshEnabled, minAgeMs, now, weather]);
 
   return useStoredWeather(city);
 }

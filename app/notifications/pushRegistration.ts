@@ -17,9 +17,9 @@ export interface RegistrationDependencies extends Pick<Services, 'logger' | 'not
 
 /** The server gets a token only while the user has a notification turned on. */
 async function findPushToken({logger, notificationCenter, preferences}: RegistrationDependencies): Promise<string | null> {
-  const {areAlertsOn, isReminderOn} = preferences.getState();
+  const {areAlertsOn, isRainWarningOn, isReminderOn} = preferences.getState();
   try {
-    return areAlertsOn || isReminderOn ? await notificationCenter.getPushToken() : null;
+    return areAlertsOn || isRainWarningOn || isReminderOn ? await notificationCenter.getPushToken() : null;
   } catch (error) {
     logger.warn('Reading the push token failed', error);
     return null;

@@ -1,4 +1,4 @@
-import {format, subMinutes} from 'date-fns';
+import {addHours, format, subMinutes} from 'date-fns';
 
 import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
 import {updateSystemSurfaces, watchSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
@@ -10,7 +10,7 @@ import {buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 const REMINDER_ON = {isReminderOn: true};
 
 function buildSnapshotWithDays(getChanges: (dayIndex: number) => object) {
-  return buildSnapshot({daily: buildSnapshot().daily.map((day, dayIndex) => ({...day, ...getChanges(dayIndex)}))});
+  return buildSnapshot({hourly: [], daily: buildSnapshot().daily.map((day, dayIndex) => ({...day, ...getChanges(dayIndex)}))});
 }
 
 function listTimes(reminders) {
@@ -28,10 +28,10 @@ test('a month of reminders is scheduled at 07:30 on the phone’s clock', async 
   expect(listTimes(notificationCenter.scheduled)).toEqual(['07:30']);
 });
 
-test('each reminder has the forecast of the city’s day at its delivery', async () => {
+test('each reminder has the forecast of its own day', async () => {
   const {notificationCenter} = await setUpTwoCities({preferences: REMINDER_ON, snapshot: buildSnapshotWithDays(dayIndex => ({high: 14 + dayIndex}))});
   const firstWeek = notificationCenter.scheduled.slice(0, 7);
-  const daysOfMonth = firstWeek.map(({date}) => date.toLocaleDateString('en', {day: 'numeric', timeZone: PARIS.timezone}));
+  const daysOfMonth = firstWeek.map(({date}) => addHours(date, 9).toLocaleDateString('en', {day: 'numeric', timeZone: PARIS.timezone}));
 
   expect(firstWeek).toHaveLength(7);
   expect(firstWeek.map(({body}) => body)).toEqual(daysOfMonth.map(day => `Mostly sunny, high ${day}°, low 9°`));

@@ -1,27 +1,22 @@
 import {addDays, parseISO, subHours} from 'date-fns';
 
 import type {City} from '@veduta/app/cities/city';
-import type {Locale} from '@veduta/app/lang/locale';
 import {buildWeatherLink} from '@veduta/app/links';
+import {formatReminder, type ReminderText, type ReminderTextSources} from '@veduta/app/notifications/reminderText';
 import type {ScheduledNotification} from '@veduta/app/services/notificationCenter';
 import {toDeviceDate} from '@veduta/app/utils/calendar';
-import {createForecastLabels} from '@veduta/app/weather/forecastLabels';
-import type {WeatherStore} from '@veduta/app/weather/weatherStore';
 import type {Clock, TimeOfDay} from '@veduta/domain/time';
-import {findDayAt} from '@veduta/domain/weather/timeSeries';
 
 /** iOS keeps 64 scheduled notifications. */
 const REMINDER_DAY_COUNT = 30;
 /** Android may deliver an inexact alarm this late. */
 const MAX_DELIVERY_DELAY_HOURS = 1;
 
-interface ReminderSources {
-  clock: Clock;
-  locale: Locale;
-  weather: WeatherStore;
-}
+export const REMINDER_ID_PREFIX = 'reminder-';
 
-export type ReminderText = Pick<ScheduledNotification, 'title' | 'body'>;
+interface ReminderSources extends ReminderTextSources {
+  clock: Clock;
+}
 
 /** Lists each day's `time` in the phone's zone, starting with one that is past but may still be undelivered. */
 function listReminderDates(time: TimeOfDay, now: Date): Date[] {
@@ -30,19 +25,10 @@ function listReminderDates(time: TimeOfDay, now: Date): Date[] {
   return days.map(day => parseISO(`${day}T${time}`)).filter(date => date > earliestDate);
 }
 
-/** Formats the reminder for `date`. Beyond the stored forecast it only invites the user to open the app. */
-export function formatReminder({locale, weather}: Omit<ReminderSources, 'clock'>, city: City | null, date: Date): ReminderText {
-  const intl = locale.getIntl();
-  const snapshot = city && weather.findSnapshot(city);
-  const day = snapshot && findDayAt(snapshot.daily, date);
-  return {
-    title: city
-      ? intl.formatMessage({defaultMessage: 'Today in {city}', description: 'Title of the morning reminder'}, {city: city.place.name})
-      : intl.formatMessage({defaultMessage: 'Today’s weather', description: 'Title of the morning reminder when the user has no city'}),
-    body: day
-      ? createForecastLabels(intl, locale.getFormatter()).summarizeDay(day)
-      : intl.formatMessage({defaultMessage: 'Open Veduta to see the forecast.', description: 'Text of the morning reminder when no forecast is stored for its day'}),
-  };
+/** Returns the text of the first reminder after now. */
+export function formatNextReminder(sources: ReminderSources, time: TimeOfDay, city: City | null): ReminderText {
+  const now = sources.clock.now();
+  return formatReminder(sources, city, listReminderDates(time, now).find(date => date > now) ?? now);
 }
 
 /** A notification's text is fixed when it is scheduled, so each day gets its own instead of a repeating trigger. */
@@ -53,5 +39,6 @@ export function buildReminders(sources: ReminderSources, time: TimeOfDay, city: 
     channel: 'reminders',
     url: buildWeatherLink(city?.id),
     date,
+    followsWallClock: true,
   }));
 }

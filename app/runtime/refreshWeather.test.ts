@@ -1,7 +1,8 @@
 import {addMinutes} from 'date-fns/addMinutes';
 
 import {findCity} from '@veduta/app/cities/cityStore';
-import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
+import {refreshCityOnDemand, refreshWeather} from '@veduta/app/runtime/refreshWeather';
+import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
 import {addTestCity, PARIS, setWeatherHandlers, TOKYO} from '@veduta/app/weather/testing/cities';
 import {loadWeatherRuntime, setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 import {buildAlert, buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
@@ -128,4 +129,53 @@ test('a slow response in the previous language does not replace a newer one', as
   await englishRefresh;
 
   expect(runtime.weather.findSnapshot(city).temp).toBe(2);
+});
+
+test.each([
+  [35, [PARIS.id]],
+  [36, [PARIS.id, TOKYO.id]],
+])('opening the app after %d hours fetches %j', async (hourCount, expectedPlaceIds) => {
+  const {runtime, server, advanceMinutes} = await setUpTwoCities();
+  server.requests.length = 0;
+  advanceMinutes(hourCount * 60);
+
+  await refreshWeather(runtime);
+
+  expect(server.getRequests('GET /weather').map(({query}) => query.placeId)).toEqual(expectedPlaceIds);
+});
+
+describe('while the server has only an old snapshot', () => {
+  async function setUpOutage() {
+    const context = await setUpTwoCities();
+    context.server.requests.length = 0;
+    context.advanceMinutes(7 * 60);
+    return context;
+  }
+
+  test('an open app asks every five minutes', async () => {
+    const {runtime, server, advanceMinutes} = await setUpOutage();
+    for (let minute = 0; minute < 15; minute += 1) {
+      await refreshWeather(runtime);
+      advanceMinutes(1);
+    }
+    expect(server.getRequests('GET /weather')).toHaveLength(3);
+  });
+
+  test('a background request does not delay the next one of the open app', async () => {
+    const {runtime, server} = await setUpOutage();
+    await refreshWeather(runtime, 'background');
+    await refreshWeather(runtime);
+    expect(server.getRequests('GET /weather').map(({query}) => query.isBackground)).toEqual([true, undefined]);
+  });
+});
+
+test('a refresh on demand fetches the weather at the user’s new position', async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  await runtime.currentLocation.requestCurrentCity();
+  location.coordinates = {lat: TOKYO.lat, lon: TOKYO.lon};
+
+  await refreshCityOnDemand(runtime, findCity(runtime.cities.getState(), 'current'));
+
+  const city = findCity(runtime.cities.getState(), 'current');
+  expect([city.place.name, runtime.weather.findSnapshot(city)?.temp]).toEqual(['Tokyo', 18]);
 });

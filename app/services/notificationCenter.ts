@@ -1,4 +1,4 @@
-export const NOTIFICATION_CHANNELS = ['reminders', 'alerts'] as const;
+export const NOTIFICATION_CHANNELS = ['reminders', 'rain', 'alerts'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 export interface LocalNotification {
@@ -12,6 +12,8 @@ export interface LocalNotification {
 
 export interface ScheduledNotification extends LocalNotification {
   date: Date;
+  /** Keeps the wall-clock time of `date` when the phone changes time zone. Only iOS supports it. */
+  followsWallClock?: boolean;
 }
 
 /** The phone's local notifications. */

@@ -5,6 +5,7 @@ import type {PersistedStore, Storage} from '@veduta/app/storage/storage';
 import {DEFAULT_LANGUAGE, languageSchema, type Language} from '@veduta/domain/language';
 import {styleSchema} from '@veduta/domain/sceneOptions';
 import {timeOfDaySchema} from '@veduta/domain/time';
+import {ALERT_SEVERITIES} from '@veduta/domain/weather/snapshot';
 import {getPrecipitationUnit, getWindUnit, precipitationUnitSchema, temperatureUnitSchema, windUnitSchema} from '@veduta/domain/weather/units';
 
 export function getPhoneLanguage(): Language {
@@ -26,7 +27,13 @@ const storedPreferencesSchema = z.object({
   uses24HourClock: z.boolean().catch(isPhoneClock24Hour),
   isReminderOn: z.boolean().catch(false),
   reminderTime: timeOfDaySchema.catch('07:30'),
+  isRainWarningOn: z.boolean().catch(false),
+  /** They silence rain warnings only. The times are on the phone's clock, and `end` is exclusive. */
+  quietHours: z.object({isOn: z.boolean(), start: timeOfDaySchema, end: timeOfDaySchema}).catch({isOn: true, start: '22:00', end: '07:00'}),
   areAlertsOn: z.boolean().catch(false),
+  minAlertSeverity: z.enum(ALERT_SEVERITIES).catch('minor'),
+  /** Every other city gets alerts, so a new one does too. */
+  mutedAlertCityIds: z.array(z.string()).catch([]),
   /** It may name a city that has since been deleted. Resolve it with `getWidgetCity`. */
   widgetCityId: z.string().nullable().catch(null),
   hasOnboarded: z.boolean().catch(false),

@@ -6,7 +6,7 @@ import {Box, Row} from '@veduta/app/components/core';
 import {CaptionText, SmallText} from '@veduta/app/components/text';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {refreshWeatherInBackground} from '@veduta/app/runtime/backgroundRefresh';
-import type {LocalNotification} from '@veduta/app/services/notificationCenter';
+import type {LocalNotification, NotificationChannel} from '@veduta/app/services/notificationCenter';
 import {useNotificationState} from '@veduta/dev/notifications/notificationState';
 import {AppLink} from '@veduta/dev/panel/AppLink';
 import {PanelActions, PanelButton, PanelSection} from '@veduta/dev/panel/controls';
@@ -25,18 +25,32 @@ function DeliveredNotification({title, body, url}: LocalNotification): ReactElem
   );
 }
 
+function NextNotification({channel, name}: {channel: NotificationChannel; name: string}): ReactElement {
+  const {notificationCenter} = useRuntime().services;
+  const notification = useNotificationState(({scheduled}) => scheduled.find(candidate => candidate.channel === channel));
+  const deliverNotification = useCallback(() => notification && notificationCenter.showNotification(notification), [notification, notificationCenter]);
+
+  if (!notification) return <SmallText>{`No ${name} is scheduled.`}</SmallText>;
+  return (
+    <>
+      <SmallText>{`Next ${name}: ${format(notification.date, 'EEE d MMM, HH:mm O')}`}</SmallText>
+      <PanelActions>
+        <PanelButton label="Deliver it now" onPress={deliverNotification} />
+      </PanelActions>
+    </>
+  );
+}
+
 export function NotificationsSection(): ReactElement {
   const runtime = useRuntime();
-  const {delivered, pushCalls, scheduled} = useNotificationState();
-  const nextReminder = scheduled.at(0);
-  const deliverNextReminder = useCallback(() => nextReminder && runtime.services.notificationCenter.showNotification(nextReminder), [nextReminder, runtime]);
+  const {delivered, pushCalls} = useNotificationState();
   const runBackgroundRefresh = useCallback(() => refreshWeatherInBackground(runtime), [runtime]);
 
   return (
     <PanelSection title="Notifications" icon="notifications-outline">
-      <SmallText>{nextReminder ? `Next reminder: ${format(nextReminder.date, 'EEE d MMM, HH:mm O')}` : 'No reminder is scheduled. Turn it on in Settings.'}</SmallText>
+      <NextNotification channel="reminders" name="reminder" />
+      <NextNotification channel="rain" name="rain warning" />
       <PanelActions>
-        {nextReminder && <PanelButton label="Deliver it now" onPress={deliverNextReminder} />}
         <PanelButton label="Run background refresh" onPress={runBackgroundRefresh} />
       </PanelActions>
       {delivered.map(notification => (

@@ -51,7 +51,7 @@ test('a new alert arrives as a notification that opens it', async ({app}) => {
   await app.screen.getByRole('switch', {name: 'Weather alerts'}).click();
   await pressPanelButton(app, 'Raise an alert');
 
-  await app.panel.getByRole('link', {name: /Paris, until .* Issued by/}).click();
+  await app.panel.getByRole('link', {name: /Paris · Until /}).click();
 
   await expect(app.screen.getByText('From the issuing agency')).toBeVisible();
 });

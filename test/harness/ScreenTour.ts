@@ -40,7 +40,7 @@ export class ScreenTour {
     await this.app.screen.getByRole('searchbox').fill('rio de');
     await this.inspectWhenShown('City search', /Janeiro/);
     await this.pressButtons(/^Rio de Janeiro, /, 'Rio de Janeiro, Stadt wechseln');
-    await this.inspectWhenShown('Cities', 'Gespeicherte Städte');
+    await this.inspectWhenShown('Cities', 'Aktueller Standort');
     await this.pressButtons('Schließen');
   }
 
@@ -105,8 +105,13 @@ export class ScreenTour {
     await this.inspectScreen('Language menu');
     await this.page.getByRole('radio', {name: 'Deutsch'}).click();
 
+    await this.pressButtons('Zeiten und Städte', /^Uhrzeit, /);
+    await this.inspectWhenShown('Notifications', 'Warnstufe');
+    await this.pressButtons(/^Ruhezeit, /);
+    await this.inspectWhenShown('QuietHours', 'Beginn');
+    await this.pressButtons('Zurück', 'Zurück');
+
     for (const [screenName, role, name] of [
-      ['ReminderTime', 'button', 'Erinnerungszeit'],
       ['WidgetCity', 'button', 'Stadt im Widget'],
       ['WidgetGuide', 'button', 'So fügst du ein Widget hinzu'],
       ['Privacy', 'link', 'Datenschutz'],

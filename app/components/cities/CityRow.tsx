@@ -1,57 +1,88 @@
-import {type ReactElement, useCallback} from 'react';
+import {type ReactElement, type ReactNode, useCallback} from 'react';
+import {useIntl} from 'react-intl';
 
-import type {City} from '@veduta/app/cities/city';
+import {type City, isLastKnownLocation} from '@veduta/app/cities/city';
+import {getLocationMessage} from '@veduta/app/cities/messages';
+import {formatPlaceArea, formatPlaceName} from '@veduta/app/cities/placeNames';
+import {CheckedThumbnail} from '@veduta/app/components/cities/CheckedThumbnail';
+import {CityAlertTag} from '@veduta/app/components/cities/CityAlertTag';
+import {formatRowAlerts, formatRowConditions} from '@veduta/app/components/cities/cityRowText';
 import {Box, Icon, Row, Touchable, type TouchableProps} from '@veduta/app/components/core';
-import {HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
-import {CityThumbnail} from '@veduta/app/components/town/CityThumbnail';
-import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
+import {BodyText, CaptionText, HeadingText, LargeTitleText, MaxFontScaleContext, SmallText} from '@veduta/app/components/text';
 import {useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeather} from '@veduta/app/hooks/useWeather';
-import {useWeatherFormat} from '@veduta/app/hooks/useWeatherFormat';
-import {GUTTER, ICON_SIZES, MAX_FONT_SCALES} from '@veduta/app/theme';
+import {GUTTER, MAX_FONT_SCALES, MIN_TARGET_SIZE} from '@veduta/app/theme';
+import {SNAPSHOT_MAX_AGE_MS} from '@veduta/domain/weather/snapshot';
 
-const THUMBNAIL_SIZE = 64;
+const REGULAR_LAYOUT = {thumbnailSize: 92, NameText: HeadingText};
+const COMPACT_LAYOUT = {thumbnailSize: 64, NameText: BodyText};
 
 export interface CityRowProps extends Pick<TouchableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   city: City;
+  /** Moves the temperatures into the text column, for a narrow screen or large text. */
+  isCompact: boolean;
   onSelect: (cityId: string) => void;
+  dragHandle?: ReactNode;
 }
 
-export function CityRow({city, onSelect, ...accessibilityProps}: CityRowProps): ReactElement {
-  const {formatTemperature, formatTime} = useFormatter();
-  const {formatCondition} = useWeatherFormat();
+export function CityRow({city, isCompact, onSelect, dragHandle, ...accessibilityProps}: CityRowProps): ReactElement {
+  const intl = useIntl();
+  const formats = {intl, formatter: useFormatter()};
+  // The row shows no minute data, which is stale sooner.
+  const {forecast} = useWeather(city, {minAgeMs: SNAPSHOT_MAX_AGE_MS});
   const isSelected = useSelectedCity()?.id === city.id;
   const selectCity = useCallback(() => onSelect(city.id), [city.id, onSelect]);
 
-  // The row has no room for an update time, so it omits conditions that no longer apply.
-  const weather = useWeather(city);
-  const forecast = weather.forecast?.conditionsSource === 'outdated' ? null : weather.forecast;
-  const subtitle = forecast ? `${formatTime(forecast.localTime)} · ${formatCondition(forecast.conditionCode, forecast.isDaylight)}` : city.place.countryName;
-  const temperature = forecast && formatTemperature(forecast.temp);
+  const {thumbnailSize, NameText} = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const name = formatPlaceName(intl, city.place);
+  const area = formatPlaceArea(city.place);
+  const {status, temperature, highLow, highLowLabel} = formatRowConditions(formats, forecast);
+  const alertText = forecast && formatRowAlerts(formats, city, forecast);
+  const locationText = city.isCurrentLocation && intl.formatMessage(getLocationMessage(city));
+  const locationColor = isLastKnownLocation(city) ? 'warning' : 'accent';
+  const label = [name, status, temperature, highLowLabel, alertText, area, locationText].filter(Boolean).join(', ');
 
   return (
-    <Box background="surface">
-      <Touchable
-        label={[city.place.name, subtitle, temperature].filter(Boolean).join(', ')}
-        accessibilityState={{selected: isSelected}}
-        onPress={selectCity}
-        {...accessibilityProps}>
-        <Row gap={12} paddingX={GUTTER} paddingY={8}>
-          <CityThumbnail city={city} size={THUMBNAIL_SIZE} />
-          <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+    <Row background="surface" align="stretch">
+      <Touchable label={label} accessibilityState={{selected: isSelected}} onPress={selectCity} style={{flex: 1}} {...accessibilityProps}>
+        <Row gap={12} paddingY={10} style={{paddingLeft: GUTTER}}>
+          <CheckedThumbnail city={city} size={thumbnailSize} mark={isSelected ? 'checked' : 'none'} />
+          <MaxFontScaleContext value={MAX_FONT_SCALES.title}>
             <Box flex={1}>
-              <Row gap={4}>
-                <HeadingText style={{flexShrink: 1}}>{city.place.name}</HeadingText>
-                {isSelected && <Icon name="checkmark-circle-outline" color="accent" size={ICON_SIZES.button} />}
+              {locationText && (
+                <Row gap={4}>
+                  <Icon name="navigate" color={locationColor} size={12} />
+                  <CaptionText color={locationColor} weight="bold" flex={1}>
+                    {locationText}
+                  </CaptionText>
+                </Row>
+              )}
+              <Row gap={8}>
+                <Box flex={1}>
+                  <NameText weight="black">{name}</NameText>
+                  <SmallText color="textSecondary">{area}</SmallText>
+                </Box>
+                {!isCompact && <LargeTitleText>{temperature}</LargeTitleText>}
               </Row>
-              <SmallText color="textSecondary">{subtitle}</SmallText>
+              <Row gap={8} align="baseline">
+                <SmallText color="textSecondary" flex={1}>
+                  {status}
+                </SmallText>
+                {!isCompact && <CaptionText color="textSecondary">{highLow}</CaptionText>}
+              </Row>
+              {isCompact && (
+                <Row wrap align="baseline" style={{columnGap: 8}}>
+                  <HeadingText>{temperature}</HeadingText>
+                  <CaptionText color="textSecondary">{highLow}</CaptionText>
+                </Row>
+              )}
+              {forecast && alertText && <CityAlertTag severity={forecast.alerts[0].severity} text={alertText} />}
             </Box>
-            {forecast && <ConditionIcon conditionCode={forecast.conditionCode} isDaylight={forecast.isDaylight} />}
-            {forecast && <TitleText>{temperature}</TitleText>}
           </MaxFontScaleContext>
         </Row>
       </Touchable>
-    </Box>
+      <Box width={MIN_TARGET_SIZE}>{dragHandle}</Box>
+    </Row>
   );
 }

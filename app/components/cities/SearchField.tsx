@@ -15,13 +15,18 @@ const {fontFamily, fontSize} = TEXT_STYLES.body;
 interface SearchFieldProps {
   text: string;
   onChangeText: (text: string) => void;
+  onFocus: () => void;
   autoFocus: boolean;
 }
 
-export function SearchField({text, onChangeText, autoFocus}: SearchFieldProps): ReactElement {
+export function SearchField({text, onChangeText, onFocus, autoFocus}: SearchFieldProps): ReactElement {
   const intl = useIntl();
   const {colors, colorScheme} = useTheme();
-  const {isOpen: isFocused, open: handleFocus, close: handleBlur} = useDisclosure();
+  const {isOpen: isFocused, open: markFocused, close: handleBlur} = useDisclosure();
+  const handleFocus = useCallback(() => {
+    markFocused();
+    onFocus();
+  }, [markFocused, onFocus]);
   const clearText = useCallback(() => onChangeText(''), [onChangeText]);
   const label = intl.formatMessage(WEATHER_MESSAGES.searchForCity);
 

@@ -14,12 +14,13 @@ import {EnterRecoveryCodeScreen} from '@veduta/app/components/screens/EnterRecov
 import {LandmarksScreen} from '@veduta/app/components/screens/LandmarksScreen';
 import {LicensesScreen} from '@veduta/app/components/screens/LicensesScreen';
 import {NotificationOfferScreen} from '@veduta/app/components/screens/NotificationOfferScreen';
+import {NotificationsScreen} from '@veduta/app/components/screens/NotificationsScreen';
 import {OnboardingScreen} from '@veduta/app/components/screens/OnboardingScreen';
 import {PrivacyScreen} from '@veduta/app/components/screens/PrivacyScreen';
 import {ProgressScreen} from '@veduta/app/components/screens/ProgressScreen';
+import {QuietHoursScreen} from '@veduta/app/components/screens/QuietHoursScreen';
 import {RecapScreen} from '@veduta/app/components/screens/RecapScreen';
 import {RecoveryCodeScreen} from '@veduta/app/components/screens/RecoveryCodeScreen';
-import {ReminderTimeScreen} from '@veduta/app/components/screens/ReminderTimeScreen';
 import {RemovePhoneScreen} from '@veduta/app/components/screens/RemovePhoneScreen';
 import {SceneScreen} from '@veduta/app/components/screens/SceneScreen';
 import {SceneViewerScreen} from '@veduta/app/components/screens/SceneViewerScreen';
@@ -52,7 +53,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Scene" component={SceneScreen} options={{animation: 'fade'}} />
           <Stack.Screen name="SceneViewer" component={SceneViewerScreen} options={{animation: 'fade', gestureEnabled: false}} />
           <Stack.Screen name="NotificationOffer" component={NotificationOfferScreen} />
-          <Stack.Screen name="ReminderTime" component={ReminderTimeScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="QuietHours" component={QuietHoursScreen} />
           <Stack.Screen name="WidgetCity" component={WidgetCityScreen} />
           <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
           <Stack.Screen name="DeleteData" component={DeleteDataScreen} />

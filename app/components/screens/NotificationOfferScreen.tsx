@@ -3,7 +3,8 @@ import {useIntl} from 'react-intl';
 
 import {Button, FittedSheet} from '@veduta/app/components/content';
 import {Box, Separator} from '@veduta/app/components/core';
-import {NotificationSwitch} from '@veduta/app/components/settings/NotificationSwitch';
+import {AlertDelayNote} from '@veduta/app/components/notifications/AlertDelayNote';
+import {NotificationSwitch} from '@veduta/app/components/notifications/NotificationSwitch';
 import {BodyText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {usePreference} from '@veduta/app/hooks/usePreference';
@@ -24,9 +25,12 @@ export function NotificationOfferScreen({navigation}: RootScreenProps<'Notificat
         )}
       </BodyText>
       <Box>
-        <NotificationSwitch channel="reminders" icon="sunny-outline" />
+        <NotificationSwitch channel="reminders" />
         <Separator />
-        <NotificationSwitch channel="alerts" icon="warning-outline" />
+        <NotificationSwitch channel="rain" />
+        <Separator />
+        <NotificationSwitch channel="alerts" />
+        <AlertDelayNote />
       </Box>
       <Button label={intl.formatMessage({defaultMessage: 'Done', description: 'Button that closes the dialog that offers notifications'})} onPress={closeSheet} />
     </FittedSheet>

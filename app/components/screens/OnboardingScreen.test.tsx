@@ -54,3 +54,16 @@ describe.each(['denied', 'undetermined'])('after a refusal that leaves the permi
     expect(await screen.findByRole('button', {name: 'Search for a city'})).toBeOnTheScreen();
   });
 });
+
+test('Use my location in the search completes onboarding', async () => {
+  const {runtime, location} = await setUpWeatherTest();
+  location.promptAnswer = 'undetermined';
+  await renderApp(runtime);
+  await userEvent.press(screen.getByLabelText('Continue'));
+  await screen.findByPlaceholderText('Search for a city');
+
+  location.promptAnswer = 'granted';
+  await userEvent.press(screen.getByLabelText('Use my location'));
+
+  expect(await screen.findByLabelText('Paris, change city')).toBeOnTheScreen();
+});

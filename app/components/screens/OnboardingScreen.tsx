@@ -12,6 +12,7 @@ import {PendingDeletionNotice} from '@veduta/app/components/devices/PendingDelet
 import {HeadingText, LargeTitleText, SmallText} from '@veduta/app/components/text';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useLocationRequest} from '@veduta/app/hooks/useLocationRequest';
+import {useShowCity} from '@veduta/app/hooks/useShowCity';
 import type {RootScreenProps} from '@veduta/app/routes';
 import {GUTTER, MAX_FONT_SCALES, RADII} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
@@ -64,7 +65,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
   const intl = useIntl();
   const insets = useSafeAreaInsets();
   const openSearch = useCallback(() => navigation.navigate('Cities'), [navigation]);
-  const {requestLocation, isLocating, hasFailed, errorMessage} = useLocationRequest(openSearch);
+  const {requestLocation, isLocating, hasFailed, errorMessage} = useLocationRequest(useShowCity(), openSearch);
 
   return (
     <Screen overlay="white" background="brand">

@@ -26,24 +26,6 @@ test('a new unit reaches the widgets', async () => {
   await waitFor(() => expect(getTimeline()[0].content.weather.temperature).toBe('64°'));
 });
 
-test('a picked reminder time is shown in the user’s clock format', async () => {
-  await openSettings({preferences: {uses24HourClock: false}});
-  await pressControl(/^Reminder time, 7:30\sam/);
-  await emitNativeEvent(
-    getNativeView(props => props.onDateChange),
-    'onDateChange',
-    {date: new Date(2026, 0, 14, 18, 45).getTime()},
-  );
-  await pressControl('Back');
-  expect(await screen.findByRole('button', {name: /^Reminder time, 6:45\spm/})).toBeOnTheScreen();
-});
-
-test('the time picker starts at the reminder time', async () => {
-  await openSettings({preferences: {reminderTime: '06:10'}});
-  await pressControl('Reminder time, 06:10');
-  expect(new Date(getNativeView(props => props.onDateChange).props.selection).toTimeString()).toMatch(/^06:10/);
-});
-
 test('the language menu changes the language', async () => {
   await openSettings();
   await emitNativeEvent(
@@ -57,15 +39,15 @@ test('the language menu changes the language', async () => {
 describe('notifications', () => {
   test('the native switch turns the reminder off', async () => {
     const {runtime} = await openSettings({preferences: {isReminderOn: true}});
-    await emitNativeEvent(screen.getByRole('switch', {name: 'Morning reminder'}).findByType('RCTSwitch'), 'onChange', {value: false});
+    await emitNativeEvent(screen.getByRole('switch', {name: /^Morning reminder/}).findByType('RCTSwitch'), 'onChange', {value: false});
     expect(runtime.preferences.getState().isReminderOn).toBe(false);
   });
 
   test('the permission is asked only when a switch is turned on', async () => {
     const {notificationCenter} = await openSettings();
     expect(notificationCenter.promptCount).toBe(0);
-    await pressControl('Morning reminder', 'switch');
-    expect(await screen.findByRole('switch', {name: 'Morning reminder', checked: true})).toBeOnTheScreen();
+    await pressControl(/^Morning reminder/, 'switch');
+    expect(await screen.findByRole('switch', {name: /^Morning reminder/, checked: true})).toBeOnTheScreen();
     expect(notificationCenter.promptCount).toBe(1);
   });
 

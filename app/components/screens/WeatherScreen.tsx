@@ -64,7 +64,7 @@ function CityPages({selectedCity, size}: {selectedCity: City; size: Size}): Reac
   const {selectCity} = useCityActions();
   // The offer is made only once, so it belongs to no page: it outlives a change of city and a later banner.
   const weather = useStoredWeather(selectedCity);
-  const {isOpen: isOfferOpen, close: closeOffer} = useNotificationOffer(weather.forecast !== null && !hasStatusBanner(weather.forecast, weather));
+  const {isOpen: isOfferOpen, close: closeOffer} = useNotificationOffer(weather.forecast !== null && !hasStatusBanner(selectedCity, weather.forecast, weather));
   const renderPage = useCallback(
     (city: City, isActive: boolean) => <CityPage city={city} size={size} isActive={isActive} offer={isOfferOpen && <NotificationOffer onClose={closeOffer} />} />,
     [closeOffer, isOfferOpen, size],

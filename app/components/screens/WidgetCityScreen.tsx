@@ -2,6 +2,8 @@ import {LinearGradient} from 'expo-linear-gradient';
 import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
+import {getLocationMessage} from '@veduta/app/cities/messages';
+import {formatPlaceArea, formatPlaceName} from '@veduta/app/cities/placeNames';
 import {Footnote, ListChoice, ListRow, ListSection, Screen, ScreenHeader, ScrollContent} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
 import {SETTINGS_TITLES} from '@veduta/app/components/settings/messages';
@@ -21,14 +23,13 @@ export function WidgetCityScreen({navigation}: RootScreenProps<'WidgetCity'>): R
   const content = useWidgetContent();
   const [, setWidgetCityId] = usePreference('widgetCityId');
   const [{width}, handleLayout] = useLayoutSize();
-  const openCities = useCallback(() => navigation.navigate('Cities'), [navigation]);
+  const openCities = useCallback(() => navigation.navigate('Cities', {purpose: 'widgetCity'}), [navigation]);
 
   const title = intl.formatMessage(SETTINGS_TITLES.WidgetCity);
-  const currentLocationLabel = intl.formatMessage({defaultMessage: 'Current location', description: 'Option of the widget city that follows the user'});
-  const options = cities.map(({id, place, isCurrentLocation}) =>
-    isCurrentLocation
-      ? ({value: id, label: currentLocationLabel, subtitle: place.name, icon: 'navigate-outline'} as const)
-      : ({value: id, label: place.name, subtitle: place.countryName, icon: 'location-outline'} as const),
+  const options = cities.map(city =>
+    city.isCurrentLocation
+      ? ({value: city.id, label: intl.formatMessage(getLocationMessage(city)), subtitle: formatPlaceName(intl, city.place), icon: 'navigate-outline'} as const)
+      : ({value: city.id, label: formatPlaceName(intl, city.place), subtitle: formatPlaceArea(city.place), icon: 'location-outline'} as const),
   );
 
   return (

@@ -3,8 +3,10 @@ import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {ListRow, ListSection} from '@veduta/app/components/content';
+import {Box} from '@veduta/app/components/core';
+import {AlertDelayNote} from '@veduta/app/components/notifications/AlertDelayNote';
+import {NotificationSwitch} from '@veduta/app/components/notifications/NotificationSwitch';
 import {SETTINGS_TITLES} from '@veduta/app/components/settings/messages';
-import {NotificationSwitch} from '@veduta/app/components/settings/NotificationSwitch';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 
@@ -13,13 +15,21 @@ export function NotificationsSection(): ReactElement {
   const navigation = useNavigation();
   const {formatTimeOfDay} = useFormatter();
   const [reminderTime] = usePreference('reminderTime');
-  const openReminderTime = useCallback(() => navigation.navigate('ReminderTime'), [navigation]);
+  const openNotifications = useCallback(() => navigation.navigate('Notifications'), [navigation]);
 
   return (
-    <ListSection title={intl.formatMessage({defaultMessage: 'Notifications', description: 'Heading in Settings'})}>
-      <NotificationSwitch channel="reminders" icon="sunny-outline" />
-      <ListRow icon="alarm-outline" title={intl.formatMessage(SETTINGS_TITLES.ReminderTime)} value={formatTimeOfDay(reminderTime)} onPress={openReminderTime} />
-      <NotificationSwitch channel="alerts" icon="warning-outline" />
+    <ListSection title={intl.formatMessage(SETTINGS_TITLES.Notifications)}>
+      <NotificationSwitch channel="reminders" subtitle={formatTimeOfDay(reminderTime)} />
+      <NotificationSwitch channel="rain" />
+      <Box>
+        <NotificationSwitch channel="alerts" />
+        <AlertDelayNote />
+      </Box>
+      <ListRow
+        icon="options-outline"
+        title={intl.formatMessage({defaultMessage: 'Times and cities', description: 'Row in Settings that opens the options of the notifications'})}
+        onPress={openNotifications}
+      />
     </ListSection>
   );
 }

@@ -48,7 +48,7 @@ export function ForecastSheet({city, forecast, weather, isActive, offer, scrollO
     <Box minHeight={minHeight + RADII.sheet} background="page" style={ROUNDED_TOP_STYLE}>
       <StatusBanners city={city} forecast={forecast} weather={weather} />
       {offer}
-      <SummaryReveal forecast={forecast} scrollOffset={scrollOffset} showsHours={!offer && !hasStatusBanner(forecast, weather)}>
+      <SummaryReveal forecast={forecast} scrollOffset={scrollOffset} showsHours={!offer && !hasStatusBanner(city, forecast, weather)}>
         <Box background="page" gap={SECTION_GAP}>
           <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
           {hasBeenActive && (

@@ -1,5 +1,3 @@
-import {format} from 'date-fns';
-
 import {replaceNativeModule, setPlatform} from '@veduta/app/testing/nativeModules';
 
 const ALERT = {id: 'alert-1', channel: 'alerts', title: 'Flood warning', body: 'Paris', url: 'veduta://alert?alertId=1'};
@@ -48,7 +46,7 @@ test('11. With the language set to Spanish, the system gets a 07:30 reminder in 
   await notifications.updateNotifications();
 
   const [{content, trigger}] = requestsById.values();
-  expect({...content, time: format(trigger.timestamp, 'HH:mm')}).toMatchObject({time: '07:30', title: 'Hoy en Paris', body: expect.stringContaining('máxima de 19°')});
+  expect({...content, ...trigger}).toMatchObject({hour: 7, minute: 30, title: 'Hoy en Paris', body: expect.stringContaining('máxima de 19°')});
 });
 
 describe('the permission', () => {
@@ -72,6 +70,15 @@ describe('scheduling', () => {
   test('uses a date trigger on the notification’s channel', async () => {
     await notificationCenter.scheduleNotification(REMINDER);
     expect(requestsById.get(REMINDER.id).trigger).toEqual({type: 'date', timestamp: REMINDER.date.getTime(), channelId: 'reminders'});
+  });
+
+  test.each([
+    ['ios', {type: 'calendar', year: 2027, month: 4, day: 15, hour: 7, minute: 30, repeats: false}],
+    ['android', expect.objectContaining({type: 'date'})],
+  ])('on %s, a wall-clock time gets the trigger that the system supports', async (platform, expectedTrigger) => {
+    setPlatform(platform);
+    await notificationCenter.scheduleNotification({...REMINDER, date: new Date('2027-04-15T07:30'), followsWallClock: true});
+    expect(requestsById.get(REMINDER.id).trigger).toEqual(expectedTrigger);
   });
 
   test('cancels only the given id', async () => {
@@ -103,9 +110,10 @@ test('a notification carries its link', async () => {
 
 test('Android gets a named channel for each kind', async () => {
   setPlatform('android');
-  await notificationCenter.setChannelNames({reminders: 'Recordatorio', alerts: 'Alertas'});
+  await notificationCenter.setChannelNames({reminders: 'Recordatorio', rain: 'Lluvia', alerts: 'Alertas'});
   expect(channelManager.setNotificationChannelAsync.mock.calls).toMatchObject([
     ['reminders', {name: 'Recordatorio'}],
+    ['rain', {name: 'Lluvia'}],
     ['alerts', {name: 'Alertas'}],
   ]);
 });

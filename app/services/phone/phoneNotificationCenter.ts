@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 
-import {type LocalNotification, NOTIFICATION_CHANNELS, type NotificationCenter} from '@veduta/app/services/notificationCenter';
+import {type LocalNotification, NOTIFICATION_CHANNELS, type NotificationCenter, type ScheduledNotification} from '@veduta/app/services/notificationCenter';
 
-const CHANNEL_IMPORTANCE = {reminders: Notifications.AndroidImportance.DEFAULT, alerts: Notifications.AndroidImportance.HIGH};
+const CHANNEL_IMPORTANCE = {reminders: Notifications.AndroidImportance.DEFAULT, rain: Notifications.AndroidImportance.HIGH, alerts: Notifications.AndroidImportance.HIGH};
 
 /** On Android `granted` ignores the app-wide notification switch, and `status` does not. */
 function isGranted({status}: Notifications.NotificationPermissionsStatus): boolean {
@@ -12,6 +12,15 @@ function isGranted({status}: Notifications.NotificationPermissionsStatus): boole
 
 async function submitNotification({id, title, body, url}: LocalNotification, trigger: Notifications.NotificationTriggerInput): Promise<void> {
   await Notifications.scheduleNotificationAsync({identifier: id, content: {title, body, sound: true, data: {url}}, trigger});
+}
+
+/** A calendar trigger without `timezone` fires in whichever zone the phone is in by then. */
+function getTrigger({channel, date, followsWallClock}: ScheduledNotification): Notifications.NotificationTriggerInput {
+  const {CALENDAR, DATE} = Notifications.SchedulableTriggerInputTypes;
+  if (followsWallClock && Platform.OS === 'ios') {
+    return {type: CALENDAR, year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate(), hour: date.getHours(), minute: date.getMinutes()};
+  }
+  return {type: DATE, date, channelId: channel};
 }
 
 /** Clears the stored response, which would otherwise open its link again whenever Android recreates the activity. */
@@ -38,8 +47,7 @@ export function createPhoneNotificationCenter(): NotificationCenter {
     getPushToken: async () => (Platform.OS === 'ios' ? String((await Notifications.getDevicePushTokenAsync()).data) : null),
 
     showNotification: notification => submitNotification(notification, {channelId: notification.channel}),
-    scheduleNotification: notification =>
-      submitNotification(notification, {type: Notifications.SchedulableTriggerInputTypes.DATE, date: notification.date, channelId: notification.channel}),
+    scheduleNotification: notification => submitNotification(notification, getTrigger(notification)),
     listScheduledIds: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(request => request.identifier),
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
     dismissShownNotifications: Notifications.dismissAllNotificationsAsync,

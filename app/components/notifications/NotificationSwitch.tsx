@@ -2,16 +2,20 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {SwitchRow, TextButton} from '@veduta/app/components/content';
-import {Box, type IconName} from '@veduta/app/components/core';
-import {CaptionText, SmallText} from '@veduta/app/components/text';
+import {Box} from '@veduta/app/components/core';
+import {SmallText} from '@veduta/app/components/text';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useNotificationSwitch} from '@veduta/app/hooks/useNotificationSwitch';
 import {useOpenSettings} from '@veduta/app/hooks/useOpenSettings';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
-import {ALERT_DELAY_MESSAGE, CHANNEL_MESSAGES} from '@veduta/app/notifications/messages';
+import {CHANNEL_MESSAGES} from '@veduta/app/notifications/messages';
 import type {NotificationChannel} from '@veduta/app/services/notificationCenter';
 
-const PREFERENCE_KEYS = {reminders: 'isReminderOn', alerts: 'areAlertsOn'} as const;
+const CHANNEL_SWITCHES = {
+  reminders: {preferenceKey: 'isReminderOn', icon: 'sunny-outline'},
+  rain: {preferenceKey: 'isRainWarningOn', icon: 'umbrella-outline'},
+  alerts: {preferenceKey: 'areAlertsOn', icon: 'warning-outline'},
+} as const;
 
 function BlockedNotice(): ReactElement {
   const intl = useIntl();
@@ -33,21 +37,17 @@ function BlockedNotice(): ReactElement {
 
 interface NotificationSwitchProps {
   channel: NotificationChannel;
-  icon?: IconName;
+  subtitle?: string;
 }
 
-export function NotificationSwitch({channel, icon}: NotificationSwitchProps): ReactElement {
+export function NotificationSwitch({channel, subtitle}: NotificationSwitchProps): ReactElement {
   const intl = useIntl();
-  const {isOn, setIsOn, isBlocked} = useNotificationSwitch(PREFERENCE_KEYS[channel]);
+  const {preferenceKey, icon} = CHANNEL_SWITCHES[channel];
+  const {isOn, setIsOn, isBlocked} = useNotificationSwitch(preferenceKey);
   return (
     <Box>
-      <SwitchRow icon={icon} title={intl.formatMessage(CHANNEL_MESSAGES[channel])} isOn={isOn} onChange={setIsOn} />
+      <SwitchRow icon={icon} title={intl.formatMessage(CHANNEL_MESSAGES[channel])} subtitle={subtitle} isOn={isOn} onChange={setIsOn} />
       {isBlocked && <BlockedNotice />}
-      {channel === 'alerts' && (
-        <Box paddingBottom={12}>
-          <CaptionText color="textSecondary">{intl.formatMessage(ALERT_DELAY_MESSAGE)}</CaptionText>
-        </Box>
-      )}
     </Box>
   );
 }
