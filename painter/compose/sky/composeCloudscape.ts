@@ -45,9 +45,9 @@ const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
     {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BAND_ROW], highClouds: null},
   ],
   overcast: [
+    {rows: [HORIZON_ROW, LOW_BANK_ROW], highClouds: null},
+    {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BAND_ROW], highClouds: null},
     {rows: [HORIZON_ROW, LOW_BANK_ROW, HIGH_BANK_ROW], highClouds: null},
-    {rows: [HORIZON_ROW, TOWER_ROW, LOW_BANK_ROW, HIGH_BAND_ROW], highClouds: null},
-    {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BANK_ROW], highClouds: null},
   ],
   haze: [{rows: [], highClouds: 'cirrus'}],
   fog: [{rows: [], highClouds: null}],

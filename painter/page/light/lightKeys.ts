@@ -54,12 +54,12 @@ const CLEAR_DAY: LightKey = {
 
 const OVERCAST_DAY: LightKey = {
   sunDirection: [-0.55, 0.74, 0.55],
-  sunColor: [0xffecd4, 0.74],
-  ambientColor: [0xd4e2f8, 0.76],
+  sunColor: [0xffe6c4, 0.86],
+  ambientColor: [0xccdcf8, 0.66],
   bounceColor: [0xdcd6d0, 0.42],
-  zenithColor: 0x56708f,
-  horizonColor: 0xaab9c8,
-  floorColor: 0x9db1c3,
+  zenithColor: 0x546680,
+  horizonColor: 0x98a6b6,
+  floorColor: 0x8499ae,
   glowColor: [0xffd084, 0.5],
   cloudLitColor: 0xf2f0ee,
   cloudShadeColor: 0x8595b0,
@@ -69,7 +69,7 @@ const OVERCAST_DAY: LightKey = {
   lampLevel: 0.4,
   darkness: 0.04,
   skyRamp: [0xfff2d8, 0xeeeae2, 0xd6dce2, 0xbec9d6, 0xa8b6c8, 0x94a4bc, 0x8292ae, 0x7080a0],
-  skyGradient: [0xf4e2cc, 0xc8c8d8, 0x909ec8, 0x5468a0],
+  skyGradient: [0xf4e4cc, 0xc0c2c8, 0x8c96a6, 0x5a667c],
   sunGlowColor: [0xffcc88, 0.3],
 };
 
@@ -109,7 +109,7 @@ const OVERCAST_GOLDEN_HOUR: LightKey = {
   lampLevel: 0.55,
   darkness: 0.3,
   skyRamp: [0xffdca0, 0xf4bc90, 0xdca090, 0xbc8c94, 0x9c7c98, 0x806c90, 0x665c84, 0x4e4c74],
-  skyGradient: [0xf8c8a8, 0xd0a4b4, 0x8080b8, 0x404c8c],
+  skyGradient: [0xfcc898, 0xbc9894, 0x7c7690, 0x484c68],
   sunGlowColor: [0xffa860, 0.4],
 };
 
@@ -137,12 +137,12 @@ const CLEAR_DAWN: LightKey = {
 
 const OVERCAST_DAWN: LightKey = {
   ...CLEAR_DAWN,
-  sunColor: [0xffd4d0, 0.75],
-  ambientColor: [0xb8c6f0, 0.66],
-  zenithColor: 0x46608c,
-  horizonColor: 0xb8b4d0,
-  floorColor: 0x8496bc,
-  glowColor: [0xffb8b0, 0.5],
+  sunColor: [0xffd0b4, 1.05],
+  ambientColor: [0xb0c6f0, 0.58],
+  zenithColor: 0x465878,
+  horizonColor: 0x949cb8,
+  floorColor: 0x6c80a4,
+  glowColor: [0xffb498, 0.5],
   cloudLitColor: 0xf0d8e0,
   cloudShadeColor: 0x7c88b4,
   litTint: 0xece0e8,
@@ -150,7 +150,7 @@ const OVERCAST_DAWN: LightKey = {
   lampLevel: 0.45,
   darkness: 0.22,
   skyRamp: [0xffe4dc, 0xecd0d8, 0xd0c0d8, 0xb4b0d0, 0x98a0c4, 0x8090b8, 0x6880a8, 0x546c98],
-  skyGradient: [0xf0d4cc, 0xccbcd0, 0x8c9cc4, 0x4c6498],
+  skyGradient: [0xf8d4c4, 0xbcb0bc, 0x848ca4, 0x505e7c],
   sunGlowColor: [0xffc0a8, 0.25],
 };
 

@@ -116,6 +116,7 @@ export const LIGHT_MODIFIERS: (LightModifier & {cause: keyof Weather})[] = [
   },
   {
     cause: 'snowfall',
+    openSkyStrengths: {horizon: 0.3, zenith: 0.3},
     shifts: {
       zenithColor: {hue: 0x5580c4, amount: 0.7, gain: 1.05},
       horizonColor: {hue: 0x8cb0e8, amount: 0.85, gain: 0.72},

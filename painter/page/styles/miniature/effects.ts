@@ -88,7 +88,8 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   vapor: {layer: 'air', prepareDrawer: prepareVapor},
   beacons: createEffect('air', drawBeacons),
   fireflies: createSpriteEffect('air', moteShader, listFireflies),
-  gusts: createSpriteEffect('air', gustShader, listGusts),
+  // A breeze shows in flags, trees and waves alone.
+  gusts: createSpriteEffect('sky', gustShader, (stage, phase) => (stage.weather.gale ? listGusts(stage, phase) : [])),
   leaves: createSpriteEffect('air', leafShader, listBlownLeaves),
   rain: {layer: 'air', prepareDrawer: prepareRain},
   snow: createSpriteEffect('air', snowflakeShader, listSnowSprites),

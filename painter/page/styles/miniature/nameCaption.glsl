@@ -5,7 +5,7 @@
 const int SHADOW_TAP_COUNT = 8;
 const vec3 LIGHT_COLOR = vec3(1.0, 0.98, 0.93);
 const vec3 DARK_COLOR = vec3(0.07, 0.09, 0.2);
-const float SCRIM_OPACITY = 0.28;
+const float SCRIM_OPACITY = 0.5;
 // In view units.
 const float SHADOW_RADIUS = 0.8;
 const int GROUND_TAP_COUNT = 16;
@@ -37,6 +37,6 @@ void main() {
   }
   float scrim = SCRIM_OPACITY * smoothRamp(1.0, 0.0, abs(vLocal.y)) * smoothRamp(1.0, 0.15, abs(vLocal.x));
   bool isSwapped = isOnPaleGround();
-  float backingOpacity = min((scrim + shadow * 0.6) * (isSwapped ? 1.8 : 1.0), 0.85);
+  float backingOpacity = min((scrim + shadow * 0.6) * (isSwapped ? 1.2 : 1.0), 0.85);
   fragmentColor = mix(vec4(isSwapped ? LIGHT_COLOR : DARK_COLOR, 1.0) * backingOpacity, vec4(isSwapped ? DARK_COLOR : LIGHT_COLOR, 1.0), readLetters(vView));
 }

@@ -8,7 +8,7 @@ import nameCaptionShader from '@veduta/painter/page/styles/miniature/nameCaption
 /** Relative to the name on a plinth. */
 const MAX_ENLARGEMENT = 0.85;
 /** In view units. */
-const SCRIM = {margin: 64, height: 30};
+const SCRIM = {margin: 150, height: 44};
 
 /** Returns the town's name, centered in `region`, as a premultiplied layer. */
 export function renderNameCaption(stage: Stage, region: Region, town: Layer): Layer {

@@ -15,7 +15,7 @@ import shadePedestalShader from '@veduta/painter/page/styles/miniature/enclosure
 
 const ROOM_PIXELS_PER_UNIT = 4;
 /** In radians. Beyond this arc, letters turn too far from the camera. */
-const MAX_NAME_ARC = 1.9;
+const MAX_NAME_ARC = 1.55;
 const MAX_NAME_ENLARGEMENT = 1.45;
 const BOKEH_COUNT = 70;
 const BOKEH_COLORS = [0xffb050, 0xff9038, 0xffd090];

@@ -61,7 +61,7 @@ vec3 getFloodlight(Surface surface, vec3 albedo) {
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
   // A mountain's floodlight represents moonlight.
   vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.8) : FLOODLIGHT_FILTER;
-  return reflectance * surface.floodlight * lightFilter * (0.04 + facing * facing) * max(uDarkness, 0.5 * uWetness) * uLampLevel;
+  return reflectance * surface.floodlight * lightFilter * (0.04 + facing * facing) * max(uDarkness, 0.3 * uOvercast + 0.3 * uWetness) * uLampLevel;
 }
 
 vec3 getLampEmission(Surface surface, vec3 albedo) {

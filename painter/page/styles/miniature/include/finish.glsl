@@ -86,7 +86,7 @@ Surface applyFinish(Surface surface, SurfaceDetail detail) {
     color *= mix(STAIN_FILTER, vec3(1.0), smoothRamp(0.0, 0.65, cleanness));
   }
   if (isWater(surface)) color = getWaterColor(surface);
-  surface.color = color * (1.0 - uWetness * (isStreet(surface) ? WET_STREET_DARKENING : WET_ROOF_DARKENING * saturate(surface.normal.y * 2.0)));
+  surface.color = color * (1.0 - uWetness * (isStreet(surface) ? WET_STREET_DARKENING * mix(0.35, 1.0, uDarkness) : WET_ROOF_DARKENING * saturate(surface.normal.y * 2.0)));
   if (IS_COLD) surface = applyWinter(surface, detail);
   return surface;
 }

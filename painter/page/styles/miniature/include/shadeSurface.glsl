@@ -24,6 +24,10 @@ const vec3 STREET_GLOW = vec3(0.4, 0.19, 0.055);
 const float STREET_GLOW_HEIGHT = 9.0;
 // The share of haze and fog that covers a landmark, which must stay recognizable.
 const float LANDMARK_VEIL = 0.72;
+// Under cloud, a thin patch lets warm light through to the landmarks.
+const vec3 LANDMARK_OVERCAST_GAIN = vec3(0.5, 0.34, 0.1);
+// Water owes this much of its color to a blue sky.
+const float WATER_OVERCAST_DESATURATION = 0.55;
 const vec3 DISTANCE_TINT = vec3(0.72, 0.8, 1.15);
 const float DISTANCE_DESATURATION = 0.9;
 
@@ -50,6 +54,7 @@ vec3 getAlbedo(Surface surface) {
   if (surface.material == MATERIAL_CURTAIN_WALL && surface.kind == KIND_HOUSE) albedo *= CURTAIN_WALL_FILTER;
   if (surface.material == MATERIAL_WINDOW) albedo *= WINDOW_FILTER;
   if (surface.material == MATERIAL_GOLD) albedo *= GOLD_FILTER;
+  if (isWater(surface)) albedo = mix(albedo, vec3(getLuminance(albedo)), WATER_OVERCAST_DESATURATION * uOvercast);
   return albedo;
 }
 
@@ -60,6 +65,7 @@ vec3 getSunlight(Surface surface, Illumination light) {
   // Leaves let light through, and water scatters it below its surface.
   if (surface.material == MATERIAL_FOLIAGE) strength = vec3(saturate(incidence * 0.7 + 0.35) * (0.14 + 0.86 * light.shadowFactor));
   if (surface.material == MATERIAL_SNOW) strength *= mix(0.8, 1.3, uOvercast);
+  if (surface.kind == KIND_LANDMARK) strength *= 1.0 + LANDMARK_OVERCAST_GAIN * uOvercast;
   vec3 sunlight = uSunColor * strength;
   if (isWater(surface)) sunlight = vec3(0.7, 0.8, 0.95) * getLuminance(uSunColor) * saturate(incidence) * (0.3 + 0.7 * light.shadowFactor);
   return sunlight * mix(1.0, light.ambientOcclusion, 0.4);

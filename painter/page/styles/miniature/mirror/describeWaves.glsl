@@ -16,6 +16,9 @@ const vec2 SETT_SIZE = vec2(0.42, 0.34);
 const vec2 SLAB_SIZE = vec2(0.875);
 // From straight above, and at a grazing angle. Real water mirrors less, and would look dark.
 const vec2 WATER_REFLECTANCES = vec2(0.28, 0.82);
+// Of wet paving: far away by day, where a strong mirror would resemble a flood, and otherwise.
+const vec2 DAMP_REFLECTANCES = vec2(0.24, 0.62);
+const float PUDDLE_REFLECTANCE = 0.9;
 // drawMirror.glsl draws only where the reflectance is above 0, and must draw all water.
 const float MIN_REFLECTANCE = 1.0 / 255.0;
 
@@ -63,9 +66,10 @@ void main() {
     float puddle = getPuddleCoverage(patches);
     vec2 block = surface.position.xz / (surface.material == MATERIAL_ROAD ? SETT_SIZE : SLAB_SIZE);
     block.x += floor(block.y) * 0.5;
-    float roughness = (1.0 - puddle) * smoothRamp(2.5, 9.0, scale);
+    float settVisibility = smoothRamp(2.5, 9.0, scale);
+    float roughness = (1.0 - puddle) * settVisibility;
     float joint = step(min(fract(block.x) * 1.8, fract(block.y)), 0.13);
-    float reflectance = mix(0.62, 0.95, puddle) * (0.45 + 0.55 * fresnel) * (1.0 - roughness * (0.5 * joint + 0.25 * getCellHash(block + 5.0)));
+    float reflectance = mix(mix(DAMP_REFLECTANCES.x, DAMP_REFLECTANCES.y, max(settVisibility, uDarkness * uDarkness)), PUDDLE_REFLECTANCE, puddle) * (0.45 + 0.55 * fresnel) * (1.0 - roughness * (0.5 * joint + 0.25 * getCellHash(block + 5.0)));
     // On a street the first pair is a fixed tilt of each sett.
     waves = vec4((vec2(getCellHash(block), getCellHash(block + 11.0)) - 0.5) * roughness, waves.zw * amplitude);
     properties = vec4(reflectance * sqrt(uWetness) * (1.0 - getSnowCoverage(surface, patchNoise)) * transmittance, 0.36, 0.0, 0.0);

@@ -37,7 +37,7 @@ float getMirrorPatches(Surface surface) {
 }
 
 float getPuddleCoverage(float patches) {
-  return smoothRamp(0.0, 0.08, patches - 0.78 + 0.28 * uWetness);
+  return smoothRamp(0.0, 0.08, patches - 0.78 + mix(0.13, 0.28, uDarkness) * uWetness);
 }
 
 #endif

@@ -1,8 +1,11 @@
 // The seamless backdrop in linear light: a sky that sweeps down into the floor, with the plinth's shadow on it.
 
 #include "../../../shaders/include/ground.glsl"
+#include "cloudDeck.glsl"
 
 const int SHADOW_STEP_COUNT = 6;
+// The view y at which the cloud deck starts, and its height.
+const vec2 DECK_SPAN = vec2(22.0, 130.0);
 
 vec3 getSkyColor() {
   // Mixing square roots keeps the blend of two hues from turning grey.
@@ -34,5 +37,6 @@ vec3 getFloorShade() {
 
 void main() {
   float vignette = 1.0 - 0.2 * smoothRamp(50.0, 115.0, length(vec2(vView.x, min(vView.y, 20.0) - 20.0)));
-  fragmentColor = vec4(getSkyColor() * getFloorShade() * vignette, 1.0);
+  vec3 deckFilter = getCloudDeckFilter(vView, (vView.y - DECK_SPAN.x) / DECK_SPAN.y);
+  fragmentColor = vec4(getSkyColor() * deckFilter * getFloorShade() * vignette, 1.0);
 }

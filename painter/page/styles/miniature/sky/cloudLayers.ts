@@ -15,7 +15,7 @@ import driftCloudsShader from '@veduta/painter/page/styles/miniature/sky/driftCl
 import highCloudsShader from '@veduta/painter/page/styles/miniature/sky/highClouds.glsl';
 
 const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
-export const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
+const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
 /** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
 const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
 /** In view units. High clouds fade out there, below the app's text. */
@@ -30,14 +30,14 @@ export interface CloudLayer {
 }
 
 /** Returns the uniforms of cloudPuff.glsl for a sunlit cloud. A low sun lights its side, and a high one its top. */
-export function getCloudUniforms(stage: Stage): Uniforms {
+function getCloudUniforms(stage: Stage): Uniforms {
   const {lighting, weather} = stage;
   const height = Math.max(smoothStep(0.2, 0.75, lighting.sunDirection.y), weather.overcast) * 0.85;
   return {
     uLitColor: lighting.cloudLitColor
       .clone()
       .multiply(LOW_SUN_FILTER.clone().lerp(new Color(1, 1, 1), smoothStep(0.2, 0.5, height)))
-      .multiplyScalar(1.3 - 0.35 * weather.overcast - 0.45 * lighting.darkness ** 2),
+      .multiplyScalar((1.3 - 0.45 * lighting.darkness ** 2) * (1 - 0.45 * weather.overcast)),
     uShadeColor: lighting.cloudShadeColor,
     uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
     uSoftness: 0,

@@ -8,7 +8,6 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import {getSkySpan} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import backdropShader from '@veduta/painter/page/styles/miniature/sky/backdrop.glsl';
-import {drawCloudDeck} from '@veduta/painter/page/styles/miniature/sky/cloudDeck';
 import {type CloudLayer, renderCloud, renderCloudscape} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
 import floorReflectionShader from '@veduta/painter/page/styles/miniature/sky/floorReflection.glsl';
 import highSkyShader from '@veduta/painter/page/styles/miniature/sky/highSky.glsl';
@@ -65,22 +64,18 @@ function renderSkyLight(stage: Stage, options: LayerOptions): Layer {
   return light;
 }
 
-function hasCloudDeck({weather}: Stage): boolean {
-  return weather.overcast > 0 && weather.fog === 0;
-}
-
-function drawStudioDetails(stage: Stage, backdrop: Layer, town: TownLayers): void {
+function drawFloorReflection(stage: Stage, backdrop: Layer, town: TownLayers): void {
   const {passes, weather, layout} = stage;
-  if (hasCloudDeck(stage)) drawCloudDeck(stage, backdrop);
   const floorGloss = Math.max(WET_FLOOR_GLOSS * weather.wetness, layout.profile.hasOrnaments ? POLISHED_FLOOR_GLOSS : 0);
   if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town.color});
 }
 
 function renderBackdrop(stage: Stage, town: TownLayers): Layer {
-  const {passes, layout} = stage;
+  const {passes, layout, weather} = stage;
   const options = {area: FRAME_AREA, resolution: passes.limitResolution(BACKDROP_PIXELS_PER_UNIT)};
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: renderSkyLight(stage, options)}});
-  if (getSetting(layout) === 'studio') drawStudioDetails(stage, backdrop, town);
-  if (layout.profile.hasDetailedSky && hasCloudDeck(stage)) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
+  if (getSetting(layout) === 'studio') drawFloorReflection(stage, backdrop, town);
+  const hasBrokenCloud = weather.overcast > 0 && weather.overcast < 1 && weather.fog === 0;
+  if (layout.profile.hasDetailedSky && hasBrokenCloud) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
   return backdrop;
 }
