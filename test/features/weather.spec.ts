@@ -55,3 +55,16 @@ test('a swipe deletes a saved city', async ({app, page}) => {
 
   await expect(app.getButton('Paris, change city')).toBeVisible();
 });
+
+test('swiping the art shows the previous city', async ({app, page}) => {
+  await app.completeOnboarding();
+  await app.addCity('Tokyo');
+
+  const chip = await app.getButton('Tokyo, change city').boundingBox();
+  await page.mouse.move(chip.x + 20, chip.y + 200);
+  await page.mouse.down();
+  await page.mouse.move(chip.x + 300, chip.y + 200, {steps: 10});
+  await page.mouse.up();
+
+  await expect(app.getButton('Paris, change city')).toBeInViewport();
+});

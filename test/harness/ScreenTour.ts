@@ -18,6 +18,9 @@ export class ScreenTour {
     await this.inspectWhenShown('Onboarding', 'Starte da, wo du bist');
     await this.pressButtons('Weiter');
     await this.inspectWhenShown('Weather', /^Gefühlt/);
+    await this.pressButtons(/^Heute, /);
+    await this.inspectWhenShown('Day', 'UV-Maximum');
+    await this.pressButtons('Schließen');
 
     await this.page.reload();
     await this.inspectWhenShown('Weather with the offer', 'Vorhersage und Warnungen erhalten');

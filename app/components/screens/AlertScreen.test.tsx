@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 import {renderApp} from '@veduta/app/testing/renderApp';
-import {addTestCity, PARIS} from '@veduta/app/weather/testing/cities';
+import {addTestCity, PARIS, setWeatherHandlers} from '@veduta/app/weather/testing/cities';
 import {setUpWeatherTest} from '@veduta/app/weather/testing/setUpWeatherTest';
 import {buildAlert, buildSnapshot} from '@veduta/domain/weather/testing/buildSnapshot';
 
@@ -42,4 +42,62 @@ test('the banner names the most severe alert and leads to the others', async () 
   await userEvent.press(await screen.findByLabelText(/^Thunderstorm warning/));
 
   expect(await screen.findByText('Moderate severity')).toBeOnTheScreen();
+});
+
+test('says when the text failed to load', async () => {
+  await renderWithAlerts([buildAlert({description: null, hasDescriptionFailed: true})], ALERT_ROUTES);
+  expect(await screen.findByText('The text of this alert didn’t load')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Source', {source: ''}],
+  ['Expires', {expires: '9999-12-30T02:00:00+02:00'}],
+])('has no %s row for %j', async (name, overrides) => {
+  await renderWithAlerts([buildAlert(overrides)], ALERT_ROUTES);
+  await screen.findByText('Effective');
+  expect(screen.queryByText(name)).toBeNull();
+});
+
+describe('a warning that starts in 30 hours', () => {
+  const futureAlert = buildAlert({title: 'Storm warning', severity: 'extreme', onset: '2027-04-15T20:05:00+02:00', expires: '2027-04-16T08:00:00+02:00'});
+
+  test('shows its start in the banner', async () => {
+    await renderWithAlerts([futureAlert]);
+    expect(await screen.findByText(/^Starts Thu, 20:05/)).toBeOnTheScreen();
+  });
+
+  test('counts down to its start', async () => {
+    await renderWithAlerts([futureAlert], ALERT_ROUTES);
+    expect(await screen.findByText('Paris · starts in 30 h 0 min')).toBeOnTheScreen();
+  });
+
+  test('leaves the banner to one in force', async () => {
+    await renderWithAlerts([futureAlert, buildAlert({id: 'alert-2'})]);
+    expect(await screen.findByLabelText(/^Thunderstorm warning.*1 more alert$/)).toBeOnTheScreen();
+  });
+});
+
+describe('after the alerts dataset fails', () => {
+  async function renderAfterFailure(alerts, routes) {
+    const {runtime, server} = await setUpWeatherTest(buildSnapshot({alerts}));
+    const city = await addTestCity(runtime);
+    await runtime.weather.refreshCity(city);
+    setWeatherHandlers(server, buildSnapshot({alertsStatus: 'failed'}));
+    await runtime.weather.refreshCity(city);
+    await renderApp(runtime, routes);
+  }
+
+  test('the banner of a kept alert says so', async () => {
+    await renderAfterFailure([buildAlert()]);
+    expect(await screen.findByLabelText(/^Thunderstorm warning.*Couldn’t check for updates$/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a kept', [buildAlert()]],
+    ['an unknown', []],
+  ])('the screen of %s alert does not suggest that it ended', async (_name, alerts) => {
+    await renderAfterFailure(alerts, ALERT_ROUTES);
+    await screen.findByText('Couldn’t check for updates');
+    expect(screen.queryByText(/may have ended/)).toBeNull();
+  });
 });
