@@ -4,7 +4,7 @@ import {type City, citySchema, createSavedCity, CURRENT_CITY_ID} from '@veduta/a
 import type {ReadonlyStore, Storage} from '@veduta/app/storage/storage';
 import {roundCoordinates} from '@veduta/domain/place';
 
-/** Each city's snapshot takes about 20 kB of storage, and one weather call per refresh. */
+/** Each city's snapshot takes about 100 kB of storage, and one weather call per refresh. */
 export const MAX_SAVED_CITIES = 20;
 
 const citiesStateSchema = z.object({

@@ -13,7 +13,7 @@ export const UNIT_SYMBOLS: Record<WindUnit | PrecipitationUnit, string> = {
   inches: 'in',
 };
 
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const MM_PER_CM = 10;
 const HPA_PER_INCH_OF_MERCURY = 33.8639;
 const METERS_PER_DISTANCE_UNIT = {km: 1000, mi: 1609.344};

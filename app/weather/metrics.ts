@@ -2,6 +2,7 @@ import {scaleThreshold} from 'd3-scale';
 import {defineMessage, type IntlShape} from 'react-intl';
 
 import type {Formatter} from '@veduta/app/lang/formatter';
+import {NO_BREAK_SPACE} from '@veduta/app/lang/unitFormatter';
 import type {Conditions} from '@veduta/domain/weather/snapshot';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
@@ -38,5 +39,6 @@ function formatWindDirection(intl: IntlShape, bearing: number): string {
 export function formatWindDetails(intl: IntlShape, {getWindQuantity}: Formatter, {windDirection, windGust}: Pick<Conditions, 'windDirection' | 'windGust'>): string {
   const direction = windDirection !== null && formatWindDirection(intl, windDirection);
   const gusts = windGust !== null && intl.formatMessage({defaultMessage: 'Gusts to {speed}', description: 'The strongest gusts'}, {speed: getWindQuantity(windGust).value});
-  return [direction, gusts].filter(Boolean).join(' · ');
+  // The speed must not wrap onto a line of its own.
+  return [direction, gusts && gusts.replaceAll(' ', NO_BREAK_SPACE)].filter(Boolean).join(' · ');
 }

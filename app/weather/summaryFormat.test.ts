@@ -69,6 +69,11 @@ test.each([
   expect(normalizeSpaces(createFormat(language).formatSentence(summarizeDay(forecast, forecast.daily[1])))).toBe(expected);
 });
 
+test('calls a complete day without precipitation dry', () => {
+  const forecast = buildForecast([]);
+  expect(createFormat().formatSentence(summarizeDay(forecast, forecast.daily[1]))).toBe('A mild, sunny day, staying dry.');
+});
+
 test('does not call a day with missing hours dry', () => {
   const forecast = buildForecast([]);
   expect(createFormat().formatSentence(summarizeDay(forecast, forecast.daily[2]))).not.toMatch(/dry/i);

@@ -58,6 +58,7 @@ export function createSummaryFormat(intl: IntlShape, {formatHour, formatHourRang
       return [clause, intl.formatMessage(SUMMARY_MESSAGES.resumption, {timing})];
     }
     if (!isComplete) return [clause];
+    if (!precipitation && clause && scope === 'day') return [intl.formatMessage(SUMMARY_MESSAGES.stayingDry, {clause})];
     if (!precipitation) return [clause, intl.formatMessage(SUMMARY_MESSAGES.dry, {timing: intl.formatMessage(SUMMARY_MESSAGES.throughout, {scope})})];
     return [clause && precipitation.end && !opening ? intl.formatMessage(SUMMARY_MESSAGES.thenDry, {clause}) : clause];
   }

@@ -44,6 +44,7 @@ export const SUMMARY_MESSAGES = {
   }),
   dry: defineMessage<{timing: string}>({defaultMessage: 'dry {timing}', description: 'Part of a forecast sentence, such as “dry all day”'}),
   sequence: defineMessage<{first: string; second: string}>({defaultMessage: '{first}, then {second}', description: 'Joins two parts of a forecast sentence'}),
+  stayingDry: defineMessage<{clause: string}>({defaultMessage: '{clause}, staying dry', description: 'A forecast sentence, such as “a mild, sunny day, staying dry”'}),
   thenDry: defineMessage<{clause: string}>({defaultMessage: '{clause}, then dry', description: 'A forecast sentence, such as “rain until 7 PM, then dry”'}),
   gusts: defineMessage<{clause: string; speed: string}>({defaultMessage: '{clause} with gusts to {speed}', description: 'Adds the wind to a forecast sentence'}),
   resumption: defineMessage<{timing: string}>({

@@ -75,7 +75,9 @@ function buildDay({lat, lon, timezone}: SampleSite, allHours: HourPoint[], midni
   const time = formatOffsetTime(midnight, timezone);
   const hours = listDayPoints(allHours, {time});
   const middayHour = hours[Math.floor(hours.length / 2)];
-  const {conditionCode, precipChance, precipForm} = getWettestHour([middayHour, ...hours]);
+  const byCloudCover = hours.filter(hour => hour.isDaylight).sort((first, second) => first.cloudCover - second.cloudCover);
+  const typicalHour = byCloudCover.at(Math.floor(byCloudCover.length / 2)) ?? middayHour;
+  const {conditionCode, precipChance, precipForm} = getWettestHour([typicalHour, ...hours]);
   const precipAmount = hours.reduce((sum, hour) => sum + hour.precipIntensity, 0);
   const {dawn, sunrise, sunset} = getTimes(new Date(middayHour.time), lat, lon);
   return {

@@ -37,9 +37,13 @@ export function listNextHours(forecast: Forecast): HourPoint[] {
     .map(hour => applyWetMinutes(hour, wetMinutes));
 }
 
-/** Lists the hours that start during `day`, past ones included. They agree with `listNextHours`. */
+/** Lists the hours that start during `day`, past ones included. Their sky and precipitation agree with `listNextHours`. */
 export function listDayHours(forecast: Forecast, day: DayPoint): HourPoint[] {
-  const nextHours = listNextHours(forecast);
+  // The observed temperature belongs to a later moment than its hour's start, so it would put a step in the day's curve.
+  const nextHours = listNextHours(forecast).map((hour, index) => {
+    const {temp, feelsLike} = forecast.hourly[index] ?? hour;
+    return {...hour, temp, feelsLike};
+  });
   return listDayPoints([...forecast.pastHours, ...nextHours, ...forecast.hourly.slice(nextHours.length)], day);
 }
 

@@ -6,17 +6,17 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {Box, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText, CaptionText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {WeatherIcon} from '@veduta/app/components/weather/ConditionIcon';
-import {ConditionOutline} from '@veduta/app/components/weather/ConditionOutline';
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
-import {ICON_SIZES, MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
+import {MAX_FONT_SCALES} from '@veduta/app/theme';
 import {getConditionIconName} from '@veduta/app/weather/conditionIcons';
 import {getLocalDate, type LocalDate, toWallClock} from '@veduta/domain/time';
 import type {DayPoint} from '@veduta/domain/weather/snapshot';
 
 const OPTION_WIDTH = 50;
 const SIDE_PADDING = 12;
+const SELECTED_ICON_COLORS = {color: 'onAccent', background: 'accent'} as const;
 
 interface DayOptionProps {
   day: DayPoint;
@@ -25,11 +25,9 @@ interface DayOptionProps {
 }
 
 function DayOption({day, isSelected, onSelect}: DayOptionProps): ReactElement {
-  const {colors} = useTheme();
   const {formatDate} = useFormatter();
   const {describeDay} = useForecastLabels();
   const selectDay = useCallback(() => onSelect(getLocalDate(day.time)), [day.time, onSelect]);
-  const iconName = getConditionIconName(day.conditionCode, true);
   return (
     <Touchable role="radio" aria-checked={isSelected} label={describeDay(formatDate(day.time, 'longWeekdayDayMonth'), day)} onPress={selectDay}>
       <Box width={OPTION_WIDTH} align="center" paddingY={7} radius="control" background={isSelected ? 'accent' : 'transparent'}>
@@ -39,7 +37,7 @@ function DayOption({day, isSelected, onSelect}: DayOptionProps): ReactElement {
         <BodyText color={isSelected ? 'onAccent' : 'text'} weight="black">
           {toWallClock(day.time).getUTCDate()}
         </BodyText>
-        {isSelected ? <ConditionOutline name={iconName} size={ICON_SIZES.regular} color={colors.onAccent} /> : <WeatherIcon name={iconName} />}
+        <WeatherIcon name={getConditionIconName(day.conditionCode, true)} monochrome={isSelected ? SELECTED_ICON_COLORS : undefined} />
       </Box>
     </Touchable>
   );

@@ -3,11 +3,12 @@ import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {City} from '@veduta/app/cities/city';
-import {CircleButton, QueryFallback, Screen} from '@veduta/app/components/content';
+import {CircleButton, Screen} from '@veduta/app/components/content';
 import {Row, Separator} from '@veduta/app/components/core';
 import {DayDetails} from '@veduta/app/components/day/DayDetails';
 import {DayPicker} from '@veduta/app/components/day/DayPicker';
 import {HeadingText} from '@veduta/app/components/text';
+import {MissingDaysSection} from '@veduta/app/components/weather/DailySection';
 import {isRefreshFailing, StaleWeatherBanner} from '@veduta/app/components/weather/StaleWeatherBanner';
 import {useCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
@@ -23,7 +24,7 @@ function CityDay({city, navigation, route: {params}}: RootScreenProps<'Day'> & {
   const insets = useSafeAreaInsets();
   const {formatDate} = useFormatter();
   const weather = useWeather(city);
-  const {forecast, error, isFetching, refresh} = weather;
+  const {forecast} = weather;
   const closeSheet = useCallback(() => navigation.goBack(), [navigation]);
   const selectDate = useCallback((date: LocalDate) => navigation.setParams({date}), [navigation]);
 
@@ -46,7 +47,7 @@ function CityDay({city, navigation, route: {params}}: RootScreenProps<'Day'> & {
           <DayDetails forecast={forecast} day={day} initialTime={params.time} initialMetric={params.metric} />
         </>
       ) : (
-        <QueryFallback query={{error, isFetching, refetch: refresh}} />
+        <MissingDaysSection />
       )}
     </Screen>
   );

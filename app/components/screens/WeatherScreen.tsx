@@ -4,9 +4,9 @@ import {useIntl} from 'react-intl';
 
 import type {City} from '@veduta/app/cities/city';
 import {Button, QueryFallback, Screen, StatusMessage} from '@veduta/app/components/content';
+import {Pager, PageSwipeArea} from '@veduta/app/components/content/Pager';
 import {Box} from '@veduta/app/components/core';
 import {CityDots} from '@veduta/app/components/weather/CityDots';
-import {CityPager, PageSwipeArea, StationaryView} from '@veduta/app/components/weather/CityPager';
 import {ForecastView, type ForecastViewProps} from '@veduta/app/components/weather/ForecastView';
 import {NotificationOffer} from '@veduta/app/components/weather/NotificationOffer';
 import {PageScreen} from '@veduta/app/components/weather/PageScreen';
@@ -47,11 +47,9 @@ function CityPage(props: Omit<ForecastViewProps, 'forecast' | 'weather'>): React
     <PageScreen isActive={isActive} background="surface">
       <PageSwipeArea>
         <Box height={props.size.height}>
-          <StationaryView>
-            <WeatherHeader city={city}>
-              <CityDots cityId={city.id} />
-            </WeatherHeader>
-          </StationaryView>
+          <WeatherHeader city={city}>
+            <CityDots cityId={city.id} />
+          </WeatherHeader>
           {isActive && <QueryFallback query={{error, isFetching, refetch: refresh}} />}
         </Box>
       </PageSwipeArea>
@@ -69,7 +67,7 @@ function CityPages({selectedCity, size}: {selectedCity: City; size: Size}): Reac
     (city: City, isActive: boolean) => <CityPage city={city} size={size} isActive={isActive} offer={isOfferOpen && <NotificationOffer onClose={closeOffer} />} />,
     [closeOffer, isOfferOpen, size],
   );
-  return <CityPager cities={cities} selectedIndex={cities.indexOf(selectedCity)} width={size.width} onSelectCity={selectCity} renderPage={renderPage} />;
+  return <Pager items={cities} selectedIndex={cities.indexOf(selectedCity)} width={size.width} onSelectItem={selectCity} renderPage={renderPage} />;
 }
 
 export function WeatherScreen({navigation, route}: TabScreenProps<'Weather'>): ReactElement {

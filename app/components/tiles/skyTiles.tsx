@@ -1,13 +1,16 @@
 import type {ReactElement} from 'react';
-import {useIntl} from 'react-intl';
+import {type IntlShape, useIntl} from 'react-intl';
 
 import {Tile, type TileSubject} from '@veduta/app/components/tiles/Tile';
 import {MoonGraphic, UvGraphic} from '@veduta/app/components/tiles/tileGraphics';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import type {Formatter} from '@veduta/app/lang/formatter';
 import {formatUvLevel} from '@veduta/app/weather/metrics';
 import {getMoonState} from '@veduta/app/weather/moon';
 import {getLocalHour, type OffsetTime, toOffsetOf} from '@veduta/domain/time';
+import type {Forecast} from '@veduta/domain/weather/forecast';
 import {findPeak, listDayHours} from '@veduta/domain/weather/hours';
+import type {HourPoint} from '@veduta/domain/weather/snapshot';
 
 const UV_BARS = {count: 7, startHour: 6, hoursPerBar: 2};
 
@@ -15,21 +18,24 @@ function getUvBarIndex(time: OffsetTime): number {
   return Math.floor((getLocalHour(time) - UV_BARS.startHour) / UV_BARS.hoursPerBar);
 }
 
+function formatUvPeak(intl: IntlShape, {formatHour}: Formatter, {localTime, uvIndex}: Forecast, hours: HourPoint[]): string {
+  const peak = findPeak(hours, 'uvIndex');
+  if (!peak?.value) return '';
+  if (peak.value === uvIndex) return intl.formatMessage({defaultMessage: 'At today’s peak', description: 'The UV index is at its highest now'});
+  return intl.formatMessage(
+    {defaultMessage: '{tense, select, past {Peaked} other {Peaks}} at {value} at {time}', description: 'Today’s highest UV index'},
+    {tense: Date.parse(peak.hour.time) < Date.parse(localTime) ? 'past' : 'future', value: intl.formatNumber(peak.value), time: formatHour(peak.hour.time)},
+  );
+}
+
 export function UvTile(subject: TileSubject): ReactElement | null {
   const intl = useIntl();
-  const {formatHour} = useFormatter();
+  const formatter = useFormatter();
   const {localTime, today, uvIndex} = subject.forecast;
   if (uvIndex === null) return null;
 
   const hours = today ? listDayHours(subject.forecast, today) : [];
   const hoursByBar = Array.from({length: UV_BARS.count}, (_, index) => hours.filter(hour => getUvBarIndex(hour.time) === index));
-  const peak = findPeak(hours, 'uvIndex');
-  const caption = peak?.value
-    ? intl.formatMessage(
-        {defaultMessage: '{tense, select, past {Peaked} other {Peaks}} at {value} at {time}', description: 'Today’s highest UV index'},
-        {tense: Date.parse(peak.hour.time) < Date.parse(localTime) ? 'past' : 'future', value: intl.formatNumber(peak.value), time: formatHour(peak.hour.time)},
-      )
-    : '';
 
   return (
     <Tile
@@ -38,7 +44,7 @@ export function UvTile(subject: TileSubject): ReactElement | null {
       title={intl.formatMessage({defaultMessage: 'UV index', description: 'Title of a tile'})}
       value={intl.formatNumber(uvIndex)}
       unit={formatUvLevel(intl, uvIndex)}
-      caption={caption}>
+      caption={formatUvPeak(intl, formatter, subject.forecast, hours)}>
       <UvGraphic uvIndexes={hoursByBar.map(barHours => findPeak(barHours, 'uvIndex')?.value ?? 0)} currentIndex={getUvBarIndex(localTime)} />
     </Tile>
   );

@@ -101,6 +101,8 @@ export function VisibilityGraphic({litBarCount}: {litBarCount: number}): ReactEl
   );
 }
 
+/** Keeps the lit side distinct from a light tile. */
+const MOON_RIM_WIDTH = 2;
 const MOON_CRATERS = [
   {cx: 7, cy: -9, r: 5},
   {cx: 13, cy: 4, r: 3},
@@ -114,7 +116,7 @@ export function MoonGraphic({litFraction, isLitOnRight}: {litFraction: number; i
   const terminator = `A${RADIUS * Math.abs(2 * litFraction - 1)} ${RADIUS} 0 0 ${litFraction > 0.5 ? 1 : 0} 0 ${-RADIUS}`;
   return (
     <>
-      <Circle r={RADIUS} fill={colors.onLightArt} stroke={colors.mutedMark} strokeWidth={1.5} />
+      <Circle r={RADIUS + MOON_RIM_WIDTH} fill={colors.onLightArt} />
       <Path d={limb + terminator} transform={isLitOnRight ? undefined : 'scale(-1 1)'} fill={colors.onBrand} />
       {MOON_CRATERS.map(crater => (
         <Circle key={crater.cx} {...crater} fill={colors.mutedMark} fillOpacity={0.28} />

@@ -1,15 +1,17 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {Section} from '@veduta/app/components/content';
+import {ListSection, Section} from '@veduta/app/components/content';
 import {Box, Icon, Row, Separator} from '@veduta/app/components/core';
 import {DayLink} from '@veduta/app/components/day/DayLink';
 import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
 import {ConditionIcon} from '@veduta/app/components/weather/ConditionIcon';
+import {DatasetStatusRow} from '@veduta/app/components/weather/DatasetStatusRow';
 import {type TemperatureRange, TemperatureRangeBar} from '@veduta/app/components/weather/TemperatureRangeBar';
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {getBodyFontScale, HEIGHTS, ICON_SIZES} from '@veduta/app/theme';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {getLocalDate} from '@veduta/domain/time';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {listDays} from '@veduta/domain/weather/hours';
@@ -86,5 +88,18 @@ export function DailySection({cityId, forecast}: {cityId: string; forecast: Fore
         ))}
       </Box>
     </Section>
+  );
+}
+
+export function MissingDaysSection(): ReactElement {
+  const intl = useIntl();
+  return (
+    <ListSection>
+      <DatasetStatusRow
+        icon="calendar-outline"
+        title={intl.formatMessage({defaultMessage: 'Forecast', description: 'Name of the daily forecast'})}
+        status={intl.formatMessage(WEATHER_MESSAGES.couldNotCheck)}
+      />
+    </ListSection>
   );
 }

@@ -5,11 +5,11 @@ import Animated, {clamp, useAnimatedScrollHandler, useAnimatedStyle, useReducedM
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {City} from '@veduta/app/cities/city';
+import {PageSwipeArea} from '@veduta/app/components/content/Pager';
 import {Box} from '@veduta/app/components/core';
 import {Scrim} from '@veduta/app/components/scenes/Scrim';
 import {WeatherBackdrop} from '@veduta/app/components/town/WeatherBackdrop';
 import {CityDots} from '@veduta/app/components/weather/CityDots';
-import {PageSwipeArea, StationaryView} from '@veduta/app/components/weather/CityPager';
 import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/weather/CurrentConditions';
 import {ForecastSheet, ROUNDED_TOP_STYLE} from '@veduta/app/components/weather/ForecastSheet';
 import {PageScreen} from '@veduta/app/components/weather/PageScreen';
@@ -29,7 +29,7 @@ import type {Forecast} from '@veduta/domain/weather/forecast';
 const PARALLAX_RATE = 0.5;
 const MAX_PARALLAX_OFFSET = 172;
 /** The lifted art takes its own scrim away from under the header. */
-const HEADER_SCRIM = {opacity: 0.3, fade: {hiddenAt: 100, visibleAt: MAX_PARALLAX_OFFSET / PARALLAX_RATE}};
+const HEADER_SCRIM = {opacity: 0.25, tailHeight: 140, fade: {hiddenAt: 100, visibleAt: MAX_PARALLAX_OFFSET / PARALLAX_RATE}};
 
 export interface ForecastViewProps {
   city: City;
@@ -77,16 +77,14 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
       <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
         <WeatherBackdrop art={art} sheetTop={sheetTop} isActive={isActive} />
       </Animated.View>
-      <Animated.View style={[{position: 'absolute', width: '100%', height: 2 * headerHeight}, headerScrimStyle]}>
-        <Scrim overlay={{color: overlay, scrimOpacity: HEADER_SCRIM.opacity}} holdEnd={0.45} fadeEnd={1} />
+      <Animated.View style={[{position: 'absolute', width: '100%', height: headerHeight + HEADER_SCRIM.tailHeight}, headerScrimStyle]}>
+        <Scrim overlay={{color: overlay, scrimOpacity: HEADER_SCRIM.opacity}} holdEnd={headerHeight / (headerHeight + HEADER_SCRIM.tailHeight)} fadeEnd={1} />
       </Animated.View>
-      <StationaryView>
-        <WeatherHeader city={city} overlay={overlay}>
-          <CollapsedConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset}>
-            <CityDots cityId={city.id} overlay={overlay} />
-          </CollapsedConditions>
-        </WeatherHeader>
-      </StationaryView>
+      <WeatherHeader city={city} overlay={overlay}>
+        <CollapsedConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset}>
+          <CityDots cityId={city.id} overlay={overlay} />
+        </CollapsedConditions>
+      </WeatherHeader>
       <Box flex={1} style={ROUNDED_TOP_STYLE}>
         <Animated.ScrollView
           ref={scrollRef}

@@ -14,7 +14,11 @@ import {type MinutePoint, SNAPSHOT_MINUTE_COUNT} from '@veduta/domain/weather/sn
 const BAND_HEIGHT = 22;
 const CHART_HEIGHT = 3 * BAND_HEIGHT;
 const DRY_BAR_HEIGHT = 3;
-const SMALL_CHART_SIZE = {width: 60, height: 22};
+const BAR_WIDTH_MINUTES = 0.66;
+/** It takes the width that the text beside it leaves. */
+const SMALL_CHART_STYLE = {height: 22, width: 60, maxWidth: 120, flexGrow: 1, marginLeft: 'auto'} as const;
+/** In the large chart's units. */
+const MIN_SMALL_BAR_HEIGHT = 9;
 const LABEL_HEIGHT = TEXT_STYLES.caption.lineHeight;
 const TICK_MINUTES = [15, 30, 45];
 const AXIS_LABEL_PROPS = {color: 'textSecondary', maxFontSizeMultiplier: 1.2} as const;
@@ -36,20 +40,22 @@ function getMinuteBarHeight(minute: MinutePoint): number {
 /** The large chart's bars, scaled down to fit beside a line of text. */
 export function SmallMinuteChart({minutes}: {minutes: MinutePoint[]}): ReactElement {
   const {colors} = useTheme();
-  const getBarsPath = (isWet: boolean) =>
-    minutes.map((minute, index) => (isWetMinute(minute) === isWet ? `M${index} ${CHART_HEIGHT}h1v${-Math.max(getMinuteBarHeight(minute), 2 * DRY_BAR_HEIGHT)}h-1Z` : '')).join('');
+  const getBarPath = (minute: MinutePoint, index: number) => `M${index + 0.5} ${CHART_HEIGHT}v${-Math.max(getMinuteBarHeight(minute), MIN_SMALL_BAR_HEIGHT)}`;
+  const getBarsPath = (isWet: boolean) => minutes.map((minute, index) => (isWetMinute(minute) === isWet ? getBarPath(minute, index) : '')).join('');
   return (
-    <Svg {...SMALL_CHART_SIZE} viewBox={`0 0 ${SNAPSHOT_MINUTE_COUNT} ${CHART_HEIGHT}`} preserveAspectRatio="none" aria-hidden>
-      <Path d={getBarsPath(false)} fill={colors.divider} />
-      <Path d={getBarsPath(true)} fill={colors.accent} />
-    </Svg>
+    <Box style={SMALL_CHART_STYLE}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SNAPSHOT_MINUTE_COUNT} ${CHART_HEIGHT}`} preserveAspectRatio="none" aria-hidden>
+        <Path d={getBarsPath(false)} stroke={colors.accentMuted} strokeWidth={BAR_WIDTH_MINUTES} />
+        <Path d={getBarsPath(true)} stroke={colors.accent} strokeWidth={BAR_WIDTH_MINUTES} />
+      </Svg>
+    </Box>
   );
 }
 
 function MinuteBar({minute, index}: {minute: MinutePoint; index: number}): ReactElement {
   return (
     <Box
-      width={getChartPosition(0.66)}
+      width={getChartPosition(BAR_WIDTH_MINUTES)}
       height={getMinuteBarHeight(minute)}
       radius="full"
       background={isWetMinute(minute) ? 'accent' : 'mutedMark'}

@@ -41,9 +41,9 @@ export function NextHourSection({forecast, isRefreshing, scrollOffset, onExpand}
 
   const isPressable = hasChart || !isSheetOpen;
   const line = (
-    <Row gap={10} minHeight={SHEET_ROW_HEIGHT - 1} paddingY={2}>
+    <Row gap={10} minHeight={SHEET_ROW_HEIGHT - 1} paddingY={3}>
       <Icon name="umbrella-outline" color={hasChart ? 'accent' : 'textSecondary'} />
-      <BodyText weight="bold" flex={1}>
+      <BodyText weight="bold" style={{flexShrink: 1, flexGrow: hasChart ? 0 : 1}}>
         {sentence}
       </BodyText>
       {hasChart && <SmallMinuteChart minutes={forecast.minutes} />}

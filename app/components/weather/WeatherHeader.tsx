@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback} from 'react';
 import {useIntl} from 'react-intl';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {type City, hasUserPosition} from '@veduta/app/cities/city';
 import {formatPlaceName} from '@veduta/app/cities/placeNames';
 import {Chip} from '@veduta/app/components/content';
+import {usePageState} from '@veduta/app/components/content/Pager';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {MaxFontScaleContext} from '@veduta/app/components/text';
@@ -27,29 +29,34 @@ export function WeatherHeader({city, overlay, children}: WeatherHeaderProps): Re
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const openCities = useCallback(() => navigation.navigate('Cities'), [navigation]);
+  // The header stays in place while its page slides, so the page's edge wipes from one city's header to the next.
+  const {index, width, position} = usePageState();
+  const stationaryStyle = useAnimatedStyle(() => ({transform: [{translateX: (position.get() - index) * width}]}));
   const cityName = formatPlaceName(intl, city.place);
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
-      <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
-        <Chip
-          label={cityName}
-          accessibilityLabel={intl.formatMessage(
-            {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
-            {city: cityName},
-          )}
-          icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
-          trailingIcon="chevron-down"
-          overlay={overlay}
-          onPress={openCities}
-        />
-        <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
-          {children}
-        </Box>
-        <Box>
-          <BalanceChip overlay={overlay} />
-        </Box>
-      </Row>
+      <Animated.View style={stationaryStyle}>
+        <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
+          <Chip
+            label={cityName}
+            accessibilityLabel={intl.formatMessage(
+              {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
+              {city: cityName},
+            )}
+            icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
+            trailingIcon="chevron-down"
+            overlay={overlay}
+            onPress={openCities}
+          />
+          <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
+            {children}
+          </Box>
+          <Box>
+            <BalanceChip overlay={overlay} />
+          </Box>
+        </Row>
+      </Animated.View>
     </MaxFontScaleContext>
   );
 }

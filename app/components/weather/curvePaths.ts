@@ -6,9 +6,16 @@ export interface CurvePoint {
   y: number | null;
 }
 
-/** Returns the SVG paths of a smooth curve through `points`, and of the area under it. Both continue level to the edges of `width`. */
+/** Continues the line from `inner` through `outer` to `x`. */
+function extrapolatePoint(x: number, outer?: CurvePoint, inner?: CurvePoint): CurvePoint {
+  if (!outer || outer.y === null) return {x, y: null};
+  const slope = inner && inner.y !== null ? (outer.y - inner.y) / (outer.x - inner.x) : 0;
+  return {x, y: outer.y + slope * (x - outer.x)};
+}
+
+/** Returns the SVG paths of a smooth curve through `points`, and of the area under it. Both continue to the edges of `width`. */
 export function getCurvePaths(points: CurvePoint[], width: number, baselineY: number): {linePath: string; areaPath: string} {
-  const extendedPoints = [{x: 0, y: points.at(0)?.y ?? null}, ...points, {x: width, y: points.at(-1)?.y ?? null}];
+  const extendedPoints = [extrapolatePoint(0, points.at(0), points.at(1)), ...points, extrapolatePoint(width, points.at(-1), points.at(-2))];
   const drawArea = area<CurvePoint>()
     .defined(({y}) => y !== null)
     .x(({x}) => x)

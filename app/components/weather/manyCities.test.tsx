@@ -13,7 +13,18 @@ import {buildAlert, buildHour, buildSnapshot} from '@veduta/domain/weather/testi
 const ANDROID_LIMIT_BYTES = {value: 2_000_000, total: 6_000_000};
 const SCREEN_SIZE = {width: 390, height: 761};
 const CURRENT_HOUR = '2027-04-14T14:00:00+02:00';
-const LONGEST_VALUES = {conditionCode: 'ScatteredThunderstorms', precipForm: 'freezingRain', temp: -12.34, feelsLike: -23.45, precipChance: 0.45, precipIntensity: 12.34, precipAmount: 12.34, snowfallAmount: 123.45, windSpeed: 123.45, windGust: 123.45};
+const LONGEST_VALUES = {
+  conditionCode: 'ScatteredThunderstorms',
+  precipForm: 'freezingRain',
+  temp: -12.34,
+  feelsLike: -23.45,
+  precipChance: 0.45,
+  precipIntensity: 12.34,
+  precipAmount: 12.34,
+  snowfallAmount: 123.45,
+  windSpeed: 123.45,
+  windGust: 123.45,
+};
 
 const buildHours = (firstOffset, length) => Array.from({length}, (_, index) => buildHour(toOffsetOf(addHours(CURRENT_HOUR, firstOffset + index), CURRENT_HOUR), LONGEST_VALUES));
 
@@ -73,6 +84,6 @@ test.each([
   ['a short, slow drag', 'Town 5', {translationX: -60, velocityX: 0}],
 ])('%s from Town 5 selects %s', async (_name, expected, event) => {
   await renderAllCities();
-  await act(async () => fireGestureHandler(getByGestureTestId('citySwipe-5'), [event, event, event]));
+  await act(async () => fireGestureHandler(getByGestureTestId('pageSwipe-5'), [event, event, event]));
   expect(await screen.findByLabelText(`${expected}, change city`)).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@
 }
 
 /* Gesture Handler disables touch scrolling over a gesture's view. On a phone, a vertical drag over these still scrolls. */
-[data-testid='citySwipeArea'],
+[data-testid='pageSwipeArea'],
 [role='slider'] {
   touch-action: pan-y !important;
 }
