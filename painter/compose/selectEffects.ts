@@ -20,7 +20,6 @@ export function selectEffects(brief: Brief, weather: Weather): EffectId[] {
   const isSelected: Record<EffectId, boolean> = {
     stars: weather.starVisibility > 0,
     rainbow: isSunShower,
-    heatWaves: warmth === 'hot',
     lightning: weather.lightning > 0,
     splashes: isNearGround && weather.rainfall > 0,
     smoke: warmth !== 'warm' && warmth !== 'hot',

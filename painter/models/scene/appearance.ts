@@ -49,7 +49,6 @@ export type Light = z.infer<typeof lightSchema>;
 export const EFFECT_IDS = [
   'stars',
   'rainbow',
-  'heatWaves',
   'lightning',
   'splashes',
   'smoke',

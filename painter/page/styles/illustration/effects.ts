@@ -10,7 +10,7 @@ import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listHeatWaves, paintSprites} from '@veduta/painter/page/effects/strokes';
+import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
@@ -38,7 +38,6 @@ const LEAF_SIZE_FACTOR = 2;
 const WIND_RIBBON_THICKNESS = 1;
 const FIREFLY_SIZE_FACTOR = 0.6;
 
-const HEAT_INK = toDisplayColor(0xf4844c);
 const FIREFLY_INK = toDisplayColor(0xf4f8a0);
 /** In view units. */
 const MIN_BOLT_LENGTH = 26;
@@ -118,7 +117,6 @@ function drawSnow(stage: Stage, phase: number): void {
 export const ILLUSTRATION_EFFECTS: EffectRenderers<PosterStage> = {
   stars: createSpriteEffect('backdrop', sparkleShader, listStarSparkles),
   rainbow: 'skyPass',
-  heatWaves: createSpriteEffect('sky', barShader, (_stage, phase) => paintSprites(listHeatWaves(phase, 0.9), HEAT_INK)),
   lightning: createSpriteEffect('sky', boltShader, listBolts),
   splashes: createSpriteEffect('air', splashShader, (stage, phase) => listRainRipples(stage, phase, {count: 420, diameter: 3.4})),
   vapor: createSpriteEffect('air', fogRibbonShader, (stage, phase) => listFogRibbons(stage, stage.inks, phase)),

@@ -95,7 +95,6 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   snow: createSpriteEffect('air', snowflakeShader, listSnowSprites),
   motes: createSpriteEffect('air', moteShader, listMotes),
   // A photographed model has no drawn symbols. Its birds are models, and its frost glints on surfaces.
-  heatWaves: null,
   birds: null,
   butterflies: null,
   frost: null,

@@ -4,7 +4,7 @@ import {prepareButterflies} from '@veduta/painter/page/styles/papercut/air/butte
 import {prepareFireflies} from '@veduta/painter/page/styles/papercut/air/fireflies';
 import {prepareFrost} from '@veduta/painter/page/styles/papercut/air/frost';
 import {preparePrecipitation} from '@veduta/painter/page/styles/papercut/air/paperPrecipitation';
-import {prepareGusts, prepareHeat, prepareLeaves} from '@veduta/painter/page/styles/papercut/air/quilling';
+import {prepareGusts, prepareLeaves} from '@veduta/painter/page/styles/papercut/air/paperWind';
 import {prepareSmoke, prepareVellum} from '@veduta/painter/page/styles/papercut/air/vellum';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import {prepareBolts, prepareRainbow} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
@@ -17,7 +17,6 @@ interface PaperStage extends Stage {
 export const PAPERCUT_EFFECTS: EffectRenderers<PaperStage> = {
   stars: {layer: 'backdrop', prepareDrawer: prepareStars},
   rainbow: {layer: 'sky', prepareDrawer: prepareRainbow},
-  heatWaves: {layer: 'air', prepareDrawer: prepareHeat},
   lightning: {layer: 'air', prepareDrawer: prepareBolts},
   smoke: {layer: 'air', prepareDrawer: stage => prepareSmoke(stage, stage.palette)},
   vapor: {layer: 'air', prepareDrawer: stage => prepareVellum(stage, stage.palette)},

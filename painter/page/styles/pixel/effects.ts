@@ -1,4 +1,4 @@
-import {clamp, type Color, getSine, interpolate, mixColors, sampleRange, scaleColor} from '@veduta/painter/models/kit';
+import {clamp, type Color, mixColors, scaleColor} from '@veduta/painter/models/kit';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
 import {listSideFireflies, listSideLeaves, listWindPaths} from '@veduta/painter/page/effects/drawnAir';
 import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
@@ -18,7 +18,6 @@ const RAIN_SLOPES = [0.25, 0.5, 1];
 const LEAF_COLORS = [0x84b854, 0xe09c28, 0xc8643c];
 const MIN_BOLT_FLASH = 0.3;
 const MIN_DITHERED_VAPOR = 0.5;
-const HEAT_LINE_COUNT = 10;
 /** Enough for an unbroken line on the finer grid. */
 const GUST_POINT_COUNT = 260;
 
@@ -87,19 +86,6 @@ function listLeafStamps(stage: Stage, phase: number): Stamp[] {
     });
 }
 
-/** Heat is wavy lines that rise from the land. */
-function listHeatStamps({layout}: Stage, phase: number): Stamp[] {
-  const {cellSize} = createPixelGrid(layout);
-  return sampleRange(HEAT_LINE_COUNT, (across, index) => {
-    const age = (phase * 2 + 0.3 + (index % 3) * 0.17) % 1;
-    const x = interpolate(-62, 62, across);
-    return sampleRange(Math.round(24 * getFadeOpacity(age, 0.4)), (_fraction, row) => {
-      const y = 40 - Math.abs(x) * 0.45 + age * 12 + row * cellSize;
-      return createStamp(BITMAPS.block, x + 0.7 * getSine(y * 70), y, 0xffb868);
-    });
-  }).flat();
-}
-
 /** A bird's model would cover two pixels, so a bitmap flies along its path. */
 export function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Stamp[] {
   const flocks = scene.movers.filter((_mover, index) => {
@@ -141,7 +127,6 @@ function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase:
 export const PIXEL_EFFECTS: EffectRenderers = {
   stars: createStampEffect('backdrop', listStarStamps),
   rainbow: 'skyPass',
-  heatWaves: createStampEffect('sky', listHeatStamps),
   lightning: createEffect('sky', (stage, phase) => drawStrokes(stage, listBoltStrokes(stage, phase))),
   splashes: createStampEffect('air', listSplashes),
   vapor: createEffect('air', drawVapor),

@@ -6,7 +6,7 @@ import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/partic
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listHeatWaves, paintSprites} from '@veduta/painter/page/effects/strokes';
+import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
@@ -27,7 +27,6 @@ const SNOW_PIGMENT = createPigment(0xf4f8ff);
 const SMOKE_PIGMENT = createPigment(0xe8e8f4);
 const BOLT_PIGMENT = createPigment(0xfffce4);
 const BOLT_GLOW_PIGMENT = createPigment(0xf4dcff);
-const HEAT_PIGMENT = createPigment(0xf8a060);
 const BIRD_PIGMENT = createPigment(0x38406c);
 const FIREFLY_PIGMENT = createPigment(0xf8f8a0);
 const DROP_PIGMENT = createPigment(0x7c94c4);
@@ -97,10 +96,6 @@ function listStarDabs(stage: Stage, phase: number): Sprite[] {
   return listStars(stage, phase, 0.7).map(star => setSpritePigment(scaleSprite(star, 2.1), {pigment: ZERO_DENSITY, lift: 1}));
 }
 
-function listHeatLines({lighting}: Stage, phase: number): Sprite[] {
-  return listHeatWaves(phase, 0.9).map(segment => ({...segment, color: HEAT_PIGMENT, opacity: 0.4 - 0.2 * lighting.darkness}));
-}
-
 /** Wind is lifted out of the sky's wash with a damp brush. */
 function listLiftedRibbons(stage: Stage, phase: number): Sprite[] {
   return listWindRibbons(stage, phase, WIND_RIBBON.thickness).map(segment => ({...segment, color: ZERO_DENSITY, opacity: WIND_RIBBON.lift * stage.weather.wind}));
@@ -143,7 +138,6 @@ export function drawWetPaint(stage: Stage, painting: Layer, phase: number): void
 export const WATERCOLOR_EFFECTS: EffectRenderers<PaintingStage> = {
   stars: createMarkEffect('backdrop', dabShader, listStarDabs),
   rainbow: 'skyPass',
-  heatWaves: createMarkEffect('sky', lineShader, listHeatLines),
   lightning: createEffect('backdrop', drawLightning),
   smoke: createMarkEffect('air', dabShader, listSmokeDabs),
   vapor: createMarkEffect('air', mistShader, listMistWashes),

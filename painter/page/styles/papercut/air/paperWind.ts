@@ -1,8 +1,6 @@
-import {getSine, interpolate, mixColors, movePolygon, type Point2, sampleRange, scaleColor} from '@veduta/painter/models/kit';
-import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
+import {getSine, mixColors, scaleColor} from '@veduta/painter/models/kit';
 import {createBand, createHalfLeaf} from '@veduta/painter/models/paper/pieces';
 import {listSideLeaves, listWindPaths} from '@veduta/painter/page/effects/drawnAir';
-import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, foldShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
@@ -28,24 +26,4 @@ export function prepareLeaves(stage: Stage): FrameDrawer {
     const leaves = listSideLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
     leafDrawers.forEach((drawLeaves, paperIndex) => drawLeaves(leaves.filter((_leaf, index) => index % LEAF_PAPERS.length === paperIndex)));
   };
-}
-
-/** Heat is wavy strips that rise behind the town. */
-export function prepareHeat(stage: Stage): FrameDrawer {
-  const strip = sampleRange(40, (along): Point2 => [1.1 * getSine(along * 720), (along - 0.5) * 20]);
-  const outlines = [-3.6, 0, 3.6].map(x =>
-    movePolygon(
-      createBand(strip, along => 0.7 * getSine(180 * along)),
-      x,
-      -Math.abs(x) * 0.6,
-    ),
-  );
-  const drawStrips = createCutout(stage, [{outlines, color: 0xffe8c0, lift: 0.3}]);
-  return phase =>
-    drawStrips(
-      sampleRange(5, (across, index) => {
-        const age = (phase + 0.3 + ((index * 0.29) % 0.45)) % 1;
-        return {x: interpolate(-56, 56, across), y: 18 + age * 34, depth: ROW_DEPTHS.town, scale: getFadeOpacity(age, 0.25)};
-      }),
-    );
 }
