@@ -11,7 +11,7 @@ export const cubeHouses = createBuilding({
     promenade: [{size: [38, 10], height: 3, color: 0xb87860, facade: 'grid'}],
     trunks: [{x: -13.5, y: 3, row: {count: 4, step: [9, 0, 0]}, size: 3.6, sides: 6, height: 6.5, color: 0xd0c8bc}],
     cubes: [
-      {x: -13.5, y: 10, z: -2.9, pitch: 54.7, row: {count: 4, step: [9, 0, 0]}, size: 1, height: 0.1},
+      {x: -13.5, y: 10, z: 2.9, pitch: -54.7, row: {count: 4, step: [9, 0, 0]}, size: 1, height: 0.1},
       {yaw: 45, size: 7, height: 7, facade: 'windows', bays: 2, rows: 2},
     ],
   },

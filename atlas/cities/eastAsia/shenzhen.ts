@@ -1,0 +1,11 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const shenzhen: CityDefinition = {
+  placeId: '1795565',
+  terrain: ['coast', 'hills'],
+  houseKits: ['chinese', 'highRise'],
+  landmarks: {
+    pingAnFinanceCenter: {lat: 22.537, lon: 114.05, name: {en: 'Ping An Finance Centre'}},
+    civicCenter: {lat: 22.546, lon: 114.055, name: {en: 'Civic Center', es: 'Centro Cívico', pt: 'Centro Cívico', fr: 'Centre civique', de: 'Bürgerzentrum', it: 'Centro civico'}},
+  },
+};

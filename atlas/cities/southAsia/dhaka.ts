@@ -1,0 +1,12 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const dhaka: CityDefinition = {
+  placeId: '1185241',
+  terrain: ['river'],
+  houseKits: ['southAsian', 'highRise'],
+  streetLife: ['tukTuk', 'ferry'],
+  landmarks: {
+    ahsanManzil: {lat: 23.709, lon: 90.406, name: {en: 'Ahsan Manzil'}},
+    parliament: {lat: 23.762, lon: 90.379, name: {en: 'National Parliament House', es: 'Parlamento', it: 'Parlamento', pt: 'Parlamento', fr: 'Parlement', de: 'Parlamentsgebäude'}},
+  },
+};

@@ -1,0 +1,16 @@
+import type {CityDefinition} from '@veduta/atlas/listedCity';
+
+export const kolkata: CityDefinition = {
+  placeId: '1275004',
+  terrain: ['river'],
+  houseKits: ['southAsian'],
+  streetLife: ['yellowTaxi', 'blueTram', 'ferry'],
+  landmarks: {
+    victoriaMemorial: {lat: 22.545, lon: 88.343, name: {en: 'Victoria Memorial'}},
+    howrahBridge: {
+      lat: 22.585,
+      lon: 88.347,
+      name: {en: 'Howrah Bridge', es: 'Puente de Howrah', fr: 'Pont de Howrah', de: 'Howrah-Brücke', it: 'Ponte di Howrah', pt: 'Ponte de Howrah'},
+    },
+  },
+};
