@@ -17,4 +17,5 @@ export {samarra} from '@veduta/atlas/cities/middleEast/samarra';
 export {tbilisi} from '@veduta/atlas/cities/middleEast/tbilisi';
 export {tehran} from '@veduta/atlas/cities/middleEast/tehran';
 export {telAviv} from '@veduta/atlas/cities/middleEast/telAviv';
+export {wadiMusa} from '@veduta/atlas/cities/middleEast/wadiMusa';
 export {yerevan} from '@veduta/atlas/cities/middleEast/yerevan';

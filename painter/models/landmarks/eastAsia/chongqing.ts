@@ -7,7 +7,7 @@ export const hongyaCave = createBuilding({
   volumes: {
     cliff: [{z: -6, size: [36, 8], height: 17, facade: 'rampart', color: 0x989480}],
     lowerHouses: [
-      {x: -13.5, z: 5, row: {count: 4, step: [9, 0, 0]}, size: [7.4, 5], height: 3.4, facade: 'stilts', color: 'trim'},
+      {x: -12, z: 5, row: {count: 3, step: [12, 0, 0]}, size: [8.4, 5], height: 3.4, facade: 'stilts', color: 'trim'},
       {height: 2.6, tiers: 2, facade: 'slits', roof: {type: 'curved', height: 1.6}},
     ],
     upperHouses: [

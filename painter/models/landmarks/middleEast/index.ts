@@ -17,4 +17,5 @@ export * as samarra from '@veduta/painter/models/landmarks/middleEast/samarra';
 export * as tbilisi from '@veduta/painter/models/landmarks/middleEast/tbilisi';
 export * as tehran from '@veduta/painter/models/landmarks/middleEast/tehran';
 export * as telAviv from '@veduta/painter/models/landmarks/middleEast/telAviv';
+export * as wadiMusa from '@veduta/painter/models/landmarks/middleEast/wadiMusa';
 export * as yerevan from '@veduta/painter/models/landmarks/middleEast/yerevan';

@@ -9,10 +9,12 @@ export * as izmir from '@veduta/painter/models/landmarks/southeasternEurope/izmi
 export * as konya from '@veduta/painter/models/landmarks/southeasternEurope/konya';
 export * as ljubljana from '@veduta/painter/models/landmarks/southeasternEurope/ljubljana';
 export * as mostar from '@veduta/painter/models/landmarks/southeasternEurope/mostar';
+export * as oia from '@veduta/painter/models/landmarks/southeasternEurope/oia';
 export * as pula from '@veduta/painter/models/landmarks/southeasternEurope/pula';
 export * as sarajevo from '@veduta/painter/models/landmarks/southeasternEurope/sarajevo';
 export * as sofia from '@veduta/painter/models/landmarks/southeasternEurope/sofia';
 export * as split from '@veduta/painter/models/landmarks/southeasternEurope/split';
 export * as thessaloniki from '@veduta/painter/models/landmarks/southeasternEurope/thessaloniki';
 export * as tirana from '@veduta/painter/models/landmarks/southeasternEurope/tirana';
+export * as valletta from '@veduta/painter/models/landmarks/southeasternEurope/valletta';
 export * as zagreb from '@veduta/painter/models/landmarks/southeasternEurope/zagreb';
