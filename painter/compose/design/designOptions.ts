@@ -27,6 +27,8 @@ export interface DesignOptions {
 /** The options of new pictures. To change a list, override it here. */
 export const DESIGN_OPTIONS: DesignOptions = {
   ...RELEASE_1_DESIGN_OPTIONS,
+  // An oval is too low for the landmarks.
+  vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
   paperMotifs: {open: ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'waves'], covered: ['cloudBanks', 'waves', 'cloudBanks', 'swags']},
   horizonPapers: [0xffc8cc, 0x88a0f8, undefined, 0xc0a0f0, 0xffdcbc, 0x48c8d8, 0xfff0b8],
   hasPearlDecks: true,

@@ -31,7 +31,7 @@ function clearDisc(cloud: Cloud, disc: Sky['disc']): Cloud {
 
 /** Moves the sun or moon up, or else sideways, until it is clear of the skyline and inside the thumbnail. */
 function findOpenSky(disc: Sky['disc'], getSkyline: Skyline): Sky['disc'] {
-  const candidates = [disc.x, ...sampleRange(13, fraction => interpolate(-48, 48, fraction))].map(x => ({x, y: Math.max(disc.y, getSkyline(x, DISC_CLEARANCE) + DISC_CLEARANCE)}));
+  const candidates = [disc.x, ...sampleRange(13, fraction => interpolate(-42, 42, fraction))].map(x => ({x, y: Math.max(disc.y, getSkyline(x, DISC_CLEARANCE) + DISC_CLEARANCE)}));
   const nearest = findMinBy(candidates, ({x, y}) => Math.hypot(x - disc.x, y - disc.y) + 10 * Math.max(0, y - MAX_DISC_LEVEL)) ?? disc;
   return {x: nearest.x, y: Math.min(nearest.y, MAX_DISC_LEVEL)};
 }
@@ -55,7 +55,7 @@ export function composeRowsSky(builder: RowsBuilder, getRaisedSkyline: Skyline, 
   const sky = openSky.clouds.length >= (MIN_CLOUD_COUNTS[phrase.sky] ?? 0) ? openSky : composeSkyAbove(MAX_SKYLINE);
   const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), getSkyline);
   const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side})).map(cloud => (phrase.sky === 'overcast' ? cloud : clearDisc(cloud, disc)));
-  return {disc: {x: disc.x, y: Math.min(disc.y, MAX_DISC_LEVEL) + rise}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
+  return {disc: {x: disc.x, y: Math.min(disc.y + rise, MAX_DISC_LEVEL + rise * 0.7)}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
 }
 
 const TOWERING_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], Range>> = {clear: [0, 1], partlyCloudy: [1, 2]};

@@ -121,7 +121,7 @@ export function addBay(builder: RowsBuilder, {promenadeLevel, lead}: RowPlan): v
 function addCalmSheet(builder: RowsBuilder, y: number, index: number): void {
   const {town, medium} = builder;
   const proximity = getProximity(y);
-  const color = isFrozen(town) ? ICE_COLORS[index % 2] : getWaterColor(town, medium === 'paper' ? proximity : 0.7);
+  const color = isFrozen(town) ? ICE_COLORS[medium === 'paper' ? index % 2 : 0] : getWaterColor(town, medium === 'paper' ? proximity : 0.7);
   const amplitude = medium === 'paper' ? Math.min(index, 1) * interpolate(0.3, 1.3, proximity) : 0;
   const getHeight: Crest = x => y + 0.6 + amplitude * getSine(x * interpolate(11, 5, proximity) + index * 140);
   const paper = {color, material: isFrozen(town) ? 'ice' : 'water', pattern: medium === 'paper' ? 'ripples' : 'plain', accent: mixColors(color, 0xffffff, 0.5)} as const;

@@ -3,7 +3,7 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 export const BUTTERFLY_COLORS: readonly Color[] = [0xff8830, 0xf05888];
 
-const BUTTERFLY_COUNT = 6;
+const BUTTERFLY_COUNT = 4;
 const WINGBEATS_PER_LOOP = 12;
 
 export interface Butterfly {
@@ -15,7 +15,7 @@ export interface Butterfly {
   hasOpenWings: boolean;
 }
 
-/** Each flies a figure of eight near one side of the picture. */
+/** Each flies a figure of eight, low at one side of the picture. */
 export function listButterflies({seed}: SceneContext, phase: number): Butterfly[] {
   const random = new Random(hashSeed('butterflies', seed));
   return sampleRange(BUTTERFLY_COUNT, (height, index) => {
@@ -23,7 +23,7 @@ export function listButterflies({seed}: SceneContext, phase: number): Butterfly[
     const side = index % 2 === 0 ? -1 : 1;
     return {
       x: side * random.nextBetween(40, 56) + 4 * getSine(turn),
-      y: interpolate(26, 60, height) + 2 * getSine(2 * turn),
+      y: interpolate(-52, -26, height) + 2 * getSine(2 * turn),
       angle: -0.5 * getCosine(turn),
       color: random.pickItem(BUTTERFLY_COLORS),
       hasOpenWings: getSine(turn * WINGBEATS_PER_LOOP) > -0.6,

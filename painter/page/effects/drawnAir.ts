@@ -7,10 +7,10 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** In view units, for a sun or moon on the left. A breeze has the first two. */
 const GUSTS = [
-  {x: 30, y: 99, length: 58},
-  {x: -24, y: 110, length: 46},
-  {x: 34, y: 76, length: 54},
-  {x: 22, y: 56, length: 62},
+  {x: 22, y: 106, length: 58},
+  {x: 40, y: 91, length: 42},
+  {x: 30, y: 74, length: 54},
+  {x: -36, y: 107, length: 50},
 ];
 const BREEZE_GUST_COUNT = 2;
 /** The lines of one gust. `x` and `length` are fractions of its length. */

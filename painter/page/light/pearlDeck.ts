@@ -16,7 +16,7 @@ const DIMMING = {rain: 0.3, storm: 0.35};
 /** Recolors `skyRamp` in place. */
 export function applyPearlDeck(skyRamp: Color[], {time}: Light, {rainfall, lightning}: Weather): void {
   PEARL_RAMPS[time]?.forEach((pearl, index) => {
-    const brightness = 1 - (DIMMING.rain * rainfall + DIMMING.storm * lightning) * Math.min(1, (index + 1) / 4);
+    const brightness = 1 - (DIMMING.rain * rainfall + DIMMING.storm * lightning) * Math.min(1, (index + 2) / 5);
     skyRamp[index].lerp(new Color(pearl).multiplyScalar(brightness), PEARL_FRACTION);
   });
 }

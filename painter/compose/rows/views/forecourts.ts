@@ -26,6 +26,12 @@ export function addWalkers(builder: RowsBuilder, y: number, scale: number): void
   }
 }
 
+function addCouple(builder: RowsBuilder, x: number, y: number, scale: number): void {
+  const z = builder.claimDepth(4);
+  for (const side of [-1, 1])
+    builder.addRockingMover({type: 'prop', id: builder.town.activity.pedestrian}, {x: x + side * scale * 0.4, y, z: z + side, yaw: 90 + side * 90, scale}, {swing: 2});
+}
+
 /** Returns the sections of a way that widens from `halfWidth` at `level` to the bottom of the picture. */
 function traceWay(x: number, level: number, halfWidth: number, [top, bottom]: Range): Strip['sections'] {
   return [top, bottom].map(y => {
@@ -52,6 +58,7 @@ export function addGarden(builder: RowsBuilder, level: number, x = 0): void {
       if (wildlife.length === 0) builder.addObject({type: 'cutout', id: 'flowerHedge', ...hedge}, pose);
       else if (builder.random.nextBoolean()) builder.addObject(toModelReference(builder.random.pickItem(wildlife)), {...pose, yaw: hedgeX > x ? 180 : 0, scale: 3 + index});
     }
+    if (index === 1 || index === 2) addCouple(builder, interpolate(left, right, index === 1 ? 0.65 : 0.3), interpolate(y, levels[index + 1], 0.3), 2.5 + 2.5 * index);
   });
 }
 

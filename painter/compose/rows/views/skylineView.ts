@@ -25,12 +25,12 @@ const HOUSE_SCALES = [0.62, 0.72, 0.85];
 const QUAY_HEIGHT = 2;
 /** The shore from the middle distance, from nearby and from far away. `zoom` scales its houses. */
 const SHORE_SHOTS = [
-  {level: 4, zoom: 1, landmarkSize: 0.85},
-  {level: -14, zoom: 1.9, landmarkSize: 1.05},
-  {level: 20, zoom: 0.75, landmarkSize: 0.62},
+  {level: -8, zoom: 1.4, landmarkSize: 1.1},
+  {level: -20, zoom: 1.9, landmarkSize: 1.25},
+  {level: 4, zoom: 1, landmarkSize: 0.95},
 ];
 /** Behind a bridge or an island. */
-const OFFSHORE_SHOT = {level: 16, zoom: 1, landmarkSize: 0.85};
+const OFFSHORE_SHOT = {level: 10, zoom: 1.2, landmarkSize: 1.05};
 
 function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
   const hasSlopes = town.terrain.relief !== 'flat' && !hasSite(town, 'backdrop');

@@ -40,8 +40,7 @@ const FIREFLY_SIZE_FACTOR = 0.6;
 
 const FIREFLY_INK = toDisplayColor(0xf4f8a0);
 /** In view units. */
-const MIN_BOLT_LENGTH = 26;
-const BOLT_OFFSET = 42;
+const BOLT = {minLength: 34, maxLength: 48, offset: 36, cloudOverlap: 2};
 
 interface PosterStage extends Stage {
   inks: PosterInks;
@@ -55,15 +54,15 @@ function listStarSparkles(stage: PosterStage, phase: number): Sprite[] {
   });
 }
 
-/** The highest cloud on each side of the town has a bolt. */
+/** The lowest cloud on each side of the town has a bolt. */
 function listBolts(stage: Stage, phase: number): Sprite[] {
   if (getFlash(stage, phase) === 0) return [];
   const clouds = listDriftingClouds(stage, phase);
   return [-1, 1].flatMap(side => {
-    const cloud = clouds.find(({x}) => x * side > 0);
+    const cloud = clouds.findLast(({x}) => x * side > 0);
     if (!cloud) return [];
-    const height = Math.max(MIN_BOLT_LENGTH, cloud.y - getHorizonHeight(stage.layout) - 4);
-    return [{x: clamp(side * BOLT_OFFSET, cloud.x - cloud.width / 3, cloud.x + cloud.width / 3), y: cloud.y - height / 2, width: height * 0.3, height}];
+    const height = clamp(cloud.y - getHorizonHeight(stage.layout), BOLT.minLength, BOLT.maxLength);
+    return [{x: clamp(side * BOLT.offset, cloud.x - cloud.width / 3, cloud.x + cloud.width / 3), y: cloud.y + BOLT.cloudOverlap - height / 2, width: height * 0.22, height}];
   });
 }
 
@@ -117,7 +116,7 @@ function drawSnow(stage: Stage, phase: number): void {
 export const ILLUSTRATION_EFFECTS: EffectRenderers<PosterStage> = {
   stars: createSpriteEffect('backdrop', sparkleShader, listStarSparkles),
   rainbow: 'skyPass',
-  lightning: createSpriteEffect('sky', boltShader, listBolts),
+  lightning: createSpriteEffect('backdrop', boltShader, listBolts),
   splashes: createSpriteEffect('air', splashShader, (stage, phase) => listRainRipples(stage, phase, {count: 420, diameter: 3.4})),
   vapor: createSpriteEffect('air', fogRibbonShader, (stage, phase) => listFogRibbons(stage, stage.inks, phase)),
   beacons: createSpriteEffect('air', beamShader, (stage, phase) => listBeaconSprites(stage, phase).beams),

@@ -18,6 +18,6 @@ void main() {
     edgeDistance = min(edgeDistance, distance(billowPoint, center) - radius);
   }
   float body = getDotCoverage(point, COARSE_PITCH, (-edgeDistance - 2.0) / 10.0);
-  float rim = getCoverage(-edgeDistance - 0.5) * smoothRamp(125.0, 90.0, vView.y);
+  float rim = getCoverage(-edgeDistance - 0.5) * smoothRamp(125.0, 90.0, vView.y) * (vParameters.w < 0.0 ? 0.3 : 1.0);
   fragmentColor = printInk(vView, getSkyInk(vParameters.x + body * vParameters.w - rim * 1.2), getCoverage(edgeDistance));
 }

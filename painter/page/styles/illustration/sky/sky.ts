@@ -87,7 +87,9 @@ export function drawSky(stage: Stage, design: PosterDesign, drawEffects: Effects
   drawDisc(stage);
   if (layout.effects.includes('rainbow')) passes.drawSprites(frame, rainbowShader, [createStrip(horizon - HORIZON_OVERLAP, horizon + RAINBOW_RADIUS)]);
   if (design.hasHorizonCloudBank) passes.drawSprites(frame, cloudBankShader, banks);
-  const clouds = listDriftingClouds(stage, phase);
+  // Under a deck of banks, separate clouds serve only as the source of rain.
+  const isDeckAlone = layout.light.hasPearlDeck && banks.length > 0 && stage.weather.rainfall === 0;
+  const clouds = isDeckAlone ? [] : listDriftingClouds(stage, phase);
   passes.drawSprites(frame, rainCurtainShader, listRainCurtains(stage, clouds));
   passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(clouds, design));
   drawEffects('sky', phase);

@@ -67,7 +67,7 @@ vec3 applyLight(vec3 color, Surface surface) {
   vec3 lit = color * mix(dayTint, nightTint, getBacklighting());
 
   // Dark ironwork needs more light than stone.
-  vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.35 : mix(color, vec3(1.0), 0.08) * 0.95;
+  vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.35 : mix(color, vec3(1.0), 0.14) * 1.04;
   return mix(lit, max(lit, reflectance * sqrt(surface.floodlight)), getBacklighting());
 }
 

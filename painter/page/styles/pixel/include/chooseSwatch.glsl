@@ -7,6 +7,8 @@
 #include "sideView.glsl"
 #include "textures.glsl"
 
+const vec3 CREAM_TINT = vec3(1.0, 0.95, 0.84);
+
 // How many shades lighter or darker the sun makes a surface. Walls keep a lit and a shaded side under any sky.
 float getLightStep(Surface surface, vec2 cell) {
   vec3 keyDirection = toScene(normalize(vec3(sign(toView(uSunDirection).x) * 0.66, 0.62, 0.42)));
@@ -64,13 +66,12 @@ float chooseRole(Surface surface) {
 Swatch chooseSwatch(Surface modelSurface) {
   vec2 cell = getCell(projectPoint(modelSurface.position).xy);
   Surface surface = levelGround(modelSurface);
-  Swatch swatch = findSwatch(surface.color);
+  // White would match the clouds and shade to grey, so a landmark's white walls take a cream ramp.
+  bool isWhiteWall = uIsSideView && surface.kind == KIND_LANDMARK && abs(surface.normal.y) < 0.1 && all(greaterThan(surface.color, vec3(0.78)));
+  Swatch swatch = findSwatch(isWhiteWall ? surface.color * CREAM_TINT : surface.color);
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
   float unlitShade = swatch.shade;
   float lightStep = getLightStep(surface, cell);
-  // A white landmark keeps the lightest shade for the faces that turn to the light, which leaves it three tones.
-  bool isWhiteWall = surface.kind == KIND_LANDMARK && swatch.shade == LIGHTEST_SHADE && surface.normal.y < 0.3 && toView(surface.normal).x * toView(uSunDirection).x < 0.05;
-  if (isWhiteWall && lightStep > -2.0) swatch.shade -= 1.0;
   // Every pane has its own tint, which at this size would read as noise.
   if (surface.material == MATERIAL_WINDOW) swatch = Swatch(RAMP_SLATE, 3.0 + max(lightStep, -1.0), LIGHT_AMBIENT, ROLE_DETAIL);
   else swatch.shade = max(1.0, swatch.shade + lightStep + getTextureStep(surface, cell));

@@ -42,8 +42,9 @@ const CLOUD_DECK: readonly Bank[] = sampleRange(5, down => ({
   curl: 5,
   fade: interpolate(0.9, 0.62, down ** 0.6),
 }));
-/** In the aerial view, it hides the end of the land. */
-const HORIZON_BANKS = {far: {y: 107, radius: 4, curl: 3, fade: 0.5}, near: {y: 96, radius: 5.5, curl: -7, fade: 0.15}};
+/** A pearl deck leaves this much of the sky open above its lightest level, in view units. */
+const BRIGHT_HORIZON_HEIGHT = 52;
+
 /** In lobe radii. A bank in the sky is thin, and one in the sea reaches down behind the next. */
 const BANK_THICKNESS = {sky: 2.4, sea: 8};
 
@@ -67,21 +68,19 @@ function createBankSprite({layout, lighting, weather}: SceneContext, {y, radius,
 /** Returns the view y at which the sky is lightest. */
 export function getSkyBaseLevel({rows, view}: Layout): number {
   if (rows) return rows.horizonLevel - 8;
-  return view === 'aerial' ? 45 : -4;
+  return view === 'aerial' ? 70 : -4;
 }
 
 /** Returns the sprites of cloudBank.glsl behind the town: an overcast deck, and the sea of cloud that an island floats over. */
 export function listFarBanks(scene: SceneContext, phase: number): Sprite[] {
   const {weather, layout} = scene;
-  const banks = weather.overcast > 0.5 && weather.fog === 0 ? [...CLOUD_DECK] : [];
+  const banks = weather.overcast > 0.5 && weather.fog === 0 ? CLOUD_DECK.filter(({y}) => !layout.light.hasPearlDeck || y > getSkyBaseLevel(layout) + BRIGHT_HORIZON_HEIGHT) : [];
   if (layout.base === 'island') banks.push(...(layout.profile.hasDetailedSky ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA);
-  if (layout.view === 'aerial') banks.push(HORIZON_BANKS.far);
   return banks.map(bank => createBankSprite(scene, bank, phase));
 }
 
 export function listNearBanks(scene: SceneContext, phase: number): Sprite[] {
-  if (scene.layout.rows) return [];
-  return [createBankSprite(scene, scene.layout.view === 'aerial' ? HORIZON_BANKS.near : NEAR_CLOUD_SEA, phase)];
+  return scene.layout.base === 'island' ? [createBankSprite(scene, NEAR_CLOUD_SEA, phase)] : [];
 }
 
 /** Returns tiers of small lobes that narrow towards a leaning summit, the highest first. */
@@ -106,6 +105,8 @@ function listLobes({width}: Cloud, random: Random): Point3[] {
 
 /** Returns the sprites of puff.glsl for the layout's clouds. */
 export function listCumulusPuffs(scene: SceneContext, phase: number): Sprite[] {
+  // Fair-weather puffs would be a second style of cloud under the deck.
+  if (scene.layout.light.hasPearlDeck && scene.weather.lightning === 0) return [];
   const {cellSize, snapPoint} = createPixelGrid(scene.layout);
   return scene.layout.sky.clouds.flatMap(cloud => {
     const {x, y, width} = cloud;

@@ -17,6 +17,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfff4c4, mild: 0xffd848, warm: 0xffc028, hot: 0xff9018};
 const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
 const HAZY_SUN_COLOR: Color = 0xf06030;
+const AERIAL_DISC_LEVELS: Record<Light['time'], number> = {dawn: 86, golden: 89, day: 102, night: 100};
 const DISC_SIZE_FACTOR = 1.15;
 
 function chooseSunColor({weather, layout: {light}}: Stage): Color {
@@ -24,9 +25,14 @@ function chooseSunColor({weather, layout: {light}}: Stage): Color {
   return light.time === 'dawn' || light.time === 'golden' ? LOW_SUN_COLORS[light.time] : DAY_SUN_COLORS[light.warmth];
 }
 
+/** The aerial view's horizon is too high for the layout's disc. */
+function getDiscLevel({layout: {view, sky, light}}: Stage): number {
+  return view === 'aerial' ? AERIAL_DISC_LEVELS[light.time] : sky.disc.y;
+}
+
 export function preparePixelSky(stage: Stage, drawEffects: EffectsDrawer): {drawSky: FrameDrawer; drawNearClouds: FrameDrawer} {
   const {passes, frame, layout} = stage;
-  const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, layout.sky.disc.y);
+  const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, getDiscLevel(stage));
   const disc = {
     uSkyBaseLevel: getSkyBaseLevel(layout),
     uDiscCenter: [x, y],

@@ -73,5 +73,5 @@ void main() {
   if (swatch.role == ROLE_WATER && swatch.light != LIGHT_OWN) color = mix(color, toDisplay(uSkyRamp[int(clamp(8.0 - swatch.shade, 0.0, 7.0))]), getWaterSkyFraction());
   color *= mix(vec3(1.0), PASSING_SHADOW_TINT, saturate(ditherToInteger(getPassingShadowDepth(vView) * 14.0, 1.0, cell)));
   color = applyDistanceFade(color, vView, swatch.light == LIGHT_OWN);
-  fragmentColor = swatch.role == ROLE_SKY || isUnderCloud(vView) ? vec4(0.0) : vec4(color, 1.0);
+  fragmentColor = swatch.role == ROLE_SKY || isBeyondHorizon(vView) ? vec4(0.0) : vec4(color, 1.0);
 }

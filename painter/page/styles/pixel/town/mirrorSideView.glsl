@@ -10,6 +10,7 @@ const float WATER_HEIGHT = 70.0;
 // In pixels, at the waterline and at the bottom of the picture.
 const vec2 SLIDES = vec2(0.8, 4.0);
 const float DEPTH_STEPS = 5.0;
+const float ICE_REFLECTANCE = 0.6;
 const float WET_DAY_BRIGHTNESS = 0.6;
 
 uniform sampler2D uSwatches;
@@ -46,15 +47,25 @@ vec4 shadeWetStreet(vec4 town, vec3 sky) {
   return vec4(color, 1.0) * uWetness * (isPuddle ? 0.5 : 0.22);
 }
 
+// Ice is a still, pale mirror between drifts of snow.
+vec4 shadeIce(vec4 town, vec3 sky, vec2 cell, float proximity) {
+  float drift = getFractalNoise(vec2(vView.x * 0.03, sqrt(proximity) * 14.0) + uSeedOffset);
+  float bareIce = ditherToInteger(smoothRamp(0.62, 0.5, drift) * 2.0, 0.6, cell) / 2.0;
+  vec3 mirrored = mix(mix(sky, toDisplay(uSkyRamp[5]), 0.5), town.rgb * 0.8, town.a);
+  return vec4(mirrored, 1.0) * ICE_REFLECTANCE * bareIce;
+}
+
 void main() {
   vec2 cell = getCell(vView);
   Swatch swatch = readSwatch(uSwatches, vView);
   float proximity = saturate((uWaterline - vView.y) / WATER_HEIGHT);
   float wave = sin(sqrt(proximity) * 150.0 + getCellNoise(cell.yy) * 2.0 - uPhase * TAU * 3.0);
-  float x = vView.x + round(mix(SLIDES.x, SLIDES.y, proximity) * (1.0 + uWind) * wave) * uPixelSize;
+  bool isIce = readMaterial(toTexel(vView)) == MATERIAL_ICE;
+  float x = vView.x + float(!isIce) * round(mix(SLIDES.x, SLIDES.y, proximity) * (1.0 + uWind) * wave) * uPixelSize;
   vec4 town = sampleLayer(uReflections, toTownUv(vec2(x, vView.y)));
   vec3 sky = sampleLayer(uSky, toFrameUv(vec2(x, uWaterline + (uWaterline - vView.y) / SKY_FORESHORTENING))).rgb;
 
   if (swatch.role == ROLE_WATER) fragmentColor = vec4(shadeWater(swatch, town, sky, cell, proximity), 1.0);
+  else if (isIce) fragmentColor = shadeIce(town, sky, cell, proximity);
   else fragmentColor = swatch.role == ROLE_STREET ? shadeWetStreet(town, sky) : vec4(0.0);
 }

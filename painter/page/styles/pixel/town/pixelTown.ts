@@ -19,9 +19,8 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In a side view, rows within this depth of the promenade keep their colour. */
 const PROMENADE_THICKNESS = 45;
-/** Inside the near bank of cloud. */
-const AERIAL_CLOUD_LEVEL = 88;
-const AERIAL_FADE_RANGE: Range = [20, 125];
+const AERIAL_HORIZON_LEVEL = 82;
+const AERIAL_FADE_RANGE: Range = [14, AERIAL_HORIZON_LEVEL];
 
 /** Returns the town as a layer of swatches. */
 function renderSwatches(stage: Stage, region: Region): Layer {
@@ -45,7 +44,7 @@ export function preparePixelTown(stage: Stage): FrameDrawer {
   passes.shareUniforms({
     uIsSideView: Number(layout.rows !== undefined),
     uFadeRange: getFadeRange(layout),
-    uCloudLevel: layout.view === 'aerial' ? AERIAL_CLOUD_LEVEL : VIEW.height,
+    uHorizonLevel: layout.view === 'aerial' ? AERIAL_HORIZON_LEVEL : VIEW.height,
   });
   const region = findRegion({margin: 1});
   const swatches = renderSwatches(stage, region);

@@ -20,7 +20,7 @@ vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity
   float firstGlaze = getWashStrength(fields.r * 70.0 + roughness + 1.5, edgeWidth);
   float secondGlaze = getWashStrength(fields.g * 70.0 + roughness - 2.5, mix(0.25, 11.0, max(smoothRamp(0.04, -0.1, fields.r), uFog)));
   float rainVeil = smoothRamp(-0.08, 0.22, fields.a) * smoothRamp(80.0, 40.0, height) * sqrt(uRainfall);
-  float strength = mix(0.11, 0.5, uOvercast) * (1.0 - 0.72 * uDarkness) * (0.3 + 0.7 * activity);
+  float strength = mix(0.11, 0.38, uOvercast) * (1.0 - 0.72 * uDarkness) * (0.3 + 0.7 * activity);
   return (uSkyPigments[5] * (firstGlaze * smoothRamp(4.0, 34.0, height) + rainVeil) + mix(uSkyPigments[6], VIOLET, 0.4) * secondGlaze * smoothRamp(14.0, 50.0, height)) * strength;
 }
 
@@ -48,7 +48,7 @@ void main() {
   float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
-  density = removeGray(density, 0.16 * uOvercast + 0.3 * uHaze * uDarkness) + VIOLET * 0.55 * uHaze * uDarkness;
+  density = removeGray(density, (0.16 + 0.2 * smoothRamp(60.0, 20.0, height) * (1.0 - getNightLevel())) * uOvercast + 0.3 * uHaze * uDarkness) + VIOLET * 0.55 * uHaze * uDarkness;
   float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22);
   // A first, very thin wash tints the paper above an oval painting.
   float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);
