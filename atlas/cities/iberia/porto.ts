@@ -11,6 +11,11 @@ export const porto: CityDefinition = {
       lon: -8.609,
       name: {en: 'Dom Luís I Bridge', es: 'Puente Don Luis I', fr: 'Pont Dom-Luís', de: 'Ponte Dom Luís I', it: 'Ponte Dom Luís I', pt: 'Ponte Dom Luís I'},
     },
+    clerigosTower: {
+      lat: 41.146,
+      lon: -8.615,
+      name: {en: 'Clérigos Tower', pt: 'Torre dos Clérigos', de: 'Torre dos Clérigos', es: 'Torre de los Clérigos', fr: 'Tour des Clercs', it: 'Torre dei Chierici'},
+    },
   },
   neighborhoods: [
     {name: 'Ribeira', lat: 41.142, lon: -8.613, character: 'waterfront'},

@@ -6,6 +6,7 @@ export {christchurch} from '@veduta/atlas/cities/oceania/christchurch';
 export {dunedin} from '@veduta/atlas/cities/oceania/dunedin';
 export {goldCoast} from '@veduta/atlas/cities/oceania/goldCoast';
 export {hamiltonNewZealand} from '@veduta/atlas/cities/oceania/hamiltonNewZealand';
+export {hobart} from '@veduta/atlas/cities/oceania/hobart';
 export {invercargill} from '@veduta/atlas/cities/oceania/invercargill';
 export {melbourne} from '@veduta/atlas/cities/oceania/melbourne';
 export {napier} from '@veduta/atlas/cities/oceania/napier';

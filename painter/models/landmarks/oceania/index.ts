@@ -6,6 +6,7 @@ export * as christchurch from '@veduta/painter/models/landmarks/oceania/christch
 export * as dunedin from '@veduta/painter/models/landmarks/oceania/dunedin';
 export * as goldCoast from '@veduta/painter/models/landmarks/oceania/goldCoast';
 export * as hamiltonNewZealand from '@veduta/painter/models/landmarks/oceania/hamiltonNewZealand';
+export * as hobart from '@veduta/painter/models/landmarks/oceania/hobart';
 export * as invercargill from '@veduta/painter/models/landmarks/oceania/invercargill';
 export * as melbourne from '@veduta/painter/models/landmarks/oceania/melbourne';
 export * as napier from '@veduta/painter/models/landmarks/oceania/napier';

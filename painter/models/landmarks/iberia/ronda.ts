@@ -1,0 +1,23 @@
+import {createBuilding} from '@veduta/painter/models/archetypes';
+
+export const puenteNuevo = createBuilding({
+  apron: 'garden',
+  yaws: [0],
+  palette: {wall: 0xd8b484, roof: 0xc07c54},
+  volumes: {
+    cliffs: [{x: 15, z: -3, repeat: 'x', part: 'rock', size: [17, 20], height: 23, color: 0xc8a47c}],
+    river: [{size: [6, 20], height: 0.3, color: 'water', hasCornice: false}],
+    centralArch: [
+      {z: 3, size: [11, 4.6], height: 7, facade: 'viaduct', bays: 1, opening: [0.3, 0.8]},
+      {height: 14, facade: 'viaduct', bays: 1, opening: [0.5, 0.9]},
+      {height: 2.6, pattern: 'ashlar', parapet: 'balustrade'},
+    ],
+    sideArches: [
+      {x: 8.6, z: 3, repeat: 'x', size: [6.4, 4], height: 15, pattern: 'ashlar'},
+      {height: 8.4, facade: 'viaduct', bays: 1, opening: [0.55, 0.8], parapet: 'balustrade'},
+    ],
+    piers: [{x: 4.4, z: 5.4, repeat: 'x', size: [2.4, 1.6], height: 23.8, pattern: 'ashlar'}],
+    houses: [{x: 15.4, y: 22.8, z: -3, repeat: 'x', size: [7, 8], height: 4.6, color: 'white', facade: 'windows', roof: {type: 'hip', height: 1.8}}],
+  },
+  features: [{type: 'window', on: 'centralArch', size: [1.2, 1.6], y: 21.2}],
+});
