@@ -1,13 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {getListedCity} from '@veduta/atlas/listedCities';
 import {atlas, choosePlace, findPlace} from '@veduta/atlas/testing/atlasFixture';
-
-const tokyo = getListedCity('tokyo');
-
-function listEnglishLandmarkNames(city) {
-  return city.landmarks.map(landmark => landmark.name.en);
-}
 
 describe('place ids', () => {
   it('are GeoNames ids', () => {
@@ -44,7 +37,11 @@ describe('a chosen place', () => {
 
 describe('a chosen district', () => {
   it("keeps its name and has its listed city's landmarks", () => {
-    expect(atlas.locatePlace(choosePlace('Shibuya'))).toMatchObject({place: {name: 'Shibuya', region: 'Tokyo'}, landmarks: listEnglishLandmarkNames(tokyo), nearbyCity: null});
+    expect(atlas.locatePlace(choosePlace('Shibuya'))).toMatchObject({
+      place: {name: 'Shibuya', region: 'Tokyo'},
+      landmarks: ['Tokyo Tower', 'Metropolitan Government Building', 'Sensō-ji'],
+      nearbyCity: null,
+    });
   });
 
   it('is painted as a neighborhood of its listed city', () => {
