@@ -2,6 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {GalleryFilter} from '@veduta/app/scenes/rules/gallery';
 import type {RecapForm} from '@veduta/app/scenes/rules/recap';
 import type {DayMetric} from '@veduta/app/weather/metrics';
 import type {LocalDate, OffsetTime} from '@veduta/domain/time';
@@ -26,9 +27,10 @@ export type RootParams = {
 
   Landmarks: undefined;
   Progress: {sceneId: string};
-  Scene: {sceneId: string};
+  /** A swipe reaches the other scenes that match the filter. */
+  Scene: {sceneId: string} & GalleryFilter;
   SceneViewer: {sceneId: string};
-  /** `placeId` is the Gallery's city filter. `selection` is that of a failed recap. */
+  /** `placeId` is the Gallery's city filter. `selection` is that of the Gallery or of a failed recap. */
   Recap: Partial<RecapForm>;
 
   /** `cost` is the cost of the job that the balance did not cover. */

@@ -3,7 +3,7 @@ import {defineConfig} from '@playwright/test';
 import {findChromium} from '@veduta/painter/host/findChromium';
 
 /** These need no dev panel, so they run in a window of a phone's size. Every other file runs beside the panel. */
-const PHONE_WINDOW_FILES = ['acceptance/0[1-47-9]-*.spec.ts', 'features/{jobs,largeGallery,lostDatabase,twoPhones}.spec.ts'];
+const PHONE_WINDOW_FILES = ['acceptance/0[1-47-9]-*.spec.ts', 'features/{gallery,jobs,largeGallery,lostDatabase,twoPhones}.spec.ts'];
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',

@@ -3,10 +3,11 @@ import {useCallback} from 'react';
 
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useToast} from '@veduta/app/hooks/useToast';
+import {getMediaType} from '@veduta/app/scenes/export';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import type {MediaType} from '@veduta/app/services/mediaExporter';
 
-interface SceneExport {
+export interface SceneExport {
   startExport: () => void;
   isExporting: boolean;
 }
@@ -16,7 +17,7 @@ export function useSceneExport(scene: SavedScene, exportFile: (originalUri: stri
   const {scenes} = useRuntime();
   const {showError} = useToast();
   const {mutate, isPending} = useMutation({
-    mutationFn: async () => exportFile(await scenes.loadFileUri(scene, 'original'), scene.kind === 'image' ? 'image/jpeg' : 'video/mp4'),
+    mutationFn: async () => exportFile(await scenes.loadFileUri(scene, 'original'), getMediaType(scene)),
     onError: showError,
   });
   return {startExport: useCallback(() => mutate(), [mutate]), isExporting: isPending};

@@ -1,7 +1,9 @@
-import {ImageManipulator, SaveFormat, type ImageManipulatorContext} from 'expo-image-manipulator';
+import {ImageManipulator, type ImageManipulatorContext, SaveFormat} from 'expo-image-manipulator';
 
 import {getWallpaperCrop} from '@veduta/app/scenes/rules/wallpaper';
-import {VIDEO_SIZE, type Region, type Size} from '@veduta/domain/framing';
+import type {MediaType} from '@veduta/app/services/mediaExporter';
+import {type Region, type Size, VIDEO_SIZE} from '@veduta/domain/framing';
+import type {Scene} from '@veduta/domain/scene';
 
 export const STORY_CARD_SIZE = VIDEO_SIZE;
 
@@ -22,4 +24,8 @@ export async function createWallpaper(originalUri: string, screenSize: Size, col
 /** A capture's size is rounded to the screen's pixel grid, so it is resized to be exact. */
 export function createStoryCardFile(captureUri: string): Promise<string> {
   return saveJpeg(ImageManipulator.manipulate(captureUri).resize(STORY_CARD_SIZE));
+}
+
+export function getMediaType({kind}: Pick<Scene, 'kind'>): MediaType {
+  return kind === 'image' ? 'image/jpeg' : 'video/mp4';
 }

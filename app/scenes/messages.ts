@@ -25,6 +25,10 @@ export function formatSceneCount(intl: IntlShape, count: number): string {
   return intl.formatMessage({defaultMessage: '{count, plural, one {# scene} other {# scenes}}', description: 'A number of scenes'}, {count});
 }
 
+export function formatSelectedCount(intl: IntlShape, count: number): string {
+  return intl.formatMessage({defaultMessage: '{count, plural, other {# selected}}', description: 'How many scenes the user has selected'}, {count});
+}
+
 /** "Drawing Paris". */
 export function formatJobTitle(intl: IntlShape, {kind, place}: Pick<Scene, 'kind' | 'place'>): string {
   return intl.formatMessage(
@@ -57,6 +61,8 @@ export const SCENE_MESSAGES = defineMessages({
   recap: {defaultMessage: 'Recap', description: 'A video made of several past scenes; a screen title and a badge'},
   myWeather: {defaultMessage: 'My weather', description: 'Title inside a recap video that covers several cities'},
   makeRecap: {defaultMessage: 'Make recap', description: 'Button that makes a video of several past scenes; keep it short'},
+  favorite: {defaultMessage: 'Favorite', description: 'Action that marks scenes with a heart; also that mark'},
+  delete: {defaultMessage: 'Delete', description: 'Action that deletes a scene'},
   oneTimeOffer: {defaultMessage: 'One-time offer', description: 'Label of the offer of Pro quality at the Standard cost'},
   tryAgain: {defaultMessage: 'Try again', description: 'Button that makes a scene again after a failure'},
 });

@@ -12,6 +12,7 @@ function formatRecapSubject(intl: IntlShape, {place, recap}: TitledScene): strin
   if (!recap) {
     return intl.formatMessage(SCENE_MESSAGES.recap);
   }
+  // `formatRecapTitle` omits the year only for "On this day".
   const hasYear = /\d{4}/.test(recap.title);
   if (!hasYear) {
     return intl.formatMessage(SCENE_MESSAGES.onThisDay);

@@ -10,6 +10,7 @@ const FIXED_COLORS = {
   onBrandOutline: '#FFFFFF99',
   onDarkArt: TEXT_OVERLAY_COLORS.white.text,
   darkArtChip: '#0C1B38B8',
+  darkArtMark: '#0C1B3852',
   onLightArt: TEXT_OVERLAY_COLORS.navy.text,
   lightArtChip: '#FFFFFFD6',
   sunFill: '#FFCB6B',

@@ -27,6 +27,15 @@ export function addToDate(date: LocalDate, duration: Duration): LocalDate {
   return toDeviceDate(add(parseISO(date), duration));
 }
 
+/** This and `getDayOfMonth` also accept an `OffsetTime`. */
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 'YYYY'.length));
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice('YYYY-MM-'.length, 'YYYY-MM-DD'.length));
+}
+
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 'YYYY-MM'.length)}-01`;
 }
@@ -37,6 +46,11 @@ export function getYearStart(date: LocalDate): LocalDate {
 
 export function isInRange(date: LocalDate, {from, to}: DateRange): boolean {
   return from <= date && date <= to;
+}
+
+export function clampDate(date: LocalDate, {from, to}: DateRange): LocalDate {
+  if (date < from) return from;
+  return date > to ? to : date;
 }
 
 /** Moves one end of `range` to `date`. The other end follows if they would cross. */

@@ -1,4 +1,4 @@
-import {defineMessage, defineMessages, type MessageDescriptor} from 'react-intl';
+import {defineMessages, type MessageDescriptor} from 'react-intl';
 
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
@@ -24,9 +24,4 @@ export const PHRASE_MESSAGES: Record<WeatherPhrase['time'], MessageDescriptor> =
       'A {warmth, select, freezing {freezing} cold {cold} warm {warm} hot {hot} other {mild}}, {weather, select, clear {clear golden hour} partlyCloudy {partly cloudy golden hour} fog {foggy evening} haze {hazy golden hour} gale {windy evening} drizzle {drizzly evening} rain {rainy evening} downpour {very wet evening} thunderstorm {stormy evening} sleet {sleety evening} snow {snowy evening} other {overcast evening}}',
     description: 'Describes a scene, such as “A warm, clear golden hour”. Reorder freely; the adjectives agree with the noun',
   },
-});
-
-export const CONDITION_AND_TIME_MESSAGE = defineMessage<{condition: string; time: string}>({
-  defaultMessage: '{condition}, {time, select, night {night} dawn {dawn} golden {golden hour} other {daytime}}',
-  description: 'The weather condition and time of day of a scene, such as “Rain, night”',
 });

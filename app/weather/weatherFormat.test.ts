@@ -30,7 +30,3 @@ test.each([
 ])('words the phrase %j', (overrides, expected) => {
   expect(formatPhrase({...PHRASE, ...overrides})).toBe(expected);
 });
-
-test("words a scene's condition and time of day", () => {
-  expect(formatSceneWeather({temp: 21, conditionCode: 'MostlyClear', phrase: {...PHRASE, time: 'golden'}})).toBe('Mostly sunny, golden hour');
-});

@@ -1,10 +1,8 @@
 import type {IntlShape} from 'react-intl';
 
 import {CONDITION_MESSAGES, DAYLIGHT_CONDITION_MESSAGES, UNKNOWN_CONDITION_MESSAGE} from '@veduta/app/weather/conditionMessages';
-import {CONDITION_AND_TIME_MESSAGE, PHRASE_MESSAGES} from '@veduta/app/weather/phraseMessages';
-import type {SceneWeather} from '@veduta/domain/scene';
+import {PHRASE_MESSAGES} from '@veduta/app/weather/phraseMessages';
 import {parseConditionCode} from '@veduta/domain/weather/conditionCodes';
-import {hasDaylight} from '@veduta/domain/weather/derivePhrase';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 export interface WeatherFormat {
@@ -12,8 +10,6 @@ export interface WeatherFormat {
   formatCondition: (conditionCode: string, isDaylight: boolean) => string;
   /** "A mild, sunny day". */
   formatPhrase: (phrase: WeatherPhrase) => string;
-  /** "Mostly sunny, golden hour". */
-  formatSceneWeather: (weather: SceneWeather) => string;
 }
 
 export type DominantWeather = Exclude<WeatherPhrase['precipitation'], 'none'> | WeatherPhrase['sky'] | 'gale';
@@ -35,6 +31,5 @@ export function createWeatherFormat(intl: IntlShape): WeatherFormat {
   return {
     formatCondition,
     formatPhrase: phrase => intl.formatMessage(PHRASE_MESSAGES[phrase.time], {warmth: phrase.warmth, weather: getDominantWeather(phrase)}),
-    formatSceneWeather: ({conditionCode, phrase: {time}}) => intl.formatMessage(CONDITION_AND_TIME_MESSAGE, {condition: formatCondition(conditionCode, hasDaylight({time})), time}),
   };
 }

@@ -73,3 +73,8 @@ body.framed > div:empty {
 #root img {
   pointer-events: none;
 }
+
+/* Dragging an image out of the page would cancel a swipe that starts on it. */
+#root img {
+  -webkit-user-drag: none;
+}

@@ -10,7 +10,7 @@ test('9. "On this day" lists scenes from earlier years, and a recap of three app
   await app.sendRequest('POST', '/dev/gallery', {count: 3, today: TODAY});
   await page.clock.setSystemTime(`${TODAY}T12:00:00Z`);
   await page.goto('/gallery');
-  await expect(app.getButton(/^\d years? ago/)).toHaveText([/^1 year ago/, /^2 years ago/, /^3 years ago/], {timeout: JOB_TIMEOUT_MS});
+  await expect(app.getButton(/^\d years? ago/)).toHaveText([/^2026 · /, /^2025 · /, /^2024 · /], {timeout: JOB_TIMEOUT_MS});
 
   await app.getButton('Make recap').click();
   await expect(app.screen.getByText('3 scenes in this range')).toBeVisible();

@@ -16,7 +16,11 @@ test.beforeEach(async ({app, page}) => {
   const jpeg = await sharp({create: {width: 9, height: 16, channels: 3, background: 'navy'}})
     .jpeg()
     .toBuffer();
-  await page.route('**/scenes/changes*', route => route.fulfill({json: {scenes, deletedIds: [], isReset: true, cursor: 'end', hasMore: false}}));
+  // The sync ends while the Gallery is on screen, as it does after a Restore.
+  await page.route('**/scenes/changes*', async route => {
+    await page.waitForURL(/gallery|scenes/);
+    await route.fulfill({json: {scenes, deletedIds: [], isReset: true, cursor: 'end', hasMore: false}});
+  });
   await page.route('**/files/**', route => route.fulfill({body: jpeg, contentType: 'image/jpeg'}));
   await app.completeOnboarding();
   await app.openTab('Gallery');
@@ -35,4 +39,11 @@ test('mounts no more tiles while another screen covers the Gallery', async ({app
   const tileCount = await getTiles(app).count();
   expect(tileCount).toBeGreaterThan(0);
   expect(tileCount).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
+});
+
+test('mounts only nearby thumbnails in the filmstrip', async ({app}) => {
+  await getTiles(app).first().click();
+  await expect(app.screen.getByRole('radio', {checked: true})).toBeVisible();
+
+  expect(await app.screen.getByRole('radio').count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
 });

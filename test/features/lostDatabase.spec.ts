@@ -19,6 +19,7 @@ test('a scene can still be saved after a sync with an empty database', async ({a
   await page.reload();
 
   await expect(app.screen.getByText(/^Our server can’t find this scene/)).toBeVisible();
+  await app.getButton('More actions').click();
   const picture = await exportImage(app, 'Save full-size picture');
   expect(await picture.metadata()).toMatchObject({format: 'jpeg'});
 });

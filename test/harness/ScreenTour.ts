@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
 
-import {startJob} from '@veduta/server/jobs/jobState';
 import type {AppDriver} from '@veduta/test/harness/AppDriver';
 import {pressDialogButton, pressPanelButton} from '@veduta/test/harness/credits';
 
@@ -89,7 +88,10 @@ export class ScreenTour {
 
     await pressPanelButton(this.app, 'Fill Gallery with earlier years');
     await this.app.openTab('Galerie');
-    await this.inspectWhenShown('Gallery', 'Vor 1 Jahr');
+    await this.inspectWhenShown('Gallery', /^An diesem Tag/);
+    await this.pressButtons('Auswählen', 'Alle auswählen');
+    await this.inspectWhenShown('Gallery with a selection', 'Alle abwählen');
+    await this.pressButtons('Fertig');
     await this.pressButtons('Rückblick');
     await this.inspectWhenShown('Recap', 'Dieses Jahr');
     await this.app.screen.getByRole('radio', {name: 'Letzte 7 Tage'}).click();

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 /** In points. */
 const MIN_TARGET_SIZE = 44;
-const CONTROL_ROLES = ['button', 'link', 'radio', 'switch', 'tab', 'textbox', 'searchbox'] as const;
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab', 'textbox', 'searchbox'] as const;
 
 /** The app's root and the portals of its dialogs. */
 const getPhoneScreen = (page: Page) => page.locator('body > div');

@@ -1,4 +1,4 @@
-import {type ReactElement, useContext} from 'react';
+import {type ComponentType, type ReactElement, useContext} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {Box, Icon, type IconName, Row, Touchable} from '@veduta/app/components/core';
@@ -36,6 +36,12 @@ export interface ButtonProps {
   isBusy?: boolean;
   /** Ignores presses, and looks as usual. */
   isInert?: boolean;
+}
+
+/** The props of a component that decides a button's state, and lets its caller choose the button's look. */
+export interface ButtonControlProps {
+  /** Defaults to `Button`. */
+  Control?: ComponentType<ButtonProps>;
 }
 
 export function Button({label, onPress, variant = 'primary', icon, detail, isCompact = false, isDisabled = false, isBusy = false, isInert = false}: ButtonProps): ReactElement {

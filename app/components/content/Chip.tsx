@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {Icon, Row, Touchable, type IconName} from '@veduta/app/components/core';
+import {Icon, type IconName, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText, CaptionText, SmallText} from '@veduta/app/components/text';
-import {HEIGHTS, ICON_SIZES, OVERLAY_STYLES, MIN_TARGET_SIZE, useTheme, type ColorName, type OverlayColor} from '@veduta/app/theme';
+import {type ColorName, HEIGHTS, ICON_SIZES, MIN_TARGET_SIZE, OVERLAY_STYLES, type OverlayColor, useTheme} from '@veduta/app/theme';
 
 const SIZES = {
   large: {height: HEIGHTS.chip, paddingX: 11, gap: 6, iconSize: ICON_SIZES.chip, Label: BodyText},
@@ -31,27 +31,35 @@ function getChipColors({overlay, isSelected}: Pick<ChipProps, 'overlay' | 'isSel
   return isSelected ? {chip: 'accent', text: 'onAccent'} : {chip: 'tint', text: 'accent'};
 }
 
-export function Chip({label, accessibilityLabel = label, onPress, icon, trailingIcon, size = 'large', overlay, isSelected}: ChipProps): ReactElement {
+/** A chip that handles no presses, for the trigger of a menu. */
+export function ChipFace({label, icon, trailingIcon, size = 'large', overlay, isSelected}: Omit<ChipProps, 'accessibilityLabel' | 'onPress'>): ReactElement {
   const {colors} = useTheme();
   const {height, paddingX, gap, iconSize, Label} = SIZES[size];
   const {chip, text} = getChipColors({overlay, isSelected});
-  // The target is taller than the chip, without taking more room.
-  const targetOutset = (MIN_TARGET_SIZE - height) / 2;
   const borderStyle = {borderWidth: 1, borderColor: overlay === 'white' ? colors.onBrandDivider : colors.transparent};
   return (
+    <Row gap={gap} minHeight={height} paddingX={paddingX} radius="full" background={chip} style={borderStyle}>
+      {icon && <Icon name={icon} color={text} size={iconSize} />}
+      <Label color={text} weight="bold" numberOfLines={1} style={{flexShrink: 1}}>
+        {label}
+      </Label>
+      {trailingIcon && <Icon name={trailingIcon} color={text} size={iconSize} />}
+    </Row>
+  );
+}
+
+export function Chip({accessibilityLabel, onPress, ...faceProps}: ChipProps): ReactElement {
+  const {label, size = 'large', isSelected} = faceProps;
+  // The target is taller than the chip, without taking more room.
+  const targetOutset = (MIN_TARGET_SIZE - SIZES[size].height) / 2;
+  return (
     <Touchable
-      label={accessibilityLabel}
+      label={accessibilityLabel ?? label}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
       style={{flexShrink: 1, paddingVertical: targetOutset, marginVertical: -targetOutset}}>
-      <Row gap={gap} minHeight={height} paddingX={paddingX} radius="full" background={chip} style={borderStyle}>
-        {icon && <Icon name={icon} color={text} size={iconSize} />}
-        <Label color={text} weight="bold" numberOfLines={1} style={{flexShrink: 1}}>
-          {label}
-        </Label>
-        {trailingIcon && <Icon name={trailingIcon} color={text} size={iconSize} />}
-      </Row>
+      <ChipFace {...faceProps} />
     </Touchable>
   );
 }

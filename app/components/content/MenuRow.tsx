@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import type {ChoiceProps} from '@veduta/app/components/content/choice';
+import {type ChoiceProps, toMenuItems} from '@veduta/app/components/content/choice';
 import {ListRow} from '@veduta/app/components/content/ListRow';
 import {Icon, type IconName, Row} from '@veduta/app/components/core';
 import type {MenuProps} from '@veduta/app/components/platform/PhoneMenu';
@@ -16,7 +16,7 @@ interface MenuRowProps<Value> extends ChoiceProps<Value>, Pick<MenuProps, 'note'
 export function MenuRow<Value>({label, icon, note, options, selectedValue, onSelect}: MenuRowProps<Value>): ReactElement {
   const {Menu} = usePlatformControls();
   const selectedLabel = options.find(option => option.value === selectedValue)?.label ?? '';
-  const items = options.map(option => ({label: option.label, isSelected: option.value === selectedValue, onSelect: () => onSelect(option.value)}));
+  const items = toMenuItems({options, selectedValue, onSelect});
   const menu = (
     <Menu label={`${label}, ${selectedLabel}`} note={note} items={items}>
       <Row gap={8} minHeight={MIN_TARGET_SIZE} style={{paddingLeft: GUTTER}}>

@@ -1,3 +1,5 @@
+import type {MenuItem} from '@veduta/app/components/platform/PhoneMenu';
+
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
@@ -13,3 +15,7 @@ export interface ChoiceProps<Value> {
 }
 
 export type OptionProps<Value> = ChoiceOption<Value> & Pick<ChoiceProps<Value>, 'selectedValue' | 'onSelect'>;
+
+export function toMenuItems<Value>({options, selectedValue, onSelect}: Omit<ChoiceProps<Value>, 'label'>): MenuItem[] {
+  return options.map(({label, value}) => ({label, isSelected: value === selectedValue, onSelect: () => onSelect(value)}));
+}

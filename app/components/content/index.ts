@@ -23,5 +23,4 @@ export * from '@veduta/app/components/content/SegmentedChoice';
 export * from '@veduta/app/components/content/Spinner';
 export * from '@veduta/app/components/content/StatusMessage';
 export * from '@veduta/app/components/content/SwitchRow';
-export * from '@veduta/app/components/content/Tag';
 export * from '@veduta/app/components/content/TextButton';

@@ -1,46 +1,35 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
 
-import {Box, Icon, Row, Touchable, type IconName} from '@veduta/app/components/core';
+import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
+import {SelectableScene} from '@veduta/app/components/gallery/SelectableScene';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
 import {CaptionText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
+import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
-import {formatJobTitle, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {formatJobTitle, QUALITY_NAMES, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {COLUMN_COUNT} from '@veduta/app/scenes/rules/galleryRows';
+import {formatSceneTitle} from '@veduta/app/scenes/sceneTitle';
 import {isJobOpen, type SavedScene, type SceneJob} from '@veduta/app/scenes/schemas';
 import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
+import {getDayOfMonth} from '@veduta/app/utils/calendar';
 
 export const TILE_GAP = 4;
+const TILE_ASPECT_RATIO = 117 / 140;
+/** Two tiles wide, and as high as two tiles with the caption between them. */
+const FEATURED_ASPECT_RATIO = 238 / 306;
+const CAPTION_HEIGHT = 24;
+const MARK_SIZE = 12;
 
-interface TileFrameProps {
-  label: string;
-  screen: 'Scene' | 'Progress';
-  sceneId: string;
-  children: ReactNode;
-}
-
-function TileFrame({label, screen, sceneId, children}: TileFrameProps): ReactElement {
-  const navigation = useNavigation();
-  const openScene = useCallback(() => navigation.navigate(screen, {sceneId}), [navigation, screen, sceneId]);
+/** One column of the grid, or more with `columnSpan`. */
+export function GridColumn({columnSpan = 1, children}: {columnSpan?: number; children: ReactNode}): ReactElement {
   return (
-    <Touchable label={label} onPress={openScene} style={{padding: TILE_GAP / 2}}>
-      <Box width="100%" radius="thumbnail" overflow="hidden" background="tint" style={{aspectRatio: 1}}>
-        {children}
-      </Box>
-    </Touchable>
-  );
-}
-
-function TileBadge({icon, text}: {icon: IconName; text: string}): ReactElement {
-  return (
-    <Row gap={4} paddingX={8} paddingY={3} radius="full" background="darkArtChip" style={{position: 'absolute', top: 6, left: 6}}>
-      <Icon name={icon} color="onDarkArt" size={12} />
-      <CaptionText color="onDarkArt" weight="bold">
-        {text}
-      </CaptionText>
-    </Row>
+    <Box width={`${(100 * columnSpan) / COLUMN_COUNT}%`} gap={TILE_GAP} padding={TILE_GAP / 2}>
+      {children}
+    </Box>
   );
 }
 
@@ -49,31 +38,63 @@ function formatDuration(durationSeconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function SceneTile({scene}: {scene: SavedScene}): ReactElement {
+/** Shows the thumbnail, which is always on the phone, until the sharper preview is. */
+function FeaturedPicture({scene}: {scene: SavedScene}): ReactElement {
+  const fileName = useSceneFile(scene, 'preview').uri === null ? 'thumbnail' : 'preview';
+  const {top, height} = scene.crops.thumbnail;
+  return <SceneImage key={fileName} scene={scene} fileName={fileName} verticalPosition={top / (1 - height)} />;
+}
+
+interface SceneTileProps {
+  scene: SavedScene;
+  isFeatured?: boolean;
+}
+
+export function SceneTile({scene, isFeatured = false}: SceneTileProps): ReactElement {
   const intl = useIntl();
   const {formatDate} = useFormatter();
+  const {createdAt, durationSeconds, isFavorite, kind, quality} = scene;
+  const day = `${formatDate(createdAt, 'weekday')} ${getDayOfMonth(createdAt)}`;
+  const proMark = quality === 'pro' && kind !== 'recap' && intl.formatMessage(QUALITY_NAMES.pro);
+  const labelParts = [useSceneLabel(scene), formatDate(createdAt, 'full'), proMark, isFavorite && intl.formatMessage(SCENE_MESSAGES.favorite)];
   return (
-    <TileFrame label={`${useSceneLabel(scene)}. ${formatDate(scene.createdAt, 'full')}`} screen="Scene" sceneId={scene.id}>
-      <SceneImage scene={scene} fileName="thumbnail" />
-      {scene.kind === 'video' && <TileBadge icon="play-outline" text={formatDuration(scene.durationSeconds ?? 0)} />}
-      {scene.kind === 'recap' && <TileBadge icon="film-outline" text={intl.formatMessage(SCENE_MESSAGES.recap)} />}
-    </TileFrame>
+    <SelectableScene
+      scene={scene}
+      label={labelParts.filter(Boolean).join('. ')}
+      aspectRatio={isFeatured ? FEATURED_ASPECT_RATIO : TILE_ASPECT_RATIO}
+      picture={isFeatured ? <FeaturedPicture scene={scene} /> : <SceneImage scene={scene} fileName="thumbnail" />}>
+      <Row gap={3} minHeight={CAPTION_HEIGHT} style={{paddingRight: TILE_GAP}}>
+        <CaptionText color="textSecondary" style={{flexShrink: 1}}>
+          {isFeatured && <CaptionText weight="bold">{formatSceneTitle(intl, scene)}</CaptionText>}
+          {isFeatured ? ` · ${day}` : day}
+        </CaptionText>
+        {isFavorite && <Icon name="heart" color="accent" size={MARK_SIZE} />}
+        <Row gap={2} style={{marginLeft: 'auto'}}>
+          {kind !== 'image' && <Icon name={kind === 'video' ? 'play' : 'film'} color="textSecondary" size={MARK_SIZE} />}
+          <CaptionText color="textSecondary" weight="bold">
+            {durationSeconds === null ? proMark : formatDuration(durationSeconds)}
+          </CaptionText>
+        </Row>
+      </Row>
+    </SelectableScene>
   );
 }
 
 export function JobTile({job}: {job: SceneJob}): ReactElement {
   const intl = useIntl();
   const {colors} = useTheme();
+  const navigation = useNavigation();
+  const openProgress = useCallback(() => navigation.navigate('Progress', {sceneId: job.id}), [navigation, job.id]);
   const isOpen = isJobOpen(job);
   const label = isOpen ? formatJobTitle(intl, job) : intl.formatMessage({defaultMessage: 'Didn’t come out', description: 'Gallery tile of a scene that failed'});
   return (
-    <TileFrame label={label} screen="Progress" sceneId={job.id}>
-      <Box flex={1} align="center" justify="center" gap={8} padding={8} background={isOpen ? 'tint' : 'warningBackground'}>
+    <Touchable label={label} onPress={openProgress}>
+      <Box width="100%" align="center" justify="center" gap={8} padding={8} radius="thumbnail" background={isOpen ? 'tint' : 'warningBackground'} style={{aspectRatio: 1}}>
         {isOpen ? <ActivityIndicator color={colors.accent} aria-hidden /> : <Icon name="alert-circle-outline" color="warning" />}
         <CaptionText color={isOpen ? 'accent' : 'warning'} weight="bold" align="center" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {label}
         </CaptionText>
       </Box>
-    </TileFrame>
+    </Touchable>
   );
 }

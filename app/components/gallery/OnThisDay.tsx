@@ -1,53 +1,42 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, type ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList} from 'react-native';
 
-import {Box, Row, Touchable} from '@veduta/app/components/core';
-import {CardCrop} from '@veduta/app/components/scenes/CardCrop';
+import {formatPlaceName} from '@veduta/app/cities/placeNames';
+import {Box} from '@veduta/app/components/core';
+import {SelectableScene} from '@veduta/app/components/gallery/SelectableScene';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
-import {Scrim} from '@veduta/app/components/scenes/Scrim';
-import {ThumbnailFallback} from '@veduta/app/components/scenes/ThumbnailFallback';
-import {BodyText, CaptionText, HeadingText, SmallText} from '@veduta/app/components/text';
+import {CapitalsText, SmallText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
 import {useToday} from '@veduta/app/hooks/useToday';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import {getYearsAgo, listOnThisDay} from '@veduta/app/scenes/rules/gallery';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {GUTTER, OVERLAY_STYLES, SECTION_GAP} from '@veduta/app/theme';
+import {GUTTER, SECTION_GAP} from '@veduta/app/theme';
+import {getYear} from '@veduta/app/utils/calendar';
 
 const CARD_WIDTH = 156;
 const VISIBLE_CARD_COUNT = 3;
-/** Larger text would leave the part of the scene for which its overlay was measured. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.2;
+const CARD_ASPECT_RATIO = 156 / 112;
+/** Near the thumbnail's top, where the landmarks rise. */
+const CARD_VERTICAL_POSITION = 0.2;
 
 function OnThisDayCard({scene}: {scene: SavedScene}): ReactElement {
   const intl = useIntl();
   const yearsAgo = getYearsAgo(scene, useToday());
-  const navigation = useNavigation();
   const {formatTemperature} = useFormatter();
-  const openScene = useCallback(() => navigation.navigate('Scene', {sceneId: scene.id}), [navigation, scene.id]);
-  const title = intl.formatMessage({defaultMessage: '{yearsAgo, plural, one {# year ago} other {# years ago}}', description: 'The age of a scene in "On this day"'}, {yearsAgo});
-  const overlay = scene.inks.onThisDay;
-  const {text: color, placeholder} = OVERLAY_STYLES[overlay.color];
+  const age = intl.formatMessage({defaultMessage: '{yearsAgo, plural, one {# year ago} other {# years ago}}', description: 'The age of a scene in "On this day"'}, {yearsAgo});
+  const picture = <SceneImage scene={scene} fileName="thumbnail" verticalPosition={CARD_VERTICAL_POSITION} />;
   return (
-    <Touchable label={`${title}. ${useSceneLabel(scene)}`} onPress={openScene}>
-      <CardCrop width={CARD_WIDTH} nameRegion={scene.crops.name}>
-        <Box flex={1} background={placeholder} />
-        <ThumbnailFallback scene={scene} />
-        <SceneImage scene={scene} fileName="preview" />
-        <Scrim overlay={overlay} holdEnd={0.32} fadeEnd={0.56} />
-      </CardCrop>
-      <Box width="100%" paddingX={12} paddingTop={8} style={{position: 'absolute'}}>
-        <BodyText color={color} weight="black" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
-          {title}
-        </BodyText>
-        <CaptionText color={color} weight="bold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
-          {`${scene.place.name} · ${formatTemperature(scene.weather.temp)}`}
-        </CaptionText>
-      </Box>
-    </Touchable>
+    <Box width={CARD_WIDTH}>
+      <SelectableScene scene={scene} label={`${age}. ${useSceneLabel(scene)}`} aspectRatio={CARD_ASPECT_RATIO} picture={picture}>
+        <SmallText color="textSecondary" style={{paddingTop: 3}}>
+          <SmallText weight="black">{getYear(scene.createdAt)}</SmallText>
+          {` · ${formatPlaceName(intl, scene.place)}, ${formatTemperature(scene.weather.temp)}`}
+        </SmallText>
+      </SelectableScene>
+    </Box>
   );
 }
 
@@ -67,13 +56,10 @@ export function OnThisDay({scenes}: OnThisDayProps): ReactElement | null {
     return null;
   }
   return (
-    <Box paddingTop={GUTTER}>
-      <Row gap={8} paddingX={GUTTER}>
-        <HeadingText role="heading" flex={1}>
-          {intl.formatMessage(SCENE_MESSAGES.onThisDay)}
-        </HeadingText>
-        <SmallText color="textSecondary">{formatDate(today, 'dayMonth')}</SmallText>
-      </Row>
+    <Box paddingBottom={SECTION_GAP}>
+      <CapitalsText role="heading" color="textSecondary" style={{paddingHorizontal: GUTTER}}>
+        {`${intl.formatMessage(SCENE_MESSAGES.onThisDay)} · ${formatDate(today, 'dayMonth')}`}
+      </CapitalsText>
       <FlatList
         horizontal
         data={matchingScenes}
@@ -81,7 +67,7 @@ export function OnThisDay({scenes}: OnThisDayProps): ReactElement | null {
         initialNumToRender={VISIBLE_CARD_COUNT}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{gap: 8, padding: GUTTER, paddingTop: 12}}
+        contentContainerStyle={{gap: 8, paddingHorizontal: GUTTER, paddingVertical: 9}}
       />
       <Box height={SECTION_GAP} background="page" />
     </Box>

@@ -50,8 +50,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
           <Stack.Screen name="EnterRecoveryCode" component={EnterRecoveryCodeScreen} />
           <Stack.Screen name="Recap" component={RecapScreen} />
-          <Stack.Screen name="Scene" component={SceneScreen} options={{animation: 'fade'}} />
-          <Stack.Screen name="SceneViewer" component={SceneViewerScreen} options={{animation: 'fade', gestureEnabled: false}} />
+          <Stack.Screen name="Scene" component={SceneScreen} options={{animation: 'fade', fullScreenGestureEnabled: false}} />
+          <Stack.Screen name="SceneViewer" component={SceneViewerScreen} options={{animation: 'fade', gestureEnabled: false, statusBarHidden: true, autoHideHomeIndicator: true}} />
           <Stack.Screen name="NotificationOffer" component={NotificationOfferScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="QuietHours" component={QuietHoursScreen} />

@@ -10,6 +10,8 @@ export interface MenuItem {
   /** Set it, to true or false, when the item is one option of a choice. */
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** The name of an SF Symbol. Android omits it. */
+  symbol?: MenuAction['image'];
 }
 
 export interface MenuProps {
@@ -22,8 +24,8 @@ export interface MenuProps {
   children: ReactNode;
 }
 
-function toMenuAction({label, isSelected, isDestructive}: MenuItem, index: number): MenuAction {
-  const action = {id: String(index), title: label, attributes: {destructive: isDestructive}};
+function toMenuAction({label, isSelected, isDestructive, symbol}: MenuItem, index: number): MenuAction {
+  const action = {id: String(index), title: label, image: symbol, attributes: {destructive: isDestructive}};
   return isSelected === undefined ? action : {...action, state: isSelected ? 'on' : 'off'};
 }
 

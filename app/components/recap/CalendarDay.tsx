@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Box, Touchable} from '@veduta/app/components/core';
@@ -6,7 +6,7 @@ import {BodyText} from '@veduta/app/components/text';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {formatSceneCount} from '@veduta/app/scenes/messages';
 import {MAX_FONT_SCALES, MIN_TARGET_SIZE} from '@veduta/app/theme';
-import {isInRange, type DateRange} from '@veduta/app/utils/calendar';
+import {type DateRange, getDayOfMonth, isInRange} from '@veduta/app/utils/calendar';
 import type {LocalDate} from '@veduta/domain/time';
 
 const DISC_SIZE = 40;
@@ -36,7 +36,7 @@ export function CalendarDay({date, range, sceneCount, isDisabled, onSelect}: Cal
       )}
       <Box width={DISC_SIZE} height={DISC_SIZE} align="center" justify="center" radius="full" background={isRangeEnd ? 'accent' : 'transparent'}>
         <BodyText color={isRangeEnd ? 'onAccent' : plainColor} weight={isDisabled ? 'regular' : 'bold'} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
-          {Number(date.slice('YYYY-MM-'.length))}
+          {getDayOfMonth(date)}
         </BodyText>
         {sceneCount > 0 && <Box width={4} height={4} radius="full" background={isRangeEnd ? 'onAccent' : 'accent'} style={{position: 'absolute', bottom: 4}} />}
       </Box>

@@ -1,15 +1,16 @@
 import type {Day} from 'date-fns';
 import {getCalendars} from 'expo-localization';
-import {useCallback, type ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
 import {CircleButton} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
 import {CalendarDay} from '@veduta/app/components/recap/CalendarDay';
-import {BodyText, CaptionText} from '@veduta/app/components/text';
+import {YearMenu} from '@veduta/app/components/recap/YearMenu';
+import {CaptionText} from '@veduta/app/components/text';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
-import {addToDate, getMonthStart, listMonthWeeks, type DateRange} from '@veduta/app/utils/calendar';
+import {addToDate, type DateRange, getMonthStart, listMonthWeeks} from '@veduta/app/utils/calendar';
 import type {LocalDate} from '@veduta/domain/time';
 
 const MAX_WIDTH = 370;
@@ -36,8 +37,7 @@ export function RangeCalendar({visibleDate, range, bounds, sceneDates, onSelect,
   const intl = useIntl();
   const {formatDate} = useFormatter();
   const monthStart = getMonthStart(visibleDate);
-  const monthName = formatDate(monthStart, 'monthYear');
-  useAnnouncement(monthName);
+  useAnnouncement(formatDate(monthStart, 'monthYear'));
   const showPreviousMonth = useCallback(() => onVisibleDateChange(addToDate(monthStart, {months: -1})), [onVisibleDateChange, monthStart]);
   const showNextMonth = useCallback(() => onVisibleDateChange(addToDate(monthStart, {months: 1})), [onVisibleDateChange, monthStart]);
   const weeks = listMonthWeeks(monthStart, getWeekStart());
@@ -51,9 +51,9 @@ export function RangeCalendar({visibleDate, range, bounds, sceneDates, onSelect,
     <Box width="100%" paddingX={6} style={{maxWidth: MAX_WIDTH, alignSelf: 'center'}}>
       <Row paddingX={4}>
         <CircleButton label={previousLabel} icon="chevron-back" isDisabled={monthStart <= bounds.from} onPress={showPreviousMonth} />
-        <BodyText role="heading" weight="black" align="center" flex={1}>
-          {monthName}
-        </BodyText>
+        <Box flex={1} align="center">
+          <YearMenu monthStart={monthStart} bounds={bounds} onChange={onVisibleDateChange} />
+        </Box>
         <CircleButton label={nextLabel} icon="chevron-forward" isDisabled={isInMonth(bounds.to)} onPress={showNextMonth} />
       </Row>
       <Row paddingY={4} aria-hidden>

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useEffect, useMemo, useState} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {OptionCard} from '@veduta/app/components/content';
@@ -10,7 +10,7 @@ import {useToday} from '@veduta/app/hooks/useToday';
 import {getSelectableRange} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER} from '@veduta/app/theme';
-import {setRangeEnd, type DateRange} from '@veduta/app/utils/calendar';
+import {type DateRange, setRangeEnd} from '@veduta/app/utils/calendar';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';
 
 const END_NAMES = defineMessages({
@@ -42,15 +42,17 @@ function RangeEndField({end, date, isActive, onActivate}: RangeEndFieldProps): R
 interface RangePickerProps {
   scenes: SavedScene[];
   range: DateRange;
+  /** True when a preset set `range`. The calendar then turns to its start. */
+  isPreset: boolean;
   onChange: (range: DateRange) => void;
 }
 
 /** A tap on the calendar sets the active end of the range. Setting From activates To. */
-export function RangePicker({scenes, range, onChange}: RangePickerProps): ReactElement {
+export function RangePicker({scenes, range, isPreset, onChange}: RangePickerProps): ReactElement {
   const intl = useIntl();
   const today = useToday();
   const [activeEnd, setActiveEnd] = useState<RangeEnd>('from');
-  const [visibleDate, setVisibleDate] = useState(range.to);
+  const [visibleDate, setVisibleDate] = useState(range.from);
   const sceneDates = useMemo(() => scenes.map(scene => getLocalDate(scene.createdAt)), [scenes]);
   const bounds = useMemo(() => getSelectableRange(scenes, today), [scenes, today]);
 
@@ -61,6 +63,9 @@ export function RangePicker({scenes, range, onChange}: RangePickerProps): ReactE
     },
     [range],
   );
+  useEffect(() => {
+    if (isPreset) activateEnd('from');
+  }, [isPreset, activateEnd]);
   const selectDate = useCallback(
     (date: LocalDate) => {
       onChange(setRangeEnd(range, activeEnd, date));

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {FormattedMessage, useIntl, type IntlShape} from 'react-intl';
+import {FormattedMessage, type IntlShape, useIntl} from 'react-intl';
 
 import {Button, ScreenFooter} from '@veduta/app/components/content';
 import {Box, Row} from '@veduta/app/components/core';
@@ -7,7 +7,7 @@ import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {MakeRecapButton} from '@veduta/app/components/recap/MakeRecapButton';
 import {HeadingText, SmallText} from '@veduta/app/components/text';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
-import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {formatSelectedCount, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
 import type {RecapForm} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {MAX_RECAP_FRAMES, MIN_RECAP_FRAMES} from '@veduta/domain/sceneRequest';
@@ -36,13 +36,14 @@ interface RecapFooterProps {
 
 export function RecapFooter({scenes, localOnlyCount, recapForm}: RecapFooterProps): ReactElement {
   const intl = useIntl();
-  const heading = intl.formatMessage(
+  const rangeHeading = intl.formatMessage(
     {
       defaultMessage: '{count, plural, =0 {No scenes in this range} one {# scene in this range} other {# scenes in this range}}',
       description: 'How many scenes the chosen dates cover',
     },
     {count: scenes.length},
   );
+  const heading = recapForm.selection.sceneIds ? formatSelectedCount(intl, scenes.length) : rangeHeading;
   useAnnouncement(heading);
 
   return (

@@ -9,7 +9,7 @@ interface RecapSceneListProps {
   scenes: SavedScene[];
 }
 
-/** Replaces the calendar for "On this day", whose scenes are years apart. */
+/** Replaces the calendar for scenes that no range describes: "On this day", and a selection from the Gallery. */
 export function RecapSceneList({scenes}: RecapSceneListProps): ReactElement {
   const {formatDate, formatTemperature} = useFormatter();
   return (

@@ -9,11 +9,10 @@ import type {DateRange} from '@veduta/app/utils/calendar';
 import {summarizeRecap} from '@veduta/domain/scene';
 
 const NO_BREAK_SPACE = '\u00A0';
-const PART_SEPARATOR = ', ';
 
 /** The painter wraps long text at a space, so the only ordinary space is the one between the two parts. */
 function joinParts(subject: string, dates: string): string {
-  return [subject, dates].map(part => part.replaceAll(' ', NO_BREAK_SPACE)).join(PART_SEPARATOR);
+  return [subject, dates].map(part => part.replaceAll(' ', NO_BREAK_SPACE)).join(', ');
 }
 
 /** "Paris 16°, 14 April 2027". */
@@ -35,9 +34,4 @@ export function formatRecapTitle(intl: IntlShape, formatter: Formatter, scenes: 
   const places = listScenePlaces(scenes);
   const subject = places.length === 1 ? places[0].name : intl.formatMessage(SCENE_MESSAGES.myWeather);
   return joinParts(subject, formatDateRange(formatter, range));
-}
-
-/** Returns the part of a recap's title that precedes its dates. */
-export function getRecapSubject(title: string): string {
-  return title.split(PART_SEPARATOR)[0].replaceAll(NO_BREAK_SPACE, ' ');
 }

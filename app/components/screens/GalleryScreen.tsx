@@ -1,49 +1,69 @@
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 
-import {ChipChoice, Screen, ScreenHeader, TextButton} from '@veduta/app/components/content';
-import {Box} from '@veduta/app/components/core';
+import {Screen, TextButton} from '@veduta/app/components/content';
 import {EmptyGallery} from '@veduta/app/components/gallery/EmptyGallery';
+import {GalleryContext} from '@veduta/app/components/gallery/galleryContext';
+import {GalleryFilters} from '@veduta/app/components/gallery/GalleryFilters';
 import {GalleryGrid} from '@veduta/app/components/gallery/GalleryGrid';
+import {GalleryHeader} from '@veduta/app/components/gallery/GalleryHeader';
+import {NoMatchingScenes} from '@veduta/app/components/gallery/NoMatchingScenes';
 import {OnThisDay} from '@veduta/app/components/gallery/OnThisDay';
+import {SelectionBar} from '@veduta/app/components/gallery/selection/SelectionBar';
 import {useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
+import {useSelection} from '@veduta/app/hooks/useSelection';
 import {TAB_TITLES} from '@veduta/app/lang/commonMessages';
 import type {TabScreenProps} from '@veduta/app/routes';
-import {formatSceneCount, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
-import {filterByPlace, listScenePlaces} from '@veduta/app/scenes/rules/gallery';
+import {formatSelectedCount, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {type GalleryFilter, isFilterActive, listScenePlaces, matchesFilter} from '@veduta/app/scenes/rules/gallery';
 
 export function GalleryScreen({navigation}: TabScreenProps<'Gallery'>): ReactElement {
   const intl = useIntl();
   const allScenes = useSavedScenes();
   const allJobs = useSceneJobs();
   const places = useMemo(() => listScenePlaces(allScenes), [allScenes]);
-  const [chosenPlaceId, setChosenPlaceId] = useState<string>();
-  // The filter lapses when the last scene of its city is deleted.
-  const placeId = places.find(place => place.id === chosenPlaceId)?.id;
-  const scenes = useMemo(() => filterByPlace(allScenes, placeId), [allScenes, placeId]);
-  const jobs = useMemo(() => filterByPlace(allJobs, placeId), [allJobs, placeId]);
-  const openRecap = useCallback(() => navigation.navigate('Recap', {placeId}), [navigation, placeId]);
+  const [chosenFilter, setChosenFilter] = useState<GalleryFilter>({});
+  // The city filter lapses when the last scene of its city is deleted.
+  const filter = useMemo(() => ({...chosenFilter, placeId: places.find(place => place.id === chosenFilter.placeId)?.id}), [chosenFilter, places]);
+  const scenes = useMemo(() => allScenes.filter(scene => matchesFilter(scene, filter)), [allScenes, filter]);
+  const jobs = allJobs.filter(job => matchesFilter(job, filter));
+  const clearFilter = useCallback(() => setChosenFilter({}), []);
+  const openRecap = useCallback(() => navigation.navigate('Recap', {placeId: filter.placeId}), [navigation, filter.placeId]);
 
-  const filterLabel = intl.formatMessage({defaultMessage: 'Filter by city', description: 'Screen reader label of the Gallery’s city filter'});
-  const filterOptions = [
-    {value: undefined, label: intl.formatMessage({defaultMessage: 'All cities', description: 'Gallery filter that shows every scene'})},
-    ...places.map(place => ({value: place.id, label: place.name})),
-  ];
+  const {selectedIds, startSelection, setSelected, endSelection} = useSelection();
+  // An action never reaches a scene that the filter hides.
+  const selectedScenes = useMemo(() => selectedIds && scenes.filter(scene => selectedIds.has(scene.id)), [scenes, selectedIds]);
+  const deselectScenes = useCallback((sceneIds: string[]) => setSelected(sceneIds, false), [setSelected]);
+  const galleryState = useMemo(() => ({filter, selectedIds, setSelected}), [filter, selectedIds, setSelected]);
+
   return (
     <Screen background="surface">
-      <ScreenHeader title={intl.formatMessage(TAB_TITLES.Gallery)}>
-        {scenes.length > 0 && <TextButton label={intl.formatMessage(SCENE_MESSAGES.makeRecap)} onPress={openRecap} />}
-      </ScreenHeader>
-      {scenes.length + jobs.length === 0 ? (
+      {selectedScenes ? (
+        <GalleryHeader title={formatSelectedCount(intl, selectedScenes.length)}>
+          <TextButton label={intl.formatMessage({defaultMessage: 'Done', description: 'Button that ends selecting scenes'})} onPress={endSelection} />
+        </GalleryHeader>
+      ) : (
+        <GalleryHeader title={intl.formatMessage(TAB_TITLES.Gallery)}>
+          {scenes.length > 0 && (
+            <>
+              <TextButton label={intl.formatMessage(SCENE_MESSAGES.makeRecap)} onPress={openRecap} />
+              <TextButton label={intl.formatMessage({defaultMessage: 'Select', description: 'Button that starts selecting scenes; keep it short'})} onPress={startSelection} />
+            </>
+          )}
+        </GalleryHeader>
+      )}
+      {allScenes.length + allJobs.length === 0 ? (
         <EmptyGallery />
       ) : (
-        <GalleryGrid jobs={jobs} scenes={scenes}>
-          <OnThisDay scenes={scenes} />
-          <Box paddingTop={12} paddingBottom={6}>
-            <ChipChoice label={filterLabel} options={filterOptions} selectedValue={placeId} onSelect={setChosenPlaceId} note={formatSceneCount(intl, scenes.length)} />
-          </Box>
-        </GalleryGrid>
+        <GalleryContext value={galleryState}>
+          <GalleryGrid jobs={jobs} scenes={scenes} hasFeaturedRows={!isFilterActive(filter)}>
+            <OnThisDay scenes={scenes} />
+            <GalleryFilters places={places} filter={filter} onChange={setChosenFilter} />
+            {scenes.length + jobs.length === 0 && <NoMatchingScenes filter={filter} onClearFilter={clearFilter} />}
+          </GalleryGrid>
+        </GalleryContext>
       )}
+      {selectedScenes && <SelectionBar scenes={selectedScenes} onDone={endSelection} onDeselect={deselectScenes} />}
     </Screen>
   );
 }

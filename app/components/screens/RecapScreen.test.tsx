@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
+import {pressControl, renderSceneApp, selectMenuItem} from '@veduta/app/scenes/testing/renderSceneApp';
 import {buildScene, buildSceneOn, PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 
 const openRecap = scenes => renderSceneApp({scenes, route: {name: 'Recap', params: {}}});
@@ -25,6 +25,25 @@ test("posts the days picked in the calendar, oldest first, in the user's unit", 
       {sceneId: scenes[2].id, caption: expect.stringMatching(/^Paris\s61°, 2\sApril\s2027$/)},
       {sceneId: scenes[1].id, caption: expect.stringMatching(/^Paris\s61°, 6\sApril\s2027$/)},
     ],
+  });
+});
+
+describe('the calendar', () => {
+  const scenes = ['2027-04-14', '2027-04-13', '2024-09-01'].map(date => buildSceneOn(date));
+
+  test.each([
+    ['2025', 'April 2025'],
+    ['2024', 'September 2024'],
+  ])('jumps to %s at %s', async (year, expectedMonth) => {
+    await openRecap(scenes);
+    await selectMenuItem(year);
+    expect(screen.getByText(expectedMonth)).toBeVisible();
+  });
+
+  test('turns to the start of a preset', async () => {
+    await openRecap(scenes);
+    await pressControl('This year', 'radio');
+    expect(screen.getByText('January 2027')).toBeVisible();
   });
 });
 

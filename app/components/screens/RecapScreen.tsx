@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView} from 'react-native';
 
@@ -13,7 +13,7 @@ import {useSavedScenes} from '@veduta/app/hooks/useScenes';
 import {useToday} from '@veduta/app/hooks/useToday';
 import type {RootScreenProps} from '@veduta/app/routes';
 import {SCENE_MESSAGES} from '@veduta/app/scenes/messages';
-import {filterByPlace} from '@veduta/app/scenes/rules/gallery';
+import {matchesFilter} from '@veduta/app/scenes/rules/gallery';
 import {getDefaultSelection, getPresetSelection, listRecapScenes, RECAP_PRESETS, type RecapPreset} from '@veduta/app/scenes/rules/recap';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER} from '@veduta/app/theme';
@@ -49,13 +49,13 @@ export function RecapScreen({route}: RootScreenProps<'Recap'>): ReactElement {
   const today = useToday();
   const allScenes = useSavedScenes();
   const {placeId} = route.params;
-  const placeScenes = useMemo(() => filterByPlace(allScenes, placeId), [allScenes, placeId]);
+  const placeScenes = useMemo(() => allScenes.filter(scene => matchesFilter(scene, {placeId})), [allScenes, placeId]);
   const images = useMemo(() => placeScenes.filter(scene => scene.kind === 'image' && !scene.isLocalOnly), [placeScenes]);
   const [selection, setSelection] = useState(() => route.params.selection ?? getDefaultSelection(images, today));
   const selectedScenes = useMemo(() => listRecapScenes(images, selection), [images, selection]);
   const localOnlyCount = useMemo(() => listRecapScenes(placeScenes, selection).filter(scene => scene.isLocalOnly).length, [placeScenes, selection]);
   const selectPreset = useCallback((preset: RecapPreset) => setSelection(getPresetSelection(preset, images, today)), [images, today]);
-  const selectRange = useCallback((range: DateRange) => setSelection({...range, preset: null}), []);
+  const selectRange = useCallback(({from, to}: DateRange) => setSelection({from, to, preset: null}), []);
 
   const cityName = images.find(scene => scene.place.id === placeId)?.place.name;
   const presetsLabel = intl.formatMessage({defaultMessage: 'Quick ranges', description: 'Screen reader label of a recap’s ready-made date ranges'});
@@ -65,10 +65,16 @@ export function RecapScreen({route}: RootScreenProps<'Recap'>): ReactElement {
       <ScreenHeader exit="back" title={[intl.formatMessage(SCENE_MESSAGES.recap), cityName].filter(Boolean).join(' · ')} />
       <ScrollView>
         <RecapPreview scenes={selectedScenes} />
-        <Box paddingTop={8} paddingBottom={6}>
-          <ChipChoice label={presetsLabel} options={presetOptions} selectedValue={selection.preset} onSelect={selectPreset} />
-        </Box>
-        {selection.preset === 'onThisDay' ? <RecapSceneList scenes={selectedScenes} /> : <RangePicker scenes={images} range={selection} onChange={selectRange} />}
+        {!selection.sceneIds && (
+          <Box paddingTop={8} paddingBottom={6}>
+            <ChipChoice label={presetsLabel} options={presetOptions} selectedValue={selection.preset} onSelect={selectPreset} />
+          </Box>
+        )}
+        {selection.sceneIds || selection.preset === 'onThisDay' ? (
+          <RecapSceneList scenes={selectedScenes} />
+        ) : (
+          <RangePicker scenes={images} range={selection} isPreset={selection.preset !== null} onChange={selectRange} />
+        )}
       </ScrollView>
       <Separator />
       <RecapFooter scenes={selectedScenes} localOnlyCount={localOnlyCount} recapForm={{placeId, selection}} />

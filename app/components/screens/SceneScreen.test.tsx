@@ -2,7 +2,7 @@ import {act, fireEventAsync, screen, waitFor, within} from '@testing-library/rea
 import {Image} from 'react-native';
 
 import {StoryCard} from '@veduta/app/components/scenes/detail/StoryCard';
-import {pressAlertButton, pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
+import {pressAlertButton, pressControl, renderSceneApp, selectMenuItem} from '@veduta/app/scenes/testing/renderSceneApp';
 import {listSceneIds} from '@veduta/app/scenes/testing/sceneRuntime';
 import {ApiError} from '@veduta/domain/apiError';
 import {buildScene} from '@veduta/domain/testing/buildScene';
@@ -21,6 +21,22 @@ test('links to an existing video instead of selling it again', async () => {
   expect(await screen.findByRole('button', {name: /^Pause\. Miniature video of Paris/})).toBeVisible();
 });
 
+test('sends a pressed heart to the server', async () => {
+  const {sceneApi} = await openScene(image, [image]);
+
+  await pressControl('Favorite', 'checkbox');
+
+  await waitFor(() => expect(sceneApi.scenes.get(image.id).isFavorite).toBe(true));
+});
+
+test('stays on a scene that loses its heart among the favorites', async () => {
+  await renderSceneApp({scenes: [{...image, isFavorite: true}], route: {name: 'Scene', params: {sceneId: image.id, isFavorite: true}}});
+
+  await pressControl('Favorite', 'checkbox');
+
+  expect(await screen.findByRole('checkbox', {name: 'Favorite', checked: false})).toBeVisible();
+});
+
 test('saves a video to Photos', async () => {
   const {mediaExporter} = await openScene(video, [video]);
 
@@ -34,7 +50,7 @@ test('leads to Settings when access to Photos is denied', async () => {
   const {mediaExporter, system} = await openScene(image, [image]);
   mediaExporter.saveToPhotos.mockResolvedValue('denied');
 
-  await pressControl('Save full-size picture');
+  await selectMenuItem('Save full-size picture');
   await pressControl('Open Settings');
 
   expect(system.openSettings).toHaveBeenCalled();
@@ -69,7 +85,7 @@ test('explains a link to a scene that does not exist', async () => {
 
 test('closes a toast that is tapped', async () => {
   await openScene(image, [image]);
-  await pressControl('Save full-size picture');
+  await selectMenuItem('Save full-size picture');
 
   await pressControl('Full-size picture saved to Photos');
 
@@ -88,7 +104,7 @@ test('says why a scene that the server lacks cannot be animated', async () => {
 
 test("dates a video by its parent's weather", async () => {
   await openScene(video, [{...video, parentCreatedAt: '2026-01-05T09:30:00+01:00'}]);
-  expect(screen.getByText('5 January 2026, 09:30')).toBeVisible();
+  expect(screen.getByText('Paris, 5 January 2026, 09:30')).toBeVisible();
 });
 
 test.each(['My weather', '2 Apr 2027 – 6 Apr 2027'])('shows "%s" for a recap', async expectedText => {

@@ -1,4 +1,4 @@
-import {findLatestScene, listOnThisDay, listScenePlaces, sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
+import {findLatestScene, listOnThisDay, listScenePlaces, matchesFilter, sortNewestFirst} from '@veduta/app/scenes/rules/gallery';
 import {buildScene, buildSceneOn, PARIS, TOKYO} from '@veduta/domain/testing/buildScene';
 
 test('sortNewestFirst compares instants, not local clock readings', () => {
@@ -37,4 +37,8 @@ describe('listOnThisDay', () => {
   test('omits videos', () => {
     expect(listOnThisDay([buildSceneOn('2026-04-14', {kind: 'video'})], '2027-04-14')).toEqual([]);
   });
+});
+
+test('matchesFilter gives a recap no style', () => {
+  expect(matchesFilter(buildScene({kind: 'recap', style: 'pixel'}), {style: 'pixel'})).toBe(false);
 });

@@ -1,8 +1,10 @@
 import {isLeapYear} from 'date-fns/isLeapYear';
 import {parseISO} from 'date-fns/parseISO';
 
+import {getYear} from '@veduta/app/utils/calendar';
 import type {Place} from '@veduta/domain/place';
 import type {Scene} from '@veduta/domain/scene';
+import type {Style} from '@veduta/domain/sceneOptions';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';
 
 /** The fields that the Gallery's rules read. Every list of scenes here is newest first. */
@@ -16,9 +18,23 @@ export function sortNewestFirst<Item extends GalleryScene>(scenes: Item[]): Item
     .map(({scene}) => scene);
 }
 
-/** Without `placeId`, it keeps every item. A recap belongs to every place that it shows. */
-export function filterByPlace<Item extends Pick<Scene, 'place' | 'recap'>>(items: Item[], placeId: string | undefined): Item[] {
-  return placeId === undefined ? items : items.filter(item => item.place.id === placeId || item.recap?.placeIds.includes(placeId));
+/** An absent field matches every scene. */
+export interface GalleryFilter {
+  placeId?: string;
+  style?: Style;
+  isFavorite?: true;
+}
+
+export function isFilterActive({placeId, style, isFavorite}: GalleryFilter): boolean {
+  return Boolean(placeId ?? style ?? isFavorite);
+}
+
+/** A recap belongs to every place that it shows, and to no style. */
+export function matchesFilter(item: Pick<Scene, 'kind' | 'place' | 'recap' | 'style'> & {isFavorite?: boolean}, {placeId, style, isFavorite}: GalleryFilter): boolean {
+  const matchesPlace = !placeId || item.place.id === placeId || item.recap?.placeIds.includes(placeId);
+  const matchesStyle = !style || (item.style === style && item.kind !== 'recap');
+  const matchesFavorite = !isFavorite || item.isFavorite;
+  return Boolean(matchesPlace && matchesStyle && matchesFavorite);
 }
 
 /** A city's latest scene is its newest image. */
@@ -45,7 +61,6 @@ export function listScenePlaces(scenes: Pick<Scene, 'place'>[]): Place[] {
   return listFirstPerPlace(scenes).map(scene => scene.place);
 }
 
-const getYear = (date: LocalDate) => Number(date.slice(0, 'YYYY'.length));
 const getMonthDay = (date: LocalDate) => date.slice('YYYY-'.length);
 
 export function getYearsAgo(scene: GalleryScene, today: LocalDate): number {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import {getDefaultSelection, getPresetSelection, limitRecapScenes, listRecapScenes} from '@veduta/app/scenes/rules/recap';
+import {getDefaultSelection, getPresetSelection, isSameRecap, limitRecapScenes, listRecapScenes} from '@veduta/app/scenes/rules/recap';
+import {summarizeRecap} from '@veduta/domain/scene';
 import {buildSceneOn} from '@veduta/domain/testing/buildScene';
 import {getLocalDate} from '@veduta/domain/time';
 
@@ -58,4 +59,10 @@ describe('limitRecapScenes', () => {
       }),
     );
   });
+});
+
+test('isSameRecap tells apart other scenes of the same dates', () => {
+  const [first, second, third] = buildScenes([TODAY, TODAY, TODAY]);
+  const buildContent = scenes => ({recap: {title: 'Paris', ...summarizeRecap(scenes)}, frameCount: scenes.length});
+  expect(isSameRecap(buildContent([first, second]), buildContent([first, third]))).toBe(false);
 });

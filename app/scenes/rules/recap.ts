@@ -1,16 +1,16 @@
 import {z} from 'zod';
 
-import {listOnThisDay, type GalleryScene} from '@veduta/app/scenes/rules/gallery';
-import {addToDate, getMonthStart, getYearStart, isInRange, type DateRange} from '@veduta/app/utils/calendar';
-import type {Scene} from '@veduta/domain/scene';
+import {type GalleryScene, listOnThisDay} from '@veduta/app/scenes/rules/gallery';
+import {addToDate, type DateRange, getMonthStart, getYearStart, isInRange} from '@veduta/app/utils/calendar';
+import {type Scene, summarizeRecap} from '@veduta/domain/scene';
 import {MAX_RECAP_FRAMES, MIN_RECAP_FRAMES} from '@veduta/domain/sceneRequest';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';
 
 export const RECAP_PRESETS = ['lastSevenDays', 'thisMonth', 'thisYear', 'onThisDay'] as const;
 export type RecapPreset = (typeof RECAP_PRESETS)[number];
 
-/** `preset` is null for a range picked in the calendar. Both dates are included. */
-const recapSelectionSchema = z.object({preset: z.enum(RECAP_PRESETS).nullable(), from: z.string(), to: z.string()});
+/** `preset` is null for a range picked in the calendar. Both dates are included. `sceneIds` narrows it to the scenes selected in the Gallery. */
+const recapSelectionSchema = z.object({preset: z.enum(RECAP_PRESETS).nullable(), from: z.string(), to: z.string(), sceneIds: z.array(z.string()).optional()});
 export type RecapSelection = z.infer<typeof recapSelectionSchema>;
 
 /** What the user chose on the Recap screen. */
@@ -37,10 +37,16 @@ export function getPresetSelection(preset: RecapPreset, scenes: GalleryScene[], 
   }
 }
 
+export function getManualSelection(scenes: GalleryScene[]): RecapSelection {
+  const {from, to} = summarizeRecap(scenes);
+  return {preset: null, from, to, sceneIds: scenes.map(scene => scene.id)};
+}
+
 /** Lists the images in `selection`, oldest first. */
 export function listRecapScenes<Item extends GalleryScene>(scenes: Item[], selection: RecapSelection): Item[] {
   const candidates = selection.preset === 'onThisDay' ? listOnThisDay(scenes, selection.to) : scenes;
-  return candidates.filter(scene => scene.kind === 'image' && isInRange(getLocalDate(scene.createdAt), selection)).reverse();
+  const isSelected = (scene: Item) => selection.sceneIds?.includes(scene.id) ?? true;
+  return candidates.filter(scene => scene.kind === 'image' && isSelected(scene) && isInRange(getLocalDate(scene.createdAt), selection)).reverse();
 }
 
 /** Returns the first preset with enough scenes for a recap, or else the range of all scenes. */
@@ -58,8 +64,8 @@ export function limitRecapScenes<Item>(scenes: Item[]): Item[] {
 
 type RecapContent = Pick<Scene, 'recap' | 'frameCount'>;
 
-/** True if both are recaps with the same title, of the same number of scenes of the same places and dates. */
+/** True if both are recaps of the same scenes, with the same title. */
 export function isSameRecap(first: RecapContent, second: RecapContent): boolean {
-  const getKey = ({recap, frameCount}: RecapContent) => recap && [recap.title, recap.from, recap.to, frameCount, ...recap.placeIds].join('\n');
+  const getKey = ({recap, frameCount}: RecapContent) => recap && [recap.title, recap.checksum, frameCount].join('\n');
   return first.recap !== null && getKey(first) === getKey(second);
 }

@@ -2,6 +2,7 @@ import {fireEventAsync, screen, within} from '@testing-library/react-native';
 
 import {PARIS_CHOICES} from '@veduta/app/creation/testing/sceneChoices';
 import {loadSceneRuntime} from '@veduta/app/scenes/testing/sceneRuntime';
+import {emitNativeEvent, getNativeView} from '@veduta/app/testing/nativeControls';
 import {renderApp} from '@veduta/app/testing/renderApp';
 import {TEST_NOW} from '@veduta/app/testing/testServices';
 import {addTestCity, setWeatherHandlers} from '@veduta/app/weather/testing/cities';
@@ -28,4 +29,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function pressAlertButton(name: string) {
   await fireEventAsync.press(within(await screen.findByTestId('dialog')).getByRole('button', {name}));
+}
+
+/** Chooses an action or an option in a native menu. */
+export function selectMenuItem(label: string) {
+  const view = getNativeView(props => props.label === label);
+  return view.props.onIsOnChange ? emitNativeEvent(view, 'onIsOnChange', {isOn: true}) : emitNativeEvent(view, 'onButtonPress', {});
 }

@@ -1,5 +1,5 @@
 import {type ReactElement, useCallback, useRef, useState} from 'react';
-import {Modal, StyleSheet, type View, type ViewStyle} from 'react-native';
+import {Modal, ScrollView, StyleSheet, type View, type ViewStyle} from 'react-native';
 
 import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import type {MenuItem, MenuProps} from '@veduta/app/components/platform/PhoneMenu';
@@ -26,7 +26,12 @@ function measureAnchor(trigger: HTMLElement): Anchor {
 }
 
 function getMenuPosition({right, bottom, screenHeight}: Anchor, menuHeight: number): ViewStyle {
-  return {position: 'absolute', left: Math.max(SCREEN_MARGIN, right - MENU_WIDTH), top: Math.min(bottom, screenHeight - menuHeight - SCREEN_MARGIN)};
+  return {
+    position: 'absolute',
+    maxHeight: screenHeight - 2 * SCREEN_MARGIN,
+    left: Math.max(SCREEN_MARGIN, right - MENU_WIDTH),
+    top: Math.min(bottom, screenHeight - menuHeight - SCREEN_MARGIN),
+  };
 }
 
 function ItemRow({item: {label, isSelected, isDestructive, onSelect}, onClose}: {item: MenuItem; onClose: () => void}): ReactElement {
@@ -75,9 +80,11 @@ export function BrowserMenu({label, note, items, children}: MenuProps): ReactEle
                 <CaptionText color="textSecondary">{note}</CaptionText>
               </Box>
             )}
-            {items.map(item => (
-              <ItemRow key={item.label} item={item} onClose={closeMenu} />
-            ))}
+            <ScrollView>
+              {items.map(item => (
+                <ItemRow key={item.label} item={item} onClose={closeMenu} />
+              ))}
+            </ScrollView>
           </Box>
         </Modal>
       )}

@@ -1,28 +1,42 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {Box, Icon, Touchable, type IconName} from '@veduta/app/components/core';
-import {SmallText} from '@veduta/app/components/text';
-import {ICON_SIZES, useTheme} from '@veduta/app/theme';
+import type {ButtonProps} from '@veduta/app/components/content/Button';
+import {Box, Icon, Touchable} from '@veduta/app/components/core';
+import {CaptionText} from '@veduta/app/components/text';
+import {getBodyFontScale, MIN_TARGET_SIZE, useTheme} from '@veduta/app/theme';
 
-interface SceneActionProps {
-  label: string;
-  icon: IconName;
-  onPress: () => void;
-  color?: 'accent' | 'danger';
-  isBusy?: boolean;
-}
+/** A quarter of the narrowest screen. */
+const MAX_LABEL_WIDTH = 78;
 
-export function SceneAction({label, icon, onPress, color = 'accent', isBusy = false}: SceneActionProps): ReactElement {
+/** A round button with its label below, for the row under a scene. Only the `primary` variant is filled. */
+export function SceneAction({label, detail, icon, variant, onPress, isBusy = false, isDisabled = false, isInert = false}: ButtonProps): ReactElement {
   const {colors} = useTheme();
+  const isPrimary = variant === 'primary';
+  const iconColor = isPrimary ? 'onAccent' : 'accent';
+  // With larger text, the row wraps into two columns.
+  const minWidth = getBodyFontScale() > 1 ? '50%' : '21%';
   return (
-    <Touchable label={label} onPress={onPress} disabled={isBusy} aria-busy={isBusy} style={{flexGrow: 1, flexShrink: 1, minWidth: '28%', alignItems: 'center', gap: 4}}>
-      <Box height={ICON_SIZES.regular} justify="center">
-        {isBusy ? <ActivityIndicator color={colors[color]} aria-hidden /> : <Icon name={icon} color={color} />}
+    <Touchable
+      label={detail ? `${label}, ${detail}` : label}
+      onPress={onPress}
+      disabled={isBusy || isDisabled || isInert}
+      aria-busy={isBusy}
+      style={{flex: 1, minWidth, alignItems: 'center', gap: 5}}>
+      <Box width={MIN_TARGET_SIZE} height={MIN_TARGET_SIZE} align="center" justify="center" radius="full" background={isPrimary ? 'accent' : 'tint'}>
+        {isBusy && <ActivityIndicator color={colors[iconColor]} aria-hidden />}
+        {icon && !isBusy && <Icon name={icon} color={isDisabled ? 'mutedMark' : iconColor} size={22} />}
       </Box>
-      <SmallText color={color} weight="bold" align="center">
-        {label}
-      </SmallText>
+      <Box style={{maxWidth: MAX_LABEL_WIDTH * getBodyFontScale()}}>
+        <CaptionText color={isDisabled ? 'textSecondary' : 'text'} weight="bold" align="center">
+          {label}
+        </CaptionText>
+        {detail !== undefined && (
+          <CaptionText color="textSecondary" align="center">
+            {detail}
+          </CaptionText>
+        )}
+      </Box>
     </Touchable>
   );
 }

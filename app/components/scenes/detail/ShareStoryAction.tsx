@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {View} from 'react-native';
 
@@ -43,7 +43,7 @@ export function ShareStoryAction({scene}: ShareStoryActionProps): ReactElement {
   const label = intl.formatMessage({defaultMessage: 'Share Story card', description: 'Action that shares a scene with its caption, sized for social media stories'});
   return (
     <>
-      <SceneAction label={label} icon="share-outline" isBusy={isLoadingImage || cardImageUri !== null} onPress={mountCard} />
+      <SceneAction label={label} icon="share-outline" variant="primary" isBusy={isLoadingImage || cardImageUri !== null} onPress={mountCard} />
       {cardImageUri !== null && <StoryCard ref={cardRef} scene={scene} imageUri={cardImageUri} onLoad={shareCard} onError={abortSharing} />}
     </>
   );

@@ -15,5 +15,5 @@ export function ShareVideoAction({scene}: ShareVideoActionProps): ReactElement {
   const {mediaExporter} = useServices();
   const {startExport, isExporting} = useSceneExport(scene, (originalUri, mediaType) => mediaExporter.shareFile(originalUri, mediaType));
   const label = intl.formatMessage({defaultMessage: 'Share video', description: 'Action that opens the share sheet for a video'});
-  return <SceneAction label={label} icon="share-outline" isBusy={isExporting} onPress={startExport} />;
+  return <SceneAction label={label} icon="share-outline" variant="primary" isBusy={isExporting} onPress={startExport} />;
 }

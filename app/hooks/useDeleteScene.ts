@@ -1,18 +1,14 @@
-import {type ReactElement, useCallback} from 'react';
+import {useCallback} from 'react';
 import {useIntl} from 'react-intl';
 
-import {SceneAction} from '@veduta/app/components/scenes/detail/SceneAction';
 import {useConfirm} from '@veduta/app/hooks/useConfirm';
 import {useSceneNavigation} from '@veduta/app/hooks/useSceneNavigation';
 import {useSceneActions} from '@veduta/app/hooks/useScenes';
 import {useToast} from '@veduta/app/hooks/useToast';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 
-interface DeleteActionProps {
-  scene: SavedScene;
-}
-
-export function DeleteAction({scene: {id, kind}}: DeleteActionProps): ReactElement {
+/** Returns a function that asks for confirmation, then closes the scene's screen and deletes it. */
+export function useDeleteScene({id, kind}: SavedScene): () => void {
   const intl = useIntl();
   const confirm = useConfirm();
   const sceneActions = useSceneActions();
@@ -37,7 +33,7 @@ export function DeleteAction({scene: {id, kind}}: DeleteActionProps): ReactEleme
   );
   const cancelLabel = intl.formatMessage({defaultMessage: 'Keep it', description: 'Button that declines to delete a scene or video'});
 
-  const deleteScene = useCallback(() => {
+  return useCallback(() => {
     void confirm({title, message, confirmLabel, cancelLabel, isDestructive: true}).then(isConfirmed => {
       if (isConfirmed) {
         closeScene(id);
@@ -45,8 +41,4 @@ export function DeleteAction({scene: {id, kind}}: DeleteActionProps): ReactEleme
       }
     });
   }, [confirm, title, message, confirmLabel, cancelLabel, closeScene, sceneActions, id, showError]);
-
-  return (
-    <SceneAction label={intl.formatMessage({defaultMessage: 'Delete', description: 'Action that deletes a scene'})} icon="trash-outline" color="danger" onPress={deleteScene} />
-  );
 }
