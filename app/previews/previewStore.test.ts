@@ -61,6 +61,25 @@ test('replaces a preview after a day', async () => {
   expect(await listFileNames()).toEqual([expect.stringContaining(String(services.clock.now().getTime()))]);
 });
 
+test('downloads a file again after the system has evicted it', async () => {
+  const {previews, services} = await setUpPreviews();
+  await previews.loadPreview(MODEL);
+  await services.files.deleteDirectory('cache');
+  await previews.loadPreview(MODEL);
+  expect(previews.findPreviewUri(MODEL)).not.toBeNull();
+});
+
+test('an abandoned thumbnail does not delay the next', async () => {
+  const {previews, server} = await setUpPreviews();
+  const controller = new AbortController();
+  stallNextRequest(server, 'GET /previews');
+  void previews.enqueuePreview(PIXEL_TOWN, controller.signal);
+  await waitForBackgroundWork();
+  controller.abort();
+  await previews.enqueuePreview(MODEL, new AbortController().signal);
+  expect(previews.findPreviewUri(MODEL)).not.toBeNull();
+});
+
 test.each([
   ['2027-04-30T23:59:00Z', true],
   ['2027-05-01T00:01:00Z', false],

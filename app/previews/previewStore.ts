@@ -24,7 +24,7 @@ export interface PreviewStore extends ReadonlyStore<{previewFiles: PreviewFile[]
   findPreviewUri(request: PreviewRequest): string | null;
   /** Downloads the preview unless a fresh one is stored. It never rejects, because every screen works without previews. */
   loadPreview(request: PreviewRequest): Promise<void>;
-  /** Like `loadPreview`, but serialized, so that a row of thumbnails does not fill the server's queue. It is skipped if `signal` aborts before its turn. */
+  /** Like `loadPreview`, but serialized, so that a row of thumbnails does not fill the server's queue. Aborting `signal` removes it from the queue. */
   enqueuePreview(request: PreviewRequest, signal: AbortSignal): Promise<void>;
   deleteAllPreviews(): Promise<void>;
 }
@@ -41,6 +41,10 @@ async function pollImageBytes(api: ApiClient, request: PreviewRequest, signal: A
     await waitForTimeout(POLL_INTERVAL_MS);
   }
   throw new Error(`The preview was not ready after ${MAX_POLL_COUNT} requests`);
+}
+
+function waitForAbort(signal: AbortSignal): Promise<void> {
+  return new Promise(resolve => signal.addEventListener('abort', () => resolve()));
 }
 
 export async function openPreviewStore({api, cities, clock, files, logger}: PreviewStoreDependencies): Promise<PreviewStore> {
@@ -68,12 +72,15 @@ export async function openPreviewStore({api, cities, clock, files, logger}: Prev
     const modelKeys = cities.getState().cities.map(city => getPreviewKeys(getCityModelRequest(city)).subjectKey);
     const previewFiles = selectRetainedFiles([newFile, ...previousFiles.filter(file => file !== replacedFile)], modelKeys, clock.now());
     setState({previewFiles});
-    await Promise.all(previousFiles.filter(file => !previewFiles.includes(file)).map(file => files.deleteFile(getPath(file))));
+    const retainedPaths = new Set(previewFiles.map(getPath));
+    const evictedPaths = previousFiles.map(getPath).filter(path => !retainedPaths.has(path));
+    await Promise.all(evictedPaths.map(path => files.deleteFile(path)));
   }
 
   async function loadPreview(request: PreviewRequest): Promise<void> {
     const storedFile = findExactFile(request);
-    if (storedFile && isFileFresh(storedFile, clock.now())) return;
+    // Android may clear the cache directory while the app runs.
+    if (storedFile && isFileFresh(storedFile, clock.now()) && files.findFileUri(getPath(storedFile))) return;
 
     const key = JSON.stringify(getPreviewKeys(request));
     if (!pendingDownloads.has(key)) {
@@ -93,7 +100,7 @@ export async function openPreviewStore({api, cities, clock, files, logger}: Prev
       return file ? files.findFileUri(getPath(file)) : null;
     },
     loadPreview,
-    enqueuePreview: (request, signal) => runExclusively(() => (signal.aborted ? undefined : loadPreview(request))),
+    enqueuePreview: (request, signal) => runExclusively(() => (signal.aborted ? undefined : Promise.race([loadPreview(request), waitForAbort(signal)]))),
     async deleteAllPreviews() {
       downloadController.abort();
       downloadController = new AbortController();

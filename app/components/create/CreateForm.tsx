@@ -35,12 +35,13 @@ export function CreateForm({city}: CreateFormProps): ReactElement {
   const town = choices ? {placeId: choices.placeId, time} : null;
   const overlay = getSkyTheme({...FALLBACK_PHRASE, time}).topOverlay;
   const offeredViews = listViews({style: options.style, quality: 'pro', hasWater: choices?.hasWater ?? false});
+  const hasUnusedLandmarks = choices?.landmarks.length !== plan?.landmarkIds.length;
   const isViewAvailable = plan === null || plan.view === options.view;
 
   return (
     <Screen overlay={overlay} background="surface">
       <ArtPanel>
-        <CreatePreview placeId={choices?.placeId ?? city.place.id} time={time} plan={plan} overlay={overlay} />
+        <CreatePreview placeId={choices?.placeId ?? city.place.id} time={time} plan={plan} mayShowOtherLandmarks={hasUnusedLandmarks} overlay={overlay} />
         <WeatherHeader city={city} overlay={overlay} />
       </ArtPanel>
       <ContentPanel background="surface">

@@ -24,11 +24,13 @@ interface CreatePreviewProps {
   placeId: string;
   time: WeatherPhrase['time'];
   plan: ImagePlan | null;
+  /** A preview has the town's default landmarks, whichever the plan names. */
+  mayShowOtherLandmarks: boolean;
   overlay: OverlayColor;
 }
 
 /** Fills its parent with the town in the planned style, view and quality. The unpainted model shows until that has loaded. */
-export function CreatePreview({placeId, time, plan, overlay}: CreatePreviewProps): ReactElement {
+export function CreatePreview({placeId, time, plan, mayShowOtherLandmarks, overlay}: CreatePreviewProps): ReactElement {
   const intl = useIntl();
   const [size, handleLayout] = useLayoutSize();
   const topInset = useSafeAreaInsets().top;
@@ -45,6 +47,7 @@ export function CreatePreview({placeId, time, plan, overlay}: CreatePreviewProps
         <Box background="darkArtChip" radius="tag" paddingX={6} paddingY={3} style={{position: 'absolute', right: GUTTER, bottom: RADII.sheet + 10}}>
           <CaptionText color="onDarkArt" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
             {intl.formatMessage({defaultMessage: 'Free preview', description: 'Label on the sample picture of the user’s town in Create'})}
+            {mayShowOtherLandmarks && ` · ${intl.formatMessage({defaultMessage: 'Landmarks may differ', description: 'Follows the label on the sample picture; keep it short'})}`}
           </CaptionText>
         </Box>
       )}

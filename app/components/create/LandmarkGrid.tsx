@@ -1,18 +1,20 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Icon, Row} from '@veduta/app/components/core';
-import {PictureOption} from '@veduta/app/components/create/PictureOption';
+import {getTileWidth, PictureOption} from '@veduta/app/components/create/PictureOption';
 import {PreviewImage} from '@veduta/app/components/town/PreviewImage';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {usePreviewUri} from '@veduta/app/hooks/usePreview';
-import {GRADIENTS, GUTTER, MIN_TARGET_SIZE} from '@veduta/app/theme';
+import {GRADIENTS, GUTTER} from '@veduta/app/theme';
 import type {SceneChoices} from '@veduta/domain/sceneRotation';
 
 const TILE_HEIGHT = 100;
 const TILE_GAP = 12;
 const VISIBLE_COLUMN_COUNT = 3;
+const MIN_TWO_ROW_SCREEN_HEIGHT = 700;
 /** The fraction of a further column that shows when the grid scrolls. */
 const OVERFLOW_FRACTION = 0.25;
 
@@ -36,10 +38,10 @@ function LandmarkPicture({landmarkId, isSelected}: {landmarkId: string; isSelect
 /** Up to two rows. It scrolls sideways, because a fitted sheet cannot scroll down. */
 export function LandmarkGrid({landmarks, selectedIds, role, onSelect}: LandmarkGridProps): ReactElement {
   const [{width}, handleLayout] = useLayoutSize();
-  const columnCount = Math.max(VISIBLE_COLUMN_COUNT, Math.ceil(landmarks.length / 2));
+  const rowCount = useSafeAreaFrame().height < MIN_TWO_ROW_SCREEN_HEIGHT ? 1 : 2;
+  const columnCount = Math.max(VISIBLE_COLUMN_COUNT, Math.ceil(landmarks.length / rowCount));
   const shownColumnCount = Math.min(columnCount, VISIBLE_COLUMN_COUNT + OVERFLOW_FRACTION);
-  const columnWidth = Math.floor((width - 2 * GUTTER + TILE_GAP) / shownColumnCount);
-  const tileStyle = {width: Math.max(MIN_TARGET_SIZE, columnWidth - TILE_GAP)};
+  const tileStyle = {width: getTileWidth(width, shownColumnCount, TILE_GAP)};
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} alwaysBounceHorizontal={false} onLayout={handleLayout} style={{marginHorizontal: -GUTTER}}>

@@ -3,7 +3,7 @@ import type {ViewStyle} from 'react-native';
 
 import {Box, Icon, Touchable} from '@veduta/app/components/core';
 import {CaptionText} from '@veduta/app/components/text';
-import {MAX_FONT_SCALES, RADII, useTheme} from '@veduta/app/theme';
+import {GUTTER, MAX_FONT_SCALES, MIN_TARGET_SIZE, RADII, useTheme} from '@veduta/app/theme';
 
 const RING_OFFSET = 4;
 const CHECK_MARK_SIZE = 22;
@@ -24,6 +24,11 @@ interface PictureOptionProps<Value> {
   style?: ViewStyle;
   /** The layers of the picture. */
   children: ReactNode;
+}
+
+/** Returns the width at which `columnCount` tiles fill a row between its gutters. */
+export function getTileWidth(rowWidth: number, columnCount: number, gap: number): number {
+  return Math.max(MIN_TARGET_SIZE, Math.floor((rowWidth - 2 * GUTTER + gap) / columnCount) - gap);
 }
 
 /** An option that is shown as a picture with a caption. A ring marks it when it is selected. */

@@ -65,7 +65,7 @@ export function ProNote(): ReactElement {
   return (
     <CaptionText color="textSecondary">
       {intl.formatMessage({defaultMessage: 'Pro is larger, denser and finer, and adds the Aerial view.', description: 'What Pro quality gives'})}
-      {cost < regularCost && ` ${formatProOfferTerms(intl, regularCost)}`}
+      {cost < regularCost && ` ${intl.formatMessage(SCENE_MESSAGES.oneTimeOffer)}. ${formatProOfferTerms(intl, regularCost)}`}
     </CaptionText>
   );
 }

@@ -16,6 +16,8 @@ import {PREVIEW_SIZE} from '@veduta/domain/preview';
 /** Fractions of the width, between which the white model gives way to color. */
 const BLEND = {start: 0.38, end: 0.5};
 const ASPECT_RATIO = 0.94;
+/** It crops the ground under the town, so that a tall tower clears the header. */
+const INSETS = {bottomInset: -14};
 
 function ModelHalf({uri}: {uri: string}): ReactElement {
   const gradientId = useId();
@@ -44,9 +46,9 @@ export function HalfPaintedTown({placeId}: {placeId: string}): ReactElement {
 
   return (
     <Box aria-hidden width="100%" overflow="hidden" onLayout={handleLayout} style={{aspectRatio: ASPECT_RATIO}}>
-      <UnpaintedTown placeId={placeId} phrase={PREVIEW_PHRASE} />
+      <UnpaintedTown placeId={placeId} phrase={PREVIEW_PHRASE} {...INSETS} />
       {paintedUri !== null && (
-        <Box style={getContainedFrame(size, {})}>
+        <Box style={getContainedFrame(size, INSETS)}>
           <PreviewImage source={paintedUri} />
           {modelUri !== null && <ModelHalf uri={modelUri} />}
         </Box>

@@ -20,7 +20,7 @@ export function ProOfferCard({job: {place, style, weather}}: ProOfferCardProps):
   return (
     <Row background="brand" radius="card" padding={12} gap={16}>
       <Box width="31%" radius="thumbnail" overflow="hidden" style={{aspectRatio: 1}}>
-        <TownPreviewThumbnail subject={{placeId: place.id, style, view: 'town', quality: 'pro', time: weather.phrase.time}} sample={STYLE_SAMPLES[style]} />
+        <TownPreviewThumbnail subject={{placeId: place.id, style, view: 'town', quality: 'standard', time: weather.phrase.time}} sample={STYLE_SAMPLES[style]} />
       </Box>
       <Box flex={1} gap={4}>
         <CapitalsText color="onBrandAccent">{intl.formatMessage(SCENE_MESSAGES.oneTimeOffer)}</CapitalsText>

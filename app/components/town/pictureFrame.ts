@@ -2,7 +2,7 @@ import {SCENE_ASPECT_RATIO, type Size} from '@veduta/domain/framing';
 
 /** Fractions of a 9:16 picture's height: the span of a town with its sun and clouds, and the middle of its landmarks. */
 const TOWN_SPAN = {top: 0.33, bottom: 0.92};
-const FOCUS_Y = 0.62;
+const FOCUS_Y = 0.607;
 
 /** The position of a whole 9:16 picture, relative to the box that clips it. */
 export interface PictureFrame extends Size {
