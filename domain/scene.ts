@@ -85,7 +85,7 @@ export function summarizeRecap(images: Pick<Scene, 'id' | 'place' | 'createdAt'>
   const dates = images.map(image => getLocalDate(image.createdAt));
   const from = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
   const to = dates.reduce((latest, date) => (date > latest ? date : latest));
-  const checksum = images.reduce((sum, image) => sum + parseInt(image.id.split('-')[0], 16), 0);
+  const checksum = images.reduce((sum, image) => sum + parseInt(image.id.slice(0, image.id.indexOf('-')), 16), 0);
   return {from, to, placeIds: [...new Set(images.map(image => image.place.id))], checksum};
 }
 

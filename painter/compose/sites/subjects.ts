@@ -43,16 +43,17 @@ interface SizeLimits {
   scale: number;
 }
 
-const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1450, length: 50, scale: 1.65};
+const SOLE_LANDMARK: SizeLimits = {height: 80, area: 2200, length: 58, scale: 2.1};
+const LEADING_LANDMARK: SizeLimits = {height: 80, area: 1600, length: 52, scale: 1.8};
 /** For one that leads beside a bridge or a better-known landmark. */
 const MODEST_LEADING_LANDMARK: SizeLimits = {height: 78, area: 1150, length: 42, scale: 1.45};
 const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 76, area: 1050, length: 43, scale: 1.35};
 const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 440, length: 25, scale: 1};
 const LEADING_CENTREPIECES: Record<TownSize | DestinationKind, SizeLimits> = {
-  village: {height: 38, area: 700, length: 29, scale: 1.3},
-  town: {height: 42, area: 820, length: 32, scale: 1.4},
-  city: {height: 46, area: 880, length: 35, scale: 1.4},
+  village: {height: 46, area: 900, length: 33, scale: 1.5},
+  town: {height: 52, area: 1100, length: 37, scale: 1.65},
+  city: {height: 56, area: 1200, length: 40, scale: 1.65},
   region: {height: 34, area: 560, length: 26, scale: 1.2},
   island: {height: 34, area: 300, length: 20, scale: 1.15},
   park: {height: 38, area: 700, length: 29, scale: 1.3},
@@ -146,6 +147,7 @@ export function createSubjects(
   // A backdrop takes the back of the land, where the leading landmark would have had room to grow.
   const hasBackdrop = landmarks.some(instance => instance.landmark.site === 'backdrop');
   function getLimits(instance: LandmarkInstance): SizeLimits {
+    if (isListed && landmarks.length === 1 && instance.landmark.site === 'ground') return SOLE_LANDMARK;
     if (instance === lead && isListed && !hasBackdrop && (spanCount > 0 || instance !== landmarks[0])) return MODEST_LEADING_LANDMARK;
     if (instance === lead && !hasBackdrop) return leading;
     return isListed && instance === landmarks[0] ? BEST_KNOWN_FLANKING_LANDMARK : flanking;

@@ -116,8 +116,8 @@ function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (p
 function getSlotSize(landmark: SizedLandmark, rank: number): Size {
   const slenderness = getSlenderness(landmark);
   // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
-  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 52, height: 62} : {width: 30, height: 32};
-  return rank === 0 ? {width: landmark.landmark.site === 'island' ? 52 : 68, height: interpolate(70, 104, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
+  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 66, height: 80} : {width: 30, height: 32};
+  return rank === 0 ? {width: landmark.landmark.site === 'island' ? 52 : 78, height: interpolate(82, 108, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
 }
 
 /** Returns the ground that the isometric camera shows about where a perspective one would show a plan's point. */

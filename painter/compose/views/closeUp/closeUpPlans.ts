@@ -26,7 +26,7 @@ export interface CloseUpPlan extends ViewPlan {
   yaw: number;
   /** The camera stands further back, and may be higher than the landmark. */
   isOverRoofs?: boolean;
-  /** Water fills the foreground. It does so in every plan for a bridge or an island. */
+  /** Water fills the foreground. It does so in every plan for a bridge, an island or a seafront. */
   isOffshore?: true;
   /** Without it, houses fill the forecourt. */
   addForecourt?: (builder: WorldBuilder, forecourt: Forecourt) => void;
@@ -120,8 +120,9 @@ function addParkPath(builder: WorldBuilder, line: Polyline): void {
 
 function addPondPark(builder: WorldBuilder, forecourt: Forecourt): void {
   builder.coverLand(builder.surfaces.lawn, getForecourtArea(forecourt), LIFTS.lawn);
-  const center = getForecourtCenter(forecourt);
-  const radius = clamp(forecourt.depth * 0.46, 8, 36);
+  // The pond runs off the foot of the picture.
+  const radius = clamp(forecourt.depth * 0.66, 12, 62);
+  const center: Point2 = [forecourt.x / 3, forecourt.z + radius + 4];
   if (tryAddPond(builder, center, radius)) addParkPath(builder, createRing(center, radius + 2));
   for (const side of SIDES) {
     const [x, z] = toPlanPoint(forecourt, side * 30, 20);

@@ -98,7 +98,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const placement = placeSubject(subject, shot, distance, yaw, framing.viewX * side);
 
   const footprint = site === 'backdrop' ? {x: 0, z: -distance, width: 0, depth: 0, yaw} : placement.footprint;
-  const isOffshore = plan.isOffshore ?? (site === 'island' || isBridge(subject.landmark));
+  const isOffshore = plan.isOffshore ?? (site === 'island' || isBridge(subject.landmark) || (site === 'waterfront' && town.terrain.coast));
   const narrowWidth = site === 'waterfront' ? WATER_WIDTHS.narrow : 0;
   const waterWidth = isOffshore ? WATER_WIDTHS.open : narrowWidth;
   const setback = site === 'waterfront' ? 4 : QUAY_SETBACK;

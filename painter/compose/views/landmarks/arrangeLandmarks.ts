@@ -58,7 +58,7 @@ const MIN_FOOTPRINT_GAP = 5;
 /** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
 const FULL_SIZE_MAGNIFICATION = 0.75;
 /** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. */
-const USUAL_MAX_SCALE = 1.9;
+const USUAL_MAX_SCALE = 2.2;
 const SIZE_FACTORS = [1, 0.75];
 const BRIDGE_YAWS = [-45, -30, -15, 0, 15, 30, 45];
 /** Only this many candidates, the best by position, are projected into the picture. */

@@ -10,6 +10,9 @@ import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {hashSeed, type Point2, Random} from '@veduta/painter/models/kit';
 
 const BEACH_WIDTH = 11;
+const BEACH_LANDMARK_GAP = 20;
+/** A shorter beach would look like a hole in the quay. */
+const MIN_BEACH_POINT_COUNT = 16;
 /** Distances from the waterline. */
 const SETBACKS = {parapet: 0.3, walkers: 1.3, trees: 2.6, road: 6.4, houses: 10.4};
 const ROAD_WIDTH = 4.6;
@@ -54,12 +57,12 @@ function addQuayLights(builder: WorldBuilder, line: Polyline): void {
 export function addShores(builder: WorldBuilder, {treeProbability, isBuiltUp = (): boolean => true}: ShoreOptions): void {
   const {water, geography, surfaces} = builder;
   const isSandy = hasBeach(builder);
-  const isBeach = (point: Point2): boolean => isSandy && Math.abs(geography.openWater?.(...point) ?? Infinity) < 1.5 && builder.getLandmarkDistance(...point) > 8;
+  const isBeach = (point: Point2): boolean => isSandy && Math.abs(geography.openWater?.(...point) ?? Infinity) < 1.5 && builder.getLandmarkDistance(...point) > BEACH_LANDMARK_GAP;
   const isQuay = (point: Point2): boolean => builder.isInTown(point) && isBuiltUp(point);
   const traceShore = (setback: number, isIncluded: (point: Point2) => boolean): Point2[][] =>
     water.traceLines(setback, 3, point => builder.getMagnification(point) > MIN_SHORE_MAGNIFICATION && builder.isInFrame(point, 24) && isIncluded(point));
 
-  for (const line of traceShore(0, isBeach)) addBeach(builder, line);
+  for (const line of traceShore(0, isBeach)) if (line.length >= MIN_BEACH_POINT_COUNT) addBeach(builder, line);
   for (const line of traceShore(-2, point => !builder.isInTown(point) && !isSandy))
     builder.addStrip(line, {surface: surfaces.country, width: 5, lift: 0.3, drop: 0.5 - WATER_LEVEL});
   for (const line of traceShore(SETBACKS.parapet, point => isQuay(point) && !isBeach(point) && !builder.roadways.overlapsDisc(point, 0))) builder.addLowWall(line, 0.5, 0.55);

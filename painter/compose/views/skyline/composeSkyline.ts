@@ -59,9 +59,9 @@ function createGeography({brief, town}: ViewInput, plan: SkylinePlan, side: Side
 
 function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size {
   const slenderness = getSlenderness(landmark);
-  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 76, height: 74} : {width: 34, height: 44};
+  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 88, height: 90} : {width: 34, height: 44};
   if (rank > 0) return {width: 42, height: interpolate(44, 66, slenderness)};
-  return {width: [88, 72, 60][count - 1], height: interpolate(72, 104, slenderness)};
+  return {width: [102, 80, 62][count - 1], height: interpolate(84, 108, slenderness)};
 }
 
 /** Composes the town across its water, under a large sky. */
