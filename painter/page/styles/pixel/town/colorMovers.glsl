@@ -17,5 +17,5 @@ void main() {
     bool isScenery = neighbor.role == ROLE_PLAIN || neighbor.role == ROLE_FOLIAGE;
     if (own.role == ROLE_SKY && isScenery) swatch = Swatch(neighbor.ramp, 1.0, LIGHT_AMBIENT, ROLE_PLAIN);
   }
-  fragmentColor = swatch.role == ROLE_SKY || vView.y > uCloudLevel ? vec4(0.0) : vec4(getSwatchColor(swatch), 1.0);
+  fragmentColor = swatch.role == ROLE_SKY || vView.y > uHorizonLevel ? vec4(0.0) : vec4(getSwatchColor(swatch), 1.0);
 }
