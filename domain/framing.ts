@@ -87,10 +87,22 @@ export const TEXT_OVERLAY_COLORS: Record<TextOverlayStyle['color'], {text: strin
   navy: {text: '#0C1B38', scrim: '#FFFFFF'},
 };
 
+/** The large widget has text above and below the subject, so its square lies between those of the other two. */
+export function getLargeWidgetCrop({smallWidget, mediumWidget}: SceneCrops): Region {
+  return {...smallWidget, top: (smallWidget.top + mediumWidget.top) / 2};
+}
+
+/** A gradient that continues the left edge of the medium widget's crop, from the top down. Text of `textColor` is readable on all of it. */
+const widgetBackdropSchema = z.object({textColor: textOverlayStyleSchema.shape.color, colors: z.array(z.string().regex(/^#[\da-f]{6}$/)).min(2)});
+export type WidgetBackdrop = z.infer<typeof widgetBackdropSchema>;
+
 export const sceneTextOverlaysSchema = z.object({
   weather: textOverlayStyleSchema,
   story: textOverlayStyleSchema,
   onThisDay: textOverlayStyleSchema,
   smallWidget: textOverlayStyleSchema,
+  /** Scenes of release 1.0 lack these two. */
+  mediumWidget: widgetBackdropSchema.optional(),
+  largeWidget: textOverlayStyleSchema.optional(),
 });
 export type SceneTextOverlays = z.infer<typeof sceneTextOverlaysSchema>;

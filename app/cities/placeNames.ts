@@ -14,9 +14,9 @@ export function formatPlaceLocative(intl: IntlShape, {name, isNear}: Pick<Place,
     : intl.formatMessage({defaultMessage: 'in {town}', description: 'Ends a phrase such as “Today in Paris”'}, {town: name});
 }
 
-/** "Illinois, United States". A region that only repeats the place's name is omitted. */
-export function formatPlaceArea({name, region, countryName}: Place): string {
-  return region === null || region === name ? countryName : `${region}, ${countryName}`;
+/** "Illinois, United States", or "Illinois, US" if `isShort`. A region that only repeats the place's name is omitted. */
+export function formatPlaceArea({name, region, country, countryName}: Place, {isShort = false} = {}): string {
+  return region === null || region === name ? countryName : `${region}, ${isShort ? country : countryName}`;
 }
 
 /** Appends the region or country that tells `place` apart from its namesakes in `places`: "Springfield, Illinois". */

@@ -57,7 +57,7 @@ test('a refresh rebuilds the reminders', async () => {
   await waitForBackgroundWork();
   stopWatching();
 
-  expect(notificationCenter.scheduled[1].body).toBe('Rain, high 19°, low 9°, 80% chance of precipitation');
+  expect(notificationCenter.scheduled[3].body).toBe('Rain, high 19°, low 9°, 80% chance of precipitation');
 });
 
 describe('a change of preference rebuilds the reminders', () => {

@@ -1,5 +1,5 @@
 import type {ColorName} from '@veduta/app/theme/colors';
-import type {TextOverlayStyle} from '@veduta/domain/framing';
+import {TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
 
 export type OverlayColor = TextOverlayStyle['color'];
 
@@ -8,3 +8,9 @@ export const OVERLAY_STYLES: Record<OverlayColor, {text: ColorName; chip: ColorN
   white: {text: 'onDarkArt', chip: 'darkArtChip', placeholder: 'onLightArt', statusBar: 'light'},
   navy: {text: 'onLightArt', chip: 'lightArtChip', placeholder: 'onBrandSecondary', statusBar: 'dark'},
 };
+
+/** Returns the scrim of `overlay` as `#rrggbbaa`. `strength` scales its opacity. */
+export function getScrimColor({color, scrimOpacity}: TextOverlayStyle, strength = 1): string {
+  const alpha = Math.round(scrimOpacity * strength * 255);
+  return TEXT_OVERLAY_COLORS[color].scrim + alpha.toString(16).padStart(2, '0');
+}

@@ -1,22 +1,6 @@
-import type {ColorName} from '@veduta/app/theme';
 import {type ConditionCode, getConditionTraits, parseConditionCode} from '@veduta/domain/weather/conditionCodes';
 
-/** Each name but `fog`, `haze` and `wind` is that of an outline Ionicon. */
-export const CONDITION_ICON_COLORS = {
-  sunny: 'sun',
-  'partly-sunny': 'sun',
-  moon: 'textSecondary',
-  'cloudy-night': 'textSecondary',
-  cloudy: 'textSecondary',
-  thermometer: 'textSecondary',
-  rainy: 'accent',
-  thunderstorm: 'accent',
-  snow: 'accent',
-  fog: 'textSecondary',
-  haze: 'textSecondary',
-  wind: 'textSecondary',
-} satisfies Record<string, ColorName>;
-export type ConditionIconName = keyof typeof CONDITION_ICON_COLORS;
+export type ConditionIconName = 'sunny' | 'partly-sunny' | 'moon' | 'cloudy-night' | 'cloudy' | 'thermometer' | 'rainy' | 'thunderstorm' | 'snow' | 'fog' | 'haze' | 'wind';
 
 const PRECIPITATION_ICONS = {drizzle: 'rainy', rain: 'rainy', downpour: 'rainy', sleet: 'rainy', thunderstorm: 'thunderstorm', snow: 'snow'} as const;
 

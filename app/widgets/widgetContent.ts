@@ -1,68 +1,40 @@
-import type {IntlShape} from 'react-intl';
-
 import type {City} from '@veduta/app/cities/city';
-import type {Formatter} from '@veduta/app/lang/formatter';
 import {buildWeatherLink} from '@veduta/app/links';
-import {getSkyThemeName} from '@veduta/app/theme/skyThemes';
-import {type ConditionIconName, getConditionIconName} from '@veduta/app/weather/conditionIcons';
-import {createWeatherFormat} from '@veduta/app/weather/weatherFormat';
-import {WEATHER_MESSAGES, WEATHER_SERVICE_NAME} from '@veduta/app/weather/weatherMessages';
-import {buildTownPicture, PLACEHOLDER_PICTURE, type WidgetPicture} from '@veduta/app/widgets/widgetPicture';
+import {getWidgetArt, type WidgetArt, type WidgetPictures, type WidgetSize} from '@veduta/app/widgets/widgetArt';
+import {formatWidgetWeather, type WidgetFormats, type WidgetWeather} from '@veduta/app/widgets/widgetWeather';
 import type {Forecast} from '@veduta/domain/weather/forecast';
-
-export interface WidgetWeather {
-  cityName: string;
-  temperature: string;
-  condition: string;
-  iconName: ConditionIconName;
-  highLow: string;
-  /** The time of an observation, or the word "Forecast", followed by the provider's name. */
-  attribution: string;
-}
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 /** All that a widget shows, already translated. A layout only arranges it. */
-export interface WidgetContent extends WidgetPicture {
+export interface WidgetContent {
   url: string;
   /** The screen reader's label. A widget without `weather` also displays it. */
   summary: string;
+  art: Record<WidgetSize, WidgetArt>;
   weather?: WidgetWeather;
 }
 
-export interface WidgetInputs {
+export interface WidgetInputs extends WidgetFormats {
   city: City | null;
-  /** The city's latest scene. */
-  scenePicture: WidgetPicture | null;
-  intl: IntlShape;
-  formatter: Formatter;
+  pictures: WidgetPictures;
+}
+
+function getArtBySize(pictures: WidgetPictures, phrase: WeatherPhrase | null): WidgetContent['art'] {
+  return {small: getWidgetArt(pictures, phrase, 'small'), medium: getWidgetArt(pictures, phrase, 'medium'), large: getWidgetArt(pictures, phrase, 'large')};
 }
 
 /** Decides the content of the widgets of both platforms, for the moment that `forecast` was aged to. */
-export function getWidgetContent({city, scenePicture, intl, formatter}: WidgetInputs, forecast: Forecast | null): WidgetContent {
+export function getWidgetContent({city, pictures, intl, formatter}: WidgetInputs, forecast: Forecast | null): WidgetContent {
   const url = buildWeatherLink(city?.id);
-  if (!city) {
-    return {...PLACEHOLDER_PICTURE, url, summary: intl.formatMessage({defaultMessage: 'Choose a city', description: 'Widget text when the user has no city'})};
-  }
-  if (!forecast?.today || forecast.conditionsSource === 'outdated') {
-    return {...PLACEHOLDER_PICTURE, url, summary: intl.formatMessage({defaultMessage: 'Open to refresh', description: 'Widget text when its weather is missing or too old'})};
+  if (!city || !forecast || forecast.conditionsSource === 'outdated') {
+    const summary = city
+      ? intl.formatMessage({defaultMessage: 'Open to refresh', description: 'Widget text when its weather is missing or too old'})
+      : intl.formatMessage({defaultMessage: 'Choose a city', description: 'Widget text when the user has no city'});
+    return {url, summary, art: getArtBySize(pictures, null)};
   }
 
-  const range = {high: formatter.formatTemperature(forecast.today.high), low: formatter.formatTemperature(forecast.today.low)};
-  const basis =
-    forecast.conditionsSource === 'observation'
-      ? formatter.formatTime(forecast.fetchedAt)
-      : intl.formatMessage({defaultMessage: 'Forecast', description: 'Widget text: the temperature was forecast, not observed'});
-  const weather: WidgetWeather = {
-    cityName: city.place.name,
-    temperature: formatter.formatTemperature(forecast.temp),
-    condition: createWeatherFormat(intl).formatCondition(forecast.conditionCode, forecast.isDaylight),
-    iconName: getConditionIconName(forecast.conditionCode, forecast.isDaylight),
-    highLow: intl.formatMessage({defaultMessage: 'H {high} L {low}', description: 'Widget text: the high and low temperature. One character fits before each'}, range),
-    attribution: `${basis} · ${WEATHER_SERVICE_NAME}`,
-  };
-  return {
-    ...(scenePicture ?? buildTownPicture(getSkyThemeName(forecast.phrase))),
-    url,
-    summary: [weather.cityName, weather.temperature, weather.condition, intl.formatMessage(WEATHER_MESSAGES.highLowLabel, range)].join(', '),
-    weather,
-  };
+  const weather = formatWidgetWeather({intl, formatter}, city, forecast);
+  const {cityName, temperature, condition, highLow, alert, precipitationLine} = weather;
+  const summary = [cityName, temperature, condition, highLow?.label, alert?.title, alert?.timing, precipitationLine].filter(Boolean).join(', ');
+  return {url, summary, art: getArtBySize(pictures, forecast.phrase), weather};
 }

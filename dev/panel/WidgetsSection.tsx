@@ -6,7 +6,7 @@ import {useStore} from 'zustand';
 import {WidgetPreview} from '@veduta/app/components/widgets/WidgetPreview';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {GRADIENTS, RADII} from '@veduta/app/theme';
-import {WIDGET_SIZES} from '@veduta/app/widgets/widgetPicture';
+import {WIDGET_SIZES} from '@veduta/app/widgets/widgetArt';
 import {AppLink} from '@veduta/dev/panel/AppLink';
 import {PanelChoice, PanelSection} from '@veduta/dev/panel/controls';
 

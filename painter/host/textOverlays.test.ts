@@ -3,7 +3,7 @@ import {Color, SRGBColorSpace} from 'three';
 import {describe, expect, it} from 'vitest';
 
 import {TEXT_OVERLAY_COLORS} from '@veduta/domain/framing';
-import {measureTextOverlay} from '@veduta/painter/host/textOverlays';
+import {measureBackdrop, measureTextOverlay} from '@veduta/painter/host/textOverlays';
 
 const WHOLE_IMAGE = [{left: 0, top: 0, width: 1, height: 1}];
 const byte = fc.integer({min: 0, max: 255});
@@ -64,5 +64,24 @@ describe('measureTextOverlay', () => {
     ]);
 
     expect(measureTextOverlay(image, [{left: 0.5, top: 0, width: 0.5, height: 1}])).toEqual({color: 'white', scrimOpacity: 0});
+  });
+});
+
+describe('measureBackdrop', () => {
+  const createBands = bandColors => ({width: 50, height: 8 * bandColors.length, pixels: Uint8Array.from(bandColors.flatMap(color => Array(50 * 8).fill(color)).flat())});
+
+  it('keeps its text readable beside any colors', () => {
+    fc.assert(
+      fc.property(colors, bandColors => {
+        const backdrop = measureBackdrop(createBands(bandColors), WHOLE_IMAGE[0]);
+        const pixelColors = backdrop.colors.map(color => [...Buffer.from(color.slice(1), 'hex')]);
+        return getLowestContrast(pixelColors, {color: backdrop.textColor, scrimOpacity: 0}) > 4.5;
+      }),
+      {numRuns: 20},
+    );
+  });
+
+  it('keeps the color of a sky that text is readable on', () => {
+    expect(measureBackdrop(createBands([[0x95, 0xca, 0xf5]]), WHOLE_IMAGE[0])).toEqual({textColor: 'navy', colors: Array(12).fill('#95caf5')});
   });
 });

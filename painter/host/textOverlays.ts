@@ -1,4 +1,13 @@
-import {type Region, type SceneCrops, type SceneTextOverlays, type Size, TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
+import {
+  getLargeWidgetCrop,
+  type Region,
+  type SceneCrops,
+  type SceneTextOverlays,
+  type Size,
+  TEXT_OVERLAY_COLORS,
+  type TextOverlayStyle,
+  type WidgetBackdrop,
+} from '@veduta/domain/framing';
 
 /** Three bytes per pixel, top row first. */
 export interface RgbImage extends Size {
@@ -18,15 +27,21 @@ const STORY_TEXT_REGION: Region = {left: 0.08, top: 0.09, width: 0.84, height: 0
 const ON_THIS_DAY_TEXT_REGION: Region = {left: 0.06, top: 0.14, width: 0.88, height: 0.18};
 /** The widget's text lies in the two upper corners of its crop. */
 const WIDGET_TEXT = {lefts: [0.06, 0.56], topInset: 0.024, width: 0.38, height: 0.17};
+const LARGE_WIDGET_TEXT = {left: 0.04, topInset: 0.02, width: 0.42, height: 0.2};
+/** Each color is the median of a strip at the crop's left edge. The strips overlap, which smooths away single objects. */
+const BACKDROP_STRIPS = {count: 12, width: 0.02, heightFraction: 0.3};
 
 export function measureTextOverlays(image: RgbImage, crops: SceneCrops): SceneTextOverlays {
   const {lefts, topInset, width, height} = WIDGET_TEXT;
   const widgetTextRegions = lefts.map(left => ({left, top: crops.smallWidget.top + topInset, width, height}));
+  const largeWidgetTextRegion = {...LARGE_WIDGET_TEXT, top: getLargeWidgetCrop(crops).top + LARGE_WIDGET_TEXT.topInset};
   return {
     weather: measureTextOverlay(image, [WEATHER_TEXT_REGION]),
     story: measureTextOverlay(image, [STORY_TEXT_REGION]),
     onThisDay: measureTextOverlay(image, [ON_THIS_DAY_TEXT_REGION]),
     smallWidget: measureTextOverlay(image, widgetTextRegions),
+    mediumWidget: measureBackdrop(image, crops.mediumWidget),
+    largeWidget: measureTextOverlay(image, [largeWidgetTextRegion]),
   };
 }
 
@@ -36,6 +51,33 @@ export function measureTextOverlay(image: RgbImage, regions: Region[]): TextOver
   const whiteOpacity = SCRIM_OPACITIES.find(opacity => opacity <= MAX_WHITE_TEXT_SCRIM_OPACITY && isReadable(rows, {color: 'white', scrimOpacity: opacity}));
   if (whiteOpacity !== undefined) return {color: 'white', scrimOpacity: whiteOpacity};
   return {color: 'navy', scrimOpacity: SCRIM_OPACITIES.find(opacity => isReadable(rows, {color: 'navy', scrimOpacity: opacity})) ?? 1};
+}
+
+/** Continues the left edge of `crop`, with the text color that needs the least change to it. */
+export function measureBackdrop(image: RgbImage, crop: Region): WidgetBackdrop {
+  const {count, width, heightFraction} = BACKDROP_STRIPS;
+  const stripStep = (crop.height * (1 - heightFraction)) / (count - 1);
+  const edgeColors = Array.from({length: count}, (_, index) =>
+    getMedianColor(image, {left: crop.left, top: crop.top + index * stripStep, width, height: crop.height * heightFraction}),
+  );
+
+  const edgeRows = [Uint8Array.from(edgeColors.flat())];
+  const findOpacity = (color: TextOverlayStyle['color']) => SCRIM_OPACITIES.find(scrimOpacity => isReadable(edgeRows, {color, scrimOpacity})) ?? 1;
+  const textColor = findOpacity('white') <= findOpacity('navy') ? 'white' : 'navy';
+  const overlay = {color: textColor, scrimOpacity: findOpacity(textColor)} as const;
+  return {textColor, colors: edgeColors.map(rgb => `#${Buffer.from(applyScrim(rgb, overlay)).toString('hex')}`)};
+}
+
+function getMedianColor(image: RgbImage, region: Region): number[] {
+  const bytes = Buffer.concat(listRows(image, region));
+  return [0, 1, 2].map(channel => {
+    const values = bytes.filter((_value, offset) => offset % 3 === channel).sort();
+    return values[Math.floor(values.length / 2)];
+  });
+}
+
+function applyScrim(rgb: number[], {color, scrimOpacity}: TextOverlayStyle): number[] {
+  return parseHexColor(TEXT_OVERLAY_COLORS[color].scrim).map((scrimValue, channel) => Math.round(rgb[channel] + (scrimValue - rgb[channel]) * scrimOpacity));
 }
 
 function listRows({pixels, width, height}: RgbImage, region: Region): Uint8Array[] {

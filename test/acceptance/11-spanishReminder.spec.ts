@@ -9,7 +9,7 @@ test('11. With the language set to Spanish, the preview delivers the 07:30 remin
   await app.getButton('Language, English').click();
   await page.getByRole('radio', {name: 'Español'}).click();
   // The widgets and the reminders get the city's Spanish name from the same refresh.
-  await expect(app.panel.getByRole('img', {name: /^París, /})).toHaveCount(2);
+  await expect(app.panel.getByRole('img', {name: /^París, /})).toHaveCount(3);
 
   await expect(app.panel.getByText(/^Next reminder: .*07:30/)).toBeVisible();
   await pressPanelButton(app, 'Deliver it now');

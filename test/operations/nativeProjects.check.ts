@@ -60,8 +60,8 @@ describe('iOS', () => {
     expect(await listMatches('ios/Veduta.xcodeproj/project.pbxproj', /productType = "com\.apple\.product-type\.(.+)"/g)).toEqual(['app-extension', 'application']);
   });
 
-  test('offers the widget in the small and medium sizes', async () => {
-    expect(await readProjectFile('ios/ExpoWidgetsTarget/WeatherWidget.swift')).toContain('.supportedFamilies([.systemSmall, .systemMedium])');
+  test('offers the widget in three sizes', async () => {
+    expect(await readProjectFile('ios/ExpoWidgetsTarget/WeatherWidget.swift')).toContain('.supportedFamilies([.systemSmall, .systemMedium, .systemLarge])');
   });
 
   test.each(['Veduta', 'ExpoWidgetsTarget'])('the target %s is in the app group', async target => {
@@ -158,10 +158,10 @@ describe('Android', () => {
   });
 
   test('has a receiver for each widget size', async () => {
-    expect(await listMatches(manifestPath, /<receiver android:name="[\w.]*\.widget\.(\w+)"/g)).toEqual(['MediumWeather', 'SmallWeather']);
+    expect(await listMatches(manifestPath, /<receiver android:name="[\w.]*\.widget\.(\w+)"/g)).toEqual(['LargeWeather', 'MediumWeather', 'SmallWeather']);
   });
 
-  test.each(['smallweather', 'mediumweather'])('redraws the widget %s every 30 minutes', async widgetName => {
+  test.each(['smallweather', 'mediumweather', 'largeweather'])('redraws the widget %s every 30 minutes', async widgetName => {
     expect(await readProjectFile(`${ANDROID_MAIN}/res/xml/widgetprovider_${widgetName}.xml`)).toContain('android:updatePeriodMillis="1800000"');
   });
 

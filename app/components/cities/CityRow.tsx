@@ -8,7 +8,7 @@ import {CheckedThumbnail} from '@veduta/app/components/cities/CheckedThumbnail';
 import {CityAlertTag} from '@veduta/app/components/cities/CityAlertTag';
 import {formatRowAlerts, formatRowConditions} from '@veduta/app/components/cities/cityRowText';
 import {Box, Icon, Row, Touchable, type TouchableProps} from '@veduta/app/components/core';
-import {BodyText, CaptionText, HeadingText, LargeTitleText, MaxFontScaleContext, SmallText} from '@veduta/app/components/text';
+import {BodyText, CaptionText, HeadingText, MaxFontScaleContext, SmallText, TitleText} from '@veduta/app/components/text';
 import {useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeather} from '@veduta/app/hooks/useWeather';
@@ -58,19 +58,19 @@ export function CityRow({city, isCompact, onSelect, dragHandle, ...accessibility
                   </CaptionText>
                 </Row>
               )}
-              <Row gap={8}>
-                <Box flex={1}>
-                  <NameText weight="black">{name}</NameText>
-                  <SmallText color="textSecondary">{area}</SmallText>
-                </Box>
-                {!isCompact && <LargeTitleText>{temperature}</LargeTitleText>}
+              <Row gap={8} align="baseline">
+                <NameText weight="black" flex={1}>
+                  {name}
+                </NameText>
+                {!isCompact && <TitleText>{temperature}</TitleText>}
               </Row>
               <Row gap={8} align="baseline">
                 <SmallText color="textSecondary" flex={1}>
-                  {status}
+                  {formatPlaceArea(city.place, {isShort: true})}
                 </SmallText>
                 {!isCompact && <CaptionText color="textSecondary">{highLow}</CaptionText>}
               </Row>
+              {status && <SmallText color="textSecondary">{status}</SmallText>}
               {isCompact && (
                 <Row wrap align="baseline" style={{columnGap: 8}}>
                   <HeadingText>{temperature}</HeadingText>

@@ -35,10 +35,10 @@ export function SavedCityList({isCompact, onSelect, scrollViewRef}: SavedCityLis
   const renderCity = useCallback<SortableGridRenderItem<City>>(
     ({item, index}) => (
       <Box background="surface">
-        <SavedCityRow city={item} index={index} cityCount={cityCount} isCompact={isCompact} onSelect={onSelect} />
         <Box paddingX={GUTTER}>
-          <Separator color={index < cityCount - 1 ? 'divider' : 'transparent'} />
+          <Separator color={index > 0 ? 'divider' : 'transparent'} />
         </Box>
+        <SavedCityRow city={item} index={index} cityCount={cityCount} isCompact={isCompact} onSelect={onSelect} />
       </Box>
     ),
     [cityCount, isCompact, onSelect],

@@ -11,7 +11,7 @@ import {useStoredWeather} from '@veduta/app/hooks/useWeather';
 import {getBodyFontScale} from '@veduta/app/theme';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 
-const THUMBNAIL_SIZE = 58;
+const THUMBNAIL_SIZE = 74;
 /** At the default text size. */
 const MAX_NAME_WIDTH = 96;
 

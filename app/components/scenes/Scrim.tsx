@@ -2,7 +2,8 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
+import {getScrimColor} from '@veduta/app/theme';
+import type {TextOverlayStyle} from '@veduta/domain/framing';
 
 interface ScrimProps {
   overlay: TextOverlayStyle;
@@ -13,10 +14,7 @@ interface ScrimProps {
 
 /** Keeps text readable over the top of a scene. */
 export function Scrim({overlay, holdEnd, fadeEnd}: ScrimProps): ReactElement {
-  const getColor = (strength: number) => {
-    const alpha = Math.round(overlay.scrimOpacity * strength * 255);
-    return TEXT_OVERLAY_COLORS[overlay.color].scrim + alpha.toString(16).padStart(2, '0');
-  };
+  const getColor = (strength: number) => getScrimColor(overlay, strength);
   const getLocation = (fadeProgress: number) => holdEnd + (fadeEnd - holdEnd) * fadeProgress;
   // The stops sample a smoothstep curve, because a linear fade shows a band at each end.
   return (

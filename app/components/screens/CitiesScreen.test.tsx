@@ -58,7 +58,7 @@ test('a full list refuses another city and says why', async () => {
 
 test('namesakes differ by their region', async () => {
   await renderPicker([PARIS, TEXAS_PARIS]);
-  expect(await screen.findByText('Texas, United States')).toBeOnTheScreen();
+  expect(await screen.findByText('Texas, US')).toBeOnTheScreen();
 });
 
 test.each([

@@ -39,7 +39,7 @@ export function WidgetCityScreen({navigation}: RootScreenProps<'WidgetCity'>): R
         <Box>
           <LinearGradient colors={GRADIENTS.wallpaper} style={{paddingHorizontal: 8, paddingVertical: 24}}>
             <Box height={PREVIEW_SIZES.medium.height} align="center" onLayout={handleLayout}>
-              {content && width > 0 && <WidgetPreview content={content} size={width < PREVIEW_SIZES.medium.width ? 'small' : 'medium'} />}
+              {content && width > 0 && <WidgetPreview content={content} size="medium" maxWidth={width} />}
             </Box>
           </LinearGradient>
           <ListChoice label={title} options={options} selectedValue={widgetCity?.id ?? null} onSelect={setWidgetCityId} />

@@ -20,7 +20,7 @@ const LONG_PRESS_STEP = {title: defineMessage({defaultMessage: 'Touch and hold',
 
 const SEARCH_STEP: GuideStep = {
   title: defineMessage({defaultMessage: 'Find Veduta', description: 'Title of step 3 of the widget guide'}),
-  instruction: defineMessage({defaultMessage: 'Search for it, then choose small or medium.', description: 'Step 3 of the widget guide'}),
+  instruction: defineMessage({defaultMessage: 'Search for it, then choose small, medium or large.', description: 'Step 3 of the widget guide'}),
   Illustration: SearchIllustration,
 };
 

@@ -2,8 +2,10 @@ import {AppRegistry, NativeModules} from 'react-native';
 
 import {waitForBackgroundWork} from '@veduta/app/scenes/testing/sceneRuntime';
 import {setUpTwoCities} from '@veduta/app/testing/setUpTwoCities';
+import {SCHEME_COLORS} from '@veduta/app/theme';
 import {androidWidgetHost} from '@veduta/app/widgets/android/androidWidgetHost';
-import {buildScene, TOKYO} from '@veduta/domain/testing/buildScene';
+import {EXPECTED_LABEL, EXPECTED_TEXTS, setUpTokyoWidget, STORM_SNAPSHOT, TOKYO_SCENE} from '@veduta/app/widgets/testing/setUpTokyoWidget';
+import {TOKYO} from '@veduta/domain/testing/buildScene';
 
 // The real library runs down to its native module, which receives the view trees.
 jest.mock('react-native-android-widget', () => {
@@ -22,18 +24,18 @@ beforeEach(() => {
   mockScreenInfo = {screenWidthDp: 411, screenHeightDp: 914};
 });
 
-const TOKYO_SCENE = buildScene({place: TOKYO});
+const CELL_SIZES = {SmallWeather: {width: 170, height: 170}, MediumWeather: {width: 358, height: 170}, LargeWeather: {width: 358, height: 376}};
 
 const listViews = view => [view, ...view.children.flatMap(listViews)];
 const listProps = (views, name: string) => views.flatMap(view => view.props[name] ?? []);
 
-async function setUpWidget(widgetName: string) {
-  const context = await setUpTwoCities({preferences: {widgetCityId: TOKYO.id}, scenes: [TOKYO_SCENE, buildScene()]});
+async function setUpWidget(widgetName: string, snapshot?) {
+  const context = await setUpTokyoWidget(snapshot);
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   androidWidgetHost.registerTimelineLoader(context.runtime.widgets.loadTimeline);
   const runHeadlessTask = registerTask.mock.lastCall[1]();
 
-  async function drawWidget(widgetAction: string, size = {width: 170, height: 170}) {
+  async function drawWidget(widgetAction: string, size = CELL_SIZES[widgetName]) {
     await runHeadlessTask({widgetAction, widgetName, widgetId: 1, screenInfo: mockScreenInfo, ...size});
     return listViews(NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0].light);
   }
@@ -41,14 +43,25 @@ async function setUpWidget(widgetName: string) {
 }
 
 describe.each([
-  ['SmallWeather', ['Tokyo', 'H 19° L 9°', '20°']],
-  ['MediumWeather', ['Tokyo', '20°', 'Mostly sunny', 'H 19° L 9°', '14:05 · Apple Weather']],
+  ['SmallWeather', EXPECTED_TEXTS.small],
+  ['MediumWeather', EXPECTED_TEXTS.medium],
+  ['LargeWeather', EXPECTED_TEXTS.large],
 ])('%s', (widgetName, expectedTexts) => {
   test('12. With a second saved city as the widget city, an added widget shows that city’s weather and latest scene', async () => {
     const {drawWidget} = await setUpWidget(widgetName);
     const views = await drawWidget('WIDGET_ADDED');
     expect(listProps(views, 'text')).toEqual(expectedTexts);
     expect(listProps(views, 'image')).toEqual([{uri: expect.stringContaining(TOKYO_SCENE.id)}]);
+  });
+
+  test('it says when the rain ends', async () => {
+    const {drawWidget} = await setUpWidget(widgetName, STORM_SNAPSHOT);
+    expect(listProps(await drawWidget('WIDGET_ADDED'), 'text')).toContain('Rain until 17:00');
+  });
+
+  test('a severe alert gets a red badge', async () => {
+    const {drawWidget} = await setUpWidget(widgetName, STORM_SNAPSHOT);
+    expect(listProps(await drawWidget('WIDGET_ADDED'), 'backgroundColor')).toContain(SCHEME_COLORS.light.danger);
   });
 
   test('its root links to the city', async () => {
@@ -60,7 +73,7 @@ describe.each([
   test('its root has a screen reader label', async () => {
     const {drawWidget} = await setUpWidget(widgetName);
     const [root] = await drawWidget('WIDGET_ADDED');
-    expect(root.props.accessibilityLabel).toBe('Tokyo, 20°, Mostly sunny, high 19°, low 9°');
+    expect(root.props.accessibilityLabel).toBe(EXPECTED_LABEL);
   });
 
   test('a periodic update after the forecast has run out only asks the user to open the app', async () => {
@@ -84,12 +97,12 @@ describe.each([
   });
 });
 
-test('a new timeline redraws the widgets of both sizes', async () => {
+test('a new timeline redraws the widgets of every size', async () => {
   const {getTimeline} = await setUpTwoCities();
   const drawWidgetById = NativeModules.AndroidWidget.drawWidgetById.mockClear();
   await androidWidgetHost.showTimeline(getTimeline());
   await waitForBackgroundWork();
-  expect(drawWidgetById.mock.calls.map(([, widgetName]) => widgetName)).toEqual(['SmallWeather', 'MediumWeather']);
+  expect(drawWidgetById.mock.calls.map(([, widgetName]) => widgetName)).toEqual(['SmallWeather', 'MediumWeather', 'LargeWeather']);
 });
 
 describe.each([

@@ -1,6 +1,6 @@
 import {getWidgetInfo, registerWidgetTaskHandler, requestWidgetUpdate, type WidgetInfo} from 'react-native-android-widget';
 
-import {ANDROID_WIDGET_NAMES, renderAndroidWidget} from '@veduta/app/widgets/android/AndroidWidget';
+import {renderAndroidWidget, WIDGET_SIZES_BY_NAME} from '@veduta/app/widgets/android/AndroidWidget';
 import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
 
 const MIN_TABLET_SIDE_DP = 600;
@@ -12,7 +12,7 @@ function isPhoneInLandscape({screenInfo: {screenWidthDp, screenHeightDp}}: Widge
 
 export const androidWidgetHost: WidgetHost = {
   async showTimeline([{content}]) {
-    for (const widgetName of Object.values(ANDROID_WIDGET_NAMES)) {
+    for (const widgetName of Object.keys(WIDGET_SIZES_BY_NAME)) {
       const placedWidgets = await getWidgetInfo(widgetName);
       if (placedWidgets.some(isPhoneInLandscape)) return;
       await requestWidgetUpdate({widgetName, renderWidget: widgetInfo => renderAndroidWidget(content, widgetInfo)});

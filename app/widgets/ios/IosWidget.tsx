@@ -3,8 +3,10 @@ import {
   accessibilityElement,
   accessibilityLabel,
   aspectRatio,
+  background,
   clipped,
   containerBackground,
+  cornerRadius,
   font,
   foregroundStyle,
   frame,
@@ -19,15 +21,15 @@ import {
 import type {WidgetEnvironment} from 'expo-widgets';
 import type {ReactElement} from 'react';
 
-import type {ColorScheme} from '@veduta/app/theme';
-import type {WidgetContent, WidgetWeather} from '@veduta/app/widgets/widgetContent';
-import type {WidgetSize} from '@veduta/app/widgets/widgetPicture';
+import type {ConditionIconName} from '@veduta/app/weather/conditionIcons';
+import type {WidgetSize} from '@veduta/app/widgets/widgetArt';
+import type {WidgetContent} from '@veduta/app/widgets/widgetContent';
+import type {WidgetAlert, WidgetHour, WidgetWeather} from '@veduta/app/widgets/widgetWeather';
 
-/** They are stored in UserDefaults, which rejects null. */
-export interface IosWidgetProps extends Omit<WidgetContent, 'images'> {
-  imageUris: Record<WidgetSize, string>;
-  symbolName: NonNullable<ImageProps['systemName']>;
-  palettes: Record<ColorScheme, Record<'surface' | 'text' | 'textSecondary' | 'symbol', string>>;
+/** They are stored in UserDefaults, which rejects null. Each image is already cropped to its square. */
+export interface IosWidgetProps extends WidgetContent {
+  symbolNames: Record<ConditionIconName | WidgetAlert['iconName'], NonNullable<ImageProps['systemName']>>;
+  footerColors: {background: string; text: string};
 }
 
 /**
@@ -37,80 +39,205 @@ export interface IosWidgetProps extends Omit<WidgetContent, 'images'> {
 export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment): ReactElement {
   'widget';
 
-  // WidgetKit renders its loading placeholder with empty props.
-  if (!props.url) {
+  // WidgetKit renders its loading placeholder with empty props, and props that release 1.0 stored have no `art` either.
+  if (!('art' in props)) {
     return <Spacer modifiers={[containerBackground('clear', 'widget')]} />;
   }
 
-  const {imageUris, overlay, summary, symbolName} = props;
-  const palette = props.palettes[environment.colorScheme ?? 'light'];
-  const fillParent = frame({minWidth: 0, maxWidth: Infinity, minHeight: 0, maxHeight: Infinity, alignment: 'leading'});
-  const rootModifiers = [containerBackground(palette.surface, 'widget'), widgetURL(props.url), accessibilityElement('ignore'), accessibilityLabel(summary)];
+  const sizesByFamily: Partial<Record<string, WidgetSize>> = {systemSmall: 'small', systemMedium: 'medium'};
+  const widgetSize = sizesByFamily[environment.widgetFamily] ?? 'large';
+  const {footerColors, symbolNames} = props;
+  const art = props.art[widgetSize];
+  const {textColor} = art;
+  // A tinted Home Screen recolors text and fills alike, so that text would be lost on any background.
+  const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
 
-  function renderText(text: string, size: number, weight: 'regular' | 'bold' | 'heavy', color: string, maxLineCount = 1): ReactElement {
-    return <Text modifiers={[font({size, weight}), foregroundStyle(color), lineLimit(maxLineCount), minimumScaleFactor(0.8)]}>{text}</Text>;
+  const fillParent = (alignment: 'topLeading' | 'center' | 'trailing' | 'topTrailing') => frame({minWidth: 0, maxWidth: Infinity, minHeight: 0, maxHeight: Infinity, alignment});
+  const fillBackground = (color: string) => background(isFullColor ? color : 'clear');
+  const toTransparent = (color: string) => `${color.slice(0, '#rrggbb'.length)}00`;
+  const createGradient = (colors: string[], startY = 0, endY = 1) => ({type: 'linearGradient', colors, startPoint: {x: 0, y: startY}, endPoint: {x: 0, y: endY}}) as const;
+
+  function renderText(text: string, size: number, weight: 'regular' | 'semibold' | 'heavy', color: string, maxLineCount = 1): ReactElement {
+    return <Text modifiers={[font({size, weight}), foregroundStyle(color), lineLimit(maxLineCount), minimumScaleFactor(0.75)]}>{text}</Text>;
   }
 
   function renderImage(uri: string): ReactElement {
-    return <Image uiImage={uri} modifiers={[resizable(), widgetAccentedRenderingMode('fullColor'), aspectRatio({ratio: 1, contentMode: 'fill'}), fillParent, clipped()]} />;
-  }
-
-  function renderSmallWeather(weather: WidgetWeather): ReactElement {
     return (
-      <VStack spacing={0} modifiers={[padding({top: 11, horizontal: 13})]}>
-        <HStack spacing={0}>
-          {renderText(weather.cityName, 13, 'bold', overlay.text)}
-          <Spacer minLength={4} />
-          <ZStack modifiers={[layoutPriority(1)]}>{renderText(weather.highLow, 11, 'bold', overlay.text)}</ZStack>
-        </HStack>
-        <HStack spacing={0}>
-          {renderText(weather.temperature, 26, 'heavy', overlay.text)}
-          <Spacer />
-          <Image systemName={symbolName} size={18} color={overlay.text} />
-        </HStack>
-      </VStack>
+      <Image uiImage={uri} modifiers={[resizable(), widgetAccentedRenderingMode('fullColor'), aspectRatio({ratio: 1, contentMode: 'fill'}), fillParent('center'), clipped()]} />
     );
   }
 
-  function renderSmall(): ReactElement {
-    // A tinted Home Screen recolours the text, which would then lose its contrast with the picture.
-    const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
-    const scrim = foregroundStyle({type: 'linearGradient', colors: [overlay.scrimTop, overlay.scrimBottom], startPoint: {x: 0, y: 0.36}, endPoint: {x: 0, y: 0.62}});
+  function renderFramedImage(uri: string): ReactElement {
+    const placements = {
+      small: {alignment: 'center', border: 3, insets: {top: 64, bottom: 26}},
+      medium: {alignment: 'trailing', border: 5, insets: {top: 35, bottom: 13, trailing: 24}},
+      large: {alignment: 'topTrailing', border: 7, insets: {top: 62, bottom: 104, leading: 148, trailing: 16}},
+    } as const;
+    const {alignment, border, insets} = placements[widgetSize];
     return (
-      <ZStack alignment={props.weather ? 'top' : 'bottom'} modifiers={rootModifiers}>
-        {isFullColor && renderImage(imageUris.small)}
-        <Rectangle modifiers={[isFullColor ? scrim : foregroundStyle('clear')]} />
-        {props.weather ? renderSmallWeather(props.weather) : <ZStack modifiers={[padding({all: 16})]}>{renderText(summary, 14, 'bold', overlay.text)}</ZStack>}
+      <ZStack modifiers={[padding({all: border}), fillBackground('white'), aspectRatio({ratio: 1, contentMode: 'fit'}), fillParent(alignment), padding(insets)]}>
+        {renderImage(uri)}
       </ZStack>
     );
   }
 
-  function renderMediumWeather(weather: WidgetWeather): ReactElement {
+  /** The backdrop is a vertical gradient, so the image fades into it in bands. */
+  function renderSideImage(uri: string): ReactElement {
+    const fadeColors = isFullColor && art.fadeFraction > 0 ? art.backdropColors : [];
     return (
-      <VStack alignment="leading" spacing={1}>
-        {renderText(weather.cityName, 15, 'heavy', palette.text)}
-        {renderText(weather.temperature, 46, 'heavy', palette.text)}
-        <Spacer minLength={0} />
-        <HStack spacing={4}>
-          <Image systemName={symbolName} size={14} color={palette.symbol} />
-          {renderText(weather.condition, 13, 'bold', palette.text)}
-        </HStack>
-        {renderText(weather.highLow, 13, 'regular', palette.textSecondary)}
-        {renderText(weather.attribution, 11, 'regular', palette.textSecondary)}
-      </VStack>
+      <ZStack modifiers={[aspectRatio({ratio: 1, contentMode: 'fit'}), fillParent('trailing')]}>
+        {renderImage(uri)}
+        <VStack spacing={0}>
+          {fadeColors.map((color, index) => (
+            <Rectangle
+              key={index}
+              modifiers={[foregroundStyle({type: 'linearGradient', colors: [color, toTransparent(color)], startPoint: {x: 0, y: 0}, endPoint: {x: art.fadeFraction, y: 0}})]}
+            />
+          ))}
+        </VStack>
+      </ZStack>
     );
   }
 
-  function renderMedium(): ReactElement {
+  function renderArt(uri: string): ReactElement {
+    if (art.isFramed) return renderFramedImage(uri);
+    if (widgetSize === 'medium') return renderSideImage(uri);
+    if (!isFullColor) return <Spacer />;
     return (
-      <HStack spacing={0} modifiers={rootModifiers}>
-        <ZStack modifiers={[padding({vertical: 13, leading: 16, trailing: 8}), fillParent]}>
-          {props.weather ? renderMediumWeather(props.weather) : renderText(summary, 18, 'heavy', palette.text, 3)}
-        </ZStack>
-        <ZStack modifiers={[aspectRatio({ratio: 1, contentMode: 'fit'}), layoutPriority(1)]}>{renderImage(imageUris.medium)}</ZStack>
+      <ZStack>
+        {renderImage(uri)}
+        <Rectangle modifiers={[foregroundStyle(createGradient([art.scrimColor, toTransparent(art.scrimColor)], 0.38, 0.62))]} />
+      </ZStack>
+    );
+  }
+
+  function renderBadge(alert: WidgetAlert): ReactElement {
+    return (
+      <HStack spacing={4} modifiers={[padding({horizontal: 6, vertical: 4}), fillBackground(alert.background), cornerRadius(7)]}>
+        <Image systemName={symbolNames[alert.iconName]} size={11} color={alert.color} />
+        {widgetSize !== 'small' && (
+          <VStack alignment="leading" spacing={0}>
+            {renderText(alert.title, 11, 'heavy', alert.color)}
+            {widgetSize === 'large' && renderText(alert.timing, 11, 'regular', alert.color)}
+          </VStack>
+        )}
       </HStack>
     );
   }
 
-  return environment.widgetFamily === 'systemSmall' ? renderSmall() : renderMedium();
+  function renderPrecipitationLine(text: string, size: number, color: string): ReactElement {
+    return (
+      <HStack spacing={4}>
+        <Image systemName="umbrella.fill" size={size - 1} color={color} />
+        {renderText(text, size, 'semibold', color, 2)}
+      </HStack>
+    );
+  }
+
+  function renderHours(hours: WidgetHour[], color: string): ReactElement {
+    return (
+      <HStack spacing={2}>
+        {hours.map((hour, index) => (
+          <VStack key={index} spacing={1} modifiers={[frame({maxWidth: Infinity})]}>
+            {renderText(hour.time, 11, 'semibold', color)}
+            <Image systemName={symbolNames[hour.iconName]} size={15} color={color} modifiers={[frame({height: 20})]} />
+            {renderText(hour.temperature, 13, 'heavy', color)}
+          </VStack>
+        ))}
+      </HStack>
+    );
+  }
+
+  /** The city above the temperature, which has the condition beside it. */
+  function renderCompactHeader(weather: WidgetWeather): ReactElement {
+    const isSmall = widgetSize === 'small';
+    return (
+      <VStack alignment="leading" spacing={0}>
+        <ZStack modifiers={[padding({trailing: isSmall && weather.alert ? 28 : 0})]}>{renderText(weather.cityName, 13, 'semibold', textColor)}</ZStack>
+        <HStack spacing={isSmall ? 0 : 7}>
+          <ZStack modifiers={[layoutPriority(1)]}>{renderText(weather.temperature, 29, 'heavy', textColor)}</ZStack>
+          {isSmall && <Spacer minLength={4} />}
+          <VStack alignment={isSmall ? 'trailing' : 'leading'} spacing={0}>
+            {isSmall && !weather.isConditionShort ? (
+              <Image systemName={symbolNames[weather.iconName]} size={13} color={textColor} />
+            ) : (
+              renderText(weather.condition, 11, 'semibold', textColor)
+            )}
+            {weather.highLow && renderText(weather.highLow.text, 11, 'semibold', textColor)}
+          </VStack>
+        </HStack>
+      </VStack>
+    );
+  }
+
+  function renderSmall(weather: WidgetWeather): ReactElement {
+    return (
+      <VStack spacing={0}>
+        <ZStack modifiers={[padding({top: 11, horizontal: 12})]}>{renderCompactHeader(weather)}</ZStack>
+        <Spacer minLength={0} />
+        {weather.precipitationLine && (
+          <ZStack modifiers={[padding({horizontal: 12, vertical: 5}), frame({maxWidth: Infinity}), fillBackground(footerColors.background)]}>
+            {renderPrecipitationLine(weather.precipitationLine, 11, footerColors.text)}
+          </ZStack>
+        )}
+      </VStack>
+    );
+  }
+
+  function renderMedium(weather: WidgetWeather): ReactElement {
+    return (
+      <HStack spacing={0}>
+        <VStack alignment="leading" spacing={0} modifiers={[padding({vertical: 10, leading: 14}), fillParent('topLeading')]}>
+          {renderCompactHeader(weather)}
+          {weather.precipitationLine ? renderPrecipitationLine(weather.precipitationLine, 12, textColor) : renderText(weather.attribution, 11, 'regular', textColor)}
+          <Spacer minLength={0} />
+          {renderHours(weather.hours.slice(0, 4), textColor)}
+        </VStack>
+        {/* Reserves the square of the image. */}
+        <Rectangle modifiers={[foregroundStyle('clear'), aspectRatio({ratio: 1, contentMode: 'fit'}), layoutPriority(1)]} />
+      </HStack>
+    );
+  }
+
+  function renderLarge(weather: WidgetWeather): ReactElement {
+    const footerScrim = createGradient([toTransparent(footerColors.background), footerColors.background], 0, 0.26);
+    return (
+      <VStack alignment="leading" spacing={0}>
+        <VStack alignment="leading" spacing={0} modifiers={[frame({maxWidth: 128, alignment: 'leading'}), padding({top: 13, leading: 16})]}>
+          {renderText(weather.cityName, 15, 'semibold', textColor)}
+          {renderText(weather.temperature, 52, 'heavy', textColor)}
+          {renderText(weather.condition, 13, 'semibold', textColor, 2)}
+          {weather.highLow && renderText(weather.highLow.text, 13, 'semibold', textColor)}
+        </VStack>
+        <Spacer minLength={0} />
+        <VStack spacing={8} modifiers={[padding({top: 36, bottom: 12, horizontal: 6}), background(isFullColor ? footerScrim : 'clear')]}>
+          <HStack modifiers={[padding({horizontal: 10})]}>
+            {weather.precipitationLine && renderPrecipitationLine(weather.precipitationLine, 13, footerColors.text)}
+            <Spacer minLength={0} />
+            {renderText(weather.attribution, 11, 'regular', footerColors.text)}
+          </HStack>
+          {renderHours(weather.hours, footerColors.text)}
+        </VStack>
+      </VStack>
+    );
+  }
+
+  function renderMessage(): ReactElement {
+    return (
+      <ZStack modifiers={[frame({maxWidth: 140, alignment: 'leading'}), padding({all: 14}), fillParent('topLeading')]}>
+        {renderText(props.summary, 16, 'heavy', textColor, 3)}
+      </ZStack>
+    );
+  }
+
+  const renderWeather = {small: renderSmall, medium: renderMedium, large: renderLarge}[widgetSize];
+  const badgeInsets = {small: {top: 8, trailing: 11}, medium: {top: 10, trailing: 10, leading: 180}, large: {top: 12, trailing: 12, leading: 148}}[widgetSize];
+  return (
+    <ZStack
+      modifiers={[containerBackground(createGradient(art.backdropColors), 'widget'), widgetURL(props.url), accessibilityElement('ignore'), accessibilityLabel(props.summary)]}>
+      {art.image && renderArt(art.image.uri)}
+      {props.weather ? renderWeather(props.weather) : renderMessage()}
+      {props.weather?.alert && <ZStack modifiers={[padding(badgeInsets), fillParent('topTrailing')]}>{renderBadge(props.weather.alert)}</ZStack>}
+    </ZStack>
+  );
 }

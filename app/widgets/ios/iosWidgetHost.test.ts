@@ -1,6 +1,5 @@
 import {createIosWidgetHost} from '@veduta/app/widgets/ios/iosWidgetHost';
-import {buildScenePicture} from '@veduta/app/widgets/widgetPicture';
-import {DEFAULT_CROPS} from '@veduta/domain/framing';
+import {getWidgetArt, WIDGET_SIZES} from '@veduta/app/widgets/widgetArt';
 
 const mockSharedUris = new Set<string>();
 const mockUpdateTimeline = jest.fn();
@@ -20,10 +19,13 @@ jest.mock('expo-file-system', () => {
   return {Paths: posix, File: jest.fn(createFile), Directory: jest.fn(() => ({list: () => [...mockSharedUris].map(uri => createFile(uri))}))};
 });
 
-function buildTimeline(sceneId: string) {
-  const content = {...buildScenePicture(`file:///scenes/${sceneId}.jpg`, DEFAULT_CROPS, {color: 'white', scrimOpacity: 0}), url: 'veduta://weather', summary: 'Paris'};
+function buildTimeline(fileName: string) {
+  const pictures = {scene: null, modelUri: `file:///previews/${fileName}.webp`};
+  const content = {art: Object.fromEntries(WIDGET_SIZES.map(size => [size, getWidgetArt(pictures, null, size)])), url: 'veduta://weather', summary: 'Paris'};
   return [new Date(0), new Date(1)].map(date => ({date, content}));
 }
+
+const listSharedUris = (fileName: string) => ['0.226', '0.351', '0.288'].map(cropTop => `file:///group/${fileName}-${cropTop}.png`);
 
 beforeEach(() => {
   mockSharedUris.clear();
@@ -33,19 +35,19 @@ beforeEach(() => {
 test('the timeline refers to images in the app group’s directory', async () => {
   await createIosWidgetHost().showTimeline(buildTimeline('first'));
   const [{props}] = mockUpdateTimeline.mock.lastCall[0];
-  expect(props.imageUris).toEqual({small: 'file:///group/first-0.226.jpg', medium: 'file:///group/first-0.351.jpg'});
+  expect(WIDGET_SIZES.map(size => props.art[size].image.uri)).toEqual(listSharedUris('first'));
 });
 
 test('each crop is written once, however many entries and updates use it', async () => {
   const host = createIosWidgetHost();
   await host.showTimeline(buildTimeline('first'));
   await host.showTimeline(buildTimeline('first'));
-  expect(mockCrop.mock.calls.flat()).toEqual([217, 337].map(originY => ({originX: 0, originY, width: 540, height: 540})));
+  expect(mockCrop.mock.calls.flat()).toEqual([217, 337, 277].map(originY => ({originX: 0, originY, width: 540, height: 540})));
 });
 
 test('the images of an earlier timeline are deleted', async () => {
   const host = createIosWidgetHost();
   await host.showTimeline(buildTimeline('first'));
   await host.showTimeline(buildTimeline('second'));
-  expect([...mockSharedUris]).toEqual(['file:///group/second-0.226.jpg', 'file:///group/second-0.351.jpg']);
+  expect([...mockSharedUris]).toEqual(listSharedUris('second'));
 });

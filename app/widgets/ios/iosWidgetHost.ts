@@ -1,13 +1,11 @@
-import {Asset} from 'expo-asset';
 import {Directory, File, Paths} from 'expo-file-system';
-import {ImageManipulator} from 'expo-image-manipulator';
+import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {createWidget, widgetsDirectory} from 'expo-widgets';
 
-import {saveJpeg} from '@veduta/app/scenes/export';
 import {IosWidget} from '@veduta/app/widgets/ios/IosWidget';
 import {buildIosWidgetProps} from '@veduta/app/widgets/ios/iosWidgetProps';
+import {WIDGET_SIZES, type WidgetImage} from '@veduta/app/widgets/widgetArt';
 import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
-import type {WidgetImage} from '@veduta/app/widgets/widgetPicture';
 
 /** app.json declares the same name. */
 const WIDGET_NAME = 'WeatherWidget';
@@ -15,14 +13,14 @@ const WIDGET_NAME = 'WeatherWidget';
 const IMAGE_SIZE = {width: 500, height: 500};
 
 /** The extension cannot read the app's files, so each crop is written to the app group's directory, once. */
-async function writeSharedImage({source, cropTop}: WidgetImage): Promise<File> {
-  const asset = typeof source === 'number' ? await Asset.fromModule(source).downloadAsync() : null;
-  const sourceUri = asset?.localUri ?? String(source);
-  const sharedFile = new File(widgetsDirectory, `${asset?.hash ?? Paths.parse(sourceUri).name}-${cropTop.toFixed(3)}.jpg`);
+async function writeSharedImage({uri, cropTop}: WidgetImage): Promise<File> {
+  const sharedFile = new File(widgetsDirectory, `${Paths.parse(uri).name}-${cropTop.toFixed(3)}.png`);
   if (!sharedFile.exists) {
-    const picture = await ImageManipulator.manipulate(sourceUri).renderAsync();
+    const picture = await ImageManipulator.manipulate(uri).renderAsync();
     const crop = {originX: 0, originY: Math.round(cropTop * picture.height), width: picture.width, height: picture.width};
-    const cropUri = await saveJpeg(ImageManipulator.manipulate(picture).crop(crop).resize(IMAGE_SIZE));
+    const croppedPicture = await ImageManipulator.manipulate(picture).crop(crop).resize(IMAGE_SIZE).renderAsync();
+    // PNG keeps the transparent background of a town's model.
+    const {uri: cropUri} = await croppedPicture.saveAsync({format: SaveFormat.PNG});
     await new File(cropUri).move(sharedFile);
   }
   return sharedFile;
@@ -40,10 +38,15 @@ export function createIosWidgetHost(): WidgetHost {
       const entries = [];
       const imageNames = new Set<string>();
       for (const {date, content} of timeline) {
-        const small = await writeSharedImage(content.images.small);
-        const medium = await writeSharedImage(content.images.medium);
-        imageNames.add(small.name).add(medium.name);
-        entries.push({date, props: buildIosWidgetProps(content, {small: small.uri, medium: medium.uri})});
+        const art = {...content.art};
+        for (const size of WIDGET_SIZES) {
+          const {image} = art[size];
+          if (!image) continue;
+          const sharedFile = await writeSharedImage(image);
+          imageNames.add(sharedFile.name);
+          art[size] = {...art[size], image: {uri: sharedFile.uri, cropTop: 0}};
+        }
+        entries.push({date, props: buildIosWidgetProps({...content, art})});
       }
       widget.updateTimeline(entries);
       deleteSharedImagesExcept(imageNames);

@@ -1,26 +1,27 @@
-import {SCHEME_COLORS, type Colors} from '@veduta/app/theme';
-import {CONDITION_ICON_COLORS, type ConditionIconName} from '@veduta/app/weather/conditionIcons';
+import {SCHEME_COLORS} from '@veduta/app/theme';
 import type {IosWidgetProps} from '@veduta/app/widgets/ios/IosWidget';
 import type {WidgetContent} from '@veduta/app/widgets/widgetContent';
 
-const SYMBOL_NAMES: Record<ConditionIconName, IosWidgetProps['symbolName']> = {
-  sunny: 'sun.max',
-  'partly-sunny': 'cloud.sun',
-  moon: 'moon',
-  'cloudy-night': 'cloud.moon',
-  cloudy: 'cloud',
+const SYMBOL_NAMES: IosWidgetProps['symbolNames'] = {
+  sunny: 'sun.max.fill',
+  'partly-sunny': 'cloud.sun.fill',
+  moon: 'moon.fill',
+  'cloudy-night': 'cloud.moon.fill',
+  cloudy: 'cloud.fill',
   thermometer: 'thermometer.medium',
-  rainy: 'cloud.rain',
-  thunderstorm: 'cloud.bolt.rain',
+  rainy: 'cloud.rain.fill',
+  thunderstorm: 'cloud.bolt.rain.fill',
   snow: 'snowflake',
-  fog: 'cloud.fog',
-  haze: 'sun.haze',
+  fog: 'cloud.fog.fill',
+  haze: 'sun.haze.fill',
   wind: 'wind',
+  warning: 'exclamationmark.triangle.fill',
+  clock: 'clock',
 };
+const FOOTER_COLORS = {background: SCHEME_COLORS.light.darkArtChip, text: SCHEME_COLORS.light.onDarkArt};
 
-/** Adds what the layout cannot import: the theme's colours and the condition's SF Symbol. */
-export function buildIosWidgetProps({images: _images, ...content}: WidgetContent, imageUris: IosWidgetProps['imageUris']): IosWidgetProps {
-  const iconName = content.weather?.iconName ?? 'cloudy';
-  const pickPalette = (colors: Colors) => ({surface: colors.surface, text: colors.text, textSecondary: colors.textSecondary, symbol: colors[CONDITION_ICON_COLORS[iconName]]});
-  return {...content, imageUris, symbolName: SYMBOL_NAMES[iconName], palettes: {light: pickPalette(SCHEME_COLORS.light), dark: pickPalette(SCHEME_COLORS.dark)}};
+/** Adds what the layout cannot import. The JSON round trip drops `undefined` fields, which UserDefaults rejects. */
+export function buildIosWidgetProps(content: WidgetContent): IosWidgetProps {
+  const props: IosWidgetProps = {...content, symbolNames: SYMBOL_NAMES, footerColors: FOOTER_COLORS};
+  return JSON.parse(JSON.stringify(props)) as IosWidgetProps;
 }

@@ -1,0 +1,81 @@
+import {TOWN_MODEL_CROPS} from '@veduta/app/previews/townModel';
+import {getWeatherChange} from '@veduta/app/scenes/rules/weatherChange';
+import type {SavedScene} from '@veduta/app/scenes/schemas';
+import {getScrimColor, OVERLAY_STYLES, type OverlayColor, SCHEME_COLORS} from '@veduta/app/theme';
+import {FALLBACK_PHRASE, getSkyTheme} from '@veduta/app/theme/skyThemes';
+import {getLargeWidgetCrop, type SceneCrops, TEXT_OVERLAY_COLORS, type TextOverlayStyle, type WidgetBackdrop} from '@veduta/domain/framing';
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+
+export const WIDGET_SIZES = ['small', 'medium', 'large'] as const;
+export type WidgetSize = (typeof WIDGET_SIZES)[number];
+
+/** A Miniature town stands before a plain backdrop and nearly touches the edge. Every other picture is cut off there. */
+const FADE_FRACTIONS = {miniatureTown: 0.1, other: 0.4};
+
+/** A full-width, square crop of a 9:16 picture. */
+export interface WidgetImage {
+  uri: string;
+  /** The crop's top edge, as a fraction of the picture's height. */
+  cropTop: number;
+}
+
+/** What lies behind the text of one widget. */
+export interface WidgetArt {
+  /** A vertical gradient, evenly spaced. */
+  backdropColors: string[];
+  /** It fills the small and large widgets, and the right end of the medium one. */
+  image?: WidgetImage;
+  /** Shrinks `image` into a frame on the backdrop. */
+  isFramed: boolean;
+  /** The part of the image's width, from the left, that fades into the backdrop. */
+  fadeFraction: number;
+  overlayColor: OverlayColor;
+  textColor: string;
+  /** Behind the text at the top, as `#rrggbbaa`. */
+  scrimColor: string;
+}
+
+export interface WidgetPictures {
+  /** The city's latest scene. */
+  scene: (Pick<SavedScene, 'crops' | 'inks' | 'style' | 'view' | 'weather'> & {uri: string}) | null;
+  /** The city's unpainted model, which has a transparent background. */
+  modelUri: string | null;
+}
+
+function getCropTop(crops: SceneCrops, size: WidgetSize): number {
+  return {small: crops.smallWidget, medium: crops.mediumWidget, large: getLargeWidgetCrop(crops)}[size].top;
+}
+
+function createArt(backdropColors: string[], overlay: TextOverlayStyle): WidgetArt {
+  return {backdropColors, isFramed: false, fadeFraction: 0, overlayColor: overlay.color, textColor: TEXT_OVERLAY_COLORS[overlay.color].text, scrimColor: getScrimColor(overlay)};
+}
+
+function getSkyArt(phrase: WeatherPhrase): WidgetArt {
+  const {gradient, topOverlay} = getSkyTheme(phrase);
+  // Text reaches the bottom of a widget, where a dark sky is too pale for white.
+  return createArt(topOverlay === 'white' ? gradient.slice(0, 2) : gradient, {color: topOverlay, scrimOpacity: 0});
+}
+
+function getPlainBackdrop(textColor: OverlayColor): WidgetBackdrop {
+  const color = SCHEME_COLORS.light[OVERLAY_STYLES[textColor].placeholder];
+  return {textColor, colors: [color, color]};
+}
+
+function getSceneArt({crops, inks, style, uri, view}: NonNullable<WidgetPictures['scene']>, size: WidgetSize): WidgetArt {
+  const {colors, textColor} = inks.mediumWidget ?? getPlainBackdrop(inks.smallWidget.color);
+  const image = {uri, cropTop: getCropTop(crops, size)};
+  if (size === 'medium') {
+    const fadeFraction = style === 'miniature' && view === 'town' ? FADE_FRACTIONS.miniatureTown : FADE_FRACTIONS.other;
+    return {...createArt(colors, {color: textColor, scrimOpacity: 0}), image, fadeFraction: inks.mediumWidget ? fadeFraction : 0};
+  }
+  if (size === 'large' && inks.largeWidget) return {...createArt(colors, inks.largeWidget), image};
+  return {...createArt(colors, inks.smallWidget), image: {uri, cropTop: crops.smallWidget.top}};
+}
+
+/** Returns the latest scene, framed if it contradicts the precipitation of `phrase`, or else the town's model under the sky of `phrase`. */
+export function getWidgetArt({scene, modelUri}: WidgetPictures, phrase: WeatherPhrase | null, size: WidgetSize): WidgetArt {
+  const skyArt = getSkyArt(phrase ?? FALLBACK_PHRASE);
+  if (!scene) return modelUri === null ? skyArt : {...skyArt, image: {uri: modelUri, cropTop: getCropTop(TOWN_MODEL_CROPS, size)}};
+  const isContradicted = phrase && scene.weather && getWeatherChange(scene.weather.phrase, phrase) === 'precipitation';
+  return isContradicted ? {...skyArt, image: {uri: scene.uri, cropTop: scene.crops.thumbnail.top}, isFramed: true} : getSceneArt(scene, size);
+}
