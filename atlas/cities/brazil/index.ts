@@ -10,7 +10,6 @@ export {blumenau} from '@veduta/atlas/cities/brazil/blumenau';
 export {boaVista} from '@veduta/atlas/cities/brazil/boaVista';
 export {brasilia} from '@veduta/atlas/cities/brazil/brasilia';
 export {caboFrio} from '@veduta/atlas/cities/brazil/caboFrio';
-export {cachoeira} from '@veduta/atlas/cities/brazil/cachoeira';
 export {cachoeiroDeItapemirim} from '@veduta/atlas/cities/brazil/cachoeiroDeItapemirim';
 export {campinaGrande} from '@veduta/atlas/cities/brazil/campinaGrande';
 export {campinas} from '@veduta/atlas/cities/brazil/campinas';

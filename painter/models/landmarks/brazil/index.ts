@@ -10,7 +10,6 @@ export * as blumenau from '@veduta/painter/models/landmarks/brazil/blumenau';
 export * as boaVista from '@veduta/painter/models/landmarks/brazil/boaVista';
 export * as brasilia from '@veduta/painter/models/landmarks/brazil/brasilia';
 export * as caboFrio from '@veduta/painter/models/landmarks/brazil/caboFrio';
-export * as cachoeira from '@veduta/painter/models/landmarks/brazil/cachoeira';
 export * as cachoeiroDeItapemirim from '@veduta/painter/models/landmarks/brazil/cachoeiroDeItapemirim';
 export * as campinaGrande from '@veduta/painter/models/landmarks/brazil/campinaGrande';
 export * as campinas from '@veduta/painter/models/landmarks/brazil/campinas';

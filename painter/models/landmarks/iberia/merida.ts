@@ -4,6 +4,7 @@ export const romanTheater = createBuilding({
   palette: {wall: 0xd0b48c, trim: 0xd8dce0},
   volumes: {
     stage: [{z: -5, size: [32, 9], height: 1.2}],
+    orchestra: [{z: 5, yaw: 180, size: [26, 11], plan: 'semicircle', height: 0.2, color: 'trim', hasCornice: false}],
     stageWall: [{z: -9, size: [31, 1.4], height: 10, pattern: 'ashlar'}],
     colonnades: [
       {x: -11, y: 1.2, z: -7, row: {count: 3, step: [11, 0, 0]}, size: [8.6, 2.6], height: 1.6, color: 0xb8846c},
