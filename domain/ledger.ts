@@ -6,7 +6,6 @@ export const LEDGER_REASONS = ['grant', 'purchase', 'hold', 'capture', 'refund',
 
 /** A `lapse` zeroes the subscription bucket when coverage ends; a `revocation` is a refund by the store; a `transfer` moves a purchase between wallets. */
 export const LEDGER_EVENT_TYPES = [...JOB_TYPES, 'daily', 'pack', 'renewal', 'cap_expiry', 'lapse', 'lapse_reversal', 'revocation', 'revocation_reversal', 'transfer'] as const;
-export type LedgerEventType = (typeof LEDGER_EVENT_TYPES)[number];
 
 /** Both `failed` and `cancelled` holds have been refunded. */
 export const HOLD_STATUSES = ['open', 'captured', 'failed', 'cancelled'] as const;

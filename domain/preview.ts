@@ -10,7 +10,7 @@ import {TIMES_OF_DAY} from '@veduta/domain/weatherPhrase';
 export const PREVIEW_SIZE: Size = {width: 540, height: 960};
 
 /** `clay` is the unpainted model of the town. */
-export const previewStyleSchema = z.enum([...STYLES, 'clay']);
+const previewStyleSchema = z.enum([...STYLES, 'clay']);
 
 /** The query of `GET /previews`: a `landmarkId` alone, or a `placeId` with a `style`. */
 export const previewQuerySchema = z.object({

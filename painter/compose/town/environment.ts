@@ -14,7 +14,7 @@ const COUNTRIES_BY_SIGN_SCRIPT: Record<SignScript, string> = {kana: 'JP', hangul
 const ROBE_KITS: readonly HouseKitId[] = ['arabian', 'persian', 'medina', 'sahelian', 'southAsian', 'southIndian'];
 
 /** Tells whether snow covers the ground, falling or not. */
-export function hasSnowCover({precipitation, hasLyingSnow = false}: WeatherPhrase): boolean {
+function hasSnowCover({precipitation, hasLyingSnow = false}: WeatherPhrase): boolean {
   return precipitation === 'snow' || hasLyingSnow;
 }
 

@@ -11,7 +11,7 @@ import type {Builder, Environment, Random} from '@veduta/painter/models/kit';
 const MAX_STRETCH_FRACTION = 0.18;
 const MAX_STRETCH_HEIGHT = 0.9;
 
-export const HOUSE_TYPE_IDS = Object.keys(houseTypes) as (keyof typeof houseTypes)[];
+const HOUSE_TYPE_IDS = Object.keys(houseTypes) as (keyof typeof houseTypes)[];
 
 /** A recolored type keeps the `build` function of its original. */
 const TYPE_IDS_BY_BUILD = new Map(HOUSE_TYPE_IDS.map(id => [houseTypes[id].build, id]));

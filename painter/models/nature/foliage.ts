@@ -17,7 +17,7 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 
-export {FOLIAGE_STATES, type FoliageState} from '@veduta/painter/models/kit';
+export type {FoliageState} from '@veduta/painter/models/kit';
 
 export const BARK: Surface = {color: 0x7a5640, material: 'wood'};
 export const LEAF_GREENS: readonly Color[] = [0x74a24c, 0x90b050, 0x528c58, 0xa4b854, 0x62984e];

@@ -31,7 +31,6 @@ export const cameraSchema = z.object({
   viewport: viewportSchema.optional(),
 });
 export type Camera = z.infer<typeof cameraSchema>;
-export type PerspectiveCamera = Camera & {lens: Lens};
 
 export const CAMERAS = {
   diorama: {elevation: 32, azimuth: 37},

@@ -25,7 +25,7 @@ export interface DepthMap {
 }
 
 /** Returns packed points that span what a depth map must cover: everything, or in perspective the near part of the view. */
-export function selectReceivers({camera, world}: Pick<Layout, 'camera' | 'world'>, positions: Float32Array): Float32Array {
+function selectReceivers({camera, world}: Pick<Layout, 'camera' | 'world'>, positions: Float32Array): Float32Array {
   if (!camera.lens) return positions;
   const {projectPoint, findPlanePoint} = createViewProjection(camera);
   const minScale = camera.lens.focalLength / (world?.optics.shadowDistance ?? Infinity);

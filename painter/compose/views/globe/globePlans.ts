@@ -51,7 +51,7 @@ function addCourt(builder: WorldBuilder, radius: number, side: Side): void {
   addFountainCourt(builder, [side * 7, radius - 11], 1.15);
 }
 
-export const GLOBE_PLANS: readonly GlobePlan[] = [
+const GLOBE_PLANS: readonly GlobePlan[] = [
   {id: 'crescent', openAngle: 66, treeCount: 14, isPaved: true, addForeground: addRingRoad},
   {id: 'park', openAngle: 125, treeCount: 44, isPaved: false, addForeground: addPond},
   {id: 'harbor', isSuitable: hasWater, hasHarbor: true, openAngle: 76, treeCount: 12, isPaved: true, addForeground: addCourt},

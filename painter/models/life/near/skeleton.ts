@@ -16,7 +16,7 @@ import {
 /** Of a standing person, who is 1.7 high. Every other length is measured from the hips. */
 export const STANDING_HIP_HEIGHT = 0.86;
 export const ANKLE_HEIGHT = 0.07;
-export const SHOULDER_RISE = 0.45;
+const SHOULDER_RISE = 0.45;
 export const HEAD_RISE = 0.7;
 /** Of a thigh or a shin. */
 export const LEG_BONE_LENGTH = 0.4;
