@@ -86,3 +86,8 @@ test('a day with a chance that none of its hours shows is incomplete', () => {
   const forecast = buildForecast({});
   expect(summarizeDay(forecast, {...forecast.daily[1], precipChance: 0.4}).isComplete).toBe(false);
 });
+
+test('precipitation later in the current hour starts at its minute', () => {
+  const minutes = SNAPSHOT.minutes.map((minute, index) => (index >= 27 ? {...minute, precipForm: 'rain'} : minute));
+  expect(summarizeNextHours(buildForecast({minutes})).precipitation).toMatchObject({isUnderway: false, start: '2027-04-14T14:30:00+02:00'});
+});

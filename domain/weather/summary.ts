@@ -1,16 +1,18 @@
+import {roundToNearestMinutes} from 'date-fns';
 import {millisecondsInHour} from 'date-fns/constants';
 
-import {getLocalDate, type LocalDate, type OffsetTime} from '@veduta/domain/time';
+import {getLocalDate, type LocalDate, type OffsetTime, toOffsetOf} from '@veduta/domain/time';
 import {getConditionTraits} from '@veduta/domain/weather/conditionCodes';
 import {describeDayOpening, describeNextOpening, type DryOpening} from '@veduta/domain/weather/dryOpening';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {findPeak, listDayHours, listNextHours, NEXT_HOUR_COUNT} from '@veduta/domain/weather/hours';
-import {getPrecipitationForm, getWettestHour, isWetHour, listWetPeriods, type WetPeriod} from '@veduta/domain/weather/precipitation';
-import type {DayPoint, HourPoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
-import {dropPastHours} from '@veduta/domain/weather/timeSeries';
+import {getPrecipitationForm, getWettestHour, isWetHour, isWetMinute, listWetPeriods, type WetPeriod} from '@veduta/domain/weather/precipitation';
+import type {DayPoint, HourPoint, MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
+import {dropPastHours, listDayPoints} from '@veduta/domain/weather/timeSeries';
 
 /** Wet periods with a shorter interval between them read as one. */
 const MIN_DRY_INTERVAL_MS = 3 * millisecondsInHour;
+const START_ROUNDING_MINUTES = 5;
 const MIN_NOTABLE_GUST_KMH = 55;
 
 /** The first wet period of a summary, joined with those that follow it closely. */
@@ -68,21 +70,29 @@ function sliceHours(hours: HourPoint[], start?: OffsetTime | null, end?: OffsetT
   return hours.filter(({time}) => (!start || Date.parse(time) >= Date.parse(start)) && (!end || Date.parse(time) < Date.parse(end)));
 }
 
-function summarizeHours(hours: HourPoint[], range: Pick<ForecastSummary, 'scope' | 'date' | 'isComplete'>): ForecastSummary {
+/** Precipitation in the current hour is not underway while `minutes` show that it starts later. */
+function applyStartMinute(span: PrecipitationSpan, minutes: MinutePoint[]): PrecipitationSpan {
+  const startMinute = minutes.find(isWetMinute);
+  if (!span.isUnderway || !startMinute || startMinute === minutes[0]) return span;
+  const start = roundToNearestMinutes(startMinute.time, {nearestTo: START_ROUNDING_MINUTES, roundingMethod: 'floor'});
+  return {...span, isUnderway: false, start: toOffsetOf(start, startMinute.time)};
+}
+
+function summarizeHours(hours: HourPoint[], minutes: MinutePoint[], range: Pick<ForecastSummary, 'scope' | 'date' | 'isComplete'>): ForecastSummary {
   const precipitation = findPrecipitationSpan(hours);
   const describeOpening = range.scope === 'day' ? describeDayOpening : describeNextOpening;
   const peakGust = findPeak(sliceHours(hours, precipitation?.start, precipitation?.end), 'windGust')?.value ?? 0;
   return {
     ...range,
     opening: describeOpening(sliceHours(hours, null, precipitation?.start), precipitation?.start ?? null),
-    precipitation,
+    precipitation: precipitation && applyStartMinute(precipitation, minutes),
     peakGust: peakGust >= MIN_NOTABLE_GUST_KMH ? peakGust : null,
   };
 }
 
 export function summarizeNextHours(forecast: Forecast): ForecastSummary {
   const hours = listNextHours(forecast);
-  return summarizeHours(hours, {scope: 'nextHours', date: getLocalDate(forecast.localTime), isComplete: hours.length === NEXT_HOUR_COUNT});
+  return summarizeHours(hours, forecast.minutes, {scope: 'nextHours', date: getLocalDate(forecast.localTime), isComplete: hours.length === NEXT_HOUR_COUNT});
 }
 
 /** Of the current day, only the remaining hours count. */
@@ -92,5 +102,5 @@ export function summarizeDay(forecast: Forecast, day: DayPoint): ForecastSummary
   const hasStarted = Date.parse(day.time) <= now.getTime();
   const remainingMs = Date.parse(day.endTime) - Math.max(Date.parse(day.time), now.getTime());
   const isComplete = hours.length * millisecondsInHour >= remainingMs && (hours.some(isWetHour) || !isWetHour(day));
-  return summarizeHours(hours, {scope: hasStarted ? 'restOfDay' : 'day', date: getLocalDate(day.time), isComplete});
+  return summarizeHours(hours, listDayPoints(forecast.minutes, day), {scope: hasStarted ? 'restOfDay' : 'day', date: getLocalDate(day.time), isComplete});
 }
