@@ -20,7 +20,7 @@ const OUTLOOK_MESSAGES: Record<Outlook['kind'], MessageDescriptor> = defineMessa
   possible: {defaultMessage: '{form} possible in the next hour', description: 'Next-hour summary. The form is a condition, such as Rain'},
   continuing: {defaultMessage: '{form} for the next hour', description: 'Next-hour summary. The form is a condition, such as Rain'},
   starting: {defaultMessage: '{form} starting in about {minuteCount} min', description: 'Next-hour summary. The form is a condition, such as Rain'},
-  easing: {defaultMessage: 'Heavy rain, easing in about {minuteCount} min', description: 'Next-hour summary'},
+  easing: {defaultMessage: 'Heavy rain, easing in {minuteCount} min', description: 'Next-hour summary'},
   stopping: {defaultMessage: '{form} stopping in about {minuteCount} min', description: 'Next-hour summary. The form is a condition, such as Rain'},
 });
 

@@ -35,10 +35,11 @@ function formatWindDirection(intl: IntlShape, bearing: number): string {
   );
 }
 
-/** "From SW · Gusts to 21". It leaves out what is unknown. */
+/** "From SW, gusts to 21". It leaves out what is unknown. */
 export function formatWindDetails(intl: IntlShape, {getWindQuantity}: Formatter, {windDirection, windGust}: Pick<Conditions, 'windDirection' | 'windGust'>): string {
   const direction = windDirection !== null && formatWindDirection(intl, windDirection);
-  const gusts = windGust !== null && intl.formatMessage({defaultMessage: 'Gusts to {speed}', description: 'The strongest gusts'}, {speed: getWindQuantity(windGust).value});
+  const gusts =
+    windGust !== null && intl.formatMessage({defaultMessage: 'gusts to {speed}', description: 'The strongest gusts; follows “From SW,”'}, {speed: getWindQuantity(windGust).value});
   // The speed must not wrap onto a line of its own.
-  return [direction, gusts && gusts.replaceAll(' ', NO_BREAK_SPACE)].filter(Boolean).join(' · ');
+  return [direction, gusts && gusts.replaceAll(' ', NO_BREAK_SPACE)].filter(Boolean).join(', ');
 }

@@ -47,7 +47,7 @@ test('an hour of the strip opens with that hour selected', async () => {
 test.each([
   ['temperature', '16°, Feels like 14° · 8\u00A0mm'],
   ['precipitation', '8\u00A0mm, 90% chance'],
-  ['wind', '7\u00A0mph, From SW · Gusts\u00A0to\u00A045'],
+  ['wind', '7\u00A0mph, From SW, gusts\u00A0to\u00A045'],
   ['uv', '–, No data'],
 ])('the %s chart starts at the wettest hour, with "%s"', async (metric, expected) => {
   await renderStormyTomorrow({metric});

@@ -89,7 +89,7 @@ describe('a daily row', () => {
 test('a tile follows its unit preference', async () => {
   const {runtime} = await renderWeather();
   await act(() => runtime.preferences.updateState({windUnit: 'knots'}));
-  expect(screen.getByLabelText('Wind, 6 kn, From SW · Gusts to 11')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wind, 6 kn, From SW, gusts to 11')).toBeOnTheScreen();
 });
 
 test('a missing value has no tile', async () => {
