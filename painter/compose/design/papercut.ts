@@ -27,7 +27,7 @@ export function designPapercut({brief, weather, options, variantIndex, random}: 
     motif: pickVariant(variantIndex, options.paperMotifs[isSkyOpen ? 'open' : 'covered']),
     motifSide: random.pickItem([-1, 1] as const),
     // The other views fill the frame to its edges.
-    hasSurround: ['town', 'skyline'].includes(brief.view) && pickVariant(variantIndex, options.paperSurrounds),
+    hasSurround: brief.view === 'town' && pickVariant(variantIndex, options.paperSurrounds),
     skyHueShift: pickVariant(variantIndex, options.paperHueShifts),
     ...(horizonPaper !== undefined && {horizonPaper}),
     backlight: pickVariant(variantIndex, options.backlights),

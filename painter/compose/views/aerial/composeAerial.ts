@@ -67,6 +67,8 @@ const TOWN_DISTANCES: Record<Terrain['relief'], number> = {flat: 2100, hills: 14
 const HILL_HEIGHT_PER_RADIUS: Record<Terrain['relief'], number> = {flat: 0, hills: 0.22, mountains: 0.3};
 const PARK_WIDTHS: Record<TownSize, number> = {city: 15, town: 10, village: 7};
 const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
+/** Without perspective, a far hill of full height would lift its landmark above the horizon. */
+const ISOMETRIC_HILL_FACTOR = 0.2;
 const ISLAND_RADIUS = 112;
 const MIN_MAIN_STREAM_FACTOR = 0.65;
 /** Streets in these countries run straight. */
@@ -100,7 +102,8 @@ function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (p
     factor < MIN_MAIN_STREAM_FACTOR ? RIVER_HALF_WIDTHS.city * factor : halfWidth + RIVER_HALF_WIDTHS.city * (Math.min(factor, maxFactor) - 1);
   const courses = river && hasRiver(town) ? [...channels, river] : channels;
   const isLagoonCity = town.hasCanals && town.transport.isCarFree;
-  const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * HILL_HEIGHT_PER_RADIUS[town.terrain.relief]));
+  const heightPerRadius = HILL_HEIGHT_PER_RADIUS[town.terrain.relief] * (brief.style === 'pixel' ? ISOMETRIC_HILL_FACTOR : 1);
+  const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * heightPerRadius));
   if (town.kind === 'island') {
     const center = toScene([slots[0][0] / 3, slots[0][1] + 25]);
     return {channels: [], openWater: createSurroundingSea(center), townOutline: createTownOutline(0, toScene([slots[0][0] / 2, slots[0][1] - 20]))};

@@ -43,7 +43,7 @@ const CLOUD_DECK: readonly Bank[] = sampleRange(5, down => ({
   fade: interpolate(0.9, 0.62, down ** 0.6),
 }));
 /** A pearl deck leaves this much of the sky open above its lightest level, in view units. */
-const BRIGHT_HORIZON_HEIGHT = 52;
+const BRIGHT_HORIZON = {height: 52, maxTop: 95};
 
 /** In lobe radii. A bank in the sky is thin, and one in the sea reaches down behind the next. */
 const BANK_THICKNESS = {sky: 2.4, sea: 8};
@@ -74,7 +74,10 @@ export function getSkyBaseLevel({rows, view}: Layout): number {
 /** Returns the sprites of cloudBank.glsl behind the town: an overcast deck, and the sea of cloud that an island floats over. */
 export function listFarBanks(scene: SceneContext, phase: number): Sprite[] {
   const {weather, layout} = scene;
-  const banks = weather.overcast > 0.5 && weather.fog === 0 ? CLOUD_DECK.filter(({y}) => !layout.light.hasPearlDeck || y > getSkyBaseLevel(layout) + BRIGHT_HORIZON_HEIGHT) : [];
+  const banks =
+    weather.overcast > 0.5 && weather.fog === 0
+      ? CLOUD_DECK.filter(({y}) => !layout.light.hasPearlDeck || y > Math.min(getSkyBaseLevel(layout) + BRIGHT_HORIZON.height, BRIGHT_HORIZON.maxTop))
+      : [];
   if (layout.base === 'island') banks.push(...(layout.profile.hasDetailedSky ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA);
   return banks.map(bank => createBankSprite(scene, bank, phase));
 }

@@ -17,10 +17,12 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfff4c4, mild: 0xffd848, warm: 0xffc028, hot: 0xff9018};
 const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
 const HAZY_SUN_COLOR: Color = 0xf06030;
+const VEILED_SUN_COLOR: Color = 0xfff8e8;
 const AERIAL_DISC_LEVELS: Record<Light['time'], number> = {dawn: 86, golden: 89, day: 102, night: 100};
 const DISC_SIZE_FACTOR = 1.15;
 
 function chooseSunColor({weather, layout: {light}}: Stage): Color {
+  if (weather.fog > 0) return VEILED_SUN_COLOR;
   if (weather.haze > 0) return HAZY_SUN_COLOR;
   return light.time === 'dawn' || light.time === 'golden' ? LOW_SUN_COLORS[light.time] : DAY_SUN_COLORS[light.warmth];
 }

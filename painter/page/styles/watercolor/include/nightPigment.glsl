@@ -14,8 +14,8 @@ vec3 mixEmittedPigment(Surface surface) {
 
 // 1 where a surface is painted as light. At eye level the pools of many lamps overlap, so each counts for less.
 float getLampShare(Surface surface, vec2 view) {
-  float lampLight = smoothRamp(0.01, isPerspective() ? 0.5 : 0.2, getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb));
-  return max(lampLight * (isPerspective() ? 0.72 : 0.9), getFloodlightLevel(surface));
+  float lampLight = smoothRamp(0.01, isPerspective() ? 0.32 : 0.2, getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb));
+  return max(lampLight * (isPerspective() ? 0.78 : 0.9), getFloodlightLevel(surface));
 }
 
 vec3 mixMoonlight(Surface surface, vec3 local, float shade, float variation) {

@@ -19,7 +19,7 @@ const LEAF_PIGMENTS = {green: [0xb8d060, 0x38887c].map(createPigment), moonlit: 
 const FLOWER_PIGMENTS = {blossom: createPigment(0xfca8c0), berry: createPigment(0xe04840)};
 const STEM_PIGMENT = createPigment(0x786050);
 
-/** Returns sprays in the lower corners, and a bough that hangs into the sky opposite the sun or moon. */
+/** Returns sprays in the lower corners, and in `town` a bough that hangs into the sky opposite the sun or moon. */
 function listBranches({seed, layout}: Stage): Branch[] {
   const random = new Random(seed);
   const createFan = (side: number, y: number, [firstAngle, lastAngle]: [number, number]): Branch[] =>
@@ -31,7 +31,9 @@ function listBranches({seed, layout}: Stage): Branch[] {
       curl: side * random.nextBetween(8, 30),
       seed: random.nextSeed(),
     }));
-  return [...createFan(-1, GARLAND_BOTTOM, [-4, 44]), ...createFan(1, GARLAND_BOTTOM, [-4, 44]), ...createFan(layout.light.time === 'dawn' ? -1 : 1, 98, [85, 150])];
+  const sprays = [-1, 1].flatMap(side => createFan(side, GARLAND_BOTTOM, [-4, 44]));
+  const bough = layout.view === 'town' ? createFan(layout.sky.disc.x > 0 ? -1 : 1, 98, [85, 150]) : [];
+  return [...sprays, ...bough];
 }
 
 /** Returns what paints the branches that frame a Pro picture, one stroke to a leaf. */
