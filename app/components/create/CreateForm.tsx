@@ -12,7 +12,7 @@ import {StyleChoice} from '@veduta/app/components/create/StyleChoice';
 import {SubjectSection} from '@veduta/app/components/create/SubjectSection';
 import {ViewChoice} from '@veduta/app/components/create/ViewChoice';
 import {BuyingUnavailableNotice} from '@veduta/app/components/credits/BuyingUnavailableNotice';
-import {WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
+import {CityHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useDraft} from '@veduta/app/hooks/useDraft';
 import {useImageOrder} from '@veduta/app/hooks/useImageOrder';
 import {useWeather} from '@veduta/app/hooks/useWeather';
@@ -42,7 +42,7 @@ export function CreateForm({city}: CreateFormProps): ReactElement {
     <Screen overlay={overlay} background="surface">
       <ArtPanel>
         <CreatePreview placeId={choices?.placeId ?? city.place.id} time={time} plan={plan} mayShowOtherLandmarks={hasUnusedLandmarks} overlay={overlay} />
-        <WeatherHeader city={city} overlay={overlay} />
+        <CityHeader city={city} overlay={overlay} />
       </ArtPanel>
       <ContentPanel background="surface">
         <SubjectSection city={city} weather={forecast && getSceneWeather(forecast)} choices={choices} plan={plan} neighborhood={options.neighborhood} />

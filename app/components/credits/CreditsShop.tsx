@@ -43,7 +43,7 @@ function LegalLinks(): ReactElement {
 }
 
 /** The products, the Daily scene and the wallet. The products lead until the user has subscribed. */
-export function CreditsShop({credits}: {credits: Credits}): ReactElement {
+export function CreditsShop({credits, hasHistory}: {credits: Credits; hasHistory: boolean}): ReactElement {
   const intl = useIntl();
   const billing = useBilling();
   const openStoreSettings = useOpenUrl(MANAGE_SUBSCRIPTION_URL);
@@ -77,7 +77,7 @@ export function CreditsShop({credits}: {credits: Credits}): ReactElement {
           {billing && <RestorePurchasesRow billing={billing} />}
         </ListSection>
       </Box>
-      <CostSection />
+      {!hasHistory && <CostSection />}
       <RecoverySection />
       <LegalLinks />
     </Box>

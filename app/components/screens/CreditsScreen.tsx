@@ -74,7 +74,7 @@ export function CreditsScreen({route}: RootScreenProps<'Credits'>): ReactElement
       {showsTown ? <HalfPaintedTown placeId={city.place.id} /> : <Box height={headerHeight} />}
       <CreditsNotices shortfall={getShortfall(credits.balance, route.params?.cost ?? 0)} />
       {city && (showsTown ? <TownInvitation cityName={city.place.name} /> : <SceneWeek cityName={city.place.name} scenes={weekScenes} />)}
-      <CreditsShop credits={credits} />
+      <CreditsShop credits={credits} hasHistory={events.length > 0} />
       {events.length > 0 && <Section title={intl.formatMessage({defaultMessage: 'History', description: 'Heading of the credit history'})} paddingTop={16} paddingBottom={0} />}
     </>
   );

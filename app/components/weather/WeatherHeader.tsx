@@ -17,46 +17,53 @@ import {GUTTER, MAX_FONT_SCALES, type OverlayColor} from '@veduta/app/theme';
 export const WEATHER_HEADER_HEIGHT = 52;
 const MIN_TITLE_WIDTH = 48;
 
-interface WeatherHeaderProps {
+interface CityHeaderProps {
   city: City;
   overlay?: OverlayColor;
   /** Shown between the two chips. */
   children?: ReactNode;
 }
 
-export function WeatherHeader({city, overlay, children}: WeatherHeaderProps): ReactElement {
+/** The city chip and the balance chip. */
+export function CityHeader({city, overlay, children}: CityHeaderProps): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const openCities = useCallback(() => navigation.navigate('Cities'), [navigation]);
-  // The header stays in place while its page slides, so the page's edge wipes from one city's header to the next.
-  const {index, width, position} = usePageState();
-  const stationaryStyle = useAnimatedStyle(() => ({transform: [{translateX: (position.get() - index) * width}]}));
   const cityName = formatPlaceName(intl, city.place);
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
-      <Animated.View style={stationaryStyle}>
-        <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
-          <Chip
-            label={cityName}
-            accessibilityLabel={intl.formatMessage(
-              {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
-              {city: cityName},
-            )}
-            icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
-            trailingIcon="chevron-down"
-            overlay={overlay}
-            onPress={openCities}
-          />
-          <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
-            {children}
-          </Box>
-          <Box>
-            <BalanceChip overlay={overlay} />
-          </Box>
-        </Row>
-      </Animated.View>
+      <Row gap={8} height={insets.top + WEATHER_HEADER_HEIGHT} paddingTop={insets.top} paddingBottom={4} paddingX={GUTTER}>
+        <Chip
+          label={cityName}
+          accessibilityLabel={intl.formatMessage(
+            {defaultMessage: '{city}, change city', description: 'Screen reader label of the button that opens the city picker'},
+            {city: cityName},
+          )}
+          icon={hasUserPosition(city) ? 'navigate-outline' : undefined}
+          trailingIcon="chevron-down"
+          overlay={overlay}
+          onPress={openCities}
+        />
+        <Box flex={1} style={{minWidth: MIN_TITLE_WIDTH}}>
+          {children}
+        </Box>
+        <Box>
+          <BalanceChip overlay={overlay} />
+        </Box>
+      </Row>
     </MaxFontScaleContext>
+  );
+}
+
+/** The header of a page of the pager. It stays in place while its page slides, so the page's edge wipes from one city's header to the next. */
+export function WeatherHeader(props: CityHeaderProps): ReactElement {
+  const {index, width, position} = usePageState();
+  const stationaryStyle = useAnimatedStyle(() => ({transform: [{translateX: (position.get() - index) * width}]}));
+  return (
+    <Animated.View style={stationaryStyle}>
+      <CityHeader {...props} />
+    </Animated.View>
   );
 }
