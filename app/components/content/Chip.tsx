@@ -38,7 +38,7 @@ export function ChipFace({label, icon, trailingIcon, size = 'large', overlay, is
   const {chip, text} = getChipColors({overlay, isSelected});
   const borderStyle = {borderWidth: 1, borderColor: overlay === 'white' ? colors.onBrandDivider : colors.transparent};
   return (
-    <Row gap={gap} minHeight={height} paddingX={paddingX} radius="full" background={chip} style={borderStyle}>
+    <Row gap={gap} minHeight={height} paddingX={paddingX} justify="center" radius="full" background={chip} style={[borderStyle, {minWidth: MIN_TARGET_SIZE}]}>
       {icon && <Icon name={icon} color={text} size={iconSize} />}
       <Label color={text} weight="bold" numberOfLines={1} style={{flexShrink: 1}}>
         {label}
