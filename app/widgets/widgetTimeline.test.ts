@@ -102,8 +102,8 @@ describe('as time passes without a refresh', () => {
     fc.assert(
       fc.property(fc.nat(50 * 60), minuteCount => {
         const date = addMinutes(fetchedAt, minuteCount);
-        const {conditionsSource, temp, today} = getForecast(snapshot, date);
-        const expected = conditionsSource === 'outdated' ? 'Open to refresh' : `Paris, ${temp}°, Mostly sunny, high ${today.high}°, low ${today.low}°`;
+        const {conditionsSource, isDaylight, temp, today} = getForecast(snapshot, date);
+        const expected = conditionsSource === 'outdated' ? 'Open to refresh' : `Paris, ${temp}°, Mostly ${isDaylight ? 'sunny' : 'clear'}, high ${today.high}°, low ${today.low}°`;
         expect(getContentAt(timeline, date).summary).toBe(expected);
       }),
       {examples: [[40]]},

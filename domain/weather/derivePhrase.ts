@@ -59,7 +59,7 @@ export function isSunUp(conditions: Conditions, days: DayPoint[], now: Date): bo
   const nearestEvent = findNearestSunEvent(days, now);
   const today = findDayAt(days, now);
   if (!nearestEvent || !today?.sunrise || !today.sunset) return conditions.isDaylight;
-  return nearestEvent.isSunrise ? nearestEvent.elapsedMs > 0 : nearestEvent.elapsedMs < 0;
+  return nearestEvent.isSunrise ? nearestEvent.elapsedMs >= 0 : nearestEvent.elapsedMs < 0;
 }
 
 /** The `isDaylight` of a scene, which stores only its phrase. A dawn or golden-hour scene shows the sun. */

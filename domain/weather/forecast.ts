@@ -88,7 +88,7 @@ export function getForecast(snapshot: WeatherSnapshot, now: Date): Forecast {
   };
 }
 
-/** Lists the moments after `now` at which the conditions or the day of `getForecast` change. From the last one on, the conditions are outdated. */
+/** Lists the moments after `now` at which the conditions, the daylight or the day of `getForecast` change. From the last one on, the conditions are outdated. */
 export function listForecastChanges(snapshot: WeatherSnapshot, now: Date): Date[] {
   const fetchedAtMs = Date.parse(snapshot.fetchedAt);
   const hourEndsMs = snapshot.hourly.map(hour => Date.parse(hour.time) + millisecondsInHour);
@@ -96,7 +96,8 @@ export function listForecastChanges(snapshot: WeatherSnapshot, now: Date): Date[
   const lastChangeMs = Math.min(Math.max(...conditionEndsMs), fetchedAtMs + HOURLY_CONDITIONS_MAX_AGE_MS);
   // In a zone such as India's, a day ends between two forecast hours.
   const dayEndsMs = snapshot.daily.map(day => Date.parse(day.endTime));
-  const changesMs = [...new Set([...conditionEndsMs, ...dayEndsMs, lastChangeMs])].filter(changeMs => changeMs > now.getTime() && changeMs <= lastChangeMs);
+  const sunEventsMs = snapshot.daily.flatMap(day => [day.sunrise, day.sunset]).flatMap(time => (time === null ? [] : Date.parse(time)));
+  const changesMs = [...new Set([...conditionEndsMs, ...dayEndsMs, ...sunEventsMs, lastChangeMs])].filter(changeMs => changeMs > now.getTime() && changeMs <= lastChangeMs);
   return changesMs.sort((first, second) => first - second).map(changeMs => new Date(changeMs));
 }
 
