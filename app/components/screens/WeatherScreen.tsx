@@ -9,9 +9,9 @@ import {Box} from '@veduta/app/components/core';
 import {CityDots} from '@veduta/app/components/weather/CityDots';
 import {ForecastView, type ForecastViewProps} from '@veduta/app/components/weather/ForecastView';
 import {NotificationOffer} from '@veduta/app/components/weather/NotificationOffer';
-import {PageHeader} from '@veduta/app/components/weather/PageHeader';
 import {PageScreen} from '@veduta/app/components/weather/PageScreen';
 import {hasStatusBanner} from '@veduta/app/components/weather/StatusBanners';
+import {WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useCities, useSelectedCity} from '@veduta/app/hooks/useCities';
 import {useCityActions} from '@veduta/app/hooks/useCityActions';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
@@ -47,9 +47,9 @@ function CityPage(props: Omit<ForecastViewProps, 'forecast' | 'weather'>): React
     <PageScreen isActive={isActive} background="surface">
       <PageSwipeArea>
         <Box height={props.size.height}>
-          <PageHeader city={city}>
+          <WeatherHeader city={city}>
             <CityDots cityId={city.id} />
-          </PageHeader>
+          </WeatherHeader>
           {isActive && <QueryFallback query={{error, isFetching, refetch: refresh}} />}
         </Box>
       </PageSwipeArea>

@@ -12,14 +12,13 @@ import {WeatherBackdrop} from '@veduta/app/components/town/WeatherBackdrop';
 import {CityDots} from '@veduta/app/components/weather/CityDots';
 import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/weather/CurrentConditions';
 import {ForecastSheet, ROUNDED_TOP_STYLE} from '@veduta/app/components/weather/ForecastSheet';
-import {PageHeader} from '@veduta/app/components/weather/PageHeader';
 import {PageScreen} from '@veduta/app/components/weather/PageScreen';
 import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
 import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useStaleWeatherAnnouncement} from '@veduta/app/components/weather/StaleWeatherBanner';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WeatherArtControls} from '@veduta/app/components/weather/WeatherArtControls';
-import {WEATHER_HEADER_HEIGHT} from '@veduta/app/components/weather/WeatherHeader';
+import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
 import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {useWeatherArt} from '@veduta/app/hooks/useWeatherArt';
@@ -81,11 +80,11 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
       <Animated.View style={[{position: 'absolute', width: '100%', height: headerHeight + HEADER_SCRIM.tailHeight}, headerScrimStyle]}>
         <Scrim overlay={{color: overlay, scrimOpacity: HEADER_SCRIM.opacity}} holdEnd={headerHeight / (headerHeight + HEADER_SCRIM.tailHeight)} fadeEnd={1} />
       </Animated.View>
-      <PageHeader city={city} overlay={overlay}>
+      <WeatherHeader city={city} overlay={overlay}>
         <CollapsedConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset}>
           <CityDots cityId={city.id} overlay={overlay} />
         </CollapsedConditions>
-      </PageHeader>
+      </WeatherHeader>
       <Box flex={1} style={ROUNDED_TOP_STYLE}>
         <Animated.ScrollView
           ref={scrollRef}

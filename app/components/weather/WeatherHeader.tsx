@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback} from 'react';
 import {useIntl} from 'react-intl';
-import Animated from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {type City, hasUserPosition} from '@veduta/app/cities/city';
 import {formatPlaceName} from '@veduta/app/cities/placeNames';
 import {Chip} from '@veduta/app/components/content';
+import {usePageState} from '@veduta/app/components/content/Pager';
 import {Box, Row} from '@veduta/app/components/core';
 import {BalanceChip} from '@veduta/app/components/credits/BalanceChip';
 import {MaxFontScaleContext} from '@veduta/app/components/text';
