@@ -2,7 +2,9 @@ import {IMAGE_SIZES, type Size} from '@veduta/domain/framing';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {Gpu} from '@veduta/painter/page/gpu/gpu';
+import type {Layer} from '@veduta/painter/page/gpu/layer';
 import {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import {resizePixels} from '@veduta/painter/page/resizePixels';
 import {createStage} from '@veduta/painter/page/stage/stage';
 import {STYLE_DEFINITIONS} from '@veduta/painter/page/styles/registry';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -29,14 +31,27 @@ export function isLargeFrame({width}: Size): boolean {
   return width > IMAGE_SIZES.standard.width;
 }
 
+function getPackedPixels({data}: ImageData): Int32Array {
+  return new Int32Array(data.buffer);
+}
+
+function readOpaqueLayer(gpu: Gpu, layer: Layer, image: ImageData): void {
+  // When the GPU process dies, a read can succeed without writing anything.
+  const lastAlphaIndex = image.data.length - 1;
+  image.data[lastAlphaIndex] = 0;
+  gpu.readLayer(layer, image);
+  gpu.assertNoError();
+  if (image.data[lastAlphaIndex] !== OPAQUE_ALPHA) throw new Error('The frame is blank: its last pixel is not opaque.');
+}
+
 export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {isAnimated}: {isAnimated: boolean}): SceneFrames {
   const layout = JSON.parse(layoutJson) as Layout;
   const style = STYLE_DEFINITIONS[layout.design.style];
   const passes = new PassRenderer(gpu, (style.getGridWidth?.(layout) ?? size.width) / VIEW.width, isLargeFrame(size) ? 'free' : 'keep');
   const stage = createStage(passes, style, {layout, isAnimated});
   const drawStyleFrame = style.prepareFrames(stage);
-  const output = style.getGridWidth ? passes.createLayer({area: stage.frame.area, resolution: size}) : stage.frame;
   const image = new ImageData(size.width, size.height);
+  const gridImage = style.getGridWidth ? new ImageData(stage.frame.target.width, stage.frame.target.height) : null;
   let zoomedImage: ImageData | undefined;
 
   return {
@@ -45,22 +60,17 @@ export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {is
     drawFrame(phase) {
       passes.shareUniforms({uPhase: phase});
       drawStyleFrame(phase);
-      if (output !== stage.frame) passes.drawLayer(output, stage.frame);
       gpu.flushCommands();
     },
     readFrame() {
-      // When the GPU process dies, a read can succeed without writing anything.
-      const lastAlphaIndex = image.data.length - 1;
-      image.data[lastAlphaIndex] = 0;
-      gpu.readLayer(output, image);
-      gpu.assertNoError();
-      if (image.data[lastAlphaIndex] !== OPAQUE_ALPHA) throw new Error('The frame is blank: its last pixel is not opaque.');
+      readOpaqueLayer(gpu, stage.frame, gridImage ?? image);
+      if (gridImage) resizePixels(getPackedPixels(image), size, getPackedPixels(gridImage), gridImage);
       return image;
     },
     applyZoom(phase) {
       if (!layout.loopZoom) return image;
       zoomedImage ??= new ImageData(size.width, size.height);
-      zoomFrame(new Int32Array(zoomedImage.data.buffer), new Int32Array(image.data.buffer), size, layout.loopZoom, phase);
+      zoomFrame(getPackedPixels(zoomedImage), getPackedPixels(image), size, layout.loopZoom, phase);
       return zoomedImage;
     },
     dispose: () => passes.dispose(),

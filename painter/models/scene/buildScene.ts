@@ -78,8 +78,10 @@ function addFlagsAndSmoke(builder: Builder, {flags, smokeSources}: Pick<Mesh, 'f
 export function buildMovingMesh({layout, detail, staticMesh, movers}: SceneGeometry, phase: number): Mesh {
   const instances = movers
     .flatMap(mover => {
+      const poses = mover.getPoses(phase);
+      if (poses.length === 0) return [];
       const mesh = poseModelMesh(mover.mesh, phase);
-      return mover.getPoses(phase).map(pose => ({mesh, pose}));
+      return poses.map(pose => ({mesh, pose}));
     })
     .filter(({pose}) => pose.scale[0] > MIN_VISIBLE_SCALE);
   const smokeSources = new Random(0).shuffleItems(staticMesh.smokeSources).slice(0, layout.smokeCount);

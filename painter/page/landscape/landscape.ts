@@ -8,11 +8,12 @@ import {getSine, interpolate, type Point2, type Range, rotatePlan, sampleRange, 
 import {DEFAULT_VIEWPORT, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
-import type {ViewRect} from '@veduta/painter/page/gpu/layer';
+import {clipRegion, type ViewRect} from '@veduta/painter/page/gpu/layer';
 import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {RIDGE_PROFILES} from '@veduta/painter/page/landscape/ridgeProfiles';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {TILE_COLUMN_COUNT} from '@veduta/painter/page/stage/tileGrid';
 
 /** In view units. */
 export const MAX_RIDGE_HEIGHT = 36;
@@ -125,5 +126,9 @@ export function shareLandscapeUniforms({passes, layout, seed}: Stage): void {
 
 /** Returns `stage` with regions that leave out the tiles below the view y `bottom`, which the style covers or leaves blank. */
 export function cropRegions(stage: Stage, bottom: number): Stage {
-  return {...stage, findRegion: query => stage.findRegion(query).filter(({y, height}) => y + height / 2 > bottom)};
+  const tileSize = stage.townArea.width / TILE_COLUMN_COUNT;
+  const top = stage.townArea.y + stage.townArea.height / 2;
+  const height = Math.ceil((top - bottom) / tileSize) * tileSize;
+  const visibleArea = {...stage.townArea, y: top - height / 2, height};
+  return {...stage, findRegion: query => clipRegion(stage.findRegion(query), visibleArea)};
 }

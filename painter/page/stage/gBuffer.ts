@@ -7,8 +7,14 @@ import listTileMaterialsShader from '@veduta/painter/page/shaders/passes/listTil
 import writeGBufferShader from '@veduta/painter/page/shaders/passes/writeGBuffer.glsl';
 import {TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
 
-/** Returns the tiles that show any of `materials` (by default, anything but sky), widened by `margin` view units. */
-export type RegionFinder = (query?: {materials?: readonly (Material | 'sky')[]; margin?: number}) => Region;
+type TileMaterials = readonly (Material | 'sky')[];
+
+/** Returns the tiles that show any of `materials` (by default, anything but sky), widened by `margin` view units, less those that show any of `excludedMaterials`. */
+export type RegionFinder = (query?: {materials?: TileMaterials; margin?: number; excludedMaterials?: TileMaterials}) => Region;
+
+function toMaterialSet(materials: TileMaterials): number {
+  return materials.reduce((set, material) => set | (1 << (material === 'sky' ? 0 : MATERIAL_IDS[material])), 0);
+}
 
 /** Draws the G-buffer and shares it with all later passes, which read it through include/gBuffer.glsl. */
 export function drawGBuffer(passes: PassRenderer, geometries: BufferGeometry[], area: ViewRect, supersampling: number): RegionFinder {
@@ -20,11 +26,15 @@ export function drawGBuffer(passes: PassRenderer, geometries: BufferGeometry[], 
   const tiles = passes.renderLayer(listTileMaterialsShader, {area, resolution: {width: TILE_COLUMN_COUNT, height: new TileGrid(area).rowCount}});
   const tileMaterialSets = new Uint32Array(passes.gpu.readLayer(tiles).data.buffer);
 
-  return ({materials = MATERIALS, margin = 0} = {}) => {
-    const materialSet = materials.reduce((set, material) => set | (1 << (material === 'sky' ? 0 : MATERIAL_IDS[material])), 0);
+  return ({materials = MATERIALS, margin = 0, excludedMaterials = []} = {}) => {
+    const materialSet = toMaterialSet(materials);
+    const excludedSet = toMaterialSet(excludedMaterials);
     const grid = new TileGrid(area);
     tileMaterialSets.forEach((tileSet, index) => {
       if (tileSet & materialSet) grid.markTile(index, margin);
+    });
+    tileMaterialSets.forEach((tileSet, index) => {
+      if (tileSet & excludedSet) grid.clearTile(index);
     });
     return grid.toRegion();
   };

@@ -20,12 +20,20 @@ it('covers each marked tile exactly once', () => {
   );
 });
 
-it('joins the tiles that a triangle touches into one rectangle per row', () => {
+it('joins the tiles that a triangle touches into one rectangle', () => {
   const grid = new TileGrid(AREA);
 
   grid.markTriangles(Uint32Array.of(0, 1, 2), {viewX: Float32Array.of(-0.5, 1.5, 0), viewY: Float32Array.of(0.2, 0.2, 0.8)});
 
   expect(grid.toRegion()).toEqual([{x: 0.5, y: 0.5, width: 3, height: 1}]);
+});
+
+it('joins rows of marked tiles into one rectangle', () => {
+  const grid = new TileGrid(AREA);
+
+  grid.markTile(0, 7);
+
+  expect(grid.toRegion()).toEqual([{x: -32, y: 1, width: 8, height: 8}]);
 });
 
 it('clips a margin to its area', () => {

@@ -2,6 +2,8 @@ import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
 
 /** It divides every output width, so a tile is a whole number of pixels. */
 export const TILE_COLUMN_COUNT = 72;
+/** The heights of a region's rectangles, in tiles. */
+const BAND_ROW_COUNTS = [16, 8, 4, 2, 1];
 
 /**
  * Square tiles over an area, top row first. A software renderer runs every branch of a shader for every pixel,
@@ -30,6 +32,17 @@ export class TileGrid {
     this.markBlock(column - reach, column + reach, row - reach, row + reach);
   }
 
+  /** Marks the tiles within `margin` view units of a rectangle. */
+  markRect({x, y, width, height}: ViewRect, margin: number): void {
+    const [firstColumn, lastColumn] = [-1, 1].map(side => this.toTileIndex(x - this.left + side * (width / 2 + margin)));
+    const [firstRow, lastRow] = [-1, 1].map(side => this.toTileIndex(this.top - y + side * (height / 2 + margin)));
+    this.markBlock(firstColumn, lastColumn, firstRow, lastRow);
+  }
+
+  clearTile(index: number): void {
+    this.marks[index] = 0;
+  }
+
   /** Marks the tiles that the bounding boxes of indexed triangles touch. */
   markTriangles(indices: Uint32Array, {viewX, viewY}: {viewX: Float32Array; viewY: Float32Array}): void {
     const columns = new Int32Array(viewX.length);
@@ -51,20 +64,31 @@ export class TileGrid {
     }
   }
 
-  /** Returns each run of marked tiles in a row as one rectangle. */
+  /** Covers the marked tiles with few, high rectangles. A software renderer shades the 4 x 4 pixel blocks along each triangle's edge twice. */
   toRegion(): Region {
+    const remainingMarks = this.marks.slice();
     const region: ViewRect[] = [];
-    for (let row = 0; row < this.rowCount; row++) {
-      const marks = this.marks.subarray(row * TILE_COLUMN_COUNT, (row + 1) * TILE_COLUMN_COUNT);
-      let start = marks.indexOf(1);
-      while (start >= 0) {
-        const gap = marks.indexOf(0, start);
-        const end = gap < 0 ? TILE_COLUMN_COUNT : gap;
-        region.push({x: this.left + ((start + end) / 2) * this.tileSize, y: this.top - (row + 0.5) * this.tileSize, width: (end - start) * this.tileSize, height: this.tileSize});
-        start = marks.indexOf(1, end);
-      }
+    for (const rowCount of BAND_ROW_COUNTS) {
+      for (let firstRow = 0; firstRow + rowCount <= this.rowCount; firstRow += rowCount) region.push(...this.extractRects(remainingMarks, firstRow, rowCount));
     }
     return region;
+  }
+
+  /** Returns the marked rectangles that span a band of rows and are at least half as wide as high, and clears them in `marks`. */
+  private extractRects(marks: Uint8Array, firstRow: number, rowCount: number): ViewRect[] {
+    const rows = Array.from({length: rowCount}, (_, offset) => marks.subarray((firstRow + offset) * TILE_COLUMN_COUNT));
+    const y = this.top - (firstRow + rowCount / 2) * this.tileSize;
+    const rects: ViewRect[] = [];
+    let start = 0;
+    for (let end = 0; end <= TILE_COLUMN_COUNT; end++) {
+      if (end < TILE_COLUMN_COUNT && rows.every(row => row[end] === 1)) continue;
+      if (end - start >= rowCount / 2) {
+        rects.push({x: this.left + ((start + end) / 2) * this.tileSize, y, width: (end - start) * this.tileSize, height: rowCount * this.tileSize});
+        for (const row of rows) row.fill(0, start, end);
+      }
+      start = end + 1;
+    }
+    return rects;
   }
 
   private toTileIndex(distance: number): number {
@@ -76,4 +100,11 @@ export class TileGrid {
       for (let column = Math.max(firstColumn, 0); column <= Math.min(lastColumn, TILE_COLUMN_COUNT - 1); column++) this.marks[row * TILE_COLUMN_COUNT + column] = 1;
     }
   }
+}
+
+/** Returns the tiles of `area` that lie within `margin` view units of `region`. */
+export function widenRegion(region: Region, area: ViewRect, margin: number): Region {
+  const grid = new TileGrid(area);
+  for (const rect of region) grid.markRect(rect, margin);
+  return grid.toRegion();
 }

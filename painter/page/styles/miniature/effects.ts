@@ -32,6 +32,8 @@ const STAR_SPRITE_SCALE = 4;
 const BOLT_GLOW_SIZE = 22;
 /** A whole city has many beacons. */
 const DISTANT_HALO_SCALE = 0.5;
+/** In view units. ripple.glsl depends on their ratio. */
+const RIPPLE_SPRITE_SIZES = {orthographic: 6, perspective: 3};
 
 function listStarSprites(stage: Stage, phase: number): Sprite[] {
   return listStars(stage, phase).map(star => ({...star, width: star.width * STAR_SPRITE_SCALE, height: star.height * STAR_SPRITE_SCALE}));
@@ -47,6 +49,10 @@ function listBoltSprites(stage: Stage, phase: number): Sprite[] {
     opacity: flash,
     parameters: [segment.width, segment.height],
   }));
+}
+
+function listRippleSprites(stage: Stage, phase: number): Sprite[] {
+  return listRainRipples(stage, phase, {count: 340, diameter: RIPPLE_SPRITE_SIZES[stage.layout.camera.lens ? 'perspective' : 'orthographic']});
 }
 
 function prepareRain(stage: Stage): FrameDrawer {
@@ -83,7 +89,7 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   stars: createSpriteEffect('backdrop', starShader, listStarSprites),
   rainbow: 'skyPass',
   lightning: createSpriteEffect('sky', boltShader, listBoltSprites),
-  splashes: createSpriteEffect('air', rippleShader, (stage, phase) => listRainRipples(stage, phase, {count: 340, diameter: 6})),
+  splashes: createSpriteEffect('air', rippleShader, listRippleSprites),
   smoke: createSpriteEffect('air', vaporShader, listSmokePuffs),
   vapor: {layer: 'air', prepareDrawer: prepareVapor},
   beacons: createEffect('air', drawBeacons),

@@ -5,12 +5,15 @@
 
 // Rings in the town are smaller than those on the floor, which is nearer to life size.
 const float TOWN_RING_SCALE = 0.42;
+// A perspective view has no floor, so its sprites are half as large.
+const float PERSPECTIVE_RING_SCALE = 2.0 * TOWN_RING_SCALE;
 
 void main() {
   Surface surface = readSurface(toTexel(vView));
   bool isFloor = surface.material == MATERIAL_NONE && !isPerspective();
   float age = vParameters.x;
-  float radius = length(vLocal) / (isFloor ? 1.0 : TOWN_RING_SCALE);
+  float townRingScale = isPerspective() ? PERSPECTIVE_RING_SCALE : TOWN_RING_SCALE;
+  float radius = length(vLocal) / (isFloor ? 1.0 : townRingScale);
   float lineWidth = isFloor ? 0.07 : 0.14;
   float front = sqrt(age) * 0.9;
   float rings = smoothRamp(lineWidth, 0.0, abs(radius - front)) + 0.5 * smoothRamp(lineWidth, 0.0, abs(radius - front * 0.55));

@@ -14,7 +14,9 @@ uniform float uCloudShadowStrength;
 
 void main() {
   vec4 motion = sampleLayer(uMotion, toTownUv(vView));
-  vec4 color = sampleMovingTown(vView, max(motion.a - 0.51, 0.0) * 4.0, step(motion.a, 0.25));
+  float sway = max(motion.a - 0.51, 0.0) * 4.0;
+  float twinkle = step(motion.a, 0.25);
+  vec4 color = HAS_SWAY ? sampleMovingTown(vView, sway, twinkle) : sampleRigidTown(vView, twinkle);
   float phaseDistance = abs(fract(motion.r - uPhase + 0.5) - 0.5);
   float shadow = smoothRamp(SHADOW_EDGE, -SHADOW_EDGE, phaseDistance - motion.b * MAX_SHADOW_HALF_DURATION);
   fragmentColor = vec4(color.rgb * (1.0 - CLOUD_SHADOW_LOSS * shadow * motion.g * uCloudShadowStrength), color.a);

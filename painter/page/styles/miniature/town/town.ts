@@ -47,10 +47,14 @@ export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): Fr
     uniforms: {uCloudShadowField, uBackgroundBlur: Math.min(1, layout.world?.optics.blur ?? 0)},
   });
   // Open water is drawn over whatever lies under it, but a plinth also shows its water's cut side.
-  const visibleRegion = lens ? stage.findRegion({materials: MATERIALS.filter(material => material !== 'water'), margin: 1}) : region;
+  const visibleTiles = lens ? {materials: MATERIALS.filter(material => material !== 'water'), margin: 1} : {};
+  const parts = [
+    {shader: defineFlags(animateTownShader, {HAS_SWAY: false}), tiles: stage.findRegion({...visibleTiles, excludedMaterials: ['foliage']})},
+    {shader: defineFlags(animateTownShader, {HAS_SWAY: true}), tiles: stage.findRegion({materials: ['foliage']})},
+  ];
   return phase => {
     const uniforms = {uTown: color, uMotion: motion, uFlash: getFlash(stage, phase), uCloudShadowStrength: getCloudShadowStrength(stage, phase)};
-    passes.drawSprites(frame, animateTownShader, visibleRegion, uniforms);
+    for (const {shader, tiles} of parts) passes.drawSprites(frame, shader, tiles, uniforms);
   };
 }
 
