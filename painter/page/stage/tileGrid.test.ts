@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 
-import {TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
+import {coverRects, TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
 
 /** Its tiles are one unit wide. */
 const AREA = {x: 0, y: 0, width: TILE_COLUMN_COUNT, height: 10};
@@ -34,6 +34,12 @@ it('joins rows of marked tiles into one rectangle', () => {
   grid.markTile(0, 7);
 
   expect(grid.toRegion()).toEqual([{x: -32, y: 1, width: 8, height: 8}]);
+});
+
+it('covers overlapping rectangles once', () => {
+  const rects = [0, 1].map(x => ({x, y: 0, width: 4, height: 2}));
+
+  expect(measureArea(coverRects(rects, AREA))).toBe(10);
 });
 
 it('clips a margin to its area', () => {

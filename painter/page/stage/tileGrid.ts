@@ -4,6 +4,8 @@ import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
 export const TILE_COLUMN_COUNT = 72;
 /** The heights of a region's rectangles, in tiles. */
 const BAND_ROW_COUNTS = [16, 8, 4, 2, 1];
+/** In view units. A rectangle that ends on a tile's border does not mark the next tile. */
+const BORDER_TOLERANCE = 1e-6;
 
 /**
  * Square tiles over an area, top row first. A software renderer runs every branch of a shader for every pixel,
@@ -102,9 +104,9 @@ export class TileGrid {
   }
 }
 
-/** Returns the tiles of `area` that lie within `margin` view units of `region`. */
-export function widenRegion(region: Region, area: ViewRect, margin: number): Region {
+/** Returns the tiles of `area` that lie within `margin` view units of `rects`, which may overlap. */
+export function coverRects(rects: readonly ViewRect[], area: ViewRect, margin = 0): Region {
   const grid = new TileGrid(area);
-  for (const rect of region) grid.markRect(rect, margin);
+  for (const rect of rects) grid.markRect(rect, margin - BORDER_TOLERANCE);
   return grid.toRegion();
 }

@@ -6,6 +6,7 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import {shareAtmosphere} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
 import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/enclosure';
+import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
@@ -40,11 +41,14 @@ export const MINIATURE: StyleDefinition = {
     const drawSky = prepareSky(stage, sky, drawEffects);
     const drawStaticTown = prepareStaticTown(stage, town);
     const lampFlares = listLampFlares(stage);
+    const mirrors = prepareMirrors(stage, town, sky);
+    stage.passes.disposeLayer(town.radiance);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(phase);
       drawStaticTown(phase);
+      mirrors.drawWetStreets(phase);
     });
-    const drawMovingTown = prepareMovingTown(stage, town, sky);
+    const drawMovingTown = prepareMovingTown(stage, town, mirrors);
     const overlay = renderOverlay(stage, town);
     return phase => {
       drawScenery(phase);

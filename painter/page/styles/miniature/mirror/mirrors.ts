@@ -4,6 +4,7 @@ import {FULL_TURN_DEGREES, getCosine, getSine} from '@veduta/painter/models/kit'
 import {type Layer, type Region, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {coverRects} from '@veduta/painter/page/stage/tileGrid';
 import {getLightSide} from '@veduta/painter/page/styles/miniature/atmosphere';
 import describeWavesShader from '@veduta/painter/page/styles/miniature/mirror/describeWaves.glsl';
 import drawMirrorShader from '@veduta/painter/page/styles/miniature/mirror/drawMirror.glsl';
@@ -16,6 +17,7 @@ import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import type {SkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import type {MoverFootprint} from '@veduta/painter/page/styles/miniature/town/moverFootprints';
 import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
+import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 const WATER = ['water', 'pool'] as const;
 const STREETS = ['road', 'paving'] as const;
@@ -26,9 +28,16 @@ const FILL_RADIUS = 6;
 /** Per loop, in calm air. */
 const WAVE_CYCLES = {swell: 2, ripple: 4};
 const DAY_GLITTER = 0.22;
+/** How far the setts and ripples of a wet street can displace a reflection, in view units. */
+const STREET_RIPPLE_MARGIN = 3;
+const MIRROR_SHADERS = {plain: defineFlags(drawMirrorShader, {HAS_MOVERS: false}), withMovers: defineFlags(drawMirrorShader, {HAS_MOVERS: true})};
 
-/** Draws the reflections of one frame. `movers` is absent from a still, whose movers are part of the town. */
-export type MirrorDrawer = (phase: number, movers?: {layer: Layer; footprints: MoverFootprint[]}) => void;
+export interface MirrorDrawers {
+  /** Draws the wet streets away from water. They ripple so slowly that a video can hold them for two frames. */
+  drawWetStreets: FrameDrawer;
+  /** Draws the water and the reflections of `movers`, which is absent from a still, whose movers are part of the town. */
+  drawMovingMirrors: (phase: number, movers?: {layer: Layer; footprints: MoverFootprint[]}) => void;
+}
 
 function isHighCamera({layout}: Stage): boolean {
   return getSetting(layout) !== 'outdoors' || layout.view === 'aerial';
@@ -58,10 +67,10 @@ function renderMirrorLayers(stage: Stage, town: TownLayers, sky: SkyLayers, regi
 }
 
 /** Returns what draws water and wet streets. */
-export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers): MirrorDrawer {
+export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers): MirrorDrawers {
   const {passes, frame, weather, lighting, findRegion, townArea: area} = stage;
   const region = findRegion({materials: weather.wetness > 0 ? [...WATER, ...STREETS] : WATER});
-  if (region.length === 0) return () => undefined;
+  if (region.length === 0) return {drawWetStreets: () => undefined, drawMovingMirrors: () => undefined};
 
   const foamLight = lighting.sunColor.clone().multiplyScalar(0.4).add(lighting.ambientColor);
   const uniforms = {
@@ -73,16 +82,27 @@ export function prepareMirrors(stage: Stage, town: TownLayers, sky: SkyLayers): 
   // From above, a mover hides most of its own reflection.
   const hasMirroredMovers = stage.isAnimated && !isHighCamera(stage);
   const mirroredMovers = hasMirroredMovers ? passes.createLayer({area, resolution: MIN_REFLECTION_RESOLUTION, filter: 'nearest'}) : null;
-  const shader = defineFlags(drawMirrorShader, {HAS_MOVERS: mirroredMovers !== null});
   const speed = 1 + weather.gale;
+  const waterRegion = findRegion({materials: WATER});
+  const streetRegion = weather.wetness > 0 ? findRegion({materials: STREETS, excludedMaterials: WATER}) : [];
 
-  return (phase, movers) => {
-    if (mirroredMovers && movers) {
-      passes.gpu.clearLayer(mirroredMovers);
-      passes.drawSprites(mirroredMovers, mirroredMoverShader, listMoverReflections(stage.layout.camera, movers.footprints), {uMovers: movers.layer});
-    }
+  function getUniforms(phase: number): Uniforms {
     const angles = [WAVE_CYCLES.swell, WAVE_CYCLES.ripple].map(cycleCount => FULL_TURN_DEGREES * cycleCount * speed * phase);
-    const uWavePhases = angles.flatMap(angle => [getCosine(angle), getSine(angle)]);
-    passes.drawSprites(frame, shader, region, {...uniforms, uWavePhases, ...(mirroredMovers && {uMirroredMovers: mirroredMovers})});
+    return {...uniforms, uWavePhases: angles.flatMap(angle => [getCosine(angle), getSine(angle)])};
+  }
+
+  return {
+    drawWetStreets: phase => passes.drawSprites(frame, MIRROR_SHADERS.plain, streetRegion, getUniforms(phase)),
+    drawMovingMirrors(phase, movers) {
+      if (!mirroredMovers || !movers) {
+        passes.drawSprites(frame, MIRROR_SHADERS.plain, waterRegion, getUniforms(phase));
+        return;
+      }
+      const reflections = listMoverReflections(stage.layout.camera, movers.footprints);
+      passes.gpu.clearLayer(mirroredMovers);
+      passes.drawSprites(mirroredMovers, mirroredMoverShader, reflections, {uMovers: movers.layer});
+      const moverRegion = streetRegion.length > 0 ? coverRects(reflections, area, STREET_RIPPLE_MARGIN) : [];
+      passes.drawSprites(frame, MIRROR_SHADERS.withMovers, coverRects([...waterRegion, ...moverRegion], area), {...getUniforms(phase), uMirroredMovers: mirroredMovers});
+    },
   };
 }

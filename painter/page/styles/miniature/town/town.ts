@@ -7,9 +7,8 @@ import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl'
 import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
+import type {MirrorDrawers} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
 import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
-import type {SkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
 import describeMotionShader from '@veduta/painter/page/styles/miniature/town/describeMotion.glsl';
 import glintShader from '@veduta/painter/page/styles/miniature/town/glint.glsl';
@@ -66,15 +65,13 @@ function drawMovers(stage: Stage, movers: MoverLayer, footprints: MoverFootprint
 }
 
 /** Returns what draws the reflections and the movers over the static town. */
-export function prepareMovingTown(stage: Stage, town: TownLayers, sky: SkyLayers): FrameDrawer {
+export function prepareMovingTown(stage: Stage, town: TownLayers, {drawMovingMirrors}: MirrorDrawers): FrameDrawer {
   const {passes, frame, renderMovers} = stage;
   const vertex = defineFlags(shadeMoverShader, {HAS_LAMPS: getShadingFlags(stage).HAS_LAMPS});
-  const drawMirrors = prepareMirrors(stage, town, sky);
-  passes.disposeLayer(town.radiance);
   return phase => {
     const movers = renderMovers?.({vertex, fragment: moverShader}, phase);
     const footprints = movers ? listMoverFootprints(movers.mesh) : [];
-    drawMirrors(phase, movers && {layer: movers.layer, footprints});
+    drawMovingMirrors(phase, movers && {layer: movers.layer, footprints});
     passes.drawSprites(frame, glintShader, listGlints(stage, phase), {uTown: town.color});
     if (movers) drawMovers(stage, movers, footprints);
   };

@@ -8,7 +8,7 @@ import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
 import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {widenRegion} from '@veduta/painter/page/stage/tileGrid';
+import {coverRects} from '@veduta/painter/page/stage/tileGrid';
 import chooseTexelsShader from '@veduta/painter/page/styles/pixel/town/chooseTexels.glsl';
 import colorMoversShader from '@veduta/painter/page/styles/pixel/town/colorMovers.glsl';
 import colorTownShader from '@veduta/painter/page/styles/pixel/town/colorTown.glsl';
@@ -62,6 +62,6 @@ export function preparePixelTown(stage: Stage): FrameDrawer {
     drawStaticTown(phase);
     if (!renderMovers) return;
     const movers = renderMovers(swatchMoverShader, phase);
-    passes.drawSprites(frame, colorMoversShader, widenRegion(movers.region, area, outlineWidth), {uMovers: movers.layer});
+    passes.drawSprites(frame, colorMoversShader, coverRects(movers.region, area, outlineWidth), {uMovers: movers.layer});
   };
 }
