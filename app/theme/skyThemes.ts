@@ -5,15 +5,14 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 export interface SkyTheme {
   /** Evenly spaced, from the top of the screen down. */
   gradient: [string, string, string, string];
-  /** The overlay of text at the top and at the bottom of the gradient. */
+  /** The overlay of text at the top of the gradient. */
   topOverlay: OverlayColor;
-  bottomOverlay: OverlayColor;
   sun: string;
   clouds: {lit: string; shaded: string};
 }
 
-const LIGHT_SKY = {topOverlay: 'navy', bottomOverlay: 'navy', sun: '#FFF9DC'} as const;
-const DARK_SKY = {topOverlay: 'white', bottomOverlay: 'white', sun: '#FFF4D2'} as const;
+const LIGHT_SKY = {topOverlay: 'navy', sun: '#FFF9DC'} as const;
+const DARK_SKY = {topOverlay: 'white', sun: '#FFF4D2'} as const;
 
 export const SKY_THEMES = {
   day: {...LIGHT_SKY, gradient: ['#529FEA', '#88C0F2', '#BDD4F4', '#CBBEF0'], clouds: {lit: '#FFFFFF', shaded: '#D2D8F2'}},
