@@ -59,7 +59,7 @@ const OVERCAST_DAY: LightKey = {
   bounceColor: [0xdcd6d0, 0.42],
   zenithColor: 0x546680,
   horizonColor: 0x98a6b6,
-  floorColor: 0x8499ae,
+  floorColor: 0x9db1c3,
   glowColor: [0xffd084, 0.5],
   cloudLitColor: 0xf2f0ee,
   cloudShadeColor: 0x8595b0,
