@@ -2,15 +2,20 @@ import sharp from 'sharp';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {PRECIPITATION_KINDS, SKY_STATES, TIMES_OF_DAY, WARMTH_BANDS, WIND_BANDS} from '@veduta/domain/weatherPhrase';
+import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {createParisBrief} from '@veduta/painter/host/testing/briefs';
 import {measureDifference} from '@veduta/painter/host/testing/images';
 import {createSmallPainter, NEVER_ABORTED} from '@veduta/painter/host/testing/painters';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 
 /** Together these hold every value of every phrase field. */
 const PHRASES = PRECIPITATION_KINDS.map((precipitation, index) => {
   const pickValue = values => values[index % values.length];
   return {precipitation, sky: pickValue(SKY_STATES), time: pickValue(TIMES_OF_DAY), wind: pickValue(WIND_BANDS), warmth: pickValue(WARMTH_BANDS)};
 });
+
+/** In view units. */
+const MOON_REACH = 14;
 
 let painter;
 
@@ -24,9 +29,13 @@ async function paintOriginal(brief) {
   return (await painter.paintImage(brief, NEVER_ABORTED)).files.original;
 }
 
-/** Counts the nearly white pixels in the part of the sky where the moon stands. */
-async function countMoonPixels(jpeg) {
-  const pixels = await sharp(jpeg).extract({left: 12, top: 90, width: 46, height: 44}).greyscale().raw().toBuffer();
+/** Counts the nearly white pixels around the layout's moon. */
+async function countMoonPixels(brief) {
+  const image = sharp(await paintOriginal(brief));
+  const pixelsPerUnit = (await image.metadata()).width / VIEW.width;
+  const {x, y} = composeLayout(brief).sky.disc;
+  const [left, top, size] = [x - MOON_REACH - VIEW.left, VIEW.bottom + VIEW.height - y - MOON_REACH, 2 * MOON_REACH].map(length => Math.round(length * pixelsPerUnit));
+  const pixels = await image.extract({left, top, width: size, height: size}).greyscale().raw().toBuffer();
   return pixels.filter(value => value > 205).length;
 }
 
@@ -45,10 +54,10 @@ describe.each(['illustration', 'watercolor'])('%s', style => {
   });
 
   it('shows more of a full moon than of a new one', async () => {
-    const paintNight = date => paintOriginal(createParisBrief({time: 'night', sky: 'clear'}, {style, localTime: `${date}T23:00:00+02:00`}));
-    const newMoonPixelCount = await countMoonPixels(await paintNight('2027-05-06'));
+    const createNightBrief = date => createParisBrief({time: 'night', sky: 'clear'}, {style, localTime: `${date}T23:00:00+02:00`});
+    const newMoonPixelCount = await countMoonPixels(createNightBrief('2027-05-06'));
 
-    expect(await countMoonPixels(await paintNight('2027-05-20'))).toBeGreaterThan(newMoonPixelCount + 100);
+    expect(await countMoonPixels(createNightBrief('2027-05-20'))).toBeGreaterThan(newMoonPixelCount + 100);
   });
 
   it('paints the same picture after a video, which redraws only a strip of the frame', async () => {
