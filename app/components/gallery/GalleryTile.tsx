@@ -63,7 +63,7 @@ export function SceneTile({scene, isFeatured = false}: SceneTileProps): ReactEle
       label={labelParts.filter(Boolean).join('. ')}
       aspectRatio={isFeatured ? FEATURED_ASPECT_RATIO : TILE_ASPECT_RATIO}
       picture={isFeatured ? <FeaturedPicture scene={scene} /> : <SceneImage scene={scene} fileName="thumbnail" />}>
-      <Row gap={3} minHeight={CAPTION_HEIGHT} style={{paddingRight: TILE_GAP}}>
+      <Row gap={3} minHeight={CAPTION_HEIGHT} style={{paddingRight: 2 * TILE_GAP}}>
         <CaptionText color="textSecondary" style={{flexShrink: 1}}>
           {isFeatured && <CaptionText weight="bold">{formatSceneTitle(intl, scene)}</CaptionText>}
           {isFeatured ? ` · ${day}` : day}
