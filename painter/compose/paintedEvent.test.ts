@@ -9,7 +9,7 @@ const NEW_YEAR_NIGHT = {localTime: '2027-12-31T23:30:00+01:00', phrase: {time: '
 const SUN_SHOWER = {phrase: {sky: 'partlyCloudy', precipitation: 'rain'}} as const;
 const MARKET_STALLS = Array.from({length: 4}, () => ({model: {type: 'prop', id: 'marketStall'}}));
 
-const buildComposition = fields => ({staging: 'diorama', view: 'town', objects: [], movers: [], effects: [], ...fields});
+const buildComposition = fields => ({base: 'plinth', view: 'town', objects: [], movers: [], effects: [], ...fields});
 
 test.each(STYLES)('the %s town has fireworks on a clear New Year’s Eve', style => {
   expect(composeLayout(createBrief({...NEW_YEAR_NIGHT, style})).event).toBe('fireworks');
@@ -28,5 +28,5 @@ test('a planned event that found no room does not count', () => {
 });
 
 test('an event on ground that may lie outside the frame does not count', () => {
-  expect(findPaintedEvent(buildComposition({staging: 'world', view: 'street', objects: MARKET_STALLS}), 'market')).toBeNull();
+  expect(findPaintedEvent(buildComposition({base: 'landscape', objects: MARKET_STALLS}), 'market')).toBeNull();
 });

@@ -4,7 +4,7 @@ import type {TownEvent} from '@veduta/painter/compose/town/activity';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
-type Composition = Pick<Layout, 'staging' | 'view' | 'objects' | 'movers' | 'effects'>;
+type Composition = Pick<Layout, 'base' | 'view' | 'objects' | 'movers' | 'effects'>;
 
 /** An event of many models needs this many, so that some stay in view behind houses and trees. */
 const MIN_GROUP_SIZE = 3;
@@ -21,8 +21,8 @@ function countModels({objects, movers}: Composition, modelId: FurnishingId): num
 /** Returns the event that a picture is known to show. `plannedEvent` alone proves nothing, because a composer omits what finds no room. */
 export function findPaintedEvent(composition: Composition, plannedEvent: TownEvent): SceneEvent | null {
   const hasModels = (modelId: FurnishingId, minCount = 1): boolean => countModels(composition, modelId) >= minCount;
-  // Only a diorama has all of its ground inside the frame.
-  const isGroundInView = composition.staging === 'diorama';
+  // On any other base, the frame cuts off part of the ground.
+  const isGroundInView = composition.base === 'plinth' || composition.base === 'island';
   const groundEvent = isGroundInView ? plannedEvent : 'none';
 
   const isPainted: Record<SceneEvent, boolean> = {
