@@ -17,6 +17,6 @@ export const viewSchema = z.enum(VIEWS);
 export type View = z.infer<typeof viewSchema>;
 
 /** What a picture can show besides its weather. The rarest come first. */
-export const SCENE_EVENTS = ['fireworks', 'skyLanterns', 'rainbow', 'balloons', 'christmas', 'skating', 'kites', 'regatta', 'fair', 'market'] as const;
+export const SCENE_EVENTS = ['fireworks', 'skyLanterns', 'rainbow', 'balloons', 'christmas', 'skating', 'regatta', 'fair', 'market'] as const;
 export const sceneEventSchema = z.enum(SCENE_EVENTS);
 export type SceneEvent = z.infer<typeof sceneEventSchema>;

@@ -10,7 +10,6 @@ export const EVENT_TITLES: Record<SceneEvent, MessageDescriptor> = defineMessage
   balloons: {defaultMessage: 'Balloon flight', description: 'Title of a picture; about 20 characters fit'},
   christmas: {defaultMessage: 'Christmas in town', description: 'Title of a picture; about 20 characters fit'},
   skating: {defaultMessage: 'Out on the ice', description: 'Title of a picture; about 20 characters fit'},
-  kites: {defaultMessage: 'Kites in the wind', description: 'Title of a picture; about 20 characters fit'},
   regatta: {defaultMessage: 'Under sail', description: 'Title of a picture; about 20 characters fit'},
   fair: {defaultMessage: 'The fair is in town', description: 'Title of a picture; about 20 characters fit'},
   market: {defaultMessage: 'At the market', description: 'Title of a picture; about 20 characters fit'},

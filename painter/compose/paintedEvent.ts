@@ -32,7 +32,6 @@ export function findPaintedEvent(composition: Composition, plannedEvent: TownEve
     balloons: hasModels('balloon'),
     christmas: isGroundInView && hasModels('christmasTree'),
     skating: groundEvent === 'skating' && hasModels('skater', MIN_GROUP_SIZE),
-    kites: groundEvent === 'kites' && hasModels('kite', MIN_GROUP_SIZE),
     regatta: groundEvent === 'regatta' && hasModels('sailboat', MIN_GROUP_SIZE),
     fair: groundEvent === 'fair' && hasModels('carousel'),
     market: groundEvent === 'market' && hasModels('marketStall', MIN_GROUP_SIZE),
