@@ -37,7 +37,7 @@ function getCloudUniforms(stage: Stage): Uniforms {
     uLitColor: lighting.cloudLitColor
       .clone()
       .multiply(LOW_SUN_FILTER.clone().lerp(new Color(1, 1, 1), smoothStep(0.2, 0.5, height)))
-      .multiplyScalar((1.3 - 0.45 * lighting.darkness ** 2) * (1 - 0.45 * weather.overcast)),
+      .multiplyScalar(interpolate(1.3 - 0.55 * weather.overcast, 0.85, lighting.darkness ** 2)),
     uShadeColor: lighting.cloudShadeColor,
     uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
     uSoftness: 0,
