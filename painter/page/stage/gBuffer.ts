@@ -9,8 +9,14 @@ import {TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
 
 type TileMaterials = readonly (Material | 'sky')[];
 
-/** Returns the tiles that show any of `materials` (by default, anything but sky), widened by `margin` view units, less those that show any of `excludedMaterials`. */
-export type RegionFinder = (query?: {materials?: TileMaterials; margin?: number; excludedMaterials?: TileMaterials}) => Region;
+/** Selects the tiles that show any of `materials` (by default, anything but sky), widened by `margin` view units, less those that show any of `excludedMaterials`. */
+export interface RegionQuery {
+  materials?: TileMaterials;
+  margin?: number;
+  excludedMaterials?: TileMaterials;
+}
+
+export type RegionFinder = (query?: RegionQuery) => Region;
 
 function toMaterialSet(materials: TileMaterials): number {
   return materials.reduce((set, material) => set | (1 << (material === 'sky' ? 0 : MATERIAL_IDS[material])), 0);

@@ -30,8 +30,7 @@ vec4 sampleMovingTown(vec2 view, float sway, float twinkle) {
 
 // Without sway, a `uTown` of the frame's resolution needs no filtering.
 vec4 sampleRigidTown(vec2 view, float twinkle) {
-  ivec2 texel = ivec2(toTownUv(view) * vec2(textureSize(uTown, 0)));
-  return applyFlicker(texelFetch(uTown, texel, 0), getTownWave(view), twinkle);
+  return applyFlicker(fetchLayer(uTown, toTownUv(view)), getTownWave(view), twinkle);
 }
 
 #endif

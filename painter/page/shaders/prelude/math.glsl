@@ -8,6 +8,8 @@ const float DISPLAY_GAMMA = 2.2;
 #define saturate(value) clamp(value, 0.0, 1.0)
 // Layers have no mipmaps, and an explicit level spares the derivatives.
 #define sampleLayer(layer, uv) textureLod(layer, uv, 0.0)
+// Reads a filtered layer without filtering, which is faster.
+#define fetchLayer(layer, uv) texelFetch(layer, ivec2((uv) * vec2(textureSize(layer, 0))), 0)
 
 // Rises smoothly from 0 at `start` to 1 at `end`. Unlike in `smoothstep`, `start` may be the greater.
 float smoothRamp(float start, float end, float value) {

@@ -24,7 +24,7 @@ bool isOnPaleGround() {
   float sum = 0.0;
   for (int tap = 0; tap < GROUND_TAP_COUNT; tap++) {
     vec2 view = uCaptionArea.xy + getDiscPoint(tap, GROUND_TAP_COUNT) * uCaptionArea.zw * vec2(0.3, 0.6);
-    sum += getLuminance(texelFetch(uTown, ivec2(toTownUv(view) * vec2(textureSize(uTown, 0))), 0).rgb);
+    sum += getLuminance(fetchLayer(uTown, toTownUv(view)).rgb);
   }
   return sum > PALE_GROUND_LUMINANCE * float(GROUND_TAP_COUNT);
 }

@@ -8,6 +8,7 @@ import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import surfaceMaskShader from '@veduta/painter/page/shaders/passes/surfaceMask.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {prepareSwayingTown} from '@veduta/painter/page/stage/swayingTown';
 import printMoverShader from '@veduta/painter/page/styles/illustration/town/printMover.vertex.glsl';
 import printPassingShadowShader from '@veduta/painter/page/styles/illustration/town/printPassingShadow.glsl';
 import printTownShader from '@veduta/painter/page/styles/illustration/town/printTown.glsl';
@@ -17,6 +18,8 @@ import waterShader from '@veduta/painter/page/styles/illustration/town/water.gls
 import wetStreetsShader from '@veduta/painter/page/styles/illustration/town/wetStreets.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
+const TOWN_TILES = {margin: 0.5};
+
 /** Prints the town and its horizon once. Returns what draws them and their water over the sky of a frame. */
 export function prepareTown(stage: Stage): FrameDrawer {
   const {passes, frame, townArea: area, findRegion, renderMovers, weather} = stage;
@@ -24,7 +27,7 @@ export function prepareTown(stage: Stage): FrameDrawer {
   const ridgeRegion = [getRidgeArea(stage.layout)];
   const ridges = passes.renderLayer(ridgesShader, {area: frame.area, region: ridgeRegion, filter: 'nearest'});
 
-  const region = findRegion({margin: 0.5});
+  const region = findRegion(TOWN_TILES);
   const town = passes.createLayer({area});
   const supersampledTown = passes.renderLayer(defineLampFlag(printTownShader, stage), {area, region, resolution: getFlatSupersampling(frame.target.width)});
   passes.drawLayer(town, supersampledTown, region);
@@ -36,10 +39,11 @@ export function prepareTown(stage: Stage): FrameDrawer {
   passes.drawSprites(town, wetStreetsShader, wetRegion, {uReflection});
   const uSurfaceMask = passes.renderLayer(surfaceMaskShader, {area, region: renderMovers ? region : waterRegion, filter: 'nearest'});
 
+  const drawTown = prepareSwayingTown(stage, frame, animateTownShader, TOWN_TILES);
   const hasPassingShadows = stage.isAnimated && weather.sunVisibility === 1;
   return phase => {
     passes.drawLayer(frame, ridges, ridgeRegion);
-    passes.drawSprites(frame, animateTownShader, region, {uTown: town, uSurfaceMask, uFlash: getFlash(stage, phase)});
+    drawTown({uTown: town, uSurfaceMask, uFlash: getFlash(stage, phase)});
     passes.drawSprites(frame, waterShader, waterRegion, {uSurfaceMask, uReflection});
     if (hasPassingShadows) passes.drawSprites(frame, printPassingShadowShader, region, {uTown: town});
   };

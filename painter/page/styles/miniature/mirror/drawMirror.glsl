@@ -42,7 +42,7 @@ void main() {
     mirrored = mirrored * (1.0 - mover.a) + mover.rgb * mover.rgb;
   }
   float reflectance = properties.r * (1.0 + slope.y * 0.45 * openness);
-  vec4 town = texelFetch(uTown, ivec2(uv * vec2(textureSize(uTown, 0))), 0);
+  vec4 town = fetchLayer(uTown, uv);
   vec3 body = town.rgb * (1.0 / max(town.a, 1e-3));
   vec3 light = body * body * (1.0 - reflectance) + mirrored * reflectance;
   vec3 color = sqrt(mix(min(light, 1.0), light / max(getMaxChannel(light), 1.0), 0.7));

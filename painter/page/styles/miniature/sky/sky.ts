@@ -5,6 +5,7 @@ import {clipRegion, type Region, type Sprite} from '@veduta/painter/page/gpu/lay
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import {drawCloud, drawCloudscape} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
@@ -37,15 +38,6 @@ function createDiscSprite({layout, weather}: Stage, visibility: number): Sprite 
     opacity: Math.sqrt(visibility),
     parameters: [radius],
   };
-}
-
-/** Returns the part of the frame where the sky shows. */
-function findSkyRegion({townArea, findRegion}: Stage): Region {
-  const outerBands = [-1, 1].map(side => {
-    const [innerEdge, outerEdge] = [townArea, FRAME_AREA].map(({y, height}) => y + (side * height) / 2);
-    return {...FRAME_AREA, y: (innerEdge + outerEdge) / 2, height: Math.abs(outerEdge - innerEdge)};
-  });
-  return [...outerBands, ...findRegion({materials: ['sky'], margin: 1})];
 }
 
 /** A still draws its backdrop only where it shows. A video enlarges it once, and then copies it. */

@@ -7,6 +7,7 @@ import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl'
 import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import type {MoverLayer} from '@veduta/painter/page/stage/movers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {prepareSwayingTown} from '@veduta/painter/page/stage/swayingTown';
 import type {MirrorDrawers} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
 import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import animateTownShader from '@veduta/painter/page/styles/miniature/town/animateTown.glsl';
@@ -47,14 +48,8 @@ export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): Fr
   });
   // Open water is drawn over whatever lies under it, but a plinth also shows its water's cut side.
   const visibleTiles = lens ? {materials: MATERIALS.filter(material => material !== 'water'), margin: 1} : {};
-  const parts = [
-    {shader: defineFlags(animateTownShader, {HAS_SWAY: false}), tiles: stage.findRegion({...visibleTiles, excludedMaterials: ['foliage']})},
-    {shader: defineFlags(animateTownShader, {HAS_SWAY: true}), tiles: stage.findRegion({materials: ['foliage']})},
-  ];
-  return phase => {
-    const uniforms = {uTown: color, uMotion: motion, uFlash: getFlash(stage, phase), uCloudShadowStrength: getCloudShadowStrength(stage, phase)};
-    for (const {shader, tiles} of parts) passes.drawSprites(frame, shader, tiles, uniforms);
-  };
+  const drawTown = prepareSwayingTown(stage, frame, animateTownShader, visibleTiles);
+  return phase => drawTown({uTown: color, uMotion: motion, uFlash: getFlash(stage, phase), uCloudShadowStrength: getCloudShadowStrength(stage, phase)});
 }
 
 function drawMovers(stage: Stage, movers: MoverLayer, footprints: MoverFootprint[]): void {

@@ -5,10 +5,11 @@ import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
 import {getDesign} from '@veduta/painter/models/scene/design';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
-import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
+import {clipRegion, type Region, type ViewRect} from '@veduta/painter/page/gpu/layer';
 import {createStrip} from '@veduta/painter/page/landscape/landscape';
 import {getRows} from '@veduta/painter/page/landscape/rows';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
 import {toPath} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import {cutAperture, cutSurround} from '@veduta/painter/page/styles/papercut/sky/motifs';
@@ -98,11 +99,12 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
   const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, uniforms: {...stack, uSheetCount: sheets.length}});
   const hasSurround = sheets.some(sheet => sheet.isInFront);
   const restLimits = hasSurround ? REST_LIMITS.surrounded : REST_LIMITS.open;
+  const swayRegion = clipRegion(findSkyRegion(stage), createStrip(SAFE_VIEW.bottom, restLimits[1]));
   function drawBackground(phase: number): void {
     passes.gpu.copyLayer(frame, sky);
     if (phase === 0 && stage.weather.lightning === 0) return;
     passes.fillLayer(frame, swaySkyShader, {
-      region: [createStrip(SAFE_VIEW.bottom, restLimits[1])],
+      region: swayRegion,
       uniforms: {uSky: sky, uFlash: getFlash(stage, phase), uRestLimits: restLimits},
     });
   }

@@ -1,8 +1,10 @@
 import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {prepareSwayingTown} from '@veduta/painter/page/stage/swayingTown';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 import blendMoversShader from '@veduta/painter/page/styles/watercolor/town/blendMovers.glsl';
 import blendTownShader from '@veduta/painter/page/styles/watercolor/town/blendTown.glsl';
@@ -53,9 +55,11 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
   const uSurfaceMask = passes.renderLayer(findMotionShader, {area, region: renderMovers ? region : mirrorRegion, filter: 'nearest'});
   const uReflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: 0.4, uniforms: {uTown: town}});
+  const shader = defineFlags(blendTownShader, {HAS_PASSING_SHADOWS: stage.isAnimated && weather.sunVisibility > 0});
+  const drawTown = prepareSwayingTown(stage, painting, shader, {margin: BLEED_MARGIN});
 
   return phase => {
-    passes.drawSprites(painting, blendTownShader, region, {uTown: town, uSurfaceMask});
+    drawTown({uTown: town, uSurfaceMask});
     passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
     passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
   };
