@@ -43,7 +43,8 @@ function drawLoopFrames(gpu: Gpu, request: DrawRequest, phases: number[]): Base6
   const jpegs = phases.map(phase => {
     frames.drawFrame(phase);
     frames.readFrame();
-    return encodeImage(frames.applyZoom(phase));
+    const image = frames.applyZoom(phase);
+    return encodeImage(image instanceof ImageData ? image : image.getImageData(0, 0, request.size.width, request.size.height));
   });
   frames.dispose();
   return jpegs;

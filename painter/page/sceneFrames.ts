@@ -8,7 +8,8 @@ import {resizePixels} from '@veduta/painter/page/resizePixels';
 import {createStage} from '@veduta/painter/page/stage/stage';
 import {STYLE_DEFINITIONS} from '@veduta/painter/page/styles/registry';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
-import {zoomFrame} from '@veduta/painter/page/video/frameZoom';
+import {createFrameZoom} from '@veduta/painter/page/video/frameZoom';
+import type {FrameImage} from '@veduta/painter/page/video/mp4Writer';
 import type {DrawRequest} from '@veduta/painter/protocol/pageApi';
 
 const OPAQUE_ALPHA = 255;
@@ -22,7 +23,7 @@ export interface SceneFrames {
   /** Waits for the last frame that was drawn. The next call overwrites the result. */
   readFrame(): ImageData;
   /** Applies the layout's zoom to the frame that was last read. The next call overwrites the result. */
-  applyZoom(phase: number): ImageData;
+  applyZoom(phase: number): FrameImage;
   dispose(): void;
 }
 
@@ -52,7 +53,7 @@ export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {is
   const drawStyleFrame = style.prepareFrames(stage);
   const image = new ImageData(size.width, size.height);
   const gridImage = style.getGridWidth ? new ImageData(stage.frame.target.width, stage.frame.target.height) : null;
-  let zoomedImage: ImageData | undefined;
+  const zoomFrame = isAnimated && layout.loopZoom ? createFrameZoom(size, layout.loopZoom) : null;
 
   return {
     layout,
@@ -67,12 +68,7 @@ export function createSceneFrames(gpu: Gpu, {layoutJson, size}: DrawRequest, {is
       if (gridImage) resizePixels(getPackedPixels(image), size, getPackedPixels(gridImage), gridImage);
       return image;
     },
-    applyZoom(phase) {
-      if (!layout.loopZoom) return image;
-      zoomedImage ??= new ImageData(size.width, size.height);
-      zoomFrame(getPackedPixels(zoomedImage), getPackedPixels(image), size, layout.loopZoom, phase);
-      return zoomedImage;
-    },
+    applyZoom: phase => zoomFrame?.(image, phase) ?? image,
     dispose: () => passes.dispose(),
   };
 }

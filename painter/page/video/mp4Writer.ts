@@ -13,6 +13,9 @@ const MAX_QUEUE_SIZES = {oneEncoder: 3, severalEncoders: 16};
 /** Chromium keeps the range of its input. Some players show full-range video with crushed shadows and highlights. */
 const LIMITED_RANGE_COLOR_SPACE: VideoColorSpaceInit = {primaries: 'bt709', transfer: 'bt709', matrix: 'bt709', fullRange: false};
 
+/** An opaque image of the video's size. */
+export type FrameImage = ImageData | CanvasRenderingContext2D;
+
 export interface FrameOptions {
   /** How long the image shows, in frames. */
   length?: number;
@@ -24,7 +27,7 @@ export interface FrameOptions {
 /** Writes H.264 in an MP4 whose index comes first, so that playback can start before the download ends. */
 export interface Mp4Writer {
   /** Copies `image` at once, and resolves when the encoder can take another. */
-  addFrame(image: ImageData, options?: FrameOptions): Promise<void>;
+  addFrame(image: FrameImage, options?: FrameOptions): Promise<void>;
   /** Changes the bitrate from the next frame on. */
   setBitsPerPixel(bitsPerPixel: number): void;
   finishVideo(): Promise<Omit<EncodedVideo, 'posterJpeg'>>;
@@ -42,10 +45,22 @@ export function createMp4Writer({width, height}: Size, {bitsPerPixel, encoderCou
   /** Each run starts with a key frame, and is in decoding order. */
   const packetRuns: EncodedPacket[][] = [];
   const encoders: VideoEncoder[] = [];
+  const canvasPixels = new Uint32Array(width * height);
   let decoderConfig: VideoDecoderConfig | undefined;
   let encoderError: DOMException | undefined;
   let frameCount = 0;
   let runIndex = -1;
+
+  /** Only a frame that is made from a buffer takes a color space. A canvas keeps its own channel order, which saves a conversion. */
+  async function createLimitedRangeFrame(image: FrameImage): Promise<VideoFrame> {
+    const options = {codedWidth: width, codedHeight: height, colorSpace: LIMITED_RANGE_COLOR_SPACE, timestamp: 0};
+    if (image instanceof ImageData) return new VideoFrame(image.data, {...options, format: 'RGBX'});
+    const snapshot = new VideoFrame(image.canvas, {timestamp: 0, alpha: 'discard'});
+    await snapshot.copyTo(canvasPixels);
+    const frame = new VideoFrame(canvasPixels, {...options, format: snapshot.format!});
+    snapshot.close();
+    return frame;
+  }
 
   function encodeFrame(encoder: VideoEncoder, source: VideoFrame, index: number, length: number, keyFrame: boolean): void {
     if (encoderError) throw encoderError;
@@ -80,7 +95,7 @@ export function createMp4Writer({width, height}: Size, {bitsPerPixel, encoderCou
 
   return {
     async addFrame(image, {length = 1, repeatInterval = 1, isKeyFrame = false} = {}) {
-      const source = new VideoFrame(image.data, {format: 'RGBX', codedWidth: width, codedHeight: height, colorSpace: LIMITED_RANGE_COLOR_SPACE, timestamp: 0});
+      const source = await createLimitedRangeFrame(image);
       const startsRun = isKeyFrame || frameCount === 0;
       if (startsRun) runIndex += 1;
       const encoder = (encoders[runIndex % encoderCount] ??= createEncoder(source));

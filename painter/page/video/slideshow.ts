@@ -8,14 +8,6 @@ const ZOOM_PER_FRAME = 0.0008;
 /** Returns a function that appends one slide to the video, dissolving from the slide before it. */
 export function createSlideshow(writer: Mp4Writer, {width, height}: Size, holdInterval: number): (slide: HTMLCanvasElement, timing: SlideTiming) => Promise<void> {
   const frame = createCanvasContext({width, height}, {isOpaque: true});
-  const image = new ImageData(width, height);
-
-  /** `getImageData` would allocate a buffer for every frame, which takes longer than drawing the frame. */
-  async function readFrame(): Promise<void> {
-    const snapshot = new VideoFrame(frame.canvas, {timestamp: 0});
-    await snapshot.copyTo(image.data, {format: 'RGBX'});
-    snapshot.close();
-  }
 
   return async (slide, {dissolveFrameCount, motionFrameCount, holdFrameCount}) => {
     const startZoom = ZOOM_PER_FRAME * (motionFrameCount - dissolveFrameCount);
@@ -24,10 +16,9 @@ export function createSlideshow(writer: Mp4Writer, {width, height}: Size, holdIn
       frame.globalAlpha = 1 / Math.max(1, dissolveFrameCount - step + 1);
       const zoom = startZoom * (1 - step / motionFrameCount) ** 2;
       frame.drawImage(slide, (-width * zoom) / 2, (-height * zoom) / 2, width * (1 + zoom), height * (1 + zoom));
-      await readFrame();
       // Without a key frame after a dissolve, the encoder leaves traces of the previous slide.
       const isKeyFrame = step === dissolveFrameCount;
-      await writer.addFrame(image, {isKeyFrame, length: step === motionFrameCount ? 1 + holdFrameCount : 1, repeatInterval: holdInterval});
+      await writer.addFrame(frame, {isKeyFrame, length: step === motionFrameCount ? 1 + holdFrameCount : 1, repeatInterval: holdInterval});
     }
   };
 }
