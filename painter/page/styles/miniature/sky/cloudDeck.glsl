@@ -6,7 +6,7 @@
 const vec3 THICK_CLOUD_FILTER = vec3(0.6, 0.63, 0.72);
 const vec3 THIN_CLOUD_FILTER = vec3(1.5, 1.42, 1.32);
 // At night the town's lights brighten the deck by this fraction.
-const vec3 TOWN_GLOW_GAIN = vec3(0.85, 0.75, 0.55);
+const vec3 TOWN_GLOW_GAIN = vec3(0.75, 0.75, 0.55);
 // Between these view heights the deck flattens to this share of its contrast, behind the app's text.
 const vec2 CALM_HEIGHTS = vec2(84.0, 128.0);
 const float CALM_CONTRAST = 0.3;
@@ -23,10 +23,10 @@ vec3 getCloudDeckFilter(vec2 view, float altitude) {
   float thickness = getDeckThickness(point);
   // Light from the horizon catches the underside of each roll.
   float relief = thickness - getDeckThickness(point + vec2(0.0, 0.06));
-  vec3 thinFilter = THIN_CLOUD_FILTER * (1.0 + TOWN_GLOW_GAIN * uDarkness * uDarkness);
-  vec3 deckFilter = mix(thinFilter, THICK_CLOUD_FILTER, smoothRamp(0.28, 0.72, thickness - relief * 0.9));
+  vec3 deckFilter = mix(THIN_CLOUD_FILTER, THICK_CLOUD_FILTER, smoothRamp(0.28, 0.72, thickness - relief * 0.9));
   float contrast = smoothRamp(0.0, 0.22, altitude) * mix(1.0, CALM_CONTRAST, smoothRamp(CALM_HEIGHTS.x, CALM_HEIGHTS.y, view.y));
-  return mix(vec3(1.0), deckFilter, contrast * cover);
+  vec3 townGlow = TOWN_GLOW_GAIN * uDarkness * uDarkness * smoothRamp(0.0, 0.35, altitude);
+  return mix(vec3(1.0), deckFilter, contrast * cover) * (1.0 + townGlow * cover);
 }
 
 #endif
