@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CircleButton} from '@veduta/app/components/content';
-import {Icon, Row} from '@veduta/app/components/core';
+import {Box, Icon, Row} from '@veduta/app/components/core';
 import {CREDIT_MESSAGES, formatBalanceLabel} from '@veduta/app/components/credits/messages';
 import {BodyText, HeadingText, MaxFontScaleContext} from '@veduta/app/components/text';
 import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
@@ -48,9 +48,11 @@ export function CreditsHeader({credits, isOverArt}: CreditsHeaderProps): ReactEl
         background={isOverArt ? 'transparent' : 'surface'}
         style={{position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1}}>
         <Row flex={1}>{credits && <BalanceLabel total={getTotalCredits(credits.balance)} isOverArt={isOverArt} />}</Row>
-        <HeadingText role="heading" color={isOverArt ? 'onLightArt' : 'text'}>
-          {intl.formatMessage(CREDIT_MESSAGES.credits)}
-        </HeadingText>
+        <Box minHeight={HEIGHTS.chip} justify="center" paddingX={14} radius="full" background={isOverArt ? 'lightArtChip' : 'transparent'}>
+          <HeadingText role="heading" color={isOverArt ? 'onLightArt' : 'text'}>
+            {intl.formatMessage(CREDIT_MESSAGES.credits)}
+          </HeadingText>
+        </Box>
         <Row flex={1} justify="flex-end">
           <CircleButton label={intl.formatMessage(COMMON_MESSAGES.close)} icon="close-outline" overlay={isOverArt ? 'navy' : undefined} onPress={closeScreen} />
         </Row>
