@@ -10,9 +10,9 @@ import type {PreferenceStore} from '@veduta/app/storage/preferences';
 import type {WeatherStore} from '@veduta/app/weather/weatherStore';
 import type {WidgetPictures} from '@veduta/app/widgets/widgetArt';
 import {getWidgetContent, type WidgetContent, type WidgetInputs} from '@veduta/app/widgets/widgetContent';
-import {findImminentStart} from '@veduta/app/widgets/widgetWeather';
 import {getAlertStart} from '@veduta/domain/weather/alerts';
 import {getForecast, listForecastChanges} from '@veduta/domain/weather/forecast';
+import {findImminentStart} from '@veduta/domain/weather/precipitation';
 import type {WeatherSnapshot} from '@veduta/domain/weather/snapshot';
 
 export interface WidgetEntry {
@@ -48,7 +48,8 @@ async function loadPictures(sources: WidgetSources, city: City | null): Promise<
 /** Lists the moments after `now` at which the forecast changes, precipitation starts, or an alert starts or ends. */
 function listContentChanges(snapshot: WeatherSnapshot, now: Date): Date[] {
   const forecastChangesMs = listForecastChanges(snapshot, now).map(date => date.getTime());
-  const eventTimes = [findImminentStart(getForecast(snapshot, now)), ...snapshot.alerts.flatMap(alert => [getAlertStart(alert), alert.expires])].filter(time => time !== null);
+  const precipitationStart = findImminentStart(getForecast(snapshot, now).minutes);
+  const eventTimes = [precipitationStart, ...snapshot.alerts.flatMap(alert => [getAlertStart(alert), alert.expires])].filter(time => time !== null);
   const eventChangesMs = eventTimes.map(time => Date.parse(time)).filter(changeMs => changeMs > now.getTime() && changeMs < Math.max(...forecastChangesMs));
   return [...new Set([...forecastChangesMs, ...eventChangesMs])].sort((first, second) => first - second).map(changeMs => new Date(changeMs));
 }

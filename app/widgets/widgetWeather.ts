@@ -10,10 +10,8 @@ import {type ConditionIconName, getConditionIconName} from '@veduta/app/weather/
 import {createSummaryFormat} from '@veduta/app/weather/summaryFormat';
 import {createWeatherFormat} from '@veduta/app/weather/weatherFormat';
 import {WEATHER_MESSAGES, WEATHER_SERVICE_NAME} from '@veduta/app/weather/weatherMessages';
-import type {OffsetTime} from '@veduta/domain/time';
 import {hasAlertStarted} from '@veduta/domain/weather/alerts';
 import type {Forecast} from '@veduta/domain/weather/forecast';
-import {isWetMinute} from '@veduta/domain/weather/precipitation';
 import type {AlertSeverity} from '@veduta/domain/weather/snapshot';
 import {summarizeNextHours} from '@veduta/domain/weather/summary';
 
@@ -87,19 +85,12 @@ function formatAlert(formats: WidgetFormats, city: City, {alerts, localTime}: Fo
   return {title: alert.title, timing, iconName: hasAlertStarted(alert, now) ? 'warning' : 'clock', ...BADGE_COLORS[alert.severity]};
 }
 
-/** Returns the first wet minute of a forecast that is still dry. */
-export function findImminentStart({minutes, phrase}: Forecast): OffsetTime | null {
-  const startIndex = minutes.findIndex(isWetMinute);
-  return phrase.precipitation === 'none' && startIndex > 0 ? minutes[startIndex].time : null;
-}
-
 function formatPrecipitationLine({intl, formatter}: WidgetFormats, forecast: Forecast): string | undefined {
   const summary = summarizeNextHours(forecast);
   const span = summary.precipitation;
   if (!span || differenceInHours(span.start, forecast.localTime) >= PRECIPITATION_HORIZON_HOURS) return undefined;
-  const start = span.isUnderway ? findImminentStart(forecast) : span.start;
   // There is room for one time, so precipitation that lies ahead gives only its start.
-  const precipitation = start === null ? span : {...span, isUnderway: false, start, end: null};
+  const precipitation = span.isUnderway ? span : {...span, end: null};
   return createSummaryFormat(intl, formatter).formatPrecipitationLine({...summary, precipitation}) ?? undefined;
 }
 

@@ -26,6 +26,12 @@ export function isWetMinute({precipChance, precipIntensity, precipForm}: MinuteP
   return precipForm !== null || (precipIntensity > MIN_INTENSITY.measurable && precipChance >= MIN_LIKELY_CHANCE);
 }
 
+/** Returns the time of the first wet minute, or null if `minutes` start wet or stay dry. */
+export function findImminentStart(minutes: MinutePoint[]): OffsetTime | null {
+  const startMinute = minutes.find(isWetMinute);
+  return startMinute && startMinute !== minutes[0] ? startMinute.time : null;
+}
+
 /** True if the hour's icon or chance shows precipitation. */
 export function isWetHour({conditionCode, precipChance}: Pick<HourPoint, 'conditionCode' | 'precipChance'>): boolean {
   return precipChance >= MIN_POSSIBLE_CHANCE || getConditionForm(conditionCode) !== null;

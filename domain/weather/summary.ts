@@ -6,7 +6,7 @@ import {getConditionTraits} from '@veduta/domain/weather/conditionCodes';
 import {describeDayOpening, describeNextOpening, type DryOpening} from '@veduta/domain/weather/dryOpening';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {findPeak, listDayHours, listNextHours, NEXT_HOUR_COUNT} from '@veduta/domain/weather/hours';
-import {getPrecipitationForm, getWettestHour, isWetHour, isWetMinute, listWetPeriods, type WetPeriod} from '@veduta/domain/weather/precipitation';
+import {findImminentStart, getPrecipitationForm, getWettestHour, isWetHour, listWetPeriods, type WetPeriod} from '@veduta/domain/weather/precipitation';
 import type {DayPoint, HourPoint, MinutePoint, PrecipitationForm} from '@veduta/domain/weather/snapshot';
 import {dropPastHours, listDayPoints} from '@veduta/domain/weather/timeSeries';
 
@@ -72,10 +72,10 @@ function sliceHours(hours: HourPoint[], start?: OffsetTime | null, end?: OffsetT
 
 /** Precipitation in the current hour is not underway while `minutes` show that it starts later. */
 function applyStartMinute(span: PrecipitationSpan, minutes: MinutePoint[]): PrecipitationSpan {
-  const startMinute = minutes.find(isWetMinute);
-  if (!span.isUnderway || !startMinute || startMinute === minutes[0]) return span;
-  const start = roundToNearestMinutes(startMinute.time, {nearestTo: START_ROUNDING_MINUTES, roundingMethod: 'floor'});
-  return {...span, isUnderway: false, start: toOffsetOf(start, startMinute.time)};
+  const imminentStart = findImminentStart(minutes);
+  if (!span.isUnderway || !imminentStart) return span;
+  const start = roundToNearestMinutes(imminentStart, {nearestTo: START_ROUNDING_MINUTES, roundingMethod: 'floor'});
+  return {...span, isUnderway: false, start: toOffsetOf(start, imminentStart)};
 }
 
 function summarizeHours(hours: HourPoint[], minutes: MinutePoint[], range: Pick<ForecastSummary, 'scope' | 'date' | 'isComplete'>): ForecastSummary {
