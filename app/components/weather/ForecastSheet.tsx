@@ -1,5 +1,6 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {type IntlShape, useIntl} from 'react-intl';
+import type {LayoutChangeEvent} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
 import type {City} from '@veduta/app/cities/city';
@@ -36,9 +37,10 @@ interface ForecastSheetProps {
   scrollOffset: SharedValue<number>;
   minHeight: number;
   onExpand: () => void;
+  onBannerLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function ForecastSheet({city, forecast, weather, isActive, offer, scrollOffset, minHeight, onExpand}: ForecastSheetProps): ReactElement {
+export function ForecastSheet({city, forecast, weather, isActive, offer, scrollOffset, minHeight, onExpand, onBannerLayout}: ForecastSheetProps): ReactElement {
   const intl = useIntl();
   // A neighboring page shows only its first rows during a swipe, so the rest mounts when it is first selected.
   const [hasBeenActive, setHasBeenActive] = useState(isActive);
@@ -46,7 +48,9 @@ export function ForecastSheet({city, forecast, weather, isActive, offer, scrollO
 
   return (
     <Box minHeight={minHeight + RADII.sheet} background="page" style={ROUNDED_TOP_STYLE}>
-      <StatusBanners city={city} forecast={forecast} weather={weather} />
+      <Box onLayout={onBannerLayout}>
+        <StatusBanners city={city} forecast={forecast} weather={weather} />
+      </Box>
       {offer}
       <SummaryReveal forecast={forecast} scrollOffset={scrollOffset} showsHours={!offer && !hasStatusBanner(city, forecast, weather)}>
         <Box background="page" gap={SECTION_GAP}>

@@ -19,6 +19,7 @@ import {useStaleWeatherAnnouncement} from '@veduta/app/components/weather/StaleW
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WeatherArtControls} from '@veduta/app/components/weather/WeatherArtControls';
 import {WEATHER_HEADER_HEIGHT, WeatherHeader} from '@veduta/app/components/weather/WeatherHeader';
+import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {CityWeather} from '@veduta/app/hooks/useWeather';
 import {useWeatherArt} from '@veduta/app/hooks/useWeatherArt';
@@ -50,7 +51,8 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
   useStaleWeatherAnnouncement(weather, forecast.fetchedAt, isActive);
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
-  const sheetTop = getSheetTop(size, art.crops);
+  const [bannerSize, handleBannerLayout] = useLayoutSize();
+  const sheetTop = getSheetTop(size, art.crops, bannerSize.height);
   const visibleSheetHeight = size.height - sheetTop;
   const expandedOffset = sheetTop - headerHeight;
 
@@ -94,7 +96,7 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
           <PageSwipeArea>
             <Box minHeight={expandedOffset} gap={8}>
               <CurrentConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset} />
-              <WeatherArtControls art={art} size={size} scrollOffset={scrollOffset} />
+              <WeatherArtControls art={art} size={size} sheetTop={sheetTop} scrollOffset={scrollOffset} />
             </Box>
           </PageSwipeArea>
           <ForecastSheet
@@ -106,6 +108,7 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
             offer={offer}
             minHeight={size.height - headerHeight}
             onExpand={expandSheet}
+            onBannerLayout={handleBannerLayout}
           />
         </Animated.ScrollView>
       </Box>

@@ -11,7 +11,7 @@ import {FramedScene} from '@veduta/app/components/town/FramedScene';
 import {JobChip} from '@veduta/app/components/town/JobChip';
 import {RepaintChip} from '@veduta/app/components/town/RepaintChip';
 import {SceneTimeChip} from '@veduta/app/components/weather/SceneTimeChip';
-import {getSheetTop, getTimeChipOffset} from '@veduta/app/components/weather/sheetLayout';
+import {getTimeChipOffset} from '@veduta/app/components/weather/sheetLayout';
 import {useSceneJobs} from '@veduta/app/hooks/useScenes';
 import {useIsScrolledPast, useScrollFade} from '@veduta/app/hooks/useScrollEffects';
 import type {WeatherArt} from '@veduta/app/hooks/useWeatherArt';
@@ -24,6 +24,7 @@ interface WeatherArtControlsProps {
   art: WeatherArt;
   /** The screen above the tab bar. */
   size: Size;
+  sheetTop: number;
   scrollOffset: SharedValue<number>;
 }
 
@@ -34,7 +35,7 @@ function PaintItChip(): ReactElement {
   return <Chip label={label} icon="color-wand-outline" size="medium" overlay="navy" onPress={openCreate} />;
 }
 
-function Controls({art: {city, scene, change}, size}: Omit<WeatherArtControlsProps, 'scrollOffset'>): ReactElement {
+function Controls({art: {city, scene, change}, size, sheetTop}: Omit<WeatherArtControlsProps, 'scrollOffset'>): ReactElement {
   const job = useSceneJobs().find(({kind, place}) => kind === 'image' && place.id === city.place.id);
 
   if (!scene) {
@@ -58,7 +59,7 @@ function Controls({art: {city, scene, change}, size}: Omit<WeatherArtControlsPro
   }
   // The chip lies in the sky, where it covers neither the town nor its name.
   return (
-    <Box flex={1} justify="space-between" paddingBottom={getTimeChipOffset(size, getSheetTop(size, scene.crops), scene.crops.name)}>
+    <Box flex={1} justify="space-between" paddingBottom={getTimeChipOffset(size, sheetTop, scene.crops.name)}>
       <Box align="flex-start" paddingX={GUTTER}>
         {repaintChip}
       </Box>

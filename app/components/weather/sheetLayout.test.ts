@@ -7,10 +7,14 @@ test.each([DEFAULT_CROPS, undefined])('the sheet is 100 points high on a regular
   expect(getSheetTop({width: 390, height: 761}, sceneCrops)).toBe(661);
 });
 
+test('a wrapped banner raises the sheet by its extra height', () => {
+  expect(getSheetTop({width: 390, height: 761}, DEFAULT_CROPS, 66)).toBe(645);
+});
+
 test('on any phone, the sheet neither covers the diorama nor leaves a gap under the scene', () => {
   fc.assert(
-    fc.property(fc.integer({min: 320, max: 480}), fc.integer({min: 480, max: 1100}), (width, height) => {
-      const fractionOfScene = getSheetTop({width, height}, DEFAULT_CROPS) / ((width * 16) / 9);
+    fc.property(fc.integer({min: 320, max: 480}), fc.integer({min: 480, max: 1100}), fc.nat(200), (width, height, bannerHeight) => {
+      const fractionOfScene = getSheetTop({width, height}, DEFAULT_CROPS, bannerHeight) / ((width * 16) / 9);
       expect(fractionOfScene).toBeGreaterThan(0.9);
       expect(fractionOfScene).toBeLessThanOrEqual(1);
     }),

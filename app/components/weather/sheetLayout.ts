@@ -14,9 +14,14 @@ const TIME_CHIP_LEFT = 0.6;
 /** Fits the header, the temperature, a legible town and its caption. */
 const MIN_TOWN_BACKDROP_HEIGHT = 464;
 
+/** A banner that wraps raises the sheet, so that the row under it stays whole. Banners that fill both rows show alone. */
+function getCollapsedHeight(bannerHeight: number): number {
+  return bannerHeight < COLLAPSED_HEIGHT ? Math.max(bannerHeight + SHEET_ROW_HEIGHT, COLLAPSED_HEIGHT) : bannerHeight;
+}
+
 /** Returns the sheet's distance from the top of the screen. On a short screen it lies below the fold, never over the art. */
-export function getSheetTop(screenSize: Size, sceneCrops: SceneCrops | undefined): number {
-  const preferredTop = screenSize.height - COLLAPSED_HEIGHT;
+export function getSheetTop(screenSize: Size, sceneCrops: SceneCrops | undefined, bannerHeight = 0): number {
+  const preferredTop = screenSize.height - getCollapsedHeight(bannerHeight);
   if (!sceneCrops) return Math.max(preferredTop, MIN_TOWN_BACKDROP_HEIGHT);
 
   const sceneHeight = screenSize.width / SCENE_ASPECT_RATIO;
