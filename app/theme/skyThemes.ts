@@ -32,6 +32,8 @@ export type SkyThemeName = keyof typeof SKY_THEMES;
 
 /** The sky shown while a city has no weather. */
 export const FALLBACK_PHRASE: WeatherPhrase = {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day'};
+/** Gives neutral colors to the sky of outdated weather. */
+export const OUTDATED_PHRASE: WeatherPhrase = {...FALLBACK_PHRASE, sky: 'overcast'};
 /** The sky of the free previews. */
 export const PREVIEW_PHRASE: WeatherPhrase = {...FALLBACK_PHRASE, sky: 'partlyCloudy'};
 

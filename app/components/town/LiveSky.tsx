@@ -47,14 +47,16 @@ function PrecipitationMask({theme, skyHeight, textBottom}: {theme: SkyTheme; sky
   return <LinearGradient colors={[getMaskColor(0, 1), getMaskColor(textBottom, MASK_OPACITY), getMaskColor(height, 0)]} locations={[0, textBottom / height, 1]} style={{height}} />;
 }
 
-interface LiveSkyProps extends VerticalInsets {
+export interface LiveSkyProps extends VerticalInsets {
   phrase: WeatherPhrase;
+  /** Omits the sun, the moon and the clouds. */
+  isBlank?: boolean;
   /** A 9:16 picture, drawn before the clouds and behind mist and precipitation. */
   children?: ReactNode;
 }
 
 /** Fills its parent with a sky that follows the weather, and keeps the insets clear for text. It is decorative. */
-export function LiveSky({phrase, topInset = 0, bottomInset, children}: LiveSkyProps): ReactElement {
+export function LiveSky({phrase, isBlank = false, topInset = 0, bottomInset, children}: LiveSkyProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const theme = getSkyTheme(phrase);
   const isMisty = phrase.sky === 'fog' || phrase.sky === 'haze';
@@ -64,12 +66,12 @@ export function LiveSky({phrase, topInset = 0, bottomInset, children}: LiveSkyPr
     <Box aria-hidden overflow="hidden" onLayout={handleLayout} style={StyleSheet.absoluteFill}>
       <LinearGradient colors={theme.gradient} style={StyleSheet.absoluteFill} />
       <Box style={getContainedFrame(size, {topInset, bottomInset})}>
-        {!isSkyCovered(phrase) && (
+        {!isBlank && !isSkyCovered(phrase) && (
           <SkyLayer>
             <LightSource phrase={phrase} theme={theme} />
           </SkyLayer>
         )}
-        {!isMisty && (
+        {!isBlank && !isMisty && (
           <DriftingLayer wind={phrase.wind}>
             <Clouds phrase={phrase} theme={theme} />
           </DriftingLayer>

@@ -30,9 +30,9 @@ function BackdropVideo({video}: {video: SavedScene}): ReactElement | null {
 }
 
 /** The art behind a city's forecast: its latest scene, or else the live sky. */
-export function WeatherBackdrop({art: {city, phrase, scene, video, change}, sheetTop, isActive = true}: WeatherBackdropProps): ReactElement {
+export function WeatherBackdrop({art: {city, phrase, isOutdated, scene, video, change}, sheetTop, isActive = true}: WeatherBackdropProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const skyProps = {phrase, topInset: useSafeAreaInsets().top + TEXT_HEIGHT, bottomInset: TOWN_BOTTOM_INSET};
+  const skyProps = {phrase, isBlank: isOutdated, topInset: useSafeAreaInsets().top + TEXT_HEIGHT, bottomInset: TOWN_BOTTOM_INSET};
 
   if (scene && change !== 'precipitation') {
     return <SceneBackdrop scene={scene}>{video && isActive && !isMotionReduced && <BackdropVideo video={video} />}</SceneBackdrop>;
