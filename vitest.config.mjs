@@ -3,8 +3,8 @@ import {defineConfig} from 'vitest/config';
 const SHARED_OPTIONS = {
   setupFiles: ['test/seedPropertyTests.ts'],
   // Many tests start PostgreSQL connections or Chromium, which are slow on a two-core machine.
-  testTimeout: 120_000,
-  hookTimeout: 120_000,
+  testTimeout: 300_000,
+  hookTimeout: 300_000,
 };
 
 export default defineConfig({

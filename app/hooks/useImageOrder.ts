@@ -8,7 +8,6 @@ import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useRuntime} from '@veduta/app/hooks/useRuntime';
 import {useSavedScenes, useSceneJobs} from '@veduta/app/hooks/useScenes';
 import {useStoredWeather} from '@veduta/app/hooks/useWeather';
-import {refreshWeather} from '@veduta/app/runtime/refreshWeather';
 import {FALLBACK_PHRASE} from '@veduta/app/theme/skyThemes';
 import type {SceneChoices} from '@veduta/domain/sceneRotation';
 import {getSceneWeather} from '@veduta/domain/weather/forecast';

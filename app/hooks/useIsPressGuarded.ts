@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 
 /** Longer than a double tap, and than the time to stop a tap once its target has gone. */
-export const PRESS_GUARD_MS = 500;
+const PRESS_GUARD_MS = 500;
 
 /** True just after the component has appeared. A control that spends or cancels ignores presses then, because they were aimed at what it replaced. */
 export function useIsPressGuarded(): boolean {

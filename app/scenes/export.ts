@@ -9,7 +9,7 @@ export const STORY_CARD_SIZE = VIDEO_SIZE;
 
 const JPEG_QUALITY = 0.95;
 
-export async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
+async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
   const image = await context.renderAsync();
   const {uri} = await image.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY});
   return uri;

@@ -41,7 +41,7 @@ export function isSkyCovered({sky, precipitation}: WeatherPhrase): boolean {
   return sky === 'overcast' || precipitation !== 'none';
 }
 
-export function getSkyThemeName(phrase: WeatherPhrase): SkyThemeName {
+function getSkyThemeName(phrase: WeatherPhrase): SkyThemeName {
   const {time, sky, precipitation} = phrase;
   if (time === 'night') return isSkyCovered(phrase) || sky === 'fog' ? 'cloudyNight' : 'night';
   if (precipitation === 'snow') return 'snow';

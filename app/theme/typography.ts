@@ -12,7 +12,6 @@ export const FONT_ASSETS = {[FONT_FAMILIES.regular]: latoRegular, [FONT_FAMILIES
 // iOS shifts or clips text whose line height is below Lato's own 1.2 em, so the two numeral styles use negative margins instead.
 export const TEXT_STYLES = {
   hero: {fontFamily: FONT_FAMILIES.black, fontSize: 88, lineHeight: 106, marginVertical: -9, letterSpacing: -2},
-  display: {fontFamily: FONT_FAMILIES.black, fontSize: 56, lineHeight: 68, marginVertical: -4, letterSpacing: -0.5},
   largeTitle: {fontFamily: FONT_FAMILIES.black, fontSize: 32, lineHeight: 39, letterSpacing: 0.2},
   title: {fontFamily: FONT_FAMILIES.black, fontSize: 28, lineHeight: 34, letterSpacing: 0.2},
   heading: {fontFamily: FONT_FAMILIES.black, fontSize: 20, lineHeight: 24, letterSpacing: -0.2},

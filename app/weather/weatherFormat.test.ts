@@ -3,7 +3,7 @@ import {getConditionIconName} from '@veduta/app/weather/conditionIcons';
 import {createWeatherFormat} from '@veduta/app/weather/weatherFormat';
 import {CONDITION_CODES} from '@veduta/domain/weather/conditionCodes';
 
-const {formatCondition, formatPhrase, formatSceneWeather} = createWeatherFormat(createAppIntl('en', console));
+const {formatCondition, formatPhrase} = createWeatherFormat(createAppIntl('en', console));
 const PHRASE = {warmth: 'mild', sky: 'clear', precipitation: 'none', wind: 'calm', time: 'day'};
 
 test('every condition code has its own name', () => {

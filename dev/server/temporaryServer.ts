@@ -11,6 +11,8 @@ const USAGE_LIMIT_NAMES = Object.keys(settingsSchema.shape).filter(name => /^MAX
 
 /** Settings that lift every per-address, per-device, per-wallet and per-worker limit. */
 const RAISED_LIMITS = Object.fromEntries(USAGE_LIMIT_NAMES.map(name => [name, String(MAX_LIMIT)]));
+/** Tests share the machine, and their first real job also starts Chromium. */
+const RAISED_TIMEOUTS = {IMAGE_TIMEOUT_SECONDS: '180', VIDEO_TIMEOUT_SECONDS: '180'};
 
 /** Starts the dev server on a free port with raised limits, and with a database and a file directory that `stop` deletes. */
 export async function startTemporaryServer(options: Partial<DevServerOptions> = {}): Promise<RunningServer> {
@@ -24,7 +26,7 @@ export async function startTemporaryServer(options: Partial<DevServerOptions> = 
   }
 
   try {
-    const defaults = {...RAISED_LIMITS, PORT: '0', CHROMIUM_PATH: process.env.CHROMIUM_PATH};
+    const defaults = {...RAISED_LIMITS, ...RAISED_TIMEOUTS, PORT: '0', CHROMIUM_PATH: process.env.CHROMIUM_PATH};
     const server = await startDevServer({...options, environment: {...defaults, ...options.environment, DATABASE_URL: databaseUrl, FILES_DIR: filesDirectory}});
     return {...server, stop: () => server.stop().finally(deleteStorage)};
   } catch (error) {

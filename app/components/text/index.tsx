@@ -26,7 +26,6 @@ function createTextComponent(styleName: TextStyleName, maxFontScale: number = MA
 }
 
 export const HeroText = createTextComponent('hero', 1);
-export const DisplayText = createTextComponent('display', MAX_FONT_SCALES.title);
 export const LargeTitleText = createTextComponent('largeTitle', MAX_FONT_SCALES.title);
 export const TitleText = createTextComponent('title', MAX_FONT_SCALES.title);
 export const HeadingText = createTextComponent('heading', MAX_FONT_SCALES.heading);

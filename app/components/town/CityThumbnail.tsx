@@ -2,6 +2,7 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
 
 import type {City} from '@veduta/app/cities/city';
+import {Box} from '@veduta/app/components/core';
 import {SceneThumbnail} from '@veduta/app/components/scenes/SceneThumbnail';
 import {PreviewImage, THUMBNAIL_POSITION} from '@veduta/app/components/town/PreviewImage';
 import {usePreviewUri} from '@veduta/app/hooks/usePreview';
@@ -20,9 +21,11 @@ function ModelThumbnail({city, size}: CityThumbnailProps): ReactElement {
   const phrase = useStoredWeather(city).forecast?.phrase ?? FALLBACK_PHRASE;
   const uri = usePreviewUri({...TOWN_MODEL, placeId: city.place.id, time: phrase.time}, {isThumbnail: true});
   return (
-    <LinearGradient aria-hidden colors={getSkyTheme(phrase).gradient} style={{width: size, height: size, borderRadius: RADII.thumbnail, overflow: 'hidden'}}>
-      <PreviewImage source={uri} contentPosition={THUMBNAIL_POSITION} recyclingKey={city.place.id} />
-    </LinearGradient>
+    <Box aria-hidden>
+      <LinearGradient colors={getSkyTheme(phrase).gradient} style={{width: size, height: size, borderRadius: RADII.thumbnail, overflow: 'hidden'}}>
+        <PreviewImage source={uri} contentPosition={THUMBNAIL_POSITION} recyclingKey={city.place.id} />
+      </LinearGradient>
+    </Box>
   );
 }
 

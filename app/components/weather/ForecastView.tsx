@@ -14,7 +14,7 @@ import {CollapsedConditions, CurrentConditions} from '@veduta/app/components/wea
 import {ForecastSheet, ROUNDED_TOP_STYLE} from '@veduta/app/components/weather/ForecastSheet';
 import {PageScreen} from '@veduta/app/components/weather/PageScreen';
 import {PinnedBanners} from '@veduta/app/components/weather/PinnedBanners';
-import {getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
+import {getSceneLift, getSheetTop, SHEET_ROW_HEIGHT} from '@veduta/app/components/weather/sheetLayout';
 import {useStaleWeatherAnnouncement} from '@veduta/app/components/weather/StaleWeatherBanner';
 import {StatusBanners} from '@veduta/app/components/weather/StatusBanners';
 import {WeatherArtControls} from '@veduta/app/components/weather/WeatherArtControls';
@@ -52,7 +52,9 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
 
   const headerHeight = useSafeAreaInsets().top + WEATHER_HEADER_HEIGHT;
   const [bannerSize, handleBannerLayout] = useLayoutSize();
-  const sheetTop = getSheetTop(size, art.crops, bannerSize.height);
+  const artHeight = getSheetTop(size, art.crops, bannerSize.height);
+  const sceneLift = getSceneLift(size, art.crops, bannerSize.height);
+  const sheetTop = artHeight - sceneLift;
   const visibleSheetHeight = size.height - sheetTop;
   const expandedOffset = sheetTop - headerHeight;
 
@@ -76,8 +78,8 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
 
   return (
     <PageScreen isActive={isActive} overlay={overlay}>
-      <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
-        <WeatherBackdrop art={art} sheetTop={sheetTop} isActive={isActive} />
+      <Animated.View style={[StyleSheet.absoluteFill, {top: -sceneLift}, parallaxStyle]}>
+        <WeatherBackdrop art={art} sheetTop={artHeight} isActive={isActive} />
       </Animated.View>
       <Animated.View style={[{position: 'absolute', width: '100%', height: headerHeight + HEADER_SCRIM.tailHeight}, headerScrimStyle]}>
         <Scrim overlay={{color: overlay, scrimOpacity: HEADER_SCRIM.opacity}} holdEnd={headerHeight / (headerHeight + HEADER_SCRIM.tailHeight)} fadeEnd={1} />
@@ -96,7 +98,7 @@ export function ForecastView({city, forecast, weather, size, isActive, offer}: F
           <PageSwipeArea>
             <Box minHeight={expandedOffset} gap={8}>
               <CurrentConditions forecast={forecast} overlay={overlay} scrollOffset={scrollOffset} />
-              <WeatherArtControls art={art} size={size} sheetTop={sheetTop} scrollOffset={scrollOffset} />
+              <WeatherArtControls art={art} size={size} sheetTop={artHeight} scrollOffset={scrollOffset} />
             </Box>
           </PageSwipeArea>
           <ForecastSheet

@@ -2,7 +2,6 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {useVideoPlayer} from 'expo-video';
 
 import {pressControl, renderSceneApp} from '@veduta/app/scenes/testing/renderSceneApp';
-import type {Balance} from '@veduta/domain/credits';
 import {buildScene} from '@veduta/domain/testing/buildScene';
 
 const REPAINT_LABEL = 'It’s dry now. Paint it, 1 credit';

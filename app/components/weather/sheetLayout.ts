@@ -8,6 +8,8 @@ const COLLAPSED_HEIGHT = 2 * SHEET_ROW_HEIGHT;
 const DIORAMA_BOTTOM = 0.91;
 /** In points, between the town's name and the sheet. */
 const NAME_MARGIN = 4;
+/** In points. More would move the text off the calm sky for which its scrim was measured. */
+const MAX_SCENE_LIFT = 26;
 /** The room that the scene's time chip takes above the sheet's trailing corner: points, and a fraction of the width. */
 const TIME_CHIP_HEIGHT = 40;
 const TIME_CHIP_LEFT = 0.6;
@@ -28,6 +30,12 @@ export function getSheetTop(screenSize: Size, sceneCrops: SceneCrops | undefined
   const {name} = sceneCrops;
   const nameBottom = name ? (name.top + name.height) * sceneHeight + NAME_MARGIN : 0;
   return Math.floor(Math.min(Math.max(preferredTop, sceneHeight * DIORAMA_BOTTOM, nameBottom), sceneHeight));
+}
+
+/** Returns how far a scene rises so that its name clears the collapsed sheet, or 0 where `MAX_SCENE_LIFT` is not enough. */
+export function getSceneLift(screenSize: Size, sceneCrops: SceneCrops | undefined, bannerHeight = 0): number {
+  const overflow = getSheetTop(screenSize, sceneCrops, bannerHeight) + getCollapsedHeight(bannerHeight) - screenSize.height;
+  return sceneCrops && overflow <= MAX_SCENE_LIFT ? Math.max(overflow, 0) : 0;
 }
 
 /** Returns how far the scene's time chip must rise from the sheet to clear the town's name. */

@@ -1,4 +1,3 @@
-import {cancelJob} from '@veduta/app/scenes/jobs';
 import type {FakeServer} from '@veduta/app/testing/FakeServer';
 import {ApiError} from '@veduta/domain/apiError';
 import {type Scene, type SceneChanges, summarizeRecap} from '@veduta/domain/scene';

@@ -4,7 +4,7 @@ import {listSideFireflies, listSideLeaves, listWindPaths} from '@veduta/painter/
 import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
 import {listFrostSparkles, MAX_SPARKLE_SIZE} from '@veduta/painter/page/effects/frost';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
-import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
+import {listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
