@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {getSheetTop, getTimeChipOffset} from '@veduta/app/components/weather/sheetLayout';
+import {getSceneLift, getSheetTop, getTimeChipOffset} from '@veduta/app/components/weather/sheetLayout';
 import {DEFAULT_CROPS, getTownCrops} from '@veduta/domain/framing';
 
 test.each([DEFAULT_CROPS, undefined])('the sheet is 100 points high on a regular phone, with or without a scene (%#)', sceneCrops => {
@@ -9,6 +9,14 @@ test.each([DEFAULT_CROPS, undefined])('the sheet is 100 points high on a regular
 
 test('a wrapped banner raises the sheet by its extra height', () => {
   expect(getSheetTop({width: 390, height: 761}, DEFAULT_CROPS, 66)).toBe(645);
+});
+
+test.each([
+  ['a regular phone', 761, 19],
+  ['a short phone', 600, 0],
+])('a scene with a low name is lifted on %s of height %i by %i points', (_phone, height, expectedLift) => {
+  const crops = {...DEFAULT_CROPS, name: {left: 0.2, top: 0.935, width: 0.6, height: 0.04}};
+  expect(getSceneLift({width: 390, height}, crops)).toBe(expectedLift);
 });
 
 test('on any phone, the sheet neither covers the diorama nor leaves a gap under the scene', () => {
