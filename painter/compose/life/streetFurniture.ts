@@ -69,7 +69,7 @@ function addWeatherSigns(builder: LayoutBuilder, windYaw: number): void {
   const isAnywhere = (): boolean => true;
   scatterInView(builder, 'flagpole', activity.isStormy || builder.town.profile.hasExtraDecorations ? 5 : 2, point => builder.getClearance(...point) < 2.5);
   if (builder.town.environment.snowDepth > 0) scatterInView(builder, 'snowman', 5, isAnywhere, 30);
-  if (activity.isBeachWeather) scatterInView(builder, 'parasol', 5, point => builder.pavements.sample(...point) < 1.5);
+  if (activity.isBeachWeather) scatterInView(builder, 'parasol', 5, isAnywhere);
   if (activity.event === 'kites') scatterInView(builder, 'kite', 4, isAnywhere, windYaw);
 }
 
