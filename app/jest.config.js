@@ -23,4 +23,6 @@ module.exports = {
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`, '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/'],
   // The first test of a file compiles React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // A worker grows with each screen test.
+  workerIdleMemoryLimit: '1.5GB',
 };

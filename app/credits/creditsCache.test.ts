@@ -4,7 +4,13 @@ import {createTestServices} from '@veduta/app/testing/testServices';
 import {NO_SUBSCRIPTION} from '@veduta/domain/subscription';
 
 const CREATED_AT = '2027-04-14T12:00:00Z';
-const CREDITS = {purchaseUserId: crypto.randomUUID(), balance: {subscription: 0, pack: 7}, subscription: NO_SUBSCRIPTION, pendingProOffer: false};
+const CREDITS = {
+  purchaseUserId: crypto.randomUUID(),
+  balance: {subscription: 0, pack: 7},
+  subscription: NO_SUBSCRIPTION,
+  pendingProOffer: false,
+  dailyScene: {style: null, dueAt: null},
+};
 const ENTRY = {id: crypto.randomUUID(), delta: 7, bucket: 'pack', reason: 'purchase', createdAt: CREATED_AT};
 const EVENT = {id: 1, type: 'pack', holdStatus: null, sceneId: null, createdAt: CREATED_AT, entries: [ENTRY]};
 
