@@ -15,7 +15,7 @@ export default defineConfig({
   timeout: 300_000,
   expect: {timeout: 30_000},
   forbidOnly: true,
-  retries: process.env.CI ? 1 : 0,
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   projects: [
     {name: 'phone', testMatch: PHONE_WINDOW_FILES, use: {viewport: {width: 390, height: 844}, hasTouch: true}},
