@@ -11,8 +11,8 @@ const USAGE_LIMIT_NAMES = Object.keys(settingsSchema.shape).filter(name => /^MAX
 
 /** Settings that lift every per-address, per-device, per-wallet and per-worker limit. */
 const RAISED_LIMITS = Object.fromEntries(USAGE_LIMIT_NAMES.map(name => [name, String(MAX_LIMIT)]));
-/** Tests share the machine, and their first real job also starts Chromium. */
-const RAISED_TIMEOUTS = {IMAGE_TIMEOUT_SECONDS: '180', VIDEO_TIMEOUT_SECONDS: '180'};
+/** Tests and benchmarks share the machine, and their first real job also starts Chromium. */
+export const RAISED_TIMEOUTS = {IMAGE_TIMEOUT_SECONDS: '180', VIDEO_TIMEOUT_SECONDS: '180'};
 
 /** Starts the dev server on a free port with raised limits, and with a database and a file directory that `stop` deletes. */
 export async function startTemporaryServer(options: Partial<DevServerOptions> = {}): Promise<RunningServer> {
