@@ -1,43 +1,39 @@
-import {getCosine, getSine, interpolate, type Point2, Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {getSine, interpolate, type Point2, Random, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {listFireflies} from '@veduta/painter/page/effects/fireflies';
 import {listStrokeSegments} from '@veduta/painter/page/effects/strokes';
 import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
-/** In view units, for a sun or moon on the left. A breeze has the first two. */
+/** In view units, for a sun or moon on the left. They run out of the frame's side. A breeze has only the first. */
 const GUSTS = [
-  {x: 22, y: 106, length: 58},
-  {x: 40, y: 91, length: 42},
-  {x: 30, y: 74, length: 54},
-  {x: -36, y: 107, length: 50},
+  {x: 42, y: 99, length: 88},
+  {x: 52, y: 80, length: 76},
 ];
-const BREEZE_GUST_COUNT = 2;
 /** The lines of one gust. `x` and `length` are fractions of its length. */
 const GUST_LINES = [
   {x: 0, y: 0, length: 1},
-  {x: -0.12, y: -2.6, length: 0.62},
+  {x: 0.12, y: -3.4, length: 0.6},
 ];
 const LINE_POINT_COUNT = 48;
-const SWELL = {height: 2, degreesPerUnit: 6};
-const CURL_RADIUS = 3.4;
+const SWELL = {height: 2.4, degreesPerUnit: 3.6};
+/** A gust rises by this much per unit downwind. */
+const GUST_SLOPE = 0.12;
 const MAX_LEAF_COUNT = 44;
 /** Leaves and fireflies fade out between these distances from the centre line, where the subject stands. */
 const CLEARING = {inner: 20, outer: 40};
 const FIREFLIES = {count: 20, level: -18, heightFactor: 0.3};
 
-/** Returns the paths of ribbons that ripple downwind, high in the sky. In a gale the longer ones loop once. */
+/** Returns the paths of long, open sweeps that ripple downwind, high on the side away from the sun or moon. */
 export function listWindPaths({weather, layout, windSign, seed}: SceneContext, phase: number, pointCount = LINE_POINT_COUNT): Point2[][] {
   const random = new Random(seed);
   const side = layout.sky.disc.x > 0 ? -1 : 1;
-  return GUSTS.slice(0, weather.gale ? GUSTS.length : BREEZE_GUST_COUNT).flatMap(gust => {
+  return GUSTS.slice(0, weather.gale ? GUSTS.length : 1).flatMap(gust => {
     const swellAngle = 360 * (random.nextFloat() - phase * (weather.gale ? 4 : 2));
-    return GUST_LINES.map((line, lineIndex) =>
+    return GUST_LINES.map(line =>
       sampleRange(pointCount, (along): Point2 => {
-        const curlProgress = weather.gale && lineIndex === 0 ? smoothStep(0.5, 0.9, along) : 0;
-        const run = (line.x + (along - 0.5 - 0.25 * curlProgress) * line.length) * gust.length;
-        const rise = line.y + SWELL.height * getSine(run * SWELL.degreesPerUnit + swellAngle);
-        return [side * gust.x + windSign * (run + CURL_RADIUS * getSine(360 * curlProgress)), gust.y + rise + CURL_RADIUS * (1 - getCosine(360 * curlProgress))];
+        const run = (line.x + (along - 0.5) * line.length) * gust.length;
+        return [side * gust.x + windSign * run, gust.y + line.y + GUST_SLOPE * run + SWELL.height * getSine(run * SWELL.degreesPerUnit + swellAngle)];
       }),
     );
   });
