@@ -11,6 +11,7 @@ import {findPaintedEvent} from '@veduta/painter/compose/paintedEvent';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
+import {chooseMood} from '@veduta/painter/compose/sky/mood';
 import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {applyPlaceKind} from '@veduta/painter/compose/town/destinations';
 import {describeTown} from '@veduta/painter/compose/town/town';
@@ -94,5 +95,6 @@ export function composeLayout(requestedBrief: Brief): Layout {
     event: findPaintedEvent({...composition, effects: appearance.effects}, town.activity.event),
     loopZoom: chooseLoopZoom(brief, composition.crops),
     ...appearance,
+    light: brief.style === 'miniature' ? {...appearance.light, mood: chooseMood(phrase)} : appearance.light,
   });
 }

@@ -26,8 +26,8 @@ const PUFF_ROW: CloudRow = {count: 3, base: [0.55, 0.9], height: [0.06, 0.12], w
 const SMALL_ROW: CloudRow = {count: 2, base: [0.3, 0.6], height: [0.07, 0.12], widthPerHeight: [3, 4.5]};
 const LOW_BAND_ROW: CloudRow = {count: 3, base: [0.25, 0.5], height: [0.08, 0.12], widthPerHeight: [6, 9]};
 const HIGH_BAND_ROW: CloudRow = {count: 2, base: [0.58, 0.84], height: [0.11, 0.16], widthPerHeight: [5, 7]};
-const LOW_BANK_ROW: CloudRow = {count: 4, base: [0.2, 0.36], height: [0.2, 0.3], widthPerHeight: [3, 4]};
-const HIGH_BANK_ROW: CloudRow = {count: 3, base: [0.48, 0.66], height: [0.28, 0.4], widthPerHeight: [2.8, 3.6]};
+const LOW_BANK_ROW: CloudRow = {count: 3, base: [0.16, 0.3], height: [0.3, 0.44], widthPerHeight: [2.2, 2.9]};
+const HIGH_BANK_ROW: CloudRow = {count: 3, base: [0.42, 0.6], height: [0.38, 0.52], widthPerHeight: [2.1, 2.7]};
 
 const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
   clear: [
@@ -45,9 +45,9 @@ const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
     {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BAND_ROW], highClouds: null},
   ],
   overcast: [
-    {rows: [HORIZON_ROW, LOW_BANK_ROW], highClouds: null},
-    {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BAND_ROW], highClouds: null},
-    {rows: [HORIZON_ROW, LOW_BANK_ROW, HIGH_BANK_ROW], highClouds: null},
+    {rows: [TOWER_ROW, LOW_BANK_ROW], highClouds: null},
+    {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BANK_ROW], highClouds: null},
+    {rows: [HIGH_BANK_ROW, LOW_BANK_ROW, HORIZON_ROW], highClouds: null},
   ],
   haze: [{rows: [], highClouds: 'cirrus'}],
   fog: [{rows: [], highClouds: null}],
@@ -88,7 +88,7 @@ export function composeDistantClouds(
   {horizon, top}: {horizon: number; top: number},
   random: Random,
 ): Cloudscape {
-  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW], overcast: [LOW_BANK_ROW], haze: [], fog: []}[sky];
+  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW], overcast: [HIGH_BANK_ROW, LOW_BANK_ROW], haze: [], fog: []}[sky];
   const isFair = precipitation === 'none' && sky !== 'overcast' && sky !== 'fog';
   return {clouds: rows.flatMap(row => listRowClouds(row, horizon, top - horizon, random)), highClouds: isFair ? 'cirrus' : null};
 }

@@ -3,6 +3,7 @@ import {Color, MathUtils, Vector3} from 'three';
 import type {Light, Weather} from '@veduta/painter/models/scene/appearance';
 import {BLUE_HOUR_KEYS, type KeyColor, LIGHT_COLOR_NAMES, LIGHT_KEYS, type LightColorName, type LightKey} from '@veduta/painter/page/light/lightKeys';
 import {type ColorShift, LIGHT_MODIFIERS, type LightModifier, WARMTH_MODIFIERS} from '@veduta/painter/page/light/lightModifiers';
+import {MOOD_COLOR_NAMES, MOOD_KEYS, type MoodKey} from '@veduta/painter/page/light/moodKeys';
 import {applyPearlDeck} from '@veduta/painter/page/light/pearlDeck';
 
 /** The light of a scene, in linear colours. Every shader has each field as a uniform, such as `uSunColor`. */
@@ -27,6 +28,8 @@ const WARMTH_HUE_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35,
 const OVERCAST_WARMTH_STRENGTH = 0.7;
 /** A studio's backdrop may be any color, but an open sky must stay believable. */
 const DEFAULT_OPEN_SKY_STRENGTHS = {horizon: 0.4, zenith: 0.4};
+/** Among the moods, only a fair day shows the warmth. */
+const MOOD_WARMTH_STRENGTH = 0.45;
 const FOG_SKY_CLEARING = 0.55;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
@@ -42,7 +45,19 @@ export function getLighting(light: Light, weather: Weather, lightAzimuth?: numbe
   applyModifier(lighting, WARMTH_MODIFIERS[light.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[light.time]);
   for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[light.time]);
   if (light.hasPearlDeck) applyPearlDeck(lighting.skyRamp, light, weather);
+  if (light.mood) applyMood(lighting, MOOD_KEYS[light.isBlueHour ? 'blueHour' : light.time][light.mood], light);
   return lighting;
+}
+
+function applyMood(lighting: Lighting, key: MoodKey, {time, warmth, mood}: Light): void {
+  const {sunDirection} = lighting;
+  for (const name of MOOD_COLOR_NAMES) lighting[name] = toLinearColor(key[name]);
+  lighting.skyGradient = key.skyGradient.map(toLinearColor);
+  lighting.shadowSoftness = key.shadowSoftness;
+  lighting.lampLevel = key.lampLevel;
+  lighting.darkness = key.darkness;
+  sunDirection.setFromSphericalCoords(1, MathUtils.degToRad(90 - key.sunElevation), Math.atan2(sunDirection.x, sunDirection.z));
+  if (time === 'day' && mood === 'fair') applyModifier(lighting, WARMTH_MODIFIERS[warmth], MOOD_WARMTH_STRENGTH, 1);
 }
 
 function blendKeys(from: LightKey, to: LightKey, fraction: number): Lighting {

@@ -9,7 +9,7 @@ import {getGlassOutline} from '@veduta/painter/page/styles/miniature/enclosure/g
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl';
 
-const VIGNETTES: Record<Setting, number> = {studio: 0, outdoors: 0.26, enclosure: 0.3};
+const VIGNETTES: Record<Setting, number> = {studio: 0, outdoors: 0.18, enclosure: 0.3};
 /** In view units. The sun stands beside the frame, where its light comes from. */
 const SUN_GLOW_X = 76;
 /** The sky has this altitude, and so is dark enough for white text, at TEXT_BOTTOM. */
@@ -63,15 +63,21 @@ function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rain
   if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 6 * overcast + 10 * (mist + rainfall) + 28 * haze];
   if (world.enclosure) return [0.93, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
   const {focusDistance} = camera.lens;
-  const thickness = 1 + 0.7 * snowfall + 0.5 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
+  const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
   const density = (focusDistance / world.optics.hazeLength) * thickness;
   return [(world.optics.hazeStart / focusDistance) * (1 - 0.55 * haze), 0.55 * density, 0.45 * density ** 2];
 }
 
-/** Returns the height of the first landmark's top, in scene units. */
-function measureLandmarkTop({objects, indices, positions}: Mesh): number {
-  const {firstIndex, indexCount} = objects.find(({kind}) => kind === 'landmark') ?? {firstIndex: 0, indexCount: 0};
-  return indices.subarray(firstIndex, firstIndex + indexCount).reduce((top, vertex) => Math.max(top, positions[vertex * 3 + 1]), MIN_LANDMARK_TOP);
+/** Returns the levels of the first landmark's base and top, in scene units. */
+function measureLandmarkLevels({objects, indices, positions}: Mesh): {base: number; top: number} {
+  const landmark = objects.find(({kind}) => kind === 'landmark');
+  if (!landmark?.indexCount) return {base: 0, top: MIN_LANDMARK_TOP};
+  const levels = {base: Infinity, top: -Infinity};
+  for (const vertex of indices.subarray(landmark.firstIndex, landmark.firstIndex + landmark.indexCount)) {
+    levels.base = Math.min(levels.base, positions[vertex * 3 + 1]);
+    levels.top = Math.max(levels.top, positions[vertex * 3 + 1]);
+  }
+  return levels;
 }
 
 /** The fog starts behind the nearest ground, so that the foreground keeps its color. */
@@ -81,13 +87,13 @@ function getSurroundingFogProfile({eye, focalLength, shift, focusDistance}: Lens
   return [1, -slope * Math.max(SURROUNDING_FOG.minStart, nearestGround), slope];
 }
 
-function getFogUniforms({passes, layout, weather, scene}: Stage): {uFogTop: Layer; uFogProfile: number[]} {
+function getFogUniforms({passes, layout, weather}: Stage, landmarkTop: number): {uFogTop: Layer; uFogProfile: number[]} {
   const {lens} = layout.camera;
   if (!lens || getSetting(layout) !== 'outdoors' || weather.fog === 0) {
     return {uFogTop: passes.createEmptyLayer({format: 'rgba16f', filter: 'nearest'}), uFogProfile: FOG_PROFILES.none};
   }
   const isAbove = layout.view === 'aerial';
-  const uFogHeight = isAbove ? lens.eye[1] * FOG_HEIGHT_FRACTIONS.above : measureLandmarkTop(scene.staticMesh) * FOG_HEIGHT_FRACTIONS.within;
+  const uFogHeight = isAbove ? lens.eye[1] * FOG_HEIGHT_FRACTIONS.above : Math.max(MIN_LANDMARK_TOP, landmarkTop) * FOG_HEIGHT_FRACTIONS.within;
   const uniforms = {uFogHeight, uIsAboveFog: Number(isAbove)};
   return {
     uFogTop: passes.renderLayer(fogTopShader, {area: FRAME_AREA, resolution: passes.limitResolution(FOG_PIXELS_PER_UNIT), format: 'rgba16f', filter: 'nearest', uniforms}),
@@ -95,12 +101,13 @@ function getFogUniforms({passes, layout, weather, scene}: Stage): {uFogTop: Laye
   };
 }
 
-/** Shares the uniforms of sky.glsl, atmosphere.glsl and toneMap.glsl with all later passes. */
+/** Shares the uniforms of sky.glsl, atmosphere.glsl, emission.glsl and toneMap.glsl with all later passes. */
 export function shareAtmosphere(context: Stage): void {
   const {passes, layout, lighting} = context;
   const setting = getSetting(layout);
   const {horizon, height} = getSkySpan(context);
   const isAerial = layout.view === 'aerial';
+  const {base, top} = measureLandmarkLevels(context.scene.staticMesh);
   const skyUniforms: Uniforms = {
     uSkyRoots: getSkyGradient(context).flatMap(color => color.toArray().map(Math.sqrt)),
     uSkySpan: [horizon, height],
@@ -109,8 +116,9 @@ export function shareAtmosphere(context: Stage): void {
     uSunGlowCenter: [getLightSide(context) * SUN_GLOW_X, isAerial ? 0.04 : 0.13],
     uDistancePlane: getDistancePlane(context),
     uHazeProfile: getHazeProfile(context),
+    uLandmarkSpan: [base, top - base],
     uVignette: VIGNETTES[setting],
   };
   passes.shareUniforms(skyUniforms);
-  passes.shareUniforms(getFogUniforms(context));
+  passes.shareUniforms(getFogUniforms(context, top));
 }

@@ -4,8 +4,8 @@
 
 const int SHADOW_TAP_COUNT = 8;
 const vec3 LIGHT_COLOR = vec3(1.0, 0.98, 0.93);
-const vec3 DARK_COLOR = vec3(0.07, 0.09, 0.2);
-const float SCRIM_OPACITY = 0.5;
+const vec3 DARK_COLOR = vec3(0.07, 0.08, 0.24);
+const float SCRIM_OPACITY = 0.42;
 // In view units.
 const float SHADOW_RADIUS = 0.8;
 const int GROUND_TAP_COUNT = 16;

@@ -6,6 +6,10 @@ import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/se
 /** Over a whole town, drops and flakes are smaller and more numerous than over a plinth. */
 const PARTICLE_SCALES: Record<Setting, number> = {studio: 1, outdoors: 0.74, enclosure: 0.8};
 const FINE_PARTICLE_SCALE = 0.8;
+/** Denser rain would veil the town's colors. */
+const RAIN_DENSITY = 0.48;
+/** In view units. A shorter streak looks like a speck of dust. */
+const MIN_STREAK_LENGTH = 3.2;
 
 function getParticleScale({layout}: Stage): number {
   return PARTICLE_SCALES[getSetting(layout)] * (layout.profile.hasFineLines ? FINE_PARTICLE_SCALE : 1);
@@ -13,10 +17,10 @@ function getParticleScale({layout}: Stage): number {
 
 export function listRainSprites(stage: Stage, phase: number): Sprite[] {
   const scale = getParticleScale(stage);
-  const streaks = listRainStreaks(stage, phase, 1 / scale);
+  const streaks = listRainStreaks(stage, phase, RAIN_DENSITY / scale);
   for (const streak of streaks) {
     streak.width *= scale;
-    streak.height /= Math.sqrt(scale);
+    streak.height = Math.max(streak.height, MIN_STREAK_LENGTH);
   }
   return streaks;
 }

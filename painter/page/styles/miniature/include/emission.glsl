@@ -13,10 +13,14 @@ const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
 // Offsets the blue of the night sky, which would turn a warm floodlight pink.
-const vec3 FLOODLIGHT_FILTER = vec3(2.5, 2.2, 1.15);
-const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.7, 0.65, 0.76);
-// Floodlights stand this far apart up a tall building, in scene units.
-const float FLOODLIGHT_TIER_HEIGHT = 34.0;
+const vec3 FLOODLIGHT_FILTER = vec3(1.3, 1.06, 0.62);
+const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.85, 0.7, 0.6);
+// Floodlights stand on the ground, so they favor walls and undersides.
+const float FLOODLIGHT_RISE = -0.2;
+// The share of the light that reaches the walls on the other side.
+const float FLOODLIGHT_FILL = 0.24;
+// At a landmark's base and at its top.
+const vec2 FLOODLIGHT_GAINS = vec2(1.6, 0.62);
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
@@ -24,6 +28,9 @@ const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 const float SHOP_HEIGHT = 2.7;
 // By day and at night.
 const vec2 LIT_WINDOW_FRACTIONS = vec2(0.62, 0.8);
+
+// The level of the leading landmark's base, and its height.
+uniform vec2 uLandmarkSpan;
 
 bool isLitRoom(Surface surface) {
   return isGlass(surface) && surface.emission > 1.0 - mix(LIT_WINDOW_FRACTIONS.x, LIT_WINDOW_FRACTIONS.y, uDarkness) * uLampLevel;
@@ -51,17 +58,22 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
   return room * (0.65 + 0.35 * max(uDarkness, uWetness));
 }
 
-vec3 getFloodlight(Surface surface, vec3 albedo) {
-  // Floodlights stand on the ground, so they favor walls and undersides, and one side over the other.
-  float facing = saturate(0.66 - 0.5 * surface.normal.y + 0.3 * toView(surface.normal).x * sign(toView(uSunDirection).x));
-  float tier = abs(fract(surface.position.y / FLOODLIGHT_TIER_HEIGHT) - 0.5) * 2.0;
-  facing *= 0.8 + 0.24 * smoothRamp(0.0, 1.0, tier);
+// The strength of a floodlight on a landmark: from one side, and fading from the base upwards.
+float getFloodlightStrength(Surface surface, float shadowFactor) {
+  vec3 toLight = normalize(vec3(uSunDirection.x, FLOODLIGHT_RISE, uSunDirection.z));
+  float keyLight = saturate(dot(surface.normal, toLight) * 0.9 + 0.15) * (0.45 + 0.55 * shadowFactor);
+  float fillLight = FLOODLIGHT_FILL * saturate(0.8 - surface.normal.y);
+  float height = saturate((surface.position.y - uLandmarkSpan.x) / uLandmarkSpan.y);
+  return (keyLight + fillLight) * mix(FLOODLIGHT_GAINS.x, FLOODLIGHT_GAINS.y, sqrt(height));
+}
+
+vec3 getFloodlight(Surface surface, vec3 albedo, float shadowFactor) {
   // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
-  vec3 reflectance = albedo * surface.floodlight / (0.7 + 1.1 * getLuminance(albedo));
+  vec3 reflectance = albedo / (0.45 + 1.3 * getLuminance(albedo));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
   // A mountain's floodlight represents moonlight.
-  vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.8) : FLOODLIGHT_FILTER;
-  return reflectance * surface.floodlight * lightFilter * (0.04 + facing * facing) * max(uDarkness, 0.3 * uOvercast + 0.3 * uWetness) * uLampLevel;
+  vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.3) : FLOODLIGHT_FILTER;
+  return reflectance * surface.floodlight * lightFilter * getFloodlightStrength(surface, shadowFactor) * uDarkness * uDarkness * uLampLevel;
 }
 
 vec3 getLampEmission(Surface surface, vec3 albedo) {

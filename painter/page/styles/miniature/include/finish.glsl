@@ -50,7 +50,7 @@ vec3 getWaterColor(Surface surface) {
   float depth = surface.normal.y > 0.5 ? smoothRamp(0.0, 7.0, getOffshoreDistance(surface.position.xz)) : 0.3 + (uWaterLevel - surface.position.y) * 0.45;
   if (surface.material == MATERIAL_POOL) depth = 0.2;
   vec3 color = max(mix(surface.color + SHALLOW_WATER_LIFT, surface.color * DEEP_WATER_FILTER, min(depth, 1.6)), 0.0);
-  float grayness = max(uFrost * 0.4, (uOvercast + uFog) * 0.25);
+  float grayness = max(uFrost * 0.3, (uOvercast + uFog) * 0.12);
   return mix(color, COLD_WATER_COLOR, grayness) * uWaterBrightness;
 }
 
@@ -62,7 +62,7 @@ Surface applyWinter(Surface surface, SurfaceDetail detail) {
     snow = mix(snow, rutSnow * uSnowCover * uSnowCover, smoothRamp(0.06, 0.03, detail.pixelSize));
   }
   float ice = getIceCoverage(surface, detail.patches);
-  surface.color = mix(surface.color, FROST_COLOR, getFrostCoverage(surface, detail.patches) * (0.8 + detail.grain * 0.4));
+  surface.color = mix(surface.color, FROST_COLOR, getFrostCoverage(surface, detail.patches) * uFrost * (0.8 + detail.grain * 0.4));
   surface.color = mix(surface.color, mix(ICE_COLOR, SNOW_COLOR, 0.6 * uSnowCover) + (detail.patches - 0.5) * 0.14, ice * 0.9);
   surface.color = mix(surface.color, SNOW_COLOR, snow);
   // Tilting the normal gives level snow its drifts.
@@ -79,7 +79,6 @@ Surface applyFinish(Surface surface, SurfaceDetail detail) {
 
   if (surface.material == MATERIAL_GRASS) {
     color = mix(color, DRY_GRASS_COLOR, uHeat * uHeat * (1.0 - uWetness) * (0.15 + 0.3 * detail.patches));
-    color *= 1.0 - uOvercast * vec3(0.1, 0.09, 0.02);
   }
   if (surface.material == MATERIAL_STONE && surface.kind == KIND_LANDMARK) {
     float cleanness = detail.streaks * 0.7 + min(surface.position.y / 120.0, 0.3);

@@ -20,15 +20,16 @@ const vec3 CURTAIN_WALL_FILTER = vec3(0.5, 0.42, 0.48);
 const vec3 WINDOW_FILTER = vec3(0.5);
 const vec3 GOLD_FILTER = vec3(0.68, 0.56, 0.52);
 // The light of many windows and lamps, which fills the streets after dark up to about this height.
-const vec3 STREET_GLOW = vec3(0.4, 0.19, 0.055);
-const float STREET_GLOW_HEIGHT = 9.0;
+const vec3 STREET_GLOW = vec3(0.62, 0.29, 0.07);
+const float STREET_GLOW_HEIGHT = 10.0;
 // The share of haze and fog that covers a landmark, which must stay recognizable.
 const float LANDMARK_VEIL = 0.72;
+const float SUMMIT_VEIL = 0.7;
 // Under cloud, a thin patch lets warm light through to the landmarks.
-const vec3 LANDMARK_OVERCAST_GAIN = vec3(0.5, 0.34, 0.1);
+const vec3 LANDMARK_OVERCAST_GAIN = vec3(0.22, 0.16, 0.06);
 // Water owes this much of its color to a blue sky.
-const float WATER_OVERCAST_DESATURATION = 0.55;
-const vec3 DISTANCE_TINT = vec3(0.72, 0.8, 1.15);
+const float WATER_OVERCAST_DESATURATION = 0.15;
+const vec3 DISTANCE_TINT = vec3(0.74, 0.84, 1.4);
 const float DISTANCE_DESATURATION = 0.9;
 
 // By material id: the strength and the exponent of its highlight, and how far it mirrors the sky.
@@ -90,7 +91,7 @@ vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
   if (isPaved) lamps *= 1.0 - 0.4 * uWetness;
   // Snow and pale floodlit stone would burn out.
   if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.55, 0.58, 0.4);
-  if (surface.kind == KIND_LANDMARK) lamps *= 1.0 - 0.8 * getLuminance(albedo);
+  if (surface.kind == KIND_LANDMARK) lamps *= 0.8 - 0.7 * getLuminance(albedo);
   return lamps * light.ambientOcclusion;
 }
 
@@ -123,13 +124,15 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
   radiance += getSpecularLight(surface, detail, light, albedo);
   if (HAS_LAMPS) {
     radiance += albedo * getLamplight(surface, light, albedo) + getLampEmission(surface, albedo);
-    radiance += getFloodlight(surface, albedo) * light.ambientOcclusion * light.ambientOcclusion;
+    radiance += getFloodlight(surface, albedo, light.shadowFactor) * light.ambientOcclusion * light.ambientOcclusion;
     if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.62 + 0.48 * light.ambientOcclusion);
   }
   vec4 atmosphere = getAtmosphere(surface.position, view);
   if (surface.kind == KIND_LANDMARK) atmosphere *= LANDMARK_VEIL;
+  // Hills rise out of the haze at their foot.
+  if (surface.kind == KIND_BACKDROP) atmosphere *= mix(1.0, SUMMIT_VEIL, smoothRamp(-0.04, 0.12, getAltitude(view)) * (1.0 - uFog));
   // Air also takes the color out of what is behind it, or far woods would be mint green.
-  radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, atmosphere.a * DISTANCE_DESATURATION * (1.0 - uDarkness));
+  radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, atmosphere.a * DISTANCE_DESATURATION);
   return radiance * (1.0 - atmosphere.a) + atmosphere.rgb;
 }
 

@@ -69,5 +69,7 @@ export function applyLens(stage: Stage, radiance: Layer): LensImage {
   passes.shareUniforms({uGlow: hasGlow ? renderGlow(stage, light) : passes.createEmptyLayer({format: 'rgba16f'})});
   const uniforms = {uRadiance: radiance, ...(hasDefocus && renderDefocus(stage, light, region))};
   const color = passes.renderLayer(defineFlags(resolveTownShader, {HAS_DEFOCUS: hasDefocus}), {area, region, uniforms});
-  return {color: layout.profile.hasFineLines ? sharpenTown(stage, color, region) : color, region};
+  // An aerial has so much fine detail that more contrast would turn it into noise.
+  const isSharpened = layout.profile.hasFineLines && layout.view !== 'aerial';
+  return {color: isSharpened ? sharpenTown(stage, color, region) : color, region};
 }

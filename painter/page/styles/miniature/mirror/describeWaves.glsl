@@ -17,7 +17,7 @@ const vec2 SLAB_SIZE = vec2(0.875);
 // From straight above, and at a grazing angle. Real water mirrors less, and would look dark.
 const vec2 WATER_REFLECTANCES = vec2(0.28, 0.82);
 // Of wet paving: far away by day, where a strong mirror would resemble a flood, and otherwise.
-const vec2 DAMP_REFLECTANCES = vec2(0.24, 0.62);
+const vec2 DAMP_REFLECTANCES = vec2(0.4, 0.66);
 const float PUDDLE_REFLECTANCE = 0.9;
 // drawMirror.glsl draws only where the reflectance is above 0, and must draw all water.
 const float MIN_REFLECTANCE = 1.0 / 255.0;

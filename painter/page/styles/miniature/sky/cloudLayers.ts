@@ -29,15 +29,18 @@ export interface CloudLayer {
   layer: Layer;
 }
 
+/** The light that all styles share gives clouds a display color, which needs a gain. `lightHeight` is 0 for a level light. */
+function getStudioCloudColor({lighting, weather}: Stage, lightHeight: number): Color {
+  const filter = LOW_SUN_FILTER.clone().lerp(new Color(1, 1, 1), smoothStep(0.2, 0.5, lightHeight));
+  return filter.multiply(lighting.cloudLitColor).multiplyScalar(interpolate(1.3 - 0.55 * weather.overcast, 0.85, lighting.darkness ** 2));
+}
+
 /** Returns the uniforms of cloudPuff.glsl for a sunlit cloud. A low sun lights its side, and a high one its top. */
 function getCloudUniforms(stage: Stage): Uniforms {
-  const {lighting, weather} = stage;
-  const height = Math.max(smoothStep(0.2, 0.75, lighting.sunDirection.y), weather.overcast) * 0.85;
+  const {layout, lighting, weather} = stage;
+  const height = Math.max(smoothStep(0.15, 0.65, lighting.sunDirection.y), weather.overcast * 0.7) * 0.85;
   return {
-    uLitColor: lighting.cloudLitColor
-      .clone()
-      .multiply(LOW_SUN_FILTER.clone().lerp(new Color(1, 1, 1), smoothStep(0.2, 0.5, height)))
-      .multiplyScalar(interpolate(1.3 - 0.55 * weather.overcast, 0.85, lighting.darkness ** 2)),
+    uLitColor: layout.light.mood ? lighting.cloudLitColor : getStudioCloudColor(stage, height),
     uShadeColor: lighting.cloudShadeColor,
     uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
     uSoftness: 0,
@@ -71,9 +74,9 @@ export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape)
   const top = Math.max(highClouds ? HIGH_CLOUD_TOP : bottom + 1, ...puffs.map(({y, height}) => y + height / 2));
   const area = {x: 0, y: (bottom + top) / 2, width: FRAME_AREA.width + 4 * DRIFT_DISTANCES.gale, height: top - bottom};
   // A lens that blurs the far town also softens the clouds behind it.
-  const softness = Math.max(weather.overcast, Math.min(0.4 * (layout.world?.optics.blur ?? 0), 1));
+  const softness = Math.max(weather.overcast * 0.5, Math.min(0.4 * (layout.world?.optics.blur ?? 0), 1));
   const layer = passes.createLayer({area, resolution: passes.limitResolution(interpolate(CLOUD_PIXELS_PER_UNIT.crisp, CLOUD_PIXELS_PER_UNIT.soft, softness))});
-  const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.8, uEdgeWidth: interpolate(EDGE_WIDTHS.crisp, EDGE_WIDTHS.soft, softness), uCloudHaze: 0.9};
+  const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.45, uEdgeWidth: interpolate(EDGE_WIDTHS.crisp, EDGE_WIDTHS.soft, softness), uCloudHaze: 0.9};
   if (highClouds) passes.fillLayer(layer, defineFlags(highCloudsShader, {IS_CELLULAR: highClouds === 'altocumulus'}), {uniforms});
   passes.drawSprites(layer, cloudPuffShader, puffs, uniforms);
   return layer;
