@@ -20,8 +20,11 @@ export async function createSceneFiles(original: Buffer, crops: SceneCrops, post
   const image = await decodePreview(poster);
   assertNotBlank(image.pixels, 3);
   const source = sharp(image.pixels, {raw: {...PREVIEW_SIZE, channels: 3}}).jpeg({quality: JPEG_QUALITY});
-  const [preview, thumbnail] = await Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, crops.thumbnail).resize(THUMBNAIL_WIDTH).toBuffer()]);
-  return {files: {original, preview, thumbnail}, inks: measureTextOverlays(image, crops), crops};
+  const encoding = Promise.all([source.clone().toBuffer(), cropImage(source.clone(), PREVIEW_SIZE, crops.thumbnail).resize(THUMBNAIL_WIDTH).toBuffer()]);
+  // This runs while sharp encodes in its own threads.
+  const inks = measureTextOverlays(image, crops);
+  const [preview, thumbnail] = await encoding;
+  return {files: {original, preview, thumbnail}, inks, crops};
 }
 
 /** Returns the JPEG that is stored as a picture's original. Pixel art keeps the full resolution of its color. */
