@@ -1,5 +1,5 @@
-/** A part is silhouette unless a model adds it inside `addFeature`, `addTrim` or `addFineDetail`. */
-export const PART_CLASSES = ['silhouette', 'feature', 'trim', 'fine'] as const;
+/** A part is silhouette unless a model adds it inside `addFeature`, `addTrim`, `addMolding` or `addFineDetail`. */
+export const PART_CLASSES = ['silhouette', 'feature', 'trim', 'molding', 'fine'] as const;
 export type PartClass = (typeof PART_CLASSES)[number];
 
 export interface LevelOfDetail {
@@ -19,6 +19,7 @@ export interface LevelOfDetail {
 
 export const DETAIL_LEVELS = {
   near: {finestPart: 'fine', minThickness: 0.02, minSpacing: 0, hasSolidLattices: false, magnification: 6},
+  close: {finestPart: 'molding', minThickness: 0.06, minSpacing: 0.26, hasSolidLattices: false, magnification: 2.5},
   full: {finestPart: 'trim', minThickness: 0.06, minSpacing: 0.26, hasSolidLattices: false, magnification: 1},
   medium: {finestPart: 'feature', minThickness: 0.2, minSpacing: 0.9, hasSolidLattices: false, magnification: 1},
   low: {finestPart: 'feature', minThickness: 0.36, minSpacing: 2, hasSolidLattices: true, magnification: 1},

@@ -152,10 +152,12 @@ export class FrameBuilder {
 
   /** Tags fine ornament that only the most detailed styles show: frames, railings, ribs, leaves. */
   addTrim(build: () => void): void {
-    const droppedBackFaces = this.writer.dropsBackFaces;
-    this.writer.dropsBackFaces = true;
-    this.runIsolated(this.includesPart('trim'), build);
-    this.writer.dropsBackFaces = droppedBackFaces;
+    this.runWithoutBackFaces(this.includesPart('trim'), build);
+  }
+
+  /** Tags the relief of a landmark that is the subject of a view: plinths, friezes, keystones, crockets. */
+  addMolding(build: () => void): void {
+    this.runWithoutBackFaces(this.includesPart('molding'), build);
   }
 
   /** Tags what shows only from the pavement: door handles, goods in a window, spokes. */
@@ -173,8 +175,15 @@ export class FrameBuilder {
     this.runIsolated(this.detail.hasSolidLattices, build);
   }
 
-  private includesPart(partClass: PartClass): boolean {
+  includesPart(partClass: PartClass): boolean {
     return PART_CLASSES.indexOf(partClass) <= PART_CLASSES.indexOf(this.detail.finestPart);
+  }
+
+  private runWithoutBackFaces(isIncluded: boolean, build: () => void): void {
+    const droppedBackFaces = this.writer.dropsBackFaces;
+    this.writer.dropsBackFaces = true;
+    this.runIsolated(isIncluded, build);
+    this.writer.dropsBackFaces = droppedBackFaces;
   }
 
   /** Takes one number from the random sequence, whether or not `build` runs and however many it draws. */

@@ -14,10 +14,15 @@ import {
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
+import {addStatuette} from '@veduta/painter/models/parts/statuettes';
 
 /** `[radius, y]` for a column of radius 1 and height 1. */
 const COLUMN_PROFILE = listPoints([1.3, 0], [1, 0.05], [0.84, 0.9], [1.3, 0.97]);
 const COLUMN_SLENDERNESS = 15;
+/** `[radius, y]` below the abacus, in column radii. */
+const CAPITAL_PROFILE = listPoints([0.95, -1.8], [1.15, -1.6], [1, -1.4], [1.3, -0.8], [1.15, -0.7], [1.55, 0]);
+const MIN_MOLDED_COLUMN_RADIUS = 0.25;
+const MIN_CARVED_PEDIMENT_HEIGHT = 1.3;
 
 export interface ColumnSize {
   height: number;
@@ -30,6 +35,11 @@ export function addColumn(builder: Builder, surface: Surface, options: Pose & Co
   builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: scalePolygon(COLUMN_PROFILE, columnRadius, height)});
     builder.addBox(surface, {width: columnRadius * 2.7, height: height * 0.035, depth: columnRadius * 2.7, y: height * 0.965});
+    if (columnRadius < MIN_MOLDED_COLUMN_RADIUS) return;
+    builder.addMolding(() => {
+      builder.addBox(surface, {width: columnRadius * 2.7, height: columnRadius * 0.5, depth: columnRadius * 2.7});
+      builder.addLathe(shadeSurface(surface, 0.86), {profile: scalePolygon(CAPITAL_PROFILE, columnRadius), sides: 8, y: height * 0.965});
+    });
   });
 }
 
@@ -52,6 +62,13 @@ export function addPeristyle(builder: Builder, surface: Surface, options: Pose &
   });
 }
 
+/** Figures that diminish towards the corners of a tympanum. */
+function addTympanumFigures(builder: Builder, surface: Surface, width: number, height: number): void {
+  builder.repeatAlong({length: width * 0.62, count: 2 * Math.round(width / height) + 1, y: 0.15}, ({x}) =>
+    addStatuette(builder, surface, {height: height * (0.74 - (1.6 * Math.abs(x)) / width), roll: (x / width) * 50, scale: [1.3, 1, 0.7]}),
+  );
+}
+
 /** A classical gable, centred on z, with a recessed tympanum at each end. */
 export function addPediment(builder: Builder, surface: Surface, options: Pose & {width: number; depth: number; height?: number; roof?: Surface}): void {
   const {width, depth, height = width * 0.2, roof} = options;
@@ -61,6 +78,8 @@ export function addPediment(builder: Builder, surface: Surface, options: Pose & 
     builder.mirrorZ(() => {
       builder.addShape(shadeSurface(surface, 0.84), {outline, z: depth / 2});
       builder.addWire(surface, {path: liftOutline(outline, depth / 2), thickness: 0.16 + width * 0.018, depth: 0.55, isClosed: true});
+      if (height < MIN_CARVED_PEDIMENT_HEIGHT) return;
+      builder.addMolding(() => builder.addIfFacingCamera([0, 0, 1], () => builder.addAtPose({z: depth / 2}, () => addTympanumFigures(builder, surface, width, height))));
     });
   });
 }
@@ -72,6 +91,11 @@ export function addPortico(builder: Builder, surface: Surface, options: Pose & C
   builder.addAtPose(options, () => {
     addColonnade(builder, surface, {length: width - columnRadius * 3, count, height, columnRadius, z: depth - columnRadius * 1.5});
     builder.addBox(surface, {width, height: entablatureHeight, depth, y: height, z: depth / 2});
+    builder.addMolding(() => {
+      const dentil = {width: 0.2, height: entablatureHeight * 0.3, depth: 0.36, y: height + entablatureHeight * 0.62, z: depth};
+      builder.addBox(surface, {width: width + 0.16, height: 0.1, depth: depth + 0.08, y: height + entablatureHeight * 0.3, z: depth / 2 + 0.04});
+      builder.repeatAlong({length: width, spacing: 0.5}, () => builder.addBox(surface, dentil));
+    });
     addPediment(builder, surface, {width: width + 0.5, depth, roof, y: height + entablatureHeight, z: depth / 2});
   });
 }

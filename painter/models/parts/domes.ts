@@ -1,4 +1,4 @@
-import {type Builder, createArc, createCircle, listPoints, type Point3, type Pose, scalePolygon, smoothCurve, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createArc, createCircle, listPoints, type Point3, type Pose, scalePolygon, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {ICOSPHERES} from '@veduta/painter/models/kit/geometry/sphere';
 import {addWindow} from '@veduta/painter/models/parts/openings';
 import {addFinial, type FinialShape} from '@veduta/painter/models/parts/spires';
@@ -16,6 +16,8 @@ const DOME_SHAPES = {
   /** A Baroque cap or a stupa. */
   bell: {heightRatio: 1.5, profile: smoothCurve(listPoints([1, 0], [0.76, 0.16], [0.66, 0.5], [0.42, 0.76], [0.14, 0.87], [0, 1]), 3)},
 };
+
+const MIN_SEAMED_RADIUS = 1.8;
 
 export type DomeShape = keyof typeof DOME_SHAPES;
 
@@ -42,9 +44,13 @@ export function addDome(builder: Builder, surface: Surface, options: DomeOptions
   builder.addAtPose(options, () => {
     builder.addLathe(stripes ? (_row, column) => (column % 2 === 0 ? surface : stripes) : surface, {profile, sides});
     if (finial) addFinial(builder, GOLD, {shape: finial, height: 0.9 + radius * 0.5, y: height - 0.15});
-    if (!ribs) return;
     const count = options.ribCount ?? sides ?? 12;
     const path = profile.map(([distance, y]): Point3 => [0, y, distance]);
+    if (!ribs) {
+      const addSeam = (): void => builder.addWire(shadeSurface(surface, 0.88), {path, thickness: 0.08});
+      if (surface.material === 'roof' && radius > MIN_SEAMED_RADIUS) builder.addMolding(() => builder.repeatAround({count: sides ?? 20, yaw: 180 / count}, addSeam));
+      return;
+    }
     builder.addFeature(() => builder.repeatAround({count, yaw: 180 / count}, () => builder.addTube(ribs, {path, radius: 0.07 + radius * 0.014})));
   });
 }

@@ -4,11 +4,14 @@ import {
   createRectangle,
   createStar,
   interpolatePoints,
+  interpolateTable,
+  liftOutline,
   liftPlan,
   listPoints,
   type Point3,
   type Pose,
   rotatePlan,
+  sampleRange,
   shadeSurface,
   smoothCurve,
   type Surface,
@@ -56,6 +59,11 @@ const STANCES = {
 const TORSO_SECTIONS = listPoints([-0.5, 1.8, 1.2], [0.2, 1.9, 1.35], [1.1, 1.6, 1.15], [2.3, 2.1, 1.45], [3, 2.3, 1.1], [3.35, 0.7, 0.65], [3.8, 0.6, 0.6]);
 const WING_OUTLINE = listPoints([0, 0], [0.9, 2], [2.4, 3.5], [4.4, 4.6], [4, 3.1], [3.4, 2.7], [3.5, 1.7], [2.7, 1.4], [2.6, 0.3], [1.8, 0.2], [1.4, -0.9], [0.4, -1.1]);
 
+const FEATHER_ROWS = [
+  {length: 2.1, z: 0.14},
+  {length: 1.1, z: 0.26},
+];
+
 export type ArmPose = keyof typeof ARM_POSES | Limb;
 
 export interface FigureOptions extends Pose {
@@ -80,22 +88,85 @@ function addPlainHead(builder: Builder, surface: Surface): void {
   builder.addTrim(() => builder.addBeam(surface, {from: [0, 0.15, 0.5], to: [0, -0.18, 0.62], thickness: 0.16}));
 }
 
+/** A limb through its root, joint and end, whose `radii` are those of the five points and midpoints. */
+function addMuscledLimb(builder: Builder, surface: Surface, [root, joint, end]: readonly Point3[], radii: readonly number[]): void {
+  const path = [root, interpolatePoints(root, joint, 0.45), joint, interpolatePoints(joint, end, 0.35), end];
+  builder.addTube(surface, {path: smoothCurve(path, 2), radii});
+}
+
+function addCarvedArm(builder: Builder, surface: Surface, {joint, end}: Limb, hasSleeve: boolean): void {
+  const along = (fraction: number): Point3 => interpolatePoints(joint, end, fraction);
+  builder.addSphere(surface, {radius: 0.48, x: SHOULDER[0] - 0.05, y: SHOULDER[1] - 0.1});
+  addMuscledLimb(builder, surface, [SHOULDER, joint, along(0.9)], [0.42, 0.41, 0.3, 0.33, 0.19]);
+  builder.addTube(surface, {path: [along(0.86), along(1), along(1.14), along(1.26)], radii: [0.17, 0.27, 0.24, 0.1]});
+  if (!hasSleeve) return;
+  addMuscledLimb(builder, surface, [SHOULDER, joint, along(0.62)], [0.47, 0.5, 0.46, 0.46, 0.5]);
+  // The cloth of a wide sleeve hangs in folds below the forearm.
+  for (const fraction of [0, 0.18, 0.36, 0.54]) {
+    const [x, y, z] = along(fraction);
+    const drop = 1.1 + fraction * 1.5;
+    builder.addTube(shadeSurface(surface, 0.98 - fraction * 0.2), {path: listPoints([x, y, z], [x, y - drop * 0.6, z], [x - 0.08, y - drop, z]), radii: [0.36, 0.28, 0.08]});
+  }
+}
+
 function addArm(builder: Builder, surface: Surface, pose: ArmPose, hasSleeve: boolean, addToHand?: () => void): void {
   const {joint, end} = typeof pose === 'string' ? ARM_POSES[pose] : pose;
   const hand = {x: end[0], y: end[1], z: end[2]};
-  builder.addTube(surface, {path: [[0.4, 2.7, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.85)], radii: hasSleeve ? [0.45, 0.5, 0.5, 0.44] : [0.4, 0.44, 0.33, 0.22]});
-  builder.addSphere(surface, {...hand, radius: 0.32});
+  builder.addByDetail('molding', {
+    detailed: () => addCarvedArm(builder, surface, {joint, end}, hasSleeve),
+    simple() {
+      builder.addTube(surface, {path: [[0.4, 2.7, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.85)], radii: hasSleeve ? [0.45, 0.5, 0.5, 0.44] : [0.4, 0.44, 0.33, 0.22]});
+      builder.addSphere(surface, {...hand, radius: 0.32});
+    },
+  });
   if (addToHand) builder.addAtPose(hand, addToHand);
 }
 
 function addLeg(builder: Builder, surface: Surface, {joint, end}: Limb): void {
-  builder.addTube(surface, {path: [[0.45, 0, 0], joint, end], radii: [0.58, 0.44, 0.27]});
+  const path: Point3[] = [[0.45, 0, 0], joint, end];
+  builder.addByDetail('molding', {
+    detailed: () => addMuscledLimb(builder, surface, path, [0.56, 0.57, 0.37, 0.43, 0.23]),
+    simple: () => builder.addTube(surface, {path, radii: [0.58, 0.44, 0.27]}),
+  });
   builder.addSphere(surface, {radius: 0.3, x: end[0], y: end[1], z: end[2] + 0.25, scale: [1, 0.85, 2]});
 }
 
 /** A pleated loop of cloth. The pleats drift sideways with `y`, so that they hang in diagonal folds. */
 function createRobeSection(y: number, width: number, depth: number, z: number): Point3[] {
   return rotatePlan(createStar(0.5, 0.5 + Math.max(-0.075, y * 0.02), ROBE_POINT_COUNT / 2), y * 5).map(point => [point[0] * width, y, point[1] * depth + z]);
+}
+
+/** Ridges that follow the pleats of `sections`, and the swags of a mantle from the left shoulder. */
+function addDrapery(builder: Builder, surface: Surface, sections: Point3[][]): void {
+  const {random} = builder;
+  for (let index = 0; index < ROBE_POINT_COUNT; index += 2) {
+    const path = smoothCurve(
+      sections.slice(0, 3).map(section => section[index]),
+      2,
+    );
+    builder.addTube(shadeSurface(surface, random.nextBetween(0.9, 1.1)), {path, radii: [random.nextBetween(0.16, 0.26), 0.15, 0.06]});
+  }
+  for (const drop of [0, 0.45, 0.9, 1.45, 2.1]) {
+    const swag = listPoints([0.85, 3.1 - drop * 0.25, 0.3], [0.6, 2.2 - drop * 0.8, 0.68], [-0.2, 1.45 - drop, 0.64 + drop * 0.12], [-0.85 - drop * 0.08, 1.3 - drop * 0.7, 0.15]);
+    builder.addTube(shadeSurface(surface, random.nextBetween(0.88, 1.08)), {path: smoothCurve(swag, 3), radii: [0.08, 0.14, 0.16, 0.1]});
+  }
+}
+
+/** A wing at +x, with rows of feathers at close range. */
+function addWing(builder: Builder, surface: Surface): void {
+  builder.addExtrusion(surface, {outline: WING_OUTLINE, depth: 0.3});
+  builder.addMolding(() => {
+    builder.addTube(surface, {path: liftOutline(smoothCurve(WING_OUTLINE.slice(0, 4), 2)), radii: [0.34, 0.3, 0.08]});
+    for (const {length, z} of FEATHER_ROWS) {
+      sampleRange(9, fraction => {
+        const x = 0.3 + fraction * 2.9;
+        const y = interpolateTable(WING_OUTLINE.slice(0, 4), x) - 0.1;
+        builder.addAtPose({x, y, z, roll: 12 + fraction * 62}, () =>
+          builder.addSphere(shadeSurface(surface, builder.random.nextBetween(0.88, 1.1)), {radius: 0.3, subdivision: 1, y: -length / 2, scale: [1, length / 0.6, 0.5]}),
+        );
+      });
+    }
+  });
 }
 
 function addRobe(builder: Builder, surface: Surface, hipHeight: number, {joint, end}: Limb): void {
@@ -107,7 +178,14 @@ function addRobe(builder: Builder, surface: Surface, hipHeight: number, {joint, 
     createRobeSection(1.2, 1.6, 1.15, 0),
   ];
   builder.addSkin(surface, {sections, creaseAngle: 25});
+  builder.addMolding(() => addDrapery(builder, surface, sections));
   builder.addFeature(() => builder.addTube(surface, {path: smoothCurve(listPoints([0.85, 3.1, 0], [0.45, 2.3, 0.6], [-0.5, 1, 0.55], [-0.95, 0.3, 0]), 2), radius: 0.26}));
+}
+
+function addChestAndBelt(builder: Builder, surface: Surface): void {
+  builder.mirrorX(() => builder.addSphere(surface, {radius: 0.55, x: 0.44, y: 2.35, z: 0.42, scale: [1, 0.8, 0.62]}));
+  builder.addPrism(shadeSurface(surface, 0.82), {plan: createEllipse(1.9, 1.4, 14), height: 0.26, y: 0.55});
+  builder.addSkin(shadeSurface(surface, 0.94), {sections: [createRobeSection(-1.1, 2.5, 1.9, 0), createRobeSection(0.6, 1.85, 1.35, 0)], creaseAngle: 25});
 }
 
 function addCloak(builder: Builder, surface: Surface, hipHeight: number): void {
@@ -122,11 +200,13 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
   const {height, stance = 'standing', leftArm = 'down', rightArm = 'down', isRobed = false} = options;
   const {hipHeight, leg} = STANCES[stance];
   const scale = height / MODEL_HEIGHT;
+  const isCarved = builder.includesPart('molding');
   builder.addAtPose(options, () =>
     builder.addAtPose({y: hipHeight * scale, scale}, () => {
-      builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, 8), y)), creaseAngle: 70});
+      builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, isCarved ? 14 : 8), y)), creaseAngle: 70});
+      if (!isRobed) builder.addMolding(() => addChestAndBelt(builder, surface));
       builder.addAtPose({y: 4.22, z: 0.08}, () => {
-        if (height < MIN_HEIGHT_FOR_FACE) addPlainHead(builder, surface);
+        if (height < (isCarved ? MIN_HEIGHT_FOR_FACE / 2 : MIN_HEIGHT_FOR_FACE)) addPlainHead(builder, surface);
         else addSculptedHead(builder, surface, {radius: 0.66, hairStyle: isRobed ? 'bun' : 'short', pitch: -8});
         options.addToHead?.();
       });
@@ -136,7 +216,7 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
       builder.addAtPose({scale: [-1, 1, stance === 'striding' ? -1 : 1]}, () => addLeg(builder, surface, leg));
       if (isRobed) addRobe(builder, surface, hipHeight, leg);
       if (options.hasCloak) addCloak(builder, surface, hipHeight);
-      if (options.hasWings) builder.mirrorX(() => builder.addExtrusion(surface, {outline: WING_OUTLINE, depth: 0.3, x: 0.3, y: 2.2, z: -0.6, yaw: 28}));
+      if (options.hasWings) builder.mirrorX(() => builder.addAtPose({x: 0.3, y: 2.2, z: -0.6, yaw: 28}, () => addWing(builder, surface)));
     }),
   );
 }

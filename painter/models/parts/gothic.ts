@@ -1,4 +1,4 @@
-import {type Builder, createTriangle, listPoints, type Polygon, type Pose, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, createArch, createRectangle, createTriangle, listPoints, type Polygon, type Pose, scalePolygon, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 import {addWindow} from '@veduta/painter/models/parts/openings';
 import {addGableRoof} from '@veduta/painter/models/parts/roofs';
 import {addFlyingButtress, addPinnacle} from '@veduta/painter/models/parts/spires';
@@ -6,6 +6,7 @@ import {addBand} from '@veduta/painter/models/parts/walls';
 
 /** The height of an aisle's wall, as a fraction of the nave's. */
 const AISLE_HEIGHT_FRACTION = 0.45;
+const BUTTRESS_STAGE_HEIGHT = 3.2;
 
 export interface GothicStyle {
   /** Buttresses, pinnacles, gables and tracery. */
@@ -30,6 +31,16 @@ export function addPinnacledButtress(builder: Builder, surface: Surface, options
   const radius = width * Math.SQRT1_2;
   builder.addAtPose(options, () => {
     builder.addLathe(surface, {profile: listPoints([radius, 0], [radius, height * 0.52], [radius * 0.8, height * 0.6], [radius * 0.8, height]), sides: 4});
+    builder.addMolding(() => {
+      const stageCount = builder.countBays(height, BUTTRESS_STAGE_HEIGHT);
+      for (let stage = 0; stage < stageCount; stage++) {
+        const y = (stage * height) / stageCount;
+        const side = width * (y < height * 0.56 ? 1 : 0.8);
+        builder.addBox(surface, {width: side + 0.2, height: 0.2, depth: side + 0.2, y});
+        const niche = createArch({width: side * 0.42, height: (height / stageCount) * 0.6, shape: 'pointed'});
+        builder.forEachFacade(createRectangle(side, side), () => builder.addShape(shadeSurface(surface, 0.76), {outline: niche, y: y + 0.6}));
+      }
+    });
     addPinnacle(builder, surface, {radius: radius * 0.66, height: width * 3.6, y: height});
   });
 }

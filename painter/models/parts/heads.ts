@@ -37,7 +37,12 @@ function addFacialFeatures(builder: Builder, surface: Surface): void {
   builder.mirrorX(() => {
     builder.addSphere(recess, {radius: 0.18, x: 0.33, y: 0.06, z: 0.73, yaw: 25, scale: [1.1, 0.5, 0.45]});
     builder.addTrim(() => builder.addTube(shadeSurface(surface, 0.82), {path: BROW, radii: [0.04, 0.05, 0.03]}));
+    builder.addMolding(() => {
+      builder.addSphere(surface, {radius: 0.17, x: 0.33, y: 0.1, z: 0.745, yaw: 25, scale: [1.1, 0.45, 0.5]});
+      builder.addSphere(surface, {radius: 0.22, x: 0.76, y: -0.05, scale: [0.35, 1.1, 0.7]});
+    });
   });
+  builder.addMolding(() => [-0.5, -0.62].forEach(y => builder.addSphere(surface, {radius: 0.19, y, z: 0.8, scale: [1.15, 0.28, 0.5]})));
 }
 
 function addHair(builder: Builder, surface: Surface, style: keyof typeof HAIR_LOCKS): void {

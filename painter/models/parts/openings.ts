@@ -2,6 +2,7 @@ import {
   type ArchOptions,
   type ArchShape,
   type Builder,
+  clipPolygon,
   createArch,
   createCircle,
   insetPolygon,
@@ -9,6 +10,7 @@ import {
   type Point2,
   type Polygon,
   type Pose,
+  rotatePlan,
   shadeSurface,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -19,6 +21,7 @@ const FRAME_WIDTH = 0.13;
 /** From this height an opening's frame projects from the wall. Smaller frames are flat, to save triangles. */
 const MIN_MOULDED_HEIGHT = 2.4;
 
+const DOOR_OAK: Surface = {color: 0x86553a, material: 'wood'};
 const STAINED_BLUE: Surface = {color: 0x4a58b0, material: 'neon', emission: 0.5};
 const STAINED_ROSE: Surface = {color: 0xd0608a, material: 'neon', emission: 0.6};
 
@@ -99,6 +102,21 @@ export function addWindowGrid(builder: Builder, options: Pose & WindowGridStyle 
   );
 }
 
+/** Paneled leaves under a lintel and a carved tympanum, within the `outline` of a doorway. */
+function addDoorLeaves(builder: Builder, surface: Surface, outline: Polygon): void {
+  const width = -2 * outline[0][0];
+  const top = Math.max(...outline.map(([, y]) => y));
+  const height = Math.min(top * 0.78, Math.max(top * 0.6, outline[1][1]));
+  builder.addShape(DOOR_OAK, {outline: clipPolygon(outline, 1, [0, height]), layer: 5.4});
+  builder.addShape(shadeSurface(surface, 0.84), {outline: clipPolygon(outline, 1, [height, top]), layer: 5.4});
+  builder.addBox(surface, {width, height: width * 0.08, depth: 0.4, y: height});
+  builder.addSphere(surface, {radius: Math.min(width * 0.17, (top - height) * 0.3), y: (top + height) / 2, z: 0.13, scale: [1, 1, 0.4]});
+  builder.addPanel(DARK_OPENING, {width: 0.07, height, layer: 6});
+  for (const row of [0, 1, 2]) {
+    builder.mirrorX(() => builder.addPanel(shadeSurface(DOOR_OAK, 0.72), {width: width * 0.28, height: height * 0.22, x: width * 0.24, y: height * (0.08 + row * 0.3), layer: 6}));
+  }
+}
+
 /** A doorway within stepped mouldings of `surface`. */
 export function addPortal(builder: Builder, surface: Surface, options: Pose & ArchOptions & {door?: Surface}): void {
   const {width, height, shape, door = DARK_OPENING} = options;
@@ -109,6 +127,10 @@ export function addPortal(builder: Builder, surface: Surface, options: Pose & Ar
       builder.addShape(door, {outline: createOrder(0.42), layer: 5});
       builder.addWire(surface, {path: liftOutline(createOrder(0), 0.12), thickness: width * 0.1});
       builder.addTrim(() => builder.addWire(shadeSurface(surface, 0.9), {path: liftOutline(createOrder(0.26), 0.1), thickness: width * 0.05}));
+      builder.addMolding(() => {
+        if (door === DARK_OPENING) addDoorLeaves(builder, surface, createOrder(0.42));
+        builder.mirrorX(() => builder.addBox(surface, {width: width * 0.27, height: width * 0.06, depth: 0.3 + width * 0.12, x: width * 0.44, y: createOrder(0)[1][1]}));
+      });
     }),
   );
 }
@@ -123,6 +145,11 @@ export function addRoseWindow(builder: Builder, surface: Surface, options: Pose 
       builder.addShape(STAINED_ROSE, {outline: createCircle(radius * 0.5, 12), layer: 3});
       addRing(radius * 1.05, radius * 0.17);
       builder.addTrim(() => addRing(radius * 0.52, 0.1));
+      builder.addMolding(() => {
+        const foil = liftOutline(createCircle(radius * 0.16, 6), 0.09);
+        for (const [x, y] of rotatePlan(createCircle(radius * 0.77, 12), 15)) builder.addWire(surface, {path: foil, thickness: 0.06, isClosed: true, x, y});
+        addRing(radius * 0.16, 0.1);
+      });
       const spokeCount = 4 * Math.min(3, builder.countBays(radius, 0.5));
       for (const [x, y] of createCircle(radius, spokeCount)) builder.addBeam(surface, {from: [0, 0, 0.08], to: [x, y, 0.08], thickness: 0.08});
     }),

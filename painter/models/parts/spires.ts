@@ -2,6 +2,7 @@ import {
   addVectors,
   type Builder,
   createArc,
+  createCircle,
   createRectangle,
   createStar,
   getCosine,
@@ -18,6 +19,7 @@ import {
   sampleRange,
   scaleColor,
   scalePolygon,
+  shadeSurface,
   smoothCurve,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -35,6 +37,8 @@ const RINGED_PROFILE = [
   ...sampleRange(7, fraction => listPoints([0.018, 0.2 + fraction * 0.52], [0.075 - fraction * 0.035, 0.22 + fraction * 0.52], [0.018, 0.25 + fraction * 0.52])).flat(),
   ...listPoints([0.014, 0.86], [0.04, 0.92], [0, 1]),
 ];
+
+const MIN_CROCKETED_RADIUS = 0.45;
 
 /** `rings` is the mast of a pagoda or a stupa. */
 export type FinialShape = 'spike' | 'cross' | 'crescent' | 'star' | 'rings';
@@ -54,6 +58,17 @@ export function addFinial(builder: Builder, surface: Surface, options: Pose & {h
 export function addPinnacle(builder: Builder, surface: Surface, options: Pose & {height: number; radius?: number}): void {
   const {height, radius = height * 0.17} = options;
   builder.addLathe(surface, {...options, profile: listPoints([radius, 0], [radius, height * 0.34], [radius * 1.3, height * 0.38], [0, height]), sides: 4});
+  if (radius < MIN_CROCKETED_RADIUS) return;
+  builder.addMolding(() =>
+    builder.addAtPose(options, () => {
+      for (const fraction of [0.25, 0.5, 0.74]) {
+        const length = radius * (2.6 * (1 - fraction) + 0.55);
+        const crockets = {width: length, height: radius * 0.3, depth: radius * 0.3, y: height * interpolate(0.38, 1, fraction)};
+        for (const yaw of [45, -45]) builder.addBox(surface, {...crockets, yaw});
+      }
+      builder.forEachFacade(createCircle(radius, 4), ({width}) => builder.addPanel(shadeSurface(surface, 0.7), {width: width * 0.4, height: height * 0.24, y: height * 0.05}));
+    }),
+  );
 }
 
 export interface SpireOptions extends Pose {

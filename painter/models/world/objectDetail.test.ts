@@ -16,6 +16,10 @@ describe('getObjectDetail', () => {
     expect(getObjectDetail(DETAIL_LEVELS.full, 0.4, 'landmark').finestPart).toBe('trim');
   });
 
+  it('adds the moldings of a landmark that is large in the picture', () => {
+    expect(getObjectDetail(DETAIL_LEVELS.full, 1.6, 'landmark').finestPart).toBe('molding');
+  });
+
   it('gives a coarse style no finer parts than its own at a usual size', () => {
     expect(getObjectDetail(DETAIL_LEVELS.medium, 1.6, 'landmark').finestPart).toBe('feature');
   });

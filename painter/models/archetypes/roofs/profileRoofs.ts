@@ -1,8 +1,9 @@
-import {getSurface, type Palette} from '@veduta/painter/models/archetypes/palette';
+import {getSurface, isMasonry, type Palette} from '@veduta/painter/models/archetypes/palette';
 import type {Roof} from '@veduta/painter/models/archetypes/roofs/roofs';
 import {contractPlan, type Section} from '@veduta/painter/models/archetypes/volumes/sections';
 import {addStripedSkin} from '@veduta/painter/models/archetypes/walls/stripes';
 import {
+  addVectors,
   type Builder,
   createArc,
   getLength,
@@ -10,10 +11,12 @@ import {
   interpolateTable,
   liftPlan,
   listPoints,
+  normalizeVector,
   type Point2,
   type Point3,
   sampleRange,
   scalePolygon,
+  scaleVector,
   shadeSurface,
   smoothCurve,
   subtractVectors,
@@ -43,6 +46,9 @@ const SEAM_SPACING = 1.2;
 const MIN_WIDTH_FOR_SEAMS = 5;
 const MAX_SIDES_FOR_SEAMS = 10;
 const MAX_RIB_COUNT = 16;
+const MIN_WIDTH_FOR_MOLDINGS = 2.2;
+const COURSE_SPACING = 1.6;
+const CROCKET_SPACING = 0.9;
 
 export function isProfileRoof(type: string): type is ProfileRoofType {
   return type in ROOF_PROFILES;
@@ -72,6 +78,33 @@ function addRibs(builder: Builder, surface: Surface, sections: Point3[][], width
   for (let index = 0; index < sideCount; index += Math.ceil(sideCount / MAX_RIB_COUNT)) builder.addWire(surface, {path: sections.map(section => section[index]), thickness});
 }
 
+/** Leaf-shaped knobs up the edges of a Gothic spire. */
+function addCrockets(builder: Builder, surface: Surface, sections: Point3[][]): void {
+  const [foot, apex] = sections.slice(-2);
+  foot.forEach((corner, index) => {
+    const count = Math.round(getLength(subtractVectors(apex[index], corner)) / CROCKET_SPACING);
+    const offset = scaleVector(normalizeVector([corner[0], 1, corner[2]]), 0.36);
+    for (let crocket = 1; crocket < count; crocket++) {
+      const from = interpolatePoints(corner, apex[index], crocket / count);
+      builder.addBeam(surface, {from, to: addVectors(from, offset), thickness: 0.18});
+    }
+  });
+}
+
+/** Rolls along the hips or the gores, and the courses of the covering. */
+function addRoofMoldings(builder: Builder, {roof, trim, arch}: Palette, {type, ribs, height}: Roof, sections: Point3[][]): void {
+  const isRound = sections[0].length > MAX_SIDES_FOR_SEAMS;
+  const roll = shadeSurface(roof, isRound ? 0.88 : 1.14);
+  if (!ribs) sections[0].forEach((_corner, index) => builder.addWire(roll, {path: sections.map(section => section[index]), thickness: isRound ? 0.09 : 0.16}));
+  builder.addWire(shadeSurface(roof, 0.84), {path: sections[0], thickness: 0.2, isClosed: true, y: 0.1});
+  if (type !== 'spire' && type !== 'pyramid') return;
+  const [foot, apex] = sections.slice(-2);
+  for (const fraction of sampleRange(Math.round(height / COURSE_SPACING) + 1, value => value).slice(1, -1)) {
+    builder.addWire(shadeSurface(roof, 0.84), {path: foot.map((corner, index) => interpolatePoints(corner, apex[index], fraction)), thickness: 0.1, isClosed: true});
+  }
+  if (type === 'spire' && arch === 'pointed' && !isRound && isMasonry(roof)) addCrockets(builder, trim, sections);
+}
+
 /** A roof on any plan, which narrows along a profile until it meets the stage `above`. */
 export function addProfileRoof(builder: Builder, palette: Palette, roof: Roof & {type: ProfileRoofType}, section: Section, above?: Section): void {
   const {type, height, ribs, dormers = 0, pattern, stripeCount, isOpenwork} = roof;
@@ -82,6 +115,7 @@ export function addProfileRoof(builder: Builder, palette: Palette, roof: Roof & 
   addStripedSkin(builder, [palette.roof, palette.accent], {sections, pattern, stripeCount});
   if (ribs) builder.addFeature(() => addRibs(builder, getSurface(palette, ribs, 'trim'), sections, width));
   if (width > MIN_WIDTH_FOR_SEAMS && plan.length <= MAX_SIDES_FOR_SEAMS && type !== 'stepped') builder.addTrim(() => addSeams(builder, shadeSurface(palette.roof, 1.12), sections));
+  if (width > MIN_WIDTH_FOR_MOLDINGS && type !== 'stepped' && !pattern) builder.addMolding(() => addRoofMoldings(builder, palette, roof, sections));
   const scalesByHeight = profile.map(([scale, y]): Point2 => [y, scale]);
   for (let row = 0; row < dormers; row++) {
     const rise = (row + 0.35) / (dormers + 1);

@@ -1,10 +1,11 @@
-import type {ColorReference, Palette} from '@veduta/painter/models/archetypes/palette';
+import {type ColorReference, isMasonry, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {addCurvedEaves} from '@veduta/painter/models/archetypes/roofs/curvedEaves';
 import {addProfileRoof, isProfileRoof, type ProfileRoofType} from '@veduta/painter/models/archetypes/roofs/profileRoofs';
 import {createSection, type Section, type Size, subdivideLoop} from '@veduta/painter/models/archetypes/volumes/sections';
 import type {StripePatternType} from '@veduta/painter/models/archetypes/walls/stripes';
 import {
   type Builder,
+  createArch,
   createRectangle,
   insetPolygon,
   interpolate,
@@ -53,8 +54,27 @@ function createParapetGable(halfOutline: Polygon): AddRidgedRoof {
   };
 }
 
+/** Blind arches that climb the rakes of a gable, which faces +z. */
+function addGableArcade(builder: Builder, {wall, arch}: Palette, width: number, height: number): void {
+  builder.repeatAlong({length: width * 0.86, spacing: 0.7}, bay => {
+    const top = height * (1 - (2 * Math.abs(bay.x) + bay.width) / width) - 0.25;
+    const archHeight = Math.min(top - 0.2, Math.max(0.8, height * 0.24));
+    if (archHeight > 0.4) builder.addShape(shadeSurface(wall, 0.72), {outline: createArch({width: bay.width * 0.56, height: archHeight, shape: arch}), y: top - archHeight});
+  });
+}
+
+const addPlainGable: AddRidgedRoof = (builder, palette, size) => {
+  const {wall, roof, trim} = palette;
+  const {width, depth, height} = size;
+  addGableRoof(builder, roof, {...size, overhang: 0.1, wall, bargeboard: trim});
+  builder.addMolding(() => {
+    builder.addBox(shadeSurface(roof, 0.82), {width: 0.26, height: 0.26, depth, y: height + 0.15});
+    if (isMasonry(wall)) builder.mirrorZ(() => builder.addAtPose({z: depth / 2}, () => addGableArcade(builder, palette, width, height)));
+  });
+};
+
 const RIDGED_ROOFS = {
-  gable: (builder, {wall, roof, trim}, size) => addGableRoof(builder, roof, {...size, overhang: 0.1, wall, bargeboard: trim}),
+  gable: addPlainGable,
   steppedGable: createParapetGable(STEPPED_GABLE),
   dutchGable: createParapetGable(DUTCH_GABLE),
   pediment: (builder, {roof, trim}, size) => addPediment(builder, trim, {...size, width: size.width + 0.6, roof}),

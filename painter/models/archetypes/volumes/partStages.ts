@@ -1,6 +1,19 @@
 import {type ColorReference, overrideRole, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {expandSize, type Size} from '@veduta/painter/models/archetypes/volumes/sections';
-import {addTerrain, type Builder, FULL_TURN_DEGREES, GROUND_COVERS, listPoints, sampleRange, scaleVector, smoothCurve, smoothStep, type Surface} from '@veduta/painter/models/kit';
+import {
+  addTerrain,
+  type Builder,
+  clamp,
+  FULL_TURN_DEGREES,
+  GROUND_COVERS,
+  listPoints,
+  sampleFractalNoise,
+  sampleRange,
+  scaleVector,
+  smoothCurve,
+  smoothStep,
+  type Surface,
+} from '@veduta/painter/models/kit';
 import {addTree, getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
 import {addDoricColumn, addFerrisWheel, addFountain, addGeodesicDome, addObelisk, addShell, addTorii} from '@veduta/painter/models/parts';
 
@@ -14,6 +27,7 @@ type AddPart = (builder: Builder, palette: Palette, bounds: PartBounds) => void;
 
 const SPRAY: Surface = {color: 0xf0faff, material: 'plaster'};
 const SAIL_COUNT = 4;
+const ROCK_SPUR_RELIEF = 3.6;
 
 /** The hub is at the pose. The sails turn a quarter in each loop. */
 function addWindmillSails(builder: Builder, {wood, white}: Palette, {height}: PartBounds): void {
@@ -28,8 +42,12 @@ function addWindmillSails(builder: Builder, {wood, white}: Palette, {height}: Pa
 }
 
 function addRock(builder: Builder, {wall}: Palette, {width, depth, height}: PartBounds): void {
-  const getHeight = (x: number, z: number): number => height * smoothStep(1, 0.6, Math.hypot((2 * x) / width, (2 * z) / depth));
-  addTerrain(builder, {width, depth, getHeight, cover: {...GROUND_COVERS.rock, rock: wall.color}, clearingRadius: Math.max(width, depth) * 0.3});
+  function getHeight(x: number, z: number): number {
+    const ascent = smoothStep(1, 0.6, Math.hypot((2 * x) / width, (2 * z) / depth));
+    const spur = sampleFractalNoise(x * 0.25 + height, z * 0.25 + width) - 0.5;
+    return height * clamp(ascent + spur * ROCK_SPUR_RELIEF * ascent * (1 - ascent), 0, 1);
+  }
+  addTerrain(builder, {width, depth, getHeight, cover: {...GROUND_COVERS.rock, rock: wall.color}, clearingRadius: Math.max(width, depth) * 0.3, hasOutcrops: true});
 }
 
 function createTreePart(species: TreeSpecies): AddPart {

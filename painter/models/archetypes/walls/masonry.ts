@@ -1,8 +1,9 @@
-import type {Palette} from '@veduta/painter/models/archetypes/palette';
+import {isMasonry, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {getPlanAt, listWallSections, type Walls} from '@veduta/painter/models/archetypes/volumes/resolveStages';
-import {getMinSpan, type Section} from '@veduta/painter/models/archetypes/volumes/sections';
+import {expandSize, getMinSpan, type Section} from '@veduta/painter/models/archetypes/volumes/sections';
 import type {WallStage} from '@veduta/painter/models/archetypes/volumes/stageSpec';
-import {FACADE_STYLES, type FacadeStyle, type FacadeType} from '@veduta/painter/models/archetypes/walls/facadeStyles';
+import {FACADE_STYLES, type FacadeStyle, type FacadeType, isFacadeType} from '@veduta/painter/models/archetypes/walls/facadeStyles';
+import {addCourses, addJoints, addWallDressing} from '@veduta/painter/models/archetypes/walls/moldings';
 import {addOpening, createOpeningOutline, type Opening, REVEAL_DEPTH, type WallArea} from '@veduta/painter/models/archetypes/walls/openings';
 import {addStripedSkin, isStripePattern} from '@veduta/painter/models/archetypes/walls/stripes';
 import {addWallPattern} from '@veduta/painter/models/archetypes/walls/wallPatterns';
@@ -13,6 +14,7 @@ import {
   getCosine,
   getEdgeNormal,
   insetPolygon,
+  type Material,
   orientPlan,
   type Point2,
   type Polygon,
@@ -30,11 +32,19 @@ const MIN_WALL_WIDTH = 0.55;
 const MIN_WING_THICKNESS = 2;
 const MIN_ROW_HEIGHT_FOR_STRING_COURSE = 3;
 const CURVED_SECTION_COUNT = 13;
+const MIN_TAPER_FOR_MOLDINGS = 0.65;
+const JOINTED_MATERIALS: readonly Material[] = ['concrete', 'metal'];
 
 /** A flat stretch of one wall, which holds `rowCount` rows of openings. */
 interface WallPanel extends WallArea {
   edgeIndex: number;
   rowCount: number;
+}
+
+/** Modern walls have no moldings, nor do stripes, pyramids and obelisks, or a stage that declines its cornice. */
+function hasMoldings({wall}: Palette, {facade, pattern, hasCornice = true, slope, twist, taper = 1}: WallStage): boolean {
+  const style: FacadeStyle | undefined = facade && isFacadeType(facade) ? FACADE_STYLES[facade] : undefined;
+  return isMasonry(wall) && hasCornice && !style?.isModern && !isStripePattern(pattern) && !slope && !twist && Math.min(...expandSize(taper)) >= MIN_TAPER_FOR_MOLDINGS;
 }
 
 function isUpright({taper, bulge, twist, shift}: WallStage): boolean {
@@ -81,7 +91,8 @@ function addFacade(builder: Builder, palette: Palette, walls: Walls, style: Faca
   const length = panel.width - (walls.base.form === 'rectangular' ? Math.min(0.7, panel.width * 0.1) : 0);
   const cell = {width: length / count, height: panel.height / panel.rowCount};
   const cellOpenings = style.listOpenings(cell, palette.arch);
-  const hasStringCourses = !style.isModern && cell.height > MIN_ROW_HEIGHT_FOR_STRING_COURSE && cellOpenings.some(({hasFrame = true}) => hasFrame);
+  const isTallEnough = cell.height > MIN_ROW_HEIGHT_FOR_STRING_COURSE || builder.includesPart('molding');
+  const hasStringCourses = !style.isModern && isTallEnough && cellOpenings.some(({hasFrame = true}) => hasFrame);
   const openings: Opening[] = [];
   for (let row = 0; row < panel.rowCount; row++) {
     const y = row * cell.height;
@@ -89,7 +100,7 @@ function addFacade(builder: Builder, palette: Palette, walls: Walls, style: Faca
       openings.push(...cellOpenings.map(opening => ({...opening, x: opening.x + x, y: opening.y + y})));
       style.decorateCell?.(builder, palette, cell);
     });
-    if (row > 0 && hasStringCourses) builder.addBox(palette.trim, {width: panel.width + 0.2, height: 0.24, depth: 0.36, y: y - 0.12});
+    if (row > 0 && hasStringCourses) builder.addBox(palette.trim, {width: panel.width + 0.2, height: Math.min(0.24, cell.height * 0.07), depth: 0.36, y: y - 0.12});
   }
   for (const opening of openings) addOpening(builder, palette, opening, isRecessed);
   addDividers(builder, palette, walls.base, style, {width: length, height: panel.height}, count);
@@ -108,13 +119,19 @@ export function addMasonry(builder: Builder, palette: Palette, walls: Walls, fac
   const {height, pattern, slope = 0} = stage;
   const style: FacadeStyle | undefined = facade && FACADE_STYLES[facade];
   const canHaveReveals = style !== undefined && isUpright(stage) && slope === 0 && !isStripePattern(pattern) && getMinSpan(base) >= MIN_SPAN_FOR_REVEALS;
-  const isRecessed = canHaveReveals && builder.viewScale >= MIN_VIEW_SCALE_FOR_REVEALS;
+  const isRecessed = canHaveReveals && (builder.viewScale >= MIN_VIEW_SCALE_FOR_REVEALS || builder.includesPart('molding'));
+  const isDressed = hasMoldings(palette, stage);
   if (isRecessed) builder.addPrism(palette.wall, {plan: insetPolygon(base.plan, REVEAL_DEPTH), height});
   else addSolid(builder, palette, walls);
+  builder.addMolding(() => {
+    if (isDressed) addCourses(builder, palette, walls);
+    else if (!facade && !pattern && slope === 0 && JOINTED_MATERIALS.includes(palette.wall.material)) addJoints(builder, palette, walls);
+  });
 
   function addPanel(panel: WallPanel): void {
     const openings = style ? addFacade(builder, palette, walls, style, panel, isRecessed) : [];
     if (pattern && !isStripePattern(pattern)) addWallPattern(builder, palette, pattern, panel, isRecessed ? openings : []);
+    if (isDressed && isUpright(stage)) builder.addMolding(() => addWallDressing(builder, palette, walls, panel, openings));
     if (!isRecessed) return;
     const outline = createArch({width: panel.width, height, shape: 'flat'});
     builder.addExtrusion(palette.wall, {outline, holes: openings.map(createOpeningOutline), depth: REVEAL_DEPTH, z: -REVEAL_DEPTH / 2});

@@ -1,4 +1,4 @@
-import type {Palette} from '@veduta/painter/models/archetypes/palette';
+import {isMasonry, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {getPlanAt, listWallSections, type Walls} from '@veduta/painter/models/archetypes/volumes/resolveStages';
 import {createSection, getMinSpan, subdivideLoop} from '@veduta/painter/models/archetypes/volumes/sections';
 import {FACADE_STYLES, type FacadeStyle, type FacadeType, isFacadeType} from '@veduta/painter/models/archetypes/walls/facadeStyles';
@@ -18,6 +18,7 @@ import {
   movePolygon,
   type Point2,
   type Polygon,
+  type Pose,
   sampleRange,
   shadeSurface,
   subtractVectors,
@@ -30,6 +31,7 @@ type AddStructure = (builder: Builder, palette: Palette, walls: Walls) => void;
 const DEFAULT_COLUMN_SPACING = 1.9;
 /** The size of a gate's side arches, as a fraction of its middle arch. */
 const SIDE_ARCH_FRACTION = 0.62;
+const MIN_PANELED_PIER_WIDTH = 2.4;
 
 function getTowerOptions(walls: Walls): GlassTowerOptions {
   const {height, slope = 0} = walls.stage;
@@ -81,8 +83,37 @@ const addStilts: AddStructure = (builder, {wall}, walls) => {
   });
 };
 
+function addSunkenPanel(builder: Builder, {wall, trim}: Pick<Palette, 'wall' | 'trim'>, options: Pose & WallArea): void {
+  const outline = createArch({width: options.width, height: options.height, shape: 'flat'});
+  builder.addShape(shadeSurface(wall, 0.88), {...options, outline});
+  builder.addWire(trim, {...options, path: liftOutline(outline), thickness: 0.16, isClosed: true});
+}
+
+/** The plinth and the impost of each pier between `arches`, and the keystone of each arch. */
+function addArchMoldings(builder: Builder, {wall, trim}: Palette, {width, height, depth}: WallArea & {depth: number}, arches: readonly Polygon[]): void {
+  const jambs = [-width / 2, ...arches.flatMap(arch => [arch[0][0], arch[arch.length - 1][0]]), width / 2];
+  const springings = arches.map(arch => arch[1][1]);
+  for (let pier = 0; pier <= arches.length; pier++) {
+    const [left, right] = jambs.slice(pier * 2);
+    const band = {width: right - left + 0.2, depth: depth + 0.3, x: (left + right) / 2};
+    const springing = Math.min(...springings.slice(Math.max(0, pier - 1), pier + 1));
+    builder.addBox(shadeSurface(wall, 0.88), {...band, height: Math.min(1, height * 0.09)});
+    builder.addBox(trim, {...band, height: Math.min(0.36, height * 0.05), y: springing - 0.2});
+    if (right - left < MIN_PANELED_PIER_WIDTH) continue;
+    const panel = {width: (right - left) * 0.5, height: springing * 0.56, x: band.x, y: springing * 0.26, z: depth / 2};
+    builder.mirrorZ(() => addSunkenPanel(builder, {wall, trim}, panel));
+  }
+  for (const arch of arches) {
+    const [x, y] = arch[Math.floor(arch.length / 2)];
+    const size = Math.min((arch[arch.length - 1][0] - arch[0][0]) * 0.2, height - y, 1.2);
+    if (arch.length > 4) builder.addBox(trim, {width: size * 0.7, height: size, depth: depth + 0.44, x, y: y - size * 0.15});
+  }
+}
+
 /** A wall along x, centered on z, that is pierced by `arches`. */
-function addPiercedWall(builder: Builder, {wall, trim}: Palette, {width, height, depth}: WallArea & {depth: number}, arches: readonly Polygon[]): void {
+function addPiercedWall(builder: Builder, palette: Palette, {width, height, depth}: WallArea & {depth: number}, arches: readonly Polygon[]): void {
+  const {wall, trim} = palette;
+  if (isMasonry(wall)) builder.addMolding(() => addArchMoldings(builder, palette, {width, height, depth}, arches));
   builder.addExtrusion(wall, {outline: listPoints([-width / 2, 0], ...arches.flat(), [width / 2, 0], [width / 2, height], [-width / 2, height]), depth});
   const thickness = Math.min(0.6, 0.1 + (width / arches.length) * 0.035);
   builder.addTrim(() => builder.mirrorZ(() => arches.forEach(arch => builder.addWire(trim, {path: liftOutline(arch, depth / 2), thickness, depth: 0.25}))));
@@ -131,8 +162,11 @@ const addSteps: AddStructure = (builder, {wall}, walls) => {
 /** Courses of large blocks that curve outwards towards the ground. */
 const addRampart: AddStructure = (builder, {wall}, walls) => {
   const {height} = walls.stage;
-  const blockCount = walls.base.width * 2.4;
-  const sections = sampleRange(Math.ceil(height) + 1, fraction => subdivideLoop(liftPlan(getPlanAt(walls, 1 - (1 - fraction) ** 1.7), fraction * height), blockCount));
+  const blocksPerUnit = builder.includesPart('molding') ? 1.6 : 1;
+  const blockCount = walls.base.width * 2.4 * blocksPerUnit;
+  const sections = sampleRange(Math.ceil(height * blocksPerUnit) + 1, fraction =>
+    subdivideLoop(liftPlan(getPlanAt(walls, 1 - (1 - fraction) ** 1.7), fraction * height), blockCount),
+  );
   builder.addSkin(() => shadeSurface(wall, builder.random.nextBetween(0.84, 1.08)), {sections});
 };
 

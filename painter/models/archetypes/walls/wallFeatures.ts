@@ -3,7 +3,7 @@ import {getPlanAt, isWallStage, resolveStages} from '@veduta/painter/models/arch
 import {expandSize, type Size} from '@veduta/painter/models/archetypes/volumes/sections';
 import type {Side, Volumes} from '@veduta/painter/models/archetypes/volumes/stageSpec';
 import {forEachCopy, getReach, SIDE_YAWS} from '@veduta/painter/models/archetypes/volumes/volumes';
-import {addTracery, type WallArea} from '@veduta/painter/models/archetypes/walls/openings';
+import {addInfill, addTracery, type WallArea} from '@veduta/painter/models/archetypes/walls/openings';
 import {type Builder, createArch, liftOutline, listPoints, type Point2, scalePolygon, shadeSurface} from '@veduta/painter/models/kit';
 import {
   addArcade,
@@ -69,6 +69,7 @@ const WALL_FEATURES = {
   tracery: (builder, palette, area) => {
     addWindow(builder, {...area, shape: palette.arch, frame: palette.trim, glass: LIT_GLASS});
     addTracery(builder, palette, {...area, x: 0, y: 0});
+    builder.addMolding(() => addInfill(builder, palette, {...area, x: 0, y: 0, shape: palette.arch, fill: 'litGlass'}, 0));
   },
   niche: (builder, {wall, trim, arch}, area) => addWindow(builder, {...area, shape: arch, frame: trim, glass: shadeSurface(wall, 0.55)}),
   iwan: addIwan,

@@ -10,7 +10,7 @@ import {addCornice} from '@veduta/painter/models/parts';
 
 const ROOF_DECK_GRAY: Color = 0x8c94a0;
 const MIN_SPAN_FOR_ROOF_DECK = 4;
-const MIN_CORNICE_HEIGHT_FOR_DENTILS = 0.45;
+const MIN_CORNICE_HEIGHT_FOR_DENTILS = 0.4;
 
 /** Builds with y = 0 at the top of the walls. */
 function addStageCornice(builder: Builder, {wall, trim}: Palette, {stage, top}: Walls): void {
@@ -19,9 +19,9 @@ function addStageCornice(builder: Builder, {wall, trim}: Palette, {stage, top}: 
   // A cornice also covers the top, which on a terrace or a plinth should keep the stage's color.
   const isPlainBlock = !stage.facade && !stage.roof && stage.color !== undefined;
   addCornice(builder, isPlainBlock ? shadeSurface(wall, 1.06) : trim, {plan: top.plan, height, projection, y: 0.03 - height});
-  if (height < MIN_CORNICE_HEIGHT_FOR_DENTILS || !stage.facade) return;
+  if (height < MIN_CORNICE_HEIGHT_FOR_DENTILS || !(stage.facade ?? stage.roof ?? stage.parapet)) return;
   const addDentil = (): void => builder.addBox(trim, {width: 0.22, height: height * 0.6, depth: projection * 1.6, y: -height});
-  builder.addFineDetail(() => builder.forEachFacade(top.plan, ({width}) => builder.repeatAlong({length: width, spacing: 0.6}, addDentil)));
+  builder.addMolding(() => builder.forEachFacade(top.plan, ({width}) => builder.repeatAlong({length: width, spacing: 0.6}, addDentil)));
 }
 
 /** Builds a stage's walls with all that crowns them. `above` is the base of the next stage. */

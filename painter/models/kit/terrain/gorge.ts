@@ -34,7 +34,7 @@ export function addGorgeCliffs(builder: Builder, {length, deck}: Span): void {
     return (deck.height + OVERBURDEN) * (1 + spur * SPUR_RELIEF) * smoothStep(1, crestDistance, distance);
   }
   builder.mirrorX(() => {
-    addTerrain(builder, {width: CLIFF_WIDTH, depth: CLIFF_LENGTH, getHeight, cover: CLIFF_COVER, x: (length + CLIFF_WIDTH) / 2 - 1});
+    addTerrain(builder, {width: CLIFF_WIDTH, depth: CLIFF_LENGTH, getHeight, cover: CLIFF_COVER, hasOutcrops: true, x: (length + CLIFF_WIDTH) / 2 - 1});
     builder.addAtPose({x: length / 2, yaw: -90}, () => addTunnelPortal(builder, deck));
   });
 }

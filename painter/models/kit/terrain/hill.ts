@@ -25,5 +25,5 @@ export function addHill(builder: Builder, {height, radius, summitRadius, cover}:
     const spur = sampleFractalNoise((x / distance) * 1.7 + x * 0.06 + height, (z / distance) * 1.7 + z * 0.06 + radius) - 0.5;
     return height * interpolateTable(slope, descent + spur * 1.9 * descent * (1 - descent));
   }
-  addTerrain(builder, {width: radius * 2, depth: radius * 2, getHeight, cover: GROUND_COVERS[cover], clearingRadius: levelRadius});
+  addTerrain(builder, {width: radius * 2, depth: radius * 2, getHeight, cover: GROUND_COVERS[cover], clearingRadius: levelRadius, hasOutcrops: true});
 }

@@ -4,6 +4,7 @@ import {clamp, type Range} from '@veduta/painter/models/kit/math';
 import {createEllipse} from '@veduta/painter/models/kit/polygons';
 import {getGroundSurface, type GroundCover} from '@veduta/painter/models/kit/terrain/cover';
 import {createFacets, type Facet, type HeightField} from '@veduta/painter/models/kit/terrain/facets';
+import {addOutcrops} from '@veduta/painter/models/kit/terrain/outcrops';
 import {addWoods} from '@veduta/painter/models/kit/terrain/woods';
 import type {Pose} from '@veduta/painter/models/kit/transform';
 import {interpolatePoints} from '@veduta/painter/models/kit/vector';
@@ -25,6 +26,8 @@ export interface TerrainOptions extends Pose {
   cover: GroundCover;
   /** Keeps trees this far from the centre, where a landmark stands. */
   clearingRadius?: number;
+  /** Adds crags and shrubs to its bare rock at close range. They are the size of a car, so they do not suit a mountain. */
+  hasOutcrops?: boolean;
 }
 
 function addFacet(builder: Builder, surface: Surface, {corners, normal}: Facet): void {
@@ -41,11 +44,14 @@ export function addTerrain(builder: Builder, options: TerrainOptions): void {
     const spokeCount = clamp(builder.countBays((width + depth) * 1.2, facetSize), ...SPOKE_COUNTS);
     const ringCount = clamp(builder.countBays(Math.hypot(Math.max(width, depth) / 2, getHeight(0, 0)), facetSize), ...RING_COUNTS);
     const turf: Facet[] = [];
+    const bareRock: Facet[] = [];
     for (const facet of createFacets(getHeight, createEllipse(width, depth, spokeCount), ringCount, cover.isStratified ?? false)) {
       const surface = getGroundSurface(cover, facet.center, facet.slopeAngle);
       addFacet(builder, surface, facet);
       if (surface.material === 'grass') turf.push(facet);
+      if (surface.material === 'rock') bareRock.push(facet);
     }
     builder.addFeature(() => addWoods(builder, turf, options));
+    if (options.hasOutcrops) builder.addMolding(() => addOutcrops(builder, bareRock, cover));
   });
 }
