@@ -17,7 +17,7 @@ export interface DesignOptions {
   paperSurrounds: readonly boolean[];
   /** A shift beyond 0.015 would read as another warmth band. */
   paperHueShifts: readonly number[];
-  horizonPapers?: readonly (Color | undefined)[];
+  hasPaperSets?: boolean;
   backlights: readonly Color[];
   rayCounts: readonly number[];
   rayShapes: readonly RayShape[];
@@ -29,7 +29,9 @@ export const DESIGN_OPTIONS: DesignOptions = {
   ...RELEASE_1_DESIGN_OPTIONS,
   // An oval is too low for the landmarks.
   vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
-  paperMotifs: {open: ['rings', 'waves', 'starburst', 'arches', 'petals', 'contours', 'iris', 'waves'], covered: ['cloudBanks', 'waves', 'cloudBanks', 'swags']},
-  horizonPapers: [0xffc8cc, 0x88a0f8, undefined, 0xc0a0f0, 0xffdcbc, 0x48c8d8, 0xfff0b8],
+  paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft']},
+  paperSurrounds: [false, false, true, false, false, false, true],
+  rayShapes: ['rings'],
+  hasPaperSets: true,
   hasPearlDecks: true,
 };

@@ -1,5 +1,6 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import type {DesignInput} from '@veduta/painter/compose/design/designInput';
+import {listPaperSets} from '@veduta/painter/compose/design/paperSets';
 import {pickVariant} from '@veduta/painter/compose/variant';
 import type {PaperDesign, Shower} from '@veduta/painter/models/scene/design';
 
@@ -11,17 +12,16 @@ function createShower(shape: Shower['shape'], count: number, cyclesPerLoop: numb
 
 const SHOWERS: Record<WeatherPhrase['precipitation'], PaperDesign['showers']> = {
   none: {rain: [], snow: []},
-  drizzle: {rain: [createShower('beads', 190, 3)], snow: []},
-  rain: {rain: [createShower('drops', 150, 4)], snow: []},
-  downpour: {rain: [createShower('strips', 230, 6), createShower('drops', 90, 6)], snow: []},
-  thunderstorm: {rain: [createShower('strips', 110, 6), createShower('drops', 70, 6)], snow: []},
-  sleet: {rain: [createShower('drops', 80, 4)], snow: [createShower('flakes', 30, 3), createShower('dots', 110, 4)]},
-  snow: {rain: [], snow: [createShower('dots', 190, 1), createShower('flakes', 60, 1)]},
+  drizzle: {rain: [createShower('needles', 330, 3)], snow: []},
+  rain: {rain: [createShower('strips', 170, 4), createShower('drops', 46, 4)], snow: []},
+  downpour: {rain: [createShower('strips', 320, 6), createShower('drops', 50, 6)], snow: []},
+  thunderstorm: {rain: [createShower('strips', 220, 6)], snow: []},
+  sleet: {rain: [createShower('needles', 150, 4)], snow: [createShower('flakes', 30, 3), createShower('dots', 110, 4)]},
+  snow: {rain: [], snow: [createShower('dots', 260, 1), createShower('flakes', 34, 1)]},
 };
 
 export function designPapercut({brief, weather, options, variantIndex, random}: DesignInput): PaperDesign {
   const isSkyOpen = Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
-  const horizonPaper = options.horizonPapers && pickVariant(variantIndex, options.horizonPapers);
   return {
     style: 'papercut',
     motif: pickVariant(variantIndex, options.paperMotifs[isSkyOpen ? 'open' : 'covered']),
@@ -29,7 +29,7 @@ export function designPapercut({brief, weather, options, variantIndex, random}: 
     // The other views fill the frame to its edges.
     hasSurround: brief.view === 'town' && pickVariant(variantIndex, options.paperSurrounds),
     skyHueShift: pickVariant(variantIndex, options.paperHueShifts),
-    ...(horizonPaper !== undefined && {horizonPaper}),
+    ...(options.hasPaperSets && {papers: pickVariant(variantIndex, listPaperSets(brief.phrase))}),
     backlight: pickVariant(variantIndex, options.backlights),
     rayCount: pickVariant(variantIndex, options.rayCounts),
     rayShape: pickVariant(variantIndex, options.rayShapes),

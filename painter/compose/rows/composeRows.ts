@@ -6,7 +6,7 @@ import {createCrops} from '@veduta/painter/compose/crops';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
 import {addGarland, addSeasonalBough, getBoughCenter} from '@veduta/painter/compose/rows/framing';
 import {RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addPaperFlyers, composeRowsSky, listToweringClouds, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
+import {addPaperFlyers, composeRowsSky, listPaperClouds, listToweringClouds, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {planAerialView} from '@veduta/painter/compose/rows/views/aerialView';
@@ -38,6 +38,12 @@ function getCrops({view, style}: Brief, landmarks: readonly StagedLandmark[]): S
   return createCrops({left: Math.min(...edges), right: Math.max(...edges), bottom, top}, TOWN_NAME_REGIONS[style]);
 }
 
+function getFocus(instance: StagedLandmark): Rows['focus'] {
+  const [left, right] = getLandmarkExtent(instance);
+  const height = instance.silhouette.top * instance.scaleY;
+  return {x: (left + right) / 2, y: instance.y + height / 2, height};
+}
+
 /** Composes a view of a town as frontal rows of flat scenery. The landmarks are fixed first; then the rows are added from the back to the front. */
 export function composeRows({brief, town, wind, random}: StagingInput): StagedScene & Pick<Layout, 'crops' | 'rows'> {
   const planView = VIEW_PLANNERS[brief.view];
@@ -60,8 +66,10 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const sky = composeRowsSky(builder, skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
   const horizonLevel = Math.min(...sampleCrest(getHorizon));
   if (builder.medium === 'pixels') sky.clouds.unshift(...listToweringClouds(builder, sky.disc, horizonLevel));
+  else sky.clouds = listPaperClouds(builder, sky.disc, horizonLevel, skyline);
   const boughSide = sky.disc.x > 0 ? -1 : 1;
   addPaperFlyers(builder, framing === 'bough' ? [sky.disc, getBoughCenter(boughSide)] : [sky.disc], skyline, flyerDepth);
+  const distanceDepth = builder.frontDepth;
   builder.endDistance();
 
   if (framing === 'garland' && !town.activity.isStormy) addGarland(builder, skyline);
@@ -69,7 +77,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline, sky.clouds);
 
   const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
-  const rows: Rows = {promenadeDepth, frontDepth, mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel, skyRise};
+  const rows: Rows = {distanceDepth, promenadeDepth, frontDepth, focus: getFocus(landmarks[0]), mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel, skyRise};
   const ground: Ground = {plinthColor: town.palette.plinth, slabs: [], markings: [], shoreDistances: null, shore: null, relief: null};
   // With the nearest objects first, the depth test spares the shading of what they hide.
   return {ground, objects: objects.toReversed(), movers, sky, rows, crops: getCrops(brief, landmarks)};

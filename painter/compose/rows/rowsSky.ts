@@ -4,7 +4,7 @@ import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose
 import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {interpolate, listPoints, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {clamp, interpolate, listPoints, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
@@ -69,6 +69,26 @@ export function listToweringClouds({phrase, random}: RowsBuilder, disc: Sky['dis
     {x: -side * random.nextBetween(45, 65), y: horizonLevel - 16, width: random.nextBetween(62, 75)},
   ];
   return clouds.slice(0, count).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
+}
+
+/** Returns a few large clouds: banks that rise from behind the horizon at the sides, and others above them, clear of the sun or moon. */
+export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc'], horizonLevel: number, getSkyline: Skyline): Cloud[] {
+  const isDry = phrase.precipitation === 'none';
+  const side = disc.x > 0 ? -1 : 1;
+  const farBank = {x: side * random.nextBetween(46, 60), y: horizonLevel - 2, width: random.nextBetween(70, 88)};
+  const nearBank = {x: -side * random.nextBetween(56, 66), y: horizonLevel - 4, width: random.nextBetween(46, 56)};
+  const highLevel = clamp(getSkyline(side * 48, 8) + 22, 68, 90);
+  const high = {x: side * random.nextBetween(40, 50), y: highLevel + random.nextBetween(0, 6), width: random.nextBetween(46, 56)};
+  const besideDisc = {x: disc.x - side * 16, y: disc.y > 60 ? disc.y - 19 : disc.y + 30, width: random.nextBetween(30, 38)};
+  const opposite = {x: -side * random.nextBetween(46, 54), y: highLevel - random.nextBetween(8, 20), width: random.nextBetween(40, 50)};
+  const cloudsBySky: Record<WeatherPhrase['sky'], Omit<Cloud, 'seed'>[]> = {
+    clear: phrase.time === 'night' ? [] : [{...farBank, width: farBank.width * 0.75}],
+    partlyCloudy: [farBank, nearBank, {...high, width: high.width * 0.8}, besideDisc],
+    overcast: [farBank, nearBank],
+    fog: [],
+    haze: [],
+  };
+  return (isDry ? cloudsBySky[phrase.sky] : [high, opposite]).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
 }
 
 /** Adds the sky's decorations, and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */

@@ -9,6 +9,12 @@ export const rowsSchema = z.object({
   /** Houses behind it take on the colour of the sky, the more the further they are. */
   promenadeDepth: z.number(),
   frontDepth: z.number(),
+  /** Where the distance ends. The default is `ROW_DEPTHS.town`. */
+  distanceDepth: z.number().optional(),
+  /** What stands in front of it frames the picture, and is cut from the darkest papers. */
+  frameDepth: z.number().optional(),
+  /** The middle of the leading landmark, on which the sky's motif centers. */
+  focus: z.object({x: z.number(), y: z.number(), height: z.number()}).optional(),
   /** From the back. */
   mirrors: z.array(mirrorSchema),
   /** Nothing in front of it shows a reflection. */

@@ -45,15 +45,43 @@ export type Vignette = z.infer<typeof vignetteSchema>;
 const skyMixtureSchema = z.object({hueShift: z.number(), accent: colorSchema, hasWhiteSun: z.boolean()});
 export type SkyMixture = z.infer<typeof skyMixtureSchema>;
 
-const paperMotifSchema = z.enum(['rings', 'petals', 'starburst', 'iris', 'arches', 'waves', 'cloudBanks', 'cloudTunnel', 'contours', 'swags']);
+const paperMotifSchema = z.enum([
+  'rings',
+  'petals',
+  'starburst',
+  'iris',
+  'arches',
+  'waves',
+  'cloudBanks',
+  'cloudTunnel',
+  'contours',
+  'swags',
+  'halo',
+  'cloudArch',
+  'cloudDeck',
+  'cloudCleft',
+]);
 export type PaperMotif = z.infer<typeof paperMotifSchema>;
 
-const rayShapeSchema = z.enum(['points', 'petals', 'flames']);
+const rayShapeSchema = z.enum(['points', 'petals', 'flames', 'rings']);
 export type RayShape = z.infer<typeof rayShapeSchema>;
 
 /** Falling pieces of paper of one shape. */
-const showerSchema = z.object({shape: z.enum(['beads', 'drops', 'strips', 'flakes', 'dots']), count: z.int().positive(), cyclesPerLoop: z.int().positive()});
+const showerSchema = z.object({shape: z.enum(['beads', 'drops', 'strips', 'needles', 'flakes', 'dots']), count: z.int().positive(), cyclesPerLoop: z.int().positive()});
 export type Shower = z.infer<typeof showerSchema>;
+
+/** The colored papers of one picture. */
+const paperSetSchema = z.object({
+  /** From the innermost sheet outwards. */
+  sky: z.array(colorSchema).length(5),
+  /** Of the distance, the back of the town, its front, and the plants that frame it. */
+  land: z.array(colorSchema).length(4),
+  cloud: colorSchema,
+  cloudShade: colorSchema,
+  /** Multiplies the models' own colors. */
+  light: colorSchema,
+});
+export type PaperSet = z.infer<typeof paperSetSchema>;
 
 const paperDesignSchema = z.object({
   style: z.literal('papercut'),
@@ -64,8 +92,8 @@ const paperDesignSchema = z.object({
   hasSurround: z.boolean(),
   /** In fractions of the color wheel. */
   skyHueShift: z.number(),
-  /** Of the innermost sheets on a fair day. Without it they are blue. */
-  horizonPaper: colorSchema.optional(),
+  /** A version 1 layout has none, and takes its colors from the light. */
+  papers: paperSetSchema.optional(),
   /** The light between the sheets after dark. */
   backlight: colorSchema,
   rayCount: z.int().positive(),

@@ -7,7 +7,7 @@ import {preparePrecipitation} from '@veduta/painter/page/styles/papercut/air/pap
 import {prepareGusts, prepareLeaves} from '@veduta/painter/page/styles/papercut/air/paperWind';
 import {prepareSmoke, prepareVellum} from '@veduta/painter/page/styles/papercut/air/vellum';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
-import {prepareBolts, prepareRainbow} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
+import {prepareBolt, prepareRainbow} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
 import {prepareStars} from '@veduta/painter/page/styles/papercut/sky/paperStars';
 
 interface PaperStage extends Stage {
@@ -17,7 +17,7 @@ interface PaperStage extends Stage {
 export const PAPERCUT_EFFECTS: EffectRenderers<PaperStage> = {
   stars: {layer: 'backdrop', prepareDrawer: prepareStars},
   rainbow: {layer: 'sky', prepareDrawer: prepareRainbow},
-  lightning: {layer: 'air', prepareDrawer: prepareBolts},
+  lightning: {layer: 'sky', prepareDrawer: prepareBolt},
   smoke: {layer: 'air', prepareDrawer: stage => prepareSmoke(stage, stage.palette)},
   vapor: {layer: 'air', prepareDrawer: stage => prepareVellum(stage, stage.palette)},
   butterflies: {layer: 'air', prepareDrawer: prepareButterflies},

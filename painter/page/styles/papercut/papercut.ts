@@ -6,7 +6,7 @@ import {PAPERCUT_EFFECTS} from '@veduta/painter/page/styles/papercut/effects';
 import {prepareNameRibbon} from '@veduta/painter/page/styles/papercut/nameRibbon';
 import {createPaperPalette, toPaletteUniforms} from '@veduta/painter/page/styles/papercut/paperPalette';
 import {prepareMovingPieces} from '@veduta/painter/page/styles/papercut/rows/movingPieces';
-import {getDepthUniforms, prepareRows} from '@veduta/painter/page/styles/papercut/rows/rows';
+import {getRowUniforms, prepareRows} from '@veduta/painter/page/styles/papercut/rows/rows';
 import {prepareClouds} from '@veduta/painter/page/styles/papercut/sky/paperClouds';
 import {prepareSkySheets} from '@veduta/painter/page/styles/papercut/sky/skySheets';
 import {prepareMoon, prepareSun} from '@veduta/painter/page/styles/papercut/sky/sunAndMoon';
@@ -22,7 +22,7 @@ export const PAPERCUT: StyleDefinition = {
   hasSmokeMesh: false,
   prepareFrames(stage) {
     const palette = createPaperPalette(stage);
-    stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibers: createFiberTexture(stage), ...getDepthUniforms(stage.layout)});
+    stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibers: createFiberTexture(stage), ...getRowUniforms(stage.layout)});
     const {drawBackground, drawSurround} = prepareSkySheets(stage);
     const drawDisc = prepareSun(stage, palette) ?? prepareMoon(stage, palette);
     const drawClouds = prepareClouds(stage, palette);

@@ -6,6 +6,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 const RIGHT_WINGS = [movePolygon(rotatePlan(scalePolygon(createCircle(1, 20), 2.3, 1.5), -35), 2, 1.3), movePolygon(createCircle(1.3, 16), 1.4, -1.2)];
 const RIGHT_SPOTS = [movePolygon(createCircle(0.62, 12), 2.6, 1.7), movePolygon(createCircle(0.4, 12), 1.6, -1.4)];
+const BUTTERFLY_SCALE = 0.5;
 
 function mirrorOutlines(outlines: readonly Polygon[]): Polygon[] {
   return outlines.flatMap(outline => [outline, scalePolygon(outline, -1, 1)]);
@@ -20,7 +21,7 @@ export function prepareButterflies(stage: Stage): FrameDrawer {
     ]),
   );
   return phase => {
-    const butterflies = listButterflies(stage, phase);
+    const butterflies = listButterflies(stage, phase).map(butterfly => ({...butterfly, scale: BUTTERFLY_SCALE}));
     drawers.forEach((drawButterflies, index) => drawButterflies(butterflies.filter(({color}) => color === BUTTERFLY_COLORS[index])));
   };
 }

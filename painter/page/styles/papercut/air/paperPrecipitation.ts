@@ -1,17 +1,4 @@
-import {
-  createArc,
-  createCircle,
-  createRoundedRectangle,
-  getSine,
-  interpolate,
-  listPoints,
-  movePolygon,
-  type Polygon,
-  rotatePlan,
-  sampleRange,
-  scalePolygon,
-  smoothStep,
-} from '@veduta/painter/models/kit';
+import {createArc, createCircle, getSine, interpolate, listPoints, movePolygon, type Polygon, rotatePlan, sampleRange, scalePolygon, smoothStep} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createBand} from '@veduta/painter/models/paper/pieces';
 import {getDesign, type Shower} from '@veduta/painter/models/scene/design';
@@ -21,7 +8,7 @@ import {createCutout, type CutoutPose, foldShape, type PaperShape} from '@veduta
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** Pieces fall through this band of the view. They thin out towards its top, where the app shows text. */
-const FALL = {halfWidth: 76, bottom: -62, top: 104};
+const FALL = {halfWidth: 76, bottom: -62, top: 112};
 const BEHIND_PROBABILITIES = {rain: 0.68, snow: 0.55};
 const FRONT_SCALE = 0.7;
 const HALF_DROP = [...listPoints([0, 3]), ...createArc({radius: 1.2, startAngle: 24, endAngle: -90, pointCount: 9})];
@@ -41,13 +28,19 @@ function traceSnowflake(radius: number): Polygon[] {
   return sampleRange(6, (_fraction, index) => arm.map(outline => rotatePlan(outline, index * 60))).flat();
 }
 
+/** Returns a sliver that tapers upwards. */
+function traceStreak(width: number, length: number): Polygon {
+  return listPoints([0, -length / 2], [width / 2, -length * 0.4], [0, length / 2], [-width / 2, -length * 0.4]);
+}
+
 function createPieces(isNight: boolean): Record<Shower['shape'], FallingPiece> {
-  const blue = isNight ? 0x8cb0f0 : 0xc4eeff;
+  const blue = isNight ? 0xb0ccff : 0xe4f8ff;
   const beads = [0, 2.3, 4.3, 6].map((y, index) => movePolygon(createCircle(0.8 - index * 0.13, 12), 0, y));
   return {
     beads: {shapes: [{outlines: beads, color: isNight ? blue : 0x2c74cc, lift: 0.3}], travel: 26},
-    drops: {shapes: foldShape(HALF_DROP, blue, 0.6), travel: 46},
-    strips: {shapes: [{outlines: [createRoundedRectangle(0.42, 13, 0.2)], color: blue, lift: 0.3}], travel: 70},
+    needles: {shapes: [{outlines: [traceStreak(0.42, 5.5)], color: blue, lift: 0.2}], travel: 30},
+    drops: {shapes: foldShape(scalePolygon(HALF_DROP, 0.8), blue, 0.5), travel: 46},
+    strips: {shapes: [{outlines: [traceStreak(0.5, 14)], color: blue, lift: 0.2}], travel: 70},
     flakes: {shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, isFluttering: true},
     dots: {shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, isFluttering: true},
   };

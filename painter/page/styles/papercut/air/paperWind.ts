@@ -1,23 +1,38 @@
-import {getSine, mixColors, scaleColor} from '@veduta/painter/models/kit';
+import {getCosine, getSine, listPoints, mixColors, movePolygon, type Point2, type Polygon, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
 import {createBand, createHalfLeaf} from '@veduta/painter/models/paper/pieces';
-import {listSideLeaves, listWindPaths} from '@veduta/painter/page/effects/drawnAir';
+import {listSideLeaves} from '@veduta/painter/page/effects/drawnAir';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createCutout, foldShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In view units. */
-const GUST = {width: 1.3, slide: 6};
+const GUST = {length: 62, swell: 3.4, curlRadius: 6, width: 1.5, slide: 6};
+/** `[x, y, scale]` of each gust's curl, for a sun or moon on the left. A breeze has only the first. */
+const GUST_POSES = listPoints([40, 96, 0.85], [44, 58, 0.7]);
+const CURL_DEGREES = 480;
 const LEAF_PAPERS = [0xe89038, 0x78b850];
 
-/** Wind is thin strips of the sky's own paper, which slide to and fro. */
+/** Returns a ribbon that sweeps in from the left and ends in an open spiral about the origin. */
+function traceGust(): Polygon[] {
+  const traceSweep = (length: number, drop: number): Point2[] =>
+    sampleRange(40, along => [length * (along - 1) - drop * 3, GUST.swell * (1 - getCosine(230 * (1 - along) * (length / GUST.length))) - GUST.curlRadius - drop]);
+  const curl = sampleRange(48, (along): Point2 => {
+    const radius = GUST.curlRadius * (1 - 0.8 * along);
+    return [radius * getSine(CURL_DEGREES * along), -radius * getCosine(CURL_DEGREES * along)];
+  });
+  const getWidth = (along: number): number => GUST.width * Math.abs(getSine(180 * along));
+  return [createBand([...traceSweep(GUST.length, 0), ...curl.slice(1)], getWidth), createBand(traceSweep(GUST.length * 0.6, 2.6), along => getWidth(along) * 0.6)];
+}
+
+/** Wind is one or two ribbons of a pale sky paper, away from the sun or moon, which slide to and fro. */
 export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDrawer {
-  const {weather, windSign} = stage;
-  const color = mixColors(sky[3], cloud, weather.wind);
-  const drawers = listWindPaths(stage, 0).map(points =>
-    createCutout(stage, [{outlines: [createBand(points, along => GUST.width * Math.abs(getSine(180 * along)))], color, lift: 0.3}]),
-  );
-  return phase => drawers.forEach((drawStrip, index) => drawStrip([{x: windSign * GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y: 0}]));
+  const {weather, windSign, layout} = stage;
+  const side = layout.sky.disc.x > 0 ? -1 : 1;
+  const outlines = traceGust().map(outline => movePolygon(scalePolygon(outline, windSign, 1), (windSign * GUST.length) / 3, 0));
+  const drawGusts = createCutout(stage, [{outlines, color: mixColors(sky[3], cloud, 0.55), lift: 0.4}]);
+  const poses = GUST_POSES.slice(0, 1 + weather.gale);
+  return phase => drawGusts(poses.map(([x, y, scale], index) => ({x: side * x + GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y, scale})));
 }
 
 export function prepareLeaves(stage: Stage): FrameDrawer {

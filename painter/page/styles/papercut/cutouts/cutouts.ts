@@ -17,13 +17,15 @@ export type CutoutDrawer = (poses: readonly CutoutPose[]) => void;
 export interface PaperShape {
   outlines: readonly Polygon[];
   color: Color;
+  /** Shades the paper from `color` at its top to this at its bottom. */
+  footColor?: Color;
   /** How far it stands off what is behind it, in view units. The default is 1. */
   lift?: number;
 }
 
 const FRONT_DEPTH = Number.MAX_SAFE_INTEGER;
 /** Per unit of lift. */
-const SHADOW = {offsetX: 0.4, offsetY: 0.6, blur: 1.3, reach: 2.2, color: '#1a143d66'};
+const SHADOW = {offsetX: 0.4, offsetY: 0.6, blur: 1.3, reach: 2.2, color: '#28186866'};
 const CUT_EDGE = {offsetX: -0.07, offsetY: 0.11};
 
 export function toCssColor(color: Color): string {
@@ -40,7 +42,17 @@ export function toPath(outlines: readonly Polygon[]): Path2D {
   return path;
 }
 
-function fillShape(context: CanvasRenderingContext2D, {outlines, color, lift = 1}: PaperShape, pixelsPerUnit: number): void {
+function createFillStyle(context: CanvasRenderingContext2D, {outlines, color, footColor}: PaperShape): string | CanvasGradient {
+  if (footColor === undefined) return toCssColor(color);
+  const heights = outlines.flat().map(([, y]) => y);
+  const gradient = context.createLinearGradient(0, Math.max(...heights), 0, Math.min(...heights));
+  gradient.addColorStop(0.15, toCssColor(color));
+  gradient.addColorStop(1, toCssColor(footColor));
+  return gradient;
+}
+
+function fillShape(context: CanvasRenderingContext2D, shape: PaperShape, pixelsPerUnit: number): void {
+  const {outlines, color, lift = 1} = shape;
   const path = toPath(outlines.map(orientPlan));
   const shadowScale = lift * pixelsPerUnit;
   context.save();
@@ -54,7 +66,7 @@ function fillShape(context: CanvasRenderingContext2D, {outlines, color, lift = 1
   context.fillStyle = toCssColor(mixColors(color, 0xfffaf0, 0.5));
   context.fill(path);
   context.restore();
-  context.fillStyle = toCssColor(color);
+  context.fillStyle = createFillStyle(context, shape);
   context.fill(path);
 }
 

@@ -9,10 +9,15 @@ const float FIBER_TILE_SIZE = 46.0;
 const vec2 TO_LAMP = vec2(-0.55, 0.8);
 // The white core of the paper, which shows along a cut.
 const vec3 CUT_EDGE_COLOR = vec3(1.0, 0.98, 0.94);
-const vec3 SHADOW_COLOR = vec3(0.1, 0.08, 0.24);
 
 uniform sampler2D uFibers;
 uniform vec3 uSkyPapers[8];
+uniform vec3 uLandPapers[4];
+uniform vec3 uPaperLight;
+uniform vec3 uPaperShadow;
+uniform float uToning;
+// The middle (xy) and the height (z) of the leading landmark, in view units.
+uniform vec3 uFocus;
 uniform vec3 uVellum;
 uniform vec3 uBacklight;
 

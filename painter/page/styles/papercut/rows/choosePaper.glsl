@@ -3,5 +3,5 @@
 
 void main() {
   Surface surface = getMeshSurface();
-  fragmentColor = choosePaper(surface, surface.color * getFoldShade(surface.normal));
+  fragmentColor = choosePaper(surface, surface.color, getFoldTint(surface.normal));
 }

@@ -23,7 +23,7 @@ float getContourLuminance(Surface surface) {
 void main() {
   Surface surface = getMeshSurface();
   float depth = surface.position.z;
-  vec3 color = surface.color * getFoldShade(surface.normal);
+  vec3 color = surface.color;
   if (isLandform(surface)) {
     float contourIndex = floor(depth / CONTOUR_INTERVAL);
     float luminance = getContourLuminance(surface) + SHEET_CONTRAST * mod(contourIndex, 2.0);
@@ -31,5 +31,5 @@ void main() {
     color = surface.color / getLuminance(surface.color) * luminance;
   }
   gl_FragDepth = toBufferDepth(depth);
-  fragmentColor = choosePaper(surface, color);
+  fragmentColor = choosePaper(surface, color, isLandform(surface) ? vec3(1.0) : getFoldTint(surface.normal));
 }

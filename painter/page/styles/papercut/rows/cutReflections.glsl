@@ -36,6 +36,6 @@ void main() {
   // Lit windows would average out to a dull wall.
   float glow = getBacklighting() * smoothRamp(-0.06, 0.12, color.r - color.b);
   color = mix(color, color / max(getMaxChannel(color), 0.01) * vec3(1.0, 0.92, 0.7), glow * 0.8);
-  vec4 paper = mix(vec4(SHADOW_COLOR, 1.0) * shadow, vec4(color, 1.0), coverage);
+  vec4 paper = mix(vec4(uPaperShadow, 1.0) * shadow, vec4(color, 1.0), coverage);
   fragmentColor = paper * getOpacity(readMaterial(toTexel(vView)));
 }

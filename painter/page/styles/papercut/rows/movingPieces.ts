@@ -37,7 +37,7 @@ interface Piece {
 
 /** In view units. The sheet is wider than a row of waves. */
 const SHEET_WIDTH = 172;
-const SHADOW_MARGIN = 3.8;
+const SHADOW_MARGIN = 4.6;
 
 /** A flag moves as one stiff piece that flutters about its hoist. */
 function createFlagMover({scene, layout: {wind}}: Stage, flag: FlagAnchor): SceneMover {

@@ -3,45 +3,59 @@
 #include "../include/paper.glsl"
 #include "paperTags.glsl"
 
-const vec3 PULP_COLOR = vec3(1.0, 0.96, 0.89);
-const vec3 PATINA_COLOR = vec3(0.7, 0.96, 0.86);
-const vec3 SHADED_SNOW_COLOR = vec3(0.74, 0.8, 0.95);
-const vec3 LANDMARK_GLASS_TINT = vec3(0.56, 0.66, 0.8);
+const vec3 PATINA_COLOR = vec3(0.5, 0.9, 0.78);
+const vec3 SHADED_SNOW_COLOR = vec3(0.74, 0.8, 0.98);
+const vec3 LANDMARK_GLASS_TINT = vec3(0.6, 0.78, 0.98);
 // Keeps the panes of a black tower apart from its frame.
-const vec3 DARKEST_GLASS = vec3(0.2, 0.27, 0.4);
-const vec3 WINDOW_LIGHT = vec3(1.0, 0.85, 0.48);
-const vec3 LAMPLIGHT_TINT = vec3(0.74, 0.62, 0.66);
+const vec3 DARKEST_GLASS = vec3(0.18, 0.28, 0.48);
+const vec3 WINDOW_LIGHT = vec3(1.0, 0.84, 0.42);
+const vec3 LAMPLIGHT_TINT = vec3(0.95, 0.76, 0.72);
 // Deeper, so that it shows in a floodlit wall.
-const vec3 HALL_LIGHT = vec3(1.0, 0.66, 0.2);
-// How much of the sky's colour the distance takes, and the furthest houses of the town.
-const float DISTANCE_FADE = 0.34;
-const float DISTANCE_FADE_PER_UNIT = 0.001;
-const float HOUSE_FADE = 0.62;
-// Houses within this depth of the promenade keep their colour.
-const float PROMENADE_THICKNESS = 50.0;
-// Fog starts at most this far in front of the promenade.
-const float MAX_VEILED_FOREGROUND = 130.0;
+const vec3 HALL_LIGHT = vec3(1.0, 0.56, 0.12);
+// They multiply the faces that turn away from the lamp, and those that turn to it.
+const vec3 FOLD_SHADE = vec3(0.58, 0.54, 0.78);
+const vec3 FOLD_LIGHT = vec3(1.14, 1.09, 0.98);
+// They multiply a landmark's foot and its top, by day and under floodlight.
+const vec3 DAY_FOOT_TINT = vec3(0.97, 0.88, 0.88);
+const vec3 DAY_TOP_TINT = vec3(1.08, 1.05, 0.98);
+const vec3 FLOODLIT_FOOT_TINT = vec3(1.22, 1.04, 0.7);
+const vec3 FLOODLIT_TOP_TINT = vec3(1.06, 0.78, 0.74);
 
-// The z of the town's back, of its nearest houses and of the nearest row.
+// The z of the distance's back and front, of the nearest houses of the town, and of the frame's back and front.
+uniform vec2 uDistanceDepths;
 uniform float uTownDepth;
 uniform float uPromenadeDepth;
-uniform float uFrontDepth;
+uniform vec2 uFrameDepths;
 
-// Faces that turn away from the lamp are cut from a darker paper.
-float getFoldShade(vec3 normal) {
-  if (normal.x > 0.6 || normal.y < -0.6) return 0.8;
-  return normal.x < -0.8 ? 0.88 : 1.0;
+// A surface's progress through each zone of depth, from 0 at its back to 1 at its front.
+struct Zones {
+  float distance;
+  float town;
+  float frame;
+};
+
+Zones getZones(float depth) {
+  vec3 starts = vec3(uDistanceDepths.x, uTownDepth, uFrameDepths.x);
+  vec3 ends = vec3(uDistanceDepths.y, uPromenadeDepth, uFrameDepths.y);
+  vec3 fractions = saturate((depth - starts) / (ends - starts));
+  return Zones(fractions.x, fractions.y, fractions.z);
 }
 
-// Separates a landmark from its background: the town's ground is darker than its stone and patina, and its glass is darker than the sky.
-vec3 applyEmphasis(vec3 color, Surface surface) {
-  if (surface.kind == KIND_GROUND && surface.position.z < uPromenadeDepth) return color * mix(vec3(0.96), color, 0.22);
-  if (surface.kind != KIND_LANDMARK) return mix(color, PULP_COLOR, 0.06);
+// Cuts a curved or angled surface from a few papers, which darken away from the lamp.
+vec3 getFoldTint(vec3 normal) {
+  float turn = round(normal.x * 3.4 - min(normal.y, 0.0) * 2.0) / 3.0;
+  return turn > 0.0 ? mix(vec3(1.0), FOLD_SHADE, min(turn, 1.0)) : mix(vec3(1.0), FOLD_LIGHT, min(-2.0 * turn, 1.0));
+}
+
+vec3 emphasizeLandmark(vec3 color, Surface surface) {
   if (surface.material == MATERIAL_CURTAIN_WALL) return max(color * LANDMARK_GLASS_TINT, DARKEST_GLASS);
   bool isDarkPatina = surface.material == MATERIAL_ROOF && color.g > max(color.r, color.b) + 0.04 && color.g < 0.66;
   if (isDarkPatina) return mix(color, PATINA_COLOR, 0.4);
-  float saturation = mix(1.12, 0.85, getBacklighting());
-  return mix(vec3(getLuminance(color)), color, saturation);
+  float luminance = getLuminance(color);
+  // Grey becomes ivory where it is pale, and blue where it is dark.
+  float greyness = smoothRamp(0.16, 0.03, getMaxChannel(color) - min(color.r, min(color.g, color.b)));
+  vec3 greyTint = mix(vec3(0.86, 0.98, 1.34), vec3(1.1, 1.03, 0.92), smoothRamp(0.42, 0.62, luminance));
+  return mix(vec3(luminance), color, 1.3) * mix(vec3(1.05), greyTint, greyness);
 }
 
 vec3 applyWinter(vec3 color, Surface surface) {
@@ -51,83 +65,85 @@ vec3 applyWinter(vec3 color, Surface surface) {
   bool isRoof = surface.normal.y > 0.3 && !shedsSnow;
 
   float whiteness = isLand || isPavement ? smoothRamp(0.4, 0.75, getLuminance(color)) : 0.85;
-  float frost = isLand || surface.kind == KIND_PLANT ? 0.42 * uFrost * uFrost : 0.0;
+  float frost = isLand || surface.kind == KIND_PLANT ? 0.3 * uFrost * uFrost : 0.0;
   float snow = uSnowCover * max(0.96 * float(isLand || isRoof), 0.8 * float(isPavement));
   return mix(color, mix(SHADED_SNOW_COLOR, SNOW_COLOR, whiteness), max(frost, snow));
 }
 
-vec3 applyLight(vec3 color, Surface surface) {
-  vec3 tint = toDisplay(uLitTint);
-  vec3 dayTint = mix(tint, vec3(1.0), 0.3);
-  bool isLamplit = surface.kind == KIND_PROP || surface.material == MATERIAL_PAVING || surface.material == MATERIAL_FABRIC;
-  vec3 nightTint = isLamplit && surface.position.z > uTownDepth ? LAMPLIGHT_TINT : tint * 0.9;
-  // Under a deck the land takes the sky's muted paper, which leaves the landmark the warmest thing.
-  bool isLand = surface.kind == KIND_GROUND || surface.kind == KIND_PLANT;
-  if (isLand) color = mix(color, uSkyPapers[4] * (0.5 + getLuminance(color)), (0.2 * uOvercast + 0.16 * uWetness) * (1.0 - getBacklighting()));
-  vec3 lit = color * mix(dayTint, nightTint, getBacklighting());
+vec3 applyLight(vec3 color, Surface surface, Zones zones) {
+  float backlighting = getBacklighting();
+  bool isLamplit = surface.kind == KIND_PROP || surface.material == MATERIAL_FABRIC;
+  vec3 lit = color * mix(uPaperLight, LAMPLIGHT_TINT, isLamplit ? backlighting * zones.town : 0.0);
 
+  float heightFraction = saturate((surface.position.y - uFocus.y) / uFocus.z + 0.5);
   // Dark ironwork needs more light than stone.
-  vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.35 : mix(color, vec3(1.0), 0.14) * 1.04;
-  return mix(lit, max(lit, reflectance * sqrt(surface.floodlight)), getBacklighting());
-}
-
-// At dawn and dusk, green or teal would mix with the sky to grey, so they take the sky's own colours.
-bool isSkyWarm() {
-  return uSkyPapers[3].r > uSkyPapers[3].g + 0.04;
+  vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.3 : mix(color, vec3(1.0), 0.08);
+  vec3 floodlit = max(lit, reflectance * sqrt(surface.floodlight) * mix(FLOODLIT_FOOT_TINT, FLOODLIT_TOP_TINT, heightFraction));
+  if (surface.kind == KIND_LANDMARK) lit *= mix(DAY_FOOT_TINT, DAY_TOP_TINT, heightFraction);
+  return mix(lit, floodlit, backlighting);
 }
 
 vec3 mirrorSky(vec3 color, Surface surface) {
-  float lightness = smoothRamp(0.3, 0.9, getLuminance(surface.color)) * 2.0;
+  float lightness = smoothRamp(0.3, 0.95, getLuminance(surface.color)) * 2.0;
   vec3 deepSky = mix(uSkyPapers[7], uSkyPapers[4], saturate(lightness));
-  vec3 sky = mix(deepSky, uSkyPapers[2], saturate(lightness - 1.0));
-  return mix(color, sky, isSkyWarm() ? 0.88 : 0.45);
+  vec3 sky = mix(deepSky, uSkyPapers[1], saturate(lightness - 1.0));
+  // Green or teal would mix with a warm sky to grey.
+  bool isSkyWarm = uSkyPapers[3].r > uSkyPapers[3].g;
+  return mix(color, sky, isSkyWarm ? 0.88 : 0.55);
 }
 
-float getDistanceFade(Surface surface) {
-  float beyondTown = uTownDepth - surface.position.z;
-  if (beyondTown < 0.0) {
-    float depthFraction = (uPromenadeDepth - PROMENADE_THICKNESS - surface.position.z) / (uPromenadeDepth - uTownDepth);
-    return surface.kind == KIND_HOUSE ? HOUSE_FADE * saturate(depthFraction) : 0.0;
-  }
-  float fade = DISTANCE_FADE + beyondTown * DISTANCE_FADE_PER_UNIT;
-  if (surface.kind == KIND_PROP) return 0.0;
-  if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return fade * 0.25;
-  return surface.kind == KIND_HOUSE ? fade * 1.85 : fade;
+vec3 getLayerPaper(Zones zones, bool isFrame) {
+  vec3 paper = mix(mix(uLandPapers[0], uSkyPapers[2], 0.3), mix(uLandPapers[0], uLandPapers[1], 0.6), zones.distance);
+  paper = mix(paper, mix(uLandPapers[1], uLandPapers[2], zones.town), min(1.0, zones.town * 8.0));
+  return isFrame ? mix(uLandPapers[2], uLandPapers[3], 0.25 + 0.75 * zones.frame) : paper;
 }
 
-// The distance takes on the colour of the sky, and every row that of the fog or haze in front of it.
-vec3 applyAir(vec3 color, Surface surface) {
-  float fade = getDistanceFade(surface);
-  vec3 warmDistance = mix(color, mix(uSkyPapers[7], uSkyPapers[3], getLuminance(color)), saturate(fade * 1.6));
-  vec3 coolDistance = mix(color, mix(uSkyPapers[4], uSkyPapers[5], 0.5), fade);
-
-  float veilStart = min(uFrontDepth, uPromenadeDepth + MAX_VEILED_FOREGROUND);
-  float depthFraction = (veilStart - surface.position.z) / (veilStart - uTownDepth);
-  float veil = (uFog * 0.58 + uHaze * 0.42) * saturate(depthFraction * 1.3 - 0.3);
-  if (surface.kind == KIND_LANDMARK) veil *= 0.45;
-  return mix(isSkyWarm() ? warmDistance : coolDistance, uVellum, veil);
+// How far the paper of its layer replaces a surface's own color.
+float getToning(Surface surface, Zones zones, bool isFrame) {
+  float gloom = max(getBacklighting(), 0.4 * max(uOvercast, 4.0 * uDarkness * (1.0 - uDarkness)));
+  if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
+  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.0 : mix(0.55, 0.85, gloom);
+  if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.3, 0.6, gloom);
+  float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
+  return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
 }
 
-bool isGlowing(Surface surface) {
+// Cuts each layer from tints and shades of one paper, so that layers differ in value and the landmark alone has full color.
+vec3 applyToning(vec3 color, float luminance, Surface surface, Zones zones) {
+  bool isFrame = surface.position.z > uFrameDepths.x;
+  vec3 paper = getLayerPaper(zones, isFrame);
+  float contrast = mix(0.35, 1.0, min(1.0, zones.town * 3.0 + float(surface.kind == KIND_BACKDROP)));
+  float tone = (luminance - 0.52) * contrast;
+  vec3 highlight = mix(uVellum, uLandPapers[0] * 1.2, float(isFrame) * 0.6);
+  vec3 toned = tone > 0.0 ? mix(paper, highlight, tone) : paper * (1.0 + tone * vec3(1.1, 1.1, 0.7));
+  return mix(color, toned, getToning(surface, zones, isFrame) * uToning);
+}
+
+bool isGlowing(Surface surface, Zones zones) {
   bool isLamp = surface.material == MATERIAL_LAMP || surface.material == MATERIAL_NEON;
   // By day, lit windows in the distance or in a glass tower would only be speckles.
-  if ((surface.position.z < uTownDepth || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
-  return isLitWindow(surface) || (isLamp && uLampLevel * surface.emission > 0.25);
+  bool isMinor = surface.kind == KIND_HOUSE && zones.town < 0.4;
+  if ((isMinor || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
+  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.0;
+  return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);
 }
 
 vec3 getGlowColor(Surface surface) {
   if (surface.material == MATERIAL_NEON) return surface.color;
-  return surface.kind == KIND_LANDMARK ? HALL_LIGHT : WINDOW_LIGHT;
+  return surface.kind == KIND_LANDMARK && surface.material != MATERIAL_CURTAIN_WALL ? HALL_LIGHT : WINDOW_LIGHT;
 }
 
-vec4 choosePaper(Surface surface, vec3 baseColor) {
-  if (isGlowing(surface)) return vec4(getGlowColor(surface), TAG_GLOWING);
-  vec3 color = applyEmphasis(baseColor, surface);
+vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
+  Zones zones = getZones(surface.position.z);
+  if (isGlowing(surface, zones)) return vec4(getGlowColor(surface), TAG_GLOWING);
+  vec3 color = surface.kind == KIND_LANDMARK ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.2);
   color = applyWinter(color, surface);
-  color = applyLight(color, surface);
+  float luminance = getLuminance(color * foldTint);
+  color = applyLight(color, surface, zones) * foldTint;
   if (surface.material == MATERIAL_WATER) color = mirrorSky(color, surface);
-  color = applyAir(color, surface);
+  color = applyToning(color, luminance, surface, zones);
 
+  float veil = (uFog * 0.5 + uHaze * 0.25) * (1.0 - zones.town) * (surface.kind == KIND_LANDMARK ? 0.15 : 1.0);
   bool isSwept = surface.kind == KIND_PROP || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROAD;
-  return vec4(color, canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN);
+  return vec4(mix(color, uVellum, veil), canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN);
 }

@@ -1,5 +1,8 @@
 // Reads depth as the height of stacked sheets.
 
+// Just behind `ROW_DEPTHS.back`.
+const float SKY_HEIGHT = -400.0;
+
 uniform sampler2D uPaperDepth;
 
 vec2 toPaperUv(vec2 offset) {
@@ -7,5 +10,5 @@ vec2 toPaperUv(vec2 offset) {
 }
 
 float readHeight(vec2 offset) {
-  return toViewDepth(sampleLayer(uPaperDepth, toPaperUv(offset)).r);
+  return max(SKY_HEIGHT, toViewDepth(sampleLayer(uPaperDepth, toPaperUv(offset)).r));
 }

@@ -1,6 +1,6 @@
 import type {Material} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
-import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
+import {ROW_DEPTHS, ROW_GAP} from '@veduta/painter/models/paper/dimensions';
 import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {getRows, renderRowReflections} from '@veduta/painter/page/landscape/rows';
@@ -12,15 +12,23 @@ import {renderLayeredPaper} from '@veduta/painter/page/styles/papercut/rows/laye
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In view units. */
-const SHADOW_MARGIN = 5;
+const SHADOW_MARGIN = 6.5;
 const GLOW_RADIUS = 4;
 const REFLECTION_BLUR_RADIUS = 1.5;
 const GLOW_PIXELS_PER_UNIT = 1.5;
+const DEFAULT_FOCUS = {x: 0, y: 30, height: 70};
 
-/** Returns the uniforms of paperColor.glsl. */
-export function getDepthUniforms(layout: Layout): Uniforms {
-  const {promenadeDepth, frontDepth} = getRows(layout);
-  return {uTownDepth: ROW_DEPTHS.town, uPromenadeDepth: promenadeDepth, uFrontDepth: frontDepth};
+/** Returns the uniforms that locate the zones of depth and the leading landmark. */
+export function getRowUniforms(layout: Layout): Uniforms {
+  const {promenadeDepth, frontDepth, distanceDepth = ROW_DEPTHS.town, frameDepth = frontDepth + ROW_GAP, focus = DEFAULT_FOCUS} = getRows(layout);
+  const townDepth = Math.max(distanceDepth, ROW_DEPTHS.town);
+  return {
+    uDistanceDepths: [ROW_DEPTHS.back, distanceDepth],
+    uTownDepth: townDepth,
+    uPromenadeDepth: Math.max(promenadeDepth, townDepth + ROW_GAP),
+    uFrameDepths: [frameDepth + ROW_GAP / 2, Math.max(frontDepth, frameDepth + ROW_GAP)],
+    uFocus: [focus.x, focus.y, focus.height],
+  };
 }
 
 function isLandform({model}: LayoutObject): boolean {

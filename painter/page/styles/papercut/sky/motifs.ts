@@ -1,4 +1,17 @@
-import {getCosine, getSine, interpolate, movePolygon, type Point2, type Polygon, sampleNoise, sampleRange, scalePolygon, smoothStep} from '@veduta/painter/models/kit';
+import {
+  getCosine,
+  getSine,
+  interpolate,
+  movePolygon,
+  type Point2,
+  type Polygon,
+  Random,
+  type Range,
+  sampleNoise,
+  sampleRange,
+  scalePolygon,
+  smoothStep,
+} from '@veduta/painter/models/kit';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
 import type {PaperMotif} from '@veduta/painter/models/scene/design';
 import type {Sky} from '@veduta/painter/models/scene/layout';
@@ -8,6 +21,8 @@ export interface ApertureInput {
   fraction: number;
   index: number;
   disc: Sky['disc'];
+  /** The x of the leading landmark. */
+  focusX: number;
   /** -1 or 1, which mirrors the motif. */
   side: number;
   /** How far the innermost sheet stands above its position in the `town` view. */
@@ -19,6 +34,12 @@ type CutAperture = (input: ApertureInput) => Polygon;
 
 /** Well outside the picture. */
 const OUTSIDE = {x: 90, y: -90};
+
+const LOBE_RADII: Range = [6, 17];
+/** The distance between two lobes, as a fraction of the sum of their radii. */
+const LOBE_SPACING = 0.66;
+const LOBE_PATH_POINT_COUNT = 240;
+const MAX_RAY_LENGTH = 200;
 
 /** A low sun is larger. */
 export function getDiscRadius({y}: Sky['disc']): number {
@@ -42,6 +63,47 @@ function cutBelow(getHeight: (x: number) => number): Polygon {
 function getBillow(position: number, index: number): number {
   const warped = position + 0.22 * getSine(position * 130 + index * 77) + index * 0.37;
   return Math.sqrt(1 - (2 * (warped - Math.floor(warped)) - 1) ** 2) * (0.75 + 0.5 * sampleNoise(Math.floor(warped) * 3, index * 5));
+}
+
+interface Lobe {
+  x: number;
+  y: number;
+  radius: number;
+}
+
+/** Returns overlapping discs of uneven size along a path, which runs from 0 to 1. */
+function listLobes({fraction, index, side}: ApertureInput, getPoint: (along: number) => Point2): Lobe[] {
+  const random = new Random(index * 7 + side + 1);
+  const lobes: Lobe[] = [];
+  let radius = 0;
+  for (const [x, y] of sampleRange(LOBE_PATH_POINT_COUNT, getPoint)) {
+    const previous = lobes.at(-1);
+    if (previous && Math.hypot(x - previous.x, y - previous.y) < (previous.radius + radius) * LOBE_SPACING) continue;
+    lobes.push({x, y, radius: radius || LOBE_RADII[0]});
+    radius = interpolate(...LOBE_RADII, random.nextFloat() * (lobes.length % 2 === 0 ? 1 : 0.45)) * interpolate(0.75, 1.25, fraction);
+  }
+  return lobes;
+}
+
+/** Returns the opening below `lobes`, as the nearest of them along each ray from a point under the horizon. */
+function cutUnderLobes(lobes: readonly Lobe[], centerX: number): Polygon {
+  const outline = createRadialOutline(900, angle => {
+    const [directionX, directionY] = [getSine(angle), getCosine(angle)];
+    let nearest = MAX_RAY_LENGTH;
+    for (const {x, y, radius} of lobes) {
+      const along = (x - centerX) * directionX + y * directionY;
+      const discriminant = radius ** 2 - ((x - centerX) * directionY - y * directionX) ** 2;
+      if (along > 0 && discriminant > 0) nearest = Math.min(nearest, along - Math.sqrt(discriminant));
+    }
+    return nearest;
+  });
+  return movePolygon(outline, centerX, 0);
+}
+
+/** Returns the opening under a bank of cloud whose middle follows `getHeight`. */
+function cutUnderBank(input: ApertureInput, getHeight: (x: number) => number): Polygon {
+  const lobes = listLobes(input, along => [OUTSIDE.x * (2 * along - 1), getHeight(OUTSIDE.x * (2 * along - 1))]);
+  return cutBelow(x => Math.min(getHeight(x), ...lobes.map(lobe => (Math.abs(x - lobe.x) < lobe.radius ? lobe.y - Math.sqrt(lobe.radius ** 2 - (x - lobe.x) ** 2) : Infinity))));
 }
 
 const MOTIFS: Record<PaperMotif, CutAperture> = {
@@ -68,6 +130,21 @@ const MOTIFS: Record<PaperMotif, CutAperture> = {
     const outline = createRadialOutline(360, angle => interpolate(24, 92, fraction) + 6.5 * getSine(angle * 3 + side * index * 24) + 3.2 * getSine(angle * 5 - side * index * 40));
     return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), -side * 14 * (1 - fraction), interpolate(20, 34, fraction));
   },
+  halo({fraction, index, focusX}) {
+    const outline = createRadialOutline(720, angle => interpolate(40, 98, fraction) + 2.2 * getScallop((angle * (22 + index * 4)) / 360 + index / 2));
+    return movePolygon(outline, focusX * (1 - fraction), interpolate(20, 30, fraction));
+  },
+  cloudArch(input) {
+    const {fraction, focusX} = input;
+    const [x, halfWidth, crown] = [focusX * (1 - fraction), interpolate(46, 112, fraction ** 1.4), interpolate(60, 140, fraction)];
+    return cutUnderLobes(
+      listLobes(input, along => [x + halfWidth * getCosine(260 * along - 40), crown * getSine(260 * along - 40)]),
+      x,
+    );
+  },
+  cloudDeck: input => cutUnderBank(input, x => interpolate(42, 138, input.fraction) + 6 * getSine(x * 2.2 + input.index * 140 * input.side) - ((x - input.focusX) / 20) ** 2),
+  cloudCleft: input =>
+    cutUnderBank(input, x => interpolate(46, 136, input.fraction) + input.side * x * interpolate(0.42, 0.1, input.fraction) + 5 * getSine(x * 3 + input.index * 100)),
   swags: ({fraction, index}) => cutBelow(x => interpolate(42, 128, fraction) - (x / 24) ** 2 - 9 * getScallop(x / 38 + index / 2)),
 };
 

@@ -1,74 +1,55 @@
-import {type Color, createArc, insetPolygon, listPoints, mixColors, movePolygon, type Polygon, Random, scalePolygon} from '@veduta/painter/models/kit';
-import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
+import {clamp, createArc, createCircle, getSine, interpolate, listPoints, mixColors, movePolygon, type Point2, type Polygon, Random, sampleRange} from '@veduta/painter/models/kit';
 import {createBand} from '@veduta/painter/models/paper/pieces';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
+import {getRows} from '@veduta/painter/page/landscape/rows';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {createCutout, getSwingAngle, type PaperShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
-import {drawThreads} from '@veduta/painter/page/styles/papercut/cutouts/threads';
+import {createCutout, type PaperShape} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** `[x, radius]` of each lobe, as fractions of the cloud's width. */
-const LOBE_SETS = [
-  listPoints([-0.36, 0.13], [-0.15, 0.22], [0.1, 0.28], [0.34, 0.16]),
-  listPoints([-0.33, 0.16], [-0.04, 0.3], [0.3, 0.19]),
-  listPoints([-0.4, 0.1], [-0.24, 0.17], [-0.02, 0.25], [0.2, 0.19], [0.38, 0.12]),
+/** A cloud's sheets, from the back. Lengths are fractions of its width, and `shade` is how far a sheet's top leans to the shade's color. */
+const CLOUD_SHEETS = [
+  {width: 0.78, height: 0.4, x: 0.08, y: 0.02, shade: 0.25},
+  {width: 0.82, height: 0.27, x: -0.1, y: 0, shade: 0},
+  {width: 0.62, height: 0.16, x: 0.2, y: -0.035, shade: 0.1},
 ];
 const RAINBOW_PAPERS = [0xf06868, 0xf8a850, 0xf8e070, 0x78c880, 0x60a8e8, 0x9880d8];
 const RAINBOW = {radius: 66, bandWidth: 3, baseY: 4};
-/** A lightning bolt one unit long, which hangs from the origin. */
-const BOLT_OUTLINE = listPoints(
-  [-0.06, 0],
-  [0.16, 0],
-  [0.05, -0.3],
-  [0.19, -0.28],
-  [0.02, -0.6],
-  [0.13, -0.58],
-  [-0.14, -1],
-  [-0.05, -0.69],
-  [-0.15, -0.71],
-  [-0.04, -0.4],
-  [-0.18, -0.42],
-);
-const BOLT_LENGTH = 38;
+/** In view units. */
+const BOLT = {width: 2.4, haloWidth: 5, zigzag: 5.5, stepHeight: 13};
+const MAX_BOLT_X = 48;
 
-/** A heaped cloud, a usual one and a long, flat one. */
-const CLOUD_HEIGHT_SCALES = [1.15, 1, 0.5];
-
-function traceCloud(random: Random, width: number): Polygon[] {
-  const side = random.pickItem([-1, 1]);
-  return random.pickItem(LOBE_SETS).map(([x, radius]) => createArc({center: [x * side * width, 0], radius: radius * width, startAngle: 0, endAngle: 180, pointCount: 25}));
+/** Returns a heap of round lobes on a level base, which is highest off its middle. */
+function traceCloud(random: Random, width: number, height: number): Polygon[] {
+  const lobeCount = Math.round(clamp((2.4 * width) / height, 5, 9));
+  const skew = random.nextBetween(0.75, 1.3);
+  const lobes = sampleRange(lobeCount, along => {
+    const top = height * (0.24 + 0.76 * Math.abs(getSine(180 * along ** skew)) ** 1.5) * random.nextBetween(0.85, 1.1);
+    const radius = Math.min(top * 0.62, (width / lobeCount) * random.nextBetween(0.8, 1.15));
+    return {x: (along - 0.5) * (width - height * 0.3), y: top - radius, radius};
+  });
+  const core: Polygon = [[lobes[0].x, 0], ...lobes.map(({x, y}): Point2 => [x, y]), [lobes[lobeCount - 1].x, 0]];
+  return [core, ...lobes.map(({x, y, radius}) => createCircle(radius, 40).map(([pointX, pointY]): Point2 => [x + pointX, Math.max(0, y + pointY)]))];
 }
 
-/** Each cloud is three sheets, and drifts on two threads. */
+/** Each cloud is three sheets, which are lit at the top. */
 export function prepareClouds(stage: Stage, palette: PaperPalette): FrameDrawer {
   const clouds = stage.layout.sky.clouds.map(cloud => {
     const random = new Random(cloud.seed);
     const side = random.pickItem([-1, 1]);
-    const heightScale = CLOUD_HEIGHT_SCALES[cloud.seed % CLOUD_HEIGHT_SCALES.length];
-    const createSheet = (color: Color, size: number, x: number, y: number): PaperShape => ({
-      outlines: traceCloud(random, cloud.width * size).map(lobe =>
-        movePolygon(scalePolygon(lobe, 1 / Math.sqrt(heightScale), heightScale), x * side * cloud.width, y * cloud.width),
-      ),
-      color,
-    });
-    const sheets = [
-      createSheet(palette.cloudShade, 0.86, 0.14, 0.07),
-      createSheet(palette.cloud, 1, 0, 0),
-      createSheet(mixColors(palette.cloud, palette.cloudShade, 0.22), 0.5, -0.2, -0.035),
-    ];
+    const sheets = CLOUD_SHEETS.map(({width, height, x, y, shade}): PaperShape => ({
+      outlines: traceCloud(random, cloud.width * width, cloud.width * height).map(lobe => movePolygon(lobe, x * side * cloud.width, y * cloud.width)),
+      color: mixColors(palette.cloud, palette.cloudShade, shade),
+      footColor: mixColors(palette.cloud, palette.cloudShade, 0.7 + shade),
+      lift: 0.6 + cloud.width / 70,
+    }));
     return {cloud, drawCloud: createCutout(stage, sheets)};
   });
   return phase => {
     for (const {cloud, drawCloud} of clouds) {
       const drift = getCloudDrift(stage, cloud, phase);
-      const pose = {x: cloud.x + drift.x, y: cloud.y + drift.y * 2};
-      drawThreads(
-        stage,
-        [-0.18, 0.18].map(offset => ({x: pose.x + offset * cloud.width, y: pose.y + 1})),
-      );
-      drawCloud([pose]);
+      drawCloud([{x: cloud.x + drift.x, y: cloud.y + drift.y * 2}]);
     }
   };
 }
@@ -82,22 +63,31 @@ export function prepareRainbow(stage: Stage): FrameDrawer {
   return () => drawRainbow([{x: 0, y: RAINBOW.baseY}]);
 }
 
-/** Bolts of yellow card hang under two clouds at the sides. They jolt and grow with each flash. */
-export function prepareBolts(stage: Stage): FrameDrawer {
-  const outline = scalePolygon(BOLT_OUTLINE, BOLT_LENGTH);
-  const drawBolts = createCutout(stage, [
-    {outlines: [outline], color: 0xffc828, lift: 1.2},
-    {outlines: [insetPolygon(outline, 0.7)], color: 0xfff4a8, lift: 0.2},
-  ]);
-  const clouds = stage.layout.sky.clouds.toSorted((first, second) => Math.abs(Math.abs(first.x) - 40) - Math.abs(Math.abs(second.x) - 40)).slice(0, 2);
-  return phase =>
-    drawBolts(
-      clouds.map((cloud, index) => ({
-        x: cloud.x + getCloudDrift(stage, cloud, phase).x,
-        y: cloud.y + 2,
-        depth: ROW_DEPTHS.town,
-        scale: (1 - index * 0.25) * (0.8 + 0.2 * getFlash(stage, phase)),
-        angle: getSwingAngle(phase * 2, index, 4),
-      })),
-    );
+/** Returns a zigzag that runs down from `start` by `drop`, and sideways by `lean` for each unit of that. */
+function traceZigzag(random: Random, [startX, startY]: Point2, drop: number, lean: number): Point2[] {
+  return sampleRange(Math.max(3, Math.round(drop / BOLT.stepHeight)), (along, index): Point2[] => {
+    const [x, y] = [startX + lean * drop * along, startY - drop * along];
+    const jog = index === 0 || along === 1 ? 0 : BOLT.zigzag * random.nextBetween(0.2, 0.55) * (1 - along / 2);
+    return jog === 0 ? [[x, y]] : listPoints([x - jog, y + 0.4], [x + jog, y - 1.4]);
+  }).flat();
+}
+
+/** One long, forked bolt runs from behind the cloud that is furthest from the landmark down behind the town. It brightens with each flash. */
+export function prepareBolt(stage: Stage): FrameDrawer | null {
+  const {horizonLevel, focus} = getRows(stage.layout);
+  const [cloud] = stage.layout.sky.clouds.toSorted((first, second) => Math.abs(second.x - (focus?.x ?? 0)) - Math.abs(first.x - (focus?.x ?? 0)));
+  if (!cloud) return null;
+  const random = new Random(stage.seed);
+  const drop = Math.max(cloud.y - horizonLevel + 8, 4 * BOLT.stepHeight);
+  const trunk = traceZigzag(random, [0, 0], drop, 0);
+  const fork = traceZigzag(random, trunk[3], drop * 0.42, cloud.x > 0 ? -0.5 : 0.5);
+  const traceBolt = (width: number): Polygon[] => [createBand(trunk, along => width * (1 - 0.8 * along)), createBand(fork, along => width * 0.55 * (1 - along))];
+  const drawHalo = createCutout(stage, [{outlines: traceBolt(BOLT.haloWidth), color: 0xffd890, lift: 0}]);
+  const drawBolt = createCutout(stage, [{outlines: traceBolt(BOLT.width), color: 0xfffce0, footColor: 0xffe880, lift: 0}]);
+  return phase => {
+    const pose = {x: clamp(cloud.x, -MAX_BOLT_X, MAX_BOLT_X) + getCloudDrift(stage, cloud, phase).x, y: cloud.y + 3};
+    const flash = getFlash(stage, phase);
+    drawHalo([{...pose, opacity: 0.35 * flash}]);
+    drawBolt([{...pose, opacity: interpolate(0.55, 1, flash)}]);
+  };
 }

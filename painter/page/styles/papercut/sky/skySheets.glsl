@@ -1,9 +1,15 @@
-// Colours and shades the stack of sky sheets. A blurred copy of its height finds the sheets that stand above each point.
+// Colors and shades the stack of sky sheets. A blurred copy of its height finds the sheets that stand above each point.
 
 #include "../include/paper.glsl"
 
-const vec3 DULL_GOLD = vec3(0.8, 0.58, 0.22);
-const vec3 BRIGHT_GOLD = vec3(1.0, 0.92, 0.62);
+const vec3 DULL_GOLD = vec3(0.94, 0.7, 0.26);
+const vec3 BRIGHT_GOLD = vec3(1.0, 0.94, 0.66);
+const vec3 SHADE_TINT = vec3(0.62, 0.56, 0.78);
+// The outermost sheet deepens between these view heights.
+const vec2 ZENITH_LEVELS = vec2(105.0, 190.0);
+const vec3 ZENITH_TINT = vec3(0.6, 0.62, 0.78);
+// In view units. The lamp behind the box shines through the paper this far around the landmark.
+const vec2 LAMP_REACH = vec2(62.0, 74.0);
 
 uniform sampler2D uStack;
 uniform sampler2D uBlurredStack;
@@ -21,15 +27,20 @@ void main() {
   float backlighting = getBacklighting();
   vec4 stack = sampleLayer(uStack, toFrameUv(vView));
   float surroundingHeight = sampleLayer(uBlurredStack, toFrameUv(vView + TO_LAMP * 0.9 * (1.0 - backlighting))).r;
-  float overhang = saturate((surroundingHeight - stack.r) * uSheetCount);
-  float litEdge = saturate((stack.r - sampleLayer(uStack, toFrameUv(vView + TO_LAMP * max(0.18, uPixelSize))).r) * uSheetCount);
+  float relief = (surroundingHeight - stack.r) * uSheetCount;
+  float overhang = saturate(relief * 1.3);
+  float litEdge = saturate((stack.r - sampleLayer(uStack, toFrameUv(vView + vec2(0.0, -max(0.3, uPixelSize)))).r) * uSheetCount);
+
+  // By day a sheet is lighter near its own edge and darker under the next. After dark the light comes from behind, which reverses that.
+  float shift = mix(0.2 * relief, -0.42 * relief, backlighting);
+  float lamp = getGaussian((vView - vec2(uFocus.x, uFocus.y - 0.3 * uFocus.z)) / LAMP_REACH);
+  vec3 color = getSheetColor(stack.r + shift + uToning * (0.1 - 0.16 * lamp));
+  color *= mix(vec3(1.0), SHADE_TINT, overhang * (1.0 - backlighting) * mix(0.55, 1.0, stack.r));
+  color = mix(color, uBacklight, overhang * overhang * backlighting * 0.7 * saturate(1.0 - 1.6 * stack.r));
+  color = mix(color, mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.5), litEdge * 0.45 * (1.0 - 0.5 * backlighting));
+  color *= mix(vec3(1.0), ZENITH_TINT, uToning * smoothRamp(ZENITH_LEVELS.x, ZENITH_LEVELS.y, vView.y));
 
   float sheen = abs(fract((vView.x + vView.y * 0.7) * 0.022) - 0.5) * 2.0;
-  vec3 color = mix(getSheetColor(stack.r), mix(DULL_GOLD, BRIGHT_GOLD, sheen), stack.b * (1.0 - 0.3 * uDarkness));
-  color = mix(color, CUT_EDGE_COLOR, litEdge * 0.4 * (1.0 - backlighting));
-  color *= mix(vec3(1.0), vec3(0.36, 0.38, 0.55), overhang * (1.0 - backlighting));
-  // The lamp behind the box is warm at the centre, and cools as it passes more sheets.
-  vec3 glow = mix(uBacklight, uSkyPapers[1], smoothRamp(0.0, 0.75, stack.r));
-  color = mix(color, mix(color * mix(0.72, 1.0, stack.b), glow, saturate(overhang * (1.1 + 1.8 * overhang) * (1.0 - 0.5 * stack.r))), backlighting);
+  color = mix(color, mix(DULL_GOLD, BRIGHT_GOLD, sheen), stack.b * (1.0 - 0.3 * uDarkness));
   fragmentColor = applyFibers(vec4(color, 1.0), vView + floor(stack.r * uSheetCount + 0.5) * 7.0);
 }

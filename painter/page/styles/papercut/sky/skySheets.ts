@@ -21,11 +21,11 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 /** The outermost sheets, where they stand in front of the town and frame it. */
 const SURROUND = {sheetCount: 2, top: 122};
 /** The blur's standard deviation in view units, by day and at night. */
-const SHADOW_SOFTNESS: Range = [1.7, 3.6];
+const SHADOW_SOFTNESS: Range = [2.4, 3.6];
 /** `uRestLimits` of swaySky.glsl. */
 const REST_LIMITS = {open: [VIEW.width, 132], surrounded: [54, 98]};
 const BLUR_PIXELS = 4;
-const FOIL = {edgeWidth: 0.85, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
+const FOIL = {edgeWidth: 0.5, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
 
 interface SkySheet {
   aperture: Polygon;
@@ -35,11 +35,12 @@ interface SkySheet {
 function listSheets({layout}: SceneContext): SkySheet[] {
   const {motif, motifSide: side, hasSurround} = getDesign(layout, 'papercut');
   const frontCount = hasSurround ? SURROUND.sheetCount : 0;
+  const {skyRise: rise, focus} = getRows(layout);
   const sheetCount = layout.profile.skySheetCount;
   return sampleRange(sheetCount, (fraction, index) => {
     const frontIndex = index - (sheetCount - frontCount);
     return {
-      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, rise: getRows(layout).skyRise, side}) : cutSurround(frontIndex),
+      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, focusX: focus?.x ?? 0, rise, side}) : cutSurround(frontIndex),
       isInFront: frontIndex >= 0,
     };
   });
@@ -93,7 +94,7 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
   const toTexture = (canvas: HTMLCanvasElement, filter: typeof LinearFilter | typeof NearestFilter): Texture =>
     passes.trackResource(Object.assign(new CanvasTexture(canvas), {flipY: false, generateMipmaps: false, minFilter: filter, magFilter: filter}));
   const stack = {
-    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments && layout.view === 'town'), NearestFilter),
+    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments), NearestFilter),
     uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
   };
   const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, uniforms: {...stack, uSheetCount: sheets.length}});

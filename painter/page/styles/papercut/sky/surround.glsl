@@ -8,6 +8,6 @@ uniform sampler2D uBlurredStack;
 
 void main() {
   vec2 uv = toFrameUv(vView);
-  vec4 shadow = vec4(SHADOW_COLOR, 1.0) * sampleLayer(uBlurredStack, uv).g * 0.55 * (1.0 - getBacklighting());
+  vec4 shadow = vec4(uPaperShadow, 1.0) * sampleLayer(uBlurredStack, uv).g * 0.55 * (1.0 - getBacklighting());
   fragmentColor = mix(shadow, sampleLayer(uSky, uv), sampleLayer(uStack, uv).g);
 }
