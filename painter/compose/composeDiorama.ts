@@ -20,11 +20,12 @@ import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
-import {composeTownSky} from '@veduta/painter/compose/sky/townSky';
+import {composeTownSky, toTabletopSky} from '@veduta/painter/compose/sky/townSky';
 import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
 import {addStreetWorks} from '@veduta/painter/compose/streets/streetWorks';
 import {cutSideCanals} from '@veduta/painter/compose/terrain/sideCanals';
 import {zoomToLandmarks} from '@veduta/painter/compose/surroundings/zoomToLandmarks';
+import {zoomToPlinth} from '@veduta/painter/compose/surroundings/zoomToPlinth';
 import {createTopography} from '@veduta/painter/compose/terrain/topography';
 import {traceGround} from '@veduta/painter/compose/terrain/traceGround';
 import {addTerraceStairs, addTownWall} from '@veduta/painter/compose/terrain/walls';
@@ -61,6 +62,12 @@ function addSettlement(builder: LayoutBuilder, plotFinder: PlotFinder): House[] 
   return addHouses(builder);
 }
 
+/** An island keeps its camera, because its pixel grid needs it. */
+function frameTown({base, camera, brief}: StagingInput, {site}: LayoutBuilder): Pick<Layout, 'camera' | 'crops'> | undefined {
+  if (base === 'plinth') return zoomToPlinth(camera, site.placements);
+  return base === 'landscape' ? zoomToLandmarks(camera, site.placements, brief.style) : undefined;
+}
+
 /** Composes a town on a square of land. Each step takes ground from what the earlier ones left, so the order is one of importance. */
 export function composeDiorama(input: StagingInput): StagedScene {
   const builder = createLayoutBuilder(input);
@@ -88,8 +95,13 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addPedestrians(builder);
   addBoats(builder, isVisible);
 
-  const {style, phrase} = input.brief;
-  const framing = input.base === 'landscape' ? zoomToLandmarks(input.camera, builder.site.placements, style) : undefined;
-  const sky = composeTownSky(builder, phrase, measureSkyline(builder, houses), framing?.camera.viewport);
-  return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky, ...framing};
+  const framing = frameTown(input, builder);
+  const sky = composeTownSky(builder, input.brief.phrase, measureSkyline(builder, houses), framing?.camera.viewport);
+  return {
+    ground: traceGround(builder),
+    objects: builder.objects,
+    movers: builder.movers,
+    sky: input.base === 'plinth' ? toTabletopSky(sky, input.brief, input.random) : sky,
+    ...framing,
+  };
 }

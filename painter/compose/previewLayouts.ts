@@ -1,6 +1,8 @@
 import type {Brief} from '@veduta/domain/brief';
+import {getTownCrops} from '@veduta/domain/framing';
 import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import type {Color} from '@veduta/painter/models/kit';
+import {DEFAULT_VIEWPORT} from '@veduta/painter/models/scene/camera';
 import type {Layout, LayoutObject, Mover} from '@veduta/painter/models/scene/layout';
 
 /** A preview has three eighths of a Standard picture's width, and a quarter of a Pro one's. */
@@ -14,6 +16,8 @@ export function composePreviewLayout(brief: Brief): Layout {
   const {profile, world} = layout;
   return {
     ...layout,
+    // The app lays the clay model over this picture, and shows it on backgrounds of its own, so both keep the plinth whole.
+    ...(layout.base === 'plinth' && {camera: {...layout.camera, viewport: DEFAULT_VIEWPORT}, crops: getTownCrops(brief.style)}),
     profile: {...profile, lightPixelsPerUnit: PREVIEW_LIGHT_PIXELS_PER_UNIT},
     ...(world && {world: {...world, detailFactor: world.detailFactor * PREVIEW_DETAIL_FACTOR}}),
   };
@@ -38,6 +42,7 @@ export function composeClayLayout(brief: Brief): Layout {
   const layout = composePreviewLayout(brief);
   return {
     ...layout,
+    light: {...layout.light, mood: undefined},
     ground: {...layout.ground, plinthColor: CLAY_PLINTH_COLOR},
     objects: layout.objects.filter(isPermanent).map(addFoliage),
     movers: layout.movers.filter(isVehicle),

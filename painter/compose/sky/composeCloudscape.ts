@@ -45,9 +45,9 @@ const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
     {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BAND_ROW], highClouds: null},
   ],
   overcast: [
-    {rows: [TOWER_ROW, LOW_BANK_ROW], highClouds: null},
-    {rows: [HORIZON_ROW, LOW_BAND_ROW, HIGH_BANK_ROW], highClouds: null},
-    {rows: [HIGH_BANK_ROW, LOW_BANK_ROW, HORIZON_ROW], highClouds: null},
+    {rows: [HORIZON_ROW, LOW_BANK_ROW], highClouds: null},
+    {rows: [HORIZON_ROW, HIGH_BAND_ROW], highClouds: null},
+    {rows: [HORIZON_ROW, HIGH_BANK_ROW], highClouds: null},
   ],
   haze: [{rows: [], highClouds: 'cirrus'}],
   fog: [{rows: [], highClouds: null}],
@@ -88,7 +88,7 @@ export function composeDistantClouds(
   {horizon, top}: {horizon: number; top: number},
   random: Random,
 ): Cloudscape {
-  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW], overcast: [HIGH_BANK_ROW, LOW_BANK_ROW], haze: [], fog: []}[sky];
+  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW], overcast: [LOW_BANK_ROW], haze: [], fog: []}[sky];
   const isFair = precipitation === 'none' && sky !== 'overcast' && sky !== 'fog';
   return {clouds: rows.flatMap(row => listRowClouds(row, horizon, top - horizon, random)), highClouds: isFair ? 'cirrus' : null};
 }

@@ -16,7 +16,8 @@ const PREFERRED_BASE = -4;
 const LAND_REACH = 37;
 const CROP_FOREGROUND_HEIGHT = 45;
 
-function measureBounds(placements: readonly Placement[]): ViewBounds {
+/** Returns the bounds of `placements` in view coordinates, without zoom. */
+export function measureBounds(placements: readonly Placement[]): ViewBounds {
   return {
     left: Math.min(...placements.map(({viewX, silhouette, scale}) => viewX + silhouette.left * scale)),
     right: Math.max(...placements.map(({viewX, silhouette, scale}) => viewX + silhouette.right * scale)),

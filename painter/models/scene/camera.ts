@@ -55,6 +55,9 @@ export const SAFE_VIEW = {
   bottom: VIEW.bottom + (1 - LANDMARK_SAFE_REGION.top - LANDMARK_SAFE_REGION.height) * VIEW.height,
 } as const;
 
+/** The view y of the horizon behind a town on a table. */
+export const TABLETOP_HORIZON = 24;
+
 /** Returns the view y at `fraction` of the picture's height, counted from its bottom. */
 export function getViewHeight(fraction: number): number {
   return VIEW.bottom + VIEW.height * fraction;

@@ -18,7 +18,13 @@ interface RangeForm {
 }
 
 const RANGE_FORMS: Record<DistantRange['form'], RangeForm> = {
-  hills: {columnCount: 72, rowCount: 20, cliffAngle: 60, summitWidth: 3.5, getHeight: (envelope, x, z) => smoothStep(0, 1, envelope) * (0.35 + 0.75 * sampleFractalNoise(x, z))},
+  hills: {
+    columnCount: 96,
+    rowCount: 28,
+    cliffAngle: 60,
+    summitWidth: 2.6,
+    getHeight: (envelope, x, z) => smoothStep(0, 1, envelope) * (0.3 + 0.5 * sampleFractalNoise(x, z) + 0.3 * sampleRidgeNoise(x, z)),
+  },
   peaks: {
     columnCount: 150,
     rowCount: 56,

@@ -32,14 +32,14 @@ const FAIR_DAY: MoodKey = {
 
 /** Under cloud, the light comes in low through a break along the horizon. */
 const OVERCAST_DAY: MoodKey = {
-  skyGradient: [0xffecd0, 0xccd4e8, 0x8ca4d4, 0x4c6aa8],
+  skyGradient: [0xffecd0, 0xd4d4e4, 0x98a8d0, 0x6478ac],
   sunGlowColor: [0xffc878, 0.4],
   sunColor: [0xffdeb0, 1.4],
   sunElevation: 30,
   ambientColor: [0xb0c6fc, 0.64],
   bounceColor: [0xe8d4d0, 0.42],
   cloudLitColor: [0xfff0e0, 1],
-  cloudShadeColor: 0x8498c8,
+  cloudShadeColor: 0x909cc4,
   shadowSoftness: 0.2,
   lampLevel: 0.55,
   darkness: 0.08,
@@ -47,14 +47,14 @@ const OVERCAST_DAY: MoodKey = {
 
 const RAINY_DAY: MoodKey = {
   ...OVERCAST_DAY,
-  skyGradient: [0xffe6bc, 0xa8c4dc, 0x5c88c0, 0x2c4c8c],
+  skyGradient: [0xffe6bc, 0xb8c4d8, 0x6c8cc0, 0x40589c],
   sunGlowColor: [0xffbc68, 0.42],
-  sunColor: [0xffd49c, 1.4],
+  sunColor: [0xffd49c, 1.25],
   sunElevation: 26,
   ambientColor: [0x94b8fc, 0.64],
   bounceColor: [0xd8c4cc, 0.38],
   cloudLitColor: [0xf8e8dc, 0.9],
-  cloudShadeColor: 0x5878b4,
+  cloudShadeColor: 0x687cb0,
   lampLevel: 0.9,
   darkness: 0.3,
 };
@@ -66,7 +66,7 @@ const DAY: MoodKeys = {
   storm: {
     ...RAINY_DAY,
     skyGradient: [0xffdca4, 0x9ca4cc, 0x4c60a8, 0x242e6c],
-    sunColor: [0xffd090, 1.45],
+    sunColor: [0xffd090, 1.15],
     ambientColor: [0x94a8f8, 0.54],
     cloudLitColor: [0xe8d4dc, 0.75],
     cloudShadeColor: 0x404c94,
@@ -127,7 +127,7 @@ const OVERCAST_GOLDEN_HOUR: MoodKey = {
   ...FAIR_GOLDEN_HOUR,
   skyGradient: [0xffcc90, 0xe49ca0, 0x8474b8, 0x3c448c],
   sunGlowColor: [0xffa048, 0.6],
-  sunColor: [0xffb878, 1.85],
+  sunColor: [0xffc080, 1.75],
   ambientColor: [0xa8a4f4, 0.66],
   cloudLitColor: [0xffb890, 1.1],
   cloudShadeColor: 0x7c68ac,
@@ -139,7 +139,7 @@ const OVERCAST_GOLDEN_HOUR: MoodKey = {
 const RAINY_GOLDEN_HOUR: MoodKey = {
   ...OVERCAST_GOLDEN_HOUR,
   skyGradient: [0xffc488, 0xd08ca4, 0x6868b4, 0x2c3880],
-  sunColor: [0xffb478, 1.65],
+  sunColor: [0xffc084, 1.5],
   ambientColor: [0x98a0f8, 0.66],
   cloudLitColor: [0xffac90, 0.95],
   cloudShadeColor: 0x605ca4,
@@ -206,7 +206,7 @@ const DAWN: MoodKeys = {
 };
 
 const FAIR_NIGHT: MoodKey = {
-  skyGradient: [0xb488c0, 0x585cb8, 0x283c98, 0x121e5c],
+  skyGradient: [0xb488c0, 0x585cb8, 0x3044a4, 0x1a286c],
   sunGlowColor: [0xff9878, 0.07],
   sunColor: [0xa8c0ff, 0.55],
   sunElevation: 38,
@@ -222,7 +222,7 @@ const FAIR_NIGHT: MoodKey = {
 /** The town's lights color the clouds from below. */
 const OVERCAST_NIGHT: MoodKey = {
   ...FAIR_NIGHT,
-  skyGradient: [0xc488b0, 0x6c5cb0, 0x343c94, 0x18225c],
+  skyGradient: [0xc488b0, 0x6c5cb0, 0x3c449c, 0x222c6c],
   sunColor: [0xa0b4ff, 0.4],
   ambientColor: [0x7c90f4, 0.58],
   cloudLitColor: [0xc09cd4, 0.72],
@@ -233,8 +233,8 @@ const OVERCAST_NIGHT: MoodKey = {
 const NIGHT: MoodKeys = {
   fair: FAIR_NIGHT,
   overcast: OVERCAST_NIGHT,
-  rain: {...OVERCAST_NIGHT, skyGradient: [0xb880b0, 0x5c58ac, 0x2c388c, 0x141e58], cloudLitColor: [0xac94d4, 0.68]},
-  storm: {...OVERCAST_NIGHT, skyGradient: [0xb07cb8, 0x5c4ca8, 0x2c2e84, 0x141850], cloudLitColor: [0xa890dc, 0.62], cloudShadeColor: 0x343480},
+  rain: {...OVERCAST_NIGHT, skyGradient: [0xb880b0, 0x5c58ac, 0x344098, 0x1e2868], cloudLitColor: [0xac94d4, 0.68]},
+  storm: {...OVERCAST_NIGHT, skyGradient: [0xb07cb8, 0x5c4ca8, 0x34388c, 0x1e2260], cloudLitColor: [0xa890dc, 0.62], cloudShadeColor: 0x343480},
   snow: {...OVERCAST_NIGHT, skyGradient: [0xcca0c4, 0x8078c8, 0x3c50ac, 0x1a2a74], cloudLitColor: [0xbcb0e4, 0.75], cloudShadeColor: 0x545cac},
   fog: {...OVERCAST_NIGHT, skyGradient: [0xc09cc4, 0x7c70c0, 0x34449c, 0x162264]},
   haze: {...FAIR_NIGHT, skyGradient: [0xdc94a0, 0x8460ac, 0x383c94, 0x181e5c], sunGlowColor: [0xff9060, 0.12], shadowSoftness: 0.14},

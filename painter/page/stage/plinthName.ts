@@ -1,6 +1,7 @@
 import type {Texture} from 'three';
 
 import {LAND, PLINTH} from '@veduta/painter/models/ground/dimensions';
+import {getNameSpan} from '@veduta/painter/models/ground/plinthFace';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {NAME_FONT_FAMILY} from '@veduta/painter/page/fonts';
 import type {ViewRect} from '@veduta/painter/page/gpu/layer';
@@ -15,19 +16,40 @@ const FONT_SIZE = 4.5;
 const MAX_FILL_FRACTION = 0.9;
 const MAX_WIDELY_SPACED_LENGTH = 13;
 
-function getNameBox(text: string): FittedText {
-  const letterSpacing = text.length <= MAX_WIDELY_SPACED_LENGTH ? '0.3em' : '0.1em';
-  return {x: 0, y: 0, width: NAME_AREA.width * MAX_FILL_FRACTION, height: NAME_AREA.height * MAX_FILL_FRACTION, fontFamily: NAME_FONT_FAMILY, fontSize: FONT_SIZE, letterSpacing};
+/** Returns the part of NAME_AREA that the camera shows. Only a plinth's can be cut off. */
+function getVisibleArea({base, camera}: Layout): ViewRect {
+  if (base !== 'plinth') return NAME_AREA;
+  const {left, right} = getNameSpan(camera);
+  return {...NAME_AREA, x: (left + right) / 2, width: right - left};
+}
+
+/** Returns the area that the name's texture covers, in scene x and y. */
+export function getNameTextureArea(layout: Layout): ViewRect {
+  return {...NAME_AREA, x: getVisibleArea(layout).x};
+}
+
+function getNameBox(layout: Layout): FittedText {
+  const letterSpacing = layout.caption.capitalName.length <= MAX_WIDELY_SPACED_LENGTH ? '0.3em' : '0.1em';
+  return {
+    x: 0,
+    y: 0,
+    width: getVisibleArea(layout).width * MAX_FILL_FRACTION,
+    height: NAME_AREA.height * MAX_FILL_FRACTION,
+    fontFamily: NAME_FONT_FAMILY,
+    fontSize: FONT_SIZE,
+    letterSpacing,
+  };
 }
 
 /** Returns the width of the letters in NAME_AREA, in scene units. */
-export function measureNameWidth({layout: {caption}}: {layout: Layout}): number {
-  return measureFittedText(caption.capitalName, getNameBox(caption.capitalName));
+export function measureNameWidth({layout}: {layout: Layout}): number {
+  return measureFittedText(layout.caption.capitalName, getNameBox(layout));
 }
 
 /** Returns a texture for NAME_AREA whose alpha is the town's name in capitals, shrunk to fit with its accents. */
-export function createNameTexture(passes: PassRenderer, {caption, profile}: Layout, resolution: number): Texture {
-  const box = getNameBox(caption.capitalName);
+export function createNameTexture(passes: PassRenderer, layout: Layout, resolution: number): Texture {
+  const {caption, profile} = layout;
+  const box = getNameBox(layout);
   function drawName(context: CanvasRenderingContext2D): void {
     const nameWidth = fillFittedText(context, caption.capitalName, box);
     if (profile.hasOrnaments) drawOrnaments(context, nameWidth / 2, box.width / 2);

@@ -1,7 +1,7 @@
 import type {Color} from 'three';
 
 import {getCosine, getDotProduct, getSine, type Mesh} from '@veduta/painter/models/kit';
-import {getCameraAxes, getViewHeight, type Lens} from '@veduta/painter/models/scene/camera';
+import {getCameraAxes, getViewHeight, type Lens, TABLETOP_HORIZON} from '@veduta/painter/models/scene/camera';
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
@@ -9,7 +9,7 @@ import {getGlassOutline} from '@veduta/painter/page/styles/miniature/enclosure/g
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl';
 
-const VIGNETTES: Record<Setting, number> = {studio: 0, outdoors: 0.18, enclosure: 0.3};
+const VIGNETTES: Record<Setting, number> = {studio: 0, tabletop: 0.2, outdoors: 0.18, enclosure: 0.3};
 /** In view units. The sun stands beside the frame, where its light comes from. */
 const SUN_GLOW_X = 76;
 /** The sky has this altitude, and so is dark enough for white text, at TEXT_BOTTOM. */
@@ -44,7 +44,7 @@ export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: nu
     const {groundY, topCenterY, radius} = getGlassOutline(layout.camera, enclosure);
     return {horizon: groundY, height: topCenterY + radius - groundY};
   }
-  const horizon = layout.camera.lens?.shift ?? 0;
+  const horizon = layout.camera.lens?.shift ?? (getSetting(layout) === 'tabletop' ? TABLETOP_HORIZON : 0);
   return {horizon, height: Math.max(MIN_SKY_HEIGHT, (TEXT_BOTTOM - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
 }
 
@@ -60,7 +60,7 @@ function getDistancePlane({layout: {camera}}: SceneContext): number[] {
 }
 
 function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
-  if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 6 * overcast + 10 * (mist + rainfall) + 28 * haze];
+  if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 3 * overcast + 6 * (mist + rainfall) + 28 * haze];
   if (world.enclosure) return [0.93, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;

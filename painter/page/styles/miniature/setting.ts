@@ -1,9 +1,12 @@
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
-/** Where the model is photographed: on a plinth before a seamless backdrop, under an open sky, or under glass on a table. */
-export type Setting = 'studio' | 'outdoors' | 'enclosure';
+/**
+ * Where the model is photographed: on a table before an open sky, under that sky, or under glass.
+ * A scene of release 1.0 stands in the studio, before a seamless backdrop.
+ */
+export type Setting = 'studio' | 'tabletop' | 'outdoors' | 'enclosure';
 
-export function getSetting({world}: Pick<Layout, 'world'>): Setting {
-  if (!world) return 'studio';
+export function getSetting({world, light}: Pick<Layout, 'world' | 'light'>): Setting {
+  if (!world) return light.mood ? 'tabletop' : 'studio';
   return world.enclosure ? 'enclosure' : 'outdoors';
 }

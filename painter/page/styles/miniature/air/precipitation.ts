@@ -4,12 +4,12 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 
 /** Over a whole town, drops and flakes are smaller and more numerous than over a plinth. */
-const PARTICLE_SCALES: Record<Setting, number> = {studio: 1, outdoors: 0.74, enclosure: 0.8};
+const PARTICLE_SCALES: Record<Setting, number> = {studio: 1, tabletop: 0.85, outdoors: 0.74, enclosure: 0.8};
 const FINE_PARTICLE_SCALE = 0.8;
 /** Denser rain would veil the town's colors. */
-const RAIN_DENSITY = 0.48;
+const RAIN_DENSITY = 0.62;
 /** In view units. A shorter streak looks like a speck of dust. */
-const MIN_STREAK_LENGTH = 3.2;
+const MIN_STREAK_LENGTH = 4;
 
 function getParticleScale({layout}: Stage): number {
   return PARTICLE_SCALES[getSetting(layout)] * (layout.profile.hasFineLines ? FINE_PARTICLE_SCALE : 1);

@@ -2,6 +2,7 @@
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../../../shaders/include/weathering.glsl"
+#include "../include/sky.glsl"
 
 // Rings in the town are smaller than those on the floor, which is nearer to life size.
 const float TOWN_RING_SCALE = 0.42;
@@ -18,5 +19,5 @@ void main() {
   float front = sqrt(age) * 0.9;
   float rings = smoothRamp(lineWidth, 0.0, abs(radius - front)) + 0.5 * smoothRamp(lineWidth, 0.0, abs(radius - front * 0.55));
   float visibility = isFloor ? smoothRamp(-8.0, -34.0, vView.y) * 0.8 : float(isStreet(surface) || (isWater(surface) && surface.normal.y > 0.5));
-  fragmentColor = vec4(sqrt(uHorizonColor) * 0.6 + 0.16, 0.3) * rings * (1.0 - age) * visibility * 0.7;
+  fragmentColor = vec4(uSkyRoots[1] * 0.6 + 0.16, 0.3) * rings * (1.0 - age) * visibility * 0.7;
 }

@@ -13,14 +13,16 @@ const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
 // Offsets the blue of the night sky, which would turn a warm floodlight pink.
-const vec3 FLOODLIGHT_FILTER = vec3(1.3, 1.06, 0.62);
+const vec3 FLOODLIGHT_FILTER = vec3(1.75, 1.32, 0.56);
 const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.85, 0.7, 0.6);
-// Floodlights stand on the ground, so they favor walls and undersides.
-const float FLOODLIGHT_RISE = -0.2;
+// In view space. Floodlights stand on the ground, so they favor walls and undersides.
+const vec3 FLOODLIGHT_DIRECTION = vec3(0.72, -0.3, 0.62);
+// In scene units.
+const float FLOODLIGHT_SPACING = 11.0;
 // The share of the light that reaches the walls on the other side.
-const float FLOODLIGHT_FILL = 0.24;
+const float FLOODLIGHT_FILL = 0.2;
 // At a landmark's base and at its top.
-const vec2 FLOODLIGHT_GAINS = vec2(1.6, 0.62);
+const vec2 FLOODLIGHT_GAINS = vec2(1.7, 0.6);
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
@@ -55,25 +57,27 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
   if (isShop) room *= mix(vec3(1.0), getShopInterior(detail.point), smoothRamp(0.07, 0.04, detail.pixelSize));
   if (surface.kind == KIND_PROP) room *= 0.45;
   if (surface.material == MATERIAL_CURTAIN_WALL) room *= OFFICE_FILTER;
-  return room * (0.65 + 0.35 * max(uDarkness, uWetness));
+  return room * (0.8 + 0.4 * max(uDarkness, uWetness));
 }
 
 // The strength of a floodlight on a landmark: from one side, and fading from the base upwards.
-float getFloodlightStrength(Surface surface, float shadowFactor) {
-  vec3 toLight = normalize(vec3(uSunDirection.x, FLOODLIGHT_RISE, uSunDirection.z));
-  float keyLight = saturate(dot(surface.normal, toLight) * 0.9 + 0.15) * (0.45 + 0.55 * shadowFactor);
+float getFloodlightStrength(Surface surface, SurfaceDetail detail, float shadowFactor) {
+  vec3 toLight = toScene(FLOODLIGHT_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
+  float keyLight = saturate(dot(surface.normal, toLight) * 0.9 + 0.15) * (0.62 + 0.38 * shadowFactor);
   float fillLight = FLOODLIGHT_FILL * saturate(0.8 - surface.normal.y);
   float height = saturate((surface.position.y - uLandmarkSpan.x) / uLandmarkSpan.y);
-  return (keyLight + fillLight) * mix(FLOODLIGHT_GAINS.x, FLOODLIGHT_GAINS.y, sqrt(height));
+  // Each lamp throws a fan of light up the wall, and the fans merge higher up.
+  float fan = smoothRamp(0.0, 1.0, abs(fract(detail.point.x / FLOODLIGHT_SPACING) - 0.5) * 2.0);
+  return (keyLight + fillLight) * (1.0 + (fan - 0.5) * 0.6 * smoothRamp(0.55, 0.0, height)) * mix(FLOODLIGHT_GAINS.x, FLOODLIGHT_GAINS.y, sqrt(height));
 }
 
-vec3 getFloodlight(Surface surface, vec3 albedo, float shadowFactor) {
+vec3 getFloodlight(Surface surface, SurfaceDetail detail, vec3 albedo, float shadowFactor) {
   // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
   vec3 reflectance = albedo / (0.45 + 1.3 * getLuminance(albedo));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
   // A mountain's floodlight represents moonlight.
   vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.3) : FLOODLIGHT_FILTER;
-  return reflectance * surface.floodlight * lightFilter * getFloodlightStrength(surface, shadowFactor) * uDarkness * uDarkness * uLampLevel;
+  return reflectance * surface.floodlight * lightFilter * getFloodlightStrength(surface, detail, shadowFactor) * uDarkness * uDarkness * uLampLevel;
 }
 
 vec3 getLampEmission(Surface surface, vec3 albedo) {

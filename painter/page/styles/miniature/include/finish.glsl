@@ -17,6 +17,8 @@ const vec3 MOTTLING_TINT = vec3(0.22, 0.14, 0.07);
 const vec3 STAIN_FILTER = vec3(0.84, 0.8, 0.78);
 // As a fraction of a block's height.
 const float JOINT_WIDTH = 0.13;
+const float MAX_HILL_VIEW_SCALE = 0.4;
+const vec2 HILL_DETAIL_SCALE = vec2(0.016, 0.009);
 const float WET_STREET_DARKENING = 0.42;
 const float WET_ROOF_DARKENING = 0.18;
 
@@ -25,10 +27,15 @@ uniform vec4 uPatterns[MATERIAL_LIMIT];
 // Open water is darker than the resin of a model, and takes its color from the sky that it mirrors.
 uniform float uWaterBrightness;
 
+bool isDistantHill(Surface surface) {
+  return surface.kind == KIND_BACKDROP && getViewScale(surface.position) < MAX_HILL_VIEW_SCALE;
+}
+
 SurfaceDetail getSurfaceDetail(Surface surface) {
   vec3 facing = abs(surface.normal);
   vec3 position = surface.position;
   vec2 point = facing.y > 0.97 ? position.xz : vec2(facing.x > facing.z ? position.z : position.x, position.y);
+  if (isDistantHill(surface)) point = position.xz * HILL_DETAIL_SCALE;
   // One sample gives the ruts of a road, the bands in glass, or the rain stains of a wall.
   vec2 streakFrequency = vec2(0.9, 0.11);
   if (surface.material == MATERIAL_ROAD) streakFrequency = vec2(4.5, 0.05);
@@ -83,6 +90,11 @@ Surface applyFinish(Surface surface, SurfaceDetail detail) {
   if (surface.material == MATERIAL_STONE && surface.kind == KIND_LANDMARK) {
     float cleanness = detail.streaks * 0.7 + min(surface.position.y / 120.0, 0.3);
     color *= mix(STAIN_FILTER, vec3(1.0), smoothRamp(0.0, 0.65, cleanness));
+  }
+  if (isDistantHill(surface)) {
+    // Gullies, and darker woods.
+    surface.normal = normalize(surface.normal + vec3((detail.streaks - 0.5) * 1.1 + (detail.grain - 0.5) * 0.5, 0.0, 0.0));
+    color = surface.color * (1.12 - 0.36 * smoothRamp(0.35, 0.65, detail.grain) * (1.0 - surface.color.b));
   }
   if (isWater(surface)) color = getWaterColor(surface);
   surface.color = color * (1.0 - uWetness * (isStreet(surface) ? WET_STREET_DARKENING * mix(0.35, 1.0, uDarkness) : WET_ROOF_DARKENING * saturate(surface.normal.y * 2.0)));

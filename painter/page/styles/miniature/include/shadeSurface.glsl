@@ -24,9 +24,11 @@ const vec3 STREET_GLOW = vec3(0.62, 0.29, 0.07);
 const float STREET_GLOW_HEIGHT = 10.0;
 // The share of haze and fog that covers a landmark, which must stay recognizable.
 const float LANDMARK_VEIL = 0.72;
-const float SUMMIT_VEIL = 0.7;
-// Under cloud, a thin patch lets warm light through to the landmarks.
-const vec3 LANDMARK_OVERCAST_GAIN = vec3(0.22, 0.16, 0.06);
+const float SUMMIT_VEIL = 0.72;
+// Under cloud, a thin patch lets the sun through to the landmarks. The rest of the town gets this share of it.
+const float OVERCAST_SUNLIGHT = 0.42;
+// As a fraction of the subject's distance.
+const float CLOUD_BREAK_RADIUS = 0.45;
 // Water owes this much of its color to a blue sky.
 const float WATER_OVERCAST_DESATURATION = 0.15;
 const vec3 DISTANCE_TINT = vec3(0.74, 0.84, 1.4);
@@ -59,6 +61,11 @@ vec3 getAlbedo(Surface surface) {
   return albedo;
 }
 
+float getCloudBreak(Surface surface) {
+  float offset = abs(getRelativeDistance(surface.position) - 1.0);
+  return surface.kind == KIND_LANDMARK ? 1.0 : mix(0.8, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
+}
+
 vec3 getSunlight(Surface surface, Illumination light) {
   float incidence = dot(surface.normal, uSunDirection);
   float penumbra = light.shadowFactor * (1.0 - light.shadowFactor) * (1.0 - uOvercast);
@@ -66,7 +73,7 @@ vec3 getSunlight(Surface surface, Illumination light) {
   // Leaves let light through, and water scatters it below its surface.
   if (surface.material == MATERIAL_FOLIAGE) strength = vec3(saturate(incidence * 0.7 + 0.35) * (0.14 + 0.86 * light.shadowFactor));
   if (surface.material == MATERIAL_SNOW) strength *= mix(0.8, 1.3, uOvercast);
-  if (surface.kind == KIND_LANDMARK) strength *= 1.0 + LANDMARK_OVERCAST_GAIN * uOvercast;
+  strength *= mix(1.0, getCloudBreak(surface), uOvercast);
   vec3 sunlight = uSunColor * strength;
   if (isWater(surface)) sunlight = vec3(0.7, 0.8, 0.95) * getLuminance(uSunColor) * saturate(incidence) * (0.3 + 0.7 * light.shadowFactor);
   return sunlight * mix(1.0, light.ambientOcclusion, 0.4);
@@ -83,7 +90,7 @@ vec3 getIndirectLight(Surface surface, Illumination light) {
 }
 
 vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
-  vec3 lamps = light.lamps * 1.5 / (1.0 + 0.35 * getMaxChannel(light.lamps));
+  vec3 lamps = light.lamps * 1.8 / (1.0 + 0.35 * getMaxChannel(light.lamps));
   bool isPaved = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_PAVING;
   bool isInStreet = isPaved || surface.kind == KIND_HOUSE || surface.kind == KIND_PROP;
   if (isInStreet) lamps += STREET_GLOW * (1.0 - 0.55 * light.skyVisibility) * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) * uDarkness;
@@ -119,18 +126,19 @@ vec3 getSpecularLight(Surface surface, SurfaceDetail detail, Illumination light,
 vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec2 view) {
   vec3 albedo = getAlbedo(surface);
   // A shaded street is brightened without burning out what stands in full sun.
-  float sunGain = mix(min(uExposure, 1.0), uExposure, uOvercast);
+  float sunGain = min(uExposure, 1.0 + 0.1 * uOvercast);
   vec3 radiance = albedo * (getSunlight(surface, light) * sunGain + getIndirectLight(surface, light) * uExposure);
   radiance += getSpecularLight(surface, detail, light, albedo);
   if (HAS_LAMPS) {
     radiance += albedo * getLamplight(surface, light, albedo) + getLampEmission(surface, albedo);
-    radiance += getFloodlight(surface, albedo, light.shadowFactor) * light.ambientOcclusion * light.ambientOcclusion;
+    radiance += getFloodlight(surface, detail, albedo, light.shadowFactor) * light.ambientOcclusion * light.ambientOcclusion;
     if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.62 + 0.48 * light.ambientOcclusion);
   }
   vec4 atmosphere = getAtmosphere(surface.position, view);
   if (surface.kind == KIND_LANDMARK) atmosphere *= LANDMARK_VEIL;
-  // Hills rise out of the haze at their foot.
-  if (surface.kind == KIND_BACKDROP) atmosphere *= mix(1.0, SUMMIT_VEIL, smoothRamp(-0.04, 0.12, getAltitude(view)) * (1.0 - uFog));
+  // Hills rise out of the pale haze at their foot into thinner, bluer air.
+  vec4 summitAir = vec4(mix(uSkyRoots[1] * uSkyRoots[1], uSkyRoots[2] * uSkyRoots[2], 0.55), 1.0) * atmosphere.a * SUMMIT_VEIL;
+  if (surface.kind == KIND_BACKDROP) atmosphere = mix(atmosphere, summitAir, smoothRamp(-0.07, 0.1, getAltitude(view)) * (1.0 - 0.7 * max(uFog, uHaze)));
   // Air also takes the color out of what is behind it, or far woods would be mint green.
   radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, atmosphere.a * DISTANCE_DESATURATION);
   return radiance * (1.0 - atmosphere.a) + atmosphere.rgb;

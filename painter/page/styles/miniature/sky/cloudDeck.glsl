@@ -10,9 +10,6 @@ const vec3 TOWN_GLOW_GAIN = vec3(0.75, 0.75, 0.55);
 // Between these view heights the deck flattens to this share of its contrast, behind the app's text.
 const vec2 CALM_HEIGHTS = vec2(84.0, 128.0);
 const float CALM_CONTRAST = 0.3;
-const float LIT_CALM_CONTRAST = 0.5;
-const vec3 ROLL_FILTER = vec3(0.56, 0.58, 0.7);
-const float UNDERSIDE_LIGHT = 0.78;
 
 float getDeckThickness(vec2 point) {
   return getFractalNoise(point * 3.0) * 0.62 + getBillows(point * 0.16) * 0.38;
@@ -30,19 +27,6 @@ vec3 getCloudDeckFilter(vec2 view, float altitude) {
   float contrast = smoothRamp(0.0, 0.22, altitude) * mix(1.0, CALM_CONTRAST, smoothRamp(CALM_HEIGHTS.x, CALM_HEIGHTS.y, view.y));
   vec3 townGlow = TOWN_GLOW_GAIN * uDarkness * uDarkness * smoothRamp(0.0, 0.35, altitude);
   return mix(vec3(1.0), deckFilter, contrast * cover) * (1.0 + townGlow * cover);
-}
-
-// Returns `sky` under a deck in the clouds' own colors. The break along the horizon lights the underside of each roll.
-vec3 applyLitCloudDeck(vec3 sky, vec2 view, float altitude) {
-  float cover = uOvercast * (1.0 - uFog);
-  if (cover == 0.0 || altitude <= 0.0) return sky;
-  vec2 point = vec2(view.x / 150.0, 1.25) / (altitude + 0.34) + uSeedOffset;
-  float thickness = getDeckThickness(point);
-  float relief = thickness - getDeckThickness(point + vec2(0.025 * sign(toView(uSunDirection).x), 0.06));
-  float contrast = cover * smoothRamp(0.03, 0.26, altitude) * mix(1.0, LIT_CALM_CONTRAST, smoothRamp(CALM_HEIGHTS.x, CALM_HEIGHTS.y, view.y));
-  vec3 shaded = sky * mix(vec3(1.0), ROLL_FILTER, smoothRamp(0.36, 0.64, thickness) * contrast);
-  float edgeLight = smoothRamp(-0.03, 0.2, relief) * contrast * UNDERSIDE_LIGHT * smoothRamp(1.25, 0.1, altitude);
-  return mix(shaded, uCloudLitColor, edgeLight * edgeLight);
 }
 
 #endif

@@ -16,6 +16,8 @@ import highCloudsShader from '@veduta/painter/page/styles/miniature/sky/highClou
 
 const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
 const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
+/** Under a ceiling, a cloud's lit side is this much nearer to its shade. */
+const OVERCAST_DIMMING = 0.55;
 /** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
 const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
 /** In view units. High clouds fade out there, below the app's text. */
@@ -40,7 +42,7 @@ function getCloudUniforms(stage: Stage): Uniforms {
   const {layout, lighting, weather} = stage;
   const height = Math.max(smoothStep(0.15, 0.65, lighting.sunDirection.y), weather.overcast * 0.7) * 0.85;
   return {
-    uLitColor: layout.light.mood ? lighting.cloudLitColor : getStudioCloudColor(stage, height),
+    uLitColor: layout.light.mood ? lighting.cloudLitColor.clone().lerp(lighting.cloudShadeColor, OVERCAST_DIMMING * weather.overcast) : getStudioCloudColor(stage, height),
     uShadeColor: lighting.cloudShadeColor,
     uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
     uSoftness: 0,

@@ -2,7 +2,7 @@
 
 #include "../include/sky.glsl"
 
-const vec3 GALAXY_CORE_COLOR = vec3(0.3, 0.25, 0.38);
+const vec3 GALAXY_CORE_COLOR = vec3(0.3, 0.22, 0.52);
 const vec3 GALAXY_EDGE_COLOR = vec3(0.02, 0.035, 0.09);
 
 // 0 under an open sky, whose sun is beside the frame and whose cirrus drifts with its other clouds.
@@ -35,5 +35,5 @@ vec3 getMilkyWay() {
 
 void main() {
   float cirrus = getCirrus() * (1.0 - uOvercast) * 0.7 * (1.0 - uDarkness) * uHasSunDisc;
-  fragmentColor = vec4(uCloudLitColor * 1.1 * cirrus + uGlowColor * getLightRays() * 0.9 + getMilkyWay() * uStarVisibility * 0.7, cirrus);
+  fragmentColor = vec4(uCloudLitColor * 1.1 * cirrus + uGlowColor * getLightRays() * 0.9 + getMilkyWay() * uStarVisibility * 0.45, cirrus);
 }

@@ -22,7 +22,7 @@ const DISCS: Record<Light['time'], {color: number; hazyColor: number}> = {
   dawn: {color: 0xfffaec, hazyColor: 0xff9c88},
   night: {color: 0xffffff, hazyColor: 0xffc488},
 };
-const DISC_SCALES: Record<Setting, number> = {studio: 1, outdoors: 0.7, enclosure: 0.7};
+const DISC_SCALES: Record<Setting, number> = {studio: 1, tabletop: 0.75, outdoors: 0.7, enclosure: 0.7};
 /** The sprite is larger than the disc, to hold its glow. */
 const DISC_SPRITE_SCALE = 9;
 
@@ -54,8 +54,8 @@ export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDra
   const skyRegion = findSkyRegion(stage);
   const cloudRegion = clipRegion(skyRegion, sky.cloudscape.area);
   const drawBackdrop = prepareBackdrop(stage, sky, skyRegion);
-  // Outdoors the sun stands beside the frame, where the shadows say that it is. In haze they are too soft to tell.
-  const hasSunDisc = weather.sunVisibility > 0 && (getSetting(layout) !== 'outdoors' || weather.haze > 0);
+  // Under an open sky the sun stands beside the frame, where the shadows say that it is. In haze they are too soft to tell.
+  const hasSunDisc = weather.sunVisibility > 0 && (getSetting(layout) === 'studio' || weather.haze > 0);
 
   return phase => {
     const flash = getFlash(stage, phase);

@@ -15,12 +15,14 @@ import outdoorSkyShader from '@veduta/painter/page/styles/miniature/sky/outdoorS
 import rainbowShader from '@veduta/painter/page/styles/miniature/sky/rainbow.glsl';
 import rainShaftsShader from '@veduta/painter/page/styles/miniature/sky/rainShafts.glsl';
 import sunbeamsShader from '@veduta/painter/page/styles/miniature/sky/sunbeams.glsl';
+import tableShader from '@veduta/painter/page/styles/miniature/sky/table.glsl';
 import toneMapSkyShader from '@veduta/painter/page/styles/miniature/sky/toneMapSky.glsl';
 import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 
 /** The backdrop has no sharp edge, so it needs no more pixels than this at any output size. */
 const BACKDROP_PIXELS_PER_UNIT = 3.4;
-const FLOOR_AREA: ViewRect = {...FRAME_AREA, y: -34, height: 68};
+const FLOOR_AREA: ViewRect = {...FRAME_AREA, y: -29, height: 78};
+const TABLE_AREA: ViewRect = {...FRAME_AREA, y: -9, height: 118};
 const POLISHED_FLOOR_GLOSS = 0.4;
 const WET_FLOOR_GLOSS = 0.5;
 /** The center and radius, in view units. */
@@ -49,24 +51,25 @@ function getRainbowCircle(stage: Stage): number[] {
   const setting = getSetting(stage.layout);
   if (setting === 'studio') return STUDIO_RAINBOW;
   const {horizon, height} = getSkySpan(stage);
-  const [radius, altitude] = setting === 'outdoors' ? [105, 0.66] : [50, 0.72];
+  const [radius, altitude] = setting === 'enclosure' ? [50, 0.72] : [105, 0.66];
   return [-0.3 * radius * Math.sign(stage.layout.sky.disc.x), horizon + height * altitude - radius, radius];
 }
 
 function renderSkyLight(stage: Stage, options: LayerOptions): Layer {
   const {passes, weather, layout} = stage;
-  const isStudio = getSetting(layout) === 'studio';
+  const setting = getSetting(layout);
   const uniforms = toUniforms(tintBackdrop(stage, getDesign(layout, 'miniature').tint));
-  const light = passes.renderLayer(isStudio ? backdropShader : outdoorSkyShader, {...options, format: 'rgba16f', uniforms});
+  const light = passes.renderLayer(setting === 'studio' ? backdropShader : outdoorSkyShader, {...options, format: 'rgba16f', uniforms});
   if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
-  if (layout.profile.hasDetailedSky && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA], {uHasSunDisc: Number(isStudio)});
+  if (layout.profile.hasDetailedSky && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA], {uHasSunDisc: Number(setting === 'studio')});
   if (layout.effects.includes('rainbow')) passes.drawSprites(light, rainbowShader, [FRAME_AREA], {uCircle: getRainbowCircle(stage)});
+  if (setting === 'tabletop') passes.drawSprites(light, tableShader, [TABLE_AREA]);
   return light;
 }
 
 function drawFloorReflection(stage: Stage, backdrop: Layer, town: TownLayers): void {
   const {passes, weather, layout} = stage;
-  const floorGloss = Math.max(WET_FLOOR_GLOSS * weather.wetness, layout.profile.hasOrnaments ? POLISHED_FLOOR_GLOSS : 0);
+  const floorGloss = Math.max(WET_FLOOR_GLOSS * weather.wetness, layout.profile.hasOrnaments || getSetting(layout) === 'tabletop' ? POLISHED_FLOOR_GLOSS : 0);
   if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town.color});
 }
 
@@ -74,7 +77,7 @@ function renderBackdrop(stage: Stage, town: TownLayers): Layer {
   const {passes, layout, weather} = stage;
   const options = {area: FRAME_AREA, resolution: passes.limitResolution(BACKDROP_PIXELS_PER_UNIT)};
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: renderSkyLight(stage, options)}});
-  if (getSetting(layout) === 'studio') drawFloorReflection(stage, backdrop, town);
+  if (layout.base === 'plinth') drawFloorReflection(stage, backdrop, town);
   const hasBrokenCloud = weather.overcast > 0 && weather.overcast < 1 && weather.fog === 0;
   if (layout.profile.hasDetailedSky && hasBrokenCloud) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
   return backdrop;
