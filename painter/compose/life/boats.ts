@@ -10,7 +10,7 @@ import {measureProp} from '@veduta/painter/compose/life/vehicles';
 import {isWhollyVisible, type VisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {getEdgeDistance, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import {BRIDGE_CLEARANCE} from '@veduta/painter/models/ground/structures/bridges';
-import {liftPlan, type Point2} from '@veduta/painter/models/kit';
+import {isOffshore, liftPlan, type Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion, SwayMotion} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
@@ -56,9 +56,10 @@ function findLongestCourse(builder: LayoutBuilder, lines: readonly Polyline[], h
 function findCourse(builder: LayoutBuilder, length: number, height: number): Polyline | undefined {
   const {site, topography, streets} = builder;
   const isUnobstructed = (point: Point2): boolean => builder.obstacles.sample(...point) > 2.5;
+  const isClearOfLandmarks = (point: Point2): boolean => site.placements.every(({subject, getDistance}) => !isOffshore(subject.landmark) || getDistance(...point) > 2.5);
   if (site.plan.waterType !== 'open') {
     const hasBridges = streets.bridges.length + site.plan.crossings.length > 0;
-    return hasBridges && height > BRIDGE_CLEARANCE ? undefined : findLongestCourse(builder, site.plan.channels, length / 2, () => true);
+    return hasBridges && height > BRIDGE_CLEARANCE ? undefined : findLongestCourse(builder, site.plan.channels, length / 2, isClearOfLandmarks);
   }
   for (const distance of OFFSHORE_DISTANCES) {
     const course = findLongestCourse(builder, traceLines(topography.waterline, -distance, 4), length / 2, isUnobstructed);

@@ -9,7 +9,8 @@ import {addCrossPaths, addFrontBorders, LAWN_HEIGHT, populateFormalGarden, popul
 import type {Placement} from '@veduta/painter/compose/sites/placement';
 import {hasRaisedBanks} from '@veduta/painter/compose/sites/subjects';
 import {listGorgeRoads} from '@veduta/painter/compose/streets/gorgeRoad';
-import {isBridge, scaleVector} from '@veduta/painter/models/kit';
+import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {isBridge, isOffshore, scaleVector} from '@veduta/painter/models/kit';
 
 /** On each side that the camera sees. */
 const VISITOR_GROUP_COUNTS = {landmark: 6, centrepiece: 3};
@@ -31,7 +32,7 @@ function addGarden(builder: LayoutBuilder, footprint: Footprint): Footprint {
 
 /** Lays the ground around a landmark, and returns its outline. */
 function addApron(builder: LayoutBuilder, {footprint, subject: {landmark}}: Placement): Footprint {
-  if (isBridge(landmark) || builder.town.kind === 'park') return footprint;
+  if (isBridge(landmark) || isOffshore(landmark) || builder.town.kind === 'park') return footprint;
   if (landmark.site === 'hilltop' || landmark.site === 'backdrop') {
     const foot = growFootprint(footprint, 0.6);
     builder.lawns.addShape(foot);
@@ -50,7 +51,8 @@ export function addLandmarks(builder: LayoutBuilder): void {
     const {reference, landmark, spanLength, stretch, seed} = subject;
     const hasRamps = isBridge(landmark) ? !hasRaisedBanks(builder.town.landmarks) : undefined;
     const lift = landmark.apron === 'garden' ? LAWN_HEIGHT : PAVING_LIFT;
-    const pose = {x, y: isBridge(landmark) ? 0 : y + lift, z, yaw: silhouette.yaw, seed};
+    const level = isOffshore(landmark) ? WATER_LEVEL : y + lift;
+    const pose = {x, y: isBridge(landmark) ? 0 : level, z, yaw: silhouette.yaw, seed};
     builder.addObject(reference.type === 'landmark' ? {...reference, spanLength, hasRamps} : reference, {...pose, scale: scaleVector(stretch, scale)});
     builder.obstacles.addShape(footprint);
   }
@@ -94,7 +96,7 @@ function addVisitors(builder: LayoutBuilder, {x, z, width, depth}: Footprint): v
 /** Frames each landmark with trees and visitors. */
 export function populateLandmarkGrounds(builder: LayoutBuilder): void {
   for (const {footprint, subject} of builder.site.placements) {
-    if (isBridge(subject.landmark)) continue;
+    if (isBridge(subject.landmark) || isOffshore(subject.landmark)) continue;
     const surroundings = growFootprint(footprint, GARDEN_MARGIN);
     const treeCount = ((footprint.width + footprint.depth) / 6) * Math.sqrt(builder.town.propDensity);
     scatterIn(builder.random, surroundings, treeCount, point => builder.getLawnDistance(...point) < -0.6 && tryPlantTree(builder, point));

@@ -1,7 +1,7 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
-import {type Deck, interpolate, isBridge, smoothStep} from '@veduta/painter/models/kit';
+import {type Deck, interpolate, isBridge, isOffshore, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 
 /** Of an islet's top above the water, in view units. */
@@ -34,5 +34,5 @@ export function addIslet(builder: RowsBuilder, instance: StagedLandmark): void {
 /** Adds the land that carries a landmark in the water. */
 export function addShores(builder: RowsBuilder, instance: StagedLandmark): void {
   if (isBridge(instance.landmark)) addAbutments(builder, instance, instance.landmark.deck);
-  else addIslet(builder, instance);
+  else if (!isOffshore(instance.landmark)) addIslet(builder, instance);
 }

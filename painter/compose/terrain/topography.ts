@@ -10,6 +10,7 @@ import {fitTerraces, getTerraceLevel} from '@veduta/painter/compose/terrain/terr
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {Relief} from '@veduta/painter/models/ground/groundSchema';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
+import {isOffshore} from '@veduta/painter/models/kit';
 
 /** The shape of the land, once it has been fitted around the subjects. */
 export interface Topography {
@@ -35,7 +36,9 @@ const PLATFORM_MARGIN = 2.4;
 
 /** Adds a platform under each waterfront or island landmark that stands out in the water. */
 function reclaimLand(water: Field, placements: readonly Placement[]): Field {
-  const platforms = placements.filter(({subject, footprint}) => needsWater(subject) && sampleFootprint(footprint, 4).some(point => water(...point) < 0.7));
+  const platforms = placements.filter(
+    ({subject, footprint}) => needsWater(subject) && !isOffshore(subject.landmark) && sampleFootprint(footprint, 4).some(point => water(...point) < 0.7),
+  );
   const getPlatformDistance = uniteFields(platforms.map(({getDistance}) => getDistance));
   return platforms.length === 0 ? water : cacheField((x, z) => intersectRounded(water(x, z), PLATFORM_MARGIN - getPlatformDistance(x, z), 3));
 }

@@ -3,7 +3,7 @@ import {getEdgeDistance} from '@veduta/painter/models/ground/dimensions';
 import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {sampleLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {getShoreHeight} from '@veduta/painter/models/ground/shore';
-import {isBridge, type Material, measureModel, type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
+import {isBridge, isOffshore, type Material, measureModel, type Point2, type Polygon, sampleRange} from '@veduta/painter/models/kit';
 import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import type {Layout, LayoutObject, Mover} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
@@ -17,8 +17,8 @@ export function getModelName({model}: Pick<LayoutObject, 'model'>): string {
   return 'id' in model ? model.id : model.type;
 }
 
-function isSpan({model}: LayoutObject): boolean {
-  return model.type === 'landmark' && isBridge(getLandmark(model.id));
+function standsInWater({model}: LayoutObject): boolean {
+  return model.type === 'landmark' && (isBridge(getLandmark(model.id)) || isOffshore(getLandmark(model.id)));
 }
 
 function isInsideRing(ring: Polygon, [x, z]: Point2): boolean {
@@ -52,7 +52,7 @@ function getFootprint({model, x, z, yaw, scale}: LayoutObject): Footprint {
 /** Names each object that floats, is buried, or stands in water or on a road. */
 export function listUngroundedObjects({objects, ground}: Layout): string[] {
   return objects
-    .filter(object => !EMBEDDED_MODELS.test(getModelName(object)) && !isSpan(object))
+    .filter(object => !EMBEDDED_MODELS.test(getModelName(object)) && !standsInWater(object))
     .flatMap(object => {
       const surfaces = sampleFootprint(getFootprint(object), 4).map(point => findSurface(ground, point));
       const fault = surfaces.find(({y, material}) => Math.abs(y - object.y) > HEIGHT_TOLERANCE || material === 'water' || material === 'road');

@@ -25,7 +25,7 @@ export interface HillSpec extends Pick<Hill, 'height' | 'cover'> {
 
 export interface BuildingSpec<Name extends string> extends Pick<Landmark, 'apron' | 'floodlight' | 'yaws' | 'isSacred' | 'maxHiddenFraction'> {
   /** The default is `ground`, or a hilltop if there is a `hill`. */
-  site?: 'ground' | 'waterfront' | 'island';
+  site?: 'ground' | 'waterfront' | 'island' | 'offshore';
   hill?: HillSpec;
   palette: PaletteSpec;
   volumes: Volumes<Name>;
@@ -97,6 +97,7 @@ export function createBuilding<Name extends string>({site = 'ground', hill: hill
     });
   }
 
+  if (site === 'offshore') return {...traits, site: 'island', isOffshore: true, build};
   if (site === 'island') return {...traits, site, hill, build};
   return hill ? {...traits, site: 'hilltop', hill, build} : {apron: 'plaza', ...traits, site, build};
 }

@@ -51,6 +51,8 @@ export interface HilltopLandmark extends LandmarkTraits {
 /** It stands in open water, on an islet that the layout lays under it. With a `hill`, it is built with y = 0 at the summit. */
 export interface IslandLandmark extends LandmarkTraits {
   site: 'island';
+  /** It gets no islet: y = 0 is the waterline, as for a ship, a pier or a sea stack. */
+  isOffshore?: boolean;
   hill?: Hill;
   build: (builder: Builder) => void;
 }
@@ -84,6 +86,10 @@ export type Site = Landmark['site'];
 
 export function isBridge(landmark: Landmark): landmark is SpanLandmark {
   return landmark.site === 'span' || landmark.site === 'gorge';
+}
+
+export function isOffshore(landmark: Landmark): boolean {
+  return landmark.site === 'island' && landmark.isOffshore === true;
 }
 
 export function getRampLength(deckHeight: number): number {

@@ -182,10 +182,9 @@ function addRobe(builder: Builder, surface: Surface, hipHeight: number, {joint, 
   builder.addFeature(() => builder.addTube(surface, {path: smoothCurve(listPoints([0.85, 3.1, 0], [0.45, 2.3, 0.6], [-0.5, 1, 0.55], [-0.95, 0.3, 0]), 2), radius: 0.26}));
 }
 
-function addChestAndBelt(builder: Builder, surface: Surface): void {
-  builder.mirrorX(() => builder.addSphere(surface, {radius: 0.55, x: 0.44, y: 2.35, z: 0.42, scale: [1, 0.8, 0.62]}));
+function addBeltAndHem(builder: Builder, surface: Surface): void {
   builder.addPrism(shadeSurface(surface, 0.82), {plan: createEllipse(1.9, 1.4, 14), height: 0.26, y: 0.55});
-  builder.addSkin(shadeSurface(surface, 0.94), {sections: [createRobeSection(-1.1, 2.5, 1.9, 0), createRobeSection(0.6, 1.85, 1.35, 0)], creaseAngle: 25});
+  builder.addSkin(shadeSurface(surface, 0.94), {sections: [createRobeSection(-0.6, 2.2, 1.6, 0), createRobeSection(0.6, 1.85, 1.35, 0)], creaseAngle: 25});
 }
 
 function addCloak(builder: Builder, surface: Surface, hipHeight: number): void {
@@ -204,7 +203,7 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
   builder.addAtPose(options, () =>
     builder.addAtPose({y: hipHeight * scale, scale}, () => {
       builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, isCarved ? 14 : 8), y)), creaseAngle: 70});
-      if (!isRobed) builder.addMolding(() => addChestAndBelt(builder, surface));
+      if (!isRobed) builder.addMolding(() => addBeltAndHem(builder, surface));
       builder.addAtPose({y: 4.22, z: 0.08}, () => {
         if (height < (isCarved ? MIN_HEIGHT_FOR_FACE / 2 : MIN_HEIGHT_FOR_FACE)) addPlainHead(builder, surface);
         else addSculptedHead(builder, surface, {radius: 0.66, hairStyle: isRobed ? 'bun' : 'short', pitch: -8});

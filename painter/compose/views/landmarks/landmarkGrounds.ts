@@ -9,7 +9,7 @@ import {tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
 import {SIDES} from '@veduta/painter/compose/views/variation';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {getRampLength, isBridge, listPoints, type Point2, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
+import {getRampLength, isBridge, isOffshore, listPoints, type Point2, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 
 const PLAZA_MARGIN = 2.8;
 const TREES_PER_SQUARE_UNIT = 0.02;
@@ -56,6 +56,6 @@ export function addLandmarkGrounds(builder: WorldBuilder, parkWidth: number): vo
     const {landmark, footprint} = placement;
     if (isBridge(landmark)) addDeckTraffic(builder, placement, landmark);
     else if (builder.town.kind === 'airport') addAirportApron(builder);
-    else if (landmark.site !== 'backdrop') addPark(builder, footprint, getPark(builder, placement, parkWidth));
+    else if (landmark.site !== 'backdrop' && !isOffshore(landmark)) addPark(builder, footprint, getPark(builder, placement, parkWidth));
   }
 }

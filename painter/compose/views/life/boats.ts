@@ -1,4 +1,4 @@
-import {type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {createBoxField, type Footprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {measurePolyline, type Polyline, simplifyPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
@@ -8,7 +8,7 @@ import {getWaterType} from '@veduta/painter/compose/views/world/geography';
 import {clipPolyline} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
-import {liftPlan, type Point2, smoothCurve} from '@veduta/painter/models/kit';
+import {isOffshore, liftPlan, type Point2, smoothCurve} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
 import type {PathMotion} from '@veduta/painter/models/scene/layout';
 
@@ -33,7 +33,8 @@ export function listFleet({town, geography}: WorldBuilder): PropId[] {
 
 function isNavigable(builder: WorldBuilder, point: Point2, radius: number): boolean {
   const isInBounds = (builder.geography.boundary?.(...point) ?? -Infinity) < -2 * radius;
-  return isInBounds && builder.water.sample(...point) < -radius && !builder.obstacles.overlapsDisc(point, radius);
+  const isAground = builder.placements.some(({landmark, footprint}) => isOffshore(landmark) && createBoxField(footprint)(...point) < 2 * radius);
+  return isInBounds && !isAground && builder.water.sample(...point) < -radius && !builder.obstacles.overlapsDisc(point, radius);
 }
 
 /** Adds a boat that rocks at anchor, if it has room and hides no landmark. Returns whether it did. */

@@ -3,7 +3,7 @@ import {getSightLimit, type LandmarkPlacement} from '@veduta/painter/compose/vie
 import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import type {Shot} from '@veduta/painter/compose/views/shot';
 import {SIDES} from '@veduta/painter/compose/views/variation';
-import {interpolate, isBridge, smoothStep} from '@veduta/painter/models/kit';
+import {interpolate, isBridge, isOffshore, smoothStep} from '@veduta/painter/models/kit';
 import {GroundGrid} from '@veduta/painter/models/world/groundArea';
 import type {HeightSampler} from '@veduta/painter/models/world/terrain';
 import {type SlopeCover, TERRAIN_GRID_SIZE, type WorldTerrain} from '@veduta/painter/models/world/worldSchema';
@@ -31,12 +31,10 @@ function listAbutments({landmark, object, footprint}: LandmarkPlacement): Footpr
 
 /** Gives each landmark firm ground, and each island its water. */
 export function fitWaterToLandmarks(water: Field, placements: readonly LandmarkPlacement[]): Field {
-  const aprons = placements
-    .filter(({landmark}) => !isBridge(landmark))
-    .map(({landmark, footprint}) => ({isIsland: landmark.site === 'island', field: createBoxField(growFootprint(footprint, APRON_WIDTH))}));
+  const aprons = placements.filter(({landmark}) => !isBridge(landmark)).map(({landmark, footprint}) => ({landmark, field: createBoxField(growFootprint(footprint, APRON_WIDTH))}));
   const abutments = placements.flatMap(listAbutments).map(createBoxField);
-  const lands = [...aprons.map(({field}) => field), ...abutments];
-  const islets = aprons.filter(({isIsland}) => isIsland);
+  const lands = [...aprons.filter(({landmark}) => !isOffshore(landmark)).map(({field}) => field), ...abutments];
+  const islets = aprons.filter(({landmark}) => landmark.site === 'island');
   return (x, z) => {
     const floodedDistance = islets.reduce((distance, {field}) => Math.min(distance, field(x, z) - MOAT_WIDTH), water(x, z));
     return lands.reduce((distance, field) => Math.max(distance, -field(x, z)), floodedDistance);

@@ -10,8 +10,9 @@ import {createWaterField, type Geography} from '@veduta/painter/compose/views/wo
 import {createTerrain, fitWaterToLandmarks} from '@veduta/painter/compose/views/world/ground';
 import {SampledField} from '@veduta/painter/compose/views/world/sampledField';
 import {createGroundSurfaces, createSlopeCover, type GroundSurfaces, LIFTS} from '@veduta/painter/compose/views/world/surfaces';
+import {WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
 import type {Slab} from '@veduta/painter/models/ground/groundSchema';
-import {createRectangle, createRoundedRectangle, movePolygon, type Point2, type Random, rotatePlan, type Surface} from '@veduta/painter/models/kit';
+import {createRectangle, createRoundedRectangle, isOffshore, movePolygon, type Point2, type Random, rotatePlan, type Surface} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {LayoutObject, Mover} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
@@ -78,7 +79,7 @@ export class WorldBuilder {
     this.water = new SampledField(this.grid, fitWaterToLandmarks(createWaterField(geography), placements));
     this.terrain = geography.getElevation ? createTerrain(shot, geography.getElevation, this.water.sample, placements, createSlopeCover(town)) : null;
     this.getHeight = createHeightSampler(this.terrain);
-    this.objects = placements.map(({object}) => ({...object, y: object.y + LIFTS.plaza}));
+    this.objects = placements.map(({landmark, object}) => ({...object, y: isOffshore(landmark) ? WATER_LEVEL : object.y + LIFTS.plaza}));
     this.getLandmarkDistance = uniteFields(placements.map(({footprint}) => createBoxField(footprint)));
   }
 

@@ -13,10 +13,9 @@ export const peaceMemorial = createBuilding({
 
 export const itsukushimaTorii = createBuilding({
   isSacred: true,
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xe85830, roof: 0x605448, material: 'wood'},
   volumes: {
-    tide: [{size: [30, 18], plan: 'round', height: 0.4, color: 'water'}],
     pillars: [{x: 7, repeat: 'x', size: 2.8, plan: 'round', height: 17, taper: 0.72, shift: [-0.6, 0]}],
     supports: [{x: 7, z: 5, repeat: 'xz', size: 1.7, sides: 8, height: 9, roof: {type: 'pyramid', size: 2.8, height: 1, sides: 4}}],
     ties: [{x: 7, y: 4, repeat: 'x', row: {count: 2, step: [0, 3, 0]}, size: [0.7, 12.6], height: 0.9}],
