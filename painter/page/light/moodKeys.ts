@@ -32,14 +32,14 @@ const FAIR_DAY: MoodKey = {
 
 /** Under cloud, the light comes in low through a break along the horizon. */
 const OVERCAST_DAY: MoodKey = {
-  skyGradient: [0xffecd0, 0xd4d4e4, 0x98a8d0, 0x6478ac],
+  skyGradient: [0xffe4bc, 0xd4d4e8, 0x94a8d8, 0x5c78b8],
   sunGlowColor: [0xffc878, 0.4],
   sunColor: [0xffdeb0, 1.4],
   sunElevation: 30,
   ambientColor: [0xb0c6fc, 0.64],
   bounceColor: [0xe8d4d0, 0.42],
-  cloudLitColor: [0xfff0e0, 1],
-  cloudShadeColor: 0x909cc4,
+  cloudLitColor: [0xffe4c8, 1.05],
+  cloudShadeColor: 0x8c9cd0,
   shadowSoftness: 0.2,
   lampLevel: 0.55,
   darkness: 0.08,
@@ -47,14 +47,14 @@ const OVERCAST_DAY: MoodKey = {
 
 const RAINY_DAY: MoodKey = {
   ...OVERCAST_DAY,
-  skyGradient: [0xffe6bc, 0xb8c4d8, 0x6c8cc0, 0x40589c],
+  skyGradient: [0xffdcac, 0xb8c4e0, 0x6890cc, 0x3c60ac],
   sunGlowColor: [0xffbc68, 0.42],
   sunColor: [0xffd49c, 1.25],
   sunElevation: 26,
   ambientColor: [0x94b8fc, 0.64],
   bounceColor: [0xd8c4cc, 0.38],
-  cloudLitColor: [0xf8e8dc, 0.9],
-  cloudShadeColor: 0x687cb0,
+  cloudLitColor: [0xffdcc0, 0.95],
+  cloudShadeColor: 0x6480c0,
   lampLevel: 0.9,
   darkness: 0.3,
 };
@@ -65,7 +65,7 @@ const DAY: MoodKeys = {
   rain: RAINY_DAY,
   storm: {
     ...RAINY_DAY,
-    skyGradient: [0xffdca4, 0x9ca4cc, 0x4c60a8, 0x242e6c],
+    skyGradient: [0xffd498, 0x9ca4d4, 0x5468b8, 0x30408c],
     sunColor: [0xffd090, 1.15],
     ambientColor: [0x94a8f8, 0.54],
     cloudLitColor: [0xe8d4dc, 0.75],

@@ -26,7 +26,7 @@ const float STREET_GLOW_HEIGHT = 10.0;
 const float LANDMARK_VEIL = 0.72;
 const float SUMMIT_VEIL = 0.72;
 // Under cloud, a thin patch lets the sun through to the landmarks. The rest of the town gets this share of it.
-const float OVERCAST_SUNLIGHT = 0.42;
+const float OVERCAST_SUNLIGHT = 0.55;
 // As a fraction of the subject's distance.
 const float CLOUD_BREAK_RADIUS = 0.45;
 // Water owes this much of its color to a blue sky.

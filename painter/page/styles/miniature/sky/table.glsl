@@ -3,7 +3,7 @@
 #include "../../../shaders/include/ground.glsl"
 #include "../include/sky.glsl"
 
-const vec3 WOOD_COLOR = vec3(0.17, 0.062, 0.026);
+const vec3 WOOD_COLOR = vec3(0.12, 0.042, 0.02);
 // The lamp that lights the table whatever the hour.
 const vec3 LAMP_COLOR = vec3(0.5, 0.42, 0.36);
 // The depths behind the town's center, in scene units, between which the table fades out.

@@ -17,7 +17,7 @@ import occlusionShader from '@veduta/painter/page/styles/miniature/town/occlusio
 import plinthLightShader from '@veduta/painter/page/styles/miniature/town/plinthLight.glsl';
 import shadeTownShader from '@veduta/painter/page/styles/miniature/town/shadeTown.glsl';
 
-const HEIGHT_MAP_SIZES = {studio: 192, enclosure: 192, outdoors: 640};
+const HEIGHT_MAP_SIZES = {studio: 192, tabletop: 192, enclosure: 192, outdoors: 640};
 /** Lamplight varies more slowly than shadows do. */
 const LAMP_RESOLUTION_FACTOR = 0.75;
 const METERING_SIZE = {width: 60, height: 75};
