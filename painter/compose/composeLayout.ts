@@ -1,6 +1,6 @@
 import type {Brief} from '@veduta/domain/brief';
 import {getTownCrops} from '@veduta/domain/framing';
-import type {Style, View} from '@veduta/domain/sceneOptions';
+import type {Style} from '@veduta/domain/sceneOptions';
 import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
@@ -41,9 +41,6 @@ const CAMERA_FREEDOMS: Record<Style, Camera> = {
   papercut: {azimuth: 0, elevation: 0},
 };
 
-/** Pixel shows these views from the side, in rows. */
-const PIXEL_SIDE_VIEWS: readonly View[] = ['street', 'skyline', 'closeUp'];
-
 const COMPOSERS = {diorama: composeDiorama, rows: composeRows, world: composeView};
 
 const SMOKE_COUNTS: Record<WeatherPhrase['warmth'], number> = {freezing: 9, cold: 6, mild: 1, warm: 0, hot: 0};
@@ -54,7 +51,6 @@ function roundNumber(_key: string, value: unknown): unknown {
 }
 
 function getStaging({style, view}: Brief, offset: Camera): Pick<Layout, 'staging' | 'camera' | 'base'> {
-  if (style === 'pixel' && PIXEL_SIDE_VIEWS.includes(view)) return STYLE_STAGINGS.papercut;
   // The view's composer replaces the camera with its own, which has the same azimuth.
   if (view !== 'town' && style !== 'papercut') return {staging: 'world', camera: CAMERAS.frontal, base: 'none'};
   const {azimuth, elevation} = STYLE_STAGINGS[style].camera;

@@ -22,6 +22,7 @@ export interface DesignOptions {
   rayCounts: readonly number[];
   rayShapes: readonly RayShape[];
   hasPearlDecks?: boolean;
+  hasPixelColorways?: boolean;
 }
 
 /** The options of new pictures. To change a list, override it here. */
@@ -34,4 +35,5 @@ export const DESIGN_OPTIONS: DesignOptions = {
   rayShapes: ['rings'],
   hasPaperSets: true,
   hasPearlDecks: true,
+  hasPixelColorways: true,
 };

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {Style} from '@veduta/domain/sceneOptions';
 import {colorSchema} from '@veduta/painter/models/ground/groundSchema';
+import {pixelCloudFormSchema, pixelColorwayIdSchema} from '@veduta/painter/models/scene/pixelDesign';
 
 /** Shifts the backdrop towards `hue`, and scales its luminance by that of `hue` relative to `neutralHue`. */
 const tintSchema = z.object({hue: colorSchema, neutralHue: colorSchema, amount: z.number()});
@@ -107,7 +108,8 @@ export const designSchema = z.discriminatedUnion('style', [
   z.object({style: z.literal('miniature'), tint: tintSchema}),
   posterDesignSchema,
   z.object({style: z.literal('watercolor'), vignette: vignetteSchema, skyMixture: skyMixtureSchema}),
-  z.object({style: z.literal('pixel'), tint: tintSchema}),
+  // A version 1 layout has no `colorway` or `cloudForm`, and `tint` colors its sky instead.
+  z.object({style: z.literal('pixel'), tint: tintSchema, colorway: pixelColorwayIdSchema.optional(), cloudForm: pixelCloudFormSchema.optional()}),
   paperDesignSchema,
 ]);
 export type Design = z.infer<typeof designSchema>;

@@ -1,7 +1,6 @@
 import type {StagedScene} from '@veduta/painter/compose/composeDiorama';
 import {EMPTY_FIELD, type Field} from '@veduta/painter/compose/geometry/fields';
 import {describeSurroundings} from '@veduta/painter/compose/surroundings/extendToLandscape';
-import {hasTitleBand} from '@veduta/painter/compose/views/shot';
 import {cullHiddenInstances} from '@veduta/painter/compose/views/world/culling';
 import {getWaterType} from '@veduta/painter/compose/views/world/geography';
 import {SampledField} from '@veduta/painter/compose/views/world/sampledField';
@@ -70,6 +69,6 @@ export function finishWorld(builder: WorldBuilder, {planId, optics, sky, enclosu
     batches: groupInstances(cullHiddenInstances(builder.instances, shot.projection), random.nextInteger(0, 99_999)),
     enclosure: enclosure ?? null,
   };
-  const surroundings = hasTitleBand(brief.style) ? describeSurroundings(builder, world.batches) : undefined;
+  const surroundings = brief.style === 'miniature' ? undefined : describeSurroundings(builder, world.batches);
   return {surroundings, camera: shot.camera, crops: createViewCrops(builder, enclosure), ground: traceGround(builder), objects, movers, sky, world};
 }

@@ -1,25 +1,43 @@
-import {clamp, type Color, mixColors, scaleColor} from '@veduta/painter/models/kit';
+import {clamp, type Color, interpolate, mixColors, scaleColor} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
-import {listSideFireflies, listSideLeaves, listWindPaths} from '@veduta/painter/page/effects/drawnAir';
+import {listSideFireflies, listSideLeaves} from '@veduta/painter/page/effects/drawnAir';
 import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
 import {listFrostSparkles, MAX_SPARKLE_SIZE} from '@veduta/painter/page/effects/frost';
 import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
+import {listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import ditherFogShader from '@veduta/painter/page/styles/pixel/air/ditherFog.glsl';
 import {BITMAPS, createStamp, createStroke, drawStamps, drawStrokes, type Stamp} from '@veduta/painter/page/styles/pixel/air/stamps';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
 
 /** Columns per row of a raindrop in calm, breezy and gale winds. Only such ratios give even steps. */
-const RAIN_SLOPES = [0.25, 0.5, 1];
+const RAIN_SLOPES = [0.125, 0.25, 0.5];
 const LEAF_COLORS = [0x84b854, 0xe09c28, 0xc8643c];
 const MIN_BOLT_FLASH = 0.3;
 const MIN_DITHERED_VAPOR = 0.5;
-/** Enough for an unbroken line on the finer grid. */
-const GUST_POINT_COUNT = 260;
+/** From the glow to the core. */
+const BOLT_LAYERS = [
+  {color: 0xb898ff, opacity: 0.2, extraRowCount: 7},
+  {color: 0xd8c8ff, opacity: 0.6, extraRowCount: 2},
+  {color: 0xffffff, opacity: 1, extraRowCount: 0},
+];
+/** `offset` and `length` are fractions of a gust's width. */
+const GUST_DASHES = [
+  {offset: 0, length: 0.3, rowOffset: 0},
+  {offset: -0.21, length: 0.07, rowOffset: 0},
+  {offset: -0.08, length: 0.16, rowOffset: -3},
+];
+/** In view units. */
+const GUST_LIFT = 24;
+const MIN_RAIN_LENGTH = 2.4;
+/** In scene units from the island's center. */
+const ISLAND_SPLASH_REACH = 44;
 
 function listStarStamps(stage: Stage, phase: number): Stamp[] {
   return listStars(stage, phase, 0.4)
@@ -34,31 +52,37 @@ function listBoltStrokes(stage: Stage, phase: number): Sprite[] {
   if (getFlash(stage, phase) <= MIN_BOLT_FLASH) return [];
   const {cellSize} = createPixelGrid(stage.layout);
   const segments = listBoltSegments(stage);
-  const createStrokes = (color: Color, extraWidth: number): Sprite[] =>
-    segments.map(segment => createStroke({...segment, width: segment.width + cellSize, height: Math.max(cellSize, segment.height * 1.4) + extraWidth}, color));
-  return [...createStrokes(0xf8c838, 2 * cellSize), ...createStrokes(0xffffff, 0)];
+  return BOLT_LAYERS.flatMap(({color, opacity, extraRowCount}) =>
+    segments.map(segment => createStroke({...segment, opacity, width: segment.width + cellSize, height: Math.max(cellSize, segment.height) + extraRowCount * cellSize}, color)),
+  );
 }
 
-function listRainStrokes(stage: Stage, phase: number): Sprite[] {
-  const {weather, lighting, windSign} = stage;
+function getRainColor({colorway}: PixelStage): Color {
+  return mixColors(colorway.air, 0xf0f8ff, 0.7);
+}
+
+function listRainStrokes(stage: PixelStage, phase: number): Sprite[] {
+  const {weather, windSign} = stage;
   const {cellSize, snapPoint} = createPixelGrid(stage.layout);
   const angle = windSign * Math.atan(RAIN_SLOPES[Math.round(weather.wind * (RAIN_SLOPES.length - 1))]);
-  const isPaleSky = weather.rainfall < 0.3 && lighting.darkness < 0.5;
-  const nearColor = isPaleSky ? 0x4878c0 : mixColors(lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.6);
-  const farColor = mixColors(nearColor, lighting.skyRamp[3].getHex(), 0.45);
-  return listRainStreaks(stage, phase, 0.26)
+  const color = getRainColor(stage);
+  return listRainStreaks(stage, phase, 0.36)
     .filter(({opacity = 1}) => opacity > 0.1)
     .map(({x, y, height, opacity = 1}) => {
       const center = snapPoint(x, y);
-      const streak = {x: center.x + cellSize * 0.1, y: center.y, width: cellSize * Math.cos(angle), height: height * 0.68, angle};
-      return createStroke(streak, opacity > 0.37 ? nearColor : farColor);
+      const size = {width: cellSize * Math.cos(angle), height: Math.max(MIN_RAIN_LENGTH, height * 0.9)};
+      return createStroke({...size, x: center.x + cellSize * 0.1, y: center.y, angle, opacity: opacity > 0.44 ? 0.6 : 0.3}, color);
     });
 }
 
-function listSplashes(stage: Stage, phase: number): Stamp[] {
+function listSplashes(stage: PixelStage, phase: number): Stamp[] {
+  const {layout, horizonLevel, toView} = stage;
   return listParticles({name: 'splashes', seed: stage.seed, count: 70 * stage.weather.rainfall, cyclesPerLoop: 10}, phase, (random, age) => {
-    const {x, y} = stage.toView([random.nextBetween(-44, 44), 0, random.nextBetween(-44, 44)]);
-    return createStamp(age < 0.5 ? BITMAPS.dot : BITMAPS.splash, x, y, mixColors(stage.lighting.cloudLitColor.getHex(), 0xd8f0ff, 0.5));
+    const [across, along] = [random.nextBetween(-1, 1), random.nextBetween(-1, 1)];
+    const {x, y} = layout.camera.lens
+      ? {x: (across * VIEW.width) / 2, y: interpolate(VIEW.bottom, horizonLevel, 0.3 * (along + 1))}
+      : toView([across * ISLAND_SPLASH_REACH, 0, along * ISLAND_SPLASH_REACH]);
+    return createStamp(age < 0.5 ? BITMAPS.dot : BITMAPS.splash, x, y, mixColors(getRainColor(stage), stage.colorway.air, 0.4));
   });
 }
 
@@ -69,11 +93,15 @@ function listFlakeStamps(stage: Stage, phase: number): Stamp[] {
     .map(({x, y, width, opacity = 1}) => createStamp(bitmaps[clamp(Math.floor((width * opacity - 0.3) * 3), 0, bitmaps.length - 1)], x, y, 0xffffff));
 }
 
-function listGustStamps(stage: Stage, phase: number): Stamp[] {
-  const {cloudLitColor, skyRamp} = stage.lighting;
-  const color = mixColors(skyRamp[3].getHex(), cloudLitColor.getHex(), stage.weather.wind);
-  return listWindPaths(stage, phase, GUST_POINT_COUNT).flatMap(points =>
-    points.map(([x, y], index) => createStamp(Math.abs(index / points.length - 0.5) < 0.2 ? BITMAPS.block : BITMAPS.dot, x, y, color)),
+/** A gust is a level dash with a shorter one behind it. */
+function listGustStrokes(stage: PixelStage, phase: number): Sprite[] {
+  const {cellSize, snapPoint} = createPixelGrid(stage.layout);
+  const color = stage.colorway.clouds[stage.colorway.clouds.length - 1];
+  return listGusts(stage, phase).flatMap(({x, y, width, opacity = 1}) =>
+    GUST_DASHES.map(({offset, length, rowOffset}) => {
+      const center = snapPoint(x + stage.windSign * offset * width, y + GUST_LIFT);
+      return createStroke({x: center.x, y: center.y + (rowOffset + 0.5) * cellSize, width: length * width, height: cellSize, opacity: 0.4 * opacity}, color);
+    }),
   );
 }
 
@@ -115,16 +143,15 @@ function listFrostStamps(stage: Stage, phase: number): Stamp[] {
   return listFrostSparkles(stage, phase).map(({x, y, width}) => createStamp(bitmaps[Math.floor((width / MAX_SPARKLE_SIZE) * bitmaps.length)], x, y, 0xffffff));
 }
 
-function drawVapor({passes, frame, weather, layout}: Stage): void {
-  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR)
-    passes.drawSprites(frame, ditherFogShader, [frame.area], {uIsIsland: Number(layout.base === 'island')});
+function drawVapor({passes, frame, townArea, weather}: Stage): void {
+  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [townArea]);
 }
 
-function createStampEffect(layer: EffectLayer, listStamps: (stage: Stage, phase: number) => Stamp[]): EffectRenderer {
+function createStampEffect(layer: EffectLayer, listStamps: (stage: PixelStage, phase: number) => Stamp[]): EffectRenderer<PixelStage> {
   return createEffect(layer, (stage, phase) => drawStamps(stage, listStamps(stage, phase)));
 }
 
-export const PIXEL_EFFECTS: EffectRenderers = {
+export const PIXEL_EFFECTS: EffectRenderers<PixelStage> = {
   stars: createStampEffect('backdrop', listStarStamps),
   rainbow: 'skyPass',
   lightning: createEffect('sky', (stage, phase) => drawStrokes(stage, listBoltStrokes(stage, phase))),
@@ -132,7 +159,7 @@ export const PIXEL_EFFECTS: EffectRenderers = {
   vapor: createEffect('air', drawVapor),
   butterflies: createStampEffect('air', listButterflyStamps),
   fireflies: createStampEffect('air', listFireflyStamps),
-  gusts: createStampEffect('sky', listGustStamps),
+  gusts: createEffect('sky', (stage, phase) => drawStrokes(stage, listGustStrokes(stage, phase))),
   leaves: createStampEffect('air', listLeafStamps),
   rain: createEffect('air', (stage, phase) => drawStrokes(stage, listRainStrokes(stage, phase))),
   snow: createStampEffect('air', listFlakeStamps),

@@ -5,11 +5,13 @@ import {listBirdStamps, PIXEL_EFFECTS} from '@veduta/painter/page/styles/pixel/e
 import {prepareNamePlate} from '@veduta/painter/page/styles/pixel/namePlate';
 import {snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
+import {getHorizonLevel} from '@veduta/painter/page/styles/pixel/pixelStage';
+import {createColorwayUniforms, resolveColorway} from '@veduta/painter/page/styles/pixel/resolveColorway';
 import {preparePixelSky} from '@veduta/painter/page/styles/pixel/sky/pixelSky';
 import {preparePixelTown} from '@veduta/painter/page/styles/pixel/town/pixelTown';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
-/** Pixel art of a floating island, a side view or an isometric city. Every pixel of the town is one shade of a fixed palette. */
+/** Pixel art of a floating island, a view at eye level or an isometric city. Every pixel of the town is one shade of a fixed palette. */
 export const PIXEL: StyleDefinition = {
   detail: {...DETAIL_LEVELS.low, minThickness: 0.27},
   fineDetail: {...DETAIL_LEVELS.low, minThickness: 0.18, minSpacing: 1.3},
@@ -21,11 +23,21 @@ export const PIXEL: StyleDefinition = {
   hasShadowMap: true,
   hasSmokeMesh: true,
   adjustScene: snapSceneToGrid,
-  prepareFrames(stage) {
-    stage.passes.shareUniforms({...createPaletteUniforms(stage), uGridSize: [stage.frame.target.width, stage.frame.target.height]});
+  prepareFrames(baseStage) {
+    const stage = {...baseStage, colorway: resolveColorway(baseStage), horizonLevel: getHorizonLevel(baseStage.layout)};
+    const {passes, frame} = stage;
+    passes.shareUniforms({
+      ...createPaletteUniforms(stage),
+      ...createColorwayUniforms(stage, stage.colorway),
+      uHorizonLevel: stage.horizonLevel,
+      uGridSize: [frame.target.width, frame.target.height],
+    });
     const drawEffects = prepareEffects(stage, PIXEL_EFFECTS);
     const {drawSky, drawNearClouds} = preparePixelSky(stage, drawEffects);
-    const drawTown = preparePixelTown(stage);
+    const mirroredSky = passes.createLayer({area: frame.area, filter: 'nearest'});
+    drawSky(0);
+    passes.drawLayer(mirroredSky, frame);
+    const drawTown = preparePixelTown(stage, mirroredSky);
     const drawNamePlate = prepareNamePlate(stage);
     return phase => {
       drawSky(phase);

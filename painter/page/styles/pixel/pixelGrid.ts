@@ -3,6 +3,7 @@ import type {SceneGeometry} from '@veduta/painter/models/scene/buildScene';
 import {type CameraAxes, getCameraAxes, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {MoverPose} from '@veduta/painter/models/scene/moverPoses';
+import {createViewProjection, type ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
 /** A larger face is a glass wall, and not a window. In pixels. */
 const MAX_WINDOW_SIZE = 12;
@@ -85,21 +86,23 @@ function snapWindow({positions, normals}: Mesh, {firstVertex, lastVertex}: Face,
   });
 }
 
-function snapPose(pose: MoverPose, {right, up}: CameraAxes, {snapPoint}: PixelGrid): MoverPose {
+function snapPose(pose: MoverPose, {right, up}: CameraAxes, {projectPoint}: ViewProjection, {snapPoint}: PixelGrid): MoverPose {
   const position: Point3 = [pose.x, pose.y, pose.z];
-  const [viewX, viewY] = [getDotProduct(position, right), getDotProduct(position, up)];
-  const snapped = snapPoint(viewX, viewY);
-  const [x, y, z] = [position, scaleVector(right, snapped.x - viewX), scaleVector(up, snapped.y - viewY)].reduce(addVectors);
+  const view = projectPoint(position);
+  const snapped = snapPoint(view.x, view.y);
+  const [x, y, z] = [position, scaleVector(right, (snapped.x - view.x) / view.scale), scaleVector(up, (snapped.y - view.y) / view.scale)].reduce(addVectors);
   return {...pose, x, y, z, pitch: 0};
 }
 
-/** Aligns windows with the grid, so that equal ones look equal, and moves movers by whole pixels, so that they keep their shape. */
+/** Moves movers by whole pixels, so that they keep their shape. Without perspective it also aligns windows with the grid, so that equal ones look equal. */
 export function snapSceneToGrid({layout, staticMesh, movers}: SceneGeometry): void {
   const axes = getCameraAxes(layout.camera);
-  const grid = createSceneGrid(layout);
-  for (const face of listWindowFaces(staticMesh)) snapWindow(staticMesh, face, axes, grid);
+  const sceneGrid = createSceneGrid(layout);
+  for (const face of layout.camera.lens ? [] : listWindowFaces(staticMesh)) snapWindow(staticMesh, face, axes, sceneGrid);
+  const projection = createViewProjection(layout.camera);
+  const grid = createPixelGrid(layout);
   for (const mover of movers) {
     const getExactPoses = mover.getPoses;
-    mover.getPoses = phase => getExactPoses(phase).map(pose => snapPose(pose, axes, grid));
+    mover.getPoses = phase => getExactPoses(phase).map(pose => snapPose(pose, axes, projection, grid));
   }
 }

@@ -1,4 +1,4 @@
-import {DataTexture, RGFormat} from 'three';
+import {DataTexture, LinearFilter, RGFormat} from 'three';
 
 import {type Point3, splitColor} from '@veduta/painter/models/kit';
 import type {Uniforms} from '@veduta/painter/page/gpu/layer';
@@ -70,7 +70,7 @@ function createLookupTexture(): DataTexture {
 function createRampTexture(): DataTexture {
   const ramps = Object.values(RAMPS);
   const bytes = ramps.flat().flatMap(color => [...splitColor(color), 1].map(channel => Math.round(channel * 255)));
-  return new DataTexture(Uint8Array.from(bytes), ramps[0].length, ramps.length);
+  return Object.assign(new DataTexture(Uint8Array.from(bytes), ramps[0].length, ramps.length), {minFilter: LinearFilter, magFilter: LinearFilter});
 }
 
 /** Returns the uniforms of include/palette.glsl. */

@@ -48,8 +48,8 @@ export function createStamp(bitmap: Bitmap, x: number, y: number, color: Color):
 }
 
 /** Returns a sprite that fills a rectangle, which may be turned. */
-export function createStroke({x, y, width, height, angle}: Sprite, color: Color): Sprite {
-  return {x, y, width, height, angle, color: toDisplayColor(color)};
+export function createStroke({x, y, width, height, angle, opacity}: Sprite, color: Color): Sprite {
+  return {x, y, width, height, angle, opacity, color: toDisplayColor(color)};
 }
 
 export function drawStrokes({passes, frame}: Stage, strokes: readonly Sprite[]): void {

@@ -4,77 +4,120 @@
 #include "../../../shaders/include/weathering.glsl"
 #include "grid.glsl"
 #include "palette.glsl"
-#include "sideView.glsl"
 #include "textures.glsl"
 
-const vec3 CREAM_TINT = vec3(1.0, 0.95, 0.84);
+// In view space, for a sun on the right. It stands further to the side than the sun, which models a building better.
+const vec3 KEY_DIRECTION = vec3(0.7, 0.55, 0.45);
+// In scene units.
+const float MIN_CASTER_DISTANCE = 0.6;
+const float STREET_GLOW_HEIGHT = 6.5;
+const float SHOP_HEIGHT = 2.7;
+// Goods per scene unit, across and up a shop window.
+const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
+// A window shows its room where a pixel covers fewer scene units.
+const float MAX_ROOM_SPAN = 0.14;
+const float GLOW_STEPS = 8.0;
 
-// How many shades lighter or darker the sun makes a surface. Walls keep a lit and a shaded side under any sky.
-float getLightStep(Surface surface, vec2 cell) {
-  vec3 keyDirection = toScene(normalize(vec3(sign(toView(uSunDirection).x) * 0.66, 0.62, 0.42)));
-  float facing = dot(surface.normal, keyDirection);
-  bool receivesShadow = !uIsSideView && surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
-  bool isInShadow = receivesShadow && uShadowSoftness < 0.2 && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > 1.2;
-  if (surface.material == MATERIAL_FOLIAGE) {
-    return clamp(floor(facing * 2.3 - 0.85 + getLeafPattern(cell) - (isInShadow ? 0.5 : 0.0)), -2.0, 1.0);
-  }
-  if (surface.material == MATERIAL_PLINTH) return step(-0.2, facing) - 1.0;
-  if (surface.material == MATERIAL_METAL && getLuminance(surface.color) > 0.38) return facing < 0.12 ? -step(0.55, getLuminance(surface.color)) : step(getLuminance(surface.color), 0.55);
-  // Two shades down a colourful ramp, a pastel would turn garish.
-  bool isPaleStone = getLuminance(surface.color) > 0.72 && surface.color.r - surface.color.b < 0.25 && surface.color.r - surface.color.g < 0.12;
-  // In a side view, fronts are lit and flanks are shaded.
-  if (uIsSideView && surface.normal.z > MIN_FRONT_FACING) return surface.kind == KIND_LANDMARK && facing < 0.2 ? -1.0 : 0.0;
-  if (facing < 0.12 || (uIsSideView && surface.normal.x > MIN_FRONT_FACING)) return isPaleStone && surface.kind != KIND_PROP ? -2.0 : -1.0;
-  if (isInShadow || facing < 0.42) return -1.0;
-  return facing > 0.9 && getLuminance(surface.color) < 0.7 ? 1.0 : 0.0;
+// The height of the highest landmark, in scene units.
+uniform float uLandmarkTop;
+
+float getKeyFacing(Surface surface) {
+  vec3 keyDirection = toScene(KEY_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
+  return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.3)));
 }
 
-Swatch applyWinter(Swatch swatch, Surface surface, float lightStep) {
+// From 0 in shade to 1 in full light. Walls keep a lit and a shaded side under any sky, while cast shadows weaken.
+float getSunLevel(Surface surface, float facing) {
+  bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
+  bool isInShadow = receivesShadow && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > MIN_CASTER_DISTANCE;
+  float level = facing > 0.52 ? 1.0 : facing > 0.3 ? 0.75 : facing > 0.08 ? 0.375 : 0.0;
+  return isInShadow ? min(level, 0.375 * max(uOvercast, uWetness)) : level;
+}
+
+// How many shades lighter or darker the light makes a surface.
+float getLightStep(Surface surface, float facing, float sun, vec2 cell) {
+  if (surface.material == MATERIAL_FOLIAGE) return clamp(floor(facing * 1.7 + sun * 0.9 - 0.9 + getLeafPattern(cell)), -2.0, 1.0);
+  if (surface.material == MATERIAL_PLINTH) return step(-0.2, facing) - 1.0;
+  float highlight = sun * (getLuminance(surface.color) < 0.6 ? 0.5 : 0.0);
+  return sun - 1.0 + highlight - 0.75 * step(surface.normal.y, -0.5);
+}
+
+Swatch applyWinter(Swatch swatch, Surface surface, vec2 cell) {
   float patchNoise = getPatchNoise(surface);
+  float driftStep = surface.kind == KIND_GROUND ? 0.25 * getPatchStep(surface, cell, vec2(4.0, 1.0)) - 0.25 : 0.0;
   bool isPlant = surface.material == MATERIAL_GRASS || surface.material == MATERIAL_FOLIAGE;
-  float frost = getFrostCoverage(surface, patchNoise);
-  if (frost > 0.35) swatch = Swatch(isPlant ? RAMP_PINE : swatch.ramp, isPlant ? 6.0 + lightStep : swatch.shade + 1.0, swatch.light, swatch.role);
-  if (getIceCoverage(surface, patchNoise) > 0.5) swatch = Swatch(RAMP_SNOW, 5.0 + lightStep, swatch.light, ROLE_PLAIN);
-  if (getSnowCoverage(surface, patchNoise) > 0.5) swatch = Swatch(RAMP_SNOW, (isStreet(surface) ? 5.0 : 6.0) + min(lightStep, 0.0), swatch.light, ROLE_PLAIN);
+  if (getFrostCoverage(surface, patchNoise) > 0.35) swatch = Swatch(isPlant ? RAMP_PINE : swatch.ramp, isPlant ? 4.5 + swatch.sun + driftStep : swatch.shade + 1.0, swatch.sun, 0.0, swatch.role);
+  if (getIceCoverage(surface, patchNoise) > 0.5 && !isPerspective()) swatch = Swatch(RAMP_SNOW, 4.0 + swatch.sun, swatch.sun, 0.0, ROLE_PLAIN);
+  // Wheels clear a road in streaks.
+  bool isSlush = surface.material == MATERIAL_ROAD && getNoise(surface.position.xz * vec2(2.2, 0.08)) + 0.3 * patchNoise > 1.4 - 0.85 * uSnowCover;
+  if (getSnowCoverage(surface, patchNoise) > 0.5 || isSlush) swatch = Swatch(RAMP_SNOW, 5.0 + swatch.sun + driftStep - 0.75 * float(isSlush), max(swatch.sun, 0.375), 0.0, ROLE_PLAIN);
   return swatch;
 }
 
+// Glass mirrors the sky, which lightens with height, in slanting bands.
+Swatch chooseGlass(Swatch swatch, Surface surface, vec2 cell) {
+  float glint = step(0.72, getNoise(vec2((cell.x - cell.y) * 0.16, float(surface.objectId))));
+  if (surface.material == MATERIAL_WINDOW) return Swatch(RAMP_SLATE, 1.75 + swatch.sun + glint, swatch.sun, 0.0, ROLE_DETAIL);
+  swatch.shade += 0.5 * glint + 0.25 * floor(min(surface.position.y * 0.06, 3.0));
+  return swatch;
+}
+
+// A lit room is amber or cream. Near the camera it darkens towards its floor, and a shop has shelves of goods.
+Swatch chooseRoom(Surface surface) {
+  Swatch room = Swatch(RAMP_GOLD, 3.75 + 2.0 * fract(surface.emission * 13.7), 1.0, 0.0, ROLE_EMITTER);
+  if (getCellSpan(surface.position) > MAX_ROOM_SPAN || surface.kind == KIND_PROP) return room;
+  vec2 point = vec2(surface.position.x + surface.position.z, surface.position.y) * GOODS_FREQUENCY;
+  float item = getCellNoise(point);
+  bool isShop = surface.kind == KIND_HOUSE && surface.position.y < SHOP_HEIGHT;
+  room.shade += 0.75 * round(getNoise(point * vec2(0.6, 0.5)) * 2.0 - 1.2);
+  if (isShop && item > 0.4 && fract(point.y) < 0.6 * item) room = Swatch(floor(fract(item * 7.0) * RAMP_COUNT), 3.5, 1.0, 0.0, ROLE_EMITTER);
+  if (isShop && fract(point.y) < 0.14) room = Swatch(RAMP_BROWN, 2.5, 1.0, 0.0, ROLE_EMITTER);
+  return room;
+}
+
+// Floodlights stand on the ground, so they favor a landmark's base and one of its sides. Shops and traffic light the foot of each house.
+float getGlow(Surface surface, float facing) {
+  float dusk = max(getNightFraction(), 0.5 * smoothRamp(0.15, 0.4, uDarkness));
+  float height = saturate(surface.position.y / uLandmarkTop);
+  float floodlight = (0.5 + 0.62 * smoothRamp(0.0, 0.55, facing)) * (1.0 - 0.24 * height) * (1.0 - 0.75 * smoothRamp(0.3, 0.8, surface.normal.y));
+  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return floodlight * min(1.0, 0.3 + getMaxChannel(surface.floodlight)) * getNightFraction();
+  if (surface.kind == KIND_PROP) return 0.4 * dusk;
+  bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.75) || surface.kind == KIND_PLANT;
+  return isFacade ? dusk * 0.36 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : 0.0;
+}
+
 Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
-  if (uDarkness > 0.8 && getMaxChannel(surface.floodlight) > 0.1 && surface.normal.y < 0.8) {
-    bool isWarm = surface.floodlight.r > surface.floodlight.b + 0.1;
-    float fullLight = isWarm ? LIGHT_LAMP : LIGHT_OWN;
-    swatch.light = getMaxChannel(surface.floodlight) < 0.75 ? 1.0 : fullLight;
-    swatch.shade += surface.material == MATERIAL_METAL ? 1.0 : 0.0;
-  }
-  if (uIsSideView && uDarkness > 0.8 && surface.kind == KIND_PROP) swatch.light = 1.0;
   bool isOn = uLampLevel * surface.emission > 0.25;
-  if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, max(unlitShade, 4.0), LIGHT_OWN, ROLE_DETAIL);
-  if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, LIGHT_OWN, ROLE_DETAIL);
-  bool isLit = isLitWindow(surface) && (surface.material == MATERIAL_WINDOW || uDarkness > 0.8);
-  if (isLit) return Swatch(RAMP_GOLD, surface.emission > 0.6 ? 5.0 : 4.0, LIGHT_OWN, ROLE_DETAIL);
+  if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, max(unlitShade, 4.0), 1.0, 0.0, ROLE_EMITTER);
+  if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, 1.0, 0.0, ROLE_EMITTER);
+  // Lit openings would vanish in a landmark's bright walls, so fewer of them are lit.
+  bool isDarkOpening = surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW && (getNightFraction() == 0.0 || surface.emission < 0.6);
+  bool isLit = isLitWindow(surface) && surface.emission > 0.3 && !isDarkOpening && (surface.material == MATERIAL_WINDOW || uDarkness > 0.3);
+  if (isLit) return chooseRoom(surface);
   return swatch;
 }
 
 float chooseRole(Surface surface) {
-  if (isWater(surface) && surface.normal.y > 0.5) return ROLE_WATER;
-  if (surface.material == MATERIAL_POOL && !uIsSideView) return ROLE_WATERFALL;
+  if (isWater(surface) && surface.normal.y > 0.5) return uIce > 0.0 && isPerspective() ? ROLE_ICE : ROLE_WATER;
+  if (surface.material == MATERIAL_POOL && !isPerspective()) return ROLE_WATERFALL;
   if (isGlass(surface) || surface.kind == KIND_PROP) return ROLE_DETAIL;
   if (surface.material == MATERIAL_FOLIAGE) return ROLE_FOLIAGE;
   return isStreet(surface) ? ROLE_STREET : ROLE_PLAIN;
 }
 
-Swatch chooseSwatch(Surface modelSurface) {
-  vec2 cell = getCell(projectPoint(modelSurface.position).xy);
-  Surface surface = levelGround(modelSurface);
-  // White would match the clouds and shade to grey, so a landmark's white walls take a cream ramp.
-  bool isWhiteWall = uIsSideView && surface.kind == KIND_LANDMARK && abs(surface.normal.y) < 0.1 && all(greaterThan(surface.color, vec3(0.78)));
-  Swatch swatch = findSwatch(isWhiteWall ? surface.color * CREAM_TINT : surface.color);
-  if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, LIGHT_AMBIENT, ROLE_PLAIN);
+Swatch chooseSwatch(Surface surface, vec2 view) {
+  vec2 cell = getCell(view);
+  Swatch swatch = findSwatch(surface.color);
+  if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, 1.0, 0.0, ROLE_PLAIN);
   float unlitShade = swatch.shade;
-  float lightStep = getLightStep(surface, cell);
-  // Every pane has its own tint, which at this size would read as noise.
-  if (surface.material == MATERIAL_WINDOW) swatch = Swatch(RAMP_SLATE, 3.0 + max(lightStep, -1.0), LIGHT_AMBIENT, ROLE_DETAIL);
-  else swatch.shade = max(1.0, swatch.shade + lightStep + getTextureStep(surface, cell));
+  float facing = getKeyFacing(surface);
+  swatch.sun = getSunLevel(surface, facing);
+  swatch.shade = max(1.0, swatch.shade + getLightStep(surface, facing, swatch.sun, cell) + getTextureStep(surface, view));
   swatch.role = chooseRole(surface);
-  return applyLamps(applyWinter(swatch, surface, lightStep), surface, unlitShade);
+  if (isGlass(surface)) swatch = chooseGlass(swatch, surface, cell);
+  swatch = applyWinter(swatch, surface, cell);
+  swatch.glow = ditherToSteps(getGlow(surface, facing), GLOW_STEPS, 0.4, cell);
+  // Floodlit ironwork would otherwise stay as dark as the sky.
+  if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * 1.5;
+  return applyLamps(swatch, surface, unlitShade);
 }

@@ -1,18 +1,21 @@
-// Fades the town towards the sky in a few flat steps.
+// How far away a surface is, and how much air, fog and haze lie before it.
+
+#ifndef DISTANCE
+#define DISTANCE
+
 #include "../../../shaders/include/gBuffer.glsl"
+#include "colorway.glsl"
 #include "grid.glsl"
-#include "sideView.glsl"
 
-const float FADE_STEPS = 8.0;
-// How much of the sky's colour the back of the town takes, and the distance behind it.
-const float TOWN_FADE = 0.4;
-const float DISTANCE_FADE = 0.64;
-const float LANDMARK_FADE_FACTOR = 0.25;
+const float FADE_STEPS = 10.0;
+const float LANDMARK_FADE_FACTOR = 0.22;
+const float BACKDROP_FADE_FACTOR = 0.42;
+const float EMITTER_FADE_FACTOR = 0.6;
 
-// Where the fade starts and where it is complete: depths in a side view, and otherwise view heights.
+// The distances at which the fade starts and ends: from a perspective camera, or else behind the origin.
 uniform vec2 uFadeRange;
-// Above this view y, haze hides all but the landmarks.
-uniform float uHorizonLevel;
+// The share of the air's color at the end of that range.
+uniform float uMaxFade;
 
 // An outline belongs to the object in front of it.
 ivec2 findNearestTexel(vec2 view) {
@@ -24,29 +27,21 @@ ivec2 findNearestTexel(vec2 view) {
   return nearest;
 }
 
-bool isBeyondHorizon(vec2 view) {
-  int kind = readKind(findNearestTexel(view));
-  return view.y > uHorizonLevel && kind != KIND_LANDMARK && kind != KIND_BACKDROP;
+// 0 where the fade starts and 1 where it ends.
+float getRemoteness(vec3 position) {
+  float groundDistance = -dot(position.xz, normalize(getCameraDirection().xz));
+  vec3 values = isPerspective() ? 1.0 / vec3(uFadeRange, getCameraDistance(position)) : vec3(uFadeRange, groundDistance);
+  return saturate((values.z - values.x) / (values.y - values.x));
 }
 
-// 0 where the fade starts and 1 where it is complete.
-float getFadeFraction(ivec2 texel, vec2 view) {
-  return ((uIsSideView ? readDepth(texel) : view.y) - uFadeRange.x) / (uFadeRange.y - uFadeRange.x);
+vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) {
+  float remoteness = getRemoteness(surface.position);
+  float murk = max(max(uFog, 0.6 * uHaze), 0.4 * max(uRainfall, uSnowfall));
+  float fade = mix(uMaxFade * remoteness * remoteness, mix(uMaxFade, 1.0, 0.45) * remoteness, murk);
+  if (surface.kind == KIND_LANDMARK) fade *= LANDMARK_FADE_FACTOR;
+  if (surface.kind == KIND_BACKDROP) fade *= BACKDROP_FADE_FACTOR;
+  if (isEmitting) fade *= EMITTER_FADE_FACTOR;
+  return mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, surface.kind == KIND_GROUND ? 0.7 : 0.0, cell));
 }
 
-float getDistanceFade(vec2 view) {
-  ivec2 texel = findNearestTexel(view);
-  float fraction = getFadeFraction(texel, view);
-  float fade = (uIsSideView && fraction < 1.0 ? TOWN_FADE : DISTANCE_FADE) * saturate(fraction);
-  // Seen from the air, the land dissolves into the sky at its horizon.
-  if (!uIsSideView) fade = saturate(fraction) * saturate(fraction);
-  int kind = readKind(texel);
-  if (kind == KIND_LANDMARK || kind == KIND_BACKDROP) fade *= LANDMARK_FADE_FACTOR;
-  if (kind == KIND_PROP && uIsSideView) fade = 0.0;
-  return ditherToInteger(fade * FADE_STEPS, uIsSideView ? 0.0 : 0.8, getCell(view)) / FADE_STEPS;
-}
-
-vec3 applyDistanceFade(vec3 color, vec2 view, bool isEmitting) {
-  vec3 air = toDisplay(uIsSideView ? mix(uSkyRamp[3], uSkyRamp[5], 0.55) : mix(uSkyRamp[2], uSkyRamp[3], 0.5 + 0.5 * uDarkness));
-  return mix(color, air, getDistanceFade(view) * (isEmitting ? 0.6 : 1.0));
-}
+#endif

@@ -1,7 +1,9 @@
-// The town is drawn in swatches. Light and shadow move a swatch along its ramp, and the hour recolours the whole palette.
+// The town is drawn in swatches. Light and texture move a swatch along its ramp, and the colorway tints it.
 
 #ifndef PALETTE
 #define PALETTE
+
+#include "colorway.glsl"
 
 const float RAMP_WATER = 0.0;
 const float RAMP_SNOW = 1.0;
@@ -9,13 +11,15 @@ const float RAMP_GOLD = 2.0;
 const float RAMP_SLATE = 3.0;
 const float RAMP_PINE = 4.0;
 const float RAMP_BROWN = 5.0;
+const float RAMP_PINK = 9.0;
+const float RAMP_CLAY = 10.0;
+const float RAMP_BLUE = 14.0;
+const float RAMP_COUNT = 16.0;
 const float LIGHTEST_SHADE = 6.0;
 const int LOOKUP_SIZE = 32;
-
-// Lamplight has two levels, and the step between them is 1.
-const float LIGHT_AMBIENT = 0.0;
-const float LIGHT_LAMP = 2.0;
-const float LIGHT_OWN = 3.0;
+// A packed swatch holds this many steps of a shade, and of sun and glow.
+const float SHADE_SUBDIVISIONS = 4.0;
+const float LIGHT_STEPS = 8.0;
 
 // What later passes do with a pixel.
 const float ROLE_SKY = 0.0;
@@ -25,6 +29,14 @@ const float ROLE_WATER = 3.0;
 const float ROLE_WATERFALL = 4.0;
 const float ROLE_STREET = 5.0;
 const float ROLE_FOLIAGE = 6.0;
+const float ROLE_EMITTER = 7.0;
+const float ROLE_ICE = 8.0;
+
+// Artificial light turns from rose to cream as it grows.
+const vec3 DIM_GLOW_TINT = vec3(0.86, 0.6, 0.56);
+const vec3 FULL_GLOW_TINT = vec3(1.12, 0.99, 0.74);
+// The share of the air's color that lifts the darkest shade.
+const float SHADE_LIFT = 0.1;
 
 uniform sampler2D uRamps;
 uniform sampler2D uRampLookup;
@@ -32,33 +44,40 @@ uniform sampler2D uRampLookup;
 struct Swatch {
   float ramp;
   float shade;
-  float light;
+  // From 0 to 1: the light of the sun or moon, and that of floodlights and shop fronts.
+  float sun;
+  float glow;
   float role;
 };
 
 Swatch findSwatch(vec3 color) {
   ivec3 level = ivec3(color * float(LOOKUP_SIZE - 1) + 0.5);
   vec2 entry = round(texelFetch(uRampLookup, ivec2(level.r + level.g * LOOKUP_SIZE, level.b), 0).rg * 255.0);
-  return Swatch(entry.x, entry.y, LIGHT_AMBIENT, ROLE_PLAIN);
+  return Swatch(entry.x, entry.y, 1.0, 0.0, ROLE_PLAIN);
 }
 
 vec4 packSwatch(Swatch swatch) {
-  return vec4(swatch.ramp, clamp(swatch.shade, 0.0, LIGHTEST_SHADE), swatch.light, swatch.role) / 255.0;
+  vec3 levels = vec3(clamp(swatch.shade, 0.0, LIGHTEST_SHADE) * SHADE_SUBDIVISIONS, vec2(swatch.sun, swatch.glow) * LIGHT_STEPS);
+  return vec4(swatch.ramp + swatch.role * RAMP_COUNT, round(levels)) / 255.0;
 }
 
 Swatch readSwatch(sampler2D layer, vec2 view) {
   vec4 values = round(sampleLayer(layer, toTownUv(view)) * 255.0);
-  return Swatch(values.x, values.y, values.z, values.w);
+  return Swatch(mod(values.x, RAMP_COUNT), values.y / SHADE_SUBDIVISIONS, values.z / LIGHT_STEPS, values.w / LIGHT_STEPS, floor(values.x / RAMP_COUNT));
+}
+
+vec3 getRampColor(float ramp, float shade) {
+  return sampleLayer(uRamps, (vec2(shade, ramp) + 0.5) / vec2(LIGHTEST_SHADE + 1.0, RAMP_COUNT)).rgb;
 }
 
 vec3 getSwatchColor(Swatch swatch) {
-  float shade = clamp(swatch.shade, 0.0, LIGHTEST_SHADE);
-  vec3 color = texelFetch(uRamps, ivec2(shade, swatch.ramp), 0).rgb;
-  vec3 litTint = toDisplay(uLitTint);
-  vec3 muted = mix(color, vec3(getLuminance(color)), 0.12 * uOvercast + 0.25 * uDarkness);
-  vec3 ambient = muted * mix(toDisplay(uShadeTint), litTint, 0.62 + 0.38 * shade / LIGHTEST_SHADE) * (1.06 + 0.2 * sqrt(uDarkness)) + toDisplay(uSkyRamp[7]) * 0.22 * uDarkness;
-  vec3 lamplit = max(ambient, color * vec3(1.08, 0.88, 0.6) + vec3(0.1, 0.05, 0.0));
-  return swatch.light == LIGHT_OWN ? color : mix(ambient, vec3(lamplit.rg, color.b * 0.62), swatch.light / LIGHT_LAMP);
+  vec3 color = getRampColor(swatch.ramp, swatch.shade);
+  vec3 muted = mix(color, vec3(getLuminance(color)), 0.2 * getNightFraction());
+  vec3 ambient = muted * mix(uTownShadeTint, uTownLightTint, swatch.sun) * 1.05;
+  ambient += uAirColor * SHADE_LIFT * (1.0 - getMaxChannel(ambient));
+  vec3 dimlyLit = mix(ambient, max(ambient * vec3(1.0, 1.0, 0.8), color * DIM_GLOW_TINT), saturate(swatch.glow * 2.0));
+  vec3 lit = mix(dimlyLit, color * FULL_GLOW_TINT + vec3(0.06, 0.03, 0.0), saturate(swatch.glow * 2.0 - 1.0));
+  return swatch.role == ROLE_EMITTER ? color : lit;
 }
 
 #endif

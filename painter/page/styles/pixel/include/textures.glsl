@@ -1,5 +1,13 @@
 // Textures that are drawn on the pixel grid and not on the models, so that their lines are one pixel wide.
 
+#include "grid.glsl"
+
+// In scene units.
+const vec2 FLAGSTONE_SIZE = vec2(0.9, 1.0);
+// A surface has no fine texture where a pixel covers more scene units.
+const float MAX_TEXTURED_SPAN = 0.5;
+const float MIN_COURSE_ROWS = 2.4;
+
 // Overlapping scales, from -0.3 to 0.3, which break a crown's shading into clusters of leaves.
 float getLeafPattern(vec2 cell) {
   vec2 inCluster = mod(vec2(cell.x + 2.0 * floor(cell.y / 3.0), cell.y), vec2(4.0, 3.0));
@@ -22,11 +30,33 @@ float getCobbleStep(vec2 cell, vec2 stoneSize) {
   return rise < 0.0 ? -step(edgeDistance, 1.5) : step(edgeDistance, 1.6) * step(0.28, rise);
 }
 
-// Bricks that follow a wall's 2:1 slope: -1 in the joints.
-float getJointStep(Surface surface, vec2 cell) {
-  float course = surface.position.y / 1.77;
-  bool isJoint = fract(course) < 0.25 || mod(cell.x + 4.0 * floor(course), 8.0) == 0.0;
-  return isJoint && getNoise(cell / 7.0) > 0.35 ? -1.0 : 0.0;
+// The block of a running bond that contains `point`, which is in blocks.
+vec2 getBondCell(vec2 point) {
+  return floor(vec2(point.x + 0.5 * floor(point.y), point.y));
+}
+
+// Courses of brick, stone or tile. Each is two to four pixels high at any distance.
+float getCourseStep(Surface surface, float jointStep) {
+  float span = getCellSpan(surface.position);
+  float courseHeight = exp2(ceil(log2(span * MIN_COURSE_ROWS)));
+  float along = dot(surface.position.xz, normalize(vec2(surface.normal.z, -surface.normal.x) + 1e-4));
+  vec2 point = vec2(along * 0.5, surface.position.y) / courseHeight;
+  float random = getCellNoise(getBondCell(point));
+  bool isJoint = fract(point.y) * courseHeight < span && random > 0.25;
+  return (isJoint ? jointStep : 0.0) + 0.25 * (step(0.85, random) - step(random, 0.18));
+}
+
+// Flagstones on the ground plan, whose joints end where the stones become too small for them.
+float getFlagstoneStep(Surface surface, vec2 view) {
+  vec2 point = surface.position.xz / FLAGSTONE_SIZE;
+  vec2 rightStep = projectOntoPlane(view + vec2(getCellSize(), 0.0), surface.position.y).xz - projectOntoPlane(view, surface.position.y).xz;
+  vec2 downStep = projectOntoPlane(view - vec2(0.0, getCellSize()), surface.position.y).xz - projectOntoPlane(view, surface.position.y).xz;
+  vec2 stone = getBondCell(point);
+  bool isJoint = stone != getBondCell(point + rightStep / FLAGSTONE_SIZE) || stone.y != floor(point.y + downStep.y / FLAGSTONE_SIZE.y);
+  float rowCount = FLAGSTONE_SIZE.y / length(downStep);
+  float random = getCellNoise(stone);
+  float toneStep = 0.25 * (step(0.72, random) - step(random, 0.3));
+  return isJoint && rowCount > 1.6 + 1.6 * random ? -0.75 : toneStep;
 }
 
 // Sparse tufts in the shape of a V: -1 on a blade.
@@ -37,12 +67,28 @@ float getTuftStep(vec2 cell) {
   return random > 0.55 && offset.y == abs(offset.x) && offset.y < 2.0 ? -1.0 : 0.0;
 }
 
+// Lighter and darker patches on the ground, from -1 to 1, whose edges are broken into upright blades or level strokes.
+float getPatchStep(Surface surface, vec2 cell, vec2 strokeSize) {
+  float patches = 0.6 * getNoise(surface.position.xz * 0.09) + 0.4 * getNoise(surface.position.xz * 0.33);
+  float stroke = getCellNoise(cell / strokeSize + getCellNoise(cell / strokeSize.yx * step(strokeSize, strokeSize.yx)));
+  return clamp(round((patches - 0.5) * 5.0 + (stroke - 0.5) * 0.7), -1.0, 1.0);
+}
+
 // How many shades a material's texture adds at a pixel.
-float getTextureStep(Surface surface, vec2 cell) {
-  if (surface.material == MATERIAL_PLINTH) return getCobbleStep(cell, surface.color.b < 0.35 ? vec2(7.0, 5.0) : vec2(13.0, 9.0));
-  if (surface.material == MATERIAL_MASONRY && surface.normal.y < 0.3) return getJointStep(surface, cell);
-  if (surface.material == MATERIAL_GRASS && surface.normal.y > 0.95) return getTuftStep(cell);
-  if (surface.material == MATERIAL_SAND || surface.material == MATERIAL_PAVING) return step(0.95, getCellNoise(cell / vec2(2.0, 1.0)));
-  if (surface.material == MATERIAL_TILE && surface.normal.y > 0.3 && surface.normal.y < 0.97) return mod(cell.x, 3.0) == 0.0 && mod(cell.y, 3.0) != 0.0 ? -1.0 : 0.0;
-  return 0.0;
+float getTextureStep(Surface surface, vec2 view) {
+  vec2 cell = getCell(view);
+  int material = surface.material;
+  bool isLevel = surface.normal.y > 0.9;
+  bool isWall = abs(surface.normal.y) < 0.3;
+  bool isNear = getCellSpan(surface.position) < MAX_TEXTURED_SPAN;
+  bool isRoof = (material == MATERIAL_TILE || material == MATERIAL_ROOF) && surface.normal.y > 0.3 && surface.normal.y < 0.97;
+  float jointStep = material == MATERIAL_MASONRY || isRoof ? -0.75 : material == MATERIAL_BRICK ? -0.5 : -0.25;
+  bool hasCourses = isRoof || (isWall && (material == MATERIAL_MASONRY || material == MATERIAL_BRICK || material == MATERIAL_STONE));
+  float patchStep = getPatchStep(surface, cell, material == MATERIAL_GRASS ? vec2(1.0, 3.0) : vec2(4.0, 1.0));
+
+  if (material == MATERIAL_PLINTH) return getCobbleStep(cell, surface.color.b < 0.35 ? vec2(7.0, 5.0) : vec2(13.0, 9.0));
+  if (material == MATERIAL_GRASS) return 0.5 * patchStep + (isLevel && isNear ? 0.75 * getTuftStep(cell) : 0.0);
+  if (material == MATERIAL_SAND || material == MATERIAL_ROAD || material == MATERIAL_ROCK) return 0.25 * patchStep;
+  if (material == MATERIAL_PAVING && isLevel && isNear) return getFlagstoneStep(surface, view);
+  return hasCourses && isNear ? getCourseStep(surface, jointStep) : 0.0;
 }

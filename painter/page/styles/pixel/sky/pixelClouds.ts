@@ -1,124 +1,165 @@
-import {clamp, FULL_TURN_DEGREES, getSine, interpolate, listPoints, type Point3, Random, sampleRange} from '@veduta/painter/models/kit';
-import {VIEW} from '@veduta/painter/models/scene/camera';
-import {type Cloud, CLOUD_HEIGHT_PER_WIDTH, type Layout} from '@veduta/painter/models/scene/layout';
-import {getCloudDrift} from '@veduta/painter/page/effects/wind';
+import {clamp, FULL_TURN_DEGREES, getSine, interpolate, mixColors, Random, sampleRange} from '@veduta/painter/models/kit';
+import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
+import {getDesign} from '@veduta/painter/models/scene/design';
+import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/models/scene/layout';
+import type {PixelCloudForm} from '@veduta/painter/models/scene/pixelDesign';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
-import type {SceneContext} from '@veduta/painter/page/stage/stage';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
+import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
+import {type CloudMass, createCloudRow, createCumulus, createStreak} from '@veduta/painter/page/styles/pixel/sky/cloudShapes';
 
-/** A bank of cloud across the whole picture. Lengths are in view units. */
-interface Bank {
-  y: number;
-  /** Of its lobes. */
-  radius: number;
-  /** How much higher its ends are than its middle. */
-  curl: number;
-  /** From 0 to 1: how far it fades into the sky. */
-  fade: number;
+/** A sprite is this much larger than its lobe, for the billows on its edge. Equal to LOBE_MARGIN in puff.glsl. */
+const LOBE_MARGIN = 1.25;
+/** The app's text begins above this view y. */
+const CLOUD_TOP = getViewHeight(0.745);
+const DECK_ROW_COUNT = 6;
+/** The lowest row of a cloud deck, as a fraction of the way from the horizon to `CLOUD_TOP`. */
+const DECK_BASE = 0.52;
+
+/** The clouds of a picture, in drawing order. Lightning strikes between `far` and `high`, and `near` lies in front of the town. */
+export interface CloudLayers {
+  far: CloudMass[];
+  high: CloudMass[];
+  near: CloudMass[];
 }
 
-/** `[x, y, radius]` as fractions of a cloud's width, from the back to the front. */
-const CLOUD_LOBES = listPoints([0.06, 0.22, 0.19], [-0.14, 0.17, 0.15], [0.24, 0.1, 0.14], [-0.3, 0.06, 0.12], [-0.02, 0.05, 0.15], [0.4, 0.02, 0.09], [-0.43, 0.01, 0.07]);
+/** A cloud for a sun on the right. `x` and `width` are in view units, and `base` and `height` are fractions of the sky below `CLOUD_TOP`. */
+type CloudSlot = readonly [shape: 'cumulus' | 'streak', x: number, base: number, width: number, height: number, fade: number];
 
-/** A wider cloud is a towering cumulus. In view units. */
-const MIN_TOWER_WIDTH = 60;
-const TOWER_TIER_COUNT = 8;
-const TOWER_LOBE_CONTRAST = 0.42;
-
-const FAR_CLOUD_SEA: readonly Bank[] = [
-  {y: -33, radius: 4.5, curl: 12, fade: 0.58},
-  {y: -52, radius: 6.5, curl: 15, fade: 0.3},
+const HORIZON_CUMULUS: readonly CloudSlot[] = [
+  ['cumulus', -44, 0, 80, 0.34, 0.45],
+  ['cumulus', 42, 0, 90, 0.26, 0.5],
 ];
-const NEAR_CLOUD_SEA: Bank = {y: -74, radius: 8.5, curl: 17, fade: 0.05};
-/** Pro piles distant cumulus behind the island. */
-const CUMULUS_TOWERS: readonly Bank[] = [
-  {y: -4, radius: 8, curl: 38, fade: 0.42},
-  {y: -19, radius: 6, curl: 24, fade: 0.42},
+
+const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
+  wisps: [['streak', -30, 0.82, 70, 0.035, 0.5], ['streak', 36, 0.92, 50, 0.025, 0.6], ['streak', -48, 0.62, 44, 0.03, 0.4], ...HORIZON_CUMULUS],
+  distantCumulus: [['streak', 20, 0.9, 64, 0.03, 0.6], ...HORIZON_CUMULUS, ['cumulus', -46, 0.04, 76, 0.56, 0.22]],
+  towers: [['streak', 30, 0.9, 70, 0.04, 0.4], ...HORIZON_CUMULUS, ['cumulus', -40, 0.08, 104, 0.86, 0.04], ['cumulus', 56, 0.06, 66, 0.4, 0.14]],
+  flotilla: [
+    ...HORIZON_CUMULUS,
+    ['cumulus', 8, 0.36, 40, 0.12, 0.3],
+    ['cumulus', -52, 0.34, 52, 0.17, 0.22],
+    ['cumulus', 58, 0.42, 44, 0.13, 0.2],
+    ['cumulus', -34, 0.6, 80, 0.34, 0],
+    ['cumulus', 46, 0.84, 46, 0.16, 0.05],
+  ],
+  bands: [
+    ['streak', 30, 0.42, 90, 0.05, 0.25],
+    ...HORIZON_CUMULUS,
+    ['cumulus', -50, 0.05, 84, 0.58, 0.1],
+    ['streak', -26, 0.66, 110, 0.08, 0.05],
+    ['streak', 34, 0.84, 100, 0.09, 0.05],
+    ['streak', -40, 0.95, 70, 0.05, 0.3],
+  ],
+  deck: [
+    ['streak', 24, 0.36, 90, 0.035, 0.2],
+    ['cumulus', -48, 0, 84, 0.4, 0.35],
+    ['cumulus', 56, 0, 70, 0.24, 0.5],
+  ],
+  veil: [
+    ['streak', -30, 0.5, 110, 0.06, 0.4],
+    ['streak', 34, 0.68, 100, 0.05, 0.5],
+    ['streak', -20, 0.88, 90, 0.04, 0.65],
+  ],
+};
+
+/** From the horizon down: `[y, lobe height, curl, fade]`. */
+const CLOUD_SEA_ROWS = [
+  [-8, 9, 5, 0.55],
+  [-17, 13, 8, 0.42],
+  [-29, 18, 11, 0.3],
+  [-44, 24, 14, 0.16],
+  [-62, 28, 16, 0.08],
 ];
-const CLOUD_DECK: readonly Bank[] = sampleRange(5, down => ({
-  y: interpolate(128, 40, down ** 0.8),
-  radius: interpolate(13, 5.5, down),
-  curl: 5,
-  fade: interpolate(0.9, 0.62, down ** 0.6),
-}));
-/** A pearl deck leaves this much of the sky open above its lightest level, in view units. */
-const BRIGHT_HORIZON = {height: 52, maxTop: 95};
+const NEAR_CLOUD_SEA_ROW = [-80, 26, 24, 0];
 
-/** In lobe radii. A bank in the sky is thin, and one in the sea reaches down behind the next. */
-const BANK_THICKNESS = {sky: 2.4, sea: 8};
+function getLightSide({layout}: PixelStage): number {
+  return layout.sky.disc.x > 0 ? 1 : -1;
+}
 
-function createBankSprite({layout, lighting, weather}: SceneContext, {y, radius, curl, fade}: Bank, phase: number): Sprite {
-  const thickness = y > 0 ? BANK_THICKNESS.sky : BANK_THICKNESS.sea;
-  const [bottom, top] = [y + Math.min(0, curl) - radius * (thickness + 2), y + Math.max(0, curl) * 1.3 + radius * 2.2];
-  const skyColor = lighting.skyRamp[clamp(Math.round(1 + lighting.darkness * 1.5 + Math.abs(y - getSkyBaseLevel(layout)) / 27), 0, 7)];
-  const drift = createPixelGrid(layout).snapPoint(radius * (0.6 + 0.4 * weather.wind) * getSine(FULL_TURN_DEGREES * phase + y * 9), 0).x;
+function listFormClouds(stage: PixelStage, form: PixelCloudForm, random: Random): CloudMass[] {
+  const {horizonLevel} = stage;
+  const side = getLightSide(stage);
+  const skyHeight = CLOUD_TOP - horizonLevel;
+  return CLOUD_SLOTS[form].map(([shape, x, base, width, height, fade]) => {
+    const bounds = {
+      x: side * x + random.nextBetween(-9, 9),
+      y: horizonLevel - 3 + base * skyHeight,
+      width: width * random.nextBetween(0.85, 1.1),
+      height: height * skyHeight * random.nextBetween(0.85, 1.1),
+    };
+    return shape === 'cumulus' ? createCumulus(bounds, side, fade, random) : createStreak(bounds, fade, random);
+  });
+}
+
+/** The glow on the horizon lights a deck from below. Its rows grow, darken and merge with the sky towards the app's text. */
+function listDeckRows(stage: PixelStage, random: Random): CloudMass[] {
+  const base = interpolate(stage.horizonLevel, CLOUD_TOP, DECK_BASE);
+  const tilt = getLightSide(stage) * random.nextBetween(3, 12);
+  return sampleRange(DECK_ROW_COUNT, rise =>
+    createCloudRow(
+      {
+        y: interpolate(base, CLOUD_TOP + 34, rise ** 1.35),
+        height: interpolate(11, 38, rise),
+        aspectRatio: interpolate(4, 2.3, rise),
+        tone: interpolate(2.1, -0.3, rise ** 0.7),
+        contrast: interpolate(3, 2, rise),
+        tilt,
+        curl: -4,
+        sideLight: 0.5 * getLightSide(stage),
+        fade: interpolate(0.05, 0.96, rise ** 2),
+        isLitFromBelow: true,
+      },
+      random,
+    ),
+  );
+}
+
+function createSeaRow(stage: PixelStage, [y, height, curl, fade]: number[], random: Random): CloudMass {
+  return createCloudRow({y, height, curl, fade, aspectRatio: 1.7, tone: 2, contrast: 2.6, tilt: 0, sideLight: 0.6 * getLightSide(stage), isLitFromBelow: false}, random);
+}
+
+/** A version 1 layout names no form, and keeps its own clouds. */
+function listLayoutClouds(stage: PixelStage, random: Random): CloudMass[] {
+  return stage.layout.sky.clouds.map(({x, y, width}) => createCumulus({x, y, width, height: width * CLOUD_HEIGHT_PER_WIDTH}, getLightSide(stage), 0, random));
+}
+
+export function createCloudLayers(stage: PixelStage): CloudLayers {
+  const {layout, weather, seed} = stage;
+  const {cloudForm} = getDesign(layout, 'pixel');
+  const random = new Random(seed);
+  const isIsland = layout.base === 'island';
+  const hasDeck = cloudForm ? cloudForm === 'deck' : weather.overcast > 0.5 && weather.fog === 0;
+  const far = cloudForm ? listFormClouds(stage, cloudForm, random) : listLayoutClouds(stage, random);
   return {
-    x: 0,
-    y: (bottom + top) / 2,
-    width: VIEW.width,
-    height: top - bottom,
-    color: toDisplayColor(skyColor),
-    opacity: fade,
-    depth: thickness,
-    parameters: [y, radius, curl, drift],
+    far: [...far, ...(isIsland ? CLOUD_SEA_ROWS.map(row => createSeaRow(stage, row, random)) : [])],
+    high: hasDeck ? listDeckRows(stage, random) : [],
+    near: isIsland ? [createSeaRow(stage, NEAR_CLOUD_SEA_ROW, random)] : [],
   };
 }
 
-/** Returns the view y at which the sky is lightest. */
-export function getSkyBaseLevel({rows, view}: Layout): number {
-  if (rows) return rows.horizonLevel - 8;
-  return view === 'aerial' ? 70 : -4;
+function getSkyColor({colorway: {sky}, horizonLevel}: PixelStage, viewY: number): number {
+  const position = (sky.length - 1) * clamp(Math.abs(viewY - horizonLevel) / (VIEW.bottom + VIEW.height - horizonLevel), 0, 1);
+  return mixColors(sky[Math.floor(position)], sky[Math.ceil(position)], position % 1);
 }
 
-/** Returns the sprites of cloudBank.glsl behind the town: an overcast deck, and the sea of cloud that an island floats over. */
-export function listFarBanks(scene: SceneContext, phase: number): Sprite[] {
-  const {weather, layout} = scene;
-  const banks =
-    weather.overcast > 0.5 && weather.fog === 0
-      ? CLOUD_DECK.filter(({y}) => !layout.light.hasPearlDeck || y > Math.min(getSkyBaseLevel(layout) + BRIGHT_HORIZON.height, BRIGHT_HORIZON.maxTop))
-      : [];
-  if (layout.base === 'island') banks.push(...(layout.profile.hasDetailedSky ? CUMULUS_TOWERS : []), ...FAR_CLOUD_SEA);
-  return banks.map(bank => createBankSprite(scene, bank, phase));
-}
-
-export function listNearBanks(scene: SceneContext, phase: number): Sprite[] {
-  return scene.layout.base === 'island' ? [createBankSprite(scene, NEAR_CLOUD_SEA, phase)] : [];
-}
-
-/** Returns tiers of small lobes that narrow towards a leaning summit, the highest first. */
-function listToweringLobes(random: Random): Point3[] {
-  const summitX = random.nextBetween(-0.2, 0.2);
-  const height = random.nextBetween(0.42, 0.62);
-  return sampleRange(TOWER_TIER_COUNT, (descent, tier) =>
-    random.shuffleItems(
-      sampleRange(2 + tier, (across): Point3 => {
-        const x = summitX * (1 - descent) + (across - 0.5) * interpolate(0.1, 0.95, descent ** 1.25);
-        return [x, height * (1 - descent) + random.nextBetween(-0.035, 0.035), random.nextBetween(0.055, 0.115)];
-      }),
-    ),
-  ).flat();
-}
-
-function listLobes({width}: Cloud, random: Random): Point3[] {
-  if (width > MIN_TOWER_WIDTH) return listToweringLobes(random);
-  const side = random.pickItem([-1, 1]);
-  return CLOUD_LOBES.map(([x, y, radius]) => [side * (x + random.nextBetween(-0.03, 0.03)), y * random.nextBetween(0.6, 1.1), radius]);
-}
-
-/** Returns the sprites of puff.glsl for the layout's clouds. */
-export function listCumulusPuffs(scene: SceneContext, phase: number): Sprite[] {
-  // Fair-weather puffs would be a second style of cloud under the deck.
-  if (scene.layout.light.hasPearlDeck && scene.weather.lightning === 0) return [];
-  const {cellSize, snapPoint} = createPixelGrid(scene.layout);
-  return scene.layout.sky.clouds.flatMap(cloud => {
-    const {x, y, width} = cloud;
-    const drift = snapPoint(getCloudDrift(scene, cloud, phase).x, 0).x;
-    const parameters = width > MIN_TOWER_WIDTH ? [y, y + width, TOWER_LOBE_CONTRAST] : [y, y + width * CLOUD_HEIGHT_PER_WIDTH, 0];
-    return listLobes(cloud, new Random(cloud.seed)).map(([lobeX, lobeY, radius]): Sprite => {
-      const center = snapPoint(x + lobeX * width, y + lobeY * width);
-      const size = 2 * Math.round((radius * width) / cellSize) * cellSize;
-      return {x: center.x + drift, y: center.y, width: size, height: size, parameters};
-    });
+/** Returns the sprites of puff.glsl. */
+export function listLobeSprites(stage: PixelStage, masses: readonly CloudMass[], phase: number): Sprite[] {
+  const {cellSize} = createPixelGrid(stage.layout);
+  return masses.flatMap(({lobes, base, fade, isLitFromBelow, drift}, index) => {
+    const swing = stage.windSign * drift * (1 + stage.weather.wind) * getSine(FULL_TURN_DEGREES * phase + index * 20);
+    const shift = Math.round(swing / cellSize) * cellSize;
+    const color = toDisplayColor(getSkyColor(stage, lobes.reduce((sum, {y}) => sum + y, 0) / lobes.length));
+    return lobes.map(({x, y, width, height, tone, contrast}) => ({
+      x: x + shift,
+      y,
+      width: width * LOBE_MARGIN,
+      height: height * LOBE_MARGIN,
+      color,
+      opacity: fade,
+      depth: shift,
+      parameters: [base, tone, contrast, isLitFromBelow ? -2.2 : 0.8],
+    }));
   });
 }

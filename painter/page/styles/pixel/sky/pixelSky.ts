@@ -1,57 +1,44 @@
 import type {Color} from '@veduta/painter/models/kit';
 import type {Light} from '@veduta/painter/models/scene/appearance';
-import {getDesign} from '@veduta/painter/models/scene/design';
 import type {EffectsDrawer} from '@veduta/painter/page/effects/effectRenderers';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
-import {tintSky} from '@veduta/painter/page/light/backdropTint';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
-import type {Stage} from '@veduta/painter/page/stage/stage';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
-import cloudBankShader from '@veduta/painter/page/styles/pixel/sky/cloudBank.glsl';
+import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
+import type {CloudMass} from '@veduta/painter/page/styles/pixel/sky/cloudShapes';
 import ditherSkyShader from '@veduta/painter/page/styles/pixel/sky/ditherSky.glsl';
-import {getSkyBaseLevel, listCumulusPuffs, listFarBanks, listNearBanks} from '@veduta/painter/page/styles/pixel/sky/pixelClouds';
+import {createCloudLayers, listLobeSprites} from '@veduta/painter/page/styles/pixel/sky/pixelClouds';
 import puffShader from '@veduta/painter/page/styles/pixel/sky/puff.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfff4c4, mild: 0xffd848, warm: 0xffc028, hot: 0xff9018};
+const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfffae0, mild: 0xfff4c0, warm: 0xffec98, hot: 0xffd860};
 const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
-const HAZY_SUN_COLOR: Color = 0xf06030;
+const HAZY_SUN_COLOR: Color = 0xff9050;
 const VEILED_SUN_COLOR: Color = 0xfff8e8;
-const AERIAL_DISC_LEVELS: Record<Light['time'], number> = {dawn: 86, golden: 89, day: 102, night: 100};
-const DISC_SIZE_FACTOR = 1.15;
+/** In view units above the horizon. */
+const MIN_DISC_HEIGHT = 17;
 
-function chooseSunColor({weather, layout: {light}}: Stage): Color {
+function chooseSunColor({weather, layout: {light}}: PixelStage): Color {
   if (weather.fog > 0) return VEILED_SUN_COLOR;
   if (weather.haze > 0) return HAZY_SUN_COLOR;
   return light.time === 'dawn' || light.time === 'golden' ? LOW_SUN_COLORS[light.time] : DAY_SUN_COLORS[light.warmth];
 }
 
-/** The aerial view's horizon is too high for the layout's disc. */
-function getDiscLevel({layout: {view, sky, light}}: Stage): number {
-  return view === 'aerial' ? AERIAL_DISC_LEVELS[light.time] : sky.disc.y;
-}
-
-export function preparePixelSky(stage: Stage, drawEffects: EffectsDrawer): {drawSky: FrameDrawer; drawNearClouds: FrameDrawer} {
-  const {passes, frame, layout} = stage;
-  const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, getDiscLevel(stage));
-  const disc = {
-    uSkyBaseLevel: getSkyBaseLevel(layout),
-    uDiscCenter: [x, y],
-    uDiscRadius: getBaseDiscRadius(layout) * DISC_SIZE_FACTOR,
-    uDiscColor: toDisplayColor(chooseSunColor(stage)),
-  };
-  const {skyRamp, cloudShadeColor} = tintSky(stage, getDesign(layout, 'pixel').tint);
-  passes.shareUniforms({uSkyRamp: skyRamp, uCloudShadeColor: cloudShadeColor});
+export function preparePixelSky(stage: PixelStage, drawEffects: EffectsDrawer): {drawSky: FrameDrawer; drawNearClouds: FrameDrawer} {
+  const {passes, frame, layout, horizonLevel} = stage;
+  const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, Math.max(layout.sky.disc.y, horizonLevel + MIN_DISC_HEIGHT));
+  passes.shareUniforms({uDiscCenter: [x, y], uDiscRadius: getBaseDiscRadius(layout), uDiscColor: toDisplayColor(chooseSunColor(stage))});
+  const {far, high, near} = createCloudLayers(stage);
+  const drawClouds = (masses: CloudMass[], phase: number): void => passes.drawSprites(frame, puffShader, listLobeSprites(stage, masses, phase));
   return {
     drawSky(phase) {
-      const flash = getFlash(stage, phase);
-      passes.fillLayer(frame, ditherSkyShader, {uniforms: {...disc, uFlash: flash}});
+      passes.fillLayer(frame, ditherSkyShader, {uniforms: {uFlash: getFlash(stage, phase)}});
       drawEffects('backdrop', phase);
-      passes.drawSprites(frame, cloudBankShader, listFarBanks(stage, phase));
+      drawClouds(far, phase);
       drawEffects('sky', phase);
-      passes.drawSprites(frame, puffShader, listCumulusPuffs(stage, phase));
+      drawClouds(high, phase);
     },
-    drawNearClouds: phase => passes.drawSprites(frame, cloudBankShader, listNearBanks(stage, phase)),
+    drawNearClouds: phase => drawClouds(near, phase),
   };
 }

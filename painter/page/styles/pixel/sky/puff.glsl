@@ -1,16 +1,36 @@
-// One lobe of a cloud, in four tones. `vParameters` are the heights of the cloud's flat base and of its top, and how much lighter the lobe's own top is.
+// One lobe of a cloud, with a billowing edge. `vColor` is the sky behind it and how far it fades into that, and `vDepth` is how far it has drifted.
+// `vParameters` are the view y of the cloud's flat base, the lobe's tone, the tones that its lit side adds, and the y of the direction of its light.
 
+#include "../include/colorway.glsl"
 #include "../include/grid.glsl"
 
-const float TONE_STEPS = 3.0;
+// Equal to LOBE_MARGIN in pixelClouds.ts.
+const float LOBE_MARGIN = 1.25;
+const float MEAN_BILLOW = 0.55;
+// The largest billows per repeat of `getBillows`, times their size as a fraction of a lobe's height.
+const float BILLOW_PERIOD = 8.0 * 0.3;
+// In view units.
+const vec2 BILLOW_PERIOD_RANGE = vec2(26.0, 64.0);
+// A cloud darkens towards its base over this many view units.
+const float BASE_SHADE_HEIGHT = 7.0;
 
 void main() {
-  vec2 toLight = vec2(sign(toView(uSunDirection).x) * 0.22, 0.34);
-  float height = (vView.y - vParameters.x) / (vParameters.y - vParameters.x);
-  float tone = 0.2 + 0.95 * smoothRamp(0.0, 0.62, height) - 0.42 * smoothRamp(0.78, 0.98, distance(vLocal, toLight));
-  tone += vParameters.z * (vLocal.y - 0.1);
-  // Dithering from the lobe's own corner keeps its pattern still while it drifts.
-  float level = ditherToInteger(saturate(tone) * TONE_STEPS, 0.45, floor((vLocal + 1.0) * vSize * 0.5 / uPixelSize));
-  vec3 color = mix(toDisplay(uCloudShadeColor), toDisplay(uCloudLitColor), level / TONE_STEPS);
-  fragmentColor = dot(vLocal, vLocal) < 1.0 && height > 0.0 ? vec4(color, 1.0) : vec4(0.0);
+  vec2 view = vView - vec2(vDepth, 0.0);
+  vec2 toLight = normalize(vec2(sign(uDiscPosition.x) * 0.7, vParameters.w));
+  vec2 period = clamp(vSize.y * BILLOW_PERIOD, BILLOW_PERIOD_RANGE.x, BILLOW_PERIOD_RANGE.y) * vec2(pow(vSize.x / vSize.y, 0.7), 1.0);
+  vec2 point = view / period + uSeedOffset * 0.01;
+  float billow = getBillows(point) - MEAN_BILLOW;
+  float innerBillow = getBillows(point * 0.9 + 0.37) - MEAN_BILLOW;
+  vec2 offset = vLocal * LOBE_MARGIN;
+
+  // The shaded part is a second billowing disc, which lies away from the light.
+  float roundCrescent = smoothRamp(0.35, 1.4, length(offset + toLight * 0.5) - innerBillow * 0.75);
+  // From below, the light only grazes a lobe's lower edge.
+  float lowCrescent = smoothRamp(-0.35, 1.1, dot(offset, toLight) - innerBillow * 0.5);
+  float crescent = vParameters.w > 0.0 ? roundCrescent : lowCrescent;
+  float aboveBase = view.y - vParameters.x - 2.0 * getNoise(view * vec2(0.07, 0.9));
+  float baseShade = vParameters.w > 0.0 ? smoothRamp(BASE_SHADE_HEIGHT, 0.0, aboveBase) : 0.0;
+  float level = ditherToInteger(vParameters.y + vParameters.z * crescent - 1.3 * baseShade, 0.3, getCell(view));
+  vec3 color = mix(getCloudColor(level), vColor.rgb, vColor.a);
+  fragmentColor = length(offset) - billow * 0.6 < 1.0 && aboveBase > 0.0 ? vec4(color, 1.0) : vec4(0.0);
 }

@@ -1,7 +1,6 @@
-// Colours the movers of one frame from one texel per pixel, and outlines those that are scenery.
+// Colors the movers of one frame from one texel per pixel, and outlines those that are scenery.
 
-#include "../include/distance.glsl"
-#include "../include/palette.glsl"
+#include "../include/finishSwatch.glsl"
 
 uniform sampler2D uMovers;
 
@@ -15,7 +14,7 @@ void main() {
   for (int side = 1; side < 9; side += 2) {
     Swatch neighbor = readMover(vec2(side % 3 - 1, side / 3 - 1));
     bool isScenery = neighbor.role == ROLE_PLAIN || neighbor.role == ROLE_FOLIAGE;
-    if (own.role == ROLE_SKY && isScenery) swatch = Swatch(neighbor.ramp, 1.0, LIGHT_AMBIENT, ROLE_PLAIN);
+    if (own.role == ROLE_SKY && isScenery) swatch = Swatch(neighbor.ramp, 1.0, 0.25, 0.0, ROLE_PLAIN);
   }
-  fragmentColor = swatch.role == ROLE_SKY || vView.y > uHorizonLevel ? vec4(0.0) : vec4(getSwatchColor(swatch), 1.0);
+  fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(addLampLight(getSwatchColor(swatch), swatch, vView), 1.0);
 }

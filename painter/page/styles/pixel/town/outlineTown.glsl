@@ -1,26 +1,28 @@
-// Removes stray pixels, lights the front edges of ledges, and outlines each solid object in a dark shade of its own colour.
+// Removes stray pixels, shades walls under their eaves, lights the edges that face the sun, and outlines each solid object in a dark shade of its own color.
 
+#include "../include/grid.glsl"
 #include "../include/palette.glsl"
-#include "../include/sideView.glsl"
 #include "chosenTexels.glsl"
 
 // Below, left, right and above.
 const vec2 NEIGHBORS[4] = vec2[](vec2(0.0, -1.0), vec2(-1.0, 0.0), vec2(1.0, 0.0), vec2(0.0, 1.0));
-// In view units of depth.
-const float MIN_OUTLINE_GAP = 1.3;
-const float MIN_CREASE_GAP = 2.6;
-const float OVERHANG_PER_PIXEL = 0.45;
-const float MAX_OVERHANG = 30.0;
+// In pixels of depth.
+const float MIN_OUTLINE_GAP = 3.4;
+const float MIN_CREASE_GAP = 6.8;
+const float MIN_RIM_GAP = 30.0;
+const float MAX_OVERHANG = 24.0;
 // In pixels.
 const int OVERHANG_REACH = 3;
+// An object has no outline where a pixel covers more scene units.
+const float MAX_OUTLINED_SPAN = 0.62;
 
 uniform sampler2D uSwatches;
 
 bool areSameColor(Swatch first, Swatch second) {
-  return first.ramp == second.ramp && first.shade == second.shade;
+  return first.ramp == second.ramp && abs(first.shade - second.shade) < 0.6;
 }
 
-// A pixel that matches none of the eight around it takes the colour that its opposite neighbours share.
+// A pixel that matches none of the eight around it takes the color that its opposite neighbors share.
 Swatch removeStray(Swatch swatch) {
   bool isStray = swatch.role == ROLE_PLAIN || swatch.role == ROLE_FOLIAGE;
   for (int index = 0; index < 9; index++) {
@@ -33,39 +35,44 @@ Swatch removeStray(Swatch swatch) {
   return swatch;
 }
 
-// In a side view, eaves, awnings and nearer houses shade the pixels just below and beside them.
+// Eaves, cornices, awnings and vehicles shade the pixels just below them.
 bool isUnderOverhang(Surface surface) {
-  vec2 toLight = vec2(sign(uSunDirection.x), 1.0) * uPixelSize;
   bool isShaded = false;
   for (int reach = 1; reach <= OVERHANG_REACH; reach++) {
-    ivec2 texel = findChosenTexel(vView + toLight * float(reach));
-    float wallDepth = surface.position.z - toLight.x * float(reach) * surface.normal.x / max(surface.normal.z, MIN_FRONT_FACING);
-    float gap = readDepth(texel) - wallDepth;
-    isShaded = isShaded || (gap > OVERHANG_PER_PIXEL * float(reach) && gap < MAX_OVERHANG && readKind(texel) != KIND_PROP);
+    vec3 above = unprojectPoint(readViewPosition(findChosenTexel(vView + vec2(0.0, float(reach) * uPixelSize))));
+    vec3 offset = (above - surface.position) / getCellSpan(surface.position);
+    isShaded = isShaded || (dot(offset, surface.normal) > 0.7 * float(reach) && length(offset) < MAX_OVERHANG);
   }
-  return uIsSideView && isShaded && surface.normal.z > MIN_FRONT_FACING && !isGroundSheet(surface);
+  return isShaded;
 }
 
 void main() {
   Surface surface = readSurface(findChosenTexel(vView));
   Swatch own = removeStray(readSwatch(uSwatches, vView));
   Swatch result = own;
-  if (own.role == ROLE_PLAIN && isUnderOverhang(surface)) result.shade = max(1.0, own.shade - 1.0);
+  if ((own.role == ROLE_PLAIN || own.role == ROLE_STREET) && isUnderOverhang(surface)) result = Swatch(own.ramp, max(1.0, own.shade - 0.75), own.sun * 0.5, own.glow * 0.75, own.role);
   for (int index = 0; index < 4; index++) {
     vec2 offset = NEIGHBORS[index] * uPixelSize;
     Surface neighbor = readSurface(findChosenTexel(vView + offset));
     Swatch neighborSwatch = readSwatch(uSwatches, vView + offset);
-    float gap = toView(neighbor.position - surface.position).z;
+    float span = min(getCellSpan(neighbor.position), getCellSpan(surface.position));
+    float gap = toView(neighbor.position - surface.position).z / span;
     // An outline would triple the width of a line that is one pixel wide.
-    bool isSolid = readDepth(findChosenTexel(vView + 2.0 * offset)) - projectPoint(surface.position).z > gap * 0.5;
-    bool isSlight = neighbor.kind == KIND_PROP || (neighbor.kind == KIND_PLANT && neighbor.material == MATERIAL_WOOD);
-    bool isOutlined = isSolid && !isSlight && neighborSwatch.role != ROLE_WATERFALL && (neighbor.kind != KIND_GROUND || own.role == ROLE_SKY);
+    float ownDepth = readDepth(findChosenTexel(vView));
+    bool isSolid = readDepth(findChosenTexel(vView + 2.0 * offset)) - ownDepth > (readDepth(findChosenTexel(vView + offset)) - ownDepth) * 0.5;
+    bool isSlight = (neighbor.kind == KIND_PROP && span > 0.12) || (neighbor.kind == KIND_PLANT && neighbor.material == MATERIAL_WOOD) || neighborSwatch.role == ROLE_EMITTER;
+    bool isDistant = span > MAX_OUTLINED_SPAN && neighbor.kind != KIND_LANDMARK;
+    bool isOutlined = isSolid && !isSlight && !isDistant && neighborSwatch.role != ROLE_WATERFALL && (neighbor.kind != KIND_GROUND || own.role == ROLE_SKY);
     bool isOtherObject = neighbor.objectId != surface.objectId || own.role == ROLE_SKY;
+    bool isOffPlane = dot(neighbor.position - surface.position, surface.normal) > span;
+    bool isLedge = index == 0 && surface.normal.y > 0.9 && neighbor.normal.y < 0.3 && abs(gap) < 2.4 && !isOtherObject;
+    bool isRim = gap < -MIN_RIM_GAP && isOtherObject && surface.kind != KIND_GROUND && (index == 3 || NEIGHBORS[index].x * toView(uSunDirection).x > 0.0);
 
-    if (index == 0 && own.role == ROLE_PLAIN && surface.normal.y > 0.9 && neighbor.normal.y < 0.3 && abs(gap) < 0.9 && !isOtherObject) result.shade = own.shade + 1.0;
-    if (isSolid && !isOtherObject && gap > MIN_CREASE_GAP && own.role == ROLE_PLAIN && neighborSwatch.role != ROLE_WATERFALL) result.shade = own.shade - 1.0;
-    if (isOutlined && isOtherObject && gap > MIN_OUTLINE_GAP) {
-      result = Swatch(neighborSwatch.ramp, clamp(neighborSwatch.shade - 2.0, 0.0, index == 0 ? 2.0 : 1.0), min(neighborSwatch.light, 1.0), ROLE_PLAIN);
+    if (own.role == ROLE_PLAIN && isLedge) result.shade = own.shade + 1.0;
+    if ((own.role == ROLE_PLAIN || own.role == ROLE_FOLIAGE) && isRim) result = Swatch(own.ramp, own.shade + 0.75, 1.0, own.glow, own.role);
+    if (isSolid && !isOtherObject && isOffPlane && gap > MIN_CREASE_GAP && own.role == ROLE_PLAIN && neighborSwatch.role != ROLE_WATERFALL) result.shade = own.shade - 1.0;
+    if (isOutlined && isOtherObject && gap > MIN_OUTLINE_GAP && (isOffPlane || own.role == ROLE_SKY)) {
+      result = Swatch(neighborSwatch.ramp, clamp(neighborSwatch.shade - 2.0, 0.5, index == 0 ? 2.5 : 1.75), 0.25, neighborSwatch.glow * 0.5, ROLE_PLAIN);
     }
   }
   fragmentColor = packSwatch(result);

@@ -1,65 +1,97 @@
-import type {Range} from '@veduta/painter/models/kit';
-import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
-import {VIEW} from '@veduta/painter/models/scene/camera';
+import type {Mesh, Range} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
-import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
+import type {Layer, Region, Uniforms} from '@veduta/painter/page/gpu/layer';
+import {getRidgeArea, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
-import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {coverRects} from '@veduta/painter/page/stage/tileGrid';
+import addHalosShader from '@veduta/painter/page/styles/pixel/town/addHalos.glsl';
+import animateTownShader from '@veduta/painter/page/styles/pixel/town/animateTown.glsl';
 import chooseTexelsShader from '@veduta/painter/page/styles/pixel/town/chooseTexels.glsl';
 import colorMoversShader from '@veduta/painter/page/styles/pixel/town/colorMovers.glsl';
 import colorTownShader from '@veduta/painter/page/styles/pixel/town/colorTown.glsl';
+import findLightsShader from '@veduta/painter/page/styles/pixel/town/findLights.glsl';
 import outlineTownShader from '@veduta/painter/page/styles/pixel/town/outlineTown.glsl';
-import {prepareSideViewMirrors} from '@veduta/painter/page/styles/pixel/town/sideViewMirrors';
+import ridgesShader from '@veduta/painter/page/styles/pixel/town/ridges.glsl';
+import shadeMirrorsShader from '@veduta/painter/page/styles/pixel/town/shadeMirrors.glsl';
 import swatchMoverShader from '@veduta/painter/page/styles/pixel/town/swatchMover.glsl';
 import swatchTownShader from '@veduta/painter/page/styles/pixel/town/swatchTown.glsl';
+import traceMirrorsShader from '@veduta/painter/page/styles/pixel/town/traceMirrors.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** In a side view, rows within this depth of the promenade keep their colour. */
-const PROMENADE_THICKNESS = 45;
-const AERIAL_HORIZON_LEVEL = 82;
-const AERIAL_FADE_RANGE: Range = [14, AERIAL_HORIZON_LEVEL];
+/** In scene units behind the origin. */
+const ISLAND_FADE_RANGE: Range = [-30, 90];
+const ISOMETRIC_FADE_START = 215;
+/** A perspective view starts to fade at this fraction of its subject's distance. */
+const PERSPECTIVE_FADE_START = 0.62;
+const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.92};
+const MIN_LAMPLIT_DARKNESS = 0.2;
+/** In view units. */
+const HALO_RADIUS = 7;
 
-/** Returns the town as a layer of swatches. */
-function renderSwatches(stage: Stage, region: Region): Layer {
-  const {passes, townArea: area} = stage;
+/** Returns the uniforms of include/distance.glsl. */
+function getFadeUniforms({world, camera: {lens}}: Layout): Uniforms {
+  if (!world) return {uFadeRange: ISLAND_FADE_RANGE, uMaxFade: MAX_FADES.island};
+  if (!lens) return {uFadeRange: [ISOMETRIC_FADE_START, world.extent], uMaxFade: MAX_FADES.isometric};
+  return {uFadeRange: [lens.focusDistance * PERSPECTIVE_FADE_START, world.extent], uMaxFade: MAX_FADES.perspective};
+}
+
+function measureLandmarkTop({objects, indices, positions}: Mesh): number {
+  let top = 1;
+  for (const {firstIndex, indexCount} of objects.filter(({kind}) => kind === 'landmark')) {
+    for (const vertex of indices.subarray(firstIndex, firstIndex + indexCount)) top = Math.max(top, positions[vertex * 3 + 1]);
+  }
+  return top;
+}
+
+function renderLampLight(stage: Stage): Layer {
+  const {passes, townArea, lighting, scene} = stage;
+  const layer = passes.createLayer({area: townArea, format: 'rgba16f'});
+  const lights = lighting.darkness > MIN_LAMPLIT_DARKNESS ? scene.staticMesh.lights : [];
+  passes.drawSprites(layer, lampLightShader, listLampSprites(stage, lights), {uAlbedoWeight: 0});
+  return layer;
+}
+
+function renderSwatches({passes, townArea: area}: Stage, region: Region): Layer {
   const options = {area, region, filter: 'nearest'} as const;
   passes.shareUniforms({uTexelChoices: passes.renderLayer(chooseTexelsShader, options)});
-  const lampLight = passes.createLayer({area, format: 'rgba16f'});
-  passes.drawSprites(lampLight, lampLightShader, listLampSprites(stage, stage.scene.staticMesh.lights), {uAlbedoWeight: 0});
-  const swatches = passes.renderLayer(swatchTownShader, {...options, uniforms: {uLampLight: lampLight}});
-  return passes.renderLayer(outlineTownShader, {...options, uniforms: {uSwatches: swatches}});
+  return passes.renderLayer(outlineTownShader, {...options, uniforms: {uSwatches: passes.renderLayer(swatchTownShader, options)}});
 }
 
-/** Returns `uFadeRange` of distance.glsl. */
-function getFadeRange({rows, view}: Layout): Range {
-  if (rows) return [rows.promenadeDepth - PROMENADE_THICKNESS, ROW_DEPTHS.town];
-  return view === 'aerial' ? AERIAL_FADE_RANGE : [VIEW.height, 2 * VIEW.height];
+function drawRidges(stage: Stage, target: Layer): void {
+  if (!stage.layout.surroundings) return;
+  shareLandscapeUniforms(stage);
+  stage.passes.drawSprites(target, ridgesShader, [getRidgeArea(stage.layout)]);
 }
 
-export function preparePixelTown(stage: Stage): FrameDrawer {
-  const {passes, frame, layout, townArea: area, findRegion, renderMovers} = stage;
-  passes.shareUniforms({
-    uIsSideView: Number(layout.rows !== undefined),
-    uFadeRange: getFadeRange(layout),
-    uHorizonLevel: layout.view === 'aerial' ? AERIAL_HORIZON_LEVEL : VIEW.height,
-  });
+function drawHalos({passes, townArea: area, lighting}: Stage, target: Layer, region: Region): void {
+  if (lighting.darkness <= MIN_LAMPLIT_DARKNESS) return;
+  const lights = passes.renderLayer(findLightsShader, {area, region, format: 'rgba16f'});
+  passes.drawSprites(target, addHalosShader, [area], {uLights: passes.blurLayer(lights, HALO_RADIUS)});
+}
+
+/** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. `sky` is the sky that they mirror. */
+export function preparePixelTown(stage: Stage, sky: Layer): FrameDrawer {
+  const {passes, frame, layout, weather, townArea: area, findRegion, renderMovers} = stage;
+  passes.shareUniforms({...getFadeUniforms(layout), uLandmarkTop: measureLandmarkTop(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: 1});
-  const swatches = renderSwatches(stage, region);
-  const mirrors = layout.rows ? [] : findRegion({materials: ['water', 'pool', 'road', 'paving']});
-  const reflections = passes.renderLayer(reflectionShader, {area, region: mirrors, filter: 'nearest', uniforms: {uTown: swatches}});
+  passes.shareUniforms({uSwatches: renderSwatches(stage, region)});
 
-  function drawTown(target: Layer, phase: number): void {
-    passes.drawSprites(target, colorTownShader, region, {uSwatches: swatches, uReflections: reflections, uFlash: getFlash(stage, phase)});
-  }
-  const drawStaticTown = layout.rows ? prepareSideViewMirrors(stage, swatches, drawTown) : (phase: number): void => drawTown(frame, phase);
+  const uTown = passes.createLayer({area, filter: 'nearest'});
+  drawRidges(stage, uTown);
+  passes.drawLayer(sky, uTown);
+  passes.drawSprites(uTown, colorTownShader, region);
+  drawHalos(stage, uTown, region);
+
+  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
+  const uMirrors = passes.renderLayer(traceMirrorsShader, {area, region: mirrorRegion, filter: 'nearest', uniforms: {uTown, uSky: sky}});
   const outlineWidth = 1 / passes.pixelsPerUnit;
 
   return phase => {
-    drawStaticTown(phase);
+    passes.drawSprites(frame, animateTownShader, [area], {uTown, uFlash: getFlash(stage, phase)});
+    passes.drawSprites(frame, shadeMirrorsShader, mirrorRegion, {uTown, uMirrors});
     if (!renderMovers) return;
     const movers = renderMovers(swatchMoverShader, phase);
     passes.drawSprites(frame, colorMoversShader, coverRects(movers.region, area, outlineWidth), {uMovers: movers.layer});

@@ -6,5 +6,5 @@
 void main() {
   Surface surface = getMeshSurface();
   if (isHidden(surface.position)) discard;
-  fragmentColor = packSwatch(chooseSwatch(surface));
+  fragmentColor = packSwatch(chooseSwatch(surface, projectPoint(surface.position).xy));
 }

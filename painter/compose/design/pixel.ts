@@ -1,0 +1,58 @@
+import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import type {DesignInput} from '@veduta/painter/compose/design/designInput';
+import {chooseTint} from '@veduta/painter/compose/design/tint';
+import {pickVariant} from '@veduta/painter/compose/variant';
+import type {Weather} from '@veduta/painter/models/scene/appearance';
+import type {Design} from '@veduta/painter/models/scene/design';
+import type {PixelCloudForm, PixelColorwayId} from '@veduta/painter/models/scene/pixelDesign';
+
+/** From this `overcast`, the sky is a closed deck. */
+const MIN_DECK_OVERCAST = 0.6;
+
+const FAIR_DAY_COLORWAYS: Record<WeatherPhrase['warmth'], readonly PixelColorwayId[]> = {
+  freezing: ['frost'],
+  cold: ['frost', 'cobalt'],
+  mild: ['azure', 'cobalt'],
+  warm: ['lagoon', 'azure'],
+  hot: ['lagoon'],
+};
+
+const TWILIGHT_COLORWAYS: Record<Exclude<WeatherPhrase['time'], 'day'>, Record<'open' | 'covered', readonly PixelColorwayId[]>> = {
+  dawn: {open: ['rose', 'peach'], covered: ['mauve']},
+  golden: {open: ['ember', 'amber'], covered: ['copper']},
+  night: {open: ['indigo', 'petrol'], covered: ['plum', 'navy']},
+};
+
+const CLOUD_FORMS: Record<WeatherPhrase['sky'], readonly PixelCloudForm[]> = {
+  clear: ['wisps', 'distantCumulus', 'distantCumulus'],
+  partlyCloudy: ['towers', 'flotilla', 'bands'],
+  overcast: ['deck'],
+  fog: ['veil'],
+  haze: ['veil'],
+};
+
+function hasDeck({overcast, fog}: Weather): boolean {
+  return overcast >= MIN_DECK_OVERCAST && fog === 0;
+}
+
+function listColorways({time, warmth}: WeatherPhrase, weather: Weather): readonly PixelColorwayId[] {
+  if (time !== 'day') return TWILIGHT_COLORWAYS[time][hasDeck(weather) ? 'covered' : 'open'];
+  if (weather.lightning > 0) return ['thunder'];
+  if (weather.fog > 0) return ['mist'];
+  if (weather.snowfall > weather.rainfall) return ['snow'];
+  if (hasDeck(weather)) return weather.rainfall > 0 ? ['teal', 'periwinkle'] : ['pearl', 'lilac'];
+  if (weather.rainfall > 0) return ['pearl'];
+  return weather.haze > 0 ? ['dust'] : FAIR_DAY_COLORWAYS[warmth];
+}
+
+function listCloudForms({sky, precipitation}: WeatherPhrase, weather: Weather): readonly PixelCloudForm[] {
+  if (hasDeck(weather)) return CLOUD_FORMS.overcast;
+  return CLOUD_FORMS[precipitation === 'none' || sky === 'fog' ? sky : 'partlyCloudy'];
+}
+
+export function designPixel(input: DesignInput): Design {
+  const {brief, weather, options, variantIndex} = input;
+  const design = {style: 'pixel', tint: chooseTint(input)} as const;
+  if (!options.hasPixelColorways) return design;
+  return {...design, colorway: pickVariant(variantIndex, listColorways(brief.phrase, weather)), cloudForm: pickVariant(variantIndex, listCloudForms(brief.phrase, weather))};
+}
