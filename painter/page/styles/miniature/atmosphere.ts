@@ -61,7 +61,7 @@ function getDistancePlane({layout: {camera}}: SceneContext): number[] {
 
 function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
   if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 3 * overcast + 6 * (mist + rainfall) + 28 * haze];
-  if (world.enclosure) return [0.93, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
+  if (world.enclosure) return [0.97, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
   const density = (focusDistance / world.optics.hazeLength) * thickness;

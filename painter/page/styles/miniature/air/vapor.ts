@@ -5,6 +5,7 @@ import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 
 /** Wisps in a box. `groundDepth` is the level distance towards the camera; it and `height` are in scene units. */
 interface VaporBank {
@@ -30,6 +31,8 @@ const VAPOR_BANKS: VaporBank[] = [
 
 /** In perspective the shading already holds a layer of fog, and wisps only make it drift. */
 const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
+/** In scene units. */
+const MAX_TABLETOP_WISP_HEIGHT = 30;
 /** Thinner wisps would not show against the haze. */
 const MIN_PERSPECTIVE_AMOUNT = 0.75;
 /** In perspective, the banks' depths are scaled as if the subject were this far away, in scene units. */
@@ -41,11 +44,17 @@ function placeWisp({layout: {camera}, toView}: Stage, groundDepth: number, heigh
   return toView([eye[0], height, eye[2] - focusDistance * (1 - groundDepth / BANK_SUBJECT_DISTANCE)]);
 }
 
+/** Before an open sky, high wisps would look like saucers. */
+function listPlinthBanks({layout, weather}: Stage): VaporBank[] {
+  const banks = VAPOR_BANKS.filter(({cause}) => weather[cause] > 0);
+  return getSetting(layout) === 'studio' ? banks : banks.filter(({height}) => height[1] < MAX_TABLETOP_WISP_HEIGHT);
+}
+
 /** Returns drifting fog, mist and haze as sprites of vapor.glsl, back to front. */
 export function listVaporWisps(stage: Stage, phase: number): Sprite[] {
   const {weather, lighting, layout, windSign, seed} = stage;
-  const color = toDisplayColor(lighting.horizonColor.clone().lerp(lighting.cloudLitColor, 0.8));
-  const banks = layout.camera.lens ? PERSPECTIVE_BANKS.filter(({cause}) => weather[cause] >= MIN_PERSPECTIVE_AMOUNT) : VAPOR_BANKS.filter(({cause}) => weather[cause] > 0);
+  const color = toDisplayColor((layout.light.mood ? lighting.skyGradient[0] : lighting.horizonColor).clone().lerp(lighting.cloudLitColor, layout.light.mood ? 0.3 : 0.8));
+  const banks = layout.camera.lens ? PERSPECTIVE_BANKS.filter(({cause}) => weather[cause] >= MIN_PERSPECTIVE_AMOUNT) : listPlinthBanks(stage);
   const wisps = banks.flatMap(bank =>
     listParticles({...bank, seed, cyclesPerLoop: 1}, phase, (random, age) => {
       const {y, z} = placeWisp(stage, random.nextBetween(...bank.groundDepth), random.nextBetween(...bank.height));

@@ -44,9 +44,9 @@ vec4 getAtmosphere(vec3 position, vec2 view) {
   float depth = max(getRelativeDistance(position) - uHazeProfile.x, 0.0);
   float thinning = 0.3 + 0.85 * HAZE_SCALE_HEIGHT / (HAZE_SCALE_HEIGHT + max(position.y, 0.0));
   float transmittance = exp(-depth * (uHazeProfile.y + uHazeProfile.z * depth) * thinning);
-  float blueness = saturate(transmittance * 0.6 + max(getAltitude(view), 0.0) * (1.0 + 1.2 * uSkyCompression) / THIN_HAZE_ALTITUDE);
-  vec3 root = mix(mix(uSkyRoots[0], uSkyRoots[1], 0.12), mix(uSkyRoots[1], uSkyRoots[2], 0.45), blueness);
-  vec4 haze = vec4(root * root + getSunGlow(view.x, 0.0), 1.0);
+  float blueness = saturate(transmittance * (0.6 + 1.2 * uOvercast) + max(getAltitude(view), 0.0) * (1.0 + 1.2 * uSkyCompression) / THIN_HAZE_ALTITUDE);
+  vec3 root = mix(mix(uSkyRoots[0], uSkyRoots[1], 0.12), mix(uSkyRoots[1], uSkyRoots[2], 0.45 + 0.25 * uOvercast), blueness);
+  vec4 haze = vec4(root * root + getSunGlow(view.x, 0.0) * (1.0 - blueness * uOvercast * 0.7), 1.0);
   vec4 fog = getFog(position, view);
   return fog + haze * (1.0 - transmittance) * (1.0 - fog.a);
 }

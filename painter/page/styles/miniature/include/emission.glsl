@@ -13,7 +13,7 @@ const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
 // Offsets the blue of the night sky, which would turn a warm floodlight pink.
-const vec3 FLOODLIGHT_FILTER = vec3(1.75, 1.32, 0.56);
+const vec3 FLOODLIGHT_FILTER = vec3(1.65, 1.34, 0.6);
 const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.85, 0.7, 0.6);
 // In view space. Floodlights stand on the ground, so they favor walls and undersides.
 const vec3 FLOODLIGHT_DIRECTION = vec3(0.72, -0.3, 0.62);
@@ -22,7 +22,7 @@ const float FLOODLIGHT_SPACING = 11.0;
 // The share of the light that reaches the walls on the other side.
 const float FLOODLIGHT_FILL = 0.2;
 // At a landmark's base and at its top.
-const vec2 FLOODLIGHT_GAINS = vec2(1.7, 0.6);
+const vec2 FLOODLIGHT_GAINS = vec2(1.6, 0.42);
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
@@ -73,7 +73,7 @@ float getFloodlightStrength(Surface surface, SurfaceDetail detail, float shadowF
 
 vec3 getFloodlight(Surface surface, SurfaceDetail detail, vec3 albedo, float shadowFactor) {
   // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
-  vec3 reflectance = albedo / (0.45 + 1.3 * getLuminance(albedo));
+  vec3 reflectance = albedo / (0.4 + 0.7 * (getLuminance(albedo) + getMaxChannel(albedo)));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
   // A mountain's floodlight represents moonlight.
   vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.3) : FLOODLIGHT_FILTER;

@@ -24,15 +24,17 @@ const vec3 STREET_GLOW = vec3(0.62, 0.29, 0.07);
 const float STREET_GLOW_HEIGHT = 10.0;
 // The share of haze and fog that covers a landmark, which must stay recognizable.
 const float LANDMARK_VEIL = 0.72;
-const float SUMMIT_VEIL = 0.72;
+const float SUMMIT_VEIL = 0.78;
+// In view units.
+const float FOOT_HAZE_HEIGHT = 20.0;
 // Under cloud, a thin patch lets the sun through to the landmarks. The rest of the town gets this share of it.
 const float OVERCAST_SUNLIGHT = 0.55;
 // As a fraction of the subject's distance.
 const float CLOUD_BREAK_RADIUS = 0.45;
 // Water owes this much of its color to a blue sky.
 const float WATER_OVERCAST_DESATURATION = 0.15;
-const vec3 DISTANCE_TINT = vec3(0.74, 0.84, 1.4);
-const float DISTANCE_DESATURATION = 0.9;
+const vec3 DISTANCE_TINT = vec3(0.62, 0.82, 1.6);
+const float DISTANCE_DESATURATION = 1.2;
 
 // By material id: the strength and the exponent of its highlight, and how far it mirrors the sky.
 uniform vec3 uSpecularParameters[MATERIAL_LIMIT];
@@ -90,7 +92,7 @@ vec3 getIndirectLight(Surface surface, Illumination light) {
 }
 
 vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
-  vec3 lamps = light.lamps * 1.8 / (1.0 + 0.35 * getMaxChannel(light.lamps));
+  vec3 lamps = light.lamps * 1.65 / (1.0 + 0.35 * getMaxChannel(light.lamps));
   bool isPaved = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_PAVING;
   bool isInStreet = isPaved || surface.kind == KIND_HOUSE || surface.kind == KIND_PROP;
   if (isInStreet) lamps += STREET_GLOW * (1.0 - 0.55 * light.skyVisibility) * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) * uDarkness;
@@ -137,10 +139,10 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
   vec4 atmosphere = getAtmosphere(surface.position, view);
   if (surface.kind == KIND_LANDMARK) atmosphere *= LANDMARK_VEIL;
   // Hills rise out of the pale haze at their foot into thinner, bluer air.
-  vec4 summitAir = vec4(mix(uSkyRoots[1] * uSkyRoots[1], uSkyRoots[2] * uSkyRoots[2], 0.55), 1.0) * atmosphere.a * SUMMIT_VEIL;
-  if (surface.kind == KIND_BACKDROP) atmosphere = mix(atmosphere, summitAir, smoothRamp(-0.07, 0.1, getAltitude(view)) * (1.0 - 0.7 * max(uFog, uHaze)));
+  vec4 summitAir = vec4(mix(uSkyRoots[1] * uSkyRoots[1], uSkyRoots[2] * uSkyRoots[2], 0.8), 1.0) * atmosphere.a * SUMMIT_VEIL;
+  if (surface.kind == KIND_BACKDROP) atmosphere = mix(atmosphere, summitAir, smoothRamp(0.0, FOOT_HAZE_HEIGHT, surface.position.y * getViewScale(surface.position)) * (1.0 - 0.7 * max(uFog, uHaze)));
   // Air also takes the color out of what is behind it, or far woods would be mint green.
-  radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, atmosphere.a * DISTANCE_DESATURATION);
+  radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, min(atmosphere.a * DISTANCE_DESATURATION, 0.9));
   return radiance * (1.0 - atmosphere.a) + atmosphere.rgb;
 }
 

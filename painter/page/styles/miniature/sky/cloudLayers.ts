@@ -15,7 +15,7 @@ import driftCloudsShader from '@veduta/painter/page/styles/miniature/sky/driftCl
 import highCloudsShader from '@veduta/painter/page/styles/miniature/sky/highClouds.glsl';
 
 const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
-const EDGE_WIDTHS = {crisp: 0.26, soft: 0.6};
+const EDGE_WIDTHS = {crisp: 0.34, soft: 0.6};
 /** Under a ceiling, a cloud's lit side is this much nearer to its shade. */
 const OVERCAST_DIMMING = 0.35;
 /** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
