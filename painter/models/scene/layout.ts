@@ -96,7 +96,7 @@ const cloudSchema = z.object({x: z.number(), y: z.number(), width: z.number().po
 export type Cloud = z.infer<typeof cloudSchema>;
 
 /** The clouds of a photographed sky, from far to near, under a sheet of high cloud. */
-const cloudscapeSchema = z.object({clouds: z.array(cloudSchema), highClouds: z.enum(['cirrus', 'altocumulus']).nullable()});
+const cloudscapeSchema = z.object({clouds: z.array(cloudSchema), highClouds: z.literal('cirrus').nullable()});
 export type Cloudscape = z.infer<typeof cloudscapeSchema>;
 
 const skySchema = z.object({

@@ -17,7 +17,7 @@ export interface MoodKey extends Record<(typeof MOOD_COLOR_NAMES)[number], KeyCo
 type MoodKeys = Record<Mood, MoodKey>;
 
 const FAIR_DAY: MoodKey = {
-  skyGradient: [0xe4eef4, 0xa6d4f4, 0x5ea8ea, 0x2870c8],
+  skyGradient: [0xd6eaf8, 0xa6d4f4, 0x5ea8ea, 0x2870c8],
   sunGlowColor: [0xffe4b0, 0.18],
   sunColor: [0xffe2b6, 1.85],
   sunElevation: 35,
@@ -88,7 +88,7 @@ const DAY: MoodKeys = {
   },
   fog: {
     ...OVERCAST_DAY,
-    skyGradient: [0xfff0dc, 0xdcdcec, 0x8cb4e0, 0x4478bc],
+    skyGradient: [0xffe6cc, 0xe4d8e4, 0x94b4e0, 0x4878bc],
     sunGlowColor: [0xffd090, 0.3],
     sunColor: [0xffdcb0, 1.5],
     sunElevation: 26,
@@ -233,10 +233,17 @@ const OVERCAST_NIGHT: MoodKey = {
 const NIGHT: MoodKeys = {
   fair: FAIR_NIGHT,
   overcast: OVERCAST_NIGHT,
-  rain: {...OVERCAST_NIGHT, skyGradient: [0xb880b0, 0x5c58ac, 0x344098, 0x1e2868], cloudLitColor: [0xac94d4, 0.68]},
-  storm: {...OVERCAST_NIGHT, skyGradient: [0xb07cb8, 0x5c4ca8, 0x34388c, 0x1e2260], cloudLitColor: [0xa890dc, 0.62], cloudShadeColor: 0x343480},
-  snow: {...OVERCAST_NIGHT, skyGradient: [0xcca0c4, 0x8078c8, 0x3c50ac, 0x1a2a74], cloudLitColor: [0xbcb0e4, 0.75], cloudShadeColor: 0x545cac},
-  fog: {...OVERCAST_NIGHT, skyGradient: [0xc09cc4, 0x7c70c0, 0x34449c, 0x162264]},
+  rain: {...OVERCAST_NIGHT, skyGradient: [0xb484ac, 0x585cac, 0x344098, 0x1e2868], cloudLitColor: [0xac94d4, 0.68]},
+  storm: {...OVERCAST_NIGHT, skyGradient: [0xa07cb0, 0x5050a4, 0x34388c, 0x1e2260], cloudLitColor: [0x9c98d8, 0.55], cloudShadeColor: 0x343480},
+  snow: {
+    ...OVERCAST_NIGHT,
+    skyGradient: [0xcca0c4, 0x8078c8, 0x3c50ac, 0x1a2a74],
+    cloudLitColor: [0xbcb0e4, 0.75],
+    cloudShadeColor: 0x545cac,
+    ambientColor: [0x7c94ec, 0.46],
+    sunColor: [0xa0b4ff, 0.3],
+  },
+  fog: {...OVERCAST_NIGHT, skyGradient: [0xa894cc, 0x6c70c4, 0x3448a4, 0x1a286c]},
   haze: {...FAIR_NIGHT, skyGradient: [0xdc94a0, 0x8460ac, 0x383c94, 0x181e5c], sunGlowColor: [0xff9060, 0.12], shadowSoftness: 0.14},
 };
 

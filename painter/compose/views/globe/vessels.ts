@@ -31,11 +31,11 @@ export const VESSELS: readonly Vessel[] = [
 const FINISHES = [
   {color: 0x641c24, metal: BRASS, roomColors: [0x0c1420, 0x2c3448]},
   {color: 0x40241a, metal: BRASS, roomColors: [0x0c1c1c, 0x2c4844]},
-  {color: 0x1c3060, metal: SILVER, roomColors: [0x24140c, 0x5c3c28]},
+  {color: 0x1c3060, metal: SILVER, roomColors: [0x1c1028, 0x5c3454]},
   {color: 0x174a38, metal: BRASS, roomColors: [0x200c14, 0x542830]},
   {color: 0x1c1c24, metal: COPPER, roomColors: [0x101c34, 0x34548c]},
   {color: 0x14585c, metal: COPPER, roomColors: [0x181024, 0x483460]},
-  {color: 0x4a2450, metal: SILVER, roomColors: [0x14181c, 0x485058]},
+  {color: 0x4a2450, metal: SILVER, roomColors: [0x0c1c28, 0x28566c]},
 ] as const;
 
 export function createVesselShot({radius, magnification, base, glass}: Vessel): Shot {

@@ -24,13 +24,13 @@ const STUDIO_FOCUS_OFFSET = 8;
 const STUDIO_HAZE_START = 0.973;
 const FOG_PIXELS_PER_UNIT = 3;
 /** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the leading landmark's. */
-const FOG_HEIGHT_FRACTIONS = {above: 0.25, within: 0.85};
+const FOG_HEIGHT_FRACTIONS = {above: 0.21, within: 0.8};
 /** In scene units. Fog stays above the roofs, however low the landmark is. */
 const MIN_LANDMARK_TOP = 58;
 /** The values of `uFogProfile`. */
-const FOG_PROFILES = {above: [100, 0.4, 2.6], none: [1, 0, 0]};
+const FOG_PROFILES = {above: [100, -0.7, 3.4], none: [1, 0, 0]};
 /** For a camera within the fog: its greatest density at the subject, and the least relative distance at which it starts. */
-const SURROUNDING_FOG = {density: 2.1, minStart: 0.22};
+const SURROUNDING_FOG = {density: 1.7, minStart: 0.22};
 
 /** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
 export function getLightSide({layout, lighting}: SceneContext): number {
@@ -60,7 +60,7 @@ function getDistancePlane({layout: {camera}}: SceneContext): number[] {
 }
 
 function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
-  if (!world || !camera.lens) return [STUDIO_HAZE_START, 5.5 * fog + 2 * haze, 2 + 3 * overcast + 6 * (mist + rainfall) + 28 * haze];
+  if (!world || !camera.lens) return [STUDIO_HAZE_START, 5 * fog + 2 * haze, 2 + 3 * overcast + 6 * (mist + rainfall) + 28 * haze];
   if (world.enclosure) return [0.97, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;

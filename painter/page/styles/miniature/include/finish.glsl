@@ -4,15 +4,19 @@
 #define FINISH
 
 #include "../../../shaders/include/weathering.glsl"
+#include "ice.glsl"
 #include "surfaceDetail.glsl"
 
 const vec3 SNOW_COLOR = vec3(0.93, 0.95, 1.0);
 const vec3 FROST_COLOR = vec3(0.86, 0.93, 0.98);
-const vec3 ICE_COLOR = vec3(0.76, 0.89, 0.96);
+const vec3 ICE_COLOR = vec3(0.76, 0.9, 0.97);
+const vec3 ICE_SIDE_COLOR = vec3(0.42, 0.66, 0.8);
 const vec3 COLD_WATER_COLOR = vec3(0.28, 0.5, 0.62);
 const vec3 SHALLOW_WATER_LIFT = vec3(0.12, 0.1, 0.03);
 const vec3 DEEP_WATER_FILTER = vec3(0.56, 0.74, 0.84);
 const vec3 DRY_GRASS_COLOR = vec3(0.76, 0.7, 0.36);
+const vec3 LUSH_GRASS_FILTER = vec3(0.84, 0.93, 0.98);
+const vec3 PALE_GRASS_FILTER = vec3(1.14, 1.07, 0.94);
 const vec3 MOTTLING_TINT = vec3(0.22, 0.14, 0.07);
 const vec3 STAIN_FILTER = vec3(0.84, 0.8, 0.78);
 // As a fraction of a block's height.
@@ -36,9 +40,10 @@ SurfaceDetail getSurfaceDetail(Surface surface) {
   vec3 position = surface.position;
   vec2 point = facing.y > 0.97 ? position.xz : vec2(facing.x > facing.z ? position.z : position.x, position.y);
   if (isDistantHill(surface)) point = position.xz * HILL_DETAIL_SCALE;
-  // One sample gives the ruts of a road, the bands in glass, or the rain stains of a wall.
+  // One sample gives the ruts of a road, the bands in glass, the swathes of a lawn, or the rain stains of a wall.
   vec2 streakFrequency = vec2(0.9, 0.11);
   if (surface.material == MATERIAL_ROAD) streakFrequency = vec2(4.5, 0.05);
+  if (surface.material == MATERIAL_GRASS && surface.kind != KIND_BACKDROP) streakFrequency = vec2(0.09, 0.13);
   if (isGlass(surface)) streakFrequency = vec2(0.16, 0.07);
   return SurfaceDetail(point, uPixelSize / getViewScale(position), getPatchNoise(surface), getNoise(point * vec2(2.6, 1.7)), getNoise(point * streakFrequency));
 }
@@ -68,12 +73,15 @@ Surface applyWinter(Surface surface, SurfaceDetail detail) {
     float rutSnow = 0.3 + 0.62 * smoothRamp(0.45, 0.8, detail.streaks + 0.4 * detail.grain);
     snow = mix(snow, rutSnow * uSnowCover * uSnowCover, smoothRamp(0.06, 0.03, detail.pixelSize));
   }
-  float ice = getIceCoverage(surface, detail.patches);
+  float ice = getFloeCoverage(surface, detail.patches);
   surface.color = mix(surface.color, FROST_COLOR, getFrostCoverage(surface, detail.patches) * uFrost * (0.8 + detail.grain * 0.4));
-  surface.color = mix(surface.color, mix(ICE_COLOR, SNOW_COLOR, 0.6 * uSnowCover) + (detail.patches - 0.5) * 0.14, ice * 0.9);
+  if (ice > 0.0) {
+    vec3 top = mix(ICE_COLOR, SNOW_COLOR, smoothRamp(0.3, 0.8, detail.patches * 0.7 + detail.grain * 0.3 + 0.2 * uSnowCover));
+    surface.color = mix(surface.color, mix(top, ICE_SIDE_COLOR, getFloeSide(surface)), ice);
+  }
   surface.color = mix(surface.color, SNOW_COLOR, snow);
   // Tilting the normal gives level snow its drifts.
-  surface.normal = normalize(surface.normal + vec3(detail.patches - 0.5, 0.0, (detail.grain - 0.5) * 0.6) * 0.42 * snow);
+  surface.normal = normalize(surface.normal + vec3(detail.patches - 0.5, 0.0, (detail.grain - 0.5) * 0.6) * 0.42 * max(snow, ice));
   if (max(snow, ice) > 0.8) surface.material = MATERIAL_SNOW;
   return surface;
 }
@@ -86,6 +94,7 @@ Surface applyFinish(Surface surface, SurfaceDetail detail) {
 
   if (surface.material == MATERIAL_GRASS) {
     color = mix(color, DRY_GRASS_COLOR, uHeat * uHeat * (1.0 - uWetness) * (0.15 + 0.3 * detail.patches));
+    color *= mix(LUSH_GRASS_FILTER, PALE_GRASS_FILTER, smoothRamp(0.2, 0.8, detail.streaks));
   }
   if (surface.material == MATERIAL_STONE && surface.kind == KIND_LANDMARK) {
     float cleanness = detail.streaks * 0.7 + min(surface.position.y / 120.0, 0.3);

@@ -23,7 +23,9 @@ const vec3 GOLD_FILTER = vec3(0.68, 0.56, 0.52);
 const vec3 STREET_GLOW = vec3(0.62, 0.29, 0.07);
 const float STREET_GLOW_HEIGHT = 10.0;
 // The share of haze and fog that covers a landmark, which must stay recognizable.
-const float LANDMARK_VEIL = 0.72;
+const float LANDMARK_VEIL = 0.62;
+const vec3 FOG_LIGHT_FILTER = vec3(0.75, 0.42, 0.0);
+const float FOG_LAMP_SCATTER = 0.1;
 const float SUMMIT_VEIL = 0.78;
 // In view units.
 const float FOOT_HAZE_HEIGHT = 20.0;
@@ -65,7 +67,7 @@ vec3 getAlbedo(Surface surface) {
 
 float getCloudBreak(Surface surface) {
   float offset = abs(getRelativeDistance(surface.position) - 1.0);
-  return surface.kind == KIND_LANDMARK ? 1.0 : mix(0.8, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
+  return surface.kind == KIND_LANDMARK ? 1.25 : mix(0.95, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
 }
 
 vec3 getSunlight(Surface surface, Illumination light) {
@@ -88,18 +90,18 @@ vec3 getIndirectLight(Surface surface, Illumination light) {
   sky *= (0.8 + 0.22 * incidence + 0.12 * uOvercast) * (1.0 + saturate(-incidence * 1.6) * SHADE_SIDE_GAIN);
   vec3 bounce = uBounceColor * 0.3 + uSunColor * SUN_BOUNCE;
   vec3 crease = mix(CREASE_FILTER, vec3(1.0), light.ambientOcclusion * (0.5 + 0.5 * light.ambientOcclusion));
-  return mix(bounce, sky, mix(light.skyVisibility, 1.0, 0.4 * snow)) * crease * (1.0 + snow * (SNOW_SKY_GAIN + 0.5 * uDarkness));
+  return mix(bounce, sky, mix(light.skyVisibility, 1.0, 0.4 * snow)) * crease * (1.0 + snow * (SNOW_SKY_GAIN * (1.0 - uDarkness) + 0.1 * uDarkness));
 }
 
 vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
   vec3 lamps = light.lamps * 1.65 / (1.0 + 0.35 * getMaxChannel(light.lamps));
   bool isPaved = surface.material == MATERIAL_ROAD || surface.material == MATERIAL_PAVING;
-  bool isInStreet = isPaved || surface.kind == KIND_HOUSE || surface.kind == KIND_PROP;
-  if (isInStreet) lamps += STREET_GLOW * (1.0 - 0.55 * light.skyVisibility) * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) * uDarkness;
+  bool isInStreet = isPaved || surface.material == MATERIAL_SNOW || surface.kind == KIND_HOUSE || surface.kind == KIND_PROP;
+  if (isInStreet) lamps += STREET_GLOW * (1.0 - (surface.material == MATERIAL_SNOW ? 0.9 : 0.55) * light.skyVisibility) * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) * uDarkness;
   // A wet street mirrors lamplight instead of scattering it.
   if (isPaved) lamps *= 1.0 - 0.4 * uWetness;
   // Snow and pale floodlit stone would burn out.
-  if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.55, 0.58, 0.4);
+  if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.75, 0.68, 0.34);
   if (surface.kind == KIND_LANDMARK) lamps *= 0.8 - 0.7 * getLuminance(albedo);
   return lamps * light.ambientOcclusion;
 }
@@ -143,6 +145,8 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
   if (surface.kind == KIND_BACKDROP) atmosphere = mix(atmosphere, summitAir, smoothRamp(0.0, FOOT_HAZE_HEIGHT, surface.position.y * getViewScale(surface.position)) * (1.0 - 0.7 * max(uFog, uHaze)));
   // Air also takes the color out of what is behind it, or far woods would be mint green.
   radiance = mix(radiance, getLuminance(radiance) * DISTANCE_TINT, min(atmosphere.a * DISTANCE_DESATURATION, 0.9));
+  // After dark, lights shine through fog and color it.
+  if (HAS_LAMPS) atmosphere.rgb += (radiance * FOG_LIGHT_FILTER + light.lamps * FOG_LAMP_SCATTER) * atmosphere.a * uFog * uDarkness;
   return radiance * (1.0 - atmosphere.a) + atmosphere.rgb;
 }
 

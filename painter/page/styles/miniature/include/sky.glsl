@@ -39,7 +39,7 @@ vec3 getSunGlow(float viewX, float altitude) {
 
 vec3 getSkyColor(vec2 view) {
   float altitude = max(getAltitude(view), 0.0);
-  float compressedAltitude = 1.2 * (1.0 - exp(-2.6 * altitude));
+  float compressedAltitude = 0.72 * (1.0 - exp(-3.2 * altitude)) + 0.55 * altitude;
   return getSkyGradient(mix(altitude, compressedAltitude, uSkyCompression)) + getSunGlow(view.x, altitude);
 }
 

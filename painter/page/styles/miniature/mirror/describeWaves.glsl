@@ -3,6 +3,7 @@
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../include/atmosphere.glsl"
+#include "../include/ice.glsl"
 #include "../include/surfaceDetail.glsl"
 #include "mirrorSurface.glsl"
 
@@ -55,7 +56,7 @@ void main() {
 
   properties = vec4(0.0);
   if (isOpenWater(surface)) {
-    float openness = (1.0 - getIceCoverage(surface, patchNoise)) * transmittance;
+    float openness = (1.0 - getFloeCoverage(surface, patchNoise)) * transmittance;
     float reflectance = mix(WATER_REFLECTANCES.x, WATER_REFLECTANCES.y, max(fresnel * obliqueness, sqrt(getRibbonFraction(surface)) * uCamera.w)) * openness;
     float offshoreDistance = getOffshoreDistance(surface.position.xz);
     // Ponds and fountains lie inland, and have no foam.

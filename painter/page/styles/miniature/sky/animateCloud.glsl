@@ -1,6 +1,6 @@
 // Draws a finished cloud into a frame. It billows, leans with the wind and glows with lightning.
 
-const vec3 FLASH_COLOR = vec3(0.34, 0.3, 0.42);
+const vec3 FLASH_COLOR = vec3(0.42, 0.42, 0.26);
 
 uniform sampler2D uSource;
 uniform float uFlash;

@@ -4,7 +4,6 @@ import {FULL_TURN_DEGREES, getSine, interpolate, smoothStep} from '@veduta/paint
 import type {Cloud, Cloudscape} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import {type Layer, type Region, toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
-import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {getLightSide, getSkySpan} from '@veduta/painter/page/styles/miniature/atmosphere';
@@ -51,11 +50,22 @@ function getCloudUniforms(stage: Stage): Uniforms {
   };
 }
 
+/** A thunderhead is dark above, and lit from below. */
+function getThunderheadUniforms({lighting}: Stage): Uniforms {
+  return {
+    uLitColor: lighting.skyGradient[3].clone().lerp(lighting.cloudShadeColor, 0.35),
+    uShadeColor: lighting.cloudShadeColor.clone().lerp(lighting.cloudLitColor, 0.3),
+    uEdgeWidth: EDGE_WIDTHS.soft,
+    uSoftness: 0.25,
+  };
+}
+
 export function renderCloud(stage: Stage, cloud: Cloud): CloudLayer {
   const {passes} = stage;
   const area = {x: cloud.x, y: cloud.y + cloud.width * 0.28, width: cloud.width * 1.24, height: cloud.width * 0.74};
   const layer = passes.createLayer({area, resolution: passes.limitResolution(CLOUD_PIXELS_PER_UNIT.crisp)});
-  passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud), getCloudUniforms(stage));
+  const isThunderhead = stage.layout.light.mood === 'storm';
+  passes.drawSprites(layer, cloudPuffShader, listCloudPuffs(cloud), {...getCloudUniforms(stage), ...(isThunderhead && getThunderheadUniforms(stage))});
   return {cloud, layer};
 }
 
@@ -79,7 +89,7 @@ export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape)
   const softness = Math.max(weather.overcast * 0.5, Math.min(0.4 * (layout.world?.optics.blur ?? 0), 1));
   const layer = passes.createLayer({area, resolution: passes.limitResolution(interpolate(CLOUD_PIXELS_PER_UNIT.crisp, CLOUD_PIXELS_PER_UNIT.soft, softness))});
   const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.45, uEdgeWidth: interpolate(EDGE_WIDTHS.crisp, EDGE_WIDTHS.soft, softness), uCloudHaze: 0.9};
-  if (highClouds) passes.fillLayer(layer, defineFlags(highCloudsShader, {IS_CELLULAR: highClouds === 'altocumulus'}), {uniforms});
+  if (highClouds) passes.fillLayer(layer, highCloudsShader, {uniforms});
   passes.drawSprites(layer, cloudPuffShader, puffs, uniforms);
   return layer;
 }

@@ -3,7 +3,7 @@
 #include "../../../shaders/include/shapes.glsl"
 #include "../include/sky.glsl"
 
-const vec3 FLASH_COLOR = vec3(0.3, 0.28, 0.4);
+const vec3 FLASH_COLOR = vec3(0.16, 0.15, 0.12);
 // In view units.
 const vec2 BILLOW_AMPLITUDE = vec2(0.45, 0.16);
 const vec2 BILLOW_WAVELENGTH = vec2(46.0, 70.0);

@@ -4,6 +4,7 @@
 
 const vec2 PLAN_FREQUENCY = vec2(0.024, 0.017);
 const vec2 ELEVATION_FREQUENCY = vec2(0.02, 0.055);
+const float GROUND_SHADE = 0.62;
 const float RELIEF_CONTRAST = 4.5;
 
 // The mean height of the top.
@@ -22,7 +23,10 @@ void main() {
   float sunlight = saturate(0.55 + (billow - getFractalNoise(point + toSun * 0.22)) * RELIEF_CONTRAST * detail * detail);
 
   vec3 horizon = getSkyColor(vec2(vView.x, uSkySpan.x));
-  vec3 shade = mix(uAmbientColor * 1.05, horizon, 0.25);
+  vec3 shade = mix(uAmbientColor * mix(1.05, 0.7, uDarkness), horizon, 0.16);
   vec3 color = mix(horizon, mix(shade, horizon * 1.05, sunlight), detail);
-  fragmentColor = vec4(color, uFogHeight * (1.0 + 2.2 * (billow - 0.5) * detail));
+  // From within, the fog is lit above and towards the light, and lies in its own shade near the ground.
+  float groundShade = smoothRamp(0.36, -0.2, altitude + 0.0016 * vView.x * sign(uSunGlowCenter.x));
+  color = mix(color, shade, groundShade * GROUND_SHADE * (1.0 - uIsAboveFog));
+  fragmentColor = vec4(color, uFogHeight * (1.0 + 2.8 * (billow - 0.5) * detail));
 }

@@ -1,4 +1,6 @@
 import {getDesign} from '@veduta/painter/models/scene/design';
+import type {Cloud} from '@veduta/painter/models/scene/layout';
+import {getBoltOrigin} from '@veduta/painter/page/effects/lightning';
 import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {LayerOptions} from '@veduta/painter/page/gpu/passRenderer';
 import {tintBackdrop} from '@veduta/painter/page/light/backdropTint';
@@ -23,6 +25,8 @@ import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLa
 const BACKDROP_PIXELS_PER_UNIT = 3.4;
 const FLOOR_AREA: ViewRect = {...FRAME_AREA, y: -29, height: 78};
 const TABLE_AREA: ViewRect = {...FRAME_AREA, y: -9, height: 118};
+/** In view units. `drop` is from the bolt's start down to the cloud's base. */
+const THUNDERHEAD = {width: 84, height: 24, drop: 8};
 const POLISHED_FLOOR_GLOSS = 0.4;
 const WET_FLOOR_GLOSS = 0.5;
 /** The center and radius, in view units. */
@@ -36,13 +40,22 @@ export interface SkyLayers {
   clouds: CloudLayer[];
 }
 
+/** Returns the clouds that are drawn in front of lightning. Under an open sky that is one thunderhead, which hides the bolt's start. */
+function listHangingClouds({layout, weather}: Stage): Cloud[] {
+  const setting = getSetting(layout);
+  if (setting === 'studio' || setting === 'enclosure') return layout.sky.clouds;
+  if (weather.lightning === 0) return [];
+  const [x, y] = getBoltOrigin(layout);
+  return [{x, y: y - THUNDERHEAD.drop, width: THUNDERHEAD.width, height: THUNDERHEAD.height, seed: layout.seed}];
+}
+
 /** Draws everything behind the town that is the same in every frame. */
 export function renderSkyLayers(stage: Stage, town: TownLayers): SkyLayers {
-  const {clouds, cloudscape} = stage.layout.sky;
+  const {cloudscape} = stage.layout.sky;
   return {
     backdrop: renderBackdrop(stage, town),
     cloudscape: cloudscape ? renderCloudscape(stage, cloudscape) : stage.passes.createEmptyLayer(),
-    clouds: getSetting(stage.layout) === 'outdoors' ? [] : clouds.map(cloud => renderCloud(stage, cloud)),
+    clouds: listHangingClouds(stage).map(cloud => renderCloud(stage, cloud)),
   };
 }
 
