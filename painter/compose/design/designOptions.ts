@@ -12,6 +12,7 @@ export interface DesignOptions {
   colorways: readonly Colorway[];
   skyMixtures: readonly SkyMixture[];
   vignettes: readonly Vignette[];
+  hasWatercolorPalettes?: boolean;
   /** No `covered` motif has a round center, which would pass for a sun. */
   paperMotifs: Record<'open' | 'covered', readonly PaperMotif[]>;
   paperSurrounds: readonly boolean[];
@@ -28,6 +29,7 @@ export interface DesignOptions {
 /** The options of new pictures. To change a list, override it here. */
 export const DESIGN_OPTIONS: DesignOptions = {
   ...RELEASE_1_DESIGN_OPTIONS,
+  hasWatercolorPalettes: true,
   // An oval is too low for the landmarks.
   vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
   paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft']},

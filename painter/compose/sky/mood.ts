@@ -11,7 +11,7 @@ const PRECIPITATION_MOODS: Record<Exclude<WeatherPhrase['precipitation'], 'none'
   snow: 'snow',
 };
 
-/** Returns the palette in which Miniature lights a weather. Precipitation takes precedence over every sky but fog. */
+/** Returns the kind of palette that a weather is painted in. Precipitation takes precedence over every sky but fog. */
 export function chooseMood({sky, precipitation}: Pick<WeatherPhrase, 'sky' | 'precipitation'>): Mood {
   if (precipitation === 'none' || (sky === 'fog' && precipitation !== 'thunderstorm')) return SKY_MOODS[sky];
   return PRECIPITATION_MOODS[precipitation];

@@ -46,6 +46,25 @@ export type Vignette = z.infer<typeof vignetteSchema>;
 const skyMixtureSchema = z.object({hueShift: z.number(), accent: colorSchema, hasWhiteSun: z.boolean()});
 export type SkyMixture = z.infer<typeof skyMixtureSchema>;
 
+/** The paints of one hour and weather, as they look on the paper. */
+const watercolorPaletteSchema = z.object({
+  /** From the horizon upwards. */
+  sky: z.array(colorSchema).length(6),
+  /** Dropped into the upper sky while it is wet. */
+  accent: colorSchema,
+  cloudLight: colorSchema,
+  cloudShade: colorSchema,
+  /** What distance and fog turn things into. */
+  air: colorSchema,
+  /** The glaze of lit walls. */
+  light: colorSchema,
+});
+export type WatercolorPalette = z.infer<typeof watercolorPaletteSchema>;
+
+/** Without a `palette`, the paints are the light's colors, turned by `skyMixture`. */
+const watercolorDesignSchema = z.object({style: z.literal('watercolor'), vignette: vignetteSchema, skyMixture: skyMixtureSchema, palette: watercolorPaletteSchema.optional()});
+export type WatercolorDesign = z.infer<typeof watercolorDesignSchema>;
+
 const paperMotifSchema = z.enum([
   'rings',
   'petals',
@@ -107,7 +126,7 @@ export type PaperDesign = z.infer<typeof paperDesignSchema>;
 export const designSchema = z.discriminatedUnion('style', [
   z.object({style: z.literal('miniature'), tint: tintSchema}),
   posterDesignSchema,
-  z.object({style: z.literal('watercolor'), vignette: vignetteSchema, skyMixture: skyMixtureSchema}),
+  watercolorDesignSchema,
   // A version 1 layout has no `colorway` or `cloudForm`, and `tint` colors its sky instead.
   z.object({style: z.literal('pixel'), tint: tintSchema, colorway: pixelColorwayIdSchema.optional(), cloudForm: pixelCloudFormSchema.optional()}),
   paperDesignSchema,

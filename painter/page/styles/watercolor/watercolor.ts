@@ -13,7 +13,7 @@ import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import resolvePigmentShader from '@veduta/painter/page/styles/watercolor/paper/resolvePigment.glsl';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
 import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
-import {drawMovers, prepareTown, subtractTownGlow} from '@veduta/painter/page/styles/watercolor/town/town';
+import {drawMovers, prepareTown, shareSubject} from '@veduta/painter/page/styles/watercolor/town/town';
 
 const ANIMATED_BOTTOMS = {plain: PRECIPITATION_BOTTOM, garlanded: GARLAND_BOTTOM - 4};
 
@@ -31,12 +31,12 @@ export const WATERCOLOR: StyleDefinition = {
     shareLandscapeUniforms(stage);
     passes.shareUniforms(toUniforms({...pigments}));
     sharePaper(stage);
+    shareSubject(stage);
 
     const painting = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
     const background = renderSky(stage);
     paintMargin(stage, background, pigments);
-    const drawTown = prepareTown(cropRegions(stage, PRECIPITATION_BOTTOM), painting);
-    if (layout.light.time === 'night') subtractTownGlow(stage, background);
+    const drawTown = prepareTown(cropRegions(stage, PRECIPITATION_BOTTOM), painting, background);
     const drawClouds = prepareClouds(stage, painting);
     const drawEffects = prepareEffects({...stage, painting}, WATERCOLOR_EFFECTS);
     const drawGarland = prepareGarland(stage, painting);

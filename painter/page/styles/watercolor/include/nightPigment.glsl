@@ -1,50 +1,67 @@
-// After dark a surface is either blue or gold, because their mixture is grey.
+// After dark a surface's color follows its light from blue through violet and rose to gold, because blue mixed with gold is gray.
 #include "../../../shaders/include/landscape.glsl"
 #include "pigment.glsl"
 
-const vec3 NIGHT_FOLIAGE_SHIFT = vec3(1.25, 1.05, 1.5);
-const vec3 NIGHT_WALL_SHIFT = vec3(0.95, 1.0, 1.2);
+const vec3 MOONLIT_PIGMENTS[2] = vec3[](vec3(1.1, 0.72, 0.22), vec3(0.8, 0.8, 0.22));
+// Each is reached at a further quarter of full light.
+const vec3 LAMPLIT_PIGMENTS[4] = vec3[](vec3(0.52, 0.64, 0.2), vec3(0.13, 0.48, 0.38), vec3(0.0, 0.22, 0.68), vec3(0.0, 0.03, 0.26));
+const vec3 DARK_LEAF_PIGMENT = vec3(1.75, 0.95, 0.62);
+const vec3 LIT_LEAF_PIGMENT = vec3(0.28, 0.22, 1.0);
+// In scene units: how far up the walls the glow of the streets reaches.
+const float STREET_GLOW_HEIGHT = 9.0;
 
 uniform sampler2D uLampLight;
 
 vec3 mixEmittedPigment(Surface surface) {
-  if (surface.material == MATERIAL_NEON) return removeGray(toDensity(surface.color), 1.0);
-  return mix(GAMBOGE * 0.55, GAMBOGE + ROSE * 0.3, fract(surface.emission * 23.0));
+  if (surface.material == MATERIAL_NEON) return min(removeGray(toDensity(surface.color), 0.85), 1.1) * 0.75 + GAMBOGE * 0.12;
+  if (surface.material == MATERIAL_LAMP) return GAMBOGE * 0.25;
+  return mix(GAMBOGE * 0.4, GAMBOGE + ROSE * 0.25, fract(surface.emission * 23.0));
 }
 
-// 1 where a surface is painted as light. At eye level the pools of many lamps overlap, so each counts for less.
-float getLampShare(Surface surface, vec2 view) {
-  float lampLight = smoothRamp(0.01, isPerspective() ? 0.32 : 0.2, getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb));
-  return max(lampLight * (isPerspective() ? 0.78 : 0.9), getFloodlightLevel(surface));
+// At eye level the pools of many lamps overlap, so each counts for less.
+float getLampLevel(vec2 view) {
+  return sqrt(saturate(getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb) / (isPerspective() ? 0.45 : 0.28)));
 }
 
-vec3 mixMoonlight(Surface surface, vec3 local, float shade, float variation) {
-  vec3 blue = mix(INDIGO * 0.85, VIOLET + COBALT * 0.6, variation);
-  float strength = 0.42 + 1.45 * min(getLuminance(local), 1.0) + 0.55 * shade;
-  vec3 shift = surface.material == MATERIAL_FOLIAGE ? NIGHT_FOLIAGE_SHIFT : NIGHT_WALL_SHIFT;
-  return blue * strength * shift + vec3(local.r * 0.3, 0.0, 0.0);
+// The light of streets that the camera cannot see, which gathers in patches and around the landmarks.
+float getStreetGlow(Surface surface, vec2 view) {
+  float patches = smoothRamp(0.3, 0.8, getNoise(view * vec2(0.045, 0.07) + uSeedOffset));
+  float lowness = smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y);
+  float exposure = surface.normal.y > 0.3 && !isStreet(surface) ? 0.3 : 1.0;
+  return (0.2 + 0.3 * patches + 0.35 * readSubject(view).proximity) * (0.4 + 0.75 * lowness) * exposure;
 }
 
-vec3 mixLamplight(Surface surface, vec3 local, float variation) {
-  float floodlightLevel = getFloodlightLevel(surface);
-  vec3 floodTint = min(removeGray(toDensity(surface.floodlight + 0.1), 1.0), 0.5) * vec3(1.0, 0.5, 0.9);
-  vec3 lit = local * vec3(0.6, 0.5, 0.5) + GAMBOGE * mix(0.34, 0.1, floodlightLevel);
-  lit += floodTint * (0.5 + 0.7 * variation);
-
-  // Floodlights shine from below and in front, so they leave roofs and side walls in shade.
-  float shade = smoothRamp(0.25, -0.15, dot(surface.normal, FLOODLIGHT_DIRECTION)) * floodlightLevel;
-  vec3 shadePigment = mix(BURNT_SIENNA * 0.5, ROSE * 0.5 + VIOLET * 0.55, 0.3 + 0.7 * variation);
-  return lit + shadePigment * shade;
+// Floodlights shine from below and from one side, so they fade upwards and leave roofs and side walls in rose and violet.
+float getFloodlitLevel(Surface surface, vec2 view, float occlusion, float variation) {
+  float facing = smoothRamp(-0.1, 0.55, dot(surface.normal, FLOODLIGHT_DIRECTION));
+  float level = mix(0.58, 1.14, facing) - 0.16 * smoothRamp(10.0, 105.0, view.y) - 0.2 * variation;
+  return level * (1.0 - 0.5 * occlusion) * getFloodlightLevel(surface);
 }
 
-vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float variation) {
-  vec3 moonlit = mixMoonlight(surface, local, shade, variation);
-  float lampShare = getLampShare(surface, view);
-  // A mountain is too large to be gold, so light only thins its blue, until it stands out from the sky.
-  if (surface.kind == KIND_BACKDROP) return moonlit * mix(0.42, 0.85, shade) * (1.0 - 0.3 * lampShare);
+vec3 mixLitWall(vec3 local, float level, float shade, float variation) {
+  vec3 density = mix(MOONLIT_PIGMENTS[0], MOONLIT_PIGMENTS[1], variation) * (0.72 + 0.6 * shade);
+  for (int index = 0; index < 4; index++) density = mix(density, LAMPLIT_PIGMENTS[index], saturate(level * 4.0 - float(index)));
+  float litShare = smoothRamp(0.2, 0.75, level);
+  return density * (1.0 - 0.45 * litShare * saturate(local.r)) + mix(getLuminance(local) * vec3(0.85, 0.75, 0.42) + local * 0.15, removeGray(local, 0.3) * 0.68, litShare);
+}
 
-  // The blue thins out before the yellow begins, and rose bridges the two.
-  vec3 blue = moonlit * smoothRamp(0.8, 0.0, lampShare);
-  vec3 gold = mixLamplight(surface, local, variation) * smoothRamp(0.3, 1.0, lampShare);
-  return blue + gold + ROSE * lampShare * (1.0 - lampShare);
+vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlusion, float variation) {
+  if (isWater(surface)) return local * 1.1;
+  // A mountain is too large for lamps, so the moon models it.
+  if (surface.kind == KIND_BACKDROP) return mixLitWall(local * 0.4, 0.0, shade, variation) * mix(0.55, 0.95, shade);
+
+  float streetGlow = getStreetGlow(surface, view);
+  float level = streetGlow + (0.95 - streetGlow) * getLampLevel(view) * 0.9;
+  bool isGreenery = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_GRASS;
+  if (isGreenery && local.r > local.g) {
+    vec3 darkLeaf = mix(DARK_LEAF_PIGMENT, INDIGO * 1.1, 0.6 * variation) * (0.72 + 0.4 * shade);
+    return mix(darkLeaf, LIT_LEAF_PIGMENT, smoothRamp(0.3, 0.95, level + 0.12 * (1.0 - shade)));
+  }
+  // People, stalls and boats keep their colors, as if a lamp were always near.
+  if (surface.kind == KIND_PROP) return mix(mixLitWall(local, max(level, 0.5), shade, variation), local * 1.15 + GAMBOGE * 0.15 + VIOLET * 0.35 * shade, 0.6);
+
+  float floodlight = getFloodlightLevel(surface);
+  vec3 floodTint = min(removeGray(toDensity(surface.floodlight + 0.1), 1.0), 0.6) * vec3(1.0, 0.3, 0.0) * floodlight;
+  level = mix(level, getFloodlitLevel(surface, view, occlusion, variation), floodlight);
+  return mixLitWall(local, level, shade, variation) * (1.0 - floodTint.r) + floodTint;
 }

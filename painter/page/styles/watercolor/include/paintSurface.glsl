@@ -1,4 +1,4 @@
-// Mixes the pigment of a surface: its local colour, a glaze of shade, and after dark either blue or lamplight, never both.
+// Mixes the pigment of a surface: its local colour, a glaze of shade, and after dark moonlight or lamplight.
 #include "../../../shaders/include/landscape.glsl"
 #include "../../../shaders/include/shadowMap.glsl"
 #include "../../../shaders/include/weathering.glsl"
@@ -11,78 +11,105 @@ const float SHADOW_GRAIN = 25.0;
 // The two ends of the temperature shift across a wall or a roof.
 const vec3 WARM_SHIFT = vec3(0.6, 0.8, 1.15);
 const vec3 COOL_SHIFT = vec3(1.15, 1.15, 0.72);
+// Dropped in at those ends, so that even a white wall has color.
+const vec3 WARM_DROP = vec3(0.0, 0.03, 0.11);
+const vec3 COOL_DROP = vec3(0.0, 0.02, -0.02);
+// In scene units: how far up a shaded wall the ground's light reaches.
+const float BOUNCE_HEIGHT = 10.0;
 
 // What the picture is of gets the strongest pigment, however far away it stands.
 bool isSubject(Surface surface) {
   return surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind == KIND_SKY;
 }
 
-vec3 mixStreetPigment(Surface surface, vec3 density) {
-  vec3 wetGlaze = uSkyPigments[4] * 0.35 + VIOLET * 0.2;
-  return density * (surface.material == MATERIAL_ROAD ? 0.42 : 0.22) + wetGlaze * uWetness * (isPerspective() ? 0.5 : 1.0);
+// People, stalls and vehicles are small, so they need the subject's strength too.
+bool isAccented(Surface surface) {
+  return isSubject(surface) || surface.kind == KIND_PROP;
+}
+
+// Cobbles and slabs run together into one pale wash, against which people and vehicles stand out.
+vec3 mixStreetPigment(Surface surface, vec3 density, float variation) {
+  if (surface.material == MATERIAL_ROAD) return density * 0.24 + mix(VIOLET * 0.16 + ROSE * 0.04, COBALT * 0.14, variation) * saturate(density.g * 2.0);
+  return density * 0.26 + mix(GAMBOGE * 0.1, ROSE * 0.08, variation);
 }
 
 vec3 mixGlassPigment(Surface surface, vec3 density) {
-  float paneStrength = 0.4 + 1.1 * fract(surface.emission * 17.0);
-  return mix(density, INDIGO * 0.7, 0.4) * (surface.kind == KIND_LANDMARK ? 1.4 : paneStrength);
+  float paneStrength = 0.6 + 1.0 * fract(surface.emission * 17.0);
+  return mix(density, INDIGO * 0.75, 0.5) * (surface.kind == KIND_LANDMARK ? 1.3 : paneStrength);
 }
 
-// By day water shows some of its own colour. Seen at a low angle, it pales to that of the sky.
-vec3 mixWaterPigment(Surface surface, vec3 density, float variation) {
-  vec3 wash = mix(uWaterPigments[0], uWaterPigments[1], isPerspective() ? 0.4 + 0.45 * variation : variation) * 1.2;
-  wash = mix(wash, density, 0.3 * (1.0 - saturate(uDarkness * 8.0)));
-  float grazing = isPerspective() ? smoothRamp(60.0, 0.0, uHorizonHeight - projectPoint(surface.position).y) : 0.0;
-  return mix(wash, uSkyPigments[3] * 0.8, 0.7 * grazing);
+// By day water shows some of its own color.
+vec3 mixWaterPigment(vec3 density, float variation) {
+  vec3 wash = mix(uWaterPigments[0], uWaterPigments[1], isPerspective() ? 0.3 + 0.5 * variation : variation) * 1.1;
+  return mix(wash, density, 0.22 * (1.0 - saturate(uDarkness * 8.0)));
 }
 
 // `variation` is a noise from 0 to 1, with which a second pigment runs into the first.
 vec3 mixLocalPigment(Surface surface, float variation) {
-  vec3 density = removeGray(toDensity(surface.color), isSubject(surface) ? 0.22 : 0.3);
-  // A transparent wash cannot get as dark as the model's paint.
-  density /= 1.0 + 0.1 * getMaxChannel(density);
+  vec3 density = removeGray(toDensity(surface.color), isAccented(surface) ? 0.25 : 0.36);
+  // A transparent wash cannot get as dark as the model's paint, and the supporting town stays paler still.
+  density /= 1.0 + (isAccented(surface) ? 0.08 : 0.17) * getMaxChannel(density);
 
   vec3 leafPigment = mix(GAMBOGE + VIRIDIAN * 0.2, VIRIDIAN + GAMBOGE * 0.35, variation);
-  vec3 grassPigment = mix(GAMBOGE * 0.9, VIRIDIAN * 0.7 + GAMBOGE * 0.4, variation);
+  vec3 grassPigment = mix(GAMBOGE * 0.75 + VIRIDIAN * 0.1, VIRIDIAN * 0.62 + GAMBOGE * 0.3, variation);
   if (surface.material == MATERIAL_FOLIAGE && surface.color.g > surface.color.r) return mix(density, leafPigment, 0.5);
   if (surface.material == MATERIAL_GRASS) return mix(density, grassPigment, 0.45) * 0.85;
-  if (isWater(surface)) return mixWaterPigment(surface, density, variation);
-  if (isStreet(surface)) return mixStreetPigment(surface, density);
+  if (isWater(surface)) return mixWaterPigment(density, variation);
+  if (isStreet(surface)) return mixStreetPigment(surface, density, variation);
   if (isGlass(surface)) return mixGlassPigment(surface, density);
   bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK;
-  return isSolid ? mix(density * WARM_SHIFT, density * COOL_SHIFT + ROSE * 0.05, variation) : density;
+  return isSolid ? mix(density * WARM_SHIFT + WARM_DROP, density * COOL_SHIFT + COOL_DROP, variation) : density;
 }
 
-// 1 in shade. The edge is wet on foliage and under cloud, and dry in sunshine.
+// 1 in shade. The edge is wet on foliage and under cloud, and dry in sunshine and on a landmark.
 float getShade(Surface surface, Paper paper) {
   float facing = getLightFacing(surface);
-  float formShade = smoothRamp(0.24, 0.12, facing);
+  float formShade = max(smoothRamp(0.26, 0.14, facing), isSubject(surface) ? 0.22 * smoothRamp(0.45, 0.25, facing) : 0.0);
+  // A landmark always has a shaded side, even when the light is behind the camera.
+  if (surface.kind == KIND_LANDMARK) formShade = max(formShade, 0.75 * smoothRamp(-0.25, -0.55, toView(surface.normal).x * sign(toView(uSunDirection).x)));
   if (surface.material == MATERIAL_FOLIAGE) formShade = smoothRamp(0.62, 0.2, facing + paper.roughness * 0.9);
-  mat2 kernel = getRotation(paper.tooth * SHADOW_GRAIN) * (0.15 + 2.0 * uShadowSoftness);
+  float softening = isSubject(surface) ? 0.2 : 1.0;
+  mat2 kernel = getRotation(paper.tooth * SHADOW_GRAIN) * (0.15 + 1.2 * uShadowSoftness * softening);
   float castShade = surface.material == MATERIAL_METAL ? 0.0 : 1.0 - filterShadow(surface, kernel, SHADOW_TAP_COUNT);
-  return max(formShade, castShade * (1.0 - 0.5 * uOvercast));
+  return max(formShade, castShade * (1.0 - 0.5 * uOvercast * softening));
 }
 
-vec3 paintDaylight(Surface surface, vec3 local, float shade, float variation) {
-  vec3 glaze = mix(VIOLET, COBALT, variation * 0.8) * (surface.kind == KIND_LANDMARK ? 1.12 : 1.0);
-  if (surface.material == MATERIAL_FOLIAGE) glaze = INDIGO * 0.5;
+// Shade is cobalt where it faces the sky, and rose where the ground lights it.
+vec3 mixShadeGlaze(Surface surface, float variation) {
+  if (surface.material == MATERIAL_FOLIAGE) return INDIGO * 0.5;
+  float bounce = surface.normal.y < 0.3 ? smoothRamp(BOUNCE_HEIGHT, 0.0, surface.position.y) : 0.0;
+  vec3 glaze = mix(VIOLET * 0.8 + ROSE * 0.12, COBALT * 0.85 + VIOLET * 0.1, variation);
+  return mix(glaze, VIOLET * 0.45 + ROSE * 0.4, 0.6 * bounce) * (isSubject(surface) ? 1.15 : 1.05);
+}
+
+vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float variation) {
+  vec3 glaze = mixShadeGlaze(surface, variation);
   // Blue over yellow would be grey, so the glaze replaces some of the yellow.
   glaze.r *= 1.0 - 0.45 * saturate(local.b - local.r);
-  vec3 shaded = local * vec3(0.9, 0.9, 0.8) + glaze + ROSE * uLightPigment.b * 0.55;
-  float backgroundStrength = isPerspective() ? 0.92 : 0.72;
-  vec3 lit = local * (isSubject(surface) ? 0.92 : backgroundStrength) + uLightPigment * 0.75;
-  return mix(lit, shaded, shade);
+  vec3 shaded = local * (isAccented(surface) ? vec3(0.9, 0.9, 0.8) : vec3(0.85, 0.85, 0.72)) + glaze + ROSE * uLightPigment.b * 0.45;
+  vec3 lit = local * (isAccented(surface) ? 1.0 : 0.9) + uLightPigment * 0.55;
+  if (surface.material == MATERIAL_GOLD) lit *= mix(1.1, 0.4, smoothRamp(0.55, 0.95, getLightFacing(surface)));
+  // The palest lit walls are left as paper.
+  lit *= mix(0.55, 1.0, smoothRamp(0.08, 0.4, getLuminance(local)));
+  vec3 density = max(mix(lit, shaded, shade), 0.0);
+
+  // The shadows of clouds tie the many small houses together, and leave the landmarks in a pool of light.
+  float patches = smoothRamp(0.42, 0.62, getNoise(view * vec2(0.022, 0.05) + uSeedOffset) + 0.12 * uOvercast);
+  float unity = isAccented(surface) || isStreet(surface) || isWater(surface) ? 0.0 : 0.3 * patches * (1.0 - readSubject(view).proximity);
+  return mix(density, (uAirPigment + VIOLET * 0.4) * (0.3 + 1.1 * getLuminance(density)), unity);
 }
 
 // Distance and fog replace local colour with one cool wash, so that far things merge into a silhouette instead of fading away.
 vec3 applyAtmosphere(vec3 density, Surface surface) {
-  float distanceFade = isSubject(surface) ? 0.0 : getDistanceFade(surface.position, vec2(0.18, 0.73));
+  float distanceFade = isSubject(surface) ? 0.0 : getDistanceFade(surface.position, vec2(0.34, 0.82));
+  if (surface.kind == KIND_BACKDROP) distanceFade = 0.28;
   if (isWater(surface) && isPerspective()) distanceFade *= 0.6;
-  float vapor = smoothRamp(55.0, -45.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.45 * uHaze + 0.2 * uMist);
-  vapor *= (isSubject(surface) ? 0.75 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
+  float vapor = smoothRamp(55.0, -45.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.55 * uHaze + 0.12 * uMist);
+  vapor *= (surface.kind == KIND_LANDMARK ? 0.3 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
 
-  float strength = min(0.35 + getLuminance(density) * 1.1 + (isSubject(surface) ? 0.7 : 0.0), 1.8);
+  float strength = min(0.4 + getLuminance(density) * (1.1 - 0.5 * getNightLevel()) + (isSubject(surface) ? 0.3 : 0.0), 1.8);
   // Thousands of far houses would be noise, so they run together into an even wash.
-  if (isPerspective()) strength = mix(strength, 0.6 + 0.6 * uDarkness, distanceFade);
+  if (isPerspective()) strength = mix(strength, 0.85 + 0.15 * uDarkness, 0.8 * distanceFade);
   return mix(density, uAirPigment * strength, distanceFade + vapor - distanceFade * vapor);
 }
 
@@ -92,16 +119,17 @@ vec3 applyWinter(vec3 local, Surface surface) {
   return mix(local, COBALT * 0.16, frost) * (1.0 - getSnowCoverage(surface, patchNoise));
 }
 
-vec3 paintSurface(Surface surface, vec2 view) {
+// `occlusion` is 1 under a ledge.
+vec3 paintSurface(Surface surface, vec2 view, float occlusion) {
   // Far windows go dark one by one, so that they do not outshine the landmarks.
-  bool isDimmed = isPerspective() && !isSubject(surface) && fract(surface.emission * 31.0) < 0.9 * sqrt(getDistanceFade(surface.position, vec2(0.0)));
+  bool isDimmed = isPerspective() && !isSubject(surface) && fract(surface.emission * 31.0) < (1.0 - 0.55 * getNightLevel()) * sqrt(getDistanceFade(surface.position, vec2(0.0)));
   if (isEmitting(surface) && !isDimmed) return mixEmittedPigment(surface);
   Paper paper = readPaper(view);
   float objectOffset = surface.kind == KIND_GROUND ? 0.0 : float(surface.objectId) * 7.3;
   float variation = smoothRamp(0.2, 0.8, getNoise(view * vec2(0.1, 0.17) + objectOffset) + paper.roughness * 0.35);
   vec3 local = applyWinter(mixLocalPigment(surface, variation), surface);
-  float shade = getShade(surface, paper);
-  vec3 day = paintDaylight(surface, local, shade, variation);
-  vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, variation) : day;
-  return applyAtmosphere(mix(day, night, getNightLevel()), surface);
+  float shade = max(getShade(surface, paper), occlusion);
+  vec3 day = paintDaylight(surface, view, local, shade, variation);
+  vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, occlusion, variation) : day;
+  return tintGray(applyAtmosphere(mix(day, night, getNightLevel()), surface));
 }

@@ -19,6 +19,7 @@ const vec3 INDIGO = vec3(1.3, 1.02, 0.42);
 
 uniform sampler2D uPaper;
 uniform sampler2D uFlow;
+uniform sampler2D uSubject;
 // `Pigments` describes these.
 uniform vec3 uSkyPigments[8];
 uniform vec3 uAccentPigment;
@@ -46,6 +47,14 @@ struct Flow {
   float paintedDepth;
 };
 
+// What lies around a point of the picture, each from 0 to 1.
+struct Subject {
+  float glow;
+  // How near the landmarks are, and their mean luminance.
+  float proximity;
+  float luminance;
+};
+
 Paper readPaper(vec2 view) {
   vec4 noises = sampleLayer(uPaper, toFrameUv(view)) - 0.5;
   return Paper(noises.r, noises.g, noises.b, noises.a);
@@ -56,6 +65,11 @@ Flow readFlow(vec2 view) {
   return Flow(values.r, values.g, values.b, values.a);
 }
 
+Subject readSubject(vec2 view) {
+  vec3 means = sampleLayer(uSubject, toTownUv(view)).rgb;
+  return Subject(sqrt(saturate(means.r * 1.6)), smoothRamp(0.0, 0.5, sqrt(means.g)), means.b / max(means.g, 1e-4));
+}
+
 vec3 toDensity(vec3 color) {
   return -log(clamp(color, 0.07, 1.0));
 }
@@ -63,6 +77,12 @@ vec3 toDensity(vec3 color) {
 // Removes `fraction` of the neutral part of a density, which is what makes a mixture muddy.
 vec3 removeGray(vec3 density, float fraction) {
   return density - min(density.r, min(density.g, density.b)) * fraction;
+}
+
+// Turns a nearly neutral density violet, and leaves a colorful one alone.
+vec3 tintGray(vec3 density) {
+  float gray = min(density.r, min(density.g, density.b));
+  return density + vec3(-0.04, 0.0, -0.36) * gray * smoothRamp(0.5, 0.95, gray / (getMaxChannel(density) + 0.02));
 }
 
 // Encodes a pass's output: `density` is added after `lift` of the existing pigment is removed.
@@ -84,9 +104,9 @@ float getPaintedCoverage(vec2 view) {
   return smoothRamp(0.0, 0.22, getPaintedDepth(readFlow(view), readPaper(view)));
 }
 
-// The ground ends a little inside the wash that it stands in.
-float getGroundCoverage(vec2 view) {
-  return smoothRamp(1.5, 1.8, getPaintedDepth(readFlow(view), readPaper(view)));
+// The last strokes before the bare paper are mostly water, because a dark wash would end like a tear. Returns the fraction of pigment that they lose.
+float getEdgeDilution(vec2 view) {
+  return smoothRamp(8.0, -1.0, readFlow(view).paintedDepth + readPaper(view).mottle * 12.0) * (0.5 + 0.2 * uDarkness);
 }
 
 // The factor by which a backrun, which pushes pigment into a frilled rim, changes a wash. `depth` is positive inside it.

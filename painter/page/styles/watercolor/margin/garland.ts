@@ -19,21 +19,19 @@ const LEAF_PIGMENTS = {green: [0xb8d060, 0x38887c].map(createPigment), moonlit: 
 const FLOWER_PIGMENTS = {blossom: createPigment(0xfca8c0), berry: createPigment(0xe04840)};
 const STEM_PIGMENT = createPigment(0x786050);
 
-/** Returns sprays in the lower corners, and in `town` a bough that hangs into the sky opposite the sun or moon. */
-function listBranches({seed, layout}: Stage): Branch[] {
+/** Returns a spray for each lower corner. */
+function listBranches({seed}: Stage): Branch[] {
   const random = new Random(seed);
-  const createFan = (side: number, y: number, [firstAngle, lastAngle]: [number, number]): Branch[] =>
-    sampleRange(4, fraction => ({
+  return [-1, 1].flatMap(side =>
+    sampleRange(3, fraction => ({
       x: side * 70,
-      y,
-      length: random.nextBetween(26, 40),
-      angle: 90 + side * interpolate(firstAngle, lastAngle, fraction),
+      y: GARLAND_BOTTOM,
+      length: random.nextBetween(24, 34),
+      angle: 90 + side * interpolate(0, 38, fraction),
       curl: side * random.nextBetween(8, 30),
       seed: random.nextSeed(),
-    }));
-  const sprays = [-1, 1].flatMap(side => createFan(side, GARLAND_BOTTOM, [-4, 44]));
-  const bough = layout.view === 'town' ? createFan(layout.sky.disc.x > 0 ? -1 : 1, 98, [85, 150]) : [];
-  return [...sprays, ...bough];
+    })),
+  );
 }
 
 /** Returns what paints the branches that frame a Pro picture, one stroke to a leaf. */

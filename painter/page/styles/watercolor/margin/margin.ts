@@ -21,12 +21,12 @@ const SPATTER_COUNTS = {plain: 4, ornate: 8};
 /** Each flick of the brush leaves a trail of drops of one pigment near the lower edge of the painting. */
 function listSpatter(random: Random, palette: Pigments['skyPigments'], flickCount: number): Sprite[] {
   return sampleRange(flickCount, (_fraction, index) => {
-    const centerX = (-1) ** index * random.nextBetween(36, 62);
-    const centerY = random.nextBetween(-42, -14);
-    return sampleRange(13, () => {
-      const size = 0.5 + 2.6 * random.nextFloat() ** 5;
-      const along = random.nextBetween(-11, 11);
-      const drop = {x: centerX + along, y: centerY + (along * centerX) / 80 + random.nextBetween(-5, 5), width: size, height: size, opacity: 0.75};
+    const centerX = (-1) ** index * random.nextBetween(52, 62);
+    const centerY = random.nextBetween(-40, -26);
+    return sampleRange(9, () => {
+      const size = 0.5 + 2.2 * random.nextFloat() ** 5;
+      const along = random.nextBetween(-9, 9);
+      const drop = {x: centerX + along, y: centerY + (along * centerX) / 80 + random.nextBetween(-5, 5), width: size, height: size, opacity: 0.6};
       return setSpritePigment(drop, {pigment: palette[index % palette.length]});
     });
   }).flat();
@@ -43,11 +43,11 @@ function listGuideLines(random: Random, {toView}: Stage): Sprite[] {
 }
 
 /** Rain makes the lowest wash run down the sheet. */
-function listDrips(random: Random, {weather}: Stage, {skyPigments}: Pigments): {runs: Sprite[]; beads: Sprite[]} {
-  const runs = sampleRange(Math.round(14 * weather.rainfall), () => {
-    const x = random.pickItem([-1, 1]) * random.nextBetween(26, 57);
+function listDrips(random: Random, {weather}: Stage, {airPigment}: Pigments): {runs: Sprite[]; beads: Sprite[]} {
+  const runs = sampleRange(Math.round(7 * weather.rainfall), () => {
+    const x = random.pickItem([-1, 1]) * random.nextBetween(42, 60);
     const height = random.nextBetween(14, 30);
-    return setSpritePigment({x, y: -28 + 16 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.35}, {pigment: skyPigments[5]});
+    return setSpritePigment({x, y: -30 + 6 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.6}, {pigment: airPigment});
   });
   return {runs, beads: runs.map(run => ({...run, y: run.y - run.height * 0.45, width: 1.5, height: 2.2, opacity: 0.5}))};
 }

@@ -10,14 +10,14 @@ export interface SpritePigment {
   lift?: number;
   /** From 0 to 1: the softness of a dab, or the dryness of a stroke. */
   texture?: number;
-  /** A stroke of rain is fainter over the town than over the sky. */
-  isRain?: boolean;
+  /** A stroke of weather is fainter over the town than over the sky, and stays off the margin. */
+  isWeather?: boolean;
 }
 
 export const ZERO_DENSITY = createPigment(0xffffff);
 
-export function setSpritePigment(sprite: Sprite, {pigment, lift = 0, texture = 0, isRain = false}: SpritePigment): Sprite {
-  return {...sprite, color: pigment, parameters: [lift, texture, Number(isRain)]};
+export function setSpritePigment(sprite: Sprite, {pigment, lift = 0, texture = 0, isWeather = false}: SpritePigment): Sprite {
+  return {...sprite, color: pigment, parameters: [lift, texture, Number(isWeather)]};
 }
 
 export function scaleSprite(sprite: Sprite, widthFactor: number, heightFactor = widthFactor): Sprite {

@@ -14,5 +14,5 @@ void main() {
   float edgeFade = smoothRamp(1.0, 0.5, abs(vLocal.y)) * saturate(getPaintedDepth(readFlow(vView), paper) * 0.3);
   // Blue mist over a golden landmark would be grey, so lit mist is rose.
   float glow = getNightLevel() * getGlowLevel(surface);
-  fragmentColor = mix(blendPigment(uCloudPigment * 0.55, 1.0), blendPigment(ROSE * 0.25, 0.7), glow) * band * strength * edgeFade * vColor.a;
+  fragmentColor = mix(blendPigment(mix(uCloudPigment, uAirPigment, 0.3) * 0.8, 1.0), blendPigment(ROSE * 0.25, 0.7), glow) * band * strength * edgeFade * vColor.a;
 }

@@ -11,7 +11,7 @@ const float TAPE_WIDTH = 4.2;
 // The sheet stays blank below this, for the town's name.
 const float MARGIN_TOP = -35.0;
 // Makes the distance from the tape so steep that the paper's roughness hardly moves the edge.
-const float TAPE_SHARPNESS = 12.0;
+const float TAPE_SHARPNESS = 7.0;
 
 // `Vignette` describes these.
 uniform float uStrokeSlant;
@@ -22,11 +22,11 @@ uniform float uIsTaped;
 float getVignetteDepth(vec2 point) {
   // A perspective view has houses up to its edges, so its painting is wider and squarer.
   float squareness = isPerspective() ? 4.0 : 2.6;
-  float halfWidth = (isPerspective() ? PERSPECTIVE_HALF_WIDTH : HALF_WIDTH) + 26.0 * max(smoothRamp(55.0, 118.0, vView.y) * (1.0 - uIsOval), uIsTaped);
+  float halfWidth = (isPerspective() ? PERSPECTIVE_HALF_WIDTH : HALF_WIDTH) + 30.0 * max(smoothRamp(-12.0, 22.0, vView.y) * (1.0 - uIsOval), uIsTaped);
   float height = max((GROUND_CENTER - vView.y) / GROUND_RADIUS, uIsOval * (vView.y - DOME_CENTER) / DOME_RADIUS);
   vec2 powers = pow(vec2(abs(vView.x) / halfWidth, max(height, 0.0)), vec2(squareness));
   float brushStrokes = getFractalNoise(getRotation(uStrokeSlant) * point * vec2(0.022, 0.17)) - 0.5;
-  float depth = (1.0 - pow(powers.x + powers.y, 1.0 / squareness)) * 42.0 + brushStrokes * uRaggedness;
+  float depth = (1.0 - pow(powers.x + powers.y, 1.0 / squareness)) * 42.0 + brushStrokes * uRaggedness * 0.7;
   float marginHeight = vView.y + 0.0016 * vView.x * vView.x + 7.0 * (getNoise(point * 0.08) - 0.6);
   return depth - 16.0 * smoothRamp(MARGIN_TOP + 6.0, MARGIN_TOP - 4.0, marginHeight);
 }

@@ -27,14 +27,14 @@ void main() {
   point.x -= point.y * uWind * uWindSign * 0.5;
   float roughness = paper.roughness * 3.6 + paper.mottle * 4.0 + paper.tooth * 0.7;
   float depth = getLobeDepth(point) * uCloud.z + roughness + 1.0;
-  float lowness = smoothRamp(0.14 + 0.1 * uOvercast, -0.02, point.y + paper.mottle * 0.25 + 0.3 * uOvercast * point.x * (mod(uCloud.w, 2.0) * 2.0 - 1.0));
-  float reserve = smoothRamp(-2.0 * lowness, 0.25 + (4.0 + 5.0 * uOvercast) * lowness, depth);
+  float lowness = smoothRamp(0.14, -0.02, point.y + paper.mottle * 0.25);
+  float reserve = smoothRamp(-2.0 * lowness, 0.25 + 4.0 * lowness, depth);
 
-  vec2 toSun = vec2(0.06 * sign(toView(uSunDirection).x), 0.15 - 0.07 * uOvercast);
+  vec2 toSun = vec2(0.06 * sign(toView(uSunDirection).x), 0.15);
   float shadeDepth = getLobeDepth(point + toSun) * uCloud.z - paper.roughness * 4.5 + paper.mottle * 7.0;
-  float shade = getWashStrength(shadeDepth, mix(0.3, 5.0, smoothRamp(-0.08, 0.08, paper.mottle))) * (0.4 + 0.3 * lowness + 0.3 * uRainfall);
-  vec3 shadePigment = mix(uCloudShadePigment * 0.75 + COBALT * 0.15, uCloudShadePigment * 0.7 + ROSE * 0.2, smoothRamp(-0.3, 0.4, point.x));
-  vec3 density = mix(uCloudPigment * 0.6, shadePigment, shade) + GAMBOGE * 0.07 * saturate(depth * 0.2) * (1.0 - shade);
+  float shade = getWashStrength(shadeDepth, mix(0.3, 5.0, smoothRamp(-0.08, 0.08, paper.mottle))) * (0.4 + 0.3 * lowness);
+  vec3 shadePigment = mix(uCloudShadePigment + COBALT * 0.12, uCloudShadePigment + ROSE * 0.2, smoothRamp(-0.3, 0.4, point.x));
+  vec3 density = mix(uCloudPigment * 0.85, shadePigment, shade) + GAMBOGE * 0.07 * saturate(depth * 0.2) * (1.0 - shade);
   // The sky's pigment gathers against the dry edge.
   vec3 rim = uSkyPigments[4] * 0.2 * smoothRamp(-1.2, 0.0, depth) * (1.0 - lowness) * (1.0 - reserve);
   fragmentColor = blendPigment(density * reserve + rim, reserve * (1.0 - 0.3 * uDarkness));

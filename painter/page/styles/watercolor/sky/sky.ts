@@ -1,6 +1,7 @@
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
+import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import {createStrip, getHorizonHeight, getRidgeArea, listWidestClouds} from '@veduta/painter/page/landscape/landscape';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
@@ -9,10 +10,12 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 import {renderSmoothField} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import cloudShader from '@veduta/painter/page/styles/watercolor/sky/cloud.glsl';
 import cloudFieldsShader from '@veduta/painter/page/styles/watercolor/sky/cloudFields.glsl';
+import contrastSkyShader from '@veduta/painter/page/styles/watercolor/sky/contrastSky.glsl';
 import driftCloudShader from '@veduta/painter/page/styles/watercolor/sky/driftCloud.glsl';
 import moonShader from '@veduta/painter/page/styles/watercolor/sky/moon.glsl';
 import rainbowShader from '@veduta/painter/page/styles/watercolor/sky/rainbow.glsl';
 import ridgesShader from '@veduta/painter/page/styles/watercolor/sky/ridges.glsl';
+import scudShader from '@veduta/painter/page/styles/watercolor/sky/scud.glsl';
 import skyWashShader from '@veduta/painter/page/styles/watercolor/sky/skyWash.glsl';
 import sunShader from '@veduta/painter/page/styles/watercolor/sky/sun.glsl';
 
@@ -35,7 +38,8 @@ export function renderSky(stage: Stage): Layer {
   const {passes, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
   const uCloudFields = renderSmoothField(passes, cloudFieldsShader);
-  const sky = passes.renderLayer(skyWashShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
+  const sky = passes.renderLayer(defineFlags(skyWashShader, {HAS_CLOUD_DECK: weather.overcast > 0}), {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
+  passes.drawSprites(sky, contrastSkyShader, stage.findRegion({materials: ['sky']}));
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);
   if (layout.effects.includes('rainbow')) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_RADIUS)]);
@@ -43,9 +47,9 @@ export function renderSky(stage: Stage): Layer {
   return sky;
 }
 
-function renderCloud({passes}: Stage, {x, y, width, seed}: Cloud): Layer {
+function renderCloud({passes, weather}: Stage, {x, y, width, seed}: Cloud): Layer {
   const area = {x, y: y + width * 0.18, width: width * 1.3 + 8, height: width * 0.55 + 10};
-  return passes.renderLayer(cloudShader, {area, uniforms: {uCloud: [x, y, width, seed]}});
+  return passes.renderLayer(weather.overcast > 0 ? scudShader : cloudShader, {area, uniforms: {uCloud: [x, y, width, seed]}});
 }
 
 /** Paints each cloud once. Returns what lays them, drifting, on `painting`. */

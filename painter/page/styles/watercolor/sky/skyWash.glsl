@@ -1,27 +1,44 @@
-// Paints the sky as a graded wash with glazes of cloud, and the loose wash that the town stands in.
+// Paints the sky as a graded wash with banks of cloud, and the loose wash that the town stands in.
 
-#include "../../../shaders/include/landscape.glsl"
 #include "../include/pigment.glsl"
+#include "../include/skyHeights.glsl"
 
 uniform sampler2D uCloudFields;
 uniform float uIsOval;
 
 vec3 paintGradedWash(Flow flow, float height, float activity) {
-  float level = 0.7 + 8.4 * height / (height + 78.0);
-  vec3 density = sampleRamp(uSkyPigments, level * (1.0 - 0.42 * uOvercast * activity) + 0.7 * uDarkness);
-  density *= 0.68 + 0.2 * uDarkness + flow.dilution * (0.45 + 0.75 * activity) * (1.0 - 0.55 * uDarkness);
-  // The accent displaces the sky's own pigment, which keeps both clean.
-  float accent = smoothRamp(0.02, 0.26, flow.mixture) * (0.4 + 0.6 * activity) * (1.0 - 0.4 * uOvercast);
-  return density * (1.0 - 0.3 * accent) + uAccentPigment * accent * 0.6;
+  vec3 density = sampleRamp(uSkyPigments, 0.8 + 8.3 * height / (height + 74.0));
+  // The accent displaces the sky's own pigment, which keeps both clean. It stays out of the warm horizon.
+  float accent = smoothRamp(0.0, 0.24, flow.mixture) * (0.5 + 0.25 * activity) * smoothRamp(8.0, 45.0, height);
+  return mix(density, uAccentPigment, accent) * (1.0 + flow.dilution * (0.7 + 0.8 * activity) * (1.0 - 0.4 * uDarkness));
 }
 
-vec3 paintCloudGlazes(vec4 fields, float roughness, float height, float activity) {
-  float edgeWidth = mix(0.25, 13.0, max(smoothRamp(-0.07, 0.07, fields.b), uFog));
-  float firstGlaze = getWashStrength(fields.r * 70.0 + roughness + 1.5, edgeWidth);
-  float secondGlaze = getWashStrength(fields.g * 70.0 + roughness - 2.5, mix(0.25, 11.0, max(smoothRamp(0.04, -0.1, fields.r), uFog)));
-  float rainVeil = smoothRamp(-0.08, 0.22, fields.a) * smoothRamp(80.0, 40.0, height) * sqrt(uRainfall);
-  float strength = mix(0.11, 0.38, uOvercast) * (1.0 - 0.72 * uDarkness) * (0.3 + 0.7 * activity);
-  return (uSkyPigments[5] * (firstGlaze * smoothRamp(4.0, 34.0, height) + rainVeil) + mix(uSkyPigments[6], VIOLET, 0.4) * secondGlaze * smoothRamp(14.0, 50.0, height)) * strength;
+// A bank is reserved paper at its crest, which is dry here and lost there, and wet shade that runs into the sky below.
+vec3 paintBank(vec3 sky, float depth, float thickness, float dryness, float streaks, vec3 light, vec3 shade) {
+  float edgeWidth = mix(14.0, 0.3, dryness * (1.0 - uFog));
+  float fraction = depth / thickness;
+  float crest = smoothRamp(0.0, edgeWidth, depth + 0.4 * edgeWidth);
+  float base = smoothRamp(1.55, 0.75, fraction - streaks * (0.8 + 3.0 * sqrt(uRainfall)));
+  float innerGlaze = getWashStrength(depth - thickness * (0.32 + 0.8 * streaks * (1.0 - uRainfall)), mix(7.0, 0.4, dryness * dryness * (1.0 - uFog)));
+  float shading = 0.25 * innerGlaze + 0.7 * smoothRamp(0.12, 1.0, fraction) + 0.3 * (1.0 - dryness);
+  vec3 cloud = mix(light, shade, min(shading, 1.1));
+  return mix(sky, cloud, crest * base * smoothRamp(0.05, 0.5, uOvercast) * (1.0 - 0.55 * uFog));
+}
+
+vec3 paintCloudDeck(vec3 sky, vec4 fields, Flow flow, Paper paper) {
+  vec3 depths = fields.rgb + paper.roughness * 3.2 + paper.mottle * 4.0 + paper.tooth * 0.8;
+  vec3 thicknesses = getBankThicknesses();
+  vec3 dryness = saturate(0.62 + 4.5 * vec3(flow.backrun, -flow.dilution, flow.mixture));
+  vec3 shade = mix(uCloudShadePigment, uAccentPigment, 0.6 * smoothRamp(0.05, -0.2, flow.mixture)) * (0.95 + flow.dilution);
+  // The deck closes overhead in broad, soft folds, which are quiet enough to lie behind text.
+  float fold = getFractalNoise((vView + uSeedOffset * 3.0 + vec2(0.0, flow.dilution * 30.0)) * vec2(0.011, 0.04)) - 0.5;
+  float overhead = smoothRamp(14.0, -6.0, depths.g) * smoothRamp(0.05, 0.8, uOvercast) * (1.0 - 0.5 * uFog);
+  sky = mix(sky, mix(uCloudPigment, shade, 0.5), smoothRamp(0.0, -0.22, fold) * overhead * (0.6 - 0.3 * uDarkness));
+  sky += shade * 0.2 * getWashStrength(fold * 70.0 + paper.roughness * 3.0 - 2.0, mix(0.4, 12.0, dryness.r)) * overhead;
+  // The lower banks are farther away, and take more of the horizon's glow.
+  sky = paintBank(sky, depths.r, thicknesses.r, dryness.r, fields.a, mix(uCloudPigment, uSkyPigments[4], 0.25), shade);
+  sky = paintBank(sky, depths.g, thicknesses.g, dryness.g, fields.a, uCloudPigment, mix(shade, uSkyPigments[3], 0.3));
+  return paintBank(sky, depths.b, thicknesses.b, dryness.b, fields.a, mix(uCloudPigment, uSkyPigments[1], 0.6), mix(shade, uSkyPigments[2], 0.55));
 }
 
 // Salt on a wet wash leaves pale, feathery crystals, which creep in from the sides like frost on a window.
@@ -34,23 +51,20 @@ void main() {
   Paper paper = readPaper(vView);
   Flow flow = readFlow(vView);
   vec4 fields = sampleLayer(uCloudFields, toFrameUv(vView));
-  float height = max(vView.y - uHorizonHeight + flow.mixture * 26.0, 0.0);
+  float height = max(vView.y - getSkyBase() + flow.mixture * 26.0, 0.0);
   // The top of the sheet stays even, because the app shows text there.
-  float activity = smoothRamp(128.0, 88.0, vView.y);
-  float roughness = paper.roughness * 3.4 + paper.tooth * 0.9;
+  float activity = smoothRamp(134.0, 94.0, vView.y);
 
-  vec3 sky = paintGradedWash(flow, height, activity) + paintCloudGlazes(fields, roughness, height, activity);
-  float skippedPaper = smoothRamp(0.0, 0.5, fields.a * 60.0 + roughness + paper.tooth * 3.0 - 13.0 - 30.0 * (1.0 - activity)) * step(uRainfall + uFog, 0.0);
-  sky *= 1.0 - max(skippedPaper * (0.85 - 0.7 * uDarkness), getSaltCoverage(paper) * activity * (0.92 - 0.2 * uDarkness));
+  vec3 sky = paintGradedWash(flow, height, activity);
+  if (HAS_CLOUD_DECK) sky = paintCloudDeck(sky, fields, flow, paper);
+  sky *= 1.0 - getSaltCoverage(paper) * activity * (0.8 - 0.4 * uDarkness);
 
-  vec3 ground = mix(uSkyPigments[4] * 0.6, uAccentPigment * 0.6 + uSkyPigments[3] * 0.45, smoothRamp(-0.1, 0.15, flow.mixture)) * (0.9 + flow.dilution);
-  ground = removeGray(ground, 0.4) + VIOLET * 0.4 * uDarkness;
+  vec3 ground = uAirPigment * (0.6 + flow.dilution);
   float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
-  vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.55 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
-  density = removeGray(density, (0.16 + 0.2 * smoothRamp(60.0, 20.0, height) * (1.0 - getNightLevel())) * uOvercast + 0.3 * uHaze * uDarkness) + VIOLET * 0.55 * uHaze * uDarkness;
-  float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (1.0 + 16.0 * flow.mixture), 0.22);
+  vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.3 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
+  float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (14.0 * flow.mixture - 1.5), 0.22);
   // A first, very thin wash tints the paper above an oval painting.
   float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);
-  fragmentColor = blendPigment(density * max(strength, underwash), 1.0);
+  fragmentColor = blendPigment(tintGray(density) * max(strength, underwash), 1.0);
 }

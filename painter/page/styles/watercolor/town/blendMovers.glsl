@@ -8,5 +8,5 @@ const float WAVER = 0.5;
 uniform sampler2D uMovers;
 
 void main() {
-  fragmentColor = sampleLayer(uMovers, toTownUv(vView + readPaper(vView).roughness * WAVER)) * getGroundCoverage(vView);
+  fragmentColor = sampleLayer(uMovers, toTownUv(vView + readPaper(vView).roughness * WAVER)) * getPaintedCoverage(vView);
 }

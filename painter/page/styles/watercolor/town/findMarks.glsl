@@ -12,19 +12,19 @@ float getSilhouettePressure(Surface occluder) {
   if (occluder.material == MATERIAL_FOLIAGE) return 0.0;
   if (occluder.material == MATERIAL_METAL) return 0.5;
   if (occluder.kind == KIND_LANDMARK) return 1.0;
-  return occluder.kind == KIND_HOUSE || occluder.kind == KIND_BACKDROP ? 0.75 : 0.4;
+  return occluder.kind == KIND_HOUSE || occluder.kind == KIND_BACKDROP ? 0.75 : 0.55;
 }
 
 float getCreasePressure(Surface surface) {
   if (!isWallOrRoof(surface)) return 0.0;
   if (surface.kind == KIND_LANDMARK) return 0.6;
-  return surface.kind == KIND_HOUSE ? 0.25 + 0.4 * uFineLines : 0.0;
+  return surface.kind == KIND_HOUSE ? 0.25 + 0.2 * uFineLines : 0.0;
 }
 
 float getLineVisibility(Surface occluder) {
   float depthFraction = smoothRamp(20.0, -70.0, getGroundDepth(occluder.position));
-  float distanceLoss = isPerspective() ? 1.15 : 0.6;
-  return saturate(1.0 - depthFraction * (0.4 * uFog + (occluder.kind == KIND_LANDMARK ? 0.0 : distanceLoss)));
+  float distanceLoss = isPerspective() ? 1.45 : 0.8;
+  return saturate(1.0 - depthFraction * (occluder.kind == KIND_LANDMARK ? 0.2 * uFog : distanceLoss + 0.6 * uFog));
 }
 
 void main() {
@@ -40,5 +40,7 @@ void main() {
   float silhouette = float(isEdge) * getSilhouettePressure(occluder) * (isOutline ? 1.0 : 0.6);
   float crease = findCrease(texel, LINE_WIDTH * 0.6) * getCreasePressure(surface);
   bool isCrisp = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind == KIND_PROP || surface.kind == KIND_SKY;
-  fragmentColor = vec4(max(silhouette, crease) * getLineVisibility(occluder), isOutline && occluder.kind != KIND_PROP, surface.material == MATERIAL_FOLIAGE, isCrisp);
+  float visibility = getLineVisibility(occluder);
+  float gap = float(isOutline && occluder.kind != KIND_PROP && occluder.kind != KIND_SKY) * visibility;
+  fragmentColor = vec4(max(silhouette, crease) * visibility, gap, surface.material == MATERIAL_FOLIAGE, isCrisp);
 }

@@ -8,5 +8,5 @@
 void main() {
   Surface surface = readSurface(toTexel(vView));
   float water = float(isWater(surface)) * (1.0 - getIceCoverage(surface, getPatchNoise(surface)));
-  fragmentColor = vec4(water, float(isStreet(surface)) * uWetness, surface.material == MATERIAL_FOLIAGE, 1.0) * getPaintCoverage(surface, vView);
+  fragmentColor = vec4(water, float(isStreet(surface)) * uWetness * (1.0 - uSnowCover), surface.material == MATERIAL_FOLIAGE, 1.0) * getPaintCoverage(surface, vView);
 }

@@ -7,5 +7,5 @@ void main() {
   vec2 center = vView - vLocal * vSize * 0.5;
   float isVisible = step(readDepth(toTexel(center)), vDepth + 1.5);
   float glow = smoothRamp(0.85, 0.0, length(vLocal) + readPaper(vView).roughness * 0.4);
-  fragmentColor = blendPigment(mix(ROSE * 0.5, GAMBOGE * 0.6, glow), 1.0) * glow * glow * 0.6 * isVisible * getPaintedCoverage(vView);
+  fragmentColor = blendPigment(mix(ROSE * 0.5, GAMBOGE * 0.6, glow), 1.0) * glow * glow * 0.7 * vColor.a * isVisible * getPaintedCoverage(vView);
 }

@@ -2,7 +2,7 @@
 
 #include "../include/pigment.glsl"
 
-const vec3 GRAPHITE = vec3(0.95, 1.0, 0.95);
+const vec3 GRAPHITE = vec3(0.9, 1.0, 0.68);
 
 uniform sampler2D uWashes;
 uniform sampler2D uNearBlur;
@@ -21,21 +21,21 @@ void main() {
   float foliageShare = saturate(nearbyMarks.b * 2.0);
   float crispness = saturate(nearbyMarks.a * 2.5) * (1.0 - foliageShare);
   vec2 waver = getNoiseOffset(vView * 0.5);
-  vec2 point = vView + waver * mix(0.62, 0.3, crispness) + getNoiseOffset(vView * 1.5) * (0.16 + 0.95 * foliageShare);
+  vec2 point = vView + waver * mix(0.55, 0.22, crispness) + getNoiseOffset(vView * 1.5) * (0.16 - 0.08 * crispness + 0.8 * foliageShare);
 
   vec4 wash = sampleLayer(uWashes, toTownUv(point));
   vec4 nearBlur = sampleLayer(uNearBlur, toTownUv(point));
   vec4 farBlur = sampleLayer(uFarBlur, toTownUv(vView + vec2(paper.mottle, paper.roughness) * 7.0));
-  float wetness = smoothRamp(0.52, 0.85, getNoise(vView * 0.075 + uSeedOffset) + 0.14 * max(uRainfall, uFog) + paper.mottle * 0.3) * (1.0 - crispness);
+  float wetness = smoothRamp(0.52, 0.85, getNoise(vView * 0.075 + uSeedOffset) + 0.1 * uFog + paper.mottle * 0.3) * (1.0 - crispness);
   vec4 paint = mix(wash, nearBlur, wetness * 0.4);
   paint.rgb += max(wash.rgb - nearBlur.rgb, 0.0) * 0.7 * (1.0 - wetness);
-  paint.rgb = mix(paint.rgb, max(paint.rgb, removeGray(farBlur.rgb, 0.55) * 1.25), wetness * 0.7 * (1.0 - 0.8 * uDarkness));
-  paint.rgb *= 1.0 + paper.mottle * mix(1.3, 0.8, uDarkness);
+  paint.rgb = mix(paint.rgb, max(paint.rgb, removeGray(farBlur.rgb, 0.55) * 1.25), wetness * 0.5 * (1.0 - 0.8 * uDarkness));
+  paint.rgb *= 1.0 + paper.mottle * mix(1.1, 0.7, uDarkness);
   paint.rgb *= mix(getBloomFactor((paper.mottle - 0.13) * 22.0 + paper.roughness * 3.0), 1.0, 0.25 + 0.4 * crispness);
 
   float gap = sampleLayer(uMarks, toTownUv(point)).g * smoothRamp(-0.05, 0.1, waver.x) * (1.0 - wetness) * (0.9 - 0.5 * uDarkness);
   paint = mix(paint, vec4(0.0, 0.0, 0.0, 1.0), gap);
-  float pressure = max(smoothRamp(-0.3, 0.2, waver.y), 0.6 * crispness) * smoothRamp(-12.0, -2.0, flow.paintedDepth);
+  float pressure = max(smoothRamp(-0.3, 0.2, waver.y), 0.6 * crispness) * smoothRamp(-3.0, 3.0, flow.paintedDepth);
   float pencil = sampleLayer(uMarks, toTownUv(vView - waver.yx * 0.22)).r * pressure * (0.95 + 1.2 * paper.tooth + 0.45 * uFineLines);
   fragmentColor = paint + blendPigment(GRAPHITE * pencil, 0.0);
 }

@@ -2,26 +2,29 @@ import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
-import reflectionShader from '@veduta/painter/page/shaders/passes/reflection.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {prepareSwayingTown} from '@veduta/painter/page/stage/swayingTown';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 import blendMoversShader from '@veduta/painter/page/styles/watercolor/town/blendMovers.glsl';
 import blendTownShader from '@veduta/painter/page/styles/watercolor/town/blendTown.glsl';
-import findLightsShader from '@veduta/painter/page/styles/watercolor/town/findLights.glsl';
+import dragReflectionShader from '@veduta/painter/page/styles/watercolor/town/dragReflection.glsl';
 import findMarksShader from '@veduta/painter/page/styles/watercolor/town/findMarks.glsl';
 import findMotionShader from '@veduta/painter/page/styles/watercolor/town/findMotion.glsl';
+import findSubjectShader from '@veduta/painter/page/styles/watercolor/town/findSubject.glsl';
 import haloShader from '@veduta/painter/page/styles/watercolor/town/halo.glsl';
-import {listLampHalos, listPulsingHalos} from '@veduta/painter/page/styles/watercolor/town/lampHalos';
+import {listLampHalos, listLampStreaks, listPulsingHalos} from '@veduta/painter/page/styles/watercolor/town/lampHalos';
+import lampStreakShader from '@veduta/painter/page/styles/watercolor/town/lampStreak.glsl';
+import mixReflectionShader from '@veduta/painter/page/styles/watercolor/town/mixReflection.glsl';
 import paintMoverShader from '@veduta/painter/page/styles/watercolor/town/paintMover.vertex.glsl';
 import resolveWashesShader from '@veduta/painter/page/styles/watercolor/town/resolveWashes.glsl';
 import shadeWashesShader from '@veduta/painter/page/styles/watercolor/town/shadeWashes.glsl';
-import subtractGlowShader from '@veduta/painter/page/styles/watercolor/town/subtractGlow.glsl';
 import waterShader from '@veduta/painter/page/styles/watercolor/town/water.glsl';
 
 /** In view units. */
-const BLUR_RADII = {edge: 1.3, marks: 1.8, bleed: 4.5, glow: 16};
+const BLUR_RADII = {edge: 1.3, marks: 1.8, bleed: 4.5, subject: 24};
 const BLEED_MARGIN = 5;
+const SUBJECT_PIXELS_PER_UNIT = 1.3;
+const REFLECTION_RESOLUTION = 0.4;
 
 function renderWashes(stage: Stage, region: Region): Layer {
   const {passes, townArea: area, findRegion} = stage;
@@ -38,14 +41,23 @@ function renderWashes(stage: Stage, region: Region): Layer {
   return passes.renderLayer(resolveWashesShader, {area, region, uniforms});
 }
 
-/** Lightens `sky` around floodlit landmarks and lit windows. */
-export function subtractTownGlow({passes, townArea: area}: Stage, sky: Layer): void {
-  const uGlow = passes.blurLayer(passes.blurLayer(passes.renderLayer(findLightsShader, {area, resolution: 0.25}), BLUR_RADII.bleed), BLUR_RADII.glow);
-  passes.drawSprites(sky, subtractGlowShader, [area], {uGlow});
+function renderReflections(stage: Stage, region: Region, sources: {uTown: Layer; uSky: Layer}): Layer {
+  const {passes, townArea: area} = stage;
+  const options = {area, region, resolution: REFLECTION_RESOLUTION};
+  const uReflection = passes.renderLayer(mixReflectionShader, {...options, uniforms: sources});
+  const reflections = passes.renderLayer(dragReflectionShader, {...options, uniforms: {uReflection}});
+  passes.drawSprites(reflections, lampStreakShader, listLampStreaks(stage));
+  return reflections;
+}
+
+/** Shares the blurred map of the landmarks and lights with every pass, through `readSubject`. */
+export function shareSubject({passes, townArea: area}: Stage): void {
+  const subject = passes.renderLayer(findSubjectShader, {area, resolution: passes.limitResolution(SUBJECT_PIXELS_PER_UNIT)});
+  passes.shareUniforms({uSubject: passes.blurLayer(passes.blurLayer(subject, BLUR_RADII.bleed), BLUR_RADII.subject)});
 }
 
 /** Paints the town once. Returns what lays it and its water on `painting`. */
-export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
+export function prepareTown(stage: Stage, painting: Layer, sky: Layer): FrameDrawer {
   const {passes, townArea: area, findRegion, renderMovers, weather} = stage;
   passes.shareUniforms({uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: BLEED_MARGIN});
@@ -54,7 +66,7 @@ export function prepareTown(stage: Stage, painting: Layer): FrameDrawer {
   passes.drawSprites(town, haloShader, halos);
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
   const uSurfaceMask = passes.renderLayer(findMotionShader, {area, region: renderMovers ? region : mirrorRegion, filter: 'nearest'});
-  const uReflection = passes.renderLayer(reflectionShader, {area, region: mirrorRegion, resolution: 0.4, uniforms: {uTown: town}});
+  const uReflection = renderReflections(stage, mirrorRegion, {uTown: town, uSky: sky});
   const shader = defineFlags(blendTownShader, {HAS_PASSING_SHADOWS: stage.isAnimated && weather.sunVisibility > 0});
   const drawTown = prepareSwayingTown(stage, painting, shader, {margin: BLEED_MARGIN});
 

@@ -1,11 +1,11 @@
-// Drags reflections down into water and wet streets, and leaves sparkles where a dry brush skipped the water.
+// Lays the reflections into water and wet streets, rippled, with a few level strokes of the brush across them.
 #include "../../../shaders/include/landscape.glsl"
 #include "../include/pigment.glsl"
 
-const vec2 RIPPLE_FREQUENCY = vec2(0.22, 1.35);
-// Water that fills the foreground takes longer strokes, and fewer sparkles.
-const vec2 PERSPECTIVE_RIPPLE_FREQUENCY = vec2(0.1, 1.0);
-const float PERSPECTIVE_CREST_GAIN = 0.78;
+const vec2 RIPPLE_FREQUENCY = vec2(0.11, 1.25);
+// The rest is the surface's own wash, with its markings and shadows.
+const float WATER_OPACITY = 0.97;
+const float STREET_OPACITY = 0.8;
 
 uniform sampler2D uSurfaceMask;
 uniform sampler2D uReflection;
@@ -13,20 +13,17 @@ uniform sampler2D uReflection;
 void main() {
   vec2 mask = sampleLayer(uSurfaceMask, toTownUv(vView)).rg;
   float water = mask.r;
-  float wetStreet = mask.g;
-  vec2 marks = vec2(vView.x / getGroundMarkScale(vView), getGroundMarkY(vView));
-  vec2 frequency = isPerspective() ? PERSPECTIVE_RIPPLE_FREQUENCY : RIPPLE_FREQUENCY;
-  float ripple = getFlowingNoise(marks * frequency, vec2(0.7 * uWindSign, -0.9), uPhase * 2.0) - 0.5;
-  float sway = ripple * (0.6 + water * (1.4 + 2.0 * uWind));
-  vec4 reflection = sampleLayer(uReflection, toTownUv(vView + vec2(sway, 0.0)));
+  float markScale = getGroundMarkScale(vView);
+  vec2 marks = vec2(vView.x / markScale, getGroundMarkY(vView));
+  Paper paper = readPaper(vView);
+  float ripple = getFlowingNoise(marks * RIPPLE_FREQUENCY, vec2(0.7 * uWindSign, -0.9), uPhase * 2.0) - 0.5;
+  float sway = ripple * markScale * (0.8 + water * (0.4 + 1.0 * uWind));
+  vec4 paint = sampleLayer(uReflection, toTownUv(vView + vec2(sway, 0.0)));
 
-  // By day a reflection is an even glaze. After dark it replaces the water in separate strokes, because gold over blue is muddy.
-  float dayStrength = 0.5 * water + (isPerspective() ? 0.5 : 0.75) * wetStreet;
-  float nightStrength = smoothRamp(-0.16, -0.08, ripple) * (water + wetStreet);
-  vec4 paint = vec4(reflection.rgb, reflection.a * mix(0.7, 1.0, uDarkness)) * mix(dayStrength, nightStrength, uDarkness * uDarkness);
-
-  float crest = ripple * (isPerspective() ? PERSPECTIVE_CREST_GAIN : 1.0) + readPaper(vView).tooth * 0.2 + 0.1 * uWind;
-  paint += blendPigment(COBALT * 0.3, 0.0) * smoothRamp(-0.2, -0.24, crest) * water;
-  vec4 sparkle = blendPigment(uSkyPigments[0] * (0.2 + 0.7 * uDarkness), 1.0);
-  fragmentColor = mix(paint, sparkle, smoothRamp(0.27, 0.32, crest) * water * 0.9);
+  // The strokes gather in patches, and leave calm water between them.
+  float crest = ripple + paper.tooth * 0.12 + paper.mottle * 0.3;
+  paint.rgb *= 1.0 + 0.24 * smoothRamp(-0.17, -0.21, crest) * water;
+  vec4 glint = blendPigment(mix(uCloudPigment * 0.6, uSkyPigments[3] * 0.7, uDarkness), 1.0);
+  paint = mix(paint, glint, smoothRamp(0.3, 0.34, crest + 0.05 * uWind) * (0.35 + 0.4 * water));
+  fragmentColor = paint * (water * WATER_OPACITY + mask.g * STREET_OPACITY);
 }

@@ -1,0 +1,97 @@
+import type {Light, Mood} from '@veduta/painter/models/scene/appearance';
+import type {WatercolorPalette} from '@veduta/painter/models/scene/design';
+
+const OVERCAST_DAY: WatercolorPalette[] = [
+  {sky: [0xfff0bc, 0xfdecd0, 0xdcdcee, 0xaec0e6, 0x94a8d4, 0x8494c4], accent: 0xb8a4dc, cloudLight: 0xfffaee, cloudShade: 0x8c96cc, air: 0xa8b4e4, light: 0xfff2d8},
+  {sky: [0xffe6c8, 0xfbe6dc, 0xd4e2ec, 0xa4c4de, 0x90acd0, 0x8098c4], accent: 0xa0a8e0, cloudLight: 0xfff8f2, cloudShade: 0x809cc6, air: 0xa0bce0, light: 0xfff0dc},
+  {sky: [0xfff4d0, 0xf4f0dc, 0xd0dcec, 0xb0b8e0, 0x949ed4, 0x7c8cc8], accent: 0x88bcdc, cloudLight: 0xfffcf4, cloudShade: 0x9094c8, air: 0xb0b4e4, light: 0xfff4dc},
+];
+const RAINY_DAY: WatercolorPalette[] = [
+  {sky: [0xffe8a8, 0xf6ecd0, 0xb8d6e2, 0x84b0d6, 0x6494c8, 0x507cba], accent: 0x9088d4, cloudLight: 0xf8f8f4, cloudShade: 0x5c80bc, air: 0x90b0dc, light: 0xffefd0},
+  {sky: [0xffdcb8, 0xfadcd4, 0xc4c4e8, 0x90a4de, 0x7088ce, 0x5874bc], accent: 0x60acd0, cloudLight: 0xfff2ec, cloudShade: 0x6874bc, air: 0xa0a8e0, light: 0xffecd4},
+  {sky: [0xfff2c0, 0xe8f0dc, 0xb4d8e8, 0x80b0d8, 0x6894cc, 0x587cbc], accent: 0x7884d0, cloudLight: 0xf4faf8, cloudShade: 0x5c84bc, air: 0x8cb8d8, light: 0xfff2d4},
+];
+const STORMY_DAY: WatercolorPalette[] = [
+  {sky: [0xffd880, 0xf8d0a4, 0xa8a0d4, 0x6874c0, 0x485ca8, 0x344890], accent: 0x3888b0, cloudLight: 0xf0e0e4, cloudShade: 0x404c9c, air: 0x8088cc, light: 0xffe8c0},
+  {sky: [0xffecb0, 0xd8e4cc, 0x80b0cc, 0x507cbc, 0x405ca4, 0x34448c], accent: 0x7860b8, cloudLight: 0xdce8f4, cloudShade: 0x38549c, air: 0x7898d0, light: 0xffecc8},
+];
+const SNOWY_DAY: WatercolorPalette[] = [
+  {sky: [0xffe6cc, 0xfadce0, 0xccd0f0, 0xa0b8ec, 0x80a0e0, 0x688cd4], accent: 0xb8a0e4, cloudLight: 0xfff6f4, cloudShade: 0x8494d8, air: 0xa8b4ec, light: 0xfff0e0},
+  {sky: [0xfff0d0, 0xf0e8e8, 0xbcd4f0, 0x90b8e4, 0x749cd8, 0x6088c8], accent: 0xa0a0e8, cloudLight: 0xfafcff, cloudShade: 0x7898d0, air: 0xa0bcec, light: 0xfff2e0},
+];
+const FOGGY_DAY: WatercolorPalette[] = [
+  {sky: [0xfff6dc, 0xfdeedc, 0xece6ee, 0xc8d8ee, 0xa4c2e6, 0x88b0de], accent: 0xd8bce4, cloudLight: 0xfffaf4, cloudShade: 0xb8bce4, air: 0xccd4f0, light: 0xfff0d8},
+  {sky: [0xfff8e8, 0xf8f4e0, 0xdcecec, 0xb8d8e6, 0x9cc2de, 0x88acd6], accent: 0xc0bcec, cloudLight: 0xfcfcf8, cloudShade: 0xa8c4e0, air: 0xc4dcec, light: 0xfff4dc},
+];
+const HAZY_DAY: WatercolorPalette[] = [
+  {sky: [0xffd890, 0xffe2a8, 0xfeeac8, 0xf0e0dc, 0xc0d0ec, 0x90b8e6], accent: 0xf8c8c8, cloudLight: 0xfff4dc, cloudShade: 0xe8c4c0, air: 0xecccd0, light: 0xffe8b8},
+  {sky: [0xffd4a8, 0xffe0b8, 0xfff0cc, 0xe4ecdc, 0xb0d8e4, 0x88bce0], accent: 0xe8c8e4, cloudLight: 0xfff6e0, cloudShade: 0xe4c8cc, air: 0xe4ccdc, light: 0xffecc0},
+];
+const FAIR_DAWN: WatercolorPalette[] = [
+  {sky: [0xffe8a8, 0xffd0b0, 0xfcc0d0, 0xc8c0f0, 0x90b8f0, 0x60a0e8], accent: 0xc0b0f0, cloudLight: 0xfff0e4, cloudShade: 0xd0b0e0, air: 0xb4b0ec, light: 0xffe4d0},
+  {sky: [0xffd8a0, 0xffdcc0, 0xf8e4dc, 0xb8e0ec, 0x80c4ec, 0x58a4e4], accent: 0xb0b8f4, cloudLight: 0xffece0, cloudShade: 0xc8b8e4, air: 0xa8b8ec, light: 0xffe8d0},
+  {sky: [0xfff0b8, 0xffc8b0, 0xf4b4d4, 0xb8b0f0, 0x88a4ec, 0x648ce0], accent: 0x88c8ec, cloudLight: 0xffe8e0, cloudShade: 0xc8a8e0, air: 0xb8ace8, light: 0xffe0d0},
+];
+const CLOUDY_DAWN: WatercolorPalette[] = [
+  {sky: [0xffe4b0, 0xffd0bc, 0xecc0d8, 0xb4b4e6, 0x98a0d8, 0x8490c8], accent: 0xd0a0d8, cloudLight: 0xffeadc, cloudShade: 0x9490d0, air: 0xb0b0e8, light: 0xffe4d0},
+  {sky: [0xfff0c4, 0xffd8c8, 0xdcc8e4, 0xa0bce4, 0x90a8d8, 0x8094c8], accent: 0xb8a0e0, cloudLight: 0xfff0e4, cloudShade: 0x8898d0, air: 0xa8b8e8, light: 0xffe8d4},
+];
+const RAINY_DAWN: WatercolorPalette[] = [
+  {sky: [0xffdca8, 0xffc8b8, 0xd8b4dc, 0x98a4e0, 0x708cd0, 0x5878bc], accent: 0xb088d4, cloudLight: 0xffe0d8, cloudShade: 0x7478c0, air: 0xa0a4e0, light: 0xffe0cc},
+  {sky: [0xffe8bc, 0xfcd0c8, 0xc4c0e4, 0x84acdc, 0x6094c8, 0x4c7cb4], accent: 0x9c8cd8, cloudLight: 0xffe8e0, cloudShade: 0x6480c0, air: 0x98ace0, light: 0xffe4d0},
+];
+const STORMY_DAWN: WatercolorPalette[] = [
+  {sky: [0xffd498, 0xfcb4a8, 0xb898d4, 0x7078c8, 0x4c5cac, 0x384894], accent: 0x8860b8, cloudLight: 0xf8d0d8, cloudShade: 0x484c9c, air: 0x8888d0, light: 0xffdcc4},
+];
+const MISTY_DAWN: WatercolorPalette[] = [
+  {sky: [0xfff0c8, 0xffe0cc, 0xfcd4dc, 0xdcccec, 0xb0c0ec, 0x8cb0e4], accent: 0xf0b8d8, cloudLight: 0xfff2e8, cloudShade: 0xd4bce4, air: 0xd8c8ec, light: 0xffe4d0},
+];
+const FAIR_GOLDEN_HOUR: WatercolorPalette[] = [
+  {sky: [0xffe890, 0xffd080, 0xffb090, 0xe8a0c0, 0xa498e0, 0x6c84d4], accent: 0xd0a0e0, cloudLight: 0xfff0c8, cloudShade: 0xd890b8, air: 0xc0a0dc, light: 0xffdca0},
+  {sky: [0xfff0a8, 0xffdc90, 0xffc4a0, 0xdcb8d4, 0x8cace4, 0x5890d8], accent: 0xe8a8d0, cloudLight: 0xfff2d0, cloudShade: 0xd0a0c4, air: 0xb8a8e4, light: 0xffe0a8},
+  {sky: [0xffdc80, 0xffbc78, 0xfc9c98, 0xd08cc8, 0x9080d8, 0x6470c8], accent: 0xc888d8, cloudLight: 0xffe8b8, cloudShade: 0xc480b8, air: 0xb898d8, light: 0xffd8a0},
+];
+const CLOUDY_GOLDEN_HOUR: WatercolorPalette[] = [
+  {sky: [0xffe088, 0xffc888, 0xf4a8a4, 0xb89cd4, 0x8888d0, 0x6474c0], accent: 0xd890c0, cloudLight: 0xffe0b8, cloudShade: 0x9078bc, air: 0xac9cd8, light: 0xffdca8},
+  {sky: [0xffe8a0, 0xffd098, 0xe8b4b8, 0xa0a4dc, 0x748cd0, 0x5878bc], accent: 0xb890d4, cloudLight: 0xffe4c4, cloudShade: 0x7c7cc0, air: 0xa4a0dc, light: 0xffe0b0},
+];
+const STORMY_GOLDEN_HOUR: WatercolorPalette[] = [
+  {sky: [0xffd470, 0xffac78, 0xd888a8, 0x8470c0, 0x5458ac, 0x3c4494], accent: 0xa058a8, cloudLight: 0xffc8a8, cloudShade: 0x504898, air: 0x9080c8, light: 0xffd8a0},
+];
+const MISTY_GOLDEN_HOUR: WatercolorPalette[] = [
+  {sky: [0xffe498, 0xffd498, 0xffc4a8, 0xf0bcc8, 0xc0b0e4, 0x94a0dc], accent: 0xfcb0b0, cloudLight: 0xfff0d0, cloudShade: 0xe4b0c4, air: 0xe4bcd0, light: 0xffdca8},
+];
+const CLEAR_NIGHT: WatercolorPalette[] = [
+  {sky: [0xf8c8b8, 0xb8a4e0, 0x6c88e0, 0x4064cc, 0x2c48ac, 0x203488], accent: 0x6848b8, cloudLight: 0xc8d0f8, cloudShade: 0x5060c0, air: 0x6c74d0, light: 0xffffff},
+  {sky: [0xd8f0d8, 0x80ccdc, 0x4898dc, 0x3468c8, 0x28489c, 0x1c3078], accent: 0x5048b8, cloudLight: 0xc0dcf4, cloudShade: 0x4068b8, air: 0x5880cc, light: 0xffffff},
+  {sky: [0xffc0a0, 0xe090c0, 0x9070d4, 0x5458c8, 0x3440a4, 0x242c80], accent: 0x2870c0, cloudLight: 0xe0c8f0, cloudShade: 0x5c54b8, air: 0x7868c8, light: 0xffffff},
+];
+const CLOUDY_NIGHT: WatercolorPalette[] = [
+  {sky: [0xffc498, 0xec98b0, 0x9878d0, 0x5460c4, 0x3448a4, 0x243484], accent: 0x7848b0, cloudLight: 0xd0a8dc, cloudShade: 0x3c48a4, air: 0x7468c4, light: 0xffffff},
+  {sky: [0xffd8a8, 0xc8acd4, 0x6c90dc, 0x406cc4, 0x2c50a4, 0x203880], accent: 0x2080b0, cloudLight: 0xa8c0f0, cloudShade: 0x3050a4, air: 0x6478cc, light: 0xffffff},
+  {sky: [0xffb8a0, 0xd888c0, 0x8468cc, 0x4c54bc, 0x304098, 0x202c78], accent: 0x2868b8, cloudLight: 0xc0a0e8, cloudShade: 0x403ca0, air: 0x7060c4, light: 0xffffff},
+];
+const MISTY_NIGHT: WatercolorPalette[] = [
+  {sky: [0xffdcc0, 0xe8bcd4, 0xa8a4e4, 0x7084d8, 0x4860bc, 0x30449c], accent: 0x8868c8, cloudLight: 0xd8ccf0, cloudShade: 0x7880d0, air: 0x9c9ce0, light: 0xffffff},
+];
+const BLUE_HOUR: WatercolorPalette[] = [
+  {sky: [0xffdc98, 0xffb4a8, 0xc098dc, 0x6888e4, 0x4064cc, 0x2c48a8], accent: 0x8868d0, cloudLight: 0xffd0d0, cloudShade: 0x6468c8, air: 0x8080d8, light: 0xffffff},
+  {sky: [0xffe8b0, 0xf0ccc0, 0x88b4e8, 0x5088e0, 0x3864c8, 0x2848a4], accent: 0x7060cc, cloudLight: 0xf0d8e8, cloudShade: 0x5070c8, air: 0x7088d8, light: 0xffffff},
+];
+
+/** Each sky runs from a warm horizon through rose or cream into blue, because yellow that meets blue directly turns gray. */
+export const WATERCOLOR_PALETTES: Record<Light['time'] | 'blueHour', Record<Mood, readonly WatercolorPalette[]>> = {
+  day: {fair: [], overcast: OVERCAST_DAY, rain: RAINY_DAY, storm: STORMY_DAY, snow: SNOWY_DAY, fog: FOGGY_DAY, haze: HAZY_DAY},
+  dawn: {fair: FAIR_DAWN, overcast: CLOUDY_DAWN, rain: RAINY_DAWN, storm: STORMY_DAWN, snow: CLOUDY_DAWN, fog: MISTY_DAWN, haze: MISTY_DAWN},
+  golden: {
+    fair: FAIR_GOLDEN_HOUR,
+    overcast: CLOUDY_GOLDEN_HOUR,
+    rain: CLOUDY_GOLDEN_HOUR,
+    storm: STORMY_GOLDEN_HOUR,
+    snow: CLOUDY_GOLDEN_HOUR,
+    fog: MISTY_GOLDEN_HOUR,
+    haze: MISTY_GOLDEN_HOUR,
+  },
+  blueHour: {fair: BLUE_HOUR, overcast: BLUE_HOUR, rain: BLUE_HOUR, storm: CLOUDY_NIGHT, snow: BLUE_HOUR, fog: MISTY_NIGHT, haze: MISTY_NIGHT},
+  night: {fair: CLEAR_NIGHT, overcast: CLOUDY_NIGHT, rain: CLOUDY_NIGHT, storm: CLOUDY_NIGHT, snow: CLOUDY_NIGHT, fog: MISTY_NIGHT, haze: MISTY_NIGHT},
+};

@@ -1,0 +1,15 @@
+// Sets the landmarks off from the sky. By day the sky deepens around a pale one and pales around a dark one. At night the town's lights tint it rose.
+
+#include "../../../shaders/include/landscape.glsl"
+#include "../include/pigment.glsl"
+
+void main() {
+  Paper paper = readPaper(vView);
+  Subject subject = readSubject(vView + vec2(paper.mottle, paper.roughness * 0.5) * 9.0);
+  float paleness = smoothRamp(0.5, 0.72, subject.luminance);
+  vec4 deepening = blendPigment(mix(uCloudShadePigment, uSkyPigments[6], 0.6), 1.0) * (0.5 - 0.25 * max(uFog, uHaze));
+  vec4 day = mix(blendPigment(uSkyPigments[1], 1.0) * 0.4, deepening, paleness) * subject.proximity;
+  vec4 night = blendPigment(ROSE * 0.6 + VIOLET * 0.5, 1.0) * subject.glow * 0.3;
+  float topFade = smoothRamp(0.0, 0.08, toTownUv(vView).y);
+  fragmentColor = mix(day, night, getNightLevel()) * getPaintedCoverage(vView) * topFade * step(uHorizonHeight - 4.0, vView.y);
+}

@@ -1,0 +1,36 @@
+// Mixes the pigment of water and wet streets from their own wash and what they mirror. It is transparent elsewhere.
+
+#include "../../../shaders/include/reflection.glsl"
+#include "../include/pigment.glsl"
+#include "../include/skyHeights.glsl"
+
+// How far the sky's reflection is stretched towards the camera, so that near water mirrors the deep colors overhead.
+const float SKY_STRETCH = 1.25;
+
+uniform sampler2D uTown;
+uniform sampler2D uSky;
+
+vec3 readMirroredSky() {
+  float drop = max(uHorizonHeight - vView.y, 0.0);
+  float y = isPerspective() ? getSkyBase() + 4.0 + drop * SKY_STRETCH : 70.0 + drop;
+  return sampleLayer(uSky, toFrameUv(vec2(vView.x * 0.9, y))).rgb;
+}
+
+void main() {
+  Surface surface = readSurface(toTexel(vView));
+  Reflection reflection = traceReflection(surface.position);
+  vec3 own = sampleLayer(uTown, toTownUv(vView)).rgb;
+  vec4 town = sampleLayer(uTown, toTownUv(reflection.view)) * reflection.coverage;
+  float night = getNightLevel();
+  vec3 sky = readMirroredSky();
+
+  // Water shows more of its own color where the camera looks down into it.
+  float steepness = smoothRamp(0.03, 0.4, getCameraDirection(surface.position).y);
+  vec3 openWater = mix(sky + own * 0.12, own, 0.3 + 0.45 * steepness);
+  vec3 water = mix(openWater, town.rgb * 0.72 + mix(own * 0.3, GAMBOGE * 0.1 + ROSE * 0.06, night), town.a * (1.0 - 0.25 * steepness));
+  // A wet street is the palest thing in the town, and so sets off the people on it.
+  vec3 openStreet = mix(sky * mix(0.5, 1.0, night), own, 0.3 + 0.2 * night);
+  vec3 street = mix(openStreet, removeGray(town.rgb, 0.3) * 0.9 + own * 0.1, town.a * 0.85);
+  float strength = 1.0 - 0.8 * getEdgeDilution(vView);
+  fragmentColor = vec4((isWater(surface) ? water : street) * strength, 1.0) * float(isWater(surface) || isStreet(surface));
+}
