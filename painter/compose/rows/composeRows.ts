@@ -4,9 +4,9 @@ import type {View} from '@veduta/domain/sceneOptions';
 import type {StagedScene, StagingInput} from '@veduta/painter/compose/composeDiorama';
 import {createCrops} from '@veduta/painter/compose/crops';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
-import {addGarland, addSeasonalBough, getBoughCenter} from '@veduta/painter/compose/rows/framing';
+import {addFrame} from '@veduta/painter/compose/rows/framing';
 import {RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addPaperFlyers, composeRowsSky, listPaperClouds, listToweringClouds, measureRowsSkyline} from '@veduta/painter/compose/rows/rowsSky';
+import {addPaperFlyers, listForegroundClouds, listPaperClouds, measureRowsSkyline, placeDisc} from '@veduta/painter/compose/rows/rowsSky';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {planAerialView} from '@veduta/painter/compose/rows/views/aerialView';
@@ -20,10 +20,14 @@ import type {Ground} from '@veduta/painter/models/ground/groundSchema';
 import {ROW_GAP} from '@veduta/painter/models/paper/dimensions';
 import type {Rows} from '@veduta/painter/models/paper/rowsSchema';
 import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
-import type {Layout} from '@veduta/painter/models/scene/layout';
+import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 
 /** Houses and trees rise about this far above the back row. */
 const ROOF_ALLOWANCE = 13;
+
+/** In view units. */
+const VEIL_SPACING = 12;
+const MIN_VEIL_LEVEL = -54;
 
 const VIEW_PLANNERS: Partial<Record<View, PlanRowsView>> = {town: planTownView, street: planStreetView, skyline: planSkylineView, closeUp: planCloseUpView, aerial: planAerialView};
 
@@ -38,6 +42,17 @@ function getCrops({view, style}: Brief, landmarks: readonly StagedLandmark[]): S
   return createCrops({left: Math.min(...edges), right: Math.max(...edges), bottom, top}, TOWN_NAME_REGIONS[style]);
 }
 
+/** Returns the positions for fog or haze: just behind sheets whose crests lie well apart. */
+function listVeils(objects: readonly LayoutObject[]): NonNullable<Rows['veils']> {
+  const veils: NonNullable<Rows['veils']> = [];
+  for (const {model, y, z} of objects) {
+    if (model.type !== 'sheet' && !(model.type === 'cutout' && model.id === 'waves')) continue;
+    const level = model.type === 'sheet' ? Math.min(...model.crest) : y;
+    if (level > MIN_VEIL_LEVEL && level < (veils.at(-1)?.level ?? Infinity) - VEIL_SPACING) veils.push({level, depth: z - ROW_GAP / 4});
+  }
+  return veils;
+}
+
 function getFocus(instance: StagedLandmark): Rows['focus'] {
   const [left, right] = getLandmarkExtent(instance);
   const height = instance.silhouette.top * instance.scaleY;
@@ -48,12 +63,12 @@ function getFocus(instance: StagedLandmark): Rows['focus'] {
 export function composeRows({brief, town, wind, random}: StagingInput): StagedScene & Pick<Layout, 'crops' | 'rows'> {
   const planView = VIEW_PLANNERS[brief.view];
   if (!planView) throw new Error(`Rows cannot show the view "${brief.view}".`);
-  const builder = new RowsBuilder(town, brief.phrase, wind, random, brief.style === 'pixel' ? 'pixels' : 'paper');
+  const builder = new RowsBuilder(town, brief.phrase, wind, random);
   const {
     plan,
     landmarks,
     skyRise,
-    framing,
+    frame,
     getFrontOutline = (): number => VIEW.bottom,
     addRows,
   } = planView(builder, getVariantIndex({place: brief.place, seed: brief.viewIndex ?? brief.seed}));
@@ -63,21 +78,21 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   const towerLevel = town.houseKits.includes('highRise') ? getMaxRoofLevel(landmarks) : VIEW.bottom;
   const roofAllowance = ROOF_ALLOWANCE * Math.min(1, plan.rows[0].scale);
   const skyline = measureRowsSkyline(landmarks, x => Math.max(getHorizon(x), getFrontOutline(x), towerLevel, plan.rows[0].getHeight(x) + roofAllowance));
-  const sky = composeRowsSky(builder, skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
+  const disc = placeDisc(builder, skyline, Math.min(skyRise, MAX_LANDMARK_TOP - SAFE_VIEW.top + 4));
   const horizonLevel = Math.min(...sampleCrest(getHorizon));
-  if (builder.medium === 'pixels') sky.clouds.unshift(...listToweringClouds(builder, sky.disc, horizonLevel));
-  else sky.clouds = listPaperClouds(builder, sky.disc, horizonLevel, skyline);
-  const boughSide = sky.disc.x > 0 ? -1 : 1;
-  addPaperFlyers(builder, framing === 'bough' ? [sky.disc, getBoughCenter(boughSide)] : [sky.disc], skyline, flyerDepth);
+  const sky = {disc, clouds: listPaperClouds(builder, disc, horizonLevel, skyline)};
+  addPaperFlyers(builder, [disc], skyline, flyerDepth);
   const distanceDepth = builder.frontDepth;
   builder.endDistance();
 
-  if (framing === 'garland' && !town.activity.isStormy) addGarland(builder, skyline);
   addRows();
-  if (framing === 'bough') addSeasonalBough(builder, boughSide, skyline, sky.clouds);
+  const veils = listVeils(builder.objects);
+  if (frame) addFrame(builder, frame);
+  const foregroundClouds = frame ? [] : listForegroundClouds(builder);
 
-  const {objects, movers, promenadeDepth, frontDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
-  const rows: Rows = {distanceDepth, promenadeDepth, frontDepth, focus: getFocus(landmarks[0]), mirrors, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2, horizonLevel, skyRise};
+  const {objects, movers, promenadeDepth, frontDepth, frameDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
+  const depths = {distanceDepth, promenadeDepth, frameDepth, frontDepth, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2};
+  const rows: Rows = {...depths, focus: getFocus(landmarks[0]), mirrors, veils, foregroundClouds, horizonLevel, skyRise};
   const ground: Ground = {plinthColor: town.palette.plinth, slabs: [], markings: [], shoreDistances: null, shore: null, relief: null};
   // With the nearest objects first, the depth test spares the shading of what they hide.
   return {ground, objects: objects.toReversed(), movers, sky, rows, crops: getCrops(brief, landmarks)};

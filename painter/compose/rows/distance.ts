@@ -11,7 +11,7 @@ import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 
 const ROCK_COLORS: Partial<Record<Biome, Color>> = {desert: 0xc87858, steppe: 0xa08078, rainforest: 0x2c8868, savanna: 0x5c8c60, subtropical: 0x3c8070, mediterranean: 0x80849c};
 const SLATE_BLUE: Color = 0x586c9c;
-const FAR_HOUSE_SCALE = 1.1;
+const FAR_HOUSE_SCALE = 1.2;
 /** Higher peaks would leave no room for the sun and clouds. */
 const MAX_PEAK_BASE = 6;
 /** Of the furthest sheet of land, above the town's back row. */
@@ -26,7 +26,7 @@ function addPeaks(builder: RowsBuilder, horizon: number, leadX: number, scale: n
   const peaks = sampleRange(Math.round(random.nextInteger(3, 5) / Math.sqrt(scale)), fraction => {
     const x = interpolate(-58, 58, fraction) + random.nextBetween(-9, 9);
     // The range dips behind the leading landmark, so that it stands against the sky.
-    const height = scale ** 0.7 * random.nextBetween(48, 64) * interpolate(0.66, 1, smoothStep(10, 40, Math.abs(x - leadX)));
+    const height = scale ** 0.7 * random.nextBetween(42, 58) * interpolate(0.55, 1, smoothStep(10, 40, Math.abs(x - leadX)));
     return {x, height, width: height * random.nextBetween(1.6, 2)};
   }).sort((first, second) => second.height - first.height);
   peaks.forEach(({x, width, height}, index) => {
@@ -56,10 +56,10 @@ function addFarTrees(builder: RowsBuilder, getHeight: Crest, scale: number): voi
   }
 }
 
-function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readonly StagedLandmark[], {rows, hasDenseBackground, distanceScale = 1}: RowPlan): void {
+function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readonly StagedLandmark[], {rows, distanceScale = 1}: RowPlan): void {
   const {houseKits} = builder.town;
-  const standing = hasDenseBackground ? [] : landmarks.filter(standsOnLand);
-  const scale = Math.min(FAR_HOUSE_SCALE * distanceScale, rows[0].scale * 1.5);
+  const standing = landmarks.filter(standsOnLand);
+  const scale = Math.min(FAR_HOUSE_SCALE * distanceScale, rows[0].scale * 0.95);
   fillRow(builder, {
     getHeight,
     extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH],
@@ -75,6 +75,7 @@ function addFarSkyline(builder: RowsBuilder, getHeight: Crest, landmarks: readon
     canHoldHouse: () => true,
     canHoldTree: () => false,
     isPromenade: false,
+    isFlat: true,
   });
 }
 

@@ -22,6 +22,8 @@ export interface RowSite extends Row {
   isPromenade: boolean;
   /** Its houses and trees share one slab of depth, which leaves room for many rows. */
   isCompact?: boolean;
+  /** Its houses are silhouettes without relief. */
+  isFlat?: boolean;
 }
 
 interface Filling {
@@ -48,7 +50,7 @@ const MIN_TREE_RADIUS = 1.7;
 /** Things sink this far behind their sheet, so that no gap shows. */
 export const FOOTING_DEPTH = 0.3;
 /** Neighbouring houses alternate in depth by this much, so that one shades the other. */
-export const HOUSE_STAGGER = 2.5;
+const HOUSE_STAGGER = 2.5;
 const OUTDOOR_PROP_SCALE = 1.4;
 const OUTDOOR_PROP_PROBABILITY = 0.35;
 const MAX_HOUSE_SLOPE = 0.55;
@@ -115,8 +117,8 @@ export function fillRow(builder: RowsBuilder, site: RowSite): void {
   }
 
   const kit = getHouseKit(site.kit);
-  const houseZ = builder.claimDepth(kit.depth[0] * kit.scale * site.scale);
-  houses.forEach(({model, ...pose}, index) => builder.addObject(model, {...pose, z: houseZ + (index % 2) * HOUSE_STAGGER}));
+  const houseZ = builder.claimDepth(site.isFlat ? 0 : kit.depth[0] * kit.scale * site.scale);
+  houses.forEach(({model, ...pose}, index) => builder.addObject(model, {...pose, z: houseZ + (index % 2) * HOUSE_STAGGER, isFlat: site.isFlat}));
   const treeZ = site.isCompact ? builder.frontDepth + 4 : builder.claimDepth(4);
   trees.forEach(({species, radius, x, y}, index) => builder.addTree(species, radius, {x, y, z: treeZ - (index % 2) * 3}));
 }

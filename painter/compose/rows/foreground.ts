@@ -8,6 +8,7 @@ import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder'
 import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
 import {type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
+import {addForecourt, type Forecourt, FORECOURTS} from '@veduta/painter/compose/rows/views/forecourts';
 import {addOpenWater, addQuayWall, addWaves, hasWater, listWaveLevels} from '@veduta/painter/compose/rows/water';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {type Color, FULL_TURN_DEGREES, getSine, interpolate, sampleRange, scaleColor} from '@veduta/painter/models/kit';
@@ -66,22 +67,21 @@ function addShrubs(builder: RowsBuilder, getHeight: Crest): void {
   }
 }
 
+/** A road that curves over a low bank, with a garden in front of it. */
 const addRoad: AddForeground = (builder, {level}) => {
-  const {town, phrase, random} = builder;
-  const top = level - 1.6;
+  const {town, random} = builder;
+  const offset = random.nextBetween(0, FULL_TURN_DEGREES);
+  const getHeight: Crest = x => level - 3 + 1.2 * getSine(x * 2.2 + offset);
   addQuayWall(builder, level);
-  builder.addMirror(top);
-  const z = builder.addSheet({color: 0x7c8498, material: 'road', pattern: 'road', accent: 0xf5f1e6, getHeight: () => top, bottom: top - ROAD_HEIGHT - 3});
-  if (phrase.precipitation !== 'none' && phrase.precipitation !== 'snow') {
-    for (const x of [-50, -22, 8, 42]) {
-      builder.addObject({type: 'cutout', id: 'puddle', width: random.nextBetween(10, 17), height: 2.2, color: 0xa8d0ec}, {x, y: top - random.pickItem([2, 6.4]), z: z + 1});
-    }
-  }
-  const nearDirection = town.transport.drivesOnLeft ? -1 : 1;
-  addTrafficLane(builder, {getHeight: () => top - 3, direction: -nearDirection, scale: 3});
-  addTrafficLane(builder, {getHeight: () => top - 7.8, direction: nearDirection, scale: 3.6});
-  addLandSheets(builder, top - ROAD_HEIGHT + 1, builder.getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
+  builder.addMirror(level - 2);
+  builder.addSheet({color: 0x6068a0, material: 'road', pattern: 'road', accent: 0xfff4dc, getHeight, bottom: level - ROAD_HEIGHT - 8});
+  addTrafficLane(builder, {getHeight: x => getHeight(x) - 6, direction: town.transport.drivesOnLeft ? -1 : 1, scale: 3.6});
+  addForecourt(builder, FORECOURTS.garden, level - ROAD_HEIGHT - 1, random.nextBetween(-20, 20));
 };
+
+function createTieredForeground(forecourt: Forecourt): AddForeground {
+  return (builder, {level, landmarks}) => addForecourt(builder, forecourt, level + 0.4, landmarks[0].x);
+}
 
 const addFields: AddForeground = (builder, {level}) => {
   const crops = builder.town.biome === 'desert' ? [] : builder.random.shuffleItems(builder.town.vegetation.crops);
@@ -154,7 +154,8 @@ function listForegrounds(town: Town): AddForeground[] {
     [addRiverBridge, terrain.river || hasCanals],
     [addHarbor, hasWater(town)],
     [addBeach, terrain.coast && !hasCanals && town.beachProbability > 0 && town.activity.isPleasant],
-    [addRoad, allowsLand],
+    [addRoad, allowsLand && size === 'city'],
+    [createTieredForeground(FORECOURTS.garden), allowsLand],
     [addFields, allowsLand && size !== 'city'],
   ];
   return listSuitable(conditions);

@@ -1,95 +1,96 @@
-import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import type {Skyline} from '@veduta/painter/compose/sky/skyline';
+import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {type Color, type FoliageState, interpolate, sampleRange, smoothStep} from '@veduta/painter/models/kit';
-import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
+import type {Color} from '@veduta/painter/models/kit';
 import type {CutoutId} from '@veduta/painter/models/paper/registry';
 import {VIEW} from '@veduta/painter/models/scene/camera';
-import type {Cloud} from '@veduta/painter/models/scene/layout';
-import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
-export const FRAMINGS = ['open', 'bough', 'grove', 'garland'] as const;
+/** The dark plants in front of a view. */
+export interface Frame {
+  /** Of the taller corner, in view units. */
+  height: number;
+  /** The side of the taller corner: -1 or 1. */
+  side: number;
+  /** Trees stand behind the corners. */
+  hasTrees?: boolean;
+}
 
-export type Framing = (typeof FRAMINGS)[number];
+interface Thicket {
+  id: CutoutId;
+  color: Color;
+}
 
-const FLOWER_COLORS = [0xf05868, 0xfff4e0, 0xf8a8c0, 0xb890e8, 0xffd048];
-const BERRY_COLOR: Color = 0xd83838;
-/** A grove's crowns stay outside the safe region. */
-const GROVE = {x: 69, radius: 13.5};
-const BOUGH = {x: 72, y: 77, width: 44, height: 22};
-const GARLAND = {top: 94, sag: 9, bottom: 79};
+const FLOWER_COLORS = [0xff5470, 0xff8c48, 0xf878b8, 0xb888ff, 0xffc838];
+const BERRY_COLOR: Color = 0xf03c48;
+const LEAF_COLORS = {spring: 0x70c860, summer: 0x38a868, autumn: 0xff8820};
+/** A tree's crown stays outside the safe region. */
+const FRAME_TREE = {x: 69, radius: 13.5};
+const THICKET_X = 73;
+/** From the back. `height` is a fraction of the frame's, and `width` is in view units. */
+const THICKET_LAYERS = [
+  {height: 1, width: 46},
+  {height: 0.62, width: 58},
+];
+const LOW_SIDE_FACTOR = 0.7;
 
 function isTropical({vegetation}: Town): boolean {
   return vegetation.streetTree === 'coconutPalm' || vegetation.streetTree === 'datePalm';
 }
 
-/** Returns the colour of a hedge's flowers, or in winter of its berries. */
-export function chooseHedgeColor({town, random}: RowsBuilder): Color {
-  return town.vegetation.foliage === 'bare' ? BERRY_COLOR : random.pickItem(FLOWER_COLORS);
+function isWintry({vegetation, environment, activity}: Town): boolean {
+  return vegetation.foliage === 'bare' || environment.snowDepth > 0 || activity.isSnowing;
 }
 
-function chooseBough({town, random}: RowsBuilder): {id: CutoutId; color: Color} {
-  if (isTropical(town)) return {id: 'palmBough', color: 0x38985c};
-  const boughs: Record<FoliageState, {id: CutoutId; color: Color}> = {
-    spring: {id: 'blossomBough', color: 0xf7a0ba},
-    summer: {id: 'leafyBough', color: 0x58a458},
-    autumn: {id: 'leafyBough', color: random.pickItem([0xe08030, 0xd0502c])},
-    bare: {id: 'berryBough', color: BERRY_COLOR},
-  };
-  return boughs[town.vegetation.foliage];
+/** Returns the color of a bush's flowers, or in winter of its berries. */
+export function chooseFlowerColor({town, random}: RowsBuilder): Color {
+  return isWintry(town) ? BERRY_COLOR : random.pickItem(FLOWER_COLORS);
 }
 
-export function getBoughCenter(side: number): {x: number; y: number} {
-  return {x: side * (BOUGH.x - BOUGH.width / 2), y: BOUGH.y};
+/** Adds a flowering bush, or in winter a small fir. */
+export function addBush(builder: RowsBuilder, height: number, pose: {x: number; y: number; z: number}): void {
+  if (isWintry(builder.town)) builder.addTree('conifer', height * 0.55, pose);
+  else builder.addObject({type: 'cutout', id: 'flowerHedge', width: height * 2.4, height, color: chooseFlowerColor(builder)}, pose);
 }
 
-/** Adds a branch of the season that reaches into the sky from the left (`side` -1) or the right (1), unless a tower or a cloud is there. */
-export function addSeasonalBough(builder: RowsBuilder, side: number, getSkyline: Skyline, clouds: readonly Cloud[]): void {
-  const {x, y, width, height} = BOUGH;
-  if (clouds.some(cloud => side * cloud.x + cloud.width / 2 > x - width && Math.abs(cloud.y - y) < height)) return;
-  if (builder.town.biome === 'tundra' || getSkyline(getBoughCenter(side).x, width / 2 + 2) > y - height) return;
-  builder.addRockingMover(
-    {type: 'cutout', ...chooseBough(builder), width, height, isMirrored: side > 0},
-    {x: side * x, y, z: builder.claimDepth(6)},
-    {swing: 1.2 + 2 * builder.wind.strength},
+function endsInWater({objects, movers}: RowsBuilder): boolean {
+  return [...objects.map(({model, y}) => ({model, y})), ...movers.map(({model, motion}) => ({model, y: motion.type === 'rock' ? motion.position[1] : 0}))].some(
+    ({model, y}) => model.type === 'cutout' && model.id === 'waves' && y < VIEW.bottom + 16,
   );
 }
 
-/** Adds pennants across the top, unless a tower reaches them. */
-export function addGarland(builder: RowsBuilder, getSkyline: Skyline): void {
-  if (getSkyline(0, SHEET_HALF_WIDTH) > GARLAND.bottom) return;
-  builder.addObject({type: 'cutout', id: 'garland', width: SHEET_HALF_WIDTH * 2, height: GARLAND.sag, color: 0xfff6e4}, {x: 0, y: GARLAND.top, z: builder.claimDepth()});
-}
-
-/** Adds large trees at both sides, like the wings of a stage. */
-export function addGrove(builder: RowsBuilder): void {
-  const {trees, streetTree} = builder.town.vegetation;
-  const getHeight: Crest = x => VIEW.bottom - 2 + 30 * smoothStep(30, 76, Math.abs(x));
-  for (const side of [-1, 1]) {
-    const species = side < 0 ? streetTree : builder.random.pickItem(trees);
-    builder.addTree(species, GROVE.radius, {x: side * GROVE.x, y: getHeight(GROVE.x) - 1, z: builder.claimDepth(12)});
-  }
-  builder.addSheet({...builder.getLandPaper(3), getHeight, bottom: VIEW.bottom - 4});
-}
-
-function chooseBorderPlant({town, random, objects, movers}: RowsBuilder): {id: CutoutId; color: Color} {
-  const endsInWater = [...objects, ...movers].some(({model}) => (model.type === 'cutout' && model.id === 'waves') || (model.type === 'sheet' && model.material === 'water'));
-  if (isTropical(town)) return {id: 'leafFan', color: random.pickItem([0x2c9068, 0x48a860])};
-  if (town.vegetation.foliage === 'bare' || town.activity.isSnowing) return {id: 'bulrushes', color: 0xb8a070};
-  if (endsInWater) return {id: 'bulrushes', color: 0x3c8860};
-  return town.vegetation.foliage === 'autumn' ? {id: 'grain', color: 0xf4cc68} : {id: 'flowers', color: random.pickItem(FLOWER_COLORS)};
-}
-
-/** Adds plants that rise from the bottom corners on `sides`. */
-export function addBorderPlants(builder: RowsBuilder, sides: readonly number[] = [-1, 1]): void {
+/** Returns the thicket of each of `THICKET_LAYERS`, by climate and season. */
+function chooseThickets(builder: RowsBuilder): Thicket[] {
   const {town, random} = builder;
-  const z = builder.claimDepth(8);
-  const positions = sampleRange(Math.round(3 * town.propDensity), fraction => ({distance: interpolate(64, 38, fraction), height: interpolate(23, 12, fraction)}));
-  positions.forEach(({distance, height}, index) => {
-    for (const side of sides) {
-      const size = height * random.nextBetween(0.85, 1.1);
-      const plant: ModelReference = {type: 'cutout', ...chooseBorderPlant(builder), width: size * 0.55, height: size};
-      builder.addSwayingPlant(plant, {x: side * distance + random.nextBetween(-2, 2), y: VIEW.bottom - 1, z: z + (index % 2) * 5});
+  const {foliage} = town.vegetation;
+  const flowers: Thicket = {id: 'flowerThicket', color: chooseFlowerColor(builder)};
+  const fir: Thicket = {id: 'firThicket', color: BERRY_COLOR};
+  const reeds: Thicket = {id: 'reedThicket', color: foliage === 'summer' || foliage === 'spring' ? 0x58b068 : 0xe0b060};
+  const palm: Thicket = {id: 'palmThicket', color: 0x38b078};
+  if (town.biome === 'desert') return [palm, {id: 'grassThicket', color: 0x58a888}];
+  if (isTropical(town)) return [palm, flowers];
+  if (foliage === 'bare' || isWintry(town)) return [endsInWater(builder) ? reeds : fir, fir];
+  const leaves: Thicket = {id: 'leafThicket', color: LEAF_COLORS[foliage]};
+  if (foliage === 'autumn') return [endsInWater(builder) ? reeds : leaves, {id: 'leafThicket', color: 0xe04828}];
+  return [endsInWater(builder) && random.nextBoolean(0.7) ? reeds : random.pickItem([leaves, leaves, {...leaves, id: 'grassThicket'}]), flowers];
+}
+
+/** Adds layers of large plants in both bottom corners. */
+export function addFrame(builder: RowsBuilder, {height, side: tallSide, hasTrees}: Frame): void {
+  const {town, random} = builder;
+  const getHeight = (side: number): number => height * (side === tallSide ? 1 : LOW_SIDE_FACTOR);
+  const thickets = chooseThickets(builder);
+  builder.startFrame();
+  if (hasTrees) {
+    const z = builder.claimDepth(12);
+    for (const side of [-1, 1]) {
+      const species = town.vegetation.foliage === 'bare' ? 'conifer' : random.pickItem([town.vegetation.streetTree, ...town.vegetation.trees.filter(tree => tree !== 'scrub')]);
+      builder.addTree(species, FRAME_TREE.radius, {x: side * FRAME_TREE.x, y: VIEW.bottom + getHeight(side) * 0.3, z});
+    }
+  }
+  THICKET_LAYERS.forEach((layer, index) => {
+    const z = builder.claimDepth(8) - 3;
+    for (const side of [-1, 1]) {
+      const size = {width: layer.width, height: getHeight(side) * layer.height};
+      builder.addObject({type: 'cutout', ...thickets[index], ...size, isMirrored: side > 0}, {x: side * THICKET_X, y: VIEW.bottom - 1, z});
     }
   });
 }

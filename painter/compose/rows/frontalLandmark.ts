@@ -15,7 +15,7 @@ export interface FrontalLandmark extends LandmarkInstance {
 }
 
 /** From the front, a stadium or a courtyard would show only a wall, so anything this low for its depth is tilted. */
-const LOW_LANDMARK = {maxHeightPerDepth: 0.62, pitch: 24};
+const LOW_LANDMARK = {maxHeightPerDepth: 0.45, pitch: 18};
 
 /** For landmarks that are known by their plan, such as a curve or a basin. */
 export const LANDMARK_PITCHES: Partial<Record<string, number>> = {'athens/panathenaicStadium': 14, 'marrakesh/menara': 14, 'saoPaulo/copan': 24, 'toronto/cityHall': 20};

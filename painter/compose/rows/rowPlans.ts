@@ -48,9 +48,11 @@ type CreatePlan = (input: PlanInput) => RowPlan;
 
 const FULL_EXTENT: Range = [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH];
 /** Behind a landmark bridge, the town stands on the far shore, flatter and smaller. */
-const FAR_SHORE = {level: 9, heightFactor: 0.5, scaleFactor: 0.66};
+const FAR_SHORE = {level: 9, heightFactor: 0.5, scaleFactor: 0.75};
 /** Landmarks leave little room for houses, so they are small and fill it. */
-const LISTED_CITY_HOUSES = {maxScale: 1.3, minDensity: 0.9};
+const LISTED_CITY_HOUSES = {maxScale: 1.75, minDensity: 0.85};
+/** Multiplies the scale of every plan's houses. */
+const HOUSE_ZOOM = 1.22;
 /** The lowest promenade on which a waterfront landmark is inside the safe region. */
 const WATERFRONT_LEVEL = -26;
 /** The lowest promenade that leaves room for the sea in the thumbnail. */
@@ -177,7 +179,7 @@ export function chooseRowPlan(town: Town, variantIndex: number, random: Random):
   const rows = plan.rows.map((row): Row => ({
     ...row,
     getHeight: x => level + row.getHeight(x) * heightFactor,
-    scale: Math.min(maxScale, row.scale * scaleFactor),
+    scale: Math.min(maxScale, row.scale * scaleFactor * HOUSE_ZOOM),
     density: Math.max(minDensity, row.density),
   }));
   return {...plan, rows, promenadeLevel: level};

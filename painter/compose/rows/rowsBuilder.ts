@@ -14,15 +14,14 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 /** The height of a sheet's upper edge at each x. */
 export type Crest = (x: number) => number;
 
-/** Paper has flat trees and scalloped waves. Pixels have solid trees and level water. */
-export type RowsMedium = 'paper' | 'pixels';
-
 export interface RowPose {
   x: number;
   y: number;
   z: number;
   yaw?: number;
   scale?: number;
+  /** Presses the model flat, which leaves its outline and no relief. */
+  isFlat?: boolean;
 }
 
 export interface SheetOptions extends Pick<Sheet, 'color' | 'material'>, Partial<Pick<Sheet, 'pattern' | 'accent'>> {
@@ -39,8 +38,7 @@ export interface MoverRow extends Pick<PathMotion, 'copyCount' | 'offset' | 'gai
 }
 
 const CREST_SAMPLE_COUNT = 77;
-/** A solid tree is scaled from this radius, so that a large one gets finer leaves. */
-const SOLID_TREE_RADIUS = 3.4;
+const FLAT_DEPTH_SCALE = 0.1;
 /** The sway of a smaller tree would not show. */
 const MIN_SWAYING_RADIUS = 3.6;
 /** A mover row starts and ends this far from the centre, out of the picture. */
@@ -60,13 +58,13 @@ export class RowsBuilder {
   frontDepth: number = ROW_DEPTHS.back;
   promenadeDepth: number = ROW_DEPTHS.town;
   maxMirrorDepth: number | undefined;
+  frameDepth: number | undefined;
 
   constructor(
     readonly town: Town,
     readonly phrase: WeatherPhrase,
     readonly wind: Layout['wind'],
     readonly random: Random,
-    readonly medium: RowsMedium,
   ) {
     this.getLandPaper = chooseLandPapers(town, random);
   }
@@ -86,6 +84,11 @@ export class RowsBuilder {
     this.promenadeDepth = this.frontDepth;
   }
 
+  /** Marks all later rows as the frame, which is cut from the darkest papers. */
+  startFrame(): void {
+    this.frameDepth = this.frontDepth;
+  }
+
   /** Makes water and wet streets mirror the rows since the previous mirror about the view y `level`. */
   addMirror(level: number): void {
     this.mirrors.push({level, depth: this.frontDepth + ROW_GAP / 2});
@@ -96,8 +99,8 @@ export class RowsBuilder {
     this.maxMirrorDepth = this.frontDepth;
   }
 
-  addObject(model: ModelReference, {x, y, z, yaw = 0, scale = 1}: RowPose): void {
-    if (allowsModel(this.town, model)) this.objects.push({model, seed: this.random.nextSeed(), x, y, z, yaw, scale});
+  addObject(model: ModelReference, {x, y, z, yaw = 0, scale = 1, isFlat}: RowPose): void {
+    if (allowsModel(this.town, model)) this.objects.push({model, seed: this.random.nextSeed(), x, y, z, yaw, scale: isFlat ? [scale, scale, FLAT_DEPTH_SCALE] : scale});
   }
 
   /** Adds a sheet in a row of its own, and returns its z. */
@@ -115,8 +118,7 @@ export class RowsBuilder {
 
   addTree(species: TreeSpecies, radius: number, pose: RowPose): void {
     const tree = {species, foliage: this.town.vegetation.foliage, radius};
-    if (this.medium === 'pixels') this.addObject({type: 'tree', ...tree, radius: SOLID_TREE_RADIUS}, {...pose, scale: radius / SOLID_TREE_RADIUS});
-    else if (radius < MIN_SWAYING_RADIUS) this.addObject({type: 'paperTree', ...tree}, pose);
+    if (radius < MIN_SWAYING_RADIUS) this.addObject({type: 'paperTree', ...tree}, pose);
     else this.addSwayingPlant({type: 'paperTree', ...tree}, pose, Math.max(1, radius / (1.5 * MIN_SWAYING_RADIUS)));
   }
 

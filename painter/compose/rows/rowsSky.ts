@@ -2,31 +2,20 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
-import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {clamp, interpolate, listPoints, type Range, sampleRange} from '@veduta/painter/models/kit';
-import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
+import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/models/kit';
+import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
 const DECORATION_SCALES = [1.5, 1.1, 0.8];
 const DISC_CLEARANCE = 17;
 const MAX_DISC_LEVEL = 78;
-const MIN_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], number>> = {partlyCloudy: 3, overcast: 5};
-/** Where too few clouds fit beside the skyline, they may pass behind whatever rises above this view y. */
-const MAX_SKYLINE = 56;
 const SKY_SEARCH_COUNT = 30;
 
 export function measureRowsSkyline(landmarks: readonly StagedLandmark[], getLandHeight: Crest): Skyline {
   const getTop: Crest = x => Math.max(getLandHeight(x), ...landmarks.map(instance => getLandmarkTop(instance, x)));
   return (x, halfWidth) => Math.max(...sampleCrest(getTop, [x - halfWidth, x + halfWidth], Math.ceil(halfWidth) + 1));
-}
-
-/** Slides a cloud aside, so that it covers at most the rim of the sun or moon. */
-function clearDisc(cloud: Cloud, disc: Sky['disc']): Cloud {
-  const clearance = cloud.width / 2 + DISC_CLEARANCE;
-  const coversDisc = Math.abs(cloud.x - disc.x) < clearance && Math.abs(cloud.y + cloud.width * 0.12 - disc.y) < DISC_CLEARANCE + cloud.width * 0.12;
-  return coversDisc ? {...cloud, x: disc.x + (cloud.x < disc.x ? -clearance : clearance)} : cloud;
 }
 
 /** Moves the sun or moon up, or else sideways, until it is clear of the skyline and inside the thumbnail. */
@@ -44,31 +33,14 @@ function chooseDisc({phrase, random}: RowsBuilder, highDisc: Sky['disc'], getSky
   return {x, y: getSkyline(x, 6) + (phrase.time === 'dawn' ? 5 : 11)};
 }
 
-/** Composes the sky of the `town` view, and raises it by `rise` view units. */
-export function composeRowsSky(builder: RowsBuilder, getRaisedSkyline: Skyline, rise: number): Sky {
-  const {phrase, random} = builder;
+/** Positions the sun or moon as in the `town` view, and raises it by `rise` view units. */
+export function placeDisc(builder: RowsBuilder, getRaisedSkyline: Skyline, rise: number): Sky['disc'] {
+  const {random} = builder;
   const getSkyline: Skyline = (x, halfWidth) => getRaisedSkyline(x, halfWidth) - rise;
-  // A diorama's sky has its disc on the left. Here it goes to the side with more room.
-  const side = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? 1 : -1;
-  const composeSkyAbove = (maxLevel: number): Sky => composeSky(phrase, (x, halfWidth) => Math.min(maxLevel, getSkyline(x * side, halfWidth)), random);
-  const openSky = composeSkyAbove(Infinity);
-  const sky = openSky.clouds.length >= (MIN_CLOUD_COUNTS[phrase.sky] ?? 0) ? openSky : composeSkyAbove(MAX_SKYLINE);
-  const disc = chooseDisc(builder, findOpenSky({x: sky.disc.x * side, y: sky.disc.y}, getSkyline), getSkyline);
-  const clouds = sky.clouds.map(cloud => ({...cloud, x: cloud.x * side})).map(cloud => (phrase.sky === 'overcast' ? cloud : clearDisc(cloud, disc)));
-  return {disc: {x: disc.x, y: Math.min(disc.y + rise, MAX_DISC_LEVEL + rise * 0.7)}, clouds: clouds.map(cloud => ({...cloud, y: cloud.y + rise}))};
-}
-
-const TOWERING_CLOUD_COUNTS: Partial<Record<WeatherPhrase['sky'], Range>> = {clear: [0, 1], partlyCloudy: [1, 2]};
-
-/** Returns large clouds that rise from behind the horizon, starting on the side away from the sun or moon. */
-export function listToweringClouds({phrase, random}: RowsBuilder, disc: Sky['disc'], horizonLevel: number): Cloud[] {
-  const count = random.nextInteger(...(TOWERING_CLOUD_COUNTS[phrase.sky] ?? [0, 0]));
-  const side = disc.x > 0 ? -1 : 1;
-  const clouds = [
-    {x: side * random.nextBetween(30, 50), y: horizonLevel - 8, width: random.nextBetween(85, 115)},
-    {x: -side * random.nextBetween(45, 65), y: horizonLevel - 16, width: random.nextBetween(62, 75)},
-  ];
-  return clouds.slice(0, count).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
+  const roomySide = getSkyline(-36, 12) + random.nextBetween(-12, 12) < getSkyline(36, 12) ? -1 : 1;
+  const highDisc = findOpenSky({x: roomySide * random.nextBetween(26, 44), y: random.nextBetween(60, 74)}, getSkyline);
+  const {x, y} = chooseDisc(builder, highDisc, getSkyline);
+  return {x, y: Math.min(y + rise, MAX_DISC_LEVEL + rise * 0.7)};
 }
 
 /** Returns a few large clouds: banks that rise from behind the horizon at the sides, and others above them, clear of the sun or moon. */
@@ -77,7 +49,7 @@ export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc']
   const side = disc.x > 0 ? -1 : 1;
   const farBank = {x: side * random.nextBetween(46, 60), y: horizonLevel - 2, width: random.nextBetween(70, 88)};
   const nearBank = {x: -side * random.nextBetween(56, 66), y: horizonLevel - 4, width: random.nextBetween(46, 56)};
-  const highLevel = clamp(getSkyline(side * 48, 8) + 22, 68, 90);
+  const highLevel = phrase.precipitation === 'thunderstorm' ? 90 : clamp(getSkyline(side * 48, 8) + 22, 68, 90);
   const high = {x: side * random.nextBetween(40, 50), y: highLevel + random.nextBetween(0, 6), width: random.nextBetween(46, 56)};
   const besideDisc = {x: disc.x - side * 16, y: disc.y > 60 ? disc.y - 19 : disc.y + 30, width: random.nextBetween(30, 38)};
   const opposite = {x: -side * random.nextBetween(46, 54), y: highLevel - random.nextBetween(8, 20), width: random.nextBetween(40, 50)};
@@ -89,6 +61,15 @@ export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc']
     haze: [],
   };
   return (isDry ? cloudsBySky[phrase.sky] : [high, opposite]).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
+}
+
+/** Returns the clouds that an aerial view looks past, in its bottom corners. */
+export function listForegroundClouds({random}: RowsBuilder): Cloud[] {
+  const side = random.pickItem([-1, 1]);
+  return [
+    {x: side * 62, y: VIEW.bottom - 3, width: 84},
+    {x: -side * 64, y: VIEW.bottom - 3, width: 64},
+  ].map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
 }
 
 /** Adds the sky's decorations, and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */

@@ -25,10 +25,10 @@ interface SizeLimits {
   scale: number;
 }
 
-const LEADING_LANDMARK: SizeLimits = {width: 78, height: 104, area: 2500, scale: 2};
-const FLANKING_LANDMARK: SizeLimits = {width: 52, height: 84, area: 1300, scale: 1.8};
+const LEADING_LANDMARK: SizeLimits = {width: 94, height: 108, area: 3900, scale: 3};
+const FLANKING_LANDMARK: SizeLimits = {width: 52, height: 84, area: 1400, scale: 2};
 const FLANKING_CENTREPIECE: SizeLimits = {width: 36, height: 46, area: 850, scale: 2};
-const LEADING_CENTREPIECE: SizeLimits = {width: 50, height: 66, area: 1500, scale: 2.6};
+const LEADING_CENTREPIECE: SizeLimits = {width: 56, height: 76, area: 1800, scale: 3};
 
 const SAFE_WIDTH = SAFE_VIEW.right - SAFE_VIEW.left;
 const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];

@@ -19,6 +19,8 @@ const EVENT_STANDS: Partial<Record<TownEvent, readonly Stand[]>> = {
   fair: [{id: 'carousel', scale: 0.8}],
   kites: sampleRange(2, () => ({id: 'kite', scale: 1})),
 };
+/** Relative to an adult. */
+const GROUP_HEIGHTS = [[1], [1, 0.94], [1, 0.94], [1, 0.66], [1, 0.62, 0.94]];
 const LAMP_SPACING = 27;
 const SLOT_COUNT = 15;
 
@@ -66,6 +68,29 @@ export function populatePromenade(builder: RowsBuilder, {rows, promenadeLevel, h
   }
   if (hasBay || activity.crowd < 0.4) return;
   builder.addMoverRow(pedestrian, {getHeight: () => y, z: z + 4, scale, direction: random.pickItem([-1, 1]), copyCount: 4, offset: random.nextFloat(), gait: 'walk'});
+}
+
+/** Adds people who walk across the picture in both directions. */
+export function addWalkers(builder: RowsBuilder, y: number, scale: number): void {
+  const {town, random} = builder;
+  const z = builder.claimDepth(2);
+  for (let index = 0; index < Math.ceil(2 * town.activity.crowd * town.propDensity); index++) {
+    const row = {getHeight: () => y, z: z + index * 1.5, scale, direction: index % 2 === 0 ? 1 : -1, copyCount: 3, offset: random.nextFloat(), gait: 'walk'} as const;
+    builder.addMoverRow({type: 'prop', id: town.activity.pedestrian}, row);
+  }
+}
+
+/** Adds one or two adults, and sometimes a child. */
+export function addGroup(builder: RowsBuilder, {x, y, scale}: {x: number; y: number; scale: number}): void {
+  const {town, random} = builder;
+  const z = builder.claimDepth();
+  const yaw = random.pickItem([0, 180]);
+  const spacing = scale * (town.activity.pedestrian === 'personWithUmbrella' ? 0.95 : 0.65);
+  const heights = random.pickItem(GROUP_HEIGHTS);
+  heights.forEach((height, index) => {
+    const pose = {x: x + (index - (heights.length - 1) / 2) * spacing, y, z: z + (index % 2) * 3, yaw: index === 1 ? random.pickItem([0, 180]) : yaw, scale: scale * height};
+    builder.addRockingMover({type: 'prop', id: town.activity.pedestrian}, pose, {swing: 2.5, drift: [scale * 0.25, 0]});
+  });
 }
 
 /** Adds one lane of vehicles. The town's typical ones head left, so that two lanes differ. */

@@ -22,9 +22,9 @@ const LANE_WIDTH = 7;
 /** Trees, and not houses, stand this close to a landmark. */
 const LANDMARK_MARGIN = 4;
 /** Houses and trees may always be this high, except in front of a landmark. */
-const MIN_HEADROOM = 15;
+const MIN_HEADROOM = 19;
 /** Houses stay below this fraction of the tallest landmark, and below a backdrop. */
-const MAX_SKYLINE_FRACTION = 0.48;
+const MAX_SKYLINE_FRACTION = 0.42;
 
 /** Returns a row's crest with a level pad under each of its landmarks. */
 export function levelCrest({getHeight}: Row, landmarks: readonly StagedLandmark[]): Crest {
@@ -85,6 +85,7 @@ export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: read
       canHoldHouse: extent => isBuildable(extent) && !isBehindLandmark(extent),
       canHoldTree: extent => isFree(extent) && !isBehindLandmark(extent),
       isPromenade,
+      isFlat: rowIndex === 0,
     });
     for (const instance of ownLandmarks) addStagedLandmark(builder, instance);
     if (isPromenade) return;

@@ -16,11 +16,13 @@ export const BAY_HEIGHT = 30;
 
 /** Boats stay above the ribbon that carries the town's name. */
 export const MIN_BOAT_LEVEL = -55;
+/** Calm water moves below this view y. */
+const MAX_SWELL_LEVEL = -46;
 const MAX_BOAT_LENGTH = 27;
 /** Distances from the centre line, which boats take in turn so that they form no columns. */
-const BOAT_LANES = [44, 20, 14, 48, 38];
-const ICE_COLORS = [0xd4ecf8, 0xb4dcf0];
-const WAVE_SPACINGS: Range = [3.4, 6.2];
+const BOAT_LANES = [42, 24, 18, 34];
+const ICE_COLORS = [0xb8e0fc, 0x80b8f0];
+const WAVE_SPACINGS: Range = [3.4, 8.5];
 
 /** Returns 0 for water at the horizon and 1 for water at the bottom of the picture. */
 function getProximity(y: number): number {
@@ -43,7 +45,7 @@ function listBoats({kind, terrain, size, transport, activity}: Town): PropId[] {
 }
 
 function getWaterColor({palette}: Town, proximity: number): Color {
-  return mixColors(mixColors(palette.water, 0xd8f8f8, 0.5), mixColors(palette.water, 0x1858a8, 0.6), proximity ** 1.6);
+  return mixColors(mixColors(palette.water, 0xc8fcfc, 0.72), mixColors(palette.water, 0x0850b0, 0.72), proximity ** 1.2);
 }
 
 /** Returns the paper of a river, a canal or a bay that is seen along its length. */
@@ -72,9 +74,9 @@ export function addWaves(builder: RowsBuilder, y: number, {index, isMoving}: {in
     builder.addSheet({color: ICE_COLORS[index % 2], material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight, bottom: y - WAVE_DEPTH});
     return;
   }
-  const color = scaleColor(getWaterColor(town, proximity), index % 2 === 0 ? 1.04 : 0.96);
-  const width = interpolate(6, 12, proximity);
-  const model: ModelReference = {type: 'cutout', id: 'waves', width, height: width * interpolate(0.13, 0.3, wind.strength), color};
+  const color = scaleColor(getWaterColor(town, proximity), index % 2 === 0 ? 1.06 : 0.95);
+  const width = interpolate(7, 19, proximity);
+  const model: ModelReference = {type: 'cutout', id: 'waves', width, height: width * interpolate(0.11, 0.24, wind.strength), color};
   const pose = {x: 0, y, z: builder.claimDepth()};
   if (isMoving) builder.addRockingMover(model, pose, {drift: [interpolate(1, 2.6, proximity), 0.45], cycleCount: wind.strength > 0.5 ? 2 : 1, offset: index * 0.43});
   else builder.addObject(model, pose);
@@ -117,17 +119,6 @@ export function addBay(builder: RowsBuilder, {promenadeLevel, lead}: RowPlan): v
   });
 }
 
-/** Adds one nearly level sheet of water, which can carry a reflection. */
-function addCalmSheet(builder: RowsBuilder, y: number, index: number): void {
-  const {town, medium} = builder;
-  const proximity = getProximity(y);
-  const color = isFrozen(town) ? ICE_COLORS[medium === 'paper' ? index % 2 : 0] : getWaterColor(town, medium === 'paper' ? proximity : 0.7);
-  const amplitude = medium === 'paper' ? Math.min(index, 1) * interpolate(0.3, 1.3, proximity) : 0;
-  const getHeight: Crest = x => y + 0.6 + amplitude * getSine(x * interpolate(11, 5, proximity) + index * 140);
-  const paper = {color, material: isFrozen(town) ? 'ice' : 'water', pattern: medium === 'paper' ? 'ripples' : 'plain', accent: mixColors(color, 0xffffff, 0.5)} as const;
-  builder.addSheet({...paper, getHeight, bottom: y - 2 * WAVE_DEPTH});
-}
-
 interface WaterBody {
   /** The view y of each sheet, from the back. */
   levels: readonly number[];
@@ -143,7 +134,7 @@ function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength
   const offshore = landmarks.filter(standsInWater);
   const getWaterline = ({y, scaleY, landmark}: StagedLandmark): number => y - (isBridge(landmark) ? scaleY : ISLET_HEIGHT);
   const findSheetIndex = (instance: StagedLandmark): number => Math.min(levels.length - 1, levels.filter(level => level > getWaterline(instance) + 2).length);
-  const boatInterval = town.propDensity > 1 || town.activity.event === 'regatta' ? 1 : 2;
+  const boatInterval = town.propDensity > 1 || town.activity.event === 'regatta' ? 2 : 3;
   let side = random.pickItem([-1, 1]);
   let boatIndex = 0;
 
@@ -175,12 +166,12 @@ export function addOpenWater(builder: RowsBuilder, top: number, landmarks: reado
   });
 }
 
-/** Adds broad, still sheets of water between two view heights. */
+/** Adds waves between two view heights. All but the nearest are still, so that they can carry a reflection. */
 export function addCalmWater(builder: RowsBuilder, {top, bottom, landmarks}: {top: number; bottom: number; landmarks: readonly StagedLandmark[]}): void {
   addWaterBody(builder, {
-    levels: listWaveLevels(top, bottom).filter((_level, index) => index % 2 === 0),
+    levels: listWaveLevels(top, bottom),
     landmarks,
-    getMaxBoatLength: y => MAX_BOAT_LENGTH * interpolate(0.3, 1, getProximity(y)),
-    addSheet: (y, index) => addCalmSheet(builder, y, index),
+    getMaxBoatLength: y => MAX_BOAT_LENGTH * interpolate(0.55, 1.2, getProximity(y)),
+    addSheet: (y, index, isInFront) => addWaves(builder, y, {index, isMoving: isInFront && y < MAX_SWELL_LEVEL}),
   });
 }

@@ -28,6 +28,9 @@ const PALM_GREENS = [0x3c9c5c, 0x58b060, 0x2c8458];
 /** A crown radius of 1 is about 4 view units, so levels are scaled down to keep the gaps between pieces. */
 const LEVEL_SCALE = 0.3;
 
+/** `[x, y, size]` of the clumps of leaves that are glued onto a crown, as fractions of its radii. */
+const CROWN_CLUMPS = listPoints([-0.08, 0.46, 0.58], [0.52, -0.08, 0.52], [-0.5, -0.24, 0.54]);
+
 interface RoundTree {
   bark: Color;
   color: Color;
@@ -48,12 +51,16 @@ function addScallopedCrown(builder: Builder, color: Color, [radiusX, radiusY]: P
 }
 
 function addRoundTree(builder: Builder, {bark, color, crown, crownHeight}: RoundTree): void {
-  addScallopedCrown(builder, color, crown, {y: crownHeight});
-  addStem(builder, bark, listPoints([0, -0.4], [0, crownHeight + crown[1] * 0.5]), [0.2, 0.03]);
-  for (const [side, fork] of listPoints([-1, -0.62], [1, -0.42], [-0.7, -0.12])) {
-    const y = crownHeight + crown[1] * fork;
-    addStem(builder, bark, listPoints([0, y], [side * crown[0] * 0.3, y + 0.2], [side * crown[0] * 0.5, y + 0.52]), [0.09, 0.02]);
-  }
+  addScallopedCrown(builder, scaleColor(color, 0.8), crown, {y: crownHeight});
+  addStem(builder, bark, listPoints([0, -0.4], [0, crownHeight + crown[1] * 0.2]), [0.2, 0.06], 0.5);
+  const side = builder.random.pickItem([-1, 1]);
+  CROWN_CLUMPS.forEach(([x, y, size], index) => {
+    addScallopedCrown(builder, scaleColor(color, 1 + 0.22 * y - 0.1 * side * x), [crown[0] * size, crown[1] * size * 0.85], {
+      x: side * x * crown[0],
+      y: crownHeight + y * crown[1],
+      level: 1.2 + index * 0.9,
+    });
+  });
 }
 
 function addBranch(builder: Builder, bark: Color, forkCount: number): void {

@@ -3,7 +3,8 @@ import {buildArchBridge, buildTrestleBridge} from '@veduta/painter/models/paper/
 import type {CutoutOptions} from '@veduta/painter/models/paper/pieces';
 import {buildBerryBough, buildBlossomBough, buildBulrushes, buildFlowers, buildGrain, buildLeafFan, buildLeafyBough, buildPalmBough} from '@veduta/painter/models/paper/plants';
 import {buildGarland, buildLane, buildPaperBird, buildPaperCloud, buildPeak, buildPuddle, buildSnowyPeak, buildWaves} from '@veduta/painter/models/paper/scenery';
-import {buildBalustrade, buildBladeSign, buildFlowerHedge, buildFootbridge, buildInnSign, buildLanternCord, buildPennantCord} from '@veduta/painter/models/paper/streetPieces';
+import {buildBalustrade, buildBladeSign, buildFootbridge, buildInnSign, buildLanternCord, buildPennantCord} from '@veduta/painter/models/paper/streetPieces';
+import {buildFirThicket, buildFlowerHedge, buildFlowerThicket, buildGrassThicket, buildLeafThicket, buildPalmThicket, buildReedThicket} from '@veduta/painter/models/paper/thickets';
 
 /** Flat models for the rows staging. Stored layouts name these ids, so none may be removed. */
 export const CUTOUTS = {
@@ -30,6 +31,12 @@ export const CUTOUTS = {
   balustrade: {kind: 'ground', build: buildBalustrade},
   footbridge: {kind: 'ground', build: buildFootbridge},
   flowerHedge: {kind: 'plant', build: buildFlowerHedge},
+  flowerThicket: {kind: 'plant', build: buildFlowerThicket},
+  leafThicket: {kind: 'plant', build: buildLeafThicket},
+  palmThicket: {kind: 'plant', build: buildPalmThicket},
+  grassThicket: {kind: 'plant', build: buildGrassThicket},
+  reedThicket: {kind: 'plant', build: buildReedThicket},
+  firThicket: {kind: 'plant', build: buildFirThicket},
   cloud: {kind: 'sky', build: buildPaperCloud},
   bird: {kind: 'prop', build: buildPaperBird},
 } satisfies Record<string, {kind: ObjectKind; build: (builder: Builder, options: CutoutOptions) => void}>;

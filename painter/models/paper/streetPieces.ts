@@ -117,22 +117,3 @@ export function buildFootbridge(builder: Builder, {width, height, color}: Cutout
   addPiece(builder, {color, material: 'paper', floodlight: 0xb08050}, [[-width * 0.65, 0], ...parapet, [width * 0.65, 0], ...arch]);
   for (const outline of [parapet, arch].map(path => createBand(path, () => height * 0.1))) addPiece(builder, CREAM, outline, {level: 1.2});
 }
-
-/** A clipped hedge that is dotted with flowers of `color`. */
-export function buildFlowerHedge(builder: Builder, {width, height, color}: CutoutOptions): void {
-  const {random} = builder;
-  const lobeCount = Math.max(2, Math.round((1.4 * width) / height));
-  const top = sampleRange(lobeCount * 6 + 1, (along): Point2 => [
-    (along - 0.5) * width,
-    height * (0.78 + 0.22 * getScallop(along * lobeCount)) * Math.abs(getSine(180 * along)) ** 0.2,
-  ]);
-  addPiece(builder, {color: random.pickItem([0x2f8060, 0x3c9460]), material: 'foliage'}, top);
-  for (let index = 0; index < lobeCount * 3; index++) {
-    const petals = createRadialOutline(20, angle => height * (0.07 + 0.07 * getScallop(angle / 72)));
-    addPiece(builder, mixColors(color, CREAM, random.nextBetween(0, 0.4)), petals, {
-      x: width * random.nextBetween(-0.45, 0.45),
-      y: height * random.nextBetween(0.2, 0.75),
-      level: 1,
-    });
-  }
-}

@@ -2,10 +2,11 @@ import {addBase} from '@veduta/painter/models/ground/base';
 import {addGround} from '@veduta/painter/models/ground/ground';
 import {clampToLand} from '@veduta/painter/models/ground/heightSurface';
 import {addSurroundings} from '@veduta/painter/models/ground/surroundings/surroundings';
-import {addFlagCloth, addSmokePlume, Builder, type LevelOfDetail, type Mesh, Random, type Wind} from '@veduta/painter/models/kit';
+import {addFlagCloth, addSmokePlume, Builder, type BuilderOptions, type LevelOfDetail, type Mesh, normalizeVector, Random, type Wind} from '@veduta/painter/models/kit';
+import {type Foreshortening, foreshortenMesh} from '@veduta/painter/models/paper/foreshorten';
 import {getRowDetail, getRowMoverDetail} from '@veduta/painter/models/paper/rowDetail';
 import {getCameraAxes} from '@veduta/painter/models/scene/camera';
-import type {Layout, Mover} from '@veduta/painter/models/scene/layout';
+import type {Layout, LayoutObject, Mover} from '@veduta/painter/models/scene/layout';
 import {mergeMeshes, mergeMovingParts, poseModelMesh} from '@veduta/painter/models/scene/mergeMeshes';
 import {createPoseSampler, type PoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
@@ -37,6 +38,14 @@ function trimBackdrops({objects, indices, positions}: Mesh): void {
   }
 }
 
+function buildForeshortenedMesh(object: LayoutObject, foreshortening: Foreshortening, options: BuilderOptions): Mesh {
+  const {model, kind} = resolveModel(object.model);
+  const viewDirection = normalizeVector([foreshortening.x - object.x, foreshortening.y - object.y, foreshortening.distance]);
+  const builder = new Builder({...options, viewDirection, separatesMovingParts: false});
+  builder.addModel(model, {...object, kind, detail: getRowDetail(options.detail, object.scale)});
+  return foreshortenMesh(builder.toMesh(), object.z, foreshortening);
+}
+
 function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   const options = {detail, clockHour: layout.clockHour, environment: layout.environment, separatesMovingParts: true};
   if (layout.world) return buildWorldMesh(layout, layout.world, options);
@@ -44,13 +53,15 @@ function buildStaticMesh(layout: Layout, detail: LevelOfDetail): Mesh {
   addBase(builder, layout.base, layout.ground);
   addGround(builder, layout.ground);
   if (layout.surroundings && layout.base === 'landscape') addSurroundings(builder, layout.ground, layout.surroundings, layout.camera.azimuth);
-  for (const object of layout.objects) {
+  for (const object of layout.objects.filter(({foreshortening}) => !foreshortening)) {
     const {model, kind} = resolveModel(object.model);
-    builder.addModel(model, {...object, kind, detail: layout.rows ? getRowDetail(detail, object.scale) : detail});
+    builder.addModel(model, {...object, kind, detail: layout.rows ? getRowDetail(detail, object.scale, kind) : detail});
   }
   const mesh = builder.toMesh();
   if (layout.staging === 'diorama' && !layout.surroundings) trimBackdrops(mesh);
-  return mesh;
+  const foreshortened = layout.objects.flatMap(object => (object.foreshortening ? [buildForeshortenedMesh(object, object.foreshortening, options)] : []));
+  if (foreshortened.length === 0) return mesh;
+  return {...mergeMeshes([mesh, ...foreshortened].map(part => ({mesh: part, pose: {}}))), movingParts: mesh.movingParts};
 }
 
 function getMoverDetail({world, rows, camera}: Layout, detail: LevelOfDetail, mover: Mover): LevelOfDetail {

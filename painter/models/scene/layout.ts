@@ -5,6 +5,7 @@ import {sceneEventSchema, viewSchema} from '@veduta/domain/sceneOptions';
 import {groundSchema} from '@veduta/painter/models/ground/groundSchema';
 import {surroundingsSchema} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {environmentSchema} from '@veduta/painter/models/kit';
+import {foreshorteningSchema} from '@veduta/painter/models/paper/foreshorten';
 import {rowsSchema} from '@veduta/painter/models/paper/rowsSchema';
 import {appearanceSchema} from '@veduta/painter/models/scene/appearance';
 import {cameraSchema} from '@veduta/painter/models/scene/camera';
@@ -31,6 +32,8 @@ const layoutObjectSchema = z.object({
   yaw: z.number(),
   pitch: z.number().optional(),
   scale: z.union([z.number().positive(), pointSchema]),
+  /** Only in rows. */
+  foreshortening: foreshorteningSchema.optional(),
 });
 export type LayoutObject = z.infer<typeof layoutObjectSchema>;
 

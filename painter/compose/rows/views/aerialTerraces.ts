@@ -128,6 +128,6 @@ export function addTerraces(builder: RowsBuilder, terraces: readonly Terrace[], 
     const bottom = (terraces.at(rowIndex + 1)?.level ?? VIEW.bottom) - 2;
     const z = builder.addSheet({...getTerracePaper(builder, terrace.level, rowIndex, landmarks), getHeight: terrace.getHeight, bottom});
     for (const channel of channels) addChannelStretch(builder, channel, terrace, bottom, z);
-    if (terrace.level > -20) builder.endTown();
+    if (terrace.level > -12) builder.endTown();
   });
 }

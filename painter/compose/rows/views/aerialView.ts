@@ -13,16 +13,16 @@ import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstan
 import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Point3, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
-const ROW_COUNT = 8;
-const HORIZON_LEVEL = 28;
+const ROW_COUNT = 11;
+const HORIZON_LEVEL = 44;
 const FRONT_LEVEL = -66;
 /** Of the houses on the furthest and the nearest row. */
-const HOUSE_SCALES: Range = [0.85, 2.1];
+const HOUSE_SCALES: Range = [0.55, 2.2];
 const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 2.2, hills: 4.6, mountains: 5.6};
 /** The ground is level this close to a channel. */
 const BANK_WIDTH = 22;
 /** The width and height of the leading landmark's box, and the height of the others, relative to the plan. */
-const BOX_FACTORS = {lead: 1.3, other: 0.85};
+const BOX_FACTORS = {lead: 1.35, other: 0.9};
 
 /** Returns rows whose spacing shrinks with their scale, as in perspective. */
 function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[]): Terrace[] {
@@ -67,7 +67,7 @@ export const planAerialView: PlanRowsView = (builder, variantIndex) => {
   const terraces = createTerraces(builder, aerialPlan.channels);
   const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);
   const coves = landmarks.filter(({landmark}) => landmark.site === 'waterfront').map((instance): Point3 => [instance.y - COVE_RADIUS * 0.7, ...getLandmarkExtent(instance)]);
-  const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.55};
+  const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.45};
 
   function addRows(): void {
     addTerraces(
@@ -77,5 +77,5 @@ export const planAerialView: PlanRowsView = (builder, variantIndex) => {
       landmarks,
     );
   }
-  return {plan, landmarks, skyRise: 22, framing: 'open', addRows};
+  return {plan, landmarks, skyRise: 26, addRows};
 };

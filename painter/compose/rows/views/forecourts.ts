@@ -1,128 +1,138 @@
-import {type FurnishingId, toModelReference} from '@veduta/painter/compose/life/props';
-import {fillRow, getLowRiseKit} from '@veduta/painter/compose/rows/fillRow';
-import {addBorderPlants, chooseHedgeColor} from '@veduta/painter/compose/rows/framing';
-import {getWallPaper} from '@veduta/painter/compose/rows/paperColors';
+import {toModelReference} from '@veduta/painter/compose/life/props';
+import {fillRow, FOOTING_DEPTH, getLowRiseKit} from '@veduta/painter/compose/rows/fillRow';
+import {addBush} from '@veduta/painter/compose/rows/framing';
 import {createRow} from '@veduta/painter/compose/rows/rowPlans';
-import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {getLandmarkCeiling, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
-import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
-import {addQuayWall} from '@veduta/painter/compose/rows/water';
-import {type Color, interpolate, listPoints, type Range, scaleColor} from '@veduta/painter/models/kit';
+import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
+import {addGroup} from '@veduta/painter/compose/rows/streetLife';
+import {type Color, FULL_TURN_DEGREES, getSine, interpolate, mixColors, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {getTreeHeight} from '@veduta/painter/models/nature/trees';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
-import type {Strip} from '@veduta/painter/models/paper/strips';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
-const STONE: Color = 0xe4ccac;
-const NEAR_PLAZA_LEVEL = -53;
-const CREAM: Color = 0xfff6e4;
+/** One of the curved sheets between a landmark and the viewer. What stands on it rises from behind its crest. */
+interface Tier {
+  getHeight: Crest;
+  /** The left and right edges of the path, where it crosses the crest. */
+  path: Range;
+  scale: number;
+  /** Returns the view y that something at `x` may reach. */
+  getCeiling: Crest;
+}
 
-/** Adds people who walk across the picture in both directions. */
-export function addWalkers(builder: RowsBuilder, y: number, scale: number): void {
+export interface Forecourt {
+  /** Paves the tiers, from the furthest to the nearest. Without it they are land. */
+  paving?: readonly [Color, Color];
+  furnishTier: (builder: RowsBuilder, tier: Tier, index: number) => void;
+}
+
+/** In view units. */
+const TIER_SPACING = 13;
+const PATH = {halfWidths: [5, 19], swing: 11} as const;
+const SCALES: Range = [2, 4.4];
+/** Things may rise by `slope` for each view unit beyond `clearance` from the landmark's middle. */
+const CEILING = {rise: 3, clearance: 20, slope: 0.6};
+const PATH_COLORS = [0xfff0c8, 0xf0c488] as const;
+
+/** Runs `addItem` at about every `spacing` from the path out to both sides of the picture. */
+function forEachBesidePath({random}: RowsBuilder, {path}: Tier, spacing: number, addItem: (x: number, index: number) => void): void {
+  [-1, 1].forEach((side, sideIndex) => {
+    for (let x = path[sideIndex] + side * spacing * 0.55, index = 0; Math.abs(x) < SHEET_HALF_WIDTH; x += side * spacing * random.nextBetween(0.9, 1.2)) addItem(x, index++);
+  });
+}
+
+function addLamps(builder: RowsBuilder, {getHeight, path, scale}: Tier): void {
+  const z = builder.claimDepth();
+  for (const x of [path[0] - scale, path[1] + scale]) builder.addObject({type: 'prop', id: 'streetLamp'}, {x, y: getHeight(x) - FOOTING_DEPTH, z, scale: scale * 1.5});
+}
+
+/** Adds bushes beside the path, and trees where they may rise higher. */
+function addPlants(builder: RowsBuilder, tier: Tier, index: number): void {
   const {town, random} = builder;
-  const z = builder.claimDepth(2);
-  for (let index = 0; index < Math.ceil(2 * town.activity.crowd * town.propDensity); index++) {
-    const row = {getHeight: () => y, z: z + index * 1.5, scale, direction: index % 2 === 0 ? 1 : -1, copyCount: 3, offset: random.nextFloat(), gait: 'walk'} as const;
-    builder.addMoverRow({type: 'prop', id: town.activity.pedestrian}, row);
-  }
-}
-
-function addCouple(builder: RowsBuilder, x: number, y: number, scale: number): void {
-  const z = builder.claimDepth(4);
-  for (const side of [-1, 1])
-    builder.addRockingMover({type: 'prop', id: builder.town.activity.pedestrian}, {x: x + side * scale * 0.4, y, z: z + side, yaw: 90 + side * 90, scale}, {swing: 2});
-}
-
-/** Returns the sections of a way that widens from `halfWidth` at `level` to the bottom of the picture. */
-function traceWay(x: number, level: number, halfWidth: number, [top, bottom]: Range): Strip['sections'] {
-  return [top, bottom].map(y => {
-    const fraction = (level - y) / (level - VIEW.bottom);
-    const reach = halfWidth * (1 + 2 * fraction);
-    return [y, x * (1 - fraction) - reach, x * (1 - fraction) + reach];
+  const {getHeight, getCeiling, scale} = tier;
+  const treeZ = builder.claimDepth(8);
+  const bushZ = builder.claimDepth(6);
+  forEachBesidePath(builder, tier, (scale * 4.6) / Math.sqrt(town.propDensity), (x, itemIndex) => {
+    const y = getHeight(x) - 1;
+    const species = random.pickItem(town.vegetation.trees);
+    const radius = Math.min(scale * random.nextBetween(2.4, 3.2), (getCeiling(x) - y) / getTreeHeight(species, 1));
+    if (itemIndex > 0 && radius > scale * 1.7) builder.addTree(species, radius, {x, y, z: treeZ + (itemIndex % 2) * 5 - 2});
+    if (itemIndex === 1 && town.wildlife.length > 0)
+      builder.addObject(toModelReference(random.pickItem(town.wildlife)), {x, y: y + 0.7, z: bushZ, yaw: x > 0 ? 180 : 0, scale: scale * 1.4});
+    else if (itemIndex === 0 || random.nextBoolean(0.55))
+      addBush(builder, scale * random.nextBetween(1.7, 2.3), {x: x + scale * Math.sign(x) * 0.3, y, z: bushZ + (itemIndex % 2) * 3 - 3});
   });
+  if (index === 1) addLamps(builder, tier);
 }
 
-/** Adds lawns from `level` down, with flowering hedges on both sides of a path to `x`. */
-export function addGarden(builder: RowsBuilder, level: number, x = 0): void {
-  const {wildlife} = builder.town;
-  const levels = [0, 0.2, 0.48, 0.8, 1.05].map(fraction => interpolate(level, VIEW.bottom, fraction));
+function addHouses(builder: RowsBuilder, tier: Tier): void {
+  const {getHeight, getCeiling, path, scale} = tier;
+  const isBesidePath = ([left, right]: Range): boolean => right < path[0] - 1 || left > path[1] + 1;
+  fillRow(builder, {
+    ...createRow(getHeight, scale * 0.72, 3),
+    extent: [-SHEET_HALF_WIDTH - 4, SHEET_HALF_WIDTH + 8 * scale],
+    kit: getLowRiseKit(builder.town),
+    getCeiling: ([left, right]) => getCeiling((left + right) / 2),
+    canHoldHouse: isBesidePath,
+    canHoldTree: isBesidePath,
+    isPromenade: true,
+  });
+  addLamps(builder, tier);
+}
+
+function addStalls(builder: RowsBuilder, tier: Tier, index: number): void {
+  const {town, random} = builder;
+  const {getHeight, scale} = tier;
+  const decorations = town.decorations.ground.map(({model}) => model);
+  const z = builder.claimDepth(3 * scale);
+  forEachBesidePath(builder, tier, scale * 5.6, (x, itemIndex) => {
+    const pose = {x, y: getHeight(x) - 0.8, z: z + (itemIndex % 2) * 3};
+    const stand = toModelReference(town.activity.isPleasant && random.nextBoolean(0.35) ? 'parasol' : 'marketStall');
+    const decoration = index === 0 && itemIndex === 2 ? decorations.shift() : undefined;
+    if (itemIndex % 2 === 1) addBush(builder, scale * 2.2, pose);
+    else builder.addObject(decoration ?? stand, {...pose, scale: scale * 1.6});
+  });
+  addLamps(builder, tier);
+}
+
+export const FORECOURTS = {
+  garden: {furnishTier: addPlants},
+  rooftops: {furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addHouses(builder, tier))},
+  market: {paving: [0xf8cc90, 0xb05858], furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addStalls(builder, tier, index - 1))},
+  square: {
+    paving: [0xf0d4b0, 0x9868a0],
+    furnishTier: (builder, tier, index) => (index === 0 ? addHouses(builder, tier) : (index === 1 ? addStalls : addPlants)(builder, tier, index)),
+  },
+} satisfies Record<string, Forecourt>;
+
+/** Adds tiers from `level` down, which rise at the sides, with a path that winds up to `landmarkX`. */
+export function addForecourt(builder: RowsBuilder, {paving, furnishTier}: Forecourt, level: number, landmarkX: number): void {
+  const {town, random} = builder;
+  const bend = random.pickItem([-1, 1]);
+  const getProximity = (y: number): number => Math.min(1, (level - y) / (level - VIEW.bottom));
+  function getPath(y: number): Range {
+    const proximity = getProximity(y);
+    const center = landmarkX * (1 - proximity) + bend * PATH.swing * getSine(FULL_TURN_DEGREES * proximity) * Math.sqrt(proximity);
+    const halfWidth = interpolate(...PATH.halfWidths, proximity);
+    return [center - halfWidth, center + halfWidth];
+  }
+  const tierCount = Math.max(2, Math.round((level - VIEW.bottom) / TIER_SPACING));
+  const levels = sampleRange(tierCount + 1, fraction => interpolate(level, VIEW.bottom, fraction ** 1.2));
+  const getCeiling: Crest = x => level + CEILING.rise + CEILING.slope * Math.max(0, Math.abs(x - landmarkX) - CEILING.clearance);
+
   levels.slice(0, -1).forEach((y, index) => {
-    const sections = traceWay(x, level, 6, [y, levels[index + 1] - 1]);
-    const z = builder.addSheet({...builder.getLandPaper(index), getHeight: () => y, bottom: levels[index + 1] - 3});
-    builder.addStrip({color: 0xf4e0b4, material: 'paving', pattern: 'plain', accent: CREAM, sections, patternScale: 1}, z);
+    const path = getPath(y);
+    const proximity = getProximity(y);
+    const rises = [random.nextBetween(4, 11), random.nextBetween(4, 11)].map(rise => rise * Math.min(1, index) * (paving ? 0.6 : 1));
+    const getHeight: Crest = x => y + rises[0] * smoothStep(0, 60, path[0] - x) + rises[1] * smoothStep(0, 60, x - path[1]);
+    const scale = interpolate(...SCALES, proximity);
+    if (index > 0) furnishTier(builder, {getHeight, path, scale, getCeiling}, index - 1);
+    if (index > 0 && y > VIEW.bottom + 13) addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.3 : 0.7), y: y + 0.6, scale: scale * 1.7});
 
-    const [, left, right] = sections[1];
-    const hedge = {width: 34 + index * 8, height: 4 + index * 2, color: chooseHedgeColor(builder)};
-    const hedgeZ = builder.claimDepth();
-    for (const hedgeX of [left - hedge.width / 2 - 1, right + hedge.width / 2 + 1]) {
-      const pose = {x: hedgeX, y: levels[index + 1] - 0.4, z: hedgeZ};
-      if (wildlife.length === 0) builder.addObject({type: 'cutout', id: 'flowerHedge', ...hedge}, pose);
-      else if (builder.random.nextBoolean()) builder.addObject(toModelReference(builder.random.pickItem(wildlife)), {...pose, yaw: hedgeX > x ? 180 : 0, scale: 3 + index});
-    }
-    if (index === 1 || index === 2) addCouple(builder, interpolate(left, right, index === 1 ? 0.65 : 0.3), interpolate(y, levels[index + 1], 0.3), 2.5 + 2.5 * index);
+    const bottom = levels[index + 1] - 2;
+    const paper = paving ? ({color: mixColors(...paving, proximity), material: 'paving'} as const) : builder.getLandPaper(index);
+    const z = builder.addSheet({...paper, getHeight, bottom});
+    const sections = sampleRange(12, fraction => interpolate(y, bottom, fraction)).map(pathY => [pathY, ...getPath(pathY)] as const);
+    const pattern = paving && town.isSettled ? 'cobbles' : 'plain';
+    builder.addStrip({color: mixColors(...PATH_COLORS, proximity), material: 'paving', pattern, accent: PATH_COLORS[0], sections, patternScale: scale}, z);
   });
-}
-
-/** Adds a paved square from `level` down, with steps up to `x`, lamps and `stand` at both sides. */
-export function addPlaza(builder: RowsBuilder, level: number, x: number, stand: FurnishingId): void {
-  const floorLevel = level - 6;
-  const wallZ = builder.addSheet({...getWallPaper(builder.town), getHeight: () => level, bottom: floorLevel - 3});
-  builder.addStrip(
-    {color: scaleColor(STONE, 0.82), material: 'stone', pattern: 'steps', accent: CREAM, sections: traceWay(x, level, 17, [level, floorLevel]), patternScale: 2},
-    wallZ + 1,
-  );
-  builder.addMirror(floorLevel);
-
-  const z = builder.addSheet({color: STONE, material: 'paving', getHeight: () => floorLevel, bottom: VIEW.bottom - 3});
-  const pattern = stand === 'marketStall' ? 'cobbles' : 'tiles';
-  builder.addStrip(
-    {color: scaleColor(STONE, 0.84), material: 'paving', pattern, accent: CREAM, sections: traceWay(0, floorLevel, 50, [floorLevel, VIEW.bottom - 1]), patternScale: 3.4},
-    z,
-  );
-
-  const standZ = builder.claimDepth(20);
-  const decorations = builder.town.decorations.ground;
-  // The first decoration is the tallest, and stands on the side away from the landmark.
-  (x > 0 ? [-1, 1] : [1, -1]).forEach((side, index) =>
-    builder.addObject(decorations.at(index)?.model ?? toModelReference(stand), {x: side * 52, y: floorLevel - 5, z: standZ, scale: 4}),
-  );
-  addWalkers(builder, floorLevel - 7, 3.8);
-  const nearZ = builder.claimDepth(20);
-  for (const side of [-1, 1]) builder.addObject(toModelReference(stand), {x: side * 42, y: NEAR_PLAZA_LEVEL, z: nearZ, scale: 6.5});
-  addWalkers(builder, NEAR_PLAZA_LEVEL - 1, 6.2);
-  const lampZ = builder.claimDepth(4);
-  for (const side of [-1, 1]) builder.addObject({type: 'prop', id: 'streetLamp'}, {x: side * 61, y: VIEW.bottom + 5, z: lampZ, scale: 9});
-}
-
-/** Adds a road from `level` down, with a lane of vehicles each way. `scale` is that of the houses behind it. */
-export function addBoulevard(builder: RowsBuilder, level: number, scale: number): void {
-  const top = level - 1.6;
-  const laneHeight = scale * 1.65;
-  const road = {color: 0x6c7488, material: 'road', accent: CREAM} as const;
-  addQuayWall(builder, level);
-  builder.addSheet({...road, getHeight: () => top, bottom: top - laneHeight});
-  builder.addSheet({...road, pattern: 'road', getHeight: () => top - laneHeight + 4, bottom: top - 2 * laneHeight - 6});
-  const nearDirection = builder.town.transport.drivesOnLeft ? -1 : 1;
-  addTrafficLane(builder, {getHeight: () => top - laneHeight * 0.8, direction: -nearDirection, scale: scale * 1.15});
-  addTrafficLane(builder, {getHeight: () => top - laneHeight * 1.85, direction: nearDirection, scale: scale * 1.35});
-  addQuayWall(builder, top - 2 * laneHeight - 1);
-  builder.addSheet({...builder.getLandPaper(1), getHeight: () => top - 2 * laneHeight - 4, bottom: VIEW.bottom - 3});
-  addBorderPlants(builder);
-}
-
-/** Adds rows of large houses from `level` down, whose roofs stay below the landmark. */
-export function addRooftops(builder: RowsBuilder, level: number, instance: StagedLandmark): void {
-  builder.addSheet({...builder.getLandPaper(1), getHeight: () => level, bottom: VIEW.bottom - 3});
-  for (const [fraction, scale] of listPoints([0.5, 2], [0.95, 2.8], [1.45, 3.6])) {
-    const y = interpolate(level, VIEW.bottom, fraction);
-    fillRow(builder, {
-      ...createRow(() => y, scale, 1.5),
-      extent: [-SHEET_HALF_WIDTH, SHEET_HALF_WIDTH + 8 * scale],
-      kit: getLowRiseKit(builder.town),
-      getCeiling: extent => Math.min(getLandmarkCeiling([instance], Infinity, extent), y + 12 * scale),
-      canHoldHouse: () => true,
-      canHoldTree: () => true,
-      isPromenade: false,
-    });
-    if (y > VIEW.bottom) builder.addSheet({...builder.getLandPaper(3), getHeight: () => y, bottom: VIEW.bottom - 3});
-  }
 }

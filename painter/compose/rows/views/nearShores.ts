@@ -1,10 +1,9 @@
 import {addTownBridge} from '@veduta/painter/compose/rows/foreground';
-import {addBorderPlants} from '@veduta/painter/compose/rows/framing';
 import {listSuitable} from '@veduta/painter/compose/rows/options';
 import {getWallPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
-import {addCalmWater, addQuayWall, addWaves, listWaveLevels} from '@veduta/painter/compose/rows/water';
+import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
 import {listPoints, smoothStep} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
 import {VIEW} from '@veduta/painter/models/scene/camera';
@@ -12,15 +11,21 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 /** Adds what stands in front of a skyline's water. `side` is -1 or 1, which mirrors it. */
 type AddNearShore = (builder: RowsBuilder, side: number) => void;
 
+interface NearShore {
+  addRows?: AddNearShore;
+  /** Of the plants in front of it, in view units. */
+  frameHeight: number;
+}
+
 const BRIDGE_LEVEL = -42;
 
 const addBalustrade: AddNearShore = (builder, side) => {
   const {town} = builder;
-  const level = VIEW.bottom + 6;
+  const level = VIEW.bottom + 9;
   builder.addObject({type: 'cutout', id: 'balustrade', width: 2 * SHEET_HALF_WIDTH, height: 9, color: getWallPaper(town).color}, {x: 0, y: level, z: builder.claimDepth()});
   const z = builder.claimDepth(8);
   builder.addObject({type: 'prop', id: 'streetLamp'}, {x: side * 57, y: level, z, scale: 12});
-  for (const [x, yaw] of listPoints([38, 0], [47, 180])) {
+  for (const [x, yaw] of listPoints([33, 0], [40, 180])) {
     builder.addRockingMover({type: 'prop', id: town.activity.pedestrian}, {x: -side * x, y: level - 1, z, yaw: side > 0 ? 180 - yaw : yaw, scale: 10}, {swing: 1.5});
   }
   addQuayWall(builder, level);
@@ -40,7 +45,7 @@ const addHeadland: AddNearShore = (builder, side) => {
 const addBreakwater: AddNearShore = (builder, side) => {
   builder.addObject({type: 'prop', id: 'lighthouse'}, {x: side * 52, y: VIEW.bottom + 11, z: builder.claimDepth(14), scale: 3});
   for (const [x, width, height] of listPoints([53, 62, 19], [68, 50, 15], [34, 40, 9])) {
-    builder.addObject({type: 'cutout', id: 'peak', width, height, color: 0x7c8498}, {x: side * x, y: VIEW.bottom - 1, z: builder.claimDepth()});
+    builder.addObject({type: 'cutout', id: 'peak', width, height, color: 0x6860a0}, {x: side * x, y: VIEW.bottom - 1, z: builder.claimDepth()});
   }
 };
 
@@ -51,18 +56,13 @@ const addBridge: AddNearShore = builder => {
   builder.endMirrors();
 };
 
-const addSwell: AddNearShore = builder => {
-  listWaveLevels(VIEW.bottom + 13, VIEW.bottom).forEach((y, index) => addWaves(builder, y, {index, isMoving: true}));
-};
-
-export function listNearShores({town, medium}: RowsBuilder): AddNearShore[] {
-  return listSuitable<AddNearShore>([
-    [addSwell, medium === 'paper'],
-    [addHeadland, true],
-    [addBridge, (town.terrain.river || town.hasCanals) && !town.landmarks.some(standsInWater)],
-    [addBalustrade, true],
-    [addBreakwater, town.terrain.coast],
-    [builder => addBorderPlants(builder), !town.terrain.coast],
-    [() => undefined, true],
+export function listNearShores({town}: RowsBuilder): NearShore[] {
+  return listSuitable<NearShore>([
+    [{frameHeight: 46}, true],
+    [{addRows: addHeadland, frameHeight: 26}, true],
+    [{addRows: addBridge, frameHeight: 24}, (town.terrain.river || town.hasCanals) && !town.landmarks.some(standsInWater)],
+    [{addRows: addBalustrade, frameHeight: 22}, true],
+    [{addRows: addBreakwater, frameHeight: 18}, town.terrain.coast],
+    [{frameHeight: 38}, true],
   ]);
 }

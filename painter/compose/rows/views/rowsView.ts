@@ -1,4 +1,4 @@
-import type {Framing} from '@veduta/painter/compose/rows/framing';
+import type {Frame} from '@veduta/painter/compose/rows/framing';
 import type {RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import type {StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
@@ -13,7 +13,8 @@ export interface RowsView {
   skyRise: number;
   /** The outline of whatever `addRows` raises above the plan, such as the near houses of a street. */
   getFrontOutline?: Crest;
-  framing: Framing;
+  /** Without one, clouds frame the view. */
+  frame?: Frame;
   /** Adds everything in front of the distance, from the back to the front. */
   addRows: () => void;
 }

@@ -15,22 +15,22 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 type ShoreProfile = (x: number) => number;
 
 const SHORE_PROFILES = {
-  plain: () => 8,
+  plain: () => 10,
   slope: x => interpolate(6, 36, smoothStep(-50, 70, x)),
   hill: x => interpolate(6, 28, smoothStep(75, 5, Math.abs(x - 12))),
   bay: x => interpolate(7, 34, smoothStep(15, 80, Math.abs(x))),
 } satisfies Record<string, ShoreProfile>;
 
-const HOUSE_SCALES = [0.62, 0.72, 0.85];
+const HOUSE_SCALES = [0.9, 1.05];
 const QUAY_HEIGHT = 2;
 /** The shore from the middle distance, from nearby and from far away. `zoom` scales its houses. */
 const SHORE_SHOTS = [
-  {level: -8, zoom: 1.4, landmarkSize: 1.1},
-  {level: -20, zoom: 1.9, landmarkSize: 1.25},
-  {level: 4, zoom: 1, landmarkSize: 0.95},
+  {level: -8, zoom: 1.5, landmarkSize: 1.15},
+  {level: -16, zoom: 1.8, landmarkSize: 1.25},
+  {level: 0, zoom: 1.3, landmarkSize: 1.05},
 ];
 /** Behind a bridge or an island. */
-const OFFSHORE_SHOT = {level: 10, zoom: 1.2, landmarkSize: 1.05};
+const OFFSHORE_SHOT = {level: 10, zoom: 1.3, landmarkSize: 1.05};
 
 function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
   const hasSlopes = town.terrain.relief !== 'flat' && !hasSite(town, 'backdrop');
@@ -38,14 +38,14 @@ function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
   // The second term keeps the shots out of step with a list of three or six near shores.
   const {level, zoom, landmarkSize} = town.landmarks.some(standsInWater) ? OFFSHORE_SHOT : pickVariant(variantIndex + Math.floor(variantIndex / 6), SHORE_SHOTS);
   const rows = HOUSE_SCALES.map((scale, index) =>
-    createRow(x => level + getRise(x * side) * (1 - index / (HOUSE_SCALES.length - 1)), scale * zoom * (town.isListed ? 1 : 1.2), 1.2),
+    createRow(x => level + getRise(x * side) * (1 - index / (HOUSE_SCALES.length - 1)), scale * zoom * (town.isListed ? 1 : 1.1), 1.1),
   );
   return {
     rows,
     promenadeLevel: level,
     lead: {rowIndex: 1, x: side * 18},
     hasDenseBackground: true,
-    landmarkFrame: {bottom: Math.min(-12, level), top: MAX_LANDMARK_TOP - 6, sizeFactor: landmarkSize * (town.isListed ? 1 : 1.25)},
+    landmarkFrame: {bottom: Math.min(-12, level), top: MAX_LANDMARK_TOP - 6, sizeFactor: landmarkSize * (town.isListed ? 1 : 1.1)},
   };
 }
 
@@ -53,7 +53,7 @@ function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
 export const planSkylineView: PlanRowsView = (builder, variantIndex) => {
   const plan = planShore(builder, variantIndex);
   const landmarks = stageLandmarks(builder.town, plan, variantIndex, builder.random);
-  const {option: addNearShore, side} = pickMirroredVariant(listNearShores(builder), variantIndex);
+  const {option: nearShore, side} = pickMirroredVariant(listNearShores(builder), variantIndex);
 
   function addRows(): void {
     const waterline = plan.promenadeLevel - QUAY_HEIGHT;
@@ -63,7 +63,7 @@ export const planSkylineView: PlanRowsView = (builder, variantIndex) => {
     builder.addMirror(waterline);
     addCalmWater(builder, {top: waterline, bottom: VIEW.bottom, landmarks});
     builder.endMirrors();
-    addNearShore(builder, side);
+    nearShore.addRows?.(builder, side);
   }
-  return {plan, landmarks, skyRise: 16, framing: 'open', addRows};
+  return {plan, landmarks, skyRise: 16, frame: {height: nearShore.frameHeight, side}, addRows};
 };

@@ -7,47 +7,44 @@ import {addTownRows} from '@veduta/painter/compose/rows/townRows';
 import {addHillside} from '@veduta/painter/compose/rows/views/hillside';
 import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {smoothStep} from '@veduta/painter/models/kit';
+import {clamp, smoothStep} from '@veduta/painter/models/kit';
 
 /** The town shows this far above the landmark's base, on each of its rows. */
 const BACKGROUND_ROWS = [
-  {rise: 15, scale: 0.8},
-  {rise: 7, scale: 1},
-  {rise: 0, scale: 1.2},
-];
-const ELEVATED_ROWS = [
-  {rise: 44, scale: 0.5},
-  {rise: 36, scale: 0.58},
-  {rise: 26, scale: 0.68},
+  {rise: 9, scale: 1.35},
+  {rise: 0, scale: 1.65},
 ];
 const SLOPE_RISES: Record<Terrain['relief'], number> = {flat: 0, hills: 14, mountains: 20};
 /** A mountain starts behind the roofs of the background rows. */
-const BACKDROP_RISE = 12;
+const BACKDROP_RISE = 18;
 const BACKDROP_WIDTH = 150;
 
-/** Returns low rows of small houses, which climb to one `side` where the town has relief. An elevated viewer sees more rows. */
-export function planBackground(town: Town, level: number, side: number, isElevated = false): RowPlan {
-  const hasBackdrop = hasSite(town, 'backdrop');
-  const slopeRise = hasBackdrop || isElevated ? 0 : SLOPE_RISES[town.terrain.relief];
-  const rows = (hasBackdrop ? BACKGROUND_ROWS.slice(1) : [...(isElevated ? ELEVATED_ROWS : []), ...BACKGROUND_ROWS]).map(({rise, scale}) =>
-    createRow(x => level + rise * (1 + (slopeRise / BACKGROUND_ROWS[0].rise) * smoothStep(-20, 70, x * side)), scale, town.size === 'village' ? 0.8 : 1.1),
+/** A landmark whose top is lower than this view y is raised by `fraction` of the difference, so that the picture is not mostly sky. */
+const LIFT = {top: 100, fraction: 0.42, max: 24};
+
+/** Returns low rows of houses, which climb to one `side` where the town has relief. */
+export function planBackground(town: Town, level: number, side: number): RowPlan {
+  const slopeRise = hasSite(town, 'backdrop') ? 0 : SLOPE_RISES[town.terrain.relief];
+  const rows = BACKGROUND_ROWS.map(({rise, scale}) =>
+    createRow(x => level + rise * (1 + (slopeRise / BACKGROUND_ROWS[0].rise) * smoothStep(-20, 70, x * side)), scale, town.size === 'village' ? 0.8 : 1),
   );
-  return {rows, promenadeLevel: level, lead: {rowIndex: rows.length, x: 0}, distanceScale: isElevated ? 0.5 : 1};
+  return {rows, promenadeLevel: level, lead: {rowIndex: rows.length, x: 0}};
 }
 
-/** Stages the town's leading landmark in front of `plan`, or behind it if it is a mountain. */
-export function stageSoleLandmark({town, random}: RowsBuilder, plan: RowPlan, box: LandmarkBox): StagedLandmark {
-  const [instance] = town.landmarks;
-  if (instance.landmark.site !== 'backdrop') return fitLandmark(instance, box, plan.rows.length, random);
-  const y = plan.promenadeLevel + BACKDROP_RISE;
-  return fitLandmark(instance, {x: 0, y, width: BACKDROP_WIDTH, height: box.y + box.height - y}, -1, random);
+/** Stages the town's leading landmark in front of the background, or behind it if it is a mountain. `level` is the view y of the ground before it. */
+export function stageSoleLandmark({town, random}: RowsBuilder, box: LandmarkBox, liftFactor: number): {instance: StagedLandmark; level: number} {
+  const [landmark] = town.landmarks;
+  const backdropBox = {x: 0, y: box.y + BACKDROP_RISE, width: BACKDROP_WIDTH, height: box.height - BACKDROP_RISE};
+  const fitted = landmark.landmark.site === 'backdrop' ? fitLandmark(landmark, backdropBox, -1, random) : fitLandmark(landmark, box, BACKGROUND_ROWS.length, random);
+  const lift = liftFactor * clamp((LIFT.top - fitted.y - fitted.silhouette.top * fitted.scaleY) * LIFT.fraction, 0, LIFT.max);
+  return {instance: {...fitted, y: fitted.y + lift}, level: box.y + lift};
 }
 
 /** Adds the rows of `plan`, and then the landmark, on land or in water as its site requires. */
 export function addBackgroundAndLandmark(builder: RowsBuilder, plan: RowPlan, instance: StagedLandmark): void {
   const {promenadeLevel} = plan;
   const isBackdrop = instance.landmark.site === 'backdrop';
-  addTownRows(builder, plan, isBackdrop ? [instance] : []);
+  addTownRows(builder, plan, [instance]);
   if (standsInWater(instance)) {
     addQuayWall(builder, promenadeLevel);
     builder.addMirror(promenadeLevel - 2);

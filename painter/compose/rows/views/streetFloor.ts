@@ -1,138 +1,128 @@
 import {toModelReference} from '@veduta/painter/compose/life/props';
 import {getWallPaper, type SheetPaper, type StripPaper} from '@veduta/painter/compose/rows/paperColors';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
-import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
-import {addBoulevard, addGarden, addWalkers} from '@veduta/painter/compose/rows/views/forecourts';
-import {listBuiltSides, type Street, type Wing} from '@veduta/painter/compose/rows/views/street';
+import {addGroup, addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
+import {getGroundPoint, listBuiltSides, type Street} from '@veduta/painter/compose/rows/views/street';
 import type {StreetFloor, StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
-import {addBoat, addCalmWater, addQuayWall, getChannelPaper, hasWater} from '@veduta/painter/compose/rows/water';
-import {type Color, getSine, interpolate, mixColors, type Range, sampleRange, scaleColor} from '@veduta/painter/models/kit';
+import {addBoat, getChannelPaper} from '@veduta/painter/compose/rows/water';
+import {type Color, getSine, interpolate, mixColors, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
-import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
-const ASPHALT: Color = 0x7c8498;
-const TERRACOTTA: Color = 0xd8885c;
-const MARKING: Color = 0xf5f1e6;
-const FLOOR_FADE = 0.32;
-const STAND_SCALE = 1.25;
-const PERSON_SCALE = 1.45;
+/** Of the furthest and the nearest stretch. The change from pale to deep makes the floor recede. */
+const FLOOR_COLORS: Record<Exclude<StreetFloor, 'canal'>, readonly [Color, Color]> = {
+  road: [0xb4b8e0, 0x4c5490],
+  cobbles: [0xffdca0, 0xb85848],
+  tiles: [0xffe4b8, 0xd06850],
+  steps: [0xf4c890, 0xa85860],
+  path: [0xfff0c8, 0xe8b070],
+};
+const FLOOR_PATTERNS = {road: 'road', cobbles: 'cobbles', tiles: 'tiles', steps: 'steps', path: 'plain'} as const;
+const MARKING: Color = 0xfff4dc;
+const PAVEMENT_SHADE: Color = 0x8868a0;
+/** Relative to the houses beside them. */
+const SCALES = {stand: 1.3, person: 1.35, vehicle: 1.35};
+/** Vehicles are turned this far from the picture plane, to show their front or rear and a side. */
+const VEHICLE_YAW = 62;
 /** Nothing stands below this view y, where the town's name is. */
-const MIN_FURNISHING_LEVEL = -56;
+const MIN_FURNISHING_LEVEL = -58;
 
-function interpolateWings(back: Wing, front: Wing, fraction: number): Wing {
-  const mix = (key: keyof Wing): number => interpolate(back[key], front[key], fraction);
-  return {scale: mix('scale'), x: mix('x'), y: mix('y'), halfWidth: mix('halfWidth')};
+function getFloorPaper({town}: RowsBuilder, {floor}: StreetPlan, proximity: number): StripPaper {
+  if (floor === 'canal') return getChannelPaper(town, interpolate(0.2, 1, proximity));
+  return {color: mixColors(...FLOOR_COLORS[floor], proximity), material: floor === 'road' ? 'road' : 'paving', pattern: FLOOR_PATTERNS[floor], accent: MARKING};
 }
 
-function getFloorPaper({town}: RowsBuilder, {plan, dressing: {pavement = 0xe4d0ac}}: Street): StripPaper {
-  const papers: Record<StreetFloor, StripPaper> = {
-    road: {color: mixColors(ASPHALT, scaleColor(pavement, 0.5), 0.35), material: 'road', pattern: 'road', accent: MARKING},
-    cobbles: {color: mixColors(scaleColor(pavement, 0.86), TERRACOTTA, 0.35), material: 'paving', pattern: 'cobbles', accent: MARKING},
-    tiles: {color: mixColors(pavement, TERRACOTTA, 0.35), material: 'paving', pattern: 'tiles', accent: MARKING},
-    steps: {color: scaleColor(pavement, 0.8), material: 'paving', pattern: 'steps', accent: mixColors(pavement, MARKING, 0.6)},
-    path: {color: 0xf4e0b4, material: 'paving', pattern: 'plain', accent: MARKING},
-    canal: getChannelPaper(town),
-  };
-  return papers[plan.floor];
-}
-
-function getGroundPaper(builder: RowsBuilder, {dressing: {pavement}}: Street, index: number): SheetPaper {
-  return pavement === undefined ? builder.getLandPaper(index) : {color: pavement, material: 'paving', pattern: 'plain', accent: pavement};
+function getGroundPaper(builder: RowsBuilder, {pavement}: Street['dressing'], index: number, proximity: number): SheetPaper {
+  return pavement === undefined
+    ? builder.getLandPaper(index)
+    : {color: mixColors(pavement, PAVEMENT_SHADE, 0.45 * proximity), material: 'paving', pattern: 'plain', accent: pavement};
 }
 
 /** Returns the left and right edges of the floor. */
-function getFloorExtent({plan, openSide}: Street, {x, y, scale, halfWidth}: Wing): Range {
-  const reach = halfWidth * plan.floorFraction;
-  if (openSide !== 0) return openSide < 0 ? [-SHEET_HALF_WIDTH, x + reach] : [x - reach, SHEET_HALF_WIDTH];
-  const center = x + (plan.floor === 'path' ? 1.6 * scale * getSine(y * 7) : 0);
-  return [center - reach, center + reach];
+function getFloorExtent(street: Street, scale: number): Range {
+  const {plan, openSide} = street;
+  const center = plan.floor === 'path' ? 0.16 * getSine(scale * 70) : 0;
+  const [left, right] = [-1, 1].map(side => (side === openSide ? side * SHEET_HALF_WIDTH : getGroundPoint(street, scale, center + side * plan.floorFraction).x));
+  return [left, right];
 }
 
-function addPedestrians(builder: RowsBuilder, street: Street, getWing: (fraction: number) => Wing): void {
-  const {town, random} = builder;
-  const {floor, floorFraction} = street.plan;
-  const reach: Range = floor === 'road' || floor === 'canal' ? [floorFraction + 0.12, 1] : [0.1, floorFraction * 0.85];
-  const z = builder.claimDepth(4);
-  const count = Math.ceil(2.6 * town.activity.crowd * town.propDensity);
-  const sides = random.shuffleItems(listBuiltSides(street));
-  for (let index = 0; index < count; index++) {
-    const fraction = (index + random.nextFloat()) / count;
-    const {x, y, scale, halfWidth} = getWing(0.15 + 0.75 * fraction);
-    if (y < MIN_FURNISHING_LEVEL) continue;
-    const pose = {
-      x: x + sides[index % sides.length] * halfWidth * random.nextBetween(...reach),
-      y,
-      z: z + 6 * (fraction - 0.5),
-      yaw: random.pickItem([0, 180]),
-      scale: scale * PERSON_SCALE,
-    };
-    builder.addRockingMover({type: 'prop', id: town.activity.pedestrian}, pose, {swing: 3, drift: [scale * 0.6, 0]});
-  }
+/** Adds the ground between `scales[index]` and the next scale. */
+export function addStreetFloor(builder: RowsBuilder, street: Street, index: number): void {
+  const [farScale, nearScale] = street.scales.slice(index);
+  const proximity = index / (street.scales.length - 2);
+  const getLevel = (scale: number): number => getGroundPoint(street, scale, 0).y;
+  const z = builder.addSheet({...getGroundPaper(builder, street.dressing, index, proximity), getHeight: () => getLevel(farScale), bottom: getLevel(nearScale) - 3});
+  const sections = sampleRange(9, fraction => interpolate(farScale, nearScale, fraction * 1.05)).map(scale => [getLevel(scale), ...getFloorExtent(street, scale)] as const);
+  builder.addStrip({...getFloorPaper(builder, street.plan, proximity), sections, patternScale: (farScale + nearScale) * 0.4}, z);
 }
 
-/** Returns what stands on both pavements of a stretch. The season's decorations take the nearer stretches. */
+/** Returns what stands on the pavements of a stretch. The season's decorations take the further stretches. */
 function listStands({town, random}: RowsBuilder, {stands = []}: StreetPlan, index: number): ModelReference[] {
   const decorations = town.decorations.ground.map(({model}) => model);
   if (index === 1 && decorations.length > 0) return decorations.slice(0, 2);
   if (index === 2 && decorations.length > 2) return decorations.slice(2, 4);
-  const suitable = stands.map(id => (id === 'parasol' && !town.activity.isPleasant ? 'bench' : id));
-  const ids = suitable.length > 0 ? [random.pickItem(suitable), random.pickItem(suitable)] : [];
-  return (town.environment.snowDepth > 0 && index === 2 ? ['snowman' as const, ...ids] : ids).map(toModelReference);
+  if (index === 3 && town.environment.snowDepth > 0) return [toModelReference('snowman')];
+  const suitable = stands.map(id => (id === 'parasol' && !town.activity.isPleasant ? 'planter' : id));
+  return index > 0 && suitable.length > 0 ? [random.pickItem(suitable), random.pickItem(suitable)].map(toModelReference) : [];
 }
 
-function addStands(builder: RowsBuilder, street: Street, {x, y, scale, halfWidth}: Wing, index: number): void {
-  if (y < MIN_FURNISHING_LEVEL) return;
-  const {centerpiece} = street.plan;
+function addStands(builder: RowsBuilder, street: Street, scale: number, index: number): void {
   const sides = builder.random.shuffleItems(listBuiltSides(street));
-  const z = builder.claimDepth(3 * scale);
   const stands = listStands(builder, street.plan, index).slice(0, sides.length);
-  stands.forEach((model, sideIndex) => builder.addObject(model, {x: x + sides[sideIndex] * (halfWidth - (1.2 + 1.6 * sideIndex) * scale), y, z, scale: scale * STAND_SCALE}));
-  if (centerpiece && index === 2) builder.addObject(toModelReference(centerpiece), {x, y, z: builder.claimDepth(5 * scale), scale});
+  if (stands.length === 0) return;
+  const z = builder.claimDepth(2 * scale);
+  stands.forEach((model, sideIndex) => {
+    builder.addObject(model, {...getGroundPoint(street, scale, sides[sideIndex] * (1 - 2.3 / street.halfWidth)), z, scale: scale * SCALES.stand});
+  });
 }
 
-/** Adds the ground between wing `index` and the next, and what stands or passes on it. */
-export function addStreetStretch(builder: RowsBuilder, street: Street, index: number): void {
-  const {wings, plan, openSide} = street;
-  const [back, front] = wings.slice(index);
-  const getWing = (fraction: number): Wing => interpolateWings(back, front, fraction);
-  const z = builder.addSheet({...getGroundPaper(builder, street, index), getHeight: () => back.y, bottom: front.y - 3});
-  const sections = sampleRange(7, fraction => getWing(fraction * 1.05)).map(wing => [wing.y, ...getFloorExtent(street, wing)] as const);
-  const paper = getFloorPaper(builder, street);
-  // Each further stretch is a paler sheet, which makes the floor recede.
-  const color = mixColors(paper.color, MARKING, FLOOR_FADE * (1 - index / (wings.length - 2)));
-  builder.addStrip({...paper, color, sections, patternScale: getWing(0.5).scale * 0.8}, z);
-
-  const middle = getWing(0.55);
-  if (plan.floor === 'canal' && openSide === 0 && index === 1) {
-    const bridge = {width: 2 * middle.halfWidth * plan.floorFraction, height: 3.6 * middle.scale, color: getWallPaper(builder.town).color};
-    builder.addObject({type: 'cutout', id: 'footbridge', ...bridge}, {x: middle.x, y: middle.y, z: builder.claimDepth()});
-  } else if (plan.floor === 'canal' && index > 0 && middle.y > MIN_FURNISHING_LEVEL) {
-    const x = interpolate(...getFloorExtent(street, middle), index % 2 === 0 ? 0.36 : 0.62);
-    addBoat(builder, {x, y: front.y - 1.5, index, ceiling: front.y + 6 * middle.scale});
-  }
-  if (plan.floor === 'road' && builder.town.isSettled && index % 2 === 0 && index < wings.length - 2) {
-    addTrafficLane(builder, {getHeight: () => middle.y, direction: index === 0 ? 1 : -1, scale: middle.scale * 1.4});
-  }
-  addStands(builder, street, getWing(0.3), index);
-  addPedestrians(builder, street, getWing);
+/** Adds a vehicle that faces along its lane. */
+function addVehicle(builder: RowsBuilder, street: Street, scale: number, side: number, isTypical: boolean): void {
+  const {typicalVehicles, commonVehicles, drivesOnLeft} = builder.town.transport;
+  const id = builder.random.pickItem(isTypical && typicalVehicles.length > 0 ? typicalVehicles : commonVehicles);
+  const isLeaving = side > 0 !== drivesOnLeft;
+  const leavingYaw = side > 0 ? 180 - VEHICLE_YAW : VEHICLE_YAW;
+  const pose = {...getGroundPoint(street, scale, side * street.plan.floorFraction * 0.48), z: builder.claimDepth(4 * scale), scale: scale * SCALES.vehicle};
+  builder.addRockingMover({type: 'prop', id}, {...pose, yaw: leavingYaw + (isLeaving ? 0 : 180)}, {drift: [0.25 * scale, 0.15 * scale]});
 }
 
-/** Adds what runs across the front of a side view: water, a lawn or a road. */
-export function addCrossStreet(builder: RowsBuilder, {wings, plan, instance}: Street): void {
-  const {x, y: level, scale} = wings[wings.length - 1];
-  addWalkers(builder, level + 0.6, scale * PERSON_SCALE);
-  builder.addMirror(level - 2);
-  if (plan.floor === 'canal' || (builder.town.transport.isCarFree && hasWater(builder.town))) {
-    addQuayWall(builder, level);
-    addCalmWater(builder, {top: level - 4, bottom: VIEW.bottom, landmarks: standsInWater(instance) ? [] : [instance]});
-  } else if (builder.town.kind === 'airport') {
-    addRunwayRows(builder, level);
-  } else if (plan.floor === 'path') {
-    addGarden(builder, level, x);
-  } else {
-    addBoulevard(builder, level, scale);
+function addCanalLife(builder: RowsBuilder, street: Street, scale: number, index: number): void {
+  const {x, y} = getGroundPoint(street, scale, 0);
+  const [left, right] = getFloorExtent(street, scale);
+  if (index === 1 && street.openSide === 0 && !standsInWater(street.instance)) {
+    builder.addObject({type: 'cutout', id: 'footbridge', width: right - left, height: 3.2 * scale, color: getWallPaper(builder.town).color}, {x, y, z: builder.claimDepth()});
+  } else if (index >= 2) {
+    addBoat(builder, {x: interpolate(left, right, index % 2 === 0 ? 0.66 : 0.3), y: y - 1.5, index, ceiling: y + 4 * scale, maxLength: 6.5 * scale});
   }
+}
+
+/** Adds the stands, people and traffic between `scales[index]` and the next scale, all at the scale of their position. */
+export function addStreetLife(builder: RowsBuilder, street: Street, index: number): void {
+  const {town, random} = builder;
+  const {floor, floorFraction, centerpiece} = street.plan;
+  const farScale = street.scales[index];
+  const nearScale = Math.min(street.scales[index + 1], (street.vanishingPoint.y - MIN_FURNISHING_LEVEL) / street.eyeHeight);
+  if (nearScale <= farScale) return;
+  const getScale = (fraction: number): number => interpolate(farScale, nearScale, fraction);
+  const side = (index % 2 === 0 ? 1 : -1) * (street.vanishingPoint.x < 0 ? -1 : 1);
+
+  addStands(builder, street, getScale(0.6), index);
+  if (centerpiece && index === 3)
+    builder.addObject(toModelReference(centerpiece), {...getGroundPoint(street, farScale, 0), z: builder.claimDepth(5 * farScale), scale: farScale * 1.2});
+  if (floor === 'canal') addCanalLife(builder, street, getScale(0.9), index);
+  if (floor === 'road' && town.isSettled) {
+    if (index === 0) addTrafficLane(builder, {getHeight: () => getGroundPoint(street, farScale, 0).y - 1, direction: side, scale: farScale});
+    else if (index > 1) addVehicle(builder, street, getScale(0.8), side, index % 2 === 1);
+  }
+
+  const hasPavementsOnly = floor === 'road' || floor === 'canal';
+  const reach: Range = hasPavementsOnly ? [floorFraction + 0.1, 0.88] : [0.22, floorFraction * 0.6];
+  const groupSides = hasPavementsOnly || town.activity.crowd * town.propDensity > 0.9 ? [-side, side] : [side];
+  groupSides.forEach((groupSide, groupIndex) => {
+    if (index === 0 || groupSide === street.openSide) return;
+    const scale = getScale(groupSides.length - groupIndex > 1 ? 0.55 : 0.95);
+    const across = groupSide * random.nextBetween(...reach);
+    addGroup(builder, {...getGroundPoint(street, scale, across), scale: scale * SCALES.person});
+  });
 }

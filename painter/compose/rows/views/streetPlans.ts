@@ -20,21 +20,21 @@ export interface StreetPlan {
   hasOpenSide?: boolean;
   /** How far the street's end lies above the usual level, in view units. */
   climb?: number;
-  /** Scales the houses, as if the viewer stood further back. The default is 1. */
-  zoom?: number;
+  /** Multiplies the street's least width. The default is 1. */
+  widthFactor?: number;
 }
 
 const STREET_PLANS = {
-  avenue: {floor: 'road', floorFraction: 0.62},
-  runway: {floor: 'road', floorFraction: 0.9, zoom: 0.6},
-  lane: {floor: 'cobbles', floorFraction: 0.8, stands: ['parasol']},
-  square: {floor: 'tiles', floorFraction: 0.92, stands: ['bench', 'parasol'], centerpiece: 'fountain', climb: 10, zoom: 0.6},
-  market: {floor: 'cobbles', floorFraction: 0.92, stands: ['marketStall'], climb: 18, zoom: 0.8},
-  stairs: {floor: 'steps', floorFraction: 0.6, climb: 28},
-  canal: {floor: 'canal', floorFraction: 0.78, climb: 12},
-  promenade: {floor: 'canal', floorFraction: 0.25, stands: ['parasol', 'bench'], hasOpenSide: true},
-  park: {floor: 'path', floorFraction: 0.36, stands: ['bench']},
-  garden: {floor: 'path', floorFraction: 0.55, stands: ['bench'], centerpiece: 'fountain', climb: 14, zoom: 0.7},
+  avenue: {floor: 'road', floorFraction: 0.62, widthFactor: 1.1},
+  runway: {floor: 'road', floorFraction: 0.8, widthFactor: 1.4},
+  lane: {floor: 'cobbles', floorFraction: 0.7, stands: ['parasol']},
+  square: {floor: 'tiles', floorFraction: 0.72, stands: ['planter', 'parasol'], centerpiece: 'fountain', widthFactor: 1.4},
+  market: {floor: 'cobbles', floorFraction: 0.66, stands: ['marketStall'], climb: 3, widthFactor: 1.15},
+  stairs: {floor: 'steps', floorFraction: 0.56, stands: ['planter'], climb: 7},
+  canal: {floor: 'canal', floorFraction: 0.72, climb: 3},
+  promenade: {floor: 'canal', floorFraction: 0.3, stands: ['parasol', 'bench'], hasOpenSide: true},
+  park: {floor: 'path', floorFraction: 0.36, widthFactor: 1.2},
+  garden: {floor: 'path', floorFraction: 0.45, centerpiece: 'fountain', climb: 4, widthFactor: 1.4},
 } satisfies Record<string, StreetPlan>;
 
 /** What tells one neighborhood's street from another's. */
@@ -49,12 +49,12 @@ export interface StreetDressing {
 }
 
 const DRESSINGS: Record<NeighborhoodCharacter | 'none', StreetDressing> = {
-  oldTown: {pavement: 0xe0b484, trees: {probability: 0, radius: 0}, cord: 'pennantCord', sign: 'innSign'},
-  towers: {pavement: 0xb8c0d0, trees: {probability: 0.3, radius: 1.3}, hasTowers: true},
-  waterfront: {pavement: 0xecdcbc, trees: {probability: 0.25, radius: 1.6}},
-  leafy: {trees: {probability: 1, radius: 3.3}},
-  nightlife: {pavement: 0x80589c, trees: {probability: 0, radius: 0}, cord: 'lanternCord', sign: 'bladeSign'},
-  none: {pavement: 0xdcccb4, trees: {probability: 0.45, radius: 1.9}},
+  oldTown: {pavement: 0xf8cc94, trees: {probability: 0, radius: 0}, cord: 'pennantCord', sign: 'innSign'},
+  towers: {pavement: 0xc8d0f0, trees: {probability: 0.3, radius: 1.3}, hasTowers: true},
+  waterfront: {pavement: 0xffe4b8, trees: {probability: 0.25, radius: 1.6}},
+  leafy: {trees: {probability: 0.9, radius: 2.9}},
+  nightlife: {pavement: 0xb078d0, trees: {probability: 0, radius: 0}, cord: 'lanternCord', sign: 'bladeSign'},
+  none: {pavement: 0xfcdcb4, trees: {probability: 0.3, radius: 1.7}},
 };
 
 export function getStreetDressing({character, kind}: Town, plan: StreetPlan): StreetDressing {
@@ -68,11 +68,13 @@ export function listStreetPlans(town: Town): StreetPlan[] {
   if (town.kind === 'park') return [{...park, stands: town.wildlife}];
   if (town.kind === 'airport') return [STREET_PLANS.runway];
   if (town.kind === 'island') return [promenade];
+  // Only water leads to a bridge or an island.
+  if (standsInWater(town.landmarks[0])) return [canal, promenade];
   const hasChannel = terrain.river || hasCanals;
   const hasSlopes = terrain.relief !== 'flat';
   const suitability = new Map<StreetPlan, boolean>([
     [avenue, !transport.isCarFree],
-    [stairs, hasSlopes && !standsInWater(town.landmarks[0])],
+    [stairs, hasSlopes],
     [canal, hasChannel],
     [promenade, hasWater(town) || character === 'waterfront'],
   ]);

@@ -1,79 +1,84 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
-import type {RowsBuilder, RowsMedium} from '@veduta/painter/compose/rows/rowsBuilder';
+import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addBackgroundAndLandmark, planBackground, stageSoleLandmark} from '@veduta/painter/compose/rows/views/soleLandmark';
-import type {Street, Wing} from '@veduta/painter/compose/rows/views/street';
-import {addCrossStreet} from '@veduta/painter/compose/rows/views/streetFloor';
-import {addStreetForeground} from '@veduta/painter/compose/rows/views/streetForeground';
-import {getStreetDressing, listStreetPlans, type StreetPlan} from '@veduta/painter/compose/rows/views/streetPlans';
-import {addStreetWings, getStreetOutline} from '@veduta/painter/compose/rows/views/streetWings';
+import {FOCAL_LENGTH, type Street} from '@veduta/painter/compose/rows/views/street';
+import {addStreetFloor, addStreetLife} from '@veduta/painter/compose/rows/views/streetFloor';
+import {getStreetDressing, listStreetPlans} from '@veduta/painter/compose/rows/views/streetPlans';
+import {addStreetWing, getStreetKit, getStreetOutline} from '@veduta/painter/compose/rows/views/streetWings';
 import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
-import {listPoints, type Point3, type Range} from '@veduta/painter/models/kit';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {clamp, type Range} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 
-/** `[scale, y, halfWidth]` of each wing, from the back. The last is where the street leaves the picture or meets a cross street. */
-const WING_TABLES: Record<RowsMedium, readonly Point3[]> = {
-  paper: listPoints([1.9, -31, 17], [2.7, -35, 24], [3.7, -41, 33], [5, -50, 44], [7.4, -69, 64]),
-  pixels: listPoints([1.7, -15, 14], [3, -21, 20], [5.4, -31, 28], [6.2, -37, 33]),
-};
-
-/** How far the street's end lies to one side. A side view shifts further, to show whole facades on the other. */
-const END_OFFSETS: Record<RowsMedium, readonly number[]> = {paper: [8, 18, 13], pixels: [20, 0, 14]};
-const LANDMARK_WIDTHS: Record<RowsMedium, number> = {paper: 84, pixels: 62};
-const BRIDGE_WIDTH = 104;
+/** The scale and the lowest view y of the street's end. */
+const STREET_END = {scale: 2.3, level: -24};
+/** The scale at which the ground leaves the picture. */
+const FRONT_SCALE = 10;
+/** In scene units. */
+const HALF_WIDTHS: Range = [8.5, 15];
+const END_OFFSETS = [0, 7, 12];
+const LANDMARK_WIDTHS = {land: 96, water: 124};
 /** The furthest houses stand this far apart, as a fraction of the landmark's width. */
-const MIN_OPENING_FRACTION = 0.78;
-const LANDMARK_HEIGHTS: Record<'listed' | 'centerpiece', Range> = {listed: [100, 132], centerpiece: [84, 112]};
-const WATER_HEIGHT = 12;
-/** A tall floor of paper would read as a wall, so its streets climb less. */
-const CLIMB_FACTORS: Record<RowsMedium, number> = {paper: 0.4, pixels: 0.8};
+const OPENING_FRACTION = 0.72;
+/** The landmark's terrace or the water before it, in view units. */
+const BASE_HEIGHTS = {terrace: 4, water: 9};
+/** Houses beyond this scale take on the color of the distance. */
+const FULL_COLOR_SCALE = 3.2;
+const FRAME_HEIGHT = 25;
 
-function createWings({medium}: RowsBuilder, plan: StreetPlan, endX: number, minHalfWidth: number): Wing[] {
-  const table = WING_TABLES[medium];
-  const widening = Math.max(0, minHalfWidth - table[0][2]);
-  return table.map(([scale, y, halfWidth], index) => {
-    const distance = 1 - index / (table.length - 1);
-    const shift = medium === 'paper' ? distance ** 1.5 : 1;
-    return {
-      scale: scale * (plan.zoom ?? 1),
-      y: y + (plan.climb ?? 0) * CLIMB_FACTORS[medium] * distance,
-      x: endX * shift,
-      halfWidth: halfWidth + widening * (medium === 'paper' ? distance : 0.8 + 0.2 * distance),
-    };
-  });
+/** Returns the scales between houses of the kit's widths, from the street's end. */
+function listScales({random}: RowsBuilder, widths: Range): number[] {
+  const scales: number[] = [];
+  for (let distance = FOCAL_LENGTH / STREET_END.scale; distance > FOCAL_LENGTH / FRONT_SCALE + widths[0] / 2; distance -= random.nextBetween(...widths)) {
+    scales.push(FOCAL_LENGTH / distance);
+  }
+  return [...scales, FRONT_SCALE];
 }
 
-/** A tunnel book: wings of houses that grow towards the viewer, with the landmark at the end. In pixels it is a side view across a wider street. */
+/** A tunnel book: facades that converge on the landmark at the street's end. */
 export const planStreetView: PlanRowsView = (builder, variantIndex) => {
-  const {town, medium} = builder;
+  const {town, random} = builder;
   const {option: streetPlan, side} = pickMirroredVariant(listStreetPlans(town), variantIndex);
+  const dressing = getStreetDressing(town, streetPlan);
   const isInWater = standsInWater(town.landmarks[0]);
-  const endX = isInWater ? 0 : side * builder.random.pickItem(END_OFFSETS[medium]);
-  const endLevel = WING_TABLES[medium][0][1] + (streetPlan.climb ?? 0) * CLIMB_FACTORS[medium];
-
   const isOnQuay = hasSite(town, 'waterfront');
-  const y = endLevel + (isInWater || isOnQuay ? WATER_HEIGHT : 4);
+  const endX = isInWater ? 0 : side * random.pickItem(END_OFFSETS);
+  const baseHeight = BASE_HEIGHTS[isInWater || isOnQuay ? 'water' : 'terrace'];
+  const minY = STREET_END.level + (streetPlan.climb ?? 0) + baseHeight;
+
+  const {instance, level: y} = stageSoleLandmark(builder, {x: endX, y: minY, width: LANDMARK_WIDTHS[isInWater ? 'water' : 'land'], height: MAX_LANDMARK_TOP - minY}, 0.5);
   const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
-  const maxHeight = builder.random.nextBetween(...LANDMARK_HEIGHTS[town.isListed ? 'listed' : 'centerpiece']);
-  const instance = stageSoleLandmark(builder, plan, {
-    x: endX,
-    y,
-    width: isInWater ? BRIDGE_WIDTH : LANDMARK_WIDTHS[medium],
-    height: Math.min(MAX_LANDMARK_TOP - y, maxHeight),
-  });
+  const endLevel = y - baseHeight;
   const [left, right] = getLandmarkExtent(instance);
-  const wings = createWings(builder, streetPlan, endX, (Math.min(right - left, LANDMARK_WIDTHS[medium]) * MIN_OPENING_FRACTION) / 2);
-  const street: Street = {plan: streetPlan, dressing: getStreetDressing(town, streetPlan), wings, instance, openSide: streetPlan.hasOpenSide ? side : 0};
+  const eyeHeight = (endLevel - VIEW.bottom + 1) / (FRONT_SCALE - STREET_END.scale);
+  const street: Street = {
+    plan: streetPlan,
+    dressing,
+    vanishingPoint: {x: endX, y: endLevel + eyeHeight * STREET_END.scale},
+    eyeHeight,
+    halfWidth: clamp(((right - left) * OPENING_FRACTION) / 2 / STREET_END.scale, HALF_WIDTHS[0] * (streetPlan.widthFactor ?? 1), HALF_WIDTHS[1]),
+    scales: listScales(builder, getHouseKit(getStreetKit(town, dressing)).width),
+    instance,
+    openSide: streetPlan.hasOpenSide ? side : 0,
+  };
 
   function addRows(): void {
     addBackgroundAndLandmark(builder, plan, instance);
-    if (!isInWater) addQuayWall(builder, y + FOOTING_DEPTH);
+    if (!isInWater) {
+      addQuayWall(builder, y + FOOTING_DEPTH);
+      builder.addMirror(endLevel);
+    }
     if (isOnQuay) addCalmWater(builder, {top: y - 3, bottom: endLevel, landmarks: [instance]});
-    addStreetWings(builder, street);
-    if (medium === 'pixels') addCrossStreet(builder, street);
-    else addStreetForeground(builder, street);
+    street.scales.slice(0, -1).forEach((scale, index) => {
+      addStreetFloor(builder, street, index);
+      addStreetWing(builder, street, index);
+      if (scale < FULL_COLOR_SCALE) builder.endTown();
+      addStreetLife(builder, street, index);
+    });
   }
-  return {plan, landmarks: [instance], skyRise: 18, getFrontOutline: x => getStreetOutline(street, x), framing: 'open', addRows};
+  return {plan, landmarks: [instance], skyRise: 18, getFrontOutline: x => getStreetOutline(street, x), frame: {height: FRAME_HEIGHT, side: -side}, addRows};
 };

@@ -1,5 +1,4 @@
 import {addForeground} from '@veduta/painter/compose/rows/foreground';
-import {addBorderPlants, addGrove, FRAMINGS} from '@veduta/painter/compose/rows/framing';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
 import {populatePromenade} from '@veduta/painter/compose/rows/streetLife';
@@ -8,12 +7,13 @@ import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addBay} from '@veduta/painter/compose/rows/water';
 import {pickVariant} from '@veduta/painter/compose/variant';
 
+const FRAMES = [{height: 44}, {height: 34, hasTrees: true}, {height: 38}];
+
 /** The whole town on a few rows, behind a foreground of water, road or fields. */
 export const planTownView: PlanRowsView = (builder, variantIndex) => {
   const {town, random} = builder;
   const plan = chooseRowPlan(town, variantIndex, random);
   const landmarks = stageLandmarks(town, plan, variantIndex, random);
-  const framing = pickVariant(variantIndex, FRAMINGS);
 
   function addRows(): void {
     if (plan.hasBay) addBay(builder, plan);
@@ -21,8 +21,6 @@ export const planTownView: PlanRowsView = (builder, variantIndex) => {
     builder.endTown();
     populatePromenade(builder, plan, landmarks);
     addForeground(builder, plan, landmarks);
-    if (framing === 'grove') addGrove(builder);
-    addBorderPlants(builder);
   }
-  return {plan, landmarks, skyRise: 0, framing, addRows};
+  return {plan, landmarks, skyRise: 0, frame: {...pickVariant(variantIndex, FRAMES), side: plan.lead.x > 0 ? -1 : 1}, addRows};
 };

@@ -9,12 +9,12 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 /** In view units. */
 const GUST = {length: 62, swell: 3.4, curlRadius: 6, width: 1.5, slide: 6};
 /** `[x, y, scale]` of each gust's curl, for a sun or moon on the left. A breeze has only the first. */
-const GUST_POSES = listPoints([40, 96, 0.85], [44, 58, 0.7]);
+const GUST_POSES = listPoints([44, 106, 0.85], [48, 62, 0.6]);
 const CURL_DEGREES = 480;
 const LEAF_PAPERS = [0xe89038, 0x78b850];
 
-/** Returns a ribbon that sweeps in from the left and ends in an open spiral about the origin. */
-function traceGust(): Polygon[] {
+/** Returns a ribbon that sweeps in from the left and may end in an open spiral about the origin. */
+function traceGust(hasCurl: boolean): Polygon[] {
   const traceSweep = (length: number, drop: number): Point2[] =>
     sampleRange(40, along => [length * (along - 1) - drop * 3, GUST.swell * (1 - getCosine(230 * (1 - along) * (length / GUST.length))) - GUST.curlRadius - drop]);
   const curl = sampleRange(48, (along): Point2 => {
@@ -22,15 +22,15 @@ function traceGust(): Polygon[] {
     return [radius * getSine(CURL_DEGREES * along), -radius * getCosine(CURL_DEGREES * along)];
   });
   const getWidth = (along: number): number => GUST.width * Math.abs(getSine(180 * along));
-  return [createBand([...traceSweep(GUST.length, 0), ...curl.slice(1)], getWidth), createBand(traceSweep(GUST.length * 0.6, 2.6), along => getWidth(along) * 0.6)];
+  return [createBand([...traceSweep(GUST.length, 0), ...(hasCurl ? curl.slice(1) : [])], getWidth), createBand(traceSweep(GUST.length * 0.6, 2.6), along => getWidth(along) * 0.6)];
 }
 
 /** Wind is one or two ribbons of a pale sky paper, away from the sun or moon, which slide to and fro. */
 export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDrawer {
   const {weather, windSign, layout} = stage;
   const side = layout.sky.disc.x > 0 ? -1 : 1;
-  const outlines = traceGust().map(outline => movePolygon(scalePolygon(outline, windSign, 1), (windSign * GUST.length) / 3, 0));
-  const drawGusts = createCutout(stage, [{outlines, color: mixColors(sky[3], cloud, 0.55), lift: 0.4}]);
+  const outlines = traceGust(weather.gale === 1).map(outline => movePolygon(scalePolygon(outline, windSign, 1), (windSign * GUST.length) / 3, 0));
+  const drawGusts = createCutout(stage, [{outlines, color: mixColors(sky[3], cloud, 0.4), lift: 0.4}]);
   const poses = GUST_POSES.slice(0, 1 + weather.gale);
   return phase => drawGusts(poses.map(([x, y, scale], index) => ({x: side * x + GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y, scale})));
 }

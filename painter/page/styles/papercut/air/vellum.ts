@@ -1,39 +1,39 @@
-import {FULL_TURN_DEGREES, getSine, GOLDEN_ANGLE_DEGREES, interpolate, mixColors, type Point2, type Polygon, Random, sampleRange} from '@veduta/painter/models/kit';
+import {FULL_TURN_DEGREES, getSine, GOLDEN_ANGLE_DEGREES, interpolate, mixColors, type Point2, type Polygon, Random, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
 import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
-import {VIEW} from '@veduta/painter/models/scene/camera';
 import {getRows} from '@veduta/painter/page/landscape/rows';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {createCutout, type CutoutPose} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
+import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts';
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** In view units. A sheet is tall enough for nearer rows to hide its lower edge. */
-const SHEET = {halfWidth: 90, height: 56, swell: 3.2, slide: 6};
+/** In view units. A sheet is tall enough for the row in front to hide its lower edge. */
+const SHEET = {halfWidth: 84, rise: 7, depth: 5, swell: 4.2, lobeWidth: 15, lobeHeight: 3, slide: 6};
+const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [0.92, 0.6], haze: [0.5, 0.16]};
 const PUFF_COUNT = 4;
-/** Lighter mist shows only as a paler distance. */
-const MIN_MIST = 0.65;
 
-/** Returns a sheet whose upper edge rolls about y = 0. */
-function traceVeil(): Polygon {
-  const crest = sampleRange(120, (across): Point2 => {
+/** Returns a bank whose billowing upper edge rolls above y = 0. */
+function traceVeil(index: number): Polygon {
+  const crest = sampleRange(200, (across): Point2 => {
     const x = SHEET.halfWidth * (2 * across - 1);
-    return [x, SHEET.swell * (getSine(x * 4.2) + 0.4 * getSine(x * 9.5 + 70))];
+    const swell = SHEET.swell * getSine(x * 3.4 + index * GOLDEN_ANGLE_DEGREES);
+    return [x, SHEET.rise + swell + SHEET.lobeHeight * getScallop(x / SHEET.lobeWidth + 0.3 * getSine(x * 7 + index * 80))];
   });
-  return [[-SHEET.halfWidth, -SHEET.height], ...crest, [SHEET.halfWidth, -SHEET.height]];
+  return [[-SHEET.halfWidth, -SHEET.depth], ...crest, [SHEET.halfWidth, -SHEET.depth]];
 }
 
-/** Fog, haze and mist are sheets of translucent paper that stand behind the town. Fog adds one at the foot of the picture. */
-export function prepareVellum(stage: Stage, {vellum}: PaperPalette): FrameDrawer | null {
-  const {fog, haze, mist} = stage.weather;
-  if (fog + haze === 0 && mist <= MIN_MIST) return null;
-  const {horizonLevel} = getRows(stage.layout);
-  const drawSheets = createCutout(stage, [{outlines: [traceVeil()], color: mixColors(vellum, 0xffffff, 0.15), lift: 0.4}]);
-  const sheets: Omit<CutoutPose, 'x'>[] = [{y: horizonLevel + 2, depth: ROW_DEPTHS.town, opacity: 0.4}];
-  if (fog + haze > 0) sheets.unshift({y: horizonLevel + 16, depth: ROW_DEPTHS.town, opacity: 0.3});
-  if (fog > 0) sheets.push({y: VIEW.bottom + 13, opacity: 0.3});
-  return phase => drawSheets(sheets.map((sheet, index) => ({...sheet, x: 12 * (index - 1) + SHEET.slide * getSine(FULL_TURN_DEGREES * phase + index * GOLDEN_ANGLE_DEGREES)})));
+/** Fog and haze are banks of translucent paper between the rows, which thin out towards the viewer. */
+export function prepareVellum(stage: Stage, {vellum, cloudShade}: PaperPalette): FrameDrawer | null {
+  const {fog, haze} = stage.weather;
+  if (fog + haze === 0) return null;
+  const {horizonLevel, veils = [{level: horizonLevel + 6, depth: ROW_DEPTHS.town}]} = getRows(stage.layout);
+  const drawers = veils.map((_veil, index) => createCutout(stage, [{outlines: [traceVeil(index)], color: vellum, footColor: mixColors(vellum, cloudShade, 0.7), lift: 0.5}]));
+  return phase =>
+    veils.forEach(({level, depth}, index) => {
+      const opacity = interpolate(...OPACITIES[fog > 0 ? 'fog' : 'haze'], index / veils.length);
+      drawers[index]([{x: SHEET.slide * getSine(FULL_TURN_DEGREES * phase + index * GOLDEN_ANGLE_DEGREES), y: level, depth, opacity}]);
+    });
 }
 
 /** Scalloped puffs that rise from some chimneys. */

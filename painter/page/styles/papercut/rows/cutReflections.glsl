@@ -4,11 +4,11 @@
 #include "../include/paper.glsl"
 
 // In view units.
-const float STRIP_HEIGHT = 1.5;
-const float SLIDE = 1.3;
-const float PINCH_SPACING = 15.0;
+const float STRIP_HEIGHT = 2.1;
+const float SLIDE = 1.8;
+const float PINCH_SPACING = 19.0;
 // The part of a strip's height that its paper fills.
-const float MAX_FILL = 0.8;
+const float MAX_FILL = 0.5;
 const float SHADOW_OPACITY = 0.22;
 
 // Blurred, so that a sliver tapers where its source ends.
@@ -27,15 +27,14 @@ void main() {
   float x = vView.x + SLIDE * (1.0 + uWind) * getWave(random + uPhase * 2.0);
   vec4 mirrored = sampleLayer(uReflections, toTownUv(vec2(x, vView.y - offset)));
 
-  float pinch = saturate(1.1 + 0.7 * getWave(x / PINCH_SPACING + random * 9.0));
+  float pinch = saturate(0.55 + 0.75 * getWave(x / PINCH_SPACING + random * 9.0));
   float halfHeight = STRIP_HEIGHT * 0.5 * MAX_FILL * pinch * (1.25 * mirrored.a - 0.25);
   float coverage = getCoverage(abs(offset) - halfHeight);
   float shadow = smoothRamp(0.25, 0.0, abs(offset + 0.15) - halfHeight) * step(0.0, halfHeight) * SHADOW_OPACITY;
 
   vec3 color = mirrored.rgb / max(mirrored.a, 0.01);
-  // Lit windows would average out to a dull wall.
-  float glow = getBacklighting() * smoothRamp(-0.06, 0.12, color.r - color.b);
-  color = mix(color, color / max(getMaxChannel(color), 0.01) * vec3(1.0, 0.92, 0.7), glow * 0.8);
+  // Dark windows would average out to a dull wall.
+  color = mix(color, color / max(getMaxChannel(color), 0.01), 0.6);
   vec4 paper = mix(vec4(uPaperShadow, 1.0) * shadow, vec4(color, 1.0), coverage);
   fragmentColor = paper * getOpacity(readMaterial(toTexel(vView)));
 }

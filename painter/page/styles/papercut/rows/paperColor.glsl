@@ -12,14 +12,17 @@ const vec3 WINDOW_LIGHT = vec3(1.0, 0.84, 0.42);
 const vec3 LAMPLIGHT_TINT = vec3(0.95, 0.76, 0.72);
 // Deeper, so that it shows in a floodlit wall.
 const vec3 HALL_LIGHT = vec3(1.0, 0.56, 0.12);
+const vec3 STREET_LIGHT = vec3(1.0, 0.68, 0.36);
+// The half width of the light before a landmark and its reach, in view units.
+const vec2 LIGHT_PATH = vec2(24.0, 44.0);
 // They multiply the faces that turn away from the lamp, and those that turn to it.
 const vec3 FOLD_SHADE = vec3(0.58, 0.54, 0.78);
 const vec3 FOLD_LIGHT = vec3(1.14, 1.09, 0.98);
 // They multiply a landmark's foot and its top, by day and under floodlight.
 const vec3 DAY_FOOT_TINT = vec3(0.97, 0.88, 0.88);
 const vec3 DAY_TOP_TINT = vec3(1.08, 1.05, 0.98);
-const vec3 FLOODLIT_FOOT_TINT = vec3(1.22, 1.04, 0.7);
-const vec3 FLOODLIT_TOP_TINT = vec3(1.06, 0.78, 0.74);
+const vec3 FLOODLIT_FOOT_TINT = vec3(1.24, 1.12, 0.8);
+const vec3 FLOODLIT_TOP_TINT = vec3(1.1, 0.88, 0.66);
 
 // The z of the distance's back and front, of the nearest houses of the town, and of the frame's back and front.
 uniform vec2 uDistanceDepths;
@@ -102,7 +105,7 @@ vec3 getLayerPaper(Zones zones, bool isFrame) {
 float getToning(Surface surface, Zones zones, bool isFrame) {
   float gloom = max(getBacklighting(), 0.4 * max(uOvercast, 4.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
-  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.0 : mix(0.55, 0.85, gloom);
+  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.3 * gloom : mix(0.62, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
   if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.3, 0.6, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
@@ -112,11 +115,19 @@ float getToning(Surface surface, Zones zones, bool isFrame) {
 vec3 applyToning(vec3 color, float luminance, Surface surface, Zones zones) {
   bool isFrame = surface.position.z > uFrameDepths.x;
   vec3 paper = getLayerPaper(zones, isFrame);
-  float contrast = mix(0.35, 1.0, min(1.0, zones.town * 3.0 + float(surface.kind == KIND_BACKDROP)));
+  float contrast = mix(surface.kind == KIND_HOUSE ? 0.14 : 0.9, 1.0, smoothRamp(0.1, 0.6, zones.town));
   float tone = (luminance - 0.52) * contrast;
   vec3 highlight = mix(uVellum, uLandPapers[0] * 1.2, float(isFrame) * 0.6);
   vec3 toned = tone > 0.0 ? mix(paper, highlight, tone) : paper * (1.0 + tone * vec3(1.1, 1.1, 0.7));
   return mix(color, toned, getToning(surface, zones, isFrame) * uToning);
+}
+
+// The landmark's light falls down the street or the path before it, after dark and in rain.
+vec3 addLightPath(vec3 color, float luminance, Surface surface) {
+  float drop = max(0.0, uFocus.y - 0.5 * uFocus.z - surface.position.y);
+  float light = getGaussian(vec2((surface.position.x - uFocus.x) / (LIGHT_PATH.x + 0.3 * drop), drop / LIGHT_PATH.y));
+  bool isStreet = surface.kind == KIND_GROUND && (surface.material == MATERIAL_PAVING || surface.material == MATERIAL_ROAD);
+  return mix(color, STREET_LIGHT * (0.55 + 0.6 * luminance), isStreet ? light * max(0.8 * getBacklighting(), 0.4 * uWetness) * uToning : 0.0);
 }
 
 bool isGlowing(Surface surface, Zones zones) {
@@ -142,6 +153,7 @@ vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
   color = applyLight(color, surface, zones) * foldTint;
   if (surface.material == MATERIAL_WATER) color = mirrorSky(color, surface);
   color = applyToning(color, luminance, surface, zones);
+  color = addLightPath(color, luminance, surface);
 
   float veil = (uFog * 0.5 + uHaze * 0.25) * (1.0 - zones.town) * (surface.kind == KIND_LANDMARK ? 0.15 : 1.0);
   bool isSwept = surface.kind == KIND_PROP || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROAD;

@@ -7,6 +7,7 @@ import {getRows, renderRowReflections} from '@veduta/painter/page/landscape/rows
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import cutReflectionsShader from '@veduta/painter/page/styles/papercut/rows/cutReflections.glsl';
 import findLightsShader from '@veduta/painter/page/styles/papercut/rows/findLights.glsl';
+import findMirroredShader from '@veduta/painter/page/styles/papercut/rows/findMirrored.glsl';
 import finishRowsShader from '@veduta/painter/page/styles/papercut/rows/finishRows.glsl';
 import {renderLayeredPaper} from '@veduta/painter/page/styles/papercut/rows/layerPaper';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
@@ -14,7 +15,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 /** In view units. */
 const SHADOW_MARGIN = 6.5;
 const GLOW_RADIUS = 4;
-const REFLECTION_BLUR_RADIUS = 1.5;
+const REFLECTION_BLUR_RADIUS = 3;
 const GLOW_PIXELS_PER_UNIT = 1.5;
 const DEFAULT_FOCUS = {x: 0, y: 30, height: 70};
 
@@ -37,12 +38,13 @@ function isLandform({model}: LayoutObject): boolean {
   return landmark.site === 'backdrop' || 'hill' in landmark;
 }
 
-function prepareReflections(stage: Stage, rows: Layer): FrameDrawer | null {
+function prepareReflections(stage: Stage, uRows: Layer, uLights: Layer): FrameDrawer | null {
   const {passes, frame, layout, weather, findRegion} = stage;
   const materials: Material[] = weather.wetness > 0 ? ['water', 'ice', 'road', 'paving'] : ['water', 'ice'];
   const region = findRegion({materials});
   if (getRows(layout).mirrors.length === 0 || region.length === 0) return null;
-  const reflections = passes.blurLayer(renderRowReflections(stage, rows, findRegion({materials, margin: SHADOW_MARGIN}), 'linear'), REFLECTION_BLUR_RADIUS);
+  const source = passes.renderLayer(findMirroredShader, {area: stage.townArea, resolution: passes.limitResolution(GLOW_PIXELS_PER_UNIT), uniforms: {uRows, uLights}});
+  const reflections = passes.blurLayer(renderRowReflections(stage, source, findRegion({materials, margin: SHADOW_MARGIN}), 'linear'), REFLECTION_BLUR_RADIUS);
   return () => passes.drawSprites(frame, cutReflectionsShader, region, {uReflections: reflections});
 }
 
@@ -55,7 +57,7 @@ export function prepareRows(stage: Stage): FrameDrawer {
   const rows = passes.renderLayer(finishRowsShader, {area, region, filter: 'nearest', uniforms: {uRows: shaded, uGlow: passes.blurLayer(lights, GLOW_RADIUS)}});
   passes.disposeLayer(flat);
   passes.disposeLayer(shaded);
-  const drawReflections = prepareReflections(stage, rows);
+  const drawReflections = prepareReflections(stage, rows, lights);
   return phase => {
     passes.drawLayer(frame, rows, region);
     drawReflections?.(phase);

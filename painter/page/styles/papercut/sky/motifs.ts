@@ -35,9 +35,9 @@ type CutAperture = (input: ApertureInput) => Polygon;
 /** Well outside the picture. */
 const OUTSIDE = {x: 90, y: -90};
 
-const LOBE_RADII: Range = [6, 17];
+const LOBE_RADII: Range = [6, 20];
 /** The distance between two lobes, as a fraction of the sum of their radii. */
-const LOBE_SPACING = 0.66;
+const LOBE_SPACING = 0.76;
 const LOBE_PATH_POINT_COUNT = 240;
 const MAX_RAY_LENGTH = 200;
 

@@ -1,5 +1,6 @@
 import {clamp, createArc, createCircle, getSine, interpolate, listPoints, mixColors, movePolygon, type Point2, type Polygon, Random, sampleRange} from '@veduta/painter/models/kit';
 import {createBand} from '@veduta/painter/models/paper/pieces';
+import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import {getRows} from '@veduta/painter/page/landscape/rows';
@@ -17,7 +18,7 @@ const CLOUD_SHEETS = [
 const RAINBOW_PAPERS = [0xf06868, 0xf8a850, 0xf8e070, 0x78c880, 0x60a8e8, 0x9880d8];
 const RAINBOW = {radius: 66, bandWidth: 3, baseY: 4};
 /** In view units. */
-const BOLT = {width: 2.4, haloWidth: 5, zigzag: 5.5, stepHeight: 13};
+const BOLT = {width: 2.6, haloWidth: 5.5, zigzag: 5.5, stepHeight: 13};
 const MAX_BOLT_X = 48;
 
 /** Returns a heap of round lobes on a level base, which is highest off its middle. */
@@ -34,8 +35,8 @@ function traceCloud(random: Random, width: number, height: number): Polygon[] {
 }
 
 /** Each cloud is three sheets, which are lit at the top. */
-export function prepareClouds(stage: Stage, palette: PaperPalette): FrameDrawer {
-  const clouds = stage.layout.sky.clouds.map(cloud => {
+export function prepareClouds(stage: Stage, palette: PaperPalette, layoutClouds: readonly Cloud[]): FrameDrawer {
+  const clouds = layoutClouds.map(cloud => {
     const random = new Random(cloud.seed);
     const side = random.pickItem([-1, 1]);
     const sheets = CLOUD_SHEETS.map(({width, height, x, y, shade}): PaperShape => ({

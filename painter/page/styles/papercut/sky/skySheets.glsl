@@ -9,7 +9,7 @@ const vec3 SHADE_TINT = vec3(0.62, 0.56, 0.78);
 const vec2 ZENITH_LEVELS = vec2(105.0, 190.0);
 const vec3 ZENITH_TINT = vec3(0.6, 0.62, 0.78);
 // In view units. The lamp behind the box shines through the paper this far around the landmark.
-const vec2 LAMP_REACH = vec2(62.0, 74.0);
+const vec2 LAMP_REACH = vec2(70.0, 46.0);
 
 uniform sampler2D uStack;
 uniform sampler2D uBlurredStack;
@@ -32,12 +32,12 @@ void main() {
   float litEdge = saturate((stack.r - sampleLayer(uStack, toFrameUv(vView + vec2(0.0, -max(0.3, uPixelSize)))).r) * uSheetCount);
 
   // By day a sheet is lighter near its own edge and darker under the next. After dark the light comes from behind, which reverses that.
-  float shift = mix(0.2 * relief, -0.42 * relief, backlighting);
+  float shift = mix(0.2 * relief, -0.36 * relief, backlighting);
   float lamp = getGaussian((vView - vec2(uFocus.x, uFocus.y - 0.3 * uFocus.z)) / LAMP_REACH);
-  vec3 color = getSheetColor(stack.r + shift + uToning * (0.1 - 0.16 * lamp));
+  vec3 color = getSheetColor(stack.r + shift + uToning * (0.2 - 0.24 * lamp) * (1.0 - stack.r) + 0.1 * backlighting * (1.0 - stack.r));
   color *= mix(vec3(1.0), SHADE_TINT, overhang * (1.0 - backlighting) * mix(0.55, 1.0, stack.r));
   color = mix(color, uBacklight, overhang * overhang * backlighting * 0.7 * saturate(1.0 - 1.6 * stack.r));
-  color = mix(color, mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.5), litEdge * 0.45 * (1.0 - 0.5 * backlighting));
+  color = mix(color, mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.5), litEdge * 0.36 * (1.0 - 0.5 * backlighting));
   color *= mix(vec3(1.0), ZENITH_TINT, uToning * smoothRamp(ZENITH_LEVELS.x, ZENITH_LEVELS.y, vView.y));
 
   float sheen = abs(fract((vView.x + vView.y * 0.7) * 0.022) - 0.5) * 2.0;
