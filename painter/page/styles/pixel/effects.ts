@@ -2,9 +2,9 @@ import {clamp, type Color, interpolate, mixColors, scaleColor} from '@veduta/pai
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
 import {listSideFireflies, listSideLeaves} from '@veduta/painter/page/effects/drawnAir';
-import {createEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
+import {createEffect, createSpriteEffect, type EffectLayer, type EffectRenderer, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
 import {listFrostSparkles, MAX_SPARKLE_SIZE} from '@veduta/painter/page/effects/frost';
-import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
+import {getDeckOrigin, getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning';
 import {listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
@@ -12,6 +12,7 @@ import {listGusts} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import ditherFogShader from '@veduta/painter/page/styles/pixel/air/ditherFog.glsl';
+import rainShader from '@veduta/painter/page/styles/pixel/air/rain.glsl';
 import {BITMAPS, createStamp, createStroke, drawStamps, drawStrokes, type Stamp} from '@veduta/painter/page/styles/pixel/air/stamps';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
@@ -51,7 +52,7 @@ function listStarStamps(stage: Stage, phase: number): Stamp[] {
 function listBoltStrokes(stage: Stage, phase: number): Sprite[] {
   if (getFlash(stage, phase) <= MIN_BOLT_FLASH) return [];
   const {cellSize} = createPixelGrid(stage.layout);
-  const segments = listBoltSegments(stage);
+  const segments = listBoltSegments(stage, getDeckOrigin(stage.layout));
   return BOLT_LAYERS.flatMap(({color, opacity, extraRowCount}) =>
     segments.map(segment => createStroke({...segment, opacity, width: segment.width + cellSize, height: Math.max(cellSize, segment.height) + extraRowCount * cellSize}, color)),
   );
@@ -71,7 +72,7 @@ function listRainStrokes(stage: PixelStage, phase: number): Sprite[] {
     .map(({x, y, height, opacity = 1}) => {
       const center = snapPoint(x, y);
       const size = {width: cellSize * Math.cos(angle), height: Math.max(MIN_RAIN_LENGTH, height * 0.9)};
-      return createStroke({...size, x: center.x + cellSize * 0.1, y: center.y, angle, opacity: opacity > 0.44 ? 0.6 : 0.3}, color);
+      return createStroke({...size, x: center.x + cellSize * 0.1, y: center.y, angle, opacity: opacity > 0.44 ? 0.68 : 0.34}, color);
     });
 }
 
@@ -100,7 +101,7 @@ function listGustStrokes(stage: PixelStage, phase: number): Sprite[] {
   return listGusts(stage, phase).flatMap(({x, y, width, opacity = 1}) =>
     GUST_DASHES.map(({offset, length, rowOffset}) => {
       const center = snapPoint(x + stage.windSign * offset * width, y + GUST_LIFT);
-      return createStroke({x: center.x, y: center.y + (rowOffset + 0.5) * cellSize, width: length * width, height: cellSize, opacity: 0.4 * opacity}, color);
+      return createStroke({x: center.x, y: center.y + (rowOffset + 0.5) * cellSize, width: length * width, height: cellSize, opacity: 0.36 * stage.weather.wind * opacity}, color);
     }),
   );
 }
@@ -161,7 +162,7 @@ export const PIXEL_EFFECTS: EffectRenderers<PixelStage> = {
   fireflies: createStampEffect('air', listFireflyStamps),
   gusts: createEffect('sky', (stage, phase) => drawStrokes(stage, listGustStrokes(stage, phase))),
   leaves: createStampEffect('air', listLeafStamps),
-  rain: createEffect('air', (stage, phase) => drawStrokes(stage, listRainStrokes(stage, phase))),
+  rain: createSpriteEffect('air', rainShader, listRainStrokes),
   snow: createStampEffect('air', listFlakeStamps),
   frost: createStampEffect('sky', listFrostStamps),
   // Smoke is a mesh and birds are movers. Soft glows have no place in a fixed palette.

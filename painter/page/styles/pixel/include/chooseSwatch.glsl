@@ -77,10 +77,12 @@ Swatch chooseRoom(Surface surface) {
 
 // Floodlights stand on the ground, so they favor a landmark's base and one of its sides. Shops and traffic light the foot of each house.
 float getGlow(Surface surface, float facing) {
-  float dusk = max(getNightFraction(), 0.5 * smoothRamp(0.15, 0.4, uDarkness));
+  float dusk = max(getNightFraction(), 0.75 * smoothRamp(0.12, 0.4, uDarkness));
   float height = saturate(surface.position.y / uLandmarkTop);
   float floodlight = (0.5 + 0.62 * smoothRamp(0.0, 0.55, facing)) * (1.0 - 0.24 * height) * (1.0 - 0.75 * smoothRamp(0.3, 0.8, surface.normal.y));
-  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return floodlight * min(1.0, 0.3 + getMaxChannel(surface.floodlight)) * getNightFraction();
+  // By day, a break in the clouds lights the landmark's bright side.
+  float spotlight = uOvercast * 0.9 * smoothRamp(0.0, 0.5, facing);
+  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return mix(spotlight, floodlight * min(1.0, 0.3 + getMaxChannel(surface.floodlight)), getNightFraction());
   if (surface.kind == KIND_PROP) return 0.4 * dusk;
   bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.75) || surface.kind == KIND_PLANT;
   return isFacade ? dusk * 0.36 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : 0.0;
@@ -113,11 +115,13 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   float facing = getKeyFacing(surface);
   swatch.sun = getSunLevel(surface, facing);
   swatch.shade = max(1.0, swatch.shade + getLightStep(surface, facing, swatch.sun, cell) + getTextureStep(surface, view));
+  // A landmark's walls lighten towards its top.
+  if (surface.kind == KIND_LANDMARK && getNightFraction() == 0.0) swatch.shade += ditherToSteps(0.75 * saturate(surface.position.y / uLandmarkTop) - 0.15, SHADE_SUBDIVISIONS, 0.5, cell);
   swatch.role = chooseRole(surface);
   if (isGlass(surface)) swatch = chooseGlass(swatch, surface, cell);
   swatch = applyWinter(swatch, surface, cell);
   swatch.glow = ditherToSteps(getGlow(surface, facing), GLOW_STEPS, 0.4, cell);
   // Floodlit ironwork would otherwise stay as dark as the sky.
-  if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * 1.5;
+  if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * (0.5 + getNightFraction());
   return applyLamps(swatch, surface, unlitShade);
 }

@@ -3,8 +3,11 @@
 #ifndef COLORWAY
 #define COLORWAY
 
+#include "grid.glsl"
+
 const float SKY_COLOR_COUNT = 8.0;
 const float CLOUD_COLOR_COUNT = 6.0;
+const float BANDS_PER_SKY_COLOR = 2.5;
 
 uniform sampler2D uSkyColors;
 uniform sampler2D uCloudColors;
@@ -23,6 +26,10 @@ vec3 getSkyColor(float position) {
 float getSkyPosition(float viewY) {
   float top = uFrameArea.y + uFrameArea.w * 0.5;
   return (SKY_COLOR_COUNT - 1.0) * pow(abs(viewY - uHorizonLevel) / (top - uHorizonLevel), 0.92);
+}
+
+vec3 getSkyBandColor(float position, vec2 view) {
+  return getSkyColor(ditherToSteps(position, BANDS_PER_SKY_COLOR, 0.6, getCell(view)));
 }
 
 // `level` runs from 0 in the deepest shade to 5 on a lit edge.

@@ -16,7 +16,7 @@ uniform sampler2D uLampLight;
 vec3 addLampLight(vec3 color, Swatch swatch, vec2 view) {
   vec3 light = sampleLayer(uLampLight, toTownUv(view)).rgb;
   float intensity = getMaxChannel(light);
-  float level = ditherToSteps(intensity / (intensity + HALF_LAMP_INTENSITY) * smoothRamp(0.1, 0.8, uDarkness), LAMP_STEPS, 0.5, getCell(view));
+  float level = ditherToSteps(intensity / (intensity + HALF_LAMP_INTENSITY) * sqrt(uDarkness), LAMP_STEPS, 0.5, getCell(view));
   vec3 lamplit = (getRampColor(swatch.ramp, swatch.shade + 0.25) + 0.12) * pow(light / max(intensity, 1e-4), vec3(0.6));
   return swatch.role == ROLE_EMITTER ? color : mix(color, max(lamplit, color * 0.8), level);
 }

@@ -11,10 +11,8 @@ const float RAMP_GOLD = 2.0;
 const float RAMP_SLATE = 3.0;
 const float RAMP_PINE = 4.0;
 const float RAMP_BROWN = 5.0;
-const float RAMP_PINK = 9.0;
-const float RAMP_CLAY = 10.0;
 const float RAMP_BLUE = 14.0;
-const float RAMP_COUNT = 16.0;
+const float RAMP_COUNT = 20.0;
 const float LIGHTEST_SHADE = 6.0;
 const int LOOKUP_SIZE = 32;
 // A packed swatch holds this many steps of a shade, and of sun and glow.
@@ -34,7 +32,7 @@ const float ROLE_ICE = 8.0;
 
 // Artificial light turns from rose to cream as it grows.
 const vec3 DIM_GLOW_TINT = vec3(0.86, 0.6, 0.56);
-const vec3 FULL_GLOW_TINT = vec3(1.12, 0.99, 0.74);
+const vec3 FULL_GLOW_TINT = vec3(1.1, 0.99, 0.8);
 // The share of the air's color that lifts the darkest shade.
 const float SHADE_LIFT = 0.1;
 
@@ -63,7 +61,8 @@ vec4 packSwatch(Swatch swatch) {
 
 Swatch readSwatch(sampler2D layer, vec2 view) {
   vec4 values = round(sampleLayer(layer, toTownUv(view)) * 255.0);
-  return Swatch(mod(values.x, RAMP_COUNT), values.y / SHADE_SUBDIVISIONS, values.z / LIGHT_STEPS, values.w / LIGHT_STEPS, floor(values.x / RAMP_COUNT));
+  float role = floor((values.x + 0.5) / RAMP_COUNT);
+  return Swatch(values.x - role * RAMP_COUNT, values.y / SHADE_SUBDIVISIONS, values.z / LIGHT_STEPS, values.w / LIGHT_STEPS, role);
 }
 
 vec3 getRampColor(float ramp, float shade) {
@@ -72,7 +71,7 @@ vec3 getRampColor(float ramp, float shade) {
 
 vec3 getSwatchColor(Swatch swatch) {
   vec3 color = getRampColor(swatch.ramp, swatch.shade);
-  vec3 muted = mix(color, vec3(getLuminance(color)), 0.2 * getNightFraction());
+  vec3 muted = mix(color, vec3(getLuminance(color)), 0.4 * getNightFraction());
   vec3 ambient = muted * mix(uTownShadeTint, uTownLightTint, swatch.sun) * 1.05;
   ambient += uAirColor * SHADE_LIFT * (1.0 - getMaxChannel(ambient));
   vec3 dimlyLit = mix(ambient, max(ambient * vec3(1.0, 1.0, 0.8), color * DIM_GLOW_TINT), saturate(swatch.glow * 2.0));

@@ -34,6 +34,7 @@ interface CloudBounds {
 
 /** In view units. */
 const MAX_LOBE_HEIGHT = 25;
+const MIN_STRAND_HEIGHT = 1.6;
 const ROW_OVERHANG = 16;
 
 /** Returns tiers of lobes that narrow towards a leaning summit. The lower tiers stand in front, in more shade. */
@@ -50,8 +51,8 @@ export function createCumulus({x, y, width, height}: CloudBounds, lightSide: num
         y: y + (height - lobeHeight / 2) * (1 - descent) + random.nextBetween(-0.1, 0.2) * size,
         width: size * interpolate(1.1, 1.9, descent ** 2),
         height: size,
-        tone: 2.7 - 1.3 * descent + 1.5 * (across - 0.5) * lightSide * Math.sqrt(descent) + random.nextBetween(-0.3, 0.3),
-        contrast: 2.7,
+        tone: 2.4 - 1.5 * descent + 1.5 * (across - 0.5) * lightSide * Math.sqrt(descent) + random.nextBetween(-0.3, 0.3),
+        contrast: 2.9,
       };
     });
     return random.shuffleItems(tier);
@@ -68,9 +69,9 @@ export function createStreak({x, y, width, height}: CloudBounds, fade: number, r
       x: x + (along - 0.5) * width * 0.7,
       y: y + (slant * (along - 0.5) + random.nextBetween(-0.3, 0.3)) * height,
       width: width * random.nextBetween(0.3, 0.5),
-      height: height * taper * random.nextBetween(0.5, 0.9),
-      tone: 2.6,
-      contrast: 2.4,
+      height: Math.max(MIN_STRAND_HEIGHT, height * taper * random.nextBetween(0.5, 0.9)),
+      tone: 3.2,
+      contrast: 2.2,
     };
   });
   return {lobes, base: VIEW.bottom, fade, isLitFromBelow: true, drift: 5};

@@ -4,7 +4,6 @@
 #include "../include/colorway.glsl"
 #include "../include/grid.glsl"
 
-const float BANDS_PER_COLOR = 2.5;
 // In view units.
 const float RAINBOW_RADIUS = 88.0;
 const float RAINBOW_TOP = 102.0;
@@ -29,14 +28,14 @@ float getRampPosition(vec2 fromDisc) {
   position -= 0.6 * getGaussian(vec2(fromDisc.x, vView.y - uHorizonLevel) / 60.0);
 
   float beam = step(0.55, fract(atan(fromDisc.y, fromDisc.x) / TAU * 14.0 + uPhase));
-  position -= uDetailedSky * step(0.9, uSunVisibility) * beam * 0.35 * smoothRamp(9.0, 3.0, discDistance);
+  position -= uDetailedSky * step(0.9, uSunVisibility) * beam * 0.25 * smoothRamp(9.0, 3.0, discDistance);
   float galaxy = getGaussian(vec2((vView.y - 76.0 - vView.x * 0.55) / 17.0, 0.0)) * getFractalNoise(vView * 0.11 + uSeedOffset);
   return position - uDetailedSky * uStarVisibility * galaxy * 3.0 - 0.5 * uFlash;
 }
 
 vec3 addSun(vec3 sky, vec2 offset) {
   float radius = length(offset);
-  vec3 color = radius < 0.86 ? mix(uDiscColor, vec3(1.0, 1.0, 0.94), 0.75 * (1.0 - 0.6 * uHaze)) : uDiscColor;
+  vec3 color = radius < 0.86 ? mix(uDiscColor, vec3(1.0, 1.0, 0.94), 0.75) : uDiscColor;
   return radius < 1.0 ? mix(sky, color, sign(uSunVisibility)) : sky;
 }
 
@@ -47,7 +46,7 @@ vec3 addMoon(vec3 sky, vec2 offset) {
   for (int index = 0; index < 4; index++) {
     if (distance(offset, LUNAR_SEAS[index].xy) < LUNAR_SEAS[index].z) color = vec3(0.84, 0.82, 0.8);
   }
-  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, uFog), sign(uMoonVisibility)) : sky;
+  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, 0.4 + 0.6 * uFog), sign(uMoonVisibility)) : sky;
 }
 
 vec3 addRainbow(vec3 sky) {
@@ -58,6 +57,6 @@ vec3 addRainbow(vec3 sky) {
 
 void main() {
   vec2 fromDisc = vView - uDiscCenter;
-  vec3 sky = getSkyColor(ditherToSteps(getRampPosition(fromDisc), BANDS_PER_COLOR, 0.6, getCell(vView)));
+  vec3 sky = getSkyBandColor(getRampPosition(fromDisc), vView);
   fragmentColor = vec4(addRainbow(addMoon(addSun(sky, fromDisc / uDiscRadius), fromDisc / uDiscRadius)), 1.0);
 }

@@ -1,10 +1,9 @@
-import {clamp, FULL_TURN_DEGREES, getSine, interpolate, mixColors, Random, sampleRange} from '@veduta/painter/models/kit';
-import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
+import {FULL_TURN_DEGREES, getSine, interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
+import {getViewHeight} from '@veduta/painter/models/scene/camera';
 import {getDesign} from '@veduta/painter/models/scene/design';
 import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/models/scene/layout';
 import type {PixelCloudForm} from '@veduta/painter/models/scene/pixelDesign';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
-import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
 import {type CloudMass, createCloudRow, createCumulus, createStreak} from '@veduta/painter/page/styles/pixel/sky/cloudShapes';
@@ -13,14 +12,16 @@ import {type CloudMass, createCloudRow, createCumulus, createStreak} from '@vedu
 const LOBE_MARGIN = 1.25;
 /** The app's text begins above this view y. */
 const CLOUD_TOP = getViewHeight(0.745);
+/** In view units. The clouds above a high horizon reach a little beyond `CLOUD_TOP`. */
+const MIN_SKY_HEIGHT = 46;
+const FULL_SKY_HEIGHT = 90;
 const DECK_ROW_COUNT = 6;
 /** The lowest row of a cloud deck, as a fraction of the way from the horizon to `CLOUD_TOP`. */
-const DECK_BASE = 0.52;
+const DECK_BASE = 0.6;
 
-/** The clouds of a picture, in drawing order. Lightning strikes between `far` and `high`, and `near` lies in front of the town. */
+/** The clouds of a picture, in drawing order. `near` lies in front of the town. */
 export interface CloudLayers {
   far: CloudMass[];
-  high: CloudMass[];
   near: CloudMass[];
 }
 
@@ -28,14 +29,14 @@ export interface CloudLayers {
 type CloudSlot = readonly [shape: 'cumulus' | 'streak', x: number, base: number, width: number, height: number, fade: number];
 
 const HORIZON_CUMULUS: readonly CloudSlot[] = [
-  ['cumulus', -44, 0, 80, 0.34, 0.45],
-  ['cumulus', 42, 0, 90, 0.26, 0.5],
+  ['cumulus', -36, 0, 90, 0.42, 0.45],
+  ['cumulus', 42, 0, 100, 0.36, 0.45],
 ];
 
 const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
   wisps: [['streak', -30, 0.82, 70, 0.035, 0.5], ['streak', 36, 0.92, 50, 0.025, 0.6], ['streak', -48, 0.62, 44, 0.03, 0.4], ...HORIZON_CUMULUS],
-  distantCumulus: [['streak', 20, 0.9, 64, 0.03, 0.6], ...HORIZON_CUMULUS, ['cumulus', -46, 0.04, 76, 0.56, 0.22]],
-  towers: [['streak', 30, 0.9, 70, 0.04, 0.4], ...HORIZON_CUMULUS, ['cumulus', -40, 0.08, 104, 0.86, 0.04], ['cumulus', 56, 0.06, 66, 0.4, 0.14]],
+  distantCumulus: [['streak', -24, 0.92, 64, 0.035, 0.45], ...HORIZON_CUMULUS, ['cumulus', -42, 0.04, 88, 0.68, 0.2]],
+  towers: [['cumulus', 34, 0.9, 40, 0.12, 0.15], ...HORIZON_CUMULUS, ['cumulus', -34, 0.08, 112, 0.94, 0.04], ['cumulus', 54, 0.06, 70, 0.52, 0.14]],
   flotilla: [
     ...HORIZON_CUMULUS,
     ['cumulus', 8, 0.36, 40, 0.12, 0.3],
@@ -53,7 +54,7 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
     ['streak', -40, 0.95, 70, 0.05, 0.3],
   ],
   deck: [
-    ['streak', 24, 0.36, 90, 0.035, 0.2],
+    ['streak', 24, 0.46, 90, 0.05, 0.2],
     ['cumulus', -48, 0, 84, 0.4, 0.35],
     ['cumulus', 56, 0, 70, 0.24, 0.5],
   ],
@@ -78,15 +79,21 @@ function getLightSide({layout}: PixelStage): number {
   return layout.sky.disc.x > 0 ? 1 : -1;
 }
 
+function getCloudTop({horizonLevel}: PixelStage): number {
+  return Math.max(CLOUD_TOP, horizonLevel + MIN_SKY_HEIGHT);
+}
+
 function listFormClouds(stage: PixelStage, form: PixelCloudForm, random: Random): CloudMass[] {
   const {horizonLevel} = stage;
   const side = getLightSide(stage);
-  const skyHeight = CLOUD_TOP - horizonLevel;
+  const skyHeight = getCloudTop(stage) - horizonLevel;
+  // A low sky shows its clouds from further away.
+  const widthFactor = Math.min(1, Math.sqrt(skyHeight / FULL_SKY_HEIGHT));
   return CLOUD_SLOTS[form].map(([shape, x, base, width, height, fade]) => {
     const bounds = {
       x: side * x + random.nextBetween(-9, 9),
       y: horizonLevel - 3 + base * skyHeight,
-      width: width * random.nextBetween(0.85, 1.1),
+      width: width * widthFactor * random.nextBetween(0.85, 1.1),
       height: height * skyHeight * random.nextBetween(0.85, 1.1),
     };
     return shape === 'cumulus' ? createCumulus(bounds, side, fade, random) : createStreak(bounds, fade, random);
@@ -95,12 +102,12 @@ function listFormClouds(stage: PixelStage, form: PixelCloudForm, random: Random)
 
 /** The glow on the horizon lights a deck from below. Its rows grow, darken and merge with the sky towards the app's text. */
 function listDeckRows(stage: PixelStage, random: Random): CloudMass[] {
-  const base = interpolate(stage.horizonLevel, CLOUD_TOP, DECK_BASE);
+  const base = interpolate(stage.horizonLevel, getCloudTop(stage), DECK_BASE);
   const tilt = getLightSide(stage) * random.nextBetween(3, 12);
   return sampleRange(DECK_ROW_COUNT, rise =>
     createCloudRow(
       {
-        y: interpolate(base, CLOUD_TOP + 34, rise ** 1.35),
+        y: interpolate(base, getCloudTop(stage) + 36, rise ** 1.35),
         height: interpolate(11, 38, rise),
         aspectRatio: interpolate(4, 2.3, rise),
         tone: interpolate(2.1, -0.3, rise ** 0.7),
@@ -108,7 +115,7 @@ function listDeckRows(stage: PixelStage, random: Random): CloudMass[] {
         tilt,
         curl: -4,
         sideLight: 0.5 * getLightSide(stage),
-        fade: interpolate(0.05, 0.96, rise ** 2),
+        fade: interpolate(0.05, 0.35, rise),
         isLitFromBelow: true,
       },
       random,
@@ -133,15 +140,9 @@ export function createCloudLayers(stage: PixelStage): CloudLayers {
   const hasDeck = cloudForm ? cloudForm === 'deck' : weather.overcast > 0.5 && weather.fog === 0;
   const far = cloudForm ? listFormClouds(stage, cloudForm, random) : listLayoutClouds(stage, random);
   return {
-    far: [...far, ...(isIsland ? CLOUD_SEA_ROWS.map(row => createSeaRow(stage, row, random)) : [])],
-    high: hasDeck ? listDeckRows(stage, random) : [],
+    far: [...far, ...(hasDeck ? listDeckRows(stage, random) : []), ...(isIsland ? CLOUD_SEA_ROWS.map(row => createSeaRow(stage, row, random)) : [])],
     near: isIsland ? [createSeaRow(stage, NEAR_CLOUD_SEA_ROW, random)] : [],
   };
-}
-
-function getSkyColor({colorway: {sky}, horizonLevel}: PixelStage, viewY: number): number {
-  const position = (sky.length - 1) * clamp(Math.abs(viewY - horizonLevel) / (VIEW.bottom + VIEW.height - horizonLevel), 0, 1);
-  return mixColors(sky[Math.floor(position)], sky[Math.ceil(position)], position % 1);
 }
 
 /** Returns the sprites of puff.glsl. */
@@ -150,13 +151,11 @@ export function listLobeSprites(stage: PixelStage, masses: readonly CloudMass[],
   return masses.flatMap(({lobes, base, fade, isLitFromBelow, drift}, index) => {
     const swing = stage.windSign * drift * (1 + stage.weather.wind) * getSine(FULL_TURN_DEGREES * phase + index * 20);
     const shift = Math.round(swing / cellSize) * cellSize;
-    const color = toDisplayColor(getSkyColor(stage, lobes.reduce((sum, {y}) => sum + y, 0) / lobes.length));
     return lobes.map(({x, y, width, height, tone, contrast}) => ({
       x: x + shift,
       y,
       width: width * LOBE_MARGIN,
       height: height * LOBE_MARGIN,
-      color,
       opacity: fade,
       depth: shift,
       parameters: [base, tone, contrast, isLitFromBelow ? -2.2 : 0.8],

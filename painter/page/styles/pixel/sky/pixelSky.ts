@@ -14,10 +14,10 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfffae0, mild: 0xfff4c0, warm: 0xffec98, hot: 0xffd860};
 const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
-const HAZY_SUN_COLOR: Color = 0xff9050;
+const HAZY_SUN_COLOR: Color = 0xffe0a0;
 const VEILED_SUN_COLOR: Color = 0xfff8e8;
 /** In view units above the horizon. */
-const MIN_DISC_HEIGHT = 17;
+const MIN_DISC_HEIGHT = 19;
 
 function chooseSunColor({weather, layout: {light}}: PixelStage): Color {
   if (weather.fog > 0) return VEILED_SUN_COLOR;
@@ -29,7 +29,7 @@ export function preparePixelSky(stage: PixelStage, drawEffects: EffectsDrawer): 
   const {passes, frame, layout, horizonLevel} = stage;
   const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, Math.max(layout.sky.disc.y, horizonLevel + MIN_DISC_HEIGHT));
   passes.shareUniforms({uDiscCenter: [x, y], uDiscRadius: getBaseDiscRadius(layout), uDiscColor: toDisplayColor(chooseSunColor(stage))});
-  const {far, high, near} = createCloudLayers(stage);
+  const {far, near} = createCloudLayers(stage);
   const drawClouds = (masses: CloudMass[], phase: number): void => passes.drawSprites(frame, puffShader, listLobeSprites(stage, masses, phase));
   return {
     drawSky(phase) {
@@ -37,7 +37,6 @@ export function preparePixelSky(stage: PixelStage, drawEffects: EffectsDrawer): 
       drawEffects('backdrop', phase);
       drawClouds(far, phase);
       drawEffects('sky', phase);
-      drawClouds(high, phase);
     },
     drawNearClouds: phase => drawClouds(near, phase),
   };

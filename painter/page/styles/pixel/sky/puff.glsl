@@ -1,4 +1,4 @@
-// One lobe of a cloud, with a billowing edge. `vColor` is the sky behind it and how far it fades into that, and `vDepth` is how far it has drifted.
+// One lobe of a cloud, with a billowing edge. `vColor.a` is how far it fades into the sky, and `vDepth` is how far it has drifted.
 // `vParameters` are the view y of the cloud's flat base, the lobe's tone, the tones that its lit side adds, and the y of the direction of its light.
 
 #include "../include/colorway.glsl"
@@ -11,6 +11,8 @@ const float MEAN_BILLOW = 0.55;
 const float BILLOW_PERIOD = 8.0 * 0.3;
 // In view units.
 const vec2 BILLOW_PERIOD_RANGE = vec2(26.0, 64.0);
+// Between these view heights, clouds dissolve behind the app's text.
+const vec2 TEXT_FADE_RANGE = vec2(108.0, 172.0);
 // A cloud darkens towards its base over this many view units.
 const float BASE_SHADE_HEIGHT = 7.0;
 
@@ -24,13 +26,14 @@ void main() {
   vec2 offset = vLocal * LOBE_MARGIN;
 
   // The shaded part is a second billowing disc, which lies away from the light.
-  float roundCrescent = smoothRamp(0.35, 1.4, length(offset + toLight * 0.5) - innerBillow * 0.75);
+  float roundCrescent = smoothRamp(0.45, 1.5, length(offset + toLight * 0.5) - innerBillow * 0.75);
   // From below, the light only grazes a lobe's lower edge.
   float lowCrescent = smoothRamp(-0.35, 1.1, dot(offset, toLight) - innerBillow * 0.5);
   float crescent = vParameters.w > 0.0 ? roundCrescent : lowCrescent;
   float aboveBase = view.y - vParameters.x - 2.0 * getNoise(view * vec2(0.07, 0.9));
   float baseShade = vParameters.w > 0.0 ? smoothRamp(BASE_SHADE_HEIGHT, 0.0, aboveBase) : 0.0;
   float level = ditherToInteger(vParameters.y + vParameters.z * crescent - 1.3 * baseShade, 0.3, getCell(view));
-  vec3 color = mix(getCloudColor(level), vColor.rgb, vColor.a);
+  float textFade = ditherToSteps(smoothRamp(TEXT_FADE_RANGE.x, TEXT_FADE_RANGE.y, vView.y), 8.0, 0.6, getCell(vView));
+  vec3 color = mix(getCloudColor(level), getSkyBandColor(getSkyPosition(vView.y), vView), mix(vColor.a, 1.0, textFade));
   fragmentColor = length(offset) - billow * 0.6 < 1.0 && aboveBase > 0.0 ? vec4(color, 1.0) : vec4(0.0);
 }

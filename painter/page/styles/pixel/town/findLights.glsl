@@ -14,6 +14,6 @@ void main() {
   Swatch swatch = readSwatch(uSwatches, vView);
   int material = readMaterial(toTexel(vView));
   float emitterStrength = material == MATERIAL_LAMP ? LAMP_STRENGTH : material == MATERIAL_NEON ? NEON_STRENGTH : WINDOW_STRENGTH;
-  vec3 light = swatch.role == ROLE_EMITTER ? getRampColor(swatch.ramp, 3.5) * emitterStrength : getRampColor(RAMP_GOLD, 3.0) * FLOODLIGHT_STRENGTH * step(0.55, swatch.glow);
+  vec3 light = swatch.role == ROLE_EMITTER ? getRampColor(swatch.ramp, 3.5) * emitterStrength : getRampColor(RAMP_GOLD, 3.0) * FLOODLIGHT_STRENGTH * step(0.55, swatch.glow) * getNightFraction();
   fragmentColor = vec4(light, 1.0);
 }

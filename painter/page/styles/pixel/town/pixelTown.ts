@@ -27,7 +27,7 @@ const ISOMETRIC_FADE_START = 215;
 /** A perspective view starts to fade at this fraction of its subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
 const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.92};
-const MIN_LAMPLIT_DARKNESS = 0.2;
+const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
 const HALO_RADIUS = 7;
 

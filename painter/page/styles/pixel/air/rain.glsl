@@ -1,0 +1,7 @@
+// A translucent streak of rain.
+
+#include "../../../shaders/include/rainVisibility.glsl"
+
+void main() {
+  fragmentColor = vec4(vColor.rgb, 1.0) * vColor.a * sqrt(getRainVisibility(vView));
+}
