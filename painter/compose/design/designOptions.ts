@@ -10,6 +10,7 @@ export interface DesignOptions {
   /** The `veiled` motifs suggest no sun. */
   posterMotifs: Record<'fair' | 'overcast' | 'veiled', readonly PosterMotif[]>;
   colorways: readonly Colorway[];
+  hasPosterPalettes?: boolean;
   skyMixtures: readonly SkyMixture[];
   vignettes: readonly Vignette[];
   hasWatercolorPalettes?: boolean;
@@ -30,6 +31,9 @@ export interface DesignOptions {
 export const DESIGN_OPTIONS: DesignOptions = {
   ...RELEASE_1_DESIGN_OPTIONS,
   hasWatercolorPalettes: true,
+  // Scallops look like the waves of a sea.
+  posterMotifs: {...RELEASE_1_DESIGN_OPTIONS.posterMotifs, overcast: ['billows', 'heaps', 'strata']},
+  hasPosterPalettes: true,
   // An oval is too low for the landmarks.
   vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
   paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft']},

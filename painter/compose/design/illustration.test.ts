@@ -21,6 +21,16 @@ describe('designPoster', () => {
     expect(motifs.filter(motif => ['rings', 'rays', 'arches'].includes(motif))).toEqual([]);
   });
 
+  it.each(PRECIPITATION_KINDS.filter(kind => kind !== 'none'))('varies the palette in %s', precipitation => {
+    const palettes = designTwelvePosters({precipitation}).map(({palette}) => JSON.stringify(palette));
+
+    expect(new Set(palettes).size).toBeGreaterThan(1);
+  });
+
+  it('keeps the colors of the light on a clear day', () => {
+    expect(designTwelvePosters({time: 'day', sky: 'clear', precipitation: 'none'}).filter(({palette}) => palette)).toEqual([]);
+  });
+
   it('hangs icicles only on a dark title band, where they show', () => {
     expect(designTwelvePosters({warmth: 'freezing'}).every(design => design.hasDarkTitleBand)).toBe(true);
   });

@@ -1,5 +1,6 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import type {DesignInput} from '@veduta/painter/compose/design/designInput';
+import {listPosterPalettes} from '@veduta/painter/compose/design/posterPalettes';
 import {pickVariant} from '@veduta/painter/compose/variant';
 import type {Range} from '@veduta/painter/models/kit';
 import type {PosterDesign, PosterMotif} from '@veduta/painter/models/scene/design';
@@ -26,12 +27,16 @@ export function designPoster(input: DesignInput): PosterDesign {
   const centeredRadius = time === 'night' ? undefined : CENTERED_SUN_RADII[motif];
   // White icicles and snowdrifts show only on a dark band.
   const needsDarkBand = time === 'night' || weather.ice > 0 || weather.snowCover > 0;
+  const palettes = options.hasPosterPalettes ? listPosterPalettes(brief.phrase) : [];
+  const isShower = palettes.length > 0 && precipitation !== 'none' && weather.overcast <= MAX_FAIR_OVERCAST;
   return {
     style: 'illustration',
     motif,
     colorway: pickVariant(variantIndex, options.colorways),
+    // Motifs rotate with `variantIndex` itself, so this pairs each with every palette.
+    ...(palettes.length > 0 && {palette: pickVariant(variantIndex + Math.floor(variantIndex / palettes.length), palettes)}),
     cloudShape: precipitation === 'none' && STREAMLINED_MOTIFS.includes(motif) ? 'streamlined' : 'cumulus',
-    hasHorizonCloudBank: sky === 'partlyCloudy' && CLOUD_BANK_MOTIFS.includes(motif),
+    hasHorizonCloudBank: isShower || (sky === 'partlyCloudy' && CLOUD_BANK_MOTIFS.includes(motif)),
     discRadius: centeredRadius ?? random.nextBetween(...DISC_RADII[time]),
     isDiscCentered: centeredRadius !== undefined,
     hasDarkTitleBand: random.nextBoolean(DARK_BAND_PROBABILITY) || needsDarkBand,

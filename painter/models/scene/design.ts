@@ -8,17 +8,23 @@ import {pixelCloudFormSchema, pixelColorwayIdSchema} from '@veduta/painter/model
 const tintSchema = z.object({hue: colorSchema, neutralHue: colorSchema, amount: z.number()});
 export type Tint = z.infer<typeof tintSchema>;
 
-const posterMotifSchema = z.enum(['rings', 'rays', 'lines', 'arches', 'waves', 'billows', 'scallops', 'strata']);
+const posterMotifSchema = z.enum(['rings', 'rays', 'lines', 'arches', 'waves', 'billows', 'heaps', 'scallops', 'strata']);
 export type PosterMotif = z.infer<typeof posterMotifSchema>;
 
 /** Turns the sky's hues, in fractions of the color wheel, tints its horizon, and has a matching ink for a dark title band. */
 const colorwaySchema = z.object({hueShift: z.number(), horizonTint: colorSchema, bandInk: colorSchema});
 export type Colorway = z.infer<typeof colorwaySchema>;
 
+/** `sky` runs from the horizon to the zenith. `light` and `shade` are overprinted on the town's lit and shaded sides. */
+const posterPaletteSchema = z.object({sky: z.array(colorSchema).length(8), light: colorSchema, shade: colorSchema});
+export type PosterPalette = z.infer<typeof posterPaletteSchema>;
+
 const posterDesignSchema = z.object({
   style: z.literal('illustration'),
   motif: posterMotifSchema,
   colorway: colorwaySchema,
+  /** Replaces the colors of the light. */
+  palette: posterPaletteSchema.optional(),
   cloudShape: z.enum(['cumulus', 'streamlined']),
   hasHorizonCloudBank: z.boolean(),
   /** Of the sun or moon, in view units. */

@@ -1,19 +1,16 @@
 import type {Color} from 'three';
 
-import {clamp} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listSideFireflies, listSideLeaves, listWindRibbons} from '@veduta/painter/page/effects/drawnAir';
 import {createEffect, createSpriteEffect, type EffectRenderers} from '@veduta/painter/page/effects/effectRenderers';
 import {listFlockSegments} from '@veduta/painter/page/effects/flock';
 import {listFrostSparkles} from '@veduta/painter/page/effects/frost';
-import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getFadeOpacity, listParticles} from '@veduta/painter/page/effects/particles';
 import {listRainRipples, listRainStreaks, listSnowflakes} from '@veduta/painter/page/effects/precipitation';
 import {listStars} from '@veduta/painter/page/effects/stars';
 import {paintSprites} from '@veduta/painter/page/effects/strokes';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
-import {getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
@@ -23,28 +20,21 @@ import rainDashShader from '@veduta/painter/page/styles/illustration/air/rainDas
 import splashShader from '@veduta/painter/page/styles/illustration/air/splash.glsl';
 import {mixLeafInks} from '@veduta/painter/page/styles/illustration/foreground/foliage';
 import leafShader from '@veduta/painter/page/styles/illustration/foreground/leaf.glsl';
-import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
+import type {PosterStage} from '@veduta/painter/page/styles/illustration/posterInks';
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
 import crystalShader from '@veduta/painter/page/styles/illustration/shapes/crystal.glsl';
 import sparkleShader from '@veduta/painter/page/styles/illustration/shapes/sparkle.glsl';
 import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
-import boltShader from '@veduta/painter/page/styles/illustration/sky/bolt.glsl';
-import {listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
+import {drawLightning} from '@veduta/painter/page/styles/illustration/sky/lightning';
 
 /** A print has few, bold marks. */
-const RAIN = {density: 0.26, widthFactor: 1.1};
+const RAIN = {density: 0.26, widthFactor: 1.1, lengthFactor: 1.7};
 const SNOW = {density: 0.5, sizeFactor: 1.35, maxSize: 2};
 const LEAF_SIZE_FACTOR = 2;
-const WIND_RIBBON_THICKNESS = 1;
+const WIND_RIBBON_THICKNESS = 1.7;
 const FIREFLY_SIZE_FACTOR = 0.6;
 
 const FIREFLY_INK = toDisplayColor(0xf4f8a0);
-/** In view units. */
-const BOLT = {minLength: 34, maxLength: 48, offset: 36, cloudOverlap: 2};
-
-interface PosterStage extends Stage {
-  inks: PosterInks;
-}
 
 function listStarSparkles(stage: PosterStage, phase: number): Sprite[] {
   return listStars(stage, phase, 0.4).map(star => {
@@ -54,21 +44,9 @@ function listStarSparkles(stage: PosterStage, phase: number): Sprite[] {
   });
 }
 
-/** The lowest cloud on each side of the town has a bolt. */
-function listBolts(stage: Stage, phase: number): Sprite[] {
-  if (getFlash(stage, phase) === 0) return [];
-  const clouds = listDriftingClouds(stage, phase);
-  return [-1, 1].flatMap(side => {
-    const cloud = clouds.findLast(({x}) => x * side > 0);
-    if (!cloud) return [];
-    const height = clamp(cloud.y - getHorizonHeight(stage.layout), BOLT.minLength, BOLT.maxLength);
-    return [{x: clamp(side * BOLT.offset, cloud.x - cloud.width / 3, cloud.x + cloud.width / 3), y: cloud.y + BOLT.cloudOverlap - height / 2, width: height * 0.22, height}];
-  });
-}
-
 /** The ink of rain. */
 function getAirInk({inks, lighting}: PosterStage): Color {
-  return inks.paperInk.clone().lerp(inks.skyInks[0], 0.2 + 0.45 * lighting.darkness);
+  return inks.paperInk.clone().lerp(inks.skyInks[0], 0.2 + 0.6 * lighting.darkness);
 }
 
 /** Ink is opaque, so a particle shrinks where it would fade. */
@@ -78,7 +56,7 @@ function shrinkByOpacity({opacity = 1, ...sprite}: Sprite, factor: number): Spri
 
 function listRainDashes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, RAIN.density).map(({opacity = 1, ...streak}) =>
-    fadeAtStripEdges({...streak, width: streak.width * RAIN.widthFactor, opacity: Math.min(0.8, 2.2 * opacity)}, VIEW.bottom),
+    fadeAtStripEdges({...streak, width: streak.width * RAIN.widthFactor, height: streak.height * RAIN.lengthFactor, opacity: Math.min(0.8, 2.2 * opacity)}, VIEW.bottom),
   );
 }
 
@@ -95,7 +73,7 @@ function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Spri
 }
 
 function listPrintedRibbons(stage: PosterStage, phase: number): Sprite[] {
-  return paintSprites(listWindRibbons(stage, phase, WIND_RIBBON_THICKNESS), stage.inks.skyInks[stage.weather.gale ? 2 : 3]);
+  return paintSprites(listWindRibbons(stage, phase, WIND_RIBBON_THICKNESS), stage.inks.skyInks[stage.weather.gale && stage.lighting.darkness < 1 ? 2 : 3]);
 }
 
 function listPrintedLeaves(stage: PosterStage, phase: number): Sprite[] {
@@ -116,9 +94,9 @@ function drawSnow(stage: Stage, phase: number): void {
 export const ILLUSTRATION_EFFECTS: EffectRenderers<PosterStage> = {
   stars: createSpriteEffect('backdrop', sparkleShader, listStarSparkles),
   rainbow: 'skyPass',
-  lightning: createSpriteEffect('backdrop', boltShader, listBolts),
-  splashes: createSpriteEffect('air', splashShader, (stage, phase) => listRainRipples(stage, phase, {count: 420, diameter: 3.4})),
-  vapor: createSpriteEffect('air', fogRibbonShader, (stage, phase) => listFogRibbons(stage, stage.inks, phase)),
+  lightning: createEffect('sky', drawLightning),
+  splashes: createSpriteEffect('air', splashShader, (stage, phase) => listRainRipples(stage, phase, {count: 150, diameter: 3.4})),
+  vapor: createSpriteEffect('air', fogRibbonShader, stage => listFogRibbons(stage, stage.inks)),
   beacons: createSpriteEffect('air', beamShader, (stage, phase) => listBeaconSprites(stage, phase).beams),
   birds: createSpriteEffect('air', barShader, (stage, phase) => paintSprites(listFlockSegments(stage, phase), stage.inks.paperInk)),
   fireflies: createSpriteEffect('air', sparkleShader, listFireflySparkles),

@@ -29,7 +29,7 @@ export const ILLUSTRATION: StyleDefinition = {
   prepareFrames(stage) {
     const design = getDesign(stage.layout, 'illustration');
     const disc = placeDisc(stage.layout);
-    const inks = mixPosterInks(stage, design.colorway);
+    const inks = mixPosterInks(stage, design);
     shareLandscapeUniforms(stage);
     stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [disc.x, disc.y, disc.radius]});
     const drawTown = prepareTown(cropRegions(stage, TITLE_BAND_TOP - 1));
@@ -39,7 +39,7 @@ export const ILLUSTRATION: StyleDefinition = {
     const border = stage.layout.profile.hasOrnaments ? paintSprites(listBorderSegments(), inks.accentInk) : [];
     const drawBorder = (): void => stage.passes.drawSprites(stage.frame, barShader, border);
     const drawScenery = cacheSlowLayers(stage, phase => {
-      drawSky(stage, design, drawEffects, phase);
+      drawSky({...stage, inks}, design, drawEffects, phase);
       drawTown(phase);
       // The cached copy replaces the whole frame, including what lies outside the animated strip.
       if (!stage.isAnimated) return;

@@ -3,8 +3,8 @@ import type {Color} from 'three';
 import {interpolate} from '@veduta/painter/models/kit';
 import type {Light} from '@veduta/painter/models/scene/appearance';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
-import type {SceneContext} from '@veduta/painter/page/stage/stage';
-import type {Colorway} from '@veduta/painter/models/scene/design';
+import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
+import type {Colorway, PosterDesign, PosterPalette} from '@veduta/painter/models/scene/design';
 
 /** The inks that follow the hour and the weather, in display space. Every pass has each as a uniform, such as `uKeyInk`. */
 export interface PosterInks {
@@ -22,9 +22,15 @@ export interface PosterInks {
   cloudShadeInk: Color;
   /** What distance fades things to. */
   distanceInk: Color;
+  /** Of the banks of fog, mist and haze. */
+  vaporInk: Color;
   /** Transparent inks that are overprinted on the town's lit and shaded sides. */
   lightInk: Color;
   shadeInk: Color;
+}
+
+export interface PosterStage extends Stage {
+  inks: PosterInks;
 }
 
 const PAPER = 0xfdf2d8;
@@ -48,6 +54,9 @@ const PALE_SUN_INKS = [0xfffef4, 0xf8dcd8];
 /** Outside the day a colorway is weaker, so that dawn and dusk keep their own hues. */
 const COLORWAY_STRENGTHS: Record<Light['time'], number> = {day: 1, dawn: 0.35, golden: 0.35, night: 0.5};
 
+const PALETTE_HUE_SHIFT_FACTOR = 0.25;
+const MIN_NIGHT_DARKNESS = 0.8;
+
 function listSkyInks({layout, lighting, weather}: SceneContext, {hueShift, horizonTint}: Colorway): Color[] {
   const strength = COLORWAY_STRENGTHS[layout.light.time] * (1 - 0.7 * Math.max(weather.haze, weather.frost, weather.heat));
   // Rain turns the sky towards green, so its colorways lean the other way.
@@ -56,20 +65,31 @@ function listSkyInks({layout, lighting, weather}: SceneContext, {hueShift, horiz
   return lighting.skyRamp.map((color, index) => {
     const ink = toDisplayColor(color).offsetHSL(
       shift * Math.min(1, index / 3) - HAZE_REDDENING * weather.haze * index,
-      0.05 * weather.overcast + 0.14 * weather.haze - 0.04,
+      0.05 * weather.overcast + 0.14 * weather.haze - 0.01,
       -0.009 * index * (1 - lighting.darkness),
     );
     return ink.lerp(toDisplayColor(horizonTint), tintFraction * Math.max(0, 1 - Math.abs(index - 1.4) / 2.2));
   });
 }
 
-export function mixPosterInks(context: SceneContext, colorway: Colorway): PosterInks {
+/** Returns the inks that a palette replaces. */
+function mixPaletteInks({lighting}: SceneContext, {sky, light, shade}: PosterPalette): Pick<PosterInks, 'cloudInk' | 'cloudShadeInk' | 'lightInk' | 'shadeInk'> {
+  const isDark = lighting.darkness > MIN_NIGHT_DARKNESS;
+  return {
+    cloudInk: toDisplayColor(sky[0]).lerp(toDisplayColor(sky[1]), isDark ? 0.8 : 0.2),
+    cloudShadeInk: toDisplayColor(sky[3]),
+    lightInk: toDisplayColor(light),
+    shadeInk: toDisplayColor(shade),
+  };
+}
+
+export function mixPosterInks(context: SceneContext, {colorway, palette}: PosterDesign): PosterInks {
   const {layout, lighting, weather} = context;
-  const skyInks = listSkyInks(context, colorway);
+  const skyInks = palette ? palette.sky.map(ink => toDisplayColor(ink).offsetHSL(PALETTE_HUE_SHIFT_FACTOR * colorway.hueShift, 0, 0)) : listSkyInks(context, colorway);
   const [sunInk, sunShadeInk] = SUN_INKS[layout.light.time].map((ink, index) =>
     toDisplayColor(ink)
-      .lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? weather.heat * 0.9 : 0)
-      .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, layout.light.time === 'day' ? weather.frost : 0)),
+      .lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? Math.max(0.9 * weather.heat, 0.7 * weather.haze) : 0)
+      .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, layout.light.time === 'day' ? weather.frost * (1 - weather.haze) : 0)),
   );
   const cloudInk = toDisplayColor(lighting.cloudLitColor)
     .lerp(toDisplayColor(PAPER), 0.25 * weather.sunVisibility)
@@ -88,7 +108,9 @@ export function mixPosterInks(context: SceneContext, colorway: Colorway): Poster
     cloudInk,
     cloudShadeInk: toDisplayColor(lighting.cloudShadeColor).lerp(skyInks[3], 0.25 + 0.4 * lighting.darkness),
     distanceInk: skyInks[3].clone().lerp(cloudInk, 0.3 * weather.fog),
+    vaporInk: skyInks[1].clone().lerp(skyInks[0], 0.6 * (1 - lighting.darkness)),
     lightInk: toDisplayColor(lighting.litTint),
     shadeInk: toDisplayColor(lighting.shadeTint),
+    ...(palette && mixPaletteInks(context, palette)),
   };
 }

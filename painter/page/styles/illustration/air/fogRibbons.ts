@@ -1,40 +1,48 @@
-import {getSine, interpolate, Random, type Range, sampleRange} from '@veduta/painter/models/kit';
+import {Random, rotatePlan} from '@veduta/painter/models/kit';
+import type {ViewPoint} from '@veduta/painter/models/scene/viewProjection';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
-import type {SceneContext} from '@veduta/painter/page/stage/stage';
+import {createStrip} from '@veduta/painter/page/landscape/landscape';
+import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {PosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
 
-/** Ribbons from the highest and farthest to the lowest and nearest. `viewY` and `depth` are in view units. */
-interface RibbonGroup {
+interface FogBank {
   cause: 'fog' | 'mist' | 'haze';
-  count: number;
-  viewY: Range;
-  depth: Range;
+  /** In perspective: its distance, as a multiple of the subject's. */
+  distanceFactor: number;
+  /** Without perspective: its distance from the town's center towards the camera, in scene units. */
+  groundDepth: number;
+  /** Its crest above the ground, and its whole height, in view units. */
+  rise: number;
   height: number;
   opacity: number;
 }
 
-const RIBBON_GROUPS: RibbonGroup[] = [
-  {cause: 'haze', count: 3, viewY: [56, 26], depth: [-40, -10], height: 24, opacity: 0.4},
-  {cause: 'mist', count: 3, viewY: [33, 17], depth: [-52, -20], height: 16, opacity: 0.55},
-  {cause: 'fog', count: 6, viewY: [62, -8], depth: [-30, 50], height: 26, opacity: 0.6},
+/** From far to near. Only the last one passes in front of the landmark, at its foot. */
+const FOG_BANKS: FogBank[] = [
+  {cause: 'haze', distanceFactor: 3, groundDepth: -52, rise: 18, height: 30, opacity: 0.45},
+  {cause: 'mist', distanceFactor: 3.5, groundDepth: -56, rise: 11, height: 20, opacity: 0.55},
+  {cause: 'fog', distanceFactor: 3.5, groundDepth: -56, rise: 27, height: 32, opacity: 0.9},
+  {cause: 'fog', distanceFactor: 1.45, groundDepth: -28, rise: 27, height: 32, opacity: 0.92},
+  {cause: 'fog', distanceFactor: 0.8, groundDepth: 14, rise: 21, height: 27, opacity: 0.88},
 ];
 
 /** Lighter mist shows only as a paler distance. */
-const MIN_RIBBON_AMOUNT = 0.5;
+const MIN_BANK_AMOUNT = 0.75;
+/** In view units. */
+const SOFT_DEPTH = 10;
 
-/** Returns the sprites of fogRibbon.glsl. They enter from either side in turn, which leaves the middle of the town clear. */
-export function listFogRibbons({weather, seed}: SceneContext, {cloudInk}: PosterInks, phase: number): Sprite[] {
-  const random = new Random(seed);
-  return RIBBON_GROUPS.filter(({cause}) => weather[cause] > MIN_RIBBON_AMOUNT).flatMap(({cause, count, viewY, depth, height, opacity}) =>
-    sampleRange(count, (fraction, index) => ({
-      x: (-1) ** (index + seed) * random.nextBetween(26, 54) + interpolate(3, 7, weather.wind) * getSine(360 * (phase + random.nextFloat())),
-      y: interpolate(...viewY, fraction),
-      depth: interpolate(...depth, fraction),
-      width: random.nextBetween(95, 135),
-      height,
-      color: cloudInk,
-      opacity: opacity * weather[cause],
-      parameters: [random.nextFloat()],
-    })),
-  );
+function projectBankBase({layout: {camera}, toView}: Stage, {distanceFactor, groundDepth}: FogBank): ViewPoint {
+  if (camera.lens) return toView([0, 0, -camera.lens.focusDistance * distanceFactor]);
+  const [[x, z]] = rotatePlan([[0, groundDepth]], camera.azimuth);
+  return toView([x, 0, z]);
+}
+
+/** Returns the sprites of fogRibbon.glsl. */
+export function listFogRibbons(stage: Stage, {vaporInk}: PosterInks): Sprite[] {
+  const random = new Random(stage.seed);
+  return FOG_BANKS.filter(({cause}) => stage.weather[cause] > MIN_BANK_AMOUNT).map(bank => {
+    const base = projectBankBase(stage, bank);
+    const crest = base.y + bank.rise;
+    return {...createStrip(crest - bank.height, crest), depth: base.z, color: vaporInk, opacity: bank.opacity, parameters: [random.nextFloat(), SOFT_DEPTH]};
+  });
 }

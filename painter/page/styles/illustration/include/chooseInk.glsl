@@ -61,7 +61,7 @@ vec3 chooseInk(Surface surface, vec2 view) {
   if (isCountryside(surface)) ink = printField(surface, ink);
   if (isPerspective() && surface.material == MATERIAL_GRASS && surface.kind == KIND_GROUND) ink = printLawn(surface, ink, view);
   bool isPaved = isStreet(surface) || (surface.kind == KIND_GROUND && surface.material == MATERIAL_STONE);
-  if (isPaved) ink = mix(ink, uSkyInks[5], 0.66 * uWetness);
+  if (isPaved) ink = mix(ink, uSkyInks[5], 0.8 * uWetness);
   if (isWater(surface)) ink = mixWaterInk(surface.color);
 
   float patchNoise = getPatchNoise(surface);

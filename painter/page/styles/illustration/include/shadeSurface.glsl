@@ -4,14 +4,24 @@
 #include "chooseInk.glsl"
 #include "print.glsl"
 
-const vec3 MOONLIGHT_INK = vec3(0.46, 0.66, 1.1);
-const vec3 LAMPLIGHT_TINT = vec3(1.0, 0.8, 0.5);
-const vec3 FLOODLIGHT_SHADE_TINT = vec3(0.56, 0.42, 0.64);
-const vec3 FLOODLIGHT_MIDDLE_TINT = vec3(0.9, 0.76, 0.72);
+const vec3 LAMPLIGHT_TINT = vec3(1.1, 0.8, 0.46);
+const vec3 LAMP_MARGIN_TINT = vec3(1.0, 0.56, 0.56);
+const vec3 LAMP_MARGIN_INK = vec3(0.95, 0.42, 0.5);
+// Screened over a landmark's lit faces, so that even dark stone is lighter than a dull sky.
+const vec3 HIGHLIGHT_INK = vec3(0.62, 0.34, 0.06);
+const vec3 FLOODLIGHT_SHADE_TINT = vec3(0.56, 0.38, 0.62);
+const vec3 FLOODLIGHT_MIDDLE_TINT = vec3(0.92, 0.72, 0.66);
 // A blue overprint would turn warm inks grey, so their shade leans to red.
 const vec3 COOL_SHADE_TINT = vec3(0.76, 0.89, 0.96);
 const vec3 WARM_SHADE_TINT = vec3(1.06, 0.84, 0.88);
-const float GLANCING_LIGHT = 0.62;
+const float GLANCING_LIGHT = 0.76;
+// In view units.
+const float FALLOFF_HEIGHT = 30.0;
+const float LANDMARK_FILL_LIGHT = 0.08;
+const float SIDE_LIGHT = 0.6;
+// Under a deck, the town gets this much of the light that falls on its landmarks.
+const float OVERCAST_TOWN_LIGHT = 0.86;
+const float SHADE_OPACITY = 0.22;
 const float FADE_STEPS = 6.0;
 const float MAX_FADE = 0.9;
 const float HATCHING_PITCH = 0.62;
@@ -26,50 +36,69 @@ bool isInHardShadow(Surface surface) {
   return casterCount > 1.5;
 }
 
+// A landmark's glancing faces take a third tone, which models even a white one. The light also falls off towards its foot.
+float getLandmarkLight(vec3 position, float facing, vec2 view) {
+  float falloff = 1.0 - position.y * getViewScale(position) / FALLOFF_HEIGHT;
+  return mix(GLANCING_LIGHT, 1.0, getDotCoverage(view, FINE_PITCH, (facing - 0.28) * 9.0)) - 0.18 * getDotCoverage(view, FINE_PITCH * 1.3, falloff);
+}
+
 // 1 in the light and 0 in the shade. Curved surfaces pass from one to the other through dots.
 float getLightLevel(Surface surface, vec2 view) {
-  float facing = getLightFacing(surface);
+  // A poster lights from the side at every hour, so that each building has a shaded face.
+  float sideFacing = toView(surface.normal).x * sign(toView(uSunDirection).x);
+  float facing = getLightFacing(surface) + SIDE_LIGHT * min(sideFacing, 0.3) * (1.0 - abs(surface.normal.y));
   bool isNatural = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_ROCK;
   float tone = isNatural ? (facing - 0.2) * 2.6 : (facing - 0.08) * 7.0;
   // A lattice's shadows on itself would be noise.
   bool receivesShadow = surface.material != MATERIAL_METAL && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && isInHardShadow(surface);
-  // A landmark's glancing faces take a third tone, which models even a white one.
-  float strength = surface.kind == KIND_LANDMARK ? mix(GLANCING_LIGHT, 1.0, getDotCoverage(view, FINE_PITCH, (facing - 0.36) * 9.0)) : 1.0;
-  return strength * getDotCoverage(view, FINE_PITCH, tone) * (isInShadow ? 0.5 * uOvercast : 1.0);
+  float strength = surface.kind == KIND_LANDMARK ? getLandmarkLight(surface.position, facing, view) : mix(1.0, OVERCAST_TOWN_LIGHT, uOvercast);
+  return strength * getDotCoverage(view, FINE_PITCH, tone) * (isInShadow ? 0.25 * uOvercast : 1.0);
 }
 
 float getVaporFade(vec3 position) {
   float lowness = smoothRamp(26.0, 2.0, position.y);
-  float density = uFog * (0.5 + 0.35 * lowness) + 0.4 * uHaze + 0.26 * uMist * lowness;
-  return density * smoothRamp(62.0, -56.0, getGroundDepth(position));
+  float density = uFog * (0.45 + 0.3 * lowness) + 0.38 * uHaze + 0.2 * uMist * lowness;
+  return density * smoothRamp(40.0, -56.0, getGroundDepth(position));
 }
 
-// Fades distant and fogbound things in flat steps.
+// The sky's ink of about the same lightness as `color`.
+vec3 toSkyInk(vec3 color) {
+  float tone = getLuminance(color) * 2.4;
+  return mix(mix(uSkyInks[7], uSkyInks[4], saturate(tone)), uSkyInks[2], 0.7 * saturate(tone - 1.0));
+}
+
+// Fades distant and fogbound things in flat steps. They take the sky's hues first, because a warm ink mixed with a cool one is grey.
 vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
-  float distanceFade = getDistanceFade(surface.position, vec2(0.12, 0.62));
-  if (surface.kind == KIND_BACKDROP || isWater(surface)) distanceFade *= 0.35;
+  float distanceFade = getDistanceFade(surface.position, vec2(0.32, 0.66));
+  if (isWater(surface)) distanceFade *= 0.35;
   float vapor = getVaporFade(surface.position);
   bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
-  float fade = isLandmark ? vapor * smoothRamp(0.0, 0.55, vapor) : distanceFade + vapor - distanceFade * vapor;
+  float fade = distanceFade + vapor - distanceFade * vapor;
+  if (isLandmark) fade = 0.4 * fade * smoothRamp(0.2, 0.7, fade);
+  if (surface.kind == KIND_BACKDROP) fade *= mix(0.25, 0.7, uFog);
+  float steppedFade = min(screenTone(view, FINE_PITCH, fade * FADE_STEPS, 0.4) / FADE_STEPS, MAX_FADE);
   // The far town keeps a darker ink than the sky behind it, unless fog hides both.
-  vec3 airInk = mix(uDistanceInk, uSkyInks[5], isPerspective() ? 0.6 * (1.0 - max(uFog, uHaze)) : 0.0);
-  return mix(color, airInk, min(screenTone(view, FINE_PITCH, fade * FADE_STEPS, 0.4) / FADE_STEPS, MAX_FADE));
+  vec3 airInk = mix(uDistanceInk, uSkyInks[4], isPerspective() ? 0.85 * (1.0 - max(uFog, 0.4 * uHaze)) : 0.0);
+  vec3 tinted = mix(color, toSkyInk(color), saturate(steppedFade * 2.0 + (isLandmark ? 0.0 : 0.06 * uOvercast)));
+  return mix(tinted, airInk, steppedFade * mix(0.7, 1.0, max(uFog, uHaze)));
 }
 
-vec3 applyLamplight(vec3 color, vec3 ink, vec2 view) {
-  float lampTone = getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb) * 7.0;
+vec3 applyLamplight(vec3 color, vec3 ink, Surface surface, vec2 view) {
+  float lampTone = getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb) * (surface.kind == KIND_PLANT ? 2.5 : 7.0);
   float lampSteps = min(screenTone(view, FINE_PITCH, lampTone, 0.7), 2.0);
-  vec3 lamplit = mix(ink * LAMPLIGHT_TINT, LAMP_INK, 0.2);
-  return mix(color, lamplit, lampSteps * 0.42 * smoothRamp(0.2, 1.0, uDarkness));
+  // Yellow over the blue of night would be grey, so a pool of light has a coral margin.
+  vec3 lamplit = mix(mix(ink * LAMP_MARGIN_TINT, LAMP_MARGIN_INK, 0.35), mix(ink * LAMPLIGHT_TINT, LAMP_INK, 0.3), saturate(lampSteps - 1.0));
+  return mix(color, lamplit, min(lampSteps * 0.55, 0.92) * smoothRamp(0.1, 0.9, uDarkness));
 }
 
-vec3 applyFloodlight(vec3 color, vec3 ink, Surface surface, vec2 view) {
+vec3 applyFloodlight(vec3 color, vec3 ink, float lightLevel, Surface surface, vec2 view) {
   // The lamps stand on the ground, so their light falls off with height.
-  float tone = dot(surface.normal, FLOODLIGHT_DIRECTION) * 1.6 + 0.85 - 0.7 * smoothRamp(-10.0, 100.0, view.y);
+  vec3 normal = toView(surface.normal);
+  float tone = 1.5 * normal.z * normal.z - 0.7 * normal.x + 0.65 * lightLevel + 0.45 - 0.7 * smoothRamp(-10.0, 100.0, view.y);
   float level = screenTone(view, FINE_PITCH, clamp(tone, 0.0, 2.0), 0.5);
-  vec3 floodlitInk = mix(ink, vec3(1.0), 0.3) * surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01);
-  vec3 lit = mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.8), 0.42) * 1.1;
+  vec3 floodlitInk = mix(ink, vec3(1.0), 0.25) * sqrt(surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01));
+  vec3 lit = mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.85), 0.34) * 1.12;
   vec3 dimmed = mix(floodlitInk * FLOODLIGHT_SHADE_TINT, lit * FLOODLIGHT_MIDDLE_TINT, saturate(level));
   vec3 floodlit = mix(dimmed, lit, saturate(level - 1.0));
   bool isRoof = surface.material == MATERIAL_ROOF || surface.material == MATERIAL_TILE;
@@ -78,9 +107,11 @@ vec3 applyFloodlight(vec3 color, vec3 ink, Surface surface, vec2 view) {
 }
 
 vec3 applyNight(vec3 color, vec3 ink, float lightLevel, Surface surface, vec2 view) {
-  float brightness = getLuminance(ink) * getLuminance(ink) * (0.5 + 0.6 * lightLevel);
-  color = mix(color, mix(uKeyInk, MOONLIGHT_INK, brightness), 0.72 * getNightLevel());
-  return applyFloodlight(applyLamplight(color, ink, view), ink, surface, view);
+  float brightness = getLuminance(ink) * (0.9 + 0.8 * lightLevel);
+  vec3 moonlit = mix(mix(uKeyInk, uSkyInks[4], saturate(brightness * 1.3 - 0.1)), uSkyInks[2], saturate(brightness - 0.85));
+  // Figures, stalls and vehicles keep more of their colors, as accents.
+  color = mix(color, surface.kind == KIND_PROP ? ink * LAMPLIGHT_TINT * 0.8 : moonlit, 0.55 * getNightLevel());
+  return applyFloodlight(applyLamplight(color, ink, surface, view), ink, lightLevel, surface, view);
 }
 
 vec3 shadeSurface(Surface surface, vec2 view) {
@@ -91,7 +122,11 @@ vec3 shadeSurface(Surface surface, vec2 view) {
   vec3 shadeInk = uShadeInk * mix(COOL_SHADE_TINT, WARM_SHADE_TINT, warmth) * (1.0 - 0.2 * hatching);
   // Amber light would turn water grey.
   vec3 lightInk = isWater(surface) ? vec3(getMaxChannel(uLightInk)) : uLightInk;
-  vec3 color = ink * mix(shadeInk, lightInk, lightLevel);
+  // Shade is partly an opaque ink, which gives every shadow one hue.
+  vec3 shaded = mix(ink * shadeInk, uShadeInk * uShadeInk * vec3(0.9, 0.72, 1.0), SHADE_OPACITY);
+  vec3 lit = ink * lightInk;
+  if (surface.kind == KIND_LANDMARK && !isGlass(surface)) lit += (1.0 - lit) * HIGHLIGHT_INK * getLuminance(lit) * (1.0 + 0.6 * uOvercast);
+  vec3 color = mix(shaded, lit, max(lightLevel, surface.kind == KIND_LANDMARK ? LANDMARK_FILL_LIGHT : 0.0));
 
   if (HAS_LAMPS) color = applyNight(color, ink, lightLevel, surface, view);
   if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);

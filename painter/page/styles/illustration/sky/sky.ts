@@ -3,10 +3,12 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {PosterDesign, PosterMotif} from '@veduta/painter/models/scene/design';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import type {EffectsDrawer} from '@veduta/painter/page/effects/effectRenderers';
+import {getOpenSide} from '@veduta/painter/page/effects/skyBase';
 import type {Sprite, ViewRect} from '@veduta/painter/page/gpu/layer';
 import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import type {PosterStage} from '@veduta/painter/page/styles/illustration/posterInks';
 import cloudBankShader from '@veduta/painter/page/styles/illustration/sky/cloudBank.glsl';
 import cloudPuffShader from '@veduta/painter/page/styles/illustration/sky/cloudPuff.glsl';
 import {listCloudBanks, listCloudPuffs, listDriftingClouds} from '@veduta/painter/page/styles/illustration/sky/clouds';
@@ -24,7 +26,7 @@ import rainCurtainShader from '@veduta/painter/page/styles/illustration/sky/rain
 import sunShader from '@veduta/painter/page/styles/illustration/sky/sun.glsl';
 import veiledDiscShader from '@veduta/painter/page/styles/illustration/sky/veiledDisc.glsl';
 
-/** Billows and scallops are cloud banks, which leave only a strip of their background to be seen. */
+/** Billows, heaps and scallops are cloud banks, which leave only a strip of their background to be seen. */
 const MOTIF_SHADERS: Record<PosterMotif, string> = {
   rings: ringsShader,
   rays: raysShader,
@@ -33,6 +35,7 @@ const MOTIF_SHADERS: Record<PosterMotif, string> = {
   waves: wavesShader,
   strata: strataShader,
   billows: strataShader,
+  heaps: strataShader,
   scallops: linesShader,
 };
 
@@ -40,11 +43,14 @@ const MOTIF_SHADERS: Record<PosterMotif, string> = {
 const KEYLINE_REACH = 2.4;
 const CORONA_REACH = 10;
 const VEILED_RADII = {core: 6.5, glow: 36};
-const RAINBOW_RADIUS = 60;
+const RAINBOW = {radius: 112, top: 112, centerX: 52};
+const SHOWER_CLOUD = {width: 58, x: 52, y: 88};
 const CURTAIN_HEIGHT = 34;
-const SCALLOP_CLEARANCE = 32;
+const SCALLOP_CLEARANCE = 44;
 /** The water's horizon lies up to this far below the land's. */
 const HORIZON_OVERLAP = 4;
+
+const MAX_SHOWER_OVERCAST = 0.5;
 
 function listRainCurtains({layout, weather, windSign}: Stage, clouds: readonly Cloud[]): Sprite[] {
   if (weather.rainfall === 0) return [];
@@ -57,7 +63,7 @@ function listRainCurtains({layout, weather, windSign}: Stage, clouds: readonly C
 
 /** Returns the part of the sky that the motif's cloud banks leave uncovered. */
 function getBackgroundArea(motif: PosterMotif, horizon: number): ViewRect {
-  const bottom = motif === 'billows' ? ANIMATED_TOP : horizon - HORIZON_OVERLAP;
+  const bottom = motif === 'billows' || motif === 'heaps' ? ANIMATED_TOP : horizon - HORIZON_OVERLAP;
   return createStrip(bottom, motif === 'scallops' ? horizon + SCALLOP_CLEARANCE : VIEW.bottom + VIEW.height);
 }
 
@@ -75,8 +81,21 @@ function drawDisc({passes, frame, weather, layout}: Stage): void {
   if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, sprites);
 }
 
+function drawRainbow({passes, frame, layout}: Stage): void {
+  const strip = createStrip(getHorizonHeight(layout) - HORIZON_OVERLAP, RAINBOW.top);
+  passes.drawSprites(frame, rainbowShader, [{...strip, parameters: [-getOpenSide(layout) * RAINBOW.centerX, RAINBOW.top - RAINBOW.radius, RAINBOW.radius]}]);
+}
+
+/** A palette's overcast sky is all cloud, and its showers fall from one large cloud that the frame cuts. */
+function listSeparateClouds(stage: Stage, {palette}: PosterDesign, phase: number): Cloud[] {
+  const {layout, weather, seed} = stage;
+  if (palette && weather.overcast > MAX_SHOWER_OVERCAST) return [];
+  if (palette && weather.rainfall > 0) return [{...SHOWER_CLOUD, x: -getOpenSide(layout) * SHOWER_CLOUD.x, seed}];
+  return listDriftingClouds(stage, phase);
+}
+
 /** Fills the frame above the horizon. */
-export function drawSky(stage: Stage, design: PosterDesign, drawEffects: EffectsDrawer, phase: number): void {
+export function drawSky(stage: PosterStage, design: PosterDesign, drawEffects: EffectsDrawer, phase: number): void {
   const {passes, frame, layout} = stage;
   const horizon = getHorizonHeight(layout);
   passes.fillLayer(frame, MOTIF_SHADERS[design.motif], {region: [getBackgroundArea(design.motif, horizon)]});
@@ -85,12 +104,10 @@ export function drawSky(stage: Stage, design: PosterDesign, drawEffects: Effects
   if (!design.hasHorizonCloudBank) passes.drawSprites(frame, cloudBankShader, banks);
   drawEffects('backdrop', phase);
   drawDisc(stage);
-  if (layout.effects.includes('rainbow')) passes.drawSprites(frame, rainbowShader, [createStrip(horizon - HORIZON_OVERLAP, horizon + RAINBOW_RADIUS)]);
+  if (layout.effects.includes('rainbow')) drawRainbow(stage);
   if (design.hasHorizonCloudBank) passes.drawSprites(frame, cloudBankShader, banks);
-  // Under a deck of banks, separate clouds serve only as the source of rain.
-  const isDeckAlone = layout.light.hasPearlDeck && banks.length > 0 && stage.weather.rainfall === 0;
-  const clouds = isDeckAlone ? [] : listDriftingClouds(stage, phase);
+  const clouds = listSeparateClouds(stage, design, phase);
   passes.drawSprites(frame, rainCurtainShader, listRainCurtains(stage, clouds));
-  passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(clouds, design));
+  passes.drawSprites(frame, cloudPuffShader, listCloudPuffs(clouds, design.cloudShape));
   drawEffects('sky', phase);
 }

@@ -11,6 +11,8 @@ const float MIN_SILHOUETTE_STEP = 1.1;
 float getSilhouetteOpacity(Surface surface, Surface occluder) {
   if (occluder.kind == KIND_PROP || occluder.kind == KIND_SKY) return 0.0;
   if (occluder.kind == KIND_GROUND) return surface.material == MATERIAL_NONE ? 0.0 : 0.45;
+  // Lines between the leaves of one crown would be noise.
+  if (occluder.material == MATERIAL_FOLIAGE && surface.material == MATERIAL_FOLIAGE) return occluder.objectId == surface.objectId ? 0.0 : 0.6;
   if (occluder.objectId == surface.objectId) return occluder.material == MATERIAL_METAL ? 0.25 : 0.5;
   return 1.0;
 }
