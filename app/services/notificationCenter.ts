@@ -12,7 +12,7 @@ export interface LocalNotification {
 
 export interface ScheduledNotification extends LocalNotification {
   date: Date;
-  /** Keeps the wall-clock time of `date` when the phone changes time zone. Only iOS supports it. */
+  /** Keeps the wall-clock time of `date` when the phone changes time zone. Android repeats such a notification after a year, so the caller must cancel it once it is past. */
   followsWallClock?: boolean;
 }
 

@@ -11,6 +11,7 @@ import {APP_DIRECTORY, ROOT_DIRECTORY, runExpo} from '@veduta/test/operations/ex
 
 const APP_GROUP = 'group.app.veduta.weather';
 const ANDROID_MAIN = 'android/app/src/main';
+const NOTIFICATIONS_SERVICE_PATH = '../node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service/NotificationsService.kt';
 /** The App Store refuses an upload without the motion and photo library strings, because linked libraries refer to those APIs. */
 const USAGE_DESCRIPTIONS = ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription', 'NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'];
 
@@ -155,6 +156,18 @@ describe('Android', () => {
 
   test('allows backups', async () => {
     expect(await readProjectFile(manifestPath)).toContain('android:allowBackup="true"');
+  });
+
+  test('declares the receiver of time zone changes', async () => {
+    expect(await readProjectFile(manifestPath)).toMatch(
+      /<receiver android:name="\.TimeZoneReceiver"[^>]*>\s*<intent-filter>\s*<action android:name="android\.intent\.action\.TIMEZONE_CHANGED"/,
+    );
+  });
+
+  test('the time zone receiver uses only methods that expo-notifications leaves open', async () => {
+    const methodNames = await listMatches(`${ANDROID_MAIN}/java/app/veduta/weather/TimeZoneReceiver.kt`, /(\w+)\(context/g);
+    const openMethodNames = await listMatches(NOTIFICATIONS_SERVICE_PATH, /^ {2}open fun (\w+)\(context: Context, intent: Intent\)/gm);
+    expect(methodNames.filter(name => openMethodNames.includes(name))).toEqual(['handleIntent', 'onSetupScheduledNotifications']);
   });
 
   test('has a receiver for each widget size', async () => {

@@ -74,7 +74,7 @@ describe('scheduling', () => {
 
   test.each([
     ['ios', {type: 'calendar', year: 2027, month: 4, day: 15, hour: 7, minute: 30, repeats: false}],
-    ['android', expect.objectContaining({type: 'date'})],
+    ['android', {type: 'yearly', month: 3, day: 15, hour: 7, minute: 30, channelId: 'reminders'}],
   ])('on %s, a wall-clock time gets the trigger that the system supports', async (platform, expectedTrigger) => {
     setPlatform(platform);
     await notificationCenter.scheduleNotification({...REMINDER, date: new Date('2027-04-15T07:30'), followsWallClock: true});

@@ -14,13 +14,15 @@ async function submitNotification({id, title, body, url}: LocalNotification, tri
   await Notifications.scheduleNotificationAsync({identifier: id, content: {title, body, sound: true, data: {url}}, trigger});
 }
 
-/** A calendar trigger without `timezone` fires in whichever zone the phone is in by then. */
 function getTrigger({channel, date, followsWallClock}: ScheduledNotification): Notifications.NotificationTriggerInput {
-  const {CALENDAR, DATE} = Notifications.SchedulableTriggerInputTypes;
-  if (followsWallClock && Platform.OS === 'ios') {
-    return {type: CALENDAR, year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate(), hour: date.getHours(), minute: date.getMinutes()};
-  }
-  return {type: DATE, date, channelId: channel};
+  const {CALENDAR, DATE, YEARLY} = Notifications.SchedulableTriggerInputTypes;
+  if (!followsWallClock) return {type: DATE, date, channelId: channel};
+
+  const dayAndTime = {day: date.getDate(), hour: date.getHours(), minute: date.getMinutes()};
+  // A calendar trigger without `timezone` fires in whichever zone the phone is in by then.
+  if (Platform.OS === 'ios') return {type: CALENDAR, year: date.getFullYear(), month: date.getMonth() + 1, ...dayAndTime};
+  // Android has no calendar trigger. The receiver of `withTimeZoneReceiver` resolves a yearly one again in each new zone.
+  return {type: YEARLY, month: date.getMonth(), ...dayAndTime, channelId: channel};
 }
 
 /** Clears the stored response, which would otherwise open its link again whenever Android recreates the activity. */
