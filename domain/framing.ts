@@ -20,14 +20,18 @@ export const SCENE_ASPECT_RATIO = 9 / 16;
 export const THUMBNAIL_REGION: Region = {left: 0, top: 1010 / 2880, width: 1, height: SCENE_ASPECT_RATIO};
 export const SMALL_WIDGET_REGION: Region = {left: 0, top: 650 / 2880, width: 1, height: SCENE_ASPECT_RATIO};
 
+/** The height of a full-width band in the medium widget's shape, 358 × 170. */
+export const WIDE_CROP_HEIGHT = (SCENE_ASPECT_RATIO * 170) / 358;
+
 /** Landmarks stay inside this region, so that the wallpaper and thumbnail crops keep them whole. */
 export const LANDMARK_SAFE_REGION: Region = {left: 190 / 1620, top: 1040 / 2880, width: 1240 / 1620, height: 1360 / 2880};
 
 /** The parts of one scene that each placement shows or keeps clear. */
 export const sceneCropsSchema = z.object({
-  /** This and the widgets' crops are squares of the scene's full width. */
+  /** This and the small widget's crop are squares of the scene's full width. */
   thumbnail: regionSchema,
   smallWidget: regionSchema,
+  /** A square that stands beside the widget's text, or a band of `WIDE_CROP_HEIGHT` that fills the widget. */
   mediumWidget: regionSchema,
   /** The full-height column that the narrowest phone shows. A wallpaper of any shape is centered on it, as far as the scene allows. */
   wallpaper: regionSchema,
@@ -68,14 +72,27 @@ export const TOWN_NAME_REGIONS: Record<Style, Region> = {
   papercut: {left: 0.15, top: 0.945, width: 0.7, height: 0.043},
 };
 
-/** Returns the crops of the `town` view. Scenes of release 1.0 store no crops and rely on these values. */
-export function getTownCrops(style: Style): SceneCrops {
-  const name = TOWN_NAME_REGIONS[style];
-  return {...DEFAULT_CROPS, storyBadge: getStoryBadgeRegion(name), name};
+/** Returns how much of `name` the bottom edge of `crop` leaves in the crop, as a fraction of the scene's height. It is 0 unless that edge cuts the name. */
+export function getCutNameHeight(crop: Region, name: Region | null): number {
+  const bottom = crop.top + crop.height;
+  return name !== null && bottom > name.top && bottom < name.top + name.height ? bottom - name.top : 0;
 }
 
+/** Raises a crop whose bottom edge cuts `name` until it ends above it. */
+export function raiseAboveCutName(crop: Region, name: Region | null): Region {
+  return {...crop, top: Math.max(0, crop.top - getCutNameHeight(crop, name))};
+}
+
+/** Returns the crops of the `town` view. */
+export function getTownCrops(style: Style): SceneCrops {
+  const name = TOWN_NAME_REGIONS[style];
+  const thumbnail = raiseAboveCutName(THUMBNAIL_REGION, name);
+  return {...DEFAULT_CROPS, thumbnail, mediumWidget: thumbnail, storyBadge: getStoryBadgeRegion(name), name};
+}
+
+/** Scenes of release 1.0 store no crops, and all their thumbnails were cut at `THUMBNAIL_REGION`. */
 export function getRelease1Crops({kind, style}: {kind: SceneKind; style: Style}): SceneCrops {
-  return kind === 'recap' ? DEFAULT_CROPS : getTownCrops(style);
+  return kind === 'recap' ? DEFAULT_CROPS : {...getTownCrops(style), thumbnail: THUMBNAIL_REGION};
 }
 
 /** The text colour and scrim opacity that keep text readable over one part of a scene. */
@@ -87,9 +104,9 @@ export const TEXT_OVERLAY_COLORS: Record<TextOverlayStyle['color'], {text: strin
   navy: {text: '#0C1B38', scrim: '#FFFFFF'},
 };
 
-/** The large widget has text above and below the subject, so its square lies between those of the other two. */
-export function getLargeWidgetCrop({smallWidget, mediumWidget}: SceneCrops): Region {
-  return {...smallWidget, top: (smallWidget.top + mediumWidget.top) / 2};
+/** The large widget has text above and below the subject, so its square lies between the small widget's and the thumbnail. */
+export function getLargeWidgetCrop({smallWidget, thumbnail}: SceneCrops): Region {
+  return {...smallWidget, top: (smallWidget.top + thumbnail.top) / 2};
 }
 
 /** A gradient that continues the left edge of the medium widget's crop, from the top down. Text of `textColor` is readable on all of it. */
@@ -104,5 +121,7 @@ export const sceneTextOverlaysSchema = z.object({
   /** Scenes of release 1.0 lack these two. */
   mediumWidget: widgetBackdropSchema.optional(),
   largeWidget: textOverlayStyleSchema.optional(),
+  /** For the medium widget's text on the left half of a wide crop. A scene whose crop is a square lacks it. */
+  wideWidget: textOverlayStyleSchema.optional(),
 });
 export type SceneTextOverlays = z.infer<typeof sceneTextOverlaysSchema>;

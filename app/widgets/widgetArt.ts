@@ -1,18 +1,18 @@
 import {TOWN_MODEL_CROPS} from '@veduta/app/previews/townModel';
 import {getWeatherChange} from '@veduta/app/scenes/rules/weatherChange';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {getScrimColor, OVERLAY_STYLES, type OverlayColor, SCHEME_COLORS} from '@veduta/app/theme';
+import {getScrimColor, type OverlayColor} from '@veduta/app/theme';
 import {FALLBACK_PHRASE, getSkyTheme} from '@veduta/app/theme/skyThemes';
-import {getLargeWidgetCrop, type SceneCrops, TEXT_OVERLAY_COLORS, type TextOverlayStyle, type WidgetBackdrop} from '@veduta/domain/framing';
+import {getLargeWidgetCrop, type SceneCrops, TEXT_OVERLAY_COLORS, type TextOverlayStyle} from '@veduta/domain/framing';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 
 export const WIDGET_SIZES = ['small', 'medium', 'large'] as const;
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
 
-/** A Miniature town stands before a plain backdrop and nearly touches the edge. Every other picture is cut off there. */
+/** A Miniature town stands before a plain backdrop and nearly touches the edge. Every other picture is cut off there, or differs from the backdrop. */
 const FADE_FRACTIONS = {miniatureTown: 0.1, other: 0.4};
 
-/** A full-width, square crop of a 9:16 picture. */
+/** A full-width crop of a 9:16 picture. */
 export interface WidgetImage {
   uri: string;
   /** The crop's top edge, as a fraction of the picture's height. */
@@ -25,19 +25,23 @@ export interface WidgetArt {
   backdropColors: string[];
   /** It fills the small and large widgets, and the right end of the medium one. */
   image?: WidgetImage;
+  /** Makes `image` fill the medium widget too, with the scrim on its left half. */
+  isWide: boolean;
   /** Shrinks `image` into a frame on the backdrop. */
   isFramed: boolean;
   /** The part of the image's width, from the left, that fades into the backdrop. */
   fadeFraction: number;
   overlayColor: OverlayColor;
   textColor: string;
-  /** Behind the text at the top, as `#rrggbbaa`. */
+  /** Behind the text, as `#rrggbbaa`. */
   scrimColor: string;
 }
 
+type WidgetScene = Pick<SavedScene, 'crops' | 'inks' | 'style' | 'view' | 'weather'> & {uri: string};
+
 export interface WidgetPictures {
   /** The city's latest scene. */
-  scene: (Pick<SavedScene, 'crops' | 'inks' | 'style' | 'view' | 'weather'> & {uri: string}) | null;
+  scene: WidgetScene | null;
   /** The city's unpainted model, which has a transparent background. */
   modelUri: string | null;
 }
@@ -47,7 +51,15 @@ function getCropTop(crops: SceneCrops, size: WidgetSize): number {
 }
 
 function createArt(backdropColors: string[], overlay: TextOverlayStyle): WidgetArt {
-  return {backdropColors, isFramed: false, fadeFraction: 0, overlayColor: overlay.color, textColor: TEXT_OVERLAY_COLORS[overlay.color].text, scrimColor: getScrimColor(overlay)};
+  return {
+    backdropColors,
+    isWide: false,
+    isFramed: false,
+    fadeFraction: 0,
+    overlayColor: overlay.color,
+    textColor: TEXT_OVERLAY_COLORS[overlay.color].text,
+    scrimColor: getScrimColor(overlay),
+  };
 }
 
 function getSkyArt(phrase: WeatherPhrase): WidgetArt {
@@ -56,20 +68,25 @@ function getSkyArt(phrase: WeatherPhrase): WidgetArt {
   return createArt(topOverlay === 'white' ? gradient.slice(0, 2) : gradient, {color: topOverlay, scrimOpacity: 0});
 }
 
-function getPlainBackdrop(textColor: OverlayColor): WidgetBackdrop {
-  const color = SCHEME_COLORS.light[OVERLAY_STYLES[textColor].placeholder];
-  return {textColor, colors: [color, color]};
+/** A scene of release 1.0 has no measured backdrop, so it gets the sky of its own weather. */
+function getBackdropArt({inks: {mediumWidget}, weather}: WidgetScene): WidgetArt {
+  return mediumWidget ? createArt(mediumWidget.colors, {color: mediumWidget.textColor, scrimOpacity: 0}) : getSkyArt(weather?.phrase ?? FALLBACK_PHRASE);
 }
 
-function getSceneArt({crops, inks, style, uri, view}: NonNullable<WidgetPictures['scene']>, size: WidgetSize): WidgetArt {
-  const {colors, textColor} = inks.mediumWidget ?? getPlainBackdrop(inks.smallWidget.color);
-  const image = {uri, cropTop: getCropTop(crops, size)};
-  if (size === 'medium') {
-    const fadeFraction = style === 'miniature' && view === 'town' ? FADE_FRACTIONS.miniatureTown : FADE_FRACTIONS.other;
-    return {...createArt(colors, {color: textColor, scrimOpacity: 0}), image, fadeFraction: inks.mediumWidget ? fadeFraction : 0};
-  }
-  if (size === 'large' && inks.largeWidget) return {...createArt(colors, inks.largeWidget), image};
-  return {...createArt(colors, inks.smallWidget), image: {uri, cropTop: crops.smallWidget.top}};
+function getMediumSceneArt(scene: WidgetScene): WidgetArt {
+  const {crops, inks, style, uri, view} = scene;
+  const backdropArt = getBackdropArt(scene);
+  const image = {uri, cropTop: crops.mediumWidget.top};
+  if (inks.wideWidget) return {...createArt(backdropArt.backdropColors, inks.wideWidget), image, isWide: true};
+  return {...backdropArt, image, fadeFraction: style === 'miniature' && view === 'town' && inks.mediumWidget ? FADE_FRACTIONS.miniatureTown : FADE_FRACTIONS.other};
+}
+
+function getSceneArt(scene: WidgetScene, size: WidgetSize): WidgetArt {
+  if (size === 'medium') return getMediumSceneArt(scene);
+  const {crops, inks, uri} = scene;
+  const {backdropColors} = getBackdropArt(scene);
+  if (size === 'large' && inks.largeWidget) return {...createArt(backdropColors, inks.largeWidget), image: {uri, cropTop: getCropTop(crops, size)}};
+  return {...createArt(backdropColors, inks.smallWidget), image: {uri, cropTop: crops.smallWidget.top}};
 }
 
 /** Returns the latest scene, framed if it contradicts the precipitation of `phrase`, or else the town's model under the sky of `phrase`. */

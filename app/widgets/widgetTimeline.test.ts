@@ -70,6 +70,17 @@ describe('the picture', () => {
     expect(getTimeline()[0].content.art).toMatchObject({small: {image: {cropTop: 0.1}}, medium: {image: {cropTop: 0.2}}});
   });
 
+  test('a wide crop fills the medium widget, under its own text color', async () => {
+    const inks = {...buildScene().inks, wideWidget: {color: 'white' as const, scrimOpacity: 0.5}};
+    const {getTimeline} = await setUpTwoCities({scenes: [buildScene({inks})]});
+    expect(getTimeline()[0].content.art.medium).toMatchObject({isWide: true, overlayColor: 'white'});
+  });
+
+  test('a scene of release 1.0 fades into the sky of its own weather', async () => {
+    const {getTimeline} = await setUpTwoCities({scenes: [buildScene()], snapshot: buildSnapshot({cloudCover: 1})});
+    expect(getTimeline()[0].content.art.medium).toMatchObject({backdropColors: SKY_THEMES.day.gradient, fadeFraction: 0.4});
+  });
+
   test('a city without a scene gets its model under its current sky', async () => {
     const {runtime} = await setUpTwoCities({snapshot: buildSnapshot({cloudCover: 1})});
     jest.spyOn(runtime.previews, 'findPreviewUri').mockReturnValue('file:///model.webp');

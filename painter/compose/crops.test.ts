@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 
-import {sceneCropsSchema, TOWN_NAME_REGIONS} from '@veduta/domain/framing';
+import {getCutNameHeight, sceneCropsSchema, TOWN_NAME_REGIONS} from '@veduta/domain/framing';
 import {createCrops, toRegion} from '@veduta/painter/compose/crops';
 
 const anyCoordinate = fc.integer({min: -200, max: 200});
@@ -21,6 +21,11 @@ describe('createCrops', () => {
 
   it("keeps the subject's top in the thumbnail", () => {
     fc.assert(fc.property(anyBounds, bounds => createCrops(bounds, null).thumbnail.top <= toRegion(bounds).top));
+  });
+
+  it('never cuts the name in the thumbnail', () => {
+    const name = TOWN_NAME_REGIONS.illustration;
+    fc.assert(fc.property(anyBounds, bounds => getCutNameHeight(createCrops(bounds, name).thumbnail, name) < 1e-9));
   });
 
   it('moves the wallpaper towards a subject at the edge', () => {

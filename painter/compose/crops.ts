@@ -1,4 +1,4 @@
-import {DEFAULT_CROPS, getStoryBadgeRegion, type Region, SCENE_ASPECT_RATIO, type SceneCrops} from '@veduta/domain/framing';
+import {DEFAULT_CROPS, getStoryBadgeRegion, raiseAboveCutName, type Region, SCENE_ASPECT_RATIO, type SceneCrops, WIDE_CROP_HEIGHT} from '@veduta/domain/framing';
 import {clamp} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
@@ -11,7 +11,7 @@ export interface ViewBounds {
 }
 
 /** The least sky above the subject, as a fraction of the picture's height. The small widget's text lies there. */
-const MIN_HEADROOM = {thumbnail: 0.02, smallWidget: 0.1};
+const MIN_HEADROOM = {thumbnail: 0.02, smallWidget: 0.1, mediumWidget: 0.01};
 
 export function toRegion({left, right, bottom, top}: ViewBounds): Region {
   const [minX, maxX] = [left, right].map(x => clamp((x - VIEW.left) / VIEW.width, 0, 1));
@@ -19,10 +19,10 @@ export function toRegion({left, right, bottom, top}: ViewBounds): Region {
   return {left: minX, top: minY, width: maxX - minX, height: maxY - minY};
 }
 
-/** Centers a square on `subject`. A subject that is too tall loses its base, since a landmark is known by its top. */
-function fitSquare(subject: Region, minHeadroom: number): Region {
-  const headroom = Math.max(minHeadroom, (SCENE_ASPECT_RATIO - subject.height) / 2);
-  return {left: 0, top: clamp(subject.top - headroom, 0, 1 - SCENE_ASPECT_RATIO), width: 1, height: SCENE_ASPECT_RATIO};
+/** Centers a full-width crop on `subject`. A subject that is too tall loses its base, since a landmark is known by its top. */
+function fitCrop(subject: Region, height: number, minHeadroom: number): Region {
+  const headroom = Math.max(minHeadroom, (height - subject.height) / 2);
+  return {left: 0, top: clamp(subject.top - headroom, 0, 1 - height), width: 1, height};
 }
 
 function fitWallpaper(subject: Region): Region {
@@ -33,11 +33,10 @@ function fitWallpaper(subject: Region): Region {
 /** Returns crops that show `subjectBounds`: the landmarks, and as much of the ground before them as the view is about. */
 export function createCrops(subjectBounds: ViewBounds, name: Region | null): SceneCrops {
   const subject = toRegion(subjectBounds);
-  const thumbnail = fitSquare(subject, MIN_HEADROOM.thumbnail);
   return {
-    thumbnail,
-    smallWidget: fitSquare(subject, MIN_HEADROOM.smallWidget),
-    mediumWidget: thumbnail,
+    thumbnail: raiseAboveCutName(fitCrop(subject, SCENE_ASPECT_RATIO, MIN_HEADROOM.thumbnail), name),
+    smallWidget: raiseAboveCutName(fitCrop(subject, SCENE_ASPECT_RATIO, MIN_HEADROOM.smallWidget), name),
+    mediumWidget: fitCrop(subject, WIDE_CROP_HEIGHT, MIN_HEADROOM.mediumWidget),
     wallpaper: fitWallpaper(subject),
     storyBadge: getStoryBadgeRegion(name),
     name,

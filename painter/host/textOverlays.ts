@@ -28,6 +28,7 @@ const ON_THIS_DAY_TEXT_REGION: Region = {left: 0.06, top: 0.14, width: 0.88, hei
 /** The widget's text lies in the two upper corners of its crop. */
 const WIDGET_TEXT = {lefts: [0.06, 0.56], topInset: 0.024, width: 0.38, height: 0.17};
 const LARGE_WIDGET_TEXT = {left: 0.04, topInset: 0.02, width: 0.42, height: 0.2};
+const WIDE_WIDGET_TEXT = {left: 0.03, width: 0.48};
 /** Each color is the median of a strip at the crop's left edge. The strips overlap, which smooths away single objects. */
 const BACKDROP_STRIPS = {count: 12, width: 0.02, heightFraction: 0.3};
 
@@ -35,6 +36,7 @@ export function measureTextOverlays(image: RgbImage, crops: SceneCrops): SceneTe
   const {lefts, topInset, width, height} = WIDGET_TEXT;
   const widgetTextRegions = lefts.map(left => ({left, top: crops.smallWidget.top + topInset, width, height}));
   const largeWidgetTextRegion = {...LARGE_WIDGET_TEXT, top: getLargeWidgetCrop(crops).top + LARGE_WIDGET_TEXT.topInset};
+  const isWide = crops.mediumWidget.height < crops.thumbnail.height;
   return {
     weather: measureTextOverlay(image, [WEATHER_TEXT_REGION]),
     story: measureTextOverlay(image, [STORY_TEXT_REGION]),
@@ -42,6 +44,7 @@ export function measureTextOverlays(image: RgbImage, crops: SceneCrops): SceneTe
     smallWidget: measureTextOverlay(image, widgetTextRegions),
     mediumWidget: measureBackdrop(image, crops.mediumWidget),
     largeWidget: measureTextOverlay(image, [largeWidgetTextRegion]),
+    ...(isWide && {wideWidget: findLightestOverlay(listRows(image, {...crops.mediumWidget, ...WIDE_WIDGET_TEXT}))}),
   };
 }
 
@@ -61,11 +64,15 @@ export function measureBackdrop(image: RgbImage, crop: Region): WidgetBackdrop {
     getMedianColor(image, {left: crop.left, top: crop.top + index * stripStep, width, height: crop.height * heightFraction}),
   );
 
-  const edgeRows = [Uint8Array.from(edgeColors.flat())];
-  const findOpacity = (color: TextOverlayStyle['color']) => SCRIM_OPACITIES.find(scrimOpacity => isReadable(edgeRows, {color, scrimOpacity})) ?? 1;
-  const textColor = findOpacity('white') <= findOpacity('navy') ? 'white' : 'navy';
-  const overlay = {color: textColor, scrimOpacity: findOpacity(textColor)} as const;
-  return {textColor, colors: edgeColors.map(rgb => `#${Buffer.from(applyScrim(rgb, overlay)).toString('hex')}`)};
+  const overlay = findLightestOverlay([Uint8Array.from(edgeColors.flat())]);
+  return {textColor: overlay.color, colors: edgeColors.map(rgb => `#${Buffer.from(applyScrim(rgb, overlay)).toString('hex')}`)};
+}
+
+/** Returns the text color that is readable over `rows` with the lower scrim opacity. */
+function findLightestOverlay(rows: Uint8Array[]): TextOverlayStyle {
+  const findOpacity = (color: TextOverlayStyle['color']) => SCRIM_OPACITIES.find(scrimOpacity => isReadable(rows, {color, scrimOpacity})) ?? 1;
+  const [whiteOpacity, navyOpacity] = [findOpacity('white'), findOpacity('navy')];
+  return whiteOpacity <= navyOpacity ? {color: 'white', scrimOpacity: whiteOpacity} : {color: 'navy', scrimOpacity: navyOpacity};
 }
 
 function getMedianColor(image: RgbImage, region: Region): number[] {

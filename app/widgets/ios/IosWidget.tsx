@@ -26,7 +26,7 @@ import type {WidgetSize} from '@veduta/app/widgets/widgetArt';
 import type {WidgetContent} from '@veduta/app/widgets/widgetContent';
 import type {WidgetAlert, WidgetHour, WidgetWeather} from '@veduta/app/widgets/widgetWeather';
 
-/** They are stored in UserDefaults, which rejects null. Each image is already cropped to its square. */
+/** They are stored in UserDefaults, which rejects null. Each image is already cropped. */
 export interface IosWidgetProps extends WidgetContent {
   symbolNames: Record<ConditionIconName | WidgetAlert['iconName'], NonNullable<ImageProps['systemName']>>;
   footerColors: {background: string; text: string};
@@ -63,7 +63,10 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
 
   function renderImage(uri: string): ReactElement {
     return (
-      <Image uiImage={uri} modifiers={[resizable(), widgetAccentedRenderingMode('fullColor'), aspectRatio({ratio: 1, contentMode: 'fill'}), fillParent('center'), clipped()]} />
+      <Image
+        uiImage={uri}
+        modifiers={[resizable(), widgetAccentedRenderingMode('fullColor'), aspectRatio({ratio: art.isWide ? 358 / 170 : 1, contentMode: 'fill'}), fillParent('center'), clipped()]}
+      />
     );
   }
 
@@ -101,12 +104,13 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
 
   function renderArt(uri: string): ReactElement {
     if (art.isFramed) return renderFramedImage(uri);
-    if (widgetSize === 'medium') return renderSideImage(uri);
+    if (widgetSize === 'medium' && !art.isWide) return renderSideImage(uri);
     if (!isFullColor) return <Spacer />;
+    const scrim = createGradient([art.scrimColor, toTransparent(art.scrimColor)], 0.38, 0.62);
     return (
       <ZStack>
         {renderImage(uri)}
-        <Rectangle modifiers={[foregroundStyle(createGradient([art.scrimColor, toTransparent(art.scrimColor)], 0.38, 0.62))]} />
+        <Rectangle modifiers={[foregroundStyle(art.isWide ? {...scrim, startPoint: {x: 0.49, y: 0}, endPoint: {x: 0.67, y: 0}} : scrim)]} />
       </ZStack>
     );
   }

@@ -51,3 +51,10 @@ test('the images of an earlier timeline are deleted', async () => {
   await host.showTimeline(buildTimeline('second'));
   expect([...mockSharedUris]).toEqual(listSharedUris('second'));
 });
+
+test('a wide crop has the shape of the medium widget', async () => {
+  const [entry] = buildTimeline('first');
+  entry.content.art.medium.isWide = true;
+  await createIosWidgetHost().showTimeline([entry]);
+  expect(mockCrop).toHaveBeenCalledWith({originX: 0, originY: 337, width: 540, height: 256});
+});

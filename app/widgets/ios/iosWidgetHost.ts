@@ -6,19 +6,24 @@ import {IosWidget} from '@veduta/app/widgets/ios/IosWidget';
 import {buildIosWidgetProps} from '@veduta/app/widgets/ios/iosWidgetProps';
 import {WIDGET_SIZES, type WidgetImage} from '@veduta/app/widgets/widgetArt';
 import type {WidgetHost} from '@veduta/app/widgets/widgetHost';
+import {WIDE_CROP_HEIGHT} from '@veduta/domain/framing';
 
 /** app.json declares the same name. */
 const WIDGET_NAME = 'WeatherWidget';
 /** WidgetKit has been reported to refuse images of 350,000 pixels. */
-const IMAGE_SIZE = {width: 500, height: 500};
+const IMAGE_WIDTHS = {square: 500, wide: 800};
 
 /** The extension cannot read the app's files, so each crop is written to the app group's directory, once. */
-async function writeSharedImage({uri, cropTop}: WidgetImage): Promise<File> {
-  const sharedFile = new File(widgetsDirectory, `${Paths.parse(uri).name}-${cropTop.toFixed(3)}.png`);
+async function writeSharedImage({uri, cropTop}: WidgetImage, isWide: boolean): Promise<File> {
+  const sharedFile = new File(widgetsDirectory, `${Paths.parse(uri).name}-${cropTop.toFixed(3)}${isWide ? '-wide' : ''}.png`);
   if (!sharedFile.exists) {
     const picture = await ImageManipulator.manipulate(uri).renderAsync();
-    const crop = {originX: 0, originY: Math.round(cropTop * picture.height), width: picture.width, height: picture.width};
-    const croppedPicture = await ImageManipulator.manipulate(picture).crop(crop).resize(IMAGE_SIZE).renderAsync();
+    const height = isWide ? Math.floor(WIDE_CROP_HEIGHT * picture.height) : picture.width;
+    const crop = {originX: 0, originY: Math.round(cropTop * picture.height), width: picture.width, height};
+    const croppedPicture = await ImageManipulator.manipulate(picture)
+      .crop(crop)
+      .resize({width: isWide ? IMAGE_WIDTHS.wide : IMAGE_WIDTHS.square})
+      .renderAsync();
     // PNG keeps the transparent background of a town's model.
     const {uri: cropUri} = await croppedPicture.saveAsync({format: SaveFormat.PNG});
     await new File(cropUri).move(sharedFile);
@@ -40,9 +45,9 @@ export function createIosWidgetHost(): WidgetHost {
       for (const {date, content} of timeline) {
         const art = {...content.art};
         for (const size of WIDGET_SIZES) {
-          const {image} = art[size];
+          const {image, isWide} = art[size];
           if (!image) continue;
-          const sharedFile = await writeSharedImage(image);
+          const sharedFile = await writeSharedImage(image, isWide);
           imageNames.add(sharedFile.name);
           art[size] = {...art[size], image: {uri: sharedFile.uri, cropTop: 0}};
         }

@@ -12,11 +12,11 @@ export interface ArtGeometry {
   imageFrame: Frame;
   /** The outer edge of a framed image. */
   framedImageFrame: Frame;
-  /** The scrim is at full strength down to this height, and then fades. */
-  textHeight: number;
+  /** The scrim is at full strength within this size from the top left corner, and then fades. */
+  textSize: Size;
 }
 
-const SCRIM_FADE_HEIGHT = 44;
+const SCRIM_FADE_LENGTHS = {down: 44, right: 64};
 
 export function toTransparent(color: string): string {
   return `${color.slice(0, '#rrggbb'.length)}00`;
@@ -43,9 +43,12 @@ function insetByBorder({left, top, width, height}: Frame): Frame {
 /** An Android widget's gradient has two colors, so longer ones are drawn in bands. */
 export function ArtLayers({views, size, art, geometry}: Omit<LayoutProps, 'weather'> & {geometry: ArtGeometry}): ReactElement {
   const {Gradient, Layers, Picture, Stack} = views;
-  const {backdropColors, fadeFraction, image, isFramed, scrimColor} = art;
+  const {backdropColors, fadeFraction, image, isFramed, isWide, scrimColor} = art;
+  const {textSize} = geometry;
   const widgetFrame = {left: 0, top: 0, ...size};
-  const imageFrame = isFramed ? insetByBorder(geometry.framedImageFrame) : geometry.imageFrame;
+  const unframedImageFrame = isWide ? widgetFrame : geometry.imageFrame;
+  const imageFrame = isFramed ? insetByBorder(geometry.framedImageFrame) : unframedImageFrame;
+  const scrimFadeFrame = isWide ? {...widgetFrame, left: textSize.width, width: SCRIM_FADE_LENGTHS.right} : {...widgetFrame, top: textSize.height, height: SCRIM_FADE_LENGTHS.down};
   const fadeFrame = {...imageFrame, width: Math.round(imageFrame.width * fadeFraction)};
 
   return (
@@ -61,8 +64,8 @@ export function ArtLayers({views, size, art, geometry}: Omit<LayoutProps, 'weath
       )}
       {fadeFraction > 0 &&
         backdropColors.map((color, index) => <Gradient key={index} frame={getBand(fadeFrame, index, backdropColors.length)} from={color} to={toTransparent(color)} isHorizontal />)}
-      <Stack frame={{...widgetFrame, height: geometry.textHeight}} background={scrimColor} />
-      <Gradient frame={{...widgetFrame, top: geometry.textHeight, height: SCRIM_FADE_HEIGHT}} from={scrimColor} to={toTransparent(scrimColor)} />
+      <Stack frame={{...widgetFrame, ...textSize}} background={scrimColor} />
+      <Gradient frame={scrimFadeFrame} from={scrimColor} to={toTransparent(scrimColor)} isHorizontal={isWide} />
     </Layers>
   );
 }

@@ -21,7 +21,7 @@ export function getLargeGeometry({width, height}: Size): ArtGeometry {
   return {
     imageFrame: {left: 0, top: 0, width, height},
     framedImageFrame: {left: width - PADDING.x - side, top: FRAME_TOP + Math.round((freeHeight - side) / 3), width: side, height: side},
-    textHeight: HEADER.height,
+    textSize: {width, height: HEADER.height},
   };
 }
 

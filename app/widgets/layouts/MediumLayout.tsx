@@ -17,7 +17,7 @@ export function getMediumGeometry({width, height}: Size): ArtGeometry {
   return {
     imageFrame: {left: width - imageWidth, top: 0, width: imageWidth, height},
     framedImageFrame: {left: Math.round(width - (imageWidth + side) / 2), top: FRAME_MARGINS.top, width: side, height: side},
-    textHeight: height,
+    textSize: {width: width - imageWidth - PADDING.x, height},
   };
 }
 

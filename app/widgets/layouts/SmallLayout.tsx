@@ -20,7 +20,7 @@ export function getSmallGeometry({width, height}: Size): ArtGeometry {
   return {
     imageFrame: {left: 0, top: 0, width, height},
     framedImageFrame: {left: Math.round((width - side) / 2), top: HEADER_HEIGHT, width: side, height: side},
-    textHeight: HEADER_HEIGHT,
+    textSize: {width, height: HEADER_HEIGHT},
   };
 }
 
