@@ -23,6 +23,11 @@ test('keeps the remaining minutes of a failed dataset', () => {
   expect(mergeLater({minutes: [], minutesStatus: 'failed'}).minutes).toHaveLength(45);
 });
 
+test('drops a day that overlaps a new one of another UTC offset', () => {
+  const shiftedDay = {...previous.daily[1], time: '2027-04-15T00:00:00+13:00', endTime: '2027-04-16T00:00:00+13:00'};
+  expect(mergeLater({daily: [shiftedDay]}).daily[0]).toEqual(shiftedDay);
+});
+
 test('accumulates past hours', () => {
   expect(mergeLater({fetchedAt: '2027-04-14T17:00:00+02:00'}).pastHours).toEqual(previous.hourly.slice(0, 3));
 });

@@ -2,7 +2,7 @@ import {subHours} from 'date-fns';
 
 import {getLocalDate, type OffsetTime} from '@veduta/domain/time';
 import {listActiveAlerts} from '@veduta/domain/weather/alerts';
-import {getSnapshotAgeMs, SNAPSHOT_DAY_COUNT, SNAPSHOT_RETENTION_MS, type WeatherSnapshot} from '@veduta/domain/weather/snapshot';
+import {type DayPoint, getSnapshotAgeMs, SNAPSHOT_DAY_COUNT, SNAPSHOT_RETENTION_MS, type WeatherSnapshot} from '@veduta/domain/weather/snapshot';
 import {dropPastDays, dropPastHours, dropPastMinutes, getSunTimes, splitHours} from '@veduta/domain/weather/timeSeries';
 
 /** Enough for `hasLyingSnow`. */
@@ -12,6 +12,12 @@ const PAST_HOUR_COUNT = 48;
 function mergePoints<Point extends {time: OffsetTime}>(previous: Point[], next: Point[]): Point[] {
   const pointsByTime = new Map([...previous, ...next].map(point => [Date.parse(point.time), point]));
   return [...pointsByTime].sort(([firstMs], [secondMs]) => firstMs - secondMs).map(([, point]) => point);
+}
+
+/** After a change of the place's UTC offset, a day can also overlap one of another date. */
+function isReplacedBy(day: DayPoint, nextDay: DayPoint): boolean {
+  const isOverlapping = Date.parse(day.time) < Date.parse(nextDay.endTime) && Date.parse(nextDay.time) < Date.parse(day.endTime);
+  return isOverlapping || getLocalDate(day.time) === getLocalDate(nextDay.time);
 }
 
 function mergeAlerts(previous: WeatherSnapshot, next: WeatherSnapshot, now: Date): Pick<WeatherSnapshot, 'alerts' | 'alertsStatus'> {
@@ -33,8 +39,7 @@ export function mergeSnapshots(previous: WeatherSnapshot | undefined, next: Weat
   if (lagMs > 0 && lagMs <= SNAPSHOT_RETENTION_MS) return previous;
 
   const allHours = dropPastHours(mergePoints([...previous.pastHours, ...previous.hourly], [...next.pastHours, ...next.hourly]), subHours(now, PAST_HOUR_COUNT));
-  const nextDates = next.daily.map(day => getLocalDate(day.time));
-  const missingDays = dropPastDays(previous.daily, now).filter(day => !nextDates.includes(getLocalDate(day.time)));
+  const missingDays = dropPastDays(previous.daily, now).filter(day => !next.daily.some(nextDay => isReplacedBy(day, nextDay)));
   const daily = mergePoints(missingDays, next.daily).slice(0, SNAPSHOT_DAY_COUNT);
   return {
     ...next,
