@@ -6,6 +6,19 @@ import {startWeatherRefresh} from '@veduta/app/runtime/refreshWeather';
 import type {Runtime} from '@veduta/app/runtime/runtime';
 import {watchSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
 
+/** Building the widgets' timeline would delay the first screen, and a launch changes several of its inputs in quick succession. */
+const SYSTEM_SURFACES_DELAY_MS = 500;
+
+/** Calls `startTask` after `delayMs`. Returns the function that stops the task, or keeps it from starting. */
+function startAfterDelay(startTask: () => () => void, delayMs: number): () => void {
+  let stopTask: (() => void) | undefined;
+  const timer = setTimeout(() => (stopTask = startTask()), delayMs);
+  return () => {
+    clearTimeout(timer);
+    stopTask?.();
+  };
+}
+
 function watchAppState(): () => void {
   // When Android recreates the activity, `active` is emitted before the root component mounts again.
   focusManager.setFocused(AppState.currentState !== 'background');
@@ -27,7 +40,7 @@ export function startForegroundTasks(runtime: Runtime): () => void {
     scenes.watchScenes(),
     startWeatherRefresh(runtime),
     dailyScene.watchDueTime(),
-    watchSystemSurfaces(runtime),
+    startAfterDelay(() => watchSystemSurfaces(runtime), SYSTEM_SURFACES_DELAY_MS),
     preferences.subscribe(() => void notifications.updatePushRegistration()),
   ];
   return () => stopCallbacks.forEach(stopTask => stopTask());

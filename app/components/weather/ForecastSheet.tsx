@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useDeferredValue, useState} from 'react';
 import {type IntlShape, useIntl} from 'react-intl';
 import type {LayoutChangeEvent} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
@@ -45,6 +45,8 @@ export function ForecastSheet({city, forecast, weather, isActive, offer, scrollO
   // A neighboring page shows only its first rows during a swipe, so the rest mounts when it is first selected.
   const [hasBeenActive, setHasBeenActive] = useState(isActive);
   if (isActive && !hasBeenActive) setHasBeenActive(true);
+  // The sections lie below the fold and hold most of the screen's views, so they mount after its first frame.
+  const showsSections = useDeferredValue(hasBeenActive, false);
 
   return (
     <Box minHeight={minHeight + RADII.sheet} background="page" style={ROUNDED_TOP_STYLE}>
@@ -55,7 +57,7 @@ export function ForecastSheet({city, forecast, weather, isActive, offer, scrollO
       <SummaryReveal forecast={forecast} scrollOffset={scrollOffset} showsHours={!offer && !hasStatusBanner(city, forecast, weather)}>
         <Box background="page" gap={SECTION_GAP}>
           <NextHourSection forecast={forecast} isRefreshing={weather.status === 'refreshing'} scrollOffset={scrollOffset} onExpand={onExpand} />
-          {hasBeenActive && (
+          {showsSections && (
             <>
               <ForecastSections city={city} forecast={forecast} />
               {forecast.alerts.length === 0 && (
