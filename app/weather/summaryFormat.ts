@@ -2,6 +2,7 @@ import {subMinutes} from 'date-fns/subMinutes';
 import type {IntlShape} from 'react-intl';
 
 import type {Formatter} from '@veduta/app/lang/formatter';
+import {capitalizeText} from '@veduta/app/utils/capitalizeText';
 import {type RangeDay, SUMMARY_MESSAGES} from '@veduta/app/weather/summaryMessages';
 import {getLocalDate, type LocalDate, toOffsetOf} from '@veduta/domain/time';
 import type {ForecastSummary, PrecipitationSpan} from '@veduta/domain/weather/summary';
@@ -11,10 +12,6 @@ export interface SummaryFormat {
   formatSentence: (summary: ForecastSummary) => string | null;
   /** "Rain until 7 PM" or "Storms 2 to 7 PM". Null without precipitation. */
   formatPrecipitationLine: (summary: ForecastSummary) => string | null;
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** A clause can end in an abbreviation such as "p. m.". */

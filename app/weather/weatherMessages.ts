@@ -10,6 +10,8 @@ export const WEATHER_MESSAGES = {
   sunrise: defineMessage({defaultMessage: 'Sunrise', description: 'Label of the time of sunrise; about 10 characters fit'}),
   sunset: defineMessage({defaultMessage: 'Sunset', description: 'Label of the time of sunset; about 10 characters fit'}),
   noData: defineMessage({defaultMessage: 'No data', description: 'The forecast lacks a value'}),
+  noneExpected: defineMessage({defaultMessage: 'None expected', description: 'Under a day’s amount of precipitation'}),
+  uvIndex: defineMessage({defaultMessage: 'UV index', description: 'Title of a tile'}),
   now: defineMessage({defaultMessage: 'Now', description: 'The current hour or minute of a forecast; about 6 characters fit'}),
   highLow: defineMessage<{high: string; low: string}>({defaultMessage: 'H {high} · L {low}', description: 'The high and low temperature of a day, abbreviated'}),
   highLowLabel: defineMessage<{high: string; low: string}>({

@@ -8,9 +8,11 @@ import {Box, Icon, Row, Touchable} from '@veduta/app/components/core';
 import {BodyText} from '@veduta/app/components/text';
 import {useAnnouncement} from '@veduta/app/hooks/useAnnouncement';
 import {useVisibleToast} from '@veduta/app/hooks/useToast';
-import {GUTTER, HEIGHTS, SECTION_GAP, SHADOWS, useTheme} from '@veduta/app/theme';
+import {GUTTER, HEIGHTS, SHADOWS, useTheme} from '@veduta/app/theme';
 import {playHaptic} from '@veduta/app/utils/haptics';
 
+/** Below the status bar, in points. It clears the lowest header, which is that of Credits in a page sheet. */
+const TOP_OFFSET = 76;
 const ENTER_DURATION_MS = 250;
 /** Keeps a long message visible for as long as it takes to read. */
 const READING_MS_PER_CHARACTER = 70;
@@ -52,7 +54,7 @@ export function ToastHost(): ReactElement | null {
   const animation = isMotionReduced ? FadeIn.reduceMotion(ReduceMotion.Never) : FadeInUp.duration(ENTER_DURATION_MS);
   return (
     <ToastLayer>
-      <Animated.View key={toast.message} entering={animation} style={{position: 'absolute', left: GUTTER, right: GUTTER, top: insets.top + HEIGHTS.header + SECTION_GAP}}>
+      <Animated.View key={toast.message} entering={animation} style={{position: 'absolute', left: GUTTER, right: GUTTER, top: insets.top + TOP_OFFSET}}>
         <Touchable label={toast.message} onPress={hideToast}>
           <Row background="surface" radius="thumbnail" overflow="hidden" align="stretch" style={{borderWidth: 1, borderColor: colors.divider, boxShadow: SHADOWS.toast}}>
             <Box width={8} background={color} />

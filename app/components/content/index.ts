@@ -1,5 +1,6 @@
 export * from '@veduta/app/components/content/AppIcon';
 export * from '@veduta/app/components/content/Button';
+export * from '@veduta/app/components/content/CheckBadge';
 export * from '@veduta/app/components/content/Chip';
 export * from '@veduta/app/components/content/ChipChoice';
 export * from '@veduta/app/components/content/CircleButton';
@@ -20,6 +21,7 @@ export * from '@veduta/app/components/content/ScreenHeader';
 export * from '@veduta/app/components/content/ScrollContent';
 export * from '@veduta/app/components/content/Section';
 export * from '@veduta/app/components/content/SegmentedChoice';
+export * from '@veduta/app/components/content/SheetHeader';
 export * from '@veduta/app/components/content/Spinner';
 export * from '@veduta/app/components/content/StatusMessage';
 export * from '@veduta/app/components/content/SwitchRow';

@@ -1,12 +1,12 @@
 import {type ReactElement, type ReactNode, useCallback} from 'react';
 import type {ViewStyle} from 'react-native';
 
-import {Box, Icon, Touchable} from '@veduta/app/components/core';
+import {CheckBadge} from '@veduta/app/components/content';
+import {Box, Touchable} from '@veduta/app/components/core';
 import {CaptionText} from '@veduta/app/components/text';
 import {GUTTER, MAX_FONT_SCALES, MIN_TARGET_SIZE, RADII, useTheme} from '@veduta/app/theme';
 
 const RING_OFFSET = 4;
-const CHECK_MARK_SIZE = 22;
 
 interface PictureOptionProps<Value> {
   value: Value;
@@ -45,22 +45,7 @@ export function PictureOption<Value>(props: PictureOptionProps<Value>): ReactEle
         <Box flex={1} align="center" justify="center" radius={radius} overflow="hidden" background="tint">
           {children}
         </Box>
-        {isSelected && (
-          <Box align="flex-end" padding={4} style={ringStyle}>
-            {shape === 'tile' && (
-              <Box
-                width={CHECK_MARK_SIZE}
-                height={CHECK_MARK_SIZE}
-                align="center"
-                justify="center"
-                radius="full"
-                background="accent"
-                style={{borderWidth: 1.5, borderColor: colors.surface}}>
-                <Icon name="checkmark" color="onAccent" size={14} />
-              </Box>
-            )}
-          </Box>
-        )}
+        {isSelected && <Box style={ringStyle}>{shape === 'tile' && <CheckBadge isChecked />}</Box>}
         {badge}
       </Box>
       <CaptionText weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact} align="center" color={isSelected ? 'accent' : 'text'}>

@@ -3,9 +3,10 @@ import {useIntl} from 'react-intl';
 
 import {ChipChoice, ScrollContent} from '@veduta/app/components/content';
 import {Box} from '@veduta/app/components/core';
-import {ChartLegend} from '@veduta/app/components/day/ChartLegend';
+import {ChartHeadline} from '@veduta/app/components/day/ChartHeadline';
 import {DayChart} from '@veduta/app/components/day/DayChart';
 import {DayFactsSection} from '@veduta/app/components/day/DayFactsSection';
+import {TemperatureLegend} from '@veduta/app/components/day/TemperatureLegend';
 import {BodyText, HeadingText} from '@veduta/app/components/text';
 import {WeatherAttribution} from '@veduta/app/components/weather/WeatherAttribution';
 import {useSummaryFormat} from '@veduta/app/hooks/useForecastLabels';
@@ -54,8 +55,9 @@ export function DayDetails({forecast, day, initialTime, initialMetric = 'tempera
               onSelect={setMetric}
             />
             <Box paddingX={GUTTER} gap={6}>
+              {metric !== 'temperature' && <ChartHeadline hours={hours} metric={metric} />}
               <DayChart day={day} hours={hours} metric={metric} selectedHour={selectedHour} onSelectTime={setSelectedTime} />
-              <ChartLegend hours={hours} metric={metric} />
+              {metric === 'temperature' && <TemperatureLegend hours={hours} />}
             </Box>
           </>
         ) : (

@@ -10,6 +10,7 @@ import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import {MAX_FONT_SCALES} from '@veduta/app/theme';
+import {capitalizeText} from '@veduta/app/utils/capitalizeText';
 import {getConditionIconName} from '@veduta/app/weather/conditionIcons';
 import {getLocalDate, type LocalDate, toWallClock} from '@veduta/domain/time';
 import type {DayPoint} from '@veduta/domain/weather/snapshot';
@@ -32,7 +33,7 @@ function DayOption({day, isSelected, onSelect}: DayOptionProps): ReactElement {
     <Touchable role="radio" aria-checked={isSelected} label={describeDay(formatDate(day.time, 'longWeekdayDayMonth'), day)} onPress={selectDay}>
       <Box width={OPTION_WIDTH} align="center" paddingY={7} radius="control" background={isSelected ? 'accent' : 'transparent'}>
         <CaptionText color={isSelected ? 'onAccent' : 'textSecondary'} weight={isSelected ? 'bold' : 'regular'}>
-          {formatDate(day.time, 'weekday')}
+          {capitalizeText(formatDate(day.time, 'weekday'))}
         </CaptionText>
         <BodyText color={isSelected ? 'onAccent' : 'text'} weight="black">
           {toWallClock(day.time).getUTCDate()}

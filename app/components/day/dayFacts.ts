@@ -44,25 +44,27 @@ function formatPrecipitationCaption({intl, formatter, day, hours, now}: FactInpu
   if (chance === null) {
     return day.precipAmount || isWetHour(day)
       ? intl.formatMessage({defaultMessage: 'Unlikely', description: 'Under a day’s amount of precipitation'})
-      : intl.formatMessage({defaultMessage: 'None expected', description: 'Under a day’s amount of precipitation'});
+      : intl.formatMessage(WEATHER_MESSAGES.noneExpected);
   }
-  return intl.formatMessage(
+  const details = intl.formatMessage(
     {defaultMessage: '{chance}{count, plural, =0 {} one {, over # hour} other {, over # hours}}', description: 'The chance of precipitation, and how long it lasts'},
     {chance, count: dropPastHours(hours, now).filter(isWetHour).length},
+  );
+  if (Date.parse(day.time) > now.getTime()) return details;
+  return intl.formatMessage(
+    {defaultMessage: 'Still to come: {details}', description: 'Under the precipitation of the rest of today; details are such as "90%, over 4 hours"'},
+    {details},
   );
 }
 
 /** The amount of the current day is that of its remaining hours. */
 function getPrecipitationFact(inputs: FactInputs): DayFact {
-  const {intl, formatter, day, now} = inputs;
-  const form = intl.formatMessage(FORM_MESSAGES[getPrecipitationForm({...day, temp: day.high})]);
+  const {intl, formatter, day} = inputs;
+  const title = intl.formatMessage(FORM_MESSAGES[getPrecipitationForm({...day, temp: day.high})]);
   const snowfall = getSnowfall(day);
   const liquidAmount = day.precipAmount === null ? MISSING_VALUE : formatter.formatPrecipitation(day.precipAmount);
   return {
-    title:
-      Date.parse(day.time) <= now.getTime()
-        ? intl.formatMessage({defaultMessage: '{form} to come', description: 'Label of the precipitation in the rest of today. The form is a condition, such as Rain'}, {form})
-        : form,
+    title,
     value: snowfall === null ? liquidAmount : formatter.formatSnowfall(snowfall),
     caption: formatPrecipitationCaption(inputs),
   };

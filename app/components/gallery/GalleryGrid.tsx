@@ -18,10 +18,17 @@ type SceneRow = GalleryRow<SavedScene>;
 
 // Tiles are keyed by their index in the row, so that the list can recycle them.
 function FeaturedRow({scenes: [featuredScene, ...otherScenes]}: Pick<SceneRow, 'scenes'>): ReactElement {
+  if (otherScenes.length === 0) {
+    return (
+      <GridColumn columnSpan={COLUMN_COUNT}>
+        <SceneTile scene={featuredScene} size="fullWidth" />
+      </GridColumn>
+    );
+  }
   return (
     <Row align="stretch">
       <GridColumn columnSpan={COLUMN_COUNT - 1}>
-        <SceneTile scene={featuredScene} isFeatured />
+        <SceneTile scene={featuredScene} size="featured" />
       </GridColumn>
       <GridColumn>
         {otherScenes.map((scene, index) => (

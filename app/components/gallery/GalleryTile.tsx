@@ -11,16 +11,17 @@ import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useSceneFile} from '@veduta/app/hooks/useSceneFile';
 import {useSceneLabel} from '@veduta/app/hooks/useSceneLabel';
 import {formatJobTitle, QUALITY_NAMES, SCENE_MESSAGES} from '@veduta/app/scenes/messages';
+import {getTopIncludingName} from '@veduta/app/scenes/rules/cardCrop';
 import {COLUMN_COUNT} from '@veduta/app/scenes/rules/galleryRows';
 import {formatSceneTitle} from '@veduta/app/scenes/sceneTitle';
 import {isJobOpen, type SavedScene, type SceneJob} from '@veduta/app/scenes/schemas';
 import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 import {getDayOfMonth} from '@veduta/app/utils/calendar';
+import {getCutNameHeight, SCENE_ASPECT_RATIO} from '@veduta/domain/framing';
 
 export const TILE_GAP = 4;
-const TILE_ASPECT_RATIO = 117 / 140;
-/** Two tiles wide, and as high as two tiles with the caption between them. */
-const FEATURED_ASPECT_RATIO = 238 / 306;
+/** A `featured` tile is two tiles wide, and as high as two with the caption between them. A `fullWidth` one has its row to itself. */
+const ASPECT_RATIOS = {regular: 117 / 140, featured: 238 / 306, fullWidth: 1};
 const CAPTION_HEIGHT = 24;
 const MARK_SIZE = 12;
 
@@ -38,22 +39,38 @@ function formatDuration(durationSeconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** A thumbnail of release 1.0 can end inside the town's name. It is enlarged until the tile clips that strip. */
+function ThumbnailPicture({scene}: {scene: SavedScene}): ReactElement {
+  const {thumbnail, name} = scene.crops;
+  const scale = thumbnail.height / (thumbnail.height - getCutNameHeight(thumbnail, name));
+  return (
+    <Box width="100%" height={`${100 * scale}%`} style={{position: 'absolute'}}>
+      <SceneImage scene={scene} fileName="thumbnail" />
+    </Box>
+  );
+}
+
 /** Shows the thumbnail, which is always on the phone, until the sharper preview is. */
-function FeaturedPicture({scene}: {scene: SavedScene}): ReactElement {
-  const fileName = useSceneFile(scene, 'preview').uri === null ? 'thumbnail' : 'preview';
-  const {top, height} = scene.crops.thumbnail;
-  return <SceneImage key={fileName} scene={scene} fileName={fileName} verticalPosition={top / (1 - height)} />;
+function FeaturedPicture({scene, aspectRatio}: {scene: SavedScene; aspectRatio: number}): ReactElement {
+  const {uri} = useSceneFile(scene, 'preview');
+  if (uri === null) return <ThumbnailPicture scene={scene} />;
+  const {thumbnail, name} = scene.crops;
+  const cropHeight = SCENE_ASPECT_RATIO / aspectRatio;
+  const hiddenHeight = 1 - cropHeight;
+  const top = getTopIncludingName((hiddenHeight * thumbnail.top) / (1 - thumbnail.height), cropHeight, name);
+  return <SceneImage scene={scene} fileName="preview" verticalPosition={top / hiddenHeight} />;
 }
 
 interface SceneTileProps {
   scene: SavedScene;
-  isFeatured?: boolean;
+  size?: keyof typeof ASPECT_RATIOS;
 }
 
-export function SceneTile({scene, isFeatured = false}: SceneTileProps): ReactElement {
+export function SceneTile({scene, size = 'regular'}: SceneTileProps): ReactElement {
   const intl = useIntl();
   const {formatDate} = useFormatter();
   const {createdAt, durationSeconds, isFavorite, kind, quality} = scene;
+  const isFeatured = size !== 'regular';
   const day = `${formatDate(createdAt, 'weekday')} ${getDayOfMonth(createdAt)}`;
   const proMark = quality === 'pro' && kind !== 'recap' && intl.formatMessage(QUALITY_NAMES.pro);
   const labelParts = [useSceneLabel(scene), formatDate(createdAt, 'full'), proMark, isFavorite && intl.formatMessage(SCENE_MESSAGES.favorite)];
@@ -61,8 +78,8 @@ export function SceneTile({scene, isFeatured = false}: SceneTileProps): ReactEle
     <SelectableScene
       scene={scene}
       label={labelParts.filter(Boolean).join('. ')}
-      aspectRatio={isFeatured ? FEATURED_ASPECT_RATIO : TILE_ASPECT_RATIO}
-      picture={isFeatured ? <FeaturedPicture scene={scene} /> : <SceneImage scene={scene} fileName="thumbnail" />}>
+      aspectRatio={ASPECT_RATIOS[size]}
+      picture={isFeatured ? <FeaturedPicture scene={scene} aspectRatio={ASPECT_RATIOS[size]} /> : <ThumbnailPicture scene={scene} />}>
       <Row gap={3} minHeight={CAPTION_HEIGHT} style={{paddingRight: 2 * TILE_GAP}}>
         <CaptionText color="textSecondary" style={{flexShrink: 1}}>
           {isFeatured && <CaptionText weight="bold">{formatSceneTitle(intl, scene)}</CaptionText>}

@@ -10,6 +10,7 @@ import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {formatSceneCount} from '@veduta/app/scenes/messages';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {MIN_TARGET_SIZE} from '@veduta/app/theme';
+import {capitalizeText} from '@veduta/app/utils/capitalizeText';
 
 const MESSAGES = defineMessages({
   selectAll: {defaultMessage: 'Select all', description: 'Button that selects every scene of a month'},
@@ -31,7 +32,7 @@ export function MonthHeading({scenes}: MonthHeadingProps): ReactElement {
   return (
     <Row wrap justify="space-between" paddingX={TILE_GAP / 2} style={{columnGap: 8}}>
       <Box minHeight={MIN_TARGET_SIZE} justify="center">
-        <HeadingText role="heading">{monthName[0].toUpperCase() + monthName.slice(1)}</HeadingText>
+        <HeadingText role="heading">{capitalizeText(monthName)}</HeadingText>
       </Box>
       {selectedIds ? (
         <TextButton size="medium" label={intl.formatMessage(isMonthSelected ? MESSAGES.deselectAll : MESSAGES.selectAll)} onPress={toggleMonth} />

@@ -67,7 +67,7 @@ export function OnThisDay({scenes}: OnThisDayProps): ReactElement | null {
         initialNumToRender={VISIBLE_CARD_COUNT}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{gap: 8, paddingHorizontal: GUTTER, paddingVertical: 9}}
+        contentContainerStyle={{alignItems: 'flex-start', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 9}}
       />
       <Box height={SECTION_GAP} background="page" />
     </Box>

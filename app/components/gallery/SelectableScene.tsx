@@ -2,29 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Box, Icon, Touchable} from '@veduta/app/components/core';
+import {CheckBadge} from '@veduta/app/components/content';
+import {Box, Touchable} from '@veduta/app/components/core';
 import {GalleryContext} from '@veduta/app/components/gallery/galleryContext';
 import {MaxFontScaleContext} from '@veduta/app/components/text';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
-import {ICON_SIZES, MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
+import {MAX_FONT_SCALES, useTheme} from '@veduta/app/theme';
 import {playHaptic} from '@veduta/app/utils/haptics';
-
-const CHECK_SIZE = 26;
 
 function SelectionMark({isSelected}: {isSelected: boolean}): ReactElement {
   const {colors} = useTheme();
   return (
-    <Box align="flex-end" padding={3} radius="thumbnail" style={[StyleSheet.absoluteFill, {borderWidth: 3, borderColor: isSelected ? colors.accent : colors.transparent}]}>
-      <Box
-        width={CHECK_SIZE}
-        height={CHECK_SIZE}
-        align="center"
-        justify="center"
-        radius="full"
-        background={isSelected ? 'accent' : 'darkArtMark'}
-        style={{borderWidth: 2, borderColor: colors.onDarkArt}}>
-        {isSelected && <Icon name="checkmark" color="onAccent" size={ICON_SIZES.chip} />}
-      </Box>
+    <Box radius="thumbnail" style={[StyleSheet.absoluteFill, {borderWidth: 3, borderColor: isSelected ? colors.accent : colors.transparent}]}>
+      <CheckBadge isChecked={isSelected} />
     </Box>
   );
 }

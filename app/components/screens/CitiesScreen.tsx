@@ -8,7 +8,7 @@ import {SavedCityList} from '@veduta/app/components/cities/SavedCityList';
 import {SearchField} from '@veduta/app/components/cities/SearchField';
 import {SearchResults} from '@veduta/app/components/cities/SearchResults';
 import {SuggestedCities} from '@veduta/app/components/cities/SuggestedCities';
-import {FormContent, Screen, ScreenHeader, Section} from '@veduta/app/components/content';
+import {FormContent, Screen, Section, SheetHeader} from '@veduta/app/components/content';
 import {useCities} from '@veduta/app/hooks/useCities';
 import {useCityActions} from '@veduta/app/hooks/useCityActions';
 import {useDisclosure} from '@veduta/app/hooks/useDisclosure';
@@ -53,8 +53,8 @@ export function CitiesScreen({navigation, route}: RootScreenProps<'Cities'>): Re
 
   return (
     <Screen>
-      <ScreenHeader title={intl.formatMessage({defaultMessage: 'Cities', description: 'Title of the city picker'})} exit="close" />
-      <Section paddingTop={12} paddingBottom={8} onLayout={handleLayout}>
+      <SheetHeader title={intl.formatMessage({defaultMessage: 'Cities', description: 'Title of the city picker'})} />
+      <Section paddingTop={0} paddingBottom={8} onLayout={handleLayout}>
         <SearchField text={text} onChangeText={setText} onFocus={startSearch} autoFocus={hasNoCity || isForWidget} />
       </Section>
       <FormContent ref={scrollViewRef} keyboardDismissMode="on-drag">

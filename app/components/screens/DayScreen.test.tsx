@@ -54,6 +54,14 @@ test.each([
   expect(await findChart()).toHaveAccessibilityValue({text: `15:00 · Thunderstorms, ${expected}`});
 });
 
+test.each([
+  ['precipitation', '8\u00A0mm, from 15:00 to 16:00'],
+  ['wind', '7\u00A0mph, gusts (dashed) to 45'],
+])('the %s chart has the headline "%s"', async (metric, expected) => {
+  await renderStormyTomorrow({metric});
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('scrubbing selects the hour under the finger', async () => {
   await renderStormyTomorrow({});
   const chart = await findChart();

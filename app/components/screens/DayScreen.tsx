@@ -1,31 +1,24 @@
 import {type ReactElement, useCallback, useEffect, useMemo} from 'react';
-import {useIntl} from 'react-intl';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {City} from '@veduta/app/cities/city';
-import {CircleButton, Screen} from '@veduta/app/components/content';
-import {Row, Separator} from '@veduta/app/components/core';
+import {Screen, SheetHeader} from '@veduta/app/components/content';
+import {Separator} from '@veduta/app/components/core';
 import {DayDetails} from '@veduta/app/components/day/DayDetails';
 import {DayPicker} from '@veduta/app/components/day/DayPicker';
-import {HeadingText} from '@veduta/app/components/text';
 import {MissingDaysSection} from '@veduta/app/components/weather/DailySection';
 import {isRefreshFailing, StaleWeatherBanner} from '@veduta/app/components/weather/StaleWeatherBanner';
 import {useCity} from '@veduta/app/hooks/useCities';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {useWeather} from '@veduta/app/hooks/useWeather';
-import {COMMON_MESSAGES} from '@veduta/app/lang/commonMessages';
 import type {RootScreenProps} from '@veduta/app/routes';
-import {GUTTER, MAX_FONT_SCALES} from '@veduta/app/theme';
+import {capitalizeText} from '@veduta/app/utils/capitalizeText';
 import {getLocalDate, type LocalDate} from '@veduta/domain/time';
 import {listDays} from '@veduta/domain/weather/hours';
 
 function CityDay({city, navigation, route: {params}}: RootScreenProps<'Day'> & {city: City}): ReactElement {
-  const intl = useIntl();
-  const insets = useSafeAreaInsets();
   const {formatDate} = useFormatter();
   const weather = useWeather(city);
   const {forecast} = weather;
-  const closeSheet = useCallback(() => navigation.goBack(), [navigation]);
   const selectDate = useCallback((date: LocalDate) => navigation.setParams({date}), [navigation]);
 
   const days = useMemo(() => (forecast ? listDays(forecast) : []), [forecast]);
@@ -33,13 +26,8 @@ function CityDay({city, navigation, route: {params}}: RootScreenProps<'Day'> & {
   const day = days.find(({time}) => getLocalDate(time) === params.date) ?? days.at(0);
 
   return (
-    <Screen background="surface" paddingTop={insets.top}>
-      <Row paddingY={6} style={{paddingLeft: GUTTER, paddingRight: 6}}>
-        <HeadingText role="heading" flex={1} maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
-          {formatDate(day?.time ?? params.date, 'longWeekdayDayMonth')}
-        </HeadingText>
-        <CircleButton label={intl.formatMessage(COMMON_MESSAGES.close)} icon="close-outline" onPress={closeSheet} />
-      </Row>
+    <Screen background="surface">
+      <SheetHeader title={capitalizeText(formatDate(day?.time ?? params.date, 'longWeekdayDayMonth'))} />
       {forecast && day ? (
         <>
           <DayPicker days={days} selectedDay={day} onSelect={selectDate} />

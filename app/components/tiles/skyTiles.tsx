@@ -7,6 +7,7 @@ import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import type {Formatter} from '@veduta/app/lang/formatter';
 import {formatUvLevel} from '@veduta/app/weather/metrics';
 import {getMoonState} from '@veduta/app/weather/moon';
+import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {getLocalHour, type OffsetTime, toOffsetOf} from '@veduta/domain/time';
 import type {Forecast} from '@veduta/domain/weather/forecast';
 import {findPeak, listDayHours} from '@veduta/domain/weather/hours';
@@ -41,7 +42,7 @@ export function UvTile(subject: TileSubject): ReactElement | null {
     <Tile
       {...subject}
       metric="uv"
-      title={intl.formatMessage({defaultMessage: 'UV index', description: 'Title of a tile'})}
+      title={intl.formatMessage(WEATHER_MESSAGES.uvIndex)}
       value={intl.formatNumber(uvIndex)}
       unit={formatUvLevel(intl, uvIndex)}
       caption={formatUvPeak(intl, formatter, subject.forecast, hours)}>

@@ -15,6 +15,7 @@ import {useIsPressGuarded} from '@veduta/app/hooks/useIsPressGuarded';
 import {usePreference} from '@veduta/app/hooks/usePreference';
 import {useSpend} from '@veduta/app/hooks/useSpend';
 import {formatCreditCount} from '@veduta/app/lang/commonMessages';
+import {NO_BREAK_SPACE} from '@veduta/app/lang/unitFormatter';
 import type {WeatherChange} from '@veduta/app/scenes/rules/weatherChange';
 import type {SceneJob} from '@veduta/app/scenes/schemas';
 import {hasDaylight} from '@veduta/domain/weather/derivePhrase';
@@ -73,7 +74,7 @@ function RepaintOffer({order, change, job}: Omit<RepaintChipProps, 'city'> & {or
       <SmallText weight="bold" style={{flexShrink: 1}}>
         {`${statement} `}
         <SmallText weight="black" color="accent">
-          {action}
+          {action.replaceAll(' ', NO_BREAK_SPACE)}
         </SmallText>
       </SmallText>
     </OfferButton>

@@ -11,6 +11,7 @@ import {type TemperatureRange, TemperatureRangeBar} from '@veduta/app/components
 import {useForecastLabels} from '@veduta/app/hooks/useForecastLabels';
 import {useFormatter} from '@veduta/app/hooks/useFormatter';
 import {getBodyFontScale, HEIGHTS, ICON_SIZES} from '@veduta/app/theme';
+import {capitalizeText} from '@veduta/app/utils/capitalizeText';
 import {WEATHER_MESSAGES} from '@veduta/app/weather/weatherMessages';
 import {getLocalDate} from '@veduta/domain/time';
 import type {Forecast} from '@veduta/domain/weather/forecast';
@@ -34,7 +35,9 @@ function DayRow({cityId, day, overallRange, forecast}: DayRowProps): ReactElemen
   const {formatAmount, formatChance, describeDay} = useForecastLabels();
   const fontScale = getBodyFontScale();
   const isToday = day.time === forecast.today?.time;
-  const title = isToday ? intl.formatMessage({defaultMessage: 'Today', description: 'First row of the daily forecast; about 6 characters fit'}) : formatDate(day.time, 'weekday');
+  const title = isToday
+    ? intl.formatMessage({defaultMessage: 'Today', description: 'First row of the daily forecast; about 6 characters fit'})
+    : capitalizeText(formatDate(day.time, 'weekday'));
   const dateText = formatDate(day.time, 'shortDayMonth');
   const chance = formatChance(day.precipChance);
   const amount = chance && formatAmount(day);

@@ -14,6 +14,8 @@ import {HEIGHTS, useTheme} from '@veduta/app/theme';
 const SHEET_RADIUS = 28;
 const SHEET_TOP_GAP = 10;
 const GRABBER_STYLE = {position: 'absolute', top: 6, alignSelf: 'center', width: 36, height: 5} as const;
+/** As on a phone, the screen above a short sheet stays legible. */
+const BACKDROP_OPACITIES: Record<SheetKind, number> = {page: 1, fitted: 0.3};
 const MIN_DRAG_DISTANCE = 10;
 const DISMISS_DISTANCE = 100;
 const ENTRANCE_DISTANCE = 600;
@@ -46,7 +48,7 @@ function Sheet({kind, children}: {kind: SheetKind; children: ReactNode}): ReactE
   const cardStyle = {overflow: 'hidden', borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS, backgroundColor: colors.surface} as const;
   return (
     <Box flex={1} justify="flex-end" paddingTop={windowInsets.top + SHEET_TOP_GAP}>
-      <Box background="backdrop" onPointerDown={dismissSheet} style={StyleSheet.absoluteFill} />
+      <Box background="backdrop" onPointerDown={dismissSheet} style={[StyleSheet.absoluteFill, {opacity: BACKDROP_OPACITIES[kind]}]} />
       <GestureDetector gesture={dragGesture} touchAction="pan-y" userSelect="auto">
         <Animated.View style={[cardStyle, kind === 'page' && {flex: 1}, offsetStyle]}>
           <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>

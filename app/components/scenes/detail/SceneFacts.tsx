@@ -55,7 +55,7 @@ function PictureFacts({scene}: SceneFactsProps): ReactElement {
 export function SceneFacts({scene}: SceneFactsProps): ReactElement {
   const intl = useIntl();
   return (
-    <Box>
+    <Box paddingBottom={8}>
       <Row>
         <TitleText role="heading" flex={1}>
           {formatSceneTitle(intl, scene)}
