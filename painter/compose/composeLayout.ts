@@ -71,6 +71,8 @@ export function composeLayout(requestedBrief: Brief): Layout {
   const clock = toWallClock(brief.localTime);
   const input = {brief, town, base: staging.base, camera: staging.camera, wind, random};
   const scene = COMPOSERS[staging.staging](input);
+  // Watercolor brushes in its own birds, beside which the modelled ones look like specks.
+  if (brief.style === 'watercolor') scene.movers = scene.movers.filter(({model}) => model.type !== 'prop' || model.id !== 'bird');
   if (staging.base === 'island') scene.movers.push(...listIslets(input));
   const composition: Composition = {
     version: 2,

@@ -23,7 +23,7 @@ import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
 /** Rain and snow end at this view y, which keeps them off the town's name. */
 export const PRECIPITATION_BOTTOM = -40;
 
-const RAIN_PIGMENT = createPigment(0x5880cc);
+const RAIN_PIGMENT = createPigment(0x6c90d8);
 const SNOW_PIGMENT = createPigment(0xf4f8ff);
 const SMOKE_PIGMENT = createPigment(0xe8e8f4);
 const BOLT_PIGMENT = createPigment(0xfffce4);
@@ -34,9 +34,11 @@ const DROP_PIGMENT = createPigment(0x7c94c4);
 const LEAF_PIGMENTS = [0xe8a030, 0x78a840, 0xd86038].map(createPigment);
 
 /** The view heights of the wind's sweeps. A breeze has the first two. */
-const SWEEP_HEIGHTS = [100, 80, 92, 68];
+const SWEEP_HEIGHTS = [101, 82, 93];
 /** Thinner forks of a bolt have no glow. */
 const MIN_GLOWING_THICKNESS = 0.65;
+/** In view units. A shorter stroke of drizzle would look like a speck. */
+const MIN_RAIN_LENGTH = 3.5;
 const FOG_AREA = createStrip(-36, 100);
 /** Mist reaches this far above and below the horizon, in view units. */
 const MIST_REACH = 15;
@@ -75,9 +77,14 @@ function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
 /** Some strokes are lifted and some are dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.5).map((streak, index) => {
-    const stroke = {...scaleSprite(streak, 1.8, 1.45), opacity: Math.min(1, 2.2 * (streak.opacity ?? 1))};
+    const stroke = {
+      ...streak,
+      width: streak.width * (1.1 + 0.7 * stage.weather.rainfall),
+      height: MIN_RAIN_LENGTH + 1.1 * streak.height,
+      opacity: Math.min(1, 2.2 * (streak.opacity ?? 1)),
+    };
     const isDark = index % 3 === 0 && stage.lighting.darkness < MAX_PALE_SKY_DARKNESS;
-    const load = isDark ? {pigment: RAIN_PIGMENT, lift: 0.6} : {pigment: ZERO_DENSITY, lift: 1 - 0.3 * stage.lighting.darkness};
+    const load = isDark ? {pigment: RAIN_PIGMENT, lift: 0.85} : {pigment: ZERO_DENSITY, lift: 1 - 0.3 * stage.lighting.darkness};
     return setSpritePigment(fadeAtStripEdges(stroke, PRECIPITATION_BOTTOM), {...load, texture: 0.35, isWeather: true});
   });
 }
@@ -108,7 +115,7 @@ function listWindSweeps({weather, lighting, windSign, seed}: Stage, phase: numbe
       width: random.nextBetween(80, 110),
       height: 14,
       angle: 0.08 * windSign,
-      opacity: getFadeOpacity(age, 0.3) * (0.4 + 0.3 * weather.wind) * (1 - 0.5 * Math.max(lighting.darkness, weather.overcast)),
+      opacity: getFadeOpacity(age, 0.3) * (0.3 + 0.3 * weather.wind) * (1 - 0.5 * Math.max(lighting.darkness, weather.overcast)),
       parameters: [random.nextFloat()],
     })),
   );

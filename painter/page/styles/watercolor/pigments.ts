@@ -42,7 +42,7 @@ const RAIN_HUE_CORRECTION = 0.025;
 
 const SUN_COLORS: Record<Light['time'], number> = {dawn: 0xffe8c0, day: 0xffe480, golden: 0xfff0b0, night: 0xfff8dc};
 /** Water takes the colours of a low sun, because its own blue under that glaze would be olive. */
-const WATER_COLORS: Record<Light['time'], number[]> = {dawn: [0xa8c0ec, 0x78a8f0], day: [0x68d0dc, 0x60a0ec], golden: [0xb8a8e8, 0x7c94ec], night: [0x3888c8, 0x3858c0]};
+const WATER_COLORS: Record<Light['time'], number[]> = {dawn: [0x98d0ec, 0x70a8f0], day: [0x68d0dc, 0x60a0ec], golden: [0x98bcf0, 0x6c9cf0], night: [0x3888c8, 0x3858c0]};
 const AIR_COLOR = 0xb0b8f0;
 const WHITE_SUN_COLOR = 0xfffcf0;
 const HOT_SUN_COLOR = 0xffc850;
@@ -103,7 +103,7 @@ export function mixPigments(scene: LitScene): Pigments {
   const isSunWhite = time === 'day' && (skyMixture.hasWhiteSun || weather.fog + weather.frost >= 1);
   return {
     ...sky,
-    waterPigments: WATER_COLORS[time].map(color => createPigment(color).lerp(sky.skyPigments[5], 0.15 + 0.25 * weather.overcast)),
+    waterPigments: WATER_COLORS[time].map(color => createPigment(color).lerp(sky.skyPigments[5], 0.1 + 0.1 * weather.overcast)),
     sunPigment: createPigment(isSunWhite ? WHITE_SUN_COLOR : SUN_COLORS[time]).lerp(createPigment(HOT_SUN_COLOR), time === 'night' ? 0 : weather.heat ** 2),
   };
 }

@@ -13,7 +13,7 @@ const float STREET_GLOW_HEIGHT = 9.0;
 uniform sampler2D uLampLight;
 
 vec3 mixEmittedPigment(Surface surface) {
-  if (surface.material == MATERIAL_NEON) return min(removeGray(toDensity(surface.color), 0.85), 1.1) * 0.75 + GAMBOGE * 0.12;
+  if (surface.material == MATERIAL_NEON) return min(removeGray(toDensity(surface.color), 0.85), 0.9) * 0.55 + GAMBOGE * 0.14 + ROSE * 0.12;
   if (surface.material == MATERIAL_LAMP) return GAMBOGE * 0.25;
   return mix(GAMBOGE * 0.4, GAMBOGE + ROSE * 0.25, fract(surface.emission * 23.0));
 }
@@ -51,7 +51,9 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   if (surface.kind == KIND_BACKDROP) return mixLitWall(local * 0.4, 0.0, shade, variation) * mix(0.55, 0.95, shade);
 
   float streetGlow = getStreetGlow(surface, view);
-  float level = streetGlow + (0.95 - streetGlow) * getLampLevel(view) * 0.9;
+  float level = streetGlow + (0.9 - streetGlow) * getLampLevel(view) * (0.9 - 0.25 * variation);
+  // Streets stay darker than the walls beside them, except right under a lamp.
+  if (isStreet(surface) && isPerspective()) level *= level * mix(0.8, 1.2, smoothRamp(-30.0, 5.0, view.y));
   bool isGreenery = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_GRASS;
   if (isGreenery && local.r > local.g) {
     vec3 darkLeaf = mix(DARK_LEAF_PIGMENT, INDIGO * 1.1, 0.6 * variation) * (0.72 + 0.4 * shade);

@@ -41,7 +41,7 @@ vec3 mixGlassPigment(Surface surface, vec3 density) {
 // By day water shows some of its own color.
 vec3 mixWaterPigment(vec3 density, float variation) {
   vec3 wash = mix(uWaterPigments[0], uWaterPigments[1], isPerspective() ? 0.3 + 0.5 * variation : variation) * 1.1;
-  return mix(wash, density, 0.22 * (1.0 - saturate(uDarkness * 8.0)));
+  return mix(wash, density, 0.15 * (1.0 - saturate(uDarkness * 8.0)));
 }
 
 // `variation` is a noise from 0 to 1, with which a second pigment runs into the first.
@@ -74,6 +74,14 @@ float getShade(Surface surface, Paper paper) {
   return max(formShade, castShade * (1.0 - 0.5 * uOvercast * softening));
 }
 
+// Dappled shadows from beyond the frame lie across the nearest ground, which would otherwise be blank paper.
+float getForegroundShade(Surface surface, vec2 view, Paper paper) {
+  float side = -view.x * sign(toView(uSunDirection).x);
+  float dapples = getNoise(vec2(view.x * 0.045, (view.y + side * 0.08) * 0.3) + uSeedOffset) + paper.roughness * 0.35;
+  float reach = smoothRamp(-4.0, -34.0, view.y + side * 0.12);
+  return isPerspective() && surface.kind == KIND_GROUND && !isWater(surface) ? 0.5 * smoothRamp(0.0, 0.05 + 0.3 * uOvercast, dapples + 0.62 * reach - 0.95) : 0.0;
+}
+
 // Shade is cobalt where it faces the sky, and rose where the ground lights it.
 vec3 mixShadeGlaze(Surface surface, float variation) {
   if (surface.material == MATERIAL_FOLIAGE) return INDIGO * 0.5;
@@ -96,13 +104,15 @@ vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float va
   // The shadows of clouds tie the many small houses together, and leave the landmarks in a pool of light.
   float patches = smoothRamp(0.42, 0.62, getNoise(view * vec2(0.022, 0.05) + uSeedOffset) + 0.12 * uOvercast);
   float unity = isAccented(surface) || isStreet(surface) || isWater(surface) ? 0.0 : 0.3 * patches * (1.0 - readSubject(view).proximity);
-  return mix(density, (uAirPigment + VIOLET * 0.4) * (0.3 + 1.1 * getLuminance(density)), unity);
+  density = mix(density, (uAirPigment + VIOLET * 0.4) * (0.3 + 1.1 * getLuminance(density)), unity);
+  // A storm darkens everything but the landmarks.
+  return density + uCloudShadePigment * (isAccented(surface) ? 0.0 : 0.16 * uLightning);
 }
 
 // Distance and fog replace local colour with one cool wash, so that far things merge into a silhouette instead of fading away.
-vec3 applyAtmosphere(vec3 density, Surface surface) {
+vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   float distanceFade = isSubject(surface) ? 0.0 : getDistanceFade(surface.position, vec2(0.34, 0.82));
-  if (surface.kind == KIND_BACKDROP) distanceFade = 0.28;
+  if (surface.kind == KIND_BACKDROP) distanceFade = 0.2;
   if (isWater(surface) && isPerspective()) distanceFade *= 0.6;
   float vapor = smoothRamp(55.0, -45.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.55 * uHaze + 0.12 * uMist);
   vapor *= (surface.kind == KIND_LANDMARK ? 0.3 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
@@ -110,7 +120,12 @@ vec3 applyAtmosphere(vec3 density, Surface surface) {
   float strength = min(0.4 + getLuminance(density) * (1.1 - 0.5 * getNightLevel()) + (isSubject(surface) ? 0.3 : 0.0), 1.8);
   // Thousands of far houses would be noise, so they run together into an even wash.
   if (isPerspective()) strength = mix(strength, 0.85 + 0.15 * uDarkness, 0.8 * distanceFade);
-  return mix(density, uAirPigment * strength, distanceFade + vapor - distanceFade * vapor);
+
+  // What stands close behind a landmark is veiled further: paler behind a dark one, and deeper behind a pale one or at night.
+  Subject subject = readSubject(view);
+  float veil = isSubject(surface) || isWater(surface) ? 0.0 : 0.6 * subject.proximity * smoothRamp(4.0, -16.0, getGroundDepth(surface.position) - subject.groundDepth);
+  strength *= mix(1.0, mix(0.55, 1.3, max(smoothRamp(0.55, 0.75, subject.luminance), getNightLevel())), veil / 0.6);
+  return mix(uAirPigment * strength, density, (1.0 - distanceFade) * (1.0 - vapor) * (1.0 - veil));
 }
 
 vec3 applyWinter(vec3 local, Surface surface) {
@@ -128,8 +143,8 @@ vec3 paintSurface(Surface surface, vec2 view, float occlusion) {
   float objectOffset = surface.kind == KIND_GROUND ? 0.0 : float(surface.objectId) * 7.3;
   float variation = smoothRamp(0.2, 0.8, getNoise(view * vec2(0.1, 0.17) + objectOffset) + paper.roughness * 0.35);
   vec3 local = applyWinter(mixLocalPigment(surface, variation), surface);
-  float shade = max(getShade(surface, paper), occlusion);
+  float shade = max(max(getShade(surface, paper), occlusion), getForegroundShade(surface, view, paper));
   vec3 day = paintDaylight(surface, view, local, shade, variation);
   vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, occlusion, variation) : day;
-  return tintGray(applyAtmosphere(mix(day, night, getNightLevel()), surface));
+  return tintGray(applyAtmosphere(mix(day, night, getNightLevel()), surface, view));
 }

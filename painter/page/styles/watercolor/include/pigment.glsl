@@ -47,12 +47,15 @@ struct Flow {
   float paintedDepth;
 };
 
-// What lies around a point of the picture, each from 0 to 1.
+// What lies around a point of the picture.
 struct Subject {
+  // From 0 to 1, like the next two.
   float glow;
   // How near the landmarks are, and their mean luminance.
   float proximity;
   float luminance;
+  // Their mean `getGroundDepth`.
+  float groundDepth;
 };
 
 Paper readPaper(vec2 view) {
@@ -66,8 +69,9 @@ Flow readFlow(vec2 view) {
 }
 
 Subject readSubject(vec2 view) {
-  vec3 means = sampleLayer(uSubject, toTownUv(view)).rgb;
-  return Subject(sqrt(saturate(means.r * 1.6)), smoothRamp(0.0, 0.5, sqrt(means.g)), means.b / max(means.g, 1e-4));
+  vec4 means = sampleLayer(uSubject, toTownUv(view));
+  vec2 landmarkMeans = means.ba / max(means.g, 1e-4);
+  return Subject(sqrt(saturate(means.r * 1.6)), smoothRamp(0.0, 0.5, sqrt(means.g)), landmarkMeans.x, landmarkMeans.y);
 }
 
 vec3 toDensity(vec3 color) {

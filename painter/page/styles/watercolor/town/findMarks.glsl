@@ -1,4 +1,4 @@
-// Finds where the painter treats the town specially: pencil lines (r), unpainted gaps (g), foliage (b) and what must stay crisp (a).
+// Finds the town's marks: pencil lines (r), unpainted gaps (g), foliage (b) and sharpness (a).
 #include "../../../shaders/include/edges.glsl"
 #include "../../../shaders/include/landscape.glsl"
 
@@ -40,7 +40,9 @@ void main() {
   float silhouette = float(isEdge) * getSilhouettePressure(occluder) * (isOutline ? 1.0 : 0.6);
   float crease = findCrease(texel, LINE_WIDTH * 0.6) * getCreasePressure(surface);
   bool isCrisp = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind == KIND_PROP || surface.kind == KIND_SKY;
+  // It is 1 on what must stay crisp, and falls from 0.5 to 0 with distance on the rest.
+  float sharpness = isCrisp ? 1.0 : 0.5 * smoothRamp(-38.0, 14.0, getGroundDepth(surface.position));
   float visibility = getLineVisibility(occluder);
   float gap = float(isOutline && occluder.kind != KIND_PROP && occluder.kind != KIND_SKY) * visibility;
-  fragmentColor = vec4(max(silhouette, crease) * visibility, gap, surface.material == MATERIAL_FOLIAGE, isCrisp);
+  fragmentColor = vec4(max(silhouette, crease) * visibility, gap, surface.material == MATERIAL_FOLIAGE, sharpness);
 }

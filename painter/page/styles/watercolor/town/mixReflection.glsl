@@ -24,10 +24,11 @@ void main() {
   float night = getNightLevel();
   vec3 sky = readMirroredSky();
 
-  // Water shows more of its own color where the camera looks down into it.
-  float steepness = smoothRamp(0.03, 0.4, getCameraDirection(surface.position).y);
-  vec3 openWater = mix(sky + own * 0.12, own, 0.3 + 0.45 * steepness);
-  vec3 water = mix(openWater, town.rgb * 0.72 + mix(own * 0.3, GAMBOGE * 0.1 + ROSE * 0.06, night), town.a * (1.0 - 0.25 * steepness));
+  // Where the camera looks down into water, it shows more of its own color and less of the town, so that a river stays one clear ribbon.
+  float steepness = smoothRamp(0.03, 0.35, getCameraDirection(surface.position).y);
+  vec3 openWater = removeGray(mix(sky + own * 0.12, own, 0.35 + 0.4 * steepness), 0.2);
+  vec3 mirroredTown = town.rgb * 0.72 + mix(own * vec3(0.26, 0.24, 0.05), GAMBOGE * 0.1 + ROSE * 0.06, night);
+  vec3 water = mix(openWater, mirroredTown, town.a * (1.0 - 0.5 * steepness * saturate(getLuminance(town.rgb) * 6.0)));
   // A wet street is the palest thing in the town, and so sets off the people on it.
   vec3 openStreet = mix(sky * mix(0.5, 1.0, night), own, 0.3 + 0.2 * night);
   vec3 street = mix(openStreet, removeGray(town.rgb, 0.3) * 0.9 + own * 0.1, town.a * 0.85);

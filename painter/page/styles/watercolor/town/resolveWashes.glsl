@@ -19,7 +19,10 @@ void main() {
   Flow flow = readFlow(vView);
   vec4 nearbyMarks = sampleLayer(uBlurredMarks, toTownUv(vView));
   float foliageShare = saturate(nearbyMarks.b * 2.0);
-  float crispness = saturate(nearbyMarks.a * 2.5) * (1.0 - foliageShare);
+  float sharpness = sampleLayer(uMarks, toTownUv(vView)).a;
+  float crispness = max(saturate(nearbyMarks.a * 4.0 - 2.0), step(0.9, sharpness)) * (1.0 - foliageShare);
+  // Far houses are painted into wet paper, and run together. Their lights and the skyline stay dry.
+  float softness = saturate(1.0 - 2.0 * sharpness) * (1.0 - crispness) * (0.65 - 0.4 * uDarkness);
   vec2 waver = getNoiseOffset(vView * 0.5);
   vec2 point = vView + waver * mix(0.55, 0.22, crispness) + getNoiseOffset(vView * 1.5) * (0.16 - 0.08 * crispness + 0.8 * foliageShare);
 
@@ -27,8 +30,8 @@ void main() {
   vec4 nearBlur = sampleLayer(uNearBlur, toTownUv(point));
   vec4 farBlur = sampleLayer(uFarBlur, toTownUv(vView + vec2(paper.mottle, paper.roughness) * 7.0));
   float wetness = smoothRamp(0.52, 0.85, getNoise(vView * 0.075 + uSeedOffset) + 0.1 * uFog + paper.mottle * 0.3) * (1.0 - crispness);
-  vec4 paint = mix(wash, nearBlur, wetness * 0.4);
-  paint.rgb += max(wash.rgb - nearBlur.rgb, 0.0) * 0.7 * (1.0 - wetness);
+  vec4 paint = mix(wash, nearBlur, max(wetness * 0.3, softness * smoothRamp(0.85, 1.0, nearBlur.a)));
+  paint.rgb += max(wash.rgb - nearBlur.rgb, 0.0) * 0.75 * (1.0 - max(wetness, softness));
   paint.rgb = mix(paint.rgb, max(paint.rgb, removeGray(farBlur.rgb, 0.55) * 1.25), wetness * 0.5 * (1.0 - 0.8 * uDarkness));
   paint.rgb *= 1.0 + paper.mottle * mix(1.1, 0.7, uDarkness);
   paint.rgb *= mix(getBloomFactor((paper.mottle - 0.13) * 22.0 + paper.roughness * 3.0), 1.0, 0.25 + 0.4 * crispness);

@@ -52,7 +52,7 @@ function renderReflections(stage: Stage, region: Region, sources: {uTown: Layer;
 
 /** Shares the blurred map of the landmarks and lights with every pass, through `readSubject`. */
 export function shareSubject({passes, townArea: area}: Stage): void {
-  const subject = passes.renderLayer(findSubjectShader, {area, resolution: passes.limitResolution(SUBJECT_PIXELS_PER_UNIT)});
+  const subject = passes.renderLayer(findSubjectShader, {area, resolution: passes.limitResolution(SUBJECT_PIXELS_PER_UNIT), format: 'rgba16f'});
   passes.shareUniforms({uSubject: passes.blurLayer(passes.blurLayer(subject, BLUR_RADII.bleed), BLUR_RADII.subject)});
 }
 

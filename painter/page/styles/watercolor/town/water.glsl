@@ -2,7 +2,7 @@
 #include "../../../shaders/include/landscape.glsl"
 #include "../include/pigment.glsl"
 
-const vec2 RIPPLE_FREQUENCY = vec2(0.11, 1.25);
+const vec2 RIPPLE_FREQUENCY = vec2(0.1, 1.7);
 // The rest is the surface's own wash, with its markings and shadows.
 const float WATER_OPACITY = 0.97;
 const float STREET_OPACITY = 0.8;
@@ -24,6 +24,6 @@ void main() {
   float crest = ripple + paper.tooth * 0.12 + paper.mottle * 0.3;
   paint.rgb *= 1.0 + 0.24 * smoothRamp(-0.17, -0.21, crest) * water;
   vec4 glint = blendPigment(mix(uCloudPigment * 0.6, uSkyPigments[3] * 0.7, uDarkness), 1.0);
-  paint = mix(paint, glint, smoothRamp(0.3, 0.34, crest + 0.05 * uWind) * (0.35 + 0.4 * water));
+  paint = mix(paint, glint, smoothRamp(0.34, 0.4, crest + 0.04 * uWind) * (0.3 + 0.4 * water));
   fragmentColor = paint * (water * WATER_OPACITY + mask.g * STREET_OPACITY);
 }
