@@ -37,6 +37,8 @@ const URBAN_MODEL_IDS: readonly string[] = [
   'fountain',
   'bandstand',
   'planter',
+  'candelabra',
+  'flowerCart',
   'flagpole',
   'beachHut',
   'balustrade',

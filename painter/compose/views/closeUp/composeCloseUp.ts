@@ -1,15 +1,17 @@
-import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
-import {listCloseUpPlans, type CloseUpPlan, getForecourtArea} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
+import {createBoxField, type Field, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
+import {createSideField, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {listCloseUpPlans, type CloseUpPlan} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
+import {toForegroundLine} from '@veduta/painter/compose/views/closeUp/foregrounds';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
-import {addBoatCourse, addChannelBoats, pickLowBoat, scatterBoats} from '@veduta/painter/compose/views/life/boats';
+import {addBoatCourse, addChannelBoats, addForegroundBoat, pickLowBoat, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addAvenues} from '@veduta/painter/compose/views/scenery/roads';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
-import {createLevelShot, getFramedHeight, hasTitleBand, MAX_LANDMARK_TOP, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {createLevelShot, getEyeHeight, getFramedHeight, hasTitleBand, MAX_LANDMARK_TOP, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
 import {chooseVariation, type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/finishWorld';
@@ -18,20 +20,22 @@ import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {clamp, isBridge, listPoints, type Range, smoothCurve} from '@veduta/painter/models/kit';
 import {getViewHeight} from '@veduta/painter/models/scene/camera';
 
-const FOCAL_LENGTH = 250;
-/** `viewX` is the landmark's position, and `turn` is added to the plan's yaw. */
+const FOCAL_LENGTHS = {ground: 190, raised: 250};
+/** `viewX` is the landmark's position, `turn` is added to the plan's yaw, and `lift` to its horizon. */
 const FRAMINGS = [
-  {viewX: 20, turn: 0},
-  {viewX: 2, turn: 8},
-  {viewX: -18, turn: -4},
+  {viewX: 20, turn: 0, lift: 0},
+  {viewX: 2, turn: 10, lift: 0.025},
+  {viewX: -18, turn: -5, lift: -0.012},
 ];
+type Framing = (typeof FRAMINGS)[number];
 /** The sun stands this far off the facade, so that it rakes the ornament. */
-const RAKING_ANGLE = 50;
+const RAKING_ANGLES = {ground: 30, raised: 46};
 /** The camera stands where the landmark fills the frame at this scale, within these distances. */
-const LANDMARK_SCALE = 1.6;
-const DISTANCES: Range = [104, 165];
-const ROOFTOP_DISTANCE_FACTOR = 1.4;
-const FORECOURT_TURN = 0.3;
+const LANDMARK_SCALE = 1.5;
+const DISTANCES: Record<keyof typeof FOCAL_LENGTHS, Range> = {ground: [64, 110], raised: [96, 165]};
+/** An embankment needs room for the water before its landmark. */
+const NEAR_BANK_DISTANCE = 26;
+const ROOFTOP_DISTANCE_FACTOR = 1.25;
 /** The horizon crosses the landmark below this fraction of its height. */
 const MAX_HORIZON_FRACTION = 0.66;
 const WATER_WIDTHS = {narrow: 20, open: 170};
@@ -41,7 +45,9 @@ const FOREGROUND_FRACTION = 0.58;
 const QUAY_SETBACK = 12;
 const BACKDROP_DISTANCE = 620;
 /** In view units. */
-const LANDMARK_WIDTHS = {standing: 122, centerpiece: 108, bridge: 150, backdrop: 185};
+const LANDMARK_WIDTHS = {standing: 120, centerpiece: 96, bridge: 150, backdrop: 185};
+/** From the ground, shops and trees may hide the ends of a landmark, beyond this half width in view units. */
+const OPENING = {halfWidth: 40, hiddenFractions: [0.2, 0.9]} as const;
 
 interface SubjectFraming {
   shot: Shot;
@@ -50,21 +56,35 @@ interface SubjectFraming {
   footerDistance: number;
 }
 
-function frameSubject({brief: {style}, town}: ViewInput, plan: CloseUpPlan, subject: SizedLandmark): SubjectFraming {
+function isOnGround({camera}: CloseUpPlan): boolean {
+  return 'footerDistance' in camera;
+}
+
+function frameSubject({brief: {style}, town}: ViewInput, plan: CloseUpPlan, framing: Framing, subject: SizedLandmark): SubjectFraming {
   const {size, landmark} = subject;
-  const slenderness = getSlenderness(subject);
+  const {camera} = plan;
+  const cameraType = isOnGround(plan) ? 'ground' : 'raised';
+  const focalLength = FOCAL_LENGTHS[cameraType];
   // A low landmark stands higher in the frame, so that it is not lost under the sky.
-  const lift = 0.05 * (1 - slenderness) - (hasTitleBand(style) ? 0.07 : 0);
-  const [planHorizon, base] = [plan.horizon, plan.base].map(fraction => getFramedHeight(style, fraction + lift));
+  const lift = 0.045 * (1 - getSlenderness(subject)) - (hasTitleBand(style) && cameraType === 'raised' ? 0.05 : 0);
+  const horizon = getFramedHeight(style, plan.horizon + framing.lift + lift);
+  const base = 'base' in camera ? getFramedHeight(style, camera.base + lift) : horizon;
   const viewScale = Math.min(LANDMARK_WIDTHS.standing / (size.width + size.depth / 3), (getViewHeight(MAX_LANDMARK_TOP) - base) / size.height);
-  const distance = clamp((FOCAL_LENGTH * LANDMARK_SCALE) / viewScale, ...DISTANCES) * (plan.isOverRoofs ? ROOFTOP_DISTANCE_FACTOR : 1) * town.profile.viewDistanceFactor;
-  const shift = plan.isOverRoofs ? planHorizon : Math.min(planHorizon, base + MAX_HORIZON_FRACTION * viewScale * size.height);
-  const focusDistance = distance * (landmark.site === 'backdrop' ? 1.5 : 0.92);
-  return {
-    shot: createLevelShot(style, {eyeHeight: ((shift - base) * distance) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance}),
-    distance,
-    footerDistance: (distance * (shift - base)) / (shift - getFramedHeight(style, 0)),
-  };
+  const fittingDistance = clamp((focalLength * LANDMARK_SCALE) / viewScale, ...DISTANCES[cameraType]);
+
+  function createFraming(distance: number, eyeHeight: number, shift: number): SubjectFraming {
+    const focusDistance = distance * (landmark.site === 'backdrop' ? 1.5 : 0.92);
+    const shot = createLevelShot(style, {eyeHeight, focalLength, shift, focusDistance});
+    return {shot, distance, footerDistance: (eyeHeight * focalLength) / (shift - getFramedHeight(style, 0))};
+  }
+
+  if ('footerDistance' in camera) {
+    const eyeHeight = getEyeHeight(style, {horizon, focalLength, footerDistance: camera.footerDistance});
+    return createFraming(fittingDistance + (plan.nearBank ? NEAR_BANK_DISTANCE : 0), eyeHeight, horizon);
+  }
+  const distance = fittingDistance * (camera.isOverRoofs ? ROOFTOP_DISTANCE_FACTOR : 1) * town.profile.viewDistanceFactor;
+  const shift = Math.min(horizon, base + (camera.isOverRoofs ? 1 : MAX_HORIZON_FRACTION) * Math.max(50, viewScale * size.height));
+  return createFraming(distance, ((shift - base) * distance) / focalLength, shift);
 }
 
 function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: number, yaw: number, viewX: number): LandmarkPlacement {
@@ -83,8 +103,13 @@ function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: numb
 }
 
 function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): void {
-  addBoatCourse(builder, listPoints([-60 * side, -distance * 0.84], [60 * side, -distance * 0.54]), pickLowBoat(builder));
+  addBoatCourse(builder, listPoints([-60 * side, -distance * 0.84], [60 * side, -distance * 0.5]), pickLowBoat(builder));
   scatterBoats(builder, {x: 0, z: -distance, width: distance * 0.5, depth: 2 * distance * (1 - FOREGROUND_FRACTION)}, 3);
+}
+
+function createNearBank(edge: Polyline, side: Side): Field {
+  const getOffset = createSideField(toForegroundLine(side, edge));
+  return (x, z) => -side * getOffset(x, z);
 }
 
 /** Composes one landmark, as large as the frame allows, before its town. */
@@ -93,9 +118,10 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const {plan, side, framing} = chooseVariation(input, listCloseUpPlans(town), FRAMINGS);
   const subject = measureLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
-  const {shot, distance, footerDistance} = frameSubject(input, plan, subject);
+  const {shot, distance, footerDistance} = frameSubject(input, plan, framing, subject);
   const yaw = -(plan.yaw + framing.turn) * side;
-  const placement = placeSubject(subject, shot, distance, yaw, framing.viewX * side);
+  const fitted = placeSubject(subject, shot, distance, yaw, (plan.viewX ?? framing.viewX) * side);
+  const placement = isOnGround(plan) ? {...fitted, hiddenFractions: OPENING.hiddenFractions, halfWidth: Math.min(fitted.halfWidth, OPENING.halfWidth)} : fitted;
 
   const footprint = site === 'backdrop' ? {x: 0, z: -distance, width: 0, depth: 0, yaw} : placement.footprint;
   const isOffshore = plan.isOffshore ?? (site === 'island' || isBridge(subject.landmark) || (site === 'waterfront' && town.terrain.coast));
@@ -103,30 +129,27 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const waterWidth = isOffshore ? WATER_WIDTHS.open : narrowWidth;
   const setback = site === 'waterfront' ? 4 : QUAY_SETBACK;
   const channels = waterWidth > 0 ? [createSiteChannel({...placement, footprint}, {width: waterWidth, setback, flare: town.terrain.coast ? 2.6 : 1})] : [];
-  const townDistance = (plan.horizon - plan.base > 0.15 ? 1100 : 620) * town.profile.viewDistanceFactor;
+  const isOverRoofs = 'isOverRoofs' in plan.camera;
+  const townDistance = isOnGround(plan) ? 480 : (isOverRoofs || plan.horizon > 0.4 ? 1100 : 620) * town.profile.viewDistanceFactor;
   const hills = SIDES.map(hillSide => createHill([hillSide * 130, -distance - 270 - 60 * hillSide * side], [200, 190], 34 + 10 * hillSide * side));
   const geography = {
     channels,
+    nearBank: plan.nearBank && createNearBank(plan.nearBank, side),
     getElevation: hasSlopes(town) && site !== 'backdrop' ? sumHills(...hills) : undefined,
-    townOutline: createTownOutline(brief.place.population, [0, -distance - 20]),
+    townOutline: createTownOutline(brief.place.population, [0, isOnGround(plan) ? -distance / 2 : -distance - 20]),
   };
 
   const builder = new WorldBuilder(input, shot, geography, [placement]);
-  const [x, z] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 ? setback + waterWidth : 0));
-  // The forecourt is turned less than the landmark, so that its axis stays in the frame.
-  const forecourt = {x: footprint.x + (x - footprint.x) * FORECOURT_TURN, z, yaw: yaw * FORECOURT_TURN, depth: -z - footerDistance};
-  const forecourtField = createBoxField(getForecourtArea(forecourt, distance));
-  reserveLandmarkGrounds(builder, 8);
-  const hasForecourt = plan.addForecourt && !isOffshore;
-  if (hasForecourt) {
-    builder.clearings.push(forecourtField);
-    plan.addForecourt?.(builder, forecourt);
+  const [, frontZ] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 && !isOffshore ? setback + waterWidth : 0));
+  reserveLandmarkGrounds(builder, isOverRoofs ? 4 : 6);
+  plan.addForeground?.({builder, side, depth: -frontZ});
+  if (isOnGround(plan)) builder.clearings.push(createBoxField({x: 0, z: frontZ / 2, width: 40, depth: -frontZ}));
+  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION});
+  if (isOverRoofs && waterWidth === 0) {
+    addAvenues(builder, [smoothCurve(listPoints([-22 * side, 20 - footerDistance], [8 * side, frontZ + 22], [70 * side, frontZ - 10], [150 * side, frontZ - 150]))]);
   }
-  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION && (!hasForecourt || forecourtField(...point) > 0)});
-  if (plan.isOverRoofs && waterWidth === 0)
-    addAvenues(builder, [smoothCurve(listPoints([-22 * side, 20 - footerDistance], [8 * side, z + 26], [70 * side, z - 10], [150 * side, z - 150]))]);
-  addGroundDecorations(builder, getForecourtArea(forecourt, 30, 60), 1.2);
-  addLandmarkGrounds(builder, 9);
+  addGroundDecorations(builder, {x: 0, z: frontZ + 8, width: 40, depth: 16}, isOnGround(plan) ? 0.9 : 1.2);
+  addLandmarkGrounds(builder, 7);
   addDistricts(builder, {
     yaw,
     bend: 8,
@@ -134,16 +157,18 @@ export function composeCloseUp(input: ViewInput): StagedView {
     downtown: {center: [0, -distance - 150], radii: [200, 90], storeys: 12},
     showsStreets: false,
   });
+  if (isOffshore && !plan.addForeground) addForegroundBoat(builder, side);
   if (isOffshore) addOffshoreBoats(builder, distance, side);
   else addChannelBoats(builder);
 
+  const hasNearForeground = plan.addForeground !== undefined;
   const optics = {
-    blur: site === 'backdrop' ? 0.3 : 1.15,
-    sharpRange: 0.42,
+    blur: site === 'backdrop' || hasNearForeground ? 0.25 : 1.15,
+    sharpRange: hasNearForeground ? 1.1 : 0.5,
     hazeStart: Math.max(distance * 1.1, -placement.footprint.z * 0.7),
     hazeLength: 1100,
-    shadowDistance: distance * 2.6,
+    shadowDistance: distance * (isOnGround(plan) ? 1.8 : 2.6),
   };
-  const sky = composeOpenSky(builder, yaw - RAKING_ANGLE * side);
-  return finishWorld(builder, {planId: plan.id, optics, sky}, listRanges(builder, townDistance, 2.4));
+  const sky = composeOpenSky(builder, yaw - RAKING_ANGLES[isOnGround(plan) ? 'ground' : 'raised'] * side);
+  return finishWorld(builder, {planId: plan.id, optics, sky}, listRanges(builder, Math.max(620, townDistance), 2.4));
 }

@@ -4,6 +4,8 @@ import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
 import {blocksForeground} from '@veduta/painter/compose/views/life/foreground';
+import {getFramedHeight} from '@veduta/painter/compose/views/shot';
+import type {Side} from '@veduta/painter/compose/views/variation';
 import {getWaterType} from '@veduta/painter/compose/views/world/geography';
 import {clipPolyline} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
@@ -17,6 +19,9 @@ const SAILING_DISTANCE = 46;
 const WAKE_LENGTH = 5;
 /** A higher boat does not pass under an ordinary bridge. */
 const MAX_RIVER_BOAT_HEIGHT = 3;
+const MAX_SMALL_BOAT_LENGTH = 9;
+/** View units per unit of the model. */
+const FOREGROUND_BOAT_VIEW_SCALE = 5;
 const MIN_BOAT_MAGNIFICATION = 0.28;
 
 /** Lists the boats of a town's water. A repeated boat is more common. */
@@ -82,4 +87,14 @@ export function scatterBoats(builder: WorldBuilder, area: Footprint, count: numb
   const {random, town} = builder;
   const tryMoor = (point: Point2): boolean => tryMoorBoat(builder, point, random.pickItem([0, 180]) + random.nextBetween(-35, 35), undefined, scale);
   scatterIn(random, area, count * town.propDensity ** 2 * (town.activity.isStormy ? 0.4 : 1), tryMoor, 10);
+}
+
+export function pickSmallBoat(builder: WorldBuilder): PropId {
+  return builder.random.pickItem(listFleet(builder).filter(id => measureProp(id).length < MAX_SMALL_BOAT_LENGTH));
+}
+
+/** Anchors one boat near the foot of the picture, opposite `side`. */
+export function addForegroundBoat(builder: WorldBuilder, side: Side): void {
+  const [x, , z] = builder.shot.projection.findPlanePoint([-38 * side, getFramedHeight(builder.brief.style, 0.13)], WATER_LEVEL) ?? [0, 0, 0];
+  tryMoorBoat(builder, [x, z], 90 + 110 * side, pickSmallBoat(builder), Math.min(1.2, FOREGROUND_BOAT_VIEW_SCALE / builder.getMagnification([x, z])));
 }

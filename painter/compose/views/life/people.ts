@@ -7,7 +7,7 @@ import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {clipPolyline} from '@veduta/painter/compose/views/world/lines';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {interpolateTable, listPoints, type Point2, type Point3} from '@veduta/painter/models/kit';
+import {interpolate, interpolateTable, listPoints, type Point2, type Point3} from '@veduta/painter/models/kit';
 import {measurePathDistances} from '@veduta/painter/models/scene/moverPoses';
 import {DRAPE_LIFT} from '@veduta/painter/models/world/strips';
 
@@ -16,15 +16,17 @@ const MIN_PERSON_MAGNIFICATION = 0.65;
 /** Above this magnification a person or a vehicle would dominate the picture. */
 const MAX_FIGURE_MAGNIFICATION = 11;
 /** From the distance, people are enlarged so that they still show. Each row is a magnification and a scale. */
-const PERSON_SCALES = listPoints([1.5, 1], [3, 0.82]);
+const PERSON_SCALES = listPoints([1.5, 1], [3, 0.88]);
 /** How far a walker of scale 1 gets in one loop. */
 const WALKING_DISTANCE = 8.5;
+/** Bad weather thins a crowd only to this fraction, because its umbrellas are the color of the picture. */
+const MIN_CROWD = 0.2;
 const COMPANION_PROBABILITY = 0.4;
 const COMPANION_SCALES = [0.64, 0.92, 0.97];
 
 /** 1 is a fair day in a Standard picture. */
-export function getCrowdDensity({activity, propDensity}: Town): number {
-  return activity.crowd * propDensity;
+export function getCrowdDensity({activity, isSettled, propDensity}: Town): number {
+  return (isSettled ? interpolate(MIN_CROWD, 1, activity.crowd) : activity.crowd) * propDensity;
 }
 
 /** Adds a standing person, often with a companion. Returns whether there was room. */

@@ -1,7 +1,7 @@
 import {offsetPolyline, type Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {listVehicles} from '@veduta/painter/compose/life/vehicles';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {blocksForeground} from '@veduta/painter/compose/views/life/foreground';
+import {blocksForeground, measureProminence} from '@veduta/painter/compose/views/life/foreground';
 import {addWalkerPath, liftToGround} from '@veduta/painter/compose/views/life/people';
 import {addProp, MIN_FURNISHED_MAGNIFICATION} from '@veduta/painter/compose/views/life/props';
 import type {Side} from '@veduta/painter/compose/views/variation';
@@ -48,8 +48,10 @@ export function addTrafficLane(builder: WorldBuilder, points: Point3[], count: n
     gait: 'roll',
   }));
 
-  const discreetMotions = motions.filter(motion => !blocksForeground(builder, motion));
-  for (const motion of builder.random.shuffleItems(discreetMotions).slice(0, count)) {
+  const [nearest, ...others] = motions
+    .filter(motion => !blocksForeground(builder, motion))
+    .sort((first, second) => measureProminence(builder, second) - measureProminence(builder, first));
+  for (const motion of [nearest, ...builder.random.shuffleItems(others)].slice(0, count).filter(Boolean)) {
     const {id, scale} = pickVehicle(builder);
     builder.addMover({type: 'prop', id}, motion, scale);
   }

@@ -5,7 +5,7 @@ import {tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand'
 import {listStations} from '@veduta/painter/compose/views/world/lines';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
+import {clamp, getCosine, getSine, type Point2} from '@veduta/painter/models/kit';
 import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
 
 /** Per kit and number of storeys. */
@@ -16,6 +16,8 @@ const MIN_UNIQUE_MAGNIFICATION = 3;
 const MAX_OPAQUE_STOREYS = 3;
 /** Houses may reach a little higher than landmarks, at the sides of a street. */
 const MAX_ROOF_TOP = 0.745;
+/** Near the camera, every kit's houses are brought to this scale, at which their doors suit the people. */
+const NEAR_HOUSE_SCALE = 1.42;
 
 /** The ground that one house of a row takes, in scene units. */
 export interface Lot {
@@ -36,6 +38,10 @@ export interface HouseRequest {
 export function getLot(kitId: HouseKitId, enlargement = 1): Lot {
   const {width, depth, gap, scale} = getHouseKit(kitId);
   return {width: ((width[0] + width[1]) / 2 + gap) * scale * enlargement, depth: depth[0] * scale * enlargement};
+}
+
+export function getNearEnlargement(kitId: HouseKitId): number {
+  return clamp(NEAR_HOUSE_SCALE / getHouseKit(kitId).scale, 1, 1.25);
 }
 
 /** The kit of the ordinary houses, between any towers. */

@@ -25,9 +25,9 @@ interface ShoreOptions {
   isBuiltUp?: (point: Point2) => boolean;
 }
 
-/** The place alone decides, so that a town keeps its beach from picture to picture. */
+/** The place alone decides, so that a town keeps its beach from picture to picture. A close-up has a quay, over which its landmark is mirrored. */
 function hasBeach({brief, town}: Pick<ViewInput, 'brief' | 'town'>): boolean {
-  return town.terrain.coast && new Random(hashSeed(brief.place.id, 'beach')).nextBoolean(town.beachProbability);
+  return brief.view !== 'closeUp' && town.terrain.coast && new Random(hashSeed(brief.place.id, 'beach')).nextBoolean(town.beachProbability);
 }
 
 function addBeach(builder: WorldBuilder, waterline: Polyline): void {

@@ -1,5 +1,6 @@
 import type {Footprint} from '@veduta/painter/compose/geometry/fields';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
+import type {Town} from '@veduta/painter/compose/town/town';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {Point2, Range} from '@veduta/painter/models/kit';
 import {getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
@@ -15,6 +16,7 @@ const GROVE_TREE_COUNT = 9;
 const PLAIN_CROWNS = {start: 1.55, maxMagnification: 1};
 /** The fraction of a crown's radius that other objects keep clear of. */
 const CLEARANCE_FRACTION = 0.5;
+const WIDE_SPECIES: readonly TreeSpecies[] = ['jacaranda', 'broadleaf', 'tropical', 'stonePine'];
 
 interface TreePlanting {
   radius?: number;
@@ -23,6 +25,19 @@ interface TreePlanting {
   clearance?: number;
   /** The part of its radius that must not hide a landmark. */
   sightRadius?: number;
+}
+
+/** A species with a wide crown, where the climate has one. */
+export function getShadeTree({vegetation}: Town): TreeSpecies {
+  return WIDE_SPECIES.find(species => vegetation.trees.includes(species)) ?? vegetation.streetTree;
+}
+
+export function addTree(builder: WorldBuilder, point: Point2, {species, radius, y}: {species: TreeSpecies; radius: number; y?: number}): void {
+  const isDistant = -point[1] > (builder.shot.camera.lens?.focusDistance ?? Infinity) * PLAIN_CROWNS.start;
+  const isPlain = isDistant && builder.getMagnification(point) < PLAIN_CROWNS.maxMagnification;
+  const tree = {species, foliage: builder.town.vegetation.foliage, radius: MODEL_RADIUS};
+  const model: ModelReference = isPlain ? {type: 'grove', ...tree, treeCount: 1} : {type: 'tree', ...tree};
+  builder.addInstance(model, point, {variant: builder.random.nextInteger(1, TREE_VARIANT_COUNT), y, scale: radius / MODEL_RADIUS, radius, height: getTreeHeight(species, radius)});
 }
 
 export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreePlanting = {}): boolean {
@@ -36,11 +51,7 @@ export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreeP
   )
     return false;
   builder.obstacles.addDisc(point, clearance);
-  const isDistant = -point[1] > (builder.shot.camera.lens?.focusDistance ?? Infinity) * PLAIN_CROWNS.start;
-  const isPlain = isDistant && builder.getMagnification(point) < PLAIN_CROWNS.maxMagnification;
-  const tree = {species, foliage: town.vegetation.foliage, radius: MODEL_RADIUS};
-  const model: ModelReference = isPlain ? {type: 'grove', ...tree, treeCount: 1} : {type: 'tree', ...tree};
-  builder.addInstance(model, point, {variant: random.nextInteger(1, TREE_VARIANT_COUNT), scale: radius / MODEL_RADIUS, radius, height});
+  addTree(builder, point, {species, radius});
   return true;
 }
 

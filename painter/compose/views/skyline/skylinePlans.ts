@@ -1,10 +1,9 @@
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
-import {listFleet, scatterBoats, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
+import {addForegroundBoat, listFleet, scatterBoats, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
 import {addBorder, addProp, tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addBridges} from '@veduta/painter/compose/views/scenery/bridges';
 import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
-import {getFramedHeight} from '@veduta/painter/compose/views/shot';
 import {addPlanter} from '@veduta/painter/compose/views/street/streetLife';
 import type {Side, ViewPlan} from '@veduta/painter/compose/views/variation';
 import {hasLandmarkBridge, hasOpenWater, hasRiver, hasSlopes} from '@veduta/painter/compose/views/world/geography';
@@ -39,12 +38,6 @@ export const STRAIT_END = listPoints([0.75, 2.2], [1.3, 3.6], [5, 7]);
 export const RIVER_BEND = listPoints([0.85, 2], [2.4, 2.5], [7, 2.8]);
 const STRAIGHT_SHORE = listPoints([-6, 0.9], [-1, 0.98], [1, 1.02], [6, 1.1]);
 
-function addSailingForeground(builder: WorldBuilder, side: Side): void {
-  const smallBoats = listFleet(builder).filter(id => measureProp(id).length < 9);
-  const [x, , z] = builder.shot.projection.findPlanePoint([-36 * side, getFramedHeight(builder.brief.style, 0.15)], WATER_LEVEL) ?? [0, 0, 0];
-  tryMoorBoat(builder, [x, z], 90 + 110 * side, builder.random.pickItem(smallBoats), 0.85);
-}
-
 function addMarina(builder: WorldBuilder, side: Side): void {
   const {town, random} = builder;
   const smallBoats = listFleet(builder).filter(id => measureProp(id).length < 8);
@@ -71,11 +64,11 @@ function addTerrace(builder: WorldBuilder, side: Side): void {
 
 function addNearBridge(builder: WorldBuilder, side: Side): void {
   addBridges(builder, 60);
-  addSailingForeground(builder, side);
+  addForegroundBoat(builder, side);
 }
 
 export const SKYLINE_PLANS: readonly SkylinePlan[] = [
-  {id: 'quay', eyeHeight: 7, horizon: 0.35, shore: STRAIGHT_SHORE, slots: [0.14, -0.56, 0.68], addForeground: addSailingForeground},
+  {id: 'quay', eyeHeight: 7, horizon: 0.35, shore: STRAIGHT_SHORE, slots: [0.14, -0.56, 0.68], addForeground: addForegroundBoat},
   {id: 'terrace', eyeHeight: 5.8, horizon: 0.35, shore: STRAIGHT_SHORE, nearBankDistance: TERRACE_DISTANCE, slots: [-0.2, 0.46, -0.7], addForeground: addTerrace},
   {
     id: 'bay',
@@ -96,7 +89,7 @@ export const SKYLINE_PLANS: readonly SkylinePlan[] = [
     slots: [-0.42, 0.74, 0.1],
     addForeground: addNearBridge,
   },
-  {id: 'hillside', isSuitable: hasSlopes, eyeHeight: 6, horizon: 0.27, shore: STRAIGHT_SHORE, slope: 0.42, slots: [-0.12, 0.56, -0.66], addForeground: addSailingForeground},
+  {id: 'hillside', isSuitable: hasSlopes, eyeHeight: 6, horizon: 0.27, shore: STRAIGHT_SHORE, slope: 0.42, slots: [-0.12, 0.56, -0.66], addForeground: addForegroundBoat},
   {
     id: 'lookout',
     eyeHeight: 44,

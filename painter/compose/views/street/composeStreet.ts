@@ -5,7 +5,7 @@ import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteCha
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addShores} from '@veduta/painter/compose/views/scenery/shores';
-import {createLevelShot, getFramedHeight, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
+import {createLevelShot, getEyeHeight, getFramedHeight, type Shot, type ViewInput} from '@veduta/painter/compose/views/shot';
 import {composeOpenSky} from '@veduta/painter/compose/views/sky';
 import {Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {addStreetBed} from '@veduta/painter/compose/views/street/streetBed';
@@ -19,23 +19,35 @@ import {createChannelField, type Geography, hasOpenWater, needsWater} from '@ved
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getCosine, getSine, interpolate, isBridge, type Point3, type Range} from '@veduta/painter/models/kit';
 
-const STREET_LENGTHS: Range = [78, 108];
+const STREET_LENGTHS: Range = [60, 92];
+/** A bridge stands near enough to fill the frame at the scale of the houses. */
+const BRIDGE_STREET_LENGTH = 48;
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
-const HIDDEN_FRACTIONS: Range = [0.24, 0.85];
+const HIDDEN_FRACTIONS: Range = [0.18, 0.85];
 /** In view units. Houses may hide the ends of a landmark that is wider than this opening. */
 const MAX_OPENING_HALF_WIDTH = 42;
 /** Moves the landmark away from the houses, in view units. */
 const OPEN_SIDE_SHIFTS = {none: 0, water: 12, garden: 28};
-const FORECOURT_DEPTH = 10;
-const SITE_WATER_WIDTH = 24;
+const LOW_LANDMARK_LIFT = 0.02;
+const FORECOURT_DEPTH = 8;
+const SITE_WATER_WIDTH = 18;
 const RIVER_WIDTH = 44;
 const BACKDROP_DISTANCE = 720;
 const TOWN_DISTANCE = 400;
 /** In view units. */
-const LANDMARK_WIDTHS = {enclosed: 84, open: 112, bridge: 165, backdrop: 210};
-const CENTERPIECE_HEIGHT = 88;
+const LANDMARK_WIDTHS = {enclosed: 92, open: 116, low: 134, bridge: 165, backdrop: 210};
+const CENTERPIECE_HEIGHT = 104;
 /** A bridge is turned further, so that it recedes and its towers grow. */
 const BRIDGE_TURN = 20;
+
+/** Whatever rises above the roofs must fit the street's opening, but houses may hide the ends of a wide base. */
+function getStandingWidth({size}: SizedLandmark, {openSide}: StreetPlan): number {
+  if (size.height < 0.65 * size.width) return LANDMARK_WIDTHS.low;
+  if (openSide) return LANDMARK_WIDTHS.open;
+  const upperSlices = size.profile.slice(size.profile.length / 2);
+  const upperWidth = Math.max(...upperSlices.map(({maxX}) => maxX)) - Math.min(...upperSlices.map(({minX}) => minX));
+  return Math.min(LANDMARK_WIDTHS.low, (LANDMARK_WIDTHS.enclosed * size.width) / upperWidth);
+}
 
 function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot, yaw: number): LandmarkPlacement {
   const {landmark} = subject;
@@ -45,10 +57,11 @@ function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
-  const isLow = subject.size.height < 0.75 * subject.size.width;
-  const standingWidth = street.plan.openSide || street.plan.halfWidth > 12 || isLow ? LANDMARK_WIDTHS.open : LANDMARK_WIDTHS.enclosed;
-  const size = {width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : standingWidth, height: subject.reference.type === 'landmark' ? Infinity : CENTERPIECE_HEIGHT};
-  const gap = FORECOURT_DEPTH + (needsWater(landmark) && !isBridge(landmark) ? SITE_WATER_WIDTH : 0);
+  const size = {
+    width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : getStandingWidth(subject, street.plan),
+    height: subject.reference.type === 'landmark' ? Infinity : CENTERPIECE_HEIGHT,
+  };
+  const gap = isBridge(landmark) ? 0 : FORECOURT_DEPTH + (needsWater(landmark) ? SITE_WATER_WIDTH : 0);
   const fitBehindGap = (reach: number): LandmarkPlacement => fitLandmarkAt(subject, {point: [endX, endZ - gap - reach], y, yaw}, size, viewX, projection);
   // Its size follows from its distance, and the room that it needs from its size.
   const {width, depth} = fitBehindGap(30).footprint;
@@ -64,15 +77,16 @@ function createGeography({town}: ViewInput, street: Street, placement: LandmarkP
   }
   if (plan.openSide === 'water') {
     const width = hasOpenWater(town) ? Infinity : RIVER_WIDTH;
-    // A bridge needs its banks, so the water beside the street ends before it.
-    const end = isBridge(placement.landmark) ? length - 6 : Infinity;
+    // Before a bridge, the water beside the street joins the one under it.
+    const end = isBridge(placement.landmark) ? length + FORECOURT_DEPTH : Infinity;
     waters.push((x, z) => {
       const offshore = side * (street.getOffset([x, z]) - quayOffset);
       return Math.max(-offshore, offshore - width, -z - end);
     });
   }
   return {
-    channels: plan.bed === 'canal' ? [street.getLine(0, -10, length + 2).map(([x, z]): Point3 => [x, z, plan.curb - 0.4])] : [],
+    channels:
+      plan.bed === 'canal' ? [street.getLine(0, -10, length + (needsWater(placement.landmark) ? FORECOURT_DEPTH : 2)).map(([x, z]): Point3 => [x, z, plan.curb - 0.4])] : [],
     openWater: waters.length > 0 ? uniteFields(waters) : undefined,
     getElevation: plan.rise ? (_x, z): number => street.getLevel(-z) : undefined,
   };
@@ -85,11 +99,15 @@ export function composeStreet(input: ViewInput): StagedView {
   const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
-  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 2 + framing.offset : Math.min(plan.curb, 4) * (plan.openSide ? 0.6 : framing.offset));
+  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 1.4 + framing.offset : Math.min(plan.curb, 4) * (plan.openSide ? 0.6 : framing.offset));
   const bearing = side * (plan.openSide ? -Math.abs(framing.bearing) / 2 : framing.bearing);
-  const street = new Street(plan, side, interpolate(...STREET_LENGTHS, getSlenderness(subject)), cameraOffset, bearing);
-  const lens = {eyeHeight: plan.eyeHeight + framing.eyeLift, focalLength: framing.focalLength, shift: getFramedHeight(brief.style, framing.horizon), focusDistance: street.length};
-  const shot = createLevelShot(brief.style, lens);
+  const length = isBridge(subject.landmark) ? BRIDGE_STREET_LENGTH : interpolate(...STREET_LENGTHS, getSlenderness(subject));
+  const street = new Street(plan, side, length, cameraOffset, bearing);
+  const {focalLength} = framing;
+  // A low landmark stands higher in the frame, so that it is not lost under the sky.
+  const horizon = getFramedHeight(brief.style, framing.horizon + LOW_LANDMARK_LIFT * (1 - getSlenderness(subject)));
+  const eyeHeight = getEyeHeight(brief.style, {horizon, focalLength, footerDistance: plan.footerDistance});
+  const shot = createLevelShot(brief.style, {eyeHeight, focalLength, shift: horizon, focusDistance: street.length + FORECOURT_DEPTH});
   const yaw = side * (framing.yaw + (isBridge(subject.landmark) ? BRIDGE_TURN : 0));
   const fitted = placeSubject(subject, street, shot, yaw);
   const placement = {...fitted, hiddenFractions: HIDDEN_FRACTIONS, halfWidth: Math.min(fitted.halfWidth, MAX_OPENING_HALF_WIDTH)};

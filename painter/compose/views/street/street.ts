@@ -10,7 +10,8 @@ export interface StreetPlan extends ViewPlan {
   /** From the center line to the curbs, and to the facades. */
   curb: number;
   halfWidth: number;
-  eyeHeight: number;
+  /** Of the ground at the foot of the picture. It sets the camera's height. */
+  footerDistance: number;
   /** How far the street swings sideways. */
   bend: number;
   /** How far it climbs. */
@@ -72,4 +73,4 @@ export class Street {
 }
 
 /** A street that rises does so between these distances. */
-export const STAIRS_RANGE: Range = [24, 72];
+export const STAIRS_RANGE: Range = [22, 58];

@@ -1,5 +1,5 @@
-import {measureProp} from '@veduta/painter/compose/life/vehicles';
-import {listFleet, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
+import {pickSmallBoat, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
+import {addFlowerBorder} from '@veduta/painter/compose/views/life/furnishings';
 import {addBorder} from '@veduta/painter/compose/views/life/props';
 import {addTraffic} from '@veduta/painter/compose/views/life/traffic';
 import {addCenterDashes, addPathway} from '@veduta/painter/compose/views/scenery/roads';
@@ -56,14 +56,13 @@ function addOpenSide(builder: WorldBuilder, street: Street): void {
   const {random} = builder;
   if (plan.openSide === 'garden') {
     addLawn(builder, street, side, [Math.abs(quayOffset), GARDEN_WIDTH]);
-    addBorder(builder, 'flowerBed', street.getLine(quayOffset + side * 0.6), 0.8);
+    addFlowerBorder(builder, street.getLine(quayOffset + side * 0.6, NEAR_END, 46));
     return;
   }
   addBorder(builder, 'balustrade', street.getLine(quayOffset - side * 0.4), 0.85);
-  const smallBoats = listFleet(builder).filter(id => measureProp(id).length < 9);
-  for (const distance of street.listDistances(24, 9)) {
-    const offset = quayOffset + side * random.nextBetween(2.6, distance * 0.24);
-    tryMoorBoat(builder, street.getPoint(distance, offset), 90 + random.nextBetween(-40, 40), random.pickItem(smallBoats), 0.85);
+  for (const distance of street.listDistances(28, 13)) {
+    const offset = quayOffset + side * random.nextBetween(4, distance * 0.24);
+    tryMoorBoat(builder, street.getPoint(distance, offset), 90 + random.nextBetween(-40, 40), pickSmallBoat(builder), 0.85);
   }
 }
 

@@ -1,8 +1,6 @@
 interface StreetFraming {
   focalLength: number;
-  /** Added to the plan's eye height. */
-  eyeLift: number;
-  /** A fraction of the picture's height. */
+  /** A fraction of the picture's height. The camera rises with it, so that the nearest figures keep their size. */
   horizon: number;
   /** The camera's position, as a fraction of the way from the center line to the curb. */
   offset: number;
@@ -13,11 +11,11 @@ interface StreetFraming {
   yaw: number;
 }
 
-/** Views from the street alternate with views from a balcony, so that a plan looks different when it returns. */
+/** Low horizons alternate with high ones, so that a plan looks different when it returns. */
 export const STREET_FRAMINGS: readonly StreetFraming[] = [
-  {focalLength: 185, eyeLift: 0, horizon: 0.265, offset: 0.45, bearing: 0.07, light: 34, yaw: 22},
-  {focalLength: 180, eyeLift: 4.6, horizon: 0.39, offset: -0.2, bearing: 0, light: 26, yaw: 30},
-  {focalLength: 170, eyeLift: -1, horizon: 0.2, offset: -0.3, bearing: -0.09, light: 24, yaw: 12},
-  {focalLength: 195, eyeLift: 2.8, horizon: 0.34, offset: 0.5, bearing: 0.09, light: 30, yaw: 26},
-  {focalLength: 205, eyeLift: -0.6, horizon: 0.235, offset: 0.1, bearing: -0.03, light: 42, yaw: 16},
+  {focalLength: 185, horizon: 0.265, offset: 0.45, bearing: 0.07, light: 34, yaw: 24},
+  {focalLength: 175, horizon: 0.325, offset: -0.2, bearing: 0, light: 26, yaw: 32},
+  {focalLength: 170, horizon: 0.215, offset: -0.3, bearing: -0.08, light: 24, yaw: 18},
+  {focalLength: 190, horizon: 0.3, offset: 0.5, bearing: 0.08, light: 30, yaw: 28},
+  {focalLength: 195, horizon: 0.24, offset: 0.1, bearing: -0.03, light: 40, yaw: 20},
 ];

@@ -1,19 +1,18 @@
 import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
-import {chooseStoreys, getLot, getMainKit, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
+import {chooseStoreys, getLot, getMainKit, getNearEnlargement, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
 import {NEAR_END, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {getHouseKit} from '@veduta/painter/models/houses/registry';
-import {clamp} from '@veduta/painter/models/kit';
 
-/** Every kit's houses are brought to this scale, at which their doors suit the people. */
-const HOUSE_SCALE = 1.42;
 /** Towers rise as far as the picture allows, less a random part of this fraction. */
 const TOWER_HEIGHT_SPREAD = 0.3;
-const GARLAND_SPACING = 8;
-const LAST_GARLAND_DISTANCE = 50;
+const GARLAND_SPACING = 9;
+const GARLAND_HEIGHT = 5.6;
+/** A nearer sign would be cut by the side of the picture. */
+const MIN_SIGN_DISTANCE = 21;
+const LAST_GARLAND_DISTANCE = 42;
 const MAX_PENNANT_HALF_WIDTH = 10;
 
 /** A house on the street. */
@@ -32,7 +31,7 @@ function getHouseRequest(builder: WorldBuilder, distance: number): HouseRequest 
   const kit = getMainKit(town);
   return {
     kit,
-    enlargement: clamp(HOUSE_SCALE / getHouseKit(kit).scale, 1, 1.25),
+    enlargement: getNearEnlargement(kit),
     hasShop,
     storeys: Math.max(2, chooseStoreys(builder, kit) + (random.nextBoolean() ? extraStoreys : 0)),
   };
@@ -52,7 +51,7 @@ function addRow(builder: WorldBuilder, street: Street, side: Side, facadeOffset:
 
 function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Front[], facadeOffset: number): void {
   const {random} = builder;
-  for (const {side, distance} of fronts) {
+  for (const {side, distance} of fronts.filter(front => front.distance > MIN_SIGN_DISTANCE)) {
     const point = street.getPoint(distance, side * facadeOffset);
     builder.addObject({type: 'fixture', id: 'bladeSign'}, point, {
       y: builder.getHeight(...point) + random.nextBetween(3.6, 5),
@@ -64,8 +63,8 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
 
 /** Hangs garlands from facade to facade. A street with an open side has them along the other side's curb. */
 function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, lastDistance: number): void {
-  const {halfWidth, openSide, eyeHeight} = street.plan;
-  const size = openSide ? {width: GARLAND_SPACING, height: 4.4} : {width: 2 * halfWidth, height: eyeHeight + 2.4 + halfWidth * 0.12};
+  const {halfWidth, openSide} = street.plan;
+  const size = openSide ? {width: GARLAND_SPACING, height: 4.4} : {width: 2 * halfWidth, height: GARLAND_HEIGHT + halfWidth * 0.12};
   const offset = openSide ? -street.side * (street.plan.curb + 0.5) : 0;
   for (const [index, distance] of street.listDistances(21, GARLAND_SPACING).entries()) {
     if (distance > lastDistance) return;

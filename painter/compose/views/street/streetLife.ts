@@ -1,25 +1,32 @@
 import type {Footprint} from '@veduta/painter/compose/geometry/fields';
-import type {Town} from '@veduta/painter/compose/town/town';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
+import {tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
 import {addWalkers, getCrowdDensity, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {tryAddFixture, tryAddProp} from '@veduta/painter/compose/views/life/props';
-import {scatterTrees, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
+import {getShadeTree, scatterTrees, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
 import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {clamp, type Point2, type Range, smoothStep} from '@veduta/painter/models/kit';
-import type {TreeSpecies} from '@veduta/painter/models/nature/trees';
 
 const LAMP_SPACING = 13;
-const PLANTER_SPACING = 6.5;
+const PLANTER_SPACING = 9;
+const MAX_PLANTER_DISTANCE = 40;
 /** Beyond it people stand, which keeps a video's frames cheap. */
 const MAX_WALKER_DISTANCE = 66;
-const FIRST_TREE_DISTANCE = 17;
+const FIRST_TREE_DISTANCE = 19;
 /** People per unit of the street's length. */
-const STANDING_DENSITY = 0.26;
-/** Walkers in the middle of a street swerve out of the frame between these multiples of the eye height, so that they never pass close to the camera. */
-const SWERVE_RANGE: Range = [2.6, 5.6];
+const STANDING_DENSITY = 0.17;
+/** Walkers in the middle of a street swerve out of the frame between these distances, so that they never pass close to the camera. */
+const SWERVE_RANGE: Range = [11, 25];
+const SWERVE_OFFSET = 5.5;
+/** The nearest people, who show in any weather. Each is a kind and a distance. */
+const LEADING_GROUPS = [
+  ['couple', 15],
+  ['family', 17.5],
+  ['person', 21],
+] as const;
 
 export function addPlanter(builder: WorldBuilder, point: Point2): void {
   tryAddFixture(builder, 'planter', point, {radius: 0.55, height: 1.1});
@@ -30,37 +37,31 @@ function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
   const {treeSpacing, treeRadii} = getStreetscape(town);
   const offset = side * (street.plan.curb + 0.9);
   const species = town.character === 'leafy' ? getShadeTree(town) : town.vegetation.streetTree;
-  for (const distance of street.listDistances(19 + 3 * side * street.side, LAMP_SPACING)) tryAddProp(builder, 'streetLamp', street.getPoint(distance, offset), {scale: 1.2});
+  for (const distance of street.listDistances(18 + 2.5 * side * street.side, LAMP_SPACING))
+    [0, 1.5].some(shift => tryAddFurnishing(builder, 'lamp', street.getPoint(distance + shift, offset)));
   for (const distance of street.listDistances(FIRST_TREE_DISTANCE + random.nextBetween(0.3, 0.8) * treeSpacing, treeSpacing)) {
     const radius = random.nextBetween(...treeRadii);
     // Towards the landmark, only a smaller tree leaves it in view.
     [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3, sightRadius: 0}));
   }
-  for (const distance of street.listDistances(14.5 - side * street.side, PLANTER_SPACING / town.propDensity ** 2))
-    if (random.nextBoolean(0.6)) addPlanter(builder, street.getPoint(distance, offset));
-}
-
-/** A species with a wide crown, where the climate has one. */
-function getShadeTree({vegetation}: Town): TreeSpecies {
-  const wideSpecies: TreeSpecies[] = ['jacaranda', 'broadleaf', 'tropical', 'stonePine'];
-  return wideSpecies.find(species => vegetation.trees.includes(species)) ?? vegetation.streetTree;
+  for (const distance of street.listDistances(13 - 0.5 * side * street.side, PLANTER_SPACING / town.propDensity ** 2))
+    if (distance < MAX_PLANTER_DISTANCE && random.nextBoolean(0.7)) addPlanter(builder, street.getPoint(distance, offset));
 }
 
 function addCafes(builder: WorldBuilder, street: Street, side: Side): void {
   const {random, town} = builder;
   const {halfWidth, curb, bed} = street.plan;
   if (bed === 'path') return;
-  for (const distance of street.listDistances(19, 3.6)) {
+  for (const distance of street.listDistances(17, 3.6)) {
     if (!random.nextBoolean(getStreetscape(town).cafeProbability * town.propDensity)) continue;
     const point = street.getPoint(distance, side * Math.max(curb + 1.2, halfWidth - 3.6));
-    if (town.activity.isPleasant) tryAddProp(builder, 'parasol', point, {scale: 0.82, yaw: random.nextBetween(0, 180)});
+    if (town.environment.outfit !== 'winter') tryAddProp(builder, 'parasol', point, {scale: 0.88, yaw: random.nextBetween(0, 180)});
     else if (random.nextBoolean(0.3)) tryAddProp(builder, town.activity.isSnowing ? 'snowman' : 'bench', point, {scale: 0.7, yaw: -side * 60});
   }
 }
 
 function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, count: number): void {
   const {bed, curb, halfWidth, openSide} = street.plan;
-  const eyeHeight = builder.shot.camera.lens?.eye[1] ?? street.plan.eyeHeight;
   const isOpen = openSide && side === street.side;
   if (bed !== 'path') {
     const sidewalk = street.getLine(side * (isOpen || builder.town.character === 'leafy' ? curb + 2 : halfWidth - 1.7), NEAR_END, MAX_WALKER_DISTANCE);
@@ -68,7 +69,7 @@ function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, cou
   }
   if (bed !== 'paving' && bed !== 'path') return;
   const getOffset = (distance: number): number =>
-    side * (Math.min(curb * 0.3, 1.3) + 0.5 * Math.sin(distance / 5 + side) + 1.3 * eyeHeight * smoothStep(SWERVE_RANGE[1], SWERVE_RANGE[0], distance / eyeHeight));
+    side * (Math.min(curb * 0.3, 1.3) + 0.5 * Math.sin(distance / 5 + side) + SWERVE_OFFSET * smoothStep(SWERVE_RANGE[1], SWERVE_RANGE[0], distance));
   const line = street
     .listDistances(6, 2)
     .filter(distance => distance < MAX_WALKER_DISTANCE)
@@ -76,18 +77,32 @@ function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, cou
   addWalkers(builder, side > 0 ? line.reverse() : line, 1);
 }
 
+/** Stands a few groups near the camera, on alternate sides of its axis and wherever that ground is free. */
+function addLeadingGroups(builder: WorldBuilder, street: Street): void {
+  const firstSide = builder.random.pickItem(SIDES);
+  LEADING_GROUPS.forEach(([kind, distance], index) => {
+    const side = index % 2 === 0 ? firstSide : -firstSide;
+    const bearings = [0.13, 0.19, 0.25, 0.31, 0.07].map(bearing => bearing * side);
+    const isOnPath = (point: Point2): boolean => street.plan.bed !== 'path' || Math.abs(street.getOffset(point)) < street.plan.curb - 0.5;
+    [...bearings, ...bearings.map(bearing => -bearing), 0]
+      .map((bearing): Point2 => [bearing * distance, -distance])
+      .some(point => isOnPath(point) && tryAddFurnishing(builder, kind, point));
+  });
+}
+
 /** Furnishes a street and fills it with people. */
 export function addStreetLife(builder: WorldBuilder, street: Street): void {
   const {town} = builder;
   const {halfWidth, bed, openSide} = street.plan;
   const {crowd} = getStreetscape(town);
+  addLeadingGroups(builder, street);
   for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 2));
   addGroundDecorations(builder, {x: street.getPoint(36, 0)[0], z: -36, width: 2 * halfWidth - 3, depth: 34}, 0.8);
   for (const side of SIDES) addCurbside(builder, street, side);
   for (const side of street.builtSides) addCafes(builder, street, side);
 
-  const getArea = (offset: number, width: number): Footprint => ({x: street.getPoint(street.length / 2, offset)[0], z: -street.length / 2 - 12, width, depth: street.length - 14});
+  const getArea = (offset: number, width: number): Footprint => ({x: street.getPoint(street.length / 2, offset)[0], z: -street.length / 2 - 12, width, depth: street.length - 20});
   if (openSide === 'garden') scatterTrees(builder, getArea(street.side * 24, 26), 22, [2.4, 3.6]);
-  if (bed === 'path') for (const side of SIDES) scatterTrees(builder, getArea(side * 13, 11), 12, [2.4, 3.6]);
+  if (bed === 'path') for (const side of SIDES) scatterTrees(builder, getArea(side * 7.5, 5), 6, [2.4, 3.6]);
   scatterPeople(builder, getArea(0, 2 * halfWidth - 2), street.length * STANDING_DENSITY * crowd * Math.sqrt(town.propDensity));
 }

@@ -1,25 +1,29 @@
 import type {DestinationKind} from '@veduta/domain/place';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {addBoatCourse, pickLowBoat, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
-import {addBorder, tryAddFixture, tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {addFlowerBorder, type FurnishingKind, tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
+import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {tryAddBridge} from '@veduta/painter/compose/views/scenery/bridges';
 import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addFountainCourt} from '@veduta/painter/compose/views/scenery/parks';
 import {NEAR_END, STAIRS_RANGE, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
-import {addPlanter} from '@veduta/painter/compose/views/street/streetLife';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {SIDES} from '@veduta/painter/compose/views/variation';
-import {hasRiver, hasSlopes, hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
+import {hasLandmarkBridge, hasRiver, hasSlopes, hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
 import {isArid, LIFTS, ROAD_PAINT} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {createRectangle, movePolygon, type Point2, sampleRange} from '@veduta/painter/models/kit';
+import {createRectangle, isBridge, movePolygon, type Point2, sampleRange} from '@veduta/painter/models/kit';
 
 const STEP_DEPTH = 1.2;
+const MARKET_ROWS: readonly (readonly FurnishingKind[])[] = [
+  ['stall', 'cafe', 'stall', 'cart', 'stall'],
+  ['cart', 'stall', 'cafe', 'stall'],
+];
 
 function addCrosswalk(builder: WorldBuilder, street: Street): void {
   const {curb} = street.plan;
   if (getStreetscape(builder.town).hasCobbles) return;
-  const distance = street.plan.eyeHeight * builder.random.nextBetween(3.3, 5.2);
+  const distance = builder.random.nextBetween(13, 19);
   for (const offset of sampleRange(Math.round(curb * 2.2), fraction => (2 * fraction - 1) * (curb - 0.55))) {
     builder.addStrip(street.getLine(offset, distance, distance + 2.4), {surface: ROAD_PAINT, width: 0.45, lift: LIFTS.paint + 0.01});
   }
@@ -27,15 +31,19 @@ function addCrosswalk(builder: WorldBuilder, street: Street): void {
 
 function addMarket(builder: WorldBuilder, street: Street): void {
   for (const side of SIDES) {
-    for (const distance of street.listDistances(side === street.side ? 19 : 22, 5.2)) {
-      tryAddProp(builder, 'marketStall', street.getPoint(distance, side * (street.plan.curb - 0.4)), {yaw: -side * 52, scale: 0.95});
-    }
+    const kinds = side === street.side ? MARKET_ROWS[0] : MARKET_ROWS[1];
+    kinds.forEach((kind, index) => tryAddFurnishing(builder, kind, street.getPoint(17.5 + side * street.side * 1.5 + index * 5.6, side * (street.plan.curb - 0.2))));
   }
 }
 
 function addSquare(builder: WorldBuilder, street: Street): void {
-  addFountainCourt(builder, street.getPoint(33, -street.side * 2.2), 1);
-  if (builder.town.activity.event === 'fair') tryAddProp(builder, 'carousel', street.getPoint(58, street.side * 9));
+  const {side} = street;
+  addFountainCourt(builder, street.getPoint(27, -side * 2), 1.1);
+  tryAddFurnishing(builder, 'candelabra', street.getPoint(17, side * 5));
+  tryAddFurnishing(builder, 'cart', street.getPoint(16.5, -side * 4.6));
+  for (const distance of [20, 24.5]) tryAddFurnishing(builder, 'cafe', street.getPoint(distance, side * 6));
+  tryAddFurnishing(builder, 'pigeons', street.getPoint(13.6, side * 0.5));
+  if (builder.town.activity.event === 'fair') tryAddProp(builder, 'carousel', street.getPoint(50, side * 5));
 }
 
 function addSteps(builder: WorldBuilder, street: Street): void {
@@ -48,25 +56,24 @@ function addSteps(builder: WorldBuilder, street: Street): void {
     const getOutline = (overhang: number): Point2[] => movePolygon(createRectangle(2 * halfWidth + 6, STEP_DEPTH + overhang), ...street.getPoint(distance + STEP_DEPTH / 2, 0));
     builder.slabs.push({surface: trim, bottom: top - 0.07, top, polygons: [[getOutline(0.16)]]}, {surface: setts, bottom: top - 1, top: top - 0.07, polygons: [[getOutline(0)]]});
   }
-  for (const side of SIDES) for (const distance of street.listDistances(20, 4.8)) addPlanter(builder, street.getPoint(distance, side * (curb - 0.6)));
+  for (const side of SIDES) for (const distance of street.listDistances(17, 3.6)) tryAddFurnishing(builder, 'flowers', street.getPoint(distance, side * (curb - 0.4)));
 }
 
 function addCanalLife(builder: WorldBuilder, street: Street): void {
   const {random, town} = builder;
-  tryAddBridge(builder, street.getPoint(Math.min(56, street.length - 12), 0), 0, 0);
+  if (!hasLandmarkBridge(town)) tryAddBridge(builder, street.getPoint(Math.min(44, street.length - 12), 0), 0, 0);
   addBoatCourse(builder, street.getLine(street.side * 0.8, 4), pickLowBoat(builder), 0.72);
   const mooredBoat = town.transport.typicalBoats.includes('gondola') ? 'gondola' : 'fishingBoat';
-  for (const [index, distance] of [22, 27, 35, 41].entries()) {
+  for (const [index, distance] of [24, 29, 36].entries()) {
     tryMoorBoat(builder, street.getPoint(distance, SIDES[index % 2] * (street.plan.curb - 2.2)), random.nextBetween(84, 96), random.pickItem([mooredBoat, 'rowingBoat']), 0.72);
   }
 }
 
 function addParkFeatures(builder: WorldBuilder, street: Street): void {
   const {curb} = street.plan;
-  tryAddFixture(builder, 'bandstand', street.getPoint(48, -street.side * 11), {radius: 3, height: 6});
   for (const side of SIDES) {
-    for (const distance of street.listDistances(21 + side * 2, 14)) tryAddProp(builder, 'bench', street.getPoint(distance, side * (curb + 0.8)), {yaw: -side * 90, scale: 0.85});
-    addBorder(builder, 'flowerBed', street.getLine(side * (curb + 2.2), NEAR_END, 60), 0.7);
+    for (const distance of street.listDistances(22 + side * 2, 14)) tryAddFurnishing(builder, 'bench', street.getPoint(distance, side * (curb + 0.8)));
+    addFlowerBorder(builder, street.getLine(side * (curb + 2), NEAR_END, 44));
   }
 }
 
@@ -76,31 +83,31 @@ function hasTraffic({transport}: Town): boolean {
 
 /** Neighbors in the list differ the most. */
 export const STREET_PLANS: readonly StreetPlan[] = [
-  {id: 'avenue', isSuitable: hasTraffic, bed: 'road', curb: 3.2, halfWidth: 8.4, eyeHeight: 4.6, bend: 2.5, addFeatures: addCrosswalk},
-  {id: 'square', bed: 'paving', curb: 8.5, halfWidth: 14, eyeHeight: 5.6, bend: 0, addFeatures: addSquare},
-  {id: 'canal', isSuitable: hasRiver, bed: 'canal', curb: 6.6, halfWidth: 11, eyeHeight: 4.2, bend: 2, addFeatures: addCanalLife},
-  {id: 'market', bed: 'paving', curb: 4.6, halfWidth: 8.8, eyeHeight: 4.8, bend: -1.5, addFeatures: addMarket},
-  {id: 'promenade', isSuitable: hasWater, bed: 'paving', curb: 2.2, halfWidth: 6, eyeHeight: 5, bend: -3, openSide: 'water'},
+  {id: 'avenue', isSuitable: hasTraffic, bed: 'road', curb: 3.2, halfWidth: 8, footerDistance: 12.2, bend: 2.5, addFeatures: addCrosswalk},
+  {id: 'square', bed: 'paving', curb: 7, halfWidth: 10.5, footerDistance: 11.4, bend: 0, addFeatures: addSquare},
+  {id: 'canal', isSuitable: hasRiver, bed: 'canal', curb: 5.6, halfWidth: 9.4, footerDistance: 10.6, bend: 2, addFeatures: addCanalLife},
+  {id: 'market', bed: 'paving', curb: 4.2, halfWidth: 7.8, footerDistance: 11.4, bend: -1.5, addFeatures: addMarket},
+  {id: 'promenade', isSuitable: hasWater, bed: 'paving', curb: 2.2, halfWidth: 6, footerDistance: 11.6, bend: -3, openSide: 'water'},
   {
     id: 'stairs',
     isSuitable: town => hasSlopes(town) && town.character !== 'waterfront' && !needsWater(town.landmarks[0].landmark),
     bed: 'paving',
-    curb: 4,
-    halfWidth: 7.4,
-    eyeHeight: 5,
+    curb: 3.4,
+    halfWidth: 6.6,
+    footerDistance: 11.4,
     bend: 2,
-    rise: 10,
+    rise: 7,
     addFeatures: addSteps,
   },
-  {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 7, eyeHeight: 5.2, bend: 3.5, openSide: 'garden', addFeatures: addCrosswalk},
-  {id: 'lane', bed: 'paving', curb: 2.8, halfWidth: 6, eyeHeight: 3.6, bend: 2.2},
+  {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 6.6, footerDistance: 12, bend: 3.5, openSide: 'garden', addFeatures: addCrosswalk},
+  {id: 'lane', bed: 'paving', curb: 2.8, halfWidth: 6, footerDistance: 10.8, bend: 2.2},
   {
     id: 'park',
     isSuitable: town => !isArid(town) && town.character !== 'oldTown' && town.character !== 'nightlife',
     bed: 'path',
     curb: 2.2,
-    halfWidth: 19,
-    eyeHeight: 4.8,
+    halfWidth: 11,
+    footerDistance: 11.4,
     bend: 4,
     addFeatures: addParkFeatures,
   },
@@ -117,11 +124,13 @@ function addAirfield(builder: WorldBuilder, street: Street): void {
 }
 
 const PLANS_BY_KIND: Partial<Record<DestinationKind, readonly StreetPlan[]>> = {
-  park: [{id: 'trail', bed: 'path', curb: 1.4, halfWidth: 17, eyeHeight: 4.4, bend: 4, addFeatures: addTrailside}],
-  airport: [{id: 'airfield', bed: 'path', curb: 2, halfWidth: 30, eyeHeight: 7, bend: 0, addFeatures: addAirfield}],
+  park: [{id: 'trail', bed: 'path', curb: 1.4, halfWidth: 17, footerDistance: 12, bend: 4, addFeatures: addTrailside}],
+  airport: [{id: 'airfield', bed: 'path', curb: 2, halfWidth: 30, footerDistance: 19, bend: 0, addFeatures: addAirfield}],
   island: STREET_PLANS.filter(({openSide}) => openSide === 'water'),
 };
 
-export function listStreetViewPlans({kind}: Town): readonly StreetPlan[] {
+export function listStreetViewPlans({kind, landmarks: [{landmark}]}: Town): readonly StreetPlan[] {
+  // Water that only crosses a street's end would not show from the ground.
+  if (isBridge(landmark) || landmark.site === 'island') return STREET_PLANS.filter(({bed, openSide}) => bed === 'canal' || openSide === 'water');
   return (kind && PLANS_BY_KIND[kind]) ?? STREET_PLANS;
 }

@@ -13,6 +13,8 @@ export interface Geography {
   channels: readonly Channel[];
   /** A lake or the sea. */
   openWater?: Field;
+  /** Land that the water leaves under the camera. */
+  nearBank?: Field;
   /** The height of the ground, before shores and landmarks level it. */
   getElevation?: HeightSampler;
   /** The town gives way to the country outside it. Without it, the town reaches the horizon. */
@@ -79,9 +81,10 @@ export function createChannelField(channel: Channel): Field {
 }
 
 /** The distance to the nearest water, negative in it. */
-export function createWaterField({channels, openWater}: Geography): Field {
+export function createWaterField({channels, openWater, nearBank}: Geography): Field {
   const fields = [...channels.map(createChannelField), ...(openWater ? [openWater] : [])];
-  return (x, z) => fields.reduce((distance, field) => Math.min(distance, field(x, z)), UNBOUNDED_DISTANCE);
+  const water: Field = (x, z) => fields.reduce((distance, field) => Math.min(distance, field(x, z)), UNBOUNDED_DISTANCE);
+  return nearBank ? (x, z): number => Math.max(water(x, z), -nearBank(x, z)) : water;
 }
 
 /** A ragged disc whose area follows the population. A large city has none. */

@@ -1,0 +1,277 @@
+import {createDisc, getDistance} from '@veduta/painter/compose/geometry/fields';
+import {getHeading, getTangent, offsetPolyline} from '@veduta/painter/compose/geometry/polylines';
+import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
+import {pickSmallBoat, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
+import {addFlowerBorder, addRaisedFurnishing, type Furnishing, tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
+import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
+import {addBorder} from '@veduta/painter/compose/views/life/props';
+import {addTraffic} from '@veduta/painter/compose/views/life/traffic';
+import {getLot, getMainKit, getNearEnlargement, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
+import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
+import {addCenterDashes, addPathway, getRoadSurface} from '@veduta/painter/compose/views/scenery/roads';
+import {addTree, getShadeTree, scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
+import {getFramedHeight} from '@veduta/painter/compose/views/shot';
+import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
+import {clipPolyline, createRing, listStations} from '@veduta/painter/compose/views/world/lines';
+import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
+import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import {listPoints, type Point2, smoothCurve} from '@veduta/painter/models/kit';
+import {getTreeHeight} from '@veduta/painter/models/nature/trees';
+
+/** The ground between the camera and a landmark. Its positions are `[across, distance]`, and the light comes from negative `across`. */
+export interface Foreground {
+  builder: WorldBuilder;
+  side: Side;
+  /** The distance of the landmark's front. */
+  depth: number;
+}
+
+const JITTER = 0.3;
+
+export function toForegroundLine(side: Side, points: readonly Point2[]): Point2[] {
+  return points.map(([across, distance]) => [across * side, -distance]);
+}
+
+function createCurve({side}: Foreground, ...points: Point2[]): Point2[] {
+  return smoothCurve(toForegroundLine(side, points));
+}
+
+/** Adds `furnishings`, and in a Pro picture `extras` too. */
+function addFurnishings({builder, side}: Foreground, furnishings: readonly Furnishing[], extras: readonly Furnishing[] = []): void {
+  const {random, town} = builder;
+  for (const [kind, across, distance] of [...furnishings, ...(town.profile.hasExtraDecorations ? extras : [])]) {
+    tryAddFurnishing(builder, kind, [across * side + random.nextBetween(-JITTER, JITTER), random.nextBetween(-JITTER, JITTER) - distance]);
+  }
+}
+
+/** Builds shops from `end` back towards `start`, with their fronts on that line and facing the middle of the picture. */
+function addShops({builder, side}: Foreground, start: Point2, end: Point2): void {
+  const kit = getMainKit(builder.town);
+  const enlargement = getNearEnlargement(kit);
+  const lot = getLot(kit, enlargement);
+  const frontage = toForegroundLine(side, [start, end]);
+  const outward = Math.sign(frontage[0][0]);
+  const yaw = getHeading(getTangent(frontage, 0)) + (outward > 0 ? 180 : 0);
+  const [[startX, startZ]] = offsetPolyline(frontage, (outward * lot.depth) / 2);
+  const [directionX, directionZ] = getTangent(frontage, 0);
+  for (let along = getDistance(start, end) - lot.width / 2; along > 0; along -= lot.width) {
+    tryAddHouse(builder, [startX + directionX * along, startZ + directionZ * along], yaw, {kit, enlargement, hasShop: true});
+  }
+}
+
+function addGarland({builder, side}: Foreground, [across, distance]: Point2, width: number): void {
+  const {decorations, profile} = builder.town;
+  const garland = decorations.garland ?? (profile.hasExtraDecorations ? ({id: 'bulbGarland', color: 0xffd8a0} as const) : undefined);
+  if (garland) builder.addObject({type: 'structure', ...garland, width, height: 6, depth: 1}, [across * side, -distance], {yaw: 10 * side});
+}
+
+function addDistantPeople({builder, depth}: Foreground, count: number): void {
+  scatterPeople(builder, {x: 0, z: -(depth + 28) / 2, width: 24, depth: Math.max(6, depth - 28)}, count);
+}
+
+export function addSquare(foreground: Foreground): void {
+  const {builder, side, depth} = foreground;
+  const center: Point2 = [-2.4 * side, -27];
+  builder.coverLand(builder.surfaces.plaza, {x: 0, z: -depth / 2, width: 80, depth: depth + 20}, LIFTS.lawn);
+  for (const radius of [4.6, 7.4, 10.2, 13, 15.8]) {
+    for (const arc of clipPolyline(createRing(center, radius), 0.8, point => builder.isOnLand(point, 1)))
+      builder.addStrip(arc, {surface: builder.surfaces.setts, width: 0.7, lift: LIFTS.inlay});
+  }
+  addShops(foreground, [7.4, 14], [7.6, 35]);
+  tryAddFurnishing(builder, 'fountain', center);
+  addWalkers(builder, createCurve(foreground, [-14, 20], [-3, 21.5], [2.6, 25], [3, 34], [-1, depth]), 2);
+  addFurnishings(
+    foreground,
+    [
+      ['cafe', 4.4, 15.5],
+      ['cafe', 4.9, 19.5],
+      ['cafe', 5.2, 24],
+      ['candelabra', -4.3, 16],
+      ['cart', -6, 18.4],
+      ['family', -1.6, 15.6],
+      ['couple', 1.5, 18.6],
+      ['pigeons', 0.8, 13.6],
+      ['planter', 3.6, 12.6],
+      ['tree', -10.6, 27],
+      ['lamp', 5.6, 31],
+      ['lamp', -7.5, 34],
+      ['stall', -10, 38],
+    ],
+    [
+      ['flowers', -4.2, 12.8],
+      ['person', -3, 19],
+      ['couple', -7, 23.5],
+      ['stall', 7, 39],
+      ['family', 0.5, 33],
+    ],
+  );
+  addGarland(foreground, [-1, 33], 24);
+  addDistantPeople(foreground, 12);
+}
+
+export function addBoulevard(foreground: Foreground): void {
+  const {builder} = foreground;
+  const halfWidth = 3;
+  const road = createCurve(foreground, [-2.6, -12], [-1.6, 8], [-0.8, 20], [1.5, 30], [9, 36.5], [26, 38], [70, 36]);
+  addPathway(builder, road, 2 * halfWidth, getRoadSurface(builder));
+  if (!builder.town.transport.isCarFree) addCenterDashes(builder, road.slice(1));
+  for (const curbSide of SIDES) builder.addLowWall(offsetPolyline(road, curbSide * (halfWidth + 0.1)), 0.28, 0.22);
+  addTraffic(builder, road, halfWidth / 2);
+  addShops(foreground, [6.6, 12], [7.6, 28]);
+  addWalkers(builder, createCurve(foreground, [-8, 14], [-6, 22], [-3.6, 32], [4, 41]), 2);
+  addFurnishings(
+    foreground,
+    [
+      ['candelabra', 2.9, 17.5],
+      ['couple', 3.6, 14.6],
+      ['cafe', 5, 20.5],
+      ['family', 5.6, 26],
+      ['planter', 2.7, 12.4],
+      ['tree', -9.4, 24],
+      ['lamp', -5.1, 17.5],
+      ['person', -5.6, 15.6],
+      ['lamp', -3.6, 28],
+      ['cart', -8, 30],
+      ['tree', -14, 38],
+      ['stall', -7.4, 37],
+    ],
+    [
+      ['person', 4.6, 17.4],
+      ['flowers', -7.2, 20.5],
+      ['cafe', -10.6, 32],
+      ['couple', -6.6, 26.5],
+      ['lamp', 4, 40.5],
+    ],
+  );
+  addGarland(foreground, [-1, 27], 20);
+  addDistantPeople(foreground, 10);
+}
+
+export function addGarden(foreground: Foreground): void {
+  const {builder, depth} = foreground;
+  const path = createCurve(foreground, [0.6, 4], [0.6, 13], [-0.8, 21], [0.4, 30], [0, depth + 2]);
+  builder.coverLand(builder.surfaces.lawn, {x: 0, z: -depth / 2, width: 80, depth}, LIFTS.lawn);
+  builder.addStrip(path, {surface: builder.surfaces.plaza, width: 4.4, lift: LIFTS.road});
+  for (const edgeSide of SIDES) builder.addLowWall(offsetPolyline(path, edgeSide * 2.25), 0.22, 0.2);
+  addWalkers(builder, createCurve(foreground, [-12, 24.5], [-3, 24.5], [-0.4, 28], [0.2, depth]), 2);
+  addFurnishings(
+    foreground,
+    [
+      ['family', 0.9, 15.6],
+      ['couple', -1.7, 20],
+      ['person', 1, 24],
+      ['candelabra', 3.7, 16.5],
+      ['lamp', -3.2, 18],
+      ['bench', -4.4, 20.6],
+      ['cart', 3.6, 23],
+      ['lamp', 3, 28],
+      ['lamp', -2.6, 33],
+      ['tree', -9, 21.5],
+      ['tree', 10, 25],
+      ['tree', -13.5, 35],
+      ['tree', 15, 39],
+      ['cafe', 6.6, 30],
+      ['cafe', -6.4, 31],
+      ['flowers', -4.6, 14],
+      ['flowers', 5.6, 15],
+      ['flowers', 6, 20],
+      ['flowers', -6, 17.5],
+    ],
+    [
+      ['pigeons', 0.2, 12.6],
+      ['fountain', -8, 39],
+      ['stall', 8.5, 37],
+      ['couple', 1.6, 32],
+    ],
+  );
+  for (const borderSide of SIDES) addFlowerBorder(builder, offsetPolyline(path, borderSide * 3.3));
+  addGarland(foreground, [0, 31], 24);
+  addDistantPeople(foreground, 8);
+}
+
+/** The edge of the near bank, from under the camera to the side of the picture. */
+export const EMBANKMENT_EDGE = smoothCurve(listPoints([-6, -60], [-4, -20], [-2.6, 2], [-1.2, 13], [1.4, 19.5], [6, 24], [16, 27], [40, 29], [100, 32], [300, 40]));
+
+export function addEmbankment(foreground: Foreground): void {
+  const {builder, side} = foreground;
+  const edge = toForegroundLine(side, EMBANKMENT_EDGE);
+  builder.addStrip(offsetPolyline(edge, 1.6 * side), {surface: builder.surfaces.setts, width: 0.6, lift: LIFTS.inlay});
+  addBorder(builder, 'balustrade', offsetPolyline(edge, 0.55 * side), 0.8);
+  addFurnishings(
+    foreground,
+    [
+      ['couple', 1.7, 16],
+      ['candelabra', 3.9, 19.6],
+      ['cafe', 5, 16.2],
+      ['tree', 9, 21.5],
+      ['person', 5.6, 22.4],
+      ['flowers', 4.2, 12.8],
+    ],
+    [
+      ['pigeons', 1.4, 13.4],
+      ['family', 6.6, 20],
+    ],
+  );
+  for (const [across, distance] of listPoints([-6, 29], [-3, 42])) tryMoorBoat(builder, [across * side, -distance], 90 - 65 * side, pickSmallBoat(builder), 0.85);
+}
+
+/** `footHeight` is the fraction of the picture's height at which the railing stands. */
+const BELVEDERE = {distance: 21, footHeight: 0.1, slant: 0.3, halfWidth: 16};
+const BELVEDERE_FURNISHINGS: readonly Furnishing[] = [
+  ['couple', -1.4, 1],
+  ['candelabra', 4.7, 0.8],
+  ['flowers', 5.4, 2.2],
+  ['cafe', -4.8, 1.9],
+  ['planter', 2.9, 0.9],
+];
+const BELVEDERE_EXTRAS: readonly Furnishing[] = [
+  ['family', 1.3, 1.1],
+  ['flowers', -4.4, 4],
+];
+
+/** Crowns that rise to the terrace's floor set its railing off from the roofs behind it. */
+function addTreetops(builder: WorldBuilder, level: number): void {
+  const {random, town} = builder;
+  const species = getShadeTree(town);
+  for (const across of [-11, -6.5, -2, 2.5, 7, 11]) {
+    const radius = random.nextBetween(2.8, 3.4);
+    const top = level - 5.4 + 0.3 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
+    addTree(builder, [across, -BELVEDERE.distance - random.nextBetween(13, 17)], {species, radius, y: top - getTreeHeight(species, radius)});
+  }
+}
+
+/** Adds a terrace under a high camera. The distances of its furnishings count back from the railing. */
+export function addBelvedere({builder, side}: Pick<Foreground, 'builder' | 'side'>): void {
+  const {brief, town, shot, surfaces} = builder;
+  const {distance, footHeight, slant, halfWidth} = BELVEDERE;
+  const getPoint = (across: number, setback: number): Point2 => [across * side, setback - distance - slant * across];
+  const origin = shot.projection.projectPoint([0, 0, -distance]);
+  const level = (getFramedHeight(brief.style, footHeight) - origin.y) / origin.scale;
+  const outline = [getPoint(-halfWidth, 0), getPoint(halfWidth, 0), getPoint(halfWidth, 12), getPoint(-halfWidth, 12)];
+  builder.slabs.push({surface: surfaces.plaza, bottom: level - 0.5, top: level, polygons: [[side > 0 ? outline : outline.reverse()]]});
+  const railing = {type: 'structure', id: 'balustrade', width: 4, height: 1, depth: 1, color: town.palette.trim} as const;
+  for (const {point, heading} of listStations([getPoint(-8, 0.3), getPoint(8, 0.3)], railing.width * 0.85))
+    builder.addInstance(railing, point, {y: level, yaw: heading, scale: 0.85, radius: 2, height: 1});
+  for (const [kind, across, setback] of [...BELVEDERE_FURNISHINGS, ...(town.profile.hasExtraDecorations ? BELVEDERE_EXTRAS : [])])
+    addRaisedFurnishing(builder, kind, getPoint(across, setback), level);
+  addTreetops(builder, level);
+}
+
+export function addMeadow(foreground: Foreground): void {
+  const {builder, depth} = foreground;
+  const trail = createCurve(foreground, [1, 4], [1, 14], [-2, 24], [2, 34], [0, depth]);
+  builder.addStrip(trail, {surface: builder.surfaces.plaza, width: 2.6, lift: LIFTS.road});
+  addFurnishings(foreground, [
+    ['couple', 0.8, 16],
+    ['tree', -9, 22],
+    ['tree', 10.5, 27],
+  ]);
+  addWalkers(builder, trail.slice(Math.floor(trail.length / 2)), 1);
+  for (const point of trail) builder.roadways.addDisc(point, 1.3);
+  scatterIn(builder.random, {x: 0, z: -30, width: 18, depth: 18}, 5, point => tryAddOutdoorProp(builder, point, 0.9));
+  scatterTrees(builder, createDisc(0, -depth, 40), 20);
+}
+
+export function addAirfield({builder, side, depth}: Foreground): void {
+  addRunwayStrip(builder, [0, 26 - depth], {length: 130, yaw: -6 * side, scale: 1.2});
+}
