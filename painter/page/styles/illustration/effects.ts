@@ -28,7 +28,7 @@ import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 import {drawLightning} from '@veduta/painter/page/styles/illustration/sky/lightning';
 
 /** A print has few, bold marks. */
-const RAIN = {density: 0.26, widthFactor: 1.1, lengthFactor: 1.7};
+const RAIN = {density: 0.26, widthFactor: 1.1, lengthFactor: 1.4};
 const SNOW = {density: 0.5, sizeFactor: 1.35, maxSize: 2};
 const LEAF_SIZE_FACTOR = 2;
 const WIND_RIBBON_THICKNESS = 1.7;

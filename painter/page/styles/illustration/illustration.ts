@@ -13,7 +13,7 @@ import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foregroun
 import {prepareTitleBand, TITLE_BAND_TOP} from '@veduta/painter/page/styles/illustration/foreground/titleBand';
 import {mixPosterInks} from '@veduta/painter/page/styles/illustration/posterInks';
 import barShader from '@veduta/painter/page/styles/illustration/shapes/bar.glsl';
-import {placeDisc} from '@veduta/painter/page/styles/illustration/sky/disc';
+import {getGlowLevel, placeDisc} from '@veduta/painter/page/styles/illustration/sky/disc';
 import {drawSky} from '@veduta/painter/page/styles/illustration/sky/sky';
 import {drawMovers, prepareTown} from '@veduta/painter/page/styles/illustration/town/town';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -31,7 +31,7 @@ export const ILLUSTRATION: StyleDefinition = {
     const disc = placeDisc(stage.layout);
     const inks = mixPosterInks(stage, design);
     shareLandscapeUniforms(stage);
-    stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [disc.x, disc.y, disc.radius]});
+    stage.passes.shareUniforms({...toUniforms({...inks}), uDisc: [disc.x, disc.y, disc.radius], uGlowLevel: getGlowLevel(stage.layout)});
     const drawTown = prepareTown(cropRegions(stage, TITLE_BAND_TOP - 1));
     const drawEffects = prepareEffects({...stage, inks}, ILLUSTRATION_EFFECTS);
     const drawFoliage = prepareFoliage(stage, inks);

@@ -22,6 +22,8 @@ uniform vec3 uLightInk;
 uniform vec3 uShadeInk;
 // The centre (xy) and radius (z) of the sun or moon.
 uniform vec3 uDisc;
+// The view y at which the sky's gradient starts.
+uniform float uGlowLevel;
 
 // The coverage of a 45 degree dot screen, whose dots close up as `tone` rises from 0 to 1.
 float getDotCoverage(vec2 view, float pitch, float tone) {

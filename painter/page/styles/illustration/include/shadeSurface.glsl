@@ -75,7 +75,7 @@ vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
   float vapor = getVaporFade(surface.position);
   bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
   float fade = distanceFade + vapor - distanceFade * vapor;
-  if (isLandmark) fade = 0.4 * fade * smoothRamp(0.2, 0.7, fade);
+  if (isLandmark) fade = 0.28 * fade * smoothRamp(0.2, 0.7, fade);
   if (surface.kind == KIND_BACKDROP) fade *= mix(0.25, 0.7, uFog);
   float steppedFade = min(screenTone(view, FINE_PITCH, fade * FADE_STEPS, 0.4) / FADE_STEPS, MAX_FADE);
   // The far town keeps a darker ink than the sky behind it, unless fog hides both.

@@ -7,6 +7,7 @@ import {ANIMATED_TOP} from '@veduta/painter/page/landscape/animatedStrip';
 import {createStrip, getHorizonHeight, listWidestClouds} from '@veduta/painter/page/landscape/landscape';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 import type {PosterStage} from '@veduta/painter/page/styles/illustration/posterInks';
+import {getGlowLevel} from '@veduta/painter/page/styles/illustration/sky/disc';
 import type {PosterDesign} from '@veduta/painter/models/scene/design';
 
 const STREAK_PARTS = [
@@ -92,7 +93,7 @@ export function listCloudBanks({layout, weather, seed, inks}: PosterStage, {moti
   const rows = sampleRange(BANK_COUNT, (fraction, index) => {
     const billowWidth = interpolate(22, 42, fraction) * widthFactor * random.nextBetween(0.85, 1.15);
     const slope = side * (-1) ** index * random.nextBetween(...slopes);
-    const level = interpolate(horizon + 26, DECK_TOP, fraction ** 1.2);
+    const level = interpolate(getGlowLevel(layout) + 24, DECK_TOP, fraction ** 1.2);
     const reach = (Math.abs(slope) * VIEW.width) / 2;
     const shift = random.nextBetween(100, 900) + (level + reach < ANIMATED_TOP ? interpolate(2, 5, weather.wind) : 0) * getSine(360 * phase + 130 * index);
     return {level, reach, notchDepth: NOTCH_DEPTH * billowWidth, shape: [billowWidth, shift, slope]};
@@ -100,7 +101,7 @@ export function listCloudBanks({layout, weather, seed, inks}: PosterStage, {moti
   const billows = rows.map(({level, reach, shape}, index) => {
     const front = rows[index - 1];
     const bottom = index === 0 ? horizon - 4 : front.level - front.reach - front.notchDepth;
-    return {...createStrip(bottom, level + reach), color: inks.skyInks[index + dimming], parameters: [BILLOW_LEVELS[index] + dimming, ...shape]};
+    return {...createStrip(bottom, level + reach), color: inks.skyInks[index + dimming * Math.min(index + 1, 2)], parameters: [BILLOW_LEVELS[index] + dimming, ...shape]};
   });
   const scallops = rows.map(({level, reach, shape}, index) => {
     const front = rows[index + 1];

@@ -14,9 +14,9 @@ const BOLT_STROKES = [
   {color: toDisplayColor(0xffffff), widthFactor: 0.9},
 ];
 /** The hanging bank that hides the start of the bolt. `slope` lowers it on the bolt's side. Lengths are in view units. */
-const THUNDERCLOUD = {bottom: 88, inkLevel: 6.4, billowWidth: 27, slope: 0.16};
+const THUNDERCLOUD = {bottom: 94, inkLevel: 6.4, billowWidth: 27, slope: 0.16};
 /** It ends at ANIMATED_TOP. */
-const GLOW = {y: 84, width: 100, height: 60, opacity: 0.45};
+const GLOW = {y: 88, width: 100, height: 52, opacity: 0.45};
 
 function listBoltStrokes(stage: PosterStage, opacity: number): Sprite[] {
   const segments = listBoltSegments(stage, getDeckOrigin(stage.layout));
@@ -31,7 +31,7 @@ export function drawLightning(stage: PosterStage, phase: number): void {
   const [x] = getDeckOrigin(layout);
   const flash = getFlash(stage, phase);
   const {bottom, inkLevel, billowWidth, slope} = THUNDERCLOUD;
-  const cloud = {...createStrip(bottom, FRAME_TOP), angle: Math.PI, color: inks.skyInks[3], parameters: [inkLevel, billowWidth, seed % 1000, Math.sign(x) * slope]};
+  const cloud = {...createStrip(bottom, FRAME_TOP), angle: Math.PI, color: inks.skyInks[5], parameters: [inkLevel, billowWidth, seed % 1000, Math.sign(x) * slope]};
   if (flash > 0) passes.drawSprites(frame, barShader, listBoltStrokes(stage, flash));
   passes.drawSprites(frame, cloudBankShader, [cloud]);
   if (flash > 0) passes.drawSprites(frame, flashShader, [{...GLOW, x, color: inks.skyInks[2], opacity: GLOW.opacity * flash}]);

@@ -7,7 +7,7 @@ const float LAYERS_PER_INK = 1.4;
 const float LOBE_HEIGHT = 3.6;
 
 void main() {
-  float height = vView.y - uHorizonHeight;
+  float height = vView.y - uGlowLevel;
   float swell = 4.6 * getWave(vView.x * 0.008 + height * 0.018 + uSeedOffset.x) + 1.1 * getSkyWave(vView, vView.x * 0.023 * uWindSign - height * 0.03, 1.0);
   // Lobes tell a deck from the waves of a sea.
   float lobe = 2.0 * fract(vView.x * 0.04 + 0.4 * getWave(height * 0.014 + vView.x * 0.006)) - 1.0;

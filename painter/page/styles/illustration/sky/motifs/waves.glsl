@@ -4,7 +4,7 @@
 #include "../../include/print.glsl"
 
 void main() {
-  float height = vView.y - uHorizonHeight;
+  float height = vView.y - uGlowLevel;
   float along = vView.x * uWindSign;
   float swell = getWave(along * 0.0075 + height * 0.008 + uSeedOffset.x) * 9.0 + along * 0.2;
   float ripple = getSkyWave(vView, along * 0.021 - height * 0.03, 1.0) * 1.3;
