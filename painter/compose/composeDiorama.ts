@@ -24,6 +24,7 @@ import {composeTownSky, toTabletopSky} from '@veduta/painter/compose/sky/townSky
 import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
 import {addStreetWorks} from '@veduta/painter/compose/streets/streetWorks';
 import {cutSideCanals} from '@veduta/painter/compose/terrain/sideCanals';
+import {zoomToIsland} from '@veduta/painter/compose/surroundings/zoomToIsland';
 import {zoomToLandmarks} from '@veduta/painter/compose/surroundings/zoomToLandmarks';
 import {zoomToPlinth} from '@veduta/painter/compose/surroundings/zoomToPlinth';
 import {createTopography} from '@veduta/painter/compose/terrain/topography';
@@ -62,9 +63,9 @@ function addSettlement(builder: LayoutBuilder, plotFinder: PlotFinder): House[] 
   return addHouses(builder);
 }
 
-/** An island keeps its camera, because its pixel grid needs it. */
 function frameTown({base, camera, brief}: StagingInput, {site}: LayoutBuilder): Pick<Layout, 'camera' | 'crops'> | undefined {
   if (base === 'plinth') return zoomToPlinth(camera, site.placements);
+  if (base === 'island') return zoomToIsland(camera, site.placements);
   return base === 'landscape' ? zoomToLandmarks(camera, site.placements, brief.style) : undefined;
 }
 

@@ -73,7 +73,7 @@ export function composeLayout(requestedBrief: Brief): Layout {
   const scene = COMPOSERS[staging.staging](input);
   // Watercolor brushes in its own birds, beside which the modelled ones look like specks.
   if (brief.style === 'watercolor') scene.movers = scene.movers.filter(({model}) => model.type !== 'prop' || model.id !== 'bird');
-  if (staging.base === 'island') scene.movers.push(...listIslets(input));
+  if (staging.base === 'island') scene.movers.push(...listIslets({...input, camera: scene.camera ?? input.camera}));
   const composition: Composition = {
     version: 2,
     view: brief.view,

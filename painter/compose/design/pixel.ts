@@ -25,8 +25,8 @@ const TWILIGHT_COLORWAYS: Record<Exclude<WeatherPhrase['time'], 'day'>, Record<'
 
 const CLOUD_FORMS: Record<WeatherPhrase['sky'], readonly PixelCloudForm[]> = {
   clear: ['wisps', 'distantCumulus', 'distantCumulus'],
-  partlyCloudy: ['towers', 'flotilla', 'bands'],
-  overcast: ['deck'],
+  partlyCloudy: ['towers', 'flotilla', 'bands', 'gateway'],
+  overcast: ['deck', 'billows', 'deck'],
   fog: ['veil'],
   haze: ['veil'],
 };
@@ -45,9 +45,11 @@ function listColorways({time, warmth}: WeatherPhrase, weather: Weather): readonl
   return weather.haze > 0 ? ['dust'] : FAIR_DAY_COLORWAYS[warmth];
 }
 
-function listCloudForms({sky, precipitation}: WeatherPhrase, weather: Weather): readonly PixelCloudForm[] {
+function listCloudForms({sky, precipitation, time}: WeatherPhrase, weather: Weather): readonly PixelCloudForm[] {
   if (hasDeck(weather)) return CLOUD_FORMS.overcast;
-  return CLOUD_FORMS[precipitation === 'none' || sky === 'fog' ? sky : 'partlyCloudy'];
+  const forms = CLOUD_FORMS[precipitation === 'none' || sky === 'fog' ? sky : 'partlyCloudy'];
+  // Bands are lit from below, which needs a low sun.
+  return time === 'day' ? forms.filter(form => form !== 'bands') : forms;
 }
 
 export function designPixel(input: DesignInput): Design {

@@ -1,10 +1,10 @@
 import type {StagingInput} from '@veduta/painter/compose/composeDiorama';
 import {addVectors, listPoints, scaleVector} from '@veduta/painter/models/kit';
-import {getCameraAxes} from '@veduta/painter/models/scene/camera';
+import {DEFAULT_VIEWPORT, getCameraAxes} from '@veduta/painter/models/scene/camera';
 import type {Mover} from '@veduta/painter/models/scene/layout';
 
 /** `[view x, view y, radius]`, on the right; each seed mirrors them or not. The low ones hang beside the island's underside. */
-const ISLET_SLOTS = listPoints([53, -34, 5.5], [-55, -30, 4.4], [-58, 38, 4.6], [59, 47, 3.4]);
+const ISLET_SLOTS = listPoints([54, -46, 4.6], [-56, -42, 3.8], [-56, 74, 3.8], [58, 84, 2.8]);
 /** Low islets float this far in front of the land's centre, and high ones this far behind, so that none covers the town. */
 const ISLET_DISTANCE = 60;
 
@@ -12,9 +12,12 @@ const ISLET_DISTANCE = 60;
 export function listIslets({town, camera, random}: StagingInput): Mover[] {
   const {right, up, towardsCamera} = getCameraAxes(camera);
   const {trees, foliage} = town.vegetation;
+  const {x, y, zoom} = camera.viewport ?? DEFAULT_VIEWPORT;
   const side = random.pickItem([-1, 1]);
   return ISLET_SLOTS.slice(0, town.profile.isletCount).map(([viewX, viewY, radius]) => {
-    const position = [scaleVector(right, viewX * side), scaleVector(up, viewY), scaleVector(towardsCamera, -Math.sign(viewY) * ISLET_DISTANCE)].reduce(addVectors);
+    const position = [scaleVector(right, x + (viewX * side) / zoom), scaleVector(up, y + viewY / zoom), scaleVector(towardsCamera, -Math.sign(viewY) * ISLET_DISTANCE)].reduce(
+      addVectors,
+    );
     return {
       model: {type: 'islet', radius, color: town.palette.meadow, species: random.pickItem(trees), foliage},
       seed: random.nextSeed(),

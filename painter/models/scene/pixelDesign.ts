@@ -28,5 +28,5 @@ export const pixelColorwayIdSchema = z.enum([
 ]);
 export type PixelColorwayId = z.infer<typeof pixelColorwayIdSchema>;
 
-export const pixelCloudFormSchema = z.enum(['wisps', 'distantCumulus', 'towers', 'flotilla', 'bands', 'deck', 'veil']);
+export const pixelCloudFormSchema = z.enum(['wisps', 'distantCumulus', 'towers', 'flotilla', 'gateway', 'bands', 'deck', 'billows', 'veil']);
 export type PixelCloudForm = z.infer<typeof pixelCloudFormSchema>;

@@ -14,7 +14,7 @@ export interface Colorway {
   air: Color;
 }
 
-const FAIR_DAY = {clouds: [0x80a0e0, 0x98b4ec, 0xb8c8f4, 0xdce0f8, 0xf8f2f0, 0xfffef4], lightTint: 0xfff8e4, shadeTint: 0xb0b8f0};
+const FAIR_DAY = {clouds: [0x80a0e0, 0x98b4ec, 0xb8c8f4, 0xdce0f8, 0xf8f2f0, 0xfffef4], lightTint: 0xfaf2e0, shadeTint: 0xacb8f8};
 const FAIR_NIGHT = {lightTint: 0x6c84dc, shadeTint: 0x444ca4};
 
 export const COLORWAYS: Record<PixelColorwayId, Colorway> = {
@@ -31,14 +31,14 @@ export const COLORWAYS: Record<PixelColorwayId, Colorway> = {
   ember: {
     sky: [0xfff0a0, 0xffcc68, 0xffa060, 0xf47870, 0xc85c8c, 0x8c4ca0, 0x58409c, 0x343484],
     clouds: [0x704898, 0x9c529c, 0xd06490, 0xf88880, 0xffb878, 0xffe8a0],
-    lightTint: 0xffdca4,
+    lightTint: 0xffd4a8,
     shadeTint: 0xa488d4,
     air: 0xf09c88,
   },
   amber: {
     sky: [0xfff4b0, 0xffd478, 0xfcb480, 0xdc9ca8, 0x9c8cc8, 0x6074c4, 0x4058b0, 0x2c4094],
     clouds: [0x7868b4, 0xa078b4, 0xd48ca8, 0xf8a890, 0xffcc88, 0xfff0b8],
-    lightTint: 0xffe4ac,
+    lightTint: 0xffdcb4,
     shadeTint: 0x9c94dc,
     air: 0xecb098,
   },

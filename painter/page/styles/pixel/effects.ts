@@ -34,6 +34,7 @@ const GUST_DASHES = [
   {offset: -0.21, length: 0.07, rowOffset: 0},
   {offset: -0.08, length: 0.16, rowOffset: -3},
 ];
+const MAX_GUST_COUNT = 10;
 /** In view units. */
 const GUST_LIFT = 24;
 const MIN_RAIN_LENGTH = 2.4;
@@ -98,10 +99,12 @@ function listFlakeStamps(stage: Stage, phase: number): Stamp[] {
 function listGustStrokes(stage: PixelStage, phase: number): Sprite[] {
   const {cellSize, snapPoint} = createPixelGrid(stage.layout);
   const color = stage.colorway.clouds[stage.colorway.clouds.length - 1];
-  return listGusts(stage, phase).flatMap(({x, y, width, opacity = 1}) =>
+  // Leaves, flags and the slant of the rain show a breeze.
+  const gusts = stage.weather.gale ? listGusts(stage, phase).slice(0, MAX_GUST_COUNT) : [];
+  return gusts.flatMap(({x, y, width, opacity = 1}) =>
     GUST_DASHES.map(({offset, length, rowOffset}) => {
       const center = snapPoint(x + stage.windSign * offset * width, y + GUST_LIFT);
-      return createStroke({x: center.x, y: center.y + (rowOffset + 0.5) * cellSize, width: length * width, height: cellSize, opacity: 0.36 * stage.weather.wind * opacity}, color);
+      return createStroke({x: center.x, y: center.y + (rowOffset + 0.5) * cellSize, width: length * width, height: cellSize, opacity: 0.3 * opacity}, color);
     }),
   );
 }

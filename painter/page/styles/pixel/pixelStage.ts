@@ -4,7 +4,7 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import type {Colorway} from '@veduta/painter/page/styles/pixel/colorways';
 
 /** In view units. */
-const ISLAND_HORIZON_LEVEL = -4;
+const ISLAND_HORIZON_LEVELS = {whole: -4, zoomed: 34};
 
 export interface PixelStage extends Stage {
   colorway: Colorway;
@@ -13,5 +13,6 @@ export interface PixelStage extends Stage {
 }
 
 export function getHorizonLevel(layout: Layout): number {
-  return layout.world ? getHorizonHeight(layout) : ISLAND_HORIZON_LEVEL;
+  if (layout.world) return getHorizonHeight(layout);
+  return layout.camera.viewport ? ISLAND_HORIZON_LEVELS.zoomed : ISLAND_HORIZON_LEVELS.whole;
 }

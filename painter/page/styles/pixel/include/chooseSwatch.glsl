@@ -8,6 +8,8 @@
 
 // In view space, for a sun on the right. It stands further to the side than the sun, which models a building better.
 const vec3 KEY_DIRECTION = vec3(0.7, 0.55, 0.45);
+// More of a landmark's walls count as lit.
+const float LANDMARK_FACING_BONUS = 0.1;
 // In scene units.
 const float MIN_CASTER_DISTANCE = 0.6;
 const float STREET_GLOW_HEIGHT = 6.5;
@@ -17,13 +19,16 @@ const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 // A window shows its room where a pixel covers fewer scene units.
 const float MAX_ROOM_SPAN = 0.14;
 const float GLOW_STEPS = 8.0;
+// In radii of the leading landmark.
+const float FLOODLIGHT_SPACING = 0.6;
+const vec2 SPILL_RADII = vec2(0.8, 2.3);
 
-// The height of the highest landmark, in scene units.
-uniform float uLandmarkTop;
+// The center of the leading landmark's plan (xz), its top (y) and its radius (w), in scene units.
+uniform vec4 uLandmarkBounds;
 
 float getKeyFacing(Surface surface) {
   vec3 keyDirection = toScene(KEY_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
-  return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.3)));
+  return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.3))) + (surface.kind == KIND_LANDMARK ? LANDMARK_FACING_BONUS : 0.0);
 }
 
 // From 0 in shade to 1 in full light. Walls keep a lit and a shaded side under any sky, while cast shadows weaken.
@@ -37,7 +42,7 @@ float getSunLevel(Surface surface, float facing) {
 // How many shades lighter or darker the light makes a surface.
 float getLightStep(Surface surface, float facing, float sun, vec2 cell) {
   if (surface.material == MATERIAL_FOLIAGE) return clamp(floor(facing * 1.7 + sun * 0.9 - 0.9 + getLeafPattern(cell)), -2.0, 1.0);
-  if (surface.material == MATERIAL_PLINTH) return step(-0.2, facing) - 1.0;
+  if (surface.material == MATERIAL_PLINTH) return 1.5 * step(-0.1, facing) - 1.0;
   float highlight = sun * (getLuminance(surface.color) < 0.6 ? 0.5 : 0.0);
   return sun - 1.0 + highlight - 0.75 * step(surface.normal.y, -0.5);
 }
@@ -65,6 +70,8 @@ Swatch chooseGlass(Swatch swatch, Surface surface, vec2 cell) {
 // A lit room is amber or cream. Near the camera it darkens towards its floor, and a shop has shelves of goods.
 Swatch chooseRoom(Surface surface) {
   Swatch room = Swatch(RAMP_GOLD, 3.75 + 2.0 * fract(surface.emission * 13.7), 1.0, 0.0, ROLE_EMITTER);
+  // A paler room would vanish in a floodlit wall.
+  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) room.shade = 3.25;
   if (getCellSpan(surface.position) > MAX_ROOM_SPAN || surface.kind == KIND_PROP) return room;
   vec2 point = vec2(surface.position.x + surface.position.z, surface.position.y) * GOODS_FREQUENCY;
   float item = getCellNoise(point);
@@ -75,17 +82,27 @@ Swatch chooseRoom(Surface surface) {
   return room;
 }
 
-// Floodlights stand on the ground, so they favor a landmark's base and one of its sides. Shops and traffic light the foot of each house.
+// Floodlights stand on the ground, so they favor a landmark's base and one of its sides. By day, a break in the clouds lights that side.
+float getFloodlightGlow(Surface surface, float facing) {
+  float height = saturate(surface.position.y / uLandmarkBounds.y);
+  float along = (surface.position.x + surface.position.z) / (FLOODLIGHT_SPACING * uLandmarkBounds.w);
+  float betweenBeams = smoothRamp(0.0, 0.5, abs(fract(along) - 0.5)) * smoothRamp(0.0, 0.3, height) * smoothRamp(0.9, 0.3, height);
+  float floodlight = (0.5 + 0.66 * smoothRamp(0.0, 0.6, facing)) * (1.0 - 0.24 * height - 0.1 * betweenBeams);
+  floodlight *= (1.0 - 0.6 * smoothRamp(0.3, 0.8, surface.normal.y)) * min(1.0, 0.3 + getMaxChannel(surface.floodlight));
+  return mix(0.9 * uOvercast * smoothRamp(0.0, 0.5, facing), floodlight, getNightFraction());
+}
+
+// Shops and traffic light the foot of each house, and a landmark's floodlights spill over its grounds.
 float getGlow(Surface surface, float facing) {
+  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return getFloodlightGlow(surface, facing);
   float dusk = max(getNightFraction(), 0.75 * smoothRamp(0.12, 0.4, uDarkness));
-  float height = saturate(surface.position.y / uLandmarkTop);
-  float floodlight = (0.5 + 0.62 * smoothRamp(0.0, 0.55, facing)) * (1.0 - 0.24 * height) * (1.0 - 0.75 * smoothRamp(0.3, 0.8, surface.normal.y));
-  // By day, a break in the clouds lights the landmark's bright side.
-  float spotlight = uOvercast * 0.9 * smoothRamp(0.0, 0.5, facing);
-  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return mix(spotlight, floodlight * min(1.0, 0.3 + getMaxChannel(surface.floodlight)), getNightFraction());
-  if (surface.kind == KIND_PROP) return 0.4 * dusk;
-  bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.75) || surface.kind == KIND_PLANT;
-  return isFacade ? dusk * 0.36 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : 0.0;
+  if (surface.material == MATERIAL_POOL && surface.position.y > 0.0) return 0.9 * dusk;
+  if (surface.kind == KIND_PROP) return 0.45 * dusk;
+  float spill = smoothRamp(SPILL_RADII.y, SPILL_RADII.x, distance(surface.position.xz, uLandmarkBounds.xz) / uLandmarkBounds.w);
+  bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.3) || surface.kind == KIND_PLANT;
+  float streetGlow = isFacade ? 0.4 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : isStreet(surface) ? 0.14 : 0.0;
+  bool receivesSpill = surface.kind != KIND_BACKDROP && (surface.kind != KIND_HOUSE || isFacade);
+  return max(dusk * streetGlow, receivesSpill ? 0.54 * spill * getNightFraction() : 0.0);
 }
 
 Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
@@ -93,7 +110,7 @@ Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
   if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, max(unlitShade, 4.0), 1.0, 0.0, ROLE_EMITTER);
   if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, 1.0, 0.0, ROLE_EMITTER);
   // Lit openings would vanish in a landmark's bright walls, so fewer of them are lit.
-  bool isDarkOpening = surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW && (getNightFraction() == 0.0 || surface.emission < 0.6);
+  bool isDarkOpening = surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW && (getNightFraction() == 0.0 || surface.emission < 0.75);
   bool isLit = isLitWindow(surface) && surface.emission > 0.3 && !isDarkOpening && (surface.material == MATERIAL_WINDOW || uDarkness > 0.3);
   if (isLit) return chooseRoom(surface);
   return swatch;
@@ -116,11 +133,11 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   swatch.sun = getSunLevel(surface, facing);
   swatch.shade = max(1.0, swatch.shade + getLightStep(surface, facing, swatch.sun, cell) + getTextureStep(surface, view));
   // A landmark's walls lighten towards its top.
-  if (surface.kind == KIND_LANDMARK && getNightFraction() == 0.0) swatch.shade += ditherToSteps(0.75 * saturate(surface.position.y / uLandmarkTop) - 0.15, SHADE_SUBDIVISIONS, 0.5, cell);
+  if (surface.kind == KIND_LANDMARK && getNightFraction() == 0.0) swatch.shade += ditherToSteps(0.75 * saturate(surface.position.y / uLandmarkBounds.y) - 0.15, SHADE_SUBDIVISIONS, 0.5, cell);
   swatch.role = chooseRole(surface);
   if (isGlass(surface)) swatch = chooseGlass(swatch, surface, cell);
   swatch = applyWinter(swatch, surface, cell);
-  swatch.glow = ditherToSteps(getGlow(surface, facing), GLOW_STEPS, 0.4, cell);
+  swatch.glow = ditherToSteps(saturate(getGlow(surface, facing)), GLOW_STEPS, 0.4, cell);
   // Floodlit ironwork would otherwise stay as dark as the sky.
   if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * (0.5 + getNightFraction());
   return applyLamps(swatch, surface, unlitShade);

@@ -11,6 +11,9 @@ const float FADE_STEPS = 10.0;
 const float LANDMARK_FADE_FACTOR = 0.22;
 const float BACKDROP_FADE_FACTOR = 0.42;
 const float EMITTER_FADE_FACTOR = 0.6;
+// Heights in scene units.
+const vec2 CRAG_FADE_RANGE = vec2(-8.0, -56.0);
+const float MAX_CRAG_FADE = 0.6;
 
 // The distances at which the fade starts and ends: from a perspective camera, or else behind the origin.
 uniform vec2 uFadeRange;
@@ -40,6 +43,8 @@ vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) 
   float fade = mix(uMaxFade * remoteness * remoteness, mix(uMaxFade, 1.0, 0.45) * remoteness, murk);
   if (surface.kind == KIND_LANDMARK) fade *= LANDMARK_FADE_FACTOR;
   if (surface.kind == KIND_BACKDROP) fade *= BACKDROP_FADE_FACTOR;
+  // An island's crags sink into the sea of cloud.
+  if (surface.material == MATERIAL_PLINTH) fade = max(fade, MAX_CRAG_FADE * smoothRamp(CRAG_FADE_RANGE.x, CRAG_FADE_RANGE.y, surface.position.y));
   if (isEmitting) fade *= EMITTER_FADE_FACTOR;
   return mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, surface.kind == KIND_GROUND ? 0.7 : 0.0, cell));
 }

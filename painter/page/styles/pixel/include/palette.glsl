@@ -31,8 +31,11 @@ const float ROLE_EMITTER = 7.0;
 const float ROLE_ICE = 8.0;
 
 // Artificial light turns from rose to cream as it grows.
-const vec3 DIM_GLOW_TINT = vec3(0.86, 0.6, 0.56);
-const vec3 FULL_GLOW_TINT = vec3(1.1, 0.99, 0.8);
+const vec3 DIM_GLOW_TINT = vec3(0.88, 0.6, 0.5);
+const vec3 FULL_GLOW_TINT = vec3(1.1, 0.99, 0.76);
+// By day and at night.
+const vec2 SATURATIONS = vec2(1.1, 0.62);
+const float SUN_GAIN = 1.09;
 // The share of the air's color that lifts the darkest shade.
 const float SHADE_LIFT = 0.1;
 
@@ -71,8 +74,8 @@ vec3 getRampColor(float ramp, float shade) {
 
 vec3 getSwatchColor(Swatch swatch) {
   vec3 color = getRampColor(swatch.ramp, swatch.shade);
-  vec3 muted = mix(color, vec3(getLuminance(color)), 0.4 * getNightFraction());
-  vec3 ambient = muted * mix(uTownShadeTint, uTownLightTint, swatch.sun) * 1.05;
+  vec3 graded = mix(vec3(getLuminance(color)), color, mix(SATURATIONS.x, SATURATIONS.y, getNightFraction()));
+  vec3 ambient = graded * mix(uTownShadeTint, uTownLightTint * SUN_GAIN, swatch.sun);
   ambient += uAirColor * SHADE_LIFT * (1.0 - getMaxChannel(ambient));
   vec3 dimlyLit = mix(ambient, max(ambient * vec3(1.0, 1.0, 0.8), color * DIM_GLOW_TINT), saturate(swatch.glow * 2.0));
   vec3 lit = mix(dimlyLit, color * FULL_GLOW_TINT + vec3(0.06, 0.03, 0.0), saturate(swatch.glow * 2.0 - 1.0));

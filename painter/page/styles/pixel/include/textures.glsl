@@ -5,7 +5,7 @@
 // In scene units.
 const vec2 FLAGSTONE_SIZE = vec2(0.9, 1.0);
 // A surface has no fine texture where a pixel covers more scene units.
-const float MAX_TEXTURED_SPAN = 0.5;
+const float MAX_TEXTURED_SPAN = 0.45;
 const float MIN_COURSE_ROWS = 2.4;
 
 // Overlapping scales, from -0.3 to 0.3, which break a crown's shading into clusters of leaves.
@@ -43,7 +43,9 @@ float getCourseStep(Surface surface, float jointStep) {
   vec2 point = vec2(along * 0.5, surface.position.y) / courseHeight;
   float random = getCellNoise(getBondCell(point));
   bool isJoint = fract(point.y) * courseHeight < span && random > 0.25;
-  return (isJoint ? jointStep : 0.0) + 0.25 * (step(0.85, random) - step(random, 0.18));
+  // A wall without joints shows its blocks only in patches.
+  bool isBare = jointStep == 0.0 && getNoise(point * vec2(0.3, 0.2)) < 0.62;
+  return isBare ? 0.0 : (isJoint ? jointStep : 0.0) + 0.25 * (step(0.85, random) - step(random, 0.2));
 }
 
 // Flagstones on the ground plan, whose joints end where the stones become too small for them.
@@ -82,8 +84,9 @@ float getTextureStep(Surface surface, vec2 view) {
   bool isWall = abs(surface.normal.y) < 0.3;
   bool isNear = getCellSpan(surface.position) < MAX_TEXTURED_SPAN;
   bool isRoof = (material == MATERIAL_TILE || material == MATERIAL_ROOF) && surface.normal.y > 0.3 && surface.normal.y < 0.97;
-  float jointStep = material == MATERIAL_MASONRY || isRoof ? -0.75 : material == MATERIAL_BRICK ? -0.5 : -0.25;
-  bool hasCourses = isRoof || (isWall && (material == MATERIAL_MASONRY || material == MATERIAL_BRICK || material == MATERIAL_STONE));
+  float jointStep = material == MATERIAL_MASONRY || isRoof ? -0.75 : material == MATERIAL_BRICK ? -0.5 : material == MATERIAL_STONE ? -0.25 : 0.0;
+  bool isCoursed = material == MATERIAL_MASONRY || material == MATERIAL_BRICK || material == MATERIAL_STONE;
+  bool hasCourses = isRoof || (isWall && (isCoursed || material == MATERIAL_PLASTER || material == MATERIAL_CONCRETE));
   float patchStep = getPatchStep(surface, cell, material == MATERIAL_GRASS ? vec2(1.0, 3.0) : vec2(4.0, 1.0));
 
   if (material == MATERIAL_PLINTH) return getCobbleStep(cell, surface.color.b < 0.35 ? vec2(7.0, 5.0) : vec2(13.0, 9.0));

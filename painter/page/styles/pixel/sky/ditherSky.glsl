@@ -4,6 +4,8 @@
 #include "../include/colorway.glsl"
 #include "../include/grid.glsl"
 
+// A fraction of `uDiscRadius`.
+const float SUN_CORE_RADIUS = 0.8;
 // In view units.
 const float RAINBOW_RADIUS = 88.0;
 const float RAINBOW_TOP = 102.0;
@@ -35,8 +37,9 @@ float getRampPosition(vec2 fromDisc) {
 
 vec3 addSun(vec3 sky, vec2 offset) {
   float radius = length(offset);
-  vec3 color = radius < 0.86 ? mix(uDiscColor, vec3(1.0, 1.0, 0.94), 0.75) : uDiscColor;
-  return radius < 1.0 ? mix(sky, color, sign(uSunVisibility)) : sky;
+  vec3 color = radius < SUN_CORE_RADIUS ? vec3(1.0, 1.0, 0.94) : uDiscColor;
+  float glare = ditherToSteps(exp(-1.5 * max(radius - SUN_CORE_RADIUS, 0.0)) * 0.9, 6.0, 0.7, getCell(vView));
+  return mix(sky, color, sign(uSunVisibility) * (radius < SUN_CORE_RADIUS ? 1.0 : glare));
 }
 
 vec3 addMoon(vec3 sky, vec2 offset) {
@@ -46,13 +49,13 @@ vec3 addMoon(vec3 sky, vec2 offset) {
   for (int index = 0; index < 4; index++) {
     if (distance(offset, LUNAR_SEAS[index].xy) < LUNAR_SEAS[index].z) color = vec3(0.84, 0.82, 0.8);
   }
-  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, 0.4 + 0.6 * uFog), sign(uMoonVisibility)) : sky;
+  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, 0.7 + 0.3 * uFog), sign(uMoonVisibility)) : sky;
 }
 
 vec3 addRainbow(vec3 sky) {
   vec2 center = vec2(-0.5 * uDiscCenter.x, min(uHorizonLevel, RAINBOW_TOP - RAINBOW_RADIUS));
   int band = int(floor((distance(vView, center) - RAINBOW_RADIUS) / 1.5));
-  return band >= 0 && band < 6 && vView.y > uHorizonLevel ? mix(sky, unpackColor(RAINBOW_COLORS[clamp(band, 0, 5)]), 0.5 * uRainbow) : sky;
+  return band >= 0 && band < 6 && vView.y > uHorizonLevel ? mix(sky, unpackColor(RAINBOW_COLORS[clamp(band, 0, 5)]), 0.42 * uRainbow) : sky;
 }
 
 void main() {

@@ -1,5 +1,5 @@
 import {FULL_TURN_DEGREES, getSine, interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
-import {getViewHeight} from '@veduta/painter/models/scene/camera';
+import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
 import {getDesign} from '@veduta/painter/models/scene/design';
 import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/models/scene/layout';
 import type {PixelCloudForm} from '@veduta/painter/models/scene/pixelDesign';
@@ -28,13 +28,15 @@ export interface CloudLayers {
 /** A cloud for a sun on the right. `x` and `width` are in view units, and `base` and `height` are fractions of the sky below `CLOUD_TOP`. */
 type CloudSlot = readonly [shape: 'cumulus' | 'streak', x: number, base: number, width: number, height: number, fade: number];
 
+const DECK_FORMS: readonly PixelCloudForm[] = ['deck', 'billows'];
+
 const HORIZON_CUMULUS: readonly CloudSlot[] = [
   ['cumulus', -36, 0, 90, 0.42, 0.45],
   ['cumulus', 42, 0, 100, 0.36, 0.45],
 ];
 
 const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
-  wisps: [['streak', -30, 0.82, 70, 0.035, 0.5], ['streak', 36, 0.92, 50, 0.025, 0.6], ['streak', -48, 0.62, 44, 0.03, 0.4], ...HORIZON_CUMULUS],
+  wisps: [['streak', -30, 0.86, 70, 0.035, 0.5], ['cumulus', -42, 0.6, 44, 0.14, 0.15], ['cumulus', -8, 0.52, 24, 0.07, 0.3], ...HORIZON_CUMULUS],
   distantCumulus: [['streak', -24, 0.92, 64, 0.035, 0.45], ...HORIZON_CUMULUS, ['cumulus', -42, 0.04, 88, 0.68, 0.2]],
   towers: [['cumulus', 34, 0.9, 40, 0.12, 0.15], ...HORIZON_CUMULUS, ['cumulus', -34, 0.08, 112, 0.94, 0.04], ['cumulus', 54, 0.06, 70, 0.52, 0.14]],
   flotilla: [
@@ -45,6 +47,8 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
     ['cumulus', -34, 0.6, 80, 0.34, 0],
     ['cumulus', 46, 0.84, 46, 0.16, 0.05],
   ],
+  gateway: [...HORIZON_CUMULUS, ['cumulus', -4, 0.8, 36, 0.1, 0.2], ['cumulus', 62, 0.1, 70, 0.62, 0.12], ['cumulus', -58, 0.12, 90, 0.84, 0.02]],
+  billows: [...HORIZON_CUMULUS, ['cumulus', 60, 0.05, 76, 0.6, 0.15], ['cumulus', -52, 0.08, 100, 0.86, 0.05]],
   bands: [
     ['streak', 30, 0.42, 90, 0.05, 0.25],
     ...HORIZON_CUMULUS,
@@ -65,15 +69,15 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
   ],
 };
 
-/** From the horizon down: `[y, lobe height, curl, fade]`. */
+/** `[descent, lobe height, curl, fade]`. `descent` is a fraction of the way from the horizon to the bottom of the picture. */
 const CLOUD_SEA_ROWS = [
-  [-8, 9, 5, 0.55],
-  [-17, 13, 8, 0.42],
-  [-29, 18, 11, 0.3],
-  [-44, 24, 14, 0.16],
-  [-62, 28, 16, 0.08],
+  [0.05, 11, 5, 0.6],
+  [0.2, 17, 8, 0.5],
+  [0.4, 24, 11, 0.42],
+  [0.64, 30, 14, 0.34],
+  [0.92, 32, 16, 0.24],
 ];
-const NEAR_CLOUD_SEA_ROW = [-80, 26, 24, 0];
+const NEAR_CLOUD_SEA_ROW = [1.07, 24, 14, 0.04];
 
 function getLightSide({layout}: PixelStage): number {
   return layout.sky.disc.x > 0 ? 1 : -1;
@@ -123,8 +127,9 @@ function listDeckRows(stage: PixelStage, random: Random): CloudMass[] {
   );
 }
 
-function createSeaRow(stage: PixelStage, [y, height, curl, fade]: number[], random: Random): CloudMass {
-  return createCloudRow({y, height, curl, fade, aspectRatio: 1.7, tone: 2, contrast: 2.6, tilt: 0, sideLight: 0.6 * getLightSide(stage), isLitFromBelow: false}, random);
+function createSeaRow(stage: PixelStage, [descent, height, curl, fade]: number[], random: Random): CloudMass {
+  const y = interpolate(stage.horizonLevel, VIEW.bottom, descent);
+  return createCloudRow({y, height, curl, fade, aspectRatio: 1.7, tone: 1.8, contrast: 2.8, tilt: 0, sideLight: 0.6 * getLightSide(stage), isLitFromBelow: false}, random);
 }
 
 /** A version 1 layout names no form, and keeps its own clouds. */
@@ -137,10 +142,10 @@ export function createCloudLayers(stage: PixelStage): CloudLayers {
   const {cloudForm} = getDesign(layout, 'pixel');
   const random = new Random(seed);
   const isIsland = layout.base === 'island';
-  const hasDeck = cloudForm ? cloudForm === 'deck' : weather.overcast > 0.5 && weather.fog === 0;
+  const hasDeck = cloudForm ? DECK_FORMS.includes(cloudForm) : weather.overcast > 0.5 && weather.fog === 0;
   const far = cloudForm ? listFormClouds(stage, cloudForm, random) : listLayoutClouds(stage, random);
   return {
-    far: [...far, ...(hasDeck ? listDeckRows(stage, random) : []), ...(isIsland ? CLOUD_SEA_ROWS.map(row => createSeaRow(stage, row, random)) : [])],
+    far: [...(hasDeck ? listDeckRows(stage, random) : []), ...far, ...(isIsland ? CLOUD_SEA_ROWS.map(row => createSeaRow(stage, row, random)) : [])],
     near: isIsland ? [createSeaRow(stage, NEAR_CLOUD_SEA_ROW, random)] : [],
   };
 }

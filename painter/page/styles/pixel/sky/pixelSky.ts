@@ -12,7 +12,7 @@ import {createCloudLayers, listLobeSprites} from '@veduta/painter/page/styles/pi
 import puffShader from '@veduta/painter/page/styles/pixel/sky/puff.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfffae0, mild: 0xfff4c0, warm: 0xffec98, hot: 0xffd860};
+const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold: 0xfffcf0, mild: 0xfffce0, warm: 0xfff8d0, hot: 0xfff0b0};
 const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
 const HAZY_SUN_COLOR: Color = 0xffe0a0;
 const VEILED_SUN_COLOR: Color = 0xfff8e8;

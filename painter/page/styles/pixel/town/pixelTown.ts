@@ -1,3 +1,5 @@
+import {Box3, Vector3} from 'three';
+
 import type {Mesh, Range} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
@@ -27,6 +29,7 @@ const ISOMETRIC_FADE_START = 215;
 /** A perspective view starts to fade at this fraction of its subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
 const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.92};
+const NO_LANDMARK_BOUNDS = [0, 1, 0, 0.001];
 const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
 const HALO_RADIUS = 7;
@@ -38,12 +41,15 @@ function getFadeUniforms({world, camera: {lens}}: Layout): Uniforms {
   return {uFadeRange: [lens.focusDistance * PERSPECTIVE_FADE_START, world.extent], uMaxFade: MAX_FADES.perspective};
 }
 
-function measureLandmarkTop({objects, indices, positions}: Mesh): number {
-  let top = 1;
-  for (const {firstIndex, indexCount} of objects.filter(({kind}) => kind === 'landmark')) {
-    for (const vertex of indices.subarray(firstIndex, firstIndex + indexCount)) top = Math.max(top, positions[vertex * 3 + 1]);
-  }
-  return top;
+/** Returns `uLandmarkBounds` of include/chooseSwatch.glsl. */
+function measureLeadingLandmark({objects, indices, positions}: Mesh): number[] {
+  const {firstIndex, indexCount} = objects.find(({kind}) => kind === 'landmark') ?? {firstIndex: 0, indexCount: 0};
+  if (indexCount === 0) return NO_LANDMARK_BOUNDS;
+  const bounds = new Box3();
+  const point = new Vector3();
+  for (const vertex of indices.subarray(firstIndex, firstIndex + indexCount)) bounds.expandByPoint(point.fromArray(positions, vertex * 3));
+  const [center, size] = [bounds.getCenter(new Vector3()), bounds.getSize(new Vector3())];
+  return [center.x, Math.max(1, bounds.max.y), center.z, Math.max(Math.min(size.x, size.z), 0.5 * size.y) / 2];
 }
 
 function renderLampLight(stage: Stage): Layer {
@@ -75,7 +81,7 @@ function drawHalos({passes, townArea: area, lighting}: Stage, target: Layer, reg
 /** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. `sky` is the sky that they mirror. */
 export function preparePixelTown(stage: Stage, sky: Layer): FrameDrawer {
   const {passes, frame, layout, weather, townArea: area, findRegion, renderMovers} = stage;
-  passes.shareUniforms({...getFadeUniforms(layout), uLandmarkTop: measureLandmarkTop(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
+  passes.shareUniforms({...getFadeUniforms(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: 1});
   passes.shareUniforms({uSwatches: renderSwatches(stage, region)});
 
