@@ -56,7 +56,7 @@ function listVeils(objects: readonly LayoutObject[]): NonNullable<Rows['veils']>
 function getFocus(instance: StagedLandmark): Rows['focus'] {
   const [left, right] = getLandmarkExtent(instance);
   const height = instance.silhouette.top * instance.scaleY;
-  return {x: (left + right) / 2, y: instance.y + height / 2, height};
+  return {x: (left + right) / 2, y: instance.y + height / 2, width: right - left, height, lightness: instance.lightness};
 }
 
 /** Composes a view of a town as frontal rows of flat scenery. The landmarks are fixed first; then the rows are added from the back to the front. */

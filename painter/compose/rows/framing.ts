@@ -19,7 +19,7 @@ interface Thicket {
   color: Color;
 }
 
-const FLOWER_COLORS = [0xff5470, 0xff8c48, 0xf878b8, 0xb888ff, 0xffc838];
+const FLOWER_COLORS = [0xff4058, 0xff7c30, 0xf860b0, 0xfff0e0, 0xffc020];
 const BERRY_COLOR: Color = 0xf03c48;
 const LEAF_COLORS = {spring: 0x70c860, summer: 0x38a868, autumn: 0xff8820};
 /** A tree's crown stays outside the safe region. */
@@ -27,8 +27,8 @@ const FRAME_TREE = {x: 69, radius: 13.5};
 const THICKET_X = 73;
 /** From the back. `height` is a fraction of the frame's, and `width` is in view units. */
 const THICKET_LAYERS = [
-  {height: 1, width: 46},
-  {height: 0.62, width: 58},
+  {height: 1.3, width: 42},
+  {height: 0.6, width: 54},
 ];
 const LOW_SIDE_FACTOR = 0.7;
 

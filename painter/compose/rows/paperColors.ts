@@ -11,12 +11,12 @@ const GREEN_SETS = [
   [0x88d4a8, 0x38988c, 0x60bc98, 0x247878],
 ];
 const AUTUMN_SETS = [
-  [0xe8c060, 0xc88840, 0xb8b050, 0xa86038],
-  [0xd8c868, 0x88a050, 0xe0a848, 0x5c8450],
+  [0xfcd060, 0xf09838, 0xc0c850, 0xe07840],
+  [0xf0d868, 0x88b850, 0xf8b040, 0x489860],
 ];
 const WINTER_SETS = [
-  [0xb8ccb0, 0x78a094, 0xccc8a0, 0x588480],
-  [0xd0c8a0, 0x98a47c, 0xb4c0a0, 0x6c8870],
+  [0xb8e0c0, 0x60b0a8, 0xe0dca0, 0x409094],
+  [0xf0dca0, 0x88bc90, 0xb8d8a8, 0x509888],
 ];
 const DRY_SETS = [[0xe0cc70, 0x90ac58, 0xc8bc60, 0x609060], ...GREEN_SETS.slice(0, 2)];
 const SAND_SETS = [
@@ -57,7 +57,7 @@ export function chooseLandPapers(town: Town, random: Random): LandPapers {
   const colors = random.pickItem(listColorSets(town));
   const flowerColor = random.pickItem([0xfff6e4, 0xffe080, 0xffd0dc]);
   return index => {
-    const color = mixColors(colors[index % colors.length], town.palette.meadow, 0.2);
+    const color = mixColors(colors[index % colors.length], town.palette.meadow, 0.1);
     if (town.biome === 'desert') return {color, material: 'sand', pattern: 'ripples', accent: scaleColor(color, 1.1)};
     return {color, material: 'grass', pattern: 'meadow', accent: town.vegetation.foliage === 'bare' ? scaleColor(color, 1.12) : flowerColor};
   };

@@ -17,12 +17,12 @@ export const BAY_HEIGHT = 30;
 /** Boats stay above the ribbon that carries the town's name. */
 export const MIN_BOAT_LEVEL = -55;
 /** Calm water moves below this view y. */
-const MAX_SWELL_LEVEL = -46;
+const MAX_SWELL_LEVEL = -44;
 const MAX_BOAT_LENGTH = 27;
 /** Distances from the centre line, which boats take in turn so that they form no columns. */
-const BOAT_LANES = [42, 24, 18, 34];
-const ICE_COLORS = [0xb8e0fc, 0x80b8f0];
-const WAVE_SPACINGS: Range = [3.4, 8.5];
+const BOAT_LANES = [44, 28, 20, 34];
+const ICE_COLORS = [0xd0ecfc, 0x70a8ec] as const;
+const WAVE_SPACINGS: Range = [4.4, 8.5];
 
 /** Returns 0 for water at the horizon and 1 for water at the bottom of the picture. */
 function getProximity(y: number): number {
@@ -70,8 +70,7 @@ export function addWaves(builder: RowsBuilder, y: number, {index, isMoving}: {in
   const {town, wind} = builder;
   const proximity = getProximity(y);
   if (isFrozen(town)) {
-    const getHeight: Crest = x => y + 0.8 + 0.6 * getSine(x * 4 + index * 130);
-    builder.addSheet({color: ICE_COLORS[index % 2], material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight, bottom: y - WAVE_DEPTH});
+    addCalmSheet(builder, y, index);
     return;
   }
   const color = scaleColor(getWaterColor(town, proximity), index % 2 === 0 ? 1.06 : 0.95);
@@ -100,7 +99,7 @@ export function addBoat(builder: RowsBuilder, {x, y, z, index, ceiling, maxLengt
   const boats = listBoats(town);
   const id = isFrozen(town) ? 'skater' : boats[index % boats.length];
   const {width, height, depth} = measureModel(getProp(id));
-  const scale = Math.min(interpolate(1.8, 3.6, getProximity(y)) * (id === 'skater' ? 1.8 : 1), maxLength / width, (ceiling - y) / height);
+  const scale = Math.min(interpolate(1.8, 3.6, getProximity(y)) * (id === 'skater' ? 2.2 : 1), maxLength / width, (ceiling - y) / height);
   if (scale < Math.min(1, maxLength / MAX_BOAT_LENGTH)) return;
   const pose = {x, y: y + 1.3, z: z ?? builder.claimDepth(depth * scale - ROW_GAP / 2), yaw: random.pickItem([0, 180]), scale};
   builder.addRockingMover({type: 'prop', id}, pose, {swing: interpolate(2, 8, wind.strength), drift: [maxLength * (id === 'skater' ? 0.37 : 0.15), 0.3]});
@@ -119,6 +118,16 @@ export function addBay(builder: RowsBuilder, {promenadeLevel, lead}: RowPlan): v
   });
 }
 
+/** Adds one gently curved sheet of water, which can carry a reflection. */
+function addCalmSheet(builder: RowsBuilder, y: number, index: number): void {
+  const {town} = builder;
+  const proximity = getProximity(y);
+  const color = isFrozen(town) ? mixColors(...ICE_COLORS, proximity) : getWaterColor(town, proximity);
+  const amplitude = Math.min(index, 1) * interpolate(0.4, 2, proximity);
+  const getHeight: Crest = x => y + 0.6 + amplitude * getSine(x * interpolate(10, 3.6, proximity) + index * 140);
+  builder.addSheet({color, material: isFrozen(town) ? 'ice' : 'water', getHeight, bottom: y - 2 * WAVE_DEPTH});
+}
+
 interface WaterBody {
   /** The view y of each sheet, from the back. */
   levels: readonly number[];
@@ -134,7 +143,7 @@ function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength
   const offshore = landmarks.filter(standsInWater);
   const getWaterline = ({y, scaleY, landmark}: StagedLandmark): number => y - (isBridge(landmark) ? scaleY : ISLET_HEIGHT);
   const findSheetIndex = (instance: StagedLandmark): number => Math.min(levels.length - 1, levels.filter(level => level > getWaterline(instance) + 2).length);
-  const boatInterval = town.propDensity > 1 || town.activity.event === 'regatta' ? 2 : 3;
+  const boatInterval = isFrozen(town) ? 1 : 2;
   let side = random.pickItem([-1, 1]);
   let boatIndex = 0;
 
@@ -150,6 +159,14 @@ function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength
     if (isInFront && arriving.length === 0 && index > 0 && (index - 1) % boatInterval === 0 && y > MIN_BOAT_LEVEL) {
       const x = side * (BOAT_LANES[boatIndex % BOAT_LANES.length] + random.nextBetween(-4, 4));
       addBoat(builder, {x, y, index: boatIndex++, ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [x - 14, x + 14]), y + 17), maxLength: getMaxBoatLength(y)});
+      if (town.propDensity > 1 || isFrozen(town) || town.activity.event === 'regatta')
+        addBoat(builder, {
+          x: -x * 0.9,
+          y,
+          index: boatIndex,
+          ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [-x - 14, -x + 14]), y + 12),
+          maxLength: getMaxBoatLength(y) * 0.7,
+        });
       side = -side;
     }
     addSheet(y, index, isInFront);
@@ -166,12 +183,12 @@ export function addOpenWater(builder: RowsBuilder, top: number, landmarks: reado
   });
 }
 
-/** Adds waves between two view heights. All but the nearest are still, so that they can carry a reflection. */
+/** Adds still sheets of water between two view heights, and waves nearest to the viewer. */
 export function addCalmWater(builder: RowsBuilder, {top, bottom, landmarks}: {top: number; bottom: number; landmarks: readonly StagedLandmark[]}): void {
   addWaterBody(builder, {
     levels: listWaveLevels(top, bottom),
     landmarks,
     getMaxBoatLength: y => MAX_BOAT_LENGTH * interpolate(0.55, 1.2, getProximity(y)),
-    addSheet: (y, index, isInFront) => addWaves(builder, y, {index, isMoving: isInFront && y < MAX_SWELL_LEVEL}),
+    addSheet: (y, index, isInFront) => (isInFront && y < MAX_SWELL_LEVEL ? addWaves(builder, y, {index, isMoving: true}) : addCalmSheet(builder, y, index)),
   });
 }

@@ -13,8 +13,8 @@ export const rowsSchema = z.object({
   distanceDepth: z.number().optional(),
   /** What stands in front of it frames the picture, and is cut from the darkest papers. */
   frameDepth: z.number().optional(),
-  /** The middle of the leading landmark, on which the sky's motif centers. */
-  focus: z.object({x: z.number(), y: z.number(), height: z.number()}).optional(),
+  /** The leading landmark's middle, size and mean luminance. The sky's motif centers on it, and is deeper behind a pale one. */
+  focus: z.object({x: z.number(), y: z.number(), width: z.number(), height: z.number(), lightness: z.number()}).optional(),
   /** From the back. */
   mirrors: z.array(mirrorSchema),
   /** Nothing in front of it shows a reflection. */

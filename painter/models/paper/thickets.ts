@@ -58,7 +58,7 @@ function addStem(builder: Builder, stem: Stem, color: Color): void {
 function addRosette(builder: Builder, color: Color, radius: number, {level, ...pose}: Pose & {level: number}): void {
   const petals = createRadialOutline(36, angle => radius * (0.55 + 0.45 * getScallop(angle / 60)));
   addPiece(builder, {color, material: 'fabric'}, petals, {...pose, level});
-  addPiece(builder, {color: mixColors(color, CREAM, 0.5), material: 'fabric'}, scalePolygon(petals, 0.6), {...pose, roll: 30, level: level + 0.6});
+  addPiece(builder, {color: mixColors(color, CREAM, 0.35), material: 'fabric'}, scalePolygon(petals, 0.6), {...pose, roll: 30, level: level + 0.6});
   addPiece(builder, {color: BLOSSOM_HEART, material: 'fabric'}, createCircle(radius * 0.22, 10), {...pose, level: level + 1.1});
 }
 
@@ -137,7 +137,9 @@ export function buildReedThicket(builder: Builder, options: CutoutOptions): void
 /** Leaves with blossoms of `color`. */
 export function buildFlowerThicket(builder: Builder, options: CutoutOptions): void {
   addThicket(builder, options, LEAF_GREEN, addLeafySprig);
-  scatterOrnaments(builder, options, 6, size => addRosette(builder, mixColors(options.color, CREAM, 1.15 - size), 3.3 * size, {level: 0}));
+  scatterOrnaments(builder, options, builder.random.nextInteger(3, 5), size =>
+    addRosette(builder, mixColors(options.color, CREAM, (1.15 - size) / 2), 3.4 * size ** 1.6, {level: 0}),
+  );
 }
 
 /** Fir branches with berries of `color`. */

@@ -13,16 +13,16 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 /** Of the furthest and the nearest stretch. The change from pale to deep makes the floor recede. */
 const FLOOR_COLORS: Record<Exclude<StreetFloor, 'canal'>, readonly [Color, Color]> = {
   road: [0xb4b8e0, 0x4c5490],
-  cobbles: [0xffdca0, 0xb85848],
+  cobbles: [0xffe4b0, 0xc88068],
   tiles: [0xffe4b8, 0xd06850],
-  steps: [0xf4c890, 0xa85860],
+  steps: [0xfcdcb0, 0xeca888],
   path: [0xfff0c8, 0xe8b070],
 };
 const FLOOR_PATTERNS = {road: 'road', cobbles: 'cobbles', tiles: 'tiles', steps: 'steps', path: 'plain'} as const;
 const MARKING: Color = 0xfff4dc;
 const PAVEMENT_SHADE: Color = 0x8868a0;
 /** Relative to the houses beside them. */
-const SCALES = {stand: 1.3, person: 1.35, vehicle: 1.35};
+const SCALES = {stand: 1.45, person: 1.55, vehicle: 1.45};
 /** Vehicles are turned this far from the picture plane, to show their front or rear and a side. */
 const VEHICLE_YAW = 62;
 /** Nothing stands below this view y, where the town's name is. */
@@ -73,7 +73,11 @@ function addStands(builder: RowsBuilder, street: Street, scale: number, index: n
   if (stands.length === 0) return;
   const z = builder.claimDepth(2 * scale);
   stands.forEach((model, sideIndex) => {
-    builder.addObject(model, {...getGroundPoint(street, scale, sides[sideIndex] * (1 - 2.3 / street.halfWidth)), z, scale: scale * SCALES.stand});
+    builder.addObject(model, {
+      ...getGroundPoint(street, scale, sides[sideIndex] * Math.max(street.plan.floor === 'canal' ? 0.85 : 0.66, 1 - 3.4 / street.halfWidth)),
+      z,
+      scale: scale * SCALES.stand,
+    });
   });
 }
 
@@ -92,8 +96,8 @@ function addCanalLife(builder: RowsBuilder, street: Street, scale: number, index
   const [left, right] = getFloorExtent(street, scale);
   if (index === 1 && street.openSide === 0 && !standsInWater(street.instance)) {
     builder.addObject({type: 'cutout', id: 'footbridge', width: right - left, height: 3.2 * scale, color: getWallPaper(builder.town).color}, {x, y, z: builder.claimDepth()});
-  } else if (index >= 2) {
-    addBoat(builder, {x: interpolate(left, right, index % 2 === 0 ? 0.66 : 0.3), y: y - 1.5, index, ceiling: y + 4 * scale, maxLength: 6.5 * scale});
+  } else if (index >= 2 && (index + street.scales.length) % 2 === 1) {
+    addBoat(builder, {x: interpolate(left, right, index < 4 ? 0.66 : 0.32), y: y - 1.5, index, ceiling: y + 5.5 * scale, maxLength: 7 * scale});
   }
 }
 

@@ -1,5 +1,6 @@
 import type {NeighborhoodCharacter} from '@veduta/domain/brief';
 import type {FurnishingId} from '@veduta/painter/compose/life/props';
+import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import {standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {hasWater} from '@veduta/painter/compose/rows/water';
 import type {Town} from '@veduta/painter/compose/town/town';
@@ -70,6 +71,7 @@ export function listStreetPlans(town: Town): StreetPlan[] {
   if (town.kind === 'island') return [promenade];
   // Only water leads to a bridge or an island.
   if (standsInWater(town.landmarks[0])) return [canal, promenade];
+  if (hasSite(town, 'waterfront') && character !== 'leafy') return [promenade, canal, lane];
   const hasChannel = terrain.river || hasCanals;
   const hasSlopes = terrain.relief !== 'flat';
   const suitability = new Map<StreetPlan, boolean>([

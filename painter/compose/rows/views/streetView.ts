@@ -1,4 +1,5 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
+import {addBush} from '@veduta/painter/compose/rows/framing';
 import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -15,20 +16,25 @@ import {clamp, type Range} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
 /** The scale and the lowest view y of the street's end. */
-const STREET_END = {scale: 2.3, level: -24};
+const STREET_END = {scale: 2.5, level: -29};
 /** The scale at which the ground leaves the picture. */
-const FRONT_SCALE = 10;
+const FRONT_SCALE = 10.5;
 /** In scene units. */
-const HALF_WIDTHS: Range = [8.5, 15];
+const HALF_WIDTHS: Range = [8, 11.5];
 const END_OFFSETS = [0, 7, 12];
 const LANDMARK_WIDTHS = {land: 96, water: 124};
 /** The furthest houses stand this far apart, as a fraction of the landmark's width. */
-const OPENING_FRACTION = 0.72;
+const OPENING_FRACTION = 0.66;
 /** The landmark's terrace or the water before it, in view units. */
-const BASE_HEIGHTS = {terrace: 4, water: 9};
+const BASE_HEIGHTS = {terrace: 6, water: 10};
 /** Houses beyond this scale take on the color of the distance. */
 const FULL_COLOR_SCALE = 3.2;
-const FRAME_HEIGHT = 25;
+/** Of the terrace, in view units. */
+const STEPS = {topHalfWidth: 8, bottomHalfWidth: 13};
+const FRAME_HEIGHT = 19;
+const OBLIQUE_PROBABILITY = 0.5;
+/** The street climbs by this fraction of what a low landmark is raised by. Its terrace or water takes the rest. */
+const CLIMB_FRACTION = 0.35;
 
 /** Returns the scales between houses of the kit's widths, from the street's end. */
 function listScales({random}: RowsBuilder, widths: Range): number[] {
@@ -37,6 +43,15 @@ function listScales({random}: RowsBuilder, widths: Range): number[] {
     scales.push(FOCAL_LENGTH / distance);
   }
   return [...scales, FRONT_SCALE];
+}
+
+/** Adds a planted bank between two view heights, with a flight of steps at `x`. */
+function addTerrace(builder: RowsBuilder, x: number, [bottom, top]: Range): void {
+  const z = builder.addSheet({...builder.getLandPaper(1), pattern: 'plain', getHeight: () => top, bottom: bottom - 3});
+  const sections = [[top, x - STEPS.topHalfWidth, x + STEPS.topHalfWidth] as const, [bottom, x - STEPS.bottomHalfWidth, x + STEPS.bottomHalfWidth] as const];
+  builder.addStrip({color: 0xe0a880, material: 'paving', pattern: 'steps', accent: 0xfff0d0, sections, patternScale: 2.2}, z);
+  const bushZ = builder.claimDepth(4);
+  for (const offset of [-1.4, -0.7, 0.7, 1.4]) addBush(builder, (top - bottom) * 0.6, {x: x + offset * 2 * STEPS.bottomHalfWidth, y: bottom, z: bushZ});
 }
 
 /** A tunnel book: facades that converge on the landmark at the street's end. */
@@ -50,9 +65,13 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const baseHeight = BASE_HEIGHTS[isInWater || isOnQuay ? 'water' : 'terrace'];
   const minY = STREET_END.level + (streetPlan.climb ?? 0) + baseHeight;
 
-  const {instance, level: y} = stageSoleLandmark(builder, {x: endX, y: minY, width: LANDMARK_WIDTHS[isInWater ? 'water' : 'land'], height: MAX_LANDMARK_TOP - minY}, 0.5);
+  const {instance, level: y} = stageSoleLandmark(
+    builder,
+    {x: endX, y: minY, width: LANDMARK_WIDTHS[isInWater ? 'water' : 'land'], height: MAX_LANDMARK_TOP - minY, isOblique: random.nextBoolean(OBLIQUE_PROBABILITY)},
+    0.6,
+  );
   const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
-  const endLevel = y - baseHeight;
+  const endLevel = minY - baseHeight + (y - minY) * CLIMB_FRACTION;
   const [left, right] = getLandmarkExtent(instance);
   const eyeHeight = (endLevel - VIEW.bottom + 1) / (FRONT_SCALE - STREET_END.scale);
   const street: Street = {
@@ -69,10 +88,11 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   function addRows(): void {
     addBackgroundAndLandmark(builder, plan, instance);
     if (!isInWater) {
-      addQuayWall(builder, y + FOOTING_DEPTH);
+      if (isOnQuay) addQuayWall(builder, y + FOOTING_DEPTH);
+      else addTerrace(builder, endX, [endLevel, y + FOOTING_DEPTH]);
       builder.addMirror(endLevel);
     }
-    if (isOnQuay) addCalmWater(builder, {top: y - 3, bottom: endLevel, landmarks: [instance]});
+    if (isOnQuay || isInWater) addCalmWater(builder, {top: y - (isOnQuay ? 3 : 9), bottom: endLevel - 2, landmarks: []});
     street.scales.slice(0, -1).forEach((scale, index) => {
       addStreetFloor(builder, street, index);
       addStreetWing(builder, street, index);

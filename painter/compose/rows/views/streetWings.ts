@@ -17,10 +17,10 @@ const USUAL_HOUSE_HEIGHT = 14;
 const TOWER_HEIGHT = 24;
 const CORD_HEIGHT = 8.4;
 /** Houses are drawn this much taller than they are. */
-const HOUSE_STRETCH = 1.2;
+const HOUSE_STRETCH = 1.3;
 /** In view units. */
 const MAX_ROOF_LEVEL = 84;
-const LAMP_SCALE = 1.35;
+const LAMP_SCALE = 1.7;
 /** Nearer trees would hide the street. */
 const MAX_TREE_SCALE = 6.4;
 const SIGN_COLORS = [0xff4c8c, 0x30d8e8, 0xffc030, 0xa878ff, 0xff6840];

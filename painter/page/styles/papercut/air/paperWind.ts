@@ -1,4 +1,4 @@
-import {getCosine, getSine, listPoints, mixColors, movePolygon, type Point2, type Polygon, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
+import {getCosine, getSine, listPoints, mixColors, movePolygon, type Point2, type Polygon, Random, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
 import {createBand, createHalfLeaf} from '@veduta/painter/models/paper/pieces';
 import {listSideLeaves} from '@veduta/painter/page/effects/drawnAir';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -7,10 +7,11 @@ import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalet
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In view units. */
-const GUST = {length: 62, swell: 3.4, curlRadius: 6, width: 1.5, slide: 6};
+const GUST = {length: 62, swell: 3.4, curlRadius: 6, width: 1.5, slide: 6, maxDrop: 16};
 /** `[x, y, scale]` of each gust's curl, for a sun or moon on the left. A breeze has only the first. */
 const GUST_POSES = listPoints([44, 106, 0.85], [48, 62, 0.6]);
 const CURL_DEGREES = 480;
+const LEAF_COUNT = 22;
 const LEAF_PAPERS = [0xe89038, 0x78b850];
 
 /** Returns a ribbon that sweeps in from the left and may end in an open spiral about the origin. */
@@ -26,19 +27,26 @@ function traceGust(hasCurl: boolean): Polygon[] {
 }
 
 /** Wind is one or two ribbons of a pale sky paper, away from the sun or moon, which slide to and fro. */
-export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDrawer {
-  const {weather, windSign, layout} = stage;
+export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDrawer | null {
+  const {weather, windSign, layout, seed} = stage;
+  // Slanting rain or snow shows a breeze by itself.
+  if (!weather.gale && weather.rainfall + weather.snowfall > 0) return null;
+  const drop = new Random(seed).nextBetween(0, GUST.maxDrop);
   const side = layout.sky.disc.x > 0 ? -1 : 1;
   const outlines = traceGust(weather.gale === 1).map(outline => movePolygon(scalePolygon(outline, windSign, 1), (windSign * GUST.length) / 3, 0));
   const drawGusts = createCutout(stage, [{outlines, color: mixColors(sky[3], cloud, 0.4), lift: 0.4}]);
   const poses = GUST_POSES.slice(0, 1 + weather.gale);
-  return phase => drawGusts(poses.map(([x, y, scale], index) => ({x: side * x + GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y, scale})));
+  return phase => drawGusts(poses.map(([x, y, scale], index) => ({x: side * x + GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y: y - drop, scale})));
 }
 
-export function prepareLeaves(stage: Stage): FrameDrawer {
-  const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(3.4, 1.8), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
+/** Only a gale carries leaves. A few in a breeze would read as specks. */
+export function prepareLeaves(stage: Stage): FrameDrawer | null {
+  if (!stage.weather.gale) return null;
+  const leafDrawers = LEAF_PAPERS.map(color => createCutout(stage, foldShape(createHalfLeaf(4.4, 2.2), scaleColor(color, 1 - stage.lighting.darkness * 0.4), 0.5)));
   return phase => {
-    const leaves = listSideLeaves(stage, phase).map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
+    const leaves = listSideLeaves(stage, phase)
+      .slice(0, LEAF_COUNT)
+      .map(({x, y, angle, opacity = 1, width}) => ({x, y, angle, scale: (opacity * width) / 2}));
     leafDrawers.forEach((drawLeaves, paperIndex) => drawLeaves(leaves.filter((_leaf, index) => index % LEAF_PAPERS.length === paperIndex)));
   };
 }

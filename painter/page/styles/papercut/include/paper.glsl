@@ -16,14 +16,23 @@ uniform vec3 uLandPapers[4];
 uniform vec3 uPaperLight;
 uniform vec3 uPaperShadow;
 uniform float uToning;
-// The middle (xy) and the height (z) of the leading landmark, in view units.
-uniform vec3 uFocus;
+// The middle (xy) and the size (zw) of the leading landmark, in view units.
+uniform vec4 uFocus;
 uniform vec3 uVellum;
 uniform vec3 uBacklight;
 
 // How far the box is lit from behind: 0 by day and 1 from the blue hour on.
 float getBacklighting() {
   return smoothRamp(0.5, 0.8, uDarkness);
+}
+
+// Returns the color of the sky's papers at a `height` of their stack, from 0 for the innermost to 1.
+vec3 getSkyPaper(float height) {
+  vec3 color = uSkyPapers[0];
+  for (int index = 1; index < 8; index++) {
+    color = mix(color, uSkyPapers[index], saturate(height * 7.0 - float(index - 1)));
+  }
+  return color;
 }
 
 // Textures a premultiplied colour with the fibers at a point of the sheet.

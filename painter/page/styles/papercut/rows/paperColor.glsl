@@ -19,8 +19,11 @@ const vec2 LIGHT_PATH = vec2(24.0, 44.0);
 const vec3 FOLD_SHADE = vec3(0.58, 0.54, 0.78);
 const vec3 FOLD_LIGHT = vec3(1.14, 1.09, 0.98);
 // They multiply a landmark's foot and its top, by day and under floodlight.
-const vec3 DAY_FOOT_TINT = vec3(0.97, 0.88, 0.88);
-const vec3 DAY_TOP_TINT = vec3(1.08, 1.05, 0.98);
+const vec3 DAY_FOOT_TINT = vec3(0.97, 0.93, 0.94);
+const vec3 DAY_TOP_TINT = vec3(1.07, 1.07, 1.04);
+// They multiply a landmark's left and right sides.
+const vec3 LAMP_SIDE_TINT = vec3(1.05, 1.05, 1.02);
+const vec3 FAR_SIDE_TINT = vec3(0.9, 0.89, 0.98);
 const vec3 FLOODLIT_FOOT_TINT = vec3(1.24, 1.12, 0.8);
 const vec3 FLOODLIT_TOP_TINT = vec3(1.1, 0.88, 0.66);
 
@@ -57,7 +60,7 @@ vec3 emphasizeLandmark(vec3 color, Surface surface) {
   float luminance = getLuminance(color);
   // Grey becomes ivory where it is pale, and blue where it is dark.
   float greyness = smoothRamp(0.16, 0.03, getMaxChannel(color) - min(color.r, min(color.g, color.b)));
-  vec3 greyTint = mix(vec3(0.86, 0.98, 1.34), vec3(1.1, 1.03, 0.92), smoothRamp(0.42, 0.62, luminance));
+  vec3 greyTint = mix(vec3(0.86, 0.98, 1.34), vec3(1.09, 1.06, 1.0), smoothRamp(0.42, 0.62, luminance));
   return mix(vec3(luminance), color, 1.3) * mix(vec3(1.05), greyTint, greyness);
 }
 
@@ -78,21 +81,20 @@ vec3 applyLight(vec3 color, Surface surface, Zones zones) {
   bool isLamplit = surface.kind == KIND_PROP || surface.material == MATERIAL_FABRIC;
   vec3 lit = color * mix(uPaperLight, LAMPLIGHT_TINT, isLamplit ? backlighting * zones.town : 0.0);
 
-  float heightFraction = saturate((surface.position.y - uFocus.y) / uFocus.z + 0.5);
+  float heightFraction = saturate((surface.position.y - uFocus.y) / uFocus.w + 0.5);
   // Dark ironwork needs more light than stone.
   vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.3 : mix(color, vec3(1.0), 0.08);
   vec3 floodlit = max(lit, reflectance * sqrt(surface.floodlight) * mix(FLOODLIT_FOOT_TINT, FLOODLIT_TOP_TINT, heightFraction));
   if (surface.kind == KIND_LANDMARK) lit *= mix(DAY_FOOT_TINT, DAY_TOP_TINT, heightFraction);
-  return mix(lit, floodlit, backlighting);
+  float sideFraction = surface.kind == KIND_LANDMARK ? saturate((surface.position.x - uFocus.x) / uFocus.z + 0.5) : 0.3;
+  return mix(lit, floodlit, backlighting) * mix(LAMP_SIDE_TINT, FAR_SIDE_TINT, sideFraction);
 }
 
 vec3 mirrorSky(vec3 color, Surface surface) {
-  float lightness = smoothRamp(0.3, 0.95, getLuminance(surface.color)) * 2.0;
-  vec3 deepSky = mix(uSkyPapers[7], uSkyPapers[4], saturate(lightness));
-  vec3 sky = mix(deepSky, uSkyPapers[1], saturate(lightness - 1.0));
+  vec3 sky = getSkyPaper(smoothRamp(1.05, 0.2, getLuminance(surface.color)) * 0.9);
   // Green or teal would mix with a warm sky to grey.
   bool isSkyWarm = uSkyPapers[3].r > uSkyPapers[3].g;
-  return mix(color, sky, isSkyWarm ? 0.88 : 0.55);
+  return mix(color, sky, isSkyWarm ? 0.92 : 0.6);
 }
 
 vec3 getLayerPaper(Zones zones, bool isFrame) {
@@ -105,7 +107,8 @@ vec3 getLayerPaper(Zones zones, bool isFrame) {
 float getToning(Surface surface, Zones zones, bool isFrame) {
   float gloom = max(getBacklighting(), 0.4 * max(uOvercast, 4.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
-  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.3 * gloom : mix(0.62, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
+  if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
+  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.3 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
   if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.3, 0.6, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
@@ -119,12 +122,15 @@ vec3 applyToning(vec3 color, float luminance, Surface surface, Zones zones) {
   float tone = (luminance - 0.52) * contrast;
   vec3 highlight = mix(uVellum, uLandPapers[0] * 1.2, float(isFrame) * 0.6);
   vec3 toned = tone > 0.0 ? mix(paper, highlight, tone) : paper * (1.0 + tone * vec3(1.1, 1.1, 0.7));
-  return mix(color, toned, getToning(surface, zones, isFrame) * uToning);
+  float toning = getToning(surface, zones, isFrame) * uToning;
+  // Green would mix with violet to grey, so it turns teal first.
+  float greenness = max(0.0, color.g - max(color.r, color.b)) * saturate(toning * 2.5);
+  return mix(color + greenness * vec3(-0.9, 0.0, 0.9), toned, toning);
 }
 
 // The landmark's light falls down the street or the path before it, after dark and in rain.
 vec3 addLightPath(vec3 color, float luminance, Surface surface) {
-  float drop = max(0.0, uFocus.y - 0.5 * uFocus.z - surface.position.y);
+  float drop = max(0.0, uFocus.y - 0.5 * uFocus.w - surface.position.y);
   float light = getGaussian(vec2((surface.position.x - uFocus.x) / (LIGHT_PATH.x + 0.3 * drop), drop / LIGHT_PATH.y));
   bool isStreet = surface.kind == KIND_GROUND && (surface.material == MATERIAL_PAVING || surface.material == MATERIAL_ROAD);
   return mix(color, STREET_LIGHT * (0.55 + 0.6 * luminance), isStreet ? light * max(0.8 * getBacklighting(), 0.4 * uWetness) * uToning : 0.0);
@@ -134,7 +140,9 @@ bool isGlowing(Surface surface, Zones zones) {
   bool isLamp = surface.material == MATERIAL_LAMP || surface.material == MATERIAL_NEON;
   // By day, lit windows in the distance or in a glass tower would only be speckles.
   bool isMinor = surface.kind == KIND_HOUSE && zones.town < 0.4;
-  if ((isMinor || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
+  // Dark windows model a landmark's facade better than lit ones.
+  bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && uToning == 1.0;
+  if ((isMinor || isFacade || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
   float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.0;
   return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);
 }
@@ -156,6 +164,6 @@ vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
   color = addLightPath(color, luminance, surface);
 
   float veil = (uFog * 0.5 + uHaze * 0.25) * (1.0 - zones.town) * (surface.kind == KIND_LANDMARK ? 0.15 : 1.0);
-  bool isSwept = surface.kind == KIND_PROP || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROAD;
+  bool isSwept = surface.kind == KIND_PROP || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROAD || surface.material == MATERIAL_ICE;
   return vec4(mix(color, uVellum, veil), canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN);
 }

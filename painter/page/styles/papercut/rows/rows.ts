@@ -17,18 +17,20 @@ const SHADOW_MARGIN = 6.5;
 const GLOW_RADIUS = 4;
 const REFLECTION_BLUR_RADIUS = 3;
 const GLOW_PIXELS_PER_UNIT = 1.5;
-const DEFAULT_FOCUS = {x: 0, y: 30, height: 70};
+const DEFAULT_FOCUS = {x: 0, y: 30, width: 100, height: 70, lightness: 0};
 
 /** Returns the uniforms that locate the zones of depth and the leading landmark. */
 export function getRowUniforms(layout: Layout): Uniforms {
-  const {promenadeDepth, frontDepth, distanceDepth = ROW_DEPTHS.town, frameDepth = frontDepth + ROW_GAP, focus = DEFAULT_FOCUS} = getRows(layout);
+  const {horizonLevel, promenadeDepth, frontDepth, distanceDepth = ROW_DEPTHS.town, frameDepth = frontDepth + ROW_GAP, focus = DEFAULT_FOCUS} = getRows(layout);
   const townDepth = Math.max(distanceDepth, ROW_DEPTHS.town);
   return {
     uDistanceDepths: [ROW_DEPTHS.back, distanceDepth],
     uTownDepth: townDepth,
     uPromenadeDepth: Math.max(promenadeDepth, townDepth + ROW_GAP),
     uFrameDepths: [frameDepth + ROW_GAP / 2, Math.max(frontDepth, frameDepth + ROW_GAP)],
-    uFocus: [focus.x, focus.y, focus.height],
+    uFocus: [focus.x, focus.y, focus.width, focus.height],
+    uHorizonLevel: horizonLevel,
+    uFocusLightness: focus.lightness,
   };
 }
 

@@ -1,6 +1,8 @@
 import {
+  createCircle,
   getCosine,
   getSine,
+  hashSeed,
   interpolate,
   movePolygon,
   type Point2,
@@ -23,6 +25,7 @@ export interface ApertureInput {
   disc: Sky['disc'];
   /** The x of the leading landmark. */
   focusX: number;
+  seed: number;
   /** -1 or 1, which mirrors the motif. */
   side: number;
   /** How far the innermost sheet stands above its position in the `town` view. */
@@ -72,8 +75,8 @@ interface Lobe {
 }
 
 /** Returns overlapping discs of uneven size along a path, which runs from 0 to 1. */
-function listLobes({fraction, index, side}: ApertureInput, getPoint: (along: number) => Point2): Lobe[] {
-  const random = new Random(index * 7 + side + 1);
+function listLobes({fraction, index, seed}: ApertureInput, getPoint: (along: number) => Point2): Lobe[] {
+  const random = new Random(hashSeed(seed, index));
   const lobes: Lobe[] = [];
   let radius = 0;
   for (const [x, y] of sampleRange(LOBE_PATH_POINT_COUNT, getPoint)) {
@@ -130,8 +133,8 @@ const MOTIFS: Record<PaperMotif, CutAperture> = {
     const outline = createRadialOutline(360, angle => interpolate(24, 92, fraction) + 6.5 * getSine(angle * 3 + side * index * 24) + 3.2 * getSine(angle * 5 - side * index * 40));
     return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), -side * 14 * (1 - fraction), interpolate(20, 34, fraction));
   },
-  halo({fraction, index, focusX}) {
-    const outline = createRadialOutline(720, angle => interpolate(40, 98, fraction) + 2.2 * getScallop((angle * (22 + index * 4)) / 360 + index / 2));
+  halo({fraction, focusX}) {
+    const outline = createCircle(interpolate(40, 98, fraction), 240);
     return movePolygon(outline, focusX * (1 - fraction), interpolate(20, 30, fraction));
   },
   cloudArch(input) {

@@ -23,11 +23,11 @@ const MAX_BOLT_X = 48;
 
 /** Returns a heap of round lobes on a level base, which is highest off its middle. */
 function traceCloud(random: Random, width: number, height: number): Polygon[] {
-  const lobeCount = Math.round(clamp((2.4 * width) / height, 5, 9));
+  const lobeCount = Math.round(clamp((2.4 * width) / height, 5, 9) + width / 16);
   const skew = random.nextBetween(0.75, 1.3);
   const lobes = sampleRange(lobeCount, along => {
     const top = height * (0.24 + 0.76 * Math.abs(getSine(180 * along ** skew)) ** 1.5) * random.nextBetween(0.85, 1.1);
-    const radius = Math.min(top * 0.62, (width / lobeCount) * random.nextBetween(0.8, 1.15));
+    const radius = Math.min(top * 0.62, (width / lobeCount) * random.nextBetween(0.9, 1.45));
     return {x: (along - 0.5) * (width - height * 0.3), y: top - radius, radius};
   });
   const core: Polygon = [[lobes[0].x, 0], ...lobes.map(({x, y}): Point2 => [x, y]), [lobes[lobeCount - 1].x, 0]];

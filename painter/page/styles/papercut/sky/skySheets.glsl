@@ -8,20 +8,14 @@ const vec3 SHADE_TINT = vec3(0.62, 0.56, 0.78);
 // The outermost sheet deepens between these view heights.
 const vec2 ZENITH_LEVELS = vec2(105.0, 190.0);
 const vec3 ZENITH_TINT = vec3(0.6, 0.62, 0.78);
-// In view units. The lamp behind the box shines through the paper this far around the landmark.
-const vec2 LAMP_REACH = vec2(70.0, 46.0);
+// In view units above the horizon.
+const vec2 GLOW_HEIGHTS = vec2(-4.0, 44.0);
 
 uniform sampler2D uStack;
 uniform sampler2D uBlurredStack;
 uniform float uSheetCount;
-
-vec3 getSheetColor(float height) {
-  vec3 color = uSkyPapers[0];
-  for (int index = 1; index < 8; index++) {
-    color = mix(color, uSkyPapers[index], saturate(height * 7.0 - float(index - 1)));
-  }
-  return color;
-}
+uniform float uFocusLightness;
+uniform float uHorizonLevel;
 
 void main() {
   float backlighting = getBacklighting();
@@ -33,8 +27,11 @@ void main() {
 
   // By day a sheet is lighter near its own edge and darker under the next. After dark the light comes from behind, which reverses that.
   float shift = mix(0.2 * relief, -0.36 * relief, backlighting);
-  float lamp = getGaussian((vView - vec2(uFocus.x, uFocus.y - 0.3 * uFocus.z)) / LAMP_REACH);
-  vec3 color = getSheetColor(stack.r + shift + uToning * (0.2 - 0.24 * lamp) * (1.0 - stack.r) + 0.1 * backlighting * (1.0 - stack.r));
+  // The inner sheets glow at the horizon and deepen above it, the more so behind a pale or floodlit landmark.
+  float altitude = smoothRamp(GLOW_HEIGHTS.x, GLOW_HEIGHTS.y, vView.y - uHorizonLevel);
+  float paleness = max(backlighting, smoothRamp(0.5, 0.72, uFocusLightness));
+  float deepening = (altitude * (0.1 + 0.2 * paleness) + 0.08 * backlighting - 0.06) * (1.0 - stack.r) * (1.0 - stack.g) * (1.0 - 0.6 * max(uFog, uHaze));
+  vec3 color = getSkyPaper(stack.r + shift + uToning * deepening);
   color *= mix(vec3(1.0), SHADE_TINT, overhang * (1.0 - backlighting) * mix(0.55, 1.0, stack.r));
   color = mix(color, uBacklight, overhang * overhang * backlighting * 0.7 * saturate(1.0 - 1.6 * stack.r));
   color = mix(color, mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.5), litEdge * 0.36 * (1.0 - 0.5 * backlighting));

@@ -40,7 +40,7 @@ function listSheets({layout}: SceneContext): SkySheet[] {
   return sampleRange(sheetCount, (fraction, index) => {
     const frontIndex = index - (sheetCount - frontCount);
     return {
-      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, focusX: focus?.x ?? 0, rise, side}) : cutSurround(frontIndex),
+      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, focusX: focus?.x ?? 0, rise, side, seed: layout.seed}) : cutSurround(frontIndex),
       isInFront: frontIndex >= 0,
     };
   });
@@ -56,7 +56,7 @@ function paintStack(sheets: readonly SkySheet[], pixelsPerUnit: number, hasFoil:
     const channels = `${Math.round((255 * (index + 1)) / sheets.length)} ${isInFront ? 255 : 0}`;
     context.fillStyle = `rgb(${channels} 0)`;
     context.fill(toPath([createRectangle(VIEW.height * 2, VIEW.height * 2), aperture]), 'evenodd');
-    if (!hasFoil) return;
+    if (!hasFoil || (index % 2 === 1 && !isInFront)) return;
     Object.assign(context, {strokeStyle: `rgb(${channels} 255)`, lineWidth: FOIL.edgeWidth, lineCap: 'round', lineJoin: 'round'});
     context.setLineDash([]);
     context.stroke(toPath([aperture]));

@@ -28,7 +28,7 @@ const SUN_PAPERS = {
 const GLOWING_SUN_PAPERS = [0xfff4b8, 0xfff4b8, 0xffe070, 0xfff8d0];
 const GLOWING_SUN_SCALE = 0.8;
 /** `scales` are multiples of the disc's radius, from the largest. */
-const AUREOLE = {scales: [2.1, 1.7, 1.33], opacity: 0.2};
+const AUREOLE = {scales: [2.1, 1.7, 1.33], opacity: 0.28};
 
 /** Each maps the position across one ray, from 0 to 1, to its length. */
 const RAY_PROFILES: Record<Exclude<RayShape, 'rings'>, (across: number) => number> = {
@@ -62,7 +62,7 @@ function prepareRays(stage: Stage, radius: number, colors: readonly Color[], get
 }
 
 /** A disc in an aureole, or on rays. Through fog or haze it has no rays. */
-export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | null {
+export function prepareSun(stage: Stage, {vellum, sky}: PaperPalette): FrameDrawer | null {
   const {weather, layout} = stage;
   if (weather.sunVisibility === 0) return null;
   const {disc} = layout.sky;
@@ -71,7 +71,9 @@ export function prepareSun(stage: Stage, {vellum}: PaperPalette): FrameDrawer | 
   const [outerRays, innerRays, rim, center] = papers.map(color => mixColors(color, vellum, weather.fog * 0.6));
   const radius = getDiscRadius(disc) * (rayShape === 'rings' ? GLOWING_SUN_SCALE : 1);
   const drawRays =
-    rayShape === 'rings' ? prepareAureole(stage, radius, outerRays) : prepareRays(stage, radius, weather.sunVisibility < 1 ? [] : [outerRays, innerRays], RAY_PROFILES[rayShape]);
+    rayShape === 'rings'
+      ? prepareAureole(stage, radius, mixColors(sky[0], 0xffffff, 0.25))
+      : prepareRays(stage, radius, weather.sunVisibility < 1 ? [] : [outerRays, innerRays], RAY_PROFILES[rayShape]);
   const drawDisc = createCutout(stage, [
     {outlines: [createCircle(radius, 72)], color: rim, lift: 0.4},
     {outlines: [createCircle(radius * 0.78, 72)], color: center, lift: 0.2},
@@ -98,12 +100,12 @@ export function prepareMoon(stage: Stage, {sky}: PaperPalette): FrameDrawer | nu
   const craters = CRATERS.filter(([x, y]) => isLit(x, y)).map(([x, y, radius]) => scalePolygon(movePolygon(createCircle(radius), x, y), MOON_RADIUS));
   const paper = mixColors(0xffffff, MOON_PAPER, moonVisibility);
   const drawMoon = createCutout(stage, [
-    {outlines: [createCircle(MOON_RADIUS, 72)], color: sky[3], lift: 0.3},
+    {outlines: [createCircle(MOON_RADIUS, 72)], color: sky[1], lift: 0},
     {outlines: [[...scalePolygon(halfCircle, limb, 1), ...scalePolygon(halfCircle, terminator, 1).reverse()]], color: paper, lift: 0.5},
     {outlines: craters, color: scaleColor(paper, 0.9), lift: 0},
   ]);
   const {disc} = stage.layout.sky;
-  const drawAureole = prepareAureole(stage, MOON_RADIUS, mixColors(sky[0], MOON_PAPER, 0.3));
+  const drawAureole = prepareAureole(stage, MOON_RADIUS, sky[0]);
   return phase => {
     drawAureole();
     drawThreads(stage, [disc]);
