@@ -2,6 +2,7 @@ import {clamp, interpolate, interpolateTable, type Point2, Random} from '@veduta
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {getOpenSide, getSkyBase} from '@veduta/painter/page/effects/skyBase';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {getHorizonHeight} from '@veduta/painter/page/landscape/landscape';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
 /** Brightness by phase: one strike with one after-stroke per loop, well under the three flashes a second that WCAG allows. */
@@ -86,7 +87,9 @@ function traceFork(random: Random, parent: readonly Point2[], {start, length, le
 export function listBoltSegments({layout, seed}: SceneContext, origin = getBoltOrigin(layout)): Sprite[] {
   const random = new Random(seed);
   const side = origin[0] < 0 ? -1 : 1;
-  const strike: Point2 = [interpolate(origin[0], side * STRIKE_X, 0.7), getSkyBase(layout) - STRIKE_DEPTH];
+  // Seen from the air, the land ends well below the lens's horizon.
+  const groundLevel = layout.view === 'aerial' && layout.world ? getHorizonHeight(layout) : getSkyBase(layout);
+  const strike: Point2 = [interpolate(origin[0], side * STRIKE_X, 0.7), groundLevel - STRIKE_DEPTH];
   const trunk = [origin, ...traceChannel(random, origin, strike, side)];
   const branches = FORKS.flatMap(({lean, ...fork}) => {
     const points = traceFork(random, trunk, {...fork, lean: side * lean});

@@ -73,6 +73,8 @@ function listSnowCrystals({weather, seed, windSign}: Stage, phase: number): Spri
 }
 
 function listPrintedRibbons(stage: PosterStage, phase: number): Sprite[] {
+  // They would cross the bolt, and the slant of the rain already shows the wind.
+  if (stage.weather.lightning > 0) return [];
   return paintSprites(listWindRibbons(stage, phase, WIND_RIBBON_THICKNESS), stage.inks.skyInks[stage.weather.gale && stage.lighting.darkness < 1 ? 2 : 3]);
 }
 

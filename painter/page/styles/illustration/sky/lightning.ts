@@ -14,7 +14,7 @@ const BOLT_STROKES = [
   {color: toDisplayColor(0xffffff), widthFactor: 0.9},
 ];
 /** The hanging bank that hides the start of the bolt. `slope` lowers it on the bolt's side. Lengths are in view units. */
-const THUNDERCLOUD = {bottom: 94, inkLevel: 6.4, billowWidth: 27, slope: 0.16};
+const THUNDERCLOUD = {bottom: 94, inkLevel: 7, billowWidth: 27, slope: 0.16};
 /** It ends at ANIMATED_TOP. */
 const GLOW = {y: 88, width: 100, height: 52, opacity: 0.45};
 
