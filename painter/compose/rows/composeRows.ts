@@ -69,6 +69,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
     landmarks,
     skyRise,
     frame,
+    hasLowClouds,
     getFrontOutline = (): number => VIEW.bottom,
     addRows,
   } = planView(builder, getVariantIndex({place: brief.place, seed: brief.viewIndex ?? brief.seed}));
@@ -87,8 +88,8 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
 
   addRows();
   const veils = listVeils(builder.objects);
-  if (frame) addFrame(builder, frame);
-  const foregroundClouds = frame ? [] : listForegroundClouds(builder);
+  addFrame(builder, frame);
+  const foregroundClouds = hasLowClouds ? listForegroundClouds(builder, landmarks[0].x) : [];
 
   const {objects, movers, promenadeDepth, frontDepth, frameDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
   const depths = {distanceDepth, promenadeDepth, frameDepth, frontDepth, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2};

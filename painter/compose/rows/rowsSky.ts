@@ -4,7 +4,7 @@ import {type Crest, type RowsBuilder, sampleCrest} from '@veduta/painter/compose
 import {getLandmarkTop, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {clamp, interpolate, listPoints, sampleRange} from '@veduta/painter/models/kit';
-import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
+import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 import type {Cloud, Sky} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 
@@ -63,13 +63,14 @@ export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc']
   return (isDry ? cloudsBySky[phrase.sky] : [high, opposite]).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
 }
 
-/** Returns the clouds that an aerial view looks past, in its bottom corners. */
-export function listForegroundClouds({random}: RowsBuilder): Cloud[] {
-  const side = random.pickItem([-1, 1]);
-  return [
-    {x: side * 62, y: VIEW.bottom - 3, width: 84},
-    {x: -side * 64, y: VIEW.bottom - 3, width: 64},
-  ].map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
+/** Returns the clouds that an aerial view looks past, at both sides. The higher one is away from the leading landmark. */
+export function listForegroundClouds({phrase, random}: RowsBuilder, leadX: number): Cloud[] {
+  const side = leadX > 0 ? -1 : 1;
+  const clouds = [
+    {x: -side * 66, y: random.nextBetween(-34, -26), width: 44},
+    {x: side * 66, y: random.nextBetween(-2, 6), width: 32},
+  ];
+  return phrase.time === 'night' ? [] : clouds.map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
 }
 
 /** Adds the sky's decorations, and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */

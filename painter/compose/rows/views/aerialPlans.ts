@@ -28,13 +28,13 @@ const PLAN_LEVELS = {front: -66, horizon: 68};
 const SHORE_BAYS = {depth: 2.6, degreesPerUnit: 21};
 
 const STAGGERED_BOXES: LandmarkBox[] = [
-  {x: 22, y: 6, width: 58, height: 104},
+  {x: 22, y: 14, width: 58, height: 104},
   {x: -37, y: -38, width: 44, height: 54},
   {x: -42, y: 44, width: 38, height: 50},
 ];
 
 const CENTERED_BOXES: LandmarkBox[] = [
-  {x: 2, y: 6, width: 54, height: 100},
+  {x: 2, y: 14, width: 54, height: 100},
   {x: 38, y: -38, width: 42, height: 52},
   {x: 52, y: 56, width: 28, height: 48},
 ];
@@ -52,7 +52,7 @@ const AERIAL_PLANS = {
   reach: {
     channels: [{kind: 'river', edges: listPoints([-72, -34, 24], [-36, -22, 14], [-6, -16, 8], [8, 14, 44], [26, 42, 60], [48, 24, 36], [74, 38, 42])}],
     boxes: [
-      {x: -12, y: 6, width: 56, height: 92},
+      {x: -12, y: 14, width: 56, height: 92},
       {x: 40, y: -38, width: 40, height: 46},
       {x: -46, y: -28, width: 30, height: 42},
     ],
@@ -61,7 +61,7 @@ const AERIAL_PLANS = {
   strait: {
     channels: [{kind: 'sea', edges: listPoints([-72, -52, 44], [-32, -40, 32], [-8, -46, 4], [16, -54, -14], [40, -40, -16], [58, -18, -4], [74, -16, -8])}],
     boxes: [
-      {x: 26, y: 6, width: 54, height: 90},
+      {x: 26, y: 14, width: 54, height: 90},
       {x: -46, y: 54, width: 30, height: 44},
     ],
     waterBoxes: [
@@ -82,7 +82,7 @@ const AERIAL_PLANS = {
   approach: {
     channels: [{kind: 'street', edges: listPoints([-72, -46, -18], [-48, -24, -2], [-26, 4, 21], [-4, -16, -4], [12, -8, 1], [24, -4, 4])}],
     boxes: [
-      {x: 0, y: 6, width: 62, height: 94},
+      {x: 0, y: 14, width: 62, height: 94},
       {x: 45, y: -38, width: 38, height: 52},
       {x: -46, y: -14, width: 34, height: 48},
     ],

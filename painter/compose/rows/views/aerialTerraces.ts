@@ -38,6 +38,8 @@ const DOWNTOWN_RADIUS = 46;
 const PARK_ROW_COUNT = 2;
 /** An airport's apron and runways lie this many rows before its terminal. */
 const RUNWAY_ROW_OFFSETS = [0, 1, 3];
+/** Smaller houses are silhouettes. */
+const MAX_FLAT_SCALE = 0.9;
 const BRIDGE_ROW_INTERVAL = 3;
 const ROAD_PAPER: StripPaper = {color: 0xf8e6c0, material: 'paving', pattern: 'plain', accent: 0xf8e6c0};
 /** Water is cut from paler paper between these view heights. */
@@ -76,6 +78,7 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
     canHoldTree: extent => isFree(extent) && !isAirfield && (town.size === 'city' || isBuiltUp(extent[0]) || getSine(extent[0] * 5 + rowIndex * 70) > 0.3),
     isPromenade: false,
     isCompact: true,
+    isFlat: scale < MAX_FLAT_SCALE,
   });
 }
 
@@ -128,6 +131,6 @@ export function addTerraces(builder: RowsBuilder, terraces: readonly Terrace[], 
     const bottom = (terraces.at(rowIndex + 1)?.level ?? VIEW.bottom) - 2;
     const z = builder.addSheet({...getTerracePaper(builder, terrace.level, rowIndex, landmarks), getHeight: terrace.getHeight, bottom});
     for (const channel of channels) addChannelStretch(builder, channel, terrace, bottom, z);
-    if (terrace.level > -12) builder.endTown();
+    if (terrace.scale < 1.3) builder.endTown();
   });
 }

@@ -1,6 +1,7 @@
 import type {Terrain} from '@veduta/domain/brief';
 import {findMinBy} from '@veduta/painter/compose/geometry/ranking';
 import {fitLandmark, type LandmarkBox} from '@veduta/painter/compose/rows/fitLandmark';
+import {measureFromFront} from '@veduta/painter/compose/rows/frontalLandmark';
 import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {createRow, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
@@ -10,11 +11,15 @@ import {type AerialPlan, type Channel, COVE_RADIUS, findChannelExtent, listAeria
 import {addTerraces, type Terrace} from '@veduta/painter/compose/rows/views/aerialTerraces';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
+import type {Town} from '@veduta/painter/compose/town/town';
 import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Point3, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
-const ROW_COUNT = 11;
-const HORIZON_LEVEL = 44;
+/** On average, in view units. */
+const ROW_SPACING = 10;
+/** The horizon sinks for a low landmark, so that it still rises against the sky. */
+const HORIZON = {levels: [14, 44], landmarkHeights: [36, 90]} as const;
+const FRAME_HEIGHT = 24;
 const FRONT_LEVEL = -66;
 /** Of the houses on the furthest and the nearest row. */
 const HOUSE_SCALES: Range = [0.55, 2.2];
@@ -25,12 +30,12 @@ const BANK_WIDTH = 22;
 const BOX_FACTORS = {lead: 1.35, other: 0.9};
 
 /** Returns rows whose spacing shrinks with their scale, as in perspective. */
-function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[]): Terrace[] {
+function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[], horizonLevel: number): Terrace[] {
   const [farScale, nearScale] = HOUSE_SCALES;
   const offset = random.nextBetween(0, FULL_TURN_DEGREES);
-  return sampleRange(ROW_COUNT, (fraction, index) => {
+  return sampleRange(Math.round((horizonLevel - FRONT_LEVEL) / ROW_SPACING), (fraction, index) => {
     const scale = farScale * (nearScale / farScale) ** fraction;
-    const level = interpolate(HORIZON_LEVEL, FRONT_LEVEL, (scale - farScale) / (nearScale - farScale));
+    const level = interpolate(horizonLevel, FRONT_LEVEL, (scale - farScale) / (nearScale - farScale));
     const extents = channels.flatMap(channel => [findChannelExtent(channel, level)].filter(extent => extent !== undefined));
     function getHeight(x: number): number {
       const bankDistance = Math.min(...extents.map(([left, right]) => Math.max(left - x, x - right)));
@@ -55,16 +60,24 @@ function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = 
     ...town.landmarks.filter(standsInWater).map((instance, index) => stageOnTerrace(instance, waterBoxes[index])),
     ...backdrops.map((instance, index) => {
       const x = backdrops.length > 1 ? VIEW.left + (index + 0.5) * width : -Math.sign(boxes[0].x || 1) * 20;
-      return fitLandmark(instance, {x, y: HORIZON_LEVEL + 2, width, height: MAX_LANDMARK_TOP - HORIZON_LEVEL - 2}, -1, random);
+      return fitLandmark(instance, {x, y: terraces[0].level + 2, width, height: MAX_LANDMARK_TOP - terraces[0].level - 2}, -1, random);
     }),
   ];
+}
+
+function chooseHorizonLevel({landmarks}: Town, {boxes: [box]}: AerialPlan): number {
+  const lead = landmarks.find(standsOnLand);
+  if (!lead) return interpolate(...HORIZON.levels, 0.5);
+  const {left, right, top} = measureFromFront(lead, 0).silhouette;
+  return interpolate(...HORIZON.levels, smoothStep(...HORIZON.landmarkHeights, (top * box.width * BOX_FACTORS.lead) / (right - left)));
 }
 
 /** The whole town as rows of hills that climb the picture, with the leading landmark above the horizon. */
 export const planAerialView: PlanRowsView = (builder, variantIndex) => {
   const {option, side} = pickMirroredVariant(listAerialPlans(builder.town), variantIndex);
-  const aerialPlan = placeAerialPlan(option, side, [FRONT_LEVEL, HORIZON_LEVEL]);
-  const terraces = createTerraces(builder, aerialPlan.channels);
+  const horizonLevel = chooseHorizonLevel(builder.town, option);
+  const aerialPlan = placeAerialPlan(option, side, [FRONT_LEVEL, horizonLevel]);
+  const terraces = createTerraces(builder, aerialPlan.channels, horizonLevel);
   const landmarks = stageAerialLandmarks(builder, aerialPlan, terraces);
   const coves = landmarks.filter(({landmark}) => landmark.site === 'waterfront').map((instance): Point3 => [instance.y - COVE_RADIUS * 0.7, ...getLandmarkExtent(instance)]);
   const plan: RowPlan = {rows: terraces, promenadeLevel: FRONT_LEVEL, lead: {rowIndex: 0, x: landmarks[0].x}, distanceScale: 0.45};
@@ -77,5 +90,5 @@ export const planAerialView: PlanRowsView = (builder, variantIndex) => {
       landmarks,
     );
   }
-  return {plan, landmarks, skyRise: 26, addRows};
+  return {plan, landmarks, skyRise: horizonLevel * 0.6, frame: {height: FRAME_HEIGHT, side}, hasLowClouds: true, addRows};
 };

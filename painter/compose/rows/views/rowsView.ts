@@ -13,8 +13,9 @@ export interface RowsView {
   skyRise: number;
   /** The outline of whatever `addRows` raises above the plan, such as the near houses of a street. */
   getFrontOutline?: Crest;
-  /** Without one, clouds frame the view. */
-  frame?: Frame;
+  frame: Frame;
+  /** Clouds drift between the viewer and the town. */
+  hasLowClouds?: boolean;
   /** Adds everything in front of the distance, from the back to the front. */
   addRows: () => void;
 }

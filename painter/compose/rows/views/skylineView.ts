@@ -1,14 +1,16 @@
+import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
 import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {createRow, hasSite, type RowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
+import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater, standsOnLand} from '@veduta/painter/compose/rows/stagedLandmark';
 import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
+import {addWalkers} from '@veduta/painter/compose/rows/streetLife';
 import {addTownRows} from '@veduta/painter/compose/rows/townRows';
 import {listNearShores} from '@veduta/painter/compose/rows/views/nearShores';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addCalmWater, addQuayWall} from '@veduta/painter/compose/rows/water';
 import {pickVariant} from '@veduta/painter/compose/variant';
-import {interpolate, smoothStep} from '@veduta/painter/models/kit';
+import {interpolate, listPoints, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
 /** Returns how far the shore's back row rises above its quay at `x`. */
@@ -23,6 +25,9 @@ const SHORE_PROFILES = {
 
 const HOUSE_SCALES = [0.9, 1.05];
 const QUAY_HEIGHT = 2;
+const QUAY_WALKER_SCALE = 2.1;
+/** `[offset, radius]` of the trees at each end of a landmark, in view units. */
+const QUAY_TREES = listPoints([-3, 3.5], [3.2, 2.9]);
 /** The shore from the middle distance, from nearby and from far away. `zoom` scales its houses. */
 const SHORE_SHOTS = [
   {level: -8, zoom: 1.5, landmarkSize: 1.15},
@@ -49,6 +54,16 @@ function planShore({town}: RowsBuilder, variantIndex: number): RowPlan {
   };
 }
 
+/** Adds small trees and walkers along the quay, which give the landmarks their scale. */
+function addQuayTrees(builder: RowsBuilder, {promenadeLevel: y}: RowPlan, landmarks: readonly StagedLandmark[]): void {
+  const {town, random} = builder;
+  const z = builder.claimDepth(4);
+  for (const edge of landmarks.filter(standsOnLand).flatMap(getLandmarkExtent)) {
+    for (const [offset, radius] of QUAY_TREES) builder.addTree(random.pickItem(town.vegetation.trees), radius, {x: edge + offset, y: y - FOOTING_DEPTH, z: z + offset / 2});
+  }
+  addWalkers(builder, y, QUAY_WALKER_SCALE);
+}
+
 /** The town along a far shore, mirrored in calm water. */
 export const planSkylineView: PlanRowsView = (builder, variantIndex) => {
   const plan = planShore(builder, variantIndex);
@@ -59,6 +74,7 @@ export const planSkylineView: PlanRowsView = (builder, variantIndex) => {
     const waterline = plan.promenadeLevel - QUAY_HEIGHT;
     addTownRows(builder, plan, landmarks);
     builder.endTown();
+    addQuayTrees(builder, plan, landmarks);
     addQuayWall(builder, plan.promenadeLevel);
     builder.addMirror(waterline);
     addCalmWater(builder, {top: waterline, bottom: VIEW.bottom, landmarks});

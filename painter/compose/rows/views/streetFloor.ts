@@ -24,7 +24,7 @@ const PAVEMENT_SHADE: Color = 0x8868a0;
 /** Relative to the houses beside them. */
 const SCALES = {stand: 1.45, person: 1.55, vehicle: 1.45};
 /** Vehicles are turned this far from the picture plane, to show their front or rear and a side. */
-const VEHICLE_YAW = 62;
+const VEHICLE_YAW = 76;
 /** Nothing stands below this view y, where the town's name is. */
 const MIN_FURNISHING_LEVEL = -58;
 

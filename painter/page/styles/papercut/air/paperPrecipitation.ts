@@ -9,8 +9,8 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** Pieces fall through this band of the view. They thin out towards its top, where the app shows text. */
 const FALL = {halfWidth: 76, bottom: -62, top: 112};
-const BEHIND_PROBABILITIES = {rain: 0.68, snow: 0.55};
-const FRONT_SCALE = 0.7;
+const BEHIND_PROBABILITIES = {rain: 0.5, snow: 0.55};
+const FRONT_SCALE = 0.72;
 const HALF_DROP = [...listPoints([0, 3]), ...createArc({radius: 1.2, startAngle: 24, endAngle: -90, pointCount: 9})];
 
 interface FallingPiece {
@@ -38,9 +38,9 @@ function createPieces(isNight: boolean): Record<Shower['shape'], FallingPiece> {
   const beads = [0, 2.3, 4.3, 6].map((y, index) => movePolygon(createCircle(0.8 - index * 0.13, 12), 0, y));
   return {
     beads: {shapes: [{outlines: beads, color: isNight ? blue : 0x2c74cc, lift: 0.3}], travel: 26},
-    needles: {shapes: [{outlines: [traceStreak(0.42, 5.5)], color: blue, lift: 0.2}], travel: 30},
+    needles: {shapes: [{outlines: [traceStreak(0.55, 7)], color: blue, lift: 0.2}], travel: 30},
     drops: {shapes: foldShape(scalePolygon(HALF_DROP, 0.8), blue, 0.5), travel: 46},
-    strips: {shapes: [{outlines: [traceStreak(0.5, 14)], color: blue, lift: 0.2}], travel: 70},
+    strips: {shapes: [{outlines: [traceStreak(0.62, 15)], color: blue, lift: 0.2}], travel: 70},
     flakes: {shapes: [{outlines: traceSnowflake(2.7), color: 0xffffff, lift: 0.6}], travel: 30, isFluttering: true},
     dots: {shapes: [{outlines: [createCircle(0.75, 14)], color: 0xffffff, lift: 0.4}], travel: 38, isFluttering: true},
   };

@@ -1,4 +1,4 @@
-import {getCosine, getSine, listPoints, mixColors, movePolygon, type Point2, type Polygon, Random, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
+import {getCosine, getSine, mixColors, movePolygon, type Point2, type Polygon, Random, sampleRange, scaleColor, scalePolygon} from '@veduta/painter/models/kit';
 import {createBand, createHalfLeaf} from '@veduta/painter/models/paper/pieces';
 import {listSideLeaves} from '@veduta/painter/page/effects/drawnAir';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -7,9 +7,7 @@ import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalet
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In view units. */
-const GUST = {length: 62, swell: 3.4, curlRadius: 6, width: 1.5, slide: 6, maxDrop: 16};
-/** `[x, y, scale]` of each gust's curl, for a sun or moon on the left. A breeze has only the first. */
-const GUST_POSES = listPoints([44, 106, 0.85], [48, 62, 0.6]);
+const GUST = {length: 56, swell: 3, curlRadius: 5, width: 1.3, slide: 6, x: 44, y: 108, maxDrop: 12};
 const CURL_DEGREES = 480;
 const LEAF_COUNT = 22;
 const LEAF_PAPERS = [0xe89038, 0x78b850];
@@ -26,7 +24,7 @@ function traceGust(hasCurl: boolean): Polygon[] {
   return [createBand([...traceSweep(GUST.length, 0), ...(hasCurl ? curl.slice(1) : [])], getWidth), createBand(traceSweep(GUST.length * 0.6, 2.6), along => getWidth(along) * 0.6)];
 }
 
-/** Wind is one or two ribbons of a pale sky paper, away from the sun or moon, which slide to and fro. */
+/** Wind is a ribbon of pale sky paper, away from the sun or moon, which slides to and fro. */
 export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDrawer | null {
   const {weather, windSign, layout, seed} = stage;
   // Slanting rain or snow shows a breeze by itself.
@@ -35,8 +33,7 @@ export function prepareGusts(stage: Stage, {sky, cloud}: PaperPalette): FrameDra
   const side = layout.sky.disc.x > 0 ? -1 : 1;
   const outlines = traceGust(weather.gale === 1).map(outline => movePolygon(scalePolygon(outline, windSign, 1), (windSign * GUST.length) / 3, 0));
   const drawGusts = createCutout(stage, [{outlines, color: mixColors(sky[3], cloud, 0.4), lift: 0.4}]);
-  const poses = GUST_POSES.slice(0, 1 + weather.gale);
-  return phase => drawGusts(poses.map(([x, y, scale], index) => ({x: side * x + GUST.slide * getSine(360 * phase * (1 + weather.gale) + index * 25), y: y - drop, scale})));
+  return phase => drawGusts([{x: side * GUST.x + GUST.slide * getSine(360 * phase * (1 + weather.gale)), y: GUST.y - drop}]);
 }
 
 /** Only a gale carries leaves. A few in a breeze would read as specks. */

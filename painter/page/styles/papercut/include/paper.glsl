@@ -18,6 +18,7 @@ uniform vec3 uPaperShadow;
 uniform float uToning;
 // The middle (xy) and the size (zw) of the leading landmark, in view units.
 uniform vec4 uFocus;
+uniform float uFocusLightness;
 uniform vec3 uVellum;
 uniform vec3 uBacklight;
 

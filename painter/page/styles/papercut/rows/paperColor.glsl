@@ -61,7 +61,9 @@ vec3 emphasizeLandmark(vec3 color, Surface surface) {
   // Grey becomes ivory where it is pale, and blue where it is dark.
   float greyness = smoothRamp(0.16, 0.03, getMaxChannel(color) - min(color.r, min(color.g, color.b)));
   vec3 greyTint = mix(vec3(0.86, 0.98, 1.34), vec3(1.09, 1.06, 1.0), smoothRamp(0.42, 0.62, luminance));
-  return mix(vec3(luminance), color, 1.3) * mix(vec3(1.05), greyTint, greyness);
+  // A dark landmark is cut from a lighter paper, which lifts it out of the town.
+  float gain = mix(1.0, 1.2, uToning * smoothRamp(0.66, 0.45, uFocusLightness) * smoothRamp(0.85, 0.6, luminance));
+  return mix(vec3(luminance), color, 1.3) * mix(vec3(1.05), greyTint, greyness) * gain;
 }
 
 vec3 applyWinter(vec3 color, Surface surface) {
@@ -91,25 +93,25 @@ vec3 applyLight(vec3 color, Surface surface, Zones zones) {
 }
 
 vec3 mirrorSky(vec3 color, Surface surface) {
-  vec3 sky = getSkyPaper(smoothRamp(1.05, 0.2, getLuminance(surface.color)) * 0.9);
+  vec3 sky = getSkyPaper(0.1 + 0.85 * smoothRamp(1.05, 0.2, getLuminance(surface.color)));
   // Green or teal would mix with a warm sky to grey.
   bool isSkyWarm = uSkyPapers[3].r > uSkyPapers[3].g;
   return mix(color, sky, isSkyWarm ? 0.92 : 0.6);
 }
 
 vec3 getLayerPaper(Zones zones, bool isFrame) {
-  vec3 paper = mix(mix(uLandPapers[0], uSkyPapers[2], 0.3), mix(uLandPapers[0], uLandPapers[1], 0.6), zones.distance);
-  paper = mix(paper, mix(uLandPapers[1], uLandPapers[2], zones.town), min(1.0, zones.town * 8.0));
+  vec3 paper = mix(mix(uLandPapers[0], uSkyPapers[1], 0.35), mix(uLandPapers[0], uLandPapers[1], 0.2), zones.distance);
+  paper = mix(paper, mix(uLandPapers[1], uLandPapers[2], zones.town), min(1.0, zones.town * 3.5));
   return isFrame ? mix(uLandPapers[2], uLandPapers[3], 0.25 + 0.75 * zones.frame) : paper;
 }
 
 // How far the paper of its layer replaces a surface's own color.
 float getToning(Surface surface, Zones zones, bool isFrame) {
-  float gloom = max(getBacklighting(), 0.4 * max(uOvercast, 4.0 * uDarkness * (1.0 - uDarkness)));
+  float gloom = max(getBacklighting(), 0.3 * max(uOvercast, 3.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
   if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.3 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
-  if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.3, 0.6, gloom);
+  if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.22, 0.55, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
 }
@@ -155,7 +157,7 @@ vec3 getGlowColor(Surface surface) {
 vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
   Zones zones = getZones(surface.position.z);
   if (isGlowing(surface, zones)) return vec4(getGlowColor(surface), TAG_GLOWING);
-  vec3 color = surface.kind == KIND_LANDMARK ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.2);
+  vec3 color = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.22) * 1.06;
   color = applyWinter(color, surface);
   float luminance = getLuminance(color * foldTint);
   color = applyLight(color, surface, zones) * foldTint;

@@ -145,9 +145,9 @@ const MOTIFS: Record<PaperMotif, CutAperture> = {
       x,
     );
   },
-  cloudDeck: input => cutUnderBank(input, x => interpolate(42, 138, input.fraction) + 6 * getSine(x * 2.2 + input.index * 140 * input.side) - ((x - input.focusX) / 20) ** 2),
+  cloudDeck: input => cutUnderBank(input, x => interpolate(42, 134, input.fraction) + 6 * getSine(x * 2.2 + input.index * 140 * input.side) - ((x - input.focusX) / 20) ** 2),
   cloudCleft: input =>
-    cutUnderBank(input, x => interpolate(46, 136, input.fraction) + input.side * x * interpolate(0.42, 0.1, input.fraction) + 5 * getSine(x * 3 + input.index * 100)),
+    cutUnderBank(input, x => interpolate(46, 136, input.fraction) + input.side * x * interpolate(0.42, 0.02, input.fraction) + 5 * getSine(x * 3 + input.index * 100)),
   swags: ({fraction, index}) => cutBelow(x => interpolate(42, 128, fraction) - (x / 24) ** 2 - 9 * getScallop(x / 38 + index / 2)),
 };
 

@@ -14,8 +14,9 @@ const vec2 GLOW_HEIGHTS = vec2(-4.0, 44.0);
 uniform sampler2D uStack;
 uniform sampler2D uBlurredStack;
 uniform float uSheetCount;
-uniform float uFocusLightness;
 uniform float uHorizonLevel;
+// 1 where the sheets are banks of cloud, whose lobes are lit from below.
+uniform float uBillowing;
 
 void main() {
   float backlighting = getBacklighting();
@@ -26,15 +27,19 @@ void main() {
   float litEdge = saturate((stack.r - sampleLayer(uStack, toFrameUv(vView + vec2(0.0, -max(0.3, uPixelSize)))).r) * uSheetCount);
 
   // By day a sheet is lighter near its own edge and darker under the next. After dark the light comes from behind, which reverses that.
-  float shift = mix(0.2 * relief, -0.36 * relief, backlighting);
+  float frontShift = relief * (relief < 0.0 ? mix(0.2, 0.5, uBillowing) : 0.2);
+  float shift = mix(frontShift, -0.36 * relief, backlighting * (1.0 - uBillowing));
   // The inner sheets glow at the horizon and deepen above it, the more so behind a pale or floodlit landmark.
   float altitude = smoothRamp(GLOW_HEIGHTS.x, GLOW_HEIGHTS.y, vView.y - uHorizonLevel);
   float paleness = max(backlighting, smoothRamp(0.5, 0.72, uFocusLightness));
   float deepening = (altitude * (0.1 + 0.2 * paleness) + 0.08 * backlighting - 0.06) * (1.0 - stack.r) * (1.0 - stack.g) * (1.0 - 0.6 * max(uFog, uHaze));
   vec3 color = getSkyPaper(stack.r + shift + uToning * deepening);
+  float lobeLight = uBillowing * saturate(-1.6 * relief);
+  color = mix(color, mix(uVellum, uSkyPapers[0], 0.4), lobeLight * mix(0.34, 0.12, backlighting));
+  backlighting *= 1.0 - uBillowing;
   color *= mix(vec3(1.0), SHADE_TINT, overhang * (1.0 - backlighting) * mix(0.55, 1.0, stack.r));
   color = mix(color, uBacklight, overhang * overhang * backlighting * 0.7 * saturate(1.0 - 1.6 * stack.r));
-  color = mix(color, mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.5), litEdge * 0.36 * (1.0 - 0.5 * backlighting));
+  color = mix(color, mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.5), litEdge * mix(0.36, 0.18, uBillowing) * (1.0 - 0.5 * backlighting));
   color *= mix(vec3(1.0), ZENITH_TINT, uToning * smoothRamp(ZENITH_LEVELS.x, ZENITH_LEVELS.y, vView.y));
 
   float sheen = abs(fract((vView.x + vView.y * 0.7) * 0.022) - 0.5) * 2.0;

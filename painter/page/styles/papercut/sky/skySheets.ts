@@ -2,7 +2,7 @@ import {CanvasTexture, LinearFilter, NearestFilter, type Texture} from 'three';
 
 import {createRectangle, insetPolygon, type Polygon, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
-import {getDesign} from '@veduta/painter/models/scene/design';
+import {getDesign, type PaperMotif} from '@veduta/painter/models/scene/design';
 import {createCanvasContext} from '@veduta/painter/page/canvas';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {clipRegion, type Region, type ViewRect} from '@veduta/painter/page/gpu/layer';
@@ -21,9 +21,10 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 /** The outermost sheets, where they stand in front of the town and frame it. */
 const SURROUND = {sheetCount: 2, top: 122};
 /** The blur's standard deviation in view units, by day and at night. */
-const SHADOW_SOFTNESS: Range = [2.4, 3.6];
+const SHADOW_SOFTNESS: Range = [2.8, 3.6];
 /** `uRestLimits` of swaySky.glsl. */
 const REST_LIMITS = {open: [VIEW.width, 132], surrounded: [54, 98]};
+const CLOUD_MOTIFS: readonly PaperMotif[] = ['cloudArch', 'cloudDeck', 'cloudCleft'];
 const BLUR_PIXELS = 4;
 const FOIL = {edgeWidth: 0.5, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
 
@@ -93,11 +94,15 @@ export function prepareSkySheets(stage: Stage): {drawBackground: FrameDrawer; dr
   const softness = SHADOW_SOFTNESS[Number(layout.light.time === 'night')];
   const toTexture = (canvas: HTMLCanvasElement, filter: typeof LinearFilter | typeof NearestFilter): Texture =>
     passes.trackResource(Object.assign(new CanvasTexture(canvas), {flipY: false, generateMipmaps: false, minFilter: filter, magFilter: filter}));
+  const {motif} = getDesign(layout, 'papercut');
+  const isCloudy = CLOUD_MOTIFS.includes(motif);
+  // Gilded lobes would read as cracks.
+  const hasFoil = layout.profile.hasOrnaments && !isCloudy;
   const stack = {
-    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, layout.profile.hasOrnaments), NearestFilter),
+    uStack: toTexture(paintStack(sheets, passes.pixelsPerUnit, hasFoil), NearestFilter),
     uBlurredStack: toTexture(blurCanvas(paintStack(sheets, BLUR_PIXELS / softness, false)), LinearFilter),
   };
-  const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, uniforms: {...stack, uSheetCount: sheets.length}});
+  const sky = passes.renderLayer(skySheetsShader, {area: FRAME_AREA, uniforms: {...stack, uSheetCount: sheets.length, uBillowing: Number(isCloudy)}});
   const hasSurround = sheets.some(sheet => sheet.isInFront);
   const restLimits = hasSurround ? REST_LIMITS.surrounded : REST_LIMITS.open;
   const swayRegion = clipRegion(findSkyRegion(stage), createStrip(SAFE_VIEW.bottom, restLimits[1]));
