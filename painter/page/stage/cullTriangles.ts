@@ -12,10 +12,16 @@ function missesTexels(first: number, second: number, third: number, length: numb
 }
 
 /**
- * Returns `indices` without the triangles that face away or cover no texel of a layer of `size` over `area`.
+ * Returns `indices` without the triangles that cover no texel of a layer of `size` over `area`, or that face away unless `isDoubleSided`.
  * A software renderer would shade their vertices before it drops them.
  */
-export function cullTriangles(indices: Uint32Array, {viewX, viewY}: {viewX: Float32Array; viewY: Float32Array}, area: ViewRect, {width, height}: Size): Uint32Array {
+export function cullTriangles(
+  indices: Uint32Array,
+  {viewX, viewY}: {viewX: Float32Array; viewY: Float32Array},
+  area: ViewRect,
+  {width, height}: Size,
+  isDoubleSided = false,
+): Uint32Array {
   const [left, bottom] = [area.x - area.width / 2, area.y - area.height / 2];
   const [scaleX, scaleY] = [width / area.width, height / area.height];
   const visibleIndices = new Uint32Array(indices.length);
@@ -25,7 +31,7 @@ export function cullTriangles(indices: Uint32Array, {viewX, viewY}: {viewX: Floa
     const second = indices[offset + 1];
     const third = indices[offset + 2];
     const isBackFace = (viewX[second] - viewX[first]) * (viewY[third] - viewY[first]) < (viewX[third] - viewX[first]) * (viewY[second] - viewY[first]);
-    if (isBackFace) continue;
+    if (isBackFace && !isDoubleSided) continue;
     if (missesTexels((viewX[first] - left) * scaleX, (viewX[second] - left) * scaleX, (viewX[third] - left) * scaleX, width)) continue;
     if (missesTexels((viewY[first] - bottom) * scaleY, (viewY[second] - bottom) * scaleY, (viewY[third] - bottom) * scaleY, height)) continue;
     visibleIndices[indexCount++] = first;

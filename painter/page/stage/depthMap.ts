@@ -5,6 +5,7 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 import {toAreaUniform} from '@veduta/painter/page/gpu/layer';
+import {cullGeometry} from '@veduta/painter/page/stage/cullGeometry';
 import {getCameraBasis, getProjectionMatrix, measureProjectedBounds} from '@veduta/painter/page/stage/projection';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -12,6 +13,7 @@ import type {SceneContext} from '@veduta/painter/page/stage/stage';
 const BORDER_WIDTH = 2;
 /** Texels along each side of the shadow map, per frame pixel in one view unit. */
 const SHADOW_MAP_DENSITY = {orthographic: 200, perspective: 250};
+const MAX_SHADOW_MAP_SIZE = 3000;
 /** The bounds of a perspective view's receivers are measured on one vertex in this many. */
 const VERTEX_STRIDE = 13;
 
@@ -53,14 +55,19 @@ export function renderDepthMap(
   const {x, y} = bounds.getCenter(new Vector2());
   const {width, height} = bounds.expandByScalar(BORDER_WIDTH).getSize(new Vector2());
   const layer = passes.createLayer({area: {x, y, width, height}, resolution: {width: size, height: size}, format: 'r8', hasDepth: true});
-  for (const geometry of geometries) passes.drawMeshDepth(layer, geometry, {uProjectionBasis: basis}, {isDoubleSided});
+  for (const geometry of geometries) {
+    const visible = passes.trackResource(cullGeometry(geometry, getProjectionMatrix(camera), layer, isDoubleSided));
+    passes.drawMeshDepth(layer, visible, {uProjectionBasis: basis}, {isDoubleSided});
+  }
+  // The GPU process draws this map while this thread culls for the next pass.
+  passes.gpu.flushCommands();
   return {texture: layer.target.depthTexture!, basis, area: toAreaUniform(layer.area)};
 }
 
 /** Draws the shadow map and shares it with all later passes, which read it through include/shadow.glsl. */
 export function drawShadowMap(context: SceneContext, geometries: BufferGeometry[]): void {
   const {passes, layout, lighting} = context;
-  const size = Math.round(passes.pixelsPerUnit * SHADOW_MAP_DENSITY[layout.camera.lens ? 'perspective' : 'orthographic']);
+  const size = Math.min(MAX_SHADOW_MAP_SIZE, Math.round(passes.pixelsPerUnit * SHADOW_MAP_DENSITY[layout.camera.lens ? 'perspective' : 'orthographic']));
   // The builder drops faces that the camera cannot see, so the remaining ones cast from both sides.
   const {texture, basis, area} = renderDepthMap(context, geometries, {direction: lighting.sunDirection, size, isDoubleSided: true});
   passes.shareUniforms({uShadowMap: texture, uSunToScene: basis, uShadowArea: area, uShadowTexelSize: Math.max(...area.slice(2)) / size});

@@ -1,10 +1,12 @@
 import type {BufferGeometry} from 'three';
 
 import {type Material, MATERIAL_IDS, MATERIALS} from '@veduta/painter/models/kit';
-import type {Region, ViewRect} from '@veduta/painter/page/gpu/layer';
-import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
+import type {Region} from '@veduta/painter/page/gpu/layer';
 import listTileMaterialsShader from '@veduta/painter/page/shaders/passes/listTileMaterials.glsl';
 import writeGBufferShader from '@veduta/painter/page/shaders/passes/writeGBuffer.glsl';
+import {cullGeometry} from '@veduta/painter/page/stage/cullGeometry';
+import {getProjectionMatrix} from '@veduta/painter/page/stage/projection';
+import type {SceneContext} from '@veduta/painter/page/stage/stage';
 import {TILE_COLUMN_COUNT, TileGrid} from '@veduta/painter/page/stage/tileGrid';
 
 type TileMaterials = readonly (Material | 'sky')[];
@@ -23,9 +25,9 @@ function toMaterialSet(materials: TileMaterials): number {
 }
 
 /** Draws the G-buffer and shares it with all later passes, which read it through include/gBuffer.glsl. */
-export function drawGBuffer(passes: PassRenderer, geometries: BufferGeometry[], area: ViewRect, supersampling: number): RegionFinder {
+export function drawGBuffer({passes, layout, townArea: area}: SceneContext, geometries: BufferGeometry[], supersampling: number): RegionFinder {
   const layer = passes.createLayer({area, resolution: supersampling, attachmentCount: 3, hasDepth: true, filter: 'nearest'});
-  for (const geometry of geometries) passes.drawMesh(layer, writeGBufferShader, geometry);
+  for (const geometry of geometries) passes.drawMesh(layer, writeGBufferShader, passes.trackResource(cullGeometry(geometry, getProjectionMatrix(layout.camera), layer)));
   const {textures, depthTexture, width, height} = layer.target;
   passes.shareUniforms({uColorBuffer: textures[0], uNormalBuffer: textures[1], uObjectBuffer: textures[2], uDepthBuffer: depthTexture!, uGBufferSize: [width, height]});
 

@@ -77,7 +77,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {layou
   shareSceneUniforms(context, supersampling);
   // The shadow map is queued first, because `drawGBuffer` waits for the GPU process.
   if (style.hasShadowMap) drawShadowMap(context, geometries);
-  const findRegion = drawGBuffer(passes, geometries, context.townArea, supersampling);
+  const findRegion = drawGBuffer(context, geometries, supersampling);
   return {
     ...context,
     frame: passes.createLayer({area: FRAME_AREA, filter: 'nearest'}),
