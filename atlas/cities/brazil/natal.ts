@@ -7,6 +7,5 @@ export const natal: CityDefinition = {
   houseKits: ['latinColonial', 'highRise'],
   landmarks: {
     reisMagosFort: {lat: -5.756, lon: -35.195, name: {en: 'Reis Magos Fort', pt: 'Forte dos Reis Magos'}},
-    morroDoCareca: {lat: -5.884, lon: -35.164, name: {en: 'Morro do Careca'}},
   },
 };

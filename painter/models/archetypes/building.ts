@@ -97,7 +97,7 @@ export function createBuilding<Name extends string>({site = 'ground', hill: hill
     });
   }
 
-  if (site === 'offshore') return {...traits, site: 'island', isOffshore: true, build};
+  if (site === 'offshore') return {...traits, site: 'island', isOffshore: true, hill, build};
   if (site === 'island') return {...traits, site, hill, build};
   return hill ? {...traits, site: 'hilltop', hill, build} : {apron: 'plaza', ...traits, site, build};
 }

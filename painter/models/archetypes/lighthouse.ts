@@ -18,6 +18,8 @@ export interface LighthouseSpec<Name extends string> extends Omit<BuildingSpec<N
 
 const DEFAULT_TAPER = 0.62;
 const LANTERN_HEIGHT = 2.8;
+/** Of the shaft's height, for the windows of its stair. */
+const WINDOW_FRACTIONS = [0.28, 0.52, 0.76];
 
 function addLantern(builder: Builder, frame: Surface, radius: number): void {
   addBalustrade(builder, frame, {plan: createCircle(radius + 1.2, 12), height: 1.3, thickness: 0.1});
@@ -34,10 +36,14 @@ export function createLighthouse<Name extends string>({shaft, base, lanternColor
   const walls: WallStage = {plan: shaft.sides ? undefined : 'round', taper: DEFAULT_TAPER, parapet: 'gallery', ...shaft};
   const radius = clamp(shaft.size * expandSize(shaft.taper ?? DEFAULT_TAPER)[0] * 0.38, 1.3, 2.2);
   const lantern: CustomStage = {build: (builder, palette) => addLantern(builder, getSurface(palette, lanternColor, 'roof'), radius)};
+  const windowLevels = WINDOW_FRACTIONS.map(fraction => (base?.height ?? 0) + fraction * shaft.height);
   return createBuilding<string>({
     site: 'waterfront',
     ...building,
     volumes: {tower: base ? [base, walls, lantern] : [walls, lantern], ...volumes},
-    features: [{type: 'portal', on: 'tower', size: [1.8, 2.8]}],
+    features: [
+      {type: 'portal', on: 'tower', size: [1.8, 2.8]},
+      {type: 'archedWindow', on: 'tower', size: [0.7, 1.3], y: shaft.facade ? [] : windowLevels, z: -0.12},
+    ],
   });
 }

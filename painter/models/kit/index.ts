@@ -19,6 +19,7 @@ export * from '@veduta/painter/models/kit/snowCover';
 export * from '@veduta/painter/models/kit/terrain/cover';
 export * from '@veduta/painter/models/kit/terrain/hill';
 export * from '@veduta/painter/models/kit/terrain/mountain';
+export * from '@veduta/painter/models/kit/terrain/outcrops';
 export * from '@veduta/painter/models/kit/terrain/terrain';
 export * from '@veduta/painter/models/kit/terrain/woods';
 export type {Pose} from '@veduta/painter/models/kit/transform';

@@ -77,6 +77,8 @@ export interface SpanLandmark extends LandmarkTraits {
   deck: Deck;
   /** Vehicles may not cross it. */
   isFootbridge?: boolean;
+  /** Its way rises above `deck` between the banks, so the scene sends no traffic along the deck. */
+  isHumped?: boolean;
   build: (builder: Builder, span: Span) => void;
 }
 

@@ -1,4 +1,4 @@
-import {type Builder, FULL_TURN_DEGREES, listPoints, type Point2, type Point3, type Pose, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, FULL_TURN_DEGREES, listPoints, type Point2, type Point3, type Pose, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
 import {addFigure, type ArmPose} from '@veduta/painter/models/parts/figures';
 
 /** Animals are modelled 10 high at the shoulder, facing +z, and scaled to their height. */
@@ -83,7 +83,14 @@ function addAnimalLeg(builder: Builder, surface: Surface, {bodyRadius, legRadius
   const length = MODEL_HEIGHT - bodyRadius;
   const x = side * bodyRadius * 0.55;
   const path = [[x * 0.8, 0, z] as const, ...LEG_POSES[pose].map(([drop, reach]): Point3 => [x, -drop * length, z + reach * length])];
-  builder.addTube(surface, {path, radii: [bodyRadius * 0.58, legRadius * 1.1, legRadius]});
+  builder.addByDetail('molding', {
+    detailed() {
+      const radii = [bodyRadius * 0.6, bodyRadius * 0.3 + legRadius * 0.6, legRadius * 1.15, legRadius * 0.8, legRadius];
+      builder.addTube(surface, {path: smoothCurve(path), radii});
+      builder.addSphere(surface, {radius: bodyRadius * 0.72, x: x * 0.9, y: -bodyRadius * 0.1, z, scale: [0.72, 1.25, 1]});
+    },
+    simple: () => builder.addTube(surface, {path, radii: [bodyRadius * 0.58, legRadius * 1.1, legRadius]}),
+  });
   const [, footY, footZ] = path[path.length - 1];
   builder.addTrim(() => builder.addSphere(surface, {radius: legRadius * 1.3, x, y: footY + legRadius * 0.7, z: footZ + legRadius * 0.5, scale: [1, 0.6, 1.3]}));
 }
@@ -95,6 +102,12 @@ function addLionFeatures(builder: Builder, coat: Surface, hair: Surface): void {
   builder.addFeature(() => {
     for (let index = 0; index < MANE_LOCK_COUNT; index++) {
       builder.addTube(hair, {path: MANE_LOCK, radii: [0.3, 0.46, 0.1], y: -0.25, roll: (index * FULL_TURN_DEGREES) / MANE_LOCK_COUNT});
+    }
+  });
+  builder.addMolding(() => {
+    for (let index = 0; index < MANE_LOCK_COUNT * 2; index++) {
+      const lock = shadeSurface(hair, builder.random.nextBetween(0.8, 1.05));
+      builder.addTube(lock, {path: MANE_LOCK, radii: [0.2, 0.3, 0.05], y: -0.55, z: -0.55, roll: ((index + 0.5) * FULL_TURN_DEGREES) / MANE_LOCK_COUNT / 2, scale: 1.12});
     }
   });
   builder.addTrim(() => {

@@ -5,6 +5,7 @@ import {
   createArch,
   createParabola,
   type Deck,
+  insetPolygon,
   interpolatePoints,
   liftOutline,
   listPoints,
@@ -12,9 +13,11 @@ import {
   PIER_BOTTOM,
   type Point2,
   type Point3,
+  type Polygon,
   type Pose,
   sampleRange,
   shadeSurface,
+  smoothCurve,
   type Span,
   type Surface,
 } from '@veduta/painter/models/kit';
@@ -24,6 +27,7 @@ import {addStreetLamp} from '@veduta/painter/models/parts/streetLamps';
 import {ASPHALT, LAMP_GLASS} from '@veduta/painter/models/parts/surfaces';
 
 const DECK_THICKNESS = 0.6;
+const VOUSSOIR_LENGTH = 0.55;
 const LANE_PAINT: Surface = {color: 0xf5f1e6, material: 'road'};
 /** Where masonry arches spring from: just under the water. */
 const SPRINGING_HEIGHT = -2.4;
@@ -35,6 +39,11 @@ export function addDeck(builder: Builder, surface: Surface, {length, deck}: Span
   builder.addFeature(() => builder.repeatAlong({length, spacing: 2.8, y: deck.height}, () => builder.addBox(LANE_PAINT, {width: 1.2, height: 0.03, depth: 0.16})));
   builder.mirrorZ(() => {
     builder.addBox(surface, {width: length, height: DECK_THICKNESS + 0.45, depth: 0.3, y: deck.height - DECK_THICKNESS, z: deck.width / 2});
+    builder.addMolding(() => {
+      const z = deck.width / 2 + 0.1;
+      for (const y of [-0.1, 0.42]) builder.addBox(shadeSurface(surface, 1.1), {width: length, height: 0.12, depth: 0.3, y: deck.height + y, z});
+      builder.repeatAlong({length, spacing: 1.2, y: deck.height - DECK_THICKNESS, z}, () => builder.addBox(shadeSurface(surface, 0.86), {width: 0.16, height: 1, depth: 0.24}));
+    });
     builder.addFeature(() => builder.repeatAlong({length, spacing: 10, y: deck.height, z: deck.width / 2}, () => addStreetLamp(builder, {scale: 0.8})));
   });
 }
@@ -105,6 +114,16 @@ export function addTrussSpan(builder: Builder, surface: Surface, options: Pose &
   });
 }
 
+/** Wedge-shaped stones in two tones around an arch, on the wall at `z`. */
+function addVoussoirs(builder: Builder, surface: Surface, arch: Polygon, z: number): void {
+  const intrados = smoothCurve(arch, 2);
+  const extrados = insetPolygon(intrados, -VOUSSOIR_LENGTH);
+  for (let index = 2; index < intrados.length - 1; index++) {
+    const outline = [intrados[index - 1], intrados[index], extrados[index], extrados[index - 1]];
+    builder.addShape(shadeSurface(surface, index % 2 === 0 ? 1.04 : 0.86), {outline, z, layer: 7});
+  }
+}
+
 /** `count` masonry arches on piers, under a deck. */
 export function addMasonryArches(builder: Builder, surface: Surface, options: Pose & Span & {count: number; voussoirs?: Surface}): void {
   const {length, deck, count, voussoirs = shadeSurface(surface, 1.08)} = options;
@@ -117,6 +136,7 @@ export function addMasonryArches(builder: Builder, surface: Surface, options: Po
     builder.repeatAlong({length, count, y: SPRINGING_HEIGHT}, () =>
       builder.mirrorZ(() => {
         builder.addFeature(() => builder.addWire(voussoirs, {path: liftOutline(createArch(arch), deck.width / 2), thickness: 0.29}));
+        builder.addMolding(() => addVoussoirs(builder, voussoirs, createArch(arch), deck.width / 2));
         builder.addLight({radius: 5, intensity: 1.6, y: 1, z: deck.width / 2 + 1});
       }),
     );

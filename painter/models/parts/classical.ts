@@ -23,6 +23,7 @@ const COLUMN_SLENDERNESS = 15;
 const CAPITAL_PROFILE = listPoints([0.95, -1.8], [1.15, -1.6], [1, -1.4], [1.3, -0.8], [1.15, -0.7], [1.55, 0]);
 const MIN_MOLDED_COLUMN_RADIUS = 0.25;
 const MIN_CARVED_PEDIMENT_HEIGHT = 1.3;
+const MIN_SEAMED_PEDIMENT_DEPTH = 3;
 
 export interface ColumnSize {
   height: number;
@@ -75,6 +76,10 @@ export function addPediment(builder: Builder, surface: Surface, options: Pose & 
   const outline = createTriangle(width, height);
   builder.addAtPose(options, () => {
     builder.addExtrusion(roof ?? surface, {outline, depth});
+    builder.addMolding(() => {
+      const addSeam = (): void => builder.addWire(shadeSurface(roof ?? surface, 0.88), {path: liftOutline(outline), thickness: 0.14, yaw: 90});
+      if (depth > MIN_SEAMED_PEDIMENT_DEPTH) builder.repeatAlong({length: depth - 1, spacing: 0.8, yaw: 90}, addSeam);
+    });
     builder.mirrorZ(() => {
       builder.addShape(shadeSurface(surface, 0.84), {outline, z: depth / 2});
       builder.addWire(surface, {path: liftOutline(outline, depth / 2), thickness: 0.16 + width * 0.018, depth: 0.55, isClosed: true});

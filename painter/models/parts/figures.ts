@@ -57,6 +57,7 @@ const STANCES = {
 
 /** `[y, width, depth]` from the hips to the neck. */
 const TORSO_SECTIONS = listPoints([-0.5, 1.8, 1.2], [0.2, 1.9, 1.35], [1.1, 1.6, 1.15], [2.3, 2.1, 1.45], [3, 2.3, 1.1], [3.35, 0.7, 0.65], [3.8, 0.6, 0.6]);
+const BROAD_TORSO_SECTIONS = listPoints([-0.5, 1.8, 1.2], [0.2, 1.85, 1.3], [1.1, 1.85, 1.3], [2.3, 2.25, 1.5], [3, 2.35, 1.15], [3.4, 0.85, 0.75], [3.8, 0.7, 0.7]);
 const WING_OUTLINE = listPoints([0, 0], [0.9, 2], [2.4, 3.5], [4.4, 4.6], [4, 3.1], [3.4, 2.7], [3.5, 1.7], [2.7, 1.4], [2.6, 0.3], [1.8, 0.2], [1.4, -0.9], [0.4, -1.1]);
 
 const FEATHER_ROWS = [
@@ -183,8 +184,8 @@ function addRobe(builder: Builder, surface: Surface, hipHeight: number, {joint, 
 }
 
 function addBeltAndHem(builder: Builder, surface: Surface): void {
-  builder.addPrism(shadeSurface(surface, 0.82), {plan: createEllipse(1.9, 1.4, 14), height: 0.26, y: 0.55});
-  builder.addSkin(shadeSurface(surface, 0.94), {sections: [createRobeSection(-0.6, 2.2, 1.6, 0), createRobeSection(0.6, 1.85, 1.35, 0)], creaseAngle: 25});
+  builder.addPrism(shadeSurface(surface, 0.82), {plan: createEllipse(2, 1.45, 14), height: 0.26, y: 0.55});
+  builder.addSkin(shadeSurface(surface, 0.94), {sections: [createRobeSection(-0.6, 2.1, 1.55, 0), createRobeSection(0.6, 1.9, 1.35, 0)], creaseAngle: 25});
 }
 
 function addCloak(builder: Builder, surface: Surface, hipHeight: number): void {
@@ -202,7 +203,10 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
   const isCarved = builder.includesPart('molding');
   builder.addAtPose(options, () =>
     builder.addAtPose({y: hipHeight * scale, scale}, () => {
-      builder.addSkin(surface, {sections: TORSO_SECTIONS.map(([y, width, depth]) => liftPlan(createEllipse(width, depth, isCarved ? 14 : 8), y)), creaseAngle: 70});
+      builder.addSkin(surface, {
+        sections: (isCarved && !isRobed ? BROAD_TORSO_SECTIONS : TORSO_SECTIONS).map(([y, width, depth]) => liftPlan(createEllipse(width, depth, isCarved ? 14 : 8), y)),
+        creaseAngle: 70,
+      });
       if (!isRobed) builder.addMolding(() => addBeltAndHem(builder, surface));
       builder.addAtPose({y: 4.22, z: 0.08}, () => {
         if (height < (isCarved ? MIN_HEIGHT_FOR_FACE / 2 : MIN_HEIGHT_FOR_FACE)) addPlainHead(builder, surface);

@@ -17,7 +17,7 @@ const BROW = listPoints([0.08, 0.24, 0.83], [0.34, 0.32, 0.77], [0.58, 0.22, 0.5
 
 /** The lock of hair at +x, from the centre parting. */
 const HAIR_LOCKS = {
-  short: listPoints([0, 0.78, 0.48], [0.45, 0.68, 0.42], [0.66, 0.3, 0.05], [0.55, -0.15, -0.3]),
+  short: listPoints([-0.2, 0.8, 0.46], [0.42, 0.74, 0.36], [0.62, 0.42, 0], [0.58, 0.1, -0.3]),
   bun: listPoints([0.05, 0.84, 0.44], [0.5, 0.6, 0.46], [0.72, 0.02, 0.08], [0.25, -0.3, -0.85]),
   long: listPoints([0.05, 0.84, 0.44], [0.55, 0.58, 0.42], [0.78, -0.2, 0.05], [0.72, -0.9, -0.15], [0.88, -1.5, -0.1]),
 };
@@ -38,7 +38,8 @@ function addFacialFeatures(builder: Builder, surface: Surface): void {
     builder.addSphere(recess, {radius: 0.18, x: 0.33, y: 0.06, z: 0.73, yaw: 25, scale: [1.1, 0.5, 0.45]});
     builder.addTrim(() => builder.addTube(shadeSurface(surface, 0.82), {path: BROW, radii: [0.04, 0.05, 0.03]}));
     builder.addMolding(() => {
-      builder.addSphere(surface, {radius: 0.17, x: 0.33, y: 0.1, z: 0.745, yaw: 25, scale: [1.1, 0.45, 0.5]});
+      builder.addSphere(surface, {radius: 0.14, x: 0.33, y: 0.06, z: 0.77, yaw: 25, scale: [1.1, 0.42, 0.45]});
+      builder.addSphere(recess, {radius: 0.05, x: 0.33, y: 0.065, z: 0.81});
       builder.addSphere(surface, {radius: 0.22, x: 0.76, y: -0.05, scale: [0.35, 1.1, 0.7]});
     });
   });

@@ -21,6 +21,8 @@ const FRAME_WIDTH = 0.13;
 /** From this height an opening's frame projects from the wall. Smaller frames are flat, to save triangles. */
 const MIN_MOULDED_HEIGHT = 2.4;
 
+/** A higher portal is an open arch, without door leaves. */
+const MAX_DOOR_PORTAL_HEIGHT = 8.5;
 const DOOR_OAK: Surface = {color: 0x86553a, material: 'wood'};
 const STAINED_BLUE: Surface = {color: 0x4a58b0, material: 'neon', emission: 0.5};
 const STAINED_ROSE: Surface = {color: 0xd0608a, material: 'neon', emission: 0.6};
@@ -128,7 +130,7 @@ export function addPortal(builder: Builder, surface: Surface, options: Pose & Ar
       builder.addWire(surface, {path: liftOutline(createOrder(0), 0.12), thickness: width * 0.1});
       builder.addTrim(() => builder.addWire(shadeSurface(surface, 0.9), {path: liftOutline(createOrder(0.26), 0.1), thickness: width * 0.05}));
       builder.addMolding(() => {
-        if (door === DARK_OPENING) addDoorLeaves(builder, surface, createOrder(0.42));
+        if (door === DARK_OPENING && height <= MAX_DOOR_PORTAL_HEIGHT) addDoorLeaves(builder, surface, createOrder(0.42));
         builder.mirrorX(() => builder.addBox(surface, {width: width * 0.27, height: width * 0.06, depth: 0.3 + width * 0.12, x: width * 0.44, y: createOrder(0)[1][1]}));
       });
     }),

@@ -16,7 +16,8 @@ const TREES_PER_SQUARE_UNIT = 0.02;
 const VISITORS_PER_UNIT = 0.7;
 
 function addDeckTraffic(builder: WorldBuilder, {object}: LandmarkPlacement, bridge: SpanLandmark): void {
-  const {deck, site, isFootbridge} = bridge;
+  const {deck, site, isFootbridge, isHumped} = bridge;
+  if (isHumped) return;
   const end = getSpanLength(bridge) / 2;
   const foot: Point2 = [end + getRampLength(deck.height), 0];
   const half = site === 'gorge' ? listPoints([end + 3, deck.height]) : listPoints([end, deck.height], foot);

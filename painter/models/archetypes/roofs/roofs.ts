@@ -1,4 +1,4 @@
-import {type ColorReference, isMasonry, type Palette} from '@veduta/painter/models/archetypes/palette';
+import {type ColorReference, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {addCurvedEaves} from '@veduta/painter/models/archetypes/roofs/curvedEaves';
 import {addProfileRoof, isProfileRoof, type ProfileRoofType} from '@veduta/painter/models/archetypes/roofs/profileRoofs';
 import {createSection, type Section, type Size, subdivideLoop} from '@veduta/painter/models/archetypes/volumes/sections';
@@ -69,7 +69,7 @@ const addPlainGable: AddRidgedRoof = (builder, palette, size) => {
   addGableRoof(builder, roof, {...size, overhang: 0.1, wall, bargeboard: trim});
   builder.addMolding(() => {
     builder.addBox(shadeSurface(roof, 0.82), {width: 0.26, height: 0.26, depth, y: height + 0.15});
-    if (isMasonry(wall)) builder.mirrorZ(() => builder.addAtPose({z: depth / 2}, () => addGableArcade(builder, palette, width, height)));
+    if (wall.material === 'stone' || wall.material === 'brick') builder.mirrorZ(() => builder.addAtPose({z: depth / 2}, () => addGableArcade(builder, palette, width, height)));
   });
 };
 

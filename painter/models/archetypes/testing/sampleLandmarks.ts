@@ -26,7 +26,9 @@ export const SAMPLE_LANDMARKS = {
     'windows pedimented shuttered mullioned halfTimbered slits arches pairedArches blindArches belfry loggia lancets pilasters pairedColumns niches sculpted oculi clocks piers grid ribbons fins balconies',
     facade => createBlock({facade}),
   ),
-  structure: createSamples('curtainWall diagrid colonnade columns stilts arcade viaduct gate timber lattice steps rampart basin', facade => createBlock({facade, bays: 3})),
+  structure: createSamples('curtainWall diagrid colonnade columns stilts arcade viaduct gate timber lattice steps rampart basin cliff woods waterfall', facade =>
+    createBlock({facade, bays: 3}),
+  ),
   plan: createSamples('round rounded triangle lens semicircle cross tripod redented star court horseshoe crescent', plan =>
     createBlock({plan, size: 18, height: 5, facade: 'windows', roof: {type: 'hip', height: 2}}),
   ),
@@ -45,12 +47,17 @@ export const SAMPLE_LANDMARKS = {
     'portal window archedWindow tracery niche iwan rose clock panel sign latticePanel relief coatOfArms statue column portico pediment frontispiece balcony flyingButtress stairs',
     type => createBlock({}, [{type, on: 'block', size: [4, 5], y: 2.5}]),
   ),
-  statue: createSamples('figure head equestrian quadriga bird fish horse lion cattle deer bear sheep dog', statue => createStage({statue, height: 9})),
+  statue: createSamples('figure buddha head equestrian quadriga bird fish horse lion cattle deer bear sheep dog', statue => createStage({statue, height: 9})),
   'held object': createSamples('sword spear cross torch trumpet wreath shield book orb', rightHand => createStage({statue: 'figure', height: 9, rightHand})),
-  part: createSamples('sphere geodesicDome shell obelisk column torii wheel windmillSails fountain waterJet rock tree cypress palm', part => createStage({part, height: 16})),
+  part: createSamples('sphere geodesicDome shell obelisk column torii wheel windmillSails fountain waterJet shrub flowerBed rock tree cypress palm', part =>
+    createStage({part, height: 16}),
+  ),
   'free form': mapSamples(
     {
       outline: {outline: SAIL, depth: 6, facade: 'curtainWall'},
+      stairway: {outline: listPoints([-6, 0], [6, 0], [6, 8]), depth: 4, facade: 'steps'},
+      hillside: {outline: listPoints([-12, 0], [12, 0], [0, 8], [-12, 8]), depth: 10, facade: 'woods'},
+      rockArch: {path: listPoints([-8, 0, 0], [0, 12, 0], [8, 0, 0]), thickness: [6, 4, 5], facade: 'cliff'},
       profile: {profile: listPoints([2, 0], [1, 8], [5, 13], [0, 18]), isSmooth: true, pattern: 'checker'},
       path: {path: listPoints([-8, 0, 0], [0, 16, 0], [8, 0, 0]), thickness: [2, 1, 2], isSmooth: true},
     },

@@ -4,18 +4,24 @@ import {
   addTerrain,
   type Builder,
   clamp,
+  createArc,
+  createCircle,
   FULL_TURN_DEGREES,
   GROUND_COVERS,
-  listPoints,
+  liftOutline,
+  liftPlan,
+  type Point3,
   sampleFractalNoise,
   sampleRange,
   scaleVector,
+  shadeSurface,
   smoothCurve,
   smoothStep,
   type Surface,
 } from '@veduta/painter/models/kit';
+import {addFoliageMass} from '@veduta/painter/models/nature/foliage';
 import {addTree, getTreeHeight, type TreeSpecies} from '@veduta/painter/models/nature/trees';
-import {addDoricColumn, addFerrisWheel, addFountain, addGeodesicDome, addObelisk, addShell, addTorii} from '@veduta/painter/models/parts';
+import {addDoricColumn, addFerrisWheel, addFountain, addGeodesicDome, addObelisk, addShell, addTorii, addWaterDrops} from '@veduta/painter/models/parts';
 
 interface PartBounds {
   width: number;
@@ -26,6 +32,11 @@ interface PartBounds {
 type AddPart = (builder: Builder, palette: Palette, bounds: PartBounds) => void;
 
 const SPRAY: Surface = {color: 0xf0faff, material: 'plaster'};
+const BED_FOLIAGE: Surface = {color: 0x4c8444, material: 'foliage'};
+const FLOWER_SPACING = 1.1;
+const MAX_VEIL_STRAND_COUNT = 16;
+const MIN_HEIGHT_FOR_DROPS = 15;
+const MIN_PANELED_SPHERE_HEIGHT = 12;
 const SAIL_COUNT = 4;
 const ROCK_SPUR_RELIEF = 3.6;
 
@@ -37,6 +48,11 @@ function addWindmillSails(builder: Builder, {wood, white}: Palette, {height}: Pa
     () => {
       builder.addBox(wood, {width: 0.4, height: radius, depth: 0.4});
       builder.addBox(white, {width: radius * 0.2, height: radius * 0.76, depth: 0.12, x: radius * 0.11, y: radius * 0.22});
+      builder.addTrim(() => {
+        const bar = {thickness: 0.1, z: 0.1};
+        for (const x of [0.11, 0.21]) builder.addBeam(wood, {...bar, from: [radius * x, radius * 0.22, 0], to: [radius * x, radius * 0.98, 0]});
+        sampleRange(11, fraction => radius * (0.22 + fraction * 0.76)).forEach(y => builder.addBeam(wood, {...bar, from: [-radius * 0.05, y, 0], to: [radius * 0.21, y, 0]}));
+      });
     },
   );
 }
@@ -50,12 +66,58 @@ function addRock(builder: Builder, {wall}: Palette, {width, depth, height}: Part
   addTerrain(builder, {width, depth, getHeight, cover: {...GROUND_COVERS.rock, rock: wall.color}, clearingRadius: Math.max(width, depth) * 0.3, hasOutcrops: true});
 }
 
+/** A column of water, and the veil that the wind carries from its top towards +x. */
+function addJet(builder: Builder, _palette: Palette, {height}: PartBounds): void {
+  const {random} = builder;
+  const createPath = (...points: Point3[]): Point3[] => smoothCurve(points.map(point => scaleVector(point, height)));
+  builder.addTube(SPRAY, {path: createPath([0, 0, 0], [0.005, 0.6, 0], [0.03, 1, 0]), radii: [0.01, 0.018, 0.022, 0.006].map(radius => radius * height)});
+  builder.addFeature(() => {
+    for (let strand = 0; strand < Math.min(height / 2, MAX_VEIL_STRAND_COUNT); strand++) {
+      const [top, reach, z] = [random.nextBetween(0.62, 1), random.nextBetween(0.05, 0.2), random.nextBetween(-0.03, 0.03)];
+      const path = createPath([0.01, top - 0.1, 0], [reach * 0.35, top, z / 2], [reach * 0.75, top - 0.16, z], [reach, top * random.nextBetween(0.05, 0.5), z]);
+      builder.addTube(SPRAY, {path, radii: [0.01, 0.009, 0.005, 0.001].map(radius => radius * height)});
+      if (height > MIN_HEIGHT_FOR_DROPS) addWaterDrops(builder, SPRAY, {from: path[6], to: [reach * height * 1.2, 0, z * height], rise: height * 0.08, thickness: 0.22});
+    }
+  });
+}
+
+/** A bush with leaves or blossoms in the color of `wall`. */
+function addBush(builder: Builder, {wall}: Palette, {width, height}: PartBounds): void {
+  addFoliageMass(builder, wall.color, {radius: width / 2, y: height / 2, scale: [1, height / width, 1]});
+}
+
+function addFlowers(builder: Builder, {wall}: Palette, {width, depth, height}: PartBounds): void {
+  builder.addBox(BED_FOLIAGE, {width, depth, height: height * 0.4});
+  builder.addFeature(() =>
+    builder.repeatAlong({length: width, spacing: FLOWER_SPACING}, () =>
+      builder.repeatAlong({length: depth, spacing: FLOWER_SPACING, yaw: 90}, () => addFoliageMass(builder, wall.color, {radius: FLOWER_SPACING * 0.6, y: height * 0.5})),
+    ),
+  );
+}
+
+/** Meridians and parallels, where a large sphere is built of panels. */
+function addSphereJoints(builder: Builder, surface: Surface, radius: number): void {
+  const joint = shadeSurface(surface, 0.84);
+  const meridian = liftOutline(createArc({radius, startAngle: -90, endAngle: 90, pointCount: 17}));
+  builder.repeatAround({count: 20}, () => builder.addWire(joint, {path: meridian, thickness: 0.09}));
+  for (const [ringRadius, y] of meridian.filter((_point, index) => index % 2 === 0).slice(1, -1)) {
+    builder.addWire(joint, {path: liftPlan(createCircle(ringRadius, 32), y), thickness: 0.09, isClosed: true});
+  }
+}
+
+function addSphere(builder: Builder, {wall}: Palette, {width, depth, height}: PartBounds): void {
+  builder.addAtPose({y: height / 2, scale: [width / height, 1, depth / height]}, () => {
+    builder.addSphere(wall, {radius: height / 2});
+    if (height >= MIN_PANELED_SPHERE_HEIGHT) builder.addMolding(() => addSphereJoints(builder, wall, height / 2));
+  });
+}
+
 function createTreePart(species: TreeSpecies): AddPart {
   return (builder, _palette, {height}) => addTree(builder, {species, foliage: 'summer', radius: height / getTreeHeight(species, 1)});
 }
 
 const PARTS = {
-  sphere: (builder, {wall}, {width, depth, height}) => builder.addSphere(wall, {radius: height / 2, y: height / 2, scale: [width / height, 1, depth / height]}),
+  sphere: addSphere,
   geodesicDome: (builder, {wall, trim}, {width, height}) => addGeodesicDome(builder, wall, {radius: width / 2, height, struts: trim}),
   shell: (builder, {wall, glass}, bounds) => addShell(builder, wall, {...bounds, overhang: bounds.depth * 0.3, glass: {...glass, emission: 0.8}}),
   obelisk: (builder, {wall}, {width, height}) => addObelisk(builder, wall, {width: Math.min(width, height / 7), height}),
@@ -64,10 +126,9 @@ const PARTS = {
   wheel: (builder, {wall, accent, white}, {height}) => addFerrisWheel(builder, wall, {radius: height / 2 - 2.5, cabinCount: 20, cabins: [accent, white], rimLight: accent.color}),
   windmillSails: addWindmillSails,
   fountain: (builder, {trim}, {width}) => addFountain(builder, trim, {radius: width / 2}),
-  waterJet: (builder, _palette, {height}) => {
-    const path = listPoints([0, 0, 0], [0.01, 0.6, 0], [0.05, 0.97, 0], [0.13, 0.75, 0], [0.18, 0.25, 0]).map(point => scaleVector(point, height));
-    builder.addTube(SPRAY, {path: smoothCurve(path), radii: [0.012, 0.022, 0.035, 0.05, 0.01].map(radius => radius * height)});
-  },
+  waterJet: addJet,
+  shrub: addBush,
+  flowerBed: addFlowers,
   rock: addRock,
   tree: createTreePart('broadleaf'),
   cypress: createTreePart('cypress'),

@@ -55,7 +55,8 @@ export interface OutlineStage {
   holes?: readonly Polygon[];
   isSmooth?: boolean;
   color?: ColorReference;
-  facade?: 'windows' | 'curtainWall';
+  /** `steps` cuts its slopes into a stairway, and `woods` makes it a hillside with wooded flanks. */
+  facade?: 'windows' | 'curtainWall' | 'steps' | 'woods';
   /** Divides each half into this many vertical strips, as on a stepped gable. */
   steps?: number;
 }
@@ -79,6 +80,8 @@ export interface PathStage {
   thickness: number | readonly number[];
   /** A round, curved member. Otherwise it is square and straight between its points. */
   isSmooth?: boolean;
+  /** Makes it a natural arch of rock, which must lie in the plane z = 0. */
+  facade?: 'cliff';
   color?: ColorReference;
 }
 

@@ -1,6 +1,6 @@
 import {type ColorReference, getSurface, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {type Builder, createCircle, liftOutline, listPoints, mirrorPolygon, type Pose, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addAnimal, addEquestrian, addFigure, addSculptedHead, type AnimalOptions, type FigureOptions, GOLD} from '@veduta/painter/models/parts';
+import {addAnimal, addEquestrian, addFigure, addSculptedHead, addSeatedBuddha, type AnimalOptions, type FigureOptions, GOLD} from '@veduta/painter/models/parts';
 
 type AddSculpture = (builder: Builder, surface: Surface) => void;
 
@@ -42,12 +42,14 @@ const HEADDRESSES = {
 } satisfies Record<string, AddSculpture>;
 
 export interface StatueStage extends Pick<FigureOptions, 'leftArm' | 'rightArm' | 'hasWings' | 'hasCloak' | 'isRobed' | 'stance'> {
-  statue: 'figure' | 'head' | 'equestrian' | 'quadriga' | 'bird' | 'fish' | AnimalOptions['species'];
+  statue: 'figure' | 'buddha' | 'head' | 'equestrian' | 'quadriga' | 'bird' | 'fish' | AnimalOptions['species'];
   height: number;
   color?: ColorReference;
   leftHand?: keyof typeof HELD_OBJECTS;
   rightHand?: keyof typeof HELD_OBJECTS;
   headdress?: keyof typeof HEADDRESSES;
+  /** Of a `head`. */
+  hasBeard?: boolean;
   /** Of an animal, or of an equestrian's horse. */
   gait?: AnimalOptions['stance'];
 }
@@ -96,8 +98,10 @@ export function addStatue(builder: Builder, palette: Palette, stage: StatueStage
   switch (statue) {
     case 'figure':
       return addPosedFigure(builder, surface, stage);
+    case 'buddha':
+      return addSeatedBuddha(builder, surface, {height, gesture: 'meditation'});
     case 'head':
-      return addSculptedHead(builder, surface, {radius: height / 2, hairStyle: 'short', y: height / 2});
+      return addSculptedHead(builder, surface, {radius: height / 2, hairStyle: 'short', hasBeard: stage.hasBeard, y: height / 2});
     case 'equestrian':
       return addEquestrian(builder, surface, {height, stance: gait === 'lying' ? undefined : gait, rightArm: stage.rightArm});
     case 'quadriga':

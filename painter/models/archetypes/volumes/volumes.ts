@@ -1,5 +1,6 @@
 import type {Palette} from '@veduta/painter/models/archetypes/palette';
-import {addOutlineStage, addPathStage, addProfileStage} from '@veduta/painter/models/archetypes/volumes/freeForms';
+import {addPathStage, addProfileStage} from '@veduta/painter/models/archetypes/volumes/freeForms';
+import {addOutlineStage} from '@veduta/painter/models/archetypes/volumes/outlineStage';
 import {addPartStage} from '@veduta/painter/models/archetypes/volumes/partStages';
 import {getTopPose, type ResolvedStage, resolveStages} from '@veduta/painter/models/archetypes/volumes/resolveStages';
 import type {Section} from '@veduta/painter/models/archetypes/volumes/sections';

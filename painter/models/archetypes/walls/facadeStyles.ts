@@ -70,6 +70,9 @@ const addPilaster: AddToWall = (builder, {trim}, bay) => {
   builder.addFineDetail(() => [0, bay.height - 0.3].forEach(y => builder.addBox(trim, {width: width + 0.2, height: 0.3, depth: 0.7, y})));
 };
 
+const addLoggiaShaft: AddToWall = (builder, {trim}, {width, height}) =>
+  builder.addMolding(() => builder.addCylinder(trim, {radius: Math.min(0.3, width * 0.07), height, sides: 6, z: 0.08}));
+
 const addColumnPair: AddToWall = (builder, {trim}, {width, height}) =>
   builder.mirrorX(() => addColumn(builder, trim, {height, columnRadius: Math.min(width * 0.09, height / 16), x: Math.min(width * 0.12, height / 11), z: 0.2}));
 
@@ -88,7 +91,11 @@ export const FACADE_STYLES = {
   },
   blindArches: {spacing: 2.2, listOpenings: (cell, arch) => [createArched(cell, arch, 0.7, 'blind')]},
   belfry: {spacing: 2, listOpenings: (cell, arch) => [createArched(cell, arch, 0.58, 'dark')]},
-  loggia: {spacing: 2, listOpenings: (cell, arch) => [{...createArched(cell, arch, 1, 'dark'), y: cell.height * 0.04, width: cell.width * 0.72, height: cell.height * 0.82}]},
+  loggia: {
+    spacing: 2,
+    listOpenings: (cell, arch) => [{...createArched(cell, arch, 1, 'dark'), y: cell.height * 0.04, width: cell.width * 0.72, height: cell.height * 0.82}],
+    addDivider: addLoggiaShaft,
+  },
   lancets: {
     spacing: 3,
     listOpenings: (cell, arch) => [createArched(cell, arch, 0.5, 'litGlass')],

@@ -33,7 +33,7 @@ const MIN_WING_THICKNESS = 2;
 const MIN_ROW_HEIGHT_FOR_STRING_COURSE = 3;
 const CURVED_SECTION_COUNT = 13;
 const MIN_TAPER_FOR_MOLDINGS = 0.65;
-const JOINTED_MATERIALS: readonly Material[] = ['concrete', 'metal'];
+const JOINTED_MATERIALS: readonly Material[] = ['concrete', 'metal', 'gloss'];
 
 /** A flat stretch of one wall, which holds `rowCount` rows of openings. */
 interface WallPanel extends WallArea {
@@ -125,7 +125,7 @@ export function addMasonry(builder: Builder, palette: Palette, walls: Walls, fac
   else addSolid(builder, palette, walls);
   builder.addMolding(() => {
     if (isDressed) addCourses(builder, palette, walls);
-    else if (!facade && !pattern && slope === 0 && JOINTED_MATERIALS.includes(palette.wall.material)) addJoints(builder, palette, walls);
+    else if ((!facade || facade === 'slits') && !pattern && JOINTED_MATERIALS.includes(palette.wall.material)) addJoints(builder, palette, walls);
   });
 
   function addPanel(panel: WallPanel): void {

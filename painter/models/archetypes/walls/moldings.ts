@@ -1,8 +1,8 @@
 import type {Palette} from '@veduta/painter/models/archetypes/palette';
-import {getPlanAt, type Walls} from '@veduta/painter/models/archetypes/volumes/resolveStages';
-import {getMinSpan} from '@veduta/painter/models/archetypes/volumes/sections';
+import {getPlanAt, listWallSections, type Walls} from '@veduta/painter/models/archetypes/volumes/resolveStages';
+import {getMinSpan, subdivideLoop} from '@veduta/painter/models/archetypes/volumes/sections';
 import type {WallArea, WallRectangle} from '@veduta/painter/models/archetypes/walls/openings';
-import {type Builder, clamp, createArch, insetPolygon, liftPlan, listPoints, mixColors, sampleRange, shadeSurface, type Surface} from '@veduta/painter/models/kit';
+import {type Builder, clamp, createArch, insetPolygon, listPoints, mixColors, type Point3, sampleRange, shadeSurface, type Surface} from '@veduta/painter/models/kit';
 
 /** Less than the offset of a wall feature, which must cover the moldings behind it. */
 const PROJECTION = 0.12;
@@ -23,8 +23,11 @@ function getDressing({wall, trim}: Palette): Surface {
 
 /** A band around `walls` that starts at `y` and follows their taper. */
 function addCourse(builder: Builder, surface: Surface, walls: Walls, {y, height, projection}: {y: number; height: number; projection: number}): void {
+  const {height: wallHeight, slope = 0} = walls.stage;
   const rings = listPoints([y, 0], [y + 0.02, projection], [y + height * 0.75, projection], [y + height, 0]);
-  const loops = rings.map(([level, outset]) => liftPlan(insetPolygon(getPlanAt(walls, level / walls.stage.height), -outset), level));
+  const loops = rings.map(([level, outset]) =>
+    insetPolygon(getPlanAt(walls, level / wallHeight), -outset).map(([x, z]): Point3 => [x, level * (1 + (slope * x) / walls.base.width / wallHeight), z]),
+  );
   builder.addSkin(surface, {sections: loops.map(loop => [...loop, loop[0]]), isOpen: true});
 }
 
@@ -43,12 +46,19 @@ export function addCourses(builder: Builder, palette: Palette, walls: Walls): vo
   for (const y of listInnerLevels(height, height / (walls.stage.rows ?? height / COURSE_SPACING))) addCourse(builder, getDressing(palette), walls, {y, height: 0.26, projection});
 }
 
-/** The horizontal joints of concrete pours or metal sheets. */
+/** The horizontal joints of concrete pours, metal sheets or tiles. */
 export function addJoints(builder: Builder, {wall}: Palette, walls: Walls): void {
   for (const y of listInnerLevels(walls.stage.height, JOINT_SPACING)) addCourse(builder, shadeSurface(wall, 0.84), walls, {y, height: 0.09, projection: 0.025});
+  if (wall.material === 'concrete' || walls.stage.height < JOINT_SPACING) return;
+  const sections = listWallSections(walls, walls.stage.bulge || walls.stage.twist ? 7 : 2).map(section => subdivideLoop(section, (walls.base.width + walls.base.depth) * 0.9));
+  sections[0].forEach((_point, index) => builder.addWire(shadeSurface(wall, 0.88), {path: sections.map(section => section[index]), thickness: 0.08}));
 }
 
+/** Alternating blocks, or a plain strip on plaster. */
 function addQuoins(builder: Builder, palette: Palette, {width, height}: WallArea, quoinWidth: number): void {
+  if (palette.wall.material === 'plaster') {
+    return builder.mirrorX(() => builder.addBox(getDressing(palette), {width: quoinWidth * 0.6, height, depth: 0.1, x: (width - quoinWidth * 0.6 + 0.1) / 2}));
+  }
   const count = builder.countBays(height, QUOIN_HEIGHT);
   for (let row = 0; row < count; row++) {
     const length = quoinWidth * (row % 2 === 0 ? 1 : 0.6);
@@ -97,6 +107,6 @@ export function addWallDressing(builder: Builder, palette: Palette, {stage, base
 
   const cornerRoom = area.width / 2 - Math.max(0, ...openings.map(({x, width}) => Math.abs(x) + width / 2 + 0.2));
   const quoinWidth = Math.min(MAX_QUOIN_WIDTH, cornerRoom, area.width * (facade === 'clocks' ? 0.05 : 0.14));
-  const hasPlainCorners = base.plan.length === 4 && corners !== 'buttresses' && (pattern === undefined || pattern === 'ashlar');
+  const hasPlainCorners = base.plan.length === 4 && palette.arch !== 'ogee' && corners !== 'buttresses' && (pattern === undefined || pattern === 'ashlar');
   if (hasPlainCorners && quoinWidth >= MIN_QUOIN_WIDTH) addQuoins(builder, palette, freeArea, quoinWidth);
 }

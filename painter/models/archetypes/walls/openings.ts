@@ -8,6 +8,7 @@ import {
   createCircle,
   insetPolygon,
   liftOutline,
+  mixColors,
   movePolygon,
   type Polygon,
   sampleRange,
@@ -50,14 +51,16 @@ export function createOpeningOutline({x, y, width, height, shape = 'flat'}: Open
   return shape === 'circle' ? movePolygon(createCircle(width / 2, 12), x, y + width / 2) : movePolygon(createArch({width, height, shape}), x, y);
 }
 
-function pickFill({random}: Builder, {wall, glass}: Palette, {fill}: Opening): Surface {
+function pickFill(builder: Builder, {wall, glass}: Palette, {fill}: Opening): Surface {
+  const {random} = builder;
   switch (fill) {
     case 'litGlass':
       return LIT_GLASS;
     case 'tintedGlass':
       return pickGlass(random, {color: scaleColor(glass.color, 0.8), material: 'curtainWall'});
     case 'dark':
-      return BELFRY_INTERIOR;
+      // At close range, the inside shows the light that the walls reflect into it.
+      return builder.includesPart('molding') ? {...BELFRY_INTERIOR, color: mixColors(BELFRY_INTERIOR.color, scaleColor(wall.color, 0.5), 0.45)} : BELFRY_INTERIOR;
     case 'blind':
       return shadeSurface(wall, 0.78);
     default:

@@ -1,9 +1,12 @@
 import {isMasonry, type Palette} from '@veduta/painter/models/archetypes/palette';
+import {addCliff, addWoodedMound} from '@veduta/painter/models/archetypes/volumes/landforms';
 import {getPlanAt, listWallSections, type Walls} from '@veduta/painter/models/archetypes/volumes/resolveStages';
-import {createSection, getMinSpan, subdivideLoop} from '@veduta/painter/models/archetypes/volumes/sections';
+import {createSection, getMinSpan, measurePolygon, subdivideLoop} from '@veduta/painter/models/archetypes/volumes/sections';
 import {FACADE_STYLES, type FacadeStyle, type FacadeType, isFacadeType} from '@veduta/painter/models/archetypes/walls/facadeStyles';
 import {addMasonry, countWallBays} from '@veduta/painter/models/archetypes/walls/masonry';
 import type {WallArea} from '@veduta/painter/models/archetypes/walls/openings';
+import {addWallPattern} from '@veduta/painter/models/archetypes/walls/wallPatterns';
+import {addWaterfall} from '@veduta/painter/models/archetypes/walls/waterfall';
 import {
   type ArchShape,
   type Builder,
@@ -110,10 +113,21 @@ function addArchMoldings(builder: Builder, {wall, trim}: Palette, {width, height
   }
 }
 
+/** Ashlar on the piers and above the arches. */
+function addPierBlocks(builder: Builder, palette: Palette, area: WallArea, arches: readonly Polygon[]): void {
+  const holes = arches.map(arch => ({x: (arch[0][0] + arch[arch.length - 1][0]) / 2, y: 0, width: arch[arch.length - 1][0] - arch[0][0], height: measurePolygon(arch)[1]}));
+  if (palette.wall.material !== 'plaster') addWallPattern(builder, palette, 'ashlar', area, holes);
+}
+
 /** A wall along x, centered on z, that is pierced by `arches`. */
 function addPiercedWall(builder: Builder, palette: Palette, {width, height, depth}: WallArea & {depth: number}, arches: readonly Polygon[]): void {
   const {wall, trim} = palette;
-  if (isMasonry(wall)) builder.addMolding(() => addArchMoldings(builder, palette, {width, height, depth}, arches));
+  if (isMasonry(wall)) {
+    builder.addMolding(() => {
+      addArchMoldings(builder, palette, {width, height, depth}, arches);
+      builder.mirrorZ(() => builder.addAtPose({z: depth / 2}, () => builder.addIfFacingCamera([0, 0, 1], () => addPierBlocks(builder, palette, {width, height}, arches))));
+    });
+  }
   builder.addExtrusion(wall, {outline: listPoints([-width / 2, 0], ...arches.flat(), [width / 2, 0], [width / 2, height], [-width / 2, height]), depth});
   const thickness = Math.min(0.6, 0.1 + (width / arches.length) * 0.035);
   builder.addTrim(() => builder.mirrorZ(() => arches.forEach(arch => builder.addWire(trim, {path: liftOutline(arch, depth / 2), thickness, depth: 0.25}))));
@@ -178,7 +192,23 @@ interface Structure {
 }
 
 /** The facades that replace solid walls. */
-export type StructureType = 'curtainWall' | 'diagrid' | 'colonnade' | 'columns' | 'stilts' | 'arcade' | 'viaduct' | 'gate' | 'timber' | 'lattice' | 'steps' | 'rampart' | 'basin';
+export type StructureType =
+  | 'curtainWall'
+  | 'diagrid'
+  | 'colonnade'
+  | 'columns'
+  | 'stilts'
+  | 'arcade'
+  | 'viaduct'
+  | 'gate'
+  | 'timber'
+  | 'lattice'
+  | 'steps'
+  | 'rampart'
+  | 'basin'
+  | 'cliff'
+  | 'woods'
+  | 'waterfall';
 
 const STRUCTURES: Record<StructureType, Structure> = {
   curtainWall: {add: addCurtainWall, hasRoofDeck: true},
@@ -193,6 +223,9 @@ const STRUCTURES: Record<StructureType, Structure> = {
   lattice: {add: addLatticeWalls},
   steps: {add: addSteps},
   rampart: {add: addRampart},
+  cliff: {add: addCliff},
+  woods: {add: addWoodedMound},
+  waterfall: {add: addWaterfall},
   basin: {add: (builder, {trim}, {stage, base}) => addBasin(builder, trim, {plan: base.plan, height: stage.height})},
 };
 

@@ -12,11 +12,11 @@ const CLIFF_WIDTH = 19;
 const CLIFF_LENGTH = 26;
 const SPUR_RELIEF = 0.5;
 /** How far a cliff rises above the road that tunnels into it. */
-const OVERBURDEN = 4.5;
+const OVERBURDEN = 4;
 const PORTAL_HEIGHT = 4.2;
 const PORTAL_STONE: Surface = {color: 0xc8b8a0, material: 'masonry'};
 const TUNNEL_DARKNESS: Surface = {color: 0x38343e, material: 'plaster', floodlight: 0};
-const CLIFF_COVER = {...GROUND_COVERS.forest, rock: 0xb0a090, cliffAngle: 75};
+const CLIFF_COVER = {...GROUND_COVERS.forest, rock: 0xb0a090, cliffAngle: 62};
 
 function addTunnelPortal(builder: Builder, {width, height}: Deck): void {
   const depth = CLIFF_WIDTH / 3;
@@ -30,7 +30,7 @@ export function addGorgeCliffs(builder: Builder, {length, deck}: Span): void {
     const distance = Math.hypot(x / CLIFF_WIDTH, z / CLIFF_LENGTH) * 2;
     const spur = sampleFractalNoise(x * 0.2 + 9, z * 0.25) - 0.5;
     // The face towards the river is sheer, and the other sides are wooded slopes.
-    const crestDistance = interpolate(0.75, 0.1, smoothStep(-CLIFF_WIDTH / 2, 0, x));
+    const crestDistance = interpolate(0.78, 0.42, smoothStep(-CLIFF_WIDTH / 2, 0, x));
     return (deck.height + OVERBURDEN) * (1 + spur * SPUR_RELIEF) * smoothStep(1, crestDistance, distance);
   }
   builder.mirrorX(() => {

@@ -11,6 +11,9 @@ import {addTerrain} from '@veduta/painter/models/kit/terrain/terrain';
 const ROUNDED_SLOPE = smoothCurve(listPoints([0, 1], [0.2, 0.86], [0.5, 0.46], [0.8, 0.13], [1, 0]));
 const CRAG_SLOPE = smoothCurve(listPoints([0, 1], [0.12, 0.88], [0.3, 0.54], [0.52, 0.31], [0.8, 0.11], [1, 0]));
 
+/** At close range, the banks of a grassy hill are planted instead of bare. */
+const PARK_COVER = {...GROUND_COVERS.grass, cliffAngle: 84, treeDensity: 12};
+
 /** Triangulation cuts the summit's edge, so the level ground extends this far beyond what was asked for. */
 const SUMMIT_MARGIN = 0.6;
 
@@ -25,5 +28,6 @@ export function addHill(builder: Builder, {height, radius, summitRadius, cover}:
     const spur = sampleFractalNoise((x / distance) * 1.7 + x * 0.06 + height, (z / distance) * 1.7 + z * 0.06 + radius) - 0.5;
     return height * interpolateTable(slope, descent + spur * 1.9 * descent * (1 - descent));
   }
-  addTerrain(builder, {width: radius * 2, depth: radius * 2, getHeight, cover: GROUND_COVERS[cover], clearingRadius: levelRadius, hasOutcrops: true});
+  const isPark = cover === 'grass' && builder.includesPart('molding');
+  addTerrain(builder, {width: radius * 2, depth: radius * 2, getHeight, cover: isPark ? PARK_COVER : GROUND_COVERS[cover], clearingRadius: levelRadius, hasOutcrops: true});
 }

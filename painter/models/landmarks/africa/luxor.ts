@@ -20,10 +20,10 @@ export const luxorTemple = createBuilding({
 export const hatshepsutTemple = createBuilding({
   palette: {wall: 0xecd0a0, trim: 0xecd0a0, arch: 'flat'},
   volumes: {
-    cliff: [{z: -13, size: [42, 9], height: 21, taper: [0.84, 0.5], facade: 'rampart', color: 0xcca070, hasCornice: false}],
+    cliff: [{z: -15, size: [42, 10], chamfer: 3, height: 21, taper: [0.9, 0.6], facade: 'cliff', color: 0xcca070}],
     lowerTerrace: [{size: [36, 20], height: 3.6, facade: 'loggia', bays: 18}],
     middleTerrace: [{y: 3.6, z: -4, size: [33, 12], height: 3.6, facade: 'loggia', bays: 16}],
     upperTerrace: [{y: 7.2, z: -7, size: [28, 6], height: 3.6, facade: 'loggia', bays: 14}],
-    ramps: [{yaw: 90, outline: listPoints([-18, 0], [0, 0], [0, 7.3], [-2, 7.3], [-9, 3.7], [-10.4, 3.7]), depth: 3.4}],
+    ramps: [{yaw: 90, outline: listPoints([-18, 0], [0, 0], [0, 7.3], [-2, 7.3], [-9, 3.7], [-10.4, 3.7]), depth: 3.4, facade: 'steps'}],
   },
 });

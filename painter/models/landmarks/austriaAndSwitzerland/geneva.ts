@@ -1,12 +1,12 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const jetDEau = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   floodlight: 0xe0f0ff,
   palette: {wall: 0xc8c4b8},
   volumes: {
     jet: [
-      {size: [22, 15], plan: 'round', height: 0.5, facade: 'basin'},
+      {size: 3, plan: 'round', height: 0.8},
       {part: 'waterJet', height: 46},
     ],
     jetty: [{x: -8, size: [16, 1.8], height: 0.9}],

@@ -1,7 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const saoMateusFort = createBuilding({
-  site: 'island',
+  site: 'offshore',
   hill: {height: 5, cover: 'rock', summitRadius: 14},
   palette: {wall: 0xfcfaf2, roof: 0xc06844},
   volumes: {

@@ -1,31 +1,25 @@
-import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const iguazuFalls = createBuilding({
-  site: 'waterfront',
-  palette: {wall: 0x98745c, accent: 0xc0e4e4, material: 'concrete'},
+  site: 'offshore',
+  yaws: [0],
+  palette: {wall: 0x98745c, material: 'concrete'},
   volumes: {
-    river: [{size: [42, 28], plan: 'rounded', height: 0.4, color: 'water'}],
     upperCliff: [
-      {z: -8, size: [40, 11], height: 14, facade: 'rampart'},
-      {height: 0.4, color: 'lawn'},
+      {z: -9, size: [42, 10], chamfer: 2, height: 16, facade: 'cliff'},
+      {height: 1.4, taper: 0.86, facade: 'woods'},
     ],
     lowerCliff: [
-      {size: [38, 7], height: 6.6, facade: 'rampart'},
-      {height: 0.4, color: 'lawn'},
+      {z: -1, size: [40, 8], chamfer: 2, height: 7, facade: 'cliff'},
+      {height: 1, taper: 0.92, facade: 'woods'},
     ],
-    upperFalls: [
-      {x: -15, y: 7, z: -7.4, row: {count: 4, step: [10, 0, 0]}, size: [7, 11.6], chamfer: 0.8, height: 7.6, pattern: 'flutes', stripeCount: 30, color: 'white'},
-      {height: 0.2, color: 'water'},
-    ],
-    lowerFalls: [
-      {x: -12.6, z: 1, row: {count: 3, step: [12.6, 0, 0]}, size: [10, 7.4], chamfer: 0.8, height: 7.2, pattern: 'flutes', stripeCount: 30, color: 'white'},
-      {height: 0.2, color: 'water'},
-    ],
-    spray: [{path: listPoints([-18, 0.6, 5], [-9, 0.6, 5.6], [0, 0.6, 5], [9, 0.6, 5.6], [18, 0.6, 5]), isSmooth: true, thickness: [1.6, 3.4, 2.4, 3.6, 1.6], color: 'white'}],
-    forest: [{x: -10, y: 14.4, z: -7, row: {count: 3, step: [10, 0, 0]}, part: 'tree', height: 7, size: 6}],
+    upperFalls: [{x: -13, y: 7.6, z: -4.6, row: {count: 3, step: [13, 0, 0]}, size: [8, 3.4], height: 9, facade: 'waterfall'}],
+    lowerFalls: [{x: -9.4, z: 1, row: {count: 2, step: [18, 0, 0]}, size: [12.6, 7], height: 8.2, facade: 'waterfall'}],
+    forest: [{x: -16, y: 17, z: -10, row: {count: 6, step: [6.4, 0, 0]}, part: 'tree', height: 6.6}],
+    palms: [{x: -19, y: 7.6, z: 0.6, row: {count: 3, step: [18.6, 0, 0]}, part: 'palm', height: 7}],
     walkway: [
-      {x: 8, z: 10, size: [24, 1.6], height: 1.6, facade: 'stilts', color: 'granite'},
-      {height: 0.3, color: 'wood'},
+      {x: 8, z: 11, size: [24, 1.6], height: 1.6, facade: 'stilts', color: 'granite'},
+      {height: 0.3, color: 'wood', parapet: 'balustrade'},
     ],
   },
 });

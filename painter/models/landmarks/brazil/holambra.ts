@@ -10,7 +10,7 @@ export const windmill = createBuilding({
       {size: 9, height: 13, taper: 0.58, facade: 'slits', color: 'trim', roof: {type: 'dome', height: 3}},
     ],
     sails: [{y: 23, z: 4.2, part: 'windmillSails', height: 24}],
-    pinkFlowers: [{z: 11, repeat: 5, size: [6, 3], plan: 'round', height: 0.8, color: 0xe85890}],
-    yellowFlowers: [{z: -11, repeat: 5, size: [6, 3], plan: 'round', height: 0.8, color: 0xf8d038}],
+    pinkFlowers: [{z: 11, repeat: 5, part: 'flowerBed', size: [5.6, 2.2], height: 0.8, color: 0xe85890}],
+    yellowFlowers: [{z: -11, repeat: 5, part: 'flowerBed', size: [5.6, 2.2], height: 0.8, color: 0xf8d038}],
   },
 });

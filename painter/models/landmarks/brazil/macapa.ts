@@ -13,16 +13,19 @@ export const marcoZero = createBuilding({
 
 export const saoJoseFortress = createBuilding({
   site: 'waterfront',
-  palette: {wall: 0xa08c78, roof: 0xc06844},
+  palette: {wall: 0xbca488, roof: 0xc06844},
   volumes: {
     ramparts: [
       {size: 22, height: 4, facade: 'rampart'},
       {size: 20, height: 0.2, color: 'lawn'},
     ],
     bastions: [
-      {repeat: 4, plan: listPoints([6, 10], [10, 6], [14.6, 7], [17, 17], [7, 14.6]), height: 4.4, facade: 'rampart'},
+      {repeat: 4, plan: listPoints([6, 10], [10, 6], [14.6, 7], [17, 17], [7, 14.6]), height: 4.4, facade: 'rampart', parapet: 'battlements'},
       {height: 0.2, taper: 0.96, color: 'lawn'},
     ],
-    barracks: [{y: 4.2, z: 6.6, repeat: 4, size: [9, 3], height: 2.4, facade: 'windows', color: 'white', roof: {type: 'hip', height: 1.5}}],
+    barracks: [{y: 4.2, z: 6.6, repeat: 4, size: [9, 3], height: 3.6, facade: 'windows', color: 'white', roof: {type: 'hip', height: 1.8}}],
+    sentryBoxes: [{x: 16.4, y: 3.6, z: 16.4, repeat: 'xz', size: 1.8, sides: 8, height: 3, facade: 'slits', color: 'white', roof: {type: 'dome', height: 1.2, color: 'white'}}],
+    gate: [{z: 11, size: [6, 2], height: 6.4, facade: 'gate', color: 'white', roof: {type: 'pediment', height: 1.6, ridge: 'z'}}],
+    flagpole: [{y: 4.2, size: 0.4, height: 7, flag: 'BR'}],
   },
 });

@@ -1,4 +1,4 @@
-import {createBuilding, createMountain, listPoints} from '@veduta/painter/models/archetypes';
+import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const reisMagosFort = createBuilding({
   site: 'island',
@@ -9,20 +9,12 @@ export const reisMagosFort = createBuilding({
         plan: listPoints([-17, -12], [-8, -9], [6, -9], [12, -13], [12, -6], [20, 0], [12, 6], [12, 13], [6, 9], [-8, 9], [-17, 12], [-13, 0]),
         height: 6,
         taper: 0.94,
+        pattern: 'ashlar',
+        facade: 'slits',
         parapet: 'battlements',
       },
     ],
     quarters: [{x: -1, y: 6, z: -5, size: [15, 4], height: 2.4, facade: 'windows', roof: {type: 'hip', height: 1.6}}],
     chapel: [{y: 6, z: 2, size: 4.4, height: 3, facade: 'arcade', bays: 1, roof: {type: 'pyramid', height: 2, color: 'wall'}, finial: 'cross'}],
-  },
-});
-
-export const morroDoCareca = createMountain({
-  cover: 'forest',
-  treeLine: 40,
-  palette: {wall: 0xf4e0b0, material: 'concrete'},
-  masses: [{shape: 'rounded', skyline: listPoints([-42, 0], [-28, 14], [-12, 24], [0, 26], [14, 24], [30, 13], [42, 0]), depth: 34, roughness: 0.3}],
-  volumes: {
-    dune: [{yaw: -90, outline: listPoints([-0.1, 0], [22, 0], [15, 13], [9, 22.6], [3, 27.4], [0, 27.6]), depth: 8}],
   },
 });

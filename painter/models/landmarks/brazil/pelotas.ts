@@ -1,14 +1,19 @@
-import {createBuilding} from '@veduta/painter/models/archetypes';
+import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const ironWaterTower = createBuilding({
   apron: 'garden',
-  palette: {wall: 0xc87868, trim: 0xe8d8c4, accent: 0xe8d8c4, roof: 0xa86058, material: 'metal'},
+  palette: {wall: 0xd4806c, trim: 0xf4e4cc, accent: 0xf4e4cc, roof: 0xb86858, material: 'metal'},
   volumes: {
     tank: [
-      {size: 22, sides: 16, height: 9, facade: 'columns'},
-      {height: 4.4, pattern: 'panels', roof: {type: 'pyramid', height: 1.2}},
-      {size: 5.4, sides: 8, height: 4.4, facade: 'arcade', parapet: 'gallery', roof: {type: 'onionDome', height: 4.6, size: 4.4}, finial: 'spike'},
+      {y: 12, size: 20.6, sides: 16, height: 0.5, color: 'trim'},
+      {size: 20, height: 4.6, pattern: 'panels', parapet: 'balustrade', roof: {type: 'pyramid', height: 1.2}},
+      {size: 4, sides: 8, height: 2.4, facade: 'oculi', parapet: 'gallery'},
+      {size: 4.6, height: 4.6, facade: 'arcade', opening: [0.72, 0.86], roof: {type: 'onionDome', height: 4.6, size: 4.4, ribs: 'trim'}, finial: 'spike'},
     ],
-    stairTower: [{size: 3.4, sides: 8, height: 9, facade: 'lattice'}],
+    outerColumns: [{z: 9.2, repeat: 16, part: 'column', size: 0.6, height: 12}],
+    innerColumns: [{z: 5.4, repeat: 8, part: 'column', size: 0.6, height: 12}],
+    brackets: [{z: 9.1, repeat: 16, path: listPoints([-1.8, 11.9, -0.3], [-0.6, 11.2, 0], [0, 9.4, 0.1], [0.6, 11.2, 0], [1.8, 11.9, -0.3]), thickness: 0.24, color: 'trim'}],
+    stairTower: [{size: 3, sides: 8, height: 12, facade: 'lattice', color: 'trim'}],
+    plinth: [{size: 22, sides: 16, height: 0.7, taper: 0.94, facade: 'steps', color: 'granite'}],
   },
 });

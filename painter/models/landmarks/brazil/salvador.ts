@@ -36,7 +36,7 @@ export const bonfimChurch = createBuilding({
       {x: 6.6, z: 10.6, repeat: 'x', size: 4.4, height: 11.6, pattern: 'quoins'},
       {height: 4.6, facade: 'belfry', bays: 1, corners: 'urns', roof: {type: 'onionDome', height: 4.8, color: 0xecd890}, finial: 'spike'},
     ],
-    ribbonFence: [{z: 16, size: [20, 0.4], height: 2, pattern: 'flutes', stripeCount: 60, color: 0x48b8d8, hasCornice: false}],
+    ribbonFence: [{z: 16, size: [20, 0.4], height: 1.5, pattern: 'flutes', stripeCount: 240, color: 0x48b8d8, hasCornice: false}],
   },
   features: [
     {type: 'portal', on: 'front', size: [2.4, 4.4], z: 0.2},

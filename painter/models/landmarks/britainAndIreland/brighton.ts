@@ -17,7 +17,7 @@ export const royalPavilion = createBuilding({
 });
 
 export const palacePier = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xf8f4ec, roof: 0xd4dce0, accent: 0xd84040},
   volumes: {
     deck: [

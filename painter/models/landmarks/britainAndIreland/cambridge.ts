@@ -20,11 +20,10 @@ export const kingsCollegeChapel = createBuilding({
 });
 
 export const bridgeOfSighs = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   yaws: [0],
   palette: {wall: 0xe0cca0, roof: 0x808890, arch: 'pointed'},
   volumes: {
-    river: [{size: [16, 16], height: 0.3, color: 'water', hasCornice: false}],
     arch: [
       {outline: listPoints([-8, 0], [-7, 0], [-5, 2.4], [0, 3.8], [5, 2.4], [7, 0], [8, 0], [8, 5], [-8, 5]), depth: 4},
       {size: [16, 3.8], height: 5, facade: 'lancets', bays: 5, parapet: 'pinnacles', roof: {type: 'gable', height: 1}},

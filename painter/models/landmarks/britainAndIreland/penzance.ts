@@ -1,7 +1,7 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const stMichaelsMount = createBuilding({
-  site: 'island',
+  site: 'offshore',
   hill: {height: 15, cover: 'forest', summitRadius: 11},
   palette: {wall: 0xb8ac94, roof: 0x78848c, arch: 'pointed'},
   volumes: {

@@ -1,7 +1,7 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const mumblesLighthouse = createBuilding({
-  site: 'island',
+  site: 'offshore',
   hill: {height: 8, cover: 'rock', summitRadius: 11},
   palette: {wall: 0xf8f6f0},
   volumes: {

@@ -18,10 +18,9 @@ export const peggysCoveLighthouse = createBuilding({
   palette: {wall: 0xfcfcf8, accent: 0xd83430, material: 'concrete'},
   volumes: {
     granite: [
-      {size: [28, 20], sides: 9, height: 2, taper: 0.85, bulge: 0.08, color: 0xd4c8b8},
-      {size: [19, 14], sides: 7, height: 2, taper: 0.8, bulge: 0.1, color: 0xdcd0c0},
+      {size: [28, 20], sides: 9, height: 2, taper: 0.85, facade: 'cliff', color: 0xd4c8b8},
+      {size: [19, 14], sides: 7, height: 2, taper: 0.8, facade: 'cliff', color: 0xdcd0c0},
     ],
-    boulders: [{z: 9, repeat: 5, size: [8, 5], plan: 'round', height: 0.6, color: 0xc8bcac, roof: {type: 'dome', height: 2.4, color: 0xc8bcac}}],
     tower: [
       {y: 4, size: 8, sides: 8, height: 17, taper: 0.6},
       {height: 1, taper: 1.3},

@@ -1,28 +1,25 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const horseshoeFalls = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   floodlight: 0xc0b0ff,
-  palette: {wall: 0xf4fafc, accent: 0xb0e0e0, material: 'gloss'},
+  yaws: [0],
+  palette: {wall: 0xf4fafc, material: 'gloss'},
   volumes: {
-    plungePool: [{size: [38, 28], plan: 'rounded', height: 0.4, color: 'water'}],
-    curtain: [
-      {
-        plan: listPoints([-20, 10], [-20, -15], [20, -15], [20, 4], [15, 3], [13, -3], [8, -8], [0, -10], [-8, -8], [-13, -2], [-15, 9]),
-        height: 11,
-        pattern: 'flutes',
-        stripeCount: 70,
-      },
-      {height: 0.5, color: 0x58b8b0},
-    ],
+    falls: [{plan: listPoints([-16, 3], [-16, -12], [16, -12], [16, 1], [12, -2], [7, -6], [0, -8], [-7, -6], [-12, -1]), height: 14, facade: 'waterfall'}],
     banks: [
-      {x: 21, z: -3, repeat: 'x', size: [4, 25], height: 11.6, facade: 'rampart', color: 0xa09484},
-      {height: 0.4, color: 'lawn'},
+      {x: 18.6, z: -4, repeat: 'x', size: [8, 22], chamfer: 2, height: 14.4, taper: 0.92, facade: 'cliff', color: 0xa89880},
+      {height: 1, taper: 0.8, facade: 'woods'},
     ],
-    mist: [{repeat: 'x', path: listPoints([0, 1, -8], [7, 1, -6.6], [11.6, 1, -2], [14, 1, 4]), isSmooth: true, thickness: [5, 4, 4.6, 2.4], color: 'white'}],
+    farBank: [
+      {z: -14, size: [38, 4], height: 14.4, facade: 'cliff', color: 0xa89880},
+      {height: 1, taper: 0.9, facade: 'woods'},
+    ],
+    trees: [{x: 18.6, y: 15, z: 2, repeat: 'x', row: {count: 3, step: [0, 0, -6.4]}, part: 'tree', height: 6}],
     tourBoat: [
-      {y: 0.4, z: 6, size: [8, 3], plan: 'lens', height: 1.2},
-      {size: [5, 2], plan: 'rounded', height: 1, color: 0xd83838},
+      {x: 2, z: 8, size: [9, 3.2], plan: 'lens', height: 1.2, taper: 1.1},
+      {size: [5.4, 2], sides: 4, height: 1.3, facade: 'ribbons'},
+      {height: 0.3, color: 0xd83838, parapet: 'balustrade'},
     ],
   },
 });

@@ -1,22 +1,20 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const miraflores = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xd0c8b8, roof: 0xc05840, accent: 0x3878b8, trim: 0xf0b838, material: 'concrete'},
   volumes: {
-    chamber: [{size: [42, 11], height: 2, color: 'water'}],
-    lockWalls: [{z: 8, repeat: 'z', size: [42, 5], height: 3}],
-    gates: [{x: 20, repeat: 'x', size: [1, 11], height: 3.2, color: 'dark'}],
-    ship: [
-      {y: 2, size: [34, 8.6], plan: 'rounded', height: 3, taper: 1.05, color: 0x384860},
-      {x: 2, size: [23, 7], sides: 4, height: 4.4, pattern: 'mosaic', color: 0xd85040},
-    ],
+    lockWalls: [{z: -7.4, size: [42, 5], height: 3, facade: 'rampart'}],
+    ship: [{size: [36, 8.6], plan: 'lens', height: 5, taper: 1.08, color: 0x384860}],
     bridge: [
-      {x: -12.6, y: 5, size: [4, 8], height: 7, color: 'white'},
-      {size: [4.4, 9], height: 1.2, color: 'glass'},
+      {x: -10.6, y: 5, size: [4, 5.6], height: 6, color: 'white', facade: 'grid'},
+      {size: [4.4, 8], height: 1.6, color: 'white', facade: 'ribbons'},
       {size: 1.8, height: 2, color: 'white', finial: 'mast'},
     ],
     controlHouse: [{x: 4, y: 3, z: -9, size: [14, 4.6], height: 9, facade: 'windows', color: 'white', roof: {type: 'hip', height: 2.4}}],
+    redContainers: [{x: -6, y: 5, row: {count: 3, step: [7.2, 0, 0]}, size: [3.4, 5], height: 1.5, tiers: 3, color: 0xd85040, pattern: 'flutes', stripeCount: 40}],
+    yellowContainers: [{x: -2.4, y: 5, row: {count: 2, step: [7.2, 0, 0]}, size: [3.4, 6], height: 1.5, tiers: 2, color: 'trim', pattern: 'ashlar'}],
+    locomotives: [{x: -14, y: 3, z: -6.4, row: {count: 2, step: [31, 0, 0]}, size: [4, 2], height: 2, color: 'steel', facade: 'ribbons'}],
   },
 });
 

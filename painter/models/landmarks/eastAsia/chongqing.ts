@@ -5,7 +5,7 @@ export const hongyaCave = createBuilding({
   floodlight: 0xffb848,
   palette: {wall: 0xe0b070, trim: 0x94482c, roof: 0x60646c, material: 'wood'},
   volumes: {
-    cliff: [{z: -6, size: [36, 8], height: 17, facade: 'rampart', color: 0x989480}],
+    cliff: [{z: -6, size: [36, 8], height: 17, facade: 'cliff', color: 0x989480}],
     lowerHouses: [
       {x: -12, z: 5, row: {count: 3, step: [12, 0, 0]}, size: [8.4, 5], height: 3.4, facade: 'stilts', color: 'trim'},
       {height: 2.6, tiers: 2, facade: 'slits', roof: {type: 'curved', height: 1.6}},

@@ -1,14 +1,14 @@
 import {createBuilding, createMountain, listPoints} from '@veduta/painter/models/archetypes';
 
 export const sunAndMoonPagodas = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xe8d8b8, trim: 0xa86838, material: 'wood'},
   volumes: {
-    lake: [{size: [30, 17], plan: 'round', height: 0.6, facade: 'basin'}],
     sunPagoda: [
       {x: 6.6, size: 7, sides: 8, height: 2.3, tiers: 9, shrink: 0.94, color: 0xd8a048, facade: 'belfry', roof: {type: 'curvedHip', height: 1, color: 0xc89038}, finial: 'rings'},
     ],
     moonPagoda: [{x: -6.6, size: 6.6, sides: 8, height: 2.3, tiers: 7, shrink: 0.93, facade: 'belfry', roof: {type: 'curvedHip', height: 1, color: 0x90a8a8}, finial: 'rings'}],
+    platforms: [{x: 6.6, repeat: 'x', size: 11, sides: 8, height: 1, color: 'granite', parapet: 'balustrade'}],
   },
 });
 

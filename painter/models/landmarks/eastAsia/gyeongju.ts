@@ -6,8 +6,8 @@ export const cheomseongdae = createBuilding({
   volumes: {
     observatory: [
       {size: 14, height: 1.2},
-      {size: 12.4, plan: 'round', height: 12, taper: 0.58, bulge: 0.07, pattern: 'ashlar'},
-      {height: 6, taper: 0.92, pattern: 'ashlar'},
+      {size: 12.4, plan: 'round', height: 12, taper: 0.58, bulge: 0.07, facade: 'steps', rows: 16},
+      {height: 6, taper: 0.92, pattern: 'rusticated'},
       {size: 7, sides: 4, thickness: 1, height: 1.5},
     ],
     opening: [{y: 8.4, z: 4, size: [2.4, 2], height: 2.4, color: 'dark'}],

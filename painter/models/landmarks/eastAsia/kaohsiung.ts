@@ -1,4 +1,8 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {type Surface} from '@veduta/painter/models/kit';
+
+const DRAGON_SPINE = listPoints([-9, 4, -3], [-7, 1.4, -1], [-4.6, 4, 0], [-2.4, 1.4, 0], [0, 3.4, 0]);
+const DRAGON_SCALES: Surface = {color: 0x48a878, material: 'gloss'};
 
 export const dragonAndTigerPagodas = createBuilding({
   isSacred: true,
@@ -6,26 +10,8 @@ export const dragonAndTigerPagodas = createBuilding({
   palette: {wall: 0xf4d058, trim: 0xd04030, roof: 0xe88838, material: 'wood'},
   volumes: {
     pagodas: [{x: 7.4, repeat: 'x', size: 7.4, sides: 8, height: 2.4, tiers: 7, shrink: 0.93, facade: 'belfry', roof: {type: 'curvedHip', height: 1.1}, finial: 'rings'}],
-    dragonHead: [
-      {x: -7.4, z: 14, yaw: -90, outline: listPoints([-2, 0], [3.6, 0], [3.6, 0.8], [0.4, 2], [4, 3.8], [3.6, 5], [1, 5.4], [-3, 8], [-2, 5]), depth: 4.8, color: 0x48a878},
-    ],
-    tiger: [{x: 7.4, z: 9, statue: 'bear', gait: 'lying', height: 7, color: 0xf0a830}],
-    dragon: [
-      {
-        x: -7.4,
-        z: 5,
-        path: [
-          [-4, 1.4, 0],
-          [-2, 4, 2],
-          [2, 2, 4],
-          [0, 2.4, 7],
-          [0, 3, 9],
-        ],
-        isSmooth: true,
-        thickness: [1, 2.2, 2.8, 3.4, 4.6],
-        color: 0x48a878,
-      },
-    ],
+    tiger: [{x: 7.4, z: 9, yaw: -30, statue: 'lion', gait: 'lying', height: 6.6, color: 0xf0a830}],
+    dragon: [{x: -6, z: 10, yaw: -40, build: (builder, {trim}) => addDragon(builder, DRAGON_SCALES, {path: DRAGON_SPINE, radius: 1.3, crest: trim})}],
   },
 });
 

@@ -18,10 +18,9 @@ export const papalPalace = createBuilding({
 });
 
 export const saintBenezetBridge = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xdccca8, roof: 0xc0a888, arch: 'segmental'},
   volumes: {
-    river: [{x: 3, size: [38, 13], plan: 'rounded', height: 0.3, color: 'water', hasCornice: false}],
     arches: [{size: [34, 3.8], height: 6.4, facade: 'viaduct', bays: 4, opening: [0.78, 0.8], parapet: 'balustrade'}],
     cutwaters: [{x: -8.5, row: {count: 4, step: [8.4, 0, 0]}, size: [2, 8], sides: 6, height: 3}],
     chapel: [

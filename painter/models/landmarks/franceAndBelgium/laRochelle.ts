@@ -1,10 +1,9 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const harborTowers = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xe0d4b8, roof: 0x808890},
   volumes: {
-    channel: [{size: [14, 13], height: 0.3, color: 'water', hasCornice: false}],
     saintNicolasTower: [{x: 11, size: 10, sides: 5, height: 18, pattern: 'ashlar', facade: 'slits', parapet: 'machicolations'}],
     saintNicolasTurrets: [{on: 'saintNicolasTower', x: 3.6, y: -18, z: 3.6, repeat: 'xz', size: 4, sides: 10, height: 18.4, pattern: 'ashlar', parapet: 'battlements'}],
     watchtower: [{on: 'saintNicolasTower', size: 4.6, height: 6, facade: 'slits', parapet: 'machicolations', flag: 'FR'}],

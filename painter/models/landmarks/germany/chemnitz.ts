@@ -1,8 +1,17 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
+import {type Builder} from '@veduta/painter/models/kit';
+import {addLettering, GRANITE, WHITE_PAINT} from '@veduta/painter/models/parts';
+
+const INSCRIPTION = ['PROLETARIER', 'ALLER LAENDER', 'VEREINIGT EUCH', 'WORKING MEN', 'OF ALL COUNTRIES', 'UNITE'];
+
+function addInscriptionWall(builder: Builder): void {
+  builder.addBox(GRANITE, {width: 17, height: 15, depth: 0.5});
+  builder.addFeature(() => INSCRIPTION.forEach((text, line) => addLettering(builder, WHITE_PAINT, {text, height: 1.4, maxWidth: 15, y: 12.8 - line * 2.3, z: 0.25})));
+}
 
 export const karlMarxMonument = createBuilding({
   yaws: [0],
-  palette: {wall: 0xd4d0c4, accent: 0x6c6858, material: 'concrete'},
+  palette: {wall: 0xd4d0c4, accent: 0x8c8468, material: 'concrete'},
   volumes: {
     offices: [{z: -9, size: [32, 6], height: 19, facade: 'ribbons'}],
     head: [
@@ -11,7 +20,7 @@ export const karlMarxMonument = createBuilding({
       {statue: 'head', height: 11, color: 'accent'},
     ],
     beard: [{y: 6, z: 6, part: 'sphere', size: 6.6, height: 4.4, color: 'accent'}],
-    hair: [{x: 2, y: 8.6, z: 2.6, repeat: 'x', part: 'sphere', size: 6.6, height: 8, color: 'accent'}],
+    hair: [{x: 1.8, y: 9, z: 2.4, repeat: 'x', part: 'sphere', size: 6.4, height: 7.4, color: 'accent'}],
+    inscription: [{x: 5, y: 3, z: -5.7, build: addInscriptionWall}],
   },
-  features: [{type: 'panel', on: 'offices', size: [14, 15], y: 3, z: 0.2, color: 0xa8a8a0}],
 });

@@ -4,7 +4,7 @@ export const hercules = createBuilding({
   apron: 'garden',
   palette: {wall: 0xac9c84},
   volumes: {
-    slope: [{z: -8, size: [26, 22], height: 7, taper: 0.75, color: 'lawn', hasCornice: false}],
+    slope: [{z: -8, size: [26, 22], height: 7, taper: 0.75, facade: 'woods'}],
     octagon: [
       {y: 7, z: -8, size: 16, sides: 8, height: 4.6, facade: 'loggia', bays: 8, pattern: 'ashlar'},
       {size: 14, height: 6, facade: 'loggia', bays: 16, parapet: 'balustrade'},

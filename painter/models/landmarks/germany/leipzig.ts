@@ -3,22 +3,26 @@ import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 export const battleOfTheNationsMonument = createBuilding({
   isSacred: true,
   apron: 'garden',
-  palette: {wall: 0xac9880, trim: 0xbca890},
+  palette: {wall: 0xbca488, trim: 0xd0bc9c},
   volumes: {
     monument: [
-      {size: [28, 22], height: 5, taper: 0.88, facade: 'rampart'},
-      {size: 18, height: 4, taper: 0.82, facade: 'steps', rows: 4},
-      {size: 14, chamfer: 1.4, height: 13, taper: 0.88, pattern: 'ashlar'},
-      {size: 10.4, sides: 12, height: 6.4, pattern: 'ashlar'},
-      {size: 11, height: 4, taper: 0.6, bulge: 0.1, pattern: 'ashlar'},
-      {size: 5.4, sides: 4, height: 1.8},
+      {size: [26, 20], height: 6, taper: 0.92, pattern: 'rusticated', parapet: 'battlements'},
+      {size: 18, height: 3, taper: 0.82, facade: 'steps', rows: 4},
+      {size: 14, chamfer: 1.4, height: 13, taper: 0.9, pattern: 'rusticated'},
+      {size: 13.4, height: 1.6, facade: 'blindArches', bays: 9},
+      {size: 10.4, sides: 12, height: 7, pattern: 'ashlar'},
+      {size: 11.4, height: 1.2, facade: 'blindArches', bays: 24},
+      {size: 10.6, height: 3.6, taper: 0.62, bulge: 0.08, facade: 'steps', rows: 5},
+      {size: 6, sides: 4, height: 1.8, facade: 'slits'},
     ],
-    guardians: [{y: 22, z: 5.5, repeat: 12, statue: 'figure', height: 6, color: 'trim'}],
-    pool: [{z: 17, size: [17, 10], height: 0.5, facade: 'basin'}],
+    guardians: [{y: 23.6, z: 5.6, repeat: 12, statue: 'figure', height: 6.6, color: 'trim', leftArm: 'bent', rightArm: 'bent'}],
+    cornerPiers: [{x: 7, y: 6, z: 7, repeat: 'xz', size: 3.6, height: 8, taper: 0.8, pattern: 'rusticated', roof: {type: 'stepped', height: 1.6, color: 'wall'}}],
+    archangel: [{z: 10.8, statue: 'figure', height: 7.6, color: 'trim', hasWings: true, rightHand: 'sword', leftHand: 'shield'}],
+    pool: [{z: 17, size: [17, 8], height: 0.5, facade: 'basin'}],
   },
   features: [
-    {type: 'portal', on: 'monument', size: [6, 9], y: 10, faces: 'all'},
-    {type: 'statue', on: 'monument', size: [2.6, 6.4]},
+    {type: 'tracery', on: 'monument', size: [6, 9], y: 10.4, faces: 'all'},
+    {type: 'relief', on: 'monument', size: [8, 4], x: [-6.6, 6.6], y: 0.8},
   ],
 });
 

@@ -1,10 +1,9 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const harborEntrance = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xe0d8c4, roof: 0x788888},
   volumes: {
-    channel: [{size: [13, 10], height: 0.3, color: 'water', hasCornice: false}],
     moles: [{x: 11, repeat: 'x', size: 11, plan: 'round', height: 2.4, facade: 'rampart', color: 0xb0a890}],
     lighthouse: [
       {x: 11, y: 2.4, size: 6.6, sides: 16, height: 4, parapet: 'battlements'},

@@ -9,8 +9,8 @@ export const ferreresAqueduct = createBuilding({
       {size: [40, 2.2], height: 6.4, facade: 'viaduct', bays: 10},
       {thickness: 0.5, height: 0.9},
     ],
-    slopes: [{repeat: 'x', outline: listPoints([-22, 0], [-9, 0], [-14, 7], [-22, 9]), depth: 13, color: 0x88a058}],
-    pines: [{x: 18, y: 7.6, z: 4.6, repeat: 'xz', part: 'tree', height: 6}],
+    slopes: [{repeat: 'x', outline: listPoints([-22, 0], [-9, 0], [-14, 8], [-20, 8]), depth: 6, facade: 'woods'}],
+    pines: [{x: 18, y: 7.6, z: 2.8, repeat: 'xz', part: 'tree', height: 6}],
   },
 });
 

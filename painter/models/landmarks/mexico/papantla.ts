@@ -6,7 +6,7 @@ export const pyramidOfTheNiches = createBuilding({
   palette: {wall: 0xd0c0a0, arch: 'flat'},
   volumes: {
     pyramid: [{size: 27, height: 2.6, tiers: 7, shrink: 0.8, facade: 'belfry', roof: {type: 'slab', height: 0.5, color: 'wall'}}],
-    stairway: [{yaw: -90, outline: listPoints([3, 0], [17, 0], [4, 18], [-0.1, 18]), depth: 5}],
+    stairway: [{yaw: -90, outline: listPoints([3, 0], [17, 0], [4, 18], [-0.1, 18]), depth: 5, facade: 'steps'}],
   },
 });
 

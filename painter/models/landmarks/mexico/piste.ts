@@ -10,7 +10,7 @@ export const chichenItza = createBuilding({
       {size: 7.6, height: 4.4},
       {size: 8, height: 0.8},
     ],
-    stairways: [{repeat: 4, outline: listPoints([5, 0], [18, 0], [5.6, 15.4], [-0.1, 15.4]), depth: 4.6, color: 0xdcd0b4}],
+    stairways: [{repeat: 4, outline: listPoints([5, 0], [18, 0], [5.6, 15.4], [-0.1, 15.4]), depth: 4.6, facade: 'steps', color: 0xdcd0b4}],
     balustrades: [{repeat: 4, row: {count: 2, step: [0, 0, 4.8]}, z: -2.4, path: listPoints([18, 0.3, 0], [5.6, 15.5, 0]), thickness: 0.7}],
     doorways: [{y: 15.3, z: 3.8, repeat: 4, size: [3, 0.3], height: 2.8, color: 'dark', hasCornice: false}],
   },

@@ -1,4 +1,5 @@
-import {createBuilding} from '@veduta/painter/models/archetypes';
+import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {createCircle, movePolygon} from '@veduta/painter/models/kit';
 
 export const sheikhZayedMosque = createBuilding({
   isSacred: true,
@@ -23,23 +24,7 @@ export const aldarHeadquarters = createBuilding({
   volumes: {
     plinth: [{size: [26, 12], plan: 'round', height: 1.4}],
     rim: [{y: 15, z: -2.4, pitch: 90, size: 31, plan: 'round', height: 4.8}],
-    lenses: [{y: 15, z: 2.4, pitch: 90, repeat: 2, size: 29.6, plan: 'round', height: 2.4, taper: 0.02, bulge: 0.2, color: 'glass'}],
-    diagrid: [
-      {
-        x: -6,
-        y: 11.5,
-        z: 4.3,
-        repeat: 'x',
-        row: {count: 4, step: [4, 2.33, 0]},
-        path: [
-          [6.2, -10.7, -1.5],
-          [3, -5.2, -0.1],
-          [0, 0, 0.3],
-          [-3, 5.2, -0.1],
-          [-6.2, 10.7, -1.5],
-        ],
-        thickness: 0.45,
-      },
-    ],
+    lenses: [{y: 0.2, outline: movePolygon(createCircle(14.8, 32), 0, 14.8), depth: 5.4, facade: 'curtainWall'}],
+    diagrid: [{x: -6, y: 11.5, z: 2.9, repeat: 'x', row: {count: 4, step: [4, 2.33, 0]}, path: listPoints([6.2, -10.7, 0], [-6.2, 10.7, 0]), thickness: 0.45}],
   },
 });

@@ -19,11 +19,11 @@ export const alAminMosque = createBuilding({
 });
 
 export const pigeonRocks = createBuilding({
-  site: 'island',
+  site: 'offshore',
   palette: {wall: 0xdcc8a4},
   volumes: {
-    archLegs: [{x: -11, row: {count: 2, step: [11, 0, 0]}, part: 'rock', size: [8, 11], height: 14, color: 'wall'}],
+    archLegs: [{x: -12, row: {count: 2, step: [13, 0, 0]}, part: 'rock', size: [8, 11], height: 14, color: 'wall'}],
     archCrown: [{x: -5.5, y: 8, part: 'rock', size: [18, 10], height: 11, color: 'wall'}],
-    stack: [{x: 12, part: 'rock', size: 8, height: 16, color: 'wall'}],
+    stack: [{x: 13, part: 'rock', size: 8, height: 16, color: 'wall'}],
   },
 });

@@ -16,18 +16,29 @@ export const domeOfTheRock = createBuilding({
 });
 
 export const towerOfDavid = createBuilding({
-  palette: {wall: 0xe4d0a8},
+  palette: {wall: 0xe4d0a8, trim: 0xf2e4c4, arch: 'pointed'},
   volumes: {
     walls: [
-      {size: [30, 20], height: 3, taper: 0.92, facade: 'rampart'},
-      {thickness: 2, height: 5, pattern: 'ashlar', parapet: 'battlements'},
+      {size: [28, 19], height: 3, taper: 0.94, facade: 'rampart'},
+      {thickness: 2, height: 5, pattern: 'ashlar', facade: 'slits', parapet: 'battlements'},
     ],
-    phasaelTower: [{x: 10, z: -5, size: 9, height: 14, pattern: 'ashlar', facade: 'slits', parapet: 'battlements'}],
+    phasaelTower: [
+      {x: 9, z: -4, size: 9, height: 10, pattern: 'rusticated'},
+      {size: 8.2, height: 6, pattern: 'ashlar', facade: 'pairedArches', parapet: 'machicolations'},
+    ],
+    cornerTower: [{x: 11.6, z: 7.6, size: 5.6, height: 10.6, pattern: 'ashlar', facade: 'slits', parapet: 'machicolations'}],
+    gatehouse: [{x: 1.4, z: 9, size: [6.4, 3.6], height: 9.6, pattern: 'ashlar', parapet: 'battlements'}],
+    mosque: [{x: -3, z: -1, size: [8, 7], height: 10.6, facade: 'arches', rows: 2, roof: {type: 'dome', height: 2.6, size: 5.4, sides: 16, color: 'trim'}}],
     minaret: [
-      {x: -10, z: 6, size: 7, height: 11, pattern: 'ashlar', parapet: 'battlements'},
-      {size: 3.2, sides: 12, height: 10, pattern: 'ashlar', parapet: 'gallery'},
-      {size: 2.2, height: 3.4, roof: {type: 'pointedDome', height: 2.4, color: 'wall'}},
+      {x: -10, z: 6, size: 7.4, height: 12, pattern: 'ashlar', facade: 'slits', parapet: 'machicolations'},
+      {size: 4, height: 2.6},
+      {size: 3.3, sides: 12, height: 10, pattern: 'ashlar', facade: 'slits', bays: 4, parapet: 'gallery'},
+      {size: 2.3, height: 3.6, facade: 'belfry', bays: 6, roof: {type: 'pointedDome', height: 2.6, color: 'wall'}, finial: 'crescent'},
     ],
-    cypress: [{y: 3, part: 'cypress', height: 10}],
+    cypresses: [{x: -5.4, z: 11.4, row: {count: 2, step: [12.4, 0, 0]}, part: 'cypress', height: 8}],
   },
+  features: [
+    {type: 'portal', on: 'gatehouse', size: [4, 6]},
+    {type: 'balcony', on: 'gatehouse', size: 2.6, y: 7},
+  ],
 });

@@ -43,6 +43,7 @@ export const markthal = createBuilding({
           [-13, 11],
         ),
         depth: 28,
+        facade: 'windows',
       },
     ],
     apartments: [{x: 12.4, repeat: 'x', size: [1.6, 26], height: 11.5, facade: 'balconies'}],

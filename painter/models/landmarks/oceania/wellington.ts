@@ -19,7 +19,7 @@ export const cableCar = createBuilding({
   yaws: [0],
   palette: {wall: 0xd03030, roof: 0xe8e4dc, trim: 0xe8c890, material: 'gloss'},
   volumes: {
-    hillside: [{outline: listPoints([-19, 0], [19, 0], [-11, 11], [-19, 11]), depth: 16, color: 'lawn'}],
+    hillside: [{outline: listPoints([-19, 0], [19, 0], [-11, 11], [-19, 11]), depth: 13, facade: 'woods'}],
     trackBed: [{z: 2, outline: listPoints([-11, 10], [19, 0], [19, 0.3], [-11, 11.3]), depth: 5.4, color: 'granite'}],
     rails: [{z: 0.6, row: {count: 2, step: [0, 0, 2.8]}, path: listPoints([-11, 11.4, 0], [19, 0.4, 0]), thickness: 0.3, color: 'dark'}],
     car: [

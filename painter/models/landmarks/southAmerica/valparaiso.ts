@@ -4,7 +4,7 @@ export const artilleriaFunicular = createBuilding({
   yaws: [0],
   palette: {wall: 0xf4cc58, roof: 0xb85040, trim: 0xfcf8ec, material: 'wood'},
   volumes: {
-    hillside: [{outline: listPoints([-20, 0], [16, 0], [-7, 15], [-20, 15]), depth: 20, color: 0x88a060}],
+    hillside: [{outline: listPoints([-20, 0], [16, 0], [-7, 15], [-20, 15]), depth: 20, facade: 'woods'}],
     rails: [{z: 2.4, row: {count: 4, step: [0, 0, 2]}, path: listPoints([16, 0.4, 0], [-7, 15.4, 0]), thickness: 0.4, color: 'dark'}],
     upperCar: [
       {x: -1, y: 10.4, z: 3.4, size: [4.4, 3], height: 2.4, color: 0xd84838},

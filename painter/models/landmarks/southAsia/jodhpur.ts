@@ -3,7 +3,7 @@ import {createBuilding} from '@veduta/painter/models/archetypes';
 export const mehrangarh = createBuilding({
   palette: {wall: 0xcc9468, roof: 0xe4c8a0, arch: 'ogee'},
   volumes: {
-    cliff: [{size: [38, 20], chamfer: 5, height: 8, taper: 0.8, facade: 'rampart', color: 0xac7858, hasCornice: false}],
+    cliff: [{size: [38, 20], chamfer: 5, height: 8, taper: 0.8, facade: 'cliff', color: 0xac7858, hasCornice: false}],
     palace: [
       {y: 8, size: [22, 10], height: 8, pattern: 'ashlar'},
       {height: 5.4, facade: 'pairedArches', parapet: 'gallery', corners: 'chhatris'},

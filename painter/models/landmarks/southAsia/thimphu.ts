@@ -28,7 +28,7 @@ export const buddhaDordenma = createBuilding({
     throne: [
       {size: [19, 16], height: 4.4, facade: 'niches', rows: 1},
       {size: 13, plan: 'star', sides: 16, height: 2, taper: 1.2},
-      {statue: 'figure', stance: 'crossLegged', height: 26, headdress: 'topknot', leftArm: 'resting', rightArm: 'resting', color: 'gold'},
+      {statue: 'buddha', height: 17, color: 'gold'},
     ],
   },
 });

@@ -24,7 +24,7 @@ export const watChediLuang = createBuilding({
       {on: 'base', size: 12.4, height: 9, pattern: 'speckle'},
       {size: 11, plan: 'redented', height: 4, taper: 0.7, slope: -4.4, pattern: 'speckle', hasCornice: false},
     ],
-    stairs: [{x: 11, repeat: 4, outline: listPoints([-4, 0], [5.6, 0], [-3, 9.1], [-4, 9.1]), depth: 4, color: 0xc8bca4}],
+    stairs: [{x: 11, repeat: 4, outline: listPoints([-4, 0], [5.6, 0], [-3, 9.1], [-4, 9.1]), depth: 4, facade: 'steps', color: 0xc8bca4}],
   },
   features: [
     {type: 'portal', on: 'chamber', size: [5, 7.4], faces: 'all'},

@@ -35,7 +35,7 @@ export const onePillarPagoda = createBuilding({
         color: 'trim',
       },
     ],
-    stairs: [{z: 9, yaw: 90, outline: listPoints([-5, 0], [4, 0], [4, 8]), depth: 3}],
+    stairs: [{z: 9, yaw: 90, outline: listPoints([-5, 0], [4, 0], [4, 8]), depth: 3, facade: 'steps'}],
   },
 });
 

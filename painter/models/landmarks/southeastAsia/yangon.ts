@@ -14,11 +14,21 @@ export const shwedagonPagoda = createBuilding({
 });
 
 export const karaweik = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xe8b840, trim: 0xe8b840, roof: 0xa85038, material: 'wood'},
   volumes: {
-    birdHulls: [{z: 4.4, repeat: 'z', outline: listPoints([-15, 0], [14, 0], [18, 3], [17, 8], [20, 8.6], [17, 11], [14.6, 10], [14, 4], [-13, 3], [-19, 10], [-18, 3]), depth: 4}],
+    birdHulls: [
+      {
+        z: 4.6,
+        repeat: 'z',
+        path: listPoints([-18, 9, 0], [-16, 4, 0], [-10, 1.6, 0], [9, 1.6, 0], [15, 3, 0], [15.6, 7.6, 0], [16.6, 10, 0], [20, 9, 0]),
+        isSmooth: true,
+        thickness: [0.4, 3, 4.6, 4.6, 4.8, 2.4, 2.6, 0.2],
+      },
+    ],
     hall: [{y: 3, size: [22, 11], height: 3.4, facade: 'timber', roof: {type: 'curved', height: 3}}],
     pyatthat: [{y: 8, size: 7, height: 1, tiers: 6, shrink: 0.76, roof: {type: 'curvedHip', height: 1}, finial: 'rings'}],
+    crests: [{x: 16, y: 10.4, z: 4.6, repeat: 'z', outline: listPoints([-1, 0], [1.4, 0], [-0.2, 1.4], [-2.4, 2.8]), depth: 0.4, color: 'roof'}],
+    wings: [{x: 8, y: 1.4, z: 6.9, repeat: 'z', outline: listPoints([6, 0], [6.6, 2.6], [2, 3.2], [-6, 5], [-3.6, 2.8], [-7, 2.6], [-2, 0.4]), depth: 0.5, color: 'gold'}],
   },
 });

@@ -13,7 +13,7 @@ export const borobudur = createBuilding({
     ],
     outerStupas: [{y: 9.2, z: 9.4, repeat: 18, profile: listPoints([1.2, 0], [1, 1.3], [0.3, 1.8], [0, 3]), sides: 8}],
     innerStupas: [{y: 10.4, z: 6.4, repeat: 12, profile: listPoints([1.1, 0], [0.9, 1.3], [0.3, 1.8], [0, 3]), sides: 8}],
-    stairs: [{x: 14, repeat: 4, outline: listPoints([-3, 0], [4, 0], [-2, 8.2], [-3, 8.2]), depth: 2.4, color: 'trim'}],
+    stairs: [{x: 14, repeat: 4, outline: listPoints([-3, 0], [4, 0], [-2, 8.2], [-3, 8.2]), depth: 2.4, facade: 'steps', color: 'trim'}],
   },
 });
 

@@ -1,7 +1,7 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const islandChurch = createBuilding({
-  site: 'island',
+  site: 'offshore',
   isSacred: true,
   hill: {height: 4, cover: 'forest', summitRadius: 10},
   palette: {wall: 0xf4ecdc, roof: 0xb85c40, material: 'plaster'},

@@ -9,8 +9,8 @@ export const dragonBridge = createBridge({
       at: [-0.3, 0.3],
       hasPier: true,
       volume: [
-        {z: 3.4, repeat: 'z', size: 2.6, height: 2.6},
-        {statue: 'bird', height: 5.5, color: 'copper'},
+        {z: 3.4, repeat: 'z', size: 2.6, height: 3.6},
+        {statue: 'bird', height: 8, color: 'copper'},
       ],
     },
   ],

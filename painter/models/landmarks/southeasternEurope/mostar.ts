@@ -1,10 +1,9 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const stariMost = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   palette: {wall: 0xece4d0, roof: 0xa8a49c},
   volumes: {
-    river: [{size: [22, 16], height: 0.4, color: 0x38b0a4, hasCornice: false}],
     arch: [
       {
         outline: listPoints(

@@ -5,7 +5,7 @@ export const mcKinleyMemorial = createBuilding({
   apron: 'garden',
   palette: {wall: 0xdcd0c4, roof: 0xd4c8bc},
   volumes: {
-    mound: [{size: 28, plan: 'round', height: 7, taper: 0.7, color: 'lawn', hasCornice: false}],
+    mound: [{size: 28, plan: 'round', height: 7, taper: 0.7, facade: 'woods'}],
     tomb: [
       {y: 7, size: 14, plan: 'round', height: 11, pattern: 'ashlar'},
       {size: 13, height: 1.6, roof: {type: 'dome', height: 6}},

@@ -10,8 +10,8 @@ export const deZwaanWindmill = createBuilding({
       {size: 8.4, height: 12, taper: 0.56, color: 0x8c8478, roof: {type: 'dome', height: 3}},
     ],
     sails: [{y: 21, z: 4, part: 'windmillSails', height: 23}],
-    redTulips: [{x: -12, z: 10, row: {count: 3, step: [10, 0, 0]}, size: [4, 7], height: 0.7, color: 0xe03848, hasCornice: false}],
-    yellowTulips: [{x: -7, z: 10, row: {count: 3, step: [10, 0, 0]}, size: [4, 7], height: 0.7, color: 0xf8d038, hasCornice: false}],
+    redTulips: [{x: -12, z: 10, row: {count: 3, step: [10, 0, 0]}, part: 'flowerBed', size: [4, 5.4], height: 0.7, color: 0xe03848}],
+    yellowTulips: [{x: -7, z: 10, row: {count: 3, step: [10, 0, 0]}, part: 'flowerBed', size: [4, 5.4], height: 0.7, color: 0xf8d038}],
   },
 });
 

@@ -19,7 +19,8 @@ export const sluggerMuseum = createBuilding({
       {height: 13, facade: 'arches', rows: 4},
     ],
     bat: [
-      {x: 4, z: 10, pitch: -8, roll: 6, profile: listPoints([0, 0], [1.7, 0.4], [1.9, 3], [1.8, 11], [0.9, 20], [0.7, 29], [1.3, 29.8], [1.3, 30.4], [0, 30.8]), color: 0xe8c488},
+      {x: 8, z: 11, pitch: -7, roll: 13, profile: listPoints([0, 0], [1.9, 0.3], [2.3, 2], [2.2, 11], [1.6, 17], [0.85, 24], [0.75, 32]), color: 0xf0cc90},
+      {profile: listPoints([0.8, 0], [1.6, 0.5], [1.6, 1.1], [0, 1.5]), color: 0xf0cc90},
     ],
   },
 });

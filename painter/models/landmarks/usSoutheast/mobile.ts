@@ -1,7 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const ussAlabama = createBuilding({
-  site: 'island',
+  site: 'offshore',
   palette: {wall: 0xa8b0bc, accent: 0x68748c, material: 'metal'},
   volumes: {
     hull: [

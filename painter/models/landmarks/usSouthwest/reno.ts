@@ -1,4 +1,15 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {type Palette} from '@veduta/painter/models/archetypes/palette';
+import {type Builder} from '@veduta/painter/models/kit';
+import {addLettering} from '@veduta/painter/models/parts';
+
+function addSigns(builder: Builder, {neon, white}: Palette): void {
+  builder.addBox(white, {width: 15.4, height: 5, depth: 1, y: 14.8});
+  builder.addFeature(() => {
+    addLettering(builder, neon, {text: 'RENO', height: 3.4, maxWidth: 13.4, y: 15.6, z: 0.55});
+    addLettering(builder, neon, {text: 'BIGGEST LITTLE CITY', height: 1.1, maxWidth: 13.4, y: 12.9, z: 0.75});
+  });
+}
 
 export const arch = createBuilding({
   floodlight: 0xffb0b8,
@@ -18,7 +29,7 @@ export const arch = createBuilding({
         color: 'neon',
       },
     ],
-    marquee: [{x: -5.4, y: 15, row: {count: 4, step: [3.6, 0, 0]}, size: [3.1, 1.4], chamfer: 0.4, height: 4.2, color: 'neon'}],
+    marquee: [{build: addSigns}],
     starburst: [
       {y: 22.4, outline: listPoints([0.1, -3.4], [0.5, -1.2], [1.8, -1.8], [1.2, -0.5], [3.4, 0], [1.2, 0.5], [1.8, 1.8], [0.5, 1.2], [0, 3.6]), depth: 0.6, color: 'white'},
     ],

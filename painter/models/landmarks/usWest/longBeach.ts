@@ -1,7 +1,7 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const queenMary = createBuilding({
-  site: 'island',
+  site: 'offshore',
   palette: {wall: 0xfaf8f0, accent: 0xe05430, material: 'metal'},
   volumes: {
     hull: [{size: [40, 7.4], plan: 'lens', height: 1.2, color: 0xb83830}, {height: 4, taper: 1.06, color: 0x383c48}, {height: 0.7}],

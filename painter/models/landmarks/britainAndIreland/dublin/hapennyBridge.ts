@@ -61,6 +61,7 @@ function addLampArch(builder: Builder, halfWidth: number): void {
 
 export const hapennyBridge: Landmark = {
   site: 'span',
+  isHumped: true,
   length: [32, 42],
   deck: {height: 0.6, width: 4.8},
   isFootbridge: true,

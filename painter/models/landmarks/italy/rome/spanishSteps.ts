@@ -15,7 +15,7 @@ export const spanishSteps = createBuilding({
       {part: 'obelisk', height: 9, color: 0xc89c88},
     ],
     houses: [{x: 12, z: 3, repeat: 'x', size: [6, 9], height: 8, color: 0xe8a470, facade: 'shuttered', roof: {type: 'hip', height: 1.6}}],
-    azaleas: [{x: 3.4, y: 7.7, z: -4, repeat: 'x', row: {count: 6, step: [0.3, -1.2, 2]}, part: 'sphere', height: 1.5, size: 1.9, color: 0xe860a0}],
+    azaleas: [{x: 3.4, y: 7.7, z: -4, repeat: 'x', row: {count: 6, step: [0.3, -1.2, 2]}, part: 'shrub', height: 1.5, size: 1.9, color: 0xe860a0}],
     fountain: [{z: 13, size: [8, 4], plan: 'lens', height: 0.9, facade: 'basin'}],
   },
   features: [

@@ -72,6 +72,7 @@ function addCentralPortico(builder: Builder): void {
 
 export const rialtoBridge: Landmark = {
   site: 'span',
+  isHumped: true,
   isFootbridge: true,
   length: [30, 35],
   deck: {height: 1.2, width: 9.6},

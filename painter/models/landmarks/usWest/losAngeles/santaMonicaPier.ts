@@ -1,7 +1,7 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const santaMonicaPier = createBuilding({
-  site: 'waterfront',
+  site: 'offshore',
   floodlight: 0xffb0e0,
   palette: {wall: 0xf0d8a8, roof: 0x4c90b8, accent: 0xe84838, trim: 0xf8d040, material: 'wood'},
   volumes: {

@@ -63,6 +63,7 @@ function addArchedPier(builder: Builder, span: Span, fraction: number): void {
 
 export const coronadoBridge: Landmark = {
   site: 'span',
+  isHumped: true,
   length: [50, 72],
   deck: {height: 3, width: 4.6},
   // The scene's traffic crosses on a level deck, so this climbing road carries its own cars.

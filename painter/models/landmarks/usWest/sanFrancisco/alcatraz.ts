@@ -1,7 +1,7 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const alcatraz = createBuilding({
-  site: 'island',
+  site: 'offshore',
   hill: {height: 6, cover: 'rock', summitRadius: 17},
   palette: {wall: 0xece4d0, roof: 0xb8b4ac},
   volumes: {
