@@ -13,4 +13,10 @@ export const casablanca: CityDefinition = {
       name: {en: 'Hassan II Mosque', es: 'Mezquita Hassan II', fr: 'Mosquée Hassan-II', de: 'Hassan-II.-Moschee', it: 'Moschea di Hassan II', pt: 'Mesquita Hassan II'},
     },
   },
+  neighborhoods: [
+    {name: 'Old Medina', lat: 33.601, lon: -7.619, character: 'oldTown'},
+    {name: 'Maârif', lat: 33.582, lon: -7.636, character: 'towers'},
+    {name: 'Aïn Diab', lat: 33.591, lon: -7.679, character: 'waterfront'},
+    {name: 'Habous', lat: 33.577, lon: -7.606, character: 'oldTown'},
+  ],
 };

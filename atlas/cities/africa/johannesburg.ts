@@ -10,4 +10,10 @@ export const johannesburg: CityDefinition = {
     orlandoTowers: {lat: -26.254, lon: 27.927, name: {en: 'Orlando Towers'}},
     soccerCity: {lat: -26.235, lon: 27.982, name: {en: 'Soccer City'}},
   },
+  neighborhoods: [
+    {name: 'Braamfontein', lat: -26.193, lon: 28.034, character: 'towers'},
+    {name: 'Maboneng', lat: -26.204, lon: 28.059, character: 'nightlife'},
+    {name: 'Rosebank', lat: -26.146, lon: 28.042, character: 'leafy'},
+    {name: 'Melville', lat: -26.175, lon: 28.008, character: 'nightlife'},
+  ],
 };

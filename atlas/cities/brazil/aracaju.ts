@@ -8,4 +8,9 @@ export const aracaju: CityDefinition = {
   landmarks: {
     atalaiaArches: {lat: -10.988, lon: -37.048, name: {en: 'Atalaia Arches', pt: 'Arcos da Orla de Atalaia'}},
   },
+  neighborhoods: [
+    {name: 'Atalaia', lat: -10.988, lon: -37.051, character: 'waterfront'},
+    {name: 'Centro', lat: -10.911, lon: -37.051, character: 'oldTown'},
+    {name: 'Jardins', lat: -10.944, lon: -37.058, character: 'towers'},
+  ],
 };

@@ -8,4 +8,10 @@ export const saoLuis: CityDefinition = {
   landmarks: {
     lionsPalace: {lat: -2.528, lon: -44.306, name: {en: 'Palácio dos Leões'}},
   },
+  neighborhoods: [
+    {name: 'Centro Histórico', lat: -2.53, lon: -44.304, character: 'oldTown'},
+    {name: 'Ponta d’Areia', lat: -2.501, lon: -44.31, character: 'waterfront'},
+    {name: 'Renascença', lat: -2.501, lon: -44.289, character: 'towers'},
+    {name: 'Calhau', lat: -2.489, lon: -44.262, character: 'waterfront'},
+  ],
 };

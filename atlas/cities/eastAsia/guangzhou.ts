@@ -20,4 +20,10 @@ export const guangzhou: CityDefinition = {
       },
     },
   },
+  neighborhoods: [
+    {name: 'Zhujiang New Town', lat: 23.12, lon: 113.323, character: 'towers'},
+    {name: 'Shamian', lat: 23.109, lon: 113.24, character: 'oldTown'},
+    {name: 'Xiguan', lat: 23.119, lon: 113.237, character: 'oldTown'},
+    {name: 'Yuexiu', lat: 23.132, lon: 113.266, character: 'leafy'},
+  ],
 };

@@ -37,4 +37,10 @@ export const saintPetersburg: CityDefinition = {
       },
     },
   },
+  neighborhoods: [
+    {name: 'Vasilyevsky Island', lat: 59.94, lon: 30.275, character: 'waterfront'},
+    {name: 'Petrogradsky', lat: 59.963, lon: 30.308, character: 'oldTown'},
+    {name: 'Kolomna', lat: 59.921, lon: 30.287, character: 'oldTown'},
+    {name: 'Krestovsky Island', lat: 59.971, lon: 30.255, character: 'leafy'},
+  ],
 };

@@ -7,4 +7,8 @@ export const chihuahua: CityDefinition = {
   landmarks: {
     cathedral: {lat: 28.636, lon: -106.077, name: {en: 'Chihuahua Cathedral', es: 'Catedral de Chihuahua'}},
   },
+  neighborhoods: [
+    {name: 'Centro', lat: 28.636, lon: -106.076, character: 'oldTown'},
+    {name: 'San Felipe', lat: 28.65, lon: -106.092, character: 'leafy'},
+  ],
 };

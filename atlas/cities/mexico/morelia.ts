@@ -7,4 +7,8 @@ export const morelia: CityDefinition = {
   landmarks: {
     cathedral: {lat: 19.702, lon: -101.192, name: {en: 'Morelia Cathedral', es: 'Catedral de Morelia'}},
   },
+  neighborhoods: [
+    {name: 'Centro Histórico', lat: 19.703, lon: -101.192, character: 'oldTown'},
+    {name: 'Chapultepec', lat: 19.692, lon: -101.175, character: 'leafy'},
+  ],
 };

@@ -16,4 +16,10 @@ export const beirut: CityDefinition = {
       name: {en: 'Pigeon Rocks', es: 'Rocas de Raouché', fr: 'Grotte aux Pigeons', de: 'Taubenfelsen', it: 'Scogli dei Piccioni', pt: 'Rochas dos Pombos'},
     },
   },
+  neighborhoods: [
+    {name: 'Hamra', lat: 33.896, lon: 35.482, character: 'nightlife'},
+    {name: 'Achrafieh', lat: 33.887, lon: 35.52, character: 'oldTown'},
+    {name: 'Raouché', lat: 33.889, lon: 35.473, character: 'waterfront'},
+    {name: 'Gemmayzeh', lat: 33.895, lon: 35.514, character: 'nightlife'},
+  ],
 };

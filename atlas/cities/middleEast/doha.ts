@@ -20,4 +20,9 @@ export const doha: CityDefinition = {
     },
     fanar: {lat: 25.29, lon: 51.536, name: {en: 'Fanar Mosque', es: 'Mezquita Fanar', fr: 'Mosquée Fanar', de: 'Fanar-Moschee', it: 'Moschea Fanar', pt: 'Mesquita Fanar'}},
   },
+  neighborhoods: [
+    {name: 'West Bay', lat: 25.322, lon: 51.53, character: 'towers'},
+    {name: 'The Pearl', lat: 25.37, lon: 51.549, character: 'waterfront'},
+    {name: 'Msheireb', lat: 25.286, lon: 51.526, character: 'oldTown'},
+  ],
 };

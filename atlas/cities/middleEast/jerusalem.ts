@@ -16,4 +16,9 @@ export const jerusalem: CityDefinition = {
       name: {en: 'Tower of David', es: 'Torre de David', pt: 'Torre de David', fr: 'Tour de David', de: 'Davidszitadelle', it: 'Torre di Davide'},
     },
   },
+  neighborhoods: [
+    {name: 'Rehavia', lat: 31.774, lon: 35.213, character: 'leafy'},
+    {name: 'German Colony', lat: 31.763, lon: 35.22, character: 'leafy'},
+    {name: 'Mahane Yehuda', lat: 31.785, lon: 35.212, character: 'nightlife'},
+  ],
 };

@@ -23,4 +23,10 @@ export const tbilisi: CityDefinition = {
       name: {en: 'Narikala Fortress', es: 'Fortaleza de Narikala', pt: 'Fortaleza de Narikala', fr: 'Forteresse de Narikala', de: 'Festung Nariqala', it: 'Fortezza di Narikala'},
     },
   },
+  neighborhoods: [
+    {name: 'Old Tbilisi', lat: 41.691, lon: 44.808, character: 'oldTown'},
+    {name: 'Vake', lat: 41.71, lon: 44.76, character: 'leafy'},
+    {name: 'Saburtalo', lat: 41.727, lon: 44.757, character: 'towers'},
+    {name: 'Vera', lat: 41.707, lon: 44.785, character: 'nightlife'},
+  ],
 };

@@ -21,4 +21,11 @@ export const telAviv: CityDefinition = {
       },
     },
   },
+  neighborhoods: [
+    {name: 'Jaffa', lat: 32.053, lon: 34.754, character: 'oldTown'},
+    {name: 'Florentin', lat: 32.056, lon: 34.769, character: 'nightlife'},
+    {name: 'Neve Tzedek', lat: 32.062, lon: 34.765, character: 'oldTown'},
+    {name: 'Ramat Aviv', lat: 32.112, lon: 34.796, character: 'leafy'},
+    {name: 'Old North', lat: 32.089, lon: 34.776, character: 'waterfront'},
+  ],
 };

@@ -15,4 +15,9 @@ export const theHague: CityDefinition = {
     },
     ridderzaal: {lat: 52.08, lon: 4.313, name: {en: 'Ridderzaal'}},
   },
+  neighborhoods: [
+    {name: 'Scheveningen', lat: 52.107, lon: 4.277, character: 'waterfront'},
+    {name: 'Centrum', lat: 52.078, lon: 4.311, character: 'oldTown'},
+    {name: 'Statenkwartier', lat: 52.094, lon: 4.278, character: 'leafy'},
+  ],
 };

@@ -21,4 +21,10 @@ export const chennai: CityDefinition = {
       },
     },
   },
+  neighborhoods: [
+    {name: 'Mylapore', lat: 13.034, lon: 80.269, character: 'oldTown'},
+    {name: 'Besant Nagar', lat: 13, lon: 80.268, character: 'waterfront'},
+    {name: 'George Town', lat: 13.094, lon: 80.286, character: 'oldTown'},
+    {name: 'Adyar', lat: 13.006, lon: 80.253, character: 'leafy'},
+  ],
 };

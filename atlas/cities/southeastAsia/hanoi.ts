@@ -36,4 +36,10 @@ export const hanoi: CityDefinition = {
       },
     },
   },
+  neighborhoods: [
+    {name: 'Old Quarter', lat: 21.034, lon: 105.85, character: 'oldTown'},
+    {name: 'Tây Hồ', lat: 21.066, lon: 105.824, character: 'waterfront'},
+    {name: 'Ba Đình', lat: 21.036, lon: 105.83, character: 'leafy'},
+    {name: 'Cầu Giấy', lat: 21.031, lon: 105.793, character: 'towers'},
+  ],
 };

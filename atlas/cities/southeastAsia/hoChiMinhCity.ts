@@ -20,4 +20,10 @@ export const hoChiMinhCity: CityDefinition = {
     },
     bitexcoTower: {lat: 10.772, lon: 106.704, name: {en: 'Bitexco Tower', es: 'Torre Bitexco', it: 'Torre Bitexco', pt: 'Torre Bitexco', fr: 'Tour Bitexco'}},
   },
+  neighborhoods: [
+    {name: 'Bến Nghé', lat: 10.779, lon: 106.703, character: 'towers'},
+    {name: 'Chợ Lớn', lat: 10.753, lon: 106.657, character: 'oldTown'},
+    {name: 'Thảo Điền', lat: 10.805, lon: 106.735, character: 'leafy'},
+    {name: 'Phạm Ngũ Lão', lat: 10.767, lon: 106.692, character: 'nightlife'},
+  ],
 };

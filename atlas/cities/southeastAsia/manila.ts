@@ -17,4 +17,9 @@ export const manila: CityDefinition = {
       name: {en: 'Manila Cathedral', es: 'Catedral de Manila', pt: 'Catedral de Manila', fr: 'Cathédrale de Manille', de: 'Kathedrale von Manila', it: 'Cattedrale di Manila'},
     },
   },
+  neighborhoods: [
+    {name: 'Intramuros', lat: 14.59, lon: 120.975, character: 'oldTown'},
+    {name: 'Malate', lat: 14.568, lon: 120.988, character: 'nightlife'},
+    {name: 'Ermita', lat: 14.581, lon: 120.983, character: 'towers'},
+  ],
 };

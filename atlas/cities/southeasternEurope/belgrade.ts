@@ -13,4 +13,10 @@ export const belgrade: CityDefinition = {
     },
     genexTower: {lat: 44.82, lon: 20.405, name: {en: 'Genex Tower', es: 'Torre Genex', it: 'Torre Genex', pt: 'Torre Genex', fr: 'Tour Genex', de: 'Genex-Turm'}},
   },
+  neighborhoods: [
+    {name: 'Dorćol', lat: 44.823, lon: 20.462, character: 'oldTown'},
+    {name: 'Savamala', lat: 44.813, lon: 20.452, character: 'nightlife'},
+    {name: 'Vračar', lat: 44.798, lon: 20.476, character: 'leafy'},
+    {name: 'Dedinje', lat: 44.772, lon: 20.457, character: 'leafy'},
+  ],
 };
