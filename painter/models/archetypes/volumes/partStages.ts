@@ -71,6 +71,7 @@ function addJet(builder: Builder, _palette: Palette, {height}: PartBounds): void
   const {random} = builder;
   const createPath = (...points: Point3[]): Point3[] => smoothCurve(points.map(point => scaleVector(point, height)));
   builder.addTube(SPRAY, {path: createPath([0, 0, 0], [0.005, 0.6, 0], [0.03, 1, 0]), radii: [0.01, 0.018, 0.022, 0.006].map(radius => radius * height)});
+  builder.addTube(SPRAY, {path: createPath([0.02, 0.9, 0], [0.07, 0.96, 0], [0.14, 0.75, 0], [0.19, 0.3, 0]), radii: [0.012, 0.014, 0.002].map(radius => radius * height)});
   builder.addFeature(() => {
     for (let strand = 0; strand < Math.min(height / 2, MAX_VEIL_STRAND_COUNT); strand++) {
       const [top, reach, z] = [random.nextBetween(0.62, 1), random.nextBetween(0.05, 0.2), random.nextBetween(-0.03, 0.03)];

@@ -1,5 +1,6 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 import {type Surface} from '@veduta/painter/models/kit';
+import {addDragon} from '@veduta/painter/models/parts';
 
 const DRAGON_SPINE = listPoints([-9, 4, -3], [-7, 1.4, -1], [-4.6, 4, 0], [-2.4, 1.4, 0], [0, 3.4, 0]);
 const DRAGON_SCALES: Surface = {color: 0x48a878, material: 'gloss'};
