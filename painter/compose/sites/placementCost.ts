@@ -4,8 +4,8 @@ import type {Plan} from '@veduta/painter/compose/plans/plan';
 import {getHiddenFraction, type Placement} from '@veduta/painter/compose/sites/placement';
 import {needsLot, needsWater} from '@veduta/painter/compose/sites/subjects';
 import {USUAL_LIGHT_AZIMUTH, type Viewpoint} from '@veduta/painter/compose/sites/viewpoint';
-import {getEdgeDistance, ROAD} from '@veduta/painter/models/ground/dimensions';
-import {clamp, getCosine, getSine, isBridge, type Landmark, type Point2} from '@veduta/painter/models/kit';
+import {getEdgeDistance, ROAD, WATER_LEVEL} from '@veduta/painter/models/ground/dimensions';
+import {clamp, getCosine, getSine, isBridge, isOffshore, type Landmark, type Point2} from '@veduta/painter/models/kit';
 import {SAFE_VIEW} from '@veduta/painter/models/scene/camera';
 
 /** The ground that subjects are placed on. */
@@ -80,10 +80,11 @@ function getWaterMargin({site}: Landmark, reclaimableWidth: number): number {
 
 /** Returns by how much a placement breaks a rule: it is off the land, in the water, away from the water that it needs, or outside the safe region. It stops counting above `limit`. */
 export function getViolation({subject, silhouette, footprint, x, z, scale, viewX, viewY}: Placement, {water, railway, reclaimableWidth}: Plan, limit = Infinity): number {
+  const footViewY = isOffshore(subject.landmark) ? viewY + WATER_LEVEL : viewY;
   let violation =
     Math.max(0, SAFE_VIEW.left + SAFE_MARGIN - viewX - silhouette.left * scale) +
     Math.max(0, viewX + silhouette.right * scale + SAFE_MARGIN - SAFE_VIEW.right) +
-    Math.max(0, SAFE_VIEW.bottom - viewY - silhouette.bottom * scale) +
+    Math.max(0, SAFE_VIEW.bottom - footViewY - silhouette.bottom * scale) +
     Math.max(0, viewY + silhouette.top * scale + SAFE_MARGIN - SAFE_VIEW.top);
   if (isBridge(subject.landmark)) return violation;
   if (railway) violation += Math.max(0, MIN_GAP - getRectangleGap(footprint, railway));
