@@ -1,4 +1,4 @@
-import {clamp, type Color, interpolate, mixColors, scaleColor} from '@veduta/painter/models/kit';
+import {clamp, type Color, interpolate, mixColors, scaleColor, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import {listButterflies} from '@veduta/painter/page/effects/butterflies';
 import {listSideFireflies, listSideLeaves} from '@veduta/painter/page/effects/drawnAir';
@@ -36,6 +36,7 @@ const GUST_DASHES = [
 ];
 const MAX_GUST_COUNT = 10;
 /** In view units. */
+const BOLT_FADE_LENGTH = 9;
 const GUST_LIFT = 24;
 const MIN_RAIN_LENGTH = 2.4;
 /** In scene units from the island's center. */
@@ -53,9 +54,20 @@ function listStarStamps(stage: Stage, phase: number): Stamp[] {
 function listBoltStrokes(stage: Stage, phase: number): Sprite[] {
   if (getFlash(stage, phase) <= MIN_BOLT_FLASH) return [];
   const {cellSize} = createPixelGrid(stage.layout);
-  const segments = listBoltSegments(stage, getDeckOrigin(stage.layout));
+  const [originX, originY] = getDeckOrigin(stage.layout);
+  const segments = listBoltSegments(stage, [originX, originY]);
   return BOLT_LAYERS.flatMap(({color, opacity, extraRowCount}) =>
-    segments.map(segment => createStroke({...segment, opacity, width: segment.width + cellSize, height: Math.max(cellSize, segment.height) + extraRowCount * cellSize}, color)),
+    segments.map(segment =>
+      createStroke(
+        {
+          ...segment,
+          opacity: opacity * smoothStep(originY + 1, originY - BOLT_FADE_LENGTH, segment.y),
+          width: segment.width + cellSize,
+          height: Math.max(cellSize, segment.height) + extraRowCount * cellSize,
+        },
+        color,
+      ),
+    ),
   );
 }
 
@@ -68,7 +80,7 @@ function listRainStrokes(stage: PixelStage, phase: number): Sprite[] {
   const {cellSize, snapPoint} = createPixelGrid(stage.layout);
   const angle = windSign * Math.atan(RAIN_SLOPES[Math.round(weather.wind * (RAIN_SLOPES.length - 1))]);
   const color = getRainColor(stage);
-  return listRainStreaks(stage, phase, 0.36)
+  return listRainStreaks(stage, phase, 0.44)
     .filter(({opacity = 1}) => opacity > 0.1)
     .map(({x, y, height, opacity = 1}) => {
       const center = snapPoint(x, y);
@@ -115,20 +127,6 @@ function listLeafStamps(stage: Stage, phase: number): Stamp[] {
     .map(({x, y, angle = 0, parameters: [hue] = [0]}) => {
       const color = scaleColor(LEAF_COLORS[Math.floor(hue * LEAF_COLORS.length)], 1 - stage.lighting.darkness * 0.4);
       return createStamp(Math.sin(angle * 2) > 0 ? BITMAPS.risingLeaf : BITMAPS.fallingLeaf, x, y, color);
-    });
-}
-
-/** A bird's model would cover two pixels, so a bitmap flies along its path. */
-export function listBirdStamps({layout, scene, lighting, toView}: Stage, phase: number): Stamp[] {
-  const flocks = scene.movers.filter((_mover, index) => {
-    const {motion} = layout.movers[index];
-    return motion.type === 'path' && motion.gait === 'fly';
-  });
-  return flocks
-    .flatMap(flock => flock.getPoses(phase))
-    .map(pose => {
-      const {x, y} = toView([pose.x, pose.y, pose.z]);
-      return createStamp(pose.scale[1] > pose.scale[0] ? BITMAPS.birdUpstroke : BITMAPS.birdDownstroke, x, y, mixColors(lighting.litTint.getHex(), 0xffffff, 0.5));
     });
 }
 

@@ -1,7 +1,8 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import {drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
-import {listBirdStamps, PIXEL_EFFECTS} from '@veduta/painter/page/styles/pixel/effects';
+import {listBirdStamps, removeBirdMeshes} from '@veduta/painter/page/styles/pixel/birds';
+import {PIXEL_EFFECTS} from '@veduta/painter/page/styles/pixel/effects';
 import {prepareNamePlate} from '@veduta/painter/page/styles/pixel/namePlate';
 import {snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
@@ -22,7 +23,10 @@ export const PIXEL: StyleDefinition = {
   frameRepeatCount: 2,
   hasShadowMap: true,
   hasSmokeMesh: true,
-  adjustScene: snapSceneToGrid,
+  adjustScene(scene) {
+    snapSceneToGrid(scene);
+    removeBirdMeshes(scene);
+  },
   prepareFrames(baseStage) {
     const stage = {...baseStage, colorway: resolveColorway(baseStage), horizonLevel: getHorizonLevel(baseStage.layout)};
     const {passes, frame} = stage;

@@ -3,6 +3,7 @@
 #include "../../../shaders/include/shadow.glsl"
 #include "../../../shaders/include/weathering.glsl"
 #include "grid.glsl"
+#include "landmarkBounds.glsl"
 #include "palette.glsl"
 #include "textures.glsl"
 
@@ -18,13 +19,12 @@ const float SHOP_HEIGHT = 2.7;
 const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 // A window shows its room where a pixel covers fewer scene units.
 const float MAX_ROOM_SPAN = 0.14;
+const float MAX_LANDMARK_SHADE = 4.5;
+const float MULLION_SPACING = 1.4;
 const float GLOW_STEPS = 8.0;
 // In radii of the leading landmark.
 const float FLOODLIGHT_SPACING = 0.6;
 const vec2 SPILL_RADII = vec2(0.8, 2.3);
-
-// The center of the leading landmark's plan (xz), its top (y) and its radius (w), in scene units.
-uniform vec4 uLandmarkBounds;
 
 float getKeyFacing(Surface surface) {
   vec3 keyDirection = toScene(KEY_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
@@ -54,14 +54,22 @@ Swatch applyWinter(Swatch swatch, Surface surface, vec2 cell) {
   if (getFrostCoverage(surface, patchNoise) > 0.35) swatch = Swatch(isPlant ? RAMP_PINE : swatch.ramp, isPlant ? 4.5 + swatch.sun + driftStep : swatch.shade + 1.0, swatch.sun, 0.0, swatch.role);
   if (getIceCoverage(surface, patchNoise) > 0.5 && !isPerspective()) swatch = Swatch(RAMP_SNOW, 4.0 + swatch.sun, swatch.sun, 0.0, ROLE_PLAIN);
   // Wheels clear a road in streaks.
-  bool isSlush = surface.material == MATERIAL_ROAD && getNoise(surface.position.xz * vec2(2.2, 0.08)) + 0.3 * patchNoise > 1.4 - 0.85 * uSnowCover;
+  bool isSlush = surface.material == MATERIAL_ROAD && getNoise(surface.position.xz * vec2(4.5, 0.05)) + 0.25 * getCellNoise(cell / vec2(2.0, 1.0)) > 1.3 - 0.85 * uSnowCover;
+  if (surface.material == MATERIAL_ROAD && uSnowCover > 0.9) swatch = Swatch(RAMP_SNOW, 2.75 + 0.5 * swatch.sun, swatch.sun, 0.0, swatch.role);
   if (getSnowCoverage(surface, patchNoise) > 0.5 || isSlush) swatch = Swatch(RAMP_SNOW, 5.0 + swatch.sun + driftStep - 0.75 * float(isSlush), max(swatch.sun, 0.375), 0.0, ROLE_PLAIN);
   return swatch;
+}
+
+bool isOnMullion(Surface surface) {
+  float span = getCellSpan(surface.position);
+  float spacing = max(MULLION_SPACING, 5.0 * span);
+  return any(lessThan(mod(vec2(getWallCoordinate(surface), 0.5 * surface.position.y), spacing), vec2(span, 0.5 * span)));
 }
 
 // Glass mirrors the sky, which lightens with height, in slanting bands.
 Swatch chooseGlass(Swatch swatch, Surface surface, vec2 cell) {
   float glint = step(0.72, getNoise(vec2((cell.x - cell.y) * 0.16, float(surface.objectId))));
+  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) glint = 0.5 * glint - 0.75 * float(isOnMullion(surface));
   if (surface.material == MATERIAL_WINDOW) return Swatch(RAMP_SLATE, 1.75 + swatch.sun + glint, swatch.sun, 0.0, ROLE_DETAIL);
   swatch.shade += 0.5 * glint + 0.25 * floor(min(surface.position.y * 0.06, 3.0));
   return swatch;
@@ -71,7 +79,7 @@ Swatch chooseGlass(Swatch swatch, Surface surface, vec2 cell) {
 Swatch chooseRoom(Surface surface) {
   Swatch room = Swatch(RAMP_GOLD, 3.75 + 2.0 * fract(surface.emission * 13.7), 1.0, 0.0, ROLE_EMITTER);
   // A paler room would vanish in a floodlit wall.
-  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) room.shade = 3.25;
+  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) room.shade = isOnMullion(surface) ? 1.5 : 3.5;
   if (getCellSpan(surface.position) > MAX_ROOM_SPAN || surface.kind == KIND_PROP) return room;
   vec2 point = vec2(surface.position.x + surface.position.z, surface.position.y) * GOODS_FREQUENCY;
   float item = getCellNoise(point);
@@ -89,7 +97,7 @@ float getFloodlightGlow(Surface surface, float facing) {
   float betweenBeams = smoothRamp(0.0, 0.5, abs(fract(along) - 0.5)) * smoothRamp(0.0, 0.3, height) * smoothRamp(0.9, 0.3, height);
   float floodlight = (0.5 + 0.66 * smoothRamp(0.0, 0.6, facing)) * (1.0 - 0.24 * height - 0.1 * betweenBeams);
   floodlight *= (1.0 - 0.6 * smoothRamp(0.3, 0.8, surface.normal.y)) * min(1.0, 0.3 + getMaxChannel(surface.floodlight));
-  return mix(0.9 * uOvercast * smoothRamp(0.0, 0.5, facing), floodlight, getNightFraction());
+  return mix(0.88 * uOvercast * smoothRamp(0.15, 0.6, facing), floodlight, getNightFraction());
 }
 
 // Shops and traffic light the foot of each house, and a landmark's floodlights spill over its grounds.
@@ -128,6 +136,8 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   vec2 cell = getCell(view);
   Swatch swatch = findSwatch(surface.color);
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, 1.0, 0.0, ROLE_PLAIN);
+  // A white landmark would vanish against the clouds, and leave no room for highlights.
+  if (surface.kind == KIND_LANDMARK) swatch.shade = min(swatch.shade, 0.5 * (swatch.shade + MAX_LANDMARK_SHADE));
   float unlitShade = swatch.shade;
   float facing = getKeyFacing(surface);
   swatch.sun = getSunLevel(surface, facing);

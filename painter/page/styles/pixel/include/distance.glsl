@@ -13,7 +13,7 @@ const float BACKDROP_FADE_FACTOR = 0.42;
 const float EMITTER_FADE_FACTOR = 0.6;
 // Heights in scene units.
 const vec2 CRAG_FADE_RANGE = vec2(-8.0, -56.0);
-const float MAX_CRAG_FADE = 0.6;
+const float MAX_CRAG_FADE = 0.45;
 
 // The distances at which the fade starts and ends: from a perspective camera, or else behind the origin.
 uniform vec2 uFadeRange;
@@ -46,7 +46,7 @@ vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) 
   // An island's crags sink into the sea of cloud.
   if (surface.material == MATERIAL_PLINTH) fade = max(fade, MAX_CRAG_FADE * smoothRamp(CRAG_FADE_RANGE.x, CRAG_FADE_RANGE.y, surface.position.y));
   if (isEmitting) fade *= EMITTER_FADE_FACTOR;
-  return mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, surface.kind == KIND_GROUND ? 0.7 : 0.0, cell));
+  return mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, surface.kind == KIND_GROUND ? 0.8 : 0.0, cell));
 }
 
 #endif

@@ -35,12 +35,16 @@ vec2 getBondCell(vec2 point) {
   return floor(vec2(point.x + 0.5 * floor(point.y), point.y));
 }
 
+// The level distance along a wall or roof, in scene units.
+float getWallCoordinate(Surface surface) {
+  return dot(surface.position.xz, normalize(vec2(surface.normal.z, -surface.normal.x) + 1e-4));
+}
+
 // Courses of brick, stone or tile. Each is two to four pixels high at any distance.
 float getCourseStep(Surface surface, float jointStep) {
   float span = getCellSpan(surface.position);
   float courseHeight = exp2(ceil(log2(span * MIN_COURSE_ROWS)));
-  float along = dot(surface.position.xz, normalize(vec2(surface.normal.z, -surface.normal.x) + 1e-4));
-  vec2 point = vec2(along * 0.5, surface.position.y) / courseHeight;
+  vec2 point = vec2(getWallCoordinate(surface) * 0.5, surface.position.y) / courseHeight;
   float random = getCellNoise(getBondCell(point));
   bool isJoint = fract(point.y) * courseHeight < span && random > 0.25;
   // A wall without joints shows its blocks only in patches.

@@ -48,7 +48,7 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
     ['cumulus', 46, 0.84, 46, 0.16, 0.05],
   ],
   gateway: [...HORIZON_CUMULUS, ['cumulus', -4, 0.8, 36, 0.1, 0.2], ['cumulus', 62, 0.1, 70, 0.62, 0.12], ['cumulus', -58, 0.12, 90, 0.84, 0.02]],
-  billows: [...HORIZON_CUMULUS, ['cumulus', 60, 0.05, 76, 0.6, 0.15], ['cumulus', -52, 0.08, 100, 0.86, 0.05]],
+  billows: [...HORIZON_CUMULUS, ['cumulus', 66, 0.05, 70, 0.6, 0.35], ['cumulus', -62, 0.08, 88, 0.8, 0.28]],
   bands: [
     ['streak', 30, 0.42, 90, 0.05, 0.25],
     ...HORIZON_CUMULUS,
@@ -63,6 +63,8 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
     ['cumulus', 56, 0, 70, 0.24, 0.5],
   ],
   veil: [
+    ['cumulus', -40, 0, 130, 0.4, 0.6],
+    ['cumulus', 50, 0, 110, 0.28, 0.65],
     ['streak', -30, 0.5, 110, 0.06, 0.4],
     ['streak', 34, 0.68, 100, 0.05, 0.5],
     ['streak', -20, 0.88, 90, 0.04, 0.65],

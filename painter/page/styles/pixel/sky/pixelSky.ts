@@ -1,7 +1,7 @@
 import type {Color} from '@veduta/painter/models/kit';
 import type {Light} from '@veduta/painter/models/scene/appearance';
 import type {EffectsDrawer} from '@veduta/painter/page/effects/effectRenderers';
-import {getFlash} from '@veduta/painter/page/effects/lightning';
+import {getDeckOrigin, getFlash} from '@veduta/painter/page/effects/lightning';
 import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
@@ -30,7 +30,8 @@ export function preparePixelSky(stage: PixelStage, drawEffects: EffectsDrawer): 
   const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, Math.max(layout.sky.disc.y, horizonLevel + MIN_DISC_HEIGHT));
   passes.shareUniforms({uDiscCenter: [x, y], uDiscRadius: getBaseDiscRadius(layout), uDiscColor: toDisplayColor(chooseSunColor(stage))});
   const {far, near} = createCloudLayers(stage);
-  const drawClouds = (masses: CloudMass[], phase: number): void => passes.drawSprites(frame, puffShader, listLobeSprites(stage, masses, phase));
+  const drawClouds = (masses: CloudMass[], phase: number): void =>
+    passes.drawSprites(frame, puffShader, listLobeSprites(stage, masses, phase), {uFlash: getFlash(stage, phase), uBoltOrigin: getDeckOrigin(layout)});
   return {
     drawSky(phase) {
       passes.fillLayer(frame, ditherSkyShader, {uniforms: {uFlash: getFlash(stage, phase)}});

@@ -11,10 +11,14 @@ const float MEAN_BILLOW = 0.55;
 const float BILLOW_PERIOD = 8.0 * 0.3;
 // In view units.
 const vec2 BILLOW_PERIOD_RANGE = vec2(26.0, 64.0);
+const vec2 FLASH_RADII = vec2(30.0, 15.0);
 // Between these view heights, clouds dissolve behind the app's text.
 const vec2 TEXT_FADE_RANGE = vec2(108.0, 172.0);
 // A cloud darkens towards its base over this many view units.
 const float BASE_SHADE_HEIGHT = 7.0;
+
+uniform float uFlash;
+uniform vec2 uBoltOrigin;
 
 void main() {
   vec2 view = vView - vec2(vDepth, 0.0);
@@ -32,7 +36,8 @@ void main() {
   float crescent = vParameters.w > 0.0 ? roundCrescent : lowCrescent;
   float aboveBase = view.y - vParameters.x - 2.0 * getNoise(view * vec2(0.07, 0.9));
   float baseShade = vParameters.w > 0.0 ? smoothRamp(BASE_SHADE_HEIGHT, 0.0, aboveBase) : 0.0;
-  float level = ditherToInteger(vParameters.y + vParameters.z * crescent - 1.3 * baseShade, 0.3, getCell(view));
+  float flash = uFlash * getGaussian((vView - uBoltOrigin) / FLASH_RADII) * (1.5 + 2.5 * crescent);
+  float level = ditherToInteger(vParameters.y + vParameters.z * crescent + flash - 1.3 * baseShade, 0.3, getCell(view));
   float textFade = ditherToSteps(smoothRamp(TEXT_FADE_RANGE.x, TEXT_FADE_RANGE.y, vView.y), 8.0, 0.6, getCell(vView));
   vec3 color = mix(getCloudColor(level), getSkyBandColor(getSkyPosition(vView.y), vView), mix(vColor.a, 1.0, textFade));
   fragmentColor = length(offset) - billow * 0.6 < 1.0 && aboveBase > 0.0 ? vec4(color, 1.0) : vec4(0.0);

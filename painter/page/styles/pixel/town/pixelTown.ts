@@ -18,6 +18,7 @@ import findLightsShader from '@veduta/painter/page/styles/pixel/town/findLights.
 import outlineTownShader from '@veduta/painter/page/styles/pixel/town/outlineTown.glsl';
 import ridgesShader from '@veduta/painter/page/styles/pixel/town/ridges.glsl';
 import shadeMirrorsShader from '@veduta/painter/page/styles/pixel/town/shadeMirrors.glsl';
+import smearMirrorsShader from '@veduta/painter/page/styles/pixel/town/smearMirrors.glsl';
 import swatchMoverShader from '@veduta/painter/page/styles/pixel/town/swatchMover.glsl';
 import swatchTownShader from '@veduta/painter/page/styles/pixel/town/swatchTown.glsl';
 import traceMirrorsShader from '@veduta/painter/page/styles/pixel/town/traceMirrors.glsl';
@@ -29,7 +30,7 @@ const ISOMETRIC_FADE_START = 215;
 /** A perspective view starts to fade at this fraction of its subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
 const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.92};
-const NO_LANDMARK_BOUNDS = [0, 1, 0, 0.001];
+const NO_LANDMARK_BOUNDS = [0, 30, 0, 0.001];
 const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
 const HALO_RADIUS = 7;
@@ -41,7 +42,7 @@ function getFadeUniforms({world, camera: {lens}}: Layout): Uniforms {
   return {uFadeRange: [lens.focusDistance * PERSPECTIVE_FADE_START, world.extent], uMaxFade: MAX_FADES.perspective};
 }
 
-/** Returns `uLandmarkBounds` of include/chooseSwatch.glsl. */
+/** Returns `uLandmarkBounds` of include/landmarkBounds.glsl. */
 function measureLeadingLandmark({objects, indices, positions}: Mesh): number[] {
   const {firstIndex, indexCount} = objects.find(({kind}) => kind === 'landmark') ?? {firstIndex: 0, indexCount: 0};
   if (indexCount === 0) return NO_LANDMARK_BOUNDS;
@@ -92,7 +93,9 @@ export function preparePixelTown(stage: Stage, sky: Layer): FrameDrawer {
   drawHalos(stage, uTown, region);
 
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
-  const uMirrors = passes.renderLayer(traceMirrorsShader, {area, region: mirrorRegion, filter: 'nearest', uniforms: {uTown, uSky: sky}});
+  const mirrorOptions = {area, region: mirrorRegion, filter: 'nearest'} as const;
+  const sharpMirrors = passes.renderLayer(traceMirrorsShader, {...mirrorOptions, uniforms: {uTown, uSky: sky}});
+  const uMirrors = passes.renderLayer(smearMirrorsShader, {...mirrorOptions, uniforms: {uMirrors: sharpMirrors}});
   const outlineWidth = 1 / passes.pixelsPerUnit;
 
   return phase => {

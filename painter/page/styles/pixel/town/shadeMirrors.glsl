@@ -10,6 +10,7 @@ const float RIPPLE_SPACING = 13.0;
 const vec2 SLIDES = vec2(0.6, 4.0);
 // In scene units below the water.
 const float WATERFALL_LENGTH = 30.0;
+const vec3 WET_TINT = vec3(0.52, 0.58, 0.74);
 const float DEPTH_STEPS = 6.0;
 const float ORTHOGRAPHIC_PROXIMITY = 0.15;
 
@@ -46,7 +47,7 @@ vec4 readMirror(vec2 cell, float proximity, float roughness) {
 }
 
 vec3 shadeWater(Swatch swatch, Surface surface, vec2 cell, float proximity) {
-  vec4 mirrored = readMirror(cell, proximity, 0.55 + 0.5 * uWind);
+  vec4 mirrored = readMirror(cell, proximity, 0.45 + 0.4 * uWind);
   float depth = round((proximity + 0.2 * (getDashNoise(cell, proximity) - 0.5)) * DEPTH_STEPS) / DEPTH_STEPS;
   // Under a warm sky the water's own color would mix to grey.
   vec3 ownColor = getSwatchColor(Swatch(swatch.ramp, isPerspective() ? 2.25 : 2.5 + 0.5 * swatch.sun, 1.0, 0.0, ROLE_WATER));
@@ -75,10 +76,10 @@ vec3 shadeIce(Swatch swatch, Surface surface, vec2 cell, float proximity) {
 vec3 shadeWetStreet(Surface surface, vec2 cell, float proximity) {
   float dash = getDashNoise(cell, proximity);
   bool isPuddle = getNoise(surface.position.xz * vec2(0.3, 0.2)) + 0.14 * dash > 0.98 - 0.36 * uWetness;
-  vec3 mirrored = readMirror(cell, proximity, isPuddle ? 0.2 : 0.5).rgb;
+  vec3 mirrored = readMirror(cell, proximity, isPuddle ? 0.15 : 0.3).rgb;
   float warmth = smoothRamp(0.0, 0.35, mirrored.r - mirrored.b);
-  float reflectance = isPuddle ? 0.74 : 0.32 + 0.12 * round(dash) + 0.3 * warmth;
-  return mix(sampleLayer(uTown, toTownUv(vView)).rgb * mix(0.7, 0.86, uDarkness), mirrored, reflectance * uWetness);
+  float reflectance = (isPuddle ? 0.6 : 0.3 + 0.14 * round(dash)) + 0.28 * warmth;
+  return mix(sampleLayer(uTown, toTownUv(vView)).rgb * mix(WET_TINT, vec3(0.8), uDarkness), mirrored, reflectance * uWetness);
 }
 
 vec4 shadeWaterfall(Swatch swatch, Surface surface, vec2 cell) {

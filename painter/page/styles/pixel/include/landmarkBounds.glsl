@@ -1,0 +1,2 @@
+// The center of the leading landmark's plan (xz), its top (y) and its radius (w), in scene units.
+uniform vec4 uLandmarkBounds;
