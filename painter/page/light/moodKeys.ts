@@ -21,7 +21,7 @@ const FAIR_DAY: MoodKey = {
   sunGlowColor: [0xffe4b0, 0.18],
   sunColor: [0xffe2b6, 1.85],
   sunElevation: 35,
-  ambientColor: [0xb4caff, 0.58],
+  ambientColor: [0xb4c4ff, 0.62],
   bounceColor: [0xf8d8bc, 0.45],
   cloudLitColor: [0xfff6e8, 1.15],
   cloudShadeColor: 0x94b0e4,

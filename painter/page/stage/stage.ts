@@ -73,7 +73,7 @@ export function createStage(passes: PassRenderer, style: StyleDefinition, {layou
     townArea: getTownArea(layout.staging === 'rows' || layout.camera.lens ? VIEW.bottom : min.y, layout.world ? Math.max(max.y, USUAL_WORLD_TOP) : max.y),
   };
 
-  const supersampling = Math.min(style.supersampling, style.getMaxSupersampling?.(passes.pixelsPerUnit * VIEW.width) ?? Infinity);
+  const supersampling = Math.min(style.supersampling, style.getMaxSupersampling?.(passes.pixelsPerUnit * VIEW.width, layout) ?? Infinity);
   shareSceneUniforms(context, supersampling);
   // The shadow map is queued first, because `drawGBuffer` waits for the GPU process.
   if (style.hasShadowMap) drawShadowMap(context, geometries);

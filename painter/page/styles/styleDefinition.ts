@@ -14,7 +14,7 @@ export interface StyleDefinition {
   /** G-buffer texels per frame pixel, along each axis. */
   supersampling: 1 | 2;
   /** Lowers `supersampling` in a large picture, whose pixels are finer than a phone shows. */
-  getMaxSupersampling?(frameWidth: number): number;
+  getMaxSupersampling?(frameWidth: number, layout: Layout): number;
   /** Returns the width of a pixel grid, which is enlarged to the output size without smoothing. */
   getGridWidth?(layout: Layout): number;
   /** How many frames of a video show each drawn frame. The default is 1. */

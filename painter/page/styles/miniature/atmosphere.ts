@@ -20,8 +20,8 @@ const MIN_SKY_HEIGHT = 46;
 /** An orthographic camera has no distance, so its air and lens are those of a camera this far away, in scene units. */
 const STUDIO_DISTANCE = 1000;
 /** The studio's focus lies this far in front of the town's center, in scene units. */
-const STUDIO_FOCUS_OFFSET = 8;
-const STUDIO_HAZE_START = 0.973;
+const STUDIO_FOCUS_OFFSET = 12;
+const STUDIO_HAZE_START = 0.977;
 const FOG_PIXELS_PER_UNIT = 3;
 /** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the leading landmark's. */
 const FOG_HEIGHT_FRACTIONS = {above: 0.21, within: 0.8};

@@ -1,4 +1,5 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
+import type {Layout} from '@veduta/painter/models/scene/layout';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import type {Layer} from '@veduta/painter/page/gpu/layer';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
@@ -8,6 +9,7 @@ import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
 import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/enclosure';
 import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
+import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import lampFlareShader from '@veduta/painter/page/styles/miniature/town/lampFlare.glsl';
@@ -16,8 +18,13 @@ import {prepareMovingTown, prepareStaticTown} from '@veduta/painter/page/styles/
 import {renderTownLayers, type TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
 
-/** The G-buffer is this many texels wider than a large frame: 1.5 texels a pixel in Standard, and 1.33 in Pro. */
-const MAX_EXTRA_TEXELS = 720;
+/** The G-buffer is this many texels wider than a large frame. A view whose shallow focus softens most edges needs fewer. */
+const MAX_EXTRA_TEXELS = {deepFocus: 720, shallowFocus: 432};
+
+function getMaxSupersampling(frameWidth: number, layout: Layout): number {
+  const hasShallowFocus = layout.view === 'aerial' || getSetting(layout) === 'tabletop';
+  return 1 + MAX_EXTRA_TEXELS[hasShallowFocus ? 'shallowFocus' : 'deepFocus'] / frameWidth;
+}
 
 /** A plinth carries the town's name itself, and needs no overlay. */
 function renderOverlay(stage: Stage, town: TownLayers): Layer | null {
@@ -30,7 +37,7 @@ function renderOverlay(stage: Stage, town: TownLayers): Layer | null {
 export const MINIATURE: StyleDefinition = {
   detail: DETAIL_LEVELS.full,
   supersampling: 2,
-  getMaxSupersampling: frameWidth => 1 + MAX_EXTRA_TEXELS / frameWidth,
+  getMaxSupersampling,
   hasShadowMap: true,
   hasSmokeMesh: false,
   prepareFrames(stage) {

@@ -17,6 +17,7 @@ const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
 const EDGE_WIDTHS = {crisp: 0.34, soft: 0.6};
 /** Under a ceiling, a cloud's lit side is this much nearer to its shade. */
 const OVERCAST_DIMMING = 0.35;
+const TABLETOP_BLUR = 2;
 /** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
 const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
 /** In view units. High clouds fade out there, below the app's text. */
@@ -86,7 +87,7 @@ export function renderCloudscape(stage: Stage, {clouds, highClouds}: Cloudscape)
   const top = Math.max(highClouds ? HIGH_CLOUD_TOP : bottom + 1, ...puffs.map(({y, height}) => y + height / 2));
   const area = {x: 0, y: (bottom + top) / 2, width: FRAME_AREA.width + 4 * DRIFT_DISTANCES.gale, height: top - bottom};
   // A lens that blurs the far town also softens the clouds behind it.
-  const softness = Math.max(weather.overcast * 0.5, Math.min(0.4 * (layout.world?.optics.blur ?? 0), 1));
+  const softness = Math.max(weather.overcast * 0.5, Math.min(0.4 * (layout.world?.optics.blur ?? TABLETOP_BLUR), 1));
   const layer = passes.createLayer({area, resolution: passes.limitResolution(interpolate(CLOUD_PIXELS_PER_UNIT.crisp, CLOUD_PIXELS_PER_UNIT.soft, softness))});
   const uniforms = {...getCloudUniforms(stage), uSoftness: weather.overcast * 0.45, uEdgeWidth: interpolate(EDGE_WIDTHS.crisp, EDGE_WIDTHS.soft, softness), uCloudHaze: 0.9};
   if (highClouds) passes.fillLayer(layer, highCloudsShader, {uniforms});

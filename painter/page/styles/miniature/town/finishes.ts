@@ -35,7 +35,7 @@ const FINISHES: Partial<Record<Material, Partial<Finish>>> = {
   road: {mottling: 0.3},
   paving: {courses: {width: 1.25, height: 1.25, contrast: 0.42}, mottling: 0.15},
   masonry: {courses: {width: 2, height: 0.9, contrast: 1}, mottling: 0.3},
-  plinth: {highlight: {strength: 0.2, exponent: 24}},
+  plinth: {highlight: {strength: 0.3, exponent: 8}, skyReflection: 0.035},
 };
 
 /** Near the camera a road shows its setts. */

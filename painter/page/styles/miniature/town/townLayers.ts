@@ -53,7 +53,8 @@ function measureExposure({passes, layout, townArea: area, lighting, weather}: St
 }
 
 function getLightResolution({passes, layout}: Stage): number {
-  return Math.min(2, layout.profile.lightPixelsPerUnit / passes.pixelsPerUnit);
+  // Shadows grow with the zoom, and need no more pixels than without it.
+  return Math.min(2, layout.profile.lightPixelsPerUnit / (layout.camera.viewport?.zoom ?? 1) / passes.pixelsPerUnit);
 }
 
 function renderOcclusion(stage: Stage): Layer {
