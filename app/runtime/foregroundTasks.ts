@@ -7,7 +7,7 @@ import type {Runtime} from '@veduta/app/runtime/runtime';
 import {watchSystemSurfaces} from '@veduta/app/runtime/systemSurfaces';
 
 /** Building the widgets' timeline would delay the first screen, and a launch changes several of its inputs in quick succession. */
-const SYSTEM_SURFACES_DELAY_MS = 500;
+const SYSTEM_SURFACES_DELAY_MS = 1000;
 
 /** Calls `startTask` after `delayMs`. Returns the function that stops the task, or keeps it from starting. */
 function startAfterDelay(startTask: () => () => void, delayMs: number): () => void {

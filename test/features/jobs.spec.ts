@@ -23,8 +23,7 @@ test('Cancel refunds while a poll is stalled', async ({app, page}) => {
   await app.setPainterMode('hang');
   await app.openTab('Create');
   await page.route('**/scenes/changes*', () => undefined);
-  await app.getButton('Generate, 1 credit').click();
-  await page.waitForRequest('**/scenes/changes*');
+  await Promise.all([page.waitForRequest('**/scenes/changes*'), app.getButton('Generate, 1 credit').click()]);
 
   await app.getButton('Cancel').click();
 
