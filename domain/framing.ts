@@ -104,9 +104,14 @@ export const TEXT_OVERLAY_COLORS: Record<TextOverlayStyle['color'], {text: strin
   navy: {text: '#0C1B38', scrim: '#FFFFFF'},
 };
 
-/** The large widget has text above and below the subject, so its square lies between the small widget's and the thumbnail. */
-export function getLargeWidgetCrop({smallWidget, thumbnail}: SceneCrops): Region {
-  return {...smallWidget, top: (smallWidget.top + thumbnail.top) / 2};
+/** The large widget, 358 × 376, shows a little more than its square. */
+const LARGE_WIDGET_HEIGHT = (SCENE_ASPECT_RATIO * 376) / 358;
+
+/** The large widget has text above and below the subject, so its square lies between the small widget's and the thumbnail. It rises rather than show a sliver of the name. */
+export function getLargeWidgetCrop({smallWidget, thumbnail, name}: SceneCrops): Region {
+  const top = (smallWidget.top + thumbnail.top) / 2;
+  const cutHeight = getCutNameHeight({...smallWidget, top, height: LARGE_WIDGET_HEIGHT}, name);
+  return {...smallWidget, top: name !== null && cutHeight < name.height / 2 ? top - cutHeight : top};
 }
 
 /** A gradient that continues the left edge of the medium widget's crop, from the top down. Text of `textColor` is readable on all of it. */

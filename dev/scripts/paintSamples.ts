@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
-import {IMAGE_SIZES, type Region, THUMBNAIL_REGION} from '@veduta/domain/framing';
+import {IMAGE_SIZES, type Region, getTownCrops} from '@veduta/domain/framing';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import {type BriefOptions, createBrief, findPlace} from '@veduta/painter/host/commands/briefOptions';
 import {runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
@@ -36,7 +36,8 @@ const DEFAULT_OPTIONS: BriefOptions = {
 
 const GOLDEN_TOKYO: Partial<BriefOptions> = {place: 'Tokyo, JP', date: '2027-04-05', time: 'golden', seed: 3};
 
-const STYLE_SAMPLES = STYLES.map((style): Sample => ({name: `style-${style}`, options: {style}, region: THUMBNAIL_REGION, widthPx: 360}));
+/** They stand in for any town, so they end above the lettered name, which is highest in an Illustration. */
+const STYLE_SAMPLES = STYLES.map((style): Sample => ({name: `style-${style}`, options: {style}, region: getTownCrops('illustration').thumbnail, widthPx: 360}));
 
 const SAMPLES: Sample[] = [
   ...STYLE_SAMPLES,

@@ -28,6 +28,12 @@ describe('createCrops', () => {
     fc.assert(fc.property(anyBounds, bounds => getCutNameHeight(createCrops(bounds, name).thumbnail, name) < 1e-9));
   });
 
+  it('gives the medium widget a square when its text would cover the subject', () => {
+    const {mediumWidget, thumbnail} = createCrops({left: -66, right: -30, bottom: 0, top: 80}, null);
+
+    expect(mediumWidget).toEqual(thumbnail);
+  });
+
   it('moves the wallpaper towards a subject at the edge', () => {
     expect(createCrops({left: -66, right: -30, bottom: 0, top: 80}, null).wallpaper.left).toBe(0);
   });

@@ -13,6 +13,9 @@ export interface ViewBounds {
 /** The least sky above the subject, as a fraction of the picture's height. The small widget's text lies there. */
 const MIN_HEADROOM = {thumbnail: 0.02, smallWidget: 0.1, mediumWidget: 0.01};
 
+/** The medium widget's text and scrim cover a wide crop up to this fraction of its width. */
+const WIDE_TEXT_RIGHT = 0.67;
+
 export function toRegion({left, right, bottom, top}: ViewBounds): Region {
   const [minX, maxX] = [left, right].map(x => clamp((x - VIEW.left) / VIEW.width, 0, 1));
   const [minY, maxY] = [top, bottom].map(y => clamp(1 - (y - VIEW.bottom) / VIEW.height, 0, 1));
@@ -33,10 +36,12 @@ function fitWallpaper(subject: Region): Region {
 /** Returns crops that show `subjectBounds`: the landmarks, and as much of the ground before them as the view is about. */
 export function createCrops(subjectBounds: ViewBounds, name: Region | null): SceneCrops {
   const subject = toRegion(subjectBounds);
+  const thumbnail = raiseAboveCutName(fitCrop(subject, SCENE_ASPECT_RATIO, MIN_HEADROOM.thumbnail), name);
+  const isBehindWideText = subject.left + subject.width < WIDE_TEXT_RIGHT;
   return {
-    thumbnail: raiseAboveCutName(fitCrop(subject, SCENE_ASPECT_RATIO, MIN_HEADROOM.thumbnail), name),
+    thumbnail,
     smallWidget: raiseAboveCutName(fitCrop(subject, SCENE_ASPECT_RATIO, MIN_HEADROOM.smallWidget), name),
-    mediumWidget: fitCrop(subject, WIDE_CROP_HEIGHT, MIN_HEADROOM.mediumWidget),
+    mediumWidget: isBehindWideText ? thumbnail : fitCrop(subject, WIDE_CROP_HEIGHT, MIN_HEADROOM.mediumWidget),
     wallpaper: fitWallpaper(subject),
     storyBadge: getStoryBadgeRegion(name),
     name,

@@ -29,6 +29,8 @@ const ON_THIS_DAY_TEXT_REGION: Region = {left: 0.06, top: 0.14, width: 0.88, hei
 const WIDGET_TEXT = {lefts: [0.06, 0.56], topInset: 0.024, width: 0.38, height: 0.17};
 const LARGE_WIDGET_TEXT = {left: 0.04, topInset: 0.02, width: 0.42, height: 0.2};
 const WIDE_WIDGET_TEXT = {left: 0.03, width: 0.48};
+/** Small text needs the detail behind it muted, even where the contrast would suffice. */
+const MIN_WIDE_SCRIM_OPACITY = 0.65;
 /** Each color is the median of a strip at the crop's left edge. The strips overlap, which smooths away single objects. */
 const BACKDROP_STRIPS = {count: 12, width: 0.02, heightFraction: 0.3};
 
@@ -44,7 +46,7 @@ export function measureTextOverlays(image: RgbImage, crops: SceneCrops): SceneTe
     smallWidget: measureTextOverlay(image, widgetTextRegions),
     mediumWidget: measureBackdrop(image, crops.mediumWidget),
     largeWidget: measureTextOverlay(image, [largeWidgetTextRegion]),
-    ...(isWide && {wideWidget: findLightestOverlay(listRows(image, {...crops.mediumWidget, ...WIDE_WIDGET_TEXT}))}),
+    ...(isWide && {wideWidget: measureWideOverlay(image, crops.mediumWidget)}),
   };
 }
 
@@ -66,6 +68,11 @@ export function measureBackdrop(image: RgbImage, crop: Region): WidgetBackdrop {
 
   const overlay = findLightestOverlay([Uint8Array.from(edgeColors.flat())]);
   return {textColor: overlay.color, colors: edgeColors.map(rgb => `#${Buffer.from(applyScrim(rgb, overlay)).toString('hex')}`)};
+}
+
+function measureWideOverlay(image: RgbImage, crop: Region): TextOverlayStyle {
+  const {color, scrimOpacity} = findLightestOverlay(listRows(image, {...crop, ...WIDE_WIDGET_TEXT}));
+  return {color, scrimOpacity: Math.max(scrimOpacity, MIN_WIDE_SCRIM_OPACITY)};
 }
 
 /** Returns the text color that is readable over `rows` with the lower scrim opacity. */

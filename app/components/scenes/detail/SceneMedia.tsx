@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Pager, PageSwipeArea} from '@veduta/app/components/content/Pager';
 import {Box} from '@veduta/app/components/core';
+import {getSceneTop} from '@veduta/app/components/scenes/detail/sceneTop';
 import {DownloadStatusChip} from '@veduta/app/components/scenes/DownloadStatusChip';
 import {SceneArt} from '@veduta/app/components/scenes/SceneArt';
 import {SceneImage} from '@veduta/app/components/scenes/SceneImage';
@@ -10,22 +11,14 @@ import {Scrim} from '@veduta/app/components/scenes/Scrim';
 import {useLayoutSize} from '@veduta/app/hooks/useLayoutSize';
 import type {SavedScene} from '@veduta/app/scenes/schemas';
 import {GUTTER, HEIGHTS, OVERLAY_STYLES, type OverlayColor, RADII} from '@veduta/app/theme';
-import {type Region, SCENE_ASPECT_RATIO, type Size} from '@veduta/domain/framing';
+import {SCENE_ASPECT_RATIO, type Size} from '@veduta/domain/framing';
 
 /** The sky is cut off at the top until the details fit on the screen, or until only this much of the scene is left. */
 const MIN_VISIBLE_FRACTION = 0.74;
-/** The sheet may cover the scene below this fraction of its height, unless the town's name is there. */
-const SUBJECT_BOTTOM = 0.93;
-const NAME_MARGIN = 0.008;
 
 /** The color of the status bar and of the header's controls over `scene`. */
 export function getHeaderOverlay(scene: SavedScene): OverlayColor {
   return scene.kind === 'recap' ? 'white' : scene.inks.weather.color;
-}
-
-function getSceneTop({width, height}: Size, name: Region | null): number {
-  const bottomFraction = Math.max(SUBJECT_BOTTOM, name ? name.top + name.height + NAME_MARGIN : 0);
-  return Math.min(0, height - RADII.sheet - (bottomFraction * width) / SCENE_ASPECT_RATIO);
 }
 
 interface ScenePageProps {
@@ -54,7 +47,7 @@ function PicturePage({scene, size, isActive}: ScenePageProps): ReactElement {
     <Box height={size.height} background={OVERLAY_STYLES[overlay.color].placeholder}>
       {/* Lies behind the rounded corners of a sheet that covers none of the scene. */}
       <SceneImage scene={scene} fileName="preview" verticalPosition={1} />
-      <Box width="100%" style={{position: 'absolute', top: getSceneTop(size, scene.crops.name)}}>
+      <Box width="100%" style={{position: 'absolute', top: getSceneTop(size, scene.crops, statusBarHeight)}}>
         <SceneArt scene={scene} isActive={isActive} />
       </Box>
       <Box height={3 * statusBarHeight} style={{pointerEvents: 'none'}}>
