@@ -14,8 +14,6 @@ import {fadeAtStripEdges} from '@veduta/painter/page/landscape/animatedStrip';
 import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import beamShader from '@veduta/painter/page/styles/illustration/air/beam.glsl';
-import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
-import {listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
 import rainDashShader from '@veduta/painter/page/styles/illustration/air/rainDash.glsl';
 import splashShader from '@veduta/painter/page/styles/illustration/air/splash.glsl';
 import {mixLeafInks} from '@veduta/painter/page/styles/illustration/foreground/foliage';
@@ -98,7 +96,8 @@ export const ILLUSTRATION_EFFECTS: EffectRenderers<PosterStage> = {
   rainbow: 'skyPass',
   lightning: createEffect('sky', drawLightning),
   splashes: createSpriteEffect('air', splashShader, (stage, phase) => listRainRipples(stage, phase, {count: 150, diameter: 3.4})),
-  vapor: createSpriteEffect('air', fogRibbonShader, stage => listFogRibbons(stage, stage.inks)),
+  // Drawn with the scenery, which a video redraws only in every second frame.
+  vapor: 'skyPass',
   beacons: createSpriteEffect('air', beamShader, (stage, phase) => listBeaconSprites(stage, phase).beams),
   birds: createSpriteEffect('air', barShader, (stage, phase) => paintSprites(listFlockSegments(stage, phase), stage.inks.paperInk)),
   fireflies: createSpriteEffect('air', sparkleShader, listFireflySparkles),

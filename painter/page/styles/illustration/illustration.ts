@@ -7,6 +7,8 @@ import {cropRegions, shareLandscapeUniforms} from '@veduta/painter/page/landscap
 import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
+import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
+import {listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
 import {ILLUSTRATION_EFFECTS} from '@veduta/painter/page/styles/illustration/effects';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
@@ -38,9 +40,11 @@ export const ILLUSTRATION: StyleDefinition = {
     const drawTitleBand = prepareTitleBand(stage, design, inks);
     const border = stage.layout.profile.hasOrnaments ? paintSprites(listBorderSegments(), inks.accentInk) : [];
     const drawBorder = (): void => stage.passes.drawSprites(stage.frame, barShader, border);
+    const fogRibbons = stage.layout.effects.includes('vapor') ? listFogRibbons(stage, inks) : [];
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky({...stage, inks}, design, drawEffects, phase);
       drawTown(phase);
+      stage.passes.drawSprites(stage.frame, fogRibbonShader, fogRibbons);
       // The cached copy replaces the whole frame, including what lies outside the animated strip.
       if (!stage.isAnimated) return;
       drawBorder();

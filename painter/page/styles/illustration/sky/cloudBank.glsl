@@ -12,8 +12,9 @@ const float HALF_FRAME_WIDTH = 69.0;
 vec2 getLobeDistances(vec2 point, float spacing, float drop) {
   vec2 toLight = vec2(0.2 * sign(toView(uSunDirection).x), 0.24);
   vec2 distances = vec2(spacing);
-  for (int neighbor = -1; neighbor <= 1; neighbor++) {
-    float cell = floor(point.x / spacing) + float(neighbor);
+  // No lobe reaches as far as `spacing` from its center, so the nearest two suffice.
+  for (int neighbor = 0; neighbor <= 1; neighbor++) {
+    float cell = floor(point.x / spacing - 0.5) + float(neighbor);
     float radius = spacing * (0.46 + 0.36 * fract(cell * 0.618));
     vec2 offset = point - vec2((cell + 0.5) * spacing, -radius - drop - spacing * 0.42 * fract(cell * 0.414));
     distances = min(distances, vec2(length(offset), length(offset + toLight * radius)) - radius);
