@@ -76,7 +76,7 @@ function listSkyInks({layout, lighting, weather}: SceneContext, {hueShift, horiz
 function mixPaletteInks({lighting}: SceneContext, {sky, light, shade}: PosterPalette): Pick<PosterInks, 'cloudInk' | 'cloudShadeInk' | 'lightInk' | 'shadeInk'> {
   const isDark = lighting.darkness > MIN_NIGHT_DARKNESS;
   return {
-    cloudInk: toDisplayColor(sky[0]).lerp(toDisplayColor(sky[1]), isDark ? 0.8 : 0.2),
+    cloudInk: isDark ? toDisplayColor(sky[1]).lerp(toDisplayColor(sky[2]), 0.6) : toDisplayColor(sky[0]).lerp(toDisplayColor(sky[1]), 0.2),
     cloudShadeInk: toDisplayColor(sky[3]),
     lightInk: toDisplayColor(light),
     shadeInk: toDisplayColor(shade),
