@@ -76,7 +76,7 @@ const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
 
 function createIsometricShot(): Shot {
   const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 130, zoom: 1}};
-  return {camera, projection: createViewProjection(camera), area: {nearZ: -70, farZ: -440, nearHalfWidth: 100, farHalfWidth: 110}};
+  return {camera, projection: createViewProjection(camera), area: {nearZ: -70, farZ: -380, nearHalfWidth: 100, farHalfWidth: 110}};
 }
 
 function createAerialShot({brief: {style}, town}: ViewInput, horizon: number): Shot {
