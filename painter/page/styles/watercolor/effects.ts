@@ -122,7 +122,7 @@ function listWindSweeps({weather, lighting, windSign, seed}: Stage, phase: numbe
 }
 
 function listSmokeDabs(stage: Stage, phase: number): Sprite[] {
-  return listSmokePuffs(stage, phase).map(puff => setSpritePigment(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5}));
+  return listSmokePuffs(stage, phase).map(puff => setSpritePigment(puff, {pigment: SMOKE_PIGMENT, lift: 1 - 0.55 * stage.lighting.darkness, texture: 0.5, isWeather: true}));
 }
 
 function listMistWashes({weather, layout}: Stage): Sprite[] {
@@ -143,7 +143,12 @@ function listLeafStrokes(stage: Stage, phase: number): Sprite[] {
 
 function listSnowDabs(stage: Stage, phase: number): Sprite[] {
   return listSnowflakes(stage, phase, 0.8).map(flake =>
-    setSpritePigment(fadeAtStripEdges(scaleSprite(flake, 1.5), PRECIPITATION_BOTTOM), {pigment: SNOW_PIGMENT, lift: 1, texture: flake.parameters?.[0]}),
+    setSpritePigment(fadeAtStripEdges(scaleSprite(flake, 1.5 - 0.5 * stage.weather.wind), PRECIPITATION_BOTTOM), {
+      pigment: SNOW_PIGMENT,
+      lift: 1,
+      texture: flake.parameters?.[0],
+      isWeather: true,
+    }),
   );
 }
 

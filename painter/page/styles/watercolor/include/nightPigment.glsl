@@ -12,10 +12,14 @@ const float STREET_GLOW_HEIGHT = 9.0;
 
 uniform sampler2D uLampLight;
 
-vec3 mixEmittedPigment(Surface surface) {
+vec3 mixEmittedPigment(Surface surface, vec2 view) {
   if (surface.material == MATERIAL_NEON) return min(removeGray(toDensity(surface.color), 0.85), 0.9) * 0.55 + GAMBOGE * 0.14 + ROSE * 0.12;
   if (surface.material == MATERIAL_LAMP) return GAMBOGE * 0.25;
-  return mix(GAMBOGE * 0.4, GAMBOGE + ROSE * 0.25, fract(surface.emission * 23.0));
+  float paneVariation = fract(surface.emission * 23.0);
+  vec3 bright = mix(GAMBOGE * 0.4, GAMBOGE + ROSE * 0.25, paneVariation);
+  // A bright window would vanish in a pale, floodlit wall, so there it is a deep amber.
+  bool isInPaleWall = surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW && readSubject(view).luminance > 0.55;
+  return isInPaleWall ? BURNT_SIENNA * (1.1 + 0.5 * paneVariation) + VIOLET * 0.5 * paneVariation : bright;
 }
 
 // At eye level the pools of many lamps overlap, so each counts for less.
@@ -28,13 +32,13 @@ float getStreetGlow(Surface surface, vec2 view) {
   float patches = smoothRamp(0.3, 0.8, getNoise(view * vec2(0.045, 0.07) + uSeedOffset));
   float lowness = smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y);
   float exposure = surface.normal.y > 0.3 && !isStreet(surface) ? 0.3 : 1.0;
-  return (0.2 + 0.3 * patches + 0.35 * readSubject(view).proximity) * (0.4 + 0.75 * lowness) * exposure;
+  return (0.2 + 0.42 * patches + 0.12 * readSubject(view).proximity) * (0.4 + 0.75 * lowness) * exposure;
 }
 
 // Floodlights shine from below and from one side, so they fade upwards and leave roofs and side walls in rose and violet.
 float getFloodlitLevel(Surface surface, vec2 view, float occlusion, float variation) {
-  float facing = smoothRamp(-0.1, 0.55, dot(surface.normal, FLOODLIGHT_DIRECTION));
-  float level = mix(0.58, 1.14, facing) - 0.16 * smoothRamp(10.0, 105.0, view.y) - 0.2 * variation;
+  float facing = smoothRamp(0.0, 0.7, dot(surface.normal, FLOODLIGHT_DIRECTION));
+  float level = mix(0.48, 1.16, facing) - 0.16 * smoothRamp(10.0, 105.0, view.y) - 0.2 * variation;
   return level * (1.0 - 0.5 * occlusion) * getFloodlightLevel(surface);
 }
 
@@ -42,10 +46,12 @@ vec3 mixLitWall(vec3 local, float level, float shade, float variation) {
   vec3 density = mix(MOONLIT_PIGMENTS[0], MOONLIT_PIGMENTS[1], variation) * (0.72 + 0.6 * shade);
   for (int index = 0; index < 4; index++) density = mix(density, LAMPLIT_PIGMENTS[index], saturate(level * 4.0 - float(index)));
   float litShare = smoothRamp(0.2, 0.75, level);
-  return density * (1.0 - 0.45 * litShare * saturate(local.r)) + mix(getLuminance(local) * vec3(0.85, 0.75, 0.42) + local * 0.15, removeGray(local, 0.3) * 0.68, litShare);
+  // Gold over a cool color would be olive, so such a wall keeps its own hue.
+  float coolness = saturate(0.45 * local.r + 2.0 * max(local.r - local.b, 0.0));
+  return density * (1.0 - 0.85 * litShare * coolness) + mix(getLuminance(local) * vec3(0.75, 0.65, 0.3) + local * 0.28, removeGray(local, 0.3) * 0.68, litShare);
 }
 
-vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlusion, float variation) {
+vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlusion, float snow, float variation) {
   if (isWater(surface)) return local * 1.1;
   // A mountain is too large for lamps, so the moon models it.
   if (surface.kind == KIND_BACKDROP) return mixLitWall(local * 0.4, 0.0, shade, variation) * mix(0.55, 0.95, shade);
@@ -53,7 +59,9 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   float streetGlow = getStreetGlow(surface, view);
   float level = streetGlow + (0.9 - streetGlow) * getLampLevel(view) * (0.9 - 0.25 * variation);
   // Streets stay darker than the walls beside them, except right under a lamp.
-  if (isStreet(surface) && isPerspective()) level *= level * mix(0.8, 1.2, smoothRamp(-30.0, 5.0, view.y));
+  if (isStreet(surface)) level *= mix(0.25, 0.45, smoothRamp(-30.0, 5.0, view.y)) + 0.7 * level;
+  // Snow stays the palest thing in the night, whatever lights it.
+  if (snow > 0.5) return mixLitWall(vec3(0.0), max(level, 0.3 * getFloodlightLevel(surface)) * 0.9, shade, variation) * vec3(0.5, 0.45, 0.4);
   bool isGreenery = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_GRASS;
   if (isGreenery && local.r > local.g) {
     vec3 darkLeaf = mix(DARK_LEAF_PIGMENT, INDIGO * 1.1, 0.6 * variation) * (0.72 + 0.4 * shade);
@@ -61,6 +69,9 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   }
   // People, stalls and boats keep their colors, as if a lamp were always near.
   if (surface.kind == KIND_PROP) return mix(mixLitWall(local, max(level, 0.5), shade, variation), local * 1.15 + GAMBOGE * 0.15 + VIOLET * 0.35 * shade, 0.6);
+
+  // Dark glass mirrors the sky, and sets off the lit panes.
+  if (isGlass(surface)) return mixLitWall(local * 0.7, 0.35 * level, shade, variation);
 
   float floodlight = getFloodlightLevel(surface);
   vec3 floodTint = min(removeGray(toDensity(surface.floodlight + 0.1), 1.0), 0.6) * vec3(1.0, 0.3, 0.0) * floodlight;

@@ -10,10 +10,13 @@ const int SHADOW_TAP_COUNT = 4;
 const float SHADOW_GRAIN = 25.0;
 // The two ends of the temperature shift across a wall or a roof.
 const vec3 WARM_SHIFT = vec3(0.6, 0.8, 1.15);
-const vec3 COOL_SHIFT = vec3(1.15, 1.15, 0.72);
+const vec3 COOL_SHIFT = vec3(1.1, 1.12, 0.78);
 // Dropped in at those ends, so that even a white wall has color.
 const vec3 WARM_DROP = vec3(0.0, 0.03, 0.11);
 const vec3 COOL_DROP = vec3(0.0, 0.02, -0.02);
+// What one unit of gray is painted with, on a roof and on a wall.
+const vec3 SLATE = vec3(1.25, 1.0, 0.5);
+const vec3 STONE = vec3(0.45, 0.75, 1.0);
 // In scene units: how far up a shaded wall the ground's light reaches.
 const float BOUNCE_HEIGHT = 10.0;
 
@@ -44,6 +47,11 @@ vec3 mixWaterPigment(vec3 density, float variation) {
   return mix(wash, density, 0.15 * (1.0 - saturate(uDarkness * 8.0)));
 }
 
+vec3 replaceGray(vec3 density, vec3 pigment) {
+  vec3 hue = removeGray(density, 1.0);
+  return mix(density, hue + (density - hue) * pigment, smoothRamp(0.7, 0.15, getMaxChannel(hue)));
+}
+
 // `variation` is a noise from 0 to 1, with which a second pigment runs into the first.
 vec3 mixLocalPigment(Surface surface, float variation) {
   vec3 density = removeGray(toDensity(surface.color), isAccented(surface) ? 0.25 : 0.36);
@@ -58,7 +66,9 @@ vec3 mixLocalPigment(Surface surface, float variation) {
   if (isStreet(surface)) return mixStreetPigment(surface, density, variation);
   if (isGlass(surface)) return mixGlassPigment(surface, density);
   bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK;
-  return isSolid ? mix(density * WARM_SHIFT + WARM_DROP, density * COOL_SHIFT + COOL_DROP, variation) : density;
+  if (!isSolid) return density;
+  density = replaceGray(density, surface.material == MATERIAL_ROOF || surface.material == MATERIAL_METAL ? SLATE : STONE);
+  return mix(density * WARM_SHIFT + WARM_DROP, density * COOL_SHIFT + COOL_DROP, variation);
 }
 
 // 1 in shade. The edge is wet on foliage and under cloud, and dry in sunshine and on a landmark.
@@ -95,7 +105,7 @@ vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float va
   // Blue over yellow would be grey, so the glaze replaces some of the yellow.
   glaze.r *= 1.0 - 0.45 * saturate(local.b - local.r);
   vec3 shaded = local * (isAccented(surface) ? vec3(0.9, 0.9, 0.8) : vec3(0.85, 0.85, 0.72)) + glaze + ROSE * uLightPigment.b * 0.45;
-  vec3 lit = local * (isAccented(surface) ? 1.0 : 0.9) + uLightPigment * 0.55;
+  vec3 lit = local * (isAccented(surface) ? 1.0 : 0.9) + mix(uLightPigment, ROSE * uLightPigment.b * 0.6, saturate((local.r - local.b) * 6.0)) * 0.55;
   if (surface.material == MATERIAL_GOLD) lit *= mix(1.1, 0.4, smoothRamp(0.55, 0.95, getLightFacing(surface)));
   // The palest lit walls are left as paper.
   lit *= mix(0.55, 1.0, smoothRamp(0.08, 0.4, getLuminance(local)));
@@ -128,23 +138,24 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   return mix(uAirPigment * strength, density, (1.0 - distanceFade) * (1.0 - vapor) * (1.0 - veil));
 }
 
-vec3 applyWinter(vec3 local, Surface surface) {
-  float patchNoise = getPatchNoise(surface);
+vec3 applyFrost(vec3 local, Surface surface, float patchNoise) {
   float frost = max(min(1.25 * getFrostCoverage(surface, patchNoise), 1.0), getIceCoverage(surface, patchNoise));
-  return mix(local, COBALT * 0.16, frost) * (1.0 - getSnowCoverage(surface, patchNoise));
+  return mix(local, COBALT * 0.16, frost);
 }
 
 // `occlusion` is 1 under a ledge.
 vec3 paintSurface(Surface surface, vec2 view, float occlusion) {
   // Far windows go dark one by one, so that they do not outshine the landmarks.
   bool isDimmed = isPerspective() && !isSubject(surface) && fract(surface.emission * 31.0) < (1.0 - 0.55 * getNightLevel()) * sqrt(getDistanceFade(surface.position, vec2(0.0)));
-  if (isEmitting(surface) && !isDimmed) return mixEmittedPigment(surface);
+  if (isEmitting(surface) && !isDimmed) return mixEmittedPigment(surface, view);
   Paper paper = readPaper(view);
   float objectOffset = surface.kind == KIND_GROUND ? 0.0 : float(surface.objectId) * 7.3;
   float variation = smoothRamp(0.2, 0.8, getNoise(view * vec2(0.1, 0.17) + objectOffset) + paper.roughness * 0.35);
-  vec3 local = applyWinter(mixLocalPigment(surface, variation), surface);
+  float patchNoise = getPatchNoise(surface);
+  float snow = getSnowCoverage(surface, patchNoise);
+  vec3 local = mix(applyFrost(mixLocalPigment(surface, variation), surface, patchNoise), COBALT * 0.1 * variation, snow);
   float shade = max(max(getShade(surface, paper), occlusion), getForegroundShade(surface, view, paper));
   vec3 day = paintDaylight(surface, view, local, shade, variation);
-  vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, occlusion, variation) : day;
+  vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, occlusion, snow, variation) : day;
   return tintGray(applyAtmosphere(mix(day, night, getNightLevel()), surface, view));
 }

@@ -44,10 +44,10 @@ function listGuideLines(random: Random, {toView}: Stage): Sprite[] {
 
 /** Rain makes the lowest wash run down the sheet. */
 function listDrips(random: Random, {weather}: Stage, {airPigment}: Pigments): {runs: Sprite[]; beads: Sprite[]} {
-  const runs = sampleRange(Math.round(7 * weather.rainfall), () => {
+  const runs = sampleRange(Math.round(5 * weather.rainfall), () => {
     const x = random.pickItem([-1, 1]) * random.nextBetween(42, 60);
     const height = random.nextBetween(14, 30);
-    return setSpritePigment({x, y: -30 + 6 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.6}, {pigment: airPigment});
+    return setSpritePigment({x, y: -30 + 6 * Math.abs(x / 58) ** 3, width: random.nextBetween(0.8, 1.4), height, opacity: 0.45}, {pigment: airPigment});
   });
   return {runs, beads: runs.map(run => ({...run, y: run.y - run.height * 0.45, width: 1.5, height: 2.2, opacity: 0.5}))};
 }

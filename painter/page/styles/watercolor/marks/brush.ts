@@ -10,7 +10,7 @@ export interface SpritePigment {
   lift?: number;
   /** From 0 to 1: the softness of a dab, or the dryness of a stroke. */
   texture?: number;
-  /** A stroke of weather is fainter over the town than over the sky, and stays off the margin. */
+  /** A mark of weather is fainter over the town than over the sky, and stays off the margin. */
   isWeather?: boolean;
 }
 

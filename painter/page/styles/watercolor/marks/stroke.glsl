@@ -1,7 +1,7 @@
 // A stroke that swells and tapers along the longer side of its sprite. `vParameters` is how much it lifts, how dry the brush is, and 1 for weather.
 
-#include "../../../shaders/include/rainVisibility.glsl"
 #include "../include/pigment.glsl"
+#include "../include/weatherVisibility.glsl"
 
 void main() {
   Paper paper = readPaper(vView);
@@ -9,6 +9,6 @@ void main() {
   float halfWidth = min(vSize.x, vSize.y) * 0.5;
   float depth = ((1.0 - point.x * point.x) * (0.9 + paper.roughness * 0.4) - abs(point.y)) * halfWidth;
   float strength = getWashStrength(depth, uPixelSize) * smoothRamp(-0.1, 0.1, paper.tooth + 0.6 - vParameters.y);
-  float opacity = vColor.a * mix(1.0, getRainVisibility(vView) * saturate(readFlow(vView).paintedDepth), vParameters.z);
+  float opacity = vColor.a * mix(1.0, getWeatherVisibility(vView), vParameters.z);
   fragmentColor = blendPigment(vColor.rgb * strength * (1.0 - 0.35 * point.x + paper.mottle), vParameters.x * min(strength, 1.0)) * opacity;
 }

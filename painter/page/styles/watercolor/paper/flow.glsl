@@ -11,7 +11,7 @@ const float TAPE_WIDTH = 4.2;
 // The sheet stays blank below this, for the town's name.
 const float MARGIN_TOP = -35.0;
 // Makes the distance from the tape so steep that the paper's roughness hardly moves the edge.
-const float TAPE_SHARPNESS = 7.0;
+const float TAPE_SHARPNESS = 9.0;
 
 // `Vignette` describes these.
 uniform float uStrokeSlant;

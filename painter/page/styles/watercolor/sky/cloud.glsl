@@ -32,7 +32,7 @@ void main() {
 
   vec2 toSun = vec2(0.06 * sign(toView(uSunDirection).x), 0.15);
   float shadeDepth = getLobeDepth(point + toSun) * uCloud.z - paper.roughness * 4.5 + paper.mottle * 7.0;
-  float shade = getWashStrength(shadeDepth, mix(0.3, 5.0, smoothRamp(-0.08, 0.08, paper.mottle))) * (0.4 + 0.3 * lowness);
+  float shade = getWashStrength(shadeDepth, mix(0.3, 7.0, max(smoothRamp(-0.12, 0.04, paper.mottle), uDarkness))) * (0.4 + 0.3 * lowness);
   vec3 shadePigment = mix(uCloudShadePigment + COBALT * 0.12, uCloudShadePigment + ROSE * 0.2, smoothRamp(-0.3, 0.4, point.x));
   vec3 density = mix(uCloudPigment * 0.85, shadePigment, shade) + GAMBOGE * 0.07 * saturate(depth * 0.2) * (1.0 - shade);
   // The sky's pigment gathers against the dry edge.

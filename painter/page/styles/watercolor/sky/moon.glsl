@@ -11,5 +11,5 @@ void main() {
   float face = smoothRamp(edgeWidth, -edgeWidth, length(point) - vParameters.x + paper.roughness * 0.5);
   float halo = smoothRamp(0.9, 0.0, length(vLocal) + paper.mottle * 0.2) * (0.45 - 0.17 * cos(uMoonPhase * TAU));
   float seas = getWashStrength((getNoise(point * 0.3 + 21.0) - 0.55) * 8.0 + paper.roughness * 3.0, 0.6);
-  fragmentColor = blendPigment((uSunPigment + VIOLET * 0.22 * seas) * lit, max(lit, halo * (1.0 - 0.45 * face))) * vColor.a;
+  fragmentColor = blendPigment((uSunPigment + (VIOLET * 0.08 + GAMBOGE * 0.12) * seas) * lit, max(lit, halo * (1.0 - 0.45 * face))) * vColor.a;
 }

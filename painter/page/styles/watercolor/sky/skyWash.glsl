@@ -5,6 +5,7 @@
 
 uniform sampler2D uCloudFields;
 uniform float uIsOval;
+uniform float uIsTaped;
 
 vec3 paintGradedWash(Flow flow, float height, float activity) {
   vec3 density = sampleRamp(uSkyPigments, 0.8 + 8.3 * height / (height + 74.0));
@@ -33,7 +34,7 @@ vec3 paintCloudDeck(vec3 sky, vec4 fields, Flow flow, Paper paper) {
   // The deck closes overhead in broad, soft folds, which are quiet enough to lie behind text.
   float fold = getFractalNoise((vView + uSeedOffset * 3.0 + vec2(0.0, flow.dilution * 30.0)) * vec2(0.011, 0.04)) - 0.5;
   float overhead = smoothRamp(14.0, -6.0, depths.g) * smoothRamp(0.05, 0.8, uOvercast) * (1.0 - 0.5 * uFog);
-  sky = mix(sky, mix(uCloudPigment, shade, 0.5), smoothRamp(0.0, -0.22, fold) * overhead * (0.6 - 0.3 * uDarkness));
+  sky = mix(sky, tintGray(mix(uCloudPigment, shade, 0.5)) * vec3(1.0, 1.0, 0.8), smoothRamp(0.0, -0.22, fold) * overhead * (0.6 - 0.3 * uDarkness));
   sky += shade * 0.2 * getWashStrength(fold * 70.0 + paper.roughness * 3.0 - 2.0, mix(0.4, 12.0, dryness.r)) * overhead;
   // The lower banks are farther away, and take more of the horizon's glow.
   sky = paintBank(sky, depths.r, thicknesses.r, dryness.r, fields.a, mix(uCloudPigment, uSkyPigments[4], 0.25), shade);
@@ -63,7 +64,7 @@ void main() {
   float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.3 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
-  float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (14.0 * flow.mixture - 1.5), 0.22);
+  float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (14.0 * flow.mixture - 1.5), 0.5 + 2.0 * uIsTaped * (1.0 - groundFraction));
   // A first, very thin wash tints the paper above an oval painting.
   float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);
   fragmentColor = blendPigment(tintGray(density) * max(strength, underwash), 1.0);
