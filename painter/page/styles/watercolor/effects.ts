@@ -44,6 +44,8 @@ const FOG_AREA = createStrip(-36, 100);
 const MIST_REACH = 15;
 /** Lighter mist shows only as a cooler distance. */
 const MIN_VISIBLE_MIST = 0.5;
+/** A fainter mark is not worth its pixels. */
+const MIN_OPACITY = 0.06;
 const MAX_PALE_SKY_DARKNESS = 0.45;
 
 interface PaintingStage extends Stage {
@@ -76,7 +78,7 @@ function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
 
 /** Some strokes are lifted and some are dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
-  return listRainStreaks(stage, phase, 0.5).map((streak, index) => {
+  return listRainStreaks(stage, phase, 0.42).map((streak, index) => {
     const stroke = {
       ...streak,
       width: streak.width * (1.1 + 0.7 * stage.weather.rainfall),
@@ -152,8 +154,12 @@ function listSnowDabs(stage: Stage, phase: number): Sprite[] {
   );
 }
 
+function isVisible({opacity = 1}: Sprite): boolean {
+  return opacity > MIN_OPACITY;
+}
+
 function createMarkEffect(layer: EffectLayer, shader: string, listMarks: (stage: Stage, phase: number) => Sprite[]): EffectRenderer<PaintingStage> {
-  return createEffect(layer, (stage, phase) => stage.passes.drawSprites(stage.painting, shader, listMarks(stage, phase)));
+  return createEffect(layer, (stage, phase) => stage.passes.drawSprites(stage.painting, shader, listMarks(stage, phase).filter(isVisible)));
 }
 
 /** Draws the blooms and drops of wet paint, which belong to the medium and so appear in every weather. */

@@ -155,7 +155,6 @@ vec3 paintSurface(Surface surface, vec2 view, float occlusion) {
   float snow = getSnowCoverage(surface, patchNoise);
   vec3 local = mix(applyFrost(mixLocalPigment(surface, variation), surface, patchNoise), COBALT * 0.1 * variation, snow);
   float shade = max(max(getShade(surface, paper), occlusion), getForegroundShade(surface, view, paper));
-  vec3 day = paintDaylight(surface, view, local, shade, variation);
-  vec3 night = HAS_LAMPS ? paintNight(surface, view, local, shade, occlusion, snow, variation) : day;
-  return tintGray(applyAtmosphere(mix(day, night, getNightLevel()), surface, view));
+  vec3 density = IS_NIGHT ? paintNight(surface, view, local, shade, occlusion, snow, variation) : paintDaylight(surface, view, local, shade, variation);
+  return tintGray(applyAtmosphere(density, surface, view));
 }

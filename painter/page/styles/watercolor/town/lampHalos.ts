@@ -3,11 +3,11 @@ import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
 
-const PULSING_HALO_COUNT = 30;
+const PULSING_HALO_COUNT = 20;
 /** Under a brighter sky, a lit lamp has no halo. */
 const MIN_GLOWING_DARKNESS = 0.12;
 /** Marks follow the perspective only this far, so that far lamps show and near ones hide nothing. */
-const MARK_SCALES: Range = [0.6, 2];
+const MARK_SCALES: Range = [0.6, 1.7];
 /** In view units, at a scale of 1. */
 const STREAK = {width: 2, height: 11};
 

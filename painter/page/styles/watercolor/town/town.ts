@@ -1,6 +1,6 @@
 import type {Layer, Region} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
-import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
+import {renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import moverShader from '@veduta/painter/page/shaders/passes/mover.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {prepareSwayingTown} from '@veduta/painter/page/stage/swayingTown';
@@ -26,9 +26,14 @@ const BLEED_MARGIN = 5;
 const SUBJECT_PIXELS_PER_UNIT = 1.3;
 const REFLECTION_RESOLUTION = 0.4;
 
+/** Returns the variant of a surface shader that paints either daylight or lamplight. */
+function defineNightFlag(shader: string, {layout}: Stage): string {
+  return defineFlags(shader, {IS_NIGHT: layout.light.time === 'night'});
+}
+
 function renderWashes(stage: Stage, region: Region): Layer {
   const {passes, townArea: area, findRegion} = stage;
-  const washes = passes.renderLayer(defineLampFlag(shadeWashesShader, stage), {area, region: findRegion()});
+  const washes = passes.renderLayer(defineNightFlag(shadeWashesShader, stage), {area, region: findRegion()});
   const marks = passes.renderLayer(findMarksShader, {area, region: findRegion({margin: 0.5})});
   const nearBlur = passes.blurLayer(washes, BLUR_RADII.edge);
   const uniforms = {
@@ -46,7 +51,7 @@ function renderReflections(stage: Stage, region: Region, sources: {uTown: Layer;
   const options = {area, region, resolution: REFLECTION_RESOLUTION};
   const uReflection = passes.renderLayer(mixReflectionShader, {...options, uniforms: sources});
   const reflections = passes.renderLayer(dragReflectionShader, {...options, uniforms: {uReflection}});
-  passes.drawSprites(reflections, lampStreakShader, listLampStreaks(stage));
+  if (region.length > 0) passes.drawSprites(reflections, lampStreakShader, listLampStreaks(stage));
   return reflections;
 }
 
@@ -58,8 +63,9 @@ export function shareSubject({passes, townArea: area}: Stage): void {
 
 /** Paints the town once. Returns what lays it and its water on `painting`. */
 export function prepareTown(stage: Stage, painting: Layer, sky: Layer): FrameDrawer {
-  const {passes, townArea: area, findRegion, renderMovers, weather} = stage;
-  passes.shareUniforms({uLampLight: renderLampLight(stage)});
+  const {passes, townArea: area, findRegion, renderMovers, weather, layout} = stage;
+  const isNight = layout.light.time === 'night';
+  passes.shareUniforms({uLampLight: isNight ? renderLampLight(stage) : passes.createEmptyLayer()});
   const region = findRegion({margin: BLEED_MARGIN});
   const town = renderWashes(stage, region);
   const halos = listLampHalos(stage);
@@ -73,11 +79,11 @@ export function prepareTown(stage: Stage, painting: Layer, sky: Layer): FrameDra
   return phase => {
     drawTown({uTown: town, uSurfaceMask});
     passes.drawSprites(painting, waterShader, mirrorRegion, {uSurfaceMask, uReflection});
-    passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
+    if (isNight) passes.drawSprites(painting, haloShader, listPulsingHalos(halos, phase));
   };
 }
 
 export function drawMovers(stage: Stage, painting: Layer, phase: number): void {
-  const movers = stage.renderMovers?.({vertex: defineLampFlag(paintMoverShader, stage), fragment: moverShader}, phase);
+  const movers = stage.renderMovers?.({vertex: defineNightFlag(paintMoverShader, stage), fragment: moverShader}, phase);
   if (movers) stage.passes.drawSprites(painting, blendMoversShader, movers.region, {uMovers: movers.layer});
 }
