@@ -11,7 +11,7 @@ import {findPaintedEvent} from '@veduta/painter/compose/paintedEvent';
 import {composeRows} from '@veduta/painter/compose/rows/composeRows';
 import {composeBlueHourAppearance, isBlueHour} from '@veduta/painter/compose/sky/blueHour';
 import {listIslets} from '@veduta/painter/compose/sky/islets';
-import {chooseMood} from '@veduta/painter/compose/sky/mood';
+import {chooseMoodLight} from '@veduta/painter/compose/sky/mood';
 import {extendToLandscape} from '@veduta/painter/compose/surroundings/extendToLandscape';
 import {applyPlaceKind} from '@veduta/painter/compose/town/destinations';
 import {describeTown} from '@veduta/painter/compose/town/town';
@@ -25,7 +25,7 @@ import type {Layout} from '@veduta/painter/models/scene/layout';
 type Composition = Omit<Layout, keyof Appearance | 'loopZoom'>;
 
 const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>> = {
-  miniature: {staging: 'diorama', camera: CAMERAS.diorama, base: 'plinth'},
+  miniature: {staging: 'diorama', camera: CAMERAS.tabletop, base: 'plinth'},
   illustration: {staging: 'diorama', camera: CAMERAS.poster, base: 'landscape'},
   watercolor: {staging: 'diorama', camera: CAMERAS.sketch, base: 'landscape'},
   pixel: {staging: 'diorama', camera: CAMERAS.isometric, base: 'island'},
@@ -34,7 +34,7 @@ const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>>
 
 /** The fraction of a viewpoint's camera offset that each style follows. Pixel's lines need their exact slope, and a poster its horizon. */
 const CAMERA_FREEDOMS: Record<Style, Camera> = {
-  miniature: {azimuth: 1, elevation: 1},
+  miniature: {azimuth: 0.75, elevation: 0.8},
   illustration: {azimuth: 0.8, elevation: 0},
   watercolor: {azimuth: 1, elevation: 0.4},
   pixel: {azimuth: 0, elevation: 0},
@@ -93,6 +93,6 @@ export function composeLayout(requestedBrief: Brief): Layout {
     event: findPaintedEvent({...composition, effects: appearance.effects}, town.activity.event),
     loopZoom: chooseLoopZoom(brief, composition.crops),
     ...appearance,
-    light: brief.style === 'miniature' ? {...appearance.light, mood: chooseMood(phrase)} : appearance.light,
+    light: brief.style === 'miniature' ? {...appearance.light, ...chooseMoodLight(brief)} : appearance.light,
   });
 }

@@ -22,8 +22,6 @@ const HORIZON_ROW: CloudRow = {count: 5, base: [0.08, 0.2], height: [0.1, 0.19],
 const MIDDLE_ROW: CloudRow = {count: 3, base: [0.28, 0.44], height: [0.2, 0.3], widthPerHeight: [2.2, 2.8]};
 const NEAR_ROW: CloudRow = {count: 2, base: [0.5, 0.68], height: [0.3, 0.44], widthPerHeight: [1.8, 2.3]};
 const TOWER_ROW: CloudRow = {count: 2, base: [0.2, 0.3], height: [0.42, 0.74], widthPerHeight: [1.4, 1.8]};
-const PUFF_ROW: CloudRow = {count: 3, base: [0.55, 0.9], height: [0.06, 0.12], widthPerHeight: [2.4, 3.6]};
-const SMALL_ROW: CloudRow = {count: 2, base: [0.3, 0.6], height: [0.07, 0.12], widthPerHeight: [3, 4.5]};
 const LOW_BAND_ROW: CloudRow = {count: 3, base: [0.25, 0.5], height: [0.08, 0.12], widthPerHeight: [6, 9]};
 const HIGH_BAND_ROW: CloudRow = {count: 2, base: [0.58, 0.84], height: [0.11, 0.16], widthPerHeight: [5, 7]};
 const LOW_BANK_ROW: CloudRow = {count: 3, base: [0.16, 0.3], height: [0.3, 0.44], widthPerHeight: [2.2, 2.9]};
@@ -31,7 +29,7 @@ const HIGH_BANK_ROW: CloudRow = {count: 3, base: [0.42, 0.6], height: [0.38, 0.5
 
 const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
   clear: [
-    {rows: [SMALL_ROW], highClouds: 'cirrus'},
+    {rows: [LOW_BAND_ROW], highClouds: 'cirrus'},
     {rows: [HORIZON_ROW], highClouds: null},
     {rows: [HORIZON_ROW], highClouds: 'cirrus'},
   ],
@@ -40,8 +38,8 @@ const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
     {rows: [HORIZON_ROW, TOWER_ROW], highClouds: null},
     {rows: [HORIZON_ROW, HIGH_BANK_ROW], highClouds: null},
     {rows: [LOW_BANK_ROW, NEAR_ROW], highClouds: 'cirrus'},
-    {rows: [LOW_BANK_ROW, HORIZON_ROW, PUFF_ROW], highClouds: null},
-    {rows: [TOWER_ROW, HORIZON_ROW, SMALL_ROW], highClouds: 'cirrus'},
+    {rows: [LOW_BANK_ROW, HORIZON_ROW], highClouds: null},
+    {rows: [TOWER_ROW, HORIZON_ROW], highClouds: 'cirrus'},
     {rows: [TOWER_ROW, LOW_BAND_ROW], highClouds: null},
   ],
   overcast: [

@@ -1,5 +1,12 @@
+import type {Brief} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
-import type {Mood} from '@veduta/painter/models/scene/appearance';
+import {getVariantIndex, pickVariant} from '@veduta/painter/compose/variant';
+import type {Light, Mood} from '@veduta/painter/models/scene/appearance';
+
+/** In fractions of the color wheel, from teal to violet. */
+const SKY_HUE_SHIFTS = [0, -0.045, 0.008, -0.022, 0.018];
+/** A clear sky looks wrong after a smaller shift than clouds do. */
+const OPEN_SKY_SHIFT_FACTOR = 0.35;
 
 const SKY_MOODS: Record<WeatherPhrase['sky'], Mood> = {clear: 'fair', partlyCloudy: 'fair', overcast: 'overcast', fog: 'fog', haze: 'haze'};
 const PRECIPITATION_MOODS: Record<Exclude<WeatherPhrase['precipitation'], 'none'>, Mood> = {
@@ -15,4 +22,13 @@ const PRECIPITATION_MOODS: Record<Exclude<WeatherPhrase['precipitation'], 'none'
 export function chooseMood({sky, precipitation}: Pick<WeatherPhrase, 'sky' | 'precipitation'>): Mood {
   if (precipitation === 'none' || (sky === 'fog' && precipitation !== 'thunderstorm')) return SKY_MOODS[sky];
   return PRECIPITATION_MOODS[precipitation];
+}
+
+/** Consecutive seeds turn the sky's blues, so that one weather does not always have the same colors. */
+export function chooseMoodLight(brief: Brief): Pick<Light, 'mood' | 'skyHueShift'> {
+  const mood = chooseMood(brief.phrase);
+  const isCloudy = brief.phrase.sky === 'overcast' || brief.phrase.precipitation !== 'none';
+  const shift = pickVariant(getVariantIndex(brief), SKY_HUE_SHIFTS) * (isCloudy ? 1 : OPEN_SKY_SHIFT_FACTOR);
+  // The other hours are violet already.
+  return {mood, skyHueShift: brief.phrase.time === 'day' ? shift : Math.min(shift, 0)};
 }

@@ -8,7 +8,7 @@ import type {Camera, Viewport} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
-const ZOOM_RANGE = [1.18, 1.5] as const;
+const ZOOM_RANGE = [1.18, 1.6] as const;
 /** In view units. The landmarks fit in this width, and end between these heights where the plinth allows. */
 const TARGET = {width: 126, minTop: 84, maxTop: 108};
 /** The view heights between which the plinth's nearest corner lies, so that some of the table shows before it. */

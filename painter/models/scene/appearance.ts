@@ -47,6 +47,8 @@ const lightSchema = z.object({
   hasPearlDeck: z.boolean().optional(),
   /** Selects one of Miniature's own palettes. A scene of release 1.0 has none, and keeps the light that it shares with the other styles. */
   mood: moodSchema.optional(),
+  /** Turns the blues of a mood's sky, in fractions of the color wheel. */
+  skyHueShift: z.number().optional(),
 });
 export type Light = z.infer<typeof lightSchema>;
 

@@ -34,6 +34,8 @@ export type Camera = z.infer<typeof cameraSchema>;
 
 export const CAMERAS = {
   diorama: {elevation: 32, azimuth: 37},
+  /** Lower and more frontal, so that landmarks rise against the sky and the plinth's name stays wide. */
+  tabletop: {elevation: 29, azimuth: 34},
   /** Gives the 2:1 lines of pixel art. */
   isometric: {elevation: 30, azimuth: 45},
   /** Low enough to show a horizon. */

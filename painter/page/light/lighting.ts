@@ -49,15 +49,23 @@ export function getLighting(light: Light, weather: Weather, lightAzimuth?: numbe
   return lighting;
 }
 
-function applyMood(lighting: Lighting, key: MoodKey, {time, warmth, mood}: Light): void {
+function applyMood(lighting: Lighting, key: MoodKey, {time, warmth, mood, skyHueShift = 0}: Light): void {
   const {sunDirection} = lighting;
   for (const name of MOOD_COLOR_NAMES) lighting[name] = toLinearColor(key[name]);
   lighting.skyGradient = key.skyGradient.map(toLinearColor);
+  for (const color of [...lighting.skyGradient.slice(2), lighting.cloudShadeColor]) turnHue(color, skyHueShift);
   lighting.shadowSoftness = key.shadowSoftness;
   lighting.lampLevel = key.lampLevel;
   lighting.darkness = key.darkness;
   sunDirection.setFromSphericalCoords(1, MathUtils.degToRad(90 - key.sunElevation), Math.atan2(sunDirection.x, sunDirection.z));
   if (time === 'day' && mood === 'fair') applyModifier(lighting, WARMTH_MODIFIERS[warmth], MOOD_WARMTH_STRENGTH, 1);
+}
+
+/** Turns the hue of `color` by `shift` of the color wheel, and keeps its luminance. */
+function turnHue(color: Color, shift: number): void {
+  const luminance = getLuminance(color);
+  color.convertLinearToSRGB().offsetHSL(shift, 0, 0).convertSRGBToLinear();
+  color.multiplyScalar(luminance / getLuminance(color));
 }
 
 function blendKeys(from: LightKey, to: LightKey, fraction: number): Lighting {

@@ -110,14 +110,14 @@ const DAY: MoodKeys = {
 };
 
 const FAIR_GOLDEN_HOUR: MoodKey = {
-  skyGradient: [0xffd8a0, 0xfcac90, 0x9884c4, 0x34509c],
-  sunGlowColor: [0xffa840, 0.8],
-  sunColor: [0xffc078, 2.6],
+  skyGradient: [0xffd09c, 0xf09c9c, 0x8c80c8, 0x34509c],
+  sunGlowColor: [0xffa840, 0.6],
+  sunColor: [0xffc87c, 2.6],
   sunElevation: 19,
-  ambientColor: [0xa8a4f4, 0.58],
-  bounceColor: [0xffb090, 0.38],
-  cloudLitColor: [0xffc490, 1.45],
-  cloudShadeColor: 0xac74a4,
+  ambientColor: [0x98a4fc, 0.52],
+  bounceColor: [0xf0a898, 0.3],
+  cloudLitColor: [0xffbc90, 1.3],
+  cloudShadeColor: 0x9c6ca8,
   shadowSoftness: 0.045,
   lampLevel: 0.36,
   darkness: 0.14,
@@ -160,9 +160,9 @@ const GOLDEN_HOUR: MoodKeys = {
 const FAIR_DAWN: MoodKey = {
   skyGradient: [0xffdcc0, 0xf8b8c4, 0x94ace4, 0x3470b4],
   sunGlowColor: [0xffc890, 0.55],
-  sunColor: [0xffc8a4, 2],
+  sunColor: [0xffd0a4, 2.1],
   sunElevation: 19,
-  ambientColor: [0xa0b8ff, 0.6],
+  ambientColor: [0x98b4ff, 0.55],
   bounceColor: [0xf8c4cc, 0.38],
   cloudLitColor: [0xffd4c4, 1.35],
   cloudShadeColor: 0xa09cd8,

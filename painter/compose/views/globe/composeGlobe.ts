@@ -24,9 +24,11 @@ import type {Sky} from '@veduta/painter/models/scene/layout';
 
 /** The landmark keeps this far from the glass. */
 const GLASS_CLEARANCE = 3.5;
-const MAX_LANDMARK_SCALE = 1.7;
+const MAX_LANDMARK_SCALE = 2.2;
 /** The fraction of the land's radius that a landmark's footprint may reach. */
-const FOOTPRINT_REACHES: Record<Landmark['site'], number> = {ground: 0.76, waterfront: 0.76, hilltop: 0.68, island: 0.56, span: 1, gorge: 1, backdrop: 1};
+const FOOTPRINT_REACHES: Record<Landmark['site'], number> = {ground: 0.84, waterfront: 0.8, hilltop: 0.76, island: 0.6, span: 1, gorge: 1, backdrop: 1};
+/** A glass suits a landmark that reaches this fraction of its height. */
+const MIN_GLASS_FILL = 0.52;
 const HOUSE_SCALE = 1.2;
 const LIGHT_ANGLE = 58;
 
@@ -46,6 +48,14 @@ function fitUnderGlass(subject: SizedLandmark, vessel: Vessel, {projection}: Sho
   let scale = Math.min(MAX_LANDMARK_SCALE, maxReach / getReach(size));
   while (touchesGlass(scale)) scale *= 0.97;
   return {...placeLandmark(subject, {point: [0, -setback], y: 0, yaw: isBackdrop ? 0 : -24 * side}, scale, projection), hiddenFractions: [0.22, 0.45]};
+}
+
+/** A low landmark would leave a tall jar empty, so it gets one of the two lowest glasses. */
+function listVessels(subject: SizedLandmark): readonly Vessel[] {
+  const top = Math.max(...subject.size.profile.map(slice => slice.top));
+  const isFilled = (vessel: Vessel): boolean => top * fitUnderGlass(subject, vessel, createVesselShot(vessel), 1).object.scale > MIN_GLASS_FILL * getCeiling(vessel, 0);
+  const byHeight = VESSELS.toSorted((first, second) => getCeiling(first, 0) - getCeiling(second, 0));
+  return byHeight.every(isFilled) ? VESSELS : byHeight.slice(0, 2);
 }
 
 function createGeography(plan: GlobePlan, {radius}: Vessel, placement: LandmarkPlacement): Geography {
@@ -72,17 +82,17 @@ function addRimHouses(builder: WorldBuilder, vessel: Vessel, openAngle: number):
   }
 }
 
-/** Cotton clouds hang under the dome, on both sides of the landmark. */
+/** In rain and snow, cotton clouds hang under the dome, on both sides of the landmark. */
 function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, side: Side): Sky {
-  const {sky, precipitation} = brief.phrase;
+  const {precipitation} = brief.phrase;
   const dome = shot.projection.projectPoint([0, glass.topY, 0]);
   const radius = glass.radius * dome.scale;
-  const isCloudy = sky === 'overcast' || precipitation !== 'none';
-  const positions = listPoints([0.48, 0.22, 0.5], [-0.4, 0.42, 0.6]).slice(0, isCloudy ? 2 : Number(sky === 'partlyCloudy'));
+  const positions = precipitation === 'none' ? [] : listPoints([0.5, 0.2, 0.8], [-0.42, 0.36, 0.9]);
   return {
     clouds: positions.map(([x, y, width]) => ({x: x * radius * side, y: dome.y + y * radius, width: width * radius, seed: random.nextInteger(0, 9999)})),
     cloudscape: composeDistantClouds(brief.phrase, {horizon: shot.projection.projectPoint([0, 0, 0]).y, top: dome.y + 0.3 * radius}, random),
-    disc: {x: -0.5 * radius * side, y: dome.y + 0.4 * radius},
+    // The glass mirrors a window on the light's side.
+    disc: {x: 0.42 * radius * side, y: dome.y + 0.45 * radius},
     lightAzimuth: -LIGHT_ANGLE * side,
   };
 }
@@ -90,10 +100,11 @@ function composeGlobeSky({brief, random, shot}: WorldBuilder, {glass}: Vessel, s
 /** Composes one landmark and a few houses on a disc, under a snow globe or a bell jar. */
 export function composeGlobe(input: ViewInput): StagedView {
   const {town} = input;
-  const {plan, side, framing: vessel} = chooseVariation(input, listGlobePlans(town), VESSELS);
+  const subject = measureLandmark(town.landmarks[0]);
+  const {plan, side, framing: vessel} = chooseVariation(input, listGlobePlans(town), listVessels(subject));
   const {radius} = vessel;
   const shot = createVesselShot(vessel);
-  const placement = fitUnderGlass(measureLandmark(town.landmarks[0]), vessel, shot, side);
+  const placement = fitUnderGlass(subject, vessel, shot, side);
   const builder = new WorldBuilder(input, shot, createGeography(plan, vessel, placement), [placement]);
   const land = createDisc(0, 0, radius);
 

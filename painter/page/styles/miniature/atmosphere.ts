@@ -1,6 +1,6 @@
 import type {Color} from 'three';
 
-import {getCosine, getDotProduct, getSine, type Mesh} from '@veduta/painter/models/kit';
+import {clamp, getCosine, getDotProduct, getSine, type Mesh} from '@veduta/painter/models/kit';
 import {getCameraAxes, getViewHeight, type Lens, TABLETOP_HORIZON} from '@veduta/painter/models/scene/camera';
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
@@ -23,8 +23,10 @@ const STUDIO_DISTANCE = 1000;
 const STUDIO_FOCUS_OFFSET = 12;
 const STUDIO_HAZE_START = 0.977;
 const FOG_PIXELS_PER_UNIT = 3;
-/** The top of the fog, as a fraction of an aerial camera's height, and otherwise of the leading landmark's. */
-const FOG_HEIGHT_FRACTIONS = {above: 0.21, within: 0.8};
+/** The top of the fog, as a fraction of the leading landmark's height, for a camera above it and within it. */
+const FOG_HEIGHT_FRACTIONS = {above: 0.2, within: 0.8};
+/** In scene units. Seen from above, fog lies between the roofs. */
+const LOW_FOG_HEIGHTS = [12, 24] as const;
 /** In scene units. Fog stays above the roofs, however low the landmark is. */
 const MIN_LANDMARK_TOP = 58;
 /** The values of `uFogProfile`. */
@@ -93,7 +95,7 @@ function getFogUniforms({passes, layout, weather}: Stage, landmarkTop: number): 
     return {uFogTop: passes.createEmptyLayer({format: 'rgba16f', filter: 'nearest'}), uFogProfile: FOG_PROFILES.none};
   }
   const isAbove = layout.view === 'aerial';
-  const uFogHeight = isAbove ? lens.eye[1] * FOG_HEIGHT_FRACTIONS.above : Math.max(MIN_LANDMARK_TOP, landmarkTop) * FOG_HEIGHT_FRACTIONS.within;
+  const uFogHeight = isAbove ? clamp(landmarkTop * FOG_HEIGHT_FRACTIONS.above, ...LOW_FOG_HEIGHTS) : Math.max(MIN_LANDMARK_TOP, landmarkTop) * FOG_HEIGHT_FRACTIONS.within;
   const uniforms = {uFogHeight, uIsAboveFog: Number(isAbove)};
   return {
     uFogTop: passes.renderLayer(fogTopShader, {area: FRAME_AREA, resolution: passes.limitResolution(FOG_PIXELS_PER_UNIT), format: 'rgba16f', filter: 'nearest', uniforms}),

@@ -103,7 +103,8 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   rainbow: 'skyPass',
   lightning: createSpriteEffect('sky', boltShader, listBoltSprites),
   splashes: createSpriteEffect('air', rippleShader, listRippleSprites),
-  smoke: createSpriteEffect('air', vaporShader, listSmokePuffs),
+  // The single plume of a mild day would look like a fire.
+  smoke: createSpriteEffect('air', vaporShader, (stage, phase) => (stage.weather.frost > 0 ? listSmokePuffs(stage, phase) : [])),
   vapor: {layer: 'air', prepareDrawer: prepareVapor},
   beacons: createEffect('air', drawBeacons),
   fireflies: createSpriteEffect('air', moteShader, listFireflies),

@@ -13,7 +13,7 @@ const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
 // Offsets the blue of the night sky, which would turn a warm floodlight pink.
-const vec3 FLOODLIGHT_FILTER = vec3(1.65, 1.34, 0.6);
+const vec3 FLOODLIGHT_FILTER = vec3(1.85, 1.42, 0.5);
 const vec3 METAL_FLOODLIGHT_FILTER = vec3(0.85, 0.7, 0.6);
 // In view space. Floodlights stand on the ground, so they favor walls and undersides.
 const vec3 FLOODLIGHT_DIRECTION = vec3(0.72, -0.3, 0.62);
@@ -28,14 +28,15 @@ const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
 const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 const float SHOP_HEIGHT = 2.7;
-// By day and at night.
-const vec2 LIT_WINDOW_FRACTIONS = vec2(0.62, 0.8);
+// By day and at night. Offices show no light by day.
+const vec2 LIT_WINDOW_FRACTIONS = vec2(0.66, 0.8);
 
 // The level of the leading landmark's base, and its height.
 uniform vec2 uLandmarkSpan;
 
 bool isLitRoom(Surface surface) {
-  return isGlass(surface) && surface.emission > 1.0 - mix(LIT_WINDOW_FRACTIONS.x, LIT_WINDOW_FRACTIONS.y, uDarkness) * uLampLevel;
+  float dayFraction = surface.material == MATERIAL_CURTAIN_WALL ? 0.0 : LIT_WINDOW_FRACTIONS.x;
+  return isGlass(surface) && surface.emission > 1.0 - mix(dayFraction, LIT_WINDOW_FRACTIONS.y, uDarkness) * uLampLevel;
 }
 
 vec3 getShopInterior(vec2 point) {

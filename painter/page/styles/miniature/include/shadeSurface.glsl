@@ -26,6 +26,8 @@ const float STREET_GLOW_HEIGHT = 10.0;
 const float LANDMARK_VEIL = 0.62;
 const vec3 FOG_LIGHT_FILTER = vec3(0.75, 0.42, 0.0);
 const float FOG_LAMP_SCATTER = 0.1;
+// A deeper shade models a landmark, and sets a pale one apart from the sky.
+const float LANDMARK_SHADE = 0.82;
 const float SUMMIT_VEIL = 0.78;
 // In view units.
 const float FOOT_HAZE_HEIGHT = 20.0;
@@ -131,7 +133,7 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
   vec3 albedo = getAlbedo(surface);
   // A shaded street is brightened without burning out what stands in full sun.
   float sunGain = min(uExposure, 1.0 + 0.1 * uOvercast);
-  vec3 radiance = albedo * (getSunlight(surface, light) * sunGain + getIndirectLight(surface, light) * uExposure);
+  vec3 radiance = albedo * (getSunlight(surface, light) * sunGain + getIndirectLight(surface, light) * uExposure * (surface.kind == KIND_LANDMARK ? LANDMARK_SHADE : 1.0));
   radiance += getSpecularLight(surface, detail, light, albedo);
   if (HAS_LAMPS) {
     radiance += albedo * getLamplight(surface, light, albedo) + getLampEmission(surface, albedo);
