@@ -25,7 +25,7 @@ import {finishWorld, type StagedView} from '@veduta/painter/compose/views/world/
 import {createHill, createTownOutline, type Geography, hasLandmarkBridge, hasOpenWater, hasRiver, hasSlopes, sumHills} from '@veduta/painter/compose/views/world/geography';
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
-import {interpolate, isBridge, type Point2, type Point3, sampleNoise, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
+import {interpolate, isBridge, type Point2, type Point3, type Range, sampleNoise, sampleRange, smoothCurve} from '@veduta/painter/models/kit';
 import {CAMERAS, getViewHeight} from '@veduta/painter/models/scene/camera';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
@@ -59,13 +59,15 @@ const FRAMINGS = [
   {horizon: 0.595, light: 48},
 ];
 const FOCAL_LENGTH = 250;
+/** For a low leading landmark, and for a tower. */
+const PLAN_SCALES: Range = [0.76, 0.96];
 /** The distance of the ground at the foot of the picture. A smaller town is seen from lower down. */
 const FOREGROUND_DISTANCES: Record<TownSize, number> = {city: 183, town: 172, village: 168};
 /** The drawn styles cover this fraction of the picture's height with their title. */
 const TITLE_BAND_HEIGHT = 0.17;
 const TOWN_DISTANCES: Record<Terrain['relief'], number> = {flat: 2100, hills: 1450, mountains: 1150};
 const HILL_HEIGHT_PER_RADIUS: Record<Terrain['relief'], number> = {flat: 0, hills: 0.22, mountains: 0.3};
-const PARK_WIDTHS: Record<TownSize, number> = {city: 15, town: 10, village: 7};
+const PARK_WIDTHS: Record<TownSize, number> = {city: 11, town: 8, village: 6};
 const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
 /** Without perspective, a far hill of full height would lift its landmark above the horizon. */
 const ISOMETRIC_HILL_FACTOR = 0.2;
@@ -79,12 +81,24 @@ function createIsometricShot(): Shot {
   return {camera, projection: createViewProjection(camera), area: {nearZ: -70, farZ: -380, nearHalfWidth: 100, farHalfWidth: 110}};
 }
 
-function createAerialShot({brief: {style}, town}: ViewInput, horizon: number): Shot {
+/** The whole plan shrinks around a low landmark, which then fills its slot without dwarfing the houses. */
+function getPlanScale({brief, town}: ViewInput, lead: SizedLandmark): number {
+  if (brief.style === 'pixel' || !town.isSettled || town.kind === 'island') return 1;
+  if (lead.landmark.site === 'backdrop') return PLAN_SCALES[1];
+  return interpolate(...PLAN_SCALES, lead.reference.type === 'centrepiece' ? 0 : getSlenderness(lead));
+}
+
+function createAerialShot({brief: {style}, town}: ViewInput, horizon: number, planScale: number): Shot {
   if (style === 'pixel') return createIsometricShot();
   // Mountains need room between the horizon and the app's text.
   const shift = getViewHeight(town.terrain.relief === 'mountains' || town.landmarks[0].landmark.site === 'backdrop' ? horizon - 0.07 : horizon);
   const groundHeight = shift - getViewHeight(style === 'miniature' ? 0 : TITLE_BAND_HEIGHT);
-  return createLevelShot(style, {eyeHeight: (groundHeight * FOREGROUND_DISTANCES[town.size]) / FOCAL_LENGTH, focalLength: FOCAL_LENGTH, shift, focusDistance: 290});
+  return createLevelShot(style, {
+    eyeHeight: (groundHeight * FOREGROUND_DISTANCES[town.size] * planScale) / FOCAL_LENGTH,
+    focalLength: FOCAL_LENGTH,
+    shift,
+    focusDistance: 290 * planScale,
+  });
 }
 
 function getChannelHalfWidth(town: Town): number {
@@ -92,9 +106,9 @@ function getChannelHalfWidth(town: Town): number {
   return hasLandmarkBridge(town) ? 24 : RIVER_HALF_WIDTHS[town.size];
 }
 
-function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (point: Point2) => Point2): Geography {
+function createGeography({brief, town}: ViewInput, plan: AerialPlan, planScale: number, toScene: (point: Point2) => Point2): Geography {
   const {channels = [], river, coast, hills, slots} = plan;
-  const halfWidth = getChannelHalfWidth(town);
+  const halfWidth = getChannelHalfWidth(town) * Math.sqrt(planScale);
   // Rivers widen with distance to make up for perspective, which Pixel's camera lacks.
   const maxFactor = brief.style === 'pixel' && !plan.isSeaway ? 1 : Infinity;
   // Only the main stream is widened for a landmark bridge.
@@ -103,7 +117,7 @@ function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (p
   const courses = river && hasRiver(town) ? [...channels, river] : channels;
   const isLagoonCity = town.hasCanals && town.transport.isCarFree;
   const heightPerRadius = HILL_HEIGHT_PER_RADIUS[town.terrain.relief] * (brief.style === 'pixel' ? ISOMETRIC_HILL_FACTOR : 1);
-  const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius, radius], radius * heightPerRadius));
+  const slopes = hills.map(([x, distance, radius]) => createHill(toScene([x, distance]), [radius * planScale, radius * planScale], radius * planScale * heightPerRadius));
   if (town.kind === 'island') {
     const center = toScene([slots[0][0] / 3, slots[0][1] + 25]);
     return {channels: [], openWater: createSurroundingSea(center), townOutline: createTownOutline(0, toScene([slots[0][0] / 2, slots[0][1] - 20]))};
@@ -119,8 +133,8 @@ function createGeography({brief, town}: ViewInput, plan: AerialPlan, toScene: (p
 function getSlotSize(landmark: SizedLandmark, rank: number): Size {
   const slenderness = getSlenderness(landmark);
   // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
-  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 66, height: 80} : {width: 30, height: 32};
-  return rank === 0 ? {width: landmark.landmark.site === 'island' ? 52 : 78, height: interpolate(82, 108, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
+  if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 68, height: 88} : {width: 30, height: 32};
+  return rank === 0 ? {width: landmark.landmark.site === 'island' ? 60 : 86, height: interpolate(88, 108, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
 }
 
 /** Returns the ground that the isometric camera shows about where a perspective one would show a plan's point. */
@@ -145,21 +159,23 @@ function createSurroundingSea([centerX, centerZ]: Point2): Field {
 export function composeAerial(input: ViewInput): StagedView {
   const {town, brief} = input;
   const {plan, side, framing} = chooseVariation(input, AERIAL_PLANS, FRAMINGS);
-  const shot = createAerialShot(input, framing.horizon);
+  const landmarks = town.landmarks.map(measureLandmark);
+  const planScale = getPlanScale(input, landmarks[0]);
+  const shot = createAerialShot(input, framing.horizon, planScale);
   const isIsometric = !shot.camera.lens;
 
   function toScene(point: Point2): Point2 {
     const [x, distance] = isIsometric ? toIsometricPoint(point) : point;
-    return [x * side, -distance];
+    return [x * side * planScale, -distance * planScale];
   }
 
   // The side of a mirrored line on which the water lies is mirrored too.
-  const geography = createGeography(input, {...plan, coast: side > 0 ? plan.coast?.toReversed() : plan.coast}, toScene);
+  const geography = createGeography(input, {...plan, coast: side > 0 ? plan.coast?.toReversed() : plan.coast}, planScale, toScene);
   const isBackdropLeading = town.landmarks[0].landmark.site === 'backdrop';
   const backdropDistance = brief.style === 'miniature' && !isBackdropLeading ? 1300 : 720;
   const backdropSize = isBackdropLeading ? {width: 150, height: 90} : {width: 104, height: 48};
   const candidateDistances = sampleRange(20, row => 215 * (isIsometric ? 2.3 : 3) ** row);
-  const placements = arrangeLandmarks(town.landmarks.map(measureLandmark), {
+  const placements = arrangeLandmarks(landmarks, {
     projection: shot.projection,
     geography,
     candidates: candidateDistances.flatMap(distance => sampleRange(17, column => toScene([(column - 0.5) * 0.46 * distance, distance]))),
@@ -170,12 +186,13 @@ export function composeAerial(input: ViewInput): StagedView {
       size: backdropSize,
     })),
     yaw: (isIsometric ? -45 : -28) * side,
+    usualMaxScale: 2,
   });
 
   const builder = new WorldBuilder(input, shot, geography, placements);
-  const townDistance = TOWN_DISTANCES[town.terrain.relief];
+  const townDistance = TOWN_DISTANCES[town.terrain.relief] * planScale;
   const [leadX, leadDistance] = plan.slots[0];
-  const parks = (plan.parks ?? []).map(([x, distance, radius]) => createDisc(...toScene([x, distance]), radius));
+  const parks = (plan.parks ?? []).map(([x, distance, radius]) => createDisc(...toScene([x, distance]), radius * planScale));
   builder.clearings.push(...parks.map(createBoxField));
   reserveLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
   if (hasRiver(town) && !plan.isSeaway) addBridges(builder, town.hasCanals ? 60 : 85);
@@ -193,8 +210,8 @@ export function composeAerial(input: ViewInput): StagedView {
     showsStreets: true,
   });
   addChannelBoats(builder);
-  if (geography.openWater) scatterBoats(builder, {x: 0, z: -450, width: 320, depth: 520}, 6, 1.3);
+  if (geography.openWater) scatterBoats(builder, {x: 0, z: -450 * planScale, width: 320 * planScale, depth: 520 * planScale}, 8, 1.4);
 
-  const optics = {blur: 1.3, sharpRange: 0.24, hazeStart: 350, hazeLength: 1600, shadowDistance: 800};
+  const optics = {blur: 1.3, sharpRange: 0.24, hazeStart: 350 * planScale, hazeLength: 1600 * planScale, shadowDistance: 800 * planScale};
   return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 1));
 }

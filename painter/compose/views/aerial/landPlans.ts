@@ -54,8 +54,8 @@ export const commons: AerialPlan = {
   id: 'park',
   isSuitable: town => canLeadOnLand(town) && town.size === 'city',
   slots: listPoints([18, 335], [-66, 410], [96, 540]),
-  parks: listPoints([-6, 245, 50]),
-  avenues: [createRing([-6, 245], 54), listPoints([-44, 284], [-40, 380], [10, 520], [-60, 900])],
+  parks: listPoints([-14, 250, 38]),
+  avenues: [createRing([-14, 250], 43), listPoints([-40, 286], [-44, 380], [10, 520], [-60, 900])],
   hills: listPoints([150, 600, 190], [-220, 880, 250]),
   gridYaw: -18,
 };

@@ -4,14 +4,16 @@ import {hasLandmarkBridge, hasOpenWater, hasRiver} from '@veduta/painter/compose
 import {listPoints} from '@veduta/painter/models/kit';
 
 /** Keeps the lake or the sea in a picture whose plan is about something else. */
-export const DISTANT_COAST = listPoints([900, 420], [260, 470], [90, 560], [-60, 720], [-260, 900], [-900, 1500], [-2500, 3000]);
+export const DISTANT_COAST = listPoints([900, 420], [260, 470], [110, 560], [30, 700], [110, 900], [20, 1150], [150, 1600], [-60, 2400], [-500, 4000], [-2500, 7000]);
 
 function isOnOpenWater(town: Town): boolean {
   return hasOpenWater(town) && !hasLandmarkBridge(town);
 }
 
 function isOnStrait(town: Town): boolean {
-  return town.terrain.coast || (town.terrain.lake && hasLandmarkBridge(town));
+  // A strait leaves a mountain no land on the horizon.
+  const hasBackdrop = town.landmarks.some(({landmark}) => landmark.site === 'backdrop');
+  return hasLandmarkBridge(town) ? hasOpenWater(town) : town.terrain.coast && !hasBackdrop;
 }
 
 export const meander: AerialPlan = {
@@ -32,11 +34,23 @@ export const meander: AerialPlan = {
 
 export const riverIsland: AerialPlan = {
   id: 'riverIsland',
-  isSuitable: hasRiver,
-  slots: listPoints([4, 335], [-44, 232], [96, 540]),
+  isSuitable: town => hasRiver(town) && !hasLandmarkBridge(town),
+  slots: listPoints([-34, 345], [26, 250], [96, 540]),
   channels: [
-    listPoints([40, 90, 1.2], [20, 190, 1.2], [22, 250, 1], [62, 330, 0.8], [52, 430, 0.8], [-10, 560, 1.2], [-30, 760, 1.6], [110, 1100, 2], [40, 1800, 3], [500, 4000, 5]),
-    listPoints([20, 225, 0.8], [-30, 275, 0.7], [-60, 345, 0.7], [-48, 450, 0.7], [-10, 560, 1]),
+    listPoints(
+      [0, 90, 1.1],
+      [8, 170, 1.1],
+      [48, 215, 0.7],
+      [68, 280, 0.7],
+      [54, 360, 1],
+      [56, 450, 1],
+      [0, 580, 1.2],
+      [-30, 760, 1.6],
+      [110, 1100, 2],
+      [40, 1800, 3],
+      [500, 4000, 5],
+    ),
+    listPoints([8, 170, 0.7], [-14, 215, 0.6], [-6, 270, 0.6], [30, 320, 0.6], [54, 360, 0.8]),
   ],
   coast: DISTANT_COAST,
   hills: listPoints([-190, 620, 170], [200, 760, 200]),
@@ -48,11 +62,25 @@ export const riverLoop: AerialPlan = {
   id: 'riverLoop',
   // A landmark bridge finds room only at the frame's edge, so a town with better plans skips this one.
   isSuitable: town => hasRiver(town) && !(hasLandmarkBridge(town) && hasOpenWater(town)),
-  slots: listPoints([-8, 325], [80, 470], [-84, 500]),
-  channels: [listPoints([-400, 380, 1], [-130, 300, 1], [-50, 238, 1], [14, 228, 1], [60, 285, 1], [62, 380, 1], [26, 480, 1], [70, 640, 1.3], [300, 860, 1.8], [900, 1200, 2])],
+  slots: listPoints([-14, 325], [52, 470], [-84, 500]),
+  channels: [
+    listPoints(
+      [-400, 150, 1],
+      [-130, 190, 1],
+      [-50, 218, 1],
+      [14, 250, 1],
+      [66, 310, 1],
+      [104, 400, 1],
+      [96, 520, 1.1],
+      [10, 700, 1.4],
+      [-60, 950, 1.8],
+      [200, 1500, 2.4],
+      [900, 2200, 3],
+    ),
+  ],
   coast: DISTANT_COAST,
   hills: listPoints([-40, 380, 120], [-160, 800, 240], [200, 520, 130]),
-  bridgePoint: [56, 300],
+  bridgePoint: [20, 256],
   gridYaw: -34,
 };
 
@@ -97,7 +125,7 @@ export const shoreline: AerialPlan = {
   id: 'shoreline',
   isSuitable: isOnOpenWater,
   slots: listPoints([-28, 340], [-22, 222], [10, 520]),
-  coast: listPoints([0, 60], [14, 190], [34, 300], [52, 450], [50, 700], [-10, 1100], [-200, 2000], [-1500, 4500]),
+  coast: listPoints([0, 60], [14, 190], [34, 300], [52, 450], [50, 700], [130, 950], [60, 1300], [220, 1900], [-100, 3200], [-1500, 6000]),
   river: listPoints([40, 268, 0.6], [-20, 272, 0.55], [-75, 300, 0.55], [-110, 420, 0.6], [-260, 620, 0.7]),
   hills: listPoints([-150, 560, 170], [-260, 1000, 260]),
   gridYaw: -12,
@@ -116,7 +144,7 @@ export const harbor: AerialPlan = {
   id: 'harbor',
   isSuitable: isOnOpenWater,
   slots: listPoints([-26, 290], [46, 240], [-90, 500]),
-  coast: listPoints([900, 700], [190, 560], [110, 500], [92, 400], [50, 335], [0, 370], [-22, 470], [-60, 600], [-220, 720], [-900, 1100], [-2500, 2000]),
+  coast: listPoints([900, 700], [190, 560], [110, 500], [92, 400], [50, 335], [0, 370], [-10, 470], [-40, 600], [30, 780], [-60, 1050], [60, 1500], [-200, 2600], [-2500, 6000]),
   river: listPoints([50, 350, 0.7], [30, 280, 0.6], [8, 215, 0.6], [-40, 120, 0.6]),
   hills: listPoints([-140, 500, 150], [190, 440, 110]),
   gridYaw: -30,

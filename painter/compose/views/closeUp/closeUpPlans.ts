@@ -1,16 +1,8 @@
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {
-  addAirfield,
-  addBelvedere,
-  addBoulevard,
-  addEmbankment,
-  addGarden,
-  addMeadow,
-  addSquare,
-  EMBANKMENT_EDGE,
-  type Foreground,
-} from '@veduta/painter/compose/views/closeUp/foregrounds';
+import {addAirfield, addBoulevard, addEmbankment, addGarden, addMeadow, addSquare, EMBANKMENT_EDGE} from '@veduta/painter/compose/views/closeUp/foregrounds';
+import {addBelvedere} from '@veduta/painter/compose/views/life/belvedere';
+import type {Foreground} from '@veduta/painter/compose/views/life/foreground';
 import type {ViewPlan} from '@veduta/painter/compose/views/variation';
 import {hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
 

@@ -1,12 +1,11 @@
-import {createBoxField, type Field, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
-import {createSideField, type Polyline} from '@veduta/painter/compose/geometry/polylines';
+import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {listCloseUpPlans, type CloseUpPlan} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
-import {toForegroundLine} from '@veduta/painter/compose/views/closeUp/foregrounds';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addBoatCourse, addChannelBoats, addForegroundBoat, pickLowBoat, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
+import {createNearBank} from '@veduta/painter/compose/views/life/foreground';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
 import {addAvenues} from '@veduta/painter/compose/views/scenery/roads';
@@ -43,6 +42,8 @@ const WATER_WIDTHS = {narrow: 20, open: 170};
 const FOREGROUND_FRACTION = 0.58;
 /** The quay between an ordinary landmark and the water. */
 const QUAY_SETBACK = 12;
+/** Divided by the landmark's distance, it keeps a near foreground sharp. */
+const SLIGHT_BLUR = 10;
 const BACKDROP_DISTANCE = 620;
 /** In view units. */
 const LANDMARK_WIDTHS = {standing: 120, centerpiece: 96, bridge: 150, backdrop: 185};
@@ -107,11 +108,6 @@ function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): 
   scatterBoats(builder, {x: 0, z: -distance, width: distance * 0.5, depth: 2 * distance * (1 - FOREGROUND_FRACTION)}, 3);
 }
 
-function createNearBank(edge: Polyline, side: Side): Field {
-  const getOffset = createSideField(toForegroundLine(side, edge));
-  return (x, z) => -side * getOffset(x, z);
-}
-
 /** Composes one landmark, as large as the frame allows, before its town. */
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
@@ -163,7 +159,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
 
   const hasNearForeground = plan.addForeground !== undefined;
   const optics = {
-    blur: site === 'backdrop' || hasNearForeground ? 0.25 : 1.15,
+    blur: site === 'backdrop' || hasNearForeground ? SLIGHT_BLUR / distance : 1.15,
     sharpRange: hasNearForeground ? 1.1 : 0.5,
     hazeStart: Math.max(distance * 1.1, -placement.footprint.z * 0.7),
     hazeLength: 1100,

@@ -2,46 +2,22 @@ import {createDisc, getDistance} from '@veduta/painter/compose/geometry/fields';
 import {getHeading, getTangent, offsetPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import {pickSmallBoat, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
-import {addFlowerBorder, addRaisedFurnishing, type Furnishing, tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
+import {type Foreground, toForegroundLine} from '@veduta/painter/compose/views/life/foreground';
+import {addFlowerBorder, addFurnishings, tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {addBorder} from '@veduta/painter/compose/views/life/props';
 import {addTraffic} from '@veduta/painter/compose/views/life/traffic';
 import {getLot, getMainKit, getNearEnlargement, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
 import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addCenterDashes, addPathway, getRoadSurface} from '@veduta/painter/compose/views/scenery/roads';
-import {addTree, getShadeTree, scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
-import {getFramedHeight} from '@veduta/painter/compose/views/shot';
-import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
-import {clipPolyline, createRing, listStations} from '@veduta/painter/compose/views/world/lines';
+import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
+import {SIDES} from '@veduta/painter/compose/views/variation';
+import {clipPolyline, createRing} from '@veduta/painter/compose/views/world/lines';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
-import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {listPoints, type Point2, smoothCurve} from '@veduta/painter/models/kit';
-import {getTreeHeight} from '@veduta/painter/models/nature/trees';
-
-/** The ground between the camera and a landmark. Its positions are `[across, distance]`, and the light comes from negative `across`. */
-export interface Foreground {
-  builder: WorldBuilder;
-  side: Side;
-  /** The distance of the landmark's front. */
-  depth: number;
-}
-
-const JITTER = 0.3;
-
-export function toForegroundLine(side: Side, points: readonly Point2[]): Point2[] {
-  return points.map(([across, distance]) => [across * side, -distance]);
-}
 
 function createCurve({side}: Foreground, ...points: Point2[]): Point2[] {
   return smoothCurve(toForegroundLine(side, points));
-}
-
-/** Adds `furnishings`, and in a Pro picture `extras` too. */
-function addFurnishings({builder, side}: Foreground, furnishings: readonly Furnishing[], extras: readonly Furnishing[] = []): void {
-  const {random, town} = builder;
-  for (const [kind, across, distance] of [...furnishings, ...(town.profile.hasExtraDecorations ? extras : [])]) {
-    tryAddFurnishing(builder, kind, [across * side + random.nextBetween(-JITTER, JITTER), random.nextBetween(-JITTER, JITTER) - distance]);
-  }
 }
 
 /** Builds shops from `end` back towards `start`, with their fronts on that line and facing the middle of the picture. */
@@ -213,48 +189,6 @@ export function addEmbankment(foreground: Foreground): void {
     ],
   );
   for (const [across, distance] of listPoints([-6, 29], [-3, 42])) tryMoorBoat(builder, [across * side, -distance], 90 - 65 * side, pickSmallBoat(builder), 0.85);
-}
-
-/** `footHeight` is the fraction of the picture's height at which the railing stands. */
-const BELVEDERE = {distance: 21, footHeight: 0.1, slant: 0.3, halfWidth: 16};
-const BELVEDERE_FURNISHINGS: readonly Furnishing[] = [
-  ['couple', -1.4, 1],
-  ['candelabra', 4.7, 0.8],
-  ['flowers', 5.4, 2.2],
-  ['cafe', -4.8, 1.9],
-  ['planter', 2.9, 0.9],
-];
-const BELVEDERE_EXTRAS: readonly Furnishing[] = [
-  ['family', 1.3, 1.1],
-  ['flowers', -4.4, 4],
-];
-
-/** Crowns that rise to the terrace's floor set its railing off from the roofs behind it. */
-function addTreetops(builder: WorldBuilder, level: number): void {
-  const {random, town} = builder;
-  const species = getShadeTree(town);
-  for (const across of [-11, -6.5, -2, 2.5, 7, 11]) {
-    const radius = random.nextBetween(2.8, 3.4);
-    const top = level - 5.4 + 0.3 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
-    addTree(builder, [across, -BELVEDERE.distance - random.nextBetween(13, 17)], {species, radius, y: top - getTreeHeight(species, radius)});
-  }
-}
-
-/** Adds a terrace under a high camera. The distances of its furnishings count back from the railing. */
-export function addBelvedere({builder, side}: Pick<Foreground, 'builder' | 'side'>): void {
-  const {brief, town, shot, surfaces} = builder;
-  const {distance, footHeight, slant, halfWidth} = BELVEDERE;
-  const getPoint = (across: number, setback: number): Point2 => [across * side, setback - distance - slant * across];
-  const origin = shot.projection.projectPoint([0, 0, -distance]);
-  const level = (getFramedHeight(brief.style, footHeight) - origin.y) / origin.scale;
-  const outline = [getPoint(-halfWidth, 0), getPoint(halfWidth, 0), getPoint(halfWidth, 12), getPoint(-halfWidth, 12)];
-  builder.slabs.push({surface: surfaces.plaza, bottom: level - 0.5, top: level, polygons: [[side > 0 ? outline : outline.reverse()]]});
-  const railing = {type: 'structure', id: 'balustrade', width: 4, height: 1, depth: 1, color: town.palette.trim} as const;
-  for (const {point, heading} of listStations([getPoint(-8, 0.3), getPoint(8, 0.3)], railing.width * 0.85))
-    builder.addInstance(railing, point, {y: level, yaw: heading, scale: 0.85, radius: 2, height: 1});
-  for (const [kind, across, setback] of [...BELVEDERE_FURNISHINGS, ...(town.profile.hasExtraDecorations ? BELVEDERE_EXTRAS : [])])
-    addRaisedFurnishing(builder, kind, getPoint(across, setback), level);
-  addTreetops(builder, level);
 }
 
 export function addMeadow(foreground: Foreground): void {

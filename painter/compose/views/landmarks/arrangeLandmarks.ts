@@ -3,7 +3,7 @@ import type {ViewBounds} from '@veduta/painter/compose/crops';
 import {type Field, getDistance, getGradient, getRectangleGap} from '@veduta/painter/compose/geometry/fields';
 import {resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
-import {fitLandmark, type LandmarkPlacement, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {buryHillFoot, fitLandmark, type LandmarkPlacement, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {findCrossing} from '@veduta/painter/compose/views/world/crossings';
@@ -29,6 +29,8 @@ interface Arrangement {
   bridgePoint: Point2;
   backdropSlots: readonly LandmarkSlot[];
   yaw: number;
+  /** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. */
+  usualMaxScale: number;
 }
 
 /** Each weight is the cost of one unit of its fault. */
@@ -57,8 +59,6 @@ const MIN_BASE = getViewHeight(0.1);
 const MIN_FOOTPRINT_GAP = 5;
 /** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
 const FULL_SIZE_MAGNIFICATION = 0.75;
-/** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. */
-const USUAL_MAX_SCALE = 2.2;
 const SIZE_FACTORS = [1, 0.75];
 const BRIDGE_YAWS = [-45, -30, -15, 0, 15, 30, 45];
 /** Only this many candidates, the best by position, are projected into the picture. */
@@ -101,7 +101,7 @@ function getFacingYaw({site}: Landmark, water: Field, point: Point2, defaultYaw:
   return Math.abs(inlandX) < 0.3 ? defaultYaw : -Math.sign(inlandX) * Math.abs(defaultYaw);
 }
 
-function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Field, {projection, geography, candidates, yaw}: Arrangement): Option[] {
+function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Field, {projection, geography, candidates, yaw, usualMaxScale}: Arrangement): Option[] {
   const {landmark} = sized;
   const {footprint, object} = fitLandmark(sized, {point: slot.point, y: 0, yaw}, slot.size, projection);
   const radius = (footprint.width + footprint.depth) / 4;
@@ -113,7 +113,7 @@ function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Fi
     const y = needsWater(landmark) ? 0 : limitShoreHeight(geography.getElevation?.(...point) ?? 0, water(...point) - radius * 1.6);
     const pose = {point, y, yaw: getFacingYaw(landmark, water, point, yaw)};
     const distanceFactor = (projection.projectPoint([point[0], y, point[1]]).scale / FULL_SIZE_MAGNIFICATION) ** 0.6;
-    const recession = Math.min(1, distanceFactor, Math.sqrt(USUAL_MAX_SCALE / object.scale));
+    const recession = Math.min(1, distanceFactor, Math.sqrt(usualMaxScale / object.scale));
     return SIZE_FACTORS.map(factor => ({
       placement: fitLandmark(sized, pose, {width: slot.size.width * factor * recession, height: slot.size.height * factor * recession}, projection),
       cost: cost + (1 - factor) * COST_WEIGHTS.shrinkage,
@@ -160,5 +160,10 @@ export function arrangeLandmarks(landmarks: readonly SizedLandmark[], arrangemen
     if (!best) throw new Error(`The plan has no site for landmark "${sized.reference.id}".`);
     placements.set(sized, best.placement);
   }
-  return landmarks.flatMap(sized => placements.get(sized) ?? []);
+  return landmarks
+    .flatMap(sized => placements.get(sized) ?? [])
+    .map(placement => {
+      const {x, z, width} = placement.footprint;
+      return buryHillFoot(placement, limitShoreHeight(Infinity, water(x, z) - width / 2), arrangement.projection);
+    });
 }

@@ -1,6 +1,6 @@
 import {createBoxField, type Footprint, growFootprint, sampleFootprint, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
-import type {LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
+import {hasRoundFoot, type LandmarkPlacement} from '@veduta/painter/compose/views/landmarks/placement';
 import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addWalkerPath, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {addTrafficLane, getDrivingSide} from '@veduta/painter/compose/views/life/traffic';
@@ -34,13 +34,14 @@ function addDeckTraffic(builder: WorldBuilder, {object}: LandmarkPlacement, brid
 }
 
 function getPark({placements}: WorldBuilder, placement: LandmarkPlacement, parkWidth: number): Footprint {
-  return growFootprint(placement.footprint, placement === placements[0] ? parkWidth : parkWidth * 0.6);
+  return growFootprint(placement.footprint, placement === placements[0] && !hasRoundFoot(placement.landmark) ? parkWidth : parkWidth * 0.5);
 }
 
-function addPark(builder: WorldBuilder, footprint: Footprint, park: Footprint): void {
+function addPark(builder: WorldBuilder, {footprint, object, groundLevel}: LandmarkPlacement, park: Footprint): void {
   const {surfaces, random, town} = builder;
-  if (sampleFootprint(park, 4).every(point => builder.water.sample(...point) > 0)) builder.addPatch(surfaces.lawn, park, LIFTS.lawn);
-  builder.addPatch(surfaces.plaza, growFootprint(footprint, PLAZA_MARGIN), LIFTS.plaza);
+  const isLevel = groundLevel === object.y;
+  if (isLevel && sampleFootprint(park, 4).every(point => builder.water.sample(...point) > 0)) builder.addPatch(surfaces.lawn, park, LIFTS.lawn);
+  if (isLevel) builder.addPatch(surfaces.plaza, growFootprint(footprint, PLAZA_MARGIN), LIFTS.plaza);
   const treeCount = (park.width * park.depth - footprint.width * footprint.depth) * TREES_PER_SQUARE_UNIT;
   scatterIn(random, park, treeCount, point => builder.getLandmarkDistance(...point) > PLAZA_MARGIN + 1 && tryAddTree(builder, point), 8);
   scatterPeople(builder, growFootprint(footprint, PLAZA_MARGIN + 2), (footprint.width + footprint.depth) * VISITORS_PER_UNIT * (town.size === 'village' ? 0.4 : 1));
@@ -54,9 +55,9 @@ export function reserveLandmarkGrounds(builder: WorldBuilder, parkWidth: number)
 /** Surrounds each standing landmark with a plaza and a park, and sends traffic over each bridge. */
 export function addLandmarkGrounds(builder: WorldBuilder, parkWidth: number): void {
   for (const placement of builder.placements) {
-    const {landmark, footprint} = placement;
+    const {landmark} = placement;
     if (isBridge(landmark)) addDeckTraffic(builder, placement, landmark);
     else if (builder.town.kind === 'airport') addAirportApron(builder);
-    else if (landmark.site !== 'backdrop' && !isOffshore(landmark)) addPark(builder, footprint, getPark(builder, placement, parkWidth));
+    else if (landmark.site !== 'backdrop' && !isOffshore(landmark)) addPark(builder, placement, getPark(builder, placement, parkWidth));
   }
 }

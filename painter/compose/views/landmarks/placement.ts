@@ -27,6 +27,7 @@ import type {LayoutObject} from '@veduta/painter/models/scene/layout';
 import type {ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
 const FIT_ITERATION_COUNT = 3;
+const BURIED_HILL_FRACTION = 0.62;
 
 export interface SizedLandmark extends LandmarkInstance {
   size: ModelMeasurements;
@@ -43,6 +44,8 @@ export interface LandmarkPlacement {
   landmark: Landmark;
   object: LayoutObject & {scale: number};
   footprint: Footprint;
+  /** Of the ground around the footprint. */
+  groundLevel: number;
   /** Its outline in the picture, as a stack of boxes. */
   slices: ViewBounds[];
   bounds: ViewBounds;
@@ -99,6 +102,7 @@ export function placeLandmark({landmark, reference, seed, size}: SizedLandmark, 
     landmark,
     object: {model: reference, seed, x, y, z, yaw, scale},
     footprint,
+    groundLevel: y,
     slices,
     bounds: uniteViewBounds(slices),
     centerX: sumBy(slices, ({left, right}) => ((left + right) / 2) * (right - left)) / widthSum,
@@ -129,6 +133,23 @@ export function fitLandmarkAt(landmark: SizedLandmark, pose: LandmarkPose, size:
     placement = fitLandmark(landmark, {...pose, point: [footprint.x + shift, footprint.z]}, size, projection);
   }
   return placement;
+}
+
+/** Raises the ground around a hilltop landmark by at most `maxRise`, so that the town climbs the lower part of its hill. */
+export function buryHillFoot(placement: LandmarkPlacement, maxRise: number, projection: ViewProjection): LandmarkPlacement {
+  const {landmark, object, footprint, bounds} = placement;
+  if (landmark.site !== 'hilltop') return placement;
+  const {height, radius, summitRadius} = landmark.hill;
+  const fraction = Math.min(BURIED_HILL_FRACTION, maxRise / (height * object.scale));
+  const diameter = 2 * interpolate(radius, summitRadius, fraction) * object.scale;
+  const rim = projection.projectPoint([footprint.x, object.y + height * object.scale, footprint.z + summitRadius * object.scale]);
+  const hiddenFraction = Math.max(placement.hiddenFractions[0], (rim.y - bounds.bottom) / (bounds.top - bounds.bottom) + 0.04);
+  return {
+    ...placement,
+    footprint: {...footprint, width: diameter, depth: diameter, cornerRadius: diameter / 2},
+    groundLevel: object.y + fraction * height * object.scale,
+    hiddenFractions: [hiddenFraction, hiddenFraction + 0.12],
+  };
 }
 
 /** Returns the scene y up to which an object of `radius` may rise at `point` without hiding too much of a landmark behind it. */

@@ -1,6 +1,7 @@
 import {toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
+import type {Foreground} from '@veduta/painter/compose/views/life/foreground';
 import {addProp} from '@veduta/painter/compose/views/life/props';
 import {addTree, getShadeTree} from '@veduta/painter/compose/views/scenery/trees';
 import {listStations} from '@veduta/painter/compose/views/world/lines';
@@ -14,6 +15,7 @@ const FIGURE_SCALE = 0.92;
 const CHILD_SCALE = 0.62;
 const FIXTURE_VARIANT_COUNT = 5;
 const FLOWER_SPACING = 2;
+const JITTER = 0.3;
 
 /** Where a furnishing stands. `y` is the level of its ground. */
 interface Spot {
@@ -101,6 +103,14 @@ export function tryAddFurnishing(builder: WorldBuilder, kind: FurnishingKind, po
   builder.obstacles.addDisc(point, radius);
   add(builder, {point, y: builder.getHeight(...point) + LIFTS.road});
   return true;
+}
+
+/** Adds `furnishings`, and in a Pro picture `extras` too. */
+export function addFurnishings({builder, side}: Foreground, furnishings: readonly Furnishing[], extras: readonly Furnishing[] = []): void {
+  const {random, town} = builder;
+  for (const [kind, across, distance] of [...furnishings, ...(town.profile.hasExtraDecorations ? extras : [])]) {
+    tryAddFurnishing(builder, kind, [across * side + random.nextBetween(-JITTER, JITTER), random.nextBetween(-JITTER, JITTER) - distance]);
+  }
 }
 
 /** Plants clumps of flowers loosely along `line`. */

@@ -1,4 +1,4 @@
-import type {Footprint} from '@veduta/painter/compose/geometry/fields';
+import {createDisc, type Footprint} from '@veduta/painter/compose/geometry/fields';
 import {addWalkers, liftToGround, scatterPeople} from '@veduta/painter/compose/views/life/people';
 import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {addPathway} from '@veduta/painter/compose/views/scenery/roads';
@@ -6,30 +6,25 @@ import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
 import {clipPolyline, createRing} from '@veduta/painter/compose/views/world/lines';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import type {Point2} from '@veduta/painter/models/kit';
+import {createCircle, listPoints, type Point2} from '@veduta/painter/models/kit';
 
-/** Adds a pond, or a skating rink in a frost, if it fits on the land. Returns whether it did. */
-export function tryAddPond(builder: WorldBuilder, center: Point2, radius: number): boolean {
-  const {activity, palette} = builder.town;
-  if (!builder.isOnLand(center, radius)) return false;
-  const model = {type: 'structure', id: activity.isFreezing ? 'iceRink' : 'pond', width: 2 * radius, height: 1, depth: 2 * radius, color: palette.sand} as const;
-  builder.addObject(model, center, {y: builder.getHeight(...center) + LIFTS.lawn});
-  builder.obstacles.addDisc(center, radius);
-  return true;
-}
-
-/** Lays out a round park with a pond, a ring path and a belt of trees. */
+/** Lays out a round park with a fountain, paths that lead to it and a dense wood. */
 export function addRoundPark(builder: WorldBuilder, park: Footprint): void {
   const {surfaces} = builder;
   const center: Point2 = [park.x, park.z];
   const radius = park.width / 2;
   builder.addPatch(surfaces.lawn, park, LIFTS.lawn);
-  tryAddPond(builder, center, radius / 2);
+  builder.addPatch(surfaces.plaza, createDisc(...center, radius * 0.24), LIFTS.plaza);
+  tryAddProp(builder, 'fountain', center, {scale: radius / 16});
+  for (const [x, z] of createCircle(radius, 6)) {
+    const spoke = listPoints([park.x + x * 0.2, park.z + z * 0.2], [park.x + x, park.z + z]);
+    for (const path of clipPolyline(spoke, 2, point => builder.isOnLand(point, 1))) addPathway(builder, path, 2.4, surfaces.plaza);
+  }
   for (const path of clipPolyline(createRing(center, radius * 0.6), 2, point => builder.isOnLand(point, 1))) {
     addWalkers(builder, path, 1);
     addPathway(builder, path, 2.4, surfaces.plaza);
   }
-  scatterTrees(builder, park, radius ** 2 / 26, [2.8, 4.4]);
+  scatterTrees(builder, park, radius ** 2 / 13, [2.8, 4.4]);
   scatterPeople(builder, park, radius / 2);
 }
 

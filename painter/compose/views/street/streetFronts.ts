@@ -11,7 +11,7 @@ const TOWER_HEIGHT_SPREAD = 0.3;
 const GARLAND_SPACING = 9;
 const GARLAND_HEIGHT = 5.6;
 /** A nearer sign would be cut by the side of the picture. */
-const MIN_SIGN_DISTANCE = 21;
+const MIN_SIGN_DISTANCE = 25;
 const LAST_GARLAND_DISTANCE = 42;
 const MAX_PENNANT_HALF_WIDTH = 10;
 
@@ -54,9 +54,9 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
   for (const {side, distance} of fronts.filter(front => front.distance > MIN_SIGN_DISTANCE)) {
     const point = street.getPoint(distance, side * facadeOffset);
     builder.addObject({type: 'fixture', id: 'bladeSign'}, point, {
-      y: builder.getHeight(...point) + random.nextBetween(3.6, 5),
+      y: builder.getHeight(...point) + random.nextBetween(3.4, 4.4),
       yaw: -side * 90,
-      scale: random.nextBetween(1.5, 2),
+      scale: random.nextBetween(1.1, 1.45),
     });
   }
 }

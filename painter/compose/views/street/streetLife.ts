@@ -2,7 +2,7 @@ import type {Footprint} from '@veduta/painter/compose/geometry/fields';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
 import {tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
 import {addWalkers, getCrowdDensity, scatterPeople} from '@veduta/painter/compose/views/life/people';
-import {tryAddFixture, tryAddProp} from '@veduta/painter/compose/views/life/props';
+import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {getShadeTree, scatterTrees, tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
 import {NEAR_END, type Street} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
@@ -28,10 +28,6 @@ const LEADING_GROUPS = [
   ['person', 21],
 ] as const;
 
-export function addPlanter(builder: WorldBuilder, point: Point2): void {
-  tryAddFixture(builder, 'planter', point, {radius: 0.55, height: 1.1});
-}
-
 function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
   const {random, town} = builder;
   const {treeSpacing, treeRadii} = getStreetscape(town);
@@ -45,7 +41,7 @@ function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
     [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3, sightRadius: 0}));
   }
   for (const distance of street.listDistances(13 - 0.5 * side * street.side, PLANTER_SPACING / town.propDensity ** 2))
-    if (distance < MAX_PLANTER_DISTANCE && random.nextBoolean(0.7)) addPlanter(builder, street.getPoint(distance, offset));
+    if (distance < MAX_PLANTER_DISTANCE && random.nextBoolean(0.7)) tryAddFurnishing(builder, 'planter', street.getPoint(distance, offset));
 }
 
 function addCafes(builder: WorldBuilder, street: Street, side: Side): void {

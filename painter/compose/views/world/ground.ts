@@ -16,6 +16,8 @@ const ABUTMENT_LENGTH = 20;
 const MOAT_WIDTH = 13;
 /** A landmark levels the ground out to this distance from its footprint. */
 const TERRACE_WIDTH = 34;
+/** Of the slope that leads up to a landmark's hill. */
+const HILL_RUN_PER_RISE = 2.2;
 /** The ground is level on the quay, and rises no faster than `MAX_SHORE_SLOPE` behind it. */
 const QUAY_WIDTH = 12;
 const MAX_SHORE_SLOPE = 0.55;
@@ -49,11 +51,13 @@ export function limitShoreHeight(height: number, shoreDistance: number): number 
 export function createTerrain({area, projection}: Shot, getElevation: HeightSampler, water: Field, placements: readonly LandmarkPlacement[], cover: SlopeCover): WorldTerrain {
   const farZ = Math.max(area.farZ, -TERRAIN_DISTANCE);
   const terrainArea = {...area, farZ, farHalfWidth: interpolate(area.nearHalfWidth, area.farHalfWidth, (farZ - area.nearZ) / (area.farZ - area.nearZ))};
-  const terraces = placements.filter(({landmark}) => landmark.site !== 'backdrop').map(({footprint, object}) => ({field: createBoxField(footprint), level: object.y}));
+  const terraces = placements
+    .filter(({landmark}) => landmark.site !== 'backdrop')
+    .map(({footprint, object, groundLevel}) => ({field: createBoxField(footprint), level: groundLevel, width: TERRACE_WIDTH + HILL_RUN_PER_RISE * (groundLevel - object.y)}));
 
   function getHeight(x: number, z: number): number {
     const naturalHeight = getElevation(x, z) * smoothStep(farZ, farZ * 0.8, z);
-    const height = terraces.reduce((sum, {field, level}) => interpolate(level, sum, smoothStep(APRON_WIDTH, TERRACE_WIDTH, field(x, z))), naturalHeight);
+    const height = terraces.reduce((sum, {field, level, width}) => interpolate(level, sum, smoothStep(APRON_WIDTH, width, field(x, z))), naturalHeight);
     return height > 0 ? Math.max(0, Math.min(limitShoreHeight(height, water(x, z)), getSightLimit(projection, placements, [x, z], 0))) : 0;
   }
 

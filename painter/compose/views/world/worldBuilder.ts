@@ -77,7 +77,8 @@ export class WorldBuilder {
     this.surfaces = createGroundSurfaces(town);
     this.grid = new GroundGrid(shot.area, FIELD_GRID_SIZE);
     this.water = new SampledField(this.grid, fitWaterToLandmarks(createWaterField(geography), placements));
-    this.terrain = geography.getElevation ? createTerrain(shot, geography.getElevation, this.water.sample, placements, createSlopeCover(town)) : null;
+    const getElevation = geography.getElevation ?? (placements.some(({groundLevel}) => groundLevel > 0) ? (): number => 0 : undefined);
+    this.terrain = getElevation ? createTerrain(shot, getElevation, this.water.sample, placements, createSlopeCover(town)) : null;
     this.getHeight = createHeightSampler(this.terrain);
     this.objects = placements.map(({landmark, object}) => ({...object, y: isOffshore(landmark) ? WATER_LEVEL : object.y + LIFTS.plaza}));
     this.getLandmarkDistance = uniteFields(placements.map(({footprint}) => createBoxField(footprint)));

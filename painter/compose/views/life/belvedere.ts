@@ -1,0 +1,51 @@
+import type {Foreground} from '@veduta/painter/compose/views/life/foreground';
+import {addRaisedFurnishing, type Furnishing} from '@veduta/painter/compose/views/life/furnishings';
+import {addTree, getShadeTree} from '@veduta/painter/compose/views/scenery/trees';
+import {getFramedHeight} from '@veduta/painter/compose/views/shot';
+import {listStations} from '@veduta/painter/compose/views/world/lines';
+import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import type {Point2} from '@veduta/painter/models/kit';
+import {getTreeHeight} from '@veduta/painter/models/nature/trees';
+
+/** `footHeight` is the fraction of the picture's height at which the railing stands. */
+const BELVEDERE = {distance: 21, footHeight: 0.1, slant: 0.3, halfWidth: 16};
+const BELVEDERE_FURNISHINGS: readonly Furnishing[] = [
+  ['couple', -1.2, 1],
+  ['candelabra', 4.7, 0.8],
+  ['flowers', 5.4, 2.2],
+  ['cafe', -5.2, 2],
+  ['planter', 2.9, 0.9],
+  ['lamp', -3.2, 0.8],
+];
+const BELVEDERE_EXTRAS: readonly Furnishing[] = [
+  ['family', 1.3, 1.1],
+  ['flowers', -4.4, 4],
+];
+
+/** Crowns that rise to the terrace's floor set its railing off from the roofs behind it. */
+function addTreetops(builder: WorldBuilder, level: number): void {
+  const {random, town} = builder;
+  const species = getShadeTree(town);
+  for (const across of [-11, -6.5, -2, 2.5, 7, 11]) {
+    const radius = random.nextBetween(2.8, 3.4);
+    const top = level - 5.4 + 0.3 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
+    addTree(builder, [across, -BELVEDERE.distance - random.nextBetween(13, 17)], {species, radius, y: top - getTreeHeight(species, radius)});
+  }
+}
+
+/** Adds a terrace under a high camera. The distances of its furnishings count back from the railing. */
+export function addBelvedere({builder, side}: Foreground): void {
+  const {brief, town, shot, surfaces} = builder;
+  const {distance, footHeight, slant, halfWidth} = BELVEDERE;
+  const getPoint = (across: number, setback: number): Point2 => [across * side, setback - distance - slant * across];
+  const origin = shot.projection.projectPoint([0, 0, -distance]);
+  const level = (getFramedHeight(brief.style, footHeight) - origin.y) / origin.scale;
+  const outline = [getPoint(-halfWidth, 0), getPoint(halfWidth, 0), getPoint(halfWidth, 12), getPoint(-halfWidth, 12)];
+  builder.slabs.push({surface: surfaces.plaza, bottom: level - 0.5, top: level, polygons: [[side > 0 ? outline : outline.reverse()]]});
+  const railing = {type: 'structure', id: 'balustrade', width: 4, height: 1, depth: 1, color: town.palette.trim} as const;
+  for (const {point, heading} of listStations([getPoint(-8, 0.3), getPoint(8, 0.3)], railing.width * 0.85))
+    builder.addInstance(railing, point, {y: level, yaw: heading, scale: 0.85, radius: 2, height: 1});
+  for (const [kind, across, setback] of [...BELVEDERE_FURNISHINGS, ...(town.profile.hasExtraDecorations ? BELVEDERE_EXTRAS : [])])
+    addRaisedFurnishing(builder, kind, getPoint(across, setback), level);
+  addTreetops(builder, level);
+}
