@@ -1,6 +1,7 @@
 import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {addAirfield, addBoulevard, addEmbankment, addGarden, addMeadow, addSquare, EMBANKMENT_EDGE} from '@veduta/painter/compose/views/closeUp/foregrounds';
+import {addAirfield, addBoulevard, addEmbankment, addGarden, addMeadow, addSquare, addStaircase, EMBANKMENT_EDGE} from '@veduta/painter/compose/views/closeUp/foregrounds';
+import {measureLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {addBelvedere} from '@veduta/painter/compose/views/life/belvedere';
 import type {Foreground} from '@veduta/painter/compose/views/life/foreground';
 import type {ViewPlan} from '@veduta/painter/compose/views/variation';
@@ -30,6 +31,8 @@ export interface CloseUpPlan extends ViewPlan {
   isOffshore?: true;
   /** The edge of the land under the camera, as a line of `[across, distance]`. */
   nearBank?: Polyline;
+  /** How far the ground rises from the foreground to the landmark. */
+  rise?: number;
   addForeground?: (foreground: Foreground) => void;
 }
 
@@ -37,11 +40,21 @@ function leadsOnLand({landmarks: [{landmark}]}: Town): boolean {
   return !needsWater(landmark);
 }
 
+function leadsOnLevelLand({landmarks: [{landmark}]}: Town): boolean {
+  return landmark.site === 'ground';
+}
+
+/** A low building is lost among roofs. A bridge has its water, and a hill or a mountain is high enough. */
+function risesAboveRoofs(town: Town): boolean {
+  const {size} = measureLandmark(town.landmarks[0]);
+  return !leadsOnLevelLand(town) || size.height > 0.85 * size.width;
+}
+
 /** Neighbors in the list differ the most. */
 export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   {id: 'quay', isSuitable: hasWater, camera: {base: 0.22}, horizon: 0.42, yaw: 30, isOffshore: true},
   {id: 'square', isSuitable: leadsOnLand, camera: {footerDistance: 11.2}, horizon: 0.235, yaw: 26, viewX: -8, addForeground: addSquare},
-  {id: 'rooftops', camera: {base: 0.23, isOverRoofs: true}, horizon: 0.52, yaw: 34},
+  {id: 'rooftops', isSuitable: risesAboveRoofs, camera: {base: 0.23, isOverRoofs: true}, horizon: 0.52, yaw: 34},
   {
     id: 'embankment',
     isSuitable: hasWater,
@@ -56,6 +69,7 @@ export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   {id: 'garden', isSuitable: leadsOnLand, camera: {footerDistance: 11}, horizon: 0.25, yaw: 24, viewX: 0, addForeground: addGarden},
   {id: 'belvedere', camera: {base: 0.27, isOverRoofs: true}, horizon: 0.44, yaw: 28, viewX: -6, addForeground: addBelvedere},
   {id: 'boulevard', isSuitable: leadsOnLand, camera: {footerDistance: 10.6}, horizon: 0.265, yaw: 32, viewX: -8, addForeground: addBoulevard},
+  {id: 'staircase', isSuitable: leadsOnLevelLand, camera: {footerDistance: 11}, horizon: 0.22, yaw: 22, viewX: 0, rise: 6.5, addForeground: addStaircase},
   {id: 'reflection', isSuitable: hasWater, camera: {base: 0.275}, horizon: 0.3, yaw: 22, isOffshore: true},
 ];
 

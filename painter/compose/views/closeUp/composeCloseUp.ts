@@ -1,7 +1,8 @@
 import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {listCloseUpPlans, type CloseUpPlan} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
+import {STAIRCASE_START} from '@veduta/painter/compose/views/closeUp/foregrounds';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
-import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {buryHillFoot, fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addBoatCourse, addChannelBoats, addForegroundBoat, pickLowBoat, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
@@ -18,6 +19,7 @@ import {createHill, createTownOutline, hasSlopes, sumHills} from '@veduta/painte
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {clamp, isBridge, listPoints, type Range, smoothCurve} from '@veduta/painter/models/kit';
 import {getViewHeight} from '@veduta/painter/models/scene/camera';
+import type {HeightSampler} from '@veduta/painter/models/world/terrain';
 
 const FOCAL_LENGTHS = {ground: 190, raised: 250};
 /** `viewX` is the landmark's position, `turn` is added to the plan's yaw, and `lift` to its horizon. */
@@ -46,7 +48,7 @@ const QUAY_SETBACK = 12;
 const SLIGHT_BLUR = 10;
 const BACKDROP_DISTANCE = 620;
 /** In view units. */
-const LANDMARK_WIDTHS = {standing: 120, centerpiece: 96, bridge: 150, backdrop: 185};
+const LANDMARK_WIDTHS = {standing: 120, centerpiece: 108, bridge: 150, backdrop: 185};
 /** From the ground, shops and trees may hide the ends of a landmark, beyond this half width in view units. */
 const OPENING = {halfWidth: 40, hiddenFractions: [0.2, 0.9]} as const;
 
@@ -84,11 +86,11 @@ function frameSubject({brief: {style}, town}: ViewInput, plan: CloseUpPlan, fram
     return createFraming(fittingDistance + (plan.nearBank ? NEAR_BANK_DISTANCE : 0), eyeHeight, horizon);
   }
   const distance = fittingDistance * (camera.isOverRoofs ? ROOFTOP_DISTANCE_FACTOR : 1) * town.profile.viewDistanceFactor;
-  const shift = Math.min(horizon, base + (camera.isOverRoofs ? 1 : MAX_HORIZON_FRACTION) * Math.max(50, viewScale * size.height));
+  const shift = Math.min(horizon, base + (camera.isOverRoofs ? 0.9 : MAX_HORIZON_FRACTION) * Math.max(56, viewScale * size.height));
   return createFraming(distance, ((shift - base) * distance) / focalLength, shift);
 }
 
-function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: number, yaw: number, viewX: number): LandmarkPlacement {
+function placeSubject(subject: SizedLandmark, {projection}: Shot, {distance, y, yaw, viewX}: Record<'distance' | 'y' | 'yaw' | 'viewX', number>): LandmarkPlacement {
   const {landmark} = subject;
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
@@ -96,7 +98,7 @@ function placeSubject(subject: SizedLandmark, {projection}: Shot, distance: numb
   const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : LANDMARK_WIDTHS.standing;
   return fitLandmarkAt(
     subject,
-    {point: [0, -distance], y: 0, yaw},
+    {point: [0, -distance], y, yaw},
     {width: subject.reference.type === 'centrepiece' ? LANDMARK_WIDTHS.centerpiece : width, height: Infinity},
     viewX,
     projection,
@@ -108,6 +110,10 @@ function addOffshoreBoats(builder: WorldBuilder, distance: number, side: Side): 
   scatterBoats(builder, {x: 0, z: -distance, width: distance * 0.5, depth: 2 * distance * (1 - FOREGROUND_FRACTION)}, 3);
 }
 
+function createRamp(rise: number, topDistance: number): HeightSampler {
+  return (_x, z) => rise * clamp((-z - STAIRCASE_START) / (topDistance - STAIRCASE_START), 0, 1);
+}
+
 /** Composes one landmark, as large as the frame allows, before its town. */
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
@@ -116,8 +122,10 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const {site} = subject.landmark;
   const {shot, distance, footerDistance} = frameSubject(input, plan, framing, subject);
   const yaw = -(plan.yaw + framing.turn) * side;
-  const fitted = placeSubject(subject, shot, distance, yaw, (plan.viewX ?? framing.viewX) * side);
-  const placement = isOnGround(plan) ? {...fitted, hiddenFractions: OPENING.hiddenFractions, halfWidth: Math.min(fitted.halfWidth, OPENING.halfWidth)} : fitted;
+  const fitted = placeSubject(subject, shot, {distance, y: plan.rise ?? 0, yaw, viewX: (plan.viewX ?? framing.viewX) * side});
+  const placement = isOnGround(plan)
+    ? {...fitted, hiddenFractions: OPENING.hiddenFractions, halfWidth: Math.min(fitted.halfWidth, OPENING.halfWidth)}
+    : buryHillFoot(fitted, plan.isOffshore ? 0 : Infinity, shot.projection);
 
   const footprint = site === 'backdrop' ? {x: 0, z: -distance, width: 0, depth: 0, yaw} : placement.footprint;
   const isOffshore = plan.isOffshore ?? (site === 'island' || isBridge(subject.landmark) || (site === 'waterfront' && town.terrain.coast));
@@ -128,15 +136,16 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const isOverRoofs = 'isOverRoofs' in plan.camera;
   const townDistance = isOnGround(plan) ? 480 : (isOverRoofs || plan.horizon > 0.4 ? 1100 : 620) * town.profile.viewDistanceFactor;
   const hills = SIDES.map(hillSide => createHill([hillSide * 130, -distance - 270 - 60 * hillSide * side], [200, 190], 34 + 10 * hillSide * side));
+  const [, frontZ] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 && !isOffshore ? setback + waterWidth : 0));
+  const slopes = [...(hasSlopes(town) && site !== 'backdrop' ? hills : []), ...(plan.rise ? [createRamp(plan.rise, -frontZ)] : [])];
   const geography = {
     channels,
     nearBank: plan.nearBank && createNearBank(plan.nearBank, side),
-    getElevation: hasSlopes(town) && site !== 'backdrop' ? sumHills(...hills) : undefined,
+    getElevation: slopes.length > 0 ? sumHills(...slopes) : undefined,
     townOutline: createTownOutline(brief.place.population, [0, isOnGround(plan) ? -distance / 2 : -distance - 20]),
   };
 
   const builder = new WorldBuilder(input, shot, geography, [placement]);
-  const [, frontZ] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 && !isOffshore ? setback + waterWidth : 0));
   reserveLandmarkGrounds(builder, isOverRoofs ? 4 : 6);
   plan.addForeground?.({builder, side, depth: -frontZ});
   if (isOnGround(plan)) builder.clearings.push(createBoxField({x: 0, z: frontZ / 2, width: 40, depth: -frontZ}));
@@ -159,8 +168,8 @@ export function composeCloseUp(input: ViewInput): StagedView {
 
   const hasNearForeground = plan.addForeground !== undefined;
   const optics = {
-    blur: site === 'backdrop' || hasNearForeground ? SLIGHT_BLUR / distance : 1.15,
-    sharpRange: hasNearForeground ? 1.1 : 0.5,
+    blur: site === 'backdrop' || hasNearForeground ? SLIGHT_BLUR / distance : 1.05,
+    sharpRange: hasNearForeground ? 1.1 : 0.6,
     hazeStart: Math.max(distance * 1.1, -placement.footprint.z * 0.7),
     hazeLength: 1100,
     shadowDistance: distance * (isOnGround(plan) ? 1.8 : 2.6),

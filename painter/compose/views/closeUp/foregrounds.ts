@@ -10,6 +10,7 @@ import {addTraffic} from '@veduta/painter/compose/views/life/traffic';
 import {getLot, getMainKit, getNearEnlargement, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
 import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addCenterDashes, addPathway, getRoadSurface} from '@veduta/painter/compose/views/scenery/roads';
+import {addSteps} from '@veduta/painter/compose/views/scenery/steps';
 import {scatterTrees} from '@veduta/painter/compose/views/scenery/trees';
 import {SIDES} from '@veduta/painter/compose/views/variation';
 import {clipPolyline, createRing} from '@veduta/painter/compose/views/world/lines';
@@ -163,6 +164,44 @@ export function addGarden(foreground: Foreground): void {
   for (const borderSide of SIDES) addFlowerBorder(builder, offsetPolyline(path, borderSide * 3.3));
   addGarland(foreground, [0, 31], 24);
   addDistantPeople(foreground, 8);
+}
+
+/** The ground starts to rise at this distance. */
+export const STAIRCASE_START = 21;
+
+export function addStaircase(foreground: Foreground): void {
+  const {builder, depth} = foreground;
+  const halfWidth = 4.2;
+  addSteps(builder, [STAIRCASE_START, depth + 4], 2 * halfWidth, distance => [0, -distance]);
+  builder.coverLand(builder.surfaces.plaza, {x: 0, z: -STAIRCASE_START / 2, width: 40, depth: STAIRCASE_START + 6}, LIFTS.lawn);
+  addWalkers(builder, createCurve(foreground, [-12, 17], [-4, 17.4], [4, 17.4], [12, 17]), 1);
+  addFurnishings(
+    foreground,
+    [
+      ['cart', 4.6, 15.2],
+      ['couple', -1.8, 14.6],
+      ['flowers', -4.3, 13.4],
+      ['pigeons', 1.2, 13.4],
+      ['candelabra', -4.9, 20],
+      ['candelabra', 4.9, 20],
+      ['family', 1.6, 24],
+      ['couple', -2, 28],
+      ['person', 0.6, 32],
+      ['couple', 2.2, 36],
+      ['lamp', -4.8, 31],
+      ['lamp', 4.8, 31],
+      ['tree', -11, 25],
+      ['tree', 11.5, 27],
+    ],
+    [
+      ['person', -2.8, 22.5],
+      ['family', -1.5, 38],
+      ['planter', 3, 12.4],
+      ['cafe', -6.4, 19],
+    ],
+  );
+  for (const across of [-8.4, -5.6, 5.6, 8.4]) addFlowerBorder(builder, createCurve(foreground, [across, STAIRCASE_START], [across * 1.1, depth]));
+  addGarland(foreground, [0, 22], 22);
 }
 
 /** The edge of the near bank, from under the camera to the side of the picture. */

@@ -160,10 +160,7 @@ export function arrangeLandmarks(landmarks: readonly SizedLandmark[], arrangemen
     if (!best) throw new Error(`The plan has no site for landmark "${sized.reference.id}".`);
     placements.set(sized, best.placement);
   }
-  return landmarks
-    .flatMap(sized => placements.get(sized) ?? [])
-    .map(placement => {
-      const {x, z, width} = placement.footprint;
-      return buryHillFoot(placement, limitShoreHeight(Infinity, water(x, z) - width / 2), arrangement.projection);
-    });
+  const [lead, ...others] = landmarks.flatMap(sized => placements.get(sized) ?? []);
+  const {x, z, width} = lead.footprint;
+  return [buryHillFoot(lead, limitShoreHeight(Infinity, water(x, z) - width / 2), arrangement.projection), ...others];
 }

@@ -29,7 +29,8 @@ function addTreetops(builder: WorldBuilder, level: number): void {
   for (const across of [-11, -6.5, -2, 2.5, 7, 11]) {
     const radius = random.nextBetween(2.8, 3.4);
     const top = level - 5.4 + 0.3 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
-    addTree(builder, [across, -BELVEDERE.distance - random.nextBetween(13, 17)], {species, radius, y: top - getTreeHeight(species, radius)});
+    const point: Point2 = [across, -BELVEDERE.distance - random.nextBetween(13, 17)];
+    if (builder.water.sample(...point) > 0) addTree(builder, point, {species, radius, y: top - getTreeHeight(species, radius)});
   }
 }
 

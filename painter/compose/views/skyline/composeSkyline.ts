@@ -112,7 +112,7 @@ export function composeSkyline(input: ViewInput): StagedView {
     showsStreets: false,
   });
   addBoatCourse(builder, [toScene([1.2, 0.64]), toScene([-1.2, 0.5])], random.pickItem(listFleet(builder)), 1.1);
-  scatterBoats(builder, {x: 0, z: -distance * 0.82, width: halfWidth * 1.7, depth: distance * 0.26}, 3);
+  scatterBoats(builder, {x: 0, z: -distance * 0.82, width: halfWidth * 1.7, depth: distance * 0.26}, 2);
 
   const optics = {blur: 0.04, sharpRange: 1.1, hazeStart: distance * 1.15, hazeLength: 900, shadowDistance: distance + 250};
   return finishWorld(builder, {planId: plan.id, optics, sky: composeOpenSky(builder, -framing.light * side)}, listRanges(builder, townDistance, 5));

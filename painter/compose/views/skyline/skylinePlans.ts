@@ -44,7 +44,7 @@ function addMarina({builder, side}: Foreground): void {
   const deck = WATER_LEVEL + 0.9;
   addProp(builder, 'pier', [13 * side, z + 1], {y: deck, yaw: 90 + 78 * side});
   addRaisedFurnishing(builder, 'couple', [3.4 * side, z - 1], deck + 0.05);
-  for (const [across, setback] of listPoints([6, 6], [11.5, 8], [-7, 10], [12, 24]))
+  for (const [across, setback] of listPoints([9, 7], [-8, 10]))
     tryMoorBoat(builder, [across * side, z - setback], 90 + side * random.nextBetween(40, 70), pickSmallBoat(builder), 0.9);
 }
 

@@ -6,15 +6,15 @@ import {tryAddProp} from '@veduta/painter/compose/views/life/props';
 import {tryAddBridge} from '@veduta/painter/compose/views/scenery/bridges';
 import {addRunwayStrip, tryAddOutdoorProp} from '@veduta/painter/compose/views/scenery/openLand';
 import {addFountainCourt} from '@veduta/painter/compose/views/scenery/parks';
+import {addSteps} from '@veduta/painter/compose/views/scenery/steps';
 import {NEAR_END, STAIRS_RANGE, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {SIDES} from '@veduta/painter/compose/views/variation';
 import {hasLandmarkBridge, hasRiver, hasSlopes, hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
 import {isArid, LIFTS, ROAD_PAINT} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {createRectangle, isBridge, movePolygon, type Point2, sampleRange} from '@veduta/painter/models/kit';
+import {isBridge, sampleRange} from '@veduta/painter/models/kit';
 
-const STEP_DEPTH = 1.2;
 const MARKET_ROWS: readonly (readonly FurnishingKind[])[] = [
   ['stall', 'cafe', 'stall', 'cart', 'stall'],
   ['cart', 'stall', 'cafe', 'stall'],
@@ -46,16 +46,9 @@ function addSquare(builder: WorldBuilder, street: Street): void {
   if (builder.town.activity.event === 'fair') tryAddProp(builder, 'carousel', street.getPoint(50, side * 5));
 }
 
-function addSteps(builder: WorldBuilder, street: Street): void {
+function addStairs(builder: WorldBuilder, street: Street): void {
   const {halfWidth, curb} = street.plan;
-  const {trim, setts} = builder.surfaces;
-  for (let distance = STAIRS_RANGE[0] - 5 * STEP_DEPTH; distance < STAIRS_RANGE[1]; distance += STEP_DEPTH) {
-    const level = builder.getHeight(...street.getPoint(distance + STEP_DEPTH, 0));
-    if (level === 0) continue;
-    const top = level + 0.1;
-    const getOutline = (overhang: number): Point2[] => movePolygon(createRectangle(2 * halfWidth + 6, STEP_DEPTH + overhang), ...street.getPoint(distance + STEP_DEPTH / 2, 0));
-    builder.slabs.push({surface: trim, bottom: top - 0.07, top, polygons: [[getOutline(0.16)]]}, {surface: setts, bottom: top - 1, top: top - 0.07, polygons: [[getOutline(0)]]});
-  }
+  addSteps(builder, STAIRS_RANGE, 2 * halfWidth + 6, distance => street.getPoint(distance, 0));
   for (const side of SIDES) for (const distance of street.listDistances(17, 3.6)) tryAddFurnishing(builder, 'flowers', street.getPoint(distance, side * (curb - 0.4)));
 }
 
@@ -97,7 +90,7 @@ export const STREET_PLANS: readonly StreetPlan[] = [
     footerDistance: 11.4,
     bend: 2,
     rise: 7,
-    addFeatures: addSteps,
+    addFeatures: addStairs,
   },
   {id: 'crescent', isSuitable: hasTraffic, bed: 'road', curb: 2.8, halfWidth: 6.6, footerDistance: 12, bend: 3.5, openSide: 'garden', addFeatures: addCrosswalk},
   {id: 'lane', bed: 'paving', curb: 2.8, halfWidth: 6, footerDistance: 10.8, bend: 2.2},

@@ -16,6 +16,8 @@ const ABUTMENT_LENGTH = 20;
 const MOAT_WIDTH = 13;
 /** A landmark levels the ground out to this distance from its footprint. */
 const TERRACE_WIDTH = 34;
+/** The terrace of a near landmark is narrower, so that it leaves the foreground as it is. */
+const MAX_TERRACE_WIDTH_PER_DISTANCE = 0.16;
 /** Of the slope that leads up to a landmark's hill. */
 const HILL_RUN_PER_RISE = 2.2;
 /** The ground is level on the quay, and rises no faster than `MAX_SHORE_SLOPE` behind it. */
@@ -53,7 +55,11 @@ export function createTerrain({area, projection}: Shot, getElevation: HeightSamp
   const terrainArea = {...area, farZ, farHalfWidth: interpolate(area.nearHalfWidth, area.farHalfWidth, (farZ - area.nearZ) / (area.farZ - area.nearZ))};
   const terraces = placements
     .filter(({landmark}) => landmark.site !== 'backdrop')
-    .map(({footprint, object, groundLevel}) => ({field: createBoxField(footprint), level: groundLevel, width: TERRACE_WIDTH + HILL_RUN_PER_RISE * (groundLevel - object.y)}));
+    .map(({footprint, object, groundLevel}) => ({
+      field: createBoxField(footprint),
+      level: groundLevel,
+      width: Math.min(TERRACE_WIDTH, -footprint.z * MAX_TERRACE_WIDTH_PER_DISTANCE) + HILL_RUN_PER_RISE * (groundLevel - object.y),
+    }));
 
   function getHeight(x: number, z: number): number {
     const naturalHeight = getElevation(x, z) * smoothStep(farZ, farZ * 0.8, z);
