@@ -81,7 +81,7 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.42).map((streak, index) => {
     const stroke = {
       ...streak,
-      width: streak.width * (1.1 + 0.7 * stage.weather.rainfall),
+      width: streak.width * (1.5 + 0.35 * stage.weather.rainfall),
       height: MIN_RAIN_LENGTH + 1.1 * streak.height,
       opacity: Math.min(1, 2.2 * (streak.opacity ?? 1)),
     };
@@ -105,7 +105,8 @@ function drawLightning(stage: PaintingStage, phase: number): void {
 }
 
 function listStarDabs(stage: Stage, phase: number): Sprite[] {
-  return listStars(stage, phase, 0.7).map(star => setSpritePigment(scaleSprite(star, 2.1), {pigment: ZERO_DENSITY, lift: 1}));
+  // Stars would show in front of a cloud deck, which is painted into the sky.
+  return listStars(stage, phase, stage.weather.overcast > 0 ? 0 : 0.7).map(star => setSpritePigment(scaleSprite(star, 2.1), {pigment: ZERO_DENSITY, lift: 1}));
 }
 
 /** Wind is lifted out of the sky's wash with a dry brush. */

@@ -7,6 +7,7 @@ const vec3 MOONLIT_PIGMENTS[2] = vec3[](vec3(1.1, 0.72, 0.22), vec3(0.8, 0.8, 0.
 const vec3 LAMPLIT_PIGMENTS[4] = vec3[](vec3(0.52, 0.64, 0.2), vec3(0.13, 0.48, 0.38), vec3(0.0, 0.22, 0.68), vec3(0.0, 0.03, 0.26));
 const vec3 DARK_LEAF_PIGMENT = vec3(1.75, 0.95, 0.62);
 const vec3 LIT_LEAF_PIGMENT = vec3(0.28, 0.22, 1.0);
+const vec3 FLOODLIGHT_VIEW_DIRECTION = vec3(-0.5, -0.3, 0.8);
 // In scene units: how far up the walls the glow of the streets reaches.
 const float STREET_GLOW_HEIGHT = 9.0;
 
@@ -17,9 +18,9 @@ vec3 mixEmittedPigment(Surface surface, vec2 view) {
   if (surface.material == MATERIAL_LAMP) return GAMBOGE * 0.25;
   float paneVariation = fract(surface.emission * 23.0);
   vec3 bright = mix(GAMBOGE * 0.4, GAMBOGE + ROSE * 0.25, paneVariation);
-  // A bright window would vanish in a pale, floodlit wall, so there it is a deep amber.
+  // A bright window would vanish in a pale, floodlit wall, so there it is a deep orange.
   bool isInPaleWall = surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW && readSubject(view).luminance > 0.55;
-  return isInPaleWall ? BURNT_SIENNA * (1.1 + 0.5 * paneVariation) + VIOLET * 0.5 * paneVariation : bright;
+  return isInPaleWall ? GAMBOGE * 1.2 + ROSE * (0.6 + 0.9 * getNoise(view * 0.25)) + VIOLET * 0.3 * paneVariation : bright;
 }
 
 // At eye level the pools of many lamps overlap, so each counts for less.
@@ -37,9 +38,9 @@ float getStreetGlow(Surface surface, vec2 view) {
 
 // Floodlights shine from below and from one side, so they fade upwards and leave roofs and side walls in rose and violet.
 float getFloodlitLevel(Surface surface, vec2 view, float occlusion, float variation) {
-  float facing = smoothRamp(0.0, 0.7, dot(surface.normal, FLOODLIGHT_DIRECTION));
-  float level = mix(0.48, 1.16, facing) - 0.16 * smoothRamp(10.0, 105.0, view.y) - 0.2 * variation;
-  return level * (1.0 - 0.5 * occlusion) * getFloodlightLevel(surface);
+  float facing = smoothRamp(-0.25, 0.8, dot(toView(surface.normal), FLOODLIGHT_VIEW_DIRECTION));
+  float level = mix(0.56, 1.14, facing) - 0.16 * smoothRamp(10.0, 105.0, view.y) - 0.2 * variation;
+  return level * (1.0 - 0.5 * occlusion);
 }
 
 vec3 mixLitWall(vec3 local, float level, float shade, float variation) {
@@ -73,7 +74,7 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   // Dark glass mirrors the sky, and sets off the lit panes.
   if (isGlass(surface)) return mixLitWall(local * 0.7, 0.35 * level, shade, variation);
 
-  float floodlight = getFloodlightLevel(surface);
+  float floodlight = smoothRamp(0.0, 0.6, getFloodlightLevel(surface));
   vec3 floodTint = min(removeGray(toDensity(surface.floodlight + 0.1), 1.0), 0.6) * vec3(1.0, 0.3, 0.0) * floodlight;
   level = mix(level, getFloodlitLevel(surface, view, occlusion, variation), floodlight);
   return mixLitWall(local, level, shade, variation) * (1.0 - floodTint.r) + floodTint;

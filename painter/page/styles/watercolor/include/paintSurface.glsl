@@ -17,8 +17,9 @@ const vec3 COOL_DROP = vec3(0.0, 0.02, -0.02);
 // What one unit of gray is painted with, on a roof and on a wall.
 const vec3 SLATE = vec3(1.25, 1.0, 0.5);
 const vec3 STONE = vec3(0.45, 0.75, 1.0);
-// In scene units: how far up a shaded wall the ground's light reaches.
+// In scene units: how far up a shaded wall the ground's light reaches, and how far up a landmark fog does.
 const float BOUNCE_HEIGHT = 10.0;
+const float VAPOR_HEIGHT = 16.0;
 
 // What the picture is of gets the strongest pigment, however far away it stands.
 bool isSubject(Surface surface) {
@@ -121,11 +122,13 @@ vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float va
 
 // Distance and fog replace local colour with one cool wash, so that far things merge into a silhouette instead of fading away.
 vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
-  float distanceFade = isSubject(surface) ? 0.0 : getDistanceFade(surface.position, vec2(0.34, 0.82));
+  float distanceFade = getDistanceFade(surface.position, vec2(0.34, 0.82)) * (isSubject(surface) ? 0.25 : 1.0);
   if (surface.kind == KIND_BACKDROP) distanceFade = 0.2;
   if (isWater(surface) && isPerspective()) distanceFade *= 0.6;
-  float vapor = smoothRamp(55.0, -45.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.55 * uHaze + 0.12 * uMist);
-  vapor *= (surface.kind == KIND_LANDMARK ? 0.3 : 1.0) * (1.0 - getNightLevel() * getGlowLevel(surface));
+  float vapor = smoothRamp(45.0, -40.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.55 * uHaze + 0.12 * uMist);
+  // A landmark rises out of the vapor, which hides only its foot.
+  if (surface.kind == KIND_LANDMARK) vapor *= mix(1.0, 0.2, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
+  vapor *= 1.0 - 0.6 * getNightLevel() * getGlowLevel(surface);
 
   float strength = min(0.4 + getLuminance(density) * (1.1 - 0.5 * getNightLevel()) + (isSubject(surface) ? 0.3 : 0.0), 1.8);
   // Thousands of far houses would be noise, so they run together into an even wash.

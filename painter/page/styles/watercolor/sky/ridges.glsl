@@ -18,7 +18,7 @@ void main() {
     float footFade = smoothRamp(-3.0, 2.0 + 14.0 * smoothRamp(0.4, 0.8, getNoise(vView * 0.04 + uSeedOffset)), vView.y - uHorizonHeight) * clarity;
     float snow = max(ridge == 0 ? smoothRamp(0.0, 0.4, getSnowCapDepth(point) + paper.tooth * 4.0) : 0.0, 0.6 * uSnowCover * uRidgeRelief[ridge]);
     vec3 density = (farPigment + COBALT * 0.15 * float(ridge)) * (0.55 + 0.5 / (1.0 + 0.2 * abs(depths[ridge])) + 0.7 * paper.mottle + 0.15 * uDarkness);
-    density = mix(density, uCloudPigment * 0.7, snow) + VIOLET * 0.5 * shades[ridge];
+    density = mix(density, mix(uCloudPigment * 0.5, uAirPigment * 0.4, max(shades[ridge], 0.4)), snow) + VIOLET * 0.45 * shades[ridge];
     density = mix(density, GAMBOGE * 0.7, 0.85 * lights[ridge]);
     fragmentColor = mix(fragmentColor, blendPigment(density * max(strength, 1.0), 1.0), min(strength, 1.0) * footFade);
   }
