@@ -8,8 +8,8 @@ import {type Camera, VIEW, type Viewport} from '@veduta/painter/models/scene/cam
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /** The landmarks fit in this box, in view units: above the town's name and below the app's text. */
-const TARGET = {width: 116, bottom: -16, top: 104};
-const MAX_ZOOM = 1.7;
+const TARGET = {width: 123, bottom: -16, top: 104};
+const MAX_ZOOM = 1.9;
 /** Where there is room, the lowest landmark stands at this view y, behind some foreground. */
 const PREFERRED_BASE = -4;
 /** Without zoom, the land reaches at least this far below the view's origin. */

@@ -15,7 +15,6 @@ const float PERSPECTIVE_OUTSKIRTS_DISTANCE = 10.0;
 // Marks have their usual size this far below the horizon, in view units.
 const float MARK_REFERENCE_DROP = 40.0;
 const float MIN_MARK_SCALE = 0.35;
-const vec3 FLOODLIGHT_DIRECTION = vec3(-0.6, -0.25, 0.75);
 
 // The view y above which a video does not redraw the frame.
 uniform float uAnimatedTop;
