@@ -16,6 +16,7 @@ import rainShader from '@veduta/painter/page/styles/pixel/air/rain.glsl';
 import {BITMAPS, createStamp, createStroke, drawStamps, drawStrokes, type Stamp} from '@veduta/painter/page/styles/pixel/air/stamps';
 import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
+import flashShader from '@veduta/painter/page/styles/pixel/sky/flash.glsl';
 
 /** Columns per row of a raindrop in calm, breezy and gale winds. Only such ratios give even steps. */
 const RAIN_SLOPES = [0.125, 0.25, 0.5];
@@ -37,6 +38,7 @@ const GUST_DASHES = [
 const MAX_GUST_COUNT = 10;
 /** In view units. */
 const BOLT_FADE_LENGTH = 9;
+const FLASH_SIZE = {width: 130, height: 60};
 const GUST_LIFT = 24;
 const MIN_RAIN_LENGTH = 2.4;
 /** In scene units from the island's center. */
@@ -69,6 +71,13 @@ function listBoltStrokes(stage: Stage, phase: number): Sprite[] {
       ),
     ),
   );
+}
+
+function drawLightning(stage: Stage, phase: number): void {
+  const [x, y] = getDeckOrigin(stage.layout);
+  const opacity = getFlash(stage, phase);
+  if (opacity > 0) stage.passes.drawSprites(stage.frame, flashShader, [{x, y: y - BOLT_FADE_LENGTH / 2, ...FLASH_SIZE, opacity}]);
+  drawStrokes(stage, listBoltStrokes(stage, phase));
 }
 
 function getRainColor({colorway}: PixelStage): Color {
@@ -145,8 +154,8 @@ function listFrostStamps(stage: Stage, phase: number): Stamp[] {
   return listFrostSparkles(stage, phase).map(({x, y, width}) => createStamp(bitmaps[Math.floor((width / MAX_SPARKLE_SIZE) * bitmaps.length)], x, y, 0xffffff));
 }
 
-function drawVapor({passes, frame, townArea, weather}: Stage): void {
-  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [townArea]);
+function drawVapor({passes, frame, townArea, weather, layout}: Stage): void {
+  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [townArea], {uIsIsland: Number(layout.base === 'island')});
 }
 
 function createStampEffect(layer: EffectLayer, listStamps: (stage: PixelStage, phase: number) => Stamp[]): EffectRenderer<PixelStage> {
@@ -156,7 +165,7 @@ function createStampEffect(layer: EffectLayer, listStamps: (stage: PixelStage, p
 export const PIXEL_EFFECTS: EffectRenderers<PixelStage> = {
   stars: createStampEffect('backdrop', listStarStamps),
   rainbow: 'skyPass',
-  lightning: createEffect('sky', (stage, phase) => drawStrokes(stage, listBoltStrokes(stage, phase))),
+  lightning: createEffect('sky', drawLightning),
   splashes: createStampEffect('air', listSplashes),
   vapor: createEffect('air', drawVapor),
   butterflies: createStampEffect('air', listButterflyStamps),

@@ -51,7 +51,9 @@ export function findNearestEntry(channels: Point3): PaletteEntry {
   let nearest = SURFACE_ENTRIES[0];
   let minDistance = Infinity;
   for (const entry of SURFACE_ENTRIES) {
-    const distance = (entry.point[0] - target[0]) ** 2 + (entry.point[1] - target[1]) ** 2 + (entry.point[2] - target[2]) ** 2;
+    const brightnessDistance = (entry.point[0] - target[0]) ** 2;
+    if (brightnessDistance >= minDistance) continue;
+    const distance = brightnessDistance + (entry.point[1] - target[1]) ** 2 + (entry.point[2] - target[2]) ** 2;
     if (distance >= minDistance) continue;
     nearest = entry;
     minDistance = distance;

@@ -5,6 +5,8 @@ import type {Colorway} from '@veduta/painter/page/styles/pixel/colorways';
 
 /** In view units. */
 const ISLAND_HORIZON_LEVELS = {whole: -4, zoomed: 34};
+/** In view units, between the end of an isometric map and the horizon. */
+const DISTANT_LAND_HEIGHT = 25;
 
 export interface PixelStage extends Stage {
   colorway: Colorway;
@@ -13,6 +15,6 @@ export interface PixelStage extends Stage {
 }
 
 export function getHorizonLevel(layout: Layout): number {
-  if (layout.world) return getHorizonHeight(layout);
+  if (layout.world) return getHorizonHeight(layout) + (layout.camera.lens ? 0 : DISTANT_LAND_HEIGHT);
   return layout.camera.viewport ? ISLAND_HORIZON_LEVELS.zoomed : ISLAND_HORIZON_LEVELS.whole;
 }

@@ -13,6 +13,8 @@ const vec2 BILLOW_PERIOD = vec2(400.0, 130.0);
 const float BILLOW_SWING = 6.0;
 const float MAX_DENSITY = 0.9;
 
+uniform bool uIsIsland;
+
 // From 0 in the foreground to 1 behind the landmark.
 float getFogDepth(vec3 position) {
   float landmarkDistance = getCameraDistance(uLandmarkBounds.xyz);
@@ -31,7 +33,7 @@ void main() {
   float bands = smoothRamp(0.4, 0.62, 0.45 * billow + 0.55 * getNoise(point * vec2(5.0, 13.0)) + 0.12 * (depth - 0.6));
   float fog = uFog * smoothRamp(0.5 + 0.7 * bands, 0.25 * bands, height) * mix(0.25 * depth * depth, min(1.0, 1.35 * depth), bands);
   float thinVapor = 0.3 * max(uHaze, smoothRamp(0.5, 0.8, uMist)) * bands * depth * depth * smoothRamp(1.0, 0.0, height);
-  bool isOffIsland = !isPerspective() && (isSky || surface.material == MATERIAL_PLINTH);
+  bool isOffIsland = uIsIsland && (isSky || surface.material == MATERIAL_PLINTH);
   float density = max(fog, thinVapor) * (surface.kind == KIND_LANDMARK ? 0.85 : 1.0) * float(!isOffIsland);
 
   // The upper side of each billow catches the light.

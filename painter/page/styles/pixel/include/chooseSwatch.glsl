@@ -108,7 +108,7 @@ float getGlow(Surface surface, float facing) {
   if (surface.kind == KIND_PROP) return 0.45 * dusk;
   float spill = smoothRamp(SPILL_RADII.y, SPILL_RADII.x, distance(surface.position.xz, uLandmarkBounds.xz) / uLandmarkBounds.w);
   bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.3) || surface.kind == KIND_PLANT;
-  float streetGlow = isFacade ? 0.4 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : isStreet(surface) ? 0.14 : 0.0;
+  float streetGlow = isFacade ? 0.46 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : isStreet(surface) ? (isPerspective() ? 0.14 : 0.5) : 0.0;
   bool receivesSpill = surface.kind != KIND_BACKDROP && (surface.kind != KIND_HOUSE || isFacade);
   return max(dusk * streetGlow, receivesSpill ? 0.54 * spill * getNightFraction() : 0.0);
 }

@@ -37,10 +37,13 @@ float getRemoteness(vec3 position) {
   return saturate((values.z - values.x) / (values.y - values.x));
 }
 
-vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) {
-  float remoteness = getRemoteness(surface.position);
+float getAirFraction(float remoteness) {
   float murk = max(max(uFog, 0.6 * uHaze), 0.4 * max(uRainfall, uSnowfall));
-  float fade = mix(uMaxFade * remoteness * remoteness, mix(uMaxFade, 1.0, 0.45) * remoteness, murk);
+  return mix(uMaxFade * remoteness * remoteness, mix(uMaxFade, 1.0, 0.3) * remoteness, murk);
+}
+
+vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) {
+  float fade = getAirFraction(getRemoteness(surface.position));
   if (surface.kind == KIND_LANDMARK) fade *= LANDMARK_FADE_FACTOR;
   if (surface.kind == KIND_BACKDROP) fade *= BACKDROP_FADE_FACTOR;
   // An island's crags sink into the sea of cloud.

@@ -4,6 +4,7 @@
 
 // In scene units.
 const vec2 FLAGSTONE_SIZE = vec2(0.9, 1.0);
+const vec2 ROOF_SLAB_SIZE = vec2(3.6, 2.4);
 // A surface has no fine texture where a pixel covers more scene units.
 const float MAX_TEXTURED_SPAN = 0.45;
 const float MIN_COURSE_ROWS = 2.4;
@@ -53,13 +54,13 @@ float getCourseStep(Surface surface, float jointStep) {
 }
 
 // Flagstones on the ground plan, whose joints end where the stones become too small for them.
-float getFlagstoneStep(Surface surface, vec2 view) {
-  vec2 point = surface.position.xz / FLAGSTONE_SIZE;
+float getFlagstoneStep(Surface surface, vec2 view, vec2 stoneSize) {
+  vec2 point = surface.position.xz / stoneSize;
   vec2 rightStep = projectOntoPlane(view + vec2(getCellSize(), 0.0), surface.position.y).xz - projectOntoPlane(view, surface.position.y).xz;
   vec2 downStep = projectOntoPlane(view - vec2(0.0, getCellSize()), surface.position.y).xz - projectOntoPlane(view, surface.position.y).xz;
   vec2 stone = getBondCell(point);
-  bool isJoint = stone != getBondCell(point + rightStep / FLAGSTONE_SIZE) || stone.y != floor(point.y + downStep.y / FLAGSTONE_SIZE.y);
-  float rowCount = FLAGSTONE_SIZE.y / length(downStep);
+  bool isJoint = stone != getBondCell(point + rightStep / stoneSize) || stone.y != floor(point.y + downStep.y / stoneSize.y);
+  float rowCount = stoneSize.y / length(downStep);
   float random = getCellNoise(stone);
   float toneStep = 0.25 * (step(0.72, random) - step(random, 0.3));
   return isJoint && rowCount > 1.6 + 1.6 * random ? -0.75 : toneStep;
@@ -90,12 +91,15 @@ float getTextureStep(Surface surface, vec2 view) {
   bool isRoof = (material == MATERIAL_TILE || material == MATERIAL_ROOF) && surface.normal.y > 0.3 && surface.normal.y < 0.97;
   float jointStep = material == MATERIAL_MASONRY || isRoof ? -0.75 : material == MATERIAL_BRICK ? -0.5 : material == MATERIAL_STONE ? -0.25 : 0.0;
   bool isCoursed = material == MATERIAL_MASONRY || material == MATERIAL_BRICK || material == MATERIAL_STONE;
-  bool hasCourses = isRoof || (isWall && (isCoursed || material == MATERIAL_PLASTER || material == MATERIAL_CONCRETE));
+  bool hasCourses = isRoof || (isWall && (isCoursed || material == MATERIAL_PLASTER || material == MATERIAL_CONCRETE || material == MATERIAL_METAL));
   float patchStep = getPatchStep(surface, cell, material == MATERIAL_GRASS ? vec2(1.0, 3.0) : vec2(4.0, 1.0));
 
   if (material == MATERIAL_PLINTH) return getCobbleStep(cell, surface.color.b < 0.35 ? vec2(7.0, 5.0) : vec2(13.0, 9.0));
   if (material == MATERIAL_GRASS) return 0.5 * patchStep + (isLevel && isNear ? 0.75 * getTuftStep(cell) : 0.0);
   if (material == MATERIAL_SAND || material == MATERIAL_ROAD || material == MATERIAL_ROCK) return 0.25 * patchStep;
-  if (material == MATERIAL_PAVING && isLevel && isNear) return getFlagstoneStep(surface, view);
+  bool isFlatRoof = surface.kind == KIND_LANDMARK && surface.normal.y >= 0.97 && material != MATERIAL_FOLIAGE;
+  float flagstoneStep = getFlagstoneStep(surface, view, isFlatRoof ? ROOF_SLAB_SIZE : FLAGSTONE_SIZE);
+  if (isFlatRoof) return 0.67 * flagstoneStep;
+  if (material == MATERIAL_PAVING && isLevel && isNear) return flagstoneStep;
   return hasCourses && isNear ? getCourseStep(surface, jointStep) : 0.0;
 }

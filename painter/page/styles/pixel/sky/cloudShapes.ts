@@ -12,7 +12,7 @@ export interface Lobe {
   contrast: number;
 }
 
-/** Lobes that drift together, from the back to the front. */
+/** The lobes of one cloud, from the back to the front. */
 export interface CloudMass {
   lobes: Lobe[];
   /** The view y of its flat base. */
@@ -20,8 +20,6 @@ export interface CloudMass {
   /** From 0 to 1: how far it fades into the sky. */
   fade: number;
   isLitFromBelow: boolean;
-  /** How far it swings in a calm, in view units. */
-  drift: number;
 }
 
 /** `y` is a cloud's base. */
@@ -57,7 +55,7 @@ export function createCumulus({x, y, width, height}: CloudBounds, lightSide: num
     });
     return random.shuffleItems(tier);
   }).flat();
-  return {lobes, base: y, fade, isLitFromBelow: false, drift: interpolate(4, 1.5, fade)};
+  return {lobes, base: y, fade, isLitFromBelow: false};
 }
 
 /** Returns a few long, thin strands that overlap like steps. */
@@ -74,7 +72,7 @@ export function createStreak({x, y, width, height}: CloudBounds, fade: number, r
       contrast: 2.2,
     };
   });
-  return {lobes, base: VIEW.bottom, fade, isLitFromBelow: true, drift: 5};
+  return {lobes, base: VIEW.bottom, fade, isLitFromBelow: true};
 }
 
 interface CloudRow extends Pick<Lobe, 'y' | 'height' | 'tone' | 'contrast'>, Pick<CloudMass, 'fade' | 'isLitFromBelow'> {
@@ -101,5 +99,5 @@ export function createCloudRow({y, height, tone, contrast, aspectRatio, tilt, cu
       contrast,
     };
   });
-  return {lobes: random.shuffleItems(lobes), base: 2 * VIEW.bottom, fade, isLitFromBelow, drift: height * 0.25};
+  return {lobes: random.shuffleItems(lobes), base: 2 * VIEW.bottom, fade, isLitFromBelow};
 }

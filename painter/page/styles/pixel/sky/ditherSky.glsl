@@ -16,7 +16,6 @@ const vec3 LUNAR_SEAS[4] = vec3[](vec3(-0.4, 0.3, 0.26), vec3(-0.12, 0.5, 0.17),
 uniform vec2 uDiscCenter;
 uniform float uDiscRadius;
 uniform vec3 uDiscColor;
-uniform float uFlash;
 
 // The position on the colorway's sky. Level streaks break up its bands.
 float getRampPosition(vec2 fromDisc) {
@@ -24,15 +23,14 @@ float getRampPosition(vec2 fromDisc) {
   float discVisibility = max(uSunVisibility, uMoonVisibility) * (1.0 + 4.5 * uFog);
   float discDistance = length(fromDisc) / uDiscRadius;
   float position = getSkyPosition(vView.y) + 0.3 * (getNoise(vView * vec2(0.015, 0.22) + uSeedOffset) - 0.5) * smoothRamp(150.0, 90.0, vView.y);
-  float pulse = 0.12 * sin(uPhase * TAU * 2.0);
-  position -= discVisibility * (0.35 * step(discDistance, 1.45 + pulse) + 1.5 * exp(-0.4 * discDistance));
+  position -= discVisibility * (0.35 * step(discDistance, 1.45) + 1.5 * exp(-0.4 * discDistance));
   // The horizon glows most on the side of the light.
   position -= 0.6 * getGaussian(vec2(fromDisc.x, vView.y - uHorizonLevel) / 60.0);
 
-  float beam = step(0.55, fract(atan(fromDisc.y, fromDisc.x) / TAU * 14.0 + uPhase));
+  float beam = step(0.55, fract(atan(fromDisc.y, fromDisc.x) / TAU * 14.0));
   position -= uDetailedSky * step(0.9, uSunVisibility) * beam * 0.25 * smoothRamp(9.0, 3.0, discDistance);
   float galaxy = getGaussian(vec2((vView.y - 76.0 - vView.x * 0.55) / 17.0, 0.0)) * getFractalNoise(vView * 0.11 + uSeedOffset);
-  return position - uDetailedSky * uStarVisibility * galaxy * 3.0 - 0.5 * uFlash;
+  return position - uDetailedSky * uStarVisibility * galaxy * 3.0;
 }
 
 vec3 addSun(vec3 sky, vec2 offset) {

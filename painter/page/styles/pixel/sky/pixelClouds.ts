@@ -1,15 +1,15 @@
-import {FULL_TURN_DEGREES, getSine, interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
+import {interpolate, Random, sampleRange} from '@veduta/painter/models/kit';
 import {getViewHeight, VIEW} from '@veduta/painter/models/scene/camera';
 import {getDesign} from '@veduta/painter/models/scene/design';
 import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/models/scene/layout';
 import type {PixelCloudForm} from '@veduta/painter/models/scene/pixelDesign';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
-import {createPixelGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
 import {type CloudMass, createCloudRow, createCumulus, createStreak} from '@veduta/painter/page/styles/pixel/sky/cloudShapes';
 
 /** A sprite is this much larger than its lobe, for the billows on its edge. Equal to LOBE_MARGIN in puff.glsl. */
 const LOBE_MARGIN = 1.25;
+const LIGHT_SLOPES = {above: 0.8, below: -2.2};
 /** The app's text begins above this view y. */
 const CLOUD_TOP = getViewHeight(0.745);
 /** In view units. The clouds above a high horizon reach a little beyond `CLOUD_TOP`. */
@@ -153,19 +153,15 @@ export function createCloudLayers(stage: PixelStage): CloudLayers {
 }
 
 /** Returns the sprites of puff.glsl. */
-export function listLobeSprites(stage: PixelStage, masses: readonly CloudMass[], phase: number): Sprite[] {
-  const {cellSize} = createPixelGrid(stage.layout);
-  return masses.flatMap(({lobes, base, fade, isLitFromBelow, drift}, index) => {
-    const swing = stage.windSign * drift * (1 + stage.weather.wind) * getSine(FULL_TURN_DEGREES * phase + index * 20);
-    const shift = Math.round(swing / cellSize) * cellSize;
-    return lobes.map(({x, y, width, height, tone, contrast}) => ({
-      x: x + shift,
+export function listLobeSprites(masses: readonly CloudMass[]): Sprite[] {
+  return masses.flatMap(({lobes, base, fade, isLitFromBelow}) =>
+    lobes.map(({x, y, width, height, tone, contrast}) => ({
+      x,
       y,
       width: width * LOBE_MARGIN,
       height: height * LOBE_MARGIN,
       opacity: fade,
-      depth: shift,
-      parameters: [base, tone, contrast, isLitFromBelow ? -2.2 : 0.8],
-    }));
-  });
+      parameters: [base, tone, contrast, isLitFromBelow ? LIGHT_SLOPES.below : LIGHT_SLOPES.above],
+    })),
+  );
 }

@@ -5,31 +5,32 @@ import type {Layout} from '@veduta/painter/models/scene/layout';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import type {Layer, Region, Uniforms} from '@veduta/painter/page/gpu/layer';
-import {getRidgeArea, shareLandscapeUniforms} from '@veduta/painter/page/landscape/landscape';
 import lampLightShader from '@veduta/painter/page/shaders/passes/lampLight.glsl';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {coverRects} from '@veduta/painter/page/stage/tileGrid';
+import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
 import addHalosShader from '@veduta/painter/page/styles/pixel/town/addHalos.glsl';
 import animateTownShader from '@veduta/painter/page/styles/pixel/town/animateTown.glsl';
 import chooseTexelsShader from '@veduta/painter/page/styles/pixel/town/chooseTexels.glsl';
 import colorMoversShader from '@veduta/painter/page/styles/pixel/town/colorMovers.glsl';
 import colorTownShader from '@veduta/painter/page/styles/pixel/town/colorTown.glsl';
 import findLightsShader from '@veduta/painter/page/styles/pixel/town/findLights.glsl';
+import {drawDistantLand, drawRidges} from '@veduta/painter/page/styles/pixel/town/horizon';
 import outlineTownShader from '@veduta/painter/page/styles/pixel/town/outlineTown.glsl';
-import ridgesShader from '@veduta/painter/page/styles/pixel/town/ridges.glsl';
-import shadeMirrorsShader from '@veduta/painter/page/styles/pixel/town/shadeMirrors.glsl';
+import shadeWaterShader from '@veduta/painter/page/styles/pixel/town/shadeWater.glsl';
 import smearMirrorsShader from '@veduta/painter/page/styles/pixel/town/smearMirrors.glsl';
 import swatchMoverShader from '@veduta/painter/page/styles/pixel/town/swatchMover.glsl';
 import swatchTownShader from '@veduta/painter/page/styles/pixel/town/swatchTown.glsl';
 import traceMirrorsShader from '@veduta/painter/page/styles/pixel/town/traceMirrors.glsl';
+import wetStreetsShader from '@veduta/painter/page/styles/pixel/town/wetStreets.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** In scene units behind the origin. */
 const ISLAND_FADE_RANGE: Range = [-30, 90];
-const ISOMETRIC_FADE_START = 215;
+const ISOMETRIC_FADE_START = 200;
 /** A perspective view starts to fade at this fraction of its subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
-const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.92};
+const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.42};
 const NO_LANDMARK_BOUNDS = [0, 30, 0, 0.001];
 const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
@@ -67,12 +68,6 @@ function renderSwatches({passes, townArea: area}: Stage, region: Region): Layer 
   return passes.renderLayer(outlineTownShader, {...options, uniforms: {uSwatches: passes.renderLayer(swatchTownShader, options)}});
 }
 
-function drawRidges(stage: Stage, target: Layer): void {
-  if (!stage.layout.surroundings) return;
-  shareLandscapeUniforms(stage);
-  stage.passes.drawSprites(target, ridgesShader, [getRidgeArea(stage.layout)]);
-}
-
 function drawHalos({passes, townArea: area, lighting}: Stage, target: Layer, region: Region): void {
   if (lighting.darkness <= MIN_LAMPLIT_DARKNESS) return;
   const lights = passes.renderLayer(findLightsShader, {area, region, format: 'rgba16f'});
@@ -80,7 +75,7 @@ function drawHalos({passes, townArea: area, lighting}: Stage, target: Layer, reg
 }
 
 /** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. `sky` is the sky that they mirror. */
-export function preparePixelTown(stage: Stage, sky: Layer): FrameDrawer {
+export function preparePixelTown(stage: PixelStage, sky: Layer): FrameDrawer {
   const {passes, frame, layout, weather, townArea: area, findRegion, renderMovers} = stage;
   passes.shareUniforms({...getFadeUniforms(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: 1});
@@ -89,9 +84,13 @@ export function preparePixelTown(stage: Stage, sky: Layer): FrameDrawer {
   const uTown = passes.createLayer({area, filter: 'nearest'});
   drawRidges(stage, uTown);
   passes.drawLayer(sky, uTown);
-  passes.drawSprites(uTown, colorTownShader, region);
+  const map = passes.renderLayer(colorTownShader, {area, region, filter: 'nearest'});
+  passes.drawLayer(uTown, map, region);
+  drawDistantLand(stage, uTown, map);
   drawHalos(stage, uTown, region);
 
+  const waterRegion = findRegion({materials: ['water', 'pool']});
+  const wetRegion = weather.wetness > 0 ? findRegion({materials: ['road', 'paving']}) : [];
   const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
   const mirrorOptions = {area, region: mirrorRegion, filter: 'nearest'} as const;
   const sharpMirrors = passes.renderLayer(traceMirrorsShader, {...mirrorOptions, uniforms: {uTown, uSky: sky}});
@@ -100,7 +99,8 @@ export function preparePixelTown(stage: Stage, sky: Layer): FrameDrawer {
 
   return phase => {
     passes.drawSprites(frame, animateTownShader, [area], {uTown, uFlash: getFlash(stage, phase)});
-    passes.drawSprites(frame, shadeMirrorsShader, mirrorRegion, {uTown, uMirrors});
+    passes.drawSprites(frame, shadeWaterShader, waterRegion, {uMirrors});
+    passes.drawSprites(frame, wetStreetsShader, wetRegion, {uTown, uMirrors});
     if (!renderMovers) return;
     const movers = renderMovers(swatchMoverShader, phase);
     passes.drawSprites(frame, colorMoversShader, coverRects(movers.region, area, outlineWidth), {uMovers: movers.layer});

@@ -8,6 +8,7 @@
 const vec3 RIDGE_CONTRASTS = vec3(0.3, 0.26, 0.3);
 // A ridge pales towards its foot over this many view units.
 const float MIST_DEPTH = 16.0;
+const float FOOT_HEIGHT = 3.0;
 
 void main() {
   vec2 cell = getCell(vView);
@@ -15,9 +16,9 @@ void main() {
   vec3 selector = depths.b > 0.0 ? vec3(0.0, 0.0, 1.0) : depths.g > 0.0 ? vec3(0.0, 1.0, 0.0) : vec3(1.0, 0.0, 0.0);
   float depth = dot(depths, selector);
   bool isShaded = dot(getRidgeShade(vView), selector) > 0.0;
-  float mist = ditherToSteps(saturate(depth / MIST_DEPTH), 3.0, 0.7, cell);
-  float contrast = (dot(RIDGE_CONTRASTS, selector) + 0.16 * float(isShaded)) * (1.0 - 0.7 * mist) * (1.0 - 0.6 * uFog);
-  vec3 air = mix(uAirColor, getSkyColor(getSkyPosition(vView.y)), dot(selector, vec3(0.35, 0.15, 0.0)));
+  float mist = ditherToSteps(saturate(max(depth / MIST_DEPTH, 1.0 - (vView.y - uHorizonHeight) / FOOT_HEIGHT)), 3.0, 0.7, cell);
+  float contrast = (dot(RIDGE_CONTRASTS, selector) + 0.16 * float(isShaded)) * (1.0 - 0.85 * mist) * (1.0 - 0.6 * uFog);
+  vec3 air = mix(uAirColor, getSkyColor(getSkyPosition(vView.y)), dot(selector, vec3(0.35, 0.15, 0.0)) * (1.0 - mist));
   vec3 color = mix(air, getSkyColor(6.0), contrast);
   if (selector.r > 0.0 && getSnowCapDepth(vView) > 0.0) color = getCloudColor(isShaded ? 2.5 : 5.0);
   bool isWindow = mod(cell, vec2(2.0, 3.0)) == vec2(0.0) && getCellNoise(cell) > 0.8 && depth > 1.5 && dot(uRidgeWindows, selector) > 0.0;
