@@ -26,7 +26,7 @@ void main() {
   Surface surface = readSurface(findNearestTexel(vView));
   bool isSky = surface.material == MATERIAL_NONE;
   float depth = isSky ? 1.0 : getFogDepth(surface.position);
-  float height = isSky ? (vView.y - uHorizonLevel) / SKY_BANK_HEIGHT : max(surface.position.y, 0.0) / (BANK_HEIGHT * uLandmarkBounds.y);
+  float height = isSky ? (vView.y - uHorizonLevel) / min(SKY_BANK_HEIGHT, 0.6 * (uTownArea.y + 0.5 * uTownArea.w - uHorizonLevel)) : max(surface.position.y, 0.0) / (BANK_HEIGHT * uLandmarkBounds.y);
 
   vec2 point = (vView + vec2(BILLOW_SWING * sin(uPhase * TAU + vView.y * 0.06), 0.0)) / BILLOW_PERIOD + uSeedOffset * 0.01;
   float billow = getBillows(point);

@@ -35,7 +35,7 @@ float getKeyFacing(Surface surface) {
 float getSunLevel(Surface surface, float facing) {
   bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > MIN_CASTER_DISTANCE;
-  float level = facing > 0.52 ? 1.0 : facing > 0.3 ? 0.75 : facing > 0.08 ? 0.375 : 0.0;
+  float level = facing > 0.52 ? 1.0 : facing > 0.3 ? 0.75 : facing > 0.08 ? 0.375 : surface.kind == KIND_LANDMARK ? 0.125 : 0.0;
   return isInShadow ? min(level, 0.375 * max(uOvercast, uWetness)) : level;
 }
 
@@ -108,7 +108,7 @@ float getGlow(Surface surface, float facing) {
   if (surface.kind == KIND_PROP) return 0.45 * dusk;
   float spill = smoothRamp(SPILL_RADII.y, SPILL_RADII.x, distance(surface.position.xz, uLandmarkBounds.xz) / uLandmarkBounds.w);
   bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.3) || surface.kind == KIND_PLANT;
-  float streetGlow = isFacade ? 0.46 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : isStreet(surface) ? (isPerspective() ? 0.14 : 0.5) : 0.0;
+  float streetGlow = isFacade ? 0.46 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : isStreet(surface) ? (isPerspective() ? 0.14 : 0.625) : 0.0;
   bool receivesSpill = surface.kind != KIND_BACKDROP && (surface.kind != KIND_HOUSE || isFacade);
   return max(dusk * streetGlow, receivesSpill ? 0.54 * spill * getNightFraction() : 0.0);
 }

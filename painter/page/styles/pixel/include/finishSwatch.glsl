@@ -7,11 +7,11 @@ const float LAMP_STEPS = 6.0;
 // The intensity of lamplight that lights a surface by half.
 const float HALF_LAMP_INTENSITY = 0.4;
 const float FOREGROUND_STEPS = 4.0;
-// The view heights between which the foreground of a perspective view sinks into shade.
-const vec2 FOREGROUND_RANGE = vec2(-30.0, -74.0);
-const float MAX_FOREGROUND_SHADE = 0.6;
+const float MAX_FOREGROUND_SHADE = 0.7;
 
 uniform sampler2D uLampLight;
+// The view heights between which the foreground sinks into shade.
+uniform vec2 uForegroundRange;
 
 vec3 addLampLight(vec3 color, Swatch swatch, vec2 view) {
   vec3 light = sampleLayer(uLampLight, toTownUv(view)).rgb;
@@ -25,8 +25,8 @@ vec3 finishSwatch(Swatch swatch, Surface surface, vec2 view) {
   vec2 cell = getCell(view);
   vec3 color = getSwatchColor(swatch);
   float edgeY = view.y - 0.003 * view.x * view.x + 10.0 * (getNoise(view * vec2(0.04, 0.2) + uSeedOffset) - 0.5);
-  float foreground = ditherToSteps(smoothRamp(FOREGROUND_RANGE.x, FOREGROUND_RANGE.y, edgeY), FOREGROUND_STEPS, 0.5, cell);
-  bool isShaded = isPerspective() && swatch.role != ROLE_EMITTER && surface.kind != KIND_PROP;
+  float foreground = ditherToSteps(smoothRamp(uForegroundRange.x, uForegroundRange.y, edgeY), FOREGROUND_STEPS, 0.5, cell);
+  bool isShaded = swatch.role != ROLE_EMITTER && surface.kind != KIND_PROP && surface.kind != KIND_LANDMARK;
   if (isShaded) color *= mix(vec3(1.0), uTownShadeTint / getMaxChannel(uTownShadeTint) * 0.86, foreground * MAX_FOREGROUND_SHADE);
   return applyDistanceFade(addLampLight(color, swatch, view), surface, cell, swatch.role == ROLE_EMITTER);
 }

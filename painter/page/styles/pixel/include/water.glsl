@@ -12,13 +12,13 @@ float getSkyWarmth() {
 }
 
 float getOrthographicWaterOpacity() {
-  return mix(0.55, 0.2, getSkyWarmth());
+  return mix(0.55, 0.4, getSkyWarmth());
 }
 
 vec3 getOrthographicSkyReflection(vec2 view) {
   float bottom = uFrameArea.y - uFrameArea.w * 0.5;
   float descent = (uHorizonLevel - view.y) / (uHorizonLevel - bottom) + 0.1 * (getNoise(view * vec2(0.05, 0.9)) - 0.5);
-  return getSkyBandColor(mix(ORTHOGRAPHIC_SKY_POSITIONS.x, ORTHOGRAPHIC_SKY_POSITIONS.y, saturate(descent)), view);
+  return getSkyBandColor(mix(ORTHOGRAPHIC_SKY_POSITIONS.x, ORTHOGRAPHIC_SKY_POSITIONS.y, saturate(descent * (1.0 + 2.0 * getSkyWarmth()))) + 1.2 * getSkyWarmth() * saturate(4.0 * descent), view);
 }
 
 vec3 getDeepWaterColor(float ramp, float shade) {

@@ -1,6 +1,7 @@
 import {Box3, Vector3} from 'three';
 
-import type {Mesh, Range} from '@veduta/painter/models/kit';
+import type {Mesh} from '@veduta/painter/models/kit';
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
@@ -25,22 +26,23 @@ import traceMirrorsShader from '@veduta/painter/page/styles/pixel/town/traceMirr
 import wetStreetsShader from '@veduta/painter/page/styles/pixel/town/wetStreets.glsl';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
+/** The uniforms of include/distance.glsl and include/finishSwatch.glsl. An island has no foreground. */
+const ISLAND_DEPTH_CUES: Uniforms = {uFadeRange: [-30, 90], uMaxFade: 0.15, uForegroundRange: [2 * VIEW.bottom, 3 * VIEW.bottom]};
+const ISOMETRIC_DEPTH_CUES: Uniforms = {uMaxFade: 0.42, uForegroundRange: [-4, -60]};
+const PERSPECTIVE_DEPTH_CUES: Uniforms = {uMaxFade: 0.85, uForegroundRange: [-30, -74]};
 /** In scene units behind the origin. */
-const ISLAND_FADE_RANGE: Range = [-30, 90];
 const ISOMETRIC_FADE_START = 200;
-/** A perspective view starts to fade at this fraction of its subject's distance. */
+/** A fraction of the subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
-const MAX_FADES = {island: 0.15, perspective: 0.85, isometric: 0.42};
 const NO_LANDMARK_BOUNDS = [0, 30, 0, 0.001];
 const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
 const HALO_RADIUS = 7;
 
-/** Returns the uniforms of include/distance.glsl. */
-function getFadeUniforms({world, camera: {lens}}: Layout): Uniforms {
-  if (!world) return {uFadeRange: ISLAND_FADE_RANGE, uMaxFade: MAX_FADES.island};
-  if (!lens) return {uFadeRange: [ISOMETRIC_FADE_START, world.extent], uMaxFade: MAX_FADES.isometric};
-  return {uFadeRange: [lens.focusDistance * PERSPECTIVE_FADE_START, world.extent], uMaxFade: MAX_FADES.perspective};
+function getDepthCues({world, camera: {lens}}: Layout): Uniforms {
+  if (!world) return ISLAND_DEPTH_CUES;
+  if (!lens) return {...ISOMETRIC_DEPTH_CUES, uFadeRange: [ISOMETRIC_FADE_START, world.extent]};
+  return {...PERSPECTIVE_DEPTH_CUES, uFadeRange: [lens.focusDistance * PERSPECTIVE_FADE_START, world.extent]};
 }
 
 /** Returns `uLandmarkBounds` of include/landmarkBounds.glsl. */
@@ -77,7 +79,7 @@ function drawHalos({passes, townArea: area, lighting}: Stage, target: Layer, reg
 /** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. `sky` is the sky that they mirror. */
 export function preparePixelTown(stage: PixelStage, sky: Layer): FrameDrawer {
   const {passes, frame, layout, weather, townArea: area, findRegion, renderMovers} = stage;
-  passes.shareUniforms({...getFadeUniforms(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
+  passes.shareUniforms({...getDepthCues(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: 1});
   passes.shareUniforms({uSwatches: renderSwatches(stage, region)});
 
