@@ -26,8 +26,8 @@ import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 const ROOF_ALLOWANCE = 13;
 
 /** In view units. */
-const VEIL_SPACING = 12;
-const MIN_VEIL_LEVEL = -54;
+const VEIL_SPACING = 13;
+const MIN_VEIL_LEVEL = -48;
 
 const VIEW_PLANNERS: Partial<Record<View, PlanRowsView>> = {town: planTownView, street: planStreetView, skyline: planSkylineView, closeUp: planCloseUpView, aerial: planAerialView};
 
@@ -42,13 +42,13 @@ function getCrops({view, style}: Brief, landmarks: readonly StagedLandmark[]): S
   return createCrops({left: Math.min(...edges), right: Math.max(...edges), bottom, top}, TOWN_NAME_REGIONS[style]);
 }
 
-/** Returns the positions for fog or haze: just behind sheets whose crests lie well apart. */
+/** Returns the positions for fog or haze: just in front of sheets whose crests lie well apart. */
 function listVeils(objects: readonly LayoutObject[]): NonNullable<Rows['veils']> {
   const veils: NonNullable<Rows['veils']> = [];
   for (const {model, y, z} of objects) {
     if (model.type !== 'sheet' && !(model.type === 'cutout' && model.id === 'waves')) continue;
     const level = model.type === 'sheet' ? Math.min(...model.crest) : y;
-    if (level > MIN_VEIL_LEVEL && level < (veils.at(-1)?.level ?? Infinity) - VEIL_SPACING) veils.push({level, depth: z - ROW_GAP / 4});
+    if (level > MIN_VEIL_LEVEL && level < (veils.at(-1)?.level ?? Infinity) - VEIL_SPACING) veils.push({level, depth: z + ROW_GAP / 2});
   }
   return veils;
 }

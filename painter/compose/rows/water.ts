@@ -18,6 +18,8 @@ export const BAY_HEIGHT = 30;
 export const MIN_BOAT_LEVEL = -55;
 /** Calm water moves below this view y. */
 const MAX_SWELL_LEVEL = -44;
+/** Boats ride on every second sheet. */
+const BOAT_INTERVAL = 2;
 const MAX_BOAT_LENGTH = 27;
 /** Distances from the centre line, which boats take in turn so that they form no columns. */
 const BOAT_LANES = [44, 28, 20, 34];
@@ -143,7 +145,6 @@ function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength
   const offshore = landmarks.filter(standsInWater);
   const getWaterline = ({y, scaleY, landmark}: StagedLandmark): number => y - (isBridge(landmark) ? scaleY : ISLET_HEIGHT);
   const findSheetIndex = (instance: StagedLandmark): number => Math.min(levels.length - 1, levels.filter(level => level > getWaterline(instance) + 2).length);
-  const boatInterval = isFrozen(town) ? 1 : 2;
   let side = random.pickItem([-1, 1]);
   let boatIndex = 0;
 
@@ -156,12 +157,12 @@ function addWaterBody(builder: RowsBuilder, {levels, landmarks, getMaxBoatLength
     const y = arriving.length > 0 ? getWaterline(arriving[0]) : level;
     if (arriving.length > 0 && builder.mirrors.length > 0) builder.addMirror(y);
     const isInFront = offshore.every(instance => findSheetIndex(instance) <= index);
-    if (isInFront && arriving.length === 0 && index > 0 && (index - 1) % boatInterval === 0 && y > MIN_BOAT_LEVEL) {
-      const x = side * (BOAT_LANES[boatIndex % BOAT_LANES.length] + random.nextBetween(-4, 4));
+    if (isInFront && arriving.length === 0 && index > 0 && (index - 1) % BOAT_INTERVAL === 0 && y > MIN_BOAT_LEVEL) {
+      const x = side * (BOAT_LANES[boatIndex % BOAT_LANES.length] + random.nextBetween(-7, 7));
       addBoat(builder, {x, y, index: boatIndex++, ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [x - 14, x + 14]), y + 17), maxLength: getMaxBoatLength(y)});
       if (town.propDensity > 1 || isFrozen(town) || town.activity.event === 'regatta')
         addBoat(builder, {
-          x: -x * 0.9,
+          x: -x * random.nextBetween(0.3, 1.3),
           y,
           index: boatIndex,
           ceiling: Math.min(getLandmarkCeiling(landmarks, Infinity, [-x - 14, -x + 14]), y + 12),

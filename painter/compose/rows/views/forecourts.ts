@@ -4,10 +4,10 @@ import {addBush} from '@veduta/painter/compose/rows/framing';
 import {createRow} from '@veduta/painter/compose/rows/rowPlans';
 import type {Crest, RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {addGroup} from '@veduta/painter/compose/rows/streetLife';
-import {type Color, FULL_TURN_DEGREES, getSine, interpolate, mixColors, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {FULL_TURN_DEGREES, getSine, interpolate, mixColors, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {getTreeHeight} from '@veduta/painter/models/nature/trees';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
-import {VIEW} from '@veduta/painter/models/scene/camera';
+import {SAFE_VIEW, VIEW} from '@veduta/painter/models/scene/camera';
 
 /** One of the curved sheets between a landmark and the viewer. What stands on it rises from behind its crest. */
 interface Tier {
@@ -20,14 +20,15 @@ interface Tier {
 }
 
 export interface Forecourt {
-  /** Paves the tiers, from the furthest to the nearest. Without it they are land. */
-  paving?: readonly [Color, Color];
+  /** The path is a broad, cobbled way. */
+  isPaved?: boolean;
   furnishTier: (builder: RowsBuilder, tier: Tier, index: number) => void;
 }
 
 /** In view units. */
 const TIER_SPACING = 13;
-const PATH = {halfWidths: [5, 19], swing: 11} as const;
+const TIER_RISES = {flat: 2.5, usual: 11};
+const PATH = {halfWidths: [5, 19], pavedFactor: 1.35, swing: 11} as const;
 const SCALES: Range = [2, 4.4];
 /** Things may rise by `slope` for each view unit beyond `clearance` from the landmark's middle. */
 const CEILING = {rise: 3, clearance: 20, slope: 0.6};
@@ -84,12 +85,12 @@ function addStalls(builder: RowsBuilder, tier: Tier, index: number): void {
   const {getHeight, scale} = tier;
   const decorations = town.decorations.ground.map(({model}) => model);
   const z = builder.claimDepth(3 * scale);
-  forEachBesidePath(builder, tier, scale * 5.6, (x, itemIndex) => {
+  forEachBesidePath(builder, tier, scale * 5, (x, itemIndex) => {
     const pose = {x, y: getHeight(x) - 0.8, z: z + (itemIndex % 2) * 3};
     const stand = toModelReference(town.activity.isPleasant && random.nextBoolean(0.35) ? 'parasol' : 'marketStall');
     const decoration = index === 0 && itemIndex === 2 ? decorations.shift() : undefined;
     if (itemIndex % 2 === 1) addBush(builder, scale * 2.2, pose);
-    else builder.addObject(decoration ?? stand, {...pose, scale: scale * 1.6});
+    else builder.addObject(decoration ?? stand, {...pose, scale: scale * 1.85});
   });
   addLamps(builder, tier);
 }
@@ -97,22 +98,22 @@ function addStalls(builder: RowsBuilder, tier: Tier, index: number): void {
 export const FORECOURTS = {
   garden: {furnishTier: addPlants},
   rooftops: {furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addHouses(builder, tier))},
-  market: {paving: [0xf8cc90, 0xb05858], furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addStalls(builder, tier, index - 1))},
+  market: {isPaved: true, furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addStalls(builder, tier, index - 1))},
   square: {
-    paving: [0xf0d4b0, 0x9868a0],
+    isPaved: true,
     furnishTier: (builder, tier, index) => (index === 0 ? addHouses(builder, tier) : (index === 1 ? addStalls : addPlants)(builder, tier, index)),
   },
 } satisfies Record<string, Forecourt>;
 
 /** Adds tiers from `level` down, which rise at the sides, with a path that winds up to `landmarkX`. */
-export function addForecourt(builder: RowsBuilder, {paving, furnishTier}: Forecourt, level: number, landmarkX: number): void {
+export function addForecourt(builder: RowsBuilder, {isPaved, furnishTier}: Forecourt, level: number, landmarkX: number): void {
   const {town, random} = builder;
   const bend = random.pickItem([-1, 1]);
   const getProximity = (y: number): number => Math.min(1, (level - y) / (level - VIEW.bottom));
   function getPath(y: number): Range {
     const proximity = getProximity(y);
     const center = landmarkX * (1 - proximity) + bend * PATH.swing * getSine(FULL_TURN_DEGREES * proximity) * Math.sqrt(proximity);
-    const halfWidth = interpolate(...PATH.halfWidths, proximity);
+    const halfWidth = interpolate(...PATH.halfWidths, proximity) * (isPaved ? PATH.pavedFactor : 1);
     return [center - halfWidth, center + halfWidth];
   }
   const tierCount = Math.max(2, Math.round((level - VIEW.bottom) / TIER_SPACING));
@@ -122,17 +123,18 @@ export function addForecourt(builder: RowsBuilder, {paving, furnishTier}: Foreco
   levels.slice(0, -1).forEach((y, index) => {
     const path = getPath(y);
     const proximity = getProximity(y);
-    const rises = [random.nextBetween(4, 11), random.nextBetween(4, 11)].map(rise => rise * Math.min(1, index) * (paving ? 0.6 : 1));
+    // In flat country only the foreground rolls.
+    const maxRise = town.terrain.relief === 'flat' && y > SAFE_VIEW.bottom ? TIER_RISES.flat : TIER_RISES.usual;
+    const rises = sampleRange(2, () => maxRise * random.nextBetween(0.4, 1) * Math.min(1, index));
     const getHeight: Crest = x => y + rises[0] * smoothStep(0, 60, path[0] - x) + rises[1] * smoothStep(0, 60, x - path[1]);
     const scale = interpolate(...SCALES, proximity);
     if (index > 0) furnishTier(builder, {getHeight, path, scale, getCeiling}, index - 1);
-    if (index > 0 && y > VIEW.bottom + 13) addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.3 : 0.7), y: y + 0.6, scale: scale * 1.7});
+    if (index > 0 && y > VIEW.bottom + 13) addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.3 : 0.7), y: y + 0.6, scale: scale * 1.9});
 
     const bottom = levels[index + 1] - 2;
-    const paper = paving ? ({color: mixColors(...paving, proximity), material: 'paving'} as const) : builder.getLandPaper(index);
-    const z = builder.addSheet({...paper, getHeight, bottom});
+    const z = builder.addSheet({...builder.getLandPaper(index), getHeight, bottom});
     const sections = sampleRange(12, fraction => interpolate(y, bottom, fraction)).map(pathY => [pathY, ...getPath(pathY)] as const);
-    const pattern = paving && town.isSettled ? 'cobbles' : 'plain';
+    const pattern = isPaved && town.isSettled ? 'cobbles' : 'plain';
     builder.addStrip({color: mixColors(...PATH_COLORS, proximity), material: 'paving', pattern, accent: PATH_COLORS[0], sections, patternScale: scale}, z);
   });
 }

@@ -96,7 +96,7 @@ function addCanalLife(builder: RowsBuilder, street: Street, scale: number, index
   const [left, right] = getFloorExtent(street, scale);
   if (index === 1 && street.openSide === 0 && !standsInWater(street.instance)) {
     builder.addObject({type: 'cutout', id: 'footbridge', width: right - left, height: 3.2 * scale, color: getWallPaper(builder.town).color}, {x, y, z: builder.claimDepth()});
-  } else if (index >= 2 && (index + street.scales.length) % 2 === 1) {
+  } else if (index === 2 || index === 4) {
     addBoat(builder, {x: interpolate(left, right, index < 4 ? 0.66 : 0.32), y: y - 1.5, index, ceiling: y + 5.5 * scale, maxLength: 7 * scale});
   }
 }

@@ -6,7 +6,7 @@ import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addBackgroundAndLandmark, planBackground, stageSoleLandmark} from '@veduta/painter/compose/rows/views/soleLandmark';
-import {FOCAL_LENGTH, type Street} from '@veduta/painter/compose/rows/views/street';
+import {FOCAL_LENGTH, getGroundPoint, type Street} from '@veduta/painter/compose/rows/views/street';
 import {addStreetFloor, addStreetLife} from '@veduta/painter/compose/rows/views/streetFloor';
 import {getStreetDressing, listStreetPlans} from '@veduta/painter/compose/rows/views/streetPlans';
 import {addStreetWing, getStreetKit, getStreetOutline} from '@veduta/painter/compose/rows/views/streetWings';
@@ -96,6 +96,7 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
     street.scales.slice(0, -1).forEach((scale, index) => {
       addStreetFloor(builder, street, index);
       addStreetWing(builder, street, index);
+      if (index % 2 === 1) builder.addMirror(getGroundPoint(street, street.scales[index + 1], 0).y);
       if (scale < FULL_COLOR_SCALE) builder.endTown();
       addStreetLife(builder, street, index);
     });

@@ -8,9 +8,9 @@ import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** In view units. A sheet is tall enough for the row in front to hide its lower edge. */
-const SHEET = {halfWidth: 84, rise: 7, depth: 5, swell: 4.2, lobeWidth: 15, lobeHeight: 3, slide: 6};
-const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [0.92, 0.6], haze: [0.5, 0.16]};
+/** In view units. A bank fades out towards its lower edge. */
+const SHEET = {halfWidth: 84, rise: 5, depth: 12, swell: 4, lobeWidth: 19, lobeHeight: 3.6, slide: 6};
+const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [1, 0.6], haze: [0.55, 0.1]};
 const PUFF_COUNT = 4;
 
 /** Returns a bank whose billowing upper edge rolls above y = 0. */
@@ -23,12 +23,20 @@ function traceVeil(index: number): Polygon {
   return [[-SHEET.halfWidth, -SHEET.depth], ...crest, [SHEET.halfWidth, -SHEET.depth]];
 }
 
+function fadeFoot(context: CanvasRenderingContext2D): void {
+  const gradient = context.createLinearGradient(0, SHEET.rise, 0, -SHEET.depth);
+  gradient.addColorStop(0, 'transparent');
+  gradient.addColorStop(1, 'black');
+  Object.assign(context, {globalCompositeOperation: 'destination-out', fillStyle: gradient});
+  context.fillRect(-2 * SHEET.halfWidth, -2 * SHEET.depth, 4 * SHEET.halfWidth, 2 * SHEET.depth + SHEET.rise);
+}
+
 /** Fog and haze are banks of translucent paper between the rows, which thin out towards the viewer. */
 export function prepareVellum(stage: Stage, {vellum, cloudShade}: PaperPalette): FrameDrawer | null {
   const {fog, haze} = stage.weather;
   if (fog + haze === 0) return null;
   const {horizonLevel, veils = [{level: horizonLevel + 6, depth: ROW_DEPTHS.town}]} = getRows(stage.layout);
-  const drawers = veils.map((_veil, index) => createCutout(stage, [{outlines: [traceVeil(index)], color: vellum, footColor: mixColors(vellum, cloudShade, 0.7), lift: 0.5}]));
+  const drawers = veils.map((_veil, index) => createCutout(stage, [{outlines: [traceVeil(index)], color: vellum, footColor: cloudShade, lift: 0.6}], fadeFoot));
   return phase =>
     veils.forEach(({level, depth}, index) => {
       const opacity = interpolate(...OPACITIES[fog > 0 ? 'fog' : 'haze'], index / veils.length);

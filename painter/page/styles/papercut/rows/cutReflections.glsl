@@ -17,7 +17,7 @@ uniform sampler2D uReflections;
 float getOpacity(int material) {
   if (material == MATERIAL_WATER) return 0.86;
   if (material == MATERIAL_ICE) return 0.5;
-  return material == MATERIAL_ROAD || material == MATERIAL_PAVING ? 0.7 * uWetness : 0.0;
+  return material == MATERIAL_ROAD || material == MATERIAL_PAVING ? 0.92 * uWetness : 0.0;
 }
 
 void main() {
@@ -34,7 +34,7 @@ void main() {
 
   vec3 color = mirrored.rgb / max(mirrored.a, 0.01);
   // Dark windows would average out to a dull wall.
-  color = mix(color, color / max(getMaxChannel(color), 0.01), 0.6);
+  color = mix(color, color / max(getMaxChannel(color), 0.01), 0.75);
   vec4 paper = mix(vec4(uPaperShadow, 1.0) * shadow, vec4(color, 1.0), coverage);
   fragmentColor = paper * getOpacity(readMaterial(toTexel(vView)));
 }

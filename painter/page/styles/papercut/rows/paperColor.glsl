@@ -10,8 +10,10 @@ const vec3 LANDMARK_GLASS_TINT = vec3(0.6, 0.78, 0.98);
 const vec3 DARKEST_GLASS = vec3(0.18, 0.28, 0.48);
 const vec3 WINDOW_LIGHT = vec3(1.0, 0.84, 0.42);
 const vec3 LAMPLIGHT_TINT = vec3(0.95, 0.76, 0.72);
-// Deeper, so that it shows in a floodlit wall.
-const vec3 HALL_LIGHT = vec3(1.0, 0.56, 0.12);
+// A window is deeper than a pale floodlit wall, and brighter than a dark one.
+const vec3 HALL_LIGHT = vec3(0.96, 0.48, 0.1);
+const vec3 BRIGHT_HALL_LIGHT = vec3(1.0, 0.95, 0.66);
+const vec3 STREET_LIGHT_RIM = vec3(0.86, 0.3, 0.5);
 const vec3 STREET_LIGHT = vec3(1.0, 0.68, 0.36);
 // The half width of the light before a landmark and its reach, in view units.
 const vec2 LIGHT_PATH = vec2(24.0, 44.0);
@@ -110,7 +112,7 @@ float getToning(Surface surface, Zones zones, bool isFrame) {
   float gloom = max(getBacklighting(), 0.3 * max(uOvercast, 3.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
-  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.3 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
+  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
   if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.22, 0.55, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
@@ -135,7 +137,14 @@ vec3 addLightPath(vec3 color, float luminance, Surface surface) {
   float drop = max(0.0, uFocus.y - 0.5 * uFocus.w - surface.position.y);
   float light = getGaussian(vec2((surface.position.x - uFocus.x) / (LIGHT_PATH.x + 0.3 * drop), drop / LIGHT_PATH.y));
   bool isStreet = surface.kind == KIND_GROUND && (surface.material == MATERIAL_PAVING || surface.material == MATERIAL_ROAD);
-  return mix(color, STREET_LIGHT * (0.55 + 0.6 * luminance), isStreet ? light * max(0.8 * getBacklighting(), 0.4 * uWetness) * uToning : 0.0);
+  return mix(color, mix(STREET_LIGHT_RIM, STREET_LIGHT, light * light) * (0.55 + 0.6 * luminance), isStreet ? light * max(0.9 * getBacklighting(), 0.4 * uWetness) * uToning : 0.0);
+}
+
+// Fog and haze deepen with distance. A landmark rises out of them.
+float getVeil(Surface surface, Zones zones) {
+  float density = (uFog * 0.52 + uHaze * 0.26) * (1.0 - 0.4 * getBacklighting());
+  if (surface.kind == KIND_LANDMARK) return density * 0.7 * smoothRamp(0.1, -0.6, (surface.position.y - uFocus.y) / uFocus.w);
+  return surface.position.z > uFrameDepths.x ? 0.0 : density * (1.0 - 0.8 * zones.town);
 }
 
 bool isGlowing(Surface surface, Zones zones) {
@@ -145,13 +154,14 @@ bool isGlowing(Surface surface, Zones zones) {
   // Dark windows model a landmark's facade better than lit ones.
   bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && uToning == 1.0;
   if ((isMinor || isFacade || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
-  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.0;
+  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.4 * uToning;
   return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);
 }
 
 vec3 getGlowColor(Surface surface) {
   if (surface.material == MATERIAL_NEON) return surface.color;
-  return surface.kind == KIND_LANDMARK && surface.material != MATERIAL_CURTAIN_WALL ? HALL_LIGHT : WINDOW_LIGHT;
+  if (surface.kind != KIND_LANDMARK || surface.material == MATERIAL_CURTAIN_WALL) return WINDOW_LIGHT;
+  return uFocusLightness > 0.68 || uToning < 1.0 ? HALL_LIGHT : BRIGHT_HALL_LIGHT;
 }
 
 vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
@@ -165,7 +175,6 @@ vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
   color = applyToning(color, luminance, surface, zones);
   color = addLightPath(color, luminance, surface);
 
-  float veil = (uFog * 0.5 + uHaze * 0.25) * (1.0 - zones.town) * (surface.kind == KIND_LANDMARK ? 0.15 : 1.0);
   bool isSwept = surface.kind == KIND_PROP || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROAD || surface.material == MATERIAL_ICE;
-  return vec4(mix(color, uVellum, veil), canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN);
+  return vec4(mix(color, uVellum, getVeil(surface, zones)), canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN);
 }

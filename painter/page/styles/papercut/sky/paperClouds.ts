@@ -15,8 +15,8 @@ const CLOUD_SHEETS = [
   {width: 0.82, height: 0.27, x: -0.1, y: 0, shade: 0},
   {width: 0.62, height: 0.16, x: 0.2, y: -0.035, shade: 0.1},
 ];
-const RAINBOW_PAPERS = [0xf06868, 0xf8a850, 0xf8e070, 0x78c880, 0x60a8e8, 0x9880d8];
-const RAINBOW = {radius: 66, bandWidth: 3, baseY: 4};
+const RAINBOW_PAPERS = [0xff7888, 0xffb070, 0xffec90, 0x90e0a8, 0x78c0f8, 0xb090f0];
+const RAINBOW = {radius: 70, bandWidth: 2, rise: 12, opacity: 0.8};
 /** In view units. */
 const BOLT = {width: 2.6, haloWidth: 5.5, zigzag: 5.5, stepHeight: 13};
 const MAX_BOLT_X = 48;
@@ -57,11 +57,11 @@ export function prepareClouds(stage: Stage, palette: PaperPalette, layoutClouds:
 
 export function prepareRainbow(stage: Stage): FrameDrawer {
   const bands = RAINBOW_PAPERS.map((color, index): PaperShape => {
-    const arc = createArc({radius: RAINBOW.radius - index * RAINBOW.bandWidth, startAngle: -15, endAngle: 195, pointCount: 90});
+    const arc = createArc({radius: RAINBOW.radius - index * RAINBOW.bandWidth, startAngle: -25, endAngle: 205, pointCount: 90});
     return {outlines: [createBand(arc, () => RAINBOW.bandWidth + 0.3)], color, lift: 0.4};
   });
   const drawRainbow = createCutout(stage, bands.reverse());
-  return () => drawRainbow([{x: 0, y: RAINBOW.baseY}]);
+  return () => drawRainbow([{x: 0, y: getRows(stage.layout).horizonLevel + RAINBOW.rise, opacity: RAINBOW.opacity}]);
 }
 
 /** Returns a zigzag that runs down from `start` by `drop`, and sideways by `lean` for each unit of that. */

@@ -35,7 +35,7 @@ void main() {
   float deepening = (altitude * (0.1 + 0.2 * paleness) + 0.08 * backlighting - 0.06) * (1.0 - stack.r) * (1.0 - stack.g) * (1.0 - 0.6 * max(uFog, uHaze));
   vec3 color = getSkyPaper(stack.r + shift + uToning * deepening);
   float lobeLight = uBillowing * saturate(-1.6 * relief);
-  color = mix(color, mix(uVellum, uSkyPapers[0], 0.4), lobeLight * mix(0.34, 0.12, backlighting));
+  color = mix(color, mix(mix(uVellum, uSkyPapers[0], 0.4), uSkyPapers[3], stack.r * stack.r), lobeLight * mix(0.34, 0.12, backlighting));
   backlighting *= 1.0 - uBillowing;
   color *= mix(vec3(1.0), SHADE_TINT, overhang * (1.0 - backlighting) * mix(0.55, 1.0, stack.r));
   color = mix(color, uBacklight, overhang * overhang * backlighting * 0.7 * saturate(1.0 - 1.6 * stack.r));

@@ -25,6 +25,8 @@ const SHADOW_SOFTNESS: Range = [2.8, 3.6];
 /** `uRestLimits` of swaySky.glsl. */
 const REST_LIMITS = {open: [VIEW.width, 132], surrounded: [54, 98]};
 const CLOUD_MOTIFS: readonly PaperMotif[] = ['cloudArch', 'cloudDeck', 'cloudCleft'];
+/** More banks would crowd each other's lobes. */
+const MAX_CLOUD_SHEET_COUNT = 6;
 const BLUR_PIXELS = 4;
 const FOIL = {edgeWidth: 0.5, dotSize: 0.8, dotSpacing: 2.6, dotInset: 2.1};
 
@@ -37,7 +39,7 @@ function listSheets({layout}: SceneContext): SkySheet[] {
   const {motif, motifSide: side, hasSurround} = getDesign(layout, 'papercut');
   const frontCount = hasSurround ? SURROUND.sheetCount : 0;
   const {skyRise: rise, focus} = getRows(layout);
-  const sheetCount = layout.profile.skySheetCount;
+  const sheetCount = Math.min(layout.profile.skySheetCount, CLOUD_MOTIFS.includes(motif) ? MAX_CLOUD_SHEET_COUNT : Infinity);
   return sampleRange(sheetCount, (fraction, index) => {
     const frontIndex = index - (sheetCount - frontCount);
     return {
