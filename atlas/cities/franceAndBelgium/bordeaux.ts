@@ -8,7 +8,6 @@ export const bordeaux: CityDefinition = {
   landmarks: {
     placeDeLaBourse: {lat: 44.841, lon: -0.57, name: {en: 'Place de la Bourse'}},
     porteCailhau: {lat: 44.839, lon: -0.568, name: {en: 'Porte Cailhau'}},
-    citeDuVin: {lat: 44.862, lon: -0.55, name: {en: 'Cité du Vin'}},
   },
   neighborhoods: [
     {name: 'Saint-Pierre', lat: 44.84, lon: -0.572, character: 'oldTown'},

@@ -71,7 +71,8 @@ function buildObjects({objects}: Layout, {detailFactor}: World, projection: View
   for (const object of objects) {
     const {model, kind} = resolveModel(object.model);
     const magnification = clamp(projection.projectPoint([object.x, object.y, object.z]).scale * detailFactor, ...MAGNIFICATION_RANGE);
-    builder.addModel(model, {...object, kind, detail: getObjectDetail(options.detail, magnification, kind)});
+    const scale = typeof object.scale === 'number' ? object.scale : 1;
+    builder.addModel(model, {...object, kind, detail: getObjectDetail(options.detail, magnification, kind, scale)});
   }
   return builder.toMesh();
 }

@@ -17,7 +17,7 @@ describe('getObjectDetail', () => {
   });
 
   it('adds the moldings of a landmark that is large in the picture', () => {
-    expect(getObjectDetail(DETAIL_LEVELS.full, 1.6, 'landmark').finestPart).toBe('molding');
+    expect(getObjectDetail(DETAIL_LEVELS.full, 0.9, 'landmark', 2).finestPart).toBe('molding');
   });
 
   it('gives a coarse style no finer parts than its own at a usual size', () => {

@@ -4,10 +4,12 @@ import type {Mover} from '@veduta/painter/models/scene/layout';
 import {createPoseSampler} from '@veduta/painter/models/scene/moverPoses';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
-/** The least magnifications at which the near, the close, the full and the medium level are used. */
-const LEVEL_THRESHOLDS: Partial<Record<ObjectKind, readonly number[]>> = {landmark: [4, 1.3, 0], backdrop: [4, 4, 0], house: [5, 5, 1.2, 0.6], plant: [3, 3, 0.6, 0.3]};
-const DEFAULT_THRESHOLDS = [3, 3, 1.2, 0.6];
-const LEVELS = [DETAIL_LEVELS.near, DETAIL_LEVELS.close, DETAIL_LEVELS.full, DETAIL_LEVELS.medium, DETAIL_LEVELS.low];
+/** The least magnifications at which the near, the full and the medium level are used. */
+const LEVEL_THRESHOLDS: Partial<Record<ObjectKind, readonly number[]>> = {landmark: [4, 0], backdrop: [4, 0], house: [5, 1.2, 0.6], plant: [3, 0.6, 0.3]};
+const DEFAULT_THRESHOLDS = [3, 1.2, 0.6];
+const LEVELS = [DETAIL_LEVELS.near, DETAIL_LEVELS.full, DETAIL_LEVELS.medium, DETAIL_LEVELS.low];
+/** From this many view units per unit of its model, a landmark gets the close level in place of the full one. */
+const MIN_MOLDED_VIEW_SCALE = 1.7;
 /** Leaves and curves are tessellated no finer than for this magnification. A street's houses are seen at a grazing angle. */
 const MAX_TESSELLATIONS: Partial<Record<ObjectKind, number>> = {house: 3.2, plant: 5, ground: 4};
 /** Every copy of a mover shares one mesh, and a video draws them all in every frame. */
@@ -26,9 +28,14 @@ function isCoarser(level: LevelOfDetail, other: LevelOfDetail): boolean {
   return PART_CLASSES.indexOf(level.finestPart) < PART_CLASSES.indexOf(other.finestPart);
 }
 
-/** Returns the level of detail of an object that appears at `magnification`, in a style that draws `styleDetail` at a magnification of 1. */
-export function getObjectDetail(styleDetail: LevelOfDetail, magnification: number, kind: ObjectKind): LevelOfDetail {
-  const sizeLevel = LEVELS[(LEVEL_THRESHOLDS[kind] ?? DEFAULT_THRESHOLDS).filter(threshold => magnification < threshold).length];
+function getSizeLevel(magnification: number, kind: ObjectKind, scale: number): LevelOfDetail {
+  const level = LEVELS[(LEVEL_THRESHOLDS[kind] ?? DEFAULT_THRESHOLDS).filter(threshold => magnification < threshold).length];
+  return kind === 'landmark' && level === DETAIL_LEVELS.full && magnification * scale >= MIN_MOLDED_VIEW_SCALE ? DETAIL_LEVELS.close : level;
+}
+
+/** Returns the level of detail of an object of `scale` that appears at `magnification`, in a style that draws `styleDetail` at a magnification of 1. */
+export function getObjectDetail(styleDetail: LevelOfDetail, magnification: number, kind: ObjectKind, scale = 1): LevelOfDetail {
+  const sizeLevel = getSizeLevel(magnification, kind, scale);
   const isCapped = magnification < MIN_UNCAPPED_MAGNIFICATION && isCoarser(styleDetail, DETAIL_LEVELS.full) && isCoarser(styleDetail, sizeLevel);
   return {
     finestPart: isCapped ? styleDetail.finestPart : sizeLevel.finestPart,

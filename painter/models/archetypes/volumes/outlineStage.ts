@@ -125,7 +125,7 @@ function addHillside(builder: Builder, outline: Polygon, depth: number): void {
     const half = listPoints([left, near], [left + bevel, far], [(left + right) / 2, far], [right - bevel, far], [right, near]);
     return subdivideLoop(liftPlan([...half, ...half.map(([x, z]): Point2 => [x, -z]).reverse()], y), HILLSIDE_POINT_COUNT);
   });
-  addWoodedSkin(builder, sections, ([, , z]) => Math.abs(z) > depth / 2 - 1);
+  addWoodedSkin(builder, sections, ([, , z]) => Math.abs(z) > depth / 2 + 1);
 }
 
 export function addOutlineStage(builder: Builder, buildingPalette: Palette, stage: OutlineStage): void {

@@ -43,7 +43,10 @@ export function addCourses(builder: Builder, palette: Palette, walls: Walls): vo
   addCourse(builder, shadeSurface(palette.wall, 0.86), walls, {y: 0, height: Math.min(facade ? 0.5 : 0.9, height * 0.09), projection});
   if (facade !== undefined && facade !== 'slits') return;
   // Slits lie in the middle of rows of about this height, so the courses run between them.
-  for (const y of listInnerLevels(height, height / (walls.stage.rows ?? height / COURSE_SPACING))) addCourse(builder, getDressing(palette), walls, {y, height: 0.26, projection});
+  for (const y of listInnerLevels(height, height / (walls.stage.rows ?? height / COURSE_SPACING))) {
+    addCourse(builder, getDressing(palette), walls, {y, height: 0.26, projection});
+    addCourse(builder, shadeSurface(palette.wall, 0.74), walls, {y: y - 0.12, height: 0.14, projection: projection / 3});
+  }
 }
 
 /** The horizontal joints of concrete pours, metal sheets or tiles. */
@@ -69,7 +72,7 @@ function addQuoins(builder: Builder, palette: Palette, {width, height}: WallArea
 
 /** A row of small blind arches, or of sunken panels where the building has no arches. It stands on `y`. */
 function addFrieze(builder: Builder, palette: Palette, {width, height, y}: WallArea & {y: number}): void {
-  const recess = shadeSurface(palette.wall, 0.68);
+  const recess = shadeSurface(palette.wall, 0.6);
   builder.addBox(getDressing(palette), {width: width + 0.1, height: 0.12, depth: PROJECTION * 1.8, y});
   builder.repeatAlong({length: width - 0.2, spacing: clamp(height * 0.62, 0.45, 0.75), y: y + 0.2}, bay =>
     builder.addShape(recess, {outline: createArch({width: bay.width * 0.62, height: height - 0.36, shape: palette.arch}), layer: 1.2}),
@@ -89,7 +92,7 @@ function addBlindTracery(builder: Builder, {wall, arch}: Palette, area: WallArea
     builder.repeatAlong({length: area.width - 0.5, spacing: BLIND_PANEL_SIZE.width, y}, bay => {
       const width = bay.width * 0.56;
       if (openings.some(opening => overlaps({x: bay.x, y, width, height}, opening, 0.2))) return;
-      builder.addShape(shadeSurface(wall, 0.78), {outline: createArch({width, height, shape: arch}), layer: 1.1});
+      builder.addShape(shadeSurface(wall, 0.7), {outline: createArch({width, height, shape: arch}), layer: 1.1});
     });
   }
 }

@@ -62,7 +62,7 @@ function pickFill(builder: Builder, {wall, glass}: Palette, {fill}: Opening): Su
       // At close range, the inside shows the light that the walls reflect into it.
       return builder.includesPart('molding') ? {...BELFRY_INTERIOR, color: mixColors(BELFRY_INTERIOR.color, scaleColor(wall.color, 0.5), 0.45)} : BELFRY_INTERIOR;
     case 'blind':
-      return shadeSurface(wall, 0.78);
+      return shadeSurface(wall, builder.includesPart('molding') ? 0.68 : 0.78);
     default:
       return pickGlass(random);
   }

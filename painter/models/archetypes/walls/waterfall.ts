@@ -3,7 +3,7 @@ import type {Walls} from '@veduta/painter/models/archetypes/volumes/resolveStage
 import {type Builder, type Color, listPoints, mixColors, type Point3, sampleNoise, sampleRange, smoothStep, type Surface} from '@veduta/painter/models/kit';
 import {addWaterDrops, SPRAY} from '@veduta/painter/models/parts';
 
-const RIVER: Surface = {color: 0x4cb0ac, material: 'pool'};
+const RIVER: Surface = {color: 0x3c9cac, material: 'pool'};
 const FOAM_COLOR: Color = 0xffffff;
 const STRAND_WIDTH = 0.42;
 const MIST_SPACING = 1.3;
@@ -18,8 +18,8 @@ function addCurtain(builder: Builder, width: number, height: number): void {
     sampleRange(strandCount + 1, (fraction, strand): Point3 => [(fraction - 0.5) * (width + 1), level * height, reach * (0.6 + 0.8 * sampleNoise(strand * 0.6, noiseOffset))]),
   );
   function getStrandSurface(row: number, strand: number): Surface {
-    const aeration = row * 0.13 + sampleNoise(strand * 1.1, noiseOffset + row * 0.3) * 0.75;
-    return {color: mixColors(RIVER.color, FOAM_COLOR, smoothStep(0, 0.95, aeration)), material: 'gloss'};
+    const aeration = row * 0.09 + sampleNoise(strand * 0.8, noiseOffset + row * 0.25) * 0.8;
+    return {color: mixColors(RIVER.color, FOAM_COLOR, smoothStep(0.15, 1.15, aeration)), material: 'gloss'};
   }
   builder.addSkin(getStrandSurface, {sections, isOpen: true, creaseAngle: 60});
   builder.repeatAlong({length: width, spacing: 2.4}, () => addWaterDrops(builder, SPRAY, {from: [0, height, 0.6], to: [0, 0, 2.2], rise: height * 0.22, thickness: 0.2}));

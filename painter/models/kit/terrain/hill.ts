@@ -12,7 +12,7 @@ const ROUNDED_SLOPE = smoothCurve(listPoints([0, 1], [0.2, 0.86], [0.5, 0.46], [
 const CRAG_SLOPE = smoothCurve(listPoints([0, 1], [0.12, 0.88], [0.3, 0.54], [0.52, 0.31], [0.8, 0.11], [1, 0]));
 
 /** At close range, the banks of a grassy hill are planted instead of bare. */
-const PARK_COVER = {...GROUND_COVERS.grass, cliffAngle: 84, treeDensity: 12};
+const PARK_COVER = {...GROUND_COVERS.grass, cliffAngle: 84, treeDensity: 16};
 
 /** Triangulation cuts the summit's edge, so the level ground extends this far beyond what was asked for. */
 const SUMMIT_MARGIN = 0.6;

@@ -43,7 +43,7 @@ export function addOutcrops(builder: Builder, facets: readonly GroundPatch[], co
       const color = scaleColor(mixColors(rock, vegetation[1], random.nextBetween(0, 0.1)), random.nextBetween(0.84, 1.14));
       const pose = {x: x - normal[0] * radius * 0.25, y, z: z - normal[2] * radius * 0.25, yaw: random.nextBetween(0, FULL_TURN_DEGREES)};
       addCrag(builder, {color, material: 'rock', floodlight}, {...pose, scale: [radius, halfHeight, radius]});
-      if (cover.treeDensity > 0 && y < (cover.treeLine ?? Infinity) && random.nextBoolean(SHRUB_PROBABILITY)) {
+      if (!builder.environment.isArid && y < (cover.treeLine ?? Infinity) && random.nextBoolean(SHRUB_PROBABILITY)) {
         addDistantTree(builder, {radius: random.nextBetween(0.45, 0.8) * cragSize, vegetation: vegetation[0], x: x + normal[0] * 0.4, y: y + halfHeight, z: z + normal[2] * 0.4});
       }
     });

@@ -16,6 +16,10 @@ const MAX_TREE_VIEW_SCALE = 1.6;
 const MIN_TREE_SCALE = 0.5;
 /** In view units. A larger crown would show as a ball without leaves. */
 const MIN_LEAFY_VIEW_RADIUS = 1.4;
+/** At close range, a wood has fewer and larger trees, each with leaves around a dark core. */
+const LEAFY_TREE_SCALE = 1.5;
+const CORE_BRIGHTNESS = 0.72;
+const CORE_RADIUS_FRACTION = 0.86;
 const TREE_GREEN: Color = 0x4a8c48;
 const PINE_GREEN: Color = 0x34644c;
 const PINE_SKIRT = liftPlan(createCircle(0.85, 5), -0.3);
@@ -63,8 +67,16 @@ export function addDistantTree(builder: Builder, options: DistantTree): void {
       builder.addByDetail('trim', {detailed: () => addTwigs(builder, color, radius), simple: addBall});
       return;
     }
-    addBall();
-    builder.addTrim(() => radius * builder.viewScale > MIN_LEAFY_VIEW_RADIUS && builder.addLeaves({color, material: 'foliage'}, {...crown, density: 0.5}));
+    builder.addByDetail('molding', {
+      detailed() {
+        builder.addSphere({color: scaleColor(color, CORE_BRIGHTNESS), material: 'foliage'}, {...crown, radius: radius * CORE_RADIUS_FRACTION, subdivision: 0});
+        builder.addLeaves({color, material: 'foliage'}, {...crown, density: 0.7});
+      },
+      simple() {
+        addBall();
+        builder.addTrim(() => radius * builder.viewScale > MIN_LEAFY_VIEW_RADIUS && builder.addLeaves({color, material: 'foliage'}, {...crown, density: 0.5}));
+      },
+    });
   });
 }
 
@@ -72,7 +84,7 @@ export function addDistantTree(builder: Builder, options: DistantTree): void {
 export function addWoods(builder: Builder, turf: readonly Facet[], {cover, clearingRadius = 0}: {cover: GroundCover; clearingRadius?: number}): void {
   const {random} = builder;
   const turfArea = turf.reduce((sum, facet) => sum + facet.area, 0);
-  const treeScale = clamp(MAX_TREE_VIEW_SCALE / builder.viewScale, MIN_TREE_SCALE, 1);
+  const treeScale = builder.includesPart('molding') ? LEAFY_TREE_SCALE : clamp(MAX_TREE_VIEW_SCALE / builder.viewScale, MIN_TREE_SCALE, 1);
   const treesPerSquareUnit = Math.min(cover.treeDensity / 100, MAX_TREE_COUNT / turfArea) / treeScale ** 2;
   for (const {center, normal, area} of turf) {
     const [x, y, z] = center;

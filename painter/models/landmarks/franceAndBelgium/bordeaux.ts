@@ -1,4 +1,4 @@
-import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {createBuilding} from '@veduta/painter/models/archetypes';
 
 export const placeDeLaBourse = createBuilding({
   palette: {wall: 0xe8d0a4, roof: 0x647084},
@@ -42,18 +42,4 @@ export const porteCailhau = createBuilding({
     {type: 'window', on: 'gate', size: [2, 2.6], y: 8},
     {type: 'statue', on: 'gate', size: [1.1, 3], x: [-1.8, 0, 1.8], y: 11.2},
   ],
-});
-
-export const citeDuVin = createBuilding({
-  site: 'waterfront',
-  palette: {wall: 0xd0b478, accent: 0xb0b8ac, material: 'metal'},
-  volumes: {
-    ring: [{x: -3, profile: listPoints([11, 0], [14, 3], [14, 6.4], [11, 9], [6, 9], [4, 6]), isSmooth: true, pattern: 'bands', stripeCount: 27}],
-    tower: [
-      {x: 5, y: 4, size: 15, plan: 'round', height: 11, taper: 0.55, bulge: -0.08, shift: [2.4, 0], pattern: 'bands', stripeCount: 21},
-      {height: 10, taper: 1.05, bulge: 0.1, shift: [-1.4, 0], pattern: 'bands', stripeCount: 21},
-      {height: 2, facade: 'curtainWall'},
-      {height: 2.6, taper: 0.8, slope: 3},
-    ],
-  },
 });

@@ -1,4 +1,4 @@
-import {createBuilding} from '@veduta/painter/models/archetypes';
+import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 import {type Builder} from '@veduta/painter/models/kit';
 import {addLettering, GRANITE, WHITE_PAINT} from '@veduta/painter/models/parts';
 
@@ -19,8 +19,21 @@ export const karlMarxMonument = createBuilding({
       {size: 7, height: 5.4, color: 0xa88070, pattern: 'ashlar'},
       {statue: 'head', height: 11, color: 'accent'},
     ],
-    beard: [{y: 6, z: 6, part: 'sphere', size: 6.6, height: 4.4, color: 'accent'}],
+    beard: [
+      {
+        x: 0.5,
+        y: 6.4,
+        z: 7.6,
+        repeat: 'x',
+        row: {count: 4, step: [0.95, 0.45, -0.55]},
+        path: listPoints([0, 2.4, 0], [0.2, 0.8, 0.9], [0, -0.8, 0.6]),
+        isSmooth: true,
+        thickness: [1.4, 2.2, 0.8],
+        color: 'accent',
+      },
+    ],
     hair: [{x: 1.8, y: 9, z: 2.4, repeat: 'x', part: 'sphere', size: 6.4, height: 7.4, color: 'accent'}],
     inscription: [{x: 5, y: 3, z: -5.7, build: addInscriptionWall}],
+    mustache: [{y: 9.4, z: 9, repeat: 'x', path: listPoints([0, 0, 0], [1.2, -0.3, -0.1], [2.2, -1.2, -0.6]), isSmooth: true, thickness: [0.9, 1.1, 0.5], color: 'accent'}],
   },
 });

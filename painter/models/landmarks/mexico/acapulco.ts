@@ -11,7 +11,7 @@ export const laQuebrada = createBuilding({
       {size: 6, plan: 'round', height: 0.5, color: 'white', parapet: 'gallery'},
     ],
     shrine: [{x: -10, y: 25, z: -3, size: 2.6, height: 3, facade: 'arches', color: 'white', roof: {type: 'pyramid', height: 1.4, color: 0x58a0d0}, finial: 'cross'}],
-    diver: [{x: 0, y: 24, z: 2, roll: -115, statue: 'figure', height: 7, color: 0xc88050, isRobed: false, leftArm: 'outstretched', rightArm: 'outstretched'}],
+    diver: [{x: 0, y: 24, z: 2, roll: -125, statue: 'figure', height: 5, color: 0xe0a070, isRobed: false, leftArm: 'raised', rightArm: 'raised'}],
     splash: [{x: 5, z: 3, part: 'waterJet', size: 3, height: 4}],
   },
 });

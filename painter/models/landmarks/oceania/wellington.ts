@@ -19,11 +19,11 @@ export const cableCar = createBuilding({
   yaws: [0],
   palette: {wall: 0xd03030, roof: 0xe8e4dc, trim: 0xe8c890, material: 'gloss'},
   volumes: {
-    hillside: [{outline: listPoints([-19, 0], [19, 0], [-11, 11], [-19, 11]), depth: 13, facade: 'woods'}],
+    hillside: [{outline: listPoints([-19, 0], [19, 0], [-11, 11], [-19, 11]), z: -2, depth: 13, facade: 'woods'}],
     trackBed: [{z: 2, outline: listPoints([-11, 10], [19, 0], [19, 0.3], [-11, 11.3]), depth: 5.4, color: 'granite'}],
     rails: [{z: 0.6, row: {count: 2, step: [0, 0, 2.8]}, path: listPoints([-11, 11.4, 0], [19, 0.4, 0]), thickness: 0.3, color: 'dark'}],
     car: [
-      {y: 6.9, z: 2, row: {count: 3, step: [3.8, -1.35, 0]}, size: [3.8, 4.4], height: 2.4},
+      {y: 6.9, z: 2, row: {count: 3, step: [3.8, -1.35, 0]}, size: [3.8, 4.4], height: 3.2},
       {height: 2.6, facade: 'grid', rows: 1, bays: 2, roof: {type: 'barrel', height: 0.7, ridge: 'x'}},
     ],
     terminus: [{x: -15, y: 11, z: 2, size: 7, height: 5, facade: 'curtainWall', roof: {type: 'gable', height: 2}}],

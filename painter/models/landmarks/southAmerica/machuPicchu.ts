@@ -8,8 +8,15 @@ export const citadel = createMountain({
   palette: {wall: 0xb8b4a4, material: 'concrete'},
   masses: [{shape: 'horn', skyline: listPoints([-42, 0], [-30, 12], [-21, 22], [-14, 15], [-4, 17], [3, 33], [9, 44], [14, 41], [20, 26], [30, 14], [42, 0]), depth: 32}],
   volumes: {
-    terraces: [{x: -3, z: 11, size: [50, 22], plan: 'rounded', height: 1.1, tiers: 7, shrink: 0.91, facade: 'rampart', roof: {type: 'slab', height: 0.9, color: 'lawn'}}],
-    upperHouses: [{x: -15, y: 14, z: 8.6, row: {count: 6, step: [4.8, 0, 0]}, size: [3.4, 3], height: 2.2, facade: 'slits', roof: {type: 'gable', height: 2, color: 0xb89c60}}],
-    ruins: [{x: -14, y: 14, z: 14, row: {count: 5, step: [5.4, 0, 0]}, size: [4.2, 3.4], thickness: 0.5, height: 1.8}],
+    terraces: [
+      {x: -3, z: 9, size: [56, 26], sides: 9, height: 1.2, tiers: 6, shrink: 0.9, facade: 'rampart', color: 0x948c78, roof: {type: 'pyramid', height: 1.1, color: 'lawn'}},
+    ],
+    upperHouses: [
+      {x: -15, y: 13.6, z: 8.6, row: {count: 5, step: [5.8, 0, 0]}, size: [4, 3.6], height: 3.6, facade: 'slits', roof: {type: 'gable', height: 3, color: 0xc8a458, ridge: 'z'}},
+    ],
+    ruins: [
+      {x: -17, y: 8.6, z: 16.4, row: {count: 5, step: [6.6, 0, 0]}, size: [4.2, 3], height: 3, facade: 'slits'},
+      {outline: listPoints([2.1, 0], [0, 2.4]), depth: 0.6, z: -1.2},
+    ],
   },
 });
