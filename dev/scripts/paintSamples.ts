@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import {loadAtlas} from '@veduta/atlas/loadAtlas';
 import {ASSETS_DIRECTORY} from '@veduta/dev/scripts/assetsDirectory';
-import {IMAGE_SIZES, type Region, getTownCrops} from '@veduta/domain/framing';
+import {getTownCrops, IMAGE_SIZES, type Region} from '@veduta/domain/framing';
 import {STYLES} from '@veduta/domain/sceneOptions';
 import {type BriefOptions, createBrief, findPlace} from '@veduta/painter/host/commands/briefOptions';
 import {runWithPainter, writeOutput} from '@veduta/painter/host/commands/runCommand';
