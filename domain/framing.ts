@@ -72,10 +72,14 @@ export const TOWN_NAME_REGIONS: Record<Style, Region> = {
   papercut: {left: 0.15, top: 0.945, width: 0.7, height: 0.043},
 };
 
+/** A taller region only bounds a name that lies somewhere along a plinth. Avoiding it would lose the subject. */
+const MAX_AVOIDED_NAME_HEIGHT = 0.1;
+
 /** Returns how much of `name` the bottom edge of `crop` leaves in the crop, as a fraction of the scene's height. It is 0 unless that edge cuts the name. */
 export function getCutNameHeight(crop: Region, name: Region | null): number {
+  if (name === null || name.height > MAX_AVOIDED_NAME_HEIGHT) return 0;
   const bottom = crop.top + crop.height;
-  return name !== null && bottom > name.top && bottom < name.top + name.height ? bottom - name.top : 0;
+  return bottom > name.top && bottom < name.top + name.height ? bottom - name.top : 0;
 }
 
 /** Raises a crop whose bottom edge cuts `name` until it ends above it. */
@@ -107,11 +111,10 @@ export const TEXT_OVERLAY_COLORS: Record<TextOverlayStyle['color'], {text: strin
 /** The large widget, 358 × 376, shows a little more than its square. */
 const LARGE_WIDGET_HEIGHT = (SCENE_ASPECT_RATIO * 376) / 358;
 
-/** The large widget has text above and below the subject, so its square lies between the small widget's and the thumbnail. It rises rather than show a sliver of the name. */
+/** The large widget has text above and below the subject, so its square lies between the small widget's and the thumbnail. It never cuts the name. */
 export function getLargeWidgetCrop({smallWidget, thumbnail, name}: SceneCrops): Region {
   const top = (smallWidget.top + thumbnail.top) / 2;
-  const cutHeight = getCutNameHeight({...smallWidget, top, height: LARGE_WIDGET_HEIGHT}, name);
-  return {...smallWidget, top: name !== null && cutHeight < name.height / 2 ? top - cutHeight : top};
+  return {...smallWidget, top: raiseAboveCutName({...smallWidget, top, height: LARGE_WIDGET_HEIGHT}, name).top};
 }
 
 /** A gradient that continues the left edge of the medium widget's crop, from the top down. Text of `textColor` is readable on all of it. */

@@ -5,6 +5,7 @@ import {toWallClock} from '@veduta/domain/time';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import {composeAppearance} from '@veduta/painter/compose/composeAppearance';
 import {composeDiorama} from '@veduta/painter/compose/composeDiorama';
+import {fitCropsToView} from '@veduta/painter/compose/crops';
 import {addHouseDesigns} from '@veduta/painter/compose/design/houses';
 import {chooseLoopZoom} from '@veduta/painter/compose/loopZoom';
 import {findPaintedEvent} from '@veduta/painter/compose/paintedEvent';
@@ -89,7 +90,7 @@ export function composeLayout(requestedBrief: Brief): Layout {
   // Crops are fractions of the picture, for which two decimals are too few.
   return addHouseDesigns({
     ...(JSON.parse(JSON.stringify(composition, roundNumber)) as Composition),
-    crops: composition.crops,
+    crops: fitCropsToView(composition.crops, brief.view),
     event: findPaintedEvent({...composition, effects: appearance.effects}, town.activity.event),
     loopZoom: chooseLoopZoom(brief, composition.crops),
     ...appearance,

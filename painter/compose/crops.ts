@@ -1,4 +1,5 @@
 import {DEFAULT_CROPS, getStoryBadgeRegion, raiseAboveCutName, type Region, SCENE_ASPECT_RATIO, type SceneCrops, WIDE_CROP_HEIGHT} from '@veduta/domain/framing';
+import type {View} from '@veduta/domain/sceneOptions';
 import {clamp} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
@@ -46,4 +47,9 @@ export function createCrops(subjectBounds: ViewBounds, name: Region | null): Sce
     storyBadge: getStoryBadgeRegion(name),
     name,
   };
+}
+
+/** Gives the medium widget a square in the views whose whole subject is one centered object, which a wide crop would cut and put behind its text. */
+export function fitCropsToView(crops: SceneCrops, view: View): SceneCrops {
+  return view === 'town' || view === 'closeUp' ? {...crops, mediumWidget: crops.thumbnail} : crops;
 }

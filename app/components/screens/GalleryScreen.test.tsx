@@ -78,9 +78,11 @@ test('lists a recap of several cities under the first of them too', async () => 
 test('downloads a failed thumbnail again by itself', async () => {
   const {files, library, sceneApi} = await renderSceneApp();
   const downloadFile = jest.spyOn(files, 'downloadFile').mockRejectedValue(new Error('Status 500'));
-  const scene = sceneApi.putScene(buildScene());
+  // The month's newest scene has a large tile, which needs no thumbnail once its preview has loaded.
+  sceneApi.putScene(buildSceneOn('2027-04-10'));
+  const scene = sceneApi.putScene(buildSceneOn('2027-04-09'));
   await act(() => library.syncScenes());
-  await screen.findByRole('button', {name: /^Miniature scene of/});
+  await screen.findAllByRole('button', {name: /^Miniature scene of/});
   expect(library.findFileUri(scene, 'thumbnail')).toBeNull();
 
   downloadFile.mockRestore();

@@ -20,3 +20,8 @@ test('keeps a tall subject below the status bar', () => {
 test('hides the whole name under a tall subject', () => {
   expect(getSceneTop(AREA, towerCrops, STATUS_BAR_HEIGHT) + towerCrops.name.top * SCENE_HEIGHT).toBeCloseTo(AREA.height);
 });
+
+test('never covers a name on a plinth', () => {
+  const name = {left: 0.1, top: 0.82, width: 0.3, height: 0.06};
+  expect(getSceneTop(AREA, {...towerCrops, name}, STATUS_BAR_HEIGHT) + (name.top + name.height) * SCENE_HEIGHT).toBeLessThan(AREA.height);
+});
