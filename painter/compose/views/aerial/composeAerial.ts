@@ -77,8 +77,8 @@ const MIN_MAIN_STREAM_FACTOR = 0.65;
 const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
 
 function createIsometricShot(): Shot {
-  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 130, zoom: 1}};
-  return {camera, projection: createViewProjection(camera), area: {nearZ: -70, farZ: -380, nearHalfWidth: 100, farHalfWidth: 110}};
+  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 131, zoom: 1.25}};
+  return {camera, projection: createViewProjection(camera), area: {nearZ: -90, farZ: -360, nearHalfWidth: 86, farHalfWidth: 94}};
 }
 
 /** The whole plan shrinks around a low landmark, which then fills its slot without dwarfing the houses. */

@@ -40,7 +40,7 @@ const MAX_GUST_COUNT = 10;
 const BOLT_FADE_LENGTH = 9;
 const FLASH_SIZE = {width: 130, height: 60};
 const GUST_LIFT = 24;
-const MIN_RAIN_LENGTH = 2.4;
+const MIN_RAIN_LENGTH = 3.2;
 /** In scene units from the island's center. */
 const ISLAND_SPLASH_REACH = 44;
 
@@ -94,7 +94,7 @@ function listRainStrokes(stage: PixelStage, phase: number): Sprite[] {
     .map(({x, y, height, opacity = 1}) => {
       const center = snapPoint(x, y);
       const size = {width: cellSize * Math.cos(angle), height: Math.max(MIN_RAIN_LENGTH, height * 0.9)};
-      return createStroke({...size, x: center.x + cellSize * 0.1, y: center.y, angle, opacity: opacity > 0.44 ? 0.68 : 0.34}, color);
+      return createStroke({...size, x: center.x + cellSize * 0.1, y: center.y, angle, opacity: opacity > 0.44 ? 0.72 : 0.42}, color);
     });
 }
 

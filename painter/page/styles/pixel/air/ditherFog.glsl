@@ -32,7 +32,7 @@ void main() {
   float billow = getBillows(point);
   float bands = smoothRamp(0.4, 0.62, 0.45 * billow + 0.55 * getNoise(point * vec2(5.0, 13.0)) + 0.12 * (depth - 0.6));
   float fog = uFog * smoothRamp(0.5 + 0.7 * bands, 0.25 * bands, height) * mix(0.25 * depth * depth, min(1.0, 1.35 * depth), bands);
-  float thinVapor = 0.3 * max(uHaze, smoothRamp(0.5, 0.8, uMist)) * bands * depth * depth * smoothRamp(1.0, 0.0, height);
+  float thinVapor = max(0.3 * uHaze, 0.2 * smoothRamp(0.5, 0.8, uMist)) * bands * depth * depth * smoothRamp(1.0, 0.0, height);
   bool isOffIsland = uIsIsland && (isSky || surface.material == MATERIAL_PLINTH);
   float density = max(fog, thinVapor) * (surface.kind == KIND_LANDMARK ? 0.85 : 1.0) * float(!isOffIsland);
 

@@ -19,7 +19,7 @@ const float SHOP_HEIGHT = 2.7;
 const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 // A window shows its room where a pixel covers fewer scene units.
 const float MAX_ROOM_SPAN = 0.14;
-const float MAX_LANDMARK_SHADE = 4.5;
+const float MAX_LIT_LANDMARK_SHADE = 5.25;
 const float MULLION_SPACING = 1.4;
 const float GLOW_STEPS = 8.0;
 // In radii of the leading landmark.
@@ -35,7 +35,7 @@ float getKeyFacing(Surface surface) {
 float getSunLevel(Surface surface, float facing) {
   bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > MIN_CASTER_DISTANCE;
-  float level = facing > 0.52 ? 1.0 : facing > 0.3 ? 0.75 : facing > 0.08 ? 0.375 : surface.kind == KIND_LANDMARK ? 0.125 : 0.0;
+  float level = facing > 0.46 ? 1.0 : facing > 0.26 ? 0.75 : facing > 0.08 ? 0.375 : surface.kind == KIND_LANDMARK ? 0.125 : 0.0;
   return isInShadow ? min(level, 0.375 * max(uOvercast, uWetness)) : level;
 }
 
@@ -44,7 +44,15 @@ float getLightStep(Surface surface, float facing, float sun, vec2 cell) {
   if (surface.material == MATERIAL_FOLIAGE) return clamp(floor(facing * 1.7 + sun * 0.9 - 0.9 + getLeafPattern(cell)), -2.0, 1.0);
   if (surface.material == MATERIAL_PLINTH) return 1.5 * step(-0.1, facing) - 1.0;
   float highlight = sun * (getLuminance(surface.color) < 0.6 ? 0.5 : 0.0);
+  // The wall that faces the light most is the brightest, which rounds a tower.
+  if (surface.kind == KIND_LANDMARK && surface.normal.y < 0.8) highlight += sun * 0.25 * round(4.0 * saturate(facing - 0.35));
   return sun - 1.0 + highlight - 0.75 * step(surface.normal.y, -0.5);
+}
+
+// By day a landmark lightens towards its top and towards the sun. In shades.
+float getLandmarkGradient(Surface surface) {
+  float sunward = toView(surface.position - uLandmarkBounds.xyz).x * sign(toView(uSunDirection).x) / uLandmarkBounds.w;
+  return 0.8 * sqrt(saturate(surface.position.y / uLandmarkBounds.y)) + 0.2 * clamp(sunward, -1.0, 1.0) - 0.55;
 }
 
 Swatch applyWinter(Swatch swatch, Surface surface, vec2 cell) {
@@ -91,18 +99,18 @@ Swatch chooseRoom(Surface surface) {
 }
 
 // Floodlights stand on the ground, so they favor a landmark's base and one of its sides. By day, a break in the clouds lights that side.
-float getFloodlightGlow(Surface surface, float facing) {
+float getFloodlightGlow(Surface surface, float facing, float sun) {
   float height = saturate(surface.position.y / uLandmarkBounds.y);
   float along = (surface.position.x + surface.position.z) / (FLOODLIGHT_SPACING * uLandmarkBounds.w);
   float betweenBeams = smoothRamp(0.0, 0.5, abs(fract(along) - 0.5)) * smoothRamp(0.0, 0.3, height) * smoothRamp(0.9, 0.3, height);
   float floodlight = (0.5 + 0.66 * smoothRamp(0.0, 0.6, facing)) * (1.0 - 0.24 * height - 0.1 * betweenBeams);
   floodlight *= (1.0 - 0.6 * smoothRamp(0.3, 0.8, surface.normal.y)) * min(1.0, 0.3 + getMaxChannel(surface.floodlight));
-  return mix(0.88 * uOvercast * smoothRamp(0.15, 0.6, facing), floodlight, getNightFraction());
+  return mix(0.88 * uOvercast * step(0.7, sun), floodlight, getNightFraction());
 }
 
 // Shops and traffic light the foot of each house, and a landmark's floodlights spill over its grounds.
-float getGlow(Surface surface, float facing) {
-  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return getFloodlightGlow(surface, facing);
+float getGlow(Surface surface, float facing, float sun) {
+  if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return getFloodlightGlow(surface, facing, sun);
   float dusk = max(getNightFraction(), 0.75 * smoothRamp(0.12, 0.4, uDarkness));
   if (surface.material == MATERIAL_POOL && surface.position.y > 0.0) return 0.9 * dusk;
   if (surface.kind == KIND_PROP) return 0.45 * dusk;
@@ -136,18 +144,18 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   vec2 cell = getCell(view);
   Swatch swatch = findSwatch(surface.color);
   if (surface.material == MATERIAL_SOIL) swatch = Swatch(RAMP_BROWN, 3.0, 1.0, 0.0, ROLE_PLAIN);
-  // A white landmark would vanish against the clouds, and leave no room for highlights.
-  if (surface.kind == KIND_LANDMARK) swatch.shade = min(swatch.shade, 0.5 * (swatch.shade + MAX_LANDMARK_SHADE));
   float unlitShade = swatch.shade;
   float facing = getKeyFacing(surface);
   swatch.sun = getSunLevel(surface, facing);
-  swatch.shade = max(1.0, swatch.shade + getLightStep(surface, facing, swatch.sun, cell) + getTextureStep(surface, view));
-  // A landmark's walls lighten towards its top.
-  if (surface.kind == KIND_LANDMARK && getNightFraction() == 0.0) swatch.shade += ditherToSteps(0.75 * saturate(surface.position.y / uLandmarkBounds.y) - 0.15, SHADE_SUBDIVISIONS, 0.5, cell);
+  swatch.shade += getLightStep(surface, facing, swatch.sun, cell);
+  // A white landmark leaves the lightest shade to its textures and rims.
+  if (surface.kind == KIND_LANDMARK) swatch.shade = min(swatch.shade, MAX_LIT_LANDMARK_SHADE - 0.75 * (1.0 - swatch.sun));
+  swatch.shade = max(1.0, swatch.shade + getTextureStep(surface, view));
+  if (surface.kind == KIND_LANDMARK && getNightFraction() == 0.0) swatch.shade += ditherToSteps(getLandmarkGradient(surface), SHADE_SUBDIVISIONS, 0.5, cell);
   swatch.role = chooseRole(surface);
   if (isGlass(surface)) swatch = chooseGlass(swatch, surface, cell);
   swatch = applyWinter(swatch, surface, cell);
-  swatch.glow = ditherToSteps(saturate(getGlow(surface, facing)), GLOW_STEPS, 0.4, cell);
+  swatch.glow = ditherToSteps(saturate(getGlow(surface, facing, swatch.sun)), GLOW_STEPS, 0.4, cell);
   // Floodlit ironwork would otherwise stay as dark as the sky.
   if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * (0.5 + getNightFraction());
   return applyLamps(swatch, surface, unlitShade);

@@ -8,7 +8,7 @@
 #include "grid.glsl"
 
 const float FADE_STEPS = 10.0;
-const float LANDMARK_FADE_FACTOR = 0.22;
+const float LANDMARK_FADE_FACTOR = 0.14;
 const float BACKDROP_FADE_FACTOR = 0.42;
 const float EMITTER_FADE_FACTOR = 0.6;
 // Heights in scene units.
@@ -39,7 +39,7 @@ float getRemoteness(vec3 position) {
 
 float getAirFraction(float remoteness) {
   float murk = max(max(uFog, 0.6 * uHaze), 0.4 * max(uRainfall, uSnowfall));
-  return mix(uMaxFade * remoteness * remoteness, mix(uMaxFade, 1.0, 0.3) * remoteness, murk);
+  return mix(uMaxFade * pow(remoteness, 1.7), mix(uMaxFade, 1.0, 0.3) * remoteness, murk);
 }
 
 vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) {

@@ -27,6 +27,6 @@ vec3 finishSwatch(Swatch swatch, Surface surface, vec2 view) {
   float edgeY = view.y - 0.003 * view.x * view.x + 10.0 * (getNoise(view * vec2(0.04, 0.2) + uSeedOffset) - 0.5);
   float foreground = ditherToSteps(smoothRamp(uForegroundRange.x, uForegroundRange.y, edgeY), FOREGROUND_STEPS, 0.5, cell);
   bool isShaded = swatch.role != ROLE_EMITTER && surface.kind != KIND_PROP && surface.kind != KIND_LANDMARK;
-  if (isShaded) color *= mix(vec3(1.0), uTownShadeTint / getMaxChannel(uTownShadeTint) * 0.86, foreground * MAX_FOREGROUND_SHADE);
+  if (isShaded) color *= mix(vec3(1.0), uTownShadeTint / getMaxChannel(uTownShadeTint) * 0.86, foreground * MAX_FOREGROUND_SHADE * (1.0 - 0.6 * sqrt(uDarkness)));
   return applyDistanceFade(addLampLight(color, swatch, view), surface, cell, swatch.role == ROLE_EMITTER);
 }

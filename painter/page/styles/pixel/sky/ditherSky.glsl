@@ -26,6 +26,10 @@ float getRampPosition(vec2 fromDisc) {
   position -= discVisibility * (0.35 * step(discDistance, 1.45) + 1.5 * exp(-0.4 * discDistance));
   // The horizon glows most on the side of the light.
   position -= 0.6 * getGaussian(vec2(fromDisc.x, vView.y - uHorizonLevel) / 60.0);
+  // Curtains of rain hang across that glow.
+  float slantedX = vView.x + uWindSign * (0.15 + 0.35 * uWind) * vView.y;
+  float curtains = smoothRamp(0.35, 0.7, getNoise(vec2(slantedX * 0.035, uSeedOffset.y))) * (0.6 + 0.4 * getCellNoise(vec2(slantedX / 1.2, 0.0)));
+  position += sqrt(uRainfall) * uOvercast * curtains * 1.7 * smoothRamp(3.6, 1.4, position);
 
   float beam = step(0.55, fract(atan(fromDisc.y, fromDisc.x) / TAU * 14.0));
   position -= uDetailedSky * step(0.9, uSunVisibility) * beam * 0.25 * smoothRamp(9.0, 3.0, discDistance);

@@ -11,8 +11,8 @@ const float MIN_OUTLINE_GAP = 3.4;
 const float MIN_CREASE_GAP = 6.8;
 const float MIN_RIM_GAP = 30.0;
 const float MAX_OVERHANG = 24.0;
-// In pixels.
-const int OVERHANG_REACH = 3;
+// In pixels, for a sun on the right.
+const vec2 OVERHANG_TAPS[5] = vec2[](vec2(0.0, 1.0), vec2(0.0, 2.0), vec2(0.0, 3.0), vec2(1.0, 0.0), vec2(2.0, 1.0));
 // An object has no outline where a pixel covers more scene units.
 const float MAX_OUTLINED_SPAN = 0.62;
 
@@ -35,13 +35,14 @@ Swatch removeStray(Swatch swatch) {
   return swatch;
 }
 
-// Eaves, cornices, awnings and vehicles shade the pixels just below them.
+// Eaves, cornices, awnings and vehicles shade the pixels just below them, and buttresses those beside them.
 bool isUnderOverhang(Surface surface) {
   bool isShaded = false;
-  for (int reach = 1; reach <= OVERHANG_REACH; reach++) {
-    vec3 above = unprojectPoint(readViewPosition(findChosenTexel(vView + vec2(0.0, float(reach) * uPixelSize))));
-    vec3 offset = (above - surface.position) / getCellSpan(surface.position);
-    isShaded = isShaded || (dot(offset, surface.normal) > 0.7 * float(reach) && length(offset) < MAX_OVERHANG);
+  for (int index = 0; index < OVERHANG_TAPS.length(); index++) {
+    vec2 tap = OVERHANG_TAPS[index] * vec2(sign(toView(uSunDirection).x), 1.0);
+    vec3 offset = (unprojectPoint(readViewPosition(findChosenTexel(vView + tap * uPixelSize))) - surface.position) / getCellSpan(surface.position);
+    bool isConsidered = tap.x == 0.0 || surface.kind == KIND_LANDMARK;
+    isShaded = isShaded || (isConsidered && dot(offset, surface.normal) > 0.55 * length(tap) && length(offset) < MAX_OVERHANG);
   }
   return isShaded;
 }

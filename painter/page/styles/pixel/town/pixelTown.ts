@@ -28,10 +28,10 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** The uniforms of include/distance.glsl and include/finishSwatch.glsl. An island has no foreground. */
 const ISLAND_DEPTH_CUES: Uniforms = {uFadeRange: [-30, 90], uMaxFade: 0.15, uForegroundRange: [2 * VIEW.bottom, 3 * VIEW.bottom]};
-const ISOMETRIC_DEPTH_CUES: Uniforms = {uMaxFade: 0.42, uForegroundRange: [-4, -60]};
+const ISOMETRIC_DEPTH_CUES: Uniforms = {uMaxFade: 0.38, uForegroundRange: [-4, -60]};
 const PERSPECTIVE_DEPTH_CUES: Uniforms = {uMaxFade: 0.85, uForegroundRange: [-30, -74]};
 /** In scene units behind the origin. */
-const ISOMETRIC_FADE_START = 200;
+const ISOMETRIC_FADE_START = 228;
 /** A fraction of the subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
 const NO_LANDMARK_BOUNDS = [0, 30, 0, 0.001];

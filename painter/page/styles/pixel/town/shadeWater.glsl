@@ -54,11 +54,12 @@ vec3 shadeIce(Swatch swatch, vec3 mirrored, vec2 cell, float proximity) {
 
 vec4 shadeWaterfall(Swatch swatch, Surface surface, vec2 cell) {
   float drop = (uWaterLevel - surface.position.y) / WATERFALL_LENGTH;
-  float column = getCellNoise(vec2(cell.x / 2.0, 3.0));
-  float streak = fract(cell.y / 30.0 + uPhase * 6.0 + column * 7.0);
-  float shade = 3.0 + step(0.1, drop) + floor(step(streak, 0.3) + drop * 1.1 + column * 0.5);
-  vec3 color = mix(getSwatchColor(Swatch(swatch.ramp, shade, 1.0, 0.0, ROLE_WATER)), getSkyColor(2.0), 0.3);
-  return drop + 0.25 * streak + 0.2 * column > 1.15 ? vec4(0.0) : vec4(color, 1.0);
+  float column = getCellNoise(vec2(cell.x, 3.0));
+  float streak = fract(cell.y / 44.0 + uPhase * 6.0 + column * 7.0);
+  float foam = floor(step(streak, 0.35) + step(drop, 0.04) * 2.0 + drop * 2.2 + column * 1.2) / 4.0;
+  vec3 water = mix(getOrthographicSkyReflection(vView), getDeepWaterColor(swatch.ramp, 3.5), 0.5);
+  vec3 color = mix(water, getSwatchColor(Swatch(RAMP_BLUE, LIGHTEST_SHADE, 1.0, 0.0, ROLE_WATER)) * 1.1, saturate(foam));
+  return drop + 0.25 * streak + 0.35 * column > 1.2 ? vec4(0.0) : vec4(color, 1.0);
 }
 
 void main() {
