@@ -37,7 +37,7 @@ export const DESIGN_OPTIONS: DesignOptions = {
   // An oval is too low for the landmarks.
   vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
   paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft']},
-  paperSurrounds: [false, false, true, false, false, false, true],
+  paperSurrounds: [false, false, false, false, false, false, true],
   rayShapes: ['rings'],
   hasPaperSets: true,
   hasPearlDecks: true,

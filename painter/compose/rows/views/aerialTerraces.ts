@@ -34,7 +34,7 @@ const TOWN_RADII: Record<TownSize, number> = {village: 60, town: 90, city: Infin
 const HEADROOMS = {house: 12, tower: 30};
 /** Towers stand within this distance of the leading landmark, behind it. */
 const DOWNTOWN_RADIUS = 46;
-/** Parkland lies behind each landmark on this many rows. */
+/** Parkland lies behind each landmark on this many rows, and before it on one. */
 const PARK_ROW_COUNT = 2;
 /** An airport's apron and runways lie this many rows before its terminal. */
 const RUNWAY_ROW_OFFSETS = [0, 1, 3];
@@ -65,6 +65,7 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
   const isBuiltUp = (x: number): boolean => getDistanceFromLead(landmarks, x, level) < TOWN_RADII[town.size] && getSine(((x - parkX) * 5) / scale) < PARK_THRESHOLD;
   const isDowntown = (x: number): boolean => town.houseKits.includes('highRise') && level > -14 && getDistanceFromLead(landmarks, x, level - 14) < DOWNTOWN_RADIUS;
   const nearbyLandmarks = landmarks.filter(instance => standsOnLand(instance) && instance.rowIndex > rowIndex && instance.rowIndex <= rowIndex + PARK_ROW_COUNT);
+  const forecourts = landmarks.filter(instance => standsOnLand(instance) && instance.rowIndex === rowIndex - 1).map(getLandmarkExtent);
   const isAirfield = town.kind === 'airport' && rowIndex >= landmarks[0].rowIndex;
   const lowKits = town.houseKits.filter(kit => kit !== 'highRise');
   const kit = lowKits.at(rowIndex % lowKits.length) ?? 'highRise';
@@ -74,7 +75,11 @@ function fillTerrace(builder: RowsBuilder, terrace: Terrace, rowIndex: number, c
     kit,
     chooseKit: x => (isDowntown(x) && random.nextBoolean(0.7) ? 'highRise' : kit),
     getCeiling: extent => Math.min(getLandmarkCeiling(landmarks, rowIndex, extent), terrace.getHeight(extent[0]) + scale * HEADROOMS[isDowntown(extent[0]) ? 'tower' : 'house']),
-    canHoldHouse: extent => isFree(extent) && isBuiltUp(extent[0]) && !nearbyLandmarks.some(instance => isBehindOutline(instance, extent, level)),
+    canHoldHouse: extent =>
+      isFree(extent) &&
+      forecourts.every(other => !areOverlapping(other, extent)) &&
+      isBuiltUp(extent[0]) &&
+      !nearbyLandmarks.some(instance => isBehindOutline(instance, extent, level)),
     canHoldTree: extent => isFree(extent) && !isAirfield && (town.size === 'city' || isBuiltUp(extent[0]) || getSine(extent[0] * 5 + rowIndex * 70) > 0.3),
     isPromenade: false,
     isCompact: true,
@@ -131,6 +136,6 @@ export function addTerraces(builder: RowsBuilder, terraces: readonly Terrace[], 
     const bottom = (terraces.at(rowIndex + 1)?.level ?? VIEW.bottom) - 2;
     const z = builder.addSheet({...getTerracePaper(builder, terrace.level, rowIndex, landmarks), getHeight: terrace.getHeight, bottom});
     for (const channel of channels) addChannelStretch(builder, channel, terrace, bottom, z);
-    if (terrace.scale < 1.3) builder.endTown();
+    if (terrace.scale < 1.5) builder.endTown();
   });
 }

@@ -12,13 +12,16 @@ import {addTerraces, type Terrace} from '@veduta/painter/compose/rows/views/aeri
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import type {LandmarkInstance} from '@veduta/painter/compose/town/landmarkInstances';
 import type {Town} from '@veduta/painter/compose/town/town';
-import {FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Point3, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
+import {clamp, FULL_TURN_DEGREES, getSine, interpolate, isBridge, type Point3, type Range, sampleRange, smoothStep} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 
 /** On average, in view units. */
 const ROW_SPACING = 10;
 /** The horizon sinks for a low landmark, so that it still rises against the sky. */
-const HORIZON = {levels: [14, 44], landmarkHeights: [36, 90]} as const;
+const HORIZON = {levels: [12, 44], landmarkHeights: [40, 104]} as const;
+/** Under a low horizon the leading landmark stands `min` below it, and at most at the view y `level`. */
+const LEAD_DROP = {min: 14, level: 2};
+const MAX_LANDMARK_X = 60;
 const FRAME_HEIGHT = 24;
 const FRONT_LEVEL = -66;
 /** Of the houses on the furthest and the nearest row. */
@@ -48,10 +51,14 @@ function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[
 
 function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = []}: AerialPlan, terraces: readonly Terrace[]): StagedLandmark[] {
   function stageOnTerrace(instance: LandmarkInstance, box: LandmarkBox): StagedLandmark {
-    const rowIndex = terraces.indexOf(findMinBy(terraces, ({level}) => Math.abs(level - box.y))!);
-    const y = standsInWater(instance) ? terraces[rowIndex].level + (isBridge(instance.landmark) ? 1 : ISLET_HEIGHT) : terraces[rowIndex].getHeight(box.x);
-    const size = box === boxes[0] ? BOX_FACTORS.lead : BOX_FACTORS.other;
-    return fitLandmark(instance, {x: box.x, y, width: box.width * Math.max(1, size), height: Math.min(box.height * size, MAX_LANDMARK_TOP - y)}, rowIndex, random);
+    const isLead = box === boxes[0];
+    const size = isLead ? BOX_FACTORS.lead : BOX_FACTORS.other;
+    const width = box.width * Math.max(1, size);
+    const x = clamp(box.x, width / 2 - MAX_LANDMARK_X, MAX_LANDMARK_X - width / 2);
+    const boxLevel = isLead ? Math.max(box.y, Math.min(terraces[0].level - LEAD_DROP.min, LEAD_DROP.level)) : box.y;
+    const rowIndex = terraces.indexOf(findMinBy(terraces, ({level}) => Math.abs(level - boxLevel))!);
+    const y = standsInWater(instance) ? terraces[rowIndex].level + (isBridge(instance.landmark) ? 1 : ISLET_HEIGHT) : terraces[rowIndex].getHeight(x);
+    return fitLandmark(instance, {x, y, width, height: Math.min(box.height * size, MAX_LANDMARK_TOP - y)}, rowIndex, random);
   }
   const backdrops = town.landmarks.filter(({landmark}) => landmark.site === 'backdrop');
   const width = VIEW.width / Math.max(1.2, backdrops.length);

@@ -53,7 +53,9 @@ const addRiverBridge: AddApproach = (builder, level, instance) => {
 const addOpenWater: AddApproach = (builder, level) => addCalmWater(builder, {top: level - 9, bottom: VIEW.bottom, landmarks: []});
 
 function listApproaches(town: Town): AddApproach[] {
-  const [garden, square, rooftops, market] = [FORECOURTS.garden, FORECOURTS.square, FORECOURTS.rooftops, FORECOURTS.market].map(createTieredApproach);
+  const [garden, fountain, square, rooftops, market] = [FORECOURTS.garden, FORECOURTS.fountain, FORECOURTS.square, FORECOURTS.rooftops, FORECOURTS.market].map(
+    createTieredApproach,
+  );
   const [instance] = town.landmarks;
   if (town.kind === 'airport') return [addRunwayRows];
   if (town.kind === 'park') return [garden];
@@ -61,10 +63,12 @@ function listApproaches(town: Town): AddApproach[] {
   if (instance.landmark.site === 'waterfront') return [addQuay];
   return listSuitable<AddApproach>([
     [garden, true],
-    [square, true],
+    // Beside a centerpiece, whose storeys are those of a house, houses would look like toys.
+    [square, town.isListed],
     [addQuay, hasWater(town) && instance.landmark.site !== 'hilltop'],
-    [rooftops, true],
+    [rooftops, town.isListed],
     [addRiverBridge, town.terrain.river || town.hasCanals],
+    [fountain, true],
     [market, !instance.landmark.isSacred],
   ]);
 }

@@ -95,7 +95,15 @@ function addStalls(builder: RowsBuilder, tier: Tier, index: number): void {
   addLamps(builder, tier);
 }
 
+function addFountain(builder: RowsBuilder, tier: Tier, index: number): void {
+  const {path, getHeight, scale} = tier;
+  const x = (path[0] + path[1]) / 2;
+  addPlants(builder, tier, index);
+  if (index === 1) builder.addObject(toModelReference('fountain'), {x, y: getHeight(x) - FOOTING_DEPTH, z: builder.claimDepth(7 * scale), scale: scale * 1.6});
+}
+
 export const FORECOURTS = {
+  fountain: {isPaved: true, furnishTier: addFountain},
   garden: {furnishTier: addPlants},
   rooftops: {furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addHouses(builder, tier))},
   market: {isPaved: true, furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addStalls(builder, tier, index - 1))},

@@ -14,6 +14,8 @@ const BACKGROUND_ROWS = [
   {rise: 9, scale: 1.35},
   {rise: 0, scale: 1.65},
 ];
+/** A centerpiece has the storeys of a house, so small houses would make it a giant. */
+const CENTERPIECE_HOUSE_FACTOR = 1.4;
 const SLOPE_RISES: Record<Terrain['relief'], number> = {flat: 0, hills: 14, mountains: 20};
 /** A mountain starts behind the roofs of the background rows. */
 const BACKDROP_RISE = 18;
@@ -26,7 +28,11 @@ const LIFT = {top: 100, fraction: 0.42, max: 24};
 export function planBackground(town: Town, level: number, side: number): RowPlan {
   const slopeRise = hasSite(town, 'backdrop') ? 0 : SLOPE_RISES[town.terrain.relief];
   const rows = BACKGROUND_ROWS.map(({rise, scale}) =>
-    createRow(x => level + rise * (1 + (slopeRise / BACKGROUND_ROWS[0].rise) * smoothStep(-20, 70, x * side)), scale, town.size === 'village' ? 0.8 : 1),
+    createRow(
+      x => level + rise * (1 + (slopeRise / BACKGROUND_ROWS[0].rise) * smoothStep(-20, 70, x * side)),
+      scale * (town.isListed ? 1 : CENTERPIECE_HOUSE_FACTOR),
+      town.size === 'village' ? 0.8 : 1,
+    ),
   );
   return {rows, promenadeLevel: level, lead: {rowIndex: rows.length, x: 0}};
 }

@@ -19,7 +19,7 @@ const CORD_HEIGHT = 8.4;
 /** Houses are drawn this much taller than they are. */
 const HOUSE_STRETCH = 1.3;
 /** In view units. */
-const MAX_ROOF_LEVEL = 84;
+const MAX_ROOF_LEVEL = 78;
 const LAMP_SCALE = 1.7;
 /** Nearer trees would hide the street. */
 const MAX_TREE_SCALE = 6.4;

@@ -1,7 +1,6 @@
-// Gives each face of a mesh one flat paper colour.
-#include "paperColor.glsl"
+// Gives each face of a mesh a flat paper color. Alpha tells layerPaper.glsl how to treat it.
+#include "shadePaper.glsl"
 
 void main() {
-  Surface surface = getMeshSurface();
-  fragmentColor = choosePaper(surface, surface.color, getFoldTint(surface.normal));
+  fragmentColor = vec4(addLightPath(vPaper * getFoldTint()), vTraits.x);
 }

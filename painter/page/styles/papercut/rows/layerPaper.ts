@@ -5,6 +5,7 @@ import type {Layer, Region, ViewRect} from '@veduta/painter/page/gpu/layer';
 import type {PassRenderer} from '@veduta/painter/page/gpu/passRenderer';
 import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
 import choosePaperShader from '@veduta/painter/page/styles/papercut/rows/choosePaper.glsl';
+import choosePaperVertexShader from '@veduta/painter/page/styles/papercut/rows/choosePaper.vertex.glsl';
 import cutContoursShader from '@veduta/painter/page/styles/papercut/rows/cutContours.glsl';
 import heightMomentsShader from '@veduta/painter/page/styles/papercut/rows/heightMoments.glsl';
 import layerPaperShader from '@veduta/painter/page/styles/papercut/rows/layerPaper.glsl';
@@ -41,7 +42,8 @@ function renderHeightMoments(passes: PassRenderer, area: ViewRect, uPaperDepth: 
 export function renderLayeredPaper(passes: PassRenderer, geometries: readonly BufferGeometry[], {area, region, hasLandforms = false}: PaperOptions): LayeredPaper {
   const resolution = getFlatSupersampling(passes.pixelsPerUnit * VIEW.width);
   const flat = passes.createLayer({area, resolution, hasDepth: true, filter: 'nearest'});
-  for (const geometry of geometries) passes.drawMesh(flat, hasLandforms ? cutContoursShader : choosePaperShader, geometry);
+  const shader = {vertex: choosePaperVertexShader, fragment: hasLandforms ? cutContoursShader : choosePaperShader};
+  for (const geometry of geometries) passes.drawMesh(flat, shader, geometry, {uCutsContours: Number(hasLandforms)});
   const uPaperDepth = flat.target.depthTexture!;
   const uOcclusion = passes.renderLayer(paperOcclusionShader, {area, region, uniforms: {uPaperDepth}});
   const uMoments = renderHeightMoments(passes, area, uPaperDepth);

@@ -1,9 +1,12 @@
-// Chooses the paper that a surface is cut from. Alpha tells layerPaper.glsl how to treat it.
+// Chooses the paper that a surface is cut from.
 #include "../../../shaders/include/weathering.glsl"
 #include "../include/paper.glsl"
 #include "paperTags.glsl"
 
 const vec3 PATINA_COLOR = vec3(0.5, 0.9, 0.78);
+const vec3 SLATE_TINT = vec3(0.88, 1.0, 1.3);
+const vec3 SANDSTONE_TINT = vec3(1.24, 1.08, 0.88);
+const vec3 IVORY_TINT = vec3(1.09, 1.06, 1.0);
 const vec3 SHADED_SNOW_COLOR = vec3(0.74, 0.8, 0.98);
 const vec3 LANDMARK_GLASS_TINT = vec3(0.6, 0.78, 0.98);
 // Keeps the panes of a black tower apart from its frame.
@@ -13,13 +16,6 @@ const vec3 LAMPLIGHT_TINT = vec3(0.95, 0.76, 0.72);
 // A window is deeper than a pale floodlit wall, and brighter than a dark one.
 const vec3 HALL_LIGHT = vec3(0.96, 0.48, 0.1);
 const vec3 BRIGHT_HALL_LIGHT = vec3(1.0, 0.95, 0.66);
-const vec3 STREET_LIGHT_RIM = vec3(0.86, 0.3, 0.5);
-const vec3 STREET_LIGHT = vec3(1.0, 0.68, 0.36);
-// The half width of the light before a landmark and its reach, in view units.
-const vec2 LIGHT_PATH = vec2(24.0, 44.0);
-// They multiply the faces that turn away from the lamp, and those that turn to it.
-const vec3 FOLD_SHADE = vec3(0.58, 0.54, 0.78);
-const vec3 FOLD_LIGHT = vec3(1.14, 1.09, 0.98);
 // They multiply a landmark's foot and its top, by day and under floodlight.
 const vec3 DAY_FOOT_TINT = vec3(0.97, 0.93, 0.94);
 const vec3 DAY_TOP_TINT = vec3(1.07, 1.07, 1.04);
@@ -35,6 +31,13 @@ uniform float uTownDepth;
 uniform float uPromenadeDepth;
 uniform vec2 uFrameDepths;
 
+struct Paper {
+  vec3 color;
+  float tag;
+  // From 0 to 1: how far its faces differ by their direction.
+  float foldStrength;
+};
+
 // A surface's progress through each zone of depth, from 0 at its back to 1 at its front.
 struct Zones {
   float distance;
@@ -49,10 +52,13 @@ Zones getZones(float depth) {
   return Zones(fractions.x, fractions.y, fractions.z);
 }
 
-// Cuts a curved or angled surface from a few papers, which darken away from the lamp.
-vec3 getFoldTint(vec3 normal) {
-  float turn = round(normal.x * 3.4 - min(normal.y, 0.0) * 2.0) / 3.0;
-  return turn > 0.0 ? mix(vec3(1.0), FOLD_SHADE, min(turn, 1.0)) : mix(vec3(1.0), FOLD_LIGHT, min(-2.0 * turn, 1.0));
+bool isInFrame(Surface surface) {
+  return surface.position.z > uFrameDepths.x;
+}
+
+// False for a version 1 layout.
+bool hasPaperSet() {
+  return uToning == 1.0;
 }
 
 vec3 emphasizeLandmark(vec3 color, Surface surface) {
@@ -60,9 +66,11 @@ vec3 emphasizeLandmark(vec3 color, Surface surface) {
   bool isDarkPatina = surface.material == MATERIAL_ROOF && color.g > max(color.r, color.b) + 0.04 && color.g < 0.66;
   if (isDarkPatina) return mix(color, PATINA_COLOR, 0.4);
   float luminance = getLuminance(color);
-  // Grey becomes ivory where it is pale, and blue where it is dark.
-  float greyness = smoothRamp(0.16, 0.03, getMaxChannel(color) - min(color.r, min(color.g, color.b)));
-  vec3 greyTint = mix(vec3(0.86, 0.98, 1.34), vec3(1.09, 1.06, 1.0), smoothRamp(0.42, 0.62, luminance));
+  // Grey becomes blue where it is dark, sandstone in the middle and ivory where it is pale.
+  float greyness = smoothRamp(0.2, 0.05, getMaxChannel(color) - min(color.r, min(color.g, color.b)));
+  vec3 warmTint = mix(SANDSTONE_TINT, IVORY_TINT, smoothRamp(0.55, 0.8, luminance));
+  bool isSlate = luminance < 0.38 || color.b > color.r;
+  vec3 greyTint = isSlate && luminance < 0.66 ? SLATE_TINT : warmTint;
   // A dark landmark is cut from a lighter paper, which lifts it out of the town.
   float gain = mix(1.0, 1.2, uToning * smoothRamp(0.66, 0.45, uFocusLightness) * smoothRamp(0.85, 0.6, luminance));
   return mix(vec3(luminance), color, 1.3) * mix(vec3(1.05), greyTint, greyness) * gain;
@@ -108,43 +116,34 @@ vec3 getLayerPaper(Zones zones, bool isFrame) {
 }
 
 // How far the paper of its layer replaces a surface's own color.
-float getToning(Surface surface, Zones zones, bool isFrame) {
+float getToning(Surface surface, Zones zones) {
   float gloom = max(getBacklighting(), 0.3 * max(uOvercast, 3.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
-  if (isFrame) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
+  if (isInFrame(surface)) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
   if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.22, 0.55, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
 }
 
 // Cuts each layer from tints and shades of one paper, so that layers differ in value and the landmark alone has full color.
-vec3 applyToning(vec3 color, float luminance, Surface surface, Zones zones) {
-  bool isFrame = surface.position.z > uFrameDepths.x;
+vec3 applyToning(vec3 color, float luminance, float toning, Surface surface, Zones zones) {
+  bool isFrame = isInFrame(surface);
   vec3 paper = getLayerPaper(zones, isFrame);
   float contrast = mix(surface.kind == KIND_HOUSE ? 0.14 : 0.9, 1.0, smoothRamp(0.1, 0.6, zones.town));
   float tone = (luminance - 0.52) * contrast;
   vec3 highlight = mix(uVellum, uLandPapers[0] * 1.2, float(isFrame) * 0.6);
   vec3 toned = tone > 0.0 ? mix(paper, highlight, tone) : paper * (1.0 + tone * vec3(1.1, 1.1, 0.7));
-  float toning = getToning(surface, zones, isFrame) * uToning;
   // Green would mix with violet to grey, so it turns teal first.
   float greenness = max(0.0, color.g - max(color.r, color.b)) * saturate(toning * 2.5);
   return mix(color + greenness * vec3(-0.9, 0.0, 0.9), toned, toning);
-}
-
-// The landmark's light falls down the street or the path before it, after dark and in rain.
-vec3 addLightPath(vec3 color, float luminance, Surface surface) {
-  float drop = max(0.0, uFocus.y - 0.5 * uFocus.w - surface.position.y);
-  float light = getGaussian(vec2((surface.position.x - uFocus.x) / (LIGHT_PATH.x + 0.3 * drop), drop / LIGHT_PATH.y));
-  bool isStreet = surface.kind == KIND_GROUND && (surface.material == MATERIAL_PAVING || surface.material == MATERIAL_ROAD);
-  return mix(color, mix(STREET_LIGHT_RIM, STREET_LIGHT, light * light) * (0.55 + 0.6 * luminance), isStreet ? light * max(0.9 * getBacklighting(), 0.4 * uWetness) * uToning : 0.0);
 }
 
 // Fog and haze deepen with distance. A landmark rises out of them.
 float getVeil(Surface surface, Zones zones) {
   float density = (uFog * 0.52 + uHaze * 0.26) * (1.0 - 0.4 * getBacklighting());
   if (surface.kind == KIND_LANDMARK) return density * 0.7 * smoothRamp(0.1, -0.6, (surface.position.y - uFocus.y) / uFocus.w);
-  return surface.position.z > uFrameDepths.x ? 0.0 : density * (1.0 - 0.8 * zones.town);
+  return isInFrame(surface) ? 0.0 : density * (1.0 - 0.92 * zones.town);
 }
 
 bool isGlowing(Surface surface, Zones zones) {
@@ -152,7 +151,7 @@ bool isGlowing(Surface surface, Zones zones) {
   // By day, lit windows in the distance or in a glass tower would only be speckles.
   bool isMinor = surface.kind == KIND_HOUSE && zones.town < 0.4;
   // Dark windows model a landmark's facade better than lit ones.
-  bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && uToning == 1.0;
+  bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && hasPaperSet();
   if ((isMinor || isFacade || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
   float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.4 * uToning;
   return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);
@@ -161,20 +160,22 @@ bool isGlowing(Surface surface, Zones zones) {
 vec3 getGlowColor(Surface surface) {
   if (surface.material == MATERIAL_NEON) return surface.color;
   if (surface.kind != KIND_LANDMARK || surface.material == MATERIAL_CURTAIN_WALL) return WINDOW_LIGHT;
-  return uFocusLightness > 0.68 || uToning < 1.0 ? HALL_LIGHT : BRIGHT_HALL_LIGHT;
+  return uFocusLightness > 0.68 || !hasPaperSet() ? HALL_LIGHT : BRIGHT_HALL_LIGHT;
 }
 
-vec4 choosePaper(Surface surface, vec3 baseColor, vec3 foldTint) {
+Paper choosePaper(Surface surface, vec3 baseColor) {
   Zones zones = getZones(surface.position.z);
-  if (isGlowing(surface, zones)) return vec4(getGlowColor(surface), TAG_GLOWING);
-  vec3 color = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.22) * 1.06;
+  if (isGlowing(surface, zones)) return Paper(getGlowColor(surface), TAG_GLOWING, 0.0);
+  bool isSubject = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP;
+  vec3 color = isSubject ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.22) * 1.06;
   color = applyWinter(color, surface);
-  float luminance = getLuminance(color * foldTint);
-  color = applyLight(color, surface, zones) * foldTint;
+  float luminance = getLuminance(color);
+  color = applyLight(color, surface, zones);
   if (surface.material == MATERIAL_WATER) color = mirrorSky(color, surface);
-  color = applyToning(color, luminance, surface, zones);
-  color = addLightPath(color, luminance, surface);
+  float toning = getToning(surface, zones) * uToning;
+  color = applyToning(color, luminance, toning, surface, zones);
+  float veil = getVeil(surface, zones);
 
   bool isSwept = surface.kind == KIND_PROP || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROAD || surface.material == MATERIAL_ICE;
-  return vec4(mix(color, uVellum, getVeil(surface, zones)), canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN);
+  return Paper(mix(color, uVellum, veil), canHoldSnow(surface) && !isSwept ? TAG_HOLDS_SNOW : TAG_PLAIN, (1.0 - 0.6 * toning) * (1.0 - veil));
 }

@@ -22,7 +22,8 @@ void main() {
   float backlighting = getBacklighting();
   vec4 stack = sampleLayer(uStack, toFrameUv(vView));
   float surroundingHeight = sampleLayer(uBlurredStack, toFrameUv(vView + TO_LAMP * 0.9 * (1.0 - backlighting))).r;
-  float relief = (surroundingHeight - stack.r) * uSheetCount;
+  // A sheet in front of the town is not lit at its edge.
+  float relief = max((surroundingHeight - stack.r) * uSheetCount, stack.g > 0.5 ? -0.15 : -8.0);
   float overhang = saturate(relief * 1.3);
   float litEdge = saturate((stack.r - sampleLayer(uStack, toFrameUv(vView + vec2(0.0, -max(0.3, uPixelSize)))).r) * uSheetCount);
 
