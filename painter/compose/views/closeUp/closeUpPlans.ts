@@ -6,6 +6,7 @@ import {addBelvedere} from '@veduta/painter/compose/views/life/belvedere';
 import type {Foreground} from '@veduta/painter/compose/views/life/foreground';
 import type {ViewPlan} from '@veduta/painter/compose/views/variation';
 import {hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
+import {isBridge} from '@veduta/painter/models/kit';
 
 /** A camera among the passers-by. It is as high as it needs to be to show the ground from `footerDistance`, for which its foreground is laid out. */
 interface GroundCamera {
@@ -44,10 +45,10 @@ function leadsOnLevelLand({landmarks: [{landmark}]}: Town): boolean {
   return landmark.site === 'ground';
 }
 
-/** A low building is lost among roofs. A bridge has its water, and a hill or a mountain is high enough. */
+/** A low building is lost among roofs, though less so behind water or on a hill. */
 function risesAboveRoofs(town: Town): boolean {
-  const {size} = measureLandmark(town.landmarks[0]);
-  return !leadsOnLevelLand(town) || size.height > 0.85 * size.width;
+  const {size, landmark} = measureLandmark(town.landmarks[0]);
+  return size.height > (leadsOnLevelLand(town) ? 0.85 : 0.4) * size.width || isBridge(landmark) || landmark.site === 'backdrop';
 }
 
 /** Neighbors in the list differ the most. */

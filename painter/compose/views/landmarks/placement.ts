@@ -153,13 +153,13 @@ export function buryHillFoot(placement: LandmarkPlacement, maxRise: number, proj
 }
 
 /** Returns the scene y up to which an object of `radius` may rise at `point` without hiding too much of a landmark behind it. */
-export function getSightLimit(projection: ViewProjection, placements: readonly LandmarkPlacement[], [x, z]: Point2, radius: number): number {
+export function getSightLimit(projection: ViewProjection, placements: readonly LandmarkPlacement[], [x, z]: Point2, radius: number, maxHiddenFraction = 1): number {
   const foot = projection.projectPoint([x, 0, z]);
   let limit = Infinity;
   for (const {footprint, bounds, centerX, halfWidth, hiddenFractions} of placements) {
     const offset = Math.max(0, Math.abs(foot.x - centerX) - radius * foot.scale) / halfWidth;
     if (z < footprint.z || offset > 1) continue;
-    const viewY = interpolate(bounds.bottom, bounds.top, interpolate(...hiddenFractions, offset ** 2));
+    const viewY = interpolate(bounds.bottom, bounds.top, Math.min(maxHiddenFraction, interpolate(...hiddenFractions, offset ** 2)));
     limit = Math.min(limit, (viewY - foot.y) / (projection.projectPoint([x, 1, z]).y - foot.y));
   }
   return limit;

@@ -25,9 +25,9 @@ interface ShoreOptions {
   isBuiltUp?: (point: Point2) => boolean;
 }
 
-/** The place alone decides, so that a town keeps its beach from picture to picture. A close-up has a quay, over which its landmark is mirrored. */
+/** The place alone decides, so that a town keeps its beach from picture to picture. From the ground, a quay with its boats and reflections shows more. */
 function hasBeach({brief, town}: Pick<ViewInput, 'brief' | 'town'>): boolean {
-  return brief.view !== 'closeUp' && town.terrain.coast && new Random(hashSeed(brief.place.id, 'beach')).nextBoolean(town.beachProbability);
+  return brief.view !== 'closeUp' && brief.view !== 'street' && town.terrain.coast && new Random(hashSeed(brief.place.id, 'beach')).nextBoolean(town.beachProbability);
 }
 
 function addBeach(builder: WorldBuilder, waterline: Polyline): void {

@@ -16,6 +16,8 @@ const GROVE_TREE_COUNT = 9;
 const PLAIN_CROWNS = {start: 1.55, maxMagnification: 1};
 /** The fraction of a crown's radius that other objects keep clear of. */
 const CLEARANCE_FRACTION = 0.5;
+/** Of a landmark's height. Only houses may hide more, at the ends of a street's landmark. */
+const MAX_HIDDEN_FRACTION = 0.5;
 const WIDE_SPECIES: readonly TreeSpecies[] = ['jacaranda', 'broadleaf', 'tropical', 'stonePine'];
 
 interface TreePlanting {
@@ -23,8 +25,6 @@ interface TreePlanting {
   species?: TreeSpecies;
   /** Replaces the usual clearance, for a crown that overhangs a road or a roof. */
   clearance?: number;
-  /** The part of its radius that must not hide a landmark. */
-  sightRadius?: number;
 }
 
 /** A species with a wide crown, where the climate has one. */
@@ -47,7 +47,7 @@ export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreeP
   if (
     !builder.isInFrame(point, radius * 2, height) ||
     !builder.isFree(point, clearance) ||
-    height > builder.getHeightLimit(point, planting.sightRadius ?? radius * CLEARANCE_FRACTION)
+    height > builder.getHeightLimit(point, radius * CLEARANCE_FRACTION, MAX_HIDDEN_FRACTION)
   )
     return false;
   builder.obstacles.addDisc(point, clearance);

@@ -38,7 +38,7 @@ function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
   for (const distance of street.listDistances(FIRST_TREE_DISTANCE + random.nextBetween(0.3, 0.8) * treeSpacing, treeSpacing)) {
     const radius = random.nextBetween(...treeRadii);
     // Towards the landmark, only a smaller tree leaves it in view.
-    [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3, sightRadius: 0}));
+    [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3}));
   }
   for (const distance of street.listDistances(13 - 0.5 * side * street.side, PLANTER_SPACING / town.propDensity ** 2))
     if (distance < MAX_PLANTER_DISTANCE && random.nextBoolean(0.7)) tryAddFurnishing(builder, 'planter', street.getPoint(distance, offset));

@@ -121,8 +121,8 @@ export class WorldBuilder {
   }
 
   /** Returns how high an object may rise above the ground without hiding a landmark. */
-  getHeightLimit(point: Point2, radius: number): number {
-    return getSightLimit(this.shot.projection, this.placements, point, radius) - this.getHeight(...point);
+  getHeightLimit(point: Point2, radius: number, maxHiddenFraction = 1): number {
+    return getSightLimit(this.shot.projection, this.placements, point, radius, maxHiddenFraction) - this.getHeight(...point);
   }
 
   addInstance(model: ModelReference, point: Point2, {variant = 0, y = this.getHeight(...point), yaw = 0, scale = 1, radius, height, opaqueHeight = 0}: InstanceOptions): void {
