@@ -9,8 +9,8 @@ import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 export const WIDGET_SIZES = ['small', 'medium', 'large'] as const;
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
 
-/** A Miniature town stands before a plain backdrop and nearly touches the edge. Every other picture is cut off there, or differs from the backdrop. */
-const FADE_FRACTIONS = {miniatureTown: 0.1, other: 0.4};
+/** A Miniature town has a landmark near its edge, which a longer fade would hide. */
+const FADE_FRACTIONS = {miniatureTown: 0.22, other: 0.4};
 
 /** A full-width crop of a 9:16 picture. */
 export interface WidgetImage {

@@ -19,6 +19,8 @@ const MIN_CONTRAST_RATIO = 4.8;
 const MAX_FAILING_PIXEL_FRACTION = 0.005;
 const SCRIM_OPACITIES = Array.from({length: 21}, (_, step) => step / 20);
 const MAX_WHITE_TEXT_SCRIM_OPACITY = 0.4;
+/** A region whose mean byte value is lower is dark. */
+const MAX_DARK_LEVEL = 120;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
 /** The parts of a scene that lie behind text in each placement. */
@@ -43,9 +45,9 @@ export function measureTextOverlays(image: RgbImage, crops: SceneCrops): SceneTe
     weather: measureTextOverlay(image, [WEATHER_TEXT_REGION]),
     story: measureTextOverlay(image, [STORY_TEXT_REGION]),
     onThisDay: measureTextOverlay(image, [ON_THIS_DAY_TEXT_REGION]),
-    smallWidget: measureTextOverlay(image, widgetTextRegions),
+    smallWidget: measureWidgetOverlay(image, widgetTextRegions),
     mediumWidget: measureBackdrop(image, crops.mediumWidget),
-    largeWidget: measureTextOverlay(image, [largeWidgetTextRegion]),
+    largeWidget: measureWidgetOverlay(image, [largeWidgetTextRegion]),
     ...(isWide && {wideWidget: measureWideOverlay(image, crops.mediumWidget)}),
   };
 }
@@ -70,15 +72,26 @@ export function measureBackdrop(image: RgbImage, crop: Region): WidgetBackdrop {
   return {textColor: overlay.color, colors: edgeColors.map(rgb => `#${Buffer.from(applyScrim(rgb, overlay)).toString('hex')}`)};
 }
 
+/** A widget's text can lie on lit windows at night, where a white scrim would wash the picture out. So a dark region always gets white text. */
+function measureWidgetOverlay(image: RgbImage, regions: Region[]): TextOverlayStyle {
+  const rows = regions.flatMap(region => listRows(image, region));
+  const bytes = Buffer.concat(rows);
+  const isDark = bytes.reduce((sum, value) => sum + value, 0) / bytes.length < MAX_DARK_LEVEL;
+  return isDark ? {color: 'white', scrimOpacity: findScrimOpacity(rows, 'white')} : measureTextOverlay(image, regions);
+}
+
+function findScrimOpacity(rows: Uint8Array[], color: TextOverlayStyle['color']): number {
+  return SCRIM_OPACITIES.find(scrimOpacity => isReadable(rows, {color, scrimOpacity})) ?? 1;
+}
+
 function measureWideOverlay(image: RgbImage, crop: Region): TextOverlayStyle {
-  const {color, scrimOpacity} = findLightestOverlay(listRows(image, {...crop, ...WIDE_WIDGET_TEXT}));
+  const {color, scrimOpacity} = measureWidgetOverlay(image, [{...crop, ...WIDE_WIDGET_TEXT}]);
   return {color, scrimOpacity: Math.max(scrimOpacity, MIN_WIDE_SCRIM_OPACITY)};
 }
 
 /** Returns the text color that is readable over `rows` with the lower scrim opacity. */
 function findLightestOverlay(rows: Uint8Array[]): TextOverlayStyle {
-  const findOpacity = (color: TextOverlayStyle['color']) => SCRIM_OPACITIES.find(scrimOpacity => isReadable(rows, {color, scrimOpacity})) ?? 1;
-  const [whiteOpacity, navyOpacity] = [findOpacity('white'), findOpacity('navy')];
+  const [whiteOpacity, navyOpacity] = [findScrimOpacity(rows, 'white'), findScrimOpacity(rows, 'navy')];
   return whiteOpacity <= navyOpacity ? {color: 'white', scrimOpacity: whiteOpacity} : {color: 'navy', scrimOpacity: navyOpacity};
 }
 

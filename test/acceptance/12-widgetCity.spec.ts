@@ -23,7 +23,11 @@ test('12. With a second saved city as the widget city, the widget preview shows 
     const widget = app.panel.getByRole('link', {name: `Open the ${size} widget`});
     await expect(widget.getByText('Tokyo', {exact: true})).toBeVisible();
     await expect(widget.getByText(expectedTemperature, {exact: true}).first()).toBeVisible();
-    const imageBytes = await widget.locator('img[src^="blob:"]').evaluate(async image => [...(await (await fetch(image.src)).bytes())]);
+    // The previous city's picture stays in the document until the new one, which loads lazily, has appeared.
+    const imageBytes = await widget
+      .locator('img[src^="blob:"]')
+      .last()
+      .evaluate(async image => [...(await (await fetch(image.src)).bytes())]);
     expect(expectedImage.equals(Buffer.from(imageBytes))).toBe(true);
   }
 
