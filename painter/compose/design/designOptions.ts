@@ -15,7 +15,7 @@ export interface DesignOptions {
   vignettes: readonly Vignette[];
   hasWatercolorPalettes?: boolean;
   /** No `covered` motif has a round center, which would pass for a sun. */
-  paperMotifs: Record<'open' | 'covered', readonly PaperMotif[]>;
+  paperMotifs: Record<'open' | 'covered', readonly PaperMotif[]> & {foggy?: readonly PaperMotif[]};
   paperSurrounds: readonly boolean[];
   /** A shift beyond 0.015 would read as another warmth band. */
   paperHueShifts: readonly number[];
@@ -36,7 +36,7 @@ export const DESIGN_OPTIONS: DesignOptions = {
   hasPosterPalettes: true,
   // An oval is too low for the landmarks.
   vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
-  paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft']},
+  paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft'], foggy: ['waves', 'halo']},
   paperSurrounds: [false, false, false, false, false, false, true],
   rayShapes: ['rings'],
   hasPaperSets: true,

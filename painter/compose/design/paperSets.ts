@@ -20,13 +20,13 @@ const DAY_SETS = {
   cornflower: createSet([0xffdcb8, 0xc8dcfc, 0x80b4fc, 0x4c84ec, 0x3054c8], [0x90acec, 0x6884d0, 0x3c74a0, 0x143c64], [0xfffcf8, 0xb8c0f8], SUNLIGHT),
   summer: createSet([0xffd868, 0xfff0b0, 0x88e0e0, 0x30a8e0, 0x1868c8], [0x80b8d8, 0x5890c0, 0x308088, 0x0c4850], [0xffffff, 0xb0d8f4], 0xfff4dc),
   pearl: createSet([0xffecb0, 0xecd0d8, 0xb0b0e8, 0x7890d8, 0x4c64b8], [0x9c9cd8, 0x7478bc, 0x486498, 0x1c305c], [0xfff4f0, 0xa4acec], SOFT_LIGHT),
-  celadon: createSet([0xffe898, 0xc0e4cc, 0x84bcd8, 0x5c90cc, 0x3c60ac], [0x80b0c8, 0x5888b4, 0x34708c, 0x10385c], [0xf8fcf8, 0x94bce4], SOFT_LIGHT),
+  celadon: createSet([0xffe898, 0xb0e8d8, 0x78bce8, 0x548cdc, 0x3858b8], [0x80b0c8, 0x5888b4, 0x34708c, 0x10385c], [0xf8fcf8, 0x94bce4], SOFT_LIGHT),
   teal: createSet([0xffe490, 0x98dcc0, 0x48acc0, 0x2c74b0, 0x204088], [0x58a4b8, 0x3478a4, 0x205884, 0x0c2850], [0xd8f4f0, 0x5894cc], SOFT_LIGHT),
   iris: createSet([0xffe8b0, 0xc8b8e0, 0x8890dc, 0x5460c4, 0x303890], [0x9084cc, 0x6060b0, 0x3c488c, 0x181e58], [0xece0fc, 0x8084d8], SOFT_LIGHT),
   thunder: createSet([0xf4ec9c, 0x80a4c8, 0x5460b4, 0x383c90, 0x1c2060], [0x6874b8, 0x484c9c, 0x343478, 0x141444], [0xb8bcf0, 0x44489c], SOFT_LIGHT),
   frost: createSet([0xffdcb0, 0xf0b8d8, 0xa4acf4, 0x6884e4, 0x3c54c0], [0x9ca4ec, 0x7080d8, 0x5068b8, 0x1c3078], [0xffffff, 0xacb8fc], 0xfff8f4),
   glacier: createSet([0xffe8b8, 0xb0e4f0, 0x74bcf0, 0x4c8ce0, 0x305cb8], [0x88b8ec, 0x5c90d8, 0x4070b8, 0x143470], [0xffffff, 0x9cccf8], 0xfff8f4),
-  mist: createSet([0xffecc8, 0xf8d8dc, 0xc8ccf4, 0x94b4ec, 0x5888d4], [0xb8bcec, 0x8c9cd8, 0x587cb0, 0x20446c], [0xfff8f4, 0xd4d8f8], SOFT_LIGHT),
+  mist: createSet([0xffe4c0, 0xe8c8e4, 0xa8b8f0, 0x7ca4e8, 0x4c7cd0], [0x9ca8e8, 0x7088d0, 0x446cac, 0x20446c], [0xfff8f4, 0xd4d8f8], SOFT_LIGHT),
   dust: createSet([0xffe8a8, 0xf8e0c8, 0xb8d4ec, 0x7cacec, 0x487cd0], [0xb8c0e4, 0x8894cc, 0x5874a8, 0x203860], [0xfff4dc, 0xecd8d8], 0xffecd0),
 };
 
@@ -37,6 +37,7 @@ const TWILIGHT_SETS = {
   flame: createSet([0xffe470, 0xffa048, 0xf05878, 0x9038a8, 0x40288c], [0xd86890, 0x984890, 0x58347c, 0x24184c], [0xffe4a8, 0xf88890], GOLDEN_LIGHT),
   apricot: createSet([0xffe888, 0xffb060, 0xf87c88, 0x8c64c8, 0x2c48a8], [0xdc8498, 0x9860a4, 0x504888, 0x1c2050], [0xffecc0, 0xf89ca4], GOLDEN_LIGHT),
   ember: createSet([0xffcc58, 0xf88058, 0xc0508c, 0x683ca0, 0x2c287c], [0xb85890, 0x784090, 0x443074, 0x1c1444], [0xffb898, 0xa058ac], GOLDEN_LIGHT),
+  squall: createSet([0xffb860, 0xc05878, 0x683c98, 0x3c3080, 0x1c1c58], [0x884888, 0x58387c, 0x342c6c, 0x141040], [0xb888c8, 0x48347c], GOLDEN_LIGHT),
   veil: createSet([0xffe8b0, 0xffc8b4, 0xf0acd0, 0xa49ce4, 0x5870cc], [0xe0b0d4, 0xac90cc, 0x7068ac, 0x2c3068], [0xfff0e8, 0xf0c8e4], DAWN_LIGHT),
 };
 
@@ -50,13 +51,13 @@ const NIGHT_SETS = {
 };
 
 const {azure, lagoon, cornflower, summer, pearl, celadon, teal, iris, thunder, frost, glacier, mist, dust} = DAY_SETS;
-const {rose, opal, mauve, flame, apricot, ember, veil} = TWILIGHT_SETS;
+const {rose, opal, mauve, flame, apricot, ember, squall, veil} = TWILIGHT_SETS;
 const {sapphire, amethyst, cityGlow, petrol, snowGlow, halo} = NIGHT_SETS;
 
 const PAPER_SETS: Record<WeatherPhrase['time'], Record<Mood, readonly PaperSet[]>> = {
   day: {fair: [azure, lagoon, cornflower], covered: [pearl, celadon], wet: [teal, iris], storm: [thunder], snow: [frost, glacier], fog: [mist], haze: [dust]},
-  dawn: {fair: [rose, opal], covered: [mauve], wet: [mauve, iris], storm: [thunder], snow: [frost, opal], fog: [veil], haze: [veil]},
-  golden: {fair: [flame, apricot], covered: [ember, mauve], wet: [ember, mauve], storm: [ember], snow: [apricot, mauve], fog: [veil], haze: [apricot]},
+  dawn: {fair: [rose, opal], covered: [mauve], wet: [mauve, iris], storm: [squall], snow: [frost, opal], fog: [veil], haze: [veil]},
+  golden: {fair: [flame, apricot], covered: [ember, mauve], wet: [ember, mauve], storm: [squall], snow: [apricot, mauve], fog: [veil], haze: [apricot]},
   night: {fair: [sapphire, amethyst], covered: [cityGlow, petrol], wet: [cityGlow, petrol, amethyst], storm: [cityGlow], snow: [snowGlow], fog: [halo], haze: [halo]},
 };
 

@@ -22,9 +22,11 @@ const SHOWERS: Record<WeatherPhrase['precipitation'], PaperDesign['showers']> = 
 
 export function designPapercut({brief, weather, options, variantIndex, random}: DesignInput): PaperDesign {
   const isSkyOpen = Math.max(weather.sunVisibility, weather.moonVisibility) > MIN_OPEN_SKY_VISIBILITY;
+  const {open, covered, foggy = covered} = options.paperMotifs;
+  const coveredMotifs = weather.fog > 0 ? foggy : covered;
   return {
     style: 'papercut',
-    motif: pickVariant(variantIndex, options.paperMotifs[isSkyOpen ? 'open' : 'covered']),
+    motif: pickVariant(variantIndex, isSkyOpen ? open : coveredMotifs),
     motifSide: random.pickItem([-1, 1] as const),
     // The other views fill the frame to its edges.
     hasSurround: brief.view === 'town' && pickVariant(variantIndex, options.paperSurrounds),

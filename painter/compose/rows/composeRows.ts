@@ -6,7 +6,7 @@ import {createCrops} from '@veduta/painter/compose/crops';
 import {addDistance} from '@veduta/painter/compose/rows/distance';
 import {addFrame} from '@veduta/painter/compose/rows/framing';
 import {RowsBuilder, sampleCrest} from '@veduta/painter/compose/rows/rowsBuilder';
-import {addPaperFlyers, listForegroundClouds, listPaperClouds, measureRowsSkyline, placeDisc} from '@veduta/painter/compose/rows/rowsSky';
+import {addPaperFlyers, listPaperClouds, measureRowsSkyline, placeDisc} from '@veduta/painter/compose/rows/rowsSky';
 import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark} from '@veduta/painter/compose/rows/stagedLandmark';
 import {getMaxRoofLevel} from '@veduta/painter/compose/rows/townRows';
 import {planAerialView} from '@veduta/painter/compose/rows/views/aerialView';
@@ -26,8 +26,8 @@ import type {Layout, LayoutObject} from '@veduta/painter/models/scene/layout';
 const ROOF_ALLOWANCE = 13;
 
 /** In view units. */
-const VEIL_SPACING = 13;
-const MIN_VEIL_LEVEL = -48;
+const VEIL_SPACING = 11;
+const MIN_VEIL_LEVEL = -36;
 
 const VIEW_PLANNERS: Partial<Record<View, PlanRowsView>> = {town: planTownView, street: planStreetView, skyline: planSkylineView, closeUp: planCloseUpView, aerial: planAerialView};
 
@@ -69,7 +69,6 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
     landmarks,
     skyRise,
     frame,
-    hasLowClouds,
     getFrontOutline = (): number => VIEW.bottom,
     addRows,
   } = planView(builder, getVariantIndex({place: brief.place, seed: brief.viewIndex ?? brief.seed}));
@@ -89,11 +88,10 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   addRows();
   const veils = listVeils(builder.objects);
   addFrame(builder, frame);
-  const foregroundClouds = hasLowClouds ? listForegroundClouds(builder, landmarks[0].x) : [];
 
   const {objects, movers, promenadeDepth, frontDepth, frameDepth, mirrors, maxMirrorDepth = frontDepth} = builder;
   const depths = {distanceDepth, promenadeDepth, frameDepth, frontDepth, maxMirrorDepth: maxMirrorDepth + ROW_GAP / 2};
-  const rows: Rows = {...depths, focus: getFocus(landmarks[0]), mirrors, veils, foregroundClouds, horizonLevel, skyRise};
+  const rows: Rows = {...depths, focus: getFocus(landmarks[0]), mirrors, veils, horizonLevel, skyRise};
   const ground: Ground = {plinthColor: town.palette.plinth, slabs: [], markings: [], shoreDistances: null, shore: null, relief: null};
   // With the nearest objects first, the depth test spares the shading of what they hide.
   return {ground, objects: objects.toReversed(), movers, sky, rows, crops: getCrops(brief, landmarks)};

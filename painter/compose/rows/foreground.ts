@@ -9,7 +9,7 @@ import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
 import {type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import {addTrafficLane} from '@veduta/painter/compose/rows/streetLife';
 import {addForecourt, type Forecourt, FORECOURTS} from '@veduta/painter/compose/rows/views/forecourts';
-import {addOpenWater, addQuayWall, addWaves, hasWater, listWaveLevels} from '@veduta/painter/compose/rows/water';
+import {addCalmWater, addOpenWater, addQuayWall, addWaves, hasWater, listWaveLevels} from '@veduta/painter/compose/rows/water';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {type Color, FULL_TURN_DEGREES, getSine, interpolate, sampleRange, scaleColor} from '@veduta/painter/models/kit';
 import {SHEET_HALF_WIDTH} from '@veduta/painter/models/paper/dimensions';
@@ -24,7 +24,6 @@ interface Foreground {
 
 type AddForeground = (builder: RowsBuilder, foreground: Foreground) => void;
 
-const ROAD_HEIGHT = 10;
 const BRIDGE_HEIGHT = 13;
 const LAND_SHEET_SPACING = 9.5;
 const TRESTLE_COLORS: Partial<Record<HouseKitId, Color>> = {
@@ -67,21 +66,14 @@ function addShrubs(builder: RowsBuilder, getHeight: Crest): void {
   }
 }
 
-/** A road that curves over a low bank, with a garden in front of it. */
-const addRoad: AddForeground = (builder, {level}) => {
-  const {town, random} = builder;
-  const offset = random.nextBetween(0, FULL_TURN_DEGREES);
-  const getHeight: Crest = x => level - 3 + 1.2 * getSine(x * 2.2 + offset);
-  addQuayWall(builder, level);
-  builder.addMirror(level - 2);
-  builder.addSheet({color: 0x6068a0, material: 'road', pattern: 'road', accent: 0xfff4dc, getHeight, bottom: level - ROAD_HEIGHT - 8});
-  addTrafficLane(builder, {getHeight: x => getHeight(x) - 6, direction: town.transport.drivesOnLeft ? -1 : 1, scale: 3.6});
-  addForecourt(builder, FORECOURTS.garden, level - ROAD_HEIGHT - 1, random.nextBetween(-20, 20));
-};
-
 function createTieredForeground(forecourt: Forecourt): AddForeground {
-  return (builder, {level, landmarks}) => addForecourt(builder, forecourt, level + 0.4, landmarks[0].x);
+  return (builder, {level, landmarks}) => {
+    builder.addMirror(level);
+    addForecourt(builder, forecourt, level + 0.4, landmarks[0].x);
+  };
 }
+
+const [addGarden, addFountainGarden, addMarket] = [FORECOURTS.garden, FORECOURTS.fountain, FORECOURTS.market].map(createTieredForeground);
 
 const addFields: AddForeground = (builder, {level}) => {
   const crops = builder.town.biome === 'desert' ? [] : builder.random.shuffleItems(builder.town.vegetation.crops);
@@ -90,8 +82,15 @@ const addFields: AddForeground = (builder, {level}) => {
 };
 
 const addHarbor: AddForeground = (builder, {level, landmarks}) => {
+  const top = level - (level > 0 ? 3 : 5);
   addQuayWall(builder, level);
-  addOpenWater(builder, level - (level > 0 ? 3 : 5), landmarks);
+  if (!builder.town.activity.isDark) {
+    addOpenWater(builder, top, landmarks);
+    return;
+  }
+  // After dark the water is calm, so that the town's lights show in it.
+  builder.addMirror(top);
+  addCalmWater(builder, {top, bottom: VIEW.bottom, landmarks});
 };
 
 const addWildShore: AddForeground = (builder, {level, landmarks}) => {
@@ -154,19 +153,28 @@ function listForegrounds(town: Town): AddForeground[] {
     [addRiverBridge, terrain.river || hasCanals],
     [addHarbor, hasWater(town)],
     [addBeach, terrain.coast && !hasCanals && town.beachProbability > 0 && town.activity.isPleasant],
-    [addRoad, allowsLand && size === 'city'],
-    [createTieredForeground(FORECOURTS.garden), allowsLand],
+    [addGarden, allowsLand],
+    [size === 'city' ? addFountainGarden : addMarket, allowsLand && size !== 'village'],
     [addFields, allowsLand && size !== 'city'],
   ];
   return listSuitable(conditions);
 }
 
+export function chooseForeground({town, random}: RowsBuilder): AddForeground {
+  return random.pickItem(listForegrounds(town));
+}
+
+/** Whether a path crosses the foreground, which a lane should lead on to the landmark. */
+export function hasPath(foreground: AddForeground): boolean {
+  return [addGarden, addFountainGarden, addMarket].includes(foreground);
+}
+
 /** Adds everything from the promenade's ground to the bottom of the picture. */
-export function addForeground(builder: RowsBuilder, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[]): void {
+export function addForeground(builder: RowsBuilder, foreground: AddForeground, {rows, promenadeLevel, hasBay}: RowPlan, landmarks: readonly StagedLandmark[]): void {
   if (hasBay) {
     addQuayWall(builder, promenadeLevel, rows[rows.length - 1].getHeight);
     addOpenWater(builder, promenadeLevel - 5, landmarks);
     return;
   }
-  builder.random.pickItem(listForegrounds(builder.town))(builder, {level: promenadeLevel, landmarks});
+  foreground(builder, {level: promenadeLevel, landmarks});
 }

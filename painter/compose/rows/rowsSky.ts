@@ -63,16 +63,6 @@ export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc']
   return (isDry ? cloudsBySky[phrase.sky] : [high, opposite]).map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
 }
 
-/** Returns the clouds that an aerial view looks past, at both sides. The higher one is away from the leading landmark. */
-export function listForegroundClouds({phrase, random}: RowsBuilder, leadX: number): Cloud[] {
-  const side = leadX > 0 ? -1 : 1;
-  const clouds = [
-    {x: -side * 66, y: random.nextBetween(-34, -26), width: 44},
-    {x: side * 66, y: random.nextBetween(-2, 6), width: 32},
-  ];
-  return phrase.time === 'night' ? [] : clouds.map(cloud => ({...cloud, seed: random.nextInteger(0, 9999)}));
-}
-
 /** Adds the sky's decorations, and birds. They keep clear of the skyline, the centres in `obstacles` and each other. */
 export function addPaperFlyers(builder: RowsBuilder, obstacles: readonly Sky['disc'][], getSkyline: Skyline, z: number): void {
   const {town, random} = builder;

@@ -40,7 +40,9 @@ const BACKDROP = {maxHeight: 56, rise: 14};
 /** All the bridges of a picture fit in this height. */
 const BRIDGES_HEIGHT = 42;
 const ISLAND = {width: 46, height: 92, spacing: 58};
-/** A bridge or an island that is the only landmark is this much larger. */
+/** An island that is the only landmark is larger and nearer. */
+const SOLE_ISLAND = {width: 98, height: 100, drop: 6};
+/** A bridge that is the only landmark is this much larger. */
 const SOLE_LANDMARK_FACTOR = 1.6;
 const COSTS = {shrinking: 6, hiding: 60, overlap: 70, offCourse: 0.035, wrongRow: 0.5, crowding: 2, collision: 100};
 
@@ -83,7 +85,7 @@ function stageFixedLandmarks({landmarks}: Town, plan: RowPlan, random: Random): 
   // Behind a bridge, the first island shows between its towers.
   const islandPositions = bridges.length > 0 ? [0, 0.6] : [0.5, -0.5, 0];
   if (landmarks.length === 1 && landmarks[0].landmark.site === 'island') {
-    return [fitLandmark(landmarks[0], {x: plan.lead.x / 2, y: islandLevel, width: ISLAND.width * SOLE_LANDMARK_FACTOR, height: ISLAND.height}, plan.rows.length, random)];
+    return [fitLandmark(landmarks[0], {x: 0, y: islandLevel - SOLE_ISLAND.drop, width: SOLE_ISLAND.width, height: SOLE_ISLAND.height}, plan.rows.length, random)];
   }
   return [
     ...stageBackdrops(listBySite('backdrop'), plan, random),

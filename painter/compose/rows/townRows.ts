@@ -18,6 +18,8 @@ import {interpolate, type Range, smoothStep} from '@veduta/painter/models/kit';
 
 /** The ground rises or falls to a landmark's level over this distance. */
 const PAD_BLEND_WIDTH = 11;
+/** In view units. The `recess` lets a lane or a channel pass in front. */
+const FOOTING = {height: 3.4, flare: 4.5, recess: 1.6};
 const LANE_WIDTH = 7;
 /** Trees, and not houses, stand this close to a landmark. */
 const LANDMARK_MARGIN = 4;
@@ -34,6 +36,15 @@ export function levelCrest({getHeight}: Row, landmarks: readonly StagedLandmark[
       const isUnderOtherLandmark = landmarks.some(other => other !== instance && areOverlapping(getLandmarkExtent(other), [x, x]));
       return isUnderOtherLandmark ? height : interpolate(height, instance.y + FOOTING_DEPTH, smoothStep(PAD_BLEND_WIDTH, 0, Math.max(left - x, x - right)));
     }, getHeight(x));
+}
+
+/** Glues a paved terrace with steps under a landmark, onto the sheet at `sheetZ` that it stands behind. */
+export function addFooting(builder: RowsBuilder, instance: StagedLandmark, sheetZ: number): void {
+  if (!standsOnLand(instance) || instance.landmark.site === 'hilltop' || builder.town.kind !== null) return;
+  const [left, right] = getLandmarkExtent(instance);
+  const top = instance.y + FOOTING_DEPTH;
+  const sections = [[top, left - 1, right + 1] as const, [top - FOOTING.height, left - FOOTING.flare, right + FOOTING.flare] as const];
+  builder.addStrip({color: 0xe8b890, material: 'paving', pattern: 'steps', accent: 0xfff0d4, sections, patternScale: 1.9}, sheetZ - FOOTING.recess);
 }
 
 export function getMaxRoofLevel(landmarks: readonly StagedLandmark[]): number {
@@ -94,6 +105,7 @@ export function addTownRows(builder: RowsBuilder, plan: RowPlan, landmarks: read
     const hasTownWall = town.character === 'oldTown' && !town.isListed && rowIndex === rows.length - 2;
     const paper = hasTownWall ? getWallPaper(town) : builder.getLandPaper(rowIndex);
     const z = builder.addSheet({...paper, getHeight, bottom});
+    for (const instance of ownLandmarks) addFooting(builder, instance, z);
     if (laneX === undefined) return;
     const y = getHeight(laneX) - 0.2;
     builder.addObject({type: 'cutout', id: 'lane', width: laneWidth * 1.5, height: y - bottom, color: 0xf8e8c4}, {x: laneX, y, z: z + 2.5});

@@ -19,10 +19,8 @@ export const rowsSchema = z.object({
   mirrors: z.array(mirrorSchema),
   /** Nothing in front of it shows a reflection. */
   maxMirrorDepth: z.number(),
-  /** Where fog and haze lie: each sheet of vellum rises from the view y `level`, behind `depth`. */
+  /** Where fog and haze lie: each group of ribbons lies at the view y `level` and at `depth`. */
   veils: z.array(z.object({level: z.number(), depth: z.number()})).optional(),
-  /** They lie in front of every row. */
-  foregroundClouds: z.array(z.object({x: z.number(), y: z.number(), width: z.number().positive(), seed: z.int()})).optional(),
   /** The view y of the distance's outline, at its lowest. */
   horizonLevel: z.number(),
   /** How far the sky's motif stands above that of the `town` view, in view units. */

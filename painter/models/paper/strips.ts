@@ -42,8 +42,8 @@ type AddPattern = (builder: Builder, strip: StripShape) => void;
 const EDGE_WIDTH = 0.42;
 const COBBLE = {width: 1.15, height: 0.5};
 const STEP_HEIGHT = 0.62;
-const TILE_HEIGHT = 1.1;
-const TILE_COLUMN_COUNT = 10;
+const TILE_HEIGHT = 0.6;
+const TILE_COLUMN_COUNT = 16;
 const DASH_SPACING = 1.7;
 const RIPPLE_SPACING = 0.9;
 
@@ -75,7 +75,7 @@ const addCobbles: AddPattern = (builder, strip) => {
 };
 
 const addTiles: AddPattern = (builder, strip) => {
-  const tile = {color: mixColors(strip.color, strip.accent, 0.5), material: strip.material};
+  const tile = {color: mixColors(strip.color, strip.accent, 0.3), material: strip.material};
   forEachBand(strip, TILE_HEIGHT, (upper, lower, index) => {
     for (let column = index % 2; column < TILE_COLUMN_COUNT; column += 2) {
       addPiece(builder, tile, traceCell(strip, [column / TILE_COLUMN_COUNT, (column + 1) / TILE_COLUMN_COUNT], upper, lower), {level: 0.3});

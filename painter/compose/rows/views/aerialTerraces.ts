@@ -14,7 +14,7 @@ import {
   standsInWater,
   standsOnLand,
 } from '@veduta/painter/compose/rows/stagedLandmark';
-import {levelCrest} from '@veduta/painter/compose/rows/townRows';
+import {addFooting, levelCrest} from '@veduta/painter/compose/rows/townRows';
 import {type Channel, findChannelExtent} from '@veduta/painter/compose/rows/views/aerialPlans';
 import {addBoat, getChannelPaper, MIN_BOAT_LEVEL} from '@veduta/painter/compose/rows/water';
 import type {TownSize} from '@veduta/painter/models/houses/houseKit';
@@ -29,7 +29,7 @@ export interface Terrace extends Row {
 }
 
 /** How far a town reaches from its leading landmark, in view units. Fields and woods lie beyond. */
-const TOWN_RADII: Record<TownSize, number> = {village: 60, town: 90, city: Infinity};
+const TOWN_RADII: Record<TownSize, number> = {village: 75, town: 110, city: Infinity};
 /** In scene units. Taller houses would hide the rows behind them. */
 const HEADROOMS = {house: 12, tower: 30};
 /** Towers stand within this distance of the leading landmark, behind it. */
@@ -109,14 +109,14 @@ function addChannelLife(builder: RowsBuilder, channel: Channel, {level, scale}: 
   const extent = findChannelExtent(channel, level + 2);
   if (!extent || level < MIN_BOAT_LEVEL || rowIndex < 2) return;
   const [left, right] = extent.map(x => clamp(x, VIEW.left, -VIEW.left));
-  const x = interpolate(left, right, random.nextBetween(0.3, 0.7));
+  const x = interpolate(left, right, channel.kind === 'sea' ? 0.5 + 0.25 * getSine(rowIndex * 90 + 90) : random.nextBetween(0.3, 0.7));
   if (channel.kind === 'street') {
     const id = town.transport.isCarFree ? town.activity.pedestrian : random.pickItem([...town.transport.typicalVehicles, ...town.transport.commonVehicles]);
     builder.addRockingMover({type: 'prop', id}, {x, y: level, z: builder.frontDepth + 4, yaw: random.pickItem([0, 180]), scale: scale * 1.7}, {drift: [scale, 0]});
   } else if (channel.kind === 'river' && rowIndex % BRIDGE_ROW_INTERVAL === 2) {
     const bridge = {width: right - left, height: 6 * scale, color: getWallPaper(town).color};
     builder.addObject({type: 'cutout', id: 'footbridge', ...bridge}, {x: (left + right) / 2, y: level, z: builder.frontDepth + 5});
-  } else if (right - left > 14) {
+  } else if (right - left > 14 && (channel.kind === 'river' || rowIndex % 2 === 0)) {
     addBoat(builder, {x, y: level - 1.3, index: rowIndex, ceiling: level + 9 * scale, maxLength: 12 * scale, z: builder.frontDepth + 4});
   }
 }
@@ -135,6 +135,7 @@ export function addTerraces(builder: RowsBuilder, terraces: readonly Terrace[], 
 
     const bottom = (terraces.at(rowIndex + 1)?.level ?? VIEW.bottom) - 2;
     const z = builder.addSheet({...getTerracePaper(builder, terrace.level, rowIndex, landmarks), getHeight: terrace.getHeight, bottom});
+    for (const instance of ownLandmarks) addFooting(builder, instance, z);
     for (const channel of channels) addChannelStretch(builder, channel, terrace, bottom, z);
     if (terrace.scale < 1.5) builder.endTown();
   });

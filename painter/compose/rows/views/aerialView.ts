@@ -18,19 +18,23 @@ import {VIEW} from '@veduta/painter/models/scene/camera';
 /** On average, in view units. */
 const ROW_SPACING = 10;
 /** The horizon sinks for a low landmark, so that it still rises against the sky. */
-const HORIZON = {levels: [12, 44], landmarkHeights: [40, 104]} as const;
+const HORIZON = {levels: [10, 42], landmarkHeights: [44, 116]} as const;
 /** Under a low horizon the leading landmark stands `min` below it, and at most at the view y `level`. */
-const LEAD_DROP = {min: 14, level: 2};
-const MAX_LANDMARK_X = 60;
-const FRAME_HEIGHT = 24;
+const LEAD_DROP = {min: 10, level: 4};
+const MAX_LANDMARK_X = 58;
+const FRAME_HEIGHT = 28;
 const FRONT_LEVEL = -66;
 /** Of the houses on the furthest and the nearest row. */
 const HOUSE_SCALES: Range = [0.55, 2.2];
 const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 2.2, hills: 4.6, mountains: 5.6};
 /** The ground is level this close to a channel. */
 const BANK_WIDTH = 22;
-/** The width and height of the leading landmark's box, and the height of the others, relative to the plan. */
-const BOX_FACTORS = {lead: 1.35, other: 0.9};
+/** Relative to the plan's boxes. A centerpiece has the storeys of a house, so it stays nearer to their size. */
+const BOX_FACTORS = {listed: {lead: 1.35, other: 0.9}, centerpiece: {lead: 1.2, other: 0.7}};
+
+function getBoxFactors({isListed}: Town): {lead: number; other: number} {
+  return BOX_FACTORS[isListed ? 'listed' : 'centerpiece'];
+}
 
 /** Returns rows whose spacing shrinks with their scale, as in perspective. */
 function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[], horizonLevel: number): Terrace[] {
@@ -52,8 +56,8 @@ function createTerraces({town, random}: RowsBuilder, channels: readonly Channel[
 function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = []}: AerialPlan, terraces: readonly Terrace[]): StagedLandmark[] {
   function stageOnTerrace(instance: LandmarkInstance, box: LandmarkBox): StagedLandmark {
     const isLead = box === boxes[0];
-    const size = isLead ? BOX_FACTORS.lead : BOX_FACTORS.other;
-    const width = box.width * Math.max(1, size);
+    const size = getBoxFactors(town)[isLead ? 'lead' : 'other'];
+    const width = box.width * size;
     const x = clamp(box.x, width / 2 - MAX_LANDMARK_X, MAX_LANDMARK_X - width / 2);
     const boxLevel = isLead ? Math.max(box.y, Math.min(terraces[0].level - LEAD_DROP.min, LEAD_DROP.level)) : box.y;
     const rowIndex = terraces.indexOf(findMinBy(terraces, ({level}) => Math.abs(level - boxLevel))!);
@@ -72,11 +76,11 @@ function stageAerialLandmarks({town, random}: RowsBuilder, {boxes, waterBoxes = 
   ];
 }
 
-function chooseHorizonLevel({landmarks}: Town, {boxes: [box]}: AerialPlan): number {
-  const lead = landmarks.find(standsOnLand);
+function chooseHorizonLevel(town: Town, {boxes: [box]}: AerialPlan): number {
+  const lead = town.landmarks.find(standsOnLand);
   if (!lead) return interpolate(...HORIZON.levels, 0.5);
   const {left, right, top} = measureFromFront(lead, 0).silhouette;
-  return interpolate(...HORIZON.levels, smoothStep(...HORIZON.landmarkHeights, (top * box.width * BOX_FACTORS.lead) / (right - left)));
+  return interpolate(...HORIZON.levels, smoothStep(...HORIZON.landmarkHeights, (top * box.width * getBoxFactors(town).lead) / (right - left)));
 }
 
 /** The whole town as rows of hills that climb the picture, with the leading landmark above the horizon. */
@@ -97,5 +101,5 @@ export const planAerialView: PlanRowsView = (builder, variantIndex) => {
       landmarks,
     );
   }
-  return {plan, landmarks, skyRise: horizonLevel * 0.6, frame: {height: FRAME_HEIGHT, side}, hasLowClouds: true, addRows};
+  return {plan, landmarks, skyRise: horizonLevel * 0.6, frame: {height: FRAME_HEIGHT, side}, addRows};
 };

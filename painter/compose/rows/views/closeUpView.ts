@@ -1,5 +1,4 @@
 import {FOOTING_DEPTH} from '@veduta/painter/compose/rows/fillRow';
-import {addTownBridge} from '@veduta/painter/compose/rows/foreground';
 import {listSuitable, pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
 import {addRunwayRows} from '@veduta/painter/compose/rows/runway';
@@ -25,8 +24,6 @@ const MAX_OFFSET = 16;
 const OBLIQUE_PROBABILITY = 0.55;
 const FLANKING_TREE_RADIUS: Range = [6.5, 10];
 const FRAME_HEIGHT = 44;
-/** Of the river between the quay and a bridge's foot, in view units. */
-const BRIDGE_DISTANCE = 24;
 
 function createTieredApproach(forecourt: Forecourt): AddApproach {
   return (builder, level, instance) => {
@@ -36,19 +33,12 @@ function createTieredApproach(forecourt: Forecourt): AddApproach {
   };
 }
 
-function addQuay(builder: RowsBuilder, level: number, instance: StagedLandmark, bottom: number = VIEW.bottom): void {
-  addWalkers(builder, level, 2.8);
+function addQuay(builder: RowsBuilder, level: number, instance: StagedLandmark): void {
+  addWalkers(builder, level, 3.6);
   addQuayWall(builder, level);
   builder.addMirror(level - 4);
-  addCalmWater(builder, {top: level - 4, bottom, landmarks: [instance]});
+  addCalmWater(builder, {top: level - 4, bottom: VIEW.bottom, landmarks: [instance]});
 }
-
-const addRiverBridge: AddApproach = (builder, level, instance) => {
-  const waterLevel = level - BRIDGE_DISTANCE;
-  addQuay(builder, level, instance, waterLevel + 8);
-  addTownBridge(builder, waterLevel);
-  addCalmWater(builder, {top: waterLevel, bottom: VIEW.bottom, landmarks: []});
-};
 
 const addOpenWater: AddApproach = (builder, level) => addCalmWater(builder, {top: level - 9, bottom: VIEW.bottom, landmarks: []});
 
@@ -67,7 +57,6 @@ function listApproaches(town: Town): AddApproach[] {
     [square, town.isListed],
     [addQuay, hasWater(town) && instance.landmark.site !== 'hilltop'],
     [rooftops, town.isListed],
-    [addRiverBridge, town.terrain.river || town.hasCanals],
     [fountain, true],
     [market, !instance.landmark.isSacred],
   ]);

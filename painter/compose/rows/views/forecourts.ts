@@ -62,7 +62,7 @@ function addPlants(builder: RowsBuilder, tier: Tier, index: number): void {
     else if (itemIndex === 0 || random.nextBoolean(0.55))
       addBush(builder, scale * random.nextBetween(1.7, 2.3), {x: x + scale * Math.sign(x) * 0.3, y, z: bushZ + (itemIndex % 2) * 3 - 3});
   });
-  if (index === 1) addLamps(builder, tier);
+  if (index === 1 || town.activity.isDark) addLamps(builder, tier);
 }
 
 function addHouses(builder: RowsBuilder, tier: Tier): void {
@@ -99,7 +99,7 @@ function addFountain(builder: RowsBuilder, tier: Tier, index: number): void {
   const {path, getHeight, scale} = tier;
   const x = (path[0] + path[1]) / 2;
   addPlants(builder, tier, index);
-  if (index === 1) builder.addObject(toModelReference('fountain'), {x, y: getHeight(x) - FOOTING_DEPTH, z: builder.claimDepth(7 * scale), scale: scale * 1.6});
+  if (index === 0) builder.addObject(toModelReference('fountain'), {x, y: getHeight(x) - FOOTING_DEPTH, z: builder.claimDepth(7 * scale), scale: scale * 1.6});
 }
 
 export const FORECOURTS = {
@@ -137,7 +137,7 @@ export function addForecourt(builder: RowsBuilder, {isPaved, furnishTier}: Forec
     const getHeight: Crest = x => y + rises[0] * smoothStep(0, 60, path[0] - x) + rises[1] * smoothStep(0, 60, x - path[1]);
     const scale = interpolate(...SCALES, proximity);
     if (index > 0) furnishTier(builder, {getHeight, path, scale, getCeiling}, index - 1);
-    if (index > 0 && y > VIEW.bottom + 13) addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.3 : 0.7), y: y + 0.6, scale: scale * 1.9});
+    if (index > 0 && y > VIEW.bottom + 13) addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.25 : 0.8), y: y + 0.6, scale: scale * 1.9});
 
     const bottom = levels[index + 1] - 2;
     const z = builder.addSheet({...builder.getLandPaper(index), getHeight, bottom});

@@ -15,6 +15,8 @@ interface NearShore {
   addRows?: AddNearShore;
   /** Of the plants in front of it, in view units. */
   frameHeight: number;
+  /** The view y at which the open water and its boats end. The default is the bottom of the picture. */
+  waterBottom?: number;
 }
 
 const BRIDGE_LEVEL = -42;
@@ -60,7 +62,7 @@ export function listNearShores({town}: RowsBuilder): NearShore[] {
   return listSuitable<NearShore>([
     [{frameHeight: 46}, true],
     [{addRows: addHeadland, frameHeight: 26}, true],
-    [{addRows: addBridge, frameHeight: 24}, (town.terrain.river || town.hasCanals) && !town.landmarks.some(standsInWater)],
+    [{addRows: addBridge, frameHeight: 24, waterBottom: BRIDGE_LEVEL + 12}, (town.terrain.river || town.hasCanals) && !town.landmarks.some(standsInWater)],
     [{addRows: addBalustrade, frameHeight: 22}, true],
     [{addRows: addBreakwater, frameHeight: 18}, town.terrain.coast],
     [{frameHeight: 38}, true],

@@ -14,8 +14,6 @@ export interface RowsView {
   /** The outline of whatever `addRows` raises above the plan, such as the near houses of a street. */
   getFrontOutline?: Crest;
   frame: Frame;
-  /** Clouds drift between the viewer and the town. */
-  hasLowClouds?: boolean;
   /** Adds everything in front of the distance, from the back to the front. */
   addRows: () => void;
 }

@@ -77,7 +77,7 @@ export const planSkylineView: PlanRowsView = (builder, variantIndex) => {
     addQuayTrees(builder, plan, landmarks);
     addQuayWall(builder, plan.promenadeLevel);
     builder.addMirror(waterline);
-    addCalmWater(builder, {top: waterline, bottom: VIEW.bottom, landmarks});
+    addCalmWater(builder, {top: waterline, bottom: nearShore.waterBottom ?? VIEW.bottom, landmarks});
     builder.endMirrors();
     nearShore.addRows?.(builder, side);
   }

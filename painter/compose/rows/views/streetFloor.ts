@@ -14,11 +14,13 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 const FLOOR_COLORS: Record<Exclude<StreetFloor, 'canal'>, readonly [Color, Color]> = {
   road: [0xb4b8e0, 0x4c5490],
   cobbles: [0xffe4b0, 0xc88068],
-  tiles: [0xffe4b8, 0xd06850],
-  steps: [0xfcdcb0, 0xeca888],
+  tiles: [0xffe4b8, 0xe08c70],
+  steps: [0xf8d0a0, 0xd08c70],
   path: [0xfff0c8, 0xe8b070],
 };
 const FLOOR_PATTERNS = {road: 'road', cobbles: 'cobbles', tiles: 'tiles', steps: 'steps', path: 'plain'} as const;
+/** Nearer steps would read as planks, so the stairs start from a cobbled landing. */
+const MAX_STEPS_PROXIMITY = 0.55;
 const MARKING: Color = 0xfff4dc;
 const PAVEMENT_SHADE: Color = 0x8868a0;
 /** Relative to the houses beside them. */
@@ -30,7 +32,12 @@ const MIN_FURNISHING_LEVEL = -58;
 
 function getFloorPaper({town}: RowsBuilder, {floor}: StreetPlan, proximity: number): StripPaper {
   if (floor === 'canal') return getChannelPaper(town, interpolate(0.2, 1, proximity));
-  return {color: mixColors(...FLOOR_COLORS[floor], proximity), material: floor === 'road' ? 'road' : 'paving', pattern: FLOOR_PATTERNS[floor], accent: MARKING};
+  return {
+    color: mixColors(...FLOOR_COLORS[floor], proximity),
+    material: floor === 'road' ? 'road' : 'paving',
+    pattern: floor === 'steps' && proximity > MAX_STEPS_PROXIMITY ? 'cobbles' : FLOOR_PATTERNS[floor],
+    accent: MARKING,
+  };
 }
 
 function getGroundPaper(builder: RowsBuilder, {pavement}: Street['dressing'], index: number, proximity: number): SheetPaper {

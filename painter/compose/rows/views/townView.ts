@@ -1,4 +1,4 @@
-import {addForeground} from '@veduta/painter/compose/rows/foreground';
+import {addForeground, chooseForeground, hasPath} from '@veduta/painter/compose/rows/foreground';
 import {chooseRowPlan} from '@veduta/painter/compose/rows/rowPlans';
 import {stageLandmarks} from '@veduta/painter/compose/rows/stageLandmarks';
 import {populatePromenade} from '@veduta/painter/compose/rows/streetLife';
@@ -9,10 +9,12 @@ import {pickVariant} from '@veduta/painter/compose/variant';
 
 const FRAMES = [{height: 44}, {height: 34, hasTrees: true}, {height: 38}];
 
-/** The whole town on a few rows, behind a foreground of water, road or fields. */
+/** The whole town on a few rows, behind a foreground of water, gardens or fields. */
 export const planTownView: PlanRowsView = (builder, variantIndex) => {
   const {town, random} = builder;
-  const plan = chooseRowPlan(town, variantIndex, random);
+  const rowPlan = chooseRowPlan(town, variantIndex, random);
+  const foreground = chooseForeground(builder);
+  const plan = hasPath(foreground) && !rowPlan.hasBay ? {...rowPlan, hasLane: true} : rowPlan;
   const landmarks = stageLandmarks(town, plan, variantIndex, random);
 
   function addRows(): void {
@@ -20,7 +22,7 @@ export const planTownView: PlanRowsView = (builder, variantIndex) => {
     addTownRows(builder, plan, landmarks);
     builder.endTown();
     populatePromenade(builder, plan, landmarks);
-    addForeground(builder, plan, landmarks);
+    addForeground(builder, foreground, plan, landmarks);
   }
   return {plan, landmarks, skyRise: 0, frame: {...pickVariant(variantIndex, FRAMES), side: plan.lead.x > 0 ? -1 : 1}, addRows};
 };

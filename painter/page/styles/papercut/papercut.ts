@@ -1,6 +1,5 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
-import {getRows} from '@veduta/painter/page/landscape/rows';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import {createFiberTexture} from '@veduta/painter/page/styles/papercut/cutouts/fibers';
 import {PAPERCUT_EFFECTS} from '@veduta/painter/page/styles/papercut/effects';
@@ -26,8 +25,7 @@ export const PAPERCUT: StyleDefinition = {
     stage.passes.shareUniforms({...toPaletteUniforms(palette), uFibers: createFiberTexture(stage), ...getRowUniforms(stage.layout)});
     const {drawBackground, drawSurround} = prepareSkySheets(stage);
     const drawDisc = prepareSun(stage, palette) ?? prepareMoon(stage, palette);
-    const drawClouds = prepareClouds(stage, palette, stage.layout.sky.clouds);
-    const drawForegroundClouds = prepareClouds(stage, palette, getRows(stage.layout).foregroundClouds ?? []);
+    const drawClouds = prepareClouds(stage, palette);
     const drawRows = prepareRows(stage);
     const drawMovingPieces = prepareMovingPieces(stage);
     const drawEffects = prepareEffects({...stage, palette}, PAPERCUT_EFFECTS);
@@ -44,7 +42,6 @@ export const PAPERCUT: StyleDefinition = {
     return phase => {
       drawScenery(phase);
       drawMovingPieces?.(phase);
-      drawForegroundClouds(phase);
       drawEffects('air', phase);
       drawSurround?.(phase);
       drawNameRibbon?.(phase);

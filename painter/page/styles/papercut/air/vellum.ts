@@ -1,6 +1,6 @@
 import {FULL_TURN_DEGREES, getSine, GOLDEN_ANGLE_DEGREES, interpolate, mixColors, type Point2, type Polygon, Random, type Range, sampleRange} from '@veduta/painter/models/kit';
 import {ROW_DEPTHS} from '@veduta/painter/models/paper/dimensions';
-import {createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
+import {createBand, createRadialOutline, getScallop} from '@veduta/painter/models/paper/pieces';
 import {getRows} from '@veduta/painter/page/landscape/rows';
 import {getFadeOpacity} from '@veduta/painter/page/effects/particles';
 import type {Stage} from '@veduta/painter/page/stage/stage';
@@ -8,39 +8,43 @@ import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts
 import type {PaperPalette} from '@veduta/painter/page/styles/papercut/paperPalette';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
-/** In view units. A bank fades out towards its lower edge. */
-const SHEET = {halfWidth: 84, rise: 5, depth: 12, swell: 4, lobeWidth: 19, lobeHeight: 3.6, slide: 6};
-const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [1, 0.6], haze: [0.55, 0.1]};
+/** `[x, y, length, width]` of the ribbons in one group, in view units. */
+const RIBBONS = [
+  [14, 5.4, 84, 4],
+  [-18, 1.5, 132, 8.5],
+  [46, -2.6, 76, 5],
+];
+/** In view units. A group lies to one side by `offset`, and slides to and fro. */
+const DRIFT = {offset: 16, slide: 6, swell: 1.5};
+/** Of the groups in the sky, above the horizon. */
+const SKY_GROUP_RISES = [26, 6];
+const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [0.94, 0.72], haze: [0.5, 0.5]};
 const PUFF_COUNT = 4;
 
-/** Returns a bank whose billowing upper edge rolls above y = 0. */
-function traceVeil(index: number): Polygon {
-  const crest = sampleRange(200, (across): Point2 => {
-    const x = SHEET.halfWidth * (2 * across - 1);
-    const swell = SHEET.swell * getSine(x * 3.4 + index * GOLDEN_ANGLE_DEGREES);
-    return [x, SHEET.rise + swell + SHEET.lobeHeight * getScallop(x / SHEET.lobeWidth + 0.3 * getSine(x * 7 + index * 80))];
+/** Returns long, level ribbons that taper to both ends. */
+function traceRibbons(side: number): Polygon[] {
+  return RIBBONS.map(([x, y, length, width]) => {
+    const path = sampleRange(48, (along): Point2 => [side * (x + length * (along - 0.5)), y + DRIFT.swell * getSine(400 * along + x * 9)]);
+    return createBand(path, along => width * Math.abs(getSine(180 * along)) ** 1.1);
   });
-  return [[-SHEET.halfWidth, -SHEET.depth], ...crest, [SHEET.halfWidth, -SHEET.depth]];
 }
 
-function fadeFoot(context: CanvasRenderingContext2D): void {
-  const gradient = context.createLinearGradient(0, SHEET.rise, 0, -SHEET.depth);
-  gradient.addColorStop(0, 'transparent');
-  gradient.addColorStop(1, 'black');
-  Object.assign(context, {globalCompositeOperation: 'destination-out', fillStyle: gradient});
-  context.fillRect(-2 * SHEET.halfWidth, -2 * SHEET.depth, 4 * SHEET.halfWidth, 2 * SHEET.depth + SHEET.rise);
-}
-
-/** Fog and haze are banks of translucent paper between the rows, which thin out towards the viewer. */
-export function prepareVellum(stage: Stage, {vellum, cloudShade}: PaperPalette): FrameDrawer | null {
+/** Fog is ribbons of vellum, in the sky and between the rows. Haze has only those in the sky. */
+export function prepareVellum(stage: Stage, {vellum, cloud, cloudShade}: PaperPalette): FrameDrawer | null {
   const {fog, haze} = stage.weather;
   if (fog + haze === 0) return null;
-  const {horizonLevel, veils = [{level: horizonLevel + 6, depth: ROW_DEPTHS.town}]} = getRows(stage.layout);
-  const drawers = veils.map((_veil, index) => createCutout(stage, [{outlines: [traceVeil(index)], color: vellum, footColor: cloudShade, lift: 0.6}], fadeFoot));
+  const {horizonLevel, veils = []} = getRows(stage.layout);
+  const groups = [...SKY_GROUP_RISES.map(rise => ({level: horizonLevel + rise, depth: ROW_DEPTHS.town})), ...(fog > 0 ? veils : [])];
+  const drawers = [-1, 1].map(side =>
+    createCutout(
+      stage,
+      traceRibbons(side).map(outline => ({outlines: [outline], color: cloud, footColor: mixColors(vellum, cloudShade, 0.6), lift: 0.6})),
+    ),
+  );
   return phase =>
-    veils.forEach(({level, depth}, index) => {
-      const opacity = interpolate(...OPACITIES[fog > 0 ? 'fog' : 'haze'], index / veils.length);
-      drawers[index]([{x: SHEET.slide * getSine(FULL_TURN_DEGREES * phase + index * GOLDEN_ANGLE_DEGREES), y: level, depth, opacity}]);
+    groups.forEach(({level, depth}, index) => {
+      const x = (index % 2 === 0 ? 1 : -1) * DRIFT.offset + DRIFT.slide * getSine(FULL_TURN_DEGREES * phase + index * GOLDEN_ANGLE_DEGREES);
+      drawers[index % 2]([{x, y: level, depth, opacity: interpolate(...OPACITIES[fog > 0 ? 'fog' : 'haze'], index / groups.length)}]);
     });
 }
 

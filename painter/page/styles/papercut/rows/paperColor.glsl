@@ -11,6 +11,7 @@ const vec3 SHADED_SNOW_COLOR = vec3(0.74, 0.8, 0.98);
 const vec3 LANDMARK_GLASS_TINT = vec3(0.6, 0.78, 0.98);
 // Keeps the panes of a black tower apart from its frame.
 const vec3 DARKEST_GLASS = vec3(0.18, 0.28, 0.48);
+const vec3 NIGHT_GLASS_GLOW = vec3(0.16, 0.36, 0.26);
 const vec3 WINDOW_LIGHT = vec3(1.0, 0.84, 0.42);
 const vec3 LAMPLIGHT_TINT = vec3(0.95, 0.76, 0.72);
 // A window is deeper than a pale floodlit wall, and brighter than a dark one.
@@ -22,8 +23,8 @@ const vec3 DAY_TOP_TINT = vec3(1.07, 1.07, 1.04);
 // They multiply a landmark's left and right sides.
 const vec3 LAMP_SIDE_TINT = vec3(1.05, 1.05, 1.02);
 const vec3 FAR_SIDE_TINT = vec3(0.9, 0.89, 0.98);
-const vec3 FLOODLIT_FOOT_TINT = vec3(1.24, 1.12, 0.8);
-const vec3 FLOODLIT_TOP_TINT = vec3(1.1, 0.88, 0.66);
+const vec3 FLOODLIT_FOOT_TINT = vec3(1.3, 1.2, 0.82);
+const vec3 FLOODLIT_TOP_TINT = vec3(1.02, 0.8, 0.62);
 
 // The z of the distance's back and front, of the nearest houses of the town, and of the frame's back and front.
 uniform vec2 uDistanceDepths;
@@ -62,7 +63,7 @@ bool hasPaperSet() {
 }
 
 vec3 emphasizeLandmark(vec3 color, Surface surface) {
-  if (surface.material == MATERIAL_CURTAIN_WALL) return max(color * LANDMARK_GLASS_TINT, DARKEST_GLASS);
+  if (surface.material == MATERIAL_CURTAIN_WALL) return max(color * LANDMARK_GLASS_TINT, DARKEST_GLASS) + NIGHT_GLASS_GLOW * getBacklighting() * uToning;
   bool isDarkPatina = surface.material == MATERIAL_ROOF && color.g > max(color.r, color.b) + 0.04 && color.g < 0.66;
   if (isDarkPatina) return mix(color, PATINA_COLOR, 0.4);
   float luminance = getLuminance(color);
@@ -73,7 +74,7 @@ vec3 emphasizeLandmark(vec3 color, Surface surface) {
   vec3 greyTint = isSlate && luminance < 0.66 ? SLATE_TINT : warmTint;
   // A dark landmark is cut from a lighter paper, which lifts it out of the town.
   float gain = mix(1.0, 1.2, uToning * smoothRamp(0.66, 0.45, uFocusLightness) * smoothRamp(0.85, 0.6, luminance));
-  return mix(vec3(luminance), color, 1.3) * mix(vec3(1.05), greyTint, greyness) * gain;
+  return mix(vec3(luminance), color, mix(1.3, 0.95, getBacklighting())) * mix(vec3(1.05), greyTint, greyness) * gain;
 }
 
 vec3 applyWinter(vec3 color, Surface surface) {
@@ -97,16 +98,17 @@ vec3 applyLight(vec3 color, Surface surface, Zones zones) {
   // Dark ironwork needs more light than stone.
   vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.3 : mix(color, vec3(1.0), 0.08);
   vec3 floodlit = max(lit, reflectance * sqrt(surface.floodlight) * mix(FLOODLIT_FOOT_TINT, FLOODLIT_TOP_TINT, heightFraction));
-  if (surface.kind == KIND_LANDMARK) lit *= mix(DAY_FOOT_TINT, DAY_TOP_TINT, heightFraction);
+  // By day a landmark takes only part of the light's color, which keeps it the brightest thing.
+  if (surface.kind == KIND_LANDMARK) lit = mix(lit, color, 0.45 * uToning) * mix(DAY_FOOT_TINT, DAY_TOP_TINT, heightFraction);
   float sideFraction = surface.kind == KIND_LANDMARK ? saturate((surface.position.x - uFocus.x) / uFocus.z + 0.5) : 0.3;
   return mix(lit, floodlit, backlighting) * mix(LAMP_SIDE_TINT, FAR_SIDE_TINT, sideFraction);
 }
 
 vec3 mirrorSky(vec3 color, Surface surface) {
-  vec3 sky = getSkyPaper(0.1 + 0.85 * smoothRamp(1.05, 0.2, getLuminance(surface.color)));
-  // Green or teal would mix with a warm sky to grey.
-  bool isSkyWarm = uSkyPapers[3].r > uSkyPapers[3].g;
-  return mix(color, sky, isSkyWarm ? 0.92 : 0.6);
+  // Green or teal would mix with a warm sky to grey. Under a blue one, the pale papers of the horizon would read as sand.
+  bool isSkyWarm = uSkyPapers[3].r > uSkyPapers[3].g && uFog + uHaze == 0.0;
+  vec3 sky = getSkyPaper(mix(isSkyWarm ? 0.14 : 0.3 + 0.2 * max(uFog, uHaze), 0.95, smoothRamp(1.05, 0.2, getLuminance(surface.color))));
+  return mix(color, sky, uSkyPapers[3].r > uSkyPapers[3].g ? 0.92 : 0.6);
 }
 
 vec3 getLayerPaper(Zones zones, bool isFrame) {
@@ -120,7 +122,7 @@ float getToning(Surface surface, Zones zones) {
   float gloom = max(getBacklighting(), 0.3 * max(uOvercast, 3.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
-  if (isInFrame(surface)) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - 0.6 * saturate(surface.color.r - surface.color.g);
+  if (isInFrame(surface)) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - (0.6 - 0.5 * getBacklighting()) * saturate(surface.color.r - surface.color.g);
   if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.22, 0.55, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
@@ -141,9 +143,9 @@ vec3 applyToning(vec3 color, float luminance, float toning, Surface surface, Zon
 
 // Fog and haze deepen with distance. A landmark rises out of them.
 float getVeil(Surface surface, Zones zones) {
-  float density = (uFog * 0.52 + uHaze * 0.26) * (1.0 - 0.4 * getBacklighting());
-  if (surface.kind == KIND_LANDMARK) return density * 0.7 * smoothRamp(0.1, -0.6, (surface.position.y - uFocus.y) / uFocus.w);
-  return isInFrame(surface) ? 0.0 : density * (1.0 - 0.92 * zones.town);
+  float density = (uFog * 0.5 + uHaze * 0.24) * (1.0 - 0.4 * getBacklighting());
+  if (surface.kind == KIND_LANDMARK) return uFog * density * 0.5 * smoothRamp(0.1, -0.6, (surface.position.y - uFocus.y) / uFocus.w);
+  return isInFrame(surface) ? 0.0 : density * (1.0 - zones.town);
 }
 
 bool isGlowing(Surface surface, Zones zones) {
@@ -153,7 +155,7 @@ bool isGlowing(Surface surface, Zones zones) {
   // Dark windows model a landmark's facade better than lit ones.
   bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && hasPaperSet();
   if ((isMinor || isFacade || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
-  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.4 * uToning;
+  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : (surface.material == MATERIAL_CURTAIN_WALL ? 0.74 : 0.4) * uToning;
   return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);
 }
 

@@ -23,8 +23,8 @@ export interface ApertureInput {
   fraction: number;
   index: number;
   disc: Sky['disc'];
-  /** The x of the leading landmark. */
-  focusX: number;
+  /** The x of the leading landmark, which a version 1 layout does not store. */
+  focusX?: number;
   seed: number;
   /** -1 or 1, which mirrors the motif. */
   side: number;
@@ -38,9 +38,9 @@ type CutAperture = (input: ApertureInput) => Polygon;
 /** Well outside the picture. */
 const OUTSIDE = {x: 90, y: -90};
 
-const LOBE_RADII: Range = [6, 20];
+const LOBE_RADII: Range = [8.5, 18];
 /** The distance between two lobes, as a fraction of the sum of their radii. */
-const LOBE_SPACING = 0.76;
+const LOBE_SPACING = 0.72;
 const LOBE_PATH_POINT_COUNT = 240;
 const MAX_RAY_LENGTH = 200;
 
@@ -114,9 +114,10 @@ const MOTIFS: Record<PaperMotif, CutAperture> = {
   petals: input => cutRing(input, (radius, angle) => radius - 2 + (2.6 + radius * 0.035) * getScallop((angle * (12 + input.index * 2)) / 360 + input.index / 2)),
   starburst: input => cutRing(input, (radius, angle) => radius * (0.92 + 0.3 * Math.abs(((angle / 22.5 + input.index / 2) % 1) - 0.5))),
   iris: input => cutRing(input, (radius, angle) => (radius * 0.95) / getCosine(((angle + 360 + input.side * input.index * 11) % 60) - 30)),
-  arches({fraction}) {
+  arches({fraction, focusX = 0}) {
     const [halfWidth, crown] = [interpolate(22, 84, fraction), interpolate(58, 134, fraction)];
-    return cutBelow(x => (Math.abs(x) >= halfWidth ? OUTSIDE.y : crown - halfWidth * 1.25 * (1 - Math.sqrt((4 - (Math.abs(x) / halfWidth + 1) ** 2) / 3))));
+    const outline = cutBelow(x => (Math.abs(x) >= halfWidth ? OUTSIDE.y : crown - halfWidth * 1.25 * (1 - Math.sqrt((4 - (Math.abs(x) / halfWidth + 1) ** 2) / 3))));
+    return movePolygon(outline, focusX * (1 - fraction), 0);
   },
   waves: ({fraction, index, side}) =>
     cutBelow(x => interpolate(26, 118, fraction) + side * x * 0.2 * (1 - fraction) + 6 * getSine(x * 3 + index * 48 * side) + 1.6 * getSine(x * 7.5 + index * 140)),
@@ -129,23 +130,24 @@ const MOTIFS: Record<PaperMotif, CutAperture> = {
     );
     return movePolygon(scalePolygon(outline, interpolate(1.5, 0.86, fraction ** 0.6), 1), side * 12 * (1 - fraction), interpolate(14, 26, fraction));
   },
-  contours({fraction, index, side}) {
+  contours({fraction, index, side, focusX = -side * 14}) {
     const outline = createRadialOutline(360, angle => interpolate(24, 92, fraction) + 6.5 * getSine(angle * 3 + side * index * 24) + 3.2 * getSine(angle * 5 - side * index * 40));
-    return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), -side * 14 * (1 - fraction), interpolate(20, 34, fraction));
+    return movePolygon(scalePolygon(outline, interpolate(1.2, 0.86, fraction), 1), focusX * (1 - fraction), interpolate(20, 34, fraction));
   },
-  halo({fraction, focusX}) {
+  halo({fraction, focusX = 0}) {
     const outline = createCircle(interpolate(40, 98, fraction), 240);
     return movePolygon(outline, focusX * (1 - fraction), interpolate(20, 30, fraction));
   },
   cloudArch(input) {
-    const {fraction, focusX} = input;
+    const {fraction, focusX = 0} = input;
     const [x, halfWidth, crown] = [focusX * (1 - fraction), interpolate(46, 112, fraction ** 1.4), interpolate(60, 140, fraction)];
     return cutUnderLobes(
       listLobes(input, along => [x + halfWidth * getCosine(260 * along - 40), crown * getSine(260 * along - 40)]),
       x,
     );
   },
-  cloudDeck: input => cutUnderBank(input, x => interpolate(42, 134, input.fraction) + 6 * getSine(x * 2.2 + input.index * 140 * input.side) - ((x - input.focusX) / 20) ** 2),
+  cloudDeck: input =>
+    cutUnderBank(input, x => interpolate(42, 134, input.fraction) + 6 * getSine(x * 2.2 + input.index * 140 * input.side) - ((x - (input.focusX ?? 0)) / 20) ** 2),
   cloudCleft: input =>
     cutUnderBank(input, x => interpolate(46, 136, input.fraction) + input.side * x * interpolate(0.42, 0.02, input.fraction) + 5 * getSine(x * 3 + input.index * 100)),
   swags: ({fraction, index}) => cutBelow(x => interpolate(42, 128, fraction) - (x / 24) ** 2 - 9 * getScallop(x / 38 + index / 2)),

@@ -1,6 +1,5 @@
 import {clamp, createArc, createCircle, getSine, interpolate, listPoints, mixColors, movePolygon, type Point2, type Polygon, Random, sampleRange} from '@veduta/painter/models/kit';
 import {createBand} from '@veduta/painter/models/paper/pieces';
-import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import {getRows} from '@veduta/painter/page/landscape/rows';
@@ -18,7 +17,7 @@ const CLOUD_SHEETS = [
 const RAINBOW_PAPERS = [0xff7888, 0xffb070, 0xffec90, 0x90e0a8, 0x78c0f8, 0xb090f0];
 const RAINBOW = {radius: 70, bandWidth: 2, rise: 12, opacity: 0.8};
 /** In view units. */
-const BOLT = {width: 2.6, haloWidth: 5.5, zigzag: 5.5, stepHeight: 13};
+const BOLT = {width: 3, haloWidth: 5.5, zigzag: 5.5, stepHeight: 13};
 const MAX_BOLT_X = 48;
 
 /** Returns a heap of round lobes on a level base, which is highest off its middle. */
@@ -35,8 +34,8 @@ function traceCloud(random: Random, width: number, height: number): Polygon[] {
 }
 
 /** Each cloud is three sheets, which are lit at the top. */
-export function prepareClouds(stage: Stage, palette: PaperPalette, layoutClouds: readonly Cloud[]): FrameDrawer {
-  const clouds = layoutClouds.map(cloud => {
+export function prepareClouds(stage: Stage, palette: PaperPalette): FrameDrawer {
+  const clouds = stage.layout.sky.clouds.map(cloud => {
     const random = new Random(cloud.seed);
     const side = random.pickItem([-1, 1]);
     const sheets = CLOUD_SHEETS.map(({width, height, x, y, shade}): PaperShape => ({
@@ -84,7 +83,7 @@ export function prepareBolt(stage: Stage): FrameDrawer | null {
   const fork = traceZigzag(random, trunk[3], drop * 0.42, cloud.x > 0 ? -0.5 : 0.5);
   const traceBolt = (width: number): Polygon[] => [createBand(trunk, along => width * (1 - 0.8 * along)), createBand(fork, along => width * 0.55 * (1 - along))];
   const drawHalo = createCutout(stage, [{outlines: traceBolt(BOLT.haloWidth), color: 0xffd890, lift: 0}]);
-  const drawBolt = createCutout(stage, [{outlines: traceBolt(BOLT.width), color: 0xfffce0, footColor: 0xffe880, lift: 0}]);
+  const drawBolt = createCutout(stage, [{outlines: traceBolt(BOLT.width), color: 0xfffcd8, footColor: 0xffe058, lift: 1}]);
   return phase => {
     const pose = {x: clamp(cloud.x, -MAX_BOLT_X, MAX_BOLT_X) + getCloudDrift(stage, cloud, phase).x, y: cloud.y + 3};
     const flash = getFlash(stage, phase);

@@ -43,7 +43,7 @@ function listSheets({layout}: SceneContext): SkySheet[] {
   return sampleRange(sheetCount, (fraction, index) => {
     const frontIndex = index - (sheetCount - frontCount);
     return {
-      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, focusX: focus?.x ?? 0, rise, side, seed: layout.seed}) : cutSurround(frontIndex),
+      aperture: frontIndex < 0 ? cutAperture(motif, {fraction, index, disc: layout.sky.disc, focusX: focus?.x, rise, side, seed: layout.seed}) : cutSurround(frontIndex),
       isInFront: frontIndex >= 0,
     };
   });
