@@ -1,10 +1,14 @@
 import {type Browser, chromium, type JSHandle} from 'playwright-core';
 
 import {createProfileDirectory, removeProfileDirectory} from '@veduta/painter/host/profileDirectory';
+import {rejectOnAbort} from '@veduta/painter/host/rejectOnAbort';
 import {PAGE_GLOBAL_NAME, type PageApi} from '@veduta/painter/protocol/pageApi';
 
 /** WebCodecs needs a secure origin. The host answers this address itself, so no request leaves the browser. */
 const PAGE_URL = 'https://painter.invalid/';
+
+/** For starting Chromium, and again for loading the page. Every later job waits for both. */
+const LAUNCH_TIMEOUT_MS = 30_000;
 
 const DISABLED_FEATURES = [
   // These start renderer processes that the painter never uses.
@@ -50,6 +54,7 @@ async function launchBrowser(executablePath: string, directory: string): Promise
     offline: true,
     viewport: {width: 1, height: 1},
     executablePath,
+    timeout: LAUNCH_TIMEOUT_MS,
     args: CHROMIUM_ARGUMENTS,
     // Chromium refuses to start its sandbox as root.
     chromiumSandbox: process.getuid?.() !== 0,
@@ -61,12 +66,12 @@ async function launchBrowser(executablePath: string, directory: string): Promise
   return context.browser()!;
 }
 
-export async function launchBrowserSession(executablePath: string, pageScript: string): Promise<BrowserSession> {
+export async function launchBrowserSession(executablePath: string, pageScript: string, loadTimeoutMs = LAUNCH_TIMEOUT_MS): Promise<BrowserSession> {
   const directory = await createProfileDirectory();
   let browser: Browser | undefined;
   try {
     browser = await launchBrowser(executablePath, directory);
-    return await openSession(browser, pageScript, directory);
+    return await rejectOnAbort(openSession(browser, pageScript, directory), AbortSignal.timeout(loadTimeoutMs));
   } catch (error) {
     await browser?.close();
     await removeProfileDirectory(directory);

@@ -1,6 +1,7 @@
 import {addAbortListener} from 'node:events';
 
 import type {BrowserSession} from '@veduta/painter/host/browserSession';
+import {rejectOnAbort} from '@veduta/painter/host/rejectOnAbort';
 
 /** A long job checks its abort signal between page calls, and rejects with the signal's reason. */
 export type Job<Result> = (page: BrowserSession['page']) => Promise<Result>;
@@ -101,11 +102,4 @@ export class WarmBrowser {
     this.pendingWarmUpJobs = [];
     await session?.kill();
   }
-}
-
-function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const listener = addAbortListener(signal, () => reject(signal.reason as Error));
-    promise.finally(() => listener[Symbol.dispose]()).then(resolve, reject);
-  });
 }
