@@ -23,11 +23,13 @@ const TWILIGHT_COLORWAYS: Record<Exclude<WeatherPhrase['time'], 'day'>, Record<'
   night: {open: ['indigo', 'petrol'], covered: ['plum', 'navy']},
 };
 
+const FOG_COLORWAYS: Record<WeatherPhrase['time'], PixelColorwayId> = {day: 'mist', dawn: 'roseMist', golden: 'roseMist', night: 'nightMist'};
+
 const CLOUD_FORMS: Record<WeatherPhrase['sky'], readonly PixelCloudForm[]> = {
   clear: ['wisps', 'distantCumulus', 'distantCumulus'],
   partlyCloudy: ['towers', 'flotilla', 'bands', 'gateway'],
   overcast: ['deck', 'billows', 'deck'],
-  fog: ['veil'],
+  fog: ['fogBanks'],
   haze: ['veil'],
 };
 
@@ -36,9 +38,9 @@ function hasDeck({overcast, fog}: Weather): boolean {
 }
 
 function listColorways({time, warmth}: WeatherPhrase, weather: Weather): readonly PixelColorwayId[] {
+  if (weather.fog > 0) return [FOG_COLORWAYS[time]];
   if (time !== 'day') return TWILIGHT_COLORWAYS[time][hasDeck(weather) ? 'covered' : 'open'];
   if (weather.lightning > 0) return ['thunder'];
-  if (weather.fog > 0) return ['mist'];
   if (weather.snowfall > weather.rainfall) return ['snow'];
   if (hasDeck(weather)) return weather.rainfall > 0 ? ['teal', 'periwinkle'] : ['pearl', 'lilac'];
   if (weather.rainfall > 0) return ['pearl'];

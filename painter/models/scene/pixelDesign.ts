@@ -24,9 +24,11 @@ export const pixelColorwayIdSchema = z.enum([
   'plum',
   'navy',
   'mist',
+  'roseMist',
+  'nightMist',
   'dust',
 ]);
 export type PixelColorwayId = z.infer<typeof pixelColorwayIdSchema>;
 
-export const pixelCloudFormSchema = z.enum(['wisps', 'distantCumulus', 'towers', 'flotilla', 'gateway', 'bands', 'deck', 'billows', 'veil']);
+export const pixelCloudFormSchema = z.enum(['wisps', 'distantCumulus', 'towers', 'flotilla', 'gateway', 'bands', 'deck', 'billows', 'fogBanks', 'veil']);
 export type PixelCloudForm = z.infer<typeof pixelCloudFormSchema>;

@@ -154,8 +154,8 @@ function listFrostStamps(stage: Stage, phase: number): Stamp[] {
   return listFrostSparkles(stage, phase).map(({x, y, width}) => createStamp(bitmaps[Math.floor((width / MAX_SPARKLE_SIZE) * bitmaps.length)], x, y, 0xffffff));
 }
 
-function drawVapor({passes, frame, townArea, weather, layout}: Stage): void {
-  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [townArea], {uIsIsland: Number(layout.base === 'island')});
+function drawVapor({passes, frame, townArea, weather}: Stage): void {
+  if (Math.max(weather.fog, weather.haze, weather.mist) > MIN_DITHERED_VAPOR) passes.drawSprites(frame, ditherFogShader, [townArea]);
 }
 
 function createStampEffect(layer: EffectLayer, listStamps: (stage: PixelStage, phase: number) => Stamp[]): EffectRenderer<PixelStage> {

@@ -1,13 +1,15 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
+import lampHaloShader from '@veduta/painter/page/styles/pixel/air/lampHalo.glsl';
+import {listLampHalos} from '@veduta/painter/page/styles/pixel/air/lampHalos';
 import {drawStamps} from '@veduta/painter/page/styles/pixel/air/stamps';
 import {listBirdStamps, removeBirdMeshes} from '@veduta/painter/page/styles/pixel/birds';
 import {PIXEL_EFFECTS} from '@veduta/painter/page/styles/pixel/effects';
 import {prepareNamePlate} from '@veduta/painter/page/styles/pixel/namePlate';
 import {snapSceneToGrid} from '@veduta/painter/page/styles/pixel/pixelGrid';
 import {createPaletteUniforms} from '@veduta/painter/page/styles/pixel/pixelPalette';
-import {getHorizonLevel} from '@veduta/painter/page/styles/pixel/pixelStage';
-import {createColorwayUniforms, resolveColorway} from '@veduta/painter/page/styles/pixel/resolveColorway';
+import {createPixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
+import {createColorwayUniforms} from '@veduta/painter/page/styles/pixel/resolveColorway';
 import {preparePixelSky} from '@veduta/painter/page/styles/pixel/sky/pixelSky';
 import {preparePixelTown} from '@veduta/painter/page/styles/pixel/town/pixelTown';
 import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition';
@@ -28,7 +30,7 @@ export const PIXEL: StyleDefinition = {
     removeBirdMeshes(scene);
   },
   prepareFrames(baseStage) {
-    const stage = {...baseStage, colorway: resolveColorway(baseStage), horizonLevel: getHorizonLevel(baseStage.layout)};
+    const stage = createPixelStage(baseStage);
     const {passes, frame} = stage;
     passes.shareUniforms({
       ...createPaletteUniforms(stage),
@@ -42,6 +44,7 @@ export const PIXEL: StyleDefinition = {
     drawSky(0);
     passes.drawLayer(mirroredSky, frame);
     const drawTown = preparePixelTown(stage, mirroredSky);
+    const lampHalos = listLampHalos(stage);
     const drawNamePlate = prepareNamePlate(stage);
     return phase => {
       drawSky(phase);
@@ -49,6 +52,7 @@ export const PIXEL: StyleDefinition = {
       drawNearClouds(phase);
       drawStamps(stage, listBirdStamps(stage, phase));
       drawEffects('air', phase);
+      passes.drawSprites(frame, lampHaloShader, lampHalos);
       drawNamePlate?.(phase);
     };
   },

@@ -3,5 +3,5 @@
 #include "../../../shaders/include/rainVisibility.glsl"
 
 void main() {
-  fragmentColor = vec4(vColor.rgb, 1.0) * vColor.a * sqrt(getRainVisibility(vView));
+  fragmentColor = vec4(vColor.rgb, 1.0) * vColor.a * pow(getRainVisibility(vView), 0.4);
 }

@@ -20,6 +20,8 @@ const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 // A window shows its room where a pixel covers fewer scene units.
 const float MAX_ROOM_SPAN = 0.14;
 const float MAX_LIT_LANDMARK_SHADE = 5.25;
+// The sun gilds a landmark's walls up to this luminance.
+const float MAX_DULL_LUMINANCE = 0.66;
 const float MULLION_SPACING = 1.4;
 const float GLOW_STEPS = 8.0;
 // In radii of the leading landmark.
@@ -35,8 +37,9 @@ float getKeyFacing(Surface surface) {
 float getSunLevel(Surface surface, float facing) {
   bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > MIN_CASTER_DISTANCE;
-  float level = facing > 0.46 ? 1.0 : facing > 0.26 ? 0.75 : facing > 0.08 ? 0.375 : surface.kind == KIND_LANDMARK ? 0.125 : 0.0;
-  return isInShadow ? min(level, 0.375 * max(uOvercast, uWetness)) : level;
+  float level = facing > 0.46 ? 1.0 : facing > 0.26 ? 0.75 : facing > 0.08 ? 0.5 : surface.kind == KIND_LANDMARK ? 0.25 : 0.0;
+  float shadowLevel = max(0.375 * max(uOvercast, uWetness), surface.kind == KIND_LANDMARK ? 0.25 : 0.0);
+  return isInShadow && uFog == 0.0 ? min(level, shadowLevel) : level;
 }
 
 // How many shades lighter or darker the light makes a surface.
@@ -45,7 +48,7 @@ float getLightStep(Surface surface, float facing, float sun, vec2 cell) {
   if (surface.material == MATERIAL_PLINTH) return 1.5 * step(-0.1, facing) - 1.0;
   float highlight = sun * (getLuminance(surface.color) < 0.6 ? 0.5 : 0.0);
   // The wall that faces the light most is the brightest, which rounds a tower.
-  if (surface.kind == KIND_LANDMARK && surface.normal.y < 0.8) highlight += sun * 0.25 * round(4.0 * saturate(facing - 0.35));
+  if (surface.kind == KIND_LANDMARK && surface.normal.y < 0.8) highlight += 0.25 + sun * 0.25 * round(4.0 * saturate(facing - 0.35));
   return sun - 1.0 + highlight - 0.75 * step(surface.normal.y, -0.5);
 }
 
@@ -105,13 +108,14 @@ float getFloodlightGlow(Surface surface, float facing, float sun) {
   float betweenBeams = smoothRamp(0.0, 0.5, abs(fract(along) - 0.5)) * smoothRamp(0.0, 0.3, height) * smoothRamp(0.9, 0.3, height);
   float floodlight = (0.5 + 0.66 * smoothRamp(0.0, 0.6, facing)) * (1.0 - 0.24 * height - 0.1 * betweenBeams);
   floodlight *= (1.0 - 0.6 * smoothRamp(0.3, 0.8, surface.normal.y)) * min(1.0, 0.3 + getMaxChannel(surface.floodlight));
-  return mix(0.88 * uOvercast * step(0.7, sun), floodlight, getNightFraction());
+  bool isDull = getLuminance(surface.color) < MAX_DULL_LUMINANCE && surface.normal.y < 0.9;
+  return mix(step(0.7, sun) * (isDull ? 1.0 : 0.88 * step(0.6, uOvercast)), floodlight, getNightFraction());
 }
 
 // Shops and traffic light the foot of each house, and a landmark's floodlights spill over its grounds.
 float getGlow(Surface surface, float facing, float sun) {
   if (getMaxChannel(surface.floodlight) > 0.1 && surface.kind != KIND_BACKDROP) return getFloodlightGlow(surface, facing, sun);
-  float dusk = max(getNightFraction(), 0.75 * smoothRamp(0.12, 0.4, uDarkness));
+  float dusk = max(getNightFraction(), 0.75 * max(smoothRamp(0.12, 0.4, uDarkness), 0.6 * uFog));
   if (surface.material == MATERIAL_POOL && surface.position.y > 0.0) return 0.9 * dusk;
   if (surface.kind == KIND_PROP) return 0.45 * dusk;
   float spill = smoothRamp(SPILL_RADII.y, SPILL_RADII.x, distance(surface.position.xz, uLandmarkBounds.xz) / uLandmarkBounds.w);
@@ -134,6 +138,7 @@ Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
 
 float chooseRole(Surface surface) {
   if (isWater(surface) && surface.normal.y > 0.5) return uIce > 0.0 && isPerspective() ? ROLE_ICE : ROLE_WATER;
+  if (surface.material == MATERIAL_ICE && surface.kind == KIND_GROUND && surface.normal.y > 0.9) return ROLE_ICE;
   if (surface.material == MATERIAL_POOL && !isPerspective()) return ROLE_WATERFALL;
   if (isGlass(surface) || surface.kind == KIND_PROP) return ROLE_DETAIL;
   if (surface.material == MATERIAL_FOLIAGE) return ROLE_FOLIAGE;

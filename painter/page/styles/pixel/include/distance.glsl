@@ -6,11 +6,16 @@
 #include "../../../shaders/include/gBuffer.glsl"
 #include "colorway.glsl"
 #include "grid.glsl"
+#include "landmarkBounds.glsl"
 
-const float FADE_STEPS = 10.0;
+const float FADE_STEPS = 12.0;
 const float LANDMARK_FADE_FACTOR = 0.14;
 const float BACKDROP_FADE_FACTOR = 0.42;
-const float EMITTER_FADE_FACTOR = 0.6;
+const float EMITTER_FADE_FACTOR = 0.55;
+const float MAX_FOG_VEIL = 0.84;
+const float MAX_HAZE_VEIL = 0.42;
+// The share of the veil at a landmark's foot and at its top.
+const vec2 LANDMARK_VEILS = vec2(0.55, 0.1);
 // Heights in scene units.
 const vec2 CRAG_FADE_RANGE = vec2(-8.0, -56.0);
 const float MAX_CRAG_FADE = 0.45;
@@ -37,6 +42,19 @@ float getRemoteness(vec3 position) {
   return saturate((values.z - values.x) / (values.y - values.x));
 }
 
+// From 0 at the camera to 1 behind the landmark.
+float getFogDepth(vec3 position) {
+  float relativeDistance = getCameraDistance(position) / getCameraDistance(uLandmarkBounds.xyz);
+  return isPerspective() ? smoothRamp(-0.1, 1.3, relativeDistance) * smoothRamp(-74.0, -10.0, projectPoint(position).y) : getRemoteness(position);
+}
+
+// Fog and haze veil even what is near. A landmark's top rises out of them.
+float getVeil(Surface surface) {
+  float depth = getFogDepth(surface.position);
+  float clarity = mix(LANDMARK_VEILS.x, LANDMARK_VEILS.y, saturate(surface.position.y / uLandmarkBounds.y));
+  return max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL) * depth * (surface.kind == KIND_LANDMARK ? clarity : 1.0);
+}
+
 float getAirFraction(float remoteness) {
   float murk = max(max(uFog, 0.6 * uHaze), 0.4 * max(uRainfall, uSnowfall));
   return mix(uMaxFade * pow(remoteness, 1.7), mix(uMaxFade, 1.0, 0.3) * remoteness, murk);
@@ -48,8 +66,9 @@ vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) 
   if (surface.kind == KIND_BACKDROP) fade *= BACKDROP_FADE_FACTOR;
   // An island's crags sink into the sea of cloud.
   if (surface.material == MATERIAL_PLINTH) fade = max(fade, MAX_CRAG_FADE * smoothRamp(CRAG_FADE_RANGE.x, CRAG_FADE_RANGE.y, surface.position.y));
+  fade = max(fade, getVeil(surface));
   if (isEmitting) fade *= EMITTER_FADE_FACTOR;
-  return mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, surface.kind == KIND_GROUND ? 0.8 : 0.0, cell));
+  return mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, surface.kind == KIND_GROUND ? 0.8 : 0.5 * uFog, cell));
 }
 
 #endif

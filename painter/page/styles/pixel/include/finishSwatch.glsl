@@ -28,5 +28,8 @@ vec3 finishSwatch(Swatch swatch, Surface surface, vec2 view) {
   float foreground = ditherToSteps(smoothRamp(uForegroundRange.x, uForegroundRange.y, edgeY), FOREGROUND_STEPS, 0.5, cell);
   bool isShaded = swatch.role != ROLE_EMITTER && surface.kind != KIND_PROP && surface.kind != KIND_LANDMARK;
   if (isShaded) color *= mix(vec3(1.0), uTownShadeTint / getMaxChannel(uTownShadeTint) * 0.86, foreground * MAX_FOREGROUND_SHADE * (1.0 - 0.6 * sqrt(uDarkness)));
+  // A wet roof mirrors the sky in broken strokes.
+  bool isRoof = (surface.material == MATERIAL_TILE || surface.material == MATERIAL_ROOF) && surface.normal.y > 0.3 && swatch.role == ROLE_PLAIN;
+  if (isRoof) color = mix(color, getCloudColor(3.0), uWetness * swatch.sun * (0.14 + 0.24 * step(0.62, getNoise(cell * vec2(0.45, 0.12)))));
   return applyDistanceFade(addLampLight(color, swatch, view), surface, cell, swatch.role == ROLE_EMITTER);
 }

@@ -4,7 +4,7 @@
 
 // Without perspective, water mirrors these positions on the sky at the horizon and at the bottom of the picture.
 const vec2 ORTHOGRAPHIC_SKY_POSITIONS = vec2(2.2, 4.6);
-const vec3 MIRRORED_SKY_TINT = vec3(0.96, 0.9, 1.0);
+const vec3 MIRRORED_SKY_TINT = vec3(0.96, 0.88, 1.04);
 
 // 1 under the warm sky of a low sun, with which the water's own color would mix to grey.
 float getSkyWarmth() {

@@ -23,7 +23,7 @@ export interface CloudMass {
 }
 
 /** `y` is a cloud's base. */
-interface CloudBounds {
+export interface CloudBounds {
   x: number;
   y: number;
   width: number;

@@ -37,11 +37,15 @@ float getRampPosition(vec2 fromDisc) {
   return position - uDetailedSky * uStarVisibility * galaxy * 3.0;
 }
 
+float getDiscClarity() {
+  return 1.0 - 0.45 * uFog - 0.15 * uHaze;
+}
+
 vec3 addSun(vec3 sky, vec2 offset) {
   float radius = length(offset);
   vec3 color = radius < SUN_CORE_RADIUS ? vec3(1.0, 1.0, 0.94) : uDiscColor;
   float glare = ditherToSteps(exp(-1.5 * max(radius - SUN_CORE_RADIUS, 0.0)) * 0.9, 6.0, 0.7, getCell(vView));
-  return mix(sky, color, sign(uSunVisibility) * (radius < SUN_CORE_RADIUS ? 1.0 : glare));
+  return mix(sky, color, sign(uSunVisibility) * (radius < SUN_CORE_RADIUS ? 1.0 : glare) * getDiscClarity());
 }
 
 vec3 addMoon(vec3 sky, vec2 offset) {
@@ -51,7 +55,7 @@ vec3 addMoon(vec3 sky, vec2 offset) {
   for (int index = 0; index < 4; index++) {
     if (distance(offset, LUNAR_SEAS[index].xy) < LUNAR_SEAS[index].z) color = vec3(0.84, 0.82, 0.8);
   }
-  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, 0.7 + 0.3 * uFog), sign(uMoonVisibility)) : sky;
+  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, 0.7 + 0.3 * uFog), sign(uMoonVisibility) * getDiscClarity()) : sky;
 }
 
 vec3 addRainbow(vec3 sky) {

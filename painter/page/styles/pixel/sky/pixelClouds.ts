@@ -4,8 +4,9 @@ import {getDesign} from '@veduta/painter/models/scene/design';
 import {CLOUD_HEIGHT_PER_WIDTH} from '@veduta/painter/models/scene/layout';
 import type {PixelCloudForm} from '@veduta/painter/models/scene/pixelDesign';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
+import {getBaseDiscRadius} from '@veduta/painter/page/light/disc';
 import type {PixelStage} from '@veduta/painter/page/styles/pixel/pixelStage';
-import {type CloudMass, createCloudRow, createCumulus, createStreak} from '@veduta/painter/page/styles/pixel/sky/cloudShapes';
+import {type CloudBounds, type CloudMass, createCloudRow, createCumulus, createStreak} from '@veduta/painter/page/styles/pixel/sky/cloudShapes';
 
 /** A sprite is this much larger than its lobe, for the billows on its edge. Equal to LOBE_MARGIN in puff.glsl. */
 const LOBE_MARGIN = 1.25;
@@ -14,6 +15,7 @@ const LIGHT_SLOPES = {above: 0.8, below: -2.2};
 const CLOUD_TOP = getViewHeight(0.745);
 /** In view units. The clouds above a high horizon reach a little beyond `CLOUD_TOP`. */
 const MIN_SKY_HEIGHT = 46;
+const MIN_CUMULUS_HEIGHT = 6;
 const FULL_SKY_HEIGHT = 90;
 const DECK_ROW_COUNT = 6;
 /** The lowest row of a cloud deck, as a fraction of the way from the horizon to `CLOUD_TOP`. */
@@ -36,8 +38,8 @@ const HORIZON_CUMULUS: readonly CloudSlot[] = [
 ];
 
 const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
-  wisps: [['streak', -30, 0.86, 70, 0.035, 0.5], ['cumulus', -42, 0.6, 44, 0.14, 0.15], ['cumulus', -8, 0.52, 24, 0.07, 0.3], ...HORIZON_CUMULUS],
-  distantCumulus: [['streak', -24, 0.92, 64, 0.035, 0.45], ...HORIZON_CUMULUS, ['cumulus', -42, 0.04, 88, 0.68, 0.2]],
+  wisps: [['cumulus', -4, 0.86, 30, 0.08, 0.3], ['cumulus', -42, 0.62, 54, 0.2, 0.1], ['cumulus', -8, 0.52, 24, 0.07, 0.3], ...HORIZON_CUMULUS],
+  distantCumulus: [['cumulus', 4, 0.88, 30, 0.07, 0.3], ...HORIZON_CUMULUS, ['cumulus', -42, 0.04, 88, 0.68, 0.2]],
   towers: [['cumulus', 34, 0.9, 40, 0.12, 0.15], ...HORIZON_CUMULUS, ['cumulus', -34, 0.08, 112, 0.94, 0.04], ['cumulus', 54, 0.06, 70, 0.52, 0.14]],
   flotilla: [
     ...HORIZON_CUMULUS,
@@ -61,6 +63,12 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
     ['streak', 24, 0.46, 90, 0.05, 0.2],
     ['cumulus', -48, 0, 84, 0.4, 0.35],
     ['cumulus', 56, 0, 70, 0.24, 0.5],
+  ],
+  fogBanks: [
+    ['streak', 20, 0.3, 200, 0.16, 0.4],
+    ['streak', -30, 0.52, 190, 0.15, 0.45],
+    ['streak', 34, 0.72, 170, 0.12, 0.5],
+    ['streak', -24, 0.9, 160, 0.1, 0.62],
   ],
   veil: [
     ['cumulus', -40, 0, 130, 0.4, 0.6],
@@ -89,6 +97,18 @@ function getCloudTop({horizonLevel}: PixelStage): number {
   return Math.max(CLOUD_TOP, horizonLevel + MIN_SKY_HEIGHT);
 }
 
+/** Lowers a cumulus that would cover the sun or moon. */
+function keepBelowDisc({layout, weather, disc}: PixelStage, bounds: CloudBounds): CloudBounds {
+  const isBelowDisc = bounds.y < disc.y && Math.abs(bounds.x - disc.x) < bounds.width * 0.45 && weather.sunVisibility + weather.moonVisibility > 0;
+  const maxHeight = Math.max(MIN_CUMULUS_HEIGHT, disc.y - getBaseDiscRadius(layout) * 1.3 - bounds.y);
+  return isBelowDisc ? {...bounds, height: Math.min(bounds.height, maxHeight)} : bounds;
+}
+
+/** No sunlight reaches a cumulus under a deck. */
+function shadeMass(mass: CloudMass): CloudMass {
+  return {...mass, lobes: mass.lobes.map(lobe => ({...lobe, tone: lobe.tone - 0.4, contrast: lobe.contrast * 0.7}))};
+}
+
 function listFormClouds(stage: PixelStage, form: PixelCloudForm, random: Random): CloudMass[] {
   const {horizonLevel} = stage;
   const side = getLightSide(stage);
@@ -102,7 +122,9 @@ function listFormClouds(stage: PixelStage, form: PixelCloudForm, random: Random)
       width: width * widthFactor * random.nextBetween(0.85, 1.1),
       height: height * skyHeight * random.nextBetween(0.85, 1.1),
     };
-    return shape === 'cumulus' ? createCumulus(bounds, side, fade, random) : createStreak(bounds, fade, random);
+    if (shape === 'streak') return createStreak(bounds, fade, random);
+    const cumulus = createCumulus(keepBelowDisc(stage, bounds), side, fade, random);
+    return DECK_FORMS.includes(form) ? shadeMass(cumulus) : cumulus;
   });
 }
 

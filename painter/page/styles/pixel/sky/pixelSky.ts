@@ -16,8 +16,6 @@ const DAY_SUN_COLORS: Record<Light['warmth'], Color> = {freezing: 0xffffff, cold
 const LOW_SUN_COLORS = {dawn: 0xfff0c8, golden: 0xffec90};
 const HAZY_SUN_COLOR: Color = 0xffe0a0;
 const VEILED_SUN_COLOR: Color = 0xfff8e8;
-/** In view units above the horizon. */
-const MIN_DISC_HEIGHT = 19;
 /** In view units, in a calm. A gale doubles them. */
 const FAR_CLOUD_SWINGS = [2.5, 4, 6];
 const NEAR_CLOUD_SWINGS = [6];
@@ -51,9 +49,8 @@ function prepareClouds(stage: PixelStage, masses: readonly CloudMass[], swings: 
 }
 
 export function preparePixelSky(stage: PixelStage, drawEffects: EffectsDrawer): {drawSky: FrameDrawer; drawNearClouds: FrameDrawer} {
-  const {passes, frame, layout, horizonLevel} = stage;
-  const {x, y} = createPixelGrid(layout).snapPoint(layout.sky.disc.x, Math.max(layout.sky.disc.y, horizonLevel + MIN_DISC_HEIGHT));
-  passes.shareUniforms({uDiscCenter: [x, y], uDiscRadius: getBaseDiscRadius(layout), uDiscColor: toDisplayColor(chooseSunColor(stage))});
+  const {passes, frame, layout, disc} = stage;
+  passes.shareUniforms({uDiscCenter: [disc.x, disc.y], uDiscRadius: getBaseDiscRadius(layout), uDiscColor: toDisplayColor(chooseSunColor(stage))});
   const bands = passes.renderLayer(ditherSkyShader, {area: frame.area, filter: 'nearest'});
   const {far, near} = createCloudLayers(stage);
   const drawFarClouds = prepareClouds(stage, far, FAR_CLOUD_SWINGS);

@@ -3,6 +3,7 @@
 #include "../include/finishSwatch.glsl"
 
 uniform sampler2D uMovers;
+uniform sampler2D uMoverDepths;
 
 Swatch readMover(vec2 cellOffset) {
   return readSwatch(uMovers, vView + (cellOffset + 0.25) * uPixelSize);
@@ -16,5 +17,10 @@ void main() {
     bool isScenery = neighbor.role == ROLE_PLAIN || neighbor.role == ROLE_FOLIAGE;
     if (own.role == ROLE_SKY && isScenery) swatch = Swatch(neighbor.ramp, 1.0, 0.25, 0.0, ROLE_PLAIN);
   }
-  fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(addLampLight(getSwatchColor(swatch), swatch, vView), 1.0);
+  Surface surface = readSurface(toTexel(vView));
+  float moverDepth = toViewDepth(sampleLayer(uMoverDepths, toTownUv(vView + 0.25 * uPixelSize)).r);
+  if (own.role != ROLE_SKY) surface.position = unprojectPoint(vec3(vView, moverDepth));
+  surface.kind = KIND_PROP;
+  surface.material = MATERIAL_GLOSS;
+  fragmentColor = swatch.role == ROLE_SKY ? vec4(0.0) : vec4(finishSwatch(swatch, surface, vView), 1.0);
 }

@@ -48,7 +48,7 @@ void main() {
   Swatch probe = readSwatch(uSwatches, vec2(clamp(shoreX, -SOURCE_HALF_WIDTH, SOURCE_HALF_WIDTH), uMapEnd - PROBE_DEPTH));
   if (probe.role == ROLE_WATER) color = mix(getOrthographicSkyReflection(vView) * MIRRORED_SKY_TINT, getDeepWaterColor(probe.ramp, 3.0), getOrthographicWaterOpacity());
 
-  float fade = mix(getAirFraction(1.0), HORIZON_FADE, probe.role == ROLE_WATER ? rise : 1.0 - bandScale);
+  float fade = mix(max(getAirFraction(1.0), max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL)), HORIZON_FADE, probe.role == ROLE_WATER ? rise : 1.0 - bandScale);
   float ownRole = readSwatch(uSwatches, vView).role;
   bool isPastGround = readKind(findNearestTexel(vView)) == KIND_GROUND && vView.y > uMapEnd - RAGGED_END * (0.2 + 0.65 * raggedness);
   color = mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, 0.8 * float(probe.role == ROLE_WATER), cell));

@@ -56,10 +56,14 @@ function measureLeadingLandmark({objects, indices, positions}: Mesh): number[] {
   return [center.x, Math.max(1, bounds.max.y), center.z, Math.max(Math.min(size.x, size.z), 0.5 * size.y) / 2];
 }
 
+function isLamplit({lighting, weather}: Stage): boolean {
+  return lighting.darkness > MIN_LAMPLIT_DARKNESS || weather.fog > 0;
+}
+
 function renderLampLight(stage: Stage): Layer {
-  const {passes, townArea, lighting, scene} = stage;
+  const {passes, townArea, scene} = stage;
   const layer = passes.createLayer({area: townArea, format: 'rgba16f'});
-  const lights = lighting.darkness > MIN_LAMPLIT_DARKNESS ? scene.staticMesh.lights : [];
+  const lights = isLamplit(stage) ? scene.staticMesh.lights : [];
   passes.drawSprites(layer, lampLightShader, listLampSprites(stage, lights), {uAlbedoWeight: 0});
   return layer;
 }
@@ -70,10 +74,11 @@ function renderSwatches({passes, townArea: area}: Stage, region: Region): Layer 
   return passes.renderLayer(outlineTownShader, {...options, uniforms: {uSwatches: passes.renderLayer(swatchTownShader, options)}});
 }
 
-function drawHalos({passes, townArea: area, lighting}: Stage, target: Layer, region: Region): void {
-  if (lighting.darkness <= MIN_LAMPLIT_DARKNESS) return;
+function drawHalos(stage: Stage, target: Layer, region: Region): void {
+  const {passes, townArea: area, weather} = stage;
+  if (!isLamplit(stage)) return;
   const lights = passes.renderLayer(findLightsShader, {area, region, format: 'rgba16f'});
-  passes.drawSprites(target, addHalosShader, [area], {uLights: passes.blurLayer(lights, HALO_RADIUS)});
+  passes.drawSprites(target, addHalosShader, [area], {uLights: passes.blurLayer(lights, HALO_RADIUS * (1 + 0.6 * weather.fog))});
 }
 
 /** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. `sky` is the sky that they mirror. */
@@ -91,9 +96,9 @@ export function preparePixelTown(stage: PixelStage, sky: Layer): FrameDrawer {
   drawDistantLand(stage, uTown, map);
   drawHalos(stage, uTown, region);
 
-  const waterRegion = findRegion({materials: ['water', 'pool']});
+  const waterRegion = findRegion({materials: ['water', 'pool', 'ice']});
   const wetRegion = weather.wetness > 0 ? findRegion({materials: ['road', 'paving']}) : [];
-  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'road', 'paving'] : ['water', 'pool']});
+  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'ice', 'road', 'paving'] : ['water', 'pool', 'ice']});
   const mirrorOptions = {area, region: mirrorRegion, filter: 'nearest'} as const;
   const sharpMirrors = passes.renderLayer(traceMirrorsShader, {...mirrorOptions, uniforms: {uTown, uSky: sky}});
   const uMirrors = passes.renderLayer(smearMirrorsShader, {...mirrorOptions, uniforms: {uMirrors: sharpMirrors}});
@@ -105,6 +110,6 @@ export function preparePixelTown(stage: PixelStage, sky: Layer): FrameDrawer {
     passes.drawSprites(frame, wetStreetsShader, wetRegion, {uTown, uMirrors});
     if (!renderMovers) return;
     const movers = renderMovers(swatchMoverShader, phase);
-    passes.drawSprites(frame, colorMoversShader, coverRects(movers.region, area, outlineWidth), {uMovers: movers.layer});
+    passes.drawSprites(frame, colorMoversShader, coverRects(movers.region, area, outlineWidth), {uMovers: movers.layer, uMoverDepths: movers.layer.target.depthTexture!});
   };
 }

@@ -19,7 +19,7 @@ bool isOnRipple(vec2 cell) {
   vec2 stroke = vec2((cell.x + getCellNoise(cell.yy) * 40.0) / RIPPLE_SPACING, cell.y);
   float random = getCellNoise(stroke);
   float halfLength = (2.4 + 1.6 * uWind) * sin(TAU * (uPhase * 2.0 + random * 29.0));
-  return random > 0.76 - 0.12 * uWind && abs(fract(stroke.x) - 0.5) * RIPPLE_SPACING < halfLength;
+  return random > 0.8 - 0.08 * uWind && abs(fract(stroke.x) - 0.5) * RIPPLE_SPACING < halfLength;
 }
 
 bool isOnGlitter(vec2 cell, float proximity) {
@@ -46,7 +46,7 @@ vec3 shadeWater(Swatch swatch, Surface surface, vec4 mirrored, vec2 cell, float 
 
 // Ice is a still mirror between drifts of snow.
 vec3 shadeIce(Swatch swatch, vec3 mirrored, vec2 cell, float proximity) {
-  float drift = 0.2 + 0.56 * getNoise(vec2(vView.x * 0.04, sqrt(proximity) * 26.0) + uSeedOffset) + 0.08 * getDashNoise(cell, proximity);
+  float drift = 0.2 + 0.56 * getNoise(vec2(vView.x * 0.04, isPerspective() ? sqrt(proximity) * 26.0 : vView.y * 0.16) + uSeedOffset) + 0.08 * getDashNoise(cell, proximity);
   vec3 snow = getSwatchColor(Swatch(RAMP_SNOW, drift > 0.66 ? 5.75 : 4.75, swatch.sun, 0.0, ROLE_PLAIN));
   vec3 ice = mix(mirrored, getSwatchColor(Swatch(RAMP_BLUE, 4.0, 0.5, 0.0, ROLE_PLAIN)), 0.35);
   return mix(ice, snow, drift > 0.61 ? 1.0 : drift > 0.54 ? 0.3 : 0.0);
@@ -69,6 +69,6 @@ void main() {
   float proximity = getProximity();
   vec4 mirrored = readMirror(cell, proximity, swatch.role == ROLE_WATER ? 0.45 + 0.4 * uWind : 0.0);
   vec3 color = swatch.role == ROLE_ICE ? shadeIce(swatch, mirrored.rgb, cell, proximity) : shadeWater(swatch, surface, mirrored, cell, proximity);
-  fragmentColor = vec4(applyDistanceFade(color, surface, cell, isPerspective()), 1.0) * float(swatch.role == ROLE_WATER || swatch.role == ROLE_ICE);
+  fragmentColor = vec4(applyDistanceFade(color, surface, cell, isPerspective() && uFog == 0.0), 1.0) * float(swatch.role == ROLE_WATER || swatch.role == ROLE_ICE);
   if (swatch.role == ROLE_WATERFALL) fragmentColor = shadeWaterfall(swatch, surface, cell);
 }
