@@ -11,7 +11,7 @@ const float SKY_BANK_HEIGHT = 70.0;
 const vec2 BILLOW_PERIOD = vec2(440.0, 120.0);
 const float BILLOW_SWING = 6.0;
 // In the foreground and behind the landmark.
-const vec2 BANK_DENSITIES = vec2(0.1, 0.8);
+const vec2 BANK_DENSITIES = vec2(0.2, 0.8);
 
 void main() {
   vec2 cell = getCell(vView);
@@ -25,7 +25,7 @@ void main() {
   float billow = getBillows(point);
   float bands = smoothRamp(0.42, 0.66, 0.4 * billow + 0.6 * getNoise(point * vec2(4.0, 15.0)));
   float lowness = smoothRamp(1.25, 0.2, height);
-  float fog = uFog * mix(BANK_DENSITIES.x, BANK_DENSITIES.y, sqrt(depth)) * smoothRamp(-72.0, -30.0, vView.y);
+  float fog = uFog * mix(BANK_DENSITIES.x, BANK_DENSITIES.y, sqrt(depth)) * smoothRamp(CLEAR_FOREGROUND.x, 0.5 * (CLEAR_FOREGROUND.x + CLEAR_FOREGROUND.y), vView.y);
   float thinVapor = max(0.3 * uHaze, 0.2 * smoothRamp(0.5, 0.8, uMist)) * depth * depth;
   float density = max(fog, thinVapor) * bands * lowness * (surface.kind == KIND_LANDMARK ? 0.65 : 1.0);
 

@@ -14,8 +14,10 @@ const float BACKDROP_FADE_FACTOR = 0.42;
 const float EMITTER_FADE_FACTOR = 0.55;
 const float MAX_FOG_VEIL = 0.84;
 const float MAX_HAZE_VEIL = 0.42;
+// The view heights between which the foreground clears, so that the picture keeps its darkest tones.
+const vec2 CLEAR_FOREGROUND = vec2(-72.0, -8.0);
 // The share of the veil at a landmark's foot and at its top.
-const vec2 LANDMARK_VEILS = vec2(0.55, 0.1);
+const vec2 LANDMARK_VEILS = vec2(0.66, 0.2);
 // Heights in scene units.
 const vec2 CRAG_FADE_RANGE = vec2(-8.0, -56.0);
 const float MAX_CRAG_FADE = 0.45;
@@ -45,7 +47,8 @@ float getRemoteness(vec3 position) {
 // From 0 at the camera to 1 behind the landmark.
 float getFogDepth(vec3 position) {
   float relativeDistance = getCameraDistance(position) / getCameraDistance(uLandmarkBounds.xyz);
-  return isPerspective() ? smoothRamp(-0.1, 1.3, relativeDistance) * smoothRamp(-74.0, -10.0, projectPoint(position).y) : getRemoteness(position);
+  float depth = isPerspective() ? 1.0 - exp(-1.7 * relativeDistance) : 0.15 + 0.85 * getRemoteness(position);
+  return depth * smoothRamp(CLEAR_FOREGROUND.x, CLEAR_FOREGROUND.y, projectPoint(position).y);
 }
 
 // Fog and haze veil even what is near. A landmark's top rises out of them.

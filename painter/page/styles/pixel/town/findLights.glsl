@@ -4,7 +4,7 @@
 #include "../include/palette.glsl"
 
 const float WINDOW_STRENGTH = 0.7;
-const float LAMP_STRENGTH = 4.0;
+const float LAMP_STRENGTH = 6.0;
 const float NEON_STRENGTH = 1.6;
 const float FLOODLIGHT_STRENGTH = 0.55;
 
