@@ -35,7 +35,7 @@ const STYLE_STAGINGS: Record<Style, Pick<Layout, 'staging' | 'camera' | 'base'>>
 
 /** The fraction of a viewpoint's camera offset that each style follows. Pixel's lines need their exact slope, and a poster its horizon. */
 const CAMERA_FREEDOMS: Record<Style, Camera> = {
-  miniature: {azimuth: 0.75, elevation: 0.8},
+  miniature: {azimuth: 0.85, elevation: 0.8},
   illustration: {azimuth: 0.8, elevation: 0},
   watercolor: {azimuth: 1, elevation: 0.4},
   pixel: {azimuth: 0, elevation: 0},

@@ -59,6 +59,7 @@ const WEIGHTS = {
   backdropYawPerDegree: 0.25,
   backdropIntrusion: 4,
   crowding: 0.8,
+  spanOverlap: 5,
   /** A tall landmark in the foreground looks lower than those behind it. */
   tallInFront: 0.7,
   heightInversion: 2,
@@ -204,6 +205,13 @@ function getHeightInversion(placement: Placement, other: Placement): number {
   return isClearlyTaller ? Math.max(0, other.silhouette.height * other.scale - placement.silhouette.height * placement.scale) : 0;
 }
 
+/** Returns how far `placement`, if it is an island, reaches into the part of the picture under or over the span `other`. It would seem to stand on the bridge. */
+function getSpanOverlap(placement: Placement, other: Placement): number {
+  if (placement.subject.landmark.site !== 'island' || !isBridge(other.subject.landmark)) return 0;
+  const halfWidth = ((other.silhouette.right - other.silhouette.left) / 2) * other.scale;
+  return Math.max(0, halfWidth - Math.abs(placement.viewX - other.viewX));
+}
+
 /** Rates how two placements sit together. */
 export function getPairCost(first: Placement, second: Placement): number {
   const hasSpan = isBridge(first.subject.landmark) || isBridge(second.subject.landmark);
@@ -211,6 +219,7 @@ export function getPairCost(first: Placement, second: Placement): number {
   return (
     PENALTIES.occlusion * (getOcclusion(first, second) + getOcclusion(second, first)) +
     WEIGHTS.crowding * crowding +
+    WEIGHTS.spanOverlap * (getSpanOverlap(first, second) + getSpanOverlap(second, first)) +
     WEIGHTS.heightInversion * (getHeightInversion(first, second) + getHeightInversion(second, first)) +
     WEIGHTS.backdropIntrusion * (getBackdropIntrusion(first, second) + getBackdropIntrusion(second, first))
   );

@@ -51,7 +51,7 @@ const BEST_KNOWN_FLANKING_LANDMARK: SizeLimits = {height: 76, area: 1050, length
 const FLANKING_LANDMARK: SizeLimits = {height: 70, area: 860, length: 37, scale: 1.3};
 const FLANKING_CENTREPIECE: SizeLimits = {height: 34, area: 440, length: 25, scale: 1};
 const LEADING_CENTREPIECES: Record<TownSize | DestinationKind, SizeLimits> = {
-  village: {height: 54, area: 1150, length: 37, scale: 1.8},
+  village: {height: 52, area: 1000, length: 34, scale: 1.7},
   town: {height: 62, area: 1450, length: 42, scale: 2},
   city: {height: 64, area: 1550, length: 44, scale: 2},
   region: {height: 34, area: 560, length: 26, scale: 1.2},

@@ -86,7 +86,7 @@ export function composeDistantClouds(
   {horizon, top}: {horizon: number; top: number},
   random: Random,
 ): Cloudscape {
-  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW], overcast: [LOW_BANK_ROW], haze: [], fog: []}[sky];
+  const rows = {clear: [MIDDLE_ROW], partlyCloudy: [TOWER_ROW, NEAR_ROW], overcast: [LOW_BANK_ROW], haze: [], fog: []}[sky];
   const isFair = precipitation === 'none' && sky !== 'overcast' && sky !== 'fog';
   return {clouds: rows.flatMap(row => listRowClouds(row, horizon, top - horizon, random)), highClouds: isFair ? 'cirrus' : null};
 }

@@ -12,11 +12,9 @@ const ZOOM_RANGE = [1.18, 1.6] as const;
 /** In view units. The landmarks fit in this width, and end between these heights where the plinth allows. */
 const TARGET = {width: 126, minTop: 84, maxTop: 108};
 /** The view heights between which the plinth's nearest corner lies, so that some of the table shows before it. */
-const PLINTH_FOOT = {min: -60, max: -44};
+const PLINTH_FOOT = {min: -60, max: -51};
 /** In scene units. A longer pan would leave too little of the face that carries the name. */
 const PAN_RANGE = [-10, 4] as const;
-/** In view units. */
-const CROP_FOREGROUND_HEIGHT = 55;
 
 /** Returns the view y of the plinth's lowest point, without zoom. */
 function getPlinthFoot({azimuth, elevation}: Camera): number {
@@ -44,6 +42,7 @@ export function zoomToPlinth(camera: Camera, placements: readonly Placement[]): 
   const viewport = fitViewport(bounds, getPlinthFoot(camera));
   const zoomedCamera = {...camera, viewport};
   const [left, right] = [bounds.left, bounds.right].map(x => (x - viewport.x) * viewport.zoom);
-  const [bottom, top] = [bounds.bottom, bounds.top].map(y => (y - viewport.y) * viewport.zoom);
-  return {camera: zoomedCamera, crops: createCrops({left, right, bottom: bottom - CROP_FOREGROUND_HEIGHT, top}, toRegion(measureNameBounds(zoomedCamera)))};
+  const top = (bounds.top - viewport.y) * viewport.zoom;
+  const name = measureNameBounds(zoomedCamera);
+  return {camera: zoomedCamera, crops: createCrops({left, right, bottom: name.bottom, top}, toRegion(name))};
 }

@@ -30,6 +30,8 @@ const OVERCAST_WARMTH_STRENGTH = 0.7;
 const DEFAULT_OPEN_SKY_STRENGTHS = {horizon: 0.4, zenith: 0.4};
 /** Among the moods, only a fair day shows the warmth. */
 const MOOD_WARMTH_STRENGTH = 0.45;
+/** The light that the heaviest rain takes from the clouds of a day. */
+const DOWNPOUR_DIMMING = 0.65;
 const FOG_SKY_CLEARING = 0.55;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
@@ -45,15 +47,17 @@ export function getLighting(light: Light, weather: Weather, lightAzimuth?: numbe
   applyModifier(lighting, WARMTH_MODIFIERS[light.warmth], MathUtils.lerp(1, OVERCAST_WARMTH_STRENGTH, weather.overcast), WARMTH_HUE_STRENGTHS[light.time]);
   for (const modifier of LIGHT_MODIFIERS) applyModifier(lighting, modifier, weather[modifier.cause], HUE_SHIFT_STRENGTHS[light.time]);
   if (light.hasPearlDeck) applyPearlDeck(lighting.skyRamp, light, weather);
-  if (light.mood) applyMood(lighting, MOOD_KEYS[light.isBlueHour ? 'blueHour' : light.time][light.mood], light);
+  if (light.mood) applyMood(lighting, MOOD_KEYS[light.isBlueHour ? 'blueHour' : light.time][light.mood], light, weather);
   return lighting;
 }
 
-function applyMood(lighting: Lighting, key: MoodKey, {time, warmth, mood, skyHueShift = 0}: Light): void {
+function applyMood(lighting: Lighting, key: MoodKey, {time, warmth, mood, skyHueShift = 0}: Light, {rainfall}: Weather): void {
   const {sunDirection} = lighting;
   for (const name of MOOD_COLOR_NAMES) lighting[name] = toLinearColor(key[name]);
   lighting.skyGradient = key.skyGradient.map(toLinearColor);
   for (const color of [...lighting.skyGradient.slice(2), lighting.cloudShadeColor]) turnHue(color, skyHueShift);
+  const brightness = 1 - DOWNPOUR_DIMMING * rainfall ** 2 * (1 - key.darkness) * Number(mood === 'rain');
+  for (const color of [...lighting.skyGradient.slice(1), lighting.cloudShadeColor, lighting.cloudLitColor]) color.multiplyScalar(brightness);
   lighting.shadowSoftness = key.shadowSoftness;
   lighting.lampLevel = key.lampLevel;
   lighting.darkness = key.darkness;

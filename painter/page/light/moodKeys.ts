@@ -32,7 +32,7 @@ const FAIR_DAY: MoodKey = {
 
 /** Under cloud, the light comes in low through a break along the horizon. */
 const OVERCAST_DAY: MoodKey = {
-  skyGradient: [0xffe4bc, 0xd4d4e8, 0x94a8d8, 0x5c78b8],
+  skyGradient: [0xffe4bc, 0xd4d4e8, 0x94a8d0, 0x5c78b0],
   sunGlowColor: [0xffc878, 0.4],
   sunColor: [0xffdeb0, 1.4],
   sunElevation: 30,
@@ -47,14 +47,14 @@ const OVERCAST_DAY: MoodKey = {
 
 const RAINY_DAY: MoodKey = {
   ...OVERCAST_DAY,
-  skyGradient: [0xffdcac, 0xb8c4e0, 0x6890cc, 0x3c60ac],
+  skyGradient: [0xffdcac, 0xb8c4e0, 0x6c8cc0, 0x405e9c],
   sunGlowColor: [0xffbc68, 0.42],
   sunColor: [0xffd49c, 1.25],
   sunElevation: 26,
   ambientColor: [0x94b8fc, 0.64],
   bounceColor: [0xd8c4cc, 0.38],
   cloudLitColor: [0xffdcc0, 0.95],
-  cloudShadeColor: 0x6480c0,
+  cloudShadeColor: 0x647cb4,
   lampLevel: 0.9,
   darkness: 0.3,
 };
@@ -249,7 +249,7 @@ const NIGHT: MoodKeys = {
 
 const FAIR_BLUE_HOUR: MoodKey = {
   ...FAIR_NIGHT,
-  skyGradient: [0xfcc0a8, 0xb098d4, 0x4c68c4, 0x203890],
+  skyGradient: [0xfcc0a8, 0xb098d4, 0x5874d0, 0x2c4ca8],
   sunGlowColor: [0xff9060, 0.25],
   sunColor: [0xe0c0ec, 0.55],
   sunElevation: 28,
@@ -260,7 +260,7 @@ const FAIR_BLUE_HOUR: MoodKey = {
   darkness: 0.85,
 };
 
-const OVERCAST_BLUE_HOUR: MoodKey = {...FAIR_BLUE_HOUR, skyGradient: [0xe4acb8, 0x948cd0, 0x4860b8, 0x203484], sunGlowColor: [0xff9060, 0.12], cloudLitColor: [0xc8b0e0, 0.8]};
+const OVERCAST_BLUE_HOUR: MoodKey = {...FAIR_BLUE_HOUR, skyGradient: [0xe4acb8, 0x948cd0, 0x506cc4, 0x2c449c], sunGlowColor: [0xff9060, 0.12], cloudLitColor: [0xc8b0e0, 0.8]};
 
 const BLUE_HOUR: MoodKeys = {
   fair: FAIR_BLUE_HOUR,

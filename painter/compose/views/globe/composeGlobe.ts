@@ -24,9 +24,9 @@ import type {Sky} from '@veduta/painter/models/scene/layout';
 
 /** The landmark keeps this far from the glass. */
 const GLASS_CLEARANCE = 3.5;
-const MAX_LANDMARK_SCALE = 2.2;
+const MAX_LANDMARK_SCALE = 1.9;
 /** The fraction of the land's radius that a landmark's footprint may reach. */
-const FOOTPRINT_REACHES: Record<Landmark['site'], number> = {ground: 0.84, waterfront: 0.8, hilltop: 0.76, island: 0.6, span: 1, gorge: 1, backdrop: 1};
+const FOOTPRINT_REACHES: Record<Landmark['site'], number> = {ground: 0.78, waterfront: 0.8, hilltop: 0.76, island: 0.6, span: 1, gorge: 1, backdrop: 1};
 /** A glass suits a landmark that reaches this fraction of its height. */
 const MIN_GLASS_FILL = 0.52;
 const HOUSE_SCALE = 1.2;

@@ -26,13 +26,13 @@ const FOG_PIXELS_PER_UNIT = 3;
 /** The top of the fog, as a fraction of the leading landmark's height, for a camera above it and within it. */
 const FOG_HEIGHT_FRACTIONS = {above: 0.2, within: 0.8};
 /** In scene units. Seen from above, fog lies between the roofs. */
-const LOW_FOG_HEIGHTS = [12, 24] as const;
+const LOW_FOG_HEIGHTS = [14, 24] as const;
 /** In scene units. Fog stays above the roofs, however low the landmark is. */
 const MIN_LANDMARK_TOP = 58;
 /** The values of `uFogProfile`. */
 const FOG_PROFILES = {above: [100, -0.7, 3.4], none: [1, 0, 0]};
 /** For a camera within the fog: its greatest density at the subject, and the least relative distance at which it starts. */
-const SURROUNDING_FOG = {density: 1.7, minStart: 0.22};
+const SURROUNDING_FOG = {density: 1.4, minStart: 0.4};
 
 /** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
 export function getLightSide({layout, lighting}: SceneContext): number {
@@ -62,8 +62,8 @@ function getDistancePlane({layout: {camera}}: SceneContext): number[] {
 }
 
 function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
-  if (!world || !camera.lens) return [STUDIO_HAZE_START, 5 * fog + 2 * haze, 2 + 3 * overcast + 6 * (mist + rainfall) + 28 * haze];
-  if (world.enclosure) return [0.97, 4 * fog + 2 * haze, 3 * (mist + rainfall)];
+  if (!world || !camera.lens) return [STUDIO_HAZE_START, 4 * fog + 2 * haze, 2 + 2 * overcast + 3 * (mist + rainfall) + 20 * haze];
+  if (world.enclosure) return [0.97, 4 * fog + 2 * haze, mist + rainfall];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
   const density = (focusDistance / world.optics.hazeLength) * thickness;

@@ -11,5 +11,5 @@ void main() {
   float lamplight = IS_LAMPLIT ? saturate(sampleLayer(uGlow, toTownUv(vView)).r * GLOW_SENSITIVITY) : 0.0;
   vec3 color = mix(mix(DAY_COLOR, NIGHT_COLOR, uDarkness), LAMPLIT_COLOR, lamplight);
   float coverage = (1.0 - vLocal.x * vLocal.x) * smoothRamp(1.0, -0.5, vLocal.y) * smoothRamp(-1.0, -0.85, vLocal.y);
-  fragmentColor = vec4(color, 0.85) * coverage * vColor.a * 0.8;
+  fragmentColor = vec4(color, 0.85) * coverage * vColor.a * 0.9;
 }

@@ -9,6 +9,7 @@
 const vec3 AMBER_ROOM_COLOR = vec3(1.0, 0.36, 0.08);
 const vec3 PALE_ROOM_COLOR = vec3(1.0, 0.62, 0.26);
 const vec3 OFFICE_FILTER = vec3(0.58, 0.7, 0.88);
+const vec3 LANDMARK_ROOM_FILTER = vec3(0.6, 0.42, 0.3);
 const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
@@ -20,23 +21,26 @@ const vec3 FLOODLIGHT_DIRECTION = vec3(0.72, -0.3, 0.62);
 // In scene units.
 const float FLOODLIGHT_SPACING = 11.0;
 // The share of the light that reaches the walls on the other side.
-const float FLOODLIGHT_FILL = 0.2;
+const float FLOODLIGHT_FILL = 0.14;
 // At a landmark's base and at its top.
-const vec2 FLOODLIGHT_GAINS = vec2(1.6, 0.42);
+const vec2 FLOODLIGHT_GAINS = vec2(1.35, 0.3);
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
 const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 const float SHOP_HEIGHT = 2.7;
-// By day and at night. Offices show no light by day.
+// By day and at night. Dark openings give a floodlit wall its form.
 const vec2 LIT_WINDOW_FRACTIONS = vec2(0.66, 0.8);
+const vec2 LIT_LANDMARK_FRACTIONS = vec2(-0.1, 0.42);
+const vec2 LIT_OFFICE_FRACTIONS = vec2(0.0, 0.8);
 
 // The level of the leading landmark's base, and its height.
 uniform vec2 uLandmarkSpan;
 
 bool isLitRoom(Surface surface) {
-  float dayFraction = surface.material == MATERIAL_CURTAIN_WALL ? 0.0 : LIT_WINDOW_FRACTIONS.x;
-  return isGlass(surface) && surface.emission > 1.0 - mix(dayFraction, LIT_WINDOW_FRACTIONS.y, uDarkness) * uLampLevel;
+  vec2 fractions = surface.kind == KIND_LANDMARK ? LIT_LANDMARK_FRACTIONS : LIT_WINDOW_FRACTIONS;
+  if (surface.material == MATERIAL_CURTAIN_WALL) fractions = LIT_OFFICE_FRACTIONS;
+  return isGlass(surface) && surface.emission > 1.0 - mix(fractions.x, fractions.y, uDarkness) * uLampLevel;
 }
 
 vec3 getShopInterior(vec2 point) {
@@ -56,6 +60,7 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
   room *= mix(1.0, 0.35 + 1.2 * detail.grain, smoothRamp(0.1, 0.03, detail.pixelSize));
   bool isShop = surface.kind == KIND_HOUSE && surface.position.y < SHOP_HEIGHT;
   if (isShop) room *= mix(vec3(1.0), getShopInterior(detail.point), smoothRamp(0.07, 0.04, detail.pixelSize));
+  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) room *= LANDMARK_ROOM_FILTER;
   if (surface.kind == KIND_PROP) room *= 0.45;
   if (surface.material == MATERIAL_CURTAIN_WALL) room *= OFFICE_FILTER;
   return room * (0.8 + 0.4 * max(uDarkness, uWetness));
@@ -64,7 +69,7 @@ vec3 getRoomLight(Surface surface, SurfaceDetail detail) {
 // The strength of a floodlight on a landmark: from one side, and fading from the base upwards.
 float getFloodlightStrength(Surface surface, SurfaceDetail detail, float shadowFactor) {
   vec3 toLight = toScene(FLOODLIGHT_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
-  float keyLight = saturate(dot(surface.normal, toLight) * 0.9 + 0.15) * (0.62 + 0.38 * shadowFactor);
+  float keyLight = saturate(dot(surface.normal, toLight) * 1.1 - 0.05) * (0.62 + 0.38 * shadowFactor);
   float fillLight = FLOODLIGHT_FILL * saturate(0.8 - surface.normal.y);
   float height = saturate((surface.position.y - uLandmarkSpan.x) / uLandmarkSpan.y);
   // Each lamp throws a fan of light up the wall, and the fans merge higher up.

@@ -23,11 +23,12 @@ const vec3 GOLD_FILTER = vec3(0.68, 0.56, 0.52);
 const vec3 STREET_GLOW = vec3(0.62, 0.29, 0.07);
 const float STREET_GLOW_HEIGHT = 10.0;
 // The share of haze and fog that covers a landmark, which must stay recognizable.
-const float LANDMARK_VEIL = 0.62;
+const float LANDMARK_VEIL = 0.5;
 const vec3 FOG_LIGHT_FILTER = vec3(0.75, 0.42, 0.0);
 const float FOG_LAMP_SCATTER = 0.1;
 // A deeper shade models a landmark, and sets a pale one apart from the sky.
 const float LANDMARK_SHADE = 0.82;
+const float PALE_WALL_COMPRESSION = 0.42;
 const float SUMMIT_VEIL = 0.78;
 // In view units.
 const float FOOT_HAZE_HEIGHT = 20.0;
@@ -63,13 +64,15 @@ vec3 getAlbedo(Surface surface) {
   if (surface.material == MATERIAL_CURTAIN_WALL && surface.kind == KIND_HOUSE) albedo *= CURTAIN_WALL_FILTER;
   if (surface.material == MATERIAL_WINDOW) albedo *= WINDOW_FILTER;
   if (surface.material == MATERIAL_GOLD) albedo *= GOLD_FILTER;
+  // A white wall would burn out, and lose its modeling.
+  if (surface.kind == KIND_LANDMARK) albedo /= 1.0 + PALE_WALL_COMPRESSION * getLuminance(albedo);
   if (isWater(surface)) albedo = mix(albedo, vec3(getLuminance(albedo)), WATER_OVERCAST_DESATURATION * uOvercast);
   return albedo;
 }
 
 float getCloudBreak(Surface surface) {
   float offset = abs(getRelativeDistance(surface.position) - 1.0);
-  return surface.kind == KIND_LANDMARK ? 1.25 : mix(0.95, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
+  return surface.kind == KIND_LANDMARK ? 1.3 : mix(0.95, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
 }
 
 vec3 getSunlight(Surface surface, Illumination light) {
@@ -104,7 +107,7 @@ vec3 getLamplight(Surface surface, Illumination light, vec3 albedo) {
   if (isPaved) lamps *= 1.0 - 0.4 * uWetness;
   // Snow and pale floodlit stone would burn out.
   if (surface.material == MATERIAL_SNOW) lamps *= vec3(0.75, 0.68, 0.34);
-  if (surface.kind == KIND_LANDMARK) lamps *= 0.8 - 0.7 * getLuminance(albedo);
+  if (surface.kind == KIND_LANDMARK) lamps *= 0.6 - 0.6 * getLuminance(albedo);
   return lamps * light.ambientOcclusion;
 }
 
@@ -141,7 +144,8 @@ vec3 shadeSurface(Surface surface, SurfaceDetail detail, Illumination light, vec
     if (isLitRoom(surface)) radiance = radiance * 0.3 + getRoomLight(surface, detail) * (0.62 + 0.48 * light.ambientOcclusion);
   }
   vec4 atmosphere = getAtmosphere(surface.position, view);
-  if (surface.kind == KIND_LANDMARK) atmosphere *= LANDMARK_VEIL;
+  // Among mountains, only a landmark has a floodlight.
+  if (surface.kind == KIND_LANDMARK || (surface.kind == KIND_BACKDROP && surface.floodlight.b > 0.0)) atmosphere *= LANDMARK_VEIL;
   // Hills rise out of the pale haze at their foot into thinner, bluer air.
   vec4 summitAir = vec4(mix(uSkyRoots[1] * uSkyRoots[1], uSkyRoots[2] * uSkyRoots[2], 0.8), 1.0) * atmosphere.a * SUMMIT_VEIL;
   if (surface.kind == KIND_BACKDROP) atmosphere = mix(atmosphere, summitAir, smoothRamp(0.0, FOOT_HAZE_HEIGHT, surface.position.y * getViewScale(surface.position)) * (1.0 - 0.7 * max(uFog, uHaze)));

@@ -4,7 +4,7 @@ import {clamp, interpolate} from '@veduta/painter/models/kit';
 const TARGET_BRIGHTNESS = {day: 0.44, night: 0.33};
 /** Snow should stay brighter than an average town, and rain by day darker, so that its lamps show. */
 const SNOW_GAIN = 0.28;
-const RAIN_LOSS = 0.14;
+const RAIN_LOSS = 0.22;
 /** Below 2, a dark town stays somewhat darker than a pale one. */
 const ADAPTATION_EXPONENT = 1.6;
 const EXPOSURE_RANGE = [0.85, 1.5] as const;

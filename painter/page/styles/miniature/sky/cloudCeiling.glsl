@@ -11,8 +11,8 @@ const int BANK_COUNT = 5;
 const float LAST_BANK_Y = 128.0;
 // The lowest bank's edge, as a fraction of the way up to that.
 const float FIRST_BANK_FRACTION = 0.36;
-// A storm hangs lower, so that its lightning shows against cloud.
-const float STORM_LOWERING = 0.14;
+// A storm hangs lower, so that its rain and lightning show against cloud.
+const float STORM_LOWERING = 0.17;
 // The same fractions, between which the break's light fades.
 const vec2 BREAK_FADE = vec2(0.1, 0.75);
 // The share of the sky's own color that thick cloud keeps.
@@ -28,7 +28,7 @@ vec3 applyBank(vec3 color, vec3 thickColor, vec2 view, float nearness, float cov
   float billow = getBillows(point);
   float relief = billow - getBillows(point - vec2(-0.008 * sign(toView(uSunDirection).x), 0.02));
   float swell = getNoise(vec2(view.x * 0.016, nearness * 31.0) + uSeedOffset) - 0.5;
-  float edgeY = uSkySpan.x + span * mix(FIRST_BANK_FRACTION - STORM_LOWERING * uLightning, 1.0, nearness * (0.55 + 0.45 * nearness));
+  float edgeY = uSkySpan.x + span * mix(FIRST_BANK_FRACTION - STORM_LOWERING * max(uLightning, uRainfall * uRainfall), 1.0, nearness * (0.55 + 0.45 * nearness));
   // In lobes above the edge.
   float depth = (view.y - edgeY) / lobeHeight + (billow - 0.55) * 1.7 + swell * 1.5;
   float light = saturate(smoothRamp(1.3, -0.1, depth) * 0.8 + relief * 0.9 * smoothRamp(2.6, 0.4, depth));

@@ -91,7 +91,7 @@ function renderBackdrop(stage: Stage, town: TownLayers): Layer {
   const options = {area: FRAME_AREA, resolution: passes.limitResolution(BACKDROP_PIXELS_PER_UNIT)};
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: renderSkyLight(stage, options)}});
   if (layout.base === 'plinth') drawFloorReflection(stage, backdrop, town);
-  const hasBrokenCloud = weather.overcast > 0 && weather.overcast < 1 && weather.fog === 0;
+  const hasBrokenCloud = weather.overcast > 0 && weather.fog + weather.lightning === 0 && layout.light.time !== 'night';
   if (layout.profile.hasDetailedSky && hasBrokenCloud) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
   return backdrop;
 }

@@ -23,6 +23,8 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** The distance that a cloud's shadow travels in one loop: in scene units indoors, and outdoors per unit of focus distance. */
 const CLOUD_SHADOW_TRAVEL = {indoors: 190, outdoors: 1.5};
+/** A still shows the flash at its peak, which must not bleach the town. */
+const TOWN_FLASH_STRENGTH = 0.3;
 const LOW_SUN_SHADOW_STRENGTH = 0.6;
 
 /** Only the aerial view is wide enough for a still to show cloud shadows beside a sunlit landmark. */
@@ -49,7 +51,7 @@ export function prepareStaticTown(stage: Stage, {color, region}: TownLayers): Fr
   // Open water is drawn over whatever lies under it, but a plinth also shows its water's cut side.
   const visibleTiles = lens ? {materials: MATERIALS.filter(material => material !== 'water'), margin: 1} : {};
   const drawTown = prepareSwayingTown(stage, frame, animateTownShader, visibleTiles);
-  return phase => drawTown({uTown: color, uMotion: motion, uFlash: getFlash(stage, phase), uCloudShadowStrength: getCloudShadowStrength(stage, phase)});
+  return phase => drawTown({uTown: color, uMotion: motion, uFlash: getFlash(stage, phase) * TOWN_FLASH_STRENGTH, uCloudShadowStrength: getCloudShadowStrength(stage, phase)});
 }
 
 function drawMovers(stage: Stage, movers: MoverLayer, footprints: MoverFootprint[]): void {
