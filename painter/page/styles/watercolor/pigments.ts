@@ -37,8 +37,8 @@ const GLAZED_LEVEL_COUNT = 4;
 const SKY_STRENGTHS = {day: 0.68, night: 0.88};
 const CLOUD_STRENGTH = 0.7;
 
-/** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
-const RAIN_HUE_CORRECTION = 0.025;
+/** Rain and warmth turn the sky towards green, which a turquoise mixture would exaggerate. */
+const GREEN_HUE_CORRECTION = 0.025;
 
 const SUN_COLORS: Record<Light['time'], number> = {dawn: 0xffe8c0, day: 0xffe480, golden: 0xfff0b0, night: 0xfff8dc};
 /** Water takes the colours of a low sun, because its own blue under that glaze would be olive. */
@@ -74,7 +74,8 @@ function mixFromLight({layout, lighting, weather}: LitScene): SkyPigments {
   const {time} = layout.light;
   const {hueShift, accent} = getDesign(layout, 'watercolor').skyMixture;
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
-  const shift = (hueShift * (1 - 0.5 * weather.overcast) + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
+  const greenness = Math.max(weather.wetness, weather.heat > 0 ? 0.7 : 0);
+  const shift = (hueShift * (1 - 0.5 * weather.overcast) + GREEN_HUE_CORRECTION * greenness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
   const ramp = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));
   // By day the accent also glazes the lower sky. At other hours, the horizon's own hue tells the time.
   const glaze = time === 'day' ? HORIZON_GLAZE * (1 - 0.6 * Math.max(weather.overcast, weather.haze, weather.heat ** 2, weather.frost)) : 0;

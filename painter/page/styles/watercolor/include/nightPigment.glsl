@@ -32,14 +32,15 @@ float getLampLevel(vec2 view) {
 float getStreetGlow(Surface surface, vec2 view) {
   float patches = smoothRamp(0.3, 0.8, getNoise(view * vec2(0.045, 0.07) + uSeedOffset));
   float lowness = smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y);
-  float exposure = surface.normal.y > 0.3 && !isStreet(surface) ? 0.3 : 1.0;
-  return (0.2 + 0.42 * patches + 0.12 * readSubject(view).proximity) * (0.4 + 0.75 * lowness) * exposure;
+  float exposure = surface.normal.y > 0.3 && !isStreet(surface) ? 0.35 : 1.0;
+  return (0.2 + 0.42 * patches + 0.12 * readSubject(view).proximity) * (0.65 + 0.5 * lowness) * exposure;
 }
 
 // Floodlights shine from below and from one side, so they fade upwards and leave roofs and side walls in rose and violet.
 float getFloodlitLevel(Surface surface, vec2 view, float occlusion, float variation) {
   float facing = smoothRamp(-0.25, 0.8, dot(toView(surface.normal), FLOODLIGHT_VIEW_DIRECTION));
-  float level = mix(0.56, 1.14, facing) - 0.16 * smoothRamp(10.0, 105.0, view.y) - 0.2 * variation;
+  float gaps = smoothRamp(0.35, 0.8, getNoise(view * vec2(0.055, 0.018) + uSeedOffset));
+  float level = mix(0.62, 1.2, facing) - smoothRamp(0.0, 100.0, view.y) * (0.16 + 0.26 * gaps) - 0.08 * gaps - 0.14 * variation;
   return level * (1.0 - 0.5 * occlusion);
 }
 
@@ -71,6 +72,11 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   // People, stalls and boats keep their colors, as if a lamp were always near.
   if (surface.kind == KIND_PROP) return mix(mixLitWall(local, max(level, 0.5), shade, variation), local * 1.15 + GAMBOGE * 0.15 + VIOLET * 0.35 * shade, 0.6);
 
+  // A glass tower mirrors the town's glow, pane by pane, and would otherwise be lost in the sky.
+  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_CURTAIN_WALL) {
+    float paneLevel = getFloodlitLevel(surface, view, 0.0, variation) * (0.45 + 0.35 * fract(surface.emission * 17.0));
+    return mixLitWall(local * 0.4, paneLevel, shade, variation);
+  }
   // Dark glass mirrors the sky, and sets off the lit panes.
   if (isGlass(surface)) return mixLitWall(local * 0.7, 0.35 * level, shade, variation);
 

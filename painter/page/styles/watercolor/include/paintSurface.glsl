@@ -20,6 +20,7 @@ const vec3 STONE = vec3(0.45, 0.75, 1.0);
 // In scene units: how far up a shaded wall the ground's light reaches, and how far up a landmark fog does.
 const float BOUNCE_HEIGHT = 10.0;
 const float VAPOR_HEIGHT = 16.0;
+const vec2 STONE_SIZE = vec2(1.7, 0.75);
 
 // What the picture is of gets the strongest pigment, however far away it stands.
 bool isSubject(Surface surface) {
@@ -53,6 +54,14 @@ vec3 replaceGray(vec3 density, vec3 pigment) {
   return mix(density, hue + (density - hue) * pigment, smoothRamp(0.7, 0.15, getMaxChannel(hue)));
 }
 
+// 1 on the few stones that a painter picks out to suggest a whole wall.
+float getMasonryMark(Surface surface, float variation) {
+  bool isCoursed = surface.material == MATERIAL_STONE || surface.material == MATERIAL_BRICK || surface.material == MATERIAL_MASONRY;
+  float course = floor(surface.position.y / STONE_SIZE.y);
+  float along = dot(surface.position.xz, surface.normal.zx * vec2(1.0, -1.0)) / STONE_SIZE.x + 0.5 * course;
+  return isCoursed && abs(surface.normal.y) < 0.4 ? step(0.92 - 0.2 * variation, getCellNoise(vec2(along, course))) : 0.0;
+}
+
 // `variation` is a noise from 0 to 1, with which a second pigment runs into the first.
 vec3 mixLocalPigment(Surface surface, float variation) {
   vec3 density = removeGray(toDensity(surface.color), isAccented(surface) ? 0.25 : 0.36);
@@ -62,13 +71,14 @@ vec3 mixLocalPigment(Surface surface, float variation) {
   vec3 leafPigment = mix(GAMBOGE + VIRIDIAN * 0.2, VIRIDIAN + GAMBOGE * 0.35, variation);
   vec3 grassPigment = mix(GAMBOGE * 0.75 + VIRIDIAN * 0.1, VIRIDIAN * 0.62 + GAMBOGE * 0.3, variation);
   if (surface.material == MATERIAL_FOLIAGE && surface.color.g > surface.color.r) return mix(density, leafPigment, 0.5);
-  if (surface.material == MATERIAL_GRASS) return mix(density, grassPigment, 0.45) * 0.85;
+  if (surface.material == MATERIAL_GRASS) return mix(density, grassPigment, 0.6) * 0.85;
   if (isWater(surface)) return mixWaterPigment(density, variation);
   if (isStreet(surface)) return mixStreetPigment(surface, density, variation);
   if (isGlass(surface)) return mixGlassPigment(surface, density);
-  bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK;
+  bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK || surface.material == MATERIAL_MASONRY;
   if (!isSolid) return density;
   density = replaceGray(density, surface.material == MATERIAL_ROOF || surface.material == MATERIAL_METAL ? SLATE : STONE);
+  density += (density * 0.3 + BURNT_SIENNA * 0.07) * getMasonryMark(surface, variation);
   return mix(density * WARM_SHIFT + WARM_DROP, density * COOL_SHIFT + COOL_DROP, variation);
 }
 
@@ -116,8 +126,8 @@ vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float va
   float patches = smoothRamp(0.42, 0.62, getNoise(view * vec2(0.022, 0.05) + uSeedOffset) + 0.12 * uOvercast);
   float unity = isAccented(surface) || isStreet(surface) || isWater(surface) ? 0.0 : 0.3 * patches * (1.0 - readSubject(view).proximity);
   density = mix(density, (uAirPigment + VIOLET * 0.4) * (0.3 + 1.1 * getLuminance(density)), unity);
-  // A storm darkens everything but the landmarks.
-  return density + uCloudShadePigment * (isAccented(surface) ? 0.0 : 0.16 * uLightning);
+  // Rain and storms darken everything but the landmarks and the people.
+  return density + uCloudShadePigment * (isAccented(surface) ? 0.0 : 0.1 * (uRainfall + uLightning));
 }
 
 // Distance and fog replace local colour with one cool wash, so that far things merge into a silhouette instead of fading away.

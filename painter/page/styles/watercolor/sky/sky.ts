@@ -22,7 +22,7 @@ import sunShader from '@veduta/painter/page/styles/watercolor/sky/sun.glsl';
 const DISC_SIZE_FACTOR = 1.2;
 /** In view units above the horizon, which keeps the disc clear of most ridges. */
 const MIN_DISC_HEIGHT = 26;
-const RAINBOW_RADIUS = 60;
+const RAINBOW_HEIGHT = 74;
 const HALO_SIZE_PER_RADIUS = 7;
 
 function placeDisc({layout, weather}: Stage): Sprite {
@@ -42,7 +42,7 @@ export function renderSky(stage: Stage): Layer {
   passes.drawSprites(sky, contrastSkyShader, stage.findRegion({materials: ['sky']}));
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);
-  if (layout.effects.includes('rainbow')) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_RADIUS)]);
+  if (layout.effects.includes('rainbow')) passes.drawSprites(sky, rainbowShader, [createStrip(horizon, horizon + RAINBOW_HEIGHT)]);
   passes.drawSprites(sky, ridgesShader, [getRidgeArea(layout)]);
   return sky;
 }

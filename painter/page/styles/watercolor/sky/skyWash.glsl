@@ -60,8 +60,8 @@ void main() {
   if (HAS_CLOUD_DECK) sky = paintCloudDeck(sky, fields, flow, paper);
   sky *= 1.0 - getSaltCoverage(paper) * activity * (0.8 - 0.4 * uDarkness);
 
-  vec3 ground = uAirPigment * (0.6 + flow.dilution);
-  float groundFraction = smoothRamp(uHorizonHeight, uHorizonHeight - 16.0, vView.y);
+  vec3 ground = uAirPigment * (mix(0.6, 0.9, smoothRamp(-20.0, 10.0, vView.y)) + flow.dilution);
+  float groundFraction = smoothRamp(4.0, -2.0, vView.y - uHorizonHeight);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
   vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.3 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
   float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (14.0 * flow.mixture - 1.5), 0.5 + 2.0 * uIsTaped * (1.0 - groundFraction));

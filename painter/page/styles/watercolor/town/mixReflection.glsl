@@ -30,7 +30,7 @@ void main() {
   // Lights keep their gold, and everything else takes the water's blue.
   float glow = night * smoothRamp(0.6, 0.25, town.r * DENSITY_RANGE);
   vec3 mirroredTown = town.rgb * 0.74 + mix(own * vec3(0.28, 0.22, 0.04), blendPigment(GAMBOGE * 0.2 + ROSE * 0.1, 0.0).rgb, glow);
-  vec3 water = mix(openWater, mirroredTown, town.a * (1.0 - 0.5 * steepness * saturate(getLuminance(town.rgb) * 6.0)));
+  vec3 water = mix(openWater, mirroredTown, town.a * (1.0 - 0.5 * steepness * (1.0 - glow)));
   // A wet street is the palest thing in the town, and so sets off the people on it.
   vec3 openStreet = mix(sky * mix(0.5, 1.0, night), own, 0.3 + 0.2 * night);
   vec3 street = mix(openStreet, removeGray(town.rgb, 0.3) * 0.9 + own * 0.1, town.a * 0.85);
