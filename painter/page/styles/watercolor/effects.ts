@@ -81,7 +81,7 @@ function listRainStrokes(stage: Stage, phase: number): Sprite[] {
   return listRainStreaks(stage, phase, 0.42).map((streak, index) => {
     const stroke = {
       ...streak,
-      width: streak.width * (1.5 + 0.35 * stage.weather.rainfall),
+      width: streak.width * (1.85 + 0.3 * stage.weather.rainfall),
       height: MIN_RAIN_LENGTH + 1.1 * streak.height,
       opacity: Math.min(1, 2.2 * (streak.opacity ?? 1)),
     };

@@ -76,7 +76,7 @@ function mixFromLight({layout, lighting, weather}: LitScene): SkyPigments {
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
   const greenness = Math.max(weather.wetness, weather.heat > 0 ? 0.7 : 0);
   const shift = (hueShift * (1 - 0.5 * weather.overcast) + GREEN_HUE_CORRECTION * greenness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
-  const ramp = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.06 * weather.overcast, 0)));
+  const ramp = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.11 * weather.overcast, 0)));
   // By day the accent also glazes the lower sky. At other hours, the horizon's own hue tells the time.
   const glaze = time === 'day' ? HORIZON_GLAZE * (1 - 0.6 * Math.max(weather.overcast, weather.haze, weather.heat ** 2, weather.frost)) : 0;
   ramp.slice(0, GLAZED_LEVEL_COUNT).forEach((pigment, index) => pigment.lerp(createPigment(accent), glaze * (1 - (index / GLAZED_LEVEL_COUNT) ** 2)));
@@ -90,7 +90,7 @@ function mixFromLight({layout, lighting, weather}: LitScene): SkyPigments {
     skyPigments,
     accentPigment: createPigment(accent).lerp(skyPigments[5], 0.45 + 0.4 * weather.overcast),
     airPigment: createPigment(AIR_COLOR).lerp(ramp[6], 0.2 + 0.2 * lighting.darkness),
-    cloudPigment: mixCloud(lighting.cloudLitColor, ramp[1]).lerp(skyPigments[4], 0.4 * weather.overcast),
+    cloudPigment: mixCloud(lighting.cloudLitColor, ramp[1]).lerp(skyPigments[4], 0.45 * weather.overcast),
     cloudShadePigment: mixCloud(lighting.cloudShadeColor, ramp[4]).lerp(ramp[6], 0.85 * weather.overcast),
     lightPigment: removeGray(toDensity(toDisplayColor(lighting.litTint))),
   };
