@@ -13,7 +13,8 @@ export interface DesignOptions {
   hasPosterPalettes?: boolean;
   skyMixtures: readonly SkyMixture[];
   vignettes: readonly Vignette[];
-  hasWatercolorPalettes?: boolean;
+  /** Watercolor's palettes and its bank of cumulus. */
+  hasWatercolorSkies?: boolean;
   /** No `covered` motif has a round center, which would pass for a sun. */
   paperMotifs: Record<'open' | 'covered', readonly PaperMotif[]> & {foggy?: readonly PaperMotif[]};
   paperSurrounds: readonly boolean[];
@@ -30,7 +31,7 @@ export interface DesignOptions {
 /** The options of new pictures. To change a list, override it here. */
 export const DESIGN_OPTIONS: DesignOptions = {
   ...RELEASE_1_DESIGN_OPTIONS,
-  hasWatercolorPalettes: true,
+  hasWatercolorSkies: true,
   // Scallops look like the waves of a sea.
   posterMotifs: {...RELEASE_1_DESIGN_OPTIONS.posterMotifs, overcast: ['billows', 'heaps', 'strata']},
   hasPosterPalettes: true,

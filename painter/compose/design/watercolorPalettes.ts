@@ -1,6 +1,21 @@
 import type {Light, Mood} from '@veduta/painter/models/scene/appearance';
 import type {WatercolorPalette} from '@veduta/painter/models/scene/design';
 
+const COLD_DAY: WatercolorPalette[] = [
+  {sky: [0xfff0e8, 0xf4e8f4, 0xcce0fc, 0xa0c4f8, 0x7ca8f0, 0x5c8ce4], accent: 0xa8acf4, cloudLight: 0xffffff, cloudShade: 0xb4c0f0, air: 0xa8b8f0, light: 0xfff8f0},
+  {sky: [0xfffce8, 0xe8f8f8, 0xc0e4fc, 0x94c8f8, 0x70acf0, 0x5090e0], accent: 0x98b4f8, cloudLight: 0xffffff, cloudShade: 0xb0c8f0, air: 0xa8c0f0, light: 0xfffaf0},
+  {sky: [0xffe8e0, 0xfce4f0, 0xd4d8fc, 0xa4bcf8, 0x80a4f0, 0x6488e4], accent: 0x80c0f4, cloudLight: 0xffffff, cloudShade: 0xbcbcf0, air: 0xb0b4f0, light: 0xfff6f0},
+];
+const MILD_DAY: WatercolorPalette[] = [
+  {sky: [0xf4fcdc, 0xccf8e8, 0xa8e8f0, 0x8cccf4, 0x74acec, 0x6494e4], accent: 0x90a8f4, cloudLight: 0xffffff, cloudShade: 0xb4c8f0, air: 0xa8b4ec, light: 0xfff8e8},
+  {sky: [0xffe4e4, 0xf0e4f4, 0xb8dcf8, 0x84c4f0, 0x60a8e8, 0x4c90d8], accent: 0x78c4ec, cloudLight: 0xffffff, cloudShade: 0xb8c4f0, air: 0xacb4ec, light: 0xfff8e8},
+  {sky: [0xfff8d0, 0xf0f8e8, 0xbce8f8, 0x88ccf4, 0x64b0ec, 0x4898e0], accent: 0x88b0f4, cloudLight: 0xffffff, cloudShade: 0xb0ccf0, air: 0xa4bcec, light: 0xfffae8},
+];
+const WARM_DAY: WatercolorPalette[] = [
+  {sky: [0xfff0b8, 0xf8f8d4, 0xb8f0ec, 0x80d8f0, 0x58bcec, 0x409ce0], accent: 0x60d0e4, cloudLight: 0xfffef8, cloudShade: 0xb8d0f0, air: 0xa8bcec, light: 0xfff2d8},
+  {sky: [0xffe0b8, 0xfff0d8, 0xd0f0f0, 0x90d4f4, 0x60b4f0, 0x4898e4], accent: 0x88acf4, cloudLight: 0xfffef8, cloudShade: 0xc4c8f0, air: 0xb4b8ec, light: 0xfff0d8},
+  {sky: [0xfff8c8, 0xdcfce0, 0xa0ecec, 0x74d0f0, 0x5cb0ec, 0x5494e8], accent: 0x68c8e8, cloudLight: 0xfffef8, cloudShade: 0xb4d0f0, air: 0xa4b8ec, light: 0xfff4d8},
+];
 const OVERCAST_DAY: WatercolorPalette[] = [
   {sky: [0xfff0bc, 0xfdecd0, 0xdcdcee, 0xaec0e6, 0x94a8d4, 0x8494c4], accent: 0xb8a4dc, cloudLight: 0xfffaee, cloudShade: 0x8c96cc, air: 0xa8b4e4, light: 0xfff2d8},
   {sky: [0xffe6c8, 0xfbe6dc, 0xd4e2ec, 0xa4c4de, 0x90acd0, 0x8098c4], accent: 0xa0a8e0, cloudLight: 0xfff8f2, cloudShade: 0x809cc6, air: 0xa0bce0, light: 0xfff0dc},
@@ -79,9 +94,12 @@ const BLUE_HOUR: WatercolorPalette[] = [
   {sky: [0xffe8b0, 0xf0ccc0, 0x88b4e8, 0x5088e0, 0x3864c8, 0x2848a4], accent: 0x7060cc, cloudLight: 0xf0d8e8, cloudShade: 0x5070c8, air: 0x7088d8, light: 0xffffff},
 ];
 
+/** A fair day's sky also tells the warmth. */
+export const FAIR_DAY_PALETTES: Record<Light['warmth'], readonly WatercolorPalette[]> = {freezing: COLD_DAY, cold: COLD_DAY, mild: MILD_DAY, warm: WARM_DAY, hot: WARM_DAY};
+
 /** Each sky runs from a warm horizon through rose or cream into blue, because yellow that meets blue directly turns gray. */
 export const WATERCOLOR_PALETTES: Record<Light['time'] | 'blueHour', Record<Mood, readonly WatercolorPalette[]>> = {
-  day: {fair: [], overcast: OVERCAST_DAY, rain: RAINY_DAY, storm: STORMY_DAY, snow: SNOWY_DAY, fog: FOGGY_DAY, haze: HAZY_DAY},
+  day: {fair: MILD_DAY, overcast: OVERCAST_DAY, rain: RAINY_DAY, storm: STORMY_DAY, snow: SNOWY_DAY, fog: FOGGY_DAY, haze: HAZY_DAY},
   dawn: {fair: FAIR_DAWN, overcast: CLOUDY_DAWN, rain: RAINY_DAWN, storm: STORMY_DAWN, snow: CLOUDY_DAWN, fog: MISTY_DAWN, haze: MISTY_DAWN},
   golden: {
     fair: FAIR_GOLDEN_HOUR,

@@ -68,7 +68,13 @@ const watercolorPaletteSchema = z.object({
 export type WatercolorPalette = z.infer<typeof watercolorPaletteSchema>;
 
 /** Without a `palette`, the paints are the light's colors, turned by `skyMixture`. */
-const watercolorDesignSchema = z.object({style: z.literal('watercolor'), vignette: vignetteSchema, skyMixture: skyMixtureSchema, palette: watercolorPaletteSchema.optional()});
+const watercolorDesignSchema = z.object({
+  style: z.literal('watercolor'),
+  vignette: vignetteSchema,
+  skyMixture: skyMixtureSchema,
+  palette: watercolorPaletteSchema.optional(),
+  hasCumulusBank: z.boolean().optional(),
+});
 export type WatercolorDesign = z.infer<typeof watercolorDesignSchema>;
 
 const paperMotifSchema = z.enum([

@@ -37,8 +37,8 @@ const GLAZED_LEVEL_COUNT = 4;
 const SKY_STRENGTHS = {day: 0.68, night: 0.88};
 const CLOUD_STRENGTH = 0.7;
 
-/** Rain and warmth turn the sky towards green, which a turquoise mixture would exaggerate. */
-const GREEN_HUE_CORRECTION = 0.025;
+/** Rain turns the sky towards green, which a turquoise mixture would exaggerate. */
+const RAIN_HUE_CORRECTION = 0.025;
 
 const SUN_COLORS: Record<Light['time'], number> = {dawn: 0xffe8c0, day: 0xffe480, golden: 0xfff0b0, night: 0xfff8dc};
 /** Water takes the colours of a low sun, because its own blue under that glaze would be olive. */
@@ -70,12 +70,12 @@ function mixFromPalette({sky, accent, air, cloudLight, cloudShade, light}: Water
   };
 }
 
+/** For a version 1 layout, which has no palette. */
 function mixFromLight({layout, lighting, weather}: LitScene): SkyPigments {
   const {time} = layout.light;
   const {hueShift, accent} = getDesign(layout, 'watercolor').skyMixture;
   // Outside a blue day the shift is weaker, so that dawn, dusk and haze keep their own hues.
-  const greenness = Math.max(weather.wetness, weather.heat > 0 ? 0.7 : 0);
-  const shift = (hueShift * (1 - 0.5 * weather.overcast) + GREEN_HUE_CORRECTION * greenness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
+  const shift = (hueShift * (1 - 0.5 * weather.overcast) + RAIN_HUE_CORRECTION * weather.wetness) * (time === 'day' && weather.haze === 0 ? 1 : 0.4);
   const ramp = lighting.skyRamp.map((color, index) => toDensity(toDisplayColor(color).offsetHSL(shift * Math.min(1, index / 3), 0.11 * weather.overcast, 0)));
   // By day the accent also glazes the lower sky. At other hours, the horizon's own hue tells the time.
   const glaze = time === 'day' ? HORIZON_GLAZE * (1 - 0.6 * Math.max(weather.overcast, weather.haze, weather.heat ** 2, weather.frost)) : 0;
@@ -90,7 +90,7 @@ function mixFromLight({layout, lighting, weather}: LitScene): SkyPigments {
     skyPigments,
     accentPigment: createPigment(accent).lerp(skyPigments[5], 0.45 + 0.4 * weather.overcast),
     airPigment: createPigment(AIR_COLOR).lerp(ramp[6], 0.2 + 0.2 * lighting.darkness),
-    cloudPigment: mixCloud(lighting.cloudLitColor, ramp[1]).lerp(skyPigments[4], 0.45 * weather.overcast),
+    cloudPigment: mixCloud(lighting.cloudLitColor, ramp[1]).lerp(skyPigments[4], 0.62 * weather.overcast),
     cloudShadePigment: mixCloud(lighting.cloudShadeColor, ramp[4]).lerp(ramp[6], 0.85 * weather.overcast),
     lightPigment: removeGray(toDensity(toDisplayColor(lighting.litTint))),
   };

@@ -40,8 +40,9 @@ float getStreetGlow(Surface surface, vec2 view) {
 float getFloodlitLevel(Surface surface, vec2 view, float occlusion, float variation) {
   float facing = smoothRamp(-0.25, 0.8, dot(toView(surface.normal), FLOODLIGHT_VIEW_DIRECTION));
   float gaps = smoothRamp(0.35, 0.8, getNoise(view * vec2(0.055, 0.018) + uSeedOffset));
-  float level = mix(0.62, 1.2, facing) - smoothRamp(0.0, 100.0, view.y) * (0.16 + 0.26 * gaps) - 0.08 * gaps - 0.14 * variation;
-  return level * (1.0 - 0.5 * occlusion);
+  float level = mix(0.62, 1.2, facing) - smoothRamp(0.0, 100.0, view.y) * (0.08 + 0.26 * gaps) - 0.08 * gaps - 0.14 * variation;
+  bool isRoof = surface.material == MATERIAL_ROOF || surface.material == MATERIAL_TILE;
+  return level * (1.0 - 0.5 * occlusion) * (isRoof ? 0.72 : 1.0);
 }
 
 vec3 mixLitWall(vec3 local, float level, float shade, float variation) {
@@ -59,9 +60,9 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   if (surface.kind == KIND_BACKDROP) return mixLitWall(local * 0.4, 0.0, shade, variation) * mix(0.55, 0.95, shade);
 
   float streetGlow = getStreetGlow(surface, view);
-  float level = streetGlow + (0.9 - streetGlow) * getLampLevel(view) * (0.9 - 0.25 * variation);
+  float level = streetGlow + (0.84 - streetGlow) * getLampLevel(view) * (0.85 - 0.4 * variation);
   // Streets stay darker than the walls beside them, except right under a lamp.
-  if (isStreet(surface)) level *= mix(0.25, 0.45, smoothRamp(-30.0, 5.0, view.y)) + 0.7 * level;
+  if (isStreet(surface)) level *= mix(0.3, 0.55, smoothRamp(-30.0, 5.0, view.y)) + 0.7 * level;
   // Snow stays the palest thing in the night, whatever lights it.
   if (snow > 0.5) return mixLitWall(vec3(0.0), max(level, 0.3 * getFloodlightLevel(surface)) * 0.9, shade, variation) * vec3(0.5, 0.45, 0.4);
   bool isGreenery = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_GRASS;

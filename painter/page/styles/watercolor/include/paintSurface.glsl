@@ -32,10 +32,10 @@ bool isAccented(Surface surface) {
   return isSubject(surface) || surface.kind == KIND_PROP;
 }
 
-// Cobbles and slabs run together into one pale wash, against which people and vehicles stand out.
+// A road is a cool wash and paving a warm one, both pale enough for people and vehicles to stand out.
 vec3 mixStreetPigment(Surface surface, vec3 density, float variation) {
-  if (surface.material == MATERIAL_ROAD) return density * 0.24 + mix(VIOLET * 0.16 + ROSE * 0.04, COBALT * 0.14, variation) * saturate(density.g * 2.0);
-  return density * 0.26 + mix(GAMBOGE * 0.1, ROSE * 0.08, variation);
+  if (surface.material == MATERIAL_ROAD) return density * 0.3 + mix(VIOLET * 0.3 + ROSE * 0.05, COBALT * 0.26 + ROSE * 0.08, variation) * saturate(density.g * 3.0);
+  return density * 0.3 + mix(GAMBOGE * 0.17 + ROSE * 0.04, ROSE * 0.13 + GAMBOGE * 0.04, variation);
 }
 
 vec3 mixGlassPigment(Surface surface, vec3 density) {
@@ -99,7 +99,7 @@ float getShade(Surface surface, Paper paper) {
 float getForegroundShade(Surface surface, vec2 view, Paper paper) {
   float side = -view.x * sign(toView(uSunDirection).x);
   float dapples = getNoise(vec2(view.x * 0.045, (view.y + side * 0.08) * 0.3) + uSeedOffset) + paper.roughness * 0.35;
-  float reach = smoothRamp(-4.0, -34.0, view.y + side * 0.12);
+  float reach = smoothRamp(-4.0, -34.0, view.y - abs(view.x) * 0.12);
   return isPerspective() && surface.kind == KIND_GROUND && !isWater(surface) ? 0.5 * smoothRamp(0.0, 0.05 + 0.3 * uOvercast, dapples + 0.62 * reach - 0.95) : 0.0;
 }
 
@@ -115,11 +115,12 @@ vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float va
   vec3 glaze = mixShadeGlaze(surface, variation);
   // Blue over yellow would be grey, so the glaze replaces some of the yellow.
   glaze.r *= 1.0 - 0.45 * saturate(local.b - local.r);
-  vec3 shaded = local * (isAccented(surface) ? vec3(0.9, 0.9, 0.8) : vec3(0.85, 0.85, 0.72)) + glaze + ROSE * uLightPigment.b * 0.45;
+  vec3 keptShare = isStreet(surface) ? vec3(0.6, 0.6, 0.2) : vec3(0.88, 0.88, 0.75);
+  vec3 shaded = local * keptShare + glaze + ROSE * uLightPigment.b * 0.45;
   vec3 lit = local * (isAccented(surface) ? 1.0 : 0.9) + mix(uLightPigment, ROSE * uLightPigment.b * 0.6, saturate((local.r - local.b) * 6.0)) * 0.55;
   if (surface.material == MATERIAL_GOLD) lit *= mix(1.1, 0.4, smoothRamp(0.55, 0.95, getLightFacing(surface)));
   // The palest lit walls are left as paper.
-  lit *= mix(0.55, 1.0, smoothRamp(0.08, 0.4, getLuminance(local)));
+  if (!isStreet(surface)) lit *= mix(0.55, 1.0, smoothRamp(0.08, 0.4, getLuminance(local)));
   vec3 density = max(mix(lit, shaded, shade), 0.0);
 
   // The shadows of clouds tie the many small houses together, and leave the landmarks in a pool of light.
@@ -127,14 +128,14 @@ vec3 paintDaylight(Surface surface, vec2 view, vec3 local, float shade, float va
   float unity = isAccented(surface) || isStreet(surface) || isWater(surface) ? 0.0 : 0.3 * patches * (1.0 - readSubject(view).proximity);
   density = mix(density, (uAirPigment + VIOLET * 0.4) * (0.3 + 1.1 * getLuminance(density)), unity);
   // Rain and storms darken everything but the landmarks and the people.
-  return density + uCloudShadePigment * (isAccented(surface) ? 0.0 : 0.1 * (uRainfall + uLightning));
+  return density + uCloudShadePigment * (isAccented(surface) ? 0.0 : 0.04 * uRainfall + 0.12 * uLightning);
 }
 
 // Distance and fog replace local colour with one cool wash, so that far things merge into a silhouette instead of fading away.
 vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   float distanceFade = getDistanceFade(surface.position, vec2(0.34, 0.82)) * (isSubject(surface) ? 0.25 : 1.0);
   if (surface.kind == KIND_BACKDROP) distanceFade = 0.2;
-  if (isWater(surface) && isPerspective()) distanceFade *= 0.6;
+  if ((isWater(surface) || surface.kind == KIND_PROP) && isPerspective()) distanceFade *= 0.6;
   float vapor = smoothRamp(45.0, -40.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.55 * uHaze + 0.12 * uMist);
   // A landmark rises out of the vapor, which hides only its foot.
   if (surface.kind == KIND_LANDMARK) vapor *= mix(1.0, 0.2, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
@@ -146,9 +147,9 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
 
   // What stands close behind a landmark is veiled further: paler behind a dark one, and deeper behind a pale one or at night.
   Subject subject = readSubject(view);
-  float veil = isSubject(surface) || isWater(surface) ? 0.0 : 0.6 * subject.proximity * smoothRamp(4.0, -16.0, getGroundDepth(surface.position) - subject.groundDepth);
-  strength *= mix(1.0, mix(0.55, 1.3, max(smoothRamp(0.55, 0.75, subject.luminance), getNightLevel())), veil / 0.6);
-  return mix(uAirPigment * strength, density, (1.0 - distanceFade) * (1.0 - vapor) * (1.0 - veil));
+  float veil = isAccented(surface) || isWater(surface) ? 0.0 : subject.proximity * smoothRamp(0.0, -22.0, getGroundDepth(surface.position) - subject.groundDepth);
+  strength *= mix(1.0, mix(0.55, 1.3, max(smoothRamp(0.55, 0.75, subject.luminance), getNightLevel())), veil);
+  return mix(uAirPigment * strength, density, (1.0 - distanceFade) * (1.0 - vapor) * (1.0 - veil * (isPerspective() ? 0.62 : 0.45)));
 }
 
 vec3 applyFrost(vec3 local, Surface surface, float patchNoise) {

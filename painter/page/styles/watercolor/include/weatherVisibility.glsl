@@ -4,5 +4,5 @@
 #include "pigment.glsl"
 
 float getWeatherVisibility(vec2 view) {
-  return min(1.7 * getRainVisibility(view), 1.0) * saturate(readFlow(view).paintedDepth);
+  return min(1.35 * getRainVisibility(view), 1.0) * saturate(readFlow(view).paintedDepth);
 }

@@ -1,3 +1,4 @@
+import {getDesign} from '@veduta/painter/models/scene/design';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
 import type {Layer, Sprite} from '@veduta/painter/page/gpu/layer';
@@ -38,7 +39,8 @@ export function renderSky(stage: Stage): Layer {
   const {passes, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
   const uCloudFields = renderSmoothField(passes, cloudFieldsShader);
-  const sky = passes.renderLayer(defineFlags(skyWashShader, {HAS_CLOUD_DECK: weather.overcast > 0}), {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
+  const shader = defineFlags(skyWashShader, {HAS_CLOUD_DECK: weather.overcast > 0, HAS_CUMULUS_BANK: getDesign(layout, 'watercolor').hasCumulusBank ?? false});
+  const sky = passes.renderLayer(shader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
   passes.drawSprites(sky, contrastSkyShader, stage.findRegion({materials: ['sky']}));
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);

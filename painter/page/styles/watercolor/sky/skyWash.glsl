@@ -23,11 +23,25 @@ vec3 paintBank(vec3 sky, float depth, float thickness, float dryness, float stre
   float innerGlaze = getWashStrength(depth - thickness * (0.32 + 0.8 * streaks * (1.0 - uRainfall)), mix(7.0, 0.4, dryness * dryness * (1.0 - uFog)));
   float shading = 0.25 * innerGlaze + 0.7 * smoothRamp(0.12, 1.0, fraction) + 0.3 * (1.0 - dryness);
   vec3 cloud = mix(light, shade, min(shading, 1.1));
-  return mix(sky, cloud, crest * base * smoothRamp(0.05, 0.5, uOvercast) * (1.0 - 0.55 * uFog));
+  return mix(sky, cloud, crest * base * (1.0 - 0.55 * uFog));
+}
+
+vec3 getBankDepths(vec4 fields, Paper paper) {
+  return fields.rgb + paper.roughness * 3.2 + paper.mottle * 4.0 + paper.tooth * 0.8;
+}
+
+// One bank of fair-weather cloud, which towers at the side of the picture and sinks towards the sun.
+vec3 paintCumulusBank(vec3 sky, vec4 fields, Flow flow, Paper paper) {
+  float sunwardness = smoothRamp(-65.0, 45.0, vView.x * sign(uDiscPosition.x));
+  float depth = getBankDepths(fields, paper).r - 1.05 * (CLOUD_DECK_TOP - getSkyBase()) * sunwardness;
+  depth -= 4.0 + 1.5 * max(vView.y - CLOUD_DECK_TOP + 4.0, 0.0);
+  vec3 shade = mix(uCloudShadePigment, uAirPigment, 0.5) * (0.75 + flow.dilution) + ROSE * 0.14 * saturate(0.5 + 4.0 * flow.mixture);
+  vec3 bank = paintBank(sky, depth, getBankThicknesses().r, saturate(1.1 + 3.0 * flow.backrun), fields.a, uCloudPigment * 0.8, shade);
+  return mix(bank, sky, 0.45 * uDarkness);
 }
 
 vec3 paintCloudDeck(vec3 sky, vec4 fields, Flow flow, Paper paper) {
-  vec3 depths = fields.rgb + paper.roughness * 3.2 + paper.mottle * 4.0 + paper.tooth * 0.8;
+  vec3 depths = getBankDepths(fields, paper);
   vec3 thicknesses = getBankThicknesses();
   vec3 dryness = saturate(0.62 + 4.5 * vec3(flow.backrun, -flow.dilution, flow.mixture));
   vec3 shade = mix(uCloudShadePigment, uAccentPigment, 0.6 * smoothRamp(0.05, -0.2, flow.mixture)) * (0.95 + flow.dilution);
@@ -35,7 +49,7 @@ vec3 paintCloudDeck(vec3 sky, vec4 fields, Flow flow, Paper paper) {
   float fold = getFractalNoise((vView + uSeedOffset * 3.0 + vec2(0.0, flow.dilution * 30.0)) * vec2(0.011, 0.04)) - 0.5;
   float overhead = smoothRamp(14.0, -6.0, depths.g) * smoothRamp(0.05, 0.8, uOvercast) * (1.0 - 0.5 * uFog);
   sky = mix(sky, tintGray(mix(uCloudPigment, shade, 0.5)) * vec3(1.0, 1.0, 0.8), smoothRamp(0.0, -0.22, fold) * overhead * (0.6 - 0.3 * uDarkness));
-  sky += shade * 0.2 * getWashStrength(fold * 70.0 + paper.roughness * 3.0 - 2.0, mix(0.4, 12.0, dryness.r)) * overhead;
+  sky += shade * 0.12 * getWashStrength(fold * 70.0 + paper.roughness * 3.0 - 2.0, mix(0.4, 12.0, dryness.r)) * overhead;
   // The lower banks are farther away, and take more of the horizon's glow.
   sky = paintBank(sky, depths.r, thicknesses.r, dryness.r, fields.a, mix(uCloudPigment, uSkyPigments[4], 0.25), shade);
   sky = paintBank(sky, depths.g, thicknesses.g, dryness.g, fields.a, uCloudPigment, mix(shade, uSkyPigments[3], 0.3));
@@ -57,7 +71,8 @@ void main() {
   float activity = smoothRamp(134.0, 94.0, vView.y);
 
   vec3 sky = paintGradedWash(flow, height, activity);
-  if (HAS_CLOUD_DECK) sky = paintCloudDeck(sky, fields, flow, paper);
+  if (HAS_CLOUD_DECK) sky = mix(sky, paintCloudDeck(sky, fields, flow, paper), smoothRamp(0.05, 0.5, uOvercast));
+  if (HAS_CUMULUS_BANK) sky = paintCumulusBank(sky, fields, flow, paper);
   sky *= 1.0 - getSaltCoverage(paper) * activity * (0.8 - 0.4 * uDarkness);
 
   vec3 ground = uAirPigment * (mix(0.6, 0.9, smoothRamp(-20.0, 10.0, vView.y)) + flow.dilution);

@@ -23,7 +23,7 @@ float getCreasePressure(Surface surface) {
 
 float getLineVisibility(Surface occluder) {
   float depthFraction = smoothRamp(20.0, -70.0, getGroundDepth(occluder.position));
-  float distanceLoss = isPerspective() ? 1.45 : 0.8;
+  float distanceLoss = isPerspective() ? 1.45 : 0.6;
   return saturate(1.0 - depthFraction * (occluder.kind == KIND_LANDMARK ? 0.2 * uFog : distanceLoss + 0.6 * uFog));
 }
 
@@ -41,7 +41,7 @@ void main() {
   float crease = findCrease(texel, LINE_WIDTH * 0.6) * getCreasePressure(surface);
   bool isCrisp = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP || surface.kind == KIND_PROP || surface.kind == KIND_SKY;
   // It is 1 on what must stay crisp, and falls from 0.5 to 0 with distance on the rest.
-  float sharpness = isCrisp ? 1.0 : 0.5 * smoothRamp(-38.0, 14.0, getGroundDepth(surface.position));
+  float sharpness = isCrisp ? 1.0 : 0.5 * smoothRamp(-45.0, isPerspective() ? 8.0 : -10.0, getGroundDepth(surface.position));
   float visibility = getLineVisibility(occluder);
   float gap = float(isOutline && occluder.kind != KIND_PROP && occluder.kind != KIND_SKY) * visibility;
   fragmentColor = vec4(max(silhouette, crease) * visibility, gap, surface.material == MATERIAL_FOLIAGE, sharpness);
