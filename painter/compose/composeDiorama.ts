@@ -20,7 +20,8 @@ import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
 import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
-import {composeTownSky, toTabletopSky} from '@veduta/painter/compose/sky/townSky';
+import {composeTabletopSky} from '@veduta/painter/compose/sky/tabletopSky';
+import {composeTownSky} from '@veduta/painter/compose/sky/townSky';
 import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
 import {addStreetWorks} from '@veduta/painter/compose/streets/streetWorks';
 import {cutSideCanals} from '@veduta/painter/compose/terrain/sideCanals';
@@ -97,12 +98,7 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addBoats(builder, isVisible);
 
   const framing = frameTown(input, builder);
-  const sky = composeTownSky(builder, input.brief.phrase, measureSkyline(builder, houses), framing?.camera.viewport);
-  return {
-    ground: traceGround(builder),
-    objects: builder.objects,
-    movers: builder.movers,
-    sky: input.base === 'plinth' ? toTabletopSky(sky, input.brief, input.random) : sky,
-    ...framing,
-  };
+  const getSkyline = measureSkyline(builder, houses);
+  const sky = input.base === 'plinth' ? composeTabletopSky(builder, input.brief, getSkyline) : composeTownSky(builder, input.brief.phrase, getSkyline, framing?.camera.viewport);
+  return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky, ...framing};
 }

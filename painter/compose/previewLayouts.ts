@@ -16,7 +16,7 @@ export function composePreviewLayout(brief: Brief): Layout {
   const {profile, world} = layout;
   return {
     ...layout,
-    // The app lays the clay model over this picture, and shows it on backgrounds of its own, so both keep the plinth whole.
+    // The app lays the clay model over this picture, and crops both with the fixed crops of the `town` view.
     ...(layout.base === 'plinth' && {camera: {...layout.camera, viewport: DEFAULT_VIEWPORT}, crops: getTownCrops(brief.style)}),
     profile: {...profile, lightPixelsPerUnit: PREVIEW_LIGHT_PIXELS_PER_UNIT},
     ...(world && {world: {...world, detailFactor: world.detailFactor * PREVIEW_DETAIL_FACTOR}}),
@@ -43,6 +43,7 @@ export function composeClayLayout(brief: Brief): Layout {
   return {
     ...layout,
     light: {...layout.light, mood: undefined},
+    sky: {...layout.sky, arch: undefined},
     ground: {...layout.ground, plinthColor: CLAY_PLINTH_COLOR},
     objects: layout.objects.filter(isPermanent).map(addFoliage),
     movers: layout.movers.filter(isVehicle),

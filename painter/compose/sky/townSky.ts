@@ -1,13 +1,9 @@
-import type {Brief} from '@veduta/domain/brief';
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
 import type {LayoutBuilder} from '@veduta/painter/compose/layoutBuilder';
-import {composeCloudscape} from '@veduta/painter/compose/sky/composeCloudscape';
 import {composeSky} from '@veduta/painter/compose/sky/composeSky';
 import {addFlyers} from '@veduta/painter/compose/sky/flyers';
 import type {Skyline} from '@veduta/painter/compose/sky/skyline';
-import {getVariantIndex} from '@veduta/painter/compose/variant';
-import type {Random} from '@veduta/painter/models/kit';
-import {DEFAULT_VIEWPORT, TABLETOP_HORIZON, type Viewport} from '@veduta/painter/models/scene/camera';
+import {DEFAULT_VIEWPORT, type Viewport} from '@veduta/painter/models/scene/camera';
 import type {Sky} from '@veduta/painter/models/scene/layout';
 
 /** In view units. A zoomed town stands taller, so its sky is raised by this much. */
@@ -23,9 +19,4 @@ export function composeTownSky(builder: LayoutBuilder, phrase: WeatherPhrase, ge
   const sky = composeSky(phrase, getSkyline, builder.random, phrase.time === 'dawn' || (lightAzimuth ?? 0) > 0);
   addFlyers(builder, sky, getSkyline, skyViewport);
   return {...sky, clouds: sky.clouds.map(cloud => ({...cloud, y: cloud.y + lift})), disc: {...sky.disc, y: sky.disc.y + lift}, lightAzimuth};
-}
-
-/** Replaces the clouds that hang over a plinth with those of an open sky behind it. */
-export function toTabletopSky(sky: Sky, brief: Brief, random: Random): Sky {
-  return {...sky, clouds: [], cloudscape: composeCloudscape(brief.phrase, TABLETOP_HORIZON, getVariantIndex(brief), random)};
 }

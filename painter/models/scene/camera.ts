@@ -35,7 +35,7 @@ export type Camera = z.infer<typeof cameraSchema>;
 export const CAMERAS = {
   diorama: {elevation: 32, azimuth: 37},
   /** Lower and more frontal, so that landmarks rise against the sky and the plinth's name stays wide. */
-  tabletop: {elevation: 29, azimuth: 34},
+  tabletop: {elevation: 30, azimuth: 33},
   /** Gives the 2:1 lines of pixel art. */
   isometric: {elevation: 30, azimuth: 45},
   /** Low enough to show a horizon. */
@@ -58,7 +58,7 @@ export const SAFE_VIEW = {
 } as const;
 
 /** The view y of the horizon behind a town on a table. */
-export const TABLETOP_HORIZON = 24;
+export const TABLETOP_HORIZON = 10;
 
 /** Returns the view y at `fraction` of the picture's height, counted from its bottom. */
 export function getViewHeight(fraction: number): number {

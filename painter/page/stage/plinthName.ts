@@ -1,7 +1,6 @@
 import type {Texture} from 'three';
 
 import {LAND, PLINTH} from '@veduta/painter/models/ground/dimensions';
-import {getNameSpan} from '@veduta/painter/models/ground/plinthFace';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {NAME_FONT_FAMILY} from '@veduta/painter/page/fonts';
 import type {ViewRect} from '@veduta/painter/page/gpu/layer';
@@ -16,24 +15,12 @@ const FONT_SIZE = 4.5;
 const MAX_FILL_FRACTION = 0.9;
 const MAX_WIDELY_SPACED_LENGTH = 13;
 
-/** Returns the part of NAME_AREA that the camera shows. Only a plinth's can be cut off. */
-function getVisibleArea({base, camera}: Layout): ViewRect {
-  if (base !== 'plinth') return NAME_AREA;
-  const {left, right} = getNameSpan(camera);
-  return {...NAME_AREA, x: (left + right) / 2, width: right - left};
-}
-
-/** Returns the area that the name's texture covers, in scene x and y. */
-export function getNameTextureArea(layout: Layout): ViewRect {
-  return {...NAME_AREA, x: getVisibleArea(layout).x};
-}
-
 function getNameBox(layout: Layout): FittedText {
   const letterSpacing = layout.caption.capitalName.length <= MAX_WIDELY_SPACED_LENGTH ? '0.3em' : '0.1em';
   return {
     x: 0,
     y: 0,
-    width: getVisibleArea(layout).width * MAX_FILL_FRACTION,
+    width: NAME_AREA.width * MAX_FILL_FRACTION,
     height: NAME_AREA.height * MAX_FILL_FRACTION,
     fontFamily: NAME_FONT_FAMILY,
     fontSize: FONT_SIZE,

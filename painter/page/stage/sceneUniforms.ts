@@ -3,7 +3,7 @@ import {createLandGrid} from '@veduta/painter/models/ground/landGrid';
 import {Random} from '@veduta/painter/models/kit';
 import {toAreaUniform, type Uniforms} from '@veduta/painter/page/gpu/layer';
 import {createGridTexture} from '@veduta/painter/page/gpu/textures';
-import {createNameTexture, getNameTextureArea} from '@veduta/painter/page/stage/plinthName';
+import {createNameTexture, NAME_AREA} from '@veduta/painter/page/stage/plinthName';
 import {FRAME_AREA, getCameraUniforms} from '@veduta/painter/page/stage/projection';
 import type {SceneContext} from '@veduta/painter/page/stage/stage';
 
@@ -31,7 +31,7 @@ export function shareSceneUniforms({passes, layout, weather, lighting, townArea,
     uFloorLevel: PLINTH.bottom,
     uWaterLevel: WATER_LEVEL,
     uShoreDistances: passes.trackResource(createGridTexture(Float32Array.from(layout.ground.shoreDistances ?? createLandGrid(() => defaultShoreDistance)))),
-    uNameArea: toAreaUniform(getNameTextureArea(layout)),
+    uNameArea: toAreaUniform(NAME_AREA),
     uName: createNameTexture(passes, layout, supersampling),
   });
 }

@@ -5,6 +5,7 @@ import {getCameraAxes, getViewHeight, type Lens, TABLETOP_HORIZON} from '@veduta
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
+import {ARCH_TOP, getArchOutline} from '@veduta/painter/page/styles/miniature/arch/archOutline';
 import {getGlassOutline} from '@veduta/painter/page/styles/miniature/enclosure/glassOutline';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl';
@@ -46,7 +47,8 @@ export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: nu
     const {groundY, topCenterY, radius} = getGlassOutline(layout.camera, enclosure);
     return {horizon: groundY, height: topCenterY + radius - groundY};
   }
-  const horizon = layout.camera.lens?.shift ?? (getSetting(layout) === 'tabletop' ? TABLETOP_HORIZON : 0);
+  if (layout.sky.arch) return {horizon: TABLETOP_HORIZON, height: ARCH_TOP - TABLETOP_HORIZON};
+  const horizon = layout.camera.lens?.shift ?? 0;
   return {horizon, height: Math.max(MIN_SKY_HEIGHT, (TEXT_BOTTOM - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
 }
 
@@ -103,7 +105,7 @@ function getFogUniforms({passes, layout, weather}: Stage, landmarkTop: number): 
   };
 }
 
-/** Shares the uniforms of sky.glsl, atmosphere.glsl, emission.glsl and toneMap.glsl with all later passes. */
+/** Shares the uniforms of sky.glsl, arch.glsl, atmosphere.glsl, emission.glsl and toneMap.glsl with all later passes. */
 export function shareAtmosphere(context: Stage): void {
   const {passes, layout, lighting} = context;
   const setting = getSetting(layout);
@@ -118,6 +120,7 @@ export function shareAtmosphere(context: Stage): void {
     uSunGlowCenter: [getLightSide(context) * SUN_GLOW_X, isAerial ? 0.04 : 0.13],
     uDistancePlane: getDistancePlane(context),
     uHazeProfile: getHazeProfile(context),
+    uArch: layout.sky.arch ? getArchOutline(layout.camera) : [0, 0],
     uLandmarkSpan: [base, top - base],
     uVignette: VIGNETTES[setting],
   };

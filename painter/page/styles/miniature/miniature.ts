@@ -4,12 +4,12 @@ import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import type {Layer} from '@veduta/painter/page/gpu/layer';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {renderArch} from '@veduta/painter/page/styles/miniature/arch/arch';
 import {shareAtmosphere} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
 import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/enclosure';
 import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
-import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import lampFlareShader from '@veduta/painter/page/styles/miniature/town/lampFlare.glsl';
@@ -22,8 +22,7 @@ import type {StyleDefinition} from '@veduta/painter/page/styles/styleDefinition'
 const MAX_EXTRA_TEXELS = {deepFocus: 720, shallowFocus: 432};
 
 function getMaxSupersampling(frameWidth: number, layout: Layout): number {
-  const hasShallowFocus = layout.view === 'aerial' || getSetting(layout) === 'tabletop';
-  return 1 + MAX_EXTRA_TEXELS[hasShallowFocus ? 'shallowFocus' : 'deepFocus'] / frameWidth;
+  return 1 + MAX_EXTRA_TEXELS[layout.view === 'aerial' ? 'shallowFocus' : 'deepFocus'] / frameWidth;
 }
 
 /** A plinth carries the town's name itself, and needs no overlay. */
@@ -44,6 +43,7 @@ export const MINIATURE: StyleDefinition = {
     shareAtmosphere(stage);
     const town = renderTownLayers(stage);
     const sky = renderSkyLayers(stage, town);
+    const arch = renderArch(stage, town.color);
     const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
     const drawSky = prepareSky(stage, sky, drawEffects);
     const drawStaticTown = prepareStaticTown(stage, town);
@@ -52,6 +52,7 @@ export const MINIATURE: StyleDefinition = {
     stage.passes.disposeLayer(town.radiance);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(phase);
+      if (arch) stage.passes.drawLayer(stage.frame, arch);
       drawStaticTown(phase);
       mirrors.drawWetStreets(phase);
     });

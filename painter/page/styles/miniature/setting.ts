@@ -1,12 +1,12 @@
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /**
- * Where the model is photographed: on a table before an open sky, under that sky, or under glass.
+ * Where the model is photographed: on a table before an arch of sky, under an open sky, or under glass.
  * A scene of release 1.0 stands in the studio, before a seamless backdrop.
  */
 export type Setting = 'studio' | 'tabletop' | 'outdoors' | 'enclosure';
 
-export function getSetting({world, light}: Pick<Layout, 'world' | 'light'>): Setting {
-  if (!world) return light.mood ? 'tabletop' : 'studio';
+export function getSetting({world, sky}: Pick<Layout, 'world' | 'sky'>): Setting {
+  if (!world) return sky.arch ? 'tabletop' : 'studio';
   return world.enclosure ? 'enclosure' : 'outdoors';
 }

@@ -9,7 +9,7 @@
 const vec3 AMBER_ROOM_COLOR = vec3(1.0, 0.36, 0.08);
 const vec3 PALE_ROOM_COLOR = vec3(1.0, 0.62, 0.26);
 const vec3 OFFICE_FILTER = vec3(0.58, 0.7, 0.88);
-const vec3 LANDMARK_ROOM_FILTER = vec3(0.6, 0.42, 0.3);
+const vec3 LANDMARK_ROOM_FILTER = vec3(0.4, 0.22, 0.12);
 const vec3 SHELF_COLOR = vec3(0.2, 0.12, 0.1);
 const vec3 LAMP_COLOR = vec3(1.0, 0.72, 0.42);
 const vec3 NEON_FILTER = vec3(1.0, 0.9, 0.76);
@@ -23,7 +23,7 @@ const float FLOODLIGHT_SPACING = 11.0;
 // The share of the light that reaches the walls on the other side.
 const float FLOODLIGHT_FILL = 0.14;
 // At a landmark's base and at its top.
-const vec2 FLOODLIGHT_GAINS = vec2(1.35, 0.3);
+const vec2 FLOODLIGHT_GAINS = vec2(1.4, 0.42);
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
@@ -31,7 +31,7 @@ const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 const float SHOP_HEIGHT = 2.7;
 // By day and at night. Dark openings give a floodlit wall its form.
 const vec2 LIT_WINDOW_FRACTIONS = vec2(0.66, 0.8);
-const vec2 LIT_LANDMARK_FRACTIONS = vec2(-0.1, 0.42);
+const vec2 LIT_LANDMARK_FRACTIONS = vec2(-0.1, 0.34);
 const vec2 LIT_OFFICE_FRACTIONS = vec2(0.0, 0.8);
 
 // The level of the leading landmark's base, and its height.

@@ -27,8 +27,8 @@ const float LANDMARK_VEIL = 0.5;
 const vec3 FOG_LIGHT_FILTER = vec3(0.75, 0.42, 0.0);
 const float FOG_LAMP_SCATTER = 0.1;
 // A deeper shade models a landmark, and sets a pale one apart from the sky.
-const float LANDMARK_SHADE = 0.82;
-const float PALE_WALL_COMPRESSION = 0.42;
+const float LANDMARK_SHADE = 0.92;
+const float PALE_WALL_COMPRESSION = 0.3;
 const float SUMMIT_VEIL = 0.78;
 // In view units.
 const float FOOT_HAZE_HEIGHT = 20.0;

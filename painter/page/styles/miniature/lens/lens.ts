@@ -16,7 +16,7 @@ const SHARPENING_PIXELS_PER_UNIT = [7.8, 3.9, 1.95, 1.1];
 /** In view units. */
 const GLOW_RADII = {near: 2.4, middle: 6, far: 14};
 /** A macro lens softens the front and back of the plinth's town. */
-const STUDIO_OPTICS = {blur: 13, sharpRange: 0.026};
+const STUDIO_OPTICS = {blur: 7, sharpRange: 0.034};
 /** In view units. A lens whose blur at infinity is below this gives a sharp picture. */
 const MIN_VISIBLE_BLUR = 0.08;
 /** The share of its blur that a landmark keeps. A second landmark in the distance must stay recognizable. */

@@ -1,7 +1,7 @@
 import {getDesign} from '@veduta/painter/models/scene/design';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getBoltOrigin} from '@veduta/painter/page/effects/lightning';
-import type {Layer, ViewRect} from '@veduta/painter/page/gpu/layer';
+import type {Layer} from '@veduta/painter/page/gpu/layer';
 import type {LayerOptions} from '@veduta/painter/page/gpu/passRenderer';
 import {tintBackdrop} from '@veduta/painter/page/light/backdropTint';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
@@ -11,20 +11,17 @@ import {getSkySpan} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {getSetting} from '@veduta/painter/page/styles/miniature/setting';
 import backdropShader from '@veduta/painter/page/styles/miniature/sky/backdrop.glsl';
 import {type CloudLayer, renderCloud, renderCloudscape} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
-import floorReflectionShader from '@veduta/painter/page/styles/miniature/sky/floorReflection.glsl';
+import {drawFloorReflection} from '@veduta/painter/page/styles/miniature/sky/floorReflection';
 import highSkyShader from '@veduta/painter/page/styles/miniature/sky/highSky.glsl';
 import outdoorSkyShader from '@veduta/painter/page/styles/miniature/sky/outdoorSky.glsl';
 import rainbowShader from '@veduta/painter/page/styles/miniature/sky/rainbow.glsl';
 import rainShaftsShader from '@veduta/painter/page/styles/miniature/sky/rainShafts.glsl';
 import sunbeamsShader from '@veduta/painter/page/styles/miniature/sky/sunbeams.glsl';
-import tableShader from '@veduta/painter/page/styles/miniature/sky/table.glsl';
 import toneMapSkyShader from '@veduta/painter/page/styles/miniature/sky/toneMapSky.glsl';
 import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLayers';
 
 /** The backdrop has no sharp edge, so it needs no more pixels than this at any output size. */
 const BACKDROP_PIXELS_PER_UNIT = 3.4;
-const FLOOR_AREA: ViewRect = {...FRAME_AREA, y: -29, height: 78};
-const TABLE_AREA: ViewRect = {...FRAME_AREA, y: -9, height: 118};
 /** In view units. `drop` is from the bolt's start down to the cloud's base. */
 const THUNDERHEAD = {width: 84, height: 24, drop: 8};
 const POLISHED_FLOOR_GLOSS = 0.4;
@@ -42,8 +39,7 @@ export interface SkyLayers {
 
 /** Returns the clouds that are drawn in front of lightning. Under an open sky that is one thunderhead, which hides the bolt's start. */
 function listHangingClouds({layout, weather}: Stage): Cloud[] {
-  const setting = getSetting(layout);
-  if (setting === 'studio' || setting === 'enclosure') return layout.sky.clouds;
+  if (getSetting(layout) !== 'outdoors') return layout.sky.clouds;
   if (weather.lightning === 0) return [];
   const [x, y] = getBoltOrigin(layout);
   return [{x, y: y - THUNDERHEAD.drop, width: THUNDERHEAD.width, height: THUNDERHEAD.height, seed: layout.seed}];
@@ -64,7 +60,7 @@ function getRainbowCircle(stage: Stage): number[] {
   const setting = getSetting(stage.layout);
   if (setting === 'studio') return STUDIO_RAINBOW;
   const {horizon, height} = getSkySpan(stage);
-  const [radius, altitude] = setting === 'enclosure' ? [50, 0.72] : [105, 0.66];
+  const [radius, altitude] = setting === 'outdoors' ? [105, 0.66] : [50, 0.72];
   return [-0.3 * radius * Math.sign(stage.layout.sky.disc.x), horizon + height * altitude - radius, radius];
 }
 
@@ -76,21 +72,18 @@ function renderSkyLight(stage: Stage, options: LayerOptions): Layer {
   if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
   if (layout.profile.hasDetailedSky && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA], {uHasSunDisc: Number(setting === 'studio')});
   if (layout.effects.includes('rainbow')) passes.drawSprites(light, rainbowShader, [FRAME_AREA], {uCircle: getRainbowCircle(stage)});
-  if (setting === 'tabletop') passes.drawSprites(light, tableShader, [TABLE_AREA]);
   return light;
 }
 
-function drawFloorReflection(stage: Stage, backdrop: Layer, town: TownLayers): void {
-  const {passes, weather, layout} = stage;
-  const floorGloss = Math.max(WET_FLOOR_GLOSS * weather.wetness, layout.profile.hasOrnaments || getSetting(layout) === 'tabletop' ? POLISHED_FLOOR_GLOSS : 0);
-  if (floorGloss > 0) passes.drawSprites(backdrop, floorReflectionShader, [{...FLOOR_AREA, opacity: floorGloss}], {uTown: town.color});
+function getFloorGloss({weather, layout}: Stage): number {
+  return Math.max(WET_FLOOR_GLOSS * weather.wetness, layout.profile.hasOrnaments ? POLISHED_FLOOR_GLOSS : 0);
 }
 
 function renderBackdrop(stage: Stage, town: TownLayers): Layer {
   const {passes, layout, weather} = stage;
   const options = {area: FRAME_AREA, resolution: passes.limitResolution(BACKDROP_PIXELS_PER_UNIT)};
   const backdrop = passes.renderLayer(toneMapSkyShader, {...options, uniforms: {uSource: renderSkyLight(stage, options)}});
-  if (layout.base === 'plinth') drawFloorReflection(stage, backdrop, town);
+  if (getSetting(layout) === 'studio') drawFloorReflection(stage, backdrop, town.color, getFloorGloss(stage));
   const hasBrokenCloud = weather.overcast > 0 && weather.fog + weather.lightning === 0 && layout.light.time !== 'night';
   if (layout.profile.hasDetailedSky && hasBrokenCloud) passes.drawSprites(backdrop, sunbeamsShader, [FRAME_AREA]);
   return backdrop;
