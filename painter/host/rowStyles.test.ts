@@ -22,11 +22,11 @@ async function measureMirroredFraction(brief) {
   return measureChangedFraction(mirrored, plain);
 }
 
-describe.each(['papercut'])('%s in rows', style => {
-  const street = {style, view: 'street', landmarkIds: ['paris/eiffelTower'], neighborhood: {name: 'Pigalle', character: 'nightlife'}};
+describe('Papercut in rows', () => {
+  const street = {style: 'papercut', view: 'street', landmarkIds: ['paris/eiffelTower'], neighborhood: {name: 'Pigalle', character: 'nightlife'}};
 
   it('mirrors a skyline in its water', async () => {
-    expect(await measureMirroredFraction(createParisBrief({time: 'night'}, {style, view: 'skyline'}))).toBeGreaterThan(0.02);
+    expect(await measureMirroredFraction(createParisBrief({time: 'night'}, {style: 'papercut', view: 'skyline'}))).toBeGreaterThan(0.02);
   });
 
   it('mirrors lights in a wet street', async () => {
@@ -38,7 +38,7 @@ describe.each(['papercut'])('%s in rows', style => {
   });
 
   it('needs only a light scrim above the aerial view', async () => {
-    const {inks} = await painter.paintImage(createParisBrief({}, {style, view: 'aerial', quality: 'pro'}), NEVER_ABORTED);
+    const {inks} = await painter.paintImage(createParisBrief({}, {style: 'papercut', view: 'aerial', quality: 'pro'}), NEVER_ABORTED);
 
     expect(inks.weather.scrimOpacity).toBeLessThanOrEqual(0.45);
   });

@@ -17,3 +17,18 @@ describe("Papercut's motif", () => {
     fc.assert(fc.property(fc.nat(), seed => !['rings', 'petals', 'starburst', 'iris'].includes(chooseMotif(seed, {sky: 'overcast'}))));
   });
 });
+
+describe("Papercut's papers", () => {
+  function getChroma(color) {
+    const channels = [color >> 16, (color >> 8) & 255, color & 255];
+    return Math.max(...channels) - Math.min(...channels);
+  }
+
+  it('have no grey sheet in the sky, in any weather', () => {
+    fc.assert(
+      fc.property(fc.nat(), anyPhrase, (seed, phrase) =>
+        composeAppearance(createBrief({style: 'papercut', phrase, seed})).design.papers.sky.every(color => getChroma(color) >= 24),
+      ),
+    );
+  });
+});

@@ -27,6 +27,8 @@ const ROOF_ALLOWANCE = 13;
 
 /** In view units. */
 const VEIL_SPACING = 11;
+/** Fog ends this far in front of the promenade. Nearer, its ribbons would read as ground. */
+const MAX_VEILED_FOREGROUND = 60;
 const MIN_VEIL_LEVEL = -36;
 
 const VIEW_PLANNERS: Partial<Record<View, PlanRowsView>> = {town: planTownView, street: planStreetView, skyline: planSkylineView, closeUp: planCloseUpView, aerial: planAerialView};
@@ -86,7 +88,7 @@ export function composeRows({brief, town, wind, random}: StagingInput): StagedSc
   builder.endDistance();
 
   addRows();
-  const veils = listVeils(builder.objects);
+  const veils = listVeils(builder.objects.filter(({z}) => z < builder.promenadeDepth + MAX_VEILED_FOREGROUND));
   addFrame(builder, frame);
 
   const {objects, movers, promenadeDepth, frontDepth, frameDepth, mirrors, maxMirrorDepth = frontDepth} = builder;

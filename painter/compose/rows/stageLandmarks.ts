@@ -36,7 +36,7 @@ const POSITION_COUNT = 15;
 /** Indices into the standing landmarks, so that the best known takes the plan's leading position most often. */
 const LEAD_INDICES = [0, 0, 1, 0, 0, 2, 0];
 const TOWN_FRAME = {bottom: SAFE_VIEW.bottom, top: SAFE_VIEW.top, sizeFactor: 1};
-const BACKDROP = {maxHeight: 56, rise: 14};
+const BACKDROP = {maxHeight: 70, rise: 14};
 /** All the bridges of a picture fit in this height. */
 const BRIDGES_HEIGHT = 42;
 const ISLAND = {width: 46, height: 92, spacing: 58};
@@ -48,8 +48,8 @@ const COSTS = {shrinking: 6, hiding: 60, overlap: 70, offCourse: 0.035, wrongRow
 
 function stageBackdrops(backdrops: readonly LandmarkInstance[], {rows, landmarkFrame = TOWN_FRAME}: RowPlan, random: Random): StagedLandmark[] {
   const y = rows[0].getHeight(0) + BACKDROP.rise * Math.min(1, rows[0].scale);
-  const width = (SAFE_WIDTH - 1) / backdrops.length;
-  const height = Math.min(BACKDROP.maxHeight, landmarkFrame.top - y - 2);
+  const width = ((SAFE_WIDTH - 1) * landmarkFrame.sizeFactor ** 2) / backdrops.length;
+  const height = Math.min(BACKDROP.maxHeight * landmarkFrame.sizeFactor, landmarkFrame.top - y - 2);
   return backdrops.map((instance, index) => fitLandmark(instance, {x: (index + 0.5 - backdrops.length / 2) * width, y, width, height}, -1, random));
 }
 

@@ -99,7 +99,7 @@ function addFountain(builder: RowsBuilder, tier: Tier, index: number): void {
   const {path, getHeight, scale} = tier;
   const x = (path[0] + path[1]) / 2;
   addPlants(builder, tier, index);
-  if (index === 0) builder.addObject(toModelReference('fountain'), {x, y: getHeight(x) - FOOTING_DEPTH, z: builder.claimDepth(7 * scale), scale: scale * 1.6});
+  if (index === 0) builder.addObject(toModelReference('fountain'), {x, y: getHeight(x) - FOOTING_DEPTH, z: builder.claimDepth(7 * scale), scale: scale * 1.9});
 }
 
 export const FORECOURTS = {
@@ -137,7 +137,8 @@ export function addForecourt(builder: RowsBuilder, {isPaved, furnishTier}: Forec
     const getHeight: Crest = x => y + rises[0] * smoothStep(0, 60, path[0] - x) + rises[1] * smoothStep(0, 60, x - path[1]);
     const scale = interpolate(...SCALES, proximity);
     if (index > 0) furnishTier(builder, {getHeight, path, scale, getCeiling}, index - 1);
-    if (index > 0 && y > VIEW.bottom + 13) addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.25 : 0.8), y: y + 0.6, scale: scale * 1.9});
+    if (index > (furnishTier === addFountain ? 1 : 0) && y > VIEW.bottom + 13)
+      addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.25 : 0.8), y: y + 0.6, scale: scale * 1.9});
 
     const bottom = levels[index + 1] - 2;
     const z = builder.addSheet({...builder.getLandPaper(index), getHeight, bottom});

@@ -60,6 +60,12 @@ describe('the street view in rows', () => {
     expect(NEIGHBORHOOD_CHARACTERS.filter((_character, index) => models[index].some(isMarker))).toEqual([character]);
   });
 
+  it('leads to a bridge along water', () => {
+    const layouts = sampleRange(4, (_fraction, seed) => composeView(createCityBrief(getListedCity('duluth'), {seed}), 'street'));
+
+    expect(new Set(layouts.flatMap(listModels).flatMap(model => (model.type === 'strip' ? [model.material] : [])))).toEqual(new Set(['water']));
+  });
+
   it('has Christmas lights in December', () => {
     expect(listModels(composeStreet('oldTown', {localTime: '2027-12-18T18:00:00+01:00'})).map(model => model.id)).toContain('starLights');
   });

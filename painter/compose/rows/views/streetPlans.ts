@@ -58,8 +58,10 @@ const DRESSINGS: Record<NeighborhoodCharacter | 'none', StreetDressing> = {
   none: {pavement: 0xfcdcb4, trees: {probability: 0.3, radius: 1.7}},
 };
 
-export function getStreetDressing({character, kind}: Town, plan: StreetPlan): StreetDressing {
+export function getStreetDressing({character, kind, landmarks}: Town, plan: StreetPlan): StreetDressing {
   if (kind === 'airport') return {trees: {probability: 0, radius: 0}};
+  // High-rises would hide the ends of a bridge.
+  if (character === 'towers' && standsInWater(landmarks[0])) return DRESSINGS.waterfront;
   return DRESSINGS[plan.floor === 'path' ? 'leafy' : (character ?? 'none')];
 }
 

@@ -5,8 +5,9 @@ import {createCutout} from '@veduta/painter/page/styles/papercut/cutouts/cutouts
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** `[y, angle, scale]` of the ferns that grow from the right side of the picture. */
-const FERNS = listPoints([84, 72, 0.75], [80, 108, 1], [74, 146, 0.8], [-40, 32, 0.8], [-44, 68, 1], [-49, 104, 0.7]);
+const FERNS = listPoints([104, 72, 0.6], [100, 108, 0.8], [95, 146, 0.65]);
 const FERN_LENGTH = 24;
+const FERN_OPACITY = 0.45;
 
 /** Returns the outlines of a feather of ice that grows upwards from the origin. */
 function traceIceFern(): Polygon[] {
@@ -18,6 +19,6 @@ function traceIceFern(): Polygon[] {
 /** In a frost, ferns of ice grow in from the sides of the box, as on a window pane. */
 export function prepareFrost(stage: Stage): FrameDrawer {
   const drawFerns = createCutout(stage, [{outlines: traceIceFern(), color: 0xf0f8ff, lift: 0.7}]);
-  const poses = [-1, 1].flatMap(side => FERNS.map(([y, angle, scale]) => ({x: (side * VIEW.width) / 2, y, scale, angle: side * toRadians(angle)})));
+  const poses = [-1, 1].flatMap(side => FERNS.map(([y, angle, scale]) => ({x: (side * VIEW.width) / 2, y, scale, opacity: FERN_OPACITY, angle: side * toRadians(angle)})));
   return () => drawFerns(poses);
 }

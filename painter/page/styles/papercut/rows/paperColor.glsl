@@ -11,8 +11,10 @@ const vec3 SHADED_SNOW_COLOR = vec3(0.74, 0.8, 0.98);
 const vec3 LANDMARK_GLASS_TINT = vec3(0.6, 0.78, 0.98);
 // Keeps the panes of a black tower apart from its frame.
 const vec3 DARKEST_GLASS = vec3(0.18, 0.28, 0.48);
-const vec3 NIGHT_GLASS_GLOW = vec3(0.16, 0.36, 0.26);
+const vec3 NIGHT_GLASS_GLOW = vec3(0.26, 0.4, 0.36);
 const vec3 WINDOW_LIGHT = vec3(1.0, 0.84, 0.42);
+// A mountain has no floodlight, so the moon makes it the brightest thing.
+const vec3 MOONLIT_TINT = vec3(0.84, 0.86, 1.08);
 const vec3 LAMPLIGHT_TINT = vec3(0.95, 0.76, 0.72);
 // A window is deeper than a pale floodlit wall, and brighter than a dark one.
 const vec3 HALL_LIGHT = vec3(0.96, 0.48, 0.1);
@@ -97,6 +99,7 @@ vec3 applyLight(vec3 color, Surface surface, Zones zones) {
   float heightFraction = saturate((surface.position.y - uFocus.y) / uFocus.w + 0.5);
   // Dark ironwork needs more light than stone.
   vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.3 : mix(color, vec3(1.0), 0.08);
+  if (surface.kind == KIND_BACKDROP) lit = mix(lit, color * MOONLIT_TINT, backlighting * uToning);
   vec3 floodlit = max(lit, reflectance * sqrt(surface.floodlight) * mix(FLOODLIT_FOOT_TINT, FLOODLIT_TOP_TINT, heightFraction));
   // By day a landmark takes only part of the light's color, which keeps it the brightest thing.
   if (surface.kind == KIND_LANDMARK) lit = mix(lit, color, 0.45 * uToning) * mix(DAY_FOOT_TINT, DAY_TOP_TINT, heightFraction);
@@ -123,7 +126,8 @@ float getToning(Surface surface, Zones zones) {
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
   if (isInFrame(surface)) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - (0.6 - 0.5 * getBacklighting()) * saturate(surface.color.r - surface.color.g);
-  if (surface.kind == KIND_BACKDROP || surface.material == MATERIAL_SNOW) return mix(0.22, 0.55, gloom);
+  if (surface.kind == KIND_BACKDROP) return 0.2;
+  if (surface.material == MATERIAL_SNOW) return mix(0.22, 0.45, gloom);
   float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
 }
@@ -155,7 +159,9 @@ bool isGlowing(Surface surface, Zones zones) {
   // Dark windows model a landmark's facade better than lit ones.
   bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && hasPaperSet();
   if ((isMinor || isFacade || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
-  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : (surface.material == MATERIAL_CURTAIN_WALL ? 0.74 : 0.4) * uToning;
+  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.4 * uToning;
+  // Large panes that are mostly lit would outshine the landmark, or checker it.
+  if (surface.material == MATERIAL_CURTAIN_WALL) minEmission = max(minEmission, 0.68 * uToning);
   return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);
 }
 

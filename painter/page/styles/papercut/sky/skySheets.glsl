@@ -32,7 +32,7 @@ void main() {
   float shift = mix(frontShift, -0.36 * relief, backlighting * (1.0 - uBillowing));
   // The inner sheets glow at the horizon and deepen above it, the more so behind a pale or floodlit landmark.
   float altitude = smoothRamp(GLOW_HEIGHTS.x, GLOW_HEIGHTS.y, vView.y - uHorizonLevel);
-  float paleness = max(backlighting, smoothRamp(0.5, 0.72, uFocusLightness));
+  float paleness = smoothRamp(0.5, 0.72, uFocusLightness + 0.25 * backlighting);
   float deepening = (altitude * (0.1 + 0.2 * paleness) + 0.08 * backlighting + (0.1 + 0.16 * altitude) * uLightning - 0.06) * (1.0 - stack.r) * (1.0 - stack.g) * (1.0 - 0.6 * max(uFog, uHaze));
   vec3 color = getSkyPaper(stack.r + shift + uToning * deepening);
   float lobeLight = uBillowing * saturate(-1.6 * relief);
