@@ -38,9 +38,14 @@ function addRowDepths(layout: Layout): Layout {
   return {...layout, rows: {promenadeDepth: Math.max(ROW_DEPTHS.town + 1, ...houseDepths), frontDepth, mirrors: [], maxMirrorDepth: frontDepth, horizonLevel: 0, skyRise: 0}};
 }
 
+/** Version 1 was composed around the centrepieces of its time, some of which have since been redesigned. */
+function pinCentrepieceDesigns(layout: Layout): Layout {
+  return {...layout, objects: layout.objects.map(object => (object.model.type === 'centrepiece' ? {...object, model: {...object.model, isRelease1: true}} : object))};
+}
+
 /** Parses a layout of any released version into the current one. `brief` is the one that it was composed from. */
 export function parseStoredLayout(storedLayout: unknown, brief: Brief): Layout {
   const layout = versionedSchema.parse(storedLayout);
   if (layout.version === 2) return layoutSchema.parse(layout, PARSE_OPTIONS);
-  return addHouseDesigns(addRowDepths(layoutSchema.parse({...layout, ...getVersion2Fields(brief)}, PARSE_OPTIONS)));
+  return pinCentrepieceDesigns(addHouseDesigns(addRowDepths(layoutSchema.parse({...layout, ...getVersion2Fields(brief)}, PARSE_OPTIONS))));
 }

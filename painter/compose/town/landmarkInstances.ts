@@ -70,6 +70,8 @@ const POPULATION_RANGES: Partial<Record<string, Range>> = {
 };
 /** Of the high-rise kit. Its towers are retired, since they were taken for real landmarks, but stored layouts still name them. */
 const METROPOLITAN_CENTREPIECES = ['arena', 'concertHall'];
+/** These are too low or too plain to lead a picture. */
+const SUPPORTING_CENTREPIECES = ['assemblyHall', 'cinema', 'earthPalace', 'waterTower'];
 const MIN_POPULATION_FOR_TWO_CIVIC_BUILDINGS = 8_000;
 const WORSHIP_PROBABILITIES = {town: 0.7, metropolis: 0.3};
 
@@ -92,7 +94,9 @@ export function chooseCentrepieces(place: PlaceFacts, kit: HouseKitId): Landmark
   const random = new Random(hashSeed(place.id, 'centrepieces'));
   const ids = Object.keys(getHouseKit(kit).centrepieces).filter(id => suitsPlace(id, place));
   const candidates = random.shuffleItems(ids).map(id => getCentrepiece(place, kit, id));
-  const [lead, ...otherCivic] = candidates.filter(({landmark}) => !landmark.faith);
+  const civic = candidates.filter(({landmark}) => !landmark.faith);
+  const lead = civic.find(({reference}) => !SUPPORTING_CENTREPIECES.includes(reference.id)) ?? civic[0];
+  const otherCivic = civic.filter(candidate => candidate !== lead);
   const worship = candidates.find(({landmark}) => landmark.faith === getFaith(place));
 
   if (worship && random.nextBoolean(WORSHIP_PROBABILITIES[hasSkyline(place) ? 'metropolis' : 'town'])) return [lead, worship];

@@ -28,7 +28,11 @@ export interface GroundPalette {
 export type Faith = 'christian' | 'orthodox' | 'muslim' | 'hindu' | 'buddhist';
 
 /** A place of worship suits only some countries. A centrepiece without a `faith` is civic, and every kit has one. */
-export type Centrepiece = Landmark & {faith?: Faith};
+export type Centrepiece = Landmark & {
+  faith?: Faith;
+  /** The design that version 1 layouts show, where it has since been replaced. */
+  release1?: Landmark;
+};
 
 /** A region's architecture. */
 export interface HouseKit {

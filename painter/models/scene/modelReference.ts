@@ -20,7 +20,7 @@ const lengthSchema = z.number().nonnegative();
 /** Names a model and the parameters that it is built with. */
 export const modelReferenceSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('landmark'), id: z.string(), spanLength: lengthSchema.optional(), hasRamps: z.boolean().optional()}),
-  z.object({type: z.literal('centrepiece'), kit: kitSchema, id: z.string()}),
+  z.object({type: z.literal('centrepiece'), kit: kitSchema, id: z.string(), isRelease1: z.boolean().optional()}),
   z.object({
     type: z.literal('house'),
     kit: kitSchema,

@@ -3,6 +3,7 @@ import {FIXTURES} from '@veduta/painter/models/ground/fixtures/registry';
 import {buildIslet} from '@veduta/painter/models/ground/island';
 import {STRUCTURES} from '@veduta/painter/models/ground/structures/registry';
 import {DESTINATION_CENTREPIECES} from '@veduta/painter/models/houses/destinations';
+import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
 import {buildHouse} from '@veduta/painter/models/houses/houseDesign';
 import {getHouseKit} from '@veduta/painter/models/houses/registry';
 import {type Builder, createLandmarkModel, type Landmark, type Model, type ObjectKind} from '@veduta/painter/models/kit';
@@ -29,10 +30,11 @@ function buildProp(builder: Builder, {id, wakeLength}: {id: PropId; wakeLength?:
   if (wakeLength) addWake(builder, {length: wakeLength});
 }
 
-function getCenterpiece(kitId: HouseKitId, id: string): Landmark {
-  const centrepieces: Record<string, Landmark> = {...DESTINATION_CENTREPIECES, ...getHouseKit(kitId).centrepieces};
+function getCenterpiece(kitId: HouseKitId, id: string, isRelease1 = false): Landmark {
+  const centrepieces: Record<string, Centrepiece> = {...DESTINATION_CENTREPIECES, ...getHouseKit(kitId).centrepieces};
   if (!Object.hasOwn(centrepieces, id)) throw new Error(`No centrepiece model has the id "${kitId}/${id}".`);
-  return centrepieces[id];
+  const centrepiece = centrepieces[id];
+  return isRelease1 ? (centrepiece.release1 ?? centrepiece) : centrepiece;
 }
 
 export function resolveModel(reference: ModelReference): ResolvedModel {
@@ -42,7 +44,7 @@ export function resolveModel(reference: ModelReference): ResolvedModel {
       return {kind: landmark.site === 'backdrop' ? 'backdrop' : 'landmark', model: createLandmarkModel(landmark, reference)};
     }
     case 'centrepiece':
-      return {kind: 'landmark', model: createLandmarkModel(getCenterpiece(reference.kit, reference.id))};
+      return {kind: 'landmark', model: createLandmarkModel(getCenterpiece(reference.kit, reference.id, reference.isRelease1))};
     case 'house':
       return {kind: 'house', model: {build: builder => buildHouse(builder, getHouseKit(reference.kit), reference)}};
     case 'tree':

@@ -1,31 +1,30 @@
-import {addMarketStalls} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {addMarketStalls} from '@veduta/painter/models/houses/centrepieces/marketStalls';
+import {createRelease1Bazaar} from '@veduta/painter/models/houses/centrepieces/release1/bazaar';
+import {addClockTower, addEntranceBay, addRange, type CivicScheme, createBlock, createCivicBuilding} from '@veduta/painter/models/houses/civic';
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
-import {addCivicRoof, addLoggia, addPorch, addTower, type CivicDesign, type CivicStyle, createCentrepiece, createMass} from '@veduta/painter/models/houses/parts';
-import {type Builder, shadeSurface} from '@veduta/painter/models/kit';
+import {type CivicStyle, createMass} from '@veduta/painter/models/houses/parts';
+import type {Builder} from '@veduta/painter/models/kit';
 import {addDome, addUplights} from '@veduta/painter/models/parts';
 
-/** A covered bazaar: rows of small domes and a clock tower, behind a gate and stalls. */
+/** A covered bazaar: rows of tiled domes and a clock tower, behind a gate and stalls. */
 export function createBazaar(style: CivicStyle): Centrepiece {
-  return createCentrepiece(style, buildBazaar);
+  return {...createCivicBuilding(style, buildBazaar), release1: createRelease1Bazaar(style)};
 }
 
-function buildBazaar(builder: Builder, design: CivicDesign): void {
+function buildBazaar(builder: Builder, scheme: CivicScheme): void {
   const {random} = builder;
-  const hall = createMass({...design, roof: shadeSurface(design.wall, 0.92), roofPitch: 0}, {width: random.nextBetween(20, 26), depth: random.nextBetween(11, 14), height: 5.4});
-  const vault = random.pickItem([design.wall, design.accent]);
-  const domeRow = {length: hall.width - 2, count: random.nextInteger(4, 5), y: hall.height, z: hall.depth * 0.22};
-  const stallRow = createMass(hall, {width: hall.width / 2 - 4, depth: hall.depth, height: hall.height});
+  const hall = createBlock(scheme, {width: random.nextBetween(19, 24), depth: random.nextBetween(9, 11.5), storeys: 1});
+  const stallRow = createMass(hall, {...hall, width: hall.width / 2 - 4});
 
-  addLoggia(builder, hall);
-  addCivicRoof(builder, hall, 'hip');
+  addRange(builder, hall, {isArcaded: true});
   builder.mirrorZ(() =>
-    builder.repeatAlong(domeRow, () => {
-      builder.addCylinder(design.trim, {radius: 1.9, height: 0.9, sides: 8});
-      addDome(builder, vault, {radius: 1.7, y: 0.9});
+    builder.repeatAlong({length: hall.width - 1.5, count: 5, y: hall.height, z: hall.depth * 0.22}, () => {
+      builder.addCylinder(scheme.trim, {radius: 1.8, height: 1.1, sides: 8});
+      addDome(builder, scheme.accent, {radius: 1.6, shape: 'pointed', y: 1.1});
     }),
   );
-  addPorch(builder, {...hall, porch: 'iwan'});
+  builder.addAtPose({z: hall.depth / 2 - 1}, () => addEntranceBay(builder, {...scheme, porch: 'iwan'}, {width: 7.4, depth: 5}));
   builder.mirrorX(() => builder.addAtPose({x: hall.width / 4 + 2}, () => addMarketStalls(builder, stallRow)));
-  addTower(builder, design, {width: 4.2, height: random.nextBetween(14, 19), topStage: 'clock', x: random.pickItem([-1, 0, 1]) * (hall.width / 2 - 1.6), z: -hall.depth / 2});
+  addClockTower(builder, scheme, {shaftTop: random.nextBetween(15, 18.5), x: random.pickItem([-1, 0, 1]) * (hall.width / 2 - 4), z: -1.6});
   addUplights(builder, {plan: hall.plan});
 }

@@ -1,51 +1,40 @@
-import {addMarketStalls} from '@veduta/painter/models/houses/centrepieces/marketHall';
+import {addMarketStalls} from '@veduta/painter/models/houses/centrepieces/marketStalls';
+import {createRelease1ClockTower} from '@veduta/painter/models/houses/centrepieces/release1/clockTower';
+import {addClockTower, addPavilion, addRange, type CivicScheme, createBlock, createCivicBuilding} from '@veduta/painter/models/houses/civic';
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
-import {
-  addCivicRoof,
-  addHall,
-  addLoggia,
-  addTower,
-  CIVIC_STOREY_HEIGHT,
-  type CivicDesign,
-  type CivicStyle,
-  createCentrepiece,
-  createMass,
-} from '@veduta/painter/models/houses/parts';
+import type {CivicStyle} from '@veduta/painter/models/houses/parts';
 import {type Builder, createRectangle} from '@veduta/painter/models/kit';
 import {addPodium, addUplights} from '@veduta/painter/models/parts';
 
-/** A free-standing clock tower on steps, between arcaded wings or beside a guild hall. */
+/** A clock tower on steps, between arcaded wings or beside a guild hall. */
 export function createClockTower(style: CivicStyle): Centrepiece {
-  return createCentrepiece(style, buildClockTower);
+  return {...createCivicBuilding(style, buildClockTower), release1: createRelease1ClockTower(style)};
 }
 
-function addArcadedWings(builder: Builder, design: CivicDesign): void {
-  const wings = createMass(design, {width: builder.random.nextBetween(19, 24), depth: 6.6, height: 4.6});
-  builder.addAtPose({z: -1.2}, () => {
-    addLoggia(builder, wings);
-    addCivicRoof(builder, wings, 'hip');
-  });
+function addArcadedWings(builder: Builder, scheme: CivicScheme): void {
+  const wings = createBlock(scheme, {width: builder.random.nextBetween(16, 21), depth: 5.4, storeys: 1});
+  const pavilion = createBlock(scheme, {width: 4, depth: 4, storeys: 1});
+  builder.addAtPose({z: -1.2}, () => addRange(builder, wings, {isArcaded: true}));
+  builder.mirrorX(() => builder.addAtPose({x: wings.width / 2 - 1.2, z: 0.6, scale: 1.1}, () => addPavilion(builder, pavilion)));
 }
 
-function addGuildHall(builder: Builder, design: CivicDesign): void {
-  const hall = createMass(design, {width: builder.random.nextBetween(10, 13), depth: 9.5, height: 2 * CIVIC_STOREY_HEIGHT + 0.8});
+function addGuildHall(builder: Builder, scheme: CivicScheme): void {
+  const hall = createBlock(scheme, {width: builder.random.nextBetween(10, 13), depth: 7.5, storeys: 2});
   builder.addAtPose({x: hall.width / 2 + 2, z: -1.6}, () => {
-    // A plain gable beside a tower would pass for a church.
-    addHall(builder, hall, design.gable ? 'frontGable' : 'hip');
+    addRange(builder, hall, {isArcaded: true});
     addMarketStalls(builder, hall);
   });
 }
 
-function buildClockTower(builder: Builder, design: CivicDesign): void {
+function buildClockTower(builder: Builder, scheme: CivicScheme): void {
   const {random} = builder;
-  const width = random.nextBetween(5, 6.2);
-  const plan = createRectangle(width + 1.2, width + 1.2);
+  const plan = createRectangle(7, 7);
   const hasGuildHall = random.nextBoolean(0.45);
-  builder.addAtPose({x: hasGuildHall ? -3.5 : 0}, () => {
-    addPodium(builder, design.trim, {plan, height: 0.7});
-    addTower(builder, design, {width, height: random.nextBetween(15, 20), topStage: 'clock', y: 0.7});
-    if (hasGuildHall) addGuildHall(builder, design);
-    else addArcadedWings(builder, design);
+  builder.addAtPose({x: hasGuildHall ? -4.5 : 0}, () => {
+    addPodium(builder, scheme.base, {plan, height: 0.7});
+    addClockTower(builder, scheme, {shaftTop: random.nextBetween(14.5, 19), scale: 1.08, y: 0.7});
+    if (hasGuildHall) addGuildHall(builder, scheme);
+    else addArcadedWings(builder, scheme);
     addUplights(builder, {plan});
   });
 }

@@ -1,47 +1,40 @@
-import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
+import {addMarketStalls} from '@veduta/painter/models/houses/centrepieces/marketStalls';
+import {createRelease1MarketHall} from '@veduta/painter/models/houses/centrepieces/release1/marketHall';
 import {
-  addHall,
-  addLoggia,
-  addProduceCrates,
-  addSkirtRoof,
-  addTower,
-  BRIGHT_CLOTHS,
-  type CivicDesign,
-  type CivicStyle,
-  createCentrepiece,
-  createMass,
-  getRoofRise,
-  type Mass,
-} from '@veduta/painter/models/houses/parts';
+  addArcadedStorey,
+  addClockTower,
+  addEntablature,
+  addEntranceBay,
+  addRangeRoof,
+  addStorey,
+  type CivicScheme,
+  createCivicBuilding,
+  ENTABLATURE_HEIGHT,
+} from '@veduta/painter/models/houses/civic';
+import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
+import {addSkirtRoof, type CivicStyle, createMass} from '@veduta/painter/models/houses/parts';
 import type {Builder} from '@veduta/painter/models/kit';
-import {addAwning, addUplights} from '@veduta/painter/models/parts';
+import {addUplights} from '@veduta/painter/models/parts';
 
-const ARCADE_HEIGHT = 4.8;
-
-/** An arcaded market with stalls along its front, under a clerestory or a meeting room, and a clock turret. */
+/** An arcaded market with stalls, a gabled entrance and a clerestory, around a clock tower. */
 export function createMarketHall(style: CivicStyle): Centrepiece {
-  return createCentrepiece(style, buildMarketHall);
+  return {...createCivicBuilding(style, buildMarketHall), release1: createRelease1MarketHall(style)};
 }
 
-/** Awnings over crates of produce, along the front of `hall`. */
-export function addMarketStalls(builder: Builder, {width, depth}: Mass): void {
-  builder.repeatAlong({length: width - 1, count: Math.round(width / 4.5), z: depth / 2}, bay => {
-    addAwning(builder, {width: (bay.width - 0.8) / 1.5, color: builder.random.pickItem(BRIGHT_CLOTHS).color, scale: 1.5, y: 3.2});
-    addProduceCrates(builder, {length: (bay.width - 1.2) / 1.4, scale: 1.4, z: 1.6});
-  });
-}
-
-function buildMarketHall(builder: Builder, design: CivicDesign): void {
+function buildMarketHall(builder: Builder, scheme: CivicScheme): void {
   const {random} = builder;
-  const arcade = createMass(design, {width: random.nextBetween(17, 23), depth: random.nextBetween(11, 13), height: ARCADE_HEIGHT});
-  const aisleWidth = random.pickItem([0, 2.4]);
-  const upper = createMass(design, {width: arcade.width - aisleWidth * 2, depth: arcade.depth - aisleWidth * 2, height: 4.2});
-  const upperBottom = ARCADE_HEIGHT + (aisleWidth > 0 ? 1 : 0);
+  const aisle = createMass(scheme, {width: random.nextBetween(18, 23), depth: random.nextBetween(9.5, 11), height: 4.4});
+  const clerestory = createMass(scheme, {width: aisle.width - 4, depth: aisle.depth - 4, height: 8.8});
+  const stallRow = createMass(aisle, {...aisle, width: aisle.width / 2 - 3.4});
+  const hasFrontTower = random.nextBoolean();
 
-  addLoggia(builder, arcade);
-  addMarketStalls(builder, arcade);
-  if (aisleWidth > 0) addSkirtRoof(builder, upper, {y: ARCADE_HEIGHT + 1.6, projection: aisleWidth + 0.5});
-  builder.addAtPose({y: upperBottom}, () => addHall(builder, upper, random.pickItem(['hip', 'sideGable'])));
-  addTower(builder, design, {width: 3.4, height: upperBottom + upper.height + getRoofRise(upper) + random.nextBetween(4.2, 6), topStage: 'clock'});
-  addUplights(builder, {plan: arcade.plan});
+  addArcadedStorey(builder, scheme, {plan: aisle.plan, height: aisle.height});
+  addSkirtRoof(builder, {...clerestory, roof: scheme.roofline === 'terraced' ? scheme.accent : scheme.roof}, {y: aisle.height + 1.3, projection: 2.6});
+  addStorey(builder, scheme, {plan: clerestory.plan, height: 2.2, spacing: 1.4, y: clerestory.height - ENTABLATURE_HEIGHT - 2.2});
+  addEntablature(builder, scheme, {plan: clerestory.plan, y: clerestory.height - ENTABLATURE_HEIGHT});
+  addRangeRoof(builder, clerestory);
+  builder.mirrorX(() => builder.addAtPose({x: aisle.width / 4 + 1.9}, () => addMarketStalls(builder, stallRow)));
+  if (!hasFrontTower) builder.addAtPose({z: aisle.depth / 2 - 1}, () => addEntranceBay(builder, scheme, {width: 6.6, depth: 5}));
+  addClockTower(builder, scheme, {shaftTop: random.nextBetween(15.5, 19), z: hasFrontTower ? aisle.depth / 2 - 1.4 : -0.8});
+  addUplights(builder, {plan: aisle.plan});
 }

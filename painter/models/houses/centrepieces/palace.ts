@@ -1,40 +1,28 @@
+import {createRelease1Palace} from '@veduta/painter/models/houses/centrepieces/release1/palace';
+import {addBlockWalls, addEntranceBay, addLanternTower, addRange, type CivicScheme, createBlock, createCivicBuilding} from '@veduta/painter/models/houses/civic';
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
-import {
-  addHall,
-  addPorch,
-  addRoofKiosk,
-  addSkirtRoof,
-  addTowerCrown,
-  CIVIC_STOREY_HEIGHT,
-  type CivicDesign,
-  type CivicMass,
-  type CivicStyle,
-  createCentrepiece,
-  createMass,
-} from '@veduta/painter/models/houses/parts';
-import {type Builder, insetPolygon} from '@veduta/painter/models/kit';
-import {addUplights} from '@veduta/painter/models/parts';
+import type {CivicStyle} from '@veduta/painter/models/houses/parts';
+import type {Builder} from '@veduta/painter/models/kit';
+import {addChhatri, addUplights} from '@veduta/painter/models/parts';
 
-/** An Indian palace: receding terraces with a domed kiosk on every corner. */
+/** An Indian palace: an arcaded range between towers with domed kiosks, under a belvedere. */
 export function createPalace(style: CivicStyle): Centrepiece {
-  return {...createCentrepiece({...style, roofPitch: 0}, buildPalace), apron: 'garden'};
+  return {...createCivicBuilding({...style, roofPitch: 0}, buildPalace), apron: 'garden', release1: createRelease1Palace(style)};
 }
 
-function addPalaceTier(builder: Builder, tier: CivicMass): void {
-  addHall(builder, tier, 'hip');
-  addSkirtRoof(builder, {...tier, roof: tier.trim}, {y: tier.height, projection: 0.8});
-  builder.repeatAt(insetPolygon(tier.plan, 1.2), () => builder.addAtPose({scale: 1.6, y: tier.height}, () => addRoofKiosk(builder, tier)));
-}
-
-function buildPalace(builder: Builder, design: CivicDesign): void {
+function buildPalace(builder: Builder, scheme: CivicScheme): void {
   const {random} = builder;
-  const lower = createMass(design, {width: random.nextBetween(19, 25), depth: 12, height: 2 * CIVIC_STOREY_HEIGHT + 0.8});
-  const upper = createMass(design, {width: lower.width - 8, depth: 8, height: random.nextInteger(1, 2) * CIVIC_STOREY_HEIGHT + 1});
-  addPalaceTier(builder, lower);
-  addPorch(builder, lower);
-  builder.addAtPose({y: lower.height, z: -0.8}, () => {
-    addPalaceTier(builder, upper);
-    addTowerCrown(builder, createMass(design, {width: 5.4, depth: 5.4, height: upper.height}), design.crown, 'spike');
-  });
-  addUplights(builder, {plan: lower.plan});
+  const range = createBlock(scheme, {width: random.nextBetween(17, 22), depth: 10, storeys: 2});
+  const tower = createBlock(scheme, {width: 3.8, depth: 3.8, storeys: 3});
+
+  addRange(builder, range, {isArcaded: true});
+  addLanternTower(builder, scheme, {stageTop: random.nextBetween(13.5, 16.5)});
+  builder.addAtPose({z: range.depth / 2}, () => addEntranceBay(builder, scheme, {width: 7.4, depth: 4.6}));
+  builder.mirrorX(() =>
+    builder.addAtPose({x: range.width / 2 - 0.6, z: range.depth / 2 - 0.8}, () => {
+      addBlockWalls(builder, tower);
+      addChhatri(builder, scheme.trim, {radius: 1.7, height: 2.6, dome: scheme.accent, y: tower.height});
+    }),
+  );
+  addUplights(builder, {plan: range.plan});
 }

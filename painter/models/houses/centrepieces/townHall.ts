@@ -1,44 +1,48 @@
+import {createRelease1TownHall} from '@veduta/painter/models/houses/centrepieces/release1/townHall';
+import {addClockTower, addEntranceBay, addPavilion, addRange, type CivicScheme, createBlock, createCivicBuilding} from '@veduta/painter/models/houses/civic';
 import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
-import {addHall, addPorch, addTower, CIVIC_STOREY_HEIGHT, type CivicMass, type CivicStyle, createCentrepiece, createMass, getRoofRise} from '@veduta/painter/models/houses/parts';
-import type {Builder} from '@veduta/painter/models/kit';
+import type {CivicStyle} from '@veduta/painter/models/houses/parts';
+import {type Builder, createRectangle} from '@veduta/painter/models/kit';
 import {addUplights} from '@veduta/painter/models/parts';
 
-const DEPTH = 9.5;
-const WING_WIDTH = 5.6;
-const MIN_WIDTH_FOR_WINGS = 20;
+const DEPTH = 8;
 
-function addWings(builder: Builder, hall: CivicMass): void {
-  if (hall.width < MIN_WIDTH_FOR_WINGS) return;
-  const wing = createMass(hall, {width: WING_WIDTH, depth: DEPTH + 2.6, height: hall.height + 0.3});
-  builder.mirrorX(() => builder.addAtPose({x: (hall.width - WING_WIDTH) / 2 + 0.7}, () => addHall(builder, wing, 'frontGable')));
-}
-
-function addFrontTowerScheme(builder: Builder, hall: CivicMass): void {
-  addHall(builder, hall, 'hip');
-  addWings(builder, hall);
-  addTower(builder, hall, {width: 4.8, height: hall.height + builder.random.nextBetween(9, 13), topStage: 'clock', z: DEPTH / 2 - 1});
-}
-
-function addRidgeTurretScheme(builder: Builder, hall: CivicMass): void {
-  addHall(builder, hall, 'hip');
-  addWings(builder, hall);
-  addPorch(builder, hall);
-  addTower(builder, {...hall, wall: hall.trim, cladding: undefined}, {width: 3.8, height: hall.height + getRoofRise(hall) + 5.6, topStage: 'clock'});
-}
-
-function addCornerTowerScheme(builder: Builder, hall: CivicMass): void {
-  addHall(builder, hall, 'sideGable');
-  addPorch(builder, hall);
-  addTower(builder, hall, {width: 4.6, height: hall.height + builder.random.nextBetween(10, 15), topStage: 'clock', x: 1.2 - hall.width / 2, z: DEPTH / 2 - 1.5});
-}
-
-/** A town hall with its clock in a front tower, a ridge turret or a corner tower. */
+/** A town hall with a clock tower at its front, behind its entrance or on a corner. */
 export function createTownHall(style: CivicStyle): Centrepiece {
-  return createCentrepiece(style, (builder, design) => {
-    const {random} = builder;
-    const hall = createMass(design, {width: random.nextBetween(16, 24), depth: DEPTH, height: random.nextInteger(2, 3) * CIVIC_STOREY_HEIGHT + 0.8});
-    const addScheme = random.pickItem([addFrontTowerScheme, addRidgeTurretScheme, addCornerTowerScheme]);
-    addScheme(builder, hall);
-    addUplights(builder, {plan: hall.plan});
-  });
+  return {...createCivicBuilding(style, buildTownHall), release1: createRelease1TownHall(style)};
+}
+
+function addEndPavilions(builder: Builder, scheme: CivicScheme, width: number, storeys: number): void {
+  const pavilion = createBlock(scheme, {width: 4.8, depth: 5.4, storeys});
+  builder.mirrorX(() => builder.addAtPose({x: width / 2 - 1.6, z: 2.6, scale: 1.04}, () => addPavilion(builder, pavilion)));
+}
+
+function addFrontTowerMassing(builder: Builder, scheme: CivicScheme, width: number): void {
+  const {random} = builder;
+  addRange(builder, createBlock(scheme, {width, depth: DEPTH, storeys: 2}), {isArcaded: true});
+  addEndPavilions(builder, scheme, width, 2);
+  addClockTower(builder, scheme, {shaftTop: random.nextBetween(16, 20), z: DEPTH / 2 - 0.6});
+}
+
+function addRidgeTowerMassing(builder: Builder, scheme: CivicScheme, width: number): void {
+  const {random} = builder;
+  addRange(builder, createBlock(scheme, {width, depth: DEPTH, storeys: 2}));
+  addEndPavilions(builder, scheme, width, 2);
+  builder.addAtPose({z: DEPTH / 2}, () => addEntranceBay(builder, scheme, {width: 7, depth: 5}));
+  addClockTower(builder, scheme, {shaftTop: random.nextBetween(17.5, 20.5), z: -0.6});
+}
+
+function addCornerTowerMassing(builder: Builder, scheme: CivicScheme, width: number): void {
+  const {random} = builder;
+  const side = random.pickItem([-1, 1]);
+  addRange(builder, createBlock(scheme, {width: width - 2, depth: DEPTH, storeys: 2}), {isArcaded: true});
+  builder.addAtPose({x: -side * (width / 2 - 6), z: DEPTH / 2 - 0.6}, () => addEntranceBay(builder, scheme, {width: 7.4, depth: 5.6}));
+  addClockTower(builder, scheme, {shaftTop: random.nextBetween(16, 20), x: side * (width / 2 - 3), z: DEPTH / 2 - 1});
+}
+
+function buildTownHall(builder: Builder, scheme: CivicScheme): void {
+  const width = builder.random.nextBetween(17.5, 22);
+  const addMassing = builder.random.pickItem([addFrontTowerMassing, addRidgeTowerMassing, addCornerTowerMassing]);
+  addMassing(builder, scheme, width);
+  addUplights(builder, {plan: createRectangle(width, DEPTH + 3)});
 }

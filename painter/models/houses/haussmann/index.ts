@@ -1,4 +1,4 @@
-import {createCityBuildings} from '@veduta/painter/models/houses/centrepieces/cityBuildings';
+import {createCityBuildings, createTownHall} from '@veduta/painter/models/houses/centrepieces';
 import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimberedHouse';
 import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
 import {apartmentHouse} from '@veduta/painter/models/houses/haussmann/apartmentHouse';
@@ -15,7 +15,7 @@ const BEAUX_ARTS: CivicStyle = {
   palette: {wall: [LIMESTONE, ...WARM_STONES], roof: [SLATE, ...SLATES], trim: [PALE_STONE], accent: COPPER_ROOFS},
   arch: 'round',
   roofPitch: 0.85,
-  crowns: ['domed', 'lantern'],
+  crowns: ['domed', 'staged', 'needle'],
   porches: ['portico', 'arcade'],
   dome: 'pointed',
 };
@@ -46,7 +46,7 @@ export const haussmann: HouseKit = {
   palette: {paving: 0xcfbfae, wall: 0xc8b08c, plinth: 0x27405f},
   centrepieces: {
     ...createCityBuildings(BEAUX_ARTS),
-    townHall,
+    townHall: {...createTownHall(BEAUX_ARTS), release1: townHall},
     gothicChurch,
     chateau,
   },
