@@ -9,8 +9,8 @@ import type {GroundArea} from '@veduta/painter/models/world/groundArea';
 /** Fractions of the picture's height, from its bottom. The app writes above the first. */
 export const MAX_LANDMARK_TOP = 0.735;
 const TITLE_BAND_LIFT = 0.14;
-/** Above a title band, the foreground leaves no room for the town's name. */
-const TITLE_BAND_EYE_FACTOR = 1.1;
+/** Without a title band, the foreground leaves room for the town's name at its foot. */
+const EYE_FACTORS = {withTitleBand: 1.08, withoutTitleBand: 0.96};
 
 /** The ground reaches this far beyond the sides of the frame, so that what stands there still casts its shadow into the picture. */
 const SIDE_MARGIN = 50;
@@ -43,7 +43,7 @@ export function getFramedHeight(style: Style, fraction: number): number {
 
 /** Returns the height from which a level camera shows the ground at `footerDistance` at the foot of the picture, or just behind its title. `horizon` is a view y. */
 export function getEyeHeight(style: Style, {horizon, focalLength, footerDistance}: {horizon: number; focalLength: number; footerDistance: number}): number {
-  return ((horizon - getFramedHeight(style, 0)) * footerDistance * (hasTitleBand(style) ? TITLE_BAND_EYE_FACTOR : 1)) / focalLength;
+  return ((horizon - getFramedHeight(style, 0)) * footerDistance * (hasTitleBand(style) ? EYE_FACTORS.withTitleBand : EYE_FACTORS.withoutTitleBand)) / focalLength;
 }
 
 /** A level camera above the origin that looks along -z. Shifting its lens puts the horizon at `shift`, and keeps verticals upright. */

@@ -11,7 +11,7 @@ const LEVELS = [DETAIL_LEVELS.near, DETAIL_LEVELS.full, DETAIL_LEVELS.medium, DE
 /** From this many view units per unit of its model, a landmark gets the close level in place of the full one. */
 const MIN_MOLDED_VIEW_SCALE = 1.7;
 /** Leaves and curves are tessellated no finer than for this magnification. A street's houses are seen at a grazing angle. */
-const MAX_TESSELLATIONS: Partial<Record<ObjectKind, number>> = {house: 3.2, plant: 5, ground: 4};
+const MAX_TESSELLATIONS: Partial<Record<ObjectKind, number>> = {house: 3.2, plant: 5, prop: 5, ground: 4};
 /** Every copy of a mover shares one mesh, and a video draws them all in every frame. */
 const MAX_MOVER_MAGNIFICATION = 3.2;
 /** From this magnification, even a coarse style shows every part. */

@@ -43,7 +43,7 @@ export function buildPennantGarland(builder: Builder, options: StructureOptions)
 
 export function buildBulbGarland(builder: Builder, options: StructureOptions): void {
   const {width, height, color} = options;
-  for (const [x, y] of addGarlandCord(builder, options, 0.66)) builder.addSphere({color, material: 'lamp', emission: 0.8}, {x, y: y - 0.12, radius: 0.09, subdivision: 0});
+  for (const [x, y] of addGarlandCord(builder, options, 0.66)) builder.addSphere({color, material: 'lamp', emission: 0.8}, {x, y: y - 0.16, radius: 0.125, subdivision: 0});
   builder.addLight({y: height - 1, radius: width * 0.8, color, intensity: 1});
 }
 

@@ -32,6 +32,8 @@ export interface CloseUpPlan extends ViewPlan {
   isOffshore?: true;
   /** The edge of the land under the camera, as a line of `[across, distance]`. */
   nearBank?: Polyline;
+  /** Shops take one side of the picture from the landmark. */
+  hasShops?: true;
   /** How far the ground rises from the foreground to the landmark. */
   rise?: number;
   addForeground?: (foreground: Foreground) => void;
@@ -54,7 +56,7 @@ function risesAboveRoofs(town: Town): boolean {
 /** Neighbors in the list differ the most. */
 export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   {id: 'quay', isSuitable: hasWater, camera: {base: 0.22}, horizon: 0.42, yaw: 30, isOffshore: true},
-  {id: 'square', isSuitable: leadsOnLand, camera: {footerDistance: 11.2}, horizon: 0.235, yaw: 26, viewX: -8, addForeground: addSquare},
+  {id: 'square', isSuitable: leadsOnLand, camera: {footerDistance: 11.2}, horizon: 0.235, yaw: 26, viewX: -10, hasShops: true, addForeground: addSquare},
   {id: 'rooftops', isSuitable: risesAboveRoofs, camera: {base: 0.23, isOverRoofs: true}, horizon: 0.52, yaw: 34},
   {
     id: 'embankment',
@@ -69,7 +71,7 @@ export const CLOSE_UP_PLANS: readonly CloseUpPlan[] = [
   },
   {id: 'garden', isSuitable: leadsOnLand, camera: {footerDistance: 11}, horizon: 0.25, yaw: 24, viewX: 0, addForeground: addGarden},
   {id: 'belvedere', camera: {base: 0.27, isOverRoofs: true}, horizon: 0.44, yaw: 28, viewX: -6, addForeground: addBelvedere},
-  {id: 'boulevard', isSuitable: leadsOnLand, camera: {footerDistance: 10.6}, horizon: 0.265, yaw: 32, viewX: -8, addForeground: addBoulevard},
+  {id: 'boulevard', isSuitable: leadsOnLand, camera: {footerDistance: 10.6}, horizon: 0.265, yaw: 32, viewX: -10, hasShops: true, addForeground: addBoulevard},
   {id: 'staircase', isSuitable: leadsOnLevelLand, camera: {footerDistance: 11}, horizon: 0.22, yaw: 22, viewX: 0, rise: 6.5, addForeground: addStaircase},
   {id: 'reflection', isSuitable: hasWater, camera: {base: 0.275}, horizon: 0.3, yaw: 22, isOffshore: true},
 ];

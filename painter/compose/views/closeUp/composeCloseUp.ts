@@ -2,7 +2,15 @@ import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fiel
 import {listCloseUpPlans, type CloseUpPlan} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
 import {STAIRCASE_START} from '@veduta/painter/compose/views/closeUp/foregrounds';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
-import {buryHillFoot, fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {
+  buryHillFoot,
+  fitLandmarkAt,
+  fitSubjectAt,
+  getSlenderness,
+  type LandmarkPlacement,
+  measureLandmark,
+  type SizedLandmark,
+} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addBoatCourse, addChannelBoats, addForegroundBoat, pickLowBoat, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addGroundDecorations} from '@veduta/painter/compose/views/life/decorations';
@@ -48,7 +56,7 @@ const QUAY_SETBACK = 12;
 const SLIGHT_BLUR = 10;
 const BACKDROP_DISTANCE = 620;
 /** In view units. */
-const LANDMARK_WIDTHS = {standing: 120, centerpiece: 108, bridge: 150, backdrop: 185};
+const LANDMARK_WIDTHS = {standing: 120, framed: 110, centerpiece: 106, bridge: 150, backdrop: 185};
 /** From the ground, shops and trees may hide the ends of a landmark, beyond this half width in view units. */
 const OPENING = {halfWidth: 40, hiddenFractions: [0.2, 0.9]} as const;
 
@@ -90,13 +98,18 @@ function frameSubject({brief: {style}, town}: ViewInput, plan: CloseUpPlan, fram
   return createFraming(distance, ((shift - base) * distance) / focalLength, shift);
 }
 
-function placeSubject(subject: SizedLandmark, {projection}: Shot, {distance, y, yaw, viewX}: Record<'distance' | 'y' | 'yaw' | 'viewX', number>): LandmarkPlacement {
+function placeSubject(
+  subject: SizedLandmark,
+  {projection}: Shot,
+  maxWidth: number,
+  {distance, y, yaw, viewX}: Record<'distance' | 'y' | 'yaw' | 'viewX', number>,
+): LandmarkPlacement {
   const {landmark} = subject;
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
-  const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : LANDMARK_WIDTHS.standing;
-  return fitLandmarkAt(
+  const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : maxWidth;
+  return fitSubjectAt(
     subject,
     {point: [0, -distance], y, yaw},
     {width: subject.reference.type === 'centrepiece' ? LANDMARK_WIDTHS.centerpiece : width, height: Infinity},
@@ -122,7 +135,12 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const {site} = subject.landmark;
   const {shot, distance, footerDistance} = frameSubject(input, plan, framing, subject);
   const yaw = -(plan.yaw + framing.turn) * side;
-  const fitted = placeSubject(subject, shot, {distance, y: plan.rise ?? 0, yaw, viewX: (plan.viewX ?? framing.viewX) * side});
+  const fitted = placeSubject(subject, shot, plan.hasShops ? LANDMARK_WIDTHS.framed : LANDMARK_WIDTHS.standing, {
+    distance,
+    y: plan.rise ?? 0,
+    yaw,
+    viewX: (plan.viewX ?? framing.viewX) * side,
+  });
   const placement = isOnGround(plan)
     ? {...fitted, hiddenFractions: OPENING.hiddenFractions, halfWidth: Math.min(fitted.halfWidth, OPENING.halfWidth)}
     : buryHillFoot(fitted, plan.isOffshore ? 0 : Infinity, shot.projection);

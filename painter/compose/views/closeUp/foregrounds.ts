@@ -2,6 +2,7 @@ import {createDisc, getDistance} from '@veduta/painter/compose/geometry/fields';
 import {getHeading, getTangent, offsetPolyline} from '@veduta/painter/compose/geometry/polylines';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import {pickSmallBoat, tryMoorBoat} from '@veduta/painter/compose/views/life/boats';
+import {BULB_GARLAND} from '@veduta/painter/compose/views/life/decorations';
 import {type Foreground, toForegroundLine} from '@veduta/painter/compose/views/life/foreground';
 import {addFlowerBorder, addFurnishings, tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
 import {addWalkers, scatterPeople} from '@veduta/painter/compose/views/life/people';
@@ -38,7 +39,7 @@ function addShops({builder, side}: Foreground, start: Point2, end: Point2): void
 
 function addGarland({builder, side}: Foreground, [across, distance]: Point2, width: number): void {
   const {decorations, profile} = builder.town;
-  const garland = decorations.garland ?? (profile.hasExtraDecorations ? ({id: 'bulbGarland', color: 0xffd8a0} as const) : undefined);
+  const garland = decorations.garland ?? (profile.hasExtraDecorations ? BULB_GARLAND : undefined);
   if (garland) builder.addObject({type: 'structure', ...garland, width, height: 6, depth: 1}, [across * side, -distance], {yaw: 10 * side});
 }
 
@@ -54,7 +55,7 @@ export function addSquare(foreground: Foreground): void {
     for (const arc of clipPolyline(createRing(center, radius), 0.8, point => builder.isOnLand(point, 1)))
       builder.addStrip(arc, {surface: builder.surfaces.setts, width: 0.7, lift: LIFTS.inlay});
   }
-  addShops(foreground, [7.4, 14], [7.6, 35]);
+  addShops(foreground, [7.6, 14], [8.2, 32]);
   tryAddFurnishing(builder, 'fountain', center);
   addWalkers(builder, createCurve(foreground, [-14, 20], [-3, 21.5], [2.6, 25], [3, 34], [-1, depth]), 2);
   addFurnishings(
@@ -67,7 +68,7 @@ export function addSquare(foreground: Foreground): void {
       ['cart', -6, 18.4],
       ['family', -1.6, 15.6],
       ['couple', 1.5, 18.6],
-      ['pigeons', 0.8, 13.6],
+      ['pigeons', 1.2, 14.6],
       ['planter', 3.6, 12.6],
       ['tree', -10.6, 27],
       ['lamp', 5.6, 31],
@@ -94,7 +95,7 @@ export function addBoulevard(foreground: Foreground): void {
   if (!builder.town.transport.isCarFree) addCenterDashes(builder, road.slice(1));
   for (const curbSide of SIDES) builder.addLowWall(offsetPolyline(road, curbSide * (halfWidth + 0.1)), 0.28, 0.22);
   addTraffic(builder, road, halfWidth / 2);
-  addShops(foreground, [6.6, 12], [7.6, 28]);
+  addShops(foreground, [6.8, 12], [7.6, 28]);
   addWalkers(builder, createCurve(foreground, [-8, 14], [-6, 22], [-3.6, 32], [4, 41]), 2);
   addFurnishings(
     foreground,
@@ -179,9 +180,9 @@ export function addStaircase(foreground: Foreground): void {
     foreground,
     [
       ['cart', 4.6, 15.2],
-      ['couple', -1.8, 14.6],
+      ['couple', -2.2, 15],
       ['flowers', -4.3, 13.4],
-      ['pigeons', 1.2, 13.4],
+      ['pigeons', 1.6, 14.6],
       ['candelabra', -4.9, 20],
       ['candelabra', 4.9, 20],
       ['family', 1.6, 24],
@@ -200,7 +201,7 @@ export function addStaircase(foreground: Foreground): void {
       ['cafe', -6.4, 19],
     ],
   );
-  for (const across of [-8.4, -5.6, 5.6, 8.4]) addFlowerBorder(builder, createCurve(foreground, [across, STAIRCASE_START], [across * 1.1, depth]));
+  for (const across of [-5.8, 5.8]) addFlowerBorder(builder, createCurve(foreground, [across, STAIRCASE_START], [across * 1.1, depth]));
   addGarland(foreground, [0, 22], 22);
 }
 

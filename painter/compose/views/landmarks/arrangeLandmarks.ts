@@ -3,7 +3,7 @@ import type {ViewBounds} from '@veduta/painter/compose/crops';
 import {type Field, getDistance, getGradient, getRectangleGap} from '@veduta/painter/compose/geometry/fields';
 import {resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import {findMinBy, sumBy} from '@veduta/painter/compose/geometry/ranking';
-import {buryHillFoot, fitLandmark, type LandmarkPlacement, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {buryHillFoot, fitLandmark, getSlenderness, type LandmarkPlacement, placeLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {getSpanLength} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {MAX_LANDMARK_TOP} from '@veduta/painter/compose/views/shot';
 import {findCrossing} from '@veduta/painter/compose/views/world/crossings';
@@ -29,7 +29,7 @@ interface Arrangement {
   bridgePoint: Point2;
   backdropSlots: readonly LandmarkSlot[];
   yaw: number;
-  /** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. */
+  /** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. A tower may be larger. */
   usualMaxScale: number;
 }
 
@@ -39,6 +39,8 @@ const COST_WEIGHTS = {
   displacement: 0.012,
   /** Per fraction of the smaller outline that another landmark overlaps. */
   overlap: 16,
+  /** Per view unit by which two landmarks are nearer than `MIN_AXIS_GAP` to one vertical line. */
+  stacking: 0.11,
   /** Per scene unit by which two footprints are too close. */
   collision: 1,
   /** Per view unit outside the frame's margin. */
@@ -57,6 +59,7 @@ const FRAME_REACH = VIEW.width / 2 - 8;
 /** The town's name is lettered below this view y. */
 const MIN_BASE = getViewHeight(0.1);
 const MIN_FOOTPRINT_GAP = 5;
+const MIN_AXIS_GAP = 34;
 /** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
 const FULL_SIZE_MAGNIFICATION = 0.75;
 const SIZE_FACTORS = [1, 0.75];
@@ -84,7 +87,8 @@ function getPictureCost(placement: LandmarkPlacement, others: readonly LandmarkP
   const cropping = landmark.site === 'backdrop' ? 0 : Math.max(0, bounds.right - FRAME_REACH, -FRAME_REACH - bounds.left, MIN_BASE - bounds.bottom);
   const overlap = sumBy(others, other => getSharedArea(placement, other) / Math.min(getSharedArea(placement, placement), getSharedArea(other, other)));
   const collision = sumBy(others, other => Math.max(0, MIN_FOOTPRINT_GAP - getRectangleGap(footprint, other.footprint)));
-  return cropping * COST_WEIGHTS.cropping + overlap * COST_WEIGHTS.overlap + collision * COST_WEIGHTS.collision;
+  const stacking = sumBy(others, other => Math.max(0, MIN_AXIS_GAP - Math.abs(placement.centerX - other.centerX)));
+  return stacking * COST_WEIGHTS.stacking + cropping * COST_WEIGHTS.cropping + overlap * COST_WEIGHTS.overlap + collision * COST_WEIGHTS.collision;
 }
 
 function getSiteCost({site}: Landmark, water: Field, point: Point2, radius: number): number {
@@ -113,7 +117,7 @@ function listStandingOptions(sized: SizedLandmark, slot: LandmarkSlot, water: Fi
     const y = needsWater(landmark) ? 0 : limitShoreHeight(geography.getElevation?.(...point) ?? 0, water(...point) - radius * 1.6);
     const pose = {point, y, yaw: getFacingYaw(landmark, water, point, yaw)};
     const distanceFactor = (projection.projectPoint([point[0], y, point[1]]).scale / FULL_SIZE_MAGNIFICATION) ** 0.6;
-    const recession = Math.min(1, distanceFactor, Math.sqrt(usualMaxScale / object.scale));
+    const recession = Math.min(1, distanceFactor, Math.sqrt((usualMaxScale * (1 + 0.6 * getSlenderness(sized))) / object.scale));
     return SIZE_FACTORS.map(factor => ({
       placement: fitLandmark(sized, pose, {width: slot.size.width * factor * recession, height: slot.size.height * factor * recession}, projection),
       cost: cost + (1 - factor) * COST_WEIGHTS.shrinkage,

@@ -20,7 +20,8 @@ function addDeckTraffic(builder: WorldBuilder, {object}: LandmarkPlacement, brid
   if (isHumped) return;
   const end = getSpanLength(bridge) / 2;
   const foot: Point2 = [end + getRampLength(deck.height), 0];
-  const half = site === 'gorge' ? listPoints([end + 3, deck.height]) : listPoints([end, deck.height], foot);
+  // From near the ground, a vehicle on a ramp looks about to topple.
+  const half = site === 'gorge' || builder.brief.view !== 'aerial' ? listPoints([end, deck.height]) : listPoints([end, deck.height], foot);
   const profile = [...half.map(([x, y]): Point2 => [-x, y]).reverse(), ...half];
   for (const direction of SIDES) {
     const lateral = (direction * getDrivingSide(builder.town) * deck.width) / 5;

@@ -11,6 +11,7 @@ import {
   createRectangle,
   DEFAULT_MAX_HIDDEN_FRACTION,
   interpolate,
+  isBridge,
   type Landmark,
   measureModel,
   type ModelMeasurements,
@@ -27,6 +28,8 @@ import type {LayoutObject} from '@veduta/painter/models/scene/layout';
 import type {ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
 const FIT_ITERATION_COUNT = 3;
+/** In square view units. */
+const MAX_SUBJECT_AREAS = {landmark: 8200, centrepiece: 6000};
 const BURIED_HILL_FRACTION = 0.62;
 
 export interface SizedLandmark extends LandmarkInstance {
@@ -49,7 +52,7 @@ export interface LandmarkPlacement {
   /** Its outline in the picture, as a stack of boxes. */
   slices: ViewBounds[];
   bounds: ViewBounds;
-  /** The view x of its outline's centroid, and half of its usual width. */
+  /** The view x of its visual center, and half of its usual width. */
   centerX: number;
   halfWidth: number;
   /** The fractions of its height that nearer objects may hide, at its center and at its sides. */
@@ -97,6 +100,8 @@ export function placeLandmark({landmark, reference, seed, size}: SizedLandmark, 
 
   const slices = size.profile.map(projectSlice);
   const widthSum = sumBy(slices, ({left, right}) => right - left);
+  // The eye goes to a landmark's top, so a tower beside a hall counts for more than the hall.
+  const weighted = slices.map(({left, right}, index) => ({middle: (left + right) / 2, weight: Math.sqrt(right - left) * (index + 1)}));
   const hiddenFraction = Math.min(landmark.maxHiddenFraction ?? DEFAULT_MAX_HIDDEN_FRACTION, DEFAULT_MAX_HIDDEN_FRACTION);
   return {
     landmark,
@@ -105,7 +110,7 @@ export function placeLandmark({landmark, reference, seed, size}: SizedLandmark, 
     groundLevel: y,
     slices,
     bounds: uniteViewBounds(slices),
-    centerX: sumBy(slices, ({left, right}) => ((left + right) / 2) * (right - left)) / widthSum,
+    centerX: sumBy(weighted, ({middle, weight}) => middle * weight) / sumBy(weighted, ({weight}) => weight),
     halfWidth: sumBy(slices, ({left, right}) => (right - left) ** 2) / widthSum / 2,
     hiddenFractions: [hiddenFraction, hiddenFraction + 0.12],
   };
@@ -123,9 +128,9 @@ export function fitLandmark(landmark: SizedLandmark, pose: LandmarkPose, {width,
   return placement;
 }
 
-/** Like `fitLandmark`, but moves the landmark sideways until its outline's centroid is at `viewX`, as far as the frame allows. */
-export function fitLandmarkAt(landmark: SizedLandmark, pose: LandmarkPose, size: Size, viewX: number, projection: ViewProjection): LandmarkPlacement {
-  const reach = Math.max(size.width, VIEW.width - 14) / 2;
+/** Like `fitLandmark`, but moves the landmark sideways until its visual center is at `viewX`, as far as the frame and its `overflow` in view units allow. */
+export function fitLandmarkAt(landmark: SizedLandmark, pose: LandmarkPose, size: Size, viewX: number, projection: ViewProjection, overflow = 0): LandmarkPlacement {
+  const reach = Math.max(size.width, VIEW.width - 14) / 2 + overflow;
   let placement = fitLandmark(landmark, pose, size, projection);
   for (let iteration = 1; iteration < FIT_ITERATION_COUNT; iteration++) {
     const {centerX, bounds, footprint} = placement;
@@ -133,6 +138,16 @@ export function fitLandmarkAt(landmark: SizedLandmark, pose: LandmarkPose, size:
     placement = fitLandmark(landmark, {...pose, point: [footprint.x + shift, footprint.z]}, size, projection);
   }
   return placement;
+}
+
+/** Like `fitLandmarkAt`, but a bulky landmark stays narrower than `size`, because blank walls do not carry a picture. */
+export function fitSubjectAt(subject: SizedLandmark, pose: LandmarkPose, size: Size, viewX: number, projection: ViewProjection, overflow = 0): LandmarkPlacement {
+  const placement = fitLandmarkAt(subject, pose, size, viewX, projection, overflow);
+  const {slices, bounds} = placement;
+  const area = (sumBy(slices, ({left, right}) => right - left) * (bounds.top - bounds.bottom)) / slices.length;
+  const maxArea = MAX_SUBJECT_AREAS[subject.reference.type];
+  if (area < maxArea || isBridge(subject.landmark) || hasRoundFoot(subject.landmark)) return placement;
+  return fitLandmarkAt(subject, pose, {...size, width: (bounds.right - bounds.left) * Math.sqrt(maxArea / area)}, viewX, projection, overflow);
 }
 
 /** Raises the ground around a hilltop landmark by at most `maxRise`, so that the town climbs the lower part of its hill. */

@@ -10,15 +10,15 @@ import {getTreeHeight} from '@veduta/painter/models/nature/trees';
 /** `footHeight` is the fraction of the picture's height at which the railing stands. */
 const BELVEDERE = {distance: 21, footHeight: 0.1, slant: 0.3, halfWidth: 16};
 const BELVEDERE_FURNISHINGS: readonly Furnishing[] = [
-  ['couple', -1.2, 1],
-  ['candelabra', 4.7, 0.8],
+  ['couple', 0.2, 1],
+  ['candelabra', 4.5, 0.8],
   ['flowers', 5.4, 2.2],
-  ['cafe', -5.2, 2],
+  ['cafe', -3.8, 1.8],
   ['planter', 2.9, 0.9],
-  ['lamp', -3.2, 0.8],
+  ['lamp', -1.7, 0.7],
 ];
 const BELVEDERE_EXTRAS: readonly Furnishing[] = [
-  ['family', 1.3, 1.1],
+  ['person', 1.8, 1.1],
   ['flowers', -4.4, 4],
 ];
 
@@ -26,7 +26,7 @@ const BELVEDERE_EXTRAS: readonly Furnishing[] = [
 function addTreetops(builder: WorldBuilder, level: number): void {
   const {random, town} = builder;
   const species = getShadeTree(town);
-  for (const across of [-11, -6.5, -2, 2.5, 7, 11]) {
+  for (const across of [-9.5, -4.8, 0, 4.8, 9.5]) {
     const radius = random.nextBetween(2.8, 3.4);
     const top = level - 5.4 + 0.3 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
     const point: Point2 = [across, -BELVEDERE.distance - random.nextBetween(13, 17)];

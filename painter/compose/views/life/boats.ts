@@ -49,7 +49,7 @@ export function tryMoorBoat(builder: WorldBuilder, point: Point2, yaw: number, i
   const hull = [-0.4, 0, 0.4].map(along => toPlanPoint({x: point[0], z: point[1], yaw}, along * length * scale, 0));
   const isClear = (center: Point2): boolean =>
     isNavigable(builder, center, radius) && !builder.roadways.overlapsDisc(center, radius) && builder.getLandmarkDistance(...center) > radius;
-  if (!builder.isInFrame(point, 0, 0) || !hull.every(isClear) || WATER_LEVEL + height * scale > builder.getHeightLimit(point, 0)) return false;
+  if (!hull.every(center => builder.isInFrame(center, -radius, 0)) || !hull.every(isClear) || WATER_LEVEL + height * scale > builder.getHeightLimit(point, 0)) return false;
   for (const center of hull) builder.obstacles.addDisc(center, radius);
   const tilt = builder.town.activity.isStormy ? 6 : 2.5;
   builder.addMover({type: 'prop', id}, {type: 'sway', position: [point[0], WATER_LEVEL, point[1]], yaw, drift: [0.3, 0.08, 0.1], tilt, offset: builder.random.nextFloat()}, scale);

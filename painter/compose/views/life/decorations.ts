@@ -1,6 +1,9 @@
+import {type Garland} from '@veduta/painter/compose/decorations/decorations';
 import type {Footprint} from '@veduta/painter/compose/geometry/fields';
 import {scatterIn} from '@veduta/painter/compose/geometry/scatter';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+
+export const BULB_GARLAND: Garland = {id: 'bulbGarland', color: 0xffd8a0};
 
 /** Places as many of the season's ground decorations in `area` as find room. */
 export function addGroundDecorations(builder: WorldBuilder, area: Footprint, scale: number): void {

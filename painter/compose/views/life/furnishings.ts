@@ -14,7 +14,7 @@ import type {Point2} from '@veduta/painter/models/kit';
 const FIGURE_SCALE = 0.92;
 const CHILD_SCALE = 0.62;
 const FIXTURE_VARIANT_COUNT = 5;
-const FLOWER_SPACING = 2;
+const FLOWER_SPACING = 2.4;
 const JITTER = 0.3;
 
 /** Where a furnishing stands. `y` is the level of its ground. */

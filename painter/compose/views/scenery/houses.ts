@@ -105,8 +105,10 @@ export function tryAddHouse(builder: WorldBuilder, point: Point2, yaw: number, r
 /** Lines the left of `frontage` with houses that face it, leaving a gap for a side street after every few. */
 export function addHouseRow(builder: WorldBuilder, frontage: Polyline, request: HouseRequest = {}, housesPerBlock = 7): void {
   const lot = getLot(request.kit ?? getMainKit(builder.town), request.enlargement);
-  for (const {point, heading, index} of listStations(offsetPolyline(frontage, -lot.depth / 2), lot.width)) {
+  const houses = listStations(offsetPolyline(frontage, -lot.depth / 2), lot.width).filter(({point, heading, index}) => {
     const isSideStreet = (index + 1) % (housesPerBlock + 1) === 0;
-    if (!isSideStreet && builder.isInTown(point) && !builder.isInClearing(point, lot.depth * 0.4)) tryAddHouse(builder, point, heading, request);
-  }
+    return !isSideStreet && builder.isInTown(point) && !builder.isInClearing(point, lot.depth * 0.4) && tryAddHouse(builder, point, heading, request);
+  });
+  // Later houses stand at another angle, so they must also clear this row's corners.
+  for (const {point} of houses) builder.obstacles.addDisc(point, Math.hypot(lot.width, lot.depth) * 0.47);
 }

@@ -44,12 +44,7 @@ export function tryAddTree(builder: WorldBuilder, point: Point2, planting: TreeP
   const {random, town} = builder;
   const {radius = random.nextBetween(...CROWN_RADII), species = random.pickItem(town.vegetation.trees), clearance = radius * CLEARANCE_FRACTION} = planting;
   const height = getTreeHeight(species, radius);
-  if (
-    !builder.isInFrame(point, radius * 2, height) ||
-    !builder.isFree(point, clearance) ||
-    height > builder.getHeightLimit(point, radius * CLEARANCE_FRACTION, MAX_HIDDEN_FRACTION)
-  )
-    return false;
+  if (!builder.isInFrame(point, radius * 2, height) || !builder.isFree(point, clearance) || height > builder.getHeightLimit(point, radius * 0.8, MAX_HIDDEN_FRACTION)) return false;
   builder.obstacles.addDisc(point, clearance);
   addTree(builder, point, {species, radius});
   return true;

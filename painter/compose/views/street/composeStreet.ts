@@ -1,6 +1,6 @@
 import {type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
-import {fitLandmarkAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {fitLandmarkAt, fitSubjectAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
@@ -19,15 +19,15 @@ import {createChannelField, type Geography, hasOpenWater, needsWater} from '@ved
 import {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import {getCosine, getSine, interpolate, isBridge, type Point3, type Range} from '@veduta/painter/models/kit';
 
-const STREET_LENGTHS: Range = [60, 92];
+const STREET_LENGTHS: Range = [52, 90];
 /** A bridge stands near enough to fill the frame at the scale of the houses. */
 const BRIDGE_STREET_LENGTH = 48;
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
 const HIDDEN_FRACTIONS: Range = [0.18, 0.85];
 /** In view units. Houses may hide the ends of a landmark that is wider than this opening. */
-const MAX_OPENING_HALF_WIDTH = 42;
+const MAX_OPENING_HALF_WIDTH = 35;
 /** Moves the landmark away from the houses, in view units. */
-const OPEN_SIDE_SHIFTS = {none: 0, water: 12, garden: 28};
+const OPEN_SIDE_SHIFTS = {none: 0, water: 12, garden: 18};
 const LOW_LANDMARK_LIFT = 0.02;
 const FORECOURT_DEPTH = 8;
 const SITE_WATER_WIDTH = 18;
@@ -35,15 +35,17 @@ const RIVER_WIDTH = 44;
 const BACKDROP_DISTANCE = 720;
 const TOWN_DISTANCE = 400;
 /** In view units. */
-const LANDMARK_WIDTHS = {enclosed: 92, open: 116, low: 134, bridge: 165, backdrop: 210};
+const LANDMARK_WIDTHS = {enclosed: 92, open: 110, low: 126, footbridge: 130, bridge: 165, backdrop: 210};
+/** In view units. A landmark's end may leave the frame behind the houses, so that its top stands in the opening. */
+const MAX_OVERFLOW = 22;
 const CENTERPIECE_HEIGHT = 104;
 /** A bridge is turned further, so that it recedes and its towers grow. */
 const BRIDGE_TURN = 20;
 
 /** Whatever rises above the roofs must fit the street's opening, but houses may hide the ends of a wide base. */
 function getStandingWidth({size}: SizedLandmark, {openSide}: StreetPlan): number {
-  if (size.height < 0.65 * size.width) return LANDMARK_WIDTHS.low;
   if (openSide) return LANDMARK_WIDTHS.open;
+  if (size.height < 0.65 * size.width) return LANDMARK_WIDTHS.low;
   const upperSlices = size.profile.slice(size.profile.length / 2);
   const upperWidth = Math.max(...upperSlices.map(({maxX}) => maxX)) - Math.min(...upperSlices.map(({minX}) => minX));
   return Math.min(LANDMARK_WIDTHS.low, (LANDMARK_WIDTHS.enclosed * size.width) / upperWidth);
@@ -58,11 +60,12 @@ function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
   const size = {
-    width: isBridge(landmark) ? LANDMARK_WIDTHS.bridge : getStandingWidth(subject, street.plan),
+    width: isBridge(landmark) ? LANDMARK_WIDTHS[landmark.isFootbridge ? 'footbridge' : 'bridge'] : getStandingWidth(subject, street.plan),
     height: subject.reference.type === 'landmark' ? Infinity : CENTERPIECE_HEIGHT,
   };
+  const overflow = street.plan.openSide && !isBridge(landmark) ? 0 : MAX_OVERFLOW;
   const gap = isBridge(landmark) ? 0 : FORECOURT_DEPTH + (needsWater(landmark) ? SITE_WATER_WIDTH : 0);
-  const fitBehindGap = (reach: number): LandmarkPlacement => fitLandmarkAt(subject, {point: [endX, endZ - gap - reach], y, yaw}, size, viewX, projection);
+  const fitBehindGap = (reach: number): LandmarkPlacement => fitSubjectAt(subject, {point: [endX, endZ - gap - reach], y, yaw}, size, viewX, projection, overflow);
   // Its size follows from its distance, and the room that it needs from its size.
   const {width, depth} = fitBehindGap(30).footprint;
   return fitBehindGap((depth * getCosine(yaw) + width * Math.abs(getSine(yaw))) / 2);

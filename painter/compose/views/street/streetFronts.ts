@@ -1,10 +1,14 @@
 import type {Garland} from '@veduta/painter/compose/decorations/decorations';
 import {getHeading, getTangent} from '@veduta/painter/compose/geometry/polylines';
+import {BULB_GARLAND} from '@veduta/painter/compose/views/life/decorations';
+import {tryAddFurnishing} from '@veduta/painter/compose/views/life/furnishings';
 import {chooseStoreys, getLot, getMainKit, getNearEnlargement, type HouseRequest, tryAddHouse} from '@veduta/painter/compose/views/scenery/houses';
+import {tryAddTree} from '@veduta/painter/compose/views/scenery/trees';
 import {NEAR_END, type Street, type StreetPlan} from '@veduta/painter/compose/views/street/street';
 import {getStreetscape} from '@veduta/painter/compose/views/street/streetscapes';
 import {type Side, SIDES} from '@veduta/painter/compose/views/variation';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
+import type {Point2} from '@veduta/painter/models/kit';
 
 /** Towers rise as far as the picture allows, less a random part of this fraction. */
 const TOWER_HEIGHT_SPREAD = 0.3;
@@ -37,6 +41,11 @@ function getHouseRequest(builder: WorldBuilder, distance: number): HouseRequest 
   };
 }
 
+/** Lines the street where a house would hide the landmark. */
+function addGapFiller(builder: WorldBuilder, point: Point2): void {
+  if (![2.6, 2].some(radius => tryAddTree(builder, point, {radius, species: builder.town.vegetation.streetTree}))) tryAddFurnishing(builder, 'stall', point);
+}
+
 function addRow(builder: WorldBuilder, street: Street, side: Side, facadeOffset: number): Front[] {
   const {kit = 'highRise', enlargement} = getHouseRequest(builder, 0);
   const lot = getLot(kit, enlargement);
@@ -45,6 +54,7 @@ function addRow(builder: WorldBuilder, street: Street, side: Side, facadeOffset:
     const [before, point, after] = [-2, 0, 2].map(step => street.getPoint(distance + step, side * (facadeOffset + lot.depth / 2)));
     const yaw = getHeading(getTangent([before, after], 0)) + (side > 0 ? 180 : 0);
     if (tryAddHouse(builder, point, yaw, getHouseRequest(builder, distance))) fronts.push({side, distance});
+    else addGapFiller(builder, street.getPoint(distance, side * facadeOffset));
   }
   return fronts;
 }
@@ -65,11 +75,14 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
 function addGarlands(builder: WorldBuilder, street: Street, garland: Garland, lastDistance: number): void {
   const {halfWidth, openSide} = street.plan;
   const size = openSide ? {width: GARLAND_SPACING, height: 4.4} : {width: 2 * halfWidth, height: GARLAND_HEIGHT + halfWidth * 0.12};
+  const isPro = builder.town.profile.hasExtraDecorations;
   const offset = openSide ? -street.side * (street.plan.curb + 0.5) : 0;
-  for (const [index, distance] of street.listDistances(21, GARLAND_SPACING).entries()) {
+  for (const [index, distance] of street.listDistances(21, GARLAND_SPACING / (openSide ? 1 : builder.town.propDensity)).entries()) {
     if (distance > lastDistance) return;
     const heading = getHeading(getTangent(street.getLine(offset, distance - 1, distance + 1), 0));
-    builder.addObject({type: 'structure', ...garland, ...size, depth: 1}, street.getPoint(distance, offset), {yaw: openSide ? heading : SIDES[index % 2] * 9});
+    builder.addObject({type: 'structure', ...(isPro && index % 2 === 0 ? BULB_GARLAND : garland), ...size, depth: 1}, street.getPoint(distance, offset), {
+      yaw: openSide ? heading : SIDES[index % 2] * 9,
+    });
   }
 }
 
@@ -78,7 +91,7 @@ function chooseGarland({town}: WorldBuilder, {bed, halfWidth}: StreetPlan): Garl
   const {hasPennants, hasNeonSigns} = getStreetscape(town);
   if (town.decorations.garland) return town.decorations.garland;
   if (hasPennants && bed === 'paving' && halfWidth < MAX_PENNANT_HALF_WIDTH) return {id: 'pennantGarland', color: 0};
-  return hasNeonSigns || town.profile.hasExtraDecorations ? {id: 'bulbGarland', color: 0xffd8a0} : undefined;
+  return hasNeonSigns || town.profile.hasExtraDecorations ? BULB_GARLAND : undefined;
 }
 
 /** Builds the rows of houses along a street, with what hangs from them. */

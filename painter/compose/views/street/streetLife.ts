@@ -26,22 +26,34 @@ const LEADING_GROUPS = [
   ['couple', 15],
   ['family', 17.5],
   ['person', 21],
+  ['couple', 19.5],
+  ['family', 24],
 ] as const;
+const LEADING_GROUP_COUNT = 3;
 
 function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
   const {random, town} = builder;
   const {treeSpacing, treeRadii} = getStreetscape(town);
   const offset = side * (street.plan.curb + 0.9);
+  const isPro = town.profile.hasExtraDecorations;
   const species = town.character === 'leafy' ? getShadeTree(town) : town.vegetation.streetTree;
   for (const distance of street.listDistances(18 + 2.5 * side * street.side, LAMP_SPACING))
-    [0, 1.5].some(shift => tryAddFurnishing(builder, 'lamp', street.getPoint(distance + shift, offset)));
+    [0, 1.5].some(shift => tryAddFurnishing(builder, isPro && distance < MAX_PLANTER_DISTANCE ? 'candelabra' : 'lamp', street.getPoint(distance + shift, offset)));
   for (const distance of street.listDistances(FIRST_TREE_DISTANCE + random.nextBetween(0.3, 0.8) * treeSpacing, treeSpacing)) {
     const radius = random.nextBetween(...treeRadii);
     // Towards the landmark, only a smaller tree leaves it in view.
     [1, 0.75, 0.55].some(factor => tryAddTree(builder, street.getPoint(distance, offset), {radius: radius * factor, species, clearance: 0.3}));
   }
   for (const distance of street.listDistances(13 - 0.5 * side * street.side, PLANTER_SPACING / town.propDensity ** 2))
-    if (distance < MAX_PLANTER_DISTANCE && random.nextBoolean(0.7)) tryAddFurnishing(builder, 'planter', street.getPoint(distance, offset));
+    if (distance < MAX_PLANTER_DISTANCE && random.nextBoolean(0.7))
+      tryAddFurnishing(builder, isPro && random.nextBoolean() ? 'flowers' : 'planter', street.getPoint(distance, offset));
+}
+
+/** Pro lines a street with banners and with barrows of flowers. */
+function addFestiveDress(builder: WorldBuilder, street: Street, side: Side): void {
+  const offset = side * (street.plan.curb + 1.3);
+  [15.5, 22, 28].some(distance => tryAddFurnishing(builder, 'cart', street.getPoint(distance + side, offset + side * 0.6)));
+  for (const distance of [24, 33, 42]) tryAddProp(builder, 'flagpole', street.getPoint(distance + side, offset), {scale: 1.15, yaw: side > 0 ? 180 : 0});
 }
 
 function addCafes(builder: WorldBuilder, street: Street, side: Side): void {
@@ -76,7 +88,7 @@ function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, cou
 /** Stands a few groups near the camera, on alternate sides of its axis and wherever that ground is free. */
 function addLeadingGroups(builder: WorldBuilder, street: Street): void {
   const firstSide = builder.random.pickItem(SIDES);
-  LEADING_GROUPS.forEach(([kind, distance], index) => {
+  LEADING_GROUPS.slice(0, Math.round(LEADING_GROUP_COUNT * builder.town.propDensity)).forEach(([kind, distance], index) => {
     const side = index % 2 === 0 ? firstSide : -firstSide;
     const bearings = [0.13, 0.19, 0.25, 0.31, 0.07].map(bearing => bearing * side);
     const isOnPath = (point: Point2): boolean => street.plan.bed !== 'path' || Math.abs(street.getOffset(point)) < street.plan.curb - 0.5;
@@ -95,6 +107,7 @@ export function addStreetLife(builder: WorldBuilder, street: Street): void {
   for (const side of SIDES) addStreetWalkers(builder, street, side, clamp(Math.round(crowd * getCrowdDensity(town)), 1, 2));
   addGroundDecorations(builder, {x: street.getPoint(36, 0)[0], z: -36, width: 2 * halfWidth - 3, depth: 34}, 0.8);
   for (const side of SIDES) addCurbside(builder, street, side);
+  if (town.profile.hasExtraDecorations) for (const side of SIDES) addFestiveDress(builder, street, side);
   for (const side of street.builtSides) addCafes(builder, street, side);
 
   const getArea = (offset: number, width: number): Footprint => ({x: street.getPoint(street.length / 2, offset)[0], z: -street.length / 2 - 12, width, depth: street.length - 20});
