@@ -25,7 +25,7 @@ const BRIDGE_STREET_LENGTH = 48;
 /** The fractions of its height by which a street may hide its landmark, at the center and at the sides. */
 const HIDDEN_FRACTIONS: Range = [0.18, 0.85];
 /** In view units. Houses may hide the ends of a landmark that is wider than this opening. */
-const MAX_OPENING_HALF_WIDTH = 35;
+const OPENING_HALF_WIDTHS = {building: 35, panorama: 46};
 /** Moves the landmark away from the houses, in view units. */
 const OPEN_SIDE_SHIFTS = {none: 0, water: 12, garden: 18};
 const LOW_LANDMARK_LIFT = 0.02;
@@ -102,7 +102,7 @@ export function composeStreet(input: ViewInput): StagedView {
   const plan: StreetPlan = town.character === 'waterfront' && chosenPlan.bed !== 'canal' ? {...chosenPlan, openSide: 'water'} : chosenPlan;
   const subject = measureLandmark(town.landmarks[0]);
   // Beside the water the camera stands near the quay, so that the water fills a good part of the picture.
-  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 1.4 + framing.offset : Math.min(plan.curb, 4) * (plan.openSide ? 0.6 : framing.offset));
+  const cameraOffset = side * (plan.openSide === 'water' ? plan.curb + 0.7 + framing.offset : Math.min(plan.curb, 4) * (plan.openSide ? 0.6 : framing.offset));
   const bearing = side * (plan.openSide ? -Math.abs(framing.bearing) / 2 : framing.bearing);
   const length = isBridge(subject.landmark) ? BRIDGE_STREET_LENGTH : interpolate(...STREET_LENGTHS, getSlenderness(subject));
   const street = new Street(plan, side, length, cameraOffset, bearing);
@@ -113,7 +113,8 @@ export function composeStreet(input: ViewInput): StagedView {
   const shot = createLevelShot(brief.style, {eyeHeight, focalLength, shift: horizon, focusDistance: street.length + FORECOURT_DEPTH});
   const yaw = side * (framing.yaw + (isBridge(subject.landmark) ? BRIDGE_TURN : 0));
   const fitted = placeSubject(subject, street, shot, yaw);
-  const placement = {...fitted, hiddenFractions: HIDDEN_FRACTIONS, halfWidth: Math.min(fitted.halfWidth, MAX_OPENING_HALF_WIDTH)};
+  const isPanorama = isBridge(subject.landmark) || subject.landmark.site === 'backdrop';
+  const placement = {...fitted, hiddenFractions: HIDDEN_FRACTIONS, halfWidth: Math.min(fitted.halfWidth, OPENING_HALF_WIDTHS[isPanorama ? 'panorama' : 'building'])};
 
   const builder = new WorldBuilder(input, shot, createGeography(input, street, placement), [placement]);
   plan.addFeatures?.(builder, street);

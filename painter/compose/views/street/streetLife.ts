@@ -30,6 +30,9 @@ const LEADING_GROUPS = [
   ['family', 24],
 ] as const;
 const LEADING_GROUP_COUNT = 3;
+/** Sideways, per unit of distance, in order of preference. */
+const GROUP_BEARINGS = [0.13, 0.19, 0.25, 0.31, 0.07, 0];
+const MIN_BEARING_GAP = 0.11;
 
 function addCurbside(builder: WorldBuilder, street: Street, side: Side): void {
   const {random, town} = builder;
@@ -71,7 +74,8 @@ function addCafes(builder: WorldBuilder, street: Street, side: Side): void {
 function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, count: number): void {
   const {bed, curb, halfWidth, openSide} = street.plan;
   const isOpen = openSide && side === street.side;
-  if (bed !== 'path') {
+  // Beside the water the camera stands on the sidewalk, whose walkers would form one column.
+  if (bed !== 'path' && !(isOpen && openSide === 'water')) {
     const sidewalk = street.getLine(side * (isOpen || builder.town.character === 'leafy' ? curb + 2 : halfWidth - 1.7), NEAR_END, MAX_WALKER_DISTANCE);
     addWalkers(builder, side > 0 ? sidewalk : sidewalk.reverse(), count);
   }
@@ -85,16 +89,19 @@ function addStreetWalkers(builder: WorldBuilder, street: Street, side: Side, cou
   addWalkers(builder, side > 0 ? line.reverse() : line, 1);
 }
 
-/** Stands a few groups near the camera, on alternate sides of its axis and wherever that ground is free. */
+/** Stands a few groups near the camera, on alternate sides of its axis. No group hides another. */
 function addLeadingGroups(builder: WorldBuilder, street: Street): void {
-  const firstSide = builder.random.pickItem(SIDES);
-  LEADING_GROUPS.slice(0, Math.round(LEADING_GROUP_COUNT * builder.town.propDensity)).forEach(([kind, distance], index) => {
-    const side = index % 2 === 0 ? firstSide : -firstSide;
-    const bearings = [0.13, 0.19, 0.25, 0.31, 0.07].map(bearing => bearing * side);
-    const isOnPath = (point: Point2): boolean => street.plan.bed !== 'path' || Math.abs(street.getOffset(point)) < street.plan.curb - 0.5;
-    [...bearings, ...bearings.map(bearing => -bearing), 0]
-      .map((bearing): Point2 => [bearing * distance, -distance])
-      .some(point => isOnPath(point) && tryAddFurnishing(builder, kind, point));
+  const {random, town} = builder;
+  const firstSideIndex = random.nextInteger(0, 1);
+  const takenBearings: number[] = [];
+  const isOnPath = (point: Point2): boolean => street.plan.bed !== 'path' || Math.abs(street.getOffset(point)) < street.plan.curb - 0.5;
+  LEADING_GROUPS.slice(0, Math.round(LEADING_GROUP_COUNT * town.propDensity)).forEach(([kind, distance], index) => {
+    const side = SIDES[(firstSideIndex + index) % 2];
+    const bearings = [side, -side].flatMap(direction => GROUP_BEARINGS.map(bearing => bearing * direction));
+    const freeBearings = bearings.filter(bearing => takenBearings.every(taken => Math.abs(bearing - taken) > MIN_BEARING_GAP));
+    const getPoint = (bearing: number): Point2 => [bearing * distance, -distance];
+    const chosen = freeBearings.find(bearing => isOnPath(getPoint(bearing)) && tryAddFurnishing(builder, kind, getPoint(bearing)));
+    if (chosen !== undefined) takenBearings.push(chosen);
   });
 }
 
