@@ -6,6 +6,7 @@ import {
   buryHillFoot,
   fitLandmarkAt,
   fitSubjectAt,
+  getFlatnessAllowance,
   getSlenderness,
   type LandmarkPlacement,
   measureLandmark,
@@ -108,7 +109,7 @@ function placeSubject(
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
-  const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : maxWidth;
+  const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : maxWidth * getFlatnessAllowance(subject);
   return fitSubjectAt(
     subject,
     {point: [0, -distance], y, yaw},

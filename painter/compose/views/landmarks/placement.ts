@@ -72,6 +72,11 @@ export function getSlenderness({size}: SizedLandmark): number {
   return smoothStep(0.9, 2.2, size.height / Math.max(size.width, size.depth));
 }
 
+/** Returns the factor by which a very flat landmark, such as a stadium, is widened so that it still rises above the street's life. */
+export function getFlatnessAllowance({size}: SizedLandmark): number {
+  return interpolate(1.28, 1, smoothStep(0.35, 0.6, size.height / size.width));
+}
+
 export function uniteViewBounds(boxes: readonly ViewBounds[]): ViewBounds {
   return boxes.reduce((union, box) => ({
     left: Math.min(union.left, box.left),

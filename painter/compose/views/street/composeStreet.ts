@@ -1,6 +1,14 @@
 import {type Field, uniteFields} from '@veduta/painter/compose/geometry/fields';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
-import {fitLandmarkAt, fitSubjectAt, getSlenderness, type LandmarkPlacement, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {
+  fitLandmarkAt,
+  fitSubjectAt,
+  getFlatnessAllowance,
+  getSlenderness,
+  type LandmarkPlacement,
+  measureLandmark,
+  type SizedLandmark,
+} from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
 import {listRanges} from '@veduta/painter/compose/views/scenery/ranges';
@@ -34,8 +42,8 @@ const SITE_WATER_WIDTH = 18;
 const RIVER_WIDTH = 44;
 const BACKDROP_DISTANCE = 720;
 const TOWN_DISTANCE = 400;
-/** In view units. */
-const LANDMARK_WIDTHS = {enclosed: 92, open: 110, low: 126, footbridge: 130, bridge: 165, backdrop: 210};
+/** In view units. A footbridge, which would else look huge, and a gorge stay within the frame. */
+const LANDMARK_WIDTHS = {enclosed: 92, open: 110, low: 126, wholeBridge: 132, bridge: 165, backdrop: 210};
 /** In view units. A landmark's end may leave the frame behind the houses, so that its top stands in the opening. */
 const MAX_OVERFLOW = 22;
 const CENTERPIECE_HEIGHT = 104;
@@ -43,9 +51,10 @@ const CENTERPIECE_HEIGHT = 104;
 const BRIDGE_TURN = 20;
 
 /** Whatever rises above the roofs must fit the street's opening, but houses may hide the ends of a wide base. */
-function getStandingWidth({size}: SizedLandmark, {openSide}: StreetPlan): number {
+function getStandingWidth(subject: SizedLandmark, {openSide}: StreetPlan): number {
+  const {size} = subject;
   if (openSide) return LANDMARK_WIDTHS.open;
-  if (size.height < 0.65 * size.width) return LANDMARK_WIDTHS.low;
+  if (size.height < 0.65 * size.width) return LANDMARK_WIDTHS.low * Math.sqrt(getFlatnessAllowance(subject));
   const upperSlices = size.profile.slice(size.profile.length / 2);
   const upperWidth = Math.max(...upperSlices.map(({maxX}) => maxX)) - Math.min(...upperSlices.map(({minX}) => minX));
   return Math.min(LANDMARK_WIDTHS.low, (LANDMARK_WIDTHS.enclosed * size.width) / upperWidth);
@@ -60,7 +69,7 @@ function placeSubject(subject: SizedLandmark, street: Street, {projection}: Shot
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
   const size = {
-    width: isBridge(landmark) ? LANDMARK_WIDTHS[landmark.isFootbridge ? 'footbridge' : 'bridge'] : getStandingWidth(subject, street.plan),
+    width: isBridge(landmark) ? LANDMARK_WIDTHS[landmark.isFootbridge || landmark.site === 'gorge' ? 'wholeBridge' : 'bridge'] : getStandingWidth(subject, street.plan),
     height: subject.reference.type === 'landmark' ? Infinity : CENTERPIECE_HEIGHT,
   };
   const overflow = street.plan.openSide && !isBridge(landmark) ? 0 : MAX_OVERFLOW;

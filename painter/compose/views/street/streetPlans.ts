@@ -13,7 +13,7 @@ import {SIDES} from '@veduta/painter/compose/views/variation';
 import {hasLandmarkBridge, hasRiver, hasSlopes, hasWater, needsWater} from '@veduta/painter/compose/views/world/geography';
 import {isArid, LIFTS, ROAD_PAINT} from '@veduta/painter/compose/views/world/surfaces';
 import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import {isBridge, sampleRange} from '@veduta/painter/models/kit';
+import {sampleRange} from '@veduta/painter/models/kit';
 
 const MARKET_ROWS: readonly (readonly FurnishingKind[])[] = [
   ['stall', 'cafe', 'stall', 'cart', 'stall'],
@@ -124,6 +124,8 @@ const PLANS_BY_KIND: Partial<Record<DestinationKind, readonly StreetPlan[]>> = {
 
 export function listStreetViewPlans({kind, landmarks: [{landmark}]}: Town): readonly StreetPlan[] {
   // Water that only crosses a street's end would not show from the ground.
-  if (isBridge(landmark) || landmark.site === 'island') return STREET_PLANS.filter(({bed, openSide}) => bed === 'canal' || openSide === 'water');
+  if (landmark.site === 'span' || landmark.site === 'island') return STREET_PLANS.filter(({bed, openSide}) => bed === 'canal' || openSide === 'water');
+  // The houses along a canal would hide a gorge's cliffs.
+  if (landmark.site === 'gorge') return STREET_PLANS.filter(({openSide}) => openSide === 'water');
   return (kind && PLANS_BY_KIND[kind]) ?? STREET_PLANS;
 }
