@@ -62,7 +62,10 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
   float streetGlow = getStreetGlow(surface, view);
   float level = streetGlow + (0.84 - streetGlow) * getLampLevel(view) * (0.85 - 0.4 * variation);
   // Streets stay darker than the walls beside them, except right under a lamp.
-  if (isStreet(surface)) level *= mix(0.3, 0.55, smoothRamp(-30.0, 5.0, view.y)) + 0.7 * level;
+  if (isStreet(surface)) level *= mix(0.2, 0.6, smoothRamp(-30.0, 10.0, view.y)) + 0.62 * level;
+  // The nearest houses frame the picture, so they are darker than those that lead to the landmark.
+  if (surface.kind == KIND_HOUSE && isPerspective()) level *= 1.0 - 0.38 * smoothRamp(25.0, 62.0, abs(view.x)) * smoothRamp(20.0, 50.0, getGroundDepth(surface.position));
+  if (isStreet(surface)) local *= 0.5;
   // Snow stays the palest thing in the night, whatever lights it.
   if (snow > 0.5) return mixLitWall(vec3(0.0), max(level, 0.3 * getFloodlightLevel(surface)) * 0.9, shade, variation) * vec3(0.5, 0.45, 0.4);
   bool isGreenery = surface.material == MATERIAL_FOLIAGE || surface.material == MATERIAL_GRASS;
@@ -71,7 +74,7 @@ vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlu
     return mix(darkLeaf, LIT_LEAF_PIGMENT, smoothRamp(0.3, 0.95, level + 0.12 * (1.0 - shade)));
   }
   // People, stalls and boats keep their colors, as if a lamp were always near.
-  if (surface.kind == KIND_PROP) return mix(mixLitWall(local, max(level, 0.5), shade, variation), local * 1.15 + GAMBOGE * 0.15 + VIOLET * 0.35 * shade, 0.6);
+  if (surface.kind == KIND_PROP) return mix(mixLitWall(local, max(level, 0.5), shade, variation), local * 1.4 + GAMBOGE * 0.1 + VIOLET * 0.4 * shade, 0.72);
 
   // A glass tower mirrors the town's glow, pane by pane, and would otherwise be lost in the sky.
   if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_CURTAIN_WALL) {

@@ -38,7 +38,12 @@ vec3 mixStreetPigment(Surface surface, vec3 density, float variation) {
   return density * 0.3 + mix(GAMBOGE * 0.17 + ROSE * 0.04, ROSE * 0.13 + GAMBOGE * 0.04, variation);
 }
 
-vec3 mixGlassPigment(Surface surface, vec3 density) {
+vec3 mixGlassPigment(Surface surface, vec3 density, float variation) {
+  // A glass tower mirrors the sky in broad, wet passages.
+  if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_CURTAIN_WALL) {
+    float sheen = smoothRamp(0.3, 0.95, getLightFacing(surface) + 0.5 * variation - 0.2);
+    return mix(mix(density, INDIGO * 0.75, 0.4) * 1.15, mix(density * 0.6, uSkyPigments[3], 0.5), 0.8 * sheen);
+  }
   float paneStrength = 0.6 + 1.0 * fract(surface.emission * 17.0);
   return mix(density, INDIGO * 0.75, 0.5) * (surface.kind == KIND_LANDMARK ? 1.3 : paneStrength);
 }
@@ -74,7 +79,7 @@ vec3 mixLocalPigment(Surface surface, float variation) {
   if (surface.material == MATERIAL_GRASS) return mix(density, grassPigment, 0.6) * 0.85;
   if (isWater(surface)) return mixWaterPigment(density, variation);
   if (isStreet(surface)) return mixStreetPigment(surface, density, variation);
-  if (isGlass(surface)) return mixGlassPigment(surface, density);
+  if (isGlass(surface)) return mixGlassPigment(surface, density, variation);
   bool isSolid = isWallOrRoof(surface) || surface.material == MATERIAL_METAL || surface.material == MATERIAL_ROCK || surface.material == MATERIAL_MASONRY;
   if (!isSolid) return density;
   density = replaceGray(density, surface.material == MATERIAL_ROOF || surface.material == MATERIAL_METAL ? SLATE : STONE);
@@ -136,7 +141,7 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   float distanceFade = getDistanceFade(surface.position, vec2(0.34, 0.82)) * (isSubject(surface) ? 0.25 : 1.0);
   if (surface.kind == KIND_BACKDROP) distanceFade = 0.2;
   if ((isWater(surface) || surface.kind == KIND_PROP) && isPerspective()) distanceFade *= 0.6;
-  float vapor = smoothRamp(45.0, -40.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.55 * uHaze + 0.12 * uMist);
+  float vapor = smoothRamp(isPerspective() ? 68.0 : 48.0, -40.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.6 * uHaze + 0.12 * uMist);
   // A landmark rises out of the vapor, which hides only its foot.
   if (surface.kind == KIND_LANDMARK) vapor *= mix(1.0, 0.2, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
   vapor *= 1.0 - 0.6 * getNightLevel() * getGlowLevel(surface);

@@ -34,7 +34,7 @@ vec3 getBankDepths(vec4 fields, Paper paper) {
 vec3 paintCumulusBank(vec3 sky, vec4 fields, Flow flow, Paper paper) {
   float sunwardness = smoothRamp(-65.0, 45.0, vView.x * sign(uDiscPosition.x));
   float depth = getBankDepths(fields, paper).r - 1.05 * (CLOUD_DECK_TOP - getSkyBase()) * sunwardness;
-  depth -= 4.0 + 1.5 * max(vView.y - CLOUD_DECK_TOP + 4.0, 0.0);
+  depth -= 7.0 + 0.7 * max(vView.y - CLOUD_DECK_TOP + 4.0, 0.0);
   vec3 shade = mix(uCloudShadePigment, uAirPigment, 0.5) * (0.75 + flow.dilution) + ROSE * 0.14 * saturate(0.5 + 4.0 * flow.mixture);
   vec3 bank = paintBank(sky, depth, getBankThicknesses().r, saturate(1.1 + 3.0 * flow.backrun), fields.a, uCloudPigment * 0.8, shade);
   return mix(bank, sky, 0.45 * uDarkness);

@@ -34,6 +34,8 @@ void main() {
   // A wet street is the palest thing in the town, and so sets off the people on it.
   vec3 openStreet = mix(sky * mix(0.5, 1.0, night), own, 0.3 + 0.2 * night);
   vec3 street = mix(openStreet, removeGray(town.rgb, 0.3) * 0.9 + own * 0.1, town.a * 0.85);
+  // At night it darkens towards the camera, which leaves the lamps' streaks as its lights.
+  street = mix(street, sky * 0.85, 0.5 * night * smoothRamp(5.0, -30.0, vView.y) * (1.0 - 0.6 * glow));
   float strength = 1.0 - 0.8 * getEdgeDilution(vView);
   fragmentColor = vec4((isWater(surface) ? water : street) * strength, 1.0) * float(isWater(surface) || isStreet(surface));
 }
