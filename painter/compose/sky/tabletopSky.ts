@@ -8,16 +8,31 @@ import {clamp} from '@veduta/painter/models/kit';
 import {TABLETOP_HORIZON} from '@veduta/painter/models/scene/camera';
 import type {Sky} from '@veduta/painter/models/scene/layout';
 
-/** Navy, teal, plum, forest green, indigo, wine and petrol blue. */
-const ROOM_COLORS = [
-  [0x101c38, 0x34548c],
-  [0x0c2024, 0x24606c],
-  [0x1c1028, 0x5c3460],
-  [0x0c1c18, 0x2c5444],
-  [0x14142c, 0x40408c],
-  [0x200c18, 0x642c40],
-  [0x0c1c2c, 0x285878],
-] as const;
+/** The backdrop's colors at the top of the picture, around the arch and on the floor. */
+const BACKDROP_COLORS: Record<Brief['phrase']['time'], readonly (readonly [number, number, number])[]> = {
+  day: [
+    [0x1c4c9c, 0x4c94d8, 0x78a4e0],
+    [0x105878, 0x38a4b4, 0x68bcc4],
+    [0x2c3c94, 0x7080dc, 0x9c94e0],
+    [0x184c8c, 0x3c9cc8, 0x70b8dc],
+    [0x383c90, 0x8c7cd0, 0xc098cc],
+  ],
+  golden: [
+    [0x382c78, 0xb85c84, 0xc8707c],
+    [0x24307c, 0x8460ac, 0xb46c98],
+    [0x44245c, 0xc86468, 0xd4846c],
+  ],
+  dawn: [
+    [0x24448c, 0x8080c8, 0xb890c4],
+    [0x1c5080, 0x5c90c4, 0x949cd4],
+    [0x38387c, 0xa474b4, 0xcc8cb0],
+  ],
+  night: [
+    [0x0e1648, 0x283888, 0x303488],
+    [0x141040, 0x44307c, 0x503484],
+    [0x0a1c40, 0x1c4880, 0x24448c],
+  ],
+};
 /** In view units. */
 const THUNDERHEAD = {x: 22, y: 82, width: 62, height: 20};
 /** In view units: where a bolt from the thunderhead passes. */
@@ -32,7 +47,7 @@ export function composeTabletopSky(builder: LayoutBuilder, brief: Brief, getSkyl
   const variantIndex = getVariantIndex(brief);
   const openSide = getSkyline(-BOLT_SPAN.x, BOLT_SPAN.halfWidth) < getSkyline(BOLT_SPAN.x, BOLT_SPAN.halfWidth) ? -1 : 1;
   return {
-    arch: {roomColors: pickVariant(variantIndex, ROOM_COLORS), hasBokeh: town.activity.isDark || variantIndex % 2 === 0},
+    arch: {backdropColors: pickVariant(variantIndex, BACKDROP_COLORS[town.activity.isDark ? 'night' : brief.phrase.time])},
     clouds: brief.phrase.precipitation === 'thunderstorm' ? [{...THUNDERHEAD, x: openSide * THUNDERHEAD.x, seed: random.nextInteger(0, 9999)}] : [],
     cloudscape: composeCloudscape(brief.phrase, TABLETOP_HORIZON, variantIndex, random),
     disc: {x: disc.x * DISC_LIMITS.xFactor, y: clamp(disc.y, DISC_LIMITS.minY, DISC_LIMITS.maxY)},

@@ -8,7 +8,7 @@ import type {Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
 /** In view units: half the plinth's width, and the height of its nearest corner. */
-const TARGET = {halfWidth: 67, foot: -39};
+const TARGET = {halfWidth: 66, foot: -41};
 const STRAIGHT_HALF_LENGTH = LAND.size / 2 - LAND.cornerRadius;
 
 function measureNameBounds(camera: Camera): ViewBounds {

@@ -103,8 +103,8 @@ const cloudscapeSchema = z.object({clouds: z.array(cloudSchema), highClouds: z.l
 export type Cloudscape = z.infer<typeof cloudscapeSchema>;
 
 const skySchema = z.object({
-  /** The sky is a panel with a gilded arch behind the plinth, in a room whose wall has these colors far from it and near it. */
-  arch: z.object({roomColors: z.tuple([z.int(), z.int()]).readonly(), hasBokeh: z.boolean()}).optional(),
+  /** The sky is a panel with a gilded arch behind the plinth, before a seamless backdrop with these colors at its top, middle and floor. */
+  arch: z.object({backdropColors: z.tuple([z.int(), z.int(), z.int()]).readonly()}).optional(),
   clouds: z.array(cloudSchema),
   /** Miniature shows these in place of `clouds` outdoors, and behind them under glass. */
   cloudscape: cloudscapeSchema.optional(),

@@ -1,7 +1,7 @@
 import type {Layout} from '@veduta/painter/models/scene/layout';
 
 /**
- * Where the model is photographed: on a table before an arch of sky, under an open sky, or under glass.
+ * Where the model is photographed: on a plinth before an arch of sky, under an open sky, or under glass.
  * A scene of release 1.0 stands in the studio, before a seamless backdrop.
  */
 export type Setting = 'studio' | 'tabletop' | 'outdoors' | 'enclosure';

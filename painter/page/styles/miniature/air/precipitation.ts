@@ -4,7 +4,7 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 
 /** Over a whole town, drops and flakes are smaller and more numerous than over a plinth. */
-const PARTICLE_SCALES: Record<Setting, number> = {studio: 1, tabletop: 0.85, outdoors: 0.74, enclosure: 1.1};
+const PARTICLE_SCALES: Record<Setting, number> = {studio: 1, tabletop: 0.8, outdoors: 0.74, enclosure: 1.1};
 const FINE_PARTICLE_SCALE = 0.8;
 /** Denser rain would veil the town's colors. */
 const RAIN_DENSITY = 0.62;

@@ -1,4 +1,4 @@
-// The room with the arch cut out of it, and the arch's gilded molding, in premultiplied display colors.
+// The backdrop with the arch cut out of it, and the arch's gilded molding, in premultiplied display colors.
 
 #include "../include/arch.glsl"
 
@@ -11,7 +11,7 @@ const vec3 SHADED_GOLD = vec3(0.36, 0.21, 0.07);
 const vec3 LIT_GOLD = vec3(0.9, 0.68, 0.28);
 const vec3 GLEAM = vec3(0.22, 0.26, 0.34);
 
-uniform sampler2D uRoom;
+uniform sampler2D uSurround;
 
 // Two rounded beads side by side. `across` is 0 on the inner edge and 1 on the outer.
 vec3 getMoldingColor(float across) {
@@ -25,8 +25,8 @@ vec3 getMoldingColor(float across) {
 
 void main() {
   float archDistance = getArchDistance(vView);
-  vec4 room = sampleLayer(uRoom, toFrameUv(vView));
+  vec4 surround = sampleLayer(uSurround, toFrameUv(vView));
   vec4 innerShadow = vec4(0.0, 0.0, 0.04, 0.3) * smoothRamp(-SHADOW_WIDTH, SHADOW_WIDTH * 0.5, archDistance);
   vec4 color = mix(innerShadow, vec4(getMoldingColor(saturate(archDistance / MOLDING_WIDTH)), 1.0), saturate(archDistance / uPixelSize));
-  fragmentColor = isAboveArchFoot(vView) ? mix(color, room, saturate((archDistance - MOLDING_WIDTH) / uPixelSize)) : room;
+  fragmentColor = isAboveArchFoot(vView) ? mix(color, surround, saturate((archDistance - MOLDING_WIDTH) / uPixelSize)) : surround;
 }

@@ -13,7 +13,7 @@ import overlayShader from '@veduta/painter/page/styles/miniature/enclosure/overl
 import roomShader from '@veduta/painter/page/styles/miniature/enclosure/room.glsl';
 import shadePedestalShader from '@veduta/painter/page/styles/miniature/enclosure/shadePedestal.glsl';
 
-export const ROOM_PIXELS_PER_UNIT = 4;
+const ROOM_PIXELS_PER_UNIT = 4;
 /** In radians. Beyond this arc, letters turn too far from the camera. */
 const MAX_NAME_ARC = 1.55;
 const MAX_NAME_ENLARGEMENT = 1.45;
@@ -37,19 +37,14 @@ function listBokeh(random: Random): Sprite[] {
   });
 }
 
-export function drawBokeh({passes, seed}: Stage, room: Layer): void {
-  passes.drawSprites(room, bokehShader, listBokeh(new Random(seed)));
-}
-
 /** Returns the room, the pedestal and the glass as one premultiplied layer, which is drawn last in each frame. */
-export function renderEnclosure(stage: Stage, enclosure: Enclosure, town: Layer): Layer {
-  const {passes, layout} = stage;
+export function renderEnclosure({passes, layout, seed}: Stage, enclosure: Enclosure, town: Layer): Layer {
   const room = passes.renderLayer(roomShader, {
     area: FRAME_AREA,
     resolution: passes.limitResolution(ROOM_PIXELS_PER_UNIT),
     uniforms: {uRoomColors: enclosure.roomColors.map(color => new Color(color)), uPedestalRadius: enclosure.baseRadius, uFloorLevel: enclosure.floorY, uTown: town},
   });
-  if (enclosure.hasBokeh) drawBokeh(stage, room);
+  if (enclosure.hasBokeh) passes.drawSprites(room, bokehShader, listBokeh(new Random(seed)));
   const {bottomCenterY, topCenterY, radius} = getGlassOutline(layout.camera, enclosure);
   return passes.renderLayer(overlayShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uRoom: room, uTown: town, uGlass: [bottomCenterY, topCenterY, radius]}});
 }

@@ -1,4 +1,4 @@
-// The arch of sky that stands behind a town on a table, between the plinth's side corners.
+// The arch of sky that stands behind a town, between the plinth's side corners.
 
 #ifndef ARCH
 #define ARCH
@@ -19,7 +19,7 @@ bool isAboveArchFoot(vec2 view) {
   return point.x + point.z < 0.0;
 }
 
-// 1 where the weather shows: in the arch and over the land, but not in the room.
+// 1 where the weather shows: in the arch and over the land, but not on the backdrop around them.
 float getWeatherMask(vec2 view) {
   if (uArch.y == 0.0) return 1.0;
   return smoothRamp(0.0, -1.0, isAboveArchFoot(view) ? getArchDistance(view) : getPlinthDistance(projectOntoPlane(view, 0.0).xz));

@@ -23,7 +23,7 @@ const float FLOODLIGHT_SPACING = 11.0;
 // The share of the light that reaches the walls on the other side.
 const float FLOODLIGHT_FILL = 0.14;
 // At a landmark's base and at its top.
-const vec2 FLOODLIGHT_GAINS = vec2(1.4, 0.42);
+const vec2 FLOODLIGHT_GAINS = vec2(1.45, 0.58);
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.

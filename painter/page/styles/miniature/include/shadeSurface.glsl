@@ -72,7 +72,7 @@ vec3 getAlbedo(Surface surface) {
 
 float getCloudBreak(Surface surface) {
   float offset = abs(getRelativeDistance(surface.position) - 1.0);
-  return surface.kind == KIND_LANDMARK ? 1.3 : mix(0.95, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
+  return surface.kind == KIND_LANDMARK ? 1.3 : mix(1.05, OVERCAST_SUNLIGHT, smoothRamp(0.0, CLOUD_BREAK_RADIUS, offset));
 }
 
 vec3 getSunlight(Surface surface, Illumination light) {

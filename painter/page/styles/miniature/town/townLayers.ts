@@ -47,8 +47,8 @@ export function renderTownLayers(stage: Stage): TownLayers {
 
 function measureExposure({passes, layout, townArea: area, lighting, weather}: Stage, shader: string): number {
   const sample = passes.renderLayer(shader, {area, resolution: METERING_SIZE, uniforms: {uExposure: 1, uSkippedMaterial: MATERIAL_IDS.plinth}});
-  // In the studio the backdrop shows the rain, and the town must stand out from it.
-  const rainfall = getSetting(layout) === 'studio' ? 0 : weather.rainfall;
+  // Behind a plinth the backdrop shows the rain, and the town must stand out from it.
+  const rainfall = layout.base === 'plinth' ? 0 : weather.rainfall;
   return chooseExposure(measureBrightness(passes.gpu.readLayer(sample).data), {darkness: lighting.darkness, snowCover: weather.snowCover, rainfall});
 }
 
