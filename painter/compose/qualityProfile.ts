@@ -13,7 +13,7 @@ export interface QualityProfile {
   isletCount: number;
   /** Flags and market stalls on any day. */
   hasExtraDecorations: boolean;
-  /** Glowing specks in low sunlight, and bokeh. */
+  /** Glowing specks in low sunlight. */
   hasMotes: boolean;
   /** Stored in the layout. */
   drawing: DrawingProfile;

@@ -34,7 +34,7 @@ export function selectEffects(brief: Brief, weather: Weather): EffectId[] {
     rain: weather.rainfall > 0,
     snow: weather.snowfall > 0,
     frost: isDry && warmth === 'freezing',
-    // By day, specks would look like snow and bokeh like dirt on the lens.
+    // By day, specks would look like snow.
     motes: QUALITY_PROFILES[brief.quality].hasMotes && brief.view === 'town' && time !== 'day',
   };
   return EFFECT_IDS.filter(id => isSelected[id]);

@@ -106,7 +106,7 @@ const skySchema = z.object({
   /** The sky is a panel with a gilded arch behind the plinth, before a seamless backdrop with these colors at its top, middle and floor. */
   arch: z.object({backdropColors: z.tuple([z.int(), z.int(), z.int()]).readonly()}).optional(),
   clouds: z.array(cloudSchema),
-  /** Miniature shows these in place of `clouds` outdoors, and behind them under glass. */
+  /** Miniature shows these in place of `clouds` outdoors, and behind them under glass or an arch. */
   cloudscape: cloudscapeSchema.optional(),
   /** A clear position for the sun or the moon, in view coordinates. The style decides whether either shows. */
   disc: z.object({x: z.number(), y: z.number()}),
