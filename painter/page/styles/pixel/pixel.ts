@@ -40,10 +40,9 @@ export const PIXEL: StyleDefinition = {
     });
     const drawEffects = prepareEffects(stage, PIXEL_EFFECTS);
     const {drawSky, drawNearClouds} = preparePixelSky(stage, drawEffects);
-    const mirroredSky = passes.createLayer({area: frame.area, filter: 'nearest'});
-    drawSky(0);
-    passes.drawLayer(mirroredSky, frame);
-    const drawTown = preparePixelTown(stage, mirroredSky);
+    // Level surfaces mirror the frame as it stands now. Without perspective they mirror no clouds.
+    if (stage.layout.camera.lens) drawSky(0);
+    const drawTown = preparePixelTown(stage);
     const lampHalos = listLampHalos(stage);
     const drawNamePlate = prepareNamePlate(stage);
     return phase => {

@@ -17,6 +17,7 @@ describe('findNearestEntry', () => {
     [0x566a8a, 'slate'],
     [0xefdcb8, 'stone'],
     [0xd8403a, 'red'],
+    [0xfff2f0, 'taupe'],
   ])('puts the model colour %i on the %s ramp', (color, name) => {
     expect(Object.keys(RAMPS)[findNearestEntry(splitColor(color)).ramp]).toBe(name);
   });

@@ -43,8 +43,13 @@ function toOpponentSpace([red, green, blue]: Point3): Point3 {
   return [0.3 * red + 0.55 * green + 0.15 * blue, CHROMA_WEIGHT * 0.7 * (red - green), CHROMA_WEIGHT * 0.5 * ((red + green) / 2 - blue)];
 }
 
+/** Only these ramps start at white. On any other, a white wall would take a strong hue in the shade. */
+const WHITE_RAMPS: readonly string[] = ['snow', 'stone', 'grey', 'taupe'];
+
 /** The darkest shade is kept for outlines. */
-const SURFACE_ENTRIES = Object.values(RAMPS).flatMap((colors, ramp) => colors.map((color, shade) => ({ramp, shade, point: toOpponentSpace(splitColor(color))})).slice(1));
+const SURFACE_ENTRIES = Object.entries(RAMPS).flatMap(([name, colors], ramp) =>
+  colors.map((color, shade) => ({ramp, shade, point: toOpponentSpace(splitColor(color))})).slice(1, WHITE_RAMPS.includes(name) ? undefined : -1),
+);
 
 export function findNearestEntry(channels: Point3): PaletteEntry {
   const target = toOpponentSpace(channels);

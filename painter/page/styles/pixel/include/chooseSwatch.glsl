@@ -19,7 +19,7 @@ const float SHOP_HEIGHT = 2.7;
 const vec2 GOODS_FREQUENCY = vec2(2.6, 1.7);
 // A window shows its room where a pixel covers fewer scene units.
 const float MAX_ROOM_SPAN = 0.14;
-const float MAX_LIT_LANDMARK_SHADE = 5.25;
+const float MAX_LIT_LANDMARK_SHADE = 5.5;
 // The sun gilds a landmark's walls up to this luminance.
 const float MAX_DULL_LUMINANCE = 0.66;
 const float MULLION_SPACING = 1.4;
@@ -37,8 +37,10 @@ float getKeyFacing(Surface surface) {
 float getSunLevel(Surface surface, float facing) {
   bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
   bool isInShadow = receivesShadow && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > MIN_CASTER_DISTANCE;
-  float level = facing > 0.46 ? 1.0 : facing > 0.26 ? 0.75 : facing > 0.08 ? 0.5 : surface.kind == KIND_LANDMARK ? 0.25 : 0.0;
-  float shadowLevel = max(0.375 * max(uOvercast, uWetness), surface.kind == KIND_LANDMARK ? 0.25 : 0.0);
+  // A dark landmark would lose its detail in full shade, while a pale one needs the contrast.
+  float minLevel = surface.kind == KIND_LANDMARK && getLuminance(surface.color) < MAX_DULL_LUMINANCE ? 0.25 : 0.0;
+  float level = facing > 0.46 ? 1.0 : facing > 0.26 ? 0.75 : facing > 0.12 ? 0.375 : minLevel;
+  float shadowLevel = max(0.375 * max(uOvercast, uWetness), minLevel);
   return isInShadow && uFog == 0.0 ? min(level, shadowLevel) : level;
 }
 
@@ -154,7 +156,7 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   swatch.sun = getSunLevel(surface, facing);
   swatch.shade += getLightStep(surface, facing, swatch.sun, cell);
   // A white landmark leaves the lightest shade to its textures and rims.
-  if (surface.kind == KIND_LANDMARK) swatch.shade = min(swatch.shade, MAX_LIT_LANDMARK_SHADE - 0.75 * (1.0 - swatch.sun));
+  if (surface.kind == KIND_LANDMARK) swatch.shade = min(swatch.shade, MAX_LIT_LANDMARK_SHADE - 1.7 * (1.0 - swatch.sun));
   swatch.shade = max(1.0, swatch.shade + getTextureStep(surface, view));
   if (surface.kind == KIND_LANDMARK && getNightFraction() == 0.0) swatch.shade += ditherToSteps(getLandmarkGradient(surface), SHADE_SUBDIVISIONS, 0.5, cell);
   swatch.role = chooseRole(surface);

@@ -20,9 +20,9 @@ float getCobbleStep(vec2 cell, vec2 stoneSize) {
   vec2 point = cell / stoneSize;
   vec2 distances = vec2(9.0);
   float rise = 0.0;
-  for (int neighbor = 0; neighbor < 9; neighbor++) {
-    vec2 stone = floor(point) + vec2(neighbor % 3 - 1, neighbor / 3 - 1);
-    vec2 offset = point - stone - 0.15 - 0.7 * fract(getCellNoise(stone) * vec2(1.0, 37.0));
+  for (int neighbor = 0; neighbor < 4; neighbor++) {
+    vec2 stone = floor(point - 0.5) + vec2(neighbor % 2, neighbor / 2);
+    vec2 offset = point - stone - 0.2 - 0.6 * fract(getCellNoise(stone) * vec2(1.0, 37.0));
     float stoneDistance = length(offset);
     rise = stoneDistance < distances.x ? offset.y : rise;
     distances = vec2(min(distances.x, stoneDistance), min(distances.y, max(distances.x, stoneDistance)));
@@ -56,8 +56,9 @@ float getCourseStep(Surface surface, float jointStep) {
 // Flagstones on the ground plan, whose joints end where the stones become too small for them.
 float getFlagstoneStep(Surface surface, vec2 view, vec2 stoneSize) {
   vec2 point = surface.position.xz / stoneSize;
-  vec2 rightStep = projectOntoPlane(view + vec2(getCellSize(), 0.0), surface.position.y).xz - projectOntoPlane(view, surface.position.y).xz;
-  vec2 downStep = projectOntoPlane(view - vec2(0.0, getCellSize()), surface.position.y).xz - projectOntoPlane(view, surface.position.y).xz;
+  vec2 center = projectOntoPlane(view, surface.position.y).xz;
+  vec2 rightStep = toScene(vec3(getCellSpan(surface.position), 0.0, 0.0)).xz;
+  vec2 downStep = projectOntoPlane(view - vec2(0.0, getCellSize()), surface.position.y).xz - center;
   vec2 stone = getBondCell(point);
   bool isJoint = stone != getBondCell(point + rightStep / stoneSize) || stone.y != floor(point.y + downStep.y / stoneSize.y);
   float rowCount = stoneSize.y / length(downStep);
@@ -77,7 +78,7 @@ float getTuftStep(vec2 cell) {
 // Lighter and darker patches on the ground, from -1 to 1, whose edges are broken into upright blades or level strokes.
 float getPatchStep(Surface surface, vec2 cell, vec2 strokeSize) {
   float patches = 0.6 * getNoise(surface.position.xz * 0.09) + 0.4 * getNoise(surface.position.xz * 0.33);
-  float stroke = getCellNoise(cell / strokeSize + getCellNoise(cell / strokeSize.yx * step(strokeSize, strokeSize.yx)));
+  float stroke = getCellNoise((cell + cell.yx * step(2.0, strokeSize) * 1.7) / strokeSize);
   return clamp(round((patches - 0.5) * 5.0 + (stroke - 0.5) * 0.7), -1.0, 1.0);
 }
 

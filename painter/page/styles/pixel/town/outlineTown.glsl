@@ -22,16 +22,16 @@ bool areSameColor(Swatch first, Swatch second) {
   return first.ramp == second.ramp && abs(first.shade - second.shade) < 0.6;
 }
 
-// A pixel that matches none of the eight around it takes the color that its opposite neighbors share.
+// A pixel that differs from four equal neighbors takes their color.
 Swatch removeStray(Swatch swatch) {
-  bool isStray = swatch.role == ROLE_PLAIN || swatch.role == ROLE_FOLIAGE;
-  for (int index = 0; index < 9; index++) {
-    if (index != 4 && areSameColor(swatch, readSwatch(uSwatches, vView + vec2(index % 3 - 1, index / 3 - 1) * uPixelSize))) isStray = false;
-  }
-  for (int index = 0; index < 2; index++) {
-    Swatch neighbor = readSwatch(uSwatches, vView + NEIGHBORS[index] * uPixelSize);
-    if (isStray && neighbor.role == swatch.role && areSameColor(neighbor, readSwatch(uSwatches, vView - NEIGHBORS[index] * uPixelSize))) return neighbor;
-  }
+  Swatch below = readSwatch(uSwatches, vView + NEIGHBORS[0] * uPixelSize);
+  Swatch left = readSwatch(uSwatches, vView + NEIGHBORS[1] * uPixelSize);
+  Swatch right = readSwatch(uSwatches, vView + NEIGHBORS[2] * uPixelSize);
+  Swatch above = readSwatch(uSwatches, vView + NEIGHBORS[3] * uPixelSize);
+  bool isSurrounded = areSameColor(below, above) && areSameColor(left, right) && areSameColor(below, left) && below.role == swatch.role;
+  // A cable is a diagonal line of such pixels.
+  bool isStray = isSurrounded && !areSameColor(swatch, below) && readKind(toTexel(vView)) != KIND_LANDMARK;
+  if (isStray && (swatch.role == ROLE_PLAIN || swatch.role == ROLE_FOLIAGE)) return below;
   return swatch;
 }
 
@@ -40,7 +40,7 @@ bool isUnderOverhang(Surface surface) {
   bool isShaded = false;
   for (int index = 0; index < OVERHANG_TAPS.length(); index++) {
     vec2 tap = OVERHANG_TAPS[index] * vec2(sign(toView(uSunDirection).x), 1.0);
-    vec3 offset = (unprojectPoint(readViewPosition(findChosenTexel(vView + tap * uPixelSize))) - surface.position) / getCellSpan(surface.position);
+    vec3 offset = (unprojectPoint(readViewPosition(toTexel(vView + tap * uPixelSize))) - surface.position) / getCellSpan(surface.position);
     bool isConsidered = tap.x == 0.0 || surface.kind == KIND_LANDMARK;
     isShaded = isShaded || (isConsidered && dot(offset, surface.normal) > 0.55 * length(tap) && length(offset) < MAX_OVERHANG);
   }
@@ -60,7 +60,7 @@ void main() {
     float gap = toView(neighbor.position - surface.position).z / span;
     // An outline would triple the width of a line that is one pixel wide.
     float ownDepth = readDepth(findChosenTexel(vView));
-    bool isSolid = readDepth(findChosenTexel(vView + 2.0 * offset)) - ownDepth > (readDepth(findChosenTexel(vView + offset)) - ownDepth) * 0.5;
+    bool isSolid = readDepth(toTexel(vView + 2.0 * offset)) - ownDepth > (readDepth(findChosenTexel(vView + offset)) - ownDepth) * 0.5;
     bool isSlight = (neighbor.kind == KIND_PROP && span > 0.12) || (neighbor.kind == KIND_PLANT && neighbor.material == MATERIAL_WOOD) || neighborSwatch.role == ROLE_EMITTER;
     bool isDistant = span > MAX_OUTLINED_SPAN && neighbor.kind != KIND_LANDMARK;
     bool isOutlined = isSolid && !isSlight && !isDistant && neighborSwatch.role != ROLE_WATERFALL && (neighbor.kind != KIND_GROUND || own.role == ROLE_SKY);

@@ -1,6 +1,6 @@
 import {Box3, Vector3} from 'three';
 
-import type {Mesh} from '@veduta/painter/models/kit';
+import type {Material, Mesh} from '@veduta/painter/models/kit';
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {listLampSprites} from '@veduta/painter/page/effects/lampSprites';
@@ -34,6 +34,8 @@ const PERSPECTIVE_DEPTH_CUES: Uniforms = {uMaxFade: 0.85, uForegroundRange: [-30
 const ISOMETRIC_FADE_START = 228;
 /** A fraction of the subject's distance. */
 const PERSPECTIVE_FADE_START = 0.62;
+const WATER_MATERIALS: readonly Material[] = ['water', 'pool', 'ice'];
+const STREET_MATERIALS: readonly Material[] = ['road', 'paving'];
 const NO_LANDMARK_BOUNDS = [0, 30, 0, 0.001];
 const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
@@ -81,8 +83,8 @@ function drawHalos(stage: Stage, target: Layer, region: Region): void {
   passes.drawSprites(target, addHalosShader, [area], {uLights: passes.blurLayer(lights, HALO_RADIUS * (1 + 0.6 * weather.fog))});
 }
 
-/** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. `sky` is the sky that they mirror. */
-export function preparePixelTown(stage: PixelStage, sky: Layer): FrameDrawer {
+/** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. */
+export function preparePixelTown(stage: PixelStage): FrameDrawer {
   const {passes, frame, layout, weather, townArea: area, findRegion, renderMovers} = stage;
   passes.shareUniforms({...getDepthCues(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: 1});
@@ -90,17 +92,17 @@ export function preparePixelTown(stage: PixelStage, sky: Layer): FrameDrawer {
 
   const uTown = passes.createLayer({area, filter: 'nearest'});
   drawRidges(stage, uTown);
-  passes.drawLayer(sky, uTown);
+  if (layout.camera.lens) passes.drawLayer(frame, uTown);
   const map = passes.renderLayer(colorTownShader, {area, region, filter: 'nearest'});
   passes.drawLayer(uTown, map, region);
   drawDistantLand(stage, uTown, map);
   drawHalos(stage, uTown, region);
 
-  const waterRegion = findRegion({materials: ['water', 'pool', 'ice']});
-  const wetRegion = weather.wetness > 0 ? findRegion({materials: ['road', 'paving']}) : [];
-  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? ['water', 'pool', 'ice', 'road', 'paving'] : ['water', 'pool', 'ice']});
+  const waterRegion = findRegion({materials: WATER_MATERIALS});
+  const wetRegion = weather.wetness > 0 ? findRegion({materials: STREET_MATERIALS}) : [];
+  const mirrorRegion = findRegion({materials: weather.wetness > 0 ? [...WATER_MATERIALS, ...STREET_MATERIALS] : WATER_MATERIALS});
   const mirrorOptions = {area, region: mirrorRegion, filter: 'nearest'} as const;
-  const sharpMirrors = passes.renderLayer(traceMirrorsShader, {...mirrorOptions, uniforms: {uTown, uSky: sky}});
+  const sharpMirrors = passes.renderLayer(traceMirrorsShader, {...mirrorOptions, uniforms: {uTown, uSky: frame}});
   const uMirrors = passes.renderLayer(smearMirrorsShader, {...mirrorOptions, uniforms: {uMirrors: sharpMirrors}});
   const outlineWidth = 1 / passes.pixelsPerUnit;
 
