@@ -1,9 +1,9 @@
 import type {CivicScheme} from '@veduta/painter/models/houses/civic/scheme';
 import {
+  type ArchOptions,
   type Builder,
   createArch,
   insetPolygon,
-  liftOutline,
   listPoints,
   movePolygon,
   type Polygon,
@@ -16,6 +16,7 @@ import {addArcade, addBand, addColumn, addCornice, addWindow, LAMP_GLASS} from '
 
 const REVEAL_DEPTH = 0.4;
 const CORNER_PIER_WIDTH = 0.7;
+const FRAME_WIDTH = 0.15;
 const COURSE_HEIGHT = 0.7;
 export const ENTABLATURE_HEIGHT = 1.2;
 
@@ -26,6 +27,12 @@ export interface StoreyOptions extends Pose {
   spacing?: number;
   /** `rusticated` is a ground floor, and `louvered` has no glass. The default is `pilastered`. */
   finish?: 'rusticated' | 'pilastered' | 'louvered';
+}
+
+/** A flat frame around the sides and the head of an opening. */
+function addArchivolt(builder: Builder, surface: Surface, opening: ArchOptions): void {
+  const outerEdge = createArch({...opening, width: opening.width + 2 * FRAME_WIDTH, height: opening.height + FRAME_WIDTH});
+  builder.addShape(surface, {outline: [...outerEdge, ...createArch(opening).toReversed()]});
 }
 
 function addGlazing(builder: Builder, {arch, trim}: CivicScheme, width: number, height: number): void {
@@ -50,7 +57,7 @@ function addPiercedWall(builder: Builder, scheme: CivicScheme, wall: Surface, le
   builder.repeatAlong({...bays, y: sill}, () => {
     if (finish !== 'louvered') builder.addAtPose({z: -REVEAL_DEPTH}, () => addGlazing(builder, scheme, opening.width, opening.height));
     builder.addTrim(() => {
-      builder.addWire(trim, {path: liftOutline(insetPolygon(outline, -0.07), 0.02), thickness: 0.15});
+      addArchivolt(builder, trim, opening);
       builder.addBox(trim, {width: opening.width + 0.45, height: 0.18, depth: 0.45, y: -0.18});
     });
   });
@@ -108,8 +115,7 @@ export function addArcadedStorey(builder: Builder, scheme: CivicScheme, options:
     builder.forEachFacade(plan, ({width}) => {
       const count = Math.max(1, Math.round(width / spacing));
       builder.repeatAlong({length: width, count}, bay => {
-        const archivolt = liftOutline(createArch({width: bay.width * 0.72, height: height * 0.81, shape: arch}));
-        builder.addTrim(() => builder.addWire(trim, {path: archivolt, thickness: 0.17}));
+        builder.addTrim(() => addArchivolt(builder, trim, {width: bay.width * 0.68, height: height * 0.8, shape: arch}));
         addWindow(builder, {width: bay.width * 0.32, height: height * 0.52, shape: arch, z: -0.9});
       });
       builder.addFeature(() => builder.repeatAlong({length: width, count}, bay => addColumn(builder, trim, {height, columnRadius: 0.2, x: -bay.width / 2, z: 0.08})));
