@@ -8,7 +8,7 @@ import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import fogRibbonShader from '@veduta/painter/page/styles/illustration/air/fogRibbon.glsl';
-import {listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
+import {getFogBankUniforms, listFogRibbons} from '@veduta/painter/page/styles/illustration/air/fogRibbons';
 import {ILLUSTRATION_EFFECTS} from '@veduta/painter/page/styles/illustration/effects';
 import {listBorderSegments} from '@veduta/painter/page/styles/illustration/foreground/border';
 import {prepareFoliage} from '@veduta/painter/page/styles/illustration/foreground/foliage';
@@ -41,6 +41,7 @@ export const ILLUSTRATION: StyleDefinition = {
     const border = stage.layout.profile.hasOrnaments ? paintSprites(listBorderSegments(), inks.accentInk) : [];
     const drawBorder = (): void => stage.passes.drawSprites(stage.frame, barShader, border);
     const fogRibbons = stage.layout.effects.includes('vapor') ? listFogRibbons(stage, inks) : [];
+    const fogUniforms = getFogBankUniforms(fogRibbons, inks);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky({...stage, inks}, design, drawEffects, phase);
       drawTown(phase);
@@ -53,7 +54,7 @@ export const ILLUSTRATION: StyleDefinition = {
 
     return limitToAnimatedStrip(stage, {layers: [stage.frame], bottom: TITLE_BAND_TOP - 1}, phase => {
       drawScenery(phase);
-      drawMovers(stage, phase);
+      drawMovers(stage, phase, fogUniforms);
       drawEffects('air', phase);
       drawBorder();
       drawFoliage(phase);

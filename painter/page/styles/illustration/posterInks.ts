@@ -38,6 +38,8 @@ const KEY = 0x151c3c;
 const ACCENT_INKS = {coral: 0xec8458, gold: 0xe4ac3c};
 /** The turn of hue from each sky ink to the next, which keeps haze from darkening to brown. */
 const HAZE_REDDENING = 0.012;
+/** At night, haze glows with the town's lamps. */
+const NIGHT_HAZE_INKS = [0xf8bc88, 0xe89878, 0xc87478, 0xa05878, 0x7c4474, 0x5c3868, 0x402c5c, 0x2c244c];
 
 /** Under a deck, clouds take this much of its ink, because white ones would read as fair weather. */
 const DECK_SHARE = 0.6;
@@ -45,7 +47,7 @@ const SUN_INKS: Record<Light['time'], [face: number, shade: number]> = {
   dawn: [0xfffbe4, 0xffb8b0],
   day: [0xffe6a0, 0xffb070],
   golden: [0xffdc6c, 0xf8683c],
-  night: [0xfff4d0, 0xd8cca8],
+  night: [0xfff4d0, 0xf8dc9c],
 };
 const HOT_SUN_INKS = [0xffc030, 0xf4582c];
 /** In fog and frost. */
@@ -85,10 +87,12 @@ function mixPaletteInks({lighting}: SceneContext, {sky, light, shade}: PosterPal
 
 export function mixPosterInks(context: SceneContext, {colorway, palette}: PosterDesign): PosterInks {
   const {layout, lighting, weather} = context;
-  const skyInks = palette ? palette.sky.map(ink => toDisplayColor(ink).offsetHSL(PALETTE_HUE_SHIFT_FACTOR * colorway.hueShift, 0, 0)) : listSkyInks(context, colorway);
+  const clearInks = palette ? palette.sky.map(ink => toDisplayColor(ink).offsetHSL(PALETTE_HUE_SHIFT_FACTOR * colorway.hueShift, 0, 0)) : listSkyInks(context, colorway);
+  const nightHaze = layout.light.time === 'night' ? weather.haze : 0;
+  const skyInks = clearInks.map((ink, index) => ink.lerp(toDisplayColor(NIGHT_HAZE_INKS[index]), 0.85 * nightHaze));
   const [sunInk, sunShadeInk] = SUN_INKS[layout.light.time].map((ink, index) =>
     toDisplayColor(ink)
-      .lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? Math.max(0.9 * weather.heat, 0.7 * weather.haze) : 0)
+      .lerp(toDisplayColor(HOT_SUN_INKS[index]), Math.max(weather.sunVisibility > 0 ? 0.9 * weather.heat : 0, 0.7 * weather.haze))
       .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, layout.light.time === 'day' ? weather.frost * (1 - weather.haze) : 0)),
   );
   const cloudInk = toDisplayColor(lighting.cloudLitColor)

@@ -9,11 +9,17 @@ const vec3 LAMP_MARGIN_TINT = vec3(1.0, 0.56, 0.56);
 const vec3 LAMP_MARGIN_INK = vec3(0.95, 0.42, 0.5);
 // Screened over a landmark's lit faces, so that even dark stone is lighter than a dull sky.
 const vec3 HIGHLIGHT_INK = vec3(0.62, 0.34, 0.06);
-const vec3 FLOODLIGHT_SHADE_TINT = vec3(0.56, 0.38, 0.62);
+const vec3 FLOODLIGHT_SHADE_TINT = vec3(0.5, 0.34, 0.62);
 const vec3 FLOODLIGHT_MIDDLE_TINT = vec3(0.92, 0.72, 0.66);
 // A blue overprint would turn warm inks grey, so their shade leans to red.
 const vec3 COOL_SHADE_TINT = vec3(0.76, 0.89, 0.96);
 const vec3 WARM_SHADE_TINT = vec3(1.06, 0.84, 0.88);
+const vec3 NEAR_PLANE_INK = vec3(0.27, 0.27, 0.56);
+const vec3 MIDDLE_PLANE_INK = vec3(0.56, 0.5, 0.8);
+// Printed over the lit faces of a blue or green landmark, which would merge with the sky.
+const vec3 SUNLIT_INK = vec3(1.1, 0.8, 0.5);
+// Deeper than the lamp ink, which would merge with a floodlit wall.
+const vec3 LANDMARK_WINDOW_INK = vec3(0.98, 0.5, 0.18);
 const float GLANCING_LIGHT = 0.76;
 // In view units.
 const float FALLOFF_HEIGHT = 30.0;
@@ -24,6 +30,7 @@ const float OVERCAST_TOWN_LIGHT = 0.86;
 const float SHADE_OPACITY = 0.22;
 const float FADE_STEPS = 6.0;
 const float MAX_FADE = 0.9;
+const float DEPTH_PLANE_COUNT = 4.0;
 const float HATCHING_PITCH = 0.62;
 
 uniform sampler2D uLampLight;
@@ -68,9 +75,18 @@ vec3 toSkyInk(vec3 color) {
   return mix(mix(uSkyInks[7], uSkyInks[4], saturate(tone)), uSkyInks[2], 0.7 * saturate(tone - 1.0));
 }
 
+// Distance is printed in flat planes: a dark violet behind the landmark, and paler inks towards the horizon.
+vec3 getDepthPlaneInk(vec3 position, vec2 view) {
+  float depth = isPerspective() ? smoothRamp(0.8, 0.04, uFocusDistance / getCameraDistance(position)) : saturate(getGroundDepth(position) / -90.0);
+  float plane = screenTone(view, FINE_PITCH, depth * depth * DEPTH_PLANE_COUNT, 0.3) / DEPTH_PLANE_COUNT;
+  vec3 nearInk = mix(uSkyInks[6], NEAR_PLANE_INK, 0.55 * (1.0 - uDarkness));
+  vec3 middleInk = mix(uSkyInks[4], MIDDLE_PLANE_INK, 0.45 * (1.0 - uDarkness));
+  return mix(mix(nearInk, middleInk, saturate(plane * 2.0)), mix(uSkyInks[3], uSkyInks[1], 0.35), saturate(plane * 2.0 - 1.0));
+}
+
 // Fades distant and fogbound things in flat steps. They take the sky's hues first, because a warm ink mixed with a cool one is grey.
 vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
-  float distanceFade = getDistanceFade(surface.position, vec2(0.32, 0.66));
+  float distanceFade = getDistanceFade(surface.position, vec2(0.2, 0.52));
   if (isWater(surface)) distanceFade *= 0.35;
   float vapor = getVaporFade(surface.position);
   bool isLandmark = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
@@ -78,9 +94,9 @@ vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
   if (isLandmark) fade = 0.28 * fade * smoothRamp(0.2, 0.7, fade);
   if (surface.kind == KIND_BACKDROP) fade *= mix(0.25, 0.7, uFog);
   float steppedFade = min(screenTone(view, FINE_PITCH, fade * FADE_STEPS, 0.4) / FADE_STEPS, MAX_FADE);
-  // The far town keeps a darker ink than the sky behind it, unless fog hides both.
-  vec3 airInk = mix(uDistanceInk, uSkyInks[4], isPerspective() ? 0.85 * (1.0 - max(uFog, 0.4 * uHaze)) : 0.0);
-  vec3 tinted = mix(color, toSkyInk(color), saturate(steppedFade * 2.0 + (isLandmark ? 0.0 : 0.06 * uOvercast)));
+  // Fog and haze merge the depth planes.
+  vec3 airInk = mix(getDepthPlaneInk(surface.position, view), uDistanceInk, max(uFog, 0.7 * uHaze));
+  vec3 tinted = mix(color, toSkyInk(color), saturate(steppedFade * mix(1.15, 2.0, max(uFog, uHaze)) + (isLandmark ? 0.0 : 0.06 * uOvercast)));
   return mix(tinted, airInk, steppedFade * mix(0.7, 1.0, max(uFog, uHaze)));
 }
 
@@ -95,10 +111,10 @@ vec3 applyLamplight(vec3 color, vec3 ink, Surface surface, vec2 view) {
 vec3 applyFloodlight(vec3 color, vec3 ink, float lightLevel, Surface surface, vec2 view) {
   // The lamps stand on the ground, so their light falls off with height.
   vec3 normal = toView(surface.normal);
-  float tone = 1.5 * normal.z * normal.z - 0.7 * normal.x + 0.65 * lightLevel + 0.45 - 0.7 * smoothRamp(-10.0, 100.0, view.y);
+  float tone = 1.3 * normal.z * normal.z - 1.1 * normal.x + 0.8 * lightLevel + 0.4 - 0.8 * smoothRamp(-10.0, 90.0, view.y);
   float level = screenTone(view, FINE_PITCH, clamp(tone, 0.0, 2.0), 0.5);
-  vec3 floodlitInk = mix(ink, vec3(1.0), 0.25) * sqrt(surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01));
-  vec3 lit = mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.85), 0.34) * 1.12;
+  vec3 floodlitInk = mix(ink, vec3(1.0), 0.12) * sqrt(surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01));
+  vec3 lit = mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.85), 0.27) * 1.18;
   vec3 dimmed = mix(floodlitInk * FLOODLIGHT_SHADE_TINT, lit * FLOODLIGHT_MIDDLE_TINT, saturate(level));
   vec3 floodlit = mix(dimmed, lit, saturate(level - 1.0));
   bool isRoof = surface.material == MATERIAL_ROOF || surface.material == MATERIAL_TILE;
@@ -109,9 +125,10 @@ vec3 applyFloodlight(vec3 color, vec3 ink, float lightLevel, Surface surface, ve
 vec3 applyNight(vec3 color, vec3 ink, float lightLevel, Surface surface, vec2 view) {
   float brightness = getLuminance(ink) * (0.9 + 0.8 * lightLevel);
   vec3 moonlit = mix(mix(uKeyInk, uSkyInks[4], saturate(brightness * 1.3 - 0.1)), uSkyInks[2], saturate(brightness - 0.85));
-  // Figures, stalls and vehicles keep more of their colors, as accents.
-  color = mix(color, surface.kind == KIND_PROP ? ink * LAMPLIGHT_TINT * 0.8 : moonlit, 0.55 * getNightLevel());
-  return applyFloodlight(applyLamplight(color, ink, surface, view), ink, lightLevel, surface, view);
+  // Figures, stalls and vehicles keep their own inks, since lamplight would give them that of the paving.
+  if (surface.kind == KIND_PROP) color = mix(color, ink * mix(ink, vec3(1.0), 0.45 + 0.3 * lightLevel), 0.7 * getNightLevel());
+  else color = applyLamplight(mix(color, moonlit, 0.55 * getNightLevel()), ink, surface, view);
+  return applyFloodlight(color, ink, lightLevel, surface, view);
 }
 
 vec3 shadeSurface(Surface surface, vec2 view) {
@@ -126,10 +143,17 @@ vec3 shadeSurface(Surface surface, vec2 view) {
   vec3 shaded = mix(ink * shadeInk, uShadeInk * uShadeInk * vec3(0.9, 0.72, 1.0), SHADE_OPACITY);
   vec3 lit = ink * lightInk;
   if (surface.kind == KIND_LANDMARK && !isGlass(surface)) lit += (1.0 - lit) * HIGHLIGHT_INK * getLuminance(lit) * (1.0 + 0.6 * uOvercast);
+  if (surface.kind == KIND_LANDMARK) {
+    bool isCladding = surface.material == MATERIAL_CURTAIN_WALL || surface.material == MATERIAL_METAL || surface.material == MATERIAL_CONCRETE;
+    float coolness = saturate((ink.b - ink.r) * 6.0) * smoothRamp(0.25, 0.45, getLuminance(ink));
+    lit = mix(lit, SUNLIT_INK, coolness * (isCladding ? 0.78 : 0.1) * (1.0 - getNightLevel()));
+    shaded *= 0.9 - 0.14 * coolness;
+  }
   vec3 color = mix(shaded, lit, max(lightLevel, surface.kind == KIND_LANDMARK ? LANDMARK_FILL_LIGHT : 0.0));
 
   if (HAS_LAMPS) color = applyNight(color, ink, lightLevel, surface, view);
   if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);
+  if (isEmitting(surface) && surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) color = mix(color, LANDMARK_WINDOW_INK, 0.7);
   // After dark, lights shine through distance, and partly through fog.
   float glow = getNightLevel() * getGlowLevel(surface) * (isEmitting(surface) ? 0.8 : smoothRamp(0.55, 0.1, getVaporFade(surface.position)) * 0.8);
   return mix(applyAtmosphere(color, surface, view), color, glow);

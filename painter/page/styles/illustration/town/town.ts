@@ -1,5 +1,6 @@
 import {VIEW} from '@veduta/painter/models/scene/camera';
 import {getFlash} from '@veduta/painter/page/effects/lightning';
+import type {Uniforms} from '@veduta/painter/page/gpu/layer';
 import {defineLampFlag, renderLampLight} from '@veduta/painter/page/landscape/lampLight';
 import {getRidgeArea} from '@veduta/painter/page/landscape/landscape';
 import {getFlatSupersampling} from '@veduta/painter/page/landscape/supersampling';
@@ -49,9 +50,9 @@ export function prepareTown(stage: Stage): FrameDrawer {
   };
 }
 
-export function drawMovers(stage: Stage, phase: number): void {
+export function drawMovers(stage: Stage, phase: number, fogUniforms: Uniforms): void {
   const shader = {vertex: defineLampFlag(printMoverShader, stage), fragment: moverShader};
   // A pixel this wide turns every dot screen into an even tone, which does not flicker as a vertex crosses it.
-  const movers = stage.renderMovers?.(shader, phase, {uPixelSize: VIEW.width});
+  const movers = stage.renderMovers?.(shader, phase, {...fogUniforms, uPixelSize: VIEW.width});
   if (movers) stage.passes.drawLayer(stage.frame, movers.layer, movers.region);
 }
