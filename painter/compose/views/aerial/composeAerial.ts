@@ -71,13 +71,16 @@ const PARK_WIDTHS: Record<TownSize, number> = {city: 11, town: 8, village: 6};
 const RIVER_HALF_WIDTHS: Record<TownSize, number> = {city: 16, town: 13, village: 11};
 /** Without perspective, a far hill of full height would lift its landmark above the horizon. */
 const ISOMETRIC_HILL_FACTOR = 0.2;
+const ISOMETRIC_ZOOM = 1.25;
+/** In scene units. The isometric map ends a little behind it. */
+const ISOMETRIC_LANDMARK_DISTANCE = 318;
 const ISLAND_RADIUS = 112;
 const MIN_MAIN_STREAM_FACTOR = 0.65;
 /** Streets in these countries run straight. */
 const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
 
 function createIsometricShot(): Shot {
-  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 131, zoom: 1.25}};
+  const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 131, zoom: ISOMETRIC_ZOOM}};
   return {camera, projection: createViewProjection(camera), area: {nearZ: -90, farZ: -360, nearHalfWidth: 86, farHalfWidth: 94}};
 }
 
@@ -108,7 +111,7 @@ function getChannelHalfWidth(town: Town): number {
 
 function createGeography({brief, town}: ViewInput, plan: AerialPlan, planScale: number, toScene: (point: Point2) => Point2): Geography {
   const {channels = [], river, coast, hills, slots} = plan;
-  const halfWidth = getChannelHalfWidth(town) * Math.sqrt(planScale);
+  const halfWidth = (getChannelHalfWidth(town) * Math.sqrt(planScale)) / (brief.style === 'pixel' ? ISOMETRIC_ZOOM : 1);
   // Rivers widen with distance to make up for perspective, which Pixel's camera lacks.
   const maxFactor = brief.style === 'pixel' && !plan.isSeaway ? 1 : Infinity;
   // Only the main stream is widened for a landmark bridge.
@@ -140,7 +143,7 @@ function getSlotSize(landmark: SizedLandmark, rank: number): Size {
 /** Returns the ground that the isometric camera shows about where a perspective one would show a plan's point. */
 function toIsometricPoint([x, distance]: Point2): Point2 {
   const foreshortening = FOCAL_LENGTH / Math.max(distance, FOREGROUND_DISTANCES.city);
-  return [x * Math.max(0.3, foreshortening), 462 - 246 * foreshortening + Math.min(0, distance - FOREGROUND_DISTANCES.city)];
+  return [(x * Math.max(0.3, foreshortening)) / ISOMETRIC_ZOOM, 462 - 246 * foreshortening + Math.min(0, distance - FOREGROUND_DISTANCES.city)];
 }
 
 /** One runway before the terminal and one behind it. */
@@ -187,6 +190,7 @@ export function composeAerial(input: ViewInput): StagedView {
     })),
     yaw: (isIsometric ? -45 : -28) * side,
     usualMaxScale: 2,
+    maxDistance: isIsometric ? ISOMETRIC_LANDMARK_DISTANCE : undefined,
   });
 
   const builder = new WorldBuilder(input, shot, geography, placements);

@@ -31,6 +31,8 @@ interface Arrangement {
   yaw: number;
   /** A small building that its slot would enlarge beyond this scale dwarfs the houses, so it gives up half of the excess. A tower may be larger. */
   usualMaxScale: number;
+  /** In scene units. Only a backdrop may stand further away, because the land ends soon behind it. */
+  maxDistance?: number;
 }
 
 /** Each weight is the cost of one unit of its fault. */
@@ -45,6 +47,8 @@ const COST_WEIGHTS = {
   collision: 1,
   /** Per view unit outside the frame's margin. */
   cropping: 0.25,
+  /** Per scene unit beyond the arrangement's `maxDistance`. */
+  excessDistance: 0.5,
   /** Per scene unit from where the landmark's site wants the waterline. */
   shore: 0.12,
   /** For a waterfront landmark whose water lies directly behind it. */
@@ -89,6 +93,10 @@ function getPictureCost(placement: LandmarkPlacement, others: readonly LandmarkP
   const collision = sumBy(others, other => Math.max(0, MIN_FOOTPRINT_GAP - getRectangleGap(footprint, other.footprint)));
   const stacking = sumBy(others, other => Math.max(0, MIN_AXIS_GAP - Math.abs(placement.centerX - other.centerX)));
   return stacking * COST_WEIGHTS.stacking + cropping * COST_WEIGHTS.cropping + overlap * COST_WEIGHTS.overlap + collision * COST_WEIGHTS.collision;
+}
+
+function getDistanceCost({landmark, footprint}: LandmarkPlacement, {maxDistance = Infinity}: Arrangement): number {
+  return landmark.site === 'backdrop' ? 0 : Math.max(0, -footprint.z - maxDistance) * COST_WEIGHTS.excessDistance;
 }
 
 function getSiteCost({site}: Landmark, water: Field, point: Point2, radius: number): number {
@@ -160,7 +168,7 @@ export function arrangeLandmarks(landmarks: readonly SizedLandmark[], arrangemen
   for (const sized of landmarks.toSorted((first, second) => getPriority(first) - getPriority(second))) {
     const others = [...placements.values()];
     const options = listOptions(sized).filter(({placement}) => placement.bounds.top < getViewHeight(MAX_LANDMARK_TOP) + 1);
-    const best = findMinBy(options, ({placement, cost}) => cost + getPictureCost(placement, others));
+    const best = findMinBy(options, ({placement, cost}) => cost + getPictureCost(placement, others) + getDistanceCost(placement, arrangement));
     if (!best) throw new Error(`The plan has no site for landmark "${sized.reference.id}".`);
     placements.set(sized, best.placement);
   }

@@ -30,12 +30,13 @@ const vec2 SPILL_RADII = vec2(0.8, 2.3);
 
 float getKeyFacing(Surface surface) {
   vec3 keyDirection = toScene(KEY_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
-  return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.3))) + (surface.kind == KIND_LANDMARK ? LANDMARK_FACING_BONUS : 0.0);
+  return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.15))) + (surface.kind == KIND_LANDMARK ? LANDMARK_FACING_BONUS : 0.0);
 }
 
 // From 0 in shade to 1 in full light. Walls keep a lit and a shaded side under any sky, while cast shadows weaken.
 float getSunLevel(Surface surface, float facing) {
-  bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD;
+  // A wall that only the key light reaches would lie in its own shadow.
+  bool receivesShadow = surface.material != MATERIAL_PAPER && surface.material != MATERIAL_CLOUD && dot(surface.normal, uSunDirection) > 0.1;
   bool isInShadow = receivesShadow && getCasterDistance(getShadowReceiver(surface), vec2(0.0)) > MIN_CASTER_DISTANCE;
   // A dark landmark would lose its detail in full shade, while a pale one needs the contrast.
   float minLevel = surface.kind == KIND_LANDMARK && getLuminance(surface.color) < MAX_DULL_LUMINANCE ? 0.25 : 0.0;

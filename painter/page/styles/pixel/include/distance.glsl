@@ -13,7 +13,7 @@ const float LANDMARK_FADE_FACTOR = 0.14;
 const float BACKDROP_FADE_FACTOR = 0.42;
 const float EMITTER_FADE_FACTOR = 0.55;
 const float MAX_FOG_VEIL = 0.84;
-const float MAX_HAZE_VEIL = 0.42;
+const float MAX_HAZE_VEIL = 0.34;
 // The view heights between which the foreground clears, so that the picture keeps its darkest tones.
 const vec2 CLEAR_FOREGROUND = vec2(-72.0, -8.0);
 // The share of the veil at a landmark's foot and at its top.

@@ -10,6 +10,7 @@ const float FIRST_BAND_SCALE = 0.6;
 const float SOURCE_HALF_WIDTH = 66.0;
 const float SOURCE_HEIGHT = 30.0;
 const float PROBE_DEPTH = 2.5;
+const float PROBE_OFFSETS[6] = float[](-13.0, -6.0, -2.0, 2.0, 6.0, 13.0);
 // In view units: the map's ground ends in a ragged edge of this height. Equal to MAP_OVERLAP in horizon.ts.
 const float RAGGED_END = 8.0;
 const float HORIZON_FADE = 0.92;
@@ -26,6 +27,19 @@ bool canCopy(vec2 view) {
 
 vec2 toSource(vec2 offset) {
   return vec2(mod(offset.x, 2.0 * SOURCE_HALF_WIDTH) - SOURCE_HALF_WIDTH, uSourceLevel + mod(offset.y + RAGGED_END, SOURCE_HEIGHT));
+}
+
+// The swatch at the map's end. A boat or a tower that hides it yields to any water beside it.
+Swatch probeMapEnd(float viewX) {
+  vec2 view = vec2(clamp(viewX, -SOURCE_HALF_WIDTH, SOURCE_HALF_WIDTH), uMapEnd - PROBE_DEPTH);
+  int kind = readKind(findNearestTexel(view));
+  Swatch probe = readSwatch(uSwatches, view);
+  for (int index = 0; index < PROBE_OFFSETS.length(); index++) {
+    Swatch neighbor = readSwatch(uSwatches, view + vec2(PROBE_OFFSETS[index], 0.0));
+    bool isNarrow = abs(PROBE_OFFSETS[index]) < PROBE_DEPTH;
+    if (neighbor.role == ROLE_WATER && (isNarrow || kind == KIND_PROP || kind == KIND_LANDMARK)) probe = neighbor;
+  }
+  return probe;
 }
 
 void main() {
@@ -45,7 +59,7 @@ void main() {
 
   // Rivers and coasts wind on towards the vanishing point.
   float shoreX = (vView.x + 22.0 * rise * (getNoise(vec2(9.0 * rise, uSeedOffset.x)) - 0.5)) / mix(0.3, 1.0, scale);
-  Swatch probe = readSwatch(uSwatches, vec2(clamp(shoreX, -SOURCE_HALF_WIDTH, SOURCE_HALF_WIDTH), uMapEnd - PROBE_DEPTH));
+  Swatch probe = probeMapEnd(shoreX);
   if (probe.role == ROLE_WATER) color = mix(getOrthographicSkyReflection(vView) * MIRRORED_SKY_TINT, getDeepWaterColor(probe.ramp, 3.0), getOrthographicWaterOpacity());
 
   float fade = mix(max(getAirFraction(1.0), max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL)), HORIZON_FADE, probe.role == ROLE_WATER ? rise : 1.0 - bandScale);

@@ -28,7 +28,7 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** The uniforms of include/distance.glsl and include/finishSwatch.glsl. An island has no foreground. */
 const ISLAND_DEPTH_CUES: Uniforms = {uFadeRange: [-30, 90], uMaxFade: 0.15, uForegroundRange: [2 * VIEW.bottom, 3 * VIEW.bottom]};
-const ISOMETRIC_DEPTH_CUES: Uniforms = {uMaxFade: 0.38, uForegroundRange: [-4, -60]};
+const ISOMETRIC_DEPTH_CUES: Uniforms = {uMaxFade: 0.38, uForegroundRange: [-20, -76]};
 const PERSPECTIVE_DEPTH_CUES: Uniforms = {uMaxFade: 0.85, uForegroundRange: [-30, -74]};
 /** In scene units behind the origin. */
 const ISOMETRIC_FADE_START = 228;

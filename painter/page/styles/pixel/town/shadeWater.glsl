@@ -23,9 +23,9 @@ bool isOnRipple(vec2 cell) {
 }
 
 bool isOnGlitter(vec2 cell, float proximity) {
-  float halfWidth = mix(4.0, 13.0, proximity) * (0.4 + getCellNoise(cell.yy + 5.0));
+  float halfWidth = (isPerspective() ? mix(4.0, 13.0, proximity) : 14.0) * (0.4 + getCellNoise(cell.yy + 5.0));
   bool isBelowDisc = abs(vView.x - uDiscCenter.x) < halfWidth && max(uSunVisibility, uMoonVisibility) > 0.5;
-  return isPerspective() && isBelowDisc && isOnRipple(vec2(cell.x * 0.8, cell.y + 77.0));
+  return isBelowDisc && isOnRipple(vec2(cell.x * 0.8, cell.y + 77.0));
 }
 
 vec3 shadeWater(Swatch swatch, Surface surface, vec4 mirrored, vec2 cell, float proximity) {
