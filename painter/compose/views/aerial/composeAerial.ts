@@ -9,7 +9,7 @@ import {boulevard, commons, crossroads, grid, highStreet, hillTown, star} from '
 import {bay, canals, harbor, inlet, meander, peninsula, riverIsland, riverLoop, riverReach, shoreline, sound, strait} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
-import {getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
+import {getFlatnessAllowance, getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
 import {addChannelBoats, scatterBoats} from '@veduta/painter/compose/views/life/boats';
 import {addBridges} from '@veduta/painter/compose/views/scenery/bridges';
 import {addDistricts} from '@veduta/painter/compose/views/scenery/districts';
@@ -137,7 +137,9 @@ function getSlotSize(landmark: SizedLandmark, rank: number): Size {
   const slenderness = getSlenderness(landmark);
   // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
   if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 68, height: 88} : {width: 30, height: 32};
-  return rank === 0 ? {width: landmark.landmark.site === 'island' ? 60 : 86, height: interpolate(88, 108, slenderness)} : {width: 42, height: interpolate(40, 58, slenderness)};
+  return rank === 0
+    ? {width: (landmark.landmark.site === 'island' ? 60 : 86) * Math.sqrt(getFlatnessAllowance(landmark)), height: interpolate(88, 108, slenderness)}
+    : {width: 42, height: interpolate(40, 58, slenderness)};
 }
 
 /** Returns the ground that the isometric camera shows about where a perspective one would show a plan's point. */
@@ -198,13 +200,15 @@ export function composeAerial(input: ViewInput): StagedView {
   const [leadX, leadDistance] = plan.slots[0];
   const parks = (plan.parks ?? []).map(([x, distance, radius]) => createDisc(...toScene([x, distance]), radius * planScale));
   builder.clearings.push(...parks.map(createBoxField));
-  reserveLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
+  // A wider belt of green sets a low landmark off from the roofs.
+  const parkWidth = PARK_WIDTHS[town.size] * interpolate(1.5, 1, getSlenderness(landmarks[0]));
+  reserveLandmarkGrounds(builder, parkWidth);
   if (hasRiver(town) && !plan.isSeaway) addBridges(builder, town.hasCanals ? 60 : 85);
   addShores(builder, {treeProbability: 0.85});
   const avenues = (plan.avenues ?? []).map(line => smoothCurve(line.map(toScene)));
   if (town.kind === 'airport') addRunways(builder);
   else addAvenues(builder, avenues);
-  addLandmarkGrounds(builder, PARK_WIDTHS[town.size]);
+  addLandmarkGrounds(builder, parkWidth);
   for (const park of parks) addRoundPark(builder, park);
   addDistricts(builder, {
     yaw: (isIsometric ? -45 : plan.gridYaw) * side,

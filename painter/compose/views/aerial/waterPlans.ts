@@ -154,11 +154,11 @@ export const strait: AerialPlan = {
   id: 'strait',
   isSeaway: true,
   isSuitable: isOnStrait,
-  slots: listPoints([-58, 390], [92, 470], [-44, 235]),
-  channels: [listPoints([40, 90, 3], [30, 190, 1.7], [10, 270, 1.1], [14, 340, 1.1], [26, 460, 1.7], [30, 640, 3.4], [0, 900, 7])],
+  slots: listPoints([-44, 325], [84, 440], [-44, 235]),
+  channels: [listPoints([40, 90, 3], [30, 190, 1.7], [18, 270, 1.1], [26, 340, 1.1], [34, 460, 1.7], [30, 640, 3.4], [0, 900, 7])],
   coast: listPoints([3000, 1200], [500, 860], [0, 760], [-500, 900], [-3000, 1200]),
   hills: listPoints([-150, 520, 150], [190, 580, 150]),
-  bridgePoint: [10, 290],
+  bridgePoint: [18, 275],
   gridYaw: -26,
 };
 
@@ -166,7 +166,7 @@ export const sound: AerialPlan = {
   id: 'sound',
   isSeaway: true,
   isSuitable: isOnStrait,
-  slots: listPoints([-52, 370], [84, 430], [-30, 560]),
+  slots: listPoints([-40, 335], [84, 430], [-30, 560]),
   channels: [listPoints([-60, 100, 4], [-30, 205, 2.2], [2, 280, 1.1], [22, 350, 1.1], [66, 480, 1.5], [190, 660, 3], [330, 900, 5])],
   coast: listPoints([2000, 600], [600, 600], [200, 700], [40, 950], [-150, 1500], [-1500, 4000]),
   hills: listPoints([-110, 600, 200], [150, 370, 90]),

@@ -12,7 +12,7 @@ import type {WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilde
 import {getRampLength, isBridge, isOffshore, listPoints, type Point2, type Point3, type SpanLandmark} from '@veduta/painter/models/kit';
 
 const PLAZA_MARGIN = 2.8;
-const TREES_PER_SQUARE_UNIT = 0.02;
+const TREES_PER_SQUARE_UNIT = 0.024;
 const VISITORS_PER_UNIT = 0.7;
 
 function addDeckTraffic(builder: WorldBuilder, {object}: LandmarkPlacement, bridge: SpanLandmark): void {
