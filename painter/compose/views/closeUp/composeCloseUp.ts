@@ -45,12 +45,14 @@ const LANDMARK_SCALE = 1.5;
 const DISTANCES: Record<keyof typeof FOCAL_LENGTHS, Range> = {ground: [64, 110], raised: [96, 165]};
 /** An embankment needs room for the water before its landmark. */
 const NEAR_BANK_DISTANCE = 26;
-const ROOFTOP_DISTANCE_FACTOR = 1.25;
+const ROOFTOP_DISTANCE_FACTOR = 1.38;
 /** The horizon crosses the landmark below this fraction of its height. */
 const MAX_HORIZON_FRACTION = 0.66;
 const WATER_WIDTHS = {narrow: 20, open: 170};
 /** Boats and houses keep this fraction of the landmark's distance from the camera, or they would dwarf it. */
 const FOREGROUND_FRACTION = 0.58;
+/** Of the distance of the ground at the foot of the picture. */
+const NEAREST_HOUSE_FRACTION = 0.86;
 /** The quay between an ordinary landmark and the water. */
 const QUAY_SETBACK = 12;
 /** Divided by the landmark's distance, it keeps a near foreground sharp. */
@@ -168,6 +170,8 @@ export function composeCloseUp(input: ViewInput): StagedView {
   reserveLandmarkGrounds(builder, isOverRoofs ? 4 : 6);
   plan.addForeground?.({builder, side, depth: -frontZ});
   if (isOnGround(plan)) builder.clearings.push(createBoxField({x: 0, z: frontZ / 2, width: 40, depth: -frontZ}));
+  // Of a house that stands below the frame, only a huge, blurred part of the roof would show.
+  if (isOverRoofs) builder.clearings.push((_x, z) => -z - footerDistance * NEAREST_HOUSE_FRACTION);
   addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION});
   if (isOverRoofs && waterWidth === 0) {
     addAvenues(builder, [smoothCurve(listPoints([-22 * side, 20 - footerDistance], [8 * side, frontZ + 22], [70 * side, frontZ - 10], [150 * side, frontZ - 150]))]);
