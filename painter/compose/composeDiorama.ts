@@ -19,7 +19,7 @@ import {addEventSquare, addPocketParks, fillPlots} from '@veduta/painter/compose
 import {chooseSite} from '@veduta/painter/compose/sites/chooseSite';
 import {createSubjects} from '@veduta/painter/compose/sites/subjects';
 import {createVisibilityTest} from '@veduta/painter/compose/sites/visibility';
-import {measureSkyline} from '@veduta/painter/compose/sky/skyline';
+import {measureSkyline, type Skyline} from '@veduta/painter/compose/sky/skyline';
 import {composeTabletopSky} from '@veduta/painter/compose/sky/tabletopSky';
 import {composeTownSky} from '@veduta/painter/compose/sky/townSky';
 import {createStreetNetwork} from '@veduta/painter/compose/streets/streetNetwork';
@@ -64,10 +64,10 @@ function addSettlement(builder: LayoutBuilder, plotFinder: PlotFinder): House[] 
   return addHouses(builder);
 }
 
-function frameTown({base, camera, brief}: StagingInput, {site}: LayoutBuilder): Pick<Layout, 'camera' | 'crops'> | undefined {
+function frameTown({base, camera, brief}: StagingInput, {site}: LayoutBuilder, getSkyline: Skyline): Pick<Layout, 'camera' | 'crops'> | undefined {
   if (base === 'plinth') return zoomToPlinth(camera, site.placements);
   if (base === 'island') return zoomToIsland(camera, site.placements);
-  return base === 'landscape' ? zoomToLandmarks(camera, site.placements, brief.style) : undefined;
+  return base === 'landscape' ? zoomToLandmarks(camera, site.placements, brief.style, getSkyline) : undefined;
 }
 
 /** Composes a town on a square of land. Each step takes ground from what the earlier ones left, so the order is one of importance. */
@@ -97,8 +97,8 @@ export function composeDiorama(input: StagingInput): StagedScene {
   addPedestrians(builder);
   addBoats(builder, isVisible);
 
-  const framing = frameTown(input, builder);
   const getSkyline = measureSkyline(builder, houses);
+  const framing = frameTown(input, builder, getSkyline);
   const sky = input.base === 'plinth' ? composeTabletopSky(builder, input.brief, getSkyline) : composeTownSky(builder, input.brief.phrase, getSkyline, framing?.camera.viewport);
   return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky, ...framing};
 }

@@ -2,6 +2,7 @@ import {TOWN_NAME_REGIONS} from '@veduta/domain/framing';
 import type {Style} from '@veduta/domain/sceneOptions';
 import {createCrops, type ViewBounds} from '@veduta/painter/compose/crops';
 import type {Placement} from '@veduta/painter/compose/sites/placement';
+import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {SURROUNDINGS_EXTENT} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
 import {clamp} from '@veduta/painter/models/kit';
 import {type Camera, VIEW, type Viewport} from '@veduta/painter/models/scene/camera';
@@ -10,6 +11,9 @@ import type {Layout} from '@veduta/painter/models/scene/layout';
 /** The landmarks fit in this box, in view units: above the town's name and below the app's text. */
 const TARGET = {width: 123, bottom: -16, top: 104};
 const MAX_ZOOM = 1.9;
+/** This share of the height of the mountains within this distance of the landmarks fits in the box too, so that their summits stay below the text. */
+const SUMMIT_SHARE = 0.86;
+const SUMMIT_REACH = 40;
 /** Where there is room, the lowest landmark stands at this view y, behind some foreground. */
 const PREFERRED_BASE = -4;
 /** Without zoom, the land reaches at least this far below the view's origin. */
@@ -35,9 +39,10 @@ function fitViewport({left, right, bottom, top}: ViewBounds): Viewport {
 }
 
 /** Returns a camera that has moved in on the landmarks of a town in a landscape, which has no plinth to keep whole, and its crops. */
-export function zoomToLandmarks(camera: Camera, placements: readonly Placement[], style: Style): Pick<Layout, 'camera' | 'crops'> {
+export function zoomToLandmarks(camera: Camera, placements: readonly Placement[], style: Style, getSkyline: Skyline): Pick<Layout, 'camera' | 'crops'> {
   const bounds = measureBounds(placements);
-  const viewport = fitViewport(bounds);
+  const summit = getSkyline((bounds.left + bounds.right) / 2, SUMMIT_REACH);
+  const viewport = fitViewport({...bounds, top: Math.max(bounds.top, summit * SUMMIT_SHARE)});
   const [left, right] = [bounds.left, bounds.right].map(x => (x - viewport.x) * viewport.zoom);
   const [bottom, top] = [bounds.bottom, bounds.top].map(y => (y - viewport.y) * viewport.zoom);
   return {camera: {...camera, viewport}, crops: createCrops({left, right, bottom: bottom - CROP_FOREGROUND_HEIGHT, top}, TOWN_NAME_REGIONS[style])};
