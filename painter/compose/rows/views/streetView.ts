@@ -3,7 +3,7 @@ import {addBush} from '@veduta/painter/compose/rows/framing';
 import {pickMirroredVariant} from '@veduta/painter/compose/rows/options';
 import {hasSite} from '@veduta/painter/compose/rows/rowPlans';
 import type {RowsBuilder} from '@veduta/painter/compose/rows/rowsBuilder';
-import {getLandmarkExtent, MAX_LANDMARK_TOP, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
+import {getLandmarkExtent, MAX_LANDMARK_TOP, type StagedLandmark, standsInWater} from '@veduta/painter/compose/rows/stagedLandmark';
 import type {PlanRowsView} from '@veduta/painter/compose/rows/views/rowsView';
 import {addBackgroundAndLandmark, planBackground, stageSoleLandmark} from '@veduta/painter/compose/rows/views/soleLandmark';
 import {FOCAL_LENGTH, getGroundPoint, type Street} from '@veduta/painter/compose/rows/views/street';
@@ -31,6 +31,9 @@ const BASE_HEIGHTS = {terrace: 6, water: 10};
 const FULL_COLOR_SCALE = 3.2;
 /** Of the terrace, in view units. */
 const STEPS = {topHalfWidth: 8, bottomHalfWidth: 13};
+/** A landmark's peak is what rises above this fraction of its height. It moves `PEAK_CENTERING` of the way to the street's axis. */
+const PEAK_FRACTION = 0.75;
+const PEAK_CENTERING = 0.65;
 const FRAME_HEIGHT = 19;
 const OBLIQUE_PROBABILITY = 0.5;
 /** The street climbs by this fraction of what a low landmark is raised by. Its terrace or water takes the rest. */
@@ -43,6 +46,11 @@ function listScales({random}: RowsBuilder, widths: Range): number[] {
     scales.push(FOCAL_LENGTH / distance);
   }
   return [...scales, FRONT_SCALE];
+}
+
+function findPeakX({x, scaleX, silhouette: {columns, left, top}}: StagedLandmark): number {
+  const offsets = columns.flatMap((column, index) => (column.top > top * PEAK_FRACTION ? [left + index + 0.5] : []));
+  return x + (scaleX * (offsets[0] + offsets[offsets.length - 1])) / 2;
 }
 
 /** Adds a planted bank between two view heights, with a flight of steps at `x`. */
@@ -65,11 +73,12 @@ export const planStreetView: PlanRowsView = (builder, variantIndex) => {
   const baseHeight = BASE_HEIGHTS[isInWater || isOnQuay ? 'water' : 'terrace'];
   const minY = STREET_END.level + (streetPlan.climb ?? 0) + baseHeight;
 
-  const {instance, level: y} = stageSoleLandmark(
+  const {instance: centered, level: y} = stageSoleLandmark(
     builder,
     {x: endX, y: minY, width: LANDMARK_WIDTHS[isInWater ? 'water' : 'land'], height: MAX_LANDMARK_TOP - minY, isOblique: random.nextBoolean(OBLIQUE_PROBABILITY)},
     0.6,
   );
+  const instance = isInWater ? centered : {...centered, x: centered.x + PEAK_CENTERING * (endX - findPeakX(centered))};
   const plan = planBackground(town, y + (isInWater ? 5 : 1), side);
   const endLevel = minY - baseHeight + (y - minY) * CLIMB_FRACTION;
   const [left, right] = getLandmarkExtent(instance);

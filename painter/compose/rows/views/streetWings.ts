@@ -18,8 +18,8 @@ const TOWER_HEIGHT = 24;
 const CORD_HEIGHT = 8.4;
 /** Houses are drawn this much taller than they are. */
 const HOUSE_STRETCH = 1.3;
-/** In view units. */
-const MAX_ROOF_LEVEL = 78;
+/** In view units. Roofs fall towards the street's end, which opens the sky around the landmark. */
+const ROOF_LIMITS = {end: 26, rise: 1.3, max: 80};
 const LAMP_SCALE = 1.7;
 /** Nearer trees would hide the street. */
 const MAX_TREE_SCALE = 6.4;
@@ -30,11 +30,16 @@ export function getStreetKit(town: Town, {hasTowers}: StreetDressing): HouseKitI
   return hasTowers ? 'highRise' : getLowRiseKit(town);
 }
 
+function getRoofLimit({halfWidth, scales}: Street, scale: number): number {
+  return Math.min(ROOF_LIMITS.max, ROOF_LIMITS.end + ROOF_LIMITS.rise * halfWidth * (scale - scales[0]));
+}
+
 /** Returns roughly how high the street's houses reach at `x`. */
-export function getStreetOutline({vanishingPoint, eyeHeight, halfWidth, scales, dressing, openSide}: Street, x: number): number {
+export function getStreetOutline(street: Street, x: number): number {
+  const {vanishingPoint, eyeHeight, halfWidth, scales, dressing, openSide} = street;
   const scale = Math.abs(x - vanishingPoint.x) / halfWidth;
   if (scale < scales[0] || Math.sign(x - vanishingPoint.x) === openSide) return VIEW.bottom;
-  return Math.min(MAX_ROOF_LEVEL, vanishingPoint.y + scale * ((dressing.hasTowers ? TOWER_HEIGHT : USUAL_HOUSE_HEIGHT) - eyeHeight));
+  return Math.min(getRoofLimit(street, scale), vanishingPoint.y + scale * ((dressing.hasTowers ? TOWER_HEIGHT : USUAL_HOUSE_HEIGHT) - eyeHeight));
 }
 
 /** Adds a house on each side, whose facade faces the street between two scales. */
@@ -50,7 +55,7 @@ function addHouses(builder: RowsBuilder, street: Street, farScale: number, nearS
   for (const side of listBuiltSides(street)) {
     if (Math.abs(getGroundPoint(street, farScale, side).x) > VIEW.width / 2 + 2 * farScale) continue;
     const {x, y} = getGroundPoint(street, scale, side * (1 + depth / 2 / street.halfWidth));
-    const maxStoreys = Math.floor(((MAX_ROOF_LEVEL - y) / scale / HOUSE_STRETCH - kit.roofHeight) / kit.storeyHeight);
+    const maxStoreys = Math.floor(((getRoofLimit(street, scale) - y) / scale / HOUSE_STRETCH - kit.roofHeight) / kit.storeyHeight);
     const storeys = clamp(getMaxStoreys(town, kit) + random.pickItem([0, 0, -1]), town.size === 'city' ? 3 : 2, maxStoreys);
     const hasShop = street.dressing.pavement !== undefined && random.nextBoolean(town.size === 'village' ? 0.5 : 0.9);
     const model: ModelReference = {type: 'house', kit: kitId, width, depth, storeys, townSize: town.size, isCorner: false, hasShop};

@@ -174,8 +174,9 @@ vec3 getGlowColor(Surface surface) {
 Paper choosePaper(Surface surface, vec3 baseColor) {
   Zones zones = getZones(surface.position.z);
   if (isGlowing(surface, zones)) return Paper(getGlowColor(surface), TAG_GLOWING, 0.0);
+  // White houses are dimmed, so that they do not outshine the landmark.
   bool isSubject = surface.kind == KIND_LANDMARK || surface.kind == KIND_BACKDROP;
-  vec3 color = isSubject ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.22) * 1.06;
+  vec3 color = isSubject ? emphasizeLandmark(baseColor, surface) : mix(vec3(getLuminance(baseColor)), baseColor, 1.22) * mix(1.08, 0.9, smoothRamp(0.65, 0.95, getLuminance(baseColor)) * float(surface.kind == KIND_HOUSE));
   color = applyWinter(color, surface);
   float luminance = getLuminance(color);
   color = applyLight(color, surface, zones);
