@@ -132,13 +132,13 @@ const addRiverBridge: AddForeground = (builder, {level, landmarks}) => {
 
 const addSkatingPond: AddForeground = (builder, {level}) => {
   builder.addSheet({...builder.getLandPaper(2), getHeight: () => level + 0.4, bottom: level - 8});
-  builder.addSheet({color: 0xb4dcf0, material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight: x => level - 2 - (x / 40) ** 2, bottom: level - 22});
+  builder.addSheet({color: 0x84c0f8, material: 'ice', pattern: 'ripples', accent: 0xffffff, getHeight: x => level - 2 - (x / 40) ** 2, bottom: level - 26});
   const z = builder.claimDepth();
   for (const [index, x] of sampleRange(Math.round(4 * builder.town.propDensity), across => interpolate(-44, 44, across)).entries()) {
-    const pose = {x, y: level - 7 - (index % 2) * 4.5, z: z + (index % 2) * 4, yaw: (index % 2) * 180, scale: 4.2};
+    const pose = {x, y: level - 9 - (index % 2) * 6.5, z: z + (index % 2) * 4, yaw: (index % 2) * 180, scale: 5.6};
     builder.addRockingMover({type: 'prop', id: 'skater'}, pose, {swing: 5, drift: [9, 0.8]});
   }
-  addLandSheets(builder, level - 15, builder.getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
+  addLandSheets(builder, level - 19, builder.getLandPaper, (getHeight, index) => index > 0 && addShrubs(builder, getHeight));
 };
 
 function listForegrounds(town: Town): AddForeground[] {
@@ -155,7 +155,7 @@ function listForegrounds(town: Town): AddForeground[] {
     [addBeach, terrain.coast && !hasCanals && town.beachProbability > 0 && town.activity.isPleasant],
     [addGarden, allowsLand],
     [size === 'city' ? addFountainGarden : addMarket, allowsLand && size !== 'village'],
-    [addFields, allowsLand && size !== 'city'],
+    [addFields, allowsLand && size !== 'city' && !town.activity.isDark],
   ];
   return listSuitable(conditions);
 }

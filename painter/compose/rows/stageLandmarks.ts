@@ -28,7 +28,7 @@ interface SizeLimits {
 const LEADING_LANDMARK: SizeLimits = {width: 94, height: 108, area: 3900, scale: 3};
 const FLANKING_LANDMARK: SizeLimits = {width: 52, height: 84, area: 1400, scale: 2};
 const FLANKING_CENTREPIECE: SizeLimits = {width: 36, height: 46, area: 850, scale: 2};
-const LEADING_CENTREPIECE: SizeLimits = {width: 56, height: 76, area: 1800, scale: 3};
+const LEADING_CENTREPIECE: SizeLimits = {width: 62, height: 82, area: 2100, scale: 3.2};
 
 const SAFE_WIDTH = SAFE_VIEW.right - SAFE_VIEW.left;
 const SHRINK_FACTORS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];

@@ -15,7 +15,7 @@ import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
 export const BAY_HEIGHT = 30;
 
 /** Boats stay above the ribbon that carries the town's name. */
-export const MIN_BOAT_LEVEL = -55;
+export const MIN_BOAT_LEVEL = -48;
 /** Calm water moves below this view y. */
 const MAX_SWELL_LEVEL = -44;
 /** Boats ride on every second sheet. */

@@ -30,7 +30,7 @@ const HILL_HEIGHTS: Record<Terrain['relief'], number> = {flat: 2.2, hills: 4.6, 
 /** The ground is level this close to a channel. */
 const BANK_WIDTH = 22;
 /** Relative to the plan's boxes. A centerpiece has the storeys of a house, so it stays nearer to their size. */
-const BOX_FACTORS = {listed: {lead: 1.35, other: 0.9}, centerpiece: {lead: 1.2, other: 0.7}};
+const BOX_FACTORS = {listed: {lead: 1.35, other: 0.9}, centerpiece: {lead: 1.3, other: 0.7}};
 
 function getBoxFactors({isListed}: Town): {lead: number; other: number} {
   return BOX_FACTORS[isListed ? 'listed' : 'centerpiece'];

@@ -7,7 +7,7 @@ import {fillFittedText, type FittedText, measureFittedText} from '@veduta/painte
 
 const RIBBON = {y: -59, height: 7.6, padding: 5, tailLength: 7, tailDrop: 1.7};
 const NAME_BOX: FittedText = {x: 0, y: 0, width: 70, height: 6.4, fontFamily: NAME_FONT_FAMILY, fontSize: 5};
-const RIBBON_PAPERS = {cream: 0xfff4dc, gold: 0xf8dc90};
+const RIBBON_PAPERS = {cream: 0xfff4dc, gold: 0xffe8a8};
 
 /** A ribbon at the foot of the picture, with the town's name. */
 export function prepareNameRibbon(stage: Stage): FrameDrawer | null {

@@ -59,7 +59,7 @@ void main() {
   float glow = backlighting * smoothRamp(0.6, 0.3, color.r);
   float softShadow = min(1.0, overhang * 1.5) * (1.0 - glow) * (1.0 - 0.6 * uFog);
   color *= mix(vec3(1.0), SHADE_TINT, 1.0 - (1.0 - 0.85 * softShadow) * (1.0 - 0.62 * sharpShadow));
-  color += mix(uSkyPapers[0], uBacklight, overhang) * overhang * glow * 0.8 * (1.0 - color.r);
+  color += mix(uSkyPapers[1], uBacklight, overhang * overhang) * overhang * glow * 1.05 * (1.0 - color.r);
 
   vec4 skyShadow = vec4(uPaperShadow, 1.0) * (1.0 - (1.0 - 0.8 * overhang) * (1.0 - 0.25 * sharpShadow));
   fragmentColor = paper.a > 0.0 ? vec4(color, 1.0) : skyShadow;

@@ -94,11 +94,14 @@ vec3 applyWinter(vec3 color, Surface surface) {
 vec3 applyLight(vec3 color, Surface surface, Zones zones) {
   float backlighting = getBacklighting();
   bool isLamplit = surface.kind == KIND_PROP || surface.material == MATERIAL_FABRIC;
-  vec3 lit = color * mix(uPaperLight, LAMPLIGHT_TINT, isLamplit ? backlighting * zones.town : 0.0);
+  float lamplight = isLamplit ? 1.0 : surface.kind == KIND_HOUSE ? 0.45 * uToning : 0.0;
+  vec3 lit = color * mix(uPaperLight, LAMPLIGHT_TINT, lamplight * backlighting * zones.town);
 
   float heightFraction = saturate((surface.position.y - uFocus.y) / uFocus.w + 0.5);
   // Dark ironwork needs more light than stone.
   vec3 reflectance = surface.material == MATERIAL_METAL ? mix(color, vec3(1.0), 0.22) * 1.3 : mix(color, vec3(1.0), 0.08);
+  // Snow keeps its white and blue under a warm sky.
+  lit = mix(lit, color, 0.6 * uToning * uSnowCover * (1.0 - backlighting) * float(surface.kind == KIND_GROUND));
   if (surface.kind == KIND_BACKDROP) lit = mix(lit, color * MOONLIT_TINT, backlighting * uToning);
   vec3 floodlit = max(lit, reflectance * sqrt(surface.floodlight) * mix(FLOODLIT_FOOT_TINT, FLOODLIT_TOP_TINT, heightFraction));
   // By day a landmark takes only part of the light's color, which keeps it the brightest thing.
@@ -125,10 +128,11 @@ float getToning(Surface surface, Zones zones) {
   float gloom = max(getBacklighting(), 0.3 * max(uOvercast, 3.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
-  if (isInFrame(surface)) return surface.material == MATERIAL_FABRIC ? 0.2 * gloom : mix(0.55, 0.88, gloom) - (0.6 - 0.5 * getBacklighting()) * saturate(surface.color.r - surface.color.g);
+  if (surface.material == MATERIAL_FABRIC && surface.kind == KIND_PLANT) return 0.2 * gloom;
+  if (isInFrame(surface)) return mix(0.55, 0.88, gloom) - (0.6 - 0.5 * getBacklighting()) * saturate(surface.color.r - surface.color.g);
   if (surface.kind == KIND_BACKDROP) return 0.2;
   if (surface.material == MATERIAL_SNOW) return mix(0.22, 0.45, gloom);
-  float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.7, gloom);
+  float nearToning = surface.kind == KIND_HOUSE ? mix(0.08, 0.45, gloom) : mix(0.1, 0.6, gloom) + (surface.kind == KIND_PLANT ? 0.05 : 0.3) * getBacklighting();
   return mix(0.92, nearToning, smoothRamp(-0.1, 0.85, zones.town)) * (1.0 - 0.5 * uSnowCover * float(surface.kind == KIND_GROUND));
 }
 
@@ -138,7 +142,7 @@ vec3 applyToning(vec3 color, float luminance, float toning, Surface surface, Zon
   vec3 paper = getLayerPaper(zones, isFrame);
   float contrast = mix(surface.kind == KIND_HOUSE ? 0.14 : 0.9, 1.0, smoothRamp(0.1, 0.6, zones.town));
   float tone = (luminance - 0.52) * contrast;
-  vec3 highlight = mix(uVellum, uLandPapers[0] * 1.2, float(isFrame) * 0.6);
+  vec3 highlight = mix(uVellum, isFrame ? uLandPapers[0] * 1.2 : uSkyPapers[1], isFrame ? 0.6 : 0.6 * getBacklighting());
   vec3 toned = tone > 0.0 ? mix(paper, highlight, tone) : paper * (1.0 + tone * vec3(1.1, 1.1, 0.7));
   // Green would mix with violet to grey, so it turns teal first.
   float greenness = max(0.0, color.g - max(color.r, color.b)) * saturate(toning * 2.5);
@@ -147,7 +151,7 @@ vec3 applyToning(vec3 color, float luminance, float toning, Surface surface, Zon
 
 // Fog and haze deepen with distance. A landmark rises out of them.
 float getVeil(Surface surface, Zones zones) {
-  float density = (uFog * 0.5 + uHaze * 0.24) * (1.0 - 0.4 * getBacklighting());
+  float density = (uFog * 0.42 + uHaze * 0.24) * (1.0 - 0.5 * getBacklighting());
   if (surface.kind == KIND_LANDMARK) return uFog * density * 0.5 * smoothRamp(0.1, -0.6, (surface.position.y - uFocus.y) / uFocus.w);
   return isInFrame(surface) ? 0.0 : density * (1.0 - zones.town);
 }
@@ -159,7 +163,7 @@ bool isGlowing(Surface surface, Zones zones) {
   // Dark windows model a landmark's facade better than lit ones.
   bool isFacade = surface.kind == KIND_LANDMARK && isGlass(surface) && hasPaperSet();
   if ((isMinor || isFacade || surface.material == MATERIAL_CURTAIN_WALL) && uDarkness < 0.8) return false;
-  float minEmission = surface.kind == KIND_HOUSE ? mix(0.8, 0.3, zones.town) : 0.4 * uToning;
+  float minEmission = surface.kind == KIND_HOUSE ? mix(0.75, 0.12, zones.town) : 0.4 * uToning;
   // Large panes that are mostly lit would outshine the landmark, or checker it.
   if (surface.material == MATERIAL_CURTAIN_WALL) minEmission = max(minEmission, 0.68 * uToning);
   return (isLitWindow(surface) && surface.emission > minEmission) || (isLamp && uLampLevel * surface.emission > 0.25);

@@ -7,7 +7,7 @@ const vec3 FOLD_LIGHT = vec3(1.14, 1.09, 0.98);
 const vec3 STREET_LIGHT = vec3(1.0, 0.68, 0.36);
 const vec3 STREET_LIGHT_RIM = vec3(0.86, 0.3, 0.5);
 // The half width of the light before a landmark and its reach, in view units.
-const vec2 LIGHT_PATH = vec2(34.0, 66.0);
+const vec2 LIGHT_PATH = vec2(36.0, 92.0);
 
 in vec3 vPosition;
 in vec3 vNormal;
@@ -28,6 +28,6 @@ vec3 addLightPath(vec3 color) {
   float drop = max(0.0, uFocus.y - 0.5 * uFocus.w - vPosition.y);
   vec2 offset = vec2((vPosition.x - uFocus.x) / (LIGHT_PATH.x + 0.5 * drop), drop / LIGHT_PATH.y);
   float light = saturate(1.0 - dot(offset, offset));
-  vec3 lit = mix(STREET_LIGHT_RIM, STREET_LIGHT, light * light * light) * (0.6 + 0.75 * getLuminance(color));
+  vec3 lit = mix(STREET_LIGHT_RIM, STREET_LIGHT, light * light * light) * (0.72 + 0.75 * getLuminance(color));
   return mix(color, lit, light * light * vTraits.z * max(0.9 * getBacklighting(), 0.35 * uWetness) * uToning);
 }

@@ -10,6 +10,8 @@ import {getDiscRadius} from '@veduta/painter/page/styles/papercut/sky/motifs';
 import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 const MOON_RADIUS = 10;
+/** A thinner crescent would leave a blank disc. */
+const MAX_TERMINATOR = 0.6;
 const MOON_PAPER: Color = 0xfff4c8;
 /** `[x, y, radius]`, as fractions of the moon's radius. */
 const CRATERS = listPoints([-0.42, 0.3, 0.2], [0.3, -0.42, 0.15], [0.52, 0.28, 0.12], [-0.25, -0.35, 0.09], [0.05, 0.6, 0.08]);
@@ -87,7 +89,7 @@ export function prepareSun(stage: Stage, {vellum, sky}: PaperPalette): FrameDraw
 /** Returns the x of the terminator and of the bright limb on the equator of a moon of radius 1. */
 function getLitInterval(moonPhase: number): {terminator: number; limb: number} {
   const limb = moonPhase < 0.5 ? 1 : -1;
-  return {terminator: limb * getCosine(moonPhase * FULL_TURN_DEGREES), limb};
+  return {terminator: limb * Math.min(MAX_TERMINATOR, getCosine(moonPhase * FULL_TURN_DEGREES)), limb};
 }
 
 /** The lit part of the moon, glued onto a dark disc that hangs on a thread. */
