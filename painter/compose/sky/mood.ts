@@ -4,7 +4,7 @@ import {getVariantIndex, pickVariant} from '@veduta/painter/compose/variant';
 import type {Light, Mood} from '@veduta/painter/models/scene/appearance';
 
 /** In fractions of the color wheel, from teal to violet. */
-const SKY_HUE_SHIFTS = [0, -0.034, 0.008, -0.018, 0.018];
+const SKY_HUE_SHIFTS = [0, -0.024, 0.006, -0.012, 0.012];
 /** A clear sky looks wrong after a smaller shift than clouds do. */
 const OPEN_SKY_SHIFT_FACTOR = 0.35;
 

@@ -31,7 +31,7 @@ const DEFAULT_OPEN_SKY_STRENGTHS = {horizon: 0.4, zenith: 0.4};
 /** Among the moods, only a fair day shows the warmth. */
 const MOOD_WARMTH_STRENGTH = 0.45;
 /** The light that the heaviest rain takes from the clouds of a day. */
-const DOWNPOUR_DIMMING = 0.5;
+const DOWNPOUR_DIMMING = 0.6;
 const FOG_SKY_CLEARING = 0.55;
 /** The daytime sun stands lower in cold weather. */
 const SUN_HEIGHT_FACTORS: Record<Light['warmth'], number> = {freezing: 0.7, cold: 0.8, mild: 1, warm: 1.08, hot: 1.25};
@@ -57,7 +57,7 @@ function applyMood(lighting: Lighting, key: MoodKey, {time, warmth, mood, skyHue
   lighting.skyGradient = key.skyGradient.map(toLinearColor);
   for (const color of [...lighting.skyGradient.slice(2), lighting.cloudShadeColor]) turnHue(color, skyHueShift);
   const brightness = 1 - DOWNPOUR_DIMMING * rainfall ** 2 * (1 - key.darkness) * Number(mood === 'rain');
-  for (const color of [...lighting.skyGradient.slice(1), lighting.cloudShadeColor, lighting.cloudLitColor]) color.multiplyScalar(brightness);
+  for (const color of [...lighting.skyGradient.slice(1), lighting.cloudShadeColor]) color.multiplyScalar(brightness);
   lighting.shadowSoftness = key.shadowSoftness;
   lighting.lampLevel = key.lampLevel;
   lighting.darkness = key.darkness;

@@ -38,7 +38,7 @@ const OVERCAST_DAY: MoodKey = {
   sunElevation: 30,
   ambientColor: [0xb0c6fc, 0.64],
   bounceColor: [0xe8d4d0, 0.42],
-  cloudLitColor: [0xffe4c8, 1.05],
+  cloudLitColor: [0xffdcc8, 1.08],
   cloudShadeColor: 0x8c9cd0,
   shadowSoftness: 0.2,
   lampLevel: 0.55,
@@ -47,16 +47,16 @@ const OVERCAST_DAY: MoodKey = {
 
 const RAINY_DAY: MoodKey = {
   ...OVERCAST_DAY,
-  skyGradient: [0xffdcac, 0xb8c4e0, 0x6c8cc0, 0x405e9c],
+  skyGradient: [0xffd8a4, 0xc0c0e4, 0x6c8ccc, 0x3c5ca8],
   sunGlowColor: [0xffbc68, 0.42],
-  sunColor: [0xffd49c, 1.25],
+  sunColor: [0xffd094, 1.45],
   sunElevation: 26,
   ambientColor: [0x94b8fc, 0.64],
   bounceColor: [0xd8c4cc, 0.38],
-  cloudLitColor: [0xffdcc0, 0.95],
-  cloudShadeColor: 0x647cb4,
-  lampLevel: 0.9,
-  darkness: 0.3,
+  cloudLitColor: [0xffccb8, 1],
+  cloudShadeColor: 0x647cc4,
+  lampLevel: 1,
+  darkness: 0.38,
 };
 
 const DAY: MoodKeys = {

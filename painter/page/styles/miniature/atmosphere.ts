@@ -64,7 +64,7 @@ function getDistancePlane({layout: {camera}}: SceneContext): number[] {
 }
 
 function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
-  if (!world || !camera.lens) return [STUDIO_HAZE_START, 4 * fog + 2 * haze, 2 + 2 * overcast + 3 * (mist + rainfall) + 20 * haze];
+  if (!world || !camera.lens) return [STUDIO_HAZE_START, 4 * fog + haze, 2 + 2 * overcast + 2 * (mist + rainfall) + 14 * haze];
   if (world.enclosure) return [0.97, 4 * fog + 2 * haze, mist + rainfall];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;

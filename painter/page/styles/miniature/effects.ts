@@ -4,14 +4,12 @@ import {getFlash, listBoltSegments} from '@veduta/painter/page/effects/lightning
 import {listRainRipples} from '@veduta/painter/page/effects/precipitation';
 import {listSmokePuffs} from '@veduta/painter/page/effects/smoke';
 import {listStars} from '@veduta/painter/page/effects/stars';
-import {listBlownLeaves} from '@veduta/painter/page/effects/wind';
 import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import {defineFlags} from '@veduta/painter/page/gpu/shaderSource';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {listBeaconSprites} from '@veduta/painter/page/effects/beacons';
 import beamShader from '@veduta/painter/page/styles/miniature/air/beam.glsl';
 import haloShader from '@veduta/painter/page/styles/miniature/air/halo.glsl';
-import leafShader from '@veduta/painter/page/styles/miniature/air/leaf.glsl';
 import moteShader from '@veduta/painter/page/styles/miniature/air/mote.glsl';
 import {listMotes} from '@veduta/painter/page/styles/miniature/air/motes';
 import {listRainSprites, listSnowSprites} from '@veduta/painter/page/styles/miniature/air/precipitation';
@@ -29,23 +27,11 @@ const VAPOR_PIXELS_PER_UNIT = {still: 5, video: 2.2};
 /** Sprites are larger than what they depict, to hold its glow. */
 const STAR_SPRITE_SCALE = 4;
 const STAR_DENSITY = 0.6;
-const LEAF_COUNT = 16;
-const LEAF_SCALE = 1.6;
-const MAX_LEAF_DARKNESS = 0.5;
 const BOLT_GLOW_SIZE = 22;
 /** A whole city has many beacons. */
 const DISTANT_HALO_SCALE = 0.5;
 /** In view units. ripple.glsl depends on their ratio. */
 const RIPPLE_SPRITE_SIZES = {orthographic: 6, perspective: 3};
-
-/** A few large leaves near the camera, in a dry gale by day. Many small ones would look like dirt. */
-function listLeafSprites(stage: Stage, phase: number): Sprite[] {
-  const {weather, lighting, layout} = stage;
-  if (!weather.gale || weather.wetness > 0 || lighting.darkness > MAX_LEAF_DARKNESS || layout.view === 'skyline') return [];
-  return listBlownLeaves(stage, phase)
-    .slice(0, LEAF_COUNT)
-    .map(leaf => ({...leaf, width: leaf.width * LEAF_SCALE, height: leaf.height * LEAF_SCALE}));
-}
 
 function listStarSprites(stage: Stage, phase: number): Sprite[] {
   if (stage.weather.rainfall + stage.weather.snowfall > 0) return [];
@@ -108,12 +94,12 @@ export const MINIATURE_EFFECTS: EffectRenderers = {
   vapor: {layer: 'air', prepareDrawer: prepareVapor},
   beacons: createEffect('air', drawBeacons),
   fireflies: createSpriteEffect('air', moteShader, listFireflies),
-  leaves: createSpriteEffect('air', leafShader, listLeafSprites),
   rain: {layer: 'air', prepareDrawer: prepareRain},
   snow: createSpriteEffect('air', snowflakeShader, listSnowSprites),
   motes: createSpriteEffect('air', moteShader, listMotes),
   // A photographed model has no drawn symbols. Its wind shows in flags, trees and waves, its birds are models, and its frost glints on surfaces.
   gusts: null,
+  leaves: null,
   birds: null,
   butterflies: null,
   frost: null,

@@ -78,6 +78,8 @@ float getFloodlightStrength(Surface surface, SurfaceDetail detail, float shadowF
 }
 
 vec3 getFloodlight(Surface surface, SurfaceDetail detail, vec3 albedo, float shadowFactor) {
+  // Blue paint would turn black in a warm light.
+  albedo.rg = max(albedo.rg, albedo.b * vec2(0.4, 0.7));
   // A dark wall gets a stronger light, and metal mirrors the light whatever its paint.
   vec3 reflectance = albedo / (0.4 + 0.7 * (getLuminance(albedo) + getMaxChannel(albedo)));
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));

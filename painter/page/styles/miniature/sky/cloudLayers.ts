@@ -42,7 +42,9 @@ function getCloudUniforms(stage: Stage): Uniforms {
   const {layout, lighting, weather} = stage;
   const height = Math.max(smoothStep(0.15, 0.65, lighting.sunDirection.y), weather.overcast * 0.7) * 0.85;
   return {
-    uLitColor: layout.light.mood ? lighting.cloudLitColor.clone().lerp(lighting.cloudShadeColor, OVERCAST_DIMMING * weather.overcast) : getStudioCloudColor(stage, height),
+    uLitColor: layout.light.mood
+      ? lighting.cloudLitColor.clone().lerp(lighting.cloudShadeColor, OVERCAST_DIMMING * (weather.overcast + weather.rainfall * 0.7))
+      : getStudioCloudColor(stage, height),
     uShadeColor: lighting.cloudShadeColor,
     uLightDirection: [getLightSide(stage) * Math.sqrt(1 - height ** 2), height],
     uSoftness: 0,

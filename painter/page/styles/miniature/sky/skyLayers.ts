@@ -28,6 +28,7 @@ const POLISHED_FLOOR_GLOSS = 0.4;
 const WET_FLOOR_GLOSS = 0.5;
 /** The center and radius, in view units. */
 const STUDIO_RAINBOW = [0, 8, 62];
+const ARCH_RAINBOW = [14, 22, 62];
 
 export interface SkyLayers {
   /** Display colors. */
@@ -59,6 +60,7 @@ export function renderSkyLayers(stage: Stage, town: TownLayers): SkyLayers {
 function getRainbowCircle(stage: Stage): number[] {
   const setting = getSetting(stage.layout);
   if (setting === 'studio') return STUDIO_RAINBOW;
+  if (setting === 'tabletop') return ARCH_RAINBOW;
   const {horizon, height} = getSkySpan(stage);
   const [radius, altitude] = setting === 'outdoors' ? [105, 0.66] : [50, 0.72];
   return [-0.3 * radius * Math.sign(stage.layout.sky.disc.x), horizon + height * altitude - radius, radius];
