@@ -14,6 +14,7 @@ import {STREET_PLANS} from '@veduta/painter/compose/views/street/streetPlans';
 import {sampleRange} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import type {ModelReference} from '@veduta/painter/models/scene/modelReference';
+import {createHeightSampler} from '@veduta/painter/models/world/terrain';
 
 const CITY = {population: 500_000};
 
@@ -66,7 +67,35 @@ describe('the plans of the outdoor views', () => {
   });
 });
 
+describe('a hilltop landmark', () => {
+  it('has ground that rises around its hill in the aerial of a flat town', () => {
+    const {objects, world} = composeLayout(createBrief({view: 'aerial', landmarkIds: ['torreon/cristoDeLasNoas']}));
+    const [{x, y, z}] = objects;
+    expect(createHeightSampler(world.terrain)(x, z)).toBeGreaterThan(y + 5);
+  });
+});
+
+describe('a foreground', () => {
+  const STORM = {time: 'night', sky: 'overcast', precipitation: 'thunderstorm', wind: 'gale'};
+  const hasNearPeople = ({world}: Layout) => world.batches.some(({model, poses}) => model.id === 'personWithUmbrella' && poses.some(([, , z]) => z > -23));
+
+  it('has people near the camera in every street, even in a storm', () => {
+    const emptyLayouts = composeSeeds(6, {view: 'street', phrase: STORM}).filter(layout => !hasNearPeople(layout));
+    expect(emptyLayouts.map(({world}) => world.plan)).toEqual([]);
+  });
+
+  it('has people near the camera in every close-up of a dry town but the one over its rooftops', () => {
+    const emptyLayouts = composeSeeds(6, {view: 'closeUp', phrase: STORM}).filter(layout => !hasNearPeople(layout));
+    expect(emptyLayouts.map(({world}) => world.plan).filter(plan => plan !== 'rooftops')).toEqual([]);
+  });
+});
+
 describe('a street', () => {
+  it('leads to a bridge along water', () => {
+    const layouts = composeSeeds(4, {view: 'street', landmarkIds: ['prague/charlesBridge'], terrain: {river: true}});
+    expect(new Set(layouts.map(({world}) => world.plan))).toEqual(new Set(['canal', 'promenade']));
+  });
+
   const isNear = ([, , z]) => z > -50;
   const TRAITS = {
     oldTown: layout => layout.objects.some(({model}) => model.id === 'pennantGarland'),

@@ -9,6 +9,8 @@ import {getTreeHeight} from '@veduta/painter/models/nature/trees';
 
 /** `footHeight` is the fraction of the picture's height at which the railing stands. */
 const BELVEDERE = {distance: 21, footHeight: 0.1, slant: 0.3, halfWidth: 16};
+/** Below the terrace's floor, in the middle of the picture. */
+const TREETOP_DROP = 3;
 const BELVEDERE_FURNISHINGS: readonly Furnishing[] = [
   ['couple', 0.2, 1],
   ['candelabra', 4.5, 0.8],
@@ -22,13 +24,13 @@ const BELVEDERE_EXTRAS: readonly Furnishing[] = [
   ['flowers', -4.4, 4],
 ];
 
-/** Crowns that rise to the terrace's floor set its railing off from the roofs behind it. */
+/** Crowns set the railing off from the roofs behind it. */
 function addTreetops(builder: WorldBuilder, level: number): void {
   const {random, town} = builder;
   const species = getShadeTree(town);
   for (const across of [-9.5, -4.8, 0, 4.8, 9.5]) {
     const radius = random.nextBetween(2.8, 3.4);
-    const top = level - 5.4 + 0.3 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
+    const top = level - TREETOP_DROP + 0.22 * Math.abs(across) + random.nextBetween(-0.5, 0.5);
     const point: Point2 = [across, -BELVEDERE.distance - random.nextBetween(13, 17)];
     if (builder.water.sample(...point) > 0) addTree(builder, point, {species, radius, y: top - getTreeHeight(species, radius)});
   }
