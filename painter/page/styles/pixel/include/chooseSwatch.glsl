@@ -7,7 +7,7 @@
 #include "palette.glsl"
 #include "textures.glsl"
 
-// In view space, for a sun on the right. It stands further to the side than the sun, which models a building better.
+// Towards the sun's side, up and towards the camera. It stands further to the side than the sun, which models a building better.
 const vec3 KEY_DIRECTION = vec3(0.7, 0.55, 0.45);
 // More of a landmark's walls count as lit.
 const float LANDMARK_FACING_BONUS = 0.1;
@@ -29,7 +29,10 @@ const float FLOODLIGHT_SPACING = 0.6;
 const vec2 SPILL_RADII = vec2(0.8, 2.3);
 
 float getKeyFacing(Surface surface) {
-  vec3 keyDirection = toScene(KEY_DIRECTION * vec3(sign(toView(uSunDirection).x), 1.0, 1.0));
+  vec3 sunward = toScene(vec3(sign(toView(uSunDirection).x), 0.0, 0.0));
+  // A mountain is lit from the side alone, because it would be flat from the front.
+  if (surface.kind == KIND_BACKDROP) return 0.28 + 0.9 * dot(surface.normal, sunward);
+  vec3 keyDirection = mat3(sunward, vec3(0.0, 1.0, 0.0), normalize(getCameraDirection() * vec3(1.0, 0.0, 1.0))) * KEY_DIRECTION;
   return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.15))) + (surface.kind == KIND_LANDMARK ? LANDMARK_FACING_BONUS : 0.0);
 }
 
@@ -52,6 +55,8 @@ float getLightStep(Surface surface, float facing, float sun, vec2 cell) {
   float highlight = sun * (getLuminance(surface.color) < 0.6 ? 0.5 : 0.0);
   // The wall that faces the light most is the brightest, which rounds a tower.
   if (surface.kind == KIND_LANDMARK && surface.normal.y < 0.8) highlight += 0.25 + sun * 0.25 * round(4.0 * saturate(facing - 0.35));
+  // Moonlight separates a mountain from the night sky.
+  if (surface.kind == KIND_BACKDROP) highlight += getNightFraction() * (1.75 * sun - 0.25);
   return sun - 1.0 + highlight - 0.75 * step(surface.normal.y, -0.5);
 }
 

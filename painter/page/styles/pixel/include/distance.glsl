@@ -10,7 +10,7 @@
 
 const float FADE_STEPS = 12.0;
 const float LANDMARK_FADE_FACTOR = 0.14;
-const float BACKDROP_FADE_FACTOR = 0.42;
+const float BACKDROP_FADE_FACTOR = 0.36;
 const float EMITTER_FADE_FACTOR = 0.55;
 const float MAX_FOG_VEIL = 0.84;
 const float MAX_HAZE_VEIL = 0.34;
@@ -66,7 +66,7 @@ float getAirFraction(float remoteness) {
 vec3 applyDistanceFade(vec3 color, Surface surface, vec2 cell, bool isEmitting) {
   float fade = getAirFraction(getRemoteness(surface.position));
   if (surface.kind == KIND_LANDMARK) fade *= LANDMARK_FADE_FACTOR;
-  if (surface.kind == KIND_BACKDROP) fade *= BACKDROP_FADE_FACTOR;
+  if (surface.kind == KIND_BACKDROP) fade *= BACKDROP_FADE_FACTOR * (1.0 - 0.6 * getNightFraction());
   // An island's crags sink into the sea of cloud.
   if (surface.material == MATERIAL_PLINTH) fade = max(fade, MAX_CRAG_FADE * smoothRamp(CRAG_FADE_RANGE.x, CRAG_FADE_RANGE.y, surface.position.y));
   fade = max(fade, getVeil(surface));

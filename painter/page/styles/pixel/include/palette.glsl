@@ -74,7 +74,9 @@ vec3 getRampColor(float ramp, float shade) {
 
 vec3 getSwatchColor(Swatch swatch) {
   vec3 color = getRampColor(swatch.ramp, swatch.shade);
-  vec3 graded = mix(vec3(getLuminance(color)), color, mix(SATURATIONS.x, SATURATIONS.y, getNightFraction()));
+  // The blue of night would turn a muted green grey.
+  float muting = color.g > color.r && color.g > color.b ? 0.0 : getNightFraction();
+  vec3 graded = mix(vec3(getLuminance(color)), color, mix(SATURATIONS.x, SATURATIONS.y, muting));
   vec3 ambient = graded * mix(uTownShadeTint, uTownLightTint * SUN_GAIN, swatch.sun);
   ambient += uAirColor * SHADE_LIFT * (1.0 - getMaxChannel(ambient));
   vec3 dimlyLit = mix(ambient, max(ambient * vec3(1.0, 1.0, 0.8), color * DIM_GLOW_TINT), saturate(swatch.glow * 2.0));

@@ -94,10 +94,12 @@ float getTextureStep(Surface surface, vec2 view) {
   bool isCoursed = material == MATERIAL_MASONRY || material == MATERIAL_BRICK || material == MATERIAL_STONE;
   bool hasCourses = isRoof || (isWall && (isCoursed || material == MATERIAL_PLASTER || material == MATERIAL_CONCRETE || material == MATERIAL_METAL));
   float patchStep = getPatchStep(surface, cell, material == MATERIAL_GRASS ? vec2(1.0, 3.0) : vec2(4.0, 1.0));
+  float cobbleStep = getCobbleStep(cell, surface.color.b < 0.35 ? vec2(7.0, 5.0) : vec2(13.0, 9.0));
 
-  if (material == MATERIAL_PLINTH) return getCobbleStep(cell, surface.color.b < 0.35 ? vec2(7.0, 5.0) : vec2(13.0, 9.0));
+  if (material == MATERIAL_PLINTH) return cobbleStep;
   if (material == MATERIAL_GRASS) return 0.5 * patchStep + (isLevel && isNear ? 0.75 * getTuftStep(cell) : 0.0);
-  if (material == MATERIAL_SAND || material == MATERIAL_ROAD || material == MATERIAL_ROCK) return 0.25 * patchStep;
+  if (material == MATERIAL_ROCK) return (isNear ? 0.75 * cobbleStep * step(0.0, patchStep) : 0.0) + 0.25 * patchStep;
+  if (material == MATERIAL_SAND || material == MATERIAL_ROAD) return 0.25 * patchStep;
   bool isFlatRoof = surface.kind == KIND_LANDMARK && surface.normal.y >= 0.97 && material != MATERIAL_FOLIAGE;
   float flagstoneStep = getFlagstoneStep(surface, view, isFlatRoof ? ROOF_SLAB_SIZE : FLAGSTONE_SIZE);
   if (isFlatRoof) return 0.67 * flagstoneStep;

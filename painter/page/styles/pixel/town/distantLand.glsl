@@ -34,10 +34,11 @@ Swatch probeMapEnd(float viewX) {
   vec2 view = vec2(clamp(viewX, -SOURCE_HALF_WIDTH, SOURCE_HALF_WIDTH), uMapEnd - PROBE_DEPTH);
   int kind = readKind(findNearestTexel(view));
   Swatch probe = readSwatch(uSwatches, view);
+  bool isCovered = kind == KIND_PROP || kind == KIND_LANDMARK || probe.role == ROLE_DETAIL;
   for (int index = 0; index < PROBE_OFFSETS.length(); index++) {
     Swatch neighbor = readSwatch(uSwatches, view + vec2(PROBE_OFFSETS[index], 0.0));
     bool isNarrow = abs(PROBE_OFFSETS[index]) < PROBE_DEPTH;
-    if (neighbor.role == ROLE_WATER && (isNarrow || kind == KIND_PROP || kind == KIND_LANDMARK)) probe = neighbor;
+    if (neighbor.role == ROLE_WATER && (isNarrow || isCovered)) probe = neighbor;
   }
   return probe;
 }
