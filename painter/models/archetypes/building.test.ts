@@ -90,3 +90,10 @@ describe('the glass of a front window', () => {
     expect(getGlassOffset(DETAIL_LEVELS.near)).toBeCloseTo(-0.25);
   });
 });
+
+describe('an offshore building', () => {
+  it('is an island without an islet', () => {
+    const pier = createBuilding({site: 'offshore', palette: {wall: 0xe2c8a0}, volumes: {deck: [{size: 12, height: 4, facade: 'stilts'}]}});
+    expect(pier).toMatchObject({site: 'island', isOffshore: true});
+  });
+});

@@ -3,13 +3,17 @@ import {addFigure, type ArmPose} from '@veduta/painter/models/parts/figures';
 
 /** Animals are modelled 10 high at the shoulder, facing +z, and scaled to their height. */
 const MODEL_HEIGHT = 10;
-const MANE_LOCK = listPoints([0, 0.9, 0.15], [0, 1.35, -0.4], [0, 1.5, -1.5]);
+const MANE_LOCK = listPoints([0, 0.9, 0.2], [0, 1.35, -0.4], [0, 1.3, -1.6]);
 const MANE_LOCK_COUNT = 10;
+const DEFAULT_GIRTHS: Point2 = [0.92, 1.04];
+const LION_TAIL = smoothCurve(listPoints([0, 1, 0.6], [0, 0.4, -1.4], [0, -1.6, -2.6], [0, -1.4, -4.4], [0, 0.2, -5]), 2);
 
 interface Anatomy {
   /** From the hips to the shoulders. */
   bodyLength: number;
   bodyRadius: number;
+  /** The radii of the waist and the chest, as fractions of `bodyRadius`. */
+  girths?: Point2;
   legRadius: number;
   /** The `[y, z]` of the head relative to the shoulders, and of the muzzle relative to the head. */
   head: Point2;
@@ -22,8 +26,8 @@ interface Anatomy {
 }
 
 const ANATOMIES = {
-  horse: {bodyLength: 6.4, bodyRadius: 2.2, legRadius: 0.42, head: [5.2, 3.2], muzzle: [-2.2, 2.3], headRadius: 1.05, tailRadius: 0.7, mane: 'crest'},
-  lion: {bodyLength: 9, bodyRadius: 2.5, legRadius: 0.85, head: [3.2, 2.9], muzzle: [-0.6, 2.3], headRadius: 1.9, tailRadius: 0.3, mane: 'ruff'},
+  horse: {girths: [0.88, 1.1], bodyLength: 6.4, bodyRadius: 2.2, legRadius: 0.42, head: [5.2, 3.2], muzzle: [-2.2, 2.3], headRadius: 1.05, tailRadius: 0.7, mane: 'crest'},
+  lion: {girths: [0.76, 1.24], bodyLength: 9.6, bodyRadius: 2.1, legRadius: 0.72, head: [3.4, 3], muzzle: [-0.5, 1.7], headRadius: 1.75, tailRadius: 0.3, mane: 'ruff'},
   cattle: {
     bodyLength: 8,
     bodyRadius: 3,
@@ -97,8 +101,8 @@ function addAnimalLeg(builder: Builder, surface: Surface, {bodyRadius, legRadius
 
 /** A mane of swept-back locks, with the eyes and nose, for a head of radius 1. */
 function addLionFeatures(builder: Builder, coat: Surface, hair: Surface): void {
-  const recess = shadeSurface(coat, 0.45);
-  builder.addSphere(shadeSurface(hair, 0.85), {radius: 1.5, y: -0.4, z: -0.75, scale: [0.95, 1.15, 0.85]});
+  const recess = shadeSurface(coat, 0.66);
+  builder.addSphere(shadeSurface(hair, 0.85), {radius: 1.5, y: -0.65, z: -0.8, scale: [0.95, 1.35, 0.95]});
   builder.addFeature(() => {
     for (let index = 0; index < MANE_LOCK_COUNT; index++) {
       builder.addTube(hair, {path: MANE_LOCK, radii: [0.3, 0.46, 0.1], y: -0.25, roll: (index * FULL_TURN_DEGREES) / MANE_LOCK_COUNT});
@@ -111,7 +115,9 @@ function addLionFeatures(builder: Builder, coat: Surface, hair: Surface): void {
     }
   });
   builder.addTrim(() => {
-    builder.addSphere(recess, {radius: 0.22, y: -0.02, z: 1.62, scale: [1.3, 0.8, 0.8]});
+    builder.addSphere(recess, {radius: 0.2, y: 0.08, z: 1.4, scale: [1.3, 0.7, 0.8]});
+    builder.addSphere(coat, {radius: 0.4, y: -0.8, z: 1, scale: [1, 0.6, 1.1]});
+    builder.mirrorX(() => builder.addSphere(coat, {radius: 0.36, x: 0.27, y: -0.3, z: 1.25}));
     builder.mirrorX(() => builder.addSphere(recess, {radius: 0.14, x: 0.42, y: 0.58, z: 0.7}));
   });
 }
@@ -137,7 +143,7 @@ function addAnimalHead(builder: Builder, coat: Surface, {bodyRadius, head, muzzl
 export function addAnimal(builder: Builder, surface: Surface, options: AnimalOptions): void {
   const {species, height, stance = 'standing', hair = surface, extremities = surface, addToBack} = options;
   const anatomy: Anatomy = ANATOMIES[species];
-  const {bodyLength, bodyRadius, tailRadius} = anatomy;
+  const {bodyLength, bodyRadius, tailRadius, girths: [waist, chest] = DEFAULT_GIRTHS} = anatomy;
   const {hipFraction, pitch, forelegs, hindLegs} = ANIMAL_STANCES[stance];
   const scale = height / MODEL_HEIGHT;
   const spine = [-bodyRadius, -bodyRadius * 0.6, 0.2, bodyLength / 2, bodyLength, bodyLength + bodyRadius * 0.6, bodyLength + bodyRadius].map((z): Point3 => [0, 0, z]);
@@ -145,8 +151,10 @@ export function addAnimal(builder: Builder, surface: Surface, options: AnimalOpt
 
   builder.addAtPose(options, () =>
     builder.addAtPose({y: (MODEL_HEIGHT - bodyRadius) * hipFraction * scale, z: (-bodyLength / 2) * scale, pitch, scale}, () => {
-      builder.addTube(surface, {path: spine, radii: [0.3, 0.8, 1, 0.92, 1.04, 0.8, 0.3].map(fraction => fraction * bodyRadius)});
-      if (tailRadius > 0) builder.addTube(hair, {path: tail, radii: [tailRadius * 0.6, tailRadius, tailRadius * 0.4], z: -bodyRadius});
+      builder.addTube(surface, {path: spine, radii: [0.3, 0.8, 1, waist, chest, 0.8, 0.3].map(fraction => fraction * bodyRadius)});
+      if (anatomy.mane === 'ruff')
+        builder.addTube(hair, {path: LION_TAIL, radii: [1.3, 1, 0.8, 0.8, 0.8, 0.8, 0.8, 2, 0.3].map(fraction => fraction * tailRadius), z: -bodyRadius});
+      else if (tailRadius > 0) builder.addTube(hair, {path: tail, radii: [tailRadius * 0.6, tailRadius, tailRadius * 0.4], z: -bodyRadius});
       [1, -1].forEach((side, index) => {
         addAnimalLeg(builder, extremities, anatomy, forelegs[index], side, bodyLength);
         addAnimalLeg(builder, extremities, anatomy, hindLegs, side, 0);

@@ -125,7 +125,7 @@ export function addMasonry(builder: Builder, palette: Palette, walls: Walls, fac
   else addSolid(builder, palette, walls);
   builder.addMolding(() => {
     if (isDressed) addCourses(builder, palette, walls);
-    else if ((!facade || facade === 'slits') && !pattern && JOINTED_MATERIALS.includes(palette.wall.material)) addJoints(builder, palette, walls);
+    else if ((!facade || facade === 'slits') && !pattern && stage.hasCornice !== false && JOINTED_MATERIALS.includes(palette.wall.material)) addJoints(builder, palette, walls);
   });
 
   function addPanel(panel: WallPanel): void {

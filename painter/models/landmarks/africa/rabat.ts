@@ -11,6 +11,8 @@ export const hassanTower = createBuilding({
   },
   features: [
     {type: 'latticePanel', on: 'tower', size: [7, 8], y: 19, faces: 'all'},
+    {type: 'archedWindow', on: 'tower', size: [1.2, 2.4], y: [5, 9.6], faces: 'all'},
+    {type: 'panel', on: 'tower', size: [10.2, 0.4], y: [13, 18.4, 27.4], faces: 'all'},
     {type: 'niche', on: 'tower', size: [2, 4], x: [-2.4, 0, 2.4], y: 14, faces: 'all'},
   ],
 });

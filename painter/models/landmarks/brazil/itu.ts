@@ -13,5 +13,8 @@ export const giantPayphone = createBuilding({
     shelf: [{y: 11, z: -1, size: 2, plan: 'round', height: 2, taper: [5.4, 4.6]}],
     telephone: [{y: 13.6, z: 1, size: [3.4, 2.4], height: 5.4, color: 0xd83830}],
     receiver: [{x: -1, y: 14.4, z: 2.6, path: listPoints([0, 0, 0], [0, 0.6, 0.7], [0, 3.2, 0.7], [0, 3.8, 0]), thickness: 0.8, color: 'dark'}],
+    keys: [{x: 0.2, y: 15, z: 2.2, row: {count: 4, step: [0, 0.6, 0]}, size: [1.3, 0.2], height: 0.4, color: 'white', pattern: 'flutes', stripeCount: 20}],
+    flowers: [{z: 5, repeat: 6, part: 'flowerBed', size: [4.4, 1.1], height: 0.9, color: 0xe85890}],
+    palms: [{x: 10, z: -4, repeat: 'x', part: 'palm', height: 14}],
   },
 });

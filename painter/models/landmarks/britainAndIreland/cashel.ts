@@ -2,7 +2,7 @@ import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const rockOfCashel = createBuilding({
   isSacred: true,
-  hill: {height: 9, cover: 'grass', summitRadius: 17},
+  hill: {height: 9, cover: 'rock', summitRadius: 17},
   palette: {wall: 0xacaca0, arch: 'pointed'},
   volumes: {
     rooflessChoir: [{size: [24, 6.6], thickness: 0.9, height: 8.6, facade: 'belfry', pattern: 'ashlar', hasCornice: false}],

@@ -1,10 +1,27 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
 
 export const gateOfTheOrient = createBuilding({
-  palette: {wall: 0xd8e0e4, glass: 0x80acd0, material: 'metal'},
+  palette: {wall: 0xe4eaee, trim: 0xe4eaee, glass: 0x6ca0cc, material: 'metal'},
   volumes: {
-    podium: [{x: 13, repeat: 'x', size: [12, 13], plan: 'rounded', height: 3.6, facade: 'ribbons'}],
-    arch: [{outline: listPoints([0, 39], [2.4, 36], [4.6, 27], [6, 14], [6.6, 0], [15, 0], [13.4, 26], [11.6, 49], [10, 51], [0, 51]), depth: 7, facade: 'curtainWall'}],
+    forecourt: [{size: [38, 17], plan: 'rounded', height: 0.8, color: 'granite'}],
+    podium: [{x: 12, y: 0.8, repeat: 'x', size: [13, 13], plan: 'rounded', height: 5, facade: 'ribbons'}],
+    legs: [
+      {x: 10.4, y: 5.8, repeat: 'x', size: [8.4, 8], chamfer: 1.6, height: 20, shift: [-1.4, 0], facade: 'curtainWall', pattern: 'bands'},
+      {height: 14, taper: [1.42, 1], shift: [-3, 0], facade: 'curtainWall', pattern: 'bands'},
+    ],
+    crown: [
+      {
+        y: 39.8,
+        size: [24, 8.1],
+        chamfer: 1.6,
+        height: 9,
+        taper: [0.94, 0.9],
+        facade: 'curtainWall',
+        pattern: 'bands',
+        roof: {type: 'barrel', height: 3, size: [21, 7], color: 'glass'},
+      },
+    ],
+    archRibs: [{z: 3.4, repeat: 'xz', path: listPoints([6.4, 5.8, 0], [5, 25.8, 0], [2.8, 34, 0], [0, 40.4, 0]), isSmooth: true, thickness: 1}],
   },
 });
 

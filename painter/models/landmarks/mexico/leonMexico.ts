@@ -21,14 +21,19 @@ export const expiatoryTemple = createBuilding({
 
 export const arcoDeLaCalzada = createBuilding({
   apron: 'garden',
-  palette: {wall: 0xe8c8a8},
+  palette: {wall: 0xe8c0a0, trim: 0xf8e4cc},
   volumes: {
+    footing: [{size: [21, 10], height: 0.8, taper: 0.92, facade: 'steps', color: 'granite'}],
     arch: [
-      {size: [16, 5], height: 15, facade: 'gate', opening: [0.48, 0.82]},
-      {size: [17, 6], height: 1.8, corners: 'urns'},
-      {size: [8, 3.6], height: 1.4},
-      {yaw: 90, statue: 'lion', height: 4.4},
+      {y: 0.8, size: [16, 5], height: 15, facade: 'gate', opening: [0.44, 0.8]},
+      {size: [17, 6.4], height: 2, facade: 'blindArches', bays: 13, parapet: 'balustrade', corners: 'urns'},
+      {size: [9, 3.8], height: 2.8},
+      {yaw: 90, statue: 'lion', gait: 'walking', height: 3.7, color: 0xc08c44},
     ],
+    pedestals: [{x: 5.9, y: 0.8, z: 3, repeat: 'xz', size: [3.6, 1.6], height: 3, color: 'trim'}],
   },
-  features: [{type: 'column', on: 'arch', size: [1.2, 13], x: [-6.8, -5, 5, 6.8]}],
+  features: [
+    {type: 'column', on: 'arch', size: [1.1, 11.6], x: [-6.8, -5, 5, 6.8], y: 3},
+    {type: 'relief', on: 'arch', size: [7, 1.7], y: 12.8},
+  ],
 });

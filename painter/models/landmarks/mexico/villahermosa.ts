@@ -5,7 +5,7 @@ export const olmecHead = createBuilding({
   palette: {wall: 0xa09c8c, accent: 0x848070, material: 'concrete'},
   volumes: {
     head: [
-      {size: [12, 10], plan: 'rounded', height: 11, bulge: 0.1},
+      {size: [12, 10], plan: 'rounded', height: 11, bulge: 0.1, hasCornice: false},
       {size: [13.2, 11.2], height: 2.4, color: 'accent', roof: {type: 'dome', height: 4.4, color: 'wall'}},
     ],
     earFlaps: [{x: 6.6, y: 4, repeat: 'x', size: [1.4, 3], height: 7.4, color: 'accent'}],

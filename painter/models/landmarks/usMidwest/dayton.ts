@@ -1,17 +1,27 @@
 import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {type Volumes} from '@veduta/painter/models/archetypes/volumes/stageSpec';
+import {addVolumes} from '@veduta/painter/models/archetypes/volumes/volumes';
+
+const FLYER: Volumes = {
+  wings: [{row: {count: 2, step: [0, 5, 0]}, size: [30, 6], plan: 'rounded', height: 0.35}],
+  struts: [{x: -13.3, y: 0.3, z: 2.2, repeat: 'z', row: {count: 8, step: [3.8, 0, 0]}, size: 0.3, height: 4.7, color: 'trim'}],
+  bracing: [{x: -13.3, z: 2.2, repeat: 'x', row: {count: 7, step: [3.8, 0, 0]}, path: listPoints([0, 0.3, 0], [3.8, 5, 0]), thickness: 0.1, color: 'trim'}],
+  skids: [{repeat: 'x', path: listPoints([2, 5, 2], [2, 2.6, 11], [2, -1.4, 8], [2, -1.4, -3], [1, 1, -10], [1, 5, -2]), thickness: 0.3, color: 'trim'}],
+  elevators: [{y: 1.6, z: 11, row: {count: 2, step: [0, 1.8, 0]}, size: [11, 3], plan: 'rounded', height: 0.3}],
+  rudders: [{x: 1, z: -10, repeat: 'x', size: [0.3, 2.6], height: 5.4}],
+  propellers: [{x: 4.6, y: 2.6, z: -3.4, repeat: 'x', path: listPoints([-2, -2.6, 0], [2, 2.6, 0]), thickness: 0.5, color: 'trim'}],
+  engine: [{x: 1, y: 0.3, size: 2, height: 1.5, color: 'dark'}],
+};
 
 export const wrightFlyer = createBuilding({
   apron: 'garden',
-  palette: {wall: 0xe0e4e8, trim: 0x8c949c, material: 'metal'},
+  palette: {wall: 0xf4ecd8, trim: 0x98704c, material: 'metal'},
   volumes: {
-    stand: [{size: [10, 8], height: 2.4, taper: 0.8, color: 'granite'}],
-    wings: [{y: 4, row: {count: 2, step: [0, 5, 0]}, size: [34, 6], plan: 'rounded', height: 0.35}],
-    struts: [{x: -15.4, y: 4.3, z: 2.2, repeat: 'z', row: {count: 8, step: [4.4, 0, 0]}, size: 0.3, height: 4.7, color: 'trim'}],
-    skids: [{repeat: 'x', path: listPoints([2, 9, 2], [2, 6.6, 12], [2, 2.6, 8], [2, 2.6, -3], [1, 5, -10]), thickness: 0.35, color: 'trim'}],
-    elevators: [{y: 5.6, z: 12, row: {count: 2, step: [0, 1.8, 0]}, size: [12, 3], plan: 'rounded', height: 0.3}],
-    rudders: [{x: 1, y: 4, z: -10, repeat: 'x', size: [0.3, 2.6], height: 5.4}],
-    propellers: [{x: 4.6, y: 6.6, z: -3.4, repeat: 'x', path: listPoints([-2, -2.6, 0], [2, 2.6, 0]), thickness: 0.5, color: 'trim'}],
-    engine: [{x: 1, y: 4.3, size: 2, height: 1.5, color: 'dark'}],
+    stand: [
+      {size: [11, 9], height: 1.6, taper: 0.8, color: 'granite'},
+      {size: [3, 4], height: 12, taper: 0.4, color: 'steel'},
+    ],
+    flyer: [{y: 13, pitch: -24, roll: 12, build: (builder, palette) => addVolumes(builder, palette, FLYER)}],
   },
 });
 

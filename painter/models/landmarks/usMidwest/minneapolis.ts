@@ -5,10 +5,11 @@ export const spoonbridgeAndCherry = createBuilding({
   palette: {wall: 0xeef0f2, accent: 0xd81c30, material: 'gloss'},
   volumes: {
     pond: [{x: 3, size: [30, 17], plan: 'round', height: 0.5, facade: 'basin'}],
-    handle: [{outline: listPoints([-19, 0], [-17, 0], [-8, 2.4], [-2, 2.2], [3, 0.6], [6, 0.8], [6, 1.6], [3, 1.6], [-2, 3.2], [-8, 3.4], [-19, 0.8]), depth: 2.4}],
-    bowl: [{x: 9, y: 1.4, roll: 24, size: [6, 3], plan: 'round', height: 1.8, taper: [2.2, 2.6], bulge: 0.2}],
-    cherry: [{x: 12.6, y: 5.2, part: 'sphere', height: 6.4, color: 'accent'}],
-    stem: [{path: listPoints([12.6, 11.2, 0], [12, 14.4, 0], [9.6, 17.4, 0]), isSmooth: true, thickness: 0.45, color: 'dark'}],
+    handle: [{outline: listPoints([-16, 0], [-14, 0], [-8, 4.4], [-2, 4.4], [3, 2.4], [6, 2.8], [6, 4], [3, 3.8], [-2, 5.8], [-8, 5.8], [-16, 1]), depth: 2.6}],
+    bowl: [{x: 8, y: 3, roll: 34, size: [6, 3], plan: 'round', height: 2, taper: [2.2, 2.6], bulge: 0.2, hasCornice: false}],
+    cherry: [{x: 10.6, y: 7.4, part: 'sphere', height: 7.6, color: 'accent'}],
+    stem: [{path: listPoints([10.6, 14.6, 0], [10, 19, 0], [7.4, 22.4, 0]), isSmooth: true, thickness: 0.5, color: 'dark'}],
+    islet: [{x: 5, size: [9, 6], plan: 'round', height: 2.8, taper: 0.4, color: 'lawn'}],
   },
 });
 

@@ -1,4 +1,21 @@
 import {createBuilding} from '@veduta/painter/models/archetypes';
+import {type Builder} from '@veduta/painter/models/kit';
+import {addLettering, WHITE_PAINT} from '@veduta/painter/models/parts';
+
+const BUOY_RADIUS = 5.5;
+const DEGREES_PER_LETTER = 9.6;
+
+/** Centers `text` on the front of the buoy. */
+function addCurvedText(builder: Builder, text: string, y: number): void {
+  const layout = {count: text.length, radius: BUOY_RADIUS + 0.06, sweep: (text.length - 1) * DEGREES_PER_LETTER, y};
+  builder.addFeature(() => builder.repeatAround(layout, index => addLettering(builder, WHITE_PAINT, {text: text[index], height: 1.1, maxWidth: 0.62})));
+}
+
+function addInscription(builder: Builder): void {
+  addCurvedText(builder, 'SOUTHERNMOST', 8.6);
+  addCurvedText(builder, 'POINT', 6.4);
+  addCurvedText(builder, 'KEY WEST', 2.2);
+}
 
 export const southernmostPoint = createBuilding({
   site: 'waterfront',
@@ -15,6 +32,7 @@ export const southernmostPoint = createBuilding({
       {height: 1.2, taper: 0.8, color: 0xf8cc30},
     ],
     palm: [{x: -9, z: -4, part: 'palm', height: 15, size: 9}],
+    inscription: [{build: addInscription}],
   },
 });
 

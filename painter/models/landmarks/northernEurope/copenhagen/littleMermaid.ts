@@ -1,10 +1,9 @@
 import {type Builder, createEllipse, type Landmark, liftPlan, listPoints, movePolygon, type Point3, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addSculptedHead, POOL_WATER} from '@veduta/painter/models/parts';
+import {addSculptedHead} from '@veduta/painter/models/parts';
 
 const WEATHERED_BRONZE: Surface = {color: 0xb09468, material: 'gloss'};
 const HAIR = shadeSurface(WEATHERED_BRONZE, 0.8);
 const BOULDER: Surface = {color: 0xc4bcb4, material: 'stone'};
-const HARBOUR_WATER: Surface = {...POOL_WATER, color: 0x3ca8c8};
 
 const SHALLOWS = createEllipse(19, 15, 22);
 const SEAT_Y = 7.8;
@@ -30,7 +29,6 @@ function addStone(builder: Builder, x: number, z: number, radius: number): void 
 }
 
 function addShore(builder: Builder): void {
-  builder.addPrism(HARBOUR_WATER, {plan: SHALLOWS, height: 0.35});
   for (const [x, z] of SHALLOWS) addStone(builder, x, z, builder.random.nextBetween(0.9, 1.4));
   for (const [x, z, radius] of FOOT_STONES) addStone(builder, x, z, radius);
   builder.addSphere(shadeSurface(BOULDER, 0.74), {radius: 5, subdivision: 1, y: 1, scale: [1.1, 0.4, 0.86]});
@@ -71,7 +69,8 @@ function addMermaid(builder: Builder): void {
 }
 
 export const littleMermaid: Landmark = {
-  site: 'waterfront',
+  site: 'island',
+  isOffshore: true,
   floodlight: 0xffd8b0,
   maxHiddenFraction: 0.08,
   build(builder) {

@@ -1,5 +1,5 @@
 import {type Builder, type Color, createRectangle, type Facade, type Landmark, listPoints, type Surface} from '@veduta/painter/models/kit';
-import {addBlock, addColumn, addHipRoof, addWindowGrid, DARK_IRON, GOLD, LIT_GLASS, TIMBER} from '@veduta/painter/models/parts';
+import {addBlock, addColumn, addHipRoof, addLettering, addWindowGrid, DARK_IRON, GOLD, LIT_GLASS, TIMBER} from '@veduta/painter/models/parts';
 
 const CREAM_STUCCO: Surface = {color: 0xf2e6c8, material: 'plaster'};
 const MARKET_GREEN: Surface = {color: 0x2f7858, material: 'plaster'};
@@ -11,6 +11,7 @@ const PRODUCE_COLORS: readonly Color[] = [0xe8485a, 0xf6c23e, 0x78b848, 0xf27ba0
 const ARCADE = {width: 28, depth: 8, height: 7, z: -2.5};
 const CANOPY = {height: 3.6, depth: 1.6};
 const SIGN = {width: 13, rowHeight: 3, rowCount: 3, x: -3.5, y: 9};
+const SIGN_ROWS = ['FRESH', 'FARMERS', 'MARKET'];
 const SALMON = listPoints([3, 0], [1.8, 0.8], [0, 1], [-0.4, 1.5], [-0.8, 0.85], [-2.2, 0.25], [-3.2, 1], [-2.9, 0], [-3.2, -1], [-2.2, -0.25], [0, -0.9], [1.8, -0.7]);
 const CLOCK = {radius: 2.9, x: 7, y: 12.4};
 
@@ -33,7 +34,7 @@ function addArcadeFront(builder: Builder): void {
   builder.repeatAlong({...row, count: 4}, () => builder.addLight({radius: 8, y: 2.6, z: 3.4}));
 }
 
-/** Three rows of red neon on an open scaffold, beside the clock. Plain blocks replace the lettering. */
+/** Three rows of red neon on an open scaffold, beside the clock. The words are generic, not the market's own mark. */
 function addRooftopSign(builder: Builder): void {
   const {width, rowHeight, rowCount, x, y} = SIGN;
   const top = y + rowHeight * rowCount - 1.2;
@@ -43,7 +44,7 @@ function addRooftopSign(builder: Builder): void {
   for (let row = 0; row < rowCount; row++) {
     builder.addAtPose({x, y: y + row * rowHeight}, () => {
       builder.addBox(DARK_IRON, {width, height: 0.16, depth: 0.3, y: -0.16});
-      builder.repeatAlong({length: width, count: 6}, () => builder.addBox(RED_NEON, {width: 1.7, height: 1.9, depth: 0.2}));
+      addLettering(builder, RED_NEON, {text: SIGN_ROWS[rowCount - 1 - row], height: 2, maxWidth: width, y: 0.25, z: 0.15});
     });
   }
   builder.repeatAlong({length: 5, count: 2, x: CLOCK.x, y: ARCADE.height, z: -0.3}, () => builder.addBox(DARK_IRON, {width: 0.22, height: 6, depth: 0.22}));
