@@ -6,6 +6,7 @@ import {
   addOutcrops,
   addVectors,
   type Builder,
+  type Color,
   createCircle,
   getAreaNormal,
   getCentroid,
@@ -23,6 +24,9 @@ import {
   subtractVectors,
   type Surface,
 } from '@veduta/painter/models/kit';
+
+/** Rock takes no floodlight from its model. This dim one keeps a famous cliff visible after dark. */
+export const ROCK_FLOODLIGHT: Color = 0xb09474;
 
 const FACET_SIZE = 1.6;
 const MAX_ROCK_RELIEF = 2.6;
@@ -52,12 +56,12 @@ function listFacetedSections(walls: Walls): Point3[][] {
 
 /** Rock through `sections`, which noise displaces sideways by up to half of `relief`. */
 function addRockSkin(builder: Builder, {color}: Surface, sections: readonly Point3[][], relief: number): void {
-  const rock: Surface = {color, material: 'rock'};
+  const rock: Surface = {color, material: 'rock', floodlight: ROCK_FLOODLIGHT};
   const getOffset = (across: number, y: number): number => (sampleFractalNoise(across * 0.33, y * 0.14) - 0.5) * relief;
   const roughSections = sections.map(section => section.map(([x, y, z]): Point3 => [x + getOffset(z + x * 0.4 + 40, y), y, z + getOffset(x + z * 0.4, y)]));
   const getFacetSurface = (row: number, column: number): Surface => shadeSurface(rock, 0.86 + 0.26 * sampleNoise(column * 0.35, row * 0.8));
   builder.addSkin(getFacetSurface, {sections: roughSections, creaseAngle: 0});
-  builder.addMolding(() => addOutcrops(builder, listPatches(roughSections), {...GROUND_COVERS.rock, rock: color}, relief / MAX_ROCK_RELIEF));
+  builder.addMolding(() => addOutcrops(builder, listPatches(roughSections), {...GROUND_COVERS.rock, rock: color, floodlight: ROCK_FLOODLIGHT}, relief / MAX_ROCK_RELIEF));
 }
 
 export function addCliff(builder: Builder, {wall}: Palette, walls: Walls): void {

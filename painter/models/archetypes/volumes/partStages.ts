@@ -1,4 +1,5 @@
 import {type ColorReference, overrideRole, type Palette} from '@veduta/painter/models/archetypes/palette';
+import {ROCK_FLOODLIGHT} from '@veduta/painter/models/archetypes/volumes/landforms';
 import {expandSize, type Size} from '@veduta/painter/models/archetypes/volumes/sections';
 import {
   addTerrain,
@@ -63,7 +64,14 @@ function addRock(builder: Builder, {wall}: Palette, {width, depth, height}: Part
     const spur = sampleFractalNoise(x * 0.25 + height, z * 0.25 + width) - 0.5;
     return height * clamp(ascent + spur * ROCK_SPUR_RELIEF * ascent * (1 - ascent), 0, 1);
   }
-  addTerrain(builder, {width, depth, getHeight, cover: {...GROUND_COVERS.rock, rock: wall.color}, clearingRadius: Math.max(width, depth) * 0.3, hasOutcrops: true});
+  addTerrain(builder, {
+    width,
+    depth,
+    getHeight,
+    cover: {...GROUND_COVERS.rock, rock: wall.color, floodlight: ROCK_FLOODLIGHT},
+    clearingRadius: Math.max(width, depth) * 0.3,
+    hasOutcrops: true,
+  });
 }
 
 /** A column of water, and the veil that the wind carries from its top towards +x. */

@@ -58,6 +58,7 @@ function addMacaw(builder: Builder, plumage: Plumage, wingSpread: number): void 
 export const macawSquare = createBuilding({
   apron: 'garden',
   yaws: [0],
+  floodlight: 0xf0f0ff,
   palette: {wall: 0xd8c8a8},
   volumes: {
     bed: [

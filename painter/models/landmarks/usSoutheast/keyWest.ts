@@ -19,6 +19,7 @@ function addInscription(builder: Builder): void {
 
 export const southernmostPoint = createBuilding({
   site: 'waterfront',
+  yaws: [0],
   palette: {wall: 0xd83830, material: 'concrete'},
   volumes: {
     pavement: [{size: [22, 16], height: 0.6, color: 'granite'}],
