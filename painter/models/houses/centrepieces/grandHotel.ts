@@ -1,43 +1,45 @@
-import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
+import {createRelease1GrandHotel} from '@veduta/painter/models/houses/centrepieces/release1/grandHotel';
 import {
-  addPitchedRoof,
-  addTowerCrown,
-  addVeranda,
-  addWalls,
-  addWing,
-  type CivicDesign,
-  type CivicStyle,
-  createCentrepiece,
-  createHouse,
-  type FacadeStyle,
-} from '@veduta/painter/models/houses/parts';
-import type {Builder} from '@veduta/painter/models/kit';
-import {addCornice, addUplights, RED_BRICK} from '@veduta/painter/models/parts';
+  addArcadedStorey,
+  addEntablature,
+  addLanternTower,
+  addPavilion,
+  addRangeRoof,
+  type CivicScheme,
+  createBlock,
+  createCivicBuilding,
+  ENTABLATURE_HEIGHT,
+} from '@veduta/painter/models/houses/civic';
+import type {Centrepiece} from '@veduta/painter/models/houses/houseKit';
+import {type CivicStyle, createMass} from '@veduta/painter/models/houses/parts';
+import {type Builder, insetPolygon} from '@veduta/painter/models/kit';
+import {addAwning, addBalustrade, addBand, addUplights} from '@veduta/painter/models/parts';
 
-/** It is made of house parts, enlarged to the scale of a public building. */
-const SCALE = 1.5;
-const DEPTH = 6.5;
+const VERANDA_HEIGHT = 3.1;
 
-/** A resort or country hotel: tiers of verandas between one or two corner towers. */
+/** A resort or country hotel: tiers of verandas between corner towers, under a lantern. */
 export function createGrandHotel(style: CivicStyle): Centrepiece {
-  return {...createCentrepiece(style, (builder, design) => builder.addAtPose({scale: SCALE}, () => buildGrandHotel(builder, design))), apron: 'garden'};
+  return {...createCivicBuilding(style, buildGrandHotel), apron: 'garden', release1: createRelease1GrandHotel(style)};
 }
 
-function buildGrandHotel(builder: Builder, design: CivicDesign): void {
+function buildGrandHotel(builder: Builder, scheme: CivicScheme): void {
   const {random} = builder;
-  const {trim, cladding, crown} = design;
-  const hotel = createHouse({...design, width: random.nextBetween(10, 13.5), depth: DEPTH, storeys: random.nextInteger(2, 3), isCorner: true, hasShop: false, townSize: 'town'});
-  const facade: FacadeStyle = {cladding, corners: trim, bands: trim, windows: {height: 1.35, hasBars: true}};
+  const levelCount = random.nextInteger(2, 3);
+  const wallHeight = levelCount * VERANDA_HEIGHT;
+  const range = createMass(scheme, {width: random.nextBetween(16, 21), depth: 8, height: wallHeight + ENTABLATURE_HEIGHT});
+  const tower = createBlock(scheme, {width: 4.2, depth: 4.2, storeys: 3});
+  const {plan, trim, accent, width, depth, height} = range;
 
-  addWalls(builder, hotel, facade);
-  addPitchedRoof(builder, hotel, {form: random.pickItem(['hip', 'sideGable']), rise: 2.9, dormerCount: 3, chimney: RED_BRICK});
-  addVeranda(builder, hotel, {depth: 1.5, levelCount: hotel.storeys});
-  for (const side of random.pickItem([[-1], [1], [-1, 1]])) {
-    addWing(builder, hotel, {width: 3.4, depth: 3.4, storeys: hotel.storeys + 2, x: side * (hotel.width / 2 + 0.8), z: DEPTH / 2 + 0.1}, tower => {
-      addWalls(builder, tower, facade);
-      addCornice(builder, trim, {plan: tower.plan, y: tower.height - 0.45});
-      addTowerCrown(builder, tower, crown, 'spike');
-    });
+  for (let level = 0; level < levelCount; level++) {
+    const y = level * VERANDA_HEIGHT;
+    addArcadedStorey(builder, scheme, {plan, height: VERANDA_HEIGHT, y});
+    addBand(builder, trim, {plan, height: 0.25, projection: 0.45, y});
+    if (level > 0) addBalustrade(builder, trim, {plan: insetPolygon(plan, -0.35), thickness: 0.12, y: y + 0.25});
   }
-  addUplights(builder, {plan: hotel.plan});
+  addEntablature(builder, scheme, {plan, y: wallHeight});
+  addRangeRoof(builder, range);
+  addAwning(builder, {width: 3.6, color: accent.color, scale: 1.6, y: VERANDA_HEIGHT, z: depth / 2 + 0.4});
+  addLanternTower(builder, scheme, {stageTop: height + random.nextBetween(8, 10), scale: 0.85, z: 0.2});
+  builder.mirrorX(() => builder.addAtPose({x: width / 2, z: depth / 2 - 0.8}, () => addPavilion(builder, tower)));
+  addUplights(builder, {plan});
 }

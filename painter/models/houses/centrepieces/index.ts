@@ -1,6 +1,7 @@
 export * from '@veduta/painter/models/houses/centrepieces/baroqueChurch';
 export * from '@veduta/painter/models/houses/centrepieces/bazaar';
 export * from '@veduta/painter/models/houses/centrepieces/castle';
+export * from '@veduta/painter/models/houses/centrepieces/chateau';
 export * from '@veduta/painter/models/houses/centrepieces/cinema';
 export * from '@veduta/painter/models/houses/centrepieces/cityBuildings';
 export * from '@veduta/painter/models/houses/centrepieces/clockTower';

@@ -1,4 +1,4 @@
-import {createCityBuildings, createTownHall} from '@veduta/painter/models/houses/centrepieces';
+import {createChateau, createCityBuildings, createTownHall} from '@veduta/painter/models/houses/centrepieces';
 import {halfTimberedHouse} from '@veduta/painter/models/houses/common/halfTimberedHouse';
 import {shutteredHouse} from '@veduta/painter/models/houses/common/shutteredHouse';
 import {apartmentHouse} from '@veduta/painter/models/houses/haussmann/apartmentHouse';
@@ -48,6 +48,6 @@ export const haussmann: HouseKit = {
     ...createCityBuildings(BEAUX_ARTS),
     townHall: {...createTownHall(BEAUX_ARTS), release1: townHall},
     gothicChurch,
-    chateau,
+    chateau: {...createChateau(BEAUX_ARTS), release1: chateau},
   },
 };
