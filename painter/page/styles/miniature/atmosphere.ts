@@ -32,8 +32,8 @@ const LOW_FOG_HEIGHTS = [14, 24] as const;
 const MIN_LANDMARK_TOP = 58;
 /** The values of `uFogProfile`. */
 const FOG_PROFILES = {above: [100, -0.7, 3.4], none: [1, 0, 0]};
-/** For a camera within the fog: its greatest density at the subject, and the least relative distance at which it starts. */
-const SURROUNDING_FOG = {density: 1.4, minStart: 0.4};
+/** For a camera within the fog: its greatest density at the subject, and the relative distance at which it starts, as a multiple of the nearest ground's and within limits. */
+const SURROUNDING_FOG = {density: 1.5, foregroundRatio: 1.7, minStart: 0.4, maxStart: 0.72};
 
 /** Returns 1 when the light comes from the right of the picture, and -1 when it comes from the left. */
 export function getLightSide({layout, lighting}: SceneContext): number {
@@ -64,7 +64,7 @@ function getDistancePlane({layout: {camera}}: SceneContext): number[] {
 }
 
 function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rainfall, snowfall, fog, haze}}: SceneContext): number[] {
-  if (!world || !camera.lens) return [STUDIO_HAZE_START, 4 * fog + haze, 2 + 2 * overcast + 2 * (mist + rainfall) + 14 * haze];
+  if (!world || !camera.lens) return [STUDIO_HAZE_START, 3 * fog + haze, 2 + 2 * overcast + 2 * (mist + rainfall) + 14 * haze];
   if (world.enclosure) return [0.97, 4 * fog + 2 * haze, mist + rainfall];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
@@ -88,7 +88,7 @@ function measureLandmarkLevels({objects, indices, positions}: Mesh): {base: numb
 function getSurroundingFogProfile({eye, focalLength, shift, focusDistance}: Lens): number[] {
   const nearestGround = (eye[1] * focalLength) / (shift - getViewHeight(0)) / focusDistance;
   const slope = SURROUNDING_FOG.density / (1 - SURROUNDING_FOG.minStart);
-  return [1, -slope * Math.max(SURROUNDING_FOG.minStart, nearestGround), slope];
+  return [1, -slope * clamp(nearestGround * SURROUNDING_FOG.foregroundRatio, SURROUNDING_FOG.minStart, SURROUNDING_FOG.maxStart), slope];
 }
 
 function getFogUniforms({passes, layout, weather}: Stage, landmarkTop: number): {uFogTop: Layer; uFogProfile: number[]} {

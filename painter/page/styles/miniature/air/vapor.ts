@@ -30,7 +30,7 @@ const VAPOR_BANKS: VaporBank[] = [
 ];
 
 /** In perspective the shading already holds a layer of fog, and wisps only make it drift. */
-const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.42}));
+const PERSPECTIVE_BANKS = VAPOR_BANKS.filter(({name}) => ['farFog', 'streetFog', 'mist'].includes(name)).map(bank => ({...bank, opacity: bank.opacity * 0.3}));
 /** In scene units. */
 const MAX_TABLETOP_WISP_HEIGHT = 30;
 /** Thinner wisps would not show against the haze. */

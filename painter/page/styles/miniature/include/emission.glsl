@@ -24,6 +24,8 @@ const float FLOODLIGHT_SPACING = 11.0;
 const float FLOODLIGHT_FILL = 0.14;
 // At a landmark's base and at its top.
 const vec2 FLOODLIGHT_GAINS = vec2(1.45, 0.58);
+// A landmark on a plinth is small in the picture, and needs more light to lead it.
+const float PLINTH_FLOODLIGHT_GAIN = 1.35;
 const float LAMP_RADIANCE = 11.0;
 const float NEON_RADIANCE = 2.2;
 // Goods per scene unit, across and up a shop window.
@@ -85,7 +87,7 @@ vec3 getFloodlight(Surface surface, SurfaceDetail detail, vec3 albedo, float sha
   if (surface.material == MATERIAL_METAL) reflectance = METAL_FLOODLIGHT_FILTER * (albedo + getMaxChannel(albedo)) / (0.25 + getMaxChannel(albedo));
   // A mountain's floodlight represents moonlight.
   vec3 lightFilter = surface.kind == KIND_BACKDROP ? vec3(0.3) : FLOODLIGHT_FILTER;
-  return reflectance * surface.floodlight * lightFilter * getFloodlightStrength(surface, detail, shadowFactor) * uDarkness * uDarkness * uLampLevel;
+  return reflectance * surface.floodlight * lightFilter * getFloodlightStrength(surface, detail, shadowFactor) * uDarkness * uDarkness * uLampLevel * (isPerspective() ? 1.0 : PLINTH_FLOODLIGHT_GAIN);
 }
 
 vec3 getLampEmission(Surface surface, vec3 albedo) {

@@ -9,16 +9,15 @@
 const int BANK_COUNT = 5;
 // The view y of the highest bank's lower edge, above which the sky stays calm for the app's text.
 const float LAST_BANK_Y = 128.0;
-// The lowest bank's edge, as a fraction of the way up to that.
-const float FIRST_BANK_FRACTION = 0.36;
-// A storm hangs lower, so that its rain and lightning show against cloud.
-const float STORM_LOWERING = 0.17;
-// The same fractions, between which the break's light fades.
+// The fractions of the way up to that, between which the break's light fades.
 const vec2 BREAK_FADE = vec2(0.1, 0.75);
 // The share of the sky's own color that thick cloud keeps.
 const vec3 THICK_CLOUD_FILTER = vec3(0.86, 0.84, 0.92);
 // The strength of the light on the lowest bank's edge, and on the highest's.
 const vec2 EDGE_LIGHT = vec2(0.95, 0.12);
+
+// The lowest bank's edge, as a fraction of the way up to LAST_BANK_Y.
+uniform float uFirstBankFraction;
 
 // Returns `color` behind one bank. `nearness` is 0 for the lowest and 1 for the highest.
 vec3 applyBank(vec3 color, vec3 thickColor, vec2 view, float nearness, float cover) {
@@ -28,7 +27,7 @@ vec3 applyBank(vec3 color, vec3 thickColor, vec2 view, float nearness, float cov
   float billow = getBillows(point);
   float relief = billow - getBillows(point - vec2(-0.008 * sign(toView(uSunDirection).x), 0.02));
   float swell = getNoise(vec2(view.x * 0.016, nearness * 31.0) + uSeedOffset) - 0.5;
-  float edgeY = uSkySpan.x + span * mix(FIRST_BANK_FRACTION - STORM_LOWERING * max(uLightning, uRainfall * uRainfall), 1.0, nearness * (0.55 + 0.45 * nearness));
+  float edgeY = uSkySpan.x + span * mix(uFirstBankFraction, 1.0, nearness * (0.55 + 0.45 * nearness));
   // In lobes above the edge.
   float depth = (view.y - edgeY) / lobeHeight + (billow - 0.55) * 1.7 + swell * 1.5;
   float light = saturate(smoothRamp(1.3, -0.1, depth) * 0.8 + relief * 0.9 * smoothRamp(2.6, 0.4, depth));

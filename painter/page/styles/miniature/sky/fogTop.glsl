@@ -23,7 +23,7 @@ void main() {
   float sunlight = saturate(0.55 + (billow - getFractalNoise(point + toSun * 0.22)) * RELIEF_CONTRAST * detail * detail);
 
   vec3 horizon = getSkyColor(vec2(vView.x, uSkySpan.x));
-  vec3 shade = mix(uAmbientColor * mix(1.05, 0.7, uDarkness), horizon, 0.16);
+  vec3 shade = mix(uAmbientColor * mix(1.05, 0.7, uDarkness), horizon, 0.07);
   vec3 color = mix(horizon, mix(shade, horizon * 1.05, sunlight), detail);
   // From within, the fog is lit above and towards the light, and lies in its own shade near the ground.
   float groundShade = smoothRamp(0.36, -0.2, altitude + 0.0016 * vView.x * sign(uSunGlowCenter.x));

@@ -24,6 +24,8 @@ import type {TownLayers} from '@veduta/painter/page/styles/miniature/town/townLa
 const BACKDROP_PIXELS_PER_UNIT = 3.4;
 /** In view units. `drop` is from the bolt's start down to the cloud's base. */
 const THUNDERHEAD = {width: 84, height: 24, drop: 8};
+const FIRST_BANK_FRACTIONS = {outdoors: 0.36, indoors: 0.27};
+const STORM_LOWERING = 0.4;
 const POLISHED_FLOOR_GLOSS = 0.4;
 const WET_FLOOR_GLOSS = 0.5;
 /** The center and radius, in view units. */
@@ -66,10 +68,16 @@ function getRainbowCircle(stage: Stage): number[] {
   return [-0.3 * radius * Math.sign(stage.layout.sky.disc.x), horizon + height * altitude - radius, radius];
 }
 
+/** A storm hangs lower, so that its rain and lightning show against cloud. So does a model's sky, behind its low landmarks. */
+function getFirstBankFraction({layout, weather}: Stage): number {
+  const fraction = FIRST_BANK_FRACTIONS[getSetting(layout) === 'outdoors' ? 'outdoors' : 'indoors'];
+  return fraction * (1 - STORM_LOWERING * Math.max(weather.lightning, weather.rainfall ** 2));
+}
+
 function renderSkyLight(stage: Stage, options: LayerOptions): Layer {
   const {passes, weather, layout} = stage;
   const setting = getSetting(layout);
-  const uniforms = toUniforms(tintBackdrop(stage, getDesign(layout, 'miniature').tint));
+  const uniforms = {...toUniforms(tintBackdrop(stage, getDesign(layout, 'miniature').tint)), uFirstBankFraction: getFirstBankFraction(stage)};
   const light = passes.renderLayer(setting === 'studio' ? backdropShader : outdoorSkyShader, {...options, format: 'rgba16f', uniforms});
   if (weather.rainfall > 0) passes.drawSprites(light, rainShaftsShader, [FRAME_AREA]);
   if (layout.profile.hasDetailedSky && weather.overcast < 1) passes.drawSprites(light, highSkyShader, [FRAME_AREA], {uHasSunDisc: Number(setting === 'studio')});
