@@ -31,7 +31,7 @@ const vec2 SPILL_RADII = vec2(0.8, 2.3);
 float getKeyFacing(Surface surface) {
   vec3 sunward = toScene(vec3(sign(toView(uSunDirection).x), 0.0, 0.0));
   // A mountain is lit from the side alone, because it would be flat from the front.
-  if (surface.kind == KIND_BACKDROP) return 0.28 + 0.9 * dot(surface.normal, sunward);
+  if (surface.kind == KIND_BACKDROP) return 0.14 + 0.9 * dot(surface.normal, sunward) + 0.36 * surface.normal.y;
   vec3 keyDirection = mat3(sunward, vec3(0.0, 1.0, 0.0), normalize(getCameraDirection() * vec3(1.0, 0.0, 1.0))) * KEY_DIRECTION;
   return dot(surface.normal, normalize(mix(keyDirection, uSunDirection, 0.15))) + (surface.kind == KIND_LANDMARK ? LANDMARK_FACING_BONUS : 0.0);
 }

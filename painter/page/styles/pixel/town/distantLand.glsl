@@ -10,7 +10,7 @@ const float FIRST_BAND_SCALE = 0.6;
 const float SOURCE_HALF_WIDTH = 66.0;
 const float SOURCE_HEIGHT = 30.0;
 const float PROBE_DEPTH = 2.5;
-const float PROBE_OFFSETS[6] = float[](-13.0, -6.0, -2.0, 2.0, 6.0, 13.0);
+const float PROBE_OFFSETS[9] = float[](-14.0, -9.0, -5.0, -2.0, 0.0, 2.0, 5.0, 9.0, 14.0);
 // In view units: the map's ground ends in a ragged edge of this height. Equal to MAP_OVERLAP in horizon.ts.
 const float RAGGED_END = 8.0;
 const float HORIZON_FADE = 0.92;
@@ -29,18 +29,22 @@ vec2 toSource(vec2 offset) {
   return vec2(mod(offset.x, 2.0 * SOURCE_HALF_WIDTH) - SOURCE_HALF_WIDTH, uSourceLevel + mod(offset.y + RAGGED_END, SOURCE_HEIGHT));
 }
 
-// The swatch at the map's end. A boat or a tower that hides it yields to any water beside it.
+// The swatch at the map's end. Whatever stands before the water there, such as a boat or a tower, is ignored.
 Swatch probeMapEnd(float viewX) {
   vec2 view = vec2(clamp(viewX, -SOURCE_HALF_WIDTH, SOURCE_HALF_WIDTH), uMapEnd - PROBE_DEPTH);
-  int kind = readKind(findNearestTexel(view));
-  Swatch probe = readSwatch(uSwatches, view);
-  bool isCovered = kind == KIND_PROP || kind == KIND_LANDMARK || probe.role == ROLE_DETAIL;
+  bool isCovered = readKind(toTexel(view)) == KIND_PROP || readKind(toTexel(view)) == KIND_LANDMARK;
+  Swatch water = readSwatch(uSwatches, view);
+  bool isWaterOnLeft = false;
+  bool isWaterOnRight = false;
   for (int index = 0; index < PROBE_OFFSETS.length(); index++) {
     Swatch neighbor = readSwatch(uSwatches, view + vec2(PROBE_OFFSETS[index], 0.0));
-    bool isNarrow = abs(PROBE_OFFSETS[index]) < PROBE_DEPTH;
-    if (neighbor.role == ROLE_WATER && (isNarrow || isCovered)) probe = neighbor;
+    if (neighbor.role != ROLE_WATER) continue;
+    water = neighbor;
+    isWaterOnLeft = isWaterOnLeft || PROBE_OFFSETS[index] <= 0.0;
+    isWaterOnRight = isWaterOnRight || PROBE_OFFSETS[index] >= 0.0;
   }
-  return probe;
+  if (isCovered || (isWaterOnLeft && isWaterOnRight)) return water;
+  return readSwatch(uSwatches, view);
 }
 
 void main() {
