@@ -11,7 +11,7 @@ const float SKY_BANK_HEIGHT = 70.0;
 const vec2 BILLOW_PERIOD = vec2(440.0, 120.0);
 const float BILLOW_SWING = 6.0;
 // In the foreground and behind the landmark.
-const vec2 BANK_DENSITIES = vec2(0.2, 0.8);
+const vec2 BANK_DENSITIES = vec2(0.08, 0.72);
 
 void main() {
   vec2 cell = getCell(vView);

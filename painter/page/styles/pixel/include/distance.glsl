@@ -47,7 +47,7 @@ float getRemoteness(vec3 position) {
 // From 0 at the camera to 1 behind the landmark.
 float getFogDepth(vec3 position) {
   float relativeDistance = getCameraDistance(position) / getCameraDistance(uLandmarkBounds.xyz);
-  float depth = isPerspective() ? 1.0 - exp(-1.7 * relativeDistance) : 0.15 + 0.85 * getRemoteness(position);
+  float depth = isPerspective() ? 1.0 - exp(-1.9 * max(relativeDistance - 0.1, 0.0)) : 0.15 + 0.85 * getRemoteness(position);
   return depth * smoothRamp(CLEAR_FOREGROUND.x, CLEAR_FOREGROUND.y, projectPoint(position).y);
 }
 

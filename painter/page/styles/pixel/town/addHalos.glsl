@@ -16,5 +16,5 @@ void main() {
   Swatch swatch = readSwatch(uSwatches, vView);
   // A surface that shines itself would lose its modelling.
   float ownLight = swatch.role == ROLE_EMITTER ? 0.8 : smoothRamp(0.1, 0.6, swatch.glow);
-  fragmentColor = vec4(light / max(intensity, 1e-4) * level * MAX_HALO * (max(uDarkness, 0.5 * uFog) + 0.6 * uFog) * (1.0 - ownLight), 0.0);
+  fragmentColor = vec4(light / max(intensity, 1e-4) * level * MAX_HALO * uDarkness * (1.0 + 0.6 * uFog) * (1.0 - ownLight), 0.0);
 }
