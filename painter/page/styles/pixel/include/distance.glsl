@@ -17,7 +17,8 @@ const float MAX_HAZE_VEIL = 0.34;
 // The view heights between which the foreground clears, so that the picture keeps its darkest tones.
 const vec2 CLEAR_FOREGROUND = vec2(-72.0, -8.0);
 // The share of the veil at a landmark's foot and at its top.
-const vec2 LANDMARK_VEILS = vec2(0.66, 0.2);
+const vec2 LANDMARK_VEILS = vec2(0.6, 0.16);
+const float BACKDROP_VEIL = 0.5;
 // Heights in scene units.
 const vec2 CRAG_FADE_RANGE = vec2(-8.0, -56.0);
 const float MAX_CRAG_FADE = 0.45;
@@ -47,7 +48,7 @@ float getRemoteness(vec3 position) {
 // From 0 at the camera to 1 behind the landmark.
 float getFogDepth(vec3 position) {
   float relativeDistance = getCameraDistance(position) / getCameraDistance(uLandmarkBounds.xyz);
-  float depth = isPerspective() ? 1.0 - exp(-1.9 * max(relativeDistance - 0.1, 0.0)) : 0.15 + 0.85 * getRemoteness(position);
+  float depth = isPerspective() ? 1.0 - exp(-1.9 * max(relativeDistance - 0.1, 0.0)) : 0.15 + 0.7 * getRemoteness(position);
   return depth * smoothRamp(CLEAR_FOREGROUND.x, CLEAR_FOREGROUND.y, projectPoint(position).y);
 }
 
@@ -55,7 +56,8 @@ float getFogDepth(vec3 position) {
 float getVeil(Surface surface) {
   float depth = getFogDepth(surface.position);
   float clarity = mix(LANDMARK_VEILS.x, LANDMARK_VEILS.y, saturate(surface.position.y / uLandmarkBounds.y));
-  return max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL) * depth * (surface.kind == KIND_LANDMARK ? clarity : 1.0);
+  float share = surface.kind == KIND_LANDMARK ? clarity : surface.kind == KIND_BACKDROP ? BACKDROP_VEIL : 1.0;
+  return max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL) * depth * share;
 }
 
 float getAirFraction(float remoteness) {

@@ -104,6 +104,14 @@ function keepBelowDisc({layout, weather, disc}: PixelStage, bounds: CloudBounds)
   return isBelowDisc ? {...bounds, height: Math.min(bounds.height, maxHeight)} : bounds;
 }
 
+/** Moves a streak that would cut the sun or moon in two to the side. */
+function keepBesideDisc({layout, disc}: PixelStage, bounds: CloudBounds): CloudBounds {
+  const radius = getBaseDiscRadius(layout);
+  if (Math.abs(bounds.y - disc.y) > radius + bounds.height) return bounds;
+  const side = Math.sign(disc.x);
+  return {...bounds, x: side * Math.min(side * bounds.x, Math.abs(disc.x) - radius - bounds.width * 0.55)};
+}
+
 /** No sunlight reaches a cumulus under a deck. */
 function shadeMass(mass: CloudMass): CloudMass {
   return {...mass, lobes: mass.lobes.map(lobe => ({...lobe, tone: lobe.tone - 0.4, contrast: lobe.contrast * 0.7}))};
@@ -122,7 +130,7 @@ function listFormClouds(stage: PixelStage, form: PixelCloudForm, random: Random)
       width: width * widthFactor * random.nextBetween(0.85, 1.1),
       height: height * skyHeight * random.nextBetween(0.85, 1.1),
     };
-    if (shape === 'streak') return createStreak(bounds, fade, random);
+    if (shape === 'streak') return createStreak(keepBesideDisc(stage, bounds), fade, random);
     const cumulus = createCumulus(keepBelowDisc(stage, bounds), side, fade, random);
     return DECK_FORMS.includes(form) ? shadeMass(cumulus) : cumulus;
   });

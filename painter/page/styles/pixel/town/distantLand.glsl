@@ -67,7 +67,7 @@ void main() {
   Swatch probe = probeMapEnd(shoreX);
   if (probe.role == ROLE_WATER) color = mix(getOrthographicSkyReflection(vView) * MIRRORED_SKY_TINT, getDeepWaterColor(probe.ramp, 3.0), getOrthographicWaterOpacity());
 
-  float fade = mix(max(getAirFraction(1.0), max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL)), HORIZON_FADE, probe.role == ROLE_WATER ? rise : 1.0 - bandScale);
+  float fade = mix(max(getAirFraction(1.0), 0.85 * max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL)), HORIZON_FADE, probe.role == ROLE_WATER ? rise : 1.0 - bandScale);
   float ownRole = readSwatch(uSwatches, vView).role;
   bool isPastGround = readKind(findNearestTexel(vView)) == KIND_GROUND && vView.y > uMapEnd - RAGGED_END * (0.2 + 0.65 * raggedness);
   color = mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, 0.8 * float(probe.role == ROLE_WATER), cell));

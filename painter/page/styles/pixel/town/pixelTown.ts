@@ -36,7 +36,8 @@ const ISOMETRIC_FADE_START = 228;
 const PERSPECTIVE_FADE_START = 0.62;
 const WATER_MATERIALS: readonly Material[] = ['water', 'pool', 'ice'];
 const STREET_MATERIALS: readonly Material[] = ['road', 'paving'];
-const NO_LANDMARK_BOUNDS = [0, 30, 0, 0.001];
+/** In scene units. A view whose subject is a mountain takes these for its landmark, at the lens's focus. */
+const MISSING_LANDMARK = {top: 30, radius: 0.001};
 const MIN_LAMPLIT_DARKNESS = 0.16;
 /** In view units. */
 const HALO_RADIUS = 7;
@@ -48,9 +49,9 @@ function getDepthCues({world, camera: {lens}}: Layout): Uniforms {
 }
 
 /** Returns `uLandmarkBounds` of include/landmarkBounds.glsl. */
-function measureLeadingLandmark({objects, indices, positions}: Mesh): number[] {
+function measureLeadingLandmark({objects, indices, positions}: Mesh, {camera}: Layout): number[] {
   const {firstIndex, indexCount} = objects.find(({kind}) => kind === 'landmark') ?? {firstIndex: 0, indexCount: 0};
-  if (indexCount === 0) return NO_LANDMARK_BOUNDS;
+  if (indexCount === 0) return [0, MISSING_LANDMARK.top, -(camera.lens?.focusDistance ?? 0), MISSING_LANDMARK.radius];
   const bounds = new Box3();
   const point = new Vector3();
   for (const vertex of indices.subarray(firstIndex, firstIndex + indexCount)) bounds.expandByPoint(point.fromArray(positions, vertex * 3));
@@ -86,7 +87,7 @@ function drawHalos(stage: Stage, target: Layer, region: Region): void {
 /** Colors the town once. Returns what draws it, its water and its movers over the sky of a frame. */
 export function preparePixelTown(stage: PixelStage): FrameDrawer {
   const {passes, frame, layout, weather, townArea: area, findRegion, renderMovers} = stage;
-  passes.shareUniforms({...getDepthCues(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh), uLampLight: renderLampLight(stage)});
+  passes.shareUniforms({...getDepthCues(layout), uLandmarkBounds: measureLeadingLandmark(stage.scene.staticMesh, layout), uLampLight: renderLampLight(stage)});
   const region = findRegion({margin: 1});
   passes.shareUniforms({uSwatches: renderSwatches(stage, region)});
 
