@@ -2,8 +2,7 @@ import {getDistance} from '@veduta/painter/compose/geometry/fields';
 import {getHeading, getTangent, mixPoints, type Polyline, resamplePolyline} from '@veduta/painter/compose/geometry/polylines';
 import {measureProp} from '@veduta/painter/compose/life/vehicles';
 import {LIFTS} from '@veduta/painter/compose/views/world/surfaces';
-import type {Instance, InstanceOptions, WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
-import type {FixtureId} from '@veduta/painter/models/ground/fixtures/registry';
+import type {Instance, WorldBuilder} from '@veduta/painter/compose/views/world/worldBuilder';
 import type {StructureId} from '@veduta/painter/models/ground/structures/registry';
 import type {Point2} from '@veduta/painter/models/kit';
 import type {PropId} from '@veduta/painter/models/life/registry';
@@ -33,15 +32,6 @@ export function tryAddProp(builder: WorldBuilder, id: PropId, point: Point2, pos
   if (!builder.isInFrame(point, radius + 1, height * scale) || !builder.isFree(point, radius)) return false;
   builder.obstacles.addDisc(point, radius);
   addProp(builder, id, point, pose);
-  return true;
-}
-
-/** Adds a fixture of `radius` and `height` if it has room and hides no landmark. Returns whether it did. */
-export function tryAddFixture(builder: WorldBuilder, id: FixtureId, point: Point2, options: InstanceOptions): boolean {
-  const {radius, height} = options;
-  if (!builder.isInFrame(point, radius, height) || !builder.isFree(point, radius) || height > builder.getHeightLimit(point, radius / 2)) return false;
-  builder.obstacles.addDisc(point, radius);
-  builder.addInstance({type: 'fixture', id}, point, {variant: builder.random.nextInteger(1, PROP_VARIANT_COUNT), ...options});
   return true;
 }
 
