@@ -11,17 +11,35 @@ import {getTreeHeight} from '@veduta/painter/models/nature/trees';
 const BELVEDERE = {distance: 21, footHeight: 0.1, slant: 0.3, halfWidth: 16};
 /** Below the terrace's floor, in the middle of the picture. */
 const TREETOP_DROP = 3;
-const BELVEDERE_FURNISHINGS: readonly Furnishing[] = [
-  ['couple', 0.2, 1],
-  ['candelabra', 4.5, 0.8],
-  ['flowers', 5.4, 2.2],
-  ['cafe', -3.8, 1.8],
-  ['planter', 2.9, 0.9],
-  ['lamp', -1.7, 0.7],
+const BELVEDERE_ARRANGEMENTS: readonly (readonly Furnishing[])[] = [
+  [
+    ['couple', 0.2, 1],
+    ['candelabra', 4.5, 0.8],
+    ['flowers', 5.2, 2.2],
+    ['cafe', -3.8, 1.8],
+    ['planter', 2.9, 0.9],
+    ['lamp', -1.7, 0.7],
+  ],
+  [
+    ['family', -1.2, 1.1],
+    ['candelabra', -4.4, 0.8],
+    ['flowers', -4.9, 2.4],
+    ['cart', 4, 1.6],
+    ['pigeons', 2.6, 3.6],
+  ],
+  [
+    ['couple', -2.4, 1],
+    ['lamp', -4.2, 0.8],
+    ['planter', -5, 1.6],
+    ['bench', 3.6, 1.8],
+    ['lamp', 4.9, 0.8],
+    ['flowers', 4.8, 3.4],
+    ['person', 0.4, 1],
+  ],
 ];
 const BELVEDERE_EXTRAS: readonly Furnishing[] = [
   ['person', 1.8, 1.1],
-  ['flowers', -4.4, 4],
+  ['flowers', -3.9, 4.2],
 ];
 
 /** Crowns set the railing off from the roofs behind it. */
@@ -48,7 +66,7 @@ export function addBelvedere({builder, side}: Foreground): void {
   const railing = {type: 'structure', id: 'balustrade', width: 4, height: 1, depth: 1, color: town.palette.trim} as const;
   for (const {point, heading} of listStations([getPoint(-8, 0.3), getPoint(8, 0.3)], railing.width * 0.85))
     builder.addInstance(railing, point, {y: level, yaw: heading, scale: 0.85, radius: 2, height: 1});
-  for (const [kind, across, setback] of [...BELVEDERE_FURNISHINGS, ...(town.profile.hasExtraDecorations ? BELVEDERE_EXTRAS : [])])
+  for (const [kind, across, setback] of [...builder.random.pickItem(BELVEDERE_ARRANGEMENTS), ...(town.profile.hasExtraDecorations ? BELVEDERE_EXTRAS : [])])
     addRaisedFurnishing(builder, kind, getPoint(across, setback), level);
   addTreetops(builder, level);
 }

@@ -76,7 +76,10 @@ function getSlotSize(landmark: SizedLandmark, rank: number, count: number): Size
 export function composeSkyline(input: ViewInput): StagedView {
   const {town, brief, random} = input;
   const {plan, side, framing} = chooseVariation(input, SKYLINE_PLANS, FRAMINGS);
-  const distance = Math.max(getShoreDistance(town), plan.minShoreDistance ?? 0) * town.profile.viewDistanceFactor;
+  const landmarks = town.landmarks.map(measureLandmark);
+  // From further away, a low landmark that kept its size would dwarf the houses.
+  const distanceFactor = town.profile.viewDistanceFactor ** interpolate(0.45, 1, getSlenderness(landmarks[0]));
+  const distance = Math.max(getShoreDistance(town), plan.minShoreDistance ?? 0) * distanceFactor;
   const halfWidth = (distance * VIEW.width) / 2 / FOCAL_LENGTH;
   const toScene = ([across, along]: Point2): Point2 => [across * halfWidth * side, -along * distance];
   const shift = getFramedHeight(brief.style, plan.horizon + framing.lift);
@@ -84,8 +87,8 @@ export function composeSkyline(input: ViewInput): StagedView {
     ? getEyeHeight(brief.style, {horizon: shift, focalLength: FOCAL_LENGTH, footerDistance: NEAR_BANK_FOOTER_DISTANCE})
     : plan.eyeHeight * framing.eyeFactor;
   const shot = createLevelShot(brief.style, {eyeHeight, focalLength: FOCAL_LENGTH, shift, focusDistance: distance * 1.1});
-  const landmarks = town.landmarks.map(measureLandmark);
   const geography = createGeography(input, plan, side, landmarks[0], toScene);
+  const backdropSize = landmarks[0].landmark.site === 'backdrop' ? {width: 180, height: 100} : {width: 150, height: 78};
   const slots = hasLandmarkBridge(town) ? SLOTS_BESIDE_BRIDGE : plan.slots;
   const placements = arrangeLandmarks(landmarks, {
     projection: shot.projection,
@@ -93,9 +96,9 @@ export function composeSkyline(input: ViewInput): StagedView {
     candidates: [0.72, 0.85, 1, 1.08, 1.16, 1.26, 1.45, 1.9, 2.3].flatMap(along => sampleRange(17, column => toScene([(column - 0.5) * 1.6 * along, along]))),
     getSlot: (landmark, rank) => ({point: toScene([slots[rank] * SLOT_DISTANCE, SLOT_DISTANCE]), size: getSlotSize(landmark, rank, town.landmarks.length)}),
     bridgePoint: toScene(BRIDGE_INLET[1]),
-    backdropSlots: [-1, 1, -2, 2].map(across => ({point: toScene([across, 3.2]), size: {width: 150, height: 78}})),
+    backdropSlots: [-1, 1, -2, 2].map(across => ({point: toScene([across, 3.2]), size: backdropSize})),
     yaw: -framing.yaw * side,
-    usualMaxScale: USUAL_MAX_SCALE * town.profile.viewDistanceFactor,
+    usualMaxScale: USUAL_MAX_SCALE * distanceFactor,
   });
 
   const builder = new WorldBuilder(input, shot, geography, placements);

@@ -39,7 +39,7 @@ export interface Instance {
   opaqueHeight: number;
 }
 
-export type InstanceOptions = Pick<Instance, 'radius' | 'height'> & Partial<Omit<Instance, 'model' | 'point'>>;
+type InstanceOptions = Pick<Instance, 'radius' | 'height'> & Partial<Omit<Instance, 'model' | 'point'>>;
 
 /** Collects the contents of a view, and knows which ground is visible, dry and free. */
 export class WorldBuilder {
