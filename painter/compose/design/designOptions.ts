@@ -38,7 +38,8 @@ export const DESIGN_OPTIONS: DesignOptions = {
   // An oval is too low for the landmarks.
   vignettes: RELEASE_1_DESIGN_OPTIONS.vignettes.map(vignette => ({...vignette, isOval: 0})),
   paperMotifs: {open: ['halo', 'waves', 'rings', 'arches', 'contours'], covered: ['cloudArch', 'cloudDeck', 'cloudCleft'], foggy: ['waves', 'halo']},
-  paperSurrounds: [false, false, false, false, false, false, true],
+  // A surround would hide the plants that frame the view.
+  paperSurrounds: [false],
   rayShapes: ['rings'],
   hasPaperSets: true,
   hasPearlDecks: true,

@@ -27,6 +27,7 @@ const ROOF_ALLOWANCE = 13;
 
 /** In view units. */
 const VEIL_SPACING = 11;
+const VEIL_RISE = 3;
 /** Fog ends this far in front of the promenade. Nearer, its ribbons would read as ground. */
 const MAX_VEILED_FOREGROUND = 60;
 const MIN_VEIL_LEVEL = -36;
@@ -47,9 +48,10 @@ function getCrops({view, style}: Brief, landmarks: readonly StagedLandmark[]): S
 /** Returns the positions for fog or haze: just in front of sheets whose crests lie well apart. */
 function listVeils(objects: readonly LayoutObject[]): NonNullable<Rows['veils']> {
   const veils: NonNullable<Rows['veils']> = [];
-  for (const {model, y, z} of objects) {
-    if (model.type !== 'sheet' && !(model.type === 'cutout' && model.id === 'waves')) continue;
-    const level = model.type === 'sheet' ? Math.min(...model.crest) : y;
+  for (const {model, z} of objects) {
+    // On water a ribbon would read as ice.
+    if (model.type !== 'sheet' || model.material === 'water' || model.material === 'ice') continue;
+    const level = Math.min(...model.crest) + VEIL_RISE;
     if (level > MIN_VEIL_LEVEL && level < (veils.at(-1)?.level ?? Infinity) - VEIL_SPACING) veils.push({level, depth: z + ROW_GAP / 2});
   }
   return veils;

@@ -10,8 +10,6 @@ export interface Frame {
   height: number;
   /** The side of the taller corner: -1 or 1. */
   side: number;
-  /** Trees stand behind the corners. */
-  hasTrees?: boolean;
 }
 
 interface Thicket {
@@ -22,8 +20,6 @@ interface Thicket {
 const FLOWER_COLORS = [0xff4058, 0xff7c30, 0xf860b0, 0xfff0e0, 0xffc020];
 const BERRY_COLOR: Color = 0xf03c48;
 const LEAF_COLORS = {spring: 0x70c860, summer: 0x38a868, autumn: 0xff8820};
-/** A tree's crown stays outside the safe region. */
-const FRAME_TREE = {x: 69, radius: 13.5};
 const THICKET_X = 73;
 /** From the back. `height` is a fraction of the frame's, and `width` is in view units. */
 const THICKET_LAYERS = [
@@ -74,18 +70,10 @@ function chooseThickets(builder: RowsBuilder): Thicket[] {
 }
 
 /** Adds layers of large plants in both bottom corners. */
-export function addFrame(builder: RowsBuilder, {height, side: tallSide, hasTrees}: Frame): void {
-  const {town, random} = builder;
+export function addFrame(builder: RowsBuilder, {height, side: tallSide}: Frame): void {
   const getHeight = (side: number): number => height * (side === tallSide ? 1 : LOW_SIDE_FACTOR);
   const thickets = chooseThickets(builder);
   builder.startFrame();
-  if (hasTrees) {
-    const z = builder.claimDepth(12);
-    for (const side of [-1, 1]) {
-      const species = town.vegetation.foliage === 'bare' ? 'conifer' : random.pickItem([town.vegetation.streetTree, ...town.vegetation.trees.filter(tree => tree !== 'scrub')]);
-      builder.addTree(species, FRAME_TREE.radius, {x: side * FRAME_TREE.x, y: VIEW.bottom + getHeight(side) * 0.3, z});
-    }
-  }
   THICKET_LAYERS.forEach((layer, index) => {
     const z = builder.claimDepth(8) - 3;
     for (const side of [-1, 1]) {

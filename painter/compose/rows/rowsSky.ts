@@ -46,10 +46,12 @@ export function placeDisc(builder: RowsBuilder, getRaisedSkyline: Skyline, rise:
 /** Returns a few large clouds: banks that rise from behind the horizon at the sides, and others above them, clear of the sun or moon. */
 export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc'], horizonLevel: number, getSkyline: Skyline): Cloud[] {
   const isDry = phrase.precipitation === 'none';
-  const side = disc.x > 0 ? -1 : 1;
+  const isStorm = phrase.precipitation === 'thunderstorm';
+  // The highest cloud keeps away from the sun or moon. In a thunderstorm it takes the open side instead, for its bolt.
+  const side = (isStorm ? getSkyline(44, 12) > getSkyline(-44, 12) : disc.x > 0) ? -1 : 1;
   const farBank = {x: side * random.nextBetween(46, 60), y: horizonLevel + 1, width: random.nextBetween(70, 88)};
   const nearBank = {x: -side * random.nextBetween(56, 66), y: horizonLevel + 1, width: random.nextBetween(52, 62)};
-  const highLevel = phrase.precipitation === 'thunderstorm' ? 90 : clamp(getSkyline(side * 48, 8) + 22, 68, 90);
+  const highLevel = isStorm ? 90 : clamp(getSkyline(side * 48, 8) + 22, 68, 90);
   const high = {x: side * random.nextBetween(40, 50), y: highLevel + random.nextBetween(0, 6), width: random.nextBetween(46, 56)};
   const besideDisc = {x: disc.x - side * 16, y: disc.y > 60 ? disc.y - 19 : disc.y + 30, width: random.nextBetween(30, 38)};
   const opposite = {x: -side * random.nextBetween(46, 54), y: highLevel - random.nextBetween(8, 20), width: random.nextBetween(40, 50)};

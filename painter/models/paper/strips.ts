@@ -5,12 +5,14 @@ import {
   type Builder,
   createEllipse,
   createRoundedRectangle,
+  getSine,
   interpolate,
   interpolateTable,
   MATERIALS,
   mixColors,
   type Point2,
   type Range,
+  sampleRange,
   scaleColor,
 } from '@veduta/painter/models/kit';
 import {addPiece, createBand} from '@veduta/painter/models/paper/pieces';
@@ -45,6 +47,7 @@ const STEP_HEIGHT = 0.62;
 const TILE_HEIGHT = 0.6;
 const TILE_COLUMN_COUNT = 16;
 const DASH_SPACING = 1.7;
+const WAVE = {width: 4, height: 0.42};
 const RIPPLE_SPACING = 0.9;
 
 /** Divides a strip's height into equal bands of about `height`, and runs `addBand` for each. */
@@ -88,8 +91,20 @@ const addSteps: AddPattern = (builder, strip) => {
   forEachBand(strip, STEP_HEIGHT, (upper, lower) => addPiece(builder, tread, traceCell(strip, [0, 1], upper, interpolate(upper, lower, 0.4)), {level: 1.2}));
 };
 
+/** Scallops the upper edge, which would otherwise be a straight seam across the water. */
+function addWaveCrest(builder: Builder, {color, material, patternScale, top, getPoint}: StripShape): void {
+  const [[left], [right]] = [getPoint(0, top), getPoint(1, top)];
+  const waveCount = Math.max(1, Math.round((right - left) / (WAVE.width * patternScale)));
+  const crest = sampleRange(waveCount * 8 + 1, (across): Point2 => [
+    interpolate(left, right, across),
+    top + WAVE.height * patternScale * Math.abs(getSine(180 * across * waveCount)) ** 2,
+  ]);
+  addPiece(builder, {color, material}, [[left, top - 0.2], ...crest, [right, top - 0.2]], {level: 0.1});
+}
+
 const addWaterRipples: AddPattern = (builder, strip) => {
   const {color, material, patternScale, getPoint} = strip;
+  if (material === 'water') addWaveCrest(builder, strip);
   forEachBand(strip, RIPPLE_SPACING, upper => {
     const [x, y] = getPoint(builder.random.nextBetween(0.2, 0.8), upper);
     const length = Math.min(5 * patternScale, (getPoint(1, y)[0] - getPoint(0, y)[0]) * 0.35);

@@ -40,6 +40,8 @@ const PARK_ROW_COUNT = 2;
 const RUNWAY_ROW_OFFSETS = [0, 1, 3];
 /** Smaller houses are silhouettes. */
 const MAX_FLAT_SCALE = 0.9;
+/** Land below this view y shows its grass and flowers. */
+const MAX_MEADOW_LEVEL = -12;
 const BRIDGE_ROW_INTERVAL = 3;
 const ROAD_PAPER: StripPaper = {color: 0xf8e6c0, material: 'paving', pattern: 'plain', accent: 0xf8e6c0};
 /** Water is cut from paler paper between these view heights. */
@@ -91,7 +93,9 @@ function getTerracePaper(builder: RowsBuilder, level: number, rowIndex: number, 
   const {kind, size, biome, vegetation} = builder.town;
   if (kind === 'airport' && RUNWAY_ROW_OFFSETS.includes(rowIndex - landmarks[0].rowIndex)) return RUNWAY_PAPER;
   const isFarmland = biome !== 'desert' && vegetation.crops.length > 0 && getDistanceFromLead(landmarks, landmarks[0].x, level) > TOWN_RADII[size] * 0.6;
-  return isFarmland && rowIndex % 2 === 0 ? getCropPaper(builder.random.pickItem(vegetation.crops)) : {...builder.getLandPaper(rowIndex), pattern: 'plain'};
+  return isFarmland && rowIndex % 2 === 0
+    ? getCropPaper(builder.random.pickItem(vegetation.crops))
+    : {...builder.getLandPaper(rowIndex), ...(level > MAX_MEADOW_LEVEL && {pattern: 'plain'})};
 }
 
 /** Adds the stretch of a channel from `level` down to `bottom`, glued onto the sheet at `z`. */

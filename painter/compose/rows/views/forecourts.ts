@@ -22,6 +22,8 @@ interface Tier {
 export interface Forecourt {
   /** The path is a broad, cobbled way. */
   isPaved?: boolean;
+  /** Of people, relative to the tier. The default suits stalls and trees. */
+  personScale?: number;
   furnishTier: (builder: RowsBuilder, tier: Tier, index: number) => void;
 }
 
@@ -105,7 +107,7 @@ function addFountain(builder: RowsBuilder, tier: Tier, index: number): void {
 export const FORECOURTS = {
   fountain: {isPaved: true, furnishTier: addFountain},
   garden: {furnishTier: addPlants},
-  rooftops: {furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addHouses(builder, tier))},
+  rooftops: {personScale: 1.3, furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addHouses(builder, tier))},
   market: {isPaved: true, furnishTier: (builder, tier, index) => (index === 0 ? addPlants(builder, tier, index) : addStalls(builder, tier, index - 1))},
   square: {
     isPaved: true,
@@ -114,7 +116,7 @@ export const FORECOURTS = {
 } satisfies Record<string, Forecourt>;
 
 /** Adds tiers from `level` down, which rise at the sides, with a path that winds up to `landmarkX`. */
-export function addForecourt(builder: RowsBuilder, {isPaved, furnishTier}: Forecourt, level: number, landmarkX: number): void {
+export function addForecourt(builder: RowsBuilder, {isPaved, personScale = 1.9, furnishTier}: Forecourt, level: number, landmarkX: number): void {
   const {town, random} = builder;
   const bend = random.pickItem([-1, 1]);
   const getProximity = (y: number): number => Math.min(1, (level - y) / (level - VIEW.bottom));
@@ -138,7 +140,7 @@ export function addForecourt(builder: RowsBuilder, {isPaved, furnishTier}: Forec
     const scale = interpolate(...SCALES, proximity);
     if (index > 0) furnishTier(builder, {getHeight, path, scale, getCeiling}, index - 1);
     if (index > (furnishTier === addFountain ? 1 : 0) && y > VIEW.bottom + 13)
-      addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.25 : 0.8), y: y + 0.6, scale: scale * 1.9});
+      addGroup(builder, {x: interpolate(...path, index % 2 === 0 ? 0.25 : 0.8), y: y + 0.6, scale: scale * personScale});
 
     const bottom = levels[index + 1] - 2;
     const z = builder.addSheet({...builder.getLandPaper(index), getHeight, bottom});

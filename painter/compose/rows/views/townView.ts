@@ -9,7 +9,7 @@ import {addBay} from '@veduta/painter/compose/rows/water';
 import {pickVariant} from '@veduta/painter/compose/variant';
 import {clamp} from '@veduta/painter/models/kit';
 
-const FRAMES = [{height: 44}, {height: 34, hasTrees: true}, {height: 38}];
+const FRAME_HEIGHTS = [44, 32, 38];
 
 /** A town whose landmarks end below the view y `top` is raised by `fraction` of the difference, so that the picture is not mostly sky. */
 const LIFT = {top: 70, fraction: 0.5, max: 16};
@@ -36,5 +36,5 @@ export const planTownView: PlanRowsView = (builder, variantIndex) => {
     populatePromenade(builder, plan, landmarks);
     addForeground(builder, foreground, plan, landmarks);
   }
-  return {plan, landmarks, skyRise: 0, frame: {...pickVariant(variantIndex, FRAMES), side: plan.lead.x > 0 ? -1 : 1}, addRows};
+  return {plan, landmarks, skyRise: 0, frame: {height: pickVariant(variantIndex, FRAME_HEIGHTS), side: plan.lead.x > 0 ? -1 : 1}, addRows};
 };

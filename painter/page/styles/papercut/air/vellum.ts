@@ -18,7 +18,7 @@ const RIBBONS = [
 const DRIFT = {offset: 16, slide: 6, swell: 1.5};
 /** Of the groups in the sky, above the horizon. */
 const SKY_GROUP_RISES = [26, 6];
-const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [0.94, 0.72], haze: [0.5, 0.5]};
+const OPACITIES: Record<'fog' | 'haze', Range> = {fog: [0.94, 0.6], haze: [0.5, 0.5]};
 const PUFF_COUNT = 4;
 
 /** Returns long, level ribbons that taper to both ends. */

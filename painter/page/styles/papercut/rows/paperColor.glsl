@@ -127,6 +127,7 @@ vec3 getLayerPaper(Zones zones, bool isFrame) {
 float getToning(Surface surface, Zones zones) {
   float gloom = max(getBacklighting(), 0.3 * max(uOvercast, 3.0 * uDarkness * (1.0 - uDarkness)));
   if (surface.kind == KIND_LANDMARK || surface.kind == KIND_PROP || surface.material == MATERIAL_WATER) return 0.0;
+  if (getMaxChannel(surface.floodlight) > 0.0 && surface.kind == KIND_GROUND) return 0.15;
   if (surface.material == MATERIAL_ICE) return 0.3 * gloom;
   if (surface.material == MATERIAL_FABRIC && surface.kind == KIND_PLANT) return 0.2 * gloom;
   if (isInFrame(surface)) return mix(0.55, 0.88, gloom) - (0.6 - 0.5 * getBacklighting()) * saturate(surface.color.r - surface.color.g);

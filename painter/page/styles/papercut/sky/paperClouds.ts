@@ -72,10 +72,10 @@ function traceZigzag(random: Random, [startX, startY]: Point2, drop: number, lea
   }).flat();
 }
 
-/** One long, forked bolt runs from behind the cloud that is furthest from the landmark down behind the town. It brightens with each flash. */
+/** One long, forked bolt runs from behind the highest cloud down behind the town. It brightens with each flash. */
 export function prepareBolt(stage: Stage): FrameDrawer | null {
-  const {horizonLevel, focus} = getRows(stage.layout);
-  const [cloud] = stage.layout.sky.clouds.toSorted((first, second) => Math.abs(second.x - (focus?.x ?? 0)) - Math.abs(first.x - (focus?.x ?? 0)));
+  const {horizonLevel} = getRows(stage.layout);
+  const [cloud] = stage.layout.sky.clouds.toSorted((first, second) => second.y - first.y);
   if (!cloud) return null;
   const random = new Random(stage.seed);
   const drop = Math.max(cloud.y - horizonLevel + 8, 4 * BOLT.stepHeight);

@@ -15,7 +15,7 @@ export function prepareStars(stage: Stage): FrameDrawer {
   const random = new Random(seed);
   const drawPinholes = createCutout(stage, [{outlines: [createStar(1, 0.42, 4)], color: 0xfff4d0, lift: 0}]);
   const drawStars = createCutout(stage, foldShape(createStar(2.8, 1.25, 5).slice(0, 6), STAR_GOLD, 0.7));
-  const stars = sampleRange(Math.round(HANGING_STAR_COUNT * layout.profile.starDensity * weather.starVisibility), across => ({
+  const stars = sampleRange(Math.round(HANGING_STAR_COUNT * layout.profile.starDensity * weather.starVisibility * Number(weather.rainfall + weather.snowfall === 0)), across => ({
     x: interpolate(-60, 60, across) + random.nextBetween(-3, 3),
     y: random.nextBetween(48, 102),
     scale: random.nextBetween(0.55, 1),
