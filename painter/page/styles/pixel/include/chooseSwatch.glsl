@@ -170,6 +170,6 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   swatch = applyWinter(swatch, surface, cell);
   swatch.glow = ditherToSteps(saturate(getGlow(surface, facing, swatch.sun)), GLOW_STEPS, 0.4, cell);
   // Floodlit ironwork would otherwise stay as dark as the sky.
-  if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * (0.5 + getNightFraction());
+  if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * 1.4 * getNightFraction();
   return applyLamps(swatch, surface, unlitShade);
 }

@@ -18,7 +18,9 @@ const float MAX_HAZE_VEIL = 0.34;
 const vec2 CLEAR_FOREGROUND = vec2(-72.0, -8.0);
 // The share of the veil at a landmark's foot and at its top.
 const vec2 LANDMARK_VEILS = vec2(0.6, 0.16);
-const float BACKDROP_VEIL = 0.5;
+// The share at a mountain's summit, which is about this many view units above the horizon.
+const float SUMMIT_VEIL = 0.42;
+const float SUMMIT_HEIGHT = 60.0;
 // Heights in scene units.
 const vec2 CRAG_FADE_RANGE = vec2(-8.0, -56.0);
 const float MAX_CRAG_FADE = 0.45;
@@ -55,8 +57,9 @@ float getFogDepth(vec3 position) {
 // Fog and haze veil even what is near. A landmark's top rises out of them.
 float getVeil(Surface surface) {
   float depth = getFogDepth(surface.position);
-  float clarity = mix(LANDMARK_VEILS.x, LANDMARK_VEILS.y, saturate(surface.position.y / uLandmarkBounds.y));
-  float share = surface.kind == KIND_LANDMARK ? clarity : surface.kind == KIND_BACKDROP ? BACKDROP_VEIL : 1.0;
+  float landmarkShare = mix(LANDMARK_VEILS.x, LANDMARK_VEILS.y, saturate(surface.position.y / uLandmarkBounds.y));
+  float mountainShare = mix(1.0, SUMMIT_VEIL, smoothRamp(0.0, SUMMIT_HEIGHT, projectPoint(surface.position).y - uHorizonLevel));
+  float share = surface.kind == KIND_LANDMARK ? landmarkShare : surface.kind == KIND_BACKDROP ? mountainShare : 1.0;
   return max(uFog * MAX_FOG_VEIL, uHaze * MAX_HAZE_VEIL) * depth * share;
 }
 

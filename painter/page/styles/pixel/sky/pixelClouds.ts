@@ -40,7 +40,7 @@ const HORIZON_CUMULUS: readonly CloudSlot[] = [
 const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
   wisps: [['cumulus', -4, 0.86, 30, 0.08, 0.3], ['cumulus', -42, 0.62, 54, 0.2, 0.1], ['cumulus', -8, 0.52, 24, 0.07, 0.3], ...HORIZON_CUMULUS],
   distantCumulus: [['cumulus', 4, 0.88, 30, 0.07, 0.3], ...HORIZON_CUMULUS, ['cumulus', -42, 0.04, 88, 0.68, 0.2]],
-  towers: [['cumulus', 34, 0.9, 40, 0.12, 0.15], ...HORIZON_CUMULUS, ['cumulus', -34, 0.08, 112, 0.94, 0.04], ['cumulus', 54, 0.06, 70, 0.52, 0.14]],
+  towers: [['cumulus', 34, 0.9, 40, 0.12, 0.15], ...HORIZON_CUMULUS, ['cumulus', -34, 0.08, 112, 0.84, 0.04], ['cumulus', 54, 0.06, 70, 0.52, 0.14]],
   flotilla: [
     ...HORIZON_CUMULUS,
     ['cumulus', 8, 0.36, 40, 0.12, 0.3],
@@ -49,7 +49,7 @@ const CLOUD_SLOTS: Record<PixelCloudForm, readonly CloudSlot[]> = {
     ['cumulus', -34, 0.6, 80, 0.34, 0],
     ['cumulus', 46, 0.84, 46, 0.16, 0.05],
   ],
-  gateway: [...HORIZON_CUMULUS, ['cumulus', -4, 0.8, 36, 0.1, 0.2], ['cumulus', 62, 0.1, 70, 0.62, 0.12], ['cumulus', -58, 0.12, 90, 0.84, 0.02]],
+  gateway: [...HORIZON_CUMULUS, ['cumulus', -4, 0.8, 36, 0.1, 0.2], ['cumulus', 62, 0.1, 70, 0.62, 0.12], ['cumulus', -58, 0.12, 90, 0.78, 0.02]],
   billows: [...HORIZON_CUMULUS, ['cumulus', 66, 0.05, 70, 0.6, 0.35], ['cumulus', -62, 0.08, 88, 0.8, 0.28]],
   bands: [
     ['streak', 30, 0.42, 90, 0.05, 0.25],

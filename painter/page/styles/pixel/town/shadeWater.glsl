@@ -14,12 +14,12 @@ const float DEPTH_STEPS = 6.0;
 
 uniform vec2 uDiscCenter;
 
-// Short level strokes that grow and shrink.
+// Short level strokes that grow and shrink. Rain has few, since its streaks would cross them.
 bool isOnRipple(vec2 cell) {
   vec2 stroke = vec2((cell.x + getCellNoise(cell.yy) * 40.0) / RIPPLE_SPACING, cell.y);
   float random = getCellNoise(stroke);
   float halfLength = (2.4 + 1.6 * uWind) * sin(TAU * (uPhase * 2.0 + random * 29.0));
-  return random > 0.8 - 0.08 * uWind && abs(fract(stroke.x) - 0.5) * RIPPLE_SPACING < halfLength;
+  return random > 0.8 - 0.08 * uWind + 0.26 * uRainfall && abs(fract(stroke.x) - 0.5) * RIPPLE_SPACING < halfLength;
 }
 
 bool isOnGlitter(vec2 cell, float proximity) {
