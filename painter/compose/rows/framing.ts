@@ -37,7 +37,7 @@ function isWintry({vegetation, environment, activity}: Town): boolean {
 }
 
 /** Returns the color of a bush's flowers, or in winter of its berries. */
-export function chooseFlowerColor({town, random}: RowsBuilder): Color {
+function chooseFlowerColor({town, random}: RowsBuilder): Color {
   return isWintry(town) ? BERRY_COLOR : random.pickItem(FLOWER_COLORS);
 }
 

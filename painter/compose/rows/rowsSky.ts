@@ -58,7 +58,7 @@ export function listPaperClouds({phrase, random}: RowsBuilder, disc: Sky['disc']
   const cloudsBySky: Record<WeatherPhrase['sky'], Omit<Cloud, 'seed'>[]> = {
     clear: phrase.time === 'night' ? [] : [{...farBank, width: farBank.width * 0.85}],
     partlyCloudy: [farBank, nearBank, {...high, width: high.width * 0.8}, besideDisc],
-    overcast: [farBank, nearBank],
+    overcast: [farBank, high, opposite],
     fog: [],
     haze: [],
   };

@@ -69,7 +69,8 @@ export function buildWaves(builder: Builder, {width, height, color}: CutoutOptio
 /** A path that winds down a slope from the origin, and widens to `width`. */
 export function buildLane(builder: Builder, {width, height, color}: CutoutOptions): void {
   const bend = builder.random.pickItem([-1, 1]) * width * 0.55;
-  const traceSide = (side: number): Point2[] => sampleRange(20, down => [bend * getSine(down * 330) + (side * width * interpolate(0.4, 1, down)) / 2, -down * height]);
+  const traceSide = (side: number): Point2[] =>
+    sampleRange(20, down => [bend * getSine(down * FULL_TURN_DEGREES) + (side * width * interpolate(0.4, 1, down)) / 2, -down * height]);
   addPiece(builder, {color, material: 'paving'}, [...traceSide(-1), ...traceSide(1).reverse()]);
 }
 

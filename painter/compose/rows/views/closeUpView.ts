@@ -21,7 +21,7 @@ const LANDMARK_WIDTH = 116;
 const BRIDGE_WIDTH = 134;
 /** A slender landmark stands up to this far off center. */
 const MAX_OFFSET = 16;
-const OBLIQUE_PROBABILITY = 0.55;
+const OBLIQUE_PROBABILITY = 0.75;
 const FLANKING_TREE_RADIUS: Range = [6.5, 10];
 const FRAME_HEIGHT = 44;
 

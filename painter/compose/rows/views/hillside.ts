@@ -6,9 +6,9 @@ import {smoothStep} from '@veduta/painter/models/kit';
 
 /** From the back. `height` and `offset` are fractions of the hill's height and half width. */
 const SLOPES = [
-  {height: 0.8, offset: 0.12, scale: 1.2, density: 0.1},
-  {height: 0.52, offset: -0.4, scale: 1.4, density: 0.35},
-  {height: 0.26, offset: 0.5, scale: 1.7, density: 0.5},
+  {height: 0.8, offset: 0.12, scale: 1.2, density: 0},
+  {height: 0.52, offset: -0.4, scale: 1.4, density: 0.12},
+  {height: 0.26, offset: 0.5, scale: 1.7, density: 0.25},
 ];
 /** In view units. Trees may rise this far above the summit. */
 const SUMMIT_OVERLAP = 3;

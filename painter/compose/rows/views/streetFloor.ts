@@ -124,7 +124,7 @@ export function addStreetLife(builder: RowsBuilder, street: Street, index: numbe
   if (floor === 'canal') addCanalLife(builder, street, getScale(0.9), index);
   if (floor === 'road' && town.isSettled) {
     if (index === 0) addTrafficLane(builder, {getHeight: () => getGroundPoint(street, farScale, 0).y - 1, direction: side, scale: farScale});
-    else if (index > 1) addVehicle(builder, street, getScale(0.8), side, index % 2 === 1);
+    else if (index > 1) addVehicle(builder, street, getScale(0.4), side, index % 2 === 1);
   }
 
   const hasPavementsOnly = floor === 'road' || floor === 'canal';

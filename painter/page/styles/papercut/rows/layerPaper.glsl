@@ -7,6 +7,7 @@
 
 // In view units.
 const float CUT_EDGE_WIDTH = 0.24;
+const vec2 STEP_DEPTHS = vec2(0.25, 0.55);
 const vec2 SOFT_SHADOW_OFFSET = vec2(-0.9, 0.2);
 const vec2 BACKLIGHT_OFFSET = vec2(0.0, -1.0);
 // Keeps shallow relief from casting a soft shadow.
@@ -42,7 +43,9 @@ vec3 addCutEdges(vec3 color, float height, float backlighting, float strength) {
   float recess = smoothRamp(0.04, 0.2, getLuminance(sampleLayer(uPaper, toPaperUv(offset * 1.2)).rgb - color));
   float litEdge = step(1.1, height - readHeight(offset));
   vec3 edgeColor = mix(mix(CUT_EDGE_COLOR, uSkyPapers[0], 0.4), uBacklight, backlighting * 0.7);
-  return mix(color * (1.0 - 0.18 * recess), edgeColor, litEdge * strength);
+  // A line of shade above each step shows stairs and ledges, which a frontal camera would see as a blank wall.
+  float stepShade = smoothRamp(STEP_DEPTHS.x, STEP_DEPTHS.y, readHeight(vec2(0.0, -length(offset))) - height) * uToning;
+  return mix(color * (1.0 - 0.18 * max(recess, stepShade)), edgeColor, litEdge * strength);
 }
 
 void main() {
