@@ -19,7 +19,7 @@ const vec3 SLATE = vec3(1.25, 1.0, 0.5);
 const vec3 STONE = vec3(0.45, 0.75, 1.0);
 // In scene units: how far up a shaded wall the ground's light reaches, and how far up a landmark fog does.
 const float BOUNCE_HEIGHT = 10.0;
-const float VAPOR_HEIGHT = 16.0;
+const float VAPOR_HEIGHT = 22.0;
 const vec2 STONE_SIZE = vec2(1.7, 0.75);
 
 // What the picture is of gets the strongest pigment, however far away it stands.
@@ -142,8 +142,9 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   if (surface.kind == KIND_BACKDROP) distanceFade = 0.2;
   if ((isWater(surface) || surface.kind == KIND_PROP) && isPerspective()) distanceFade *= 0.6;
   float vapor = smoothRamp(isPerspective() ? 68.0 : 48.0, -40.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.6 * uHaze + 0.12 * uMist);
-  // A landmark rises out of the vapor, which hides only its foot.
-  if (surface.kind == KIND_LANDMARK) vapor *= mix(1.0, 0.2, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
+  // A near landmark rises out of the vapor, which hides only its foot. A far one would float if it were as clear.
+  float remoteness = smoothRamp(0.0, -24.0, getGroundDepth(surface.position));
+  if (surface.kind == KIND_LANDMARK) vapor *= mix(1.1, 0.2 + 0.5 * remoteness, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
   vapor *= 1.0 - 0.6 * getNightLevel() * getGlowLevel(surface);
 
   float strength = min(0.4 + getLuminance(density) * (1.1 - 0.5 * getNightLevel()) + (isSubject(surface) ? 0.3 : 0.0), 1.8);
@@ -152,7 +153,8 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
 
   // What stands close behind a landmark is veiled further: paler behind a dark one, and deeper behind a pale one or at night.
   Subject subject = readSubject(view);
-  float veil = isAccented(surface) || isWater(surface) ? 0.0 : subject.proximity * smoothRamp(0.0, -22.0, getGroundDepth(surface.position) - subject.groundDepth);
+  bool isExempt = (isAccented(surface) && surface.kind != KIND_BACKDROP) || isWater(surface);
+  float veil = isExempt ? 0.0 : subject.proximity * smoothRamp(0.0, -22.0, getGroundDepth(surface.position) - subject.groundDepth);
   strength *= mix(1.0, mix(0.55, 1.3, max(smoothRamp(0.55, 0.75, subject.luminance), getNightLevel())), veil);
   return mix(uAirPigment * strength, density, (1.0 - distanceFade) * (1.0 - vapor) * (1.0 - veil * (isPerspective() ? 0.62 : 0.45)));
 }
