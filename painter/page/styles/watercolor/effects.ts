@@ -21,7 +21,7 @@ import sweepShader from '@veduta/painter/page/styles/watercolor/marks/sweep.glsl
 import {createPigment} from '@veduta/painter/page/styles/watercolor/pigments';
 
 /** Rain and snow end at this view y, which keeps them off the town's name. */
-export const PRECIPITATION_BOTTOM = -40;
+export const PRECIPITATION_BOTTOM = -38;
 
 const RAIN_PIGMENT = createPigment(0x6c90d8);
 const SNOW_PIGMENT = createPigment(0xf4f8ff);
@@ -78,7 +78,7 @@ function listLandingDrops({seed}: Stage, phase: number): Sprite[] {
 
 /** Some strokes are lifted and some are dark, so that rain shows against both the clouds and the paper. */
 function listRainStrokes(stage: Stage, phase: number): Sprite[] {
-  return listRainStreaks(stage, phase, 0.42).map((streak, index) => {
+  return listRainStreaks(stage, phase, 0.35).map((streak, index) => {
     const stroke = {
       ...streak,
       width: streak.width * (1.85 + 0.3 * stage.weather.rainfall),

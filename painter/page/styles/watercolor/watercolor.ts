@@ -12,7 +12,7 @@ import {paintMargin} from '@veduta/painter/page/styles/watercolor/margin/margin'
 import {sharePaper} from '@veduta/painter/page/styles/watercolor/paper/paper';
 import resolvePigmentShader from '@veduta/painter/page/styles/watercolor/paper/resolvePigment.glsl';
 import {mixPigments} from '@veduta/painter/page/styles/watercolor/pigments';
-import {prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
+import {PAINT_BOTTOM, prepareClouds, renderSky} from '@veduta/painter/page/styles/watercolor/sky/sky';
 import {drawMovers, prepareTown, shareSubject} from '@veduta/painter/page/styles/watercolor/town/town';
 
 const ANIMATED_BOTTOMS = {plain: PRECIPITATION_BOTTOM, garlanded: GARLAND_BOTTOM - 4};
@@ -36,7 +36,7 @@ export const WATERCOLOR: StyleDefinition = {
     const painting = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
     const background = renderSky(stage);
     paintMargin(stage, background, pigments);
-    const drawTown = prepareTown(cropRegions(stage, PRECIPITATION_BOTTOM), painting, background);
+    const drawTown = prepareTown(cropRegions(stage, PAINT_BOTTOM), painting, background);
     const drawClouds = prepareClouds(stage, painting);
     const drawEffects = prepareEffects({...stage, painting}, WATERCOLOR_EFFECTS);
     const drawGarland = prepareGarland(stage, painting);

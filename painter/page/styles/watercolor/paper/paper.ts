@@ -5,9 +5,11 @@ import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {toUniforms} from '@veduta/painter/page/stage/sceneUniforms';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import flowShader from '@veduta/painter/page/styles/watercolor/paper/flow.glsl';
+import mottleShader from '@veduta/painter/page/styles/watercolor/paper/mottle.glsl';
 import paperShader from '@veduta/painter/page/styles/watercolor/paper/paper.glsl';
 
 const SMOOTH_FIELD_SIZE = {width: 288, height: 512};
+const MOTTLE_PIXELS_PER_UNIT = 4;
 
 /** Returns a small, signed layer of the whole frame, for noise that varies too slowly to need every pixel. */
 export function renderSmoothField(passes: PassRenderer, shader: string): Layer {
@@ -17,5 +19,6 @@ export function renderSmoothField(passes: PassRenderer, shader: string): Layer {
 /** Computes the sheet's noises once, and shares them with every pass through include/pigment.glsl. */
 export function sharePaper({passes, layout}: Stage): void {
   passes.shareUniforms(toUniforms(getDesign(layout, 'watercolor').vignette));
-  passes.shareUniforms({uPaper: passes.renderLayer(paperShader, {area: FRAME_AREA, filter: 'nearest'}), uFlow: renderSmoothField(passes, flowShader)});
+  const uMottle = passes.renderLayer(mottleShader, {area: FRAME_AREA, resolution: passes.limitResolution(MOTTLE_PIXELS_PER_UNIT)});
+  passes.shareUniforms({uPaper: passes.renderLayer(paperShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uMottle}}), uFlow: renderSmoothField(passes, flowShader)});
 }

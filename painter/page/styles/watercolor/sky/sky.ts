@@ -1,3 +1,4 @@
+import {VIEW} from '@veduta/painter/models/scene/camera';
 import {getDesign} from '@veduta/painter/models/scene/design';
 import type {Cloud} from '@veduta/painter/models/scene/layout';
 import {getCloudDrift} from '@veduta/painter/page/effects/wind';
@@ -20,6 +21,11 @@ import scudShader from '@veduta/painter/page/styles/watercolor/sky/scud.glsl';
 import skyWashShader from '@veduta/painter/page/styles/watercolor/sky/skyWash.glsl';
 import sunShader from '@veduta/painter/page/styles/watercolor/sky/sun.glsl';
 
+/** The view y below which the sheet is bare. */
+export const PAINT_BOTTOM = -37;
+
+/** The sky's wash has run into the ground's this far below the horizon, in view units. */
+const HORIZON_BLEND_DEPTH = 3;
 const DISC_SIZE_FACTOR = 1.2;
 /** In view units above the horizon, which keeps the disc clear of most ridges. */
 const MIN_DISC_HEIGHT = 26;
@@ -39,8 +45,13 @@ export function renderSky(stage: Stage): Layer {
   const {passes, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
   const uCloudFields = renderSmoothField(passes, cloudFieldsShader);
-  const shader = defineFlags(skyWashShader, {HAS_CLOUD_DECK: weather.overcast > 0, HAS_CUMULUS_BANK: getDesign(layout, 'watercolor').hasCumulusBank ?? false});
-  const sky = passes.renderLayer(shader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uCloudFields}});
+  const cloudFlags = {HAS_CLOUD_DECK: weather.overcast > 0, HAS_CUMULUS_BANK: getDesign(layout, 'watercolor').hasCumulusBank ?? false};
+  const sky = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
+  const groundTop = horizon - HORIZON_BLEND_DEPTH;
+  const upperRegion = [createStrip(groundTop, VIEW.bottom + VIEW.height)];
+  passes.fillLayer(sky, defineFlags(skyWashShader, {...cloudFlags, HAS_SKY: true}), {region: upperRegion, uniforms: {uCloudFields}});
+  const groundShader = defineFlags(skyWashShader, {HAS_CLOUD_DECK: false, HAS_CUMULUS_BANK: false, HAS_SKY: false});
+  passes.fillLayer(sky, groundShader, {region: [createStrip(PAINT_BOTTOM, groundTop + 1)], uniforms: {uCloudFields}});
   passes.drawSprites(sky, contrastSkyShader, stage.findRegion({materials: ['sky']}));
   if (weather.sunVisibility > 0) passes.drawSprites(sky, sunShader, [placeDisc(stage)]);
   if (weather.moonVisibility > 0) passes.drawSprites(sky, moonShader, [placeDisc(stage)]);

@@ -46,7 +46,7 @@ vec3 paintCloudDeck(vec3 sky, vec4 fields, Flow flow, Paper paper) {
   vec3 dryness = saturate(0.62 + 4.5 * vec3(flow.backrun, -flow.dilution, flow.mixture));
   vec3 shade = mix(uCloudShadePigment, uAccentPigment, 0.6 * smoothRamp(0.05, -0.2, flow.mixture)) * (0.95 + flow.dilution);
   // The deck closes overhead in broad, soft folds, which are quiet enough to lie behind text.
-  float fold = getFractalNoise((vView + uSeedOffset * 3.0 + vec2(0.0, flow.dilution * 30.0)) * vec2(0.011, 0.04)) - 0.5;
+  float fold = readFlow((vView - vec2(0.0, CLOUD_DECK_TOP)) * vec2(0.42, 0.8)).dilution;
   float overhead = smoothRamp(14.0, -6.0, depths.g) * smoothRamp(0.05, 0.8, uOvercast) * (1.0 - 0.5 * uFog);
   sky = mix(sky, tintGray(mix(uCloudPigment, shade, 0.5)) * vec3(1.0, 1.0, 0.8), smoothRamp(0.0, -0.22, fold) * overhead * (0.6 - 0.3 * uDarkness));
   sky += shade * 0.12 * getWashStrength(fold * 70.0 + paper.roughness * 3.0 - 2.0, mix(0.4, 12.0, dryness.r)) * overhead;
@@ -78,7 +78,7 @@ void main() {
   vec3 ground = uAirPigment * (mix(0.6, 0.9, smoothRamp(-20.0, 10.0, vView.y)) + flow.dilution);
   float groundFraction = smoothRamp(4.0, -2.0, vView.y - uHorizonHeight);
   float bloom = getBloomFactor((flow.backrun - 0.12) * 60.0 + paper.roughness * 7.0);
-  vec3 density = mix(sky, ground, groundFraction) * mix(1.0, bloom, (0.45 + 0.3 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
+  vec3 density = (HAS_SKY ? mix(sky, ground, groundFraction) : ground) * mix(1.0, bloom, (0.45 + 0.3 * activity) * (1.0 - 0.45 * uDarkness)) * (1.0 + 0.22 * paper.mottle);
   float strength = getWashStrength(getPaintedDepth(flow, paper) + groundFraction * (14.0 * flow.mixture - 1.5), 0.5 + 2.0 * uIsTaped * (1.0 - groundFraction));
   // A first, very thin wash tints the paper above an oval painting.
   float underwash = uIsOval * 0.14 * (1.0 - 0.5 * uDarkness) * smoothRamp(60.0, 150.0, vView.y + flow.dilution * 90.0);

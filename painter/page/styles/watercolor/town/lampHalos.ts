@@ -3,7 +3,7 @@ import type {Sprite} from '@veduta/painter/page/gpu/layer';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {scaleSprite} from '@veduta/painter/page/styles/watercolor/marks/brush';
 
-const PULSING_HALO_COUNT = 20;
+const PULSING_HALO_COUNT = 14;
 /** Under a brighter sky, a lit lamp has no halo. */
 const MIN_GLOWING_DARKNESS = 0.12;
 /** Marks follow the perspective only this far, so that far lamps show and near ones hide nothing. */
