@@ -85,13 +85,20 @@ function mixFromLight({layout, lighting, weather}: LitScene): SkyPigments {
     toDensity(toDisplayColor(color))
       .lerp(skyPigment, 0.7 * lighting.darkness)
       .multiplyScalar(CLOUD_STRENGTH);
-  const skyPigments = ramp.map(pigment => pigment.clone().multiplyScalar(interpolate(SKY_STRENGTHS.day, SKY_STRENGTHS.night, Math.max(lighting.darkness, 0.7 * weather.overcast))));
+  const strength = interpolate(SKY_STRENGTHS.day, SKY_STRENGTHS.night, Math.max(lighting.darkness, 0.45 * weather.overcast));
+  // A closed sky is nearly as deep at the horizon as overhead.
+  const skyPigments = ramp.map(pigment =>
+    pigment
+      .clone()
+      .lerp(ramp[6], 0.3 * weather.overcast)
+      .multiplyScalar(strength),
+  );
   return {
     skyPigments,
     accentPigment: createPigment(accent).lerp(skyPigments[5], 0.45 + 0.4 * weather.overcast),
     airPigment: createPigment(AIR_COLOR).lerp(ramp[6], 0.2 + 0.2 * lighting.darkness),
-    cloudPigment: mixCloud(lighting.cloudLitColor, ramp[1]).lerp(skyPigments[4], 0.62 * weather.overcast),
-    cloudShadePigment: mixCloud(lighting.cloudShadeColor, ramp[4]).lerp(ramp[6], 0.85 * weather.overcast),
+    cloudPigment: mixCloud(lighting.cloudLitColor, ramp[1]),
+    cloudShadePigment: mixCloud(lighting.cloudShadeColor, ramp[4]),
     lightPigment: removeGray(toDensity(toDisplayColor(lighting.litTint))),
   };
 }

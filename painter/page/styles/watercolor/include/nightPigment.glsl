@@ -56,8 +56,9 @@ vec3 mixLitWall(vec3 local, float level, float shade, float variation) {
 
 vec3 paintNight(Surface surface, vec2 view, vec3 local, float shade, float occlusion, float snow, float variation) {
   if (isWater(surface)) return local * 1.1;
-  // A mountain is too large for lamps, so the moon models it.
-  if (surface.kind == KIND_BACKDROP) return mixLitWall(local * 0.4, 0.0, shade, variation) * mix(0.55, 0.95, shade);
+  // A mountain is too large for lamps, so the moon models it. Only what is built on it is floodlit.
+  if (surface.kind == KIND_BACKDROP && isWallOrRoof(surface)) return mixLitWall(local, getFloodlitLevel(surface, view, occlusion, variation), shade, variation);
+  if (surface.kind == KIND_BACKDROP) return mixLitWall(local * 0.4, 0.0, shade, variation) * mix(0.78, 1.0, shade);
 
   float streetGlow = getStreetGlow(surface, view);
   float level = streetGlow + (0.84 - streetGlow) * getLampLevel(view) * (0.85 - 0.4 * variation);

@@ -1,7 +1,8 @@
 // Where the town is painted. The ground ends at the edge of the vignette, the town's own objects a little beyond it, and nothing reaches the name.
 
 // In view units.
-const float MAX_OVERHANG = 4.0;
+const float TOWN_OVERHANG = 4.0;
+const float SUBJECT_OVERHANG = 10.0;
 const float NAME_TOP = -33.0;
 
 float getPaintCoverage(Surface surface, vec2 view) {
@@ -9,7 +10,8 @@ float getPaintCoverage(Surface surface, vec2 view) {
   Paper paper = readPaper(view);
   bool isTerrain = surface.kind == KIND_GROUND || surface.kind == KIND_BACKDROP;
   bool isInTown = !isTerrain && getOutskirtsDistance(surface.position) < 2.0;
-  bool isWhole = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
-  float depth = getPaintedDepth(readFlow(view), paper) + (isInTown ? MAX_OVERHANG : 0.0);
-  return (isWhole ? 1.0 : smoothRamp(0.0, 0.3, depth)) * smoothRamp(NAME_TOP, NAME_TOP + 1.0, view.y + paper.roughness * 4.0 - 1.0);
+  bool isFeatured = surface.kind == KIND_LANDMARK || surface.kind == KIND_SKY;
+  float overhang = isFeatured ? SUBJECT_OVERHANG : TOWN_OVERHANG * float(isInTown);
+  float depth = getPaintedDepth(readFlow(view), paper) + overhang;
+  return smoothRamp(0.0, 0.3, depth) * smoothRamp(NAME_TOP, NAME_TOP + 1.0, view.y + paper.roughness * 4.0 - 1.0);
 }

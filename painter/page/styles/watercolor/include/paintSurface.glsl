@@ -41,8 +41,9 @@ vec3 mixStreetPigment(Surface surface, vec3 density, float variation) {
 vec3 mixGlassPigment(Surface surface, vec3 density, float variation) {
   // A glass tower mirrors the sky in broad, wet passages.
   if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_CURTAIN_WALL) {
+    if (!IS_NIGHT && isLitWindow(surface)) return mix(GAMBOGE * 0.5, GAMBOGE * 0.8 + ROSE * 0.3, variation);
     float sheen = smoothRamp(0.3, 0.95, getLightFacing(surface) + 0.5 * variation - 0.2);
-    return mix(mix(density, INDIGO * 0.75, 0.4) * 1.15, mix(density * 0.6, uSkyPigments[3], 0.5), 0.8 * sheen);
+    return mix(mix(density, INDIGO * 0.75, 0.4) * 1.15, mix(density * 0.6, mix(uSkyPigments[3], uSkyPigments[1], uOvercast), 0.5), (0.8 - 0.25 * uOvercast) * sheen);
   }
   float paneStrength = 0.6 + 1.0 * fract(surface.emission * 17.0);
   return mix(density, INDIGO * 0.75, 0.5) * (surface.kind == KIND_LANDMARK ? 1.3 : paneStrength);
@@ -143,9 +144,9 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   if ((isWater(surface) || surface.kind == KIND_PROP) && isPerspective()) distanceFade *= 0.6;
   float vapor = smoothRamp(isPerspective() ? 68.0 : 48.0, -40.0, getGroundDepth(surface.position)) * (0.85 * uFog + 0.6 * uHaze + 0.12 * uMist);
   // A near landmark rises out of the vapor, which hides only its foot. A far one would float if it were as clear.
-  float remoteness = smoothRamp(0.0, -24.0, getGroundDepth(surface.position));
-  if (surface.kind == KIND_LANDMARK) vapor *= mix(1.1, 0.2 + 0.5 * remoteness, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
-  vapor *= 1.0 - 0.6 * getNightLevel() * getGlowLevel(surface);
+  float remoteness = isPerspective() ? smoothRamp(0.0, -24.0, getGroundDepth(surface.position)) : 0.0;
+  if (surface.kind == KIND_LANDMARK) vapor *= mix(isPerspective() ? 1.1 : 0.7, 0.2 + 0.5 * remoteness, smoothRamp(0.0, VAPOR_HEIGHT, surface.position.y));
+  vapor *= 1.0 - getNightLevel() * (0.25 + 0.35 * getFloodlightLevel(surface));
 
   float strength = min(0.4 + getLuminance(density) * (1.1 - 0.5 * getNightLevel()) + (isSubject(surface) ? 0.3 : 0.0), 1.8);
   // Thousands of far houses would be noise, so they run together into an even wash.
@@ -155,7 +156,7 @@ vec3 applyAtmosphere(vec3 density, Surface surface, vec2 view) {
   Subject subject = readSubject(view);
   bool isExempt = (isAccented(surface) && surface.kind != KIND_BACKDROP) || isWater(surface);
   float veil = isExempt ? 0.0 : subject.proximity * smoothRamp(0.0, -22.0, getGroundDepth(surface.position) - subject.groundDepth);
-  strength *= mix(1.0, mix(0.55, 1.3, max(smoothRamp(0.55, 0.75, subject.luminance), getNightLevel())), veil);
+  strength *= mix(1.0, mix(0.36, 1.3, max(subject.paleness, getNightLevel())), veil);
   return mix(uAirPigment * strength, density, (1.0 - distanceFade) * (1.0 - vapor) * (1.0 - veil * (isPerspective() ? 0.62 : 0.45)));
 }
 
@@ -168,7 +169,6 @@ vec3 applyFrost(vec3 local, Surface surface, float patchNoise) {
 vec3 paintSurface(Surface surface, vec2 view, float occlusion) {
   // Far windows go dark one by one, so that they do not outshine the landmarks.
   bool isDimmed = isPerspective() && !isSubject(surface) && fract(surface.emission * 31.0) < (1.0 - 0.55 * getNightLevel()) * sqrt(getDistanceFade(surface.position, vec2(0.0)));
-  if (isEmitting(surface) && !isDimmed) return mixEmittedPigment(surface, view);
   Paper paper = readPaper(view);
   float objectOffset = surface.kind == KIND_GROUND ? 0.0 : float(surface.objectId) * 7.3;
   float variation = smoothRamp(0.2, 0.8, getNoise(view * vec2(0.1, 0.17) + objectOffset) + paper.roughness * 0.35);
@@ -177,5 +177,9 @@ vec3 paintSurface(Surface surface, vec2 view, float occlusion) {
   vec3 local = mix(applyFrost(mixLocalPigment(surface, variation), surface, patchNoise), COBALT * 0.1 * variation, snow);
   float shade = max(max(getShade(surface, paper), occlusion), getForegroundShade(surface, view, paper));
   vec3 density = IS_NIGHT ? paintNight(surface, view, local, shade, occlusion, snow, variation) : paintDaylight(surface, view, local, shade, variation);
-  return tintGray(applyAtmosphere(density, surface, view));
+  bool isLit = isEmitting(surface) && !isDimmed;
+  if (isLit) density = mixEmittedPigment(surface, view);
+  // Lights pierce the night's distance, but fade with their walls by day and in fog.
+  float airShare = isLit && IS_NIGHT ? 0.7 * uFog * float(!isSubject(surface)) : 1.0;
+  return tintGray(mix(density, applyAtmosphere(density, surface, view), airShare));
 }

@@ -49,11 +49,12 @@ struct Flow {
 
 // What lies around a point of the picture.
 struct Subject {
-  // From 0 to 1, like the next two.
+  // From 0 to 1, like the next three.
   float glow;
-  // How near the landmarks are, and their mean luminance.
+  // How near the landmarks are, their mean luminance, and how far they are paler than any wash behind them.
   float proximity;
   float luminance;
+  float paleness;
   // Their mean `getGroundDepth`.
   float groundDepth;
 };
@@ -71,7 +72,7 @@ Flow readFlow(vec2 view) {
 Subject readSubject(vec2 view) {
   vec4 means = sampleLayer(uSubject, toTownUv(view));
   vec2 landmarkMeans = means.ba / max(means.g, 1e-4);
-  return Subject(sqrt(saturate(means.r * 1.6)), smoothRamp(0.0, 0.5, sqrt(means.g)), landmarkMeans.x, landmarkMeans.y);
+  return Subject(sqrt(saturate(means.r * 1.6)), smoothRamp(0.0, 0.5, sqrt(means.g)), landmarkMeans.x, smoothRamp(0.6, 0.76, landmarkMeans.x), landmarkMeans.y);
 }
 
 vec3 toDensity(vec3 color) {

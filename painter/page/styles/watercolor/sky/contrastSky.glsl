@@ -6,11 +6,10 @@
 void main() {
   Paper paper = readPaper(vView);
   Subject subject = readSubject(vView + vec2(paper.mottle, paper.roughness * 0.5) * 9.0);
-  float paleness = smoothRamp(0.5, 0.72, subject.luminance);
   // Blue over the warm horizon would be gray, so the glaze is violet there.
   vec3 glaze = mix(VIOLET * 0.7 + ROSE * 0.25, mix(uCloudShadePigment, uSkyPigments[6], 0.6), smoothRamp(5.0, 40.0, vView.y - getSkyBase()));
   vec4 deepening = blendPigment(glaze, 1.0) * (0.5 - 0.25 * max(uFog, uHaze));
-  vec4 day = mix(blendPigment(uSkyPigments[2] * 0.4, 1.0) * 0.35, deepening, paleness) * subject.proximity;
+  vec4 day = mix(blendPigment(uSkyPigments[2] * 0.4, 1.0) * (0.35 + 0.25 * uOvercast), deepening, subject.paleness) * subject.proximity;
   vec4 night = blendPigment(ROSE * 0.6 + VIOLET * 0.5, 1.0) * subject.glow * 0.3;
   float topFade = smoothRamp(0.0, 0.08, toTownUv(vView).y);
   fragmentColor = mix(day, night, getNightLevel()) * getPaintedCoverage(vView) * topFade * step(uHorizonHeight - 4.0, vView.y);

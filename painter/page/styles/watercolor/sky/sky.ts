@@ -32,6 +32,11 @@ const MIN_DISC_HEIGHT = 26;
 const RAINBOW_HEIGHT = 74;
 const HALO_SIZE_PER_RADIUS = 7;
 
+/** A version 1 layout, which has no palette, keeps its separate clouds under a closed sky. */
+function hasCloudDeck({weather, layout}: Pick<Stage, 'weather' | 'layout'>): boolean {
+  return weather.overcast > 0 && getDesign(layout, 'watercolor').palette !== undefined;
+}
+
 function placeDisc({layout, weather}: Stage): Sprite {
   const {x} = layout.sky.disc;
   const radius = getBaseDiscRadius(layout) * DISC_SIZE_FACTOR;
@@ -45,7 +50,7 @@ export function renderSky(stage: Stage): Layer {
   const {passes, weather, layout} = stage;
   const horizon = getHorizonHeight(layout);
   const uCloudFields = renderSmoothField(passes, cloudFieldsShader);
-  const cloudFlags = {HAS_CLOUD_DECK: weather.overcast > 0, HAS_CUMULUS_BANK: getDesign(layout, 'watercolor').hasCumulusBank ?? false};
+  const cloudFlags = {HAS_CLOUD_DECK: hasCloudDeck(stage), HAS_CUMULUS_BANK: getDesign(layout, 'watercolor').hasCumulusBank ?? false};
   const sky = passes.createLayer({area: FRAME_AREA, filter: 'nearest'});
   const groundTop = horizon - HORIZON_BLEND_DEPTH;
   const upperRegion = [createStrip(groundTop, VIEW.bottom + VIEW.height)];
@@ -60,9 +65,9 @@ export function renderSky(stage: Stage): Layer {
   return sky;
 }
 
-function renderCloud({passes, weather}: Stage, {x, y, width, seed}: Cloud): Layer {
+function renderCloud({passes, weather, layout}: Stage, {x, y, width, seed}: Cloud): Layer {
   const area = {x, y: y + width * 0.18, width: width * 1.3 + 8, height: width * 0.55 + 10};
-  return passes.renderLayer(weather.overcast > 0 ? scudShader : cloudShader, {area, uniforms: {uCloud: [x, y, width, seed]}});
+  return passes.renderLayer(hasCloudDeck({weather, layout}) ? scudShader : cloudShader, {area, uniforms: {uCloud: [x, y, width, seed]}});
 }
 
 /** Paints each cloud once. Returns what lays them, drifting, on `painting`. */

@@ -19,7 +19,7 @@ vec3 paintBank(vec3 sky, float depth, float thickness, float dryness, float stre
   float edgeWidth = mix(14.0, 0.3, dryness * (1.0 - uFog));
   float fraction = depth / thickness;
   float crest = smoothRamp(0.0, edgeWidth, depth + 0.4 * edgeWidth);
-  float base = smoothRamp(1.55, 0.75, fraction - streaks * (0.8 + 3.0 * sqrt(uRainfall)));
+  float base = smoothRamp(1.55, 0.75, fraction - streaks * (0.8 + 3.0 * sqrt(uRainfall)) * saturate(fraction - 0.15));
   float innerGlaze = getWashStrength(depth - thickness * (0.32 + 0.8 * streaks * (1.0 - uRainfall)), mix(7.0, 0.4, dryness * dryness * (1.0 - uFog)));
   float shading = 0.25 * innerGlaze + 0.7 * smoothRamp(0.12, 1.0, fraction) + 0.3 * (1.0 - dryness);
   vec3 cloud = mix(light, shade, min(shading, 1.1));

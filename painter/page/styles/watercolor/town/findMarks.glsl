@@ -23,8 +23,9 @@ float getCreasePressure(Surface surface) {
 
 float getLineVisibility(Surface occluder) {
   float depthFraction = smoothRamp(20.0, -70.0, getGroundDepth(occluder.position));
+  bool isMonument = occluder.kind == KIND_LANDMARK || (occluder.kind == KIND_BACKDROP && isWallOrRoof(occluder));
   float distanceLoss = isPerspective() ? 1.45 : 0.6;
-  return saturate(1.0 - depthFraction * (occluder.kind == KIND_LANDMARK ? 0.2 * uFog : distanceLoss + 0.6 * uFog));
+  return saturate(1.0 - depthFraction * (isMonument ? 0.2 * uFog : distanceLoss + 0.6 * uFog));
 }
 
 void main() {

@@ -26,7 +26,7 @@ void main() {
 
   // Where the camera looks down into water, it shows more of its own color and less of the town, so that a river stays one clear ribbon.
   float steepness = smoothRamp(0.03, 0.35, getCameraDirection(surface.position).y);
-  vec3 openWater = removeGray(mix(sky + own * 0.12, own, 0.35 + 0.4 * steepness), 0.2);
+  vec3 openWater = removeGray(mix(sky + own * 0.12, own, 0.35 + 0.4 * steepness), 0.2) * (1.0 - 0.35 * steepness * uOvercast * (1.0 - night));
   // Lights keep their gold, and everything else takes the water's blue.
   float glow = night * smoothRamp(0.6, 0.25, town.r * DENSITY_RANGE);
   vec3 mirroredTown = town.rgb * 0.74 + mix(own * vec3(0.28, 0.22, 0.04), blendPigment(GAMBOGE * 0.2 + ROSE * 0.1, 0.0).rgb, glow);
