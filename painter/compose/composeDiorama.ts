@@ -99,6 +99,9 @@ export function composeDiorama(input: StagingInput): StagedScene {
 
   const getSkyline = measureSkyline(builder, houses);
   const framing = frameTown(input, builder, getSkyline);
-  const sky = input.base === 'plinth' ? composeTabletopSky(builder, input.brief, getSkyline) : composeTownSky(builder, input.brief.phrase, getSkyline, framing?.camera.viewport);
+  const sky =
+    input.base === 'plinth'
+      ? composeTabletopSky(builder, input.brief, getSkyline, framing?.camera.viewport)
+      : composeTownSky(builder, input.brief.phrase, getSkyline, framing?.camera.viewport);
   return {ground: traceGround(builder), objects: builder.objects, movers: builder.movers, sky, ...framing};
 }

@@ -5,7 +5,7 @@ import type {Skyline} from '@veduta/painter/compose/sky/skyline';
 import {composeTownSky} from '@veduta/painter/compose/sky/townSky';
 import {getVariantIndex, pickVariant} from '@veduta/painter/compose/variant';
 import {clamp} from '@veduta/painter/models/kit';
-import {TABLETOP_HORIZON} from '@veduta/painter/models/scene/camera';
+import {getTabletopHorizon, type Viewport} from '@veduta/painter/models/scene/camera';
 import type {Sky} from '@veduta/painter/models/scene/layout';
 
 /** The backdrop's colors at the top of the picture, around the arch and on the floor. */
@@ -41,15 +41,15 @@ const BOLT_SPAN = {x: 34, halfWidth: 12};
 const DISC_LIMITS = {xFactor: 0.78, minY: 70, maxY: 84};
 
 /** Composes the sky in the arch behind Miniature's town. Lightning strikes on the side where the town is lower. */
-export function composeTabletopSky(builder: LayoutBuilder, brief: Brief, getSkyline: Skyline): Sky {
+export function composeTabletopSky(builder: LayoutBuilder, brief: Brief, getSkyline: Skyline, viewport?: Viewport): Sky {
   const {random, town} = builder;
-  const {disc, lightAzimuth} = composeTownSky(builder, brief.phrase, getSkyline);
+  const {disc, lightAzimuth} = composeTownSky(builder, brief.phrase, getSkyline, viewport, 0);
   const variantIndex = getVariantIndex(brief);
   const openSide = getSkyline(-BOLT_SPAN.x, BOLT_SPAN.halfWidth) < getSkyline(BOLT_SPAN.x, BOLT_SPAN.halfWidth) ? -1 : 1;
   return {
     arch: {backdropColors: pickVariant(variantIndex, BACKDROP_COLORS[town.activity.isDark ? 'night' : brief.phrase.time])},
     clouds: brief.phrase.precipitation === 'thunderstorm' ? [{...THUNDERHEAD, x: openSide * THUNDERHEAD.x, seed: random.nextInteger(0, 9999)}] : [],
-    cloudscape: composeCloudscape(brief.phrase, TABLETOP_HORIZON, variantIndex, random),
+    cloudscape: composeCloudscape(brief.phrase, getTabletopHorizon(viewport), variantIndex, random),
     disc: {x: disc.x * DISC_LIMITS.xFactor, y: clamp(disc.y, DISC_LIMITS.minY, DISC_LIMITS.maxY)},
     lightAzimuth,
   };

@@ -10,9 +10,8 @@ import type {Sky} from '@veduta/painter/models/scene/layout';
 const ZOOMED_SKY_LIFT = 22;
 
 /** Fits clouds and the sun or moon above the `town` view, and adds its flyers. `getTownSkyline` is measured before `viewport` applies. */
-export function composeTownSky(builder: LayoutBuilder, phrase: WeatherPhrase, getTownSkyline: Skyline, viewport?: Viewport): Sky {
+export function composeTownSky(builder: LayoutBuilder, phrase: WeatherPhrase, getTownSkyline: Skyline, viewport?: Viewport, lift = viewport ? ZOOMED_SKY_LIFT : 0): Sky {
   const {x, y, zoom} = viewport ?? DEFAULT_VIEWPORT;
-  const lift = viewport ? ZOOMED_SKY_LIFT : 0;
   const skyViewport = {x, y: y + lift / zoom, zoom};
   const getSkyline: Skyline = (viewX, halfWidth) => (getTownSkyline(viewX / zoom + x, halfWidth / zoom) - skyViewport.y) * zoom;
   const {lightAzimuth} = builder.town.viewpoint;

@@ -2,13 +2,15 @@ import {createCrops, toRegion, type ViewBounds} from '@veduta/painter/compose/cr
 import type {Placement} from '@veduta/painter/compose/sites/placement';
 import {measureBounds} from '@veduta/painter/compose/surroundings/zoomToLandmarks';
 import {LAND, PLINTH} from '@veduta/painter/models/ground/dimensions';
-import {getCosine, getSine} from '@veduta/painter/models/kit';
+import {clamp, getCosine, getSine} from '@veduta/painter/models/kit';
 import type {Camera} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
-/** In view units: half the plinth's width, and the height of its nearest corner. */
-const TARGET = {halfWidth: 66, foot: -41};
+/** In view units: half the plinth's width, and the height that the landmarks should reach in the arch. */
+const TARGET = {halfWidth: 65, top: 76};
+/** The view heights between which the plinth's nearest corner lies. A low town is raised, which shortens its arch. */
+const FOOT_RANGE = [-41, -30] as const;
 const STRAIGHT_HALF_LENGTH = LAND.size / 2 - LAND.cornerRadius;
 
 function measureNameBounds(camera: Camera): ViewBounds {
@@ -24,9 +26,10 @@ export function zoomToPlinth({azimuth, elevation}: Camera, placements: readonly 
   const reach = STRAIGHT_HALF_LENGTH * (getSine(azimuth) + getCosine(azimuth)) + LAND.cornerRadius + PLINTH.overhang;
   const foot = PLINTH.bottom * getCosine(elevation) - reach * getSine(elevation);
   const zoom = TARGET.halfWidth / reach;
-  const viewport = {x: 0, y: foot - TARGET.foot / zoom, zoom};
-  const camera = {azimuth, elevation, viewport};
   const {left, right, top} = measureBounds(placements);
-  const subject = {left: left * zoom, right: right * zoom, bottom: TARGET.foot, top: (top - viewport.y) * zoom};
+  const footY = clamp(TARGET.top - (top - foot) * zoom, ...FOOT_RANGE);
+  const viewport = {x: 0, y: foot - footY / zoom, zoom};
+  const camera = {azimuth, elevation, viewport};
+  const subject = {left: left * zoom, right: right * zoom, bottom: footY, top: (top - viewport.y) * zoom};
   return {camera, crops: createCrops(subject, toRegion(measureNameBounds(camera)))};
 }

@@ -57,8 +57,13 @@ export const SAFE_VIEW = {
   bottom: VIEW.bottom + (1 - LANDMARK_SAFE_REGION.top - LANDMARK_SAFE_REGION.height) * VIEW.height,
 } as const;
 
-/** The view y of the horizon behind a town on a table. */
-export const TABLETOP_HORIZON = 10;
+/** In view units above the land's center. */
+const TABLETOP_HORIZON_RISE = 12;
+
+/** Returns the view y of the horizon in the arch behind a plinth. */
+export function getTabletopHorizon({y, zoom}: Viewport = DEFAULT_VIEWPORT): number {
+  return TABLETOP_HORIZON_RISE - y * zoom;
+}
 
 /** Returns the view y at `fraction` of the picture's height, counted from its bottom. */
 export function getViewHeight(fraction: number): number {

@@ -1,7 +1,7 @@
 import type {Color} from 'three';
 
 import {clamp, getCosine, getDotProduct, getSine, type Mesh} from '@veduta/painter/models/kit';
-import {getCameraAxes, getViewHeight, type Lens, TABLETOP_HORIZON} from '@veduta/painter/models/scene/camera';
+import {getCameraAxes, getTabletopHorizon, getViewHeight, type Lens} from '@veduta/painter/models/scene/camera';
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
@@ -23,6 +23,8 @@ const STUDIO_DISTANCE = 1000;
 /** The studio's focus lies this far in front of the town's center, in scene units. */
 const STUDIO_FOCUS_OFFSET = 12;
 const STUDIO_HAZE_START = 0.977;
+/** Per distance of the subject. In haze, the town fades just behind it from any camera. */
+const HAZY_AIR = {minDensity: 0.6, maxStart: 0.9};
 const FOG_PIXELS_PER_UNIT = 3;
 /** The top of the fog, as a fraction of the leading landmark's height, for a camera above it and within it. */
 const FOG_HEIGHT_FRACTIONS = {above: 0.2, within: 0.8};
@@ -47,7 +49,10 @@ export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: nu
     const {groundY, topCenterY, radius} = getGlassOutline(layout.camera, enclosure);
     return {horizon: groundY, height: topCenterY + radius - groundY};
   }
-  if (layout.sky.arch) return {horizon: TABLETOP_HORIZON, height: ARCH_TOP - TABLETOP_HORIZON};
+  if (layout.sky.arch) {
+    const horizon = getTabletopHorizon(layout.camera.viewport);
+    return {horizon, height: ARCH_TOP - horizon};
+  }
   const horizon = layout.camera.lens?.shift ?? 0;
   return {horizon, height: Math.max(MIN_SKY_HEIGHT, (TEXT_BOTTOM - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
 }
@@ -68,8 +73,9 @@ function getHazeProfile({layout: {camera, world}, weather: {overcast, mist, rain
   if (world.enclosure) return [0.97, 4 * fog + 2 * haze, mist + rainfall];
   const {focusDistance} = camera.lens;
   const thickness = 1 + 0.5 * snowfall + 0.25 * rainfall + 0.2 * (fog + mist) + 1.2 * haze;
-  const density = (focusDistance / world.optics.hazeLength) * thickness;
-  return [(world.optics.hazeStart / focusDistance) * (1 - 0.55 * haze), 0.55 * density, 0.45 * density ** 2];
+  const density = Math.max((focusDistance / world.optics.hazeLength) * thickness, HAZY_AIR.minDensity * haze);
+  const start = world.optics.hazeStart / focusDistance;
+  return [haze > 0 ? Math.min(start * 0.55, HAZY_AIR.maxStart) : start, 0.55 * density, 0.45 * density ** 2];
 }
 
 /** Returns the levels of the first landmark's base and top, in scene units. */

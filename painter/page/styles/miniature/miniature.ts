@@ -2,6 +2,7 @@ import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
 import type {Layer} from '@veduta/painter/page/gpu/layer';
+import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import {renderArch} from '@veduta/painter/page/styles/miniature/arch/arch';
@@ -44,6 +45,7 @@ export const MINIATURE: StyleDefinition = {
     const town = renderTownLayers(stage);
     const sky = renderSkyLayers(stage, town);
     const arch = renderArch(stage, town.color);
+    const skyRegion = findSkyRegion(stage);
     const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
     const drawSky = prepareSky(stage, sky, drawEffects);
     const drawStaticTown = prepareStaticTown(stage, town);
@@ -52,7 +54,7 @@ export const MINIATURE: StyleDefinition = {
     stage.passes.disposeLayer(town.radiance);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(phase);
-      if (arch) stage.passes.drawLayer(stage.frame, arch);
+      if (arch) stage.passes.drawLayer(stage.frame, arch, skyRegion);
       drawStaticTown(phase);
       mirrors.drawWetStreets(phase);
     });

@@ -44,10 +44,10 @@ function placeWisp({layout: {camera}, toView}: Stage, groundDepth: number, heigh
   return toView([eye[0], height, eye[2] - focusDistance * (1 - groundDepth / BANK_SUBJECT_DISTANCE)]);
 }
 
-/** Before a painted sky, high wisps would look like saucers, and those on a table like smoke. */
+/** Before a painted sky, high wisps would look like saucers, those on the floor like smoke, and mist would only bleach the town. */
 function listPlinthBanks({layout, weather}: Stage): VaporBank[] {
   const banks = VAPOR_BANKS.filter(({cause}) => weather[cause] > 0);
-  return getSetting(layout) === 'studio' ? banks : banks.filter(({height}) => height[1] > 0 && height[1] < MAX_TABLETOP_WISP_HEIGHT);
+  return getSetting(layout) === 'studio' ? banks : banks.filter(({cause, height}) => cause === 'fog' && height[1] > 0 && height[1] < MAX_TABLETOP_WISP_HEIGHT);
 }
 
 /** Returns drifting fog, mist and haze as sprites of vapor.glsl, back to front. */

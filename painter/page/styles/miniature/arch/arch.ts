@@ -2,6 +2,7 @@ import {Color} from 'three';
 
 import type {Layer} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
+import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import type {Stage} from '@veduta/painter/page/stage/stage';
 import frameShader from '@veduta/painter/page/styles/miniature/arch/frame.glsl';
 import surroundShader from '@veduta/painter/page/styles/miniature/arch/surround.glsl';
@@ -17,5 +18,5 @@ export function renderArch(stage: Stage, town: Layer): Layer | null {
   const uBackdropColors = layout.sky.arch.backdropColors.map(color => new Color(color));
   const uSurround = passes.renderLayer(surroundShader, {area: FRAME_AREA, resolution: passes.limitResolution(SURROUND_PIXELS_PER_UNIT), uniforms: {uBackdropColors}});
   drawFloorReflection(stage, uSurround, town, FLOOR_GLOSS);
-  return passes.renderLayer(frameShader, {area: FRAME_AREA, filter: 'nearest', uniforms: {uSurround}});
+  return passes.renderLayer(frameShader, {area: FRAME_AREA, region: findSkyRegion(stage), filter: 'nearest', uniforms: {uSurround}});
 }

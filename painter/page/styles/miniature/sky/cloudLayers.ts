@@ -17,7 +17,7 @@ const CLOUD_PIXELS_PER_UNIT = {crisp: 5.2, soft: 3};
 const EDGE_WIDTHS = {crisp: 0.34, soft: 0.6};
 /** Under a ceiling, a cloud's lit side is this much nearer to its shade. */
 const OVERCAST_DIMMING = 0.35;
-const TABLETOP_BLUR = 1.5;
+const TABLETOP_BLUR = 1.1;
 /** Warms the sunlit side of a cloud, which tone mapping would otherwise bleach. */
 const LOW_SUN_FILTER = new Color(1.18, 0.92, 0.82);
 /** In view units. High clouds fade out there, below the app's text. */

@@ -7,6 +7,7 @@ import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import type {Stage} from '@veduta/painter/page/stage/stage';
+import {ARCH_AREA} from '@veduta/painter/page/styles/miniature/arch/archOutline';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import {drawCloud, drawCloudscape} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
 import flashShader from '@veduta/painter/page/styles/miniature/sky/flash.glsl';
@@ -17,9 +18,9 @@ import type {FrameDrawer} from '@veduta/painter/page/styles/styleDefinition';
 
 /** The sun, or at night the moon. */
 const DISCS: Record<Light['time'], {color: number; hazyColor: number}> = {
-  day: {color: 0xfffef0, hazyColor: 0xfff0d0},
-  golden: {color: 0xfff4d0, hazyColor: 0xff8450},
-  dawn: {color: 0xfffaec, hazyColor: 0xff9c88},
+  day: {color: 0xfffef0, hazyColor: 0xfffae8},
+  golden: {color: 0xfff4d0, hazyColor: 0xfff0c0},
+  dawn: {color: 0xfffaec, hazyColor: 0xffeedc},
   night: {color: 0xffffff, hazyColor: 0xffc488},
 };
 const DISC_SCALES: Record<Setting, number> = {studio: 1, tabletop: 0.75, outdoors: 0.7, enclosure: 0.7};
@@ -51,7 +52,7 @@ function prepareBackdrop({passes, frame, isAnimated}: Stage, {backdrop}: SkyLaye
 /** Returns what fills a frame with its sky, back to front. */
 export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDrawer): FrameDrawer {
   const {passes, frame, layout, weather} = stage;
-  const skyRegion = findSkyRegion(stage);
+  const skyRegion = clipRegion(findSkyRegion(stage), layout.sky.arch ? ARCH_AREA : FRAME_AREA);
   const cloudRegion = clipRegion(skyRegion, sky.cloudscape.area);
   const drawBackdrop = prepareBackdrop(stage, sky, skyRegion);
   // Under an open sky the sun stands beside the frame, where the shadows say that it is. In haze they are too soft to tell.
