@@ -29,6 +29,8 @@ type AddFeature = (builder: Builder, palette: Palette, area: WallArea, options: 
 /** Keeps a feature in front of the openings and patterns of its wall. */
 const FEATURE_OFFSET = 0.14;
 const PORTICO_DEPTH = 3;
+const STAIR_RUN_PER_RISE = 1.8;
+const SHADED_RISER_SPACING = 0.7;
 
 const addLatticePanel: AddFeature = (builder, {wall, trim}, {width, height}) => {
   const rowCount = Math.max(1, Math.round((height / width) * 1.5));
@@ -59,6 +61,19 @@ const addRaisedPortico: AddFeature = (builder, {wall, trim, roof}, {width, heigh
   if (elevation > 0) builder.addBox(wall, {width, height: elevation, depth, y: -elevation, z: depth / 2 - FEATURE_OFFSET});
 };
 
+/** Stairs with shaded risers at intervals, without which they are a blank wall from the front. */
+const addFlight: AddFeature = (builder, {trim}, {width, height}) => {
+  const depth = height * STAIR_RUN_PER_RISE;
+  addStairs(builder, trim, {width, height, depth, z: -FEATURE_OFFSET});
+  builder.addFeature(() => {
+    const count = builder.countBays(height, SHADED_RISER_SPACING);
+    for (let riser = 0; riser < count; riser++) {
+      const y = (riser * height) / count;
+      builder.addBox(shadeSurface(trim, 0.76), {width: width - 0.2, height: (0.3 * height) / count, depth: 0.7, y, z: depth - y * STAIR_RUN_PER_RISE});
+    }
+  });
+};
+
 const WALL_FEATURES = {
   portal: (builder, {trim, arch}, area) => {
     addPortal(builder, trim, {...area, shape: arch});
@@ -87,7 +102,7 @@ const WALL_FEATURES = {
   frontispiece: (builder, {trim}, area) => addFrontispiece(builder, trim, area),
   balcony: (builder, {trim}, {width}) => addBalcony(builder, trim, {width, depth: 1, z: -FEATURE_OFFSET}),
   flyingButtress: (builder, {trim}, {width, height}) => addFlyingButtress(builder, trim, {reach: width, height, z: -FEATURE_OFFSET}),
-  stairs: (builder, {trim}, area) => addStairs(builder, trim, {...area, depth: area.height * 1.8, z: -FEATURE_OFFSET}),
+  stairs: addFlight,
 } satisfies Record<string, AddFeature>;
 
 /** One element on a wall, in front of its facade. */

@@ -21,6 +21,9 @@ export const orlandoTowers = createBuilding({
     muralTower: [{x: 9, profile: listPoints([7.6, 0], [6, 7], [4.8, 14], [4.4, 20], [4.9, 26]), isSmooth: true, pattern: 'checker'}],
     blueTower: [{x: -9, profile: listPoints([7.6, 0], [6, 7], [4.8, 14], [4.4, 20], [4.9, 26]), isSmooth: true, color: 0x3888d0, pattern: 'bands'}],
     bungeeBridge: [{y: 25, size: [10, 1.2], height: 1.2, facade: 'lattice', color: 'steel'}],
+    rims: [{x: 9, y: 25.4, repeat: 'x', size: 10.2, plan: 'round', thickness: 0.6, height: 1, color: 'granite'}],
+    feet: [{x: 9, repeat: 'x', size: 15.6, sides: 20, height: 2.4, taper: 0.94, facade: 'loggia', color: 'granite'}],
+    lift: [{x: -9, z: 7, size: 1.2, height: 26, shift: [0, -1.8], facade: 'lattice', color: 'steel'}],
   },
 });
 

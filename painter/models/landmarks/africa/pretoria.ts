@@ -23,9 +23,11 @@ export const voortrekkerMonument = createBuilding({
   volumes: {
     base: [{size: 22, height: 3, pattern: 'rusticated'}],
     hall: [
-      {on: 'base', size: 16, height: 15, taper: 0.95, pattern: 'ashlar'},
-      {size: 14, height: 2.4, facade: 'slits', roof: {type: 'dome', height: 1.4, size: 10, sides: 16, color: 'wall'}},
+      {on: 'base', size: 16, height: 15, taper: 0.95, pattern: 'rusticated'},
+      {size: 14, height: 2.4, facade: 'blindArches', bays: 9, roof: {type: 'dome', height: 1.4, size: 10, sides: 16, color: 'wall'}},
     ],
+    leaders: [{x: 8.8, y: 3, z: 8.8, repeat: 'xz', statue: 'figure', height: 7, color: 'trim', headdress: 'hat'}],
+    cornerPiers: [{x: 7, y: 3, z: 7, repeat: 'xz', size: 2.8, height: 15.6, taper: 0.86, pattern: 'rusticated'}],
   },
   features: [
     {type: 'tracery', on: 'hall', size: [8, 11], y: 2.4, faces: 'all'},

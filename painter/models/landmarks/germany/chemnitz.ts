@@ -11,16 +11,18 @@ function addInscriptionWall(builder: Builder): void {
 
 export const karlMarxMonument = createBuilding({
   yaws: [0],
-  palette: {wall: 0xd4d0c4, accent: 0x8c8468, material: 'concrete'},
+  palette: {wall: 0xd4d0c4, accent: 0xa89468, material: 'concrete'},
   volumes: {
     offices: [{z: -9, size: [32, 6], height: 19, facade: 'ribbons'}],
     head: [
-      {z: 4, size: 12, height: 0.8, taper: 0.85, facade: 'steps'},
+      {x: -7, z: 4, size: 12, height: 0.8, taper: 0.85, facade: 'steps'},
       {size: 7, height: 5.4, color: 0xa88070, pattern: 'ashlar'},
       {statue: 'head', height: 11, color: 'accent'},
     ],
+    axis: [{x: -7, size: 1, height: 0}],
     beard: [
       {
+        on: 'axis',
         x: 0.5,
         y: 6.4,
         z: 7.6,
@@ -32,8 +34,10 @@ export const karlMarxMonument = createBuilding({
         color: 'accent',
       },
     ],
-    hair: [{x: 1.8, y: 9, z: 2.4, repeat: 'x', part: 'sphere', size: 6.4, height: 7.4, color: 'accent'}],
-    inscription: [{x: 5, y: 3, z: -5.7, build: addInscriptionWall}],
-    mustache: [{y: 9.4, z: 9, repeat: 'x', path: listPoints([0, 0, 0], [1.2, -0.3, -0.1], [2.2, -1.2, -0.6]), isSmooth: true, thickness: [0.9, 1.1, 0.5], color: 'accent'}],
+    hair: [{on: 'axis', x: 1.8, y: 9, z: 2.4, repeat: 'x', part: 'sphere', size: 6.4, height: 7.4, color: 'accent'}],
+    inscription: [{x: 7.4, y: 3, z: -5.7, build: addInscriptionWall}],
+    mustache: [
+      {on: 'axis', y: 9.4, z: 9, repeat: 'x', path: listPoints([0, 0, 0], [1.2, -0.3, -0.1], [2.2, -1.2, -0.6]), isSmooth: true, thickness: [0.9, 1.1, 0.5], color: 'accent'},
+    ],
   },
 });

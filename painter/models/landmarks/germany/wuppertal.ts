@@ -9,9 +9,10 @@ export const suspensionRailway = createBuilding({
     crossbeams: [{x: 16, y: 17, repeat: 'x', size: [1.6, 8], height: 1.6}],
     girder: [{x: 20, y: 17, roll: 90, size: [2.4, 3.4], height: 40, facade: 'lattice', rows: 13}],
     cars: [
-      {x: 5.8, y: 9, z: 1.6, repeat: 'x', size: [11.2, 3.2], chamfer: 0.6, height: 1.4, color: 'accent'},
-      {height: 2.4, color: 'accent', facade: 'ribbons', rows: 1},
-      {height: 0.5, taper: 0.9, color: 'accent'},
+      {x: 5.8, y: 9, z: 1.6, repeat: 'x', size: [11.2, 3.2], plan: 'rounded', height: 1.2, color: 'accent'},
+      {height: 0.3, color: 'white'},
+      {height: 2.3, facade: 'curtainWall'},
+      {height: 0.7, taper: 0.88, color: 'accent'},
     ],
     bogies: [{on: 'cars', x: 3.2, repeat: 'x', size: [1.2, 0.7], height: 2.8, color: 'dark'}],
     footings: [{x: 16, z: 8, repeat: 'xz', size: 3.4, height: 2, taper: 0.8, facade: 'rampart', color: 'granite'}],

@@ -3,9 +3,12 @@ import {createBuilding} from '@veduta/painter/models/archetypes';
 export const puenteNuevo = createBuilding({
   apron: 'garden',
   yaws: [0],
-  palette: {wall: 0xd8b484, roof: 0xc07c54},
+  palette: {wall: 0xe8c898, roof: 0xc07c54},
   volumes: {
-    cliffs: [{x: 14.6, z: -3, repeat: 'x', size: [15, 20], chamfer: 4, height: 23, taper: [0.94, 0.84], facade: 'cliff', color: 0xc8a47c}],
+    cliffs: [
+      {x: 14.6, z: -3, repeat: 'x', size: [15, 20], chamfer: 4, height: 23, taper: [0.94, 0.84], facade: 'cliff', color: 0xa88060},
+      {height: 0.6, taper: 0.94, facade: 'woods'},
+    ],
     centralArch: [
       {z: 3, size: [11, 4.6], height: 7, facade: 'viaduct', bays: 1, opening: [0.3, 0.8]},
       {height: 14, facade: 'viaduct', bays: 1, opening: [0.5, 0.9]},

@@ -11,13 +11,7 @@ export const cathedral = createBuilding({
       {size: [6, 2.2], height: 3.6, facade: 'niches', roof: {type: 'pediment', height: 2, ridge: 'z'}, finial: 'cross'},
     ],
     dome: [{y: 9, z: -6, size: 9, sides: 8, height: 9, facade: 'pairedColumns', roof: {type: 'dome', height: 6, ribs: 'trim'}, finial: 'lantern'}],
-    elephant: [
-      {x: -7, z: 22, scale: 1.35, size: 6.6, sides: 8, height: 0.8, facade: 'basin'},
-      {size: [3.6, 2.4], sides: 4, height: 2.6, color: 'trim'},
-      {size: [2.8, 1.6], height: 1.4, color: 'dark', facade: 'viaduct', bays: 1, hasCornice: false},
-      {y: -0.4, path: listPoints([-1.7, 0.9, 0], [-0.8, 1, 0], [1, 1, 0], [2, 1.3, 0], [2.8, 0.8, 0], [3, -0.8, 0]), thickness: [1, 2.3, 2.3, 1.8, 0.7, 0.4], color: 'dark'},
-      {y: 0.6, part: 'obelisk', height: 5.4, color: 'trim'},
-    ],
+    forecourt: [{z: 15.4, size: [19, 3], height: 0.6, color: 'trim', corners: 'statues'}],
   },
   features: [{type: 'portal', on: 'front', size: [3, 5.6], z: 0.3}],
 });
