@@ -39,8 +39,8 @@ function hasDeck({overcast, fog}: Weather): boolean {
 
 function listColorways({time, warmth}: WeatherPhrase, weather: Weather): readonly PixelColorwayId[] {
   if (weather.fog > 0) return [FOG_COLORWAYS[time]];
+  if (weather.lightning > 0 && time !== 'night') return ['thunder'];
   if (time !== 'day') return TWILIGHT_COLORWAYS[time][hasDeck(weather) ? 'covered' : 'open'];
-  if (weather.lightning > 0) return ['thunder'];
   if (weather.snowfall > weather.rainfall) return ['snow'];
   if (hasDeck(weather)) return weather.rainfall > 0 ? ['teal', 'periwinkle'] : ['pearl', 'lilac'];
   if (weather.rainfall > 0) return ['pearl'];
@@ -49,6 +49,7 @@ function listColorways({time, warmth}: WeatherPhrase, weather: Weather): readonl
 
 function listCloudForms({sky, precipitation, time}: WeatherPhrase, weather: Weather): readonly PixelCloudForm[] {
   if (hasDeck(weather)) return CLOUD_FORMS.overcast;
+  if (sky === 'clear' && precipitation === 'none' && time === 'night') return ['wisps'];
   const forms = CLOUD_FORMS[precipitation === 'none' || sky === 'fog' ? sky : 'partlyCloudy'];
   // Bands are lit from below, which needs a low sun.
   return time === 'day' ? forms.filter(form => form !== 'bands') : forms;

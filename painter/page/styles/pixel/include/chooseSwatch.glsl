@@ -23,6 +23,8 @@ const float MAX_LIT_LANDMARK_SHADE = 5.5;
 // The sun gilds a landmark's walls up to this luminance.
 const float MAX_DULL_LUMINANCE = 0.66;
 const float MULLION_SPACING = 1.4;
+// Per scene unit.
+const float DISTRICT_FREQUENCY = 0.045;
 const float GLOW_STEPS = 8.0;
 // In radii of the leading landmark.
 const float FLOODLIGHT_SPACING = 0.6;
@@ -114,7 +116,7 @@ float getFloodlightGlow(Surface surface, float facing, float sun) {
   float height = saturate(surface.position.y / uLandmarkBounds.y);
   float along = (surface.position.x + surface.position.z) / (FLOODLIGHT_SPACING * uLandmarkBounds.w);
   float betweenBeams = smoothRamp(0.0, 0.5, abs(fract(along) - 0.5)) * smoothRamp(0.0, 0.3, height) * smoothRamp(0.9, 0.3, height);
-  float floodlight = (0.5 + 0.66 * smoothRamp(0.0, 0.6, facing)) * (1.0 - 0.24 * height - 0.1 * betweenBeams);
+  float floodlight = (0.5 + 0.66 * smoothRamp(0.0, 0.5, facing)) * (1.0 - 0.24 * height - 0.1 * betweenBeams);
   floodlight *= (1.0 - 0.6 * smoothRamp(0.3, 0.8, surface.normal.y)) * min(1.0, 0.3 + getMaxChannel(surface.floodlight));
   bool isDull = getLuminance(surface.color) < MAX_DULL_LUMINANCE && surface.normal.y < 0.9;
   return mix(step(0.7, sun) * (isDull ? 1.0 : 0.88 * step(0.6, uOvercast)), floodlight, getNightFraction());
@@ -128,13 +130,17 @@ float getGlow(Surface surface, float facing, float sun) {
   if (surface.kind == KIND_PROP) return 0.45 * dusk;
   float spill = smoothRamp(SPILL_RADII.y, SPILL_RADII.x, distance(surface.position.xz, uLandmarkBounds.xz) / uLandmarkBounds.w);
   bool isFacade = (surface.kind == KIND_HOUSE && surface.normal.y < 0.3) || surface.kind == KIND_PLANT;
-  float streetGlow = isFacade ? 0.46 * smoothRamp(STREET_GLOW_HEIGHT, 0.0, surface.position.y) : isStreet(surface) ? (isPerspective() ? 0.14 : 0.625) : 0.0;
+  // Seen from above, whole districts glow, some more than others.
+  float districtGlow = isPerspective() ? 0.0 : smoothRamp(0.25, 0.7, getNoise(surface.position.xz * DISTRICT_FREQUENCY + uSeedOffset));
+  float facadeGlow = (0.46 + 0.34 * districtGlow) * smoothRamp(STREET_GLOW_HEIGHT * (1.0 + 1.2 * districtGlow), 0.0, surface.position.y);
+  float groundGlow = isPerspective() ? 0.14 : 0.56 + 0.25 * districtGlow;
+  float streetGlow = isFacade ? facadeGlow : isStreet(surface) || surface.material == MATERIAL_SAND ? groundGlow : 0.0;
   bool receivesSpill = surface.kind != KIND_BACKDROP && (surface.kind != KIND_HOUSE || isFacade);
   return max(dusk * streetGlow, receivesSpill ? 0.54 * spill * getNightFraction() : 0.0);
 }
 
 Swatch applyLamps(Swatch swatch, Surface surface, float unlitShade) {
-  bool isOn = uLampLevel * surface.emission > 0.25;
+  bool isOn = uLampLevel * surface.emission > 0.25 || (surface.kind == KIND_LANDMARK && uOvercast > 0.5 && surface.emission > 0.0);
   if (surface.material == MATERIAL_NEON && isOn) return Swatch(swatch.ramp, max(unlitShade, 4.0), 1.0, 0.0, ROLE_EMITTER);
   if (surface.material == MATERIAL_LAMP && isOn) return Swatch(RAMP_GOLD, LIGHTEST_SHADE, 1.0, 0.0, ROLE_EMITTER);
   // Lit openings would vanish in a landmark's bright walls, so fewer of them are lit.
@@ -169,7 +175,8 @@ Swatch chooseSwatch(Surface surface, vec2 view) {
   if (isGlass(surface)) swatch = chooseGlass(swatch, surface, cell);
   swatch = applyWinter(swatch, surface, cell);
   swatch.glow = ditherToSteps(saturate(getGlow(surface, facing, swatch.sun)), GLOW_STEPS, 0.4, cell);
-  // Floodlit ironwork would otherwise stay as dark as the sky.
+  // Floodlight lifts dark walls, and most of all ironwork, which would otherwise stay as dark as the sky.
   if (surface.material == MATERIAL_METAL && surface.kind == KIND_LANDMARK) swatch.shade += swatch.glow * saturate(4.5 - unlitShade) * 1.4 * getNightFraction();
+  else if (surface.kind == KIND_LANDMARK) swatch.shade += 0.5 * swatch.glow * getNightFraction() * saturate(MAX_LIT_LANDMARK_SHADE - swatch.shade);
   return applyLamps(swatch, surface, unlitShade);
 }

@@ -32,6 +32,8 @@ const float ROLE_ICE = 8.0;
 
 // Artificial light turns from rose to cream as it grows.
 const vec3 DIM_GLOW_TINT = vec3(0.88, 0.6, 0.5);
+// Rose would turn a lawn olive.
+const vec3 DIM_GREEN_GLOW_TINT = vec3(0.66, 0.76, 0.56);
 const vec3 FULL_GLOW_TINT = vec3(1.1, 0.99, 0.76);
 // By day and at night.
 const vec2 SATURATIONS = vec2(1.1, 0.62);
@@ -75,11 +77,12 @@ vec3 getRampColor(float ramp, float shade) {
 vec3 getSwatchColor(Swatch swatch) {
   vec3 color = getRampColor(swatch.ramp, swatch.shade);
   // The blue of night would turn a muted green grey.
-  float muting = color.g > color.r && color.g > color.b ? 0.0 : getNightFraction();
+  bool isGreen = color.g > color.r && color.g > color.b;
+  float muting = isGreen ? 0.0 : getNightFraction();
   vec3 graded = mix(vec3(getLuminance(color)), color, mix(SATURATIONS.x, SATURATIONS.y, muting));
   vec3 ambient = graded * mix(uTownShadeTint, uTownLightTint * SUN_GAIN, swatch.sun);
   ambient += uAirColor * SHADE_LIFT * (1.0 - getMaxChannel(ambient));
-  vec3 dimlyLit = mix(ambient, max(ambient * vec3(1.0, 1.0, 0.8), color * DIM_GLOW_TINT), saturate(swatch.glow * 2.0));
+  vec3 dimlyLit = mix(ambient, max(ambient * vec3(1.0, 1.0, 0.8), color * (isGreen ? DIM_GREEN_GLOW_TINT : DIM_GLOW_TINT)), saturate(swatch.glow * 2.0));
   vec3 lit = mix(dimlyLit, color * FULL_GLOW_TINT + vec3(0.06, 0.03, 0.0), saturate(swatch.glow * 2.0 - 1.0));
   return swatch.role == ROLE_EMITTER ? color : lit;
 }

@@ -55,7 +55,7 @@ vec3 addMoon(vec3 sky, vec2 offset) {
   for (int index = 0; index < 4; index++) {
     if (distance(offset, LUNAR_SEAS[index].xy) < LUNAR_SEAS[index].z) color = vec3(0.84, 0.82, 0.8);
   }
-  return normal.z > 0.0 ? mix(sky, isLit ? color : mix(getSkyColor(3.5), sky, 0.9), sign(uMoonVisibility) * getDiscClarity()) : sky;
+  return normal.z > 0.0 && isLit ? mix(sky, color, sign(uMoonVisibility) * getDiscClarity()) : sky;
 }
 
 vec3 addRainbow(vec3 sky) {

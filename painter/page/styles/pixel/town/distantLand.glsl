@@ -13,6 +13,7 @@ const float PROBE_DEPTH = 2.5;
 const float PROBE_OFFSETS[9] = float[](-14.0, -9.0, -5.0, -2.0, 0.0, 2.0, 5.0, 9.0, 14.0);
 // In view units: the map's ground ends in a ragged edge of this height. Equal to MAP_OVERLAP in horizon.ts.
 const float RAGGED_END = 8.0;
+const float GLEAM_STEPS = 5.0;
 const float HORIZON_FADE = 0.92;
 
 uniform sampler2D uMap;
@@ -71,5 +72,8 @@ void main() {
   float ownRole = readSwatch(uSwatches, vView).role;
   bool isPastGround = readKind(findNearestTexel(vView)) == KIND_GROUND && vView.y > uMapEnd - RAGGED_END * (0.2 + 0.65 * raggedness);
   color = mix(color, uAirColor, ditherToSteps(fade, FADE_STEPS, 0.8 * float(probe.role == ROLE_WATER), cell));
+  // Distant water mirrors the glow of the horizon in level strokes.
+  float gleam = rise * (0.25 + 0.9 * getNoise(vec2(vView.x * mix(0.08, 0.2, rise), cell.y * 0.6)));
+  if (probe.role == ROLE_WATER) color = mix(color, getSkyColor(0.7), 0.7 * (1.0 - uFog) * floor(gleam * GLEAM_STEPS) / GLEAM_STEPS);
   fragmentColor = ownRole == ROLE_SKY || isPastGround ? vec4(color, 1.0) : vec4(0.0);
 }

@@ -15,7 +15,8 @@ export function drawRidges(stage: PixelStage, target: Layer): void {
   if (!layout.world) return;
   shareLandscapeUniforms(stage);
   const area = getRidgeArea(layout);
-  passes.drawSprites(target, ridgesShader, [{...area, y: area.y + horizonLevel - getHorizonHeight(layout)}], {uHorizonHeight: horizonLevel});
+  const uMapEnd = getHorizonHeight(layout);
+  passes.drawSprites(target, ridgesShader, [{...area, y: area.y + horizonLevel - uMapEnd}], {uHorizonHeight: horizonLevel, uMapEnd});
 }
 
 /** Continues an isometric `map` to the horizon. A city continues as its foreground, and a smaller town as the country at the map's end. */

@@ -8,11 +8,32 @@
 const vec3 RIDGE_CONTRASTS = vec3(0.3, 0.26, 0.3);
 // A ridge pales towards its foot over this many view units.
 const float MIST_DEPTH = 16.0;
+// In view units.
 const float FOOT_HEIGHT = 3.0;
+const float SEA_SINKING = 16.0;
+const float SEA_PROBE_SPACING = 5.0;
+const float SEA_PROBE_REACH = 66.0;
+const float SEA_PROBE_DEPTH = 2.5;
+const int SEA_PROBE_COUNT = 9;
+
+uniform sampler2D uSwatches;
+// The view y at which the land of the layout ends.
+uniform float uMapEnd;
+
+// How much of the end of an isometric map is water on this side of the picture, from 0 to 1.
+float getSeaFraction() {
+  float waterCount = 0.0;
+  for (int index = 0; index < SEA_PROBE_COUNT; index++) {
+    float viewX = 2.0 * vView.x + float(index - SEA_PROBE_COUNT / 2) * SEA_PROBE_SPACING;
+    waterCount += float(readSwatch(uSwatches, vec2(clamp(viewX, -SEA_PROBE_REACH, SEA_PROBE_REACH), uMapEnd - SEA_PROBE_DEPTH)).role == ROLE_WATER);
+  }
+  return isPerspective() ? 0.0 : waterCount / float(SEA_PROBE_COUNT);
+}
 
 void main() {
   vec2 cell = getCell(vView);
-  vec3 depths = getRidgeDepths(vView);
+  // The nearer ridges are skylines or woods, which end at the sea.
+  vec3 depths = getRidgeDepths(vView) - SEA_SINKING * getSeaFraction() * vec3(uRidgeWindows.r, 1.0 - uRidgeRelief.gb);
   vec3 selector = depths.b > 0.0 ? vec3(0.0, 0.0, 1.0) : depths.g > 0.0 ? vec3(0.0, 1.0, 0.0) : vec3(1.0, 0.0, 0.0);
   float depth = dot(depths, selector);
   bool isShaded = dot(getRidgeShade(vView), selector) > 0.0;
