@@ -30,7 +30,7 @@ const HIGH_BANK_ROW: CloudRow = {count: 3, base: [0.42, 0.6], height: [0.38, 0.5
 const PATTERNS: Record<WeatherPhrase['sky'], readonly CloudPattern[]> = {
   clear: [
     {rows: [LOW_BAND_ROW], highClouds: 'cirrus'},
-    {rows: [HORIZON_ROW], highClouds: null},
+    {rows: [MIDDLE_ROW], highClouds: null},
     {rows: [HORIZON_ROW], highClouds: 'cirrus'},
   ],
   partlyCloudy: [

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {expect, it} from 'vitest';
+import {it} from 'vitest';
 
 import {chooseMood} from '@veduta/painter/compose/sky/mood';
 import {anyPhrase, createBrief} from '@veduta/painter/compose/testing/briefs';
