@@ -26,6 +26,10 @@ describe.each(Object.entries(RELEASE_1_SCENES))('the %s scene of release 1.0', (
     expect(hashSeed(JSON.stringify(layout.objects.flatMap(({model}) => model.design ?? [])))).toMatchSnapshot();
   });
 
+  it("keeps its centrepieces' designs", () => {
+    expect(layout.objects.filter(({model}) => model.type === 'centrepiece' && !model.isRelease1)).toEqual([]);
+  });
+
   it('is unchanged by a second migration', () => {
     expect(parseStoredLayout(layout, brief)).toEqual(layout);
   });

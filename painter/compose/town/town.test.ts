@@ -57,6 +57,11 @@ describe('centrepieces', () => {
     expect(Math.max(...instances.map(({landmark, seed}) => measureModel(landmark, seed).height))).toBeLessThan(42);
   });
 
+  it('of a village are never led by its water tower or cinema', () => {
+    const leadIds = sampleRange(30, (_fraction, id) => createTown({place: {country: 'US', id: String(id), population: 5_000}}).landmarks[0].reference.id);
+    expect(leadIds.filter(id => ['waterTower', 'cinema'].includes(id))).toEqual([]);
+  });
+
   it('differ between neighbouring towns', () => {
     expect(new Set(listCentrepieces('FR').map(({reference}) => reference.id)).size).toBeGreaterThan(2);
   });

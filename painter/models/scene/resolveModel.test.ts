@@ -2,6 +2,8 @@ import {describe, expect, it} from 'vitest';
 
 import {surfaceSchema} from '@veduta/painter/models/ground/groundSchema';
 import {RIDGE_TYPES} from '@veduta/painter/models/ground/surroundings/surroundingsSchema';
+import {getHouseKit} from '@veduta/painter/models/houses/registry';
+import {measureModel} from '@veduta/painter/models/kit';
 import {modelReferenceSchema} from '@veduta/painter/models/scene/modelReference';
 import {resolveModel} from '@veduta/painter/models/scene/resolveModel';
 import releasedIds from '@veduta/painter/models/scene/testing/releasedIds.json';
@@ -34,6 +36,12 @@ describe('every released id', () => {
   it('of a ridge parses', () => {
     expect(RIDGE_TYPES).toEqual(expect.arrayContaining(releasedIds.ridge));
   });
+});
+
+it('resolves a centrepiece of a version 1 layout to its design of release 1.0', () => {
+  const {model} = resolveModel({type: 'centrepiece', kit: 'british', id: 'townHall', isRelease1: true});
+
+  expect(measureModel(model, 1)).toEqual(measureModel(getHouseKit('british').centrepieces.townHall.release1, 1));
 });
 
 it.each([

@@ -32,9 +32,9 @@ function getLightness({color}: Surface): number {
   return 0.3 * red + 0.59 * green + 0.11 * blue;
 }
 
-function getRoofline({roofPitch, crown}: CivicDesign): Roofline {
+function getRoofline({roofPitch, crown, hasStraightEaves}: CivicDesign): Roofline {
   if (roofPitch === 0) return 'terraced';
-  if (crown === 'tiered') return 'tiered';
+  if (crown === 'tiered' && !hasStraightEaves) return 'tiered';
   return roofPitch >= MIN_STEEP_PITCH ? 'steep' : 'balustraded';
 }
 

@@ -1,7 +1,7 @@
 import {addCornerOrnaments} from '@veduta/painter/models/houses/civic/blocks';
 import type {CivicScheme} from '@veduta/painter/models/houses/civic/scheme';
 import {addEntablature, addOpenStage, addStorey, ENTABLATURE_HEIGHT} from '@veduta/painter/models/houses/civic/storeys';
-import {addCivicDoor, addTowerCrown, createMass, type TowerCrown} from '@veduta/painter/models/houses/parts';
+import {addCivicDoor, addCivicWalls, addTowerCrown, createMass, type TowerCrown} from '@veduta/painter/models/houses/parts';
 import {type Builder, createArch, createCircle, createRectangle, createTriangle, insetPolygon, liftOutline, listPoints, type Pose} from '@veduta/painter/models/kit';
 import {addBalcony, addBalustrade, addBand, addCornice, addCupola, addCurvedRoof, addDome, addDormer, addFinial, addPeristyle, addWindow, GOLD} from '@veduta/painter/models/parts';
 
@@ -71,14 +71,57 @@ function addClockStage(builder: Builder, scheme: CivicScheme): void {
   else addCornerOrnaments(builder, scheme, {plan: insetPolygon(plan, 0.1), y: height});
 }
 
-/** A base, a shaft, a corbelled clock stage, an open belfry and the region's crown. `shaftTop` is the height of the corbels. */
+/** A large clock on a stage that overhangs the shaft, under an open belfry. */
+function addCorbelledHead(builder: Builder, scheme: CivicScheme): void {
+  const isTiered = scheme.roofline === 'tiered';
+  const belfry = createMass(scheme, {...BELFRY, depth: BELFRY.width});
+  addClockStage(builder, scheme);
+  builder.addAtPose({y: CLOCK_STAGE.height + (isTiered ? 0.8 : 0)}, () => {
+    addOpenStage(builder, scheme, {plan: belfry.plan, height: belfry.height, archCount: 2});
+    if (isTiered) builder.addAtPose({y: belfry.height}, () => addTieredSpire(builder, scheme, BELFRY.width, 2));
+    else addTowerCrown(builder, belfry, scheme.crown, 'spike');
+  });
+}
+
+/** A balustraded gallery around a tall, octagonal belfry, under an octagonal clock stage. */
+function addOctagonalHead(builder: Builder, scheme: CivicScheme): void {
+  const {trim, inlay, crown} = scheme;
+  const gallery = createRectangle(TOWER_WIDTH + 0.8, TOWER_WIDTH + 0.8);
+  const belfryHeight = 4.8;
+  const clockStage = createMass(scheme, {width: 3.5, depth: 3.5, height: 3.2});
+  const plan = createRectangle(4, 4, 0.7);
+  addBalustrade(builder, trim, {plan: gallery});
+  addCornerOrnaments(builder, scheme, {plan: insetPolygon(gallery, 0.2)});
+  addOpenStage(builder, scheme, {plan: createCircle(2.4, 8), height: belfryHeight, archCount: 1});
+  builder.addAtPose({y: belfryHeight}, () => {
+    builder.addPrism(inlay, {plan, height: clockStage.height});
+    builder.repeatAround({count: 4, radius: 2}, () => builder.addClock({radius: 1.05, y: 1.5, z: 0.1}));
+    addCornice(builder, trim, {plan, y: clockStage.height - 0.45});
+    addTowerCrown(builder, clockStage, crown, 'spike');
+  });
+}
+
+/** A wide bell chamber, and a narrower clock stage behind its balustrade. */
+function addSetbackHead(builder: Builder, scheme: CivicScheme): void {
+  const {trim, crown} = scheme;
+  const chamber = createMass(scheme, {width: TOWER_WIDTH + 0.2, depth: TOWER_WIDTH + 0.2, height: 4.2});
+  const clockStage = createMass(scheme, {width: 3.6, depth: 3.6, height: 4.4});
+  addOpenStage(builder, scheme, {plan: chamber.plan, height: chamber.height, archCount: 3});
+  builder.addAtPose({y: chamber.height + 0.2}, () => {
+    addBalustrade(builder, trim, {plan: insetPolygon(chamber.plan, -0.2)});
+    addCornerOrnaments(builder, scheme, {plan: chamber.plan, scale: 0.95});
+    addCivicWalls(builder, clockStage, () => builder.addClock({radius: 1.1, y: 2.4, z: 0.1}));
+    addTowerCrown(builder, clockStage, crown, 'spike');
+  });
+}
+
+/** A base, one of three shafts, one of three heads and the region's crown. `shaftTop` is the height of the frieze under the head. */
 export function addClockTower(builder: Builder, scheme: CivicScheme, options: Pose & {shaftTop: number}): void {
   const {shaftTop} = options;
-  const {base, trim, crown, roofline} = scheme;
+  const {base, trim} = scheme;
   const basePlan = createRectangle(TOWER_WIDTH + 0.7, TOWER_WIDTH + 0.7);
   const addShaft = builder.random.pickItem([addFlutedShaft, addStagedShaft, addBandedShaft]);
-  const belfry = createMass(scheme, {...BELFRY, depth: BELFRY.width});
-  const clockBottom = shaftTop + ENTABLATURE_HEIGHT;
+  const addHead = scheme.roofline === 'tiered' ? addCorbelledHead : builder.random.pickItem([addCorbelledHead, addOctagonalHead, addSetbackHead]);
 
   builder.addAtPose(options, () => {
     builder.addLoft(base, {plan: basePlan, rings: listPoints([0, -0.3], [0.8, -0.3], [1, 0], [TOWER_BASE_HEIGHT, 0])});
@@ -86,12 +129,7 @@ export function addClockTower(builder: Builder, scheme: CivicScheme, options: Po
     builder.forEachFacade(basePlan, () => addCivicDoor(builder, scheme, {z: 0.3}));
     builder.addAtPose({y: TOWER_BASE_HEIGHT}, () => addShaft(builder, scheme, shaftTop - TOWER_BASE_HEIGHT));
     addEntablature(builder, scheme, {plan: createRectangle(TOWER_WIDTH + 0.2, TOWER_WIDTH + 0.2), y: shaftTop});
-    builder.addAtPose({y: clockBottom}, () => addClockStage(builder, scheme));
-    builder.addAtPose({y: clockBottom + CLOCK_STAGE.height + (roofline === 'tiered' ? 0.8 : 0)}, () => {
-      addOpenStage(builder, scheme, {plan: belfry.plan, height: belfry.height, archCount: 2});
-      if (crown === 'tiered') builder.addAtPose({y: belfry.height}, () => addTieredSpire(builder, scheme, BELFRY.width, 2));
-      else addTowerCrown(builder, belfry, crown, 'spike');
-    });
+    builder.addAtPose({y: shaftTop + ENTABLATURE_HEIGHT}, () => addHead(builder, scheme));
     builder.addLight({radius: 14, intensity: 1, x: -4, y: shaftTop - 4, z: 6});
   });
 }

@@ -21,10 +21,12 @@ export interface CivicStyle {
   gables?: readonly GableShape[];
   dome?: DomeShape;
   cladding?: Cladding;
+  /** Keeps roofs straight under a `tiered` crown, which otherwise gives a civic building curved ones. */
+  hasStraightEaves?: boolean;
 }
 
 /** One town's choices from a `CivicStyle`. */
-export interface CivicDesign extends Finishes, Pick<CivicStyle, 'arch' | 'roofPitch' | 'dome' | 'cladding'> {
+export interface CivicDesign extends Finishes, Pick<CivicStyle, 'arch' | 'roofPitch' | 'dome' | 'cladding' | 'hasStraightEaves'> {
   crown: TowerCrown;
   porch: Porch;
   gable?: GableShape;

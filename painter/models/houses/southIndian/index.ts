@@ -17,6 +17,7 @@ const MONSOON_CIVIC: CivicStyle = {
   roofPitch: 0.7,
   crowns: ['kiosk', 'kiosk', 'tiered'],
   porches: ['arcade', 'frontispiece'],
+  hasStraightEaves: true,
 };
 
 function listHouseTypes({storeys}: HousePlot): HouseType[] {
