@@ -92,7 +92,7 @@ export function mixPosterInks(context: SceneContext, {colorway, palette}: Poster
   const skyInks = clearInks.map((ink, index) => ink.lerp(toDisplayColor(NIGHT_HAZE_INKS[index]), 0.85 * nightHaze));
   const [sunInk, sunShadeInk] = SUN_INKS[layout.light.time].map((ink, index) =>
     toDisplayColor(ink)
-      .lerp(toDisplayColor(HOT_SUN_INKS[index]), Math.max(weather.sunVisibility > 0 ? 0.9 * weather.heat : 0, 0.7 * weather.haze))
+      .lerp(toDisplayColor(HOT_SUN_INKS[index]), weather.sunVisibility > 0 ? Math.max(0.9 * weather.heat, 0.7 * weather.haze) : 0.3 * weather.haze)
       .lerp(toDisplayColor(PALE_SUN_INKS[index]), Math.max(weather.fog, layout.light.time === 'day' ? weather.frost * (1 - weather.haze) : 0)),
   );
   const cloudInk = toDisplayColor(lighting.cloudLitColor)

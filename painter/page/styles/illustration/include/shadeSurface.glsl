@@ -19,7 +19,7 @@ const vec3 MIDDLE_PLANE_INK = vec3(0.56, 0.5, 0.8);
 // Printed over the lit faces of a blue or green landmark, which would merge with the sky.
 const vec3 SUNLIT_INK = vec3(1.1, 0.8, 0.5);
 // Deeper than the lamp ink, which would merge with a floodlit wall.
-const vec3 LANDMARK_WINDOW_INK = vec3(0.98, 0.5, 0.18);
+const vec3 LANDMARK_WINDOW_INK = vec3(0.72, 0.26, 0.2);
 const float GLANCING_LIGHT = 0.76;
 // In view units.
 const float FALLOFF_HEIGHT = 30.0;
@@ -31,6 +31,10 @@ const float SHADE_OPACITY = 0.22;
 const float FADE_STEPS = 6.0;
 const float MAX_FADE = 0.9;
 const float DEPTH_PLANE_COUNT = 4.0;
+// In scene units.
+const float MAX_STREET_EYE_HEIGHT = 14.0;
+const float COURSE_HEIGHT = 1.2;
+const vec3 COURSE_SHADE = vec3(0.1, 0.16, 0.15);
 const float HATCHING_PITCH = 0.62;
 
 uniform sampler2D uLampLight;
@@ -66,7 +70,9 @@ float getLightLevel(Surface surface, vec2 view) {
 float getVaporFade(vec3 position) {
   float lowness = smoothRamp(26.0, 2.0, position.y);
   float density = uFog * (0.45 + 0.3 * lowness) + 0.38 * uHaze + 0.2 * uMist * lowness;
-  return density * smoothRamp(40.0, -56.0, getGroundDepth(position));
+  // A street lies wholly in front of its landmark, so seen from the ground the vapor starts near the camera.
+  float streetFade = isPerspective() && uCamera.y < MAX_STREET_EYE_HEIGHT ? 0.8 * smoothRamp(0.03, 0.7, getCameraDistance(position) / uFocusDistance) : 0.0;
+  return density * max(smoothRamp(40.0, -56.0, getGroundDepth(position)), streetFade);
 }
 
 // The sky's ink of about the same lightness as `color`.
@@ -102,7 +108,7 @@ vec3 applyAtmosphere(vec3 color, Surface surface, vec2 view) {
 
 vec3 applyLamplight(vec3 color, vec3 ink, Surface surface, vec2 view) {
   float lampTone = getLuminance(sampleLayer(uLampLight, toTownUv(view)).rgb) * (surface.kind == KIND_PLANT ? 2.5 : 7.0);
-  float lampSteps = min(screenTone(view, FINE_PITCH, lampTone, 0.7), 2.0);
+  float lampSteps = min(screenTone(view, FINE_PITCH, lampTone, 0.7), surface.material == MATERIAL_ROAD ? 1.0 : 2.0);
   // Yellow over the blue of night would be grey, so a pool of light has a coral margin.
   vec3 lamplit = mix(mix(ink * LAMP_MARGIN_TINT, LAMP_MARGIN_INK, 0.35), mix(ink * LAMPLIGHT_TINT, LAMP_INK, 0.3), saturate(lampSteps - 1.0));
   return mix(color, lamplit, min(lampSteps * 0.55, 0.92) * smoothRamp(0.1, 0.9, uDarkness));
@@ -111,7 +117,7 @@ vec3 applyLamplight(vec3 color, vec3 ink, Surface surface, vec2 view) {
 vec3 applyFloodlight(vec3 color, vec3 ink, float lightLevel, Surface surface, vec2 view) {
   // The lamps stand on the ground, so their light falls off with height.
   vec3 normal = toView(surface.normal);
-  float tone = 1.3 * normal.z * normal.z - 1.1 * normal.x + 0.8 * lightLevel + 0.4 - 0.8 * smoothRamp(-10.0, 90.0, view.y);
+  float tone = 1.3 * normal.z * normal.z - 1.1 * normal.x + 0.8 * lightLevel + 0.55 - 0.8 * smoothRamp(-10.0, 90.0, view.y);
   float level = screenTone(view, FINE_PITCH, clamp(tone, 0.0, 2.0), 0.5);
   vec3 floodlitInk = mix(ink, vec3(1.0), 0.12) * sqrt(surface.floodlight / max(getMaxChannel(surface.floodlight), 0.01));
   vec3 lit = mix(floodlitInk, sqrt(surface.floodlight) * vec3(1.0, 1.0, 0.85), 0.27) * 1.18;
@@ -125,14 +131,30 @@ vec3 applyFloodlight(vec3 color, vec3 ink, float lightLevel, Surface surface, ve
 vec3 applyNight(vec3 color, vec3 ink, float lightLevel, Surface surface, vec2 view) {
   float brightness = getLuminance(ink) * (0.9 + 0.8 * lightLevel);
   vec3 moonlit = mix(mix(uKeyInk, uSkyInks[4], saturate(brightness * 1.3 - 0.1)), uSkyInks[2], saturate(brightness - 0.85));
+  // A river mirrors the sky, so it stays lighter than the town on its banks.
+  if (isWater(surface)) moonlit = mix(uSkyInks[1], uSkyInks[2], 0.5);
   // Figures, stalls and vehicles keep their own inks, since lamplight would give them that of the paving.
   if (surface.kind == KIND_PROP) color = mix(color, ink * mix(ink, vec3(1.0), 0.45 + 0.3 * lightLevel), 0.7 * getNightLevel());
+  // Pools of lamplight would smear the facets of a landmark's cliff.
+  else if (surface.kind == KIND_LANDMARK && surface.material == MATERIAL_ROCK) color = mix(color, ink * mix(FLOODLIGHT_SHADE_TINT * 0.8, FLOODLIGHT_MIDDLE_TINT, lightLevel), getNightLevel());
   else color = applyLamplight(mix(color, moonlit, 0.55 * getNightLevel()), ink, surface, view);
   return applyFloodlight(color, ink, lightLevel, surface, view);
 }
 
+// Joints and a few darker blocks break up a large wall of stone or brick. They fade out where they would be too fine to print.
+float getCourseTone(Surface surface) {
+  bool isMasonry = surface.material == MATERIAL_STONE || surface.material == MATERIAL_BRICK;
+  if (!isMasonry || abs(surface.normal.y) > 0.3) return 0.0;
+  float pitch = COURSE_HEIGHT * getViewScale(surface.position);
+  float course = surface.position.y / COURSE_HEIGHT;
+  float along = abs(surface.normal.x) > abs(surface.normal.z) ? surface.position.z : surface.position.x;
+  float isDarkBlock = step(0.8, getCellNoise(vec2(along / (2.0 * COURSE_HEIGHT) + 0.5 * floor(course), course)));
+  return max(getLineCoverage(course * pitch, pitch, 0.14), 0.7 * isDarkBlock) * smoothRamp(0.7, 1.1, pitch);
+}
+
 vec3 shadeSurface(Surface surface, vec2 view) {
   vec3 ink = chooseInk(surface, view);
+  if (surface.kind == KIND_LANDMARK) ink *= 1.0 - COURSE_SHADE * getCourseTone(surface);
   float lightLevel = getLightLevel(surface, view);
   float warmth = saturate((ink.r - ink.b) * 8.0) * step(ink.g, ink.r);
   float hatching = uFineLines * getLineCoverage(view.x * 0.5 + view.y * 0.86, HATCHING_PITCH, 0.3);
@@ -153,7 +175,7 @@ vec3 shadeSurface(Surface surface, vec2 view) {
 
   if (HAS_LAMPS) color = applyNight(color, ink, lightLevel, surface, view);
   if (isEmitting(surface)) color = surface.material == MATERIAL_NEON ? surface.color : mix(uPaperInk, LAMP_INK, 0.6 + 0.4 * uDarkness);
-  if (isEmitting(surface) && surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) color = mix(color, LANDMARK_WINDOW_INK, 0.7);
+  if (isEmitting(surface) && surface.kind == KIND_LANDMARK && surface.material == MATERIAL_WINDOW) color = mix(color, LANDMARK_WINDOW_INK, 0.8);
   // After dark, lights shine through distance, and partly through fog.
   float glow = getNightLevel() * getGlowLevel(surface) * (isEmitting(surface) ? 0.8 : smoothRamp(0.55, 0.1, getVaporFade(surface.position)) * 0.8);
   return mix(applyAtmosphere(color, surface, view), color, glow);

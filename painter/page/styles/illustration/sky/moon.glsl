@@ -11,7 +11,7 @@ void main() {
   float rimDistance = length(offset) - uDisc.z;
   float crater = 0.0;
   for (int index = 0; index < CRATERS.length(); index++) crater += getCoverage(length(offset - CRATERS[index].xy * uDisc.z) - CRATERS[index].z * uDisc.z);
-  vec3 face = mix(uSkyInks[3], mix(uSunInk, uSunShadeInk, crater), getCoverage(getMoonlitDistance(offset, uDisc.z)));
+  vec3 face = mix(uSkyInks[3], mix(uSunInk, uSunInk * uSunInk * 0.9, 0.55 * crater), getCoverage(getMoonlitDistance(offset, uDisc.z)));
   float keyline = getCoverage(abs(rimDistance - 1.5) - 0.13);
   fragmentColor = printInk(vView, rimDistance < 0.5 ? face : uSkyInks[0], max(getCoverage(rimDistance), keyline) * vColor.a);
 }

@@ -20,7 +20,7 @@ float getSilhouetteOpacity(Surface surface, Surface occluder) {
 bool hasCreases(Surface surface) {
   bool isBuilding = surface.kind == KIND_LANDMARK || surface.kind == KIND_HOUSE;
   bool isCladding = isGlass(surface) || surface.material == MATERIAL_GOLD || surface.material == MATERIAL_GLOSS || surface.material == MATERIAL_FABRIC;
-  return isBuilding && (isWallOrRoof(surface) || isCladding);
+  return isBuilding && (isWallOrRoof(surface) || isCladding || surface.material == MATERIAL_ROCK);
 }
 
 void main() {

@@ -17,5 +17,7 @@ void main() {
   vec3 ink = reflection.rgb + mix(uSkyInks[2], uSkyInks[3], uDarkness) * (1.0 - reflection.a);
   // Lights mirror more strongly than walls do.
   float reflectance = mix(0.4, 0.85, smoothRamp(0.45, 0.8, getLuminance(ink)));
+  // From above, a street mirrors only fragments of houses, which would be noise.
+  if (!isPerspective()) reflectance *= 0.4;
   fragmentColor = vec4(ink, 1.0) * reflectance * uWetness * float(isStreet(readSurface(toTexel(vView))));
 }
