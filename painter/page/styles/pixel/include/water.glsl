@@ -22,6 +22,8 @@ vec3 getOrthographicSkyReflection(vec2 view) {
 }
 
 vec3 getDeepWaterColor(float ramp, float shade) {
-  vec3 ownColor = getSwatchColor(Swatch(ramp, shade, 1.0, 0.0, ROLE_WATER));
+  vec3 placeColor = getSwatchColor(Swatch(ramp, shade, 1.0, 0.0, ROLE_WATER));
+  // A brown or green river would mix to grey with any sky.
+  vec3 ownColor = placeColor.b > placeColor.g ? placeColor : mix(placeColor, getRampColor(RAMP_WATER, shade - 0.5) * uTownLightTint, 0.7);
   return mix(ownColor, getSkyColor(6.0), mix(0.4, 0.88, getSkyWarmth()));
 }
