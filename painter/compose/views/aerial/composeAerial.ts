@@ -59,6 +59,7 @@ const FRAMINGS = [
   {horizon: 0.595, light: 48},
 ];
 const FOCAL_LENGTH = 250;
+const MAX_HORIZON_DROP = 0.07;
 /** For a low leading landmark, and for a tower. */
 const PLAN_SCALES: Range = [0.76, 0.96];
 /** The distance of the ground at the foot of the picture. A smaller town is seen from lower down. */
@@ -91,10 +92,11 @@ function getPlanScale({brief, town}: ViewInput, lead: SizedLandmark): number {
   return interpolate(...PLAN_SCALES, lead.reference.type === 'centrepiece' ? 0 : getSlenderness(lead));
 }
 
-function createAerialShot({brief: {style}, town}: ViewInput, horizon: number, planScale: number): Shot {
+function createAerialShot({brief: {style}, town}: ViewInput, lead: SizedLandmark, horizon: number, planScale: number): Shot {
   if (style === 'pixel') return createIsometricShot();
-  // Mountains need room between the horizon and the app's text.
-  const shift = getViewHeight(town.terrain.relief === 'mountains' || town.landmarks[0].landmark.site === 'backdrop' ? horizon - 0.07 : horizon);
+  // Mountains need room between the horizon and the app's text, and a low landmark should still reach the sky.
+  const hasMountains = town.terrain.relief === 'mountains' || lead.landmark.site === 'backdrop';
+  const shift = getViewHeight(horizon - MAX_HORIZON_DROP * (hasMountains ? 1 : 0.8 * (1 - getSlenderness(lead))));
   const groundHeight = shift - getViewHeight(style === 'miniature' ? 0 : TITLE_BAND_HEIGHT);
   return createLevelShot(style, {
     eyeHeight: (groundHeight * FOREGROUND_DISTANCES[town.size] * planScale) / FOCAL_LENGTH,
@@ -138,7 +140,7 @@ function getSlotSize(landmark: SizedLandmark, rank: number): Size {
   // A regional centerpiece is no wonder of the world, so it stays nearer to the size of the houses.
   if (landmark.reference.type === 'centrepiece') return rank === 0 ? {width: 68, height: 88} : {width: 30, height: 32};
   return rank === 0
-    ? {width: (landmark.landmark.site === 'island' ? 60 : 86) * Math.sqrt(getFlatnessAllowance(landmark)), height: interpolate(88, 108, slenderness)}
+    ? {width: (landmark.landmark.site === 'island' ? 68 : 86) * Math.sqrt(getFlatnessAllowance(landmark)), height: interpolate(88, 108, slenderness)}
     : {width: 42, height: interpolate(40, 58, slenderness)};
 }
 
@@ -166,7 +168,7 @@ export function composeAerial(input: ViewInput): StagedView {
   const {plan, side, framing} = chooseVariation(input, AERIAL_PLANS, FRAMINGS);
   const landmarks = town.landmarks.map(measureLandmark);
   const planScale = getPlanScale(input, landmarks[0]);
-  const shot = createAerialShot(input, framing.horizon, planScale);
+  const shot = createAerialShot(input, landmarks[0], framing.horizon, planScale);
   const isIsometric = !shot.camera.lens;
 
   function toScene(point: Point2): Point2 {

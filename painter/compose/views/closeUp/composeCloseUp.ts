@@ -51,8 +51,8 @@ const MAX_HORIZON_FRACTION = 0.66;
 const WATER_WIDTHS = {narrow: 20, open: 170};
 /** Boats and houses keep this fraction of the landmark's distance from the camera, or they would dwarf it. */
 const FOREGROUND_FRACTION = 0.58;
-/** Of the distance of the ground at the foot of the picture. */
-const NEAREST_HOUSE_FRACTION = 0.86;
+/** Multiples of the distance of the ground at the foot of the picture. */
+const NEAREST_HOUSE_FACTORS = {open: 0.86, behindTerrace: 1.2};
 /** The quay between an ordinary landmark and the water. */
 const QUAY_SETBACK = 12;
 /** Divided by the landmark's distance, it keeps a near foreground sharp. */
@@ -171,7 +171,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
   plan.addForeground?.({builder, side, depth: -frontZ});
   if (isOnGround(plan)) builder.clearings.push(createBoxField({x: 0, z: frontZ / 2, width: 40, depth: -frontZ}));
   // Of a house that stands below the frame, only a huge, blurred part of the roof would show.
-  if (isOverRoofs) builder.clearings.push((_x, z) => -z - footerDistance * NEAREST_HOUSE_FRACTION);
+  if (isOverRoofs) builder.clearings.push((_x, z) => -z - footerDistance * NEAREST_HOUSE_FACTORS[plan.addForeground ? 'behindTerrace' : 'open']);
   addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION});
   if (isOverRoofs && waterWidth === 0) {
     addAvenues(builder, [smoothCurve(listPoints([-22 * side, 20 - footerDistance], [8 * side, frontZ + 22], [70 * side, frontZ - 10], [150 * side, frontZ - 150]))]);
@@ -191,7 +191,7 @@ export function composeCloseUp(input: ViewInput): StagedView {
 
   const hasNearForeground = plan.addForeground !== undefined;
   const optics = {
-    blur: site === 'backdrop' || hasNearForeground ? SLIGHT_BLUR / distance : 1.05,
+    blur: site === 'backdrop' || hasNearForeground ? SLIGHT_BLUR / distance : 1.05 * (isOffshore ? 0.45 : 1),
     sharpRange: hasNearForeground ? 1.1 : 0.6,
     hazeStart: Math.max(distance * 1.1, -placement.footprint.z * 0.7),
     hazeLength: 1100,

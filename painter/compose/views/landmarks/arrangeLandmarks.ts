@@ -43,6 +43,8 @@ const COST_WEIGHTS = {
   overlap: 16,
   /** Per view unit by which two landmarks are nearer than `MIN_AXIS_GAP` to one vertical line. */
   stacking: 0.11,
+  /** Per view unit by which the leading landmark is further than `MAX_LEAD_OFFSET` from the middle. */
+  eccentricity: 0.25,
   /** Per scene unit by which two footprints are too close. */
   collision: 1,
   /** Per view unit outside the frame's margin. */
@@ -64,6 +66,7 @@ const FRAME_REACH = VIEW.width / 2 - 8;
 const MIN_BASE = getViewHeight(0.1);
 const MIN_FOOTPRINT_GAP = 5;
 const MIN_AXIS_GAP = 34;
+const MAX_LEAD_OFFSET = 24;
 /** Further away, a landmark appears smaller than its slot, though not as much as perspective would make it. */
 const FULL_SIZE_MAGNIFICATION = 0.75;
 const SIZE_FACTORS = [1, 0.75];

@@ -29,7 +29,7 @@ import type {ViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
 const FIT_ITERATION_COUNT = 3;
 /** In square view units. */
-const MAX_SUBJECT_AREAS = {landmark: 8200, centrepiece: 6000};
+const MAX_SUBJECT_AREAS = {landmark: 7200, centrepiece: 6000};
 const BURIED_HILL_FRACTION = 0.62;
 
 export interface SizedLandmark extends LandmarkInstance {

@@ -16,6 +16,8 @@ const GARLAND_SPACING = 9;
 const GARLAND_HEIGHT = 5.6;
 /** A nearer sign would be cut by the side of the picture. */
 const MIN_SIGN_DISTANCE = 25;
+/** A sign is brighter than the landmark, so it may hide less of it than a house. */
+const SIGN = {reach: 1.5, top: 8, maxHiddenFraction: 0.35};
 const LAST_GARLAND_DISTANCE = 42;
 const MAX_PENNANT_HALF_WIDTH = 10;
 
@@ -63,6 +65,7 @@ function addNeonSigns(builder: WorldBuilder, street: Street, fronts: readonly Fr
   const {random} = builder;
   for (const {side, distance} of fronts.filter(front => front.distance > MIN_SIGN_DISTANCE)) {
     const point = street.getPoint(distance, side * facadeOffset);
+    if (builder.getHeightLimit(point, SIGN.reach, SIGN.maxHiddenFraction) < SIGN.top) continue;
     builder.addObject({type: 'fixture', id: 'bladeSign'}, point, {
       y: builder.getHeight(...point) + random.nextBetween(3.4, 4.4),
       yaw: -side * 90,
