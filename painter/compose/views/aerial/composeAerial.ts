@@ -6,7 +6,22 @@ import {includesCode} from '@veduta/painter/compose/town/countries';
 import type {Town} from '@veduta/painter/compose/town/town';
 import type {AerialPlan} from '@veduta/painter/compose/views/aerial/aerialPlan';
 import {boulevard, commons, crossroads, grid, highStreet, hillTown, star} from '@veduta/painter/compose/views/aerial/landPlans';
-import {bay, canals, harbor, inlet, meander, peninsula, riverIsland, riverLoop, riverReach, shoreline, sound, strait} from '@veduta/painter/compose/views/aerial/waterPlans';
+import {
+  bay,
+  canals,
+  cove,
+  harbor,
+  inlet,
+  lagoon,
+  meander,
+  peninsula,
+  riverIsland,
+  riverLoop,
+  riverReach,
+  shoreline,
+  sound,
+  strait,
+} from '@veduta/painter/compose/views/aerial/waterPlans';
 import {arrangeLandmarks} from '@veduta/painter/compose/views/landmarks/arrangeLandmarks';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {getFlatnessAllowance, getSlenderness, measureLandmark, type SizedLandmark} from '@veduta/painter/compose/views/landmarks/placement';
@@ -79,6 +94,12 @@ const ISLAND_RADIUS = 112;
 const MIN_MAIN_STREAM_FACTOR = 0.65;
 /** Streets in these countries run straight. */
 const GRID_COUNTRIES = 'US CA AU NZ AR MX CL CN';
+
+/** An island that leads needs open water in the middle of the picture. */
+function listAerialPlans(town: Town): readonly AerialPlan[] {
+  const leadsOnIsland = town.landmarks[0].landmark.site === 'island' && hasOpenWater(town) && !hasLandmarkBridge(town);
+  return leadsOnIsland ? [lagoon, cove] : AERIAL_PLANS;
+}
 
 function createIsometricShot(): Shot {
   const camera = {elevation: CAMERAS.isometric.elevation, azimuth: 0, viewport: {x: 0, y: 131, zoom: ISOMETRIC_ZOOM}};
@@ -165,7 +186,7 @@ function createSurroundingSea([centerX, centerZ]: Point2): Field {
 /** Composes the whole town from the air, out to the horizon. */
 export function composeAerial(input: ViewInput): StagedView {
   const {town, brief} = input;
-  const {plan, side, framing} = chooseVariation(input, AERIAL_PLANS, FRAMINGS);
+  const {plan, side, framing} = chooseVariation(input, listAerialPlans(town), FRAMINGS);
   const landmarks = town.landmarks.map(measureLandmark);
   const planScale = getPlanScale(input, landmarks[0]);
   const shot = createAerialShot(input, landmarks[0], framing.horizon, planScale);

@@ -185,3 +185,19 @@ export const inlet: AerialPlan = {
   bridgePoint: [4, 262],
   gridYaw: -22,
 };
+
+export const lagoon: AerialPlan = {
+  id: 'lagoon',
+  slots: listPoints([8, 285], [-84, 470], [84, 520]),
+  coast: listPoints([-30, 60], [-44, 190], [-70, 290], [-52, 385], [20, 430], [120, 410], [300, 370], [900, 420]),
+  hills: listPoints([-130, 620, 170], [190, 760, 220]),
+  gridYaw: -24,
+};
+
+export const cove: AerialPlan = {
+  id: 'cove',
+  slots: listPoints([-6, 300], [90, 500], [-90, 520]),
+  coast: listPoints([400, 150], [60, 185], [-30, 205], [-76, 270], [-78, 380], [-20, 470], [90, 450], [260, 520], [900, 700]),
+  hills: listPoints([-150, 600, 170], [150, 800, 220]),
+  gridYaw: -32,
+};

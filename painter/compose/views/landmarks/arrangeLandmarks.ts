@@ -171,7 +171,8 @@ export function arrangeLandmarks(landmarks: readonly SizedLandmark[], arrangemen
   for (const sized of landmarks.toSorted((first, second) => getPriority(first) - getPriority(second))) {
     const others = [...placements.values()];
     const options = listOptions(sized).filter(({placement}) => placement.bounds.top < getViewHeight(MAX_LANDMARK_TOP) + 1);
-    const best = findMinBy(options, ({placement, cost}) => cost + getPictureCost(placement, others) + getDistanceCost(placement, arrangement));
+    const getLeadCost = ({centerX}: LandmarkPlacement): number => (sized === landmarks[0] ? Math.max(0, Math.abs(centerX) - MAX_LEAD_OFFSET) * COST_WEIGHTS.eccentricity : 0);
+    const best = findMinBy(options, ({placement, cost}) => cost + getPictureCost(placement, others) + getLeadCost(placement) + getDistanceCost(placement, arrangement));
     if (!best) throw new Error(`The plan has no site for landmark "${sized.reference.id}".`);
     placements.set(sized, best.placement);
   }
