@@ -57,6 +57,8 @@ export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDra
   const drawBackdrop = prepareBackdrop(stage, sky, skyRegion);
   // Under an open sky the sun stands beside the frame, where the shadows say that it is. In haze they are too soft to tell.
   const hasSunDisc = weather.sunVisibility > 0 && (getSetting(layout) === 'studio' || weather.haze > 0);
+  // An aerial's strip of sky is so narrow that its clouds would cut the moon into pieces.
+  const hasMoonDisc = weather.moonVisibility > 0 && layout.view !== 'aerial';
 
   return phase => {
     const flash = getFlash(stage, phase);
@@ -64,7 +66,7 @@ export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDra
     if (flash > 0) passes.drawSprites(frame, flashShader, [{...FRAME_AREA, opacity: flash}]);
     drawEffects('backdrop', phase);
     if (hasSunDisc) passes.drawSprites(frame, sunShader, [createDiscSprite(stage, weather.sunVisibility)]);
-    if (weather.moonVisibility > 0) passes.drawSprites(frame, moonShader, [createDiscSprite(stage, weather.moonVisibility)]);
+    if (hasMoonDisc) passes.drawSprites(frame, moonShader, [createDiscSprite(stage, weather.moonVisibility)]);
     if (layout.sky.cloudscape) drawCloudscape(stage, sky.cloudscape, cloudRegion, phase, flash);
     drawEffects('sky', phase);
     for (const cloud of sky.clouds) drawCloud(stage, cloud, phase, flash);

@@ -4,7 +4,7 @@ import type {Stage} from '@veduta/painter/page/stage/stage';
 
 /** In a brighter picture, lamps do not stand out from the daylight. */
 const MIN_DARKNESS = 0.15;
-const MAX_FLARE_COUNT = 70;
+const MAX_FLARE_COUNT = 36;
 /** In view units, at a view scale of 1. */
 const FLARE_SIZE = 8;
 
