@@ -43,7 +43,7 @@ export function composeClayLayout(brief: Brief): Layout {
   return {
     ...layout,
     light: {...layout.light, mood: undefined},
-    sky: {...layout.sky, arch: undefined},
+    sky: {...layout.sky, floorColor: undefined},
     ground: {...layout.ground, plinthColor: CLAY_PLINTH_COLOR},
     objects: layout.objects.filter(isPermanent).map(addFoliage),
     movers: layout.movers.filter(isVehicle),

@@ -32,7 +32,7 @@ describe('a Miniature town', () => {
     expect(Math.max(...layouts.map(measureLandWidth))).toBeLessThan(VIEW.width);
   });
 
-  it('has no arch as a clay model', () => {
-    expect(composeClayLayout(briefs[0]).sky.arch).toBeUndefined();
+  it('has no floor as a clay model', () => {
+    expect(composeClayLayout(briefs[0]).sky.floorColor).toBeUndefined();
   });
 });

@@ -7,9 +7,9 @@ import type {Camera} from '@veduta/painter/models/scene/camera';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {createViewProjection} from '@veduta/painter/models/scene/viewProjection';
 
-/** In view units: half the plinth's width, and the height that the landmarks should reach in the arch. */
+/** In view units: half the plinth's width, and the height that the landmarks should reach. */
 const TARGET = {halfWidth: 65, top: 76};
-/** The view heights between which the plinth's nearest corner lies. A low town is raised, which shortens its arch. */
+/** The view heights between which the plinth's nearest corner lies. A low town is raised. */
 const FOOT_RANGE = [-41, -30] as const;
 const STRAIGHT_HALF_LENGTH = LAND.size / 2 - LAND.cornerRadius;
 

@@ -60,7 +60,7 @@ export const SAFE_VIEW = {
 /** In view units above the land's center. */
 const TABLETOP_HORIZON_RISE = 12;
 
-/** Returns the view y of the horizon in the arch behind a plinth. */
+/** Returns the view y of the horizon behind a plinth. */
 export function getTabletopHorizon({y, zoom}: Viewport = DEFAULT_VIEWPORT): number {
   return TABLETOP_HORIZON_RISE - y * zoom;
 }

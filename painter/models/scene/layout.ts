@@ -103,10 +103,10 @@ const cloudscapeSchema = z.object({clouds: z.array(cloudSchema), highClouds: z.l
 export type Cloudscape = z.infer<typeof cloudscapeSchema>;
 
 const skySchema = z.object({
-  /** The sky is a panel with a gilded arch behind the plinth, before a seamless backdrop with these colors at its top, middle and floor. */
-  arch: z.object({backdropColors: z.tuple([z.int(), z.int(), z.int()]).readonly()}).optional(),
+  /** The color of the floor under Miniature's plinth, which fades into the sky. A version 1 layout has none. */
+  floorColor: z.int().optional(),
   clouds: z.array(cloudSchema),
-  /** Miniature shows these in place of `clouds` outdoors, and behind them under glass or an arch. */
+  /** Miniature shows these in place of `clouds` outdoors, and behind them under glass or on a tabletop. */
   cloudscape: cloudscapeSchema.optional(),
   /** A clear position for the sun or the moon, in view coordinates. The style decides whether either shows. */
   disc: z.object({x: z.number(), y: z.number()}),

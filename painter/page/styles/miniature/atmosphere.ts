@@ -5,12 +5,12 @@ import {getCameraAxes, getTabletopHorizon, getViewHeight, type Lens} from '@vedu
 import type {Layer, Uniforms} from '@veduta/painter/page/gpu/layer';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import type {SceneContext, Stage} from '@veduta/painter/page/stage/stage';
-import {ARCH_TOP, getArchOutline} from '@veduta/painter/page/styles/miniature/arch/archOutline';
 import {getGlassOutline} from '@veduta/painter/page/styles/miniature/enclosure/glassOutline';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import fogTopShader from '@veduta/painter/page/styles/miniature/sky/fogTop.glsl';
 
 const VIGNETTES: Record<Setting, number> = {studio: 0, tabletop: 0.2, outdoors: 0.18, enclosure: 0.3};
+const TABLETOP_RAIN_OPACITY = 0.35;
 /** In view units. The sun stands beside the frame, where its light comes from. */
 const SUN_GLOW_X = 76;
 /** The sky has this altitude, and so is dark enough for white text, at TEXT_BOTTOM. */
@@ -49,11 +49,7 @@ export function getSkySpan({layout}: Pick<SceneContext, 'layout'>): {horizon: nu
     const {groundY, topCenterY, radius} = getGlassOutline(layout.camera, enclosure);
     return {horizon: groundY, height: topCenterY + radius - groundY};
   }
-  if (layout.sky.arch) {
-    const horizon = getTabletopHorizon(layout.camera.viewport);
-    return {horizon, height: ARCH_TOP - horizon};
-  }
-  const horizon = layout.camera.lens?.shift ?? 0;
+  const horizon = getSetting(layout) === 'tabletop' ? getTabletopHorizon(layout.camera.viewport) : (layout.camera.lens?.shift ?? 0);
   return {horizon, height: Math.max(MIN_SKY_HEIGHT, (TEXT_BOTTOM - horizon) / TEXT_ALTITUDES[layout.view === 'aerial' ? 'aerial' : 'level'])};
 }
 
@@ -111,7 +107,7 @@ function getFogUniforms({passes, layout, weather}: Stage, landmarkTop: number): 
   };
 }
 
-/** Shares the uniforms of sky.glsl, arch.glsl, atmosphere.glsl, emission.glsl and toneMap.glsl with all later passes. */
+/** Shares the uniforms of sky.glsl, rainStreak.glsl, atmosphere.glsl, emission.glsl and toneMap.glsl with all later passes. */
 export function shareAtmosphere(context: Stage): void {
   const {passes, layout, lighting} = context;
   const setting = getSetting(layout);
@@ -126,7 +122,7 @@ export function shareAtmosphere(context: Stage): void {
     uSunGlowCenter: [getLightSide(context) * SUN_GLOW_X, isAerial ? 0.04 : 0.13],
     uDistancePlane: getDistancePlane(context),
     uHazeProfile: getHazeProfile(context),
-    uArch: layout.sky.arch ? getArchOutline(layout.camera) : [0, 0],
+    uTownRainOpacity: setting === 'tabletop' ? TABLETOP_RAIN_OPACITY : 1,
     uLandmarkSpan: [base, top - base],
     uVignette: VIGNETTES[setting],
   };

@@ -1,16 +1,16 @@
 import {DETAIL_LEVELS} from '@veduta/painter/models/kit';
 import type {Layout} from '@veduta/painter/models/scene/layout';
 import {prepareEffects} from '@veduta/painter/page/effects/effectRenderers';
-import type {Layer} from '@veduta/painter/page/gpu/layer';
+import {clipRegion, type Layer} from '@veduta/painter/page/gpu/layer';
 import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import {cacheSlowLayers} from '@veduta/painter/page/stage/slowLayers';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {renderArch} from '@veduta/painter/page/styles/miniature/arch/arch';
 import {shareAtmosphere} from '@veduta/painter/page/styles/miniature/atmosphere';
 import {MINIATURE_EFFECTS} from '@veduta/painter/page/styles/miniature/effects';
 import {renderEnclosure} from '@veduta/painter/page/styles/miniature/enclosure/enclosure';
 import {prepareMirrors} from '@veduta/painter/page/styles/miniature/mirror/mirrors';
 import {renderNameCaption} from '@veduta/painter/page/styles/miniature/nameCaption';
+import {FLOOR_AREA, renderFloor} from '@veduta/painter/page/styles/miniature/sky/floor';
 import {prepareSky} from '@veduta/painter/page/styles/miniature/sky/sky';
 import {renderSkyLayers} from '@veduta/painter/page/styles/miniature/sky/skyLayers';
 import lampFlareShader from '@veduta/painter/page/styles/miniature/town/lampFlare.glsl';
@@ -44,8 +44,8 @@ export const MINIATURE: StyleDefinition = {
     shareAtmosphere(stage);
     const town = renderTownLayers(stage);
     const sky = renderSkyLayers(stage, town);
-    const arch = renderArch(stage, town.color);
-    const skyRegion = findSkyRegion(stage);
+    const floor = renderFloor(stage, town.color);
+    const floorRegion = clipRegion(findSkyRegion(stage), FLOOR_AREA);
     const drawEffects = prepareEffects(stage, MINIATURE_EFFECTS);
     const drawSky = prepareSky(stage, sky, drawEffects);
     const drawStaticTown = prepareStaticTown(stage, town);
@@ -54,7 +54,7 @@ export const MINIATURE: StyleDefinition = {
     stage.passes.disposeLayer(town.radiance);
     const drawScenery = cacheSlowLayers(stage, phase => {
       drawSky(phase);
-      if (arch) stage.passes.drawLayer(stage.frame, arch, skyRegion);
+      if (floor) stage.passes.drawLayer(stage.frame, floor, floorRegion);
       drawStaticTown(phase);
       mirrors.drawWetStreets(phase);
     });

@@ -2,7 +2,6 @@
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../../../shaders/include/weathering.glsl"
-#include "../include/arch.glsl"
 #include "../include/sky.glsl"
 
 // Rings in the town are smaller than those on the floor, which is nearer to life size.
@@ -12,7 +11,7 @@ const float PERSPECTIVE_RING_SCALE = 2.0 * TOWN_RING_SCALE;
 
 void main() {
   Surface surface = readSurface(toTexel(vView));
-  bool isFloor = surface.material == MATERIAL_NONE && !isPerspective() && uArch.y == 0.0;
+  bool isFloor = surface.material == MATERIAL_NONE && !isPerspective();
   float age = vParameters.x;
   float townRingScale = isPerspective() ? PERSPECTIVE_RING_SCALE : TOWN_RING_SCALE;
   float radius = length(vLocal) / (isFloor ? 1.0 : townRingScale);

@@ -2,7 +2,6 @@
 
 #include "../../../shaders/include/gBuffer.glsl"
 #include "../../../shaders/include/ground.glsl"
-#include "../include/arch.glsl"
 
 void main() {
   vec2 point = vLocal * vec2(1.9, 1.3) + vParameters.x;
@@ -11,5 +10,5 @@ void main() {
   float surfaceDepth = readDepth(toTexel(vView));
   if (!isPerspective()) surfaceDepth = max(surfaceDepth, projectPoint(projectOntoPlane(vView, uFloorLevel)).z);
   float clearance = smoothRamp(-0.3, 1.0, (vDepth - surfaceDepth) / vParameters.y);
-  fragmentColor = vec4(vColor.rgb * (0.95 + 0.09 * vLocal.y), 1.0) * density * clearance * vColor.a * getWeatherMask(vView);
+  fragmentColor = vec4(vColor.rgb * (0.95 + 0.09 * vLocal.y), 1.0) * density * clearance * vColor.a;
 }

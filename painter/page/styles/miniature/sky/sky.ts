@@ -7,7 +7,6 @@ import {toDisplayColor} from '@veduta/painter/page/light/displayColor';
 import {FRAME_AREA} from '@veduta/painter/page/stage/projection';
 import {findSkyRegion} from '@veduta/painter/page/stage/skyRegion';
 import type {Stage} from '@veduta/painter/page/stage/stage';
-import {ARCH_AREA} from '@veduta/painter/page/styles/miniature/arch/archOutline';
 import {getSetting, type Setting} from '@veduta/painter/page/styles/miniature/setting';
 import {drawCloud, drawCloudscape} from '@veduta/painter/page/styles/miniature/sky/cloudLayers';
 import flashShader from '@veduta/painter/page/styles/miniature/sky/flash.glsl';
@@ -52,7 +51,7 @@ function prepareBackdrop({passes, frame, isAnimated}: Stage, {backdrop}: SkyLaye
 /** Returns what fills a frame with its sky, back to front. */
 export function prepareSky(stage: Stage, sky: SkyLayers, drawEffects: EffectsDrawer): FrameDrawer {
   const {passes, frame, layout, weather} = stage;
-  const skyRegion = clipRegion(findSkyRegion(stage), layout.sky.arch ? ARCH_AREA : FRAME_AREA);
+  const skyRegion = findSkyRegion(stage);
   const cloudRegion = clipRegion(skyRegion, sky.cloudscape.area);
   const drawBackdrop = prepareBackdrop(stage, sky, skyRegion);
   // Under an open sky the sun stands beside the frame, where the shadows say that it is. In haze they are too soft to tell.

@@ -30,7 +30,7 @@ const POLISHED_FLOOR_GLOSS = 0.4;
 const WET_FLOOR_GLOSS = 0.5;
 /** The center and radius, in view units. */
 const STUDIO_RAINBOW = [0, 8, 62];
-const ARCH_RAINBOW = [14, 22, 62];
+const TABLETOP_RAINBOW = [14, 22, 62];
 
 export interface SkyLayers {
   /** Display colors. */
@@ -62,7 +62,7 @@ export function renderSkyLayers(stage: Stage, town: TownLayers): SkyLayers {
 function getRainbowCircle(stage: Stage): number[] {
   const setting = getSetting(stage.layout);
   if (setting === 'studio') return STUDIO_RAINBOW;
-  if (setting === 'tabletop') return ARCH_RAINBOW;
+  if (setting === 'tabletop') return TABLETOP_RAINBOW;
   const {horizon, height} = getSkySpan(stage);
   const [radius, altitude] = setting === 'outdoors' ? [105, 0.66] : [50, 0.72];
   return [-0.3 * radius * Math.sign(stage.layout.sky.disc.x), horizon + height * altitude - radius, radius];
