@@ -9,6 +9,9 @@ import {getWeather} from '@veduta/painter/compose/weather';
 import {hashSeed, Random} from '@veduta/painter/models/kit';
 import type {Appearance} from '@veduta/painter/models/scene/appearance';
 
+/** Only the brightest stars show. */
+const BLUE_HOUR_STAR_FRACTION = 0.15;
+
 /** Makes every choice that does not depend on the geometry. A migration passes the `options` and `variantIndex` of an earlier release. */
 export function composeAppearance(brief: Brief, {options = DESIGN_OPTIONS, variantIndex = getVariantIndex(brief)} = {}): Appearance {
   const seed = hashSeed(brief.place.id, brief.seed);
@@ -23,4 +26,10 @@ export function composeAppearance(brief: Brief, {options = DESIGN_OPTIONS, varia
     design: chooseDesign({brief, weather, options, variantIndex, random: new Random(seed)}),
     profile: QUALITY_PROFILES[brief.quality].drawing,
   };
+}
+
+/** The blue hour has the lights and effects of night, whichever side of sunset the weather phrase names. */
+export function composeBlueHourAppearance(brief: Brief): Appearance {
+  const night = composeAppearance({...brief, phrase: {...brief.phrase, time: 'night'}});
+  return {...night, light: {...night.light, isBlueHour: true}, weather: {...night.weather, starVisibility: night.weather.starVisibility * BLUE_HOUR_STAR_FRACTION}};
 }

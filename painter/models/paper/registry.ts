@@ -4,7 +4,15 @@ import type {CutoutOptions} from '@veduta/painter/models/paper/pieces';
 import {buildBerryBough, buildBlossomBough, buildBulrushes, buildFlowers, buildGrain, buildLeafFan, buildLeafyBough, buildPalmBough} from '@veduta/painter/models/paper/plants';
 import {buildGarland, buildLane, buildPaperBird, buildPaperCloud, buildPeak, buildPuddle, buildSnowyPeak, buildWaves} from '@veduta/painter/models/paper/scenery';
 import {buildBalustrade, buildBladeSign, buildFootbridge, buildInnSign, buildLanternCord, buildPennantCord} from '@veduta/painter/models/paper/streetPieces';
-import {buildFirThicket, buildFlowerHedge, buildFlowerThicket, buildGrassThicket, buildLeafThicket, buildPalmThicket, buildReedThicket} from '@veduta/painter/models/paper/thickets';
+import {
+  buildFirThicket,
+  buildFlowerHedge,
+  buildFlowerThicket,
+  buildGrassThicket,
+  buildLeafThicket,
+  buildPalmThicket,
+  buildReedThicket,
+} from '@veduta/painter/models/paper/thickets';
 
 /** Flat models for the rows staging. Stored layouts name these ids, so none may be removed. */
 export const CUTOUTS = {
