@@ -3,9 +3,9 @@ import {addArches, addLiftTowers, addTrusses, type ArchStructure, type LiftStruc
 import {addDeckPier} from '@veduta/painter/models/archetypes/bridges/pylons';
 import {createPalette, type Palette, type PaletteSpec} from '@veduta/painter/models/archetypes/palette';
 import {resolveStages} from '@veduta/painter/models/archetypes/volumes/resolveStages';
-import type {Volume} from '@veduta/painter/models/archetypes/volumes/stageSpec';
+import type {Volume, Volumes} from '@veduta/painter/models/archetypes/volumes/stageSpec';
 import {addVolumes, forEachCopy} from '@veduta/painter/models/archetypes/volumes/volumes';
-import {type Builder, type Landmark, listPoints, PIER_BOTTOM, type Span, type SpanLandmark} from '@veduta/painter/models/kit';
+import {type Builder, type Color, type Landmark, listPoints, PIER_BOTTOM, type Span, type SpanLandmark} from '@veduta/painter/models/kit';
 import {addDeck, addMasonryArches, FLAGSTONES} from '@veduta/painter/models/parts';
 
 /** Masonry arches, or a plain girder on piers. */
@@ -71,6 +71,10 @@ function addBuilding(builder: Builder, palette: Palette, {length, deck}: Span, {
   }
 }
 
+function addDeckLights(builder: Builder, {length, deck}: Span, color?: Color): void {
+  builder.repeatAlong({length, count: 3}, () => builder.addLight({radius: 16, color, y: deck.height + 4, z: deck.width}));
+}
+
 export function createBridge({site = 'span', palette: colors, structure, hasLowerDeck, buildings = [], ...traits}: BridgeSpec): Landmark {
   function build(builder: Builder, span: Span): void {
     const {length, deck} = span;
@@ -81,7 +85,23 @@ export function createBridge({site = 'span', palette: colors, structure, hasLowe
     if (hasLowerDeck) addDeck(builder, girder, {length, deck: {...deck, height: LOWER_DECK_HEIGHT}});
     addStructure(builder, palette, span, structure);
     for (const building of buildings) addBuilding(builder, palette, span, building);
-    builder.repeatAlong({length, count: 3}, () => builder.addLight({radius: 16, color: traits.floodlight, y: deck.height + 4, z: deck.width}));
+    addDeckLights(builder, span, traits.floodlight);
   }
   return {...DEFAULT_DIMENSIONS[site], ...traits, site, build};
+}
+
+export interface ModeledBridgeSpec<Name extends string> extends Omit<SpanLandmark, 'build'> {
+  palette: PaletteSpec;
+  /** The whole bridge with its deck, at the middle of `length`, with y = 0 at the quays. */
+  volumes: Volumes<Name>;
+}
+
+/** Returns a bridge that no `structure` describes. Its volumes are stretched along x to the length that the layout chooses. */
+export function createModeledBridge<Name extends string>({palette: colors, volumes, ...traits}: ModeledBridgeSpec<Name>): Landmark {
+  const modeledLength = (traits.length[0] + traits.length[1]) / 2;
+  function build(builder: Builder, span: Span): void {
+    builder.addAtPose({scale: [span.length / modeledLength, 1, 1]}, () => addVolumes(builder, createPalette(colors), volumes));
+    addDeckLights(builder, span, traits.floodlight);
+  }
+  return {...traits, build};
 }

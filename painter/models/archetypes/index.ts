@@ -1,4 +1,4 @@
-export {createBridge} from '@veduta/painter/models/archetypes/bridge';
+export {createBridge, createModeledBridge} from '@veduta/painter/models/archetypes/bridge';
 export {createBuilding} from '@veduta/painter/models/archetypes/building';
 export {createLighthouse} from '@veduta/painter/models/archetypes/lighthouse';
 export {createMountain} from '@veduta/painter/models/archetypes/mountain';

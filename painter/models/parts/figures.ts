@@ -3,6 +3,7 @@ import {
   createEllipse,
   createRectangle,
   createStar,
+  interpolate,
   interpolatePoints,
   interpolateTable,
   liftOutline,
@@ -10,6 +11,7 @@ import {
   listPoints,
   type Point3,
   type Pose,
+  type Range,
   rotatePlan,
   sampleRange,
   shadeSurface,
@@ -17,6 +19,7 @@ import {
   type Surface,
 } from '@veduta/painter/models/kit';
 import {addSculptedHead} from '@veduta/painter/models/parts/heads';
+import {addPortraitHead} from '@veduta/painter/models/parts/portraits';
 
 /** Figures are modelled 10 high, with the hips at the origin of the upper body, and scaled to their height. */
 const MODEL_HEIGHT = 10;
@@ -24,6 +27,7 @@ const SHOULDER: Point3 = [1, 2.85, 0];
 const ROBE_POINT_COUNT = 20;
 /** A smaller figure's face would cover only a few pixels. */
 const MIN_HEIGHT_FOR_FACE = 8;
+const MIN_HEIGHT_FOR_MUSCLES = 12;
 
 /** The elbow and the hand, or the knee and the foot, of the limb at +x, relative to the hips. */
 export interface Limb {
@@ -75,6 +79,8 @@ export interface FigureOptions extends Pose {
   leftArm?: ArmPose;
   rightArm?: ArmPose;
   isRobed?: boolean;
+  /** A shirt, trousers and boots. */
+  hasWorkClothes?: boolean;
   hasCloak?: boolean;
   hasWings?: boolean;
   /** These add attributes, in a frame at the hand or at the head's centre in which the figure is 10 high. */
@@ -110,8 +116,12 @@ function addCarvedArm(builder: Builder, surface: Surface, {joint, end}: Limb, ha
   }
 }
 
+function getArm(pose: ArmPose): Limb {
+  return typeof pose === 'string' ? ARM_POSES[pose] : pose;
+}
+
 function addArm(builder: Builder, surface: Surface, pose: ArmPose, hasSleeve: boolean, addToHand?: () => void): void {
-  const {joint, end} = typeof pose === 'string' ? ARM_POSES[pose] : pose;
+  const {joint, end} = getArm(pose);
   const hand = {x: end[0], y: end[1], z: end[2]};
   builder.addByDetail('molding', {
     detailed: () => addCarvedArm(builder, surface, {joint, end}, hasSleeve),
@@ -188,6 +198,43 @@ function addBeltAndHem(builder: Builder, surface: Surface): void {
   builder.addSkin(shadeSurface(surface, 0.94), {sections: [createRobeSection(-0.6, 2.1, 1.55, 0), createRobeSection(0.6, 1.9, 1.35, 0)], creaseAngle: 25});
 }
 
+/** The chest, abdomen and shoulder muscles at +x of a bare torso. */
+function addMuscles(builder: Builder, surface: Surface): void {
+  builder.addSphere(surface, {radius: 0.56, x: 0.47, y: 2.4, z: 0.46, roll: 12, scale: [1, 0.74, 0.6]});
+  for (const y of [1.05, 1.4, 1.75]) builder.addSphere(surface, {radius: 0.25, x: 0.23, y, z: 0.57, scale: [1, 0.78, 0.55]});
+  builder.addTube(surface, {path: listPoints([0.15, 3.55, -0.1], [0.6, 3.2, -0.05], [1.1, 3, 0]), radii: [0.22, 0.28, 0.24]});
+}
+
+/** A tube of cloth through `path`, whose radius swells and narrows into creases. */
+function addCreasedCloth(builder: Builder, surface: Surface, path: readonly Point3[], [startRadius, endRadius]: Range): void {
+  const points = smoothCurve(path, 5);
+  const radii = points.map((_point, index) => interpolate(startRadius, endRadius, index / (points.length - 1)) * builder.random.nextBetween(0.94, 1.08));
+  builder.addTube(surface, {path: points, radii});
+}
+
+function addTrouserLeg(builder: Builder, surface: Surface, {joint, end}: Limb): void {
+  const boot = shadeSurface(surface, 0.62);
+  const bootTop = interpolatePoints(joint, end, 0.55);
+  addCreasedCloth(builder, shadeSurface(surface, 0.84), [[0.38, 0.5, 0], interpolatePoints([0.6, 0, 0], joint, 0.3), joint, bootTop], [0.7, 0.48]);
+  builder.addTube(boot, {path: [bootTop, end], radii: [0.46, 0.38]});
+  builder.addBox(boot, {width: 0.76, height: 0.5, depth: 1.5, x: end[0], y: end[1] - 0.25, z: end[2] + 0.32});
+}
+
+function addShirt(builder: Builder, surface: Surface, arms: readonly ArmPose[]): void {
+  const seam = shadeSurface(surface, 0.8);
+  builder.addPrism(shadeSurface(surface, 0.58), {plan: createEllipse(2.16, 1.56, 14), height: 0.36, y: 0.5});
+  builder.addBox(shadeSurface(surface, 1.2), {width: 0.62, height: 0.46, depth: 0.14, y: 0.45, z: 0.78});
+  builder.addWire(seam, {path: listPoints([0, 0.9, 0.66], [0, 2.3, 0.76], [0, 3, 0.58]), thickness: 0.12});
+  builder.mirrorX(() => {
+    builder.addBox(seam, {width: 0.5, height: 0.52, depth: 0.12, x: 0.52, y: 1.95, z: 0.66, yaw: 18});
+    builder.addBeam(shadeSurface(surface, 1.12), {from: [0.42, 3.5, 0], to: [0.24, 2.98, 0.6], thickness: 0.26});
+  });
+  arms.forEach((pose, index) => {
+    const {joint, end} = getArm(pose);
+    builder.addAtPose({scale: [index === 0 ? 1 : -1, 1, 1]}, () => addCreasedCloth(builder, surface, [[0.5, 2.85, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.3)], [0.54, 0.42]));
+  });
+}
+
 function addCloak(builder: Builder, surface: Surface, hipHeight: number): void {
   const hem = -Math.min(3.6, hipHeight);
   builder.addSkin(shadeSurface(surface, 0.92), {
@@ -197,7 +244,8 @@ function addCloak(builder: Builder, surface: Surface, hipHeight: number): void {
 
 /** A human statue that faces +z. */
 export function addFigure(builder: Builder, surface: Surface, options: FigureOptions): void {
-  const {height, stance = 'standing', leftArm = 'down', rightArm = 'down', isRobed = false} = options;
+  const {height, stance = 'standing', leftArm = 'down', rightArm = 'down', isRobed = false, hasWorkClothes = false} = options;
+  const addLimb = hasWorkClothes ? addTrouserLeg : addLeg;
   const {hipHeight, leg} = STANCES[stance];
   const scale = height / MODEL_HEIGHT;
   const isCarved = builder.includesPart('molding');
@@ -207,16 +255,21 @@ export function addFigure(builder: Builder, surface: Surface, options: FigureOpt
         sections: (isCarved && !isRobed ? BROAD_TORSO_SECTIONS : TORSO_SECTIONS).map(([y, width, depth]) => liftPlan(createEllipse(width, depth, isCarved ? 14 : 8), y)),
         creaseAngle: 70,
       });
-      if (!isRobed) builder.addMolding(() => addBeltAndHem(builder, surface));
+      if (hasWorkClothes) addShirt(builder, surface, [leftArm, rightArm]);
+      else if (!isRobed && isCarved) {
+        addBeltAndHem(builder, surface);
+        if (height >= MIN_HEIGHT_FOR_MUSCLES) builder.mirrorX(() => addMuscles(builder, surface));
+      }
       builder.addAtPose({y: 4.22, z: 0.08}, () => {
         if (height < (isCarved ? MIN_HEIGHT_FOR_FACE / 2 : MIN_HEIGHT_FOR_FACE)) addPlainHead(builder, surface);
+        else if (hasWorkClothes) addPortraitHead(builder, surface, {radius: 0.68});
         else addSculptedHead(builder, surface, {radius: 0.66, hairStyle: isRobed ? 'bun' : 'short', pitch: -8});
         options.addToHead?.();
       });
       addArm(builder, surface, leftArm, isRobed, options.addToLeftHand);
       builder.addAtPose({scale: [-1, 1, 1]}, () => addArm(builder, surface, rightArm, isRobed, options.addToRightHand));
-      addLeg(builder, surface, leg);
-      builder.addAtPose({scale: [-1, 1, stance === 'striding' ? -1 : 1]}, () => addLeg(builder, surface, leg));
+      addLimb(builder, surface, leg);
+      builder.addAtPose({scale: [-1, 1, stance === 'striding' ? -1 : 1]}, () => addLimb(builder, surface, leg));
       if (isRobed) addRobe(builder, surface, hipHeight, leg);
       if (options.hasCloak) addCloak(builder, surface, hipHeight);
       if (options.hasWings) builder.mirrorX(() => builder.addAtPose({x: 0.3, y: 2.2, z: -0.6, yaw: 28}, () => addWing(builder, surface)));

@@ -31,6 +31,7 @@ export * from '@veduta/painter/models/parts/openings';
 export * from '@veduta/painter/models/parts/ottomanDomes';
 export * from '@veduta/painter/models/parts/palaces';
 export * from '@veduta/painter/models/parts/patternedRoofs';
+export * from '@veduta/painter/models/parts/portraits';
 export * from '@veduta/painter/models/parts/ranges';
 export * from '@veduta/painter/models/parts/roofs';
 export * from '@veduta/painter/models/parts/rotors';

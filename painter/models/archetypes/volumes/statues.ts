@@ -1,6 +1,6 @@
 import {type ColorReference, getSurface, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {type Builder, createCircle, liftOutline, listPoints, mirrorPolygon, type Pose, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addAnimal, addEquestrian, addFigure, addSculptedHead, addSeatedBuddha, type AnimalOptions, type FigureOptions, GOLD} from '@veduta/painter/models/parts';
+import {addAnimal, addEquestrian, addFigure, addPortraitHead, addSculptedHead, addSeatedBuddha, type AnimalOptions, type FigureOptions, GOLD, type PortraitTraits} from '@veduta/painter/models/parts';
 
 type AddSculpture = (builder: Builder, surface: Surface) => void;
 
@@ -41,15 +41,13 @@ const HEADDRESSES = {
   topknot: (builder, surface) => builder.addSphere(surface, {radius: 0.36, y: 0.78}),
 } satisfies Record<string, AddSculpture>;
 
-export interface StatueStage extends Pick<FigureOptions, 'leftArm' | 'rightArm' | 'hasWings' | 'hasCloak' | 'isRobed' | 'stance'> {
-  statue: 'figure' | 'buddha' | 'head' | 'equestrian' | 'quadriga' | 'bird' | 'fish' | AnimalOptions['species'];
+export interface StatueStage extends Pick<FigureOptions, 'leftArm' | 'rightArm' | 'hasWings' | 'hasCloak' | 'isRobed' | 'hasWorkClothes' | 'stance'>, PortraitTraits {
+  statue: 'figure' | 'buddha' | 'head' | 'portrait' | 'equestrian' | 'quadriga' | 'bird' | 'fish' | AnimalOptions['species'];
   height: number;
   color?: ColorReference;
   leftHand?: keyof typeof HELD_OBJECTS;
   rightHand?: keyof typeof HELD_OBJECTS;
   headdress?: keyof typeof HEADDRESSES;
-  /** Of a `head`. */
-  hasBeard?: boolean;
   /** Of an animal, or of an equestrian's horse. */
   gait?: AnimalOptions['stance'];
 }
@@ -75,7 +73,7 @@ function addQuadriga(builder: Builder, surface: Surface): void {
 }
 
 function addPosedFigure(builder: Builder, surface: Surface, stage: StatueStage): void {
-  const {height, stance, hasWings, hasCloak, isRobed = true, leftHand, rightHand, headdress} = stage;
+  const {height, stance, hasWings, hasCloak, hasWorkClothes, isRobed = !hasWorkClothes, leftHand, rightHand, headdress} = stage;
   const {leftArm = leftHand && 'bent', rightArm = rightHand && 'staff'} = stage;
   addFigure(builder, surface, {
     height,
@@ -83,6 +81,7 @@ function addPosedFigure(builder: Builder, surface: Surface, stage: StatueStage):
     hasWings,
     hasCloak,
     isRobed,
+    hasWorkClothes,
     leftArm,
     rightArm,
     addToLeftHand: leftHand && (() => HELD_OBJECTS[leftHand](builder, surface)),
@@ -101,7 +100,9 @@ export function addStatue(builder: Builder, palette: Palette, stage: StatueStage
     case 'buddha':
       return addSeatedBuddha(builder, surface, {height, gesture: 'meditation'});
     case 'head':
-      return addSculptedHead(builder, surface, {radius: height / 2, hairStyle: 'short', hasBeard: stage.hasBeard, y: height / 2});
+      return addSculptedHead(builder, surface, {radius: height / 2, hairStyle: 'short', y: height / 2});
+    case 'portrait':
+      return addPortraitHead(builder, surface, {radius: height / 2, hairStyle: stage.hairStyle, beardStyle: stage.beardStyle, hasMustache: stage.hasMustache, y: height / 2});
     case 'equestrian':
       return addEquestrian(builder, surface, {height, stance: gait === 'lying' ? undefined : gait, rightArm: stage.rightArm});
     case 'quadriga':

@@ -7,7 +7,7 @@ export const rodeoArena = createStadium({
   volumes: {
     cowboy: [
       {x: -19, z: 9, size: 6, height: 2},
-      {statue: 'figure', height: 22, color: 0xa88058, isRobed: false, headdress: 'hat', rightArm: 'onHip'},
+      {statue: 'figure', height: 22, color: 0xa88058, hasWorkClothes: true, headdress: 'hat', rightArm: 'onHip'},
     ],
   },
 });

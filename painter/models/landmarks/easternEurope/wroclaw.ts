@@ -15,6 +15,7 @@ export const townHall = createBuilding({
     ],
   },
   features: [
+    {type: 'tracery', on: 'hall', size: [1.5, 3.4], x: [-3.9, 3.9], y: 6.8},
     {type: 'clock', on: 'hall', size: 4.4, y: 8.6, color: 'gold'},
     {type: 'tracery', on: 'hall', size: [2, 4.4], x: [-3.4, 0, 3.4], y: 1.4},
   ],
@@ -22,14 +23,16 @@ export const townHall = createBuilding({
 
 export const centennialHall = createBuilding({
   apron: 'garden',
-  palette: {wall: 0xe0cca0, material: 'concrete'},
+  palette: {wall: 0xecd0a0, trim: 0xf8e8c8, roof: 0x88a098, glass: 0x587898},
   volumes: {
-    apses: [{z: 9, repeat: 4, size: 14, plan: 'round', height: 2.8, tiers: 2, shrink: 0.84, facade: 'grid'}],
+    ambulatory: [{size: 29, sides: 16, height: 3.4, facade: 'pilasters', roof: {type: 'pyramid', height: 1}}],
+    apses: [{z: 9, repeat: 4, size: 13, sides: 12, height: 3.2, tiers: 2, shrink: 0.84, facade: 'piers', y: 3.4, roof: {type: 'slab', height: 0.4}}],
     dome: [
-      {size: 24, plan: 'round', height: 7},
-      {size: 23, height: 2.3, tiers: 4, shrink: 0.76, facade: 'grid'},
-      {size: 6, height: 1, roof: {type: 'dome', height: 1.2}},
+      {size: 21, sides: 16, height: 11, pattern: 'ashlar'},
+      {size: 20.4, height: 2.6, tiers: 4, shrink: 0.78, facade: 'piers', roof: {type: 'slab', height: 0.4}},
+      {size: 5.4, height: 1.8, facade: 'belfry', roof: {type: 'dome', height: 1.4}},
     ],
-    iglica: [{x: -15, z: 14, size: 1.4, sides: 3, height: 34, taper: 0.1, color: 'steel'}],
+    portico: [{z: 16, size: [11, 4], height: 6, facade: 'colonnade', roof: {type: 'slab', height: 0.7, color: 'trim'}}],
+    iglica: [{x: -14, z: 14, size: 1.2, sides: 3, height: 34, taper: 0.1, color: 'steel'}],
   },
 });

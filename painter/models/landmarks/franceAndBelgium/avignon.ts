@@ -1,4 +1,4 @@
-import {createBuilding} from '@veduta/painter/models/archetypes';
+import {createBuilding, createModeledBridge} from '@veduta/painter/models/archetypes';
 
 export const papalPalace = createBuilding({
   isSacred: true,
@@ -17,16 +17,25 @@ export const papalPalace = createBuilding({
   features: [{type: 'portal', on: 'newPalace', size: [3, 5], x: -1.1}],
 });
 
-export const saintBenezetBridge = createBuilding({
-  site: 'offshore',
-  palette: {wall: 0xdccca8, roof: 0xc0a888, arch: 'segmental'},
+export const saintBenezetBridge = createModeledBridge({
+  site: 'span',
+  length: [44, 50],
+  deck: {height: 4, width: 3.8},
+  isFootbridge: true,
+  isHumped: true,
+  palette: {wall: 0xe4d0a8, roof: 0xc09878},
   volumes: {
-    arches: [{size: [34, 3.8], height: 6.4, facade: 'viaduct', bays: 4, opening: [0.78, 0.8], parapet: 'balustrade'}],
-    cutwaters: [{x: -8.5, row: {count: 4, step: [8.4, 0, 0]}, size: [2, 8], sides: 6, height: 3}],
+    arches: [{x: -7.6, y: -3, size: [32, 3.8], height: 8.4, facade: 'viaduct', bays: 4, opening: [0.78, 0.86], parapet: 'balustrade'}],
+    cutwaters: [{x: -15.6, y: -3, row: {count: 4, step: [8, 0, 0]}, size: [2, 7], sides: 6, height: 4.4, pattern: 'ashlar', roof: {type: 'pyramid', height: 1.2, color: 'wall'}}],
     chapel: [
-      {z: 3.4, size: 4.2, height: 9.6, facade: 'slits', pattern: 'ashlar', roof: {type: 'gable', height: 1.6}},
-      {y: -0.6, size: [2, 0.6], height: 2.6, facade: 'viaduct', bays: 1, roof: {type: 'gable', height: 0.8, ridge: 'z'}},
+      {x: -7.6, y: -3, z: 3.2, size: 4.2, height: 7, pattern: 'ashlar'},
+      {height: 5, facade: 'arches', bays: 1, roof: {type: 'gable', height: 1.6, ridge: 'z'}},
+      {y: -0.8, z: 1.6, size: [2.2, 0.6], height: 2.6, facade: 'viaduct', bays: 1, roof: {type: 'gable', height: 0.8, ridge: 'z'}},
     ],
-    gatehouse: [{x: -19, size: [5.6, 7], height: 14, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'}],
+    gatehouse: [{x: -26, size: [6, 7], height: 14, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'}],
+    philippeLeBelTower: [
+      {x: 26.4, size: 6, height: 15, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'},
+      {x: 1.4, size: 2.2, height: 3.4, parapet: 'battlements'},
+    ],
   },
 });

@@ -54,12 +54,24 @@ export const pontsCouverts = createBridge({
 
 export const europeanParliament = createBuilding({
   site: 'waterfront',
-  palette: {wall: 0xd4c0b8, glass: 0x78a8c0, material: 'metal'},
+  palette: {wall: 0xe8b8a0, trim: 0xf8f0e8, roof: 0xc88850, glass: 0x68a8c0, material: 'metal'},
   volumes: {
-    wing: [{z: 6, size: [42, 17], plan: 'lens', height: 7, facade: 'curtainWall'}],
-    chamber: [{x: 9, y: 7, z: 6, size: [14, 10], plan: 'round', height: 1, roof: {type: 'dome', height: 3}}],
-    tower: [{x: -4, z: -4, size: 22, plan: 'round', thickness: 4, height: 15, facade: 'curtainWall', pattern: 'bands'}],
-    openFrame: [{on: 'tower', z: -5.5, size: [22, 11], plan: 'crescent', thickness: 3, height: 5.4, facade: 'grid'}],
-    flagpole: [{x: 17, y: 7, z: 6, size: 0.3, height: 4, flag: [[0x2848a8]]}],
+    wing: [
+      {z: 7, size: [35, 14], plan: 'lens', height: 2.4, facade: 'colonnade'},
+      {size: [36, 15], height: 6, facade: 'curtainWall', pattern: 'bands'},
+      {size: [37, 16], height: 0.5, color: 'trim'},
+    ],
+    chamber: [{x: 8, y: 8.9, z: 7, size: [12, 9], plan: 'round', height: 1.4, color: 'roof', roof: {type: 'dome', height: 4, ribs: 'trim'}}],
+    tower: [
+      {x: -3, z: -4, size: 21, plan: 'round', thickness: 4, height: 17, facade: 'grid'},
+      {height: 3, facade: 'curtainWall', pattern: 'bands'},
+    ],
+    towerRings: [{x: -3, y: 10, z: -4, row: {count: 4, step: [0, 3.3, 0]}, size: 22, plan: 'round', thickness: 1.2, height: 0.45, color: 'trim'}],
+    openFrame: [
+      {on: 'tower', size: 21, sides: 20, height: 3, facade: 'stilts'},
+      {size: 21.6, plan: 'round', thickness: 1.4, height: 0.5, color: 'trim'},
+    ],
+    upperFloors: [{on: 'tower', z: -5, size: [20, 10], plan: 'crescent', thickness: 3.4, height: 8.6, facade: 'grid'}],
+    flagpoles: [{x: -12, y: 8.9, z: 9.4, row: {count: 4, step: [3.6, 0, 1.1]}, size: 0.2, height: 1.6, flag: [[0x2848c0]]}],
   },
 });

@@ -1,4 +1,4 @@
-import {createBuilding, listPoints} from '@veduta/painter/models/archetypes';
+import {createBuilding} from '@veduta/painter/models/archetypes';
 import {type Builder} from '@veduta/painter/models/kit';
 import {addLettering, GRANITE, WHITE_PAINT} from '@veduta/painter/models/parts';
 
@@ -11,33 +11,15 @@ function addInscriptionWall(builder: Builder): void {
 
 export const karlMarxMonument = createBuilding({
   yaws: [0],
-  palette: {wall: 0xd4d0c4, accent: 0xa89468, material: 'concrete'},
+  palette: {wall: 0xe0dccc, accent: 0xa89878, material: 'concrete'},
   volumes: {
-    offices: [{z: -9, size: [32, 6], height: 19, facade: 'ribbons'}],
+    offices: [{z: -5, size: [31, 4], height: 19, facade: 'ribbons'}],
     head: [
-      {x: -7, z: 4, size: 12, height: 0.8, taper: 0.85, facade: 'steps'},
-      {size: 7, height: 5.4, color: 0xa88070, pattern: 'ashlar'},
-      {statue: 'head', height: 11, color: 'accent'},
+      {x: -8, z: 2.4, size: [13, 10.6], height: 0.8, taper: 0.85, facade: 'steps'},
+      {size: 7.6, height: 7, color: 0xb88878, pattern: 'ashlar'},
+      {size: 6.6, sides: 7, height: 2.4, color: 'accent'},
+      {y: -0.6, statue: 'portrait', height: 13, hairStyle: 'mane', beardStyle: 'full', hasMustache: true, color: 'accent'},
     ],
-    axis: [{x: -7, size: 1, height: 0}],
-    beard: [
-      {
-        on: 'axis',
-        x: 0.5,
-        y: 6.4,
-        z: 7.6,
-        repeat: 'x',
-        row: {count: 4, step: [0.95, 0.45, -0.55]},
-        path: listPoints([0, 2.4, 0], [0.2, 0.8, 0.9], [0, -0.8, 0.6]),
-        isSmooth: true,
-        thickness: [1.4, 2.2, 0.8],
-        color: 'accent',
-      },
-    ],
-    hair: [{on: 'axis', x: 1.8, y: 9, z: 2.4, repeat: 'x', part: 'sphere', size: 6.4, height: 7.4, color: 'accent'}],
-    inscription: [{x: 7.4, y: 3, z: -5.7, build: addInscriptionWall}],
-    mustache: [
-      {on: 'axis', y: 9.4, z: 9, repeat: 'x', path: listPoints([0, 0, 0], [1.2, -0.3, -0.1], [2.2, -1.2, -0.6]), isSmooth: true, thickness: [0.9, 1.1, 0.5], color: 'accent'},
-    ],
+    inscription: [{x: 8.4, y: 5, z: -2.7, scale: 0.78, build: addInscriptionWall}],
   },
 });

@@ -40,7 +40,7 @@ export const lincolnTomb = createBuilding({
     ],
     bust: [
       {z: 14, size: 2.2, height: 2.6},
-      {statue: 'head', height: 3},
+      {statue: 'portrait', beardStyle: 'chin', height: 3},
     ],
   },
   features: [{type: 'portal', on: 'terrace', size: [3, 3.8]}],

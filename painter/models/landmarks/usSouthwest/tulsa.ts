@@ -4,7 +4,7 @@ export const goldenDriller = createBuilding({
   palette: {wall: 0xe0b458, material: 'concrete'},
   volumes: {
     plinth: [{size: [20, 11], height: 1, color: 'granite'}],
-    driller: [{x: -3, y: 1, statue: 'figure', height: 28, color: 'wall', isRobed: false, leftArm: 'bent', rightArm: 'onHip', headdress: 'hat'}],
+    driller: [{x: -3, y: 1, statue: 'figure', height: 28, color: 'wall', hasWorkClothes: true, leftArm: 'bent', rightArm: 'onHip', headdress: 'hat'}],
     derrick: [
       {x: 4.6, y: 1, z: 1.6, size: 6, height: 17, taper: 0.3, facade: 'lattice', rows: 5, color: 0x70787c},
       {size: 2.6, height: 0.5, color: 0x70787c},

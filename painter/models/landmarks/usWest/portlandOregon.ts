@@ -25,20 +25,23 @@ export const mountHood = createMountain({
 });
 
 export const portlandBuilding = createBuilding({
-  palette: {wall: 0xf0e0c0, accent: 0xb05c48, glass: 0x486078, material: 'concrete'},
+  palette: {wall: 0xf4e0bc, accent: 0xc06448, trim: 0x78a8c8, glass: 0x486078, material: 'concrete'},
   volumes: {
     block: [
-      {size: 22, height: 3.4, facade: 'loggia', color: 0x58a098},
-      {size: 20, height: 2.6, color: 0x58a098},
-      {size: 18, height: 22, facade: 'windows', bays: 9},
-      {size: 11, height: 2, color: 0x88b8c0},
+      {size: 22, height: 3.4, facade: 'arcade', bays: 7, color: 0x58a898},
+      {size: 20, height: 2.6, facade: 'windows', bays: 9, color: 0x58a898},
+      {size: 17, height: 24, facade: 'windows', bays: 11, rows: 12},
+      {size: 17.8, height: 0.6, color: 'accent'},
+      {size: 12, height: 2.4, facade: 'colonnade', color: 0x88b8c0},
     ],
-    keystones: [{y: 21, z: 9, repeat: 4, outline: listPoints([4, 0], [6.6, 6], [0, 6]), depth: 0.9, color: 'accent'}],
-    portlandia: [{y: 3.4, z: 10.8, statue: 'figure', height: 5, color: 0xa87048, leftArm: 'staff', leftHand: 'spear'}],
+    lobby: [{size: 19, height: 3.3, facade: 'curtainWall'}],
+    glassWalls: [{y: 6, z: 8.5, repeat: 4, size: [9.4, 0.5], height: 14, facade: 'curtainWall'}],
+    pilasters: [{x: 1.5, y: 6, z: 8.9, repeat: 'x', row: {count: 4, step: [0.8, 0, 0]}, size: [0.45, 0.6], height: 12, color: 'accent'}],
+    capitals: [{x: 2.7, y: 18, z: 9, repeat: 'x', size: [3, 0.8], height: 2.4, taper: [1.3, 3], color: 'accent'}],
+    keystone: [{y: 21, z: 8.5, size: [8, 1], height: 1.9, tiers: 4, shrink: 1.17, facade: 'ribbons', color: 'accent'}],
+    sidePilasters: [{x: 8.9, y: 6, z: -3.9, repeat: 'x', row: {count: 4, step: [0, 0, 2.6]}, size: [0.7, 1.2], height: 15, facade: 'fins', color: 'accent'}],
+    medallions: [{x: 9.2, y: 21, z: -3.9, repeat: 'x', row: {count: 4, step: [0, 0, 2.6]}, part: 'sphere', size: [0.8, 2], height: 2, color: 'trim'}],
+    garlands: [{x: 8.8, y: 21.5, repeat: 'x', size: [0.5, 13], height: 1, color: 'trim'}],
+    portlandia: [{y: 3.4, z: 10.6, statue: 'figure', height: 6.4, color: 0xc88850, leftArm: 'staff', leftHand: 'spear'}],
   },
-  features: [
-    {type: 'panel', on: 'block', size: [9, 14.6], y: 6.2, faces: 'all', color: 'glass'},
-    {type: 'panel', on: 'block', size: [0.6, 11], x: [-3.6, -2.6, -1.6, 1.6, 2.6, 3.6], y: 6.2, z: 0.2, faces: 'all', color: 'accent'},
-    {type: 'panel', on: 'block', size: [3.4, 2], x: [-2.6, 2.6], y: 17.2, z: 0.4, faces: 'all', color: 'accent'},
-  ],
 });
