@@ -8,6 +8,7 @@ import {composeLayout} from '@veduta/painter/compose/composeLayout';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
 import {anyTownBrief, type BriefChanges, createCityBrief} from '@veduta/painter/compose/testing/briefs';
 import {listLandlockedLandmarks, listModelsInWater, listStrandedBridges, measureViewLandmarks, type VisibleLandmark} from '@veduta/painter/compose/views/testing/viewFaults';
+import {getLandmark} from '@veduta/painter/models/landmarks/registry';
 import {getViewHeight} from '@veduta/painter/models/scene/camera';
 import {type Layout, layoutSchema} from '@veduta/painter/models/scene/layout';
 
@@ -80,6 +81,13 @@ describe('composeView', () => {
   it.each(WORLD_VIEWS)('composes the same %s from the same brief', view => {
     const brief = createLeadBrief(view, 'london/bigBen');
     expect(JSON.stringify(composeLayout(brief))).toBe(JSON.stringify(composeLayout(brief)));
+  });
+
+  it.each(['street', 'closeUp'])('stands houses at the height of the deck of a gorge in a %s', view => {
+    const {objects, world} = composeLayout(createLeadBrief(view, 'porto/domLuisBridge'));
+    const deckLevel = getLandmark('porto/domLuisBridge').deck.height * objects[0].scale;
+    const houseLevels = world.batches.filter(({model}) => model.type === 'house').flatMap(({poses}) => poses.map(([, y]) => y));
+    expect(Math.max(...houseLevels)).toBeCloseTo(deckLevel, 0);
   });
 
   it.each(['street', 'skyline', 'closeUp', 'globe'])('puts more into a Pro %s', view => {

@@ -231,7 +231,9 @@ function addShirt(builder: Builder, surface: Surface, arms: readonly ArmPose[]):
   });
   arms.forEach((pose, index) => {
     const {joint, end} = getArm(pose);
-    builder.addAtPose({scale: [index === 0 ? 1 : -1, 1, 1]}, () => addCreasedCloth(builder, surface, [[0.5, 2.85, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.3)], [0.54, 0.42]));
+    builder.addAtPose({scale: [index === 0 ? 1 : -1, 1, 1]}, () =>
+      addCreasedCloth(builder, surface, [[0.5, 2.85, 0], SHOULDER, joint, interpolatePoints(joint, end, 0.3)], [0.54, 0.42]),
+    );
   });
 }
 

@@ -1,4 +1,18 @@
-import {type Builder, getCosine, getSine, interpolate, interpolateTable, listPoints, type Point3, type Pose, sampleNoise, sampleRange, shadeSurface, smoothStep, type Surface} from '@veduta/painter/models/kit';
+import {
+  type Builder,
+  getCosine,
+  getSine,
+  interpolate,
+  interpolateTable,
+  listPoints,
+  type Point3,
+  type Pose,
+  sampleNoise,
+  sampleRange,
+  shadeSurface,
+  smoothStep,
+  type Surface,
+} from '@veduta/painter/models/kit';
 
 /** `[y, radius]` from the chin to the crown, for a head of radius 1. */
 const HALF_WIDTHS = listPoints([-1, 0.3], [-0.9, 0.46], [-0.62, 0.64], [-0.15, 0.74], [0.45, 0.75], [0.75, 0.64], [0.92, 0.42], [1, 0.1]);
@@ -29,7 +43,7 @@ const MUSTACHE_RELIEF = [0.15, -0.5, 0.2, 0.08, 0.15];
 const HAIR_STYLES = {
   short: {thickness: 0.13, front: 0.66, side: 0.1},
   wig: {thickness: 0.26, front: 0.76, side: -0.4},
-  mane: {thickness: 0.46, front: 0.74, side: -0.6},
+  mane: {thickness: 0.54, front: 0.74, side: -0.6},
 };
 /** `length` hangs below the chin, and `top` is the y at which it starts under the nose. */
 const BEARD_STYLES = {
@@ -63,8 +77,8 @@ function sampleHead({hairStyle = 'short', beardStyle, hasMustache}: PortraitTrai
   const beard = beardStyle && BEARD_STYLES[beardStyle];
   const hairFraction = smoothStep(0, 0.16, y - interpolate(hair.front, hair.side, smoothStep(42, 78, Math.abs(angle))));
   const beardFraction = beard ? smoothStep(0, 0.2, interpolate(beard.top, -0.05, smoothStep(14, 70, Math.abs(angle))) - y) : 0;
-  const lock = sampleNoise(angle * 0.13 + 40 + getSine(y * 260) * 0.5, y * 2.2 + 9);
-  const growth = 1 + Math.max(hairFraction * hair.thickness * smoothStep(1.5, 0.3, y), beardFraction * (beard?.thickness ?? 0)) * (0.6 + 0.8 * lock);
+  const lock = sampleNoise(angle * 0.17 + 40 + getSine(y * 260) * 0.5, y * 2.2 + 9);
+  const growth = 1 + Math.max(hairFraction * hair.thickness * smoothStep(1.5, 0.3, y), beardFraction * (beard?.thickness ?? 0)) * (0.45 + 1.1 * lock);
   const rise = hairFraction * 0.14 * Math.max(0, y) - beardFraction * (beard?.length ?? 0) * smoothStep(-0.6, -1, y) * (0.7 + 0.6 * lock);
   const hairShade = Math.max(hairFraction, beardFraction) * 0.34 * (1 - lock);
   return {point: [x * growth, y + rise, z * growth + relief + mustache], brightness: Math.max(0.5, 1 + 2.8 * Math.min(0, relief) - hairShade - mustache)};

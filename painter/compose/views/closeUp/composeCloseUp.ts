@@ -1,6 +1,7 @@
 import {createBoxField, toPlanPoint} from '@veduta/painter/compose/geometry/fields';
 import {listCloseUpPlans, type CloseUpPlan} from '@veduta/painter/compose/views/closeUp/closeUpPlans';
 import {STAIRCASE_START} from '@veduta/painter/compose/views/closeUp/foregrounds';
+import {addGorge, createGorge, GORGE_BRIDGE_WIDTH, MAX_GORGE_YAW, measureLoneLandmark} from '@veduta/painter/compose/views/landmarks/gorge';
 import {addLandmarkGrounds, reserveLandmarkGrounds} from '@veduta/painter/compose/views/landmarks/landmarkGrounds';
 import {
   buryHillFoot,
@@ -9,7 +10,6 @@ import {
   getFlatnessAllowance,
   getSlenderness,
   type LandmarkPlacement,
-  measureLandmark,
   type SizedLandmark,
 } from '@veduta/painter/compose/views/landmarks/placement';
 import {createSiteChannel} from '@veduta/painter/compose/views/landmarks/siteChannel';
@@ -45,6 +45,8 @@ const LANDMARK_SCALE = 1.5;
 const DISTANCES: Record<keyof typeof FOCAL_LENGTHS, Range> = {ground: [64, 110], raised: [96, 165]};
 /** An embankment needs room for the water before its landmark. */
 const NEAR_BANK_DISTANCE = 26;
+/** The woods below a gorge start behind any foreground. */
+const GORGE_WOODS_DISTANCE = 44;
 const ROOFTOP_DISTANCE_FACTOR = 1.38;
 /** The horizon crosses the landmark below this fraction of its height. */
 const MAX_HORIZON_FRACTION = 0.66;
@@ -111,7 +113,8 @@ function placeSubject(
   if (landmark.site === 'backdrop') {
     return fitLandmarkAt(subject, {point: [0, -BACKDROP_DISTANCE], y: 0, yaw: 0}, {width: LANDMARK_WIDTHS.backdrop, height: Infinity}, viewX, projection);
   }
-  const width = isBridge(landmark) ? LANDMARK_WIDTHS.bridge : maxWidth * getFlatnessAllowance(subject);
+  const bridgeWidth = landmark.site === 'gorge' ? GORGE_BRIDGE_WIDTH : LANDMARK_WIDTHS.bridge;
+  const width = isBridge(landmark) ? bridgeWidth : maxWidth * getFlatnessAllowance(subject);
   return fitSubjectAt(
     subject,
     {point: [0, -distance], y, yaw},
@@ -134,15 +137,15 @@ function createRamp(rise: number, topDistance: number): HeightSampler {
 export function composeCloseUp(input: ViewInput): StagedView {
   const {town, brief} = input;
   const {plan, side, framing} = chooseVariation(input, listCloseUpPlans(town), FRAMINGS);
-  const subject = measureLandmark(town.landmarks[0]);
+  const subject = measureLoneLandmark(town.landmarks[0]);
   const {site} = subject.landmark;
   const {shot, distance, footerDistance} = frameSubject(input, plan, framing, subject);
-  const yaw = -(plan.yaw + framing.turn) * side;
+  const yaw = -(site === 'gorge' ? MAX_GORGE_YAW : plan.yaw + framing.turn) * side;
   const fitted = placeSubject(subject, shot, plan.hasShops ? LANDMARK_WIDTHS.framed : LANDMARK_WIDTHS.standing, {
     distance,
     y: plan.rise ?? 0,
     yaw,
-    viewX: (plan.viewX ?? framing.viewX) * side,
+    viewX: site === 'gorge' ? 0 : (plan.viewX ?? framing.viewX) * side,
   });
   const placement = isOnGround(plan)
     ? {...fitted, hiddenFractions: OPENING.hiddenFractions, halfWidth: Math.min(fitted.halfWidth, OPENING.halfWidth)}
@@ -159,10 +162,12 @@ export function composeCloseUp(input: ViewInput): StagedView {
   const hills = SIDES.map(hillSide => createHill([hillSide * 130, -distance - 270 - 60 * hillSide * side], [200, 190], 34 + 10 * hillSide * side));
   const [, frontZ] = toPlanPoint(footprint, 0, footprint.depth / 2 + 3 + (waterWidth > 0 && !isOffshore ? setback + waterWidth : 0));
   const slopes = [...(hasSlopes(town) && site !== 'backdrop' ? hills : []), ...(plan.rise ? [createRamp(plan.rise, -frontZ)] : [])];
+  const gorge = createGorge(placement);
   const geography = {
-    channels,
+    gorge,
+    channels: gorge ? [gorge.river] : channels,
     nearBank: plan.nearBank && createNearBank(plan.nearBank, side),
-    getElevation: slopes.length > 0 ? sumHills(...slopes) : undefined,
+    getElevation: slopes.length > 0 && !gorge ? sumHills(...slopes) : undefined,
     townOutline: createTownOutline(brief.place.population, [0, isOnGround(plan) ? -distance / 2 : -distance - 20]),
   };
 
@@ -172,7 +177,8 @@ export function composeCloseUp(input: ViewInput): StagedView {
   if (isOnGround(plan)) builder.clearings.push(createBoxField({x: 0, z: frontZ / 2, width: 40, depth: -frontZ}));
   // Of a house that stands below the frame, only a huge, blurred part of the roof would show.
   if (isOverRoofs) builder.clearings.push((_x, z) => -z - footerDistance * NEAREST_HOUSE_FACTORS[plan.addForeground ? 'behindTerrace' : 'open']);
-  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => -point[1] > distance * FOREGROUND_FRACTION});
+  addGorge(builder, GORGE_WOODS_DISTANCE);
+  addShores(builder, {treeProbability: 0.6, isBuiltUp: point => !gorge && -point[1] > distance * FOREGROUND_FRACTION});
   if (isOverRoofs && waterWidth === 0) {
     addAvenues(builder, [smoothCurve(listPoints([-22 * side, 20 - footerDistance], [8 * side, frontZ + 22], [70 * side, frontZ - 10], [150 * side, frontZ - 150]))]);
   }

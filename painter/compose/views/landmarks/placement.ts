@@ -60,7 +60,8 @@ export interface LandmarkPlacement {
 }
 
 export function measureLandmark(instance: LandmarkInstance): SizedLandmark {
-  return {...instance, size: measureModel(createLandmarkModel(instance.landmark), instance.seed)};
+  const {landmark, reference, seed} = instance;
+  return {...instance, size: measureModel(createLandmarkModel(landmark, reference.type === 'landmark' ? reference : {}), seed)};
 }
 
 export function hasRoundFoot(landmark: Landmark): boolean {

@@ -1,4 +1,5 @@
 import {type Field, getMagnitude} from '@veduta/painter/compose/geometry/fields';
+import type {Polyline} from '@veduta/painter/compose/geometry/polylines';
 import {sumBy} from '@veduta/painter/compose/geometry/ranking';
 import type {Town} from '@veduta/painter/compose/town/town';
 import {clamp, interpolate, isBridge, type Landmark, type Point2, type Point3, sampleNoise, smoothStep} from '@veduta/painter/models/kit';
@@ -7,6 +8,19 @@ import type {WaterType} from '@veduta/painter/models/world/worldSchema';
 
 /** A waterway's center line. Each point is `[x, z, halfWidth]`. */
 export type Channel = readonly Point3[];
+
+/** Two plateaus with sheer sides, and a river between them. */
+export interface Gorge {
+  /** The height of the plateaus. */
+  level: number;
+  /** How far the foot of a cliff juts out from its rim. */
+  cliffReach: number;
+  rims: readonly Polyline[];
+  plateaus: readonly Polyline[];
+  river: Channel;
+  /** Negative on a plateau. */
+  getRimDistance: Field;
+}
 
 /** The land and water of a plan. Unlike a diorama's fields, these hold at any distance. */
 export interface Geography {
@@ -17,6 +31,7 @@ export interface Geography {
   nearBank?: Field;
   /** The height of the ground, before shores and landmarks level it. */
   getElevation?: HeightSampler;
+  gorge?: Gorge;
   /** The town gives way to the country outside it. Without it, the town reaches the horizon. */
   townOutline?: Field;
   /** Land and water end outside it. */

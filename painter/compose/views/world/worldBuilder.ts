@@ -79,7 +79,8 @@ export class WorldBuilder {
     this.water = new SampledField(this.grid, fitWaterToLandmarks(createWaterField(geography), placements));
     const getElevation = geography.getElevation ?? (placements.some(({groundLevel}) => groundLevel > 0) ? (): number => 0 : undefined);
     this.terrain = getElevation ? createTerrain(shot, getElevation, this.water.sample, placements, createSlopeCover(town)) : null;
-    this.getHeight = createHeightSampler(this.terrain);
+    const {gorge} = geography;
+    this.getHeight = gorge ? (x, z): number => (gorge.getRimDistance(x, z) < 0 ? gorge.level : 0) : createHeightSampler(this.terrain);
     this.objects = placements.map(({landmark, object}) => ({...object, y: isOffshore(landmark) ? WATER_LEVEL : object.y + LIFTS.plaza}));
     this.getLandmarkDistance = uniteFields(placements.map(({footprint}) => createBoxField(footprint)));
   }
@@ -100,7 +101,14 @@ export class WorldBuilder {
   /** Tells whether a disc lies on dry land, clear of the landmarks. */
   isOnLand(point: Point2, radius: number): boolean {
     const isInBounds = (this.geography.boundary?.(...point) ?? -Infinity) < -radius;
-    return isInBounds && this.water.sample(...point) > radius && this.getLandmarkDistance(...point) > radius;
+    return isInBounds && this.water.sample(...point) > radius && this.getLandmarkDistance(...point) > radius && !this.overlapsCliff(point, radius);
+  }
+
+  private overlapsCliff(point: Point2, radius: number): boolean {
+    const {gorge} = this.geography;
+    if (!gorge) return false;
+    const rimDistance = gorge.getRimDistance(...point);
+    return rimDistance > -radius && rimDistance < gorge.cliffReach + radius;
   }
 
   isFree(point: Point2, radius: number): boolean {

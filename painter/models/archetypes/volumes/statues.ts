@@ -1,6 +1,17 @@
 import {type ColorReference, getSurface, type Palette} from '@veduta/painter/models/archetypes/palette';
 import {type Builder, createCircle, liftOutline, listPoints, mirrorPolygon, type Pose, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addAnimal, addEquestrian, addFigure, addPortraitHead, addSculptedHead, addSeatedBuddha, type AnimalOptions, type FigureOptions, GOLD, type PortraitTraits} from '@veduta/painter/models/parts';
+import {
+  addAnimal,
+  addEquestrian,
+  addFigure,
+  addPortraitHead,
+  addSculptedHead,
+  addSeatedBuddha,
+  type AnimalOptions,
+  type FigureOptions,
+  GOLD,
+  type PortraitTraits,
+} from '@veduta/painter/models/parts';
 
 type AddSculpture = (builder: Builder, surface: Surface) => void;
 

@@ -1,4 +1,5 @@
 import {buildIronBridge, buildOrnateBridge, buildStoneBridge, buildTimberBridge} from '@veduta/painter/models/ground/structures/bridges';
+import {buildCliff} from '@veduta/painter/models/ground/structures/cliff';
 import {buildBunting, buildGlassLanterns, buildPaperLanterns, buildStarLights, buildStringLights} from '@veduta/painter/models/ground/structures/garlands';
 import {buildBasin, buildFootballPitch, buildIceRink, buildPond, buildTennisCourt} from '@veduta/painter/models/ground/structures/leisure';
 import {buildCarriage, buildRailway, buildStation} from '@veduta/painter/models/ground/structures/railway';
@@ -21,6 +22,7 @@ export const STRUCTURES = {
   carriage: buildCarriage,
   stairs: buildStairs,
   tunnel: buildTunnel,
+  cliff: buildCliff,
   townWall: buildTownWall,
   wallTower: buildWallTower,
   fence: buildFence,

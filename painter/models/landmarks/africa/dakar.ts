@@ -7,7 +7,7 @@ export const renaissanceMonument = createBuilding({
     rock: [{size: [15, 8], height: 5, taper: 0.7, facade: 'rampart', hasCornice: false}],
     man: [{x: 1, y: 4, roll: -8, statue: 'figure', stance: 'striding', height: 22, isRobed: false, leftArm: 'bent', color: 'wall'}],
     woman: [{x: -3, y: 4, roll: 14, statue: 'figure', height: 18, rightArm: 'outstretched', hasCloak: true, color: 'wall'}],
-    child: [{x: 7, y: 20, roll: -14, statue: 'figure', stance: 'seated', height: 9, isRobed: false, leftArm: 'raised', color: 'wall'}],
+    child: [{x: 5.6, y: 18.4, roll: -14, statue: 'figure', stance: 'seated', height: 9, isRobed: false, leftArm: 'raised', color: 'wall'}],
   },
 });
 

@@ -25,14 +25,14 @@ export const centennialHall = createBuilding({
   apron: 'garden',
   palette: {wall: 0xecd0a0, trim: 0xf8e8c8, roof: 0x88a098, glass: 0x587898},
   volumes: {
-    ambulatory: [{size: 29, sides: 16, height: 3.4, facade: 'pilasters', roof: {type: 'pyramid', height: 1}}],
-    apses: [{z: 9, repeat: 4, size: 13, sides: 12, height: 3.2, tiers: 2, shrink: 0.84, facade: 'piers', y: 3.4, roof: {type: 'slab', height: 0.4}}],
+    ambulatory: [{size: 32, sides: 16, height: 3.4, facade: 'pilasters', roof: {type: 'pyramid', height: 1}}],
+    apses: [{y: 3.4, z: 9.6, repeat: 4, size: 13, sides: 12, height: 2, tiers: 2, shrink: 0.84, facade: 'grid', roof: {type: 'slab', height: 0.3, color: 'trim'}}],
     dome: [
-      {size: 21, sides: 16, height: 11, pattern: 'ashlar'},
-      {size: 20.4, height: 2.6, tiers: 4, shrink: 0.78, facade: 'piers', roof: {type: 'slab', height: 0.4}},
-      {size: 5.4, height: 1.8, facade: 'belfry', roof: {type: 'dome', height: 1.4}},
+      {size: 25, sides: 16, height: 8, pattern: 'ashlar'},
+      {size: 24.4, height: 2, tiers: 4, shrink: 0.76, facade: 'grid', roof: {type: 'slab', height: 0.3, color: 'trim'}},
+      {size: 7, height: 0.6, roof: {type: 'dome', height: 1.4}},
     ],
-    portico: [{z: 16, size: [11, 4], height: 6, facade: 'colonnade', roof: {type: 'slab', height: 0.7, color: 'trim'}}],
-    iglica: [{x: -14, z: 14, size: 1.2, sides: 3, height: 34, taper: 0.1, color: 'steel'}],
+    portico: [{z: 17, size: [11, 4], height: 6, facade: 'colonnade', roof: {type: 'slab', height: 0.7, color: 'trim'}}],
+    iglica: [{x: -15, z: 11, size: 1, sides: 3, height: 22, taper: 0.1, color: 'steel'}],
   },
 });

@@ -25,17 +25,17 @@ export const saintBenezetBridge = createModeledBridge({
   isHumped: true,
   palette: {wall: 0xe4d0a8, roof: 0xc09878},
   volumes: {
-    arches: [{x: -7.6, y: -3, size: [32, 3.8], height: 8.4, facade: 'viaduct', bays: 4, opening: [0.78, 0.86], parapet: 'balustrade'}],
-    cutwaters: [{x: -15.6, y: -3, row: {count: 4, step: [8, 0, 0]}, size: [2, 7], sides: 6, height: 4.4, pattern: 'ashlar', roof: {type: 'pyramid', height: 1.2, color: 'wall'}}],
+    arches: [{x: -5.6, y: -3, size: [36, 3.8], height: 8.4, facade: 'viaduct', bays: 4, opening: [0.78, 0.86], parapet: 'balustrade'}],
+    cutwaters: [{x: -14.6, y: -3, row: {count: 4, step: [9, 0, 0]}, size: [2, 7], sides: 6, height: 4.4, pattern: 'ashlar', roof: {type: 'pyramid', height: 1.2, color: 'wall'}}],
     chapel: [
-      {x: -7.6, y: -3, z: 3.2, size: 4.2, height: 7, pattern: 'ashlar'},
-      {height: 5, facade: 'arches', bays: 1, roof: {type: 'gable', height: 1.6, ridge: 'z'}},
+      {x: -5.6, y: -3, z: 3.2, size: 4.8, height: 8.4, pattern: 'ashlar'},
+      {height: 6, facade: 'arches', bays: 1, roof: {type: 'gable', height: 1.6, ridge: 'z'}},
       {y: -0.8, z: 1.6, size: [2.2, 0.6], height: 2.6, facade: 'viaduct', bays: 1, roof: {type: 'gable', height: 0.8, ridge: 'z'}},
     ],
-    gatehouse: [{x: -26, size: [6, 7], height: 14, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'}],
+    gatehouse: [{x: -26, size: [6, 7], height: 10, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'}],
     philippeLeBelTower: [
-      {x: 26.4, size: 6, height: 15, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'},
-      {x: 1.4, size: 2.2, height: 3.4, parapet: 'battlements'},
+      {x: 26.4, size: 6, height: 8.6, facade: 'slits', pattern: 'ashlar', parapet: 'machicolations'},
+      {x: 1.4, size: 2.2, height: 2, parapet: 'battlements'},
     ],
   },
 });

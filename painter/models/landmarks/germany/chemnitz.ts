@@ -11,14 +11,14 @@ function addInscriptionWall(builder: Builder): void {
 
 export const karlMarxMonument = createBuilding({
   yaws: [0],
-  palette: {wall: 0xe0dccc, accent: 0xa89878, material: 'concrete'},
+  palette: {wall: 0xe0dccc, accent: 0xb4a484, material: 'concrete'},
   volumes: {
     offices: [{z: -5, size: [31, 4], height: 19, facade: 'ribbons'}],
     head: [
       {x: -8, z: 2.4, size: [13, 10.6], height: 0.8, taper: 0.85, facade: 'steps'},
       {size: 7.6, height: 7, color: 0xb88878, pattern: 'ashlar'},
       {size: 6.6, sides: 7, height: 2.4, color: 'accent'},
-      {y: -0.6, statue: 'portrait', height: 13, hairStyle: 'mane', beardStyle: 'full', hasMustache: true, color: 'accent'},
+      {y: -0.6, statue: 'portrait', height: 11.4, hairStyle: 'mane', beardStyle: 'full', hasMustache: true, color: 'accent'},
     ],
     inscription: [{x: 8.4, y: 5, z: -2.7, scale: 0.78, build: addInscriptionWall}],
   },
