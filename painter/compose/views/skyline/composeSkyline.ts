@@ -104,8 +104,9 @@ export function composeSkyline(input: ViewInput): StagedView {
   const builder = new WorldBuilder(input, shot, geography, placements);
   const townDistance = distance + (plan.eyeHeight > 30 ? 900 : 380) * town.profile.viewDistanceFactor;
   reserveLandmarkGrounds(builder, 4);
-  plan.addForeground({builder, side, depth: distance});
+  plan.addForeground?.({builder, side, depth: distance});
   addShores(builder, {treeProbability: 0.75, isBuiltUp: ([, z]) => z < -50});
+  plan.addBoats?.({builder, side, depth: distance});
   addLandmarkGrounds(builder, 6);
   addDistricts(builder, {
     yaw: -framing.yaw * side,

@@ -28,7 +28,9 @@ export interface SkylinePlan extends ViewPlan {
   slope?: number;
   /** Where the landmarks stand across the frame, the leading one first. */
   slots: readonly number[];
-  addForeground: (foreground: Foreground) => void;
+  addForeground?: (foreground: Foreground) => void;
+  /** Runs after the shores, so that its boats keep clear of any beach. */
+  addBoats?: (foreground: Foreground) => void;
 }
 
 /** It leads straight away from the camera, so that the bridge stands against the sky. */
@@ -94,7 +96,7 @@ export const SKYLINE_PLANS: readonly SkylinePlan[] = [
     horizon: 0.42,
     shore: listPoints([-0.5, 0], [-0.5, 0.36], [-0.52, 0.62], [-0.34, 0.88], [0.3, 1.02], [1.2, 1.06], [6, 1.1]),
     slots: [0.22, -0.3, 0.72],
-    addForeground: addRoadstead,
+    addBoats: addRoadstead,
   },
   {id: 'marina', eyeHeight: 6.5, horizon: 0.36, shore: STRAIGHT_SHORE, slots: [-0.3, 0.3, 0.72], addForeground: addMarina},
   {
@@ -125,6 +127,6 @@ export const SKYLINE_PLANS: readonly SkylinePlan[] = [
     horizon: 0.33,
     shore: listPoints([-6, 0.8], [-1, 0.9], [0.1, 0.96], [0.62, 1.06], [0.7, 1.4], [0.2, 2.4], [-6, 6]),
     slots: [-0.1, 0.42, -0.66],
-    addForeground: addRoadstead,
+    addBoats: addRoadstead,
   },
 ];
