@@ -28,7 +28,7 @@ export function drawGorge({subjects, random}: PlanContext): Plan {
       terraceCount,
       (_fraction, index): Field =>
         (x, z) =>
-          z - (x < bridge.x ? getFrontZ(index) : getFrontZ(terraceCount - 1) + 2 * (terraceCount - 1 - index)),
+          Math.min(Math.max(z - getFrontZ(index), x - bridge.x), z - getFrontZ(terraceCount - 1) - 2 * (terraceCount - 1 - index)),
     ),
   };
 }

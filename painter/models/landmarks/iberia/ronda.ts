@@ -2,7 +2,7 @@ import {createModeledBridge} from '@veduta/painter/models/archetypes';
 
 export const puenteNuevo = createModeledBridge({
   site: 'gorge',
-  length: [20, 26],
+  length: [22, 28],
   deck: {height: 16, width: 3.6},
   palette: {wall: 0xf0d0a0, trim: 0xf8e4c0},
   volumes: {
@@ -12,7 +12,7 @@ export const puenteNuevo = createModeledBridge({
       {height: 1.8, pattern: 'ashlar', parapet: 'balustrade'},
     ],
     sideArches: [
-      {x: 7.9, y: -3, repeat: 'x', size: [7.8, 3.4], height: 12.6, pattern: 'ashlar'},
+      {x: 8.3, y: -3, repeat: 'x', size: [8.6, 3.4], height: 12.6, pattern: 'ashlar'},
       {height: 6.4, facade: 'viaduct', bays: 1, opening: [0.5, 0.82], parapet: 'balustrade'},
     ],
     piers: [
