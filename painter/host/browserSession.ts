@@ -34,7 +34,7 @@ const CHROMIUM_ARGUMENTS = [
   '--enable-unsafe-swiftshader',
   // A software renderer on a busy machine can exceed the watchdog's limit. The job's own timeout covers a freeze.
   '--disable-gpu-watchdog',
-  // The page calls `gc` after a Pro picture.
+  // The page calls `gc` after a Pro picture and after a video.
   '--js-flags=--expose-gc',
   '--host-resolver-rules=MAP * ~NOTFOUND',
   `--disable-features=${DISABLED_FEATURES.join(',')}`,

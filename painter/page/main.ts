@@ -1,5 +1,6 @@
 import {encodeImage} from '@veduta/painter/page/canvas';
 import {drawClayModel} from '@veduta/painter/page/clay/clayModel';
+import {scheduleGarbageCollection} from '@veduta/painter/page/collectGarbage';
 import {loadFonts} from '@veduta/painter/page/fonts';
 import {Gpu} from '@veduta/painter/page/gpu/gpu';
 import {createSceneFrames, isLargeFrame} from '@veduta/painter/page/sceneFrames';
@@ -7,9 +8,6 @@ import {startLoop} from '@veduta/painter/page/video/loop';
 import {canEncodeVideo} from '@veduta/painter/page/video/mp4Writer';
 import {startRecap} from '@veduta/painter/page/video/recap';
 import type {Base64, DrawRequest, EncodedImage, PageApi} from '@veduta/painter/protocol/pageApi';
-
-/** V8's garbage collector. `last-resort` also shrinks the heap, but slows the next job. */
-declare function gc(options: {type: 'major'; flavor: 'last-resort'}): void;
 
 /** The entry point of the page script. */
 export async function createPageApi(): Promise<PageApi> {
@@ -32,8 +30,7 @@ function drawImage(gpu: Gpu, request: DrawRequest): EncodedImage {
   const image = frames.readFrame();
   // This comes first, because the encoder needs two more copies of the frame.
   frames.dispose();
-  // V8 would keep the large buffers of this job through several more. The timer runs after the reply.
-  if (isLargeFrame(request.size)) setTimeout(() => gc({type: 'major', flavor: 'last-resort'}));
+  if (isLargeFrame(request.size)) scheduleGarbageCollection();
   const format = frames.style.getGridWidth ? 'png' : 'jpeg';
   return {format, data: encodeImage(image, format)};
 }

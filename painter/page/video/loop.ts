@@ -1,5 +1,6 @@
 import {type Layout, LOOP_DURATION_SECONDS} from '@veduta/painter/models/scene/layout';
 import {encodeImage} from '@veduta/painter/page/canvas';
+import {scheduleGarbageCollection} from '@veduta/painter/page/collectGarbage';
 import type {Gpu} from '@veduta/painter/page/gpu/gpu';
 import {createSceneFrames} from '@veduta/painter/page/sceneFrames';
 import {createMp4Writer, FRAMES_PER_SECOND} from '@veduta/painter/page/video/mp4Writer';
@@ -41,6 +42,10 @@ export function startLoop(gpu: Gpu, request: DrawRequest): LoopWriter {
     dispose() {
       writer.dispose();
       frames.dispose();
+      // Reusing these would save the next video little time, and it would hold them besides its own.
+      gpu.targets.disposeFreeTargets();
+      gpu.flushCommands();
+      scheduleGarbageCollection();
     },
   };
 }
