@@ -58,7 +58,8 @@ export async function openDiskFileStore(directory: string): Promise<FileStore> {
 
     async deleteSceneFiles(sceneIds) {
       for (const sceneId of sceneIds) {
-        await fs.rm(path.join(directory, sceneId), {recursive: true, force: true});
+        // A job that has just been cancelled may still add files, which fails an attempt with ENOTEMPTY.
+        await fs.rm(path.join(directory, sceneId), {recursive: true, force: true, maxRetries: 5});
       }
     },
   };
