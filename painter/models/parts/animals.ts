@@ -1,5 +1,6 @@
 import {type Builder, FULL_TURN_DEGREES, listPoints, type Point2, type Point3, type Pose, shadeSurface, smoothCurve, type Surface} from '@veduta/painter/models/kit';
-import {addFigure, type ArmPose} from '@veduta/painter/models/parts/figures';
+import type {ArmPose} from '@veduta/painter/models/parts/figurePoses';
+import {addFigure} from '@veduta/painter/models/parts/figures';
 
 /** Animals are modelled 10 high at the shoulder, facing +z, and scaled to their height. */
 const MODEL_HEIGHT = 10;
