@@ -1,8 +1,8 @@
 import type {WeatherPhrase} from '@veduta/domain/weatherPhrase';
+import {chooseMood} from '@veduta/painter/compose/sky/mood';
 import type {Color} from '@veduta/painter/models/kit';
+import type {Mood} from '@veduta/painter/models/scene/appearance';
 import type {PaperSet} from '@veduta/painter/models/scene/design';
-
-type Mood = 'fair' | 'covered' | 'wet' | 'storm' | 'snow' | 'fog' | 'haze';
 
 const SUNLIGHT: Color = 0xfffaf0;
 const SOFT_LIGHT: Color = 0xfff0e0;
@@ -55,24 +55,15 @@ const {rose, opal, mauve, flame, apricot, ember, squall, veil} = TWILIGHT_SETS;
 const {sapphire, amethyst, cityGlow, petrol, snowGlow, halo} = NIGHT_SETS;
 
 const PAPER_SETS: Record<WeatherPhrase['time'], Record<Mood, readonly PaperSet[]>> = {
-  day: {fair: [azure, lagoon, cornflower], covered: [pearl, celadon], wet: [teal, iris], storm: [thunder], snow: [frost, glacier], fog: [mist], haze: [dust]},
-  dawn: {fair: [rose, opal], covered: [mauve], wet: [mauve, iris], storm: [squall], snow: [frost, opal], fog: [veil], haze: [veil]},
-  golden: {fair: [flame, apricot], covered: [ember, mauve], wet: [ember, mauve], storm: [squall], snow: [apricot, mauve], fog: [veil], haze: [apricot]},
-  night: {fair: [sapphire, amethyst], covered: [cityGlow, petrol], wet: [cityGlow, petrol, amethyst], storm: [cityGlow], snow: [snowGlow], fog: [halo], haze: [halo]},
+  day: {fair: [azure, lagoon, cornflower], overcast: [pearl, celadon], rain: [teal, iris], storm: [thunder], snow: [frost, glacier], fog: [mist], haze: [dust]},
+  dawn: {fair: [rose, opal], overcast: [mauve], rain: [mauve, iris], storm: [squall], snow: [frost, opal], fog: [veil], haze: [veil]},
+  golden: {fair: [flame, apricot], overcast: [ember, mauve], rain: [ember, mauve], storm: [squall], snow: [apricot, mauve], fog: [veil], haze: [apricot]},
+  night: {fair: [sapphire, amethyst], overcast: [cityGlow, petrol], rain: [cityGlow, petrol, amethyst], storm: [cityGlow], snow: [snowGlow], fog: [halo], haze: [halo]},
 };
-
-function getMood({sky, precipitation}: WeatherPhrase): Mood {
-  if (precipitation === 'thunderstorm') return 'storm';
-  if (sky === 'fog') return 'fog';
-  if (precipitation === 'snow' || precipitation === 'sleet') return 'snow';
-  if (precipitation !== 'none') return 'wet';
-  if (sky === 'haze') return 'haze';
-  return sky === 'overcast' ? 'covered' : 'fair';
-}
 
 /** Returns the sets of papers that suit the hour and the weather. */
 export function listPaperSets(phrase: WeatherPhrase): readonly PaperSet[] {
-  const mood = getMood(phrase);
+  const mood = chooseMood(phrase);
   const isHotDay = phrase.time === 'day' && mood === 'fair' && phrase.warmth === 'hot';
   return isHotDay ? [summer, lagoon] : PAPER_SETS[phrase.time][mood];
 }
