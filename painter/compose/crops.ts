@@ -51,5 +51,5 @@ export function createCrops(subjectBounds: ViewBounds, name: Region | null): Sce
 
 /** Gives the medium widget a square in the views whose whole subject is one centered object, which a wide crop would cut and put behind its text. */
 export function fitCropsToView(crops: SceneCrops, view: View): SceneCrops {
-  return view === 'town' || view === 'closeUp' ? {...crops, mediumWidget: crops.thumbnail} : crops;
+  return view === 'town' || view === 'closeUp' || view === 'globe' ? {...crops, mediumWidget: crops.thumbnail} : crops;
 }

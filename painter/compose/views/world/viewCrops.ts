@@ -14,9 +14,7 @@ function createEnclosureCrops({glass, name}: Enclosure, projection: ViewProjecti
   const dome = projection.projectPoint([glass.radius, glass.topY + glass.radius, 0]);
   const [bandBottom, bandTop] = SIDES.map(side => projection.projectPoint([name.radius * 0.75, name.y + (side * name.height) / 2, name.radius]));
   const nameRegion = toRegion({left: -bandTop.x, right: bandTop.x, bottom: bandBottom.y, top: bandTop.y});
-  const crops = createCrops({left: -dome.x, right: dome.x, bottom: bandBottom.y, top: dome.y}, nameRegion);
-  // A wide crop would show only the empty top of the glass.
-  return {...crops, mediumWidget: crops.thumbnail};
+  return createCrops({left: -dome.x, right: dome.x, bottom: bandBottom.y, top: dome.y}, nameRegion);
 }
 
 /** Returns the crops that keep a view's landmarks, or its glass, in every placement. */
